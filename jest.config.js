@@ -1,0 +1,54 @@
+/** Packages that ship ES modules, JSX or Flow, which Jest must transform. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  '@neaps',
+  'd3-',
+  'geodesy',
+  'geojson-vt',
+  'immer',
+  'marked',
+  'react-redux',
+  'satellite.js',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedOptions = {
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.(png|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: [
+        ...sharedOptions.setupFilesAfterEnv,
+        '<rootDir>/__tests__/support/setupFakeClock.ts',
+      ],
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/__tests__/support/setupNativeLibraries.ts',
+      ],
+    },
+  ],
+};
