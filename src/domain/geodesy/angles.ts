@@ -1,0 +1,17 @@
+export function toRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}
+
+export function toDegrees(angleRad: number): number {
+  return (angleRad * 180) / Math.PI;
+}
+
+/** Returns the equivalent angle in [0, 360). */
+export function normalizeBearing(angleDeg: number): number {
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Returns the equivalent angle in [-180, 180). */
+export function normalizeSignedAngle(angleDeg: number): number {
+  return normalizeBearing(angleDeg + 180) - 180;
+}

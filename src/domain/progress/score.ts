@@ -1,0 +1,27 @@
+import type { Category } from '../category';
+
+export interface Score {
+  correctCount: number;
+  totalCount: number;
+}
+
+export interface CategoryScore extends Score {
+  category: Category;
+}
+
+/** The accuracy from which a practice score is shown as good: the mock exam's pass mark. */
+export const GOOD_ACCURACY = 0.7;
+
+/** Returns null if nothing was attempted. */
+export function computeAccuracy({ correctCount, totalCount }: Score): number | null {
+  return totalCount === 0 ? null : correctCount / totalCount;
+}
+
+/** Returns the least accurate of the scores that contain a wrong answer. */
+export function findWeakestScore<Item extends Score>(scores: readonly Item[]): Item | undefined {
+  return scores
+    .filter(score => score.correctCount < score.totalCount)
+    .sort(
+      (left, right) => left.correctCount / left.totalCount - right.correctCount / right.totalCount,
+    )[0];
+}

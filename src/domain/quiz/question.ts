@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { categorySchema } from '../category';
+import { defineBilingualFields } from '../language';
+
+export const OPTION_COUNT = 4;
+
+export const optionIndexSchema = z
+  .int()
+  .min(0)
+  .max(OPTION_COUNT - 1);
+
+export const questionSchema = z.strictObject({
+  id: z.string().regex(/^[a-z0-9-]+-\d{3}$/),
+  category: categorySchema,
+  citation: z.string().min(1),
+  ...defineBilingualFields('prompt', 'explain'),
+  options: z.array(z.strictObject(defineBilingualFields('text'))).length(OPTION_COUNT),
+  correctIndex: optionIndexSchema,
+});
+
+export type Question = z.infer<typeof questionSchema>;
+
+/** What selection, scoring and statistics need, without loading a question's text. */
+export interface QuestionSummary extends Pick<Question, 'id' | 'category' | 'correctIndex'> {
+  /** Absent if the question cites a source other than the rules. */
+  ruleId?: string;
+}
+
+/** Returns "rule-17" for "rule-17-004". */
+export function getQuestionSubject(questionId: string): string {
+  return questionId.slice(0, questionId.lastIndexOf('-'));
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { getItemAt } from '../arrays';
+import { categorySchema } from '../category';
+import { SECOND_MS } from '../time';
+import { optionIndexSchema } from './question';
+
+export const PRACTICE_QUESTION_COUNT = 20;
+export const TIMED_QUESTION_MS = 60 * SECOND_MS;
+
+export const quizConfigSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.literal('category'), category: categorySchema }),
+  z.object({ mode: z.literal('rule'), ruleId: z.string() }),
+  z.object({ mode: z.literal('timed') }),
+  z.object({ mode: z.literal('weak') }),
+  z.object({ mode: z.literal('exam'), formatId: z.string() }),
+]);
+
+const quizItemSchema = z.object({
+  questionId: z.string(),
+  category: categorySchema,
+  /** The question's option indexes, in the order shown. */
+  optionOrder: z.array(optionIndexSchema),
+  isFlagged: z.boolean(),
+  answer: z
+    .object({
+      /** An index into the question's own options; null if its time ran out. */
+      choice: optionIndexSchema.nullable(),
+      isCorrect: z.boolean(),
+      answeredAtMs: z.number(),
+    })
+    .nullable(),
+});
+
+export const quizSchema = z
+  .object({
+    id: z.string(),
+    config: quizConfigSchema,
+    items: z.array(quizItemSchema),
+    currentIndex: z.int().min(0),
+    startedAtMs: z.number(),
+    /** The end of an exam, or of a timed quiz's open question. */
+    deadlineMs: z.number().nullable(),
+    finishedAtMs: z.number().nullable(),
+  })
+  .refine(quiz => quiz.currentIndex < quiz.items.length, 'currentIndex is past the last item');
+
+export type QuizConfig = z.infer<typeof quizConfigSchema>;
+export type QuizItem = z.infer<typeof quizItemSchema>;
+export type QuizAnswer = NonNullable<QuizItem['answer']>;
+export type Quiz = z.infer<typeof quizSchema>;
+
+export function isPastDeadline(quiz: Quiz, nowMs: number): boolean {
+  return quiz.deadlineMs !== null && nowMs >= quiz.deadlineMs;
+}
+
+export function countAnswers(quiz: Quiz): number {
+  return quiz.items.filter(item => item.answer !== null).length;
+}
+
+export function getCurrentItem(quiz: Quiz): QuizItem {
+  return getItemAt(quiz.items, quiz.currentIndex);
+}
+
+export function isAtLastItem(quiz: Quiz): boolean {
+  return quiz.currentIndex === quiz.items.length - 1;
+}

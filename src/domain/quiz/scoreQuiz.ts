@@ -1,0 +1,49 @@
+import { CATEGORIES } from '../category';
+import type { CategoryScore, Score } from '../progress/score';
+import type { ExamFormat, ExamSection } from './examFormat';
+import type { QuizItem } from './quiz';
+
+export interface SectionResult extends Score {
+  section: ExamSection;
+  /** The further correct answers that the section's own pass mark needed. */
+  shortfallCount: number;
+}
+
+export interface ExamResult {
+  isPassed: boolean;
+  /** The fewest further correct answers that would have passed the exam. */
+  shortfallCount: number;
+  sections: SectionResult[];
+}
+
+/** Counts an unanswered item as wrong. */
+export function scoreItems(items: readonly QuizItem[]): Score {
+  return {
+    correctCount: items.filter(item => item.answer?.isCorrect).length,
+    totalCount: items.length,
+  };
+}
+
+/** Returns a score for each category that has items. */
+export function scoreCategories(items: readonly QuizItem[]): CategoryScore[] {
+  return CATEGORIES.map(category => ({
+    category,
+    ...scoreItems(items.filter(item => item.category === category)),
+  })).filter(score => score.totalCount > 0);
+}
+
+function countShortfall({ correctCount, totalCount }: Score, passPercent: number): number {
+  return Math.max(0, Math.ceil((totalCount * passPercent) / 100) - correctCount);
+}
+
+export function gradeExam(items: readonly QuizItem[], format: ExamFormat): ExamResult {
+  const sections = format.sections.map(section => {
+    const score = scoreItems(items.filter(item => item.category in section.questionCounts));
+    return { ...score, section, shortfallCount: countShortfall(score, section.passPercent ?? 0) };
+  });
+  const shortfallCount = Math.max(
+    countShortfall(scoreItems(items), format.passPercent),
+    sections.reduce((total, section) => total + section.shortfallCount, 0),
+  );
+  return { isPassed: shortfallCount === 0, shortfallCount, sections };
+}
