@@ -1,0 +1,47 @@
+import type { DrawingColor } from '../domain/drawings/drawing';
+import type { ThemeName } from './colors';
+
+export const DRAWING_COLORS: Record<ThemeName, Record<DrawingColor | 'water', string>> = {
+  light: {
+    water: '#E3F0FC',
+    shallow: '#BBDEFB',
+    land: '#E9DDB5',
+    paper: '#FFFFFF',
+    ink: '#16202C',
+    muted: '#5B6776',
+    primary: '#1565C0',
+    accent: '#C93C0B',
+    red: '#C62828',
+    green: '#187A38',
+    yellow: '#E0A400',
+    magenta: '#B0299A',
+  },
+  dark: {
+    water: '#172A47',
+    shallow: '#22426B',
+    land: '#4A4631',
+    paper: '#0F172A',
+    ink: '#F1F5F9',
+    muted: '#9FB0C5',
+    primary: '#64B5F6',
+    accent: '#FF8A65',
+    red: '#FF6B6B',
+    green: '#4ADE80',
+    yellow: '#FACC15',
+    magenta: '#F08BDF',
+  },
+  night: {
+    water: '#160504',
+    shallow: '#2A0907',
+    land: '#3D140C',
+    paper: '#000000',
+    ink: '#FF5A4D',
+    muted: '#E5483B',
+    primary: '#D9655B',
+    accent: '#FF9447',
+    red: '#FF3B30',
+    green: '#2FA85A',
+    yellow: '#C99A12',
+    magenta: '#D95F8B',
+  },
+};
