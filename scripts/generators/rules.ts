@@ -1,0 +1,23 @@
+import { ruleSchema, type RuleHeading } from '../../src/domain/rules/rule';
+import { readContentRecords, writeGeneratedJson } from '../projectFiles';
+
+export function generateFiles(): void {
+  const records = readContentRecords('rules', ruleSchema);
+  const rules = [
+    ...records.filter(rule => rule.part !== 'annexes'),
+    ...records.filter(rule => rule.part === 'annexes'),
+  ];
+  const headings = rules.map(
+    ({ id, number, part, section, category, titleEn, titleAr }): RuleHeading => ({
+      id,
+      number,
+      part,
+      section,
+      category,
+      titleEn,
+      titleAr,
+    }),
+  );
+  writeGeneratedJson('rules.json', rules);
+  writeGeneratedJson('rule-headings.json', headings);
+}

@@ -1,0 +1,15 @@
+import type { ExamFormat } from '../domain/quiz/examFormat';
+import type { Question, QuestionSummary } from '../domain/quiz/question';
+import { createCatalog } from './createCatalog';
+
+export const questionCatalog = createCatalog<Question>('question', () =>
+  require('../../generated/questions.json'),
+);
+
+export const questionSummaryCatalog = createCatalog<QuestionSummary>('question', () =>
+  require('../../generated/question-summaries.json'),
+);
+
+export const examFormatCatalog = createCatalog<ExamFormat>('exam format', () =>
+  require('../../generated/exam-formats.json'),
+);
