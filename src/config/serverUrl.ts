@@ -1,0 +1,3 @@
+import { serverUrl } from '../../app.json';
+
+export const SERVER_URL: string | null = serverUrl;

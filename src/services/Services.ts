@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { AudioPlayer } from './audio/AudioPlayer';
+import type { DateTimePickerProps } from './dateTimePicker/DateTimePickerProps';
+import type { FileExchange } from './files/FileExchange';
+import type { GradientProps } from './gradient/GradientProps';
+import type { Haptics } from './haptics/Haptics';
+import type { KeepAwake } from './keepAwake/KeepAwake';
+import type { Locale } from './locale/Locale';
+import type { NetworkMonitor } from './network/NetworkMonitor';
+import type { ServerTransport } from './server/ServerTransport';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** Everything that the app needs from the platform. An entry point hands it to `App`. */
+export interface Services {
+  audio: AudioPlayer;
+  files: FileExchange;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  locale: Locale;
+  network: NetworkMonitor;
+  server: ServerTransport;
+  storage: KeyValueStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  Gradient: ComponentType<GradientProps>;
+}

@@ -1,0 +1,15 @@
+export interface TextFile {
+  name: string;
+  text: string;
+}
+
+export type FilePickResult =
+  { status: 'picked'; file: TextFile } | { status: 'cancelled' | 'too_large' };
+
+/** Both methods reject if the platform cannot read or write the file. */
+export interface FileExchange {
+  /** Opens the share sheet. Cancelling it is not an error. */
+  shareTextFile(file: TextFile, mimeType: string): Promise<void>;
+  /** Opens the file picker and decodes the file as UTF-8, unless it exceeds `maxSizeBytes`. */
+  pickTextFile(maxSizeBytes: number): Promise<FilePickResult>;
+}

@@ -1,0 +1,4 @@
+export interface KeepAwake {
+  /** While enabled, the screen neither dims nor locks. */
+  setEnabled(isEnabled: boolean): void;
+}

@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Reports the current state and each change. Returns a function that removes the listener. */
+  addConnectionListener(listener: (isConnected: boolean) => void): () => void;
+}
