@@ -1,0 +1,33 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/Services';
+import { rootReducer, type RootState } from './rootReducer';
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
+
+export function createAppStore(services: Services, preloadedState: Partial<RootState>) {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole state on each action, which stalls debug builds.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+  const startListening: StartListening = listeners.startListening;
+  return { ...store, startListening };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

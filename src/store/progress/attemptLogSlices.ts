@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { getItemAt } from '../../domain/arrays';
+import { attemptSchema, type Attempt } from '../../domain/progress/attempt';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+/** Closed shards of the attempt log, by their first attempt's id; null if not loaded. */
+export const attemptArchiveSlice = createSlice({
+  name: 'attemptArchive',
+  initialState: {} as Record<string, Attempt[] | null>,
+  reducers: {
+    archiveAttempts(state, { payload: attempts }: PayloadAction<Attempt[]>) {
+      state[getItemAt(attempts, 0).id] = attempts;
+    },
+  },
+});
+
+export const { archiveAttempts } = attemptArchiveSlice.actions;
+
+/** The open shard of the attempt log. */
+export const recentAttemptsSlice = createSlice({
+  name: 'recentAttempts',
+  initialState: [] as Attempt[],
+  reducers: {
+    appendAttempts(state, { payload: attempts }: PayloadAction<Attempt[]>) {
+      state.push(...attempts);
+    },
+  },
+  extraReducers: builder => builder.addCase(archiveAttempts, () => []),
+});
+
+export const { appendAttempts } = recentAttemptsSlice.actions;
+
+export const recentAttemptsFormat: StorageFormat = {
+  sliceName: recentAttemptsSlice.name,
+  dataKind: 'progress',
+  layout: 'single',
+  version: 1,
+  schema: z.array(attemptSchema),
+};
+
+export const attemptArchiveFormat: StorageFormat = {
+  ...recentAttemptsFormat,
+  sliceName: attemptArchiveSlice.name,
+  layout: 'archive',
+};

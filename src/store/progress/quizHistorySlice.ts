@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { quizSessionSchema, type QuizSession } from '../../domain/progress/quizSession';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+/** Finished quizzes by their UTC month, YYYY-MM. */
+export const quizHistorySlice = createSlice({
+  name: 'quizHistory',
+  initialState: {} as Record<string, QuizSession[]>,
+  reducers: {
+    addQuizSession(state, { payload: session }: PayloadAction<QuizSession>) {
+      const month = new Date(session.finishedAtMs).toISOString().slice(0, 'YYYY-MM'.length);
+      (state[month] ??= []).push(session);
+    },
+  },
+});
+
+export const { addQuizSession } = quizHistorySlice.actions;
+
+export const quizHistoryFormat: StorageFormat = {
+  sliceName: quizHistorySlice.name,
+  dataKind: 'progress',
+  layout: 'sharded',
+  version: 1,
+  schema: z.array(quizSessionSchema),
+};

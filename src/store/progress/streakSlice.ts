@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  EMPTY_STREAK,
+  extendStreak,
+  streakSchema,
+  type LocalTime,
+} from '../../domain/progress/streak';
+import { getLocalDate } from '../../domain/time';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+export const streakSlice = createSlice({
+  name: 'streak',
+  initialState: EMPTY_STREAK,
+  reducers: {
+    /** Counts one answered question, of any kind, towards the streak and the activity calendar. */
+    recordActivity: {
+      prepare: (timeMs: number) => ({ payload: { timeMs, date: getLocalDate(timeMs) } }),
+      reducer: (state, action: PayloadAction<LocalTime>) => extendStreak(state, action.payload),
+    },
+  },
+});
+
+export const { recordActivity } = streakSlice.actions;
+
+export const streakFormat: StorageFormat = {
+  sliceName: streakSlice.name,
+  dataKind: 'progress',
+  layout: 'single',
+  version: 1,
+  schema: streakSchema,
+};

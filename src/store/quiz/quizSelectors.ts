@@ -1,0 +1,22 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Quiz } from '../../domain/quiz/quiz';
+import type { RootState } from '../rootReducer';
+
+/** Selects the quizzes in progress, latest first. */
+export const selectOpenQuizzes = createSelector(
+  (state: RootState) => state.quizzes,
+  quizzes =>
+    Object.values(quizzes)
+      .filter(quiz => quiz.finishedAtMs === null)
+      .sort((left, right) => right.startedAtMs - left.startedAtMs),
+);
+
+export function selectOpenQuiz(state: RootState, quizId: string): Quiz | undefined {
+  return selectOpenQuizzes(state).find(quiz => quiz.id === quizId);
+}
+
+export function selectOpenExam(state: RootState, formatId: string): Quiz | undefined {
+  return selectOpenQuizzes(state).find(
+    ({ config }) => config.mode === 'exam' && config.formatId === formatId,
+  );
+}

@@ -1,0 +1,23 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { storageStatusSlice } from './persistence/storageStatusSlice';
+import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
+import { questionStatsSlice } from './progress/questionStatsSlice';
+import { quizHistorySlice } from './progress/quizHistorySlice';
+import { streakSlice } from './progress/streakSlice';
+import { quizzesSlice } from './quiz/quizzesSlice';
+import { settingsSlice } from './settings/settingsSlice';
+import { bookmarksSlice } from './study/bookmarksSlice';
+import { readRulesSlice } from './study/readRulesSlice';
+
+export const reduceSlices = combineSlices(
+  attemptArchiveSlice,
+  bookmarksSlice,
+  questionStatsSlice,
+  quizHistorySlice,
+  quizzesSlice,
+  readRulesSlice,
+  recentAttemptsSlice,
+  settingsSlice,
+  storageStatusSlice,
+  streakSlice,
+);

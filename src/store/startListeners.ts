@@ -1,0 +1,9 @@
+import type { Services } from '../services/Services';
+import type { AppStore } from './createAppStore';
+
+const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [];
+
+/** Starts the work that outlasts any screen. */
+export function startListeners(store: AppStore, services: Services): void {
+  for (const startListener of LISTENER_STARTERS) startListener(store, services);
+}
