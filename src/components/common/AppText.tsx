@@ -1,0 +1,77 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { RIGHT_TO_LEFT_MARK } from '../../domain/text/isolateLatinRuns';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { ColorName } from '../../styles/colors';
+import { useTheme } from '../../styles/theme';
+import {
+  FONT_FAMILIES,
+  MAX_COMPACT_TEXT_SCALE,
+  MAX_TEXT_SCALE,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from '../../styles/typography';
+import { isolateChildren } from './isolateChildren';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  isCentered?: boolean;
+  /** Limits enlargement, for text that has no room to wrap. */
+  isCompact?: boolean;
+}
+
+/** All of the app's text. In Arabic it keeps numbers and Latin phrases left to right. */
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isCentered,
+  isCompact,
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
+  const { colors, textScale } = useTheme();
+  const { language, direction, isRtl } = useLanguage();
+  const metrics = TEXT_VARIANTS[variant];
+  const maxScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
+  const scale = Math.min(textScale, maxScale);
+  const textStyle: TextStyle = {
+    color: colors[color],
+    fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
+    fontSize: metrics.fontSize * scale,
+    lineHeight: metrics.lineHeights[language] * scale,
+    textAlign: isCentered ? 'center' : undefined,
+    writingDirection: direction,
+  };
+
+  return (
+    <Text maxFontSizeMultiplier={maxScale / scale} style={[textStyle, style]} {...textProps}>
+      {/* Android ignores writingDirection and takes the direction from the first character. */}
+      {isRtl && RIGHT_TO_LEFT_MARK}
+      {isRtl ? isolateChildren(children) : children}
+    </Text>
+  );
+}
+
+interface TextSpanProps extends TextProps {
+  color?: ColorName;
+  weight?: FontWeight;
+}
+
+/** A run inside `AppText`, from which it inherits whatever it does not set. */
+export function TextSpan({ color, weight, style, ...textProps }: TextSpanProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[
+        color && { color: colors[color] },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { createThemedStyles } from '../../styles/theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+function ErrorPage({ onRestart }: { onRestart(): void }) {
+  const styles = useStyles();
+  const { t } = useTranslation('shell');
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <EmptyState icon="lifebuoy" title={t('crash.title')} message={t('crash.message')}>
+        <Button label={t('crash.restart')} onPress={onRestart} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+/** Catches a render error. Its button mounts the children again, from their initial state. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return <ErrorPage onRestart={() => this.setState({ hasError: false })} />;
+  }
+}
+
+const useStyles = createThemedStyles(colors => ({
+  page: { flexGrow: 1, backgroundColor: colors.page },
+}));

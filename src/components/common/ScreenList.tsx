@@ -1,0 +1,19 @@
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { layout } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+
+/** A virtualized list with a screen's padding, for use in `<Screen isScrollable={false}>`. */
+export function ScreenList<Item>(props: FlatListProps<Item>) {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[layout.contentWidth, styles.content]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg },
+});

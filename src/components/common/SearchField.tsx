@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/metrics';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputBox, type InputBoxProps } from './InputBox';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps extends Pick<InputBoxProps, 'autoFocus' | 'onSubmitEditing'> {
+  /** Both the placeholder and the name for screen readers. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={MAX_QUERY_LENGTH}
+      leading={<Icon name="magnify" color="muted" />}
+      trailing={
+        inputProps.value !== '' && (
+          <View style={styles.clearButton}>
+            <IconButton
+              icon="close-circle"
+              color="muted"
+              label={t('clearSearch')}
+              onPress={() => inputProps.onChangeText('')}
+            />
+          </View>
+        )
+      }
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: { marginEnd: -SPACING.md },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { AppText } from './AppText';
+
+interface SectionProps {
+  title: string;
+  /** Shown at the end of the title's row. */
+  accessory?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, accessory, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <View style={layout.row}>
+        <AppText role="heading" variant="subheading" style={layout.fill}>
+          {title}
+        </AppText>
+        {accessory}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, marginTop: SPACING.xs },
+});

@@ -1,0 +1,55 @@
+import NativeSlider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { LeftToRight } from './LeftToRight';
+
+interface SliderProps {
+  label: string;
+  value: number;
+  /** The value with its unit, for screen readers. */
+  valueText: string;
+  min: number;
+  max: number;
+  step?: number;
+  onChange(value: number): void;
+  /** Called once, when the finger lifts. */
+  onCommit?(value: number): void;
+}
+
+/** Runs left to right in both languages, like the scales and time axes that it sets. */
+export function Slider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  onChange,
+  onCommit,
+}: SliderProps) {
+  const { colors } = useTheme();
+  return (
+    <LeftToRight>
+      <NativeSlider
+        aria-label={label}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        onValueChange={onChange}
+        onSlidingComplete={onCommit}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+    </LeftToRight>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { useMeasuredWidth } from './useMeasuredWidth';
+import { useTextScale } from './useTextScale';
+
+const MIN_COLUMN_WIDTH = 68;
+
+interface TableProps {
+  /** The first row is the header. */
+  rows: readonly (readonly ReactNode[])[];
+}
+
+/** Where the columns do not fit, each row becomes a list of headers and values. */
+export function Table({ rows }: TableProps) {
+  const styles = useStyles();
+  const { width, onLayout } = useMeasuredWidth();
+  const textScale = useTextScale();
+  const [header = [], ...bodyRows] = rows;
+  const isStacked = width > 0 && width < header.length * MIN_COLUMN_WIDTH * textScale;
+
+  return (
+    <View role="table" onLayout={onLayout} style={styles.table}>
+      {(isStacked ? bodyRows : rows).map((row, rowIndex) => {
+        const isHeader = row === header;
+        return (
+          <View
+            key={rowIndex}
+            role="row"
+            style={[
+              styles.row,
+              !isStacked && styles.columns,
+              rowIndex > 0 && styles.divider,
+              isHeader && styles.header,
+            ]}
+          >
+            {row.map((cell, columnIndex) => (
+              <View
+                key={columnIndex}
+                role={isHeader ? 'columnheader' : 'cell'}
+                style={!isStacked && layout.fill}
+              >
+                {isStacked && (
+                  <AppText variant="micro" color="muted">
+                    {header[columnIndex]}
+                  </AppText>
+                )}
+                <AppText
+                  variant="caption"
+                  weight={isHeader || columnIndex === 0 ? 'semibold' : 'regular'}
+                  color={isHeader ? 'primary' : 'text'}
+                >
+                  {cell}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  table: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.md,
+  },
+  row: { gap: SPACING.sm, paddingHorizontal: 10, paddingVertical: SPACING.sm },
+  columns: { flexDirection: 'row' },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  header: { backgroundColor: colors.tint },
+}));

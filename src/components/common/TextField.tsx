@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/metrics';
+import { AppText } from './AppText';
+import { InputBox, type InputBoxProps } from './InputBox';
+
+export interface TextFieldProps extends InputBoxProps {
+  label: string;
+  /** Shown inside the field, after the text. */
+  unit?: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+export function TextField({ label, unit, hint, error, ...inputProps }: TextFieldProps) {
+  const caption = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">{label}</AppText>
+      <InputBox
+        aria-label={label}
+        isInvalid={error !== undefined}
+        trailing={
+          unit !== undefined && (
+            <AppText color="muted" isCompact>
+              {unit}
+            </AppText>
+          )
+        }
+        {...inputProps}
+      />
+      {caption !== undefined && (
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color={error === undefined ? 'muted' : 'danger'}
+        >
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});

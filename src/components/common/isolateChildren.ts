@@ -1,0 +1,28 @@
+import {
+  Children,
+  cloneElement,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { isolateLatinRuns } from '../../domain/text/isolateLatinRuns';
+
+function listStrings(children: ReactNode): string[] {
+  return Children.toArray(children).flatMap(child =>
+    isValidElement<PropsWithChildren>(child) ? listStrings(child.props.children) : String(child),
+  );
+}
+
+/** Replaces the strings of `children`, in order, consuming `replacements`. */
+function replaceStrings(children: ReactNode, replacements: string[]): ReactNode {
+  return Children.toArray(children).map(child =>
+    isValidElement<PropsWithChildren>(child)
+      ? cloneElement(child, undefined, replaceStrings(child.props.children, replacements))
+      : replacements.shift(),
+  );
+}
+
+/** Applies `isolateLatinRuns` to the text of `children` and of the spans nested in them. */
+export function isolateChildren(children: ReactNode): ReactNode {
+  return replaceStrings(children, isolateLatinRuns(listStrings(children)));
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useTheme } from '../../styles/theme';
+import { LanguageScope } from '../common/LanguageScope';
+import { useIsMotionReduced } from '../common/useIsMotionReduced';
+
+const ANIMATION_MS = 220;
+
+interface AppModalProps {
+  isVisible: boolean;
+  placement: 'bottom' | 'center';
+  onClose(): void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scrim, animation and direction that sheets and dialogs share. */
+export function AppModal({ isVisible, placement, onClose, style, children }: AppModalProps) {
+  const { colors } = useTheme();
+  const { language } = useLanguage();
+  const frame = useSafeAreaFrame();
+  const isSliding = !useIsMotionReduced() && placement === 'bottom';
+  return (
+    <Modal
+      isVisible={isVisible}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={ANIMATION_MS}
+      backdropColor={colors.scrim}
+      deviceHeight={frame.height}
+      deviceWidth={frame.width}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[placement]]}>
+        {/* A modal is a separate native root, which does not inherit the app's direction. */}
+        <LanguageScope language={language} onAccessibilityEscape={onClose} style={style}>
+          {children}
+        </LanguageScope>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+});

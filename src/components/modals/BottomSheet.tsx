@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { AppModal } from './AppModal';
+
+interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose(): void;
+  /** Icon buttons shown before the close button. */
+  actions?: ReactNode;
+  /** Stays in view below the scrolling children. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  actions,
+  footer,
+  children,
+}: BottomSheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const insetStyle = { marginTop: insets.top + SPACING.xl, paddingBottom: insets.bottom };
+  return (
+    <AppModal
+      isVisible={isVisible}
+      placement="bottom"
+      onClose={onClose}
+      style={[layout.contentWidth, styles.sheet, insetStyle]}
+    >
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="heading" isCompact style={styles.title}>
+          {title}
+        </AppText>
+        {actions}
+        <IconButton icon="close" color="muted" label={t('close')} onPress={onClose} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {Boolean(footer) && <View style={styles.content}>{footer}</View>}
+    </AppModal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flex: 1, paddingHorizontal: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+}));

@@ -1,0 +1,35 @@
+// Hermes has no Intl.PluralRules. Without it, i18next picks the wrong Arabic plural form.
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+import type { Language } from '../domain/language';
+import { NAMESPACES } from './namespaces';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['en'] };
+    keySeparator: false;
+  }
+}
+
+const translators: Partial<Record<Language, i18n>> = {};
+
+function createTranslator(language: Language): i18n {
+  const entries = Object.entries(NAMESPACES).map(([name, messages]) => [name, messages[language]]);
+  const translator = createInstance();
+  void translator.init({
+    lng: language,
+    resources: { [language]: Object.fromEntries(entries) },
+    defaultNS: 'common',
+    keySeparator: false,
+    initAsync: false,
+    // React Native renders strings as text, never as markup.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}
+
+/** Returns the i18next instance of `language`. Components use `useTranslation` instead. */
+export function getTranslator(language: Language): i18n {
+  return (translators[language] ??= createTranslator(language));
+}

@@ -1,0 +1,58 @@
+import { defineMessages } from '../defineMessages';
+
+export const aboutMessages = defineMessages({
+  en: {
+    title: 'About Rubban',
+    subtitle: 'Privacy, credits and licences',
+    version: 'Version {{version}}',
+    tagline: "Arabic for a ship's master. Free, for every cadet.",
+    'privacy.title': 'Privacy',
+    'privacy.text':
+      'Rubban has no account, adverts, tracking or analytics. Your progress, bookmarks and settings stay on this phone.',
+    'content.title': 'The content is model-written',
+    'content.text':
+      'AI models wrote the study wording, explanations, questions, books and Arabic, and checked them against published references. No maritime authority or examiner has reviewed them. Where they differ from the official text or your instructor, those come first.',
+    'purpose.title': 'Not for navigation',
+    'purpose.text':
+      'The tools are aids for study and for cross-checking. They do not replace official charts, publications, approved equipment or a proper look-out.',
+    credits: 'Credits',
+    'credit.rules.title': 'Collision rules',
+    'credit.rules.text':
+      'The study wording follows the International Regulations for Preventing Collisions at Sea, 1972, as amended (International Maritime Organization). The UK publishes the official text in Merchant Shipping Notice 1781.',
+    'credit.arabic.title': 'Arabic terms',
+    'credit.arabic.text':
+      "Core terms draw on the Arabic texts of Qatar's Al Meezan legal portal and the Saudi Transport General Authority. The other terms are model-chosen.",
+    'credit.signals.title': 'Flags and buoyage',
+    'credit.signals.text':
+      'Flags follow the International Code of Signals (US National Geospatial-Intelligence Agency, Pub. 102). Marks follow the IALA Maritime Buoyage System, as described by the Open Seamanship project and the British Sub-Aqua Club.',
+    licences: 'Licences',
+    licencesSubtitle: 'Open-source software and fonts',
+  },
+  ar: {
+    title: 'عن ربّان',
+    subtitle: 'الخصوصية والمصادر والتراخيص',
+    version: 'الإصدار {{version}}',
+    tagline: 'مجاني، لكل طالب بحري.',
+    'privacy.title': 'الخصوصية',
+    'privacy.text':
+      'ليس في ربّان حساب ولا إعلانات ولا تتبّع ولا تحليلات. يبقى تقدّمك ومحفوظاتك وإعداداتك على هذا الهاتف.',
+    'content.title': 'المحتوى مكتوب بنموذج ذكاء اصطناعي',
+    'content.text':
+      'كتبت نماذج ذكاء اصطناعي الصياغة الدراسية والشروح والأسئلة والكتب والنص العربي، وراجعتها على مراجع منشورة. لم تراجعها أي سلطة بحرية ولا أي ممتحن. وعند الاختلاف يُقدَّم النص الرسمي وما يقوله مدرّسك.',
+    'purpose.title': 'ليس للملاحة',
+    'purpose.text':
+      'الأدوات وسائل مساعدة للدراسة والتحقق، ولا تغني عن الخرائط والمنشورات الرسمية والأجهزة المعتمدة والمراقبة السليمة.',
+    credits: 'المصادر',
+    'credit.rules.title': 'قواعد منع التصادم',
+    'credit.rules.text':
+      'تتبع الصياغة الدراسية اللوائح الدولية لمنع التصادم في البحار لعام 1972 بصيغتها المعدّلة (المنظمة البحرية الدولية). تنشر المملكة المتحدة النص الرسمي في الإشعار MSN 1781.',
+    'credit.arabic.title': 'المصطلحات العربية',
+    'credit.arabic.text':
+      'تستند المصطلحات الأساسية إلى النصوص العربية في بوابة الميزان القانونية القطرية والهيئة العامة للنقل السعودية، وبقية المصطلحات من اختيار النموذج.',
+    'credit.signals.title': 'الأعلام والعوامات',
+    'credit.signals.text':
+      'تتبع الأعلام المدونة الدولية للإشارات (المنشور 102 للوكالة الأمريكية NGA). وتتبع العلامات نظام العوامات البحرية IALA كما يصفه مشروع Open Seamanship ونادي الغوص البريطاني BSAC.',
+    licences: 'التراخيص',
+    licencesSubtitle: 'البرمجيات والخطوط مفتوحة المصدر',
+  },
+});

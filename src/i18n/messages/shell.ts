@@ -1,0 +1,76 @@
+import { defineMessages } from '../defineMessages';
+
+export const shellMessages = defineMessages({
+  en: {
+    'tab.StudyTab': 'Study',
+    'tab.BooksTab': 'Books',
+    'tab.QuizTab': 'Quiz',
+    'tab.ToolsTab': 'Tools',
+    'tab.SettingsTab': 'Settings',
+    'welcome.tagline': 'Pass your collision-rules exam, then take it to the bridge.',
+    'welcome.learn.title': 'Learn every rule',
+    'welcome.learn.text': 'Explained, drawn, and set side by side in English and Arabic.',
+    'welcome.practise.title': 'Practise for the exam',
+    'welcome.practise.text': 'Mock exams, and drills that bring back what you missed.',
+    'welcome.offline.title': 'Free, offline and private',
+    'welcome.offline.text': 'No account, no adverts and no tracking.',
+    'welcome.start': 'Start studying',
+    'crash.title': 'This screen stopped working',
+    'crash.message': 'Your progress and settings are safe.',
+    'crash.restart': 'Back to Study',
+    'dataKind.settings': 'settings',
+    'dataKind.progress': 'study progress',
+    'dataKind.bookmarks': 'bookmarks',
+    'dataKind.passages': 'passages',
+    'dataKind.anchorWatch': 'anchor watch',
+    'dataKind.cache': 'saved forecasts',
+    'readFailure.title': 'Some saved data did not open: {{data}}',
+    'readFailure.corrupt':
+      'That part is damaged. A copy has been set aside on this phone, and everything else opened normally.',
+    'readFailure.newer_version':
+      'A newer version of Rubban saved it. It is untouched: update the app to open it. Until then, changes to that part are not saved.',
+    'readFailure.unreadable':
+      "The phone's storage could not be read. The data is untouched: restart the app to try again. Until then, changes to that part are not saved.",
+    'writeFailure.title': 'Your latest changes are not saved yet',
+    'writeFailure.unwritable':
+      'The phone refused to write them; its storage may be full. Free some space and keep Rubban open. It will keep trying.',
+    'writeFailure.too_large':
+      'One item has grown too large to store. Its earlier version is kept; shorten it to save it again.',
+  },
+  ar: {
+    'tab.StudyTab': 'الدراسة',
+    'tab.BooksTab': 'الكتب',
+    'tab.QuizTab': 'الاختبارات',
+    'tab.ToolsTab': 'الأدوات',
+    'tab.SettingsTab': 'الإعدادات',
+    'welcome.tagline': 'اجتز امتحان قواعد منع التصادم، ثم خذه معك إلى غرفة القيادة.',
+    'welcome.learn.title': 'تعلّم كل قاعدة',
+    'welcome.learn.text': 'مشروحة ومرسومة، بالعربية والإنجليزية جنبًا إلى جنب.',
+    'welcome.practise.title': 'تدرّب على الامتحان',
+    'welcome.practise.text': 'امتحانات تجريبية وتمارين تعيد عليك ما أخطأت فيه.',
+    'welcome.offline.title': 'مجاني وخاص ويعمل دون اتصال',
+    'welcome.offline.text': 'بلا حساب ولا إعلانات ولا تتبّع.',
+    'welcome.start': 'ابدأ الدراسة',
+    'crash.title': 'توقفت هذه الشاشة عن العمل',
+    'crash.message': 'تقدّمك وإعداداتك محفوظة.',
+    'crash.restart': 'العودة إلى الدراسة',
+    'dataKind.settings': 'الإعدادات',
+    'dataKind.progress': 'التقدّم الدراسي',
+    'dataKind.bookmarks': 'المحفوظات',
+    'dataKind.passages': 'الرحلات',
+    'dataKind.anchorWatch': 'مراقبة المخطاف',
+    'dataKind.cache': 'التوقعات المحفوظة',
+    'readFailure.title': 'تعذّر فتح بعض البيانات المحفوظة: {{data}}',
+    'readFailure.corrupt':
+      'هذا الجزء تالف. احتُفظ بنسخة منه على هذا الهاتف، وفُتح كل ما عداه كالمعتاد.',
+    'readFailure.newer_version':
+      'حفظه إصدار أحدث من ربّان، ولم يُمسّ. حدّث التطبيق لفتحه، وحتى ذلك الحين لن تُحفظ التغييرات على هذا الجزء.',
+    'readFailure.unreadable':
+      'تعذّرت قراءة ذاكرة الهاتف، ولم تُمسّ البيانات. أعد تشغيل التطبيق للمحاولة مجددًا، وحتى ذلك الحين لن تُحفظ التغييرات على هذا الجزء.',
+    'writeFailure.title': 'لم تُحفظ آخر تغييراتك بعد',
+    'writeFailure.unwritable':
+      'رفض الهاتف كتابتها، وقد تكون ذاكرته ممتلئة. أفرغ بعض المساحة وأبقِ ربّان مفتوحًا، وسيواصل المحاولة.',
+    'writeFailure.too_large':
+      'أصبح أحد العناصر أكبر من أن يُحفظ. نسخته السابقة باقية، فاختصره ليُحفظ من جديد.',
+  },
+});

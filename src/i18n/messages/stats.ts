@@ -1,0 +1,36 @@
+import { defineMessages } from '../defineMessages';
+
+export const statsMessages = defineMessages({
+  en: {
+    title: 'Stats',
+    subtitle: 'Kept on this phone only',
+    currentStreak: 'Current streak',
+    bestStreak: 'Best streak',
+    answers: 'Answers',
+    dayUnit_one: 'day',
+    dayUnit_other: 'days',
+    accuracy: 'Accuracy by category',
+    history: 'History',
+    noHistoryTitle: 'No finished quizzes yet',
+    noHistoryMessage: 'Finish a quiz or a mock exam and its score appears here.',
+    showEarlier: 'Show earlier quizzes',
+  },
+  ar: {
+    title: 'الإحصاءات',
+    subtitle: 'محفوظة على هذا الهاتف فقط',
+    currentStreak: 'السلسلة الحالية',
+    bestStreak: 'أطول سلسلة',
+    answers: 'الإجابات',
+    dayUnit_zero: 'يوم',
+    dayUnit_one: 'يوم',
+    dayUnit_two: 'يوم',
+    dayUnit_few: 'أيام',
+    dayUnit_many: 'يومًا',
+    dayUnit_other: 'يوم',
+    accuracy: 'الدقة حسب الفئة',
+    history: 'السجل',
+    noHistoryTitle: 'لم تُنهِ أي اختبار بعد',
+    noHistoryMessage: 'أنهِ اختبارًا أو امتحانًا تجريبيًا لتظهر نتيجته هنا.',
+    showEarlier: 'عرض اختبارات أقدم',
+  },
+});

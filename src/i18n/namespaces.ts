@@ -1,0 +1,23 @@
+import { aboutMessages } from './messages/about';
+import { commonMessages } from './messages/common';
+import { quizMessages } from './messages/quiz';
+import { rulesMessages } from './messages/rules';
+import { settingsMessages } from './messages/settings';
+import { shellMessages } from './messages/shell';
+import { statsMessages } from './messages/stats';
+import { studyMessages } from './messages/study';
+import { toolsMessages } from './messages/tools';
+import { unitsMessages } from './messages/units';
+
+export const NAMESPACES = {
+  about: aboutMessages,
+  common: commonMessages,
+  quiz: quizMessages,
+  rules: rulesMessages,
+  settings: settingsMessages,
+  shell: shellMessages,
+  stats: statsMessages,
+  study: studyMessages,
+  tools: toolsMessages,
+  units: unitsMessages,
+};

@@ -1,0 +1,22 @@
+import { createContext, use, useMemo } from 'react';
+import { getDirection, getLocalizedText, type Bilingual, type Language } from '../domain/language';
+
+export const LanguageContext = createContext<Language>('en');
+
+/** Changes the language of the whole app. */
+export const SetLanguageContext = createContext<((language: Language) => void) | null>(null);
+
+export function useLanguage() {
+  const language = use(LanguageContext);
+  return useMemo(
+    () => ({
+      language,
+      direction: getDirection(language),
+      isRtl: getDirection(language) === 'rtl',
+      /** `getText(rule, 'title')` returns `rule.titleEn` or `rule.titleAr`. */
+      getText: <Field extends string>(record: Bilingual<NoInfer<Field>>, field: Field) =>
+        getLocalizedText(record, field, language),
+    }),
+    [language],
+  );
+}
