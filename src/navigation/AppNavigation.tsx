@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useAppSelector } from '../hooks/useStore';
+import { useLanguage } from '../i18n/useLanguage';
+import { StorageAlerts } from '../screens/shared/StorageAlerts';
+import { FirstLaunchScreen } from '../screens/welcome/FirstLaunch/FirstLaunchScreen';
+import { useTheme } from '../styles/theme';
+import { TabBar } from './TabBar';
+import { TABS, type TabParams } from './tabs';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function AppNavigation() {
+  const { direction } = useLanguage();
+  const { colors } = useTheme();
+  const hasSeenWelcome = useAppSelector(state => state.settings.hasSeenWelcome);
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors],
+  );
+
+  return (
+    <StorageAlerts>
+      {hasSeenWelcome ? (
+        <NavigationContainer direction={direction} theme={navigationTheme}>
+          <Tabs.Navigator
+            screenOptions={{ headerShown: false }}
+            tabBar={props => <TabBar {...props} />}
+          >
+            {TABS.map(({ name, screens }) => (
+              <Tabs.Screen key={name} name={name}>
+                {() => <TabStack screens={screens} />}
+              </Tabs.Screen>
+            ))}
+          </Tabs.Navigator>
+        </NavigationContainer>
+      ) : (
+        <FirstLaunchScreen />
+      )}
+    </StorageAlerts>
+  );
+}

@@ -1,0 +1,38 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { LanguageScope } from '../components/common/LanguageScope';
+import type { Language } from '../domain/language';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { SetLanguageContext } from '../i18n/useLanguage';
+import { updateSettings } from '../store/settings/settingsSlice';
+import { COLORS_BY_THEME } from '../styles/colors';
+import { layout } from '../styles/layout';
+import { ThemeContext, type Theme } from '../styles/theme';
+
+/** Applies the language, theme and text size settings. */
+export function AppearanceProvider({ children }: { children: ReactNode }) {
+  const dispatch = useAppDispatch();
+  const { language, theme: preference, textScale } = useAppSelector(state => state.settings);
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const name = preference === 'system' ? systemThemeName : preference;
+
+  const theme = useMemo(
+    (): Theme => ({ name, colors: COLORS_BY_THEME[name], textScale }),
+    [name, textScale],
+  );
+  const setLanguage = useCallback(
+    (nextLanguage: Language) => dispatch(updateSettings({ language: nextLanguage })),
+    [dispatch],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <SetLanguageContext value={setLanguage}>
+        <StatusBar barStyle="light-content" />
+        <LanguageScope language={language} style={layout.fill}>
+          {children}
+        </LanguageScope>
+      </SetLanguageContext>
+    </ThemeContext>
+  );
+}

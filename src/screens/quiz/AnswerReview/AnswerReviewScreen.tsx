@@ -1,0 +1,64 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { questionCatalog } from '../../../catalog/questions';
+import { Pill } from '../../../components/common/Pill';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenList } from '../../../components/common/ScreenList';
+import type { Quiz, QuizItem } from '../../../domain/quiz/quiz';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+import { QuestionExplanation } from '../../shared/QuestionExplanation';
+import { QuestionView } from '../../shared/QuestionView';
+import { QuizGate } from '../shared/QuizGate';
+import { useQuizTitle } from '../shared/useQuizTitle';
+
+function WrongAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
+  const { t } = useTranslation('quiz');
+  const question = questionCatalog.getById(item.questionId);
+  const choice = item.answer?.choice ?? null;
+  return (
+    <View style={styles.item}>
+      <View style={layout.wrappedRow}>
+        <Pill
+          label={t('questionPosition', {
+            position: quiz.items.indexOf(item) + 1,
+            totalCount: quiz.items.length,
+          })}
+        />
+        <Pill tone="neutral" label={t(`category.${item.category}`)} />
+      </View>
+      <QuestionView
+        question={question}
+        optionOrder={item.optionOrder}
+        choice={choice}
+        correctIndex={question.correctIndex}
+      />
+      <QuestionExplanation question={question} choice={choice} />
+    </View>
+  );
+}
+
+function WrongAnswerList({ quiz }: { quiz: Quiz }) {
+  const { t } = useTranslation('quiz');
+  return (
+    <Screen title={t('wrongAnswers')} subtitle={useQuizTitle(quiz.config)} isScrollable={false}>
+      <ScreenList
+        data={quiz.items.filter(item => !item.answer?.isCorrect)}
+        keyExtractor={item => item.questionId}
+        renderItem={({ item }) => <WrongAnswer quiz={quiz} item={item} />}
+        initialNumToRender={3}
+      />
+    </Screen>
+  );
+}
+
+export function AnswerReviewScreen({ route }: StaticScreenProps<{ quizId: string }>) {
+  return (
+    <QuizGate quizId={route.params.quizId}>{quiz => <WrongAnswerList quiz={quiz} />}</QuizGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: SPACING.md, paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Icon } from '../../../components/common/Icon';
+import { Notice } from '../../../components/common/Notice';
+import { Touchable } from '../../../components/common/Touchable';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
+import { layout } from '../../../styles/layout';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+
+interface AnswerSheetProps {
+  quiz: Quiz;
+  isVisible: boolean;
+  onSelect(index: number): void;
+  onSubmit(): void;
+  onClose(): void;
+}
+
+/** Every question of an exam with its state, and the button that ends the exam. */
+export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: AnswerSheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('quiz');
+  const unansweredCount = quiz.items.length - countAnswers(quiz);
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('answerSheet')}
+      onClose={onClose}
+      footer={
+        <>
+          {unansweredCount > 0 && (
+            <Notice
+              tone="warning"
+              title={t('unansweredCount', { count: unansweredCount })}
+              message={t('unansweredWarning')}
+            />
+          )}
+          <Button
+            label={t('submitExam')}
+            variant={unansweredCount > 0 ? 'outline' : 'filled'}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      <View style={[layout.wrappedRow, layout.centered]}>
+        {quiz.items.map(({ questionId, answer, isFlagged }, index) => {
+          const label = t(answer ? 'cell.answered' : 'cell.unanswered', { position: index + 1 });
+          return (
+            <Touchable
+              key={questionId}
+              aria-label={isFlagged ? t('cell.flagged', { label }) : label}
+              onPress={() => onSelect(index)}
+              style={[
+                layout.centered,
+                styles.cell,
+                answer && styles.answered,
+                index === quiz.currentIndex && styles.current,
+              ]}
+            >
+              <AppText variant="label" color={answer ? 'onPrimary' : 'muted'} isCompact>
+                {index + 1}
+              </AppText>
+              {isFlagged && (
+                <View style={styles.flag}>
+                  <Icon name="flag" size={14} color="warning" />
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cell: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  answered: { backgroundColor: colors.primary },
+  current: { borderWidth: 2, borderColor: colors.accent },
+  flag: {
+    position: 'absolute',
+    top: 0,
+    end: -3,
+    padding: 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.warningTint,
+  },
+}));

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/common/Card';
+import { ScoreBar } from '../../../components/common/ScoreBar';
+import { Section } from '../../../components/common/Section';
+import { GOOD_ACCURACY, type CategoryScore, type Score } from '../../../domain/progress/score';
+import type { SectionResult } from '../../../domain/quiz/scoreQuiz';
+import { useLanguage } from '../../../i18n/useLanguage';
+
+interface ScoreBreakdownProps {
+  categoryScores: readonly CategoryScore[];
+  sectionResults: readonly SectionResult[];
+}
+
+function getBarValues({ correctCount, totalCount }: Score) {
+  return { valueText: `${correctCount}/${totalCount}`, fraction: correctCount / totalCount };
+}
+
+export function ScoreBreakdown({ categoryScores, sectionResults }: ScoreBreakdownProps) {
+  const { t } = useTranslation('quiz');
+  const { getText } = useLanguage();
+  const gradedSections = sectionResults.filter(({ section }) => section.passPercent !== undefined);
+  return (
+    <>
+      {gradedSections.length > 0 && (
+        <Section title={t('bySection')}>
+          <Card>
+            {gradedSections.map(({ section, shortfallCount, ...score }) => (
+              <ScoreBar
+                key={section.id}
+                label={getText(section, 'name')}
+                isGood={shortfallCount === 0}
+                caption={t(shortfallCount === 0 ? 'sectionPassed' : 'sectionFailed', {
+                  percent: section.passPercent ?? 0,
+                })}
+                {...getBarValues(score)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Section title={t('byCategory')}>
+        <Card>
+          {categoryScores.map(score => {
+            const values = getBarValues(score);
+            return (
+              <ScoreBar
+                key={score.category}
+                label={t(`category.${score.category}`)}
+                isGood={values.fraction >= GOOD_ACCURACY}
+                {...values}
+              />
+            );
+          })}
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/common/Card';
+import { ScoreBar } from '../../../components/common/ScoreBar';
+import { Section } from '../../../components/common/Section';
+import { computeAccuracy, GOOD_ACCURACY, type CategoryScore } from '../../../domain/progress/score';
+import { formatPercent } from '../../../domain/text/formatNumbers';
+
+export function CategoryAccuracy({ scores }: { scores: readonly CategoryScore[] }) {
+  const { t } = useTranslation(['stats', 'quiz']);
+  return (
+    <Section title={t('accuracy')}>
+      <Card>
+        {scores.map(score => {
+          const accuracy = computeAccuracy(score);
+          const fraction = accuracy ?? 0;
+          return (
+            <ScoreBar
+              key={score.category}
+              label={t(`quiz:category.${score.category}`)}
+              valueText={formatPercent(accuracy)}
+              fraction={fraction}
+              isGood={fraction >= GOOD_ACCURACY}
+            />
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import type { Quiz } from '../../../domain/quiz/quiz';
+import { useAppSelector } from '../../../hooks/useStore';
+
+interface QuizGateProps {
+  quizId: string;
+  children(quiz: Quiz): ReactNode;
+}
+
+/** Renders its children while the quiz exists. Another tab can reset or replace it. */
+export function QuizGate({ quizId, children }: QuizGateProps) {
+  const { t } = useTranslation(['quiz', 'shell']);
+  const quiz = useAppSelector(state => state.quizzes[quizId]);
+  if (quiz) return children(quiz);
+  return (
+    <Screen title={t('shell:tab.QuizTab')}>
+      <EmptyState icon="restart" title={t('missingTitle')} message={t('missingMessage')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Card } from '../../../components/common/Card';
+import { Disclosure } from '../../../components/common/Disclosure';
+import { Icon } from '../../../components/common/Icon';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { AppLogo } from '../../../components/diagrams/AppLogo';
+import { APP_VERSION } from '../../../config/appVersion';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { layout } from '../../../styles/layout';
+
+const STATEMENTS = [
+  { id: 'privacy', icon: 'shield-lock-outline' },
+  { id: 'content', icon: 'robot-outline' },
+  { id: 'purpose', icon: 'compass-outline' },
+] as const;
+
+const CREDIT_IDS = ['rules', 'arabic', 'signals'] as const;
+
+export function AboutScreen() {
+  const { t } = useTranslation(['about', 'common']);
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t('title')} subtitle={t('version', { version: APP_VERSION })}>
+      <View style={layout.row}>
+        <AppLogo size={72} />
+        <View style={layout.fill}>
+          <AppText variant="title">{t('common:appName')}</AppText>
+          <AppText color="muted">{t('tagline')}</AppText>
+        </View>
+      </View>
+      {STATEMENTS.map(({ id, icon }) => (
+        <Card key={id} style={layout.tightColumn}>
+          <View style={layout.tightRow}>
+            <Icon name={icon} color="primary" />
+            <AppText role="heading" variant="subheading" style={layout.fill}>
+              {t(`${id}.title`)}
+            </AppText>
+          </View>
+          <AppText>{t(`${id}.text`)}</AppText>
+        </Card>
+      ))}
+      <Section title={t('credits')}>
+        <ListGroup>
+          {CREDIT_IDS.map(id => (
+            <Disclosure key={id} title={t(`credit.${id}.title`)}>
+              <AppText>{t(`credit.${id}.text`)}</AppText>
+            </Disclosure>
+          ))}
+        </ListGroup>
+      </Section>
+      <ListGroup>
+        <ListRow
+          leading={<Badge icon="license" />}
+          title={t('licences')}
+          subtitle={t('licencesSubtitle')}
+          onPress={() => navigation.navigate('Licences')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Section } from '../../../components/common/Section';
+import { ChoiceRow } from '../../../components/modals/ChoiceRow';
+import { LANGUAGES } from '../../../domain/language';
+import { formatPercent } from '../../../domain/text/formatNumbers';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import {
+  TEXT_SCALES,
+  THEME_PREFERENCES,
+  updateSettings,
+} from '../../../store/settings/settingsSlice';
+
+export function AppearanceSection() {
+  const { t } = useTranslation('settings');
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(state => state.settings);
+  return (
+    <Section title={t('appearance')}>
+      <ListGroup>
+        <ChoiceRow
+          icon="translate"
+          title={t('language')}
+          options={LANGUAGES.map(value => ({ value, label: t(`language.${value}`) }))}
+          value={settings.language}
+          onChange={language => dispatch(updateSettings({ language }))}
+        />
+        <ChoiceRow
+          icon="theme-light-dark"
+          title={t('theme')}
+          options={THEME_PREFERENCES.map(value => ({
+            value,
+            label: t(`theme.${value}`),
+            description: t(`themeDescription.${value}`),
+          }))}
+          value={settings.theme}
+          onChange={theme => dispatch(updateSettings({ theme }))}
+        />
+        <ChoiceRow
+          icon="format-size"
+          title={t('textSize')}
+          options={TEXT_SCALES.map(value => ({ value, label: formatPercent(value) }))}
+          value={settings.textScale}
+          onChange={textScale => dispatch(updateSettings({ textScale }))}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

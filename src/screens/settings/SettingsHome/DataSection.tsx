@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Notice } from '../../../components/common/Notice';
+import { Section } from '../../../components/common/Section';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { resetProgress } from '../../../store/rootReducer';
+
+export function DataSection() {
+  const { t } = useTranslation('settings');
+  const dispatch = useAppDispatch();
+  const [resetStatus, setResetStatus] = useState<'idle' | 'confirming' | 'done'>('idle');
+  return (
+    <Section title={t('data')}>
+      <ListGroup>
+        <ListRow
+          leading={<Badge icon="restart" tone="danger" />}
+          title={t('reset')}
+          subtitle={t('resetSubtitle')}
+          onPress={() => setResetStatus('confirming')}
+        />
+      </ListGroup>
+      {resetStatus === 'done' && <Notice tone="success" title={t('resetDone')} />}
+      <ConfirmDialog
+        isVisible={resetStatus === 'confirming'}
+        isDestructive
+        icon="restart"
+        title={t('resetTitle')}
+        message={t('resetMessage')}
+        confirmLabel={t('resetConfirm')}
+        onConfirm={() => {
+          dispatch(resetProgress());
+          setResetStatus('done');
+        }}
+        onCancel={() => setResetStatus('idle')}
+      />
+    </Section>
+  );
+}

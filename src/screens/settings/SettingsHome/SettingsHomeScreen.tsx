@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
+import { UnitsSection } from './UnitsSection';
+
+export function SettingsHomeScreen() {
+  const { t } = useTranslation(['settings', 'about', 'shell']);
+  const navigation = useAppNavigation();
+  return (
+    <Screen isTabHome title={t('shell:tab.SettingsTab')} subtitle={t('subtitle')}>
+      <AppearanceSection />
+      <UnitsSection />
+      <DataSection />
+      <ListGroup>
+        <ListRow
+          leading={<Badge icon="information-outline" />}
+          title={t('about:title')}
+          subtitle={t('about:subtitle')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../../components/common/Icon';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Section } from '../../../components/common/Section';
+import { ChoiceRow } from '../../../components/modals/ChoiceRow';
+import {
+  QUANTITIES,
+  unitPreferencesSchema,
+  type Quantity,
+} from '../../../domain/units/unitPreferences';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { updateSettings } from '../../../store/settings/settingsSlice';
+
+const QUANTITY_ICONS: Record<Quantity, IconName> = {
+  speed: 'speedometer',
+  distance: 'map-marker-distance',
+  depth: 'waves-arrow-up',
+  pressure: 'gauge',
+};
+
+export function UnitsSection() {
+  const { t } = useTranslation('units');
+  const dispatch = useAppDispatch();
+  const units = useAppSelector(state => state.settings.units);
+  return (
+    <Section title={t('title')}>
+      <ListGroup>
+        {QUANTITIES.map(quantity => (
+          <ChoiceRow
+            key={quantity}
+            icon={QUANTITY_ICONS[quantity]}
+            title={t(`quantity.${quantity}`)}
+            options={unitPreferencesSchema.shape[quantity].options.map(value => ({
+              value,
+              label: t(`name.${value}`),
+            }))}
+            value={units[quantity]}
+            onChange={unit => dispatch(updateSettings({ units: { ...units, [quantity]: unit } }))}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

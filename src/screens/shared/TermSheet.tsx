@@ -1,0 +1,40 @@
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { LanguageScope } from '../../components/common/LanguageScope';
+import { BottomSheet } from '../../components/modals/BottomSheet';
+import type { GlossaryTerm } from '../../domain/glossary/glossaryTerm';
+import { getLocalizedText, getOtherLanguage } from '../../domain/language';
+import { useLanguage } from '../../i18n/useLanguage';
+import { BookmarkButton } from './BookmarkButton';
+import { CitationLink } from './CitationLink';
+
+interface TermSheetProps {
+  term: GlossaryTerm;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** A glossary term's definition in both languages. */
+export function TermSheet({ term, isVisible, onClose }: TermSheetProps) {
+  const { language, getText } = useLanguage();
+  const otherLanguage = getOtherLanguage(language);
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={getText(term, 'term')}
+      actions={<BookmarkButton item={{ type: 'term', id: term.id }} color="primary" />}
+      onClose={onClose}
+    >
+      <AppText variant="reading">{getText(term, 'definition')}</AppText>
+      <Card>
+        <LanguageScope language={otherLanguage}>
+          <AppText variant="subheading" color="primary">
+            {getLocalizedText(term, 'term', otherLanguage)}
+          </AppText>
+          <AppText>{getLocalizedText(term, 'definition', otherLanguage)}</AppText>
+        </LanguageScope>
+      </Card>
+      {term.citation !== undefined && <CitationLink citation={term.citation} onOpen={onClose} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { glossaryCatalog } from '../../../catalog/glossary';
+import { NoMatches } from '../../../components/common/NoMatches';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenList } from '../../../components/common/ScreenList';
+import { SearchField } from '../../../components/common/SearchField';
+import { searchGlossary, sortGlossary } from '../../../domain/glossary/searchGlossary';
+import { useSheetItem } from '../../../hooks/useSheetItem';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { TermSheet } from '../../shared/TermSheet';
+import { TermCard } from './TermCard';
+
+export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string } | undefined>) {
+  const { t } = useTranslation('study');
+  const { language } = useLanguage();
+  const [query, setQuery] = useState('');
+  const termSheet = useSheetItem(route.params && glossaryCatalog.getById(route.params.termId));
+  const allTerms = useMemo(() => sortGlossary(glossaryCatalog.listAll(), language), [language]);
+  const terms = useMemo(() => searchGlossary(allTerms, query), [allTerms, query]);
+
+  return (
+    <Screen
+      title={t('glossary')}
+      subtitle={t('termCount', { count: terms.length })}
+      headerContent={
+        <SearchField label={t('searchGlossary')} value={query} onChangeText={setQuery} />
+      }
+      isScrollable={false}
+    >
+      <ScreenList
+        data={terms}
+        renderItem={({ item }) => (
+          <TermCard term={item} query={query} onPress={() => termSheet.open(item)} />
+        )}
+        ListEmptyComponent={NoMatches}
+      />
+      {termSheet.item && (
+        <TermSheet
+          term={termSheet.item}
+          isVisible={termSheet.isVisible}
+          onClose={termSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

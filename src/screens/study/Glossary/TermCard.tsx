@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { HighlightedText } from '../../../components/common/HighlightedText';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { Touchable } from '../../../components/common/Touchable';
+import type { GlossaryTerm } from '../../../domain/glossary/glossaryTerm';
+import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
+import { findTextMatches } from '../../../domain/text/findTextMatches';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+
+interface TermCardProps {
+  term: GlossaryTerm;
+  query: string;
+  onPress(): void;
+}
+
+export function TermCard({ term, query, onPress }: TermCardProps) {
+  const { language, getText } = useLanguage();
+  const otherLanguage = getOtherLanguage(language);
+  const getTextProps = (text: string) => ({ text, matches: findTextMatches(text, query) });
+  return (
+    <Touchable onPress={onPress}>
+      <Card style={styles.card}>
+        <View style={layout.row}>
+          <HighlightedText
+            variant="subheading"
+            style={layout.fill}
+            {...getTextProps(getText(term, 'term'))}
+          />
+          <LanguageScope language={otherLanguage} style={layout.fill}>
+            <HighlightedText
+              variant="subheading"
+              color="primary"
+              {...getTextProps(getLocalizedText(term, 'term', otherLanguage))}
+            />
+          </LanguageScope>
+        </View>
+        <HighlightedText
+          variant="caption"
+          color="muted"
+          {...getTextProps(getText(term, 'definition'))}
+        />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.md },
+});

@@ -1,0 +1,76 @@
+import { View, type LayoutChangeEvent } from 'react-native';
+import { LANGUAGES } from '../../../domain/language';
+import { isWithinLabel } from '../../../domain/rules/paragraphLabels';
+import type { Rule } from '../../../domain/rules/rule';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+import { BilingualParagraph } from './BilingualParagraph';
+import { HangingParagraph } from './HangingParagraph';
+import { WordingCredit } from './WordingCredit';
+
+/** `bilingual` uses the official wording in each language that has one. */
+export type TextView = 'official' | 'study' | 'bilingual';
+
+interface RuleTextProps {
+  rule: Rule;
+  view: TextView;
+  /** This paragraph and its sub-paragraphs are highlighted. */
+  citedLabel?: string;
+  onCitedParagraphLayout(y: number): void;
+}
+
+export function RuleText({ rule, view, citedLabel, onCitedParagraphLayout }: RuleTextProps) {
+  const styles = useStyles();
+  const { language } = useLanguage();
+  const prefersOfficial = view !== 'study';
+  const citedParagraphs = rule.paragraphs.filter(
+    ({ label }) => citedLabel && isWithinLabel(label, citedLabel),
+  );
+  const reportLayout = (event: LayoutChangeEvent) =>
+    onCitedParagraphLayout(event.nativeEvent.layout.y);
+
+  return (
+    <>
+      <View>
+        {(view === 'bilingual' ? LANGUAGES : [language]).map(textLanguage => (
+          <WordingCredit
+            key={textLanguage}
+            textLanguage={textLanguage}
+            prefersOfficial={prefersOfficial}
+          />
+        ))}
+      </View>
+      {rule.paragraphs.map((paragraph, index) => {
+        const paragraphProps = { rule, paragraph, prefersOfficial };
+        return (
+          <View
+            key={`${rule.id} ${paragraph.label}`}
+            onLayout={paragraph === citedParagraphs[0] ? reportLayout : undefined}
+            style={citedParagraphs.includes(paragraph) && styles.cited}
+          >
+            {view === 'bilingual' ? (
+              <BilingualParagraph {...paragraphProps} />
+            ) : (
+              <HangingParagraph
+                {...paragraphProps}
+                previousLabel={rule.paragraphs[index - 1]?.label ?? ''}
+              />
+            )}
+          </View>
+        );
+      })}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cited: {
+    marginHorizontal: -SPACING.sm,
+    marginVertical: -SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.warningTint,
+  },
+}));

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import type { IconName } from '../../../components/common/Icon';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import type { StudyItem, StudyItemType } from '../../../domain/studyItem';
+import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { CATEGORY_ICONS } from '../../shared/categoryIcons';
+
+export const STUDY_ITEM_ICONS: Record<StudyItemType, IconName> = {
+  rule: CATEGORY_ICONS.general,
+  term: 'translate',
+  vessel: CATEGORY_ICONS.lights,
+  shape: 'shape-outline',
+  signal: CATEGORY_ICONS.sounds,
+  buoy: CATEGORY_ICONS.buoyage,
+  flag: CATEGORY_ICONS.flags,
+  distress: CATEGORY_ICONS.distress,
+  chapter: 'bookshelf',
+};
+
+interface StudyItemRowProps {
+  item: StudyItem;
+  anchor?: string;
+  /** Replaces the name of the item's type. */
+  children?: ReactNode;
+}
+
+export function StudyItemRow({ item, anchor, children }: StudyItemRowProps) {
+  const { t } = useTranslation('study');
+  const { getText } = useLanguage();
+  const openStudyItem = useOpenStudyItem();
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<Badge icon={STUDY_ITEM_ICONS[item.type]} />}
+        title={getText(item, 'title')}
+        subtitle={children ? undefined : t(`itemType.${item.type}`)}
+        onPress={() => openStudyItem(item, anchor)}
+      >
+        {children}
+      </ListRow>
+    </ListGroup>
+  );
+}
