@@ -1,0 +1,56 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { removeDirectionalControls } from '../../src/domain/text/digits';
+import { openAppStore } from '../../src/store/openAppStore';
+import { updateSettings } from '../../src/store/settings/settingsSlice';
+import { createTestServices } from './createTestServices';
+
+const TRANSITION_MS = 600;
+
+/** Advances the fake clock that every screen test runs on. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the app as it starts, with whatever `services.storage` holds. */
+export async function renderApp(services) {
+  render(<App services={services} />);
+  await advanceTime(TRANSITION_MS);
+  return { services, store: await openAppStore(services) };
+}
+
+/** Renders the app on the Study tab, past the welcome page. */
+export async function launchApp(serviceOverrides = {}) {
+  const services = createTestServices(serviceOverrides);
+  (await openAppStore(services)).dispatch(updateSettings({ hasSeenWelcome: true }));
+  return renderApp(services);
+}
+
+/** Kills the app and starts it again, with only its storage carried over. */
+export function restartApp({ services }, serviceOverrides = {}) {
+  screen.unmount();
+  jest.clearAllTimers();
+  return renderApp(createTestServices({ storage: services.storage, ...serviceOverrides }));
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime(TRANSITION_MS);
+}
+
+export function pressButton(name) {
+  return pressElement(screen.getByRole('button', { name }));
+}
+
+export function pressRadio(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export function openTab(name) {
+  return pressElement(screen.getByRole('tab', { name }));
+}
+
+/** Finds text while ignoring the direction marks that the app adds in Arabic. */
+export function getByArabicText(text) {
+  return screen.getByText(text, { normalizer: removeDirectionalControls });
+}

@@ -1,0 +1,24 @@
+import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
+import { createFakeStorage } from '../../dev/standIns/fakeStorage';
+import { createTestAudio } from './createTestAudio';
+
+/** Returns a phone with empty storage, set to English, in a build that has no server. */
+export function createTestServices(overrides = {}) {
+  return {
+    audio: createTestAudio(),
+    files: {
+      shareTextFile: jest.fn(async () => {}),
+      pickTextFile: jest.fn(async () => ({ status: 'cancelled' })),
+    },
+    haptics: { playFeedback: jest.fn() },
+    keepAwake: { setEnabled: jest.fn() },
+    locale: { getLanguageCodes: () => ['en'] },
+    network: createFakeNetwork(),
+    server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
+    storage: createFakeStorage(),
+    // The test renderer shows these as host elements with their props.
+    DateTimePicker: 'DateTimePicker',
+    Gradient: 'Gradient',
+    ...overrides,
+  };
+}

@@ -1,0 +1,3 @@
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 8, 8) });
+});

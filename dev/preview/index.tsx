@@ -1,0 +1,31 @@
+import { createRoot } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
+import type { AppStore } from '../../src/store/createAppStore';
+import { openAppStore } from '../../src/store/openAppStore';
+import { PreviewControls } from '../controls/PreviewControls';
+import { createPreviewServices, type PreviewServices } from './createPreviewServices';
+import { loadFonts } from './loadFonts';
+import { PreviewRoot } from './PreviewRoot';
+
+declare global {
+  interface Window {
+    /** The end-to-end tests' handle on the stand-ins and the store. */
+    preview: { services: PreviewServices; store: AppStore };
+  }
+}
+
+async function startPreview(): Promise<void> {
+  const services = createPreviewServices();
+  const [store] = await Promise.all([openAppStore(services), loadFonts()]);
+  window.preview = { services, store };
+
+  AppRegistry.registerComponent('Preview', () => () => (
+    <PreviewRoot services={services} store={store} />
+  ));
+  AppRegistry.runApplication('Preview', { rootTag: document.getElementById('root') });
+
+  const controlsElement = window.parent.document.getElementById('controls');
+  if (controlsElement) createRoot(controlsElement).render(<PreviewControls services={services} />);
+}
+
+void startPreview();

@@ -1,0 +1,25 @@
+import type { FileExchange } from '../../src/services/files/FileExchange';
+
+function pickFile(): Promise<File | undefined> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.onchange = () => resolve(input.files?.[0]);
+    input.oncancel = () => resolve(undefined);
+    input.click();
+  });
+}
+
+/** Downloads a shared file, and picks with the browser's file dialog. */
+export const browserFiles: FileExchange = {
+  async shareTextFile(file, mimeType) {
+    const href = URL.createObjectURL(new Blob([file.text], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: file.name }).click();
+    URL.revokeObjectURL(href);
+  },
+  async pickTextFile(maxSizeBytes) {
+    const file = await pickFile();
+    if (!file) return { status: 'cancelled' };
+    if (file.size > maxSizeBytes) return { status: 'too_large' };
+    return { status: 'picked', file: { name: file.name, text: await file.text() } };
+  },
+};

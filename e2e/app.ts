@@ -1,0 +1,33 @@
+export async function dispatchAction(page, action) {
+  await page.evaluate(value => window.preview.store.dispatch(value), action);
+}
+
+export async function updateSettings(page, settings) {
+  await dispatchAction(page, { type: 'settings/updateSettings', payload: settings });
+}
+
+/** Opens the app on the Study tab, past the welcome page. */
+export async function openApp(page) {
+  await page.goto('/app');
+  await page.waitForFunction(() => window.preview);
+  await updateSettings(page, { hasSeenWelcome: true });
+  await page.getByRole('tablist').waitFor();
+}
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Presses the first button whose name contains `name`. */
+export async function pressButton(page, name) {
+  await page.getByRole('button', { name }).first().click();
+}
+
+/** Finds text on the screen in front. Covered screens stay in the document. */
+export function getShownText(page, text) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).first();
+}
+
+export function getAnswerOptions(page) {
+  return page.getByRole('radiogroup', { name: /^(Answers|الإجابات)$/ }).getByRole('radio');
+}

@@ -1,0 +1,35 @@
+import { updateSettings } from '../app';
+
+const SETTLE_DELAY_MS = 450;
+const PHONE = { width: 390, height: 844, theme: 'light', textScale: 1 };
+const VARIANTS = {
+  phone: PHONE,
+  dark: { ...PHONE, width: 430, height: 932, theme: 'dark' },
+  night: { ...PHONE, width: 320, height: 640, theme: 'night' },
+  'large-text': { ...PHONE, textScale: 2 },
+  tablet: { ...PHONE, width: 820, height: 1180 },
+};
+
+/** SCREENSHOT_VARIANTS is a comma-separated list of variant names, or "all". */
+function listVariantNames() {
+  const setting = process.env.SCREENSHOT_VARIANTS ?? 'phone';
+  return setting === 'all' ? Object.keys(VARIANTS) : setting.split(',');
+}
+
+async function applyVariant(page, { width, height, ...settings }, language) {
+  await page.setViewportSize({ width, height });
+  await updateSettings(page, { ...settings, language });
+}
+
+/** Saves screenshots/<variant>/<name>.<language>.png, and leaves the app in English. */
+export async function captureScreen(page, name) {
+  for (const variantName of listVariantNames()) {
+    if (!(variantName in VARIANTS)) throw new Error(`Unknown screenshot variant "${variantName}"`);
+    for (const language of ['en', 'ar']) {
+      await applyVariant(page, VARIANTS[variantName], language);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${variantName}/${name}.${language}.png` });
+    }
+  }
+  await applyVariant(page, PHONE, 'en');
+}

@@ -1,0 +1,31 @@
+import { openApp, openTab, pressButton } from '../app';
+import { test } from '../fixtures';
+import { captureScreen } from './captureScreen';
+
+test('welcome', async ({ page }) => {
+  await page.goto('/app');
+  await page.getByRole('button', { name: 'Start studying' }).waitFor();
+  await captureScreen(page, 'welcome');
+});
+
+test('settings', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await pressButton(page, 'Theme');
+  await captureScreen(page, 'settings-theme');
+  await pressButton(page, /^Close$/);
+  await pressButton(page, 'Reset progress');
+  await captureScreen(page, 'settings-reset');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'About Rubban');
+  await captureScreen(page, 'settings-about');
+  await pressButton(page, 'Open-source software');
+  await captureScreen(page, 'settings-licences');
+});
+
+test('damaged storage', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('bookmarks', '{'));
+  await openApp(page);
+  await captureScreen(page, 'storage-damaged');
+});
