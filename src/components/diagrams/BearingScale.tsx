@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { G, Path, Text } from 'react-native-svg';
+import { createRange } from '../../domain/arrays';
+import { padNumber } from '../../domain/text/formatNumbers';
+import { FONT_FAMILIES } from '../../styles/typography';
+import { getPolarPoint, type Point } from './polarGeometry';
+
+const TICK_STEP_DEG = 5;
+const MAJOR_TICK_STEP_DEG = 30;
+const MINOR_TICK_LENGTH = 3;
+const MAJOR_TICK_LENGTH = 7;
+const LABEL_OFFSET = 19;
+const LABEL_FONT_SIZE = 10;
+/** Half the height of a digit: moves the baseline so that the label is centred on its point. */
+const LABEL_BASELINE_SHIFT = 3.5;
+
+interface BearingScaleProps {
+  center: Point;
+  /** Ticks start here and run outwards. With its labels, the scale extends 30 units further. */
+  radius: number;
+  color: string;
+  labelStepDeg?: number;
+  /** The bearing drawn straight up. */
+  upBearingDeg?: number;
+}
+
+function listBearings(stepDeg: number): number[] {
+  return createRange(360 / stepDeg).map(index => index * stepDeg);
+}
+
+/** Ticks and three-figure labels around a circle, as an SVG group. */
+export const BearingScale = memo(function BearingScale({
+  center,
+  radius,
+  color,
+  labelStepDeg = 90,
+  upBearingDeg = 0,
+}: BearingScaleProps) {
+  const getPoint = (offset: number, bearingDeg: number) =>
+    getPolarPoint(center, radius + offset, bearingDeg - upBearingDeg);
+  const tickPaths = listBearings(TICK_STEP_DEG).map(bearingDeg => {
+    const length = bearingDeg % MAJOR_TICK_STEP_DEG === 0 ? MAJOR_TICK_LENGTH : MINOR_TICK_LENGTH;
+    const start = getPoint(0, bearingDeg);
+    const end = getPoint(length, bearingDeg);
+    return `M${start.x.toFixed(1)} ${start.y.toFixed(1)}L${end.x.toFixed(1)} ${end.y.toFixed(1)}`;
+  });
+  return (
+    <G>
+      <Path d={tickPaths.join('')} stroke={color} strokeOpacity={0.7} />
+      {listBearings(labelStepDeg).map(bearingDeg => {
+        const { x, y } = getPoint(LABEL_OFFSET, bearingDeg);
+        return (
+          <Text
+            key={bearingDeg}
+            x={x}
+            y={y + LABEL_BASELINE_SHIFT}
+            fill={color}
+            fontFamily={FONT_FAMILIES.regular}
+            fontSize={LABEL_FONT_SIZE}
+            textAnchor="middle"
+          >
+            {padNumber(bearingDeg, 3)}
+          </Text>
+        );
+      })}
+    </G>
+  );
+});
