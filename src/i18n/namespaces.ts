@@ -1,5 +1,6 @@
 import { aboutMessages } from './messages/about';
 import { commonMessages } from './messages/common';
+import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { rulesMessages } from './messages/rules';
 import { settingsMessages } from './messages/settings';
@@ -12,6 +13,7 @@ import { unitsMessages } from './messages/units';
 export const NAMESPACES = {
   about: aboutMessages,
   common: commonMessages,
+  ports: portsMessages,
   quiz: quizMessages,
   rules: rulesMessages,
   settings: settingsMessages,

@@ -1,0 +1,91 @@
+// dayjs's timezone plugin parses the output of toLocaleString, which fails on Hermes. Offsets come
+// from Intl.DateTimeFormat instead. `timeZone` is an IANA name, and `date` is YYYY-MM-DD.
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import { padNumber } from './text/formatNumbers';
+import { DAY_MS, MINUTE_MS } from './time';
+
+dayjs.extend(utc);
+
+/** `endMs` is exclusive. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+const formattersByZone: Record<string, Intl.DateTimeFormat> = {};
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  return (formattersByZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  }));
+}
+
+/** Returns the offset of `timeZone` from UTC at `timeMs`. East is positive. */
+export function getZoneOffsetMinutes(timeMs: number, timeZone: string): number {
+  const parts = getFormatter(timeZone).formatToParts(timeMs);
+  const getPart = (type: string) => Number(parts.find(part => part.type === type)?.value);
+  const wallClockMs = Date.UTC(
+    getPart('year'),
+    getPart('month') - 1,
+    getPart('day'),
+    // Some engines format the first hour of a date as 24.
+    getPart('hour') % 24,
+    getPart('minute'),
+  );
+  return wallClockMs / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+}
+
+/**
+ * Returns a dayjs whose fields show `timeMs` at a fixed offset. Use it only for formatting: its
+ * instant is shifted, because dayjs's `utcOffset` is an hour out near the device's own DST changes.
+ */
+export function getOffsetWallClock(timeMs: number, offsetMinutes: number): Dayjs {
+  return dayjs.utc(timeMs + offsetMinutes * MINUTE_MS);
+}
+
+/** Returns a dayjs whose fields show `timeMs` in `timeZone`, for `formatDate`. */
+export function getZoneWallClock(timeMs: number, timeZone: string): Dayjs {
+  return getOffsetWallClock(timeMs, getZoneOffsetMinutes(timeMs, timeZone));
+}
+
+/** Returns the calendar date of `timeMs` in `timeZone`. */
+export function getZoneDate(timeMs: number, timeZone: string): string {
+  return getZoneWallClock(timeMs, timeZone).format('YYYY-MM-DD');
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Tries the offsets before and after midnight, because a DST change can skip or repeat it. */
+function findDateStartMs(date: string, timeZone: string): number {
+  const utcMidnightMs = Date.parse(date);
+  const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
+    .map(timeMs => utcMidnightMs - getZoneOffsetMinutes(timeMs, timeZone) * MINUTE_MS)
+    .filter(timeMs => getZoneDate(timeMs, timeZone) >= date);
+  return Math.min(...candidatesMs);
+}
+
+/** Returns the span of `date` in `timeZone`, which is 23 or 25 hours at a DST change. */
+export function getZoneDateBounds(date: string, timeZone: string): TimeRange {
+  return {
+    startMs: findDateStartMs(date, timeZone),
+    endMs: findDateStartMs(addDaysToDate(date, 1), timeZone),
+  };
+}
+
+/** Formats as "UTC", "UTC+4", "UTC+3:30" or "UTC−5". */
+export function formatUtcOffset(offsetMinutes: number): string {
+  if (offsetMinutes === 0) return 'UTC';
+  const sign = offsetMinutes < 0 ? '−' : '+';
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  return minutes === 0 ? `UTC${sign}${hours}` : `UTC${sign}${hours}:${padNumber(minutes, 2)}`;
+}
