@@ -1,0 +1,27 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { parseSettings, settingsSchema } from '../../server/settings';
+
+test('by default the server listens on loopback and trusts no proxy', () => {
+  expect(parseSettings({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, TRUSTED_PROXIES: [] });
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['HOST', 'http://localhost'],
+  ['TRUSTED_PROXIES', '127.0.0.1, true'],
+  ['MAX_CHALLENGES', '0'],
+])('%s=%s is refused by name', (name, value) => {
+  expect(() => parseSettings({ [name]: value })).toThrow(`variable ${name}:`);
+});
+
+test('.env.example holds the defaults', () => {
+  const environment = parseEnv(readFileSync('.env.example', 'utf8'));
+  expect(parseSettings(environment)).toEqual(parseSettings({}));
+});
+
+test.each(['.env.example', 'docs/server.md'])('%s lists every setting', filePath => {
+  const text = readFileSync(filePath, 'utf8');
+  expect(Object.keys(settingsSchema.shape).filter(name => !text.includes(name))).toEqual([]);
+});

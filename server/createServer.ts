@@ -1,0 +1,31 @@
+import { fastify, LogController, type FastifyInstance } from 'fastify';
+import { SECOND_MS } from '../src/domain/time';
+import type { Clock } from './clock';
+import type { Settings } from './settings';
+import { registerSocketRoute } from './sockets/registerSocketRoute';
+import type { Sources } from './sources';
+
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+export interface ServerOptions {
+  settings: Settings;
+  sources: Sources;
+  clock: Clock;
+}
+
+/** Returns a server that is not yet listening. */
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { settings, clock } = options;
+  const server = fastify({
+    // A request carries the client's address, and its URL can carry a position.
+    logger: { level: settings.LOG_LEVEL, redact: { paths: ['req'], remove: true } },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  server.server.maxConnections = settings.MAX_CONNECTIONS;
+
+  await registerSocketRoute(server, clock, []);
+  server.get('/health', () => ({ status: 'ok' }));
+  return server;
+}
