@@ -1,5 +1,6 @@
 import { aboutMessages } from './messages/about';
 import { commonMessages } from './messages/common';
+import { fieldsMessages } from './messages/fields';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { rulesMessages } from './messages/rules';
@@ -13,6 +14,7 @@ import { unitsMessages } from './messages/units';
 export const NAMESPACES = {
   about: aboutMessages,
   common: commonMessages,
+  fields: fieldsMessages,
   ports: portsMessages,
   quiz: quizMessages,
   rules: rulesMessages,

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { parseBoundedQuantity, type QuantityLimits } from '../../domain/text/parseBoundedQuantity';
+import { ValidatedField, type FieldProps } from './ValidatedField';
+
+/** The numeric keypads of iOS have no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const NUMBER_PREFIX_PATTERN = /^[+−-]?[.,٫]?$/;
+
+/** A number field. Read its value with `parseBoundedQuantity` and the same limits. */
+export function QuantityField({
+  min = -Infinity,
+  max = Infinity,
+  ...fieldProps
+}: FieldProps & QuantityLimits) {
+  const { t } = useTranslation('fields');
+  const result = parseBoundedQuantity(fieldProps.value, { min, max });
+  const errorCode = result.ok ? undefined : result.errorCode;
+  const isOutOfRange = errorCode === 'below_min' || errorCode === 'above_max';
+  const messageKey = isOutOfRange && Number.isFinite(max - min) ? 'range' : errorCode;
+  return (
+    <ValidatedField
+      keyboardType={min >= 0 ? 'decimal-pad' : SIGNED_KEYBOARD_TYPE}
+      parseError={messageKey && t(`quantity.${messageKey}`, { min, max })}
+      isIncomplete={errorCode === 'below_min' || NUMBER_PREFIX_PATTERN.test(fieldProps.value)}
+      {...fieldProps}
+    />
+  );
+}

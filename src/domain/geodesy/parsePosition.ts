@@ -1,0 +1,74 @@
+import type { ParseResult } from '../parseResult';
+import {
+  evaluateCoordinate,
+  matchCoordinate,
+  type CoordinateErrorCode,
+  type CoordinateNotation,
+} from './coordinateNotation';
+import { normalizePositionText } from './normalizePositionText';
+import type { Position } from './position';
+
+export type PositionErrorCode =
+  CoordinateErrorCode | 'empty' | 'unrecognized' | 'ambiguous' | 'missing_hemisphere';
+
+type CoordinatePair = [CoordinateNotation, CoordinateNotation];
+
+const MAX_TEXT_LENGTH = 200;
+/** A separator, or the empty string on either side of a letter. */
+const SPLIT_POINT = /[ ,;]+|(?=[A-Z])|(?<=[A-Z])/g;
+/** A geo: URI, or the pin of a shared map link. */
+const LINK_PATTERN = /(?:^\s*geo:|[?&](?:q|ll|query)=)(-?[\d.]+)(?:,|%2C)(-?[\d.]+)(?![\d.]*\?q=)/i;
+
+/** Returns each way of cutting `text` into two coordinates. A comma can be decimal or a separator. */
+function listCoordinatePairs(text: string): CoordinatePair[] {
+  return [...text.matchAll(SPLIT_POINT)].flatMap<CoordinatePair>(({ 0: separator, index }) => {
+    const first = matchCoordinate(text.slice(0, index));
+    const second = first && matchCoordinate(text.slice(index + separator.length));
+    return first && second ? [[first, second]] : [];
+  });
+}
+
+/** Bare numbers must divide equally: "26 34 56 15" is two and two, not one and three. */
+function isPairDelimited([first, second]: CoordinatePair): boolean {
+  return (
+    first.components.length === second.components.length ||
+    first.namedAxes.length + second.namedAxes.length > 0 ||
+    (first.hasDegreeSymbol && second.hasDegreeSymbol)
+  );
+}
+
+function evaluatePair([first, second]: CoordinatePair): ParseResult<Position, PositionErrorCode> {
+  const isLongitudeFirst = first.namedAxes.includes('lon');
+  const latitude = evaluateCoordinate(isLongitudeFirst ? second : first, 'lat');
+  if (!latitude.ok) return latitude;
+  const longitude = evaluateCoordinate(isLongitudeFirst ? first : second, 'lon');
+  if (!longitude.ok) return longitude;
+  return { ok: true, value: { lat: latitude.value, lon: longitude.value } };
+}
+
+/** Parses a typed or pasted position. docs/position.md lists the forms. */
+export function parsePosition(text: string): ParseResult<Position, PositionErrorCode> {
+  if (text.length > MAX_TEXT_LENGTH) return { ok: false, errorCode: 'unrecognized' };
+  const normalizedText = normalizePositionText(LINK_PATTERN.exec(text)?.slice(1).join(' ') ?? text);
+  if (normalizedText === '') return { ok: false, errorCode: 'empty' };
+
+  const pairs = listCoordinatePairs(normalizedText).filter(isPairDelimited);
+  if (pairs.length === 0) return { ok: false, errorCode: 'unrecognized' };
+  const [pair, otherPair] = pairs.filter(
+    ([first, second]) => Boolean(first.hemisphere) === Boolean(second.hemisphere),
+  );
+  if (!pair) return { ok: false, errorCode: 'missing_hemisphere' };
+  return otherPair ? { ok: false, errorCode: 'ambiguous' } : evaluatePair(pair);
+}
+
+/** Parses a latitude or a longitude alone, such as a cell of a route file, into signed degrees. */
+export function parseCoordinate(
+  text: string,
+  axis: keyof Position,
+): ParseResult<number, PositionErrorCode> {
+  if (text.length > MAX_TEXT_LENGTH) return { ok: false, errorCode: 'unrecognized' };
+  const normalizedText = normalizePositionText(text);
+  if (normalizedText === '') return { ok: false, errorCode: 'empty' };
+  const notation = matchCoordinate(normalizedText);
+  return notation ? evaluateCoordinate(notation, axis) : { ok: false, errorCode: 'unrecognized' };
+}
