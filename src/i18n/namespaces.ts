@@ -1,11 +1,13 @@
 import { aboutMessages } from './messages/about';
 import { commonMessages } from './messages/common';
 import { fieldsMessages } from './messages/fields';
+import { morseMessages } from './messages/morse';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { rulesMessages } from './messages/rules';
 import { settingsMessages } from './messages/settings';
 import { shellMessages } from './messages/shell';
+import { soundsMessages } from './messages/sounds';
 import { statsMessages } from './messages/stats';
 import { studyMessages } from './messages/study';
 import { toolsMessages } from './messages/tools';
@@ -15,11 +17,13 @@ export const NAMESPACES = {
   about: aboutMessages,
   common: commonMessages,
   fields: fieldsMessages,
+  morse: morseMessages,
   ports: portsMessages,
   quiz: quizMessages,
   rules: rulesMessages,
   settings: settingsMessages,
   shell: shellMessages,
+  sounds: soundsMessages,
   stats: statsMessages,
   study: studyMessages,
   tools: toolsMessages,

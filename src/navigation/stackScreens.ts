@@ -1,10 +1,12 @@
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
+import { soundScreens } from './screenTables/soundScreens';
 
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
   ...quizScreens,
   ...ruleScreens,
+  ...soundScreens,
 };
 
 export const quizTabScreens = {};

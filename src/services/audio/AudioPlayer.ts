@@ -1,11 +1,13 @@
 export interface AudioClip {
   /** Plays from the start, and calls `onEnd` unless the clip is released first. */
-  play(onEnd: () => void): void;
+  play(onEnd: (isSuccessful: boolean) => void): void;
   /** Stops playback and frees the clip. */
   release(): void;
 }
 
+/** Each method rejects if the audio cannot be loaded. */
 export interface AudioPlayer {
-  /** Loads the result of `require('./file.wav')`. Rejects if it cannot be decoded. */
+  /** Loads the result of `require('./file.wav')`. */
   loadAsset(assetId: number): Promise<AudioClip>;
+  loadWav(wavBytes: Uint8Array<ArrayBuffer>): Promise<AudioClip>;
 }

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { listSoundRuns } from '../../domain/sounds/soundPattern';
+
+/** Describes what is heard, without its meaning: "1 prolonged blast, then 2 short blasts". */
+export function usePatternDescription(pattern: string): string {
+  const { t } = useTranslation('sounds');
+  const description = listSoundRuns(pattern)
+    .map(({ kind, count }) => t(`run.${kind}`, { count }))
+    .join(t('runSeparator'));
+  return description.charAt(0).toUpperCase() + description.slice(1);
+}

@@ -1,0 +1,113 @@
+import { normalizeDigits, removeDirectionalControls } from '../text/digits';
+
+/** International Morse code, with "." for a dot and "-" for a dash. */
+export const MORSE_CODES: Readonly<Record<string, string>> = {
+  A: '.-',
+  B: '-...',
+  C: '-.-.',
+  D: '-..',
+  E: '.',
+  F: '..-.',
+  G: '--.',
+  H: '....',
+  I: '..',
+  J: '.---',
+  K: '-.-',
+  L: '.-..',
+  M: '--',
+  N: '-.',
+  O: '---',
+  P: '.--.',
+  Q: '--.-',
+  R: '.-.',
+  S: '...',
+  T: '-',
+  U: '..-',
+  V: '...-',
+  W: '.--',
+  X: '-..-',
+  Y: '-.--',
+  Z: '--..',
+  0: '-----',
+  1: '.----',
+  2: '..---',
+  3: '...--',
+  4: '....-',
+  5: '.....',
+  6: '-....',
+  7: '--...',
+  8: '---..',
+  9: '----.',
+  É: '..-..',
+  '.': '.-.-.-',
+  ',': '--..--',
+  ':': '---...',
+  '?': '..--..',
+  "'": '.----.',
+  '-': '-....-',
+  '/': '-..-.',
+  '(': '-.--.',
+  ')': '-.--.-',
+  '"': '.-..-.',
+  '=': '-...-',
+  '+': '.-.-.',
+  '@': '.--.-.',
+};
+
+const CHARACTERS_BY_CODE = new Map(
+  Object.entries(MORSE_CODES).map(([character, code]) => [code, character]),
+);
+
+/** A null field marks input that has no counterpart in the code table. */
+export interface MorseSymbol {
+  character: string | null;
+  code: string | null;
+}
+
+export type MorseWord = MorseSymbol[];
+
+/** Converts to upper case, and replaces the digits and punctuation that keyboards substitute. */
+export function normalizeMorseText(text: string): string {
+  return normalizeDigits(text)
+    .normalize('NFC')
+    .toUpperCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[−–—]/g, '-')
+    .replace(/…/g, '...')
+    .replace(/،/g, ',')
+    .replace(/؟/g, '?');
+}
+
+function normalizeMorseCode(text: string): string {
+  // Smart punctuation turns "--" into an em dash, and leaves hyphens or an ellipsis beside it.
+  const emDashReplacement = /[-…]/.test(text) ? '--' : '-';
+  return removeDirectionalControls(text)
+    .replace(/—/g, emDashReplacement)
+    .replace(/…/g, '...')
+    .replace(/[·•∙]/g, '.')
+    .replace(/[_−–ـ]/g, '-');
+}
+
+function splitOnWhitespace(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
+export function encodeMorse(text: string): MorseWord[] {
+  return splitOnWhitespace(normalizeMorseText(text)).map(word =>
+    [...word].map(character => ({ character, code: MORSE_CODES[character] ?? null })),
+  );
+}
+
+/** A space ends a character. A slash, a bar, a line break or three spaces end a word. */
+export function decodeMorse(text: string): MorseWord[] {
+  return normalizeMorseCode(text)
+    .split(/[/|\n]| {3}/)
+    .map(word =>
+      splitOnWhitespace(word).map(code => ({
+        character: CHARACTERS_BY_CODE.get(code) ?? null,
+        code,
+      })),
+    )
+    .filter(word => word.length > 0);
+}

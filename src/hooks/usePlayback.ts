@@ -1,0 +1,32 @@
+import { useEffect, useRef, useState } from 'react';
+import type { AudioClip } from '../services/audio/AudioPlayer';
+import {
+  startExclusivePlayback,
+  type PlaybackStatus,
+} from '../services/audio/startExclusivePlayback';
+import { useIsScreenActive } from './useIsScreenActive';
+
+/**
+ * Plays one clip at a time across the app. Playback stops when `clipKey` changes, the component
+ * unmounts, its screen loses focus or the app goes to the background.
+ */
+export function usePlayback(clipKey: string, loadClip: () => Promise<AudioClip>) {
+  const [status, setStatus] = useState<PlaybackStatus>('idle');
+  const stopRef = useRef<() => void>(undefined);
+  const isScreenActive = useIsScreenActive();
+  const isStarted = status === 'loading' || status === 'playing';
+
+  useEffect(() => () => stopRef.current?.(), [clipKey, isScreenActive]);
+
+  function togglePlayback() {
+    if (isStarted) stopRef.current?.();
+    else stopRef.current = startExclusivePlayback(loadClip, setStatus);
+  }
+
+  return {
+    isStarted,
+    isPlaying: status === 'playing',
+    hasFailed: status === 'failed',
+    togglePlayback,
+  };
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { PictureTile } from '../../../components/common/PictureTile';
+import { Touchable } from '../../../components/common/Touchable';
+import { PatternPicture } from '../../../components/sounds/PatternPicture';
+import { usePatternDescription } from '../../../components/sounds/usePatternDescription';
+import type { Signal } from '../../../domain/sounds/signal';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useSignalPlayback } from '../../../hooks/useSignalPlayback';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+
+export function SignalTile({ signal }: { signal: Signal }) {
+  const { t } = useTranslation('sounds');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const name = useLanguage().getText(signal, 'name');
+  const description = usePatternDescription(signal.pattern);
+  const { isStarted, hasFailed, togglePlayback } = useSignalPlayback(signal);
+  const action = isStarted ? 'stop' : 'play';
+  const color = hasFailed ? 'danger' : 'primary';
+  const actionText = t(hasFailed ? 'playbackFailed' : action);
+  return (
+    <View style={styles.tile}>
+      <PictureTile
+        title={name}
+        subtitle={signal.isExample ? t('example') : description}
+        picture={<PatternPicture pattern={signal.pattern} height={64} />}
+        onPress={() => navigation.navigate('SoundDetail', { signalId: signal.id })}
+      />
+      <Touchable
+        aria-label={t('controlLabel', { action: actionText, name })}
+        onPress={togglePlayback}
+        style={[layout.tightRow, styles.button, isStarted && styles.startedButton]}
+      >
+        <Icon name={`${action}-circle`} color={color} />
+        <AppText variant="label" color={color} style={layout.fill}>
+          {actionText}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.card },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  startedButton: { backgroundColor: colors.tint },
+}));

@@ -1,0 +1,37 @@
+// The category and the mixing flag of react-native-sound are global, so only this module sets them.
+// Never call Sound.enable, Sound.enableInSilenceMode or Sound.setActive(false): each changes or
+// deactivates the iOS session that the anchor alarm shares.
+import { Platform } from 'react-native';
+import Sound from 'react-native-sound';
+
+/** The Android stream: media or alarm. iOS has one session for both. */
+type AudioCategory = 'Playback' | 'Alarm';
+
+/** With mixing on, Android requests no audio focus, so no sound pauses another. */
+const MIX_WITH_OTHERS = true;
+
+let isIosSessionConfigured = false;
+
+function applyCategory(category: AudioCategory): void {
+  if (Platform.OS === 'android') {
+    Sound.setCategory(category, MIX_WITH_OTHERS);
+  } else if (!isIosSessionConfigured) {
+    // Playback ignores the silent switch. The library discards the error if iOS rejects its mixing
+    // options, in which case the first call remains in effect.
+    Sound.setCategory('Playback');
+    Sound.setCategory('Playback', MIX_WITH_OTHERS);
+    isIosSessionConfigured = true;
+  }
+}
+
+/** Android reads the category once, on load, so sounds that are already loaded keep their stream. */
+export function loadSound(uri: string, category: AudioCategory): Promise<Sound> {
+  applyCategory(category);
+  return new Promise((resolve, reject) => {
+    // Without the empty base path, the library takes the callback for a directory name.
+    const sound = new Sound(uri, '', error => {
+      if (error) reject(new Error(`Cannot load sound ${uri}: ${JSON.stringify(error)}`));
+      else resolve(sound);
+    });
+  });
+}
