@@ -8,10 +8,12 @@ import { quizzesSlice } from './quiz/quizzesSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
+import { favouritePortsSlice } from './tides/favouritePortsSlice';
 
 export const reduceSlices = combineSlices(
   attemptArchiveSlice,
   bookmarksSlice,
+  favouritePortsSlice,
   questionStatsSlice,
   quizHistorySlice,
   quizzesSlice,

@@ -6,11 +6,13 @@ import { quizzesFormat } from './quiz/quizzesSlice';
 import { settingsFormat } from './settings/settingsSlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
+import { favouritePortsFormat } from './tides/favouritePortsSlice';
 
 /** The slices that are stored on the device. */
 export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
+  favouritePortsFormat,
   questionStatsFormat,
   quizHistoryFormat,
   quizzesFormat,

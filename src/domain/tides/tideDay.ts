@@ -1,0 +1,45 @@
+import { createRange } from '../arrays';
+import { addDaysToDate, getZoneDateBounds, type TimeRange } from '../timeZones';
+import type { Port } from './port';
+import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
+import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
+import { findTideExtremes, type TideExtreme } from './tideExtremes';
+
+const WEEK_DAY_COUNT = 7;
+
+export interface TideDay extends TimeRange {
+  date: string;
+  /** From midnight to midnight, with both ends. */
+  curve: TidePoint[];
+  extremes: TideExtreme[];
+  minHeightM: number;
+  maxHeightM: number;
+  cycle: SpringNeapCycle;
+}
+
+/** Predicts the calendar date `date` (YYYY-MM-DD) in the port's own zone. */
+export function predictTideDay(port: Port, date: string): TideDay {
+  const bounds = getZoneDateBounds(date, port.timeZone);
+  const { startMs, endMs } = bounds;
+  // One more step at each end reveals a turning point next to midnight.
+  const paddedCurve = predictTideCurve(port, startMs - TIDE_STEP_MS, endMs + TIDE_STEP_MS);
+  const curve = paddedCurve.slice(1, -1);
+  const heightsM = curve.map(point => point.heightM);
+  return {
+    ...bounds,
+    date,
+    curve,
+    extremes: findTideExtremes(paddedCurve).filter(
+      ({ timeMs }) => timeMs >= startMs && timeMs < endMs,
+    ),
+    minHeightM: Math.min(...heightsM),
+    maxHeightM: Math.max(...heightsM),
+    cycle: computeSpringNeapCycle(port, bounds),
+  };
+}
+
+export function predictTideWeek(port: Port, firstDate: string): TideDay[] {
+  return createRange(WEEK_DAY_COUNT).map(index =>
+    predictTideDay(port, addDaysToDate(firstDate, index)),
+  );
+}
