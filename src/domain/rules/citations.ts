@@ -1,6 +1,6 @@
 import { createRange } from '../arrays';
 import type { TextRange } from '../text/textRange';
-import { resolveRelativeLabel } from './paragraphLabels';
+import { completeListItem, resolveRelativeLabel } from './paragraphLabels';
 import { ANNEX_NUMERALS, type Rule } from './rule';
 
 /** A rule or annex, and a paragraph label that is "" for the whole of it. */
@@ -21,7 +21,7 @@ const LABEL = '(?:\\([a-z]+\\))';
 const LIST_SEPARATOR = '(?:, |,? and |,? or | to |–|، |،? و ?| أو | إلى )';
 
 const RULE_KEYWORD = '(?:Rules?|(?:ال|لل)(?:قاعدة|قاعدتان|قاعدتين|قواعد(?: من)?))';
-const RULE_ITEM = `\\d+${LABEL}*`;
+const RULE_ITEM = `(?:\\d+|${LABEL})${LABEL}*`;
 const PARAGRAPH_KEYWORD =
   '(?:(?:[Ss]ub-?)?[Pp]aragraphs?|(?:ال|لل)فقر(?:ة|تان|تين|ات)(?: الفرعي(?:ة|تان|تين))?)';
 const PARAGRAPH_ITEM = `\\d*${LABEL}+`;
@@ -29,7 +29,10 @@ const SECTION_LABEL = `\\d+${LABEL}*`;
 const ANNEX_NUMERAL = '(IV|I{1,3})(?![A-Za-z])';
 
 const SINGLE_RULE_KEYWORD = /^(Rule|..قاعدة) /;
-const RULE_LIST = new RegExp(`${RULE_KEYWORD} ${RULE_ITEM}(?:${LIST_SEPARATOR}${RULE_ITEM})*`, 'g');
+const RULE_LIST = new RegExp(
+  `${RULE_KEYWORD} (?=\\d)${RULE_ITEM}(?:${LIST_SEPARATOR}${RULE_ITEM})*`,
+  'g',
+);
 const PARAGRAPH_LIST = new RegExp(
   `${PARAGRAPH_KEYWORD} ${PARAGRAPH_ITEM}(?:${LIST_SEPARATOR}${PARAGRAPH_ITEM})*`,
   'g',
@@ -46,11 +49,15 @@ const OWN_SECTION_REFERENCE = new RegExp(
 
 /** Returns each item of a matched list. The first item's range includes the keyword. */
 function listMatchedItems(listMatch: RegExpExecArray, itemPattern: string) {
-  return [...listMatch[0].matchAll(new RegExp(itemPattern, 'g'))].map((itemMatch, index) => ({
-    text: itemMatch[0],
-    startIndex: listMatch.index + (index === 0 ? 0 : itemMatch.index),
-    endIndex: listMatch.index + itemMatch.index + itemMatch[0].length,
-  }));
+  const items: (TextRange & { text: string })[] = [];
+  for (const itemMatch of listMatch[0].matchAll(new RegExp(itemPattern, 'g'))) {
+    items.push({
+      text: completeListItem(itemMatch[0], items.at(-1)?.text ?? ''),
+      startIndex: listMatch.index + (items.length === 0 ? 0 : itemMatch.index),
+      endIndex: listMatch.index + itemMatch.index + itemMatch[0].length,
+    });
+  }
+  return items;
 }
 
 function getMatchRange(match: RegExpExecArray): TextRange {
@@ -59,18 +66,17 @@ function getMatchRange(match: RegExpExecArray): TextRange {
 
 /** Finds "Rule 17(a)(ii)" and each number of "Rules 9, 10 and 13", in English or Arabic. */
 function findRuleCitations(text: string): CitationRange[] {
-  return [...text.matchAll(RULE_LIST)]
-    .flatMap(match => {
-      const items = listMatchedItems(match, RULE_ITEM);
-      // In "under Rule 22, 6 miles", the second number is not a rule.
-      return SINGLE_RULE_KEYWORD.test(match[0]) ? items.slice(0, 1) : items;
-    })
-    .flatMap(({ text: itemText, ...range }) => {
-      const ruleNumber = parseInt(itemText, 10);
-      if (ruleNumber < 1 || ruleNumber > RULE_COUNT) return [];
-      const citation = { ruleId: `rule-${ruleNumber}`, label: itemText.replace(/^\d+/, '') };
-      return { ...range, citation };
-    });
+  return [...text.matchAll(RULE_LIST)].flatMap(match => {
+    const ranges = listMatchedItems(match, RULE_ITEM).map(({ text: itemText, ...range }) => ({
+      ...range,
+      citation: { ruleId: `rule-${parseInt(itemText, 10)}`, label: itemText.replace(/^\d+/, '') },
+    }));
+    // In "under Rule 22, 6 miles", the second number is not a rule.
+    const validRuleIds = SINGLE_RULE_KEYWORD.test(match[0])
+      ? ALL_RULE_IDS.filter(ruleId => ruleId === ranges[0]?.citation.ruleId)
+      : ALL_RULE_IDS;
+    return ranges.filter(range => validRuleIds.includes(range.citation.ruleId));
+  });
 }
 
 /** MARPOL numbers its annexes in the same way. */

@@ -41,3 +41,9 @@ export function resolveRelativeLabel(
   }
   return undefined;
 }
+
+/** Completes a shortened item of a list: after "27(b)(i)", "(ii)" is "27(b)(ii)". */
+export function completeListItem(item: string, previousItem: string): string {
+  if (!item.startsWith('(')) return item;
+  return splitLabel(previousItem).slice(0, -splitLabel(item).length).join('') + item;
+}
