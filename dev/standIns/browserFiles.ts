@@ -9,8 +9,9 @@ function pickFile(): Promise<File | undefined> {
   });
 }
 
-/** Downloads a shared file, and picks with the browser's file dialog. */
+/** Copies shared text, downloads a shared file, and picks with the browser's file dialog. */
 export const browserFiles: FileExchange = {
+  shareText: text => navigator.clipboard.writeText(text),
   async shareTextFile(file, mimeType) {
     const href = URL.createObjectURL(new Blob([file.text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: file.name }).click();

@@ -6,8 +6,10 @@ export interface TextFile {
 export type FilePickResult =
   { status: 'picked'; file: TextFile } | { status: 'cancelled' | 'too_large' };
 
-/** Both methods reject if the platform cannot read or write the file. */
+/** Each method rejects if the platform cannot read, write or share the data. */
 export interface FileExchange {
+  /** Opens the share sheet with a message. */
+  shareText(text: string): Promise<void>;
   /** Opens the share sheet. Cancelling it is not an error. */
   shareTextFile(file: TextFile, mimeType: string): Promise<void>;
   /** Opens the file picker and decodes the file as UTF-8, unless it exceeds `maxSizeBytes`. */

@@ -36,6 +36,9 @@ async function pickTextFile(maxSizeBytes: number): Promise<FilePickResult> {
 
 export const deviceFiles: FileExchange = {
   pickTextFile,
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
   async shareTextFile(file, mimeType) {
     const filePath = `${Dirs.CacheDir}/${file.name}`;
     await FileSystem.writeFile(filePath, file.text);
