@@ -29,7 +29,10 @@ export async function launchApp(serviceOverrides = {}) {
 /** Kills the app and starts it again, with only its storage carried over. */
 export function restartApp({ services }, serviceOverrides = {}) {
   screen.unmount();
+  // clearAllTimers also rewinds the fake clock.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   return renderApp(createTestServices({ storage: services.storage, ...serviceOverrides }));
 }
 

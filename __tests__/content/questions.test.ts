@@ -1,0 +1,69 @@
+import {
+  examFormatCatalog,
+  questionCatalog,
+  questionSummaryCatalog,
+} from '../../src/catalog/questions';
+import { ruleCatalog } from '../../src/catalog/rules';
+import { questionSchema } from '../../src/domain/quiz/question';
+import { parseCitation } from '../../src/domain/rules/citations';
+import { containsArabic } from '../../src/domain/text/isolateLatinRuns';
+
+function listFaultyIds(isFaulty) {
+  return questionCatalog
+    .listAll()
+    .filter(isFaulty)
+    .map(question => question.id);
+}
+
+function countQuestions(isMatch) {
+  return questionSummaryCatalog.listAll().filter(isMatch).length;
+}
+
+test('every question matches the schema', () => {
+  expect(listFaultyIds(question => !questionSchema.safeParse(question).success)).toEqual([]);
+});
+
+test.each(['textEn', 'textAr'])('every question has four distinct options in %s', field => {
+  expect(
+    listFaultyIds(({ options }) => new Set(options.map(option => option[field])).size !== 4),
+  ).toEqual([]);
+});
+
+test('every prompt and explanation is translated', () => {
+  expect(
+    listFaultyIds(({ promptAr, explainAr }) => ![promptAr, explainAr].every(containsArabic)),
+  ).toEqual([]);
+});
+
+test('every citation of a rule or annex is a single link', () => {
+  expect(
+    listFaultyIds(
+      ({ citation }) => /^(Rules? \d|Annex )/.test(citation) && !parseCitation(citation),
+    ),
+  ).toEqual([]);
+});
+
+test('no text depends on the order of the options', () => {
+  expect(
+    listFaultyIds(question => /of the above|\b[Oo]ption [A-D]\b/.test(JSON.stringify(question))),
+  ).toEqual([]);
+});
+
+test('every rule and annex has a quiz of its own', () => {
+  const ruleIds = ruleCatalog.listAll().map(rule => rule.id);
+  expect(
+    ruleIds.filter(ruleId => countQuestions(question => question.ruleId === ruleId) < 2),
+  ).toEqual([]);
+});
+
+test('the bank fills every quota of every exam format', () => {
+  const quotas = examFormatCatalog
+    .listAll()
+    .flatMap(format => format.sections)
+    .flatMap(section => Object.entries(section.questionCounts));
+  expect(
+    quotas.filter(
+      ([category, count]) => countQuestions(question => question.category === category) < count,
+    ),
+  ).toEqual([]);
+});

@@ -1,0 +1,130 @@
+import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
+import { createRange } from '../../../src/domain/arrays';
+import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/startPersistence';
+import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
+import { ATTEMPTS_PER_SHARD, recordAttempts } from '../../../src/store/progress/recordAttempts';
+import { resetProgress } from '../../../src/store/rootReducer';
+import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { markRuleRead } from '../../../src/store/study/readRulesSlice';
+import { openTestStore } from '../../support/openTestStore';
+
+const READ_RULE_5 = JSON.stringify({ version: 1, data: ['rule-5'] });
+
+beforeEach(() => jest.useFakeTimers());
+
+async function dispatchAndFlush(store, action) {
+  store.dispatch(action);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function createFullShard() {
+  return createRange(ATTEMPTS_PER_SHARD).map(index => ({
+    id: `quiz-${index}`,
+    questionId: 'rule-05-001',
+    isCorrect: true,
+    answeredAtMs: index,
+    mode: 'timed',
+  }));
+}
+
+test('a change survives a restart', async () => {
+  const storage = createFakeStorage();
+  await dispatchAndFlush(await openTestStore(storage), updateSettings({ language: 'ar' }));
+
+  expect((await openTestStore(storage)).getState().settings.language).toBe('ar');
+});
+
+test('writes only the slice that changed', async () => {
+  const storage = createFakeStorage();
+  await dispatchAndFlush(await openTestStore(storage), markRuleRead('rule-5'));
+
+  expect(storage.values).toEqual({ readRuleIds: READ_RULE_5 });
+});
+
+describe('a value that does not load', () => {
+  test('is never overwritten if a newer release wrote it', async () => {
+    const newerValue = JSON.stringify({ version: 2, data: {} });
+    const storage = createFakeStorage({ readRuleIds: newerValue });
+
+    await dispatchAndFlush(await openTestStore(storage), markRuleRead('rule-1'));
+
+    expect(storage.values).toEqual({ readRuleIds: newerValue });
+  });
+
+  test.each(['getItem', 'getAllKeys'])('is never overwritten after %s fails', async methodName => {
+    const storage = createFakeStorage({ readRuleIds: READ_RULE_5 });
+    const failingStorage = {
+      ...storage,
+      [methodName]: () => Promise.reject(new Error('I/O error')),
+    };
+
+    await dispatchAndFlush(await openTestStore(failingStorage), markRuleRead('rule-1'));
+
+    expect(storage.values).toEqual({ readRuleIds: READ_RULE_5 });
+  });
+
+  test('is never overwritten if its recovery copy cannot be written', async () => {
+    const storage = createFakeStorage({ readRuleIds: '{' });
+    storage.setWritable(false);
+    const store = await openTestStore(storage);
+    storage.setWritable(true);
+
+    await dispatchAndFlush(store, markRuleRead('rule-1'));
+
+    expect(storage.values).toEqual({ readRuleIds: '{' });
+  });
+});
+
+describe('a failed write', () => {
+  async function failWrite() {
+    const storage = createFakeStorage();
+    const store = await openTestStore(storage);
+    storage.setWritable(false);
+    await dispatchAndFlush(store, markRuleRead('rule-5'));
+    return { storage, store };
+  }
+
+  test('is reported', async () => {
+    const { store } = await failWrite();
+
+    expect(store.getState().storageStatus.writeFailure).toBe('unwritable');
+  });
+
+  test('is retried', async () => {
+    const { storage } = await failWrite();
+
+    storage.setWritable(true);
+    await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+
+    expect(storage.values.readRuleIds).toBe(READ_RULE_5);
+  });
+});
+
+test('keeps the stored value when the new one is too large to read back', async () => {
+  const storage = createFakeStorage({ readRuleIds: READ_RULE_5 });
+  const store = await openTestStore(storage);
+
+  await dispatchAndFlush(store, markRuleRead('x'.repeat(MAX_VALUE_BYTES)));
+
+  expect(storage.values.readRuleIds).toBe(READ_RULE_5);
+  expect(store.getState().storageStatus.writeFailure).toBe('too_large');
+});
+
+describe('a full shard of the attempt log', () => {
+  test('moves to a key of its own', async () => {
+    const storage = createFakeStorage();
+
+    await dispatchAndFlush(await openTestStore(storage), recordAttempts(createFullShard()));
+
+    expect(JSON.parse(storage.values['attemptArchive/quiz-0']).data).toEqual(createFullShard());
+  });
+
+  test('is erased by a reset after a restart', async () => {
+    const storage = createFakeStorage();
+    await dispatchAndFlush(await openTestStore(storage), recordAttempts(createFullShard()));
+
+    await dispatchAndFlush(await openTestStore(storage), resetProgress());
+
+    expect(Object.keys(storage.values)).not.toContain('attemptArchive/quiz-0');
+  });
+});
