@@ -1,3 +1,4 @@
+import { createFakeLocation } from '../../dev/standIns/fakeLocation';
 import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
 import { createTestAudio } from './createTestAudio';
@@ -13,6 +14,7 @@ export function createTestServices(overrides = {}) {
     haptics: { playFeedback: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
     locale: { getLanguageCodes: () => ['en'] },
+    location: createFakeLocation(),
     network: createFakeNetwork(),
     server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
     storage: createFakeStorage(),

@@ -5,6 +5,7 @@ import { browserFiles } from '../standIns/browserFiles';
 import { BrowserGradient } from '../standIns/BrowserGradient';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeStorage } from '../standIns/fakeStorage';
+import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
   return {
@@ -13,6 +14,7 @@ export function createPreviewServices() {
     haptics: { playFeedback() {} },
     keepAwake: { setEnabled() {} },
     locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.replace(/-.*/, '')) },
+    location: createSimulatedLocation(),
     network: createFakeNetwork(),
     server: {
       baseUrl: document.documentElement.dataset.serverUrl ?? null,

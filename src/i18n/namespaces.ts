@@ -1,6 +1,7 @@
 import { aboutMessages } from './messages/about';
 import { commonMessages } from './messages/common';
 import { fieldsMessages } from './messages/fields';
+import { locationMessages } from './messages/location';
 import { morseMessages } from './messages/morse';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
@@ -17,6 +18,7 @@ export const NAMESPACES = {
   about: aboutMessages,
   common: commonMessages,
   fields: fieldsMessages,
+  location: locationMessages,
   morse: morseMessages,
   ports: portsMessages,
   quiz: quizMessages,

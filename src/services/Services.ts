@@ -6,6 +6,7 @@ import type { GradientProps } from './gradient/GradientProps';
 import type { Haptics } from './haptics/Haptics';
 import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { Locale } from './locale/Locale';
+import type { LocationProvider } from './location/LocationProvider';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { ServerTransport } from './server/ServerTransport';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -17,6 +18,7 @@ export interface Services {
   haptics: Haptics;
   keepAwake: KeepAwake;
   locale: Locale;
+  location: LocationProvider;
   network: NetworkMonitor;
   server: ServerTransport;
   storage: KeyValueStorage;

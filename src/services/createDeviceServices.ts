@@ -5,6 +5,7 @@ import { DeviceGradient } from './gradient/DeviceGradient';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceKeepAwake } from './keepAwake/deviceKeepAwake';
 import { deviceLocale } from './locale/deviceLocale';
+import { createDeviceLocation } from './location/deviceLocation';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceServerTransport } from './server/deviceServerTransport';
 import type { Services } from './Services';
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
     locale: deviceLocale,
+    location: createDeviceLocation(),
     network: createDeviceNetwork(),
     server: deviceServerTransport,
     storage: deviceStorage,

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
+import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
 import { questionStatsSlice } from './progress/questionStatsSlice';
 import { quizHistorySlice } from './progress/quizHistorySlice';
@@ -14,6 +15,7 @@ export const reduceSlices = combineSlices(
   attemptArchiveSlice,
   bookmarksSlice,
   favouritePortsSlice,
+  positionChoiceSlice,
   questionStatsSlice,
   quizHistorySlice,
   quizzesSlice,

@@ -1,3 +1,4 @@
+import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
 import { questionStatsFormat } from './progress/questionStatsSlice';
 import { quizHistoryFormat } from './progress/quizHistorySlice';
@@ -13,6 +14,7 @@ export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
   favouritePortsFormat,
+  positionChoiceFormat,
   questionStatsFormat,
   quizHistoryFormat,
   quizzesFormat,
