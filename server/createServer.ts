@@ -1,5 +1,6 @@
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { SECOND_MS } from '../src/domain/time';
+import { createChallengeHandler } from './challenges/createChallengeHandler';
 import type { Clock } from './clock';
 import type { Settings } from './settings';
 import { registerSocketRoute } from './sockets/registerSocketRoute';
@@ -15,7 +16,7 @@ export interface ServerOptions {
 
 /** Returns a server that is not yet listening. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { settings, clock } = options;
+  const { settings, sources, clock } = options;
   const server = fastify({
     // A request carries the client's address, and its URL can carry a position.
     logger: { level: settings.LOG_LEVEL, redact: { paths: ['req'], remove: true } },
@@ -25,7 +26,9 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
   server.server.maxConnections = settings.MAX_CONNECTIONS;
 
-  await registerSocketRoute(server, clock, []);
+  await registerSocketRoute(server, clock, [
+    createChallengeHandler({ settings, questions: sources.questions, clock }),
+  ]);
   server.get('/health', () => ({ status: 'ok' }));
   return server;
 }

@@ -19,7 +19,8 @@ export const settingsSchema = z.object({
     .default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   MAX_CONNECTIONS: limitSchema.default(15_000),
-  MAX_CHALLENGES: limitSchema.default(2000),
+  // A tenth of the 32⁴ codes, so that drawing an unused one stays fast.
+  MAX_CHALLENGES: limitSchema.max(100_000).default(2000),
   MAX_CHALLENGES_PER_ADDRESS: limitSchema.default(400),
   MAX_FAILED_JOINS_PER_MINUTE: limitSchema.default(200),
 });

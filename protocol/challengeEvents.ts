@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { challengeResultsSchema } from '../src/domain/challenge/challengeResults';
+import { challengeSettingsSchema } from '../src/domain/challenge/challengeSettings';
+import { standingSchema } from '../src/domain/challenge/standings';
+import { OPTION_COUNT, optionIndexSchema, questionSchema } from '../src/domain/quiz/question';
+import { SOCKET_ERROR_CODES } from './socket';
+
+const errorCodeSchema = z.enum([
+  ...SOCKET_ERROR_CODES,
+  'no_challenge',
+  'challenge_full',
+  'challenge_locked',
+  'challenge_ended',
+  'nick_empty',
+  'nick_too_long',
+  'nick_taken',
+  'removed',
+  'server_restarted',
+  'server_busy',
+  'too_many_attempts',
+  'no_questions',
+  'question_closed',
+  'not_allowed',
+]);
+
+export type ChallengeErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** The fields that would give the answer away. They are sent once the question has closed. */
+const SOLUTION_FIELDS = {
+  correctIndex: true,
+  explainEn: true,
+  explainAr: true,
+  citation: true,
+} as const;
+
+export const solutionSchema = z.object(questionSchema.shape).pick(SOLUTION_FIELDS);
+export const askedQuestionSchema = z.object(questionSchema.shape).omit(SOLUTION_FIELDS);
+
+/** What an older app keeps of a question whose figure it does not know. */
+const questionTextSchema = askedQuestionSchema.pick({
+  id: true,
+  category: true,
+  promptEn: true,
+  promptAr: true,
+  options: true,
+});
+
+const gradedAnswerSchema = z.object({ questionId: z.string(), isCorrect: z.boolean() });
+
+export type GradedAnswer = z.infer<typeof gradedAnswerSchema>;
+
+const lobbyPlayerSchema = z.object({
+  /** Unique in a challenge, and the only way in which messages identify a player. */
+  nick: z.string(),
+  score: z.int(),
+  status: z.enum(['connected', 'disconnected', 'left']),
+});
+
+export type LobbyPlayer = z.infer<typeof lobbyPlayerSchema>;
+
+/** What the server sends. */
+export const challengeEventSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('lobby'),
+    code: z.string(),
+    /** Changes when the server restarts. */
+    serverId: z.string(),
+    settings: challengeSettingsSchema,
+    isLocked: z.boolean(),
+    isHostConnected: z.boolean(),
+    players: z.array(lobbyPlayerSchema),
+  }),
+  z.object({
+    type: z.literal('question'),
+    index: z.int(),
+    questionId: z.string(),
+    question: z.union([askedQuestionSchema, questionTextSchema]),
+    optionOrder: z.array(optionIndexSchema).length(OPTION_COUNT),
+    /** A duration, so that the phone's clock need not agree with the server's. */
+    remainingMs: z.number(),
+  }),
+  z.object({ type: z.literal('answered'), questionId: z.string(), choice: optionIndexSchema }),
+  z.object({ type: z.literal('progress'), answerCount: z.int() }),
+  z.object({
+    type: z.literal('leaderboard'),
+    questionId: z.string(),
+    ...solutionSchema.shape,
+    /** By original option index. */
+    choiceCounts: z.array(z.int()).length(OPTION_COUNT),
+    players: z.array(standingSchema),
+  }),
+  z.object({ type: z.literal('history'), answers: z.array(gradedAnswerSchema) }),
+  z.object({ type: z.literal('end'), ...challengeResultsSchema.shape }),
+  z.object({ type: z.literal('error'), errorCode: errorCodeSchema.catch('internal_error') }),
+]);
+
+type AnyEvent = z.infer<typeof challengeEventSchema>;
+
+export type ChallengeEvent<Type = AnyEvent['type']> = Extract<AnyEvent, { type: Type }>;

@@ -1,0 +1,112 @@
+import {
+  askedQuestionSchema,
+  solutionSchema,
+  type ChallengeEvent,
+} from '../../protocol/challengeEvents';
+import { getItemAt } from '../../src/domain/arrays';
+import type { QuestionResult } from '../../src/domain/challenge/challengeResults';
+import type { ChallengeSettings } from '../../src/domain/challenge/challengeSettings';
+import { computeAnswerPoints, rankPlayers } from '../../src/domain/challenge/standings';
+import { shuffleOptionOrder } from '../../src/domain/quiz/createQuiz';
+import type { Question } from '../../src/domain/quiz/question';
+import { SECOND_MS } from '../../src/domain/time';
+import type { Clock } from '../clock';
+import type { Player } from './participants';
+
+/** One question and its answers. */
+export class Round {
+  readonly durationMs: number;
+  private readonly deadlineMs: number;
+  private readonly optionOrder = shuffleOptionOrder(Math.random);
+  private readonly answers = new WeakMap<Player, { choice: number; points: number }>();
+  isOpen = true;
+
+  constructor(
+    readonly index: number,
+    readonly question: Question,
+    private readonly settings: ChallengeSettings,
+    private readonly clock: Clock,
+  ) {
+    this.durationMs = settings.secondsPerQuestion * SECOND_MS;
+    this.deadlineMs = clock.getNowMs() + this.durationMs;
+  }
+
+  getChoice(player: Player): number | undefined {
+    return this.answers.get(player)?.choice;
+  }
+
+  countAnswers(players: readonly Player[]): number {
+    return players.filter(player => this.answers.has(player)).length;
+  }
+
+  /** Includes disconnected players, who can still return and answer. */
+  countExpectedAnswers(players: readonly Player[]): number {
+    return players.filter(player => !player.hasLeft || this.answers.has(player)).length;
+  }
+
+  recordAnswer(player: Player, choice: number): void {
+    const remainingFraction = Math.min(1, this.getRemainingMs() / this.durationMs);
+    const isCorrect = choice === this.question.correctIndex;
+    const points = isCorrect
+      ? computeAnswerPoints(remainingFraction, this.settings.questionCount)
+      : 0;
+    this.answers.set(player, { choice, points });
+  }
+
+  /** Scores change only now, because a score would reveal the answer to an open question. */
+  gradeAnswers(players: readonly Player[]): QuestionResult {
+    const { id: questionId, citation, promptEn, promptAr, options, correctIndex } = this.question;
+    this.isOpen = false;
+    for (const player of players) {
+      const answer = this.answers.get(player);
+      player.latestPoints = answer?.points ?? 0;
+      if (!answer) continue;
+      const isCorrect = answer.choice === correctIndex;
+      player.score += answer.points;
+      player.correctCount += Number(isCorrect);
+      player.gradedAnswers.push({ questionId, isCorrect });
+    }
+    const { textEn: answerEn, textAr: answerAr } = getItemAt(options, correctIndex);
+    const correctCount = this.countChoices(players, correctIndex);
+    const totalCount = this.countExpectedAnswers(players);
+    return {
+      questionId,
+      citation,
+      promptEn,
+      promptAr,
+      answerEn,
+      answerAr,
+      correctCount,
+      totalCount,
+    };
+  }
+
+  createQuestionEvent(): ChallengeEvent<'question'> {
+    return {
+      type: 'question',
+      index: this.index,
+      questionId: this.question.id,
+      question: askedQuestionSchema.parse(this.question),
+      optionOrder: this.optionOrder,
+      remainingMs: this.getRemainingMs(),
+    };
+  }
+
+  createLeaderboardEvent(players: readonly Player[]): ChallengeEvent<'leaderboard'> {
+    return {
+      type: 'leaderboard',
+      questionId: this.question.id,
+      ...solutionSchema.parse(this.question),
+      choiceCounts: this.question.options.map((_, choice) => this.countChoices(players, choice)),
+      players: rankPlayers(players),
+    };
+  }
+
+  private countChoices(players: readonly Player[], choice: number): number {
+    return players.filter(player => this.getChoice(player) === choice).length;
+  }
+
+  private getRemainingMs(): number {
+    return this.isOpen ? Math.max(0, this.deadlineMs - this.clock.getNowMs()) : 0;
+  }
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { defineBilingualFields } from '../language';
+import { standingSchema } from './standings';
+
+const questionResultSchema = z.object({
+  questionId: z.string(),
+  citation: z.string(),
+  ...defineBilingualFields('prompt', 'answer'),
+  correctCount: z.int(),
+  /** The players who were asked, whether or not they answered. */
+  totalCount: z.int(),
+});
+
+export type QuestionResult = z.infer<typeof questionResultSchema>;
+
+export const challengeResultsSchema = z.object({
+  reason: z.enum(['completed', 'host_ended', 'host_left', 'expired']),
+  players: z.array(standingSchema),
+  /** The questions that were closed, in the order asked. */
+  questions: z.array(questionResultSchema),
+});
+
+export type ChallengeResults = z.infer<typeof challengeResultsSchema>;
+
+/** Returns the questions that any player missed, least accurate first. */
+export function listMissedQuestions(questions: readonly QuestionResult[]): QuestionResult[] {
+  return questions
+    .filter(question => question.correctCount < question.totalCount)
+    .sort(
+      (left, right) => left.correctCount / left.totalCount - right.correctCount / right.totalCount,
+    );
+}
