@@ -8,6 +8,7 @@ export function createTestServices(overrides = {}) {
   return {
     audio: createTestAudio(),
     files: {
+      shareText: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),
       pickTextFile: jest.fn(async () => ({ status: 'cancelled' })),
     },

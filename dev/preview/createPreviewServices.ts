@@ -3,11 +3,13 @@ import { browserAudio } from '../standIns/browserAudio';
 import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
 import { browserFiles } from '../standIns/browserFiles';
 import { BrowserGradient } from '../standIns/BrowserGradient';
+import { createBrowserServerTransport } from '../standIns/browserServerTransport';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeStorage } from '../standIns/fakeStorage';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
+  const network = createFakeNetwork();
   return {
     audio: browserAudio,
     files: browserFiles,
@@ -15,12 +17,11 @@ export function createPreviewServices() {
     keepAwake: { setEnabled() {} },
     locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.replace(/-.*/, '')) },
     location: createSimulatedLocation(),
-    network: createFakeNetwork(),
-    server: {
-      baseUrl: document.documentElement.dataset.serverUrl ?? null,
-      fetch: fetch.bind(window),
-      WebSocket,
-    },
+    network,
+    server: createBrowserServerTransport(
+      network,
+      document.documentElement.dataset.serverUrl ?? null,
+    ),
     storage: createFakeStorage(localStorage),
     DateTimePicker: BrowserDateTimePicker,
     Gradient: BrowserGradient,
