@@ -1,4 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { readerSettingsSlice } from './books/readerSettingsSlice';
+import { readingProgressSlice } from './books/readingProgressSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
@@ -20,6 +22,8 @@ export const reduceSlices = combineSlices(
   quizHistorySlice,
   quizzesSlice,
   readRulesSlice,
+  readerSettingsSlice,
+  readingProgressSlice,
   recentAttemptsSlice,
   settingsSlice,
   storageStatusSlice,

@@ -1,3 +1,5 @@
+import { readerSettingsFormat } from './books/readerSettingsSlice';
+import { readingProgressFormat } from './books/readingProgressSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
 import { questionStatsFormat } from './progress/questionStatsSlice';
@@ -19,6 +21,8 @@ export const STORAGE_FORMATS = [
   quizHistoryFormat,
   quizzesFormat,
   readRulesFormat,
+  readerSettingsFormat,
+  readingProgressFormat,
   recentAttemptsFormat,
   settingsFormat,
   streakFormat,

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { getItemAt } from '../arrays';
+import type { Chapter } from './book';
+import { readingPositionSchema } from './readingPosition';
+
+export const chapterProgressSchema = z.object({
+  position: readingPositionSchema,
+  /** Stays at 1 once the chapter has been finished. */
+  readFraction: z.number().min(0).max(1),
+  readAtMs: z.number(),
+});
+
+export type ChapterProgress = z.infer<typeof chapterProgressSchema>;
+
+/** Progress by chapter id, for the chapters that have been opened. */
+export type ReadingProgress = Record<string, ChapterProgress>;
+
+export function getReadFraction(chapter: Chapter, progress: ReadingProgress): number {
+  return progress[chapter.id]?.readFraction ?? 0;
+}
+
+export function sumReadingMinutes(chapters: readonly Chapter[]): number {
+  return chapters.reduce((total, chapter) => total + chapter.readingMinutes, 0);
+}
+
+/** Weights each chapter by its reading time. */
+export function computeBookFraction(
+  chapters: readonly Chapter[],
+  progress: ReadingProgress,
+): number {
+  const readMinutes = chapters.reduce(
+    (total, chapter) => total + chapter.readingMinutes * getReadFraction(chapter, progress),
+    0,
+  );
+  return readMinutes / sumReadingMinutes(chapters);
+}
+
+export function computeRemainingMinutes(chapter: Chapter, readFraction: number): number {
+  return Math.ceil(chapter.readingMinutes * (1 - readFraction));
+}
+
+/** Returns the chapter read last or, if that is finished, the next unfinished one. */
+export function selectChapterToRead(
+  chapters: readonly Chapter[],
+  progress: ReadingProgress,
+): Chapter {
+  const readTimesMs = chapters.map(chapter => progress[chapter.id]?.readAtMs ?? 0);
+  const latestIndex = readTimesMs.indexOf(Math.max(...readTimesMs));
+  const candidates = [...chapters.slice(latestIndex), ...chapters.slice(0, latestIndex)];
+  return (
+    candidates.find(chapter => getReadFraction(chapter, progress) < 1) ?? getItemAt(chapters, 0)
+  );
+}
