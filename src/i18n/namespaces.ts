@@ -1,4 +1,5 @@
 import { aboutMessages } from './messages/about';
+import { celestialMessages } from './messages/celestial';
 import { commonMessages } from './messages/common';
 import { fieldsMessages } from './messages/fields';
 import { locationMessages } from './messages/location';
@@ -8,6 +9,7 @@ import { quizMessages } from './messages/quiz';
 import { rulesMessages } from './messages/rules';
 import { settingsMessages } from './messages/settings';
 import { shellMessages } from './messages/shell';
+import { sightsMessages } from './messages/sights';
 import { soundsMessages } from './messages/sounds';
 import { statsMessages } from './messages/stats';
 import { studyMessages } from './messages/study';
@@ -16,6 +18,7 @@ import { unitsMessages } from './messages/units';
 
 export const NAMESPACES = {
   about: aboutMessages,
+  celestial: celestialMessages,
   common: commonMessages,
   fields: fieldsMessages,
   location: locationMessages,
@@ -25,6 +28,7 @@ export const NAMESPACES = {
   rules: rulesMessages,
   settings: settingsMessages,
   shell: shellMessages,
+  sights: sightsMessages,
   sounds: soundsMessages,
   stats: statsMessages,
   study: studyMessages,

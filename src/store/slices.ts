@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { readerSettingsSlice } from './books/readerSettingsSlice';
 import { readingProgressSlice } from './books/readingProgressSlice';
+import { observationDraftSlice } from './celestial/observationDraftSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
@@ -17,6 +18,7 @@ export const reduceSlices = combineSlices(
   attemptArchiveSlice,
   bookmarksSlice,
   favouritePortsSlice,
+  observationDraftSlice,
   positionChoiceSlice,
   questionStatsSlice,
   quizHistorySlice,

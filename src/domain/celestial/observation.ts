@@ -1,0 +1,39 @@
+import type { Position } from '../geodesy/position';
+import type { ParseResult } from '../parseResult';
+import { normalizeDigits } from '../text/digits';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import type { CelestialBody } from './body';
+
+export interface Observation {
+  body: CelestialBody;
+  position: Position;
+  timeMs: number;
+}
+
+/** Outside these years the Earth's rotation (ΔT) is too uncertain for the Moon's position. */
+export const SUPPORTED_YEARS = { min: 1950, max: 2050 };
+
+const SEPARATED_TIME_PATTERN = /^(\d{1,2})[:., -]+(\d\d)[:., -]+(\d\d)$/;
+const COMPACT_TIME_PATTERN = /^(\d\d)(\d\d)(\d\d)$/;
+
+/** `date` is YYYY-MM-DD. */
+export function isDateSupported(date: string): boolean {
+  const year = Number.parseInt(date, 10);
+  return year >= SUPPORTED_YEARS.min && year <= SUPPORTED_YEARS.max;
+}
+
+/**
+ * Parses "05:24:36" or "052436" into milliseconds after midnight. The seconds are required,
+ * because four of them move a line of position by up to a mile.
+ */
+export function parseTimeOfDay(
+  text: string,
+): ParseResult<number, 'invalid_format' | 'out_of_range'> {
+  const normalizedText = normalizeDigits(text).trim();
+  const match =
+    SEPARATED_TIME_PATTERN.exec(normalizedText) ?? COMPACT_TIME_PATTERN.exec(normalizedText);
+  if (!match) return { ok: false, errorCode: 'invalid_format' };
+  const [hours = 0, minutes = 0, seconds = 0] = match.slice(1).map(Number);
+  if (hours > 23 || minutes > 59 || seconds > 59) return { ok: false, errorCode: 'out_of_range' };
+  return { ok: true, value: hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS };
+}
