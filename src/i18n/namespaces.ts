@@ -1,4 +1,5 @@
 import { aboutMessages } from './messages/about';
+import { booksMessages } from './messages/books';
 import { celestialMessages } from './messages/celestial';
 import { commonMessages } from './messages/common';
 import { fieldsMessages } from './messages/fields';
@@ -18,6 +19,7 @@ import { unitsMessages } from './messages/units';
 
 export const NAMESPACES = {
   about: aboutMessages,
+  books: booksMessages,
   celestial: celestialMessages,
   common: commonMessages,
   fields: fieldsMessages,

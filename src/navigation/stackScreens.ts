@@ -1,9 +1,11 @@
+import { bookScreens } from './screenTables/bookScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
 import { soundScreens } from './screenTables/soundScreens';
 
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
+  ...bookScreens,
   ...quizScreens,
   ...ruleScreens,
   ...soundScreens,

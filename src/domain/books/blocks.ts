@@ -6,19 +6,19 @@ export interface RichText {
   emphases?: TextRange[];
 }
 
-export interface HeadingBlock {
+interface HeadingBlock {
   kind: 'heading';
   level: 1 | 2 | 3;
   content: RichText;
 }
 
-export interface ListBlock {
+interface ListBlock {
   kind: 'list';
   isOrdered: boolean;
   items: RichText[];
 }
 
-export interface ReviewBlock {
+interface ReviewBlock {
   kind: 'review';
   question: RichText;
   answer: RichText;

@@ -35,8 +35,8 @@ export function computeBookFraction(
   return readMinutes / sumReadingMinutes(chapters);
 }
 
-export function computeRemainingMinutes(chapter: Chapter, readFraction: number): number {
-  return Math.ceil(chapter.readingMinutes * (1 - readFraction));
+export function computeRemainingMinutes(readingMinutes: number, readFraction: number): number {
+  return Math.ceil(readingMinutes * (1 - readFraction));
 }
 
 /** Returns the chapter read last or, if that is finished, the next unfinished one. */

@@ -2,8 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-export const READER_TEXT_SCALES = [0.8, 0.9, 1, 1.1, 1.2, 1.35, 1.5, 1.75, 2];
-
 const readerSettingsSchema = z.object({
   /** The size of chapter text. Null follows the app's text size. */
   textScale: z.number().min(0.5).max(2).nullable(),

@@ -1,0 +1,43 @@
+import { openApp, openTab, pressButton } from '../app';
+import { test } from '../fixtures';
+import { captureScreen } from './captureScreen';
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Books');
+});
+
+async function openSection(page, title) {
+  await pressButton(page, 'Contents');
+  await pressButton(page, title);
+}
+
+test('shelf', async ({ page }) => {
+  await captureScreen(page, 'books-shelf');
+  await page.getByRole('button', { name: 'Blind Pilotage' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'books-shelf-end');
+});
+
+test('reader', async ({ page }) => {
+  await pressButton(page, 'Celestial Navigation');
+  await pressButton(page, 'Altitude corrections');
+  await captureScreen(page, 'books-reader');
+  await openSection(page, /^Dip/);
+  await captureScreen(page, 'books-figure');
+  await openSection(page, 'Review questions');
+  await pressButton(page, 'Show answer');
+  await captureScreen(page, 'books-review');
+  await openSection(page, 'Worked examples');
+  await pressButton(page, 'Text size');
+  await captureScreen(page, 'books-formula');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Contents');
+  await captureScreen(page, 'books-contents');
+  await pressButton(page, /^Close$/);
+  await pressButton(page, 'Search this chapter');
+  await page.getByRole('searchbox').fill('1.7');
+  await pressButton(page, 'Next match');
+  await captureScreen(page, 'books-search');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'books-chapters');
+});

@@ -1,0 +1,70 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { bookCatalog, listBookChapters } from '../../../catalog/books';
+import { BookCover } from '../../../components/books/BookCover';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { getReadFraction } from '../../../domain/books/readingProgress';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { ReadingMeter } from '../shared/ReadingMeter';
+import { useReadingSummary } from '../shared/useReadingSummary';
+import { ChapterRow } from './ChapterRow';
+
+export function BookChaptersScreen({ route }: StaticScreenProps<{ bookId: string }>) {
+  const { t } = useTranslation('books');
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
+  const book = bookCatalog.getById(route.params.bookId);
+  const chapters = listBookChapters(book.id);
+  const summary = useReadingSummary(chapters);
+  const openChapter = (chapterId: string) => navigation.push('ChapterReader', { chapterId });
+
+  return (
+    <Screen
+      title={getText(book, 'title')}
+      subtitle={t('chapterCount', { count: chapters.length })}
+      footer={
+        <Button label={summary.actionLabel} onPress={() => openChapter(summary.chapterToRead.id)} />
+      }
+    >
+      <View style={isTextLarge ? layout.column : layout.row}>
+        <View style={styles.cover}>
+          <BookCover book={book} />
+        </View>
+        <View style={[layout.tightColumn, layout.shrink]}>
+          <AppText variant="label" weight="regular">
+            {getText(book, 'summary')}
+          </AppText>
+          <ReadingMeter
+            readingMinutes={summary.readingMinutes}
+            readFraction={summary.readFraction}
+          />
+        </View>
+      </View>
+      <Section title={t('chapters')}>
+        <ListGroup>
+          {chapters.map(chapter => (
+            <ChapterRow
+              key={chapter.id}
+              chapter={chapter}
+              readFraction={getReadFraction(chapter, summary.progress)}
+              onPress={() => openChapter(chapter.id)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 114 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { listBookChapters } from '../../../catalog/books';
+import { BookCover } from '../../../components/books/BookCover';
+import { AppText } from '../../../components/common/AppText';
+import { Touchable } from '../../../components/common/Touchable';
+import type { Book } from '../../../domain/books/book';
+import { formatPercent } from '../../../domain/text/formatNumbers';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { SPACING } from '../../../styles/metrics';
+import { ReadingMeter } from '../shared/ReadingMeter';
+import { useReadingSummary } from '../shared/useReadingSummary';
+
+export function BookTile({ book }: { book: Book }) {
+  const { t } = useTranslation(['books', 'common']);
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const chapters = listBookChapters(book.id);
+  const { readingMinutes, readFraction } = useReadingSummary(chapters);
+  const chapterCountText = t('chapterCount', { count: chapters.length });
+  return (
+    <Touchable
+      aria-label={[
+        getText(book, 'title'),
+        chapterCountText,
+        t('percentRead', { percent: formatPercent(readFraction) }),
+      ].join(t('common:listSeparator'))}
+      onPress={() => navigation.navigate('BookChapters', { bookId: book.id })}
+    >
+      <BookCover book={book} />
+      <View style={styles.caption}>
+        <AppText variant="label">{chapterCountText}</AppText>
+        <ReadingMeter readingMinutes={readingMinutes} readFraction={readFraction} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { IconButton } from '../../../components/common/IconButton';
+import { SearchField } from '../../../components/common/SearchField';
+import { layout } from '../../../styles/layout';
+import type { ChapterSearch } from './useChapterSearch';
+
+interface ChapterSearchBarProps {
+  search: ChapterSearch;
+  onChangeQuery(query: string): void;
+  onClose(): void;
+}
+
+export function ChapterSearchBar({ search, onChangeQuery, onClose }: ChapterSearchBarProps) {
+  const { t } = useTranslation(['books', 'common']);
+  const { query, matches, currentIndex, stepMatch } = search;
+  const hasMatches = matches.length > 0;
+  return (
+    <>
+      <SearchField
+        autoFocus={query === ''}
+        label={t('searchChapter')}
+        value={query}
+        onChangeText={onChangeQuery}
+      />
+      <View style={layout.tightRow}>
+        <IconButton
+          icon="chevron-up"
+          background="tint"
+          label={t('previousMatch')}
+          isDisabled={!hasMatches}
+          onPress={() => stepMatch(-1)}
+        />
+        <IconButton
+          icon="chevron-down"
+          background="tint"
+          label={t('nextMatch')}
+          isDisabled={!hasMatches}
+          onPress={() => stepMatch(1)}
+        />
+        <AppText aria-live="polite" variant="label" isCentered isCompact style={layout.fill}>
+          {hasMatches && t('matchPosition', { ordinal: currentIndex + 1, total: matches.length })}
+          {!hasMatches && query.trim() !== '' && t('noMatches')}
+        </AppText>
+        <Button variant="text" label={t('common:done')} onPress={onClose} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { bookCatalog, chapterCatalog } from '../../../catalog/books';
+import { BookCover } from '../../../components/books/BookCover';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Section } from '../../../components/common/Section';
+import type { Chapter } from '../../../domain/books/book';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+
+export function NextChapterLink({ chapter }: { chapter: Chapter }) {
+  const { t } = useTranslation('books');
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const chapters = chapterCatalog.listAll();
+  const nextChapter = chapters[chapters.indexOf(chapter) + 1];
+  if (!nextChapter) return null;
+
+  const book = bookCatalog.getById(nextChapter.bookId);
+  return (
+    <Section title={t(book.id === chapter.bookId ? 'nextChapter' : 'nextBook')}>
+      <ListGroup>
+        <ListRow
+          leading={
+            <View style={styles.cover}>
+              <BookCover book={book} hasTitle={false} />
+            </View>
+          }
+          title={getText(nextChapter, 'title')}
+          subtitle={`${getText(book, 'title')} · ${t('minuteCount', { count: nextChapter.readingMinutes })}`}
+          onPress={() => navigation.replace('ChapterReader', { chapterId: nextChapter.id })}
+        />
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 44 },
+});

@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import {
+  computeReadFraction,
+  convertOffsetToPosition,
+  convertPositionToOffset,
+  type ReadingPosition,
+} from '../../../domain/books/readingPosition';
+
+/** Scroll events this soon after a reflow or a jump come from it, not from the user. */
+const SETTLE_DURATION_MS = 200;
+const SCROLL_EVENT_INTERVAL_MS = 50;
+
+interface ChapterScrollOptions {
+  blockCount: number;
+  initialPosition: ReadingPosition;
+  /** Changes whenever the text is about to reflow: with the language, text size or screen width. */
+  layoutKey: string;
+  /** Called when the user moves through the text. Looking up a match or an anchor is not a move. */
+  onMove(position: ReadingPosition, readFraction: number): void;
+}
+
+/** Keeps one point of the text at the top of a `ScrollView` while its blocks change height. */
+export function useChapterScroll(options: ChapterScrollOptions) {
+  const { blockCount, initialPosition, layoutKey, onMove } = options;
+  const scrollRef = useRef<ScrollView>(null);
+  const blockHeights = useRef(new Array<number>(blockCount).fill(0));
+  const viewportHeight = useRef(0);
+  const target = useRef({ position: initialPosition, topInset: 0 });
+  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const restorePosition = useCallback(() => {
+    clearTimeout(settleTimer.current);
+    settleTimer.current = setTimeout(() => (settleTimer.current = undefined), SETTLE_DURATION_MS);
+    const { position, topInset } = target.current;
+    const offset = convertPositionToOffset(blockHeights.current, position) - topInset;
+    scrollRef.current?.scrollTo({ y: Math.max(0, Math.ceil(offset)), animated: false });
+  }, []);
+
+  useLayoutEffect(restorePosition, [restorePosition, layoutKey]);
+  useEffect(() => () => clearTimeout(settleTimer.current), []);
+
+  const setBlockHeight = useCallback(
+    (blockIndex: number, height: number) => {
+      // A screen that is covered by another can report a height of 0.
+      if (height === 0 || height === blockHeights.current[blockIndex]) return;
+      blockHeights.current[blockIndex] = height;
+      if (blockIndex <= target.current.position.blockIndex) restorePosition();
+    },
+    [restorePosition],
+  );
+
+  /** Places `position` at `topInset` below the top of the viewport. */
+  const scrollToPosition = useCallback(
+    (position: ReadingPosition, topInset = 0) => {
+      target.current = { position, topInset };
+      restorePosition();
+    },
+    [restorePosition],
+  );
+
+  function reportOffset(offset: number) {
+    const heights = blockHeights.current;
+    const position = convertOffsetToPosition(heights, offset);
+    target.current = { position, topInset: 0 };
+    onMove(position, computeReadFraction(heights, offset, viewportHeight.current));
+  }
+
+  /** Scrolls to a block and, unlike `scrollToPosition`, reports it through `onMove`. */
+  function moveToBlock(blockIndex: number) {
+    const position = { blockIndex, blockFraction: 0 };
+    reportOffset(Math.ceil(convertPositionToOffset(blockHeights.current, position)));
+    restorePosition();
+  }
+
+  const scrollProps: ScrollViewProps = {
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    onContentSizeChange: restorePosition,
+    onLayout({ nativeEvent }) {
+      viewportHeight.current = nativeEvent.layout.height;
+    },
+    onScroll({ nativeEvent }) {
+      if (settleTimer.current === undefined) reportOffset(nativeEvent.contentOffset.y);
+    },
+  };
+
+  const getBlockIndex = () => target.current.position.blockIndex;
+
+  return { scrollRef, scrollProps, setBlockHeight, scrollToPosition, moveToBlock, getBlockIndex };
+}
