@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { defineBilingualFields } from '../language';
+
+const colorSchema = z.enum([
+  'red',
+  'orange',
+  'yellow',
+  'green',
+  'blue',
+  'black',
+  'white',
+  'hull',
+  'steel',
+  'sea',
+]);
+
+/** Coordinates are those of the `SignalScene` canvas. */
+const pictureSchema = z.strictObject({
+  isNight: z.boolean(),
+  shapes: z.array(
+    z.strictObject({
+      d: z.string(),
+      color: colorSchema,
+      opacity: z.number().min(0).max(1).optional(),
+      /** With a width the path is stroked; without one it is filled. */
+      strokeWidth: z.number().positive().optional(),
+    }),
+  ),
+  /** Text that is the same in both languages, such as "SOS". */
+  labels: z.array(
+    z.strictObject({
+      x: z.number(),
+      y: z.number(),
+      text: z.string(),
+      fontSize: z.number().positive(),
+      color: colorSchema,
+    }),
+  ),
+});
+
+export const distressSignalSchema = z.strictObject({
+  id: z.string(),
+  /** `location` holds the aids of Annex IV 3, which are not among the signals of Annex IV 1. */
+  group: z.enum(['pyrotechnic', 'visual', 'sound', 'radio', 'location']),
+  citation: z.string(),
+  ...defineBilingualFields('name', 'meaning'),
+  flagId: z.string().optional(),
+  soundSignalId: z.string().optional(),
+  picture: pictureSchema,
+});
+
+export type DistressSignal = z.infer<typeof distressSignalSchema>;
