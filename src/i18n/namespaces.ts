@@ -1,8 +1,11 @@
 import { aboutMessages } from './messages/about';
 import { booksMessages } from './messages/books';
+import { buoysMessages } from './messages/buoys';
 import { celestialMessages } from './messages/celestial';
 import { commonMessages } from './messages/common';
+import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
+import { flagsMessages } from './messages/flags';
 import { locationMessages } from './messages/location';
 import { morseMessages } from './messages/morse';
 import { portsMessages } from './messages/ports';
@@ -20,9 +23,12 @@ import { unitsMessages } from './messages/units';
 export const NAMESPACES = {
   about: aboutMessages,
   books: booksMessages,
+  buoys: buoysMessages,
   celestial: celestialMessages,
   common: commonMessages,
+  distress: distressMessages,
   fields: fieldsMessages,
+  flags: flagsMessages,
   location: locationMessages,
   morse: morseMessages,
   ports: portsMessages,

@@ -1,4 +1,5 @@
 import { bookScreens } from './screenTables/bookScreens';
+import { markScreens } from './screenTables/markScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
 import { soundScreens } from './screenTables/soundScreens';
@@ -6,6 +7,7 @@ import { soundScreens } from './screenTables/soundScreens';
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
   ...bookScreens,
+  ...markScreens,
   ...quizScreens,
   ...ruleScreens,
   ...soundScreens,

@@ -1,0 +1,56 @@
+import { G, Path } from 'react-native-svg';
+import type { Flag } from '../../domain/flags/flag';
+import { useLanguage } from '../../i18n/useLanguage';
+import { PAINT_COLORS } from '../../styles/markColors';
+import {
+  SCENE_HEIGHT,
+  SCENE_WIDTH,
+  SignalScene,
+  type SceneFrameProps,
+} from '../diagrams/SignalScene';
+import { describeHoist } from './describeHoist';
+import { FLAG_OUTLINES } from './flagGeometry';
+import { FlagSymbol } from './FlagSymbol';
+
+/** The length of halyard that each flag takes, before scaling. */
+const SLOT_HEIGHT = 53;
+const TOP_MARGIN = 7;
+const BOTTOM_MARGIN = 24;
+const SINGLE_FLAG_SCALE = 1.3;
+const HOIST_SCALE = 0.8;
+
+interface HoistFigureProps extends SceneFrameProps {
+  /** From the top down. */
+  flags: readonly Flag[];
+}
+
+/** One or more flags on a halyard. Neither the picture nor its description names them. */
+export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
+  const { language } = useLanguage();
+  const scale = flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE;
+  const hoistWidth =
+    scale * Math.max(...flags.map(flag => FLAG_OUTLINES[flag.design.outline].width));
+  const hoistHeight = scale * SLOT_HEIGHT * flags.length;
+  const height = Math.max(SCENE_HEIGHT, TOP_MARGIN + hoistHeight + BOTTOM_MARGIN);
+  const left = (SCENE_WIDTH - hoistWidth) / 2;
+  const top = (TOP_MARGIN + height - BOTTOM_MARGIN - hoistHeight) / 2;
+  return (
+    <SignalScene
+      height={height}
+      description={describeHoist(flags, language)}
+      isThumbnail={isThumbnail}
+    >
+      <Path d={`M${left - 0.6} 0V${height}`} stroke={PAINT_COLORS.hull} strokeWidth={1.2} />
+      <G transform={`translate(${left} ${top}) scale(${scale})`}>
+        {flags.map(({ design }, index) => (
+          <FlagSymbol
+            key={index}
+            design={design}
+            x={0}
+            y={(index + 0.5) * SLOT_HEIGHT - FLAG_OUTLINES[design.outline].height / 2}
+          />
+        ))}
+      </G>
+    </SignalScene>
+  );
+}

@@ -1,0 +1,61 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buoyCatalog } from '../../../catalog/buoys';
+import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
+import { PassingPlan } from '../../../components/buoys/PassingPlan';
+import { AppText } from '../../../components/common/AppText';
+import { Notice } from '../../../components/common/Notice';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { getItemAt } from '../../../domain/arrays';
+import { getEquivalentBuoy, listSystemBuoys, type BuoyageSystem } from '../../../domain/buoys/buoy';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { BookmarkButton } from '../../shared/BookmarkButton';
+import { PagerFooter } from '../shared/PagerFooter';
+import { BuoyFeatures } from './BuoyFeatures';
+import { BuoyViewer } from './BuoyViewer';
+
+type BuoyDetailScreenProps = StaticScreenProps<{
+  buoyId: string;
+  system?: BuoyageSystem;
+  view?: BuoyView;
+}>;
+
+export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
+  const { t } = useTranslation('buoys');
+  const { getText } = useLanguage();
+  const [selectedId, setSelectedId] = useState(params.buoyId);
+  const selectedBuoy = buoyCatalog.getById(selectedId);
+  const [system, setSystem] = useState(params.system ?? getItemAt(selectedBuoy.systems, 0));
+  const [view, setView] = useState(params.view ?? 'day');
+  const buoy = getEquivalentBuoy(buoyCatalog.listAll(), selectedBuoy, system);
+  return (
+    <Screen
+      title={getText(buoy, 'shortName')}
+      subtitle={buoy.systems.length > 1 ? t('bothSystems') : t('systemName', { system })}
+      actions={<BookmarkButton item={{ type: 'buoy', id: buoy.id }} />}
+      footer={
+        <PagerFooter
+          items={listSystemBuoys(buoyCatalog.listAll(), system)}
+          currentId={buoy.id}
+          onSelect={setSelectedId}
+          quizConfig={{ mode: 'category', category: 'buoyage' }}
+          labels={{ previous: t('previous'), quiz: t('quizMe'), next: t('next') }}
+        />
+      }
+    >
+      <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
+      <BuoyViewer key={buoy.id} buoy={buoy} view={view} />
+      <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
+      <Section title={t('passing')}>
+        <PassingPlan buoy={buoy} />
+        <AppText color="muted">{t(`passing.${buoy.passing}`)}</AppText>
+      </Section>
+      <Section title={t('recognition')}>
+        <BuoyFeatures buoy={buoy} />
+      </Section>
+      <Notice title={t('note')} message={getText(buoy, 'note')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buoyCatalog } from '../../../catalog/buoys';
+import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
+import { Grid } from '../../../components/common/Grid';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { groupItems } from '../../../domain/arrays';
+import { listSystemBuoys, type BuoyageSystem } from '../../../domain/buoys/buoy';
+import { BuoyTile } from './BuoyTile';
+
+export function BuoyListScreen() {
+  const { t } = useTranslation('buoys');
+  const [system, setSystem] = useState<BuoyageSystem>('A');
+  const [view, setView] = useState<BuoyView>('day');
+  const groups = groupItems(listSystemBuoys(buoyCatalog.listAll(), system), buoy => buoy.group);
+  return (
+    <Screen title={t('title')} subtitle={t(`systemArea.${system}`)}>
+      <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
+      {[...groups].map(([group, buoys]) => (
+        <Section key={group} title={t(`group.${group}`)}>
+          <Grid>
+            {buoys.map(buoy => (
+              <BuoyTile key={buoy.id} buoy={buoy} system={system} view={view} />
+            ))}
+          </Grid>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { BuoyView } from '../../../components/buoys/BuoyControls';
+import { BuoyDayFigure } from '../../../components/buoys/BuoyDayFigure';
+import { BuoyLightFigure } from '../../../components/buoys/BuoyLightFigure';
+import { PictureTile } from '../../../components/common/PictureTile';
+import { getItemAt } from '../../../domain/arrays';
+import type { Buoy, BuoyageSystem } from '../../../domain/buoys/buoy';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useLanguage } from '../../../i18n/useLanguage';
+
+interface BuoyTileProps {
+  buoy: Buoy;
+  system: BuoyageSystem;
+  view: BuoyView;
+}
+
+export function BuoyTile({ buoy, system, view }: BuoyTileProps) {
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const isActive = useIsScreenActive();
+  const rhythm = getItemAt(buoy.rhythms, 0);
+  return (
+    <PictureTile
+      title={getText(buoy, 'shortName')}
+      subtitle={rhythm.notation}
+      picture={
+        view === 'day' ? (
+          <BuoyDayFigure buoy={buoy} isThumbnail />
+        ) : (
+          <BuoyLightFigure rhythm={rhythm} isActive={isActive} isThumbnail />
+        )
+      }
+      onPress={() => navigation.push('BuoyDetail', { buoyId: buoy.id, system, view })}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { PictureTile } from '../../../components/common/PictureTile';
+import { DistressFigure } from '../../../components/distress/DistressFigure';
+import type { DistressSignal } from '../../../domain/distress/distressSignal';
+import { parseCitation } from '../../../domain/rules/citations';
+import { formatCitation } from '../../../domain/rules/formatCitation';
+import { useLanguage } from '../../../i18n/useLanguage';
+
+export function DistressTile({ signal, onPress }: { signal: DistressSignal; onPress(): void }) {
+  const { language, getText } = useLanguage();
+  const citation = parseCitation(signal.citation);
+  return (
+    <PictureTile
+      title={getText(signal, 'name')}
+      subtitle={citation ? formatCitation(citation, language) : signal.citation}
+      picture={<DistressFigure signal={signal} isThumbnail />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { flagCatalog } from '../../../catalog/flags';
+import { AppText } from '../../../components/common/AppText';
+import { Grid } from '../../../components/common/Grid';
+import { Section } from '../../../components/common/Section';
+import { Touchable } from '../../../components/common/Touchable';
+import { FlagIcon } from '../../../components/flags/FlagIcon';
+import { groupItems } from '../../../domain/arrays';
+import type { Flag } from '../../../domain/flags/flag';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+
+function FlagTile({ flag }: { flag: Flag }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const name = useLanguage().getText(flag, 'name');
+  return (
+    <Touchable
+      aria-label={name}
+      onPress={() => navigation.push('FlagDetail', { flagId: flag.id })}
+      style={styles.tile}
+    >
+      <FlagIcon flag={flag} width="100%" height={58} />
+      {'character' in flag ? (
+        <>
+          <AppText variant="heading" isCentered isCompact style={styles.title}>
+            {flag.character}
+          </AppText>
+          <AppText variant="caption" color="muted" isCentered isCompact>
+            {flag.phonetic}
+          </AppText>
+        </>
+      ) : (
+        <AppText variant="label" isCentered isCompact style={styles.title}>
+          {name}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+export function FlagGrid() {
+  const { t } = useTranslation('flags');
+  const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
+  const groups = groupItems(flags, flag => ('character' in flag ? flag.kind : ('other' as const)));
+  return [...groups].map(([group, groupFlags]) => (
+    <Section key={group} title={t(`group.${group}`)}>
+      <Grid columnCount={3}>
+        {groupFlags.map(flag => (
+          <FlagTile key={flag.id} flag={flag} />
+        ))}
+      </Grid>
+    </Section>
+  ));
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  title: { marginTop: SPACING.xs },
+}));

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { flagCatalog, getFlag } from '../../../catalog/flags';
+import { AppText } from '../../../components/common/AppText';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Touchable } from '../../../components/common/Touchable';
+import { HalyardSegment } from '../../../components/flags/HalyardSegment';
+import { getHoistText, type Hoist, type HoistedFlag } from '../../../domain/flags/encodeHoists';
+import { getFlagEntryId } from '../../../domain/flags/flag';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { FlagEntryRow } from '../shared/FlagEntryRow';
+
+function HoistedFlagRow({ flagId, character }: HoistedFlag) {
+  const { t } = useTranslation('flags');
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const flag = getFlag(flagId);
+
+  function getCaption(): string {
+    if ('phonetic' in flag) return flag.phonetic;
+    return flag.kind === 'substitute' ? t('spell.repeats', { character }) : t('spell.decimalPoint');
+  }
+
+  return (
+    <Touchable onPress={() => navigation.push('FlagDetail', { flagId })} style={layout.row}>
+      <HalyardSegment flag={flag} />
+      <View style={layout.fill}>
+        <AppText variant="subheading">
+          {'character' in flag ? character : getText(flag, 'name')}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {getCaption()}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+interface HoistCardProps {
+  hoist: Hoist;
+  /** Part of a word is not read as a signal, even if its letters match one. */
+  isWholeGroup: boolean;
+}
+
+/** One hoist on its halyard, and its meaning if the catalog has one. */
+export function HoistCard({ hoist, isWholeGroup }: HoistCardProps) {
+  const entry = flagCatalog.findById(getFlagEntryId(getHoistText(hoist)));
+  return (
+    <ListGroup>
+      <View>
+        {hoist.map(flag => (
+          <HoistedFlagRow key={flag.flagId} {...flag} />
+        ))}
+      </View>
+      {entry && isWholeGroup && <FlagEntryRow entry={entry} />}
+    </ListGroup>
+  );
+}
