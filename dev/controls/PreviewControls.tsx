@@ -1,4 +1,5 @@
 import type { PreviewServices } from '../preview/createPreviewServices';
+import { ChallengeControls } from './ChallengeControls';
 import { ConnectionControls } from './ConnectionControls';
 import { LocationControls } from './LocationControls';
 import { StorageControls } from './StorageControls';
@@ -6,6 +7,7 @@ import { StorageControls } from './StorageControls';
 export function PreviewControls({ services }: { services: PreviewServices }) {
   return (
     <>
+      <ChallengeControls {...services} />
       <ConnectionControls {...services} />
       <LocationControls {...services} />
       <StorageControls {...services} />

@@ -2,6 +2,7 @@ import { aboutMessages } from './messages/about';
 import { booksMessages } from './messages/books';
 import { buoysMessages } from './messages/buoys';
 import { celestialMessages } from './messages/celestial';
+import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
 import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
@@ -25,6 +26,7 @@ export const NAMESPACES = {
   books: booksMessages,
   buoys: buoysMessages,
   celestial: celestialMessages,
+  challenge: challengeMessages,
   common: commonMessages,
   distress: distressMessages,
   fields: fieldsMessages,

@@ -1,4 +1,5 @@
 import { bookScreens } from './screenTables/bookScreens';
+import { challengeScreens } from './screenTables/challengeScreens';
 import { markScreens } from './screenTables/markScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
@@ -13,6 +14,8 @@ export const linkedScreens = {
   ...soundScreens,
 };
 
-export const quizTabScreens = {};
+export const quizTabScreens = {
+  ...challengeScreens,
+};
 
 export const toolsTabScreens = {};

@@ -2,6 +2,8 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { readerSettingsSlice } from './books/readerSettingsSlice';
 import { readingProgressSlice } from './books/readingProgressSlice';
 import { observationDraftSlice } from './celestial/observationDraftSlice';
+import { liveChallengeSlice } from './challenge/liveChallengeSlice';
+import { savedChallengeSlice } from './challenge/savedChallengeSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
@@ -18,6 +20,7 @@ export const reduceSlices = combineSlices(
   attemptArchiveSlice,
   bookmarksSlice,
   favouritePortsSlice,
+  liveChallengeSlice,
   observationDraftSlice,
   positionChoiceSlice,
   questionStatsSlice,
@@ -27,6 +30,7 @@ export const reduceSlices = combineSlices(
   readerSettingsSlice,
   readingProgressSlice,
   recentAttemptsSlice,
+  savedChallengeSlice,
   settingsSlice,
   storageStatusSlice,
   streakSlice,

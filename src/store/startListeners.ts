@@ -1,7 +1,10 @@
 import type { Services } from '../services/Services';
+import { startChallengeListeners } from './challenge/challengeListeners';
 import type { AppStore } from './createAppStore';
 
-const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [];
+const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
+  startChallengeListeners,
+];
 
 /** Starts the work that outlasts any screen. */
 export function startListeners(store: AppStore, services: Services): void {

@@ -1,5 +1,6 @@
 import { readerSettingsFormat } from './books/readerSettingsSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
+import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
 import { questionStatsFormat } from './progress/questionStatsSlice';
@@ -24,6 +25,7 @@ export const STORAGE_FORMATS = [
   readerSettingsFormat,
   readingProgressFormat,
   recentAttemptsFormat,
+  savedChallengeFormat,
   settingsFormat,
   streakFormat,
 ];

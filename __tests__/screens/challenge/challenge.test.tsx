@@ -1,0 +1,184 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { askedQuestionSchema, solutionSchema } from '../../../protocol/challengeEvents';
+import { questionCatalog } from '../../../src/catalog/questions';
+import { DEFAULT_CHALLENGE_SETTINGS } from '../../../src/domain/challenge/challengeSettings';
+import {
+  advanceTime,
+  getByArabicText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressElement,
+  pressRadio,
+} from '../../support/app';
+import { createScriptedServer } from '../../support/createScriptedServer';
+
+const QUESTION = questionCatalog.getById('rule-05-001');
+const STANDINGS = [{ rank: 1, nick: 'Salem', score: 0, correctCount: 0, latestPoints: 0 }];
+const LOBBY_EVENT = {
+  type: 'lobby',
+  code: 'K7RM',
+  serverId: 'server',
+  settings: DEFAULT_CHALLENGE_SETTINGS,
+  isLocked: false,
+  isHostConnected: true,
+  players: [{ nick: 'Salem', score: 0, status: 'connected' }],
+};
+const QUESTION_EVENT = {
+  type: 'question',
+  index: 3,
+  questionId: QUESTION.id,
+  question: askedQuestionSchema.parse(QUESTION),
+  optionOrder: [2, 0, 3, 1],
+  remainingMs: 18_000,
+};
+const LEADERBOARD_EVENT = {
+  type: 'leaderboard',
+  questionId: QUESTION.id,
+  ...solutionSchema.parse(QUESTION),
+  correctIndex: 0,
+  choiceCounts: [7, 0, 2, 1],
+  players: STANDINGS,
+};
+
+async function openChallengeScreen(server = createScriptedServer()) {
+  const { services } = await launchApp({ server });
+  await openTab('Quiz');
+  await pressButton(/^Group challenge/);
+  const getSocket = () => server.sockets.at(-1);
+  const deliverEvents = (...events) =>
+    act(async () => {
+      if (getSocket().readyState === 0) getSocket().acceptConnection();
+      for (const event of events) getSocket().deliverMessage(event);
+    });
+  return { services, getSocket, deliverEvents };
+}
+
+async function submitJoinForm(code = 'K7RM') {
+  const app = await openChallengeScreen();
+  fireEvent.changeText(screen.getByLabelText('Join code'), code);
+  fireEvent.changeText(screen.getByLabelText('Nickname'), ' Salem ');
+  await pressButton('Join the challenge');
+  return app;
+}
+
+test('a build without a server says so', async () => {
+  await openChallengeScreen({ baseUrl: null });
+  expect(screen.getByText('Not available in this version')).toBeOnTheScreen();
+});
+
+test('joining sends only a random id, the normalized code and the nickname', async () => {
+  const { getSocket, deliverEvents } = await submitJoinForm('k٧rm');
+  await deliverEvents();
+  expect(getSocket().sentMessages).toEqual([
+    { type: 'join', playerId: expect.any(String), code: 'K7RM', nick: 'Salem' },
+  ]);
+});
+
+test.each([
+  ['challenge_full', /is full/],
+  ['challenge_locked', /is locked/],
+  ['nick_taken', /nickname is taken/],
+  ['code_of_a_newer_server', /could not do that/],
+])(
+  'a join refused with %s shows its message and keeps the form',
+  async (errorCode, expectedText) => {
+    await (await submitJoinForm()).deliverEvents({ type: 'error', errorCode });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('K7RM')).toBeOnTheScreen();
+  },
+);
+
+test('a join without a reply fails after 10 seconds', async () => {
+  await submitJoinForm();
+  await advanceTime(10_000);
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('a retry after a timeout reuses its playerId', async () => {
+  const { getSocket, deliverEvents } = await submitJoinForm();
+  await deliverEvents();
+  const [expectedRequest] = getSocket().sentMessages;
+  await advanceTime(10_000);
+  await pressButton('Join the challenge');
+  await deliverEvents();
+  expect(getSocket().sentMessages).toEqual([expectedRequest]);
+});
+
+test.each([
+  ['You were removed', { type: 'error', errorCode: 'removed' }],
+  ['The server restarted', { type: 'error', errorCode: 'server_restarted' }],
+  ['The host left', { type: 'end', reason: 'host_left', players: [], questions: [] }],
+  ['The host lost connection', { ...LOBBY_EVENT, isHostConnected: false }],
+])('a player in the lobby is told "%s"', async (expectedText, event) => {
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, event);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a question shows the server’s time left', async () => {
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
+  expect(screen.getByLabelText('Time left: 0:18')).toBeOnTheScreen();
+});
+
+test('a question is shown in the player’s language', async () => {
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
+  await pressButton('Switch to Arabic');
+  expect(getByArabicText(QUESTION.promptAr)).toBeOnTheScreen();
+});
+
+test('a question with an unknown id and figure is shown as text', async () => {
+  const question = { ...QUESTION_EVENT.question, id: 'newer-001', figure: { kind: 'newer' } };
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, { ...QUESTION_EVENT, question });
+  expect(screen.getByText(QUESTION.promptEn)).toBeOnTheScreen();
+});
+
+test('choice is the original index of the option tapped', async () => {
+  const { getSocket, deliverEvents } = await submitJoinForm();
+  await deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
+  await pressElement(screen.getAllByRole('radio')[0]);
+  expect(getSocket().sentMessages.at(-1)).toEqual({
+    type: 'answer',
+    questionId: QUESTION.id,
+    choice: 2,
+  });
+});
+
+test('an answer that the server never acknowledged is reported', async () => {
+  const { deliverEvents } = await submitJoinForm();
+  await deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
+  await pressRadio(QUESTION.options[0].textEn);
+  await deliverEvents(LEADERBOARD_EVENT);
+  expect(screen.getByText(/did not reach the server/)).toBeOnTheScreen();
+});
+
+test('the spread of answers is lettered in the order shown', async () => {
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, QUESTION_EVENT, LEADERBOARD_EVENT);
+  expect(screen.getByLabelText('Answer A: chosen by 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Answer B, correct: chosen by 7')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only during a challenge', async () => {
+  const { services, deliverEvents } = await submitJoinForm();
+  await deliverEvents(LOBBY_EVENT);
+  await pressButton('Leave the challenge');
+  await pressButton('Leave now');
+  expect(services.keepAwake.setEnabled.mock.calls.slice(-2)).toEqual([[true], [false]]);
+});
+
+test('the host’s settings and lobby commands reach the server', async () => {
+  const { getSocket, deliverEvents } = await openChallengeScreen();
+  await pressRadio('Host');
+  await pressElement(screen.getByRole('checkbox', { name: 'Buoyage' }));
+  await pressRadio('5');
+  await pressRadio('45');
+  await pressButton('Get a code');
+  await deliverEvents(LOBBY_EVENT);
+  await pressElement(screen.getByRole('switch'));
+  await pressButton('Remove Salem');
+  await pressButton('Remove player');
+  expect(getSocket().sentMessages.filter(message => message.type !== 'ping')).toMatchObject([
+    { type: 'host', categories: ['buoyage'], questionCount: 5, secondsPerQuestion: 45 },
+    { type: 'lock', isLocked: true },
+    { type: 'remove', nick: 'Salem' },
+  ]);
+});

@@ -1,0 +1,38 @@
+import { openApp, openTab, pressButton } from './app';
+import { test as base, expect } from './fixtures';
+
+/** Adds `otherPage`: a second phone, with its own storage and sockets. */
+export const test = base.extend({
+  async otherPage({ browser }, runTest) {
+    const context = await browser.newContext();
+    const errors = [];
+    context.on('weberror', webError => errors.push(webError.error().stack));
+    await runTest(await context.newPage());
+    await context.close();
+    expect(errors).toEqual([]);
+  },
+});
+
+export async function openChallengeScreen(page) {
+  await openApp(page);
+  await openTab(page, 'Quiz');
+  await pressButton(page, 'Group challenge');
+}
+
+/** Returns the code that the lobby shows. */
+export async function hostChallenge(page) {
+  await page.getByRole('radio', { name: 'Host' }).click();
+  await pressButton(page, 'Get a code');
+  const codeText = await page.getByRole('img', { name: /^Join code:/ }).textContent();
+  return codeText.slice(-4);
+}
+
+export async function joinChallenge(page, code, nick) {
+  await page.getByRole('textbox', { name: 'Join code' }).fill(code);
+  await page.getByRole('textbox', { name: 'Nickname' }).fill(nick);
+  await pressButton(page, 'Join the challenge');
+}
+
+export function setConnected(page, isConnected) {
+  return page.evaluate(value => window.preview.services.network.setConnected(value), isConnected);
+}

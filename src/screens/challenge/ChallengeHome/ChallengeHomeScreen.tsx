@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { resyncChallenge } from '../../../store/challenge/challengeActions';
+import { selectIsInChallenge } from '../../../store/challenge/challengeSelectors';
+import { EntryStage } from './entry/EntryStage';
+import { LobbyStage } from './lobby/LobbyStage';
+import { ResultsStage } from './results/ResultsStage';
+import { RoundStage } from './round/RoundStage';
+import { InterruptedStage, isInterruption, NoServerStage, ResumingStage } from './StatusStages';
+
+/** Shows whichever stage the challenge is at. Going back leaves the challenge running. */
+export function ChallengeHomeScreen() {
+  const { keepAwake, server } = useServices();
+  const dispatch = useAppDispatch();
+  const isActive = useIsScreenActive();
+  const isInChallenge = useAppSelector(selectIsInChallenge);
+  const { membership, results } = useAppSelector(state => state.savedChallenge);
+  const { lobby, round, failure } = useAppSelector(state => state.liveChallenge);
+
+  // A question that was queued while the phone was locked states too much time left.
+  useEffect(() => {
+    if (isActive) dispatch(resyncChallenge());
+  }, [dispatch, isActive]);
+
+  useEffect(() => {
+    if (!isActive || !isInChallenge) return undefined;
+    keepAwake.setEnabled(true);
+    return () => keepAwake.setEnabled(false);
+  }, [isActive, isInChallenge, keepAwake]);
+
+  if (server.baseUrl === null) return <NoServerStage />;
+  if (isInterruption(failure)) return <InterruptedStage interruption={failure} />;
+  if (!membership) return <EntryStage />;
+  if (results) return <ResultsStage membership={membership} results={results} />;
+  if (!lobby) return <ResumingStage />;
+  if (!round) return <LobbyStage lobby={lobby} />;
+  return <RoundStage key={round.index} lobby={lobby} round={round} />;
+}

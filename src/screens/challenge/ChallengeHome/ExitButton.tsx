@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/common/IconButton';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { sendChallengeRequest } from '../../../store/challenge/challengeActions';
+import { selectIsConnected, selectIsHost } from '../../../store/challenge/challengeSelectors';
+import { leaveChallenge } from '../../../store/challenge/playChallenge';
+
+/** Leaves the challenge or, for the host, ends it. */
+export function ExitButton() {
+  const { t } = useTranslation('challenge');
+  const dispatch = useAppDispatch();
+  const role = useAppSelector(selectIsHost) ? 'host' : 'player';
+  const isConnected = useAppSelector(selectIsConnected);
+  const isStarted = useAppSelector(state => state.liveChallenge.round !== null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const icon = role === 'host' ? 'stop-circle-outline' : 'exit-to-app';
+
+  function exitChallenge() {
+    setIsConfirming(false);
+    const canShowResults = role === 'host' && isStarted && isConnected;
+    if (canShowResults) dispatch(sendChallengeRequest({ type: 'end' }));
+    else dispatch(leaveChallenge());
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={icon}
+        color="onHeader"
+        label={t(`exit.${role}.label`)}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        icon={icon}
+        title={t(`exit.${role}.title`)}
+        message={t(
+          role === 'host' && !isConnected ? 'exit.host.offlineMessage' : `exit.${role}.message`,
+        )}
+        confirmLabel={t(`exit.${role}.confirm`)}
+        onConfirm={exitChallenge}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

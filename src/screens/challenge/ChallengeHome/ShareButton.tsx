@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Notice } from '../../../components/common/Notice';
+
+interface ShareButtonProps {
+  label: string;
+  onShare(): Promise<void>;
+}
+
+export function ShareButton({ label, onShare }: ShareButtonProps) {
+  const { t } = useTranslation('challenge');
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function openShareSheet() {
+    setHasFailed(false);
+    onShare().catch(() => setHasFailed(true));
+  }
+
+  return (
+    <>
+      {hasFailed && <Notice tone="danger" title={t('shareFailed')} />}
+      <Button
+        variant="outline"
+        icon="share-variant-outline"
+        label={label}
+        onPress={openShareSheet}
+      />
+    </>
+  );
+}

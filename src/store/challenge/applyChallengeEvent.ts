@@ -1,0 +1,110 @@
+import type {
+  ChallengeErrorCode,
+  ChallengeEvent,
+  GradedAnswer,
+} from '../../../protocol/challengeEvents';
+import type { Attempt } from '../../domain/progress/attempt';
+import type { AppThunk } from '../createAppStore';
+import { recordAttempts } from '../progress/recordAttempts';
+import { failChallenge } from './challengeActions';
+import { selectIsHost } from './challengeSelectors';
+import {
+  receiveLobby,
+  receiveOutcome,
+  receiveQuestion,
+  setAnswerCount,
+  setChoice,
+} from './liveChallengeSlice';
+import { sendUnconfirmedChoice } from './playChallenge';
+import { markQuestionsRecorded, saveMembership, saveResults } from './savedChallengeSlice';
+
+/** After any other refusal, a participant is still in the challenge. */
+const FATAL_ERROR_CODES: ChallengeErrorCode[] = ['removed', 'server_restarted', 'challenge_ended'];
+
+/** The server repeats the graded answers on each reconnection, and each must count once. */
+function recordNewAnswers(answers: GradedAnswer[]): AppThunk {
+  return (dispatch, getState) => {
+    const { membership } = getState().savedChallenge;
+    if (!membership) return;
+    const attempts = answers
+      .filter(answer => !membership.recordedQuestionIds.includes(answer.questionId))
+      .map((answer): Attempt => ({
+        ...answer,
+        id: `${membership.playerId}-${answer.questionId}`,
+        answeredAtMs: Date.now(),
+        mode: 'challenge',
+      }));
+    if (attempts.length === 0) return;
+    dispatch(markQuestionsRecorded(attempts.map(attempt => attempt.questionId)));
+    dispatch(recordAttempts(attempts));
+  };
+}
+
+function applyLobby(event: ChallengeEvent<'lobby'>): AppThunk {
+  return (dispatch, getState) => {
+    const { entryRequest } = getState().liveChallenge;
+    if (entryRequest) {
+      dispatch(
+        saveMembership({
+          playerId: entryRequest.playerId,
+          code: event.code,
+          serverId: event.serverId,
+          nick: entryRequest.type === 'join' ? entryRequest.nick : null,
+          enteredAtMs: Date.now(),
+          recordedQuestionIds: [],
+        }),
+      );
+    }
+    dispatch(receiveLobby(event));
+  };
+}
+
+function applyLeaderboard(event: ChallengeEvent<'leaderboard'>): AppThunk {
+  return (dispatch, getState, { haptics }) => {
+    const { round } = getState().liveChallenge;
+    dispatch(receiveOutcome(event));
+    if (!round?.isChoiceConfirmed || round.outcome) return;
+    const isCorrect = round.choice === event.correctIndex;
+    haptics.playFeedback(isCorrect ? 'success' : 'error');
+    dispatch(recordNewAnswers([{ questionId: event.questionId, isCorrect }]));
+  };
+}
+
+function applyEnd(event: ChallengeEvent<'end'>): AppThunk {
+  return (dispatch, getState) => {
+    if (event.questions.length > 0) dispatch(saveResults(event));
+    else if (event.reason === 'expired') dispatch(failChallenge('expired'));
+    else dispatch(failChallenge(selectIsHost(getState()) ? 'challenge_ended' : 'host_left'));
+  };
+}
+
+function applyRefusal(errorCode: ChallengeErrorCode): AppThunk {
+  return (dispatch, getState) => {
+    const { isEntering } = getState().liveChallenge;
+    if (isEntering || FATAL_ERROR_CODES.includes(errorCode)) dispatch(failChallenge(errorCode));
+  };
+}
+
+export function applyChallengeEvent(event: ChallengeEvent): AppThunk {
+  return dispatch => {
+    switch (event.type) {
+      case 'lobby':
+        return dispatch(applyLobby(event));
+      case 'question':
+        dispatch(receiveQuestion({ ...event, deadlineMs: Date.now() + event.remainingMs }));
+        return dispatch(sendUnconfirmedChoice());
+      case 'answered':
+        return dispatch(setChoice({ choice: event.choice, isChoiceConfirmed: true }));
+      case 'progress':
+        return dispatch(setAnswerCount(event.answerCount));
+      case 'leaderboard':
+        return dispatch(applyLeaderboard(event));
+      case 'history':
+        return dispatch(recordNewAnswers(event.answers));
+      case 'end':
+        return dispatch(applyEnd(event));
+      case 'error':
+        return dispatch(applyRefusal(event.errorCode));
+    }
+  };
+}

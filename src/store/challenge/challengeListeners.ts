@@ -1,0 +1,98 @@
+import { challengeEventSchema } from '../../../protocol/challengeEvents';
+import type { ChallengeRequest } from '../../../protocol/challengeRequests';
+import { HOUR_MS, SECOND_MS } from '../../domain/time';
+import {
+  openResilientSocket,
+  type ResilientSocket,
+} from '../../services/server/openResilientSocket';
+import type { ServerTransport } from '../../services/server/ServerTransport';
+import type { Services } from '../../services/Services';
+import type { AppStore } from '../createAppStore';
+import { applyChallengeEvent } from './applyChallengeEvent';
+import {
+  clearChallenge,
+  failChallenge,
+  resyncChallenge,
+  sendChallengeRequest,
+} from './challengeActions';
+import { createOpeningRequest, selectIsConnected, selectIsInChallenge } from './challengeSelectors';
+import { beginEntry, markDisconnected } from './liveChallengeSlice';
+
+const ENTRY_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** An older challenge is over, so start-up does not connect for it. */
+const MAX_RESUME_AGE_MS = 6 * HOUR_MS;
+
+function discardStaleChallenge(store: AppStore): void {
+  const { membership, results } = store.getState().savedChallenge;
+  if (!membership || results) return;
+  if (Date.now() - membership.enteredAtMs > MAX_RESUME_AGE_MS) store.dispatch(clearChallenge());
+}
+
+/** Keeps a socket open for exactly as long as the user is entering a challenge or is in one. */
+function manageSocket(store: AppStore, baseUrl: string, { WebSocket }: ServerTransport): void {
+  let socket: ResilientSocket<ChallengeRequest> | null = null;
+
+  function sendOpeningRequest(): void {
+    const request = createOpeningRequest(store.getState());
+    if (request) socket?.sendMessage(request);
+  }
+
+  function applyMessage(data: unknown): void {
+    const event = challengeEventSchema.safeParse(data).data;
+    if (event) store.dispatch(applyChallengeEvent(event));
+  }
+
+  function closeSocket(): void {
+    socket?.closeSocket();
+    socket = null;
+  }
+
+  function updateSocket(): void {
+    const state = store.getState();
+    if (!state.liveChallenge.isEntering && !selectIsInChallenge(state)) return closeSocket();
+    socket ??= openResilientSocket({
+      baseUrl,
+      WebSocket,
+      onOpen: sendOpeningRequest,
+      onDisconnect: () => store.dispatch(markDisconnected()),
+      onMessage: applyMessage,
+    });
+  }
+
+  function resyncSocket(): void {
+    if (selectIsConnected(store.getState())) return sendOpeningRequest();
+    // A new socket skips the backoff delay.
+    closeSocket();
+    updateSocket();
+  }
+
+  store.startListening({
+    actionCreator: sendChallengeRequest,
+    effect: action => socket?.sendMessage(action.payload),
+  });
+  store.startListening({ actionCreator: resyncChallenge, effect: resyncSocket });
+  store.subscribe(updateSocket);
+  updateSocket();
+}
+
+export function startChallengeListeners(store: AppStore, { network, server }: Services): void {
+  discardStaleChallenge(store);
+  if (server.baseUrl === null) return;
+
+  let isOnline = true;
+  network.addConnectionListener(isConnected => {
+    isOnline = isConnected;
+    if (isOnline && selectIsInChallenge(store.getState())) store.dispatch(resyncChallenge());
+  });
+  store.startListening({
+    actionCreator: beginEntry,
+    async effect(_action, { condition, dispatch }) {
+      const isSettled =
+        isOnline &&
+        (await condition((_, state) => !state.liveChallenge.isEntering, ENTRY_TIMEOUT_MS));
+      if (!isSettled) dispatch(failChallenge('unreachable'));
+    },
+  });
+  manageSocket(store, server.baseUrl, server);
+}
