@@ -7,12 +7,14 @@ import { commonMessages } from './messages/common';
 import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
 import { flagsMessages } from './messages/flags';
+import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
 import { morseMessages } from './messages/morse';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { rulesMessages } from './messages/rules';
 import { settingsMessages } from './messages/settings';
+import { shapesMessages } from './messages/shapes';
 import { shellMessages } from './messages/shell';
 import { sightsMessages } from './messages/sights';
 import { soundsMessages } from './messages/sounds';
@@ -31,12 +33,14 @@ export const NAMESPACES = {
   distress: distressMessages,
   fields: fieldsMessages,
   flags: flagsMessages,
+  lights: lightsMessages,
   location: locationMessages,
   morse: morseMessages,
   ports: portsMessages,
   quiz: quizMessages,
   rules: rulesMessages,
   settings: settingsMessages,
+  shapes: shapesMessages,
   shell: shellMessages,
   sights: sightsMessages,
   sounds: soundsMessages,

@@ -1,5 +1,6 @@
 import { bookScreens } from './screenTables/bookScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
+import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
@@ -8,6 +9,7 @@ import { soundScreens } from './screenTables/soundScreens';
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
   ...bookScreens,
+  ...lightScreens,
   ...markScreens,
   ...quizScreens,
   ...ruleScreens,

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, launchApp, pressButton, pressElement, pressRadio } from '../../support/app';
+import { listDrawnLights, openVessel, searchVessels, setBearing } from '../../support/lights';
+
+test('an Arabic query finds a vessel while the app is in English', async () => {
+  await searchVessels('الالغام');
+
+  expect(screen.getByText('2 vessel types')).toBeOnTheScreen();
+  expect(screen.getByText('Mine clearance')).toBeOnTheScreen();
+});
+
+test('a vessel not under command loses her sidelight when she stops', async () => {
+  await openVessel('Not under command');
+
+  await pressElement(screen.getByRole('switch', { name: /Making way/ }));
+
+  expect(listDrawnLights()).toEqual(['allRound', 'allRound']);
+  expect(screen.getByLabelText('You see red over red')).toBeOnTheScreen();
+});
+
+test('there is no switch where making way does not change the lights', async () => {
+  await openVessel('Pilot vessel');
+
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('the day view shows her shape instead of her lights', async () => {
+  await openVessel('Constrained by her draught');
+
+  await pressRadio('Day');
+
+  expect(listDrawnLights()).toEqual([]);
+  expect(screen.getByLabelText('Cylinder')).toBeOnTheScreen();
+});
+
+test('an air-cushion vessel flashes twice a second', async () => {
+  await openVessel('Air-cushion vessel');
+  const samples = [];
+
+  for (let index = 0; index < 4; index++) {
+    samples.push(Number(listDrawnLights().includes('flashing')));
+    await advanceTime(250);
+  }
+
+  expect(samples.join('')).toMatch(/^(0101|1010)$/);
+});
+
+test('a bearing change re-renders nothing outside the diagrams and their readout', async () => {
+  await openVessel('Power-driven, 50 m or more');
+  const getTextStyles = () =>
+    ['Underway · Rule 23(a)', 'Lights only', 'Her lights'].map(
+      text => screen.getByText(text).props.style,
+    );
+  const expectedStyles = getTextStyles();
+
+  setBearing(200);
+
+  getTextStyles().forEach((style, index) => expect(style).toBe(expectedStyles[index]));
+});
+
+test('a vessel links to her fog signal', async () => {
+  await openVessel('Vessel being towed');
+
+  await pressButton(/1 prolonged blast, then 3 short blasts/);
+
+  expect(screen.getByRole('button', { name: 'Open Rule 35(e)' })).toBeOnTheScreen();
+});
+
+test('a vessel and her day shape can each be bookmarked', async () => {
+  const { store } = await openVessel('Constrained by her draught');
+
+  await pressButton('Add bookmark');
+  await pressButton('Cylinder');
+  await pressButton('Add bookmark');
+
+  expect(Object.keys(store.getState().bookmarks)).toEqual([
+    'vessel:constrained-by-draught',
+    'shape:cylinder',
+  ]);
+});
+
+test('a day shape links to the lights that replace it at night', async () => {
+  await launchApp();
+  await pressButton(/^Day shapes/);
+  await pressButton('Aground');
+
+  await pressButton('Aground, under 50 m');
+
+  expect(listDrawnLights()).toEqual(['allRound', 'allRound', 'anchor']);
+});

@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { projectLights, type LitVessel } from '../../domain/lights/getVisibleLights';
+import { isLightOn, LIGHT_COLORS, type Light } from '../../domain/lights/light';
+import { NAVIGATION_LIGHT_COLORS } from '../../styles/vesselColors';
+import { useSvgId } from '../diagrams/useSvgId';
+import { useFlashClock } from './useFlashClock';
+import { getCanvasPoint, type VesselPlacement } from './vesselPlacement';
+
+const DEFAULT_LAMP_RADIUS = 3.4;
+/** Marks a flashing light, also in a still picture. In lamp radii. */
+const RAYS_PATH = 'M1.2 1.2l1 1M-1.2 1.2l-1 1M1.2 -1.2l1 -1M-1.2 -1.2l-1 -1M1.7 0h1.4M-1.7 0h-1.4';
+
+const GlowGradients = memo(function GlowGradients({ idPrefix }: { idPrefix: string }) {
+  return (
+    <Defs>
+      {LIGHT_COLORS.map(color => (
+        <RadialGradient key={color} id={idPrefix + color}>
+          <Stop offset={0} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.75} />
+          <Stop offset={0.4} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.22} />
+          <Stop offset={1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0} />
+        </RadialGradient>
+      ))}
+    </Defs>
+  );
+});
+
+interface LampProps {
+  light: Light;
+  idPrefix: string;
+  /** The distance down to the waterline, in lamp radii. */
+  waterlineY: number;
+}
+
+/** A light of radius 1 at the origin, with its halo and its reflection. */
+const Lamp = memo(function Lamp({ light, idPrefix, waterlineY }: LampProps) {
+  const color = NAVIGATION_LIGHT_COLORS[light.color];
+  const glow = `url(#${idPrefix}${light.color})`;
+  return (
+    <>
+      <Ellipse cy={waterlineY + 5} rx={1.3} ry={5.5} fill={glow} fillOpacity={0.55} />
+      <Circle r={4.6} fill={glow} />
+      <Circle testID={`lamp-${light.kind}`} r={1} fill={color} />
+      {light.flash && <Path d={RAYS_PATH} stroke={color} strokeWidth={0.3} strokeLinecap="round" />}
+    </>
+  );
+});
+
+interface LightsGroupProps {
+  vessel: LitVessel;
+  bearingDeg: number;
+  placement: VesselPlacement;
+  isMakingWay?: boolean;
+  /** Runs the flashing lights. Pass false while the screen is out of focus. */
+  isAnimated?: boolean;
+  lampRadius?: number;
+}
+
+/** The lights visible from `bearingDeg`, as an SVG group. */
+export function LightsGroup({
+  vessel,
+  bearingDeg,
+  placement,
+  isMakingWay,
+  isAnimated,
+  lampRadius = DEFAULT_LAMP_RADIUS,
+}: LightsGroupProps) {
+  const idPrefix = useSvgId();
+  const flash = vessel.lights.find(light => light.flash)?.flash;
+  const elapsedMs = useFlashClock(isAnimated ? flash?.periodMs : undefined);
+  const litLights = projectLights(vessel, bearingDeg, isMakingWay).filter(
+    ({ light }) => elapsedMs === undefined || isLightOn(light, elapsedMs),
+  );
+  return (
+    <G>
+      <GlowGradients idPrefix={idPrefix} />
+      {litLights.map(({ light, ...viewPoint }) => {
+        const { x, y } = getCanvasPoint(viewPoint, placement);
+        return (
+          <G
+            key={vessel.lights.indexOf(light)}
+            transform={`translate(${x} ${y}) scale(${lampRadius})`}
+          >
+            <Lamp light={light} idPrefix={idPrefix} waterlineY={(placement.y - y) / lampRadius} />
+          </G>
+        );
+      })}
+    </G>
+  );
+}

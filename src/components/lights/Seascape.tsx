@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { createRange } from '../../domain/arrays';
+import { createSeededRandom } from '../../domain/random';
+import { SCENE_COLORS, SKY_DETAIL_COLOR, type TimeOfDay } from '../../styles/vesselColors';
+import { useSvgId } from '../diagrams/useSvgId';
+import type { VesselFrame } from './vesselPlacement';
+
+export const SCENE_SIZE = { width: 360, height: 210 };
+export const SCENE_FRAME: VesselFrame = { centerX: 180, waterlineY: 174, width: 316, height: 156 };
+
+const HORIZON_Y = 164;
+const SEA_HEIGHT = SCENE_SIZE.height - HORIZON_Y;
+const SCATTER_SEED = 23;
+
+/** Returns `count` horizontal dashes scattered over a band of the scene. */
+function buildScatterPath(count: number, topY: number, height: number, maxLength: number): string {
+  const random = createSeededRandom(SCATTER_SEED);
+  const dashes = createRange(count).map(() => {
+    const x = Math.round(random() * SCENE_SIZE.width);
+    const y = Math.round(topY + random() * height);
+    return `M${x} ${y}h${(maxLength * random()).toFixed(2)}`;
+  });
+  return dashes.join('');
+}
+
+const RIPPLE_PATH = buildScatterPath(26, HORIZON_Y + 4, SEA_HEIGHT, 30);
+
+const SKY_DETAILS = {
+  // Stars stay small and dim, so that none can be taken for a white light.
+  night: { d: buildScatterPath(46, 0, 130, 0.3), strokeWidth: 0.9, strokeOpacity: 0.3 },
+  day: { d: 'M26 46h50M42 38h20M218 66h58M238 58h22', strokeWidth: 12, strokeOpacity: 0.45 },
+};
+
+/** The sky and sea of a scene of `SCENE_SIZE`, as an SVG group. */
+export const Seascape = memo(function Seascape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+  const id = useSvgId();
+  const palette = SCENE_COLORS[timeOfDay];
+  return (
+    <G>
+      <Defs>
+        <LinearGradient id={`${id}sky`} x2={0} y2={1}>
+          <Stop offset={0} stopColor={palette.zenith} />
+          <Stop offset={HORIZON_Y / SCENE_SIZE.height} stopColor={palette.horizon} />
+        </LinearGradient>
+        <LinearGradient id={`${id}sea`} x2={0} y2={1}>
+          <Stop offset={0} stopColor={palette.farSea} />
+          <Stop offset={1} stopColor={palette.nearSea} />
+        </LinearGradient>
+      </Defs>
+      <Rect {...SCENE_SIZE} fill={`url(#${id}sky)`} />
+      <Path {...SKY_DETAILS[timeOfDay]} stroke={SKY_DETAIL_COLOR} strokeLinecap="round" />
+      <Rect y={HORIZON_Y} width={SCENE_SIZE.width} height={SEA_HEIGHT} fill={`url(#${id}sea)`} />
+      <Path d={RIPPLE_PATH} stroke={palette.ripple} strokeOpacity={0.6} strokeLinecap="round" />
+    </G>
+  );
+});

@@ -1,0 +1,33 @@
+import type { TFunction } from 'i18next';
+import type { LightGroup } from '../../domain/lights/light';
+import { getLightPattern } from '../../domain/lights/lightPattern';
+import type { VesselRecord } from '../../domain/lights/vessel';
+
+/** Describes only what is seen, such as "green over white, red lower right". */
+export function describeVisibleLights(
+  t: TFunction<'lights'>,
+  vessel: Pick<VesselRecord, 'lights' | 'illumination'>,
+  bearingDeg: number,
+  isMakingWay = true,
+): string {
+  const phrases = getLightPattern(vessel, bearingDeg, isMakingWay).map(column => {
+    const lights = column.lights
+      .map(({ color, isFlashing }) =>
+        isFlashing ? t('flashingColor', { color: t(`color.${color}`) }) : t(`color.${color}`),
+      )
+      .join(t('verticalSeparator'));
+    return column.offset ? t(`offset.${column.offset}`, { lights }) : lights;
+  });
+  if (vessel.illumination) phrases.push(t(`illuminationSeen.${vessel.illumination.kind}`));
+  return phrases.join(t('columnSeparator'));
+}
+
+/** Names a group of lights, such as "Masthead light × 2". */
+export function formatLightGroup(
+  t: TFunction<'lights'>,
+  { light, lightCount }: LightGroup,
+): string {
+  const kindName = t(`kind.${light.kind}`, { color: t(`color.${light.color}`) });
+  const name = light.isOnTow ? t('onTow', { name: kindName }) : kindName;
+  return lightCount > 1 ? `${name} × ${lightCount}` : name;
+}

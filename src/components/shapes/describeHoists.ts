@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+import type { ShapeForm } from '../../domain/shapes/shapeForm';
+
+/** Describes only what is seen, such as "Ball over diamond over ball". */
+export function describeHoists(
+  t: TFunction<'shapes'>,
+  hoists: readonly { forms: readonly ShapeForm[] }[],
+): string {
+  if (hoists.length === 0) return t('noShape');
+  const text = hoists
+    .map(({ forms }) => forms.map(form => t(`form.${form}`)).join(t('verticalSeparator')))
+    .join(t('hoistSeparator'));
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

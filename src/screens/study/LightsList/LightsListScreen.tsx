@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { vesselCatalog } from '../../../catalog/vessels';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { NoMatches } from '../../../components/common/NoMatches';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenList } from '../../../components/common/ScreenList';
+import { SearchField } from '../../../components/common/SearchField';
+import { Section } from '../../../components/common/Section';
+import { filterItemsByQuery } from '../../../domain/text/findTextMatches';
+import { VesselRow } from '../shared/VesselRow';
+
+/** In screen heights. Each row holds a whole scene, so few are kept mounted. */
+const LIST_WINDOW_SIZE = 5;
+
+export function LightsListScreen() {
+  const { t } = useTranslation('lights');
+  const [query, setQuery] = useState('');
+  const vessels = filterItemsByQuery(vesselCatalog.listAll(), query, vessel => [
+    vessel.nameEn,
+    vessel.nameAr,
+    vessel.descriptionEn,
+    vessel.descriptionAr,
+    vessel.citation,
+  ]);
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('vesselCount', { count: vessels.length })}
+      headerContent={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+      isScrollable={false}
+    >
+      <ScreenList
+        data={vessels}
+        windowSize={LIST_WINDOW_SIZE}
+        renderItem={({ item, index }) => {
+          const row = (
+            <ListGroup>
+              <VesselRow vessel={item} />
+            </ListGroup>
+          );
+          const isFirstOfGroup = vessels[index - 1]?.group !== item.group;
+          return isFirstOfGroup ? <Section title={t(`group.${item.group}`)}>{row}</Section> : row;
+        }}
+        ListEmptyComponent={NoMatches}
+      />
+    </Screen>
+  );
+}

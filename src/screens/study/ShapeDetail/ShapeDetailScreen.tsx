@@ -1,0 +1,71 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shapeCatalog } from '../../../catalog/shapes';
+import { vesselCatalog } from '../../../catalog/vessels';
+import { AppText } from '../../../components/common/AppText';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { describeHoists } from '../../../components/shapes/describeHoists';
+import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
+import { localizeCitation } from '../../../domain/rules/localizeCitation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { RADIUS } from '../../../styles/metrics';
+import { BookmarkButton } from '../../shared/BookmarkButton';
+import { CitationLink } from '../../shared/CitationLink';
+import { VesselRow } from '../shared/VesselRow';
+
+const SHAPE_SIZE_CITATION = 'Annex I 6';
+
+export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string }>) {
+  const { t } = useTranslation('shapes');
+  const { language, getText } = useLanguage();
+  const shape = shapeCatalog.getById(route.params.shapeId);
+  const appearance = describeHoists(t, shape.hoists);
+  const forms = [...new Set(shape.hoists.flatMap(hoist => hoist.forms))];
+  const vessels = vesselCatalog
+    .listAll()
+    .filter(vessel => vessel.shapeId === shape.id || vessel.id === shape.vesselId);
+
+  return (
+    <Screen
+      title={getText(shape, 'name')}
+      subtitle={localizeCitation(shape.citation, language)}
+      actions={<BookmarkButton item={{ type: 'shape', id: shape.id }} />}
+    >
+      <View style={styles.figure}>
+        <ShapeFigure shape={shape} description={appearance} />
+      </View>
+      <AppText variant="reading">{getText(shape, 'description')}</AppText>
+      <CitationLink citation={shape.citation} />
+      <Section title={t('sizes')}>
+        <ListGroup>
+          {forms.map(form => (
+            <ListRow
+              key={form}
+              title={describeHoists(t, [{ forms: [form] }])}
+              subtitle={t(`size.${form}`)}
+            />
+          ))}
+        </ListGroup>
+        <AppText variant="caption" color="muted">
+          {t('sizeNote')}
+        </AppText>
+        <CitationLink citation={SHAPE_SIZE_CITATION} />
+      </Section>
+      <Section title={t('atNight')}>
+        <ListGroup>
+          {vessels.map(vessel => (
+            <VesselRow key={vessel.id} vessel={vessel} />
+          ))}
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { overflow: 'hidden', borderRadius: RADIUS.md },
+});

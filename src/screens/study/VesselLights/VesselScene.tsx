@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { DayScene } from '../../../components/lights/DayScene';
+import { describeVisibleLights } from '../../../components/lights/describeLights';
+import { NightScene } from '../../../components/lights/NightScene';
+import { describeHoists } from '../../../components/shapes/describeHoists';
+import type { Vessel } from '../../../domain/lights/vessel';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+
+export const SCENE_MODES = ['night', 'lightsOnly', 'day'] as const;
+
+export type SceneMode = (typeof SCENE_MODES)[number];
+
+export interface VesselSceneProps {
+  vessel: Vessel;
+  mode: SceneMode;
+  isMakingWay: boolean;
+  bearingDeg: number;
+}
+
+export function VesselScene({ vessel, mode, isMakingWay, bearingDeg }: VesselSceneProps) {
+  const { t } = useTranslation('lights');
+  const { t: translateShapes } = useTranslation('shapes');
+  const isScreenActive = useIsScreenActive();
+
+  if (mode === 'day') {
+    const description = describeHoists(translateShapes, vessel.hoists);
+    return <DayScene vessel={vessel} bearingDeg={bearingDeg} description={description} />;
+  }
+  const lights = describeVisibleLights(t, vessel, bearingDeg, isMakingWay);
+  return (
+    <NightScene
+      vessel={vessel}
+      bearingDeg={bearingDeg}
+      isMakingWay={isMakingWay}
+      description={t('sceneDescription', { lights })}
+      isHullHidden={mode === 'lightsOnly'}
+      isAnimated={isScreenActive}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { shapeCatalog } from '../../../catalog/shapes';
+import { signalCatalog } from '../../../catalog/signals';
+import { Badge } from '../../../components/common/Badge';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Section } from '../../../components/common/Section';
+import { describeHoists } from '../../../components/shapes/describeHoists';
+import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
+import { usePatternDescription } from '../../../components/sounds/usePatternDescription';
+import type { Vessel } from '../../../domain/lights/vessel';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { ThumbnailFrame } from '../shared/ThumbnailFrame';
+
+function DayShapeRow({ shapeId }: Pick<Vessel, 'shapeId'>) {
+  const { t } = useTranslation('shapes');
+  const navigation = useAppNavigation();
+  if (shapeId === undefined) return <ListRow title={t('noShape')} />;
+  const shape = shapeCatalog.getById(shapeId);
+  return (
+    <ListRow
+      title={describeHoists(t, shape.hoists)}
+      leading={
+        <ThumbnailFrame>
+          <ShapeFigure shape={shape} />
+        </ThumbnailFrame>
+      }
+      onPress={() => navigation.push('ShapeDetail', { shapeId })}
+    />
+  );
+}
+
+function FogSignalRow({ signalId }: { signalId: string }) {
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const signal = signalCatalog.getById(signalId);
+  return (
+    <ListRow
+      title={getText(signal, 'name')}
+      subtitle={usePatternDescription(signal.pattern)}
+      leading={<Badge icon="bullhorn-outline" />}
+      onPress={() => navigation.push('SoundDetail', { signalId })}
+    />
+  );
+}
+
+/** Links to her day shape and her fog signals. */
+export function VesselSignals({ vessel }: { vessel: Vessel }) {
+  const { t } = useTranslation('lights');
+  return (
+    <>
+      <Section title={t('byDay')}>
+        <ListGroup>
+          <DayShapeRow shapeId={vessel.shapeId} />
+        </ListGroup>
+      </Section>
+      <Section title={t('inFog')}>
+        <ListGroup>
+          {vessel.fogSignalIds.map(signalId => (
+            <FogSignalRow key={signalId} signalId={signalId} />
+          ))}
+        </ListGroup>
+      </Section>
+    </>
+  );
+}
