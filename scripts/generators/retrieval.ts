@@ -1,0 +1,20 @@
+import { LANGUAGES } from '../../src/domain/language';
+import { buildSerializedIndex } from '../../src/domain/retrieval/passageIndex';
+import { ruleSchema } from '../../src/domain/rules/rule';
+import { readChapters } from '../books/readBooks';
+import { readContentRecords, writeGeneratedJson } from '../projectFiles';
+import { buildChapterPassages, buildRulePassages } from '../retrieval/buildPassages';
+
+/** The app bundles only the index, because it has the text already. The server reads both files. */
+export function generateFiles(): void {
+  const chapters = readChapters();
+  const rules = readContentRecords('rules', ruleSchema);
+  for (const language of LANGUAGES) {
+    const passages = [
+      ...chapters.flatMap(chapter => buildChapterPassages(chapter, language)),
+      ...rules.flatMap(rule => buildRulePassages(rule, language)),
+    ];
+    writeGeneratedJson(`retrieval/passages.${language}.json`, passages);
+    writeGeneratedJson(`retrieval/index.${language}.json`, buildSerializedIndex(passages));
+  }
+}
