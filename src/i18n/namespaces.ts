@@ -7,7 +7,6 @@ import { commonMessages } from './messages/common';
 import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
 import { flagsMessages } from './messages/flags';
-import { instructorMessages } from './messages/instructor';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
 import { morseMessages } from './messages/morse';
@@ -34,7 +33,6 @@ export const NAMESPACES = {
   distress: distressMessages,
   fields: fieldsMessages,
   flags: flagsMessages,
-  instructor: instructorMessages,
   lights: lightsMessages,
   location: locationMessages,
   morse: morseMessages,

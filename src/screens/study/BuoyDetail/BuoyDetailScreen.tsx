@@ -47,7 +47,9 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
     >
       <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
       <BuoyViewer key={buoy.id} buoy={buoy} view={view} />
-      <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
+      <Section title={getText(buoy, 'name')}>
+        <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
+      </Section>
       <Section title={t('passing')}>
         <PassingPlan buoy={buoy} />
         <AppText color="muted">{t(`passing.${buoy.passing}`)}</AppText>

@@ -27,10 +27,10 @@ function HoistedFlagRow({ flagId, character }: HoistedFlag) {
     <Touchable onPress={() => navigation.push('FlagDetail', { flagId })} style={layout.row}>
       <HalyardSegment flag={flag} />
       <View style={layout.fill}>
-        <AppText variant="subheading">
+        <AppText variant="subheading" isCompact>
           {'character' in flag ? character : getText(flag, 'name')}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" isCompact>
           {getCaption()}
         </AppText>
       </View>
