@@ -20,7 +20,7 @@ export function HullGroup({ vessel, bearingDeg, placement, timeOfDay }: HullGrou
   const scale = placement.unitsPerM / PATH_UNITS_PER_M;
   const stroke = SCENE_COLORS[timeOfDay].spar;
   return (
-    <G transform={`translate(${placement.x} ${placement.y}) scale(${scale})`}>
+    <G transform={[scale, 0, 0, scale, placement.x, placement.y]}>
       <Path d={wirePath} fill="none" stroke={stroke} strokeWidth={WIRE_WIDTH / scale} />
       <Path d={sparPath} fill="none" stroke={stroke} strokeWidth={SPAR_WIDTH / scale} />
       {surfaces.map((surface, index) => (

@@ -36,7 +36,7 @@ export function IlluminationGroup({ illumination, bearingDeg, placement }: Illum
             key={index}
             d={BEAM_PATHS[illumination.kind]}
             fill={`url(#${gradientId})`}
-            transform={`matrix(${deltaX} ${deltaY} ${-deltaY} ${deltaX} ${source.x} ${source.y})`}
+            transform={[deltaX, deltaY, -deltaY, deltaX, source.x, source.y]}
           />
         );
       })}

@@ -77,10 +77,7 @@ export function LightsGroup({
       {litLights.map(({ light, ...viewPoint }) => {
         const { x, y } = getCanvasPoint(viewPoint, placement);
         return (
-          <G
-            key={vessel.lights.indexOf(light)}
-            transform={`translate(${x} ${y}) scale(${lampRadius})`}
-          >
+          <G key={vessel.lights.indexOf(light)} transform={[lampRadius, 0, 0, lampRadius, x, y]}>
             <Lamp light={light} idPrefix={idPrefix} waterlineY={(placement.y - y) / lampRadius} />
           </G>
         );

@@ -29,5 +29,5 @@ export function formatLightGroup(
 ): string {
   const kindName = t(`kind.${light.kind}`, { color: t(`color.${light.color}`) });
   const name = light.isOnTow ? t('onTow', { name: kindName }) : kindName;
-  return lightCount > 1 ? `${name} × ${lightCount}` : name;
+  return lightCount > 1 ? `${name}\u00a0×\u00a0${lightCount}` : name;
 }

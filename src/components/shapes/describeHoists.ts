@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ShapeForm } from '../../domain/shapes/shapeForm';
+import { capitalizeText } from '../../domain/text/capitalizeText';
 
 /** Describes only what is seen, such as "Ball over diamond over ball". */
 export function describeHoists(
@@ -10,5 +11,5 @@ export function describeHoists(
   const text = hoists
     .map(({ forms }) => forms.map(form => t(`form.${form}`)).join(t('verticalSeparator')))
     .join(t('hoistSeparator'));
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }

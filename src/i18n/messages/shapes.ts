@@ -27,6 +27,9 @@ export const shapesMessages = defineMessages({
     sizeNote:
       'Shapes in a vertical line are at least 1.5 m apart. A vessel under 20 m may use smaller black shapes, closer together. They are drawn enlarged here.',
     atNight: 'At night',
+    previous: 'Previous shape',
+    next: 'Next shape',
+    quizMe: 'Quiz me',
   },
   ar: {
     title: 'الأشكال النهارية',
@@ -54,5 +57,8 @@ export const shapesMessages = defineMessages({
     sizeNote:
       'لا تقل المسافة بين الأشكال في الخط الرأسي عن 1.5 م. ويجوز للسفينة التي يقل طولها عن 20 م استعمال أشكال سوداء أصغر وأكثر تقاربًا. وقد رُسمت هنا مكبّرة.',
     atNight: 'ليلًا',
+    previous: 'الشكل السابق',
+    next: 'الشكل التالي',
+    quizMe: 'اختبر نفسك',
   },
 });

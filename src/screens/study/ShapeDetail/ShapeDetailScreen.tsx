@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shapeCatalog } from '../../../catalog/shapes';
@@ -15,6 +16,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
+import { PagerFooter } from '../shared/PagerFooter';
 import { VesselRow } from '../shared/VesselRow';
 
 const SHAPE_SIZE_CITATION = 'Annex I 6';
@@ -22,7 +24,8 @@ const SHAPE_SIZE_CITATION = 'Annex I 6';
 export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string }>) {
   const { t } = useTranslation('shapes');
   const { language, getText } = useLanguage();
-  const shape = shapeCatalog.getById(route.params.shapeId);
+  const [shapeId, setShapeId] = useState(route.params.shapeId);
+  const shape = shapeCatalog.getById(shapeId);
   const appearance = describeHoists(t, shape.hoists);
   const forms = [...new Set(shape.hoists.flatMap(hoist => hoist.forms))];
   const vessels = vesselCatalog
@@ -34,6 +37,15 @@ export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string
       title={getText(shape, 'name')}
       subtitle={localizeCitation(shape.citation, language)}
       actions={<BookmarkButton item={{ type: 'shape', id: shape.id }} />}
+      footer={
+        <PagerFooter
+          items={shapeCatalog.listAll()}
+          currentId={shapeId}
+          onSelect={setShapeId}
+          quizConfig={{ mode: 'category', category: 'lights' }}
+          labels={{ previous: t('previous'), quiz: t('quizMe'), next: t('next') }}
+        />
+      }
     >
       <View style={styles.figure}>
         <ShapeFigure shape={shape} description={appearance} />

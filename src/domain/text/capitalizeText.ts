@@ -1,0 +1,4 @@
+/** Converts the first character to upper case. Arabic text is unchanged. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
