@@ -2,6 +2,7 @@ import { bookScreens } from './screenTables/bookScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
+import { morseScreens } from './screenTables/morseScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
 import { soundScreens } from './screenTables/soundScreens';
@@ -20,4 +21,6 @@ export const quizTabScreens = {
   ...challengeScreens,
 };
 
-export const toolsTabScreens = {};
+export const toolsTabScreens = {
+  ...morseScreens,
+};

@@ -4,6 +4,7 @@ import { readingProgressSlice } from './books/readingProgressSlice';
 import { observationDraftSlice } from './celestial/observationDraftSlice';
 import { liveChallengeSlice } from './challenge/liveChallengeSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
+import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
@@ -21,6 +22,7 @@ export const reduceSlices = combineSlices(
   bookmarksSlice,
   favouritePortsSlice,
   liveChallengeSlice,
+  morseSettingsSlice,
   observationDraftSlice,
   positionChoiceSlice,
   questionStatsSlice,

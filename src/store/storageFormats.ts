@@ -1,6 +1,7 @@
 import { readerSettingsFormat } from './books/readerSettingsSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
+import { morseSettingsFormat } from './morse/morseSettingsSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
 import { questionStatsFormat } from './progress/questionStatsSlice';
@@ -17,6 +18,7 @@ export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
   favouritePortsFormat,
+  morseSettingsFormat,
   positionChoiceFormat,
   questionStatsFormat,
   quizHistoryFormat,

@@ -59,10 +59,8 @@ const CHARACTERS_BY_CODE = new Map(
 );
 
 /** A null field marks input that has no counterpart in the code table. */
-export interface MorseSymbol {
-  character: string | null;
-  code: string | null;
-}
+export type MorseSymbol =
+  { character: string; code: string | null } | { character: null; code: string };
 
 export type MorseWord = MorseSymbol[];
 

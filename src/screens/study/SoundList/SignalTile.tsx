@@ -51,6 +51,7 @@ const useStyles = createThemedStyles(colors => ({
   button: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

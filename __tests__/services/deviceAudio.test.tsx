@@ -1,0 +1,64 @@
+// Runs the real JavaScript of react-native-sound against a recording of its native calls.
+jest.mock('react-native-file-access', () => ({
+  Dirs: { CacheDir: '/cache' },
+  FileSystem: { writeFile: jest.fn(async () => {}), unlink: jest.fn(async () => {}) },
+}));
+
+const ALARM_KEY = 0;
+const CLIP_KEY = 1;
+
+/** Starts an alarm, then plays and releases a study clip. Any other native call throws. */
+async function playClipDuringAlarm(platformName) {
+  jest.resetModules();
+  const { NativeModules, Platform } = require('react-native');
+  Platform.OS = platformName;
+  NativeModules.RNSound = {
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    getDirectories: () => ({}),
+    prepare: jest.fn((uri, key, options, onLoad) => void Promise.resolve(null).then(onLoad)),
+    setCategory: jest.fn(),
+    play: jest.fn(),
+    release: jest.fn(),
+  };
+  const { deviceAudio } = require('../../src/services/audio/deviceAudio');
+  const { loadSound } = require('../../src/services/audio/deviceAudioSession');
+  (await loadSound('alarm.wav', 'Alarm')).play();
+  const clip = await deviceAudio.loadWav(Uint8Array.of(1, 2, 3));
+  clip.play(jest.fn());
+  clip.release();
+  return NativeModules.RNSound;
+}
+
+test.each(['android', 'ios'])(
+  'on %s, stopping a clip releases only that clip',
+  async platformName => {
+    const { play, release } = await playClipDuringAlarm(platformName);
+    expect(play.mock.calls.map(([key]) => key)).toEqual([ALARM_KEY, CLIP_KEY]);
+    expect(release.mock.calls).toEqual([[CLIP_KEY]]);
+  },
+);
+
+test('on Android, a clip uses the media stream and keeps mixing on', async () => {
+  const { setCategory } = await playClipDuringAlarm('android');
+  expect(setCategory.mock.calls).toEqual([
+    ['Alarm', true],
+    ['Playback', true],
+  ]);
+});
+
+test('on iOS, the session is configured only for the first sound', async () => {
+  const { setCategory } = await playClipDuringAlarm('ios');
+  expect(setCategory.mock.calls).toEqual([
+    ['Playback', false],
+    ['Playback', true],
+  ]);
+});
+
+test('a rendered clip plays from a cache file that is deleted on release', async () => {
+  const { prepare } = await playClipDuringAlarm('android');
+  const { FileSystem } = require('react-native-file-access');
+  expect(FileSystem.writeFile).toHaveBeenCalledWith('/cache/clip-0.wav', 'AQID', 'base64');
+  expect(prepare.mock.lastCall[0]).toBe('file:///cache/clip-0.wav');
+  expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/clip-0.wav');
+});
