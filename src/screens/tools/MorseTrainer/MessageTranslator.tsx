@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
@@ -74,9 +74,12 @@ export function MessageTranslator({ mode, input, onChangeInput }: MessageTransla
         <Card>
           {/* In an Arabic scope, copied text would include directional controls. */}
           <LanguageScope language="en">
-            <AppText selectable variant="heading" style={styles.spacedText}>
-              {formatOutput(words)}
-            </AppText>
+            {/* A line break between hyphens would make one character read as two. */}
+            <ScrollView horizontal>
+              <AppText selectable variant="heading" style={styles.spacedText}>
+                {formatOutput(words)}
+              </AppText>
+            </ScrollView>
           </LanguageScope>
           <MorseWords words={words} />
         </Card>
