@@ -67,7 +67,7 @@ export const challengeMessages = defineMessages({
     hostAwayMessage:
       'If they are not back in 5 minutes, the challenge ends with the results so far.',
     lock: 'Lock the challenge',
-    lockHint: 'Nobody new can join',
+    lockHint: 'Stops anyone new from joining',
     removeNamed: 'Remove {{nick}}',
     removeTitle: 'Remove {{nick}}?',
     removeMessage:
@@ -188,7 +188,7 @@ export const challengeMessages = defineMessages({
     hostAwayTitle: 'انقطع اتصال المضيف',
     hostAwayMessage: 'إن لم يعد خلال 5 دقائق انتهى التحدي بالنتائج الحالية.',
     lock: 'اقفل التحدي',
-    lockHint: 'لن ينضم أي لاعب جديد',
+    lockHint: 'يمنع انضمام لاعبين جدد',
     removeNamed: 'أخرج {{nick}}',
     removeTitle: 'هل تُخرج {{nick}}؟',
     removeMessage: 'سيفقد مكانه ونقاطه. اقفل التحدي لمنعه من الانضمام مجددًا.',

@@ -14,7 +14,8 @@ export function hostChallenge(settings: ChallengeSettings): AppThunk {
 /** `code` and `nick` are the values that `parseChallengeCode` and `parseNickname` return. */
 export function joinChallenge(code: string, nick: string): AppThunk {
   return (dispatch, getState) => {
-    const previousRequest = getState().liveChallenge.entryRequest;
+    const { entryRequest: previousRequest, isEntering } = getState().liveChallenge;
+    if (isEntering) return;
     // A join that timed out may have reached the server. A new id would find its nickname taken.
     const isRetry =
       previousRequest?.type === 'join' &&

@@ -87,8 +87,8 @@ export function PlayerList({ players }: { players: readonly LobbyPlayer[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  row: { minHeight: 60, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   // The status wraps below a nickname that leaves it no room.
   nick: { flexGrow: 1, flexShrink: 1 },
-  removeButton: { marginHorizontal: -SPACING.sm },
+  removeButton: { margin: -SPACING.sm },
 });

@@ -47,9 +47,11 @@ function PodiumStep({ standing: { rank, nick, score } }: { standing: Standing })
 
 export function Podium({ standings }: { standings: readonly Standing[] }) {
   const styles = useStyles();
+  const scorers = standings.filter(standing => standing.score > 0);
+  if (scorers.length === 0) return null;
   return (
     <View style={styles.podium}>
-      {STANDING_INDEXES.flatMap(index => standings[index] ?? []).map(standing => (
+      {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
         <PodiumStep key={standing.nick} standing={standing} />
       ))}
     </View>

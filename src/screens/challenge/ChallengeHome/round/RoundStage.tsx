@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/common/Badge';
 import { Disclosure } from '../../../../components/common/Disclosure';
@@ -5,6 +6,7 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
 import { Screen } from '../../../../components/common/Screen';
 import { SECOND_MS } from '../../../../domain/time';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useServices } from '../../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
@@ -28,10 +30,16 @@ export function RoundStage({ lobby, round }: RoundProps) {
   const { t } = useTranslation(['challenge', 'quiz']);
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const isHost = useAppSelector(selectIsHost);
   const canAnswer = !isHost && !outcome && round.choice === null;
   const isChoiceLate = outcome !== null && round.choice !== null && !isChoiceConfirmed;
   const choice = isChoiceLate ? null : round.choice;
+
+  // A player who is still reading the previous question's rule would otherwise miss this question.
+  useEffect(() => {
+    if (!navigation.isFocused()) navigation.popTo('ChallengeHome');
+  }, [index, navigation]);
 
   function chooseOption(optionIndex: number) {
     haptics.playFeedback('selection');
