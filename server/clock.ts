@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 export type CancelTimer = () => void;
 
 export interface Clock {
@@ -11,8 +9,10 @@ export interface Clock {
 export const systemClock: Clock = {
   getNowMs: () => Date.now(),
   startTimer(delayMs, onTimeout) {
+    // The type check also loads React Native's declaration of setTimeout, which returns a number.
+    const timer = setTimeout(onTimeout, delayMs) as unknown as NodeJS.Timeout;
     // A pending timer must not keep the process alive after shutdown.
-    const timer = setTimeout(onTimeout, delayMs).unref();
+    timer.unref();
     return () => clearTimeout(timer);
   },
 };

@@ -10,7 +10,7 @@ const openServers = [];
 
 afterEach(() => Promise.all(openServers.splice(0).map(server => server.close())));
 
-async function connectClient(baseUrl, socketOptions) {
+export async function connectClient(baseUrl, socketOptions) {
   const socket = new WebSocket(buildSocketUrl(baseUrl), socketOptions);
   const unreadMessages = [];
   const closeCode = new Promise(resolve => socket.on('close', resolve));
