@@ -1,4 +1,5 @@
 import { bookScreens } from './screenTables/bookScreens';
+import { celestialScreens } from './screenTables/celestialScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
@@ -22,5 +23,6 @@ export const quizTabScreens = {
 };
 
 export const toolsTabScreens = {
+  ...celestialScreens,
   ...morseScreens,
 };

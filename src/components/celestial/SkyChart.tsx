@@ -1,15 +1,20 @@
 import { useMemo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
-import type { SkyPoint } from '../../domain/celestial/computeBodyDay';
-import type { SunDay } from '../../domain/celestial/computeSunDay';
+import { formatClockTime, type ClockZone } from '../../domain/celestial/clockZone';
+import type { SkyDay } from '../../domain/celestial/computeSkyDay';
 import { HOUR_MS } from '../../domain/time';
-import type { TimeRange } from '../../domain/timeZones';
 import { SKY_COLORS } from '../../styles/skyColors';
 import { useTheme } from '../../styles/theme';
 import { Diagram, type DiagramLabel } from '../diagrams/Diagram';
 import { BodyMarker } from './BodyMarker';
 import { SkyBackdrop } from './SkyBackdrop';
-import { buildSkyPath, CHART_WIDTH, createSkyChartScale, PLOT_HEIGHT } from './skyChartScale';
+import {
+  buildSkyPath,
+  CHART_WIDTH,
+  createSkyChartScale,
+  PLOT_HEIGHT,
+  type SkyChartScale,
+} from './skyChartScale';
 
 const AXIS_HEIGHT = 24;
 const AXIS_HOURS = [3, 6, 9, 12, 15, 18, 21];
@@ -22,66 +27,77 @@ const EVENT_LABEL_OFFSETS = {
 };
 
 interface SkyChartProps {
-  range: TimeRange;
-  sunDay: SunDay;
-  moonPath: SkyPoint[];
+  skyDay: SkyDay;
+  zone: ClockZone;
   cursor: { timeMs: number; sunAltitudeDeg: number; moonAltitudeDeg: number };
   description: string;
-  formatTime(timeMs: number): string;
 }
 
-/** The altitudes of the Sun and Moon through one day, over the bands of twilight. */
-export function SkyChart({
-  range,
-  sunDay,
-  moonPath,
-  cursor,
-  description,
-  formatTime,
-}: SkyChartProps) {
-  const { name: themeName, colors } = useTheme();
-  const skyColors = SKY_COLORS[themeName];
-  const scale = useMemo(
-    () => createSkyChartScale(range, [...sunDay.path, ...moonPath]),
-    [range, sunDay, moonPath],
-  );
-  const cursorX = scale.getX(cursor.timeMs);
+function buildAxisLabels(
+  { range }: SkyDay,
+  zone: ClockZone,
+  scale: SkyChartScale,
+  color: string,
+): DiagramLabel[] {
+  return AXIS_HOURS.map(hour => range.startMs + hour * HOUR_MS).map(timeMs => ({
+    x: scale.getX(timeMs),
+    y: PLOT_HEIGHT + AXIS_HEIGHT / 2,
+    text: formatClockTime(timeMs, zone),
+    color,
+    fontSize: 11,
+    weight: 'regular',
+  }));
+}
+
+function buildEventLabels(
+  { range, sunDay }: SkyDay,
+  zone: ClockZone,
+  scale: SkyChartScale,
+  color: string,
+): DiagramLabel[] {
   // On a short day there is no room between sunrise and sunset, so their labels go outside.
   const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 4 * LABEL_MARGIN;
-  const offsetScale = isDayShort ? -1.8 : 1;
-
-  const axisLabels = AXIS_HOURS.map((hour): DiagramLabel => {
-    const timeMs = range.startMs + hour * HOUR_MS;
-    return {
-      x: scale.getX(timeMs),
-      y: PLOT_HEIGHT + AXIS_HEIGHT / 2,
-      text: formatTime(timeMs),
-      color: colors.onSlateMuted,
-      fontSize: 11,
-      weight: 'regular',
-    };
-  });
-  const eventLabels = sunDay.events.map(({ kind, timeMs, altitudeDeg }): DiagramLabel => {
+  return sunDay.events.map(({ kind, timeMs, altitudeDeg }) => {
+    const offsetScale = isDayShort ? -1 : 1;
     const offset = EVENT_LABEL_OFFSETS[kind];
     const x = scale.getX(timeMs) + offset.x * offsetScale;
     return {
       x: Math.min(Math.max(x, LABEL_MARGIN), CHART_WIDTH - LABEL_MARGIN),
       y: scale.getY(altitudeDeg) + offset.y,
-      text: formatTime(timeMs),
-      color: skyColors.label,
+      text: formatClockTime(timeMs, zone),
+      color,
     };
   });
+}
+
+/** The altitudes of the Sun and Moon through one day, over the bands of twilight. */
+export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
+  const { name: themeName, colors } = useTheme();
+  const skyColors = SKY_COLORS[themeName];
+  const { range, sunDay, moonDay } = skyDay;
+  const scale = useMemo(
+    () => createSkyChartScale(range, [...sunDay.path, ...moonDay.path]),
+    [range, sunDay, moonDay],
+  );
+  const labels = useMemo(
+    () => [
+      ...buildAxisLabels(skyDay, zone, scale, colors.onSlateMuted),
+      ...buildEventLabels(skyDay, zone, scale, skyColors.label),
+    ],
+    [skyDay, zone, scale, colors, skyColors],
+  );
+  const cursorX = scale.getX(cursor.timeMs);
 
   return (
     <Diagram
       width={CHART_WIDTH}
       height={PLOT_HEIGHT + AXIS_HEIGHT}
       description={description}
-      labels={[...axisLabels, ...eventLabels]}
+      labels={labels}
     >
       <SkyBackdrop sunDay={sunDay} scale={scale} />
       <Path
-        d={buildSkyPath(scale, moonPath)}
+        d={buildSkyPath(scale, moonDay.path)}
         fill="none"
         stroke={skyColors.moonHighlight}
         strokeOpacity={0.75}

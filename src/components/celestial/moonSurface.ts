@@ -6,38 +6,35 @@ import { createSeededRandom } from '../../domain/random';
 
 export const MOON_RADIUS = 100;
 const KM_PER_DEGREE = 30.3;
-const OUTLINE_POINT_COUNT = 14;
+const OUTLINE_POINT_COUNT = 22;
 const TYCHO_RAY_COUNT = 14;
 
 /** Selenographic coordinates, with north and east positive. */
 type Feature = readonly [latDeg: number, lonDeg: number, diameterKm: number];
 
-/** An elongated mare is a chain of discs. */
-const MARIA: Record<string, Feature[]> = {
-  imbrium: [[33, -16, 1100]],
-  serenitatis: [[28, 18, 700]],
-  tranquillitatis: [[9, 31, 850]],
-  crisium: [[17, 59, 520]],
-  fecunditatis: [[-6, 51, 700]],
-  nectaris: [[-15, 35, 360]],
-  nubium: [[-21, -17, 650]],
-  humorum: [[-24, -39, 420]],
-  vaporum: [[13, 4, 290]],
-  cognitum: [[-9, -23, 450]],
-  insularum: [[6, -29, 500]],
-  aestuum: [[8, -8, 340]],
-  procellarum: [
-    [38, -52, 750],
-    [20, -53, 1050],
-    [1, -46, 800],
-  ],
-  frigoris: [
-    [56, -36, 250],
-    [59, -19, 230],
-    [59, -3, 220],
-    [57, 12, 240],
-    [55, 27, 240],
-  ],
+const MARIA: Record<string, Feature> = {
+  imbrium: [33, -17, 1200],
+  serenitatis: [27, 18, 760],
+  somniorum: [38, 30, 300],
+  tranquillitatis: [9, 30, 920],
+  crisium: [17, 59, 540],
+  fecunditatis: [-5, 50, 740],
+  asperitatis: [-6, 28, 300],
+  nectaris: [-15, 35, 380],
+  nubium: [-19, -16, 720],
+  humorum: [-23, -39, 460],
+  vaporum: [14, 4, 380],
+  medii: [3, 0, 260],
+  aestuum: [11, -8, 380],
+  cognitum: [-8, -24, 680],
+  insularum: [7, -26, 760],
+  procellarumNorth: [38, -48, 850],
+  procellarumCentral: [20, -50, 1250],
+  procellarumSouth: [-2, -45, 950],
+  roris: [52, -45, 330],
+  frigorisWest: [59, -22, 280],
+  frigorisCentral: [59, 0, 280],
+  frigorisEast: [56, 20, 320],
 };
 
 const TYCHO: Feature = [-43, -11, 130];
@@ -75,7 +72,7 @@ function buildIrregularOutlines(
   const outlines = features.map(feature => {
     const [, , diameterKm] = feature;
     const points = createRange(pointCount).map(index => {
-      const radiusKm = (diameterKm / 2) * scale * (0.75 + 0.5 * random());
+      const radiusKm = (diameterKm / 2) * scale * (0.62 + 0.76 * random());
       return projectOffset(feature, (2 * Math.PI * index) / pointCount, radiusKm);
     });
     return buildClosedCurve(points);
@@ -104,17 +101,18 @@ function buildTychoRays(): string {
   return rays.join('');
 }
 
-const maria = Object.values(MARIA).flat();
+const maria = Object.values(MARIA);
 const craters = Object.values(RAYED_CRATERS);
 
 /** Translucent outlines of several sizes give soft edges without an SVG filter. */
 export const MOON_SURFACE_LAYERS = [
-  ...[1.3, 1.15, 1.05, 0.95, 0.85, 0.6].map(scale => ({
+  ...[1.5, 1.3, 1.15, 1.05, 1, 0.92, 0.85, 0.7].map(scale => ({
     path: buildIrregularOutlines(maria, scale),
     isDark: true,
-    opacity: scale > 1.1 ? 0.08 : 0.15,
+    opacity: scale > 1.1 ? 0.06 : 0.12,
   })),
-  { path: buildMottling(70, 330), isDark: true, opacity: 0.06 },
+  { path: buildMottling(110, 330), isDark: true, opacity: 0.08 },
+  { path: buildMottling(70, 260), isDark: false, opacity: 0.07 },
   { path: buildMottling(90, 120), isDark: true, opacity: 0.12 },
   { path: buildMottling(90, 70), isDark: false, opacity: 0.35 },
   { path: buildTychoRays(), isDark: false, opacity: 0.3 },

@@ -12,7 +12,7 @@ const GREENWICH_MERIDIAN = { lat: 0, lon: 0 };
 /** The hourly change of the Moon's GHA that the almanac's table of increments assumes. */
 const MOON_STANDARD_RATE_DEG = 14 + 19 / 60;
 
-interface AlmanacHour extends BodyPosition {
+export interface AlmanacHour extends BodyPosition {
   /** The excess of the next hour's change of GHA over the standard rate. */
   vDeg: number;
   /** The next hour's change of declination. Northward is positive. */

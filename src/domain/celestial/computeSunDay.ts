@@ -16,7 +16,7 @@ const TWILIGHT_LIMITS = [
 ] as const;
 
 type TwilightLimit = (typeof TWILIGHT_LIMITS)[number];
-export type LightLevel = 'day' | TwilightLimit['kind'] | 'night';
+type LightLevel = 'day' | TwilightLimit['kind'] | 'night';
 
 export type Twilight = TwilightLimit & {
   dawnTimesMs: number[];

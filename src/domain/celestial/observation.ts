@@ -2,6 +2,7 @@ import type { Position } from '../geodesy/position';
 import type { ParseResult } from '../parseResult';
 import { normalizeDigits } from '../text/digits';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { getOffsetWallClock } from '../timeZones';
 import type { CelestialBody } from './body';
 
 export interface Observation {
@@ -10,7 +11,7 @@ export interface Observation {
   timeMs: number;
 }
 
-/** Outside these years the Earth's rotation (ΔT) is too uncertain for the Moon's position. */
+/** The predicted rotation of the Earth (ΔT), and so the Moon's position, degrades in later years. */
 export const SUPPORTED_YEARS = { min: 1950, max: 2050 };
 
 const SEPARATED_TIME_PATTERN = /^(\d{1,2})[:., -]+(\d\d)[:., -]+(\d\d)$/;
@@ -20,6 +21,14 @@ const COMPACT_TIME_PATTERN = /^(\d\d)(\d\d)(\d\d)$/;
 export function isDateSupported(date: string): boolean {
   const year = Number.parseInt(date, 10);
   return year >= SUPPORTED_YEARS.min && year <= SUPPORTED_YEARS.max;
+}
+
+export function formatUtDate(timeMs: number): string {
+  return getOffsetWallClock(timeMs, 0).format('YYYY-MM-DD');
+}
+
+export function formatUtTime(timeMs: number): string {
+  return getOffsetWallClock(timeMs, 0).format('HH:mm:ss');
 }
 
 /**

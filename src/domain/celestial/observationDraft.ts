@@ -5,6 +5,9 @@ import type { SextantReading } from './correctAltitude';
 import { ARCMIN_PER_DEGREE } from './formatAngles';
 import { isDateSupported, parseTimeOfDay } from './observation';
 
+export const INDEX_SIDES = ['on', 'off'] as const;
+export const VARIATION_SIDES = ['east', 'west'] as const;
+
 /** The sight and compass forms as typed. */
 export interface ObservationDraft {
   bodyId: string;
@@ -15,14 +18,14 @@ export interface ObservationDraft {
   minutesText: string;
   limb: SextantReading['limb'];
   indexErrorText: string;
-  indexSide: 'on' | 'off';
+  indexSide: (typeof INDEX_SIDES)[number];
   eyeHeightText: string;
   /** The unit in which `eyeHeightText` was typed, which a change in Settings must not alter. */
   eyeHeightUnit: Unit<'depth'>;
   compassType: CompassReading['compassType'];
   bearingText: string;
   variationText: string;
-  variationSide: 'east' | 'west';
+  variationSide: (typeof VARIATION_SIDES)[number];
 }
 
 export const DRAFT_LIMITS = {

@@ -11,6 +11,8 @@ export const sightsMessages = defineMessages({
     'time.invalid_format': 'Type hours, minutes and seconds, such as 052436.',
     'time.out_of_range': 'The time must be from 00:00:00 to 23:59:59.',
     now: 'Now',
+    observedAt: '{{date}}, {{time}} UT',
+    invalidForm: 'Correct the marked fields above.',
     showExample: 'See a worked example',
     roundingNote: 'Working by hand from printed tables can differ in the last figure.',
     sextantAltitude: 'Sextant altitude',
@@ -36,8 +38,8 @@ export const sightsMessages = defineMessages({
     'variationSide.east': 'East',
     'variationSide.west': 'West',
     check: 'Find the error',
-    'step.almanac': 'Find the body',
-    'step.almanacHint':
+    'step.hourAngle': 'Find the local hour angle',
+    'step.hourAngleHint':
       'The almanac gives GHA and declination for the time. Add east longitude or subtract west, and keep the result from 0° to 360°.',
     'step.corrections': 'Correct the altitude',
     'step.correctionsHint':
@@ -119,6 +121,8 @@ export const sightsMessages = defineMessages({
     'time.invalid_format': 'اكتب الساعات والدقائق والثواني، مثل 052436.',
     'time.out_of_range': 'يجب أن يكون الوقت من 00:00:00 إلى 23:59:59.',
     now: 'الآن',
+    observedAt: '{{date}}، {{time}} UT',
+    invalidForm: 'صحّح الحقول المشار إليها أعلاه.',
     showExample: 'اعرض مثالًا محلولًا',
     roundingNote: 'قد يختلف الحل اليدوي بالجداول المطبوعة في الرقم الأخير.',
     sextantAltitude: 'ارتفاع آلة السدس',
@@ -144,8 +148,8 @@ export const sightsMessages = defineMessages({
     'variationSide.east': 'شرقي',
     'variationSide.west': 'غربي',
     check: 'احسب الخطأ',
-    'step.almanac': 'حدّد موقع الجرم',
-    'step.almanacHint':
+    'step.hourAngle': 'أوجد الزاوية الساعية المحلية',
+    'step.hourAngleHint':
       'يعطي التقويم الزاوية الساعية لغرينتش والميل الفلكي لوقت الرصد. أضف خط الطول الشرقي أو اطرح الغربي، وأبقِ الناتج بين 0° و360°.',
     'step.corrections': 'صحّح الارتفاع',
     'step.correctionsHint':

@@ -1,0 +1,82 @@
+import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
+import { test } from '../fixtures';
+import { captureScreen } from './captureScreen';
+
+async function choosePosition(page, position) {
+  await dispatchAction(page, { type: 'positionChoice/chooseManualPosition', payload: position });
+}
+
+async function openSunAndMoon(page, time) {
+  await page.clock.setSystemTime(time);
+  await openApp(page);
+  await choosePosition(page, { lat: 25.25, lon: 55.27, portId: 'dubai' });
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Sun & Moon');
+}
+
+async function scrollToText(page, text) {
+  await getShownText(page, text).evaluate(element => element.scrollIntoView());
+}
+
+test('sun and moon', async ({ page }) => {
+  await openSunAndMoon(page, '2027-01-28T05:40:00Z');
+  await captureScreen(page, 'celestial-day');
+  await scrollToText(page, /^Sunrise$/);
+  await captureScreen(page, 'celestial-twilight');
+  await scrollToText(page, /^No moonrise/);
+  await captureScreen(page, 'celestial-moon');
+});
+
+test('polar day and night', async ({ page }) => {
+  await openSunAndMoon(page, '2027-01-19T09:00:00Z');
+  await choosePosition(page, { lat: -77.85, lon: 166.67 });
+  await captureScreen(page, 'celestial-polar-day');
+  await choosePosition(page, { lat: 78.22, lon: 15.63 });
+  await captureScreen(page, 'celestial-polar-night');
+  await scrollToText(page, /^Polar night/);
+  await captureScreen(page, 'celestial-polar-twilight');
+  await scrollToText(page, /^Time zone$/);
+  await captureScreen(page, 'celestial-gibbous');
+});
+
+test('no position', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => window.preview.services.location.setPermission('blocked'));
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Sun & Moon');
+  await captureScreen(page, 'celestial-no-position');
+});
+
+test('almanac', async ({ page }) => {
+  await openSunAndMoon(page, '2027-02-10T05:24:36Z');
+  await pressButton(page, 'Almanac');
+  for (const name of ['Sun', 'Moon', 'Venus', 'Aries', 'Stars']) {
+    await page.getByRole('radio', { name }).click();
+    await captureScreen(page, `celestial-almanac-${name.toLowerCase()}`);
+  }
+});
+
+test('sight reduction', async ({ page }) => {
+  await openSunAndMoon(page, '2027-02-10T05:24:36Z');
+  await pressButton(page, 'Sight reduction');
+  await pressButton(page, 'Work the sight');
+  await captureScreen(page, 'celestial-sight-form');
+  await pressButton(page, 'See a worked example');
+  await captureScreen(page, 'celestial-sight-plot');
+  await scrollToText(page, 'Correct the altitude');
+  await captureScreen(page, 'celestial-sight-corrections');
+  await scrollToText(page, 'Solve the PZX triangle');
+  await captureScreen(page, 'celestial-sight-triangle');
+});
+
+test('compass error', async ({ page }) => {
+  await openSunAndMoon(page, '2027-02-10T05:24:36Z');
+  await pressButton(page, 'Compass error');
+  await page.getByRole('radio', { name: 'Magnetic' }).click();
+  await pressButton(page, 'Now');
+  await page.getByLabel('Compass bearing').fill('110');
+  await page.getByRole('textbox', { name: 'Variation' }).fill('2');
+  await captureScreen(page, 'celestial-compass-form');
+  await pressButton(page, 'Find the error');
+  await captureScreen(page, 'celestial-compass-plot');
+});

@@ -1,0 +1,19 @@
+import type { Position } from '../geodesy/position';
+import { getClockDateBounds, type ClockZone } from './clockZone';
+import { computeBodyDay } from './computeBodyDay';
+import { computeSunDay } from './computeSunDay';
+import { computeDailyMoonPhase } from './moonPhase';
+
+export type SkyDay = ReturnType<typeof computeSkyDay>;
+
+/** Returns the Sun's and Moon's paths and events on `date` (YYYY-MM-DD) in `zone`. */
+export function computeSkyDay(position: Position, date: string, zone: ClockZone) {
+  const range = getClockDateBounds(date, zone);
+  return {
+    position,
+    range,
+    sunDay: computeSunDay(position, range),
+    moonDay: computeBodyDay('moon', position, range),
+    moonPhase: computeDailyMoonPhase(range),
+  };
+}

@@ -1,0 +1,89 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { InterceptPlot } from '../../../../components/celestial/InterceptPlot';
+import { WorkingStep } from '../../../../components/celestial/WorkingStep';
+import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
+import {
+  ARCMIN_PER_DEGREE,
+  formatAzimuth,
+  formatCorrection,
+  formatDegreesMinutes,
+} from '../../../../domain/celestial/formatAngles';
+import type { Observation } from '../../../../domain/celestial/observation';
+import { reduceSight } from '../../../../domain/celestial/reduceSight';
+import { formatPosition } from '../../../../domain/geodesy/formatPosition';
+import { useUnits } from '../../../../hooks/useUnits';
+import { ObservationWorking } from '../shared/ObservationWorking';
+import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
+import { CorrectionsStep } from './CorrectionsStep';
+
+type SightWorkingProps = StaticScreenProps<{ observation: Observation; reading: SextantReading }>;
+
+export function SightWorkingScreen({ route }: SightWorkingProps) {
+  const { t } = useTranslation('sights');
+  const distanceUnits = useUnits('distance');
+  const { observation, reading } = route.params;
+  const { skyPosition, corrections, interceptNm, terminalPoint, lineBearingDeg, warning } =
+    reduceSight(observation, reading);
+  const { altitudeDeg, azimuthDeg, horizontalParallaxDeg } = skyPosition;
+  const bearings = `${formatAzimuth(lineBearingDeg)} / ${formatAzimuth(lineBearingDeg + 180)}`;
+  const directionKey = interceptNm < 0 ? 'intercept.away' : 'intercept.towards';
+
+  return (
+    <ObservationWorking
+      observation={observation}
+      warning={warning}
+      result={{
+        label: t('intercept'),
+        value: distanceUnits.formatText(Math.abs(interceptNm), 1),
+        detail: t(directionKey, { azimuth: formatAzimuth(azimuthDeg) }),
+      }}
+      plot={
+        <InterceptPlot
+          body={observation.body}
+          azimuthDeg={azimuthDeg}
+          interceptNm={interceptNm}
+          description={t('interceptDescription', { bearings })}
+        />
+      }
+    >
+      <CorrectionsStep
+        stepNumber={1}
+        reading={reading}
+        corrections={corrections}
+        horizontalParallaxDeg={horizontalParallaxDeg}
+      />
+      <HourAngleStep stepNumber={2} observation={observation} skyPosition={skyPosition} />
+      <TriangleStep stepNumber={3} observation={observation} skyPosition={skyPosition} />
+      <WorkingStep
+        stepNumber={4}
+        title={t('step.intercept')}
+        lines={[
+          {
+            symbol: 'Ho',
+            label: t('trueAltitude'),
+            value: formatDegreesMinutes(corrections.trueAltitudeDeg),
+          },
+          {
+            symbol: 'Hc',
+            label: t('calculatedAltitude'),
+            value: formatDegreesMinutes(altitudeDeg),
+          },
+          {
+            symbol: 'Int',
+            label: t('intercept'),
+            value: formatCorrection(interceptNm / ARCMIN_PER_DEGREE),
+            isResult: true,
+          },
+          {
+            symbol: 'ITP',
+            label: t('terminalPoint'),
+            value: formatPosition(terminalPoint).replace(' ', '\n'),
+          },
+          { symbol: 'LOP', label: t('lineOfPosition'), value: bearings },
+        ]}
+        explanation={t('step.interceptHint')}
+      />
+    </ObservationWorking>
+  );
+}

@@ -1,0 +1,60 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ReadingRow } from '../../../../components/common/ReadingRow';
+import type { ClockZone } from '../../../../domain/celestial/clockZone';
+import { computeSkyDay } from '../../../../domain/celestial/computeSkyDay';
+import type { Position } from '../../../../domain/geodesy/position';
+import { MINUTE_MS } from '../../../../domain/time';
+import { BodySection } from './BodySection';
+import { DayStepper } from './DayStepper';
+import { MoonPhaseCard } from './MoonPhaseCard';
+import { SkyPanel } from './SkyPanel';
+import { TwilightSection } from './TwilightSection';
+
+interface DayReportProps extends Position {
+  date: string;
+  zone: ClockZone;
+  onChangeDate(date: string): void;
+}
+
+export const DayReport = memo(function DayReport({
+  lat,
+  lon,
+  date,
+  zone,
+  onChangeDate,
+}: DayReportProps) {
+  const { t } = useTranslation('celestial');
+  const skyDay = useMemo(() => computeSkyDay({ lat, lon }, date, zone), [lat, lon, date, zone]);
+  const { sunDay, moonDay, moonPhase } = skyDay;
+  const daylightMinutes = Math.round(sunDay.daylightMs / MINUTE_MS);
+  const daylight = { hours: Math.floor(daylightMinutes / 60), minutes: daylightMinutes % 60 };
+  return (
+    <>
+      <Card style={styles.chartCard}>
+        <DayStepper date={date} onChange={onChangeDate} />
+        <SkyPanel skyDay={skyDay} zone={zone} />
+      </Card>
+      <BodySection body="sun" day={sunDay} zone={zone}>
+        <ListGroup>
+          <ReadingRow label={t('daylight')} value={t('duration', daylight)} />
+        </ListGroup>
+      </BodySection>
+      <TwilightSection twilights={sunDay.twilights} zone={zone} />
+      <BodySection body="moon" day={moonDay} zone={zone}>
+        <MoonPhaseCard phase={moonPhase} zone={zone} isSouthUp={lat < 0} />
+      </BodySection>
+      <AppText variant="caption" color="muted">
+        {t('eventsNote')}
+      </AppText>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  chartCard: { overflow: 'hidden', gap: 0, padding: 0 },
+});

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MoonDisc } from '../../../../components/celestial/MoonDisc';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import {
+  formatClockOffset,
+  formatClockTime,
+  getClockDate,
+  type ClockZone,
+} from '../../../../domain/celestial/clockZone';
+import type { DailyMoonPhase, PrincipalPhase } from '../../../../domain/celestial/moonPhase';
+import { formatDecimal, formatPercent } from '../../../../domain/text/formatNumbers';
+import { formatDate } from '../../../../i18n/formatDate';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { SKY_COLORS } from '../../../../styles/skyColors';
+import { useTheme } from '../../../../styles/theme';
+
+interface PhaseProps<Phase> {
+  phase: Phase;
+  zone: ClockZone;
+  isSouthUp: boolean;
+}
+
+function PrincipalPhaseTile({ phase, zone, isSouthUp }: PhaseProps<PrincipalPhase>) {
+  const { t } = useTranslation('celestial');
+  const { language } = useLanguage();
+  const { name, timeMs, elongationDeg } = phase;
+  return (
+    <View accessible style={styles.tile}>
+      <MoonDisc elongationDeg={elongationDeg} isSouthUp={isSouthUp} size={44} />
+      <AppText variant="label" color="onSlate" isCentered isCompact>
+        {formatDate(getClockDate(timeMs, zone), 'dayMonth', language)}
+      </AppText>
+      <AppText variant="micro" color="onSlate" isCentered isCompact>
+        {t(`phase.${name}`)}
+      </AppText>
+      <AppText
+        variant="micro"
+        color="onSlateMuted"
+        isCentered
+        isCompact
+      >{`${formatClockTime(timeMs, zone)} ${formatClockOffset(timeMs, zone)}`}</AppText>
+    </View>
+  );
+}
+
+export function MoonPhaseCard({ phase, ...viewProps }: PhaseProps<DailyMoonPhase>) {
+  const { t } = useTranslation('celestial');
+  const backgroundColor = SKY_COLORS[useTheme().name].night;
+  const name = t(`phase.${phase.name}`);
+  return (
+    <Card style={[styles.card, { backgroundColor }]}>
+      <View style={layout.centered}>
+        <MoonDisc
+          elongationDeg={phase.elongationDeg}
+          isSouthUp={viewProps.isSouthUp}
+          size={210}
+          description={name}
+        />
+        <AppText variant="heading" color="onSlate" isCentered>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="onSlateMuted" isCentered>
+          {t('phaseDetail', {
+            percent: formatPercent(phase.illuminatedFraction),
+            days: formatDecimal(phase.ageDays, 1),
+          })}
+        </AppText>
+      </View>
+      <View style={styles.tiles}>
+        {phase.principalPhases.map(principalPhase => (
+          <PrincipalPhaseTile key={principalPhase.name} phase={principalPhase} {...viewProps} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg, paddingHorizontal: SPACING.sm },
+  tiles: { flexDirection: 'row', gap: SPACING.xs },
+  tile: { flex: 1, alignItems: 'center' },
+});
