@@ -6,6 +6,7 @@ import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
 import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
+import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
@@ -32,6 +33,7 @@ export const NAMESPACES = {
   common: commonMessages,
   distress: distressMessages,
   fields: fieldsMessages,
+  figures: figuresMessages,
   flags: flagsMessages,
   lights: lightsMessages,
   location: locationMessages,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { categorySchema } from '../category';
 import { defineBilingualFields } from '../language';
+import { studyFigureSchema } from '../studyFigure';
 
 export const OPTION_COUNT = 4;
 
@@ -14,6 +15,7 @@ export const questionSchema = z.strictObject({
   category: categorySchema,
   citation: z.string().min(1),
   ...defineBilingualFields('prompt', 'explain'),
+  figure: studyFigureSchema.optional(),
   options: z.array(z.strictObject(defineBilingualFields('text'))).length(OPTION_COUNT),
   correctIndex: optionIndexSchema,
 });

@@ -15,9 +15,9 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { SCENE_COLORS } from '../../../styles/vesselColors';
+import { VesselScene, type VesselSceneProps } from '../../shared/VesselScene';
 import { SignalsInSight } from './SignalsInSight';
 import { useBearingGestures } from './useBearingGestures';
-import { VesselScene, type VesselSceneProps } from './VesselScene';
 
 const INITIAL_BEARING_DEG = 60;
 const MAX_BEARING_DEG = 359;

@@ -11,8 +11,8 @@ import { groupLights, type LightGroup } from '../../../domain/lights/light';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import type { VesselSceneProps } from '../../shared/VesselScene';
 import { useRangeText } from './useRangeText';
-import type { VesselSceneProps } from './VesselScene';
 
 const LightChip = memo(function LightChip(group: LightGroup) {
   const styles = useStyles();

@@ -13,9 +13,9 @@ import { localizeCitation } from '../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
+import { SCENE_MODES, type SceneMode } from '../../shared/VesselScene';
 import { BearingPanel } from './BearingPanel';
 import { LightTable } from './LightTable';
-import { SCENE_MODES, type SceneMode } from './VesselScene';
 import { VesselSignals } from './VesselSignals';
 
 export function VesselLightsScreen({ route }: StaticScreenProps<{ vesselId: string }>) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { DayScene } from '../../../components/lights/DayScene';
-import { describeVisibleLights } from '../../../components/lights/describeLights';
-import { NightScene } from '../../../components/lights/NightScene';
-import { describeHoists } from '../../../components/shapes/describeHoists';
-import type { Vessel } from '../../../domain/lights/vessel';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { DayScene } from '../../components/lights/DayScene';
+import { describeVisibleLights } from '../../components/lights/describeLights';
+import { NightScene } from '../../components/lights/NightScene';
+import { describeHoists } from '../../components/shapes/describeHoists';
+import type { Vessel } from '../../domain/lights/vessel';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 
 export const SCENE_MODES = ['night', 'lightsOnly', 'day'] as const;
 
