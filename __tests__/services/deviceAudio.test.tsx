@@ -47,10 +47,10 @@ test('on Android, a clip uses the media stream and keeps mixing on', async () =>
   ]);
 });
 
-test('on iOS, the session is configured only for the first sound', async () => {
+test('on iOS, a clip keeps the category and mixing option of the alarm', async () => {
   const { setCategory } = await playClipDuringAlarm('ios');
   expect(setCategory.mock.calls).toEqual([
-    ['Playback', false],
+    ['Playback', true],
     ['Playback', true],
   ]);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { listSoundRuns } from '../../domain/sounds/soundPattern';
+import { capitalizeText } from '../../domain/text/capitalizeText';
 
 /** Describes what is heard, without its meaning: "1 prolonged blast, then 2 short blasts". */
 export function usePatternDescription(pattern: string): string {
@@ -7,5 +8,5 @@ export function usePatternDescription(pattern: string): string {
   const description = listSoundRuns(pattern)
     .map(({ kind, count }) => t(`run.${kind}`, { count }))
     .join(t('runSeparator'));
-  return description.charAt(0).toUpperCase() + description.slice(1);
+  return capitalizeText(description);
 }

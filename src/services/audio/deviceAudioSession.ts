@@ -10,23 +10,10 @@ type AudioCategory = 'Playback' | 'Alarm';
 /** With mixing on, Android requests no audio focus, so no sound pauses another. */
 const MIX_WITH_OTHERS = true;
 
-let isIosSessionConfigured = false;
-
-function applyCategory(category: AudioCategory): void {
-  if (Platform.OS === 'android') {
-    Sound.setCategory(category, MIX_WITH_OTHERS);
-  } else if (!isIosSessionConfigured) {
-    // Playback ignores the silent switch. The library discards the error if iOS rejects its mixing
-    // options, in which case the first call remains in effect.
-    Sound.setCategory('Playback');
-    Sound.setCategory('Playback', MIX_WITH_OTHERS);
-    isIosSessionConfigured = true;
-  }
-}
-
 /** Android reads the category once, on load, so sounds that are already loaded keep their stream. */
 export function loadSound(uri: string, category: AudioCategory): Promise<Sound> {
-  applyCategory(category);
+  // iOS always gets the same values, so its session never changes. Playback ignores the silent switch.
+  Sound.setCategory(Platform.OS === 'android' ? category : 'Playback', MIX_WITH_OTHERS);
   return new Promise((resolve, reject) => {
     // Without the empty base path, the library takes the callback for a directory name.
     const sound = new Sound(uri, '', error => {
