@@ -4,6 +4,7 @@ import { buoysMessages } from './messages/buoys';
 import { celestialMessages } from './messages/celestial';
 import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
+import { converterMessages } from './messages/converter';
 import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
 import { figuresMessages } from './messages/figures';
@@ -23,6 +24,7 @@ import { statsMessages } from './messages/stats';
 import { studyMessages } from './messages/study';
 import { toolsMessages } from './messages/tools';
 import { unitsMessages } from './messages/units';
+import { vhfMessages } from './messages/vhf';
 
 export const NAMESPACES = {
   about: aboutMessages,
@@ -31,6 +33,7 @@ export const NAMESPACES = {
   celestial: celestialMessages,
   challenge: challengeMessages,
   common: commonMessages,
+  converter: converterMessages,
   distress: distressMessages,
   fields: fieldsMessages,
   figures: figuresMessages,
@@ -50,4 +53,5 @@ export const NAMESPACES = {
   study: studyMessages,
   tools: toolsMessages,
   units: unitsMessages,
+  vhf: vhfMessages,
 };

@@ -1,12 +1,14 @@
 import { bookScreens } from './screenTables/bookScreens';
 import { celestialScreens } from './screenTables/celestialScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
+import { converterScreens } from './screenTables/converterScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
 import { soundScreens } from './screenTables/soundScreens';
+import { vhfScreens } from './screenTables/vhfScreens';
 
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
@@ -24,5 +26,7 @@ export const quizTabScreens = {
 
 export const toolsTabScreens = {
   ...celestialScreens,
+  ...converterScreens,
   ...morseScreens,
+  ...vhfScreens,
 };

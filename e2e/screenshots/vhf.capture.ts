@@ -1,0 +1,21 @@
+import { openApp, openTab, pressButton } from '../app';
+import { test } from '../fixtures';
+import { captureScreen } from './captureScreen';
+
+test('VHF directory', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Tools');
+  await pressButton(page, 'VHF directory');
+  await captureScreen(page, 'vhf-stations');
+  await page.getByRole('searchbox').fill('Malacca');
+  await captureScreen(page, 'vhf-search');
+  await pressButton(page, 'Klang VTS');
+  await captureScreen(page, 'vhf-details');
+  await pressButton(page, /^Close$/);
+  await page.getByRole('checkbox', { name: 'Denmark' }).click();
+  await captureScreen(page, 'vhf-empty');
+  await page.getByRole('radio', { name: 'Channels' }).click();
+  await captureScreen(page, 'vhf-channels');
+  await page.getByRole('radio', { name: 'Mayday cards' }).click();
+  await captureScreen(page, 'vhf-mayday');
+});
