@@ -7,10 +7,12 @@ import { savedChallengeSlice } from './challenge/savedChallengeSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
+import { activitySlice } from './progress/activitySlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
 import { questionStatsSlice } from './progress/questionStatsSlice';
 import { quizHistorySlice } from './progress/quizHistorySlice';
 import { streakSlice } from './progress/streakSlice';
+import { trainerStatsSlice } from './progress/trainerStatsSlice';
 import { quizzesSlice } from './quiz/quizzesSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
@@ -18,6 +20,7 @@ import { readRulesSlice } from './study/readRulesSlice';
 import { favouritePortsSlice } from './tides/favouritePortsSlice';
 
 export const reduceSlices = combineSlices(
+  activitySlice,
   attemptArchiveSlice,
   bookmarksSlice,
   favouritePortsSlice,
@@ -36,4 +39,5 @@ export const reduceSlices = combineSlices(
   settingsSlice,
   storageStatusSlice,
   streakSlice,
+  trainerStatsSlice,
 );

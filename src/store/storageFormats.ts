@@ -3,10 +3,12 @@ import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { morseSettingsFormat } from './morse/morseSettingsSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
+import { activityFormat } from './progress/activitySlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
 import { questionStatsFormat } from './progress/questionStatsSlice';
 import { quizHistoryFormat } from './progress/quizHistorySlice';
 import { streakFormat } from './progress/streakSlice';
+import { trainerStatsFormat } from './progress/trainerStatsSlice';
 import { quizzesFormat } from './quiz/quizzesSlice';
 import { settingsFormat } from './settings/settingsSlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
@@ -15,6 +17,7 @@ import { favouritePortsFormat } from './tides/favouritePortsSlice';
 
 /** The slices that are stored on the device. */
 export const STORAGE_FORMATS = [
+  activityFormat,
   attemptArchiveFormat,
   bookmarksFormat,
   favouritePortsFormat,
@@ -30,4 +33,5 @@ export const STORAGE_FORMATS = [
   savedChallengeFormat,
   settingsFormat,
   streakFormat,
+  trainerStatsFormat,
 ];

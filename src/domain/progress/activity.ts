@@ -1,0 +1,43 @@
+import { createRange } from '../arrays';
+import { addDaysToDate } from '../timeZones';
+
+const DAYS_PER_WEEK = 7;
+
+/** The lowest count of each level above 0. */
+export const ACTIVITY_LEVEL_MIN_COUNTS = [1, 10, 25, 50];
+
+/** Counts of answers, card reviews and exercises by month (YYYY-MM), then by local date. */
+export type Activity = Record<string, Record<string, number>>;
+
+export interface CalendarDay {
+  date: string;
+  weekIndex: number;
+  /** 0 is Sunday, the first working day in most of the Gulf. */
+  weekdayIndex: number;
+  count: number;
+  level: number;
+}
+
+export function getDateMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** Returns the days of the last `weekCount` weeks, from a Sunday up to and including `today`. */
+export function listCalendarDays(
+  activity: Activity,
+  today: string,
+  weekCount: number,
+): CalendarDay[] {
+  const dayCount = (weekCount - 1) * DAYS_PER_WEEK + new Date(today).getUTCDay() + 1;
+  return createRange(dayCount).map(index => {
+    const date = addDaysToDate(today, index + 1 - dayCount);
+    const count = activity[getDateMonth(date)]?.[date] ?? 0;
+    return {
+      date,
+      weekIndex: Math.floor(index / DAYS_PER_WEEK),
+      weekdayIndex: index % DAYS_PER_WEEK,
+      count,
+      level: ACTIVITY_LEVEL_MIN_COUNTS.filter(minCount => count >= minCount).length,
+    };
+  });
+}

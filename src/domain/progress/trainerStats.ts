@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import type { Score } from './score';
+
+export type Trainer = 'simulator' | 'oral' | 'plotting';
+
+export interface TrainerResult extends Score {
+  trainer: Trainer;
+  /** From a bounded set. A generated exercise passes the id of its kind, not its seed. */
+  itemId: string;
+}
+
+const scoreFields = { correctCount: z.int().min(0), totalCount: z.int().min(0) };
+
+export const trainerStatSchema = z.object({
+  ...scoreFields,
+  latestByItemId: z.record(z.string(), z.object({ ...scoreFields, finishedAtMs: z.number() })),
+});
+
+/** One trainer's running totals, and the latest result of each item. */
+export type TrainerStat = z.infer<typeof trainerStatSchema>;
+
+export function applyTrainerResult(
+  stat: TrainerStat | undefined,
+  { itemId, correctCount, totalCount }: TrainerResult,
+  finishedAtMs: number,
+): TrainerStat {
+  return {
+    correctCount: (stat?.correctCount ?? 0) + correctCount,
+    totalCount: (stat?.totalCount ?? 0) + totalCount,
+    latestByItemId: {
+      ...stat?.latestByItemId,
+      [itemId]: { correctCount, totalCount, finishedAtMs },
+    },
+  };
+}
