@@ -4,6 +4,7 @@ import {
   getZoneDate,
   getZoneDateBounds,
   getZoneOffsetMinutes,
+  getZoneTimeMs,
   getZoneWallClock,
 } from '../../src/domain/timeZones';
 import { formatDate } from '../../src/i18n/formatDate';
@@ -43,6 +44,14 @@ test.each([
     startMs: Date.parse(expectedStart),
     endMs: Date.parse(expectedEnd),
   });
+});
+
+test.each([
+  ['in summer is an hour ahead of UTC', '2027-03-28', '11:00', '2027-03-28T10:00Z'],
+  ['that is skipped moves forward', '2027-03-28', '01:30', '2027-03-28T01:30Z'],
+  ['that is repeated is its first occurrence', '2027-10-31', '01:30', '2027-10-31T00:30Z'],
+])('a London clock time %s', (_case, date, time, expectedTime) => {
+  expect(getZoneTimeMs(date, time, 'Europe/London')).toBe(Date.parse(expectedTime));
 });
 
 test('adding days crosses the end of a year', () => {

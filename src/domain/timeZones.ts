@@ -13,6 +13,10 @@ export interface TimeRange {
   endMs: number;
 }
 
+export function containsTime({ startMs, endMs }: TimeRange, timeMs: number): boolean {
+  return timeMs >= startMs && timeMs < endMs;
+}
+
 const formattersByZone: Record<string, Intl.DateTimeFormat> = {};
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -64,20 +68,23 @@ export function addDaysToDate(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
-/** Tries the offsets before and after midnight, because a DST change can skip or repeat it. */
-function findDateStartMs(date: string, timeZone: string): number {
-  const utcMidnightMs = Date.parse(date);
-  const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
-    .map(timeMs => utcMidnightMs - getZoneOffsetMinutes(timeMs, timeZone) * MINUTE_MS)
-    .filter(timeMs => getZoneDate(timeMs, timeZone) >= date);
+/**
+ * Returns the first instant at which the clocks of `timeZone` show `time` (HH:mm) on `date`. A time
+ * that a DST change skips is moved forward by the length of the gap.
+ */
+export function getZoneTimeMs(date: string, time: string, timeZone: string): number {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const candidatesMs = [wallClockMs - DAY_MS, wallClockMs + DAY_MS]
+    .map(timeMs => wallClockMs - getZoneOffsetMinutes(timeMs, timeZone) * MINUTE_MS)
+    .filter(timeMs => getZoneWallClock(timeMs, timeZone).valueOf() >= wallClockMs);
   return Math.min(...candidatesMs);
 }
 
 /** Returns the span of `date` in `timeZone`, which is 23 or 25 hours at a DST change. */
 export function getZoneDateBounds(date: string, timeZone: string): TimeRange {
   return {
-    startMs: findDateStartMs(date, timeZone),
-    endMs: findDateStartMs(addDaysToDate(date, 1), timeZone),
+    startMs: getZoneTimeMs(date, '00:00', timeZone),
+    endMs: getZoneTimeMs(addDaysToDate(date, 1), '00:00', timeZone),
   };
 }
 

@@ -22,6 +22,8 @@ import { sightsMessages } from './messages/sights';
 import { soundsMessages } from './messages/sounds';
 import { statsMessages } from './messages/stats';
 import { studyMessages } from './messages/study';
+import { tidesMessages } from './messages/tides';
+import { tideSourcesMessages } from './messages/tideSources';
 import { toolsMessages } from './messages/tools';
 import { unitsMessages } from './messages/units';
 import { vhfMessages } from './messages/vhf';
@@ -51,6 +53,8 @@ export const NAMESPACES = {
   sounds: soundsMessages,
   stats: statsMessages,
   study: studyMessages,
+  tideSources: tideSourcesMessages,
+  tides: tidesMessages,
   tools: toolsMessages,
   units: unitsMessages,
   vhf: vhfMessages,

@@ -8,6 +8,7 @@ import { morseScreens } from './screenTables/morseScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
 import { soundScreens } from './screenTables/soundScreens';
+import { tideScreens } from './screenTables/tideScreens';
 import { vhfScreens } from './screenTables/vhfScreens';
 
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
@@ -28,5 +29,6 @@ export const toolsTabScreens = {
   ...celestialScreens,
   ...converterScreens,
   ...morseScreens,
+  ...tideScreens,
   ...vhfScreens,
 };

@@ -1,11 +1,14 @@
 import { createRange } from '../arrays';
-import { addDaysToDate, getZoneDateBounds, type TimeRange } from '../timeZones';
+import { addDaysToDate, containsTime, getZoneDateBounds, type TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
 import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
 import { findTideExtremes, type TideExtreme } from './tideExtremes';
 
 const WEEK_DAY_COUNT = 7;
+
+/** Sea level and harbours change, so the constants do not hold far from their observations. */
+export const TIDE_YEAR_LIMITS = { min: 1980, max: 2060 };
 
 export interface TideDay extends TimeRange {
   date: string;
@@ -15,6 +18,11 @@ export interface TideDay extends TimeRange {
   minHeightM: number;
   maxHeightM: number;
   cycle: SpringNeapCycle;
+}
+
+export function isDatePredictable(date: string): boolean {
+  const year = Number.parseInt(date, 10);
+  return year >= TIDE_YEAR_LIMITS.min && year <= TIDE_YEAR_LIMITS.max;
 }
 
 /** Predicts the calendar date `date` (YYYY-MM-DD) in the port's own zone. */
@@ -29,9 +37,7 @@ export function predictTideDay(port: Port, date: string): TideDay {
     ...bounds,
     date,
     curve,
-    extremes: findTideExtremes(paddedCurve).filter(
-      ({ timeMs }) => timeMs >= startMs && timeMs < endMs,
-    ),
+    extremes: findTideExtremes(paddedCurve).filter(({ timeMs }) => containsTime(bounds, timeMs)),
     minHeightM: Math.min(...heightsM),
     maxHeightM: Math.max(...heightsM),
     cycle: computeSpringNeapCycle(port, bounds),

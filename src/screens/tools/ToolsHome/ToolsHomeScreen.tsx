@@ -1,32 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { Grid } from '../../../components/common/Grid';
-import { IconTile } from '../../../components/common/IconTile';
 import { Screen } from '../../../components/common/Screen';
-import { useMenuEntries } from '../../shared/useMenuEntries';
-
-const TOOLS = [
-  { routeName: 'Radar', icon: 'radar' },
-  { routeName: 'AnchorWatch', icon: 'anchor' },
-  { routeName: 'SatelliteScan', icon: 'satellite-variant' },
-  { routeName: 'PassageList', icon: 'map-marker-path' },
-  { routeName: 'TidePorts', icon: 'waves' },
-  { routeName: 'SunAndMoon', icon: 'weather-sunset' },
-  { routeName: 'WindMap', icon: 'weather-windy' },
-  { routeName: 'SeaState', icon: 'windsock' },
-  { routeName: 'VhfDirectory', icon: 'radio-handheld' },
-  { routeName: 'MorseTrainer', icon: 'dots-horizontal' },
-  { routeName: 'Converter', icon: 'swap-horizontal' },
-] as const;
+import { formatPosition } from '../../../domain/geodesy/formatPosition';
+import { useChosenPosition } from '../../../hooks/usePosition';
+import { ConditionsPanel } from './ConditionsPanel';
+import { NoPositionPanel } from './NoPositionPanel';
+import { PurposeNotice } from './PurposeNotice';
+import { ToolMenu } from './ToolMenu';
 
 export function ToolsHomeScreen() {
-  const { t } = useTranslation(['tools', 'shell']);
+  const { t } = useTranslation(['tools', 'shell', 'location']);
+  const { position, source, location } = useChosenPosition();
+
+  /** Only a current fix is shown without a qualifier. */
+  function describePosition(): string {
+    const isSearching = location.status === 'searching';
+    if (!position) return t(isSearching ? 'location:searching.title' : 'location:noPosition');
+    const positionText = formatPosition(position);
+    if (source === 'manual') return t('chosenPosition', { position: positionText });
+    return location.fix ? positionText : t('lastPosition', { position: positionText });
+  }
+
   return (
-    <Screen isTabHome title={t('shell:tab.ToolsTab')}>
-      <Grid columnCount={3}>
-        {useMenuEntries(TOOLS).map(({ routeName, icon, open }) => (
-          <IconTile key={routeName} icon={icon} title={t(`tool.${routeName}`)} onPress={open} />
-        ))}
-      </Grid>
+    <Screen
+      isTabHome
+      title={t('shell:tab.ToolsTab')}
+      subtitle={describePosition()}
+      headerContent={position ? <ConditionsPanel position={position} /> : <NoPositionPanel />}
+    >
+      <PurposeNotice />
+      <ToolMenu />
     </Screen>
   );
 }

@@ -1,0 +1,61 @@
+import { getShownText, pressButton } from '../app';
+import { test } from '../fixtures';
+import { getTideCurve, openPort, openTools } from '../tides';
+import { captureScreen } from './captureScreen';
+
+async function scrollToText(page, text) {
+  await getShownText(page, text).evaluate(element => element.scrollIntoView());
+}
+
+test('tools home', async ({ page }) => {
+  await openTools(page);
+  await getShownText(page, /UTC\+4/).waitFor();
+  await captureScreen(page, 'tools-first-use');
+  await pressButton(page, 'Understood');
+  await captureScreen(page, 'tools');
+  await page.evaluate(() => window.preview.services.location.setPermission('denied'));
+  await captureScreen(page, 'tools-no-position');
+  await pressButton(page, 'Choose a port');
+  await captureScreen(page, 'tools-port-picker');
+});
+
+test('tide', async ({ page }) => {
+  await openTools(page);
+  await pressButton(page, /^Tides$/);
+  await pressButton(page, 'Muscat');
+  await pressButton(page, 'Add to favourites');
+  await captureScreen(page, 'tide');
+  await pressButton(page, 'Show working');
+  await scrollToText(page, 'Show working');
+  await captureScreen(page, 'tide-working');
+  await scrollToText(page, 'Mean level above');
+  await captureScreen(page, 'tide-terms');
+  await pressButton(page, 'Show working');
+  await pressButton(page, 'When is the tide above');
+  await page.getByRole('textbox').fill('2');
+  await scrollToText(page, 'When is the tide above');
+  await captureScreen(page, 'tide-windows');
+  await scrollToText(page, 'About this prediction');
+  await captureScreen(page, 'tide-source');
+  await pressButton(page, 'Back');
+  await scrollToText(page, /^Region$/);
+  await captureScreen(page, 'tide-ports');
+});
+
+test('unusual tides', async ({ page }) => {
+  await openTools(page);
+  await pressButton(page, /^Tides$/);
+  for (const [portName, date, name] of [
+    ['Southampton', '2027-02-06', 'tide-double-high-water'],
+    ['Copenhagen', '2027-03-28', 'tide-clock-change'],
+    ['Mina Saqr', '2027-01-12', 'tide-model-estimate'],
+  ]) {
+    await openPort(page, portName);
+    await pressButton(page, 'Choose a date');
+    await page.getByLabel('Date', { exact: true }).fill(date);
+    await pressButton(page, 'Choose a date');
+    await getTideCurve(page).click({ position: { x: 150, y: 100 } });
+    await captureScreen(page, name);
+    await pressButton(page, 'Back');
+  }
+});

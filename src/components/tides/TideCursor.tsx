@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import type { TidePoint } from '../../domain/tides/tideCurve';
+import { MINUTE_MS } from '../../domain/time';
+import { RADIUS } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { LeftToRight } from '../common/LeftToRight';
+import { PLOT_HEIGHT, type TideChartScale } from './tideChartScale';
+
+const MARKER_SIZE = 16;
+const LINE_WIDTH = 1.5;
+/** A sideways drag moves the cursor, and a vertical one is left to the scroll view. */
+const DRAG_THRESHOLD = 4;
+const SCROLL_THRESHOLD = 8;
+const ACCESSIBILITY_STEP_MS = 30 * MINUTE_MS;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface TideCursorProps {
+  point: TidePoint;
+  scale: TideChartScale;
+  /** Describes the curve for screen readers. */
+  label: string;
+  valueText: string;
+  /** `timeMs` can lie outside the scale. */
+  onMove(timeMs: number): void;
+  /** The curve. */
+  children: ReactNode;
+}
+
+export function TideCursor({ point, scale, label, valueText, onMove, children }: TideCursorProps) {
+  const styles = useStyles();
+  const moveToTouch = ({ x }: { x: number }) => onMove(scale.getTimeMs(x));
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
+    onUpdate: moveToTouch,
+  });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: SCROLL_THRESHOLD,
+    onActivate: moveToTouch,
+  });
+  const left = scale.getX(point.timeMs);
+
+  return (
+    <GestureDetector gesture={useCompetingGestures(pan, tap)}>
+      <LeftToRight
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onMove(point.timeMs + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS)
+        }
+      >
+        {children}
+        <View style={[styles.line, { left }]} />
+        <View style={[styles.marker, { left, top: scale.getY(point.heightM) }]} />
+      </LeftToRight>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  line: {
+    position: 'absolute',
+    top: 0,
+    width: LINE_WIDTH,
+    height: PLOT_HEIGHT,
+    marginLeft: -LINE_WIDTH / 2,
+    backgroundColor: colors.accent,
+  },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    margin: -MARKER_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { FigureRow } from '../../../components/common/FigureRow';
+import { Section } from '../../../components/common/Section';
+import type { Port } from '../../../domain/tides/port';
+import type { TideDay } from '../../../domain/tides/tideDay';
+import { useUnits } from '../../../hooks/useUnits';
+import { useTideFormats } from './useTideFormats';
+
+export function CycleSection({ port, day }: { port: Port; day: TideDay }) {
+  const { t } = useTranslation('tides');
+  const { formatParts } = useUnits('depth');
+  const { formatTime } = useTideFormats(port);
+  const { nextSpringsMs, nextNeapsMs, isDeclinational } = day.cycle;
+  return (
+    <Section title={t('cycle.title')}>
+      <FigureRow
+        figures={[
+          { label: t('cycle.range'), ...formatParts(day.maxHeightM - day.minHeightM, 2) },
+          { label: t('cycle.nextSprings'), value: formatTime(nextSpringsMs, 'dayMonth') },
+          { label: t('cycle.nextNeaps'), value: formatTime(nextNeapsMs, 'dayMonth') },
+        ]}
+      />
+      {isDeclinational && (
+        <AppText variant="caption" color="muted">
+          {t('cycle.declinational')}
+        </AppText>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { TideAnnotations } from '../../../components/tides/buildTideLabels';
+import {
+  createTideChartScale,
+  listTickValues,
+  type TideChartScale,
+} from '../../../components/tides/tideChartScale';
+import { TideCursor } from '../../../components/tides/TideCursor';
+import { TideCurve } from '../../../components/tides/TideCurve';
+import { findNightPeriods } from '../../../domain/tides/findNightPeriods';
+import type { Port } from '../../../domain/tides/port';
+import type { TidePoint } from '../../../domain/tides/tideCurve';
+import type { TideDay } from '../../../domain/tides/tideDay';
+import { getZoneTimeMs, getZoneWallClock } from '../../../domain/timeZones';
+import { useUnits } from '../../../hooks/useUnits';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../styles/metrics';
+import { useTideFormats } from './useTideFormats';
+
+const TICK_HOURS = ['03', '06', '09', '12', '15', '18', '21'];
+
+interface TideChartProps {
+  port: Port;
+  day: TideDay;
+  cursor: TidePoint;
+  onMoveCursor(timeMs: number): void;
+}
+
+function useAnnotations({ timeZone }: Port, day: TideDay, scale: TideChartScale): TideAnnotations {
+  const { language } = useLanguage();
+  const { symbol, convertToDisplay } = useUnits('depth');
+  const unitsPerM = convertToDisplay(1);
+  return useMemo(
+    () => ({
+      extremes: day.extremes.map(extreme => ({
+        ...extreme,
+        text: formatDate(getZoneWallClock(extreme.timeMs, timeZone), 'time', language),
+      })),
+      hourTicks: TICK_HOURS.map(text => ({
+        text,
+        timeMs: getZoneTimeMs(day.date, `${text}:00`, timeZone),
+      })),
+      heightTicks: listTickValues(scale.minM * unitsPerM, scale.maxM * unitsPerM).map(value => ({
+        heightM: value / unitsPerM,
+        text: `${value} ${symbol}`.replace('-', '−'),
+      })),
+    }),
+    [day, language, scale, symbol, timeZone, unitsPerM],
+  );
+}
+
+export function TideChart({ port, day, cursor, onMoveCursor }: TideChartProps) {
+  const { t } = useTranslation('tides');
+  const { formatHeight, formatTime, describeExtreme } = useTideFormats(port);
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const scale = useMemo(() => createTideChartScale(day, width), [day, width]);
+  const nightPeriods = useMemo(() => findNightPeriods(port, day), [port, day]);
+  const annotations = useAnnotations(port, day, scale);
+  return (
+    <View style={styles.edgeToEdge}>
+      <TideCursor
+        point={cursor}
+        scale={scale}
+        label={[t('curve'), ...day.extremes.map(describeExtreme)].join('. ')}
+        valueText={`${formatTime(cursor.timeMs)}, ${formatHeight(cursor.heightM)}`}
+        onMove={onMoveCursor}
+      >
+        <TideCurve
+          curve={day.curve}
+          nightPeriods={nightPeriods}
+          annotations={annotations}
+          scale={scale}
+        />
+      </TideCursor>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -SPACING.lg },
+});

@@ -1,0 +1,77 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Disclosure } from '../../../components/common/Disclosure';
+import { Notice } from '../../../components/common/Notice';
+import { QuantityField } from '../../../components/fields/QuantityField';
+import { parseQuantity } from '../../../domain/text/parseQuantity';
+import type { Port } from '../../../domain/tides/port';
+import type { TideDay } from '../../../domain/tides/tideDay';
+import { findWindowsAbove } from '../../../domain/tides/tideWindows';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { useUnits } from '../../../hooks/useUnits';
+import { layout } from '../../../styles/layout';
+import { useTideFormats } from './useTideFormats';
+
+interface WindowFinderProps {
+  port: Port;
+  day: TideDay;
+}
+
+function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM: number }) {
+  const { t } = useTranslation('tides');
+  const { formatHeight, formatTime } = useTideFormats(port);
+  const windows = findWindowsAbove(day.curve, thresholdM);
+  const limits = t('windows.limits', {
+    min: formatHeight(day.minHeightM),
+    max: formatHeight(day.maxHeightM),
+    datum: port.datum,
+  });
+
+  if (windows.length === 0)
+    return <Notice tone="warning" title={t('windows.never')} message={limits} />;
+  if (thresholdM <= day.minHeightM)
+    return <Notice icon="waves" title={t('windows.allDay')} message={limits} />;
+  return (
+    <View style={layout.tightColumn}>
+      {windows.map(({ startMs, endMs }) => (
+        <Notice
+          key={startMs}
+          icon="clock-outline"
+          title={t('windows.period', {
+            start: formatTime(startMs),
+            end: endMs === day.endMs ? '24:00' : formatTime(endMs),
+          })}
+          message={t('windows.duration', {
+            hours: Math.floor((endMs - startMs) / HOUR_MS),
+            minutes: ((endMs - startMs) % HOUR_MS) / MINUTE_MS,
+          })}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A row of a `ListGroup` that finds the day's periods above a typed height. */
+export const WindowFinder = memo(function WindowFinder({ port, day }: WindowFinderProps) {
+  const { t } = useTranslation('tides');
+  const { symbol, convertToBase } = useUnits('depth');
+  const [heightText, setHeightText] = useState('');
+  const height = parseQuantity(heightText);
+  return (
+    <Disclosure leading={<Badge icon="waves-arrow-up" />} title={t('windows.title')}>
+      <QuantityField
+        label={t('heightAboveDatum', { datum: port.datum })}
+        unit={symbol}
+        value={heightText}
+        onChangeText={setHeightText}
+      />
+      {height.ok && <WindowList port={port} day={day} thresholdM={convertToBase(height.value)} />}
+      <AppText variant="caption" color="muted">
+        {t('windows.caution')}
+      </AppText>
+    </Disclosure>
+  );
+});
