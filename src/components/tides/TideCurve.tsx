@@ -45,7 +45,7 @@ export const TideCurve = memo(function TideCurve({
     <Diagram
       width={width}
       height={CHART_HEIGHT}
-      labels={buildTideLabels(annotations, scale, colors)}
+      labels={buildTideLabels(annotations, curve, scale, colors)}
     >
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">

@@ -1,3 +1,4 @@
+import type { TidePoint } from '../../domain/tides/tideCurve';
 import type { TideExtreme } from '../../domain/tides/tideExtremes';
 import type { Colors } from '../../styles/colors';
 import type { DiagramLabel } from '../diagrams/Diagram';
@@ -25,11 +26,29 @@ function removeOverlaps(labels: DiagramLabel[]): DiagramLabel[] {
   return keptLabels;
 }
 
+/** Returns a label position above the grid line at `heightM`, at an edge that the curve leaves free. */
+function findHeightLabelPosition(
+  heightM: number,
+  curve: readonly TidePoint[],
+  { width, getX, getY }: TideChartScale,
+) {
+  const y = getY(heightM) - LABEL_HEIGHT / 2 - 2;
+  const crossingXs = curve
+    .filter(point => Math.abs(getY(point.heightM) - y) < LABEL_HEIGHT / 2)
+    .map(point => getX(point.timeMs));
+  const x = [HEIGHT_LABEL_X, width - HEIGHT_LABEL_X].find(edgeX =>
+    crossingXs.every(crossingX => Math.abs(crossingX - edgeX) > LABEL_WIDTH / 2),
+  );
+  return x === undefined ? undefined : { x, y };
+}
+
 export function buildTideLabels(
   annotations: TideAnnotations,
-  { width, getX, getY }: TideChartScale,
+  curve: readonly TidePoint[],
+  scale: TideChartScale,
   colors: Colors,
 ): DiagramLabel[] {
+  const { width, getX, getY } = scale;
   const tickStyle = { color: colors.muted, weight: 'regular' } as const;
   const extremeLabels = annotations.extremes.map(({ timeMs, heightM, kind, text }) => ({
     x: Math.min(Math.max(getX(timeMs), LABEL_WIDTH / 2), width - LABEL_WIDTH / 2),
@@ -37,12 +56,10 @@ export function buildTideLabels(
     text,
     color: colors.text,
   }));
-  const heightLabels = annotations.heightTicks.map(({ heightM, text }) => ({
-    ...tickStyle,
-    x: HEIGHT_LABEL_X,
-    y: getY(heightM) - LABEL_HEIGHT / 2 - 2,
-    text,
-  }));
+  const heightLabels = annotations.heightTicks.flatMap(({ heightM, text }) => {
+    const position = findHeightLabelPosition(heightM, curve, scale);
+    return position ? { ...tickStyle, ...position, text } : [];
+  });
   const hourLabels = annotations.hourTicks.map(({ timeMs, text }) => ({
     ...tickStyle,
     x: getX(timeMs),
