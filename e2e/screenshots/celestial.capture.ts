@@ -58,7 +58,7 @@ test('almanac', async ({ page }) => {
 
 test('sight reduction', async ({ page }) => {
   await openSunAndMoon(page, '2027-02-10T05:24:36Z');
-  await pressButton(page, 'Sight reduction');
+  await pressButton(page, 'Sight');
   await pressButton(page, 'Work the sight');
   await captureScreen(page, 'celestial-sight-form');
   await pressButton(page, 'See a worked example');

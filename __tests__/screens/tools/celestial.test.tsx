@@ -119,7 +119,7 @@ describe('almanac', () => {
 
 describe('sight reduction', () => {
   test('corrects a typed altitude', async () => {
-    await openTool('Sight reduction');
+    await openTool('Sight');
     fillFields(SUN_SIGHT);
 
     await pressButton('Work the sight');
@@ -129,7 +129,7 @@ describe('sight reduction', () => {
   });
 
   test('warns that a chosen star is below the horizon', async () => {
-    await openTool('Sight reduction');
+    await openTool('Sight');
     await pressButton(/Body/);
     await pressRadio(/Sirius/);
     fillFields(SUN_SIGHT);
@@ -143,7 +143,7 @@ describe('sight reduction', () => {
     [{ Degrees: '31.53' }, 'Type whole degrees.'],
     [{ 'Time (UT)': '0524' }, /^Type hours, minutes and seconds/],
   ])('refuses %j', async (changes, expectedError) => {
-    await openTool('Sight reduction');
+    await openTool('Sight');
     fillFields({ ...SUN_SIGHT, ...changes });
 
     await pressButton('Work the sight');
@@ -152,7 +152,7 @@ describe('sight reduction', () => {
   });
 
   test('keeps the height of eye in the unit in which it was typed', async () => {
-    const store = await openTool('Sight reduction');
+    const store = await openTool('Sight');
     setHeightUnit(store, 'ft');
     fillFields({ ...SUN_SIGHT, 'Height of eye': '31' });
     setHeightUnit(store, 'm');
@@ -163,11 +163,11 @@ describe('sight reduction', () => {
   });
 
   test('keeps typed readings after its screen closes', async () => {
-    await openTool('Sight reduction');
+    await openTool('Sight');
     fillFields(SUN_SIGHT);
 
     await pressButton('Back');
-    await pressButton('Sight reduction');
+    await pressButton('Sight');
 
     expect(screen.getByLabelText('Degrees')).toHaveDisplayValue('31');
   });

@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const sightsMessages = defineMessages({
   en: {
     sight: 'Sight reduction',
+    sightShort: 'Sight',
     compass: 'Compass error',
     body: 'Body',
     date: 'Date at Greenwich',
@@ -113,6 +114,7 @@ export const sightsMessages = defineMessages({
   },
   ar: {
     sight: 'حل الرصدة',
+    sightShort: 'حل الرصدة',
     compass: 'خطأ البوصلة',
     body: 'الجرم',
     date: 'التاريخ في غرينتش',

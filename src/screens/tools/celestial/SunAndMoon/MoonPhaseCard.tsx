@@ -49,10 +49,14 @@ function PrincipalPhaseTile({ phase, zone, isSouthUp }: PhaseProps<PrincipalPhas
 
 export function MoonPhaseCard({ phase, ...viewProps }: PhaseProps<DailyMoonPhase>) {
   const { t } = useTranslation('celestial');
-  const backgroundColor = SKY_COLORS[useTheme().name].night;
+  const theme = useTheme();
+  const colorStyle = {
+    backgroundColor: SKY_COLORS[theme.name].night,
+    borderColor: theme.colors.border,
+  };
   const name = t(`phase.${phase.name}`);
   return (
-    <Card style={[styles.card, { backgroundColor }]}>
+    <Card style={[styles.card, colorStyle]}>
       <View style={layout.centered}>
         <MoonDisc
           elongationDeg={phase.elongationDeg}
@@ -80,7 +84,7 @@ export function MoonPhaseCard({ phase, ...viewProps }: PhaseProps<DailyMoonPhase
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, paddingHorizontal: SPACING.sm },
+  card: { borderWidth: StyleSheet.hairlineWidth, gap: SPACING.lg, paddingHorizontal: SPACING.sm },
   tiles: { flexDirection: 'row', gap: SPACING.xs },
   tile: { flex: 1, alignItems: 'center' },
 });

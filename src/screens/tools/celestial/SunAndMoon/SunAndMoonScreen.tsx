@@ -41,7 +41,7 @@ export function SunAndMoonScreen() {
   const links = (
     <View style={layout.wrappedRow}>
       <Pill label={t('almanac')} onPress={() => navigation.navigate('Almanac', { date })} />
-      <Pill label={t('sights:sight')} onPress={() => navigation.navigate('SightForm')} />
+      <Pill label={t('sights:sightShort')} onPress={() => navigation.navigate('SightForm')} />
       <Pill label={t('sights:compass')} onPress={() => navigation.navigate('CompassForm')} />
     </View>
   );
