@@ -1,11 +1,21 @@
+import type { Chapter } from '../domain/books/book';
+import type { FlagEntry } from '../domain/flags/flag';
 import type { GlossaryTerm } from '../domain/glossary/glossaryTerm';
+import { getLocalizedText, type Bilingual } from '../domain/language';
 import { parseCitation } from '../domain/rules/citations';
 import { formatCitation } from '../domain/rules/formatCitation';
 import type { Rule } from '../domain/rules/rule';
-import type { StudyItem, StudyItemRef } from '../domain/studyItem';
+import type { StudyItem, StudyItemRef, StudyItemType, StudyPassage } from '../domain/studyItem';
+import { chapterCatalog } from './books';
+import { buoyCatalog } from './buoys';
+import { distressSignalCatalog } from './distressSignals';
+import { flagCatalog } from './flags';
 import { glossaryCatalog } from './glossary';
 import { findOfficialParagraph } from './officialText';
 import { ruleCatalog } from './rules';
+import { shapeCatalog } from './shapes';
+import { signalCatalog } from './signals';
+import { vesselCatalog } from './vessels';
 
 function convertRule(rule: Rule): StudyItem {
   const citation = { ruleId: rule.id };
@@ -35,15 +45,60 @@ function convertRule(rule: Rule): StudyItem {
   };
 }
 
-function convertTerm(term: GlossaryTerm): StudyItem {
+type NamedRecord = Bilingual<'name'> & { id: string; citation?: string };
+
+function createPassage<Field extends string>(
+  record: Bilingual<NoInfer<Field>>,
+  field: Field,
+): StudyPassage {
   return {
-    type: 'term',
-    id: term.id,
-    titleEn: term.termEn,
-    titleAr: term.termAr,
-    citation: parseCitation(term.citation ?? ''),
-    passages: [{ textEn: term.definitionEn, textAr: term.definitionAr }],
+    textEn: getLocalizedText(record, field, 'en'),
+    textAr: getLocalizedText(record, field, 'ar'),
   };
+}
+
+function createItem(type: StudyItemType, record: NamedRecord, passages: StudyPassage[]): StudyItem {
+  const { id, nameEn, nameAr, citation = '' } = record;
+  return {
+    type,
+    id,
+    titleEn: nameEn,
+    titleAr: nameAr,
+    citation: parseCitation(citation),
+    passages,
+  };
+}
+
+/** Makes an item of each record, with one passage for each of `fields`. */
+function convertRecords<Field extends string>(
+  type: StudyItemType,
+  records: readonly (NamedRecord & Bilingual<NoInfer<Field>>)[],
+  fields: Field[],
+): StudyItem[] {
+  return records.map(record =>
+    createItem(
+      type,
+      record,
+      fields.map(field => createPassage(record, field)),
+    ),
+  );
+}
+
+function convertFlag(flag: FlagEntry): StudyItem {
+  const passages = [createPassage(flag, 'meaning')];
+  if (flag.kind !== 'signal') passages.push(createPassage(flag, 'appearance'));
+  if (flag.note) passages.push(flag.note);
+  return createItem('flag', flag, passages);
+}
+
+function convertTerm(term: GlossaryTerm): StudyItem {
+  const record = { ...term, nameEn: term.termEn, nameAr: term.termAr };
+  return createItem('term', record, [createPassage(term, 'definition')]);
+}
+
+/** A chapter has no passages here, so that listing items loads no chapter text. */
+function convertChapter({ id, titleEn, titleAr }: Chapter): StudyItem {
+  return { type: 'chapter', id, titleEn, titleAr, passages: [] };
 }
 
 let studyItems: StudyItem[] | undefined;
@@ -51,7 +106,14 @@ let studyItems: StudyItem[] | undefined;
 export function listStudyItems(): StudyItem[] {
   return (studyItems ??= [
     ...ruleCatalog.listAll().map(convertRule),
+    ...convertRecords('vessel', vesselCatalog.listAll(), ['description']),
+    ...convertRecords('shape', shapeCatalog.listAll(), ['description']),
+    ...convertRecords('signal', signalCatalog.listAll(), ['meaning', 'note']),
+    ...convertRecords('buoy', buoyCatalog.listAll(), ['meaning', 'coloring', 'note']),
+    ...flagCatalog.listAll().map(convertFlag),
+    ...convertRecords('distress', distressSignalCatalog.listAll(), ['meaning']),
     ...glossaryCatalog.listAll().map(convertTerm),
+    ...chapterCatalog.listAll().map(convertChapter),
   ]);
 }
 

@@ -1,74 +1,105 @@
-import { getLocalizedText, type Language } from '../language';
+import type { Citation } from '../rules/citations';
 import type { StudyItem } from '../studyItem';
-import { createTextMatcher, normalizeSearchText } from '../text/findTextMatches';
-import { containsArabic } from '../text/isolateLatinRuns';
-import type { TextRange } from '../text/textRange';
+import { compileQuery, type CompiledQuery, type PhrasePatterns } from './compileQuery';
+import { parseRuleQuery } from './parseRuleQuery';
 
-const EXCERPT_LEAD_LENGTH = 40;
-const EXCERPT_LENGTH = 150;
-
-export interface SearchResult {
-  item: StudyItem;
+export interface SearchPassage {
   anchor?: string;
-  /** The language of the excerpt. */
-  language: Language;
-  excerpt: string;
-  excerptMatches: TextRange[];
+  text: string;
 }
 
-function detectLanguage(query: string, fallbackLanguage: Language): Language {
-  if (containsArabic(query)) return 'ar';
-  return /[a-z]/i.test(query) ? 'en' : fallbackLanguage;
+/** An item's text in one language. */
+export interface SearchDocument {
+  item: StudyItem;
+  title: string;
+  passages: SearchPassage[];
 }
 
-/** Cuts whole words from around `matchIndex`. */
-function createExcerpt(text: string, matchIndex: number): string {
-  const startIndex = text.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
-  const endIndex = text.indexOf(' ', startIndex + EXCERPT_LENGTH);
-  const excerpt = endIndex < 0 ? text.slice(startIndex) : `${text.slice(startIndex, endIndex)}…`;
-  return (startIndex > 0 ? `…${excerpt}` : excerpt).replace(/\s+/g, ' ');
+/** An item with its best passage. It has no anchor if the item as a whole is the match. */
+export interface SearchResult extends SearchPassage {
+  item: StudyItem;
 }
 
-/**
- * Returns the items whose title, or one of whose passages, has every word of `query`. Title
- * matches come first, then passages with the words in sequence. The query's script decides the
- * language searched.
- */
+/** The kinds of match, from best to worst. */
+const RANKS = {
+  citedRule: 0,
+  titleWords: 1,
+  titleWordStarts: 2,
+  passagePhrase: 3,
+  titleSubstrings: 4,
+  passageWordStarts: 5,
+  passageSubstrings: 6,
+};
+
+interface Match {
+  rank: number;
+  /** Orders the matches of one rank, lowest first. */
+  tieBreaker: number;
+  passage: SearchPassage;
+}
+
+function hasAllWords(text: string, words: PhrasePatterns[], strictness: keyof PhrasePatterns) {
+  for (const word of words) if (!word[strictness].test(text)) return false;
+  return true;
+}
+
+function getOpeningPassage({ passages }: SearchDocument): SearchPassage {
+  return { text: passages[0]?.text ?? '' };
+}
+
+/** The cited paragraph must exist, or "12 m" would be taken for Rule 12(m). */
+function matchCitation(document: SearchDocument, citation?: Citation): Match | undefined {
+  const { item, passages } = document;
+  if (item.type !== 'rule' || item.id !== citation?.ruleId) return undefined;
+  const passage = citation.label
+    ? passages.find(({ anchor }) => anchor?.startsWith(citation.label))
+    : getOpeningPassage(document);
+  return passage && { rank: RANKS.citedRule, tieBreaker: 0, passage };
+}
+
+/** Rules come first, in their own order, then shorter titles, which the query covers better. */
+function matchTitle(document: SearchDocument, rank: number): Match {
+  const tieBreaker = document.item.type === 'rule' ? 0 : document.title.length;
+  return { rank, tieBreaker, passage: getOpeningPassage(document) };
+}
+
+function matchDocument(document: SearchDocument, query: CompiledQuery): Match | undefined {
+  const { title } = document;
+  const missingWords = query.words.filter(word => !word.atWordStart.test(title));
+  if (missingWords.length === 0) {
+    const hasWholeWords = hasAllWords(title, query.words, 'asWholeWord');
+    return matchTitle(document, hasWholeWords ? RANKS.titleWords : RANKS.titleWordStarts);
+  }
+
+  const passages = document.passages.filter(({ text }) =>
+    hasAllWords(text, missingWords, 'anywhere'),
+  );
+  const tieBreaker = -passages.length;
+  const phrasePassage = passages.find(({ text }) => query.phrase.atWordStart.test(text));
+  if (phrasePassage) return { rank: RANKS.passagePhrase, tieBreaker, passage: phrasePassage };
+  if (hasAllWords(title, missingWords, 'anywhere'))
+    return matchTitle(document, RANKS.titleSubstrings);
+  const passage = passages.find(({ text }) => hasAllWords(text, missingWords, 'atWordStart'));
+  if (passage) return { rank: RANKS.passageWordStarts, tieBreaker, passage };
+  return passages[0] && { rank: RANKS.passageSubstrings, tieBreaker, passage: passages[0] };
+}
+
+/** Returns, best first, the items whose title and one passage together have every word of `query`. */
 export function searchStudyItems(
-  items: readonly StudyItem[],
+  documents: readonly SearchDocument[],
   query: string,
-  fallbackLanguage: Language,
 ): SearchResult[] {
-  const language = detectLanguage(query, fallbackLanguage);
-  const findPhrase = createTextMatcher(query);
-  const wordMatchers = normalizeSearchText(query).split(' ').map(createTextMatcher);
-  const hasAllWords = (text: string) => wordMatchers.every(findWord => findWord(text).length > 0);
-  const findWords = (text: string) => wordMatchers.flatMap(findWord => findWord(text));
-
-  const rankedResults = items.flatMap(item => {
-    const passages = item.passages.map(passage => ({
-      anchor: passage.anchor,
-      text: getLocalizedText(passage, 'text', language),
-    }));
-    const matchingPassages = passages.filter(({ text }) => hasAllWords(text));
-    const phrasePassage = matchingPassages.find(({ text }) => findPhrase(text).length > 0);
-    const isTitleMatch = hasAllWords(getLocalizedText(item, 'title', language));
-    const passage = isTitleMatch ? passages[0] : (phrasePassage ?? matchingPassages[0]);
-    if (!passage) return [];
-
-    const [firstMatch] = [...findPhrase(passage.text), ...findWords(passage.text)];
-    const excerpt = createExcerpt(passage.text, isTitleMatch ? 0 : (firstMatch?.startIndex ?? 0));
-    const score = isTitleMatch ? 2 : Number(phrasePassage !== undefined);
-    return {
-      score,
-      result: {
-        item,
-        anchor: passage.anchor,
-        language,
-        excerpt,
-        excerptMatches: findWords(excerpt),
-      },
-    };
-  });
-  return rankedResults.sort((left, right) => right.score - left.score).map(({ result }) => result);
+  const compiledQuery = compileQuery(query);
+  if (compiledQuery.words.length === 0) return [];
+  const citation = parseRuleQuery(query);
+  return documents
+    .flatMap(document => {
+      const match = matchCitation(document, citation) ?? matchDocument(document, compiledQuery);
+      return match ? { item: document.item, match } : [];
+    })
+    .sort(
+      ({ match: left }, { match: right }) =>
+        left.rank - right.rank || left.tieBreaker - right.tieBreaker,
+    )
+    .map(({ item, match }) => ({ item, ...match.passage }));
 }

@@ -1,26 +1,27 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listStudyItems } from '../../../catalog/studyItems';
+import { loadSearchDocuments } from '../../../catalog/search';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { HighlightedText } from '../../../components/common/HighlightedText';
-import { LanguageScope } from '../../../components/common/LanguageScope';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
+import { detectLanguage } from '../../../domain/search/detectLanguage';
 import { searchStudyItems } from '../../../domain/search/searchStudyItems';
 import { getStudyItemKey } from '../../../domain/studyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { StudyItemRow } from '../shared/StudyItemRow';
+import { SearchResultRow } from './SearchResultRow';
 
 export function SearchScreen() {
   const { t } = useTranslation('study');
   const { language } = useLanguage();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery.trim());
+  const queryLanguage = detectLanguage(query, language);
+  // The empty query of the first render loads the text, so that no keystroke has to.
   const results = useMemo(
-    () => searchStudyItems(listStudyItems(), query, language),
-    [query, language],
+    () => searchStudyItems(loadSearchDocuments(queryLanguage), query),
+    [query, queryLanguage],
   );
 
   return (
@@ -38,19 +39,12 @@ export function SearchScreen() {
       isScrollable={false}
     >
       <ScreenList
+        // A new query starts at the top of its results.
+        key={query}
         data={results}
         keyExtractor={result => getStudyItemKey(result.item)}
         renderItem={({ item: result }) => (
-          <StudyItemRow item={result.item} anchor={result.anchor}>
-            <LanguageScope language={result.language}>
-              <HighlightedText
-                variant="caption"
-                color="muted"
-                text={result.excerpt}
-                matches={result.excerptMatches}
-              />
-            </LanguageScope>
-          </StudyItemRow>
+          <SearchResultRow result={result} query={query} language={queryLanguage} />
         )}
         ListEmptyComponent={
           query === '' ? (

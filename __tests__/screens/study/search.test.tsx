@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { findStudyItem } from '../../../src/catalog/studyItems';
+import { toggleBookmark } from '../../../src/store/study/bookmarksSlice';
+import { advanceTime, launchApp, pressButton } from '../../support/app';
+
+async function searchFor(query) {
+  await launchApp();
+  await pressButton('Search');
+  fireEvent.changeText(screen.getByLabelText('Search in English or Arabic'), query);
+  await advanceTime(100);
+}
+
+test('a chapter result opens the reader at the match', async () => {
+  await searchFor('called augmentation');
+  await pressButton(/Altitude Corrections/);
+  expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+  expect(screen.getByText('called augmentation')).toBeOnTheScreen();
+});
+
+test("a rule's related topics lead to its sound signals", async () => {
+  await searchFor('34');
+  await pressButton(/Rule 34 ·/);
+  await pressButton('Altering to starboard');
+  expect(screen.getByText(/I am altering my course to starboard/)).toBeOnTheScreen();
+});
+
+test.each([
+  { type: 'rule', id: 'rule-15' },
+  { type: 'term', id: 'abaft-the-beam' },
+  { type: 'vessel', id: 'anchored-50m-or-more' },
+  { type: 'shape', id: 'cylinder' },
+  { type: 'signal', id: 'doubt' },
+  { type: 'buoy', id: 'port-hand-b' },
+  { type: 'flag', id: 'letter-a' },
+  { type: 'flag', id: 'signal-nc' },
+  { type: 'distress', id: 'orange-smoke' },
+  { type: 'chapter', id: 'weather-tides' },
+])('the bookmark of $type $id opens that item', async item => {
+  const { store } = await launchApp();
+  act(() => void store.dispatch(toggleBookmark(item)));
+  await pressButton(/Bookmarks/);
+  await pressButton(new RegExp(findStudyItem(item).titleEn));
+  expect(screen.getByRole('button', { name: 'Remove bookmark' })).toBeOnTheScreen();
+});

@@ -1,0 +1,29 @@
+import { getBlockPlainText } from '../domain/books/blocks';
+import { getLocalizedText, type Language } from '../domain/language';
+import type { SearchDocument, SearchPassage } from '../domain/search/searchStudyItems';
+import type { StudyItem } from '../domain/studyItem';
+import { loadChapterBlocks } from './books';
+import { listStudyItems } from './studyItems';
+
+function listPassages(item: StudyItem, language: Language): SearchPassage[] {
+  if (item.type === 'chapter') {
+    // The first block is the title.
+    return loadChapterBlocks(item.id, language)
+      .map((block, index) => ({ anchor: String(index), text: getBlockPlainText(block) }))
+      .slice(1);
+  }
+  return item.passages
+    .map(passage => ({ anchor: passage.anchor, text: getLocalizedText(passage, 'text', language) }))
+    .filter(({ text }) => text !== '');
+}
+
+const documentsByLanguage: Partial<Record<Language, SearchDocument[]>> = {};
+
+/** The first call for a language loads every chapter in it. */
+export function loadSearchDocuments(language: Language): SearchDocument[] {
+  return (documentsByLanguage[language] ??= listStudyItems().map(item => ({
+    item,
+    title: getLocalizedText(item, 'title', language),
+    passages: listPassages(item, language),
+  })));
+}

@@ -1,0 +1,40 @@
+import { buildPhrasePattern, normalizeSearchText } from '../text/findTextMatches';
+
+const WORD_CHARACTERS = 'a-z0-9\\u0621-\\u065f';
+/** Arabic joins the article, conjunctions and some prepositions to the start of a word. */
+const ARABIC_WORD_START = `(?:^|[^${WORD_CHARACTERS}])[وف]?(?:[بك]?ال|لل|[بل])?`;
+
+/** Matches one phrase, with three degrees of strictness. */
+export interface PhrasePatterns {
+  anywhere: RegExp;
+  atWordStart: RegExp;
+  asWholeWord: RegExp;
+}
+
+export interface CompiledQuery {
+  phrase: PhrasePatterns;
+  /** The longest is first, because it rejects the most passages. */
+  words: PhrasePatterns[];
+}
+
+function compilePhrase(phrase: string): PhrasePatterns {
+  const source = buildPhrasePattern(phrase);
+  const wordStart = /^\w/.test(phrase) ? '\\b' : ARABIC_WORD_START;
+  return {
+    anywhere: new RegExp(source, 'i'),
+    atWordStart: new RegExp(`${wordStart}${source}`, 'i'),
+    asWholeWord: new RegExp(`${wordStart}${source}(?![${WORD_CHARACTERS}])`, 'i'),
+  };
+}
+
+export function listQueryWords(query: string): string[] {
+  const words = new Set(normalizeSearchText(query).split(' ').filter(Boolean));
+  return [...words].sort((left, right) => right.length - left.length);
+}
+
+export function compileQuery(query: string): CompiledQuery {
+  return {
+    phrase: compilePhrase(normalizeSearchText(query)),
+    words: listQueryWords(query).map(compilePhrase),
+  };
+}

@@ -1,0 +1,32 @@
+import { findTextMatches } from '../text/findTextMatches';
+import type { TextRange } from '../text/textRange';
+import { compileQuery, listQueryWords } from './compileQuery';
+
+const LEAD_LENGTH = 40;
+const EXCERPT_LENGTH = 150;
+
+interface Excerpt {
+  text: string;
+  matches: TextRange[];
+}
+
+/** Returns `query` if `text` has it as a phrase, or else its longest word that `text` has. */
+export function findMatchedPhrase(text: string, query: string): string {
+  const candidates = [query, ...listQueryWords(query)];
+  return candidates.find(candidate => findTextMatches(text, candidate).length > 0) ?? '';
+}
+
+/** Cuts whole words from around the best match of `query`, and marks its words. */
+export function createExcerpt(fullText: string, query: string): Excerpt {
+  const { phrase } = compileQuery(findMatchedPhrase(fullText, query));
+  const match = phrase.atWordStart.exec(fullText) ?? phrase.anywhere.exec(fullText);
+  const startIndex = fullText.lastIndexOf(' ', (match?.index ?? 0) - LEAD_LENGTH) + 1;
+  const endIndex = fullText.indexOf(' ', startIndex + EXCERPT_LENGTH);
+  const text = [
+    startIndex > 0 ? '…' : '',
+    endIndex < 0 ? fullText.slice(startIndex) : `${fullText.slice(startIndex, endIndex)}…`,
+  ]
+    .join('')
+    .replace(/\s+/g, ' ');
+  return { text, matches: listQueryWords(query).flatMap(word => findTextMatches(text, word)) };
+}
