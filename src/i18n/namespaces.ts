@@ -9,6 +9,7 @@ import { distressMessages } from './messages/distress';
 import { fieldsMessages } from './messages/fields';
 import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
+import { instructorMessages } from './messages/instructor';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
 import { morseMessages } from './messages/morse';
@@ -40,6 +41,7 @@ export const NAMESPACES = {
   fields: fieldsMessages,
   figures: figuresMessages,
   flags: flagsMessages,
+  instructor: instructorMessages,
   lights: lightsMessages,
   location: locationMessages,
   morse: morseMessages,

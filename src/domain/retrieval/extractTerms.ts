@@ -22,8 +22,12 @@ const ARABIC_AFFIXES = [
   /(?:يه|[هيات])$/,
 ];
 
-function stemWord(word: string): string {
-  const affixes = containsArabic(word) ? ARABIC_AFFIXES : ENGLISH_AFFIXES;
+/** Approximates the root of a stem: no particle, no verb or noun prefix, and no long vowels. */
+const ARABIC_PATTERN_LETTERS = [/^(?:[لبف](?=ا)|س(?=[يت]))/, /^[اتينم]/, /(?<=.)ا/, /(?<=.)[وي]/];
+/** Keeps a root from matching a stem that has the same letters. */
+const ROOT_MARKER = '~';
+
+function removeAffixes(word: string, affixes: RegExp[]): string {
   return affixes.reduce((stem, affix) => {
     const shorterStem = stem.replace(affix, '');
     return shorterStem.length >= MIN_STEM_LENGTH ? shorterStem : stem;
@@ -31,7 +35,16 @@ function stemWord(word: string): string {
 }
 
 /** Returns the stems of the content words of `text`, in English, Arabic or both. */
-export function extractTerms(text: string): string[] {
+export function extractStems(text: string): string[] {
   const words = normalizeSearchText(text).match(WORD) ?? [];
-  return words.filter(word => !STOP_WORDS.has(word)).map(stemWord);
+  return words
+    .filter(word => !STOP_WORDS.has(word))
+    .map(word => removeAffixes(word, containsArabic(word) ? ARABIC_AFFIXES : ENGLISH_AFFIXES));
+}
+
+/** An Arabic word yields its stem and its root, so that أحسب also matches حساب, with less weight. */
+export function extractTerms(text: string): string[] {
+  return extractStems(text).flatMap(stem =>
+    containsArabic(stem) ? [stem, ROOT_MARKER + removeAffixes(stem, ARABIC_PATTERN_LETTERS)] : stem,
+  );
 }

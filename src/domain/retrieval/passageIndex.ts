@@ -1,8 +1,13 @@
 import MiniSearch, { type Options } from 'minisearch';
+import { findCitations } from '../rules/citations';
+import { normalizeDigits } from '../text/digits';
+import { expandQuestion } from './expandQuestion';
 import { extractTerms } from './extractTerms';
 import type { Passage, PassageRef } from './passage';
 
 const OPEN_CHAPTER_BOOST = 1.25;
+/** Lifts a rule that the question names above the passages that only mention it. */
+const CITED_RULE_BOOST = 5;
 
 type IndexedPassage = Passage & { id: number };
 
@@ -42,7 +47,10 @@ export function rankPassages(
   question: string,
   scope?: RetrievalScope,
 ): RankedPassage[] {
+  const citations = findCitations(normalizeDigits(question).replace(/\brule/gi, 'Rule'));
+
   function getBoost({ ref, bookId }: Pick<Passage, 'ref' | 'bookId'>): number {
+    if (citations.some(({ citation }) => citation.ruleId === ref.id)) return CITED_RULE_BOOST;
     if (!scope || bookId === undefined) return 1;
     // MiniSearch omits a document whose boost is 0.
     if (bookId !== scope.bookId) return 0;
@@ -50,7 +58,7 @@ export function rankPassages(
   }
 
   return index
-    .search(question, {
+    .search(expandQuestion(question), {
       boostDocument: (_id, _term, fields) => getBoost(fields as Pick<Passage, 'ref' | 'bookId'>),
     })
     .map(({ id, ref }) => ({ passageIndex: id, ref }));

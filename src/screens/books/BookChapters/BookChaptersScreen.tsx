@@ -1,10 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bookCatalog, listBookChapters } from '../../../catalog/books';
 import { BookCover } from '../../../components/books/BookCover';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { IconButton } from '../../../components/common/IconButton';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
@@ -13,15 +15,17 @@ import { getReadFraction } from '../../../domain/books/readingProgress';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
+import { InstructorSheet } from '../shared/instructor/InstructorSheet';
 import { ReadingMeter } from '../shared/ReadingMeter';
 import { useReadingSummary } from '../shared/useReadingSummary';
 import { ChapterRow } from './ChapterRow';
 
 export function BookChaptersScreen({ route }: StaticScreenProps<{ bookId: string }>) {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation(['books', 'instructor']);
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
+  const [isInstructorOpen, setIsInstructorOpen] = useState(false);
   const book = bookCatalog.getById(route.params.bookId);
   const chapters = listBookChapters(book.id);
   const summary = useReadingSummary(chapters);
@@ -32,7 +36,24 @@ export function BookChaptersScreen({ route }: StaticScreenProps<{ bookId: string
       title={getText(book, 'title')}
       subtitle={t('chapterCount', { count: chapters.length })}
       footer={
-        <Button label={summary.actionLabel} onPress={() => openChapter(summary.chapterToRead.id)} />
+        <View style={layout.tightRow}>
+          <Button
+            label={summary.actionLabel}
+            onPress={() => openChapter(summary.chapterToRead.id)}
+            style={layout.fill}
+          />
+          <IconButton
+            icon="message-question-outline"
+            background="tint"
+            label={t('instructor:title')}
+            onPress={() => setIsInstructorOpen(true)}
+          />
+          <InstructorSheet
+            chapter={summary.chapterToRead}
+            isVisible={isInstructorOpen}
+            onClose={() => setIsInstructorOpen(false)}
+          />
+        </View>
       }
     >
       <View style={isTextLarge ? layout.column : layout.row}>

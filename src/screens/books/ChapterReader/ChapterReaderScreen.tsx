@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { chapterCatalog, loadChapterBlocks } from '../../../catalog/books';
 import { Screen } from '../../../components/common/Screen';
 import { parseChapterAnchor } from '../../../domain/books/chapterAnchor';
@@ -29,7 +29,6 @@ type ChapterReaderScreenProps = StaticScreenProps<{ chapterId: string; anchor?: 
 export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
   const { t } = useTranslation('books');
   const { language, getText } = useLanguage();
-  const { width, fontScale } = useWindowDimensions();
   const textScale = useAppSelector(selectReaderTextScale);
   const chapter = chapterCatalog.getById(route.params.chapterId);
   const blocks = loadChapterBlocks(chapter.id, language);
@@ -43,7 +42,6 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
       initialPosition: anchor
         ? { blockIndex: anchor.blockIndex, blockFraction: 0 }
         : storedPosition,
-      layoutKey: [language, textScale, fontScale, width].join(),
       onMove: updateProgress,
     });
 

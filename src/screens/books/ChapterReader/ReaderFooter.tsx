@@ -1,16 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
-import { ProgressBar } from '../../../components/common/ProgressBar';
 import type { Block } from '../../../domain/books/blocks';
 import type { Chapter } from '../../../domain/books/book';
-import { computeRemainingMinutes } from '../../../domain/books/readingProgress';
-import { useSheetItem } from '../../../hooks/useSheetItem';
-import { layout } from '../../../styles/layout';
+import { InstructorSheet } from '../shared/instructor/InstructorSheet';
 import { ChapterSearchBar } from './ChapterSearchBar';
 import { ContentsSheet } from './ContentsSheet';
+import { ReaderToolbar, type ReaderTool } from './ReaderToolbar';
 import { TextSizeBar } from './TextSizeBar';
 import type { ChapterSearch } from './useChapterSearch';
 
@@ -24,58 +18,48 @@ interface ReaderFooterProps {
   onSelectBlock(blockIndex: number): void;
 }
 
-type FooterMode = 'toolbar' | 'search' | 'textSize';
-
 /** The reader's controls. Search and text size replace the toolbar, so the text stays in view. */
 export function ReaderFooter(props: ReaderFooterProps) {
   const { chapter, blocks, readFraction, search, getBlockIndex, onSelectBlock } = props;
-  const { t } = useTranslation('books');
-  const [mode, setMode] = useState<FooterMode>(search.query === '' ? 'toolbar' : 'search');
-  const contentsSheet = useSheetItem<number>();
+  const [openTool, setOpenTool] = useState<ReaderTool | null>(search.query ? 'search' : null);
+  const closeTool = () => setOpenTool(null);
   const setQuery = (query: string) => search.startSearch({ query, blockIndex: getBlockIndex() });
 
   function closeSearch() {
     setQuery('');
-    setMode('toolbar');
+    closeTool();
   }
 
-  if (mode === 'search') {
-    return <ChapterSearchBar search={search} onChangeQuery={setQuery} onClose={closeSearch} />;
+  function renderBar() {
+    if (openTool === 'textSize') return <TextSizeBar onClose={closeTool} />;
+    if (openTool === 'search') {
+      return <ChapterSearchBar search={search} onChangeQuery={setQuery} onClose={closeSearch} />;
+    }
+    return (
+      <ReaderToolbar
+        readingMinutes={chapter.readingMinutes}
+        readFraction={readFraction}
+        onOpenTool={setOpenTool}
+      />
+    );
   }
-  if (mode === 'textSize') return <TextSizeBar onClose={() => setMode('toolbar')} />;
 
-  const remainingMinutes = computeRemainingMinutes(chapter.readingMinutes, readFraction);
   return (
     <>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <ProgressBar fraction={readFraction} />
-        </View>
-        <AppText variant="micro" color="muted" isCompact>
-          {readFraction === 1 ? t('finished') : t('minutesLeft', { count: remainingMinutes })}
-        </AppText>
-      </View>
-      <View style={styles.toolbar}>
-        <IconButton
-          icon="format-list-bulleted"
-          label={t('contents')}
-          onPress={() => contentsSheet.open(getBlockIndex())}
-        />
-        <IconButton icon="magnify" label={t('searchChapter')} onPress={() => setMode('search')} />
-        <IconButton icon="format-size" label={t('textSize')} onPress={() => setMode('textSize')} />
-      </View>
+      {renderBar()}
       <ContentsSheet
-        isVisible={contentsSheet.isVisible}
+        isVisible={openTool === 'contents'}
         bookId={chapter.bookId}
         blocks={blocks}
-        currentBlockIndex={contentsSheet.item ?? 0}
+        currentBlockIndex={getBlockIndex()}
         onSelectBlock={onSelectBlock}
-        onClose={contentsSheet.close}
+        onClose={closeTool}
+      />
+      <InstructorSheet
+        chapter={chapter}
+        isVisible={openTool === 'instructor'}
+        onClose={closeTool}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center' },
-});

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import {
   computeReadFraction,
@@ -14,17 +14,16 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 interface ChapterScrollOptions {
   blockCount: number;
   initialPosition: ReadingPosition;
-  /** Changes whenever the text is about to reflow: with the language, text size or screen width. */
-  layoutKey: string;
   /** Called when the user moves through the text. Looking up a match or an anchor is not a move. */
   onMove(position: ReadingPosition, readFraction: number): void;
 }
 
 /** Keeps one point of the text at the top of a `ScrollView` while its blocks change height. */
 export function useChapterScroll(options: ChapterScrollOptions) {
-  const { blockCount, initialPosition, layoutKey, onMove } = options;
+  const { blockCount, initialPosition, onMove } = options;
   const scrollRef = useRef<ScrollView>(null);
   const blockHeights = useRef(new Array<number>(blockCount).fill(0));
+  const contentHeight = useRef(0);
   const viewportHeight = useRef(0);
   const target = useRef({ position: initialPosition, topInset: 0 });
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -37,7 +36,6 @@ export function useChapterScroll(options: ChapterScrollOptions) {
     scrollRef.current?.scrollTo({ y: Math.max(0, Math.ceil(offset)), animated: false });
   }, []);
 
-  useLayoutEffect(restorePosition, [restorePosition, layoutKey]);
   useEffect(() => () => clearTimeout(settleTimer.current), []);
 
   const setBlockHeight = useCallback(
@@ -75,12 +73,17 @@ export function useChapterScroll(options: ChapterScrollOptions) {
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
-    onContentSizeChange: restorePosition,
+    onContentSizeChange(_width, height) {
+      contentHeight.current = height;
+      restorePosition();
+    },
     onLayout({ nativeEvent }) {
       viewportHeight.current = nativeEvent.layout.height;
     },
-    onScroll({ nativeEvent }) {
-      if (settleTimer.current === undefined) reportOffset(nativeEvent.contentOffset.y);
+    onScroll({ nativeEvent: { contentOffset, contentSize } }) {
+      // A reflow can move the offset before its new heights have been reported.
+      const isReflowing = Math.abs(contentSize.height - contentHeight.current) > 1;
+      if (!isReflowing && settleTimer.current === undefined) reportOffset(contentOffset.y);
     },
   };
 

@@ -1,0 +1,136 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
+import { createScriptedServer } from '../../support/createScriptedServer';
+
+const QUESTION = 'Why does a ship squat?';
+const PRIVACY_NOTICE = 'Your question leaves this device';
+const CONNECTION_FAILURE = 'Instructor needs a connection';
+
+async function openSheet() {
+  await openTab('Books');
+  await pressButton(/Ship Handling/);
+  await pressButton('Ask instructor');
+}
+
+async function launchSheet(server = createScriptedServer()) {
+  const app = await launchApp({ server });
+  await openSheet();
+  return { ...app, sockets: server.sockets };
+}
+
+async function sendQuestion(question = QUESTION) {
+  fireEvent.changeText(screen.getByLabelText('Your question'), question);
+  await pressButton('Send question');
+}
+
+async function startAnswer() {
+  const app = await launchSheet();
+  await sendQuestion();
+  const [socket] = app.sockets;
+  const deliverMessage = message => act(() => socket.deliverMessage(message));
+  socket.acceptConnection();
+  deliverMessage({
+    type: 'sources',
+    passages: [
+      { type: 'rule', id: 'rule-6' },
+      { type: 'chapter', id: 'newer' },
+    ],
+  });
+  deliverMessage({ type: 'token', text: 'Pressure ' });
+  return { ...app, socket, deliverMessage };
+}
+
+function expectFailure(title) {
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.getByText('Best matches on this device')).toBeOnTheScreen();
+  expect(screen.getAllByText('Squat')).not.toHaveLength(0);
+}
+
+test('sends the question with its book, chapter and language, and nothing else', async () => {
+  const { socket } = await startAnswer();
+  const chapterId = 'handling-forces-and-the-pivot-point';
+  expect(socket.sentMessages).toEqual([
+    { type: 'ask', bookId: 'handling', chapterId, question: QUESTION, language: 'en' },
+  ]);
+});
+
+test('shows tokens as they arrive, then links to the passages used', async () => {
+  const { deliverMessage } = await startAnswer();
+  deliverMessage({ type: 'token', text: 'falls.' });
+  expect(screen.getByText('Pressure falls.')).toBeOnTheScreen();
+  deliverMessage({ type: 'done' });
+  await pressButton(/Safe speed/);
+  expect(screen.getByRole('heading', { name: 'Rule 6' })).toBeOnTheScreen();
+});
+
+test.each(['Stop answer', 'Close'])(
+  '"%s" closes the socket without reporting a failure',
+  async label => {
+    const { socket } = await startAnswer();
+    await pressButton(label);
+    expect(socket.readyState).toBe(3);
+    expect(screen.queryByText(CONNECTION_FAILURE)).toBeNull();
+  },
+);
+
+test('the 20 s limit runs from the latest token, and ends with a retry', async () => {
+  const { sockets, deliverMessage } = await startAnswer();
+  await advanceTime(19_000);
+  deliverMessage({ type: 'token', text: 'falls' });
+  await advanceTime(19_000);
+  expect(screen.queryByText('Try again')).toBeNull();
+  await advanceTime(1000);
+  expectFailure('The answer stopped arriving');
+  await pressButton('Try again');
+  sockets[1].acceptConnection();
+  expect(sockets[1].sentMessages).toEqual(sockets[0].sentMessages);
+});
+
+test.each([
+  ['instructor_unavailable', 'The instructor is not set up'],
+  ['rate_limited', 'The instructor is busy'],
+  ['answer_failed', CONNECTION_FAILURE],
+  ['a_newer_code', CONNECTION_FAILURE],
+])('error %s shows "%s" and passages found on the device', async (errorCode, expectedTitle) => {
+  const { deliverMessage } = await startAnswer();
+  deliverMessage({ type: 'error', errorCode });
+  expectFailure(expectedTitle);
+});
+
+test('a socket that closes before "done" is a failure', async () => {
+  const { socket } = await startAnswer();
+  act(() => socket.close());
+  expectFailure(CONNECTION_FAILURE);
+});
+
+test('offline, it opens no socket and finds passages on the device', async () => {
+  const { services, sockets } = await launchSheet();
+  act(() => services.network.setConnected(false));
+  await sendQuestion();
+  expectFailure(CONNECTION_FAILURE);
+  expect(sockets).toEqual([]);
+});
+
+test('a build without a server says so', async () => {
+  await launchSheet({ baseUrl: null });
+  await sendQuestion();
+  expectFailure('The instructor is not set up');
+});
+
+test('a question over the limit is kept, explained and not sent', async () => {
+  const { sockets } = await launchSheet();
+  await sendQuestion('a'.repeat(501));
+  expect(
+    screen.getByText('Shorten your question to 500 characters. It has 501.'),
+  ).toBeOnTheScreen();
+  expect(sockets).toEqual([]);
+});
+
+test('says that the question leaves the device only until one has been sent', async () => {
+  const app = await launchSheet();
+  expect(screen.getByText(PRIVACY_NOTICE)).toBeOnTheScreen();
+  await sendQuestion();
+  await restartApp(app, { server: createScriptedServer() });
+  await openSheet();
+  expect(screen.queryByText(PRIVACY_NOTICE)).toBeNull();
+});

@@ -1,0 +1,16 @@
+import type { Language } from '../../src/domain/language';
+import type { Passage } from '../../src/domain/retrieval/passage';
+
+export interface AnswerRequest {
+  question: string;
+  language: Language;
+  passages: readonly Passage[];
+}
+
+export interface InstructorModel {
+  /** Yields non-empty text. Throws if the answer is incomplete, and promptly if `signal` aborts. */
+  streamAnswer(request: AnswerRequest, signal: AbortSignal): AsyncIterable<string>;
+}
+
+/** A failure whose message is safe to log, because it quotes neither the request nor the response. */
+export class ModelError extends Error {}

@@ -1,0 +1,56 @@
+import type { FastifyBaseLogger } from 'fastify';
+import {
+  askMessageSchema,
+  MAX_QUESTION_LENGTH,
+  type AskMessage,
+  type InstructorErrorCode,
+  type InstructorEvent,
+} from '../../protocol/instructor';
+import { MINUTE_MS } from '../../src/domain/time';
+import type { Clock } from '../clock';
+import { createAddressBuckets } from '../rateLimits';
+import type { Connection } from '../sockets/Connection';
+import { createMessageHandler, type MessageHandler } from '../sockets/messageHandler';
+import type { InstructorModel } from './InstructorModel';
+import type { InstructorSettings } from './instructorSettings';
+import { relayAnswer } from './relayAnswer';
+import { retrievePassages } from './retrievePassages';
+
+interface InstructorOptions {
+  settings: InstructorSettings;
+  model: InstructorModel | null;
+  clock: Clock;
+  log: FastifyBaseLogger;
+}
+
+export function createInstructorHandler(options: InstructorOptions): MessageHandler {
+  const { settings, model, clock, log } = options;
+  const answeringConnections = new Set<Connection<InstructorEvent>>();
+  const getQuestionBucket = createAddressBuckets(
+    { maxCount: settings.INSTRUCTOR_MAX_QUESTIONS_PER_MINUTE, windowMs: MINUTE_MS },
+    clock,
+  );
+  const logFailure = (reason: string) => log.warn({ reason }, 'An instructor answer failed');
+
+  async function handleAsk(connection: Connection<InstructorEvent>, message: AskMessage) {
+    const { question, language } = message;
+    const sendError = (errorCode: InstructorErrorCode) =>
+      connection.sendMessage({ type: 'error', errorCode });
+    const isAtCapacity = answeringConnections.size >= settings.INSTRUCTOR_MAX_CONCURRENT_ANSWERS;
+    if (!model) return sendError('instructor_unavailable');
+    if (question.length > MAX_QUESTION_LENGTH) return sendError('question_too_long');
+    if (isAtCapacity || answeringConnections.has(connection)) return sendError('server_busy');
+    if (!getQuestionBucket(connection.address).takeToken()) return sendError('rate_limited');
+
+    const passages = retrievePassages(message);
+    connection.sendMessage({ type: 'sources', passages: passages.map(({ ref }) => ref) });
+    answeringConnections.add(connection);
+    try {
+      await relayAnswer(connection, { question, language, passages }, { model, clock, logFailure });
+    } finally {
+      answeringConnections.delete(connection);
+    }
+  }
+
+  return createMessageHandler(askMessageSchema, handleAsk);
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+const limitSchema = z.coerce.number().int().positive();
+
+export const instructorSettingsShape = {
+  INSTRUCTOR_BASE_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an http or https URL' })
+    .transform(url => url.replace(/\/+$/, ''))
+    .optional(),
+  INSTRUCTOR_MODEL: z.string().trim().optional(),
+  INSTRUCTOR_API_KEY: z.string().trim().optional(),
+  INSTRUCTOR_MAX_TOKENS: limitSchema.default(1024),
+  INSTRUCTOR_MAX_CONCURRENT_ANSWERS: limitSchema.default(8),
+  INSTRUCTOR_MAX_QUESTIONS_PER_MINUTE: limitSchema.default(30),
+};
+
+export type InstructorSettings = z.infer<z.ZodObject<typeof instructorSettingsShape>>;

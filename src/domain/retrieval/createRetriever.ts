@@ -1,0 +1,38 @@
+import type { Language } from '../language';
+import { detectLanguage } from '../search/detectLanguage';
+import {
+  parseIndex,
+  rankPassages,
+  type PassageIndex,
+  type RankedPassage,
+  type RetrievalScope,
+} from './passageIndex';
+
+export const MAX_PASSAGE_COUNT = 5;
+
+export interface RetrievalQuery extends RetrievalScope {
+  question: string;
+  /** The language to search if the question has no letters. */
+  language: Language;
+}
+
+interface Retrieval {
+  /** The language that was searched. */
+  language: Language;
+  results: RankedPassage[];
+}
+
+/** Returns the search that the server and the device share. Each index is loaded on first use. */
+export function createRetriever(
+  indexLoaders: Record<Language, () => string>,
+): (query: RetrievalQuery) => Retrieval {
+  const indexes: Partial<Record<Language, PassageIndex>> = {};
+  return query => {
+    const language = detectLanguage(query.question, query.language);
+    const index = (indexes[language] ??= parseIndex(indexLoaders[language]()));
+    return {
+      language,
+      results: rankPassages(index, query.question, query).slice(0, MAX_PASSAGE_COUNT),
+    };
+  };
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { IconButton } from '../../../../components/common/IconButton';
+import { Notice } from '../../../../components/common/Notice';
+import { BottomSheet } from '../../../../components/modals/BottomSheet';
+import type { Chapter } from '../../../../domain/books/book';
+import type { PassageRef } from '../../../../domain/retrieval/passage';
+import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { updateReaderSettings } from '../../../../store/books/readerSettingsSlice';
+import { ExchangeView } from './ExchangeView';
+import { FailureNotice } from './FailureNotice';
+import { QuestionField } from './QuestionField';
+import { SuggestedQuestions } from './SuggestedQuestions';
+import { useInstructor } from './useInstructor';
+
+interface InstructorSheetProps {
+  chapter: Chapter;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** Keeps the draft and the last answer while it is closed. */
+export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheetProps) {
+  const { t } = useTranslation('instructor');
+  const dispatch = useAppDispatch();
+  const openStudyItem = useOpenStudyItem();
+  const hasSeenNotice = useAppSelector(state => state.readerSettings.hasSeenInstructorNotice);
+  const { exchange, knownFailure, askQuestion, stopAnswer, clearExchange } = useInstructor(chapter);
+  const [draft, setDraft] = useState('');
+
+  function sendQuestion(question: string) {
+    Keyboard.dismiss();
+    // The notice stays until a question has really left the device.
+    if (!knownFailure) dispatch(updateReaderSettings({ hasSeenInstructorNotice: true }));
+    askQuestion(question);
+  }
+
+  function sendDraft() {
+    sendQuestion(draft.trim());
+    setDraft('');
+  }
+
+  function closeSheet() {
+    stopAnswer();
+    onClose();
+  }
+
+  function openPassage(ref: PassageRef) {
+    closeSheet();
+    openStudyItem(ref, ref.anchor);
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('title')}
+      onClose={closeSheet}
+      actions={
+        exchange && (
+          <IconButton
+            icon="message-plus-outline"
+            label={t('newQuestion')}
+            onPress={clearExchange}
+          />
+        )
+      }
+      footer={
+        <QuestionField
+          value={draft}
+          isAnswering={exchange?.status === 'streaming'}
+          onChangeText={setDraft}
+          onSend={sendDraft}
+          onStop={stopAnswer}
+        />
+      }
+    >
+      {!knownFailure && !hasSeenNotice && (
+        <Notice
+          icon="cloud-upload-outline"
+          title={t('privacyTitle')}
+          message={t('privacyMessage')}
+        />
+      )}
+      {knownFailure && !exchange && <FailureNotice failure={knownFailure} />}
+      {exchange ? (
+        <ExchangeView
+          chapter={chapter}
+          exchange={exchange}
+          onRetry={() => sendQuestion(exchange.question)}
+          onOpenPassage={openPassage}
+        />
+      ) : (
+        <SuggestedQuestions chapterId={chapter.id} onSelect={sendQuestion} />
+      )}
+    </BottomSheet>
+  );
+}
