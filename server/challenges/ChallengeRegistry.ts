@@ -3,11 +3,10 @@ import type { ChallengeRequest } from '../../protocol/challengeRequests';
 import { drawChallengeCode } from '../../src/domain/challenge/challengeCode';
 import type { Question } from '../../src/domain/quiz/question';
 import { sampleItems, type RandomSource } from '../../src/domain/random';
-import { MINUTE_MS } from '../../src/domain/time';
 import type { Clock } from '../clock';
-import { createAddressBuckets, type TokenBucket } from '../rateLimits';
 import type { Settings } from '../settings';
 import { Challenge } from './Challenge';
+import { FailedJoinLimiter } from './FailedJoinLimiter';
 import type { Memberships } from './Memberships';
 import type { ChallengeConnection } from './participants';
 import { RefusalError } from './RefusalError';
@@ -27,15 +26,15 @@ export class ChallengeRegistry {
   private readonly serverId = randomUUID();
   private readonly entriesByCode = new Map<string, { challenge: Challenge; hostAddress: string }>();
   private readonly resultCache: ResultCache;
-  private readonly getFailedJoinBucket: (address: string) => TokenBucket;
+  private readonly failedJoins: FailedJoinLimiter;
 
   constructor(
     private readonly memberships: Memberships,
     private readonly options: RegistryOptions,
   ) {
-    const limit = { maxCount: options.settings.MAX_FAILED_JOINS_PER_MINUTE, windowMs: MINUTE_MS };
-    this.getFailedJoinBucket = createAddressBuckets(limit, options.clock);
-    this.resultCache = new ResultCache(options.clock);
+    const { settings, clock } = options;
+    this.failedJoins = new FailedJoinLimiter(settings.MAX_FAILED_JOINS_PER_MINUTE, clock);
+    this.resultCache = new ResultCache(clock);
   }
 
   /** A repeated `host` with the same `playerId` returns to the same challenge. */
@@ -52,12 +51,11 @@ export class ChallengeRegistry {
   joinChallenge(connection: ChallengeConnection, request: ChallengeRequest<'join'>): void {
     const { code, playerId, nick } = request;
     if (this.reconnectParticipant(connection, code, playerId)) return;
-    const failedJoinBucket = this.getFailedJoinBucket(connection.address);
     // A valid code is refused too. Otherwise the reply would still confirm a guess.
-    if (!failedJoinBucket.hasToken()) throw new RefusalError('too_many_attempts');
+    if (this.failedJoins.isBlocked(connection)) throw new RefusalError('too_many_attempts');
     const challenge = this.entriesByCode.get(code)?.challenge;
     if (!challenge || this.options.clock.getNowMs() >= challenge.codeExpiresAtMs) {
-      failedJoinBucket.takeToken();
+      this.failedJoins.recordFailure(connection);
       throw new RefusalError('no_challenge');
     }
     this.memberships.bindConnection(

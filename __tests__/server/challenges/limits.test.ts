@@ -19,6 +19,17 @@ test('a class behind one address can mistype the code five times each and still 
   expect((await (await sendJoin('Vega')).readMessage('lobby')).players).toHaveLength(1);
 });
 
+test('one socket that keeps guessing is blocked before its address is', async () => {
+  const testServer = await startTestServer({ environment: { MAX_FAILED_JOINS_PER_MINUTE: '30' } });
+  const { sendJoin } = await openTestChallenge({ testServer });
+  const client = await sendEntryRequest(testServer, UNKNOWN_JOIN);
+  for (let index = 0; index < 50; index++) {
+    client.sendMessage({ ...UNKNOWN_JOIN, playerId: client.playerId });
+  }
+  expect((await client.drainMessages()).at(-1).errorCode).toBe('too_many_attempts');
+  expect((await (await sendJoin('Vega')).readMessage('lobby')).players).toHaveLength(1);
+});
+
 describe('past the limit on failed joins', () => {
   async function exhaustFailedJoins(environment) {
     const testServer = await startTestServer({
