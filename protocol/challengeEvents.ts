@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { challengeResultsSchema } from '../src/domain/challenge/challengeResults';
+import {
+  challengeResultsSchema,
+  receivedFigureSchema,
+} from '../src/domain/challenge/challengeResults';
 import { challengeSettingsSchema } from '../src/domain/challenge/challengeSettings';
 import { standingSchema } from '../src/domain/challenge/standings';
 import { OPTION_COUNT, optionIndexSchema, questionSchema } from '../src/domain/quiz/question';
@@ -34,16 +37,10 @@ const SOLUTION_FIELDS = {
 } as const;
 
 export const solutionSchema = z.object(questionSchema.shape).pick(SOLUTION_FIELDS);
-export const askedQuestionSchema = z.object(questionSchema.shape).omit(SOLUTION_FIELDS);
-
-/** What an older app keeps of a question whose figure it does not know. */
-const questionTextSchema = askedQuestionSchema.pick({
-  id: true,
-  category: true,
-  promptEn: true,
-  promptAr: true,
-  options: true,
-});
+export const askedQuestionSchema = z
+  .object(questionSchema.shape)
+  .omit(SOLUTION_FIELDS)
+  .extend({ figure: receivedFigureSchema });
 
 const gradedAnswerSchema = z.object({ questionId: z.string(), isCorrect: z.boolean() });
 
@@ -74,7 +71,7 @@ export const challengeEventSchema = z.discriminatedUnion('type', [
     type: z.literal('question'),
     index: z.int(),
     questionId: z.string(),
-    question: z.union([askedQuestionSchema, questionTextSchema]),
+    question: askedQuestionSchema,
     optionOrder: z.array(optionIndexSchema).length(OPTION_COUNT),
     /** A duration, so that the phone's clock need not agree with the server's. */
     remainingMs: z.number(),

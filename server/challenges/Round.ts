@@ -55,7 +55,7 @@ export class Round {
 
   /** Scores change only now, because a score would reveal the answer to an open question. */
   gradeAnswers(players: readonly Player[]): QuestionResult {
-    const { id: questionId, citation, promptEn, promptAr, options, correctIndex } = this.question;
+    const { id: questionId, correctIndex } = this.question;
     this.isOpen = false;
     for (const player of players) {
       const answer = this.answers.get(player);
@@ -66,19 +66,7 @@ export class Round {
       player.correctCount += Number(isCorrect);
       player.gradedAnswers.push({ questionId, isCorrect });
     }
-    const { textEn: answerEn, textAr: answerAr } = getItemAt(options, correctIndex);
-    const correctCount = this.countChoices(players, correctIndex);
-    const totalCount = this.countExpectedAnswers(players);
-    return {
-      questionId,
-      citation,
-      promptEn,
-      promptAr,
-      answerEn,
-      answerAr,
-      correctCount,
-      totalCount,
-    };
+    return this.createResult(players);
   }
 
   createQuestionEvent(): ChallengeEvent<'question'> {
@@ -99,6 +87,22 @@ export class Round {
       ...solutionSchema.parse(this.question),
       choiceCounts: this.question.options.map((_, choice) => this.countChoices(players, choice)),
       players: rankPlayers(players),
+    };
+  }
+
+  private createResult(players: readonly Player[]): QuestionResult {
+    const { id, citation, figure, promptEn, promptAr, options, correctIndex } = this.question;
+    const { textEn, textAr } = getItemAt(options, correctIndex);
+    return {
+      questionId: id,
+      citation,
+      figure,
+      promptEn,
+      promptAr,
+      answerEn: textEn,
+      answerAr: textAr,
+      correctCount: this.countChoices(players, correctIndex),
+      totalCount: this.countExpectedAnswers(players),
     };
   }
 

@@ -132,6 +132,15 @@ test('a question with an unknown id and figure is shown as text', async () => {
   expect(screen.getByText(QUESTION.promptEn)).toBeOnTheScreen();
 });
 
+test('a question with a sound can be played', async () => {
+  const question = {
+    ...QUESTION_EVENT.question,
+    figure: { kind: 'sound', signalId: 'altering-to-starboard' },
+  };
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, { ...QUESTION_EVENT, question });
+  expect(screen.getByRole('button', { name: /^Play/ })).toBeOnTheScreen();
+});
+
 test('choice is the original index of the option tapped', async () => {
   const { getSocket, deliverEvents } = await submitJoinForm();
   await deliverEvents(LOBBY_EVENT, QUESTION_EVENT);

@@ -24,6 +24,16 @@ test('a question carries every field except those of its solution', async () => 
   expect(event.question).toEqual(expectedQuestion);
 });
 
+test('a figure is sent with its question and with the results', async () => {
+  const figure = { kind: 'flags', flagIds: ['a'] };
+  const questions = [{ ...questionCatalog.listAll()[0], figure }];
+  const testServer = await startTestServer({ sources: { questions } });
+  const { host, askQuestion } = await openTestChallenge({ testServer });
+  expect((await askQuestion('start')).question.figure).toEqual(figure);
+  host.sendMessage({ type: 'next' });
+  expect((await host.readMessage('end')).questions).toMatchObject([{ figure }]);
+});
+
 test('the host’s settings choose the category, count and time', async () => {
   const settings = { categories: ['sounds'], questionCount: 1, secondsPerQuestion: 15 };
   const { host, askQuestion } = await openTestChallenge({ settings });

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import { defineBilingualFields } from '../language';
+import { studyFigureSchema } from '../studyFigure';
 import { standingSchema } from './standings';
+
+/** Drops a figure of a kind that only a newer server knows, so that the text is still shown. */
+export const receivedFigureSchema = studyFigureSchema.optional().catch(undefined);
 
 const questionResultSchema = z.object({
   questionId: z.string(),
   citation: z.string(),
+  figure: receivedFigureSchema,
   ...defineBilingualFields('prompt', 'answer'),
   correctCount: z.int(),
   /** The players who were asked, whether or not they answered. */

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { resyncChallenge } from '../../../store/challenge/challengeActions';
@@ -12,7 +13,7 @@ import { InterruptedStage, isInterruption, NoServerStage, ResumingStage } from '
 
 /** Shows whichever stage the challenge is at. Going back leaves the challenge running. */
 export function ChallengeHomeScreen() {
-  const { keepAwake, server } = useServices();
+  const { server } = useServices();
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
   const isInChallenge = useAppSelector(selectIsInChallenge);
@@ -24,11 +25,7 @@ export function ChallengeHomeScreen() {
     if (isActive) dispatch(resyncChallenge());
   }, [dispatch, isActive]);
 
-  useEffect(() => {
-    if (!isActive || !isInChallenge) return undefined;
-    keepAwake.setEnabled(true);
-    return () => keepAwake.setEnabled(false);
-  }, [isActive, isInChallenge, keepAwake]);
+  useKeepAwake(isActive && isInChallenge);
 
   if (server.baseUrl === null) return <NoServerStage />;
   if (isInterruption(failure)) return <InterruptedStage interruption={failure} />;

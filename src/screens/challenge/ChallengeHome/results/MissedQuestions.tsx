@@ -13,6 +13,7 @@ import {
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
 import { CitationLink } from '../../../shared/CitationLink';
+import { StudyFigure } from '../../../shared/StudyFigure';
 
 /** The CSV lists all of them. */
 const MAX_SHOWN_COUNT = 5;
@@ -29,6 +30,7 @@ function MissedQuestionCard({ question }: { question: QuestionResult }) {
         {t('missedBy', { missCount, totalCount })}
       </AppText>
       <ProgressBar fraction={missCount / totalCount} color="accent" />
+      {question.figure && <StudyFigure figure={question.figure} />}
       <AppText weight="semibold">{getText(question, 'prompt')}</AppText>
       <View
         accessible
