@@ -1,7 +1,7 @@
-import { getClockOffsetMinutes, getNauticalOffsetMinutes } from '../celestial/clockZone';
+import { getNauticalOffsetMinutes, type ClockZone } from '../celestial/clockZone';
 import { findRiseSetEvents } from '../celestial/findRiseSetEvents';
 import type { Position } from '../geodesy/position';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, HOUR_MS } from '../time';
 import { findNearestPorts } from './findNearestPorts';
 import type { Port } from './port';
 import { findNextHighWater } from './tideExtremes';
@@ -17,11 +17,11 @@ export interface LocalOutlook {
   highWaterMs?: number;
   /** Absent during polar day and polar night. */
   sunsetMs?: number;
-  /** The port's present offset from UTC or, without a port, that of zone time. */
-  offsetMinutes: number;
+  /** The port's zone or, without a port, zone time. */
+  zone: ClockZone;
 }
 
-/** Returns the first high water and the first sunset after `nowMs`, each to the minute. */
+/** Returns the first high water and the first sunset after `nowMs`. */
 export function computeLocalOutlook(
   ports: readonly Port[],
   position: Position,
@@ -33,11 +33,10 @@ export function computeLocalOutlook(
   const sunset = findRiseSetEvents('sun', position, nowMs, nowMs + SUNSET_SEARCH_MS).find(
     ({ kind }) => kind === 'set',
   );
-  const zone = port?.timeZone ?? getNauticalOffsetMinutes(position.lon);
   return {
     port,
     highWaterMs: port && findNextHighWater(port, nowMs)?.timeMs,
-    sunsetMs: sunset && Math.round(sunset.timeMs / MINUTE_MS) * MINUTE_MS,
-    offsetMinutes: getClockOffsetMinutes(nowMs, zone),
+    sunsetMs: sunset?.timeMs,
+    zone: port?.timeZone ?? getNauticalOffsetMinutes(position.lon),
   };
 }

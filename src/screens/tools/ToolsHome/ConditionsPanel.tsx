@@ -4,15 +4,14 @@ import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Touchable } from '../../../components/common/Touchable';
+import { formatClockOffsets, formatClockTime } from '../../../domain/celestial/clockZone';
 import type { Position } from '../../../domain/geodesy/position';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { computeLocalOutlook, type LocalOutlook } from '../../../domain/tides/localOutlook';
 import { isModelEstimate } from '../../../domain/tides/port';
 import { MINUTE_MS } from '../../../domain/time';
-import { formatUtcOffset, getOffsetWallClock } from '../../../domain/timeZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
-import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -37,19 +36,20 @@ function useLocalOutlook(position: Position): LocalOutlook | undefined {
 export function ConditionsPanel({ position }: { position: Position }) {
   const styles = useStyles();
   const { t } = useTranslation(['tools', 'ports']);
-  const { language, getText } = useLanguage();
+  const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const outlook = useLocalOutlook(position);
 
   function formatTime(timeMs: number | undefined): string {
     if (!outlook || timeMs === undefined) return UNKNOWN_VALUE;
-    return formatDate(getOffsetWallClock(timeMs, outlook.offsetMinutes), 'time', language);
+    return formatClockTime(timeMs, outlook.zone);
   }
 
-  function describeSource({ port, offsetMinutes }: LocalOutlook): string {
+  function describeSource({ port, highWaterMs, sunsetMs, zone }: LocalOutlook): string {
+    const timesMs = [highWaterMs, sunsetMs].filter(timeMs => timeMs !== undefined);
     const portText = port ? getText(port, 'name') : t('noPortNearby');
     const estimateText = port && isModelEstimate(port) && t('ports:modelEstimate');
-    return [portText, estimateText, formatUtcOffset(offsetMinutes)].filter(Boolean).join(' · ');
+    return [portText, estimateText, formatClockOffsets(timesMs, zone)].filter(Boolean).join(' · ');
   }
 
   function openTide() {
