@@ -23,6 +23,8 @@ const COORDINATE_PATTERN = new RegExp(
 );
 /** DDMM.m or DDMMSS.s without separators, as in NMEA sentences and ship reports. */
 const PACKED_PATTERN = /^(\d{2,3})(\d\d)?(\d\d(?:[.,]\d+)?)$/;
+/** In 26°34'5N the last digit is seconds to some writers and tenths of a minute to others. */
+const UNMARKED_DIGIT_PATTERN = /'\d ?[NSEW]?$/;
 
 const AXES_BY_LETTER: Record<string, keyof Position> = {
   Y: 'lat',
@@ -41,7 +43,7 @@ const AXIS_LIMITS = {
 /** Returns null unless `text`, an output of `normalizePositionText`, is exactly one coordinate. */
 export function matchCoordinate(text: string): CoordinateNotation | null {
   const match = COORDINATE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match || UNMARKED_DIGIT_PATTERN.test(text)) return null;
   const [, label, prefix, sign, degrees = '', minutes, seconds, suffix] = match;
   if (prefix && suffix) return null;
 

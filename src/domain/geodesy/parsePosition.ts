@@ -30,11 +30,15 @@ function listCoordinatePairs(text: string): CoordinatePair[] {
 
 /** Bare numbers must divide equally: "26 34 56 15" is two and two, not one and three. */
 function isPairDelimited([first, second]: CoordinatePair): boolean {
-  return (
-    first.components.length === second.components.length ||
-    first.namedAxes.length + second.namedAxes.length > 0 ||
-    (first.hasDegreeSymbol && second.hasDegreeSymbol)
-  );
+  if (first.namedAxes.length + second.namedAxes.length > 0) return true;
+  if (first.hasDegreeSymbol !== second.hasDegreeSymbol) return false;
+  return first.hasDegreeSymbol || first.components.length === second.components.length;
+}
+
+/** Both coordinates have a label or a hemisphere letter, or neither has. */
+function isPairNamedAlike([first, second]: CoordinatePair): boolean {
+  if (first.hemisphere || second.hemisphere) return Boolean(first.hemisphere && second.hemisphere);
+  return first.namedAxes.length === second.namedAxes.length;
 }
 
 function evaluatePair([first, second]: CoordinatePair): ParseResult<Position, PositionErrorCode> {
@@ -54,9 +58,7 @@ export function parsePosition(text: string): ParseResult<Position, PositionError
 
   const pairs = listCoordinatePairs(normalizedText).filter(isPairDelimited);
   if (pairs.length === 0) return { ok: false, errorCode: 'unrecognized' };
-  const [pair, otherPair] = pairs.filter(
-    ([first, second]) => Boolean(first.hemisphere) === Boolean(second.hemisphere),
-  );
+  const [pair, otherPair] = pairs.filter(isPairNamedAlike);
   if (!pair) return { ok: false, errorCode: 'missing_hemisphere' };
   return otherPair ? { ok: false, errorCode: 'ambiguous' } : evaluatePair(pair);
 }
