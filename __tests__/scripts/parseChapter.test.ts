@@ -4,12 +4,18 @@ import { validateChapter } from '../../scripts/books/validateChapter';
 describe('parseChapter', () => {
   test('records emphasis as ranges of the plain text', () => {
     expect(parseChapter("A **safe** ship's\n*speed* & 1 < 2")[0].content).toEqual({
-      text: "A safe ship's speed & 1 < 2",
+      text: 'A safe ship’s speed & 1 < 2',
       emphases: [
         { startIndex: 2, endIndex: 6 },
         { startIndex: 14, endIndex: 19 },
       ],
     });
+  });
+
+  test('curls quotation marks and joins a unit to its number', () => {
+    expect(parseChapter('"Stop" at 24 m or 2 miles')[0].content.text).toBe(
+      '“Stop” at 24\u00a0m or 2 miles',
+    );
   });
 
   test.each([

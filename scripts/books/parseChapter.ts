@@ -1,6 +1,7 @@
 import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import type { Block, RichText } from '../../src/domain/books/blocks';
 import type { TextRange } from '../../src/domain/text/textRange';
+import { applyTypography } from './applyTypography';
 
 const REVIEW_HEADING_DEPTH = 4;
 const QUOTED_SOURCE_LENGTH = 60;
@@ -32,7 +33,7 @@ function parseRichText(tokens: Token[]): RichText {
       throw createUnsupportedError(token);
     }
   }
-  return emphases.length > 0 ? { text, emphases } : { text };
+  return { text: applyTypography(text), ...(emphases.length > 0 && { emphases }) };
 }
 
 /** Parses the content of a list item or quotation, which must be a single paragraph. */

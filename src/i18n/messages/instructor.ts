@@ -24,7 +24,8 @@ export const instructorMessages = defineMessages({
     'failure.stalled.title': 'The answer stopped arriving',
     'failure.stalled.message': 'Nothing came for 20 seconds.',
     'failure.unavailable.title': 'The instructor is not set up',
-    'failure.unavailable.message': "It is not available on this app's server.",
+    'failure.unavailable.message':
+      'It is not available on this server. Rubban still finds the passages that match your question.',
     'failure.busy.title': 'The instructor is busy',
     'failure.busy.message': 'There are too many questions just now. Try again in a minute.',
   },
@@ -50,7 +51,8 @@ export const instructorMessages = defineMessages({
     'failure.stalled.title': 'توقف وصول الإجابة',
     'failure.stalled.message': 'لم يصل شيء طوال 20 ثانية.',
     'failure.unavailable.title': 'المدرّب غير مُفعّل',
-    'failure.unavailable.message': 'هذه الخدمة غير متاحة على خادم هذا التطبيق.',
+    'failure.unavailable.message':
+      'هذه الخدمة غير متاحة على هذا الخادم. ويظل ربّان يجد لك الفقرات التي تطابق سؤالك.',
     'failure.busy.title': 'المدرّب مشغول',
     'failure.busy.message': 'الأسئلة كثيرة الآن. أعد المحاولة بعد دقيقة.',
   },

@@ -20,14 +20,14 @@ interface SearchResultRowProps {
 export function SearchResultRow({ result, query, language }: SearchResultRowProps) {
   const { item, anchor, text } = result;
   const { t } = useTranslation('study');
-  const { getText } = useLanguage();
+  const { language: appLanguage, getText } = useLanguage();
   const isChapter = item.type === 'chapter';
+  // The reader opens in the app's language, where a query in the other one would match nothing.
+  const canHighlight = isChapter && anchor !== undefined && language === appLanguage;
   return (
     <StudyItemRow
       item={item}
-      anchor={
-        isChapter && anchor ? addQueryToAnchor(anchor, findMatchedPhrase(text, query)) : anchor
-      }
+      anchor={canHighlight ? addQueryToAnchor(anchor, findMatchedPhrase(text, query)) : anchor}
     >
       <AppText variant="caption" weight="semibold" color="primary">
         {isChapter

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { findBestPassages } from '../../../../catalog/passages';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
+import { LanguageScope } from '../../../../components/common/LanguageScope';
 import type { Chapter } from '../../../../domain/books/book';
 import type { PassageRef } from '../../../../domain/retrieval/passage';
 import { useLanguage } from '../../../../i18n/useLanguage';
@@ -48,9 +49,11 @@ export function ExchangeView(props: ExchangeViewProps) {
         <AppText>{question}</AppText>
       </View>
       {answer !== '' && (
-        <AppText selectable variant="reading">
-          {answer.trim()}
-        </AppText>
+        <LanguageScope language={exchange.answerLanguage}>
+          <AppText selectable variant="reading">
+            {answer.trim()}
+          </AppText>
+        </LanguageScope>
       )}
       {status === 'streaming' && answer === '' && (
         <View aria-live="polite" style={layout.tightRow}>

@@ -18,29 +18,32 @@ export function QuestionField({ isAnswering, onSend, onStop, ...inputProps }: Qu
   const { length } = inputProps.value.trim();
   const isTooLong = length > MAX_QUESTION_LENGTH;
   return (
-    <TextField
-      multiline
-      label={t('question')}
-      error={isTooLong ? t('tooLong', { max: MAX_QUESTION_LENGTH, length }) : undefined}
-      style={styles.input}
-      trailing={
-        <View style={styles.button}>
-          <IconButton
-            icon={isAnswering ? 'stop' : 'send'}
-            color="onPrimary"
-            background="primary"
-            label={t(isAnswering ? 'stop' : 'send')}
-            isDisabled={!isAnswering && (length === 0 || isTooLong)}
-            onPress={isAnswering ? onStop : onSend}
-          />
-        </View>
-      }
-      {...inputProps}
-    />
+    <View style={styles.field}>
+      <TextField
+        multiline
+        label={t('question')}
+        error={isTooLong ? t('tooLong', { max: MAX_QUESTION_LENGTH, length }) : undefined}
+        style={styles.input}
+        trailing={
+          <View style={styles.button}>
+            <IconButton
+              icon={isAnswering ? 'stop' : 'send'}
+              color="onPrimary"
+              background="primary"
+              label={t(isAnswering ? 'stop' : 'send')}
+              isDisabled={!isAnswering && (length === 0 || isTooLong)}
+              onPress={isAnswering ? onStop : onSend}
+            />
+          </View>
+        }
+        {...inputProps}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { paddingTop: SPACING.sm },
   input: { maxHeight: 120 },
   button: { marginVertical: SPACING.xs, marginEnd: -SPACING.xs },
 });

@@ -1,4 +1,9 @@
-import type { InstructorErrorCode, InstructorEvent } from '../../../../../protocol/instructor';
+import type {
+  AskMessage,
+  InstructorErrorCode,
+  InstructorEvent,
+} from '../../../../../protocol/instructor';
+import type { Language } from '../../../../domain/language';
 import type { PassageRef } from '../../../../domain/retrieval/passage';
 
 export type Failure = 'connection' | 'stalled' | 'unavailable' | 'busy';
@@ -7,6 +12,8 @@ export type Failure = 'connection' | 'stalled' | 'unavailable' | 'busy';
 export interface Exchange {
   question: string;
   answer: string;
+  /** The app's language may have changed since the question was asked. */
+  answerLanguage: Language;
   sources: PassageRef[];
   status: 'streaming' | 'done' | 'stopped' | 'failed';
   failure?: Failure;
@@ -19,13 +26,13 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<InstructorErrorCode, Failure>> = {
   server_busy: 'busy',
 };
 
-type ExchangeAction =
-  InstructorEvent | { type: 'ask'; question: string } | { type: 'stop' } | { type: 'clear' };
+type ExchangeAction = InstructorEvent | AskMessage | { type: 'stop' } | { type: 'clear' };
 
 export function reduceExchange(exchange: Exchange | null, action: ExchangeAction): Exchange | null {
   if (action.type === 'clear') return null;
   if (action.type === 'ask') {
-    return { question: action.question, answer: '', sources: [], status: 'streaming' };
+    const { question, language } = action;
+    return { question, answer: '', answerLanguage: language, sources: [], status: 'streaming' };
   }
   if (exchange?.status !== 'streaming') return exchange;
   switch (action.type) {
