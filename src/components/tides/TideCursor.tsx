@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
   usePanGesture,
   useTapGesture,
+  type PanGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import type { TidePoint } from '../../domain/tides/tideCurve';
 import { MINUTE_MS } from '../../domain/time';
@@ -33,24 +35,30 @@ interface TideCursorProps {
   children: ReactNode;
 }
 
+function useCursorGesture(scale: TideChartScale, onMove: TideCursorProps['onMove']) {
+  // Stable configurations keep each move from reconfiguring the native handlers.
+  const configs = useMemo((): { pan: PanGestureConfig; tap: TapGestureConfig } => {
+    const moveToTouch = ({ x }: { x: number }) => onMove(scale.getTimeMs(x));
+    return {
+      pan: {
+        disableReanimated: true,
+        activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+        failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
+        onUpdate: moveToTouch,
+      },
+      tap: { disableReanimated: true, maxDistance: SCROLL_THRESHOLD, onActivate: moveToTouch },
+    };
+  }, [scale, onMove]);
+  return useCompetingGestures(usePanGesture(configs.pan), useTapGesture(configs.tap));
+}
+
 export function TideCursor({ point, scale, label, valueText, onMove, children }: TideCursorProps) {
   const styles = useStyles();
-  const moveToTouch = ({ x }: { x: number }) => onMove(scale.getTimeMs(x));
-  const pan = usePanGesture({
-    disableReanimated: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
-    onUpdate: moveToTouch,
-  });
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: SCROLL_THRESHOLD,
-    onActivate: moveToTouch,
-  });
+  const gesture = useCursorGesture(scale, onMove);
   const left = scale.getX(point.timeMs);
 
   return (
-    <GestureDetector gesture={useCompetingGestures(pan, tap)}>
+    <GestureDetector gesture={gesture}>
       <LeftToRight
         accessible
         role="slider"

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
@@ -40,10 +40,13 @@ export function TideDayPanel({ port, day, nowMs, onShowToday }: TideDayPanelProp
   // The list of terms renders at a lower priority, so that it does not slow a drag.
   const deferredWorking = useDeferredValue(working);
 
-  function moveCursor(targetMs: number) {
-    const roundedMs = Math.round(targetMs / MINUTE_MS) * MINUTE_MS;
-    setCursorMs(Math.min(Math.max(roundedMs, day.startMs), day.endMs - MINUTE_MS));
-  }
+  const moveCursor = useCallback(
+    (targetMs: number) => {
+      const roundedMs = Math.round(targetMs / MINUTE_MS) * MINUTE_MS;
+      setCursorMs(Math.min(Math.max(roundedMs, day.startMs), day.endMs - MINUTE_MS));
+    },
+    [day],
+  );
 
   function showPresent() {
     setCursorMs(undefined);
