@@ -20,10 +20,11 @@ const STATEMENTS = [
   { id: 'purpose', icon: 'compass-outline' },
 ] as const;
 
-const CREDIT_IDS = ['rules', 'arabic', 'signals'] as const;
+const CREDIT_IDS = ['rules', 'arabic', 'signals', 'celestial', 'vhf', 'map', 'design'] as const;
+const TIDE_SOURCE_IDS = ['TICON-4', 'EOT20', 'DMI', 'NOAA'] as const;
 
 export function AboutScreen() {
-  const { t } = useTranslation(['about', 'common']);
+  const { t } = useTranslation(['about', 'common', 'tideSources']);
   const navigation = useAppNavigation();
   return (
     <Screen title={t('title')} subtitle={t('version', { version: APP_VERSION })}>
@@ -52,6 +53,11 @@ export function AboutScreen() {
               <AppText>{t(`credit.${id}.text`)}</AppText>
             </Disclosure>
           ))}
+          <Disclosure title={t('credit.tides.title')}>
+            {TIDE_SOURCE_IDS.map(id => (
+              <AppText key={id}>{t(`tideSources:credit.${id}`)}</AppText>
+            ))}
+          </Disclosure>
         </ListGroup>
       </Section>
       <ListGroup>
