@@ -38,6 +38,8 @@ export function InputBox({
         keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
         maxFontSizeMultiplier={MAX_TEXT_SCALE / textScale}
         placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        selectionColor={`${colors.primary}99`}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
