@@ -7,14 +7,15 @@ import { ruleCatalog } from '../../../catalog/rules';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { formatCitation } from '../../../domain/rules/formatCitation';
+import { getRuleKind } from '../../../domain/rules/rule';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { markRuleRead } from '../../../store/study/readRulesSlice';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { PagerFooter } from '../shared/PagerFooter';
 import { RelatedTopics } from './RelatedTopics';
 import { RuleExplanation } from './RuleExplanation';
-import { RuleFooter } from './RuleFooter';
 import { RuleText, type TextView } from './RuleText';
 
 type RuleView = TextView | 'explanation';
@@ -63,7 +64,19 @@ export function RuleDetailScreen({ route }: RuleDetailScreenProps) {
       subtitle={getText(rule, 'title')}
       actions={<BookmarkButton item={{ type: 'rule', id: ruleId }} />}
       scrollRef={scrollRef}
-      footer={<RuleFooter ruleId={ruleId} onSelectRule={showRule} />}
+      footer={
+        <PagerFooter
+          items={ruleCatalog.listAll()}
+          currentId={ruleId}
+          onSelect={showRule}
+          quizConfig={{ mode: 'rule', ruleId }}
+          labels={{
+            previous: t('previous'),
+            quiz: t(`quizMe.${getRuleKind(ruleId)}`),
+            next: t('next'),
+          }}
+        />
+      }
     >
       <Segments
         label={t('view')}
