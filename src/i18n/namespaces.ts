@@ -6,6 +6,7 @@ import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
 import { converterMessages } from './messages/converter';
 import { distressMessages } from './messages/distress';
+import { feedsMessages } from './messages/feeds';
 import { fieldsMessages } from './messages/fields';
 import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
@@ -38,6 +39,7 @@ export const NAMESPACES = {
   common: commonMessages,
   converter: converterMessages,
   distress: distressMessages,
+  feeds: feedsMessages,
   fields: fieldsMessages,
   figures: figuresMessages,
   flags: flagsMessages,

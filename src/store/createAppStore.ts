@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
+import { feedApiSlice } from './feeds/feedApiSlice';
 import { rootReducer, type RootState } from './rootReducer';
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -24,7 +25,9 @@ export function createAppStore(services: Services, preloadedState: Partial<RootS
         // Both checks walk the whole state on each action, which stalls debug builds.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(feedApiSlice.middleware),
   });
   const startListening: StartListening = listeners.startListening;
   return { ...store, startListening };

@@ -4,6 +4,8 @@ import { readingProgressSlice } from './books/readingProgressSlice';
 import { observationDraftSlice } from './celestial/observationDraftSlice';
 import { liveChallengeSlice } from './challenge/liveChallengeSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
+import { feedApiSlice } from './feeds/feedApiSlice';
+import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
@@ -24,6 +26,8 @@ export const reduceSlices = combineSlices(
   attemptArchiveSlice,
   bookmarksSlice,
   favouritePortsSlice,
+  feedApiSlice,
+  feedCacheSlice,
   liveChallengeSlice,
   morseSettingsSlice,
   observationDraftSlice,

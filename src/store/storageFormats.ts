@@ -1,6 +1,7 @@
 import { readerSettingsFormat } from './books/readerSettingsSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
+import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { morseSettingsFormat } from './morse/morseSettingsSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { activityFormat } from './progress/activitySlice';
@@ -21,6 +22,7 @@ export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
   favouritePortsFormat,
+  feedCacheFormat,
   morseSettingsFormat,
   positionChoiceFormat,
   questionStatsFormat,

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { MAX_TILE_COUNT, tileSchema, weatherPointSchema } from './coarsePositions';
+import { jammingMapSchema } from './jamming';
+import { orbitalElementsSchema } from './orbitalElements';
+import { vesselSnapshotSchema } from './vessels';
+import { MAX_WEATHER_POINT_COUNT, pointForecastSchema } from './weather';
+import { encodedWindGridSchema, windRegionSchema } from './wind';
+
+/**
+ * A feed is a POST of JSON, so that no position appears in a URL that a proxy could log. The
+ * response is the envelope, with the feed's `payload`.
+ */
+export interface Feed<Request, Payload> {
+  path: string;
+  requestSchema: z.ZodType<Request>;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export const VESSEL_FEED = {
+  path: '/feeds/vessels',
+  requestSchema: z.object({ tiles: z.array(tileSchema).min(1).max(MAX_TILE_COUNT) }),
+  payloadSchema: vesselSnapshotSchema,
+};
+
+/** The forecasts are in the order of the request's points. */
+export const WEATHER_FEED = {
+  path: '/feeds/weather',
+  requestSchema: z.object({
+    points: z.array(weatherPointSchema).min(1).max(MAX_WEATHER_POINT_COUNT),
+  }),
+  payloadSchema: z.array(pointForecastSchema),
+};
+
+export const WIND_FEED = {
+  path: '/feeds/wind',
+  requestSchema: z.object({ region: windRegionSchema }),
+  payloadSchema: encodedWindGridSchema,
+};
+
+export const JAMMING_FEED = {
+  path: '/feeds/jamming',
+  requestSchema: z.object({}),
+  payloadSchema: jammingMapSchema,
+};
+
+export const ORBITAL_ELEMENT_FEED = {
+  path: '/feeds/orbital-elements',
+  requestSchema: z.object({}),
+  payloadSchema: orbitalElementsSchema,
+};

@@ -1,0 +1,60 @@
+import { FEED_REFUSAL_STATUSES, type FeedRefusalCode } from '../../protocol/feeds/envelope';
+import {
+  JAMMING_FEED,
+  ORBITAL_ELEMENT_FEED,
+  VESSEL_FEED,
+  WEATHER_FEED,
+  WIND_FEED,
+  type Feed,
+} from '../../protocol/feeds/feeds';
+import type { Clock } from '../clock';
+import type { FeedSource, FeedSources } from './FeedSources';
+
+interface FeedResponse {
+  statusCode: number;
+  body: object;
+}
+
+interface FeedHandler {
+  path: string;
+  handleRequest(requestBody: unknown): Promise<FeedResponse>;
+}
+
+export function createRefusal(errorCode: FeedRefusalCode): FeedResponse {
+  return { statusCode: FEED_REFUSAL_STATUSES[errorCode], body: { errorCode } };
+}
+
+/** Returns the handler of each feed, independent of the HTTP framework. */
+export function createFeedHandlers(sources: FeedSources, clock: Clock): FeedHandler[] {
+  function createHandler<Request, Payload, Source extends FeedSource>(
+    { path, requestSchema }: Feed<Request, Payload>,
+    source: Source | null,
+    getPayload: (source: Source, request: Request) => Promise<NoInfer<Payload> | null>,
+  ): FeedHandler {
+    async function handleRequest(requestBody: unknown): Promise<FeedResponse> {
+      const request = requestSchema.safeParse(requestBody);
+      if (!request.success) return createRefusal('invalid_request');
+      if (!source) return createRefusal('not_available');
+      try {
+        const payload = await getPayload(source, request.data);
+        if (payload === null) return createRefusal('preparing');
+        const body = { serverTimeMs: clock.getNowMs(), attribution: source.attribution, payload };
+        return { statusCode: 200, body };
+      } catch {
+        // The source logs each upstream failure once, however many requests waited for it.
+        return createRefusal('upstream_failed');
+      }
+    }
+    return { path, handleRequest };
+  }
+
+  return [
+    createHandler(VESSEL_FEED, sources.vessels, (source, { tiles }) => source.getSnapshot(tiles)),
+    createHandler(WEATHER_FEED, sources.weather, (source, { points }) =>
+      source.getForecasts(points),
+    ),
+    createHandler(WIND_FEED, sources.wind, (source, { region }) => source.getGrid(region)),
+    createHandler(JAMMING_FEED, sources.jamming, source => source.getMap()),
+    createHandler(ORBITAL_ELEMENT_FEED, sources.orbitalElements, source => source.getElements()),
+  ];
+}

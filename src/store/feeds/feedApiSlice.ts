@@ -1,0 +1,63 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { Tile } from '../../../protocol/feeds/coarsePositions';
+import type { OrbitalElements } from '../../../protocol/feeds/orbitalElements';
+import type { EncodedWindGrid, WindRegion } from '../../../protocol/feeds/wind';
+import type { Position } from '../../domain/geodesy/position';
+import type { FeedErrorCode, FeedResult, Provenance } from './feedResult';
+import {
+  fetchJammingMap,
+  fetchOrbitalElements,
+  fetchVessels,
+  fetchWindGrid,
+  type ReceivedJammingMap,
+  type ReceivedVessels,
+} from './fetchFeeds';
+import {
+  fetchPointWeather,
+  fetchRouteWeather,
+  type PointWeather,
+  type RouteWeather,
+} from './fetchWeather';
+import type { FeedThunk } from './readCacheShard';
+
+export type FeedBaseQuery = BaseQueryFn<FeedThunk<FeedResult<unknown>>, unknown, FeedErrorCode>;
+
+/** Each query is a thunk, so that a background task can run it without a subscription. */
+const dispatchFeedThunk: FeedBaseQuery = (thunk, { dispatch }) =>
+  dispatch<Promise<FeedResult<unknown>>>(thunk);
+
+export const FEED_TAGS = ['feed'];
+
+export const feedApiSlice = createApi({
+  reducerPath: 'feedApi',
+  baseQuery: dispatchFeedThunk,
+  tagTypes: FEED_TAGS,
+  endpoints: build => ({
+    vessels: build.query<ReceivedVessels, Tile[]>({
+      query: fetchVessels,
+      providesTags: FEED_TAGS,
+      // Every report changes between polls, so comparing them would be wasted work.
+      structuralSharing: false,
+    }),
+    pointWeather: build.query<PointWeather, Position>({
+      query: fetchPointWeather,
+      providesTags: FEED_TAGS,
+    }),
+    routeWeather: build.query<RouteWeather, Position[]>({
+      query: fetchRouteWeather,
+      providesTags: FEED_TAGS,
+    }),
+    windGrid: build.query<EncodedWindGrid & Provenance, WindRegion>({
+      query: fetchWindGrid,
+      providesTags: FEED_TAGS,
+    }),
+    jammingMap: build.query<ReceivedJammingMap, undefined>({
+      query: fetchJammingMap,
+      providesTags: FEED_TAGS,
+    }),
+    orbitalElements: build.query<OrbitalElements & Provenance, undefined>({
+      query: fetchOrbitalElements,
+      providesTags: FEED_TAGS,
+    }),
+  }),
+});

@@ -1,0 +1,32 @@
+import type { Attribution } from '../../../protocol/feeds/envelope';
+
+/**
+ * - `needs_connection`: the call was slow, unreachable, refused or malformed.
+ * - `not_available`: the server does not have this feed, or the build has no server.
+ * - `preparing`: the server is downloading the feed for the first time.
+ */
+export type FeedErrorCode = 'needs_connection' | 'not_available' | 'preparing';
+
+export type FeedResult<Data> =
+  { data: Data; error?: undefined } | { data?: undefined; error: FeedErrorCode };
+
+/** Where the data of a cached feed came from, and when. */
+export interface Provenance {
+  attribution: Attribution;
+  /** When the server fetched the data from upstream, on the phone's clock. */
+  fetchedAtMs: number;
+  /** True if the call failed and the data comes from the device's cache. */
+  isCached: boolean;
+}
+
+/** Describes a combination of `items` by its oldest part. Returns undefined if there are none. */
+export function mergeProvenance(items: Provenance[]): Provenance | undefined {
+  const [firstItem] = items;
+  return (
+    firstItem && {
+      attribution: firstItem.attribution,
+      fetchedAtMs: Math.min(...items.map(item => item.fetchedAtMs)),
+      isCached: items.some(item => item.isCached),
+    }
+  );
+}

@@ -1,0 +1,80 @@
+import type { Tile } from '../../../protocol/feeds/coarsePositions';
+import type { Attribution } from '../../../protocol/feeds/envelope';
+import {
+  JAMMING_FEED,
+  ORBITAL_ELEMENT_FEED,
+  VESSEL_FEED,
+  WIND_FEED,
+  type Feed,
+} from '../../../protocol/feeds/feeds';
+import type { JammingMap } from '../../../protocol/feeds/jamming';
+import type { OrbitalElements } from '../../../protocol/feeds/orbitalElements';
+import type { VesselReport, VesselSnapshot } from '../../../protocol/feeds/vessels';
+import type { EncodedWindGrid, WindRegion } from '../../../protocol/feeds/wind';
+import { SECOND_MS } from '../../domain/time';
+import { setCacheShard } from './feedCacheSlice';
+import type { FeedResult, Provenance } from './feedResult';
+import { readCacheShard, type FeedThunk } from './readCacheShard';
+import { requestFeed } from './requestFeed';
+
+export interface ReceivedVessel extends Omit<VesselReport, 'ts'> {
+  /** On the phone's clock, so `Date.now() - reportedAtMs` is right even if that clock is wrong. */
+  reportedAtMs: number;
+}
+
+export interface ReceivedVessels extends Omit<VesselSnapshot, 'vessels'> {
+  vessels: ReceivedVessel[];
+  attribution: Attribution;
+}
+
+export type ReceivedJammingMap = JammingMap & { attribution: Attribution };
+
+/** Stores each response in `shardId`, and falls back to the last one. */
+function fetchWithCache<Request, Payload extends { fetchedAtMs: number }>(
+  feed: Feed<Request, Payload>,
+  request: Request,
+  shardId: string,
+): FeedThunk<FeedResult<Payload & Provenance>> {
+  return async (dispatch, _getState, { server }) => {
+    const { data, error } = await requestFeed(server, feed, request);
+    if (data) {
+      const { payload, attribution, clockOffsetMs } = data;
+      const fetchedAtMs = payload.fetchedAtMs + clockOffsetMs;
+      dispatch(setCacheShard({ shardId, entries: [{ payload, attribution, fetchedAtMs }] }));
+    }
+    const [entry] = await dispatch(readCacheShard(shardId, feed.payloadSchema));
+    if (!entry) return { error: error ?? 'needs_connection' };
+    const { payload, ...provenance } = entry;
+    return { data: { ...payload, ...provenance, isCached: !data } };
+  };
+}
+
+export function fetchWindGrid(
+  region: WindRegion,
+): FeedThunk<FeedResult<EncodedWindGrid & Provenance>> {
+  return fetchWithCache(WIND_FEED, { region }, `${region}Wind`);
+}
+
+export function fetchOrbitalElements(): FeedThunk<FeedResult<OrbitalElements & Provenance>> {
+  return fetchWithCache(ORBITAL_ELEMENT_FEED, {}, 'orbitalElements');
+}
+
+export function fetchVessels(tiles: Tile[]): FeedThunk<FeedResult<ReceivedVessels>> {
+  return async (_dispatch, _getState, { server }) => {
+    const { data, error } = await requestFeed(server, VESSEL_FEED, { tiles });
+    if (error) return { error };
+    const { payload, attribution, clockOffsetMs } = data;
+    const vessels = payload.vessels.map(({ ts, ...report }) => ({
+      ...report,
+      reportedAtMs: ts * SECOND_MS + clockOffsetMs,
+    }));
+    return { data: { ...payload, vessels, attribution } };
+  };
+}
+
+export function fetchJammingMap(): FeedThunk<FeedResult<ReceivedJammingMap>> {
+  return async (_dispatch, _getState, { server }) => {
+    const { data, error } = await requestFeed(server, JAMMING_FEED, {});
+    return error ? { error } : { data: { ...data.payload, attribution: data.attribution } };
+  };
+}

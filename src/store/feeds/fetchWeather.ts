@@ -1,0 +1,123 @@
+import {
+  getPositionKey,
+  listDistinctPositions,
+  roundToWeatherPoint,
+} from '../../../protocol/feeds/coarsePositions';
+import { WEATHER_FEED } from '../../../protocol/feeds/feeds';
+import {
+  MAX_WEATHER_POINT_COUNT,
+  pointForecastSchema,
+  type PointForecast,
+} from '../../../protocol/feeds/weather';
+import { computeDistanceNm } from '../../domain/geodesy/greatCircle';
+import type { Position } from '../../domain/geodesy/position';
+import { setCacheShard, type CacheEntry } from './feedCacheSlice';
+import { mergeProvenance, type FeedResult, type Provenance } from './feedResult';
+import { readCacheShard, type FeedThunk } from './readCacheShard';
+import { requestFeed } from './requestFeed';
+
+/** A forecast this near describes the same waters. Adjacent 0.1° points are up to 8.5 NM apart. */
+export const SAME_AREA_NM = 9;
+
+/** Routes have their own shard, so that planning never evicts the local forecast. */
+const MAX_ENTRY_COUNTS = { pointWeather: 10, routeWeather: 2 * MAX_WEATHER_POINT_COUNT };
+
+type ForecastEntry = CacheEntry<PointForecast>;
+
+export interface PointWeather extends Provenance {
+  /** From the cache, this is the nearest stored forecast, however far away it is. */
+  forecast: PointForecast;
+}
+
+export interface RouteWeather extends Provenance {
+  /** One for each requested position, in order. Null means that it has no forecast. */
+  forecasts: (PointForecast | null)[];
+}
+
+function downloadForecasts(
+  points: Position[],
+  shardId: keyof typeof MAX_ENTRY_COUNTS,
+): FeedThunk<FeedResult<ForecastEntry[]>> {
+  return async (dispatch, _getState, { server }) => {
+    const { data, error } = await requestFeed(server, WEATHER_FEED, { points });
+    if (error) return { error };
+    const keys = points.map(getPositionKey);
+    if (data.payload.map(getPositionKey).join() !== keys.join())
+      return { error: 'needs_connection' };
+
+    const newEntries = data.payload.map(payload => ({
+      payload,
+      attribution: data.attribution,
+      fetchedAtMs: payload.fetchedAtMs + data.clockOffsetMs,
+    }));
+    const oldEntries = await dispatch(readCacheShard(shardId, pointForecastSchema));
+    const otherEntries = oldEntries.filter(entry => !keys.includes(getPositionKey(entry.payload)));
+    const entries = [...newEntries, ...otherEntries].slice(0, MAX_ENTRY_COUNTS[shardId]);
+    dispatch(setCacheShard({ shardId, entries }));
+    return { data: newEntries };
+  };
+}
+
+/** Returns every cached forecast, newest first. */
+function readCachedForecasts(): FeedThunk<ForecastEntry[]> {
+  return async dispatch => {
+    const shards = await Promise.all(
+      Object.keys(MAX_ENTRY_COUNTS).map(shardId =>
+        dispatch(readCacheShard(shardId, pointForecastSchema)),
+      ),
+    );
+    return shards.flat().sort((left, right) => right.fetchedAtMs - left.fetchedAtMs);
+  };
+}
+
+/** Returns the nearest entry within `maxDistanceNm`, and the first of several equally near. */
+function findNearestEntry(
+  entries: ForecastEntry[],
+  point: Position,
+  maxDistanceNm: number,
+): ForecastEntry | undefined {
+  return entries
+    .map(entry => ({ entry, distanceNm: computeDistanceNm(entry.payload, point) }))
+    .filter(({ distanceNm }) => distanceNm <= maxDistanceNm)
+    .sort((left, right) => left.distanceNm - right.distanceNm)[0]?.entry;
+}
+
+/** Falls back to the newest cached forecast of the same area, or else to the nearest one. */
+export function fetchPointWeather(position: Position): FeedThunk<FeedResult<PointWeather>> {
+  return async dispatch => {
+    const point = roundToWeatherPoint(position);
+    const { data, error } = await dispatch(downloadForecasts([point], 'pointWeather'));
+    const entries = data ?? (await dispatch(readCachedForecasts()));
+    const entry =
+      entries.find(({ payload }) => computeDistanceNm(payload, point) <= SAME_AREA_NM) ??
+      findNearestEntry(entries, point, Infinity);
+    if (!entry) return { error: error ?? 'needs_connection' };
+    const { payload: forecast, ...provenance } = entry;
+    return { data: { forecast, ...provenance, isCached: !data } };
+  };
+}
+
+/**
+ * Makes one request for the first `MAX_WEATHER_POINT_COUNT` distinct 0.1° points of `positions`,
+ * which must not be empty. Falls back to cached forecasts of the same areas.
+ */
+export function fetchRouteWeather(positions: Position[]): FeedThunk<FeedResult<RouteWeather>> {
+  return async dispatch => {
+    const points = positions.map(roundToWeatherPoint);
+    const requestedPoints = listDistinctPositions(points).slice(0, MAX_WEATHER_POINT_COUNT);
+    const { data, error } = await dispatch(downloadForecasts(requestedPoints, 'routeWeather'));
+    const cachedEntries = data ? [] : await dispatch(readCachedForecasts());
+    const entries =
+      data ?? requestedPoints.map(point => findNearestEntry(cachedEntries, point, SAME_AREA_NM));
+
+    const provenance = mergeProvenance(
+      entries.flatMap(entry => (entry ? { ...entry, isCached: !data } : [])),
+    );
+    if (!provenance) return { error: error ?? 'needs_connection' };
+    const keys = requestedPoints.map(getPositionKey);
+    const forecasts = points.map(
+      point => entries[keys.indexOf(getPositionKey(point))]?.payload ?? null,
+    );
+    return { data: { forecasts, ...provenance } };
+  };
+}
