@@ -2,6 +2,7 @@ import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { SECOND_MS } from '../src/domain/time';
 import { createChallengeHandler } from './challenges/createChallengeHandler';
 import type { Clock } from './clock';
+import { createInstructorHandler } from './instructor/createInstructorHandler';
 import type { Settings } from './settings';
 import { registerSocketRoute } from './sockets/registerSocketRoute';
 import type { Sources } from './sources';
@@ -28,6 +29,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   await registerSocketRoute(server, clock, [
     createChallengeHandler({ settings, questions: sources.questions, clock }),
+    createInstructorHandler({ settings, model: sources.instructorModel, clock, log: server.log }),
   ]);
   server.get('/health', () => ({ status: 'ok' }));
   return server;

@@ -4,5 +4,5 @@ import { runServer } from './runServer';
 import { createProductionSources } from './sources';
 
 void runServer(settings =>
-  createServer({ settings, sources: createProductionSources(), clock: systemClock }),
+  createServer({ settings, sources: createProductionSources(settings), clock: systemClock }),
 );

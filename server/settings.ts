@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instructorSettingsShape } from './instructor/instructorSettings';
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'expected comma-separated IP addresses or CIDR ranges',
@@ -23,6 +24,7 @@ export const settingsSchema = z.object({
   MAX_CHALLENGES: limitSchema.max(100_000).default(2000),
   MAX_CHALLENGES_PER_ADDRESS: limitSchema.default(400),
   MAX_FAILED_JOINS_PER_MINUTE: limitSchema.default(200),
+  ...instructorSettingsShape,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

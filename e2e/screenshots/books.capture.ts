@@ -10,6 +10,7 @@ test.beforeEach(async ({ page }) => {
 async function openSection(page, title) {
   await pressButton(page, 'Contents');
   await pressButton(page, title);
+  await page.getByRole('button', { name: 'All chapters' }).waitFor({ state: 'detached' });
 }
 
 test('shelf', async ({ page }) => {
@@ -27,6 +28,8 @@ test('reader', async ({ page }) => {
   await openSection(page, 'Review questions');
   await pressButton(page, 'Show answer');
   await captureScreen(page, 'books-review');
+  await openSection(page, 'Sources');
+  await captureScreen(page, 'books-chapter-end');
   await openSection(page, 'Worked examples');
   await pressButton(page, 'Text size');
   await captureScreen(page, 'books-formula');
@@ -40,4 +43,33 @@ test('reader', async ({ page }) => {
   await captureScreen(page, 'books-search');
   await pressButton(page, 'Back');
   await captureScreen(page, 'books-chapters');
+});
+
+test('search result', async ({ page }) => {
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('squat');
+  await captureScreen(page, 'books-results');
+  await pressButton(page, 'Squat and Interaction');
+  await page.waitForTimeout(1000);
+  await page
+    .getByRole('table')
+    .first()
+    .evaluate(node => node.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(300);
+  await captureScreen(page, 'books-table');
+});
+
+test('instructor', async ({ page }) => {
+  await pressButton(page, 'Start reading');
+  await pressButton(page, 'Ask instructor');
+  await captureScreen(page, 'instructor-start');
+  await page.getByLabel('Your question').fill('When must I call the master?');
+  await page.evaluate(() => window.preview.services.network.setConnected(false));
+  await pressButton(page, 'Send question');
+  await captureScreen(page, 'instructor-offline');
+  await page.evaluate(() => window.preview.services.network.setConnected(true));
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'instructor-streaming');
+  await page.getByText('Passages used').evaluate(node => node.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'instructor-answer');
 });
