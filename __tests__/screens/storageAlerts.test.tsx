@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
-import { WRITE_RETRY_DELAY_MS } from '../../src/store/persistence/startPersistence';
+import { WRITE_RETRY_DELAY_MS } from '../../src/store/persistence/createWriteQueue';
 import { advanceTime, launchApp, pressButton } from '../support/app';
 
 test('names the data that did not open', async () => {

@@ -1,4 +1,5 @@
 import { aboutMessages } from './messages/about';
+import { backupMessages } from './messages/backup';
 import { booksMessages } from './messages/books';
 import { buoysMessages } from './messages/buoys';
 import { celestialMessages } from './messages/celestial';
@@ -10,10 +11,12 @@ import { feedsMessages } from './messages/feeds';
 import { fieldsMessages } from './messages/fields';
 import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
+import { flashcardsMessages } from './messages/flashcards';
 import { instructorMessages } from './messages/instructor';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
 import { morseMessages } from './messages/morse';
+import { planMessages } from './messages/plan';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { rulesMessages } from './messages/rules';
@@ -32,6 +35,7 @@ import { vhfMessages } from './messages/vhf';
 
 export const NAMESPACES = {
   about: aboutMessages,
+  backup: backupMessages,
   books: booksMessages,
   buoys: buoysMessages,
   celestial: celestialMessages,
@@ -43,10 +47,12 @@ export const NAMESPACES = {
   fields: fieldsMessages,
   figures: figuresMessages,
   flags: flagsMessages,
+  flashcards: flashcardsMessages,
   instructor: instructorMessages,
   lights: lightsMessages,
   location: locationMessages,
   morse: morseMessages,
+  plan: planMessages,
   ports: portsMessages,
   quiz: quizMessages,
   rules: rulesMessages,

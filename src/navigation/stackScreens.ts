@@ -2,6 +2,7 @@ import { bookScreens } from './screenTables/bookScreens';
 import { celestialScreens } from './screenTables/celestialScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
 import { converterScreens } from './screenTables/converterScreens';
+import { flashcardScreens } from './screenTables/flashcardScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
@@ -14,6 +15,7 @@ import { vhfScreens } from './screenTables/vhfScreens';
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
   ...bookScreens,
+  ...flashcardScreens,
   ...lightScreens,
   ...markScreens,
   ...quizScreens,

@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { backupStatusSlice } from './backup/backupStatusSlice';
 import { readerSettingsSlice } from './books/readerSettingsSlice';
 import { readingProgressSlice } from './books/readingProgressSlice';
 import { observationDraftSlice } from './celestial/observationDraftSlice';
@@ -6,6 +7,7 @@ import { liveChallengeSlice } from './challenge/liveChallengeSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
+import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
@@ -14,6 +16,7 @@ import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogS
 import { questionStatsSlice } from './progress/questionStatsSlice';
 import { quizHistorySlice } from './progress/quizHistorySlice';
 import { streakSlice } from './progress/streakSlice';
+import { studySettingsSlice } from './progress/studySettingsSlice';
 import { trainerStatsSlice } from './progress/trainerStatsSlice';
 import { quizzesSlice } from './quiz/quizzesSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -24,7 +27,9 @@ import { favouritePortsSlice } from './tides/favouritePortsSlice';
 export const reduceSlices = combineSlices(
   activitySlice,
   attemptArchiveSlice,
+  backupStatusSlice,
   bookmarksSlice,
+  cardSchedulesSlice,
   favouritePortsSlice,
   feedApiSlice,
   feedCacheSlice,
@@ -43,5 +48,6 @@ export const reduceSlices = combineSlices(
   settingsSlice,
   storageStatusSlice,
   streakSlice,
+  studySettingsSlice,
   trainerStatsSlice,
 );

@@ -2,6 +2,7 @@ import { readerSettingsFormat } from './books/readerSettingsSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
+import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
 import { morseSettingsFormat } from './morse/morseSettingsSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { activityFormat } from './progress/activitySlice';
@@ -9,6 +10,7 @@ import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLo
 import { questionStatsFormat } from './progress/questionStatsSlice';
 import { quizHistoryFormat } from './progress/quizHistorySlice';
 import { streakFormat } from './progress/streakSlice';
+import { studySettingsFormat } from './progress/studySettingsSlice';
 import { trainerStatsFormat } from './progress/trainerStatsSlice';
 import { quizzesFormat } from './quiz/quizzesSlice';
 import { settingsFormat } from './settings/settingsSlice';
@@ -21,6 +23,7 @@ export const STORAGE_FORMATS = [
   activityFormat,
   attemptArchiveFormat,
   bookmarksFormat,
+  cardSchedulesFormat,
   favouritePortsFormat,
   feedCacheFormat,
   morseSettingsFormat,
@@ -35,5 +38,6 @@ export const STORAGE_FORMATS = [
   savedChallengeFormat,
   settingsFormat,
   streakFormat,
+  studySettingsFormat,
   trainerStatsFormat,
 ];

@@ -1,6 +1,6 @@
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
 import { createRange } from '../../../src/domain/arrays';
-import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/startPersistence';
+import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
 import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
 import { ATTEMPTS_PER_SHARD, recordAttempts } from '../../../src/store/progress/recordAttempts';
 import { resetProgress } from '../../../src/store/rootReducer';

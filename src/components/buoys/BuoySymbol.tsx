@@ -9,7 +9,7 @@ const TOPMARK_GAP = 6;
 const OUTLINE_PROPS = { stroke: PAINT_COLORS.black, strokeWidth: 0.5, strokeOpacity: 0.55 };
 
 interface BuoySymbolProps {
-  buoy: Buoy;
+  buoy: Pick<Buoy, 'colors' | 'pattern' | 'shapes' | 'topmark'>;
   shape?: BuoyShape;
   /** The centre of the mark's base. */
   x: number;

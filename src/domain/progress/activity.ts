@@ -3,6 +3,8 @@ import { addDaysToDate } from '../timeZones';
 
 const DAYS_PER_WEEK = 7;
 
+export const CALENDAR_WEEK_COUNT = 14;
+
 /** The lowest count of each level above 0. */
 export const ACTIVITY_LEVEL_MIN_COUNTS = [1, 10, 25, 50];
 
@@ -22,13 +24,9 @@ export function getDateMonth(date: string): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
-/** Returns the days of the last `weekCount` weeks, from a Sunday up to and including `today`. */
-export function listCalendarDays(
-  activity: Activity,
-  today: string,
-  weekCount: number,
-): CalendarDay[] {
-  const dayCount = (weekCount - 1) * DAYS_PER_WEEK + new Date(today).getUTCDay() + 1;
+/** Returns the days of the calendar's weeks, from a Sunday up to and including `today`. */
+export function listCalendarDays(activity: Activity, today: string): CalendarDay[] {
+  const dayCount = (CALENDAR_WEEK_COUNT - 1) * DAYS_PER_WEEK + new Date(today).getUTCDay() + 1;
   return createRange(dayCount).map(index => {
     const date = addDaysToDate(today, index + 1 - dayCount);
     const count = activity[getDateMonth(date)]?.[date] ?? 0;

@@ -1,15 +1,8 @@
-import { buildShardKey, type StorageFormat } from './storageFormat';
-
-export interface StorageChange {
-  key: string;
-  format: StorageFormat;
-  /** Undefined if the key is to be removed. */
-  data: unknown;
-}
+import { buildShardKey, type StorageEntry, type StorageFormat } from './storageFormat';
 
 type Values = Record<string, unknown>;
 
-function listChangedShards(format: StorageFormat, previous: Values, next: Values): StorageChange[] {
+function listChangedShards(format: StorageFormat, previous: Values, next: Values): StorageEntry[] {
   const changedIds = Object.keys(next).filter(shardId => next[shardId] !== previous[shardId]);
   const removedIds = Object.keys(previous).filter(shardId => !(shardId in next));
   return [...changedIds, ...removedIds].map(shardId => ({
@@ -19,12 +12,15 @@ function listChangedShards(format: StorageFormat, previous: Values, next: Values
   }));
 }
 
-/** Compares two root states by reference, which is enough because reducers are immutable. */
+/**
+ * Compares two root states by reference, which is enough because reducers are immutable. The `data`
+ * of a removed entry is undefined.
+ */
 export function listChanges(
   formats: readonly StorageFormat[],
   previousState: Values,
   nextState: Values,
-): StorageChange[] {
+): StorageEntry[] {
   return formats.flatMap(format => {
     const previous = previousState[format.sliceName];
     const next = nextState[format.sliceName];

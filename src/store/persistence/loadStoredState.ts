@@ -1,5 +1,12 @@
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
-import { decodeStoredValue, parseStorageKey, type StorageFormat } from './storageFormat';
+import {
+  assembleSlices,
+  decodeStoredValue,
+  findKeyFormat,
+  TOMBSTONE,
+  type StorageEntry,
+  type StorageFormat,
+} from './storageFormat';
 import type { ReadFailure } from './storageStatusSlice';
 
 export interface StoredState {
@@ -10,14 +17,16 @@ export interface StoredState {
 
 type ReadResult = { value: unknown } | { cause: ReadFailure['cause'] };
 
+/** Returns null for a tombstone. */
 async function readValue(
   storage: KeyValueStorage,
   key: string,
   format: StorageFormat,
-): Promise<ReadResult> {
+): Promise<ReadResult | null> {
   if (format.layout === 'archive') return { value: null };
   try {
     const text = (await storage.getItem(key)) ?? '';
+    if (text === TOMBSTONE) return null;
     const result = decodeStoredValue(format, text);
     if (result.ok) return { value: result.value };
     if (result.errorCode === 'corrupt') {
@@ -50,17 +59,16 @@ export async function loadStoredState(
     };
   }
 
-  const { slices, readFailures }: StoredState = { slices: {}, readFailures: [] };
+  const entries: StorageEntry[] = [];
+  const readFailures: ReadFailure[] = [];
   async function loadKey(key: string): Promise<void> {
-    const { sliceName, shardId } = parseStorageKey(key);
-    const format = formats.find(candidate => candidate.sliceName === sliceName);
-    if (!format) return;
-    const result = await readValue(storage, key, format);
+    const format = findKeyFormat(formats, key);
+    const result = format && (await readValue(storage, key, format));
+    if (!result) return;
     if ('cause' in result) readFailures.push({ key, dataKind: format.dataKind, ...result });
-    else if (format.layout === 'single') slices[sliceName] = result.value;
-    else slices[sliceName] = Object.assign(slices[sliceName] ?? {}, { [shardId]: result.value });
+    else entries.push({ key, format, data: result.value });
   }
 
   await Promise.all(keys.map(loadKey));
-  return { slices, readFailures };
+  return { slices: assembleSlices(entries), readFailures };
 }

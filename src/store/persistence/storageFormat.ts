@@ -4,6 +4,9 @@ import type { ParseResult } from '../../domain/parseResult';
 /** Android fails to read values of about 1 MB and above, although it writes them. */
 export const MAX_VALUE_BYTES = 500_000;
 
+/** A stored text that stands for an absent key. */
+export const TOMBSTONE = 'removed';
+
 /** What a slice holds, in the user's terms. "Reset progress" clears the `progress` slices. */
 export type DataKind = 'settings' | 'progress' | 'bookmarks' | 'passages' | 'anchorWatch' | 'cache';
 
@@ -23,6 +26,13 @@ export interface StorageFormat {
   migrations?: Record<number, (data: unknown) => unknown>;
 }
 
+/** One stored value: a slice, or one entry of a sharded slice. */
+export interface StorageEntry {
+  key: string;
+  format: StorageFormat;
+  data: unknown;
+}
+
 export type DecodeErrorCode = 'corrupt' | 'newer_version';
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
@@ -38,6 +48,29 @@ export function parseStorageKey(key: string): { sliceName: string; shardId: stri
 
 export function encodeStoredValue(format: StorageFormat, data: unknown): string {
   return JSON.stringify({ version: format.version, data });
+}
+
+export function isValueOversized(text: string): boolean {
+  return new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+}
+
+export function findKeyFormat(
+  formats: readonly StorageFormat[],
+  key: string,
+): StorageFormat | undefined {
+  const { sliceName } = parseStorageKey(key);
+  return formats.find(format => format.sliceName === sliceName);
+}
+
+/** Returns the slices that `entries` make up, by name. */
+export function assembleSlices(entries: readonly StorageEntry[]): Record<string, unknown> {
+  const slices: Record<string, unknown> = {};
+  for (const { key, format, data } of entries) {
+    const { sliceName, shardId } = parseStorageKey(key);
+    if (format.layout === 'single') slices[sliceName] = data;
+    else slices[sliceName] = Object.assign(slices[sliceName] ?? {}, { [shardId]: data });
+  }
+  return slices;
 }
 
 function migrateData(format: StorageFormat, version: number, data: unknown): unknown {

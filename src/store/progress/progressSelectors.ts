@@ -1,13 +1,40 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { questionSummaryCatalog } from '../../catalog/questions';
+import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questions';
+import { ruleHeadingCatalog } from '../../catalog/rules';
+import { groupItems } from '../../domain/arrays';
+import { computeMastery } from '../../domain/progress/mastery';
 import { sumAttemptsByCategory } from '../../domain/progress/questionStats';
+import { computeReadiness } from '../../domain/progress/readiness';
 import { countCurrentStreakDays } from '../../domain/progress/streak';
 import { getLocalDate } from '../../domain/time';
 import type { RootState } from '../rootReducer';
 
+/** The format whose mix of categories weights the readiness. */
+const READINESS_FORMAT_ID = 'mock';
+
 export const selectCategoryScores = createSelector(
   (state: RootState) => state.questionStats,
   stats => sumAttemptsByCategory(questionSummaryCatalog.listAll(), stats),
+);
+
+export const selectReadiness = createSelector(
+  (state: RootState) => state.questionStats,
+  stats =>
+    computeReadiness(
+      questionSummaryCatalog.listAll(),
+      stats,
+      examFormatCatalog.getById(READINESS_FORMAT_ID),
+    ),
+);
+
+export const selectRuleMasteries = createSelector(
+  (state: RootState) => state.questionStats,
+  stats => {
+    const questionsByRuleId = groupItems(questionSummaryCatalog.listAll(), ({ ruleId }) => ruleId);
+    return ruleHeadingCatalog
+      .listAll()
+      .map(rule => ({ rule, ...computeMastery(questionsByRuleId.get(rule.id) ?? [], stats) }));
+  },
 );
 
 /** Selects every finished quiz, latest first. */
@@ -17,6 +44,16 @@ export const selectQuizSessions = createSelector(
     Object.values(history)
       .flat()
       .sort((left, right) => right.finishedAtMs - left.finishedAtMs),
+);
+
+/** Selects the finished exams of one format, earliest first. */
+export const selectExamSessions = createSelector(
+  selectQuizSessions,
+  (_state: RootState, formatId: string) => formatId,
+  (sessions, formatId) =>
+    sessions
+      .filter(({ config }) => config.mode === 'exam' && config.formatId === formatId)
+      .reverse(),
 );
 
 export function selectStreakDayCount(state: RootState, nowMs: number): number {

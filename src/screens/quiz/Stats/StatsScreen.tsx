@@ -1,22 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
-import { MINUTE_MS } from '../../../domain/time';
+import { getLocalDate, MINUTE_MS } from '../../../domain/time';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useNowMs } from '../../../hooks/useNowMs';
-import { useAppSelector } from '../../../hooks/useStore';
 import {
   selectCategoryScores,
   selectStreakDayCount,
 } from '../../../store/progress/progressSelectors';
+import { ActivitySection } from './ActivitySection';
 import { CategoryAccuracy } from './CategoryAccuracy';
+import { ExamTrend } from './ExamTrend';
 import { QuizHistory } from './QuizHistory';
+import { RuleMastery } from './RuleMastery';
 
 export function StatsScreen() {
   const { t } = useTranslation('stats');
   const nowMs = useNowMs(MINUTE_MS);
-  const streakDayCount = useAppSelector(state => selectStreakDayCount(state, nowMs));
-  const bestDayCount = useAppSelector(state => state.streak.bestDayCount);
-  const scores = useAppSelector(selectCategoryScores);
+  const streakDayCount = useActiveSelector(state => selectStreakDayCount(state, nowMs));
+  const bestDayCount = useActiveSelector(state => state.streak.bestDayCount);
+  const scores = useActiveSelector(selectCategoryScores);
   const answerCount = scores.reduce((total, score) => total + score.totalCount, 0);
 
   return (
@@ -43,6 +46,9 @@ export function StatsScreen() {
       }
     >
       <CategoryAccuracy scores={scores} />
+      <ActivitySection today={getLocalDate(nowMs)} />
+      <ExamTrend />
+      <RuleMastery />
       <QuizHistory />
     </Screen>
   );

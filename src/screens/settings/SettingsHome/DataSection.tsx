@@ -6,15 +6,19 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { setBackupStatus } from '../../../store/backup/backupStatusSlice';
 import { resetProgress } from '../../../store/rootReducer';
+import { BackupRows } from './BackupRows';
 
 export function DataSection() {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
   const [resetStatus, setResetStatus] = useState<'idle' | 'confirming' | 'done'>('idle');
+  const isBackupIdle = useAppSelector(state => state.backupStatus === 'idle');
   return (
     <Section title={t('data')}>
+      <BackupRows />
       <ListGroup>
         <ListRow
           leading={<Badge icon="restart" tone="danger" />}
@@ -23,7 +27,7 @@ export function DataSection() {
           onPress={() => setResetStatus('confirming')}
         />
       </ListGroup>
-      {resetStatus === 'done' && <Notice tone="success" title={t('resetDone')} />}
+      {resetStatus === 'done' && isBackupIdle && <Notice tone="success" title={t('resetDone')} />}
       <ConfirmDialog
         isVisible={resetStatus === 'confirming'}
         isDestructive
@@ -33,6 +37,7 @@ export function DataSection() {
         confirmLabel={t('resetConfirm')}
         onConfirm={() => {
           dispatch(resetProgress());
+          dispatch(setBackupStatus('idle'));
           setResetStatus('done');
         }}
         onCancel={() => setResetStatus('idle')}

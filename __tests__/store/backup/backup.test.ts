@@ -1,0 +1,195 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
+import { BACKUP_FORMATS } from '../../../src/store/backup/backupFormats';
+import { requestRestore } from '../../../src/store/backup/backupStatusSlice';
+import { exportBackup } from '../../../src/store/backup/exportBackup';
+import { pickBackup } from '../../../src/store/backup/pickBackup';
+import { openAppStore } from '../../../src/store/openAppStore';
+import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
+import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
+import { markRuleRead } from '../../../src/store/study/readRulesSlice';
+import { createTestServices } from '../../support/createTestServices';
+
+function readFixtures(formats) {
+  const fixtures = formats.map(({ sliceName, version }) => {
+    const filePath = path.join(__dirname, `../../fixtures/storage/${sliceName}.v${version}.json`);
+    return JSON.parse(readFileSync(filePath, 'utf8'));
+  });
+  return Object.assign({}, ...fixtures);
+}
+
+const ALL_VALUES = readFixtures(STORAGE_FORMATS);
+const BACKUP_VALUES = readFixtures(BACKUP_FORMATS);
+const OTHER_VALUES = {
+  readRuleIds: { version: 1, data: ['rule-40'] },
+  'activity/2020-05': { version: 1, data: { '2020-05-01': 3 } },
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+function mapValues(record, convertValue) {
+  return Object.fromEntries(
+    Object.entries(record).map(([key, value]) => [key, convertValue(value)]),
+  );
+}
+
+async function openDevice(values) {
+  const services = createTestServices({
+    storage: createFakeStorage(mapValues(values, JSON.stringify)),
+  });
+  return { ...services, store: await openAppStore(services) };
+}
+
+async function loadStateAfterRestart({ storage }) {
+  const services = createTestServices({ storage: createFakeStorage(storage.values) });
+  return (await openAppStore(services)).getState();
+}
+
+async function exportText(device) {
+  await device.store.dispatch(exportBackup());
+  return device.files.shareTextFile.mock.lastCall[0].text;
+}
+
+async function exportFixtures() {
+  return exportText(await openDevice(ALL_VALUES));
+}
+
+async function restoreText({ store, files }, text) {
+  files.pickTextFile.mockResolvedValue({ status: 'picked', file: { name: 'backup.json', text } });
+  const backup = await store.dispatch(pickBackup());
+  if (backup) store.dispatch(requestRestore(backup.entries));
+  await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+}
+
+describe('export', () => {
+  test('holds every value of user data, including archived attempts', async () => {
+    const { values } = JSON.parse(await exportFixtures());
+
+    expect(values).toEqual(BACKUP_VALUES);
+    expect(Object.keys(values)).toContainEqual(expect.stringMatching(/^attemptArchive\//));
+  });
+
+  test('omits the secret of a challenge', async () => {
+    expect(await exportFixtures()).not.toContain(
+      ALL_VALUES.savedChallenge.data.membership.playerId,
+    );
+  });
+
+  test('includes a change that failed to save', async () => {
+    const device = await openDevice({});
+    device.storage.setWritable(false);
+    device.store.dispatch(markRuleRead('rule-9'));
+
+    expect(JSON.parse(await exportText(device)).values.readRuleIds.data).toEqual(['rule-9']);
+  });
+
+  test('reports a failure of the share sheet', async () => {
+    const { store, files } = await openDevice({});
+    files.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
+
+    await store.dispatch(exportBackup());
+
+    expect(store.getState().backupStatus).toBe('export_failed');
+  });
+});
+
+describe('restore', () => {
+  test('leaves exactly the values of the file in storage', async () => {
+    const device = await openDevice(OTHER_VALUES);
+
+    await restoreText(device, await exportFixtures());
+
+    expect(mapValues(device.storage.values, JSON.parse)).toEqual(BACKUP_VALUES);
+  });
+
+  test('replaces the state without a restart', async () => {
+    const device = await openDevice(OTHER_VALUES);
+
+    await restoreText(device, await exportFixtures());
+
+    expect(JSON.parse(await exportText(device)).values).toEqual(BACKUP_VALUES);
+  });
+
+  test('accepts a file with a byte order mark', async () => {
+    const device = await openDevice({});
+
+    await restoreText(device, `\uFEFF${await exportFixtures()}`);
+
+    expect(device.store.getState().backupStatus).toBe('restored');
+  });
+
+  test('changes nothing if the write fails', async () => {
+    const device = await openDevice(OTHER_VALUES);
+    device.storage.setWritable(false);
+
+    await restoreText(device, await exportFixtures());
+
+    expect(device.store.getState()).toMatchObject({
+      backupStatus: 'restore_failed',
+      readRuleIds: ['rule-40'],
+    });
+    expect(mapValues(device.storage.values, JSON.parse)).toEqual(OTHER_VALUES);
+  });
+
+  test('is complete if the app is killed right after the write', async () => {
+    const device = await openDevice(OTHER_VALUES);
+    device.storage.removeMany = () => new Promise(() => {});
+
+    await restoreText(device, await exportFixtures());
+
+    const { readRuleIds, activity, storageStatus } = await loadStateAfterRestart(device);
+    expect(readRuleIds).toEqual(BACKUP_VALUES.readRuleIds.data);
+    expect(activity).not.toHaveProperty('2020-05');
+    expect(storageStatus.readFailures).toEqual([]);
+  });
+
+  test('is not overwritten by the retry of an earlier write', async () => {
+    const device = await openDevice({});
+    device.storage.setWritable(false);
+    device.store.dispatch(markRuleRead('rule-40'));
+    await jest.advanceTimersByTimeAsync(0);
+    device.storage.setWritable(true);
+
+    await restoreText(device, await exportFixtures());
+
+    expect(mapValues(device.storage.values, JSON.parse)).toEqual(BACKUP_VALUES);
+  });
+
+  test('resumes saving a key that had failed to load', async () => {
+    const device = await openDevice({ readRuleIds: { version: 99, data: {} } });
+    await restoreText(device, await exportFixtures());
+
+    device.store.dispatch(markRuleRead('rule-40'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect((await loadStateAfterRestart(device)).readRuleIds).toContain('rule-40');
+  });
+});
+
+describe('a refused file changes nothing', () => {
+  const editFile = applyEdit => text => {
+    const file = JSON.parse(text);
+    applyEdit(file);
+    return JSON.stringify(file);
+  };
+
+  test.each([
+    ['an empty file', () => '', 'not_backup'],
+    ['JSON from another app', () => '{"values":{}}', 'not_backup'],
+    ['a truncated file', text => text.slice(0, -40), 'corrupt'],
+    ['one invalid value', editFile(file => (file.values.streak.data = 'x')), 'corrupt'],
+    ['one missing value', editFile(file => delete file.values.streak), 'corrupt'],
+    ['an unknown key', text => text.replace('"streak"', '"strxak"'), 'corrupt'],
+    ['a shard of a single slice', text => text.replace('"streak"', '"streak/1"'), 'corrupt'],
+    ['one newer value', editFile(file => (file.values.streak.version = 99)), 'newer_version'],
+    ['a newer release', editFile(file => (file.appVersion = '99.0.0')), 'newer_version'],
+  ])('%s', async (_name, alterText, expectedStatus) => {
+    const device = await openDevice(OTHER_VALUES);
+
+    await restoreText(device, alterText(await exportFixtures()));
+
+    expect(device.store.getState().backupStatus).toBe(expectedStatus);
+    expect(mapValues(device.storage.values, JSON.parse)).toEqual(OTHER_VALUES);
+  });
+});

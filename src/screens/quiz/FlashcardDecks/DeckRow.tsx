@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../components/common/ListRow';
+import { Pill } from '../../../components/common/Pill';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { TopicPicture } from '../../../components/topics/TopicPicture';
+import type { DeckId } from '../../../domain/flashcards/deck';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
+import { layout } from '../../../styles/layout';
+import { RADIUS } from '../../../styles/metrics';
+
+export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
+  const { t } = useTranslation('flashcards');
+  const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
+  const { dueCount, startedCount, totalCount } = useActiveSelector(state =>
+    selectReviewQueue(state, nowMs, deckId),
+  );
+  const duePill = (
+    <Pill tone={dueCount > 0 ? 'warning' : 'neutral'} label={t('dueCount', { dueCount })} />
+  );
+  return (
+    <ListRow
+      leading={
+        <View aria-hidden style={styles.picture}>
+          <TopicPicture topic={deckId} />
+        </View>
+      }
+      title={t(`deck.${deckId}`)}
+      subtitle={t('startedCount', { startedCount, totalCount })}
+      trailing={!isTextLarge && duePill}
+      onPress={() => navigation.navigate('FlashcardReview', { deckId })}
+    >
+      {isTextLarge && <View style={layout.wrappedRow}>{duePill}</View>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '30%', maxWidth: 140, overflow: 'hidden', borderRadius: RADIUS.sm },
+});

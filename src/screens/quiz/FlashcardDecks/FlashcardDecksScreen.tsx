@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { deckCatalog } from '../../../catalog/decks';
+import { Button } from '../../../components/common/Button';
+import { FigureRow } from '../../../components/common/FigureRow';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Screen } from '../../../components/common/Screen';
+import { MINUTE_MS } from '../../../domain/time';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
+import { NewCardLimitRow } from '../shared/NewCardLimitRow';
+import { DeckRow } from './DeckRow';
+
+export function FlashcardDecksScreen() {
+  const { t } = useTranslation('flashcards');
+  const navigation = useAppNavigation();
+  const nowMs = useNowMs(MINUTE_MS);
+  const queue = useActiveSelector(state => selectReviewQueue(state, nowMs));
+  const isFinished = queue.cards.length === 0;
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      headerContent={
+        <FigureRow
+          surface="headerPanel"
+          figures={[
+            { label: t('dueToday'), value: String(queue.dueCount) },
+            { label: t('newToday'), value: String(queue.newCount) },
+            { label: t('started'), value: `${queue.startedCount}/${queue.totalCount}` },
+          ]}
+        />
+      }
+      footer={
+        <Button
+          icon={isFinished ? 'check' : 'cards-outline'}
+          label={t(isFinished ? 'finishedTitle' : 'studyAll')}
+          isDisabled={isFinished}
+          onPress={() => navigation.navigate('FlashcardReview', {})}
+        />
+      }
+    >
+      <ListGroup>
+        {deckCatalog.listAll().map(({ id }) => (
+          <DeckRow key={id} deckId={id} nowMs={nowMs} />
+        ))}
+      </ListGroup>
+      <NewCardLimitRow />
+    </Screen>
+  );
+}

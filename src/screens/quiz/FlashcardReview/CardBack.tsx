@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getCardAnswer, getCardFigures } from '../../../catalog/flashcards';
+import { AppText } from '../../../components/common/AppText';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { Notice } from '../../../components/common/Notice';
+import type { Flashcard } from '../../../domain/flashcards/deck';
+import { getOtherLanguage } from '../../../domain/language';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { CitationLink } from '../../shared/CitationLink';
+import { StudyFigure } from '../../shared/StudyFigure';
+
+export function CardBack({ card }: { card: Flashcard }) {
+  const { deckId, id, equivalentIds } = card;
+  const { t } = useTranslation('flashcards');
+  const { language } = useLanguage();
+  const otherLanguage = getOtherLanguage(language);
+  const figure = getCardFigures(card).back;
+  const { title, text, citation } = getCardAnswer(deckId, id, language);
+  const equivalentTitles = equivalentIds.map(
+    recordId => getCardAnswer(deckId, recordId, language).title,
+  );
+  return (
+    <>
+      {figure && <StudyFigure figure={figure} />}
+      <View aria-live="polite">
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        <LanguageScope language={otherLanguage}>
+          <AppText variant="subheading" color="primary" isCentered>
+            {getCardAnswer(deckId, id, otherLanguage).title}
+          </AppText>
+        </LanguageScope>
+      </View>
+      <AppText variant="reading" isCentered>
+        {text}
+      </AppText>
+      {equivalentTitles.length > 0 && (
+        <Notice title={t('alsoCorrect')} message={equivalentTitles.join('\n')} />
+      )}
+      {citation !== undefined && (
+        <View style={layout.centered}>
+          <CitationLink citation={citation} />
+        </View>
+      )}
+    </>
+  );
+}

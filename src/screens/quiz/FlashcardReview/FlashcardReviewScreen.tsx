@@ -1,0 +1,71 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { Screen } from '../../../components/common/Screen';
+import { FlipCard } from '../../../components/flashcards/FlipCard';
+import type { Grade } from '../../../domain/flashcards/cardSchedule';
+import type { DeckId } from '../../../domain/flashcards/deck';
+import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
+import { gradeCard } from '../../../store/flashcards/gradeCard';
+import { CardBack } from './CardBack';
+import { CardFront } from './CardFront';
+import { GradeButtons } from './GradeButtons';
+import { ReviewSummary } from './ReviewSummary';
+
+/** Without a `deckId`, it reviews all decks together. */
+export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: DeckId }>) {
+  const { deckId } = route.params;
+  const { t } = useTranslation('flashcards');
+  const { haptics } = useServices();
+  const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
+  const [grades, setGrades] = useState<Grade[]>([]);
+  const [isFlipped, setIsFlipped] = useState(false);
+  // The time advances only with a grade, or a card that falls due would replace the one in view.
+  const [queueTimeMs, setQueueTimeMs] = useState(Date.now);
+  const queue = useAppSelector(state => selectReviewQueue(state, queueTimeMs, deckId));
+  const [card] = queue.cards;
+  const title = deckId ? t(`deck.${deckId}`) : t('title');
+  if (!card) return <ReviewSummary title={title} grades={grades} queue={queue} />;
+
+  const flipCard = () => setIsFlipped(true);
+  const submitGrade = (grade: Grade) => {
+    haptics.playFeedback('selection');
+    dispatch(gradeCard(card, grade));
+    setGrades([...grades, grade]);
+    setIsFlipped(false);
+    setQueueTimeMs(Date.now());
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  };
+
+  return (
+    <Screen
+      title={title}
+      subtitle={t('remainingCount', { count: queue.cards.length })}
+      scrollRef={scrollRef}
+      headerContent={
+        <ProgressBar
+          fraction={grades.length / (grades.length + queue.cards.length)}
+          color="headerHighlight"
+          trackColor="headerPanel"
+        />
+      }
+      footer={
+        isFlipped ? (
+          <GradeButtons card={card} onGrade={submitGrade} />
+        ) : (
+          <Button icon="rotate-3d-variant" label={t('showAnswer')} onPress={flipCard} />
+        )
+      }
+    >
+      <FlipCard isFlipped={isFlipped} onFlip={flipCard}>
+        {isFlipped ? <CardBack card={card} /> : <CardFront card={card} />}
+      </FlipCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Touchable } from '../../../components/common/Touchable';
+import { findCardSchedule, GRADES, type Grade } from '../../../domain/flashcards/cardSchedule';
+import type { Flashcard } from '../../../domain/flashcards/deck';
+import { roundInterval } from '../../../domain/flashcards/roundInterval';
+import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
+import { MINUTE_MS } from '../../../domain/time';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { useAppSelector } from '../../../hooks/useStore';
+import { TONE_COLORS, type Tone } from '../../../styles/colors';
+import { layout } from '../../../styles/layout';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useTheme } from '../../../styles/theme';
+
+const GRADE_TONES: Record<Grade, Tone> = {
+  again: 'danger',
+  hard: 'warning',
+  good: 'success',
+  easy: 'primary',
+};
+
+interface GradeButtonsProps {
+  card: Flashcard;
+  onGrade(grade: Grade): void;
+}
+
+/** The four grades, each with the interval after which it would show the card again. */
+export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
+  const { t } = useTranslation('flashcards');
+  const { colors } = useTheme();
+  const nowMs = useNowMs(MINUTE_MS);
+  const schedule = useAppSelector(state => findCardSchedule(state.cardSchedules, card));
+  return (
+    <>
+      <AppText variant="caption" color="muted" isCentered isCompact>
+        {t('gradePrompt')}
+      </AppText>
+      <View style={styles.row}>
+        {GRADES.map(grade => {
+          const { foreground, background } = TONE_COLORS[GRADE_TONES[grade]];
+          const { unit, count } = roundInterval(
+            scheduleCard(schedule, grade, nowMs).dueAtMs - nowMs,
+          );
+          const name = t(`grade.${grade}`);
+          const interval = t(`interval.${unit}`, { count });
+          return (
+            <Touchable
+              key={grade}
+              aria-label={t('gradeLabel', { name, interval })}
+              onPress={() => onGrade(grade)}
+              style={[layout.centered, styles.button, { backgroundColor: colors[background] }]}
+            >
+              <AppText variant="subheading" color={foreground} isCentered isCompact>
+                {name}
+              </AppText>
+              <AppText variant="caption" color={foreground} isCentered isCompact>
+                {interval}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1, minHeight: 60, paddingVertical: SPACING.xs, borderRadius: RADIUS.md },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { FigureRow } from '../../../components/common/FigureRow';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { GRADES, type Grade } from '../../../domain/flashcards/cardSchedule';
+import type { ReviewQueue } from '../../../domain/flashcards/reviewQueue';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { NewCardLimitRow } from '../shared/NewCardLimitRow';
+
+interface ReviewSummaryProps {
+  title: string;
+  /** The grades given since the screen opened. */
+  grades: readonly Grade[];
+  queue: ReviewQueue;
+}
+
+export function ReviewSummary({ title, grades, queue }: ReviewSummaryProps) {
+  const { nextDueAtMs, startedCount, totalCount } = queue;
+  const { t } = useTranslation(['flashcards', 'common']);
+  const { language } = useLanguage();
+  const navigation = useAppNavigation();
+  const message =
+    nextDueAtMs === undefined
+      ? t('limitReached')
+      : t('nextReview', { date: formatDate(nextDueAtMs, 'weekdayDate', language) });
+  return (
+    <Screen title={title} footer={<Button label={t('common:done')} onPress={navigation.goBack} />}>
+      <EmptyState icon="check-all" title={t('finishedTitle')} message={message}>
+        {grades.length > 0 && (
+          <FigureRow
+            figures={GRADES.map(grade => ({
+              label: t(`grade.${grade}`),
+              value: String(grades.filter(givenGrade => givenGrade === grade).length),
+            }))}
+          />
+        )}
+      </EmptyState>
+      {startedCount < totalCount && (
+        <Section title={t('unseenCount', { unseenCount: totalCount - startedCount })}>
+          <NewCardLimitRow />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { Section } from '../../../components/common/Section';
+import { ActivityCalendar } from '../../../components/progress/ActivityCalendar';
+import { getItemAt } from '../../../domain/arrays';
+import { listCalendarDays } from '../../../domain/progress/activity';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+
+export function ActivitySection({ today }: { today: string }) {
+  const { t } = useTranslation('stats');
+  const activity = useActiveSelector(state => state.activity);
+  const days = listCalendarDays(activity, today);
+  const counts = {
+    activeDayCount: days.filter(day => day.count > 0).length,
+    dayCount: days.length,
+    todayCount: getItemAt(days, days.length - 1).count,
+  };
+  return (
+    <Section title={t('activity')}>
+      <Card>
+        <ActivityCalendar days={days} description={t('activityDescription')} />
+        <AppText variant="caption" color="muted">
+          {t('activitySummary', counts)}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}

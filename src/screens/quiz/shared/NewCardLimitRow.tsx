@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ChoiceRow } from '../../../components/modals/ChoiceRow';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { NEW_CARD_LIMITS, updateStudySettings } from '../../../store/progress/studySettingsSlice';
+
+export function NewCardLimitRow() {
+  const { t } = useTranslation('flashcards');
+  const dispatch = useAppDispatch();
+  const limit = useAppSelector(state => state.studySettings.newCardLimit);
+  return (
+    <ListGroup>
+      <ChoiceRow
+        icon="card-plus-outline"
+        title={t('newCardLimit')}
+        options={NEW_CARD_LIMITS.map(value => ({ value, label: t('limitOption', { value }) }))}
+        value={limit}
+        onChange={newCardLimit => dispatch(updateStudySettings({ newCardLimit }))}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/common/Notice';
+import type { BackupStatus } from '../../../store/backup/backupStatusSlice';
+import { MAX_BACKUP_MEGABYTES } from '../../../store/backup/pickBackup';
+
+/** The outcome of the last export or restore. */
+export function BackupNotice({ status }: { status: BackupStatus }) {
+  const { t } = useTranslation('backup');
+  switch (status) {
+    case 'idle':
+    case 'exporting':
+    case 'restoring':
+      return null;
+    case 'restored':
+      return <Notice tone="success" title={t('restored')} />;
+    default:
+      return (
+        <Notice
+          tone="danger"
+          title={t(status === 'export_failed' ? 'notExported' : 'notRestored')}
+          message={t(`error.${status}`, { megabytes: MAX_BACKUP_MEGABYTES })}
+        />
+      );
+  }
+}

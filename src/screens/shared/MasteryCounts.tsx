@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { FigureRow } from '../../components/common/FigureRow';
+import type { Mastery } from '../../domain/progress/mastery';
+
+export function MasteryCounts({ mastery }: { mastery: Mastery }) {
+  const { t } = useTranslation('stats');
+  return (
+    <FigureRow
+      figures={[
+        { label: t('known'), value: String(mastery.knownCount) },
+        { label: t('missed'), value: String(mastery.missedCount) },
+        { label: t('unseen'), value: String(mastery.unseenCount) },
+      ]}
+    />
+  );
+}

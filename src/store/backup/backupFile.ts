@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { APP_VERSION } from '../../config/appVersion';
+import type { ParseResult } from '../../domain/parseResult';
+import {
+  decodeStoredValue,
+  findKeyFormat,
+  isValueOversized,
+  type DecodeErrorCode,
+  type StorageEntry,
+} from '../persistence/storageFormat';
+import { settingsFormat } from '../settings/settingsSlice';
+import { BACKUP_FORMATS } from './backupFormats';
+import type { BackupParseErrorCode } from './backupStatusSlice';
+
+const FILE_TYPE = 'rubban-backup';
+
+/** Every release must keep these fields, so that an earlier one can recognise its files. */
+const headerSchema = z.object({
+  type: z.literal(FILE_TYPE),
+  appVersion: z.string().regex(/^\d+\.\d+\.\d+/),
+});
+
+const bodySchema = z
+  .object({
+    exportedAt: z.iso.datetime(),
+    valueCount: z.int(),
+    values: z.record(z.string(), z.unknown()),
+  })
+  .refine(({ values, valueCount }) => Object.keys(values).length === valueCount)
+  .refine(({ values }) => settingsFormat.sliceName in values);
+
+export interface Backup {
+  exportedAtMs: number;
+  entries: StorageEntry[];
+}
+
+export function formatBackup({ exportedAtMs, entries }: Backup): string {
+  return JSON.stringify({
+    type: FILE_TYPE,
+    appVersion: APP_VERSION,
+    exportedAt: new Date(exportedAtMs).toISOString(),
+    valueCount: entries.length,
+    values: Object.fromEntries(
+      entries.map(({ key, format, data }) => [key, { version: format.version, data }]),
+    ),
+  });
+}
+
+function isNewerRelease(appVersion: string): boolean {
+  const parseVersion = (version: string) => version.split('.', 3).map(part => parseInt(part, 10));
+  const ownParts = parseVersion(APP_VERSION);
+  const differences = parseVersion(appVersion).map((part, index) => part - (ownParts[index] ?? 0));
+  return (differences.find(difference => difference !== 0) ?? 0) > 0;
+}
+
+function parseEntry(key: string, value: unknown): ParseResult<StorageEntry, DecodeErrorCode> {
+  const format = findKeyFormat(BACKUP_FORMATS, key);
+  const text = JSON.stringify(value);
+  const isKeyValid = format && (format.layout === 'single') === (key === format.sliceName);
+  if (!isKeyValid || isValueOversized(text)) return { ok: false, errorCode: 'corrupt' };
+  const result = decodeStoredValue(format, text);
+  return result.ok ? { ok: true, value: { key, format, data: result.value } } : result;
+}
+
+/** Migrates and validates every value. One invalid value fails the whole file. */
+export function parseBackup(text: string): ParseResult<Backup, BackupParseErrorCode> {
+  // A truncated backup is not valid JSON, but it still starts with its type.
+  if (!text.includes(`"${FILE_TYPE}"`)) return { ok: false, errorCode: 'not_backup' };
+  try {
+    // `trim` also removes a byte order mark.
+    const file: unknown = JSON.parse(text.trim());
+    // A newer release can refer to questions that this one lacks, even in unchanged formats.
+    if (isNewerRelease(headerSchema.parse(file).appVersion)) {
+      return { ok: false, errorCode: 'newer_version' };
+    }
+    const { exportedAt, values } = bodySchema.parse(file);
+    const entries: StorageEntry[] = [];
+    for (const [key, value] of Object.entries(values)) {
+      const result = parseEntry(key, value);
+      if (!result.ok) return result;
+      entries.push(result.value);
+    }
+    return { ok: true, value: { exportedAtMs: Date.parse(exportedAt), entries } };
+  } catch {
+    return { ok: false, errorCode: 'corrupt' };
+  }
+}
