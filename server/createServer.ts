@@ -2,6 +2,7 @@ import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { SECOND_MS } from '../src/domain/time';
 import { createChallengeHandler } from './challenges/createChallengeHandler';
 import type { Clock } from './clock';
+import { registerFeedRoutes } from './feeds/registerFeedRoutes';
 import { createInstructorHandler } from './instructor/createInstructorHandler';
 import type { Settings } from './settings';
 import { registerSocketRoute } from './sockets/registerSocketRoute';
@@ -31,6 +32,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     createChallengeHandler({ settings, questions: sources.questions, clock }),
     createInstructorHandler({ settings, model: sources.instructorModel, clock, log: server.log }),
   ]);
+  await server.register(registerFeedRoutes, {
+    feeds: sources.feeds,
+    clock,
+    maxRequestsPerMinute: settings.MAX_FEED_REQUESTS_PER_MINUTE,
+  });
   server.get('/health', () => ({ status: 'ok' }));
   return server;
 }

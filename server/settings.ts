@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { feedSettingsShape } from './feeds/feedSettings';
 import { instructorSettingsShape } from './instructor/instructorSettings';
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
@@ -25,6 +26,7 @@ export const settingsSchema = z.object({
   MAX_CHALLENGES_PER_ADDRESS: limitSchema.default(400),
   MAX_FAILED_JOINS_PER_MINUTE: limitSchema.default(200),
   ...instructorSettingsShape,
+  ...feedSettingsShape,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,5 @@
 import type { Question } from '../src/domain/quiz/question';
+import type { FeedSources } from './feeds/FeedSources';
 import { createConfiguredModel } from './instructor/createConfiguredModel';
 import type { InstructorModel } from './instructor/InstructorModel';
 import type { Settings } from './settings';
@@ -8,11 +9,13 @@ export interface Sources {
   questions: readonly Question[];
   /** Null if the operator has configured none. */
   instructorModel: InstructorModel | null;
+  feeds: FeedSources;
 }
 
 export function createProductionSources(settings: Settings): Sources {
   return {
     questions: require('../generated/questions.json'),
     instructorModel: createConfiguredModel(settings),
+    feeds: { vessels: null, weather: null, wind: null, jamming: null, orbitalElements: null },
   };
 }

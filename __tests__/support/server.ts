@@ -42,7 +42,7 @@ export async function connectClient(baseUrl, socketOptions) {
 export async function startTestServer({ environment, sources, clock = createTestClock() } = {}) {
   const server = await createServer({
     settings: parseSettings({ LOG_LEVEL: 'silent', ...environment }),
-    sources: { ...createDevSources(), ...sources },
+    sources: { ...createDevSources(clock), ...sources },
     clock,
   });
   openServers.push(server);
