@@ -4,6 +4,7 @@ import type { AppStore } from '../../src/store/createAppStore';
 import { openAppStore } from '../../src/store/openAppStore';
 import { PreviewControls } from '../controls/PreviewControls';
 import { createPreviewServices, type PreviewServices } from './createPreviewServices';
+import { loadCanvasKit } from './loadCanvasKit';
 import { loadFonts } from './loadFonts';
 import { PreviewRoot } from './PreviewRoot';
 
@@ -16,7 +17,7 @@ declare global {
 
 async function startPreview(): Promise<void> {
   const services = createPreviewServices();
-  const [store] = await Promise.all([openAppStore(services), loadFonts()]);
+  const [store] = await Promise.all([openAppStore(services), loadFonts(), loadCanvasKit()]);
   window.preview = { services, store };
 
   AppRegistry.registerComponent('Preview', () => () => (

@@ -15,6 +15,7 @@ import { flashcardsMessages } from './messages/flashcards';
 import { instructorMessages } from './messages/instructor';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
+import { mapMessages } from './messages/map';
 import { morseMessages } from './messages/morse';
 import { planMessages } from './messages/plan';
 import { portsMessages } from './messages/ports';
@@ -51,6 +52,7 @@ export const NAMESPACES = {
   instructor: instructorMessages,
   lights: lightsMessages,
   location: locationMessages,
+  map: mapMessages,
   morse: morseMessages,
   plan: planMessages,
   ports: portsMessages,

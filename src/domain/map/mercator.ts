@@ -1,0 +1,60 @@
+import type { Position } from '../geodesy/position';
+
+/** Web Mercator coordinates: `x` runs east from 180°W and `y` south from 85°N, each from 0 to 1. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Across the 180th meridian, `left` is below 0 or `right` is above 1. */
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+const MAX_LATITUDE_DEG = 85.05;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** A rhumb line is straight in this projection. */
+export function projectPosition({ lat, lon }: Position): Point {
+  'worklet';
+  const latRad = Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, lat)) * RADIANS_PER_DEGREE;
+  return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
+}
+
+export function unprojectPoint({ x, y }: Point): Position {
+  'worklet';
+  return {
+    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+    lon: (x - Math.floor(x) - 0.5) * 360,
+  };
+}
+
+/** The world repeats east and west. Returns the copy of `x` that is nearest to `referenceX`. */
+export function unwrapX(x: number, referenceX: number): number {
+  'worklet';
+  return x - Math.round(x - referenceX);
+}
+
+/** Projects a line whose segments each take the shorter way round the world. */
+export function projectPolyline(positions: readonly Position[]): Point[] {
+  let previousX = 0.5;
+  return positions.map(position => {
+    const { x, y } = projectPosition(position);
+    previousX = unwrapX(x, previousX);
+    return { x: previousX, y };
+  });
+}
+
+export function computeBounds(points: readonly Point[]): Bounds {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of points) {
+    if (x < bounds.left) bounds.left = x;
+    if (x > bounds.right) bounds.right = x;
+    if (y < bounds.top) bounds.top = y;
+    if (y > bounds.bottom) bounds.bottom = y;
+  }
+  return bounds;
+}

@@ -1,0 +1,106 @@
+import type { Position } from '../geodesy/position';
+import { computeBounds, projectPolyline, unwrapX, type Bounds, type Point } from './mercator';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** `x` and `y` are the Mercator coordinates of the centre. Sizes are in layout pixels. */
+export interface Viewport extends Point, Size {
+  /** Mercator units per pixel. */
+  resolution: number;
+}
+
+const EQUATOR_LENGTH_NM = 360 * 60;
+/** 38 m per pixel at the equator. The tiles have no finer detail. */
+const MIN_RESOLUTION = 2 ** -20;
+/** Shows some coast around a single position. */
+const MIN_FIT_RESOLUTION = 2 ** -18;
+const FIT_PADDING = 36;
+
+/** Limits the zoom, so that the world is never smaller than the view. */
+function constrainResolution(resolution: number, { width, height }: Size): number {
+  'worklet';
+  return Math.min(Math.max(resolution, MIN_RESOLUTION), 1 / Math.max(width, height));
+}
+
+/** Moves the map's content by `offset` pixels, and stops at the world's top and bottom. */
+export function panViewport(viewport: Viewport, offset: Point): Viewport {
+  'worklet';
+  const { x, y, resolution, height } = viewport;
+  const minY = (height / 2) * resolution;
+  return {
+    ...viewport,
+    x: x - offset.x * resolution,
+    y: Math.min(Math.max(y - offset.y * resolution, minY), 1 - minY),
+  };
+}
+
+/** Magnifies by `scale`, keeping the content at the screen point `focus` in position. */
+export function zoomViewport(viewport: Viewport, scale: number, focus: Point): Viewport {
+  'worklet';
+  const resolution = constrainResolution(viewport.resolution / scale, viewport);
+  const growth = viewport.resolution / resolution - 1;
+  return panViewport(
+    { ...viewport, resolution },
+    { x: (viewport.width / 2 - focus.x) * growth, y: (viewport.height / 2 - focus.y) * growth },
+  );
+}
+
+/** Shows the non-empty line `positions` in the part of the view above `bottomInset`. */
+export function fitViewport(
+  positions: readonly Position[],
+  size: Size,
+  bottomInset: number,
+): Viewport {
+  const { left, top, right, bottom } = computeBounds(projectPolyline(positions));
+  const resolution = Math.max(
+    (right - left) / Math.max(size.width - 2 * FIT_PADDING, FIT_PADDING),
+    (bottom - top) / Math.max(size.height - bottomInset - 2 * FIT_PADDING, FIT_PADDING),
+    MIN_FIT_RESOLUTION,
+  );
+  const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
+  return panViewport(
+    { ...size, ...center, resolution: constrainResolution(resolution, size) },
+    { x: 0, y: -bottomInset / 2 },
+  );
+}
+
+/** Returns the screen coordinates of the copy of `point` that is nearest to the view's centre. */
+export function toScreenPoint(viewport: Viewport, point: Point): Point {
+  'worklet';
+  return {
+    x: (unwrapX(point.x, viewport.x) - viewport.x) / viewport.resolution + viewport.width / 2,
+    y: (point.y - viewport.y) / viewport.resolution + viewport.height / 2,
+  };
+}
+
+export function fromScreenPoint(viewport: Viewport, screenPoint: Point): Point {
+  'worklet';
+  return {
+    x: viewport.x + (screenPoint.x - viewport.width / 2) * viewport.resolution,
+    y: viewport.y + (screenPoint.y - viewport.height / 2) * viewport.resolution,
+  };
+}
+
+/** Returns the area in view, extended by `margin` pixels on each side. */
+export function getViewportBounds(viewport: Viewport, margin: number): Bounds {
+  'worklet';
+  const { x, y, width, height, resolution } = viewport;
+  const halfWidth = (width / 2 + margin) * resolution;
+  const halfHeight = (height / 2 + margin) * resolution;
+  return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
+}
+
+/** Returns the scale at the view's centre. On a Mercator map, cos(latitude) = sech(northing). */
+export function computeNmPerPixel({ y, resolution }: Viewport): number {
+  'worklet';
+  return (resolution * EQUATOR_LENGTH_NM) / Math.cosh((0.5 - y) * 2 * Math.PI);
+}
+
+/** Returns the largest of 1, 2 or 5 times a power of ten that does not exceed `maxValue`. */
+export function roundDownToScaleStep(maxValue: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(maxValue));
+  return magnitude * ([5, 2].find(factor => factor * magnitude <= maxValue) ?? 1);
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { Position } from '../domain/geodesy/position';
+import type { Basemap } from '../domain/map/tile';
+import { layout } from '../styles/layout';
+import { MAP_PALETTES } from '../styles/mapColors';
+import { SPACING } from '../styles/metrics';
+import { useTheme } from '../styles/theme';
+import { LabelLayer } from './basemap/LabelLayer';
+import type { MapLabel } from './basemap/labelScene';
+import { LandLayer } from './basemap/LandLayer';
+import { MapCanvas } from './MapCanvas';
+import { MapText } from './MapText';
+import { ScaleBar, type DistanceUnit } from './ScaleBar';
+import type { MapCamera } from './useMapCamera';
+import { useMapGestures } from './useMapGestures';
+
+export interface MapViewProps {
+  camera: MapCamera;
+  /** What the map shows, for screen readers. */
+  description: string;
+  basemap: Basemap;
+  /** In order of priority where they would overlap. */
+  labels: readonly MapLabel[];
+  distanceUnit: DistanceUnit;
+  palettes?: typeof MAP_PALETTES;
+  /** With false, touches pass to the parent, such as a scroll view or a button. */
+  isInteractive?: boolean;
+  onPressPosition?(position: Position): void;
+  /** Layers between the water and the land. */
+  underlay?: ReactNode;
+  /** Layers between the land and the labels. */
+  children?: ReactNode;
+}
+
+/** Fills its parent. The canvas mounts after the first layout. */
+export function MapView({
+  camera,
+  description,
+  basemap,
+  labels,
+  distanceUnit,
+  palettes = MAP_PALETTES,
+  isInteractive = true,
+  onPressPosition,
+  underlay,
+  children,
+}: MapViewProps) {
+  const { t } = useTranslation('map');
+  const palette = palettes[useTheme().name];
+  const gesture = useMapGestures(camera, onPressPosition);
+  const { viewport, coarseViewport } = camera;
+  const viewProps = coarseViewport && { viewport, coarseViewport, palette };
+
+  const surface = (
+    <View accessible role="img" aria-label={description} collapsable={false} style={layout.fill}>
+      {viewProps && (
+        <MapCanvas {...viewProps}>
+          {underlay}
+          <LandLayer basemap={basemap} />
+          {children}
+          <LabelLayer labels={labels} />
+        </MapCanvas>
+      )}
+    </View>
+  );
+
+  return (
+    <View
+      onLayout={camera.onLayout}
+      style={[styles.map, { backgroundColor: palette.water }, !isInteractive && styles.inert]}
+    >
+      {isInteractive ? <GestureDetector gesture={gesture}>{surface}</GestureDetector> : surface}
+      <View style={[styles.corner, styles.inert]}>
+        <MapText palette={palette}>{t('credit')}</MapText>
+        {viewProps && <ScaleBar {...viewProps} unit={distanceUnit} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+  inert: { pointerEvents: 'none' },
+  corner: {
+    position: 'absolute',
+    top: SPACING.sm,
+    start: SPACING.md,
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+  },
+});

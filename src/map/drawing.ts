@@ -1,0 +1,88 @@
+import type {
+  SkCanvas,
+  SkPaint,
+  SkPath,
+  SkPathBuilder,
+  SkPicture,
+} from '@shopify/react-native-skia';
+import { toScreenPoint, type Viewport } from '../domain/map/viewport';
+import { PAINT_STYLE_STROKE, STROKE_JOIN_ROUND, type SkiaApi } from './skia';
+
+/** The argument of a layer's drawing worklet. `canvas` is in screen coordinates. */
+export interface MapFrame {
+  skia: SkiaApi;
+  canvas: SkCanvas;
+  viewport: Viewport;
+  /** Device pixels per layout pixel. */
+  pixelRatio: number;
+}
+
+const HIGH_DENSITY_PIXEL_RATIO = 2;
+
+export function createFillPaint(skia: SkiaApi, color: string): SkPaint {
+  const paint = skia.Paint();
+  paint.setColor(skia.Color(color));
+  return paint;
+}
+
+/** A `width` of 0 is a hairline: one device pixel at any scale. */
+export function createStrokePaint(skia: SkiaApi, color: string, width: number): SkPaint {
+  const paint = createFillPaint(skia, color);
+  paint.setStyle(PAINT_STYLE_STROKE);
+  paint.setStrokeWidth(width);
+  paint.setStrokeJoin(STROKE_JOIN_ROUND);
+  return paint;
+}
+
+export function buildPath(skia: SkiaApi, addContours: (builder: SkPathBuilder) => void): SkPath {
+  'worklet';
+  const builder = skia.PathBuilder.Make();
+  addContours(builder);
+  const path = builder.detach();
+  builder.dispose();
+  return path;
+}
+
+export function recordPicture(
+  frame: Omit<MapFrame, 'canvas'>,
+  drawFrame: (frame: MapFrame) => void,
+): SkPicture {
+  'worklet';
+  const { skia, viewport } = frame;
+  const recorder = skia.PictureRecorder();
+  const canvas = recorder.beginRecording(skia.XYWHRect(0, 0, viewport.width, viewport.height));
+  drawFrame({ ...frame, canvas });
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+/** Makes the canvas take the screen coordinates of `source`, and returns the scale applied. */
+export function applyViewportTransform({ canvas, viewport }: MapFrame, source: Viewport): number {
+  'worklet';
+  const center = toScreenPoint(viewport, source);
+  const scale = source.resolution / viewport.resolution;
+  canvas.translate(center.x, center.y);
+  canvas.scale(scale, scale);
+  canvas.translate(-source.width / 2, -source.height / 2);
+  return scale;
+}
+
+/**
+ * Strokes a large `path` with a hairline `paint`, on a canvas scaled by `scale`. Skia's GPU backend
+ * draws hairlines directly, but can rasterize wider strokes on the CPU. So where one device pixel
+ * is too thin to see, offset copies widen the line.
+ */
+export function drawHairlines(frame: MapFrame, path: SkPath, paint: SkPaint, scale: number): void {
+  'worklet';
+  const { canvas, pixelRatio } = frame;
+  canvas.drawPath(path, paint);
+  if (pixelRatio < HIGH_DENSITY_PIXEL_RATIO) return;
+  const offset = 1 / (pixelRatio * scale);
+  canvas.save();
+  canvas.translate(offset, 0);
+  canvas.drawPath(path, paint);
+  canvas.translate(-offset / 2, offset);
+  canvas.drawPath(path, paint);
+  canvas.restore();
+}

@@ -1,0 +1,81 @@
+import {
+  useCompetingGestures,
+  useExclusiveGestures,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { cancelAnimation } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
+import type { Position } from '../domain/geodesy/position';
+import { unprojectPoint } from '../domain/map/mercator';
+import { fromScreenPoint, panViewport, zoomViewport } from '../domain/map/viewport';
+import { SECOND_MS } from '../domain/time';
+import { animateViewport, TRANSITION_MS, ZOOM_STEP, type MapCamera } from './useMapCamera';
+
+const MOMENTUM_MS = 750;
+/** A cubic ease-out starts at three times its mean speed, so this continues the finger's speed. */
+const MOMENTUM_PER_VELOCITY = MOMENTUM_MS / SECOND_MS / 3;
+const MIN_MOMENTUM_VELOCITY = 120;
+const MAX_TAP_DISTANCE = 24;
+const MAX_DOUBLE_TAP_DELAY_MS = 220;
+
+/** Pan with momentum, pinch, double-tap and tap. All run on the UI thread. */
+export function useMapGestures(
+  { viewport, isUserControlled }: MapCamera,
+  onPressPosition: ((position: Position) => void) | undefined,
+) {
+  const isMotionReduced = useIsMotionReduced();
+
+  const pan = usePanGesture({
+    averageTouches: true,
+    onBegin: () => {
+      'worklet';
+      isUserControlled.set(true);
+      cancelAnimation(viewport);
+    },
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      viewport.set(panViewport(viewport.get(), { x: changeX, y: changeY }));
+    },
+    onDeactivate: ({ velocityX, velocityY }) => {
+      'worklet';
+      if (isMotionReduced || Math.hypot(velocityX, velocityY) < MIN_MOMENTUM_VELOCITY) return;
+      const offset = { x: velocityX * MOMENTUM_PER_VELOCITY, y: velocityY * MOMENTUM_PER_VELOCITY };
+      viewport.set(animateViewport(panViewport(viewport.get(), offset), MOMENTUM_MS));
+    },
+  });
+
+  const pinch = usePinchGesture({
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX, y: focalY }));
+    },
+  });
+
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDelay: MAX_DOUBLE_TAP_DELAY_MS,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: event => {
+      'worklet';
+      viewport.set(animateViewport(zoomViewport(viewport.get(), ZOOM_STEP, event), TRANSITION_MS));
+    },
+  });
+
+  const tap = useTapGesture({
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: event => {
+      'worklet';
+      if (!onPressPosition) return;
+      scheduleOnRN(onPressPosition, unprojectPoint(fromScreenPoint(viewport.get(), event)));
+    },
+  });
+
+  return useCompetingGestures(
+    useSimultaneousGestures(pan, pinch),
+    useExclusiveGestures(doubleTap, tap),
+  );
+}

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { basemap } from '../../../catalog/basemap';
+import { portCatalog } from '../../../catalog/ports';
+import { useUnits } from '../../../hooks/useUnits';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { MapView, type MapViewProps } from '../../../map/MapView';
+
+export type AppMapProps = Omit<MapViewProps, 'basemap' | 'labels' | 'distanceUnit'>;
+
+/** The map with the bundled coastline, the ports' names and the user's distance unit. */
+export function AppMap(mapProps: AppMapProps) {
+  const { getText } = useLanguage();
+  const { symbol, convertToBase } = useUnits('distance');
+  const labels = useMemo(
+    () =>
+      portCatalog
+        .listAll()
+        .map(port => ({ lat: port.lat, lon: port.lon, text: getText(port, 'name') })),
+    [getText],
+  );
+  const distanceUnit = { symbol, lengthNm: convertToBase(1) };
+  return <MapView basemap={basemap} labels={labels} distanceUnit={distanceUnit} {...mapProps} />;
+}
