@@ -12,7 +12,6 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'marked',
   'react-redux',
-  'satellite.js',
   'standard-navigation',
   'uuid',
 ];

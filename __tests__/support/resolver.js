@@ -2,7 +2,7 @@ const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveReanimated = require('react-native-reanimated/jest/resolver');
 
 /** Packages whose `exports` have only an `import` condition. */
-const IMPORT_ONLY_PACKAGES = ['@neaps/tide-predictor', 'satellite.js', 'standard-navigation'];
+const IMPORT_ONLY_PACKAGES = ['@neaps/tide-predictor', 'standard-navigation'];
 
 module.exports = (request, options) =>
   resolveReanimated(request, {
