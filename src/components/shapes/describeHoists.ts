@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ShapeForm } from '../../domain/shapes/shapeForm';
 import { capitalizeText } from '../../domain/text/capitalizeText';
 
-/** Describes only what is seen, such as "Ball over diamond over ball". */
+/** Describes only what is seen, such as "Ball over ball". `hoists` run from left to right. */
 export function describeHoists(
   t: TFunction<'shapes'>,
   hoists: readonly { forms: readonly ShapeForm[] }[],
@@ -11,5 +11,5 @@ export function describeHoists(
   const text = hoists
     .map(({ forms }) => forms.map(form => t(`form.${form}`)).join(t('verticalSeparator')))
     .join(t('hoistSeparator'));
-  return capitalizeText(text);
+  return hoists.length > 1 ? t('leftToRight', { hoists: text }) : capitalizeText(text);
 }
