@@ -41,9 +41,14 @@ function assertNoDevSources(sourceMapPath: string): void {
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) throw new Error(`hermesc has no build for platform "${process.platform}"`);
-  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  // As in both native release builds, debug information goes into a source map.
+  execFileSync(
+    hermescPath,
+    ['-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecodePath, bundlePath],
+    {
+      stdio: 'inherit',
+    },
+  );
 }
 
 function buildReleaseBundle(platform: 'android' | 'ios'): void {
