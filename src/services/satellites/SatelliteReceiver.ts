@@ -1,0 +1,11 @@
+import type { ReceiverSignal } from '../../domain/satellites/mergeSignals';
+
+export interface SatelliteReceiver {
+  /** False on a platform that does not report its satellites. */
+  isSupported(): boolean;
+  /**
+   * Requires precise location permission, and reports only while a location watch keeps the
+   * receiver on. One watch can run at a time. Returns a function that stops it.
+   */
+  watchSignals(onSignals: (signals: ReceiverSignal[]) => void): () => void;
+}
