@@ -5,6 +5,7 @@ import { ServicesContext } from './src/hooks/useServices';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { AppearanceProvider } from './src/providers/AppearanceProvider';
 import { StoreProvider } from './src/providers/StoreProvider';
+import { AnchorAlarmOverlay } from './src/screens/tools/AnchorWatch/AnchorAlarmOverlay';
 import type { Services } from './src/services/Services';
 
 interface AppProps {
@@ -20,6 +21,10 @@ export function App({ services }: AppProps) {
             <AppearanceProvider>
               <ErrorBoundary>
                 <AppNavigation />
+              </ErrorBoundary>
+              {/* A separate boundary, so that a crashed screen cannot hide the alarm. */}
+              <ErrorBoundary>
+                <AnchorAlarmOverlay />
               </ErrorBoundary>
             </AppearanceProvider>
           </StoreProvider>

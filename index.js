@@ -4,7 +4,10 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createDeviceServices } from './src/services/createDeviceServices';
+import { registerNotificationHandlers } from './src/services/notifications/deviceNotificationEvents';
+import { openAppStore } from './src/store/openAppStore';
 
 const services = createDeviceServices();
 
+registerNotificationHandlers(() => openAppStore(services));
 AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -1,11 +1,15 @@
+import { createFakeAlarm } from '../../dev/standIns/fakeAlarm';
 import { createFakeLocation } from '../../dev/standIns/fakeLocation';
 import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
+import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
 import { createTestAudio } from './createTestAudio';
+import { createTestLifecycle } from './createTestLifecycle';
 
 /** Returns a phone with empty storage, set to English, in a build that has no server. */
 export function createTestServices(overrides = {}) {
   return {
+    alarm: createFakeAlarm(),
     audio: createTestAudio(),
     files: {
       shareText: jest.fn(async () => {}),
@@ -14,9 +18,11 @@ export function createTestServices(overrides = {}) {
     },
     haptics: { playFeedback: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
+    lifecycle: createTestLifecycle(),
     locale: { getLanguageCodes: () => ['en'] },
     location: createFakeLocation(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
     storage: createFakeStorage(),
     // The test renderer shows these as host elements with their props.

@@ -1,15 +1,19 @@
 import type { PreviewServices } from '../preview/createPreviewServices';
+import { AlarmControls } from './AlarmControls';
 import { ChallengeControls } from './ChallengeControls';
 import { ConnectionControls } from './ConnectionControls';
 import { LocationControls } from './LocationControls';
+import { NotificationControls } from './NotificationControls';
 import { StorageControls } from './StorageControls';
 
 export function PreviewControls({ services }: { services: PreviewServices }) {
   return (
     <>
+      <AlarmControls {...services} />
       <ChallengeControls {...services} />
       <ConnectionControls {...services} />
       <LocationControls {...services} />
+      <NotificationControls {...services} />
       <StorageControls {...services} />
     </>
   );

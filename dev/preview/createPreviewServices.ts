@@ -1,23 +1,29 @@
+import { deviceLifecycle } from '../../src/services/lifecycle/deviceLifecycle';
 import type { Services } from '../../src/services/Services';
+import { createBrowserAlarm } from '../standIns/browserAlarm';
 import { browserAudio } from '../standIns/browserAudio';
 import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
 import { browserFiles } from '../standIns/browserFiles';
 import { BrowserGradient } from '../standIns/BrowserGradient';
 import { createBrowserServerTransport } from '../standIns/browserServerTransport';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
+import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { createFakeStorage } from '../standIns/fakeStorage';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
   const network = createFakeNetwork();
   return {
+    alarm: createBrowserAlarm(),
     audio: browserAudio,
     files: browserFiles,
     haptics: { playFeedback() {} },
     keepAwake: { setEnabled() {} },
+    lifecycle: deviceLifecycle,
     locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.replace(/-.*/, '')) },
     location: createSimulatedLocation(),
     network,
+    notifications: createFakeNotifications(),
     server: createBrowserServerTransport(
       network,
       document.documentElement.dataset.serverUrl ?? null,

@@ -1,4 +1,6 @@
 import { aboutMessages } from './messages/about';
+import { anchorMessages } from './messages/anchor';
+import { anchorAlarmMessages } from './messages/anchorAlarm';
 import { backupMessages } from './messages/backup';
 import { booksMessages } from './messages/books';
 import { buoysMessages } from './messages/buoys';
@@ -17,6 +19,7 @@ import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
 import { mapMessages } from './messages/map';
 import { morseMessages } from './messages/morse';
+import { notificationsMessages } from './messages/notifications';
 import { planMessages } from './messages/plan';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
@@ -36,6 +39,8 @@ import { vhfMessages } from './messages/vhf';
 
 export const NAMESPACES = {
   about: aboutMessages,
+  anchorAlarm: anchorAlarmMessages,
+  anchor: anchorMessages,
   backup: backupMessages,
   books: booksMessages,
   buoys: buoysMessages,
@@ -54,6 +59,7 @@ export const NAMESPACES = {
   location: locationMessages,
   map: mapMessages,
   morse: morseMessages,
+  notifications: notificationsMessages,
   plan: planMessages,
   ports: portsMessages,
   quiz: quizMessages,

@@ -6,9 +6,11 @@ import { useLanguage } from '../i18n/useLanguage';
 import { StorageAlerts } from '../screens/shared/StorageAlerts';
 import { FirstLaunchScreen } from '../screens/welcome/FirstLaunch/FirstLaunchScreen';
 import { useTheme } from '../styles/theme';
+import { selectInitialNavigationState } from './selectInitialNavigationState';
 import { TabBar } from './TabBar';
 import { TABS, type TabParams } from './tabs';
 import { TabStack } from './TabStack';
+import { useRouteRequests } from './useRouteRequests';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -16,6 +18,8 @@ export function AppNavigation() {
   const { direction } = useLanguage();
   const { colors } = useTheme();
   const hasSeenWelcome = useAppSelector(state => state.settings.hasSeenWelcome);
+  const initialState = useAppSelector(selectInitialNavigationState);
+  const routeRequestProps = useRouteRequests();
   const navigationTheme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
     [colors],
@@ -24,7 +28,12 @@ export function AppNavigation() {
   return (
     <StorageAlerts>
       {hasSeenWelcome ? (
-        <NavigationContainer direction={direction} theme={navigationTheme}>
+        <NavigationContainer
+          direction={direction}
+          theme={navigationTheme}
+          initialState={initialState}
+          {...routeRequestProps}
+        >
           <Tabs.Navigator
             screenOptions={{ headerShown: false }}
             tabBar={props => <TabBar {...props} />}

@@ -6,6 +6,8 @@ import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { getItemAt } from '../domain/arrays';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsWatchArmed } from '../store/anchor/anchorSelectors';
 import { layout } from '../styles/layout';
 import { SPACING } from '../styles/metrics';
 import { createThemedStyles } from '../styles/theme';
@@ -14,7 +16,8 @@ import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'anchor']);
+  const isWatchArmed = useAppSelector(selectIsWatchArmed);
 
   const screens: ScreenTable = getItemAt(TABS, state.index).screens;
   const routeName = getFocusedRouteNameFromRoute(getItemAt(state.routes, state.index));
@@ -33,17 +36,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {TABS.map(({ name, icon }, index) => {
           const isSelected = index === state.index;
           const label = t(`tab.${name}`);
+          const hasActivity = name === 'ToolsTab' && isWatchArmed;
           return (
             <Touchable
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={hasActivity ? t('anchor:armedTab', { tab: label }) : label}
               aria-selected={isSelected}
               onPress={() => selectTab(index)}
               style={styles.tab}
             >
               <View style={[layout.centered, styles.circle, isSelected && styles.selectedCircle]}>
                 <Icon name={icon} size={22} color={isSelected ? 'onPrimary' : 'muted'} />
+                {hasActivity && <View style={styles.activityDot} />}
               </View>
               <AppText
                 variant="micro"
@@ -68,4 +73,15 @@ const useStyles = createThemedStyles(colors => ({
   tab: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: SPACING.sm },
   circle: { width: 38, height: 38, borderRadius: 19, backgroundColor: colors.card },
   selectedCircle: { backgroundColor: colors.primary },
+  activityDot: {
+    position: 'absolute',
+    top: -1,
+    end: -1,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.accent,
+  },
 }));

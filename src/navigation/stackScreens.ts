@@ -1,3 +1,4 @@
+import { anchorScreens } from './screenTables/anchorScreens';
 import { bookScreens } from './screenTables/bookScreens';
 import { celestialScreens } from './screenTables/celestialScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
@@ -28,6 +29,7 @@ export const quizTabScreens = {
 };
 
 export const toolsTabScreens = {
+  ...anchorScreens,
   ...celestialScreens,
   ...converterScreens,
   ...morseScreens,

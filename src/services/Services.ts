@@ -1,25 +1,31 @@
 import type { ComponentType } from 'react';
+import type { Alarm } from './alarm/Alarm';
 import type { AudioPlayer } from './audio/AudioPlayer';
 import type { DateTimePickerProps } from './dateTimePicker/DateTimePickerProps';
 import type { FileExchange } from './files/FileExchange';
 import type { GradientProps } from './gradient/GradientProps';
 import type { Haptics } from './haptics/Haptics';
 import type { KeepAwake } from './keepAwake/KeepAwake';
+import type { AppLifecycle } from './lifecycle/AppLifecycle';
 import type { Locale } from './locale/Locale';
 import type { LocationProvider } from './location/LocationProvider';
 import type { NetworkMonitor } from './network/NetworkMonitor';
+import type { Notifications } from './notifications/Notifications';
 import type { ServerTransport } from './server/ServerTransport';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** Everything that the app needs from the platform. An entry point hands it to `App`. */
 export interface Services {
+  alarm: Alarm;
   audio: AudioPlayer;
   files: FileExchange;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  lifecycle: AppLifecycle;
   locale: Locale;
   location: LocationProvider;
   network: NetworkMonitor;
+  notifications: Notifications;
   server: ServerTransport;
   storage: KeyValueStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;

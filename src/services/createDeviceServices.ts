@@ -1,25 +1,31 @@
+import { createDeviceAlarm } from './alarm/deviceAlarm';
 import { deviceAudio } from './audio/deviceAudio';
 import { DeviceDateTimePicker } from './dateTimePicker/DeviceDateTimePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { DeviceGradient } from './gradient/DeviceGradient';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceKeepAwake } from './keepAwake/deviceKeepAwake';
+import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { deviceLocale } from './locale/deviceLocale';
 import { createDeviceLocation } from './location/deviceLocation';
 import { createDeviceNetwork } from './network/deviceNetwork';
+import { deviceNotifications } from './notifications/deviceNotifications';
 import { deviceServerTransport } from './server/deviceServerTransport';
 import type { Services } from './Services';
 import { deviceStorage } from './storage/deviceStorage';
 
 export function createDeviceServices(): Services {
   return {
+    alarm: createDeviceAlarm(),
     audio: deviceAudio,
     files: deviceFiles,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
+    lifecycle: deviceLifecycle,
     locale: deviceLocale,
     location: createDeviceLocation(),
     network: createDeviceNetwork(),
+    notifications: deviceNotifications,
     server: deviceServerTransport,
     storage: deviceStorage,
     DateTimePicker: DeviceDateTimePicker,

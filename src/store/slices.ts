@@ -1,4 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { anchorSlice } from './anchor/anchorSlice';
+import { liveAnchorSlice } from './anchor/liveAnchorSlice';
 import { backupStatusSlice } from './backup/backupStatusSlice';
 import { readerSettingsSlice } from './books/readerSettingsSlice';
 import { readingProgressSlice } from './books/readingProgressSlice';
@@ -9,6 +11,7 @@ import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
+import { routeRequestSlice } from './navigation/routeRequestSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { activitySlice } from './progress/activitySlice';
@@ -26,6 +29,7 @@ import { favouritePortsSlice } from './tides/favouritePortsSlice';
 
 export const reduceSlices = combineSlices(
   activitySlice,
+  anchorSlice,
   attemptArchiveSlice,
   backupStatusSlice,
   bookmarksSlice,
@@ -33,6 +37,7 @@ export const reduceSlices = combineSlices(
   favouritePortsSlice,
   feedApiSlice,
   feedCacheSlice,
+  liveAnchorSlice,
   liveChallengeSlice,
   morseSettingsSlice,
   observationDraftSlice,
@@ -44,6 +49,7 @@ export const reduceSlices = combineSlices(
   readerSettingsSlice,
   readingProgressSlice,
   recentAttemptsSlice,
+  routeRequestSlice,
   savedChallengeSlice,
   settingsSlice,
   storageStatusSlice,

@@ -1,11 +1,15 @@
 import type { Services } from '../services/Services';
+import { startAnchorListeners } from './anchor/anchorListeners';
 import { startChallengeListeners } from './challenge/challengeListeners';
 import type { AppStore } from './createAppStore';
 import { startFeedListeners } from './feeds/feedListeners';
+import { startRouteRequestListeners } from './navigation/routeRequestListeners';
 
 const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
+  startAnchorListeners,
   startChallengeListeners,
   startFeedListeners,
+  startRouteRequestListeners,
 ];
 
 /** Starts the work that outlasts any screen. */

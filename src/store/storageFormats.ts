@@ -1,3 +1,4 @@
+import { anchorFormat } from './anchor/anchorSlice';
 import { readerSettingsFormat } from './books/readerSettingsSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
@@ -21,6 +22,7 @@ import { favouritePortsFormat } from './tides/favouritePortsSlice';
 /** The slices that are stored on the device. */
 export const STORAGE_FORMATS = [
   activityFormat,
+  anchorFormat,
   attemptArchiveFormat,
   bookmarksFormat,
   cardSchedulesFormat,

@@ -22,3 +22,9 @@ export function loadSound(uri: string, category: AudioCategory): Promise<Sound> 
     });
   });
 }
+
+/** Activates the iOS session in the foreground, before a sound has to start in the background. */
+export function activateAudioSession(): void {
+  Sound.setCategory('Playback', MIX_WITH_OTHERS);
+  Sound.setActive(true);
+}

@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   check,
   checkLocationAccuracy,
@@ -9,6 +9,7 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import { createFix } from '../../domain/location/fix';
+import { deviceLifecycle } from '../lifecycle/deviceLifecycle';
 import type { FixObserver, LocationPermission, LocationProvider } from './LocationProvider';
 
 /** The library's defaults are the network provider and one fix for each 100 m moved. */
@@ -58,12 +59,7 @@ export function createDeviceLocation(): LocationProvider {
       isAndroid ? queryAndroidPermission(checkMultiple) : queryIosPermission(check),
     requestPermission: () =>
       isAndroid ? queryAndroidPermission(requestMultiple) : queryIosPermission(request),
-    addPermissionListener(listener) {
-      const subscription = AppState.addEventListener('change', appState => {
-        if (appState === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
+    addPermissionListener: deviceLifecycle.addForegroundListener,
     watchFixes,
     openSettings: page =>
       isAndroid && page === 'location'

@@ -1,0 +1,41 @@
+import { defineMessages } from '../defineMessages';
+
+export const anchorAlarmMessages = defineMessages({
+  en: {
+    'dragging.title': 'Anchor dragging',
+    'dragging.message': 'The vessel has left the alarm circle. Check your position now.',
+    'dragging.hint': 'The watch stays armed, and sounds again after 2 minutes outside the circle.',
+    'positionLost.title': 'Position lost',
+    'positionLost.message':
+      'GPS gave no usable fix for a minute. Check your position by other means.',
+    'positionLost.hint': 'The watch stays armed, and sounds again after 2 minutes without a fix.',
+    'test.title': 'Alarm test',
+    'test.message': 'This is the real sound. Would it wake you where you sleep?',
+    'test.hint': 'Disconnect headphones and Bluetooth speakers, and keep the phone on charge.',
+    'service.title': 'Anchor watch is armed',
+    'service.message': 'Rubban will sound the alarm if the anchor drags.',
+    'stopped.title': 'Anchor watch has stopped',
+    'stopped.message': 'Your position is not being watched. Open Rubban to resume.',
+    silence: 'Silence alarm',
+    'channel.alarm': 'Anchor alarm',
+    'channel.status': 'Anchor watch status',
+  },
+  ar: {
+    'dragging.title': 'انجرار المخطاف',
+    'dragging.message': 'خرجت السفينة من دائرة الإنذار. تحقّق من موقعك الآن.',
+    'dragging.hint': 'تبقى المراقبة مفعّلة، ويعود الإنذار بعد دقيقتين خارج الدائرة.',
+    'positionLost.title': 'فُقد الموقع',
+    'positionLost.message': 'لم يعطِ GPS موقعًا صالحًا مدة دقيقة. تحقّق من موقعك بوسيلة أخرى.',
+    'positionLost.hint': 'تبقى المراقبة مفعّلة، ويعود الإنذار بعد دقيقتين دون موقع.',
+    'test.title': 'تجربة الإنذار',
+    'test.message': 'هذا هو صوت الإنذار الحقيقي. هل يوقظك في مكان نومك؟',
+    'test.hint': 'افصل سماعات الرأس ومكبّرات البلوتوث، وأبقِ الهاتف موصولًا بالشاحن.',
+    'service.title': 'مراقبة المخطاف مفعّلة',
+    'service.message': 'سيطلق ربّان الإنذار إذا انجرّ المخطاف.',
+    'stopped.title': 'توقفت مراقبة المخطاف',
+    'stopped.message': 'موقعك غير مراقَب الآن. افتح ربّان لاستئناف المراقبة.',
+    silence: 'إسكات الإنذار',
+    'channel.alarm': 'إنذار المخطاف',
+    'channel.status': 'حالة مراقبة المخطاف',
+  },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Icon } from '../../../components/common/Icon';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { AlarmKind } from '../../../store/anchor/anchorSelectors';
+import { silenceAlarm } from '../../../store/anchor/anchorSlice';
+import { layout } from '../../../styles/layout';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+import { AlarmPosition } from './AlarmPosition';
+import { FaultNotice } from './FaultNotice';
+
+const ICONS = {
+  dragging: 'anchor',
+  positionLost: 'crosshairs-question',
+  test: 'bell-ring',
+} as const;
+
+export function AlarmPage({ kind }: { kind: AlarmKind }) {
+  const styles = useStyles();
+  const { t } = useTranslation('anchorAlarm');
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const hasSoundFault = useAppSelector(state => state.liveAnchor.faults.sound);
+  return (
+    <View role="alert" style={[styles.page, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.statusBar, { height: insets.top + SPACING.sm }]} />
+      <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
+        <View style={[layout.centered, styles.disc]}>
+          <Icon name={ICONS[kind]} size={40} color="onPrimary" />
+        </View>
+        <AppText role="heading" variant="display" color="danger" isCentered isCompact>
+          {t(`${kind}.title`)}
+        </AppText>
+        <AppText isCentered>{t(`${kind}.message`)}</AppText>
+        {hasSoundFault && <FaultNotice fault="sound" />}
+        {kind !== 'test' && <AlarmPosition isStale={kind === 'positionLost'} />}
+      </ScrollView>
+      <View style={[layout.contentWidth, styles.footer]}>
+        <AppText variant="caption" isCentered isCompact>
+          {t(`${kind}.hint`)}
+        </AppText>
+        <Button
+          variant="danger"
+          icon="bell-off"
+          label={t('silence')}
+          onPress={() => dispatch(silenceAlarm())}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.dangerTint },
+  statusBar: { backgroundColor: colors.danger },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
+  disc: {
+    alignSelf: 'center',
+    width: 72,
+    height: 72,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.danger,
+  },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  button: { minHeight: 68 },
+}));

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/common/Notice';
+import type { WatchFault } from '../../../store/anchor/liveAnchorSlice';
+
+export function FaultNotice({ fault }: { fault: WatchFault }) {
+  const { t } = useTranslation('anchor');
+  return <Notice tone="danger" title={t(`${fault}.title`)} message={t(`${fault}.message`)} />;
+}

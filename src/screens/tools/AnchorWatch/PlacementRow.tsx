@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
+import { ListRow } from '../../../components/common/ListRow';
+import { QuantityField } from '../../../components/fields/QuantityField';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { MAX_BRIDGE_TO_BOW_M, MAX_CABLE_M } from '../../../domain/anchor/alarmRadius';
+import type { AnchorPlacement } from '../../../domain/anchor/anchorWatch';
+import { formatBearing } from '../../../domain/text/formatNumbers';
+import { useQuantityInput } from './useQuantityInput';
+
+interface PlacementRowProps {
+  /** Null for an anchor at the current fix. */
+  placement: AnchorPlacement | null;
+  onChange(placement: AnchorPlacement | null): void;
+}
+
+/** A row whose sheet offsets the anchor from the phone by heading and distance. */
+export function PlacementRow({ placement, onChange }: PlacementRowProps) {
+  const { t } = useTranslation(['anchor', 'units']);
+  const [isOpen, setIsOpen] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const heading = useQuantityInput({ min: 0, max: 360 });
+  const distance = useQuantityInput({ min: 0, max: MAX_CABLE_M + MAX_BRIDGE_TO_BOW_M });
+
+  function applyPlacement(nextPlacement: AnchorPlacement | null) {
+    setIsOpen(false);
+    onChange(nextPlacement);
+  }
+
+  function submitForm() {
+    setIsSubmitted(true);
+    if (heading.quantity === null || distance.quantity === null) return;
+    applyPlacement({ headingDeg: heading.quantity, distanceM: distance.quantity });
+  }
+
+  const summary = placement
+    ? t('offset.summary', {
+        distance: placement.distanceM,
+        bearing: formatBearing(placement.headingDeg),
+      })
+    : t('offset.none');
+  return (
+    <>
+      <ListRow
+        leading={<Badge icon="anchor" />}
+        title={t('position')}
+        subtitle={summary}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        isVisible={isOpen}
+        title={t('position')}
+        onClose={() => setIsOpen(false)}
+        footer={<Button label={t('offset.apply')} onPress={submitForm} />}
+      >
+        <AppText color="muted">{t('offset.message')}</AppText>
+        <QuantityField
+          label={t('offset.heading')}
+          unit="°"
+          isSubmitted={isSubmitted}
+          {...heading.fieldProps}
+        />
+        <QuantityField
+          label={t('distance')}
+          unit={t('units:symbol.m')}
+          hint={t('offset.distanceHint')}
+          isSubmitted={isSubmitted}
+          {...distance.fieldProps}
+        />
+        {placement && (
+          <Button variant="text" label={t('offset.clear')} onPress={() => applyPlacement(null)} />
+        )}
+      </BottomSheet>
+    </>
+  );
+}

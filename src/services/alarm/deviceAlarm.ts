@@ -1,0 +1,88 @@
+import { fromByteArray } from 'base64-js';
+import { Vibration } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import type Sound from 'react-native-sound';
+import { renderAlarmWav } from '../../domain/anchor/renderAlarmWav';
+import { SECOND_MS } from '../../domain/time';
+import { nativeAlarmControl } from '../../native/NativeAlarmControlAndroid';
+import { applyTimeout } from '../applyTimeout';
+import { activateAudioSession, loadSound } from '../audio/deviceAudioSession';
+import type { Alarm } from './Alarm';
+
+const SOUND_TIMEOUT_MS = 5 * SECOND_MS;
+const VIBRATION_PATTERN_MS = [0, 700, 300];
+const LOOP_FOREVER = -1;
+
+/** The library implements this method but omits it from its type declarations. */
+type SoundWithVolume = Sound & { getSystemVolume(callback: (volume: number) => void): void };
+
+/** `Sound.isPlaying` is only a cached flag, which iOS sets even if playback fails to start. */
+function queryIsPlaying(sound: Sound): Promise<boolean> {
+  if (!sound.isLoaded()) return Promise.resolve(false);
+  return new Promise(resolve => sound.getCurrentTime((_seconds, isPlaying) => resolve(isPlaying)));
+}
+
+/** The file is written only if it does not load, so that a full disk cannot truncate a good one. */
+async function loadAlarmSound(): Promise<Sound> {
+  // The system can purge the cache directory while the watch is armed.
+  const filePath = `${Dirs.DocumentDir}/alarm-v1.wav`;
+  const loadFile = () => loadSound(encodeURI(`file://${filePath}`), 'Alarm');
+  const sound = await loadFile().catch(async () => {
+    await FileSystem.writeFile(filePath, fromByteArray(renderAlarmWav()), 'base64');
+    return loadFile();
+  });
+  return sound.setNumberOfLoops(LOOP_FOREVER);
+}
+
+export function createDeviceAlarm(): Alarm {
+  let soundPromise: Promise<Sound> | undefined;
+  let isSounding = false;
+
+  function releaseSound(): void {
+    // A failed load has no player to release.
+    soundPromise?.then(sound => sound.release()).catch(() => undefined);
+    soundPromise = undefined;
+  }
+
+  /** A player does not recover from an error, so the call after a failure loads a new one. */
+  async function runWithSound<Result>(operation: (sound: Sound) => Promise<Result>) {
+    const usedPromise = (soundPromise ??= loadAlarmSound());
+    try {
+      return await applyTimeout(usedPromise.then(operation), SOUND_TIMEOUT_MS);
+    } catch (error) {
+      if (soundPromise === usedPromise) releaseSound();
+      throw error;
+    }
+  }
+
+  async function ensurePlaying(sound: Sound): Promise<void> {
+    if ((await queryIsPlaying(sound)) || !isSounding) return;
+    sound.play();
+    if (!(await queryIsPlaying(sound)) && isSounding) throw new Error('Alarm playback failed');
+  }
+
+  function readVolume(sound: Sound): Promise<number> {
+    if (nativeAlarmControl) return nativeAlarmControl.getAlarmVolume();
+    return new Promise(resolve => (sound as SoundWithVolume).getSystemVolume(resolve));
+  }
+
+  return {
+    setArmed(isArmed) {
+      nativeAlarmControl?.setWakeLockHeld(isArmed);
+      if (isArmed) activateAudioSession();
+    },
+    checkVolume: () => runWithSound(readVolume),
+    ensureSounding() {
+      isSounding = true;
+      // Android cancels a vibration when the screen turns off. iOS ignores a repeated call.
+      Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+      return runWithSound(ensurePlaying);
+    },
+    stopSounding() {
+      isSounding = false;
+      Vibration.cancel();
+      // On iOS the library would restart a merely stopped player at the end of a phone call.
+      releaseSound();
+    },
+  };
+}

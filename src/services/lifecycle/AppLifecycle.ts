@@ -1,0 +1,6 @@
+export interface AppLifecycle {
+  /** False also when the system has launched the app only to handle a notification. */
+  isInForeground(): boolean;
+  /** Reports each entry into the foreground. Returns a function that removes the listener. */
+  addForegroundListener(listener: () => void): () => void;
+}

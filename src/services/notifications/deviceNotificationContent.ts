@@ -1,0 +1,59 @@
+import notifee, {
+  AndroidCategory,
+  AndroidImportance,
+  AndroidVisibility,
+  type AndroidChannel,
+  type Notification,
+} from '@notifee/react-native';
+import type { AppNotification, NotificationChannel } from './Notifications';
+
+interface ChannelOptions extends Pick<Notification, 'android' | 'ios'> {
+  /** Android fixes a channel's behaviour at its creation, so a change needs a new id. */
+  channel: Omit<AndroidChannel, 'name'>;
+}
+
+export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
+  alarm: {
+    channel: { id: 'alarm-v1', importance: AndroidImportance.HIGH, sound: 'default' },
+    android: { category: AndroidCategory.ALARM, loopSound: true, lightUpScreen: true },
+    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
+  },
+  status: {
+    channel: { id: 'status-v1', importance: AndroidImportance.LOW, vibration: false },
+    android: { ongoing: true, autoCancel: false },
+  },
+  forecast: {
+    channel: { id: 'forecast-v1', importance: AndroidImportance.DEFAULT, sound: 'default' },
+    ios: { sound: 'default' },
+  },
+};
+
+const ACTION_ID = 'action';
+
+/** Registers the Android channel and the iOS category of a notification, and converts it. */
+export async function prepareNotification(notification: AppNotification): Promise<Notification> {
+  const { id, title, body, routeName, channelName, actionLabel } = notification;
+  const { channel, android, ios } = CHANNEL_OPTIONS[notification.channel];
+  await notifee.createChannel({ ...channel, name: channelName });
+  if (actionLabel) {
+    // This replaces all categories, which is sufficient while only the alarm has an action.
+    const actions = [{ id: ACTION_ID, title: actionLabel }];
+    await notifee.setNotificationCategories([{ id, actions }]);
+  }
+  return {
+    id,
+    title,
+    body,
+    data: { routeName },
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      visibility: AndroidVisibility.PUBLIC,
+      // Only this id makes a press open the app.
+      pressAction: { id: 'default' },
+      ...(actionLabel && { actions: [{ title: actionLabel, pressAction: { id: ACTION_ID } }] }),
+      ...android,
+    },
+    ios: { ...(actionLabel && { categoryId: id }), ...ios },
+  };
+}

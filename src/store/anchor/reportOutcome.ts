@@ -1,0 +1,12 @@
+import type { AppThunk } from '../createAppStore';
+import { setFault, type WatchFault } from './liveAnchorSlice';
+
+/** Sets `fault` if `operation` rejects, and clears it if `operation` resolves. */
+export function reportOutcome(fault: WatchFault, operation: Promise<unknown>): AppThunk {
+  return dispatch => {
+    operation.then(
+      () => dispatch(setFault({ fault, isPresent: false })),
+      () => dispatch(setFault({ fault, isPresent: true })),
+    );
+  };
+}
