@@ -25,7 +25,7 @@ export function ShapesPicture() {
   return (
     <SignalScene {...SCENE_PROPS}>
       <Path d="M96 56V4M76 4H108M96 12L130 54" stroke={PAINT_COLORS.steel} fill="none" />
-      <Path d="M34 57V42H39V37H56V42H60V57Z" fill={PAINT_COLORS.white} />
+      <Path d="M34 57V42H39V37H56V42H60V57Z" fill={PAINT_COLORS.steel} />
       <Path d="M24 56H116L120 53H138L128 66H28ZM42 40H56V43H42Z" fill={PAINT_COLORS.hull} />
       <HoistGroup forms={['ball', 'diamond', 'ball']} top={{ x: 80, y: 5 }} diameter={8} />
     </SignalScene>

@@ -5,7 +5,11 @@ import { MINUTE_MS } from '../time';
 import type { ExamFormat } from './examFormat';
 import { OPTION_COUNT, type QuestionSummary } from './question';
 import { PRACTICE_QUESTION_COUNT, TIMED_QUESTION_MS, type Quiz, type QuizConfig } from './quiz';
-import { selectExamQuestions, selectWeakAreaQuestions } from './selectQuestions';
+import {
+  selectExamQuestions,
+  selectPracticeQuestions,
+  selectWeakAreaQuestions,
+} from './selectQuestions';
 
 export interface QuizContext {
   bank: readonly QuestionSummary[];
@@ -18,7 +22,7 @@ export interface QuizContext {
 function selectQuestions(config: QuizConfig, context: QuizContext): QuestionSummary[] {
   const { bank, random } = context;
   const samplePractice = (candidates: readonly QuestionSummary[]) =>
-    sampleItems(candidates, PRACTICE_QUESTION_COUNT, random);
+    selectPracticeQuestions(candidates, context.stats, random);
 
   switch (config.mode) {
     case 'category':
@@ -26,7 +30,7 @@ function selectQuestions(config: QuizConfig, context: QuizContext): QuestionSumm
     case 'rule':
       return samplePractice(bank.filter(question => question.ruleId === config.ruleId));
     case 'timed':
-      return samplePractice(bank);
+      return sampleItems(bank, PRACTICE_QUESTION_COUNT, random);
     case 'weak':
       return selectWeakAreaQuestions(bank, context.stats, context.nowMs, random);
     case 'exam':

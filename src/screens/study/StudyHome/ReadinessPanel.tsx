@@ -67,7 +67,8 @@ export function ReadinessPanel({ nowMs, examDayCount }: ReadinessPanelProps) {
         </ProgressRing>
         <View style={layout.fill}>
           <AppText variant="subheading" color="onHeader" isCompact>
-            {t('readiness')} <Icon name="information-outline" size={15} color="onHeaderMuted" />
+            {t('readiness')}&nbsp;
+            <Icon name="information-outline" size={15} color="onHeaderMuted" />
           </AppText>
           <AppText variant="caption" color="onHeaderMuted" isCompact>
             {t('knownCount', { knownCount, questionCount })}
