@@ -15,6 +15,7 @@ import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
 import { flashcardsMessages } from './messages/flashcards';
 import { instructorMessages } from './messages/instructor';
+import { jammingMessages } from './messages/jamming';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
 import { mapMessages } from './messages/map';
@@ -36,6 +37,7 @@ import { tideSourcesMessages } from './messages/tideSources';
 import { toolsMessages } from './messages/tools';
 import { unitsMessages } from './messages/units';
 import { vhfMessages } from './messages/vhf';
+import { windMessages } from './messages/wind';
 
 export const NAMESPACES = {
   about: aboutMessages,
@@ -55,6 +57,7 @@ export const NAMESPACES = {
   flags: flagsMessages,
   flashcards: flashcardsMessages,
   instructor: instructorMessages,
+  jamming: jammingMessages,
   lights: lightsMessages,
   location: locationMessages,
   map: mapMessages,
@@ -76,4 +79,5 @@ export const NAMESPACES = {
   tools: toolsMessages,
   units: unitsMessages,
   vhf: vhfMessages,
+  wind: windMessages,
 };

@@ -5,6 +5,7 @@ import type {
   SkPathBuilder,
   SkPicture,
 } from '@shopify/react-native-skia';
+import type { Point } from '../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../domain/map/viewport';
 import { PAINT_STYLE_STROKE, STROKE_JOIN_ROUND, type SkiaApi } from './skia';
 
@@ -41,6 +42,10 @@ export function buildPath(skia: SkiaApi, addContours: (builder: SkPathBuilder) =
   const path = builder.detach();
   builder.dispose();
   return path;
+}
+
+export function buildPolygonPath(skia: SkiaApi, polygons: Point[][]): SkPath {
+  return buildPath(skia, builder => polygons.forEach(points => builder.addPoly(points, true)));
 }
 
 export function recordPicture(

@@ -4,6 +4,7 @@ import { celestialScreens } from './screenTables/celestialScreens';
 import { challengeScreens } from './screenTables/challengeScreens';
 import { converterScreens } from './screenTables/converterScreens';
 import { flashcardScreens } from './screenTables/flashcardScreens';
+import { jammingScreens } from './screenTables/jammingScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
@@ -12,6 +13,7 @@ import { ruleScreens } from './screenTables/ruleScreens';
 import { soundScreens } from './screenTables/soundScreens';
 import { tideScreens } from './screenTables/tideScreens';
 import { vhfScreens } from './screenTables/vhfScreens';
+import { windScreens } from './screenTables/windScreens';
 
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
 export const linkedScreens = {
@@ -32,7 +34,9 @@ export const toolsTabScreens = {
   ...anchorScreens,
   ...celestialScreens,
   ...converterScreens,
+  ...jammingScreens,
   ...morseScreens,
   ...tideScreens,
   ...vhfScreens,
+  ...windScreens,
 };

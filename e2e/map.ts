@@ -1,0 +1,19 @@
+import { getShownText, openApp, openTab, pressButton } from './app';
+
+export async function openWindMap(page) {
+  await openApp(page);
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Wind map');
+  await getShownText(page, /Force \d/).waitFor();
+  await page.locator('canvas').waitFor();
+}
+
+/** Returns a function that sends a touch event with a finger at each `[x, y]` of `points`. */
+export async function createTouchSender(page) {
+  const session = await page.context().newCDPSession(page);
+  return (type, points) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
+    });
+}

@@ -1,0 +1,56 @@
+import { getShownText, openApp, openTab, pressButton } from '../app';
+import { test } from '../fixtures';
+import { createTouchSender, openWindMap } from '../map';
+import { captureScreen } from './captureScreen';
+
+const TRAIL_GROWTH_MS = 2000;
+const GESTURE_STEP_COUNT = 12;
+const STEPS_PER_FRAME = 3;
+
+test.use({ hasTouch: true });
+
+async function captureGesture(page, name, getPoints) {
+  const sendTouch = await createTouchSender(page);
+  await sendTouch('touchStart', getPoints(0));
+  for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
+    await sendTouch('touchMove', getPoints(step / GESTURE_STEP_COUNT));
+    if (step % STEPS_PER_FRAME !== 0) continue;
+    await page.screenshot({ path: `screenshots/gestures/${name}-${step / STEPS_PER_FRAME}.png` });
+  }
+  await sendTouch('touchEnd', []);
+  await page.waitForTimeout(TRAIL_GROWTH_MS);
+  await page.screenshot({ path: `screenshots/gestures/${name}-end.png` });
+}
+
+test('wind map', async ({ page }) => {
+  await openWindMap(page);
+  await page.waitForTimeout(TRAIL_GROWTH_MS);
+  await captureScreen(page, 'wind-particles');
+  await page.touchscreen.tap(110, 280);
+  await pressButton(page, 'Show wind barbs');
+  await captureScreen(page, 'wind-barbs');
+  await page.evaluate(() => window.preview.services.location.setPermission('blocked'));
+  await pressButton(page, 'My position');
+  await captureScreen(page, 'wind-location-blocked');
+});
+
+test('wind map through a pan and a pinch', async ({ page }) => {
+  await openWindMap(page);
+  await page.waitForTimeout(TRAIL_GROWTH_MS);
+  await captureGesture(page, 'pan', progress => [[100 + 130 * progress, 250 + 90 * progress]]);
+  const getFingers = radius => [
+    [170 - radius, 360],
+    [170 + radius, 360],
+  ];
+  await captureGesture(page, 'zoom-in', progress => getFingers(40 + 110 * progress));
+  await captureGesture(page, 'zoom-out', progress => getFingers(150 * 0.06 ** progress));
+});
+
+test('wind map without a connection', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => window.preview.services.network.setConnected(false));
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Wind map');
+  await getShownText(page, 'Needs connection').waitFor();
+  await captureScreen(page, 'wind-offline');
+});

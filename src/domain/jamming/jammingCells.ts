@@ -1,0 +1,41 @@
+import type { JammingCell, JammingLevel } from '../../../protocol/feeds/jamming';
+import type { Position } from '../geodesy/position';
+import { isInsideRings } from '../map/isInsideRings';
+import {
+  computeBounds,
+  projectPolyline,
+  projectPosition,
+  unwrapX,
+  type Point,
+} from '../map/mercator';
+
+/** In drawing order. */
+export const JAMMING_LEVELS: JammingLevel[] = ['unobserved', 'low', 'medium', 'high'];
+
+/** In Mercator units. */
+export interface ProjectedCell extends JammingCell {
+  center: Point;
+  /** The boundary, relative to `center`. */
+  offsets: Point[];
+}
+
+export function projectJammingCells(cells: readonly JammingCell[]): ProjectedCell[] {
+  return cells.map(cell => {
+    const points = projectPolyline(cell.boundary);
+    const { left, top, right, bottom } = computeBounds(points);
+    const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
+    const offsets = points.map(({ x, y }) => ({ x: x - center.x, y: y - center.y }));
+    return { ...cell, center, offsets };
+  });
+}
+
+/** A position in no cell is unobserved. */
+export function findJammingCell(
+  cells: readonly ProjectedCell[],
+  position: Position,
+): ProjectedCell | undefined {
+  const { x, y } = projectPosition(position);
+  return cells.find(({ center, offsets }) =>
+    isInsideRings({ x: unwrapX(x, center.x) - center.x, y: y - center.y }, [offsets]),
+  );
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import type { ProjectedCell } from '../../domain/jamming/jammingCells';
+import { JAMMING_COLORS } from '../../styles/jammingColors';
+import { useTheme } from '../../styles/theme';
+import { useMapContext } from '../MapContext';
+import { MapLayer } from '../MapLayer';
+import { drawPathScene } from '../pathScene';
+import { createJammingScene } from './jammingScene';
+
+export function JammingLayer({ cells }: { cells: readonly ProjectedCell[] }) {
+  const { skia } = useMapContext();
+  const colors = JAMMING_COLORS[useTheme().name];
+  const scene = useMemo(() => createJammingScene(skia, cells, colors), [cells, colors, skia]);
+  return <MapLayer scene={scene} drawScene={drawPathScene} />;
+}

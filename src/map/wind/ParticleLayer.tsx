@@ -1,0 +1,61 @@
+import type { SkPaint } from '@shopify/react-native-skia';
+import { useCallback, useEffect, useMemo } from 'react';
+import {
+  useDerivedValue,
+  useFrameCallback,
+  useSharedValue,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
+import type { WindRaster } from '../../domain/wind/windRaster';
+import { createStrokePaint, type MapFrame } from '../drawing';
+import { useMapContext } from '../MapContext';
+import { MapLayer } from '../MapLayer';
+import { advanceTrails, createTrails, drawTrails, type Trails } from './trails';
+
+interface ParticleScene {
+  sharedTrails: SharedValue<Trails | null>;
+  paint: SkPaint;
+}
+
+function drawParticleScene(frame: MapFrame, { sharedTrails, paint }: ParticleScene): void {
+  'worklet';
+  const trails = sharedTrails.get();
+  if (trails) drawTrails(frame, trails, paint);
+}
+
+interface ParticleLayerProps {
+  raster: WindRaster;
+  isRunning: boolean;
+}
+
+/** Animates on the UI thread. The JavaScript thread only supplies each new `raster`. */
+export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
+  const { skia, palette, viewport } = useMapContext();
+  const sharedRaster = useDerivedValue(() => raster);
+  const sharedTrails = useSharedValue<Trails | null>(null);
+
+  const advanceFrame = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const trails = sharedTrails.get() ?? createTrails();
+      advanceTrails(trails, {
+        skia,
+        raster: sharedRaster.get(),
+        viewport: viewport.get(),
+        frameMs: timeSincePreviousFrame ?? 0,
+        random: Math.random,
+      });
+      sharedTrails.set({ ...trails });
+    },
+    [sharedRaster, sharedTrails, skia, viewport],
+  );
+  const frameCallback = useFrameCallback(advanceFrame, false);
+  useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
+
+  const scene = useMemo(
+    () => ({ sharedTrails, paint: createStrokePaint(skia, palette.label, 0) }),
+    [palette, sharedTrails, skia],
+  );
+  return <MapLayer scene={scene} drawScene={drawParticleScene} />;
+}

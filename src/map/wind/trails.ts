@@ -1,0 +1,108 @@
+import type { SkPaint, SkPath } from '@shopify/react-native-skia';
+import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
+import type { RandomSource } from '../../domain/random';
+import { adaptParticleCount, MAX_PARTICLE_COUNT } from '../../domain/wind/particleCount';
+import { advanceParticles, createParticles, type Particles } from '../../domain/wind/particles';
+import type { WindRaster } from '../../domain/wind/windRaster';
+import { applyViewportTransform, buildPath, drawHairlines, type MapFrame } from '../drawing';
+import type { SkiaApi } from '../skia';
+
+/** A 20 kn wind moves a particle 40 pixels a second at every zoom. */
+const PIXELS_PER_KN_MS = 0.002;
+const SEGMENT_MS = 100;
+const TRAIL_MS = 1200;
+const MAX_OPACITY = 0.8;
+
+/** One short segment of every particle's trail, in the screen coordinates of `viewport`. */
+interface SegmentBatch {
+  path: SkPath;
+  viewport: Viewport;
+  startMs: number;
+  endMs: number;
+}
+
+/** Created and mutated on the UI runtime only. */
+export interface Trails {
+  particles: Particles;
+  count: number;
+  timeMs: number;
+  /** Oldest first. A frame rebuilds only the last. */
+  batches: SegmentBatch[];
+}
+
+interface TrailStep {
+  skia: SkiaApi;
+  raster: WindRaster;
+  viewport: Viewport;
+  frameMs: number;
+  random: RandomSource;
+}
+
+export function createTrails(): Trails {
+  'worklet';
+  return {
+    particles: createParticles(MAX_PARTICLE_COUNT),
+    count: MAX_PARTICLE_COUNT,
+    timeMs: 0,
+    batches: [],
+  };
+}
+
+function buildSegmentPath(skia: SkiaApi, { particles, count }: Trails, viewport: Viewport): SkPath {
+  'worklet';
+  const { xs, ys, startXs, startYs } = particles;
+  const { left, top } = getViewportBounds(viewport, 0);
+  const scale = 1 / viewport.resolution;
+  return buildPath(skia, builder => {
+    for (let index = 0; index < count; index++) {
+      const x = xs[index] ?? NaN;
+      if (Number.isNaN(x)) continue;
+      const startX = startXs[index] ?? NaN;
+      builder.moveTo((startX - left) * scale, ((startYs[index] ?? NaN) - top) * scale);
+      builder.lineTo((x - left) * scale, ((ys[index] ?? NaN) - top) * scale);
+    }
+  });
+}
+
+/** Removes the last batch if it can still be extended, and returns the start of the next one. */
+function openBatch({ particles, batches, timeMs }: Trails): number {
+  'worklet';
+  const lastBatch = batches[batches.length - 1];
+  if (lastBatch && timeMs - lastBatch.startMs < SEGMENT_MS) {
+    batches.pop()?.path.dispose();
+    return lastBatch.startMs;
+  }
+  particles.startXs.set(particles.xs);
+  particles.startYs.set(particles.ys);
+  return timeMs;
+}
+
+export function advanceTrails(
+  trails: Trails,
+  { skia, raster, viewport, frameMs, random }: TrailStep,
+): void {
+  'worklet';
+  const startMs = openBatch(trails);
+  const stepMs = Math.min(frameMs, SEGMENT_MS);
+  trails.timeMs += stepMs;
+  trails.count = adaptParticleCount(trails.count, frameMs, viewport);
+
+  const { particles, batches, count, timeMs } = trails;
+  const distancePerKn = stepMs * PIXELS_PER_KN_MS * viewport.resolution;
+  const visibleBounds = getViewportBounds(viewport, 0);
+  advanceParticles(particles, raster, { count, timeMs, distancePerKn, visibleBounds }, random);
+
+  const path = buildSegmentPath(skia, trails, viewport);
+  batches.push({ path, viewport: { ...viewport }, startMs, endMs: timeMs });
+  while (batches[0] && timeMs - batches[0].endMs >= TRAIL_MS) batches.shift()?.path.dispose();
+}
+
+export function drawTrails(frame: MapFrame, { batches, timeMs }: Trails, paint: SkPaint): void {
+  'worklet';
+  for (const { path, viewport, endMs } of batches) {
+    paint.setAlphaf(MAX_OPACITY * (1 - (timeMs - endMs) / TRAIL_MS) ** 2);
+    frame.canvas.save();
+    drawHairlines(frame, path, paint, applyViewportTransform(frame, viewport));
+    frame.canvas.restore();
+  }
+}

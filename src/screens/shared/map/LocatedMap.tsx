@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Position } from '../../../domain/geodesy/position';
+import { MapButton, MapControls } from '../../../map/MapControls';
+import { MapPanel } from '../../../map/MapPanel';
+import { MarkerLayer } from '../../../map/MarkerLayer';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
+import { LocationNotice } from '../position/LocationNotice';
+import { AppMap, type AppMapProps } from './AppMap';
+import type { LocatedCamera } from './useLocatedCamera';
+
+interface LocatedMapProps
+  extends LocatedCamera, Pick<AppMapProps, 'description' | 'palettes' | 'underlay' | 'children'> {
+  /** The tapped position. Null means the ship's own. */
+  selection: Position | null;
+  onSelect(selection: Position | null): void;
+  /** Further `MapButton`s. */
+  buttons: ReactNode;
+  panel: ReactNode;
+}
+
+/** A map that fills a screen, with the ship's position, a selection, controls and a readout. */
+export function LocatedMap({
+  own,
+  camera,
+  selection,
+  onSelect,
+  buttons,
+  panel,
+  children,
+  ...mapProps
+}: LocatedMapProps) {
+  const { t } = useTranslation('map');
+  const [isNoticeRequested, setIsNoticeRequested] = useState(false);
+
+  function showOwnPosition() {
+    setIsNoticeRequested(!own.location.fix && !isNoticeRequested);
+    if (!own.position) return;
+    onSelect(null);
+    camera.centerOn(own.position);
+  }
+
+  function selectPosition(position: Position) {
+    setIsNoticeRequested(false);
+    onSelect(position);
+  }
+
+  return (
+    <>
+      <AppMap camera={camera} onPressPosition={selectPosition} {...mapProps}>
+        {children}
+        {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
+        {selection && <MarkerLayer kind="selection" position={selection} />}
+      </AppMap>
+      <MapControls camera={camera}>
+        <MapButton
+          icon={own.location.fix ? 'crosshairs-gps' : 'crosshairs-question'}
+          label={t('myPosition')}
+          onPress={showOwnPosition}
+        />
+        {buttons}
+      </MapControls>
+      <MapPanel>{panel}</MapPanel>
+      {isNoticeRequested && (
+        <View style={styles.notice}>
+          <LocationNotice status={own.location.status} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    top: SPACING.md,
+    start: SPACING.md,
+    end: MIN_TOUCH_SIZE + 2 * SPACING.md,
+  },
+});

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import type { Position } from '../../../domain/geodesy/position';
+import { useOwnPosition } from '../../../hooks/usePosition';
+import { useMapCamera } from '../../../map/useMapCamera';
+
+const INITIAL_RADIUS_DEG = 4.5;
+/** The usual height of `MapPanel`. */
+const PANEL_INSET = 190;
+
+export type LocatedCamera = ReturnType<typeof useLocatedCamera>;
+
+/** Returns the ship's position, and a camera that opens on the area around its first value. */
+export function useLocatedCamera() {
+  const own = useOwnPosition();
+  const [initialArea, setInitialArea] = useState<Position[]>([]);
+  if (own.position && initialArea.length === 0) {
+    const { lat, lon } = own.position;
+    setInitialArea([
+      { lat, lon: lon - INITIAL_RADIUS_DEG },
+      { lat, lon: lon + INITIAL_RADIUS_DEG },
+    ]);
+  }
+  return { own, camera: useMapCamera(initialArea, PANEL_INSET) };
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { JAMMING_LEVELS } from '../../../domain/jamming/jammingCells';
+import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
+import { layout } from '../../../styles/layout';
+
+interface ExplanationSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function ExplanationSheet(sheetProps: ExplanationSheetProps) {
+  const { t } = useTranslation('jamming');
+  return (
+    <BottomSheet title={t('explanation')} {...sheetProps}>
+      <AppText>{t('method')}</AppText>
+      <Notice tone="warning" title={t('limits.title')} message={t('limits.message')} />
+      <Notice icon="radar" title={t('advice.title')} message={t('advice.message')} />
+      <Card>
+        {JAMMING_LEVELS.map(level => (
+          <View key={level} style={layout.row}>
+            <LevelSwatch level={level} size={32} />
+            <View style={layout.fill}>
+              <AppText variant="label">{t(`level.${level}`)}</AppText>
+              <AppText variant="caption" color="muted">
+                {t(`definition.${level}`)}
+              </AppText>
+            </View>
+          </View>
+        ))}
+        <AppText variant="caption" color="muted">
+          {t('discount')}
+        </AppText>
+      </Card>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { JAMMING_LEVELS } from '../../../domain/jamming/jammingCells';
+import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+
+export function JammingLegend() {
+  const { t } = useTranslation('jamming');
+  const styles = useStyles();
+  return (
+    <View style={[layout.wrappedRow, styles.legend]}>
+      {JAMMING_LEVELS.map(level => (
+        <View key={level} style={styles.entry}>
+          <LevelSwatch level={level} size={20} />
+          <AppText variant="micro" weight="semibold" isCompact>
+            {t(`level.${level}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  legend: {
+    justifyContent: 'space-between',
+    marginVertical: SPACING.xs,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

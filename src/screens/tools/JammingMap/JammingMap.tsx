@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Pill } from '../../../components/common/Pill';
+import type { Position } from '../../../domain/geodesy/position';
+import { projectJammingCells } from '../../../domain/jamming/jammingCells';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { JammingLayer } from '../../../map/jamming/JammingLayer';
+import { MapButton } from '../../../map/MapControls';
+import type { ReceivedJammingMap } from '../../../store/feeds/fetchFeeds';
+import { LocatedMap } from '../../shared/map/LocatedMap';
+import { SourceRow } from '../../shared/map/SourceRow';
+import { useLocatedCamera } from '../../shared/map/useLocatedCamera';
+import { ExplanationSheet } from './ExplanationSheet';
+import { JammingLegend } from './JammingLegend';
+import { JammingReadout } from './JammingReadout';
+
+export function JammingMap({ data }: { data: ReceivedJammingMap }) {
+  const { t } = useTranslation('jamming');
+  const { language } = useLanguage();
+  const { own, camera } = useLocatedCamera();
+  const [selection, setSelection] = useState<Position | null>(null);
+  const [isExplanationVisible, setIsExplanationVisible] = useState(false);
+  const cells = useMemo(() => projectJammingCells(data.cells), [data.cells]);
+  const start = formatDate(data.windowStartMs, 'weekdayTime', language);
+  const end = formatDate(data.windowEndMs, 'weekdayTime', language);
+
+  return (
+    <>
+      <LocatedMap
+        own={own}
+        camera={camera}
+        description={t('description')}
+        selection={selection}
+        onSelect={setSelection}
+        buttons={
+          <MapButton
+            icon="information-outline"
+            label={t('explanation')}
+            onPress={() => setIsExplanationVisible(true)}
+          />
+        }
+        panel={
+          <>
+            <JammingReadout cells={cells} position={selection ?? own.position} />
+            {cells.length === 0 && <Pill tone="warning" icon="airplane-off" label={t('empty')} />}
+            <JammingLegend />
+            <AppText variant="caption" isCompact>
+              {t('caution')}
+            </AppText>
+            <SourceRow attribution={data.attribution}>
+              <AppText variant="caption" color="muted" isCompact>
+                {t('window', { start, end })}
+              </AppText>
+            </SourceRow>
+          </>
+        }
+      >
+        <JammingLayer cells={cells} />
+      </LocatedMap>
+      <ExplanationSheet
+        isVisible={isExplanationVisible}
+        onClose={() => setIsExplanationVisible(false)}
+      />
+    </>
+  );
+}

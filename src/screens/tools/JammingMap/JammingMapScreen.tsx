@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/common/Screen';
+import { useJammingMap } from '../../../hooks/feeds/useJammingMap';
+import { FeedStatus } from '../../shared/feeds/FeedStatus';
+import { JammingMap } from './JammingMap';
+
+export function JammingMapScreen() {
+  const { t } = useTranslation('jamming');
+  const jamming = useJammingMap();
+  // Interference changes quickly, so reports that failed to refresh are not shown.
+  const data = jamming.error ? undefined : jamming.data;
+  return (
+    <Screen title={t('title')} subtitle={t('subtitle')} isScrollable={!data}>
+      {data ? <JammingMap data={data} /> : <FeedStatus feed={jamming} subject="jamming" />}
+    </Screen>
+  );
+}
