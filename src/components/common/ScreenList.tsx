@@ -1,9 +1,10 @@
+import type { Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 
 /** A virtualized list with a screen's padding, for use in `<Screen isScrollable={false}>`. */
-export function ScreenList<Item>(props: FlatListProps<Item>) {
+export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
