@@ -199,3 +199,9 @@ test('the host’s settings and lobby commands reach the server', async () => {
     { type: 'remove', nick: 'Salem' },
   ]);
 });
+
+test('a figure with an unknown record id is replaced by a notice', async () => {
+  const question = { ...QUESTION_EVENT.question, figure: { kind: 'shape', shapeId: 'newer' } };
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, { ...QUESTION_EVENT, question });
+  expect(screen.getByText('Picture or sound not available')).toBeOnTheScreen();
+});
