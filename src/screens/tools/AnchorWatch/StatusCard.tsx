@@ -69,7 +69,9 @@ export function StatusCard({ status, anchor, fix }: StatusCardProps) {
         <AppText aria-live="polite" variant="subheading" color={foreground} isCompact>
           {t(`status.${status}`)}
         </AppText>
-        <AppText variant="caption">{describeFix()}</AppText>
+        <AppText variant="caption" isCompact>
+          {describeFix()}
+        </AppText>
       </View>
       {fix && status !== 'weak' && <AnchorReading anchor={anchor} fix={fix} />}
     </Card>
