@@ -2,6 +2,7 @@ import { createFakeAlarm } from '../../dev/standIns/fakeAlarm';
 import { createFakeLocation } from '../../dev/standIns/fakeLocation';
 import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
+import { createFakeSatellites } from '../../dev/standIns/fakeSatellites';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
 import { createTestAudio } from './createTestAudio';
 import { createTestLifecycle } from './createTestLifecycle';
@@ -23,6 +24,7 @@ export function createTestServices(overrides = {}) {
     location: createFakeLocation(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    satellites: createFakeSatellites(),
     server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
     storage: createFakeStorage(),
     // The test renderer shows these as host elements with their props.

@@ -8,6 +8,7 @@ import { BrowserGradient } from '../standIns/BrowserGradient';
 import { createBrowserServerTransport } from '../standIns/browserServerTransport';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
+import { createFakeSatellites } from '../standIns/fakeSatellites';
 import { createFakeStorage } from '../standIns/fakeStorage';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
@@ -24,6 +25,7 @@ export function createPreviewServices() {
     location: createSimulatedLocation(),
     network,
     notifications: createFakeNotifications(),
+    satellites: createFakeSatellites(),
     server: createBrowserServerTransport(
       network,
       document.documentElement.dataset.serverUrl ?? null,

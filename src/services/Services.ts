@@ -11,6 +11,7 @@ import type { Locale } from './locale/Locale';
 import type { LocationProvider } from './location/LocationProvider';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Notifications } from './notifications/Notifications';
+import type { SatelliteReceiver } from './satellites/SatelliteReceiver';
 import type { ServerTransport } from './server/ServerTransport';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -26,6 +27,7 @@ export interface Services {
   location: LocationProvider;
   network: NetworkMonitor;
   notifications: Notifications;
+  satellites: SatelliteReceiver;
   server: ServerTransport;
   storage: KeyValueStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;

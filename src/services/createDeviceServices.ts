@@ -10,6 +10,7 @@ import { deviceLocale } from './locale/deviceLocale';
 import { createDeviceLocation } from './location/deviceLocation';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceNotifications } from './notifications/deviceNotifications';
+import { deviceSatellites } from './satellites/deviceSatellites';
 import { deviceServerTransport } from './server/deviceServerTransport';
 import type { Services } from './Services';
 import { deviceStorage } from './storage/deviceStorage';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     location: createDeviceLocation(),
     network: createDeviceNetwork(),
     notifications: deviceNotifications,
+    satellites: deviceSatellites,
     server: deviceServerTransport,
     storage: deviceStorage,
     DateTimePicker: DeviceDateTimePicker,

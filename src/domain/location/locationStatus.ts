@@ -1,4 +1,5 @@
 import type { Fix } from './fix';
+import type { PositionJump } from './positionJump';
 
 export type LocationStatus =
   /** The permission has not been read yet. */
@@ -21,6 +22,8 @@ export interface LocationSnapshot {
   fix: Fix | null;
   /** The latest fix of this run, of any age. */
   lastFix: Fix | null;
+  /** The latest impossible jump between two fixes of this run, of any age. */
+  lastJump?: PositionJump;
 }
 
 /** Tells whether no fix can arrive until the user changes a permission or a setting. */

@@ -1,5 +1,6 @@
 import type { Fix } from '../../domain/location/fix';
 import type { LocationSnapshot, LocationStatus } from '../../domain/location/locationStatus';
+import { detectPositionJump } from '../../domain/location/positionJump';
 import type { LocationPermission, LocationProvider } from './LocationProvider';
 import { startFixWatch } from './startFixWatch';
 
@@ -74,7 +75,7 @@ class LocationTracker {
   private startWatch(): void {
     if (this.stopFixWatch || this.subscribers.size === 0) return;
     this.stopFixWatch = startFixWatch(this.provider, {
-      onFix: fix => this.publishSnapshot({ status: 'tracking', fix, lastFix: fix }),
+      onFix: fix => this.publishFix(fix),
       onFixLost: status => this.publishStatus(status),
     });
     this.publishStatus('searching');
@@ -84,6 +85,11 @@ class LocationTracker {
     this.stopFixWatch?.();
     this.stopFixWatch = undefined;
     this.publishStatus(status);
+  }
+
+  private publishFix(fix: Fix): void {
+    const lastJump = detectPositionJump(this.snapshot.lastFix, fix) ?? this.snapshot.lastJump;
+    this.publishSnapshot({ status: 'tracking', fix, lastFix: fix, lastJump });
   }
 
   private publishStatus(status: LocationStatus): void {
