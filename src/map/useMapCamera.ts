@@ -12,8 +12,6 @@ import {
   type Viewport,
 } from '../domain/map/viewport';
 
-/** Layers prepare this many pixels around `coarseViewport`, which lags behind the camera. */
-export const PRELOAD_MARGIN = 144;
 export const ZOOM_STEP = 2;
 export const TRANSITION_MS = 300;
 const COARSE_STEP = 48;

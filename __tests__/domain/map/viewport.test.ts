@@ -41,11 +41,11 @@ test('zooming keeps the content under the fingers in position', () => {
 });
 
 test('panning stops at the top of the world', () => {
-  expect(getViewportBounds(panViewport(GULF, { x: 0, y: 1e6 }), 0).top).toBeCloseTo(0, 9);
+  expect(getViewportBounds(panViewport(GULF, { x: 0, y: 1e6 })).top).toBeCloseTo(0, 9);
 });
 
 test('zooming out stops when the world fills the view', () => {
-  const bounds = getViewportBounds(zoomViewport(GULF, 1e-6, { x: 0, y: 0 }), 0);
+  const bounds = getViewportBounds(zoomViewport(GULF, 1e-6, { x: 0, y: 0 }));
   expect(bounds).toMatchObject({ top: expect.closeTo(0, 9), bottom: expect.closeTo(1, 9) });
 });
 

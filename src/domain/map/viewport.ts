@@ -18,6 +18,7 @@ const MIN_RESOLUTION = 2 ** -20;
 /** Shows some coast around a single position. */
 const MIN_FIT_RESOLUTION = 2 ** -18;
 const FIT_PADDING = 36;
+const PRELOAD_MARGIN = 144;
 
 /** Limits the zoom, so that the world is never smaller than the view. */
 function constrainResolution(resolution: number, { width, height }: Size): number {
@@ -84,13 +85,19 @@ export function fromScreenPoint(viewport: Viewport, screenPoint: Point): Point {
   };
 }
 
-/** Returns the area in view, extended by `margin` pixels on each side. */
-export function getViewportBounds(viewport: Viewport, margin: number): Bounds {
+export function getViewportBounds(viewport: Viewport): Bounds {
   'worklet';
   const { x, y, width, height, resolution } = viewport;
-  const halfWidth = (width / 2 + margin) * resolution;
-  const halfHeight = (height / 2 + margin) * resolution;
+  const halfWidth = (width / 2) * resolution;
+  const halfHeight = (height / 2) * resolution;
   return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
+}
+
+/** Returns the area that a layer prepares, so that a gesture does not reveal its edge. */
+export function getPreloadBounds(viewport: Viewport): Bounds {
+  const width = viewport.width + 2 * PRELOAD_MARGIN;
+  const height = viewport.height + 2 * PRELOAD_MARGIN;
+  return getViewportBounds({ ...viewport, width, height });
 }
 
 /** Returns the scale at the view's centre. On a Mercator map, cos(latitude) = sech(northing). */

@@ -8,7 +8,7 @@ const SLOW_FRAME_MS = 24;
 const DECREASE_FACTOR = 0.97;
 const INCREASE_STEP = 2;
 
-export function getFullParticleCount({ width, height }: Size): number {
+function getFullParticleCount({ width, height }: Size): number {
   'worklet';
   return Math.min(MAX_PARTICLE_COUNT, Math.round((width * height) / PIXELS_PER_PARTICLE));
 }

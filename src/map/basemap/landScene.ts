@@ -58,7 +58,7 @@ export function createLandScene(skia: SkiaApi, tiles: Tile[], palette: MapPalett
 export function drawLandScene(frame: MapFrame, scene: ReturnType<typeof createLandScene>): void {
   'worklet';
   const { canvas, viewport } = frame;
-  const { left, top } = getViewportBounds(viewport, 0);
+  const { left, top } = getViewportBounds(viewport);
   for (const { zoom, column, row, land, coast } of scene.tiles) {
     const side = 1 / (2 ** zoom * viewport.resolution);
     const x = column * side - left / viewport.resolution;

@@ -8,8 +8,11 @@ import { drawPathScene } from '../pathScene';
 import { createJammingScene } from './jammingScene';
 
 export function JammingLayer({ cells }: { cells: readonly ProjectedCell[] }) {
-  const { skia } = useMapContext();
+  const { skia, coarseViewport } = useMapContext();
   const colors = JAMMING_COLORS[useTheme().name];
-  const scene = useMemo(() => createJammingScene(skia, cells, colors), [cells, colors, skia]);
+  const scene = useMemo(
+    () => createJammingScene(skia, cells, coarseViewport, colors),
+    [cells, coarseViewport, colors, skia],
+  );
   return <MapLayer scene={scene} drawScene={drawPathScene} />;
 }

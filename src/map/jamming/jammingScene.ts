@@ -1,5 +1,6 @@
 import { JAMMING_LEVELS, type ProjectedCell } from '../../domain/jamming/jammingCells';
-import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
+import { computeBounds, unwrapX } from '../../domain/map/mercator';
+import { getPreloadBounds, toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { JammingColors } from '../../styles/jammingColors';
 import { buildPolygonPath, createFillPaint, createStrokePaint } from '../drawing';
 import type { PathScene } from '../pathScene';
@@ -7,19 +8,27 @@ import type { SkiaApi } from '../skia';
 import { LEVEL_STYLES } from './levelStyles';
 
 const OUTLINE_OPACITY = 0.55;
-/** Any scale would do: the paths are built once, and their outlines are hairlines. */
-const PATH_RESOLUTION = 2 ** -14;
 
 export function createJammingScene(
   skia: SkiaApi,
   cells: readonly ProjectedCell[],
+  viewport: Viewport,
   colors: JammingColors,
 ): PathScene {
-  const origin = cells[0]?.center ?? { x: 0, y: 0 };
-  const viewport: Viewport = { ...origin, resolution: PATH_RESOLUTION, width: 0, height: 0 };
+  const { left, top, right, bottom } = getPreloadBounds(viewport);
+  const nearbyCells = cells.filter(({ center, offsets }) => {
+    const x = unwrapX(center.x, viewport.x);
+    const extent = computeBounds(offsets);
+    return (
+      x + extent.right > left &&
+      x + extent.left < right &&
+      center.y + extent.bottom > top &&
+      center.y + extent.top < bottom
+    );
+  });
 
   function buildCellPath(levelCells: ProjectedCell[], cellScale: number) {
-    const scale = cellScale / PATH_RESOLUTION;
+    const scale = cellScale / viewport.resolution;
     const polygons = levelCells.map(cell => {
       const center = toScreenPoint(viewport, cell.center);
       return cell.offsets.map(({ x, y }) => ({ x: center.x + x * scale, y: center.y + y * scale }));
@@ -29,7 +38,7 @@ export function createJammingScene(
 
   const shapes = JAMMING_LEVELS.flatMap(level => {
     const { fillOpacity, coreScale } = LEVEL_STYLES[level];
-    const levelCells = cells.filter(cell => cell.level === level);
+    const levelCells = nearbyCells.filter(cell => cell.level === level);
     const path = buildCellPath(levelCells, 1);
     const fillPaint = createFillPaint(skia, colors[level]);
     fillPaint.setAlphaf(fillOpacity);

@@ -66,7 +66,7 @@ export function drawSpeedScene(
   scene: ReturnType<typeof createSpeedScene>,
 ): void {
   'worklet';
-  const { left, top } = getViewportBounds(viewport, 0);
+  const { left, top } = getViewportBounds(viewport);
   const { resolution } = viewport;
   canvas.translate((scene.left - left) / resolution, (scene.top - top) / resolution);
   canvas.scale(scene.cellSize / resolution, scene.cellSize / resolution);

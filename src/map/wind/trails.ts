@@ -7,11 +7,12 @@ import type { WindRaster } from '../../domain/wind/windRaster';
 import { applyViewportTransform, buildPath, drawHairlines, type MapFrame } from '../drawing';
 import type { SkiaApi } from '../skia';
 
-/** A 20 kn wind moves a particle 40 pixels a second at every zoom. */
-const PIXELS_PER_KN_MS = 0.002;
+/** A 20 kn wind moves a particle 50 pixels a second at every zoom. */
+const PIXELS_PER_KN_MS = 0.0025;
 const SEGMENT_MS = 100;
-const TRAIL_MS = 1200;
-const MAX_OPACITY = 0.8;
+const TRAIL_MS = 1400;
+const MAX_OPACITY = 0.7;
+const FADE_EXPONENT = 1.6;
 
 /** One short segment of every particle's trail, in the screen coordinates of `viewport`. */
 interface SegmentBatch {
@@ -51,7 +52,7 @@ export function createTrails(): Trails {
 function buildSegmentPath(skia: SkiaApi, { particles, count }: Trails, viewport: Viewport): SkPath {
   'worklet';
   const { xs, ys, startXs, startYs } = particles;
-  const { left, top } = getViewportBounds(viewport, 0);
+  const { left, top } = getViewportBounds(viewport);
   const scale = 1 / viewport.resolution;
   return buildPath(skia, builder => {
     for (let index = 0; index < count; index++) {
@@ -89,7 +90,7 @@ export function advanceTrails(
 
   const { particles, batches, count, timeMs } = trails;
   const distancePerKn = stepMs * PIXELS_PER_KN_MS * viewport.resolution;
-  const visibleBounds = getViewportBounds(viewport, 0);
+  const visibleBounds = getViewportBounds(viewport);
   advanceParticles(particles, raster, { count, timeMs, distancePerKn, visibleBounds }, random);
 
   const path = buildSegmentPath(skia, trails, viewport);
@@ -100,7 +101,7 @@ export function advanceTrails(
 export function drawTrails(frame: MapFrame, { batches, timeMs }: Trails, paint: SkPaint): void {
   'worklet';
   for (const { path, viewport, endMs } of batches) {
-    paint.setAlphaf(MAX_OPACITY * (1 - (timeMs - endMs) / TRAIL_MS) ** 2);
+    paint.setAlphaf(MAX_OPACITY * (1 - (timeMs - endMs) / TRAIL_MS) ** FADE_EXPONENT);
     frame.canvas.save();
     drawHairlines(frame, path, paint, applyViewportTransform(frame, viewport));
     frame.canvas.restore();

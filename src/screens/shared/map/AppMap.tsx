@@ -5,6 +5,8 @@ import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { MapView, type MapViewProps } from '../../../map/MapView';
 
+const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
+
 export type AppMapProps = Omit<MapViewProps, 'basemap' | 'labels' | 'distanceUnit'>;
 
 /** The map with the bundled coastline, the ports' names and the user's distance unit. */
@@ -15,7 +17,11 @@ export function AppMap(mapProps: AppMapProps) {
     () =>
       portCatalog
         .listAll()
-        .map(port => ({ lat: port.lat, lon: port.lon, text: getText(port, 'name') })),
+        .map(port => ({
+          lat: port.lat,
+          lon: port.lon,
+          text: getText(port, 'name').replace(ALTERNATIVE_NAME_PATTERN, ''),
+        })),
     [getText],
   );
   const distanceUnit = { symbol, lengthNm: convertToBase(1) };

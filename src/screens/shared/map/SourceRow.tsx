@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Attribution } from '../../../../protocol/feeds/envelope';
-import { SPACING } from '../../../styles/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { AttributionLink } from '../feeds/AttributionLink';
 
 interface SourceRowProps {
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    paddingBottom: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
   },
   item: { maxWidth: '100%' },
 });

@@ -2,13 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import type { Position } from '../../../domain/geodesy/position';
-import { getViewportBounds } from '../../../domain/map/viewport';
+import { getPreloadBounds } from '../../../domain/map/viewport';
 import { createWindField } from '../../../domain/wind/windField';
 import { createWindRaster } from '../../../domain/wind/windRaster';
 import type { WindGrids } from '../../../hooks/feeds/useWindGrids';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { MapButton } from '../../../map/MapControls';
-import { PRELOAD_MARGIN } from '../../../map/useMapCamera';
 import { BarbLayer } from '../../../map/wind/BarbLayer';
 import { ParticleLayer } from '../../../map/wind/ParticleLayer';
 import { SpeedLayer } from '../../../map/wind/SpeedLayer';
@@ -35,8 +34,7 @@ export function WindMap({ data }: { data: WindGrids }) {
 
   const field = useMemo(() => createWindField(data.grids, timeMs), [data.grids, timeMs]);
   const raster = useMemo(
-    () =>
-      coarseViewport && createWindRaster(field, getViewportBounds(coarseViewport, PRELOAD_MARGIN)),
+    () => coarseViewport && createWindRaster(field, getPreloadBounds(coarseViewport)),
     [coarseViewport, field],
   );
   const hasBarbs = isMotionReduced || prefersBarbs;

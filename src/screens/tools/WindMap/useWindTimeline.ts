@@ -10,7 +10,7 @@ const PLAYBACK_INTERVAL_MS = 300;
 
 export type WindTimelineState = ReturnType<typeof useWindTimeline>;
 
-/** `timeMs` is the forecast hour nearest to the present, until the user selects another. */
+/** `timeMs` is the current hour, or the last one of an expired forecast, until the user selects another. */
 export function useWindTimeline(grids: readonly WindGrid[]) {
   const isActive = useIsScreenActive();
   const timeline = computeWindTimeline(grids, useNowMs(MINUTE_MS));

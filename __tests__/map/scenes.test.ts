@@ -1,0 +1,140 @@
+import { readFileSync } from 'node:fs';
+import { latLngToCell } from 'h3-js';
+import { buildJammingCells } from '../../server/feeds/jamming/buildJammingCells';
+import { basemap } from '../../src/catalog/basemap';
+import { findJammingCell, projectJammingCells } from '../../src/domain/jamming/jammingCells';
+import { computeBounds, unprojectPoint } from '../../src/domain/map/mercator';
+import { selectTiles } from '../../src/domain/map/selectTiles';
+import { getPreloadBounds, panViewport, zoomViewport } from '../../src/domain/map/viewport';
+import { createWindField } from '../../src/domain/wind/windField';
+import { createWindRaster } from '../../src/domain/wind/windRaster';
+import { createLabelScene, drawLabelScene } from '../../src/map/basemap/labelScene';
+import { createLandScene, drawLandScene } from '../../src/map/basemap/landScene';
+import { createStrokePaint } from '../../src/map/drawing';
+import { createJammingScene } from '../../src/map/jamming/jammingScene';
+import { drawPathScene } from '../../src/map/pathScene';
+import { createBarbScene } from '../../src/map/wind/barbScene';
+import { createColorTable, createSpeedScene, drawSpeedScene } from '../../src/map/wind/speedScene';
+import { advanceTrails, createTrails, drawTrails } from '../../src/map/wind/trails';
+import { JAMMING_COLORS } from '../../src/styles/jammingColors';
+import { MAP_PALETTES } from '../../src/styles/mapColors';
+import { FONT_FAMILIES } from '../../src/styles/typography';
+import { WIND_COLOR_SCALES } from '../../src/styles/windColors';
+import { copyToUiRuntime, createViewport, loadSkiaApi, renderScene } from '../support/skia';
+import { createWindGrid, GULF_GEOMETRY } from '../support/wind';
+
+const TRANSPARENT = '#00000000';
+const GULF_CENTER = { lat: 26, lon: 54 };
+const gulfViewport = createViewport(GULF_CENTER, 2 ** -13);
+const palette = MAP_PALETTES.light;
+let skia;
+
+beforeAll(async () => {
+  skia = await loadSkiaApi();
+});
+
+function createRaster(getWind) {
+  const field = createWindField([createWindGrid(GULF_GEOMETRY, getWind)], 0);
+  return createWindRaster(field, getPreloadBounds(gulfViewport));
+}
+
+describe('land', () => {
+  function renderLand(viewport, zoom, landPalette = palette) {
+    const tiles = selectTiles(basemap, getPreloadBounds(viewport), zoom);
+    return renderScene(skia, viewport, drawLandScene, createLandScene(skia, tiles, landPalette));
+  }
+
+  test.each([3, 5, 7])('level %d fills Qatar and leaves the Gulf clear', zoom => {
+    const { getColorAt } = renderLand(gulfViewport, zoom);
+    expect([{ lat: 25.3, lon: 51.2 }, GULF_CENTER].map(getColorAt)).toEqual([
+      `${palette.land}FF`,
+      TRANSPARENT,
+    ]);
+  });
+
+  test('a translucent fill has no seam between tiles or at the 180th meridian', () => {
+    const viewport = createViewport({ lat: 67, lon: 179.7 }, 1.3 * 2 ** -16);
+    const pixels = renderLand(viewport, 5, { ...palette, land: '#00000080' }).listPaintedPixels();
+    expect(pixels.filter(({ alpha }) => alpha === 0x80).length).toBe(240 * 240);
+  });
+});
+
+test('a label with no room on either side is omitted', () => {
+  const fonts = skia.TypefaceFontProvider.Make();
+  const data = skia.Data.fromBytes(readFileSync(`generated/fonts/${FONT_FAMILIES.semibold}.ttf`));
+  fonts.registerFont(skia.Typeface.MakeFreeTypeFaceFromData(data), FONT_FAMILIES.semibold);
+  function renderLabels(texts) {
+    const labels = texts.map(text => ({ ...GULF_CENTER, text }));
+    const scene = createLabelScene(skia, labels, { fonts, fontSize: 12, palette });
+    return renderScene(skia, gulfViewport, drawLabelScene, scene).listPaintedPixels();
+  }
+  const expectedPixels = renderLabels(['مسقط']);
+  expect(computeBounds(expectedPixels).right).toBeGreaterThan(145);
+  expect(renderLabels(['مسقط', 'Sohar'])).toEqual(expectedPixels);
+});
+
+test('the speed field has the scale’s colours, and none where the wind is unknown', () => {
+  const raster = createRaster(({ lat, lon }) => (lon > 56 ? [NaN, NaN] : [lat > 26 ? 30 : 10, 0]));
+  const scene = createSpeedScene(skia, raster, createColorTable(skia, WIND_COLOR_SCALES.light));
+  const { getColorAt } = renderScene(skia, gulfViewport, drawSpeedScene, scene);
+  const positions = [
+    { lat: 28, lon: 52 },
+    { lat: 24, lon: 52 },
+    { lat: 26, lon: 58 },
+  ];
+  expect(positions.map(getColorAt)).toEqual(['#E2822BFF', '#1490AAFF', TRANSPARENT]);
+});
+
+test('barbs are drawn only where the wind is known', () => {
+  const raster = createRaster(({ lon }) => (lon > 53 ? [NaN, NaN] : [0, -20]));
+  const scene = createBarbScene(skia, raster, gulfViewport, '#FFFFFF');
+  const pixels = renderScene(skia, gulfViewport, drawPathScene, scene).listPaintedPixels();
+  expect(new Set(pixels.map(({ x }) => x < 120))).toEqual(new Set([true]));
+});
+
+describe('trails', () => {
+  /** Starts every particle at the centre of the Gulf view, and runs for one second. */
+  function renderTrails(wind, viewport) {
+    const trails = copyToUiRuntime(createTrails)();
+    const step = {
+      skia,
+      raster: createRaster(() => wind),
+      viewport: gulfViewport,
+      frameMs: 20,
+      random: () => 0.5,
+    };
+    const advanceFrame = copyToUiRuntime(advanceTrails);
+    for (let frameIndex = 0; frameIndex <= 50; frameIndex++) advanceFrame(trails, step);
+    const paint = createStrokePaint(skia, '#FFFFFF', 0);
+    return renderScene(skia, viewport, drawTrails, trails, paint).listPaintedPixels();
+  }
+
+  test.each([
+    ['run down the screen in a north wind', gulfViewport, 120, 120, 170],
+    ['follow a pan', panViewport(gulfViewport, { x: 40, y: -30 }), 160, 90, 140],
+    ['follow a pinch', zoomViewport(gulfViewport, 2, { x: 140, y: 140 }), 100, 100, 200],
+  ])('%s', (_name, viewport, expectedX, expectedTop, expectedBottom) => {
+    const { left, right, top, bottom } = computeBounds(renderTrails([0, -20], viewport));
+    const errors = [
+      left - expectedX,
+      right - expectedX,
+      top - expectedTop,
+      bottom - expectedBottom,
+    ];
+    expect(Math.max(...errors.map(Math.abs))).toBeLessThanOrEqual(1);
+  });
+
+  test('are absent where the wind is unknown', () => {
+    expect(renderTrails([NaN, NaN], gulfViewport)).toEqual([]);
+  });
+});
+
+test('a jamming cell on the 180th meridian is found and drawn in its level’s colour', () => {
+  const counts = new Map([[latLngToCell(0, 180, 4), { aircraftCount: 10, degradedCount: 5 }]]);
+  const cells = projectJammingCells(buildJammingCells(counts));
+  const { center } = findJammingCell(cells, { lat: 0, lon: -180 });
+  const viewport = createViewport({ lat: 0, lon: -179.9 }, 2 ** -16);
+  const scene = createJammingScene(skia, cells, viewport, JAMMING_COLORS.light);
+  const { getColorAt } = renderScene(skia, viewport, drawPathScene, scene);
+  expect(getColorAt(unprojectPoint(center))).toBe(`${JAMMING_COLORS.light.high}FF`);
+});
