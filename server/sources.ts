@@ -1,5 +1,8 @@
 import type { Question } from '../src/domain/quiz/question';
+import { systemClock } from './clock';
+import { createConfiguredFeeds } from './feeds/createConfiguredFeeds';
 import type { FeedSources } from './feeds/FeedSources';
+import type { FailureLogger } from './feeds/upstream/UpstreamContext';
 import { createConfiguredModel } from './instructor/createConfiguredModel';
 import type { InstructorModel } from './instructor/InstructorModel';
 import type { Settings } from './settings';
@@ -12,10 +15,13 @@ export interface Sources {
   feeds: FeedSources;
 }
 
-export function createProductionSources(settings: Settings): Sources {
+export function createProductionSources(
+  settings: Settings,
+  logFeedFailure: FailureLogger,
+): Sources {
   return {
     questions: require('../generated/questions.json'),
     instructorModel: createConfiguredModel(settings),
-    feeds: { vessels: null, weather: null, wind: null, jamming: null, orbitalElements: null },
+    feeds: createConfiguredFeeds(settings, systemClock, logFeedFailure),
   };
 }

@@ -12,8 +12,19 @@ test.each([
   ['HOST', 'http://localhost'],
   ['TRUSTED_PROXIES', '127.0.0.1, true'],
   ['MAX_CHALLENGES', '0'],
+  ['AIS_TCP_ADDRESS', 'localhost'],
+  ['AIS_TCP_ADDRESS', 'localhost:70000'],
+  ['WEATHER_MARINE_URL', 'localhost:8080'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => parseSettings({ [name]: value })).toThrow(`variable ${name}:`);
+});
+
+test.each([
+  ['localhost:5631', 'localhost'],
+  ['tcp://127.0.0.1:5631', '127.0.0.1'],
+  ['[::1]:5631', '::1'],
+])('AIS_TCP_ADDRESS=%s is a host and a port', (address, host) => {
+  expect(parseSettings({ AIS_TCP_ADDRESS: address }).AIS_TCP_ADDRESS).toEqual({ host, port: 5631 });
 });
 
 test('.env.example holds the defaults', () => {

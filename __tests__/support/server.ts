@@ -49,3 +49,13 @@ export async function startTestServer({ environment, sources, clock = createTest
   const baseUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   return { server, baseUrl, clock, connectClient: options => connectClient(baseUrl, options) };
 }
+
+/** Sends a string as it is, and any other `request` as JSON. */
+export async function postFeedRequest(baseUrl, feed, request) {
+  const response = await fetch(baseUrl + feed.path, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: typeof request === 'string' ? request : JSON.stringify(request),
+  });
+  return { status: response.status, body: await response.json() };
+}

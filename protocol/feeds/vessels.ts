@@ -17,7 +17,7 @@ export type VesselReport = z.infer<typeof vesselReportSchema>;
 export const vesselSnapshotSchema = z.object({
   /** False if the feed is connected but delivers nothing from anywhere. */
   isReceiving: z.boolean(),
-  /** The requested tiles in which the feed has recently heard a station. */
+  /** The requested tiles in which the feed has recently heard a vessel. */
   coveredTiles: z.array(tileSchema),
   vessels: z.array(vesselReportSchema),
 });

@@ -1,6 +1,32 @@
 import { z } from 'zod';
 
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http or https URL' });
+const creditSchema = z.string().trim();
+
+const TCP_ADDRESS_ERROR = 'expected host:port';
+
+const tcpAddressSchema = z
+  .string()
+  .transform(text => `tcp://${text.trim().replace(/^tcp:\/\//, '')}`)
+  .pipe(z.url({ error: TCP_ADDRESS_ERROR }))
+  .transform(text => new URL(text))
+  .transform(url => ({ host: url.hostname.replace(/[[\]]/g, ''), port: Number(url.port) }))
+  .refine(address => address.port > 0, { error: TCP_ADDRESS_ERROR });
+
 export const feedSettingsShape = {
   // A radar polls 6 times a minute, so this serves several classes behind one address.
   MAX_FEED_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
+  CACHE_DIRECTORY: z.string().default('.cache'),
+  WEATHER_FORECAST_URL: httpUrlSchema.default('https://api.open-meteo.com'),
+  WEATHER_MARINE_URL: httpUrlSchema.default('https://marine-api.open-meteo.com'),
+  WEATHER_QUOTA_FACTOR: z.coerce.number().min(1).default(1),
+  AIS_TCP_ADDRESS: tcpAddressSchema.optional(),
+  AIS_CREDIT: creditSchema.default('AIS'),
+  AIS_CREDIT_URL: httpUrlSchema.optional(),
+  ADSB_URL: httpUrlSchema.optional(),
+  ADSB_CREDIT: creditSchema.default('ADS-B'),
+  ADSB_CREDIT_URL: httpUrlSchema.optional(),
+  ORBITAL_ELEMENTS_URL: httpUrlSchema.optional(),
 };
+
+export type FeedSettings = z.infer<z.ZodObject<typeof feedSettingsShape>>;

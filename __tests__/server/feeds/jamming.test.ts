@@ -1,0 +1,137 @@
+import { jammingMapSchema } from '../../../protocol/feeds/jamming';
+import { parseIntegrityReport } from '../../../server/feeds/jamming/aircraftReports';
+import { createRange } from '../../../src/domain/arrays';
+import { computeDistanceNm } from '../../../src/domain/geodesy/greatCircle';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { startTestFeeds, waitUntil } from '../../support/upstream';
+
+const HORMUZ = { lat: 26.5, lon: 56.2 };
+const AIRCRAFT = {
+  hex: '896001',
+  type: 'adsb_icao',
+  version: 2,
+  alt_baro: 35_000,
+  nic: 7,
+  nac_p: 8,
+  seen_pos: 1,
+  ...HORMUZ,
+};
+const NO_POSITION = { lat: undefined, lon: undefined, nic: undefined };
+const LOST_FIX = { gpsOkBefore: 1_799_395_000, gpsOkLat: HORMUZ.lat, gpsOkLon: HORMUZ.lon };
+
+describe('an aircraft', () => {
+  test.each([
+    ['at both thresholds', {}, false],
+    ['without nac_p', { nac_p: undefined }, false],
+    ['whose low nic comes from multilateration', { nic: 0, mlat: ['lat', 'lon', 'nic'] }, false],
+    ['with a low nic', { nic: 6 }, true],
+    ['with a low nac_p', { nac_p: 7 }, true],
+    ['that has lost its position', { ...NO_POSITION, ...LOST_FIX }, true],
+    ['with a false position after losing its fix', { lat: 10, ...LOST_FIX }, true],
+    [
+      'with only a last position',
+      { ...NO_POSITION, nac_p: 0, lastPosition: { ...HORMUZ, seen_pos: 200 } },
+      true,
+    ],
+  ])('%s is counted', (_name, fields, isDegraded) => {
+    expect(parseIntegrityReport({ ...AIRCRAFT, ...fields })).toEqual({
+      aircraftId: AIRCRAFT.hex,
+      position: HORMUZ,
+      isDegraded,
+    });
+  });
+
+  test.each([
+    ['on the ground', { alt_baro: 'ground', nic: 0 }],
+    ['located by multilateration', { type: 'mlat', nic: 0 }],
+    ['with ADS-B version 0', { version: 0, nic: 0 }],
+    ['without integrity fields', { nic: undefined, nac_p: undefined }],
+    ['with an old position', { seen_pos: 300 }],
+    ['with an invalid position', { lat: 95 }],
+  ])('%s is not counted', (_name, fields) => {
+    expect(parseIntegrityReport({ ...AIRCRAFT, ...fields })).toBeNull();
+  });
+});
+
+describe('the map', () => {
+  let feeds, upstream, clock;
+
+  beforeEach(async () => {
+    ({ feeds, upstream, clock } = await startTestFeeds());
+  });
+
+  function serveAircraft(aircraftCount, degradedCount) {
+    const aircraft = createRange(aircraftCount).map(index => ({
+      ...AIRCRAFT,
+      hex: String(index),
+      nic: index < degradedCount ? 0 : 8,
+    }));
+    upstream.respond = () => ({ body: { now: clock.getNowMs() / SECOND_MS, aircraft } });
+  }
+
+  async function pollAfter(durationMs) {
+    await feeds.jamming.getMap();
+    clock.advanceTime(durationMs);
+    const getEndMs = async () => (await feeds.jamming.getMap().catch(() => null))?.windowEndMs;
+    await waitUntil(async () => (await getEndMs()) === clock.getNowMs());
+    return feeds.jamming.getMap();
+  }
+
+  test.each([
+    [1, 1, 'low'],
+    [2, 51, 'low'],
+    [2, 50, 'medium'],
+    [2, 11, 'medium'],
+    [2, 10, 'high'],
+  ])('rates %i degraded aircraft of %i as %s', async (degradedCount, aircraftCount, level) => {
+    serveAircraft(aircraftCount, degradedCount);
+    expect((await feeds.jamming.getMap()).cells[0]).toMatchObject({
+      level,
+      aircraftCount,
+      degradedCount,
+    });
+  });
+
+  test('has the boundary of an observed cell, and its unobserved neighbours', async () => {
+    serveAircraft(1, 0);
+    const [cell, ...neighbours] = jammingMapSchema.parse(await feeds.jamming.getMap()).cells;
+    expect(
+      Math.max(...cell.boundary.map(vertex => computeDistanceNm(vertex, HORMUZ))),
+    ).toBeLessThan(32);
+    expect(neighbours.map(({ level }) => level)).toEqual(Array(6).fill('unobserved'));
+  });
+
+  test('counts an aircraft once per cell, as degraded if it ever was', async () => {
+    serveAircraft(5, 3);
+    await feeds.jamming.getMap();
+    serveAircraft(5, 0);
+    expect((await pollAfter(MINUTE_MS)).cells[0]).toMatchObject({
+      aircraftCount: 5,
+      degradedCount: 3,
+    });
+  });
+
+  test('covers the last six hours', async () => {
+    serveAircraft(5, 3);
+    await feeds.jamming.getMap();
+    serveAircraft(0, 0);
+    expect(await pollAfter(7 * HOUR_MS)).toMatchObject({
+      windowStartMs: clock.getNowMs() - 6 * HOUR_MS,
+      cells: [],
+    });
+  });
+
+  test('reads the v2 form, and skips an invalid record', async () => {
+    const timeMs = clock.getNowMs() - SECOND_MS;
+    upstream.respond = () => ({ body: { now: timeMs, ac: [null, AIRCRAFT] } });
+    expect(await feeds.jamming.getMap()).toMatchObject({
+      windowEndMs: timeMs,
+      cells: { length: 7 },
+    });
+  });
+
+  test('is refused if the receiver has stopped updating its file', async () => {
+    upstream.respond = () => ({ body: { now: clock.getNowMs() - HOUR_MS, ac: [AIRCRAFT] } });
+    await expect(feeds.jamming.getMap()).rejects.toThrow();
+  });
+});

@@ -1,0 +1,119 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer as createHttpServer } from 'node:http';
+import { createServer as createTcpServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+import { createConfiguredFeeds } from '../../server/feeds/createConfiguredFeeds';
+import { parseSettings } from '../../server/settings';
+import { createRange } from '../../src/domain/arrays';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/domain/time';
+import { createTestClock } from './createTestClock';
+
+const MAX_POLL_COUNT = 5000;
+const cleanups = [];
+
+afterEach(() => {
+  for (const runCleanup of cleanups.splice(0).reverse()) runCleanup();
+});
+
+export async function waitUntil(isSatisfied) {
+  for (let pollCount = 0; !(await isSatisfied()); pollCount++) {
+    if (pollCount === MAX_POLL_COUNT) throw new Error(`Timeout waiting for ${isSatisfied}`);
+    await waitForDelay(2);
+  }
+}
+
+/** Listens on a free loopback port until the test ends. */
+export async function startLoopbackServer(server = createTcpServer()) {
+  const sockets = [];
+  server.on('connection', socket => sockets.push(socket.on('error', () => {})));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  function stopServer() {
+    server.close();
+    for (const socket of sockets) socket.destroy();
+  }
+  cleanups.push(stopServer);
+  return { address: `127.0.0.1:${server.address().port}`, sockets, stopServer };
+}
+
+/** A northerly whose speed in knots equals the latitude, so that a test can tell points apart. */
+function getVariableValue(name, lat) {
+  const values = { wind_speed_10m: Math.abs(lat), wind_direction_10m: 0, wind_gusts_10m: 40 };
+  return values[name] ?? 1.5;
+}
+
+export function listLatitudes(url) {
+  return url.searchParams.get('latitude').split(',').map(Number);
+}
+
+/** Answers in the shape of Open-Meteo's responses. */
+export function buildOpenMeteoBody(url, nowMs) {
+  const query = Object.fromEntries(url.searchParams);
+  const startMs = query.start_date ? Date.parse(query.start_date) : nowMs - (nowMs % DAY_MS);
+  const dayCount = query.forecast_days ?? (Date.parse(query.end_date) - startMs) / DAY_MS + 1;
+  const time = createRange(dayCount * 24).map(index => (startMs + index * HOUR_MS) / SECOND_MS);
+  const mapVariables = (names, getValue) =>
+    Object.fromEntries(names?.split(',').map(name => [name, getValue(name)]) ?? []);
+  const locations = listLatitudes(url).map(lat => ({
+    latitude: lat + 0.04,
+    hourly_units: { wind_speed_10m: query.wind_speed_unit ?? 'km/h' },
+    hourly: {
+      time,
+      ...mapVariables(query.hourly, name => Array(time.length).fill(getVariableValue(name, lat))),
+    },
+    current: {
+      time: nowMs / SECOND_MS,
+      ...mapVariables(query.current, name => getVariableValue(name, lat)),
+    },
+  }));
+  return locations.length === 1 ? locations[0] : locations;
+}
+
+/**
+ * Starts an HTTP upstream. `respond(url)` can return `{status, headers, body}` to replace the
+ * weather response. `environment` directs a production server to it, and to an empty cache.
+ */
+export async function startHttpUpstream(clock = createTestClock()) {
+  const upstream = { urls: [], respond: () => undefined };
+  const { address, stopServer } = await startLoopbackServer(
+    createHttpServer(async (request, response) => {
+      const url = new URL(request.url, 'http://127.0.0.1');
+      upstream.urls.push(url);
+      const reply = (await upstream.respond(url)) ?? {
+        body: buildOpenMeteoBody(url, clock.getNowMs()),
+      };
+      response.writeHead(reply.status ?? 200, reply.headers);
+      response.end(typeof reply.body === 'object' ? JSON.stringify(reply.body) : reply.body);
+    }),
+  );
+  const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'rubban-cache-'));
+  cleanups.push(() => rmSync(cacheDirectory, { recursive: true }));
+  const environment = {
+    CACHE_DIRECTORY: cacheDirectory,
+    WEATHER_FORECAST_URL: `http://${address}`,
+    WEATHER_MARINE_URL: `http://${address}/v1/marine`,
+    ADSB_URL: `http://${address}/aircraft.json`,
+    ORBITAL_ELEMENTS_URL: `http://${address}/gp.php`,
+  };
+  return Object.assign(upstream, { environment, stopServer });
+}
+
+/** Creates the production sources, with every address on loopback. */
+export async function startTestFeeds(environment = {}) {
+  const clock = createTestClock();
+  const upstream = await startHttpUpstream(clock);
+  const settings = parseSettings({ ...environment, ...upstream.environment });
+  const logFailure = jest.fn();
+  const feeds = createConfiguredFeeds(settings, clock, logFailure);
+  const closeFeeds = () => Object.values(feeds).forEach(source => source?.close());
+  cleanups.push(closeFeeds);
+
+  /** Keeps only the cache directory. */
+  function restartFeeds() {
+    closeFeeds();
+    Object.assign(feeds, createConfiguredFeeds(settings, clock, logFailure));
+  }
+  return { feeds, upstream, clock, logFailure, restartFeeds };
+}

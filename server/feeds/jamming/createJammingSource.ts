@@ -1,0 +1,60 @@
+import type { Attribution } from '../../../protocol/feeds/envelope';
+import type { JammingMap } from '../../../protocol/feeds/jamming';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import type { CancelTimer } from '../../clock';
+import type { JammingSource } from '../FeedSources';
+import { UpstreamError } from '../upstream/downloadJson';
+import { UpstreamClient } from '../upstream/UpstreamClient';
+import type { UpstreamContext } from '../upstream/UpstreamContext';
+import { aircraftListSchema, parseIntegrityReport } from './aircraftReports';
+import { buildJammingCells } from './buildJammingCells';
+import { ObservationLog } from './ObservationLog';
+
+/** An airliner takes about three minutes to cross a cell. */
+const POLL_INTERVAL_MS = MINUTE_MS;
+const WINDOW_MS = 6 * HOUR_MS;
+const MAX_MAP_AGE_MS = 15 * MINUTE_MS;
+
+/** From its first call on, polls readsb's JSON at `url`. */
+export function createJammingSource(
+  url: string,
+  attribution: Attribution,
+  context: UpstreamContext,
+): JammingSource {
+  const { clock } = context;
+  const client = new UpstreamClient('adsb', context, () => POLL_INTERVAL_MS);
+  const observations = new ObservationLog();
+  let map: JammingMap | undefined;
+  let firstPoll: Promise<void> | undefined;
+  let cancelTimer: CancelTimer | undefined;
+
+  function updateMap(records: unknown[], windowEndMs: number): void {
+    for (const report of records.map(parseIntegrityReport)) {
+      if (report) observations.addReport(report, windowEndMs);
+    }
+    const windowStartMs = Math.max(map?.windowStartMs ?? windowEndMs, windowEndMs - WINDOW_MS);
+    const cells = buildJammingCells(observations.countAircraft(windowStartMs));
+    map = { windowStartMs, windowEndMs, cells };
+  }
+
+  async function pollAircraft(): Promise<void> {
+    cancelTimer = clock.startTimer(POLL_INTERVAL_MS, pollAircraft);
+    const list = await client.fetchJson(new URL(url), aircraftListSchema).catch(() => null);
+    // The list's own time reveals a receiver that has stopped while its file is still served.
+    if (list) updateMap(list.records, Math.min(list.timeMs, clock.getNowMs()));
+  }
+
+  return {
+    attribution,
+    async getMap() {
+      firstPoll ??= pollAircraft();
+      await firstPoll;
+      if (map && clock.getNowMs() - map.windowEndMs <= MAX_MAP_AGE_MS) return map;
+      throw new UpstreamError(`no aircraft list is newer than ${MAX_MAP_AGE_MS} ms`);
+    },
+    close() {
+      cancelTimer?.();
+      client.close();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { SECOND_MS } from '../../../src/domain/time';
+import { CacheFile } from './CacheFile';
+import { downloadJson, HttpStatusError, UpstreamError } from './downloadJson';
+import type { UpstreamContext } from './UpstreamContext';
+
+/** Leaves time to answer within the app's timeout of 10 s. */
+const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** `Retry-After` is a number of seconds or an HTTP date. Returns 0 if it is absent or invalid. */
+function getRetryAfterMs(error: unknown, nowMs: number): number {
+  const header = (error instanceof HttpStatusError && error.retryAfter) || '0';
+  const delayMs = /^\d{1,9}$/.test(header)
+    ? Number(header) * SECOND_MS
+    : Date.parse(header) - nowMs;
+  return delayMs || 0;
+}
+
+/** Calls one HTTP service. After a failure it sends nothing for a while, also across restarts. */
+export class UpstreamClient {
+  private readonly activeRequests = new Set<AbortController>();
+  private readonly retryTimeFile: CacheFile<number>;
+  private retryAtMs: number;
+  private isClosed = false;
+
+  constructor(
+    private readonly name: string,
+    private readonly context: UpstreamContext,
+    /** A longer `Retry-After` takes precedence. */
+    private readonly getBackoffMs: (error: unknown) => number,
+  ) {
+    this.retryTimeFile = new CacheFile(`${name}-retry-time`, z.number(), context);
+    this.retryAtMs = this.retryTimeFile.readValue() ?? 0;
+  }
+
+  isReady(): boolean {
+    return !this.isClosed && this.context.clock.getNowMs() >= this.retryAtMs;
+  }
+
+  async fetchJson<Value>(
+    url: URL,
+    schema: z.ZodType<Value>,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+  ): Promise<Value> {
+    if (!this.isReady()) throw new UpstreamError(`${this.name} is in backoff`);
+    const controller = new AbortController();
+    const cancelTimeout = this.context.clock.startTimer(timeoutMs, () =>
+      controller.abort(new UpstreamError(`timeout after ${timeoutMs} ms`)),
+    );
+    this.activeRequests.add(controller);
+    try {
+      return await downloadJson(url, schema, controller.signal);
+    } catch (error) {
+      // Releases the connection of a body that was not read to its end.
+      controller.abort();
+      if (!this.isClosed) this.startBackoff(error);
+      throw error;
+    } finally {
+      cancelTimeout();
+      this.activeRequests.delete(controller);
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const controller of this.activeRequests) controller.abort();
+  }
+
+  private startBackoff(error: unknown): void {
+    const nowMs = this.context.clock.getNowMs();
+    const delayMs = Math.max(this.getBackoffMs(error), getRetryAfterMs(error, nowMs));
+    if (delayMs === 0) return;
+    this.context.logFailure(
+      this.name,
+      error instanceof UpstreamError ? error.message : 'connection failed',
+    );
+    this.retryAtMs = Math.max(this.retryAtMs, nowMs + delayMs);
+    this.retryTimeFile.writeValue(this.retryAtMs);
+  }
+}

@@ -1,0 +1,82 @@
+import { connect, type Socket } from 'node:net';
+import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import type { CancelTimer } from '../../clock';
+import type { UpstreamContext } from '../upstream/UpstreamContext';
+
+const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
+/** A connection can stay open for days without delivering anything. */
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+const MIN_RECONNECT_DELAY_MS = SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = MINUTE_MS;
+/** A sentence has at most 82 characters, and a tag block at most 80. */
+const MAX_LINE_LENGTH = 1024;
+
+export interface TcpAddress {
+  host: string;
+  port: number;
+}
+
+export interface LineStream {
+  /** Resolves when the first connection has opened or failed. */
+  firstAttempt: Promise<void>;
+  isConnected(): boolean;
+  close(): void;
+}
+
+/** Reads lines from `address`, and reconnects with exponential backoff until it is closed. */
+export function openLineStream(
+  address: TcpAddress,
+  onLine: (line: string) => void,
+  { clock, logFailure }: UpstreamContext,
+): LineStream {
+  let cancelTimer: CancelTimer | undefined;
+  let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+  let isClosed = false;
+  let currentSocket = openSocket();
+
+  /** The connect timeout, the idle timeout and the reconnection delay never overlap. */
+  function restartTimer(delayMs: number, onTimeout: () => void): void {
+    cancelTimer?.();
+    cancelTimer = clock.startTimer(delayMs, onTimeout);
+  }
+
+  function scheduleReconnection(): void {
+    if (isClosed) return;
+    restartTimer(reconnectDelayMs, () => (currentSocket = openSocket()));
+    reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
+  }
+
+  function openSocket(): Socket {
+    const socket = connect(address).setEncoding('latin1');
+    const restartTimeout = (timeoutMs: number) =>
+      restartTimer(timeoutMs, () => socket.destroy(new Error(`timeout after ${timeoutMs} ms`)));
+    let partialLine = '';
+
+    restartTimeout(CONNECT_TIMEOUT_MS);
+    socket.on('connect', () => restartTimeout(IDLE_TIMEOUT_MS));
+    socket.on('data', (text: string) => {
+      restartTimeout(IDLE_TIMEOUT_MS);
+      reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+      const lines = (partialLine + text).split(/[\r\n]+/);
+      partialLine = (lines.pop() ?? '').slice(-MAX_LINE_LENGTH);
+      for (const line of lines) if (line.length <= MAX_LINE_LENGTH) onLine(line);
+    });
+    socket.on('error', (error: NodeJS.ErrnoException) =>
+      logFailure('ais', error.code ?? error.message),
+    );
+    socket.on('close', scheduleReconnection);
+    return socket;
+  }
+
+  return {
+    firstAttempt: new Promise(resolve =>
+      currentSocket.once('connect', resolve).once('close', () => resolve()),
+    ),
+    isConnected: () => currentSocket.readyState === 'open',
+    close() {
+      isClosed = true;
+      cancelTimer?.();
+      currentSocket.destroy();
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { LRUCache } from 'lru-cache';
+import { getPositionKey, listDistinctPositions } from '../../../protocol/feeds/coarsePositions';
+import type { PointForecast } from '../../../protocol/feeds/weather';
+import type { Position } from '../../../src/domain/geodesy/position';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import type { Clock } from '../../clock';
+import type { WeatherSource } from '../FeedSources';
+import { UpstreamError } from '../upstream/downloadJson';
+import { downloadForecasts } from './downloadForecasts';
+import { OPEN_METEO_ATTRIBUTION, type OpenMeteoClient } from './OpenMeteoClient';
+
+const MAX_CACHED_POINT_COUNT = 2000;
+
+/** A route uses only the hourly series, which changes with each model run. */
+const MAX_AGES_MS = { point: HOUR_MS, route: 3 * HOUR_MS };
+const MAX_INCOMPLETE_AGE_MS = 10 * MINUTE_MS;
+/** While upstream fails or the quota is exhausted, a forecast is served up to this age. */
+const MAX_STALE_AGE_MS = 6 * HOUR_MS;
+
+interface CacheEntry {
+  forecast: PointForecast;
+  isComplete: boolean;
+}
+
+function getPurpose(points: Position[]): keyof typeof MAX_AGES_MS {
+  return points.length === 1 ? 'point' : 'route';
+}
+
+/** The cache stays in memory, because its keys are users' positions. */
+export function createWeatherSource(client: OpenMeteoClient, clock: Clock): WeatherSource {
+  const cache = new LRUCache<string, CacheEntry>({ max: MAX_CACHED_POINT_COUNT });
+  let downloadQueue = Promise.resolve();
+
+  const getAgeMs = ({ forecast }: CacheEntry) => clock.getNowMs() - forecast.fetchedAtMs;
+
+  function listOutdatedPoints(points: Position[]): Position[] {
+    const maxAgeMs = MAX_AGES_MS[getPurpose(points)];
+    return listDistinctPositions(points).filter(point => {
+      const entry = cache.get(getPositionKey(point));
+      return !entry || getAgeMs(entry) >= (entry.isComplete ? maxAgeMs : MAX_INCOMPLETE_AGE_MS);
+    });
+  }
+
+  async function refreshCache(points: Position[]): Promise<void> {
+    const outdatedPoints = listOutdatedPoints(points);
+    if (outdatedPoints.length === 0) return;
+    const { forecasts, isComplete } = await downloadForecasts(
+      client,
+      outdatedPoints,
+      getPurpose(points),
+      clock.getNowMs(),
+    );
+    for (const forecast of forecasts) cache.set(getPositionKey(forecast), { forecast, isComplete });
+  }
+
+  function getCachedForecast(point: Position): PointForecast {
+    const entry = cache.get(getPositionKey(point));
+    if (entry && getAgeMs(entry) <= MAX_STALE_AGE_MS) return entry.forecast;
+    throw new UpstreamError('no forecast is cached for a requested point');
+  }
+
+  return {
+    attribution: OPEN_METEO_ATTRIBUTION,
+    async getForecasts(points) {
+      if (listOutdatedPoints(points).length > 0) {
+        // Upstream serves one request at a time. The queue also merges requests, because each
+        // finds the points of its predecessors in the cache.
+        const download = downloadQueue.then(() => refreshCache(points));
+        downloadQueue = download.catch(() => {});
+        await download;
+      }
+      return points.map(getCachedForecast);
+    },
+    close: () => client.close(),
+  };
+}
