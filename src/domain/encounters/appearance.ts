@@ -1,0 +1,55 @@
+import type { Hull } from '../lights/hull';
+import type { Light } from '../lights/light';
+import type { VesselPoint } from '../lights/projection';
+import type { Vessel } from '../lights/vessel';
+import { getWindAngleDeg } from './rules/classifySailingEncounter';
+import type { Ship } from './ship';
+
+/** Annex I 9(a)(i): a sidelight cuts off between 1° and 3° across the bow. */
+const SIDELIGHT_OVERLAP_DEG = 2;
+/** Rule 22 gives minimum ranges. On a clear night, a light is drawn to this multiple of its own. */
+const CLEAR_NIGHT_RANGE_FACTOR = 2;
+const TORCH_RANGE_NM = 0.5;
+
+function addSidelightOverlap(light: Light): Light {
+  if (light.kind === 'starboardSidelight')
+    return { ...light, arcStartDeg: 360 - SIDELIGHT_OVERLAP_DEG };
+  return light.kind === 'portSidelight' ? { ...light, arcEndDeg: SIDELIGHT_OVERLAP_DEG } : light;
+}
+
+function mirrorPoint(point: VesselPoint): VesselPoint {
+  return { ...point, starboardM: -point.starboardM };
+}
+
+/** Hulls are modelled with the wind on the starboard side. */
+function mirrorSails(hull: Hull): Hull {
+  return {
+    ...hull,
+    spars: hull.spars.map(spar => spar.map(mirrorPoint)),
+    parts: hull.parts.map(part =>
+      part.top.length === 0
+        ? { ...part, center: mirrorPoint(part.center), base: part.base.map(mirrorPoint) }
+        : part,
+    ),
+  };
+}
+
+/** Returns her with the lights that reach `rangeNm`, and with her sails to leeward: Rule 12(b). */
+export function getApparentVessel(
+  ship: Ship,
+  rangeNm: number,
+  windFromDeg: number | undefined,
+): Vessel {
+  const { vessel } = ship;
+  const isOnPortTack =
+    vessel.group === 'sailing' &&
+    windFromDeg !== undefined &&
+    getWindAngleDeg(ship, windFromDeg) < 0;
+  return {
+    ...vessel,
+    hull: isOnPortTack ? mirrorSails(vessel.hull) : vessel.hull,
+    lights: vessel.lights
+      .filter(light => rangeNm <= (light.rangeNm ?? TORCH_RANGE_NM) * CLEAR_NIGHT_RANGE_FACTOR)
+      .map(addSidelightOverlap),
+  };
+}

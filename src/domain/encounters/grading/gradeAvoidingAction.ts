@@ -1,0 +1,106 @@
+import { getRangeNm, isClosingWithin, isForwardOfBeam, predictApproach } from '../geometry';
+import { SPEED_FRACTIONS } from '../order';
+import { isAudible } from '../perception';
+import type { Duty } from '../rules/ruling';
+import { getLeastRangeNm, hasCollided } from '../simulation';
+import { FOG_SIGNAL_INTERVAL_S } from '../targetBehaviour';
+import { createFinding, type Finding } from './finding';
+import { getTurnDeg, type Manoeuvre } from './manoeuvres';
+import { getManoeuvreSample, type TargetHistory } from './targetHistory';
+
+const SUBSTANTIAL_TURN_DEG = 30;
+/** A narrow channel does not admit a large alteration. */
+const SUBSTANTIAL_CHANNEL_TURN_DEG = 5;
+const SUBSTANTIAL_SPEED_FRACTION = 1 / 3;
+/** The least size, as a fraction of a substantial one, that another vessel can notice. */
+const MODEST_SIZE = 0.5;
+
+const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
+  giveWay: 'Rule 16',
+  notImpede: 'Rule 8(f)(i)',
+  avoid: 'Rule 19(d)',
+};
+
+/** Returns the size of the changes of course and speed together, where 1 is substantial. */
+function measureSize({ run }: TargetHistory, manoeuvre: Manoeuvre): number {
+  const isInChannel = run.setup.waterway?.kind === 'channel';
+  const speedChange =
+    SPEED_FRACTIONS[manoeuvre.orderedOwn.speedSetting] -
+    SPEED_FRACTIONS[manoeuvre.frame.own.speedSetting];
+  return (
+    Math.abs(getTurnDeg(manoeuvre)) /
+      (isInChannel ? SUBSTANTIAL_CHANNEL_TURN_DEG : SUBSTANTIAL_TURN_DEG) +
+    Math.abs(speedChange) / SUBSTANTIAL_SPEED_FRACTION
+  );
+}
+
+function gradeTiming(history: TargetHistory, manoeuvre: Manoeuvre, citation: string): Finding {
+  const { earlyMinutes, lateMinutes } = history.standard;
+  const { own, target } = getManoeuvreSample(history, manoeuvre);
+  const { tcpaMinutes } = predictApproach(own, target);
+  const rangeNm = getRangeNm(own, target);
+  if (tcpaMinutes >= earlyMinutes) return createFinding('early', citation, rangeNm);
+  return createFinding(tcpaMinutes >= lateMinutes ? 'ratherLate' : 'late', citation, rangeNm);
+}
+
+function gradeSize(history: TargetHistory, manoeuvres: Manoeuvre[]): Finding {
+  const size = Math.max(...manoeuvres.map(manoeuvre => measureSize(history, manoeuvre)));
+  if (size >= 1) return createFinding('substantial', 'Rule 8(b)');
+  const isSufficientAlone = manoeuvres.length === 1 && gradeDistance(history).verdict === 'pass';
+  return createFinding(
+    size >= MODEST_SIZE || isSufficientAlone ? 'modest' : 'tooSmall',
+    'Rule 8(b)',
+  );
+}
+
+/** Grades whether a vessel that had to act did so early and substantially. */
+export function gradeAvoidingAction(history: TargetHistory, duty: Duty): Finding[] {
+  const citation = TIMING_CITATIONS[duty] ?? 'Rule 8(a)';
+  // Head-on, own ship's alteration is due even after the other's has removed the risk.
+  const manoeuvres =
+    duty === 'bothAlter' || history.avoidingManoeuvres.length === 0
+      ? history.manoeuvres
+      : history.avoidingManoeuvres;
+  // A token alteration does not make a later, real one early.
+  const timedManoeuvre =
+    manoeuvres.find(manoeuvre => measureSize(history, manoeuvre) >= MODEST_SIZE) ?? manoeuvres[0];
+  if (!timedManoeuvre) return [createFinding('noAction', citation)];
+  return [gradeTiming(history, timedManoeuvre, citation), gradeSize(history, manoeuvres)];
+}
+
+export function gradeDistance({
+  closestSample: { own, target },
+  standard,
+}: TargetHistory): Finding {
+  const citation = target.engagement ? 'Rule 8(d)' : 'Rule 8(c)';
+  const rangeNm = getLeastRangeNm(own, target);
+  if (hasCollided(own, target)) return createFinding('collision', citation);
+  if (rangeNm < (target.record.minPassingNm ?? standard.minPassingNm)) {
+    return createFinding('unsafeDistance', citation, rangeNm);
+  }
+  return createFinding(
+    rangeNm < standard.passingNm ? 'smallDistance' : 'safeDistance',
+    citation,
+    rangeNm,
+  );
+}
+
+/** Rule 19(e): a fog signal forward of the beam, with a risk of collision, requires steerage way. */
+export function gradeFogSpeed({ samples, standard }: TargetHistory): Finding[] {
+  const firstAudibleSample = samples.find(
+    ({ own, target }) =>
+      isAudible(own, target) &&
+      isForwardOfBeam(own, target) &&
+      isClosingWithin(own, target, standard.minPassingNm),
+  );
+  if (!firstAudibleSample) return [];
+  const hasSlowed = samples.some(({ timeS, own }) => {
+    const delayS = timeS - firstAudibleSample.timeS;
+    return (
+      delayS >= 0 &&
+      delayS <= FOG_SIGNAL_INTERVAL_S &&
+      SPEED_FRACTIONS[own.speedSetting] <= SPEED_FRACTIONS.deadSlow
+    );
+  });
+  return [createFinding(hasSlowed ? 'slowed' : 'notSlowed', 'Rule 19(e)')];
+}

@@ -1,0 +1,111 @@
+import { getItemAt } from '../../arrays';
+import type { Score } from '../../progress/score';
+import { listAcceptedRulings } from '../rules/engagement';
+import type { Ruling } from '../rules/ruling';
+import type { Run } from '../simulation';
+import type { Target } from '../targetBehaviour';
+import { countVerdicts, createFinding, type Finding } from './finding';
+import { gradeAvoidingAction, gradeDistance, gradeFogSpeed } from './gradeAvoidingAction';
+import { findBarredTurn, gradeFogSide, gradeSide } from './gradeSide';
+import { gradeOvertakingSignals, gradeSignals } from './gradeSignals';
+import { gradeStandOn } from './gradeStandOn';
+import { gradeWaterway } from './gradeWaterway';
+import { listManoeuvres } from './manoeuvres';
+import { buildTargetHistory, type TargetHistory } from './targetHistory';
+
+export interface TargetReport {
+  target: Target;
+  findings: Finding[];
+}
+
+export interface Debrief extends Score {
+  isPassed: boolean;
+  remarkCount: number;
+  firstFailure: Finding | undefined;
+  targetReports: TargetReport[];
+  /** The findings that concern no single target. */
+  generalFindings: Finding[];
+}
+
+/** Own ship has to act for a vessel unless she stands on and that vessel gives way. */
+function requiresAction({ closestSample: { target } }: TargetHistory): boolean {
+  return target.engagement?.ruling.duty !== 'standOn' || target.record.avoidanceTimeS === undefined;
+}
+
+function gradeUnderRuling(
+  history: TargetHistory,
+  ruling: Ruling,
+  engagedHistories: TargetHistory[],
+): Finding[] {
+  if (ruling.duty === 'avoid') {
+    const barredSides = engagedHistories.map(engaged => findBarredTurn(engaged)?.side);
+    return [
+      ...(ruling.situation === 'radarContact' ? gradeAvoidingAction(history, ruling.duty) : []),
+      ...gradeFogSide(history, barredSides.includes('port') && barredSides.includes('starboard')),
+      ...gradeFogSpeed(history),
+    ];
+  }
+  const hasOtherDuty = engagedHistories.some(
+    engaged => engaged !== history && requiresAction(engaged),
+  );
+  return [
+    ...(ruling.duty === 'standOn'
+      ? gradeStandOn(history, hasOtherDuty)
+      : gradeAvoidingAction(history, ruling.duty)),
+    ...gradeSide(history, ruling),
+  ];
+}
+
+/** Borderline geometry is graded by the accepted reading that favours the cadet. */
+function gradeDuty(history: TargetHistory, engagedHistories: TargetHistory[]): Finding[] {
+  const { engagement } = history.closestSample.target;
+  if (!engagement) return [];
+  const candidates = listAcceptedRulings(engagement)
+    .map(ruling => gradeUnderRuling(history, ruling, engagedHistories))
+    .sort(
+      (left, right) =>
+        countVerdicts(left, 'fail') - countVerdicts(right, 'fail') ||
+        countVerdicts(left, 'remark') - countVerdicts(right, 'remark'),
+    );
+  return getItemAt(candidates, 0);
+}
+
+export function gradeRun(run: Run): Debrief {
+  const manoeuvres = listManoeuvres(run);
+  const histories = run.setup.targets.map((_, index) => buildTargetHistory(run, manoeuvres, index));
+  const engagedHistories = histories.filter(history => history.closestSample.target.engagement);
+  const targetReports = histories.map(history => ({
+    target: history.closestSample.target,
+    findings: [
+      ...gradeDuty(history, engagedHistories),
+      ...gradeOvertakingSignals(history),
+      gradeDistance(history),
+    ],
+  }));
+  const generalFindings = [
+    ...gradeSignals(
+      run,
+      engagedHistories.flatMap(history => history.manoeuvres),
+    ),
+    ...gradeWaterway(run, histories),
+  ];
+  if (
+    engagedHistories.length === 0 &&
+    manoeuvres.length > 0 &&
+    run.setup.waterway?.kind !== 'channel'
+  ) {
+    generalFindings.push(createFinding('needlessAction', 'Rule 7(d)'));
+  }
+
+  const findings = [...targetReports.flatMap(report => report.findings), ...generalFindings];
+  const failureCount = countVerdicts(findings, 'fail');
+  return {
+    isPassed: failureCount === 0,
+    correctCount: findings.length - failureCount,
+    totalCount: findings.length,
+    remarkCount: countVerdicts(findings, 'remark'),
+    firstFailure: findings.find(finding => finding.verdict === 'fail'),
+    targetReports,
+    generalFindings,
+  };
+}

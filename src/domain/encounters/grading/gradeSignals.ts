@@ -1,0 +1,130 @@
+import { getRelativeBearingDeg, isForwardOfBeam } from '../geometry';
+import {
+  FOG_SIGNAL_IDS,
+  getTurnSignalId,
+  listSignalOrders,
+  MANOEUVRING_SIGNAL_IDS,
+  MINUTE_S,
+  OVERTAKING_SIGNAL_IDS,
+  type Order,
+  type SignalOrder,
+} from '../order';
+import { getUnderwayFogSignalId, isInSight } from '../perception';
+import type { Run } from '../simulation';
+import { FOG_SIGNAL_INTERVAL_S } from '../targetBehaviour';
+import { createFinding, type Finding } from './finding';
+import { getFrameAt, getTurnDeg, getTurnSide, type Manoeuvre } from './manoeuvres';
+import type { TargetHistory } from './targetHistory';
+
+/** A signal indicates a manoeuvre if it is made within this time of the order. */
+const SIGNAL_WINDOW_S = 60;
+
+function includesSignal(signals: SignalOrder[], { signalId, timeS }: SignalOrder): boolean {
+  return signals.some(
+    signal => signal.signalId === signalId && Math.abs(signal.timeS - timeS) <= SIGNAL_WINDOW_S,
+  );
+}
+
+/** Returns the signal of Rule 34(a), if any, that `order` makes true. */
+function listTruthfulSignals(order: Order): SignalOrder[] {
+  const { timeS } = order;
+  if ('turnDeg' in order) return [{ timeS, signalId: getTurnSignalId(order.turnDeg) }];
+  return 'speed' in order && order.speed === 'astern'
+    ? [{ timeS, signalId: 'astern-propulsion' }]
+    : [];
+}
+
+/** Resuming the initial course is not graded as a manoeuvre under the Rules. */
+function listRequiredSignals(run: Run, manoeuvre: Manoeuvre): SignalOrder[] {
+  const { timeS, own } = manoeuvre.frame;
+  const { speedSetting } = manoeuvre.orderedOwn;
+  const orders: Order[] = [];
+  if (getTurnSide(run, manoeuvre)) orders.push({ timeS, turnDeg: getTurnDeg(manoeuvre) });
+  if (speedSetting !== own.speedSetting) orders.push({ timeS, speed: speedSetting });
+  return orders.flatMap(listTruthfulSignals);
+}
+
+function gradeManoeuvringSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
+  const signals = listSignalOrders(run.orders, MANOEUVRING_SIGNAL_IDS);
+  const truthfulSignals = run.orders.flatMap(listTruthfulSignals);
+  if (signals.some(signal => !includesSignal(truthfulSignals, signal))) {
+    return [createFinding('falseSignal', 'Rule 34(a)')];
+  }
+  if (getFrameAt(run, 0).own.category === 'sailing') {
+    return signals.length > 0 ? [createFinding('needlessSignal', 'Rule 34(a)')] : [];
+  }
+  const requiredSignals = manoeuvres.flatMap(manoeuvre => listRequiredSignals(run, manoeuvre));
+  if (requiredSignals.length === 0) return [];
+  const isComplete = requiredSignals.every(signal => includesSignal(signals, signal));
+  return [
+    createFinding(isComplete ? 'manoeuvresSignalled' : 'manoeuvreNotSignalled', 'Rule 34(a)'),
+  ];
+}
+
+/** The chosen fog signal repeats by itself, so only the choice is graded. It can be corrected. */
+function gradeFogSignal(run: Run): Finding {
+  const signals = listSignalOrders(run.orders, FOG_SIGNAL_IDS);
+  const initialSignal = signals.filter(signal => signal.timeS <= FOG_SIGNAL_INTERVAL_S).at(-1);
+  const isCorrect = [initialSignal, signals.at(-1)].every(
+    signal =>
+      signal && signal.signalId === getUnderwayFogSignalId(getFrameAt(run, signal.timeS).own),
+  );
+  const citation =
+    getUnderwayFogSignalId(getFrameAt(run, 0).own) === 'sailing' ? 'Rule 35(c)' : 'Rule 35(a)';
+  return createFinding(isCorrect ? 'fogSignalled' : 'fogNotSignalled', citation);
+}
+
+function gradeSignalsInFog(run: Run): Finding[] {
+  const inSightSignals = listSignalOrders(run.orders, [
+    ...MANOEUVRING_SIGNAL_IDS,
+    ...OVERTAKING_SIGNAL_IDS,
+    'overtaking-agreed',
+    'doubt',
+  ]);
+  const hasSignalledUnseen = inSightSignals.some(({ timeS }) => {
+    const { own, targets } = getFrameAt(run, timeS);
+    return !targets.some(target => isInSight(own, target, run.setup));
+  });
+  return hasSignalledUnseen
+    ? [gradeFogSignal(run), createFinding('signalNotInSight', 'Rule 34')]
+    : [gradeFogSignal(run)];
+}
+
+/** `manoeuvres` are those made under the Rules, before a vessel that was a risk had passed. */
+export function gradeSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
+  const { setup, orders } = run;
+  if (setup.visibility === 'fog') return gradeSignalsInFog(run);
+  const findings = gradeManoeuvringSignals(run, manoeuvres);
+  if (listSignalOrders(orders, FOG_SIGNAL_IDS).length > 0) {
+    findings.push(createFinding('needlessSignal', 'Rule 35'));
+  }
+  const channelSignals = listSignalOrders(orders, [...OVERTAKING_SIGNAL_IDS, 'overtaking-agreed']);
+  if (setup.waterway?.kind !== 'channel' && channelSignals.length > 0) {
+    findings.push(createFinding('needlessSignal', 'Rule 34(c)'));
+  }
+  return findings;
+}
+
+/** Rules 9(e) and 34(c), for either vessel of an overtaking that needs agreement. */
+export function gradeOvertakingSignals({ run, closestSample, samples }: TargetHistory): Finding[] {
+  const { own, target, timeS } = closestSample;
+  const orders = run.orders.filter(order => order.timeS <= timeS - MINUTE_S);
+  if (listSignalOrders(target.record.orders ?? [], OVERTAKING_SIGNAL_IDS).length > 0) {
+    const hasAnswered = listSignalOrders(orders, ['overtaking-agreed', 'doubt']).length > 0;
+    return [
+      createFinding(
+        hasAnswered ? 'overtakingSignalled' : 'overtakingNotAnswered',
+        'Rule 34(c)(ii)',
+      ),
+    ];
+  }
+  const hasOvertaken = samples.some(sample => isForwardOfBeam(sample.target, sample.own));
+  if (!target.record.isAgreementRequired || !hasOvertaken) return [];
+  const expectedSignalId =
+    getRelativeBearingDeg(target, own) > 0 ? 'overtaking-to-starboard' : 'overtaking-to-port';
+  const isCorrect =
+    listSignalOrders(orders, OVERTAKING_SIGNAL_IDS).at(-1)?.signalId === expectedSignalId;
+  return [
+    createFinding(isCorrect ? 'overtakingSignalled' : 'overtakingNotSignalled', 'Rule 34(c)(i)'),
+  ];
+}

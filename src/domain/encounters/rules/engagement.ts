@@ -1,0 +1,59 @@
+import { isClosingWithin } from '../geometry';
+import type { Conditions, Setup } from '../scenario';
+import { isTurning, type Ship } from '../ship';
+import { STANDARDS } from '../standards';
+import { classifyEncounter, type SectorLimits } from './classifyEncounter';
+import { findNotImpedeCitation } from './findNotImpedeCitation';
+import type { Ruling } from './ruling';
+
+/** A competent observer could put the limits of the sectors anywhere between these. */
+const DOUBT_LIMITS: SectorLimits[] = [
+  { headOnDeg: 11, overtakingDeg: 107.5 },
+  { headOnDeg: 3, overtakingDeg: 117.5 },
+];
+
+/** The duties fixed when a risk of collision began. No later bearing changes them: Rule 13(d). */
+export interface Engagement {
+  startTimeS: number;
+  ruling: Ruling;
+  /** The other way to read borderline geometry. */
+  alternativeRuling: Ruling | undefined;
+  /** The paragraph that requires the other vessel not to impede own ship. */
+  notImpededCitation: string | undefined;
+}
+
+function createEngagement(
+  own: Ship,
+  other: Ship,
+  conditions: Conditions,
+  startTimeS: number,
+): Engagement {
+  const ruling = classifyEncounter(own, other, conditions);
+  return {
+    startTimeS,
+    ruling,
+    alternativeRuling: DOUBT_LIMITS.map(limits =>
+      classifyEncounter(own, other, conditions, limits),
+    ).find(({ situation }) => situation !== ruling.situation && situation !== 'uncovered'),
+    notImpededCitation:
+      ruling.duty === 'avoid' ? undefined : findNotImpedeCitation(other, own, conditions.waterway),
+  };
+}
+
+/** Returns an engagement if `other`, on a steady course, involves a risk of collision. */
+export function detectEngagement(
+  own: Ship,
+  other: Ship,
+  setup: Setup,
+  timeS: number,
+): Engagement | undefined {
+  const hasRisk =
+    !isTurning(other) && isClosingWithin(own, other, STANDARDS[setup.standard].passingNm);
+  return hasRisk ? createEngagement(own, other, setup, timeS) : undefined;
+}
+
+/** Rules 13(c) and 14(c) settle a doubt one way: assume overtaking, and assume head-on. */
+export function listAcceptedRulings({ ruling, alternativeRuling }: Engagement): Ruling[] {
+  const isSettled = ruling.situation === 'overtaking' || ruling.situation === 'headOn';
+  return alternativeRuling && !isSettled ? [ruling, alternativeRuling] : [ruling];
+}
