@@ -8,6 +8,7 @@ import { celestialMessages } from './messages/celestial';
 import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
 import { converterMessages } from './messages/converter';
+import { debriefMessages } from './messages/debrief';
 import { distressMessages } from './messages/distress';
 import { feedsMessages } from './messages/feeds';
 import { fieldsMessages } from './messages/fields';
@@ -29,6 +30,7 @@ import { settingsMessages } from './messages/settings';
 import { shapesMessages } from './messages/shapes';
 import { shellMessages } from './messages/shell';
 import { sightsMessages } from './messages/sights';
+import { simulatorMessages } from './messages/simulator';
 import { soundsMessages } from './messages/sounds';
 import { statsMessages } from './messages/stats';
 import { studyMessages } from './messages/study';
@@ -50,6 +52,7 @@ export const NAMESPACES = {
   challenge: challengeMessages,
   common: commonMessages,
   converter: converterMessages,
+  debrief: debriefMessages,
   distress: distressMessages,
   feeds: feedsMessages,
   fields: fieldsMessages,
@@ -71,6 +74,7 @@ export const NAMESPACES = {
   shapes: shapesMessages,
   shell: shellMessages,
   sights: sightsMessages,
+  simulator: simulatorMessages,
   sounds: soundsMessages,
   stats: statsMessages,
   study: studyMessages,

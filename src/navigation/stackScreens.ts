@@ -10,6 +10,7 @@ import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
+import { simulatorScreens } from './screenTables/simulatorScreens';
 import { soundScreens } from './screenTables/soundScreens';
 import { tideScreens } from './screenTables/tideScreens';
 import { vhfScreens } from './screenTables/vhfScreens';
@@ -28,6 +29,7 @@ export const linkedScreens = {
 
 export const quizTabScreens = {
   ...challengeScreens,
+  ...simulatorScreens,
 };
 
 export const toolsTabScreens = {

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import { Rect } from 'react-native-svg';
-import { useTheme } from '../../styles/theme';
 import { Diagram } from '../diagrams/Diagram';
+import { NightThemeScrim } from './NightThemeScrim';
 import { SCENE_SIZE, Seascape } from './Seascape';
-
-const NIGHT_THEME_SCRIM_OPACITY = 0.55;
 
 interface DaylightDiagramProps {
   width?: number;
@@ -18,14 +15,11 @@ export function DaylightDiagram({
   description,
   children,
 }: DaylightDiagramProps) {
-  const { name: themeName, colors } = useTheme();
   return (
     <Diagram width={width} height={SCENE_SIZE.height} description={description}>
       <Seascape timeOfDay="day" />
       {children}
-      {themeName === 'night' && (
-        <Rect {...SCENE_SIZE} fill={colors.scrim} fillOpacity={NIGHT_THEME_SCRIM_OPACITY} />
-      )}
+      <NightThemeScrim {...SCENE_SIZE} />
     </Diagram>
   );
 }

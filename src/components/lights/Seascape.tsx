@@ -9,7 +9,7 @@ import type { VesselFrame } from './vesselPlacement';
 export const SCENE_SIZE = { width: 360, height: 210 };
 export const SCENE_FRAME: VesselFrame = { centerX: 180, waterlineY: 174, width: 316, height: 156 };
 
-const HORIZON_Y = 164;
+export const HORIZON_Y = 164;
 const SEA_HEIGHT = SCENE_SIZE.height - HORIZON_Y;
 const SCATTER_SEED = 23;
 
@@ -32,8 +32,23 @@ const SKY_DETAILS = {
   day: { d: 'M26 46h50M42 38h20M218 66h58M238 58h22', strokeWidth: 12, strokeOpacity: 0.45 },
 };
 
+interface SeascapeProps {
+  timeOfDay: TimeOfDay;
+  seaHeight?: number;
+  /** Lowers the clouds and stars, for a view that crops the top of the sky. */
+  skyOffsetY?: number;
+  /** Moves the clouds, stars and ripples to the left, by up to the scene's width. They wrap. */
+  scrollX?: number;
+}
+
 /** The sky and sea of a scene of `SCENE_SIZE`, as an SVG group. */
-export const Seascape = memo(function Seascape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+export const Seascape = memo(function Seascape({
+  timeOfDay,
+  seaHeight = SEA_HEIGHT,
+  skyOffsetY = 0,
+  scrollX = 0,
+}: SeascapeProps) {
+  const offsetsX = scrollX === 0 ? [0] : [-scrollX, SCENE_SIZE.width - scrollX];
   const id = useSvgId();
   const palette = SCENE_COLORS[timeOfDay];
   return (
@@ -49,9 +64,17 @@ export const Seascape = memo(function Seascape({ timeOfDay }: { timeOfDay: TimeO
         </LinearGradient>
       </Defs>
       <Rect {...SCENE_SIZE} fill={`url(#${id}sky)`} />
-      <Path {...SKY_DETAILS[timeOfDay]} stroke={SKY_DETAIL_COLOR} strokeLinecap="round" />
-      <Rect y={HORIZON_Y} width={SCENE_SIZE.width} height={SEA_HEIGHT} fill={`url(#${id}sea)`} />
-      <Path d={RIPPLE_PATH} stroke={palette.ripple} strokeOpacity={0.6} strokeLinecap="round" />
+      <Rect y={HORIZON_Y} width={SCENE_SIZE.width} height={seaHeight} fill={`url(#${id}sea)`} />
+      {offsetsX.map((offsetX, index) => (
+        <G key={index} transform={`translate(${offsetX} 0)`} strokeLinecap="round">
+          <Path
+            {...SKY_DETAILS[timeOfDay]}
+            stroke={SKY_DETAIL_COLOR}
+            transform={`translate(0 ${skyOffsetY})`}
+          />
+          <Path d={RIPPLE_PATH} stroke={palette.ripple} strokeOpacity={0.6} />
+        </G>
+      ))}
     </G>
   );
 });

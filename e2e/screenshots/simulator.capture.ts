@@ -1,0 +1,75 @@
+import { getShownText, pressButton } from '../app';
+import { test } from '../fixtures';
+import {
+  chooseTurn,
+  openBriefing,
+  openSimulator,
+  skipToDebrief,
+  startScenario,
+} from '../simulator';
+import { captureScreen } from './captureScreen';
+
+function toggleBinoculars(page) {
+  return page.getByRole('switch', { name: 'Binoculars' }).click();
+}
+
+test('simulator list', async ({ page }) => {
+  await openSimulator(page);
+  await pressButton(page, /^Crossing/);
+  await captureScreen(page, 'simulator-list');
+});
+
+test('simulator run', async ({ page }) => {
+  await openBriefing(page, /^Crossing/, 'A tow from starboard');
+  await captureScreen(page, 'simulator-briefing');
+  await pressButton(page, 'Take the watch');
+  await captureScreen(page, 'simulator-day');
+  await chooseTurn(page, 'starboard', 40);
+  await captureScreen(page, 'simulator-helm');
+  await pressButton(page, 'Alter 40°');
+  await pressButton(page, 'Engine');
+  await captureScreen(page, 'simulator-engine');
+  await page.getByRole('radio', { name: 'Full ahead' }).click();
+  await pressButton(page, 'Whistle');
+  await captureScreen(page, 'simulator-whistle');
+  await pressButton(page, /^2 short blasts$/);
+  await skipToDebrief(page);
+  await captureScreen(page, 'simulator-debrief');
+  await getShownText(page, 'The Rules set no distances').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'simulator-findings');
+});
+
+test('simulator at night', async ({ page }) => {
+  await startScenario(page, /^Several ships/, 'A fishing fleet');
+  await captureScreen(page, 'simulator-view-night');
+  await pressButton(page, 'Take bearing');
+  await toggleBinoculars(page);
+  await captureScreen(page, 'simulator-view-night-binoculars');
+});
+
+test('simulator under sail', async ({ page }) => {
+  await startScenario(page, /^Sailing vessels/, 'Running down on a yacht');
+  await captureScreen(page, 'simulator-view-sail');
+  await toggleBinoculars(page);
+  await captureScreen(page, 'simulator-view-sail-binoculars');
+});
+
+test('simulator in fog', async ({ page }) => {
+  await startScenario(page, /^Restricted visibility/, 'A signal with no echo');
+  await pressButton(page, 'Whistle');
+  await pressButton(page, /^1 prolonged blast$/);
+  await pressButton(page, /^Run$/);
+  await getShownText(page, /^Heard/).waitFor();
+  await captureScreen(page, 'simulator-view-fog');
+});
+
+test('simulator in a channel', async ({ page }) => {
+  await startScenario(page, /^Narrow channels/, 'Meeting in the channel');
+  await captureScreen(page, 'simulator-view-channel');
+});
+
+test('simulator in a scheme', async ({ page }) => {
+  await startScenario(page, /^Traffic separation/, 'Trawling in the lane');
+  await pressButton(page, 'Find target');
+  await captureScreen(page, 'simulator-view-scheme');
+});

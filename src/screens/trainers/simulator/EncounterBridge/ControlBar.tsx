@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RoundControl } from '../../../../components/encounters/RoundControl';
+import type { Session, SessionAction } from '../../../../domain/encounters/session';
+import { useCommandLabels } from '../shared/useCommandLabels';
+
+export type OrderSheetName = 'helm' | 'speed' | 'whistle';
+
+interface ControlBarProps {
+  session: Session;
+  onAction(action: SessionAction): void;
+  onOpenSheet(name: OrderSheetName): void;
+}
+
+export function ControlBar({ session, onAction, onOpenSheet }: ControlBarProps) {
+  const { t } = useTranslation('simulator');
+  const { frame, timeRate, isPaused } = session;
+  const { speedControlName } = useCommandLabels(frame.own);
+  return (
+    <View style={styles.bar}>
+      <RoundControl icon="ship-wheel" label={t('helm')} onPress={() => onOpenSheet('helm')} />
+      <RoundControl
+        icon="speedometer"
+        label={speedControlName}
+        onPress={() => onOpenSheet('speed')}
+      />
+      <RoundControl
+        icon="bullhorn-outline"
+        label={t('whistle')}
+        onPress={() => onOpenSheet('whistle')}
+      />
+      <RoundControl
+        icon="clock-fast"
+        label={`${timeRate}×`}
+        description={t('timeRate', { rate: timeRate })}
+        onPress={() => onAction({ type: 'cycleTimeRate' })}
+      />
+      <RoundControl
+        isPrimary
+        icon={isPaused ? 'play' : 'pause'}
+        label={t(isPaused ? 'run' : 'pause')}
+        onPress={() => onAction({ type: 'togglePause' })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+});

@@ -1,0 +1,108 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../../components/common/IconButton';
+import { Screen } from '../../../../components/common/Screen';
+import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
+import type { Command } from '../../../../domain/encounters/order';
+import { interpolateFrame } from '../../../../domain/encounters/session';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useEncounter, type EncounterSource } from '../shared/useEncounter';
+import { ControlBar, type OrderSheetName } from './ControlBar';
+import { HelmSheet } from './HelmSheet';
+import { LookoutPanel } from './LookoutPanel';
+import { OwnShipReadout } from './OwnShipReadout';
+import { RadarPanel } from './RadarPanel';
+import { SignalCaptions } from './SignalCaptions';
+import { SpeedSheet } from './SpeedSheet';
+import { useLookout } from './useLookout';
+import { useSession } from './useSession';
+import { WhistleSheet } from './WhistleSheet';
+
+export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: EncounterSource }>) {
+  const { source } = route.params;
+  const { t } = useTranslation('simulator');
+  const navigation = useAppNavigation();
+  const { setup, title } = useEncounter(source);
+  const [openModal, setOpenModal] = useState<OrderSheetName | 'skip'>();
+  const [exitAction, setExitAction] = useState<NavigationAction>();
+  const { session, dispatchSession, isRunning } = useSession(
+    source,
+    setup,
+    Boolean(openModal ?? exitAction),
+  );
+  const frame = interpolateFrame(session);
+  const lookout = useLookout(frame, setup);
+  usePreventRemove(frame.timeS > 0 && !session.isComplete, ({ data }) =>
+    setExitAction(data.action),
+  );
+
+  const closeModal = () => setOpenModal(undefined);
+
+  function giveOrder(command: Command) {
+    // A sheet still receives taps while it closes.
+    if (openModal) dispatchSession({ type: 'giveOrder', command });
+    closeModal();
+  }
+
+  function skipToDebrief() {
+    closeModal();
+    dispatchSession({ type: 'skipToEnd' });
+  }
+
+  function leaveRun() {
+    setExitAction(undefined);
+    if (exitAction) navigation.dispatch(exitAction);
+  }
+
+  const sheetProps = { frame, onOrder: giveOrder, onClose: closeModal };
+  return (
+    <Screen
+      title={title}
+      actions={
+        <IconButton
+          icon="flag-checkered"
+          color="onHeader"
+          label={t('skip')}
+          onPress={() => setOpenModal('skip')}
+        />
+      }
+      headerContent={<OwnShipReadout frame={frame} windFromDeg={setup.windFromDeg} />}
+      footer={
+        <>
+          <SignalCaptions session={session} />
+          <ControlBar session={session} onAction={dispatchSession} onOpenSheet={setOpenModal} />
+        </>
+      }
+    >
+      <LookoutPanel own={frame.own} conditions={setup} lookout={lookout} isAnimated={isRunning} />
+      <RadarPanel frame={frame} setup={setup} lookout={lookout} />
+      <HelmSheet {...sheetProps} isVisible={openModal === 'helm'} windFromDeg={setup.windFromDeg} />
+      <SpeedSheet {...sheetProps} isVisible={openModal === 'speed'} />
+      <WhistleSheet {...sheetProps} isVisible={openModal === 'whistle'} />
+      <ConfirmDialog
+        isVisible={openModal === 'skip'}
+        icon="flag-checkered"
+        title={t('skipTitle')}
+        message={t('skipMessage')}
+        confirmLabel={t('skipConfirm')}
+        onConfirm={skipToDebrief}
+        onCancel={closeModal}
+      />
+      <ConfirmDialog
+        isVisible={exitAction !== undefined}
+        isDestructive
+        icon="exit-run"
+        title={t('leaveTitle')}
+        message={t('leaveMessage')}
+        confirmLabel={t('leave')}
+        onConfirm={leaveRun}
+        onCancel={() => setExitAction(undefined)}
+      />
+    </Screen>
+  );
+}

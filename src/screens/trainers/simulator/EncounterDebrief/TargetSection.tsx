@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/common/Notice';
+import { Section } from '../../../../components/common/Section';
+import type { TargetReport } from '../../../../domain/encounters/grading/gradeRun';
+import { listAcceptedRulings } from '../../../../domain/encounters/rules/engagement';
+import { NO_RISK_RULING } from '../../../../domain/encounters/rules/ruling';
+import { localizeCitation } from '../../../../domain/rules/localizeCitation';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { LinkedText } from '../../../shared/LinkedText';
+import { FindingList } from './FindingList';
+
+interface TargetSectionProps {
+  report: TargetReport;
+  targetIndex: number;
+}
+
+export function TargetSection({ report: { target, findings }, targetIndex }: TargetSectionProps) {
+  const { t } = useTranslation('debrief');
+  const { language, getText } = useLanguage();
+  const { engagement, vessel } = target;
+  const { situation, duty, citation } = engagement?.ruling ?? NO_RISK_RULING;
+  const sentences: string[] = [
+    t(`situation.${situation}`),
+    t('seeRule', { citation: localizeCitation(citation, language) }),
+  ];
+  if (engagement?.alternativeRuling) {
+    sentences.push(
+      t(listAcceptedRulings(engagement).length > 1 ? 'borderline' : 'borderlineSettled'),
+    );
+  }
+  if (engagement?.notImpededCitation) {
+    sentences.push(
+      t('notImpeded', { citation: localizeCitation(engagement.notImpededCitation, language) }),
+    );
+  }
+  return (
+    <Section title={t('targetTitle', { number: targetIndex + 1, name: getText(vessel, 'name') })}>
+      <Notice icon="scale-balance" title={t(`duty.${duty}`)}>
+        <LinkedText text={sentences.join(' ')} />
+      </Notice>
+      <FindingList findings={findings} />
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { scenarioCatalog } from '../../../../catalog/encounters';
+import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
+import { Button } from '../../../../components/common/Button';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ListRow } from '../../../../components/common/ListRow';
+import { ProgressBar } from '../../../../components/common/ProgressBar';
+import { Screen } from '../../../../components/common/Screen';
+import { Section } from '../../../../components/common/Section';
+import { groupItems } from '../../../../domain/arrays';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { createRandomSource } from '../shared/useEncounter';
+import { useScenarioProgress } from '../shared/useScenarioProgress';
+import { TopicGroup } from './TopicGroup';
+
+export function EncounterListScreen() {
+  const { t } = useTranslation('simulator');
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const { countPassed, findNextScenario } = useScenarioProgress();
+  const nextScenario = findNextScenario();
+  const scenarios = scenarioCatalog.listAll();
+  const passedCount = countPassed(scenarios);
+
+  return (
+    <Screen
+      title={t('title')}
+      headerContent={
+        <View style={layout.tightColumn}>
+          <AppText variant="label" color="onHeader">
+            {t('progress', { passedCount, totalCount: scenarios.length })}
+          </AppText>
+          <ProgressBar
+            fraction={passedCount / scenarios.length}
+            color="headerHighlight"
+            trackColor="headerPanel"
+          />
+        </View>
+      }
+      footer={
+        nextScenario && (
+          <Button
+            label={t('nextScenario', { title: getText(nextScenario, 'title') })}
+            onPress={() =>
+              navigation.navigate('EncounterBriefing', { source: { scenarioId: nextScenario.id } })
+            }
+          />
+        )
+      }
+    >
+      <ListGroup>
+        <ListRow
+          title={t('random')}
+          subtitle={t('randomHint')}
+          leading={<Badge icon="dice-multiple-outline" tone="warning" />}
+          onPress={() => navigation.navigate('EncounterBriefing', { source: createRandomSource() })}
+        />
+      </ListGroup>
+      <Section title={t('scenarios')}>
+        <ListGroup>
+          {[...groupItems(scenarios, scenario => scenario.topic)].map(([topic, topicScenarios]) => (
+            <TopicGroup key={topic} topic={topic} scenarios={topicScenarios} />
+          ))}
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
