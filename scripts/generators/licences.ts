@@ -7,7 +7,7 @@ import { readJsonFile, writeGeneratedJson } from '../projectFiles';
 
 const FONT_LICENCE_PATH = 'node_modules/@expo-google-fonts/ibm-plex-sans-arabic/LICENSE_FONT';
 const manifestSchema = z.object({
-  license: z.union([z.string(), z.object({ type: z.string() }).transform(licence => licence.type)]),
+  license: z.string(),
 });
 
 function readPackageLicence(name: string): PackageLicence {

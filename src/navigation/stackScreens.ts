@@ -24,12 +24,12 @@ export const linkedScreens = {
   ...markScreens,
   ...quizScreens,
   ...ruleScreens,
+  ...simulatorScreens,
   ...soundScreens,
 };
 
 export const quizTabScreens = {
   ...challengeScreens,
-  ...simulatorScreens,
 };
 
 export const toolsTabScreens = {
