@@ -19,13 +19,11 @@ export function MapPanel({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.overlay}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[styles.panel, colorStyle]}
-        contentContainerStyle={styles.content}
-      >
-        <ThemeContext value={panelTheme}>{children}</ThemeContext>
-      </ScrollView>
+      <View style={[styles.panel, colorStyle]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ThemeContext value={panelTheme}>{children}</ThemeContext>
+        </ScrollView>
+      </View>
     </View>
   );
 }
@@ -40,7 +38,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   panel: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: MAX_WIDTH,
     maxHeight: '50%',

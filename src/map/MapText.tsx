@@ -1,18 +1,11 @@
 import { AppText, type AppTextProps } from '../components/common/AppText';
 import type { MapPalette } from '../styles/mapColors';
 
-const HALO_RADIUS = 3;
-
 interface MapTextProps extends Pick<AppTextProps, 'weight' | 'children'> {
   palette: MapPalette;
 }
 
-/** Small text that lies directly on the map. */
+/** Small text in the colour of the map's labels. */
 export function MapText({ palette, ...textProps }: MapTextProps) {
-  const style = {
-    color: palette.label,
-    textShadowColor: palette.halo,
-    textShadowRadius: HALO_RADIUS,
-  };
-  return <AppText variant="micro" isCompact style={style} {...textProps} />;
+  return <AppText variant="micro" isCompact style={{ color: palette.label }} {...textProps} />;
 }

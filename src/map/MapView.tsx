@@ -6,7 +6,7 @@ import type { Position } from '../domain/geodesy/position';
 import type { Basemap } from '../domain/map/tile';
 import { layout } from '../styles/layout';
 import { MAP_PALETTES } from '../styles/mapColors';
-import { SPACING } from '../styles/metrics';
+import { RADIUS, SPACING } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { LabelLayer } from './basemap/LabelLayer';
 import type { MapLabel } from './basemap/labelScene';
@@ -33,6 +33,8 @@ export interface MapViewProps {
   underlay?: ReactNode;
   /** Layers between the land and the labels. */
   children?: ReactNode;
+  /** Layers above the labels. */
+  overlay?: ReactNode;
 }
 
 /** Fills its parent. The canvas mounts after the first layout. */
@@ -47,6 +49,7 @@ export function MapView({
   onPressPosition,
   underlay,
   children,
+  overlay,
 }: MapViewProps) {
   const { t } = useTranslation('map');
   const palette = palettes[useTheme().name];
@@ -62,6 +65,7 @@ export function MapView({
           <LandLayer basemap={basemap} />
           {children}
           <LabelLayer labels={labels} />
+          {overlay}
         </MapCanvas>
       )}
     </View>
@@ -74,6 +78,7 @@ export function MapView({
     >
       {isInteractive ? <GestureDetector gesture={gesture}>{surface}</GestureDetector> : surface}
       <View style={[styles.corner, styles.inert]}>
+        <View style={[styles.backdrop, { backgroundColor: palette.halo }]} />
         <MapText palette={palette}>{t('credit')}</MapText>
         {viewProps && <ScaleBar {...viewProps} unit={distanceUnit} />}
       </View>
@@ -86,9 +91,11 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   corner: {
     position: 'absolute',
-    top: SPACING.sm,
+    top: SPACING.md,
     start: SPACING.md,
     alignItems: 'flex-start',
-    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
+  backdrop: { position: 'absolute', inset: 0, borderRadius: RADIUS.sm, opacity: 0.65 },
 });

@@ -35,6 +35,6 @@ export function ScaleBar({ viewport, coarseViewport, unit, palette }: ScaleBarPr
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'flex-start' },
+  container: { alignItems: 'flex-start', paddingBottom: 2 },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -31,20 +31,26 @@ const NIGHT_SCALE = createScale([
   '#0A0101',
   '#180302',
   '#290504',
-  '#3D0806',
-  '#540B08',
-  '#6C0F0B',
-  '#85130E',
-  '#9C1711',
-  '#B41C15',
-  '#CC2219',
-  '#E52A1F',
+  '#350705',
+  '#450907',
+  '#560C09',
+  '#680F0B',
+  '#7A120D',
+  '#8A150F',
+  '#961711',
+  '#A31912',
 ]);
 
 export const WIND_COLOR_SCALES: Record<ThemeName, WindColorStop[]> = {
   light: DAY_SCALE,
   dark: DAY_SCALE,
   night: NIGHT_SCALE,
+};
+
+export const TRAIL_COLORS: Record<ThemeName, string> = {
+  light: '#FFFFFF',
+  dark: '#FFFFFF',
+  night: '#D9463A',
 };
 
 /** The water is grey, which is on no scale, because it shows only where the wind is unknown. */
@@ -60,5 +66,5 @@ const DAY_PALETTE: MapPalette = {
 export const WIND_MAP_PALETTES: Record<ThemeName, MapPalette> = {
   light: DAY_PALETTE,
   dark: DAY_PALETTE,
-  night: { ...MAP_PALETTES.night, land: '#00000099', coast: '#C2382D' },
+  night: { ...MAP_PALETTES.night, land: '#00000099', coast: '#E5483B' },
 };

@@ -24,7 +24,7 @@ export const jammingMessages = defineMessages({
     tapTitle: 'Tap a cell',
     tapHint: 'See what aircraft reported there.',
     empty: 'No aircraft reported anywhere in this period.',
-    caution: 'Measured in the air. Reception at sea may differ.',
+    caution: 'Measured in the air. It may differ at sea.',
     window: '{{start}} to {{end}}',
     explanation: 'What this means at sea',
     method:

@@ -8,6 +8,8 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import type { WindRaster } from '../../domain/wind/windRaster';
+import { useTheme } from '../../styles/theme';
+import { TRAIL_COLORS } from '../../styles/windColors';
 import { createStrokePaint, type MapFrame } from '../drawing';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
@@ -31,7 +33,8 @@ interface ParticleLayerProps {
 
 /** Animates on the UI thread. The JavaScript thread only supplies each new `raster`. */
 export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
-  const { skia, palette, viewport } = useMapContext();
+  const { skia, viewport } = useMapContext();
+  const color = TRAIL_COLORS[useTheme().name];
   const sharedRaster = useDerivedValue(() => raster);
   const sharedTrails = useSharedValue<Trails | null>(null);
 
@@ -54,8 +57,8 @@ export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
   useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
 
   const scene = useMemo(
-    () => ({ sharedTrails, paint: createStrokePaint(skia, palette.label, 0) }),
-    [palette, sharedTrails, skia],
+    () => ({ sharedTrails, paint: createStrokePaint(skia, color, 0) }),
+    [color, sharedTrails, skia],
   );
   return <MapLayer scene={scene} drawScene={drawParticleScene} />;
 }

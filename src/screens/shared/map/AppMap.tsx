@@ -7,7 +7,8 @@ import { MapView, type MapViewProps } from '../../../map/MapView';
 
 const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
 
-export type AppMapProps = Omit<MapViewProps, 'basemap' | 'labels' | 'distanceUnit'>;
+export type AppMapProps = Omit<MapViewProps, 'basemap' | 'labels' | 'distanceUnit'> &
+  Partial<Pick<MapViewProps, 'labels'>>;
 
 /** The map with the bundled coastline, the ports' names and the user's distance unit. */
 export function AppMap(mapProps: AppMapProps) {
@@ -15,13 +16,11 @@ export function AppMap(mapProps: AppMapProps) {
   const { symbol, convertToBase } = useUnits('distance');
   const labels = useMemo(
     () =>
-      portCatalog
-        .listAll()
-        .map(port => ({
-          lat: port.lat,
-          lon: port.lon,
-          text: getText(port, 'name').replace(ALTERNATIVE_NAME_PATTERN, ''),
-        })),
+      portCatalog.listAll().map(port => ({
+        lat: port.lat,
+        lon: port.lon,
+        text: getText(port, 'name').replace(ALTERNATIVE_NAME_PATTERN, ''),
+      })),
     [getText],
   );
   const distanceUnit = { symbol, lengthNm: convertToBase(1) };

@@ -3,21 +3,20 @@ import type { Position } from '../../../domain/geodesy/position';
 import { useOwnPosition } from '../../../hooks/usePosition';
 import { useMapCamera } from '../../../map/useMapCamera';
 
-const INITIAL_RADIUS_DEG = 4.5;
 /** The usual height of `MapPanel`. */
 const PANEL_INSET = 190;
 
 export type LocatedCamera = ReturnType<typeof useLocatedCamera>;
 
-/** Returns the ship's position, and a camera that opens on the area around its first value. */
-export function useLocatedCamera() {
+/** Returns the ship's position, and a camera that opens on `radiusDeg` around its first value. */
+export function useLocatedCamera(radiusDeg: number) {
   const own = useOwnPosition();
   const [initialArea, setInitialArea] = useState<Position[]>([]);
   if (own.position && initialArea.length === 0) {
     const { lat, lon } = own.position;
     setInitialArea([
-      { lat, lon: lon - INITIAL_RADIUS_DEG },
-      { lat, lon: lon + INITIAL_RADIUS_DEG },
+      { lat, lon: lon - radiusDeg },
+      { lat, lon: lon + radiusDeg },
     ]);
   }
   return { own, camera: useMapCamera(initialArea, PANEL_INSET) };

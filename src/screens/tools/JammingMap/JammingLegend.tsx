@@ -14,7 +14,7 @@ export function JammingLegend() {
     <View style={[layout.wrappedRow, styles.legend]}>
       {JAMMING_LEVELS.map(level => (
         <View key={level} style={styles.entry}>
-          <LevelSwatch level={level} size={20} />
+          <LevelSwatch level={level} size={18} />
           <AppText variant="micro" weight="semibold" isCompact>
             {t(`level.${level}`)}
           </AppText>
@@ -27,6 +27,7 @@ export function JammingLegend() {
 const useStyles = createThemedStyles(colors => ({
   legend: {
     justifyContent: 'space-between',
+    gap: SPACING.xs,
     marginVertical: SPACING.xs,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,

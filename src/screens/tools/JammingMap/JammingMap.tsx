@@ -16,10 +16,12 @@ import { ExplanationSheet } from './ExplanationSheet';
 import { JammingLegend } from './JammingLegend';
 import { JammingReadout } from './JammingReadout';
 
+const INITIAL_RADIUS_DEG = 2.8;
+
 export function JammingMap({ data }: { data: ReceivedJammingMap }) {
   const { t } = useTranslation('jamming');
   const { language } = useLanguage();
-  const { own, camera } = useLocatedCamera();
+  const { own, camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
   const [selection, setSelection] = useState<Position | null>(null);
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
   const cells = useMemo(() => projectJammingCells(data.cells), [data.cells]);

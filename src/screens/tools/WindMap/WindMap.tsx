@@ -21,13 +21,15 @@ import { useWindTimeline } from './useWindTimeline';
 import { WindLegend } from './WindLegend';
 import { WindReadout } from './WindReadout';
 
+const INITIAL_RADIUS_DEG = 4.5;
+
 export function WindMap({ data }: { data: WindGrids }) {
   const { t } = useTranslation('wind');
   const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
   const [prefersBarbs, setPrefersBarbs] = useState(false);
   const [selection, setSelection] = useState<Position | null>(null);
-  const { own, camera } = useLocatedCamera();
+  const { own, camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
   const { coarseViewport } = camera;
   const timeline = useWindTimeline(data.grids);
   const { timeMs } = timeline;
