@@ -4,6 +4,7 @@ import { ChallengeControls } from './ChallengeControls';
 import { ConnectionControls } from './ConnectionControls';
 import { LocationControls } from './LocationControls';
 import { NotificationControls } from './NotificationControls';
+import { SatelliteControls } from './SatelliteControls';
 import { StorageControls } from './StorageControls';
 
 export function PreviewControls({ services }: { services: PreviewServices }) {
@@ -14,6 +15,7 @@ export function PreviewControls({ services }: { services: PreviewServices }) {
       <ConnectionControls {...services} />
       <LocationControls {...services} />
       <NotificationControls {...services} />
+      <SatelliteControls {...services} />
       <StorageControls {...services} />
     </>
   );

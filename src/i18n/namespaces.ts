@@ -25,7 +25,9 @@ import { notificationsMessages } from './messages/notifications';
 import { planMessages } from './messages/plan';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
+import { radarMessages } from './messages/radar';
 import { rulesMessages } from './messages/rules';
+import { satellitesMessages } from './messages/satellites';
 import { settingsMessages } from './messages/settings';
 import { shapesMessages } from './messages/shapes';
 import { shellMessages } from './messages/shell';
@@ -69,7 +71,9 @@ export const NAMESPACES = {
   plan: planMessages,
   ports: portsMessages,
   quiz: quizMessages,
+  radar: radarMessages,
   rules: rulesMessages,
+  satellites: satellitesMessages,
   settings: settingsMessages,
   shapes: shapesMessages,
   shell: shellMessages,

@@ -9,7 +9,9 @@ import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
 import { quizScreens } from './screenTables/quizScreens';
+import { radarScreens } from './screenTables/radarScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
+import { satelliteScreens } from './screenTables/satelliteScreens';
 import { simulatorScreens } from './screenTables/simulatorScreens';
 import { soundScreens } from './screenTables/soundScreens';
 import { tideScreens } from './screenTables/tideScreens';
@@ -38,6 +40,8 @@ export const toolsTabScreens = {
   ...converterScreens,
   ...jammingScreens,
   ...morseScreens,
+  ...radarScreens,
+  ...satelliteScreens,
   ...tideScreens,
   ...vhfScreens,
   ...windScreens,

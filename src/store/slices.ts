@@ -22,6 +22,7 @@ import { streakSlice } from './progress/streakSlice';
 import { studySettingsSlice } from './progress/studySettingsSlice';
 import { trainerStatsSlice } from './progress/trainerStatsSlice';
 import { quizzesSlice } from './quiz/quizzesSlice';
+import { radarSettingsSlice } from './radar/radarSettingsSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
@@ -45,6 +46,7 @@ export const reduceSlices = combineSlices(
   questionStatsSlice,
   quizHistorySlice,
   quizzesSlice,
+  radarSettingsSlice,
   readRulesSlice,
   readerSettingsSlice,
   readingProgressSlice,

@@ -14,6 +14,7 @@ import { streakFormat } from './progress/streakSlice';
 import { studySettingsFormat } from './progress/studySettingsSlice';
 import { trainerStatsFormat } from './progress/trainerStatsSlice';
 import { quizzesFormat } from './quiz/quizzesSlice';
+import { radarSettingsFormat } from './radar/radarSettingsSlice';
 import { settingsFormat } from './settings/settingsSlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
@@ -33,6 +34,7 @@ export const STORAGE_FORMATS = [
   questionStatsFormat,
   quizHistoryFormat,
   quizzesFormat,
+  radarSettingsFormat,
   readRulesFormat,
   readerSettingsFormat,
   readingProgressFormat,

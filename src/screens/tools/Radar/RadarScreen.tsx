@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { Screen } from '../../../components/common/Screen';
+import type { TrackedTarget } from '../../../domain/radar/target';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useKeepAwake } from '../../../hooks/useKeepAwake';
+import { useSheetItem } from '../../../hooks/useSheetItem';
+import { AttributionLink } from '../../shared/feeds/AttributionLink';
+import { FixPanel } from '../shared/FixPanel';
+import { OwnPositionStatus } from '../shared/OwnPositionStatus';
+import { DisplayModes } from './DisplayModes';
+import { RadarScope } from './RadarScope';
+import { RadarSettingsSheet } from './RadarSettingsSheet';
+import { TargetFeedStatus } from './TargetFeedStatus';
+import { TargetList } from './TargetList';
+import { TargetSheet } from './TargetSheet';
+import { useRadarPicture } from './useRadarPicture';
+import { useTargetFormats } from './useTargetFormats';
+
+export function RadarScreen() {
+  const { t } = useTranslation(['radar', 'tools']);
+  const { listMotionFigures } = useTargetFormats();
+  const targetSheet = useSheetItem<string>();
+  const [isSettingsVisible, setIsSettingsVisible] = useState(false);
+  const picture = useRadarPicture();
+  useKeepAwake(useIsScreenActive());
+
+  const { settings, ownPosition, orientation, feed, isLive, targets } = picture;
+  const { fix } = ownPosition.location;
+  const isInRange = (target: TrackedTarget) => target.rangeNm <= settings.rangeNm;
+  const targetCount = targets.filter(
+    target => isInRange(target) && target.risk !== 'ownShip',
+  ).length;
+  const summary = [
+    t(`orientation.${orientation}`),
+    t('miles', { value: settings.rangeNm }),
+    isLive ? t('targetCount', { count: targetCount }) : t('noData'),
+  ].join(' · ');
+
+  return (
+    <Screen
+      title={t('tools:tool.Radar')}
+      subtitle={summary}
+      actions={
+        <IconButton
+          icon="tune"
+          color="onHeader"
+          label={t('settings')}
+          onPress={() => setIsSettingsVisible(true)}
+        />
+      }
+    >
+      <OwnPositionStatus {...ownPosition} />
+      <FixPanel fix={fix} figures={listMotionFigures(fix?.sogKn ?? null, picture.ownCourseDeg)} />
+      <RadarScope
+        picture={picture}
+        summary={summary}
+        selectedMmsi={targetSheet.item}
+        onSelect={targetSheet.open}
+      />
+      {ownPosition.position && <TargetFeedStatus feed={feed} targetCount={targetCount} />}
+      <DisplayModes />
+      {orientation !== settings.orientation && (
+        <AppText variant="caption" color="muted">
+          {t('noCourse')}
+        </AppText>
+      )}
+      <TargetList
+        targets={targets.filter(target => isInRange(target) || target.risk === 'close')}
+        onSelect={targetSheet.open}
+      />
+      <AppText variant="caption" color="muted">
+        {t('aisOnly')}
+      </AppText>
+      {feed.data && <AttributionLink attribution={feed.data.attribution} />}
+      <TargetSheet
+        target={targets.find(target => target.report.mmsi === targetSheet.item)}
+        isVisible={targetSheet.isVisible}
+        onClose={targetSheet.close}
+      />
+      <RadarSettingsSheet
+        isVisible={isSettingsVisible}
+        onClose={() => setIsSettingsVisible(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Section } from '../../../components/common/Section';
+import { Segments } from '../../../components/common/Segments';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { CPA_LIMITS_NM, VECTOR_TIMES_MINUTES } from '../../../domain/radar/radarSettings';
+import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { updateRadarSettings } from '../../../store/radar/radarSettingsSlice';
+
+interface RadarSettingsSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
+  const { t } = useTranslation('radar');
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(state => state.radarSettings);
+  return (
+    <BottomSheet title={t('settings')} {...sheetProps}>
+      <Section title={t('vectorTime')}>
+        <Segments
+          label={t('vectorTime')}
+          options={VECTOR_TIMES_MINUTES.map(value => ({ value, label: t('minutes', { value }) }))}
+          value={settings.vectorMinutes}
+          onChange={vectorMinutes => dispatch(updateRadarSettings({ vectorMinutes }))}
+        />
+        <AppText variant="caption" color="muted">
+          {t('vectorHint')}
+        </AppText>
+      </Section>
+      <Section title={t('cpaLimit')}>
+        <Segments
+          label={t('cpaLimit')}
+          options={CPA_LIMITS_NM.map(value => ({ value, label: t('miles', { value }) }))}
+          value={settings.cpaLimitNm}
+          onChange={cpaLimitNm => dispatch(updateRadarSettings({ cpaLimitNm }))}
+        />
+        <AppText variant="caption" color="muted">
+          {t('cpaLimitHint', { minutes: TCPA_LIMIT_MINUTES })}
+        </AppText>
+      </Section>
+    </BottomSheet>
+  );
+}

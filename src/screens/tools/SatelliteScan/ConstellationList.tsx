@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Disclosure } from '../../../components/common/Disclosure';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Section } from '../../../components/common/Section';
+import { SatelliteIcon } from '../../../components/satellites/SatelliteMarker';
+import { groupItems } from '../../../domain/arrays';
+import {
+  CONSTELLATIONS,
+  countUsedSatellites,
+  type Satellite,
+} from '../../../domain/satellites/satellite';
+import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { layout } from '../../../styles/layout';
+
+function SatelliteRow({ name, lookAngles }: Satellite) {
+  const { t } = useTranslation('satellites');
+  return (
+    <View accessible style={[layout.wrappedRow, styles.row]}>
+      <AppText variant="label">{name}</AppText>
+      <AppText variant="caption" color="muted" style={layout.shrink}>
+        {lookAngles
+          ? t('lookAngles', {
+              azimuth: formatBearing(lookAngles.azimuthDeg),
+              elevation: `${formatDecimal(lookAngles.elevationDeg, 0)}°`,
+            })
+          : UNKNOWN_VALUE}
+      </AppText>
+    </View>
+  );
+}
+
+interface ConstellationListProps {
+  source: 'received' | 'predicted';
+  satellites: Satellite[];
+}
+
+export function ConstellationList({ source, satellites }: ConstellationListProps) {
+  const { t } = useTranslation('satellites');
+  const groups = groupItems(satellites, satellite => satellite.constellation);
+  const iconStatus = source === 'received' ? 'used' : 'predicted';
+  return (
+    <Section title={t('constellationsTitle')}>
+      <ListGroup>
+        {CONSTELLATIONS.map(constellation => {
+          const group = groups.get(constellation);
+          if (!group) return null;
+          const counts = { inViewCount: group.length, usedCount: countUsedSatellites(group) };
+          return (
+            <Disclosure
+              key={constellation}
+              leading={
+                <SatelliteIcon constellation={constellation} status={iconStatus} size={36} />
+              }
+              title={t(`constellation.${constellation}`)}
+              subtitle={t(`counts.${source}`, counts)}
+            >
+              {group.map(satellite => (
+                <SatelliteRow key={satellite.id} {...satellite} />
+              ))}
+            </Disclosure>
+          );
+        })}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between', rowGap: 0 },
+});

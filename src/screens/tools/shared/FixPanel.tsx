@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { FigureRow, type Figure } from '../../../components/common/FigureRow';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { formatPosition } from '../../../domain/geodesy/formatPosition';
+import type { Fix } from '../../../domain/location/fix';
+import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { SPACING } from '../../../styles/metrics';
+
+interface FixPanelProps {
+  fix: Fix | null;
+  /** Shown before the accuracy. */
+  figures: Figure[];
+}
+
+export function FixPanel({ fix, figures }: FixPanelProps) {
+  const { t } = useTranslation(['satellites', 'units']);
+  const accuracy = fix
+    ? { value: `±${Math.ceil(fix.accuracyM)}`, unit: t('units:symbol.m') }
+    : { value: UNKNOWN_VALUE };
+  return (
+    <ListGroup>
+      <FigureRow figures={[...figures, { label: t('accuracy'), ...accuracy }]} />
+      {fix && (
+        <AppText variant="label" color="muted" isCentered isCompact style={styles.position}>
+          {formatPosition(fix, 3)}
+        </AppText>
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { padding: SPACING.xs },
+});
