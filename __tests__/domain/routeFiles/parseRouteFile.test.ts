@@ -1,0 +1,131 @@
+import { createRange } from '../../../src/domain/arrays';
+import { parseRouteFile } from '../../../src/domain/routeFiles/parseRouteFile';
+
+const WAYPOINTS = [
+  { name: 'A', lat: 26.5, lon: 56.25 },
+  { name: 'B', lat: -25.25, lon: -57.5 },
+];
+
+const createGpxPoints = tag =>
+  WAYPOINTS.map(
+    ({ name, lat, lon }) => `<${tag} lon="${lon}" lat="${lat}"><name>${name}</name></${tag}>`,
+  ).join('\n');
+const GPX_ROUTE = `<rte><name>Out</name>${createGpxPoints('rtept')}</rte>`;
+const RTZ = `<rtz:route xmlns:rtz="http://www.cirm.org/RTZ/1/2"><rtz:routeInfo routeName="Out"/><rtz:waypoints>
+  <rtz:defaultWaypoint radius="1"/>
+  <rtz:waypoint name="A"><rtz:position lat="26.5" lon="56.25"/></rtz:waypoint>
+  <rtz:waypoint name="B"><rtz:position lat="-25.25" lon="-57.5"/><rtz:leg geometryType="Orthodrome"/></rtz:waypoint>
+</rtz:waypoints></rtz:route>`;
+
+test.each([
+  ['a GPX route beside loose points', `<gpx><wpt lat="1" lon="1"/>${GPX_ROUTE}</gpx>`],
+  ['a GPX track', `<gpx><trk><trkseg>${createGpxPoints('trkpt')}</trkseg></trk></gpx>`],
+  ['loose GPX points', `\ufeff<?xml version="1.0"?><gpx>${createGpxPoints('wpt')}</gpx>`],
+  ['RTZ with a namespace prefix', RTZ],
+  [
+    'a byte order mark and mixed line ends',
+    '\ufeff"Name","Lat","Lon"\r\nA,26.5,56.25\rB,-25.25,-57.5\n',
+  ],
+  ['semicolons and decimal commas', 'sep=;\nName;Lat;Lon\nA;26,5;56,25\nB;-25,250;-57,5'],
+  ['quoted decimal commas', 'Name,Lat,Lon\nA,"26,5","56,25"\nB,"-25,25","-57,5"'],
+  [
+    'tabs, with longitude first',
+    'Longitude (°)\tLatitude (°)\tWP Name\n56.25\t26.5\tA\n-57.5\t-25.25\tB',
+  ],
+  [
+    'titles, units, gaps and a total',
+    'Plan\nShip,Noor\n\nName,Lat,Lon,NM\n,deg,deg,\nA,26.5,56.25\n,,\nName,Lat,Lon,NM\nB,-25.25,-57.5\nTotal,,,90',
+  ],
+  [
+    'a title that names a position',
+    'Position,Second officer\nName,Lat,Lon\nA,26.5,56.25\nB,-25.25,-57.5',
+  ],
+  ['Arabic headings and digits', 'الاسم,خط العرض,خط الطول\nA,٢٦٫٥,٥٦٫٢٥\nB,٢٥ ١٥ ج,٥٧ ٣٠ غ'],
+  [
+    'degrees, minutes and seconds',
+    `Waypoint,Lat.,Long.\nA,26°30'00"N,056°15'00"E\nB,25 15.0S,057 30.0W`,
+  ],
+  ['hemisphere columns', 'Name,Lat,N/S,Lon,E/W\nA,26.5,N,56.25,E\nB,25.25,S,57.5,W'],
+  [
+    'minute columns',
+    'Name,LatDeg,LatMin,NS,LonDeg,LonMin,EW\nA,26,30,N,56,15,E\nB,25,15,S,57,30,W',
+  ],
+  ['merged headings', 'Name,LAT,,,LON,,\nA,26,30,N,56,15,E\nB,25,15,S,57,30,W'],
+  ['one position column', 'Name,Lat/Lon\nA,26 30 N 56 15 E\nB,"-25.25, -57.5"'],
+  ['no header', '1,A,26.5,56.25\n2,B,-25.25,-57.5'],
+])('reads %s', (_, text) => {
+  expect(parseRouteFile(text)).toMatchObject({ ok: true, value: { waypoints: WAYPOINTS } });
+});
+
+test('applies the hemisphere of a heading', () => {
+  expect(parseRouteFile('Lat (N),Lon (W)\n50.5,4.5').value.waypoints).toEqual([
+    { name: '', lat: 50.5, lon: -4.5 },
+  ]);
+});
+
+test.each([
+  ['007', '007'],
+  ['<![CDATA[A & B]]>', 'A & B'],
+  ['&#1589;&#x648;&#1585;', 'صور'],
+])('reads the XML name %s', (xml, expectedName) => {
+  const result = parseRouteFile(`<gpx><wpt lat="1" lon="2"><name>${xml}</name></wpt></gpx>`);
+  expect(result.value.waypoints[0].name).toBe(expectedName);
+});
+
+test.each([
+  ['great_circle_legs', RTZ],
+  ['assumed_column_order', '26.5,56.25\n25.5,57.5'],
+])('warns of %s', (expectedWarning, text) => {
+  expect(parseRouteFile(text).warning).toBe(expectedWarning);
+});
+
+test.each([
+  ['an empty file', ' \n', 'no_waypoints'],
+  ['a header alone', 'Lat,Lon', 'no_waypoints'],
+  ['another table', 'Name,Rank\nAli,Cadet', 'unknown_format'],
+  ['another XML format', '<kml></kml>', 'unknown_format'],
+  ['another encoding', 'Name,Lat,Lon\n\ufffd,1,2', 'not_utf8'],
+  ['a truncated GPX file', `<gpx><rte>${createGpxPoints('rtept')}`, 'malformed'],
+  ['an unclosed quote', 'Lat,Lon,Name\n1,2,"A\n3,4,B', 'malformed'],
+  ['two routes', `<gpx>${GPX_ROUTE}${GPX_ROUTE}</gpx>`, 'multiple_routes'],
+  ['unquoted decimal commas', 'Lat,Lon\n26,5,56,25', 'extra_cells'],
+  [
+    'a hemisphere column that it would not read',
+    'N/S,Lat,Note,E/W,Lon\nS,26.5,,W,56.25',
+    'separate_hemisphere',
+  ],
+  ['2,001 rows', `Lat,Lon${'\n1,2'.repeat(2001)}`, 'too_many_waypoints'],
+  ['2,001 points', `<gpx>${'<wpt lat="1" lon="2"/>'.repeat(2001)}</gpx>`, 'too_many_waypoints'],
+  ['over 5 MB', ' '.repeat(5_000_001), 'too_large'],
+])('refuses %s', (_, text, errorCode) => {
+  expect(parseRouteFile(text)).toMatchObject({ ok: false, errorCode });
+});
+
+test('accepts 2,000 waypoints', () => {
+  expect(parseRouteFile(`Lat,Lon${'\n1,2'.repeat(2000)}`).value.waypoints).toHaveLength(2000);
+});
+
+test.each([
+  ['B,91,56', 'latitude_range'],
+  ['B,26,181', 'longitude_range'],
+  ['B,,', 'empty'],
+  ['B,26 60 N,56 E', 'minutes_range'],
+])('names the invalid row %s', (row, cause) => {
+  expect(parseRouteFile(`Plan\n\nName,Lat,Lon\nA,26,56\n${row}`)).toMatchObject({
+    ok: false,
+    cause,
+    location: { kind: 'row', number: 5 },
+  });
+});
+
+test('names a GPX point that lacks a coordinate', () => {
+  const result = parseRouteFile(
+    '<gpx><wpt lat="1" lon="2"/><wpt lat="3"><name>B</name></wpt></gpx>',
+  );
+  expect(result.location).toEqual({ kind: 'waypoint', number: 2, excerpt: 'B, 3' });
+});
+
+test('no prefix of an XML file is imported', () => {
+  const results = createRange(RTZ.length).map(length => parseRouteFile(RTZ.slice(0, length)));
+  expect(results.filter(result => result.ok)).toEqual([]);
+});

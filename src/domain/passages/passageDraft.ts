@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { parseBoundedQuantity } from '../text/parseBoundedQuantity';
+import { HOUR_MS } from '../time';
+import { convertUnits } from '../units/convertUnits';
+import {
+  DEFAULT_UNITS,
+  unitPreferencesSchema,
+  type UnitPreferences,
+} from '../units/unitPreferences';
+import {
+  MAX_WAYPOINT_COUNT,
+  MIN_WAYPOINT_COUNT,
+  normalizeName,
+  PASSAGE_FIELDS,
+  passageSchema,
+  type PassageField,
+  type PassagePlan,
+} from './passage';
+
+const FIELD_FRACTION_DIGIT_COUNT = 2;
+
+/** An unsaved edit, which may be invalid. */
+export const passageDraftSchema = passageSchema.pick({ name: true, departAtMs: true }).extend({
+  waypoints: z.array(passageSchema.shape.waypoints.element).max(MAX_WAYPOINT_COUNT),
+  /** The text typed for each numeric field, in `units`. */
+  fieldTexts: z.object({ speedKn: z.string(), maxWindKn: z.string(), maxWaveM: z.string() }),
+  /** Kept with the texts, so that a change in Settings does not change their meaning. */
+  units: unitPreferencesSchema,
+});
+
+export type PassageDraft = z.infer<typeof passageDraftSchema>;
+
+/** Returns a plan without waypoints that departs on the next whole hour. */
+export function createEmptyPlan(nowMs: number): PassagePlan {
+  const departAtMs = (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
+  return { name: '', departAtMs, speedKn: 12, maxWindKn: 25, maxWaveM: 2.5, waypoints: [] };
+}
+
+function convertToFieldUnit(value: number, field: PassageField, units: UnitPreferences): number {
+  const { quantity } = PASSAGE_FIELDS[field];
+  const convertedValue = convertUnits(quantity, value, DEFAULT_UNITS[quantity], units[quantity]);
+  return Number(convertedValue.toFixed(FIELD_FRACTION_DIGIT_COUNT));
+}
+
+export function getFieldLimits(field: PassageField, units: UnitPreferences) {
+  const { min, max } = PASSAGE_FIELDS[field];
+  return { min: convertToFieldUnit(min, field, units), max: convertToFieldUnit(max, field, units) };
+}
+
+export function createDraft(plan: PassagePlan, units: UnitPreferences): PassageDraft {
+  const { name, departAtMs, waypoints } = plan;
+  const formatField = (field: PassageField) =>
+    String(convertToFieldUnit(plan[field], field, units));
+  const fieldTexts = {
+    speedKn: formatField('speedKn'),
+    maxWindKn: formatField('maxWindKn'),
+    maxWaveM: formatField('maxWaveM'),
+  };
+  return { name, departAtMs, waypoints, fieldTexts, units };
+}
+
+function parseField({ fieldTexts, units }: PassageDraft, field: PassageField): number | null {
+  const result = parseBoundedQuantity(fieldTexts[field], getFieldLimits(field, units));
+  if (!result.ok) return null;
+  const { quantity, min, max } = PASSAGE_FIELDS[field];
+  const value = convertUnits(quantity, result.value, units[quantity], DEFAULT_UNITS[quantity]);
+  // A limit that was rounded in another unit can convert to just outside the range.
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Returns null if a field is invalid or there are too few waypoints. */
+export function parseDraft(draft: PassageDraft): PassagePlan | null {
+  const { name, departAtMs, waypoints } = draft;
+  const speedKn = parseField(draft, 'speedKn');
+  const maxWindKn = parseField(draft, 'maxWindKn');
+  const maxWaveM = parseField(draft, 'maxWaveM');
+  if (speedKn === null || maxWindKn === null || maxWaveM === null) return null;
+  if (waypoints.length < MIN_WAYPOINT_COUNT) return null;
+  return { name: normalizeName(name), departAtMs, speedKn, maxWindKn, maxWaveM, waypoints };
+}

@@ -1,0 +1,60 @@
+import type { Position } from '../geodesy/position';
+import { findNearestPorts } from '../tides/findNearestPorts';
+import type { Port } from '../tides/port';
+import { predictTideCurve, TIDE_STEP_MS } from '../tides/tideCurve';
+import { TIDE_YEAR_LIMITS } from '../tides/tideDay';
+import { findTideExtremes } from '../tides/tideExtremes';
+import { predictTideHeight } from '../tides/tideWorking';
+import { DAY_MS, MINUTE_MS } from '../time';
+import type { Leg } from './legs';
+
+/** Includes a port's anchorage and pilot station. */
+const PORT_RADIUS_NM = 5;
+const NM_PER_LATITUDE_DEG = 60;
+const NEXT_EXTREME_COUNT = 2;
+
+export interface PortCall {
+  port: Port;
+  waypointIndex: number;
+  /** From the waypoint to the port. */
+  distanceNm: number;
+  /** From the start of the route to the waypoint. */
+  runNm: number;
+}
+
+export function findPortWithin(ports: readonly Port[], position: Position, radiusNm: number) {
+  // Comparing latitudes first avoids most of the trigonometry on a long route.
+  const radiusDeg = radiusNm / NM_PER_LATITUDE_DEG;
+  const candidates = ports.filter(port => Math.abs(port.lat - position.lat) <= radiusDeg);
+  return findNearestPorts(candidates, position, 1).find(({ distanceNm }) => distanceNm <= radiusNm);
+}
+
+/** Of consecutive waypoints near one port, the nearest stands for the call. */
+export function listPortCalls(ports: readonly Port[], legs: readonly Leg[]): PortCall[] {
+  const waypoints = [...legs.slice(0, 1).map(leg => leg.start), ...legs.map(leg => leg.end)];
+  const calls: PortCall[] = [];
+  let previousPort: Port | undefined;
+  waypoints.forEach((waypoint, waypointIndex) => {
+    const match = findPortWithin(ports, waypoint, PORT_RADIUS_NM);
+    const currentCall = match?.port === previousPort ? calls.at(-1) : undefined;
+    previousPort = match?.port;
+    if (!match) return;
+    const call = { ...match, waypointIndex, runNm: legs[waypointIndex - 1]?.endNm ?? 0 };
+    if (!currentCall) calls.push(call);
+    else if (call.distanceNm < currentCall.distanceNm) calls[calls.length - 1] = call;
+  });
+  return calls;
+}
+
+/** Returns null outside the years for which tides are predicted. */
+export function predictPortTide(port: Port, timeMs: number) {
+  const year = new Date(timeMs).getUTCFullYear();
+  if (year < TIDE_YEAR_LIMITS.min || year > TIDE_YEAR_LIMITS.max) return null;
+  // Sampling on whole steps gives the same minutes as the port's tide table.
+  const startMs = (Math.floor(timeMs / TIDE_STEP_MS) - 1) * TIDE_STEP_MS;
+  const nextExtremes = findTideExtremes(predictTideCurve(port, startMs, startMs + DAY_MS))
+    .filter(extreme => extreme.timeMs >= timeMs)
+    .slice(0, NEXT_EXTREME_COUNT);
+  const heightM = predictTideHeight(port, timeMs);
+  return { heightM, isRising: predictTideHeight(port, timeMs + MINUTE_MS) > heightM, nextExtremes };
+}
