@@ -22,10 +22,12 @@ import { locationMessages } from './messages/location';
 import { mapMessages } from './messages/map';
 import { morseMessages } from './messages/morse';
 import { notificationsMessages } from './messages/notifications';
+import { passagesMessages } from './messages/passages';
 import { planMessages } from './messages/plan';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { radarMessages } from './messages/radar';
+import { routeFilesMessages } from './messages/routeFiles';
 import { rulesMessages } from './messages/rules';
 import { satellitesMessages } from './messages/satellites';
 import { settingsMessages } from './messages/settings';
@@ -68,10 +70,12 @@ export const NAMESPACES = {
   map: mapMessages,
   morse: morseMessages,
   notifications: notificationsMessages,
+  passages: passagesMessages,
   plan: planMessages,
   ports: portsMessages,
   quiz: quizMessages,
   radar: radarMessages,
+  routeFiles: routeFilesMessages,
   rules: rulesMessages,
   satellites: satellitesMessages,
   settings: settingsMessages,

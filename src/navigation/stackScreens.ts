@@ -8,6 +8,7 @@ import { jammingScreens } from './screenTables/jammingScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
+import { passageScreens } from './screenTables/passageScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { radarScreens } from './screenTables/radarScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
@@ -40,6 +41,7 @@ export const toolsTabScreens = {
   ...converterScreens,
   ...jammingScreens,
   ...morseScreens,
+  ...passageScreens,
   ...radarScreens,
   ...satelliteScreens,
   ...tideScreens,

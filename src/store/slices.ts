@@ -12,6 +12,8 @@ import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { routeRequestSlice } from './navigation/routeRequestSlice';
+import { passageDraftsSlice } from './passages/passageDraftsSlice';
+import { passagesSlice } from './passages/passagesSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { activitySlice } from './progress/activitySlice';
@@ -42,6 +44,8 @@ export const reduceSlices = combineSlices(
   liveChallengeSlice,
   morseSettingsSlice,
   observationDraftSlice,
+  passageDraftsSlice,
+  passagesSlice,
   positionChoiceSlice,
   questionStatsSlice,
   quizHistorySlice,

@@ -5,6 +5,8 @@ import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
 import { morseSettingsFormat } from './morse/morseSettingsSlice';
+import { passageDraftsFormat } from './passages/passageDraftsSlice';
+import { passagesFormat } from './passages/passagesSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { activityFormat } from './progress/activitySlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
@@ -30,6 +32,8 @@ export const STORAGE_FORMATS = [
   favouritePortsFormat,
   feedCacheFormat,
   morseSettingsFormat,
+  passageDraftsFormat,
+  passagesFormat,
   positionChoiceFormat,
   questionStatsFormat,
   quizHistoryFormat,

@@ -1,0 +1,51 @@
+import { findInsertionIndex } from '../../../src/domain/passages/editWaypoints';
+import { computeLegs } from '../../../src/domain/passages/legs';
+import { createWaypoint, MAX_WAYPOINT_COUNT } from '../../../src/domain/passages/passage';
+import {
+  createDraft,
+  createEmptyPlan,
+  parseDraft,
+} from '../../../src/domain/passages/passageDraft';
+import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
+import { passageDraftsFormat } from '../../../src/store/passages/passageDraftsSlice';
+import { encodeStoredValue, isValueOversized } from '../../../src/store/persistence/storageFormat';
+
+const WAYPOINTS = [createWaypoint({ lat: 25, lon: 54 }), createWaypoint({ lat: 26, lon: 54 })];
+const PLAN = { ...createEmptyPlan(0), waypoints: WAYPOINTS };
+
+function parseSpeed(text, speedUnit = 'kn') {
+  const draft = createDraft(PLAN, { ...DEFAULT_UNITS, speed: speedUnit });
+  return parseDraft({ ...draft, fieldTexts: { ...draft.fieldTexts, speedKn: text } })?.speedKn;
+}
+
+test.each([
+  ['0.5', 0.5],
+  ['40', 40],
+  ['١٢٫٥', 12.5],
+  ['12,5', 12.5],
+])('the speed %s is accepted', (text, expectedSpeedKn) => {
+  expect(parseSpeed(text)).toBe(expectedSpeedKn);
+});
+
+test.each(['', '0', '0.49', '40.1', 'fast'])('the speed "%s" is refused', text => {
+  expect(parseSpeed(text)).toBeUndefined();
+});
+
+test('the greatest speed in another unit is stored as 40 kn', () => {
+  expect(parseSpeed('20.58', 'mps')).toBe(40);
+});
+
+test('a tapped position splits the leg that it lengthens least', () => {
+  const legs = computeLegs([...WAYPOINTS, createWaypoint({ lat: 26, lon: 56 })]);
+  expect(findInsertionIndex(legs, { lat: 26.2, lon: 55 })).toBe(2);
+});
+
+test.each(['ض', 'ﻻ', '"', '🚢', 'a\u0001', 'a\ud800'])(
+  'the largest draft, with names of %j, fits one stored value',
+  text => {
+    const waypoint = createWaypoint({ lat: -12.123456789, lon: -123.123456789 }, text.repeat(500));
+    const waypoints = Array(MAX_WAYPOINT_COUNT).fill(waypoint);
+    const draft = createDraft({ ...PLAN, name: waypoint.name, waypoints }, DEFAULT_UNITS);
+    expect(isValueOversized(encodeStoredValue(passageDraftsFormat, draft))).toBe(false);
+  },
+);

@@ -1,0 +1,53 @@
+import { defineMessages } from '../defineMessages';
+
+export const routeFilesMessages = defineMessages({
+  en: {
+    failed: 'Nothing was imported',
+    check: 'Check the imported route',
+    'location.row': 'Row {{number}}',
+    'location.line': 'Line {{number}}',
+    'location.waypoint': 'Waypoint {{number}}',
+    'error.unreadable': 'The file could not be read. Try again.',
+    'error.too_large': 'The file is larger than {{maxMegabytes}} MB.',
+    'error.too_many_waypoints':
+      'The file has more than {{maxWaypointCount}} waypoints. Split or simplify the route.',
+    'error.not_utf8': 'The file is not UTF-8 text. Save it as GPX, RTZ or “CSV UTF-8”.',
+    'error.unknown_format':
+      'Choose a GPX or RTZ route, or a CSV file with columns headed Latitude and Longitude.',
+    'error.no_waypoints': 'The file has no waypoints.',
+    'error.multiple_routes':
+      'The file holds several routes or tracks. Export the one that you need on its own.',
+    'error.malformed': 'The file is damaged or cut short. Export it again.',
+    'error.separate_hemisphere': 'Put N or S, and E or W, in the same cell as their coordinate.',
+    'error.extra_cells':
+      'This row has too many cells. Put quotes around any name or number that contains a comma.',
+    'warning.great_circle_legs':
+      'The file has great-circle legs. They are drawn and measured here as rhumb lines, which follow a different track.',
+    'warning.assumed_column_order':
+      'The file has no headings, so latitude was read first and longitude second.',
+    'warning.shortened_names': 'Names longer than {{maxNameLength}} characters were shortened.',
+  },
+  ar: {
+    failed: 'لم يُستورد شيء',
+    check: 'راجع المسار المستورد',
+    'location.row': 'الصف {{number}}',
+    'location.line': 'السطر {{number}}',
+    'location.waypoint': 'نقطة المسار {{number}}',
+    'error.unreadable': 'تعذّرت قراءة الملف. حاول مرة أخرى.',
+    'error.too_large': 'حجم الملف أكبر من {{maxMegabytes}} ميغابايت.',
+    'error.too_many_waypoints':
+      'في الملف أكثر من {{maxWaypointCount}} نقطة مسار. قسِّم المسار أو بسِّطه.',
+    'error.not_utf8': 'الملف ليس نصًا بترميز UTF-8. احفظه بصيغة GPX أو RTZ أو CSV UTF-8.',
+    'error.unknown_format':
+      'اختر مسارًا بصيغة GPX أو RTZ، أو ملف CSV فيه عمودان بعنوان «خط العرض» و«خط الطول».',
+    'error.no_waypoints': 'لا توجد نقاط مسار في الملف.',
+    'error.multiple_routes': 'في الملف عدة مسارات. صدِّر المسار الذي تحتاج إليه وحده.',
+    'error.malformed': 'الملف تالف أو غير مكتمل. صدِّره من جديد.',
+    'error.separate_hemisphere': 'اكتب N أو S، وE أو W، في خلية الإحداثي نفسها.',
+    'error.extra_cells': 'في هذا الصف خلايا زائدة. ضع بين علامتَي اقتباس كل اسم أو رقم فيه فاصلة.',
+    'warning.great_circle_legs':
+      'في الملف مراحل على دائرة عظمى، وهي تُرسم وتُقاس هنا خطوطَ سير ثابتة تسلك مسارًا مختلفًا.',
+    'warning.assumed_column_order': 'لا عناوين للأعمدة في الملف، فقُرئ خط العرض أولًا ثم خط الطول.',
+    'warning.shortened_names': 'اختُصرت الأسماء التي تزيد على {{maxNameLength}} حرفًا.',
+  },
+});

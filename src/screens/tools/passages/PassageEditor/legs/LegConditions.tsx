@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../../components/common/AppText';
+import { Pill } from '../../../../../components/common/Pill';
+import type { WeatherAssessment } from '../../../../../domain/passages/assessWeather';
+import type { PassagePlan } from '../../../../../domain/passages/passage';
+import { useUnits } from '../../../../../hooks/useUnits';
+import { layout } from '../../../../../styles/layout';
+import { SPACING } from '../../../../../styles/metrics';
+
+type Units = ReturnType<typeof useUnits>;
+
+/** Adds a digit where rounding would hide on which side of `limit` the value lies. */
+function formatWorstValue(
+  { formatText }: Units,
+  value: number | null,
+  limit: number,
+  fractionDigitCount: number,
+): string {
+  const text = formatText(value, fractionDigitCount);
+  return text === formatText(limit, fractionDigitCount)
+    ? formatText(value, fractionDigitCount + 1)
+    : text;
+}
+
+function formatLimit({ convertToDisplay, symbol }: Units, limit: number): string {
+  return `${Number(convertToDisplay(limit).toFixed(2))} ${symbol}`;
+}
+
+interface LegConditionsProps {
+  plan: PassagePlan;
+  assessment: WeatherAssessment;
+  crossesLand: boolean;
+}
+
+export function LegConditions({
+  plan: { maxWindKn, maxWaveM },
+  assessment,
+  crossesLand,
+}: LegConditionsProps) {
+  const { t } = useTranslation('passages');
+  const speedUnits = useUnits('speed');
+  const depthUnits = useUnits('depth');
+  const { status, windKn, waveM, isComplete } = assessment;
+  const hasValues = windKn !== null || waveM !== null;
+  const wind = formatWorstValue(speedUnits, windKn, maxWindKn, 0);
+  const waves = formatWorstValue(depthUnits, waveM, maxWaveM, 1);
+
+  return (
+    <>
+      <AppText variant="caption" color="muted">
+        {hasValues ? t('conditions', { wind, waves }) : t('noForecast')}
+      </AppText>
+      {hasValues && !isComplete && (
+        <AppText variant="caption" color="muted">
+          {t('partialForecast')}
+        </AppText>
+      )}
+      <View style={[layout.wrappedRow, styles.flags]}>
+        {crossesLand && <Pill tone="danger" icon="terrain" label={t('crossesLand')} />}
+        {status === 'within_limits' && (
+          <Pill tone="success" icon="check" label={t('withinLimits')} />
+        )}
+        {status === 'not_checked' && (
+          <Pill tone="neutral" icon="help-circle-outline" label={t('notChecked')} />
+        )}
+        {assessment.isWindOverLimit && (
+          <Pill
+            tone="warning"
+            icon="alert"
+            label={t('windOver', { limit: formatLimit(speedUnits, maxWindKn) })}
+          />
+        )}
+        {assessment.isWaveOverLimit && (
+          <Pill
+            tone="warning"
+            icon="alert"
+            label={t('wavesOver', { limit: formatLimit(depthUnits, maxWaveM) })}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  flags: { gap: SPACING.xs, marginTop: SPACING.xs },
+});

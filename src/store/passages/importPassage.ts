@@ -1,0 +1,43 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { createWaypoint, MAX_NAME_LENGTH, normalizeName } from '../../domain/passages/passage';
+import { createDraft, createEmptyPlan } from '../../domain/passages/passageDraft';
+import { parseRouteFile } from '../../domain/routeFiles/parseRouteFile';
+import {
+  MAX_ROUTE_FILE_BYTES,
+  type RouteFileFailure,
+  type RouteFileWarning,
+} from '../../domain/routeFiles/routeFile';
+import type { AppThunk } from '../createAppStore';
+import { setPassageDraft } from './passageDraftsSlice';
+
+export type ImportFailure =
+  RouteFileFailure | { ok: false; errorCode: 'unreadable'; location?: undefined };
+export type ImportWarning = RouteFileWarning | 'shortened_names';
+type ImportResult = { ok: true; passageId: string; warnings: ImportWarning[] } | ImportFailure;
+
+/** Opens the file picker and stores the route as a new draft. Resolves to null if the user cancels. */
+export function importPassage(): AppThunk<Promise<ImportResult | null>> {
+  return async (dispatch, getState, { files }) => {
+    const pick = await files.pickTextFile(MAX_ROUTE_FILE_BYTES).catch(() => null);
+    if (!pick) return { ok: false, errorCode: 'unreadable' };
+    if (pick.status !== 'picked')
+      return pick.status === 'cancelled' ? null : { ok: false, errorCode: pick.status };
+    const result = parseRouteFile(pick.file.text);
+    if (!result.ok) return result;
+
+    const route = result.value;
+    const plan = {
+      ...createEmptyPlan(Date.now()),
+      name: normalizeName(route.name || pick.file.name.replace(/\.\w+$/, '')),
+      waypoints: route.waypoints.map(waypoint => createWaypoint(waypoint, waypoint.name)),
+    };
+    const passageId = nanoid();
+    dispatch(setPassageDraft({ passageId, draft: createDraft(plan, getState().settings.units) }));
+
+    const warnings: ImportWarning[] = result.warning ? [result.warning] : [];
+    if ([route, ...route.waypoints].some(({ name }) => name.length > MAX_NAME_LENGTH)) {
+      warnings.push('shortened_names');
+    }
+    return { ok: true, passageId, warnings };
+  };
+}

@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { passageDraftSchema, type PassageDraft } from '../../domain/passages/passageDraft';
+import type { StorageFormat } from '../persistence/storageFormat';
+import { deletePassage, savePassage } from './passagesSlice';
+
+/** Unsaved edits, by passage id. A new passage has only a draft. */
+export const passageDraftsSlice = createSlice({
+  name: 'passageDrafts',
+  initialState: {} as Record<string, PassageDraft>,
+  reducers: {
+    setPassageDraft(state, { payload }: PayloadAction<{ passageId: string; draft: PassageDraft }>) {
+      state[payload.passageId] = payload.draft;
+    },
+    discardPassageDraft(state, { payload: passageId }: PayloadAction<string>) {
+      delete state[passageId];
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(savePassage, (state, { payload: passage }) => {
+        delete state[passage.id];
+      })
+      .addCase(deletePassage, (state, { payload: passageId }) => {
+        delete state[passageId];
+      }),
+});
+
+export const { setPassageDraft, discardPassageDraft } = passageDraftsSlice.actions;
+
+export const passageDraftsFormat: StorageFormat = {
+  sliceName: passageDraftsSlice.name,
+  dataKind: 'passages',
+  layout: 'sharded',
+  version: 1,
+  schema: passageDraftSchema,
+};
