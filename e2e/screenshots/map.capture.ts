@@ -1,4 +1,4 @@
-import { getShownText, openApp, openTab, pressButton } from '../app';
+import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
 import { createTouchSender, openWindMap } from '../map';
 import { captureScreen } from './captureScreen';
@@ -53,4 +53,15 @@ test('wind map without a connection', async ({ page }) => {
   await pressButton(page, 'Wind map');
   await getShownText(page, 'Needs connection').waitFor();
   await captureScreen(page, 'wind-offline');
+});
+
+test('jamming map', async ({ page }) => {
+  await openApp(page);
+  await dispatchAction(page, { type: 'routeRequest/requestToolsRoute', payload: 'JammingMap' });
+  await page.locator('canvas').waitFor();
+  await captureScreen(page, 'jamming-map');
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'jamming-zoomed');
+  await pressButton(page, 'What this means at sea');
+  await captureScreen(page, 'jamming-explanation');
 });

@@ -1,0 +1,52 @@
+import { getShownText, openTab, pressButton } from './app';
+import { expect, test } from './fixtures';
+import { createTouchSender, openWindMap } from './map';
+
+const OWN_POSITION = /25°21′N 055°06′E/;
+
+test.use({ hasTouch: true });
+
+/** Returns the number of WebGL frames drawn during the next ten animation frames. */
+function countRedraws(page) {
+  return page.evaluate(async () => {
+    const { prototype } = WebGL2RenderingContext;
+    const { clear } = prototype;
+    let count = 0;
+    prototype.clear = function (mask) {
+      count++;
+      clear.call(this, mask);
+    };
+    for (let index = 0; index < 10; index++) await new Promise(requestAnimationFrame);
+    prototype.clear = clear;
+    return count;
+  });
+}
+
+test('a tap reads the wind there, and My position returns to the ship', async ({ page }) => {
+  await openWindMap(page);
+  await page.touchscreen.tap(110, 280);
+  await expect(getShownText(page, /26°\d\d′N 052°\d\d′E/)).toBeVisible();
+  await pressButton(page, 'My position');
+  await expect(getShownText(page, OWN_POSITION)).toBeVisible();
+});
+
+test('a double tap zooms in', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWindMap(page);
+  await expect(getShownText(page, '100 NM')).toBeVisible();
+  await expect.poll(() => countRedraws(page)).toBe(0);
+  const sendTouch = await createTouchSender(page);
+  const sendTap = () => [sendTouch('touchStart', [[150, 300]]), sendTouch('touchEnd', [])];
+  await Promise.all([...sendTap(), ...sendTap()]);
+  await expect(getShownText(page, '50 NM')).toBeVisible();
+});
+
+test('the timeline plays, and the map stops drawing out of focus', async ({ page }) => {
+  await openWindMap(page);
+  await pressButton(page, 'Play the forecast');
+  const time = getShownText(page, /^\d\d:00$/);
+  for (let index = 0; index < 3; index++) await expect(time).not.toHaveText(await time.innerText());
+  expect(await countRedraws(page)).toBeGreaterThan(0);
+  await openTab(page, 'Study');
+  await expect.poll(() => countRedraws(page)).toBe(0);
+});
