@@ -40,8 +40,10 @@ export function RouteMap({
     [legs, statuses],
   );
   return (
-    <AppMap description={t('map.description', { summary })} {...mapProps}>
-      <RouteLayer waypoints={waypoints} legStyles={legStyles} />
-    </AppMap>
+    <AppMap
+      description={t('map.description', { summary })}
+      overlay={<RouteLayer waypoints={waypoints} legStyles={legStyles} />}
+      {...mapProps}
+    />
   );
 }

@@ -7,6 +7,9 @@ import { RADIUS, SPACING } from '../../../../../styles/metrics';
 import { createThemedStyles } from '../../../../../styles/theme';
 import { RouteMap, type RouteProps } from '../../shared/RouteMap';
 
+/** Port names would crowd the route at this size. */
+const NO_LABELS = [] as const;
+
 /** A still map, so that a drag over it scrolls the list. */
 export function MapPreview({ onPress, ...routeProps }: RouteProps & { onPress(): void }) {
   const { t } = useTranslation('passages');
@@ -14,7 +17,7 @@ export function MapPreview({ onPress, ...routeProps }: RouteProps & { onPress():
   const camera = useMapCamera(routeProps.waypoints);
   return (
     <Touchable aria-label={t('map.open')} onPress={() => onPress()} style={styles.frame}>
-      <RouteMap camera={camera} isInteractive={false} {...routeProps} />
+      <RouteMap camera={camera} labels={NO_LABELS} isInteractive={false} {...routeProps} />
       <View style={styles.expandIcon}>
         <Icon name="arrow-expand" size={18} color="onSlate" />
       </View>
