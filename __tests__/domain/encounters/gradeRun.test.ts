@@ -64,6 +64,7 @@ test.each([
     [buildSignal(0, 'sailing'), buildSignal(0.5, 'power-making-way')],
   ],
   ['declining to overtake in a channel', 'overtaking-in-channel', [buildSpeedChange(0.5, 'slow')]],
+  ['a round turn in a lane', 'ferry-from-starboard', [buildSignalledTurn(1, 360)]],
   ['answering an overtaking signal with doubt', 'asked-to-agree', [buildSignal(1, 'doubt')]],
   [
     'leaving the right angle to give way in a scheme',
@@ -117,7 +118,13 @@ test.each([
     'overtaking-in-channel',
     [buildSignal(0, 'overtaking-to-starboard'), buildSignalledTurn(1, -15), buildTurn(4, 15)],
   ],
-  ['enteredOppositeLane, Rule 10(b)(i)', 'overtaking-in-lane', [buildSignalledTurn(1, -30)]],
+  ['againstFlow, Rule 10(b)(i)', 'overtaking-in-lane', [buildSignalledTurn(1, -30)]],
+  ['againstFlow, Rule 10(b)(i)', 'ferry-from-starboard', [buildSignalledTurn(1, 180)]],
+  [
+    'tooSmall, Rule 8(b)',
+    'pusher-ahead',
+    [...[1, 2, 3].map(minute => buildSignalledTurn(minute, 10)), buildTurn(12, -30)],
+  ],
   ['unsafeDistance, Rule 8(c)', 'boxed-in-to-starboard', [buildSignalledTurn(1, 60)]],
 ])('case %#: "%s" is the only failure in %s', (expectedFailure, scenarioId, orders) => {
   expect(listFailures(scenarioId, orders)).toEqual([expectedFailure]);

@@ -6,7 +6,7 @@ import { HORIZON_Y, Seascape } from '../lights/Seascape';
 import { VIEW_SIZE, type BridgeProjection } from './bridgeProjection';
 
 /** Brings the clouds below the compass tape, and keeps the stars above the horizon. */
-const SKY_OFFSET_FRACTION = 0.6;
+const SKY_OFFSET_FRACTION = 0.45;
 
 interface BridgeBackdropProps {
   projection: BridgeProjection;

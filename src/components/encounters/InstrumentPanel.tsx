@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-export interface PanelButton {
+interface PanelButton {
   icon: IconName;
   label: string;
   /** Makes the button a switch. */

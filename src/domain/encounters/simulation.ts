@@ -18,7 +18,7 @@ const PASSING_WINDOW_MINUTES = 8;
 /** It then continues until she has been opening for this time. */
 const OPENING_MINUTES = 1;
 
-export interface HeardSignal {
+interface HeardSignal {
   timeS: number;
   signalId: string;
   relativeBearingDeg: number;

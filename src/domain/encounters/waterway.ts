@@ -30,7 +30,7 @@ export function resolveOffset({ east, north }: PlaneVector, directionDeg: number
   return { aheadNm: east * sine + north * cosine, starboardNm: east * cosine - north * sine };
 }
 
-export function getCentrelineOffsetNm(waterway: Waterway, positionNm: PlaneVector): number {
+function getCentrelineOffsetNm(waterway: Waterway, positionNm: PlaneVector): number {
   return resolveOffset(positionNm, waterway.axisDeg).starboardNm + waterway.ownOffsetNm;
 }
 

@@ -7,7 +7,7 @@ export const debriefMessages = defineMessages({
     failed: 'Not passed',
     score: '{{correctCount}} of {{totalCount}} points met',
     retry: 'Try again',
-    next: 'Next encounter',
+    next: 'Next',
     replay: 'Run to replay',
     'run.own': 'Your run',
     'run.model': 'Model answer',
@@ -123,7 +123,7 @@ export const debriefMessages = defineMessages({
     'finding.followedFlow': 'You kept clear of the separation zone and the opposite lane.',
     'finding.enteredZone':
       'You entered the separation zone. Keep clear of it so far as practicable.',
-    'finding.enteredOppositeLane': 'You entered the lane of the opposing traffic.',
+    'finding.againstFlow': 'You proceeded in a traffic lane against its flow.',
     'finding.crossedSquarely': 'In the scheme, you kept your heading at right angles to the flow.',
     'finding.crossedObliquely':
       'Your heading left the right angle. That is allowed to avoid collision, but return to it promptly.',
@@ -134,7 +134,7 @@ export const debriefMessages = defineMessages({
     failed: 'غير ناجح',
     score: 'استوفيت {{correctCount}} من {{totalCount}} من المعايير',
     retry: 'أعد المحاولة',
-    next: 'الموقف التالي',
+    next: 'التالي',
     replay: 'المحاولة المعروضة',
     'run.own': 'محاولتك',
     'run.model': 'الحل النموذجي',
@@ -239,7 +239,7 @@ export const debriefMessages = defineMessages({
     'finding.leftChannel': 'خرجت من القناة إلى حيث تجنح سفينتك.',
     'finding.followedFlow': 'بقيت بعيدًا عن منطقة الفصل وعن المسار المعاكس.',
     'finding.enteredZone': 'دخلت منطقة الفصل، وعليك الابتعاد عنها قدر المستطاع.',
-    'finding.enteredOppositeLane': 'دخلت مسار حركة المرور المعاكسة.',
+    'finding.againstFlow': 'سرت في مسار مرور عكس اتجاه حركته.',
     'finding.crossedSquarely': 'أبقيت اتجاه مقدمتك داخل نظام الفصل عموديًا على حركة المرور.',
     'finding.crossedObliquely':
       'ابتعد اتجاه مقدمتك عن الزاوية القائمة. وهذا جائز لتفادي التصادم، لكن عد إليها سريعًا.',

@@ -1,5 +1,5 @@
 /** A `remark` is lawful but could be better. Only a `fail` fails the run. */
-export type Verdict = 'pass' | 'remark' | 'fail';
+type Verdict = 'pass' | 'remark' | 'fail';
 
 type Criterion =
   'timing' | 'size' | 'side' | 'distance' | 'standOn' | 'speed' | 'signals' | 'waterway';
@@ -55,12 +55,12 @@ const FINDING_KINDS = {
   leftChannel: ['waterway', 'fail'],
   followedFlow: ['waterway', 'pass'],
   enteredZone: ['waterway', 'remark'],
-  enteredOppositeLane: ['waterway', 'fail'],
+  againstFlow: ['waterway', 'fail'],
   crossedSquarely: ['waterway', 'pass'],
   crossedObliquely: ['waterway', 'remark'],
 } as const satisfies Record<string, [Criterion, Verdict]>;
 
-export type FindingKind = keyof typeof FINDING_KINDS;
+type FindingKind = keyof typeof FINDING_KINDS;
 
 /** One point of a debrief. */
 export interface Finding {

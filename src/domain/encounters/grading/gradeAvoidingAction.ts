@@ -5,7 +5,7 @@ import type { Duty } from '../rules/ruling';
 import { getLeastRangeNm, hasCollided } from '../simulation';
 import { FOG_SIGNAL_INTERVAL_S } from '../targetBehaviour';
 import { createFinding, type Finding } from './finding';
-import { getTurnDeg, type Manoeuvre } from './manoeuvres';
+import { getTurnDeg, getTurnSide, type Manoeuvre } from './manoeuvres';
 import { getManoeuvreSample, type TargetHistory } from './targetHistory';
 
 const SUBSTANTIAL_TURN_DEG = 30;
@@ -21,16 +21,16 @@ const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
   avoid: 'Rule 19(d)',
 };
 
-/** Returns the size of the changes of course and speed together, where 1 is substantial. */
+/** Adds the changes of course and speed, where 1 is substantial. Resuming either counts as 0. */
 function measureSize({ run }: TargetHistory, manoeuvre: Manoeuvre): number {
+  const { frame, orderedOwn } = manoeuvre;
   const isInChannel = run.setup.waterway?.kind === 'channel';
-  const speedChange =
-    SPEED_FRACTIONS[manoeuvre.orderedOwn.speedSetting] -
-    SPEED_FRACTIONS[manoeuvre.frame.own.speedSetting];
+  const turnDeg = getTurnSide(run, manoeuvre) ? Math.abs(getTurnDeg(manoeuvre)) : 0;
+  const speedReduction =
+    SPEED_FRACTIONS[frame.own.speedSetting] - SPEED_FRACTIONS[orderedOwn.speedSetting];
   return (
-    Math.abs(getTurnDeg(manoeuvre)) /
-      (isInChannel ? SUBSTANTIAL_CHANNEL_TURN_DEG : SUBSTANTIAL_TURN_DEG) +
-    Math.abs(speedChange) / SUBSTANTIAL_SPEED_FRACTION
+    turnDeg / (isInChannel ? SUBSTANTIAL_CHANNEL_TURN_DEG : SUBSTANTIAL_TURN_DEG) +
+    Math.max(speedReduction, 0) / SUBSTANTIAL_SPEED_FRACTION
   );
 }
 

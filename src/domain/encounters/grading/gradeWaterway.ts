@@ -1,7 +1,7 @@
 import { getItemAt } from '../../arrays';
 import { normalizeSignedAngle } from '../../geodesy/angles';
 import { BEAM_DEG } from '../geometry';
-import type { Ship } from '../ship';
+import { isTurning, type Ship } from '../ship';
 import type { Run } from '../simulation';
 import {
   getProperSideOffsetNm,
@@ -44,11 +44,17 @@ function gradeLaneKeeping({ setup, frames }: Run, scheme: Waterway): Finding {
       getProperSideOffsetNm(scheme, { positionNm: own.positionNm, headingDeg }),
     ),
   );
-  if (leastOffsetNm >= SEPARATION_ZONE_HALF_WIDTH_NM)
-    return createFinding('followedFlow', 'Rule 10(b)');
-  return leastOffsetNm >= -SEPARATION_ZONE_HALF_WIDTH_NM
+  // A round turn passes through the reciprocal course without steadying on it.
+  const hasReversed = frames.some(
+    ({ own }) =>
+      !isTurning(own) && isFollowingWaterway(scheme, { ...own, headingDeg: own.headingDeg + 180 }),
+  );
+  if (hasReversed || leastOffsetNm < -SEPARATION_ZONE_HALF_WIDTH_NM) {
+    return createFinding('againstFlow', 'Rule 10(b)(i)');
+  }
+  return leastOffsetNm < SEPARATION_ZONE_HALF_WIDTH_NM
     ? createFinding('enteredZone', 'Rule 10(b)(ii)')
-    : createFinding('enteredOppositeLane', 'Rule 10(b)(i)');
+    : createFinding('followedFlow', 'Rule 10(b)');
 }
 
 /** Rule 10(c) yields to avoiding action, so an oblique heading is never a failure. */

@@ -14,7 +14,7 @@ export const DUTIES = [
 
 export type Duty = (typeof DUTIES)[number];
 
-export type Situation =
+type Situation =
   | 'headOn'
   | 'crossingFromStarboard'
   | 'crossingFromPort'

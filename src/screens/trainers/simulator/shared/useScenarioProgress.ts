@@ -2,7 +2,7 @@ import { scenarioCatalog } from '../../../../catalog/encounters';
 import type { Scenario } from '../../../../domain/encounters/scenario';
 import { useAppSelector } from '../../../../hooks/useStore';
 
-export type ScenarioStatus = 'new' | 'passed' | 'failed';
+type ScenarioStatus = 'new' | 'passed' | 'failed';
 
 /** A scenario's status is that of its latest run. */
 export function useScenarioProgress() {
