@@ -1,6 +1,6 @@
 import { groupItems } from '../../src/domain/arrays';
 import {
-  getQuestionSubject,
+  getQuestionChunkId,
   questionSchema,
   type QuestionSummary,
 } from '../../src/domain/quiz/question';
@@ -17,10 +17,10 @@ export function generateFiles(): void {
     correctIndex,
     ruleId: parseCitation(citation)?.ruleId,
   }));
-  const subjectEntries = [
-    ...groupItems(questions, question => getQuestionSubject(question.id)),
-  ].map(([subject, subjectQuestions]) => [subject, compressText(JSON.stringify(subjectQuestions))]);
+  const chunkEntries = [...groupItems(questions, question => getQuestionChunkId(question.id))].map(
+    ([chunk, chunkQuestions]) => [chunk, compressText(JSON.stringify(chunkQuestions))],
+  );
   writeGeneratedJson('questions.json', questions);
-  writeGeneratedJson('question-subjects.json', Object.fromEntries(subjectEntries));
+  writeGeneratedJson('question-chunks.json', Object.fromEntries(chunkEntries));
   writeGeneratedJson('question-summaries.json', summaries);
 }

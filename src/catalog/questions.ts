@@ -1,12 +1,12 @@
 import type { ExamFormat } from '../domain/quiz/examFormat';
-import { getQuestionSubject, type Question, type QuestionSummary } from '../domain/quiz/question';
+import { getQuestionChunkId, type Question, type QuestionSummary } from '../domain/quiz/question';
 import { decompressText } from '../domain/text/compression';
 import { createCatalog, type Catalog } from './createCatalog';
 
-/** Each subject is decompressed when one of its questions is first shown. */
-const subjectCatalog = createCatalog('question subject', () => {
-  const subjects: Record<string, string> = require('../../generated/question-subjects.json');
-  return Object.entries(subjects).map(([id, compressedText]) => ({
+/** Each chunk is decompressed when one of its questions is first shown. */
+const chunkCatalog = createCatalog('question chunk', () => {
+  const chunks: Record<string, string> = require('../../generated/question-chunks.json');
+  return Object.entries(chunks).map(([id, compressedText]) => ({
     id,
     questions: createCatalog<Question>('question', () =>
       JSON.parse(decompressText(compressedText)),
@@ -15,9 +15,9 @@ const subjectCatalog = createCatalog('question subject', () => {
 });
 
 export const questionCatalog: Catalog<Question> = {
-  listAll: () => subjectCatalog.listAll().flatMap(subject => subject.questions.listAll()),
-  findById: id => subjectCatalog.findById(getQuestionSubject(id))?.questions.findById(id),
-  getById: id => subjectCatalog.getById(getQuestionSubject(id)).questions.getById(id),
+  listAll: () => chunkCatalog.listAll().flatMap(chunk => chunk.questions.listAll()),
+  findById: id => chunkCatalog.findById(getQuestionChunkId(id))?.questions.findById(id),
+  getById: id => chunkCatalog.getById(getQuestionChunkId(id)).questions.getById(id),
 };
 
 export const questionSummaryCatalog = createCatalog<QuestionSummary>('question', () =>
