@@ -1,3 +1,4 @@
+import { oralCardCatalog } from '../../src/catalog/orals';
 import { questionCatalog } from '../../src/catalog/questions';
 import { resolveStudyFigure } from '../../src/catalog/studyFigures';
 import { describeBuoy, describeRhythm } from '../../src/components/buoys/describeBuoy';
@@ -20,7 +21,9 @@ const MIN_LAMP_SPACING = 10;
 const FIGURE_QUESTIONS = questionCatalog.listAll().filter(question => question.figure);
 
 function listFaultyIds(kind, isFaulty) {
-  const questions = FIGURE_QUESTIONS.filter(({ figure }) => figure.kind === kind);
+  const questions = [...FIGURE_QUESTIONS, ...oralCardCatalog.listAll()].filter(
+    ({ figure }) => figure?.kind === kind,
+  );
   expect(questions).not.toEqual([]);
   return questions.filter(({ figure }) => isFaulty(resolveStudyFigure(figure))).map(({ id }) => id);
 }
