@@ -22,8 +22,10 @@ import { locationMessages } from './messages/location';
 import { mapMessages } from './messages/map';
 import { morseMessages } from './messages/morse';
 import { notificationsMessages } from './messages/notifications';
+import { oralMessages } from './messages/oral';
 import { passagesMessages } from './messages/passages';
 import { planMessages } from './messages/plan';
+import { plottingMessages } from './messages/plotting';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { radarMessages } from './messages/radar';
@@ -70,8 +72,10 @@ export const NAMESPACES = {
   map: mapMessages,
   morse: morseMessages,
   notifications: notificationsMessages,
+  oral: oralMessages,
   passages: passagesMessages,
   plan: planMessages,
+  plotting: plottingMessages,
   ports: portsMessages,
   quiz: quizMessages,
   radar: radarMessages,

@@ -8,7 +8,9 @@ import { jammingScreens } from './screenTables/jammingScreens';
 import { lightScreens } from './screenTables/lightScreens';
 import { markScreens } from './screenTables/markScreens';
 import { morseScreens } from './screenTables/morseScreens';
+import { oralScreens } from './screenTables/oralScreens';
 import { passageScreens } from './screenTables/passageScreens';
+import { plottingScreens } from './screenTables/plottingScreens';
 import { quizScreens } from './screenTables/quizScreens';
 import { radarScreens } from './screenTables/radarScreens';
 import { ruleScreens } from './screenTables/ruleScreens';
@@ -25,6 +27,8 @@ export const linkedScreens = {
   ...flashcardScreens,
   ...lightScreens,
   ...markScreens,
+  ...oralScreens,
+  ...plottingScreens,
   ...quizScreens,
   ...ruleScreens,
   ...simulatorScreens,

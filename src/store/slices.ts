@@ -12,9 +12,12 @@ import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { routeRequestSlice } from './navigation/routeRequestSlice';
+import { oralSettingsSlice } from './oral/oralSettingsSlice';
+import { oralSlice } from './oral/oralSlice';
 import { passageDraftsSlice } from './passages/passageDraftsSlice';
 import { passagesSlice } from './passages/passagesSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
+import { plottingSlice } from './plotting/plottingSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { activitySlice } from './progress/activitySlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
@@ -44,8 +47,11 @@ export const reduceSlices = combineSlices(
   liveChallengeSlice,
   morseSettingsSlice,
   observationDraftSlice,
+  oralSettingsSlice,
+  oralSlice,
   passageDraftsSlice,
   passagesSlice,
+  plottingSlice,
   positionChoiceSlice,
   questionStatsSlice,
   quizHistorySlice,

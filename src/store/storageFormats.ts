@@ -5,8 +5,11 @@ import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
 import { morseSettingsFormat } from './morse/morseSettingsSlice';
+import { oralSettingsFormat } from './oral/oralSettingsSlice';
+import { oralFormat } from './oral/oralSlice';
 import { passageDraftsFormat } from './passages/passageDraftsSlice';
 import { passagesFormat } from './passages/passagesSlice';
+import { plottingFormat } from './plotting/plottingSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { activityFormat } from './progress/activitySlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
@@ -32,8 +35,11 @@ export const STORAGE_FORMATS = [
   favouritePortsFormat,
   feedCacheFormat,
   morseSettingsFormat,
+  oralFormat,
+  oralSettingsFormat,
   passageDraftsFormat,
   passagesFormat,
+  plottingFormat,
   positionChoiceFormat,
   questionStatsFormat,
   quizHistoryFormat,

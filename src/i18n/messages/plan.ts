@@ -41,6 +41,11 @@ export const planMessages = defineMessages({
     examDatePast: 'Choose today or a later date',
     saveExamDate: 'Save date',
     removeExamDate: 'Remove date',
+    'trainer.simulator': 'Handle an encounter',
+    'trainer.oral': 'Answer the examiner aloud',
+    'trainer.plotting': 'Solve a radar plot',
+    trainerScore: 'Your score so far: {{percent}}',
+    trainerUnused: 'A trainer you have not tried yet',
   },
   ar: {
     title: 'خطة اليوم',
@@ -94,5 +99,10 @@ export const planMessages = defineMessages({
     examDatePast: 'اختر اليوم أو تاريخًا بعده',
     saveExamDate: 'احفظ الموعد',
     removeExamDate: 'احذف الموعد',
+    'trainer.simulator': 'تعامل مع حالة تلاقٍ',
+    'trainer.oral': 'أجب الممتحن بصوتك',
+    'trainer.plotting': 'حُلّ مسألة توقيع راداري',
+    trainerScore: 'نتيجتك حتى الآن: {{percent}}',
+    trainerUnused: 'تدريب لم تجرّبه بعد',
   },
 });

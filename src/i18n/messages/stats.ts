@@ -33,6 +33,10 @@ export const statsMessages = defineMessages({
     noHistoryTitle: 'No finished quizzes yet',
     noHistoryMessage: 'Finish a quiz or a mock exam and its score appears here.',
     showEarlier: 'Show earlier quizzes',
+    trainerUnused: 'Not tried yet',
+    'trainerScore.simulator': '{{correctCount}} of {{totalCount}} debrief points passed',
+    'trainerScore.oral': '{{correctCount}} of {{totalCount}} points made, self-marked',
+    'trainerScore.plotting': '{{correctCount}} of {{totalCount}} answers within tolerance',
   },
   ar: {
     title: 'الإحصاءات',
@@ -68,5 +72,9 @@ export const statsMessages = defineMessages({
     noHistoryTitle: 'لم تُنهِ أي اختبار بعد',
     noHistoryMessage: 'أنهِ اختبارًا أو امتحانًا تجريبيًا لتظهر نتيجته هنا.',
     showEarlier: 'عرض اختبارات أقدم',
+    trainerUnused: 'لم تجرّبه بعد',
+    'trainerScore.simulator': 'نقاط التقييم المجتازة: {{correctCount}} من {{totalCount}}',
+    'trainerScore.oral': 'النقاط المذكورة بتقييمك: {{correctCount}} من {{totalCount}}',
+    'trainerScore.plotting': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
   },
 });

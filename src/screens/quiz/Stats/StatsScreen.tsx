@@ -13,6 +13,7 @@ import { CategoryAccuracy } from './CategoryAccuracy';
 import { ExamTrend } from './ExamTrend';
 import { QuizHistory } from './QuizHistory';
 import { RuleMastery } from './RuleMastery';
+import { TrainerScores } from './TrainerScores';
 
 export function StatsScreen() {
   const { t } = useTranslation('stats');
@@ -48,6 +49,7 @@ export function StatsScreen() {
       <CategoryAccuracy scores={scores} />
       <ActivitySection today={getLocalDate(nowMs)} />
       <ExamTrend />
+      <TrainerScores />
       <RuleMastery />
       <QuizHistory />
     </Screen>

@@ -11,7 +11,7 @@ import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppSelector } from '../../../hooks/useStore';
 import { ContinueRow } from './ContinueRow';
 import { ExamDateButton } from './ExamDateButton';
-import { FlashcardStep, PracticeStep, ReadingStep } from './planSteps';
+import { FlashcardStep, PracticeStep, ReadingStep, TrainerStep } from './planSteps';
 import { ReadinessPanel } from './ReadinessPanel';
 import { TopicGrid } from './TopicGrid';
 
@@ -54,6 +54,7 @@ export function StudyHomeScreen() {
           <FlashcardStep nowMs={nowMs} />
           <PracticeStep today={today} />
           <ReadingStep />
+          <TrainerStep today={today} />
         </ListGroup>
       </Section>
       <TopicGrid />

@@ -4,6 +4,7 @@ import { Badge } from '../../../components/common/Badge';
 import type { IconName } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { findNextUnreadRule } from '../../../domain/progress/findNextUnreadRule';
+import { planTrainer } from '../../../domain/progress/planTrainer';
 import { findLargestGapCategory } from '../../../domain/progress/readiness';
 import { computeAccuracy, findWeakestScore } from '../../../domain/progress/score';
 import { formatCitation } from '../../../domain/rules/formatCitation';
@@ -20,6 +21,8 @@ import {
   selectReadiness,
 } from '../../../store/progress/progressSelectors';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
+import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
+import { useMenuEntries } from '../../shared/useMenuEntries';
 
 interface PlanStepProps {
   icon: IconName;
@@ -97,6 +100,26 @@ export function ReadingStep() {
       onPress={() =>
         target ? navigation.navigate('RuleDetail', target) : navigation.navigate('RuleList')
       }
+    />
+  );
+}
+
+export function TrainerStep({ today }: { today: string }) {
+  const { t } = useTranslation('plan');
+  const stats = useActiveSelector(state => state.trainerStats);
+  const step = planTrainer(useMenuEntries(TRAINER_ENTRIES), stats, today);
+  if (!step) return null;
+  const stat = stats[step.trainer];
+  const reason = stat
+    ? t('trainerScore', { percent: formatPercent(computeAccuracy(stat)) })
+    : t('trainerUnused');
+  return (
+    <PlanStep
+      icon={step.icon}
+      isDone={step.isDone}
+      title={t(`trainer.${step.trainer}`)}
+      subtitle={step.isDone ? t('doneToday') : reason}
+      onPress={step.open}
     />
   );
 }

@@ -1,0 +1,76 @@
+import { createOralSession } from '../../__tests__/support/oral';
+import { generateProblem } from '../../src/domain/plotting/generateProblem';
+import { createSeededRandom } from '../../src/domain/random';
+import { MINUTE_MS } from '../../src/domain/time';
+import { setOralBilingual } from '../../src/store/oral/oralSettingsSlice';
+import { saveOralSession } from '../../src/store/oral/oralSlice';
+import { startPlot } from '../../src/store/plotting/plottingSlice';
+import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
+import { test } from '../fixtures';
+import { completeOral, openBookPlot, submitPlotAnswers } from '../trainers';
+import { captureScreen } from './captureScreen';
+
+async function advanceSteps(page, stepCount) {
+  for (let index = 0; index < stepCount; index++)
+    await pressButton(page, /Draw the triangle|Next step/);
+}
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('oral examiner', async ({ page }) => {
+  await openTab(page, 'Quiz');
+  await pressButton(page, 'Oral examiner');
+  await captureScreen(page, 'oral-home');
+  const session = createOralSession(
+    'mock',
+    ['lights-020', 'encounters-001'],
+    Date.now() + 20 * MINUTE_MS,
+  );
+  await dispatchAction(page, saveOralSession(session));
+  await pressButton(page, 'Resume mock oral');
+  await captureScreen(page, 'oral-question');
+  await pressButton(page, 'Show key points');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'oral-points');
+  await dispatchAction(page, setOralBilingual(true));
+  await captureScreen(page, 'oral-bilingual');
+  await dispatchAction(page, setOralBilingual(false));
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'oral-interrupted');
+  await pressButton(page, 'Resume mock oral');
+  await completeOral(page);
+  await captureScreen(page, 'oral-report');
+  await getShownText(page, 'What you missed').evaluate(element => element.scrollIntoView());
+  await captureScreen(page, 'oral-missed');
+});
+
+test('radar plotting', async ({ page }) => {
+  await openBookPlot(page);
+  await captureScreen(page, 'plotting-problem');
+  await pressButton(page, 'Mark my answers');
+  await captureScreen(page, 'plotting-errors');
+  await submitPlotAnswers(page, { 'Your new course at 0815': '320' });
+  await captureScreen(page, 'plotting-grades');
+  await advanceSteps(page, 5);
+  await captureScreen(page, 'plotting-aspect');
+  await advanceSteps(page, 1);
+  await captureScreen(page, 'plotting-tangent');
+  await advanceSteps(page, 1);
+  await captureScreen(page, 'plotting-alteration');
+  await dispatchAction(
+    page,
+    startPlot({ ...generateProblem(createSeededRandom(7)), startHour: 8 }),
+  );
+  await submitPlotAnswers(page);
+  await advanceSteps(page, 7);
+  await captureScreen(page, 'plotting-generated');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Stats');
+  await getShownText(page, 'Radar plotting').evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen(page, 'trainers-stats');
+  await openTab(page, 'Study');
+  await captureScreen(page, 'trainers-plan');
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { getOralKind, type OralMode } from '../../../domain/oral/oralSession';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { setOralBilingual } from '../../../store/oral/oralSettingsSlice';
+import { selectOpenOral, startOral } from '../../../store/oral/playOral';
+import { MockOralSection } from './MockOralSection';
+import { TopicList } from './TopicList';
+
+export function OralHomeScreen() {
+  const { t } = useTranslation('oral');
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const openMock = useActiveSelector(state => selectOpenOral(state, 'mock'));
+  const openPractice = useActiveSelector(state => selectOpenOral(state, 'practice'));
+  const missedCount = useActiveSelector(state => state.oral.missedPointIds.length);
+  const isBilingual = useActiveSelector(state => state.oralSettings.isBilingual);
+
+  function openSession(mode: OralMode) {
+    dispatch(startOral(mode));
+    navigation.navigate('OralSession', { kind: getOralKind(mode) });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      footer={
+        <Button
+          icon="account-voice"
+          label={t(openMock ? 'resumeMock' : 'startMock')}
+          onPress={() => openSession('mock')}
+        />
+      }
+    >
+      <MockOralSection />
+      <ListGroup>
+        {openPractice && (
+          <ListRow
+            leading={<Badge icon="play" />}
+            title={t('resumePractice')}
+            subtitle={t(`mode.${openPractice.mode}`)}
+            onPress={() => openSession(openPractice.mode)}
+          />
+        )}
+        {missedCount > 0 && (
+          <ListRow
+            leading={<Badge icon="replay" tone="warning" />}
+            title={t('mode.missed')}
+            subtitle={t('missedCount', { count: missedCount })}
+            onPress={() => openSession('missed')}
+          />
+        )}
+        <SwitchRow
+          leading={<Badge icon="translate" />}
+          title={t('bilingual')}
+          subtitle={t('bilingualSubtitle')}
+          isOn={isBilingual}
+          onChange={isOn => dispatch(setOralBilingual(isOn))}
+        />
+      </ListGroup>
+      <TopicList onOpen={openSession} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { oralCardCatalog } from '../../../catalog/orals';
+import { Grid } from '../../../components/common/Grid';
+import type { IconName } from '../../../components/common/Icon';
+import { IconTile } from '../../../components/common/IconTile';
+import { Section } from '../../../components/common/Section';
+import { ORAL_TOPICS, type OralTopic } from '../../../domain/oral/oralSession';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { CATEGORY_ICONS } from '../../shared/categoryIcons';
+
+const TOPIC_ICONS: Record<OralTopic, IconName> = {
+  lights: CATEGORY_ICONS.lights,
+  shapes: 'shape-outline',
+  encounters: CATEGORY_ICONS.steering,
+  sounds: CATEGORY_ICONS.sounds,
+  buoyage: CATEGORY_ICONS.buoyage,
+  rules: CATEGORY_ICONS.general,
+};
+
+export function TopicList({ onOpen }: { onOpen(topic: OralTopic): void }) {
+  const { t } = useTranslation('oral');
+  const latestByCardId = useActiveSelector(state => state.trainerStats.oral?.latestByItemId);
+  return (
+    <Section title={t('byTopic')}>
+      <Grid columnCount={3}>
+        {ORAL_TOPICS.map(topic => {
+          const cards = oralCardCatalog.listAll().filter(card => card.topic === topic);
+          const seenCount = cards.filter(card => latestByCardId?.[card.id]).length;
+          return (
+            <IconTile
+              key={topic}
+              icon={TOPIC_ICONS[topic]}
+              title={t(`mode.${topic}`)}
+              subtitle={t('seenCount', { seenCount, totalCount: cards.length })}
+              onPress={() => onOpen(topic)}
+            />
+          );
+        })}
+      </Grid>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/common/IconButton';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import type { OralKind } from '../../../domain/oral/oralSession';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { finishOral } from '../../../store/oral/playOral';
+
+export function EndOralButton({ kind }: { kind: OralKind }) {
+  const { t } = useTranslation('oral');
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="stop-circle-outline"
+        color="onHeader"
+        label={t('end')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="stop-circle-outline"
+        title={t('endTitle')}
+        message={t(`endMessage.${kind}`)}
+        confirmLabel={t('endConfirm')}
+        onConfirm={() => dispatch(finishOral(kind))}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

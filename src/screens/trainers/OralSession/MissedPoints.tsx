@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { Section } from '../../../components/common/Section';
+import { getLocalizedText } from '../../../domain/language';
+import type { FollowUp, OralCard } from '../../../domain/oral/oralCard';
+import { listMissedFollowUps } from '../../../domain/oral/oralProgress';
+import type { OralSession } from '../../../domain/oral/oralSession';
+import { layout } from '../../../styles/layout';
+import { CitationLink } from '../../shared/CitationLink';
+import { StudyFigure } from '../../shared/StudyFigure';
+import { ExaminerText } from './ExaminerText';
+import { useOralLanguages } from './useOralLanguages';
+
+function MissedFollowUp({ followUp }: { followUp: FollowUp }) {
+  const { answerLanguage } = useOralLanguages();
+  const citations = new Set(followUp.points.map(point => point.citation));
+  return (
+    <View style={layout.tightColumn}>
+      <ExaminerText record={followUp} field="question" variant="subheading" />
+      <LanguageScope language={answerLanguage} style={layout.tightColumn}>
+        {followUp.points.map(point => (
+          <AppText key={point.id}>{getLocalizedText(point, 'text', answerLanguage)}</AppText>
+        ))}
+        <View style={layout.wrappedRow}>
+          {[...citations].map(citation => (
+            <CitationLink key={citation} citation={citation} />
+          ))}
+        </View>
+      </LanguageScope>
+    </View>
+  );
+}
+
+export function MissedPoints({ session, cards }: { session: OralSession; cards: OralCard[] }) {
+  const { t } = useTranslation('oral');
+  const missedCards = cards
+    .map(card => ({ ...card, followUps: listMissedFollowUps(session, card) }))
+    .filter(card => card.followUps.length > 0);
+  if (missedCards.length === 0) return null;
+  return (
+    <Section title={t('missedPoints')}>
+      {missedCards.map(card => (
+        <Card key={card.id}>
+          {card.figure && <StudyFigure figure={card.figure} />}
+          <ExaminerText record={card} field="situation" color="muted" />
+          {card.followUps.map(followUp => (
+            <MissedFollowUp key={followUp.questionEn} followUp={followUp} />
+          ))}
+        </Card>
+      ))}
+    </Section>
+  );
+}

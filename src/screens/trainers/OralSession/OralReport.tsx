@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
+import { ScoreBar } from '../../../components/common/ScoreBar';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { groupItems } from '../../../domain/arrays';
+import type { OralCard } from '../../../domain/oral/oralCard';
+import { scoreOral } from '../../../domain/oral/oralProgress';
+import type { OralSession } from '../../../domain/oral/oralSession';
+import { computeAccuracy, GOOD_ACCURACY, type Score } from '../../../domain/progress/score';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { ScorePanel } from '../shared/ScorePanel';
+import { MissedPoints } from './MissedPoints';
+
+function getVerdict(score: Score) {
+  const accuracy = computeAccuracy(score);
+  if (accuracy === null) return 'unanswered';
+  if (accuracy === 1) return 'perfect';
+  return accuracy >= GOOD_ACCURACY ? 'good' : 'poor';
+}
+
+export function OralReport({ session, cards }: { session: OralSession; cards: OralCard[] }) {
+  const { t } = useTranslation(['oral', 'common']);
+  const navigation = useAppNavigation();
+  const score = scoreOral(session, cards);
+  const topicScores = [...groupItems(cards, card => card.topic)]
+    .map(([topic, topicCards]) => ({ topic, ...scoreOral(session, topicCards) }))
+    .filter(({ totalCount }) => totalCount > 0);
+
+  return (
+    <Screen
+      title={t('report')}
+      subtitle={t(`mode.${session.mode}`)}
+      footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
+    >
+      <ScorePanel
+        score={score}
+        title={t('score', { ...score })}
+        message={t(`verdict.${getVerdict(score)}`)}
+      />
+      {score.unreachedCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="timer-outline"
+          title={t('unreached', { pointCount: score.unreachedCount })}
+          message={t('unreachedMessage')}
+        />
+      )}
+      {topicScores.length > 1 && (
+        <Section title={t('scoreByTopic')}>
+          <Card>
+            {topicScores.map(({ topic, correctCount, totalCount }) => (
+              <ScoreBar
+                key={topic}
+                label={t(`mode.${topic}`)}
+                valueText={`${correctCount}/${totalCount}`}
+                fraction={correctCount / totalCount}
+                isGood={correctCount / totalCount >= GOOD_ACCURACY}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <MissedPoints session={session} cards={cards} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Notice } from '../../../components/common/Notice';
+import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
+import {
+  gradePlot,
+  isAnswerCorrect,
+  PLOT_QUANTITIES,
+  PLOT_TOLERANCES,
+  type PlotAnswers,
+} from '../../../domain/plotting/gradePlot';
+import { getSide } from '../../../domain/plotting/plottingProblem';
+import { CitationLink } from '../../shared/CitationLink';
+import { ScorePanel } from '../shared/ScorePanel';
+import { QUANTITY_UNITS, SECTOR_CITATIONS, usePlotText, type SolvedProblem } from './usePlotText';
+
+export function PlotGrades({
+  problem,
+  solution,
+  answers,
+}: SolvedProblem & { answers: PlotAnswers }) {
+  const { t } = useTranslation('plotting');
+  const { formatQuantity, formatSolution } = usePlotText({ problem, solution });
+  const score = gradePlot(answers, solution);
+  const { sector, side } = solution.lawfulTurn;
+  const alterationDeg = normalizeSignedAngle(answers.newCourseDeg - problem.ownCourseDeg);
+  const isWrongSide = alterationDeg % 180 !== 0 && getSide(alterationDeg) !== side;
+
+  return (
+    <>
+      <ScorePanel score={score} title={t('score', { ...score })} message={t('scoreMessage')} />
+      {isWrongSide && (
+        <Notice tone="danger" title={t('wrongSide')} message={t(`lawfulTurn.${sector}`)}>
+          <CitationLink citation={SECTOR_CITATIONS[sector]} />
+        </Notice>
+      )}
+      <ListGroup>
+        {PLOT_QUANTITIES.map(quantity => {
+          const isCorrect = isAnswerCorrect(quantity, answers, solution);
+          return (
+            <ListRow
+              key={quantity}
+              leading={
+                <Badge
+                  size={32}
+                  icon={isCorrect ? 'check' : 'close'}
+                  tone={isCorrect ? 'success' : 'danger'}
+                />
+              }
+              title={t('solution', {
+                name: t(`name.${quantity}`),
+                value: formatSolution(quantity),
+              })}
+              subtitle={t(isCorrect ? 'withinTolerance' : 'outsideTolerance', {
+                answer: formatQuantity(quantity, answers[quantity]),
+                tolerance: t(`value.${QUANTITY_UNITS[quantity]}`, {
+                  value: PLOT_TOLERANCES[quantity],
+                }),
+              })}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { getOralKind, oralSessionSchema, type OralSession } from '../../domain/oral/oralSession';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+const oralSchema = z.object({
+  sessions: z.object({
+    mock: oralSessionSchema.nullable(),
+    practice: oralSessionSchema.nullable(),
+  }),
+  /** The key points that were not made when they were last asked. */
+  missedPointIds: z.array(z.string()),
+});
+
+const initialState: z.infer<typeof oralSchema> = {
+  sessions: { mock: null, practice: null },
+  missedPointIds: [],
+};
+
+export const oralSlice = createSlice({
+  name: 'oral',
+  initialState,
+  reducers: {
+    saveOralSession(state, { payload: session }: PayloadAction<OralSession>) {
+      state.sessions[getOralKind(session.mode)] = session;
+    },
+    updateMissedPoints(
+      state,
+      { payload: isMadeByPointId }: PayloadAction<Record<string, boolean>>,
+    ) {
+      const pointIds = new Set([...state.missedPointIds, ...Object.keys(isMadeByPointId)]);
+      state.missedPointIds = [...pointIds].filter(pointId => !isMadeByPointId[pointId]);
+    },
+  },
+});
+
+export const { saveOralSession, updateMissedPoints } = oralSlice.actions;
+
+export const oralFormat: StorageFormat = {
+  sliceName: oralSlice.name,
+  dataKind: 'progress',
+  layout: 'single',
+  version: 1,
+  schema: oralSchema,
+};
