@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { ALARM_NOTIFICATION_ID } from '../../../src/store/anchor/anchorNotifications';
 import { saveMembership } from '../../../src/store/challenge/savedChallengeSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
@@ -12,6 +13,7 @@ import {
   launchApp,
   openTab,
   pressButton,
+  pressRadio,
   renderApp,
   restartApp,
 } from '../../support/app';
@@ -53,6 +55,23 @@ describe('setting up', () => {
     expect(store.getState().anchor.watch.radiusM).toBe(360);
     expect(screen.getByLabelText('Distance to anchor: 180 m')).toBeOnTheScreen();
     expect(screen.getByText('Anchor 045°')).toBeOnTheScreen();
+  });
+
+  test.each(['ft', 'fathom'])('takes and shows feet if the depth unit is %s', async depth => {
+    const { store } = await openAnchorWatch();
+    await act(async () => store.dispatch(updateSettings({ units: { ...DEFAULT_UNITS, depth } })));
+    await offsetAnchor('45', '100');
+    await pressButton(/Radius from cable/);
+    await pressRadio('Feet');
+    typeText('Cable paid out', '200');
+    typeText('Bridge to bow', '30');
+    await pressButton('Use this radius');
+    await pressButton('Arm watch');
+    // 230 × 0.3048 m + 15 m
+    expect(store.getState().anchor.watch.radiusM).toBe(86);
+    expect(screen.getByLabelText(/^Alarm circle of 282 ft/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance to anchor: 100 ft')).toBeOnTheScreen();
+    expect(screen.getByText(/±17 ft$/)).toBeOnTheScreen();
   });
 
   test('refuses a circle that does not contain the vessel', async () => {

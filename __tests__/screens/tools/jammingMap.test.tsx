@@ -2,8 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { latLngToCell } from 'h3-js';
 import { buildJammingCells, H3_RESOLUTION } from '../../../server/feeds/jamming/buildJammingCells';
 import { DAY_MS } from '../../../src/domain/time';
-import { requestToolsRoute } from '../../../src/store/navigation/routeRequestSlice';
-import { advanceTime, launchApp, pressButton } from '../../support/app';
+import { advanceTime, launchApp, openTab, pressButton } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 
 const HORMUZ = { lat: 26.5, lon: 56.5 };
@@ -20,8 +19,10 @@ function createSource(cells) {
 }
 
 async function launchJammingMap(jamming, position = HORMUZ) {
-  const { services, store } = await launchApp(createFeedServices({ jamming }));
-  act(() => void store.dispatch(requestToolsRoute('JammingMap')));
+  const { services } = await launchApp(createFeedServices({ jamming }));
+  await openTab('Tools');
+  await pressButton(/GNSS scan/);
+  await pressButton(/Jamming map/);
   await advanceTime(1000);
   act(() => services.location.emitFix(position));
   return services;

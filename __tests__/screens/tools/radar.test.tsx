@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
+import { openAppStore } from '../../../src/store/openAppStore';
+import { updateSettings } from '../../../src/store/settings/settingsSlice';
 import {
   advanceTime,
   launchApp,
@@ -49,6 +52,17 @@ test('a target opens with her identity, advanced position, approach and report a
     /^Report age: 3 min \d s$/,
   ];
   for (const label of expectedLabels) expect(screen.getAllByLabelText(label)[0]).toBeOnTheScreen();
+});
+
+test('readings follow the units in Settings, and the range scale stays in NM', async () => {
+  const store = await openAppStore(await openRadar(serveVessels([createReport()])));
+  const units = { ...DEFAULT_UNITS, distance: 'km', depth: 'ft' };
+  await act(async () => store.dispatch(updateSettings({ units })));
+  expect(screen.getByLabelText('Range: 1.8 km')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Accuracy: ±17 ft')).toBeOnTheScreen();
+  expect(screen.getByText('North up · 6 NM · 1 target')).toBeOnTheScreen();
+  await pressButton('Radar settings');
+  expect(screen.getByRole('radio', { name: '1.85' })).toBeChecked();
 });
 
 test('a target links to the rules with their conditions', async () => {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Circle, G, Line, Path, Polyline } from 'react-native-svg';
@@ -25,10 +24,11 @@ interface SwingPlotProps {
   track?: AnchorOffset[];
   /** Draws the vessel hollow, as a last known position. */
   isStale?: boolean;
+  formatLength(lengthM: number): string;
 }
 
 /** The alarm circle around the anchor, north up, with the vessel, its accuracy and its track. */
-export const SwingPlot = memo(function SwingPlot({ circle, fix, track, isStale }: SwingPlotProps) {
+export function SwingPlot({ circle, fix, track, isStale, formatLength }: SwingPlotProps) {
   const { t } = useTranslation('anchor');
   const { colors } = useTheme();
   const distanceM = fix ? computeDistanceM(circle, fix) : 0;
@@ -45,10 +45,10 @@ export const SwingPlot = memo(function SwingPlot({ circle, fix, track, isStale }
   const ringProps = { cx: CENTER.x, cy: CENTER.y, stroke: colors[tone.foreground] };
   const radius = circle.radiusM * scale;
 
-  const sentences: string[] = [t('plot', { radius: circle.radiusM })];
+  const sentences: string[] = [t('plot', { radius: formatLength(circle.radiusM) })];
   if (fix) {
     const bearing = formatBearing(computeBearingDeg(fix, circle));
-    sentences.push(t('plot.vessel', { distance: Math.round(distanceM), bearing }));
+    sentences.push(t('plot.vessel', { distance: formatLength(distanceM), bearing }));
   }
 
   return (
@@ -96,7 +96,7 @@ export const SwingPlot = memo(function SwingPlot({ circle, fix, track, isStale }
       </G>
     </Diagram>
   );
-});
+}
 
 const styles = StyleSheet.create({
   plot: { maxWidth: 460, alignSelf: 'center' },

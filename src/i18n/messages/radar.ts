@@ -9,7 +9,6 @@ export const radarMessages = defineMessages({
     notLive: 'No live target data',
     miles: '{{value}} NM',
     minutes: '{{value}} min',
-    mileSymbol: 'NM',
     minuteSymbol: 'min',
     rings: 'Rings {{value}} NM',
     longerRange: 'Longer range',
@@ -27,7 +26,7 @@ export const radarMessages = defineMessages({
     vectorTime: 'Vector time',
     vectorHint:
       'A vector ends where the target will be after this time. A relative vector that points at the centre means a steady bearing.',
-    cpaLimit: 'CPA limit',
+    cpaLimit: 'CPA limit ({{unit}})',
     cpaLimitHint:
       'A target that will pass nearer than this within {{minutes}} minutes is marked as a close approach.',
     sog: 'SOG',
@@ -93,7 +92,6 @@ export const radarMessages = defineMessages({
     notLive: 'لا بيانات حية للأهداف',
     miles: '{{value}} ميل',
     minutes: '{{value}} د',
-    mileSymbol: 'ميل',
     minuteSymbol: 'د',
     rings: 'الحلقات {{value}} ميل',
     longerRange: 'مدى أطول',
@@ -112,7 +110,7 @@ export const radarMessages = defineMessages({
     vectorTime: 'زمن المتجه',
     vectorHint:
       'ينتهي المتجه حيث سيكون الهدف بعد هذا الزمن. وإذا اتجه المتجه النسبي نحو المركز فاتجاه الهدف ثابت.',
-    cpaLimit: 'حد أقرب نقطة اقتراب (CPA)',
+    cpaLimit: 'حد أقرب نقطة اقتراب ({{unit}})',
     cpaLimitHint:
       'يُعلَّم الهدف بعبارة «اقتراب شديد» إذا كان سيمر على مسافة أقل من هذا الحد خلال {{minutes}} دقيقة.',
     sog: 'السرعة',
@@ -162,6 +160,6 @@ export const radarMessages = defineMessages({
     'empty.covered.title': 'لا تقارير من سفن ضمن هذا المدى',
     'empty.covered.message': 'يغطي المصدر هذه المنطقة، لكنه لا يلتقط كل السفن. جرّب مدى أطول.',
     aisOnly:
-      'الأهداف تقارير من نظام التعريف الآلي (AIS)، وكثيرًا ما لا تبثها المراكب الخشبية والقوارب الصغيرة والسفن الحربية. المسافات بالميل البحري.',
+      'الأهداف تقارير من نظام التعريف الآلي (AIS)، وكثيرًا ما لا تبثها المراكب الخشبية والقوارب الصغيرة والسفن الحربية. حلقات المدى بالميل البحري.',
   },
 });

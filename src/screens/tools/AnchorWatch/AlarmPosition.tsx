@@ -5,6 +5,7 @@ import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
 import { formatBearing } from '../../../domain/text/formatNumbers';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -14,22 +15,28 @@ import { SPACING } from '../../../styles/metrics';
 /** The last usable fix, which keeps updating while the alarm sounds. */
 export function AlarmPosition({ isStale }: { isStale: boolean }) {
   const { t } = useTranslation('anchor');
+  const { formatLength } = useLengthUnit();
   const { language } = useLanguage();
   const watch = useAppSelector(selectArmedWatch);
   const { lastUsableFix: fix, track } = useAppSelector(state => state.liveAnchor.swing);
   if (!watch || !fix) return null;
 
-  const distanceM = Math.round(computeDistanceM(watch, fix));
   return (
     <Card style={styles.card}>
       <FigureRow
         figures={[
-          { label: t('distance'), value: t('metres', { value: distanceM }) },
+          { label: t('distance'), value: formatLength(computeDistanceM(watch, fix)) },
           { label: t('bearing'), value: formatBearing(computeBearingDeg(fix, watch)) },
           { label: t('lastFix'), value: formatDate(fix.timeMs, 'time', language) },
         ]}
       />
-      <SwingPlot circle={watch} fix={fix} track={track} isStale={isStale} />
+      <SwingPlot
+        circle={watch}
+        fix={fix}
+        track={track}
+        isStale={isStale}
+        formatLength={formatLength}
+      />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { SECOND_MS } from '../../../domain/time';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useLocation } from '../../../hooks/useLocation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -29,6 +30,7 @@ const POSITION_FRACTION_DIGIT_COUNT = 3;
 
 export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const { t } = useTranslation('anchor');
+  const { formatLength } = useLengthUnit();
   const dispatch = useAppDispatch();
   const { fix, status: locationStatus } = useLocation();
   const nowMs = useNowMs(SECOND_MS);
@@ -58,6 +60,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
         fix={swing.lastUsableFix}
         track={swing.track}
         isStale={status === 'missing' || status === 'weak'}
+        formatLength={formatLength}
       />
       <RadiusControl
         radiusM={watch.radiusM}

@@ -15,27 +15,24 @@ import {
   POSITION_MARGIN_M,
 } from '../../../domain/anchor/alarmRadius';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
-import { convertUnits } from '../../../domain/units/convertUnits';
-import { useQuantityInput } from './useQuantityInput';
-
-const CABLE_UNITS = ['shackle', 'm'] as const;
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { useLengthInput } from './useQuantityInput';
 
 /** A row whose sheet derives the radius from the cable and the bridge-to-bow distance. */
 export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
   const { t } = useTranslation(['anchor', 'units']);
   const [isOpen, setIsOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [unit, setUnit] = useState<(typeof CABLE_UNITS)[number]>('shackle');
-  const maxCableLength = Math.floor(convertUnits('distance', MAX_CABLE_M, 'm', unit));
-  const cable = useQuantityInput({ min: 0, max: maxCableLength });
-  const bridgeToBow = useQuantityInput({ min: 0, max: MAX_BRIDGE_TO_BOW_M });
+  const { unit: lengthUnit, formatLength } = useLengthUnit();
+  const [isInShackles, setIsInShackles] = useState(true);
+  const cableUnits = ['shackle', lengthUnit] as const;
+  const cableUnit = isInShackles ? 'shackle' : lengthUnit;
+  const cable = useLengthInput(cableUnit, MAX_CABLE_M);
+  const bridgeToBow = useLengthInput(lengthUnit, MAX_BRIDGE_TO_BOW_M);
   const radiusM =
-    cable.quantity === null || bridgeToBow.quantity === null
+    cable.lengthM === null || bridgeToBow.lengthM === null
       ? null
-      : computeSwingRadiusM(
-          convertUnits('distance', cable.quantity, unit, 'm'),
-          bridgeToBow.quantity,
-        );
+      : computeSwingRadiusM(cable.lengthM, bridgeToBow.lengthM);
 
   function submitForm() {
     setIsSubmitted(true);
@@ -44,8 +41,8 @@ export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
     onChange(radiusM);
   }
 
-  const formula = t('cable.summary', { margin: POSITION_MARGIN_M });
-  const radiusText = radiusM === null ? UNKNOWN_VALUE : t('metres', { value: radiusM });
+  const formula = t('cable.summary', { margin: formatLength(POSITION_MARGIN_M) });
+  const radiusText = radiusM === null ? UNKNOWN_VALUE : formatLength(radiusM);
   return (
     <>
       <ListRow
@@ -63,19 +60,13 @@ export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
         <AppText color="muted">{formula}</AppText>
         <Segments
           label={t('cable.unit')}
-          options={CABLE_UNITS.map(value => ({ value, label: t(`units:name.${value}`) }))}
-          value={unit}
-          onChange={setUnit}
+          options={cableUnits.map(value => ({ value, label: t(`units:name.${value}`) }))}
+          value={cableUnit}
+          onChange={unit => setIsInShackles(unit === 'shackle')}
         />
-        <QuantityField
-          label={t('cable.length')}
-          unit={t(`units:symbol.${unit}`)}
-          isSubmitted={isSubmitted}
-          {...cable.fieldProps}
-        />
+        <QuantityField label={t('cable.length')} isSubmitted={isSubmitted} {...cable.fieldProps} />
         <QuantityField
           label={t('cable.bridgeToBow')}
-          unit={t('units:symbol.m')}
           isSubmitted={isSubmitted}
           {...bridgeToBow.fieldProps}
         />

@@ -9,7 +9,8 @@ import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { MAX_BRIDGE_TO_BOW_M, MAX_CABLE_M } from '../../../domain/anchor/alarmRadius';
 import type { AnchorPlacement } from '../../../domain/anchor/anchorWatch';
 import { formatBearing } from '../../../domain/text/formatNumbers';
-import { useQuantityInput } from './useQuantityInput';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { useLengthInput, useQuantityInput } from './useQuantityInput';
 
 interface PlacementRowProps {
   /** Null for an anchor at the current fix. */
@@ -19,11 +20,12 @@ interface PlacementRowProps {
 
 /** A row whose sheet offsets the anchor from the phone by heading and distance. */
 export function PlacementRow({ placement, onChange }: PlacementRowProps) {
-  const { t } = useTranslation(['anchor', 'units']);
+  const { t } = useTranslation('anchor');
+  const { unit, formatLength } = useLengthUnit();
   const [isOpen, setIsOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const heading = useQuantityInput({ min: 0, max: 360 });
-  const distance = useQuantityInput({ min: 0, max: MAX_CABLE_M + MAX_BRIDGE_TO_BOW_M });
+  const distance = useLengthInput(unit, MAX_CABLE_M + MAX_BRIDGE_TO_BOW_M);
 
   function applyPlacement(nextPlacement: AnchorPlacement | null) {
     setIsOpen(false);
@@ -32,13 +34,13 @@ export function PlacementRow({ placement, onChange }: PlacementRowProps) {
 
   function submitForm() {
     setIsSubmitted(true);
-    if (heading.quantity === null || distance.quantity === null) return;
-    applyPlacement({ headingDeg: heading.quantity, distanceM: distance.quantity });
+    if (heading.quantity === null || distance.lengthM === null) return;
+    applyPlacement({ headingDeg: heading.quantity, distanceM: distance.lengthM });
   }
 
   const summary = placement
     ? t('offset.summary', {
-        distance: placement.distanceM,
+        distance: formatLength(placement.distanceM),
         bearing: formatBearing(placement.headingDeg),
       })
     : t('offset.none');
@@ -65,7 +67,6 @@ export function PlacementRow({ placement, onChange }: PlacementRowProps) {
         />
         <QuantityField
           label={t('distance')}
-          unit={t('units:symbol.m')}
           hint={t('offset.distanceHint')}
           isSubmitted={isSubmitted}
           {...distance.fieldProps}

@@ -11,6 +11,7 @@ import {
   RADIUS_STEPS_M,
 } from '../../../domain/anchor/alarmRadius';
 import { getItemAt } from '../../../domain/arrays';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { layout } from '../../../styles/layout';
 
 const DRAFT_TIMEOUT_MS = 1500;
@@ -23,8 +24,9 @@ interface RadiusControlProps {
 
 export function RadiusControl({ radiusM, onChange }: RadiusControlProps) {
   const { t } = useTranslation('anchor');
+  const { formatLength } = useLengthUnit();
   const [draftRadiusM, setDraftRadiusM] = useState<number | null>(null);
-  const valueText = t('metres', { value: draftRadiusM ?? radiusM });
+  const valueText = formatLength(draftRadiusM ?? radiusM);
 
   function commitRadius(nextRadiusM: number) {
     setDraftRadiusM(null);

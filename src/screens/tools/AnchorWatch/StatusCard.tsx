@@ -9,6 +9,7 @@ import type { Position } from '../../../domain/geodesy/position';
 import type { Fix } from '../../../domain/location/fix';
 import { formatBearing } from '../../../domain/text/formatNumbers';
 import { SECOND_MS } from '../../../domain/time';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { TONE_COLORS } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
@@ -32,14 +33,15 @@ interface StatusCardProps {
 
 function AnchorReading({ anchor, fix }: { anchor: Position; fix: Fix }) {
   const { t } = useTranslation('anchor');
-  const distanceM = Math.round(computeDistanceM(anchor, fix));
-  const distanceText = t('metres', { value: distanceM });
+  const { formatLength } = useLengthUnit();
+  const distanceM = computeDistanceM(anchor, fix);
+  const distanceText = formatLength(distanceM);
   return (
     <View style={styles.reading}>
       <AppText aria-label={`${t('distance')}: ${distanceText}`} variant="title" isCompact>
         {distanceText}
       </AppText>
-      {distanceM > 0 && (
+      {Math.round(distanceM) > 0 && (
         <AppText variant="caption" isCompact>
           {t('anchorBearing', { bearing: formatBearing(computeBearingDeg(fix, anchor)) })}
         </AppText>
@@ -50,6 +52,7 @@ function AnchorReading({ anchor, fix }: { anchor: Position; fix: Fix }) {
 
 export function StatusCard({ status, anchor, fix }: StatusCardProps) {
   const { t } = useTranslation('anchor');
+  const { formatLength } = useLengthUnit();
   const { colors } = useTheme();
   const nowMs = useNowMs(SECOND_MS);
   const { icon, tone } = APPEARANCES[status];
@@ -57,8 +60,9 @@ export function StatusCard({ status, anchor, fix }: StatusCardProps) {
 
   function describeFix(): string {
     if (!fix) return t('hint.missing');
-    const accuracy = Math.ceil(fix.accuracyM);
-    if (status === 'weak') return t('hint.weak', { accuracy, limit: MAX_USABLE_ACCURACY_M });
+    const accuracy = formatLength(fix.accuracyM, Math.ceil);
+    const limit = formatLength(MAX_USABLE_ACCURACY_M);
+    if (status === 'weak') return t('hint.weak', { accuracy, limit });
     return t('fixAge', { accuracy, age: formatElapsedTime(nowMs - fix.timeMs, t) });
   }
 

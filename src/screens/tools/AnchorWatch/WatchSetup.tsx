@@ -13,6 +13,7 @@ import {
   type AnchorPlacement,
 } from '../../../domain/anchor/anchorWatch';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useLocation } from '../../../hooks/useLocation';
 import { useAppSelector } from '../../../hooks/useStore';
 import { LocationNotice } from '../../shared/position/LocationNotice';
@@ -25,6 +26,7 @@ import { WatchFooter } from './WatchFooter';
 
 export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
   const { t } = useTranslation('anchor');
+  const { formatLength } = useLengthUnit();
   const { status, fix } = useLocation();
   const previousRadiusM = useAppSelector(state => state.anchor.watch?.radiusM);
   const [radiusM, setRadiusM] = useState(previousRadiusM ?? DEFAULT_RADIUS_M);
@@ -57,7 +59,7 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
           />
           {fixClass === 'outside' && <Notice tone="warning" title={t('hint.radiusTooSmall')} />}
           <ReadinessNotices />
-          <SwingPlot circle={circle} fix={fix} />
+          <SwingPlot circle={circle} fix={fix} formatLength={formatLength} />
         </>
       )}
       {!isLocationUnavailable(status) && (

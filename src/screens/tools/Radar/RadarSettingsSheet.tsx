@@ -6,6 +6,7 @@ import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { CPA_LIMITS_NM, VECTOR_TIMES_MINUTES } from '../../../domain/radar/radarSettings';
 import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useUnits } from '../../../hooks/useUnits';
 import { updateRadarSettings } from '../../../store/radar/radarSettingsSlice';
 
 interface RadarSettingsSheetProps {
@@ -17,6 +18,12 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
   const { t } = useTranslation('radar');
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.radarSettings);
+  const { symbol, convertToDisplay } = useUnits('distance');
+  const cpaLimitTitle = t('cpaLimit', { unit: symbol });
+  const cpaLimitOptions = CPA_LIMITS_NM.map(value => ({
+    value,
+    label: String(Number(convertToDisplay(value).toFixed(2))),
+  }));
   return (
     <BottomSheet title={t('settings')} {...sheetProps}>
       <Section title={t('vectorTime')}>
@@ -30,10 +37,10 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
           {t('vectorHint')}
         </AppText>
       </Section>
-      <Section title={t('cpaLimit')}>
+      <Section title={cpaLimitTitle}>
         <Segments
-          label={t('cpaLimit')}
-          options={CPA_LIMITS_NM.map(value => ({ value, label: t('miles', { value }) }))}
+          label={cpaLimitTitle}
+          options={cpaLimitOptions}
           value={settings.cpaLimitNm}
           onChange={cpaLimitNm => dispatch(updateRadarSettings({ cpaLimitNm }))}
         />

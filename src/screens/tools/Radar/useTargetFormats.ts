@@ -9,13 +9,13 @@ export function formatDirection(directionDeg: number | null): string {
   return directionDeg === null ? UNKNOWN_VALUE : formatBearing(directionDeg);
 }
 
-/** Distances are always in NM, like the range scales. Speeds follow the units in Settings. */
 export function useTargetFormats() {
   const { t } = useTranslation('radar');
   const speedUnits = useUnits('speed');
+  const distanceUnits = useUnits('distance');
 
   function formatRange(rangeNm: number) {
-    return { value: formatDecimal(rangeNm, rangeNm < 1 ? 2 : 1), unit: t('mileSymbol') };
+    return distanceUnits.formatParts(rangeNm, distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1);
   }
 
   return {

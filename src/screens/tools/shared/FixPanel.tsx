@@ -6,6 +6,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Fix } from '../../../domain/location/fix';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { SPACING } from '../../../styles/metrics';
 
 interface FixPanelProps {
@@ -15,9 +16,10 @@ interface FixPanelProps {
 }
 
 export function FixPanel({ fix, figures }: FixPanelProps) {
-  const { t } = useTranslation(['satellites', 'units']);
+  const { t } = useTranslation('satellites');
+  const { symbol, convertToDisplay } = useLengthUnit();
   const accuracy = fix
-    ? { value: `±${Math.ceil(fix.accuracyM)}`, unit: t('units:symbol.m') }
+    ? { value: `±${Math.ceil(convertToDisplay(fix.accuracyM))}`, unit: symbol }
     : { value: UNKNOWN_VALUE };
   return (
     <ListGroup>
