@@ -8,7 +8,7 @@ test.beforeEach(async ({ page }) => {
 
 test('the reader keeps its position across a language switch and reopening', async ({ page }) => {
   await pressButton(page, 'Celestial Navigation');
-  await pressButton(page, 'Altitude Corrections');
+  await pressButton(page, 'Altitude corrections');
   await expect(async () => {
     await page.getByRole('heading', { name: 'Refraction' }).evaluate(node => node.scrollIntoView());
     await page
@@ -29,14 +29,14 @@ test('the reader keeps its position across a language switch and reopening', asy
 test('a search result scrolls its chapter to the match', async ({ page }) => {
   await pressButton(page, 'Search');
   await page.getByRole('searchbox').fill('400 times further');
-  await pressButton(page, 'Altitude Corrections');
+  await pressButton(page, 'Altitude corrections');
   await expect(getShownText(page, '1 of 1')).toBeVisible();
   await expect(getShownText(page, /^400 times further$/)).toBeInViewport();
 });
 
 test('the instructor answers, and its link opens the passage', async ({ page }) => {
   await pressButton(page, 'Celestial Navigation');
-  await pressButton(page, 'The Sextant');
+  await pressButton(page, 'The sextant');
   await pressButton(page, 'Ask instructor');
   await page.getByLabel('Your question').fill('What do mirages tell me about dip?');
   await pressButton(page, 'Send question');

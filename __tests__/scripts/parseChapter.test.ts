@@ -1,7 +1,29 @@
+import fc from 'fast-check';
 import { parseChapter } from '../../scripts/books/parseChapter';
 import { validateChapter } from '../../scripts/books/validateChapter';
+import { assertProperty } from '../support/assertProperty';
 
 describe('parseChapter', () => {
+  test('keeps every word of a block, and emphasizes exactly the marked ones', () => {
+    const words = fc.array(
+      fc.record({
+        text: fc.stringMatching(/^[a-zا-غ]{1,8}$/),
+        marker: fc.constantFrom('', '*', '**'),
+      }),
+      { minLength: 1 },
+    );
+    assertProperty(
+      fc.property(fc.constantFrom('', '## ', '> '), words, (prefix, parts) => {
+        const markdown = parts.map(({ text, marker }) => marker + text + marker).join(' ');
+        const { text, emphases = [] } = parseChapter(prefix + markdown)[0].content;
+        expect(text).toBe(parts.map(part => part.text).join(' '));
+        expect(emphases.map(range => text.slice(range.startIndex, range.endIndex))).toEqual(
+          parts.filter(part => part.marker).map(part => part.text),
+        );
+      }),
+    );
+  });
+
   test('records emphasis as ranges of the plain text', () => {
     expect(parseChapter("A **safe** ship's\n*speed* & 1 < 2")[0].content).toEqual({
       text: 'A safe ship’s speed & 1 < 2',

@@ -13,7 +13,7 @@ const ANSWER_PATTERN = /Add 2.0′ and subtract a dip/;
 
 async function openChapter(
   bookTitle = /Celestial Navigation/,
-  chapterTitle = /Altitude Corrections/,
+  chapterTitle = /Altitude corrections/,
 ) {
   const app = await launchApp();
   await openTab('Books');
@@ -59,14 +59,14 @@ test("a review question's answer is hidden until it is asked for", async () => {
 });
 
 test('a rule reference opens that rule', async () => {
-  await openChapter(/Handbook/, /Keeping the Watch/);
+  await openChapter(/Handbook/, /Keeping the watch/);
   await pressElement(screen.getAllByRole('link', { name: 'Rule 5' })[0]);
   expect(screen.getByRole('heading', { name: 'Rule 5' })).toBeOnTheScreen();
 });
 
 test('the end of a chapter leads to the next one', async () => {
   await openChapter();
-  await pressButton(/Sight Reduction/);
+  await pressButton(/Sight reduction/);
   expect(screen.getByRole('heading', { name: 'Chapter 5' })).toBeOnTheScreen();
 });
 

@@ -12,7 +12,7 @@ async function searchFor(query) {
 
 test('a chapter result opens the reader at the match', async () => {
   await searchFor('called augmentation');
-  await pressButton(/Altitude Corrections/);
+  await pressButton(/Altitude corrections/);
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
   expect(screen.getByText('called augmentation')).toBeOnTheScreen();
 });
