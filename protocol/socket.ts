@@ -10,11 +10,9 @@ export const SOCKET_ERROR_CODES = ['invalid_message', 'rate_limited', 'internal_
 
 /** The app's heartbeat. JavaScript on a phone can neither send nor observe WebSocket pings. */
 export const pingMessageSchema = z.object({ type: z.literal('ping') });
-export const pongMessageSchema = z.object({ type: z.literal('pong') });
 
 export type SocketMessage =
-  | z.infer<typeof pongMessageSchema>
-  | { type: 'error'; errorCode: (typeof SOCKET_ERROR_CODES)[number] };
+  { type: 'pong' } | { type: 'error'; errorCode: (typeof SOCKET_ERROR_CODES)[number] };
 
 export function buildSocketUrl(baseUrl: string): string {
   return baseUrl.replace(/^http/, 'ws') + SOCKET_PATH;

@@ -10,7 +10,7 @@ import type { Sources } from './sources';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   sources: Sources;
   clock: Clock;

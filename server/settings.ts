@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { feedSettingsShape } from './feeds/feedSettings';
 import { instructorSettingsShape } from './instructor/instructorSettings';
+import { limitSchema } from './settingSchemas';
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'expected comma-separated IP addresses or CIDR ranges',
 });
-
-const limitSchema = z.coerce.number().int().positive();
 
 /** Each key is an environment variable, listed in .env.example and docs/server.md. */
 export const settingsSchema = z.object({

@@ -6,3 +6,8 @@ const SEED = 1972;
 export function assertProperty(property, runCount = 200) {
   return fc.assert(property, { seed: SEED, numRuns: runCount });
 }
+
+/** Replaces one in five values of `arbitrary` with any JSON value. */
+export function mixWithJson(arbitrary) {
+  return fc.oneof({ arbitrary, weight: 4 }, fc.jsonValue({ maxDepth: 2 }));
+}

@@ -5,6 +5,7 @@ import { createServer as createTcpServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
+import { createFakeOrbitalElements } from '../../dev/server/feeds/fakeOrbitalElements';
 import { createConfiguredFeeds } from '../../server/feeds/createConfiguredFeeds';
 import { parseSettings } from '../../server/settings';
 import { createRange } from '../../src/domain/arrays';
@@ -71,9 +72,16 @@ export function buildOpenMeteoBody(url, nowMs) {
   return locations.length === 1 ? locations[0] : locations;
 }
 
+export function buildUpstreamBody(url, nowMs) {
+  if (url.pathname === '/gp.php') return [createFakeOrbitalElements(nowMs).satellites[0].omm];
+  if (url.pathname !== '/aircraft.json') return buildOpenMeteoBody(url, nowMs);
+  const aircraft = { hex: '896001', type: 'adsb_icao', version: 2, nic: 8, lat: 26.5, lon: 56.2 };
+  return { now: nowMs / SECOND_MS, aircraft: [aircraft] };
+}
+
 /**
- * Starts an HTTP upstream. `respond(url)` can return `{status, headers, body}` to replace the
- * weather response. `environment` directs a production server to it, and to an empty cache.
+ * Starts the upstream of every HTTP feed. `respond(url, response)` can return `{status, headers, body}`
+ * to replace the valid reply. `environment` directs a production server to it, and to an empty cache.
  */
 export async function startHttpUpstream(clock = createTestClock()) {
   const upstream = { urls: [], respond: () => undefined };
@@ -81,8 +89,8 @@ export async function startHttpUpstream(clock = createTestClock()) {
     createHttpServer(async (request, response) => {
       const url = new URL(request.url, 'http://127.0.0.1');
       upstream.urls.push(url);
-      const reply = (await upstream.respond(url)) ?? {
-        body: buildOpenMeteoBody(url, clock.getNowMs()),
+      const reply = (await upstream.respond(url, response)) ?? {
+        body: buildUpstreamBody(url, clock.getNowMs()),
       };
       response.writeHead(reply.status ?? 200, reply.headers);
       response.end(typeof reply.body === 'object' ? JSON.stringify(reply.body) : reply.body);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { httpUrlSchema, limitSchema } from '../settingSchemas';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http or https URL' });
 const creditSchema = z.string().trim();
 
 const TCP_ADDRESS_ERROR = 'expected host:port';
@@ -15,7 +15,7 @@ const tcpAddressSchema = z
 
 export const feedSettingsShape = {
   // A radar polls 6 times a minute, so this serves several classes behind one address.
-  MAX_FEED_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
+  MAX_FEED_REQUESTS_PER_MINUTE: limitSchema.default(3000),
   CACHE_DIRECTORY: z.string().default('.cache'),
   WEATHER_FORECAST_URL: httpUrlSchema.default('https://api.open-meteo.com'),
   WEATHER_MARINE_URL: httpUrlSchema.default('https://marine-api.open-meteo.com'),

@@ -63,7 +63,7 @@ export function createChatCompletionsModel(options: EndpointOptions): Instructor
         redirect: 'manual',
         signal,
       });
-      if (!response.ok || !response.body) throw new ModelError(`HTTP status is ${response.status}`);
+      if (!response.ok || !response.body) throw new ModelError(`HTTP status ${response.status}`);
       yield* readTokens(response.body);
     },
   };

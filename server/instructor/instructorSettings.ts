@@ -1,12 +1,8 @@
 import { z } from 'zod';
-
-const limitSchema = z.coerce.number().int().positive();
+import { httpUrlSchema, limitSchema } from '../settingSchemas';
 
 export const instructorSettingsShape = {
-  INSTRUCTOR_BASE_URL: z
-    .url({ protocol: /^https?$/, error: 'expected an http or https URL' })
-    .transform(url => url.replace(/\/+$/, ''))
-    .optional(),
+  INSTRUCTOR_BASE_URL: httpUrlSchema.transform(url => url.replace(/\/+$/, '')).optional(),
   INSTRUCTOR_MODEL: z.string().trim().optional(),
   INSTRUCTOR_API_KEY: z.string().trim().optional(),
   INSTRUCTOR_MAX_TOKENS: limitSchema.default(1024),

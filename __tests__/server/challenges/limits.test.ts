@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import { challengeEventSchema } from '../../../protocol/challengeEvents';
 import { challengeRequestSchema } from '../../../protocol/challengeRequests';
 import { RESULT_LIFETIME_MS } from '../../../server/challenges/ResultCache';
 import { MINUTE_MS } from '../../../src/domain/time';
-import { assertProperty } from '../../support/assertProperty';
+import { assertProperty, mixWithJson } from '../../support/assertProperty';
 import { openTestChallenge, readErrorCode, sendEntryRequest } from '../../support/challengeServer';
 import { startTestServer } from '../../support/server';
 
@@ -98,8 +99,6 @@ test('one socket cannot enter a second challenge', async () => {
 test('no sequence of messages fails a handler or reaches another challenge', async () => {
   const { testServer, host: otherHost } = await openTestChallenge({ playerCount: 1 });
   const types = challengeRequestSchema.options.map(option => option.shape.type.value);
-  const mixWithJson = arbitrary =>
-    fc.oneof({ arbitrary, weight: 4 }, fc.jsonValue({ maxDepth: 2 }));
   const requests = fc.record({
     senderIndex: fc.nat(2),
     type: fc.constantFrom(...types),
@@ -117,7 +116,8 @@ test('no sequence of messages fails a handler or reaches another challenge', asy
     for (const { senderIndex, ...message } of messages) {
       const client = [host, ...players][senderIndex];
       client.sendMessage({ ...message, code, serverId, questionId, playerId: client.playerId });
-      expect(await client.drainMessages()).not.toContainEqual({
+      const events = challengeEventSchema.array().parse(await client.drainMessages());
+      expect(events).not.toContainEqual({
         type: 'error',
         errorCode: 'internal_error',
       });

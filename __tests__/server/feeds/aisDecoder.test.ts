@@ -111,3 +111,52 @@ test('no sequence of sentences throws or gives an invalid position', () => {
     1000,
   );
 });
+
+test('every class A or B report from an independent encoder decodes to its values', () => {
+  const createDecimals = (min, max, divisor) =>
+    fc.integer({ min, max }).map(value => value / divisor);
+  const reports = fc.record({
+    aistype: fc.constantFrom(1, 2, 3, 18),
+    mmsi: fc.integer({ min: 200_000_000, max: 799_999_999 }),
+    lat: createDecimals(-899_999, 899_999, 10_000),
+    lon: createDecimals(-1_799_999, 1_799_999, 10_000),
+    // Halves are exact in binary, and the encoder truncates.
+    sog: createDecimals(0, 204, 2),
+    cog: createDecimals(0, 719, 2),
+    hdg: fc.integer({ min: 1, max: 359 }),
+  });
+  assertProperty(
+    fc.property(reports, report => {
+      const motion = {
+        lat: expect.closeTo(report.lat, 5),
+        lon: expect.closeTo(report.lon, 5),
+        sogKn: report.sog,
+        cogDeg: report.cog,
+        headingDeg: report.hdg,
+      };
+      expect(decodeLines(new AisEncode(report).nmea)).toMatchObject([
+        { mmsi: String(report.mmsi), motion },
+      ]);
+    }),
+    1000,
+  );
+});
+
+test('a sentence with one corrupt byte never gives a different report', () => {
+  const expectedResults = [[], decodeLines(SENTENCE)];
+  assertProperty(
+    fc.property(fc.nat(SENTENCE.length - 1), fc.nat(255), (index, byte) => {
+      const line = SENTENCE.slice(0, index) + String.fromCharCode(byte) + SENTENCE.slice(index + 1);
+      expect(expectedResults).toContainEqual(decodeLines(line));
+    }),
+    1000,
+  );
+});
+
+test('arbitrary lines do not affect the sentence after them', () => {
+  assertProperty(
+    fc.property(fc.array(fc.string({ unit: 'binary-ascii' })), lines => {
+      expect(decodeLines(...lines, SENTENCE)).toEqual(decodeLines(SENTENCE));
+    }),
+  );
+});

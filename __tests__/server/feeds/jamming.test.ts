@@ -1,8 +1,11 @@
+import fc from 'fast-check';
 import { jammingMapSchema } from '../../../protocol/feeds/jamming';
 import { parseIntegrityReport } from '../../../server/feeds/jamming/aircraftReports';
 import { createRange } from '../../../src/domain/arrays';
 import { computeDistanceNm } from '../../../src/domain/geodesy/greatCircle';
+import { positionSchema } from '../../../src/domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { assertProperty, mixWithJson } from '../../support/assertProperty';
 import { startTestFeeds, waitUntil } from '../../support/upstream';
 
 const HORMUZ = { lat: 26.5, lon: 56.2 };
@@ -51,6 +54,20 @@ describe('an aircraft', () => {
   ])('%s is not counted', (_name, fields) => {
     expect(parseIntegrityReport({ ...AIRCRAFT, ...fields })).toBeNull();
   });
+});
+
+test('no aircraft record throws or gives an invalid position', () => {
+  const fields = Object.entries({ ...AIRCRAFT, ...LOST_FIX, lastPosition: HORMUZ }).map(
+    ([name, value]) => [name, mixWithJson(fc.constant(value))],
+  );
+  const records = fc.record(Object.fromEntries(fields), { requiredKeys: ['hex', 'type'] });
+  assertProperty(
+    fc.property(
+      mixWithJson(records),
+      record => positionSchema.optional().safeParse(parseIntegrityReport(record)?.position).success,
+    ),
+    1000,
+  );
 });
 
 describe('the map', () => {

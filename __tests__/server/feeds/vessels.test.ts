@@ -112,13 +112,14 @@ describe('the TCP source', () => {
   });
 
   test.each([
-    ['closes', socket => socket.end()],
-    ['stays silent', () => clock.advanceTime(5 * MINUTE_MS)],
-  ])('reconnects if the connection %s', async (_name, breakConnection) => {
+    ['closes within a sentence', socket => socket.end(LINE.slice(0, 20)), 'connection closed'],
+    ['stays silent', () => clock.advanceTime(5 * MINUTE_MS), 'timeout after 300000 ms'],
+  ])('logs and reconnects if the connection %s', async (_name, breakConnection, expectedReason) => {
     breakConnection(await waitForSocket(0));
     await skipReconnectDelay(SECOND_MS);
     (await waitForSocket(1)).write(LINE);
     expect(await waitForVessels()).toHaveLength(1);
+    expect(logFailure.mock.calls).toEqual([['ais', expectedReason]]);
   });
 
   test('fails while the connection is refused, and retries with backoff', async () => {

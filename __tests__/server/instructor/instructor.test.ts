@@ -2,7 +2,6 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { createConfiguredModel } from '../../../server/instructor/createConfiguredModel';
 import { MAX_ANSWER_LENGTH } from '../../../server/instructor/relayAnswer';
 import { parseSettings } from '../../../server/settings';
-import { createProductionSources } from '../../../server/sources';
 import { formatChunk, formatEvent, startChatEndpoint } from '../../support/chatEndpoint';
 import { startTestServer } from '../../support/server';
 
@@ -185,7 +184,7 @@ describe('limits', () => {
 
 describe('configuration', () => {
   test('a server with default settings has no instructor and says so', async () => {
-    const { instructorModel } = createProductionSources(parseSettings({}));
+    const instructorModel = createConfiguredModel(parseSettings({}));
     const { client } = await askServer({ sources: { instructorModel } });
     expect(await readErrorCode(client)).toBe('instructor_unavailable');
   });

@@ -12,6 +12,8 @@ import { ObservationLog } from './ObservationLog';
 
 /** An airliner takes about three minutes to cross a cell. */
 const POLL_INTERVAL_MS = MINUTE_MS;
+/** Ends before the next poll, also after a timeout, so that a failure does not skip that poll. */
+const BACKOFF_MS = POLL_INTERVAL_MS / 2;
 const WINDOW_MS = 6 * HOUR_MS;
 const MAX_MAP_AGE_MS = 15 * MINUTE_MS;
 
@@ -22,7 +24,7 @@ export function createJammingSource(
   context: UpstreamContext,
 ): JammingSource {
   const { clock } = context;
-  const client = new UpstreamClient('adsb', context, () => POLL_INTERVAL_MS);
+  const client = new UpstreamClient('adsb', context, () => BACKOFF_MS);
   const observations = new ObservationLog();
   let map: JammingMap | undefined;
   let firstPoll: Promise<void> | undefined;

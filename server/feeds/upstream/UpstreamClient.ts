@@ -1,19 +1,19 @@
 import { z } from 'zod';
-import { SECOND_MS } from '../../../src/domain/time';
+import { DAY_MS, SECOND_MS } from '../../../src/domain/time';
 import { CacheFile } from './CacheFile';
 import { downloadJson, HttpStatusError, UpstreamError } from './downloadJson';
 import type { UpstreamContext } from './UpstreamContext';
 
 /** Leaves time to answer within the app's timeout of 10 s. */
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+/** The retry time survives restarts, so one corrupt header could otherwise stop a feed for years. */
+const MAX_RETRY_AFTER_MS = DAY_MS;
 
 /** `Retry-After` is a number of seconds or an HTTP date. Returns 0 if it is absent or invalid. */
 function getRetryAfterMs(error: unknown, nowMs: number): number {
   const header = (error instanceof HttpStatusError && error.retryAfter) || '0';
-  const delayMs = /^\d{1,9}$/.test(header)
-    ? Number(header) * SECOND_MS
-    : Date.parse(header) - nowMs;
-  return delayMs || 0;
+  const delayMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - nowMs;
+  return Math.min(delayMs || 0, MAX_RETRY_AFTER_MS);
 }
 
 /** Calls one HTTP service. After a failure it sends nothing for a while, also across restarts. */

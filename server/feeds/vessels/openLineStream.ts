@@ -64,6 +64,7 @@ export function openLineStream(
     socket.on('error', (error: NodeJS.ErrnoException) =>
       logFailure('ais', error.code ?? error.message),
     );
+    socket.on('end', () => logFailure('ais', 'connection closed'));
     socket.on('close', scheduleReconnection);
     return socket;
   }
