@@ -1,4 +1,5 @@
-import { getAnswerOptions, getShownText, pressButton } from '../app';
+import { SOCKET_PATH } from '../../protocol/socket';
+import { dispatchAction, getAnswerOptions, getShownText, pressButton } from '../app';
 import {
   hostChallenge,
   joinChallenge,
@@ -11,6 +12,18 @@ import { captureScreen } from './captureScreen';
 async function addSamplePlayers(page, code) {
   const baseUrl = await page.evaluate(() => window.preview.services.server.baseUrl);
   await page.request.post(`${baseUrl}/dev/challenges/${code}/players`);
+}
+
+/** Skips the server's questions up to the first whose figure is of `figureKind`. */
+async function skipToFigure(hostPage, figureKind) {
+  for (let index = 0; ; index++) {
+    await getShownText(hostPage, `Question ${index + 1} of`).waitFor();
+    const { figure } = await hostPage.evaluate(
+      () => window.preview.store.getState().liveChallenge.round.question,
+    );
+    if (figure?.kind === figureKind) return;
+    await dispatchAction(hostPage, { type: 'challenge/sendRequest', payload: { type: 'next' } });
+  }
 }
 
 test('entering a challenge', async ({ page: hostPage, otherPage: playerPage }) => {
@@ -64,4 +77,46 @@ test('playing a challenge', async ({ page: hostPage, otherPage: playerPage }) =>
   await pressButton(hostPage, 'End the challenge');
   await pressButton(hostPage, 'End now');
   await captureBothScreens('results');
+});
+
+for (const [category, figureKind] of [
+  ['Lights and shapes', 'lights'],
+  ['Sound signals', 'sound'],
+]) {
+  test(`a ${figureKind} question`, async ({ page: hostPage, otherPage: playerPage }) => {
+    await Promise.all([hostPage, playerPage].map(openChallengeScreen));
+    await hostPage.getByRole('radio', { name: 'Host' }).click();
+    await hostPage.getByRole('checkbox', { name: category }).click();
+    await hostPage.getByRole('radio', { name: '30' }).first().click();
+    await hostPage.getByRole('radio', { name: '60' }).click();
+    await joinChallenge(playerPage, await hostChallenge(hostPage), 'سالم');
+    await pressButton(hostPage, 'Start the challenge');
+    await skipToFigure(hostPage, figureKind);
+    await captureScreen(playerPage, `challenge-${figureKind}-question`);
+  });
+}
+
+test('losing a connection', async ({ page: hostPage, otherPage: playerPage }) => {
+  await Promise.all([hostPage, playerPage].map(openChallengeScreen));
+  await joinChallenge(playerPage, await hostChallenge(hostPage), 'Salem');
+  await pressButton(hostPage, 'Start the challenge');
+  await getShownText(playerPage, 'Question 1 of').waitFor();
+  // The host's app restarts, and its new socket receives no reply.
+  await hostPage.routeWebSocket(`**${SOCKET_PATH}`, () => {});
+  await hostPage.reload();
+  await getShownText(hostPage, 'Reconnecting').waitFor();
+  await Promise.all([
+    captureScreen(hostPage, 'challenge-resuming'),
+    captureScreen(playerPage, 'challenge-host-away'),
+  ]);
+});
+
+test('a build without a server', async ({ page }) => {
+  await page.route('**/app', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/data-server-url="[^"]*"/, '');
+    await route.fulfill({ response, body });
+  });
+  await openChallengeScreen(page);
+  await captureScreen(page, 'challenge-no-server');
 });

@@ -46,8 +46,8 @@ describe('the results CSV', () => {
       totalCount: 3,
     }));
     expect(parse(formatCsv({ questions }, 'ar')).data.slice(3)).toEqual([
-      ['Rule 5', 'سؤال 0', 'جواب', '3', '3'],
-      ['Rule 5', 'سؤال 2', 'جواب', '1', '3'],
+      ['القاعدة 5', 'سؤال 0', 'جواب', '3', '3'],
+      ['القاعدة 5', 'سؤال 2', 'جواب', '1', '3'],
     ]);
   });
 });

@@ -205,3 +205,12 @@ test('a figure with an unknown record id is replaced by a notice', async () => {
   await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, { ...QUESTION_EVENT, question });
   expect(screen.getByText('Picture or sound not available')).toBeOnTheScreen();
 });
+
+test('the host’s Arabic answer count refers to the players', async () => {
+  const { deliverEvents } = await openChallengeScreen();
+  await pressRadio('Host');
+  await pressButton('Get a code');
+  await deliverEvents(LOBBY_EVENT, QUESTION_EVENT, { type: 'progress', answerCount: 1 });
+  await pressButton('Switch to Arabic');
+  expect(getByArabicText('أجاب 1 من 1')).toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
 import { WebSocket } from 'ws';
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
+import { DEFAULT_CHALLENGE_SETTINGS } from '../../../src/domain/challenge/challengeSettings';
 import { HOUR_MS } from '../../../src/domain/time';
 import { clearChallenge } from '../../../src/store/challenge/challengeActions';
 import { selectIsInChallenge } from '../../../src/store/challenge/challengeSelectors';
 import {
   answerChallengeQuestion,
+  hostChallenge,
   joinChallenge,
   leaveChallenge,
 } from '../../../src/store/challenge/playChallenge';
@@ -13,6 +15,7 @@ import { openAppStore } from '../../../src/store/openAppStore';
 import { selectStreakDayCount } from '../../../src/store/progress/progressSelectors';
 import { getCorrectChoice, openTestChallenge } from '../../support/challengeServer';
 import { createTestServices } from '../../support/createTestServices';
+import { startTestServer } from '../../support/server';
 
 const runningApps = [];
 
@@ -132,4 +135,13 @@ test('each entry has a new playerId', async () => {
   app.dispatch(joinChallenge(code, 'Salem'));
   await app.waitUntil(({ round }) => round);
   expect(app.getState().savedChallenge.membership.playerId).not.toBe(playerId);
+});
+
+test('hosting twice before the reply keeps the first playerId', async () => {
+  const app = await startApp(await startTestServer());
+  app.dispatch(hostChallenge(DEFAULT_CHALLENGE_SETTINGS));
+  const { playerId } = app.getState().liveChallenge.entryRequest;
+  app.dispatch(hostChallenge(DEFAULT_CHALLENGE_SETTINGS));
+  await app.waitUntil(({ lobby }) => lobby);
+  expect(app.getState().savedChallenge.membership.playerId).toBe(playerId);
 });

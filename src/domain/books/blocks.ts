@@ -56,7 +56,7 @@ export function getBlockPlainText(block: Block): string {
   return joinTexts(listBlockTexts(block), '\n');
 }
 
-export interface OutlineEntry {
+interface OutlineEntry {
   blockIndex: number;
   level: HeadingBlock['level'];
   title: string;

@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 import { getLocalizedText, type Language } from '../language';
+import { localizeCitation } from '../rules/localizeCitation';
 import { listMissedQuestions, type ChallengeResults } from './challengeResults';
 
 const PLAYER_COLUMNS = ['rank', 'nickname', 'points', 'correct', 'questions'] as const;
@@ -28,7 +29,7 @@ export function formatResultsCsv(
     [],
     QUESTION_COLUMNS.map(getHeading),
     ...listMissedQuestions(questions).map(question => [
-      question.citation,
+      localizeCitation(question.citation, language),
       getLocalizedText(question, 'prompt', language),
       getLocalizedText(question, 'answer', language),
       question.totalCount - question.correctCount,

@@ -10,7 +10,7 @@ import {
 
 export const MAX_PASSAGE_COUNT = 5;
 
-export interface RetrievalQuery extends RetrievalScope {
+interface RetrievalQuery extends RetrievalScope {
   question: string;
   /** The language to search if the question has no letters. */
   language: Language;

@@ -6,7 +6,9 @@ import { clearChallenge, sendChallengeRequest } from './challengeActions';
 import { beginEntry, setChoice } from './liveChallengeSlice';
 
 export function hostChallenge(settings: ChallengeSettings): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
+    // A second id would replace the one that the server has received, which `resume` needs.
+    if (getState().liveChallenge.isEntering) return;
     dispatch(beginEntry({ type: 'host', playerId: createUuid(), ...settings }));
   };
 }

@@ -15,7 +15,7 @@ export function CodeTiles({ code }: { code: string }) {
     <View
       accessible
       role="img"
-      aria-label={t('codeSpelled', { characters: characters.join(' ') })}
+      aria-label={t('labelledCode', { code: characters.join(' ') })}
       style={styles.container}
     >
       <AppText variant="caption" color="onHeaderMuted" isCentered isCompact>

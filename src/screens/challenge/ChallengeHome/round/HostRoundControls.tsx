@@ -29,7 +29,7 @@ export function HostRoundControls({ lobby, round }: RoundProps) {
       <StatusLine
         icon="account-check-outline"
         color="text"
-        text={t('quiz:answerCount', {
+        text={t('answerCount', {
           answerCount,
           totalCount: Math.max(answerCount, playerCount),
         })}

@@ -52,7 +52,7 @@ export function RoundStage({ lobby, round }: RoundProps) {
         position: index + 1,
         totalCount: lobby.settings.questionCount,
       })}
-      subtitle={`${t(`quiz:category.${question.category}`)} · ${lobby.code}`}
+      subtitle={t('labelledCode', { code: lobby.code })}
       actions={<ExitButton />}
       headerContent={
         outcome ? (
