@@ -33,3 +33,14 @@ export function applyTrainerResult(
     },
   };
 }
+
+/** One fault fails an encounter, so the simulator scores whole encounters by their latest run. */
+export function getTrainerScore(trainer: Trainer, stat: TrainerStat): Score {
+  if (trainer !== 'simulator')
+    return { correctCount: stat.correctCount, totalCount: stat.totalCount };
+  const runs = Object.values(stat.latestByItemId);
+  return {
+    correctCount: runs.filter(run => run.correctCount === run.totalCount).length,
+    totalCount: runs.length,
+  };
+}

@@ -4,7 +4,8 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
-import { computeAccuracy, GOOD_ACCURACY } from '../../../domain/progress/score';
+import { computeAccuracy } from '../../../domain/progress/score';
+import { getTrainerScore } from '../../../domain/progress/trainerStats';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
@@ -18,26 +19,15 @@ export function TrainerScores() {
     <Section title={t('quiz:trainers')}>
       <ListGroup>
         {entries.map(({ trainer, routeName, icon, open }) => {
-          const { correctCount = 0, totalCount = 0 } = stats[trainer] ?? {};
-          const accuracy = computeAccuracy({ correctCount, totalCount });
+          const stat = stats[trainer];
+          const score = stat && getTrainerScore(trainer, stat);
           return (
             <ListRow
               key={trainer}
               leading={<Badge icon={icon} />}
               title={t(`quiz:entry.${routeName}`)}
-              subtitle={
-                accuracy === null
-                  ? t('trainerUnused')
-                  : t(`trainerScore.${trainer}`, { correctCount, totalCount })
-              }
-              trailing={
-                accuracy === null ? undefined : (
-                  <Pill
-                    label={formatPercent(accuracy)}
-                    tone={accuracy >= GOOD_ACCURACY ? 'success' : 'warning'}
-                  />
-                )
-              }
+              subtitle={score ? t(`trainerScore.${trainer}`, { ...score }) : t('trainerUnused')}
+              trailing={score && <Pill label={formatPercent(computeAccuracy(score))} />}
               onPress={open}
             />
           );

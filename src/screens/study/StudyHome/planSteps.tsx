@@ -7,6 +7,7 @@ import { findNextUnreadRule } from '../../../domain/progress/findNextUnreadRule'
 import { planTrainer } from '../../../domain/progress/planTrainer';
 import { findLargestGapCategory } from '../../../domain/progress/readiness';
 import { computeAccuracy, findWeakestScore } from '../../../domain/progress/score';
+import { getTrainerScore } from '../../../domain/progress/trainerStats';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { getLocalDate } from '../../../domain/time';
@@ -110,8 +111,9 @@ export function TrainerStep({ today }: { today: string }) {
   const step = planTrainer(useMenuEntries(TRAINER_ENTRIES), stats, today);
   if (!step) return null;
   const stat = stats[step.trainer];
-  const reason = stat
-    ? t('trainerScore', { percent: formatPercent(computeAccuracy(stat)) })
+  const score = stat && getTrainerScore(step.trainer, stat);
+  const reason = score
+    ? t('trainerScore', { percent: formatPercent(computeAccuracy(score)) })
     : t('trainerUnused');
   return (
     <PlanStep
