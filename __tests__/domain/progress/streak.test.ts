@@ -39,3 +39,24 @@ test.each([
     expectedDayCount,
   );
 });
+
+describe.each([
+  ['a year ahead', '2028-01-08T23:00+04:00'],
+  ['years behind', '2000-01-01T00:00+04:00'],
+])('after an answer with the clock %s', (_description, wrongTime) => {
+  const answerTimes = [...TWO_DAYS, wrongTime, '2027-01-09T08:00+04:00'];
+
+  test('the corrected clock shows the streak as it was', () => {
+    const now = parseLocalTime('2027-01-08T23:30+04:00');
+    expect(countCurrentStreakDays(buildStreak([...TWO_DAYS, wrongTime]), now)).toBe(2);
+  });
+
+  test('each later date extends the streak', () => {
+    expect(buildStreak([...answerTimes, '2027-01-10T08:00+04:00']).currentDayCount).toBe(4);
+  });
+
+  test('a later gap ends the streak', () => {
+    const now = parseLocalTime('2027-01-12T08:00+04:00');
+    expect(countCurrentStreakDays(buildStreak(answerTimes), now)).toBe(0);
+  });
+});

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { DAY_MS } from '../time';
 import { findCardSchedule, type CardSchedule, type CardSchedules } from './cardSchedule';
 import type { Deck, Flashcard } from './deck';
 
@@ -29,14 +30,19 @@ function countRemainingNewCards({ schedules, newCardLimit, nowMs }: ReviewContex
   return Math.max(0, newCardLimit - startedToday.length);
 }
 
+/** A review dated in the future was made with the clock set ahead, so its card is due now. */
+function correctDueTime(schedule: CardSchedule, nowMs: number): CardSchedule {
+  return schedule.lastReviewAtMs > nowMs + DAY_MS ? { ...schedule, dueAtMs: nowMs } : schedule;
+}
+
 /** Returns the started cards by due time, and the unseen cards with one from each deck in turn. */
-function partitionCards(decks: readonly Deck[], schedules: CardSchedules) {
+function partitionCards(decks: readonly Deck[], { schedules, nowMs }: ReviewContext) {
   const started: { card: Flashcard; schedule: CardSchedule }[] = [];
   const unseen: { card: Flashcard; index: number }[] = [];
   for (const deck of decks) {
     deck.cards.forEach((card, index) => {
       const schedule = findCardSchedule(schedules, card);
-      if (schedule) started.push({ card, schedule });
+      if (schedule) started.push({ card, schedule: correctDueTime(schedule, nowMs) });
       else unseen.push({ card, index });
     });
   }
@@ -50,9 +56,9 @@ function partitionCards(decks: readonly Deck[], schedules: CardSchedules) {
  * learning step comes last until its step has elapsed, so a session never waits for one.
  */
 export function buildReviewQueue(decks: readonly Deck[], context: ReviewContext): ReviewQueue {
-  const { schedules, nowMs } = context;
+  const { nowMs } = context;
   const dayEndMs = dayjs(nowMs).endOf('day').valueOf();
-  const { started, unseen } = partitionCards(decks, schedules);
+  const { started, unseen } = partitionCards(decks, context);
   const isWithinStep = ({ phase, dueAtMs }: CardSchedule) => phase !== 'Review' && dueAtMs > nowMs;
   const dueEntries = started.filter(({ schedule }) => schedule.dueAtMs <= dayEndMs);
   const newEntries = unseen.slice(0, countRemainingNewCards(context));
