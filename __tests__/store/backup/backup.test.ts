@@ -1,14 +1,18 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import fc from 'fast-check';
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
+import { parseBackup } from '../../../src/store/backup/backupFile';
 import { BACKUP_FORMATS } from '../../../src/store/backup/backupFormats';
 import { requestRestore } from '../../../src/store/backup/backupStatusSlice';
 import { exportBackup } from '../../../src/store/backup/exportBackup';
 import { pickBackup } from '../../../src/store/backup/pickBackup';
 import { openAppStore } from '../../../src/store/openAppStore';
 import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
+import { TOMBSTONE } from '../../../src/store/persistence/storageFormat';
 import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
 import { markRuleRead } from '../../../src/store/study/readRulesSlice';
+import { assertProperty } from '../../support/assertProperty';
 import { createTestServices } from '../../support/createTestServices';
 
 function readFixtures(formats) {
@@ -82,6 +86,24 @@ describe('export', () => {
     device.store.dispatch(markRuleRead('rule-9'));
 
     expect(JSON.parse(await exportText(device)).values.readRuleIds.data).toEqual(['rule-9']);
+  });
+
+  test('omits and reports a corrupt archived shard', async () => {
+    const device = await openDevice({ ...ALL_VALUES, 'attemptArchive/corrupt': {} });
+
+    expect(JSON.parse(await exportText(device)).values).toEqual(BACKUP_VALUES);
+    expect(device.store.getState().storageStatus.readFailures).toMatchObject([
+      { key: 'attemptArchive/corrupt', cause: 'not_exported' },
+    ]);
+  });
+
+  test('does not report the tombstone of an archived shard', async () => {
+    const device = await openDevice({ 'attemptArchive/removed': {} });
+    await device.storage.setMany({ 'attemptArchive/removed': TOMBSTONE });
+
+    await exportText(device);
+
+    expect(device.store.getState().storageStatus.readFailures).toEqual([]);
   });
 
   test('reports a failure of the share sheet', async () => {
@@ -192,4 +214,15 @@ describe('a refused file changes nothing', () => {
     expect(device.store.getState().backupStatus).toBe(expectedStatus);
     expect(mapValues(device.storage.values, JSON.parse)).toEqual(OTHER_VALUES);
   });
+});
+
+test('a file with any span overwritten is refused or keeps all its values', async () => {
+  const text = await exportFixtures();
+  const valueCount = Object.keys(BACKUP_VALUES).length;
+  assertProperty(
+    fc.property(fc.nat(text.length), fc.nat(200), fc.string(), (index, length, replacement) => {
+      const result = parseBackup(text.slice(0, index) + replacement + text.slice(index + length));
+      expect(!result.ok || result.value.entries.length === valueCount).toBe(true);
+    }),
+  );
 });

@@ -31,6 +31,8 @@ export const shellMessages = defineMessages({
       'A newer version of Rubban saved it. It is untouched: update the app to open it. Until then, changes to that part are not saved.',
     'readFailure.unreadable':
       "The phone's storage could not be read. The data is untouched: restart the app to try again. Until then, changes to that part are not saved.",
+    'readFailure.not_exported':
+      'Part of the log of your earlier answers is damaged, so the backup leaves it out. Your statistics and everything else are included.',
     'writeFailure.title': 'Your latest changes are not saved yet',
     'writeFailure.unwritable':
       'The phone refused to write them; its storage may be full. Free some space and keep Rubban open. It will keep trying.',
@@ -43,7 +45,7 @@ export const shellMessages = defineMessages({
     'tab.QuizTab': 'الاختبارات',
     'tab.ToolsTab': 'الأدوات',
     'tab.SettingsTab': 'الإعدادات',
-    'welcome.tagline': 'اجتز امتحان قواعد منع التصادم، ثم خذه معك إلى غرفة القيادة.',
+    'welcome.tagline': 'اجتز امتحان قواعد منع التصادم، ثم طبّق ما تعلّمته في غرفة القيادة.',
     'welcome.learn.title': 'تعلّم كل قاعدة',
     'welcome.learn.text': 'مشروحة ومرسومة، بالعربية والإنجليزية جنبًا إلى جنب.',
     'welcome.practise.title': 'تدرّب على الامتحان',
@@ -67,6 +69,8 @@ export const shellMessages = defineMessages({
       'حفظه إصدار أحدث من ربّان، ولم يُمسّ. حدّث التطبيق لفتحه، وحتى ذلك الحين لن تُحفظ التغييرات على هذا الجزء.',
     'readFailure.unreadable':
       'تعذّرت قراءة ذاكرة الهاتف، ولم تُمسّ البيانات. أعد تشغيل التطبيق للمحاولة مجددًا، وحتى ذلك الحين لن تُحفظ التغييرات على هذا الجزء.',
+    'readFailure.not_exported':
+      'جزء من سجل إجاباتك السابقة تالف، فلم يُدرج في النسخة الاحتياطية. أما إحصاءاتك وسائر بياناتك فمدرجة فيها.',
     'writeFailure.title': 'لم تُحفظ آخر تغييراتك بعد',
     'writeFailure.unwritable':
       'رفض الهاتف كتابتها، وقد تكون ذاكرته ممتلئة. أفرغ بعض المساحة وأبقِ ربّان مفتوحًا، وسيواصل المحاولة.',

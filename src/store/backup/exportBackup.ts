@@ -1,7 +1,12 @@
 import { getLocalDate } from '../../domain/time';
-import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import type { AppThunk } from '../createAppStore';
-import { buildShardKey, decodeStoredValue, type StorageEntry } from '../persistence/storageFormat';
+import {
+  buildShardKey,
+  decodeStoredValue,
+  TOMBSTONE,
+  type StorageEntry,
+} from '../persistence/storageFormat';
+import { addReadFailure } from '../persistence/storageStatusSlice';
 import { formatBackup } from './backupFile';
 import { BACKUP_FORMATS } from './backupFormats';
 import { setBackupStatus } from './backupStatusSlice';
@@ -19,20 +24,27 @@ function listStateEntries(state: Record<string, unknown>): StorageEntry[] {
   });
 }
 
-/** Reads an archived shard. A corrupt one is omitted, or the file could never be restored. */
-async function loadEntry(entry: StorageEntry, storage: KeyValueStorage): Promise<StorageEntry[]> {
-  if (entry.format.layout !== 'archive' || entry.data !== null) return [entry];
-  const result = decodeStoredValue(entry.format, (await storage.getItem(entry.key)) ?? '');
-  return result.ok ? [{ ...entry, data: result.value }] : [];
+/** Reads an archived shard. A corrupt one is reported and omitted, so that the file stays valid. */
+function loadEntry(entry: StorageEntry): AppThunk<Promise<StorageEntry[]>> {
+  return async (dispatch, _getState, { storage }) => {
+    const { key, format, data } = entry;
+    if (format.layout !== 'archive' || data !== null) return [entry];
+    const text = (await storage.getItem(key)) ?? '';
+    if (text === TOMBSTONE) return [];
+    const result = decodeStoredValue(format, text);
+    if (result.ok) return [{ ...entry, data: result.value }];
+    dispatch(addReadFailure({ key, dataKind: format.dataKind, cause: 'not_exported' }));
+    return [];
+  };
 }
 
 /** Opens the share sheet with a file of all user data. */
 export function exportBackup(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { files, storage }) => {
+  return async (dispatch, getState, { files }) => {
     dispatch(setBackupStatus('exporting'));
     try {
       const exportedAtMs = Date.now();
-      const loads = listStateEntries(getState()).map(entry => loadEntry(entry, storage));
+      const loads = listStateEntries(getState()).map(entry => dispatch(loadEntry(entry)));
       const text = formatBackup({ exportedAtMs, entries: (await Promise.all(loads)).flat() });
       const name = `rubban-backup-${getLocalDate(exportedAtMs)}.json`;
       await files.shareTextFile({ name, text }, 'application/json');

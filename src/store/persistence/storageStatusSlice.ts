@@ -4,7 +4,8 @@ import type { DataKind, DecodeErrorCode } from './storageFormat';
 export interface ReadFailure {
   key: string;
   dataKind: DataKind;
-  cause: DecodeErrorCode | 'unreadable';
+  /** `not_exported` is an archived shard, which is first read for a backup. */
+  cause: DecodeErrorCode | 'unreadable' | 'not_exported';
 }
 
 export type WriteFailure = 'unwritable' | 'too_large';
@@ -23,10 +24,16 @@ export const storageStatusSlice = createSlice({
     setReadFailures(state, action: PayloadAction<ReadFailure[]>) {
       state.readFailures = action.payload;
     },
+    addReadFailure(state, { payload: failure }: PayloadAction<ReadFailure>) {
+      state.readFailures = [
+        ...state.readFailures.filter(({ key }) => key !== failure.key),
+        failure,
+      ];
+    },
     setWriteFailure(state, action: PayloadAction<WriteFailure | null>) {
       state.writeFailure = action.payload;
     },
   },
 });
 
-export const { setReadFailures, setWriteFailure } = storageStatusSlice.actions;
+export const { addReadFailure, setReadFailures, setWriteFailure } = storageStatusSlice.actions;
