@@ -21,6 +21,11 @@ interface FigureRowProps {
   surface?: keyof typeof SURFACE_COLORS;
 }
 
+/** Returns a figure as a screen reader speaks it. */
+export function describeFigure({ label, value, unit = '' }: Figure): string {
+  return `${label}: ${value} ${unit}`.trim();
+}
+
 /** Two to four readings side by side, each with a large value and a small unit. */
 export function FigureRow({ figures, surface = 'card' }: FigureRowProps) {
   const backgroundColor = useTheme().colors[surface];
@@ -31,7 +36,7 @@ export function FigureRow({ figures, surface = 'card' }: FigureRowProps) {
         <View
           key={index}
           accessible
-          aria-label={`${label}: ${value} ${unit}`.trim()}
+          aria-label={describeFigure({ label, value, unit })}
           style={styles.figure}
         >
           <AppText variant="caption" color={textColors.label} isCentered isCompact>

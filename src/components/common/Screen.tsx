@@ -9,6 +9,9 @@ import { HeaderBand, type HeaderBandProps } from './HeaderBand';
 /** True for a route that hides the tab bar, and so must keep clear of the home indicator itself. */
 export const IsFullScreenContext = createContext(false);
 
+/** The distance from the top of the window to a screen, which keyboard avoidance cannot measure. */
+export const ScreenOffsetContext = createContext(0);
+
 interface ScreenProps extends HeaderBandProps {
   /** With false, the children fill the screen without padding: for a `ScreenList` or a map. */
   isScrollable?: boolean;
@@ -31,7 +34,11 @@ export function Screen({
   const paddingBottom = use(IsFullScreenContext) ? insets.bottom : 0;
   return (
     <View style={[styles.screen, { paddingBottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={use(ScreenOffsetContext)}
+        style={layout.fill}
+      >
         <HeaderBand {...headerProps} />
         {isScrollable ? (
           <ScrollView

@@ -2,6 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { AdjustableView } from './AdjustableView';
 import { LeftToRight } from './LeftToRight';
 
 interface SliderProps {
@@ -13,7 +14,7 @@ interface SliderProps {
   max: number;
   step?: number;
   onChange(value: number): void;
-  /** Called once, when the finger lifts. */
+  /** Called once, when the finger lifts or a screen reader sets a value. */
   onCommit?(value: number): void;
 }
 
@@ -29,23 +30,30 @@ export function Slider({
   onCommit,
 }: SliderProps) {
   const { colors } = useTheme();
+
+  function commitValue(nextValue: number) {
+    onChange(nextValue);
+    onCommit?.(nextValue);
+  }
+
   return (
     <LeftToRight>
-      <NativeSlider
-        aria-label={label}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        onValueChange={onChange}
-        onSlidingComplete={onCommit}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+      {/* The native slider ignores aria props and never calls onAccessibilityAction. */}
+      <AdjustableView {...{ label, value, valueText, min, max, step }} onValueChange={commitValue}>
+        <NativeSlider
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          onValueChange={onChange}
+          onSlidingComplete={onCommit}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      </AdjustableView>
     </LeftToRight>
   );
 }

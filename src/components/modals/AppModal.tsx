@@ -41,7 +41,11 @@ export function AppModal({ isVisible, placement, onClose, style, children }: App
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[placement]]}>
         {/* A modal is a separate native root, which does not inherit the app's direction. */}
-        <LanguageScope language={language} onAccessibilityEscape={onClose} style={style}>
+        <LanguageScope
+          language={language}
+          onAccessibilityEscape={onClose}
+          style={[style, !isVisible && styles.closing]}
+        >
           {children}
         </LanguageScope>
       </KeyboardAvoidingView>
@@ -52,6 +56,8 @@ export function AppModal({ isVisible, placement, onClose, style, children }: App
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  // The content stays mounted while it animates out, and a double tap must not act twice.
+  closing: { pointerEvents: 'none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },
 });

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../components/common/Notice';
 import { Pill } from '../../components/common/Pill';
+import { ScreenOffsetContext } from '../../components/common/Screen';
 import { groupItems } from '../../domain/arrays';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { setReadFailures } from '../../store/persistence/storageStatusSlice';
@@ -18,6 +19,7 @@ export function StorageAlerts({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const { readFailures, writeFailure } = useAppSelector(state => state.storageStatus);
+  const [alertsHeight, setAlertsHeight] = useState(0);
   const hasAlerts = writeFailure !== null || readFailures.length > 0;
 
   const readNotices = [...groupItems(readFailures, failure => failure.cause)].map(
@@ -45,7 +47,11 @@ export function StorageAlerts({ children }: { children: ReactNode }) {
   return (
     <>
       {hasAlerts && (
-        <View role="alert" style={[styles.alerts, { paddingTop: insets.top }]}>
+        <View
+          role="alert"
+          onLayout={event => setAlertsHeight(event.nativeEvent.layout.height)}
+          style={[styles.alerts, { paddingTop: insets.top }]}
+        >
           <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
             {writeFailure && (
               <Notice
@@ -59,7 +65,7 @@ export function StorageAlerts({ children }: { children: ReactNode }) {
         </View>
       )}
       <SafeAreaInsetsContext value={hasAlerts ? { ...insets, top: 0 } : insets}>
-        {children}
+        <ScreenOffsetContext value={hasAlerts ? alertsHeight : 0}>{children}</ScreenOffsetContext>
       </SafeAreaInsetsContext>
     </>
   );
