@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../src/domain/time';
 import { getAnswerOptions, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
@@ -33,4 +34,14 @@ test('mock exam', async ({ page }) => {
   await captureScreen(page, 'exam-result');
   await pressButton(page, 'wrong answers');
   await captureScreen(page, 'exam-review');
+});
+
+test('UK-style mock', async ({ page }) => {
+  await pressButton(page, 'UK-style');
+  await captureScreen(page, 'exam-uk-intro');
+  await pressButton(page, 'Start exam');
+  await getAnswerOptions(page).first().click();
+  await page.clock.setSystemTime(Date.now() + HOUR_MS);
+  await page.getByRole('heading', { name: 'Not passed' }).waitFor();
+  await captureScreen(page, 'exam-uk-result');
 });

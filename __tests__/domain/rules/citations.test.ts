@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { ruleCatalog } from '../../../src/catalog/rules';
 import { LANGUAGES } from '../../../src/domain/language';
 import {
@@ -6,6 +7,7 @@ import {
   parseCitation,
 } from '../../../src/domain/rules/citations';
 import { formatCitation } from '../../../src/domain/rules/formatCitation';
+import { assertProperty } from '../../support/assertProperty';
 
 function listTargets(ranges) {
   return ranges.map(range => formatCitation(range.citation, 'en'));
@@ -51,4 +53,20 @@ test.each(LANGUAGES)('parses back the citation of every paragraph in %s', langua
 
 test('does not parse another source as a rule', () => {
   expect(parseCitation('Rule of twelfths')).toBeUndefined();
+});
+
+test('every citation found in any text lies within it and names an existing rule', () => {
+  const token = fc.oneof(
+    fc.constantFrom('Rule ', 'Rules ', 'Annex ', 'القاعدة ', 'الملحق '),
+    fc.constantFrom('I', 'V', '(a)', '(ii)', ', ', ' and ', ' و', ' '),
+    fc.nat(60).map(String),
+  );
+  assertProperty(
+    fc.property(fc.string({ unit: token, minLength: 20, maxLength: 40 }), text => {
+      for (const { startIndex, endIndex, citation } of findCitations(text)) {
+        expect(text.slice(startIndex, endIndex)).toHaveLength(endIndex - startIndex);
+        expect(ruleCatalog.findById(citation.ruleId)).toBeDefined();
+      }
+    }),
+  );
 });

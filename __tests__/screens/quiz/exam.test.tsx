@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { answerCorrectly, answerWrongly, getShownQuestion } from '../../support/quiz';
@@ -88,4 +88,42 @@ test('a timed question reveals its answer after 60 seconds', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('Not answered')).toBeOnTheScreen();
+});
+
+test('a double tap on "Next question" in the UK-style mock advances by one', async () => {
+  const { store } = await launchApp();
+  await openTab('Quiz');
+  await pressButton(/^UK-style/);
+  await pressButton('Start exam');
+  await answerCorrectly(store);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Next question' }));
+  await pressButton('Next question');
+
+  expect(screen.getByText('Question 2 of 60')).toBeOnTheScreen();
+});
+
+test('a sheet ignores a tap while it closes', async () => {
+  await startMockExam();
+  await pressButton('Answer sheet');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Question 50, not answered' }));
+  await pressButton('Hand in the exam');
+
+  expect(screen.getByText('Question 50 of 50')).toBeOnTheScreen();
+});
+
+test('the Quiz home summarizes the streak, answers and accuracy', async () => {
+  const { store } = await launchApp();
+  await openTab('Quiz');
+  await pressButton(/^Timed/);
+  await answerCorrectly(store);
+  await pressButton('Next question');
+  await answerWrongly(store);
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Stats' })).toHaveAccessibilityValue({
+    text: 'Current streak: 1 day, Answers: 2, Accuracy: 50%',
+  });
 });

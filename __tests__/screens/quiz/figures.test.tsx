@@ -62,3 +62,8 @@ test('the review of a wrong answer shows its figure', async () => {
 
   expect(screen.getByRole('img', { name: 'Ball over diamond over ball' })).toBeOnTheScreen();
 });
+
+test('a stored quiz with a question that an update removed is reported as missing', async () => {
+  await openQuestions(['shapes-picture-999']);
+  expect(screen.getByText('This quiz is no longer here')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../src/domain/time';
 import { launchApp, openTab, pressButton, pressRadio, restartApp } from '../../support/app';
 
@@ -54,4 +54,25 @@ test('a self-grade extends the streak and stays out of accuracy', async () => {
 
   expect(screen.getByLabelText('Current streak: 1 day')).toBeOnTheScreen();
   expect(screen.getByLabelText('Answers: 0')).toBeOnTheScreen();
+});
+
+test('a double tap on "Show answer" does not grade the card', async () => {
+  const { store } = await openDeck(/^Flags/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show answer' }));
+  await pressButton(/^Good/);
+
+  expect(store.getState().cardSchedules).toEqual({});
+});
+
+test('a card graded with the clock a year ahead is due once the clock is corrected', async () => {
+  const app = await openDeck(/^Flags/);
+  const correctTimeMs = Date.now();
+  jest.setSystemTime(correctTimeMs + 365 * DAY_MS);
+  await gradeCard(/^Easy/);
+
+  jest.setSystemTime(correctTimeMs);
+  await restartApp(app);
+
+  expect(screen.getByText('1 due, 10 new')).toBeOnTheScreen();
 });

@@ -100,8 +100,17 @@ describe('an exam', () => {
     expect(selectQuizSessions(getState())).toHaveLength(1);
   });
 
+  test('in the UK style cannot skip an unanswered question', async () => {
+    const { dispatch, quizId, getQuiz } = await openQuiz({ mode: 'exam', formatId: 'uk-style' });
+
+    dispatch(goToQuestion(quizId, 1));
+
+    expect(getQuiz().currentIndex).toBe(0);
+  });
+
   test('in the UK style cannot go back', async () => {
     const { dispatch, quizId, getQuiz } = await openQuiz({ mode: 'exam', formatId: 'uk-style' });
+    dispatch(answerQuestion(quizId, 0));
     dispatch(goToQuestion(quizId, 1));
 
     dispatch(goToQuestion(quizId, 0));

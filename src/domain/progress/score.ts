@@ -17,6 +17,13 @@ export function computeAccuracy({ correctCount, totalCount }: Score): number | n
   return totalCount === 0 ? null : correctCount / totalCount;
 }
 
+export function sumScores(scores: readonly Score[]): Score {
+  return {
+    correctCount: scores.reduce((total, score) => total + score.correctCount, 0),
+    totalCount: scores.reduce((total, score) => total + score.totalCount, 0),
+  };
+}
+
 /** Returns the least accurate of the scores that contain a wrong answer. */
 export function findWeakestScore<Item extends Score>(scores: readonly Item[]): Item | undefined {
   return scores

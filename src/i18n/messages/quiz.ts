@@ -24,6 +24,7 @@ export const quizMessages = defineMessages({
     'entrySubtitle.EncounterList': 'Take the con',
     'entrySubtitle.OralHome': 'Answer aloud',
     'entrySubtitle.RadarPlotting': 'Find the CPA',
+    accuracy: 'Accuracy',
     exams: 'Exams',
     practice: 'Practice',
     trainers: 'Trainers',
@@ -97,13 +98,13 @@ export const quizMessages = defineMessages({
     wrongAnswers: 'Wrong answers',
     missingTitle: 'This quiz is no longer here',
     missingMessage:
-      'It was discarded, replaced by a newer one, or cleared with your progress. Go back to start another.',
+      'It was discarded, replaced or cleared with your progress, or an update changed its questions. Go back to start another.',
   },
   ar: {
     'category.steering': 'التوجيه والإبحار',
     'category.lights': 'الأضواء والأشكال',
     'category.sounds': 'الإشارات الصوتية',
-    'category.general': 'العموميات والملاحق',
+    'category.general': 'الأحكام العامة والملاحق',
     'category.buoyage': 'العوامات والعلامات',
     'category.flags': 'أعلام الإشارة',
     'category.distress': 'الاستغاثة',
@@ -122,6 +123,7 @@ export const quizMessages = defineMessages({
     'entrySubtitle.EncounterList': 'تولَّ القيادة',
     'entrySubtitle.OralHome': 'أجب بصوتك',
     'entrySubtitle.RadarPlotting': 'احسب أقرب اقتراب',
+    accuracy: 'الدقة',
     exams: 'الامتحانات',
     practice: 'التمرين',
     trainers: 'التدريب العملي',
@@ -217,6 +219,7 @@ export const quizMessages = defineMessages({
     tryAnother: 'جرّب اختبارًا آخر',
     wrongAnswers: 'الإجابات الخاطئة',
     missingTitle: 'هذا الاختبار لم يعد موجودًا',
-    missingMessage: 'حُذف أو حلّ محله اختبار أحدث أو مُسح مع تقدّمك. ارجع لتبدأ اختبارًا آخر.',
+    missingMessage:
+      'حُذف أو حلّ محله اختبار أحدث أو مُسح مع تقدّمك، أو تغيّرت أسئلته بعد تحديث التطبيق. ارجع لتبدأ اختبارًا آخر.',
   },
 });

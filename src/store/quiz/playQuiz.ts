@@ -47,6 +47,7 @@ export function answerQuestion(quizId: string, choice: number): AppThunk<QuizAns
   };
 }
 
+/** A quiz without going back moves only from an answered question to the next one. */
 export function goToQuestion(quizId: string, index: number): AppThunk {
   return (dispatch, getState) => {
     const quiz = selectOpenQuiz(getState(), quizId);
@@ -54,7 +55,7 @@ export function goToQuestion(quizId: string, index: number): AppThunk {
     const { config, currentIndex } = quiz;
     const canGoBack =
       config.mode === 'exam' && examFormatCatalog.getById(config.formatId).canGoBack;
-    if (canGoBack || index === currentIndex + 1) {
+    if (canGoBack || (index === currentIndex + 1 && getCurrentItem(quiz).answer !== null)) {
       dispatch(saveQuiz(moveToItem(quiz, index, Date.now())));
     }
   };

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -13,6 +14,9 @@ import { TONE_COLORS, type Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
+
+/** The grades replace "Show answer", so a double tap on it would grade an unread card. */
+const ENABLE_DELAY_MS = 350;
 
 const GRADE_TONES: Record<Grade, Tone> = {
   again: 'danger',
@@ -32,6 +36,13 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
   const { colors } = useTheme();
   const nowMs = useNowMs(MINUTE_MS);
   const schedule = useAppSelector(state => findCardSchedule(state.cardSchedules, card));
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <AppText variant="caption" color="muted" isCentered isCompact>
@@ -49,6 +60,7 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
             <Touchable
               key={grade}
               aria-label={t('gradeLabel', { name, interval })}
+              disabled={!isEnabled}
               onPress={() => onGrade(grade)}
               style={[layout.centered, styles.button, { backgroundColor: colors[background] }]}
             >

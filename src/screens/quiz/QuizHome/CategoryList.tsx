@@ -6,15 +6,15 @@ import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
 import { computeAccuracy, GOOD_ACCURACY } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
-import { useAppSelector } from '../../../hooks/useStore';
 import { selectCategoryScores } from '../../../store/progress/progressSelectors';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 
 export function CategoryList() {
   const { t } = useTranslation('quiz');
   const startQuiz = useStartQuiz();
-  const scores = useAppSelector(selectCategoryScores);
+  const scores = useActiveSelector(selectCategoryScores);
   return (
     <Section title={t('categories')}>
       <ListGroup>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { examFormatCatalog, questionSummaryCatalog } from '../../../catalog/questions';
 import { Badge } from '../../../components/common/Badge';
 import { Grid } from '../../../components/common/Grid';
-import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -15,6 +14,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useMenuEntries } from '../../shared/useMenuEntries';
 import { CategoryList } from './CategoryList';
 import { OpenQuizList } from './OpenQuizList';
+import { StatsPanel } from './StatsPanel';
 
 const PRACTICE_ENTRIES = [{ routeName: 'FlashcardDecks', icon: 'cards-outline' }] as const;
 const TRAINER_ENTRIES = [
@@ -25,7 +25,7 @@ const TRAINER_ENTRIES = [
 const GROUP_ENTRIES = [{ routeName: 'ChallengeHome', icon: 'account-group-outline' }] as const;
 
 export function QuizHomeScreen() {
-  const { t } = useTranslation(['quiz', 'shell', 'stats']);
+  const { t } = useTranslation(['quiz', 'shell']);
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz();
@@ -36,14 +36,7 @@ export function QuizHomeScreen() {
       isTabHome
       title={t('shell:tab.QuizTab')}
       subtitle={t('questionCount', { count: questionSummaryCatalog.listAll().length })}
-      actions={
-        <IconButton
-          icon="chart-box-outline"
-          color="onHeader"
-          label={t('stats:title')}
-          onPress={() => navigation.navigate('Stats')}
-        />
-      }
+      headerContent={<StatsPanel />}
     >
       <OpenQuizList />
       <Section title={t('exams')}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { questionSummaryCatalog } from '../../../catalog/questions';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import type { Quiz } from '../../../domain/quiz/quiz';
@@ -10,11 +11,16 @@ interface QuizGateProps {
   children(quiz: Quiz): ReactNode;
 }
 
-/** Renders its children while the quiz exists. Another tab can reset or replace it. */
+/**
+ * Renders its children while the quiz and its questions exist. Another tab can reset or replace
+ * the quiz, and an update can remove a question.
+ */
 export function QuizGate({ quizId, children }: QuizGateProps) {
   const { t } = useTranslation(['quiz', 'shell']);
   const quiz = useAppSelector(state => state.quizzes[quizId]);
-  if (quiz) return children(quiz);
+  if (quiz?.items.every(item => questionSummaryCatalog.findById(item.questionId))) {
+    return children(quiz);
+  }
   return (
     <Screen title={t('shell:tab.QuizTab')}>
       <EmptyState icon="restart" title={t('missingTitle')} message={t('missingMessage')} />
