@@ -36,7 +36,7 @@ export const rulesMessages = defineMessages({
   ar: {
     readCount: 'قرأت {{readCount}} من {{totalCount}}',
     read: 'مقروءة',
-    'part.A': 'الجزء A · عموميات',
+    'part.A': 'الجزء A · أحكام عامة',
     'part.B': 'الجزء B · قواعد التوجيه والإبحار',
     'part.C': 'الجزء C · الأضواء والأشكال',
     'part.D': 'الجزء D · الإشارات الصوتية والضوئية',
