@@ -100,7 +100,7 @@ test('losing a connection', async ({ page: hostPage, otherPage: playerPage }) =>
   await Promise.all([hostPage, playerPage].map(openChallengeScreen));
   await joinChallenge(playerPage, await hostChallenge(hostPage), 'Salem');
   await pressButton(hostPage, 'Start the challenge');
-  await getShownText(playerPage, 'Question 1 of').waitFor();
+  await getAnswerOptions(playerPage).first().click();
   // The host's app restarts, and its new socket receives no reply.
   await hostPage.routeWebSocket(`**${SOCKET_PATH}`, () => {});
   await hostPage.reload();

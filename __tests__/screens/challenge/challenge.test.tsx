@@ -214,3 +214,11 @@ test('the host’s Arabic answer count refers to the players', async () => {
   await pressButton('Switch to Arabic');
   expect(getByArabicText('أجاب 1 من 1')).toBeOnTheScreen();
 });
+
+test('a disconnected host is reported once the open question has closed', async () => {
+  const { deliverEvents } = await submitJoinForm();
+  await deliverEvents({ ...LOBBY_EVENT, isHostConnected: false }, QUESTION_EVENT);
+  expect(screen.queryByText('The host lost connection')).toBeNull();
+  await deliverEvents(LEADERBOARD_EVENT);
+  expect(screen.getByText('The host lost connection')).toBeOnTheScreen();
+});

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { ChallengeEvent } from '../../../../protocol/challengeEvents';
 import { Notice } from '../../../components/common/Notice';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsConnected, selectIsHost } from '../../../store/challenge/challengeSelectors';
 
 /** Reports that this phone, or the host's, has lost its connection. */
-export function ConnectionNotice({ lobby }: { lobby: ChallengeEvent<'lobby'> }) {
+export function ConnectionNotice({ isHostDisconnected }: { isHostDisconnected: boolean }) {
   const { t } = useTranslation('challenge');
   const isHost = useAppSelector(selectIsHost);
   const isConnected = useAppSelector(selectIsConnected);
@@ -19,7 +18,7 @@ export function ConnectionNotice({ lobby }: { lobby: ChallengeEvent<'lobby'> }) 
       />
     );
   }
-  if (lobby.isHostConnected) return null;
+  if (!isHostDisconnected) return null;
   return (
     <Notice
       tone="warning"

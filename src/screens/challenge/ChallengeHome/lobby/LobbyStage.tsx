@@ -71,7 +71,7 @@ export function LobbyStage({ lobby }: LobbyProps) {
       headerContent={<CodeTiles code={code} />}
       footer={
         <>
-          <ConnectionNotice lobby={lobby} />
+          <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
           {isHost ? (
             <HostActions lobby={lobby} />
           ) : (

@@ -66,7 +66,8 @@ export function RoundStage({ lobby, round }: RoundProps) {
       }
       footer={
         <>
-          <ConnectionNotice lobby={lobby} />
+          {/* An open question runs without the host, and the notice would hide its options. */}
+          <ConnectionNotice isHostDisconnected={!lobby.isHostConnected && outcome !== null} />
           {isChoiceLate && <Notice tone="warning" title={t('answerLate')} />}
           {isHost ? (
             <HostRoundControls lobby={lobby} round={round} />
