@@ -62,6 +62,7 @@ export function createFakeNotifications(
   }
 
   return {
+    reportsBackgroundDelivery: true,
     checkPermission: async () => state.permission,
     async requestPermission() {
       if (state.permission === 'denied') state.permission = state.promptAnswer;

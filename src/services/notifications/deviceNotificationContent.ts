@@ -1,6 +1,7 @@
 import notifee, {
   AndroidCategory,
   AndroidImportance,
+  AndroidStyle,
   AndroidVisibility,
   type AndroidChannel,
   type Notification,
@@ -49,6 +50,8 @@ export async function prepareNotification(notification: AppNotification): Promis
       channelId: channel.id,
       smallIcon: 'ic_notification',
       visibility: AndroidVisibility.PUBLIC,
+      // Without a style, Android truncates the body even when it is expanded.
+      style: { type: AndroidStyle.BIGTEXT, text: body },
       // Only this id makes a press open the app.
       pressAction: { id: 'default' },
       ...(actionLabel && { actions: [{ title: actionLabel, pressAction: { id: ACTION_ID } }] }),

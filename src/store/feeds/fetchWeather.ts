@@ -22,7 +22,7 @@ export const SAME_AREA_NM = 9;
 /** Routes have their own shard, so that planning never evicts the local forecast. */
 const MAX_ENTRY_COUNTS = { pointWeather: 10, routeWeather: 2 * MAX_WEATHER_POINT_COUNT };
 
-type ForecastEntry = CacheEntry<PointForecast>;
+export type ForecastEntry = CacheEntry<PointForecast>;
 
 export interface PointWeather extends Provenance {
   /** From the cache, this is the nearest stored forecast, however far away it is. */
@@ -82,15 +82,23 @@ function findNearestEntry(
     .sort((left, right) => left.distanceNm - right.distanceNm)[0]?.entry;
 }
 
+function findSameAreaEntry(entries: ForecastEntry[], point: Position): ForecastEntry | undefined {
+  return entries.find(({ payload }) => computeDistanceNm(payload, point) <= SAME_AREA_NM);
+}
+
+/** Returns the newest cached forecast of the area of `position`. Makes no request. */
+export function readAreaForecast(position: Position): FeedThunk<ForecastEntry | undefined> {
+  return async dispatch =>
+    findSameAreaEntry(await dispatch(readCachedForecasts()), roundToWeatherPoint(position));
+}
+
 /** Falls back to the newest cached forecast of the same area, or else to the nearest one. */
 export function fetchPointWeather(position: Position): FeedThunk<FeedResult<PointWeather>> {
   return async dispatch => {
     const point = roundToWeatherPoint(position);
     const { data, error } = await dispatch(downloadForecasts([point], 'pointWeather'));
     const entries = data ?? (await dispatch(readCachedForecasts()));
-    const entry =
-      entries.find(({ payload }) => computeDistanceNm(payload, point) <= SAME_AREA_NM) ??
-      findNearestEntry(entries, point, Infinity);
+    const entry = findSameAreaEntry(entries, point) ?? findNearestEntry(entries, point, Infinity);
     if (!entry) return { error: error ?? 'needs_connection' };
     const { payload: forecast, ...provenance } = entry;
     return { data: { forecast, ...provenance, isCached: !data } };

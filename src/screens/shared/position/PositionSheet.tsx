@@ -21,6 +21,8 @@ interface PositionSheetProps {
   source: PositionSheetSource;
   /** Fills the position field until the user edits it. */
   manualPosition: ManualPosition | null;
+  /** Replaces the hint that the position follows the ship. */
+  gpsHint?: string;
   onChangeSource(source: PositionSheetSource): void;
   /** Called after `onClose`. */
   onSelect(selection: ManualPosition | 'gps'): void;
@@ -69,7 +71,11 @@ export function PositionSheet(props: PositionSheetProps) {
         onChange={onChangeSource}
       />
       {source === 'gps' && (
-        <EmptyState icon="crosshairs-gps" title={t('gpsPosition')} message={t('gpsHint')} />
+        <EmptyState
+          icon="crosshairs-gps"
+          title={t('gpsPosition')}
+          message={props.gpsHint ?? t('gpsHint')}
+        />
       )}
       {source === 'port' && (
         <PortSearch onSelect={({ id, lat, lon }) => selectPosition({ lat, lon, portId: id })} />
