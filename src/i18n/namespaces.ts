@@ -8,6 +8,7 @@ import { celestialMessages } from './messages/celestial';
 import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
 import { converterMessages } from './messages/converter';
+import { dailyForecastMessages } from './messages/dailyForecast';
 import { debriefMessages } from './messages/debrief';
 import { distressMessages } from './messages/distress';
 import { feedsMessages } from './messages/feeds';
@@ -32,6 +33,7 @@ import { radarMessages } from './messages/radar';
 import { routeFilesMessages } from './messages/routeFiles';
 import { rulesMessages } from './messages/rules';
 import { satellitesMessages } from './messages/satellites';
+import { seaStateMessages } from './messages/seaState';
 import { settingsMessages } from './messages/settings';
 import { shapesMessages } from './messages/shapes';
 import { shellMessages } from './messages/shell';
@@ -45,6 +47,7 @@ import { tideSourcesMessages } from './messages/tideSources';
 import { toolsMessages } from './messages/tools';
 import { unitsMessages } from './messages/units';
 import { vhfMessages } from './messages/vhf';
+import { weatherScalesMessages } from './messages/weatherScales';
 import { windMessages } from './messages/wind';
 
 export const NAMESPACES = {
@@ -58,6 +61,7 @@ export const NAMESPACES = {
   challenge: challengeMessages,
   common: commonMessages,
   converter: converterMessages,
+  dailyForecast: dailyForecastMessages,
   debrief: debriefMessages,
   distress: distressMessages,
   feeds: feedsMessages,
@@ -82,6 +86,7 @@ export const NAMESPACES = {
   routeFiles: routeFilesMessages,
   rules: rulesMessages,
   satellites: satellitesMessages,
+  seaState: seaStateMessages,
   settings: settingsMessages,
   shapes: shapesMessages,
   shell: shellMessages,
@@ -95,5 +100,6 @@ export const NAMESPACES = {
   tools: toolsMessages,
   units: unitsMessages,
   vhf: vhfMessages,
+  weatherScales: weatherScalesMessages,
   wind: windMessages,
 };

@@ -19,6 +19,7 @@ import { simulatorScreens } from './screenTables/simulatorScreens';
 import { soundScreens } from './screenTables/soundScreens';
 import { tideScreens } from './screenTables/tideScreens';
 import { vhfScreens } from './screenTables/vhfScreens';
+import { weatherScreens } from './screenTables/weatherScreens';
 import { windScreens } from './screenTables/windScreens';
 
 /** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
@@ -50,5 +51,6 @@ export const toolsTabScreens = {
   ...satelliteScreens,
   ...tideScreens,
   ...vhfScreens,
+  ...weatherScreens,
   ...windScreens,
 };

@@ -32,6 +32,8 @@ import { settingsSlice } from './settings/settingsSlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
 import { favouritePortsSlice } from './tides/favouritePortsSlice';
+import { dailyForecastSlice } from './weather/dailyForecastSlice';
+import { dailyForecastStatusSlice } from './weather/dailyForecastStatusSlice';
 
 export const reduceSlices = combineSlices(
   activitySlice,
@@ -40,6 +42,8 @@ export const reduceSlices = combineSlices(
   backupStatusSlice,
   bookmarksSlice,
   cardSchedulesSlice,
+  dailyForecastSlice,
+  dailyForecastStatusSlice,
   favouritePortsSlice,
   feedApiSlice,
   feedCacheSlice,

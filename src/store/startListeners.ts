@@ -4,10 +4,12 @@ import { startChallengeListeners } from './challenge/challengeListeners';
 import type { AppStore } from './createAppStore';
 import { startFeedListeners } from './feeds/feedListeners';
 import { startRouteRequestListeners } from './navigation/routeRequestListeners';
+import { startDailyForecastListeners } from './weather/dailyForecastListeners';
 
 const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
   startAnchorListeners,
   startChallengeListeners,
+  startDailyForecastListeners,
   startFeedListeners,
   startRouteRequestListeners,
 ];

@@ -24,6 +24,7 @@ import { settingsFormat } from './settings/settingsSlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
 import { favouritePortsFormat } from './tides/favouritePortsSlice';
+import { dailyForecastFormat } from './weather/dailyForecastSlice';
 
 /** The slices that are stored on the device. */
 export const STORAGE_FORMATS = [
@@ -32,6 +33,7 @@ export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
   cardSchedulesFormat,
+  dailyForecastFormat,
   favouritePortsFormat,
   feedCacheFormat,
   morseSettingsFormat,

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { AppearanceSection } from './AppearanceSection';
+import { DailyForecastSection } from './DailyForecastSection';
 import { DataSection } from './DataSection';
 import { UnitsSection } from './UnitsSection';
 
@@ -15,6 +16,7 @@ export function SettingsHomeScreen() {
     <Screen isTabHome title={t('shell:tab.SettingsTab')} subtitle={t('subtitle')}>
       <AppearanceSection />
       <UnitsSection />
+      <DailyForecastSection />
       <DataSection />
       <ListGroup>
         <ListRow

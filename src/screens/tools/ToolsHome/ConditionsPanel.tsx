@@ -12,9 +12,11 @@ import { isModelEstimate } from '../../../domain/tides/port';
 import { MINUTE_MS } from '../../../domain/time';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { useCachedWindKn } from './useCachedWindKn';
 
 /** Returns undefined in the first frame, which therefore loads neither ports nor astronomy. */
 function useLocalOutlook(position: Position): LocalOutlook | undefined {
@@ -35,10 +37,15 @@ function useLocalOutlook(position: Position): LocalOutlook | undefined {
 /** The header's readings for `position`. Pressing it opens the tide. */
 export function ConditionsPanel({ position }: { position: Position }) {
   const styles = useStyles();
-  const { t } = useTranslation(['tools', 'ports']);
+  const { t } = useTranslation(['tools', 'ports', 'seaState']);
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const outlook = useLocalOutlook(position);
+  const windKn = useCachedWindKn(position);
+  const windFigure = {
+    label: t('seaState:forecastWind'),
+    ...useUnits('speed').formatParts(windKn, 0),
+  };
 
   function formatTime(timeMs: number | undefined): string {
     if (!outlook || timeMs === undefined) return UNKNOWN_VALUE;
@@ -64,6 +71,7 @@ export function ConditionsPanel({ position }: { position: Position }) {
         figures={[
           { label: t('nextHighWater'), value: formatTime(outlook?.highWaterMs) },
           { label: t('sunset'), value: formatTime(outlook?.sunsetMs) },
+          ...(windKn === null ? [] : [windFigure]),
         ]}
       />
       <AppText variant="micro" color="onHeaderMuted" isCentered isCompact style={styles.source}>

@@ -1,0 +1,107 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
+import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
+import { chooseManualPosition } from '../../../src/store/position/positionChoiceSlice';
+import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { advanceTime, launchApp, openTab, pressButton, pressRadio } from '../../support/app';
+import { createWeatherServices } from '../../support/weather';
+import {
+  createOfflineServices,
+  openSeaStateAtMuscat,
+  restartOffline,
+} from '../../support/weatherScreens';
+
+async function restartWithCache(ageMs) {
+  return restartOffline(await openSeaStateAtMuscat(createWeatherServices()), ageMs);
+}
+
+test('an unknown wave height is not shown as a calm sea', async () => {
+  await openSeaStateAtMuscat(createWeatherServices(() => ({ waveM: null })));
+
+  expect(screen.getByText('No wave forecast here')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Waves: —')).toBeOnTheScreen();
+  expect(screen.queryByText(/Significant wave height/)).toBeNull();
+});
+
+test('the outlook and the scales follow the chosen units', async () => {
+  const { store } = await openSeaStateAtMuscat(createWeatherServices());
+  act(
+    () =>
+      void store.dispatch(
+        updateSettings({ units: { ...DEFAULT_UNITS, speed: 'kmh', depth: 'ft' } }),
+      ),
+  );
+
+  expect(
+    screen.getByText('Force 5, up to 35 km/h. Gusts 48 km/h. Waves up to 4.6 ft.'),
+  ).toBeOnTheScreen();
+  await pressRadio('Wind scale');
+  expect(screen.getByText('17–21 kn · 31–39 km/h')).toBeOnTheScreen();
+});
+
+test('a cache that ends within 24 hours gives no summary', async () => {
+  await restartWithCache(9 * DAY_MS);
+  await pressButton('Beaufort');
+
+  expect(screen.getByText(/covers only part of the next 24 hours/)).toBeOnTheScreen();
+});
+
+test('an expired cache says so and shows no reading', async () => {
+  await restartWithCache(10 * DAY_MS);
+  await pressButton('Beaufort');
+
+  expect(screen.getByText('This forecast has run out')).toBeOnTheScreen();
+  expect(screen.getByText('Saved copy, updated 10 days ago')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Force/)).toBeNull();
+});
+
+test('offline without a cache, both scales are complete', async () => {
+  await openSeaStateAtMuscat(createOfflineServices());
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+
+  await pressRadio('Wind scale');
+  expect(screen.getAllByText(/\d kn/)).toHaveLength(13);
+  await pressRadio('Sea scale');
+  expect(screen.getAllByText(/\d m$/)).toHaveLength(10);
+});
+
+test('the slider changes the drawn sea', async () => {
+  await openSeaStateAtMuscat();
+  await pressRadio('Wind scale');
+
+  fireEvent(screen.getByLabelText('Force shown in the drawing'), 'valueChange', 9);
+
+  expect(screen.getByLabelText(/^The open sea in force 9\. High crests/)).toBeOnTheScreen();
+});
+
+test('without the location permission, a position can be entered', async () => {
+  await launchApp({ location: createFakeLocation('blocked') });
+  await openTab('Tools');
+  await pressButton('Beaufort');
+
+  expect(screen.getByRole('button', { name: 'Enter a position' })).toBeOnTheScreen();
+});
+
+describe('the header of Tools', () => {
+  test('shows the cached wind without a request', async () => {
+    const { services } = await restartWithCache(HOUR_MS);
+
+    expect(screen.getByLabelText('Forecast wind: 19 kn')).toBeOnTheScreen();
+    expect(services.server.fetch).not.toHaveBeenCalled();
+  });
+
+  test('omits a forecast that is over a day old', async () => {
+    await restartWithCache(25 * HOUR_MS);
+
+    expect(screen.queryByText('Forecast wind')).toBeNull();
+  });
+
+  test('omits a forecast for another area', async () => {
+    const { store } = await restartWithCache(HOUR_MS);
+    act(() => void store.dispatch(chooseManualPosition({ lat: 51.1, lon: 1.3 })));
+    await advanceTime(0);
+
+    expect(screen.queryByText('Forecast wind')).toBeNull();
+  });
+});

@@ -1,0 +1,203 @@
+import dayjs from 'dayjs';
+import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
+import { removeDirectionalControls } from '../../../src/domain/text/digits';
+import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
+import { restoreSlices } from '../../../src/store/backup/backupStatusSlice';
+import { openAppStore } from '../../../src/store/openAppStore';
+import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updateDailyForecast } from '../../../src/store/weather/dailyForecastSlice';
+import { FORECAST_NOTIFICATION_ID } from '../../../src/store/weather/forecastNotification';
+import { createTestServices } from '../../support/createTestServices';
+import { createWeatherServices, MUSCAT } from '../../support/weather';
+
+const LOCATION = { ...MUSCAT, port: { nameEn: 'Muscat', nameAr: 'مسقط' } };
+const BODY_WITHOUT_FIGURES = 'Tap to see the wind and the sea state.';
+const RESPONSE_DELAY_MS = 3000;
+
+let services;
+let store;
+
+const getLocalTimeMs = text => dayjs(text).valueOf();
+const getPendingNotification = () =>
+  services.notifications.state.pending.get(FORECAST_NOTIFICATION_ID);
+
+async function dispatchAction(action) {
+  store.dispatch(action);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** The wind speed in knots equals the day of the month, which identifies the date of the figures. */
+async function enableForecast(serviceOverrides = {}) {
+  const feedServices = createWeatherServices(timeMs => ({ windKn: dayjs(timeMs).date() }));
+  services = createTestServices({ ...feedServices, ...serviceOverrides });
+  store = await openAppStore(services);
+  await dispatchAction(updateDailyForecast({ isEnabled: true, location: LOCATION }));
+}
+
+function delayNextResponse() {
+  const serveRequest = services.server.fetch.getMockImplementation();
+  services.server.fetch.mockImplementationOnce(async (url, init) => {
+    await new Promise(resolve => setTimeout(resolve, RESPONSE_DELAY_MS));
+    return serveRequest(url, init);
+  });
+}
+
+async function enterForegroundAt(localTime) {
+  jest.setSystemTime(getLocalTimeMs(localTime));
+  services.lifecycle.setInForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: getLocalTimeMs('2027-01-08T12:00') }));
+
+test('the text has the date and the figures of the day of delivery', async () => {
+  await enableForecast();
+
+  expect(getPendingNotification()).toMatchObject({
+    timeMs: getLocalTimeMs('2027-01-09T06:00'),
+    title: 'Sat 9 Jan · Muscat',
+    body: '06:00–24:00: Force 3, up to 9 kn. Gusts 26 kn. Waves up to 1.4 m. Updated 8 Jan, 12:00.',
+  });
+});
+
+test('without background delivery events, as on iOS, the text has no date or figures', async () => {
+  await enableForecast({
+    notifications: { ...createFakeNotifications(), reportsBackgroundDelivery: false },
+  });
+
+  expect(getPendingNotification()).toMatchObject({
+    title: 'Daily forecast · Muscat',
+    body: BODY_WITHOUT_FIGURES,
+  });
+  expect(services.server.fetch).not.toHaveBeenCalled();
+});
+
+test('a delivery settles only after the rewrite with a new forecast', async () => {
+  await enableForecast();
+  jest.setSystemTime(getLocalTimeMs('2027-01-09T06:00'));
+  delayNextResponse();
+
+  const result = services.notifications
+    .deliverNotification(FORECAST_NOTIFICATION_ID)
+    .then(getPendingNotification);
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  expect(await result).toMatchObject({
+    title: 'Sun 10 Jan · Muscat',
+    body: expect.stringMatching(/up to 10 kn.*Updated 9 Jan/),
+  });
+});
+
+test('a superseded delivery waits for the later rewrite', async () => {
+  await enableForecast();
+  jest.setSystemTime(getLocalTimeMs('2027-01-09T06:00'));
+  delayNextResponse();
+
+  const result = services.notifications
+    .deliverNotification(FORECAST_NOTIFICATION_ID)
+    .then(getPendingNotification);
+  services.lifecycle.setInForeground(true);
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  expect((await result).body).toContain('Updated 9 Jan');
+});
+
+test('offline, a return to the foreground takes the next date from the cache', async () => {
+  await enableForecast();
+  services.network.setConnected(false);
+
+  await enterForegroundAt('2027-01-11T09:00');
+
+  expect(getPendingNotification()).toMatchObject({
+    title: 'Tue 12 Jan · Muscat',
+    body: expect.stringMatching(/up to 12 kn.*Updated 8 Jan/),
+  });
+});
+
+test('an expired cache gives no figures', async () => {
+  await enableForecast();
+  services.network.setConnected(false);
+
+  await enterForegroundAt('2027-01-20T09:00');
+
+  expect(getPendingNotification().body).toBe(BODY_WITHOUT_FIGURES);
+});
+
+test('a cached forecast of another area gives no figures', async () => {
+  await enableForecast();
+  services.network.setConnected(false);
+
+  await dispatchAction(updateDailyForecast({ location: { lat: 51.1, lon: 1.3 } }));
+
+  expect(getPendingNotification().body).toBe(BODY_WITHOUT_FIGURES);
+});
+
+test('a new time applies before the request finishes', async () => {
+  await enableForecast();
+  delayNextResponse();
+
+  await dispatchAction(updateDailyForecast({ time: '18:00' }));
+
+  expect(getPendingNotification().timeMs).toBe(getLocalTimeMs('2027-01-08T18:00'));
+});
+
+test.each([
+  ['time', { time: '05:30' }],
+  ['location', { location: { lat: 51.1, lon: 1.3 } }],
+  ['cancellation', { isEnabled: false }],
+])('a late response does not undo a later %s', async (_name, changes) => {
+  await enableForecast();
+  delayNextResponse();
+  await dispatchAction(updateDailyForecast({ time: '18:00' }));
+  await dispatchAction(updateDailyForecast(changes));
+  const expectedNotification = getPendingNotification();
+
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  expect(getPendingNotification()).toEqual(expectedNotification);
+});
+
+test('the text follows the language', async () => {
+  await enableForecast();
+
+  await dispatchAction(updateSettings({ language: 'ar' }));
+
+  expect(removeDirectionalControls(getPendingNotification().title)).toBe('السبت 9 يناير · مسقط');
+});
+
+test('the text follows the units', async () => {
+  await enableForecast();
+
+  await dispatchAction(updateSettings({ units: { ...DEFAULT_UNITS, speed: 'kmh' } }));
+
+  expect(getPendingNotification().body).toContain('up to 17 km/h');
+});
+
+test('restoring a backup reschedules', async () => {
+  await enableForecast();
+
+  await dispatchAction(
+    restoreSlices({ dailyForecast: { isEnabled: true, time: '20:00', location: LOCATION } }),
+  );
+
+  expect(getPendingNotification().timeMs).toBe(getLocalTimeMs('2027-01-08T20:00'));
+});
+
+test('restoring a backup without the slice cancels', async () => {
+  await enableForecast();
+
+  await dispatchAction(restoreSlices({}));
+
+  expect(getPendingNotification()).toBeUndefined();
+});
+
+test('start-up restores a trigger that the system has lost', async () => {
+  await enableForecast();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  services = createTestServices({ storage: services.storage });
+  await openAppStore(services);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getPendingNotification().title).toBe('Sat 9 Jan · Muscat');
+});

@@ -1,0 +1,36 @@
+import { defineMessages } from '../defineMessages';
+
+export const dailyForecastMessages = defineMessages({
+  en: {
+    title: 'Daily forecast',
+    enable: 'Notify me every day',
+    hintWithFigures: 'The day’s wind and waves for one place',
+    hintWithoutFigures: 'A reminder that opens the wind and waves for one place',
+    time: 'Time',
+    location: 'Location',
+    noLocation: 'Choose a location for the daily forecast in Settings',
+    gpsHint: 'Saves where you are now. The forecast stays there when your ship moves.',
+    choosePort: 'Choose a port instead',
+    purpose: 'The daily forecast arrives as a notification, once a day at the time you choose.',
+    failedTitle: 'The notification was not updated',
+    failedMessage: 'Your phone did not accept the change. Your choices are saved.',
+    bodyWithFigures: '{{startTime}}–24:00: {{summary}} Updated {{updateTime}}.',
+    bodyWithoutFigures: 'Tap to see the wind and the sea state.',
+  },
+  ar: {
+    title: 'التوقعات اليومية',
+    enable: 'أرسل لي إشعارًا كل يوم',
+    hintWithFigures: 'رياح اليوم وأمواجه في موقع واحد',
+    hintWithoutFigures: 'تذكير يفتح توقعات الرياح والموج لموقع واحد',
+    time: 'الوقت',
+    location: 'الموقع',
+    noLocation: 'اختر موقعًا للتوقعات اليومية من الإعدادات',
+    gpsHint: 'يحفظ موقعك الحالي، وتبقى التوقعات له وإن تحركت سفينتك.',
+    choosePort: 'اختيار ميناء بدلًا من ذلك',
+    purpose: 'تصلك التوقعات اليومية في إشعار، مرة كل يوم في الوقت الذي تختاره.',
+    failedTitle: 'لم يُحدَّث الإشعار',
+    failedMessage: 'لم يقبل هاتفك التغيير. اختياراتك محفوظة.',
+    bodyWithFigures: '{{startTime}}–24:00: {{summary}} آخر تحديث {{updateTime}}.',
+    bodyWithoutFigures: 'المس لعرض الرياح وحالة البحر.',
+  },
+});

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { useAppSelector } from '../../../hooks/useStore';
+import { describeForecastLocation } from '../../../i18n/describeForecast';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { ForecastPanel } from './ForecastPanel';
+
+/** Opened by the daily notification. It leaves the position of the other tools unchanged. */
+export function DailyForecastScreen() {
+  const { t } = useTranslation('dailyForecast');
+  const { language } = useLanguage();
+  const location = useAppSelector(state => state.dailyForecast.location);
+  return location ? (
+    <Screen title={describeForecastLocation(location, language)} subtitle={t('title')}>
+      <ForecastPanel position={location} />
+    </Screen>
+  ) : (
+    <Screen title={t('title')}>
+      <EmptyState icon="map-marker-off" title={t('noLocation')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { Section } from '../../../components/common/Section';
+import {
+  DOUGLAS_STATES,
+  STATE_MAX_HEIGHTS_M,
+  type DouglasState,
+} from '../../../domain/weather/getDouglasState';
+import { useUnits } from '../../../hooks/useUnits';
+import { ScaleRow } from './ScaleRow';
+
+const TONE_THRESHOLDS = { warning: 5, danger: 7 };
+const FULL_BAR_HEIGHT_M = 16;
+
+export function DouglasScale() {
+  const { t } = useTranslation('weatherScales');
+  const { symbol, convertToDisplay } = useUnits('depth');
+  const convertHeight = (heightM: number) => Number(convertToDisplay(heightM).toPrecision(3));
+
+  function formatRange(state: DouglasState): string {
+    const [minM, maxM] = [STATE_MAX_HEIGHTS_M[state - 1] ?? 0, STATE_MAX_HEIGHTS_M[state]];
+    if (maxM === undefined) return t('over', { value: `${convertHeight(minM)} ${symbol}` });
+    return state === 0 ? `0 ${symbol}` : `${convertHeight(minM)}–${convertHeight(maxM)} ${symbol}`;
+  }
+
+  return (
+    <Section title={t('douglas')}>
+      <AppText variant="caption" color="muted">
+        {t('douglasNote')}
+      </AppText>
+      <ListGroup>
+        {DOUGLAS_STATES.map(state => (
+          <ScaleRow
+            key={state}
+            level={state}
+            toneThresholds={TONE_THRESHOLDS}
+            name={t(`state.${state}`)}
+            range={formatRange(state)}
+            description={t(`stateDescription.${state}`)}
+          >
+            <ProgressBar
+              fraction={(STATE_MAX_HEIGHTS_M[state] ?? FULL_BAR_HEIGHT_M) / FULL_BAR_HEIGHT_M}
+            />
+          </ScaleRow>
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { computeDistanceNm } from '../../../domain/geodesy/greatCircle';
+import type { Position } from '../../../domain/geodesy/position';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { getPresentConditions } from '../../../domain/weather/conditions';
+import { usePointWeather } from '../../../hooks/feeds/useWeather';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { AttributionLink } from '../../shared/feeds/AttributionLink';
+import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
+import { FeedStatus } from '../../shared/feeds/FeedStatus';
+import { OutlookSection } from './OutlookSection';
+import { PresentReading } from './PresentReading';
+
+export function ForecastPanel({ position }: { position: Position }) {
+  const { t } = useTranslation(['seaState', 'common']);
+  const weather = usePointWeather(position);
+  const nowMs = useNowMs(MINUTE_MS);
+  const { data } = weather;
+  if (!data) return <FeedStatus feed={weather} subject="weather" />;
+
+  const conditions = getPresentConditions(data.forecast, nowMs);
+  return (
+    <>
+      <DataAgeLabel data={data} distanceNm={computeDistanceNm(position, data.forecast)} />
+      {conditions ? (
+        <>
+          <PresentReading conditions={conditions} />
+          <OutlookSection forecast={data.forecast} startMs={nowMs - (nowMs % HOUR_MS)} />
+          <View>
+            <AppText variant="caption" color="muted">
+              {t('caution')}
+            </AppText>
+            <AttributionLink attribution={data.attribution} />
+          </View>
+        </>
+      ) : (
+        <EmptyState
+          icon="clock-alert-outline"
+          title={t('expiredTitle')}
+          message={t('expiredMessage')}
+        >
+          <Button label={t('common:retry')} isBusy={weather.isFetching} onPress={weather.refetch} />
+        </EmptyState>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { FigureRow } from '../../../components/common/FigureRow';
+import { Pill } from '../../../components/common/Pill';
+import { SeaScene } from '../../../components/weather/SeaScene';
+import { formatBearing, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import type { Conditions } from '../../../domain/weather/conditions';
+import { getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
+import { getDouglasState } from '../../../domain/weather/getDouglasState';
+import { useUnits } from '../../../hooks/useUnits';
+import { layout } from '../../../styles/layout';
+
+export function PresentReading({ conditions }: { conditions: Conditions }) {
+  const { windKn, gustKn, windFromDeg, waveM } = conditions;
+  const { t } = useTranslation(['seaState', 'weatherScales']);
+  const speedUnits = useUnits('speed');
+  const heightUnits = useUnits('depth');
+  const force = getBeaufortForce(windKn);
+  const state = waveM === null ? null : getDouglasState(waveM);
+  const hasDirection = windFromDeg !== null && force > 0;
+
+  return (
+    <>
+      <SeaScene force={force} />
+      <View style={styles.reading}>
+        <View style={[layout.wrappedRow, styles.force]}>
+          <AppText variant="display" isCompact>
+            {t('force', { force })}
+          </AppText>
+          <AppText variant="heading" color="muted">
+            {t(`weatherScales:force.${force}`)}
+          </AppText>
+        </View>
+        {state === null ? (
+          <Pill tone="neutral" icon="waves" label={t('noWaves')} />
+        ) : (
+          <Pill
+            icon="waves"
+            label={`${t('state', { state })} · ${t(`weatherScales:state.${state}`)}`}
+          />
+        )}
+      </View>
+      <FigureRow
+        figures={[
+          { label: t('wind'), ...speedUnits.formatParts(windKn, 0) },
+          {
+            label: t('windFrom'),
+            value: hasDirection ? formatBearing(windFromDeg) : UNKNOWN_VALUE,
+          },
+          { label: t('gusts'), ...speedUnits.formatParts(gustKn, 0) },
+          { label: t('waves'), ...heightUnits.formatParts(waveM, 1) },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { alignItems: 'flex-start' },
+  force: { alignItems: 'baseline', alignSelf: 'stretch' },
+});

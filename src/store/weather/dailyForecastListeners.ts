@@ -1,0 +1,81 @@
+import { getDeliveryPeriod } from '../../domain/weather/getDeliveryPeriod';
+import type { Services } from '../../services/Services';
+import type { AppStore, AppThunk } from '../createAppStore';
+import { fetchPointWeather, readAreaForecast } from '../feeds/fetchWeather';
+import type { ForecastLocation } from './dailyForecastSlice';
+import { retryScheduling, setSchedulingFailed } from './dailyForecastStatusSlice';
+import { buildForecastNotification, FORECAST_NOTIFICATION_ID } from './forecastNotification';
+
+/** Overwrites the pending notification. Cancelling it first would race inside Notifee. */
+function scheduleFromCache(
+  location: ForecastLocation,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { notifications }) => {
+    // Without a rewrite after each delivery, the same figures would repeat every day.
+    const entry = notifications.reportsBackgroundDelivery
+      ? await dispatch(readAreaForecast(location))
+      : undefined;
+    if (signal.aborted) return;
+    const { settings, dailyForecast } = getState();
+    const period = getDeliveryPeriod(dailyForecast.time, Date.now());
+    await notifications.scheduleNotification(
+      buildForecastNotification(settings, location, period, entry),
+      { timeMs: period.startMs, isDaily: true },
+    );
+  };
+}
+
+/** Makes the pending notification match the state. It writes nothing once `signal` is aborted. */
+function syncNotification(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { notifications }) => {
+    const { isEnabled, location } = getState().dailyForecast;
+    if (!isEnabled || !location) return notifications.cancelNotification(FORECAST_NOTIFICATION_ID);
+
+    // The first write does not wait for the request, during which the app can be killed.
+    await dispatch(scheduleFromCache(location, signal));
+    if (signal.aborted || !notifications.reportsBackgroundDelivery) return;
+    const { data } = await dispatch(fetchPointWeather(location));
+    if (data && !data.isCached) await dispatch(scheduleFromCache(location, signal));
+  };
+}
+
+export function startDailyForecastListeners(
+  store: AppStore,
+  { lifecycle, notifications }: Services,
+): void {
+  let controller: AbortController | undefined;
+  let latestSync: Promise<void>;
+
+  async function runSync(signal: AbortSignal): Promise<void> {
+    const hasFailed = await store.dispatch(syncNotification(signal)).then(
+      () => false,
+      () => true,
+    );
+    // A superseded run waits for its successor, so that a background task outlasts the last write.
+    if (signal.aborted) await latestSync;
+    else store.dispatch(setSchedulingFailed(hasFailed));
+  }
+
+  function restartSync(): Promise<void> {
+    controller?.abort();
+    controller = new AbortController();
+    latestSync = runSync(controller.signal);
+    return latestSync;
+  }
+
+  store.startListening({
+    // This compares state, because restoring a backup replaces slices without their actions.
+    predicate: (action, state, previousState) =>
+      retryScheduling.match(action) ||
+      state.dailyForecast !== previousState.dailyForecast ||
+      state.settings.language !== previousState.settings.language ||
+      state.settings.units !== previousState.settings.units,
+    effect: restartSync,
+  });
+  lifecycle.addForegroundListener(restartSync);
+  notifications.addEventListener(async ({ type, id }) => {
+    if (type === 'delivery' && id === FORECAST_NOTIFICATION_ID) await restartSync();
+  });
+  void restartSync();
+}
