@@ -5,6 +5,14 @@ import { readChapters } from '../books/readBooks';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 import { buildChapterPassages, buildRulePassages } from '../retrieval/buildPassages';
 
+/** Hermes stores an ASCII string in one byte a character, and any other string in two. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[^ -~]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** The app bundles only the index, because it has the text already. The server reads both files. */
 export function generateFiles(): void {
   const chapters = readChapters();
@@ -15,6 +23,9 @@ export function generateFiles(): void {
       ...rules.flatMap(rule => buildRulePassages(rule, language)),
     ];
     writeGeneratedJson(`retrieval/passages.${language}.json`, passages);
-    writeGeneratedJson(`retrieval/index.${language}.json`, buildSerializedIndex(passages));
+    writeGeneratedJson(
+      `retrieval/index.${language}.json`,
+      escapeNonAscii(buildSerializedIndex(passages)),
+    );
   }
 }

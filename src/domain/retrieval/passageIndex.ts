@@ -1,6 +1,5 @@
 import MiniSearch, { type Options } from 'minisearch';
 import { findCitations } from '../rules/citations';
-import { compressText, decompressText } from '../text/compression';
 import { normalizeDigits } from '../text/digits';
 import { expandQuestion } from './expandQuestion';
 import { extractTerms } from './extractTerms';
@@ -35,11 +34,11 @@ export interface RankedPassage {
 export function buildSerializedIndex(passages: readonly Passage[]): string {
   const index = new MiniSearch(INDEX_OPTIONS);
   index.addAll(passages.map((passage, id) => ({ ...passage, id })));
-  return compressText(JSON.stringify(index));
+  return JSON.stringify(index);
 }
 
 export function parseIndex(serializedIndex: string): PassageIndex {
-  return MiniSearch.loadJSON(decompressText(serializedIndex), INDEX_OPTIONS);
+  return MiniSearch.loadJSON(serializedIndex, INDEX_OPTIONS);
 }
 
 /** Returns the passages that share a term with `question`, by descending BM25 score. */
