@@ -8,17 +8,17 @@ import { computeAccuracy } from '../../../domain/progress/score';
 import { getTrainerScore } from '../../../domain/progress/trainerStats';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
-import { useMenuEntries } from '../../shared/useMenuEntries';
 
 export function TrainerScores() {
   const { t } = useTranslation(['stats', 'quiz']);
   const stats = useActiveSelector(state => state.trainerStats);
-  const entries = useMenuEntries(TRAINER_ENTRIES);
+  const navigation = useAppNavigation();
   return (
     <Section title={t('quiz:trainers')}>
       <ListGroup>
-        {entries.map(({ trainer, routeName, icon, open }) => {
+        {TRAINER_ENTRIES.map(({ trainer, routeName, icon }) => {
           const stat = stats[trainer];
           const score = stat && getTrainerScore(trainer, stat);
           return (
@@ -28,7 +28,7 @@ export function TrainerScores() {
               title={t(`quiz:entry.${routeName}`)}
               subtitle={score ? t(`trainerScore.${trainer}`, { ...score }) : t('trainerUnused')}
               trailing={score && <Pill label={formatPercent(computeAccuracy(score))} />}
-              onPress={open}
+              onPress={() => navigation.navigate(routeName)}
             />
           );
         })}

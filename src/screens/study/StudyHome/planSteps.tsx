@@ -23,7 +23,6 @@ import {
 } from '../../../store/progress/progressSelectors';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
-import { useMenuEntries } from '../../shared/useMenuEntries';
 
 interface PlanStepProps {
   icon: IconName;
@@ -108,7 +107,8 @@ export function ReadingStep() {
 export function TrainerStep({ today }: { today: string }) {
   const { t } = useTranslation('plan');
   const stats = useActiveSelector(state => state.trainerStats);
-  const step = planTrainer(useMenuEntries(TRAINER_ENTRIES), stats, today);
+  const navigation = useAppNavigation();
+  const step = planTrainer(TRAINER_ENTRIES, stats, today);
   if (!step) return null;
   const stat = stats[step.trainer];
   const score = stat && getTrainerScore(step.trainer, stat);
@@ -121,7 +121,7 @@ export function TrainerStep({ today }: { today: string }) {
       isDone={step.isDone}
       title={t(`trainer.${step.trainer}`)}
       subtitle={step.isDone ? t('doneToday') : reason}
-      onPress={step.open}
+      onPress={() => navigation.navigate(step.routeName)}
     />
   );
 }
