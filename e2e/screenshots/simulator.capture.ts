@@ -39,6 +39,14 @@ test('simulator run', async ({ page }) => {
   await captureScreen(page, 'simulator-findings');
 });
 
+test('simulator passed run', async ({ page }) => {
+  await startScenario(page, /^Crossing/, 'A ship on the port bow');
+  await pressButton(page, 'Skip to the debrief');
+  await captureScreen(page, 'simulator-skip');
+  await pressButton(page, /^Run to the end$/);
+  await captureScreen(page, 'simulator-debrief-passed');
+});
+
 test('simulator at night', async ({ page }) => {
   await startScenario(page, /^Several ships/, 'A fishing fleet');
   await captureScreen(page, 'simulator-view-night');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import { normalizeBearing } from '../../domain/geodesy/angles';
@@ -19,7 +20,7 @@ interface CompassTapeProps {
 }
 
 /** True bearings across the top of the view. The heading mark stays at the edge nearest the bow. */
-export function CompassTape({ projection, headingDeg }: CompassTapeProps) {
+export const CompassTape = memo(function CompassTape({ projection, headingDeg }: CompassTapeProps) {
   const { colors } = useTheme();
   const { lookDeg, fieldDeg, isMagnified, getX } = projection;
   const tickStepDeg = isMagnified ? 0.5 : 2.5;
@@ -72,4 +73,4 @@ export function CompassTape({ projection, headingDeg }: CompassTapeProps) {
       <Path d={`M${VIEW_CENTER_X} ${TAPE_HEIGHT}v14`} stroke={colors.accent} strokeWidth={1.5} />
     </G>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
@@ -21,6 +21,22 @@ interface InstrumentPanelProps {
   children: ReactNode;
 }
 
+const ButtonContent = memo(function ButtonContent({
+  icon,
+  label,
+  isOn,
+}: Pick<PanelButton, 'icon' | 'label' | 'isOn'>) {
+  const color = isOn ? 'slate' : 'onSlate';
+  return (
+    <>
+      <Icon name={icon} size={20} color={color} />
+      <AppText variant="micro" color={color} isCentered isCompact>
+        {label}
+      </AppText>
+    </>
+  );
+});
+
 /** A slate instrument with its buttons along the bottom. */
 export function InstrumentPanel({ buttons = [], children }: InstrumentPanelProps) {
   const styles = useStyles();
@@ -28,25 +44,19 @@ export function InstrumentPanel({ buttons = [], children }: InstrumentPanelProps
     <View style={styles.panel}>
       {children}
       <View style={styles.buttons}>
-        {buttons.map(({ icon, label, isOn, isDisabled, onPress }) => {
-          const color = isOn ? 'slate' : 'onSlate';
-          return (
-            <Touchable
-              key={icon}
-              role={isOn === undefined ? 'button' : 'switch'}
-              aria-label={label}
-              aria-checked={isOn}
-              disabled={isDisabled}
-              onPress={() => onPress()}
-              style={[layout.centered, styles.button, isOn && styles.activeButton]}
-            >
-              <Icon name={icon} size={20} color={color} />
-              <AppText variant="micro" color={color} isCentered isCompact>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {buttons.map(({ icon, label, isOn, isDisabled, onPress }) => (
+          <Touchable
+            key={icon}
+            role={isOn === undefined ? 'button' : 'switch'}
+            aria-label={label}
+            aria-checked={isOn}
+            disabled={isDisabled}
+            onPress={() => onPress()}
+            style={[layout.centered, styles.button, isOn && styles.activeButton]}
+          >
+            <ButtonContent icon={icon} label={label} isOn={isOn} />
+          </Touchable>
+        ))}
       </View>
     </View>
   );

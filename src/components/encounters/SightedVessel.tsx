@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { G } from 'react-native-svg';
 import { FOG_VISIBILITY_NM } from '../../domain/encounters/perception';
 import type { Conditions } from '../../domain/encounters/scenario';
@@ -14,6 +15,16 @@ const MAX_FRAME: VesselFrame = { centerX: 0, waterlineY: 0, width: 270, height: 
 const NIGHT_SILHOUETTE_RANGE_NM = 0.8;
 const MIN_LAMP_RADIUS = 1;
 const MAX_LAMP_RADIUS = 2.5;
+
+/** Every tick supplies a new `vessel` object, whose lights alone can differ if its hull is the same. */
+const DaylitVessel = memo(
+  function DaylitVessel({ vessel, aspectDeg }: Pick<Sighting, 'vessel' | 'aspectDeg'>) {
+    const placement = fitVessel(vessel, aspectDeg, MAX_FRAME);
+    return <DayVesselGroup vessel={vessel} bearingDeg={aspectDeg} placement={placement} />;
+  },
+  (previous, next) =>
+    previous.aspectDeg === next.aspectDeg && previous.vessel.hull === next.vessel.hull,
+);
 
 interface SightedVesselProps {
   sighting: Sighting;
@@ -61,7 +72,7 @@ export function SightedVessel({
           />
         </>
       ) : (
-        <DayVesselGroup vessel={vessel} {...view} />
+        <DaylitVessel vessel={vessel} aspectDeg={Math.round(aspectDeg) % 360} />
       )}
     </G>
   );

@@ -1,21 +1,26 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundControl } from '../../../../components/encounters/RoundControl';
-import type { Session, SessionAction } from '../../../../domain/encounters/session';
-import { useCommandLabels } from '../shared/useCommandLabels';
-
-export type OrderSheetName = 'helm' | 'speed' | 'whistle';
+import type { SessionAction } from '../../../../domain/encounters/session';
+import type { OrderSheetName } from './OrderSheets';
 
 interface ControlBarProps {
-  session: Session;
+  speedControlName: string;
+  timeRate: number;
+  isPaused: boolean;
   onAction(action: SessionAction): void;
   onOpenSheet(name: OrderSheetName): void;
 }
 
-export function ControlBar({ session, onAction, onOpenSheet }: ControlBarProps) {
+export const ControlBar = memo(function ControlBar({
+  speedControlName,
+  timeRate,
+  isPaused,
+  onAction,
+  onOpenSheet,
+}: ControlBarProps) {
   const { t } = useTranslation('simulator');
-  const { frame, timeRate, isPaused } = session;
-  const { speedControlName } = useCommandLabels(frame.own);
   return (
     <View style={styles.bar}>
       <RoundControl icon="ship-wheel" label={t('helm')} onPress={() => onOpenSheet('helm')} />
@@ -43,7 +48,7 @@ export function ControlBar({ session, onAction, onOpenSheet }: ControlBarProps) 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },

@@ -11,17 +11,16 @@ import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import type { Command } from '../../../../domain/encounters/order';
 import { interpolateFrame } from '../../../../domain/encounters/session';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useCommandLabels } from '../shared/useCommandLabels';
 import { useEncounter, type EncounterSource } from '../shared/useEncounter';
-import { ControlBar, type OrderSheetName } from './ControlBar';
-import { HelmSheet } from './HelmSheet';
+import { ControlBar } from './ControlBar';
 import { LookoutPanel } from './LookoutPanel';
+import { OrderSheets, type OrderSheetName } from './OrderSheets';
 import { OwnShipReadout } from './OwnShipReadout';
 import { RadarPanel } from './RadarPanel';
 import { SignalCaptions } from './SignalCaptions';
-import { SpeedSheet } from './SpeedSheet';
 import { useLookout } from './useLookout';
 import { useSession } from './useSession';
-import { WhistleSheet } from './WhistleSheet';
 
 export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: EncounterSource }>) {
   const { source } = route.params;
@@ -37,6 +36,7 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
   );
   const frame = interpolateFrame(session);
   const lookout = useLookout(frame, setup);
+  const { speedControlName } = useCommandLabels(frame.own);
   usePreventRemove(frame.timeS > 0 && !session.isComplete, ({ data }) =>
     setExitAction(data.action),
   );
@@ -59,7 +59,6 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
     if (exitAction) navigation.dispatch(exitAction);
   }
 
-  const sheetProps = { frame, onOrder: giveOrder, onClose: closeModal };
   return (
     <Screen
       title={title}
@@ -75,15 +74,25 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
       footer={
         <>
           <SignalCaptions session={session} />
-          <ControlBar session={session} onAction={dispatchSession} onOpenSheet={setOpenModal} />
+          <ControlBar
+            speedControlName={speedControlName}
+            timeRate={session.timeRate}
+            isPaused={session.isPaused}
+            onAction={dispatchSession}
+            onOpenSheet={setOpenModal}
+          />
         </>
       }
     >
       <LookoutPanel own={frame.own} conditions={setup} lookout={lookout} isAnimated={isRunning} />
       <RadarPanel frame={frame} setup={setup} lookout={lookout} />
-      <HelmSheet {...sheetProps} isVisible={openModal === 'helm'} windFromDeg={setup.windFromDeg} />
-      <SpeedSheet {...sheetProps} isVisible={openModal === 'speed'} />
-      <WhistleSheet {...sheetProps} isVisible={openModal === 'whistle'} />
+      <OrderSheets
+        openName={openModal === 'skip' ? undefined : openModal}
+        frame={frame}
+        windFromDeg={setup.windFromDeg}
+        onOrder={giveOrder}
+        onClose={closeModal}
+      />
       <ConfirmDialog
         isVisible={openModal === 'skip'}
         icon="flag-checkered"

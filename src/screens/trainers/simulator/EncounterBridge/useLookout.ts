@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { createBridgeProjection } from '../../../../components/encounters/bridgeProjection';
 import { getTrueBearingDeg } from '../../../../domain/encounters/geometry';
 import type { Setup } from '../../../../domain/encounters/scenario';
@@ -36,7 +36,11 @@ export function useLookout(frame: Frame, setup: Setup) {
 
   const trackedTarget = targets[direction.trackedIndex ?? -1];
   const referenceDeg = trackedTarget ? getTrueBearingDeg(own, trackedTarget) : own.headingDeg;
-  const projection = createBridgeProjection(referenceDeg + direction.offsetDeg, isMagnified);
+  const lookDeg = referenceDeg + direction.offsetDeg;
+  const projection = useMemo(
+    () => createBridgeProjection(lookDeg, isMagnified),
+    [lookDeg, isMagnified],
+  );
   const getOffCenterDeg = (sighting: Sighting) =>
     Math.abs(normalizeSignedAngle(sighting.trueBearingDeg - projection.lookDeg));
   const [centralSighting] = sightings
