@@ -1,8 +1,10 @@
 import { scenarioCatalog } from '../../src/catalog/encounters';
+import { vesselCatalog } from '../../src/catalog/vessels';
 import { groupItems } from '../../src/domain/arrays';
 import { NO_RISK_RULING } from '../../src/domain/encounters/rules/ruling';
 import { TOPICS } from '../../src/domain/encounters/scenario';
 import { listSightings } from '../../src/domain/encounters/sightings';
+import { createInitialFrame } from '../../src/domain/encounters/simulation';
 import { getVisibleLights } from '../../src/domain/lights/getVisibleLights';
 import {
   buildSignal,
@@ -68,6 +70,18 @@ test('at night, every target starts within range of all the lights that face own
     },
   );
   expect(faultyScenarios.map(scenario => scenario.id)).toEqual([]);
+});
+
+test('only the scenarios that teach a doubt have borderline geometry', () => {
+  const borderlineScenarios = SCENARIOS.filter(scenario =>
+    createInitialFrame(scenario, vesselCatalog.getById).targets.some(
+      target => target.engagement?.alternativeRuling,
+    ),
+  );
+  expect(borderlineScenarios.map(scenario => scenario.id)).toEqual([
+    'head-on-or-crossing',
+    'edge-of-the-sector',
+  ]);
 });
 
 describe.each(SCENARIOS)('$id', scenario => {

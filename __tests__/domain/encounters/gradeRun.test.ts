@@ -71,6 +71,28 @@ test.each([
     'crossing-the-far-lane',
     [buildSignalledTurn(1, 60)],
   ],
+  [
+    'slowing to let a ship overtake in a channel',
+    'asked-to-agree',
+    [buildSignal(0.5, 'overtaking-agreed'), buildSpeedChange(0.5, 'half')],
+  ],
+  ['crossing well ahead of a deep-draught ship', 'cylinder-to-port', [buildSignalledTurn(1, 30)]],
+  [
+    'turning to starboard once an echo has drawn forward of the beam',
+    'echo-starboard-beam',
+    [FOG_SIGNAL, buildSpeedChange(1, 'deadSlow'), buildTurn(12, 40)],
+  ],
+  [
+    'stopping just within 2 minutes of a fog signal',
+    'signal-without-echo',
+    [FOG_SIGNAL, buildSpeedChange(2, 'stop')],
+  ],
+  ['giving way while the target is still turning', 'waypoint-turn', [buildSignalledTurn(1.5, 50)]],
+  [
+    'a stand-on turn just as the target begins hers',
+    'port-bow-by-day',
+    [buildSignalledTurn(2.25, 60)],
+  ],
 ])('%s passes', (_, scenarioId, orders) => {
   expect(listFailures(scenarioId, orders)).toEqual([]);
 });
@@ -107,11 +129,6 @@ test.each([
   ['fogNotSignalled, Rule 35(c)', 'sailing-in-fog', [FOG_SIGNAL, buildTurn(1, 60)]],
   ['notSlowed, Rule 19(e)', 'late-detection', [FOG_SIGNAL, buildTurn(0.5, 60)]],
   ['leftChannel, Rule 9(a)', 'meeting-in-channel', [buildSignalledTurn(1, 40)]],
-  [
-    'wrongSideOfChannel, Rule 9(a)',
-    'asked-to-agree',
-    [buildSignal(0.5, 'overtaking-agreed'), buildSignalledTurn(0.5, -360)],
-  ],
   ['crossedAhead, Rule 9(b)', 'yacht-at-channel', [buildTurn(0, -35)]],
   [
     'overtakingNotSignalled, Rule 34(c)(i)',
@@ -126,6 +143,30 @@ test.each([
     [...[1, 2, 3].map(minute => buildSignalledTurn(minute, 10)), buildTurn(12, -30)],
   ],
   ['unsafeDistance, Rule 8(c)', 'boxed-in-to-starboard', [buildSignalledTurn(1, 60)]],
+  ['notStoodOn, Rule 17(a)(i)', 'port-bow-by-day', [buildSignalledTurn(4, 60)]],
+  ['notStoodOn, Rule 17(a)(i)', 'port-bow-by-day', [buildSignalledTurn(4, -150)]],
+  ['doubtNotSignalled, Rule 34(d)', IGNORED, [buildSignalledTurn(7, 60), buildSignal(12, 'doubt')]],
+  ['notStoodOn, Rule 17(a)(i)', 'leeward-boat', [buildTurn(0.5, -90)]],
+  ['tooSmall, Rule 8(b)', 'reciprocal-by-day', [buildSignalledTurn(1, 5)]],
+  [
+    'late, Rule 16',
+    CROSSING,
+    [buildSignalledTurn(1, 30), buildTurn(1.75, -30), buildSignalledTurn(14, 90)],
+  ],
+  ['crossedAhead, Rule 15', 'waypoint-turn', [buildTurn(0.5, -5), buildSignalledTurn(3, -40)]],
+  [
+    'fogNotSignalled, Rule 35(a)',
+    'passing-clear-in-fog',
+    [FOG_SIGNAL, buildSignal(3, 'power-stopped'), buildSignal(9, 'power-making-way')],
+  ],
+  [
+    'notSlowed, Rule 19(e)',
+    'late-detection',
+    [FOG_SIGNAL, buildSpeedChange(0, 'stop'), buildSpeedChange(0.25, 'full'), buildTurn(0.5, 60)],
+  ],
+  ['wrongSideOfChannel, Rule 9(a)', 'small-craft-in-channel', [buildSignalledTurn(1, -30)]],
+  ['againstFlow, Rule 10(b)(i)', 'ferry-from-starboard', [buildSignalledTurn(1, 140)]],
+  ['againstFlow, Rule 10(b)(i)', 'crossing-the-far-lane', [buildSignalledTurn(1, -90)]],
 ])('case %#: "%s" is the only failure in %s', (expectedFailure, scenarioId, orders) => {
   expect(listFailures(scenarioId, orders)).toEqual([expectedFailure]);
 });
@@ -141,4 +182,12 @@ test('a vessel in doubt whether she is overtaking may not stand on', () => {
   expect(listFailures('edge-of-the-sector', [DOUBT, buildSignalledTurn(13.5, 120)])).toContain(
     'late, Rule 16',
   );
+});
+
+test('agreeing to be overtaken does not permit a turn across the channel', () => {
+  const orders = [buildSignal(0.5, 'overtaking-agreed'), buildSignalledTurn(0.5, -360)];
+  expect(listFailures('asked-to-agree', orders)).toEqual([
+    'notStoodOn, Rule 17(a)(i)',
+    'wrongSideOfChannel, Rule 9(a)',
+  ]);
 });

@@ -25,3 +25,11 @@ export function getUnderwayFogSignalId({ category, vessel, speedKn }: Ship): Whi
   if (category !== 'power' || vessel.fogSignalIds.includes('towing')) return 'sailing';
   return speedKn > 0 ? 'power-making-way' : 'power-stopped';
 }
+
+/** An automatic whistle repeats `selectedId`, and changes from Rule 35(a) to (b) while she is stopped. */
+export function getRepeatedFogSignalId(
+  selectedId: WhistleSignalId,
+  { speedKn }: Ship,
+): WhistleSignalId {
+  return selectedId === 'power-making-way' && speedKn === 0 ? 'power-stopped' : selectedId;
+}

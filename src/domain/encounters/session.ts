@@ -6,7 +6,7 @@ import {
   type Order,
   type SignalOrder,
 } from './order';
-import { getUnderwayFogSignalId } from './perception';
+import { getRepeatedFogSignalId } from './perception';
 import type { Setup } from './scenario';
 import { isFinished, moveShips, stepSimulation, type Frame } from './simulation';
 import { FOG_SIGNAL_INTERVAL_S } from './targetBehaviour';
@@ -91,15 +91,12 @@ export function interpolateFrame({ setup, frame, orders, remainderS }: Session):
   return moveShips(setup, frame, orders, remainderS);
 }
 
-/** In fog, an automatic whistle repeats the fog signal, and changes to Rule 35(b) when stopped. */
+/** Includes the automatic repetitions of the fog signal. */
 export function findLatestOwnSignal({ setup, frame, orders }: Session): SignalOrder | undefined {
   const latestSignal = listSignalOrders(orders).at(-1);
   const fogSignal = listSignalOrders(orders, FOG_SIGNAL_IDS).at(-1);
   if (!latestSignal || !fogSignal || setup.visibility !== 'fog') return latestSignal;
   const timeS = frame.timeS - ((frame.timeS - fogSignal.timeS) % FOG_SIGNAL_INTERVAL_S);
   if (timeS <= latestSignal.timeS) return latestSignal;
-  return {
-    timeS,
-    signalId: frame.own.speedKn === 0 ? getUnderwayFogSignalId(frame.own) : fogSignal.signalId,
-  };
+  return { timeS, signalId: getRepeatedFogSignalId(fogSignal.signalId, frame.own) };
 }

@@ -71,8 +71,6 @@ export function moveShips(
 export function stepSimulation(setup: Setup, frame: Frame, orders: readonly Order[]): Frame {
   const movedFrame = moveShips(setup, frame, orders, STEP_S);
   const { own, timeS } = movedFrame;
-  // A risk that own ship's manoeuvre creates gives her no right to stand on: Rule 8(c) grades it.
-  const hasManoeuvred = orders.some(order => order.timeS < timeS && !('signalId' in order));
   let { heardSignal } = frame;
 
   const targets = movedFrame.targets.map((target, index) => {
@@ -84,8 +82,10 @@ export function stepSimulation(setup: Setup, frame: Frame, orders: readonly Orde
       heardSignal = { timeS, signalId, relativeBearingDeg: getRelativeBearingDeg(own, target) };
     }
     const ship = commands.reduce<Ship>(applyCommand, target);
+    // A risk that own ship's manoeuvre creates gives her no right to stand on: Rule 8(c) grades it.
+    const isAltering = commands.some(command => 'turnDeg' in command);
     const engagement =
-      target.engagement ?? (hasManoeuvred ? undefined : detectEngagement(own, ship, setup, timeS));
+      target.engagement ?? (isAltering ? detectEngagement(own, ship, setup, timeS) : undefined);
     return { ...ship, record: target.record, engagement };
   });
   return { ...movedFrame, targets, heardSignal };

@@ -70,6 +70,8 @@ export const debriefMessages = defineMessages({
     'finding.riskyPortTurn':
       'Your turn to port was not forbidden, but it would conflict with a turn of hers to starboard.',
     'finding.crossedAhead': 'You steered to cross ahead of her when you could have avoided it.',
+    'finding.crossedClearAhead':
+      'You crossed ahead of her at a safe distance. Passing astern would have left her in no doubt.',
     'finding.eitherSide': 'No side is prescribed here, so the choice was yours.',
     'finding.noBarredTurn': 'You made no turn that the Rules tell you to avoid.',
     'finding.portForPortVessel': 'You altered to port for a vessel on your own port side.',
@@ -91,14 +93,15 @@ export const debriefMessages = defineMessages({
       'You could not stand on for her, because you had to act for another vessel.',
     'finding.actedSoon':
       'You acted at {{range}} NM. She had done nothing, but still had time to give way.',
-    'finding.actedAfterGiveWay':
-      'She was already keeping clear. Hold your course and speed until she is past.',
+    'finding.permittedOvertaking': 'You took steps to let her pass safely.',
+    'finding.actedDuringGiveWay':
+      'She had just begun to give way. Hold your course and speed until she is past.',
     'finding.notStoodOn':
       'You manoeuvred at {{range}} NM, when you had to keep your course and speed.',
     'finding.stoodOnTooLong': 'She did not give way, and you stood on into danger.',
     'finding.slowed': 'You reduced to steerage way or less for a vessel close ahead in fog.',
     'finding.notSlowed':
-      'She was within earshot forward of your beam, and you did not reduce to steerage way in time.',
+      'She was within earshot forward of your beam, and you did not reduce to steerage way in time and stay at it.',
     'finding.manoeuvresSignalled': 'You signalled each avoiding manoeuvre correctly.',
     'finding.manoeuvreNotSignalled':
       'A manoeuvre had no signal: one short blast for starboard, two for port, three for astern propulsion.',
@@ -107,7 +110,7 @@ export const debriefMessages = defineMessages({
       'You made a signal that is not prescribed for your vessel in this situation.',
     'finding.doubtSignalled': 'You showed your doubt with five short and rapid blasts.',
     'finding.doubtNotSignalled':
-      'She was not keeping clear, so you had to sound at least five short and rapid blasts.',
+      'She was not keeping clear, so you had to sound at least five short and rapid blasts at once.',
     'finding.fogSignalled': 'You sounded the right fog signal for your vessel.',
     'finding.fogNotSignalled':
       'The right fog signal for your vessel had to sound at least every 2 minutes from the start.',
@@ -195,6 +198,7 @@ export const debriefMessages = defineMessages({
     'finding.riskyPortTurn':
       'دورانك إلى الميسرة غير ممنوع، لكنه يتعارض مع دورانها إلى الميمنة لو فعلت.',
     'finding.crossedAhead': 'اتجهت للعبور أمامها وكان بوسعك تجنب ذلك.',
+    'finding.crossedClearAhead': 'عبرت أمامها بمسافة آمنة، ولو مررت خلفها لما تركتها في شك.',
     'finding.eitherSide': 'لا تفرض القواعد جانبًا هنا، فالخيار لك.',
     'finding.noBarredTurn': 'لم تقم بأي دوران توجب القواعد تجنبه.',
     'finding.portForPortVessel': 'غيّرت خط سيرك إلى الميسرة لسفينة على ميسرتك.',
@@ -213,12 +217,14 @@ export const debriefMessages = defineMessages({
     'finding.actedForAnother': 'تعذرت المحافظة على سيرك معها لأنه وجب عليك التصرف لسفينة أخرى.',
     'finding.actedSoon':
       'تصرفت على بعد {{range}} ميل. لم تكن قد فعلت شيئًا، لكن الوقت كان يتسع لتُخلي الطريق.',
-    'finding.actedAfterGiveWay': 'كانت قد أخلت الطريق فعلًا. حافظ على خط سيرك وسرعتك حتى تمر.',
+    'finding.permittedOvertaking': 'اتخذت ما يلزم لتمكينها من المرور بأمان.',
+    'finding.actedDuringGiveWay':
+      'كانت قد بدأت للتو في إخلاء الطريق. حافظ على خط سيرك وسرعتك حتى تمر.',
     'finding.notStoodOn': 'ناورت على بعد {{range}} ميل وكان عليك المحافظة على خط سيرك وسرعتك.',
     'finding.stoodOnTooLong': 'لم تُخلِ الطريق، وواصلت أنت سيرك حتى دخلت في الخطر.',
     'finding.slowed': 'خفّضت إلى أدنى سرعة للتوجيه أو أقل لسفينة قريبة أمامك في الضباب.',
     'finding.notSlowed':
-      'كانت في مدى السماع أمام اتجاهك العرضي، ولم تخفّض إلى أدنى سرعة للتوجيه في الوقت المناسب.',
+      'كانت في مدى السماع أمام اتجاهك العرضي، ولم تخفّض إلى أدنى سرعة للتوجيه في الوقت المناسب وتبقَ عليها.',
     'finding.manoeuvresSignalled': 'أطلقت الإشارة الصحيحة مع كل مناورة تفادٍ.',
     'finding.manoeuvreNotSignalled':
       'ناورت دون إشارة: صفرة قصيرة للميمنة، واثنتان للميسرة، وثلاث للدفع إلى الخلف.',
@@ -226,7 +232,7 @@ export const debriefMessages = defineMessages({
     'finding.needlessSignal': 'أطلقت إشارة غير مقررة لسفينتك في هذا الموقف.',
     'finding.doubtSignalled': 'أعلنت شكك بخمس صفرات قصيرة سريعة.',
     'finding.doubtNotSignalled':
-      'لم تكن تُخلي الطريق، فكان عليك إطلاق خمس صفرات قصيرة سريعة على الأقل.',
+      'لم تكن تُخلي الطريق، فكان عليك أن تطلق فورًا خمس صفرات قصيرة سريعة على الأقل.',
     'finding.fogSignalled': 'أطلقت إشارة الضباب الصحيحة لسفينتك.',
     'finding.fogNotSignalled':
       'كان يجب إطلاق إشارة الضباب الصحيحة لسفينتك منذ البداية على فترات لا تتجاوز دقيقتين.',

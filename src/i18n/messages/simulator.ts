@@ -33,6 +33,8 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'Master’s standing orders',
     standingOrdersText:
       'Aim to pass {{passingNm}} NM off, and never under {{minPassingNm}} NM. When the action is yours, take it at least {{earlyMinutes}} minutes before the closest approach.',
+    standOnOrder:
+      'When the action is hers, give her at least {{observationMinutes}} min to take it.',
     ownShip: 'Your vessel',
     courseAndSpeed: 'Course and speed',
     courseAtSpeed: '{{course}} at {{speed}} kn',
@@ -158,6 +160,7 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'أوامر الربان الدائمة',
     standingOrdersText:
       'استهدف المرور على بعد {{passingNm}} ميل، ولا تقترب إلى أقل من {{minPassingNm}} ميل. وإذا وجب عليك التصرف فتصرّف قبل أقرب نقطة اقتراب بما لا يقل عن {{earlyMinutes}} دقائق.',
+    standOnOrder: 'وإذا وجب التصرف عليها فأمهلها {{observationMinutes}} دقيقة على الأقل.',
     ownShip: 'سفينتك',
     courseAndSpeed: 'خط السير والسرعة',
     courseAtSpeed: '{{course}} بسرعة {{speed}} عقدة',

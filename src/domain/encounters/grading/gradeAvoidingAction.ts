@@ -1,7 +1,8 @@
 import { getRangeNm, isClosingWithin, isForwardOfBeam, predictApproach } from '../geometry';
-import { SPEED_FRACTIONS } from '../order';
+import { SPEED_FRACTIONS, STEP_S } from '../order';
 import { isAudible } from '../perception';
 import type { Duty } from '../rules/ruling';
+import { completeOrders } from '../ship';
 import { getLeastRangeNm, hasCollided } from '../simulation';
 import { FOG_SIGNAL_INTERVAL_S } from '../targetBehaviour';
 import { createFinding, type Finding } from './finding';
@@ -46,21 +47,43 @@ function gradeTiming(history: TargetHistory, manoeuvre: Manoeuvre, citation: str
 function gradeSize(history: TargetHistory, manoeuvres: Manoeuvre[]): Finding {
   const size = Math.max(...manoeuvres.map(manoeuvre => measureSize(history, manoeuvre)));
   if (size >= 1) return createFinding('substantial', 'Rule 8(b)');
-  const isSufficientAlone = manoeuvres.length === 1 && gradeDistance(history).verdict === 'pass';
+  const { target } = history.closestSample;
+  const isSufficientAlone =
+    manoeuvres.length === 1 &&
+    target.headingDeg === target.record.courseDeg &&
+    gradeDistance(history).verdict === 'pass';
   return createFinding(
     size >= MODEST_SIZE || isSufficientAlone ? 'modest' : 'tooSmall',
     'Rule 8(b)',
   );
 }
 
+/** Omits the manoeuvres that own ship undid while the passing distance was still unsafe. */
+function listSustainedManoeuvres(history: TargetHistory, manoeuvres: Manoeuvre[]): Manoeuvre[] {
+  const { run, standard } = history;
+  const restartIndex = manoeuvres
+    .map(manoeuvre => {
+      const { own, target } = getManoeuvreSample(history, manoeuvre);
+      return (
+        own.orderedHeadingDeg === run.setup.own.courseDeg &&
+        own.speedSetting === 'full' &&
+        isClosingWithin(completeOrders(own), target, standard.minPassingNm)
+      );
+    })
+    .lastIndexOf(true);
+  return manoeuvres.slice(Math.max(restartIndex, 0));
+}
+
 /** Grades whether a vessel that had to act did so early and substantially. */
 export function gradeAvoidingAction(history: TargetHistory, duty: Duty): Finding[] {
   const citation = TIMING_CITATIONS[duty] ?? 'Rule 8(a)';
   // Head-on, own ship's alteration is due even after the other's has removed the risk.
-  const manoeuvres =
+  const manoeuvres = listSustainedManoeuvres(
+    history,
     duty === 'bothAlter' || history.avoidingManoeuvres.length === 0
       ? history.manoeuvres
-      : history.avoidingManoeuvres;
+      : history.avoidingManoeuvres,
+  );
   // A token alteration does not make a later, real one early.
   const timedManoeuvre =
     manoeuvres.find(manoeuvre => measureSize(history, manoeuvre) >= MODEST_SIZE) ?? manoeuvres[0];
@@ -86,7 +109,7 @@ export function gradeDistance({
 }
 
 /** Rule 19(e): a fog signal forward of the beam, with a risk of collision, requires steerage way. */
-export function gradeFogSpeed({ samples, standard }: TargetHistory): Finding[] {
+export function gradeFogSpeed({ samples, closestSample, standard }: TargetHistory): Finding[] {
   const firstAudibleSample = samples.find(
     ({ own, target }) =>
       isAudible(own, target) &&
@@ -94,13 +117,11 @@ export function gradeFogSpeed({ samples, standard }: TargetHistory): Finding[] {
       isClosingWithin(own, target, standard.minPassingNm),
   );
   if (!firstAudibleSample) return [];
-  const hasSlowed = samples.some(({ timeS, own }) => {
-    const delayS = timeS - firstAudibleSample.timeS;
-    return (
-      delayS >= 0 &&
-      delayS <= FOG_SIGNAL_INTERVAL_S &&
-      SPEED_FRACTIONS[own.speedSetting] <= SPEED_FRACTIONS.deadSlow
-    );
-  });
+  // An order first shows in the sample after its time.
+  const deadlineS = firstAudibleSample.timeS + FOG_SIGNAL_INTERVAL_S + STEP_S;
+  const { own } =
+    samples.find(({ timeS }) => timeS === deadlineS && timeS < closestSample.timeS) ??
+    closestSample;
+  const hasSlowed = SPEED_FRACTIONS[own.speedSetting] <= SPEED_FRACTIONS.deadSlow;
   return [createFinding(hasSlowed ? 'slowed' : 'notSlowed', 'Rule 19(e)')];
 }

@@ -38,7 +38,9 @@ function gradeUnderRuling(
   engagedHistories: TargetHistory[],
 ): Finding[] {
   if (ruling.duty === 'avoid') {
-    const barredSides = engagedHistories.map(engaged => findBarredTurn(engaged)?.side);
+    const barredSides = engagedHistories.map(
+      ({ samples }) => findBarredTurn(getItemAt(samples, 0))?.side,
+    );
     return [
       ...(ruling.situation === 'radarContact' ? gradeAvoidingAction(history, ruling.duty) : []),
       ...gradeFogSide(history, barredSides.includes('port') && barredSides.includes('starboard')),

@@ -1,10 +1,16 @@
 import { getItemAt } from '../../arrays';
-import { BEAM_DEG, getRelativeBearingDeg } from '../geometry';
+import { BEAM_DEG, getRangeNm, getRelativeBearingDeg } from '../geometry';
 import { NOMINAL_LIMITS } from '../rules/classifyEncounter';
 import type { Ruling } from '../rules/ruling';
 import { createFinding, type Finding } from './finding';
 import { getTurnSide, type Side } from './manoeuvres';
-import { findBowCrossingNm, resolveOwnOffset, type TargetHistory } from './targetHistory';
+import {
+  findBowCrossingNm,
+  getManoeuvreSample,
+  resolveOwnOffset,
+  type Sample,
+  type TargetHistory,
+} from './targetHistory';
 
 /** A bearing within this angle of a limit of Rule 19(d) is not held against the cadet. */
 const DOUBT_DEG = 5;
@@ -21,8 +27,7 @@ interface BarredTurn {
 }
 
 /** Returns the turn that Rule 19(d) says to avoid for this target. */
-export function findBarredTurn({ samples }: TargetHistory): BarredTurn | undefined {
-  const { own, target } = getItemAt(samples, 0);
+export function findBarredTurn({ own, target }: Sample): BarredTurn | undefined {
   const bearingDeg = getRelativeBearingDeg(own, target);
   // Just forward of the starboard beam, (d)(i) and (d)(ii) could each be read as applying.
   if (bearingDeg > BEAM_DEG - 2 * DOUBT_DEG && bearingDeg < BEAM_DEG) return undefined;
@@ -46,9 +51,11 @@ export function gradeFogSide(history: TargetHistory, areBothSidesBarred: boolean
   if (!hasTurnedTo(history, 'port') && !hasTurnedTo(history, 'starboard')) return [];
   if (history.closestSample.target.record.isHiddenFromRadar)
     return [createFinding('blindTurn', 'Rule 7(c)')];
-  const barredTurn = findBarredTurn(history);
-  if (!barredTurn || !hasTurnedTo(history, barredTurn.side))
-    return [createFinding('noBarredTurn', 'Rule 19(d)')];
+  const [barredTurn] = history.avoidingManoeuvres.flatMap(manoeuvre => {
+    const turn = findBarredTurn(getManoeuvreSample(history, manoeuvre));
+    return turn && turn.side === getTurnSide(history.run, manoeuvre) ? turn : [];
+  });
+  if (!barredTurn) return [createFinding('noBarredTurn', 'Rule 19(d)')];
   return [areBothSidesBarred ? createFinding('bothSidesBarred', 'Rule 19(d)') : barredTurn.finding];
 }
 
@@ -94,7 +101,10 @@ export function gradeSide(history: TargetHistory, ruling: Ruling): Finding[] {
   if (history.avoidingManoeuvres.length === 0) return [];
   if (ruling.situation === 'crossingFromStarboard') return [gradeCrossingSide(history)];
   if (ruling.duty === 'notImpede' && hasCutAcross(history)) {
-    return [createFinding('crossedAhead', ruling.citation)];
+    const { own, target } = history.closestSample;
+    const hasLeftSeaRoom =
+      !target.isChannelBound && getRangeNm(own, target) >= history.standard.passingNm;
+    return [createFinding(hasLeftSeaRoom ? 'crossedClearAhead' : 'crossedAhead', ruling.citation)];
   }
   if (ruling.situation === 'crossingFromPort') return [gradeTurnForPortVessel(history, ruling)];
   return [

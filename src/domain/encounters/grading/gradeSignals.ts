@@ -9,9 +9,9 @@ import {
   type Order,
   type SignalOrder,
 } from '../order';
-import { getUnderwayFogSignalId, isInSight } from '../perception';
+import { getRepeatedFogSignalId, getUnderwayFogSignalId, isInSight } from '../perception';
 import type { Run } from '../simulation';
-import { FOG_SIGNAL_INTERVAL_S } from '../targetBehaviour';
+import { FOG_SIGNAL_INTERVAL_S, type Target } from '../targetBehaviour';
 import { createFinding, type Finding } from './finding';
 import { getFrameAt, getTurnDeg, getTurnSide, type Manoeuvre } from './manoeuvres';
 import type { TargetHistory } from './targetHistory';
@@ -61,14 +61,31 @@ function gradeManoeuvringSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
   ];
 }
 
-/** The chosen fog signal repeats by itself, so only the choice is graded. It can be corrected. */
-function gradeFogSignal(run: Run): Finding {
-  const signals = listSignalOrders(run.orders, FOG_SIGNAL_IDS);
-  const initialSignal = signals.filter(signal => signal.timeS <= FOG_SIGNAL_INTERVAL_S).at(-1);
-  const isCorrect = [initialSignal, signals.at(-1)].every(
-    signal =>
-      signal && signal.signalId === getUnderwayFogSignalId(getFrameAt(run, signal.timeS).own),
+/** Rule 34(d) requires the signal immediately. `doubtTimeS` is when own ship's doubt was certain. */
+export function gradeDoubtSignal({ orders }: Run, doubtTimeS: number): Finding {
+  const hasSignalled = listSignalOrders(orders, ['doubt']).some(
+    order => order.timeS <= doubtTimeS + SIGNAL_WINDOW_S,
   );
+  return createFinding(hasSignalled ? 'doubtSignalled' : 'doubtNotSignalled', 'Rule 34(d)');
+}
+
+/** Returns the longest time for which the selected fog signal was missing or incorrect. */
+function measureFogSignalGapS({ orders, frames }: Run): number {
+  const signals = listSignalOrders(orders, FOG_SIGNAL_IDS);
+  let lastCorrectTimeS = 0;
+  let longestGapS = 0;
+  for (const { timeS, own } of frames) {
+    longestGapS = Math.max(longestGapS, timeS - lastCorrectTimeS);
+    const selectedId = signals.filter(signal => signal.timeS <= timeS).at(-1)?.signalId;
+    if (selectedId && getRepeatedFogSignalId(selectedId, own) === getUnderwayFogSignalId(own)) {
+      lastCorrectTimeS = timeS;
+    }
+  }
+  return longestGapS;
+}
+
+function gradeFogSignal(run: Run): Finding {
+  const isCorrect = measureFogSignalGapS(run) <= FOG_SIGNAL_INTERVAL_S;
   const citation =
     getUnderwayFogSignalId(getFrameAt(run, 0).own) === 'sailing' ? 'Rule 35(c)' : 'Rule 35(a)';
   return createFinding(isCorrect ? 'fogSignalled' : 'fogNotSignalled', citation);
@@ -105,11 +122,15 @@ export function gradeSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
   return findings;
 }
 
+export function hasRequestedOvertaking({ record }: Target): boolean {
+  return listSignalOrders(record.orders ?? [], OVERTAKING_SIGNAL_IDS).length > 0;
+}
+
 /** Rules 9(e) and 34(c), for either vessel of an overtaking that needs agreement. */
 export function gradeOvertakingSignals({ run, closestSample, samples }: TargetHistory): Finding[] {
   const { own, target, timeS } = closestSample;
   const orders = run.orders.filter(order => order.timeS <= timeS - MINUTE_S);
-  if (listSignalOrders(target.record.orders ?? [], OVERTAKING_SIGNAL_IDS).length > 0) {
+  if (hasRequestedOvertaking(target)) {
     const hasAnswered = listSignalOrders(orders, ['overtaking-agreed', 'doubt']).length > 0;
     return [
       createFinding(

@@ -1,10 +1,14 @@
 import { getItemAt } from '../../arrays';
 import { getRangeNm, isClosingWithin, predictApproach } from '../geometry';
-import { listSignalOrders, MINUTE_S } from '../order';
-import { completeOrders } from '../ship';
+import { MINUTE_S } from '../order';
+import { completeOrders, isTurning } from '../ship';
 import { createFinding, type Finding } from './finding';
-import type { Manoeuvre } from './manoeuvres';
+import { gradeDoubtSignal, hasRequestedOvertaking } from './gradeSignals';
+import { getTurnDeg, type Manoeuvre } from './manoeuvres';
 import { getManoeuvreSample, type Sample, type TargetHistory } from './targetHistory';
+
+/** A manoeuvre at a smaller TCPA no longer affects the passing. */
+const MIN_TCPA_MINUTES = 0.5;
 
 /** Tells whether the give-way vessel has yet to order an action that removes the risk. */
 function isRiskUnresolved({ standard }: TargetHistory, { own, target }: Sample): boolean {
@@ -21,8 +25,9 @@ function gradeFirstManoeuvre(history: TargetHistory, manoeuvre: Manoeuvre): Find
       ...sample,
       own: completeOrders(manoeuvre.orderedOwn),
     });
+    // Her action may not be apparent until her turn is complete.
     return createFinding(
-      hasRestoredRisk ? 'notStoodOn' : 'actedAfterGiveWay',
+      isTurning(target) && !hasRestoredRisk ? 'actedDuringGiveWay' : 'notStoodOn',
       'Rule 17(a)(i)',
       rangeNm,
     );
@@ -39,25 +44,24 @@ function gradeFirstManoeuvre(history: TargetHistory, manoeuvre: Manoeuvre): Find
   );
 }
 
-function gradeDoubtSignal({ run, closestSample }: TargetHistory): Finding {
-  const hasSignalled = listSignalOrders(run.orders, ['doubt']).some(
-    order => order.timeS <= closestSample.timeS + MINUTE_S,
-  );
-  return createFinding(hasSignalled ? 'doubtSignalled' : 'doubtNotSignalled', 'Rule 34(d)');
-}
-
 /** Rule 17. `hasOtherDuty` is true if own ship had to act for another vessel. */
 export function gradeStandOn(history: TargetHistory, hasOtherDuty: boolean): Finding[] {
-  const [manoeuvre] = history.manoeuvres;
+  const { own, target, timeS } = history.closestSample;
+  const manoeuvre = history.manoeuvres.find(candidate => {
+    const sample = getManoeuvreSample(history, candidate);
+    return predictApproach(sample.own, sample.target).tcpaMinutes > MIN_TCPA_MINUTES;
+  });
   if (!manoeuvre) {
-    const { own, target } = history.closestSample;
     return getRangeNm(own, target) < history.standard.minPassingNm
-      ? [createFinding('stoodOnTooLong', 'Rule 17(b)'), gradeDoubtSignal(history)]
+      ? [createFinding('stoodOnTooLong', 'Rule 17(b)'), gradeDoubtSignal(history.run, timeS)]
       : [createFinding('stoodOn', 'Rule 17(a)(i)')];
   }
   if (hasOtherDuty) return [createFinding('actedForAnother', 'Rule 2(b)')];
+  // Slowing down, or moving towards the starboard limit, is a step to permit safe passing.
+  if (hasRequestedOvertaking(target) && getTurnDeg(manoeuvre) >= 0)
+    return [createFinding('permittedOvertaking', 'Rule 9(e)(i)')];
   const finding = gradeFirstManoeuvre(history, manoeuvre);
   // Acting under Rule 17(a)(ii) presupposes the doubt that Rule 34(d) requires her to signal.
   const isInDoubt = finding.kind === 'actedWhenPermitted' || finding.kind === 'actedSoon';
-  return isInDoubt ? [finding, gradeDoubtSignal(history)] : [finding];
+  return isInDoubt ? [finding, gradeDoubtSignal(history.run, manoeuvre.frame.timeS)] : [finding];
 }

@@ -15,8 +15,24 @@ import { createFinding, type Finding } from './finding';
 import type { TargetHistory } from './targetHistory';
 
 const RIGHT_ANGLE_TOLERANCE_DEG = 15;
+/** The largest steady angles from a lane's flow that avoiding action can justify. */
+const MAX_FOLLOWING_DEVIATION_DEG = 120;
+const MAX_CROSSING_DEVIATION_DEG = 165;
 
-/** Own ship may use the whole channel to overtake or avoid, but not to meet oncoming traffic. */
+/** A round turn passes through the reciprocal course without steadying on it. */
+function hasOpposedFlow({ frames }: Run, scheme: Waterway, maxDeviationDeg: number): boolean {
+  return frames.some(
+    ({ own }) =>
+      !isTurning(own) &&
+      [scheme.axisDeg, scheme.axisDeg + 180].some(
+        flowDeg =>
+          isFollowingWaterway(scheme, { positionNm: own.positionNm, headingDeg: flowDeg }) &&
+          Math.abs(normalizeSignedAngle(own.headingDeg - flowDeg)) > maxDeviationDeg,
+      ),
+  );
+}
+
+/** Own ship may use the whole channel to give way, but not to meet oncoming traffic. */
 function gradeChannelSide(
   { setup, frames }: Run,
   channel: Waterway,
@@ -30,26 +46,27 @@ function gradeChannelSide(
     isFollowingWaterway(channel, target) &&
     Math.abs(normalizeSignedAngle(target.headingDeg - headingDeg)) > BEAM_DEG;
   const closestSamples = histories.map(history => history.closestSample);
-  const gradedSamples: { own: Ship }[] = closestSamples.some(({ target }) => target.engagement)
-    ? closestSamples.filter(({ target }) => isOncoming(target))
-    : frames;
+  const meetingSamples = closestSamples.filter(({ target }) => isOncoming(target));
+  const isGivingWay = closestSamples.some(
+    ({ target }) => target.engagement?.ruling.duty === 'giveWay',
+  );
+  const gradedSamples: { own: Ship }[] =
+    isGivingWay || meetingSamples.length > 0 ? meetingSamples : frames;
   const isOnWrongSide = gradedSamples.some(({ own }) => isOnPortSide(own));
   return createFinding(isOnWrongSide ? 'wrongSideOfChannel' : 'keptToStarboard', 'Rule 9(a)');
 }
 
-function gradeLaneKeeping({ setup, frames }: Run, scheme: Waterway): Finding {
-  const headingDeg = setup.own.courseDeg;
+function gradeLaneKeeping(run: Run, scheme: Waterway): Finding {
+  const headingDeg = run.setup.own.courseDeg;
   const leastOffsetNm = Math.min(
-    ...frames.map(({ own }) =>
+    ...run.frames.map(({ own }) =>
       getProperSideOffsetNm(scheme, { positionNm: own.positionNm, headingDeg }),
     ),
   );
-  // A round turn passes through the reciprocal course without steadying on it.
-  const hasReversed = frames.some(
-    ({ own }) =>
-      !isTurning(own) && isFollowingWaterway(scheme, { ...own, headingDeg: own.headingDeg + 180 }),
-  );
-  if (hasReversed || leastOffsetNm < -SEPARATION_ZONE_HALF_WIDTH_NM) {
+  if (
+    hasOpposedFlow(run, scheme, MAX_FOLLOWING_DEVIATION_DEG) ||
+    leastOffsetNm < -SEPARATION_ZONE_HALF_WIDTH_NM
+  ) {
     return createFinding('againstFlow', 'Rule 10(b)(i)');
   }
   return leastOffsetNm < SEPARATION_ZONE_HALF_WIDTH_NM
@@ -57,9 +74,12 @@ function gradeLaneKeeping({ setup, frames }: Run, scheme: Waterway): Finding {
     : createFinding('followedFlow', 'Rule 10(b)');
 }
 
-/** Rule 10(c) yields to avoiding action, so an oblique heading is never a failure. */
-function gradeLaneCrossing({ frames }: Run, scheme: Waterway): Finding {
-  const isOblique = frames.some(({ own }) => {
+/** Rule 10(c) yields to avoiding action, so an oblique heading is only a remark. */
+function gradeLaneCrossing(run: Run, scheme: Waterway): Finding {
+  if (hasOpposedFlow(run, scheme, MAX_CROSSING_DEVIATION_DEG)) {
+    return createFinding('againstFlow', 'Rule 10(b)(i)');
+  }
+  const isOblique = run.frames.some(({ own }) => {
     const angleDeg = Math.abs(normalizeSignedAngle(own.headingDeg - scheme.axisDeg));
     return (
       isInWaterway(scheme, own.positionNm) &&

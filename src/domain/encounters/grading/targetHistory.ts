@@ -1,7 +1,7 @@
 import { getItemAt } from '../../arrays';
 import { getOffsetNm, getRelativeVelocityKn } from '../geometry';
 import { STEP_S } from '../order';
-import type { Ship } from '../ship';
+import { isTurning, type Ship } from '../ship';
 import { getLeastRangeNm, type Run } from '../simulation';
 import { STANDARDS, type Standard } from '../standards';
 import type { Target } from '../targetBehaviour';
@@ -80,11 +80,12 @@ function predictBowCrossingNm(sample: Sample): number | undefined {
 /** Returns how far ahead own ship crossed the target's course, or will on her last orders. */
 export function findBowCrossingNm({ samples }: TargetHistory): number | undefined {
   const offsets = samples.map(resolveOwnOffset);
-  const crossing = offsets
-    .slice(1)
-    .find(
-      ({ aheadNm, starboardNm }, index) =>
-        aheadNm > 0 && starboardNm * getItemAt(offsets, index).starboardNm <= 0,
-    );
+  const crossing = offsets.slice(1).find(
+    ({ aheadNm, starboardNm }, index) =>
+      aheadNm > 0 &&
+      starboardNm * getItemAt(offsets, index).starboardNm <= 0 &&
+      // The target's own turn can sweep her bow past own ship.
+      !isTurning(getItemAt(samples, index).target),
+  );
   return crossing?.aheadNm ?? predictBowCrossingNm(getItemAt(samples, samples.length - 1));
 }

@@ -1,6 +1,6 @@
 import { isClosingWithin } from '../geometry';
 import type { Conditions, Setup } from '../scenario';
-import { isTurning, type Ship } from '../ship';
+import { completeOrders, type Ship } from '../ship';
 import { STANDARDS } from '../standards';
 import { classifyEncounter, type SectorLimits } from './classifyEncounter';
 import { findNotImpedeCitation } from './findNotImpedeCitation';
@@ -40,16 +40,18 @@ function createEngagement(
   };
 }
 
-/** Returns an engagement if `other`, on a steady course, involves a risk of collision. */
+/** Returns an engagement if the ordered courses and speeds involve a risk of collision. */
 export function detectEngagement(
   own: Ship,
   other: Ship,
   setup: Setup,
   timeS: number,
 ): Engagement | undefined {
-  const hasRisk =
-    !isTurning(other) && isClosingWithin(own, other, STANDARDS[setup.standard].passingNm);
-  return hasRisk ? createEngagement(own, other, setup, timeS) : undefined;
+  const steadyOwn = completeOrders(own);
+  const steadyOther = completeOrders(other);
+  return isClosingWithin(steadyOwn, steadyOther, STANDARDS[setup.standard].passingNm)
+    ? createEngagement(steadyOwn, steadyOther, setup, timeS)
+    : undefined;
 }
 
 /** Rules 13(c) and 14(c) settle a doubt one way: assume overtaking, and assume head-on. */

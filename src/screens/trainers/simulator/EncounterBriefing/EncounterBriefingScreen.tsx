@@ -29,7 +29,11 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
   const { setup, scenario, title } = useEncounter(source);
   const frame = createInitialFrame(setup, vesselCatalog.getById);
   const { own } = frame;
-  const { passingNm, minPassingNm, earlyMinutes } = STANDARDS[setup.standard];
+  const { passingNm, minPassingNm, earlyMinutes, observationMinutes } = STANDARDS[setup.standard];
+  const standingOrders = [
+    t('standingOrdersText', { passingNm, minPassingNm, earlyMinutes }),
+    ...(setup.visibility === 'fog' ? [] : [t('standOnOrder', { observationMinutes })]),
+  ];
 
   return (
     <Screen
@@ -57,7 +61,7 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
       <Notice
         icon="clipboard-text-outline"
         title={t('standingOrders')}
-        message={t('standingOrdersText', { passingNm, minPassingNm, earlyMinutes })}
+        message={standingOrders.join(' ')}
       />
       <ListGroup>
         <ReadingRow label={t('ownShip')} value={getText(own.vessel, 'name')} />
