@@ -33,8 +33,8 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'Master’s standing orders',
     standingOrdersText:
       'Aim to pass {{passingNm}} NM off, and never under {{minPassingNm}} NM. When the action is yours, take it at least {{earlyMinutes}} minutes before the closest approach.',
-    standOnOrder:
-      'When the action is hers, give her at least {{observationMinutes}} min to take it.',
+    standOnOrder_one: 'When the action is hers, give her at least {{count}} minute to take it.',
+    standOnOrder_other: 'When the action is hers, give her at least {{count}} minutes to take it.',
     ownShip: 'Your vessel',
     courseAndSpeed: 'Course and speed',
     courseAtSpeed: '{{course}} at {{speed}} kn',
@@ -160,7 +160,12 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'أوامر الربان الدائمة',
     standingOrdersText:
       'استهدف المرور على بعد {{passingNm}} ميل، ولا تقترب إلى أقل من {{minPassingNm}} ميل. وإذا وجب عليك التصرف فتصرّف قبل أقرب نقطة اقتراب بما لا يقل عن {{earlyMinutes}} دقائق.',
-    standOnOrder: 'وإذا وجب التصرف عليها فأمهلها {{observationMinutes}} دقيقة على الأقل.',
+    standOnOrder_zero: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقيقة على الأقل.',
+    standOnOrder_one: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها دقيقة واحدة على الأقل.',
+    standOnOrder_two: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها دقيقتين على الأقل.',
+    standOnOrder_few: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقائق على الأقل.',
+    standOnOrder_many: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقيقة على الأقل.',
+    standOnOrder_other: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقيقة على الأقل.',
     ownShip: 'سفينتك',
     courseAndSpeed: 'خط السير والسرعة',
     courseAtSpeed: '{{course}} بسرعة {{speed}} عقدة',
