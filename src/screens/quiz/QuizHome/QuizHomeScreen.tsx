@@ -11,25 +11,16 @@ import { countExamQuestions } from '../../../domain/quiz/examFormat';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { useMenuEntries } from '../../shared/useMenuEntries';
+import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
 import { CategoryList } from './CategoryList';
 import { OpenQuizList } from './OpenQuizList';
 import { StatsPanel } from './StatsPanel';
-
-const PRACTICE_ENTRIES = [{ routeName: 'FlashcardDecks', icon: 'cards-outline' }] as const;
-const TRAINER_ENTRIES = [
-  { routeName: 'EncounterList', icon: 'ferry' },
-  { routeName: 'OralHome', icon: 'account-voice' },
-  { routeName: 'RadarPlotting', icon: 'vector-triangle' },
-] as const;
-const GROUP_ENTRIES = [{ routeName: 'ChallengeHome', icon: 'account-group-outline' }] as const;
 
 export function QuizHomeScreen() {
   const { t } = useTranslation(['quiz', 'shell']);
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz();
-  const trainers = useMenuEntries(TRAINER_ENTRIES);
 
   return (
     <Screen
@@ -58,15 +49,12 @@ export function QuizHomeScreen() {
               onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
             />
           ))}
-          {useMenuEntries(GROUP_ENTRIES).map(({ routeName, icon, open }) => (
-            <ListRow
-              key={routeName}
-              leading={<Badge icon={icon} />}
-              title={t(`entry.${routeName}`)}
-              subtitle={t(`entrySubtitle.${routeName}`)}
-              onPress={open}
-            />
-          ))}
+          <ListRow
+            leading={<Badge icon="account-group-outline" />}
+            title={t('entry.ChallengeHome')}
+            subtitle={t('entrySubtitle.ChallengeHome')}
+            onPress={() => navigation.navigate('ChallengeHome')}
+          />
         </ListGroup>
       </Section>
       <Section title={t('practice')}>
@@ -83,32 +71,27 @@ export function QuizHomeScreen() {
             subtitle={t('modeSubtitle.weak')}
             onPress={() => startQuiz({ mode: 'weak' })}
           />
-          {useMenuEntries(PRACTICE_ENTRIES).map(({ routeName, icon, open }) => (
+          <IconTile
+            icon="cards-outline"
+            title={t('entry.FlashcardDecks')}
+            subtitle={t('entrySubtitle.FlashcardDecks')}
+            onPress={() => navigation.navigate('FlashcardDecks')}
+          />
+        </Grid>
+      </Section>
+      <Section title={t('trainers')}>
+        <Grid columnCount={3}>
+          {TRAINER_ENTRIES.map(({ routeName, icon }) => (
             <IconTile
               key={routeName}
               icon={icon}
               title={t(`entry.${routeName}`)}
               subtitle={t(`entrySubtitle.${routeName}`)}
-              onPress={open}
+              onPress={() => navigation.navigate(routeName)}
             />
           ))}
         </Grid>
       </Section>
-      {trainers.length > 0 && (
-        <Section title={t('trainers')}>
-          <Grid columnCount={3}>
-            {trainers.map(({ routeName, icon, open }) => (
-              <IconTile
-                key={routeName}
-                icon={icon}
-                title={t(`entry.${routeName}`)}
-                subtitle={t(`entrySubtitle.${routeName}`)}
-                onPress={open}
-              />
-            ))}
-          </Grid>
-        </Section>
-      )}
       <CategoryList />
     </Screen>
   );

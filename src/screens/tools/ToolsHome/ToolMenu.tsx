@@ -7,7 +7,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { groupItems } from '../../../domain/arrays';
-import { useMenuEntries } from '../../shared/useMenuEntries';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 const TOOLS = [
   { section: 'watch', routeName: 'Radar', icon: 'radar' },
@@ -29,34 +29,37 @@ const REFERENCE_TOOLS = [
 /** Memoized, because the screen renders on each fix. */
 export const ToolMenu = memo(function ToolMenu() {
   const { t } = useTranslation('tools');
-  const toolsBySection = groupItems(useMenuEntries(TOOLS), tool => tool.section);
-  const referenceTools = useMenuEntries(REFERENCE_TOOLS);
+  const toolsBySection = groupItems(TOOLS, tool => tool.section);
+  const navigation = useAppNavigation();
   return (
     <>
       {[...toolsBySection].map(([section, tools]) => (
         <Section key={section} title={t(`section.${section}`)}>
           <Grid columnCount={3}>
-            {tools.map(({ routeName, icon, open }) => (
-              <IconTile key={routeName} icon={icon} title={t(`tool.${routeName}`)} onPress={open} />
+            {tools.map(({ routeName, icon }) => (
+              <IconTile
+                key={routeName}
+                icon={icon}
+                title={t(`tool.${routeName}`)}
+                onPress={() => navigation.navigate(routeName)}
+              />
             ))}
           </Grid>
         </Section>
       ))}
-      {referenceTools.length > 0 && (
-        <Section title={t('section.reference')}>
-          <ListGroup>
-            {referenceTools.map(({ routeName, icon, open }) => (
-              <ListRow
-                key={routeName}
-                leading={<Badge icon={icon} />}
-                title={t(`tool.${routeName}`)}
-                subtitle={t(`summary.${routeName}`)}
-                onPress={open}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
+      <Section title={t('section.reference')}>
+        <ListGroup>
+          {REFERENCE_TOOLS.map(({ routeName, icon }) => (
+            <ListRow
+              key={routeName}
+              leading={<Badge icon={icon} />}
+              title={t(`tool.${routeName}`)}
+              subtitle={t(`summary.${routeName}`)}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
     </>
   );
 });
