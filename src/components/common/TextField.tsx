@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface TextFieldProps extends InputBoxProps {
   label: string;
@@ -13,6 +14,7 @@ export interface TextFieldProps extends InputBoxProps {
 }
 
 export function TextField({ label, unit, hint, error, ...inputProps }: TextFieldProps) {
+  useIosAnnouncement(error);
   const caption = error ?? hint;
   return (
     <View style={styles.field}>

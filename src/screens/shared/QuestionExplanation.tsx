@@ -12,7 +12,7 @@ interface QuestionExplanationProps {
   choice?: number | null;
 }
 
-function getVerdict({ question, choice }: QuestionExplanationProps) {
+export function getVerdict({ question, choice }: QuestionExplanationProps) {
   if (choice === undefined) return { key: 'explanation', color: 'text' } as const;
   if (choice === null) return { key: 'verdict.unanswered', color: 'warning' } as const;
   if (choice === question.correctIndex)

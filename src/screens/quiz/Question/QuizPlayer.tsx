@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { examFormatCatalog, questionCatalog } from '../../../catalog/questions';
 import { Screen } from '../../../components/common/Screen';
+import { useIosAnnouncement } from '../../../components/common/useIosAnnouncement';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import { getCurrentItem, type Quiz } from '../../../domain/quiz/quiz';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -10,7 +11,7 @@ import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { answerQuestion } from '../../../store/quiz/playQuiz';
-import { QuestionExplanation } from '../../shared/QuestionExplanation';
+import { getVerdict, QuestionExplanation } from '../../shared/QuestionExplanation';
 import { QuestionView } from '../../shared/QuestionView';
 import { useQuizTitle } from '../shared/useQuizTitle';
 import { ExamControls } from './ExamControls';
@@ -35,6 +36,10 @@ export function QuizPlayer({ quiz }: { quiz: Quiz }) {
   const isExam = config.mode === 'exam';
   const canGoBack = isExam && examFormatCatalog.getById(config.formatId).canGoBack;
   const isRevealed = answer !== null && !isExam;
+
+  useIosAnnouncement(
+    isRevealed ? t(getVerdict({ question, choice: answer.choice }).key) : undefined,
+  );
 
   useEffect(() => {
     if (finishedAtMs !== null && isActive) navigation.replace('QuizResult', { quizId });
