@@ -1,21 +1,38 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { dependencies } from '../../package.json';
 import type { PackageLicence } from '../../src/catalog/licences';
 import { readJsonFile, writeGeneratedJson } from '../projectFiles';
 
 const FONT_LICENCE_PATH = 'node_modules/@expo-google-fonts/ibm-plex-sans-arabic/LICENSE_FONT';
-const manifestSchema = z.object({
-  license: z.string(),
+
+const lockfileSchema = z.object({
+  packages: z.record(
+    z.string(),
+    z.object({
+      license: z.string().default(''),
+      dev: z.boolean().optional(),
+      optional: z.boolean().optional(),
+      devOptional: z.boolean().optional(),
+    }),
+  ),
 });
 
-function readPackageLicence(name: string): PackageLicence {
-  const directory = path.join('node_modules', name);
-  const { license } = readJsonFile(path.join(directory, 'package.json'), manifestSchema);
+function readLicenceText(directory: string): string | null {
   const fileName = readdirSync(directory).find(candidate => /^licen[cs]e/i.test(candidate));
-  const text = fileName ? readFileSync(path.join(directory, fileName), 'utf8') : null;
-  return { name, spdxId: license, text };
+  return fileName ? readFileSync(path.join(directory, fileName), 'utf8') : null;
+}
+
+/** Lists each production dependency once, direct or transitive. */
+function listPackageLicences(): PackageLicence[] {
+  const licencesByName = new Map<string, PackageLicence>();
+  const { packages } = readJsonFile('package-lock.json', lockfileSchema);
+  for (const [directory, { license, dev, optional, devOptional }] of Object.entries(packages)) {
+    if (directory === '' || dev || optional || devOptional) continue;
+    const name = directory.replace(/.*node_modules\//, '');
+    licencesByName.set(name, { name, spdxId: license, text: readLicenceText(directory) });
+  }
+  return [...licencesByName.values()].sort((left, right) => left.name.localeCompare(right.name));
 }
 
 export function generateFiles(): void {
@@ -24,8 +41,5 @@ export function generateFiles(): void {
     spdxId: 'OFL-1.1',
     text: readFileSync(FONT_LICENCE_PATH, 'utf8'),
   };
-  writeGeneratedJson('licences.json', [
-    fontLicence,
-    ...Object.keys(dependencies).map(readPackageLicence),
-  ]);
+  writeGeneratedJson('licences.json', [fontLicence, ...listPackageLicences()]);
 }
