@@ -1,17 +1,4 @@
 import { openApp, openTab, pressButton } from './app';
-import { test as base, expect } from './fixtures';
-
-/** Adds `otherPage`: a second phone, with its own storage and sockets. */
-export const test = base.extend({
-  async otherPage({ browser }, runTest) {
-    const context = await browser.newContext();
-    const errors = [];
-    context.on('weberror', webError => errors.push(webError.error().stack));
-    await runTest(await context.newPage());
-    await context.close();
-    expect(errors).toEqual([]);
-  },
-});
 
 export async function openChallengeScreen(page) {
   await openApp(page);

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { questionCatalog } from '../src/catalog/questions';
 import { getShownText, pressButton } from './app';
-import { hostChallenge, joinChallenge, openChallengeScreen, setConnected, test } from './challenge';
-import { expect } from './fixtures';
+import { hostChallenge, joinChallenge, openChallengeScreen, setConnected } from './challenge';
+import { expect, test } from './fixtures';
 
 async function waitForQuestion(page, position) {
   await expect(getShownText(page, `Question ${position} of 10`)).toBeVisible();

@@ -1,16 +1,27 @@
 import { test as base, expect } from '@playwright/test';
+import { listPrivacyViolations, recordTraffic } from './traffic';
 
-/** Every test fails on an uncaught error, and on a request that leaves this computer. */
+/** Fails the test on an uncaught error in `context`, or on traffic that breaks the privacy rules. */
+async function monitorContext(context, baseURL, runTest) {
+  const errors = [];
+  context.on('weberror', webError => errors.push(webError.error().stack));
+  const traffic = recordTraffic(context, baseURL);
+  await runTest(traffic);
+  expect(errors).toEqual([]);
+  expect(listPrivacyViolations(traffic)).toEqual([]);
+}
+
 export const test = base.extend({
-  async context({ context }, runTest) {
-    const faults = [];
-    context.on('weberror', webError => faults.push(webError.error().stack));
-    context.on('request', request => {
-      const { protocol, hostname } = new URL(request.url());
-      if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
-    });
-    await runTest(context);
-    expect(faults).toEqual([]);
+  traffic: [
+    ({ context, baseURL }, runTest) => monitorContext(context, baseURL, runTest),
+    { auto: true },
+  ],
+
+  /** A second phone, with its own storage and sockets. */
+  async otherPage({ browser, baseURL }, runTest) {
+    const context = await browser.newContext();
+    await monitorContext(context, baseURL, async () => runTest(await context.newPage()));
+    await context.close();
   },
 });
 

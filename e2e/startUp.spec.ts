@@ -1,0 +1,34 @@
+import { openApp } from './app';
+import { expect, test } from './fixtures';
+
+/** The preview shares the phone's Babel and Metro transforms, so it defers the same modules. */
+function listLoadedModules(page) {
+  return page.evaluate(() =>
+    [...window.__r.getModules().values()]
+      .filter(module => module.isInitialized)
+      .map(module => module.verboseName),
+  );
+}
+
+test('start-up loads only the indexes of the content', async ({ page }) => {
+  await openApp(page);
+
+  const modules = await listLoadedModules(page);
+
+  expect(modules.filter(name => /^generated\/.*\.json$/.test(name)).sort()).toEqual([
+    'generated/exam-formats.json',
+    'generated/flashcard-decks.json',
+    'generated/question-summaries.json',
+    'generated/rule-headings.json',
+  ]);
+});
+
+test('start-up loads no Skia, astronomy or tide code', async ({ page }) => {
+  await openApp(page);
+
+  const modules = await listLoadedModules(page);
+
+  // The preview's entry, not the app, loads CanvasKit through Skia's web/ directory.
+  const pattern = /react-native-skia(?!.*\/web\/)|astronomy-engine|satellite\.js|@neaps/;
+  expect(modules.filter(name => pattern.test(name))).toEqual([]);
+});
