@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { basemap } from '../../../src/catalog/basemap';
 import { portCatalog } from '../../../src/catalog/ports';
 import { createLandChecker } from '../../../src/domain/passages/landCrossing';
 import { computeLegs } from '../../../src/domain/passages/legs';
+import { assertProperty } from '../../support/assertProperty';
 
 const checkLand = createLandChecker(basemap, portCatalog.listAll());
 const crossesLand = (start, end) => checkLand(computeLegs([start, end])[0]);
@@ -33,4 +35,24 @@ test('a leg is checked again when its end changes', () => {
   const start = { lat: 26.1, lon: 55.8 };
   crossesLand(start, { lat: 26.4, lon: 56 });
   expect(crossesLand(start, { lat: 26.1, lon: 56.8 })).toBe(true);
+});
+
+test('a leg has the same result within a route as alone', () => {
+  const createAngleArbitrary = minDeg => fc.nat(2000).map(step => minDeg + step / 1000);
+  const musandamWaypointArbitrary = fc.oneof(
+    {
+      arbitrary: fc.record({ lat: createAngleArbitrary(25), lon: createAngleArbitrary(55.3) }),
+      weight: 5,
+    },
+    fc.constant(portCatalog.getById('fujairah')),
+  );
+  assertProperty(
+    fc.property(fc.array(musandamWaypointArbitrary, { minLength: 3 }), waypoints => {
+      const legs = computeLegs(waypoints);
+      expect(legs.map(checkLand)).toEqual(
+        legs.map(({ start, end }) => crossesLand({ ...start }, { ...end })),
+      );
+    }),
+    30,
+  );
 });

@@ -1,4 +1,4 @@
-import { createRange } from '../arrays';
+import { createRange, getItemAt } from '../arrays';
 import type { Position } from '../geodesy/position';
 import { interpolateRhumbLine } from '../geodesy/rhumbLine';
 import { isOnLand, listCoastEdges, type CoastEdge } from '../map/coastline';
@@ -33,36 +33,49 @@ function crossesCoast(basemap: Basemap, startPosition: Position, endPosition: Po
   );
 }
 
-function checkLeg(
-  basemap: Basemap,
-  ports: readonly Port[],
+/** Returns the ends of the leg's segments without its margins, or nothing if the margins cover it. */
+function listVertices(
   { start, end, distanceNm }: Leg,
-): boolean {
-  const getMarginNm = (waypoint: Waypoint) =>
-    findPortWithin(ports, waypoint, PORT_POSITION_TOLERANCE_NM) ? HARBOUR_RADIUS_NM : 0;
-  const offsetNm = getMarginNm(start);
-  const lengthNm = distanceNm - offsetNm - getMarginNm(end);
-  if (lengthNm <= 0) return false;
-
+  startMarginNm: number,
+  endMarginNm: number,
+): Position[] {
+  const lengthNm = distanceNm - startMarginNm - endMarginNm;
+  if (lengthNm <= 0) return [];
   const segmentCount = Math.ceil(lengthNm / MAX_SEGMENT_LENGTH_NM);
-  const getVertex = (index: number) =>
-    interpolateRhumbLine(start, end, (offsetNm + (lengthNm * index) / segmentCount) / distanceNm);
-  return (
-    createRange(segmentCount).some(index =>
-      crossesCoast(basemap, getVertex(index), getVertex(index + 1)),
-    ) ||
-    // A leg that is wholly inland crosses no coast.
-    isOnLand(basemap, getVertex(0))
+  return createRange(segmentCount + 1).map(index =>
+    interpolateRhumbLine(
+      start,
+      end,
+      (startMarginNm + (lengthNm * index) / segmentCount) / distanceNm,
+    ),
   );
 }
 
 /** Returns a test of whether a leg crosses land. After an edit, it checks only the changed legs. */
 export function createLandChecker(basemap: Basemap, ports: readonly Port[]) {
   const resultsByStart = new WeakMap<Waypoint, { end: Waypoint; crossesLand: boolean }>();
+  // `isOnLand` scans a whole tile, so it is skipped where a leg that crosses no land has ended.
+  const waypointsAtSea = new WeakSet<Waypoint>();
+  const getMarginNm = (waypoint: Waypoint) =>
+    findPortWithin(ports, waypoint, PORT_POSITION_TOLERANCE_NM) ? HARBOUR_RADIUS_NM : 0;
+
+  function checkLeg(leg: Leg): boolean {
+    const endMarginNm = getMarginNm(leg.end);
+    const vertices = listVertices(leg, getMarginNm(leg.start), endMarginNm);
+    const [firstVertex, ...endVertices] = vertices;
+    if (!firstVertex) return false;
+    const crossesLand =
+      endVertices.some((end, index) => crossesCoast(basemap, getItemAt(vertices, index), end)) ||
+      // A leg that is wholly inland crosses no coast.
+      (!waypointsAtSea.has(leg.start) && isOnLand(basemap, firstVertex));
+    if (!crossesLand && endMarginNm === 0) waypointsAtSea.add(leg.end);
+    return crossesLand;
+  }
+
   return (leg: Leg): boolean => {
     const cachedResult = resultsByStart.get(leg.start);
     if (cachedResult?.end === leg.end) return cachedResult.crossesLand;
-    const crossesLand = checkLeg(basemap, ports, leg);
+    const crossesLand = checkLeg(leg);
     resultsByStart.set(leg.start, { end: leg.end, crossesLand });
     return crossesLand;
   };
