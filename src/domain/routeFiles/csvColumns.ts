@@ -1,7 +1,20 @@
 import { createRange } from '../arrays';
+import { normalizePositionText } from '../geodesy/normalizePositionText';
 import { parseCoordinate } from '../geodesy/parsePosition';
 import type { Position } from '../geodesy/position';
-import { normalizeSearchText } from '../text/findTextMatches';
+import { normalizeDigits } from '../text/digits';
+import {
+  AXIS_HEADINGS,
+  DEGREE_WORD,
+  DIRECTION_HEADING,
+  HEMISPHERE_HEADINGS,
+  NAME_HEADINGS,
+  normalizeHeading,
+  POSITION_HEADING,
+  ROUTE_NAME_HEADING,
+  SUBDIVISION_ABBREVIATION,
+  SUBDIVISION_HEADING,
+} from './csvHeadings';
 
 export interface CoordinateColumns {
   /** Several if degrees, minutes and the hemisphere have a cell each. */
@@ -10,74 +23,110 @@ export interface CoordinateColumns {
   hemisphere?: string;
 }
 
+type AxisColumns = Record<keyof Position, CoordinateColumns>;
+
 /** An index of −1 means that the file has no such column. */
 export interface CsvColumns {
   nameIndex: number;
   routeNameIndex: number;
   /** A number is the index of one column that holds both coordinates. */
-  position: Record<keyof Position, CoordinateColumns> | number;
+  position: AxisColumns | number;
+  /** Another notation of the same position, or the end of a leg. */
+  secondPosition?: AxisColumns;
 }
 
-// The patterns match the output of `normalizeHeading`, in which ة is ه.
-const AXIS_HEADINGS = {
-  lat: /^(?:(?:wpt?|waypoint|pos|position|gps) )?(?:lat|latitude|(?:خط |دائره )?(?:ال)?عرض)(?: |$)/,
-  lon: /^(?:(?:wpt?|waypoint|pos|position|gps) )?(?:long?(?! name)|lng|longitude|(?:خط )?(?:ال)?طول)(?: |$)/,
-};
-const PART_HEADING =
-  /^(?:min|minutes?|sec|seconds?|n ?s|e ?w|hem|hemi|hemisphere|dir|(?:ال)?(?:دقائق|ثواني)|نصف الكره)$/;
-const NEGATIVE_HEMISPHERE = /^(?:deg |degrees )?(s|south|w|west|جنوبا?|غربا?)$/;
-const POSITION_HEADING =
-  /^(?:pos|position|coordinates|lat(?:itude)? (?:long?|longitude)|(?:ال)?(?:موقع|احداثيات))$/;
-const ROUTE_NAME_HEADING = /^(?:route name|اسم (?:المسار|الرحله))$/;
-/** In order of preference. */
-const NAME_HEADINGS = [
-  /^(?:(?:wpt?|way ?point|point) ?)?name$|^(?:ال)?اسم(?: النقطه| نقطه المسار)?$/,
-  /^(?:way ?points?|point|label|title|location|place|port|(?:ال)?نقطه(?: (?:ال)?مسار)?|الميناء)$/,
-  /^(?:wpt?|ident|desc|description|الوصف)$/,
-];
 const INTEGER_PATTERN = /^[+-]?\d+$/;
+/** Replaces a heading that is already assigned. It is not empty, and no pattern matches it. */
+const ASSIGNED_HEADING = '-';
 
-/** Returns lower-case words without punctuation or digits. */
-export function normalizeHeading(cell: string): string {
-  return normalizeSearchText(cell.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/[^a-z\u0621-\u064a]+/g, ' ')
-    .trim();
+export function listPositionIndexes(position: CsvColumns['position']): number[] {
+  return typeof position === 'number'
+    ? [position]
+    : [...position.lat.indexes, ...position.lon.indexes];
 }
 
-function findCoordinateColumns(headings: string[]): CsvColumns['position'] | null {
-  const latIndex = headings.findIndex(heading => AXIS_HEADINGS.lat.test(heading));
-  const lonIndex = headings.findIndex(heading => AXIS_HEADINGS.lon.test(heading));
-  if (latIndex < 0 || lonIndex < 0) {
-    const positionIndex = headings.findIndex(heading => POSITION_HEADING.test(heading));
-    return positionIndex < 0 ? null : positionIndex;
+function findHeadingHemisphere(qualifier: string): string | undefined {
+  const words = qualifier.split(' ').filter(word => !DEGREE_WORD.test(word));
+  return /^[SW]$/.exec(normalizePositionText(words.join(' ')))?.[0];
+}
+
+/** `mergedCount` is the number of columns under a merged heading, or 0. */
+function findCoordinateColumns(
+  headings: string[],
+  axis: keyof Position,
+  firstIndex: number,
+  mergedCount: number,
+): CoordinateColumns {
+  const qualifiers = headings.map(heading => heading.replace(AXIS_HEADINGS[axis], ''));
+  const hasDirectionPair = headings.filter(heading => DIRECTION_HEADING.test(heading)).length > 1;
+  const indexes = [firstIndex];
+
+  function isPart(qualifier: string, index: number): boolean {
+    const isAdjacent = indexes.includes(index - 1);
+    const namesAxis = qualifier !== headings[index];
+    if (!namesAxis && !isAdjacent) return false;
+    if (DIRECTION_HEADING.test(qualifier)) return namesAxis || hasDirectionPair;
+    // Either the heading is merged, or only a symbol distinguishes it, as in "Lat °" and "Lat ′".
+    if (qualifier === '') return isAdjacent && (namesAxis || indexes.length < mergedCount);
+    return (
+      SUBDIVISION_HEADING.test(qualifier) || (namesAxis && SUBDIVISION_ABBREVIATION.test(qualifier))
+    );
   }
+
+  qualifiers.forEach((qualifier, index) => {
+    if (index > firstIndex && isPart(qualifier, index)) indexes.push(index);
+  });
+  const hemisphereIndex = qualifiers.findIndex(qualifier =>
+    HEMISPHERE_HEADINGS[axis].test(qualifier),
+  );
+  if (hemisphereIndex >= 0 && hemisphereIndex !== firstIndex) indexes.push(hemisphereIndex);
+  return { indexes, hemisphere: findHeadingHemisphere(qualifiers[firstIndex] ?? '') };
+}
+
+function findAxisIndex(headings: string[], axis: keyof Position): number {
+  return headings.findIndex(heading => {
+    const qualifier = heading.replace(AXIS_HEADINGS[axis], '');
+    return qualifier !== heading && !SUBDIVISION_HEADING.test(qualifier);
+  });
+}
+
+function findAxisColumns(headings: string[]): AxisColumns | undefined {
+  const latIndex = findAxisIndex(headings, 'lat');
+  const lonIndex = findAxisIndex(headings, 'lon');
+  if (latIndex < 0 || lonIndex < 0) return undefined;
   // A heading merged over several cells is saved as one heading and then empty ones.
   const hasMergedHeadings = headings[latIndex + 1] === '' && headings[lonIndex + 1] === '';
+  const mergedCount = hasMergedHeadings ? Math.abs(lonIndex - latIndex) : 0;
+  return {
+    lat: findCoordinateColumns(headings, 'lat', latIndex, mergedCount),
+    lon: findCoordinateColumns(headings, 'lon', lonIndex, mergedCount),
+  };
+}
 
-  function describeAxis(axis: keyof Position, firstIndex: number): CoordinateColumns {
-    const [qualifier = '', ...nextQualifiers] = headings
-      .slice(firstIndex)
-      .map(heading => heading.replace(AXIS_HEADINGS[axis], ''));
-    const indexes = [firstIndex];
-    for (const nextQualifier of nextQualifiers) {
-      const index = firstIndex + indexes.length;
-      if (!PART_HEADING.test(nextQualifier) && !(hasMergedHeadings && headings[index] === ''))
-        break;
-      indexes.push(index);
-    }
-    return { indexes, hemisphere: NEGATIVE_HEMISPHERE.exec(qualifier)?.[1] };
-  }
-  return { lat: describeAxis('lat', latIndex), lon: describeAxis('lon', lonIndex) };
+/** A title such as "Længde;180;Bredde;32" has a number after each label. */
+function hasLabelledValues(cells: readonly string[], { lat, lon }: AxisColumns): boolean {
+  return [lat, lon].every(({ indexes: [index = 0] }) =>
+    /^-?\d/.test(normalizeDigits(cells[index + 1] ?? '')),
+  );
 }
 
 /** Returns null unless `cells` is a header row that names the coordinates. */
 export function matchHeaderRow(cells: readonly string[]): CsvColumns | null {
   const headings = cells.map(normalizeHeading);
-  const position = findCoordinateColumns(headings);
-  if (position === null) return null;
   const findColumn = (pattern: RegExp) => headings.findIndex(heading => pattern.test(heading));
-  const nameIndex = NAME_HEADINGS.map(findColumn).find(index => index >= 0) ?? -1;
-  return { nameIndex, routeNameIndex: findColumn(ROUTE_NAME_HEADING), position };
+  const position = findAxisColumns(headings) ?? findColumn(POSITION_HEADING);
+  if (typeof position === 'number' ? position < 0 : hasLabelledValues(cells, position)) return null;
+  const positionIndexes = listPositionIndexes(position);
+  return {
+    nameIndex: NAME_HEADINGS.map(findColumn).find(index => index >= 0) ?? -1,
+    routeNameIndex: findColumn(ROUTE_NAME_HEADING),
+    position,
+    secondPosition: findAxisColumns(
+      headings.map((heading, index) =>
+        positionIndexes.includes(index) ? ASSIGNED_HEADING : heading,
+      ),
+    ),
+  };
 }
 
 /** For a file without a header. Returns null unless exactly one pair of cells reads as a position. */
@@ -89,6 +138,8 @@ export function inferColumns(cells: readonly string[]): CsvColumns | null {
     index => isCoordinate('lat', cells[index]) && isCoordinate('lon', cells[index + 1]),
   );
   if (latIndex === undefined || otherIndex !== undefined) return null;
+  // An earlier decimal suggests separate columns of degrees and minutes.
+  if (cells.slice(0, latIndex).some(cell => isCoordinate('lat', cell))) return null;
   return {
     nameIndex: latIndex > 0 ? latIndex - 1 : latIndex + 2,
     routeNameIndex: -1,

@@ -9,6 +9,8 @@ const MAX_TITLE_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 256;
 /** Leaves room for titles, repeated headers and totals beside the largest route. */
 const MAX_ROW_COUNT = 2 * MAX_WAYPOINT_COUNT;
+/** A spreadsheet with formatted columns can end in a million of these. */
+const EMPTY_ROW = /^[,;\t]+$/gm;
 
 export interface CsvRow {
   /** From 1, counting empty rows, as a spreadsheet shows it. */
@@ -74,7 +76,7 @@ function findLayout(text: string): CsvLayout | null {
 
 /** Returns the rows below the titles and the header, or null if no columns hold coordinates. */
 export function readCsvTable(fileText: string) {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.replace(/\r\n?/g, '\n').replace(EMPTY_ROW, '').trimEnd();
   const layout = findLayout(text);
   if (!layout) return null;
   const { delimiter, columns, header, firstRowNumber } = layout;

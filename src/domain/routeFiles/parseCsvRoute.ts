@@ -1,84 +1,78 @@
-import { parsePosition } from '../geodesy/parsePosition';
 import { MAX_WAYPOINT_COUNT, type Waypoint } from '../passages/passage';
 import { normalizeDigits } from '../text/digits';
-import { normalizeHeading, type CoordinateColumns, type CsvColumns } from './csvColumns';
+import { listPositionIndexes, type CsvColumns } from './csvColumns';
+import {
+  DEGREE_WORD,
+  DIRECTION_HEADING,
+  HEMISPHERE_HEADINGS,
+  normalizeHeading,
+  SIGNATURE_LABEL,
+  SUBDIVISION_HEADING,
+  TOTAL_LABEL,
+} from './csvHeadings';
+import { createPositionValidator, readPosition } from './csvPosition';
 import { readCsvTable, type CsvRow } from './csvTable';
-import { parseCoordinatePair, type FileLocation, type RouteFileResult } from './routeFile';
+import type { FileLocation, RouteFileResult, RouteFileWarning } from './routeFile';
 
 /** The apostrophe with which `formatCsvRoute` and spreadsheets mark a formula as text. */
 const FORMULA_ESCAPE = /^'(?='*[=+\-@])/;
-const TOTAL_LABEL = /^(?:(?:grand |sub ?)?totals?|sum|(?:ال)?(?:مجموع|اجمالي))(?: |$)/;
-const ANGLE_UNITS = /^(?:(?:deg|degrees|min|dd|mm|درجه|درجات) ?)*$/;
-const NEGATIVE_HEMISPHERE_CELL = /^(?:[swجغ]|south|west)$/i;
 const COMMENT_PREFIX = /^(?:#|\/\/)/;
+const GREAT_CIRCLE_CELL = /^(?:gc|great[ _-]?circle)$/i;
+const UNIT_PATTERNS = [
+  /^(?:mm)?$/,
+  DEGREE_WORD,
+  SUBDIVISION_HEADING,
+  DIRECTION_HEADING,
+  ...Object.values(HEMISPHERE_HEADINGS),
+];
 
 function readName(cells: string[], index: number): string {
   return (cells[index] ?? '').replace(FORMULA_ESCAPE, '');
 }
 
-function readCoordinate(cells: string[], { indexes, hemisphere }: CoordinateColumns): string {
-  const text = indexes
-    .map(index => cells[index] ?? '')
-    .join(' ')
-    .trim();
-  const isBareNumber = hemisphere !== undefined && text !== '' && normalizeHeading(text) === '';
-  return isBareNumber ? `${text} ${hemisphere}` : text;
+function hasDigits(cells: string[]): boolean {
+  return /\d/.test(normalizeDigits(cells.join()));
 }
 
-function readPosition(cells: string[], { position }: CsvColumns) {
-  if (typeof position === 'number') return parsePosition(cells[position] ?? '');
-  return parseCoordinatePair(
-    readCoordinate(cells, position.lat),
-    readCoordinate(cells, position.lon),
-  );
+function isUnitCell(cell: string): boolean {
+  const isUnit = (text: string) => UNIT_PATTERNS.some(pattern => pattern.test(text));
+  const heading = normalizeHeading(cell);
+  return isUnit(heading) || heading.split(' ').every(isUnit);
 }
 
-function listPositionIndexes({ position }: CsvColumns): number[] {
-  return typeof position === 'number'
-    ? [position]
-    : [...position.lat.indexes, ...position.lon.indexes];
-}
-
-function listPositionCells(cells: string[], columns: CsvColumns): string[] {
-  return listPositionIndexes(columns).map(index => cells[index] ?? '');
-}
-
-/** Ignoring an S or W beside a coordinate would put the waypoint in the opposite hemisphere. */
-function hasUnreadHemisphere(cells: string[], columns: CsvColumns): boolean {
-  const indexes = listPositionIndexes(columns);
-  return indexes
-    .flatMap(index => [index - 1, index + 1])
-    .filter(
-      index =>
-        index !== columns.nameIndex && index !== columns.routeNameIndex && !indexes.includes(index),
-    )
-    .some(index => NEGATIVE_HEMISPHERE_CELL.test(cells[index] ?? ''));
-}
-
-function findRowError({ cells, hasQuoteError }: CsvRow, columns: CsvColumns, columnCount: number) {
-  if (hasQuoteError) return 'malformed';
-  // An unquoted delimiter in a name or a number moves the later cells to other columns.
-  if (cells.slice(columnCount).some(Boolean)) return 'extra_cells';
-  return hasUnreadHemisphere(cells, columns) ? 'separate_hemisphere' : undefined;
-}
-
-function isUnitsRow(cells: string[], columns: CsvColumns): boolean {
-  return (
-    !/\d/.test(normalizeDigits(cells.join())) &&
-    normalizeHeading(cells[columns.nameIndex] ?? '') === '' &&
-    listPositionCells(cells, columns).every(cell => ANGLE_UNITS.test(normalizeHeading(cell)))
-  );
-}
-
-/** Units, a total, a comment or a repeated header. Any other row must be a valid waypoint. */
+/** Units, a total, a signature, a comment or a repeated header. Other rows must be waypoints. */
 function isAnnotationRow({ number, cells }: CsvRow, columns: CsvColumns, header?: CsvRow): boolean {
   if (header?.cells.every((heading, index) => heading === cells[index])) return true;
-  if (header?.number === number - 1 && isUnitsRow(cells, columns)) return true;
-  if (listPositionCells(cells, columns).some(Boolean)) return false;
+  const positionCells = listPositionIndexes(columns.position).map(index => cells[index] ?? '');
+  if (hasDigits(positionCells)) return false;
+  const isUnitsRow =
+    header?.number === number - 1 &&
+    !hasDigits(cells) &&
+    normalizeHeading(cells[columns.nameIndex] ?? '') === '' &&
+    positionCells.every(isUnitCell);
   const label = cells.find(Boolean) ?? '';
   return (
-    (COMMENT_PREFIX.test(label) && cells.length === 1) || TOTAL_LABEL.test(normalizeHeading(label))
+    isUnitsRow ||
+    (COMMENT_PREFIX.test(label) && cells.length === 1) ||
+    [TOTAL_LABEL, SIGNATURE_LABEL].some(pattern => pattern.test(normalizeHeading(label)))
   );
+}
+
+function findSyntaxError({ cells, hasQuoteError }: CsvRow, columnCount: number) {
+  if (hasQuoteError) return 'malformed';
+  // An unquoted delimiter in a name or a number moves the later cells to other columns.
+  return cells.slice(columnCount).some(Boolean) ? 'extra_cells' : undefined;
+}
+
+function findWarning(
+  rows: CsvRow[],
+  columns: CsvColumns,
+  header?: CsvRow,
+): RouteFileWarning | undefined {
+  if (!header) return 'assumed_column_order';
+  const isGreatCircleCell = (cell: string, index: number) =>
+    index !== columns.nameIndex && index !== columns.routeNameIndex && GREAT_CIRCLE_CELL.test(cell);
+  return rows.some(({ cells }) => cells.some(isGreatCircleCell)) ? 'great_circle_legs' : undefined;
 }
 
 function locateRow({ number, cells }: CsvRow): FileLocation {
@@ -96,20 +90,26 @@ export function parseCsvRoute(text: string): RouteFileResult {
   if (!firstRow) return { ok: false, errorCode: 'no_waypoints' };
 
   const columnCount = (header ?? firstRow).cells.length;
+  const validatePosition = createPositionValidator(
+    rows.map(row => row.cells),
+    columns,
+  );
   const waypoints: Waypoint[] = [];
   for (const row of rows) {
-    const errorCode = findRowError(row, columns, columnCount);
-    if (errorCode) return { ok: false, errorCode, location: locateRow(row) };
-    const position = readPosition(row.cells, columns);
+    const syntaxError = findSyntaxError(row, columnCount);
+    if (syntaxError) return { ok: false, errorCode: syntaxError, location: locateRow(row) };
+    const position = readPosition(row.cells, columns.position);
     if (!position.ok) {
       const cause = position.errorCode;
       return { ok: false, errorCode: 'invalid_position', cause, location: locateRow(row) };
     }
+    const errorCode = validatePosition(row.cells, position.value);
+    if (errorCode) return { ok: false, errorCode, location: locateRow(row) };
     waypoints.push({ name: readName(row.cells, columns.nameIndex), ...position.value });
   }
 
   const routeNames = rows.map(row => readName(row.cells, columns.routeNameIndex)).filter(Boolean);
   if (new Set(routeNames).size > 1) return { ok: false, errorCode: 'multiple_routes' };
   const value = { name: routeNames[0] ?? '', waypoints };
-  return header ? { ok: true, value } : { ok: true, value, warning: 'assumed_column_order' };
+  return { ok: true, value, warning: findWarning(rows, columns, header) };
 }

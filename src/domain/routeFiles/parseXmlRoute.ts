@@ -4,6 +4,7 @@ import { parseCoordinatePair, type RouteFileResult } from './routeFile';
 
 /** In order of preference: GPX route, track and loose points, then RTZ. */
 const POINT_TAGS = ['rtept', 'trkpt', 'wpt', 'waypoint'];
+const ROOT_TAG = /<(?:\w+:)?(?:gpx|route)\b/;
 
 const PARSER_OPTIONS = {
   ignoreAttributes: false,
@@ -87,6 +88,9 @@ function readRtz(route: unknown): RouteFileResult {
 }
 
 export function parseXmlRoute(text: string): RouteFileResult {
+  if (!ROOT_TAG.test(text)) return { ok: false, errorCode: 'unknown_format' };
+  // Neither format uses entity declarations, and the parser leaves nested ones unexpanded.
+  if (text.includes('<!ENTITY')) return { ok: false, errorCode: 'entity_declaration' };
   if (countPoints(text) > MAX_WAYPOINT_COUNT) return { ok: false, errorCode: 'too_many_waypoints' };
   // The parser alone would accept a truncated file, and return the first part of its route.
   const validation = XMLValidator.validate(text);
@@ -104,7 +108,7 @@ export function parseXmlRoute(text: string): RouteFileResult {
   try {
     document = new XMLParser(PARSER_OPTIONS).parse(text);
   } catch {
-    // The parser throws on external entities, and at its limits on nesting and entity expansion.
+    // The parser throws at its nesting limit.
     return { ok: false, errorCode: 'malformed' };
   }
   if (document.gpx !== undefined) return readGpx(document.gpx);

@@ -15,7 +15,11 @@ type FileErrorCode =
   | 'multiple_routes'
   | 'malformed'
   | 'extra_cells'
-  | 'separate_hemisphere';
+  | 'entity_declaration'
+  | 'separate_hemisphere'
+  | 'separate_minutes'
+  | 'incomplete_position'
+  | 'multiple_positions';
 
 /** `number` counts from 1. A row is a spreadsheet's row, and a line is a line of XML. */
 export interface FileLocation {

@@ -7,7 +7,9 @@ export const routeFilesMessages = defineMessages({
     'location.row': 'Row {{number}}',
     'location.line': 'Line {{number}}',
     'location.waypoint': 'Waypoint {{number}}',
-    'error.unreadable': 'The file could not be read. Try again.',
+    // On iOS, reading a file in a Windows code page can fail instead of giving `not_utf8`.
+    'error.unreadable':
+      'The file could not be read. Try again, or save it as GPX, RTZ or “CSV UTF-8”.',
     'error.too_large': 'The file is larger than {{maxMegabytes}} MB.',
     'error.too_many_waypoints':
       'The file has more than {{maxWaypointCount}} waypoints. Split or simplify the route.',
@@ -19,6 +21,14 @@ export const routeFilesMessages = defineMessages({
       'The file holds several routes or tracks. Export the one that you need on its own.',
     'error.malformed': 'The file is damaged or cut short. Export it again.',
     'error.separate_hemisphere': 'Put N or S, and E or W, in the same cell as their coordinate.',
+    'error.separate_minutes':
+      'The minutes seem to be in columns of their own. Head them “Lat min” and “Lon min”.',
+    'error.incomplete_position':
+      'Part of this position is missing. Check its degrees, minutes, N or S, and E or W.',
+    'error.multiple_positions':
+      'This row has two different positions. Give each waypoint a row of its own.',
+    'error.entity_declaration':
+      'The file has XML entity declarations, which routes do not use. Export it again as plain GPX or RTZ.',
     'error.extra_cells':
       'This row has too many cells. Put quotes around any name or number that contains a comma.',
     'warning.great_circle_legs':
@@ -33,7 +43,7 @@ export const routeFilesMessages = defineMessages({
     'location.row': 'الصف {{number}}',
     'location.line': 'السطر {{number}}',
     'location.waypoint': 'نقطة المسار {{number}}',
-    'error.unreadable': 'تعذّرت قراءة الملف. حاول مرة أخرى.',
+    'error.unreadable': 'تعذّرت قراءة الملف. حاول مرة أخرى، أو احفظه بصيغة GPX أو RTZ أو CSV UTF-8.',
     'error.too_large': 'حجم الملف أكبر من {{maxMegabytes}} ميغابايت.',
     'error.too_many_waypoints':
       'في الملف أكثر من {{maxWaypointCount}} نقطة مسار. قسِّم المسار أو بسِّطه.',
@@ -44,6 +54,12 @@ export const routeFilesMessages = defineMessages({
     'error.multiple_routes': 'في الملف عدة مسارات. صدِّر المسار الذي تحتاج إليه وحده.',
     'error.malformed': 'الملف تالف أو غير مكتمل. صدِّره من جديد.',
     'error.separate_hemisphere': 'اكتب N أو S، وE أو W، في خلية الإحداثي نفسها.',
+    'error.separate_minutes':
+      'يبدو أن الدقائق في عمودين مستقلين. اجعل عنوانيهما «خط العرض دقائق» و«خط الطول دقائق».',
+    'error.incomplete_position': 'هذا الموقع ناقص. راجع الدرجات والدقائق وحرفَي الاتجاه.',
+    'error.multiple_positions': 'في هذا الصف موقعان مختلفان. خصِّص لكل نقطة مسار صفًا مستقلًا.',
+    'error.entity_declaration':
+      'في الملف تعريفات كيانات XML لا تُستخدم في المسارات. صدِّره من جديد بصيغة GPX أو RTZ.',
     'error.extra_cells': 'في هذا الصف خلايا زائدة. ضع بين علامتَي اقتباس كل اسم أو رقم فيه فاصلة.',
     'warning.great_circle_legs':
       'في الملف مراحل على دائرة عظمى، وهي تُرسم وتُقاس هنا خطوطَ سير ثابتة تسلك مسارًا مختلفًا.',
