@@ -38,6 +38,8 @@ function loadNotifications(platformName = 'android', initialNotification = null)
     .mockImplementation((key, provider) => (taskProviders[key] = provider));
   Platform.OS = platformName;
   NativeModules.NotifeeApiModule = native;
+  const alarmControl = { createAlarmChannel: jest.fn(async () => {}) };
+  NativeModules.AlarmControl = alarmControl;
 
   const notifications =
     require('../../src/services/notifications/deviceNotifications').deviceNotifications;
@@ -46,17 +48,30 @@ function loadNotifications(platformName = 'android', initialNotification = null)
     async () => notifications.addEventListener(listener),
   );
   const runTask = (key, data = {}) => taskProviders[key]()(data);
-  return { ...require('@notifee/react-native'), notifications, native, listener, runTask };
+  return {
+    ...require('@notifee/react-native'),
+    notifications,
+    native,
+    alarmControl,
+    listener,
+    runTask,
+  };
 }
 
-test('on Android, the alarm has a channel with sound, and only its body opens the app', async () => {
+test('on Android, a scheduled alarm uses a channel on the alarm stream', async () => {
+  const { notifications, native, alarmControl } = loadNotifications();
+  const trigger = { timeMs: Date.now() + 1000, isDaily: false };
+  await notifications.scheduleNotification(NOTIFICATION, trigger);
+  const { android } = native.createTriggerNotification.mock.lastCall[0];
+  expect(alarmControl.createAlarmChannel).toHaveBeenCalledWith(android.channelId, 'Anchor alarm');
+  expect(android.category).toBe('alarm');
+  expect(native.createChannel).not.toHaveBeenCalled();
+});
+
+test('on Android, only the body of the alarm opens the app', async () => {
   const { notifications, native } = loadNotifications();
   await notifications.showNotification(NOTIFICATION);
   const { android } = native.displayNotification.mock.lastCall[0];
-  expect(native.createChannel.mock.lastCall[0]).toMatchObject({
-    id: android.channelId,
-    sound: 'default',
-  });
   expect(android.pressAction.launchActivity).toBe('default');
   expect(android.actions[0].pressAction.launchActivity).toBeUndefined();
 });

@@ -5,6 +5,10 @@ export interface Spec extends TurboModule {
   setWakeLockHeld(isHeld: boolean): void;
   /** Returns the volume of the alarm stream, from 0 to 1. */
   getAlarmVolume(): Promise<number>;
+  /** Vibrates with alarm usage. Battery Saver suppresses React Native's `Vibration`, which has none. */
+  playVibration(durationMs: number): void;
+  /** Creates a notification channel on the alarm stream, which silent mode does not mute. */
+  createAlarmChannel(channelId: string, channelName: string): Promise<void>;
 }
 
 export const nativeAlarmControl =

@@ -5,8 +5,8 @@ export interface Alarm {
   /** Returns the volume at which the alarm would play, from 0 to 1. Rejects if it cannot load. */
   checkVolume(): Promise<number>;
   /**
-   * Starts the vibration and the sound, unless it is playing. Call it repeatedly, because the system
-   * can stop either one. Rejects if the sound does not play.
+   * Vibrates once and starts the sound, unless it is playing. Call it every second, because the
+   * system can stop the sound. Rejects if the sound does not play.
    */
   ensureSounding(): Promise<void>;
   stopSounding(): void;

@@ -10,7 +10,7 @@ import { activateAudioSession, loadSound } from '../audio/deviceAudioSession';
 import type { Alarm } from './Alarm';
 
 const SOUND_TIMEOUT_MS = 5 * SECOND_MS;
-const VIBRATION_PATTERN_MS = [0, 700, 300];
+const VIBRATION_DURATION_MS = 700;
 const LOOP_FOREVER = -1;
 
 /** The library implements this method but omits it from its type declarations. */
@@ -74,13 +74,12 @@ export function createDeviceAlarm(): Alarm {
     checkVolume: () => runWithSound(readVolume),
     ensureSounding() {
       isSounding = true;
-      // Android cancels a vibration when the screen turns off. iOS ignores a repeated call.
-      Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+      if (nativeAlarmControl) nativeAlarmControl.playVibration(VIBRATION_DURATION_MS);
+      else Vibration.vibrate();
       return runWithSound(ensurePlaying);
     },
     stopSounding() {
       isSounding = false;
-      Vibration.cancel();
       // On iOS the library would restart a merely stopped player at the end of a phone call.
       releaseSound();
     },

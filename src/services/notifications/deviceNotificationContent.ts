@@ -6,6 +6,7 @@ import notifee, {
   type AndroidChannel,
   type Notification,
 } from '@notifee/react-native';
+import { nativeAlarmControl } from '../../native/NativeAlarmControlAndroid';
 import type { AppNotification, NotificationChannel } from './Notifications';
 
 interface ChannelOptions extends Pick<Notification, 'android' | 'ios'> {
@@ -15,7 +16,7 @@ interface ChannelOptions extends Pick<Notification, 'android' | 'ios'> {
 
 export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
   alarm: {
-    channel: { id: 'alarm-v1', importance: AndroidImportance.HIGH, sound: 'default' },
+    channel: { id: 'alarm-v1' },
     android: { category: AndroidCategory.ALARM, loopSound: true, lightUpScreen: true },
     ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
   },
@@ -35,7 +36,12 @@ const ACTION_ID = 'action';
 export async function prepareNotification(notification: AppNotification): Promise<Notification> {
   const { id, title, body, routeName, channelName, actionLabel } = notification;
   const { channel, android, ios } = CHANNEL_OPTIONS[notification.channel];
-  await notifee.createChannel({ ...channel, name: channelName });
+  // Notifee's channels always use the notification stream, which silent mode mutes.
+  if (notification.channel === 'alarm') {
+    await nativeAlarmControl?.createAlarmChannel(channel.id, channelName);
+  } else {
+    await notifee.createChannel({ ...channel, name: channelName });
+  }
   if (actionLabel) {
     // This replaces all categories, which is sufficient while only the alarm has an action.
     const actions = [{ id: ACTION_ID, title: actionLabel }];
