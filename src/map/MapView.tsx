@@ -26,7 +26,7 @@ export interface MapViewProps {
   labels: readonly MapLabel[];
   distanceUnit: DistanceUnit;
   palettes?: typeof MAP_PALETTES;
-  /** With false, touches pass to the parent, such as a scroll view or a button. */
+  /** False for a preview: touches pass to the parent, and there is no scale bar. */
   isInteractive?: boolean;
   onPressPosition?(position: Position): void;
   /** Layers between the water and the land. */
@@ -77,10 +77,10 @@ export function MapView({
       style={[styles.map, { backgroundColor: palette.water }, !isInteractive && styles.inert]}
     >
       {isInteractive ? <GestureDetector gesture={gesture}>{surface}</GestureDetector> : surface}
-      <View style={[styles.corner, styles.inert]}>
+      <View style={[styles.corner, !isInteractive && styles.compactCorner, styles.inert]}>
         <View style={[styles.backdrop, { backgroundColor: palette.halo }]} />
         <MapText palette={palette}>{t('credit')}</MapText>
-        {viewProps && <ScaleBar {...viewProps} unit={distanceUnit} />}
+        {viewProps && isInteractive && <ScaleBar {...viewProps} unit={distanceUnit} />}
       </View>
     </View>
   );
@@ -97,5 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
+  // Stays inside the padding that `fitViewport` leaves around the fitted positions.
+  compactCorner: { top: 0, start: 0, paddingVertical: 0 },
   backdrop: { position: 'absolute', inset: 0, borderRadius: RADIUS.sm, opacity: 0.65 },
 });
