@@ -1,6 +1,6 @@
 import { getShownText, openTab, pressButton } from './app';
 import { expect, test } from './fixtures';
-import { createTouchSender, openWindMap } from './map';
+import { createTouchSender, openJammingMap, openWindMap } from './map';
 
 const OWN_POSITION = /25°21′N 055°06′E/;
 
@@ -28,6 +28,16 @@ test('a tap reads the wind there, and My position returns to the ship', async ({
   await expect(getShownText(page, /26°\d\d′N 052°\d\d′E/)).toBeVisible();
   await pressButton(page, 'My position');
   await expect(getShownText(page, OWN_POSITION)).toBeVisible();
+});
+
+test('a tap on a jamming cell reads its level and counts', async ({ page }) => {
+  await openJammingMap(page);
+  await expect(getShownText(page, OWN_POSITION)).toBeVisible();
+  await expect(getShownText(page, 'High interference')).toBeHidden();
+  await page.touchscreen.tap(235, 262);
+  await expect(getShownText(page, /26°\d\d′N 055°\d\d′E/)).toBeVisible();
+  await expect(getShownText(page, 'High interference')).toBeVisible();
+  await expect(getShownText(page, /poor accuracy: \d+ of \d+/)).toBeVisible();
 });
 
 test('a double tap zooms in', async ({ page }) => {

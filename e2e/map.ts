@@ -8,6 +8,14 @@ export async function openWindMap(page) {
   await page.locator('canvas').waitFor();
 }
 
+export async function openJammingMap(page) {
+  await openApp(page);
+  await openTab(page, 'Tools');
+  await pressButton(page, 'GNSS scan');
+  await pressButton(page, 'Jamming map');
+  await page.locator('canvas').waitFor();
+}
+
 /** Returns a function that sends a touch event with a finger at each `[x, y]` of `points`. */
 export async function createTouchSender(page) {
   const session = await page.context().newCDPSession(page);

@@ -1,6 +1,6 @@
-import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
+import { getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
-import { createTouchSender, openWindMap } from '../map';
+import { createTouchSender, openJammingMap, openWindMap } from '../map';
 import { captureScreen } from './captureScreen';
 
 const TRAIL_GROWTH_MS = 2000;
@@ -56,9 +56,7 @@ test('wind map without a connection', async ({ page }) => {
 });
 
 test('jamming map', async ({ page }) => {
-  await openApp(page);
-  await dispatchAction(page, { type: 'routeRequest/requestToolsRoute', payload: 'JammingMap' });
-  await page.locator('canvas').waitFor();
+  await openJammingMap(page);
   await captureScreen(page, 'jamming-map');
   await pressButton(page, 'Zoom in');
   await captureScreen(page, 'jamming-zoomed');

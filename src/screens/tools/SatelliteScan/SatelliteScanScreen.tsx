@@ -7,20 +7,19 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOwnPosition } from '../../../hooks/usePosition';
 import { useServices } from '../../../hooks/useServices';
-import { useMenuEntries } from '../../shared/useMenuEntries';
 import { OwnPositionStatus } from '../shared/OwnPositionStatus';
 import { PredictedSky } from './PredictedSky';
 import { ReceivedSky } from './ReceivedSky';
 
 const SOURCES = ['received', 'predicted'] as const;
-const RELATED_SCREENS = [{ routeName: 'JammingMap' }];
 
 export function SatelliteScanScreen() {
   const { t } = useTranslation(['satellites', 'tools']);
   const ownPosition = useOwnPosition();
-  const [jammingMap] = useMenuEntries(RELATED_SCREENS);
+  const navigation = useAppNavigation();
   const [chosenSource, setChosenSource] = useState<(typeof SOURCES)[number]>('received');
   const isSupported = useServices().satellites.isSupported();
   const canReceive = isSupported && !isLocationUnavailable(ownPosition.location.status);
@@ -47,16 +46,14 @@ export function SatelliteScanScreen() {
       ) : (
         <PredictedSky {...ownPosition} />
       )}
-      {jammingMap && (
-        <ListGroup>
-          <ListRow
-            leading={<Badge icon="hexagon-multiple-outline" />}
-            title={t('jammingMap')}
-            subtitle={t('jammingMapHint')}
-            onPress={jammingMap.open}
-          />
-        </ListGroup>
-      )}
+      <ListGroup>
+        <ListRow
+          leading={<Badge icon="hexagon-multiple-outline" />}
+          title={t('jammingMap')}
+          subtitle={t('jammingMapHint')}
+          onPress={() => navigation.navigate('JammingMap')}
+        />
+      </ListGroup>
     </Screen>
   );
 }
