@@ -9,6 +9,7 @@ export const radarMessages = defineMessages({
     notLive: 'No live target data',
     miles: '{{value}} NM',
     minutes: '{{value}} min',
+    mileSymbol: 'NM',
     minuteSymbol: 'min',
     rings: 'Rings {{value}} NM',
     longerRange: 'Longer range',
@@ -92,6 +93,7 @@ export const radarMessages = defineMessages({
     notLive: 'لا بيانات حية للأهداف',
     miles: '{{value}} ميل',
     minutes: '{{value}} د',
+    mileSymbol: 'ميل',
     minuteSymbol: 'د',
     rings: 'الحلقات {{value}} ميل',
     longerRange: 'مدى أطول',
@@ -160,6 +162,6 @@ export const radarMessages = defineMessages({
     'empty.covered.title': 'لا تقارير من سفن ضمن هذا المدى',
     'empty.covered.message': 'يغطي المصدر هذه المنطقة، لكنه لا يلتقط كل السفن. جرّب مدى أطول.',
     aisOnly:
-      'الأهداف تقارير من نظام التعريف الآلي (AIS)، وكثيرًا ما لا تبثها المراكب الخشبية والقوارب الصغيرة والسفن الحربية. حلقات المدى بالميل البحري.',
+      'الأهداف تقارير من نظام التعريف الآلي (AIS)، وكثيرًا ما لا تبثها المراكب الخشبية والقوارب الصغيرة والسفن الحربية. والميل هنا بحري ما لم يُذكر غير ذلك.',
   },
 });

@@ -4,7 +4,7 @@ import { SwingPlot } from '../../../components/anchor/SwingPlot';
 import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
-import { formatBearing } from '../../../domain/text/formatNumbers';
+import { formatBearing, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
@@ -21,12 +21,15 @@ export function AlarmPosition({ isStale }: { isStale: boolean }) {
   const { lastUsableFix: fix, track } = useAppSelector(state => state.liveAnchor.swing);
   if (!watch || !fix) return null;
 
+  const distanceM = computeDistanceM(watch, fix);
+  const bearingText =
+    Math.round(distanceM) > 0 ? formatBearing(computeBearingDeg(fix, watch)) : UNKNOWN_VALUE;
   return (
     <Card style={styles.card}>
       <FigureRow
         figures={[
-          { label: t('distance'), value: formatLength(computeDistanceM(watch, fix)) },
-          { label: t('bearing'), value: formatBearing(computeBearingDeg(fix, watch)) },
+          { label: t('distance'), value: formatLength(distanceM) },
+          { label: t('bearing'), value: bearingText },
           { label: t('lastFix'), value: formatDate(fix.timeMs, 'time', language) },
         ]}
       />

@@ -3,6 +3,7 @@ import type { Figure } from '../../../components/common/FigureRow';
 import { getDirectionDeg } from '../../../domain/radar/planeVector';
 import type { TrackedTarget } from '../../../domain/radar/target';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
 
 export function formatDirection(directionDeg: number | null): string {
@@ -13,9 +14,13 @@ export function useTargetFormats() {
   const { t } = useTranslation('radar');
   const speedUnits = useUnits('speed');
   const distanceUnits = useUnits('distance');
+  const isInNauticalMiles = useAppSelector(state => state.settings.units.distance === 'nm');
 
   function formatRange(rangeNm: number) {
-    return distanceUnits.formatParts(rangeNm, distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1);
+    const fractionDigitCount = distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1;
+    const parts = distanceUnits.formatParts(rangeNm, fractionDigitCount);
+    // The usual Arabic symbol for NM is two words, which wrap in a row of four figures.
+    return isInNauticalMiles ? { ...parts, unit: t('mileSymbol') } : parts;
   }
 
   return {
