@@ -57,6 +57,13 @@ describe.each(vesselCatalog.listAll())('$id', vessel => {
 });
 
 test.each([
+  ['mine-clearance-at-anchor', ['restricted-at-anchor']],
+  ['aground-50m-or-more', ['aground', 'aground-100-metres']],
+])('%s has the fog signals %j', (vesselId, expectedIds) => {
+  expect(vesselCatalog.getById(vesselId).fogSignalIds).toEqual(expectedIds);
+});
+
+test.each([
   ['sailing-red-over-green', 0, 'red green'],
   ['trawling-under-50m', 0, 'green white'],
   ['trawling-50m-or-more', 1, 'green white'],
