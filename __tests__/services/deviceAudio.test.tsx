@@ -1,7 +1,11 @@
 // Runs the real JavaScript of react-native-sound against a recording of its native calls.
 jest.mock('react-native-file-access', () => ({
   Dirs: { CacheDir: '/cache' },
-  FileSystem: { writeFile: jest.fn(async () => {}), unlink: jest.fn(async () => {}) },
+  FileSystem: {
+    writeFile: jest.fn(async () => {}),
+    appendFile: jest.fn(async () => {}),
+    unlink: jest.fn(async () => {}),
+  },
 }));
 
 const ALARM_KEY = 0;
@@ -61,4 +65,18 @@ test('a rendered clip plays from a cache file that is deleted on release', async
   expect(FileSystem.writeFile).toHaveBeenCalledWith('/cache/clip-0.wav', 'AQID', 'base64');
   expect(prepare.mock.lastCall[0]).toBe('file:///cache/clip-0.wav');
   expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/clip-0.wav');
+});
+
+test('a long clip is written in chunks that concatenate to its bytes', async () => {
+  await playClipDuringAlarm('android');
+  const { FileSystem } = require('react-native-file-access');
+  const expectedBytes = Buffer.alloc(450_001, 'abcdefg');
+
+  await require('../../src/services/audio/deviceAudio').deviceAudio.loadWav(expectedBytes);
+
+  const chunks = [FileSystem.writeFile.mock.lastCall, ...FileSystem.appendFile.mock.calls].map(
+    ([, data]) => Buffer.from(data, 'base64'),
+  );
+  expect(chunks).toHaveLength(3);
+  expect(Buffer.concat(chunks).equals(expectedBytes)).toBe(true);
 });

@@ -4,8 +4,19 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import type { AudioClip, AudioPlayer } from './AudioPlayer';
 import { loadSound } from './deviceAudioSession';
 
+/** Base64 for a whole Morse message, of up to 6.8 MB, would block the JavaScript thread. */
+const CHUNK_SIZE_BYTES = 200_000;
+
 /** Each clip has its own file, because a cancelled load can overlap the next one. */
 let nextFileIndex = 0;
+
+async function writeFileInChunks(filePath: string, bytes: Uint8Array): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    const chunk = fromByteArray(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
+    if (offset === 0) await FileSystem.writeFile(filePath, chunk, 'base64');
+    else await FileSystem.appendFile(filePath, chunk, 'base64');
+  }
+}
 
 async function loadClip(uri: string, onRelease?: () => void): Promise<AudioClip> {
   const sound = await loadSound(uri, 'Playback');
@@ -22,7 +33,7 @@ export const deviceAudio: AudioPlayer = {
   loadAsset: assetId => loadClip(Image.resolveAssetSource(assetId).uri),
   async loadWav(wavBytes) {
     const filePath = `${Dirs.CacheDir}/clip-${nextFileIndex++}.wav`;
-    await FileSystem.writeFile(filePath, fromByteArray(wavBytes), 'base64');
+    await writeFileInChunks(filePath, wavBytes);
     // A file that cannot be deleted is overwritten by a later run or purged by the system.
     const deleteFile = () => FileSystem.unlink(filePath).catch(() => undefined);
     return loadClip(encodeURI(`file://${filePath}`), deleteFile);
