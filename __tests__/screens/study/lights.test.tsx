@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, pressButton, pressElement, pressRadio } from '../../support/app';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressElement,
+  pressRadio,
+} from '../../support/app';
 import { listDrawnLights, openVessel, searchVessels, setBearing } from '../../support/lights';
 
 test('an Arabic query finds a vessel while the app is in English', async () => {
@@ -33,6 +40,23 @@ test('the day view shows her shape instead of her lights', async () => {
   expect(screen.getByLabelText('Cylinder')).toBeOnTheScreen();
 });
 
+test("from astern, a dredger's port-side balls are listed on the left", async () => {
+  await openVessel('Dredging, with an obstruction');
+  await pressRadio('Day');
+
+  setBearing(180);
+
+  expect(screen.getByText(/^From left to right: ball over ball;/)).toBeOnTheScreen();
+});
+
+test('the mine-clearance balls are described as a triangle', async () => {
+  await launchApp();
+
+  await pressButton(/^Day shapes/);
+
+  expect(screen.getAllByText(/^Three balls in a triangle/)).toHaveLength(2);
+});
+
 test('an air-cushion vessel flashes twice a second', async () => {
   await openVessel('Air-cushion vessel');
   const samples = [];
@@ -43,6 +67,19 @@ test('an air-cushion vessel flashes twice a second', async () => {
   }
 
   expect(samples.join('')).toMatch(/^(0101|1010)$/);
+});
+
+test('a flashing light is steady while its screen is out of focus', async () => {
+  await openVessel('Air-cushion vessel');
+  await openTab('Settings');
+
+  for (let index = 0; index < 2; index++) {
+    expect(screen.getAllByTestId('lamp-flashing', { includeHiddenElements: true })).toHaveLength(
+      // The list's thumbnail has the second lamp.
+      2,
+    );
+    await advanceTime(250);
+  }
 });
 
 test('a bearing change re-renders nothing outside the diagrams and their readout', async () => {

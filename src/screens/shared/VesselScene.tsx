@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DayScene } from '../../components/lights/DayScene';
 import { describeVisibleLights } from '../../components/lights/describeLights';
 import { NightScene } from '../../components/lights/NightScene';
-import { describeHoists } from '../../components/shapes/describeHoists';
-import { createProjector } from '../../domain/lights/projection';
+import { describeVisibleHoists } from '../../components/shapes/describeHoists';
 import type { Vessel } from '../../domain/lights/vessel';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 
@@ -24,11 +23,7 @@ export function VesselScene({ vessel, mode, isMakingWay, bearingDeg }: VesselSce
   const isScreenActive = useIsScreenActive();
 
   if (mode === 'day') {
-    const projectPoint = createProjector(bearingDeg);
-    const hoists = [...vessel.hoists].sort(
-      (left, right) => projectPoint(left).rightM - projectPoint(right).rightM,
-    );
-    const description = describeHoists(translateShapes, hoists);
+    const description = describeVisibleHoists(translateShapes, vessel, bearingDeg);
     return <DayScene vessel={vessel} bearingDeg={bearingDeg} description={description} />;
   }
   const lights = describeVisibleLights(t, vessel, bearingDeg, isMakingWay);

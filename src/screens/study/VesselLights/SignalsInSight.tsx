@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Pill } from '../../../components/common/Pill';
 import { formatLightGroup } from '../../../components/lights/describeLights';
 import { LightSwatch } from '../../../components/lights/LightSwatch';
-import { describeHoists } from '../../../components/shapes/describeHoists';
+import { describeVisibleHoists } from '../../../components/shapes/describeHoists';
 import { getVisibleLights } from '../../../domain/lights/getVisibleLights';
 import { groupLights, type LightGroup } from '../../../domain/lights/light';
 import { layout } from '../../../styles/layout';
@@ -34,7 +34,7 @@ export function SignalsInSight({ vessel, mode, isMakingWay, bearingDeg }: Vessel
   return (
     <View style={layout.wrappedRow}>
       {mode === 'day' ? (
-        <Pill label={describeHoists(t, vessel.hoists)} />
+        <Pill label={describeVisibleHoists(t, vessel, bearingDeg)} />
       ) : (
         groupLights(getVisibleLights(vessel, bearingDeg, isMakingWay)).map(group => (
           <LightChip key={group.id} {...group} />
