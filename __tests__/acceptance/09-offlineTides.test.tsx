@@ -11,7 +11,7 @@ test('in airplane mode, a port shows its curve and its working', async () => {
   await openTide('Muscat');
   await pressButton(/Show working/);
 
-  expect(screen.getByRole('slider', { name: /Tide curve.*High water at/ })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: /Tide curve.*High water at/ })).toBeOnTheScreen();
   expect(screen.getByRole('listitem', { name: /^M2/ })).toBeOnTheScreen();
   expect(services.server.fetch).not.toHaveBeenCalled();
 });

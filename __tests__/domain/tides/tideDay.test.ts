@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
 import { createRange } from '../../../src/domain/arrays';
-import { predictTideCurve } from '../../../src/domain/tides/tideCurve';
+import { predictTideCurve, TIDE_STEP_MS } from '../../../src/domain/tides/tideCurve';
 import { predictTideDay, predictTideWeek } from '../../../src/domain/tides/tideDay';
 import { findNextHighWater, findTideExtremes } from '../../../src/domain/tides/tideExtremes';
 import { findWindowsAbove } from '../../../src/domain/tides/tideWindows';
@@ -34,6 +34,18 @@ test("Southampton's double high waters are kept", () => {
   const { extremes } = predictTideDay(portCatalog.getById('southampton'), '2027-02-06');
 
   expect(extremes.filter(({ kind }) => kind === 'high').length).toBeGreaterThan(2);
+});
+
+test("Southampton's highs and lows alternate, at least one step apart", () => {
+  const extremes = findTideExtremes(
+    predictTideCurve(portCatalog.getById('southampton'), Date.UTC(2027, 0), Date.UTC(2028, 0)),
+  );
+  const invalidExtremes = extremes.slice(1).filter(({ kind, timeMs }, index) => {
+    const previous = extremes[index];
+    return kind === previous.kind || timeMs - previous.timeMs < TIDE_STEP_MS;
+  });
+
+  expect(invalidExtremes).toEqual([]);
 });
 
 test("the next high water is the first one in the week's table", () => {

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { FIX_TIMEOUT_MS } from '../../../src/services/location/startFixWatch';
-import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressRadio,
+  restartApp,
+} from '../../support/app';
 
 async function openSunAndMoon() {
   await openTab('Tools');
@@ -58,4 +65,12 @@ test('the receiver stops when the screen loses focus', async () => {
   expect(location.isWatching()).toBe(true);
   await openTab('Study');
   expect(location.isWatching()).toBe(false);
+});
+
+test("the position sheet's ports do not name the source of their tides", async () => {
+  await launchWithLocation(createFakeLocation('blocked'));
+  await pressButton('Enter a position');
+  await pressRadio('Port');
+  expect(screen.getByText('Jebel Ali')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/Model estimate/)).toHaveLength(0);
 });

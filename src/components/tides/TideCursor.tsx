@@ -61,7 +61,8 @@ export function TideCursor({ point, scale, label, valueText, onMove, children }:
     <GestureDetector gesture={gesture}>
       <LeftToRight
         accessible
-        role="slider"
+        // iOS maps no trait to role="slider", and `role` would override this prop.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

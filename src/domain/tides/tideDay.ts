@@ -3,7 +3,7 @@ import { addDaysToDate, containsTime, getZoneDateBounds, type TimeRange } from '
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
 import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
-import { findTideExtremes, type TideExtreme } from './tideExtremes';
+import { findTideExtremes, PADDING_STEP_COUNT, type TideExtreme } from './tideExtremes';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -29,9 +29,9 @@ export function isDatePredictable(date: string): boolean {
 export function predictTideDay(port: Port, date: string): TideDay {
   const bounds = getZoneDateBounds(date, port.timeZone);
   const { startMs, endMs } = bounds;
-  // One more step at each end reveals a turning point next to midnight.
-  const paddedCurve = predictTideCurve(port, startMs - TIDE_STEP_MS, endMs + TIDE_STEP_MS);
-  const curve = paddedCurve.slice(1, -1);
+  const paddingMs = PADDING_STEP_COUNT * TIDE_STEP_MS;
+  const paddedCurve = predictTideCurve(port, startMs - paddingMs, endMs + paddingMs);
+  const curve = paddedCurve.slice(PADDING_STEP_COUNT, -PADDING_STEP_COUNT);
   const heightsM = curve.map(point => point.heightM);
   return {
     ...bounds,

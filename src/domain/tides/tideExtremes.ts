@@ -5,6 +5,9 @@ import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
 /** A diurnal tide can go more than a day between high waters. */
 const HIGH_WATER_SEARCH_MS = 2 * DAY_MS;
 
+/** The steps that a curve needs beyond each end of a range to give the range's turning points. */
+export const PADDING_STEP_COUNT = 3;
+
 export interface TideExtreme extends TidePoint {
   kind: 'high' | 'low';
 }
@@ -22,7 +25,10 @@ function refineExtreme(previous: TidePoint, current: TidePoint, next: TidePoint)
   };
 }
 
-/** Returns every turning point of `curve`, including those of a double high or low water. */
+/**
+ * Returns the turning points of `curve`, including those of a double high or low water. A high and a
+ * low less than one step apart are an inflection that the steps cannot resolve, and are omitted.
+ */
 export function findTideExtremes(curve: readonly TidePoint[]): TideExtreme[] {
   const extremes: TideExtreme[] = [];
   curve.forEach((current, index) => {
@@ -31,14 +37,18 @@ export function findTideExtremes(curve: readonly TidePoint[]): TideExtreme[] {
     if (!previous || !next) return;
     const wasRising = current.heightM > previous.heightM;
     const isRising = next.heightM > current.heightM;
-    if (wasRising !== isRising) extremes.push(refineExtreme(previous, current, next));
+    if (wasRising === isRising) return;
+    const extreme = refineExtreme(previous, current, next);
+    const lastExtreme = extremes.at(-1);
+    if (lastExtreme && extreme.timeMs - lastExtreme.timeMs < TIDE_STEP_MS) extremes.pop();
+    else extremes.push(extreme);
   });
   return extremes;
 }
 
 export function findNextHighWater(port: Port, timeMs: number): TideExtreme | undefined {
   // Sampling on whole steps gives the same minute as the day's table.
-  const startMs = (Math.floor(timeMs / TIDE_STEP_MS) - 1) * TIDE_STEP_MS;
+  const startMs = (Math.floor(timeMs / TIDE_STEP_MS) - PADDING_STEP_COUNT) * TIDE_STEP_MS;
   return findTideExtremes(predictTideCurve(port, startMs, startMs + HIGH_WATER_SEARCH_MS)).find(
     extreme => extreme.kind === 'high' && extreme.timeMs >= timeMs,
   );

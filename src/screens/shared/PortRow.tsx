@@ -8,10 +8,12 @@ import { useLanguage } from '../../i18n/useLanguage';
 interface PortRowProps {
   port: Port;
   distanceNm?: number;
+  /** Marks a port whose tide is a model estimate. */
+  isTideSourceShown?: boolean;
   onSelect(port: Port): void;
 }
 
-export function PortRow({ port, distanceNm, onSelect }: PortRowProps) {
+export function PortRow({ port, distanceNm, isTideSourceShown, onSelect }: PortRowProps) {
   const { t } = useTranslation('ports');
   const { getText } = useLanguage();
   const distanceUnits = useUnits('distance');
@@ -19,7 +21,9 @@ export function PortRow({ port, distanceNm, onSelect }: PortRowProps) {
   return (
     <ListRow
       title={getText(port, 'name')}
-      subtitle={isModelEstimate(port) ? `${country} · ${t('modelEstimate')}` : country}
+      subtitle={
+        isTideSourceShown && isModelEstimate(port) ? `${country} · ${t('modelEstimate')}` : country
+      }
       trailing={
         distanceNm === undefined ? undefined : (
           <AppText variant="label" color="primary" isCompact>

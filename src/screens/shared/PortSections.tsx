@@ -8,18 +8,19 @@ import { PortRow } from './PortRow';
 
 interface PortSectionsProps {
   ports: readonly Port[];
+  isTideSourceShown?: boolean;
   onSelect(port: Port): void;
 }
 
 /** Lists `ports` under their regions. */
-export function PortSections({ ports, onSelect }: PortSectionsProps) {
+export function PortSections({ ports, ...rowProps }: PortSectionsProps) {
   const { t } = useTranslation('ports');
   if (ports.length === 0) return <NoMatches />;
   return [...groupItems(ports, port => port.region)].map(([region, regionPorts]) => (
     <Section key={region} title={t(`region.${region}`)}>
       <ListGroup>
         {regionPorts.map(port => (
-          <PortRow key={port.id} port={port} onSelect={onSelect} />
+          <PortRow key={port.id} port={port} {...rowProps} />
         ))}
       </ListGroup>
     </Section>

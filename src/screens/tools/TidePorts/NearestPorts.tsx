@@ -34,7 +34,7 @@ export function NearestPorts({ onSelect }: { onSelect(port: Port): void }) {
       <PositionChooser {...chosen}>
         {position &&
           findNearestPorts(portCatalog.listAll(), position, NEAREST_PORT_COUNT).map(nearPort => (
-            <PortRow key={nearPort.port.id} {...nearPort} onSelect={onSelect} />
+            <PortRow key={nearPort.port.id} {...nearPort} isTideSourceShown onSelect={onSelect} />
           ))}
       </PositionChooser>
     </Section>

@@ -24,7 +24,7 @@ function FavouritePorts({ onSelect }: { onSelect(port: Port): void }) {
     <Section title={t('favourites')}>
       <ListGroup>
         {ports.map(port => (
-          <PortRow key={port.id} port={port} onSelect={onSelect} />
+          <PortRow key={port.id} port={port} isTideSourceShown onSelect={onSelect} />
         ))}
       </ListGroup>
     </Section>
@@ -71,7 +71,7 @@ export function TidePortsScreen() {
           <NearestPorts onSelect={openPort} />
         </>
       )}
-      <PortSections ports={ports} onSelect={openPort} />
+      <PortSections ports={ports} isTideSourceShown onSelect={openPort} />
     </Screen>
   );
 }
