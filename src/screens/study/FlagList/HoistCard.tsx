@@ -10,6 +10,7 @@ import { getFlagEntryId } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 import { FlagEntryRow } from '../shared/FlagEntryRow';
 
 function HoistedFlagRow({ flagId, character }: HoistedFlag) {
@@ -26,7 +27,7 @@ function HoistedFlagRow({ flagId, character }: HoistedFlag) {
   return (
     <Touchable onPress={() => navigation.push('FlagDetail', { flagId })} style={layout.row}>
       <HalyardSegment flag={flag} />
-      <View style={layout.fill}>
+      <View style={[layout.fill, { paddingEnd: SPACING.sm }]}>
         <AppText variant="subheading" isCompact>
           {'character' in flag ? character : getText(flag, 'name')}
         </AppText>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shapeCatalog } from '../../../catalog/shapes';
 import { vesselCatalog } from '../../../catalog/vessels';
-import { AppText } from '../../../components/common/AppText';
+import { AppText, TextSpan } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
@@ -50,7 +50,11 @@ export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string
       <View style={styles.figure}>
         <ShapeFigure shape={shape} description={appearance} />
       </View>
-      <AppText variant="reading">{getText(shape, 'description')}</AppText>
+      <AppText variant="reading">
+        {/* The header truncates a long name on a narrow screen. */}
+        <TextSpan weight="semibold">{`${getText(shape, 'name')}. `}</TextSpan>
+        {getText(shape, 'description')}
+      </AppText>
       <CitationLink citation={shape.citation} />
       <Section title={t('sizes')}>
         <ListGroup>

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { vesselCatalog } from '../../../catalog/vessels';
-import { AppText } from '../../../components/common/AppText';
+import { AppText, TextSpan } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
@@ -50,7 +50,11 @@ export function VesselLightsScreen({ route }: StaticScreenProps<{ vesselId: stri
         )}
       </BearingPanel>
       <Section title={t('recognition')}>
-        <AppText>{getText(vessel, 'description')}</AppText>
+        <AppText>
+          {/* The header truncates a long name on a narrow screen. */}
+          <TextSpan weight="semibold">{`${getText(vessel, 'name')}. `}</TextSpan>
+          {getText(vessel, 'description')}
+        </AppText>
         <CitationLink citation={vessel.citation} />
       </Section>
       <LightTable vessel={vessel} />
