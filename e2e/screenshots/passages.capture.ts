@@ -44,6 +44,9 @@ test('passage report', async ({ page }) => {
 test('new passage', async ({ page }) => {
   await openPlanner(page);
   await pressButton(page, 'New passage');
+  await page.getByRole('radio', { name: 'Legs and weather' }).click();
+  await captureScreen(page, 'passages-incomplete');
+  await page.getByRole('radio', { name: 'Route', exact: true }).click();
   await pressButton(page, 'Type a position');
   await page.getByLabel('Position', { exact: true }).fill('25 20 N 54 50 E');
   await captureScreen(page, 'passages-waypoint-sheet');

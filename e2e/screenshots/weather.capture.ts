@@ -37,6 +37,15 @@ test('sea state', async ({ page }) => {
   await captureScreen(page, 'weather-expired');
 });
 
+test('sea state without a cached forecast', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => window.preview.services.network.setConnected(false));
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Beaufort');
+  await getShownText(page, 'Needs connection').waitFor();
+  await captureScreen(page, 'weather-offline');
+});
+
 test('scales', async ({ page }) => {
   await openSeaState(page);
   await page.getByRole('radio', { name: 'Wind scale' }).click();

@@ -49,3 +49,8 @@ test.each(['ض', 'ﻻ', '"', '🚢', 'a\u0001', 'a\ud800'])(
     expect(isValueOversized(encodeStoredValue(passageDraftsFormat, draft))).toBe(false);
   },
 );
+
+test('showing a saved passage in other units does not change its speed or limits', () => {
+  const draft = createDraft(PLAN, { ...DEFAULT_UNITS, speed: 'mps', depth: 'ft' });
+  expect(parseDraft(draft, PLAN)).toEqual(PLAN);
+});

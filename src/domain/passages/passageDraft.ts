@@ -59,9 +59,16 @@ export function createDraft(plan: PassagePlan, units: UnitPreferences): PassageD
   return { name, departAtMs, waypoints, fieldTexts, units };
 }
 
-function parseField({ fieldTexts, units }: PassageDraft, field: PassageField): number | null {
+function parseField(
+  { fieldTexts, units }: PassageDraft,
+  field: PassageField,
+  savedPlan?: PassagePlan,
+): number | null {
   const result = parseBoundedQuantity(fieldTexts[field], getFieldLimits(field, units));
   if (!result.ok) return null;
+  // The text is rounded, so an unedited field keeps its saved value.
+  if (savedPlan && result.value === convertToFieldUnit(savedPlan[field], field, units))
+    return savedPlan[field];
   const { quantity, min, max } = PASSAGE_FIELDS[field];
   const value = convertUnits(quantity, result.value, units[quantity], DEFAULT_UNITS[quantity]);
   // A limit that was rounded in another unit can convert to just outside the range.
@@ -69,11 +76,11 @@ function parseField({ fieldTexts, units }: PassageDraft, field: PassageField): n
 }
 
 /** Returns null if a field is invalid or there are too few waypoints. */
-export function parseDraft(draft: PassageDraft): PassagePlan | null {
+export function parseDraft(draft: PassageDraft, savedPlan?: PassagePlan): PassagePlan | null {
   const { name, departAtMs, waypoints } = draft;
-  const speedKn = parseField(draft, 'speedKn');
-  const maxWindKn = parseField(draft, 'maxWindKn');
-  const maxWaveM = parseField(draft, 'maxWaveM');
+  const speedKn = parseField(draft, 'speedKn', savedPlan);
+  const maxWindKn = parseField(draft, 'maxWindKn', savedPlan);
+  const maxWaveM = parseField(draft, 'maxWaveM', savedPlan);
   if (speedKn === null || maxWindKn === null || maxWaveM === null) return null;
   if (waypoints.length < MIN_WAYPOINT_COUNT) return null;
   return { name: normalizeName(name), departAtMs, speedKn, maxWindKn, maxWaveM, waypoints };

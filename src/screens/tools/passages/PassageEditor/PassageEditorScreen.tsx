@@ -39,7 +39,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<PassageEditorPa
   const navigation = useAppNavigation();
   const { formatTitle, formatDeparture } = usePassageFormats();
   const { passage, draft, hasUnsavedChanges, updateDraft } = usePassageDraft(passageId);
-  const plan = useMemo(() => parseDraft(draft), [draft]);
+  const plan = useMemo(() => parseDraft(draft, passage), [draft, passage]);
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     passage && !hasUnsavedChanges ? 'legs' : 'route',
   );
