@@ -52,7 +52,9 @@ test('radar plotting', async ({ page }) => {
   await captureScreen(page, 'plotting-errors');
   await submitPlotAnswers(page, { 'Your new course at 0815': '320' });
   await captureScreen(page, 'plotting-grades');
-  await advanceSteps(page, 5);
+  await advanceSteps(page, 2);
+  await captureScreen(page, 'plotting-approach');
+  await advanceSteps(page, 3);
   await captureScreen(page, 'plotting-aspect');
   await advanceSteps(page, 1);
   await captureScreen(page, 'plotting-tangent');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Circle, G } from 'react-native-svg';
+import { Circle, G, Line } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import { RING_INTERVAL_NM } from '../../domain/plotting/generateProblem';
 import { ZERO_VECTOR } from '../../domain/radar/planeVector';
@@ -7,27 +7,31 @@ import { RADIUS } from '../../styles/metrics';
 import { RADAR_COLORS } from '../../styles/radarColors';
 import { useTheme } from '../../styles/theme';
 import { Diagram, type DiagramLabel } from '../diagrams/Diagram';
+import { getPolarPoint } from '../diagrams/polarGeometry';
 import { SCOPE_SIZE } from '../radar/radarProjection';
-import type { PlotProjection } from './closeUpProjection';
+import type { PlotProjection } from './buildConstruction';
 
 interface PlotCloseUpProps {
   projection: PlotProjection;
   ringCount: number;
+  ownCourseDeg: number;
   description: string;
   labels: readonly DiagramLabel[];
   children: ReactNode;
 }
 
-/** An enlarged part of the scope, with the range rings that cross it. */
+/** An enlarged part of the scope, with the range rings and the heading line that cross it. */
 export function PlotCloseUp({
   projection,
   ringCount,
+  ownCourseDeg,
   children,
   ...diagramProps
 }: PlotCloseUpProps) {
   const colors = RADAR_COLORS[useTheme().name];
   const { x, y } = projection.getPoint(ZERO_VECTOR);
   const ringSpacing = RING_INTERVAL_NM * projection.unitsPerNm;
+  const courseEnd = getPolarPoint({ x, y }, ringCount * ringSpacing, ownCourseDeg);
   return (
     <Diagram
       width={SCOPE_SIZE}
@@ -41,7 +45,16 @@ export function PlotCloseUp({
           <Circle key={index} cx={x} cy={y} r={(index + 1) * ringSpacing} />
         ))}
       </G>
+      <Line
+        x1={x}
+        y1={y}
+        x2={courseEnd.x}
+        y2={courseEnd.y}
+        stroke={colors.ownShip}
+        strokeOpacity={0.4}
+      />
       {children}
+      <Circle cx={x} cy={y} r={4} fill={colors.ownShip} />
     </Diagram>
   );
 }

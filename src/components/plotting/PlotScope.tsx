@@ -13,8 +13,7 @@ import { PlotCloseUp } from './PlotCloseUp';
 
 /** Keeps the text below the scope in view on a short screen. */
 const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.45;
-/** On the whole scope, a side of the triangle is only about 30 points long. */
-const CLOSE_UP_STEPS: ConstructionStep[] = ['ownWay', 'targetWay', 'aspect', 'newCourse'];
+const LABEL_FONT_SIZE = 15;
 
 interface PlotScopeProps {
   problem: PlottingProblem;
@@ -28,8 +27,11 @@ export function PlotScope({ problem, solution, step, description }: PlotScopePro
   const colors = PLOT_COLORS[useTheme().name];
   const { height } = useWindowDimensions();
   const rangeNm = getRangeScaleNm(solution);
-  const isCloseUp = CLOSE_UP_STEPS.includes(step);
-  const projection = isCloseUp ? createCloseUpProjection(solution) : createRadarProjection(rangeNm);
+  // On the whole scope, a side of the triangle is only about 30 points long.
+  const isCloseUp = step !== 'echoes';
+  const projection = isCloseUp
+    ? createCloseUpProjection(problem, solution, step)
+    : createRadarProjection(rangeNm);
   const construction = buildConstruction(problem, solution, projection);
   const layers = CONSTRUCTION_STEPS.slice(0, CONSTRUCTION_STEPS.indexOf(step) + 1)
     // The aspect's wedge would cover P in the later steps.
@@ -37,15 +39,18 @@ export function PlotScope({ problem, solution, step, description }: PlotScopePro
     .map(name => ({ name, ...construction[name] }));
   const frameProps = {
     description,
+    ownCourseDeg: problem.ownCourseDeg,
     ringCount: rangeNm / RING_INTERVAL_NM,
     labels: layers
       // The later tangent would cross the CPA's label.
       .filter(({ name }) => name !== 'approach' || name === step)
-      .flatMap(({ labels, color }) => labels.map(label => ({ ...label, color: colors[color] }))),
+      .flatMap(({ labels, color }) =>
+        labels.map(label => ({ ...label, color: colors[color], fontSize: LABEL_FONT_SIZE })),
+      ),
     children: layers.map(({ name, color, solidPath, dashedPath }) => (
       <G key={name} fill="none" stroke={colors[color]} strokeLinecap="round" strokeLinejoin="round">
         {dashedPath !== undefined && <Path d={dashedPath} strokeDasharray="4 4" />}
-        <Path testID={`plot-${name}`} d={solidPath} strokeWidth={name === step ? 2.4 : 1.4} />
+        <Path testID={`plot-${name}`} d={solidPath} strokeWidth={name === step ? 2.8 : 1.6} />
       </G>
     )),
   };
@@ -55,12 +60,7 @@ export function PlotScope({ problem, solution, step, description }: PlotScopePro
       {isCloseUp ? (
         <PlotCloseUp projection={projection} {...frameProps} />
       ) : (
-        <RadarDisplay
-          rangeNm={rangeNm}
-          ownCourseDeg={problem.ownCourseDeg}
-          targets={[]}
-          {...frameProps}
-        />
+        <RadarDisplay rangeNm={rangeNm} targets={[]} {...frameProps} />
       )}
     </View>
   );

@@ -8,8 +8,9 @@ import {
 } from '../../domain/radar/planeVector';
 import type { PlotColors } from '../../styles/plotColors';
 import { buildRingSectorPath, getPolarPoint, type Point } from '../diagrams/polarGeometry';
-import { SCOPE_SIZE } from '../radar/radarProjection';
-import type { PlotProjection } from './closeUpProjection';
+import { SCOPE_SIZE, type RadarProjection } from '../radar/radarProjection';
+
+export type PlotProjection = Pick<RadarProjection, 'getPoint' | 'unitsPerNm'>;
 
 export const CONSTRUCTION_STEPS = [
   'echoes',
@@ -31,12 +32,14 @@ interface ConstructionLayer {
   labels: (Point & { text: string })[];
 }
 
-const MARK_RADIUS = 2;
-const ARROWHEAD_LENGTH = 6;
+const MARK_RADIUS = 2.5;
+const ARROWHEAD_LENGTH = 8;
 const ARROWHEAD_ANGLE_DEG = 150;
 const ASPECT_ARC_RADIUS = 36;
-const LABEL_DISTANCE = 12;
-const WORD_LABEL_DISTANCE = 22;
+const LABEL_DISTANCE = 15;
+const WORD_LABEL_DISTANCE = 20;
+/** Reaches the edge of the canvas from any point on it. */
+const RAY_LENGTH = Math.SQRT2 * SCOPE_SIZE;
 
 function buildPolyline(...points: Point[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
@@ -55,16 +58,16 @@ function createPathBuilders({ getPoint }: PlotProjection) {
       return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
     },
     buildLine: (...offsetsNm: PlaneVector[]) => buildPolyline(...offsetsNm.map(getPoint)),
-    buildRay(startNm: PlaneVector, directionDeg: number, length = SCOPE_SIZE): string {
+    buildRay(startNm: PlaneVector, directionDeg: number, length = RAY_LENGTH): string {
       const start = getPoint(startNm);
       return buildPolyline(start, getPolarPoint(start, length, directionDeg));
     },
-    /** The arrowhead is at the middle of the side, as on a plotting sheet. */
+    /** The arrowhead is just past the middle of the side, clear of the second echo. */
     buildArrow(startNm: PlaneVector, endNm: PlaneVector): string {
       const [start, end] = [getPoint(startNm), getPoint(endNm)];
       const directionDeg = getSideDirectionDeg(startNm, endNm);
       const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-      const tip = getPolarPoint(middle, ARROWHEAD_LENGTH, directionDeg);
+      const tip = getPolarPoint(middle, 2 * ARROWHEAD_LENGTH, directionDeg);
       const getBarb = (angleDeg: number) =>
         getPolarPoint(tip, ARROWHEAD_LENGTH, directionDeg + angleDeg);
       return (

@@ -1,18 +1,38 @@
+import type { PlottingProblem } from '../../domain/plotting/plottingProblem';
 import type { PlotSolution } from '../../domain/plotting/solvePlot';
-import { subtractVectors } from '../../domain/radar/planeVector';
-import { createRadarProjection, type RadarProjection } from '../radar/radarProjection';
+import { subtractVectors, ZERO_VECTOR, type PlaneVector } from '../../domain/radar/planeVector';
+import { createRadarProjection } from '../radar/radarProjection';
+import type { ConstructionStep, PlotProjection } from './buildConstruction';
 
-export type PlotProjection = Pick<RadarProjection, 'getPoint' | 'unitsPerNm'>;
+type CloseUpStep = Exclude<ConstructionStep, 'echoes'>;
+
+function listFramedPointsNm(
+  { requiredCpaNm }: PlottingProblem,
+  { pointONm, pointANm, pointWNm, cpaPointNm, newPointONm, actionPointNm }: PlotSolution,
+  step: CloseUpStep,
+): PlaneVector[] {
+  if (step === 'approach') return [pointONm, cpaPointNm, ZERO_VECTOR];
+  const triangleNm = [pointONm, pointANm, pointWNm, actionPointNm];
+  if (step !== 'newTrack') return [...triangleNm, newPointONm];
+  return [
+    ...triangleNm,
+    { east: -requiredCpaNm, north: -requiredCpaNm },
+    { east: requiredCpaNm, north: requiredCpaNm },
+  ];
+}
 
 function measureExtent(valuesNm: number[]) {
   const [minNm, maxNm] = [Math.min(...valuesNm), Math.max(...valuesNm)];
   return { centerNm: (minNm + maxNm) / 2, radiusNm: (maxNm - minNm) / 2 };
 }
 
-/** Returns a north-up projection in which the lettered points fill the scope's canvas. */
-export function createCloseUpProjection(solution: PlotSolution): PlotProjection {
-  const { pointONm, pointANm, pointWNm, newPointONm, actionPointNm } = solution;
-  const pointsNm = [pointONm, pointANm, pointWNm, newPointONm, actionPointNm];
+/** Returns a north-up projection in which the points that `step` uses fill the scope's canvas. */
+export function createCloseUpProjection(
+  problem: PlottingProblem,
+  solution: PlotSolution,
+  step: CloseUpStep,
+): PlotProjection {
+  const pointsNm = listFramedPointsNm(problem, solution, step);
   const east = measureExtent(pointsNm.map(point => point.east));
   const north = measureExtent(pointsNm.map(point => point.north));
   const centerNm = { east: east.centerNm, north: north.centerNm };

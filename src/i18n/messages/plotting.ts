@@ -74,9 +74,9 @@ export const plottingMessages = defineMessages({
     'working.echoes':
       'Call the {{firstTime}} plot O and the {{lastTime}} plot A. The three marks are in line and evenly spaced, so neither ship has altered.',
     'working.approach':
-      'Extend OA past the centre: the CPA is {{cpa}}. OA is {{relativeRunNm}} NM in 12 minutes, or {{relativeSpeedKn}} kn. With {{remainingRunNm}} NM to run from A, the TCPA is {{tcpa}}, at {{cpaTime}}.',
+      'The plot is enlarged from here on. Extend OA past your ship: the CPA is {{cpa}}. OA is {{relativeRunNm}} NM in 12 minutes, or {{relativeSpeedKn}} kn. With {{remainingRunNm}} NM to run from A, the TCPA is {{tcpa}}, at {{cpaTime}}.',
     'working.ownWay':
-      'The plot is enlarged here. In 12 minutes you run {{ownRunNm}} NM. Lay that off from O, opposite to your course of {{ownCourse}}, and call the point W.',
+      'In 12 minutes you run {{ownRunNm}} NM. Lay that off from O, opposite to your course of {{ownCourse}}, and call the point W.',
     'working.targetWay':
       'Join W to A. Its direction is her true course, {{targetCourse}}. Its length is {{targetRunNm}} NM; multiply by 5 for her speed, {{targetSpeed}}.',
     'working.aspect':
@@ -150,7 +150,7 @@ export const plottingMessages = defineMessages({
     stepDescription: 'التوقيع الراداري مرسومًا حتى هذه الخطوة: {{title}}',
     'step.echoes': 'وقّع الأصداء',
     'step.approach': 'من O إلى A: الحركة النسبية',
-    'step.ownWay': 'من W إلى O: حركة سفينتنا',
+    'step.ownWay': 'من W إلى O: حركة سفينتك',
     'step.targetWay': 'من W إلى A: حركة السفينة الأخرى',
     'step.aspect': 'زاوية منظرها',
     'step.newTrack': 'المسار النسبي المطلوب',
@@ -158,9 +158,9 @@ export const plottingMessages = defineMessages({
     'working.echoes':
       'سمِّ نقطة الساعة {{firstTime}} بالحرف O ونقطة الساعة {{lastTime}} بالحرف A. النقاط الثلاث على استقامة واحدة وبمسافات متساوية، فلم تغيّر أي من السفينتين حركتها.',
     'working.approach':
-      'مدّ OA إلى ما بعد المركز، فتكون أقرب نقطة اقتراب {{cpa}}. طول OA هو {{relativeRunNm}} ميل في 12 دقيقة، أي {{relativeSpeedKn}} عقدة. ويبقى من A مسافة {{remainingRunNm}} ميل، فالزمن إليها {{tcpa}}، أي عند الساعة {{cpaTime}}.',
+      'التوقيع مكبَّر ابتداءً من هنا. مدّ OA إلى ما بعد سفينتك، فتكون أقرب نقطة اقتراب {{cpa}}. طول OA هو {{relativeRunNm}} ميل في 12 دقيقة، أي {{relativeSpeedKn}} عقدة. ويبقى من A مسافة {{remainingRunNm}} ميل، فالزمن إليها {{tcpa}}، أي عند الساعة {{cpaTime}}.',
     'working.ownWay':
-      'التوقيع مكبَّر هنا. تقطع في 12 دقيقة {{ownRunNm}} ميل. ارسم هذه المسافة من O بعكس خط سيرك {{ownCourse}}، وسمِّ النقطة W.',
+      'تقطع في 12 دقيقة {{ownRunNm}} ميل. ارسم هذه المسافة من O بعكس خط سيرك {{ownCourse}}، وسمِّ النقطة W.',
     'working.targetWay':
       'صِل W بالنقطة A. اتجاه هذا الضلع هو خط سيرها الحقيقي {{targetCourse}}، وطوله {{targetRunNm}} ميل؛ اضربه في 5 لتحصل على سرعتها {{targetSpeed}}.',
     'working.aspect':
