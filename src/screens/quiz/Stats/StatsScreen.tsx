@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
+import { sumScores } from '../../../domain/progress/score';
 import { getLocalDate, MINUTE_MS } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useNowMs } from '../../../hooks/useNowMs';
@@ -21,7 +22,7 @@ export function StatsScreen() {
   const streakDayCount = useActiveSelector(state => selectStreakDayCount(state, nowMs));
   const bestDayCount = useActiveSelector(state => state.streak.bestDayCount);
   const scores = useActiveSelector(selectCategoryScores);
-  const answerCount = scores.reduce((total, score) => total + score.totalCount, 0);
+  const answerCount = sumScores(scores).totalCount;
 
   return (
     <Screen
