@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/domain/time';
 import { saveOralSession } from '../../../src/store/oral/oralSlice';
 import {
@@ -51,6 +51,25 @@ test('key points stay hidden until they are asked for', async () => {
   await pressButton('Show key points');
 
   expect(screen.getByRole('checkbox', { name: /^Every vessel, at all times/ })).not.toBeChecked();
+});
+
+test('a double tap on "Show key points" records no missed point', async () => {
+  const { store } = await openLookoutCard();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show key points' }));
+  await pressButton(/^Continue with/);
+
+  expect(store.getState().oral.missedPointIds).toEqual([]);
+});
+
+test('a double tap on "Continue" does not reveal the next answer', async () => {
+  await openLookoutCard();
+  await pressButton('Show key points');
+
+  fireEvent.press(screen.getByRole('button', { name: /^Continue with/ }));
+  await pressButton('Show key points');
+
+  expect(screen.queryAllByRole('checkbox')).toHaveLength(0);
 });
 
 test('a finished card is recorded once, and its report lists what was missed', async () => {

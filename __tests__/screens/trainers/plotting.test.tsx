@@ -52,6 +52,16 @@ test('a turn to port for a vessel forward of the beam cites Rule 19', async () =
   expect(screen.getByText('Open Rule 19(d)(i)')).toBeOnTheScreen();
 });
 
+test('a double tap on "Mark my answers" does not discard the debrief', async () => {
+  await enterAnswers();
+  await pressRadio('Red (port)');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Mark my answers' }));
+  await pressButton('Next problem');
+
+  expect(screen.getByText('6 of 6 correct')).toBeOnTheScreen();
+});
+
 test('each step adds one part of the construction', async () => {
   await submitAnswers();
 

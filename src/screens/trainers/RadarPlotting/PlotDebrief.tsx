@@ -12,6 +12,7 @@ import {
 } from '../../../components/plotting/buildConstruction';
 import { PlotScope } from '../../../components/plotting/PlotScope';
 import type { PlotAnswers } from '../../../domain/plotting/gradePlot';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { layout } from '../../../styles/layout';
@@ -55,6 +56,7 @@ export function PlotDebrief({
   const scrollRef = useScrollReset(drawnStepCount);
   const step = CONSTRUCTION_STEPS[drawnStepCount - 1];
   const isComplete = drawnStepCount === CONSTRUCTION_STEPS.length;
+  const isNextProblemDisabled = useDoubleTapGuard(step);
   const drawNextStep = () => setDrawnStepCount(drawnStepCount + 1);
   const startNextProblem = () => dispatch(startRandomPlot());
 
@@ -69,13 +71,19 @@ export function PlotDebrief({
       <Button
         style={layout.fill}
         label={t(isComplete ? 'nextProblem' : 'nextStep')}
+        isDisabled={isComplete && isNextProblemDisabled}
         onPress={isComplete ? startNextProblem : drawNextStep}
       />
     </View>
   ) : (
     <>
       <Button icon="vector-triangle" label={t('drawTriangle')} onPress={drawNextStep} />
-      <Button variant="text" label={t('nextProblem')} onPress={startNextProblem} />
+      <Button
+        variant="text"
+        label={t('nextProblem')}
+        isDisabled={isNextProblemDisabled}
+        onPress={startNextProblem}
+      />
     </>
   );
 
