@@ -9,9 +9,10 @@ import {
   type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import type { TidePoint } from '../../domain/tides/tideCurve';
-import { MINUTE_MS } from '../../domain/time';
+import { HOUR_MS } from '../../domain/time';
 import { RADIUS } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
+import { AdjustableView } from '../common/AdjustableView';
 import { LeftToRight } from '../common/LeftToRight';
 import { PLOT_HEIGHT, type TideChartScale } from './tideChartScale';
 
@@ -20,8 +21,6 @@ const LINE_WIDTH = 1.5;
 /** A sideways drag moves the cursor, and a vertical one is left to the scroll view. */
 const DRAG_THRESHOLD = 4;
 const SCROLL_THRESHOLD = 8;
-const ACCESSIBILITY_STEP_MS = 30 * MINUTE_MS;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TideCursorProps {
   point: TidePoint;
@@ -58,23 +57,23 @@ export function TideCursor({ point, scale, label, valueText, onMove, children }:
   const left = scale.getX(point.timeMs);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <LeftToRight
-        accessible
-        // iOS maps no trait to role="slider", and `role` would override this prop.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          onMove(point.timeMs + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS)
-        }
-      >
-        {children}
-        <View style={[styles.line, { left }]} />
-        <View style={[styles.marker, { left, top: scale.getY(point.heightM) }]} />
-      </LeftToRight>
-    </GestureDetector>
+    <AdjustableView
+      label={label}
+      value={point.timeMs}
+      valueText={valueText}
+      min={scale.getTimeMs(0)}
+      max={scale.getTimeMs(scale.width)}
+      step={HOUR_MS}
+      onValueChange={onMove}
+    >
+      <GestureDetector gesture={gesture}>
+        <LeftToRight collapsable={false}>
+          {children}
+          <View style={[styles.line, { left }]} />
+          <View style={[styles.marker, { left, top: scale.getY(point.heightM) }]} />
+        </LeftToRight>
+      </GestureDetector>
+    </AdjustableView>
   );
 }
 
