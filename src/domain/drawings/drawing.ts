@@ -66,5 +66,4 @@ export const drawingSchema = z.strictObject({
 
 export type Drawing = z.infer<typeof drawingSchema>;
 export type DrawingShape = z.infer<typeof shapeSchema>;
-export type DrawingLabel = z.infer<typeof labelSchema>;
 export type DrawingColor = z.infer<typeof colorSchema>;

@@ -50,7 +50,7 @@ export function isRecentlyMissed(stat: QuestionStat, nowMs: number): boolean {
 }
 
 /** Returns the correct answers and the attempts over `questions`. */
-export function sumAttempts(questions: readonly QuestionSummary[], stats: QuestionStats): Score {
+function sumAttempts(questions: readonly QuestionSummary[], stats: QuestionStats): Score {
   const score = { correctCount: 0, totalCount: 0 };
   for (const question of questions) {
     const { seenCount, wrongCount } = getQuestionStat(stats, question.id);

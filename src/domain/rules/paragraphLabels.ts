@@ -1,5 +1,5 @@
 /** Splits "2(f)(i)" into ["2", "(f)", "(i)"]. */
-export function splitLabel(label: string): string[] {
+function splitLabel(label: string): string[] {
   return label.match(/\d+|\([a-z]+\)/g) ?? [];
 }
 
