@@ -4,7 +4,7 @@ import type { Sighting } from '../../domain/encounters/sightings';
 import { normalizeSignedAngle } from '../../domain/geodesy/angles';
 import { getAspect } from '../../domain/lights/aspect';
 import { describeVisibleLights } from '../lights/describeLights';
-import { describeHoists } from '../shapes/describeHoists';
+import { describeVisibleHoists } from '../shapes/describeHoists';
 
 /** Describes every vessel in sight, all round, without naming her. */
 export function useViewDescription(
@@ -21,7 +21,7 @@ export function useViewDescription(
       return describeVisibleLights(translateLights, vessel, aspectDeg, isMakingWay);
     return [
       t(vessel.group === 'sailing' ? 'view.sails' : 'view.hull'),
-      describeHoists(translateShapes, vessel.hoists),
+      describeVisibleHoists(translateShapes, vessel, aspectDeg),
       translateLights(`aspect.${getAspect(Math.round(aspectDeg))}`),
     ].join('. ');
   }
