@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -8,15 +7,13 @@ import type { Flashcard } from '../../../domain/flashcards/deck';
 import { roundInterval } from '../../../domain/flashcards/roundInterval';
 import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
 import { MINUTE_MS } from '../../../domain/time';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppSelector } from '../../../hooks/useStore';
 import { TONE_COLORS, type Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
-
-/** The grades replace "Show answer", so a double tap on it would grade an unread card. */
-const ENABLE_DELAY_MS = 350;
 
 const GRADE_TONES: Record<Grade, Tone> = {
   again: 'danger',
@@ -36,12 +33,8 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
   const { colors } = useTheme();
   const nowMs = useNowMs(MINUTE_MS);
   const schedule = useAppSelector(state => findCardSchedule(state.cardSchedules, card));
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // The grades replace "Show answer", so a double tap on it would grade an unread card.
+  const isDisabled = useDoubleTapGuard();
 
   return (
     <>
@@ -60,7 +53,7 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
             <Touchable
               key={grade}
               aria-label={t('gradeLabel', { name, interval })}
-              disabled={!isEnabled}
+              disabled={isDisabled}
               onPress={() => onGrade(grade)}
               style={[layout.centered, styles.button, { backgroundColor: colors[background] }]}
             >
