@@ -22,11 +22,9 @@ test.each(signals.filter(signal => signal.soundSignalId))(
 test.each(['meaningEn', 'meaningAr'])(
   '%s of the DSC alert has the channel and frequencies of Annex IV',
   field => {
-    expect(
-      distressSignalCatalog
-        .getById('dsc-alert')
-        [field].match(/\d+(\.\d)?/g)
-        .join(' '),
-    ).toBe('70 2187.5 4207.5 6312 8414.5 12577 16804.5');
+    const meaning = distressSignalCatalog.getById('dsc-alert')[field];
+    expect(meaning.match(/\d+(\.\d)?/g).join(' ')).toBe(
+      '70 2187.5 4207.5 6312 8414.5 12577 16804.5',
+    );
   },
 );
