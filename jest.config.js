@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship ES modules, JSX or Flow, which Jest must transform. */
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -28,6 +30,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the run on a two-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...sharedOptions,
