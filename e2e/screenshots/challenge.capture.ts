@@ -1,12 +1,7 @@
 import { SOCKET_PATH } from '../../protocol/socket';
 import { dispatchAction, getAnswerOptions, getShownText, pressButton } from '../app';
-import {
-  hostChallenge,
-  joinChallenge,
-  openChallengeScreen,
-  setConnected,
-  test,
-} from '../challenge';
+import { hostChallenge, joinChallenge, openChallengeScreen, setConnected } from '../challenge';
+import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
 async function addSamplePlayers(page, code) {
