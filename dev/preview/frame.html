@@ -27,7 +27,9 @@
         box-shadow: 0 24px 48px #0f172a40;
       }
       aside {
-        width: 300px;
+        width: 320px;
+        max-height: 100vh;
+        overflow-y: auto;
       }
       fieldset {
         display: grid;
