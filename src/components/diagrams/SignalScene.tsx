@@ -9,7 +9,7 @@ import { useSvgId } from './useSvgId';
 export const SCENE_WIDTH = 160;
 export const SCENE_HEIGHT = 116;
 /** A full-width scene has more sky and sea at each side of the same canvas. */
-export const WIDE_SCENE_WIDTH = 192;
+const WIDE_SCENE_WIDTH = 192;
 
 const WAVELENGTH = 32;
 
