@@ -6,7 +6,7 @@ const LAMP_TEST_ID_PREFIX = /^lamp-/;
 export async function searchVessels(query) {
   const app = await launchApp();
   await pressButton(/^Lights/);
-  fireEvent.changeText(screen.getByLabelText('Search vessels or lights'), query);
+  fireEvent.changeText(screen.getByLabelText('Vessel or light'), query);
   return app;
 }
 

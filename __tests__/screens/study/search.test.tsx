@@ -6,7 +6,7 @@ import { advanceTime, launchApp, pressButton } from '../../support/app';
 async function searchFor(query) {
   await launchApp();
   await pressButton('Search');
-  fireEvent.changeText(screen.getByLabelText('Search in English or Arabic'), query);
+  fireEvent.changeText(screen.getByLabelText('English or Arabic'), query);
   await advanceTime(100);
 }
 

@@ -8,7 +8,7 @@ beforeEach(async () => {
 });
 
 function typeQuery(query) {
-  fireEvent.changeText(screen.getByLabelText('Port, call name or channel'), query);
+  fireEvent.changeText(screen.getByLabelText('Name or channel'), query);
 }
 
 test('a station shows its channel, source and date', () => {

@@ -41,15 +41,15 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
           {message}
         </AppText>
         {props.children}
-        <View style={styles.buttons}>
-          <Button
-            label={props.confirmLabel}
-            variant={isDestructive ? 'danger' : 'filled'}
-            onPress={onConfirm}
-          />
-          <Button label={props.cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
-        </View>
       </ScrollView>
+      <View style={styles.buttons}>
+        <Button
+          label={props.confirmLabel}
+          variant={isDestructive ? 'danger' : 'filled'}
+          onPress={onConfirm}
+        />
+        <Button label={props.cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
+      </View>
     </AppModal>
   );
 }
@@ -65,5 +65,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
   },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
-  buttons: { gap: SPACING.xs, marginTop: SPACING.sm },
+  buttons: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
 }));

@@ -9,7 +9,7 @@ const CHARACTER = '[A-Za-z0-9À-ÖØ-öø-ÿΑ-ω²³¹⁰-⁻₀-₉°′″%½
 const PARENTHESIZED = `\\((?:${CHARACTER}|[+−×÷.,/ -])+\\)`;
 const TOKEN = `[+−±-]?(?:${CHARACTER}|${PARENTHESIZED})+`;
 /** A full stop or colon before a space ends a run, unless an English sentence follows. */
-const JOINER = "(?:[.,:/'’–×=·^&_]| [=+−×÷/<>≈&] |, |\\. (?=[A-Z][a-z])|[ \\u00a0])?";
+const JOINER = "(?:[.,:/'’–×=·^&_]|\\s[=+−×÷/<>≈&]\\s|, |\\. (?=[A-Z][a-z])|[ \\u00a0])?";
 const LATIN_RUN = new RegExp(`${TOKEN}(?:${JOINER}${TOKEN})*`, 'g');
 const WHOLE_TEXT = /[^]+/g;
 

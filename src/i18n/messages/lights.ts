@@ -5,7 +5,7 @@ export const lightsMessages = defineMessages({
     title: 'Lights',
     vesselCount_one: '{{count}} vessel type',
     vesselCount_other: '{{count}} vessel types',
-    search: 'Search vessels or lights',
+    search: 'Vessel or light',
     'group.power': 'Power-driven vessels and seaplanes',
     'group.towing': 'Towing and pushing',
     'group.sailing': 'Sail and oars',

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const portsMessages = defineMessages({
   en: {
     choosePort: 'Choose a port',
-    search: 'Search ports or countries',
+    search: 'Port or country',
     modelEstimate: 'Model estimate',
     'region.arabian-gulf': 'Arabian Gulf',
     'region.gulf-of-oman': 'Gulf of Oman',

@@ -4,7 +4,7 @@ export const studyMessages = defineMessages({
   en: {
     search: 'Search',
     searchScope: 'Everything in Rubban',
-    searchPlaceholder: 'Search in English or Arabic',
+    searchPlaceholder: 'English or Arabic',
     searchEmptyTitle: 'What are you looking for?',
     searchEmptyMessage: "Try a rule's number, or words such as “safe speed”.",
     resultCount_one: '{{count}} result',
@@ -50,7 +50,7 @@ export const studyMessages = defineMessages({
   ar: {
     search: 'البحث',
     searchScope: 'كل ما في ربّان',
-    searchPlaceholder: 'ابحث بالعربية أو بالإنجليزية',
+    searchPlaceholder: 'بالعربية أو الإنجليزية',
     searchEmptyTitle: 'عمّ تبحث؟',
     searchEmptyMessage: 'جرّب رقم قاعدة، أو كلمات مثل «السرعة الآمنة».',
     resultCount_zero: 'لا نتائج',

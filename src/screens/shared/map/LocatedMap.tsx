@@ -10,6 +10,8 @@ import { LocationNotice } from '../position/LocationNotice';
 import { AppMap, type AppMapProps } from './AppMap';
 import type { LocatedCamera } from './useLocatedCamera';
 
+const CREDIT_PANEL_BOTTOM = 68;
+
 interface LocatedMapProps
   extends LocatedCamera, Pick<AppMapProps, 'description' | 'palettes' | 'underlay' | 'children'> {
   /** The tapped position. Null means the ship's own. */
@@ -74,7 +76,7 @@ export function LocatedMap({
 const styles = StyleSheet.create({
   notice: {
     position: 'absolute',
-    top: SPACING.md,
+    top: CREDIT_PANEL_BOTTOM + SPACING.sm,
     start: SPACING.md,
     end: MIN_TOUCH_SIZE + 2 * SPACING.md,
   },

@@ -76,44 +76,46 @@ export function RadarScope({ picture, summary, selectedMmsi, onSelect }: RadarSc
   ];
 
   return (
-    <View style={styles.scope}>
-      <RadarDisplay
-        description={t('description', { summary })}
-        rangeNm={rangeNm}
-        ringCount={ringCount}
-        upBearingDeg={orientation === 'courseUp' && ownCourseDeg !== null ? ownCourseDeg : 0}
-        ownCourseDeg={ownCourseDeg}
-        ownVectorKn={vectorMode === 'true' ? ownVelocityKn : null}
-        targets={createRadarTargets(targets, vectorMode)}
-        vectorMinutes={vectorMinutes}
-        selectedTargetId={selectedMmsi}
-        onTap={(_offsetNm, target) => target && onSelect(target.id)}
-        labels={labels}
-        backdrop={
-          <>
-            <ScopeBackdrop />
-            {isLive && isActive && <RadarSweep />}
-          </>
-        }
-      />
-      <LeftToRight style={styles.bottomRow}>
-        <RangeButton
-          icon="magnify-minus-outline"
-          label={t('longerRange')}
-          rangeNm={RANGE_SCALES_NM[scaleIndex + 1]}
+    <>
+      {!isLive && (
+        <View style={layout.centered}>
+          <Pill label={t('notLive')} icon="alert" tone="warning" />
+        </View>
+      )}
+      <View style={styles.scope}>
+        <RadarDisplay
+          description={t('description', { summary })}
+          rangeNm={rangeNm}
+          ringCount={ringCount}
+          upBearingDeg={orientation === 'courseUp' && ownCourseDeg !== null ? ownCourseDeg : 0}
+          ownCourseDeg={ownCourseDeg}
+          ownVectorKn={vectorMode === 'true' ? ownVelocityKn : null}
+          targets={createRadarTargets(targets, vectorMode)}
+          vectorMinutes={vectorMinutes}
+          selectedTargetId={selectedMmsi}
+          onTap={(_offsetNm, target) => target && onSelect(target.id)}
+          labels={labels}
+          backdrop={
+            <>
+              <ScopeBackdrop />
+              {isLive && isActive && <RadarSweep />}
+            </>
+          }
         />
-        {!isLive && (
-          <View style={layout.shrink}>
-            <Pill label={t('notLive')} icon="alert" tone="warning" />
-          </View>
-        )}
-        <RangeButton
-          icon="magnify-plus-outline"
-          label={t('shorterRange')}
-          rangeNm={RANGE_SCALES_NM[scaleIndex - 1]}
-        />
-      </LeftToRight>
-    </View>
+        <LeftToRight style={styles.bottomRow}>
+          <RangeButton
+            icon="magnify-minus-outline"
+            label={t('longerRange')}
+            rangeNm={RANGE_SCALES_NM[scaleIndex + 1]}
+          />
+          <RangeButton
+            icon="magnify-plus-outline"
+            label={t('shorterRange')}
+            rangeNm={RANGE_SCALES_NM[scaleIndex - 1]}
+          />
+        </LeftToRight>
+      </View>
+    </>
   );
 }
 

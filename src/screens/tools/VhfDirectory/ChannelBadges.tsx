@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { listChannelNumbers } from '../../../domain/vhf/vhfEntry';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -14,8 +15,9 @@ interface ChannelBadgesProps {
 export function ChannelBadges({ channel, isLarge }: ChannelBadgesProps) {
   const styles = useStyles();
   const { t } = useTranslation('vhf');
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.badges, isLarge ? styles.centered : styles.trailing]}>
+    <View style={[styles.badges, isLarge ? styles.centered : !isTextLarge && styles.trailing]}>
       {listChannelNumbers(channel).map(number => (
         <View
           key={number}

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Touchable } from '../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { findTextMatches } from '../../../domain/text/findTextMatches';
 import type { VhfEntry } from '../../../domain/vhf/vhfEntry';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -20,13 +21,14 @@ interface StationCardProps {
 export function StationCard({ entry, query, onPress }: StationCardProps) {
   const { t } = useTranslation('vhf');
   const { getText } = useLanguage();
+  const isTextLarge = useIsTextLarge();
   const { callName, channel, note, source } = entry;
   const portName = getText(entry, 'portName');
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
-        <View style={layout.row}>
-          <View style={layout.fill}>
+        <View style={isTextLarge ? layout.tightColumn : layout.row}>
+          <View style={!isTextLarge && layout.fill}>
             <HighlightedText
               variant="subheading"
               text={portName}
