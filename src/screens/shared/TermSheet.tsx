@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { LanguageScope } from '../../components/common/LanguageScope';
 import { BottomSheet } from '../../components/modals/BottomSheet';
 import type { GlossaryTerm } from '../../domain/glossary/glossaryTerm';
 import { getLocalizedText, getOtherLanguage } from '../../domain/language';
+import { useAppSelector } from '../../hooks/useStore';
 import { useLanguage } from '../../i18n/useLanguage';
 import { BookmarkButton } from './BookmarkButton';
 import { CitationLink } from './CitationLink';
@@ -14,8 +16,7 @@ interface TermSheetProps {
   onClose(): void;
 }
 
-/** A glossary term's definition in both languages. */
-export function TermSheet({ term, isVisible, onClose }: TermSheetProps) {
+function DefinitionSheet({ term, isVisible, onClose }: TermSheetProps) {
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
   return (
@@ -38,3 +39,17 @@ export function TermSheet({ term, isVisible, onClose }: TermSheetProps) {
     </BottomSheet>
   );
 }
+
+/** A glossary term in both languages. It follows the app's language, not the tapped passage's. */
+export function TermSheet(props: TermSheetProps) {
+  const language = useAppSelector(state => state.settings.language);
+  return (
+    <LanguageScope language={language} style={styles.outOfFlow}>
+      <DefinitionSheet {...props} />
+    </LanguageScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  outOfFlow: { position: 'absolute' },
+});
