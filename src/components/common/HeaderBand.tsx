@@ -51,7 +51,7 @@ export function HeaderBand({
               role="heading"
               variant={isTabHome ? 'title' : 'heading'}
               color="onHeader"
-              numberOfLines={2}
+              numberOfLines={3}
               isCompact
             >
               {title}

@@ -181,7 +181,7 @@ export const passagesMessages = defineMessages({
     'incomplete.action': 'تعديل المسار',
     distance: 'المسافة',
     duration: 'المدة',
-    'duration.hours': '{{hours}} س {{minutes}} د',
+    'duration.hours': '{{hours}} س {{minutes}}',
     'duration.days': '{{days}} ي {{hours}} س',
     overLimit: 'فوق الحد',
     none: 'لا شيء',
