@@ -4,7 +4,7 @@ import { NAUTICAL_MILE_M } from '../../src/domain/units/convertUnits';
 import type { LocationPermission } from '../../src/services/location/LocationProvider';
 import type { PreviewServices } from '../preview/createPreviewServices';
 
-const GOOD_ACCURACY_M = 5;
+const NOMINAL_ACCURACY_M = 5;
 const WEAK_ACCURACY_M = 120;
 const DRAG_DISTANCE_M = 80;
 const JUMP_DISTANCE_NM = 30;
@@ -106,7 +106,7 @@ export function LocationControls({ location }: PreviewServices) {
           type="checkbox"
           onChange={({ target }) =>
             location.updateReading({
-              accuracyM: target.checked ? WEAK_ACCURACY_M : GOOD_ACCURACY_M,
+              accuracyM: target.checked ? WEAK_ACCURACY_M : NOMINAL_ACCURACY_M,
             })
           }
         />

@@ -1,39 +1,26 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { IconName } from '../components/common/Icon';
-import { BookShelfScreen } from '../screens/books/BookShelf/BookShelfScreen';
-import { QuizHomeScreen } from '../screens/quiz/QuizHome/QuizHomeScreen';
-import { AboutScreen } from '../screens/settings/About/AboutScreen';
-import { LicencesScreen } from '../screens/settings/Licences/LicencesScreen';
-import { SettingsHomeScreen } from '../screens/settings/SettingsHome/SettingsHomeScreen';
-import { StudyHomeScreen } from '../screens/study/StudyHome/StudyHomeScreen';
-import { ToolsHomeScreen } from '../screens/tools/ToolsHome/ToolsHomeScreen';
 import type { ParamListOf, ScreenTable } from './screenTable';
-import { linkedScreens, quizTabScreens, toolsTabScreens } from './stackScreens';
+import { booksScreens, linkedBooksScreens } from './stacks/booksStack';
+import { linkedQuizScreens, quizScreens } from './stacks/quizStack';
+import { settingsScreens } from './stacks/settingsStack';
+import { linkedStudyScreens, studyScreens } from './stacks/studyStack';
+import { toolsScreens } from './stacks/toolsStack';
 
-const studyStack = { StudyHome: { getComponent: () => StudyHomeScreen }, ...linkedScreens };
-const booksStack = { BookShelf: { getComponent: () => BookShelfScreen }, ...linkedScreens };
-const quizStack = {
-  QuizHome: { getComponent: () => QuizHomeScreen },
-  ...quizTabScreens,
-  ...linkedScreens,
-};
-const toolsStack = {
-  ToolsHome: { getComponent: () => ToolsHomeScreen },
-  ...toolsTabScreens,
-  ...linkedScreens,
-};
-const settingsStack = {
-  SettingsHome: { getComponent: () => SettingsHomeScreen },
-  About: { getComponent: () => AboutScreen },
-  Licences: { getComponent: () => LicencesScreen },
-};
+/** Links lead to these from several tabs. Each stack has them, so that Back returns to the link. */
+const linkedScreens = { ...linkedStudyScreens, ...linkedBooksScreens, ...linkedQuizScreens };
+
+const studyStack = { ...studyScreens, ...linkedScreens };
+const booksStack = { ...booksScreens, ...linkedScreens };
+const quizStack = { ...quizScreens, ...linkedScreens };
+const toolsStack = { ...toolsScreens, ...linkedScreens };
 
 export const TABS = [
   { name: 'StudyTab', icon: 'compass-outline', screens: studyStack },
   { name: 'BooksTab', icon: 'bookshelf', screens: booksStack },
   { name: 'QuizTab', icon: 'checkbox-marked-circle-outline', screens: quizStack },
   { name: 'ToolsTab', icon: 'radar', screens: toolsStack },
-  { name: 'SettingsTab', icon: 'cog-outline', screens: settingsStack },
+  { name: 'SettingsTab', icon: 'cog-outline', screens: settingsScreens },
 ] as const satisfies { name: string; icon: IconName; screens: ScreenTable }[];
 
 export type TabParams = {
@@ -46,7 +33,7 @@ type StackParams = ParamListOf<
     typeof booksStack &
     typeof quizStack &
     typeof toolsStack &
-    typeof settingsStack
+    typeof settingsScreens
 >;
 
 declare global {

@@ -2,7 +2,7 @@ import { CommonActions, useNavigationContainerRef } from '@react-navigation/nati
 import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { clearRouteRequest } from '../store/navigation/routeRequestSlice';
-import { toolsTabScreens } from './stackScreens';
+import { toolsScreens } from './stacks/toolsStack';
 
 /** Opens each requested Tools route. Returns props for the `NavigationContainer`. */
 export function useRouteRequests() {
@@ -14,7 +14,7 @@ export function useRouteRequests() {
   useEffect(() => {
     if (!isReady || routeName === null) return;
     // A notification from an earlier release can name a route that no longer exists.
-    const screen = routeName in toolsTabScreens ? routeName : 'ToolsHome';
+    const screen = routeName in toolsScreens ? routeName : 'ToolsHome';
     ref.dispatch(CommonActions.navigate('ToolsTab', { screen, initial: false, pop: true }));
     dispatch(clearRouteRequest());
   }, [dispatch, isReady, ref, routeName]);

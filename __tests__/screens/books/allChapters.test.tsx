@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { chapterCatalog, loadChapterBlocks } from '../../../src/catalog/books';
 import { drawingCatalog } from '../../../src/catalog/drawings';
-import { BlockView } from '../../../src/components/books/BlockView';
 import { LanguageScope } from '../../../src/components/common/LanguageScope';
 import { listBlockTexts } from '../../../src/domain/books/blocks';
 import { removeDirectionalControls } from '../../../src/domain/text/digits';
+import { BlockView } from '../../../src/screens/books/ChapterReader/blocks/BlockView';
 
 function collectText(node) {
   return typeof node === 'string' ? node : (node.children ?? []).map(collectText).join('');

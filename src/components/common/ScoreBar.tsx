@@ -8,11 +8,11 @@ interface ScoreBarProps {
   label: string;
   valueText: string;
   fraction: number;
-  isGood: boolean;
+  meetsTarget: boolean;
   caption?: string;
 }
 
-export function ScoreBar({ label, valueText, fraction, isGood, caption }: ScoreBarProps) {
+export function ScoreBar({ label, valueText, fraction, meetsTarget, caption }: ScoreBarProps) {
   return (
     <View
       accessible
@@ -23,7 +23,7 @@ export function ScoreBar({ label, valueText, fraction, isGood, caption }: ScoreB
         <AppText style={layout.fill}>{label}</AppText>
         <AppText variant="subheading">{valueText}</AppText>
       </View>
-      <ProgressBar fraction={fraction} color={isGood ? 'success' : 'accent'} />
+      <ProgressBar fraction={fraction} color={meetsTarget ? 'success' : 'accent'} />
       {caption !== undefined && (
         <AppText variant="caption" color="muted">
           {caption}

@@ -12,7 +12,7 @@ const INSET_BOX = { x: 198, y: 10, width: 92, height: 190 };
 const VESSEL_WIDTH = 176;
 
 /** Fits the vessel beside the inset. Her bearing is fixed, so only her width from there matters. */
-function placeVessel({ vessel, bearingDeg }: Shape): VesselPlacement {
+function computeShapePlacement({ vessel, bearingDeg }: Shape): VesselPlacement {
   const widthM =
     Math.abs(vessel.hull.lengthM * Math.sin(toRadians(bearingDeg))) +
     Math.abs(vessel.hull.breadthM * Math.cos(toRadians(bearingDeg)));
@@ -33,7 +33,7 @@ export const ShapeFigure = memo(function ShapeFigure({ shape, description }: Sha
       <DayVesselGroup
         vessel={shape.vessel}
         bearingDeg={shape.bearingDeg}
-        placement={placeVessel(shape)}
+        placement={computeShapePlacement(shape)}
       />
       <ShapeInset hoists={shape.hoists} box={INSET_BOX} />
     </DaylightDiagram>

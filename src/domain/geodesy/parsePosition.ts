@@ -36,7 +36,7 @@ function isPairDelimited([first, second]: CoordinatePair): boolean {
 }
 
 /** Both coordinates have a label or a hemisphere letter, or neither has. */
-function isPairNamedAlike([first, second]: CoordinatePair): boolean {
+function hasConsistentHemisphereNotation([first, second]: CoordinatePair): boolean {
   if (first.hemisphere || second.hemisphere) return Boolean(first.hemisphere && second.hemisphere);
   return first.namedAxes.length === second.namedAxes.length;
 }
@@ -58,7 +58,7 @@ export function parsePosition(text: string): ParseResult<Position, PositionError
 
   const pairs = listCoordinatePairs(normalizedText).filter(isPairDelimited);
   if (pairs.length === 0) return { ok: false, errorCode: 'unrecognized' };
-  const [pair, otherPair] = pairs.filter(isPairNamedAlike);
+  const [pair, otherPair] = pairs.filter(hasConsistentHemisphereNotation);
   if (!pair) return { ok: false, errorCode: 'missing_hemisphere' };
   return otherPair ? { ok: false, errorCode: 'ambiguous' } : evaluatePair(pair);
 }

@@ -10,7 +10,7 @@ export interface CategoryScore extends Score {
 }
 
 /** The accuracy from which a practice score is shown as good: the mock exam's pass mark. */
-export const GOOD_ACCURACY = 0.7;
+export const TARGET_ACCURACY = 0.7;
 
 /** Returns null if nothing was attempted. */
 export function computeAccuracy({ correctCount, totalCount }: Score): number | null {

@@ -92,8 +92,12 @@ function drawMarkers({ canvas, viewport }: MapFrame, scene: RouteScene, points: 
   let previous = { x: Infinity, y: Infinity };
   points.forEach((point, index) => {
     const { x, y } = point;
-    const isCrowded = Math.hypot(x - previous.x, y - previous.y) < MIN_MARKER_SPACING;
-    if ((isCrowded && index < points.length - 1) || !overlapsView(point, point, viewport)) return;
+    const overlapsPreviousMarker = Math.hypot(x - previous.x, y - previous.y) < MIN_MARKER_SPACING;
+    if (
+      (overlapsPreviousMarker && index < points.length - 1) ||
+      !overlapsView(point, point, viewport)
+    )
+      return;
     previous = point;
     const text = String(index + 1);
     const halfWidth = (text.length * DIGIT_WIDTH) / 2;

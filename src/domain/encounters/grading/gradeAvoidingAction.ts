@@ -14,7 +14,7 @@ const SUBSTANTIAL_TURN_DEG = 30;
 const SUBSTANTIAL_CHANNEL_TURN_DEG = 5;
 const SUBSTANTIAL_SPEED_FRACTION = 1 / 3;
 /** The least size, as a fraction of a substantial one, that another vessel can notice. */
-const MODEST_SIZE = 0.5;
+const MIN_APPARENT_SIZE_RATIO = 0.5;
 
 const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
   giveWay: 'Rule 16',
@@ -53,7 +53,7 @@ function gradeSize(history: TargetHistory, manoeuvres: Manoeuvre[]): Finding {
     target.headingDeg === target.record.courseDeg &&
     gradeDistance(history).verdict === 'pass';
   return createFinding(
-    size >= MODEST_SIZE || isSufficientAlone ? 'modest' : 'tooSmall',
+    size >= MIN_APPARENT_SIZE_RATIO || isSufficientAlone ? 'modest' : 'tooSmall',
     'Rule 8(b)',
   );
 }
@@ -86,7 +86,8 @@ export function gradeAvoidingAction(history: TargetHistory, duty: Duty): Finding
   );
   // A token alteration does not make a later, real one early.
   const timedManoeuvre =
-    manoeuvres.find(manoeuvre => measureSize(history, manoeuvre) >= MODEST_SIZE) ?? manoeuvres[0];
+    manoeuvres.find(manoeuvre => measureSize(history, manoeuvre) >= MIN_APPARENT_SIZE_RATIO) ??
+    manoeuvres[0];
   if (!timedManoeuvre) return [createFinding('noAction', citation)];
   return [gradeTiming(history, timedManoeuvre, citation), gradeSize(history, manoeuvres)];
 }

@@ -26,7 +26,7 @@ function includesSignal(signals: SignalOrder[], { signalId, timeS }: SignalOrder
 }
 
 /** Returns the signal of Rule 34(a), if any, that `order` makes true. */
-function listTruthfulSignals(order: Order): SignalOrder[] {
+function listMatchingSignals(order: Order): SignalOrder[] {
   const { timeS } = order;
   if ('turnDeg' in order) return [{ timeS, signalId: getTurnSignalId(order.turnDeg) }];
   return 'speed' in order && order.speed === 'astern'
@@ -41,12 +41,12 @@ function listRequiredSignals(run: Run, manoeuvre: Manoeuvre): SignalOrder[] {
   const orders: Order[] = [];
   if (getTurnSide(run, manoeuvre)) orders.push({ timeS, turnDeg: getTurnDeg(manoeuvre) });
   if (speedSetting !== own.speedSetting) orders.push({ timeS, speed: speedSetting });
-  return orders.flatMap(listTruthfulSignals);
+  return orders.flatMap(listMatchingSignals);
 }
 
 function gradeManoeuvringSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
   const signals = listSignalOrders(run.orders, MANOEUVRING_SIGNAL_IDS);
-  const truthfulSignals = run.orders.flatMap(listTruthfulSignals);
+  const truthfulSignals = run.orders.flatMap(listMatchingSignals);
   if (signals.some(signal => !includesSignal(truthfulSignals, signal))) {
     return [createFinding('falseSignal', 'Rule 34(a)')];
   }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listBookChapters } from '../../../catalog/books';
-import { BookCover } from '../../../components/books/BookCover';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Book } from '../../../domain/books/book';
@@ -9,6 +8,7 @@ import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
+import { BookCover } from '../shared/covers/BookCover';
 import { ReadingMeter } from '../shared/ReadingMeter';
 import { useReadingSummary } from '../shared/useReadingSummary';
 

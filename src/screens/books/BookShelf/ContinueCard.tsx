@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
-import { BookCover } from '../../../components/books/BookCover';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
@@ -10,6 +9,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { BookCover } from '../shared/covers/BookCover';
 import { ReadingMeter } from '../shared/ReadingMeter';
 import { useReadingSummary } from '../shared/useReadingSummary';
 

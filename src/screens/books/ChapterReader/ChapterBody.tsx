@@ -1,7 +1,6 @@
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { drawingCatalog } from '../../../catalog/drawings';
-import { BlockView } from '../../../components/books/BlockView';
 import { groupItems } from '../../../domain/arrays';
 import type { Block } from '../../../domain/books/blocks';
 import type { ChapterMatch } from '../../../domain/books/findChapterMatches';
@@ -9,6 +8,7 @@ import type { Citation } from '../../../domain/rules/citations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { SPACING } from '../../../styles/metrics';
 import { ThemeContext, useTheme } from '../../../styles/theme';
+import { BlockView } from './blocks/BlockView';
 
 interface ChapterBodyProps {
   blocks: readonly Block[];

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
-import { BookCover } from '../../../components/books/BookCover';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import type { Chapter } from '../../../domain/books/book';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { BookCover } from '../shared/covers/BookCover';
 
 export function NextChapterLink({ chapter }: { chapter: Chapter }) {
   const { t } = useTranslation('books');

@@ -10,7 +10,7 @@ import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { QuestionExplanation } from '../../shared/QuestionExplanation';
 import { QuestionView } from '../../shared/QuestionView';
-import { QuizGate } from '../shared/QuizGate';
+import { QuizLoader } from '../shared/QuizLoader';
 import { useQuizTitle } from '../shared/useQuizTitle';
 
 function WrongAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
@@ -55,7 +55,7 @@ function WrongAnswerList({ quiz }: { quiz: Quiz }) {
 
 export function AnswerReviewScreen({ route }: StaticScreenProps<{ quizId: string }>) {
   return (
-    <QuizGate quizId={route.params.quizId}>{quiz => <WrongAnswerList quiz={quiz} />}</QuizGate>
+    <QuizLoader quizId={route.params.quizId}>{quiz => <WrongAnswerList quiz={quiz} />}</QuizLoader>
   );
 }
 

@@ -5,7 +5,6 @@ import type { ScrollView } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Screen } from '../../../components/common/Screen';
-import { FlipCard } from '../../../components/flashcards/FlipCard';
 import type { Grade } from '../../../domain/flashcards/cardSchedule';
 import type { DeckId } from '../../../domain/flashcards/deck';
 import { useServices } from '../../../hooks/useServices';
@@ -14,6 +13,7 @@ import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors'
 import { gradeCard } from '../../../store/flashcards/gradeCard';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
+import { FlipCard } from './FlipCard';
 import { GradeButtons } from './GradeButtons';
 import { ReviewSummary } from './ReviewSummary';
 

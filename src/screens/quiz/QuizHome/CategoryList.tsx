@@ -4,7 +4,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
-import { computeAccuracy, GOOD_ACCURACY } from '../../../domain/progress/score';
+import { computeAccuracy, TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
@@ -30,7 +30,7 @@ export function CategoryList() {
                 accuracy === null ? undefined : (
                   <Pill
                     label={formatPercent(accuracy)}
-                    tone={accuracy >= GOOD_ACCURACY ? 'success' : 'warning'}
+                    tone={accuracy >= TARGET_ACCURACY ? 'success' : 'warning'}
                   />
                 )
               }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import { Section } from '../../../components/common/Section';
-import { GOOD_ACCURACY, type CategoryScore, type Score } from '../../../domain/progress/score';
+import { TARGET_ACCURACY, type CategoryScore, type Score } from '../../../domain/progress/score';
 import type { SectionResult } from '../../../domain/quiz/scoreQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
 
@@ -28,7 +28,7 @@ export function ScoreBreakdown({ categoryScores, sectionResults }: ScoreBreakdow
               <ScoreBar
                 key={section.id}
                 label={getText(section, 'name')}
-                isGood={shortfallCount === 0}
+                meetsTarget={shortfallCount === 0}
                 caption={t(shortfallCount === 0 ? 'sectionPassed' : 'sectionFailed', {
                   percent: section.passPercent ?? 0,
                 })}
@@ -46,7 +46,7 @@ export function ScoreBreakdown({ categoryScores, sectionResults }: ScoreBreakdow
               <ScoreBar
                 key={score.category}
                 label={t(`category.${score.category}`)}
-                isGood={values.fraction >= GOOD_ACCURACY}
+                meetsTarget={values.fraction >= TARGET_ACCURACY}
                 {...values}
               />
             );

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import { Section } from '../../../components/common/Section';
-import { computeAccuracy, GOOD_ACCURACY, type CategoryScore } from '../../../domain/progress/score';
+import {
+  computeAccuracy,
+  TARGET_ACCURACY,
+  type CategoryScore,
+} from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 
 export function CategoryAccuracy({ scores }: { scores: readonly CategoryScore[] }) {
@@ -19,7 +23,7 @@ export function CategoryAccuracy({ scores }: { scores: readonly CategoryScore[] 
               label={t(`quiz:category.${score.category}`)}
               valueText={formatPercent(accuracy)}
               fraction={fraction}
-              isGood={fraction >= GOOD_ACCURACY}
+              meetsTarget={fraction >= TARGET_ACCURACY}
             />
           );
         })}

@@ -7,7 +7,6 @@ import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Section } from '../../../components/common/Section';
 import { Segments } from '../../../components/common/Segments';
-import { ExamTrendChart } from '../../../components/progress/ExamTrendChart';
 import { getItemAt } from '../../../domain/arrays';
 import type { QuizSession } from '../../../domain/progress/quizSession';
 import { formatPercent } from '../../../domain/text/formatNumbers';
@@ -15,6 +14,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { selectExamSessions } from '../../../store/progress/progressSelectors';
+import { ExamTrendChart } from './ExamTrendChart';
 
 const CHARTED_EXAM_COUNT = 12;
 

@@ -7,7 +7,7 @@ import { Notice } from '../../../components/common/Notice';
 import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
 import type { QuizSession } from '../../../domain/progress/quizSession';
-import { GOOD_ACCURACY } from '../../../domain/progress/score';
+import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -38,7 +38,7 @@ function SessionRow({ session }: { session: QuizSession }) {
       trailing={
         <Pill
           label={formatPercent(fraction)}
-          tone={(isPassed ?? fraction >= GOOD_ACCURACY) ? 'success' : 'warning'}
+          tone={(isPassed ?? fraction >= TARGET_ACCURACY) ? 'success' : 'warning'}
         />
       }
       onPress={isReviewable ? () => navigation.navigate('QuizResult', { quizId: id }) : undefined}

@@ -8,7 +8,7 @@ import { Section } from '../../../components/common/Section';
 import { Touchable } from '../../../components/common/Touchable';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { Mastery } from '../../../domain/progress/mastery';
-import { GOOD_ACCURACY } from '../../../domain/progress/score';
+import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { getRuleKind, getRuleNumeral, type RuleHeading } from '../../../domain/rules/rule';
 import { formatPercent } from '../../../domain/text/formatNumbers';
@@ -38,7 +38,7 @@ function RuleRing({ entry, onPress }: { entry: RuleEntry; onPress(): void }) {
       <ProgressRing
         fraction={fraction}
         size={MIN_TOUCH_SIZE}
-        color={fraction >= GOOD_ACCURACY ? 'success' : 'accent'}
+        color={fraction >= TARGET_ACCURACY ? 'success' : 'accent'}
       >
         <AppText variant="label" color={isStarted ? 'text' : 'muted'} isCompact>
           {getRuleNumeral(rule.id)}

@@ -1,10 +1,10 @@
 import { AppText } from '../../../components/common/AppText';
-import { DistressFigure } from '../../../components/distress/DistressFigure';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { SignalLinks } from '../shared/SignalLinks';
+import { DistressFigure } from './DistressFigure';
 
 interface DistressSheetProps {
   signal: DistressSignal;

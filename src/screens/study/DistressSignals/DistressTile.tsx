@@ -1,9 +1,9 @@
 import { PictureTile } from '../../../components/common/PictureTile';
-import { DistressFigure } from '../../../components/distress/DistressFigure';
 import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import { parseCitation } from '../../../domain/rules/citations';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { DistressFigure } from './DistressFigure';
 
 export function DistressTile({ signal, onPress }: { signal: DistressSignal; onPress(): void }) {
   const { language, getText } = useLanguage();

@@ -4,7 +4,7 @@ import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import { computeDailyQuestionTarget, type Readiness } from '../../../domain/progress/readiness';
-import { GOOD_ACCURACY } from '../../../domain/progress/score';
+import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatDecimal } from '../../../domain/text/formatNumbers';
 import { MasteryCounts } from '../../shared/MasteryCounts';
 
@@ -38,7 +38,7 @@ export function ReadinessExplanation({ readiness, examDayCount }: ReadinessExpla
             })}
             caption={t('knownCount', { knownCount, questionCount })}
             fraction={fraction}
-            isGood={fraction >= GOOD_ACCURACY}
+            meetsTarget={fraction >= TARGET_ACCURACY}
           />
         ))}
       </Card>

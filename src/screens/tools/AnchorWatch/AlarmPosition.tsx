@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SwingPlot } from '../../../components/anchor/SwingPlot';
 import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
@@ -11,6 +10,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { selectArmedWatch } from '../../../store/anchor/anchorSelectors';
 import { SPACING } from '../../../styles/metrics';
+import { SwingPlot } from './SwingPlot';
 
 /** The last usable fix, which keeps updating while the alarm sounds. */
 export function AlarmPosition({ isStale }: { isStale: boolean }) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwingPlot } from '../../../components/anchor/SwingPlot';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -23,6 +22,7 @@ import { GapNotice } from './GapNotice';
 import { RadiusControl } from './RadiusControl';
 import { ReadinessNotices } from './ReadinessNotices';
 import { StatusCard } from './StatusCard';
+import { SwingPlot } from './SwingPlot';
 import { WatchFooter } from './WatchFooter';
 
 /** A thousandth of a minute is about 2 m. */

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwingPlot } from '../../../components/anchor/SwingPlot';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
@@ -22,6 +21,7 @@ import { PlacementRow } from './PlacementRow';
 import { RadiusControl } from './RadiusControl';
 import { ReadinessNotices } from './ReadinessNotices';
 import { StatusCard } from './StatusCard';
+import { SwingPlot } from './SwingPlot';
 import { WatchFooter } from './WatchFooter';
 
 export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {

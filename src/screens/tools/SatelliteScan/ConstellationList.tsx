@@ -4,7 +4,6 @@ import { AppText } from '../../../components/common/AppText';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
-import { SatelliteIcon } from '../../../components/satellites/SatelliteMarker';
 import { groupItems } from '../../../domain/arrays';
 import {
   CONSTELLATIONS,
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/satellites/satellite';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { layout } from '../../../styles/layout';
+import { SatelliteIcon } from './SatelliteMarker';
 
 function SatelliteRow({ name, lookAngles }: Satellite) {
   const { t } = useTranslation('satellites');

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
-import { SkyPlot } from '../../../components/satellites/SkyPlot';
 import type { Position } from '../../../domain/geodesy/position';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { predictSatellites, type Orbit } from '../../../domain/satellites/predictSatellites';
@@ -15,6 +14,7 @@ import { FeedStatus } from '../../shared/feeds/FeedStatus';
 import { FixPanel } from '../shared/FixPanel';
 import { ScopeBackdrop } from '../shared/ScopeBackdrop';
 import { ConstellationList } from './ConstellationList';
+import { SkyPlot } from './SkyPlot';
 
 /** A satellite crosses about a quarter of a degree of sky in this time. */
 const UPDATE_INTERVAL_MS = 30 * SECOND_MS;

@@ -5,7 +5,6 @@ import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
 import { Slider } from '../../../components/common/Slider';
-import { SeaScene } from '../../../components/weather/SeaScene';
 import { getItemAt } from '../../../domain/arrays';
 import {
   BEAUFORT_FORCES,
@@ -14,6 +13,7 @@ import {
 } from '../../../domain/weather/getBeaufortForce';
 import { useUnits } from '../../../hooks/useUnits';
 import { ScaleRow } from './ScaleRow';
+import { SeaScene } from './scene/SeaScene';
 
 const INITIAL_FORCE = 5;
 const TONE_THRESHOLDS = { warning: 6, danger: 8 };

@@ -5,7 +5,6 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
-import { HourlyChart } from '../../../components/weather/HourlyChart';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { formatUtcOffset } from '../../../domain/timeZones';
 import {
@@ -20,6 +19,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTheme } from '../../../styles/theme';
 import { WIND_COLOR_SCALES } from '../../../styles/windColors';
+import { HourlyChart } from './HourlyChart';
 
 const MIN_WIND_AXIS_KN = 20;
 const MIN_WAVE_AXIS_M = 1.5;

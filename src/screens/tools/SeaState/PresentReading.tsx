@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Pill } from '../../../components/common/Pill';
-import { SeaScene } from '../../../components/weather/SeaScene';
 import { formatBearing, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import type { Conditions } from '../../../domain/weather/conditions';
 import { getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
 import { getDouglasState } from '../../../domain/weather/getDouglasState';
 import { useUnits } from '../../../hooks/useUnits';
 import { layout } from '../../../styles/layout';
+import { SeaScene } from './scene/SeaScene';
 
 export function PresentReading({ conditions }: { conditions: Conditions }) {
   const { windKn, gustKn, windFromDeg, waveM } = conditions;

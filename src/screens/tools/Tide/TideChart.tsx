@@ -1,14 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { TideAnnotations } from '../../../components/tides/buildTideLabels';
-import {
-  createTideChartScale,
-  listTickValues,
-  type TideChartScale,
-} from '../../../components/tides/tideChartScale';
-import { TideCursor } from '../../../components/tides/TideCursor';
-import { TideCurve } from '../../../components/tides/TideCurve';
 import { findNightPeriods } from '../../../domain/tides/findNightPeriods';
 import type { Port } from '../../../domain/tides/port';
 import type { TidePoint } from '../../../domain/tides/tideCurve';
@@ -18,6 +10,10 @@ import { useUnits } from '../../../hooks/useUnits';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../styles/metrics';
+import type { TideAnnotations } from './curve/buildTideLabels';
+import { createTideChartScale, listTickValues, type TideChartScale } from './curve/tideChartScale';
+import { TideCursor } from './curve/TideCursor';
+import { TideCurve } from './curve/TideCurve';
 import { useTideFormats } from './useTideFormats';
 
 const TICK_HOURS = ['03', '06', '09', '12', '15', '18', '21'];

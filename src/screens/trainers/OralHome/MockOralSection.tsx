@@ -8,7 +8,7 @@ import { Section } from '../../../components/common/Section';
 import { scoreOral } from '../../../domain/oral/oralProgress';
 import { MOCK_ORAL_MINUTES } from '../../../domain/oral/oralSession';
 import { MOCK_ORAL_TOPICS } from '../../../domain/oral/selectOralCards';
-import { GOOD_ACCURACY } from '../../../domain/progress/score';
+import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -26,7 +26,7 @@ export function MockOralSection() {
         figures={[
           { label: t('minutes'), value: String(MOCK_ORAL_MINUTES) },
           { label: t('cards'), value: String(MOCK_ORAL_TOPICS.length) },
-          { label: t('target'), value: formatPercent(GOOD_ACCURACY) },
+          { label: t('target'), value: formatPercent(TARGET_ACCURACY) },
         ]}
       />
       <AppText variant="caption" color="muted">

@@ -9,7 +9,7 @@ import { groupItems } from '../../../domain/arrays';
 import type { OralCard } from '../../../domain/oral/oralCard';
 import { scoreOral } from '../../../domain/oral/oralProgress';
 import type { OralSession } from '../../../domain/oral/oralSession';
-import { computeAccuracy, GOOD_ACCURACY, type Score } from '../../../domain/progress/score';
+import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../domain/progress/score';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { ScorePanel } from '../shared/ScorePanel';
@@ -19,7 +19,7 @@ function getVerdict(score: Score) {
   const accuracy = computeAccuracy(score);
   if (accuracy === null) return 'unanswered';
   if (accuracy === 1) return 'perfect';
-  return accuracy >= GOOD_ACCURACY ? 'good' : 'poor';
+  return accuracy >= TARGET_ACCURACY ? 'good' : 'poor';
 }
 
 export function OralReport({ session, cards }: { session: OralSession; cards: OralCard[] }) {
@@ -61,7 +61,7 @@ export function OralReport({ session, cards }: { session: OralSession; cards: Or
                 label={t(`mode.${topic}`)}
                 valueText={`${correctCount}/${totalCount}`}
                 fraction={correctCount / totalCount}
-                isGood={correctCount / totalCount >= GOOD_ACCURACY}
+                meetsTarget={correctCount / totalCount >= TARGET_ACCURACY}
               />
             ))}
           </Card>

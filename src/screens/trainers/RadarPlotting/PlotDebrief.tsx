@@ -6,11 +6,6 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
-import {
-  CONSTRUCTION_STEPS,
-  type ConstructionStep,
-} from '../../../components/plotting/buildConstruction';
-import { PlotScope } from '../../../components/plotting/PlotScope';
 import type { PlotAnswers } from '../../../domain/plotting/gradePlot';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -18,7 +13,9 @@ import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { layout } from '../../../styles/layout';
 import { CitationLink } from '../../shared/CitationLink';
 import { useScrollReset } from '../shared/useScrollReset';
+import { CONSTRUCTION_STEPS, type ConstructionStep } from './buildConstruction';
 import { PlotGrades } from './PlotGrades';
+import { PlotScope } from './PlotScope';
 import { SECTOR_CITATIONS, usePlotText, type SolvedProblem } from './usePlotText';
 
 function StepExplanation({ step, ...solvedProblem }: SolvedProblem & { step: ConstructionStep }) {

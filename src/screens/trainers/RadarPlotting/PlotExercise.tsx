@@ -6,13 +6,13 @@ import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
 import { Table } from '../../../components/common/Table';
-import { PlotScope } from '../../../components/plotting/PlotScope';
 import { parsePlotDraft, type PlotDraft } from '../../../domain/plotting/plotDraft';
 import { formatPlotTime, PLOT_INTERVAL_MINUTES } from '../../../domain/plotting/plottingProblem';
 import { formatBearing, formatDecimal } from '../../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { submitPlot } from '../../../store/plotting/playPlot';
 import { AnswerFields } from './AnswerFields';
+import { PlotScope } from './PlotScope';
 import { usePlotText, type SolvedProblem } from './usePlotText';
 
 export function PlotExercise({ draft, ...solvedProblem }: SolvedProblem & { draft: PlotDraft }) {

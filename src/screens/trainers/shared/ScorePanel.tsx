@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressRing } from '../../../components/common/ProgressRing';
-import { computeAccuracy, GOOD_ACCURACY, type Score } from '../../../domain/progress/score';
+import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
@@ -22,7 +22,7 @@ export function ScorePanel({ score, title, message }: ScorePanelProps) {
       <ProgressRing
         size={88}
         fraction={fraction}
-        color={fraction >= GOOD_ACCURACY ? 'headerHighlight' : 'accent'}
+        color={fraction >= TARGET_ACCURACY ? 'headerHighlight' : 'accent'}
         trackColor="headerPanel"
       >
         <AppText variant="heading" color="onSlate" isCompact>

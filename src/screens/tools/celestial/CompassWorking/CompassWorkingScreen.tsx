@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CompassErrorPlot } from '../../../../components/celestial/CompassErrorPlot';
-import { WorkingStep, type WorkingLine } from '../../../../components/celestial/WorkingStep';
 import {
   checkCompass,
   getGyroErrorName,
@@ -15,6 +13,8 @@ import {
 import type { Observation } from '../../../../domain/celestial/observation';
 import { ObservationWorking } from '../shared/ObservationWorking';
 import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
+import { WorkingStep, type WorkingLine } from '../shared/WorkingStep';
+import { CompassErrorPlot } from './CompassErrorPlot';
 
 type CompassWorkingProps = StaticScreenProps<{ observation: Observation; reading: CompassReading }>;
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { WorkingStep } from '../../../../components/celestial/WorkingStep';
 import type {
   AltitudeCorrections,
   SextantReading,
@@ -10,6 +9,7 @@ import {
   formatDegreesMinutes,
 } from '../../../../domain/celestial/formatAngles';
 import { useUnits } from '../../../../hooks/useUnits';
+import { WorkingStep } from '../shared/WorkingStep';
 
 const FORMULAS = ['Dip = 1.76′ × √h', 'R = 1′ / tan (Ha + 7.31 / (Ha + 4.4))'];
 

@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { InterceptPlot } from '../../../../components/celestial/InterceptPlot';
-import { WorkingStep } from '../../../../components/celestial/WorkingStep';
 import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
 import {
   ARCMIN_PER_DEGREE,
@@ -15,7 +13,9 @@ import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { useUnits } from '../../../../hooks/useUnits';
 import { ObservationWorking } from '../shared/ObservationWorking';
 import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
+import { WorkingStep } from '../shared/WorkingStep';
 import { CorrectionsStep } from './CorrectionsStep';
+import { InterceptPlot } from './InterceptPlot';
 
 type SightWorkingProps = StaticScreenProps<{ observation: Observation; reading: SextantReading }>;
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MoonDisc } from '../../../../components/celestial/MoonDisc';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import {
@@ -17,6 +16,7 @@ import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
+import { MoonDisc } from './sky/MoonDisc';
 
 interface PhaseProps<Phase> {
   phase: Phase;

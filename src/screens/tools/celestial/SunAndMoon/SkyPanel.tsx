@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SkyChart } from '../../../../components/celestial/SkyChart';
 import { AppText } from '../../../../components/common/AppText';
 import { Slider } from '../../../../components/common/Slider';
 import {
@@ -20,6 +19,7 @@ import { MINUTE_MS } from '../../../../domain/time';
 import { useNowMs } from '../../../../hooks/useNowMs';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
+import { SkyChart } from './sky/SkyChart';
 
 const SLIDER_STEP_MINUTES = 5;
 

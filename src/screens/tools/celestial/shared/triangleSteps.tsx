@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { WorkingStep } from '../../../../components/celestial/WorkingStep';
 import type { SkyPosition } from '../../../../domain/celestial/computeSkyPosition';
 import {
   formatAzimuth,
@@ -11,6 +10,7 @@ import type { Observation } from '../../../../domain/celestial/observation';
 import { normalizeSignedAngle, toRadians } from '../../../../domain/geodesy/angles';
 import { formatCoordinate } from '../../../../domain/geodesy/formatPosition';
 import { formatDecimal } from '../../../../domain/text/formatNumbers';
+import { WorkingStep } from './WorkingStep';
 
 function listTriangleFormulas({ altitudeDeg, azimuthDeg }: SkyPosition): string[] {
   return [

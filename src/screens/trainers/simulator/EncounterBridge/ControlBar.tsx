@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RoundControl } from '../../../../components/encounters/RoundControl';
 import type { SessionAction } from '../../../../domain/encounters/session';
+import { RoundControl } from './instruments/RoundControl';
 import type { OrderSheetName } from './OrderSheets';
 
 interface ControlBarProps {

@@ -8,8 +8,6 @@ import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
 import { Slider } from '../../../../components/common/Slider';
-import { formatRangeNm } from '../../../../components/encounters/formatReadings';
-import { HelmDial } from '../../../../components/encounters/HelmDial';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import { getTrueBearingDeg } from '../../../../domain/encounters/geometry';
 import { predictTrialRangeNm } from '../../../../domain/encounters/predictTrialRangeNm';
@@ -17,7 +15,9 @@ import { applyCommand, completeOrders } from '../../../../domain/encounters/ship
 import { isHeadToWind } from '../../../../domain/encounters/shipMotion';
 import { formatBearing, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
+import { formatRangeNm } from '../shared/formatReadings';
 import { useCommandLabels } from '../shared/useCommandLabels';
+import { HelmDial } from './instruments/HelmDial';
 import type { OrderSheetProps } from './orderSheetProps';
 
 const SLIDER_STEP_DEG = 5;

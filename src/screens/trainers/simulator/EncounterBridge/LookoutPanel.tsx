@@ -9,12 +9,12 @@ import {
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
-import { BridgeView } from '../../../../components/encounters/BridgeView';
-import { formatFineBearing, formatRunTime } from '../../../../components/encounters/formatReadings';
-import { InstrumentPanel } from '../../../../components/encounters/InstrumentPanel';
 import type { Conditions } from '../../../../domain/encounters/scenario';
 import type { Ship } from '../../../../domain/encounters/ship';
 import { SPACING } from '../../../../styles/metrics';
+import { formatFineBearing, formatRunTime } from '../shared/formatReadings';
+import { BridgeView } from '../shared/scene/BridgeView';
+import { InstrumentPanel } from '../shared/scene/InstrumentPanel';
 import type { Lookout } from './useLookout';
 
 /** A drag turns the view if it first moves this far sideways. Otherwise it scrolls. */

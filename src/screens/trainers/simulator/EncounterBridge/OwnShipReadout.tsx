@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
-import { formatRunTime } from '../../../../components/encounters/formatReadings';
 import { getOrderedSpeedKn } from '../../../../domain/encounters/ship';
 import type { Frame } from '../../../../domain/encounters/simulation';
 import { formatBearing, formatDecimal } from '../../../../domain/text/formatNumbers';
 import { SPACING } from '../../../../styles/metrics';
+import { formatRunTime } from '../shared/formatReadings';
 
 interface OwnShipReadoutProps {
   frame: Frame;

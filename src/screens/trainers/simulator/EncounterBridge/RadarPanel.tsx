@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { buildRingSectorPath } from '../../../../components/diagrams/polarGeometry';
-import { InstrumentPanel } from '../../../../components/encounters/InstrumentPanel';
-import { WaterwayGroup } from '../../../../components/encounters/WaterwayGroup';
 import { RadarDisplay } from '../../../../components/radar/RadarDisplay';
 import {
   createRadarProjection,
@@ -26,6 +24,8 @@ import { subtractVectors } from '../../../../domain/radar/planeVector';
 import { SPACING } from '../../../../styles/metrics';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
+import { InstrumentPanel } from '../shared/scene/InstrumentPanel';
+import { WaterwayGroup } from '../shared/scene/WaterwayGroup';
 import { TargetReadout } from './TargetReadout';
 import type { Lookout } from './useLookout';
 

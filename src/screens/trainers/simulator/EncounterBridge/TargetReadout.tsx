@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
-import { formatFineBearing, formatRangeNm } from '../../../../components/encounters/formatReadings';
 import {
   getRangeNm,
   getTrueBearingDeg,
@@ -10,6 +9,7 @@ import {
 import type { Frame } from '../../../../domain/encounters/simulation';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
 import { SPACING } from '../../../../styles/metrics';
+import { formatFineBearing, formatRangeNm } from '../shared/formatReadings';
 
 /** Beyond this TCPA the range is all but steady, and a prediction means nothing. */
 const MAX_TCPA_MINUTES = 180;

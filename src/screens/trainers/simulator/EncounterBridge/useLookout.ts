@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
-import { createBridgeProjection } from '../../../../components/encounters/bridgeProjection';
 import { getTrueBearingDeg } from '../../../../domain/encounters/geometry';
 import type { Setup } from '../../../../domain/encounters/scenario';
 import { listSightings, type Sighting } from '../../../../domain/encounters/sightings';
 import type { Frame } from '../../../../domain/encounters/simulation';
 import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
+import { createBridgeProjection } from '../shared/scene/bridgeProjection';
 
 interface CompassBearing {
   targetIndex: number;

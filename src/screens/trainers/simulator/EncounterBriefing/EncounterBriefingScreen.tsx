@@ -8,15 +8,15 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Screen } from '../../../../components/common/Screen';
-import { createBridgeProjection } from '../../../../components/encounters/bridgeProjection';
-import { BridgeView } from '../../../../components/encounters/BridgeView';
-import { InstrumentPanel } from '../../../../components/encounters/InstrumentPanel';
 import { listSightings } from '../../../../domain/encounters/sightings';
 import { createInitialFrame } from '../../../../domain/encounters/simulation';
 import { STANDARDS } from '../../../../domain/encounters/standards';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { createBridgeProjection } from '../shared/scene/bridgeProjection';
+import { BridgeView } from '../shared/scene/BridgeView';
+import { InstrumentPanel } from '../shared/scene/InstrumentPanel';
 import { useEncounter, type EncounterSource } from '../shared/useEncounter';
 
 const HELP_TOPICS = ['lookout', 'radar', 'orders', 'clock'] as const;

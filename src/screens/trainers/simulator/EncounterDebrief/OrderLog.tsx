@@ -3,11 +3,11 @@ import { signalCatalog } from '../../../../catalog/signals';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
-import { formatRunTime } from '../../../../components/encounters/formatReadings';
 import { usePatternDescription } from '../../../../components/sounds/usePatternDescription';
 import { getItemAt } from '../../../../domain/arrays';
 import type { SignalOrder } from '../../../../domain/encounters/order';
 import type { Run } from '../../../../domain/encounters/simulation';
+import { formatRunTime } from '../shared/formatReadings';
 import { useCommandLabels } from '../shared/useCommandLabels';
 
 function SignalRow({ order }: { order: SignalOrder }) {

@@ -5,14 +5,14 @@ import { FigureRow } from '../../../../components/common/FigureRow';
 import { IconButton } from '../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Slider } from '../../../../components/common/Slider';
-import { formatRangeNm, formatRunTime } from '../../../../components/encounters/formatReadings';
-import { InstrumentPanel } from '../../../../components/encounters/InstrumentPanel';
-import { TrackPlot } from '../../../../components/encounters/TrackPlot';
 import { getItemAt } from '../../../../domain/arrays';
 import { getLeastRangeNm, type Frame, type Run } from '../../../../domain/encounters/simulation';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
+import { formatRangeNm, formatRunTime } from '../shared/formatReadings';
+import { InstrumentPanel } from '../shared/scene/InstrumentPanel';
 import { useTicker } from '../shared/useTicker';
+import { TrackPlot } from './TrackPlot';
 
 const REPLAY_DURATION_S = 10;
 

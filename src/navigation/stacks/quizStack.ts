@@ -1,0 +1,39 @@
+import { ChallengeHomeScreen } from '../../screens/challenge/ChallengeHome/ChallengeHomeScreen';
+import { AnswerReviewScreen } from '../../screens/quiz/AnswerReview/AnswerReviewScreen';
+import { ExamIntroScreen } from '../../screens/quiz/ExamIntro/ExamIntroScreen';
+import { FlashcardDecksScreen } from '../../screens/quiz/FlashcardDecks/FlashcardDecksScreen';
+import { FlashcardReviewScreen } from '../../screens/quiz/FlashcardReview/FlashcardReviewScreen';
+import { QuestionScreen } from '../../screens/quiz/Question/QuestionScreen';
+import { QuizHomeScreen } from '../../screens/quiz/QuizHome/QuizHomeScreen';
+import { QuizResultScreen } from '../../screens/quiz/QuizResult/QuizResultScreen';
+import { StatsScreen } from '../../screens/quiz/Stats/StatsScreen';
+import { OralHomeScreen } from '../../screens/trainers/OralHome/OralHomeScreen';
+import { OralSessionScreen } from '../../screens/trainers/OralSession/OralSessionScreen';
+import { RadarPlottingScreen } from '../../screens/trainers/RadarPlotting/RadarPlottingScreen';
+import { EncounterBridgeScreen } from '../../screens/trainers/simulator/EncounterBridge/EncounterBridgeScreen';
+import { EncounterBriefingScreen } from '../../screens/trainers/simulator/EncounterBriefing/EncounterBriefingScreen';
+import { EncounterDebriefScreen } from '../../screens/trainers/simulator/EncounterDebrief/EncounterDebriefScreen';
+import { EncounterListScreen } from '../../screens/trainers/simulator/EncounterList/EncounterListScreen';
+import type { ScreenTable } from '../screenTable';
+
+export const quizScreens = {
+  QuizHome: { getComponent: () => QuizHomeScreen },
+  ChallengeHome: { getComponent: () => ChallengeHomeScreen, isFullScreen: true },
+} satisfies ScreenTable;
+
+export const linkedQuizScreens = {
+  ExamIntro: { getComponent: () => ExamIntroScreen },
+  Question: { getComponent: () => QuestionScreen, isFullScreen: true },
+  QuizResult: { getComponent: () => QuizResultScreen },
+  AnswerReview: { getComponent: () => AnswerReviewScreen },
+  Stats: { getComponent: () => StatsScreen },
+  FlashcardDecks: { getComponent: () => FlashcardDecksScreen },
+  FlashcardReview: { getComponent: () => FlashcardReviewScreen, isFullScreen: true },
+  OralHome: { getComponent: () => OralHomeScreen },
+  OralSession: { getComponent: () => OralSessionScreen, isFullScreen: true },
+  RadarPlotting: { getComponent: () => RadarPlottingScreen, isFullScreen: true },
+  EncounterList: { getComponent: () => EncounterListScreen },
+  EncounterBriefing: { getComponent: () => EncounterBriefingScreen, isFullScreen: true },
+  EncounterBridge: { getComponent: () => EncounterBridgeScreen, isFullScreen: true },
+  EncounterDebrief: { getComponent: () => EncounterDebriefScreen, isFullScreen: true },
+} satisfies ScreenTable;

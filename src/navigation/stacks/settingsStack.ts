@@ -1,0 +1,10 @@
+import { AboutScreen } from '../../screens/settings/About/AboutScreen';
+import { LicencesScreen } from '../../screens/settings/Licences/LicencesScreen';
+import { SettingsHomeScreen } from '../../screens/settings/SettingsHome/SettingsHomeScreen';
+import type { ScreenTable } from '../screenTable';
+
+export const settingsScreens = {
+  SettingsHome: { getComponent: () => SettingsHomeScreen },
+  About: { getComponent: () => AboutScreen },
+  Licences: { getComponent: () => LicencesScreen },
+} satisfies ScreenTable;

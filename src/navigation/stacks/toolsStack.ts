@@ -1,0 +1,48 @@
+import { AnchorWatchScreen } from '../../screens/tools/AnchorWatch/AnchorWatchScreen';
+import { AlmanacScreen } from '../../screens/tools/celestial/Almanac/AlmanacScreen';
+import { CompassFormScreen } from '../../screens/tools/celestial/CompassForm/CompassFormScreen';
+import { CompassWorkingScreen } from '../../screens/tools/celestial/CompassWorking/CompassWorkingScreen';
+import { SightFormScreen } from '../../screens/tools/celestial/SightForm/SightFormScreen';
+import { SightWorkingScreen } from '../../screens/tools/celestial/SightWorking/SightWorkingScreen';
+import { SunAndMoonScreen } from '../../screens/tools/celestial/SunAndMoon/SunAndMoonScreen';
+import { ConverterScreen } from '../../screens/tools/Converter/ConverterScreen';
+import { JammingMapScreen } from '../../screens/tools/JammingMap/JammingMapScreen';
+import { MorseTrainerScreen } from '../../screens/tools/MorseTrainer/MorseTrainerScreen';
+import { PassageEditorScreen } from '../../screens/tools/passages/PassageEditor/PassageEditorScreen';
+import { PassageListScreen } from '../../screens/tools/passages/PassageList/PassageListScreen';
+import { PassageMapScreen } from '../../screens/tools/passages/PassageMap/PassageMapScreen';
+import { RadarScreen } from '../../screens/tools/Radar/RadarScreen';
+import { SatelliteScanScreen } from '../../screens/tools/SatelliteScan/SatelliteScanScreen';
+import { DailyForecastScreen } from '../../screens/tools/SeaState/DailyForecastScreen';
+import { SeaStateScreen } from '../../screens/tools/SeaState/SeaStateScreen';
+import { TideScreen } from '../../screens/tools/Tide/TideScreen';
+import { TidePortsScreen } from '../../screens/tools/TidePorts/TidePortsScreen';
+import { ToolsHomeScreen } from '../../screens/tools/ToolsHome/ToolsHomeScreen';
+import { VhfDirectoryScreen } from '../../screens/tools/VhfDirectory/VhfDirectoryScreen';
+import { WindMapScreen } from '../../screens/tools/WindMap/WindMapScreen';
+import type { ScreenTable } from '../screenTable';
+
+export const toolsScreens = {
+  ToolsHome: { getComponent: () => ToolsHomeScreen },
+  AnchorWatch: { getComponent: () => AnchorWatchScreen },
+  Radar: { getComponent: () => RadarScreen },
+  SatelliteScan: { getComponent: () => SatelliteScanScreen },
+  JammingMap: { getComponent: () => JammingMapScreen },
+  PassageList: { getComponent: () => PassageListScreen },
+  PassageEditor: { getComponent: () => PassageEditorScreen },
+  PassageMap: { getComponent: () => PassageMapScreen, isFullScreen: true },
+  TidePorts: { getComponent: () => TidePortsScreen },
+  Tide: { getComponent: () => TideScreen },
+  SunAndMoon: { getComponent: () => SunAndMoonScreen },
+  Almanac: { getComponent: () => AlmanacScreen },
+  SightForm: { getComponent: () => SightFormScreen },
+  SightWorking: { getComponent: () => SightWorkingScreen },
+  CompassForm: { getComponent: () => CompassFormScreen },
+  CompassWorking: { getComponent: () => CompassWorkingScreen },
+  SeaState: { getComponent: () => SeaStateScreen },
+  DailyForecast: { getComponent: () => DailyForecastScreen },
+  WindMap: { getComponent: () => WindMapScreen },
+  VhfDirectory: { getComponent: () => VhfDirectoryScreen },
+  MorseTrainer: { getComponent: () => MorseTrainerScreen, isFullScreen: true },
+  Converter: { getComponent: () => ConverterScreen },
+} satisfies ScreenTable;

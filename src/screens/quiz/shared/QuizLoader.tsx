@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { questionSummaryCatalog } from '../../../catalog/questions';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import type { Quiz } from '../../../domain/quiz/quiz';
+import { useAppSelector } from '../../../hooks/useStore';
+
+interface QuizLoaderProps {
+  quizId: string;
+  children(quiz: Quiz): ReactNode;
+}
+
+/**
+ * Renders its children while the quiz and its questions exist. Another tab can reset or replace
+ * the quiz, and an update can remove a question.
+ */
+export function QuizLoader({ quizId, children }: QuizLoaderProps) {
+  const { t } = useTranslation(['quiz', 'shell']);
+  const quiz = useAppSelector(state => state.quizzes[quizId]);
+  if (quiz?.items.every(item => questionSummaryCatalog.findById(item.questionId))) {
+    return children(quiz);
+  }
+  return (
+    <Screen title={t('shell:tab.QuizTab')}>
+      <EmptyState icon="restart" title={t('missingTitle')} message={t('missingMessage')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import type { Satellite } from '../../../domain/satellites/satellite';
+import { formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { getConstellationColor } from '../../../styles/constellationColors';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
+
+/** A phone's antenna rarely exceeds this. */
+const FULL_SCALE_DB_HZ = 50;
+const FULL_SCALE_HEIGHT = 56;
+
+function SignalBar({ name, constellation, status, cn0DbHz }: Satellite) {
+  const styles = useStyles();
+  const { t } = useTranslation('satellites');
+  const color = getConstellationColor(constellation, useTheme().name);
+  const strength = cn0DbHz === null ? UNKNOWN_VALUE : formatDecimal(cn0DbHz, 0);
+  const barStyle = {
+    height: FULL_SCALE_HEIGHT * Math.min(1, (cn0DbHz ?? 0) / FULL_SCALE_DB_HZ),
+    borderColor: color,
+    backgroundColor: status === 'used' ? color : undefined,
+  };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('signalDescription', { name, strength, status: t(`status.${status}`) })}
+      style={styles.column}
+    >
+      <AppText variant="micro" color="onSlate" isCompact>
+        {strength}
+      </AppText>
+      <View style={[styles.bar, barStyle]} />
+      <AppText variant="micro" color="onSlateMuted" isCompact>
+        {name}
+      </AppText>
+    </View>
+  );
+}
+
+export function SignalBars({ satellites }: { satellites: readonly Satellite[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      {satellites.map(satellite => (
+        <SignalBar key={satellite.id} {...satellite} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.slate,
+  },
+  column: { minWidth: 33, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  bar: { width: 18, borderWidth: 1.5, borderRadius: 3 },
+}));

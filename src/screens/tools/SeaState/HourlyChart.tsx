@@ -1,0 +1,109 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { Path, Rect } from 'react-native-svg';
+import { AppText } from '../../../components/common/AppText';
+import { Diagram, type DiagramLabel } from '../../../components/diagrams/Diagram';
+import { formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { useTheme } from '../../../styles/theme';
+
+const CHART_WIDTH = 326;
+const START_PADDING = 10;
+const BAR_GAP = 2.5;
+const MIN_BAR_HEIGHT = 1.5;
+const ROW_HEIGHT = 20;
+const BARS_PER_LABEL = 3;
+/** Points south, which is downwind of a wind from 000°. */
+const ARROW_PATH = 'M0,7L-5,-6L0,-3L5,-6Z';
+
+/** Values are in the display unit, and null if unknown. */
+export interface HourlyBar {
+  timeText: string;
+  value: number | null;
+  color: string;
+  /** Drawn as a pale bar behind `value`. */
+  peakValue?: number | null;
+  windFromDeg?: number | null;
+}
+
+interface HourlyChartProps {
+  title: string;
+  bars: HourlyBar[];
+  plotHeight: number;
+  /** The axis reaches at least this value, so that a calm day has short bars. */
+  minAxisValue: number;
+  fractionDigitCount: number;
+}
+
+export function HourlyChart(props: HourlyChartProps) {
+  const { title, plotHeight, minAxisValue, fractionDigitCount } = props;
+  const { colors } = useTheme();
+  const pitch = (CHART_WIDTH - START_PADDING) / props.bars.length;
+  const bars = props.bars.map(({ peakValue = null, windFromDeg = null, ...bar }, index) => ({
+    ...bar,
+    peakValue,
+    windFromDeg,
+    x: START_PADDING + (index + 0.5) * pitch,
+  }));
+  const labelledBars = bars.filter((_, index) => index % BARS_PER_LABEL === 0);
+  const knownValues = bars
+    .flatMap(bar => [bar.value, bar.peakValue])
+    .filter(value => value !== null);
+  const axisValue = Math.max(minAxisValue, ...knownValues);
+  const baselineY = ROW_HEIGHT + plotHeight;
+  const rowCount = bars.some(bar => bar.windFromDeg !== null) ? 3 : 2;
+
+  const getBarHeight = (value: number) =>
+    Math.max(MIN_BAR_HEIGHT, (plotHeight * value) / axisValue);
+  const getRowY = (rowIndex: number) => baselineY + (rowIndex + 0.6) * ROW_HEIGHT;
+  const formatValue = (value: number | null) =>
+    value === null ? UNKNOWN_VALUE : formatDecimal(value, fractionDigitCount);
+
+  function getBarProps(x: number, value: number) {
+    const [width, height] = [pitch - BAR_GAP, getBarHeight(value)];
+    return { x: x - width / 2, y: baselineY - height, width, height, rx: 2.5 };
+  }
+
+  const labels = labelledBars.flatMap(({ x, value, peakValue, timeText }): DiagramLabel[] => {
+    const mutedLabel = { x, color: colors.muted, weight: 'regular' } as const;
+    const axisLabels = [
+      { x, y: getRowY(0), text: formatValue(value), color: colors.text, fontSize: 14 },
+      { ...mutedLabel, y: getRowY(rowCount - 1), text: timeText, fontSize: 11 },
+    ];
+    if (peakValue === null) return axisLabels;
+    const y = baselineY - getBarHeight(peakValue) - ROW_HEIGHT / 2;
+    return [...axisLabels, { ...mutedLabel, y, text: formatValue(peakValue) }];
+  });
+  const readings = labelledBars.map(bar => `${bar.timeText}: ${formatValue(bar.value)}`);
+
+  return (
+    <View>
+      <AppText variant="label" color="muted">
+        {title}
+      </AppText>
+      <Diagram
+        width={CHART_WIDTH}
+        height={baselineY + rowCount * ROW_HEIGHT}
+        description={[title, ...readings].join('. ')}
+        labels={labels}
+      >
+        {bars.map(({ x, value, peakValue, color }) => (
+          <Fragment key={x}>
+            {peakValue !== null && <Rect {...getBarProps(x, peakValue)} fill={colors.track} />}
+            {value !== null && <Rect {...getBarProps(x, value)} fill={color} />}
+          </Fragment>
+        ))}
+        {labelledBars.map(
+          ({ x, windFromDeg }) =>
+            windFromDeg !== null && (
+              <Path
+                key={x}
+                d={ARROW_PATH}
+                transform={`translate(${x} ${getRowY(1)}) rotate(${windFromDeg})`}
+                fill={colors.primary}
+              />
+            ),
+        )}
+      </Diagram>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Circle, Path } from 'react-native-svg';
+import { BearingScale } from '../../../../components/diagrams/BearingScale';
+import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
+import type { CelestialBody } from '../../../../domain/celestial/body';
+import { useTheme } from '../../../../styles/theme';
+import { BodyMarker } from './BodyMarker';
+
+const WIDTH = 358;
+const HEIGHT = 310;
+export const ROSE_CENTER = { x: WIDTH / 2, y: HEIGHT / 2 };
+export const ROSE_RADIUS = 120;
+const BODY_DISTANCE = ROSE_RADIUS - 14;
+
+export function buildSegmentPath(start: Point, end: Point): string {
+  return `M${start.x} ${start.y}L${end.x} ${end.y}`;
+}
+
+interface AzimuthRoseProps {
+  body: CelestialBody;
+  azimuthDeg: number;
+  description: string;
+  labels: DiagramLabel[];
+  children: ReactNode;
+}
+
+/** A north-up compass rose on slate, with a dashed line from its centre to the body. */
+export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: AzimuthRoseProps) {
+  const { colors } = useTheme();
+  const bodyPoint = getPolarPoint(ROSE_CENTER, BODY_DISTANCE, azimuthDeg);
+  return (
+    <Diagram width={WIDTH} height={HEIGHT} style={styles.rose} {...diagramProps}>
+      <Circle
+        cx={ROSE_CENTER.x}
+        cy={ROSE_CENTER.y}
+        r={ROSE_RADIUS}
+        fill={colors.headerHighlight}
+        fillOpacity={0.06}
+        stroke={colors.onSlateMuted}
+        strokeOpacity={0.6}
+      />
+      <BearingScale
+        center={ROSE_CENTER}
+        radius={ROSE_RADIUS}
+        color={colors.onSlateMuted}
+        labelStepDeg={30}
+      />
+      <Path
+        d={buildSegmentPath(ROSE_CENTER, bodyPoint)}
+        stroke={colors.onSlate}
+        strokeDasharray="4 4"
+      />
+      {children}
+      <BodyMarker body={body} center={bodyPoint} />
+      <Circle
+        cx={ROSE_CENTER.x}
+        cy={ROSE_CENTER.y}
+        r={4.5}
+        fill={colors.slate}
+        stroke={colors.onSlate}
+        strokeWidth={2}
+      />
+    </Diagram>
+  );
+}
+
+const styles = StyleSheet.create({
+  rose: { maxWidth: 440, alignSelf: 'center' },
+});

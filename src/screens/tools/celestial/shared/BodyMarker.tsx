@@ -1,0 +1,33 @@
+import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import type { Point } from '../../../../components/diagrams/polarGeometry';
+import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { hasDisc, type CelestialBody } from '../../../../domain/celestial/body';
+import { SKY_COLORS } from '../../../../styles/skyColors';
+import { useTheme } from '../../../../styles/theme';
+
+const STAR_PATH = 'M0 -9L2.2 -2.2L9 0L2.2 2.2L0 9L-2.2 2.2L-9 0L-2.2 -2.2Z';
+const HALO_SCALE = 2.6;
+
+/** A glowing disc or star, as an SVG group. */
+export function BodyMarker({ body, center }: { body: CelestialBody; center: Point }) {
+  const colors = SKY_COLORS[useTheme().name];
+  const haloId = useSvgId();
+  const color = body === 'sun' ? colors.sun : colors.moonHighlight;
+  const radius = body === 'sun' ? 8.5 : 5.5;
+  return (
+    <G transform={`translate(${center.x} ${center.y})`}>
+      <Defs>
+        <RadialGradient id={haloId}>
+          <Stop offset={0.3} stopColor={color} stopOpacity={0.55} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle r={radius * HALO_SCALE} fill={`url(#${haloId})`} />
+      {hasDisc(body) ? (
+        <Circle r={radius} fill={color} stroke={colors.moonHighlight} />
+      ) : (
+        <Path d={STAR_PATH} fill={color} />
+      )}
+    </G>
+  );
+}

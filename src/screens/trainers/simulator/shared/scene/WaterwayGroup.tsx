@@ -1,0 +1,70 @@
+import { G, Path } from 'react-native-svg';
+import type { Point } from '../../../../../components/diagrams/polarGeometry';
+import { createRange } from '../../../../../domain/arrays';
+import {
+  getWaterwayPosition,
+  SEPARATION_ZONE_HALF_WIDTH_NM,
+  type Waterway,
+} from '../../../../../domain/encounters/waterway';
+import type { PlaneVector } from '../../../../../domain/radar/planeVector';
+import { buildPolylinePath } from './trackGeometry';
+
+const HALF_LENGTH_NM = 30;
+const ARROW_SPACING_NM = 3;
+/** An arrow as distances along the flow and across it, in NM. */
+const ARROW_OUTLINE = [
+  [-0.5, 0],
+  [0.5, 0],
+  [0.2, 0.2],
+  [0.5, 0],
+  [0.2, -0.2],
+] as const;
+
+interface WaterwayGroupProps {
+  waterway: Waterway;
+  color: string;
+  getPoint(positionNm: PlaneVector): Point;
+}
+
+/** The limits of a channel, or the lanes, zone and flow arrows of a scheme, seen from above. */
+export function WaterwayGroup({ waterway, color, getPoint }: WaterwayGroupProps) {
+  const getLocalPoint = (alongNm: number, offsetNm: number) =>
+    getPoint(getWaterwayPosition(waterway, alongNm, offsetNm));
+  const buildBandPath = (halfWidthNm: number) =>
+    buildPolylinePath([
+      getLocalPoint(-HALF_LENGTH_NM, -halfWidthNm),
+      getLocalPoint(HALF_LENGTH_NM, -halfWidthNm),
+      getLocalPoint(HALF_LENGTH_NM, halfWidthNm),
+      getLocalPoint(-HALF_LENGTH_NM, halfWidthNm),
+    ]);
+
+  function buildArrowsPath(direction: 1 | -1): string {
+    const laneOffsetNm = (direction * (waterway.halfWidthNm + SEPARATION_ZONE_HALF_WIDTH_NM)) / 2;
+    const arrowPaths = createRange((2 * HALF_LENGTH_NM) / ARROW_SPACING_NM).map(index => {
+      const centerNm = (index + 0.5) * ARROW_SPACING_NM - HALF_LENGTH_NM;
+      return buildPolylinePath(
+        ARROW_OUTLINE.map(([alongNm, acrossNm]) =>
+          getLocalPoint(centerNm + direction * alongNm, laneOffsetNm + acrossNm),
+        ),
+      );
+    });
+    return arrowPaths.join('');
+  }
+
+  return (
+    <G fill={color} stroke={color}>
+      <Path d={buildBandPath(waterway.halfWidthNm)} fillOpacity={0.08} strokeDasharray="6 4" />
+      {waterway.kind === 'scheme' && (
+        <>
+          <Path d={buildBandPath(SEPARATION_ZONE_HALF_WIDTH_NM)} fillOpacity={0.3} stroke="none" />
+          <Path
+            d={buildArrowsPath(1) + buildArrowsPath(-1)}
+            fill="none"
+            strokeOpacity={0.6}
+            strokeLinejoin="round"
+          />
+        </>
+      )}
+    </G>
+  );
+}

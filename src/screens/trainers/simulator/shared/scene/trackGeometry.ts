@@ -1,0 +1,33 @@
+import type { Point } from '../../../../../components/diagrams/polarGeometry';
+import type { PlaneVector } from '../../../../../domain/radar/planeVector';
+
+export const PLOT_SIZE = { width: 360, height: 270 };
+const PLOT_MARGIN = 32;
+const MIN_SPAN_NM = 0.5;
+
+export function buildPolylinePath(points: readonly Point[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+function measureExtent(valuesNm: number[]) {
+  const minNm = valuesNm.reduce((left, right) => Math.min(left, right));
+  const maxNm = valuesNm.reduce((left, right) => Math.max(left, right));
+  return { centerNm: (minNm + maxNm) / 2, spanNm: Math.max(maxNm - minNm, MIN_SPAN_NM) };
+}
+
+/** Returns a north-up projection that fits all of `positionsNm` into the plot. */
+export function fitTracks(positionsNm: readonly PlaneVector[]) {
+  const eastExtent = measureExtent(positionsNm.map(position => position.east));
+  const northExtent = measureExtent(positionsNm.map(position => position.north));
+  const unitsPerNm = Math.min(
+    (PLOT_SIZE.width - 2 * PLOT_MARGIN) / eastExtent.spanNm,
+    (PLOT_SIZE.height - 2 * PLOT_MARGIN) / northExtent.spanNm,
+  );
+  return {
+    unitsPerNm,
+    getPoint: ({ east, north }: PlaneVector): Point => ({
+      x: PLOT_SIZE.width / 2 + (east - eastExtent.centerNm) * unitsPerNm,
+      y: PLOT_SIZE.height / 2 - (north - northExtent.centerNm) * unitsPerNm,
+    }),
+  };
+}
