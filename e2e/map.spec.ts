@@ -11,21 +11,27 @@ function countRedraws(page) {
   return page.evaluate(async () => {
     const { prototype } = WebGL2RenderingContext;
     const { clear } = prototype;
-    let count = 0;
+    let redrawCount = 0;
     prototype.clear = function (mask) {
-      count++;
+      redrawCount++;
       clear.call(this, mask);
     };
     for (let index = 0; index < 10; index++) await new Promise(requestAnimationFrame);
     prototype.clear = clear;
-    return count;
+    return redrawCount;
   });
 }
 
-test('a tap reads the wind there, and My position returns to the ship', async ({ page }) => {
+test('a tap reads the wind there', async ({ page }) => {
   await openWindMap(page);
   await page.touchscreen.tap(110, 280);
   await expect(getShownText(page, /26°\d\d′N 052°\d\d′E/)).toBeVisible();
+});
+
+test('My position returns the reading to own ship', async ({ page }) => {
+  await openWindMap(page);
+  await page.touchscreen.tap(110, 280);
+  await expect(getShownText(page, OWN_POSITION)).toBeHidden();
   await pressButton(page, 'My position');
   await expect(getShownText(page, OWN_POSITION)).toBeVisible();
 });
@@ -51,12 +57,16 @@ test('a double tap zooms in', async ({ page }) => {
   await expect(getShownText(page, '50 NM')).toBeVisible();
 });
 
-test('the timeline plays, and the map stops drawing out of focus', async ({ page }) => {
+test('the timeline plays', async ({ page }) => {
   await openWindMap(page);
   await pressButton(page, 'Play the forecast');
   const time = getShownText(page, /^\d\d:00$/);
   for (let index = 0; index < 3; index++) await expect(time).not.toHaveText(await time.innerText());
-  expect(await countRedraws(page)).toBeGreaterThan(0);
+});
+
+test('the map stops drawing out of focus', async ({ page }) => {
+  await openWindMap(page);
+  await expect.poll(() => countRedraws(page)).toBeGreaterThan(0);
   await openTab(page, 'Study');
   await expect.poll(() => countRedraws(page)).toBe(0);
 });

@@ -12,7 +12,7 @@ test('a head-on encounter runs from its briefing to a passed debrief', async ({ 
   await pressButton(page, 'Alter 40° to starboard');
   await pressButton(page, 'Whistle');
   await pressButton(page, /^1 short blast$/);
-  for (let count = 0; count < 3; count++) await pressButton(page, 'Clock speed');
+  for (let pressIndex = 0; pressIndex < 3; pressIndex++) await pressButton(page, 'Clock speed');
   await pressButton(page, /^Run$/);
 
   await expect(getShownText(page, /^Passed$/)).toBeVisible({ timeout: RUN_TIMEOUT_MS });

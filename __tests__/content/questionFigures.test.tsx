@@ -44,7 +44,7 @@ function hasMergedLamps({ vessel, bearingDeg, isMakingWay }) {
   );
 }
 
-/** In an encounter plan, the shape before each vessel is her velocity arrow. */
+/** In an encounter plan, the shape before each vessel is its velocity arrow. */
 function listVesselMotions({ shapes }) {
   return shapes.flatMap((shape, index) => {
     if (shape.kind !== 'vessel') return [];
@@ -81,7 +81,7 @@ function describeFigure(figure, language) {
     flags: () => describeHoist(figure.flags, language),
     sound: () =>
       listSoundRuns(figure.signal.pattern)
-        .map(({ kind, count }) => getT('sounds')(`run.${kind}`, { count }))
+        .map(({ kind, repeatCount }) => getT('sounds')(`run.${kind}`, { count: repeatCount }))
         .join(),
     drawing: () => getLocalizedText(figure.drawing, 'description', language),
   };

@@ -1,7 +1,7 @@
 import { vesselCatalog } from '../../src/catalog/vessels';
 import { groupItems } from '../../src/domain/arrays';
 
-/** Returns the lights of `kind` that she carries herself, the highest first. */
+/** Returns the lights of `kind` that `vessel` itself carries, the highest first. */
 export function listLights(vessel, kind) {
   return vessel.lights
     .filter(light => light.kind === kind && !light.isOnTow)

@@ -25,8 +25,8 @@ function listSampleProgressActions() {
       mode: 'timed',
     }));
   const activities = createRange(70).flatMap(index => {
-    const count = index > 57 || random() < 0.6 ? Math.ceil(random() ** 2 * 70) : 0;
-    return createRange(count).map(() => recordActivity(nowMs - (69 - index) * DAY_MS));
+    const answerCount = index > 57 || random() < 0.6 ? Math.ceil(random() ** 2 * 70) : 0;
+    return createRange(answerCount).map(() => recordActivity(nowMs - (69 - index) * DAY_MS));
   });
   const exams = [22, 27, 26, 32, 36, 34, 39, 42].map((correctCount, index) => {
     const timeMs = nowMs - (8 - index) * 5 * DAY_MS;

@@ -9,15 +9,15 @@ export function createSeededRandom(seed: number): RandomSource {
   return () => uniformFloat64(generator);
 }
 
-/** Returns up to `count` of `items` in random order, without replacement. */
+/** Returns up to `sampleCount` of `items` in random order, without replacement. */
 export function sampleItems<Item>(
   items: readonly Item[],
-  count: number,
+  sampleCount: number,
   random: RandomSource,
 ): Item[] {
   const remainingItems = [...items];
   const sample: Item[] = [];
-  while (sample.length < count && remainingItems.length > 0) {
+  while (sample.length < sampleCount && remainingItems.length > 0) {
     sample.push(...remainingItems.splice(Math.floor(random() * remainingItems.length), 1));
   }
   return sample;
@@ -30,13 +30,13 @@ export function shuffleItems<Item>(items: readonly Item[], random: RandomSource)
 /** Samples without replacement, in proportion to each positive weight (Efraimidis–Spirakis). */
 export function sampleWeightedItems<Item>(
   items: readonly Item[],
-  count: number,
+  sampleCount: number,
   getWeight: (item: Item) => number,
   random: RandomSource,
 ): Item[] {
   return items
     .map(item => ({ item, key: random() ** (1 / getWeight(item)) }))
     .sort((left, right) => right.key - left.key)
-    .slice(0, count)
+    .slice(0, sampleCount)
     .map(({ item }) => item);
 }

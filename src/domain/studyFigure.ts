@@ -4,7 +4,7 @@ import { FULL_CIRCLE_DEG } from './lights/light';
 
 const vesselViewFields = {
   vesselId: z.string(),
-  /** The observer's bearing from the vessel, clockwise from her bow. */
+  /** The observer's bearing from the vessel, clockwise from its bow. */
   bearingDeg: z.number().min(0).lt(FULL_CIRCLE_DEG),
 };
 

@@ -1,4 +1,4 @@
-/** Own ship as seen from her bridge. */
+/** Own ship as seen from the bridge. */
 export const DECK_COLORS = {
   day: {
     deck: '#8C4A3C',

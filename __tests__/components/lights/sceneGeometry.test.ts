@@ -27,7 +27,9 @@ test('every light stays inside the frame from every bearing', () => {
       const placement = fitVessel(vessel, bearingDeg, FRAME);
       return projectLights(vessel, bearingDeg)
         .map(light => getCanvasPoint(light, placement))
-        .every(({ x, y }) => x >= 0 && x <= FRAME.width && Math.round(y) >= 0);
+        .every(
+          ({ x, y }) => x >= 0 && x <= FRAME.width && Math.round(y) >= 0 && y <= FRAME.waterlineY,
+        );
     }),
     2000,
   );

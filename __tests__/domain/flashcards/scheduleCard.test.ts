@@ -45,6 +45,6 @@ test.each([
   [DAY_MS, 1, 'day'],
   [99 * DAY_MS, 99, 'day'],
   [365 * DAY_MS, 12, 'month'],
-])('an interval of %d ms rounds to %d %s', (intervalMs, count, unit) => {
-  expect(roundInterval(intervalMs)).toEqual({ count, unit });
+])('an interval of %d ms rounds to %d %s', (intervalMs, unitCount, unit) => {
+  expect(roundInterval(intervalMs)).toEqual({ unitCount, unit });
 });

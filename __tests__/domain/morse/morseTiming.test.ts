@@ -14,7 +14,9 @@ test.each([5, 7, 13, 20, 25])(
   'the ratios are exact to the sample at %i words a minute',
   wordsPerMinute => {
     const sampleCounts = measureSampleCounts('AT E', wordsPerMinute);
-    expect(sampleCounts.map(count => count / sampleCounts[0])).toEqual([1, 1, 3, 3, 3, 7, 1]);
+    expect(sampleCounts.map(sampleCount => sampleCount / sampleCounts[0])).toEqual([
+      1, 1, 3, 3, 3, 7, 1,
+    ]);
   },
 );
 

@@ -77,14 +77,14 @@ test('the calendar runs from a Sunday to today', () => {
     date: '2026-10-04',
     weekIndex: 0,
     weekdayIndex: 0,
-    count: 0,
+    answerCount: 0,
     level: 0,
   });
   expect(days.at(-1)).toEqual({
     date: '2027-01-08',
     weekIndex: 13,
     weekdayIndex: 5,
-    count: 25,
+    answerCount: 25,
     level: 3,
   });
 });

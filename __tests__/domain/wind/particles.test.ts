@@ -21,7 +21,7 @@ function measureMovements(wind, timeMs) {
   const field = createWindField([createWindGrid(WORLD_GEOMETRY, () => wind)], 0);
   const raster = createWindRaster(field, visibleBounds);
   const particles = createParticles(PARTICLE_COUNT);
-  const step = { count: PARTICLE_COUNT, distancePerKn: DISTANCE_PER_KN, visibleBounds };
+  const step = { particleCount: PARTICLE_COUNT, distancePerKn: DISTANCE_PER_KN, visibleBounds };
   advanceParticles(particles, raster, { ...step, timeMs: 0 }, createSeededRandom(1));
   advanceParticles(particles, raster, { ...step, timeMs }, createSeededRandom(2));
   return Array.from(particles.xs, (x, index) => ({
@@ -39,10 +39,10 @@ test.each([
   expect(measureMovements(wind, timeMs)).toEqual(Array(PARTICLE_COUNT).fill(expected));
 });
 
-function adaptOverFrames(count, frameMs, size) {
+function adaptOverFrames(particleCount, frameMs, size) {
   return Array(2000)
     .fill(frameMs)
-    .reduce(current => adaptParticleCount(current, frameMs, size), count);
+    .reduce(current => adaptParticleCount(current, frameMs, size), particleCount);
 }
 
 test('slow frames reduce the particle count to a floor, and quick frames restore it', () => {

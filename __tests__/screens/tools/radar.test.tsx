@@ -14,7 +14,7 @@ import {
 } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 
-/** Three minutes ago she was 2 NM north of the stand-in receiver, heading for it at 20 kn. */
+/** Three minutes ago the target was 2 NM north of the stand-in receiver, heading for it at 20 kn. */
 function createReport(changes = {}) {
   const position = { lat: 25.35 + 2 / 60, lon: 55.1 };
   const motion = { sogKn: 20, cogDeg: 180, headingDeg: null };

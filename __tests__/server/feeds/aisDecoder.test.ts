@@ -101,7 +101,9 @@ test('no sequence of sentences throws or gives an invalid position', () => {
   const fragmentField = fc.integer({ min: 1, max: 3 });
   const sentence = fc
     .tuple(fragmentField, fragmentField, payload)
-    .map(([count, number, text]) => addChecksum(`AIVDM,${count},${number},1,A,${text},0`));
+    .map(([fragmentCount, fragmentNumber, text]) =>
+      addChecksum(`AIVDM,${fragmentCount},${fragmentNumber},1,A,${text},0`),
+    );
   assertProperty(
     fc.property(fc.array(sentence), lines =>
       decodeLines(...lines).every(

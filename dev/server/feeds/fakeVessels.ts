@@ -14,7 +14,7 @@ import { createFakeLocation } from '../../standIns/fakeLocation';
 const ORIGIN = createFakeLocation().getReading();
 const COVERED_TILE_KEYS = listTilesAround(ORIGIN).map(getPositionKey);
 
-/** Each vessel repeats her track, starting at every even UTC hour. */
+/** Each vessel repeats its track, starting at every even UTC hour. */
 const TRACK_PERIOD_MS = 2 * HOUR_MS;
 const UNDERWAY_REPORT_INTERVAL_MS = 10 * SECOND_MS;
 const ANCHORED_REPORT_INTERVAL_MS = 3 * MINUTE_MS;

@@ -22,7 +22,7 @@ function createArea(d: string, fill: DrawingColor, opacity?: number): DrawingSha
   return { kind: 'path', d, fill, opacity };
 }
 
-/** Returns a vessel at `start` and her track, which `relativePath` continues from there. */
+/** Returns a vessel at `start` and its track, which `relativePath` continues from there. */
 function createTrack(start: Point, headingDeg: number, relativePath: string): DrawingShape[] {
   const d = `M${start.x} ${start.y}${relativePath}`;
   return [

@@ -11,7 +11,7 @@ interface DayVesselGroupProps {
   placement: VesselPlacement;
 }
 
-/** A vessel in daylight with her day shapes, as an SVG group. */
+/** A vessel in daylight with its day shapes, as an SVG group. */
 export function DayVesselGroup({ vessel, bearingDeg, placement }: DayVesselGroupProps) {
   const projectPoint = createProjector(bearingDeg);
   return (

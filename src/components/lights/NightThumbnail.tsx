@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { Vessel } from '../../domain/lights/vessel';
 import { NightScene } from './NightScene';
 
-/** On the bow, where lights are separated both along the vessel and across her. */
+/** On the bow, where lights are separated both longitudinally and transversely. */
 const THUMBNAIL_BEARING_DEG = 50;
 const THUMBNAIL_LAMP_RADIUS = 5.6;
 

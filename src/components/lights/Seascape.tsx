@@ -13,10 +13,15 @@ export const HORIZON_Y = 164;
 const SEA_HEIGHT = SCENE_SIZE.height - HORIZON_Y;
 const SCATTER_SEED = 23;
 
-/** Returns `count` horizontal dashes scattered over a band of the scene. */
-function buildScatterPath(count: number, topY: number, height: number, maxLength: number): string {
+/** Returns `dashCount` horizontal dashes scattered over a band of the scene. */
+function buildScatterPath(
+  dashCount: number,
+  topY: number,
+  height: number,
+  maxLength: number,
+): string {
   const random = createSeededRandom(SCATTER_SEED);
-  const dashes = createRange(count).map(() => {
+  const dashes = createRange(dashCount).map(() => {
     const x = Math.round(random() * SCENE_SIZE.width);
     const y = Math.round(topY + random() * height);
     return `M${x} ${y}h${(maxLength * random()).toFixed(2)}`;

@@ -5,7 +5,7 @@ import type { Point } from '../diagrams/polarGeometry';
 /** A frame spans at least this much, so that a small boat looks small. */
 const MIN_FRAME_WIDTH_M = 9;
 
-/** Where a vessel's origin (amidships, at the waterline) is on a canvas, and her scale. */
+/** Where a vessel's origin (amidships, at the waterline) is on a canvas, and its scale. */
 export interface VesselPlacement extends Point {
   unitsPerM: number;
 }
@@ -21,7 +21,7 @@ export function getCanvasPoint(point: ViewPoint, { x, y, unitsPerM }: VesselPlac
   return { x: x + point.rightM * unitsPerM, y: y - point.heightM * unitsPerM };
 }
 
-/** Centres a vessel and her tow in `frame`, at a scale that fits from every bearing. */
+/** Centres `vessel` and its tow in `frame`, at a scale that fits from every bearing. */
 export function fitVessel(vessel: Vessel, bearingDeg: number, frame: VesselFrame): VesselPlacement {
   const { hull, tow, masts } = vessel;
   const towOffsetM = tow ? createProjector(bearingDeg)(tow.origin).rightM : 0;

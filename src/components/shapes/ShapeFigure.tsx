@@ -11,7 +11,7 @@ const FIGURE_WIDTH = 300;
 const INSET_BOX = { x: 198, y: 10, width: 92, height: 190 };
 const VESSEL_WIDTH = 176;
 
-/** Fits the vessel beside the inset. Her bearing is fixed, so only her width from there matters. */
+/** Fits `vessel` beside the inset. `bearingDeg` is fixed, so only that projected width matters. */
 function computeShapePlacement({ vessel, bearingDeg }: Shape): VesselPlacement {
   const widthM =
     Math.abs(vessel.hull.lengthM * Math.sin(toRadians(bearingDeg))) +
@@ -26,7 +26,7 @@ interface ShapeFigureProps {
   description?: string;
 }
 
-/** A day signal on a vessel, and enlarged beside her. */
+/** A day signal on a vessel, and enlarged in an inset. */
 export const ShapeFigure = memo(function ShapeFigure({ shape, description }: ShapeFigureProps) {
   return (
     <DaylightDiagram width={FIGURE_WIDTH} description={description}>

@@ -6,7 +6,7 @@ import { capitalizeText } from '../../domain/text/capitalizeText';
 export function usePatternDescription(pattern: string): string {
   const { t } = useTranslation('sounds');
   const description = listSoundRuns(pattern)
-    .map(({ kind, count }) => t(`run.${kind}`, { count }))
+    .map(({ kind, repeatCount }) => t(`run.${kind}`, { count: repeatCount }))
     .join(t('runSeparator'));
   return capitalizeText(description);
 }

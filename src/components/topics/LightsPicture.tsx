@@ -32,7 +32,7 @@ const LIGHTS: Light[] = [
   },
 ];
 
-/** A power-driven vessel from her starboard beam. */
+/** A power-driven vessel from its starboard beam. */
 export function LightsPicture() {
   return (
     <SignalScene isThumbnail isNight height={PICTURE_SIZE.height} description="">

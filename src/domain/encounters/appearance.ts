@@ -34,7 +34,7 @@ function mirrorSails(hull: Hull): Hull {
   };
 }
 
-/** Returns her with the lights that reach `rangeNm`, and with her sails to leeward: Rule 12(b). */
+/** Returns the vessel with the lights that reach `rangeNm`, and the sails to leeward: Rule 12(b). */
 export function getApparentVessel(
   ship: Ship,
   rangeNm: number,

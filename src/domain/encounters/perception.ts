@@ -26,7 +26,7 @@ export function getUnderwayFogSignalId({ category, vessel, speedKn }: Ship): Whi
   return speedKn > 0 ? 'power-making-way' : 'power-stopped';
 }
 
-/** An automatic whistle repeats `selectedId`, and changes from Rule 35(a) to (b) while she is stopped. */
+/** An automatic whistle repeats `selectedId`, and changes from Rule 35(a) to (b) when stopped. */
 export function getRepeatedFogSignalId(
   selectedId: WhistleSignalId,
   { speedKn }: Ship,

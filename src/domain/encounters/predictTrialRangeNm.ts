@@ -5,8 +5,8 @@ import { moveShip } from './shipMotion';
 import { getLeastRangeNm } from './simulation';
 
 /**
- * A radar's trial manoeuvre: the least range to any of `targets` if `own` carries out her orders
- * and each target holds her present heading.
+ * A radar's trial manoeuvre: the least range to any of `targets` if `own` carries out its orders
+ * and each target holds its present heading.
  */
 export function predictTrialRangeNm(
   own: Ship,

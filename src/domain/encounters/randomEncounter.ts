@@ -24,7 +24,7 @@ const AVOIDANCE_TIME_S = 2 * MINUTE_S;
 /** In order of preference. */
 const MODEL_TURNS_DEG = [40, 60, -40, -60, 90, -90, 120];
 
-/** Within `maxRangeNm`, all her lights are visible. A repeated entry is drawn more often. */
+/** Within `maxRangeNm`, all of the vessel's lights are visible. A repeated entry is drawn more often. */
 const SHIP = { vesselId: OWN_VESSEL_ID, minSpeedKn: 6, maxSpeedKn: 22, maxRangeNm: 6 };
 const TARGET_TYPES = [
   SHIP,
@@ -70,7 +70,7 @@ function drawSetup(random: RandomSource): Setup | undefined {
   return {
     visibility,
     standard: visibility === 'fog' ? 'fog' : 'open',
-    // A beam wind suits the target if she is under sail.
+    // A beam wind suits a target under sail.
     windFromDeg: normalizeBearing(courseDeg + 90),
     own,
     targets: [{ vesselId, courseDeg, speedKn, rangeNm, bearingDeg: getDirectionDeg(offsetNm) }],
@@ -83,7 +83,7 @@ function isStandingOn(setup: Setup, getVessel: (id: string) => Vessel): boolean 
   );
 }
 
-/** Returns one target on a collision course. If she is to give way, she may or may not do so. */
+/** Returns one target on a collision course. A give-way target acts or not, at random. */
 export function createRandomSetup(seed: number, getVessel: (id: string) => Vessel): Setup {
   const random = createSeededRandom(seed);
   let setup = drawSetup(random);

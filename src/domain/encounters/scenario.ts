@@ -22,20 +22,20 @@ const shipRecordSchema = z.object({
   vesselId: z.string(),
   courseDeg: z.number().min(0).lt(360),
   speedKn: z.number().min(0),
-  /** She can safely navigate only within the narrow channel. */
+  /** The vessel can safely navigate only within the narrow channel. */
   isChannelBound: z.boolean().optional(),
 });
 
 const targetRecordSchema = shipRecordSchema.extend({
-  /** Her true bearing from own ship at the start. */
+  /** The target's true bearing from own ship at the start. */
   bearingDeg: z.number().min(0).lt(360),
   rangeNm: z.number().positive(),
-  /** When she takes avoiding action, if a risk remains. Without it she takes none. */
+  /** When the target takes avoiding action, if a risk remains. If omitted, it takes none. */
   avoidanceTimeS: stepTimeSchema.optional(),
-  /** What she does whatever own ship does. */
+  /** The target's unconditional orders. */
   orders: z.array(orderSchema).optional(),
   isHiddenFromRadar: z.boolean().optional(),
-  /** She can be overtaken only if she acts to permit it: Rule 9(e)(i). */
+  /** The target can be overtaken only if it acts to permit that: Rule 9(e)(i). */
   isAgreementRequired: z.boolean().optional(),
   /** Replaces the standard's minimum, as for mine clearance. */
   minPassingNm: z.number().positive().optional(),

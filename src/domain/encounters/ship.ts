@@ -70,7 +70,7 @@ export function getOrderedSpeedKn(ship: Ship): number {
   return ship.fullSpeedKn * SPEED_FRACTIONS[ship.speedSetting];
 }
 
-/** Returns her at the same position, with the ordered course and speed already reached. */
+/** Returns the ship at the same position, with the ordered course and speed already reached. */
 export function completeOrders(ship: Ship): Ship {
   return { ...ship, headingDeg: ship.orderedHeadingDeg, speedKn: getOrderedSpeedKn(ship) };
 }

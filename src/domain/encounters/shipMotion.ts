@@ -16,7 +16,7 @@ const TURN_BUILD_UP_S = 15;
 const TURN_DECAY_S = 8;
 const HEADING_TOLERANCE_DEG = 0.3;
 const SPEED_TOLERANCE_KN = 0.2;
-/** The time constant of a change of speed is the base plus a term for her length. */
+/** The time constant of a change of speed is the base plus a term for the ship's length. */
 const SPEED_LAG_BASE_S = 15;
 const SPEED_LAG_S_PER_M = 1.8;
 const ASTERN_LAG_FACTOR = 0.35;

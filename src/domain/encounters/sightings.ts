@@ -12,7 +12,7 @@ export interface Sighting {
   vessel: Vessel;
   trueBearingDeg: number;
   rangeNm: number;
-  /** Own ship's bearing from her, clockwise from her bow. */
+  /** Own ship's bearing from the target, clockwise from the target's bow. */
   aspectDeg: number;
   isMakingWay: boolean;
 }

@@ -15,7 +15,7 @@ const MAX_DURATION_S = 90 * MINUTE_S;
 const MAX_PLANNED_MINUTES = 30;
 /** A run continues for a target that will pass clear within this time. */
 const PASSING_WINDOW_MINUTES = 8;
-/** It then continues until she has been opening for this time. */
+/** It then continues until the range has been opening for this time. */
 const OPENING_MINUTES = 1;
 
 interface HeardSignal {
@@ -82,7 +82,7 @@ export function stepSimulation(setup: Setup, frame: Frame, orders: readonly Orde
       heardSignal = { timeS, signalId, relativeBearingDeg: getRelativeBearingDeg(own, target) };
     }
     const ship = commands.reduce<Ship>(applyCommand, target);
-    // A risk that own ship's manoeuvre creates gives her no right to stand on: Rule 8(c) grades it.
+    // A risk created by own ship's manoeuvre confers no right to stand on: Rule 8(c) grades it.
     const isAltering = commands.some(command => 'turnDeg' in command);
     const engagement =
       target.engagement ?? (isAltering ? detectEngagement(own, ship, setup, timeS) : undefined);

@@ -21,7 +21,7 @@ const FOG_SIGNAL_PHASE_S = 25;
 const AGREEMENT_DELAY_S = 20;
 /** In order of preference. */
 const AVOIDING_TURNS_DEG = [30, 45, 60, 75, 90, -30, -45, -60, -90];
-/** Allows for the distance that she runs while turning. */
+/** Allows for the distance that the target runs while turning. */
 const PASSING_MARGIN = 1.2;
 
 export interface Target extends Ship {

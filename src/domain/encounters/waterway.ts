@@ -54,13 +54,13 @@ export function isAlongAxis({ axisDeg }: Waterway, headingDeg: number): boolean 
   return Math.min(angleDeg, 180 - angleDeg) <= MAX_FOLLOWING_ANGLE_DEG;
 }
 
-/** Returns her distance from the centreline: positive on her own starboard side of it. */
+/** Returns the ship's distance from the centreline: positive on the ship's starboard side. */
 export function getProperSideOffsetNm(waterway: Waterway, pose: Pose): number {
   const direction = Math.sign(Math.cos(toRadians(pose.headingDeg - waterway.axisDeg)));
   return direction * getCentrelineOffsetNm(waterway, pose.positionNm);
 }
 
-/** Tells whether she proceeds along the channel, or along a lane in its direction of flow. */
+/** Tells whether the ship follows the channel, or a lane in its direction of flow. */
 export function isFollowingWaterway(waterway: Waterway, pose: Pose): boolean {
   if (!isInWaterway(waterway, pose.positionNm) || !isAlongAxis(waterway, pose.headingDeg))
     return false;

@@ -1,6 +1,6 @@
 import { getItemAt, groupItems } from '../arrays';
 
-/** A vessel is shown from her starboard bow, well inside the arcs of her lights. */
+/** A vessel is shown from its starboard bow, well inside the arcs of its lights. */
 export const CARD_BEARING_DEG = 50;
 
 export type DeckId = 'rules' | 'lights' | 'shapes' | 'sounds' | 'buoys' | 'flags' | 'glossary';

@@ -6,10 +6,10 @@ const MAX_DAY_COUNT = 99;
 /** Rounds to the unit in which an interval is shown. Learning steps are all under an hour. */
 export function roundInterval(intervalMs: number): {
   unit: 'minute' | 'day' | 'month';
-  count: number;
+  unitCount: number;
 } {
-  if (intervalMs < DAY_MS) return { unit: 'minute', count: Math.round(intervalMs / MINUTE_MS) };
+  if (intervalMs < DAY_MS) return { unit: 'minute', unitCount: Math.round(intervalMs / MINUTE_MS) };
   const dayCount = Math.round(intervalMs / DAY_MS);
-  if (dayCount <= MAX_DAY_COUNT) return { unit: 'day', count: dayCount };
-  return { unit: 'month', count: Math.round(dayCount / DAYS_PER_MONTH) };
+  if (dayCount <= MAX_DAY_COUNT) return { unit: 'day', unitCount: dayCount };
+  return { unit: 'month', unitCount: Math.round(dayCount / DAYS_PER_MONTH) };
 }

@@ -16,7 +16,7 @@ export function getExhibitedLights(vessel: LitVessel, isMakingWay: boolean): Lig
   return vessel.lights.filter(light => isMakingWay || !light.isMakingWayOnly);
 }
 
-/** `bearingDeg` is the observer's bearing from the vessel, clockwise from her bow. */
+/** `bearingDeg` is the observer's bearing from the vessel, clockwise from its bow. */
 export function getVisibleLights(
   vessel: LitVessel,
   bearingDeg: number,

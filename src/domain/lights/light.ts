@@ -29,7 +29,7 @@ export const lightSchema = vesselPointSchema.extend({
   /** The light is on for the first half of each period, which starts at `delayMs`. */
   flash: z.object({ periodMs: z.number().positive(), delayMs: z.number() }).optional(),
   isMakingWayOnly: z.boolean().optional(),
-  /** Carried by the vessel that she tows or pushes. */
+  /** Carried by the towed or pushed vessel. */
   isOnTow: z.boolean().optional(),
 });
 

@@ -89,7 +89,7 @@ function projectVesselParts({ hull, tow }: Vessel, projectPoint: Projector): Pro
   return isTowFarther ? [...towParts, ...ownParts] : [...ownParts, ...towParts];
 }
 
-/** Projects her hull, her tow and her rigging as `projectLights` projects her lights. */
+/** Projects the hull, the tow and the rigging as `projectLights` projects the lights. */
 export function projectHull(vessel: Vessel, bearingDeg: number): ProjectedHull {
   const projectPoint = createProjector(bearingDeg);
   return {

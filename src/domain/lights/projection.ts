@@ -21,7 +21,7 @@ export type Projector = (point: VesselPoint) => ViewPoint;
 
 /**
  * Returns the orthographic projection for a distant observer at sea level. `bearingDeg` is the
- * observer's bearing from the vessel, clockwise from her bow.
+ * observer's bearing from the vessel, clockwise from its bow.
  */
 export function createProjector(bearingDeg: number): Projector {
   const sine = Math.sin(toRadians(bearingDeg));

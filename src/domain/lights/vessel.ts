@@ -12,7 +12,7 @@ export const vesselRecordSchema = z.object({
   group: z.enum(['power', 'towing', 'sailing', 'fishing', 'hampered', 'pilot', 'anchored']),
   status: z.enum(['underway', 'anchored', 'aground', 'working']),
   hullId: z.string(),
-  /** A second hull that she tows or pushes, and the position of its origin. */
+  /** A second hull, towed or pushed, and the position of its origin. */
   tow: z.object({ hullId: z.string(), origin: vesselPointSchema }).optional(),
   lights: z.array(lightSchema).min(1),
   /** Lighting that the rules require without an arc or a range. */
@@ -23,7 +23,7 @@ export const vesselRecordSchema = z.object({
     })
     .optional(),
   shapeId: z.string().optional(),
-  /** Her day shapes. Each hoist hangs from its point. */
+  /** The day shapes. Each hoist hangs from its point. */
   hoists: z.array(vesselPointSchema.extend({ forms: shapeFormsSchema })).default([]),
   /** Towlines, warps and anchor cables. */
   wires: z.array(polylineSchema).default([]),
@@ -36,6 +36,6 @@ export type VesselRecord = z.infer<typeof vesselRecordSchema>;
 export interface Vessel extends Omit<VesselRecord, 'tow'> {
   hull: Hull;
   tow?: { hull: Hull; origin: VesselPoint };
-  /** The masts and yards that carry her lights and shapes. */
+  /** The masts and yards that carry the lights and shapes. */
   masts: VesselPoint[][];
 }

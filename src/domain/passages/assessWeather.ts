@@ -33,7 +33,7 @@ function findKnownMax(values: (number | null)[]): number | null {
   return knownValues.length > 0 ? Math.max(...knownValues) : null;
 }
 
-/** Reads from the whole hour before the ship enters the overlap to the whole hour after she leaves. */
+/** Reads from the whole hour before the ship enters the overlap to the whole hour after it leaves. */
 function findWorstConditions(
   plan: PassagePlan,
   interval: RouteInterval,

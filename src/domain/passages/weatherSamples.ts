@@ -16,11 +16,11 @@ export type WeatherSample = Position & RouteInterval;
  */
 export function listWeatherSamples(legs: readonly Leg[], maxCount: number): WeatherSample[] {
   const coveredNm = Math.min(getTotalDistanceNm(legs), maxCount * MAX_SPACING_NM);
-  const count = Math.min(Math.floor(coveredNm / TARGET_SPACING_NM) + 1, maxCount);
+  const sampleCount = Math.min(Math.floor(coveredNm / TARGET_SPACING_NM) + 1, maxCount);
   let legIndex = 0;
-  return createRange(count).map(index => {
-    const startNm = coveredNm * (index / count);
-    const endNm = coveredNm * ((index + 1) / count);
+  return createRange(sampleCount).map(index => {
+    const startNm = coveredNm * (index / sampleCount);
+    const endNm = coveredNm * ((index + 1) / sampleCount);
     const middleNm = (startNm + endNm) / 2;
     while (getItemAt(legs, legIndex).endNm < middleNm) legIndex++;
     const leg = getItemAt(legs, legIndex);

@@ -70,7 +70,7 @@ function listCoursesForTrack(
 ): number[] {
   const { targetCourseDeg, targetSpeedKn } = triangle;
   const angleRad = toRadians(targetCourseDeg - trackDeg);
-  // Own ship matches the target's speed across the track, which fixes her own speed along it.
+  // Own ship matches the target's speed across the track, which fixes own ship's speed along it.
   const acrossKn = targetSpeedKn * Math.sin(angleRad);
   if (Math.abs(acrossKn) > ownSpeedKn) return [];
   const ownAlongKn = Math.sqrt(ownSpeedKn ** 2 - acrossKn ** 2);

@@ -16,7 +16,7 @@ export interface CalendarDay {
   weekIndex: number;
   /** 0 is Sunday, the first working day in most of the Gulf. */
   weekdayIndex: number;
-  count: number;
+  answerCount: number;
   level: number;
 }
 
@@ -29,13 +29,13 @@ export function listCalendarDays(activity: Activity, today: string): CalendarDay
   const dayCount = (CALENDAR_WEEK_COUNT - 1) * DAYS_PER_WEEK + new Date(today).getUTCDay() + 1;
   return createRange(dayCount).map(index => {
     const date = addDaysToDate(today, index + 1 - dayCount);
-    const count = activity[getDateMonth(date)]?.[date] ?? 0;
+    const answerCount = activity[getDateMonth(date)]?.[date] ?? 0;
     return {
       date,
       weekIndex: Math.floor(index / DAYS_PER_WEEK),
       weekdayIndex: index % DAYS_PER_WEEK,
-      count,
-      level: ACTIVITY_LEVEL_MIN_COUNTS.filter(minCount => count >= minCount).length,
+      answerCount,
+      level: ACTIVITY_LEVEL_MIN_COUNTS.filter(minCount => answerCount >= minCount).length,
     };
   });
 }

@@ -27,5 +27,5 @@ export type ExamSection = z.infer<typeof sectionSchema>;
 export function countExamQuestions(format: ExamFormat): number {
   return format.sections
     .flatMap(section => Object.values(section.questionCounts))
-    .reduce((total, count) => total + count, 0);
+    .reduce((total, questionCount) => total + questionCount, 0);
 }

@@ -3,7 +3,7 @@ import type { MotionReport, TrackedTarget } from './target';
 
 /** Covers the distance from the phone to the ship's antenna, and the latency of the feed. */
 const MAX_ECHO_RANGE_NM = 0.1;
-/** Further off, the user is no longer aboard the vessel that they marked, so she is a target. */
+/** Further off, the user is no longer aboard the vessel that they marked, so it is a target. */
 export const MAX_MARKED_ECHO_RANGE_NM = 0.3;
 /** A report lags behind a turn: 15° of lag is a velocity difference of a quarter of the speed. */
 const VELOCITY_TOLERANCE_FRACTION = 0.25;

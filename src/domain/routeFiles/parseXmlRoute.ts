@@ -31,10 +31,10 @@ function getChildText(element: unknown, name: string): string {
 
 /** Counts without parsing, so that an oversized route is refused at once. */
 function countPoints(text: string): number {
-  const counts = POINT_TAGS.map(
+  const pointCounts = POINT_TAGS.map(
     tag => text.match(new RegExp(`<(?:\\w+:)?${tag}[\\s>]`, 'g'))?.length,
   );
-  return counts.find(count => count !== undefined) ?? 0;
+  return pointCounts.find(pointCount => pointCount !== undefined) ?? 0;
 }
 
 function readPoints(routeName: string, points: unknown[]): RouteFileResult {

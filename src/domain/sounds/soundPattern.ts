@@ -96,7 +96,7 @@ export function buildSoundTimeline(pattern: string): SoundTimeline {
 
 interface SoundRun {
   kind: SoundKind;
-  count: number;
+  repeatCount: number;
 }
 
 /** Run-length encodes the sounds of `pattern`, ignoring pauses. */
@@ -104,8 +104,8 @@ export function listSoundRuns(pattern: string): SoundRun[] {
   const runs: SoundRun[] = [];
   for (const { kind } of buildSoundTimeline(pattern).events) {
     const lastRun = runs[runs.length - 1];
-    if (lastRun?.kind === kind) lastRun.count++;
-    else runs.push({ kind, count: 1 });
+    if (lastRun?.kind === kind) lastRun.repeatCount++;
+    else runs.push({ kind, repeatCount: 1 });
   }
   return runs;
 }

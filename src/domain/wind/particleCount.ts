@@ -14,9 +14,10 @@ function getFullParticleCount({ width, height }: Size): number {
 }
 
 /** Removes particles quickly after a slow frame, and restores them gradually. */
-export function adaptParticleCount(count: number, frameMs: number, size: Size): number {
+export function adaptParticleCount(particleCount: number, frameMs: number, size: Size): number {
   'worklet';
   const fullCount = getFullParticleCount(size);
-  const nextCount = frameMs > SLOW_FRAME_MS ? count * DECREASE_FACTOR : count + INCREASE_STEP;
+  const nextCount =
+    frameMs > SLOW_FRAME_MS ? particleCount * DECREASE_FACTOR : particleCount + INCREASE_STEP;
   return Math.round(Math.min(fullCount, Math.max(fullCount * MIN_COUNT_FRACTION, nextCount)));
 }

@@ -17,7 +17,7 @@ export interface Particles {
 
 export interface ParticleStep {
   /** The number of particles in use, from index 0. */
-  count: number;
+  particleCount: number;
   timeMs: number;
   /** The Mercator distance that a 1 kn wind moves a particle in this step. */
   distancePerKn: number;
@@ -43,7 +43,7 @@ export function createParticles(capacity: number): Particles {
 export function advanceParticles(
   { xs, ys, startXs, startYs, expiryTimesMs }: Particles,
   raster: WindRaster,
-  { count, timeMs, distancePerKn, visibleBounds }: ParticleStep,
+  { particleCount, timeMs, distancePerKn, visibleBounds }: ParticleStep,
   random: RandomSource,
 ): void {
   'worklet';
@@ -53,7 +53,7 @@ export function advanceParticles(
   const right = Math.min(visibleBounds.right, raster.right);
   const bottom = Math.min(visibleBounds.bottom, raster.bottom);
 
-  for (let index = 0; index < count; index++) {
+  for (let index = 0; index < particleCount; index++) {
     const x = xs[index] ?? NaN;
     const y = ys[index] ?? NaN;
     if (timeMs < (expiryTimesMs[index] ?? 0) && x >= left && x < right && y >= top && y < bottom) {

@@ -16,7 +16,7 @@ export function usePointWeather(position: Position | null): FeedState<PointWeath
     point ?? skipToken,
     REFRESH_INTERVAL_MS,
   );
-  // A ship that reaches the next point keeps her forecast on screen while the new one loads.
+  // When the position reaches the next point, the old forecast stays while the new one loads.
   const isSameArea =
     point && latestData && computeDistanceNm(point, latestData.forecast) <= SAME_AREA_NM;
   return isSameArea ? { ...state, data: latestData } : state;

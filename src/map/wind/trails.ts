@@ -25,7 +25,7 @@ interface SegmentBatch {
 /** Created and mutated on the UI runtime only. */
 export interface Trails {
   particles: Particles;
-  count: number;
+  particleCount: number;
   timeMs: number;
   /** Oldest first. A frame rebuilds only the last. */
   batches: SegmentBatch[];
@@ -43,19 +43,23 @@ export function createTrails(): Trails {
   'worklet';
   return {
     particles: createParticles(MAX_PARTICLE_COUNT),
-    count: MAX_PARTICLE_COUNT,
+    particleCount: MAX_PARTICLE_COUNT,
     timeMs: 0,
     batches: [],
   };
 }
 
-function buildSegmentPath(skia: SkiaApi, { particles, count }: Trails, viewport: Viewport): SkPath {
+function buildSegmentPath(
+  skia: SkiaApi,
+  { particles, particleCount }: Trails,
+  viewport: Viewport,
+): SkPath {
   'worklet';
   const { xs, ys, startXs, startYs } = particles;
   const { left, top } = getViewportBounds(viewport);
   const scale = 1 / viewport.resolution;
   return buildPath(skia, builder => {
-    for (let index = 0; index < count; index++) {
+    for (let index = 0; index < particleCount; index++) {
       const x = xs[index] ?? NaN;
       if (Number.isNaN(x)) continue;
       const startX = startXs[index] ?? NaN;
@@ -86,12 +90,17 @@ export function advanceTrails(
   const startMs = openBatch(trails);
   const stepMs = Math.min(frameMs, SEGMENT_MS);
   trails.timeMs += stepMs;
-  trails.count = adaptParticleCount(trails.count, frameMs, viewport);
+  trails.particleCount = adaptParticleCount(trails.particleCount, frameMs, viewport);
 
-  const { particles, batches, count, timeMs } = trails;
+  const { particles, batches, particleCount, timeMs } = trails;
   const distancePerKn = stepMs * PIXELS_PER_KN_MS * viewport.resolution;
   const visibleBounds = getViewportBounds(viewport);
-  advanceParticles(particles, raster, { count, timeMs, distancePerKn, visibleBounds }, random);
+  advanceParticles(
+    particles,
+    raster,
+    { particleCount, timeMs, distancePerKn, visibleBounds },
+    random,
+  );
 
   const path = buildSegmentPath(skia, trails, viewport);
   batches.push({ path, viewport: { ...viewport }, startMs, endMs: timeMs });

@@ -27,7 +27,7 @@ export interface Debrief extends Score {
   generalFindings: Finding[];
 }
 
-/** Own ship has to act for a vessel unless she stands on and that vessel gives way. */
+/** Own ship has to act unless it is the stand-on vessel and the target gives way. */
 function requiresAction({ closestSample: { target } }: TargetHistory): boolean {
   return target.engagement?.ruling.duty !== 'standOn' || target.record.avoidanceTimeS === undefined;
 }

@@ -14,7 +14,7 @@ import {
 
 /** A bearing within this angle of a limit of Rule 19(d) is not held against the cadet. */
 const DOUBT_DEG = 5;
-/** For a vessel broader on the bow than this, a turn to port leads away from her track. */
+/** For a target broader on the bow than this, a turn to port leads away from its track. */
 const BROAD_BEARING_DEG = 60;
 
 function hasTurnedTo({ run, avoidingManoeuvres }: TargetHistory, side: Side): boolean {
@@ -85,7 +85,7 @@ function gradeTurnForPortVessel(history: TargetHistory, { duty }: Ruling): Findi
   return createFinding(duty === 'standOn' ? 'portForPortVessel' : 'riskyPortTurn', citation);
 }
 
-/** Tells whether own ship came from clear of her track to cross so close ahead as to alarm her. */
+/** Tells whether own ship started clear of the target's track and crossed it close ahead. */
 function hasCutAcross(history: TargetHistory): boolean {
   const { passingNm, earlyMinutes } = history.standard;
   const firstSample = getItemAt(history.samples, 0);

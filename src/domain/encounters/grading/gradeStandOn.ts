@@ -25,7 +25,7 @@ function gradeFirstManoeuvre(history: TargetHistory, manoeuvre: Manoeuvre): Find
       ...sample,
       own: completeOrders(manoeuvre.orderedOwn),
     });
-    // Her action may not be apparent until her turn is complete.
+    // The target's action may not be apparent until its turn is complete.
     return createFinding(
       isTurning(target) && !hasRestoredRisk ? 'actedDuringGiveWay' : 'notStoodOn',
       'Rule 17(a)(i)',
@@ -61,7 +61,7 @@ export function gradeStandOn(history: TargetHistory, hasOtherDuty: boolean): Fin
   if (hasRequestedOvertaking(target) && getTurnDeg(manoeuvre) >= 0)
     return [createFinding('permittedOvertaking', 'Rule 9(e)(i)')];
   const finding = gradeFirstManoeuvre(history, manoeuvre);
-  // Acting under Rule 17(a)(ii) presupposes the doubt that Rule 34(d) requires her to signal.
+  // Acting under Rule 17(a)(ii) presupposes the doubt that Rule 34(d) requires to be signalled.
   const isInDoubt = finding.kind === 'actedWhenPermitted' || finding.kind === 'actedSoon';
   return isInDoubt ? [finding, gradeDoubtSignal(history.run, manoeuvre.frame.timeS)] : [finding];
 }

@@ -77,14 +77,14 @@ function predictBowCrossingNm(sample: Sample): number | undefined {
   return crossingNm > 0 && durationHours <= MAX_PREDICTION_HOURS ? crossingNm : undefined;
 }
 
-/** Returns how far ahead own ship crossed the target's course, or will on her last orders. */
+/** Returns how far ahead own ship crossed the target's course, or will on the last orders. */
 export function findBowCrossingNm({ samples }: TargetHistory): number | undefined {
   const offsets = samples.map(resolveOwnOffset);
   const crossing = offsets.slice(1).find(
     ({ aheadNm, starboardNm }, index) =>
       aheadNm > 0 &&
       starboardNm * getItemAt(offsets, index).starboardNm <= 0 &&
-      // The target's own turn can sweep her bow past own ship.
+      // The target's own turn can sweep its bow past own ship.
       !isTurning(getItemAt(samples, index).target),
   );
   return crossing?.aheadNm ?? predictBowCrossingNm(getItemAt(samples, samples.length - 1));

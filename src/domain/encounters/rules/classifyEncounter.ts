@@ -7,9 +7,9 @@ import { findNotImpedeCitation } from './findNotImpedeCitation';
 import { UNASSIGNED_RULING, type Ruling } from './ruling';
 
 export interface SectorLimits {
-  /** Vessels meet head-on if each has the other within this angle of her bow. */
+  /** Vessels meet head-on if each has the other within this angle of its bow. */
   headOnDeg: number;
-  /** A vessel overtakes if she comes up from more than this angle off the other's bow. */
+  /** A vessel overtakes if it comes up from more than this angle off the other's bow. */
   overtakingDeg: number;
 }
 
@@ -37,7 +37,7 @@ const PRECEDENCE_CITATIONS: Partial<Record<ShipCategory, CitationsByCategory>> =
   fishing: { notUnderCommand: 'Rule 18(c)(i)', restricted: 'Rule 18(c)(ii)' },
 };
 
-/** A vessel constrained by her draught steers by the rules for power-driven vessels. */
+/** A vessel constrained by draught steers by the rules for power-driven vessels. */
 function isUnprivileged({ category }: Ship): boolean {
   return category === 'power' || category === 'constrained';
 }

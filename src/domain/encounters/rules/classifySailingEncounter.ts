@@ -8,7 +8,7 @@ import type { Ruling } from './ruling';
 /** Within this distance across their mean course, neither vessel is to leeward. */
 const LEEWARD_TOLERANCE_NM = 1e-6;
 
-/** Returns the angle of the wind from her bow: negative with the wind on her port side. */
+/** Returns the angle of the wind from the bow: negative with the wind on the port side. */
 export function getWindAngleDeg(ship: Ship, windFromDeg: number): number {
   return normalizeSignedAngle(windFromDeg - ship.headingDeg);
 }

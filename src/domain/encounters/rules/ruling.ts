@@ -6,7 +6,7 @@ export const DUTIES = [
   /** Rule 19: each takes avoiding action, and neither stands on. */
   'avoid',
   'notImpede',
-  /** No rule says who keeps out of the way, so Rule 2 requires each to do what she can. */
+  /** No rule says who keeps out of the way, so Rule 2 requires each vessel to act. */
   'unassigned',
   /** There is no risk of collision. */
   'monitor',

@@ -44,11 +44,11 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
       <View style={styles.row}>
         {GRADES.map(grade => {
           const { foreground, background } = TONE_COLORS[GRADE_TONES[grade]];
-          const { unit, count } = roundInterval(
+          const { unit, unitCount } = roundInterval(
             scheduleCard(schedule, grade, nowMs).dueAtMs - nowMs,
           );
           const name = t(`grade.${grade}`);
-          const interval = t(`interval.${unit}`, { count });
+          const interval = t(`interval.${unit}`, { count: unitCount });
           return (
             <Touchable
               key={grade}

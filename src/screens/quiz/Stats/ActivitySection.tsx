@@ -12,9 +12,9 @@ export function ActivitySection({ today }: { today: string }) {
   const activity = useActiveSelector(state => state.activity);
   const days = listCalendarDays(activity, today);
   const counts = {
-    activeDayCount: days.filter(day => day.count > 0).length,
+    activeDayCount: days.filter(day => day.answerCount > 0).length,
     dayCount: days.length,
-    todayCount: getItemAt(days, days.length - 1).count,
+    todayCount: getItemAt(days, days.length - 1).answerCount,
   };
   return (
     <Section title={t('activity')}>

@@ -45,7 +45,7 @@ function FogSignalRow({ signalId }: { signalId: string }) {
   );
 }
 
-/** Links to her day shape and her fog signals. */
+/** Links to the vessel's day shape and fog signals. */
 export function VesselSignals({ vessel }: { vessel: Vessel }) {
   const { t } = useTranslation('lights');
   return (

@@ -6,7 +6,7 @@ import { useNowMs } from '../../../hooks/useNowMs';
 import { useOwnPosition } from '../../../hooks/usePosition';
 import { useAppSelector } from '../../../hooks/useStore';
 
-/** Returns own ship and her targets, advanced every second. */
+/** Returns own ship and the targets, advanced every second. */
 export function useRadarPicture() {
   const settings = useAppSelector(state => state.radarSettings);
   const nowMs = useNowMs(SECOND_MS);

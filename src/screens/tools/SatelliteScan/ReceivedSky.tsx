@@ -37,7 +37,8 @@ export function ReceivedSky({ status, fix }: LocationSnapshot) {
   const { t } = useTranslation('satellites');
   const satellites = useReceivedSatellites(status === 'searching' || status === 'tracking');
   const hasReport = satellites.length > 0;
-  const formatCount = (count: number) => (hasReport ? String(count) : UNKNOWN_VALUE);
+  const formatCount = (satelliteCount: number) =>
+    hasReport ? String(satelliteCount) : UNKNOWN_VALUE;
   return (
     <>
       <FixPanel

@@ -95,8 +95,8 @@ function buildRow(appearance: SeaAppearance, rowIndex: number, random: RandomSou
     createRange(SAMPLES_PER_WAVE + 1).map(index => getSurfacePoint(wave, index / SAMPLES_PER_WAVE)),
   );
   const breakingWaves = waves.filter(() => random() < appearance.foam);
-  const repeatWaves = (items: Wave[], count: number) =>
-    createRange(Math.round(count * scale)).flatMap(() => items);
+  const repeatWaves = (items: Wave[], repeatCount: number) =>
+    createRange(Math.round(repeatCount * scale)).flatMap(() => items);
   return {
     scale,
     surface,

@@ -102,7 +102,7 @@ interface OwnDeckProps {
   timeOfDay: TimeOfDay;
 }
 
-/** The foreground all round: the bow, a rail on each beam, and the stern with her wake. */
+/** The foreground all round: the bow, a rail on each beam, and the stern with the wake. */
 export function OwnDeck({ own, projection, timeOfDay }: OwnDeckProps) {
   const sections = [
     {

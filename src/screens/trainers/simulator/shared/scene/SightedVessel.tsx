@@ -10,7 +10,7 @@ import type { Conditions } from '../../../../../domain/encounters/scenario';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { isNearView, type BridgeProjection } from './bridgeProjection';
 
-/** The largest that a vessel is drawn, so that her masthead stays below the compass tape. */
+/** The largest that a vessel is drawn, so that its masthead stays below the compass tape. */
 const MAX_FRAME: VesselFrame = { centerX: 0, waterlineY: 0, width: 270, height: 104 };
 const NIGHT_SILHOUETTE_RANGE_NM = 0.8;
 const MIN_LAMP_RADIUS = 1;
@@ -33,7 +33,7 @@ interface SightedVesselProps {
   isAnimated: boolean;
 }
 
-/** Draws her at full size and scales the group, so that her rigging thins with distance. */
+/** Draws the vessel at full size and scales the group, so that the rigging thins with distance. */
 export function SightedVessel({
   sighting,
   projection,

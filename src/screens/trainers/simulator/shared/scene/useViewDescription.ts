@@ -6,7 +6,7 @@ import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { normalizeSignedAngle } from '../../../../../domain/geodesy/angles';
 import { getAspect } from '../../../../../domain/lights/aspect';
 
-/** Describes every vessel in sight, all round, without naming her. */
+/** Describes every vessel in sight, all round, without naming its type. */
 export function useViewDescription(
   sightings: readonly Sighting[],
   headingDeg: number,
