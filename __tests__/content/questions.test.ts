@@ -1,3 +1,4 @@
+import { chapterCatalog } from '../../src/catalog/books';
 import {
   examFormatCatalog,
   questionCatalog,
@@ -54,6 +55,19 @@ test('every rule and annex has a quiz of its own', () => {
   expect(
     ruleIds.filter(ruleId => countQuestions(question => question.ruleId === ruleId) < 2),
   ).toEqual([]);
+});
+
+test('every chapterId names a chapter', () => {
+  const chapterIds = chapterCatalog.listAll().map(chapter => chapter.id);
+  expect(listFaultyIds(({ chapterId }) => chapterId && !chapterIds.includes(chapterId))).toEqual(
+    [],
+  );
+});
+
+test('every navigation question can be selected by chapter', () => {
+  expect(countQuestions(({ category, chapterId }) => category === 'navigation' && !chapterId)).toBe(
+    0,
+  );
 });
 
 test('the bank fills every quota of every exam format', () => {

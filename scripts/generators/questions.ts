@@ -11,12 +11,15 @@ import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 /** The server reads questions.json. The app bundles the two smaller files. */
 export function generateFiles(): void {
   const questions = readContentRecords('questions', questionSchema);
-  const summaries = questions.map(({ id, category, citation, correctIndex }): QuestionSummary => ({
-    id,
-    category,
-    correctIndex,
-    ruleId: parseCitation(citation)?.ruleId,
-  }));
+  const summaries = questions.map(
+    ({ id, category, citation, chapterId, correctIndex }): QuestionSummary => ({
+      id,
+      category,
+      chapterId,
+      correctIndex,
+      ruleId: parseCitation(citation)?.ruleId,
+    }),
+  );
   const chunkEntries = [...groupItems(questions, question => getQuestionChunkId(question.id))].map(
     ([chunk, chunkQuestions]) => [chunk, compressText(JSON.stringify(chunkQuestions))],
   );

@@ -14,6 +14,8 @@ export const questionSchema = z.strictObject({
   id: z.string().regex(/^[a-z0-9-]+-\d{3}$/),
   category: categorySchema,
   citation: z.string().min(1),
+  /** The book chapter that teaches the answer. */
+  chapterId: z.string().min(1).optional(),
   ...defineBilingualFields('prompt', 'explain'),
   figure: studyFigureSchema.optional(),
   options: z.array(z.strictObject(defineBilingualFields('text'))).length(OPTION_COUNT),
@@ -23,7 +25,10 @@ export const questionSchema = z.strictObject({
 export type Question = z.infer<typeof questionSchema>;
 
 /** What selection, scoring and statistics need, without loading a question's text. */
-export interface QuestionSummary extends Pick<Question, 'id' | 'category' | 'correctIndex'> {
+export interface QuestionSummary extends Pick<
+  Question,
+  'id' | 'category' | 'chapterId' | 'correctIndex'
+> {
   /** Absent if the question cites a source other than the rules. */
   ruleId?: string;
 }
