@@ -1,9 +1,11 @@
 import { createFakeAlarm } from '../../dev/standIns/fakeAlarm';
 import { createFakeLocation } from '../../dev/standIns/fakeLocation';
+import { createFakeLogFile } from '../../dev/standIns/fakeLogFile';
 import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { createFakeSatellites } from '../../dev/standIns/fakeSatellites';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
+import { createLogger } from '../../src/services/logger/createLogger';
 import { createTestAudio } from './createTestAudio';
 import { createTestLifecycle } from './createTestLifecycle';
 
@@ -22,6 +24,7 @@ export function createTestServices(overrides = {}) {
     lifecycle: createTestLifecycle(),
     locale: { getLanguageCodes: () => ['en'] },
     location: createFakeLocation(),
+    logger: createLogger(createFakeLogFile()),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     satellites: createFakeSatellites(),

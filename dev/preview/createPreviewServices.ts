@@ -1,4 +1,5 @@
 import { deviceLifecycle } from '../../src/services/lifecycle/deviceLifecycle';
+import { createLogger } from '../../src/services/logger/createLogger';
 import type { Services } from '../../src/services/Services';
 import { createBrowserAlarm } from '../standIns/browserAlarm';
 import { browserAudio } from '../standIns/browserAudio';
@@ -6,6 +7,7 @@ import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
 import { browserFiles } from '../standIns/browserFiles';
 import { BrowserGradient } from '../standIns/BrowserGradient';
 import { createBrowserServerTransport } from '../standIns/browserServerTransport';
+import { createFakeLogFile } from '../standIns/fakeLogFile';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { createFakeSatellites } from '../standIns/fakeSatellites';
@@ -23,6 +25,7 @@ export function createPreviewServices() {
     lifecycle: deviceLifecycle,
     locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.replace(/-.*/, '')) },
     location: createSimulatedLocation(),
+    logger: createLogger(createFakeLogFile(sessionStorage)),
     network,
     notifications: createFakeNotifications(),
     satellites: createFakeSatellites(),

@@ -9,6 +9,7 @@ import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { AppLifecycle } from './lifecycle/AppLifecycle';
 import type { Locale } from './locale/Locale';
 import type { LocationProvider } from './location/LocationProvider';
+import type { Logger } from './logger/Logger';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Notifications } from './notifications/Notifications';
 import type { SatelliteReceiver } from './satellites/SatelliteReceiver';
@@ -25,6 +26,7 @@ export interface Services {
   lifecycle: AppLifecycle;
   locale: Locale;
   location: LocationProvider;
+  logger: Logger;
   network: NetworkMonitor;
   notifications: Notifications;
   satellites: SatelliteReceiver;

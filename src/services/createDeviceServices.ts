@@ -8,6 +8,8 @@ import { deviceKeepAwake } from './keepAwake/deviceKeepAwake';
 import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { deviceLocale } from './locale/deviceLocale';
 import { createDeviceLocation } from './location/deviceLocation';
+import { createLogger } from './logger/createLogger';
+import { deviceLogFile } from './logger/deviceLogFile';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceNotifications } from './notifications/deviceNotifications';
 import { deviceSatellites } from './satellites/deviceSatellites';
@@ -16,6 +18,7 @@ import type { Services } from './Services';
 import { deviceStorage } from './storage/deviceStorage';
 
 export function createDeviceServices(): Services {
+  const logger = createLogger(deviceLogFile);
   return {
     alarm: createDeviceAlarm(),
     audio: deviceAudio,
@@ -25,6 +28,7 @@ export function createDeviceServices(): Services {
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
     location: createDeviceLocation(),
+    logger,
     network: createDeviceNetwork(),
     notifications: deviceNotifications,
     satellites: deviceSatellites,
