@@ -1,14 +1,19 @@
 export function createTestLifecycle(isInForeground = true) {
   const listeners = new Set();
+
+  function addChangeListener(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
   return {
     isInForeground: () => isInForeground,
-    addForegroundListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addForegroundListener: listener => addChangeListener(() => isInForeground && listener()),
+    isVisible: () => isInForeground,
+    addChangeListener,
     setInForeground(nextIsInForeground) {
       isInForeground = nextIsInForeground;
-      if (isInForeground) [...listeners].forEach(listener => listener());
+      [...listeners].forEach(listener => listener());
     },
   };
 }

@@ -72,6 +72,14 @@ test('the light stops flashing when its screen loses focus', async () => {
   expect(await countFlashes(1000)).toBe(0);
 });
 
+test('the light stops flashing while the app is in the background', async () => {
+  const { services } = await openBuoy(/North cardinal/);
+  await pressRadio('Night');
+  act(() => services.lifecycle.setInForeground(false));
+  await advanceTime(SAMPLE_INTERVAL_MS);
+  expect(await countFlashes(3000)).toBe(0);
+});
+
 test('under Reduce Motion the light does not flash', async () => {
   await openBuoy(/North cardinal/);
   await pressRadio('Night');

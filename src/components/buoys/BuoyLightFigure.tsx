@@ -4,12 +4,12 @@ import type { LightRhythm } from '../../domain/buoys/buoy';
 import { useLanguage } from '../../i18n/useLanguage';
 import { NIGHT_BACKDROP_COLORS } from '../../styles/markColors';
 import { RADIUS } from '../../styles/metrics';
+import { useElapsedMs } from '../common/useElapsedMs';
 import { useIsMotionReduced } from '../common/useIsMotionReduced';
 import { SignalScene, type SceneFrameProps } from '../diagrams/SignalScene';
 import { describeRhythm } from './describeBuoy';
 import { FlashingLight } from './FlashingLight';
 import { RhythmTimeline } from './RhythmTimeline';
-import { useRhythmClock } from './useRhythmClock';
 
 interface BuoyLightFigureProps extends SceneFrameProps {
   rhythm: LightRhythm;
@@ -30,7 +30,7 @@ export function BuoyLightFigure({
 }: BuoyLightFigureProps) {
   const { language } = useLanguage();
   const isMotionReduced = useIsMotionReduced();
-  const elapsedMs = useRhythmClock(rhythm.periodMs, isActive && !isMotionReduced);
+  const elapsedMs = useElapsedMs(isActive && !isMotionReduced);
   const hasPlayhead = !isMotionReduced && !isThumbnail;
   return (
     <View style={[styles.figure, !isThumbnail && styles.rounded]}>

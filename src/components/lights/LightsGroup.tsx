@@ -1,10 +1,13 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 import { projectLights, type LitVessel } from '../../domain/lights/getVisibleLights';
 import { isLightOn, LIGHT_COLORS, type Light } from '../../domain/lights/light';
 import { NAVIGATION_LIGHT_COLORS } from '../../styles/vesselColors';
+import { useElapsedMs } from '../common/useElapsedMs';
+import { useIsMotionReduced } from '../common/useIsMotionReduced';
 import { useSvgId } from '../diagrams/useSvgId';
-import { useFlashClock } from './useFlashClock';
 import { getCanvasPoint, type VesselPlacement } from './vesselPlacement';
 
 const DEFAULT_LAMP_RADIUS = 3.4;
@@ -66,10 +69,19 @@ export function LightsGroup({
   lampRadius = DEFAULT_LAMP_RADIUS,
 }: LightsGroupProps) {
   const idPrefix = useSvgId();
-  const flash = vessel.lights.find(light => light.flash)?.flash;
-  const elapsedMs = useFlashClock(isAnimated ? flash?.periodMs : undefined);
+  const periodMs = vessel.lights.find(light => light.flash)?.flash?.periodMs;
+  const isFlashing = !useIsMotionReduced() && Boolean(isAnimated && periodMs);
+  const elapsedMs = useElapsedMs(isFlashing);
+  // The lights change only at each half of `periodMs`, so the group renders only then.
+  const [phaseMs, setPhaseMs] = useState(0);
+  useAnimatedReaction(
+    () => (periodMs && elapsedMs.get() % periodMs >= periodMs / 2 ? periodMs / 2 : 0),
+    (nextPhaseMs, previousPhaseMs) => {
+      if (nextPhaseMs !== (previousPhaseMs ?? 0)) scheduleOnRN(setPhaseMs, nextPhaseMs);
+    },
+  );
   const litLights = projectLights(vessel, bearingDeg, isMakingWay).filter(
-    ({ light }) => elapsedMs === undefined || isLightOn(light, elapsedMs),
+    ({ light }) => !isFlashing || isLightOn(light, phaseMs),
   );
   return (
     <G>

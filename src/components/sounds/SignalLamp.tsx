@@ -4,8 +4,8 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import type { TimeInterval } from '../../domain/sounds/timeInterval';
 import { LAMP_COLOR } from '../../styles/soundColors';
 import { useTheme } from '../../styles/theme';
+import { useElapsedMs } from '../common/useElapsedMs';
 import { useSvgId } from '../diagrams/useSvgId';
-import { useElapsedMs } from './useElapsedMs';
 
 const VIEW_BOX = '-50 -50 100 100';
 const LENS_RADIUS = 28;

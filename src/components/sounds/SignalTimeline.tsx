@@ -8,9 +8,9 @@ import { SECOND_MS } from '../../domain/time';
 import { INSTRUMENT_COLORS } from '../../styles/soundColors';
 import { useTheme } from '../../styles/theme';
 import { LeftToRight } from '../common/LeftToRight';
+import { useElapsedMs } from '../common/useElapsedMs';
 import { useMeasuredWidth } from '../common/useMeasuredWidth';
 import { Diagram, type DiagramLabel } from '../diagrams/Diagram';
-import { useElapsedMs } from './useElapsedMs';
 
 const WIDTH = 320;
 const HEIGHT = 116;

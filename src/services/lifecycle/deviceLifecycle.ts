@@ -9,4 +9,9 @@ export const deviceLifecycle: AppLifecycle = {
     });
     return () => subscription.remove();
   },
+  isVisible: () => AppState.currentState !== 'background',
+  addChangeListener(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
 };
