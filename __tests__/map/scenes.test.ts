@@ -73,16 +73,15 @@ test('a label with no room on either side is omitted', () => {
   expect(renderLabels(['مسقط', 'Sohar'])).toEqual(expectedPixels);
 });
 
-test('the speed field has the scale’s colours, and none where the wind is unknown', () => {
+test.each([
+  ['30 kn', { lat: 28, lon: 52 }, '#E2822BFF'],
+  ['10 kn', { lat: 24, lon: 52 }, '#1490AAFF'],
+  ['unknown wind', { lat: 26, lon: 58 }, TRANSPARENT],
+])('the speed field has the colour for %s', (_, position, expectedColor) => {
   const raster = createRaster(({ lat, lon }) => (lon > 56 ? [NaN, NaN] : [lat > 26 ? 30 : 10, 0]));
   const scene = createSpeedScene(skia, raster, createColorTable(skia, WIND_COLOR_SCALES.light));
   const { getColorAt } = renderScene(skia, gulfViewport, drawSpeedScene, scene);
-  const positions = [
-    { lat: 28, lon: 52 },
-    { lat: 24, lon: 52 },
-    { lat: 26, lon: 58 },
-  ];
-  expect(positions.map(getColorAt)).toEqual(['#E2822BFF', '#1490AAFF', TRANSPARENT]);
+  expect(getColorAt(position)).toBe(expectedColor);
 });
 
 test('barbs are drawn only where the wind is known', () => {

@@ -79,8 +79,12 @@ describe('in-chapter search', () => {
     ]);
   });
 
-  test('starts at the reading position, and wraps round after the last match', () => {
-    expect([1, 4].map(blockIndex => findNextMatchIndex(matches, blockIndex))).toEqual([1, 0]);
+  test('starts at the reading position', () => {
+    expect(findNextMatchIndex(matches, 1)).toBe(1);
+  });
+
+  test('wraps round after the last match', () => {
+    expect(findNextMatchIndex(matches, 4)).toBe(0);
   });
 });
 

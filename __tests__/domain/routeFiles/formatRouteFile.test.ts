@@ -47,9 +47,14 @@ test('a name that resembles a header with another delimiter imports unchanged', 
   expect(parseRouteFile(formatRouteFile(route, 'csv').text).value).toEqual(route);
 });
 
-test('in CSV a formula stays text, and a negative coordinate stays a number', () => {
-  const route = { name: '', waypoints: [{ name: '=1+1', lat: -5.5, lon: -6.5 }] };
-  expect(formatRouteFile(route, 'csv').text).toContain(`"'=1+1",-5.5,-6.5`);
+test('in CSV a formula stays text', () => {
+  const route = { name: '', waypoints: [{ name: '=1+1', lat: 5.5, lon: 6.5 }] };
+  expect(formatRouteFile(route, 'csv').text).toContain(`"'=1+1",5.5`);
+});
+
+test('in CSV a negative coordinate stays a number', () => {
+  const route = { name: '', waypoints: [{ name: 'A', lat: -5.5, lon: -6.5 }] };
+  expect(formatRouteFile(route, 'csv').text).toContain('A,-5.5,-6.5');
 });
 
 test.each([

@@ -45,9 +45,12 @@ function adaptOverFrames(particleCount, frameMs, size) {
     .reduce(current => adaptParticleCount(current, frameMs, size), particleCount);
 }
 
-test('slow frames reduce the particle count to a floor, and quick frames restore it', () => {
-  const slowCount = adaptOverFrames(3000, 40, SIZE);
-  expect([slowCount, adaptOverFrames(slowCount, 16, SIZE)]).toEqual([723, 1606]);
+test('slow frames reduce the particle count to a floor', () => {
+  expect(adaptOverFrames(3000, 40, SIZE)).toBe(723);
+});
+
+test('fast frames restore the particle count', () => {
+  expect(adaptOverFrames(723, 16, SIZE)).toBe(1606);
 });
 
 test('a tablet has at most 3,000 particles', () => {

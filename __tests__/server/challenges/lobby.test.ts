@@ -44,10 +44,15 @@ test('a locked challenge refuses a new player but lets its own resume', async ()
   expect(await player.readMessage('lobby')).toMatchObject({ isLocked: true });
 });
 
-test('a removed player is told, and cannot resume', async () => {
-  const { host, players, sendResume } = await openTestChallenge({ playerCount: 1 });
+test('a removed player is notified', async () => {
+  const { host, players } = await openTestChallenge({ playerCount: 1 });
   host.sendMessage({ type: 'remove', nick: 'Cadet 0' });
   expect(await readErrorCode(players[0])).toBe('removed');
+});
+
+test('a removed player cannot resume', async () => {
+  const { host, players, sendResume } = await openTestChallenge({ playerCount: 1 });
+  host.sendMessage({ type: 'remove', nick: 'Cadet 0' });
   expect((await host.readMessage('lobby')).players).toEqual([]);
   expect(await readErrorCode(await sendResume(players[0]))).toBe('removed');
 });

@@ -138,9 +138,14 @@ describe('the map', () => {
     });
   });
 
-  test('reads the v2 form, and skips an invalid record', async () => {
+  test('skips an invalid record', async () => {
+    upstream.respond = () => ({ body: { now: clock.getNowMs(), ac: [null, AIRCRAFT] } });
+    expect((await feeds.jamming.getMap()).cells).toHaveLength(7);
+  });
+
+  test('reads the v2 form', async () => {
     const timeMs = clock.getNowMs() - SECOND_MS;
-    upstream.respond = () => ({ body: { now: timeMs, ac: [null, AIRCRAFT] } });
+    upstream.respond = () => ({ body: { now: timeMs, ac: [AIRCRAFT] } });
     expect(await feeds.jamming.getMap()).toMatchObject({
       windowEndMs: timeMs,
       cells: { length: 7 },

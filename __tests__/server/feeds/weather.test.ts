@@ -54,11 +54,16 @@ test('simultaneous requests for one point make one download', async () => {
   expect(countCalls()).toBe(2);
 });
 
-test('a route downloads only its new points, and keeps their order', async () => {
+test('a route downloads only its new points', async () => {
+  await feeds.weather.getForecasts(createRoute(21, 22));
+  await feeds.weather.getForecasts(createRoute(23, 22, 23, 21));
+  expect(listLatitudes(upstream.urls.at(-1))).toEqual([23]);
+});
+
+test('forecasts keep the order of the requested points', async () => {
   await feeds.weather.getForecasts(createRoute(21, 22));
   const forecasts = await feeds.weather.getForecasts(createRoute(23, 22, 23, 21));
   expect(forecasts.map(forecast => forecast.current.windKn)).toEqual([23, 22, 23, 21]);
-  expect(listLatitudes(upstream.urls.at(-1))).toEqual([23]);
 });
 
 test('a point is downloaded again after an hour', async () => {

@@ -37,12 +37,18 @@ test('at most 400 points are requested in a minute', async () => {
   expect(listBatchSizes()).toEqual([200, 200]);
 });
 
-test('rows run from south to north, and a north wind has a negative v', async () => {
+test('rows run from south to north', async () => {
   await runRefresh(1);
-  const { u, v, rowCount, columnCount } = decodeWindGrid(await feeds.wind.getGrid('gulf'));
+  const { v, rowCount, columnCount } = decodeWindGrid(await feeds.wind.getGrid('gulf'));
   expect(v[0]).toBeCloseTo(-22, 0);
   expect(v[(rowCount - 1) * columnCount]).toBeCloseTo(-31, 0);
+});
+
+test('a north wind has zero u and negative v', async () => {
+  await runRefresh(1);
+  const { u, v } = decodeWindGrid(await feeds.wind.getGrid('gulf'));
   expect(u.every(value => value === 0)).toBe(true);
+  expect(v[0]).toBeLessThan(0);
 });
 
 test('a day of refreshes costs 6,196 calls', async () => {
