@@ -64,6 +64,7 @@ const importZones = [
   })),
   { target: './src/screens/shared', from: './src/screens', except: ['shared'] },
   { target: ['./server', './protocol'], from: './src', except: ['domain'] },
+  { target: './src/domain', from: './protocol' },
   { target: [...APP_PATHS, './protocol'], from: ['./server', './scripts'] },
   { target: [...APP_PATHS, './protocol', './server', './scripts'], from: './dev' },
 ];

@@ -34,7 +34,7 @@ test('a search result scrolls its chapter to the match', async ({ page }) => {
   await expect(getShownText(page, /^400 times further$/)).toBeInViewport();
 });
 
-test('the instructor answers, and its link opens the passage', async ({ page }) => {
+test('the instructor answers, and its link opens the excerpt', async ({ page }) => {
   await pressButton(page, 'Celestial Navigation');
   await pressButton(page, 'The sextant');
   await pressButton(page, 'Ask instructor');

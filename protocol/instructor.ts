@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { languageSchema } from '../src/domain/language';
-import { passageRefSchema } from '../src/domain/retrieval/passage';
+import { excerptRefSchema } from '../src/domain/retrieval/excerpt';
 import { SECOND_MS } from '../src/domain/time';
 import { SOCKET_ERROR_CODES } from './socket';
 
@@ -29,7 +29,7 @@ const errorCodeSchema = z.enum([
 
 /** An answer is `sources`, then `token` messages, then either `done` or `error`. */
 export const instructorEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('sources'), passages: z.array(passageRefSchema) }),
+  z.object({ type: z.literal('sources'), passages: z.array(excerptRefSchema) }),
   z.object({ type: z.literal('token'), text: z.string() }),
   z.object({ type: z.literal('done') }),
   // A newer server can have codes that this app does not know.

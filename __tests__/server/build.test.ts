@@ -111,7 +111,7 @@ test.each([
 });
 
 test.each(['Why does an anchor drag?', 'لماذا ينجرف المخطاف؟'])(
-  'the instructor answers "%s" from its passages',
+  'the instructor answers "%s" from its excerpts',
   async question => {
     const { client, response } = await askInstructorOnBuild(question);
     response.end(formatChunk({ content: 'Answer' }, 'stop'));

@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
+import { windGridGeometrySchema, type WindGrid } from '../../src/domain/wind/windGrid';
 
 /** Finest first. */
 export const windRegionSchema = z.enum(['gulf', 'arabianSea', 'northSea', 'world']);
@@ -9,29 +10,6 @@ export type WindRegion = z.infer<typeof windRegionSchema>;
 const MAX_SAMPLE = 127;
 const UNKNOWN_SAMPLE = -128;
 const MIN_SCALE_KN = 0.1;
-
-/** Rows run north from `lat0`, and columns east from `lon0`. */
-const windGridGeometrySchema = z.object({
-  lat0: z.number(),
-  lon0: z.number(),
-  dLat: z.number().positive(),
-  dLon: z.number().positive(),
-  columnCount: z.int().min(2),
-  rowCount: z.int().min(2),
-});
-
-export type WindGridGeometry = z.infer<typeof windGridGeometrySchema>;
-
-export interface WindGrid extends WindGridGeometry {
-  validTimesMs: number[];
-  /**
-   * Eastward wind in knots, at `(timeIndex * rowCount + rowIndex) * columnCount + columnIndex`.
-   * NaN means unknown.
-   */
-  u: Float32Array;
-  /** Northward wind, laid out like `u`. */
-  v: Float32Array;
-}
 
 /** `u` and `v` are base64 of signed bytes, in units of `scaleKn`. */
 export const encodedWindGridSchema = windGridGeometrySchema

@@ -1,9 +1,9 @@
 import { LANGUAGES } from '../../src/domain/language';
-import { buildSerializedIndex } from '../../src/domain/retrieval/passageIndex';
+import { buildSerializedIndex } from '../../src/domain/retrieval/excerptIndex';
 import { ruleSchema } from '../../src/domain/rules/rule';
 import { readChapters } from '../books/readBooks';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
-import { buildChapterPassages, buildRulePassages } from '../retrieval/buildPassages';
+import { buildChapterExcerpts, buildRuleExcerpts } from '../retrieval/buildExcerpts';
 
 /** Hermes stores an ASCII string in one byte a character, and any other string in two. */
 function escapeNonAscii(json: string): string {
@@ -18,14 +18,14 @@ export function generateFiles(): void {
   const chapters = readChapters();
   const rules = readContentRecords('rules', ruleSchema);
   for (const language of LANGUAGES) {
-    const passages = [
-      ...chapters.flatMap(chapter => buildChapterPassages(chapter, language)),
-      ...rules.flatMap(rule => buildRulePassages(rule, language)),
+    const excerpts = [
+      ...chapters.flatMap(chapter => buildChapterExcerpts(chapter, language)),
+      ...rules.flatMap(rule => buildRuleExcerpts(rule, language)),
     ];
-    writeGeneratedJson(`retrieval/passages.${language}.json`, passages);
+    writeGeneratedJson(`retrieval/excerpts.${language}.json`, excerpts);
     writeGeneratedJson(
       `retrieval/index.${language}.json`,
-      escapeNonAscii(buildSerializedIndex(passages)),
+      escapeNonAscii(buildSerializedIndex(excerpts)),
     );
   }
 }

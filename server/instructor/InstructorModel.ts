@@ -1,10 +1,10 @@
 import type { Language } from '../../src/domain/language';
-import type { Passage } from '../../src/domain/retrieval/passage';
+import type { Excerpt } from '../../src/domain/retrieval/excerpt';
 
 export interface AnswerRequest {
   question: string;
   language: Language;
-  passages: readonly Passage[];
+  excerpts: readonly Excerpt[];
 }
 
 export interface InstructorModel {

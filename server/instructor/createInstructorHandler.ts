@@ -14,7 +14,7 @@ import { createMessageHandler, type MessageHandler } from '../sockets/messageHan
 import type { InstructorModel } from './InstructorModel';
 import type { InstructorSettings } from './instructorSettings';
 import { relayAnswer } from './relayAnswer';
-import { retrievePassages } from './retrievePassages';
+import { retrieveExcerpts } from './retrieveExcerpts';
 
 interface InstructorOptions {
   settings: InstructorSettings;
@@ -42,11 +42,11 @@ export function createInstructorHandler(options: InstructorOptions): MessageHand
     if (isAtCapacity || answeringConnections.has(connection)) return sendError('server_busy');
     if (!getQuestionBucket(connection.address).takeToken()) return sendError('rate_limited');
 
-    const passages = retrievePassages(message);
-    connection.sendMessage({ type: 'sources', passages: passages.map(({ ref }) => ref) });
+    const excerpts = retrieveExcerpts(message);
+    connection.sendMessage({ type: 'sources', passages: excerpts.map(({ ref }) => ref) });
     answeringConnections.add(connection);
     try {
-      await relayAnswer(connection, { question, language, passages }, { model, clock, logFailure });
+      await relayAnswer(connection, { question, language, excerpts }, { model, clock, logFailure });
     } finally {
       answeringConnections.delete(connection);
     }

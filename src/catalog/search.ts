@@ -1,19 +1,19 @@
 import { getBlockPlainText } from '../domain/books/blocks';
 import { getLocalizedText, type Language } from '../domain/language';
-import type { SearchDocument, SearchPassage } from '../domain/search/searchStudyItems';
+import type { SearchDocument, SearchExcerpt } from '../domain/search/searchStudyItems';
 import type { StudyItem } from '../domain/studyItem';
 import { loadChapterBlocks } from './books';
 import { listStudyItems } from './studyItems';
 
-function listPassages(item: StudyItem, language: Language): SearchPassage[] {
+function listExcerpts(item: StudyItem, language: Language): SearchExcerpt[] {
   if (item.type === 'chapter') {
     // The first block is the title.
     return loadChapterBlocks(item.id, language)
       .map((block, index) => ({ anchor: String(index), text: getBlockPlainText(block) }))
       .slice(1);
   }
-  return item.passages
-    .map(passage => ({ anchor: passage.anchor, text: getLocalizedText(passage, 'text', language) }))
+  return item.excerpts
+    .map(excerpt => ({ anchor: excerpt.anchor, text: getLocalizedText(excerpt, 'text', language) }))
     .filter(({ text }) => text !== '');
 }
 
@@ -24,6 +24,6 @@ export function loadSearchDocuments(language: Language): SearchDocument[] {
   return (documentsByLanguage[language] ??= listStudyItems().map(item => ({
     item,
     title: getLocalizedText(item, 'title', language),
-    passages: listPassages(item, language),
+    excerpts: listExcerpts(item, language),
   })));
 }

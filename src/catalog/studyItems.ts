@@ -5,7 +5,7 @@ import { getLocalizedText, type Bilingual } from '../domain/language';
 import { parseCitation } from '../domain/rules/citations';
 import { formatCitation } from '../domain/rules/formatCitation';
 import type { Rule } from '../domain/rules/rule';
-import type { StudyItem, StudyItemRef, StudyItemType, StudyPassage } from '../domain/studyItem';
+import type { StudyItem, StudyItemRef, StudyItemType, StudyExcerpt } from '../domain/studyItem';
 import { chapterCatalog } from './books';
 import { buoyCatalog } from './buoys';
 import { distressSignalCatalog } from './distressSignals';
@@ -19,12 +19,12 @@ import { vesselCatalog } from './vessels';
 
 function convertRule(rule: Rule): StudyItem {
   const citation = { ruleId: rule.id };
-  const officialPassages = rule.paragraphs.map(({ label }) => ({
+  const officialExcerpts = rule.paragraphs.map(({ label }) => ({
     anchor: label,
     textEn: findOfficialParagraph(rule.id, label, 'en') ?? '',
     textAr: findOfficialParagraph(rule.id, label, 'ar') ?? '',
   }));
-  const studyPassages = rule.paragraphs.map(paragraph => ({
+  const studyExcerpts = rule.paragraphs.map(paragraph => ({
     anchor: paragraph.label,
     textEn: [paragraph.headingEn, paragraph.textEn, paragraph.tableEn].flat(2).join(' ').trim(),
     textAr: [paragraph.headingAr, paragraph.textAr, paragraph.tableAr].flat(2).join(' ').trim(),
@@ -34,10 +34,10 @@ function convertRule(rule: Rule): StudyItem {
     id: rule.id,
     titleEn: `${formatCitation(citation, 'en')} · ${rule.titleEn}`,
     titleAr: `${formatCitation(citation, 'ar')} · ${rule.titleAr}`,
-    passages: [
+    excerpts: [
       { textEn: rule.summaryEn, textAr: rule.summaryAr },
-      ...officialPassages,
-      ...studyPassages,
+      ...officialExcerpts,
+      ...studyExcerpts,
       { textEn: rule.plainEn, textAr: rule.plainAr },
       { textEn: rule.exampleEn, textAr: rule.exampleAr },
       { textEn: rule.mistakeEn, textAr: rule.mistakeAr },
@@ -47,17 +47,17 @@ function convertRule(rule: Rule): StudyItem {
 
 type NamedRecord = Bilingual<'name'> & { id: string; citation?: string };
 
-function createPassage<Field extends string>(
+function createExcerpt<Field extends string>(
   record: Bilingual<NoInfer<Field>>,
   field: Field,
-): StudyPassage {
+): StudyExcerpt {
   return {
     textEn: getLocalizedText(record, field, 'en'),
     textAr: getLocalizedText(record, field, 'ar'),
   };
 }
 
-function createItem(type: StudyItemType, record: NamedRecord, passages: StudyPassage[]): StudyItem {
+function createItem(type: StudyItemType, record: NamedRecord, excerpts: StudyExcerpt[]): StudyItem {
   const { id, nameEn, nameAr, citation = '' } = record;
   return {
     type,
@@ -65,11 +65,11 @@ function createItem(type: StudyItemType, record: NamedRecord, passages: StudyPas
     titleEn: nameEn,
     titleAr: nameAr,
     citation: parseCitation(citation),
-    passages,
+    excerpts,
   };
 }
 
-/** Makes an item of each record, with one passage for each of `fields`. */
+/** Makes an item of each record, with one excerpt for each of `fields`. */
 function convertRecords<Field extends string>(
   type: StudyItemType,
   records: readonly (NamedRecord & Bilingual<NoInfer<Field>>)[],
@@ -79,26 +79,26 @@ function convertRecords<Field extends string>(
     createItem(
       type,
       record,
-      fields.map(field => createPassage(record, field)),
+      fields.map(field => createExcerpt(record, field)),
     ),
   );
 }
 
 function convertFlag(flag: FlagEntry): StudyItem {
-  const passages = [createPassage(flag, 'meaning')];
-  if (flag.kind !== 'signal') passages.push(createPassage(flag, 'appearance'));
-  if (flag.note) passages.push(flag.note);
-  return createItem('flag', flag, passages);
+  const excerpts = [createExcerpt(flag, 'meaning')];
+  if (flag.kind !== 'signal') excerpts.push(createExcerpt(flag, 'appearance'));
+  if (flag.note) excerpts.push(flag.note);
+  return createItem('flag', flag, excerpts);
 }
 
 function convertTerm(term: GlossaryTerm): StudyItem {
   const record = { ...term, nameEn: term.termEn, nameAr: term.termAr };
-  return createItem('term', record, [createPassage(term, 'definition')]);
+  return createItem('term', record, [createExcerpt(term, 'definition')]);
 }
 
-/** A chapter has no passages here, so that listing items loads no chapter text. */
+/** A chapter has no excerpts here, so that listing items loads no chapter text. */
 function convertChapter({ id, titleEn, titleAr }: Chapter): StudyItem {
-  return { type: 'chapter', id, titleEn, titleAr, passages: [] };
+  return { type: 'chapter', id, titleEn, titleAr, excerpts: [] };
 }
 
 let studyItems: StudyItem[] | undefined;

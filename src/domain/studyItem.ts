@@ -26,10 +26,10 @@ export function getStudyItemKey({ type, id }: StudyItemRef): string {
 }
 
 /** A searchable piece of an item. `anchor` locates it there: for a rule, a paragraph label. */
-export type StudyPassage = Bilingual<'text'> & { anchor?: string };
+export type StudyExcerpt = Bilingual<'text'> & { anchor?: string };
 
 export interface StudyItem extends StudyItemRef, Bilingual<'title'> {
   /** The paragraph that prescribes or defines the item. */
   citation?: Citation;
-  passages: StudyPassage[];
+  excerpts: StudyExcerpt[];
 }

@@ -1,4 +1,4 @@
-import type { JammingLevel } from '../../protocol/feeds/jamming';
+import type { JammingLevel } from '../domain/jamming/jammingCells';
 import type { ThemeName } from './colors';
 
 export type JammingColors = Record<JammingLevel, string>;

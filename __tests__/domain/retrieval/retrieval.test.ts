@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { findBestPassages, findPassagePreview } from '../../../src/catalog/passages';
+import { findBestExcerpts, findExcerptPreview } from '../../../src/catalog/excerpts';
+import { parseIndex, rankExcerpts } from '../../../src/domain/retrieval/excerptIndex';
 import { extractStems } from '../../../src/domain/retrieval/extractTerms';
-import { parseIndex, rankPassages } from '../../../src/domain/retrieval/passageIndex';
 import heldOutQuestions from '../../fixtures/instructor/heldOutQuestions.json';
 import retrievalQuestions from '../../fixtures/instructor/retrievalQuestions.json';
 import { assertProperty } from '../../support/assertProperty';
@@ -12,15 +12,15 @@ const indexes = {
 };
 
 function isInTopThreeChapters({ language, question, expectedChapterId }) {
-  const chapterIds = rankPassages(indexes[language], question)
+  const chapterIds = rankExcerpts(indexes[language], question)
     .filter(({ ref }) => ref.type === 'chapter')
     .map(({ ref }) => ref.id);
   return [...new Set(chapterIds)].slice(0, 3).includes(expectedChapterId);
 }
 
-function findWeatherPassageIds(question) {
+function findWeatherExcerptIds(question) {
   const query = { question, bookId: 'weather', chapterId: 'weather-tides', language: 'en' };
-  return findBestPassages(query).results.map(({ ref }) => ref.id);
+  return findBestExcerpts(query).results.map(({ ref }) => ref.id);
 }
 
 test.each([
@@ -35,8 +35,8 @@ test.each([
   },
 );
 
-test('returns passages of the open book and the rules only', () => {
-  const ids = findWeatherPassageIds('How do I use radar in fog?');
+test('returns excerpts of the open book and the rules only', () => {
+  const ids = findWeatherExcerptIds('How do I use radar in fog?');
   expect(ids).toEqual(Array(5).fill(expect.stringMatching(/^(weather|rule|annex)-/)));
 });
 
@@ -45,12 +45,12 @@ test.each([
   ['Explain rule 6', 'rule-6'],
   ['اشرح القاعدة ١٩', 'rule-19'],
 ])('"%s" finds the rule that it names first', (question, expectedId) => {
-  expect(findWeatherPassageIds(question)[0]).toBe(expectedId);
+  expect(findWeatherExcerptIds(question)[0]).toBe(expectedId);
 });
 
-test.each(['en', 'ar'])('the app can show every %s passage that the server can cite', language => {
-  const passages = require(`../../../generated/retrieval/passages.${language}.json`);
-  expect(passages.filter(({ ref }) => !findPassagePreview(ref, language)?.text)).toEqual([]);
+test.each(['en', 'ar'])('the app can show every %s excerpt that the server can cite', language => {
+  const excerpts = require(`../../../generated/retrieval/excerpts.${language}.json`);
+  expect(excerpts.filter(({ ref }) => !findExcerptPreview(ref, language)?.text)).toEqual([]);
 });
 
 test.each([
@@ -64,6 +64,6 @@ test.each([
 test('any text, property names included, is a valid question', () => {
   const questionArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.constant('constructor'));
   assertProperty(
-    fc.property(questionArbitrary, question => findWeatherPassageIds(question).length <= 5),
+    fc.property(questionArbitrary, question => findWeatherExcerptIds(question).length <= 5),
   );
 });

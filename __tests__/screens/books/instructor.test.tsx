@@ -54,7 +54,7 @@ test('sends the question with its book, chapter and language, and nothing else',
   ]);
 });
 
-test('shows tokens as they arrive, then links to the passages used', async () => {
+test('shows tokens as they arrive, then links to the excerpts used', async () => {
   const { deliverMessage } = await startAnswer();
   deliverMessage({ type: 'token', text: 'falls.' });
   expect(screen.getByText('Pressure falls.')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ test.each([
   ['rate_limited', 'The instructor is busy'],
   ['answer_failed', CONNECTION_FAILURE],
   ['a_newer_code', CONNECTION_FAILURE],
-])('error %s shows "%s" and passages found on the device', async (errorCode, expectedTitle) => {
+])('error %s shows "%s" and excerpts found on the device', async (errorCode, expectedTitle) => {
   const { deliverMessage } = await startAnswer();
   deliverMessage({ type: 'error', errorCode });
   expectFailure(expectedTitle);
@@ -103,7 +103,7 @@ test('a socket that closes before "done" is a failure', async () => {
   expectFailure(CONNECTION_FAILURE);
 });
 
-test('offline, it opens no socket and finds passages on the device', async () => {
+test('offline, it opens no socket and finds excerpts on the device', async () => {
   const { services, sockets } = await launchSheet();
   act(() => services.network.setConnected(false));
   await sendQuestion();

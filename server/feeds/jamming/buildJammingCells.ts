@@ -1,5 +1,5 @@
 import { cellToBoundary, gridDisk } from 'h3-js';
-import type { JammingCell, JammingLevel } from '../../../protocol/feeds/jamming';
+import type { JammingCell, JammingLevel } from '../../../src/domain/jamming/jammingCells';
 
 /** Cells of about 1,770 km², with edges of 26 km. */
 export const H3_RESOLUTION = 4;

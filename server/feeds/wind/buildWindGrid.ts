@@ -1,5 +1,6 @@
-import type { WindGrid, WindRegion } from '../../../protocol/feeds/wind';
+import type { WindRegion } from '../../../protocol/feeds/wind';
 import { toRadians } from '../../../src/domain/geodesy/angles';
+import type { WindGrid } from '../../../src/domain/wind/windGrid';
 import { WIND_REGIONS } from './windRegions';
 
 export interface WindSample {

@@ -1,7 +1,8 @@
-import type { WindGridGeometry, WindRegion } from '../../../protocol/feeds/wind';
+import type { WindRegion } from '../../../protocol/feeds/wind';
 import { createRange } from '../../../src/domain/arrays';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { HOUR_MS } from '../../../src/domain/time';
+import type { WindGridGeometry } from '../../../src/domain/wind/windGrid';
 
 const TIMELINE_MS = 48 * HOUR_MS;
 

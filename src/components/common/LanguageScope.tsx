@@ -8,7 +8,7 @@ interface LanguageScopeProps extends ViewProps {
   language: Language;
 }
 
-/** Sets the language and layout direction of its children: the whole app, or one passage. */
+/** Sets the language and layout direction of its children: the whole app, or one excerpt. */
 export function LanguageScope({ language, style, ...viewProps }: LanguageScopeProps) {
   return (
     <LanguageContext value={language}>

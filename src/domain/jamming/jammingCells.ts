@@ -1,5 +1,5 @@
-import type { JammingCell, JammingLevel } from '../../../protocol/feeds/jamming';
-import type { Position } from '../geodesy/position';
+import { z } from 'zod';
+import { positionSchema, type Position } from '../geodesy/position';
 import { isInsideRings } from '../map/isInsideRings';
 import {
   computeBounds,
@@ -10,7 +10,20 @@ import {
 } from '../map/mercator';
 
 /** In drawing order. */
-export const JAMMING_LEVELS: JammingLevel[] = ['unobserved', 'low', 'medium', 'high'];
+export const JAMMING_LEVELS = ['unobserved', 'low', 'medium', 'high'] as const;
+
+export const jammingCellSchema = z.object({
+  /** An H3 index at resolution 4. */
+  id: z.string(),
+  level: z.enum(JAMMING_LEVELS),
+  aircraftCount: z.int().min(0),
+  degradedCount: z.int().min(0),
+  /** The vertices in order. The first is not repeated. */
+  boundary: z.array(positionSchema).min(5),
+});
+
+export type JammingCell = z.infer<typeof jammingCellSchema>;
+export type JammingLevel = JammingCell['level'];
 
 /** In Mercator units. */
 export interface ProjectedCell extends JammingCell {

@@ -1,6 +1,6 @@
 import type { Position } from '../geodesy/position';
 import { MINUTE_MS } from '../time';
-import { computeOffsetNm } from './computeClosestApproach';
+import { computeOffsetNm } from './computeOffsetNm';
 import { findOwnEcho } from './findOwnEcho';
 import {
   createVector,

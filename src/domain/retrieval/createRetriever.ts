@@ -2,13 +2,13 @@ import type { Language } from '../language';
 import { detectLanguage } from '../search/detectLanguage';
 import {
   parseIndex,
-  rankPassages,
-  type PassageIndex,
-  type RankedPassage,
+  rankExcerpts,
+  type ExcerptIndex,
+  type RankedExcerpt,
   type RetrievalScope,
-} from './passageIndex';
+} from './excerptIndex';
 
-export const MAX_PASSAGE_COUNT = 5;
+export const MAX_EXCERPT_COUNT = 5;
 
 interface RetrievalQuery extends RetrievalScope {
   question: string;
@@ -19,20 +19,20 @@ interface RetrievalQuery extends RetrievalScope {
 interface Retrieval {
   /** The language that was searched. */
   language: Language;
-  results: RankedPassage[];
+  results: RankedExcerpt[];
 }
 
 /** Returns the search that the server and the device share. Each index is loaded on first use. */
 export function createRetriever(
   indexLoaders: Record<Language, () => string>,
 ): (query: RetrievalQuery) => Retrieval {
-  const indexes: Partial<Record<Language, PassageIndex>> = {};
+  const indexes: Partial<Record<Language, ExcerptIndex>> = {};
   return query => {
     const language = detectLanguage(query.question, query.language);
     const index = (indexes[language] ??= parseIndex(indexLoaders[language]()));
     return {
       language,
-      results: rankPassages(index, query.question, query).slice(0, MAX_PASSAGE_COUNT),
+      results: rankExcerpts(index, query.question, query).slice(0, MAX_EXCERPT_COUNT),
     };
   };
 }

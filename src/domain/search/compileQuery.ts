@@ -13,7 +13,7 @@ export interface PhrasePatterns {
 
 export interface CompiledQuery {
   phrase: PhrasePatterns;
-  /** The longest is first, because it rejects the most passages. */
+  /** The longest is first, because it rejects the most excerpts. */
   words: PhrasePatterns[];
 }
 

@@ -3,7 +3,7 @@ import type { StudyItem } from '../studyItem';
 import { compileQuery, type CompiledQuery, type PhrasePatterns } from './compileQuery';
 import { parseRuleQuery } from './parseRuleQuery';
 
-export interface SearchPassage {
+export interface SearchExcerpt {
   anchor?: string;
   text: string;
 }
@@ -12,11 +12,11 @@ export interface SearchPassage {
 export interface SearchDocument {
   item: StudyItem;
   title: string;
-  passages: SearchPassage[];
+  excerpts: SearchExcerpt[];
 }
 
-/** An item with its best passage. It has no anchor if the item as a whole is the match. */
-export interface SearchResult extends SearchPassage {
+/** An item with its best excerpt. It has no anchor if the item as a whole is the match. */
+export interface SearchResult extends SearchExcerpt {
   item: StudyItem;
 }
 
@@ -25,17 +25,17 @@ const RANKS = {
   citedRule: 0,
   titleWords: 1,
   titleWordStarts: 2,
-  passagePhrase: 3,
+  excerptPhrase: 3,
   titleSubstrings: 4,
-  passageWordStarts: 5,
-  passageSubstrings: 6,
+  excerptWordStarts: 5,
+  excerptSubstrings: 6,
 };
 
 interface Match {
   rank: number;
   /** Orders the matches of one rank, lowest first. */
   tieBreaker: number;
-  passage: SearchPassage;
+  excerpt: SearchExcerpt;
 }
 
 function hasAllWords(text: string, words: PhrasePatterns[], strictness: keyof PhrasePatterns) {
@@ -43,24 +43,24 @@ function hasAllWords(text: string, words: PhrasePatterns[], strictness: keyof Ph
   return true;
 }
 
-function getOpeningPassage({ passages }: SearchDocument): SearchPassage {
-  return { text: passages[0]?.text ?? '' };
+function getOpeningExcerpt({ excerpts }: SearchDocument): SearchExcerpt {
+  return { text: excerpts[0]?.text ?? '' };
 }
 
 /** The cited paragraph must exist, or "12 m" would be taken for Rule 12(m). */
 function matchCitation(document: SearchDocument, citation?: Citation): Match | undefined {
-  const { item, passages } = document;
+  const { item, excerpts } = document;
   if (item.type !== 'rule' || item.id !== citation?.ruleId) return undefined;
-  const passage = citation.label
-    ? passages.find(({ anchor }) => anchor?.startsWith(citation.label))
-    : getOpeningPassage(document);
-  return passage && { rank: RANKS.citedRule, tieBreaker: 0, passage };
+  const excerpt = citation.label
+    ? excerpts.find(({ anchor }) => anchor?.startsWith(citation.label))
+    : getOpeningExcerpt(document);
+  return excerpt && { rank: RANKS.citedRule, tieBreaker: 0, excerpt };
 }
 
 /** Rules come first, in their own order, then shorter titles, which the query covers better. */
 function matchTitle(document: SearchDocument, rank: number): Match {
   const tieBreaker = document.item.type === 'rule' ? 0 : document.title.length;
-  return { rank, tieBreaker, passage: getOpeningPassage(document) };
+  return { rank, tieBreaker, excerpt: getOpeningExcerpt(document) };
 }
 
 function matchDocument(document: SearchDocument, query: CompiledQuery): Match | undefined {
@@ -71,20 +71,20 @@ function matchDocument(document: SearchDocument, query: CompiledQuery): Match | 
     return matchTitle(document, hasWholeWords ? RANKS.titleWords : RANKS.titleWordStarts);
   }
 
-  const passages = document.passages.filter(({ text }) =>
+  const excerpts = document.excerpts.filter(({ text }) =>
     hasAllWords(text, missingWords, 'anywhere'),
   );
-  const tieBreaker = -passages.length;
-  const phrasePassage = passages.find(({ text }) => query.phrase.atWordStart.test(text));
-  if (phrasePassage) return { rank: RANKS.passagePhrase, tieBreaker, passage: phrasePassage };
+  const tieBreaker = -excerpts.length;
+  const phraseExcerpt = excerpts.find(({ text }) => query.phrase.atWordStart.test(text));
+  if (phraseExcerpt) return { rank: RANKS.excerptPhrase, tieBreaker, excerpt: phraseExcerpt };
   if (hasAllWords(title, missingWords, 'anywhere'))
     return matchTitle(document, RANKS.titleSubstrings);
-  const passage = passages.find(({ text }) => hasAllWords(text, missingWords, 'atWordStart'));
-  if (passage) return { rank: RANKS.passageWordStarts, tieBreaker, passage };
-  return passages[0] && { rank: RANKS.passageSubstrings, tieBreaker, passage: passages[0] };
+  const excerpt = excerpts.find(({ text }) => hasAllWords(text, missingWords, 'atWordStart'));
+  if (excerpt) return { rank: RANKS.excerptWordStarts, tieBreaker, excerpt };
+  return excerpts[0] && { rank: RANKS.excerptSubstrings, tieBreaker, excerpt: excerpts[0] };
 }
 
-/** Returns, best first, the items whose title and one passage together have every word of `query`. */
+/** Returns, best first, the items whose title and one excerpt together have every word of `query`. */
 export function searchStudyItems(
   documents: readonly SearchDocument[],
   query: string,
@@ -101,5 +101,5 @@ export function searchStudyItems(
       ({ match: left }, { match: right }) =>
         left.rank - right.rank || left.tieBreaker - right.tieBreaker,
     )
-    .map(({ item, match }) => ({ item, ...match.passage }));
+    .map(({ item, match }) => ({ item, ...match.excerpt }));
 }

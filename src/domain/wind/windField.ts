@@ -1,7 +1,7 @@
-import type { WindGrid } from '../../../protocol/feeds/wind';
 import { getItemAt } from '../arrays';
 import { normalizeBearing, toDegrees } from '../geodesy/angles';
 import type { Position } from '../geodesy/position';
+import type { WindGrid } from './windGrid';
 
 /** One grid at one time. */
 type WindFrame = Omit<WindGrid, 'validTimesMs'>;

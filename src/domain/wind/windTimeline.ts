@@ -1,5 +1,5 @@
-import type { WindGrid } from '../../../protocol/feeds/wind';
 import { HOUR_MS } from '../time';
+import type { WindGrid } from './windGrid';
 
 const TIMELINE_MS = 48 * HOUR_MS;
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { decodeWindGrid, type WindGrid, type WindRegion } from '../../../protocol/feeds/wind';
+import { decodeWindGrid, type WindRegion } from '../../../protocol/feeds/wind';
 import { HOUR_MS } from '../../domain/time';
+import type { WindGrid } from '../../domain/wind/windGrid';
 import { feedApiSlice } from '../../store/feeds/feedApiSlice';
 import { mergeProvenance, type Provenance } from '../../store/feeds/feedResult';
 import { useFeedQuery, type FeedState } from './useFeedQuery';

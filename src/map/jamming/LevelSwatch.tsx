@@ -1,5 +1,5 @@
 import Svg, { Polygon } from 'react-native-svg';
-import type { JammingLevel } from '../../../protocol/feeds/jamming';
+import type { JammingLevel } from '../../domain/jamming/jammingCells';
 import { JAMMING_COLORS } from '../../styles/jammingColors';
 import { useTheme } from '../../styles/theme';
 import { LEVEL_STYLES } from './levelStyles';

@@ -1,4 +1,4 @@
-import type { JammingLevel } from '../../../protocol/feeds/jamming';
+import type { JammingLevel } from '../../domain/jamming/jammingCells';
 
 interface LevelStyle {
   fillOpacity: number;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { WindGrid } from '../../../../protocol/feeds/wind';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import type { WindGrid } from '../../../domain/wind/windGrid';
 import { computeWindTimeline } from '../../../domain/wind/windTimeline';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useNowMs } from '../../../hooks/useNowMs';

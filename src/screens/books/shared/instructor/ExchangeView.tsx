@@ -1,43 +1,43 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { findBestPassages } from '../../../../catalog/passages';
+import { findBestExcerpts } from '../../../../catalog/excerpts';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
 import type { Chapter } from '../../../../domain/books/book';
-import type { PassageRef } from '../../../../domain/retrieval/passage';
+import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
+import { ExcerptLinks } from './ExcerptLinks';
 import type { Exchange } from './exchange';
 import { FailureNotice } from './FailureNotice';
-import { PassageLinks } from './PassageLinks';
 
 interface ExchangeViewProps {
   chapter: Chapter;
   exchange: Exchange;
   onRetry(): void;
-  onOpenPassage(ref: PassageRef): void;
+  onOpenExcerpt(ref: ExcerptRef): void;
 }
 
-function LocalPassages({ chapter, exchange: { question }, onOpenPassage }: ExchangeViewProps) {
+function LocalExcerpts({ chapter, exchange: { question }, onOpenExcerpt }: ExchangeViewProps) {
   const { t } = useTranslation('instructor');
   const { language } = useLanguage();
   const { results } = useMemo(
-    () => findBestPassages({ bookId: chapter.bookId, chapterId: chapter.id, question, language }),
+    () => findBestExcerpts({ bookId: chapter.bookId, chapterId: chapter.id, question, language }),
     [chapter, question, language],
   );
-  if (results.length === 0) return <AppText color="muted">{t('noPassages')}</AppText>;
-  const passageRefs = results.map(result => result.ref);
+  if (results.length === 0) return <AppText color="muted">{t('noExcerpts')}</AppText>;
+  const excerptRefs = results.map(result => result.ref);
   return (
-    <PassageLinks title={t('localPassages')} passageRefs={passageRefs} onOpen={onOpenPassage} />
+    <ExcerptLinks title={t('localExcerpts')} excerptRefs={excerptRefs} onOpen={onOpenExcerpt} />
   );
 }
 
 export function ExchangeView(props: ExchangeViewProps) {
-  const { exchange, onRetry, onOpenPassage } = props;
+  const { exchange, onRetry, onOpenExcerpt } = props;
   const { question, answer, sources, status, failure } = exchange;
   const styles = useStyles();
   const { colors } = useTheme();
@@ -70,9 +70,9 @@ export function ExchangeView(props: ExchangeViewProps) {
       {canRetry && (
         <Button variant="outline" icon="refresh" label={t('common:retry')} onPress={onRetry} />
       )}
-      {status === 'failed' && <LocalPassages {...props} />}
+      {status === 'failed' && <LocalExcerpts {...props} />}
       {(status === 'done' || status === 'stopped') && (
-        <PassageLinks title={t('sources')} passageRefs={sources} onOpen={onOpenPassage} />
+        <ExcerptLinks title={t('sources')} excerptRefs={sources} onOpen={onOpenExcerpt} />
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { IconButton } from '../../../../components/common/IconButton';
 import { Notice } from '../../../../components/common/Notice';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import type { Chapter } from '../../../../domain/books/book';
-import type { PassageRef } from '../../../../domain/retrieval/passage';
+import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { updateReaderSettings } from '../../../../store/books/readerSettingsSlice';
@@ -47,7 +47,7 @@ export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheet
     onClose();
   }
 
-  function openPassage(ref: PassageRef) {
+  function openExcerpt(ref: ExcerptRef) {
     closeSheet();
     openStudyItem(ref, ref.anchor);
   }
@@ -89,7 +89,7 @@ export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheet
           chapter={chapter}
           exchange={exchange}
           onRetry={() => sendQuestion(exchange.question)}
-          onOpenPassage={openPassage}
+          onOpenExcerpt={openExcerpt}
         />
       ) : (
         <SuggestedQuestions chapterId={chapter.id} onSelect={sendQuestion} />

@@ -4,7 +4,7 @@ import type {
   InstructorEvent,
 } from '../../../../../protocol/instructor';
 import type { Language } from '../../../../domain/language';
-import type { PassageRef } from '../../../../domain/retrieval/passage';
+import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 
 export type Failure = 'connection' | 'stalled' | 'unavailable' | 'busy';
 
@@ -14,7 +14,7 @@ export interface Exchange {
   answer: string;
   /** The app's language may have changed since the question was asked. */
   answerLanguage: Language;
-  sources: PassageRef[];
+  sources: ExcerptRef[];
   status: 'streaming' | 'done' | 'stopped' | 'failed';
   failure?: Failure;
 }

@@ -1,19 +1,19 @@
 import MiniSearch, { type Options } from 'minisearch';
 import { findCitations } from '../rules/citations';
 import { normalizeDigits } from '../text/digits';
+import type { Excerpt, ExcerptRef } from './excerpt';
 import { expandQuestion } from './expandQuestion';
 import { extractTerms } from './extractTerms';
-import type { Passage, PassageRef } from './passage';
 
 const OPEN_CHAPTER_BOOST = 1.25;
-/** Lifts a rule that the question names above the passages that only mention it. */
+/** Lifts a rule that the question names above the excerpts that only mention it. */
 const CITED_RULE_BOOST = 5;
 
-type IndexedPassage = Passage & { id: number };
+type IndexedExcerpt = Excerpt & { id: number };
 
-export type PassageIndex = MiniSearch<IndexedPassage>;
+export type ExcerptIndex = MiniSearch<IndexedExcerpt>;
 
-const INDEX_OPTIONS: Options<IndexedPassage> = {
+const INDEX_OPTIONS: Options<IndexedExcerpt> = {
   fields: ['title', 'heading', 'text'],
   storeFields: ['ref', 'bookId'],
   tokenize: extractTerms,
@@ -25,31 +25,31 @@ export interface RetrievalScope {
   chapterId: string;
 }
 
-export interface RankedPassage {
+export interface RankedExcerpt {
   /** An index into the array from which the index was built. */
-  passageIndex: number;
-  ref: PassageRef;
+  excerptIndex: number;
+  ref: ExcerptRef;
 }
 
-export function buildSerializedIndex(passages: readonly Passage[]): string {
+export function buildSerializedIndex(excerpts: readonly Excerpt[]): string {
   const index = new MiniSearch(INDEX_OPTIONS);
-  index.addAll(passages.map((passage, id) => ({ ...passage, id })));
+  index.addAll(excerpts.map((excerpt, id) => ({ ...excerpt, id })));
   return JSON.stringify(index);
 }
 
-export function parseIndex(serializedIndex: string): PassageIndex {
+export function parseIndex(serializedIndex: string): ExcerptIndex {
   return MiniSearch.loadJSON(serializedIndex, INDEX_OPTIONS);
 }
 
-/** Returns the passages that share a term with `question`, by descending BM25 score. */
-export function rankPassages(
-  index: PassageIndex,
+/** Returns the excerpts that share a term with `question`, by descending BM25 score. */
+export function rankExcerpts(
+  index: ExcerptIndex,
   question: string,
   scope?: RetrievalScope,
-): RankedPassage[] {
+): RankedExcerpt[] {
   const citations = findCitations(normalizeDigits(question).replace(/\brule/gi, 'Rule'));
 
-  function getBoost({ ref, bookId }: Pick<Passage, 'ref' | 'bookId'>): number {
+  function getBoost({ ref, bookId }: Pick<Excerpt, 'ref' | 'bookId'>): number {
     if (citations.some(({ citation }) => citation.ruleId === ref.id)) return CITED_RULE_BOOST;
     if (!scope || bookId === undefined) return 1;
     // MiniSearch omits a document whose boost is 0.
@@ -59,7 +59,7 @@ export function rankPassages(
 
   return index
     .search(expandQuestion(question), {
-      boostDocument: (_id, _term, fields) => getBoost(fields as Pick<Passage, 'ref' | 'bookId'>),
+      boostDocument: (_id, _term, fields) => getBoost(fields as Pick<Excerpt, 'ref' | 'bookId'>),
     })
-    .map(({ id, ref }) => ({ passageIndex: id, ref }));
+    .map(({ id, ref }) => ({ excerptIndex: id, ref }));
 }

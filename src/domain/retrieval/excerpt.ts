@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
-export const passageRefSchema = z.object({
+export const excerptRefSchema = z.object({
   type: z.enum(['chapter', 'rule']),
   id: z.string(),
   /** A chapter's block index or a rule's paragraph label. A rule's explanation has none. */
   anchor: z.string().optional(),
 });
 
-/** Locates a passage, in either language. */
-export type PassageRef = z.infer<typeof passageRefSchema>;
+/** Locates an excerpt, in either language. */
+export type ExcerptRef = z.infer<typeof excerptRefSchema>;
 
 /** A few consecutive paragraphs of a chapter or a rule, in one language. */
-export interface Passage {
-  ref: PassageRef;
+export interface Excerpt {
+  ref: ExcerptRef;
   /** Rules belong to no book. */
   bookId?: string;
   title: string;

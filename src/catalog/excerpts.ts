@@ -1,17 +1,17 @@
 import { findSection, getBlockPlainText } from '../domain/books/blocks';
 import { getLocalizedText, type Language } from '../domain/language';
 import { createRetriever } from '../domain/retrieval/createRetriever';
-import type { Passage, PassageRef } from '../domain/retrieval/passage';
+import type { Excerpt, ExcerptRef } from '../domain/retrieval/excerpt';
 import { formatCitation } from '../domain/rules/formatCitation';
 import { chapterCatalog, loadChapterBlocks } from './books';
 import { ruleCatalog } from './rules';
 
-export const findBestPassages = createRetriever({
+export const findBestExcerpts = createRetriever({
   en: () => require('../../generated/retrieval/index.en.json'),
   ar: () => require('../../generated/retrieval/index.ar.json'),
 });
 
-function findChapterPreview(ref: PassageRef, language: Language): Passage | undefined {
+function findChapterPreview(ref: ExcerptRef, language: Language): Excerpt | undefined {
   const chapter = chapterCatalog.findById(ref.id);
   if (!chapter) return undefined;
   const blocks = loadChapterBlocks(chapter.id, language);
@@ -22,7 +22,7 @@ function findChapterPreview(ref: PassageRef, language: Language): Passage | unde
   return { ref, title, heading: section.title, text: getBlockPlainText(block) };
 }
 
-function findRulePreview(ref: PassageRef, language: Language): Passage | undefined {
+function findRulePreview(ref: ExcerptRef, language: Language): Excerpt | undefined {
   const rule = ruleCatalog.findById(ref.id);
   if (!rule) return undefined;
   const paragraph = rule.paragraphs.find(({ label }) => label === ref.anchor);
@@ -35,8 +35,8 @@ function findRulePreview(ref: PassageRef, language: Language): Passage | undefin
   };
 }
 
-/** Returns a passage with its first paragraph only, or undefined if this build lacks it. */
-export function findPassagePreview(ref: PassageRef, language: Language): Passage | undefined {
+/** Returns an excerpt with its first paragraph only, or undefined if this build lacks it. */
+export function findExcerptPreview(ref: ExcerptRef, language: Language): Excerpt | undefined {
   return ref.type === 'chapter'
     ? findChapterPreview(ref, language)
     : findRulePreview(ref, language);

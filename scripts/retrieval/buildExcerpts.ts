@@ -1,13 +1,13 @@
 import { getItemAt } from '../../src/domain/arrays';
 import { getBlockPlainText, listOutline } from '../../src/domain/books/blocks';
 import { getLocalizedText, LANGUAGE_SUFFIXES, type Language } from '../../src/domain/language';
-import type { Passage } from '../../src/domain/retrieval/passage';
+import type { Excerpt } from '../../src/domain/retrieval/excerpt';
 import { formatCitation } from '../../src/domain/rules/formatCitation';
 import type { Rule } from '../../src/domain/rules/rule';
 import type { ParsedChapter } from '../books/readBooks';
 
-/** Sized so that a prompt with its passages fits a small model's context of 4,096 tokens. */
-const MAX_PASSAGE_LENGTH = 1200;
+/** Sized so that a prompt with its excerpts fits a small model's context of 4,096 tokens. */
+const MAX_EXCERPT_LENGTH = 1200;
 const BIBLIOGRAPHY_HEADING = 'Sources';
 
 interface Paragraph {
@@ -15,12 +15,12 @@ interface Paragraph {
   text: string;
 }
 
-/** Joins consecutive paragraphs up to `MAX_PASSAGE_LENGTH`. A longer paragraph stays whole. */
+/** Joins consecutive paragraphs up to `MAX_EXCERPT_LENGTH`. A longer paragraph stays whole. */
 function mergeParagraphs(paragraphs: Paragraph[]): Paragraph[] {
   const chunks: Paragraph[] = [];
   for (const paragraph of paragraphs) {
     const chunk = chunks.at(-1);
-    if (chunk && chunk.text.length + paragraph.text.length < MAX_PASSAGE_LENGTH) {
+    if (chunk && chunk.text.length + paragraph.text.length < MAX_EXCERPT_LENGTH) {
       chunk.text += `\n${paragraph.text}`;
     } else {
       chunks.push({ ...paragraph });
@@ -29,10 +29,10 @@ function mergeParagraphs(paragraphs: Paragraph[]): Paragraph[] {
   return chunks;
 }
 
-export function buildChapterPassages(
+export function buildChapterExcerpts(
   { chapter, blocks }: ParsedChapter,
   language: Language,
-): Passage[] {
+): Excerpt[] {
   const englishOutline = listOutline(blocks.en);
   const paragraphs = blocks[language].map((block, index) => ({
     anchor: String(index),
@@ -51,7 +51,7 @@ export function buildChapterPassages(
   });
 }
 
-export function buildRulePassages(rule: Rule, language: Language): Passage[] {
+export function buildRuleExcerpts(rule: Rule, language: Language): Excerpt[] {
   const suffix = LANGUAGE_SUFFIXES[language];
   const wording = rule.paragraphs.map(paragraph => {
     const tableText = paragraph[`table${suffix}`]?.map(row => `\n${row.join(' | ')}`).join('');

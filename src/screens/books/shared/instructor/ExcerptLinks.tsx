@@ -1,37 +1,37 @@
-import { findPassagePreview } from '../../../../catalog/passages';
+import { findExcerptPreview } from '../../../../catalog/excerpts';
 import { AppText, TextSpan } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';
-import type { PassageRef } from '../../../../domain/retrieval/passage';
+import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useLanguage } from '../../../../i18n/useLanguage';
 
-interface PassageLinksProps {
+interface ExcerptLinksProps {
   title: string;
-  passageRefs: readonly PassageRef[];
-  onOpen(ref: PassageRef): void;
+  excerptRefs: readonly ExcerptRef[];
+  onOpen(ref: ExcerptRef): void;
 }
 
-export function PassageLinks({ title, passageRefs, onOpen }: PassageLinksProps) {
+export function ExcerptLinks({ title, excerptRefs, onOpen }: ExcerptLinksProps) {
   const { language } = useLanguage();
-  const passages = passageRefs.flatMap(ref => findPassagePreview(ref, language) ?? []);
-  if (passages.length === 0) return null;
+  const excerpts = excerptRefs.flatMap(ref => findExcerptPreview(ref, language) ?? []);
+  if (excerpts.length === 0) return null;
   return (
     <Section title={title}>
       <ListGroup>
-        {passages.map((passage, index) => (
+        {excerpts.map((excerpt, index) => (
           <ListRow
             key={index}
-            title={passage.heading}
+            title={excerpt.heading}
             subtitle={
               <TextSpan weight="semibold" color="primary">
-                {passage.title}
+                {excerpt.title}
               </TextSpan>
             }
-            onPress={() => onOpen(passage.ref)}
+            onPress={() => onOpen(excerpt.ref)}
           >
             <AppText variant="caption" color="muted" numberOfLines={2}>
-              {passage.text}
+              {excerpt.text}
             </AppText>
           </ListRow>
         ))}
