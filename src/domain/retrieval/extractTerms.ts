@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../text/findTextMatches';
 import { containsArabic } from '../text/isolateLatinRuns';
+import { findContentWord } from '../text/searchSynonyms';
 import { STOP_WORDS } from './stopWords';
 
 const WORD = /[a-z]+|\d+|[\u0621-\u064a]+/g;
@@ -39,6 +40,7 @@ export function extractStems(text: string): string[] {
   const words = normalizeSearchText(text).match(WORD) ?? [];
   return words
     .filter(word => !STOP_WORDS.has(word))
+    .map(word => findContentWord(word) ?? word)
     .map(word => removeAffixes(word, containsArabic(word) ? ARABIC_AFFIXES : ENGLISH_AFFIXES));
 }
 

@@ -1,4 +1,5 @@
 import { normalizeDigits } from './digits';
+import { findContentWord } from './searchSynonyms';
 import type { TextRange } from './textRange';
 
 /** Arabic vowel marks, the superscript alef and the tatweel. */
@@ -30,15 +31,24 @@ export function normalizeSearchText(text: string): string {
 }
 
 function buildCharacterPattern(character: string): string {
-  if (character === ' ') return WORD_SEPARATOR;
   const variants = CHARACTER_VARIANTS[character];
   const pattern = variants ? `[${variants}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
   return `${pattern}${IGNORED_CHARACTER_CLASS}*`;
 }
 
-/** Returns the source of a regular expression that matches every spelling of `phrase`. */
+function buildSpellingPattern(word: string): string {
+  return [...word].map(buildCharacterPattern).join('');
+}
+
+function buildWordPattern(word: string): string {
+  const contentWord = findContentWord(word);
+  if (!contentWord) return buildSpellingPattern(word);
+  return `(?:${buildSpellingPattern(word)}|${buildSpellingPattern(contentWord)})`;
+}
+
+/** Returns the source of a regular expression for every spelling and synonym of `phrase`. */
 export function buildPhrasePattern(phrase: string): string {
-  return [...normalizeSearchText(phrase)].map(buildCharacterPattern).join('');
+  return normalizeSearchText(phrase).split(' ').map(buildWordPattern).join(WORD_SEPARATOR);
 }
 
 /** Compiles `query` once, for searching many texts. A blank query matches nothing. */
