@@ -127,6 +127,17 @@ describe('receiving drill', () => {
     expect(screen.getByText('27 of 30 correct')).toBeVisible();
   });
 
+  test('it resumes after a restart', async () => {
+    typeText('What did you receive?', decodePlayingAudio());
+    await pressButton('Check');
+    await pressButton('Next round');
+
+    await restartApp(app);
+    await openTrainer();
+
+    expect(screen.getByText('Round 2 of 10')).toBeVisible();
+  });
+
   test('an incomplete answer is refused and kept', async () => {
     typeText('What did you receive?', 'A');
     await pressButton('Check');

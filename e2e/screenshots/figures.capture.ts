@@ -21,10 +21,15 @@ async function saveQuiz(page, currentIndex) {
     isFlagged: false,
     answer: null,
   }));
-  const times = { startedAtMs: Date.now(), deadlineMs: null, finishedAtMs: null };
+  const status = {
+    startedAtMs: Date.now(),
+    deadlineMs: null,
+    finishedAtMs: null,
+    isResultPending: false,
+  };
   await dispatchAction(page, {
     type: 'quizzes/saveQuiz',
-    payload: { id: 'figures', config: { mode: 'weak' }, items, currentIndex, ...times },
+    payload: { id: 'figures', config: { mode: 'weak' }, items, currentIndex, ...status },
   });
 }
 

@@ -7,9 +7,11 @@ import { readingProgressSlice } from './books/readingProgressSlice';
 import { observationDraftSlice } from './celestial/observationDraftSlice';
 import { liveChallengeSlice } from './challenge/liveChallengeSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
+import { clockSlice } from './clock/clockSlice';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
+import { morseDrillSlice } from './morse/morseDrillSlice';
 import { morseSettingsSlice } from './morse/morseSettingsSlice';
 import { routeRequestSlice } from './navigation/routeRequestSlice';
 import { oralSettingsSlice } from './oral/oralSettingsSlice';
@@ -42,6 +44,7 @@ export const reduceSlices = combineSlices(
   backupStatusSlice,
   bookmarksSlice,
   cardSchedulesSlice,
+  clockSlice,
   dailyForecastSlice,
   dailyForecastStatusSlice,
   favouritePortsSlice,
@@ -49,6 +52,7 @@ export const reduceSlices = combineSlices(
   feedCacheSlice,
   liveAnchorSlice,
   liveChallengeSlice,
+  morseDrillSlice,
   morseSettingsSlice,
   observationDraftSlice,
   oralSettingsSlice,

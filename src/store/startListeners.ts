@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { startAnchorListeners } from './anchor/anchorListeners';
 import { startChallengeListeners } from './challenge/challengeListeners';
+import { startClockListeners } from './clock/clockListeners';
 import type { AppStore } from './createAppStore';
 import { startFeedListeners } from './feeds/feedListeners';
 import { startRouteRequestListeners } from './navigation/routeRequestListeners';
@@ -9,6 +10,7 @@ import { startDailyForecastListeners } from './weather/dailyForecastListeners';
 const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
   startAnchorListeners,
   startChallengeListeners,
+  startClockListeners,
   startDailyForecastListeners,
   startFeedListeners,
   startRouteRequestListeners,

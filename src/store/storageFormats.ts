@@ -2,8 +2,10 @@ import { anchorFormat } from './anchor/anchorSlice';
 import { readerSettingsFormat } from './books/readerSettingsSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
+import { clockFormat } from './clock/clockSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
+import { morseDrillFormat } from './morse/morseDrillSlice';
 import { morseSettingsFormat } from './morse/morseSettingsSlice';
 import { oralSettingsFormat } from './oral/oralSettingsSlice';
 import { oralFormat } from './oral/oralSlice';
@@ -33,9 +35,11 @@ export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
   cardSchedulesFormat,
+  clockFormat,
   dailyForecastFormat,
   favouritePortsFormat,
   feedCacheFormat,
+  morseDrillFormat,
   morseSettingsFormat,
   oralFormat,
   oralSettingsFormat,

@@ -68,6 +68,15 @@ test('an exam whose time ran out during a restart is marked', async () => {
   expect(await screen.findByText(/^1 of 50 correct/)).toBeOnTheScreen();
 });
 
+test('the countdown does not grow when the clock is set back', async () => {
+  await startMockExam();
+
+  jest.setSystemTime(Date.now() - 90 * MINUTE_MS);
+  await advanceTime(1000);
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName(/59:5\d/);
+});
+
 test('the review explains a wrong answer', async () => {
   const { store } = await startMockExam();
   const question = getShownQuestion(store);

@@ -144,3 +144,27 @@ test('practice leaves an open mock oral as it is', async () => {
 
   expect(screen.getByRole('button', { name: 'Resume mock oral' })).toBeOnTheScreen();
 });
+
+test('another topic does not end answered practice without confirmation', async () => {
+  const { store } = await openLookoutCard();
+  await answerFollowUp(1);
+  await pressButton('Back');
+
+  await pressButton(/^Buoyage/);
+  await pressButton('Cancel');
+
+  expect(store.getState().oral.sessions.practice).toMatchObject({
+    mode: 'rules',
+    isFinished: false,
+  });
+});
+
+test('key points that were shown but not marked are not missed when the oral ends', async () => {
+  const { store } = await openLookoutCard();
+  await pressButton('Show key points');
+
+  await pressButton('End now');
+  await pressButton('End and see report');
+
+  expect(store.getState().oral.missedPointIds).toEqual([]);
+});

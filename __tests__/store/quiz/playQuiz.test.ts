@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../../src/domain/time';
 import { selectQuizSessions } from '../../../src/store/progress/progressSelectors';
 import { finishQuiz, REVIEWABLE_QUIZ_COUNT } from '../../../src/store/quiz/finishQuiz';
 import { answerQuestion, applyQuizDeadlines, goToQuestion } from '../../../src/store/quiz/playQuiz';
+import { markResultShown } from '../../../src/store/quiz/quizzesSlice';
 import { startQuiz } from '../../../src/store/quiz/startQuiz';
 import { openTestStore } from '../../support/openTestStore';
 
@@ -36,12 +37,23 @@ describe('a practice quiz', () => {
 
 describe('a timed quiz', () => {
   test('loses only the open question during a long absence', async () => {
-    const { dispatch, getState } = await openQuiz({ mode: 'timed' });
+    const { dispatch, getQuiz } = await openQuiz({ mode: 'timed' });
 
     jest.advanceTimersByTime(30 * MINUTE_MS);
     dispatch(applyQuizDeadlines());
 
-    expect(getState().recentAttempts).toMatchObject([{ isCorrect: false }]);
+    expect(getQuiz().items.flatMap(item => item.answer ?? [])).toMatchObject([
+      { isCorrect: false },
+    ]);
+  });
+
+  test('keeps a question that timed out from the statistics', async () => {
+    const { dispatch, getState } = await openQuiz({ mode: 'timed' });
+
+    jest.advanceTimersByTime(MINUTE_MS);
+    dispatch(applyQuizDeadlines());
+
+    expect(getState().questionStats).toEqual({});
   });
 
   test('gives each question a full minute', async () => {
@@ -91,6 +103,17 @@ describe('an exam', () => {
     expect(getQuiz().finishedAtMs - getQuiz().startedAtMs).toBe(60 * MINUTE_MS);
   });
 
+  test('adds only its answered questions to the statistics', async () => {
+    const { dispatch, getState, quizId, getQuiz } = await openQuiz(MOCK_EXAM);
+    dispatch(answerQuestion(quizId, 0));
+
+    dispatch(finishQuiz(quizId));
+
+    expect(getState().recentAttempts).toMatchObject([
+      { questionId: getQuiz().items[0].questionId },
+    ]);
+  });
+
   test('is recorded once when handed in twice', async () => {
     const { dispatch, getState, quizId } = await openQuiz(MOCK_EXAM);
 
@@ -123,7 +146,9 @@ test('the history outlasts the questions of old quizzes', async () => {
   const { dispatch, getState } = await openTestStore();
 
   for (let index = 0; index <= REVIEWABLE_QUIZ_COUNT; index++) {
-    dispatch(finishQuiz(dispatch(startQuiz({ mode: 'timed' }))));
+    const quizId = dispatch(startQuiz({ mode: 'timed' }));
+    dispatch(finishQuiz(quizId));
+    dispatch(markResultShown(quizId));
   }
 
   expect(Object.keys(getState().quizzes)).toHaveLength(REVIEWABLE_QUIZ_COUNT);

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createRange } from '../arrays';
 import type { ParseResult } from '../parseResult';
 import { sampleItems, type RandomSource } from '../random';
@@ -14,13 +15,17 @@ const CHARACTERS_BY_SET = {
   mixed: [...LETTERS, ...NUMERALS],
 };
 
-export interface MorseDrill {
-  /** The characters sent in each round. */
-  groups: string[];
-  answers: string[];
-  /** Equal to the length of `groups` once the drill is finished. */
-  roundIndex: number;
-}
+export const morseDrillSchema = z
+  .object({
+    /** The characters sent in each round. */
+    groups: z.array(z.string().regex(/^[A-Z0-9]+$/)).min(1),
+    answers: z.array(z.string()),
+    /** Equal to the length of `groups` once the drill is finished. */
+    roundIndex: z.int().min(0),
+  })
+  .refine(drill => drill.roundIndex <= drill.groups.length, 'roundIndex exceeds groups.length');
+
+export type MorseDrill = z.infer<typeof morseDrillSchema>;
 
 export type DrillAnswerErrorCode = 'invalid_character' | 'wrong_length';
 

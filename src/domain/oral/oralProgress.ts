@@ -26,6 +26,10 @@ export function findOralPosition(
     .find(({ followUp }) => followUp.points.some(point => !(point.id in isMadeByPointId)));
 }
 
+export function hasOralAnswers({ isMadeByPointId, checkedPointIds }: OralSession): boolean {
+  return Object.keys(isMadeByPointId).length > 0 || Boolean(checkedPointIds?.length);
+}
+
 /** Scores only the points of `cards` whose follow-up was answered. */
 export function scoreAnsweredPoints(
   { isMadeByPointId }: OralSession,

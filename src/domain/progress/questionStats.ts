@@ -45,6 +45,11 @@ export function applyAttempt(stat: QuestionStat, attempt: Attempt): QuestionStat
   };
 }
 
+/** True if the latest answer was wrong. */
+export function isUncorrectedMiss(stat: QuestionStat): boolean {
+  return stat.seenCount > 0 && stat.consecutiveCorrectCount === 0;
+}
+
 export function isRecentlyMissed(stat: QuestionStat, nowMs: number): boolean {
   return stat.lastWrongAtMs !== null && nowMs - stat.lastWrongAtMs <= RECENT_MISS_MS;
 }

@@ -63,5 +63,6 @@ export function createQuiz(id: string, config: QuizConfig, context: QuizContext)
     startedAtMs: context.nowMs,
     deadlineMs: computeFirstDeadlineMs(config, context),
     finishedAtMs: null,
+    isResultPending: false,
   };
 }

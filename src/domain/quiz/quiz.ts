@@ -41,6 +41,8 @@ export const quizSchema = z
     /** The end of an exam, or of a timed quiz's open question. */
     deadlineMs: z.number().nullable(),
     finishedAtMs: z.number().nullable(),
+    /** True from the end of the quiz until its result has been shown. */
+    isResultPending: z.boolean(),
   })
   .refine(quiz => quiz.currentIndex < quiz.items.length, 'currentIndex is past the last item');
 
@@ -55,6 +57,11 @@ export function isPastDeadline(quiz: Quiz, nowMs: number): boolean {
 
 export function countAnswers(quiz: Quiz): number {
   return quiz.items.filter(item => item.answer !== null).length;
+}
+
+/** A question whose time ran out has an `answer`, but no choice. */
+export function hasChoice(item: QuizItem): boolean {
+  return item.answer !== null && item.answer.choice !== null;
 }
 
 export function getCurrentItem(quiz: Quiz): QuizItem {

@@ -12,8 +12,9 @@ export function createAttempt(quiz: Quiz, itemIndex: number, answer: QuizAnswer)
   };
 }
 
-/** Returns an attempt for every item. An unanswered one is wrong as of `finishedAtMs`. */
-export function listExamAttempts(quiz: Quiz, finishedAtMs: number): Attempt[] {
-  const missingAnswer = { choice: null, isCorrect: false, answeredAtMs: finishedAtMs };
-  return quiz.items.map((item, index) => createAttempt(quiz, index, item.answer ?? missingAnswer));
+/** Returns an attempt for each answered item. */
+export function listExamAttempts(quiz: Quiz): Attempt[] {
+  return quiz.items.flatMap(({ answer }, index) =>
+    answer ? createAttempt(quiz, index, answer) : [],
+  );
 }

@@ -2,6 +2,7 @@ import { CATEGORIES } from '../category';
 import {
   getQuestionStat,
   isRecentlyMissed,
+  isUncorrectedMiss,
   type QuestionStat,
   type QuestionStats,
 } from '../progress/questionStats';
@@ -29,7 +30,7 @@ export function computeWeakAreaWeight(stat: QuestionStat, nowMs: number): number
 }
 
 /**
- * Puts recent misses that have not been corrected first, latest first, and draws the rest by
+ * Puts uncorrected misses of any age first, latest first, and draws the rest by
  * weight. By weight alone, five misses would be lost among a thousand unseen questions.
  */
 export function selectWeakAreaQuestions(
@@ -40,8 +41,7 @@ export function selectWeakAreaQuestions(
 ): QuestionSummary[] {
   const entries = bank.map(question => {
     const stat = getQuestionStat(stats, question.id);
-    const isUncorrected = isRecentlyMissed(stat, nowMs) && stat.consecutiveCorrectCount === 0;
-    return { question, stat, isUncorrected };
+    return { question, stat, isUncorrected: isUncorrectedMiss(stat) };
   });
   const misses = entries
     .filter(entry => entry.isUncorrected)

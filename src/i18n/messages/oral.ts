@@ -53,6 +53,9 @@ export const oralMessages = defineMessages({
     missedPoints: 'What you missed',
     noSession: 'This oral is no longer stored',
     noSessionMessage: 'Go back to start another.',
+    replaceTitle: 'End your unfinished practice?',
+    replaceMessage: 'Its answers stay in your statistics, but you will not be able to resume it.',
+    replaceConfirm: 'End it and start this one',
   },
   ar: {
     title: 'الممتحن الشفهي',
@@ -113,5 +116,8 @@ export const oralMessages = defineMessages({
     missedPoints: 'ما فاتك',
     noSession: 'لم تعد هذه الجلسة محفوظة',
     noSessionMessage: 'ارجع لتبدأ جلسة أخرى.',
+    replaceTitle: 'هل تنهي تدريبك الذي لم يكتمل؟',
+    replaceMessage: 'تبقى إجاباته في إحصاءاتك، لكنك لن تستطيع متابعته.',
+    replaceConfirm: 'أنهِه وابدأ هذا التدريب',
   },
 });

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Pill } from '../../components/common/Pill';
 import { formatCountdown } from '../../domain/text/formatNumbers';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useAppDispatch } from '../../hooks/useStore';
+import { checkClock } from '../../store/clock/checkClock';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -16,13 +18,18 @@ interface CountdownProps {
 
 export function Countdown({ deadlineMs, warningMs, onExpire }: CountdownProps) {
   const { t } = useTranslation('quiz');
-  const remainingMs = deadlineMs - useNowMs(TICK_INTERVAL_MS);
+  const dispatch = useAppDispatch();
+  const nowMs = useNowMs(TICK_INTERVAL_MS);
+  const remainingMs = deadlineMs - nowMs;
   const isExpired = remainingMs <= 0;
   const notifyExpiry = useEffectEvent(() => onExpire?.());
 
+  useEffect(() => dispatch(checkClock()), [dispatch, nowMs]);
+
   useEffect(() => {
-    if (isExpired) notifyExpiry();
-  }, [isExpired]);
+    // After a rollback, `nowMs` is ahead of the clock until the next tick.
+    if (isExpired && Date.now() >= deadlineMs) notifyExpiry();
+  }, [deadlineMs, isExpired]);
 
   const time = formatCountdown(remainingMs);
   return (

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { getOralKind, oralSessionSchema, type OralSession } from '../../domain/oral/oralSession';
+import { applyClockRollback } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 const oralSchema = z.object({
@@ -32,6 +33,10 @@ export const oralSlice = createSlice({
       state.missedPointIds = [...pointIds].filter(pointId => !isMadeByPointId[pointId]);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(applyClockRollback, ({ sessions: { mock } }, { payload: { rollbackMs } }) => {
+      if (mock?.deadlineMs) mock.deadlineMs -= rollbackMs;
+    }),
 });
 
 export const { saveOralSession, updateMissedPoints } = oralSlice.actions;

@@ -10,6 +10,7 @@ import {
 } from '../../domain/oral/oralSession';
 import { selectOralCards } from '../../domain/oral/selectOralCards';
 import { MINUTE_MS } from '../../domain/time';
+import { checkClock } from '../clock/checkClock';
 import type { AppThunk } from '../createAppStore';
 import { recordTrainerResult } from '../progress/recordTrainerResult';
 import type { RootState } from '../rootReducer';
@@ -31,6 +32,7 @@ function isExpired({ deadlineMs }: OralSession): boolean {
 /** An open session of `mode` resumes. Other open practice is ended, and its answers are kept. */
 export function startOral(mode: OralMode): AppThunk {
   return (dispatch, getState) => {
+    dispatch(checkClock());
     const kind = getOralKind(mode);
     if (selectOpenOral(getState(), kind)?.mode === mode) return;
     dispatch(finishOral(kind));
@@ -99,10 +101,12 @@ export function submitFollowUp(kind: OralKind): AppThunk {
   };
 }
 
-/** Ends an open session. Points that are already checked count. */
+/** Ends an open session. Its current follow-up is graded only if a point of it is checked. */
 export function finishOral(kind: OralKind): AppThunk {
   return (dispatch, getState) => {
     const session = selectOpenOral(getState(), kind);
-    if (session) dispatch(advanceSession(session, true));
+    if (!session) return;
+    const checkedPointIds = session.checkedPointIds?.length ? session.checkedPointIds : null;
+    dispatch(advanceSession({ ...session, checkedPointIds }, true));
   };
 }

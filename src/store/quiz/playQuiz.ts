@@ -2,6 +2,7 @@ import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questio
 import { getCurrentItem, isPastDeadline, type Quiz, type QuizAnswer } from '../../domain/quiz/quiz';
 import { createAttempt } from '../../domain/quiz/quizAttempts';
 import { moveToItem, setCurrentAnswer, toggleCurrentFlag } from '../../domain/quiz/updateQuiz';
+import { checkClock } from '../clock/checkClock';
 import type { AppThunk } from '../createAppStore';
 import { recordAttempts } from '../progress/recordAttempts';
 import { recordActivity } from '../progress/streakSlice';
@@ -12,15 +13,16 @@ import { saveQuiz } from './quizzesSlice';
 function saveAnswer(quiz: Quiz, answer: QuizAnswer): AppThunk {
   return dispatch => {
     dispatch(saveQuiz(setCurrentAnswer(quiz, answer)));
-    if (quiz.config.mode !== 'exam') {
+    if (quiz.config.mode !== 'exam' && answer.choice !== null) {
       dispatch(recordAttempts([createAttempt(quiz, quiz.currentIndex, answer)]));
     }
   };
 }
 
-/** Ends each exam whose time is up, and marks each timed question whose time is up as wrong. */
+/** Ends each exam whose time is up, and closes each timed question whose time is up. */
 export function applyQuizDeadlines(): AppThunk {
   return (dispatch, getState) => {
+    dispatch(checkClock());
     const nowMs = Date.now();
     for (const quiz of selectOpenQuizzes(getState())) {
       if (!isPastDeadline(quiz, nowMs)) continue;
@@ -50,6 +52,7 @@ export function answerQuestion(quizId: string, choice: number): AppThunk<QuizAns
 /** A quiz without going back moves only from an answered question to the next one. */
 export function goToQuestion(quizId: string, index: number): AppThunk {
   return (dispatch, getState) => {
+    dispatch(checkClock());
     const quiz = selectOpenQuiz(getState(), quizId);
     if (!quiz) return;
     const { config, currentIndex } = quiz;

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { questionSummaryCatalog } from '../../catalog/questions';
 import type { Quiz } from '../../domain/quiz/quiz';
 import type { RootState } from '../rootReducer';
 
@@ -19,4 +20,18 @@ export function selectOpenExam(state: RootState, formatId: string): Quiz | undef
   return selectOpenQuizzes(state).find(
     ({ config }) => config.mode === 'exam' && config.formatId === formatId,
   );
+}
+
+/** Selects the quizzes in progress and those whose result has not been shown, latest first. */
+export const selectPendingQuizzes = createSelector(
+  (state: RootState) => state.quizzes,
+  quizzes =>
+    Object.values(quizzes)
+      .filter(quiz => quiz.finishedAtMs === null || quiz.isResultPending)
+      .sort((left, right) => right.startedAtMs - left.startedAtMs),
+);
+
+/** False if an update has removed one of the quiz's questions from the bank. */
+export function hasAllQuestions(quiz: Quiz): boolean {
+  return quiz.items.every(item => questionSummaryCatalog.findById(item.questionId));
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { quizSchema, type Quiz } from '../../domain/quiz/quiz';
+import { applyClockRollback } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 /** Quizzes in progress, and the latest finished ones for review, by id. */
@@ -13,15 +14,28 @@ export const quizzesSlice = createSlice({
     removeQuiz(state, { payload: quizId }: PayloadAction<string>) {
       delete state[quizId];
     },
+    markResultShown(state, { payload: quizId }: PayloadAction<string>) {
+      const quiz = state[quizId];
+      if (quiz) quiz.isResultPending = false;
+    },
   },
+  extraReducers: builder =>
+    builder.addCase(applyClockRollback, (state, { payload: { rollbackMs } }) => {
+      for (const quiz of Object.values(state)) {
+        if (quiz.deadlineMs === null) continue;
+        quiz.startedAtMs -= rollbackMs;
+        quiz.deadlineMs -= rollbackMs;
+      }
+    }),
 });
 
-export const { saveQuiz, removeQuiz } = quizzesSlice.actions;
+export const { saveQuiz, removeQuiz, markResultShown } = quizzesSlice.actions;
 
 export const quizzesFormat: StorageFormat = {
   sliceName: quizzesSlice.name,
   dataKind: 'progress',
   layout: 'sharded',
-  version: 1,
+  version: 2,
   schema: quizSchema,
+  migrations: { 1: quiz => Object.assign({ isResultPending: false }, quiz) },
 };

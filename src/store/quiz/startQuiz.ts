@@ -1,31 +1,37 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questions';
 import { createQuiz } from '../../domain/quiz/createQuiz';
-import type { QuizConfig } from '../../domain/quiz/quiz';
+import { findResumableQuiz } from '../../domain/quiz/findResumableQuiz';
+import { hasChoice, type QuizConfig } from '../../domain/quiz/quiz';
 import type { AppThunk } from '../createAppStore';
-import { selectOpenExam, selectOpenQuizzes } from './quizSelectors';
+import { applyQuizDeadlines } from './playQuiz';
+import { hasAllQuestions, selectOpenQuizzes } from './quizSelectors';
 import { removeQuiz, saveQuiz } from './quizzesSlice';
 
 /**
- * Returns the id of the quiz to show. An open exam of the same format resumes. A new practice quiz
- * replaces the open one of its mode, whose answers are already in the statistics.
+ * Resumes the open quiz of `config` or creates one, and returns its id. A new practice quiz
+ * replaces only those of its mode that have no answer.
  */
 export function startQuiz(config: QuizConfig): AppThunk<string> {
   return (dispatch, getState) => {
-    if (config.mode === 'exam') {
-      const openExam = selectOpenExam(getState(), config.formatId);
-      if (openExam) return openExam.id;
-    } else {
-      const replacedQuiz = selectOpenQuizzes(getState()).find(
-        quiz => quiz.config.mode === config.mode,
-      );
-      if (replacedQuiz) dispatch(removeQuiz(replacedQuiz.id));
-    }
+    dispatch(applyQuizDeadlines());
+    const stats = getState().questionStats;
+    const openQuizzes = selectOpenQuizzes(getState());
+    const resumableQuiz = findResumableQuiz(openQuizzes.filter(hasAllQuestions), config, stats);
+    if (resumableQuiz) return resumableQuiz.id;
 
+    for (const {
+      id,
+      items,
+      config: { mode },
+    } of openQuizzes) {
+      if (mode === config.mode && mode !== 'exam' && !items.some(hasChoice))
+        dispatch(removeQuiz(id));
+    }
     const quiz = createQuiz(nanoid(), config, {
       bank: questionSummaryCatalog.listAll(),
       getExamFormat: examFormatCatalog.getById,
-      stats: getState().questionStats,
+      stats,
       nowMs: Date.now(),
       random: Math.random,
     });

@@ -24,11 +24,12 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
   const { getText } = useLanguage();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const isOpen = useAppSelector(state => selectOpenExam(state, formatId) !== undefined);
+  const openExamId = useAppSelector(state => selectOpenExam(state, formatId)?.id);
   const format = examFormatCatalog.getById(formatId);
 
   function openExam() {
-    navigation.replace('Question', { quizId: dispatch(startQuiz({ mode: 'exam', formatId })) });
+    const quizId = openExamId ?? dispatch(startQuiz({ mode: 'exam', formatId }));
+    navigation.replace('Question', { quizId });
   }
 
   return (
@@ -45,7 +46,7 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
           ]}
         />
       }
-      footer={<Button label={t(isOpen ? 'resumeExam' : 'startExam')} onPress={openExam} />}
+      footer={<Button label={t(openExamId ? 'resumeExam' : 'startExam')} onPress={openExam} />}
     >
       <AppText>{getText(format, 'description')}</AppText>
       <Notice icon="timer-outline" title={t('clockTitle')} message={t('clockMessage')} />

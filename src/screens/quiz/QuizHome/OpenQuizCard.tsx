@@ -7,11 +7,11 @@ import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { countAnswers, isPastDeadline, type Quiz } from '../../../domain/quiz/quiz';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
+import { MINUTE_MS } from '../../../domain/time';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { applyQuizDeadlines } from '../../../store/quiz/playQuiz';
 import { removeQuiz } from '../../../store/quiz/quizzesSlice';
 import { layout } from '../../../styles/layout';
 import { Countdown } from '../../shared/Countdown';
@@ -24,7 +24,7 @@ export function OpenQuizCard({ quiz }: { quiz: Quiz }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const title = useQuizTitle(quiz.config);
   const isExam = quiz.config.mode === 'exam';
-  const isOver = isPastDeadline(quiz, useNowMs(SECOND_MS)) && isExam;
+  const isFinished = quiz.finishedAtMs !== null;
   const answerCount = countAnswers(quiz);
 
   return (
@@ -37,22 +37,30 @@ export function OpenQuizCard({ quiz }: { quiz: Quiz }) {
           </AppText>
         </View>
         {quiz.deadlineMs !== null && (
-          <Countdown deadlineMs={quiz.deadlineMs} warningMs={MINUTE_MS} />
+          <Countdown
+            deadlineMs={quiz.deadlineMs}
+            warningMs={MINUTE_MS}
+            onExpire={() => dispatch(applyQuizDeadlines())}
+          />
         )}
       </View>
       <ProgressBar fraction={answerCount / quiz.items.length} />
       <View style={layout.tightRow}>
         <Button
-          label={t(isOver ? 'seeResults' : 'resume')}
-          onPress={() => navigation.navigate('Question', { quizId: quiz.id })}
+          label={t(isFinished ? 'seeResults' : 'resume')}
+          onPress={() =>
+            navigation.navigate(isFinished ? 'QuizResult' : 'Question', { quizId: quiz.id })
+          }
           style={layout.fill}
         />
-        <IconButton
-          icon="delete-outline"
-          color="muted"
-          label={t('discardNamed', { title })}
-          onPress={() => setIsConfirming(true)}
-        />
+        {!isFinished && (
+          <IconButton
+            icon="delete-outline"
+            color="muted"
+            label={t('discardNamed', { title })}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </View>
       <ConfirmDialog
         isVisible={isConfirming}

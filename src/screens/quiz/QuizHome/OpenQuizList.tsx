@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components/common/Section';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
-import { selectOpenQuizzes } from '../../../store/quiz/quizSelectors';
+import { selectPendingQuizzes } from '../../../store/quiz/quizSelectors';
 import { OpenQuizCard } from './OpenQuizCard';
 
 export function OpenQuizList() {
   const { t } = useTranslation('quiz');
-  const quizzes = useActiveSelector(selectOpenQuizzes);
+  const quizzes = useActiveSelector(selectPendingQuizzes);
   if (quizzes.length === 0) return null;
   return (
     <Section title={t('inProgress')}>

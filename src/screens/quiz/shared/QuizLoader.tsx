@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { questionSummaryCatalog } from '../../../catalog/questions';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import type { Quiz } from '../../../domain/quiz/quiz';
 import { useAppSelector } from '../../../hooks/useStore';
+import { hasAllQuestions } from '../../../store/quiz/quizSelectors';
 
 interface QuizLoaderProps {
   quizId: string;
@@ -18,9 +18,7 @@ interface QuizLoaderProps {
 export function QuizLoader({ quizId, children }: QuizLoaderProps) {
   const { t } = useTranslation(['quiz', 'shell']);
   const quiz = useAppSelector(state => state.quizzes[quizId]);
-  if (quiz?.items.every(item => questionSummaryCatalog.findById(item.questionId))) {
-    return children(quiz);
-  }
+  if (quiz && hasAllQuestions(quiz)) return children(quiz);
   return (
     <Screen title={t('shell:tab.QuizTab')}>
       <EmptyState icon="restart" title={t('missingTitle')} message={t('missingMessage')} />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { type MorseDrill } from '../../../domain/morse/morseDrill';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { saveMorseDrill } from '../../../store/morse/morseDrillSlice';
 import { DrillResult } from './DrillResult';
 import { DrillRound } from './DrillRound';
 import { DrillSetup } from './DrillSetup';
@@ -13,11 +15,13 @@ const MODES = ['encode', 'decode', 'drill'] as const;
 
 export function MorseTrainerScreen() {
   const { t } = useTranslation(['morse', 'tools']);
-  const [mode, setMode] = useState<(typeof MODES)[number]>('encode');
   // Each mode's state is held here so that it survives a change of mode.
   const [text, setText] = useState('');
   const [code, setCode] = useState('');
-  const [drill, setDrill] = useState<MorseDrill | null>(null);
+  const dispatch = useAppDispatch();
+  const drill = useAppSelector(state => state.morseDrill.drill);
+  const setDrill = (nextDrill: MorseDrill | null) => dispatch(saveMorseDrill(nextDrill));
+  const [mode, setMode] = useState<(typeof MODES)[number]>(drill ? 'drill' : 'encode');
 
   function renderMode() {
     if (mode === 'encode')

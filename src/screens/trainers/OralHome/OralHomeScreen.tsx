@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
@@ -5,6 +6,8 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { hasOralAnswers } from '../../../domain/oral/oralProgress';
 import { getOralKind, type OralMode } from '../../../domain/oral/oralSession';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -22,10 +25,19 @@ export function OralHomeScreen() {
   const openPractice = useActiveSelector(state => selectOpenOral(state, 'practice'));
   const missedCount = useActiveSelector(state => state.oral.missedPointIds.length);
   const isBilingual = useActiveSelector(state => state.oralSettings.isBilingual);
+  const [requestedMode, setRequestedMode] = useState<OralMode>();
 
   function openSession(mode: OralMode) {
+    setRequestedMode(undefined);
     dispatch(startOral(mode));
     navigation.navigate('OralSession', { kind: getOralKind(mode) });
+  }
+
+  /** One practice session is stored, so replacing one that has answers needs confirmation. */
+  function requestPractice(mode: OralMode) {
+    if (openPractice && openPractice.mode !== mode && hasOralAnswers(openPractice)) {
+      setRequestedMode(mode);
+    } else openSession(mode);
   }
 
   return (
@@ -55,7 +67,7 @@ export function OralHomeScreen() {
             leading={<Badge icon="replay" tone="warning" />}
             title={t('mode.missed')}
             subtitle={t('missedCount', { count: missedCount })}
-            onPress={() => openSession('missed')}
+            onPress={() => requestPractice('missed')}
           />
         )}
         <SwitchRow
@@ -66,7 +78,16 @@ export function OralHomeScreen() {
           onChange={isOn => dispatch(setOralBilingual(isOn))}
         />
       </ListGroup>
-      <TopicList onOpen={openSession} />
+      <TopicList onOpen={requestPractice} />
+      <ConfirmDialog
+        isVisible={requestedMode !== undefined}
+        icon="swap-horizontal"
+        title={t('replaceTitle')}
+        message={t('replaceMessage')}
+        confirmLabel={t('replaceConfirm')}
+        onConfirm={() => requestedMode && openSession(requestedMode)}
+        onCancel={() => setRequestedMode(undefined)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const clockReadingSchema = z.object({
+  /** `Date.now()`, which the user can set. */
+  wallMs: z.number(),
+  /** `performance.now()`, which pauses during sleep and restarts with the device. */
+  monotonicMs: z.number(),
+});
+
+export type ClockReading = z.infer<typeof clockReadingSchema>;
+
+/** Returns a lower bound on how far the wall clock was set back between two readings. */
+export function computeClockRollbackMs(previous: ClockReading, current: ClockReading): number {
+  const minElapsedMs = Math.max(0, current.monotonicMs - previous.monotonicMs);
+  return Math.max(0, Math.round(previous.wallMs + minElapsedMs - current.wallMs));
+}

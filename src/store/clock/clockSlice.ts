@@ -1,0 +1,32 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { clockReadingSchema, type ClockReading } from '../../domain/clockReading';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+const clockSchema = z.object({ reading: clockReadingSchema.nullable() });
+
+const initialState: z.infer<typeof clockSchema> = { reading: null };
+
+/** The latest reading of both clocks, stored so that a rollback is detected across a restart. */
+export const clockSlice = createSlice({
+  name: 'clock',
+  initialState,
+  reducers: {
+    saveClockReading(state, { payload: reading }: PayloadAction<ClockReading>) {
+      state.reading = reading;
+    },
+  },
+});
+
+export const { saveClockReading } = clockSlice.actions;
+
+/** Every slice that stores a deadline subtracts `rollbackMs` from it. */
+export const applyClockRollback = createAction<{ rollbackMs: number }>('applyClockRollback');
+
+export const clockFormat: StorageFormat = {
+  sliceName: clockSlice.name,
+  dataKind: 'cache',
+  layout: 'single',
+  version: 1,
+  schema: clockSchema,
+};
