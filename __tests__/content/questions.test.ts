@@ -20,6 +20,10 @@ function countQuestions(isMatch) {
   return questionSummaryCatalog.listAll().filter(isMatch).length;
 }
 
+function listTranslations({ promptEn, promptAr, explainEn, explainAr, options }) {
+  return [{ textEn: promptEn, textAr: promptAr }, ...options, { textEn: explainEn, textAr: explainAr }];
+}
+
 test('every question matches the schema', () => {
   expect(listFaultyIds(question => !questionSchema.safeParse(question).success)).toEqual([]);
 });
@@ -34,6 +38,26 @@ test('every prompt and explanation is translated', () => {
   expect(
     listFaultyIds(({ promptAr, explainAr }) => ![promptAr, explainAr].every(containsArabic)),
   ).toEqual([]);
+});
+
+test.each('AIS ARPA CPA TCPA DSC ECDIS ENC EPIRB GMDSS GNSS SART VHF VTS'.split(' '))(
+  'the Arabic shows %s wherever the English does',
+  acronym => {
+    const pattern = new RegExp(`\\b${acronym}s?\\b`);
+    const isAcronymDropped = ({ textEn, textAr }) => pattern.test(textEn) && !pattern.test(textAr);
+    expect(listFaultyIds(question => listTranslations(question).some(isAcronymDropped))).toEqual([]);
+  },
+);
+
+test.each([
+  ['well clear', /مسافة كافية|بتعاد\S* (ال)?كافي/],
+  ['scanty', /ناقصة/],
+  ['leeway', /نحراف\S* بالريح/],
+  ['heading', /اتجاه (ال)?مقدم/],
+])('"%s" is not translated as %s', (term, mistranslationPattern) => {
+  const isMistranslated = ({ textEn, textAr }) =>
+    textEn.toLowerCase().includes(term) && mistranslationPattern.test(textAr);
+  expect(listFaultyIds(question => listTranslations(question).some(isMistranslated))).toEqual([]);
 });
 
 test('every citation of a rule or annex is a single link', () => {
