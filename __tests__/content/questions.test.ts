@@ -21,7 +21,11 @@ function countQuestions(isMatch) {
 }
 
 function listTranslations({ promptEn, promptAr, explainEn, explainAr, options }) {
-  return [{ textEn: promptEn, textAr: promptAr }, ...options, { textEn: explainEn, textAr: explainAr }];
+  return [
+    { textEn: promptEn, textAr: promptAr },
+    ...options,
+    { textEn: explainEn, textAr: explainAr },
+  ];
 }
 
 test('every question matches the schema', () => {
@@ -45,7 +49,9 @@ test.each('AIS ARPA CPA TCPA DSC ECDIS ENC EPIRB GMDSS GNSS SART VHF VTS'.split(
   acronym => {
     const pattern = new RegExp(`\\b${acronym}s?\\b`);
     const isAcronymDropped = ({ textEn, textAr }) => pattern.test(textEn) && !pattern.test(textAr);
-    expect(listFaultyIds(question => listTranslations(question).some(isAcronymDropped))).toEqual([]);
+    expect(listFaultyIds(question => listTranslations(question).some(isAcronymDropped))).toEqual(
+      [],
+    );
   },
 );
 
