@@ -1,6 +1,23 @@
 import { test as base, expect } from '@playwright/test';
 import { listPrivacyViolations, recordTraffic } from './traffic';
 
+/**
+ * Runs in the page. Playwright clicks faster than a person, and the app ignores a click that closely
+ * follows another at the same point. This adds a second to the event clock before each click, except
+ * the second of a double click.
+ */
+function separateClickTimestamps() {
+  const CLICK_INTERVAL_MS = 1000;
+  let offsetMs = 0;
+  function shiftTimestamp(event) {
+    if (event.type === 'mousedown' && event.detail <= 1) offsetMs += CLICK_INTERVAL_MS;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+  }
+  for (const type of ['mousedown', 'mousemove', 'mouseup', 'click']) {
+    window.addEventListener(type, shiftTimestamp, { capture: true });
+  }
+}
+
 /** Fails the test on an uncaught error in `context`, or on traffic that breaks the privacy rules. */
 async function monitorContext(context, baseURL, runTest) {
   const errors = [];
@@ -12,6 +29,11 @@ async function monitorContext(context, baseURL, runTest) {
 }
 
 export const test = base.extend({
+  async context({ context }, runTest) {
+    await context.addInitScript(separateClickTimestamps);
+    await runTest(context);
+  },
+
   traffic: [
     ({ context, baseURL }, runTest) => monitorContext(context, baseURL, runTest),
     { auto: true },
@@ -20,6 +42,7 @@ export const test = base.extend({
   /** A second phone, with its own storage and sockets. */
   async otherPage({ browser, baseURL }, runTest) {
     const context = await browser.newContext();
+    await context.addInitScript(separateClickTimestamps);
     await monitorContext(context, baseURL, async () => runTest(await context.newPage()));
     await context.close();
   },

@@ -23,8 +23,18 @@ export function MapControls({ camera, children }: MapControlsProps) {
   return (
     <View style={styles.column}>
       {children}
-      <MapButton icon="plus" label={t('zoomIn')} onPress={() => camera.zoomBy(ZOOM_STEP)} />
-      <MapButton icon="minus" label={t('zoomOut')} onPress={() => camera.zoomBy(1 / ZOOM_STEP)} />
+      <MapButton
+        icon="plus"
+        isRepeatable
+        label={t('zoomIn')}
+        onPress={() => camera.zoomBy(ZOOM_STEP)}
+      />
+      <MapButton
+        icon="minus"
+        isRepeatable
+        label={t('zoomOut')}
+        onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
+      />
     </View>
   );
 }

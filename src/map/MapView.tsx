@@ -53,7 +53,7 @@ export function MapView({
 }: MapViewProps) {
   const { t } = useTranslation('map');
   const palette = palettes[useTheme().name];
-  const gesture = useMapGestures(camera, onPressPosition);
+  const { gesture, touchProps } = useMapGestures(camera, onPressPosition);
   const { viewport, coarseViewport } = camera;
   const viewProps = coarseViewport && { viewport, coarseViewport, palette };
 
@@ -73,6 +73,7 @@ export function MapView({
 
   return (
     <View
+      {...touchProps}
       onLayout={camera.onLayout}
       style={[styles.map, { backgroundColor: palette.water }, !isInteractive && styles.inert]}
     >

@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { cancelAnimation } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useGestureGuard } from '../components/common/tapGuard';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Position } from '../domain/geodesy/position';
 import { unprojectPoint } from '../domain/map/mercator';
@@ -28,6 +29,7 @@ export function useMapGestures(
   onPressPosition: ((position: Position) => void) | undefined,
 ) {
   const isMotionReduced = useIsMotionReduced();
+  const { touchProps, acceptTouch } = useGestureGuard();
 
   const pan = usePanGesture({
     averageTouches: true,
@@ -65,17 +67,21 @@ export function useMapGestures(
     },
   });
 
+  function reportTap(position: Position) {
+    if (onPressPosition && acceptTouch()) onPressPosition(position);
+  }
+
   const tap = useTapGesture({
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: event => {
       'worklet';
-      if (!onPressPosition) return;
-      scheduleOnRN(onPressPosition, unprojectPoint(fromScreenPoint(viewport.get(), event)));
+      scheduleOnRN(reportTap, unprojectPoint(fromScreenPoint(viewport.get(), event)));
     },
   });
 
-  return useCompetingGestures(
+  const gesture = useCompetingGestures(
     useSimultaneousGestures(pan, pinch),
     useExclusiveGestures(doubleTap, tap),
   );
+  return { gesture, touchProps };
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../src/domain/time';
 import { launchApp, openTab, pressButton, pressRadio, restartApp } from '../../support/app';
+import { doubleTapButton } from '../../support/taps';
 
 async function openDeck(name) {
   const app = await launchApp();
@@ -59,8 +60,7 @@ test('a self-grade extends the streak and stays out of accuracy', async () => {
 test('a double tap on "Show answer" does not grade the card', async () => {
   const { store } = await openDeck(/^Flags/);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show answer' }));
-  await pressButton(/^Good/);
+  await doubleTapButton('Show answer', /^Good/);
 
   expect(store.getState().cardSchedules).toEqual({});
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/domain/time';
 import { saveOralSession } from '../../../src/store/oral/oralSlice';
 import {
@@ -10,6 +10,7 @@ import {
   restartApp,
 } from '../../support/app';
 import { createOralSession } from '../../support/oral';
+import { doubleTapButton } from '../../support/taps';
 
 async function openOralHome() {
   await openTab('Quiz');
@@ -56,8 +57,7 @@ test('key points stay hidden until they are asked for', async () => {
 test('a double tap on "Show key points" records no missed point', async () => {
   const { store } = await openLookoutCard();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show key points' }));
-  await pressButton(/^Continue with/);
+  await doubleTapButton('Show key points', /^Continue with/);
 
   expect(store.getState().oral.missedPointIds).toEqual([]);
 });
@@ -66,8 +66,7 @@ test('a double tap on "Continue" does not reveal the next answer', async () => {
   await openLookoutCard();
   await pressButton('Show key points');
 
-  fireEvent.press(screen.getByRole('button', { name: /^Continue with/ }));
-  await pressButton('Show key points');
+  await doubleTapButton(/^Continue with/, 'Show key points');
 
   expect(screen.queryAllByRole('checkbox')).toHaveLength(0);
 });

@@ -9,6 +9,7 @@ import {
   restartApp,
 } from '../../support/app';
 import { BOOK_ANSWERS, BOOK_PROBLEM } from '../../support/plotting';
+import { doubleTapButton } from '../../support/taps';
 
 async function openPlotting() {
   await openTab('Quiz');
@@ -56,8 +57,7 @@ test('a double tap on "Mark my answers" does not discard the debrief', async () 
   await enterAnswers();
   await pressRadio('Red (port)');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Mark my answers' }));
-  await pressButton('Next problem');
+  await doubleTapButton('Mark my answers', 'Next problem');
 
   expect(screen.getByText('6 of 6 correct')).toBeOnTheScreen();
 });

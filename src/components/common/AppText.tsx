@@ -12,8 +12,9 @@ import {
   type TextVariant,
 } from '../../styles/typography';
 import { isolateChildren } from './isolateChildren';
+import { guardPress } from './tapGuard';
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<TextProps, 'onPress'> {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
@@ -61,11 +62,12 @@ interface TextSpanProps extends TextProps {
   weight?: FontWeight;
 }
 
-/** A run inside `AppText`, from which it inherits whatever it does not set. */
-export function TextSpan({ color, weight, style, ...textProps }: TextSpanProps) {
+/** A run inside `AppText`, from which it inherits whatever it does not set. It can be a link. */
+export function TextSpan({ color, weight, style, onPress, ...textProps }: TextSpanProps) {
   const { colors } = useTheme();
   return (
     <Text
+      onPress={onPress && guardPress(onPress)}
       style={[
         color && { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },

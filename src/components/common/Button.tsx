@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type ButtonVariant = 'filled' | 'outline' | 'text' | 'danger' | 'onHeader';
 
@@ -20,7 +20,7 @@ const VARIANT_COLORS: Record<
   onHeader: { label: 'header', background: 'onHeader' },
 };
 
-interface ButtonProps {
+interface ButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
@@ -36,6 +36,7 @@ export function Button({
   variant = 'filled',
   icon,
   isDisabled,
+  isRepeatable,
   isBusy,
   style,
 }: ButtonProps) {
@@ -46,6 +47,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[
         layout.tightRow,

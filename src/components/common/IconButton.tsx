@@ -4,9 +4,9 @@ import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -23,12 +23,14 @@ export function IconButton({
   color = 'primary',
   background,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[
         layout.centered,

@@ -1,9 +1,11 @@
 import NativeSlider from '@react-native-community/slider';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AdjustableView } from './AdjustableView';
 import { LeftToRight } from './LeftToRight';
+import { useGestureGuard } from './tapGuard';
 
 interface SliderProps {
   label: string;
@@ -30,24 +32,33 @@ export function Slider({
   onCommit,
 }: SliderProps) {
   const { colors } = useTheme();
+  const { touchProps, acceptTouch } = useGestureGuard();
+  // A rejected touch still moves the native thumb. Remounting returns it to `value`.
+  const [rejectedTouchCount, setRejectedTouchCount] = useState(0);
 
   function commitValue(nextValue: number) {
     onChange(nextValue);
     onCommit?.(nextValue);
   }
 
+  function completeSliding(nextValue: number) {
+    if (acceptTouch()) onCommit?.(nextValue);
+    else setRejectedTouchCount(rejectedTouchCount + 1);
+  }
+
   return (
-    <LeftToRight>
+    <LeftToRight {...touchProps}>
       {/* The native slider ignores aria props and never calls onAccessibilityAction. */}
       <AdjustableView {...{ label, value, valueText, min, max, step }} onValueChange={commitValue}>
         <NativeSlider
+          key={rejectedTouchCount}
           value={value}
           minimumValue={min}
           maximumValue={max}
           step={step}
           tapToSeek
-          onValueChange={onChange}
-          onSlidingComplete={onCommit}
+          onValueChange={nextValue => acceptTouch() && onChange(nextValue)}
+          onSlidingComplete={completeSliding}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.track}
           thumbTintColor={colors.primary}

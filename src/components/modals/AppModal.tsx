@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTheme } from '../../styles/theme';
 import { LanguageScope } from '../common/LanguageScope';
+import { guardPress } from '../common/tapGuard';
 import { useIsMotionReduced } from '../common/useIsMotionReduced';
 
 const ANIMATION_MS = 220;
@@ -34,7 +35,7 @@ export function AppModal({ isVisible, placement, onClose, style, children }: App
       backdropColor={colors.scrim}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
-      onBackdropPress={onClose}
+      onBackdropPress={guardPress(() => onClose())}
       onBackButtonPress={onClose}
       statusBarTranslucent
       style={styles.modal}
@@ -56,7 +57,7 @@ export function AppModal({ isVisible, placement, onClose, style, children }: App
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
-  // The content stays mounted while it animates out, and a double tap must not act twice.
+  // The content stays mounted while it animates out.
   closing: { pointerEvents: 'none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },

@@ -11,6 +11,7 @@ import { advanceOffset } from '../../domain/radar/relativeMotion';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/metrics';
 import { RADAR_COLORS } from '../../styles/radarColors';
 import { useTheme } from '../../styles/theme';
+import { guardPress } from '../common/tapGuard';
 import { useMeasuredWidth } from '../common/useMeasuredWidth';
 import { Diagram, type DiagramLabel } from '../diagrams/Diagram';
 import { getPolarPoint } from '../diagrams/polarGeometry';
@@ -90,7 +91,7 @@ export function RadarDisplay({
     <View
       onLayout={onLayout}
       onStartShouldSetResponder={() => onTap !== undefined}
-      onResponderRelease={handleRelease}
+      onResponderRelease={guardPress(handleRelease)}
       style={[styles.panel, { backgroundColor: colors.backdropBottom }]}
     >
       {backdrop}

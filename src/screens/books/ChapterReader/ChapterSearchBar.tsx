@@ -28,6 +28,7 @@ export function ChapterSearchBar({ search, onChangeQuery, onClose }: ChapterSear
       <View style={layout.tightRow}>
         <IconButton
           icon="chevron-up"
+          isRepeatable
           background="tint"
           label={t('previousMatch')}
           isDisabled={!hasMatches}
@@ -35,6 +36,7 @@ export function ChapterSearchBar({ search, onChangeQuery, onClose }: ChapterSear
         />
         <IconButton
           icon="chevron-down"
+          isRepeatable
           background="tint"
           label={t('nextMatch')}
           isDisabled={!hasMatches}

@@ -1,11 +1,11 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { Touchable } from '../../../components/common/Touchable';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -31,9 +31,15 @@ function CardSide({ isFlipped, onFlip, children }: FlipCardProps) {
   return (
     <Animated.View style={[styles.card, isFlipped && styles.flipped, rotationStyle]}>
       {/* Not one accessibility element, so that a screen reader reaches the figure's controls. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={onFlip} style={styles.content}>
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={onFlip}
+        style={styles.content}
+      >
         {children}
-      </Pressable>
+      </Touchable>
     </Animated.View>
   );
 }

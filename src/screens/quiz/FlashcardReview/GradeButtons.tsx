@@ -7,7 +7,6 @@ import type { Flashcard } from '../../../domain/flashcards/deck';
 import { roundInterval } from '../../../domain/flashcards/roundInterval';
 import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
 import { MINUTE_MS } from '../../../domain/time';
-import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppSelector } from '../../../hooks/useStore';
 import { TONE_COLORS, type Tone } from '../../../styles/colors';
@@ -33,8 +32,6 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
   const { colors } = useTheme();
   const nowMs = useNowMs(MINUTE_MS);
   const schedule = useAppSelector(state => findCardSchedule(state.cardSchedules, card));
-  // The grades replace "Show answer", so a double tap on it would grade an unread card.
-  const isDisabled = useDoubleTapGuard();
 
   return (
     <>
@@ -53,7 +50,6 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
             <Touchable
               key={grade}
               aria-label={t('gradeLabel', { name, interval })}
-              disabled={isDisabled}
               onPress={() => onGrade(grade)}
               style={[layout.centered, styles.button, { backgroundColor: colors[background] }]}
             >

@@ -22,6 +22,7 @@ export function PagerFooter({ items, currentId, onSelect, quizConfig, labels }: 
     <View style={layout.tightRow}>
       <IconButton
         icon="chevron-left"
+        isRepeatable
         background="tint"
         label={labels.previous}
         isDisabled={index === 0}
@@ -30,6 +31,7 @@ export function PagerFooter({ items, currentId, onSelect, quizConfig, labels }: 
       <Button label={labels.quiz} onPress={() => startQuiz(quizConfig)} style={layout.fill} />
       <IconButton
         icon="chevron-right"
+        isRepeatable
         background="tint"
         label={labels.next}
         isDisabled={index === items.length - 1}

@@ -57,6 +57,7 @@ export function RadiusControl({ radiusM, onChange }: RadiusControlProps) {
       <LeftToRight style={layout.tightRow}>
         <IconButton
           icon="minus"
+          isRepeatable
           background="card"
           label={t('radius.decrease')}
           {...getStepProps(findSmallerRadiusM(radiusM))}
@@ -74,6 +75,7 @@ export function RadiusControl({ radiusM, onChange }: RadiusControlProps) {
         </View>
         <IconButton
           icon="plus"
+          isRepeatable
           background="card"
           label={t('radius.increase')}
           {...getStepProps(findLargerRadiusM(radiusM))}

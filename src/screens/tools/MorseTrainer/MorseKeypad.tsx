@@ -34,6 +34,7 @@ export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
 
   const separatorProps = {
     variant: 'outline',
+    isRepeatable: true,
     isDisabled: trimmedCode === '',
     style: styles.separatorKey,
   } as const;
@@ -44,6 +45,7 @@ export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
           <Touchable
             key={name}
             aria-label={t(name)}
+            isRepeatable
             onPress={() => applyKeyPress(code + element)}
             style={[layout.centered, styles.elementKey]}
           >
@@ -66,6 +68,7 @@ export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
         />
         <IconButton
           icon="backspace-outline"
+          isRepeatable
           background="tint"
           label={t('backspace')}
           isDisabled={code === ''}

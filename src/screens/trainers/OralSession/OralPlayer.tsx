@@ -9,7 +9,6 @@ import { Screen } from '../../../components/common/Screen';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import type { OralPosition } from '../../../domain/oral/oralProgress';
 import { getOralKind, type OralSession } from '../../../domain/oral/oralSession';
-import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { setCheckedPoints, submitFollowUp } from '../../../store/oral/playOral';
 import { layout } from '../../../styles/layout';
@@ -49,7 +48,6 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useScrollReset(card.id);
   const questionTopRef = useRef(0);
-  const isFooterDisabled = useDoubleTapGuard(checkedPointIds ? 'continue' : 'reveal');
 
   function scrollToQuestion() {
     scrollRef.current?.scrollTo({
@@ -64,14 +62,12 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
         correctCount: checkedPointIds.length,
         totalCount: followUp.points.length,
       })}
-      isDisabled={isFooterDisabled}
       onPress={() => dispatch(submitFollowUp(kind))}
     />
   ) : (
     <Button
       icon="eye-outline"
       label={t('reveal')}
-      isDisabled={isFooterDisabled}
       onPress={() => dispatch(setCheckedPoints(kind, []))}
     />
   );

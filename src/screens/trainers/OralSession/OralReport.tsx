@@ -11,7 +11,6 @@ import { scoreOral } from '../../../domain/oral/oralProgress';
 import type { OralSession } from '../../../domain/oral/oralSession';
 import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../domain/progress/score';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { ScorePanel } from '../shared/ScorePanel';
 import { MissedPoints } from './MissedPoints';
 
@@ -25,7 +24,6 @@ function getVerdict(score: Score) {
 export function OralReport({ session, cards }: { session: OralSession; cards: OralCard[] }) {
   const { t } = useTranslation(['oral', 'common']);
   const navigation = useAppNavigation();
-  const isDoneDisabled = useDoubleTapGuard();
   const score = scoreOral(session, cards);
   const topicScores = [...groupItems(cards, card => card.topic)]
     .map(([topic, topicCards]) => ({ topic, ...scoreOral(session, topicCards) }))
@@ -35,9 +33,7 @@ export function OralReport({ session, cards }: { session: OralSession; cards: Or
     <Screen
       title={t('report')}
       subtitle={t(`mode.${session.mode}`)}
-      footer={
-        <Button label={t('common:done')} isDisabled={isDoneDisabled} onPress={navigation.goBack} />
-      }
+      footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
     >
       <ScorePanel
         score={score}

@@ -7,7 +7,6 @@ import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import type { PlotAnswers } from '../../../domain/plotting/gradePlot';
-import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { layout } from '../../../styles/layout';
@@ -53,7 +52,6 @@ export function PlotDebrief({
   const scrollRef = useScrollReset(drawnStepCount);
   const step = CONSTRUCTION_STEPS[drawnStepCount - 1];
   const isComplete = drawnStepCount === CONSTRUCTION_STEPS.length;
-  const isNextProblemDisabled = useDoubleTapGuard(step);
   const drawNextStep = () => setDrawnStepCount(drawnStepCount + 1);
   const startNextProblem = () => dispatch(startRandomPlot());
 
@@ -61,6 +59,7 @@ export function PlotDebrief({
     <View style={layout.row}>
       <IconButton
         icon="chevron-left"
+        isRepeatable
         background="tint"
         label={t('previousStep')}
         onPress={() => setDrawnStepCount(drawnStepCount - 1)}
@@ -68,19 +67,14 @@ export function PlotDebrief({
       <Button
         style={layout.fill}
         label={t(isComplete ? 'nextProblem' : 'nextStep')}
-        isDisabled={isComplete && isNextProblemDisabled}
+        isRepeatable={!isComplete}
         onPress={isComplete ? startNextProblem : drawNextStep}
       />
     </View>
   ) : (
     <>
       <Button icon="vector-triangle" label={t('drawTriangle')} onPress={drawNextStep} />
-      <Button
-        variant="text"
-        label={t('nextProblem')}
-        isDisabled={isNextProblemDisabled}
-        onPress={startNextProblem}
-      />
+      <Button variant="text" label={t('nextProblem')} onPress={startNextProblem} />
     </>
   );
 

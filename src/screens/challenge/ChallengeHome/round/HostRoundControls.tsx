@@ -37,8 +37,7 @@ export function HostRoundControls({ lobby, round }: RoundProps) {
       <Button
         variant="outline"
         label={t('reveal')}
-        // Until the first answer, a double tap on "Next question" would close the question unread.
-        isDisabled={!isConnected || answerCount === 0}
+        isDisabled={!isConnected}
         onPress={() => dispatch(sendChallengeRequest({ type: 'reveal' }))}
       />
     </>

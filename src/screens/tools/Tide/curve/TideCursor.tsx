@@ -10,6 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { useGestureGuard } from '../../../../components/common/tapGuard';
 import type { TidePoint } from '../../../../domain/tides/tideCurve';
 import { HOUR_MS } from '../../../../domain/time';
 import { RADIUS } from '../../../../styles/metrics';
@@ -35,6 +36,7 @@ interface TideCursorProps {
 }
 
 function useCursorGesture(scale: TideChartScale, onMove: TideCursorProps['onMove']) {
+  const { touchProps, acceptTouch } = useGestureGuard();
   // Stable configurations keep each move from reconfiguring the native handlers.
   const configs = useMemo((): { pan: PanGestureConfig; tap: TapGestureConfig } => {
     const moveToTouch = ({ x }: { x: number }) => onMove(scale.getTimeMs(x));
@@ -45,15 +47,20 @@ function useCursorGesture(scale: TideChartScale, onMove: TideCursorProps['onMove
         failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
         onUpdate: moveToTouch,
       },
-      tap: { disableReanimated: true, maxDistance: SCROLL_THRESHOLD, onActivate: moveToTouch },
+      tap: {
+        disableReanimated: true,
+        maxDistance: SCROLL_THRESHOLD,
+        onActivate: event => acceptTouch() && moveToTouch(event),
+      },
     };
-  }, [scale, onMove]);
-  return useCompetingGestures(usePanGesture(configs.pan), useTapGesture(configs.tap));
+  }, [scale, onMove, acceptTouch]);
+  const gesture = useCompetingGestures(usePanGesture(configs.pan), useTapGesture(configs.tap));
+  return { gesture, touchProps };
 }
 
 export function TideCursor({ point, scale, label, valueText, onMove, children }: TideCursorProps) {
   const styles = useStyles();
-  const gesture = useCursorGesture(scale, onMove);
+  const { gesture, touchProps } = useCursorGesture(scale, onMove);
   const left = scale.getX(point.timeMs);
 
   return (
@@ -67,7 +74,7 @@ export function TideCursor({ point, scale, label, valueText, onMove, children }:
       onValueChange={onMove}
     >
       <GestureDetector gesture={gesture}>
-        <LeftToRight collapsable={false}>
+        <LeftToRight collapsable={false} {...touchProps}>
           {children}
           <View style={[styles.line, { left }]} />
           <View style={[styles.marker, { left, top: scale.getY(point.heightM) }]} />

@@ -16,6 +16,7 @@ export function DayStepper({ date, onChange }: { date: string; onChange(date: st
     <View style={[layout.row, { backgroundColor }]}>
       <IconButton
         icon="chevron-left"
+        isRepeatable
         color="onSlate"
         label={t('previousDay')}
         onPress={() => onChange(addDaysToDate(date, -1))}
@@ -32,6 +33,7 @@ export function DayStepper({ date, onChange }: { date: string; onChange(date: st
       </AppText>
       <IconButton
         icon="chevron-right"
+        isRepeatable
         color="onSlate"
         label={t('nextDay')}
         onPress={() => onChange(addDaysToDate(date, 1))}

@@ -36,6 +36,7 @@ export const ControlBar = memo(function ControlBar({
       />
       <RoundControl
         icon="clock-fast"
+        isRepeatable
         label={`${timeRate}×`}
         description={t('timeRate', { rate: timeRate })}
         onPress={() => onAction({ type: 'cycleTimeRate' })}

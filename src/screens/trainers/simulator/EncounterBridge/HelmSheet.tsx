@@ -63,6 +63,7 @@ export function HelmSheet({
       <LeftToRight style={layout.tightRow}>
         <IconButton
           icon="rotate-left"
+          isRepeatable
           label={t('morePort')}
           color="danger"
           background="dangerTint"
@@ -81,6 +82,7 @@ export function HelmSheet({
         </View>
         <IconButton
           icon="rotate-right"
+          isRepeatable
           label={t('moreStarboard')}
           color="success"
           background="successTint"

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../../components/common/Icon';
-import { Touchable } from '../../../../../components/common/Touchable';
+import { Touchable, type TouchableProps } from '../../../../../components/common/Touchable';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
 
-interface RoundControlProps {
+interface RoundControlProps extends Pick<TouchableProps, 'isRepeatable'> {
   icon: IconName;
   label: string;
   /** Replaces `label` for screen readers. */
@@ -20,11 +20,17 @@ export function RoundControl({
   label,
   description = label,
   isPrimary,
+  isRepeatable,
   onPress,
 }: RoundControlProps) {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={description} onPress={() => onPress()} style={styles.control}>
+    <Touchable
+      aria-label={description}
+      isRepeatable={isRepeatable}
+      onPress={() => onPress()}
+      style={styles.control}
+    >
       <View
         style={[
           layout.centered,
