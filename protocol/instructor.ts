@@ -24,6 +24,7 @@ const errorCodeSchema = z.enum([
   'question_too_long',
   'server_busy',
   'answer_stalled',
+  'answer_truncated',
   'answer_failed',
 ]);
 

@@ -18,7 +18,7 @@ export function createFeedServices(overrides = {}, clock = systemClock) {
   for (const [name, override] of Object.entries(overrides)) {
     feeds[name] = override && { ...feeds[name], ...override };
   }
-  const handlers = createFeedHandlers(feeds, clock);
+  const handlers = createFeedHandlers(feeds, clock, () => {});
 
   async function serveRequest(url, init) {
     if (!network.isConnected()) throw new TypeError('Network request failed');

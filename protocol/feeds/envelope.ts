@@ -18,11 +18,13 @@ export const envelopeSchema = z.object({
 export const FEED_REFUSAL_STATUSES = {
   invalid_request: 400,
   rate_limited: 429,
+  internal_error: 500,
   /** The operator has not configured this feed. */
   not_available: 501,
   upstream_failed: 502,
   /** The first download from upstream is in progress. */
   preparing: 503,
+  quota_exhausted: 503,
 } as const;
 
 export type FeedRefusalCode = keyof typeof FEED_REFUSAL_STATUSES;

@@ -8,8 +8,8 @@ import type { EncodedWindGrid, WindRegion } from '../../protocol/feeds/wind';
 import type { Position } from '../../src/domain/geodesy/position';
 
 /**
- * A source contacts nothing until its first call. A call rejects if upstream has failed, and
- * resolves to null if the first download is still in progress.
+ * A source contacts nothing until its first call. A call rejects with an `UpstreamError` if
+ * upstream has failed, and resolves to null if the first download is still in progress.
  */
 export interface FeedSource {
   attribution: Attribution;

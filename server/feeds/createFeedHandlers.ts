@@ -9,6 +9,7 @@ import {
 } from '../../protocol/feeds/feeds';
 import type { Clock } from '../clock';
 import type { FeedSource, FeedSources } from './FeedSources';
+import { isQuotaExhausted, UpstreamError } from './upstream/upstreamErrors';
 
 interface FeedResponse {
   statusCode: number;
@@ -25,7 +26,11 @@ export function createRefusal(errorCode: FeedRefusalCode): FeedResponse {
 }
 
 /** Returns the handler of each feed, independent of the HTTP framework. */
-export function createFeedHandlers(sources: FeedSources, clock: Clock): FeedHandler[] {
+export function createFeedHandlers(
+  sources: FeedSources,
+  clock: Clock,
+  logFault: (path: string, error: unknown) => void,
+): FeedHandler[] {
   function createHandler<Request, Payload, Source extends FeedSource>(
     { path, requestSchema }: Feed<Request, Payload>,
     source: Source | null,
@@ -40,9 +45,13 @@ export function createFeedHandlers(sources: FeedSources, clock: Clock): FeedHand
         if (payload === null) return createRefusal('preparing');
         const body = { serverTimeMs: clock.getNowMs(), attribution: source.attribution, payload };
         return { statusCode: 200, body };
-      } catch {
+      } catch (error) {
         // The source logs each upstream failure once, however many requests waited for it.
-        return createRefusal('upstream_failed');
+        if (error instanceof UpstreamError) {
+          return createRefusal(isQuotaExhausted(error) ? 'quota_exhausted' : 'upstream_failed');
+        }
+        logFault(path, error);
+        return createRefusal('internal_error');
       }
     }
     return { path, handleRequest };

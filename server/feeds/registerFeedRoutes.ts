@@ -1,6 +1,7 @@
 import rateLimitPlugin from '@fastify/rate-limit';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { FEED_REFUSAL_STATUSES } from '../../protocol/feeds/envelope';
+import { summarizeError } from '../../src/domain/errorLog/summarizeError';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { Clock } from '../clock';
 import { createFeedHandlers, createRefusal } from './createFeedHandlers';
@@ -28,7 +29,11 @@ export async function registerFeedRoutes(
     return reply.code(statusCode).send(body);
   });
 
-  for (const { path, handleRequest } of createFeedHandlers(feeds, clock)) {
+  function logFault(path: string, error: unknown): void {
+    server.log.error({ path, error: summarizeError(error) }, 'A feed handler failed');
+  }
+
+  for (const { path, handleRequest } of createFeedHandlers(feeds, clock, logFault)) {
     server.post(path, { bodyLimit: MAX_REQUEST_BYTES }, async (request, reply) => {
       const { statusCode, body } = await handleRequest(request.body);
       return reply.code(statusCode).send(body);

@@ -1,3 +1,4 @@
+import type { InstructorErrorCode } from '../../protocol/instructor';
 import type { Language } from '../../src/domain/language';
 import type { Excerpt } from '../../src/domain/retrieval/excerpt';
 
@@ -13,4 +14,11 @@ export interface InstructorModel {
 }
 
 /** A failure whose message is safe to log, because it quotes neither the request nor the response. */
-export class ModelError extends Error {}
+export class ModelError extends Error {
+  constructor(
+    message: string,
+    readonly errorCode: InstructorErrorCode = 'answer_failed',
+  ) {
+    super(message);
+  }
+}

@@ -1,6 +1,7 @@
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { z } from 'zod';
 import { parseFrame } from '../../protocol/socket';
+import { isBusyStatus } from '../../src/domain/callFailure';
 import { buildPrompt } from './buildPrompt';
 import { ModelError, type InstructorModel } from './InstructorModel';
 
@@ -37,6 +38,9 @@ async function* readTokens(body: NonNullable<Response['body']>): AsyncGenerator<
     const [choice] = chunk.data.choices;
     if (choice?.delta?.content) yield choice.delta.content;
     if (choice?.finish_reason === 'stop') return;
+    if (choice?.finish_reason === 'length') {
+      throw new ModelError('The answer reached INSTRUCTOR_MAX_TOKENS', 'answer_truncated');
+    }
     if (choice?.finish_reason) throw new ModelError(`finish_reason is "${choice.finish_reason}"`);
   }
   throw new ModelError('The stream ended without a finish_reason');
@@ -63,7 +67,10 @@ export function createChatCompletionsModel(options: EndpointOptions): Instructor
         redirect: 'manual',
         signal,
       });
-      if (!response.ok || !response.body) throw new ModelError(`HTTP status ${response.status}`);
+      if (!response.ok || !response.body) {
+        const errorCode = isBusyStatus(response.status) ? 'server_busy' : 'answer_failed';
+        throw new ModelError(`HTTP status ${response.status}`, errorCode);
+      }
       yield* readTokens(response.body);
     },
   };

@@ -1,4 +1,5 @@
 import { TOKEN_TIMEOUT_MS, type InstructorEvent } from '../../protocol/instructor';
+import { summarizeError } from '../../src/domain/errorLog/summarizeError';
 import type { Clock } from '../clock';
 import type { Connection } from '../sockets/Connection';
 import { ModelError, type AnswerRequest, type InstructorModel } from './InstructorModel';
@@ -12,6 +13,10 @@ interface RelayOptions {
   logFailure(reason: string): void;
 }
 
+function toModelError(error: unknown): ModelError {
+  return error instanceof ModelError ? error : new ModelError(summarizeError(error).description);
+}
+
 /** Forwards the model's tokens, and aborts its request on a stall or when the socket closes. */
 export async function relayAnswer(
   connection: Connection<InstructorEvent>,
@@ -19,7 +24,10 @@ export async function relayAnswer(
   { model, clock, logFailure }: RelayOptions,
 ): Promise<void> {
   const controller = new AbortController();
-  const stallError = new ModelError(`No token arrived within ${TOKEN_TIMEOUT_MS} ms`);
+  const stallError = new ModelError(
+    `No token arrived within ${TOKEN_TIMEOUT_MS} ms`,
+    'answer_stalled',
+  );
   const startStallTimer = () =>
     clock.startTimer(TOKEN_TIMEOUT_MS, () => controller.abort(stallError));
   const removeCloseListener = connection.addCloseListener(() => controller.abort());
@@ -32,7 +40,10 @@ export async function relayAnswer(
       cancelStallTimer = startStallTimer();
       answer += text;
       if (answer.length > MAX_ANSWER_LENGTH) {
-        throw new ModelError(`The answer exceeds ${MAX_ANSWER_LENGTH} characters`);
+        throw new ModelError(
+          `The answer exceeds ${MAX_ANSWER_LENGTH} characters`,
+          'answer_truncated',
+        );
       }
       connection.sendMessage({ type: 'token', text });
     }
@@ -41,11 +52,9 @@ export async function relayAnswer(
   } catch (error) {
     const hasStalled = controller.signal.reason === stallError;
     if (controller.signal.aborted && !hasStalled) return;
-    logFailure(error instanceof ModelError ? error.message : 'The endpoint connection failed');
-    connection.sendMessage({
-      type: 'error',
-      errorCode: hasStalled ? 'answer_stalled' : 'answer_failed',
-    });
+    const { message, errorCode } = hasStalled ? stallError : toModelError(error);
+    logFailure(message);
+    connection.sendMessage({ type: 'error', errorCode });
   } finally {
     cancelStallTimer();
     removeCloseListener();

@@ -8,6 +8,7 @@ import {
   SOCKET_PATH,
   type SocketMessage,
 } from '../../protocol/socket';
+import { summarizeError } from '../../src/domain/errorLog/summarizeError';
 import { SECOND_MS } from '../../src/domain/time';
 import type { Clock } from '../clock';
 import { TokenBucket, type RateLimit } from '../rateLimits';
@@ -48,7 +49,7 @@ function serveSocket(
   }
 
   function reportError(error: unknown): void {
-    log.error(error, 'A message handler failed');
+    log.error({ error: summarizeError(error) }, 'A message handler failed');
     connection.sendMessage({ type: 'error', errorCode: 'internal_error' });
   }
 

@@ -6,6 +6,11 @@ import {
   WEATHER_FEED,
   WIND_FEED,
 } from '../../../protocol/feeds/feeds';
+import {
+  HttpStatusError,
+  QuotaError,
+  UpstreamError,
+} from '../../../server/feeds/upstream/upstreamErrors';
 import { createRange } from '../../../src/domain/arrays';
 import { postFeedRequest, startTestServer } from '../../support/server';
 
@@ -40,11 +45,31 @@ test.each([
 
 test.each([
   ['not_available', null],
-  ['upstream_failed', { getSnapshot: () => Promise.reject(new Error('disconnected')) }],
+  ['upstream_failed', { getSnapshot: () => Promise.reject(new UpstreamError('disconnected')) }],
+  ['quota_exhausted', { getSnapshot: () => Promise.reject(new QuotaError('exhausted')) }],
+  ['quota_exhausted', { getSnapshot: () => Promise.reject(new HttpStatusError(429, null, '')) }],
   ['preparing', { getSnapshot: async () => null }],
 ])('a source without data answers %s', async (errorCode, vessels) => {
   const { baseUrl } = await startTestServer({ sources: { feeds: { vessels } } });
   expect((await postFeedRequest(baseUrl, VESSEL_FEED, VESSEL_REQUEST)).body).toEqual({ errorCode });
+});
+
+test("a handler's exception is a 500, and is logged without the position", async () => {
+  const getForecasts = async ([{ lat, lon }]) => {
+    throw new TypeError(`Cannot read ${lat},${lon}`);
+  };
+  const { server, baseUrl } = await startTestServer({
+    sources: { feeds: { weather: { getForecasts } } },
+  });
+  const logError = jest.spyOn(server.log, 'error');
+  const response = await postFeedRequest(baseUrl, WEATHER_FEED, { points: [POINT] });
+  expect(response).toEqual({ status: 500, body: { errorCode: 'internal_error' } });
+  expect(logError.mock.calls).toMatchObject([
+    [
+      { path: '/feeds/weather', error: { description: 'TypeError: Cannot read …' } },
+      'A feed handler failed',
+    ],
+  ]);
 });
 
 test('a minute of polls from 100 radars behind one address is served', async () => {

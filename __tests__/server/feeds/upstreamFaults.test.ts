@@ -28,7 +28,11 @@ describe.each([
   const settlePayload = async () => (await Promise.allSettled([getPayload()]))[0];
 
   test.each([
-    ['truncated', response => response.destroy(), 'connection failed'],
+    [
+      'truncated',
+      response => response.destroy(),
+      expect.stringMatching(/^connection failed: .*UND_ERR_SOCKET/s),
+    ],
     ['stalled', () => clock.advanceTime(timeoutMs), `timeout after ${timeoutMs} ms`],
     ['corrupt', response => response.end(Buffer.from([0xff, 0])), 'malformed response body'],
   ])('rejects a %s body, logs the cause and recovers', async (_fault, onSent, expectedReason) => {
@@ -41,6 +45,19 @@ describe.each([
     await waitUntil(async () => (await settlePayload()).value);
     expect(logFailure).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a stopped ADS-B receiver is logged', async () => {
+  upstream.respond = url => ({ body: buildUpstreamBody(url, clock.getNowMs() - HOUR_MS) });
+  await expect(feeds.jamming.getMap()).rejects.toThrow();
+  expect(logFailure.mock.calls).toEqual([['adsb', 'no aircraft list is newer than 900000 ms']]);
+});
+
+test("a request during a backoff fails with the backoff's cause", async () => {
+  upstream.respond = () => ({ status: 429 });
+  await expect(feeds.weather.getForecasts([POINT])).rejects.toThrow();
+  await expect(feeds.weather.getForecasts([POINT])).rejects.toMatchObject({ status: 429 });
+  expect(upstream.urls).toHaveLength(1);
 });
 
 test('a jamming poll that times out does not skip the next one', async () => {

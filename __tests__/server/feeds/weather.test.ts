@@ -1,5 +1,6 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { pointForecastSchema } from '../../../protocol/feeds/weather';
+import { QuotaError } from '../../../server/feeds/upstream/upstreamErrors';
 import { QuotaBudget } from '../../../server/feeds/weather/QuotaBudget';
 import { createRange } from '../../../src/domain/arrays';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
@@ -157,6 +158,17 @@ describe('the quota', () => {
     restartFeeds();
     await requestRoutes(30);
     expect(countCalls()).toBe(560);
+  });
+
+  test('refuses with a QuotaError once exhausted', async () => {
+    expect((await requestRoutes(0)).at(-1).reason).toBeInstanceOf(QuotaError);
+  });
+
+  test('logs its exhaustion once, however many requests it refuses', async () => {
+    await requestRoutes(0);
+    expect(logFailure.mock.calls).toEqual([
+      ['weather-quota', 'the total quota of 590 calls in 1 min is exhausted'],
+    ]);
   });
 
   test('still serves a single point when routes have used their share', async () => {

@@ -108,19 +108,33 @@ describe('the stream', () => {
     ],
     ['an end without a finish reason', response => response.end(TOKEN_CHUNK + DONE_EVENT)],
     ['a cut connection', response => response.write(TOKEN_CHUNK, () => response.destroy())],
-    ['the token limit', response => response.end(TOKEN_CHUNK + formatChunk({}, 'length'))],
     ['an empty answer', response => response.end(STREAM_ENDING)],
     ['malformed JSON', response => response.end(formatEvent('{') + TOKEN_CHUNK + STREAM_ENDING)],
-    ['HTTP 503', response => response.writeHead(503).end()],
-    [
-      'an endless answer',
-      response => response.write(formatChunk({ content: 'a'.repeat(MAX_ANSWER_LENGTH + 1) })),
-    ],
+    ['HTTP 500', response => response.writeHead(500).end()],
   ])('reports %s as a failure, never as done', async (_name, writeResponse) => {
     const { client, response } = await askEndpoint();
     writeResponse(response);
     expect(await readErrorCode(client)).toBe('answer_failed');
     expect(await client.drainMessages()).not.toContainEqual({ type: 'done' });
+  });
+
+  test.each([
+    [
+      'the token limit',
+      'answer_truncated',
+      response => response.end(TOKEN_CHUNK + formatChunk({}, 'length')),
+    ],
+    [
+      'an endless answer',
+      'answer_truncated',
+      response => response.write(formatChunk({ content: 'a'.repeat(MAX_ANSWER_LENGTH + 1) })),
+    ],
+    ['HTTP 429', 'server_busy', response => response.writeHead(429).end()],
+    ['HTTP 503', 'server_busy', response => response.writeHead(503).end()],
+  ])('reports %s as %s', async (_name, expectedErrorCode, writeResponse) => {
+    const { client, response } = await askEndpoint();
+    writeResponse(response);
+    expect(await readErrorCode(client)).toBe(expectedErrorCode);
   });
 
   test('is cancelled 20 s after its latest token', async () => {
@@ -143,6 +157,18 @@ describe('the stream', () => {
     await closePromise;
     expect(response.writableEnded).toBe(false);
   });
+});
+
+test("a model's exception is logged without the question", async () => {
+  const instructorModel = {
+    streamAnswer({ question }) {
+      throw new TypeError(`Invalid input ${JSON.stringify(question)}`);
+    },
+  };
+  const { server, client } = await askServer({ sources: { instructorModel } });
+  const logWarning = jest.spyOn(server.log, 'warn');
+  await readErrorCode(client);
+  expect(logWarning.mock.calls[0][0]).toEqual({ reason: 'TypeError: Invalid input …' });
 });
 
 describe('limits', () => {

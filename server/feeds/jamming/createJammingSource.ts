@@ -3,9 +3,9 @@ import type { JammingMap } from '../../../protocol/feeds/jamming';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { CancelTimer } from '../../clock';
 import type { JammingSource } from '../FeedSources';
-import { UpstreamError } from '../upstream/downloadJson';
 import { UpstreamClient } from '../upstream/UpstreamClient';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
+import { logTaskFault, UpstreamError } from '../upstream/upstreamErrors';
 import { aircraftListSchema, parseIntegrityReport } from './aircraftReports';
 import { buildJammingCells } from './buildJammingCells';
 import { ObservationLog } from './ObservationLog';
@@ -16,6 +16,7 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 const BACKOFF_MS = POLL_INTERVAL_MS / 2;
 const WINDOW_MS = 6 * HOUR_MS;
 const MAX_MAP_AGE_MS = 15 * MINUTE_MS;
+const OUTDATED_REASON = `no aircraft list is newer than ${MAX_MAP_AGE_MS} ms`;
 
 /** From its first call on, polls readsb's JSON at `url`. */
 export function createJammingSource(
@@ -30,6 +31,8 @@ export function createJammingSource(
   let firstPoll: Promise<void> | undefined;
   let cancelTimer: CancelTimer | undefined;
 
+  const isOutdated = (timeMs: number) => clock.getNowMs() - timeMs > MAX_MAP_AGE_MS;
+
   function updateMap(records: unknown[], windowEndMs: number): void {
     for (const report of records.map(parseIntegrityReport)) {
       if (report) observations.addReport(report, windowEndMs);
@@ -41,9 +44,14 @@ export function createJammingSource(
 
   async function pollAircraft(): Promise<void> {
     cancelTimer = clock.startTimer(POLL_INTERVAL_MS, pollAircraft);
-    const list = await client.fetchJson(new URL(url), aircraftListSchema).catch(() => null);
-    // The list's own time reveals a receiver that has stopped while its file is still served.
-    if (list) updateMap(list.records, Math.min(list.timeMs, clock.getNowMs()));
+    try {
+      const list = await client.fetchJson(new URL(url), aircraftListSchema);
+      // The list's own time reveals a receiver that has stopped while its file is still served.
+      if (isOutdated(list.timeMs)) context.logFailure('adsb', OUTDATED_REASON);
+      updateMap(list.records, Math.min(list.timeMs, clock.getNowMs()));
+    } catch (error) {
+      logTaskFault(context, 'adsb', error);
+    }
   }
 
   return {
@@ -51,8 +59,8 @@ export function createJammingSource(
     async getMap() {
       firstPoll ??= pollAircraft();
       await firstPoll;
-      if (map && clock.getNowMs() - map.windowEndMs <= MAX_MAP_AGE_MS) return map;
-      throw new UpstreamError(`no aircraft list is newer than ${MAX_MAP_AGE_MS} ms`);
+      if (map && !isOutdated(map.windowEndMs)) return map;
+      throw new UpstreamError(OUTDATED_REASON);
     },
     close() {
       cancelTimer?.();

@@ -9,9 +9,9 @@ import {
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import type { OrbitalElementSource } from '../FeedSources';
 import { CacheFile } from '../upstream/CacheFile';
-import { HttpStatusError, UpstreamError } from '../upstream/downloadJson';
 import { UpstreamClient } from '../upstream/UpstreamClient';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
+import { HttpStatusError, logTaskFault, UpstreamError } from '../upstream/upstreamErrors';
 
 /** The group gives the constellation, because names do not: GLONASS satellites are "COSMOS". */
 const GROUP_NAMES: Record<OrbitConstellation, string> = {
@@ -51,7 +51,9 @@ export function createOrbitalElementSource(
   }
 
   async function refreshElements(): Promise<void> {
-    const satellites = await downloadSatellites().catch(() => null);
+    const satellites = await downloadSatellites().catch(error =>
+      logTaskFault(context, 'orbital-elements', error),
+    );
     pendingRefresh = undefined;
     if (!satellites) return;
     elements = { fetchedAtMs: context.clock.getNowMs(), satellites };

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { summarizeError } from '../../../src/domain/errorLog/summarizeError';
 import { DAY_MS, SECOND_MS } from '../../../src/domain/time';
 import { CacheFile } from './CacheFile';
-import { downloadJson, HttpStatusError, UpstreamError } from './downloadJson';
+import { downloadJson } from './downloadJson';
 import type { UpstreamContext } from './UpstreamContext';
+import { HttpStatusError, UpstreamError } from './upstreamErrors';
 
 /** Leaves time to answer within the app's timeout of 10 s. */
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
@@ -16,11 +18,17 @@ function getRetryAfterMs(error: unknown, nowMs: number): number {
   return Math.min(delayMs || 0, MAX_RETRY_AFTER_MS);
 }
 
+function toUpstreamError(error: unknown): UpstreamError {
+  if (error instanceof UpstreamError) return error;
+  return new UpstreamError(`connection failed: ${summarizeError(error).description}`);
+}
+
 /** Calls one HTTP service. After a failure it sends nothing for a while, also across restarts. */
 export class UpstreamClient {
   private readonly activeRequests = new Set<AbortController>();
   private readonly retryTimeFile: CacheFile<number>;
   private retryAtMs: number;
+  private backoffCause: UpstreamError | undefined;
   private isClosed = false;
 
   constructor(
@@ -33,8 +41,10 @@ export class UpstreamClient {
     this.retryAtMs = this.retryTimeFile.readValue() ?? 0;
   }
 
-  isReady(): boolean {
-    return !this.isClosed && this.context.clock.getNowMs() >= this.retryAtMs;
+  /** During a backoff, throws the failure that started it. */
+  assertReady(): void {
+    if (!this.isClosed && this.context.clock.getNowMs() >= this.retryAtMs) return;
+    throw this.backoffCause ?? new UpstreamError(`${this.name} is in backoff`);
   }
 
   async fetchJson<Value>(
@@ -42,7 +52,7 @@ export class UpstreamClient {
     schema: z.ZodType<Value>,
     timeoutMs = DEFAULT_TIMEOUT_MS,
   ): Promise<Value> {
-    if (!this.isReady()) throw new UpstreamError(`${this.name} is in backoff`);
+    this.assertReady();
     const controller = new AbortController();
     const cancelTimeout = this.context.clock.startTimer(timeoutMs, () =>
       controller.abort(new UpstreamError(`timeout after ${timeoutMs} ms`)),
@@ -53,8 +63,9 @@ export class UpstreamClient {
     } catch (error) {
       // Releases the connection of a body that was not read to its end.
       controller.abort();
-      if (!this.isClosed) this.startBackoff(error);
-      throw error;
+      const upstreamError = toUpstreamError(error);
+      if (!this.isClosed) this.startBackoff(upstreamError);
+      throw upstreamError;
     } finally {
       cancelTimeout();
       this.activeRequests.delete(controller);
@@ -66,14 +77,12 @@ export class UpstreamClient {
     for (const controller of this.activeRequests) controller.abort();
   }
 
-  private startBackoff(error: unknown): void {
+  private startBackoff(error: UpstreamError): void {
     const nowMs = this.context.clock.getNowMs();
     const delayMs = Math.max(this.getBackoffMs(error), getRetryAfterMs(error, nowMs));
     if (delayMs === 0) return;
-    this.context.logFailure(
-      this.name,
-      error instanceof UpstreamError ? error.message : 'connection failed',
-    );
+    this.context.logFailure(this.name, error.message);
+    this.backoffCause = error;
     this.retryAtMs = Math.max(this.retryAtMs, nowMs + delayMs);
     this.retryTimeFile.writeValue(this.retryAtMs);
   }

@@ -1,19 +1,7 @@
 import type { z } from 'zod';
+import { HttpStatusError, UpstreamError } from './upstreamErrors';
 
 const MAX_RESPONSE_BYTES = 20_000_000;
-
-/** An upstream failure whose message is safe to log. */
-export class UpstreamError extends Error {}
-
-export class HttpStatusError extends UpstreamError {
-  constructor(
-    readonly status: number,
-    readonly retryAfter: string | null,
-    readonly body: string,
-  ) {
-    super(`HTTP status ${status}`);
-  }
-}
 
 async function readBody({ body }: Response): Promise<string> {
   const reader = body?.getReader();

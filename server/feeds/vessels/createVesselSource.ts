@@ -1,8 +1,8 @@
 import type { Attribution } from '../../../protocol/feeds/envelope';
 import { SECOND_MS } from '../../../src/domain/time';
 import type { VesselSource } from '../FeedSources';
-import { UpstreamError } from '../upstream/downloadJson';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
+import { UpstreamError } from '../upstream/upstreamErrors';
 import { createAisDecoder } from './createAisDecoder';
 import { openLineStream, type LineStream, type TcpAddress } from './openLineStream';
 import { VesselIndex } from './VesselIndex';

@@ -3,9 +3,9 @@ import type { Attribution } from '../../../protocol/feeds/envelope';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { SECOND_MS } from '../../../src/domain/time';
 import type { FeedSettings } from '../feedSettings';
-import { HttpStatusError, UpstreamError } from '../upstream/downloadJson';
 import { UpstreamClient } from '../upstream/UpstreamClient';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
+import { HttpStatusError, QuotaError } from '../upstream/upstreamErrors';
 import { QuotaBudget, type QuotaPurpose } from './QuotaBudget';
 
 export const OPEN_METEO_ATTRIBUTION: Attribution = {
@@ -58,10 +58,9 @@ export class OpenMeteoClient {
     purpose: QuotaPurpose,
   ): Promise<Location[]> {
     const client = this.clients[query.endpoint];
-    if (!client.isReady() || !this.budget.takeCalls(purpose, points.length)) {
-      throw new UpstreamError(
-        `${query.endpoint} is in backoff, or the ${purpose} quota is exhausted`,
-      );
+    client.assertReady();
+    if (!this.budget.takeCalls(purpose, points.length)) {
+      throw new QuotaError(`the ${purpose} quota refused ${points.length} calls`);
     }
     // The response to one location is an object, and to several an array.
     const schema = z.preprocess(

@@ -34,9 +34,12 @@ const QUOTA_LIMITS: QuotaLimit[] = [
   { purpose: 'route', windowMs: DAY_MS, maxCallCount: 1800 },
 ];
 
+const LOG_INTERVAL_MS = 10 * MINUTE_MS;
+
 /** Counts upstream calls over sliding windows, across restarts. */
 export class QuotaBudget {
   private readonly file: CacheFile<Charge[]>;
+  private readonly loggedAtMsByLimit = new Map<QuotaLimit, number>();
   private charges: Charge[];
 
   constructor(
@@ -47,20 +50,38 @@ export class QuotaBudget {
     this.charges = this.file.readValue() ?? [];
   }
 
-  hasCalls(purpose: QuotaPurpose, callCount: number): boolean {
-    return QUOTA_LIMITS.filter(limit => !limit.purpose || limit.purpose === purpose).every(
-      limit => this.countCalls(limit) + callCount <= limit.maxCallCount * this.limitFactor,
+  /** Returns false, and logs the limit, if `callCount` more calls would exceed one. */
+  checkCalls(purpose: QuotaPurpose, callCount: number): boolean {
+    const exceededLimit = QUOTA_LIMITS.find(
+      limit =>
+        (!limit.purpose || limit.purpose === purpose) &&
+        this.countCalls(limit) + callCount > limit.maxCallCount * this.limitFactor,
     );
+    if (!exceededLimit) return true;
+    // The per-minute limits pace every grid download, which is normal operation.
+    if (purpose !== 'grid' || exceededLimit.windowMs > MINUTE_MS) this.logLimit(exceededLimit);
+    return false;
   }
 
   /** Returns false if the calls would exceed a limit, or if they could not be recorded. */
   takeCalls(purpose: QuotaPurpose, callCount: number): boolean {
-    if (!this.hasCalls(purpose, callCount)) return false;
+    if (!this.checkCalls(purpose, callCount)) return false;
     const timeMs = this.context.clock.getNowMs();
     const charges = [...this.listCharges(DAY_MS), { timeMs, purpose, callCount }];
     if (!this.file.writeValue(charges)) return false;
     this.charges = charges;
     return true;
+  }
+
+  private logLimit(limit: QuotaLimit): void {
+    const nowMs = this.context.clock.getNowMs();
+    if (nowMs - (this.loggedAtMsByLimit.get(limit) ?? -Infinity) < LOG_INTERVAL_MS) return;
+    this.loggedAtMsByLimit.set(limit, nowMs);
+    const rate = `${limit.maxCallCount * this.limitFactor} calls in ${limit.windowMs / MINUTE_MS} min`;
+    this.context.logFailure(
+      'weather-quota',
+      `the ${limit.purpose ?? 'total'} quota of ${rate} is exhausted`,
+    );
   }
 
   private listCharges(windowMs: number): Charge[] {

@@ -5,7 +5,7 @@ import type { Position } from '../../../src/domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { Clock } from '../../clock';
 import type { WeatherSource } from '../FeedSources';
-import { UpstreamError } from '../upstream/downloadJson';
+import { UpstreamError } from '../upstream/upstreamErrors';
 import { downloadForecasts } from './downloadForecasts';
 import { OPEN_METEO_ATTRIBUTION, type OpenMeteoClient } from './OpenMeteoClient';
 
@@ -29,7 +29,7 @@ function getPurpose(points: Position[]): keyof typeof MAX_AGES_MS {
 /** The cache stays in memory, because its keys are users' positions. */
 export function createWeatherSource(client: OpenMeteoClient, clock: Clock): WeatherSource {
   const cache = new LRUCache<string, CacheEntry>({ max: MAX_CACHED_POINT_COUNT });
-  let downloadQueue = Promise.resolve();
+  let downloadQueue: Promise<unknown> = Promise.resolve();
 
   const getAgeMs = ({ forecast }: CacheEntry) => clock.getNowMs() - forecast.fetchedAtMs;
 
@@ -53,10 +53,9 @@ export function createWeatherSource(client: OpenMeteoClient, clock: Clock): Weat
     for (const forecast of forecasts) cache.set(getPositionKey(forecast), { forecast, isComplete });
   }
 
-  function getCachedForecast(point: Position): PointForecast {
+  function findCachedForecast(point: Position): PointForecast | undefined {
     const entry = cache.get(getPositionKey(point));
-    if (entry && getAgeMs(entry) <= MAX_STALE_AGE_MS) return entry.forecast;
-    throw new UpstreamError('no forecast is cached for a requested point');
+    return entry && getAgeMs(entry) <= MAX_STALE_AGE_MS ? entry.forecast : undefined;
   }
 
   return {
@@ -66,10 +65,13 @@ export function createWeatherSource(client: OpenMeteoClient, clock: Clock): Weat
         // Upstream serves one request at a time. The queue also merges requests, because each
         // finds the points of its predecessors in the cache.
         const download = downloadQueue.then(() => refreshCache(points));
-        downloadQueue = download.catch(() => {});
-        await download;
+        downloadQueue = Promise.allSettled([download]);
+        await download.catch(error => {
+          const canServeStale = error instanceof UpstreamError && points.every(findCachedForecast);
+          if (!canServeStale) throw error;
+        });
       }
-      return points.map(getCachedForecast);
+      return points.flatMap(point => findCachedForecast(point) ?? []);
     },
     close: () => client.close(),
   };

@@ -2,6 +2,7 @@ import { FORECAST_DAY_COUNT, type PointForecast } from '../../../protocol/feeds/
 import { createRange, getItemAt } from '../../../src/domain/arrays';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { HOUR_MS } from '../../../src/domain/time';
+import { QuotaError, UpstreamError } from '../upstream/upstreamErrors';
 import { isNoDataError, type OpenMeteoClient } from './OpenMeteoClient';
 import {
   findValueAt,
@@ -70,7 +71,7 @@ async function downloadWaves(
 }
 
 /**
- * Returns no forecasts if the quota is exhausted or the wind request fails. If only the wave
+ * Rejects if the quota is exhausted or the wind request fails. If only the wave
  * request fails, the forecasts have unknown waves and `isComplete` is false.
  */
 export async function downloadForecasts(
@@ -79,11 +80,15 @@ export async function downloadForecasts(
   purpose: QuotaPurpose,
   fetchedAtMs: number,
 ): Promise<{ forecasts: PointForecast[]; isComplete: boolean }> {
-  if (!client.budget.hasCalls(purpose, CALLS_PER_POINT * points.length))
-    return { forecasts: [], isComplete: false };
-  const winds = await client.fetchLocations(WIND_QUERY, points, purpose).catch(() => []);
-  const waves =
-    winds.length > 0 ? await downloadWaves(client, points, purpose).catch(() => []) : [];
+  const callCount = CALLS_PER_POINT * points.length;
+  if (!client.budget.checkCalls(purpose, callCount)) {
+    throw new QuotaError(`the ${purpose} quota refused ${callCount} calls`);
+  }
+  const winds = await client.fetchLocations(WIND_QUERY, points, purpose);
+  const waves = await downloadWaves(client, points, purpose).catch(error => {
+    if (error instanceof UpstreamError) return [];
+    throw error;
+  });
   const forecasts = winds.map((wind, index) => ({
     // The response's coordinates are those of the model's cell.
     ...getItemAt(points, index),

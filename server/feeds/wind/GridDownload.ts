@@ -27,7 +27,7 @@ export class GridDownload {
   }
 
   hasQuotaForBatch(): boolean {
-    return this.client.budget.hasCalls('grid', this.getNextBatch().length);
+    return this.client.budget.checkCalls('grid', this.getNextBatch().length);
   }
 
   /** Returns the grid after the last batch, and null before it. */

@@ -7,8 +7,8 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import type { CancelTimer } from '../../clock';
 import type { WindGridSource } from '../FeedSources';
 import { CacheFile } from '../upstream/CacheFile';
-import { UpstreamError } from '../upstream/downloadJson';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
+import { logTaskFault, UpstreamError } from '../upstream/upstreamErrors';
 import { OPEN_METEO_ATTRIBUTION, type OpenMeteoClient } from '../weather/OpenMeteoClient';
 import { GridDownload } from './GridDownload';
 import { WIND_REGIONS } from './windRegions';
@@ -62,7 +62,8 @@ export function createWindGridSource(
   async function refreshGrids(): Promise<void> {
     try {
       await downloadDueBatches();
-    } catch {
+    } catch (error) {
+      logTaskFault(context, 'wind', error);
       backoffMs = Math.min(MAX_BACKOFF_MS, Math.max(MIN_BACKOFF_MS, 2 * backoffMs));
     }
     if (status === 'running')

@@ -77,3 +77,7 @@ export function summarizeError(error: unknown): ErrorSummary {
   const fields = readErrorFields(error);
   return { description: describeError(fields), stackFrames: listStackFrames(fields) };
 }
+
+export function formatErrorSummary({ description, stackFrames }: ErrorSummary): string {
+  return [description, ...stackFrames.map(frame => `  at ${frame}`)].join('\n');
+}
