@@ -44,6 +44,33 @@ const DEVICE_LIBRARIES = [
   'react-native-sound',
 ];
 
+const RAW_CONTROL_NAMES = /^(Legacy)?(Pressable|Touchable.*|.*Button|Switch|PanResponder)$/;
+const PRESSABLE_PRIMITIVE_NAMES =
+  /^(Animated)?(Text|Svg|G|Path|Rect|Circle|Ellipse|Line|Polygon|Polyline|Use)$/;
+const RAW_TAP_PROP_NAMES = /^on(BackdropPress|ResponderRelease|TouchEnd|PointerUp|Click)$/;
+const UNGUARDED = ':not(:has(CallExpression[callee.name="guardPress"]))';
+
+/** The ways to receive a tap that bypass src/components/common/tapGuard.ts. */
+const UNGUARDED_TAP_SYNTAX = [
+  {
+    selector: `ImportDeclaration[source.value=/^(react-native(-gesture-handler)?$|@gorhom)/] > ImportSpecifier[imported.name=${RAW_CONTROL_NAMES}]`,
+    message: 'Use Touchable, which ignores the second tap of a double tap.',
+  },
+  {
+    selector: `JSXOpeningElement:matches([name.name=${PRESSABLE_PRIMITIVE_NAMES}], [name.property.name="Text"]) > JSXAttribute[name.name="onPress"]${UNGUARDED}`,
+    message: 'Use Touchable or TextSpan, or wrap the handler in guardPress().',
+  },
+  {
+    selector: `JSXAttribute[name.name=${RAW_TAP_PROP_NAMES}]${UNGUARDED}`,
+    message: 'Use the onPress of a Touchable, or wrap the handler in guardPress().',
+  },
+  {
+    selector:
+      'Program:not(:has(ImportSpecifier[imported.name="useGestureGuard"])) ImportSpecifier[imported.name="useTapGesture"]',
+    message: 'Pass the taps of useTapGesture() through useGestureGuard().',
+  },
+];
+
 const APP_PATHS = ['./src', './App.tsx', './index.js'];
 
 const screenDirectories = readdirSync('src/screens', { recursive: true })
@@ -99,6 +126,11 @@ export default defineConfig(
     files: ['App.tsx', 'src/**'],
     ignores: ['src/services/*/{d,D}evice*'],
     rules: { 'no-restricted-imports': ['error', ...DEVICE_LIBRARIES] },
+  },
+  {
+    files: ['App.tsx', 'src/**'],
+    ignores: ['src/components/common/Touchable.tsx'],
+    rules: { 'no-restricted-syntax': ['error', ...UNGUARDED_TAP_SYNTAX] },
   },
   {
     files: ['src/domain/**'],
