@@ -1,6 +1,7 @@
 // Serves the browser preview: a phone frame at / and the app alone at /app.
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import http, { type IncomingMessage, type ServerResponse } from 'node:http';
 import path from 'node:path';
 import { runServer } from 'metro';
 import { DEV_SERVER_PORT, PREVIEW_PORT } from '../ports';
@@ -20,12 +21,18 @@ function servePage(request: IncomingMessage, response: ServerResponse, next: () 
   response.end(html);
 }
 
+/** Waits without a timeout. `fetch` rejects after 300 s, which a slow machine's build exceeds. */
+async function waitForBuild(bundleUrl: string): Promise<void> {
+  const [response] = await once(http.request(bundleUrl, { method: 'HEAD' }).end(), 'response');
+  response.resume();
+}
+
 async function startPreview(): Promise<void> {
   const config = await loadPreviewConfig(PREVIEW_PORT);
   await runServer(config, { host: HOST, watch: true, unstable_extraMiddleware: [servePage] });
   const previewUrl = `http://${HOST}:${PREVIEW_PORT}`;
-  console.log('Building the preview. The first build takes about a minute.');
-  await fetch(previewUrl + BUNDLE_PATH, { method: 'HEAD' });
+  console.log('Building the preview. The first build takes a minute or more.');
+  await waitForBuild(previewUrl + BUNDLE_PATH);
   console.log(`Rubban preview: ${previewUrl}`);
 }
 
