@@ -7,17 +7,19 @@ import { AppearanceProvider } from './src/providers/AppearanceProvider';
 import { StoreProvider } from './src/providers/StoreProvider';
 import { AnchorAlarmOverlay } from './src/screens/tools/AnchorWatch/AnchorAlarmOverlay';
 import type { Services } from './src/services/Services';
+import type { AppStore } from './src/store/createAppStore';
 
 interface AppProps {
   services: Services;
+  storePromise: Promise<AppStore>;
 }
 
-export function App({ services }: AppProps) {
+export function App({ services, storePromise }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <StoreProvider>
+          <StoreProvider storePromise={storePromise}>
             <AppearanceProvider>
               <ErrorBoundary>
                 <AppNavigation />

@@ -8,6 +8,8 @@ import { registerNotificationHandlers } from './src/services/notifications/devic
 import { openAppStore } from './src/store/openAppStore';
 
 const services = createDeviceServices();
+// The store outlives React: Android unmounts the app with its activity, and keeps JavaScript running.
+const storePromise = openAppStore(services);
 
-registerNotificationHandlers(() => openAppStore(services));
-AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));
+registerNotificationHandlers(() => storePromise);
+AppRegistry.registerComponent(appName, () => () => createElement(App, { services, storePromise }));

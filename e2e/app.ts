@@ -2,15 +2,15 @@ export async function dispatchAction(page, action) {
   await page.evaluate(value => window.preview.store.dispatch(value), action);
 }
 
-export async function updateSettings(page, settings) {
-  await dispatchAction(page, { type: 'settings/updateSettings', payload: settings });
+export async function updatePreferences(page, settings) {
+  await dispatchAction(page, { type: 'preferences/updatePreferences', payload: settings });
 }
 
 /** Opens the app on the Study tab, past the welcome page. */
 export async function openApp(page) {
   await page.goto('/app');
   await page.waitForFunction(() => window.preview);
-  await updateSettings(page, { hasSeenWelcome: true });
+  await updatePreferences(page, { hasSeenWelcome: true });
   await page.getByRole('tablist').waitFor();
 }
 

@@ -1,4 +1,4 @@
-import { getShownText, openApp, updateSettings } from './app';
+import { getShownText, openApp, updatePreferences } from './app';
 import { expect, test } from './fixtures';
 import { openVessel } from './lights';
 
@@ -24,7 +24,7 @@ test('dragging the scene to the left turns her port side towards you', async ({ 
 });
 
 test('dragging the sector view to the right gives 090°, also in Arabic', async ({ page }) => {
-  await updateSettings(page, { language: 'ar' });
+  await updatePreferences(page, { language: 'ar' });
 
   await dragBy(page, page.getByRole('img', { name: 'قطاعات أضوائها' }), 100, 0);
 

@@ -1,5 +1,5 @@
 import { createRadarProjection, SCOPE_SIZE } from '../src/components/radar/radarProjection';
-import { getShownText, openApp, openTab, pressButton, updateSettings } from './app';
+import { getShownText, openApp, openTab, pressButton, updatePreferences } from './app';
 import { expect, test } from './fixtures';
 
 /** The fake feed's CORAL BAY is anchored on a bearing of 200° at 4.2 NM. */
@@ -10,7 +10,7 @@ test('a tap on the scope opens that target, also in the right-to-left layout', a
   await openTab(page, 'Tools');
   await pressButton(page, 'GPS radar');
   await expect(getShownText(page, /6 NM · \d+ targets/)).toBeVisible();
-  await updateSettings(page, { language: 'ar' });
+  await updatePreferences(page, { language: 'ar' });
 
   const scope = page.getByRole('img', { name: /صورة الرادار/ }).locator('..');
   const scale = (await scope.boundingBox()).width / SCOPE_SIZE;

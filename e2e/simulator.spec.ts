@@ -1,4 +1,4 @@
-import { getShownText, pressButton, updateSettings } from './app';
+import { getShownText, pressButton, updatePreferences } from './app';
 import { expect, test } from './fixtures';
 import { chooseTurn, skipToDebrief, startScenario } from './simulator';
 
@@ -36,7 +36,7 @@ test('dragging the view to the left looks to starboard, also in Arabic', async (
   await page
     .getByRole('button', { name: 'Take the watch', includeHidden: true })
     .waitFor({ state: 'detached' });
-  await updateSettings(page, { language: 'ar' });
+  await updatePreferences(page, { language: 'ar' });
   const view = page.getByRole('img', { name: 'المشهد من غرفة القيادة' });
   await view.hover();
   const { x, y, height } = await view.boundingBox();

@@ -1,4 +1,4 @@
-import { getShownText, pressButton, updateSettings } from './app';
+import { getShownText, pressButton, updatePreferences } from './app';
 import { expect, test } from './fixtures';
 import { getTideCurve, openPort, openTools } from './tides';
 
@@ -24,7 +24,7 @@ for (const language of ['en', 'ar']) {
     await openTools(page);
     await pressButton(page, /^Tides$/);
     await openPort(page, 'Dover');
-    await updateSettings(page, { language });
+    await updatePreferences(page, { language });
     const curve = getTideCurve(page);
     await curve.hover();
     const { x, y, width, height } = await curve.boundingBox();

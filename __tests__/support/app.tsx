@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { removeDirectionalControls } from '../../src/domain/text/digits';
 import { openAppStore } from '../../src/store/openAppStore';
-import { updateSettings } from '../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../src/store/preferences/preferencesSlice';
 import { createTestServices } from './createTestServices';
 
 const TRANSITION_MS = 600;
@@ -13,17 +13,18 @@ export async function advanceTime(durationMs) {
 }
 
 /** Renders the app as it starts, with whatever `services.storage` holds. */
-export async function renderApp(services) {
-  render(<App services={services} />);
+export async function renderApp(services, storePromise = openAppStore(services)) {
+  render(<App services={services} storePromise={storePromise} />);
   await advanceTime(TRANSITION_MS);
-  return { services, store: await openAppStore(services) };
+  return { services, store: await storePromise };
 }
 
 /** Renders the app on the Study tab, past the welcome page. */
 export async function launchApp(serviceOverrides = {}) {
   const services = createTestServices(serviceOverrides);
-  (await openAppStore(services)).dispatch(updateSettings({ hasSeenWelcome: true }));
-  return renderApp(services);
+  const storePromise = openAppStore(services);
+  (await storePromise).dispatch(updatePreferences({ hasSeenWelcome: true }));
+  return renderApp(services, storePromise);
 }
 
 /** Kills the app and starts it again, with only its storage carried over. */

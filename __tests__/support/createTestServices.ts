@@ -5,12 +5,14 @@ import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { createFakeSatellites } from '../../dev/standIns/fakeSatellites';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
+import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
 import { createTestAudio } from './createTestAudio';
 import { createTestLifecycle } from './createTestLifecycle';
 
 /** Returns a phone with empty storage, set to English, in a build that has no server. */
 export function createTestServices(overrides = {}) {
+  const { location = createFakeLocation() } = overrides;
   return {
     alarm: createFakeAlarm(),
     audio: createTestAudio(),
@@ -23,7 +25,8 @@ export function createTestServices(overrides = {}) {
     keepAwake: { setEnabled: jest.fn() },
     lifecycle: createTestLifecycle(),
     locale: { getLanguageCodes: () => ['en'] },
-    location: createFakeLocation(),
+    location,
+    locationTracker: new LocationTracker(location),
     logger: createLogger(createFakeLogFile()),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),

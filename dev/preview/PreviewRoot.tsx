@@ -1,18 +1,19 @@
-import { useLayoutEffect, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { App } from '../../App';
 import { getDirection } from '../../src/domain/language';
-import type { Services } from '../../src/services/Services';
 import type { AppStore } from '../../src/store/createAppStore';
 
 interface PreviewRootProps {
-  services: Services;
   store: AppStore;
+  children: ReactNode;
 }
 
 /** Sets the `dir` attribute, from which the browser and react-native-web resolve start and end. */
-export function PreviewRoot({ services, store }: PreviewRootProps) {
-  const language = useSyncExternalStore(store.subscribe, () => store.getState().settings.language);
+export function PreviewRoot({ store, children }: PreviewRootProps) {
+  const language = useSyncExternalStore(
+    store.subscribe,
+    () => store.getState().preferences.language,
+  );
   const localeAttributes = { dir: getDirection(language), lang: language };
 
   useLayoutEffect(() => {
@@ -21,7 +22,7 @@ export function PreviewRoot({ services, store }: PreviewRootProps) {
 
   return (
     <View style={{ flex: 1 }} {...localeAttributes}>
-      <App services={services} />
+      {children}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { deviceLifecycle } from '../../src/services/lifecycle/deviceLifecycle';
+import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
 import type { Services } from '../../src/services/Services';
 import { createBrowserAlarm } from '../standIns/browserAlarm';
@@ -15,6 +16,7 @@ import { createFakeStorage } from '../standIns/fakeStorage';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
+  const location = createSimulatedLocation();
   const network = createFakeNetwork();
   return {
     alarm: createBrowserAlarm(),
@@ -24,7 +26,8 @@ export function createPreviewServices() {
     keepAwake: { setEnabled() {} },
     lifecycle: deviceLifecycle,
     locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.replace(/-.*/, '')) },
-    location: createSimulatedLocation(),
+    location,
+    locationTracker: new LocationTracker(location),
     logger: createLogger(createFakeLogFile(sessionStorage)),
     network,
     notifications: createFakeNotifications(),
@@ -36,7 +39,7 @@ export function createPreviewServices() {
     storage: createFakeStorage(localStorage),
     DateTimePicker: BrowserDateTimePicker,
     Gradient: BrowserGradient,
-  } satisfies Services;
+  } satisfies Services & { location: typeof location };
 }
 
 export type PreviewServices = ReturnType<typeof createPreviewServices>;

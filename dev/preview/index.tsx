@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
+import { App } from '../../App';
 import type { AppStore } from '../../src/store/createAppStore';
 import { openAppStore } from '../../src/store/openAppStore';
 import { PreviewControls } from '../controls/PreviewControls';
@@ -17,11 +18,14 @@ declare global {
 
 async function startPreview(): Promise<void> {
   const services = createPreviewServices();
-  const [store] = await Promise.all([openAppStore(services), loadFonts(), loadCanvasKit()]);
+  const storePromise = openAppStore(services);
+  const [store] = await Promise.all([storePromise, loadFonts(), loadCanvasKit()]);
   window.preview = { services, store };
 
   AppRegistry.registerComponent('Preview', () => () => (
-    <PreviewRoot services={services} store={store} />
+    <PreviewRoot store={store}>
+      <App services={services} storePromise={storePromise} />
+    </PreviewRoot>
   ));
   AppRegistry.runApplication('Preview', { rootTag: document.getElementById('root') });
 

@@ -1,4 +1,4 @@
-import { updateSettings } from '../app';
+import { updatePreferences } from '../app';
 
 const SETTLE_DELAY_MS = 450;
 const PHONE = { width: 390, height: 844, theme: 'light', textScale: 1 };
@@ -18,7 +18,7 @@ function listVariantNames() {
 
 async function applyVariant(page, { width, height, ...settings }, language) {
   await page.setViewportSize({ width, height });
-  await updateSettings(page, { ...settings, language });
+  await updatePreferences(page, { ...settings, language });
 }
 
 /** Saves screenshots/<variant>/<name>.<language>.png, and leaves the app in English. */

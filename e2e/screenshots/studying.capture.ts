@@ -2,10 +2,10 @@ import questions from '../../generated/question-summaries.json';
 import { createRange } from '../../src/domain/arrays';
 import { createSeededRandom } from '../../src/domain/random';
 import { DAY_MS, getLocalDate } from '../../src/domain/time';
+import { updatePreferences } from '../../src/store/preferences/preferencesSlice';
 import { appendAttempts } from '../../src/store/progress/attemptLogSlices';
 import { addQuizSession } from '../../src/store/progress/quizHistorySlice';
 import { recordActivity } from '../../src/store/progress/streakSlice';
-import { updateStudySettings } from '../../src/store/progress/studySettingsSlice';
 import { markRuleRead } from '../../src/store/study/readRulesSlice';
 import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
 import { exportBackup, pickBackup } from '../backup';
@@ -46,7 +46,7 @@ function listSampleProgressActions() {
     ...activities,
     ...exams,
     markRuleRead('rule-19'),
-    updateStudySettings({ examDate }),
+    updatePreferences({ study: { examDate } }),
   ];
 }
 
@@ -87,7 +87,7 @@ test('after weeks of study', async ({ page }) => {
 });
 
 test('flashcard session', async ({ page }) => {
-  await dispatchAction(page, updateStudySettings({ newCardLimit: 10 }));
+  await dispatchAction(page, updatePreferences({ study: { newCardLimit: 10 } }));
   await pressButton(page, 'Review 10 cards');
   for (const grade of ['Again', 'Easy', 'Good', ...createRange(7).map(() => 'Easy')]) {
     await pressButton(page, 'Show answer');

@@ -10,7 +10,7 @@ import { useAppSelector } from './useStore';
  */
 export function useUnits(quantity: Quantity) {
   const { t } = useTranslation('units');
-  const displayUnit: Unit = useAppSelector(state => state.settings.units[quantity]);
+  const displayUnit: Unit = useAppSelector(state => state.preferences.units[quantity]);
   const baseUnit: Unit = DEFAULT_UNITS[quantity];
   const symbol: string = t(`symbol.${displayUnit}`);
 

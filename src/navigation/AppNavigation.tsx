@@ -17,7 +17,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function AppNavigation() {
   const { direction } = useLanguage();
   const { colors } = useTheme();
-  const hasSeenWelcome = useAppSelector(state => state.settings.hasSeenWelcome);
+  const hasSeenWelcome = useAppSelector(state => state.preferences.hasSeenWelcome);
   const initialState = useAppSelector(selectInitialNavigationState);
   const routeRequestProps = useRouteRequests();
   const navigationTheme = useMemo(

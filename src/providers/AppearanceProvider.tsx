@@ -4,7 +4,7 @@ import { LanguageScope } from '../components/common/LanguageScope';
 import type { Language } from '../domain/language';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { SetLanguageContext } from '../i18n/useLanguage';
-import { updateSettings } from '../store/settings/settingsSlice';
+import { updatePreferences } from '../store/preferences/preferencesSlice';
 import { COLORS_BY_THEME } from '../styles/colors';
 import { layout } from '../styles/layout';
 import { ThemeContext, type Theme } from '../styles/theme';
@@ -12,7 +12,9 @@ import { ThemeContext, type Theme } from '../styles/theme';
 /** Applies the language, theme and text size settings. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
-  const { language, theme: preference, textScale } = useAppSelector(state => state.settings);
+  const language = useAppSelector(state => state.preferences.language);
+  const preference = useAppSelector(state => state.preferences.theme);
+  const textScale = useAppSelector(state => state.preferences.textScale);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const name = preference === 'system' ? systemThemeName : preference;
 
@@ -21,7 +23,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
     [name, textScale],
   );
   const setLanguage = useCallback(
-    (nextLanguage: Language) => dispatch(updateSettings({ language: nextLanguage })),
+    (nextLanguage: Language) => dispatch(updatePreferences({ language: nextLanguage })),
     [dispatch],
   );
 

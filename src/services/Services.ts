@@ -8,7 +8,7 @@ import type { Haptics } from './haptics/Haptics';
 import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { AppLifecycle } from './lifecycle/AppLifecycle';
 import type { Locale } from './locale/Locale';
-import type { LocationProvider } from './location/LocationProvider';
+import type { LocationTracker } from './location/LocationTracker';
 import type { Logger } from './logger/Logger';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Notifications } from './notifications/Notifications';
@@ -25,7 +25,7 @@ export interface Services {
   keepAwake: KeepAwake;
   lifecycle: AppLifecycle;
   locale: Locale;
-  location: LocationProvider;
+  locationTracker: LocationTracker;
   logger: Logger;
   network: NetworkMonitor;
   notifications: Notifications;

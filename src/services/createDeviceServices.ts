@@ -8,6 +8,7 @@ import { deviceKeepAwake } from './keepAwake/deviceKeepAwake';
 import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { deviceLocale } from './locale/deviceLocale';
 import { createDeviceLocation } from './location/deviceLocation';
+import { LocationTracker } from './location/LocationTracker';
 import { createLogger } from './logger/createLogger';
 import { deviceLogFile } from './logger/deviceLogFile';
 import { createDeviceNetwork } from './network/deviceNetwork';
@@ -27,7 +28,7 @@ export function createDeviceServices(): Services {
     keepAwake: deviceKeepAwake,
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
-    location: createDeviceLocation(),
+    locationTracker: new LocationTracker(createDeviceLocation()),
     logger,
     network: createDeviceNetwork(),
     notifications: deviceNotifications,

@@ -6,7 +6,7 @@ import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { ALARM_NOTIFICATION_ID } from '../../../src/store/anchor/anchorNotifications';
 import { saveMembership } from '../../../src/store/challenge/savedChallengeSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { launchArmedApp, openAnchorWatch, receiveFixes } from '../../support/anchorScreen';
 import {
   advanceTime,
@@ -59,7 +59,9 @@ describe('setting up', () => {
 
   test.each(['ft', 'fathom'])('takes and shows feet if the depth unit is %s', async depth => {
     const { store } = await openAnchorWatch();
-    await act(async () => store.dispatch(updateSettings({ units: { ...DEFAULT_UNITS, depth } })));
+    await act(async () =>
+      store.dispatch(updatePreferences({ units: { ...DEFAULT_UNITS, depth } })),
+    );
     await offsetAnchor('45', '100');
     await pressButton(/Radius from cable/);
     await pressRadio('Feet');
@@ -226,10 +228,11 @@ describe('opening the app', () => {
 
   test('from a notification on a cold start shows its route above the Tools home', async () => {
     const services = createTestServices();
-    (await openAppStore(services)).dispatch(updateSettings({ hasSeenWelcome: true }));
+    const storePromise = openAppStore(services);
+    (await storePromise).dispatch(updatePreferences({ hasSeenWelcome: true }));
     await services.notifications.showNotification({ id: 'sample', routeName: 'AnchorWatch' });
     await services.notifications.pressNotification('sample');
-    await renderApp(services);
+    await renderApp(services, storePromise);
     await advanceTime(SECOND_MS);
     expect(screen.getByText('Not armed')).toBeOnTheScreen();
     await pressButton('Back');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { portCatalog } from '../../../src/catalog/ports';
 import { chooseManualPosition } from '../../../src/store/position/positionChoiceSlice';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { launchApp, openTab, pressButton, pressRadio } from '../../support/app';
 
 const GULF_OF_OMAN = { lat: 24 + 40 / 60, lon: 58 + 20 / 60 };
@@ -41,7 +41,7 @@ function fillFields(textsByLabel) {
 
 function setHeightUnit(store, depth) {
   act(() =>
-    store.dispatch(updateSettings({ units: { ...store.getState().settings.units, depth } })),
+    store.dispatch(updatePreferences({ units: { ...store.getState().preferences.units, depth } })),
   );
 }
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { launchApp, openTab, pressButton, pressRadio } from '../../support/app';
 
 async function openConverter() {
@@ -26,7 +26,7 @@ test('Arabic digits are converted from the tapped unit', async () => {
 test('the source unit starts as the one in Settings', async () => {
   const { store } = await openConverter();
   await act(async () =>
-    store.dispatch(updateSettings({ units: { ...DEFAULT_UNITS, speed: 'mps' } })),
+    store.dispatch(updatePreferences({ units: { ...DEFAULT_UNITS, speed: 'mps' } })),
   );
   expect(screen.getByRole('radio', { name: 'Metres a second: 1' })).toBeChecked();
 });

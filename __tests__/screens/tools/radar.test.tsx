@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
-import { openAppStore } from '../../../src/store/openAppStore';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import {
   advanceTime,
   launchApp,
@@ -33,11 +32,11 @@ async function emitFix({ location }, changes = {}) {
 }
 
 async function openRadar(serviceOverrides) {
-  const { services } = await launchApp(serviceOverrides);
+  const app = await launchApp(serviceOverrides);
   await openTab('Tools');
   await pressButton(/GPS radar/);
-  await emitFix(services);
-  return services;
+  await emitFix(app.services);
+  return app;
 }
 
 test('a target opens with her identity, advanced position, approach and report age', async () => {
@@ -55,9 +54,9 @@ test('a target opens with her identity, advanced position, approach and report a
 });
 
 test('readings follow the units in Settings, and the range scale stays in NM', async () => {
-  const store = await openAppStore(await openRadar(serveVessels([createReport()])));
+  const { store } = await openRadar(serveVessels([createReport()]));
   const units = { ...DEFAULT_UNITS, distance: 'km', depth: 'ft' };
-  await act(async () => store.dispatch(updateSettings({ units })));
+  await act(async () => store.dispatch(updatePreferences({ units })));
   expect(screen.getByLabelText('Range: 1.8 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Accuracy: ±17 ft')).toBeOnTheScreen();
   expect(screen.getByText('North up · 6 NM · 1 target')).toBeOnTheScreen();
@@ -93,7 +92,7 @@ test('a close approach stays listed beyond the selected range', async () => {
 });
 
 test('an open target that expires is reported as lost', async () => {
-  const services = await openRadar(serveVessels([createReport()]));
+  const { services } = await openRadar(serveVessels([createReport()]));
   await pressButton(/EXAMPLE/);
   jest.setSystemTime(Date.now() + 8 * MINUTE_MS);
   await emitFix(services);
@@ -101,7 +100,7 @@ test('an open target that expires is reported as lost', async () => {
 });
 
 test('course-up takes effect once own ship has a course', async () => {
-  const services = await openRadar(serveVessels([]));
+  const { services } = await openRadar(serveVessels([]));
   await pressRadio('Course up');
   expect(screen.getByText(/^North up · /)).toBeOnTheScreen();
   await emitFix(services, { sogKn: 12.4, cogDeg: 20 });
@@ -109,7 +108,7 @@ test('course-up takes effect once own ship has a course', async () => {
 });
 
 test('offline, own-ship data continues and the targets need a connection', async () => {
-  const services = await openRadar(serveVessels([]));
+  const { services } = await openRadar(serveVessels([]));
   act(() => services.network.setConnected(false));
   await emitFix(services, { sogKn: 12.4, cogDeg: 20 });
   expect(screen.getByLabelText('SOG: 12.4 kn')).toBeOnTheScreen();
@@ -135,7 +134,7 @@ test('without location permission, a typed position gives targets but no CPA', a
 });
 
 test('an impossible jump shows "Position unreliable" for 10 minutes', async () => {
-  const services = await openRadar(serveVessels([]));
+  const { services } = await openRadar(serveVessels([]));
   await emitFix(services, { lat: 25.85 });
   expect(screen.getByText('Position unreliable')).toBeOnTheScreen();
   jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
@@ -144,7 +143,7 @@ test('an impossible jump shows "Position unreliable" for 10 minutes', async () =
 });
 
 test('the screen stays awake only while the radar is in front', async () => {
-  const { keepAwake } = await openRadar(serveVessels([]));
+  const { keepAwake } = (await openRadar(serveVessels([]))).services;
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(true);
   await openTab('Settings');
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(false);

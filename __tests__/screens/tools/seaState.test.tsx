@@ -3,7 +3,7 @@ import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { chooseManualPosition } from '../../../src/store/position/positionChoiceSlice';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { advanceTime, launchApp, openTab, pressButton, pressRadio } from '../../support/app';
 import { createWeatherServices } from '../../support/weather';
 import {
@@ -29,7 +29,7 @@ test('the outlook and the scales follow the chosen units', async () => {
   act(
     () =>
       void store.dispatch(
-        updateSettings({ units: { ...DEFAULT_UNITS, speed: 'kmh', depth: 'ft' } }),
+        updatePreferences({ units: { ...DEFAULT_UNITS, speed: 'kmh', depth: 'ft' } }),
       ),
   );
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { portCatalog } from '../../../src/catalog/ports';
 import { predictTideHeight } from '../../../src/domain/tides/tideWorking';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { launchApp, pressButton, pressRadio } from '../../support/app';
 import { openTide, pressText } from '../../support/tides';
 
@@ -43,7 +43,7 @@ test('the mean level and the 47 listed terms add up to the height shown', async 
 test('the height follows the unit in Settings', async () => {
   const { store } = await openDover();
 
-  act(() => void store.dispatch(updateSettings({ units: { ...DEFAULT_UNITS, depth: 'ft' } })));
+  act(() => void store.dispatch(updatePreferences({ units: { ...DEFAULT_UNITS, depth: 'ft' } })));
 
   expect(screen.getByText(`${(expectedHeightM / 0.3048).toFixed(2)} ft`)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { encodeWindGrid } from '../../../protocol/feeds/wind';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 import { createWindGrid, GULF_GEOMETRY } from '../../support/wind';
@@ -47,8 +47,8 @@ test('reads the speed, direction and force at the ship’s position', async () =
 
 test('the readout and the legend use the chosen speed unit', async () => {
   const { store } = await launchWindMap();
-  const units = { ...store.getState().settings.units, speed: 'mps' };
-  act(() => void store.dispatch(updateSettings({ units })));
+  const units = { ...store.getState().preferences.units, speed: 'mps' };
+  act(() => void store.dispatch(updatePreferences({ units })));
   expect(screen.getByText('5 m/s')).toBeVisible();
   expect(screen.getByLabelText(/from 0 to 33 m\/s/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
-import { getLocationTracker } from '../../../src/services/location/locationTracker';
+import { LocationTracker } from '../../../src/services/location/LocationTracker';
 import { FIX_TIMEOUT_MS, RESTART_DELAY_MS } from '../../../src/services/location/startFixWatch';
 
 beforeEach(() => jest.useFakeTimers());
@@ -9,7 +9,7 @@ function flushPromises() {
 }
 
 async function startTracker(provider = createFakeLocation()) {
-  const tracker = getLocationTracker(provider);
+  const tracker = new LocationTracker(provider);
   const onFix = jest.fn();
   const unsubscribe = tracker.subscribe({ onFix });
   await flushPromises();
@@ -30,15 +30,17 @@ describe('subscription', () => {
   });
 
   test('replays no fix to a new subscriber', async () => {
-    const { provider } = await startTracker();
+    const { provider, tracker } = await startTracker();
     provider.emitFix();
-    const { onFix } = await startTracker(provider);
+    const onFix = jest.fn();
+    tracker.subscribe({ onFix });
+    await flushPromises();
     expect(onFix).not.toHaveBeenCalled();
   });
 
   test('keeps the watch while one subscriber remains', async () => {
-    const { provider, unsubscribe } = await startTracker();
-    await startTracker(provider);
+    const { provider, tracker, unsubscribe } = await startTracker();
+    tracker.subscribe({});
     unsubscribe();
     unsubscribe();
     expect(provider.isWatching()).toBe(true);
@@ -54,7 +56,7 @@ describe('subscription', () => {
 
   test('starts no watch for a subscriber that left during the permission check', async () => {
     const provider = createFakeLocation();
-    getLocationTracker(provider).subscribe({})();
+    new LocationTracker(provider).subscribe({})();
     await flushPromises();
     expect(provider.isWatching()).toBe(false);
   });

@@ -9,8 +9,8 @@ import { selectAlarmKind } from '../../../src/store/anchor/anchorSelectors';
 import { disarmWatch, setWatchRadius, silenceAlarm } from '../../../src/store/anchor/anchorSlice';
 import { startAlarmTest } from '../../../src/store/anchor/liveAnchorSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { resetProgress } from '../../../src/store/rootReducer';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
 import { emitFixes, openArmedStore } from '../../support/anchor';
 import { createTestLifecycle } from '../../support/createTestLifecycle';
 import { createTestServices } from '../../support/createTestServices';
@@ -133,7 +133,7 @@ describe('the alarm output', () => {
     const { services, store } = await openArmedStore();
     await dragAnchor(services);
     await services.notifications.dismissNotification(ALARM_NOTIFICATION_ID);
-    store.dispatch(updateSettings({ language: 'ar' }));
+    store.dispatch(updatePreferences({ language: 'ar' }));
     await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
     expect(services.notifications.state.shown.get(ALARM_NOTIFICATION_ID).title).toBe(
       'انجرار المخطاف',

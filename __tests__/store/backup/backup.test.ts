@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import fc from 'fast-check';
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
 import { parseBackup } from '../../../src/store/backup/backupFile';
@@ -14,17 +12,10 @@ import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
 import { markRuleRead } from '../../../src/store/study/readRulesSlice';
 import { assertProperty } from '../../support/assertProperty';
 import { createTestServices } from '../../support/createTestServices';
+import { createStorage, parseStoredValues, readCurrentFixtures } from '../../support/storage';
 
-function readFixtures(formats) {
-  const fixtures = formats.map(({ sliceName, version }) => {
-    const filePath = path.join(__dirname, `../../fixtures/storage/${sliceName}.v${version}.json`);
-    return JSON.parse(readFileSync(filePath, 'utf8'));
-  });
-  return Object.assign({}, ...fixtures);
-}
-
-const ALL_VALUES = readFixtures(STORAGE_FORMATS);
-const BACKUP_VALUES = readFixtures(BACKUP_FORMATS);
+const ALL_VALUES = readCurrentFixtures(STORAGE_FORMATS);
+const BACKUP_VALUES = readCurrentFixtures(BACKUP_FORMATS);
 const OTHER_VALUES = {
   readRuleIds: { version: 1, data: ['rule-40'] },
   'activity/2020-05': { version: 1, data: { '2020-05-01': 3 } },
@@ -32,15 +23,9 @@ const OTHER_VALUES = {
 
 beforeEach(() => jest.useFakeTimers());
 
-function mapValues(record, convertValue) {
-  return Object.fromEntries(
-    Object.entries(record).map(([key, value]) => [key, convertValue(value)]),
-  );
-}
-
 async function openDevice(values) {
   const services = createTestServices({
-    storage: createFakeStorage(mapValues(values, JSON.stringify)),
+    storage: createStorage(values),
   });
   return { ...services, store: await openAppStore(services) };
 }
@@ -122,7 +107,7 @@ describe('restore', () => {
 
     await restoreText(device, await exportFixtures());
 
-    expect(mapValues(device.storage.values, JSON.parse)).toEqual(BACKUP_VALUES);
+    expect(parseStoredValues(device.storage)).toEqual(BACKUP_VALUES);
   });
 
   test('replaces the state without a restart', async () => {
@@ -151,7 +136,7 @@ describe('restore', () => {
       backupStatus: 'restore_failed',
       readRuleIds: ['rule-40'],
     });
-    expect(mapValues(device.storage.values, JSON.parse)).toEqual(OTHER_VALUES);
+    expect(parseStoredValues(device.storage)).toEqual(OTHER_VALUES);
   });
 
   test('is complete if the app is killed right after the write', async () => {
@@ -175,7 +160,7 @@ describe('restore', () => {
 
     await restoreText(device, await exportFixtures());
 
-    expect(mapValues(device.storage.values, JSON.parse)).toEqual(BACKUP_VALUES);
+    expect(parseStoredValues(device.storage)).toEqual(BACKUP_VALUES);
   });
 
   test('resumes saving a key that had failed to load', async () => {
@@ -212,7 +197,7 @@ describe('a refused file changes nothing', () => {
     await restoreText(device, alterText(await exportFixtures()));
 
     expect(device.store.getState().backupStatus).toBe(expectedStatus);
-    expect(mapValues(device.storage.values, JSON.parse)).toEqual(OTHER_VALUES);
+    expect(parseStoredValues(device.storage)).toEqual(OTHER_VALUES);
   });
 });
 

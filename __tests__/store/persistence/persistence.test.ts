@@ -2,9 +2,9 @@ import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
 import { createRange } from '../../../src/domain/arrays';
 import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
 import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { ATTEMPTS_PER_SHARD, recordAttempts } from '../../../src/store/progress/recordAttempts';
 import { resetProgress } from '../../../src/store/rootReducer';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
 import { markRuleRead } from '../../../src/store/study/readRulesSlice';
 import { openTestStore } from '../../support/openTestStore';
 
@@ -29,9 +29,9 @@ function createFullShard() {
 
 test('a change survives a restart', async () => {
   const storage = createFakeStorage();
-  await dispatchAndFlush(await openTestStore(storage), updateSettings({ language: 'ar' }));
+  await dispatchAndFlush(await openTestStore(storage), updatePreferences({ language: 'ar' }));
 
-  expect((await openTestStore(storage)).getState().settings.language).toBe('ar');
+  expect((await openTestStore(storage)).getState().preferences.language).toBe('ar');
 });
 
 test('writes only the slice that changed', async () => {

@@ -4,8 +4,7 @@ import { removeDirectionalControls } from '../../../src/domain/text/digits';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { restoreSlices } from '../../../src/store/backup/backupStatusSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
-import { updateSettings } from '../../../src/store/settings/settingsSlice';
-import { updateDailyForecast } from '../../../src/store/weather/dailyForecastSlice';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { FORECAST_NOTIFICATION_ID } from '../../../src/store/weather/forecastNotification';
 import { createTestServices } from '../../support/createTestServices';
 import { createWeatherServices, MUSCAT } from '../../support/weather';
@@ -31,7 +30,9 @@ async function enableForecast(serviceOverrides = {}) {
   const feedServices = createWeatherServices(timeMs => ({ windKn: dayjs(timeMs).date() }));
   services = createTestServices({ ...feedServices, ...serviceOverrides });
   store = await openAppStore(services);
-  await dispatchAction(updateDailyForecast({ isEnabled: true, location: LOCATION }));
+  await dispatchAction(
+    updatePreferences({ dailyForecast: { isEnabled: true, location: LOCATION } }),
+  );
 }
 
 function delayNextResponse() {
@@ -127,7 +128,7 @@ test('a cached forecast of another area gives no figures', async () => {
   await enableForecast();
   services.network.setConnected(false);
 
-  await dispatchAction(updateDailyForecast({ location: { lat: 51.1, lon: 1.3 } }));
+  await dispatchAction(updatePreferences({ dailyForecast: { location: { lat: 51.1, lon: 1.3 } } }));
 
   expect(getPendingNotification().body).toBe(BODY_WITHOUT_FIGURES);
 });
@@ -136,7 +137,7 @@ test('a new time applies before the request finishes', async () => {
   await enableForecast();
   delayNextResponse();
 
-  await dispatchAction(updateDailyForecast({ time: '18:00' }));
+  await dispatchAction(updatePreferences({ dailyForecast: { time: '18:00' } }));
 
   expect(getPendingNotification().timeMs).toBe(getLocalTimeMs('2027-01-08T18:00'));
 });
@@ -148,8 +149,8 @@ test.each([
 ])('a late response does not undo a later %s', async (_name, changes) => {
   await enableForecast();
   delayNextResponse();
-  await dispatchAction(updateDailyForecast({ time: '18:00' }));
-  await dispatchAction(updateDailyForecast(changes));
+  await dispatchAction(updatePreferences({ dailyForecast: { time: '18:00' } }));
+  await dispatchAction(updatePreferences({ dailyForecast: changes }));
   const expectedNotification = getPendingNotification();
 
   await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
@@ -160,7 +161,7 @@ test.each([
 test('the text follows the language', async () => {
   await enableForecast();
 
-  await dispatchAction(updateSettings({ language: 'ar' }));
+  await dispatchAction(updatePreferences({ language: 'ar' }));
 
   expect(removeDirectionalControls(getPendingNotification().title)).toBe('السبت 9 يناير · مسقط');
 });
@@ -168,7 +169,7 @@ test('the text follows the language', async () => {
 test('the text follows the units', async () => {
   await enableForecast();
 
-  await dispatchAction(updateSettings({ units: { ...DEFAULT_UNITS, speed: 'kmh' } }));
+  await dispatchAction(updatePreferences({ units: { ...DEFAULT_UNITS, speed: 'kmh' } }));
 
   expect(getPendingNotification().body).toContain('up to 17 km/h');
 });
@@ -177,7 +178,12 @@ test('restoring a backup reschedules', async () => {
   await enableForecast();
 
   await dispatchAction(
-    restoreSlices({ dailyForecast: { isEnabled: true, time: '20:00', location: LOCATION } }),
+    restoreSlices({
+      preferences: {
+        ...store.getState().preferences,
+        dailyForecast: { isEnabled: true, time: '20:00', location: LOCATION },
+      },
+    }),
   );
 
   expect(getPendingNotification().timeMs).toBe(getLocalTimeMs('2027-01-08T20:00'));

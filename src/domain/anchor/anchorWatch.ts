@@ -13,8 +13,8 @@ export const anchorWatchSchema = anchorCircleSchema.extend({
   state: z.enum(['off', 'armed', 'alarm']),
   /** Null unless `state` is `alarm`. */
   alarmCause: alarmCauseSchema.nullable(),
-  startedAt: z.number(),
-  lastHeartbeatAt: z.number(),
+  startedAtMs: z.number(),
+  lastHeartbeatAtMs: z.number(),
 });
 
 export type AnchorCircle = z.infer<typeof anchorCircleSchema>;

@@ -42,7 +42,7 @@ function DefinitionSheet({ term, isVisible, onClose }: TermSheetProps) {
 
 /** A glossary term in both languages. It follows the app's language, not the tapped passage's. */
 export function TermSheet(props: TermSheetProps) {
-  const language = useAppSelector(state => state.settings.language);
+  const language = useAppSelector(state => state.preferences.language);
   return (
     <LanguageScope language={language} style={styles.outOfFlow}>
       <DefinitionSheet {...props} />

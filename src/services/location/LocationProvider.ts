@@ -9,7 +9,7 @@ export interface FixObserver {
   onSwitchedOff(): void;
 }
 
-/** The platform's location service. The app uses it only through `getLocationTracker`. */
+/** The platform's location service. The app uses it only through `LocationTracker`. */
 export interface LocationProvider {
   checkPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;

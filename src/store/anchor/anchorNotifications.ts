@@ -11,7 +11,7 @@ export function buildAnchorNotification(
   state: RootState,
   kind: AlarmKind | 'service' | 'stopped',
 ): AppNotification {
-  const t = getTranslator(state.settings.language).getFixedT(null, 'anchorAlarm');
+  const t = getTranslator(state.preferences.language).getFixedT(null, 'anchorAlarm');
   const channel = kind === 'service' ? 'status' : 'alarm';
   const content: Omit<AppNotification, 'id'> = {
     channel,

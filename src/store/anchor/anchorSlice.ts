@@ -14,7 +14,7 @@ const anchorSchema = z.object({ watch: anchorWatchSchema.nullable() });
 const initialState: z.infer<typeof anchorSchema> = { watch: null };
 
 function createWatch({ lat, lon, radiusM }: AnchorCircle): AnchorWatch {
-  const startedAt = Date.now();
+  const startedAtMs = Date.now();
   return {
     id: nanoid(),
     lat,
@@ -22,8 +22,8 @@ function createWatch({ lat, lon, radiusM }: AnchorCircle): AnchorWatch {
     radiusM,
     state: 'armed',
     alarmCause: null,
-    startedAt,
-    lastHeartbeatAt: startedAt,
+    startedAtMs,
+    lastHeartbeatAtMs: startedAtMs,
   };
 }
 
@@ -53,8 +53,8 @@ export const anchorSlice = createSlice({
     silenceAlarm({ watch }) {
       updateArmedWatch(watch, { state: 'armed', alarmCause: null });
     },
-    recordHeartbeat({ watch }, { payload: lastHeartbeatAt }: PayloadAction<number>) {
-      updateArmedWatch(watch, { lastHeartbeatAt });
+    recordHeartbeat({ watch }, { payload: lastHeartbeatAtMs }: PayloadAction<number>) {
+      updateArmedWatch(watch, { lastHeartbeatAtMs });
     },
   },
 });
@@ -62,10 +62,22 @@ export const anchorSlice = createSlice({
 export const { armWatch, disarmWatch, setWatchRadius, raiseAlarm, silenceAlarm, recordHeartbeat } =
   anchorSlice.actions;
 
+const version1Schema = z.object({
+  watch: z.looseObject({ startedAt: z.number(), lastHeartbeatAt: z.number() }).nullable(),
+});
+
+function migrateVersion1(data: unknown): unknown {
+  const { watch } = version1Schema.parse(data);
+  if (!watch) return data;
+  const { startedAt, lastHeartbeatAt, ...otherFields } = watch;
+  return { watch: { ...otherFields, startedAtMs: startedAt, lastHeartbeatAtMs: lastHeartbeatAt } };
+}
+
 export const anchorFormat: StorageFormat = {
   sliceName: anchorSlice.name,
   dataKind: 'anchorWatch',
   layout: 'single',
-  version: 1,
+  version: 2,
   schema: anchorSchema,
+  migrations: { 1: migrateVersion1 },
 };

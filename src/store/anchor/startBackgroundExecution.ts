@@ -1,4 +1,3 @@
-import { getLocationTracker } from '../../services/location/locationTracker';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { buildAnchorNotification } from './anchorNotifications';
@@ -7,13 +6,12 @@ import { reportOutcome } from './reportOutcome';
 /** Keeps the app running with the screen off, until the returned function is called. */
 export function startBackgroundExecution(
   store: AppStore,
-  { alarm, lifecycle, location, notifications }: Services,
+  { alarm, lifecycle, locationTracker, notifications }: Services,
 ): () => void {
-  const tracker = getLocationTracker(location);
   let isStartDue = true;
 
   function startServiceIfAllowed(): void {
-    const { status } = tracker.getSnapshot();
+    const { status } = locationTracker.getSnapshot();
     const isReceiverRunning = status === 'searching' || status === 'tracking';
     if (!isStartDue || !isReceiverRunning || !lifecycle.isInForeground()) return;
     isStartDue = false;
@@ -21,7 +19,7 @@ export function startBackgroundExecution(
     store.dispatch(reportOutcome('service', notifications.startForegroundService(notification)));
   }
 
-  const unsubscribe = tracker.subscribe({ onChange: startServiceIfAllowed });
+  const unsubscribe = locationTracker.subscribe({ onChange: startServiceIfAllowed });
   // This retries a failed start, and shows the notification once it has been permitted.
   const removeForegroundListener = lifecycle.addForegroundListener(() => {
     isStartDue = true;

@@ -9,7 +9,6 @@ import { classifyFix } from '../../domain/anchor/anchorWatch';
 import { extendTrack } from '../../domain/anchor/swingTrack';
 import type { Fix } from '../../domain/location/fix';
 import { SECOND_MS } from '../../domain/time';
-import { getLocationTracker } from '../../services/location/locationTracker';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { selectArmedWatch } from './anchorSelectors';
@@ -22,7 +21,7 @@ const EVALUATION_INTERVAL_MS = SECOND_MS;
  * Drives the state machine until the returned function is called. It uses `performance.now`, which
  * does not move when the phone is set to ship's time.
  */
-export function startMonitoring(store: AppStore, { location }: Services): () => void {
+export function startMonitoring(store: AppStore, { locationTracker }: Services): () => void {
   const getAlarmCause = () => selectArmedWatch(store.getState())?.alarmCause ?? null;
   let monitor = createMonitor(getAlarmCause(), performance.now());
 
@@ -42,8 +41,7 @@ export function startMonitoring(store: AppStore, { location }: Services): () => 
     store.dispatch(setSwing({ lastUsableFix: fix, track }));
   }
 
-  const tracker = getLocationTracker(location);
-  const unsubscribe = tracker.subscribe({ onFix: handleFix });
+  const unsubscribe = locationTracker.subscribe({ onFix: handleFix });
   // Only a timer can detect that no fix arrives at all.
   const timer = setInterval(
     () => updateMonitor(evaluateMonitor(monitor, performance.now())),
@@ -53,7 +51,7 @@ export function startMonitoring(store: AppStore, { location }: Services): () => 
     actionCreator: silenceAlarm,
     effect: () => updateMonitor(silenceMonitor(monitor, performance.now())),
   });
-  const { fix: currentFix } = tracker.getSnapshot();
+  const { fix: currentFix } = locationTracker.getSnapshot();
   if (currentFix) handleFix(currentFix);
 
   return () => {

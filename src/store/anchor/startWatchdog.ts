@@ -14,7 +14,7 @@ const WATCHDOG_TIMEOUT_MS = 1.5 * MINUTE_MS;
 export function reportMonitoringGap(store: AppStore): void {
   const watch = selectArmedWatch(store.getState());
   if (!watch) return;
-  store.dispatch(setMonitoringGap({ startMs: watch.lastHeartbeatAt, endMs: Date.now() }));
+  store.dispatch(setMonitoringGap({ startMs: watch.lastHeartbeatAtMs, endMs: Date.now() }));
 }
 
 /**

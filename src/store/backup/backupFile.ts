@@ -8,8 +8,11 @@ import {
   type DecodeErrorCode,
   type StorageEntry,
 } from '../persistence/storageFormat';
-import { settingsFormat } from '../settings/settingsSlice';
-import { BACKUP_FORMATS } from './backupFormats';
+import { isLegacyEntry, mergeLegacySettings } from '../preferences/legacySettings';
+import { DEFAULT_PREFERENCES } from '../preferences/preferencesSchema';
+import { preferencesFormat } from '../preferences/preferencesSlice';
+import { READABLE_FORMATS } from '../storageFormats';
+import { isBackupKey } from './backupFormats';
 import type { BackupParseErrorCode } from './backupStatusSlice';
 
 const FILE_TYPE = 'rubban-backup';
@@ -26,8 +29,7 @@ const bodySchema = z
     valueCount: z.int(),
     values: z.record(z.string(), z.unknown()),
   })
-  .refine(({ values, valueCount }) => Object.keys(values).length === valueCount)
-  .refine(({ values }) => settingsFormat.sliceName in values);
+  .refine(({ values, valueCount }) => Object.keys(values).length === valueCount);
 
 export interface Backup {
   exportedAtMs: number;
@@ -54,12 +56,21 @@ function isNewerRelease(appVersion: string): boolean {
 }
 
 function parseEntry(key: string, value: unknown): ParseResult<StorageEntry, DecodeErrorCode> {
-  const format = findKeyFormat(BACKUP_FORMATS, key);
+  const format = isBackupKey(key) && findKeyFormat(READABLE_FORMATS, key);
   const text = JSON.stringify(value);
   const isKeyValid = format && (format.layout === 'single') === (key === format.sliceName);
   if (!isKeyValid || isValueOversized(text)) return { ok: false, errorCode: 'corrupt' };
   const result = decodeStoredValue(format, text);
   return result.ok ? { ok: true, value: { key, format, data: result.value } } : result;
+}
+
+function migrateLegacyEntries(entries: StorageEntry[]): StorageEntry[] {
+  const legacyEntries = entries.filter(isLegacyEntry);
+  const otherEntries = entries.filter(entry => !isLegacyEntry(entry));
+  if (otherEntries.some(entry => entry.format === preferencesFormat)) return otherEntries;
+  if (legacyEntries.length === 0) throw new Error('entries has no preferences');
+  const data = mergeLegacySettings(DEFAULT_PREFERENCES, legacyEntries, DEFAULT_PREFERENCES);
+  return [...otherEntries, { key: preferencesFormat.sliceName, format: preferencesFormat, data }];
 }
 
 /** Migrates and validates every value. One invalid value fails the whole file. */
@@ -80,7 +91,8 @@ export function parseBackup(text: string): ParseResult<Backup, BackupParseErrorC
       if (!result.ok) return result;
       entries.push(result.value);
     }
-    return { ok: true, value: { exportedAtMs: Date.parse(exportedAt), entries } };
+    const exportedAtMs = Date.parse(exportedAt);
+    return { ok: true, value: { exportedAtMs, entries: migrateLegacyEntries(entries) } };
   } catch {
     return { ok: false, errorCode: 'corrupt' };
   }

@@ -1,15 +1,19 @@
 import { savedChallengeFormat } from '../challenge/savedChallengeSlice';
-import { findKeyFormat, type DataKind } from '../persistence/storageFormat';
-import { STORAGE_FORMATS } from '../storageFormats';
+import { findKeyFormat, type DataKind, type StorageFormat } from '../persistence/storageFormat';
+import { READABLE_FORMATS, STORAGE_FORMATS } from '../storageFormats';
 
 /** A restored anchor watch would guard another position, or disarm the running one. */
 const DEVICE_LOCAL_KINDS: DataKind[] = ['cache', 'anchorWatch'];
 
-/** The slices that a backup holds. The saved challenge is omitted: its `playerId` is a secret. */
-export const BACKUP_FORMATS = STORAGE_FORMATS.filter(
-  format => !DEVICE_LOCAL_KINDS.includes(format.dataKind) && format !== savedChallengeFormat,
-);
+/** The saved challenge is omitted: its `playerId` is a secret. */
+function isBackupFormat(format: StorageFormat): boolean {
+  return !DEVICE_LOCAL_KINDS.includes(format.dataKind) && format !== savedChallengeFormat;
+}
+
+/** The slices that a backup holds. */
+export const BACKUP_FORMATS = STORAGE_FORMATS.filter(isBackupFormat);
 
 export function isBackupKey(key: string): boolean {
-  return findKeyFormat(BACKUP_FORMATS, key) !== undefined;
+  const format = findKeyFormat(READABLE_FORMATS, key);
+  return format !== undefined && isBackupFormat(format);
 }

@@ -1,5 +1,5 @@
 import type { RootState } from '../rootReducer';
 
 export function selectReaderTextScale(state: RootState): number {
-  return state.readerSettings.textScale ?? state.settings.textScale;
+  return state.preferences.reader.textScale ?? state.preferences.textScale;
 }

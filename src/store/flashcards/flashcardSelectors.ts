@@ -7,7 +7,7 @@ import type { RootState } from '../rootReducer';
 /** Selects today's queue of one deck, or of all decks if `deckId` is undefined. */
 export const selectReviewQueue = createSelector(
   (state: RootState) => state.cardSchedules,
-  (state: RootState) => state.studySettings.newCardLimit,
+  (state: RootState) => state.preferences.study.newCardLimit,
   (_state: RootState, nowMs: number) => nowMs,
   (_state: RootState, _nowMs: number, deckId?: DeckId) => deckId,
   (schedules, newCardLimit, nowMs, deckId) => {

@@ -32,7 +32,9 @@ export function importPassage(): AppThunk<Promise<ImportResult | null>> {
       waypoints: route.waypoints.map(waypoint => createWaypoint(waypoint, waypoint.name)),
     };
     const passageId = nanoid();
-    dispatch(setPassageDraft({ passageId, draft: createDraft(plan, getState().settings.units) }));
+    dispatch(
+      setPassageDraft({ passageId, draft: createDraft(plan, getState().preferences.units) }),
+    );
 
     const warnings: ImportWarning[] = result.warning ? [result.warning] : [];
     if ([route, ...route.waypoints].some(({ name }) => name.length > MAX_NAME_LENGTH)) {

@@ -2,6 +2,7 @@ import { SECOND_MS } from '../../domain/time';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { encodeStoredValue, isValueOversized, type StorageEntry } from './storageFormat';
 import type { WriteFailure } from './storageStatusSlice';
+import { writeTransaction } from './writeTransaction';
 
 export const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 
@@ -35,8 +36,7 @@ export function createWriteQueue(
       if (isValueOversized(text)) oversizedKeys.add(key);
       else textsByKey[key] = text;
     }
-    if (Object.keys(textsByKey).length > 0) await storage.setMany(textsByKey);
-    if (removedKeys.length > 0) await storage.removeMany(removedKeys);
+    await writeTransaction(storage, textsByKey, removedKeys);
   }
 
   async function flushChanges(): Promise<void> {

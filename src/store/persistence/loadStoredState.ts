@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import { isLegacyEntry } from '../preferences/legacySettings';
 import {
   assembleSlices,
   decodeStoredValue,
@@ -12,6 +13,7 @@ import type { ReadFailure } from './storageStatusSlice';
 export interface StoredState {
   /** The slices that loaded, by name. */
   slices: Record<string, unknown>;
+  legacyEntries: StorageEntry[];
   readFailures: ReadFailure[];
 }
 
@@ -51,6 +53,7 @@ export async function loadStoredState(
   if (!keys) {
     return {
       slices: {},
+      legacyEntries: [],
       readFailures: formats.map(({ sliceName, dataKind }) => ({
         key: sliceName,
         dataKind,
@@ -70,5 +73,9 @@ export async function loadStoredState(
   }
 
   await Promise.all(keys.map(loadKey));
-  return { slices: assembleSlices(entries), readFailures };
+  return {
+    slices: assembleSlices(entries.filter(entry => !isLegacyEntry(entry))),
+    legacyEntries: entries.filter(isLegacyEntry),
+    readFailures,
+  };
 }

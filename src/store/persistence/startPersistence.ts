@@ -2,19 +2,24 @@ import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { isBackupKey } from '../backup/backupFormats';
 import { requestRestore, restoreSlices, setBackupStatus } from '../backup/backupStatusSlice';
 import type { AppStore } from '../createAppStore';
+import { mergeLegacySettings } from '../preferences/legacySettings';
+import type { Preferences } from '../preferences/preferencesSchema';
+import { preferencesFormat, updatePreferences } from '../preferences/preferencesSlice';
 import { rootReducer } from '../rootReducer';
 import { createWriteQueue } from './createWriteQueue';
 import { listChanges } from './listChanges';
-import { replaceStoredValues } from './replaceStoredValues';
+import type { StoredState } from './loadStoredState';
 import { assembleSlices, type StorageEntry, type StorageFormat } from './storageFormat';
-import { setReadFailures, setWriteFailure, type ReadFailure } from './storageStatusSlice';
+import { setReadFailures, setWriteFailure } from './storageStatusSlice';
+import { replaceStoredValues } from './writeTransaction';
 
 /** Writes each change of the store to `storage`, and carries out each `requestRestore`. */
 export function startPersistence(
   store: AppStore,
   storage: KeyValueStorage,
   formats: readonly StorageFormat[],
-  readFailures: readonly ReadFailure[],
+  { legacyEntries, readFailures }: StoredState,
+  defaultPreferences: Preferences,
 ): void {
   // These keys still hold data that did not load. Writing to them would destroy it.
   let lockedKeys = readFailures.filter(({ cause }) => cause !== 'corrupt').map(({ key }) => key);
@@ -46,6 +51,14 @@ export function startPersistence(
     }
     queuedState = store.getState();
   });
+
+  if (legacyEntries.length > 0 && !lockedKeys.includes(preferencesFormat.sliceName)) {
+    const { preferences } = store.getState();
+    store.dispatch(
+      updatePreferences(mergeLegacySettings(preferences, legacyEntries, defaultPreferences)),
+    );
+    for (const entry of legacyEntries) queue.enqueueChange({ ...entry, data: undefined });
+  }
 
   store.startListening({
     actionCreator: requestRestore,

@@ -2,7 +2,7 @@ import { getDeliveryPeriod } from '../../domain/weather/getDeliveryPeriod';
 import type { Services } from '../../services/Services';
 import type { AppStore, AppThunk } from '../createAppStore';
 import { fetchPointWeather, readAreaForecast } from '../feeds/fetchWeather';
-import type { ForecastLocation } from './dailyForecastSlice';
+import type { ForecastLocation } from '../preferences/preferencesSchema';
 import { retryScheduling, setSchedulingFailed } from './dailyForecastStatusSlice';
 import { buildForecastNotification, FORECAST_NOTIFICATION_ID } from './forecastNotification';
 
@@ -17,10 +17,10 @@ function scheduleFromCache(
       ? await dispatch(readAreaForecast(location))
       : undefined;
     if (signal.aborted) return;
-    const { settings, dailyForecast } = getState();
-    const period = getDeliveryPeriod(dailyForecast.time, Date.now());
+    const { preferences } = getState();
+    const period = getDeliveryPeriod(preferences.dailyForecast.time, Date.now());
     await notifications.scheduleNotification(
-      buildForecastNotification(settings, location, period, entry),
+      buildForecastNotification(preferences, location, period, entry),
       { timeMs: period.startMs, isDaily: true },
     );
   };
@@ -29,7 +29,7 @@ function scheduleFromCache(
 /** Makes the pending notification match the state. It writes nothing once `signal` is aborted. */
 function syncNotification(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifications }) => {
-    const { isEnabled, location } = getState().dailyForecast;
+    const { isEnabled, location } = getState().preferences.dailyForecast;
     if (!isEnabled || !location) return notifications.cancelNotification(FORECAST_NOTIFICATION_ID);
 
     // The first write does not wait for the request, during which the app can be killed.
@@ -68,9 +68,9 @@ export function startDailyForecastListeners(
     // This compares state, because restoring a backup replaces slices without their actions.
     predicate: (action, state, previousState) =>
       retryScheduling.match(action) ||
-      state.dailyForecast !== previousState.dailyForecast ||
-      state.settings.language !== previousState.settings.language ||
-      state.settings.units !== previousState.settings.units,
+      state.preferences.dailyForecast !== previousState.preferences.dailyForecast ||
+      state.preferences.language !== previousState.preferences.language ||
+      state.preferences.units !== previousState.preferences.units,
     effect: restartSync,
   });
   lifecycle.addForegroundListener(restartSync);

@@ -7,8 +7,7 @@ import { formatDate } from '../../i18n/formatDate';
 import { getTranslator } from '../../i18n/getTranslator';
 import type { AppNotification } from '../../services/notifications/Notifications';
 import type { ForecastEntry } from '../feeds/fetchWeather';
-import type { Settings } from '../settings/settingsSlice';
-import type { ForecastLocation } from './dailyForecastSlice';
+import type { Preferences, ForecastLocation } from '../preferences/preferencesSchema';
 
 export const FORECAST_NOTIFICATION_ID = 'daily-forecast';
 
@@ -17,7 +16,7 @@ export const FORECAST_NOTIFICATION_ID = 'daily-forecast';
  * never says "today", and text without figures has no date.
  */
 export function buildForecastNotification(
-  { language, units }: Settings,
+  { language, units }: Preferences,
   location: ForecastLocation,
   period: TimeRange,
   entry: ForecastEntry | undefined,

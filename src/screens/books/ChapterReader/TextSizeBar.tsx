@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectReaderTextScale } from '../../../store/books/readerSelectors';
-import { updateReaderSettings } from '../../../store/books/readerSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 
 const TEXT_SCALES = [0.8, 0.9, 1, 1.1, 1.2, 1.35, 1.5, 1.75, 2];
@@ -24,14 +24,14 @@ export function TextSizeBar({ onClose }: { onClose(): void }) {
         background="tint"
         label={t('smallerText')}
         isDisabled={smallerScale === undefined}
-        onPress={() => dispatch(updateReaderSettings({ textScale: smallerScale }))}
+        onPress={() => dispatch(updatePreferences({ reader: { textScale: smallerScale } }))}
       />
       <IconButton
         icon="format-font-size-increase"
         background="tint"
         label={t('largerText')}
         isDisabled={largerScale === undefined}
-        onPress={() => dispatch(updateReaderSettings({ textScale: largerScale }))}
+        onPress={() => dispatch(updatePreferences({ reader: { textScale: largerScale } }))}
       />
       <AppText aria-live="polite" variant="label" isCentered isCompact style={layout.fill}>
         {formatPercent(textScale)}

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { NEW_CARD_LIMITS, updateStudySettings } from '../../../store/progress/studySettingsSlice';
+import { NEW_CARD_LIMITS } from '../../../store/preferences/preferencesSchema';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 export function NewCardLimitRow() {
   const { t } = useTranslation('flashcards');
   const dispatch = useAppDispatch();
-  const limit = useAppSelector(state => state.studySettings.newCardLimit);
+  const limit = useAppSelector(state => state.preferences.study.newCardLimit);
   return (
     <ListGroup>
       <ChoiceRow
@@ -15,7 +16,7 @@ export function NewCardLimitRow() {
         title={t('newCardLimit')}
         options={NEW_CARD_LIMITS.map(value => ({ value, label: t('limitOption', { value }) }))}
         value={limit}
-        onChange={newCardLimit => dispatch(updateStudySettings({ newCardLimit }))}
+        onChange={newCardLimit => dispatch(updatePreferences({ study: { newCardLimit } }))}
       />
     </ListGroup>
   );

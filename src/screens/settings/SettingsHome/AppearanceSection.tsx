@@ -5,16 +5,13 @@ import { ChoiceRow } from '../../../components/modals/ChoiceRow';
 import { LANGUAGES } from '../../../domain/language';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import {
-  TEXT_SCALES,
-  THEME_PREFERENCES,
-  updateSettings,
-} from '../../../store/settings/settingsSlice';
+import { TEXT_SCALES, THEME_PREFERENCES } from '../../../store/preferences/preferencesSchema';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 export function AppearanceSection() {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.settings);
+  const settings = useAppSelector(state => state.preferences);
   return (
     <Section title={t('appearance')}>
       <ListGroup>
@@ -23,7 +20,7 @@ export function AppearanceSection() {
           title={t('language')}
           options={LANGUAGES.map(value => ({ value, label: t(`language.${value}`) }))}
           value={settings.language}
-          onChange={language => dispatch(updateSettings({ language }))}
+          onChange={language => dispatch(updatePreferences({ language }))}
         />
         <ChoiceRow
           icon="theme-light-dark"
@@ -34,14 +31,14 @@ export function AppearanceSection() {
             description: t(`themeDescription.${value}`),
           }))}
           value={settings.theme}
-          onChange={theme => dispatch(updateSettings({ theme }))}
+          onChange={theme => dispatch(updatePreferences({ theme }))}
         />
         <ChoiceRow
           icon="format-size"
           title={t('textSize')}
           options={TEXT_SCALES.map(value => ({ value, label: formatPercent(value) }))}
           value={settings.textScale}
-          onChange={textScale => dispatch(updateSettings({ textScale }))}
+          onChange={textScale => dispatch(updatePreferences({ textScale }))}
         />
       </ListGroup>
     </Section>

@@ -10,7 +10,7 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { describeForecastLocation } from '../../../i18n/describeForecast';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { updateDailyForecast } from '../../../store/weather/dailyForecastSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { DateTimeRow } from '../../shared/DateTimeRow';
 import { NotificationNotice } from '../../shared/notifications/NotificationNotice';
 import { LocationNotice } from '../../shared/position/LocationNotice';
@@ -23,7 +23,7 @@ export function DailyForecastSection() {
   const { language } = useLanguage();
   const dispatch = useAppDispatch();
   const hasFigures = useServices().notifications.reportsBackgroundDelivery;
-  const { isEnabled, time, location } = useAppSelector(state => state.dailyForecast);
+  const { isEnabled, time, location } = useAppSelector(state => state.preferences.dailyForecast);
   const hasFailed = useAppSelector(state => state.dailyForecastStatus.hasSchedulingFailed);
   const { gpsStatus, selectLocation, cancelGpsRequest } = useForecastLocationPicker();
   const sheet = useSheetItem<PositionSheetSource>();
@@ -32,7 +32,7 @@ export function DailyForecastSection() {
 
   function setEnabled(shouldEnable: boolean) {
     cancelGpsRequest();
-    if (location) dispatch(updateDailyForecast({ isEnabled: shouldEnable }));
+    if (location) dispatch(updatePreferences({ dailyForecast: { isEnabled: shouldEnable } }));
     else openSheet();
   }
 
@@ -51,7 +51,7 @@ export function DailyForecastSection() {
             mode="time"
             label={t('time')}
             value={time}
-            onChange={value => dispatch(updateDailyForecast({ time: value }))}
+            onChange={value => dispatch(updatePreferences({ dailyForecast: { time: value } }))}
           />
         )}
         {isOn && (

@@ -9,7 +9,7 @@ import {
   type Quantity,
 } from '../../../domain/units/unitPreferences';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updateSettings } from '../../../store/settings/settingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 const QUANTITY_ICONS: Record<Quantity, IconName> = {
   speed: 'speedometer',
@@ -21,7 +21,7 @@ const QUANTITY_ICONS: Record<Quantity, IconName> = {
 export function UnitsSection() {
   const { t } = useTranslation('units');
   const dispatch = useAppDispatch();
-  const units = useAppSelector(state => state.settings.units);
+  const units = useAppSelector(state => state.preferences.units);
   return (
     <Section title={t('title')}>
       <ListGroup>
@@ -35,7 +35,7 @@ export function UnitsSection() {
               label: t(`name.${value}`),
             }))}
             value={units[quantity]}
-            onChange={unit => dispatch(updateSettings({ units: { ...units, [quantity]: unit } }))}
+            onChange={unit => dispatch(updatePreferences({ units: { [quantity]: unit } }))}
           />
         ))}
       </ListGroup>

@@ -4,10 +4,8 @@ import { portCatalog } from '../../../catalog/ports';
 import type { ManualPosition } from '../../../domain/location/positionChoice';
 import { useLocation } from '../../../hooks/useLocation';
 import { useAppDispatch } from '../../../hooks/useStore';
-import {
-  updateDailyForecast,
-  type ForecastLocation,
-} from '../../../store/weather/dailyForecastSlice';
+import type { ForecastLocation } from '../../../store/preferences/preferencesSchema';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 function createForecastLocation({ lat, lon, portId }: ManualPosition): ForecastLocation {
   const port = portId && portCatalog.findById(portId);
@@ -26,13 +24,19 @@ export function useForecastLocationPicker() {
   useEffect(() => {
     if (!isAwaitingFix || !fix) return;
     setIsAwaitingFix(false);
-    dispatch(updateDailyForecast({ isEnabled: true, location: roundToWeatherPoint(fix) }));
+    dispatch(
+      updatePreferences({ dailyForecast: { isEnabled: true, location: roundToWeatherPoint(fix) } }),
+    );
   }, [dispatch, fix, isAwaitingFix]);
 
   function selectLocation(selection: ManualPosition | 'gps') {
     setIsAwaitingFix(selection === 'gps');
     if (selection === 'gps') return;
-    dispatch(updateDailyForecast({ isEnabled: true, location: createForecastLocation(selection) }));
+    dispatch(
+      updatePreferences({
+        dailyForecast: { isEnabled: true, location: createForecastLocation(selection) },
+      }),
+    );
   }
 
   return {

@@ -5,7 +5,6 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import type { LocationStatus } from '../../../domain/location/locationStatus';
 import { useServices } from '../../../hooks/useServices';
-import { getLocationTracker } from '../../../services/location/locationTracker';
 import { LocationPrompt } from './LocationPrompt';
 
 const APPEARANCES = {
@@ -28,19 +27,19 @@ interface LocationNoticeProps {
 /** Says why there is no fix and offers the remedy. It renders nothing while there is a fix. */
 export function LocationNotice({ status, isFullPage, children }: LocationNoticeProps) {
   const { t } = useTranslation('location');
-  const tracker = getLocationTracker(useServices().location);
+  const { locationTracker } = useServices();
   const [isPromptVisible, setIsPromptVisible] = useState(false);
   if (status === 'checking' || status === 'tracking') return null;
 
   function requestPermission() {
     setIsPromptVisible(false);
-    void tracker.requestPermission();
+    void locationTracker.requestPermission();
   }
 
   function resolveStatus() {
     if (status === 'undetermined') setIsPromptVisible(true);
     else if (status === 'denied') requestPermission();
-    else void tracker.openSettings();
+    else void locationTracker.openSettings();
   }
 
   const Container = isFullPage ? EmptyState : Notice;

@@ -10,7 +10,7 @@ import { addDaysToDate } from '../../../domain/timeZones';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { updateStudySettings } from '../../../store/progress/studySettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { DateTimeRow } from '../../shared/DateTimeRow';
 
 const SUGGESTED_DAY_COUNT = 30;
@@ -30,7 +30,7 @@ export function ExamDateButton({ examDate, today }: { examDate: string | null; t
   }
 
   function saveDate(date: string | null) {
-    dispatch(updateStudySettings({ examDate: date }));
+    dispatch(updatePreferences({ study: { examDate: date } }));
     setIsSheetOpen(false);
   }
 

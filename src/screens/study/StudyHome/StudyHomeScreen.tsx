@@ -28,7 +28,7 @@ export function StudyHomeScreen() {
   const nowMs = useNowMs(MINUTE_MS);
   const today = getLocalDate(nowMs);
   const bookmarkCount = useAppSelector(state => Object.keys(state.bookmarks).length);
-  const examDate = useAppSelector(state => state.studySettings.examDate);
+  const examDate = useAppSelector(state => state.preferences.study.examDate);
   const examDayCount = examDate === null ? null : countDaysBetween(today, examDate);
   return (
     <Screen

@@ -42,7 +42,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={t('armedFor', { duration: formatElapsedTime(nowMs - watch.startedAt, t) })}
+      subtitle={t('armedFor', { duration: formatElapsedTime(nowMs - watch.startedAtMs, t) })}
       footer={
         <WatchFooter
           variant="outline"

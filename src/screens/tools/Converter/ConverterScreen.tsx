@@ -15,7 +15,7 @@ import { UnitRow } from './UnitRow';
 
 export function ConverterScreen() {
   const { t } = useTranslation(['converter', 'tools', 'units']);
-  const preferredUnits = useAppSelector(state => state.settings.units);
+  const preferredUnits = useAppSelector(state => state.preferences.units);
   const [quantity, setQuantity] = useState<Quantity>('speed');
   const [chosenUnits, setChosenUnits] = useState<Partial<Record<Quantity, Unit>>>({});
   const [text, setText] = useState('1');

@@ -12,7 +12,7 @@ interface DrillAnswerFormProps {
 
 export function DrillAnswerForm({ groupLength, onSubmit }: DrillAnswerFormProps) {
   const { t } = useTranslation('morse');
-  const output = useAppSelector(state => state.morseSettings.output);
+  const output = useAppSelector(state => state.preferences.morse.output);
   const [text, setText] = useState('');
   const [isErrorShown, setIsErrorShown] = useState(false);
   const result = parseDrillAnswer(text, groupLength);

@@ -6,13 +6,13 @@ import { Segments } from '../../../components/common/Segments';
 import { createDrill, DRILL_ROUND_COUNT, type MorseDrill } from '../../../domain/morse/morseDrill';
 import { CHARACTER_SETS, GROUP_LENGTHS } from '../../../domain/morse/morseSettings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updateMorseSettings } from '../../../store/morse/morseSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { OutputSettings } from './OutputSettings';
 
 export function DrillSetup({ onStart }: { onStart(drill: MorseDrill): void }) {
   const { t } = useTranslation('morse');
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.morseSettings);
+  const settings = useAppSelector(state => state.preferences.morse);
   return (
     <>
       <Notice
@@ -25,7 +25,7 @@ export function DrillSetup({ onStart }: { onStart(drill: MorseDrill): void }) {
           label={t('drill.characterSet')}
           options={CHARACTER_SETS.map(value => ({ value, label: t(`drill.${value}`) }))}
           value={settings.characterSet}
-          onChange={characterSet => dispatch(updateMorseSettings({ characterSet }))}
+          onChange={characterSet => dispatch(updatePreferences({ morse: { characterSet } }))}
         />
       </Section>
       <Section title={t('drill.groupLength')}>
@@ -33,7 +33,7 @@ export function DrillSetup({ onStart }: { onStart(drill: MorseDrill): void }) {
           label={t('drill.groupLength')}
           options={GROUP_LENGTHS.map(value => ({ value, label: String(value) }))}
           value={settings.groupLength}
-          onChange={groupLength => dispatch(updateMorseSettings({ groupLength }))}
+          onChange={groupLength => dispatch(updatePreferences({ morse: { groupLength } }))}
         />
       </Section>
       <OutputSettings />

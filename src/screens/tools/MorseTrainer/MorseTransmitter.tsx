@@ -35,7 +35,9 @@ interface MorseTransmitterProps {
 export function MorseTransmitter({ text, startsOnMount }: MorseTransmitterProps) {
   const { t } = useTranslation('morse');
   const { audio } = useServices();
-  const { output, wordsPerMinute: speedsByOutput } = useAppSelector(state => state.morseSettings);
+  const { output, wordsPerMinute: speedsByOutput } = useAppSelector(
+    state => state.preferences.morse,
+  );
   const wordsPerMinute = speedsByOutput[output];
   const lampTimeline = useMemo(
     () => buildLampTimeline(encodeMorse(text), wordsPerMinute),

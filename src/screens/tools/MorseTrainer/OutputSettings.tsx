@@ -5,12 +5,12 @@ import { Segments } from '../../../components/common/Segments';
 import { Slider } from '../../../components/common/Slider';
 import { MORSE_OUTPUTS, SPEED_RANGES } from '../../../domain/morse/morseSettings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updateMorseSettings } from '../../../store/morse/morseSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 export function OutputSettings() {
   const { t } = useTranslation('morse');
   const dispatch = useAppDispatch();
-  const { output, wordsPerMinute } = useAppSelector(state => state.morseSettings);
+  const { output, wordsPerMinute } = useAppSelector(state => state.preferences.morse);
   const speedText = t('wordsPerMinute', { count: wordsPerMinute[output] });
   return (
     <>
@@ -19,7 +19,7 @@ export function OutputSettings() {
           label={t('output')}
           options={MORSE_OUTPUTS.map(value => ({ value, label: t(`output.${value}`) }))}
           value={output}
-          onChange={value => dispatch(updateMorseSettings({ output: value }))}
+          onChange={value => dispatch(updatePreferences({ morse: { output: value } }))}
         />
       </Section>
       <Section
@@ -37,7 +37,9 @@ export function OutputSettings() {
           valueText={speedText}
           onChange={value =>
             dispatch(
-              updateMorseSettings({ wordsPerMinute: { ...wordsPerMinute, [output]: value } }),
+              updatePreferences({
+                morse: { wordsPerMinute: { ...wordsPerMinute, [output]: value } },
+              }),
             )
           }
           {...SPEED_RANGES[output]}

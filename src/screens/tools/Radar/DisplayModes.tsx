@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Segments } from '../../../components/common/Segments';
 import { ORIENTATIONS, VECTOR_MODES } from '../../../domain/radar/radarSettings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updateRadarSettings } from '../../../store/radar/radarSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 
 export const DisplayModes = memo(function DisplayModes() {
   const { t } = useTranslation('radar');
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.radarSettings);
+  const settings = useAppSelector(state => state.preferences.radar);
   return (
     <View style={layout.wrappedRow}>
       <View style={styles.group}>
@@ -18,7 +18,7 @@ export const DisplayModes = memo(function DisplayModes() {
           label={t('orientationLabel')}
           options={ORIENTATIONS.map(value => ({ value, label: t(`orientation.${value}`) }))}
           value={settings.orientation}
-          onChange={orientation => dispatch(updateRadarSettings({ orientation }))}
+          onChange={orientation => dispatch(updatePreferences({ radar: { orientation } }))}
         />
       </View>
       <View style={styles.group}>
@@ -26,7 +26,7 @@ export const DisplayModes = memo(function DisplayModes() {
           label={t('vectorsLabel')}
           options={VECTOR_MODES.map(value => ({ value, label: t(`vectorMode.${value}`) }))}
           value={settings.vectorMode}
-          onChange={vectorMode => dispatch(updateRadarSettings({ vectorMode }))}
+          onChange={vectorMode => dispatch(updatePreferences({ radar: { vectorMode } }))}
         />
       </View>
     </View>

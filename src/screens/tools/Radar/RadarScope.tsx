@@ -12,7 +12,7 @@ import { RadarSweep } from '../../../components/radar/RadarSweep';
 import { RANGE_SCALES_NM, type RadarSettings } from '../../../domain/radar/radarSettings';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { updateRadarSettings } from '../../../store/radar/radarSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { RADAR_COLORS } from '../../../styles/radarColors';
@@ -36,7 +36,7 @@ function RangeButton({ rangeNm, ...buttonProps }: RangeButtonProps) {
       {...buttonProps}
       background="tint"
       isDisabled={!rangeNm}
-      onPress={() => rangeNm && dispatch(updateRadarSettings({ rangeNm }))}
+      onPress={() => rangeNm && dispatch(updatePreferences({ radar: { rangeNm } }))}
     />
   );
 }

@@ -7,7 +7,7 @@ import { CPA_LIMITS_NM, VECTOR_TIMES_MINUTES } from '../../../domain/radar/radar
 import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
-import { updateRadarSettings } from '../../../store/radar/radarSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 interface RadarSettingsSheetProps {
   isVisible: boolean;
@@ -17,7 +17,7 @@ interface RadarSettingsSheetProps {
 export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
   const { t } = useTranslation('radar');
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.radarSettings);
+  const settings = useAppSelector(state => state.preferences.radar);
   const { symbol, convertToDisplay } = useUnits('distance');
   const cpaLimitTitle = t('cpaLimit', { unit: symbol });
   const cpaLimitOptions = CPA_LIMITS_NM.map(value => ({
@@ -31,7 +31,7 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
           label={t('vectorTime')}
           options={VECTOR_TIMES_MINUTES.map(value => ({ value, label: t('minutes', { value }) }))}
           value={settings.vectorMinutes}
-          onChange={vectorMinutes => dispatch(updateRadarSettings({ vectorMinutes }))}
+          onChange={vectorMinutes => dispatch(updatePreferences({ radar: { vectorMinutes } }))}
         />
         <AppText variant="caption" color="muted">
           {t('vectorHint')}
@@ -42,7 +42,7 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
           label={cpaLimitTitle}
           options={cpaLimitOptions}
           value={settings.cpaLimitNm}
-          onChange={cpaLimitNm => dispatch(updateRadarSettings({ cpaLimitNm }))}
+          onChange={cpaLimitNm => dispatch(updatePreferences({ radar: { cpaLimitNm } }))}
         />
         <AppText variant="caption" color="muted">
           {t('cpaLimitHint', { minutes: TCPA_LIMIT_MINUTES })}

@@ -13,7 +13,7 @@ import type { TrackedTarget } from '../../../domain/radar/target';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updateRadarSettings } from '../../../store/radar/radarSettingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { RiskPills } from './RiskPills';
 import { formatDirection, useTargetFormats } from './useTargetFormats';
 
@@ -25,7 +25,7 @@ function TargetReadings({ target }: { target: TrackedTarget }) {
   const { listMotionFigures, listPositionFigures, listApproachFigures } = useTargetFormats();
   const dispatch = useAppDispatch();
   const { mmsi, sogKn, cogDeg, headingDeg } = target.report;
-  const isMarked = useAppSelector(state => state.radarSettings.ownMmsi === mmsi);
+  const isMarked = useAppSelector(state => state.preferences.radar.ownMmsi === mmsi);
   const minutes = Math.floor(target.ageMs / MINUTE_MS);
   const seconds = Math.floor((target.ageMs % MINUTE_MS) / SECOND_MS);
   return (
@@ -57,7 +57,9 @@ function TargetReadings({ target }: { target: TrackedTarget }) {
             title={t('markOwnShip')}
             subtitle={t('markOwnShipHint')}
             isOn={isMarked}
-            onChange={isOn => dispatch(updateRadarSettings({ ownMmsi: isOn ? mmsi : null }))}
+            onChange={isOn =>
+              dispatch(updatePreferences({ radar: { ownMmsi: isOn ? mmsi : null } }))
+            }
           />
         )}
       </ListGroup>

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 
 /** Returns own ship and the targets, advanced every second. */
 export function useRadarPicture() {
-  const settings = useAppSelector(state => state.radarSettings);
+  const settings = useAppSelector(state => state.preferences.radar);
   const nowMs = useNowMs(SECOND_MS);
   const ownPosition = useOwnPosition();
   const { position } = ownPosition;

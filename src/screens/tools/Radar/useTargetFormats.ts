@@ -14,7 +14,7 @@ export function useTargetFormats() {
   const { t } = useTranslation('radar');
   const speedUnits = useUnits('speed');
   const distanceUnits = useUnits('distance');
-  const isInNauticalMiles = useAppSelector(state => state.settings.units.distance === 'nm');
+  const isInNauticalMiles = useAppSelector(state => state.preferences.units.distance === 'nm');
 
   function formatRange(rangeNm: number) {
     const fractionDigitCount = distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1;

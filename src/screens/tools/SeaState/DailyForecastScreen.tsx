@@ -10,7 +10,7 @@ import { ForecastPanel } from './ForecastPanel';
 export function DailyForecastScreen() {
   const { t } = useTranslation('dailyForecast');
   const { language } = useLanguage();
-  const location = useAppSelector(state => state.dailyForecast.location);
+  const location = useAppSelector(state => state.preferences.dailyForecast.location);
   return location ? (
     <Screen title={describeForecastLocation(location, language)} subtitle={t('title')}>
       <ForecastPanel position={location} />

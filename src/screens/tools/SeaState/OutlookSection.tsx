@@ -42,7 +42,7 @@ export const OutlookSection = memo(function OutlookSection({
   const { t } = useTranslation('seaState');
   const { language } = useLanguage();
   const { name: themeName, colors } = useTheme();
-  const units = useAppSelector(state => state.settings.units);
+  const units = useAppSelector(state => state.preferences.units);
   const speedUnits = useUnits('speed');
   const heightUnits = useUnits('depth');
   const hours = listHourlyConditions(forecast, { startMs, endMs: startMs + DAY_MS });

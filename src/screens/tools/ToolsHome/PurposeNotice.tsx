@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updateSettings } from '../../../store/settings/settingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 /** Shown until it is dismissed. About repeats it. */
 export function PurposeNotice() {
   const { t } = useTranslation('tools');
   const dispatch = useAppDispatch();
-  if (useAppSelector(state => state.settings.hasSeenToolsNotice)) return null;
+  if (useAppSelector(state => state.preferences.hasSeenToolsNotice)) return null;
   return (
     <Notice title={t('purpose.title')} message={t('purpose.message')}>
       <Button
         variant="outline"
         label={t('purpose.dismiss')}
-        onPress={() => dispatch(updateSettings({ hasSeenToolsNotice: true }))}
+        onPress={() => dispatch(updatePreferences({ hasSeenToolsNotice: true }))}
       />
     </Notice>
   );

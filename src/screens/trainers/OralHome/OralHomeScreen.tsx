@@ -12,8 +12,8 @@ import { getOralKind, type OralMode } from '../../../domain/oral/oralSession';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { setOralBilingual } from '../../../store/oral/oralSettingsSlice';
 import { selectOpenOral, startOral } from '../../../store/oral/playOral';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { MockOralSection } from './MockOralSection';
 import { TopicList } from './TopicList';
 
@@ -24,7 +24,7 @@ export function OralHomeScreen() {
   const openMock = useActiveSelector(state => selectOpenOral(state, 'mock'));
   const openPractice = useActiveSelector(state => selectOpenOral(state, 'practice'));
   const missedCount = useActiveSelector(state => state.oral.missedPointIds.length);
-  const isBilingual = useActiveSelector(state => state.oralSettings.isBilingual);
+  const isBilingual = useActiveSelector(state => state.preferences.oral.isBilingual);
   const [requestedMode, setRequestedMode] = useState<OralMode>();
 
   function openSession(mode: OralMode) {
@@ -75,7 +75,7 @@ export function OralHomeScreen() {
           title={t('bilingual')}
           subtitle={t('bilingualSubtitle')}
           isOn={isBilingual}
-          onChange={isOn => dispatch(setOralBilingual(isOn))}
+          onChange={isOn => dispatch(updatePreferences({ oral: { isBilingual: isOn } }))}
         />
       </ListGroup>
       <TopicList onOpen={requestPractice} />

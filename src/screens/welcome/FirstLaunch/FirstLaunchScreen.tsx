@@ -7,7 +7,7 @@ import { Icon } from '../../../components/common/Icon';
 import { LanguageChip } from '../../../components/common/LanguageChip';
 import { AppLogo } from '../../../components/diagrams/AppLogo';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { updateSettings } from '../../../store/settings/settingsSlice';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -61,7 +61,7 @@ export function FirstLaunchScreen() {
         <Button
           variant="onHeader"
           label={t('welcome.start')}
-          onPress={() => dispatch(updateSettings({ hasSeenWelcome: true }))}
+          onPress={() => dispatch(updatePreferences({ hasSeenWelcome: true }))}
         />
       </View>
     </SafeAreaView>

@@ -8,7 +8,7 @@ import type { Chapter } from '../../../../domain/books/book';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { updateReaderSettings } from '../../../../store/books/readerSettingsSlice';
+import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { ExchangeView } from './ExchangeView';
 import { FailureNotice } from './FailureNotice';
 import { QuestionField } from './QuestionField';
@@ -26,14 +26,14 @@ export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheet
   const { t } = useTranslation('instructor');
   const dispatch = useAppDispatch();
   const openStudyItem = useOpenStudyItem();
-  const hasSeenNotice = useAppSelector(state => state.readerSettings.hasSeenInstructorNotice);
+  const hasSeenNotice = useAppSelector(state => state.preferences.reader.hasSeenInstructorNotice);
   const { exchange, knownFailure, askQuestion, stopAnswer, clearExchange } = useInstructor(chapter);
   const [draft, setDraft] = useState('');
 
   function sendQuestion(question: string) {
     Keyboard.dismiss();
     // The notice stays until a question has really left the device.
-    if (!knownFailure) dispatch(updateReaderSettings({ hasSeenInstructorNotice: true }));
+    if (!knownFailure) dispatch(updatePreferences({ reader: { hasSeenInstructorNotice: true } }));
     askQuestion(question);
   }
 

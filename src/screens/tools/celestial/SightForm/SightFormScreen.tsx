@@ -22,7 +22,7 @@ export function SightFormScreen() {
   const navigation = useAppNavigation();
   const draftState = useObservationDraft();
   const { draft, body, isSubmitted, updateDraft, getQuantityProps } = draftState;
-  const preferredUnit = useAppSelector(state => state.settings.units.depth);
+  const preferredUnit = useAppSelector(state => state.preferences.units.depth);
   const eyeHeightUnit = draft.eyeHeightText === '' ? preferredUnit : draft.eyeHeightUnit;
 
   return (

@@ -18,7 +18,7 @@ export function usePassageDraft(passageId: string) {
   const dispatch = useAppDispatch();
   const passage = useActiveSelector(state => state.passages[passageId]);
   const storedDraft = useActiveSelector(state => state.passageDrafts[passageId]);
-  const units = useAppSelector(state => state.settings.units);
+  const units = useAppSelector(state => state.preferences.units);
   const [emptyPlan] = useState(() => createEmptyPlan(Date.now()));
   const draft = useMemo(
     () => storedDraft ?? createDraft(passage ?? emptyPlan, units),

@@ -12,7 +12,7 @@ export interface LocationSubscriber {
 }
 
 /** The app's one location subscription. The receiver runs only while there is a subscriber. */
-class LocationTracker {
+export class LocationTracker {
   private readonly subscribers = new Set<LocationSubscriber>();
   private snapshot: LocationSnapshot = { status: 'checking', fix: null, lastFix: null };
   /** What a `denied` check means, since on Android it covers all three of these. */
@@ -105,13 +105,4 @@ class LocationTracker {
       subscriber.onChange?.(snapshot);
     }
   }
-}
-
-const trackersByProvider = new WeakMap<LocationProvider, LocationTracker>();
-
-/** Returns the one tracker of `provider`, which screens and store listeners share. */
-export function getLocationTracker(provider: LocationProvider): LocationTracker {
-  const tracker = trackersByProvider.get(provider) ?? new LocationTracker(provider);
-  trackersByProvider.set(provider, tracker);
-  return tracker;
 }
