@@ -1,10 +1,12 @@
 import type { ParseResult } from '../parseResult';
+import { normalizeDigits } from '../text/digits';
 import {
   evaluateCoordinate,
   matchCoordinate,
   type CoordinateErrorCode,
   type CoordinateNotation,
 } from './coordinateNotation';
+import { extractLinkPosition, isMapLink } from './extractLinkPosition';
 import { normalizePositionText } from './normalizePositionText';
 import type { Position } from './position';
 
@@ -14,10 +16,9 @@ export type PositionErrorCode =
 type CoordinatePair = [CoordinateNotation, CoordinateNotation];
 
 const MAX_TEXT_LENGTH = 200;
+const MAX_LINK_LENGTH = 2000;
 /** A separator, or the empty string on either side of a letter. */
 const SPLIT_POINT = /[ ,;]+|(?=[A-Z])|(?<=[A-Z])/g;
-/** A geo: URI, or the pin of a shared map link. */
-const LINK_PATTERN = /(?:^\s*geo:|[?&](?:q|ll|query)=)(-?[\d.]+)(?:,|%2C)(-?[\d.]+)(?![\d.]*\?q=)/i;
 
 /** Returns each way of cutting `text` into two coordinates. A comma can be decimal or a separator. */
 function listCoordinatePairs(text: string): CoordinatePair[] {
@@ -50,10 +51,9 @@ function evaluatePair([first, second]: CoordinatePair): ParseResult<Position, Po
   return { ok: true, value: { lat: latitude.value, lon: longitude.value } };
 }
 
-/** Parses a typed or pasted position. docs/position.md lists the forms. */
-export function parsePosition(text: string): ParseResult<Position, PositionErrorCode> {
+function parseCoordinatePair(text: string): ParseResult<Position, PositionErrorCode> {
   if (text.length > MAX_TEXT_LENGTH) return { ok: false, errorCode: 'unrecognized' };
-  const normalizedText = normalizePositionText(LINK_PATTERN.exec(text)?.slice(1).join(' ') ?? text);
+  const normalizedText = normalizePositionText(text);
   if (normalizedText === '') return { ok: false, errorCode: 'empty' };
 
   const pairs = listCoordinatePairs(normalizedText).filter(isPairDelimited);
@@ -61,6 +61,14 @@ export function parsePosition(text: string): ParseResult<Position, PositionError
   const [pair, otherPair] = pairs.filter(hasConsistentHemisphereNotation);
   if (!pair) return { ok: false, errorCode: 'missing_hemisphere' };
   return otherPair ? { ok: false, errorCode: 'ambiguous' } : evaluatePair(pair);
+}
+
+/** Parses a typed or pasted position. docs/position.md lists the forms. */
+export function parsePosition(text: string): ParseResult<Position, PositionErrorCode> {
+  if (text.length > MAX_LINK_LENGTH) return { ok: false, errorCode: 'unrecognized' };
+  if (!isMapLink(text)) return parseCoordinatePair(text);
+  const positionText = extractLinkPosition(normalizeDigits(text));
+  return positionText.ok ? parseCoordinatePair(positionText.value) : positionText;
 }
 
 /** Parses a latitude or a longitude alone, such as a cell of a route file, into signed degrees. */
