@@ -8,10 +8,10 @@ import { useAppSelector } from './useStore';
  * Converts between the unit in which the app computes `quantity` (kn, NM, m or hPa) and the unit
  * chosen in Settings.
  */
-export function useUnits(quantity: Quantity) {
+export function useUnits<Kind extends Quantity>(quantity: Kind) {
   const { t } = useTranslation('units');
-  const displayUnit: Unit = useAppSelector(state => state.preferences.units[quantity]);
-  const baseUnit: Unit = DEFAULT_UNITS[quantity];
+  const displayUnit = useAppSelector(state => state.preferences.units[quantity]) as Unit<Kind>;
+  const baseUnit = DEFAULT_UNITS[quantity] as Unit<Kind>;
   const symbol: string = t(`symbol.${displayUnit}`);
 
   const convertToDisplay = (value: number) => convertUnits(quantity, value, baseUnit, displayUnit);
@@ -28,5 +28,5 @@ export function useUnits(quantity: Quantity) {
     return `${parts.value} ${parts.unit}`.trim();
   }
 
-  return { symbol, convertToDisplay, convertToBase, formatParts, formatText };
+  return { unit: displayUnit, symbol, convertToDisplay, convertToBase, formatParts, formatText };
 }

@@ -3,10 +3,10 @@ import { anchorSlice } from './anchor/anchorSlice';
 import { liveAnchorSlice } from './anchor/liveAnchorSlice';
 import { backupStatusSlice } from './backup/backupStatusSlice';
 import { readingProgressSlice } from './books/readingProgressSlice';
-import { observationDraftSlice } from './celestial/observationDraftSlice';
 import { liveChallengeSlice } from './challenge/liveChallengeSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
 import { clockSlice } from './clock/clockSlice';
+import { draftsSlice } from './drafts/draftsSlice';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
@@ -40,13 +40,13 @@ export const reduceSlices = combineSlices(
   cardSchedulesSlice,
   clockSlice,
   dailyForecastStatusSlice,
+  draftsSlice,
   favouritePortsSlice,
   feedApiSlice,
   feedCacheSlice,
   liveAnchorSlice,
   liveChallengeSlice,
   morseDrillSlice,
-  observationDraftSlice,
   oralSlice,
   passageDraftsSlice,
   passagesSlice,

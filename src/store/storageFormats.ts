@@ -2,6 +2,7 @@ import { anchorFormat } from './anchor/anchorSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { clockFormat } from './clock/clockSlice';
+import { draftsFormat } from './drafts/draftsSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
 import { morseDrillFormat } from './morse/morseDrillSlice';
@@ -31,6 +32,7 @@ export const STORAGE_FORMATS = [
   bookmarksFormat,
   cardSchedulesFormat,
   clockFormat,
+  draftsFormat,
   favouritePortsFormat,
   feedCacheFormat,
   morseDrillFormat,

@@ -1,5 +1,5 @@
 import { isAnswerCorrect } from '../../../src/domain/plotting/gradePlot';
-import { parsePlotDraft } from '../../../src/domain/plotting/plotDraft';
+import { readPlotAnswers } from '../../../src/domain/plotting/plotFields';
 import { formatPlotTime } from '../../../src/domain/plotting/plottingProblem';
 
 const TEXTS = {
@@ -25,7 +25,7 @@ test.each([
 });
 
 test('a draft accepts Arabic digits and a decimal comma, and makes a red aspect negative', () => {
-  expect(parsePlotDraft({ texts: TEXTS, aspectSide: 'port' })).toMatchObject({
+  expect(readPlotAnswers({ ...TEXTS, aspectSide: 'port' })).toMatchObject({
     cpaNm: 0.5,
     targetSpeedKn: 10.4,
     aspectDeg: -58,
@@ -33,8 +33,8 @@ test('a draft accepts Arabic digits and a decimal comma, and makes a red aspect 
 });
 
 test('only an end-on aspect may lack a side', () => {
-  expect(parsePlotDraft({ texts: TEXTS, aspectSide: null })).toBeUndefined();
-  expect(parsePlotDraft({ texts: { ...TEXTS, aspectDeg: '0' }, aspectSide: null })).toBeDefined();
+  expect(readPlotAnswers(TEXTS)).toBeNull();
+  expect(readPlotAnswers({ ...TEXTS, aspectDeg: '0' })).toMatchObject({ aspectDeg: 0 });
 });
 
 test('a time after midnight wraps', () => {

@@ -140,7 +140,7 @@ describe('sight reduction', () => {
   });
 
   test.each([
-    [{ Degrees: '31.53' }, 'Type whole degrees.'],
+    [{ Degrees: '31.53' }, 'Enter a whole number.'],
     [{ 'Time (UT)': '0524' }, /^Type hours, minutes and seconds/],
   ])('refuses %j', async (changes, expectedError) => {
     await openTool('Sight');

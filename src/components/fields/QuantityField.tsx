@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { parseBoundedQuantity, type QuantityLimits } from '../../domain/text/parseBoundedQuantity';
+import type { NumberField } from '../../domain/forms/fields';
 import { useLanguage } from '../../i18n/useLanguage';
 import { ValidatedField, type FieldProps } from './ValidatedField';
 
@@ -8,26 +8,25 @@ import { ValidatedField, type FieldProps } from './ValidatedField';
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 const NUMBER_PREFIX_PATTERN = /^[+−-]?[.,٫]?$/;
 
-/** A number field. Read its value with `parseBoundedQuantity` and the same limits. */
-export function QuantityField({
-  min = -Infinity,
-  max = Infinity,
-  style,
-  ...fieldProps
-}: FieldProps & QuantityLimits) {
-  const { t } = useTranslation('fields');
+/** A number field, whose keypad, unit and errors follow from `field`. */
+export function QuantityField({ style, ...fieldProps }: FieldProps<NumberField>) {
+  const { t } = useTranslation(['fields', 'units']);
   const { isRtl } = useLanguage();
-  const result = parseBoundedQuantity(fieldProps.value, { min, max });
-  const errorCode = result.ok ? undefined : result.errorCode;
-  const isOutOfRange = errorCode === 'below_min' || errorCode === 'above_max';
-  const messageKey = isOutOfRange && Number.isFinite(max - min) ? 'range' : errorCode;
+  const { field, value } = fieldProps;
+  const { min = -Infinity, max = Infinity, isInteger, unit } = field;
+  const result = field.parse(value);
+  const isBelowMin = !result.ok && result.errorCode === 'below_min';
+  const unsignedKeyboardType = isInteger ? 'number-pad' : 'decimal-pad';
   return (
     <ValidatedField
-      keyboardType={min >= 0 ? 'decimal-pad' : SIGNED_KEYBOARD_TYPE}
-      parseError={messageKey && t(`quantity.${messageKey}`, { min, max })}
-      isIncomplete={
-        (errorCode === 'below_min' && min > 0) || NUMBER_PREFIX_PATTERN.test(fieldProps.value)
-      }
+      keyboardType={min >= 0 ? unsignedKeyboardType : SIGNED_KEYBOARD_TYPE}
+      unit={unit && t(`units:symbol.${unit}`)}
+      describeError={errorCode => {
+        const isOutOfRange = errorCode === 'below_min' || errorCode === 'above_max';
+        const messageKey = isOutOfRange && Number.isFinite(max - min) ? 'range' : errorCode;
+        return t(`quantity.${messageKey}`, { min, max });
+      }}
+      isIncomplete={(isBelowMin && min > 0) || NUMBER_PREFIX_PATTERN.test(value)}
       style={[isRtl && { textAlign: 'right' }, style]}
       {...fieldProps}
     />

@@ -1,39 +1,48 @@
 import { useState } from 'react';
+import type { Field } from '../../domain/forms/fields';
+import type { ParseResult } from '../../domain/parseResult';
 import { TextField, type TextFieldProps } from '../common/TextField';
 
-export interface FieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
+/** `useForm`'s `getFieldProps` supplies all that this adds to `TextFieldProps`. */
+export interface FieldProps<Rule extends Field> extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
+  field: Rule;
   value: string;
   onChangeText(text: string): void;
-  /** Set it once the user tries to submit, so that an untouched field shows its error too. */
-  isSubmitted?: boolean;
+  /** Once the user tries to submit, an untouched field shows its error too. */
+  isSubmitted: boolean;
 }
 
-interface ValidatedFieldProps extends FieldProps {
-  parseError: string | undefined;
-  /** Whether more typing could remove `parseError`, which is then withheld during editing. */
-  isIncomplete: boolean;
+interface ValidatedFieldProps<ErrorCode extends string> extends FieldProps<
+  Field<ParseResult<unknown, ErrorCode>>
+> {
+  describeError(errorCode: ErrorCode): string;
+  /** Whether more typing could remove the error, which is then withheld during editing. */
+  isIncomplete?: boolean;
 }
 
-/** Decides when a parse error is shown. The caller's own `error` is always shown. */
-export function ValidatedField({
-  parseError,
-  isIncomplete,
+/** Decides when the error of `field` is shown. The caller's own `error` is always shown. */
+export function ValidatedField<ErrorCode extends string>({
+  field,
+  describeError,
+  isIncomplete = true,
   isSubmitted,
   error,
-  ...fieldProps
-}: ValidatedFieldProps) {
+  ...inputProps
+}: ValidatedFieldProps<ErrorCode>) {
   const [phase, setPhase] = useState<'untouched' | 'editing' | 'edited'>('untouched');
+  const result = field.parse(inputProps.value);
   const isErrorWithheld =
-    (phase === 'untouched' && fieldProps.value === '') || (phase === 'editing' && isIncomplete);
+    !isSubmitted &&
+    ((phase === 'untouched' && inputProps.value === '') || (phase === 'editing' && isIncomplete));
   return (
     <TextField
       autoComplete="off"
       autoCorrect={false}
       textDirection="ltr"
-      error={error ?? (isErrorWithheld && !isSubmitted ? undefined : parseError)}
+      error={error ?? (result.ok || isErrorWithheld ? undefined : describeError(result.errorCode))}
       onFocus={() => setPhase('editing')}
       onBlur={() => setPhase('edited')}
-      {...fieldProps}
+      {...inputProps}
     />
   );
 }

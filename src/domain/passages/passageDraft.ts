@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseBoundedQuantity } from '../text/parseBoundedQuantity';
+import { defineNumberField, TEXT_FIELD, type NumberField } from '../forms/fields';
 import { HOUR_MS } from '../time';
 import { convertUnits } from '../units/convertUnits';
 import {
@@ -22,7 +22,7 @@ const FIELD_FRACTION_DIGIT_COUNT = 2;
 /** An unsaved edit, which may be invalid. */
 export const passageDraftSchema = passageSchema.pick({ name: true, departAtMs: true }).extend({
   waypoints: z.array(passageSchema.shape.waypoints.element).max(MAX_WAYPOINT_COUNT),
-  /** The text typed for each numeric field, in `units`. */
+  /** The text of each numeric field, in `units`. */
   fieldTexts: z.object({ speedKn: z.string(), maxWindKn: z.string(), maxWaveM: z.string() }),
   /** Kept with the texts, so that a change in Settings does not change their meaning. */
   units: unitPreferencesSchema,
@@ -42,9 +42,23 @@ function convertToFieldUnit(value: number, field: PassageField, units: UnitPrefe
   return Number(convertedValue.toFixed(FIELD_FRACTION_DIGIT_COUNT));
 }
 
-export function getFieldLimits(field: PassageField, units: UnitPreferences) {
-  const { min, max } = PASSAGE_FIELDS[field];
-  return { min: convertToFieldUnit(min, field, units), max: convertToFieldUnit(max, field, units) };
+function defineLimitedField(field: PassageField, units: UnitPreferences): NumberField {
+  const { quantity, min, max } = PASSAGE_FIELDS[field];
+  const limits = {
+    min: convertToFieldUnit(min, field, units),
+    max: convertToFieldUnit(max, field, units),
+  };
+  return { ...defineNumberField(limits), unit: units[quantity] };
+}
+
+/** The values of the numeric fields are in `units`. `parseDraft` converts them. */
+export function definePassageFields(units: UnitPreferences) {
+  return {
+    name: TEXT_FIELD,
+    speedKn: defineLimitedField('speedKn', units),
+    maxWindKn: defineLimitedField('maxWindKn', units),
+    maxWaveM: defineLimitedField('maxWaveM', units),
+  };
 }
 
 export function createDraft(plan: PassagePlan, units: UnitPreferences): PassageDraft {
@@ -64,7 +78,7 @@ function parseField(
   field: PassageField,
   savedPlan?: PassagePlan,
 ): number | null {
-  const result = parseBoundedQuantity(fieldTexts[field], getFieldLimits(field, units));
+  const result = defineLimitedField(field, units).parse(fieldTexts[field]);
   if (!result.ok) return null;
   // The text is rounded, so an unedited field keeps its saved value.
   if (savedPlan && result.value === convertToFieldUnit(savedPlan[field], field, units))

@@ -1,7 +1,8 @@
+import { defineNumberField } from '../forms/fields';
 import { convertUnits, UNIT_FACTORS, type Unit } from './convertUnits';
 import type { Quantity } from './unitPreferences';
 
-export const CONVERTER_LIMITS = { min: 0, max: 1_000_000 };
+export const CONVERTER_FIELD = defineNumberField({ min: 0, max: 1_000_000 });
 
 const SIGNIFICANT_DIGIT_COUNT = 7;
 const MAX_FRACTION_DIGIT_COUNT = 20;

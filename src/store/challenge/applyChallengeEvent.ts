@@ -5,8 +5,9 @@ import type {
 } from '../../../protocol/challengeEvents';
 import type { Attempt } from '../../domain/progress/attempt';
 import type { AppThunk } from '../createAppStore';
+import { discardDraft } from '../drafts/draftsSlice';
 import { recordAttempts } from '../progress/recordAttempts';
-import { failChallenge } from './challengeActions';
+import { failChallenge, JOIN_DRAFT_ID } from './challengeActions';
 import { selectIsHost } from './challengeSelectors';
 import {
   receiveLobby,
@@ -44,6 +45,7 @@ function applyLobby(event: ChallengeEvent<'lobby'>): AppThunk {
   return (dispatch, getState) => {
     const { entryRequest } = getState().liveChallenge;
     if (entryRequest) {
+      dispatch(discardDraft(JOIN_DRAFT_ID));
       dispatch(
         saveMembership({
           playerId: entryRequest.playerId,

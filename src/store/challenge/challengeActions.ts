@@ -5,6 +5,8 @@ import type { ChallengeRequest } from '../../../protocol/challengeRequests';
 /** Why the user could not enter a challenge, or is no longer in one. */
 export type ChallengeFailure = ChallengeErrorCode | 'unreachable' | 'host_left' | 'expired';
 
+export const JOIN_DRAFT_ID = 'joinChallenge';
+
 export const failChallenge = createAction<ChallengeFailure>('challenge/fail');
 
 /** Forgets the challenge and closes its socket. */

@@ -3,7 +3,12 @@ import { passageDraftSchema, type PassageDraft } from '../../domain/passages/pas
 import type { StorageFormat } from '../persistence/storageFormat';
 import { deletePassage, savePassage } from './passagesSlice';
 
-/** Unsaved edits, by passage id. A new passage has only a draft. */
+/** Names the draft of the passage's typed fields. Those of its waypoint sheets are nested in it. */
+export function getPassageDraftId(passageId: string): string {
+  return `passage/${passageId}`;
+}
+
+/** Unsaved passages, by id. Each gives its form the initial texts; typed ones are in `drafts`. */
 export const passageDraftsSlice = createSlice({
   name: 'passageDrafts',
   initialState: {} as Record<string, PassageDraft>,

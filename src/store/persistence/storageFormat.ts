@@ -8,7 +8,8 @@ export const MAX_VALUE_BYTES = 500_000;
 export const TOMBSTONE = 'removed';
 
 /** What a slice holds, in the user's terms. "Reset progress" clears the `progress` slices. */
-export type DataKind = 'settings' | 'progress' | 'bookmarks' | 'passages' | 'anchorWatch' | 'cache';
+export type DataKind =
+  'settings' | 'progress' | 'bookmarks' | 'passages' | 'drafts' | 'anchorWatch' | 'cache';
 
 export interface StorageFormat {
   sliceName: string;

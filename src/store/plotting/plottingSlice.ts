@@ -1,23 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import type { PlotQuantity } from '../../domain/plotting/gradePlot';
-import { plotDraftSchema } from '../../domain/plotting/plotDraft';
-import {
-  plottingProblemSchema,
-  type PlottingProblem,
-  type Side,
-} from '../../domain/plotting/plottingProblem';
+import type { PlotTexts } from '../../domain/plotting/plotFields';
+import { plottingProblemSchema, type PlottingProblem } from '../../domain/plotting/plottingProblem';
 import type { StorageFormat } from '../persistence/storageFormat';
+
+export const PLOT_DRAFT_ID = 'plot';
 
 const plottingSchema = z.object({
   problem: plottingProblemSchema.nullable(),
-  draft: plotDraftSchema,
+  /** The answers that were graded. Before that, the initial texts of the form. */
+  answerTexts: z.record(z.string(), z.string()),
   isGraded: z.boolean(),
 });
 
 const initialState: z.infer<typeof plottingSchema> = {
   problem: null,
-  draft: { texts: {}, aspectSide: null },
+  answerTexts: {},
   isGraded: false,
 };
 
@@ -29,24 +27,29 @@ export const plottingSlice = createSlice({
     startPlot(_state, { payload: problem }: PayloadAction<PlottingProblem>) {
       return { ...initialState, problem };
     },
-    setPlotAnswer(state, { payload }: PayloadAction<{ quantity: PlotQuantity; text: string }>) {
-      state.draft.texts[payload.quantity] = payload.text;
-    },
-    setAspectSide(state, { payload: side }: PayloadAction<Side>) {
-      state.draft.aspectSide = side;
-    },
-    markPlotGraded(state) {
+    markPlotGraded(state, { payload: answerTexts }: PayloadAction<PlotTexts>) {
+      state.answerTexts = answerTexts;
       state.isGraded = true;
     },
   },
 });
 
-export const { startPlot, setPlotAnswer, setAspectSide, markPlotGraded } = plottingSlice.actions;
+export const { startPlot, markPlotGraded } = plottingSlice.actions;
+
+const version1Schema = z.looseObject({
+  draft: z.object({ texts: z.record(z.string(), z.string()), aspectSide: z.string().nullable() }),
+});
+
+function flattenDraft(data: unknown) {
+  const { draft, ...exercise } = version1Schema.parse(data);
+  return { ...exercise, answerTexts: { ...draft.texts, aspectSide: draft.aspectSide ?? 'none' } };
+}
 
 export const plottingFormat: StorageFormat = {
   sliceName: plottingSlice.name,
   dataKind: 'progress',
   layout: 'single',
-  version: 1,
+  version: 2,
   schema: plottingSchema,
+  migrations: { 1: flattenDraft },
 };

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Segments } from '../../../components/common/Segments';
 import { PositionField } from '../../../components/fields/PositionField';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { POSITION_FIELD } from '../../../domain/forms/fields';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
-import { parsePosition } from '../../../domain/geodesy/parsePosition';
 import type { ManualPosition } from '../../../domain/location/positionChoice';
+import { useForm } from '../../../hooks/useForm';
 import { PortSearch } from '../PortSearch';
 
 const SOURCES = ['gps', 'port', 'typed'] as const;
@@ -33,22 +33,18 @@ interface PositionSheetProps {
 export function PositionSheet(props: PositionSheetProps) {
   const { isVisible, source, manualPosition, onChangeSource, onSelect, onClose } = props;
   const { t } = useTranslation('location');
-  const [draftText, setDraftText] = useState<string | null>(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const savedText = manualPosition && formatPosition(manualPosition, EDITED_FRACTION_DIGIT_COUNT);
-  const text = draftText ?? savedText ?? '';
+  const form = useForm('position', { position: POSITION_FIELD }, { position: savedText ?? '' });
 
   function selectPosition(selection: ManualPosition | 'gps') {
-    setDraftText(null);
-    setIsSubmitted(false);
+    form.resetForm();
     onClose();
     onSelect(selection);
   }
 
   function submitText() {
-    const result = parsePosition(text);
-    if (result.ok) selectPosition(result.value);
-    else setIsSubmitted(true);
+    const values = form.submitForm();
+    if (values) selectPosition(values.position);
   }
 
   const footers = {
@@ -83,11 +79,9 @@ export function PositionSheet(props: PositionSheetProps) {
       {source === 'typed' && (
         <PositionField
           label={t('coordinates')}
-          value={text}
-          isSubmitted={isSubmitted}
           enterKeyHint="done"
-          onChangeText={setDraftText}
           onSubmitEditing={submitText}
+          {...form.getFieldProps('position')}
         />
       )}
     </BottomSheet>

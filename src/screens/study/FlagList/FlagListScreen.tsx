@@ -11,8 +11,6 @@ const VIEWS = ['flags', 'signals', 'spell'] as const;
 export function FlagListScreen() {
   const { t } = useTranslation('flags');
   const [view, setView] = useState<(typeof VIEWS)[number]>('flags');
-  // Held here, so that the text survives a change of view.
-  const [hoistText, setHoistText] = useState('');
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
       <Segments
@@ -23,7 +21,7 @@ export function FlagListScreen() {
       />
       {view === 'flags' && <FlagGrid />}
       {view === 'signals' && <FlagSignalList />}
-      {view === 'spell' && <HoistSpeller text={hoistText} onChangeText={setHoistText} />}
+      {view === 'spell' && <HoistSpeller />}
     </Screen>
   );
 }

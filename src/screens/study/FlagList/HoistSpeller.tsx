@@ -8,15 +8,12 @@ import {
   getHoistText,
   MAX_HOIST_TEXT_LENGTH,
 } from '../../../domain/flags/encodeHoists';
+import { useDraftText } from '../../../hooks/useDraft';
 import { HoistCard } from './HoistCard';
 
-interface HoistSpellerProps {
-  text: string;
-  onChangeText(text: string): void;
-}
-
-export function HoistSpeller({ text, onChangeText }: HoistSpellerProps) {
+export function HoistSpeller() {
   const { t } = useTranslation('flags');
+  const [text, setText] = useDraftText('hoist');
   const isTooLong = text.length > MAX_HOIST_TEXT_LENGTH;
   const { hoists, hasSplitGroup, unsupportedCharacters } = encodeHoists(isTooLong ? '' : text);
 
@@ -36,7 +33,7 @@ export function HoistSpeller({ text, onChangeText }: HoistSpellerProps) {
         hint={t('spell.hint')}
         error={getError()}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={setText}
         textDirection="ltr"
         autoCapitalize="characters"
         autoCorrect={false}

@@ -14,28 +14,38 @@ import {
   MAX_CABLE_M,
   POSITION_MARGIN_M,
 } from '../../../domain/anchor/alarmRadius';
+import {
+  defineChoiceField,
+  defineMeasureField,
+  defineNumberField,
+} from '../../../domain/forms/fields';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { UNIT_FACTORS } from '../../../domain/units/convertUnits';
+import { useForm } from '../../../hooks/useForm';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
-import { useLengthInput } from './useQuantityInput';
+
+const UNIT_FIELDS = { cableUnit: defineChoiceField(['shackle', 'm', 'ft']) };
+const UNIT_LENGTHS_M = { ...UNIT_FACTORS.distance, ...UNIT_FACTORS.depth };
 
 /** A row whose sheet derives the radius from the cable and the bridge-to-bow distance. */
 export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
   const { t } = useTranslation(['anchor', 'units']);
   const [isOpen, setIsOpen] = useState(false);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const { unit: lengthUnit, formatLength } = useLengthUnit();
-  const [isInShackles, setIsInShackles] = useState(true);
-  const cableUnits = ['shackle', lengthUnit] as const;
-  const cableUnit = isInShackles ? 'shackle' : lengthUnit;
-  const cable = useLengthInput(cableUnit, MAX_CABLE_M);
-  const bridgeToBow = useLengthInput(lengthUnit, MAX_BRIDGE_TO_BOW_M);
+  const unitForm = useForm('anchorCable', UNIT_FIELDS);
+  const cableUnit = unitForm.results.cableUnit.value;
+  const cableUnits = ['shackle', cableUnit === 'shackle' ? lengthUnit : cableUnit] as const;
+  const unitLengthM = UNIT_LENGTHS_M[cableUnit];
+  const form = useForm('anchorCable', {
+    cableLength: defineNumberField({ min: 0, max: Math.floor(MAX_CABLE_M / unitLengthM) }),
+    bridgeToBowM: defineMeasureField('depth', lengthUnit, { min: 0, max: MAX_BRIDGE_TO_BOW_M }),
+  });
+  const { values } = form;
   const radiusM =
-    cable.lengthM === null || bridgeToBow.lengthM === null
-      ? null
-      : computeSwingRadiusM(cable.lengthM, bridgeToBow.lengthM);
+    values && computeSwingRadiusM(values.cableLength * unitLengthM, values.bridgeToBowM);
 
-  function submitForm() {
-    setIsSubmitted(true);
+  function applyRadius() {
+    form.submitForm();
     if (radiusM === null) return;
     setIsOpen(false);
     onChange(radiusM);
@@ -55,21 +65,20 @@ export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
         isVisible={isOpen}
         title={t('cable.title')}
         onClose={() => setIsOpen(false)}
-        footer={<Button label={t('cable.apply')} onPress={submitForm} />}
+        footer={<Button label={t('cable.apply')} onPress={applyRadius} />}
       >
         <AppText color="muted">{formula}</AppText>
         <Segments
           label={t('cable.unit')}
           options={cableUnits.map(value => ({ value, label: t(`units:name.${value}`) }))}
-          value={cableUnit}
-          onChange={unit => setIsInShackles(unit === 'shackle')}
+          {...unitForm.getChoiceProps('cableUnit')}
         />
-        <QuantityField label={t('cable.length')} isSubmitted={isSubmitted} {...cable.fieldProps} />
         <QuantityField
-          label={t('cable.bridgeToBow')}
-          isSubmitted={isSubmitted}
-          {...bridgeToBow.fieldProps}
+          label={t('cable.length')}
+          unit={t(`units:symbol.${cableUnit}`)}
+          {...form.getFieldProps('cableLength')}
         />
+        <QuantityField label={t('cable.bridgeToBow')} {...form.getFieldProps('bridgeToBowM')} />
         <FigureRow figures={[{ label: t('radius'), value: radiusText }]} />
       </BottomSheet>
     </>

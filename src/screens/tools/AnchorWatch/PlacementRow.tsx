@@ -8,9 +8,12 @@ import { QuantityField } from '../../../components/fields/QuantityField';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { MAX_BRIDGE_TO_BOW_M, MAX_CABLE_M } from '../../../domain/anchor/alarmRadius';
 import type { AnchorPlacement } from '../../../domain/anchor/anchorWatch';
+import { defineMeasureField, defineNumberField } from '../../../domain/forms/fields';
 import { formatBearing } from '../../../domain/text/formatNumbers';
+import { useForm } from '../../../hooks/useForm';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
-import { useLengthInput, useQuantityInput } from './useQuantityInput';
+
+const MAX_DISTANCE_M = MAX_CABLE_M + MAX_BRIDGE_TO_BOW_M;
 
 interface PlacementRowProps {
   /** Null for an anchor at the current fix. */
@@ -23,19 +26,19 @@ export function PlacementRow({ placement, onChange }: PlacementRowProps) {
   const { t } = useTranslation('anchor');
   const { unit, formatLength } = useLengthUnit();
   const [isOpen, setIsOpen] = useState(false);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const heading = useQuantityInput({ min: 0, max: 360 });
-  const distance = useLengthInput(unit, MAX_CABLE_M + MAX_BRIDGE_TO_BOW_M);
+  const form = useForm('anchorPlacement', {
+    headingDeg: defineNumberField({ min: 0, max: 360 }),
+    distanceM: defineMeasureField('depth', unit, { min: 0, max: MAX_DISTANCE_M }),
+  });
 
   function applyPlacement(nextPlacement: AnchorPlacement | null) {
     setIsOpen(false);
     onChange(nextPlacement);
   }
 
-  function submitForm() {
-    setIsSubmitted(true);
-    if (heading.quantity === null || distance.lengthM === null) return;
-    applyPlacement({ headingDeg: heading.quantity, distanceM: distance.lengthM });
+  function submitPlacement() {
+    const values = form.submitForm();
+    if (values) applyPlacement(values);
   }
 
   const summary = placement
@@ -56,20 +59,14 @@ export function PlacementRow({ placement, onChange }: PlacementRowProps) {
         isVisible={isOpen}
         title={t('position')}
         onClose={() => setIsOpen(false)}
-        footer={<Button label={t('offset.apply')} onPress={submitForm} />}
+        footer={<Button label={t('offset.apply')} onPress={submitPlacement} />}
       >
         <AppText color="muted">{t('offset.message')}</AppText>
-        <QuantityField
-          label={t('offset.heading')}
-          unit="°"
-          isSubmitted={isSubmitted}
-          {...heading.fieldProps}
-        />
+        <QuantityField label={t('offset.heading')} unit="°" {...form.getFieldProps('headingDeg')} />
         <QuantityField
           label={t('distance')}
           hint={t('offset.distanceHint')}
-          isSubmitted={isSubmitted}
-          {...distance.fieldProps}
+          {...form.getFieldProps('distanceM')}
         />
         {placement && (
           <Button variant="text" label={t('offset.clear')} onPress={() => applyPlacement(null)} />

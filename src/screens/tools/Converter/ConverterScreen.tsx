@@ -1,27 +1,31 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { QuantityField } from '../../../components/fields/QuantityField';
-import { parseBoundedQuantity } from '../../../domain/text/parseBoundedQuantity';
-import { CONVERTER_LIMITS, convertToAllUnits } from '../../../domain/units/convertToAllUnits';
-import type { Unit } from '../../../domain/units/convertUnits';
-import { QUANTITIES, type Quantity } from '../../../domain/units/unitPreferences';
+import { defineChoiceField } from '../../../domain/forms/fields';
+import { CONVERTER_FIELD, convertToAllUnits } from '../../../domain/units/convertToAllUnits';
+import { UNIT_FACTORS, type Unit } from '../../../domain/units/convertUnits';
+import { QUANTITIES } from '../../../domain/units/unitPreferences';
+import { useDraft } from '../../../hooks/useDraft';
+import { useForm } from '../../../hooks/useForm';
 import { useAppSelector } from '../../../hooks/useStore';
 import { layout } from '../../../styles/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../../styles/typography';
 import { UnitRow } from './UnitRow';
 
+const FIELDS = { quantity: defineChoiceField(QUANTITIES), value: CONVERTER_FIELD };
+
 export function ConverterScreen() {
   const { t } = useTranslation(['converter', 'tools', 'units']);
   const preferredUnits = useAppSelector(state => state.preferences.units);
-  const [quantity, setQuantity] = useState<Quantity>('speed');
-  const [chosenUnits, setChosenUnits] = useState<Partial<Record<Quantity, Unit>>>({});
-  const [text, setText] = useState('1');
-  const sourceUnit = chosenUnits[quantity] ?? preferredUnits[quantity];
-  const result = parseBoundedQuantity(text, CONVERTER_LIMITS);
-  const conversions = convertToAllUnits(quantity, result.ok ? result.value : null, sourceUnit);
+  const form = useForm('converter', FIELDS, { value: '1' });
+  const quantity = form.results.quantity.value;
+  const chosenUnits = useDraft('converterUnits');
+  const units = Object.keys(UNIT_FACTORS[quantity]) as Unit[];
+  const sourceUnit =
+    units.find(unit => unit === chosenUnits.texts[quantity]) ?? preferredUnits[quantity];
+  const conversions = convertToAllUnits(quantity, form.values?.value ?? null, sourceUnit);
 
   return (
     <Screen
@@ -30,20 +34,17 @@ export function ConverterScreen() {
         <Segments
           label={t('quantity')}
           options={QUANTITIES.map(value => ({ value, label: t(`quantity.${value}`) }))}
-          value={quantity}
-          onChange={setQuantity}
+          {...form.getChoiceProps('quantity')}
         />
       }
     >
       <QuantityField
-        {...CONVERTER_LIMITS}
         label={t('value')}
         unit={t(`units:symbol.${sourceUnit}`)}
         hint={t('hint')}
-        value={text}
         selectTextOnFocus
         style={styles.input}
-        onChangeText={setText}
+        {...form.getFieldProps('value')}
       />
       <View role="radiogroup" aria-label={t('units:title')} style={layout.tightColumn}>
         {conversions.map(({ unit, value }) => (
@@ -52,7 +53,7 @@ export function ConverterScreen() {
             unit={unit}
             value={value}
             isSelected={unit === sourceUnit}
-            onPress={() => setChosenUnits({ ...chosenUnits, [quantity]: unit })}
+            onPress={() => chosenUnits.setTexts({ [quantity]: unit })}
           />
         ))}
       </View>

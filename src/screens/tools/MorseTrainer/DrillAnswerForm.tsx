@@ -1,9 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { TextField } from '../../../components/common/TextField';
+import { ValidatedField } from '../../../components/fields/ValidatedField';
 import { parseDrillAnswer } from '../../../domain/morse/morseDrill';
+import { useForm } from '../../../hooks/useForm';
 import { useAppSelector } from '../../../hooks/useStore';
+
+export const DRILL_DRAFT_ID = 'morseDrillAnswer';
 
 interface DrillAnswerFormProps {
   groupLength: number;
@@ -13,35 +15,28 @@ interface DrillAnswerFormProps {
 export function DrillAnswerForm({ groupLength, onSubmit }: DrillAnswerFormProps) {
   const { t } = useTranslation('morse');
   const output = useAppSelector(state => state.preferences.morse.output);
-  const [text, setText] = useState('');
-  const [isErrorShown, setIsErrorShown] = useState(false);
-  const result = parseDrillAnswer(text, groupLength);
+  const form = useForm(DRILL_DRAFT_ID, {
+    answer: { parse: (text: string) => parseDrillAnswer(text, groupLength) },
+  });
 
   function submitAnswer() {
-    if (result.ok) onSubmit(result.value);
-    else setIsErrorShown(true);
+    const values = form.submitForm();
+    if (values) onSubmit(values.answer);
   }
 
   return (
     <>
-      <TextField
+      <ValidatedField
         label={t('drill.answer')}
         hint={t('drill.answerHint')}
-        error={
-          isErrorShown && !result.ok
-            ? t(`drill.${result.errorCode}`, { length: groupLength })
-            : undefined
-        }
-        value={text}
-        onChangeText={setText}
+        describeError={errorCode => t(`drill.${errorCode}`, { length: groupLength })}
         onSubmitEditing={submitAnswer}
         // The keyboard could scroll the lamp out of view while it is sending.
         autoFocus={output === 'sound'}
         autoCapitalize="characters"
-        autoCorrect={false}
         enterKeyHint="done"
         keyboardType="ascii-capable"
-        textDirection="ltr"
+        {...form.getFieldProps('answer')}
       />
       <Button label={t('drill.check')} onPress={submitAnswer} />
     </>

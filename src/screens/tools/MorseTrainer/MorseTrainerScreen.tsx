@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { type MorseDrill } from '../../../domain/morse/morseDrill';
+import { useDraftText } from '../../../hooks/useDraft';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { discardDraft } from '../../../store/drafts/draftsSlice';
 import { saveMorseDrill } from '../../../store/morse/morseDrillSlice';
+import { DRILL_DRAFT_ID } from './DrillAnswerForm';
 import { DrillResult } from './DrillResult';
 import { DrillRound } from './DrillRound';
 import { DrillSetup } from './DrillSetup';
@@ -15,13 +18,16 @@ const MODES = ['encode', 'decode', 'drill'] as const;
 
 export function MorseTrainerScreen() {
   const { t } = useTranslation(['morse', 'tools']);
-  // Each mode's state is held here so that it survives a change of mode.
-  const [text, setText] = useState('');
-  const [code, setCode] = useState('');
+  const [text, setText] = useDraftText('morseText');
+  const [code, setCode] = useDraftText('morseCode');
   const dispatch = useAppDispatch();
   const drill = useAppSelector(state => state.morseDrill.drill);
-  const setDrill = (nextDrill: MorseDrill | null) => dispatch(saveMorseDrill(nextDrill));
   const [mode, setMode] = useState<(typeof MODES)[number]>(drill ? 'drill' : 'encode');
+
+  function setDrill(nextDrill: MorseDrill | null) {
+    dispatch(discardDraft(DRILL_DRAFT_ID));
+    dispatch(saveMorseDrill(nextDrill));
+  }
 
   function renderMode() {
     if (mode === 'encode')

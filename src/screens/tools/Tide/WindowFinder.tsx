@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -6,11 +6,12 @@ import { Badge } from '../../../components/common/Badge';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { Notice } from '../../../components/common/Notice';
 import { QuantityField } from '../../../components/fields/QuantityField';
-import { parseQuantity } from '../../../domain/text/parseQuantity';
+import { defineMeasureField } from '../../../domain/forms/fields';
 import type { Port } from '../../../domain/tides/port';
 import type { TideDay } from '../../../domain/tides/tideDay';
 import { findWindowsAbove } from '../../../domain/tides/tideWindows';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { useForm } from '../../../hooks/useForm';
 import { useUnits } from '../../../hooks/useUnits';
 import { layout } from '../../../styles/layout';
 import { useTideFormats } from './useTideFormats';
@@ -57,18 +58,15 @@ function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM:
 /** A row of a `ListGroup` that finds the day's periods above a typed height. */
 export const WindowFinder = memo(function WindowFinder({ port, day }: WindowFinderProps) {
   const { t } = useTranslation('tides');
-  const { symbol, convertToBase } = useUnits('depth');
-  const [heightText, setHeightText] = useState('');
-  const height = parseQuantity(heightText);
+  const { unit } = useUnits('depth');
+  const form = useForm('tideWindow', { heightM: defineMeasureField('depth', unit) });
   return (
     <Disclosure leading={<Badge icon="waves-arrow-up" />} title={t('windows.title')}>
       <QuantityField
         label={t('heightAboveDatum', { datum: port.datum })}
-        unit={symbol}
-        value={heightText}
-        onChangeText={setHeightText}
+        {...form.getFieldProps('heightM')}
       />
-      {height.ok && <WindowList port={port} day={day} thresholdM={convertToBase(height.value)} />}
+      {form.values && <WindowList port={port} day={day} thresholdM={form.values.heightM} />}
       <AppText variant="caption" color="muted">
         {t('windows.caution')}
       </AppText>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -6,37 +6,23 @@ import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
 import { Table } from '../../../components/common/Table';
-import { parsePlotDraft, type PlotDraft } from '../../../domain/plotting/plotDraft';
+import { PLOT_FIELDS, readPlotAnswers, type PlotTexts } from '../../../domain/plotting/plotFields';
 import { formatPlotTime, PLOT_INTERVAL_MINUTES } from '../../../domain/plotting/plottingProblem';
 import { formatBearing, formatDecimal } from '../../../domain/text/formatNumbers';
+import { useForm } from '../../../hooks/useForm';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { submitPlot } from '../../../store/plotting/playPlot';
+import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { AnswerFields } from './AnswerFields';
 import { PlotScope } from './PlotScope';
 import { usePlotText, type SolvedProblem } from './usePlotText';
 
-export function PlotExercise({ draft, ...solvedProblem }: SolvedProblem & { draft: PlotDraft }) {
+const PlotSituation = memo(function PlotSituation(solvedProblem: SolvedProblem) {
   const { problem } = solvedProblem;
   const { t } = useTranslation('plotting');
   const { figures } = usePlotText(solvedProblem);
-  const dispatch = useAppDispatch();
-  const scrollRef = useRef<ScrollView>(null);
-  const fieldsTopRef = useRef(0);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-
-  function submitAnswers() {
-    setIsSubmitted(true);
-    if (parsePlotDraft(draft)) dispatch(submitPlot());
-    else scrollRef.current?.scrollTo({ y: fieldsTopRef.current, animated: false });
-  }
-
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('situation')}
-      scrollRef={scrollRef}
-      footer={<Button icon="check" label={t('submit')} onPress={submitAnswers} />}
-    >
+    <>
       <FigureRow
         surface="slate"
         figures={[
@@ -59,8 +45,36 @@ export function PlotExercise({ draft, ...solvedProblem }: SolvedProblem & { draf
       <AppText variant="caption" color="muted">
         {t('instructions', figures)}
       </AppText>
+    </>
+  );
+});
+
+export function PlotExercise({
+  initialTexts,
+  ...solvedProblem
+}: SolvedProblem & { initialTexts: PlotTexts }) {
+  const { t } = useTranslation('plotting');
+  const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
+  const fieldsTopRef = useRef(0);
+  const form = useForm(PLOT_DRAFT_ID, PLOT_FIELDS, initialTexts);
+
+  function submitAnswers() {
+    form.submitForm();
+    if (readPlotAnswers(form.texts)) dispatch(submitPlot(form.texts));
+    else scrollRef.current?.scrollTo({ y: fieldsTopRef.current, animated: false });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('situation')}
+      scrollRef={scrollRef}
+      footer={<Button icon="check" label={t('submit')} onPress={submitAnswers} />}
+    >
+      <PlotSituation {...solvedProblem} />
       <View onLayout={({ nativeEvent }) => (fieldsTopRef.current = nativeEvent.layout.y)}>
-        <AnswerFields {...solvedProblem} draft={draft} isSubmitted={isSubmitted} />
+        <AnswerFields {...solvedProblem} form={form} />
       </View>
     </Screen>
   );

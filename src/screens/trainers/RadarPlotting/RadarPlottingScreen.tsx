@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { parsePlotDraft } from '../../../domain/plotting/plotDraft';
+import { readPlotAnswers } from '../../../domain/plotting/plotFields';
 import { solvePlot } from '../../../domain/plotting/solvePlot';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
@@ -12,7 +12,7 @@ import { PlotExercise } from './PlotExercise';
 export function RadarPlottingScreen() {
   const { t } = useTranslation('plotting');
   const dispatch = useAppDispatch();
-  const { problem, draft, isGraded } = useAppSelector(state => state.plotting);
+  const { problem, answerTexts, isGraded } = useAppSelector(state => state.plotting);
   const solution = problem && solvePlot(problem);
   const hasSolution = Boolean(solution);
 
@@ -27,10 +27,10 @@ export function RadarPlottingScreen() {
       </Screen>
     );
   }
-  const answers = isGraded && parsePlotDraft(draft);
+  const answers = isGraded && readPlotAnswers(answerTexts);
   return answers ? (
     <PlotDebrief problem={problem} solution={solution} answers={answers} />
   ) : (
-    <PlotExercise problem={problem} solution={solution} draft={draft} />
+    <PlotExercise problem={problem} solution={solution} initialTexts={answerTexts} />
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -6,6 +5,7 @@ import { Notice } from '../../../../components/common/Notice';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import type { Chapter } from '../../../../domain/books/book';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
+import { useDraftText } from '../../../../hooks/useDraft';
 import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
@@ -21,14 +21,14 @@ interface InstructorSheetProps {
   onClose(): void;
 }
 
-/** Keeps the draft and the last answer while it is closed. */
+/** Keeps the last answer while it is closed. */
 export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheetProps) {
   const { t } = useTranslation('instructor');
   const dispatch = useAppDispatch();
   const openStudyItem = useOpenStudyItem();
   const hasSeenNotice = useAppSelector(state => state.preferences.reader.hasSeenInstructorNotice);
   const { exchange, knownFailure, askQuestion, stopAnswer, clearExchange } = useInstructor(chapter);
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useDraftText(`instructor/${chapter.id}`);
 
   function sendQuestion(question: string) {
     Keyboard.dismiss();

@@ -2,42 +2,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { Icon } from '../../../../components/common/Icon';
-import { TextField } from '../../../../components/common/TextField';
+import { ValidatedField } from '../../../../components/fields/ValidatedField';
 import { MAX_NICKNAME_LENGTH } from '../../../../domain/challenge/nickname';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { SPACING } from '../../../../styles/metrics';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../../../styles/typography';
 import type { JoinForm } from './useJoinForm';
 
 export function JoinFields({ form }: { form: JoinForm }) {
-  const { texts, codeError, nicknameError, changeTexts, submitForm } = form;
+  const { serverErrors, getFieldProps, submitForm } = form;
   const { t } = useTranslation('challenge');
+  const { direction } = useLanguage();
+  const nicknameLimits = { maxLength: MAX_NICKNAME_LENGTH };
   const inputProps = {
-    autoComplete: 'off',
-    autoCorrect: false,
     enterKeyHint: 'done',
     onSubmitEditing: submitForm,
   } as const;
   return (
     <Card>
-      <TextField
+      <ValidatedField
         {...inputProps}
         label={t('code')}
         hint={t('codeHint')}
-        error={codeError && t(`error.${codeError}`)}
-        value={texts.code}
-        onChangeText={code => changeTexts({ code })}
+        error={serverErrors.code && t(`error.${serverErrors.code}`)}
+        describeError={errorCode => t(`error.${errorCode}`)}
+        {...getFieldProps('code')}
         autoCapitalize="characters"
         keyboardType="ascii-capable"
-        textDirection="ltr"
         style={styles.code}
       />
-      <TextField
+      <ValidatedField
         {...inputProps}
         label={t('nickname')}
         hint={t('nicknameHint')}
-        error={nicknameError && t(`error.${nicknameError}`, { maxLength: MAX_NICKNAME_LENGTH })}
-        value={texts.nickname}
-        onChangeText={nickname => changeTexts({ nickname })}
+        error={serverErrors.nickname && t(`error.${serverErrors.nickname}`, nicknameLimits)}
+        describeError={errorCode => t(`error.${errorCode}`, nicknameLimits)}
+        {...getFieldProps('nickname')}
+        textDirection={direction}
         autoCapitalize="words"
         leading={<Icon name="account-outline" color="muted" />}
       />

@@ -1,32 +1,31 @@
-import { useState } from 'react';
 import { parseChallengeCode } from '../../../../domain/challenge/challengeCode';
 import { parseNickname } from '../../../../domain/challenge/nickname';
+import { useForm } from '../../../../hooks/useForm';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { clearChallenge } from '../../../../store/challenge/challengeActions';
+import { clearChallenge, JOIN_DRAFT_ID } from '../../../../store/challenge/challengeActions';
 import { joinChallenge } from '../../../../store/challenge/playChallenge';
 import { findFieldErrors } from './entryErrors';
+
+const JOIN_FIELDS = { code: { parse: parseChallengeCode }, nickname: { parse: parseNickname } };
 
 export function useJoinForm() {
   const dispatch = useAppDispatch();
   const failure = useAppSelector(state => state.liveChallenge.failure);
   const lastNick = useAppSelector(state => state.savedChallenge.lastNick);
-  const [texts, setTexts] = useState({ code: '', nickname: lastNick });
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const code = parseChallengeCode(texts.code);
-  const nickname = parseNickname(texts.nickname);
-  const serverErrors = findFieldErrors(failure);
+  const form = useForm(JOIN_DRAFT_ID, JOIN_FIELDS, { nickname: lastNick });
 
   return {
-    texts,
-    codeError: isSubmitted && !code.ok ? code.errorCode : serverErrors.code,
-    nicknameError: isSubmitted && !nickname.ok ? nickname.errorCode : serverErrors.nickname,
-    changeTexts(changes: Partial<typeof texts>) {
-      setTexts({ ...texts, ...changes });
-      setIsSubmitted(false);
-      if (failure) dispatch(clearChallenge());
-    },
+    serverErrors: findFieldErrors(failure),
+    getFieldProps: <Name extends keyof typeof JOIN_FIELDS>(name: Name) => ({
+      ...form.getFieldProps(name),
+      onChangeText(text: string) {
+        form.setText(name, text);
+        if (failure) dispatch(clearChallenge());
+      },
+    }),
     submitForm() {
-      setIsSubmitted(true);
+      form.submitForm();
+      const { code, nickname } = form.results;
       // The server checks the code before it refuses an empty nickname, so both errors show at once.
       if (code.ok) dispatch(joinChallenge(code.value, nickname.ok ? nickname.value : ''));
     },

@@ -6,68 +6,53 @@ import { QuantityField } from '../../../../components/fields/QuantityField';
 import { hasDisc } from '../../../../domain/celestial/body';
 import { LIMBS } from '../../../../domain/celestial/correctAltitude';
 import {
-  getEyeHeightLimits,
-  hasFractionalDegrees,
+  createSextantReading,
+  defineSextantFields,
   INDEX_SIDES,
-  parseSextantReading,
-} from '../../../../domain/celestial/observationDraft';
+} from '../../../../domain/celestial/observationFields';
 import { TEXTBOOK_SEXTANT_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { useAppSelector } from '../../../../hooks/useStore';
+import { useForm } from '../../../../hooks/useForm';
+import { useUnits } from '../../../../hooks/useUnits';
 import { ObservationForm } from '../shared/ObservationForm';
-import { useObservationDraft } from '../shared/useObservationDraft';
+import { useObservationForm } from '../shared/useObservationForm';
 
 export function SightFormScreen() {
-  const { t } = useTranslation(['sights', 'units']);
+  const { t } = useTranslation('sights');
   const navigation = useAppNavigation();
-  const draftState = useObservationDraft();
-  const { draft, body, isSubmitted, updateDraft, getQuantityProps } = draftState;
-  const preferredUnit = useAppSelector(state => state.preferences.units.depth);
-  const eyeHeightUnit = draft.eyeHeightText === '' ? preferredUnit : draft.eyeHeightUnit;
+  const observationState = useObservationForm();
+  const form = useForm('sextantReading', defineSextantFields(useUnits('depth').unit));
 
   return (
     <ObservationForm
       title={t('sight')}
       submitLabel={t('reduce')}
-      draftState={draftState}
-      reading={parseSextantReading(draft)}
+      observationState={observationState}
+      reading={form.values && createSextantReading(form.values)}
       textbookReading={TEXTBOOK_SEXTANT_READING}
+      onValidate={form.submitForm}
       onSubmit={params => navigation.navigate('SightWorking', params)}
     >
       <Section title={t('sextantAltitude')}>
         <Grid>
-          <QuantityField
-            label={t('degrees')}
-            unit="°"
-            error={hasFractionalDegrees(draft) ? t('wholeDegrees') : undefined}
-            {...getQuantityProps('degreesText')}
-          />
-          <QuantityField label={t('minutes')} unit="′" {...getQuantityProps('minutesText')} />
+          <QuantityField label={t('degrees')} unit="°" {...form.getFieldProps('degrees')} />
+          <QuantityField label={t('minutes')} unit="′" {...form.getFieldProps('minutes')} />
         </Grid>
       </Section>
-      {hasDisc(body) && (
+      {hasDisc(observationState.body) && (
         <Segments
           label={t('limb')}
           options={LIMBS.map(value => ({ value, label: t(`limb.${value}`) }))}
-          value={draft.limb}
-          onChange={limb => updateDraft({ limb })}
+          {...form.getChoiceProps('limb')}
         />
       )}
-      <QuantityField label={t('indexError')} unit="′" {...getQuantityProps('indexErrorText')} />
+      <QuantityField label={t('indexError')} unit="′" {...form.getFieldProps('indexErrorArcmin')} />
       <Segments
         label={t('indexSide')}
         options={INDEX_SIDES.map(value => ({ value, label: t(`indexSide.${value}`) }))}
-        value={draft.indexSide}
-        onChange={indexSide => updateDraft({ indexSide })}
+        {...form.getChoiceProps('indexSide')}
       />
-      <QuantityField
-        label={t('eyeHeight')}
-        unit={t(`units:symbol.${eyeHeightUnit}`)}
-        value={draft.eyeHeightText}
-        isSubmitted={isSubmitted}
-        onChangeText={eyeHeightText => updateDraft({ eyeHeightText, eyeHeightUnit })}
-        {...getEyeHeightLimits(eyeHeightUnit)}
-      />
+      <QuantityField label={t('eyeHeight')} {...form.getFieldProps('eyeHeightM')} />
     </ObservationForm>
   );
 }

@@ -9,16 +9,13 @@ import {
   formatUtDate,
   formatUtTime,
   isDateSupported,
-  parseTimeOfDay,
 } from '../../../../domain/celestial/observation';
 import { getLocalizedText, getOtherLanguage } from '../../../../domain/language';
-import { MINUTE_MS } from '../../../../domain/time';
-import { useNowMs } from '../../../../hooks/useNowMs';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
 import { PositionChooser } from '../../../shared/position/PositionChooser';
 import { UnsupportedDateNotice } from './UnsupportedDateNotice';
-import type { ObservationDraftState } from './useObservationDraft';
+import type { ObservationFormState } from './useObservationForm';
 
 function useBodyOptions() {
   const { t } = useTranslation('celestial');
@@ -35,21 +32,20 @@ function useBodyOptions() {
 }
 
 /** The position, body, date and time of an observation. */
-export function ObservationFields({
-  draft,
-  chosenPosition,
-  isSubmitted,
-  updateDraft,
-}: ObservationDraftState) {
+export function ObservationFields({ form, chosenPosition, todayDate }: ObservationFormState) {
   const { t } = useTranslation(['sights', 'celestial']);
   const bodyOptions = useBodyOptions();
-  const todayDate = formatUtDate(useNowMs(MINUTE_MS));
-  const date = draft.date ?? todayDate;
-  const timeOfDay = parseTimeOfDay(draft.timeText);
+  const { date } = form.texts;
+
+  /** The date is fixed with the time, or it would advance unnoticed at 00:00 UT. */
+  function enterTime(newDate: string, time: string) {
+    form.setText('date', newDate);
+    form.setText('time', time);
+  }
 
   function enterCurrentTime() {
     const nowMs = Date.now();
-    updateDraft({ date: formatUtDate(nowMs), timeText: formatUtTime(nowMs) });
+    enterTime(formatUtDate(nowMs), formatUtTime(nowMs));
   }
 
   return (
@@ -59,31 +55,30 @@ export function ObservationFields({
           icon="star-four-points"
           title={t('body')}
           options={bodyOptions}
-          value={draft.bodyId}
-          onChange={bodyId => updateDraft({ bodyId })}
+          {...form.getChoiceProps('bodyId')}
         />
         <DateTimeRow
           mode="date"
           label={t('date')}
           value={date}
-          onChange={value => updateDraft({ date: value })}
+          onChange={value => form.setText('date', value)}
         />
       </PositionChooser>
-      {isSubmitted && !chosenPosition.position && (
+      {form.isSubmitted && !chosenPosition.position && (
         <Notice tone="danger" title={t('celestial:noPosition')} />
       )}
       {!isDateSupported(date) && <UnsupportedDateNotice />}
+      {isDateSupported(date) && date !== todayDate && (
+        <Notice tone="warning" icon="calendar-alert" title={t('otherDate')} />
+      )}
       <ValidatedField
         label={t('time')}
         hint={t('timeHint')}
         keyboardType="number-pad"
-        value={draft.timeText}
-        parseError={timeOfDay.ok ? undefined : t(`time.${timeOfDay.errorCode}`)}
-        isIncomplete
-        isSubmitted={isSubmitted}
+        describeError={errorCode => t(`time.${errorCode}`)}
         trailing={<Pill icon="clock-outline" label={t('now')} onPress={enterCurrentTime} />}
-        // The date is fixed with the time, or it would advance unnoticed at 00:00 UT.
-        onChangeText={timeText => updateDraft({ date, timeText })}
+        {...form.getFieldProps('time')}
+        onChangeText={time => enterTime(date, time)}
       />
     </>
   );

@@ -1,49 +1,55 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Screen } from '../../../../components/common/Screen';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { TEXTBOOK_OBSERVATION } from '../../../../domain/celestial/textbookExample';
 import { ObservationFields } from './ObservationFields';
-import type { ObservationDraftState } from './useObservationDraft';
+import type { ObservationFormState } from './useObservationForm';
 
 interface ObservationFormProps<Reading> {
   title: string;
   submitLabel: string;
-  draftState: ObservationDraftState;
+  observationState: ObservationFormState;
   /** Null while a field in `children` is invalid. */
   reading: Reading | null;
   textbookReading: Reading;
+  /** Shows the errors of the fields in `children`. */
+  onValidate(): void;
   onSubmit(params: { observation: Observation; reading: Reading }): void;
   children: ReactNode;
 }
 
 export function ObservationForm<Reading>(props: ObservationFormProps<Reading>) {
-  const { title, submitLabel, draftState, reading, textbookReading, onSubmit, children } = props;
-  const { observation, isSubmitted, markSubmitted } = draftState;
+  const { title, submitLabel, observationState, reading, textbookReading, onSubmit, children } =
+    props;
+  const { observation, form } = observationState;
   const { t } = useTranslation('sights');
   const isValid = observation !== null && reading !== null;
 
-  function submitForm() {
-    markSubmitted();
+  function submitObservation() {
+    Keyboard.dismiss();
+    form.submitForm();
+    props.onValidate();
     if (isValid) onSubmit({ observation, reading });
   }
 
   const footer = (
     <>
-      {isSubmitted && !isValid && (
+      {form.isSubmitted && !isValid && (
         <AppText aria-live="polite" variant="caption" color="danger" isCentered isCompact>
           {t('invalidForm')}
         </AppText>
       )}
-      <Button label={submitLabel} onPress={submitForm} />
+      <Button label={submitLabel} onPress={submitObservation} />
     </>
   );
 
   return (
     <Screen title={title} footer={footer}>
-      <ObservationFields {...draftState} />
+      <ObservationFields {...observationState} />
       {children}
       <Button
         variant="text"

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
@@ -8,7 +8,6 @@ import { EmptyState } from '../../../../components/common/EmptyState';
 import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
 import { MIN_WAYPOINT_COUNT, normalizeName } from '../../../../domain/passages/passage';
-import { parseDraft } from '../../../../domain/passages/passageDraft';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import type { ImportWarning } from '../../../../store/passages/importPassage';
@@ -16,13 +15,13 @@ import { discardPassageDraft } from '../../../../store/passages/passageDraftsSli
 import { deletePassage, savePassage } from '../../../../store/passages/passagesSlice';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
-import { usePassageDraft } from '../shared/usePassageDraft';
 import { usePassageFormats } from '../shared/usePassageFormats';
 import { DestructiveButton } from './DestructiveButton';
 import { ExportButtons } from './ExportButtons';
 import { ImportWarnings } from './ImportWarnings';
 import { LegReport } from './legs/LegReport';
 import { RouteForm } from './route/RouteForm';
+import { usePassageForm } from './usePassageForm';
 
 const VIEWS = ['route', 'legs'] as const;
 
@@ -38,18 +37,17 @@ export function PassageEditorScreen({ route }: StaticScreenProps<PassageEditorPa
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { formatTitle, formatDeparture } = usePassageFormats();
-  const { passage, draft, hasUnsavedChanges, updateDraft } = usePassageDraft(passageId);
-  const plan = useMemo(() => parseDraft(draft, passage), [draft, passage]);
+  const { passage, draft, hasUnsavedChanges, updateDraft, form, plan } = usePassageForm(passageId);
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     passage && !hasUnsavedChanges ? 'legs' : 'route',
   );
-  const [failedSaveCount, setFailedSaveCount] = useState(0);
 
   function saveDraft() {
     Keyboard.dismiss();
     setView(plan ? 'legs' : 'route');
-    setFailedSaveCount(plan ? 0 : failedSaveCount + 1);
+    form.submitForm();
     if (!plan) return;
+    form.resetForm();
     const nowMs = Date.now();
     dispatch(
       savePassage({
@@ -62,20 +60,21 @@ export function PassageEditorScreen({ route }: StaticScreenProps<PassageEditorPa
   }
 
   function discardDraft() {
+    form.resetForm();
     dispatch(discardPassageDraft(passageId));
-    setFailedSaveCount(0);
     if (passage) setView('legs');
     else navigation.goBack();
   }
 
   function deleteAndLeave() {
     navigation.goBack();
+    form.resetForm();
     dispatch(deletePassage(passageId));
   }
 
   const footer = (hasUnsavedChanges || !passage) && (
     <>
-      {failedSaveCount > 0 && !plan && (
+      {form.isSubmitted && !plan && (
         <AppText role="alert" variant="label" color="danger" isCentered isCompact>
           {t(
             draft.waypoints.length < MIN_WAYPOINT_COUNT
@@ -93,7 +92,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<PassageEditorPa
 
   return (
     <Screen
-      title={formatTitle(draft)}
+      title={formatTitle({ ...draft, name: form.texts.name })}
       subtitle={t('departs', { time: formatDeparture(draft.departAtMs) })}
       isScrollable={false}
       footer={footer}
@@ -110,7 +109,8 @@ export function PassageEditorScreen({ route }: StaticScreenProps<PassageEditorPa
         <RouteForm
           draft={draft}
           onChange={updateDraft}
-          failedSaveCount={failedSaveCount}
+          passageId={passageId}
+          form={form}
           onOpenMap={() => navigation.navigate('PassageMap', { passageId })}
         >
           <ImportWarnings warnings={importWarnings} />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   createDraft,
   createEmptyPlan,
@@ -25,9 +25,12 @@ export function usePassageDraft(passageId: string) {
     [emptyPlan, passage, storedDraft, units],
   );
 
-  function updateDraft(changes: Partial<PassageDraft>) {
-    dispatch(setPassageDraft({ passageId, draft: { ...draft, ...changes } }));
-  }
+  const updateDraft = useCallback(
+    (changes: Partial<PassageDraft>) => {
+      dispatch(setPassageDraft({ passageId, draft: { ...draft, ...changes } }));
+    },
+    [dispatch, draft, passageId],
+  );
 
   return { passage, draft, hasUnsavedChanges: storedDraft !== undefined, updateDraft };
 }

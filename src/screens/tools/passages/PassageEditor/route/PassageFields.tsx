@@ -4,27 +4,19 @@ import { Grid } from '../../../../../components/common/Grid';
 import { ListGroup } from '../../../../../components/common/ListGroup';
 import { TextField } from '../../../../../components/common/TextField';
 import { QuantityField } from '../../../../../components/fields/QuantityField';
-import {
-  MAX_NAME_LENGTH,
-  PASSAGE_FIELDS,
-  type PassageField,
-} from '../../../../../domain/passages/passage';
-import { getFieldLimits } from '../../../../../domain/passages/passageDraft';
+import { MAX_NAME_LENGTH, type PassageField } from '../../../../../domain/passages/passage';
 import { getLocalDate } from '../../../../../domain/time';
 import { DateTimeRow } from '../../../../shared/DateTimeRow';
 import type { DraftProps } from '../../shared/usePassageDraft';
 import { usePassageFormats } from '../../shared/usePassageFormats';
+import type { PassageForm } from '../usePassageForm';
 
 const FIELDS: PassageField[] = ['speedKn', 'maxWindKn', 'maxWaveM'];
 
-export function PassageFields({
-  draft,
-  onChange,
-  isSubmitted,
-}: DraftProps & { isSubmitted: boolean }) {
-  const { t } = useTranslation(['passages', 'units']);
+export function PassageFields({ draft, onChange, form }: DraftProps & { form: PassageForm }) {
+  const { t } = useTranslation('passages');
   const { formatOffset } = usePassageFormats();
-  const { departAtMs, fieldTexts, units } = draft;
+  const { departAtMs } = draft;
   const date = getLocalDate(departAtMs);
   const time = dayjs(departAtMs).format('HH:mm');
 
@@ -39,8 +31,7 @@ export function PassageFields({
         label={t('name')}
         placeholder={t('optional')}
         maxLength={MAX_NAME_LENGTH}
-        value={draft.name}
-        onChangeText={name => onChange({ name })}
+        {...form.getTextProps('name')}
       />
       <ListGroup>
         <DateTimeRow
@@ -59,15 +50,7 @@ export function PassageFields({
       </ListGroup>
       <Grid columnCount={FIELDS.length}>
         {FIELDS.map(field => (
-          <QuantityField
-            key={field}
-            label={t(`field.${field}`)}
-            unit={t(`units:symbol.${units[PASSAGE_FIELDS[field].quantity]}`)}
-            value={fieldTexts[field]}
-            isSubmitted={isSubmitted}
-            onChangeText={text => onChange({ fieldTexts: { ...fieldTexts, [field]: text } })}
-            {...getFieldLimits(field, units)}
-          />
+          <QuantityField key={field} label={t(`field.${field}`)} {...form.getFieldProps(field)} />
         ))}
       </Grid>
     </>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
@@ -11,19 +11,19 @@ import { SPACING } from '../../../../../styles/metrics';
 import { createThemedStyles } from '../../../../../styles/theme';
 import type { DraftProps } from '../../shared/usePassageDraft';
 import { usePassageFormats } from '../../shared/usePassageFormats';
+import type { PassageForm } from '../usePassageForm';
 import { PassageFields } from './PassageFields';
 import { useWaypointEdits } from './useWaypointEdits';
-import { useWaypointForm } from './useWaypointForm';
 import { WaypointRow } from './WaypointRow';
 import { WaypointSheet } from './WaypointSheet';
 import { WaypointSources } from './WaypointSources';
 
-/** In screen heights. Each edit renders every mounted row again. */
+/** In screen heights. Each edit of the route renders every mounted row again. */
 const LIST_WINDOW_SIZE = 3;
 
 interface RouteFormProps extends DraftProps {
-  /** Each failed save scrolls back to the fields. */
-  failedSaveCount: number;
+  passageId: string;
+  form: PassageForm;
   onOpenMap(): void;
   /** Shown above the fields. */
   children: ReactNode;
@@ -32,7 +32,8 @@ interface RouteFormProps extends DraftProps {
 export function RouteForm({
   draft,
   onChange,
-  failedSaveCount,
+  passageId,
+  form,
   onOpenMap,
   children,
 }: RouteFormProps) {
@@ -42,14 +43,19 @@ export function RouteForm({
   const { waypoints } = draft;
   const legs = useMemo(() => computeLegs(waypoints), [waypoints]);
   const edits = useWaypointEdits({ draft, onChange });
-  const form = useWaypointForm(waypoints);
+  const [sheet, setSheet] = useState({ waypoints, index: waypoints.length, isVisible: false });
+  const openSheet = useCallback(
+    (index: number) => setSheet({ waypoints, index, isVisible: true }),
+    [waypoints],
+  );
   const listRef = useRef<FlatList<Waypoint>>(null);
-  const isSubmitted = failedSaveCount > 0;
+  const { isSubmitted, submitCount } = form;
   const { lastDeletion } = edits;
 
+  // Each failed save scrolls back to the fields.
   useEffect(() => {
-    if (failedSaveCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [failedSaveCount]);
+    if (submitCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [submitCount]);
 
   return (
     <>
@@ -62,12 +68,12 @@ export function RouteForm({
         ListHeaderComponent={
           <View style={layout.column}>
             {children}
-            <PassageFields draft={draft} onChange={onChange} isSubmitted={isSubmitted} />
+            <PassageFields draft={draft} onChange={onChange} form={form} />
             <WaypointSources
               waypointCount={waypoints.length}
               distanceNm={getTotalDistanceNm(legs)}
               isSubmitted={isSubmitted}
-              onOpenForm={() => form.openForm(waypoints.length)}
+              onOpenForm={() => openSheet(waypoints.length)}
               onOpenMap={onOpenMap}
               onAdd={edits.appendWaypoint}
             />
@@ -78,9 +84,9 @@ export function RouteForm({
             waypoint={waypoint}
             index={index}
             nextLeg={legs[index]}
-            onEdit={() => form.openForm(index)}
-            onMove={newIndex => edits.replaceWaypoint(index, newIndex, waypoint)}
-            onDelete={() => edits.deleteWaypoint(index)}
+            onEdit={openSheet}
+            onMove={edits.replaceWaypoint}
+            onDelete={edits.deleteWaypoint}
           />
         )}
       />
@@ -94,7 +100,12 @@ export function RouteForm({
           <Button label={t('undo')} icon="undo" variant="text" onPress={edits.undoDeletion} />
         </View>
       )}
-      <WaypointSheet form={form} onSubmit={edits.replaceWaypoint} />
+      <WaypointSheet
+        {...sheet}
+        passageId={passageId}
+        onClose={() => setSheet({ ...sheet, isVisible: false })}
+        onSubmit={edits.replaceWaypoint}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
@@ -18,12 +19,12 @@ interface WaypointRowProps {
   index: number;
   /** Undefined for the last waypoint. */
   nextLeg: Leg | undefined;
-  onEdit(): void;
-  onMove(newIndex: number): void;
-  onDelete(): void;
+  onEdit(index: number): void;
+  onMove(index: number, newIndex: number, waypoint: Waypoint): void;
+  onDelete(index: number): void;
 }
 
-export function WaypointRow({
+export const WaypointRow = memo(function WaypointRow({
   waypoint,
   index,
   nextLeg,
@@ -38,7 +39,7 @@ export function WaypointRow({
   return (
     <Card style={styles.card}>
       <Touchable
-        onPress={() => onEdit()}
+        onPress={() => onEdit(index)}
         style={[layout.tightRow, styles.summary, isTextLarge && styles.fullWidth]}
       >
         <NumberBadge index={index} />
@@ -59,24 +60,24 @@ export function WaypointRow({
           icon="arrow-up"
           label={t('moveUp', { name })}
           isDisabled={index === 0}
-          onPress={() => onMove(index - 1)}
+          onPress={() => onMove(index, index - 1, waypoint)}
         />
         <IconButton
           icon="arrow-down"
           label={t('moveDown', { name })}
           isDisabled={!nextLeg}
-          onPress={() => onMove(index + 1)}
+          onPress={() => onMove(index, index + 1, waypoint)}
         />
         <IconButton
           icon="trash-can-outline"
           color="muted"
           label={t('deleteWaypoint', { name })}
-          onPress={onDelete}
+          onPress={() => onDelete(index)}
         />
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { getItemAt } from '../../../../../domain/arrays';
 import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
 import { MAX_WAYPOINT_COUNT, type Waypoint } from '../../../../../domain/passages/passage';
@@ -13,14 +13,20 @@ export function useWaypointEdits({ draft: { waypoints }, onChange }: DraftProps)
   }
 
   /** Removes the waypoint at `index`, if there is one, and inserts `waypoint` at `newIndex`. */
-  function replaceWaypoint(index: number, newIndex: number, waypoint: Waypoint) {
-    onChange({ waypoints: insertWaypoint(removeWaypoint(waypoints, index), newIndex, waypoint) });
-  }
+  const replaceWaypoint = useCallback(
+    (index: number, newIndex: number, waypoint: Waypoint) => {
+      onChange({ waypoints: insertWaypoint(removeWaypoint(waypoints, index), newIndex, waypoint) });
+    },
+    [onChange, waypoints],
+  );
 
-  function deleteWaypoint(index: number) {
-    setDeletions([...deletions, { waypoint: getItemAt(waypoints, index), index }]);
-    onChange({ waypoints: removeWaypoint(waypoints, index) });
-  }
+  const deleteWaypoint = useCallback(
+    (index: number) => {
+      setDeletions([...deletions, { waypoint: getItemAt(waypoints, index), index }]);
+      onChange({ waypoints: removeWaypoint(waypoints, index) });
+    },
+    [deletions, onChange, waypoints],
+  );
 
   function undoDeletion() {
     if (!lastDeletion) return;
