@@ -12,12 +12,13 @@ import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 export function generateFiles(): void {
   const questions = readContentRecords('questions', questionSchema);
   const summaries = questions.map(
-    ({ id, category, citation, chapterId, correctIndex }): QuestionSummary => ({
+    ({ id, category, citation, chapterId, correctIndex, figure }): QuestionSummary => ({
       id,
       category,
       chapterId,
       correctIndex,
       ruleId: parseCitation(citation)?.ruleId,
+      figureKind: figure?.kind,
     }),
   );
   const chunkEntries = [...groupItems(questions, question => getQuestionChunkId(question.id))].map(

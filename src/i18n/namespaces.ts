@@ -29,6 +29,7 @@ import { planMessages } from './messages/plan';
 import { plottingMessages } from './messages/plotting';
 import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
+import { quizBuilderMessages } from './messages/quizBuilder';
 import { radarMessages } from './messages/radar';
 import { routeFilesMessages } from './messages/routeFiles';
 import { rulesMessages } from './messages/rules';
@@ -82,6 +83,7 @@ export const NAMESPACES = {
   plotting: plottingMessages,
   ports: portsMessages,
   quiz: quizMessages,
+  quizBuilder: quizBuilderMessages,
   radar: radarMessages,
   routeFiles: routeFilesMessages,
   rules: rulesMessages,

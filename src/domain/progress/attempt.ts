@@ -5,7 +5,7 @@ export const attemptSchema = z.object({
   questionId: z.string(),
   isCorrect: z.boolean(),
   answeredAtMs: z.number(),
-  mode: z.enum(['category', 'rule', 'timed', 'weak', 'exam', 'challenge']),
+  mode: z.enum(['category', 'rule', 'custom', 'timed', 'weak', 'exam', 'challenge']),
 });
 
 /** One answer to one question. */

@@ -4,12 +4,14 @@ import { sampleItems, shuffleItems, type RandomSource } from '../random';
 import { MINUTE_MS } from '../time';
 import type { ExamFormat } from './examFormat';
 import { OPTION_COUNT, type QuestionSummary } from './question';
-import { PRACTICE_QUESTION_COUNT, TIMED_QUESTION_MS, type Quiz, type QuizConfig } from './quiz';
 import {
-  selectExamQuestions,
-  selectPracticeQuestions,
-  selectWeakAreaQuestions,
-} from './selectQuestions';
+  DEFAULT_SELECTION,
+  drawQuestions,
+  PRACTICE_QUESTION_COUNT,
+  type Topic,
+} from './questionSelection';
+import { TIMED_QUESTION_MS, type Quiz, type QuizConfig } from './quiz';
+import { selectExamQuestions, selectWeakAreaQuestions } from './selectQuestions';
 
 export interface QuizContext {
   bank: readonly QuestionSummary[];
@@ -20,19 +22,21 @@ export interface QuizContext {
 }
 
 function selectQuestions(config: QuizConfig, context: QuizContext): QuestionSummary[] {
-  const { bank, random } = context;
-  const samplePractice = (candidates: readonly QuestionSummary[]) =>
-    selectPracticeQuestions(candidates, context.stats, random);
+  const { bank, stats, random } = context;
+  const drawFromTopic = (topic: Topic) =>
+    drawQuestions(bank, { ...DEFAULT_SELECTION, topics: [topic] }, stats, random);
 
   switch (config.mode) {
     case 'category':
-      return samplePractice(bank.filter(question => question.category === config.category));
+      return drawFromTopic({ kind: 'category', id: config.category });
     case 'rule':
-      return samplePractice(bank.filter(question => question.ruleId === config.ruleId));
+      return drawFromTopic({ kind: 'rule', id: config.ruleId });
+    case 'custom':
+      return drawQuestions(bank, config.selection, stats, random);
     case 'timed':
       return sampleItems(bank, PRACTICE_QUESTION_COUNT, random);
     case 'weak':
-      return selectWeakAreaQuestions(bank, context.stats, context.nowMs, random);
+      return selectWeakAreaQuestions(bank, stats, context.nowMs, random);
     case 'exam':
       return selectExamQuestions(bank, context.getExamFormat(config.formatId), random);
   }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { categorySchema } from '../category';
 import { defineBilingualFields } from '../language';
-import { studyFigureSchema } from '../studyFigure';
+import { studyFigureSchema, type StudyFigureReference } from '../studyFigure';
 
 export const OPTION_COUNT = 4;
 
@@ -31,6 +31,7 @@ export interface QuestionSummary extends Pick<
 > {
   /** Absent if the question cites a source other than the rules. */
   ruleId?: string;
+  figureKind?: StudyFigureReference['kind'];
 }
 
 /** Returns "rule-17" for "rule-17-004". */

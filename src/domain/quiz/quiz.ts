@@ -3,13 +3,18 @@ import { getItemAt } from '../arrays';
 import { categorySchema } from '../category';
 import { SECOND_MS } from '../time';
 import { optionIndexSchema } from './question';
+import {
+  DEFAULT_SELECTION,
+  questionSelectionSchema,
+  type QuestionSelection,
+} from './questionSelection';
 
-export const PRACTICE_QUESTION_COUNT = 20;
 export const TIMED_QUESTION_MS = 60 * SECOND_MS;
 
 export const quizConfigSchema = z.discriminatedUnion('mode', [
   z.object({ mode: z.literal('category'), category: categorySchema }),
   z.object({ mode: z.literal('rule'), ruleId: z.string() }),
+  z.object({ mode: z.literal('custom'), selection: questionSelectionSchema }),
   z.object({ mode: z.literal('timed') }),
   z.object({ mode: z.literal('weak') }),
   z.object({ mode: z.literal('exam'), formatId: z.string() }),
@@ -50,6 +55,10 @@ export type QuizConfig = z.infer<typeof quizConfigSchema>;
 export type QuizItem = z.infer<typeof quizItemSchema>;
 export type QuizAnswer = NonNullable<QuizItem['answer']>;
 export type Quiz = z.infer<typeof quizSchema>;
+
+export function createCustomConfig(selection: Partial<QuestionSelection>): QuizConfig {
+  return { mode: 'custom', selection: { ...DEFAULT_SELECTION, ...selection } };
+}
 
 export function isPastDeadline(quiz: Quiz, nowMs: number): boolean {
   return quiz.deadlineMs !== null && nowMs >= quiz.deadlineMs;

@@ -9,20 +9,7 @@ import {
 import { sampleItems, sampleWeightedItems, shuffleItems, type RandomSource } from '../random';
 import type { ExamFormat } from './examFormat';
 import type { QuestionSummary } from './question';
-import { PRACTICE_QUESTION_COUNT } from './quiz';
-
-/** Draws unseen and missed questions before known ones, so that practice raises mastery. */
-export function selectPracticeQuestions(
-  candidates: readonly QuestionSummary[],
-  stats: QuestionStats,
-  random: RandomSource,
-): QuestionSummary[] {
-  const isKnown = ({ id }: QuestionSummary) =>
-    getQuestionStat(stats, id).consecutiveCorrectCount > 0;
-  return [candidates.filter(question => !isKnown(question)), candidates.filter(isKnown)]
-    .flatMap(questions => sampleItems(questions, PRACTICE_QUESTION_COUNT, random))
-    .slice(0, PRACTICE_QUESTION_COUNT);
-}
+import { PRACTICE_QUESTION_COUNT } from './questionSelection';
 
 export function computeWeakAreaWeight(stat: QuestionStat, nowMs: number): number {
   const weight = (stat.wrongCount + 1) / (stat.seenCount + 1);

@@ -4,6 +4,7 @@ import { ExamIntroScreen } from '../../screens/quiz/ExamIntro/ExamIntroScreen';
 import { FlashcardDecksScreen } from '../../screens/quiz/FlashcardDecks/FlashcardDecksScreen';
 import { FlashcardReviewScreen } from '../../screens/quiz/FlashcardReview/FlashcardReviewScreen';
 import { QuestionScreen } from '../../screens/quiz/Question/QuestionScreen';
+import { QuizBuilderScreen } from '../../screens/quiz/QuizBuilder/QuizBuilderScreen';
 import { QuizHomeScreen } from '../../screens/quiz/QuizHome/QuizHomeScreen';
 import { QuizResultScreen } from '../../screens/quiz/QuizResult/QuizResultScreen';
 import { StatsScreen } from '../../screens/quiz/Stats/StatsScreen';
@@ -23,6 +24,7 @@ export const quizScreens = {
 
 export const linkedQuizScreens = {
   ExamIntro: { getComponent: () => ExamIntroScreen },
+  QuizBuilder: { getComponent: () => QuizBuilderScreen },
   Question: { getComponent: () => QuestionScreen, isFullScreen: true },
   QuizResult: { getComponent: () => QuizResultScreen },
   AnswerReview: { getComponent: () => AnswerReviewScreen },

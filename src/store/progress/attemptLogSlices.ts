@@ -35,8 +35,9 @@ export const recentAttemptsFormat: StorageFormat = {
   sliceName: recentAttemptsSlice.name,
   dataKind: 'progress',
   layout: 'single',
-  version: 1,
+  version: 2,
   schema: z.array(attemptSchema),
+  migrations: { 1: attempts => attempts },
 };
 
 export const attemptArchiveFormat: StorageFormat = {

@@ -21,6 +21,7 @@ export const quizHistoryFormat: StorageFormat = {
   sliceName: quizHistorySlice.name,
   dataKind: 'progress',
   layout: 'sharded',
-  version: 1,
+  version: 2,
+  migrations: { 1: sessions => sessions },
   schema: z.array(quizSessionSchema),
 };

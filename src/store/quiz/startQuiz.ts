@@ -9,10 +9,10 @@ import { hasAllQuestions, selectOpenQuizzes } from './quizSelectors';
 import { removeQuiz, saveQuiz } from './quizzesSlice';
 
 /**
- * Resumes the open quiz of `config` or creates one, and returns its id. A new practice quiz
- * replaces only those of its mode that have no answer.
+ * Resumes the open quiz of `config` or creates one, and returns its id, or undefined if no
+ * question matches. A new practice quiz replaces only those of its mode that have no answer.
  */
-export function startQuiz(config: QuizConfig): AppThunk<string> {
+export function startQuiz(config: QuizConfig): AppThunk<string | undefined> {
   return (dispatch, getState) => {
     dispatch(applyQuizDeadlines());
     const stats = getState().questionStats;
@@ -35,6 +35,7 @@ export function startQuiz(config: QuizConfig): AppThunk<string> {
       nowMs: Date.now(),
       random: Math.random,
     });
+    if (quiz.items.length === 0) return undefined;
     dispatch(saveQuiz(quiz));
     return quiz.id;
   };

@@ -13,23 +13,24 @@ import { Section } from '../../../components/common/Section';
 import { CATEGORIES } from '../../../domain/category';
 import { countExamQuestions } from '../../../domain/quiz/examFormat';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { selectOpenExam } from '../../../store/quiz/quizSelectors';
-import { startQuiz } from '../../../store/quiz/startQuiz';
 
 export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string }>) {
   const { formatId } = route.params;
   const { t } = useTranslation(['quiz', 'units']);
   const { getText } = useLanguage();
-  const dispatch = useAppDispatch();
+  const startQuiz = useStartQuiz('replace');
   const navigation = useAppNavigation();
   const openExamId = useAppSelector(state => selectOpenExam(state, formatId)?.id);
   const format = examFormatCatalog.getById(formatId);
 
   function openExam() {
-    const quizId = openExamId ?? dispatch(startQuiz({ mode: 'exam', formatId }));
-    navigation.replace('Question', { quizId });
+    // An open exam may have expired, and must then show its result instead of starting another.
+    if (openExamId) navigation.replace('Question', { quizId: openExamId });
+    else startQuiz({ mode: 'exam', formatId });
   }
 
   return (

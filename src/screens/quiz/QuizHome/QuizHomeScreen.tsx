@@ -17,7 +17,7 @@ import { OpenQuizList } from './OpenQuizList';
 import { StatsPanel } from './StatsPanel';
 
 export function QuizHomeScreen() {
-  const { t } = useTranslation(['quiz', 'shell']);
+  const { t } = useTranslation(['quiz', 'quizBuilder', 'shell']);
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz();
@@ -49,6 +49,12 @@ export function QuizHomeScreen() {
               onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
             />
           ))}
+          <ListRow
+            leading={<Badge icon="tune-variant" />}
+            title={t('quizBuilder:title')}
+            subtitle={t('quizBuilder:subtitle')}
+            onPress={() => navigation.navigate('QuizBuilder')}
+          />
           <ListRow
             leading={<Badge icon="account-group-outline" />}
             title={t('entry.ChallengeHome')}
