@@ -35,3 +35,18 @@ export function createStorage(values) {
 export function parseStoredValues(storage) {
   return mapValues(storage.values, JSON.parse);
 }
+
+/** Returns a view of `storage` whose first `failureCount` reads of `failingKey` reject. */
+export function failReads(storage, failingKey, failureCount = Infinity) {
+  let remainingCount = failureCount;
+  return {
+    ...storage,
+    async getItem(key) {
+      if (key === failingKey && remainingCount-- > 0) throw new Error('I/O error');
+      return storage.getItem(key);
+    },
+    allowReads() {
+      remainingCount = 0;
+    },
+  };
+}

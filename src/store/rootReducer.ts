@@ -2,6 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { BACKUP_FORMATS } from './backup/backupFormats';
 import { restoreSlices } from './backup/backupStatusSlice';
 import { findKeyFormat, type StorageFormat } from './persistence/storageFormat';
+import { applyLoadResult } from './persistence/storageStatusSlice';
 import { reduceSlices } from './slices';
 import { STORAGE_FORMATS } from './storageFormats';
 
@@ -21,6 +22,9 @@ function omitSlices(state: Partial<RootState>, formats: StorageFormat[]): Partia
 export function rootReducer(state: Partial<RootState> = {}, action: UnknownAction): RootState {
   if (restoreSlices.match(action)) {
     return reduceSlices({ ...omitSlices(state, BACKUP_FORMATS), ...action.payload }, action);
+  }
+  if (applyLoadResult.match(action)) {
+    return reduceSlices({ ...state, ...action.payload.slices }, action);
   }
   if (resetProgress.match(action)) return reduceSlices(omitSlices(state, PROGRESS_FORMATS), action);
   return reduceSlices(state, action);

@@ -7,27 +7,37 @@ import { exportBackup } from '../../../src/store/backup/exportBackup';
 import { pickBackup } from '../../../src/store/backup/pickBackup';
 import { openAppStore } from '../../../src/store/openAppStore';
 import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
-import { TOMBSTONE } from '../../../src/store/persistence/storageFormat';
+import { READ_RETRY_DELAY_MS } from '../../../src/store/persistence/startLoading';
+import { MAX_VALUE_BYTES, TOMBSTONE } from '../../../src/store/persistence/storageFormat';
+import { dismissReadFailures } from '../../../src/store/persistence/storageStatusSlice';
 import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
 import { markRuleRead } from '../../../src/store/study/readRulesSlice';
 import { assertProperty } from '../../support/assertProperty';
 import { createTestServices } from '../../support/createTestServices';
-import { createStorage, parseStoredValues, readCurrentFixtures } from '../../support/storage';
+import {
+  createStorage,
+  failReads,
+  parseStoredValues,
+  readCurrentFixtures,
+} from '../../support/storage';
 
 const ALL_VALUES = readCurrentFixtures(STORAGE_FORMATS);
 const BACKUP_VALUES = readCurrentFixtures(BACKUP_FORMATS);
 const OTHER_VALUES = {
   readRuleIds: { version: 1, data: ['rule-40'] },
   'activity/2020-05': { version: 1, data: { '2020-05-01': 3 } },
+  streak: BACKUP_VALUES.streak,
 };
 
 beforeEach(() => jest.useFakeTimers());
 
-async function openDevice(values) {
-  const services = createTestServices({
-    storage: createStorage(values),
-  });
+async function openStorage(storage) {
+  const services = createTestServices({ storage });
   return { ...services, store: await openAppStore(services) };
+}
+
+function openDevice(values) {
+  return openStorage(createStorage(values));
 }
 
 async function loadStateAfterRestart({ storage }) {
@@ -73,18 +83,76 @@ describe('export', () => {
     expect(JSON.parse(await exportText(device)).values.readRuleIds.data).toEqual(['rule-9']);
   });
 
-  test('omits and reports a corrupt archived shard', async () => {
-    const device = await openDevice({ ...ALL_VALUES, 'attemptArchive/corrupt': {} });
+  test.each(Object.keys(BACKUP_VALUES))('is whole after one failed read of %s', async key => {
+    const device = await openStorage(failReads(createStorage(ALL_VALUES), key, 1));
 
     expect(JSON.parse(await exportText(device)).values).toEqual(BACKUP_VALUES);
-    expect(device.store.getState().storageStatus.readFailures).toMatchObject([
-      { key: 'attemptArchive/corrupt', cause: 'not_exported' },
-    ]);
+  });
+
+  describe.each(['passages/', 'attemptArchive/', 'preferences'])('with %s unreadable', prefix => {
+    const key = Object.keys(BACKUP_VALUES).find(name => name.startsWith(prefix));
+    const openFailingDevice = () => openStorage(failReads(createStorage(ALL_VALUES), key));
+
+    test('is refused, even after the warning was dismissed', async () => {
+      const { store, files } = await openFailingDevice();
+      store.dispatch(dismissReadFailures('unreadable'));
+
+      await store.dispatch(exportBackup());
+
+      expect(store.getState().backupStatus).toBe('export_incomplete');
+      expect(files.shareTextFile).not.toHaveBeenCalled();
+    });
+
+    test('is whole once the read succeeds', async () => {
+      const device = await openFailingDevice();
+      await device.store.dispatch(exportBackup());
+
+      device.storage.allowReads();
+      await jest.advanceTimersByTimeAsync(READ_RETRY_DELAY_MS);
+
+      expect(JSON.parse(await exportText(device)).values).toEqual(BACKUP_VALUES);
+    });
+  });
+
+  async function openAndCorruptShard() {
+    const device = await openDevice({
+      ...ALL_VALUES,
+      'attemptArchive/corrupt': { version: 1, data: [] },
+    });
+    await device.storage.setMany({ 'attemptArchive/corrupt': '{' });
+    return device;
+  }
+
+  test('is refused when it finds a corrupt archived shard', async () => {
+    const { store } = await openAndCorruptShard();
+
+    await store.dispatch(exportBackup());
+
+    expect(store.getState()).toMatchObject({
+      backupStatus: 'export_incomplete',
+      storageStatus: { readFailures: [{ key: 'attemptArchive/corrupt', cause: 'corrupt' }] },
+    });
+  });
+
+  test('succeeds once the corrupt shard has moved to a recovery key', async () => {
+    const device = await openAndCorruptShard();
+    await device.store.dispatch(exportBackup());
+
+    expect(JSON.parse(await exportText(device)).values).toEqual(BACKUP_VALUES);
+  });
+
+  test('is refused if a restore would refuse a value as too large', async () => {
+    const { store } = await openDevice({});
+    store.dispatch(markRuleRead('x'.repeat(MAX_VALUE_BYTES)));
+    await jest.advanceTimersByTimeAsync(0);
+
+    await store.dispatch(exportBackup());
+
+    expect(store.getState().backupStatus).toBe('export_too_large');
   });
 
   test('does not report the tombstone of an archived shard', async () => {
-    const device = await openDevice({ 'attemptArchive/removed': {} });
-    await device.storage.setMany({ 'attemptArchive/removed': TOMBSTONE });
+    const device = await openStorage(createFakeStorage({ 'attemptArchive/removed': TOMBSTONE }));
 
     await exportText(device);
 
@@ -178,8 +246,12 @@ describe('a refused file changes nothing', () => {
   const editFile = applyEdit => text => {
     const file = JSON.parse(text);
     applyEdit(file);
+    // The checksum would refuse any edit, and so hide the check under test.
+    delete file.checksum;
     return JSON.stringify(file);
   };
+  const replaceText = (pattern, replacement) => text =>
+    editFile(() => {})(text).replace(pattern, replacement);
 
   test.each([
     ['an empty file', () => '', 'not_backup'],
@@ -187,8 +259,33 @@ describe('a refused file changes nothing', () => {
     ['a truncated file', text => text.slice(0, -40), 'corrupt'],
     ['one invalid value', editFile(file => (file.values.streak.data = 'x')), 'corrupt'],
     ['one missing value', editFile(file => delete file.values.streak), 'corrupt'],
-    ['an unknown key', text => text.replace('"streak"', '"strxak"'), 'corrupt'],
-    ['a shard of a single slice', text => text.replace('"streak"', '"streak/1"'), 'corrupt'],
+    ['an unknown key', replaceText('"streak"', '"strxak"'), 'corrupt'],
+    ['a shard of a single slice', replaceText('"streak"', '"streak/1"'), 'corrupt'],
+    ['one changed digit', text => text.replace('"lat":26.62', '"lat":28.62'), 'corrupt'],
+    [
+      'an unknown exam format in the history',
+      editFile(
+        file =>
+          (file.values['quizHistory/2027-01'].data[0].config = {
+            mode: 'exam',
+            formatId: 'unknown',
+          }),
+      ),
+      'corrupt',
+    ],
+    [
+      'an unknown exam format in a quiz',
+      replaceText('"formatId":"mock"', '"formatId":"x"'),
+      'corrupt',
+    ],
+    ['an unknown question in a quiz', replaceText('"rule-25-011"', '"rule-25-999"'), 'corrupt'],
+    [
+      'an unknown rule in the history',
+      replaceText('"ruleId":"rule-39"', '"ruleId":"annex-9"'),
+      'corrupt',
+    ],
+    ['an unknown oral card', replaceText('"lights-001"', '"lights-999"'), 'corrupt'],
+    ['a passage under another id', replaceText('"passages/', '"passages/x'), 'corrupt'],
     ['one newer value', editFile(file => (file.values.streak.version = 99)), 'newer_version'],
     ['a newer release', editFile(file => (file.appVersion = '99.0.0')), 'newer_version'],
   ])('%s', async (_name, alterText, expectedStatus) => {

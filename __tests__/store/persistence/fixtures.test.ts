@@ -1,7 +1,8 @@
 import { createRange } from '../../../src/domain/arrays';
 import { loadStoredState } from '../../../src/store/persistence/loadStoredState';
-import { parseStorageKey } from '../../../src/store/persistence/storageFormat';
+import { assembleSlices, parseStorageKey } from '../../../src/store/persistence/storageFormat';
 import { READABLE_FORMATS, STORAGE_FORMATS } from '../../../src/store/storageFormats';
+import { createTestServices } from '../../support/createTestServices';
 import {
   createStorage,
   FIXTURE_FILE_NAMES,
@@ -22,6 +23,14 @@ const EAGER_FORMATS = READABLE_FORMATS.map(format =>
 const CURRENT_FIXTURE = readCurrentFixtures(STORAGE_FORMATS);
 const CURRENT_KEYS = Object.keys(CURRENT_FIXTURE);
 
+async function loadSlices(storage) {
+  const { entries, readFailures } = await loadStoredState(
+    createTestServices({ storage }),
+    EAGER_FORMATS,
+  );
+  return { slices: assembleSlices(entries), readFailures };
+}
+
 test('every version of every stored slice has a fixture', () => {
   const expectedFileNames = READABLE_FORMATS.flatMap(({ sliceName, version }) =>
     createRange(version).map(index => `${sliceName}.v${index + 1}.json`),
@@ -30,11 +39,16 @@ test('every version of every stored slice has a fixture', () => {
 });
 
 test.each(FIXTURE_FILE_NAMES)('%s opens', async fileName => {
-  const { readFailures } = await loadStoredState(
-    createStorage(readFixture(fileName)),
-    EAGER_FORMATS,
-  );
+  const { readFailures } = await loadSlices(createStorage(readFixture(fileName)));
   expect(readFailures).toEqual([]);
+});
+
+test('a version 1 anchor watch keeps its times', async () => {
+  const { slices } = await loadSlices(createStorage(readFixture('anchor.v1.json')));
+  expect(slices.anchor.watch).toMatchObject({
+    startedAtMs: 1799395200000,
+    lastHeartbeatAtMs: 1799406720000,
+  });
 });
 
 describe.each(CURRENT_KEYS)('the key %s', key => {
@@ -42,11 +56,11 @@ describe.each(CURRENT_KEYS)('the key %s', key => {
     const storage = createStorage(CURRENT_FIXTURE);
     const truncatedText = storage.values[key].slice(0, -5);
     storage.values[key] = truncatedText;
-    return { storage, truncatedText, ...(await loadStoredState(storage, EAGER_FORMATS)) };
+    return { storage, truncatedText, ...(await loadSlices(storage)) };
   }
 
   test('loads with every field', async () => {
-    const { slices } = await loadStoredState(createStorage(CURRENT_FIXTURE), EAGER_FORMATS);
+    const { slices } = await loadSlices(createStorage(CURRENT_FIXTURE));
     expect({ data: getLoadedValue(slices, key) }).toMatchObject({
       data: CURRENT_FIXTURE[key].data,
     });

@@ -1,5 +1,6 @@
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
 import { createRange } from '../../../src/domain/arrays';
+import { BACKUP_FORMATS, isBackupKey } from '../../../src/store/backup/backupFormats';
 import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
 import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
@@ -7,6 +8,7 @@ import { ATTEMPTS_PER_SHARD, recordAttempts } from '../../../src/store/progress/
 import { resetProgress } from '../../../src/store/rootReducer';
 import { markRuleRead } from '../../../src/store/study/readRulesSlice';
 import { openTestStore } from '../../support/openTestStore';
+import { createStorage, readCurrentFixtures } from '../../support/storage';
 
 const READ_RULE_5 = JSON.stringify({ version: 1, data: ['rule-5'] });
 
@@ -39,6 +41,19 @@ test('writes only the slice that changed', async () => {
   await dispatchAndFlush(await openTestStore(storage), markRuleRead('rule-5'));
 
   expect(storage.values).toEqual({ readRuleIds: READ_RULE_5 });
+});
+
+test('start-up rewrites no value that it loaded', async () => {
+  const storage = createStorage(readCurrentFixtures(BACKUP_FORMATS));
+  const setMany = jest.spyOn(storage, 'setMany');
+  // Before the deadline of the fixtures' exam, which would otherwise be handed in.
+  jest.setSystemTime(Date.parse('2027-01-08T04:15:00Z'));
+
+  await openTestStore(storage);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const writtenKeys = setMany.mock.calls.flatMap(([textsByKey]) => Object.keys(textsByKey));
+  expect(writtenKeys.filter(isBackupKey)).toEqual([]);
 });
 
 describe('a value that does not load', () => {

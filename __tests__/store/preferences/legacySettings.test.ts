@@ -3,7 +3,7 @@ import { LEGACY_SETTINGS_FORMATS } from '../../../src/store/preferences/legacySe
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
 import { createTestServices } from '../../support/createTestServices';
-import { createStorage, readCurrentFixtures, readFixture } from '../../support/storage';
+import { createStorage, failReads, readCurrentFixtures, readFixture } from '../../support/storage';
 
 const LEGACY_KEYS = LEGACY_SETTINGS_FORMATS.map(format => format.sliceName);
 const LEGACY_VALUES = Object.assign({}, ...LEGACY_KEYS.map(key => readFixture(`${key}.v1.json`)));
@@ -21,12 +21,6 @@ async function launchStore(storage, serviceOverrides = {}) {
 
 async function loadPreferences(storage, serviceOverrides) {
   return (await launchStore(storage, serviceOverrides)).getState().preferences;
-}
-
-function failReads(storage, failingKey) {
-  const getItem = key =>
-    key === failingKey ? Promise.reject(new Error('I/O error')) : storage.getItem(key);
-  return { ...storage, getItem };
 }
 
 test('the first launch has every setting', async () => {

@@ -6,9 +6,9 @@ import { isLocationUnavailable, type LocationSnapshot } from './locationStatus';
 const manualPositionSchema = positionSchema.extend({ portId: z.string().optional() });
 
 export const positionChoiceSchema = z.object({
-  source: z.enum(['gps', 'manual']),
+  source: z.enum(['gps', 'manual']).catch('gps'),
   /** Kept while `source` is `gps`. */
-  manualPosition: manualPositionSchema.nullable(),
+  manualPosition: manualPositionSchema.nullable().catch(null),
 });
 
 export type ManualPosition = z.infer<typeof manualPositionSchema>;

@@ -25,6 +25,10 @@ export const backupMessages = defineMessages({
       'The file could not be opened. If it is in cloud storage, download it first.',
     'error.restore_failed':
       'The backup could not be saved on this phone. Free some space, then try again.',
+    'error.export_incomplete':
+      'Some saved data did not open, so the backup would be incomplete. See the message at the top of the screen, then try again.',
+    'error.export_too_large':
+      'One item is too large to store, or your data exceeds {{megabytes}} MB, so the backup could not be restored.',
     'error.export_failed':
       'The file could not be written or shared. Free some space, then try again.',
   },
@@ -50,6 +54,10 @@ export const backupMessages = defineMessages({
       'حجم هذا الملف أكبر من {{megabytes}} ميغابايت، وهو الحد الأقصى للنسخة الاحتياطية.',
     'error.unreadable': 'تعذّر فتح الملف. إن كان في تخزين سحابي فنزّله أولًا.',
     'error.restore_failed': 'تعذّر حفظ النسخة على هذا الهاتف. أفرغ بعض المساحة ثم أعد المحاولة.',
+    'error.export_incomplete':
+      'تعذّر فتح بعض البيانات المحفوظة، فلن تكون النسخة كاملة. اقرأ الرسالة في أعلى الشاشة ثم أعد المحاولة.',
+    'error.export_too_large':
+      'أحد العناصر أكبر من أن يُحفظ، أو أن بياناتك تتجاوز {{megabytes}} ميغابايت، فلن تمكن استعادة النسخة.',
     'error.export_failed': 'تعذّرت كتابة الملف أو مشاركته. أفرغ بعض المساحة ثم أعد المحاولة.',
   },
 });

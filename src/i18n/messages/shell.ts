@@ -31,9 +31,12 @@ export const shellMessages = defineMessages({
     'readFailure.newer_version':
       'A newer version of Rubban saved it. It is untouched: update the app to open it. Until then, changes to that part are not saved.',
     'readFailure.unreadable':
-      "The phone's storage could not be read. The data is untouched: restart the app to try again. Until then, changes to that part are not saved.",
-    'readFailure.not_exported':
-      'Part of the log of your earlier answers is damaged, so the backup leaves it out. Your statistics and everything else are included.',
+      "The phone's storage could not be read. The data is untouched. Keep Rubban open: it keeps trying, and saves your changes to that part once it opens.",
+    'readFailure.erase': 'Erase that part',
+    'readFailure.eraseTitle': 'Erase the part that did not open?',
+    'readFailure.eraseMessage':
+      'It belongs to: {{data}}. Everything that you see in the app now is kept, and saving and backups work again. This cannot be undone.',
+    'readFailure.eraseConfirm': 'Erase for good',
     'writeFailure.title': 'Your latest changes are not saved yet',
     'writeFailure.unwritable':
       'The phone refused to write them; its storage may be full. Free some space and keep Rubban open. It will keep trying.',
@@ -70,9 +73,12 @@ export const shellMessages = defineMessages({
     'readFailure.newer_version':
       'حفظه إصدار أحدث من ربّان، ولم يُمسّ. حدّث التطبيق لفتحه، وحتى ذلك الحين لن تُحفظ التغييرات على هذا الجزء.',
     'readFailure.unreadable':
-      'تعذّرت قراءة ذاكرة الهاتف، ولم تُمسّ البيانات. أعد تشغيل التطبيق للمحاولة مجددًا، وحتى ذلك الحين لن تُحفظ التغييرات على هذا الجزء.',
-    'readFailure.not_exported':
-      'جزء من سجل إجاباتك السابقة تالف، فلم يُدرج في النسخة الاحتياطية. أما إحصاءاتك وسائر بياناتك فمدرجة فيها.',
+      'تعذّرت قراءة ذاكرة الهاتف، ولم تُمسّ البيانات. أبقِ ربّان مفتوحًا، فهو يواصل المحاولة ويحفظ تغييراتك على هذا الجزء فور فتحه.',
+    'readFailure.erase': 'مسح هذا الجزء',
+    'readFailure.eraseTitle': 'هل تريد مسح الجزء الذي تعذّر فتحه؟',
+    'readFailure.eraseMessage':
+      'يخصّ هذا الجزء: {{data}}. يبقى كل ما تراه الآن في التطبيق، ويعود الحفظ والنسخ الاحتياطي إلى العمل. لا يمكن التراجع عن ذلك.',
+    'readFailure.eraseConfirm': 'امسحه نهائيًا',
     'writeFailure.title': 'لم تُحفظ آخر تغييراتك بعد',
     'writeFailure.unwritable':
       'رفض الهاتف كتابتها، وقد تكون ذاكرته ممتلئة. أفرغ بعض المساحة وأبقِ ربّان مفتوحًا، وسيواصل المحاولة.',

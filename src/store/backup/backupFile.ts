@@ -1,7 +1,9 @@
+import CRC32 from 'crc-32';
 import { z } from 'zod';
 import { APP_VERSION } from '../../config/appVersion';
 import type { ParseResult } from '../../domain/parseResult';
 import {
+  assembleSlices,
   decodeStoredValue,
   findKeyFormat,
   isValueOversized,
@@ -14,6 +16,7 @@ import { preferencesFormat } from '../preferences/preferencesSlice';
 import { READABLE_FORMATS } from '../storageFormats';
 import { isBackupKey } from './backupFormats';
 import type { BackupParseErrorCode } from './backupStatusSlice';
+import { hasValidReferences } from './hasValidReferences';
 
 const FILE_TYPE = 'rubban-backup';
 
@@ -27,24 +30,33 @@ const bodySchema = z
   .object({
     exportedAt: z.iso.datetime(),
     valueCount: z.int(),
+    /** Absent from the files of release 1.0. */
+    checksum: z.int().optional(),
     values: z.record(z.string(), z.unknown()),
   })
-  .refine(({ values, valueCount }) => Object.keys(values).length === valueCount);
+  .refine(({ values, valueCount }) => Object.keys(values).length === valueCount)
+  .refine(({ values, checksum }) => checksum === undefined || checksum === computeChecksum(values));
 
 export interface Backup {
   exportedAtMs: number;
   entries: StorageEntry[];
 }
 
+function computeChecksum(values: Record<string, unknown>): number {
+  return CRC32.str(JSON.stringify(values));
+}
+
 export function formatBackup({ exportedAtMs, entries }: Backup): string {
+  const values = Object.fromEntries(
+    entries.map(({ key, format, data }) => [key, { version: format.version, data }]),
+  );
   return JSON.stringify({
     type: FILE_TYPE,
     appVersion: APP_VERSION,
     exportedAt: new Date(exportedAtMs).toISOString(),
     valueCount: entries.length,
-    values: Object.fromEntries(
-      entries.map(({ key, format, data }) => [key, { version: format.version, data }]),
-    ),
+    checksum: computeChecksum(values),
+    values,
   });
 }
 
@@ -91,9 +103,10 @@ export function parseBackup(text: string): ParseResult<Backup, BackupParseErrorC
       if (!result.ok) return result;
       entries.push(result.value);
     }
+    if (!hasValidReferences(assembleSlices(entries))) throw new Error('values has an unknown id');
     const exportedAtMs = Date.parse(exportedAt);
     return { ok: true, value: { exportedAtMs, entries: migrateLegacyEntries(entries) } };
-  } catch {
-    return { ok: false, errorCode: 'corrupt' };
+  } catch (error) {
+    return { ok: false, errorCode: 'corrupt', cause: error };
   }
 }

@@ -3,12 +3,16 @@ import type { DecodeErrorCode, StorageEntry } from '../persistence/storageFormat
 
 export type BackupParseErrorCode = DecodeErrorCode | 'not_backup';
 
+/** The latest export, restore or reset. One value holds all three, so that only one outcome shows. */
 export type BackupStatus =
   | 'idle'
   | 'exporting'
   | 'restoring'
   | 'restored'
+  | 'progress_reset'
   | 'export_failed'
+  | 'export_incomplete'
+  | 'export_too_large'
   | 'restore_failed'
   | 'too_large'
   | 'unreadable'

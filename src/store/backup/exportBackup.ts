@@ -1,55 +1,38 @@
 import { getLocalDate } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
-import {
-  buildShardKey,
-  decodeStoredValue,
-  TOMBSTONE,
-  type StorageEntry,
-} from '../persistence/storageFormat';
-import { addReadFailure } from '../persistence/storageStatusSlice';
+import { readEntries } from '../persistence/readEntries';
+import { countUtf8Bytes } from '../persistence/storageFormat';
+import { showLockingFailures } from '../persistence/storageStatusSlice';
 import { formatBackup } from './backupFile';
 import { BACKUP_FORMATS } from './backupFormats';
-import { setBackupStatus } from './backupStatusSlice';
+import { setBackupStatus, type BackupStatus } from './backupStatusSlice';
+import { MAX_BACKUP_BYTES } from './pickBackup';
 
-/** Reads the state rather than storage, so that changes which failed to save are included. */
-function listStateEntries(state: Record<string, unknown>): StorageEntry[] {
-  return BACKUP_FORMATS.flatMap(format => {
-    const slice = state[format.sliceName];
-    if (format.layout === 'single') return { key: format.sliceName, format, data: slice };
-    return Object.entries(slice as Record<string, unknown>).map(([shardId, data]) => ({
-      key: buildShardKey(format.sliceName, shardId),
-      format,
-      data,
-    }));
-  });
-}
-
-/** Reads an archived shard. A corrupt one is reported and omitted, so that the file stays valid. */
-function loadEntry(entry: StorageEntry): AppThunk<Promise<StorageEntry[]>> {
-  return async (dispatch, _getState, { storage }) => {
-    const { key, format, data } = entry;
-    if (format.layout !== 'archive' || data !== null) return [entry];
-    const text = (await storage.getItem(key)) ?? '';
-    if (text === TOMBSTONE) return [];
-    const result = decodeStoredValue(format, text);
-    if (result.ok) return [{ ...entry, data: result.value }];
-    dispatch(addReadFailure({ key, dataKind: format.dataKind, cause: 'not_exported' }));
-    return [];
+function shareBackup(): AppThunk<Promise<BackupStatus>> {
+  return async (dispatch, getState, { files }) => {
+    const { entries, isComplete } = await dispatch(readEntries(BACKUP_FORMATS));
+    if (!isComplete) {
+      dispatch(showLockingFailures());
+      return 'export_incomplete';
+    }
+    const exportedAtMs = Date.now();
+    const text = formatBackup({ exportedAtMs, entries });
+    const hasOversizedValue = getState().storageStatus.writeFailure === 'too_large';
+    if (hasOversizedValue || countUtf8Bytes(text) > MAX_BACKUP_BYTES) return 'export_too_large';
+    const name = `rubban-backup-${getLocalDate(exportedAtMs)}.json`;
+    await files.shareTextFile({ name, text }, 'application/json');
+    return 'idle';
   };
 }
 
-/** Opens the share sheet with a file of all user data. */
+/** Opens the share sheet with a file of all user data. It refuses to share a partial file. */
 export function exportBackup(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { files }) => {
+  return async (dispatch, _getState, { logger }) => {
     dispatch(setBackupStatus('exporting'));
     try {
-      const exportedAtMs = Date.now();
-      const loads = listStateEntries(getState()).map(entry => dispatch(loadEntry(entry)));
-      const text = formatBackup({ exportedAtMs, entries: (await Promise.all(loads)).flat() });
-      const name = `rubban-backup-${getLocalDate(exportedAtMs)}.json`;
-      await files.shareTextFile({ name, text }, 'application/json');
-      dispatch(setBackupStatus('idle'));
-    } catch {
+      dispatch(setBackupStatus(await dispatch(shareBackup())));
+    } catch (error) {
+      logger.logError('backup.export', error);
       dispatch(setBackupStatus('export_failed'));
     }
   };

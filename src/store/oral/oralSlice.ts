@@ -5,18 +5,17 @@ import { applyClockRollback } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 const oralSchema = z.object({
-  sessions: z.object({
-    mock: oralSessionSchema.nullable(),
-    practice: oralSessionSchema.nullable(),
-  }),
+  sessions: z
+    .object({
+      mock: oralSessionSchema.nullable(),
+      practice: oralSessionSchema.nullable(),
+    })
+    .default({ mock: null, practice: null }),
   /** The key points that were not made when they were last asked. */
-  missedPointIds: z.array(z.string()),
+  missedPointIds: z.array(z.string()).default([]),
 });
 
-const initialState: z.infer<typeof oralSchema> = {
-  sessions: { mock: null, practice: null },
-  missedPointIds: [],
-};
+const initialState = oralSchema.parse({});
 
 export const oralSlice = createSlice({
   name: 'oral',

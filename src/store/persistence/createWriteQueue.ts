@@ -1,25 +1,30 @@
 import { SECOND_MS } from '../../domain/time';
-import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
-import { encodeStoredValue, isValueOversized, type StorageEntry } from './storageFormat';
+import {
+  encodeStoredValue,
+  isValueOversized,
+  type StorageEntry,
+  type StorageServices,
+} from './storageFormat';
 import type { WriteFailure } from './storageStatusSlice';
 import { writeTransaction } from './writeTransaction';
 
 export const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 
-/** Writes queued changes to `storage`, one batch at a time, and retries failed writes. */
+/** Writes queued changes to storage, one batch at a time, and retries failed writes. */
 export function createWriteQueue(
-  storage: KeyValueStorage,
+  services: StorageServices,
   reportFailure: (failure: WriteFailure | null) => void,
 ) {
   const pendingChanges = new Map<string, StorageEntry>();
   const oversizedKeys = new Set<string>();
   let isFlushScheduled = false;
-  let lastTask = Promise.resolve();
+  let lastTask: Promise<unknown> = Promise.resolve();
 
   /** Runs `task` after the write in progress, and delays later writes until it settles. */
   function runExclusiveTask(task: () => Promise<void>): Promise<void> {
     const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
+    // The caller handles a rejection of `result`.
+    lastTask = Promise.allSettled([result]);
     return result;
   }
 
@@ -36,7 +41,7 @@ export function createWriteQueue(
       if (isValueOversized(text)) oversizedKeys.add(key);
       else textsByKey[key] = text;
     }
-    await writeTransaction(storage, textsByKey, removedKeys);
+    await writeTransaction(services, textsByKey, removedKeys);
   }
 
   async function flushChanges(): Promise<void> {
@@ -50,7 +55,8 @@ export function createWriteQueue(
       }
       isFlushScheduled = false;
       reportFailure(oversizedKeys.size > 0 ? 'too_large' : null);
-    } catch {
+    } catch (error) {
+      services.logger.logError('storage.write', error);
       setTimeout(() => runExclusiveTask(flushChanges), WRITE_RETRY_DELAY_MS);
       reportFailure('unwritable');
     }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ParseResult } from '../../domain/parseResult';
+import type { Services } from '../../services/Services';
 
 /** Android fails to read values of about 1 MB and above, although it writes them. */
 export const MAX_VALUE_BYTES = 500_000;
@@ -34,6 +35,8 @@ export interface StorageEntry {
   data: unknown;
 }
 
+export type StorageServices = Pick<Services, 'storage' | 'logger'>;
+
 export type DecodeErrorCode = 'corrupt' | 'newer_version';
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
@@ -47,12 +50,25 @@ export function parseStorageKey(key: string): { sliceName: string; shardId: stri
   return { sliceName, shardId: shardIdParts.join('/') };
 }
 
+/** True if `keys` includes `key` or the name of its slice. */
+export function isKeyCovered(keys: readonly string[], key: string): boolean {
+  return keys.includes(key) || keys.includes(parseStorageKey(key).sliceName);
+}
+
+export function isUnloadedShard({ format, data }: StorageEntry): boolean {
+  return format.layout === 'archive' && data === null;
+}
+
 export function encodeStoredValue(format: StorageFormat, data: unknown): string {
   return JSON.stringify({ version: format.version, data });
 }
 
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 export function isValueOversized(text: string): boolean {
-  return new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+  return countUtf8Bytes(text) > MAX_VALUE_BYTES;
 }
 
 export function findKeyFormat(
@@ -74,6 +90,22 @@ export function assembleSlices(entries: readonly StorageEntry[]): Record<string,
   return slices;
 }
 
+/** The inverse of `assembleSlices`. */
+export function listStateEntries(
+  formats: readonly StorageFormat[],
+  state: Record<string, unknown>,
+): StorageEntry[] {
+  return formats.flatMap(format => {
+    const slice = state[format.sliceName];
+    if (format.layout === 'single') return { key: format.sliceName, format, data: slice };
+    return Object.entries(slice as Record<string, unknown>).map(([shardId, data]) => ({
+      key: buildShardKey(format.sliceName, shardId),
+      format,
+      data,
+    }));
+  });
+}
+
 function migrateData(format: StorageFormat, version: number, data: unknown): unknown {
   if (version === format.version) return data;
   const migration = format.migrations?.[version];
@@ -81,16 +113,31 @@ function migrateData(format: StorageFormat, version: number, data: unknown): unk
   return migrateData(format, version + 1, migration(data));
 }
 
-/** Parses, migrates and validates one stored value. */
+/** Returns `data` without the array items or object entries in which `error` has an issue. */
+function omitInvalidItems(data: unknown, error: z.ZodError): unknown {
+  const invalidKeys = new Set(error.issues.map(issue => issue.path[0]));
+  if (Array.isArray(data)) return data.filter((_item, index) => !invalidKeys.has(index));
+  if (typeof data !== 'object' || data === null) return data;
+  return Object.fromEntries(Object.entries(data).filter(([key]) => !invalidKeys.has(key)));
+}
+
+/**
+ * Parses, migrates and validates one stored value. If a corrupt value is valid without its invalid
+ * items, the failure carries the rest as `validItems`.
+ */
 export function decodeStoredValue(
   format: StorageFormat,
   text: string,
-): ParseResult<unknown, DecodeErrorCode> {
+): ParseResult<unknown, DecodeErrorCode, { validItems?: unknown }> {
   try {
-    const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    if (version > format.version) return { ok: false, errorCode: 'newer_version' };
-    return { ok: true, value: format.schema.parse(migrateData(format, version, data)) };
-  } catch {
-    return { ok: false, errorCode: 'corrupt' };
+    const envelope = envelopeSchema.parse(JSON.parse(text));
+    if (envelope.version > format.version) return { ok: false, errorCode: 'newer_version' };
+    const data = migrateData(format, envelope.version, envelope.data);
+    const result = format.schema.safeParse(data);
+    if (result.success) return { ok: true, value: result.data };
+    const validItems = format.schema.safeParse(omitInvalidItems(data, result.error)).data;
+    return { ok: false, errorCode: 'corrupt', cause: result.error, validItems };
+  } catch (error) {
+    return { ok: false, errorCode: 'corrupt', cause: error };
   }
 }

@@ -26,7 +26,12 @@ export const recentAttemptsSlice = createSlice({
       state.push(...attempts);
     },
   },
-  extraReducers: builder => builder.addCase(archiveAttempts, () => []),
+  extraReducers: builder =>
+    // When replayed after a late load, `state` also holds attempts that were not archived.
+    builder.addCase(archiveAttempts, (state, { payload: attempts }) => {
+      const archivedIds = new Set(attempts.map(attempt => attempt.id));
+      return state.filter(attempt => !archivedIds.has(attempt.id));
+    }),
 });
 
 export const { appendAttempts } = recentAttemptsSlice.actions;

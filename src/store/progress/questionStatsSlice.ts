@@ -1,5 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import type { Attempt } from '../../domain/progress/attempt';
 import {
   applyAttempt,
   getQuestionStat,
@@ -10,19 +11,35 @@ import { getQuestionSubject } from '../../domain/quiz/question';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { appendAttempts } from './attemptLogSlices';
 
+function countAttempts(stats: QuestionStats, attempts: Attempt[]): void {
+  for (const attempt of attempts) {
+    const { questionId } = attempt;
+    const subjectStats = (stats[getQuestionSubject(questionId)] ??= {});
+    subjectStats[questionId] = applyAttempt(getQuestionStat(stats, questionId), attempt);
+  }
+}
+
 export const questionStatsSlice = createSlice({
   name: 'questionStats',
   initialState: {} as QuestionStats,
-  reducers: {},
-  extraReducers: builder =>
-    builder.addCase(appendAttempts, (state, { payload: attempts }) => {
-      for (const attempt of attempts) {
-        const { questionId } = attempt;
-        const subjectStats = (state[getQuestionSubject(questionId)] ??= {});
-        subjectStats[questionId] = applyAttempt(getQuestionStat(state, questionId), attempt);
+  reducers: {
+    /** Takes the whole log, oldest first. It lowers no total, since the log can be damaged too. */
+    recountAttempts(state, { payload: attempts }: PayloadAction<Attempt[]>) {
+      const recountedStats: QuestionStats = {};
+      countAttempts(recountedStats, attempts);
+      for (const [subject, statsById] of Object.entries(recountedStats)) {
+        for (const [questionId, stat] of Object.entries(statsById)) {
+          if (stat.seenCount <= getQuestionStat(state, questionId).seenCount) continue;
+          (state[subject] ??= {})[questionId] = stat;
+        }
       }
-    }),
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(appendAttempts, (state, action) => countAttempts(state, action.payload)),
 });
+
+export const { recountAttempts } = questionStatsSlice.actions;
 
 export const questionStatsFormat: StorageFormat = {
   sliceName: questionStatsSlice.name,

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
 import {
   EMPTY_STREAK,
   extendStreak,
@@ -17,10 +18,19 @@ export const streakSlice = createSlice({
       prepare: (timeMs: number) => ({ payload: { timeMs, date: getLocalDate(timeMs) } }),
       reducer: (state, action: PayloadAction<LocalTime>) => extendStreak(state, action.payload),
     },
+    /** Takes the dates that have activity, and counts those after the latest date counted. */
+    addMissingStreakDays(state, { payload: dates }: PayloadAction<string[]>) {
+      const lastDates = [state, state.previousRun].map(run => run?.lastAnswer?.date ?? '');
+      return dates
+        .filter(date => lastDates.every(lastDate => date > lastDate))
+        .sort()
+        .map(date => ({ date, timeMs: dayjs(date).valueOf() }))
+        .reduce(extendStreak, state);
+    },
   },
 });
 
-export const { recordActivity } = streakSlice.actions;
+export const { recordActivity, addMissingStreakDays } = streakSlice.actions;
 
 export const streakFormat: StorageFormat = {
   sliceName: streakSlice.name,

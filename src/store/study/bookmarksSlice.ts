@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { getStudyItemKey, studyItemRefSchema, type StudyItemRef } from '../../domain/studyItem';
 import type { StorageFormat } from '../persistence/storageFormat';
@@ -12,18 +12,24 @@ export const bookmarksSlice = createSlice({
   name: 'bookmarks',
   initialState: {} as Record<string, Bookmark>,
   reducers: {
-    toggleBookmark: {
-      prepare: ({ type, id }: StudyItemRef) => ({ payload: { type, id, createdAtMs: Date.now() } }),
-      reducer(state, { payload: bookmark }: PayloadAction<Bookmark>) {
-        const key = getStudyItemKey(bookmark);
-        if (key in state) delete state[key];
-        else state[key] = bookmark;
-      },
+    addBookmark(state, { payload: bookmark }: PayloadAction<Bookmark>) {
+      state[getStudyItemKey(bookmark)] = bookmark;
+    },
+    removeBookmark(state, { payload: key }: PayloadAction<string>) {
+      delete state[key];
     },
   },
 });
 
-export const { toggleBookmark } = bookmarksSlice.actions;
+const { addBookmark, removeBookmark } = bookmarksSlice.actions;
+
+export function toggleBookmark({ type, id }: StudyItemRef) {
+  return (dispatch: Dispatch, getState: () => { bookmarks: Record<string, Bookmark> }): void => {
+    const key = getStudyItemKey({ type, id });
+    if (key in getState().bookmarks) dispatch(removeBookmark(key));
+    else dispatch(addBookmark({ type, id, createdAtMs: Date.now() }));
+  };
+}
 
 export const bookmarksFormat: StorageFormat = {
   sliceName: bookmarksSlice.name,

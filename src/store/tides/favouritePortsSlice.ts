@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { StorageFormat } from '../persistence/storageFormat';
 
@@ -7,13 +7,23 @@ export const favouritePortsSlice = createSlice({
   name: 'favouritePorts',
   initialState: [] as string[],
   reducers: {
-    toggleFavouritePort(state, { payload: portId }: PayloadAction<string>) {
-      return state.includes(portId) ? state.filter(id => id !== portId) : [...state, portId];
+    addFavouritePort(state, { payload: portId }: PayloadAction<string>) {
+      if (!state.includes(portId)) state.push(portId);
+    },
+    removeFavouritePort(state, { payload: portId }: PayloadAction<string>) {
+      return state.filter(id => id !== portId);
     },
   },
 });
 
-export const { toggleFavouritePort } = favouritePortsSlice.actions;
+const { addFavouritePort, removeFavouritePort } = favouritePortsSlice.actions;
+
+export function toggleFavouritePort(portId: string) {
+  return (dispatch: Dispatch, getState: () => { favouritePorts: string[] }): void => {
+    const isFavourite = getState().favouritePorts.includes(portId);
+    dispatch(isFavourite ? removeFavouritePort(portId) : addFavouritePort(portId));
+  };
+}
 
 export const favouritePortsFormat: StorageFormat = {
   sliceName: favouritePortsSlice.name,

@@ -10,6 +10,7 @@ export function BackupNotice({ status }: { status: BackupStatus }) {
     case 'idle':
     case 'exporting':
     case 'restoring':
+    case 'progress_reset':
       return null;
     case 'restored':
       return <Notice tone="success" title={t('restored')} />;
@@ -17,7 +18,7 @@ export function BackupNotice({ status }: { status: BackupStatus }) {
       return (
         <Notice
           tone="danger"
-          title={t(status === 'export_failed' ? 'notExported' : 'notRestored')}
+          title={t(status.startsWith('export_') ? 'notExported' : 'notRestored')}
           message={t(`error.${status}`, { megabytes: MAX_BACKUP_MEGABYTES })}
         />
       );

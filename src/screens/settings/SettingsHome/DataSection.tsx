@@ -14,8 +14,8 @@ import { BackupRows } from './BackupRows';
 export function DataSection() {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const [resetStatus, setResetStatus] = useState<'idle' | 'confirming' | 'done'>('idle');
-  const isBackupIdle = useAppSelector(state => state.backupStatus === 'idle');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isReset = useAppSelector(state => state.backupStatus === 'progress_reset');
   return (
     <Section title={t('data')}>
       <BackupRows />
@@ -24,12 +24,12 @@ export function DataSection() {
           leading={<Badge icon="restart" tone="danger" />}
           title={t('reset')}
           subtitle={t('resetSubtitle')}
-          onPress={() => setResetStatus('confirming')}
+          onPress={() => setIsConfirming(true)}
         />
       </ListGroup>
-      {resetStatus === 'done' && isBackupIdle && <Notice tone="success" title={t('resetDone')} />}
+      {isReset && <Notice tone="success" title={t('resetDone')} />}
       <ConfirmDialog
-        isVisible={resetStatus === 'confirming'}
+        isVisible={isConfirming}
         isDestructive
         icon="restart"
         title={t('resetTitle')}
@@ -37,10 +37,10 @@ export function DataSection() {
         confirmLabel={t('resetConfirm')}
         onConfirm={() => {
           dispatch(resetProgress());
-          dispatch(setBackupStatus('idle'));
-          setResetStatus('done');
+          dispatch(setBackupStatus('progress_reset'));
+          setIsConfirming(false);
         }}
-        onCancel={() => setResetStatus('idle')}
+        onCancel={() => setIsConfirming(false)}
       />
     </Section>
   );

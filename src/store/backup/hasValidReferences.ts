@@ -1,0 +1,42 @@
+import { oralCardCatalog } from '../../catalog/orals';
+import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questions';
+import { ruleHeadingCatalog } from '../../catalog/rules';
+import type { OralSession } from '../../domain/oral/oralSession';
+import type { Quiz, QuizConfig } from '../../domain/quiz/quiz';
+import type { RootState } from '../rootReducer';
+
+function isKnownConfig(config: QuizConfig): boolean {
+  if (config.mode === 'exam') return examFormatCatalog.findById(config.formatId) !== undefined;
+  if (config.mode === 'rule') return ruleHeadingCatalog.findById(config.ruleId) !== undefined;
+  return true;
+}
+
+function isKnownQuiz({ config, items }: Quiz): boolean {
+  return (
+    isKnownConfig(config) && items.every(item => questionSummaryCatalog.findById(item.questionId))
+  );
+}
+
+function isKnownOral(session: OralSession | null): boolean {
+  return !session || session.cardIds.every(oralCardCatalog.findById);
+}
+
+function isKeyedById(recordsById: Record<string, { id: string }>): boolean {
+  return Object.entries(recordsById).every(([key, { id }]) => key === id);
+}
+
+/**
+ * Checks each id in `slices` that the app resolves with `getById`, which throws for an unknown one.
+ * The app skips any other unknown id, such as a bookmark's.
+ */
+export function hasValidReferences(slices: Partial<RootState>): boolean {
+  const { oral, passages = {}, quizHistory = {}, quizzes = {} } = slices;
+  const sessions = Object.values(quizHistory).flat();
+  return (
+    isKeyedById(passages) &&
+    isKeyedById(quizzes) &&
+    Object.values(quizzes).every(isKnownQuiz) &&
+    sessions.every(session => isKnownConfig(session.config)) &&
+    (!oral || Object.values(oral.sessions).every(isKnownOral))
+  );
+}

@@ -1,0 +1,81 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { isBackupKey } from '../backup/backupFormats';
+import { restoreSlices } from '../backup/backupStatusSlice';
+import type { AppStore } from '../createAppStore';
+import type { RootState } from '../rootReducer';
+import { STORAGE_FORMATS } from '../storageFormats';
+import { createWriteQueue } from './createWriteQueue';
+import { listChanges } from './listChanges';
+import {
+  assembleSlices,
+  isKeyCovered,
+  isUnloadedShard,
+  listStateEntries,
+  type StorageEntry,
+  type StorageServices,
+} from './storageFormat';
+import {
+  applyLoadResult,
+  removeReadFailures,
+  selectFailedKeys,
+  selectIsKeyLocked,
+  setWriteFailure,
+} from './storageStatusSlice';
+import { replaceStoredValues } from './writeTransaction';
+
+/** Returns the changes that `action` made, except those that came from storage. */
+function listUnsavedChanges(action: UnknownAction, state: RootState, previousState: RootState) {
+  if (restoreSlices.match(action)) return [];
+  const storedSlices = applyLoadResult.match(action) ? action.payload.storedSlices : {};
+  return listChanges(STORAGE_FORMATS, { ...previousState, ...storedSlices }, state);
+}
+
+/** Writes each later change of `store` to storage, except to a locked key. */
+export function createStateWriter(store: AppStore, services: StorageServices) {
+  const queue = createWriteQueue(services, failure => {
+    if (store.getState().storageStatus.writeFailure !== failure) {
+      store.dispatch(setWriteFailure(failure));
+    }
+  });
+
+  function enqueueChanges(changes: StorageEntry[]): void {
+    for (const change of changes) {
+      if (isUnloadedShard(change) || selectIsKeyLocked(store.getState(), change.key)) continue;
+      queue.enqueueChange(change);
+    }
+  }
+
+  store.startListening({
+    predicate: (action, state, previousState) =>
+      listUnsavedChanges(action, state, previousState).length > 0,
+    effect: (action, { getState, getOriginalState }) =>
+      enqueueChanges(listUnsavedChanges(action, getState(), getOriginalState())),
+  });
+
+  /** Replaces all the data that a backup covers with `entries`. */
+  function restoreEntries(entries: StorageEntry[]): Promise<void> {
+    return queue.runExclusiveTask(async () => {
+      await replaceStoredValues(services, entries, isBackupKey);
+      queue.discardChanges(isBackupKey);
+      const restoredKeys = selectFailedKeys(store.getState(), ({ key }) => isBackupKey(key));
+      store.dispatch(removeReadFailures(restoredKeys));
+      store.dispatch(restoreSlices(assembleSlices(entries)));
+    });
+  }
+
+  /** Replaces the stored values of `lockedKeys` with those in the store, and unlocks the keys. */
+  function eraseLockedValues(lockedKeys: string[]): Promise<void> {
+    return queue.runExclusiveTask(async () => {
+      // A retry may have loaded a value while this task waited.
+      const erasedKeys = lockedKeys.filter(key => selectIsKeyLocked(store.getState(), key));
+      await replaceStoredValues(services, [], key => isKeyCovered(erasedKeys, key));
+      store.dispatch(removeReadFailures(erasedKeys));
+      const entries = listStateEntries(STORAGE_FORMATS, store.getState());
+      enqueueChanges(entries.filter(entry => isKeyCovered(erasedKeys, entry.key)));
+    });
+  }
+
+  return { queue, restoreEntries, eraseLockedValues };
+}
+
+export type StateWriter = ReturnType<typeof createStateWriter>;

@@ -1,0 +1,83 @@
+import { getDateMonth } from '../../domain/progress/activity';
+import type { Attempt } from '../../domain/progress/attempt';
+import { getLocalDate } from '../../domain/time';
+import type { AppThunk } from '../createAppStore';
+import { readEntries } from '../persistence/readEntries';
+import { findKeyFormat, parseStorageKey, type StorageFormat } from '../persistence/storageFormat';
+import {
+  removeReadFailures,
+  requestErasure,
+  selectFailedKeys,
+  type ReadFailure,
+} from '../persistence/storageStatusSlice';
+import type { RootState } from '../rootReducer';
+import { activityFormat, addMissingActivity } from './activitySlice';
+import { attemptArchiveFormat, recentAttemptsFormat } from './attemptLogSlices';
+import { questionStatsFormat, recountAttempts } from './questionStatsSlice';
+import { ATTEMPTS_PER_SHARD } from './recordAttempts';
+import { addMissingStreakDays } from './streakSlice';
+
+const LOG_FORMATS = [attemptArchiveFormat, recentAttemptsFormat];
+
+/** Without `cause`, selects failures of any cause. */
+function selectFailedFormatKeys(
+  state: RootState,
+  formats: StorageFormat[],
+  cause?: ReadFailure['cause'],
+): string[] {
+  const keys = selectFailedKeys(state, failure => !cause || failure.cause === cause);
+  return keys.filter(key => findKeyFormat(formats, key));
+}
+
+/** Reads no archived shard: each holds at least `ATTEMPTS_PER_SHARD` attempts. */
+function areTotalsBelowLog({ questionStats, attemptArchive, recentAttempts }: RootState): boolean {
+  const seenCount = Object.values(questionStats)
+    .flatMap(statsById => Object.values(statsById))
+    .reduce((sum, stat) => sum + stat.seenCount, 0);
+  const archivedCount = Object.keys(attemptArchive).length * ATTEMPTS_PER_SHARD;
+  return seenCount < archivedCount + recentAttempts.length;
+}
+
+function rebuildActivity(attempts: Attempt[]): AppThunk {
+  return (dispatch, getState) => {
+    const corruptKeys = selectFailedFormatKeys(getState(), [activityFormat], 'corrupt');
+    const months = corruptKeys.map(key => parseStorageKey(key).shardId);
+    if (months.length === 0) return;
+    const dates = attempts.map(attempt => getLocalDate(attempt.answeredAtMs));
+    dispatch(addMissingActivity(dates.filter(date => months.includes(getDateMonth(date)))));
+  };
+}
+
+function rebuildFromLog(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { recentAttempts, attemptArchive } = getState();
+    const { entries } = await dispatch(readEntries(LOG_FORMATS));
+    const state = getState();
+    // An answer, a reset or a restore during the read has outdated `entries`.
+    if (state.recentAttempts !== recentAttempts || state.attemptArchive !== attemptArchive) {
+      return dispatch(rebuildFromLog());
+    }
+    const attempts = entries
+      .flatMap(entry => entry.data as Attempt[])
+      .sort((left, right) => left.answeredAtMs - right.answeredAtMs);
+    dispatch(recountAttempts(attempts));
+    dispatch(rebuildActivity(attempts));
+
+    if (selectFailedFormatKeys(state, LOG_FORMATS).length > 0) return;
+    // The whole log was counted, so the stored totals that failed to load are redundant.
+    dispatch(removeReadFailures(selectFailedFormatKeys(state, [questionStatsFormat], 'corrupt')));
+    const unreadableKeys = selectFailedFormatKeys(state, [questionStatsFormat], 'unreadable');
+    if (unreadableKeys.length > 0) dispatch(requestErasure(unreadableKeys));
+  };
+}
+
+/** Repairs derived progress: totals and activity from the attempt log, the streak from activity. */
+export function rebuildProgress(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const failedKeys = selectFailedFormatKeys(getState(), [questionStatsFormat, activityFormat]);
+    if (failedKeys.length > 0 || areTotalsBelowLog(getState())) await dispatch(rebuildFromLog());
+    const today = getLocalDate(Date.now());
+    const dates = Object.values(getState().activity).flatMap(Object.keys);
+    dispatch(addMissingStreakDays(dates.filter(date => date <= today)));
+  };
+}
