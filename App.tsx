@@ -15,17 +15,18 @@ interface AppProps {
 }
 
 export function App({ services, storePromise }: AppProps) {
+  const logRenderError = (error: unknown) => services.logger.logError('app.render', error);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider storePromise={storePromise}>
             <AppearanceProvider>
-              <ErrorBoundary>
+              <ErrorBoundary onError={logRenderError}>
                 <AppNavigation />
               </ErrorBoundary>
               {/* A separate boundary, so that a crashed screen cannot hide the alarm. */}
-              <ErrorBoundary>
+              <ErrorBoundary onError={logRenderError}>
                 <AnchorAlarmOverlay />
               </ErrorBoundary>
             </AppearanceProvider>

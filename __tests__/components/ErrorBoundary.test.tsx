@@ -12,7 +12,7 @@ test('the button after a render error mounts the children again', () => {
   }
   render(
     <LanguageScope language="en">
-      <ErrorBoundary>
+      <ErrorBoundary onError={jest.fn()}>
         <Child />
       </ErrorBoundary>
     </LanguageScope>,

@@ -15,6 +15,7 @@ import { StoreProvider } from '../../src/providers/StoreProvider';
 import { AttributionLink } from '../../src/screens/shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../src/screens/shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../src/screens/shared/feeds/FeedStatus';
+import { openAppStore } from '../../src/store/openAppStore';
 import { advanceTime, pressButton, pressElement } from '../support/app';
 import { createTestServices } from '../support/createTestServices';
 import { createFeedServices } from '../support/feeds';
@@ -41,7 +42,7 @@ async function renderFeed(useFeed, position, services = createTestServices(creat
   }
   render(
     <ServicesContext value={services}>
-      <StoreProvider>
+      <StoreProvider storePromise={openAppStore(services)}>
         <AppearanceProvider>
           <NavigationContainer ref={result.navigation}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>

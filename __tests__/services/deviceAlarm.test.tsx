@@ -1,7 +1,7 @@
 // Runs the real JavaScript of react-native-sound against a stand-in for its native module.
 jest.mock('react-native-file-access', () => ({
   Dirs: { DocumentDir: '/documents' },
-  FileSystem: { writeFile: jest.fn(async () => {}) },
+  FileSystem: { exists: async () => false, writeFile: jest.fn(async () => {}) },
 }));
 
 function loadAlarm(platformName = 'ios') {
@@ -34,7 +34,9 @@ function loadAlarm(platformName = 'ios') {
     getAlarmVolume: async () => 0.5,
   };
   NativeModules.AlarmControl = alarmControl;
-  const alarm = require('../../src/services/alarm/deviceAlarm').createDeviceAlarm();
+  const alarm = require('../../src/services/alarm/deviceAlarm').createDeviceAlarm({
+    logError: jest.fn(),
+  });
   return { alarm, alarmControl, native, playingKeys, Vibration };
 }
 

@@ -25,10 +25,10 @@ async function playClipDuringAlarm(platformName) {
     play: jest.fn(),
     release: jest.fn(),
   };
-  const { deviceAudio } = require('../../src/services/audio/deviceAudio');
+  const { createDeviceAudio } = require('../../src/services/audio/deviceAudio');
   const { loadSound } = require('../../src/services/audio/deviceAudioSession');
   (await loadSound('alarm.wav', 'Alarm')).play();
-  const clip = await deviceAudio.loadWav(Uint8Array.of(1, 2, 3));
+  const clip = await createDeviceAudio({ logError: jest.fn() }).loadWav(Uint8Array.of(1, 2, 3));
   clip.play(jest.fn());
   clip.release();
   return NativeModules.RNSound;
@@ -72,7 +72,9 @@ test('a long clip is written in chunks that concatenate to its bytes', async () 
   const { FileSystem } = require('react-native-file-access');
   const expectedBytes = Buffer.alloc(450_001, 'abcdefg');
 
-  await require('../../src/services/audio/deviceAudio').deviceAudio.loadWav(expectedBytes);
+  await require('../../src/services/audio/deviceAudio')
+    .createDeviceAudio({ logError: jest.fn() })
+    .loadWav(expectedBytes);
 
   const chunks = [FileSystem.writeFile.mock.lastCall, ...FileSystem.appendFile.mock.calls].map(
     ([, data]) => Buffer.from(data, 'base64'),

@@ -26,7 +26,16 @@ test('an error during playback is reported as a failure', async () => {
   startExclusivePlayback(
     async () => ({ ...createClip(), play: onEnd => onEnd(false) }),
     onStatusChange,
+    jest.fn(),
   );
   await flushPromises();
   expect(onStatusChange.mock.calls.flat()).toEqual(['loading', 'playing', 'failed']);
+});
+
+test('a failed load reports its cause', async () => {
+  const error = new Error('Cannot load sound');
+  const onError = jest.fn();
+  startExclusivePlayback(() => Promise.reject(error), jest.fn(), onError);
+  await flushPromises();
+  expect(onError).toHaveBeenCalledWith(error);
 });

@@ -24,8 +24,7 @@ export function createFeedServices(overrides = {}, clock = systemClock) {
     if (!network.isConnected()) throw new TypeError('Network request failed');
     const handler = handlers.find(({ path }) => url === BASE_URL + path);
     const { statusCode, body } = await handler.handleRequest(JSON.parse(init.body));
-    const text = JSON.stringify(body);
-    return { ok: statusCode === 200, status: statusCode, json: async () => JSON.parse(text) };
+    return { status: statusCode, text: async () => JSON.stringify(body) };
   }
 
   const fetch = jest.fn(

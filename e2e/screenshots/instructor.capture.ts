@@ -9,6 +9,10 @@ const EVENTS_BY_FAILURE = {
     { type: 'token', text: 'Call the master at once if visibility is' },
     { type: 'error', errorCode: 'answer_stalled' },
   ],
+  truncated: [
+    { type: 'token', text: 'Call the master at once if visibility is' },
+    { type: 'error', errorCode: 'answer_truncated' },
+  ],
   busy: [{ type: 'error', errorCode: 'server_busy' }],
   unconfigured: [{ type: 'error', errorCode: 'instructor_unavailable' }],
 };

@@ -11,12 +11,15 @@ import { encodedWindGridSchema, windRegionSchema } from './wind';
  * response is the envelope, with the feed's `payload`.
  */
 export interface Feed<Request, Payload> {
+  /** Identifies the feed in a log. */
+  name: string;
   path: string;
   requestSchema: z.ZodType<Request>;
   payloadSchema: z.ZodType<Payload>;
 }
 
 export const VESSEL_FEED = {
+  name: 'vessels',
   path: '/feeds/vessels',
   requestSchema: z.object({ tiles: z.array(tileSchema).min(1).max(MAX_TILE_COUNT) }),
   payloadSchema: vesselSnapshotSchema,
@@ -24,6 +27,7 @@ export const VESSEL_FEED = {
 
 /** The forecasts are in the order of the request's points. */
 export const WEATHER_FEED = {
+  name: 'weather',
   path: '/feeds/weather',
   requestSchema: z.object({
     points: z.array(weatherPointSchema).min(1).max(MAX_WEATHER_POINT_COUNT),
@@ -32,18 +36,21 @@ export const WEATHER_FEED = {
 };
 
 export const WIND_FEED = {
+  name: 'wind',
   path: '/feeds/wind',
   requestSchema: z.object({ region: windRegionSchema }),
   payloadSchema: encodedWindGridSchema,
 };
 
 export const JAMMING_FEED = {
+  name: 'jamming',
   path: '/feeds/jamming',
   requestSchema: z.object({}),
   payloadSchema: jammingMapSchema,
 };
 
 export const ORBITAL_ELEMENT_FEED = {
+  name: 'orbitalElements',
   path: '/feeds/orbital-elements',
   requestSchema: z.object({}),
   payloadSchema: orbitalElementsSchema,

@@ -1,3 +1,5 @@
+const CALL_FAILURES = ['offline', 'unreachable', 'service_failed', 'service_busy'] as const;
+
 /**
  * Why a call to the server failed.
  * - `offline`: the device has no network.
@@ -5,7 +7,11 @@
  * - `service_failed`: the server answered with an error or a malformed body.
  * - `service_busy`: a rate limit, a capacity limit or a quota refused the call.
  */
-export type CallFailure = 'offline' | 'unreachable' | 'service_failed' | 'service_busy';
+export type CallFailure = (typeof CALL_FAILURES)[number];
+
+export function isCallFailure(errorCode: string): errorCode is CallFailure {
+  return CALL_FAILURES.some(failure => failure === errorCode);
+}
 
 /** True for Too Many Requests and Service Unavailable. */
 export function isBusyStatus(httpStatus: number): boolean {

@@ -6,6 +6,7 @@ import { useServices } from './useServices';
 export function useNotificationPermission(channel: NotificationChannel) {
   const { notifications } = useServices();
   return usePolledValue(
+    'notifications.checkPermission',
     useCallback(() => notifications.checkPermission(channel), [channel, notifications]),
   );
 }

@@ -5,12 +5,14 @@ import {
   type PlaybackStatus,
 } from '../services/audio/startExclusivePlayback';
 import { useIsScreenActive } from './useIsScreenActive';
+import { useServices } from './useServices';
 
 /**
  * Plays one clip at a time across the app. Playback stops when `clipKey` changes, the component
  * unmounts, its screen loses focus or the app goes to the background.
  */
 export function usePlayback(clipKey: string, loadClip: () => Promise<AudioClip>) {
+  const { logger } = useServices();
   const [status, setStatus] = useState<PlaybackStatus>('idle');
   const stopRef = useRef<() => void>(undefined);
   const isScreenActive = useIsScreenActive();
@@ -19,8 +21,9 @@ export function usePlayback(clipKey: string, loadClip: () => Promise<AudioClip>)
   useEffect(() => () => stopRef.current?.(), [clipKey, isScreenActive]);
 
   function togglePlayback() {
+    const logFailure = (error: unknown) => logger.logError('audio.play', error);
     if (isStarted) stopRef.current?.();
-    else stopRef.current = startExclusivePlayback(loadClip, setStatus);
+    else stopRef.current = startExclusivePlayback(loadClip, setStatus, logFailure);
   }
 
   return {

@@ -4,6 +4,7 @@ import { anchorAlarmMessages } from './messages/anchorAlarm';
 import { backupMessages } from './messages/backup';
 import { booksMessages } from './messages/books';
 import { buoysMessages } from './messages/buoys';
+import { callFailureMessages } from './messages/callFailure';
 import { celestialMessages } from './messages/celestial';
 import { challengeMessages } from './messages/challenge';
 import { commonMessages } from './messages/common';
@@ -11,6 +12,7 @@ import { converterMessages } from './messages/converter';
 import { dailyForecastMessages } from './messages/dailyForecast';
 import { debriefMessages } from './messages/debrief';
 import { distressMessages } from './messages/distress';
+import { errorLogMessages } from './messages/errorLog';
 import { feedsMessages } from './messages/feeds';
 import { fieldsMessages } from './messages/fields';
 import { figuresMessages } from './messages/figures';
@@ -58,6 +60,7 @@ export const NAMESPACES = {
   backup: backupMessages,
   books: booksMessages,
   buoys: buoysMessages,
+  callFailure: callFailureMessages,
   celestial: celestialMessages,
   challenge: challengeMessages,
   common: commonMessages,
@@ -65,6 +68,7 @@ export const NAMESPACES = {
   dailyForecast: dailyForecastMessages,
   debrief: debriefMessages,
   distress: distressMessages,
+  errorLog: errorLogMessages,
   feeds: feedsMessages,
   fields: fieldsMessages,
   figures: figuresMessages,

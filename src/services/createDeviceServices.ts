@@ -1,5 +1,5 @@
 import { createDeviceAlarm } from './alarm/deviceAlarm';
-import { deviceAudio } from './audio/deviceAudio';
+import { createDeviceAudio } from './audio/deviceAudio';
 import { DeviceDateTimePicker } from './dateTimePicker/DeviceDateTimePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { DeviceGradient } from './gradient/DeviceGradient';
@@ -10,6 +10,7 @@ import { deviceLocale } from './locale/deviceLocale';
 import { createDeviceLocation } from './location/deviceLocation';
 import { LocationTracker } from './location/LocationTracker';
 import { createLogger } from './logger/createLogger';
+import { installErrorHandlers } from './logger/deviceErrorHandlers';
 import { deviceLogFile } from './logger/deviceLogFile';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceNotifications } from './notifications/deviceNotifications';
@@ -20,9 +21,10 @@ import { deviceStorage } from './storage/deviceStorage';
 
 export function createDeviceServices(): Services {
   const logger = createLogger(deviceLogFile);
+  installErrorHandlers(logger);
   return {
-    alarm: createDeviceAlarm(),
-    audio: deviceAudio,
+    alarm: createDeviceAlarm(logger),
+    audio: createDeviceAudio(logger),
     files: deviceFiles,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,

@@ -15,7 +15,13 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, U
 export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
 
 export function createAppStore(services: Services, preloadedState: Partial<RootState>) {
-  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+    onError(error) {
+      services.logger.logError('store.listener', error);
+      console.error(error);
+    },
+  });
   const store = configureStore({
     reducer: rootReducer,
     preloadedState,

@@ -126,7 +126,7 @@ test.each([
   ['great_circle_legs', 'Lat,Lon,Sail\n1,2,RL\n3,4,GC'],
   ['assumed_column_order', '26.5,56.25\n25.5,57.5'],
 ])('warns of %s', (expectedWarning, text) => {
-  expect(parseRouteFile(text).warning).toBe(expectedWarning);
+  expect(parseRouteFile(text).value.warning).toBe(expectedWarning);
 });
 
 test.each([
@@ -161,10 +161,10 @@ test.each([
   ['B,26,181', 'longitude_range'],
   ['B,,', 'empty'],
   ['B,26 60 N,56 E', 'minutes_range'],
-])('names the invalid row %s', (row, cause) => {
+])('names the invalid row %s', (row, positionErrorCode) => {
   expect(parseRouteFile(`Plan\n\nName,Lat,Lon\nA,26,56\n${row}`)).toMatchObject({
     ok: false,
-    cause,
+    positionErrorCode,
     location: { kind: 'row', number: 5 },
   });
 });

@@ -80,27 +80,35 @@ test('the 20 s limit runs from the latest token, and ends with a retry', async (
   await advanceTime(19_000);
   expect(screen.queryByText('Try again')).toBeNull();
   await advanceTime(1000);
-  expectFailure('The answer stopped arriving');
+  expectFailure(/The answer stopped arriving/);
   await pressButton('Try again');
   sockets[1].acceptConnection();
   expect(sockets[1].sentMessages).toEqual(sockets[0].sentMessages);
 });
 
 test.each([
-  ['instructor_unavailable', 'The instructor is not set up'],
-  ['rate_limited', 'The instructor is busy'],
-  ['answer_failed', CONNECTION_FAILURE],
-  ['a_newer_code', CONNECTION_FAILURE],
-])('error %s shows "%s" and excerpts found on the device', async (errorCode, expectedTitle) => {
+  ['rate_limited', /The service is busy/],
+  ['server_busy', /The service is busy/],
+  ['answer_truncated', /cut short at its length limit/],
+  ['answer_failed', /The service failed/],
+  ['a_newer_code', /The service failed/],
+])('error %s shows %s under the heading', async (errorCode, expectedCause) => {
   const { deliverMessage } = await startAnswer();
   deliverMessage({ type: 'error', errorCode });
-  expectFailure(expectedTitle);
+  expectFailure(CONNECTION_FAILURE);
+  expect(screen.getByText(expectedCause)).toBeOnTheScreen();
+});
+
+test('a server without an instructor says so', async () => {
+  const { deliverMessage } = await startAnswer();
+  deliverMessage({ type: 'error', errorCode: 'instructor_unavailable' });
+  expectFailure('The instructor is not set up');
 });
 
 test('a socket that closes before "done" is a failure', async () => {
   const { socket } = await startAnswer();
   act(() => socket.close());
-  expectFailure(CONNECTION_FAILURE);
+  expectFailure(/the link to the server closed/);
 });
 
 test('offline, it opens no socket and finds excerpts on the device', async () => {
@@ -108,6 +116,7 @@ test('offline, it opens no socket and finds excerpts on the device', async () =>
   act(() => services.network.setConnected(false));
   await sendQuestion();
   expectFailure(CONNECTION_FAILURE);
+  expect(screen.getByText(/This device is offline/)).toBeOnTheScreen();
   expect(sockets).toEqual([]);
 });
 

@@ -79,7 +79,9 @@ test.each([
   ['challenge_full', /is full/],
   ['challenge_locked', /is locked/],
   ['nick_taken', /nickname is taken/],
-  ['code_of_a_newer_server', /could not do that/],
+  ['server_busy', /The service is busy/],
+  ['invalid_message', /could not do that/],
+  ['code_of_a_newer_server', /The service failed/],
 ])(
   'a join refused with %s shows its message and keeps the form',
   async (errorCode, expectedText) => {

@@ -38,23 +38,52 @@ test('only the rounded position leaves the phone', async () => {
 });
 
 test('a precise position is never sent', async () => {
-  const { server } = createFeedServices();
-  await expect(requestFeed(server, WEATHER_FEED, { points: [DUBAI] })).rejects.toThrow();
-  expect(server.fetch).not.toHaveBeenCalled();
+  const services = createFeedServices();
+  await expect(requestFeed(services, WEATHER_FEED, { points: [DUBAI] })).rejects.toThrow();
+  expect(services.server.fetch).not.toHaveBeenCalled();
 });
 
 test('a build without a server has no feeds', async () => {
   const { dispatch } = await openStore({});
-  expect(await dispatch(fetchJammingMap())).toEqual({ error: 'not_available' });
+  expect(await dispatch(fetchJammingMap())).toMatchObject({ errorCode: 'not_available' });
 });
 
 test.each([
   ['refused', () => Promise.reject(new Error('upstream failed'))],
   ['malformed', async () => [{ windKn: 'strong' }]],
   ['incomplete', async () => []],
-])('a %s response needs a connection', async (_name, getForecasts) => {
+])('a %s response is a service failure', async (_name, getForecasts) => {
   const { dispatch } = await openStore(createFeedServices({ weather: { getForecasts } }));
-  expect(await dispatch(fetchPointWeather(DUBAI))).toEqual({ error: 'needs_connection' });
+  expect(await dispatch(fetchPointWeather(DUBAI))).toMatchObject({ errorCode: 'service_failed' });
+});
+
+describe.each([
+  [429, 'service_busy'],
+  [500, 'service_failed'],
+  [502, 'service_failed'],
+  [503, 'service_busy'],
+])("a proxy's page with HTTP status %d", (status, errorCode) => {
+  async function fetchErrorPage() {
+    const { dispatch, services } = await openStore();
+    services.server.fetch.mockResolvedValue({ status, text: async () => '<html></html>' });
+    return { result: await dispatch(fetchPointWeather(DUBAI)), logger: services.logger };
+  }
+
+  test(`is ${errorCode}`, async () => {
+    expect((await fetchErrorPage()).result).toMatchObject({ ok: false, errorCode });
+  });
+
+  test('is logged', async () => {
+    expect((await fetchErrorPage()).logger.getEntries()).toMatchObject([
+      { operation: 'feeds.weather', description: `ServerError [${status}]: The request failed` },
+    ]);
+  });
+});
+
+test('a failed connection on a working network is not reported as offline', async () => {
+  const { dispatch, services } = await openStore();
+  services.server.fetch.mockRejectedValue(new TypeError('Network request failed'));
+  expect(await dispatch(fetchJammingMap())).toEqual({ ok: false, errorCode: 'unreachable' });
 });
 
 test("a report's age does not depend on the phone's clock", async () => {
@@ -67,8 +96,8 @@ test("a report's age does not depend on the phone's clock", async () => {
   const { dispatch } = await openStore(
     createFeedServices({ vessels: { getSnapshot } }, serverClock),
   );
-  const { data } = await dispatch(fetchVessels([{ lat: 25, lon: 55 }]));
-  expect(Date.now() - data.vessels[0].reportedAtMs).toBe(3 * MINUTE_MS);
+  const { value } = await dispatch(fetchVessels([{ lat: 25, lon: 55 }]));
+  expect(Date.now() - value.vessels[0].reportedAtMs).toBe(3 * MINUTE_MS);
 });
 
 test.each([
@@ -78,9 +107,9 @@ test.each([
   ['orbital elements', fetchOrbitalElements()],
 ])('the cache serves %s offline after a restart', async (_name, thunk) => {
   const store = await openStore();
-  const { data } = await store.dispatch(thunk);
+  const { value } = await store.dispatch(thunk);
   const { dispatch } = await restartOffline(store);
-  expect(await dispatch(thunk)).toEqual({ data: { ...data, isCached: true } });
+  expect(await dispatch(thunk)).toEqual({ ok: true, value: { ...value, isCached: true } });
 });
 
 test('the cache is not read at start-up', async () => {
@@ -95,14 +124,14 @@ test('a corrupt cache counts as empty', async () => {
   const store = await openStore();
   await store.services.storage.setMany({ 'feedCache/pointWeather': '{"version":1,"data":[{}]}' });
   const { dispatch } = await restartOffline(store);
-  expect(await dispatch(fetchPointWeather(DUBAI))).toEqual({ error: 'needs_connection' });
+  expect(await dispatch(fetchPointWeather(DUBAI))).toMatchObject({ errorCode: 'offline' });
 });
 
 test('offline, a point takes the nearest cached forecast', async () => {
   const store = await openStore();
   for (const position of [MUSCAT, DUBAI]) await store.dispatch(fetchPointWeather(position));
   const { dispatch } = await restartOffline(store);
-  expect((await dispatch(fetchPointWeather({ lat: 22, lon: 60 }))).data.forecast).toMatchObject(
+  expect((await dispatch(fetchPointWeather({ lat: 22, lon: 60 }))).value.forecast).toMatchObject(
     MUSCAT,
   );
 });
@@ -111,7 +140,7 @@ test('offline, a route takes no forecast from another area', async () => {
   const store = await openStore();
   await store.dispatch(fetchPointWeather(MUSCAT));
   const { dispatch } = await restartOffline(store);
-  expect((await dispatch(fetchRouteWeather([DUBAI, MUSCAT]))).data.forecasts).toMatchObject([
+  expect((await dispatch(fetchRouteWeather([DUBAI, MUSCAT]))).value.forecasts).toMatchObject([
     null,
     MUSCAT,
   ]);
@@ -119,10 +148,10 @@ test('offline, a route takes no forecast from another area', async () => {
 
 test('a route gets forecasts for its first 40 distinct points', async () => {
   const { dispatch } = await openStore();
-  const { data } = await dispatch(
+  const { value } = await dispatch(
     fetchRouteWeather([0, ...createRange(41)].map(lat => ({ lat, lon: 60 }))),
   );
-  expect(data.forecasts.map(forecast => forecast?.lat ?? null)).toEqual([
+  expect(value.forecasts.map(forecast => forecast?.lat ?? null)).toEqual([
     0,
     ...createRange(40),
     null,

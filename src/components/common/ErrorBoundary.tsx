@@ -17,12 +17,21 @@ function ErrorPage({ onRestart }: { onRestart(): void }) {
   );
 }
 
+interface ErrorBoundaryProps {
+  onError(error: unknown): void;
+  children: ReactNode;
+}
+
 /** Catches a render error. Its button mounts the children again, from their initial state. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onError(error);
   }
 
   override render() {

@@ -11,8 +11,8 @@ export const ERROR_VOCABULARY: ReadonlySet<string> = new Set(
   image in index input intent internal invalid is item iterable json key left length limit load
   location locked malformed maximum memory method migration missing module must native nested network
   no not notification null number object of on open operation or out outside parse path permission
-  permitted picked play playback player properties property provider quota range read reading readonly
-  received refused registered rejected render rendered request required reset resolve resource
+  permitted picked play playback player points properties property provider quota range read reading readonly
+  received refused registered rejected render rendered request requested required reset resolve resource
   response security service session set share size socket sound space sqlite stack start state status
   stop storage string such terminated the time timed timeout to token too type unable unavailable
   undefined unexpected unknown unsupported unterminated update uri url valid value version view was

@@ -17,12 +17,9 @@ export const logEntrySchema = errorSummarySchema.extend({
 export type ErrorSummary = z.infer<typeof errorSummarySchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
-function isSameError(first: LogEntry, second: LogEntry): boolean {
-  return (
-    first.operation === second.operation &&
-    first.description === second.description &&
-    first.stackFrames[0] === second.stackFrames[0]
-  );
+/** Equal for the occurrences of one error, and therefore unique within a log. */
+export function getErrorKey({ operation, description, stackFrames }: LogEntry): string {
+  return [operation, description, stackFrames[0]].join('\n');
 }
 
 /**
@@ -30,7 +27,7 @@ function isSameError(first: LogEntry, second: LogEntry): boolean {
  * `occurrenceCount`, so that a retry loop cannot evict the other entries.
  */
 export function addLogEntry(entries: readonly LogEntry[], entry: LogEntry): readonly LogEntry[] {
-  const duplicate = entries.find(other => isSameError(other, entry));
+  const duplicate = entries.find(other => getErrorKey(other) === getErrorKey(entry));
   const occurrenceCount = entry.occurrenceCount + (duplicate?.occurrenceCount ?? 0);
   const otherEntries = entries.filter(other => other !== duplicate);
   return [{ ...entry, occurrenceCount }, ...otherEntries].slice(0, MAX_LOG_ENTRY_COUNT);

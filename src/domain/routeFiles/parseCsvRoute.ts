@@ -100,8 +100,13 @@ export function parseCsvRoute(text: string): RouteFileResult {
     if (syntaxError) return { ok: false, errorCode: syntaxError, location: locateRow(row) };
     const position = readPosition(row.cells, columns.position);
     if (!position.ok) {
-      const cause = position.errorCode;
-      return { ok: false, errorCode: 'invalid_position', cause, location: locateRow(row) };
+      const positionErrorCode = position.errorCode;
+      return {
+        ok: false,
+        errorCode: 'invalid_position',
+        positionErrorCode,
+        location: locateRow(row),
+      };
     }
     const errorCode = validatePosition(row.cells, position.value);
     if (errorCode) return { ok: false, errorCode, location: locateRow(row) };
@@ -110,6 +115,6 @@ export function parseCsvRoute(text: string): RouteFileResult {
 
   const routeNames = rows.map(row => readName(row.cells, columns.routeNameIndex)).filter(Boolean);
   if (new Set(routeNames).size > 1) return { ok: false, errorCode: 'multiple_routes' };
-  const value = { name: routeNames[0] ?? '', waypoints };
-  return { ok: true, value, warning: findWarning(rows, columns, header) };
+  const warning = findWarning(rows, columns, header);
+  return { ok: true, value: { name: routeNames[0] ?? '', waypoints, warning } };
 }

@@ -51,7 +51,12 @@ function readPoints(routeName: string, points: unknown[]): RouteFileResult {
     if (!position.ok) {
       const excerpt = [name, latText, lonText].filter(Boolean).join(', ');
       const location = { kind: 'waypoint', number: index + 1, excerpt } as const;
-      return { ok: false, errorCode: 'invalid_position', cause: position.errorCode, location };
+      return {
+        ok: false,
+        errorCode: 'invalid_position',
+        positionErrorCode: position.errorCode,
+        location,
+      };
     }
     waypoints.push({ name, ...position.value });
   }
@@ -107,13 +112,14 @@ export function parseXmlRoute(text: string): RouteFileResult {
   let document: { gpx?: unknown; route?: unknown };
   try {
     document = new XMLParser(PARSER_OPTIONS).parse(text);
-  } catch {
+  } catch (error) {
     // The parser throws at its nesting limit.
-    return { ok: false, errorCode: 'malformed' };
+    return { ok: false, errorCode: 'malformed', cause: error };
   }
   if (document.gpx !== undefined) return readGpx(document.gpx);
   if (document.route === undefined) return { ok: false, errorCode: 'unknown_format' };
   const result = readRtz(document.route);
   const hasGreatCircleLegs = /geometryType\s*=\s*["']Orthodrome/.test(text);
-  return result.ok && hasGreatCircleLegs ? { ...result, warning: 'great_circle_legs' } : result;
+  if (!result.ok || !hasGreatCircleLegs) return result;
+  return { ok: true, value: { ...result.value, warning: 'great_circle_legs' } };
 }

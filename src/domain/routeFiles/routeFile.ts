@@ -6,7 +6,8 @@ import type { Route } from '../passages/passage';
 export const MAX_ROUTE_FILE_MEGABYTES = 5;
 export const MAX_ROUTE_FILE_BYTES = MAX_ROUTE_FILE_MEGABYTES * 1_000_000;
 
-type FileErrorCode =
+export type FileErrorCode =
+  | 'unreadable'
   | 'too_large'
   | 'too_many_waypoints'
   | 'not_utf8'
@@ -18,6 +19,7 @@ type FileErrorCode =
   | 'entity_declaration'
   | 'separate_hemisphere'
   | 'separate_minutes'
+  | 'invalid_position'
   | 'incomplete_position'
   | 'multiple_positions';
 
@@ -29,15 +31,18 @@ export interface FileLocation {
   excerpt: string;
 }
 
-export type RouteFileFailure =
-  | { ok: false; errorCode: FileErrorCode; location?: FileLocation }
-  | { ok: false; errorCode: 'invalid_position'; location: FileLocation; cause: PositionErrorCode };
+export type FileFailureDetails =
+  | { errorCode: Exclude<FileErrorCode, 'invalid_position'>; location?: FileLocation }
+  | { errorCode: 'invalid_position'; location: FileLocation; positionErrorCode: PositionErrorCode };
 
 /** An interpretation of the file that the user should check. */
 export type RouteFileWarning = 'great_circle_legs' | 'assumed_column_order';
 
-export type RouteFileResult =
-  { ok: true; value: Route; warning?: RouteFileWarning } | RouteFileFailure;
+export type RouteFileResult = ParseResult<
+  Route & { warning?: RouteFileWarning },
+  FileErrorCode,
+  FileFailureDetails
+>;
 
 export function parseCoordinatePair(
   latText: string,

@@ -46,7 +46,7 @@ export function useFeedQuery<Data extends object, Argument>(
     data: currentData,
     latestData: data,
     // An object is an exception that RTK Query serialized.
-    error: typeof error === 'object' ? 'needs_connection' : error,
+    error: typeof error === 'object' ? 'service_failed' : error,
     isFetching,
     refetch() {
       if (!isSkipped) void refetch();

@@ -3,10 +3,10 @@ import { defineMessages } from '../defineMessages';
 export const feedsMessages = defineMessages({
   en: {
     loading: 'Loading…',
-    'title.needs_connection': 'Needs connection',
+    'title.failed': 'Needs connection',
     'title.not_available': 'Not available on this server',
     'title.preparing': 'Getting the latest data',
-    'message.needs_connection': 'Could not load {{subject}}. Check your connection and try again.',
+    'message.failed': 'Could not load {{subject}}. {{cause}}',
     'message.not_available':
       'This copy of Rubban has no source for {{subject}}. Whoever runs its server can add one.',
     'message.preparing':
@@ -31,10 +31,10 @@ export const feedsMessages = defineMessages({
   },
   ar: {
     loading: 'جارٍ التحميل…',
-    'title.needs_connection': 'يلزم الاتصال',
+    'title.failed': 'يلزم الاتصال',
     'title.not_available': 'غير متاح على هذا الخادم',
     'title.preparing': 'جارٍ جلب أحدث البيانات',
-    'message.needs_connection': 'تعذّر تحميل {{subject}}. تحقّق من اتصالك ثم أعد المحاولة.',
+    'message.failed': 'تعذّر تحميل {{subject}}. {{cause}}',
     'message.not_available':
       'لا يتوفر في هذه النسخة من ربّان مصدر يقدّم {{subject}}. يمكن لمشغّل الخادم إضافته.',
     'message.preparing': 'يجمع الخادم {{subject}}. قد يستغرق ذلك بضع دقائق، وستُحدَّث الشاشة تلقائيًا.',

@@ -18,16 +18,14 @@ export const instructorMessages = defineMessages({
     sources: 'Passages used',
     localExcerpts: 'Best matches on this device',
     noExcerpts: 'Nothing in this book or the rules matches. Try other words.',
-    'failure.connection.title': 'Instructor needs a connection',
-    'failure.connection.message':
-      'Without one, Rubban still finds the passages that match your question.',
-    'failure.stalled.title': 'The answer stopped arriving',
-    'failure.stalled.message': 'Nothing came for 20 seconds.',
-    'failure.unavailable.title': 'The instructor is not set up',
-    'failure.unavailable.message':
+    failureTitle: 'Instructor needs a connection',
+    unavailableTitle: 'The instructor is not set up',
+    'failure.interrupted': 'The answer was cut short: the link to the server closed.',
+    'failure.stalled': 'The answer stopped arriving. Nothing came for 20 seconds.',
+    'failure.truncated':
+      'The answer was cut short at its length limit. Your connection is working, so try a narrower question.',
+    'failure.unavailable':
       'It is not available on this server. Rubban still finds the passages that match your question.',
-    'failure.busy.title': 'The instructor is busy',
-    'failure.busy.message': 'There are too many questions just now. Try again in a minute.',
   },
   ar: {
     title: 'اسأل المدرّب',
@@ -46,14 +44,13 @@ export const instructorMessages = defineMessages({
     sources: 'الفقرات المستخدمة',
     localExcerpts: 'أقرب الفقرات على هذا الجهاز',
     noExcerpts: 'لا شيء يطابق سؤالك في هذا الكتاب أو القواعد. جرّب كلمات أخرى.',
-    'failure.connection.title': 'المدرّب يحتاج إلى اتصال',
-    'failure.connection.message': 'من دونه يظل ربّان يجد لك الفقرات التي تطابق سؤالك.',
-    'failure.stalled.title': 'توقف وصول الإجابة',
-    'failure.stalled.message': 'لم يصل شيء طوال 20 ثانية.',
-    'failure.unavailable.title': 'المدرّب غير مُفعّل',
-    'failure.unavailable.message':
+    failureTitle: 'المدرّب يحتاج إلى اتصال',
+    unavailableTitle: 'المدرّب غير مُفعّل',
+    'failure.interrupted': 'لم تكتمل الإجابة لانقطاع الاتصال بالخادم.',
+    'failure.stalled': 'توقف وصول الإجابة. لم يصل شيء طوال 20 ثانية.',
+    'failure.truncated':
+      'لم تكتمل الإجابة لبلوغها الحد الأقصى للطول. اتصالك سليم، فجرّب سؤالًا أكثر تحديدًا.',
+    'failure.unavailable':
       'هذه الخدمة غير متاحة على هذا الخادم. ويظل ربّان يجد لك الفقرات التي تطابق سؤالك.',
-    'failure.busy.title': 'المدرّب مشغول',
-    'failure.busy.message': 'الأسئلة كثيرة الآن. أعد المحاولة بعد دقيقة.',
   },
 });

@@ -1,10 +1,12 @@
 import { AboutScreen } from '../../screens/settings/About/AboutScreen';
+import { ErrorLogScreen } from '../../screens/settings/ErrorLog/ErrorLogScreen';
 import { LicencesScreen } from '../../screens/settings/Licences/LicencesScreen';
 import { SettingsHomeScreen } from '../../screens/settings/SettingsHome/SettingsHomeScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const settingsScreens = {
   SettingsHome: { getComponent: () => SettingsHomeScreen },
+  ErrorLog: { getComponent: () => ErrorLogScreen },
   About: { getComponent: () => AboutScreen },
   Licences: { getComponent: () => LicencesScreen },
 } satisfies ScreenTable;

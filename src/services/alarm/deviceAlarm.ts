@@ -7,6 +7,7 @@ import { SECOND_MS } from '../../domain/time';
 import { nativeAlarmControl } from '../../native/NativeAlarmControlAndroid';
 import { applyTimeout } from '../applyTimeout';
 import { activateAudioSession, loadSound } from '../audio/deviceAudioSession';
+import type { Logger } from '../logger/Logger';
 import type { Alarm } from './Alarm';
 
 const SOUND_TIMEOUT_MS = 5 * SECOND_MS;
@@ -23,30 +24,33 @@ function queryIsPlaying(sound: Sound): Promise<boolean> {
 }
 
 /** The file is written only if it does not load, so that a full disk cannot truncate a good one. */
-async function loadAlarmSound(): Promise<Sound> {
+async function loadAlarmSound(logger: Logger): Promise<Sound> {
   // The system can purge the cache directory while the watch is armed.
   const filePath = `${Dirs.DocumentDir}/alarm-v1.wav`;
   const loadFile = () => loadSound(encodeURI(`file://${filePath}`), 'Alarm');
-  const sound = await loadFile().catch(async () => {
+  const sound = await loadFile().catch(async error => {
+    // The file is missing on first use, which is not a fault.
+    if (await FileSystem.exists(filePath)) logger.logError('alarm.loadSound', error);
     await FileSystem.writeFile(filePath, fromByteArray(renderAlarmWav()), 'base64');
     return loadFile();
   });
   return sound.setNumberOfLoops(LOOP_FOREVER);
 }
 
-export function createDeviceAlarm(): Alarm {
+export function createDeviceAlarm(logger: Logger): Alarm {
   let soundPromise: Promise<Sound> | undefined;
   let isSounding = false;
 
   function releaseSound(): void {
-    // A failed load has no player to release.
-    soundPromise?.then(sound => sound.release()).catch(() => undefined);
+    soundPromise
+      ?.then(sound => sound.release())
+      .catch(error => logger.logError('alarm.releaseSound', error));
     soundPromise = undefined;
   }
 
   /** A player does not recover from an error, so the call after a failure loads a new one. */
   async function runWithSound<Result>(operation: (sound: Sound) => Promise<Result>) {
-    const usedPromise = (soundPromise ??= loadAlarmSound());
+    const usedPromise = (soundPromise ??= loadAlarmSound(logger));
     try {
       return await applyTimeout(usedPromise.then(operation), SOUND_TIMEOUT_MS);
     } catch (error) {

@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { Image } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import type { Logger } from '../logger/Logger';
 import type { AudioClip, AudioPlayer } from './AudioPlayer';
 import { loadSound } from './deviceAudioSession';
 
@@ -29,13 +30,16 @@ async function loadClip(uri: string, onRelease?: () => void): Promise<AudioClip>
   };
 }
 
-export const deviceAudio: AudioPlayer = {
-  loadAsset: assetId => loadClip(Image.resolveAssetSource(assetId).uri),
-  async loadWav(wavBytes) {
-    const filePath = `${Dirs.CacheDir}/clip-${nextFileIndex++}.wav`;
-    await writeFileInChunks(filePath, wavBytes);
-    // A file that cannot be deleted is overwritten by a later run or purged by the system.
-    const deleteFile = () => FileSystem.unlink(filePath).catch(() => undefined);
-    return loadClip(encodeURI(`file://${filePath}`), deleteFile);
-  },
-};
+export function createDeviceAudio(logger: Logger): AudioPlayer {
+  return {
+    loadAsset: assetId => loadClip(Image.resolveAssetSource(assetId).uri),
+    async loadWav(wavBytes) {
+      const filePath = `${Dirs.CacheDir}/clip-${nextFileIndex++}.wav`;
+      await writeFileInChunks(filePath, wavBytes);
+      // A file that cannot be deleted is overwritten by a later run or purged by the system.
+      const deleteFile = () =>
+        FileSystem.unlink(filePath).catch(error => logger.logError('audio.deleteClip', error));
+      return loadClip(encodeURI(`file://${filePath}`), deleteFile);
+    },
+  };
+}

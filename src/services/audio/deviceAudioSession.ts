@@ -17,7 +17,7 @@ export function loadSound(uri: string, category: AudioCategory): Promise<Sound> 
   return new Promise((resolve, reject) => {
     // Without the empty base path, the library takes the callback for a directory name.
     const sound = new Sound(uri, '', error => {
-      if (error) reject(new Error(`Cannot load sound ${uri}: ${JSON.stringify(error)}`));
+      if (error) reject(Object.assign(new Error(`Cannot load sound ${uri}`), { cause: error }));
       else resolve(sound);
     });
   });

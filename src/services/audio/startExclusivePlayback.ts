@@ -11,6 +11,7 @@ let stopLatestPlayback: (() => void) | undefined;
 export function startExclusivePlayback(
   loadClip: () => Promise<AudioClip>,
   onStatusChange: (status: PlaybackStatus) => void,
+  onError: (error: unknown) => void,
 ): () => void {
   let clip: AudioClip | undefined;
   let isFinished = false;
@@ -22,16 +23,23 @@ export function startExclusivePlayback(
     onStatusChange(status);
   }
 
+  function failPlayback(error: unknown) {
+    onError(error);
+    finishPlayback('failed');
+  }
+
   async function loadAndPlayClip() {
     clip = await loadClip();
     if (isFinished) return clip.release();
     onStatusChange('playing');
-    clip.play(isSuccessful => finishPlayback(isSuccessful ? 'idle' : 'failed'));
+    clip.play(isSuccessful =>
+      isSuccessful ? finishPlayback('idle') : failPlayback(new Error('Playback failed')),
+    );
   }
 
   stopLatestPlayback?.();
   stopLatestPlayback = () => finishPlayback('idle');
   onStatusChange('loading');
-  loadAndPlayClip().catch(() => finishPlayback('failed'));
+  loadAndPlayClip().catch(failPlayback);
   return stopLatestPlayback;
 }

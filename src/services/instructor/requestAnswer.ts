@@ -2,22 +2,32 @@ import {
   instructorEventSchema,
   TOKEN_TIMEOUT_MS,
   type AskMessage,
+  type InstructorErrorCode,
   type InstructorEvent,
 } from '../../../protocol/instructor';
 import { buildSocketUrl, parseFrame } from '../../../protocol/socket';
-import type { ServerTransport } from '../server/ServerTransport';
+import { ServerError } from '../server/ServerError';
+import type { Services } from '../Services';
+
+/** `unreachable` means that the socket never opened, and `interrupted` that it closed early. */
+export type AnswerErrorCode = InstructorErrorCode | 'offline' | 'unreachable' | 'interrupted';
+export type AnswerEvent = InstructorEvent | { type: 'error'; errorCode: AnswerErrorCode };
 
 /**
  * Asks one question on its own socket. The last event is `done` or `error`. Returns a function that
  * closes the socket, on which the server cancels its request; no event follows it.
  */
 export function requestAnswer(
-  server: ServerTransport,
+  { server, network, logger }: Pick<Services, 'server' | 'network' | 'logger'>,
   message: AskMessage,
-  onEvent: (event: InstructorEvent) => void,
+  onEvent: (event: AnswerEvent) => void,
 ): () => void {
   if (server.baseUrl === null) {
     onEvent({ type: 'error', errorCode: 'instructor_unavailable' });
+    return () => {};
+  }
+  if (!network.isConnected()) {
+    onEvent({ type: 'error', errorCode: 'offline' });
     return () => {};
   }
 
@@ -33,9 +43,10 @@ export function requestAnswer(
     socket.close();
   }
 
-  function handleEvent(event: InstructorEvent) {
+  function handleEvent(event: AnswerEvent) {
     if (isClosed) return;
     if (event.type === 'done' || event.type === 'error') closeSocket();
+    if (event.type === 'error') logger.logError('instructor.ask', new ServerError(event.errorCode));
     if (event.type === 'token') {
       clearTimeout(stallTimer);
       stallTimer = setTimeout(handleTimeout, TOKEN_TIMEOUT_MS);
@@ -44,10 +55,11 @@ export function requestAnswer(
   }
 
   function handleTimeout() {
-    handleEvent({ type: 'error', errorCode: hasOpened ? 'answer_stalled' : 'answer_failed' });
+    handleEvent({ type: 'error', errorCode: hasOpened ? 'answer_stalled' : 'unreachable' });
   }
 
-  const handleDisconnect = () => handleEvent({ type: 'error', errorCode: 'answer_failed' });
+  const handleDisconnect = () =>
+    handleEvent({ type: 'error', errorCode: hasOpened ? 'interrupted' : 'unreachable' });
   socket.addEventListener('error', handleDisconnect);
   socket.addEventListener('close', handleDisconnect);
   socket.addEventListener('open', () => {
@@ -59,6 +71,7 @@ export function requestAnswer(
   socket.addEventListener('message', ({ data }) => {
     const event = instructorEventSchema.safeParse(parseFrame(data));
     if (event.success) handleEvent(event.data);
+    else logger.logError('instructor.parseMessage', event.error);
   });
   return closeSocket;
 }

@@ -1,12 +1,12 @@
 import type { LogEntry } from '../../domain/errorLog/logEntry';
 
+/** Such as 'backup.export'. It is stored verbatim, so it must never contain user data. */
+export type OperationName = `${string}.${string}`;
+
 /** A bounded error log that stays on the device. No method throws or rejects. */
 export interface Logger {
-  /**
-   * Records a redacted summary of `error`, which may be any thrown value. `operation` is stored
-   * verbatim, so it must be a literal, such as 'backup.export'.
-   */
-  logError(operation: `${string}.${string}`, error: unknown): void;
+  /** Records a redacted summary of `error`, which may be any thrown value. */
+  logError(operation: OperationName, error: unknown): void;
   /** Newest first. Returns the same array until the log changes. */
   getEntries(): readonly LogEntry[];
   /** Calls `listener` after each change. Returns a function that unsubscribes. */

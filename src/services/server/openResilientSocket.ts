@@ -18,6 +18,7 @@ interface SocketOptions extends Pick<ServerTransport, 'WebSocket'> {
   onOpen(): void;
   onDisconnect(): void;
   onMessage(data: unknown): void;
+  onError(error: unknown): void;
 }
 
 export interface ResilientSocket<Message> {
@@ -55,6 +56,8 @@ export function openResilientSocket<Message>(options: SocketOptions): ResilientS
     schedulePing(IDLE_PING_DELAY_MS);
     options.onMessage(parseFrame(String(event.data)));
   };
+  socket.onerror = event =>
+    options.onError(event.error ?? new Error('The socket connection failed'));
   socket.onclose = () => {
     clearTimeout(heartbeatTimer);
     options.onDisconnect();
@@ -68,6 +71,7 @@ export function openResilientSocket<Message>(options: SocketOptions): ResilientS
     closeSocket() {
       clearTimeout(heartbeatTimer);
       socket.onmessage = null;
+      socket.onerror = null;
       socket.onclose = null;
       socket.close();
     },

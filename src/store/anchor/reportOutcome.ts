@@ -3,10 +3,13 @@ import { setFault, type WatchFault } from './liveAnchorSlice';
 
 /** Sets `fault` if `operation` rejects, and clears it if `operation` resolves. */
 export function reportOutcome(fault: WatchFault, operation: Promise<unknown>): AppThunk {
-  return dispatch => {
+  return (dispatch, _getState, { logger }) => {
     operation.then(
       () => dispatch(setFault({ fault, isPresent: false })),
-      () => dispatch(setFault({ fault, isPresent: true })),
+      error => {
+        logger.logError(`anchor.${fault}`, error);
+        dispatch(setFault({ fault, isPresent: true }));
+      },
     );
   };
 }

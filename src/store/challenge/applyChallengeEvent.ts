@@ -3,7 +3,9 @@ import type {
   ChallengeEvent,
   GradedAnswer,
 } from '../../../protocol/challengeEvents';
+import { SOCKET_ERROR_CODES } from '../../../protocol/socket';
 import type { Attempt } from '../../domain/progress/attempt';
+import { ServerError } from '../../services/server/ServerError';
 import type { AppThunk } from '../createAppStore';
 import { discardDraft } from '../drafts/draftsSlice';
 import { recordAttempts } from '../progress/recordAttempts';
@@ -81,7 +83,10 @@ function applyEnd(event: ChallengeEvent<'end'>): AppThunk {
 }
 
 function applyRefusal(errorCode: ChallengeErrorCode): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { logger }) => {
+    if (SOCKET_ERROR_CODES.some(code => code === errorCode)) {
+      logger.logError('challenge.request', new ServerError(errorCode));
+    }
     const { isEntering } = getState().liveChallenge;
     if (isEntering || FATAL_ERROR_CODES.includes(errorCode)) dispatch(failChallenge(errorCode));
   };

@@ -3,7 +3,8 @@ import type { ChallengeErrorCode } from '../../../protocol/challengeEvents';
 import type { ChallengeRequest } from '../../../protocol/challengeRequests';
 
 /** Why the user could not enter a challenge, or is no longer in one. */
-export type ChallengeFailure = ChallengeErrorCode | 'unreachable' | 'host_left' | 'expired';
+export type ChallengeFailure =
+  ChallengeErrorCode | 'offline' | 'unreachable' | 'host_left' | 'expired';
 
 export const JOIN_DRAFT_ID = 'joinChallenge';
 

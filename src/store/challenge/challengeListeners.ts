@@ -5,7 +5,6 @@ import {
   openResilientSocket,
   type ResilientSocket,
 } from '../../services/server/openResilientSocket';
-import type { ServerTransport } from '../../services/server/ServerTransport';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { applyChallengeEvent } from './applyChallengeEvent';
@@ -30,7 +29,11 @@ function discardStaleChallenge(store: AppStore): void {
 }
 
 /** Keeps a socket open for exactly as long as the user is entering a challenge or is in one. */
-function manageSocket(store: AppStore, baseUrl: string, { WebSocket }: ServerTransport): void {
+function manageSocket(
+  store: AppStore,
+  baseUrl: string,
+  { server, network, logger }: Services,
+): void {
   let socket: ResilientSocket<ChallengeRequest> | null = null;
 
   function sendOpeningRequest(): void {
@@ -53,10 +56,13 @@ function manageSocket(store: AppStore, baseUrl: string, { WebSocket }: ServerTra
     if (!state.liveChallenge.isEntering && !selectIsInChallenge(state)) return closeSocket();
     socket ??= openResilientSocket({
       baseUrl,
-      WebSocket,
+      WebSocket: server.WebSocket,
       onOpen: sendOpeningRequest,
       onDisconnect: () => store.dispatch(markDisconnected()),
       onMessage: applyMessage,
+      onError(error) {
+        if (network.isConnected()) logger.logError('challenge.connect', error);
+      },
     });
   }
 
@@ -76,23 +82,22 @@ function manageSocket(store: AppStore, baseUrl: string, { WebSocket }: ServerTra
   updateSocket();
 }
 
-export function startChallengeListeners(store: AppStore, { network, server }: Services): void {
+export function startChallengeListeners(store: AppStore, services: Services): void {
+  const { network, server } = services;
   discardStaleChallenge(store);
   if (server.baseUrl === null) return;
 
-  let isOnline = true;
-  network.addConnectionListener(isConnected => {
-    isOnline = isConnected;
+  network.addConnectionListener(isOnline => {
     if (isOnline && selectIsInChallenge(store.getState())) store.dispatch(resyncChallenge());
   });
   store.startListening({
     actionCreator: beginEntry,
     async effect(_action, { condition, dispatch }) {
       const isSettled =
-        isOnline &&
+        network.isConnected() &&
         (await condition((_, state) => !state.liveChallenge.isEntering, ENTRY_TIMEOUT_MS));
-      if (!isSettled) dispatch(failChallenge('unreachable'));
+      if (!isSettled) dispatch(failChallenge(network.isConnected() ? 'unreachable' : 'offline'));
     },
   });
-  manageSocket(store, server.baseUrl, server);
+  manageSocket(store, server.baseUrl, services);
 }

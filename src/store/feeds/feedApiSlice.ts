@@ -22,9 +22,23 @@ import type { FeedThunk } from './readCacheShard';
 
 export type FeedBaseQuery = BaseQueryFn<FeedThunk<FeedResult<unknown>>, unknown, FeedErrorCode>;
 
-/** Each query is a thunk, so that a background task can run it without a subscription. */
-const dispatchFeedThunk: FeedBaseQuery = (thunk, { dispatch }) =>
-  dispatch<Promise<FeedResult<unknown>>>(thunk);
+/** RTK Query catches what a query throws, so it never becomes an unhandled rejection. */
+function logExceptions<Result>(thunk: FeedThunk<Result>): FeedThunk<Result> {
+  return (dispatch, _getState, { logger }) =>
+    dispatch(thunk).catch(error => {
+      logger.logError('feeds.query', error);
+      throw error;
+    });
+}
+
+/**
+ * Each query is a thunk, so that a background task can run it without a subscription. Its result
+ * takes RTK Query's shape only here.
+ */
+const dispatchFeedThunk: FeedBaseQuery = async (thunk, { dispatch }) => {
+  const result = await dispatch<Promise<FeedResult<unknown>>>(logExceptions(thunk));
+  return result.ok ? { data: result.value } : { error: result.errorCode };
+};
 
 export const FEED_TAGS = ['feed'];
 

@@ -1,14 +1,14 @@
 import type { Attribution } from '../../../protocol/feeds/envelope';
+import type { CallFailure } from '../../domain/callFailure';
+import type { ParseResult } from '../../domain/parseResult';
 
 /**
- * - `needs_connection`: the call was slow, unreachable, refused or malformed.
  * - `not_available`: the server does not have this feed, or the build has no server.
  * - `preparing`: the server is downloading the feed for the first time.
  */
-export type FeedErrorCode = 'needs_connection' | 'not_available' | 'preparing';
+export type FeedErrorCode = CallFailure | 'not_available' | 'preparing';
 
-export type FeedResult<Data> =
-  { data: Data; error?: undefined } | { data?: undefined; error: FeedErrorCode };
+export type FeedResult<Data> = ParseResult<Data, FeedErrorCode>;
 
 /** Where the data of a cached feed came from, and when. */
 export interface Provenance {

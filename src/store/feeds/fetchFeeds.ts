@@ -35,17 +35,18 @@ function fetchWithCache<Request, Payload extends { fetchedAtMs: number }>(
   request: Request,
   shardId: string,
 ): FeedThunk<FeedResult<Payload & Provenance>> {
-  return async (dispatch, _getState, { server }) => {
-    const { data, error } = await requestFeed(server, feed, request);
-    if (data) {
-      const { payload, attribution, clockOffsetMs } = data;
+  return async (dispatch, _getState, services) => {
+    const result = await requestFeed(services, feed, request);
+    if (result.ok) {
+      const { payload, attribution, clockOffsetMs } = result.value;
       const fetchedAtMs = payload.fetchedAtMs + clockOffsetMs;
       dispatch(setCacheShard({ shardId, entries: [{ payload, attribution, fetchedAtMs }] }));
+      return { ok: true, value: { ...payload, attribution, fetchedAtMs, isCached: false } };
     }
     const [entry] = await dispatch(readCacheShard(shardId, feed.payloadSchema));
-    if (!entry) return { error: error ?? 'needs_connection' };
+    if (!entry) return result;
     const { payload, ...provenance } = entry;
-    return { data: { ...payload, ...provenance, isCached: !data } };
+    return { ok: true, value: { ...payload, ...provenance, isCached: true } };
   };
 }
 
@@ -60,21 +61,23 @@ export function fetchOrbitalElements(): FeedThunk<FeedResult<OrbitalElements & P
 }
 
 export function fetchVessels(tiles: Tile[]): FeedThunk<FeedResult<ReceivedVessels>> {
-  return async (_dispatch, _getState, { server }) => {
-    const { data, error } = await requestFeed(server, VESSEL_FEED, { tiles });
-    if (error) return { error };
-    const { payload, attribution, clockOffsetMs } = data;
+  return async (_dispatch, _getState, services) => {
+    const result = await requestFeed(services, VESSEL_FEED, { tiles });
+    if (!result.ok) return result;
+    const { payload, attribution, clockOffsetMs } = result.value;
     const vessels = payload.vessels.map(({ ts, ...report }) => ({
       ...report,
       reportedAtMs: ts * SECOND_MS + clockOffsetMs,
     }));
-    return { data: { ...payload, vessels, attribution } };
+    return { ok: true, value: { ...payload, vessels, attribution } };
   };
 }
 
 export function fetchJammingMap(): FeedThunk<FeedResult<ReceivedJammingMap>> {
-  return async (_dispatch, _getState, { server }) => {
-    const { data, error } = await requestFeed(server, JAMMING_FEED, {});
-    return error ? { error } : { data: { ...data.payload, attribution: data.attribution } };
+  return async (_dispatch, _getState, services) => {
+    const result = await requestFeed(services, JAMMING_FEED, {});
+    if (!result.ok) return result;
+    const { payload, attribution } = result.value;
+    return { ok: true, value: { ...payload, attribution } };
   };
 }

@@ -22,6 +22,8 @@ export const SAME_AREA_NM = 9;
 /** Routes have their own shard, so that planning never evicts the local forecast. */
 const MAX_ENTRY_COUNTS = { pointWeather: 10, routeWeather: 2 * MAX_WEATHER_POINT_COUNT };
 
+const EMPTY_RESPONSE = { ok: false, errorCode: 'service_failed' } as const;
+
 export type ForecastEntry = CacheEntry<PointForecast>;
 
 export interface PointWeather extends Provenance {
@@ -38,23 +40,29 @@ function downloadForecasts(
   points: Position[],
   shardId: keyof typeof MAX_ENTRY_COUNTS,
 ): FeedThunk<FeedResult<ForecastEntry[]>> {
-  return async (dispatch, _getState, { server }) => {
-    const { data, error } = await requestFeed(server, WEATHER_FEED, { points });
-    if (error) return { error };
+  return async (dispatch, _getState, services) => {
+    const result = await requestFeed(services, WEATHER_FEED, { points });
+    if (!result.ok) return result;
+    const { payload: forecasts, attribution, clockOffsetMs } = result.value;
     const keys = points.map(getPositionKey);
-    if (data.payload.map(getPositionKey).join() !== keys.join())
-      return { error: 'needs_connection' };
+    if (forecasts.map(getPositionKey).join() !== keys.join()) {
+      services.logger.logError(
+        'feeds.weather',
+        new Error('The response is not for the requested points'),
+      );
+      return { ok: false, errorCode: 'service_failed' };
+    }
 
-    const newEntries = data.payload.map(payload => ({
+    const newEntries = forecasts.map(payload => ({
       payload,
-      attribution: data.attribution,
-      fetchedAtMs: payload.fetchedAtMs + data.clockOffsetMs,
+      attribution,
+      fetchedAtMs: payload.fetchedAtMs + clockOffsetMs,
     }));
     const oldEntries = await dispatch(readCacheShard(shardId, pointForecastSchema));
     const otherEntries = oldEntries.filter(entry => !keys.includes(getPositionKey(entry.payload)));
     const entries = [...newEntries, ...otherEntries].slice(0, MAX_ENTRY_COUNTS[shardId]);
     dispatch(setCacheShard({ shardId, entries }));
-    return { data: newEntries };
+    return { ok: true, value: newEntries };
   };
 }
 
@@ -96,12 +104,12 @@ export function readAreaForecast(position: Position): FeedThunk<ForecastEntry | 
 export function fetchPointWeather(position: Position): FeedThunk<FeedResult<PointWeather>> {
   return async dispatch => {
     const point = roundToWeatherPoint(position);
-    const { data, error } = await dispatch(downloadForecasts([point], 'pointWeather'));
-    const entries = data ?? (await dispatch(readCachedForecasts()));
+    const result = await dispatch(downloadForecasts([point], 'pointWeather'));
+    const entries = result.ok ? result.value : await dispatch(readCachedForecasts());
     const entry = findSameAreaEntry(entries, point) ?? findNearestEntry(entries, point, Infinity);
-    if (!entry) return { error: error ?? 'needs_connection' };
+    if (!entry) return result.ok ? EMPTY_RESPONSE : result;
     const { payload: forecast, ...provenance } = entry;
-    return { data: { forecast, ...provenance, isCached: !data } };
+    return { ok: true, value: { forecast, ...provenance, isCached: !result.ok } };
   };
 }
 
@@ -113,19 +121,20 @@ export function fetchRouteWeather(positions: Position[]): FeedThunk<FeedResult<R
   return async dispatch => {
     const points = positions.map(roundToWeatherPoint);
     const requestedPoints = listDistinctPositions(points).slice(0, MAX_WEATHER_POINT_COUNT);
-    const { data, error } = await dispatch(downloadForecasts(requestedPoints, 'routeWeather'));
-    const cachedEntries = data ? [] : await dispatch(readCachedForecasts());
-    const entries =
-      data ?? requestedPoints.map(point => findNearestEntry(cachedEntries, point, SAME_AREA_NM));
+    const result = await dispatch(downloadForecasts(requestedPoints, 'routeWeather'));
+    const cachedEntries = result.ok ? [] : await dispatch(readCachedForecasts());
+    const entries = result.ok
+      ? result.value
+      : requestedPoints.map(point => findNearestEntry(cachedEntries, point, SAME_AREA_NM));
 
     const provenance = mergeProvenance(
-      entries.flatMap(entry => (entry ? { ...entry, isCached: !data } : [])),
+      entries.flatMap(entry => (entry ? { ...entry, isCached: !result.ok } : [])),
     );
-    if (!provenance) return { error: error ?? 'needs_connection' };
+    if (!provenance) return result.ok ? EMPTY_RESPONSE : result;
     const keys = requestedPoints.map(getPositionKey);
     const forecasts = points.map(
       point => entries[keys.indexOf(getPositionKey(point))]?.payload ?? null,
     );
-    return { data: { forecasts, ...provenance } };
+    return { ok: true, value: { forecasts, ...provenance } };
   };
 }

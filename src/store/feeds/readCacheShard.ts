@@ -22,13 +22,18 @@ export function readCacheShard<Payload>(
   shardId: string,
   payloadSchema: z.ZodType<Payload>,
 ): FeedThunk<CacheEntry<Payload>[]> {
-  return async (_dispatch, getState, { storage }) => {
+  return async (_dispatch, getState, { storage, logger }) => {
     async function readStoredEntries(): Promise<unknown> {
       const key = buildShardKey(feedCacheFormat.sliceName, shardId);
-      const text = await storage.getItem(key).catch(() => null);
+      const text = await storage
+        .getItem(key)
+        .catch(error => logger.logError('feeds.readCache', error));
+      if (!text) return [];
       const format = { ...feedCacheFormat, schema: createCacheShardSchema(payloadSchema) };
-      const result = decodeStoredValue(format, text ?? '');
-      return result.ok ? result.value : [];
+      const result = decodeStoredValue(format, text);
+      if (result.ok) return result.value;
+      logger.logError('feeds.decodeCache', result.cause ?? { code: result.errorCode });
+      return [];
     }
 
     const storedEntries = getState().feedCache[shardId] === null ? await readStoredEntries() : [];

@@ -1,29 +1,38 @@
 import { nanoid } from '@reduxjs/toolkit';
+import type { ParseResult } from '../../domain/parseResult';
 import { createWaypoint, MAX_NAME_LENGTH, normalizeName } from '../../domain/passages/passage';
 import { createDraft, createEmptyPlan } from '../../domain/passages/passageDraft';
 import { parseRouteFile } from '../../domain/routeFiles/parseRouteFile';
 import {
   MAX_ROUTE_FILE_BYTES,
-  type RouteFileFailure,
+  type FileErrorCode,
+  type FileFailureDetails,
   type RouteFileWarning,
 } from '../../domain/routeFiles/routeFile';
 import type { AppThunk } from '../createAppStore';
 import { setPassageDraft } from './passageDraftsSlice';
 
-export type ImportFailure =
-  RouteFileFailure | { ok: false; errorCode: 'unreadable'; location?: undefined };
 export type ImportWarning = RouteFileWarning | 'shortened_names';
-type ImportResult = { ok: true; passageId: string; warnings: ImportWarning[] } | ImportFailure;
+type ImportResult = ParseResult<
+  { passageId: string; warnings: ImportWarning[] },
+  FileErrorCode,
+  FileFailureDetails
+>;
 
 /** Opens the file picker and stores the route as a new draft. Resolves to null if the user cancels. */
 export function importPassage(): AppThunk<Promise<ImportResult | null>> {
-  return async (dispatch, getState, { files }) => {
-    const pick = await files.pickTextFile(MAX_ROUTE_FILE_BYTES).catch(() => null);
+  return async (dispatch, getState, { files, logger }) => {
+    const pick = await files
+      .pickTextFile(MAX_ROUTE_FILE_BYTES)
+      .catch(error => logger.logError('passage.pickFile', error));
     if (!pick) return { ok: false, errorCode: 'unreadable' };
     if (pick.status !== 'picked')
       return pick.status === 'cancelled' ? null : { ok: false, errorCode: pick.status };
     const result = parseRouteFile(pick.file.text);
-    if (!result.ok) return result;
+    if (!result.ok) {
+      if (result.cause) logger.logError('passage.parseFile', result.cause);
+      return result;
+    }
 
     const route = result.value;
     const plan = {
@@ -36,10 +45,10 @@ export function importPassage(): AppThunk<Promise<ImportResult | null>> {
       setPassageDraft({ passageId, draft: createDraft(plan, getState().preferences.units) }),
     );
 
-    const warnings: ImportWarning[] = result.warning ? [result.warning] : [];
+    const warnings: ImportWarning[] = route.warning ? [route.warning] : [];
     if ([route, ...route.waypoints].some(({ name }) => name.length > MAX_NAME_LENGTH)) {
       warnings.push('shortened_names');
     }
-    return { ok: true, passageId, warnings };
+    return { ok: true, value: { passageId, warnings } };
   };
 }

@@ -35,14 +35,14 @@ function syncNotification(signal: AbortSignal): AppThunk<Promise<void>> {
     // The first write does not wait for the request, during which the app can be killed.
     await dispatch(scheduleFromCache(location, signal));
     if (signal.aborted || !notifications.reportsBackgroundDelivery) return;
-    const { data } = await dispatch(fetchPointWeather(location));
-    if (data && !data.isCached) await dispatch(scheduleFromCache(location, signal));
+    const result = await dispatch(fetchPointWeather(location));
+    if (result.ok && !result.value.isCached) await dispatch(scheduleFromCache(location, signal));
   };
 }
 
 export function startDailyForecastListeners(
   store: AppStore,
-  { lifecycle, notifications }: Services,
+  { lifecycle, logger, notifications }: Services,
 ): void {
   let controller: AbortController | undefined;
   let latestSync: Promise<void>;
@@ -50,7 +50,10 @@ export function startDailyForecastListeners(
   async function runSync(signal: AbortSignal): Promise<void> {
     const hasFailed = await store.dispatch(syncNotification(signal)).then(
       () => false,
-      () => true,
+      error => {
+        logger.logError('dailyForecast.schedule', error);
+        return true;
+      },
     );
     // A superseded run waits for its successor, so that a background task outlasts the last write.
     if (signal.aborted) await latestSync;

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
+import { useFallibleAction } from '../../../hooks/useFallibleAction';
 
 interface ShareButtonProps {
   label: string;
@@ -10,13 +10,7 @@ interface ShareButtonProps {
 
 export function ShareButton({ label, onShare }: ShareButtonProps) {
   const { t } = useTranslation('challenge');
-  const [hasFailed, setHasFailed] = useState(false);
-
-  function openShareSheet() {
-    setHasFailed(false);
-    onShare().catch(() => setHasFailed(true));
-  }
-
+  const { hasFailed, runAction } = useFallibleAction('challenge.share');
   return (
     <>
       {hasFailed && <Notice tone="danger" title={t('shareFailed')} />}
@@ -24,7 +18,7 @@ export function ShareButton({ label, onShare }: ShareButtonProps) {
         variant="outline"
         icon="share-variant-outline"
         label={label}
-        onPress={openShareSheet}
+        onPress={() => runAction(onShare)}
       />
     </>
   );

@@ -10,7 +10,7 @@ import { DataSection } from './DataSection';
 import { UnitsSection } from './UnitsSection';
 
 export function SettingsHomeScreen() {
-  const { t } = useTranslation(['settings', 'about', 'shell']);
+  const { t } = useTranslation(['settings', 'about', 'errorLog', 'shell']);
   const navigation = useAppNavigation();
   return (
     <Screen isTabHome title={t('shell:tab.SettingsTab')} subtitle={t('subtitle')}>
@@ -19,6 +19,12 @@ export function SettingsHomeScreen() {
       <DailyForecastSection />
       <DataSection />
       <ListGroup>
+        <ListRow
+          leading={<Badge icon="text-box-search-outline" />}
+          title={t('errorLog:title')}
+          subtitle={t('errorLog:subtitle')}
+          onPress={() => navigation.navigate('ErrorLog')}
+        />
         <ListRow
           leading={<Badge icon="information-outline" />}
           title={t('about:title')}

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import type { Attribution } from '../../../../protocol/feeds/envelope';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
+import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import type { ColorName } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
@@ -20,7 +20,7 @@ export function AttributionLink({
   color = 'muted',
 }: AttributionLinkProps) {
   const { t } = useTranslation('feeds');
-  const [hasLinkFailed, setHasLinkFailed] = useState(false);
+  const { hasFailed: hasLinkFailed, runAction } = useFallibleAction('feeds.openSource');
   const credit = t('attribution', { source: text });
   const label = (
     <AppText variant="caption" color={color} style={layout.shrink}>
@@ -33,7 +33,7 @@ export function AttributionLink({
     <Touchable
       role="link"
       style={styles.link}
-      onPress={() => Linking.openURL(url).catch(() => setHasLinkFailed(true))}
+      onPress={() => runAction(() => Linking.openURL(url))}
     >
       {label}
       <Icon name="open-in-new" size={14} color={color} />

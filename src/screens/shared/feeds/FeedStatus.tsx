@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import type { IconName } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
+import { isCallFailure } from '../../../domain/callFailure';
 import type { FeedState } from '../../../hooks/feeds/useFeedQuery';
-import type { FeedErrorCode } from '../../../store/feeds/feedResult';
-import type { Tone } from '../../../styles/colors';
+import { CALL_FAILURE_ICONS } from '../callFailureIcons';
 
-const ERROR_STYLES: Record<FeedErrorCode, { icon: IconName; tone: Tone }> = {
-  needs_connection: { icon: 'wifi-off', tone: 'warning' },
+const FEED_STATE_STYLES = {
   not_available: { icon: 'server-off', tone: 'neutral' },
   preparing: { icon: 'cloud-download-outline', tone: 'primary' },
-};
+} as const;
 
 interface FeedStatusProps {
   feed: FeedState<unknown>;
@@ -22,7 +20,7 @@ interface FeedStatusProps {
 
 /** Shows that a feed is loading or why it failed, and nothing otherwise. */
 export function FeedStatus({ feed, subject, isInline }: FeedStatusProps) {
-  const { t } = useTranslation(['feeds', 'common']);
+  const { t } = useTranslation(['feeds', 'callFailure', 'common']);
   const { data, error, isFetching, refetch } = feed;
 
   if (!error) {
@@ -31,12 +29,18 @@ export function FeedStatus({ feed, subject, isInline }: FeedStatusProps) {
     return <Notice tone="neutral" icon="timer-sand" title={t('loading')} />;
   }
 
-  const { icon, tone } = ERROR_STYLES[error];
+  const values = { subject: t(`subject.${subject}`) };
+  if (!isCallFailure(error)) {
+    const { icon, tone } = FEED_STATE_STYLES[error];
+    const content = { icon, title: t(`title.${error}`), message: t(`message.${error}`, values) };
+    return isInline ? <Notice tone={tone} {...content} /> : <EmptyState {...content} />;
+  }
+
   const content = {
-    icon,
-    title: t(`title.${error}`),
-    message: t(`message.${error}`, { subject: t(`subject.${subject}`) }),
-    children: error === 'needs_connection' && (
+    icon: CALL_FAILURE_ICONS[error],
+    title: t('title.failed'),
+    message: t('message.failed', { ...values, cause: t(`callFailure:${error}`) }),
+    children: (
       <Button
         label={t('common:retry')}
         variant={isInline ? 'outline' : 'filled'}
@@ -45,5 +49,5 @@ export function FeedStatus({ feed, subject, isInline }: FeedStatusProps) {
       />
     ),
   };
-  return isInline ? <Notice tone={tone} {...content} /> : <EmptyState {...content} />;
+  return isInline ? <Notice tone="warning" {...content} /> : <EmptyState {...content} />;
 }

@@ -15,8 +15,11 @@ export function ReadinessNotices() {
   const { t } = useTranslation('anchor');
   const { alarm, notifications } = useServices();
   const faults = useAppSelector(state => state.liveAnchor.faults);
-  const volume = usePolledValue(alarm.checkVolume);
-  const isBatteryOptimized = usePolledValue(notifications.isBatteryOptimized);
+  const volume = usePolledValue('alarm.checkVolume', alarm.checkVolume);
+  const isBatteryOptimized = usePolledValue(
+    'notifications.checkBattery',
+    notifications.isBatteryOptimized,
+  );
   return (
     <>
       {(faults.sound || volume === null) && <FaultNotice fault="sound" />}

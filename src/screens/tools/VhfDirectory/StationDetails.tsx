@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -8,13 +7,14 @@ import { Notice } from '../../../components/common/Notice';
 import { ReadingRow } from '../../../components/common/ReadingRow';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import type { VhfEntry } from '../../../domain/vhf/vhfEntry';
+import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { ChannelBadges } from './ChannelBadges';
 
 export function StationDetails({ entry }: { entry: VhfEntry }) {
   const { t } = useTranslation('vhf');
   const { getText } = useLanguage();
-  const [hasLinkFailed, setHasLinkFailed] = useState(false);
+  const { hasFailed: hasLinkFailed, runAction } = useFallibleAction('vhf.openSource');
   const { callName, channel, note, source } = entry;
   return (
     <>
@@ -37,7 +37,7 @@ export function StationDetails({ entry }: { entry: VhfEntry }) {
         label={t('openSource')}
         icon="open-in-new"
         variant="outline"
-        onPress={() => Linking.openURL(source.url).catch(() => setHasLinkFailed(true))}
+        onPress={() => runAction(() => Linking.openURL(source.url))}
       />
     </>
   );

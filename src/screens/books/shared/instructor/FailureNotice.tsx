@@ -1,23 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../../components/common/Icon';
 import { Notice } from '../../../../components/common/Notice';
+import { isCallFailure } from '../../../../domain/callFailure';
+import { CALL_FAILURE_ICONS } from '../../../shared/callFailureIcons';
 import type { Failure } from './exchange';
 
 const FAILURE_ICONS: Record<Failure, IconName> = {
-  connection: 'wifi-off',
+  ...CALL_FAILURE_ICONS,
+  interrupted: 'connection',
   stalled: 'timer-sand',
+  truncated: 'content-cut',
   unavailable: 'server-off',
-  busy: 'account-clock-outline',
 };
 
 export function FailureNotice({ failure }: { failure: Failure }) {
-  const { t } = useTranslation('instructor');
+  const { t } = useTranslation(['instructor', 'callFailure']);
   return (
     <Notice
       tone="warning"
       icon={FAILURE_ICONS[failure]}
-      title={t(`failure.${failure}.title`)}
-      message={t(`failure.${failure}.message`)}
+      title={t(failure === 'unavailable' ? 'unavailableTitle' : 'failureTitle')}
+      message={isCallFailure(failure) ? t(`callFailure:${failure}`) : t(`failure.${failure}`)}
     />
   );
 }

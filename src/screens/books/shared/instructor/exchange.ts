@@ -1,12 +1,10 @@
-import type {
-  AskMessage,
-  InstructorErrorCode,
-  InstructorEvent,
-} from '../../../../../protocol/instructor';
+import type { AskMessage } from '../../../../../protocol/instructor';
+import type { CallFailure } from '../../../../domain/callFailure';
 import type { Language } from '../../../../domain/language';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
+import type { AnswerErrorCode, AnswerEvent } from '../../../../services/instructor/requestAnswer';
 
-export type Failure = 'connection' | 'stalled' | 'unavailable' | 'busy';
+export type Failure = CallFailure | 'interrupted' | 'stalled' | 'truncated' | 'unavailable';
 
 /** One question and what has arrived of its answer. */
 export interface Exchange {
@@ -19,14 +17,18 @@ export interface Exchange {
   failure?: Failure;
 }
 
-const FAILURES_BY_ERROR_CODE: Partial<Record<InstructorErrorCode, Failure>> = {
+const FAILURES_BY_ERROR_CODE: Partial<Record<AnswerErrorCode, Failure>> = {
+  offline: 'offline',
+  unreachable: 'unreachable',
+  interrupted: 'interrupted',
+  answer_truncated: 'truncated',
   answer_stalled: 'stalled',
   instructor_unavailable: 'unavailable',
-  rate_limited: 'busy',
-  server_busy: 'busy',
+  rate_limited: 'service_busy',
+  server_busy: 'service_busy',
 };
 
-type ExchangeAction = InstructorEvent | AskMessage | { type: 'stop' } | { type: 'clear' };
+type ExchangeAction = AnswerEvent | AskMessage | { type: 'stop' } | { type: 'clear' };
 
 export function reduceExchange(exchange: Exchange | null, action: ExchangeAction): Exchange | null {
   if (action.type === 'clear') return null;
@@ -48,7 +50,7 @@ export function reduceExchange(exchange: Exchange | null, action: ExchangeAction
       return {
         ...exchange,
         status: 'failed',
-        failure: FAILURES_BY_ERROR_CODE[action.errorCode] ?? 'connection',
+        failure: FAILURES_BY_ERROR_CODE[action.errorCode] ?? 'service_failed',
       };
   }
 }

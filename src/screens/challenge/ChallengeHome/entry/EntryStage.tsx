@@ -11,6 +11,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { hostChallenge } from '../../../../store/challenge/playChallenge';
 import { findGeneralError } from './entryErrors';
+import { EntryFailureNotice } from './EntryFailureNotice';
 import { HostFields } from './HostFields';
 import { JoinFields } from './JoinFields';
 import { useJoinForm } from './useJoinForm';
@@ -32,7 +33,7 @@ export function EntryStage() {
       subtitle={t('tagline', { playerCount: MAX_PLAYER_COUNT })}
       footer={
         <>
-          {generalError && <Notice tone="warning" title={t(`error.${generalError}`)} />}
+          {generalError && <EntryFailureNotice error={generalError} />}
           <Button
             label={t(role === 'join' ? 'join' : 'create')}
             isBusy={isEntering}

@@ -1,3 +1,4 @@
+import type { CallFailure } from '../../../../domain/callFailure';
 import type { ChallengeFailure } from '../../../../store/challenge/challengeActions';
 
 const CODE_ERRORS = [
@@ -7,7 +8,17 @@ const CODE_ERRORS = [
   'too_many_attempts',
 ] as const;
 const NICKNAME_ERRORS = ['nick_empty', 'nick_too_long', 'nick_taken'] as const;
-const GENERAL_ERRORS = ['unreachable', 'server_busy', 'no_questions'] as const;
+
+export type GeneralError = CallFailure | 'no_questions' | 'unexpected';
+
+const GENERAL_ERRORS: Partial<Record<ChallengeFailure, GeneralError>> = {
+  offline: 'offline',
+  unreachable: 'unreachable',
+  internal_error: 'service_failed',
+  server_busy: 'service_busy',
+  rate_limited: 'service_busy',
+  no_questions: 'no_questions',
+};
 
 /** Assigns `failure` to the field that it concerns, if any. */
 export function findFieldErrors(failure: ChallengeFailure | null) {
@@ -21,5 +32,5 @@ export function findFieldErrors(failure: ChallengeFailure | null) {
 export function findGeneralError(failure: ChallengeFailure | null) {
   const fieldErrors = findFieldErrors(failure);
   if (failure === null || fieldErrors.code || fieldErrors.nickname) return undefined;
-  return GENERAL_ERRORS.find(errorCode => errorCode === failure) ?? 'unexpected';
+  return GENERAL_ERRORS[failure] ?? 'unexpected';
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { Grid } from '../../../../components/common/Grid';
 import { Notice } from '../../../../components/common/Notice';
 import type { Route } from '../../../../domain/passages/passage';
 import { formatRouteFile, type ExportFormat } from '../../../../domain/routeFiles/formatRouteFile';
+import { useFallibleAction } from '../../../../hooks/useFallibleAction';
 import { useServices } from '../../../../hooks/useServices';
 
 const FORMATS: ExportFormat[] = ['gpx', 'csv'];
@@ -12,12 +12,11 @@ const FORMATS: ExportFormat[] = ['gpx', 'csv'];
 export function ExportButtons({ route }: { route: Route }) {
   const { t } = useTranslation('passages');
   const { files } = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { hasFailed, runAction } = useFallibleAction('passage.export');
 
   function exportRoute(format: ExportFormat) {
     const { mimeType, ...file } = formatRouteFile(route, format);
-    setHasFailed(false);
-    files.shareTextFile(file, mimeType).catch(() => setHasFailed(true));
+    return files.shareTextFile(file, mimeType);
   }
 
   return (
@@ -30,7 +29,7 @@ export function ExportButtons({ route }: { route: Route }) {
             label={t('export', { format: format.toUpperCase() })}
             icon="export-variant"
             variant="outline"
-            onPress={() => exportRoute(format)}
+            onPress={() => runAction(() => exportRoute(format))}
           />
         ))}
       </Grid>

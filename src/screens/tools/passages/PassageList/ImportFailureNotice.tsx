@@ -3,14 +3,16 @@ import { AppText } from '../../../../components/common/AppText';
 import { Notice } from '../../../../components/common/Notice';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { MAX_WAYPOINT_COUNT } from '../../../../domain/passages/passage';
-import { MAX_ROUTE_FILE_MEGABYTES } from '../../../../domain/routeFiles/routeFile';
-import type { ImportFailure } from '../../../../store/passages/importPassage';
+import {
+  MAX_ROUTE_FILE_MEGABYTES,
+  type FileFailureDetails,
+} from '../../../../domain/routeFiles/routeFile';
 
 const MAX_EXCERPT_LENGTH = 200;
 const LIMITS = { maxMegabytes: MAX_ROUTE_FILE_MEGABYTES, maxWaypointCount: MAX_WAYPOINT_COUNT };
 const EXAMPLE_POSITION = { lat: 26.575, lon: 56.25 };
 
-export function ImportFailureNotice({ failure }: { failure: ImportFailure }) {
+export function ImportFailureNotice({ failure }: { failure: FileFailureDetails }) {
   const { t } = useTranslation(['routeFiles', 'fields']);
   const { location } = failure;
   return (
@@ -27,7 +29,9 @@ export function ImportFailureNotice({ failure }: { failure: ImportFailure }) {
       )}
       <AppText variant="label" weight="regular">
         {failure.errorCode === 'invalid_position'
-          ? t(`fields:position.${failure.cause}`, { example: formatPosition(EXAMPLE_POSITION) })
+          ? t(`fields:position.${failure.positionErrorCode}`, {
+              example: formatPosition(EXAMPLE_POSITION),
+            })
           : t(`error.${failure.errorCode}`, LIMITS)}
       </AppText>
     </Notice>

@@ -6,10 +6,11 @@ import { Button } from '../../../../components/common/Button';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Screen } from '../../../../components/common/Screen';
+import type { FileFailureDetails } from '../../../../domain/routeFiles/routeFile';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../hooks/useStore';
-import { importPassage, type ImportFailure } from '../../../../store/passages/importPassage';
+import { importPassage } from '../../../../store/passages/importPassage';
 import { selectPassageSummaries } from '../../../../store/passages/passageSelectors';
 import { ImportFailureNotice } from './ImportFailureNotice';
 import { PassageRow } from './PassageRow';
@@ -21,7 +22,7 @@ export function PassageListScreen() {
   const summaries = useActiveSelector(selectPassageSummaries);
   const scrollRef = useRef<ScrollView>(null);
   const [isImporting, setIsImporting] = useState(false);
-  const [failure, setFailure] = useState<ImportFailure>();
+  const [failure, setFailure] = useState<FileFailureDetails>();
 
   async function importFile() {
     setFailure(undefined);
@@ -30,8 +31,8 @@ export function PassageListScreen() {
     setIsImporting(false);
     if (result?.ok) {
       navigation.navigate('PassageEditor', {
-        passageId: result.passageId,
-        importWarnings: result.warnings,
+        passageId: result.value.passageId,
+        importWarnings: result.value.warnings,
       });
     } else if (result) {
       setFailure(result);

@@ -1,0 +1,62 @@
+import { act, screen } from '@testing-library/react-native';
+import { launchApp, openTab, pressButton } from '../../support/app';
+
+async function openErrorLog() {
+  const { services } = await launchApp();
+  await openTab('Settings');
+  await pressButton(/Error log/);
+  act(() => services.logger.logError('passage.import', new Error('Cannot open Layla.gpx')));
+  return services;
+}
+
+test("shows an error's cause", async () => {
+  await openErrorLog();
+  await pressButton(/passage\.import/);
+  expect(screen.getByText('Error: Cannot open …')).toBeOnTheScreen();
+});
+
+test('shares the log as a text file', async () => {
+  const { files } = await openErrorLog();
+  await pressButton('Share');
+  expect(files.shareTextFile).toHaveBeenCalledWith(
+    {
+      name: 'rubban-error-log.txt',
+      text: expect.stringContaining('passage.import (1x)\nError: Cannot open …'),
+    },
+    'text/plain',
+  );
+});
+
+test('a failed share is shown, and becomes an entry', async () => {
+  const { files } = await openErrorLog();
+  files.shareTextFile.mockRejectedValue(new Error('No space left on device'));
+  await pressButton('Share');
+  expect(screen.getByText(/Could not share the log/)).toBeOnTheScreen();
+  expect(screen.getByText('log.share')).toBeOnTheScreen();
+});
+
+test('clears the log after a confirmation', async () => {
+  await openErrorLog();
+  await pressButton('Clear');
+  await pressButton('Clear the log');
+  expect(screen.getByText('No errors recorded')).toBeOnTheScreen();
+});
+
+test('the log is outside the storage from which backups are made', async () => {
+  const { logger, storage } = await openErrorLog();
+  await logger.flushEntries();
+  expect(JSON.stringify(storage.values)).not.toContain('passage.import');
+});
+
+test('a crashed screen is logged', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const { services } = await launchApp();
+  jest.spyOn(services.logger, 'subscribe').mockImplementation(() => {
+    throw new TypeError('Render failed');
+  });
+  await openTab('Settings');
+  await pressButton(/Error log/);
+  expect(services.logger.getEntries()).toMatchObject([
+    { operation: 'app.render', description: 'TypeError: Render failed' },
+  ]);
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Disclosure } from '../../../components/common/Disclosure';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { ListGroup } from '../../../components/common/ListGroup';
+import type { LogEntry } from '../../../domain/errorLog/logEntry';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+
+export function LogEntryCard({ entry }: { entry: LogEntry }) {
+  const { operation, occurrenceCount, description, stackFrames } = entry;
+  const styles = useStyles();
+  const { t } = useTranslation('errorLog');
+  const time = formatDate(entry.lastOccurredAtMs, 'dateTime', useLanguage().language);
+  return (
+    <ListGroup>
+      <Disclosure
+        leading={<Badge icon="alert-circle-outline" tone="warning" />}
+        title={operation}
+        subtitle={occurrenceCount > 1 ? t('repeated', { time, occurrenceCount }) : time}
+      >
+        <LanguageScope language="en" style={styles.details}>
+          <AppText selectable variant="label">
+            {description}
+          </AppText>
+          {stackFrames.length > 0 && (
+            <AppText selectable variant="caption" color="muted">
+              {stackFrames.join('\n')}
+            </AppText>
+          )}
+        </LanguageScope>
+      </Disclosure>
+    </ListGroup>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  details: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.page,
+  },
+}));
