@@ -58,3 +58,12 @@ test('search result', async ({ page }) => {
   await page.waitForTimeout(300);
   await captureScreen(page, 'books-table');
 });
+
+test('worked example', async ({ page }) => {
+  await pressButton(page, 'Weather and Water');
+  await pressButton(page, /\bTides\b.*min/);
+  await openSection(page, 'Worked example: the height at a given time');
+  await captureScreen(page, 'books-tidal-curve');
+  await openSection(page, 'Worked example: a secondary port');
+  await captureScreen(page, 'books-secondary-port');
+});

@@ -6,6 +6,7 @@ import {
   type ReadingProgress,
 } from '../../domain/books/readingProgress';
 import type { StorageFormat } from '../persistence/storageFormat';
+import { migrateReadingProgressV1 } from './migrateReadingProgress';
 
 type ProgressUpdate = ChapterProgress & { chapterId: string };
 
@@ -31,6 +32,7 @@ export const readingProgressFormat: StorageFormat = {
   sliceName: readingProgressSlice.name,
   dataKind: 'progress',
   layout: 'single',
-  version: 1,
+  version: 2,
   schema: z.record(z.string(), chapterProgressSchema),
+  migrations: { 1: migrateReadingProgressV1 },
 };

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+/**
+ * By chapter id, then by version 1 block index: the number of blocks inserted, less the number
+ * removed, immediately before that block.
+ */
+type BlockShifts = Record<string, Record<string, number>>;
+
+const progressV1Schema = z.record(
+  z.string(),
+  z.looseObject({ position: z.looseObject({ blockIndex: z.int() }) }),
+);
+
+function shiftBlockIndex(chapterId: string, blockIndex: number): number {
+  const blockShifts: BlockShifts = require('./blockShiftsV1.json');
+  return Object.entries(blockShifts[chapterId] ?? {})
+    .filter(([startIndex]) => Number(startIndex) <= blockIndex)
+    .reduce((index, [, shift]) => index + shift, blockIndex);
+}
+
+/** Moves each position to the present index of its block, or of the next one if it was removed. */
+export function migrateReadingProgressV1(data: unknown): unknown {
+  const progress = progressV1Schema.parse(data);
+  for (const [chapterId, { position }] of Object.entries(progress)) {
+    position.blockIndex = shiftBlockIndex(chapterId, position.blockIndex);
+  }
+  return progress;
+}
