@@ -3,7 +3,7 @@ import { NAMESPACES } from '../../src/i18n/namespaces';
 
 /** An Arabic singular or dual form states its count in words. */
 function listPlaceholders(message) {
-  return [...new Set(message.match(/{{(?!count}})\w+}}/g))].sort().join();
+  return [...new Set(message.match(/{{(?!count}})[\w, ]+}}/g))].sort().join();
 }
 
 describe.each(Object.entries(NAMESPACES))('the namespace %s', (_name, { en, ar }) => {

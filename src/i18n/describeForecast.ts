@@ -1,14 +1,12 @@
 import { formatPosition } from '../domain/geodesy/formatPosition';
 import type { Position } from '../domain/geodesy/position';
 import { getLocalizedText, type Bilingual, type Language } from '../domain/language';
-import { formatDecimal } from '../domain/text/formatNumbers';
-import { convertUnits } from '../domain/units/convertUnits';
-import { DEFAULT_UNITS, type UnitPreferences } from '../domain/units/unitPreferences';
+import type { UnitPreferences } from '../domain/units/unitPreferences';
 import type { ForecastSummary } from '../domain/weather/conditions';
-import { getBeaufortForce } from '../domain/weather/getBeaufortForce';
+import { FORCE_LIMITS, getBeaufortForce } from '../domain/weather/getBeaufortForce';
+import { STATE_LIMITS } from '../domain/weather/getDouglasState';
+import { createUnitFormatter } from './formatMeasure';
 import { getTranslator } from './getTranslator';
-
-const FRACTION_DIGIT_COUNTS = { speed: 0, depth: 1 };
 
 export function describeForecastLocation(
   location: Position & { port?: Bilingual<'name'> },
@@ -25,19 +23,14 @@ export function describeForecastSummary(
   language: Language,
   units: UnitPreferences,
 ): string {
-  const t = getTranslator(language).getFixedT(null, ['seaState', 'units']);
-
-  function formatQuantity(quantity: keyof typeof FRACTION_DIGIT_COUNTS, baseValue: number): string {
-    const value = convertUnits(quantity, baseValue, DEFAULT_UNITS[quantity], units[quantity]);
-    const symbol = t(`units:symbol.${units[quantity]}`);
-    return `${formatDecimal(value, FRACTION_DIGIT_COUNTS[quantity])} ${symbol}`;
-  }
-
+  const t = getTranslator(language).getFixedT(null, 'seaState');
+  const formatSpeed = createUnitFormatter('speed', units.speed, language).formatText;
+  const formatHeight = createUnitFormatter('depth', units.depth, language).formatText;
   const forces = [...new Set([minWindKn, maxWindKn].map(getBeaufortForce))].join('–');
   return [
-    t('summary.wind', { forces, speed: formatQuantity('speed', maxWindKn) }),
-    maxGustKn !== null && t('summary.gusts', { speed: formatQuantity('speed', maxGustKn) }),
-    maxWaveM !== null && t('summary.waves', { height: formatQuantity('depth', maxWaveM) }),
+    t('summary.wind', { forces, speed: formatSpeed(maxWindKn, 0, FORCE_LIMITS) }),
+    maxGustKn !== null && t('summary.gusts', { speed: formatSpeed(maxGustKn, 0) }),
+    maxWaveM !== null && t('summary.waves', { height: formatHeight(maxWaveM, 1, STATE_LIMITS) }),
   ]
     .filter(Boolean)
     .join(' ');

@@ -2,13 +2,18 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import type { Language } from '../domain/language';
+import { formatMeasure } from './formatMeasure';
 import { NAMESPACES } from './namespaces';
+
+/** In a message, `{{range, nm}}` appends the unit in the form that agrees with the number. */
+const MESSAGE_UNITS = ['nm', 'mile', 'kn', 'minute'] as const;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
     resources: { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['en'] };
     keySeparator: false;
+    interpolationFormatTypeMap: Record<(typeof MESSAGE_UNITS)[number], string | number>;
   }
 }
 
@@ -26,6 +31,11 @@ function createTranslator(language: Language): i18n {
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  for (const unit of MESSAGE_UNITS) {
+    translator.services.formatter?.add(unit, (figure: string | number) =>
+      formatMeasure(figure, unit, language),
+    );
+  }
   return translator;
 }
 

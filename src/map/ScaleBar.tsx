@@ -7,8 +7,8 @@ import { MapText } from './MapText';
 const MAX_WIDTH = 96;
 
 export interface DistanceUnit {
-  symbol: string;
   lengthNm: number;
+  formatDistance(distanceNm: number): string;
 }
 
 interface ScaleBarProps {
@@ -28,7 +28,9 @@ export function ScaleBar({ viewport, coarseViewport, unit, palette }: ScaleBarPr
   }));
   return (
     <View style={styles.container}>
-      <MapText palette={palette} weight="semibold">{`${distance} ${unit.symbol}`}</MapText>
+      <MapText palette={palette} weight="semibold">
+        {unit.formatDistance(distanceNm)}
+      </MapText>
       <Animated.View style={[styles.bar, { borderColor: palette.label }, widthStyle]} />
     </View>
   );

@@ -35,12 +35,6 @@ export function formatCorrection(angleDeg: number): string {
   return `${roundToTenthArcmin(angleDeg) > 0 ? '+' : ''}${formatArcmin(angleDeg)}`;
 }
 
-/** Formats from 000.0° to 359.9°. */
-export function formatAzimuth(azimuthDeg: number): string {
-  const roundedDeg = normalizeBearing(Number(azimuthDeg.toFixed(1)));
-  return `${roundedDeg.toFixed(1)}°`.padStart('000.0°'.length, '0');
-}
-
 /** Formats as 41.5° or −3.0°. */
 export function formatDegrees(angleDeg: number): string {
   return `${formatDecimal(angleDeg, 1)}°`;

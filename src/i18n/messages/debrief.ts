@@ -15,7 +15,7 @@ export const debriefMessages = defineMessages({
     noManoeuvre: 'Course and speed kept',
     plotDescription: 'The tracks of your ship and the other vessels, north up',
     you: 'You',
-    distance: '{{distance}} NM',
+    distance: '{{distance, mile}}',
     targetTitle: 'Target {{number}}: {{name}}',
     general: 'Signals and conduct',
     limitsNote:
@@ -55,10 +55,10 @@ export const debriefMessages = defineMessages({
     'verdict.pass': 'good',
     'verdict.remark': 'could be better',
     'verdict.fail': 'fault',
-    'finding.early': 'You acted in ample time, at {{range}} NM.',
+    'finding.early': 'You acted in ample time, at {{range, mile}}.',
     'finding.ratherLate':
-      'You acted at {{range}} NM. Earlier action would have left her in no doubt.',
-    'finding.late': 'You did not act clearly until {{range}} NM, which was too late.',
+      'You acted at {{range, mile}}. Earlier action would have left her in no doubt.',
+    'finding.late': 'You did not act clearly until {{range, mile}}, which was too late.',
     'finding.noAction': 'You had to act, but kept your course and speed.',
     'finding.needlessAction': 'There was no risk of collision, so no manoeuvre was needed.',
     'finding.substantial': 'Your action was large enough to be readily apparent.',
@@ -81,23 +81,23 @@ export const debriefMessages = defineMessages({
     'finding.bothSidesBarred':
       'A turn to either side was one to avoid, so a change of speed was better.',
     'finding.blindTurn': 'You turned on a sound alone. Its direction in fog is scanty information.',
-    'finding.safeDistance': 'You passed {{range}} NM off.',
+    'finding.safeDistance': 'You passed {{range, mile}} off.',
     'finding.smallDistance':
-      'You passed {{range}} NM off, closer than the standing orders aim for.',
-    'finding.unsafeDistance': 'You passed only {{range}} NM off, which is not a safe distance.',
+      'You passed {{range, mile}} off, closer than the standing orders aim for.',
+    'finding.unsafeDistance': 'You passed only {{range, mile}} off, which is not a safe distance.',
     'finding.collision': 'The vessels collided.',
     'finding.stoodOn': 'You kept your course and speed.',
     'finding.actedWhenPermitted':
-      'You stood on, then acted at {{range}} NM when she was clearly not giving way.',
+      'You stood on, then acted at {{range, mile}} when she was clearly not giving way.',
     'finding.actedForAnother':
       'You could not stand on for her, because you had to act for another vessel.',
     'finding.actedSoon':
-      'You acted at {{range}} NM. She had done nothing, but still had time to give way.',
+      'You acted at {{range, mile}}. She had done nothing, but still had time to give way.',
     'finding.permittedOvertaking': 'You took steps to let her pass safely.',
     'finding.actedDuringGiveWay':
       'She had just begun to give way. Hold your course and speed until she is past.',
     'finding.notStoodOn':
-      'You manoeuvred at {{range}} NM, when you had to keep your course and speed.',
+      'You manoeuvred at {{range, mile}}, when you had to keep your course and speed.',
     'finding.stoodOnTooLong': 'She did not give way, and you stood on into danger.',
     'finding.slowed': 'You reduced to steerage way or less for a vessel close ahead in fog.',
     'finding.notSlowed':
@@ -145,7 +145,7 @@ export const debriefMessages = defineMessages({
     noManoeuvre: 'المحافظة على خط السير والسرعة',
     plotDescription: 'مسار سفينتك ومسارات السفن الأخرى، والشمال إلى أعلى',
     you: 'أنت',
-    distance: '{{distance}} ميل',
+    distance: '{{distance, mile}}',
     targetTitle: 'الهدف {{number}}: {{name}}',
     general: 'الإشارات والتصرف العام',
     limitsNote:
@@ -184,9 +184,9 @@ export const debriefMessages = defineMessages({
     'verdict.pass': 'جيد',
     'verdict.remark': 'يمكن تحسينه',
     'verdict.fail': 'خطأ',
-    'finding.early': 'تصرفت في وقت كافٍ، على بعد {{range}} ميل.',
-    'finding.ratherLate': 'تصرفت على بعد {{range}} ميل، ولو بكّرت لما تركتها في شك.',
-    'finding.late': 'لم تتصرف بوضوح إلا على بعد {{range}} ميل، وهذا متأخر جدًا.',
+    'finding.early': 'تصرفت في وقت كافٍ، على بعد {{range, mile}}.',
+    'finding.ratherLate': 'تصرفت على بعد {{range, mile}}، ولو بكّرت لما تركتها في شك.',
+    'finding.late': 'لم تتصرف بوضوح إلا على بعد {{range, mile}}، وهذا متأخر جدًا.',
     'finding.noAction': 'كان عليك أن تتصرف، لكنك حافظت على خط سيرك وسرعتك.',
     'finding.needlessAction': 'لم يكن ثمة خطر تصادم، فلم تكن المناورة لازمة.',
     'finding.substantial': 'كان إجراؤك كبيرًا بما يكفي ليُلاحظ بسهولة.',
@@ -207,20 +207,20 @@ export const debriefMessages = defineMessages({
     'finding.towardsVesselAbaft': 'غيّرت خط سيرك نحو سفينة على الاتجاه العرضي أو خلفه.',
     'finding.bothSidesBarred': 'كان ينبغي تجنب الدوران إلى الجانبين، فتغيير السرعة أفضل.',
     'finding.blindTurn': 'درت اعتمادًا على الصوت وحده، واتجاه الصوت في الضباب معلومة ناقصة.',
-    'finding.safeDistance': 'مررت على بعد {{range}} ميل.',
-    'finding.smallDistance': 'مررت على بعد {{range}} ميل، وهو أقل مما تستهدفه الأوامر الدائمة.',
-    'finding.unsafeDistance': 'مررت على بعد {{range}} ميل فقط، وهذه ليست مسافة آمنة.',
+    'finding.safeDistance': 'مررت على بعد {{range, mile}}.',
+    'finding.smallDistance': 'مررت على بعد {{range, mile}}، وهو أقل مما تستهدفه الأوامر الدائمة.',
+    'finding.unsafeDistance': 'مررت على بعد {{range, mile}} فقط، وهذه ليست مسافة آمنة.',
     'finding.collision': 'اصطدمت السفينتان.',
     'finding.stoodOn': 'حافظت على خط سيرك وسرعتك.',
     'finding.actedWhenPermitted':
-      'حافظت على سيرك، ثم تصرفت على بعد {{range}} ميل حين اتضح أنها لا تُخلي الطريق.',
+      'حافظت على سيرك، ثم تصرفت على بعد {{range, mile}} حين اتضح أنها لا تُخلي الطريق.',
     'finding.actedForAnother': 'تعذرت المحافظة على سيرك معها لأنه وجب عليك التصرف لسفينة أخرى.',
     'finding.actedSoon':
-      'تصرفت على بعد {{range}} ميل. لم تكن قد فعلت شيئًا، لكن الوقت كان يتسع لتُخلي الطريق.',
+      'تصرفت على بعد {{range, mile}}. لم تكن قد فعلت شيئًا، لكن الوقت كان يتسع لتُخلي الطريق.',
     'finding.permittedOvertaking': 'اتخذت ما يلزم لتمكينها من المرور بأمان.',
     'finding.actedDuringGiveWay':
       'كانت قد بدأت للتو في إخلاء الطريق. حافظ على خط سيرك وسرعتك حتى تمر.',
-    'finding.notStoodOn': 'ناورت على بعد {{range}} ميل وكان عليك المحافظة على خط سيرك وسرعتك.',
+    'finding.notStoodOn': 'ناورت على بعد {{range, mile}} وكان عليك المحافظة على خط سيرك وسرعتك.',
     'finding.stoodOnTooLong': 'لم تُخلِ الطريق، وواصلت أنت سيرك حتى دخلت في الخطر.',
     'finding.slowed': 'خفّضت إلى أدنى سرعة للتوجيه أو أقل لسفينة قريبة أمامك في الضباب.',
     'finding.notSlowed':

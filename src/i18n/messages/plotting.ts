@@ -14,7 +14,7 @@ export const plottingMessages = defineMessages({
     scopeDescription:
       'A north-up radar plot with your heading line and the three echoes of the table, from O to A',
     instructions:
-      'North up, with rings {{ringIntervalNm}} NM apart. Work the triangle on a plotting sheet or squared paper. The problem and your answers are kept if you leave.',
+      'North up, with rings {{ringIntervalNm, mile}} apart. Work the triangle on a plotting sheet or squared paper. The problem and your answers are kept if you leave.',
     answers: 'Your answers',
     'quantity.cpaNm': 'CPA',
     'quantity.tcpaMinutes': 'TCPA from {{lastTime}}',
@@ -34,15 +34,15 @@ export const plottingMessages = defineMessages({
     'side.starboard': 'Green (starboard)',
     sideMissing: 'Choose red or green below.',
     newCourseHint:
-      'The least alteration under Rule 19(d) that opens the CPA to {{requiredCpaNm}} NM. Keep your speed and assume an instant turn.',
+      'The least alteration under Rule 19(d) that opens the CPA to {{requiredCpaNm, mile}}. Keep your speed and assume an instant turn.',
     'unit.nm': 'NM',
     'unit.minutes': 'min',
     'unit.deg': '°',
     'unit.kn': 'kn',
-    'value.nm': '{{value}} NM',
-    'value.minutes': '{{value}} min',
+    'value.nm': '{{value, mile}}',
+    'value.minutes': '{{value, minute}}',
     'value.deg': '{{value}}°',
-    'value.kn': '{{value}} kn',
+    'value.kn': '{{value, kn}}',
     'aspect.port': 'red {{value}}°',
     'aspect.starboard': 'green {{value}}°',
     'alteration.port': '{{value}}° to port',
@@ -74,15 +74,15 @@ export const plottingMessages = defineMessages({
     'working.echoes':
       'Call the {{firstTime}} plot O and the {{lastTime}} plot A. The three marks are in line and evenly spaced, so neither ship has altered.',
     'working.approach':
-      'The plot is enlarged from here on. Extend OA past your ship: the CPA is {{cpa}}. OA is {{relativeRunNm}} NM in 12 minutes, or {{relativeSpeedKn}} kn. With {{remainingRunNm}} NM to run from A, the TCPA is {{tcpa}}, at {{cpaTime}}.',
+      'The plot is enlarged from here on. Extend OA past your ship: the CPA is {{cpa}}. OA is {{relativeRunNm, mile}} in 12 minutes, or {{relativeSpeedKn, kn}}. With {{remainingRunNm, mile}} to run from A, the TCPA is {{tcpa}}, at {{cpaTime}}.',
     'working.ownWay':
-      'In 12 minutes you run {{ownRunNm}} NM. Lay that off from O, opposite to your course of {{ownCourse}}, and call the point W.',
+      'In 12 minutes you run {{ownRunNm, mile}}. Lay that off from O, opposite to your course of {{ownCourse}}, and call the point W.',
     'working.targetWay':
-      'Join W to A. Its direction is her true course, {{targetCourse}}. Its length is {{targetRunNm}} NM; multiply by 5 for her speed, {{targetSpeed}}.',
+      'Join W to A. Its direction is her true course, {{targetCourse}}. Its length is {{targetRunNm, mile}}; multiply by 5 for her speed, {{targetSpeed}}.',
     'working.aspect':
       'At {{lastTime}} your bearing from her is {{reciprocalBearing}}. Measured from her heading of {{targetCourse}}, that gives an aspect of {{aspect}}.',
     'working.newTrack':
-      'At {{actionTime}} she will be at P, bearing {{actionBearing}} at {{actionRangeNm}} NM. From P, draw a tangent to the {{requiredCpaNm}} NM circle.',
+      'At {{actionTime}} she will be at P, bearing {{actionBearing}} at {{actionRangeNm, mile}}. From P, draw a tangent to the {{requiredCpaNm, mile}} circle.',
     'working.newCourse':
       'Draw back from A, parallel to the tangent from P. Swing WO about W until it meets the line at O1. W to O1 is your new course: {{newCourse}}, an alteration of {{alteration}}.',
   },
@@ -99,7 +99,7 @@ export const plottingMessages = defineMessages({
     scopeDescription:
       'توقيع راداري والشمال إلى أعلى، فيه خط مقدمتك والأصداء الثلاثة الواردة في الجدول، من O إلى A',
     instructions:
-      'الشمال إلى أعلى، وبين الحلقات {{ringIntervalNm}} ميل. ارسم المثلث على ورقة توقيع أو ورق مربعات. تُحفظ المسألة وإجاباتك إذا غادرت.',
+      'الشمال إلى أعلى، وبين الحلقات {{ringIntervalNm, mile}}. ارسم المثلث على ورقة توقيع أو ورق مربعات. تُحفظ المسألة وإجاباتك إذا غادرت.',
     answers: 'إجاباتك',
     'quantity.cpaNm': 'أقرب نقطة اقتراب',
     'quantity.tcpaMinutes': 'الزمن إليها من {{lastTime}}',
@@ -119,15 +119,15 @@ export const plottingMessages = defineMessages({
     'side.starboard': 'خضراء (الميمنة)',
     sideMissing: 'اختر حمراء أو خضراء أدناه.',
     newCourseHint:
-      'أقل تغيير يوافق القاعدة 19(d) ويزيد أقرب نقطة اقتراب إلى {{requiredCpaNm}} ميل. حافظ على سرعتك وافترض دورانًا فوريًا.',
+      'أقل تغيير يوافق القاعدة 19(d) ويزيد أقرب نقطة اقتراب إلى {{requiredCpaNm, mile}}. حافظ على سرعتك وافترض دورانًا فوريًا.',
     'unit.nm': 'ميل',
     'unit.minutes': 'دقيقة',
     'unit.deg': '°',
     'unit.kn': 'عقدة',
-    'value.nm': '{{value}} ميل',
-    'value.minutes': '{{value}} د',
+    'value.nm': '{{value, mile}}',
+    'value.minutes': '{{value, minute}}',
     'value.deg': '{{value}}°',
-    'value.kn': '{{value}} عقدة',
+    'value.kn': '{{value, kn}}',
     'aspect.port': 'حمراء {{value}}°',
     'aspect.starboard': 'خضراء {{value}}°',
     'alteration.port': '{{value}}° إلى الميسرة',
@@ -158,15 +158,15 @@ export const plottingMessages = defineMessages({
     'working.echoes':
       'سمِّ نقطة الساعة {{firstTime}} بالحرف O ونقطة الساعة {{lastTime}} بالحرف A. النقاط الثلاث على استقامة واحدة وبمسافات متساوية، فلم تغيّر أي من السفينتين حركتها.',
     'working.approach':
-      'التوقيع مكبَّر ابتداءً من هنا. مدّ OA إلى ما بعد سفينتك، فتكون أقرب نقطة اقتراب {{cpa}}. طول OA هو {{relativeRunNm}} ميل في 12 دقيقة، أي {{relativeSpeedKn}} عقدة. ويبقى من A مسافة {{remainingRunNm}} ميل، فالزمن إليها {{tcpa}}، أي عند الساعة {{cpaTime}}.',
+      'التوقيع مكبَّر ابتداءً من هنا. مدّ OA إلى ما بعد سفينتك، فتكون أقرب نقطة اقتراب {{cpa}}. طول OA هو {{relativeRunNm, mile}} في 12 دقيقة، أي {{relativeSpeedKn, kn}}. ويبقى من A مسافة {{remainingRunNm, mile}}، فالزمن إليها {{tcpa}}، أي عند الساعة {{cpaTime}}.',
     'working.ownWay':
-      'تقطع في 12 دقيقة {{ownRunNm}} ميل. ارسم هذه المسافة من O بعكس خط سيرك {{ownCourse}}، وسمِّ النقطة W.',
+      'تقطع في 12 دقيقة {{ownRunNm, mile}}. ارسم هذه المسافة من O بعكس خط سيرك {{ownCourse}}، وسمِّ النقطة W.',
     'working.targetWay':
-      'صِل W بالنقطة A. اتجاه هذا الضلع هو خط سيرها الحقيقي {{targetCourse}}، وطوله {{targetRunNm}} ميل؛ اضربه في 5 لتحصل على سرعتها {{targetSpeed}}.',
+      'صِل W بالنقطة A. اتجاه هذا الضلع هو خط سيرها الحقيقي {{targetCourse}}، وطوله {{targetRunNm, mile}}؛ اضربه في 5 لتحصل على سرعتها {{targetSpeed}}.',
     'working.aspect':
       'اتجاهك منها عند الساعة {{lastTime}} هو {{reciprocalBearing}}. وبقياسه من اتجاه مقدمتها {{targetCourse}} تكون زاوية المنظر {{aspect}}.',
     'working.newTrack':
-      'عند الساعة {{actionTime}} ستكون في P، على اتجاه {{actionBearing}} ومدى {{actionRangeNm}} ميل. ارسم من P مماسًا لدائرة نصف قطرها {{requiredCpaNm}} ميل.',
+      'عند الساعة {{actionTime}} ستكون في P، على اتجاه {{actionBearing}} ومدى {{actionRangeNm, mile}}. ارسم من P مماسًا لدائرة نصف قطرها {{requiredCpaNm, mile}}.',
     'working.newCourse':
       'ارسم من A إلى الخلف خطًا يوازي المماس المرسوم من P. أدر الضلع WO حول W حتى يلاقيه في O1. الاتجاه من W إلى O1 هو خط سيرك الجديد {{newCourse}}، أي تغيير قدره {{alteration}}.',
   },

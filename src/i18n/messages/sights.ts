@@ -80,7 +80,7 @@ export const sightsMessages = defineMessages({
     'intercept.away': 'away from {{azimuth}}',
     lineOfPosition: 'Line of position',
     terminalPoint: 'Intercept terminal point',
-    plotScale: '1 square = {{squareNm}} NM',
+    plotScale: '1 square = {{squareNm, nm}}',
     plotTrue: 'True',
     plotCompass: 'Compass',
     interceptDescription:
@@ -191,7 +191,7 @@ export const sightsMessages = defineMessages({
     'intercept.away': 'بعيدًا عن الجرم، وسمته {{azimuth}}',
     lineOfPosition: 'خط الموقع',
     terminalPoint: 'نقطة نهاية فرق الارتفاع',
-    plotScale: 'المربع {{squareNm}} ميل بحري',
+    plotScale: 'المربع {{squareNm, nm}}',
     plotTrue: 'الحقيقي',
     plotCompass: 'البوصلي',
     interceptDescription:

@@ -10,7 +10,7 @@ export const tideSourcesMessages = defineMessages({
     'datum.published': 'As published by the source. Compare it with your chart’s datum.',
     'accuracy.title': 'Accuracy',
     'accuracy.crossCheck':
-      'An independent set of constants differs by about {{height}} and {{minutes}} min.',
+      'An independent set of constants differs by about {{height}} and {{minutes, minute}}.',
     'accuracy.qualityWarning': 'The source reports possible faults in this gauge’s record.',
     'accuracy.weather':
       'Wind and air pressure move the real level. This is not an official tide table.',
@@ -35,7 +35,7 @@ export const tideSourcesMessages = defineMessages({
     'datum.computed': 'محسوب من التنبؤات، وليس مستوى إسناد الخريطة الرسمي.',
     'datum.published': 'كما نشره المصدر. قارنه بمستوى إسناد خريطتك.',
     'accuracy.title': 'الدقة',
-    'accuracy.crossCheck': 'تختلف نتائج مجموعة ثوابت مستقلة بنحو {{height}} و{{minutes}} د.',
+    'accuracy.crossCheck': 'تختلف نتائج مجموعة ثوابت مستقلة بنحو {{height}} و{{minutes, minute}}.',
     'accuracy.qualityWarning': 'يشير المصدر إلى أخطاء محتملة في سجل هذا المقياس.',
     'accuracy.weather': 'تغيّر الرياح والضغط الجوي المستوى الفعلي. وهذا ليس جدول مد وجزر رسميًا.',
     'kind.TICON-4': 'من مقياس للمد والجزر',

@@ -1,3 +1,5 @@
+import type { Language } from '../../domain/language';
+import type { Unit } from '../../domain/units/convertUnits';
 import { defineMessages } from '../defineMessages';
 
 export const unitsMessages = defineMessages({
@@ -38,6 +40,12 @@ export const unitsMessages = defineMessages({
     'symbol.hpa': 'hPa',
     'symbol.inhg': 'inHg',
     'symbol.mmhg': 'mmHg',
+    'symbol.mile': 'NM',
+    'symbol.second': 's',
+    'symbol.minute': 'min',
+    'symbol.hour': 'h',
+    'symbol.day': 'days',
+    'symbol.month': 'months',
   },
   ar: {
     title: 'الوحدات',
@@ -76,5 +84,50 @@ export const unitsMessages = defineMessages({
     'symbol.hpa': 'hPa',
     'symbol.inhg': 'inHg',
     'symbol.mmhg': 'mmHg',
+    // The nautical mile on a radar or a plot, where no other mile is possible.
+    'symbol.mile': 'ميل',
+    'symbol.second': 'ثانية',
+    'symbol.minute': 'دقيقة',
+    'symbol.hour': 'ساعة',
+    'symbol.day': 'يوم',
+    'symbol.month': 'شهر',
   },
 });
+
+export type TimeUnit = 'second' | 'minute' | 'hour' | 'day' | 'month';
+export type SymbolName = Unit | TimeUnit | 'mile';
+
+type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>>;
+
+/** The forms that differ from `symbol.<name>` after a whole number. */
+export const INFLECTED_SYMBOLS: Record<Language, Partial<Record<SymbolName, PluralForms>>> = {
+  en: {
+    cable: { one: 'cable' },
+    shackle: { one: 'shackle' },
+    day: { one: 'day' },
+    month: { one: 'month' },
+  },
+  ar: {
+    kn: { few: 'عُقد' },
+    nm: { few: 'أميال بحرية', many: 'ميلًا بحريًا' },
+    mile: { few: 'أميال', many: 'ميلًا' },
+    mi: { few: 'أميال برية', many: 'ميلًا بريًا' },
+    cable: { few: 'كابلات', many: 'كابلًا' },
+    shackle: { few: 'وصلات' },
+    ft: { few: 'أقدام', many: 'قدمًا' },
+    fathom: { few: 'قامات' },
+    second: { few: 'ثوانٍ' },
+    minute: { few: 'دقائق' },
+    hour: { few: 'ساعات' },
+    day: { few: 'أيام', many: 'يومًا' },
+    month: { few: 'أشهر', many: 'شهرًا' },
+  },
+};
+
+export const ARABIC_DUALS = {
+  second: { nominative: 'ثانيتان', genitive: 'ثانيتين' },
+  minute: { nominative: 'دقيقتان', genitive: 'دقيقتين' },
+  hour: { nominative: 'ساعتان', genitive: 'ساعتين' },
+  day: { nominative: 'يومان', genitive: 'يومين' },
+  month: { nominative: 'شهران', genitive: 'شهرين' },
+};

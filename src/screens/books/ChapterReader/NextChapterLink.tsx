@@ -6,12 +6,13 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import type { Chapter } from '../../../domain/books/book';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookCover } from '../shared/covers/BookCover';
 
 export function NextChapterLink({ chapter }: { chapter: Chapter }) {
   const { t } = useTranslation('books');
-  const { getText } = useLanguage();
+  const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
   const chapters = chapterCatalog.listAll();
   const nextChapter = chapters[chapters.indexOf(chapter) + 1];
@@ -28,7 +29,7 @@ export function NextChapterLink({ chapter }: { chapter: Chapter }) {
             </View>
           }
           title={getText(nextChapter, 'title')}
-          subtitle={`${getText(book, 'title')} · ${t('minuteCount', { count: nextChapter.readingMinutes })}`}
+          subtitle={`${getText(book, 'title')} · ${formatTimeCount(nextChapter.readingMinutes, 'minute', language)}`}
           onPress={() => navigation.replace('ChapterReader', { chapterId: nextChapter.id })}
         />
       </ListGroup>

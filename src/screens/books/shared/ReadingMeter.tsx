@@ -4,6 +4,8 @@ import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { computeRemainingMinutes } from '../../../domain/books/readingProgress';
 import { formatPercent } from '../../../domain/text/formatNumbers';
+import { formatTimeCount } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 
 const SURFACE_COLORS = {
@@ -24,10 +26,11 @@ export function ReadingMeter({
   surface = 'page',
 }: ReadingMeterProps) {
   const { t } = useTranslation('books');
+  const { language } = useLanguage();
   const colors = SURFACE_COLORS[surface];
 
   function formatCaption(): string {
-    if (readFraction === 0) return t('minuteCount', { count: readingMinutes });
+    if (readFraction === 0) return formatTimeCount(readingMinutes, 'minute', language);
     if (readFraction === 1) return t('finished');
     return [
       t('percentRead', { percent: formatPercent(readFraction) }),

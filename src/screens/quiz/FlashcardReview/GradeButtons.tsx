@@ -9,6 +9,8 @@ import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
 import { MINUTE_MS } from '../../../domain/time';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppSelector } from '../../../hooks/useStore';
+import { formatTimeCount } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { TONE_COLORS, type Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
@@ -29,6 +31,7 @@ interface GradeButtonsProps {
 /** The four grades, each with the interval after which it would show the card again. */
 export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
   const { t } = useTranslation('flashcards');
+  const { language } = useLanguage();
   const { colors } = useTheme();
   const nowMs = useNowMs(MINUTE_MS);
   const schedule = useAppSelector(state => findCardSchedule(state.cardSchedules, card));
@@ -45,7 +48,7 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
             scheduleCard(schedule, grade, nowMs).dueAtMs - nowMs,
           );
           const name = t(`grade.${grade}`);
-          const interval = t(`interval.${unit}`, { count: unitCount });
+          const interval = formatTimeCount(unitCount, unit, language);
           return (
             <Touchable
               key={grade}

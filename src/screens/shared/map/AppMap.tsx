@@ -13,7 +13,7 @@ export type AppMapProps = Omit<MapViewProps, 'basemap' | 'labels' | 'distanceUni
 /** The map with the bundled coastline, the ports' names and the user's distance unit. */
 export function AppMap(mapProps: AppMapProps) {
   const { getText } = useLanguage();
-  const { symbol, convertToBase } = useUnits('distance');
+  const { convertToBase, formatLimitText } = useUnits('distance');
   const labels = useMemo(
     () =>
       portCatalog.listAll().map(port => ({
@@ -23,6 +23,6 @@ export function AppMap(mapProps: AppMapProps) {
       })),
     [getText],
   );
-  const distanceUnit = { symbol, lengthNm: convertToBase(1) };
+  const distanceUnit = { lengthNm: convertToBase(1), formatDistance: formatLimitText };
   return <MapView basemap={basemap} labels={labels} distanceUnit={distanceUnit} {...mapProps} />;
 }

@@ -28,7 +28,7 @@ export function AlarmPosition({ isStale }: { isStale: boolean }) {
     <Card style={styles.card}>
       <FigureRow
         figures={[
-          { label: t('distance'), value: formatLength(distanceM) },
+          { label: t('distance'), value: formatLength(distanceM, watch.radiusM) },
           { label: t('bearing'), value: bearingText },
           { label: t('lastFix'), value: formatDate(fix.timeMs, 'time', language) },
         ]}

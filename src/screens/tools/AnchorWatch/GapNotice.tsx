@@ -3,15 +3,18 @@ import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { setMonitoringGap, type MonitoringGap } from '../../../store/anchor/liveAnchorSlice';
-import { formatElapsedTime } from './formatElapsedTime';
 
 export function GapNotice({ startMs, endMs }: MonitoringGap) {
   const { t } = useTranslation('anchor');
   const { language } = useLanguage();
   const dispatch = useAppDispatch();
-  const duration = formatElapsedTime(endMs - startMs, t);
+  const duration = formatTimeSpan(endMs - startMs, language, {
+    smallestUnit: 'second',
+    grammaticalCase: 'genitive',
+  });
   return (
     <Notice
       tone="warning"

@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
-import { MAX_USABLE_ACCURACY_M } from '../../../domain/anchor/anchorWatch';
+import { MAX_USABLE_ACCURACY_M, type AnchorCircle } from '../../../domain/anchor/anchorWatch';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
-import type { Position } from '../../../domain/geodesy/position';
 import type { Fix } from '../../../domain/location/fix';
 import { formatBearing } from '../../../domain/text/formatNumbers';
 import { SECOND_MS } from '../../../domain/time';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { TONE_COLORS } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
-import { formatElapsedTime } from './formatElapsedTime';
 
 const APPEARANCES = {
   ready: { icon: 'crosshairs-gps', tone: 'primary' },
@@ -27,15 +27,15 @@ const APPEARANCES = {
 
 interface StatusCardProps {
   status: keyof typeof APPEARANCES;
-  anchor: Position;
+  anchor: AnchorCircle;
   fix: Fix | null;
 }
 
-function AnchorReading({ anchor, fix }: { anchor: Position; fix: Fix }) {
+function AnchorReading({ anchor, fix }: { anchor: AnchorCircle; fix: Fix }) {
   const { t } = useTranslation('anchor');
   const { formatLength } = useLengthUnit();
   const distanceM = computeDistanceM(anchor, fix);
-  const distanceText = formatLength(distanceM);
+  const distanceText = formatLength(distanceM, anchor.radiusM);
   return (
     <View style={styles.reading}>
       <AppText aria-label={`${t('distance')}: ${distanceText}`} variant="title" isCompact>
@@ -52,7 +52,8 @@ function AnchorReading({ anchor, fix }: { anchor: Position; fix: Fix }) {
 
 export function StatusCard({ status, anchor, fix }: StatusCardProps) {
   const { t } = useTranslation('anchor');
-  const { formatLength } = useLengthUnit();
+  const { formatLength, formatAccuracyParts } = useLengthUnit();
+  const { language } = useLanguage();
   const { colors } = useTheme();
   const nowMs = useNowMs(SECOND_MS);
   const { icon, tone } = APPEARANCES[status];
@@ -60,10 +61,18 @@ export function StatusCard({ status, anchor, fix }: StatusCardProps) {
 
   function describeFix(): string {
     if (!fix) return t('hint.missing');
-    const accuracy = formatLength(fix.accuracyM, Math.ceil);
+    const { value, unit } = formatAccuracyParts(fix.accuracyM);
+    const accuracy = `${value} ${unit}`;
     const limit = formatLength(MAX_USABLE_ACCURACY_M);
     if (status === 'weak') return t('hint.weak', { accuracy, limit });
-    return t('fixAge', { accuracy, age: formatElapsedTime(nowMs - fix.timeMs, t) });
+    return t('fixAge', {
+      accuracy,
+      age: formatTimeSpan(nowMs - fix.timeMs, language, {
+        smallestUnit: 'second',
+        maxUnitCount: 1,
+        grammaticalCase: 'genitive',
+      }),
+    });
   }
 
   return (

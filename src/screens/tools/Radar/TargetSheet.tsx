@@ -10,12 +10,14 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { MAX_MARKED_ECHO_RANGE_NM } from '../../../domain/radar/findOwnEcho';
 import type { TrackedTarget } from '../../../domain/radar/target';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { formatBearing } from '../../../domain/text/formatNumbers';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { RiskPills } from './RiskPills';
-import { formatDirection, useTargetFormats } from './useTargetFormats';
+import { useTargetFormats } from './useTargetFormats';
 
 /** The same for every target: a report gives neither the visibility nor the kinds of vessel. */
 const RULE_NUMBERS = [13, 14, 15, 18, 19] as const;
@@ -26,8 +28,7 @@ function TargetReadings({ target }: { target: TrackedTarget }) {
   const dispatch = useAppDispatch();
   const { mmsi, sogKn, cogDeg, headingDeg } = target.report;
   const isMarked = useAppSelector(state => state.preferences.radar.ownMmsi === mmsi);
-  const minutes = Math.floor(target.ageMs / MINUTE_MS);
-  const seconds = Math.floor((target.ageMs % MINUTE_MS) / SECOND_MS);
+  const { language } = useLanguage();
   return (
     <>
       <RiskPills target={target} />
@@ -44,13 +45,13 @@ function TargetReadings({ target }: { target: TrackedTarget }) {
         <FigureRow
           figures={[
             ...listMotionFigures(sogKn, cogDeg),
-            { label: t('heading'), value: formatDirection(headingDeg) },
+            { label: t('heading'), value: formatBearing(headingDeg) },
           ]}
         />
         <ReadingRow label={t('mmsi')} value={mmsi} />
         <ReadingRow
           label={t('reportAge')}
-          value={t(minutes > 0 ? 'ageInMinutes' : 'ageInSeconds', { minutes, seconds })}
+          value={formatTimeSpan(target.ageMs, language, { smallestUnit: 'second' })}
         />
         {(isMarked || target.rangeNm <= MAX_MARKED_ECHO_RANGE_NM) && (
           <SwitchRow

@@ -6,12 +6,15 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
 import { Slider } from '../../../components/common/Slider';
 import { getItemAt } from '../../../domain/arrays';
+import type { Unit } from '../../../domain/units/convertUnits';
 import {
   BEAUFORT_FORCES,
-  FORCE_THRESHOLDS_KN,
+  getForceRange,
   type BeaufortForce,
 } from '../../../domain/weather/getBeaufortForce';
 import { useUnits } from '../../../hooks/useUnits';
+import { formatMeasure } from '../../../i18n/formatMeasure';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { ScaleRow } from './ScaleRow';
 import { SeaScene } from './scene/SeaScene';
 
@@ -43,22 +46,22 @@ function ForceExplorer() {
 }
 
 export function BeaufortScale() {
-  const { t } = useTranslation(['weatherScales', 'units']);
+  const { t } = useTranslation('weatherScales');
+  const { language } = useLanguage();
   const speedUnits = useUnits('speed');
 
-  function formatRange(force: BeaufortForce, unitsPerKn: number, symbol: string): string {
-    const [minKn, nextMinKn] = [FORCE_THRESHOLDS_KN[force - 1] ?? 0, FORCE_THRESHOLDS_KN[force]];
-    const convertSpeed = (speedKn: number) => Math.round(speedKn * unitsPerKn);
-    if (nextMinKn === undefined) return t('orMore', { value: `${convertSpeed(minKn)} ${symbol}` });
-    if (force === 0) return t('under', { value: `${Number(unitsPerKn.toFixed(1))} ${symbol}` });
-    return `${convertSpeed(minKn)}–${convertSpeed(nextMinKn - 1)} ${symbol}`;
+  function formatRange(force: BeaufortForce, unit: Unit<'speed'>): string {
+    const { minSpeed, maxSpeed } = getForceRange(force, unit);
+    const addUnit = (figure: string | number) => formatMeasure(figure, unit, language);
+    if (maxSpeed === null) return t('orMore', { value: addUnit(minSpeed) });
+    if (force === 0) return t('under', { value: addUnit(getForceRange(1, unit).minSpeed) });
+    return addUnit(`${minSpeed}–${maxSpeed}`);
   }
 
   /** Knots define the scale, so another unit is shown only in addition to them. */
   function formatRanges(force: BeaufortForce): string {
-    const knotRange = formatRange(force, 1, t('units:symbol.kn'));
-    const displayRange = formatRange(force, speedUnits.convertToDisplay(1), speedUnits.symbol);
-    return displayRange === knotRange ? knotRange : `${knotRange} · ${displayRange}`;
+    const units = new Set(['kn', speedUnits.unit] as const);
+    return [...units].map(unit => formatRange(force, unit)).join(' · ');
   }
 
   return (

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Section } from '../../../components/common/Section';
+import { formatLimit } from '../../../domain/text/formatNumbers';
 import {
   DOUGLAS_STATES,
   STATE_MAX_HEIGHTS_M,
@@ -16,13 +17,13 @@ const FULL_BAR_HEIGHT_M = 16;
 
 export function DouglasScale() {
   const { t } = useTranslation('weatherScales');
-  const { symbol, convertToDisplay } = useUnits('depth');
-  const convertHeight = (heightM: number) => Number(convertToDisplay(heightM).toPrecision(3));
+  const { convertToDisplay, formatLimitText } = useUnits('depth');
 
   function formatRange(state: DouglasState): string {
     const [minM, maxM] = [STATE_MAX_HEIGHTS_M[state - 1] ?? 0, STATE_MAX_HEIGHTS_M[state]];
-    if (maxM === undefined) return t('over', { value: `${convertHeight(minM)} ${symbol}` });
-    return state === 0 ? `0 ${symbol}` : `${convertHeight(minM)}–${convertHeight(maxM)} ${symbol}`;
+    if (maxM === undefined) return t('over', { value: formatLimitText(minM) });
+    const maxText = formatLimitText(maxM);
+    return state === 0 ? maxText : `${formatLimit(convertToDisplay(minM))}–${maxText}`;
   }
 
   return (

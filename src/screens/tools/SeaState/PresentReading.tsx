@@ -5,8 +5,8 @@ import { FigureRow } from '../../../components/common/FigureRow';
 import { Pill } from '../../../components/common/Pill';
 import { formatBearing, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import type { Conditions } from '../../../domain/weather/conditions';
-import { getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
-import { getDouglasState } from '../../../domain/weather/getDouglasState';
+import { FORCE_LIMITS, getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
+import { getDouglasState, STATE_LIMITS } from '../../../domain/weather/getDouglasState';
 import { useUnits } from '../../../hooks/useUnits';
 import { layout } from '../../../styles/layout';
 import { SeaScene } from './scene/SeaScene';
@@ -43,13 +43,13 @@ export function PresentReading({ conditions }: { conditions: Conditions }) {
       </View>
       <FigureRow
         figures={[
-          { label: t('wind'), ...speedUnits.formatParts(windKn, 0) },
+          { label: t('wind'), ...speedUnits.formatParts(windKn, 0, FORCE_LIMITS) },
           {
             label: t('windFrom'),
             value: hasDirection ? formatBearing(windFromDeg) : UNKNOWN_VALUE,
           },
           { label: t('gusts'), ...speedUnits.formatParts(gustKn, 0) },
-          { label: t('waves'), ...heightUnits.formatParts(waveM, 1) },
+          { label: t('waves'), ...heightUnits.formatParts(waveM, 1, STATE_LIMITS) },
         ]}
       />
     </>

@@ -10,9 +10,10 @@ import { defineMeasureField } from '../../../domain/forms/fields';
 import type { Port } from '../../../domain/tides/port';
 import type { TideDay } from '../../../domain/tides/tideDay';
 import { findWindowsAbove } from '../../../domain/tides/tideWindows';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { useForm } from '../../../hooks/useForm';
 import { useUnits } from '../../../hooks/useUnits';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { useTideFormats } from './useTideFormats';
 
@@ -23,6 +24,7 @@ interface WindowFinderProps {
 
 function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM: number }) {
   const { t } = useTranslation('tides');
+  const { language } = useLanguage();
   const { formatHeight, formatTime } = useTideFormats(port);
   const windows = findWindowsAbove(day.curve, thresholdM);
   const limits = t('windows.limits', {
@@ -45,10 +47,7 @@ function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM:
             start: formatTime(startMs),
             end: endMs === day.endMs ? '24:00' : formatTime(endMs),
           })}
-          message={t('windows.duration', {
-            hours: Math.floor((endMs - startMs) / HOUR_MS),
-            minutes: ((endMs - startMs) % HOUR_MS) / MINUTE_MS,
-          })}
+          message={formatTimeSpan(endMs - startMs, language)}
         />
       ))}
     </View>

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/common/Icon';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Position } from '../../../domain/geodesy/position';
 import { formatBearing } from '../../../domain/text/formatNumbers';
-import { getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
+import { FORCE_LIMITS, getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
 import { getWindReading, type WindField, type WindReading } from '../../../domain/wind/windField';
 import { useUnits } from '../../../hooks/useUnits';
 import { layout } from '../../../styles/layout';
@@ -13,7 +13,7 @@ import { ReadoutRow } from '../../shared/map/ReadoutRow';
 
 function KnownWindReadout({ reading, position }: { reading: WindReading; position: Position }) {
   const { t } = useTranslation('wind');
-  const speed = useUnits('speed').formatText(reading.speedKn, 0);
+  const speed = useUnits('speed').formatText(reading.speedKn, 0, FORCE_LIMITS);
   const force = getBeaufortForce(reading.speedKn);
   const isCalm = force === 0;
   const downwindArrow = (

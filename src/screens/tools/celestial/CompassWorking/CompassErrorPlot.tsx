@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import { buildRingSectorPath, getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import type { CelestialBody } from '../../../../domain/celestial/body';
-import { formatAzimuth } from '../../../../domain/celestial/formatAngles';
+import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useTheme } from '../../../../styles/theme';
 import { AzimuthRose, buildSegmentPath, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
 
@@ -30,12 +30,12 @@ export function CompassErrorPlot({ errorDeg, ...roseProps }: CompassErrorPlotPro
   const labels = [
     {
       ...TRUE_LABEL_BOX,
-      text: `${t('plotTrue')}\n${formatAzimuth(azimuthDeg)}`,
+      text: `${t('plotTrue')}\n${formatBearing(azimuthDeg, 1)}`,
       color: colors.headerHighlight,
     },
     {
       ...COMPASS_LABEL_BOX,
-      text: `${t('plotCompass')}\n${formatAzimuth(azimuthDeg - errorDeg)}`,
+      text: `${t('plotCompass')}\n${formatBearing(azimuthDeg - errorDeg, 1)}`,
       color: colors.accent,
     },
   ];

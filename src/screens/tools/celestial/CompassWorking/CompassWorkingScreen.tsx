@@ -5,12 +5,9 @@ import {
   getGyroErrorName,
   type CompassReading,
 } from '../../../../domain/celestial/checkCompass';
-import {
-  formatAzimuth,
-  formatDegrees,
-  formatEastWest,
-} from '../../../../domain/celestial/formatAngles';
+import { formatDegrees, formatEastWest } from '../../../../domain/celestial/formatAngles';
 import type { Observation } from '../../../../domain/celestial/observation';
+import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { ObservationWorking } from '../shared/ObservationWorking';
 import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
 import { WorkingStep, type WorkingLine } from '../shared/WorkingStep';
@@ -30,8 +27,8 @@ export function CompassWorkingScreen({ route }: CompassWorkingProps) {
       : t(`gyro.${getGyroErrorName(errorDeg)}`, { angle: formatDegrees(Math.abs(errorDeg)) }),
   };
   const lines: WorkingLine[] = [
-    { label: t('azimuth'), value: formatAzimuth(skyPosition.azimuthDeg) },
-    { label: t(`bearing.${reading.compassType}`), value: formatAzimuth(reading.bearingDeg) },
+    { label: t('azimuth'), value: formatBearing(skyPosition.azimuthDeg, 1) },
+    { label: t(`bearing.${reading.compassType}`), value: formatBearing(reading.bearingDeg, 1) },
     { ...errorLine, isResult: true },
   ];
   if (isMagnetic) {

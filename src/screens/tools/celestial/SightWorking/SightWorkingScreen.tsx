@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
 import {
   ARCMIN_PER_DEGREE,
-  formatAzimuth,
   formatCorrection,
   formatDegreesMinutes,
 } from '../../../../domain/celestial/formatAngles';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { reduceSight } from '../../../../domain/celestial/reduceSight';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
+import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';
 import { ObservationWorking } from '../shared/ObservationWorking';
 import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
@@ -26,7 +26,7 @@ export function SightWorkingScreen({ route }: SightWorkingProps) {
   const { skyPosition, corrections, interceptNm, terminalPoint, lineBearingDeg, warning } =
     reduceSight(observation, reading);
   const { altitudeDeg, azimuthDeg, horizontalParallaxDeg } = skyPosition;
-  const bearings = `${formatAzimuth(lineBearingDeg)} / ${formatAzimuth(lineBearingDeg + 180)}`;
+  const bearings = `${formatBearing(lineBearingDeg, 1)} / ${formatBearing(lineBearingDeg + 180, 1)}`;
   const directionKey = interceptNm < 0 ? 'intercept.away' : 'intercept.towards';
 
   return (
@@ -36,7 +36,7 @@ export function SightWorkingScreen({ route }: SightWorkingProps) {
       result={{
         label: t('intercept'),
         value: distanceUnits.formatText(Math.abs(interceptNm), 1),
-        detail: t(directionKey, { azimuth: formatAzimuth(azimuthDeg) }),
+        detail: t(directionKey, { azimuth: formatBearing(azimuthDeg, 1) }),
       }}
       plot={
         <InterceptPlot

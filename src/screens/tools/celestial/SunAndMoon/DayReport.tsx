@@ -9,6 +9,8 @@ import type { ClockZone } from '../../../../domain/celestial/clockZone';
 import { computeSkyDay } from '../../../../domain/celestial/computeSkyDay';
 import type { Position } from '../../../../domain/geodesy/position';
 import { MINUTE_MS } from '../../../../domain/time';
+import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { BodySection } from './BodySection';
 import { DayStepper } from './DayStepper';
 import { MoonPhaseCard } from './MoonPhaseCard';
@@ -31,8 +33,8 @@ export const DayReport = memo(function DayReport({
   const { t } = useTranslation('celestial');
   const skyDay = useMemo(() => computeSkyDay({ lat, lon }, date, zone), [lat, lon, date, zone]);
   const { sunDay, moonDay, moonPhase } = skyDay;
-  const daylightMinutes = Math.round(sunDay.daylightMs / MINUTE_MS);
-  const daylight = { hours: Math.floor(daylightMinutes / 60), minutes: daylightMinutes % 60 };
+  const { language } = useLanguage();
+  const daylightMs = Math.round(sunDay.daylightMs / MINUTE_MS) * MINUTE_MS;
   return (
     <>
       <Card style={styles.chartCard}>
@@ -41,7 +43,7 @@ export const DayReport = memo(function DayReport({
       </Card>
       <BodySection body="sun" day={sunDay} zone={zone}>
         <ListGroup>
-          <ReadingRow label={t('daylight')} value={t('duration', daylight)} />
+          <ReadingRow label={t('daylight')} value={formatTimeSpan(daylightMs, language)} />
         </ListGroup>
       </BodySection>
       <TwilightSection twilights={sunDay.twilights} zone={zone} />

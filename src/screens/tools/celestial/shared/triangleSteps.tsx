@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { SkyPosition } from '../../../../domain/celestial/computeSkyPosition';
 import {
-  formatAzimuth,
   formatDegrees,
   formatDegreesMinutes,
   formatHourAngle,
@@ -9,7 +8,7 @@ import {
 import type { Observation } from '../../../../domain/celestial/observation';
 import { normalizeSignedAngle, toRadians } from '../../../../domain/geodesy/angles';
 import { formatCoordinate } from '../../../../domain/geodesy/formatPosition';
-import { formatDecimal } from '../../../../domain/text/formatNumbers';
+import { formatBearing, formatDecimal } from '../../../../domain/text/formatNumbers';
 import { WorkingStep } from './WorkingStep';
 
 function listTriangleFormulas({ altitudeDeg, azimuthDeg }: SkyPosition): string[] {
@@ -78,7 +77,7 @@ export function TriangleStep({ stepNumber, observation, skyPosition }: StepProps
           isResult: true,
         },
         { symbol: 'Z', label: t('azimuthAngle'), value: formatDegrees(azimuthAngleDeg) },
-        { symbol: 'Zn', label: t('azimuth'), value: formatAzimuth(azimuthDeg), isResult: true },
+        { symbol: 'Zn', label: t('azimuth'), value: formatBearing(azimuthDeg, 1), isResult: true },
       ]}
       explanation={t(lhaDeg > 180 ? 'step.triangleEastHint' : 'step.triangleWestHint')}
     />

@@ -9,7 +9,7 @@ import {
 import type { Frame } from '../../../../domain/encounters/simulation';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
 import { SPACING } from '../../../../styles/metrics';
-import { formatFineBearing, formatRangeNm } from '../shared/formatReadings';
+import { formatRangeNm } from '../shared/formatReadings';
 
 /** Beyond this TCPA the range is all but steady, and a prediction means nothing. */
 const MAX_TCPA_MINUTES = 180;
@@ -33,7 +33,7 @@ export function TargetReadout({ frame: { own, targets }, targetIndex = -1 }: Tar
   const { cpaNm, tcpaMinutes } = predictApproach(own, target);
   const isClosing = tcpaMinutes > 0 && tcpaMinutes < MAX_TCPA_MINUTES;
   const readings = [
-    [t('bearing'), formatFineBearing(getTrueBearingDeg(own, target))],
+    [t('bearing'), formatBearing(getTrueBearingDeg(own, target), 1)],
     [t('range'), t('miles', { value: formatRangeNm(getRangeNm(own, target)) })],
     [t('cpa'), isClosing ? t('miles', { value: formatRangeNm(cpaNm) }) : UNKNOWN_VALUE],
     [t('tcpa'), isClosing ? t('minutes', { value: formatDecimal(tcpaMinutes, 1) }) : UNKNOWN_VALUE],

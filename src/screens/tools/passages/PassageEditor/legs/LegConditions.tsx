@@ -8,25 +8,6 @@ import { useUnits } from '../../../../../hooks/useUnits';
 import { layout } from '../../../../../styles/layout';
 import { SPACING } from '../../../../../styles/metrics';
 
-type Units = ReturnType<typeof useUnits>;
-
-/** Adds a digit where rounding would hide on which side of `limit` the value lies. */
-function formatWorstValue(
-  { formatText }: Units,
-  value: number | null,
-  limit: number,
-  fractionDigitCount: number,
-): string {
-  const text = formatText(value, fractionDigitCount);
-  return text === formatText(limit, fractionDigitCount)
-    ? formatText(value, fractionDigitCount + 1)
-    : text;
-}
-
-function formatLimit({ convertToDisplay, symbol }: Units, limit: number): string {
-  return `${Number(convertToDisplay(limit).toFixed(2))} ${symbol}`;
-}
-
 interface LegConditionsProps {
   plan: PassagePlan;
   assessment: WeatherAssessment;
@@ -43,8 +24,8 @@ export function LegConditions({
   const depthUnits = useUnits('depth');
   const { status, windKn, waveM, isComplete } = assessment;
   const hasValues = windKn !== null || waveM !== null;
-  const wind = formatWorstValue(speedUnits, windKn, maxWindKn, 0);
-  const waves = formatWorstValue(depthUnits, waveM, maxWaveM, 1);
+  const wind = speedUnits.formatText(windKn, 0, [{ value: maxWindKn, comparison: '>' }]);
+  const waves = depthUnits.formatText(waveM, 1, [{ value: maxWaveM, comparison: '>' }]);
 
   return (
     <>
@@ -68,14 +49,14 @@ export function LegConditions({
           <Pill
             tone="warning"
             icon="alert"
-            label={t('windOver', { limit: formatLimit(speedUnits, maxWindKn) })}
+            label={t('windOver', { limit: speedUnits.formatLimitText(maxWindKn) })}
           />
         )}
         {assessment.isWaveOverLimit && (
           <Pill
             tone="warning"
             icon="alert"
-            label={t('wavesOver', { limit: formatLimit(depthUnits, maxWaveM) })}
+            label={t('wavesOver', { limit: depthUnits.formatLimitText(maxWaveM) })}
           />
         )}
       </View>
