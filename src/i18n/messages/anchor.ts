@@ -113,7 +113,7 @@ export const anchorMessages = defineMessages({
     'offset.none': 'عند موقع الهاتف',
     'offset.summary': 'على بعد {{distance}} في الاتجاه {{bearing}}',
     'offset.message': 'إن لم يكن المخطاف تحتك، فحدّد موضعه بالنسبة إلى الهاتف.',
-    'offset.heading': 'اتجاه مقدمة السفينة (حقيقي)',
+    'offset.heading': 'وجهة المقدمة (حقيقية)',
     'offset.distanceHint':
       'عند إلقاء المخطاف: المسافة من غرفة القيادة إلى المقدمة. وبعد استقرار السفينة أضف طول السلسلة.',
     'offset.apply': 'ضع المخطاف هناك',

@@ -121,8 +121,7 @@ export const lightsMessages = defineMessages({
     torchArc: 'يُظهر في وقت يكفي لمنع التصادم',
     makingWayOnly: 'حين تتحرك عبر الماء فقط',
     noRange: 'لا مدى مقرر',
-    rangeNote:
-      'تُقاس الأقواس من مقدمتها باتجاه عقارب الساعة. والمدى المذكور هو أقل ما تسمح به القواعد.',
+    rangeNote: 'تُقاس الأقواس من مقدمتها مع عقارب الساعة. والمدى المذكور هو أقل ما تسمح به القواعد.',
     onTow: '{{name}} للمقطور',
     'kind.masthead': 'ضوء الصاري',
     'kind.starboardSidelight': 'ضوء الميمنة الجانبي',

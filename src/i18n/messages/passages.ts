@@ -125,7 +125,7 @@ export const passagesMessages = defineMessages({
     legCount_other: '{{count}} مرحلة',
     'empty.title': 'لا توجد رحلات بعد',
     'empty.message':
-      'حدِّد نقاط المسار لتعرف خط السير ووقت الوصول والرياح والأمواج في كل مرحلة، والمد في كل ميناء.',
+      'حدِّد نقاط المسار لتعرف خط السير ووقت الوصول (ETA) والرياح والأمواج في كل مرحلة، والمد في كل ميناء.',
     newPassage: 'رحلة جديدة',
     import: 'استيراد GPX أو RTZ أو CSV',
     untitled: 'رحلة بلا اسم',
@@ -186,7 +186,7 @@ export const passagesMessages = defineMessages({
     legs: 'المراحل بسرعة {{speed}}',
     timesIn: 'الأوقات بتوقيت {{offset}}',
     legEnd: 'إلى {{name}}',
-    eta: 'الوصول',
+    eta: 'الوصول (ETA)',
     conditions: 'الرياح {{wind}} · الأمواج {{waves}}',
     noForecast: 'لا توقعات لهذه المرحلة',
     partialForecast: 'جزء من التوقعات غير متوفر',

@@ -124,7 +124,7 @@ export const quizMessages = defineMessages({
     'entrySubtitle.ChallengeHome': 'استضف اختبارًا مباشرًا أو انضم برمز',
     'entrySubtitle.EncounterList': 'تولَّ القيادة',
     'entrySubtitle.OralHome': 'أجب بصوتك',
-    'entrySubtitle.RadarPlotting': 'احسب أقرب اقتراب',
+    'entrySubtitle.RadarPlotting': 'احسب CPA',
     accuracy: 'الدقة',
     exams: 'الامتحانات',
     practice: 'التمرين',

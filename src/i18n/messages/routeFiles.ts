@@ -56,7 +56,7 @@ export const routeFilesMessages = defineMessages({
     'error.separate_hemisphere': 'اكتب N أو S، وE أو W، في خلية الإحداثي نفسها.',
     'error.separate_minutes':
       'يبدو أن الدقائق في عمودين مستقلين. اجعل عنوانيهما «خط العرض دقائق» و«خط الطول دقائق».',
-    'error.incomplete_position': 'هذا الموقع ناقص. راجع الدرجات والدقائق وحرفَي الاتجاه.',
+    'error.incomplete_position': 'هذا الموقع ناقص. راجع الدرجات والدقائق وحرفَي الجهة.',
     'error.multiple_positions': 'في هذا الصف موقعان مختلفان. خصِّص لكل نقطة مسار صفًا مستقلًا.',
     'error.entity_declaration':
       'في الملف تعريفات كيانات XML لا تُستخدم في المسارات. صدِّره من جديد بصيغة GPX أو RTZ.',

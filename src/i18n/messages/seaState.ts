@@ -40,7 +40,7 @@ export const seaStateMessages = defineMessages({
     state: 'حالة البحر {{state}}',
     wind: 'الرياح',
     gusts: 'الهبّات',
-    windFrom: 'من اتجاه',
+    windFrom: 'من جهة',
     waves: 'الموج',
     forecastWind: 'الرياح المتوقعة',
     noWaves: 'لا توقعات للموج هنا',
