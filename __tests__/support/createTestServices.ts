@@ -12,7 +12,7 @@ import { createTestLifecycle } from './createTestLifecycle';
 
 /** Returns a phone with empty storage, set to English, in a build that has no server. */
 export function createTestServices(overrides = {}) {
-  const { location = createFakeLocation() } = overrides;
+  const { location = createFakeLocation(), logger = createLogger(createFakeLogFile()) } = overrides;
   return {
     alarm: createFakeAlarm(),
     audio: createTestAudio(),
@@ -26,8 +26,8 @@ export function createTestServices(overrides = {}) {
     lifecycle: createTestLifecycle(),
     locale: { getLanguageCodes: () => ['en'] },
     location,
-    locationTracker: new LocationTracker(location),
-    logger: createLogger(createFakeLogFile()),
+    locationTracker: new LocationTracker(location, logger),
+    logger,
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     satellites: createFakeSatellites(),

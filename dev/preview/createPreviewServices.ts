@@ -17,6 +17,7 @@ import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
   const location = createSimulatedLocation();
+  const logger = createLogger(createFakeLogFile(sessionStorage));
   const network = createFakeNetwork();
   return {
     alarm: createBrowserAlarm(),
@@ -27,8 +28,8 @@ export function createPreviewServices() {
     lifecycle: deviceLifecycle,
     locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.replace(/-.*/, '')) },
     location,
-    locationTracker: new LocationTracker(location),
-    logger: createLogger(createFakeLogFile(sessionStorage)),
+    locationTracker: new LocationTracker(location, logger),
+    logger,
     network,
     notifications: createFakeNotifications(),
     satellites: createFakeSatellites(),

@@ -30,7 +30,7 @@ export function createDeviceServices(): Services {
     keepAwake: deviceKeepAwake,
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
-    locationTracker: new LocationTracker(createDeviceLocation()),
+    locationTracker: new LocationTracker(createDeviceLocation(), logger),
     logger,
     network: createDeviceNetwork(),
     notifications: deviceNotifications,

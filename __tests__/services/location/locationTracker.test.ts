@@ -1,6 +1,6 @@
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
-import { LocationTracker } from '../../../src/services/location/LocationTracker';
 import { FIX_TIMEOUT_MS, RESTART_DELAY_MS } from '../../../src/services/location/startFixWatch';
+import { createTestServices } from '../../support/createTestServices';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -9,11 +9,11 @@ function flushPromises() {
 }
 
 async function startTracker(provider = createFakeLocation()) {
-  const tracker = new LocationTracker(provider);
+  const { locationTracker: tracker, logger } = createTestServices({ location: provider });
   const onFix = jest.fn();
   const unsubscribe = tracker.subscribe({ onFix });
   await flushPromises();
-  return { provider, tracker, onFix, unsubscribe };
+  return { provider, tracker, logger, onFix, unsubscribe };
 }
 
 describe('subscription', () => {
@@ -56,7 +56,7 @@ describe('subscription', () => {
 
   test('starts no watch for a subscriber that left during the permission check', async () => {
     const provider = createFakeLocation();
-    new LocationTracker(provider).subscribe({})();
+    createTestServices({ location: provider }).locationTracker.subscribe({})();
     await flushPromises();
     expect(provider.isWatching()).toBe(false);
   });
@@ -134,4 +134,11 @@ describe('location switch', () => {
     await jest.advanceTimersByTimeAsync(2 * RESTART_DELAY_MS);
     expect(tracker.getSnapshot().status).toBe('searching');
   });
+});
+
+test.each(['checkPermission', 'requestPermission'])('logs a failure of %s', async methodName => {
+  const { provider, tracker, logger } = await startTracker();
+  jest.spyOn(provider, methodName).mockRejectedValue(new Error('Module is not linked'));
+  await tracker.requestPermission();
+  expect(logger.getEntries()).toMatchObject([{ operation: `location.${methodName}` }]);
 });

@@ -281,7 +281,9 @@ describe('a refused file changes nothing', () => {
     ['an unknown question in a quiz', replaceText('"rule-25-011"', '"rule-25-999"'), 'corrupt'],
     [
       'an unknown rule in the history',
-      replaceText('"ruleId":"rule-39"', '"ruleId":"annex-9"'),
+      editFile(file => {
+        file.values['quizHistory/2027-01'].data[0].config = { mode: 'rule', ruleId: 'annex-9' };
+      }),
       'corrupt',
     ],
     ['an unknown oral card', replaceText('"lights-001"', '"lights-999"'), 'corrupt'],

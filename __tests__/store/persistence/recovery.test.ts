@@ -115,6 +115,19 @@ describe('a value with one invalid item', () => {
     expect((await loadStateAfterRestart(storage)).readRuleIds).toEqual(['rule-5', 'rule-8']);
   });
 
+  test('keeps the history without a session of an unknown exam format', async () => {
+    const values = readFixture('quizHistory.v1.json');
+    const [session] = values['quizHistory/2027-01'].data;
+    values['quizHistory/2027-01'].data.push({
+      ...session,
+      config: { mode: 'exam', formatId: 'x' },
+    });
+
+    const store = await openTestStore(createStorage(values));
+
+    expect(store.getState().quizHistory['2027-01']).toMatchObject([session]);
+  });
+
   test('keeps the other entries of a record', async () => {
     const { data } = readFixture('bookmarks.v1.json').bookmarks;
     const storage = createStorage({ bookmarks: { version: 1, data: { ...data, invalid: {} } } });

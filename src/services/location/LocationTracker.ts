@@ -1,6 +1,7 @@
 import type { Fix } from '../../domain/location/fix';
 import type { LocationSnapshot, LocationStatus } from '../../domain/location/locationStatus';
 import { detectPositionJump } from '../../domain/location/positionJump';
+import type { Logger } from '../logger/Logger';
 import type { LocationPermission, LocationProvider } from './LocationProvider';
 import { startFixWatch } from './startFixWatch';
 
@@ -21,7 +22,10 @@ export class LocationTracker {
   private stopFixWatch: (() => void) | undefined;
   private removePermissionListener: (() => void) | undefined;
 
-  constructor(private readonly provider: LocationProvider) {}
+  constructor(
+    private readonly provider: LocationProvider,
+    private readonly logger: Logger,
+  ) {}
 
   getSnapshot(): LocationSnapshot {
     return this.snapshot;
@@ -41,7 +45,9 @@ export class LocationTracker {
 
   /** Shows the system's prompt, if the system still allows one. */
   async requestPermission(): Promise<void> {
-    const permission = await this.provider.requestPermission().catch(() => 'denied');
+    const permission = await this.provider
+      .requestPermission()
+      .catch(error => this.logger.logError('location.requestPermission', error));
     this.deniedStatus = permission === 'blocked' ? 'blocked' : 'denied';
     await this.checkPermission();
   }
@@ -61,7 +67,10 @@ export class LocationTracker {
 
   private async checkPermission(): Promise<void> {
     const checkNumber = ++this.checkCount;
-    const permission = await this.provider.checkPermission().catch(() => null);
+    const permission = await this.provider.checkPermission().catch(error => {
+      this.logger.logError('location.checkPermission', error);
+      return null;
+    });
     if (checkNumber !== this.checkCount) return;
     // A failed check must not end a running watch.
     this.applyPermission(permission ?? (this.stopFixWatch ? 'granted' : 'denied'));

@@ -1,6 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import type { Services } from '../../services/Services';
+import { retryRead } from '../persistence/readStoredValue';
 import { buildShardKey, decodeStoredValue } from '../persistence/storageFormat';
 import {
   createCacheShardSchema,
@@ -22,17 +23,15 @@ export function readCacheShard<Payload>(
   shardId: string,
   payloadSchema: z.ZodType<Payload>,
 ): FeedThunk<CacheEntry<Payload>[]> {
-  return async (_dispatch, getState, { storage, logger }) => {
+  return async (_dispatch, getState, services) => {
     async function readStoredEntries(): Promise<unknown> {
       const key = buildShardKey(feedCacheFormat.sliceName, shardId);
-      const text = await storage
-        .getItem(key)
-        .catch(error => logger.logError('feeds.readCache', error));
-      if (!text) return [];
+      const readResult = await retryRead(services, () => services.storage.getItem(key));
+      if (!readResult.ok || !readResult.value) return [];
       const format = { ...feedCacheFormat, schema: createCacheShardSchema(payloadSchema) };
-      const result = decodeStoredValue(format, text);
+      const result = decodeStoredValue(format, readResult.value);
       if (result.ok) return result.value;
-      logger.logError('feeds.decodeCache', result.cause ?? { code: result.errorCode });
+      services.logger.logError('feeds.decodeCache', result.cause ?? { code: result.errorCode });
       return [];
     }
 
