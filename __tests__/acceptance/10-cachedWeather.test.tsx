@@ -14,7 +14,7 @@ test('offline, Beaufort shows the cached values of the present hour with their a
   await restartOffline(app, 3 * HOUR_MS);
   await pressButton('Beaufort');
 
-  expect(screen.getByText('Saved copy, updated 3 hours ago')).toBeOnTheScreen();
+  expect(screen.getByText('Saved copy, updated 3 h ago')).toBeOnTheScreen();
   expect(screen.getByText('Force 8')).toBeOnTheScreen();
   expect(screen.getByLabelText('Wind: 36 kn')).toBeOnTheScreen();
   expect(screen.getByText('Sea state 6 · Very rough')).toBeOnTheScreen();

@@ -142,7 +142,7 @@ test('cached weather is labelled with its age and its distance', async () => {
   offlineServices.network.setConnected(false);
   await renderFeed(usePointWeather, { lat: 26, lon: 54 }, offlineServices);
   expect(
-    screen.getByText('Saved copy, updated 3 hours ago, for a position 60 NM away'),
+    screen.getByText('Saved copy, updated 3 h ago, for a position 60 NM away'),
   ).toBeOnTheScreen();
 });
 

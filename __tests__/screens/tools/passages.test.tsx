@@ -153,7 +153,7 @@ test('a cached forecast shows its age', async () => {
   await openPlanner();
   await pressText('Northbound');
 
-  expect(screen.getByText('Saved copy, updated 5 hours ago')).toBeOnTheScreen();
+  expect(screen.getByText('Saved copy, updated 5 h ago')).toBeOnTheScreen();
 });
 
 test('a failed export is reported', async () => {

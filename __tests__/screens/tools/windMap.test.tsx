@@ -109,7 +109,7 @@ describe('offline after a restart', () => {
   test('shows the saved grid at the present hour, with its age', async () => {
     await reopenAfter(3 * HOUR_MS);
     expect(screen.getByText('13 kn')).toBeVisible();
-    expect(screen.getByText('Saved copy, updated 3 hours ago')).toBeVisible();
+    expect(screen.getByText('Saved copy, updated 3 h ago')).toBeVisible();
   });
 
   test('warns that an expired grid shows past wind', async () => {

@@ -10,6 +10,7 @@ import { Section } from '../../../components/common/Section';
 import { countExamQuestions } from '../../../domain/quiz/examFormat';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
 import { CategoryList } from './CategoryList';
@@ -18,7 +19,7 @@ import { StatsPanel } from './StatsPanel';
 
 export function QuizHomeScreen() {
   const { t } = useTranslation(['quiz', 'quizBuilder', 'shell']);
-  const { getText } = useLanguage();
+  const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz();
 
@@ -43,7 +44,7 @@ export function QuizHomeScreen() {
               title={getText(format, 'name')}
               subtitle={[
                 t('questionCount', { count: countExamQuestions(format) }),
-                t('minuteCount', { count: format.durationMinutes }),
+                formatTimeCount(format.durationMinutes, 'minute', language),
                 t('passPercent', { percent: format.passPercent }),
               ].join(' · ')}
               onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}

@@ -1,24 +1,18 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useUnits } from '../../../hooks/useUnits';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import type { Provenance } from '../../../store/feeds/feedResult';
 import { SAME_AREA_NM } from '../../../store/feeds/fetchWeather';
 import { TONE_COLORS, type ColorName } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 
 const UPDATE_INTERVAL_MS = 20 * SECOND_MS;
-
-function formatAge(t: TFunction<'feeds'>, ageMs: number): string {
-  if (ageMs < MINUTE_MS) return t('justNow');
-  if (ageMs < HOUR_MS) return t('minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
-  if (ageMs < 2 * DAY_MS) return t('hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
-  return t('daysAgo', { count: Math.floor(ageMs / DAY_MS) });
-}
 
 interface DataAgeLabelProps {
   data: Pick<Provenance, 'fetchedAtMs' | 'isCached'>;
@@ -31,7 +25,10 @@ interface DataAgeLabelProps {
 /** Says how old a feed's data is, and whether it comes from the device's cache. */
 export function DataAgeLabel({ data, distanceNm = 0, color }: DataAgeLabelProps) {
   const { t } = useTranslation('feeds');
-  const age = formatAge(t, useNowMs(UPDATE_INTERVAL_MS) - data.fetchedAtMs);
+  const { language } = useLanguage();
+  const ageMs = useNowMs(UPDATE_INTERVAL_MS) - data.fetchedAtMs;
+  const span = formatTimeSpan(ageMs, language, { maxUnitCount: 1, grammaticalCase: 'genitive' });
+  const age = ageMs < MINUTE_MS ? t('justNow') : t('ago', { span });
   const distance = useUnits('distance').formatText(distanceNm, 0);
   const label = t(data.isCached ? 'cached' : 'updated', { age });
   const textColor = color ?? (data.isCached ? TONE_COLORS.warning.foreground : 'muted');

@@ -5,6 +5,7 @@ import { Segments } from '../../../components/common/Segments';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { CPA_LIMITS_NM, VECTOR_TIMES_MINUTES } from '../../../domain/radar/radarSettings';
 import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
+import { formatLimit } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
@@ -22,7 +23,7 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
   const cpaLimitTitle = t('cpaLimit', { unit: symbol });
   const cpaLimitOptions = CPA_LIMITS_NM.map(value => ({
     value,
-    label: String(Number(convertToDisplay(value).toFixed(2))),
+    label: formatLimit(convertToDisplay(value)),
   }));
   return (
     <BottomSheet title={t('settings')} {...sheetProps}>
