@@ -46,6 +46,7 @@ module.exports = {
       setupFilesAfterEnv: [
         ...sharedOptions.setupFilesAfterEnv,
         '<rootDir>/__tests__/support/setupFakeClock.ts',
+        '<rootDir>/__tests__/support/setupWindow.ts',
       ],
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
       setupFiles: [

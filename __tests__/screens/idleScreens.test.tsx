@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/domain/time';
 import { advanceTime, launchApp, openTab, pressElement } from '../support/app';
 import { createFeedServices } from '../support/feeds';
+import { openTabFromRail } from '../support/rail';
 
 /** Longer than any one-off timer, such as a request's timeout or a cache entry's expiry. */
 const SETTLE_MS = 6 * MINUTE_MS;
@@ -38,7 +39,7 @@ test.each(ENTRIES)('%s, %s does no work behind another tab', async (tabName, but
   await openTab(tabName);
   await pressElement(screen.getAllByRole('button', { name: new RegExp(`^${buttonName}`) })[0]);
 
-  await openTab('Settings');
+  await openTabFromRail('Settings');
 
   expect(await measureActivity(services)).toEqual({
     timerCount: 0,

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { PaletteScope } from '../components/frame/PaletteScope';
+import { ThemedStatusBar } from '../components/frame/ThemedStatusBar';
 import { useAppSelector } from '../hooks/useStore';
 import { useLanguage } from '../i18n/useLanguage';
 import { StorageAlerts } from '../screens/shared/StorageAlerts';
@@ -8,6 +10,7 @@ import { FirstLaunchScreen } from '../screens/welcome/FirstLaunch/FirstLaunchScr
 import { useTheme } from '../styles/theme';
 import { selectInitialNavigationState } from './selectInitialNavigationState';
 import { TabBar } from './TabBar';
+import { TabBarVisibility } from './TabBarVisibility';
 import { TABS, type TabParams } from './tabs';
 import { TabStack } from './TabStack';
 import { useRouteRequests } from './useRouteRequests';
@@ -27,6 +30,9 @@ export function AppNavigation() {
 
   return (
     <StorageAlerts>
+      <PaletteScope palette={hasSeenWelcome ? 'inherit' : 'dark'}>
+        <ThemedStatusBar />
+      </PaletteScope>
       {hasSeenWelcome ? (
         <NavigationContainer
           direction={direction}
@@ -34,16 +40,18 @@ export function AppNavigation() {
           initialState={initialState}
           {...routeRequestProps}
         >
-          <Tabs.Navigator
-            screenOptions={{ headerShown: false }}
-            tabBar={props => <TabBar {...props} />}
-          >
-            {TABS.map(({ name, screens }) => (
-              <Tabs.Screen key={name} name={name}>
-                {() => <TabStack screens={screens} />}
-              </Tabs.Screen>
-            ))}
-          </Tabs.Navigator>
+          <TabBarVisibility>
+            <Tabs.Navigator
+              screenOptions={{ headerShown: false }}
+              tabBar={props => <TabBar {...props} />}
+            >
+              {TABS.map(({ name, screens }) => (
+                <Tabs.Screen key={name} name={name}>
+                  {() => <TabStack screens={screens} />}
+                </Tabs.Screen>
+              ))}
+            </Tabs.Navigator>
+          </TabBarVisibility>
         </NavigationContainer>
       ) : (
         <FirstLaunchScreen />

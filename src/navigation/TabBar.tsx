@@ -1,27 +1,38 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../components/common/AppText';
-import { Icon } from '../components/common/Icon';
-import { Touchable } from '../components/common/Touchable';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { getPhysicalSide, getSidePadding, useWindowClass } from '../components/frame/pane';
 import { getItemAt } from '../domain/arrays';
-import { useAppSelector } from '../hooks/useStore';
-import { selectIsWatchArmed } from '../store/anchor/anchorSelectors';
+import { useLanguage } from '../i18n/useLanguage';
 import { layout } from '../styles/layout';
-import { SPACING } from '../styles/metrics';
+import { RAIL_WIDTH, SPACING, TAB_BAR_HEIGHT } from '../styles/metrics';
 import { createThemedStyles } from '../styles/theme';
 import type { ScreenTable } from './screenTable';
+import { IsTabBarVisibleContext } from './TabBarVisibility';
+import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
+const FADE_DURATION_MS = 160;
+
+/**
+ * The tabs: a bar, or in a wide window a side rail. Both are drawn above the stacks in space that
+ * each screen reserves, so showing or hiding them moves no content.
+ */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { t } = useTranslation(['shell', 'anchor']);
-  const isWatchArmed = useAppSelector(selectIsWatchArmed);
+  const { isWide: isRail, isShort } = useWindowClass();
+  const { isRtl } = useLanguage();
+  const hasSlot = use(IsTabBarVisibleContext);
 
   const screens: ScreenTable = getItemAt(TABS, state.index).screens;
   const routeName = getFocusedRouteNameFromRoute(getItemAt(state.routes, state.index));
-  if (routeName !== undefined && screens[routeName]?.isFullScreen) return null;
+  const isFullScreen = routeName !== undefined && screens[routeName]?.isFullScreen;
+  const isVisible = isRail ? !isFullScreen : hasSlot;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(Number(isVisible), { duration: FADE_DURATION_MS }),
+  }));
 
   function selectTab(index: number) {
     const route = getItemAt(state.routes, index);
@@ -30,58 +41,55 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (index !== state.index) navigation.navigate(route.name);
   }
 
+  const railInsets = { ...insets, [getPhysicalSide('end', isRtl)]: 0 };
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[layout.contentWidth, styles.tabs]}>
-        {TABS.map(({ name, icon }, index) => {
-          const isSelected = index === state.index;
-          const label = t(`tab.${name}`);
-          const hasActivity = name === 'ToolsTab' && isWatchArmed;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={hasActivity ? t('anchor:armedTab', { tab: label }) : label}
-              aria-selected={isSelected}
-              onPress={() => selectTab(index)}
-              style={styles.tab}
-            >
-              <View style={[layout.centered, styles.circle, isSelected && styles.selectedCircle]}>
-                <Icon name={icon} size={22} color={isSelected ? 'onPrimary' : 'muted'} />
-                {hasActivity && <View style={styles.activityDot} />}
-              </View>
-              <AppText
-                variant="micro"
-                weight={isSelected ? 'semibold' : 'regular'}
-                color={isSelected ? 'primary' : 'muted'}
-                numberOfLines={1}
-                isCompact
-              >
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+    <Animated.View
+      style={[
+        styles.surface,
+        isRail ? [styles.rail, { paddingTop: insets.top }] : styles.bar,
+        getSidePadding(isRail ? railInsets : insets),
+        { paddingBottom: insets.bottom },
+        !isVisible && styles.hidden,
+        fadeStyle,
+      ]}
+    >
+      <View
+        role="tablist"
+        style={
+          isRail
+            ? [styles.railTabs, isShort ? styles.spreadTabs : styles.groupedTabs]
+            : styles.barTabs
+        }
+      >
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={index === state.index}
+            onPress={() => selectTab(index)}
+            style={
+              isRail ? !isShort && tab.name === 'SettingsTab' && styles.bottomTab : layout.fill
+            }
+          />
+        ))}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: SPACING.sm },
-  circle: { width: 38, height: 38, borderRadius: 19, backgroundColor: colors.card },
-  selectedCircle: { backgroundColor: colors.primary },
-  activityDot: {
+  surface: {
     position: 'absolute',
-    top: -1,
-    end: -1,
-    width: 14,
-    height: 14,
-    borderRadius: 7,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.accent,
+    bottom: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
+  hidden: { display: 'none' },
+  bar: { left: 0, right: 0, borderTopWidth: 1 },
+  barTabs: { height: TAB_BAR_HEIGHT - 1, flexDirection: 'row' },
+  rail: { top: 0, start: 0, borderEndWidth: 1 },
+  railTabs: { flex: 1, width: RAIL_WIDTH - 1 },
+  spreadTabs: { justifyContent: 'space-evenly' },
+  groupedTabs: { gap: SPACING.xl, paddingVertical: SPACING.lg },
+  bottomTab: { marginTop: 'auto' },
 }));

@@ -1,8 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
-import { IsFullScreenContext } from '../components/common/Screen';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import { layout } from '../styles/layout';
+import { RoutePane } from './RoutePane';
 import type { ScreenTable } from './screenTable';
 
 const Stack = createStackNavigator();
@@ -16,9 +16,7 @@ export function TabStack({ screens }: { screens: ScreenTable }) {
           key={name}
           name={name}
           getComponent={getComponent as () => ComponentType}
-          layout={({ children }) => (
-            <IsFullScreenContext value={isFullScreen}>{children}</IsFullScreenContext>
-          )}
+          layout={({ children }) => <RoutePane isFullScreen={isFullScreen}>{children}</RoutePane>}
         />
       ))}
     </Stack.Navigator>

@@ -26,6 +26,11 @@ const lightColors = {
   headerHighlight: '#5CE1F0',
   onHeader: '#FFFFFF',
   onHeaderMuted: '#DCEBFB',
+  /** A round control over a picture. */
+  control: '#FFFFFF',
+  /** A round control in an inner screen's header. */
+  headerControl: '#E3F0FC',
+  onControl: '#1565C0',
   /** The ground of instruments and readouts. */
   slate: '#0F172A',
   onSlate: '#E2E8F0',
@@ -60,6 +65,9 @@ const darkColors: Colors = {
   headerHighlight: '#5CE1F0',
   onHeader: '#F1F5F9',
   onHeaderMuted: '#C3D0E0',
+  control: '#1B263B',
+  headerControl: '#24324B',
+  onControl: '#F1F5F9',
   slate: '#080E1C',
   onSlate: '#E2E8F0',
   onSlateMuted: '#94A3B8',
@@ -91,6 +99,9 @@ const nightColors: Colors = {
   headerHighlight: '#FF5A4D',
   onHeader: '#FF5A4D',
   onHeaderMuted: '#E5483B',
+  control: '#160504',
+  headerControl: '#240705',
+  onControl: '#FF5A4D',
   slate: '#0C0202',
   onSlate: '#FF5A4D',
   onSlateMuted: '#E5483B',

@@ -18,7 +18,8 @@ interface TextMetrics {
 }
 
 export const TEXT_VARIANTS = {
-  /** An instrument's one large reading. */
+  /** An instrument's one dominant reading. */
+  hero: { fontSize: 56, lineHeights: { en: 66, ar: 80 }, weight: 'bold' },
   display: { fontSize: 36, lineHeights: { en: 46, ar: 54 }, weight: 'bold' },
   title: { fontSize: 26, lineHeights: { en: 34, ar: 40 }, weight: 'bold' },
   heading: { fontSize: 19, lineHeights: { en: 26, ar: 31 }, weight: 'semibold' },

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { COLORS_BY_THEME } from '../../../src/styles/colors';
 import { launchApp, openTab, pressButton, pressRadio } from '../../support/app';
+import { openTabFromRail } from '../../support/rail';
 
 async function changeSetting(rowName, optionName) {
   await launchApp();
@@ -27,7 +28,7 @@ describe('"Reset progress"', () => {
     await pressButton(/41 rules/);
     await pressButton(/Look-out/);
     await pressButton('Add bookmark');
-    await openTab('Settings');
+    await openTabFromRail('Settings');
     await pressButton(/^Reset progress/);
     return store;
   }

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { advanceTime, launchApp, openTab, pressButton, pressRadio } from '../../support/app';
+import { advanceTime, launchApp, pressButton, pressRadio } from '../../support/app';
+import { openTabFromRail } from '../../support/rail';
 
 const SAMPLE_INTERVAL_MS = 100;
 
@@ -68,7 +69,7 @@ test('the east cardinal flashes six times in two periods', async () => {
 test('the light stops flashing when its screen loses focus', async () => {
   await openBuoy(/North cardinal/);
   await pressRadio('Night');
-  await openTab('Settings');
+  await openTabFromRail('Settings');
   expect(await countFlashes(1000)).toBe(0);
 });
 

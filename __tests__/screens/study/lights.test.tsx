@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  launchApp,
-  openTab,
-  pressButton,
-  pressElement,
-  pressRadio,
-} from '../../support/app';
+import { advanceTime, launchApp, pressButton, pressElement, pressRadio } from '../../support/app';
 import { listDrawnLights, openVessel, searchVessels, setBearing } from '../../support/lights';
+import { openTabFromRail } from '../../support/rail';
 
 test('an Arabic query finds a vessel while the app is in English', async () => {
   await searchVessels('الالغام');
@@ -71,7 +65,7 @@ test('an air-cushion vessel flashes twice a second', async () => {
 
 test('a flashing light is steady while its screen is out of focus', async () => {
   await openVessel('Air-cushion vessel');
-  await openTab('Settings');
+  await openTabFromRail('Settings');
 
   for (let index = 0; index < 2; index++) {
     expect(screen.getAllByTestId('lamp-flashing', { includeHiddenElements: true })).toHaveLength(

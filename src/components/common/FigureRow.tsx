@@ -1,71 +1,63 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { RADIUS, SPACING } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
-
-export interface Figure {
-  label: string;
-  value: string;
-  unit?: string;
-}
+import { createThemedStyles, useTheme } from '../../styles/theme';
+import { LargeFigure, type Figure, type FigureSize } from './LargeFigure';
+import { useIsTextLarge } from './useTextScale';
 
 const SURFACE_COLORS = {
+  none: { label: 'muted', value: 'text' },
   card: { label: 'muted', value: 'text' },
   headerPanel: { label: 'onHeaderMuted', value: 'onHeader' },
   slate: { label: 'onSlateMuted', value: 'onSlate' },
-} satisfies Partial<Record<ColorName, Record<'label' | 'value', ColorName>>>;
+} satisfies Partial<Record<ColorName | 'none', Record<'label' | 'value', ColorName>>>;
 
 interface FigureRowProps {
   figures: readonly Figure[];
+  /** With `none`, the figures stand directly on a sheet or a picture, between dividers. */
   surface?: keyof typeof SURFACE_COLORS;
+  size?: FigureSize;
 }
 
-/** Returns a figure as a screen reader speaks it. */
-export function describeFigure({ label, value, unit = '' }: Figure): string {
-  return `${label}: ${value} ${unit}`.trim();
-}
-
-/** Two to four readings side by side, each with a large value and a small unit. */
-export function FigureRow({ figures, surface = 'card' }: FigureRowProps) {
-  const backgroundColor = useTheme().colors[surface];
+/** Two to four readings side by side. With large text they wrap onto further rows. */
+export function FigureRow({ figures, surface = 'card', size = 'small' }: FigureRowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isWrapped = useIsTextLarge();
   const textColors = SURFACE_COLORS[surface];
+  const hasPanel = surface !== 'none';
   return (
-    <View style={[styles.row, { backgroundColor }]}>
-      {figures.map(({ label, value, unit = '' }, index) => (
-        <View
+    <View
+      style={[
+        styles.row,
+        isWrapped && styles.wrappedRow,
+        hasPanel && [styles.panel, { backgroundColor: colors[surface] }],
+      ]}
+    >
+      {figures.map((figure, index) => (
+        <LargeFigure
           key={index}
-          accessible
-          aria-label={describeFigure({ label, value, unit })}
-          style={styles.figure}
-        >
-          <AppText variant="caption" color={textColors.label} isCentered isCompact>
-            {label}
-          </AppText>
-          <View style={styles.value}>
-            <AppText variant="heading" color={textColors.value} isCentered isCompact>
-              {value}
-            </AppText>
-            {unit !== '' && (
-              <AppText variant="caption" color={textColors.value} isCompact>
-                {unit}
-              </AppText>
-            )}
-          </View>
-        </View>
+          {...figure}
+          size={size}
+          color={figure.color ?? textColors.value}
+          labelColor={textColors.label}
+          isCentered={hasPanel}
+          style={[
+            styles.figure,
+            hasPanel && !isWrapped && styles.equalWidth,
+            !hasPanel && !isWrapped && index > 0 && styles.divided,
+          ]}
+        />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.md },
-  figure: { flex: 1, justifyContent: 'space-between' },
-  value: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    columnGap: 3,
-  },
-});
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  wrappedRow: { flexWrap: 'wrap', columnGap: SPACING.lg },
+  panel: { padding: SPACING.md, borderRadius: RADIUS.md },
+  figure: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
+  equalWidth: { flexBasis: 0 },
+  divided: { paddingStart: SPACING.md, borderStartWidth: 1, borderColor: colors.border },
+}));

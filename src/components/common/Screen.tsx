@@ -1,71 +1,115 @@
-import { createContext, use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
-import { HeaderBand, type HeaderBandProps } from './HeaderBand';
+import { BandExtension, HeaderBand } from '../frame/HeaderBand';
+import { KeyboardAvoidingScreen } from '../frame/KeyboardAvoidingScreen';
+import { PageIntro } from '../frame/PageIntro';
+import { getSidePadding, usePane } from '../frame/pane';
+import { ScreenFooter, type FooterProps } from '../frame/ScreenFooter';
+import { ScreenHeader, type ScreenHeaderProps } from '../frame/ScreenHeader';
+import { TabBarSlot } from '../frame/TabBarSlot';
 
-/** True for a route that hides the tab bar, and so must keep clear of the home indicator itself. */
-export const IsFullScreenContext = createContext(false);
-
-/** The distance from the top of the window to a screen, which keyboard avoidance cannot measure. */
-export const ScreenOffsetContext = createContext(0);
-
-interface ScreenProps extends HeaderBandProps {
-  /** With false, the children fill the screen without padding: for a `ScreenList` or a map. */
+interface ScreenProps extends ScreenHeaderProps, FooterProps {
+  /** A tab's first screen has the blue band. Its `actions` are `IconButton`s in `onHeader`. */
+  isTabHome?: boolean;
+  /** Continues the band behind the top of the page's first card. */
+  isBandOverlapped?: boolean;
+  /** Shown in the band, or else as the first line of the page. */
+  subtitle?: string;
+  /** Scrolls on the band. On an inner screen it is pinned below the header, like a search field. */
+  headerContent?: ReactNode;
+  /** A picture that runs edge to edge above the children, and scrolls with them. */
+  banner?: ReactNode;
+  /** With false, the children fill the screen without padding: for a `ScreenList`. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** The main actions, which stay in view below the content. */
-  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of every screen: header band, content and footer, clear of the keyboard. */
+/** The frame of a page: header, content, and a footer or the tab bar, clear of the keyboard. */
 export function Screen({
+  isTabHome,
+  isBandOverlapped,
+  subtitle,
+  headerContent,
+  banner,
   isScrollable = true,
   scrollRef,
   footer,
+  isFooterEdgeToEdge,
   children,
   ...headerProps
 }: ScreenProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = use(IsFullScreenContext) ? insets.bottom : 0;
+  const { insets, canShowTabBar } = usePane();
+  const [isTitleTruncated, setIsTitleTruncated] = useState(false);
+  const { title, actions } = headerProps;
+  const sidePadding = getSidePadding(insets);
+  const intro = !isTabHome && (
+    <PageIntro
+      title={isTitleTruncated ? title : undefined}
+      subtitle={subtitle}
+      style={!isScrollable && [layout.contentWidth, styles.pinned]}
+    />
+  );
+
   return (
-    <View style={[styles.screen, { paddingBottom }]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={use(ScreenOffsetContext)}
-        style={layout.fill}
-      >
-        <HeaderBand {...headerProps} />
+    <View style={styles.screen}>
+      <KeyboardAvoidingScreen style={layout.fill}>
+        {isTabHome ? (
+          <HeaderBand title={title} subtitle={subtitle} actions={actions} />
+        ) : (
+          <ScreenHeader {...headerProps} onTruncationChange={setIsTitleTruncated} />
+        )}
+        {!isTabHome && Boolean(headerContent) && (
+          <View style={sidePadding}>
+            <View style={[layout.contentWidth, styles.pinned]}>{headerContent}</View>
+          </View>
+        )}
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.contentWidth, styles.content]}
+            contentContainerStyle={styles.growing}
           >
-            {children}
+            {isTabHome && (
+              <BandExtension isOverlapped={isBandOverlapped}>{headerContent}</BandExtension>
+            )}
+            {banner}
+            <View style={[styles.growing, sidePadding]}>
+              <View
+                style={[
+                  layout.contentWidth,
+                  styles.content,
+                  !isTabHome && !banner && styles.belowHeader,
+                ]}
+              >
+                {intro}
+                {children}
+              </View>
+            </View>
           </ScrollView>
         ) : (
-          <View style={layout.fill}>{children}</View>
+          <View style={[layout.fill, sidePadding]}>
+            {intro}
+            {children}
+          </View>
         )}
-        {Boolean(footer) && <View style={[layout.contentWidth, styles.footer]}>{footer}</View>}
-      </KeyboardAvoidingView>
+        {(Boolean(footer) || !canShowTabBar) && (
+          <ScreenFooter footer={footer} isFooterEdgeToEdge={isFooterEdgeToEdge} />
+        )}
+      </KeyboardAvoidingScreen>
+      {!footer && canShowTabBar && <TabBarSlot />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  growing: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.card,
-  },
+  belowHeader: { paddingTop: SPACING.xs },
 }));

@@ -16,5 +16,5 @@ export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatLi
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
 });

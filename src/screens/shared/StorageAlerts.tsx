@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../components/common/Notice';
-import { ScreenOffsetContext } from '../../components/common/Screen';
+import { ScreenOffsetContext } from '../../components/frame/KeyboardAvoidingScreen';
+import { getSidePadding } from '../../components/frame/pane';
 import { groupItems } from '../../domain/arrays';
 import { useAppSelector } from '../../hooks/useStore';
 import { layout } from '../../styles/layout';
@@ -27,7 +28,7 @@ export function StorageAlerts({ children }: { children: ReactNode }) {
         <View
           role="alert"
           onLayout={event => setAlertsHeight(event.nativeEvent.layout.height)}
-          style={[styles.alerts, { paddingTop: insets.top }]}
+          style={[styles.alerts, getSidePadding(insets), { paddingTop: insets.top }]}
         >
           <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
             {writeFailure && (
@@ -51,6 +52,6 @@ export function StorageAlerts({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  alerts: { maxHeight: '40%', backgroundColor: colors.header },
+  alerts: { maxHeight: '40%', backgroundColor: colors.page },
   content: { gap: SPACING.sm, padding: SPACING.sm },
 }));

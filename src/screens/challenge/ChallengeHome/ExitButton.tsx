@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/common/IconButton';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { sendChallengeRequest } from '../../../store/challenge/challengeActions';
@@ -26,9 +26,9 @@ export function ExitButton() {
 
   return (
     <>
-      <IconButton
+      <RoundButton
         icon={icon}
-        color="onHeader"
+        variant="header"
         label={t(`exit.${role}.label`)}
         onPress={() => setIsConfirming(true)}
       />

@@ -9,7 +9,7 @@ interface OwnStandingProps {
   showsLatestPoints?: boolean;
 }
 
-/** The player's rank and points, for the header band. The host has none. */
+/** The player's rank and points. The host has none. */
 export function OwnStanding({ standings, showsLatestPoints }: OwnStandingProps) {
   const { t } = useTranslation('challenge');
   const ownNick = useAppSelector(selectOwnNick);
@@ -18,7 +18,6 @@ export function OwnStanding({ standings, showsLatestPoints }: OwnStandingProps) 
   const { rank, score, correctCount, latestPoints } = standing;
   return (
     <FigureRow
-      surface="headerPanel"
       figures={[
         { label: t('column.rank'), value: t('rankOf', { rank, playerCount: standings.length }) },
         { label: t('column.points'), value: String(score) },

@@ -37,18 +37,15 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
     <Screen
       title={getText(format, 'name')}
       subtitle={t('notOfficial')}
-      headerContent={
+      footer={<Button label={t(openExamId ? 'resumeExam' : 'startExam')} onPress={openExam} />}
+    >
         <FigureRow
-          surface="headerPanel"
           figures={[
             { label: t('questions'), value: String(countExamQuestions(format)) },
             { label: t('time'), value: String(format.durationMinutes), unit: t('units:min') },
             { label: t('passMark'), value: `${format.passPercent}%` },
           ]}
         />
-      }
-      footer={<Button label={t(openExamId ? 'resumeExam' : 'startExam')} onPress={openExam} />}
-    >
       <AppText>{getText(format, 'description')}</AppText>
       <Notice icon="timer-outline" title={t('clockTitle')} message={t('clockMessage')} />
       {format.sections.map(section => (

@@ -22,16 +22,6 @@ export function FlashcardDecksScreen() {
     <Screen
       title={t('title')}
       subtitle={t('subtitle')}
-      headerContent={
-        <FigureRow
-          surface="headerPanel"
-          figures={[
-            { label: t('dueToday'), value: String(queue.dueCount) },
-            { label: t('newToday'), value: String(queue.newCount) },
-            { label: t('started'), value: `${queue.startedCount}/${queue.totalCount}` },
-          ]}
-        />
-      }
       footer={
         <Button
           icon={isFinished ? 'check' : 'cards-outline'}
@@ -41,6 +31,13 @@ export function FlashcardDecksScreen() {
         />
       }
     >
+      <FigureRow
+        figures={[
+          { label: t('dueToday'), value: String(queue.dueCount) },
+          { label: t('newToday'), value: String(queue.newCount) },
+          { label: t('started'), value: `${queue.startedCount}/${queue.totalCount}` },
+        ]}
+      />
       <ListGroup>
         {deckCatalog.listAll().map(({ id }) => (
           <DeckRow key={id} deckId={id} nowMs={nowMs} />

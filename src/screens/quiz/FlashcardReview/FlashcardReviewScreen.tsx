@@ -49,11 +49,7 @@ export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: De
       subtitle={t('remainingCount', { count: queue.cards.length })}
       scrollRef={scrollRef}
       headerContent={
-        <ProgressBar
-          fraction={grades.length / (grades.length + queue.cards.length)}
-          color="headerHighlight"
-          trackColor="headerPanel"
-        />
+        <ProgressBar fraction={grades.length / (grades.length + queue.cards.length)} />
       }
       footer={
         isFlipped ? (

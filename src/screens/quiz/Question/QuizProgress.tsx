@@ -13,11 +13,7 @@ export function QuizProgress({ quiz }: { quiz: Quiz }) {
   return (
     <View style={[layout.row, isTimed && styles.countdownHeight]}>
       <View style={layout.fill}>
-        <ProgressBar
-          fraction={countAnswers(quiz) / quiz.items.length}
-          color="headerHighlight"
-          trackColor="headerPanel"
-        />
+        <ProgressBar fraction={countAnswers(quiz) / quiz.items.length} />
       </View>
       {quiz.deadlineMs !== null && (
         <Countdown

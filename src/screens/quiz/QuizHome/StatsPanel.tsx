@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeFigure, FigureRow } from '../../../components/common/FigureRow';
+import { FigureRow } from '../../../components/common/FigureRow';
 import { Icon } from '../../../components/common/Icon';
+import { describeFigure } from '../../../components/common/LargeFigure';
 import { Touchable } from '../../../components/common/Touchable';
 import { computeAccuracy, sumScores } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';

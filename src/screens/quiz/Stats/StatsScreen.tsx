@@ -25,28 +25,22 @@ export function StatsScreen() {
   const answerCount = sumScores(scores).totalCount;
 
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('subtitle')}
-      headerContent={
-        <FigureRow
-          surface="headerPanel"
-          figures={[
-            {
-              label: t('currentStreak'),
-              value: String(streakDayCount),
-              unit: t('dayUnit', { count: streakDayCount }),
-            },
-            {
-              label: t('bestStreak'),
-              value: String(bestDayCount),
-              unit: t('dayUnit', { count: bestDayCount }),
-            },
-            { label: t('answers'), value: String(answerCount) },
-          ]}
-        />
-      }
-    >
+    <Screen title={t('title')} subtitle={t('subtitle')}>
+      <FigureRow
+        figures={[
+          {
+            label: t('currentStreak'),
+            value: String(streakDayCount),
+            unit: t('dayUnit', { count: streakDayCount }),
+          },
+          {
+            label: t('bestStreak'),
+            value: String(bestDayCount),
+            unit: t('dayUnit', { count: bestDayCount }),
+          },
+          { label: t('answers'), value: String(answerCount) },
+        ]}
+      />
       <CategoryAccuracy scores={scores} />
       <ActivitySection today={getLocalDate(nowMs)} />
       <ExamTrend />

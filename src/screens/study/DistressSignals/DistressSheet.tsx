@@ -18,7 +18,7 @@ export function DistressSheet({ signal, isVisible, onClose }: DistressSheetProps
     <BottomSheet
       isVisible={isVisible}
       title={getText(signal, 'name')}
-      actions={<BookmarkButton item={{ type: 'distress', id: signal.id }} color="primary" />}
+      actions={<BookmarkButton item={{ type: 'distress', id: signal.id }} />}
       onClose={onClose}
     >
       <DistressFigure signal={signal} />

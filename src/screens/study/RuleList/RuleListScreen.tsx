@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
-import { IconButton } from '../../../components/common/IconButton';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { groupItems } from '../../../domain/arrays';
@@ -18,9 +18,9 @@ export function RuleListScreen() {
       title={t('study:topic.RuleList')}
       subtitle={t('readCount', { readCount: readRuleIds.length, totalCount: rules.length })}
       actions={
-        <IconButton
+        <RoundButton
           icon="magnify"
-          color="onHeader"
+          variant="header"
           label={t('study:search')}
           onPress={() => navigation.navigate('Search')}
         />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
 import type { TrackedTarget } from '../../../domain/radar/target';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -44,9 +44,9 @@ export function RadarScreen() {
       title={t('tools:tool.Radar')}
       subtitle={summary}
       actions={
-        <IconButton
+        <RoundButton
           icon="tune"
-          color="onHeader"
+          variant="header"
           label={t('settings')}
           onPress={() => setIsSettingsVisible(true)}
         />

@@ -3,7 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
-import { IconButton } from '../../../components/common/IconButton';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
 import { getItemAt } from '../../../domain/arrays';
 import { predictTideWeek } from '../../../domain/tides/tideDay';
@@ -27,9 +27,9 @@ function FavouriteButton({ portId }: { portId: string }) {
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(state => state.favouritePorts.includes(portId));
   return (
-    <IconButton
+    <RoundButton
       icon={isFavourite ? 'star' : 'star-outline'}
-      color="onHeader"
+      variant="header"
       label={t(isFavourite ? 'removeFavourite' : 'addFavourite')}
       onPress={() => dispatch(toggleFavouritePort(portId))}
     />

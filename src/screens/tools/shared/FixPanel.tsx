@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { FigureRow, type Figure } from '../../../components/common/FigureRow';
+import { FigureRow } from '../../../components/common/FigureRow';
+import type { Figure } from '../../../components/common/LargeFigure';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Fix } from '../../../domain/location/fix';

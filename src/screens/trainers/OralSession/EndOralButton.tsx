@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/common/IconButton';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import type { OralKind } from '../../../domain/oral/oralSession';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -12,9 +12,9 @@ export function EndOralButton({ kind }: { kind: OralKind }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <IconButton
+      <RoundButton
         icon="stop-circle-outline"
-        color="onHeader"
+        variant="header"
         label={t('end')}
         onPress={() => setIsConfirming(true)}
       />

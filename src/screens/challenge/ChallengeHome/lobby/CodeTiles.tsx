@@ -18,7 +18,7 @@ export function CodeTiles({ code }: { code: string }) {
       aria-label={t('labelledCode', { code: characters.join(' ') })}
       style={styles.container}
     >
-      <AppText variant="caption" color="onHeaderMuted" isCentered isCompact>
+      <AppText variant="caption" color="muted" isCentered isCompact>
         {t('code')}
       </AppText>
       <LeftToRight style={[layout.tightRow, layout.centered]}>
@@ -26,7 +26,7 @@ export function CodeTiles({ code }: { code: string }) {
           <View key={index} style={[layout.centered, styles.tile]}>
             <AppText
               weight="bold"
-              color="headerPanel"
+              color="primary"
               allowFontScaling={false}
               style={styles.character}
             >
@@ -41,6 +41,6 @@ export function CodeTiles({ code }: { code: string }) {
 
 const useStyles = createThemedStyles(colors => ({
   container: { gap: SPACING.xs, paddingBottom: SPACING.sm },
-  tile: { width: 64, height: 78, borderRadius: RADIUS.md, backgroundColor: colors.onHeader },
+  tile: { width: 64, height: 78, borderRadius: RADIUS.md, backgroundColor: colors.tint },
   character: { fontSize: 46, lineHeight: 70 },
 }));

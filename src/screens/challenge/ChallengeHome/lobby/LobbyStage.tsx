@@ -68,7 +68,6 @@ export function LobbyStage({ lobby }: LobbyProps) {
       title={t('title')}
       subtitle={useSettingsSummary(settings)}
       actions={<ExitButton />}
-      headerContent={<CodeTiles code={code} />}
       footer={
         <>
           <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
@@ -80,6 +79,7 @@ export function LobbyStage({ lobby }: LobbyProps) {
         </>
       }
     >
+      <CodeTiles code={code} />
       {isHost && <LockSwitch isLocked={isLocked} />}
       <Section
         title={t('players')}

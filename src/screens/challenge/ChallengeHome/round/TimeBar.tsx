@@ -13,11 +13,7 @@ export function TimeBar({ deadlineMs, durationMs }: { deadlineMs: number; durati
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <ProgressBar
-          fraction={Math.min(1, remainingMs / durationMs)}
-          color="headerHighlight"
-          trackColor="headerPanel"
-        />
+        <ProgressBar fraction={Math.min(1, remainingMs / durationMs)} />
       </View>
       <Countdown deadlineMs={deadlineMs} warningMs={WARNING_MS} />
     </View>

@@ -47,7 +47,8 @@ export function SunAndMoonScreen() {
   );
 
   return (
-    <Screen title={t('title')} headerContent={links}>
+    <Screen title={t('title')}>
+      {links}
       <PositionChooser {...chosenPosition}>
         <DateTimeRow mode="date" label={t('date')} value={date} onChange={setSelectedDate} />
       </PositionChooser>

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../../components/common/IconButton';
+import { RoundButton } from '../../../../components/common/RoundButton';
 import { Screen } from '../../../../components/common/Screen';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import type { Command } from '../../../../domain/encounters/order';
@@ -63,9 +63,9 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
     <Screen
       title={title}
       actions={
-        <IconButton
+        <RoundButton
           icon="flag-checkered"
-          color="onHeader"
+          variant="header"
           label={t('skip')}
           onPress={() => setOpenModal('skip')}
         />

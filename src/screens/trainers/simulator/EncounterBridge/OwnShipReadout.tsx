@@ -12,7 +12,7 @@ interface OwnShipReadoutProps {
   windFromDeg: number | undefined;
 }
 
-/** The instruments in the header. A value that is still changing shows its ordered value too. */
+/** Own ship's instruments. A value that is still changing shows its ordered value too. */
 export function OwnShipReadout({ frame: { own, timeS }, windFromDeg }: OwnShipReadoutProps) {
   const { t } = useTranslation('simulator');
   const formatChange = (current: string, ordered: string) =>
@@ -33,10 +33,10 @@ export function OwnShipReadout({ frame: { own, timeS }, windFromDeg }: OwnShipRe
     <View style={styles.row}>
       {readings.map(([label, value]) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.reading}>
-          <AppText variant="micro" color="onHeaderMuted" isCentered isCompact>
+          <AppText variant="micro" color="muted" isCentered isCompact>
             {label}
           </AppText>
-          <AppText variant="subheading" color="onHeader" isCentered isCompact>
+          <AppText variant="subheading" isCentered isCompact>
             {value}
           </AppText>
         </View>
@@ -46,6 +46,6 @@ export function OwnShipReadout({ frame: { own, timeS }, windFromDeg }: OwnShipRe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: -SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   reading: { flexGrow: 1 },
 });

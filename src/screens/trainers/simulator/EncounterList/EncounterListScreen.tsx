@@ -29,18 +29,6 @@ export function EncounterListScreen() {
   return (
     <Screen
       title={t('title')}
-      headerContent={
-        <View style={layout.tightColumn}>
-          <AppText variant="label" color="onHeader">
-            {t('progress', { passedCount, totalCount: scenarios.length })}
-          </AppText>
-          <ProgressBar
-            fraction={passedCount / scenarios.length}
-            color="headerHighlight"
-            trackColor="headerPanel"
-          />
-        </View>
-      }
       footer={
         nextScenario && (
           <Button
@@ -52,6 +40,12 @@ export function EncounterListScreen() {
         )
       }
     >
+      <View style={layout.tightColumn}>
+        <AppText variant="label">
+          {t('progress', { passedCount, totalCount: scenarios.length })}
+        </AppText>
+        <ProgressBar fraction={passedCount / scenarios.length} />
+      </View>
       <ListGroup>
         <ListRow
           title={t('random')}

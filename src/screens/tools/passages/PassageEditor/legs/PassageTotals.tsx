@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { FigureRow, type Figure } from '../../../../../components/common/FigureRow';
+import { FigureRow } from '../../../../../components/common/FigureRow';
+import type { Figure } from '../../../../../components/common/LargeFigure';
 import type { WeatherStatus } from '../../../../../domain/passages/assessWeather';
 import { computeEtaMs } from '../../../../../domain/passages/legs';
 import type { PassagePlan } from '../../../../../domain/passages/passage';

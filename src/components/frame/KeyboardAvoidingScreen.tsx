@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import { KeyboardAvoidingView, type ViewProps } from 'react-native';
+
+/** The distance from the top of the window to a screen, which keyboard avoidance cannot measure. */
+export const ScreenOffsetContext = createContext(0);
+
+export function KeyboardAvoidingScreen(viewProps: ViewProps) {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={use(ScreenOffsetContext)}
+      {...viewProps}
+    />
+  );
+}

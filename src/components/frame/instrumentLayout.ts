@@ -1,0 +1,84 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT, RADIUS } from '../../styles/metrics';
+
+export const SHEET_HANDLE_HEIGHT = 20;
+/** The content that a resting sheet shows however tall its footer is. */
+const MIN_RESTING_CONTENT_HEIGHT = 72;
+const PANEL_WIDTH_FRACTION = 0.45;
+const MIN_PANEL_WIDTH = 320;
+const MAX_PANEL_WIDTH = 520;
+
+/** The box that an instrument's picture fills. */
+export interface PictureArea {
+  width: number;
+  height: number;
+  /** The margins of the box that the header, the resting sheet and the safe areas cover. */
+  insets: EdgeInsets;
+}
+
+export type SheetPlacement = 'bottom' | 'left' | 'right' | 'none';
+
+interface InstrumentLayoutInput {
+  width: number;
+  height: number;
+  safeInsets: EdgeInsets;
+  placement: SheetPlacement;
+  restingFraction: number;
+  footerHeight: number;
+  /** The height beyond which the sheet's content would leave empty space, or Infinity. */
+  maxContentHeight: number;
+}
+
+export interface SheetSize {
+  width: number;
+  restingHeight: number;
+  expandedHeight: number;
+}
+
+/** Divides an instrument's screen between its picture and its sheet. */
+export function computeInstrumentLayout({
+  width,
+  height,
+  safeInsets,
+  placement,
+  restingFraction,
+  footerHeight,
+  maxContentHeight,
+}: InstrumentLayoutInput): { picture: PictureArea; sheet: SheetSize } {
+  const insets = { ...safeInsets, top: safeInsets.top + HEADER_HEIGHT };
+  if (placement === 'none') {
+    return {
+      picture: { width, height, insets },
+      sheet: { width: 0, restingHeight: 0, expandedHeight: 0 },
+    };
+  }
+
+  if (placement !== 'bottom') {
+    const panelWidth = Math.round(
+      Math.min(
+        MAX_PANEL_WIDTH,
+        Math.max(MIN_PANEL_WIDTH + safeInsets[placement], width * PANEL_WIDTH_FRACTION),
+      ),
+    );
+    return {
+      picture: { width: width - panelWidth, height, insets: { ...insets, [placement]: 0 } },
+      sheet: { width: panelWidth, restingHeight: height, expandedHeight: height },
+    };
+  }
+
+  const fixedHeight = SHEET_HANDLE_HEIGHT + footerHeight;
+  const expandedHeight = Math.min(height - insets.top, Math.ceil(fixedHeight + maxContentHeight));
+  const restingHeight = Math.min(
+    expandedHeight,
+    Math.round(Math.max(height * restingFraction, fixedHeight + MIN_RESTING_CONTENT_HEIGHT)),
+  );
+  return {
+    // The picture continues behind the sheet's rounded corners.
+    picture: {
+      width,
+      height: height - restingHeight + RADIUS.lg,
+      insets: { ...insets, bottom: RADIUS.lg },
+    },
+    sheet: { width, restingHeight, expandedHeight },
+  };
+}

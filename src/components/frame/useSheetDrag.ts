@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { useNativeGesture, usePanGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useIsMotionReduced } from '../common/useIsMotionReduced';
+
+const SNAP_DURATION_MS = 240;
+/** A released sheet snaps to the end nearest to where its velocity would take it in this time. */
+const PROJECTION_S = 0.2;
+const ACTIVATION_DISTANCE = 8;
+const UNREACHABLE_DISTANCE = 10_000;
+const UPWARD_OFFSET: [number, number] = [-ACTIVATION_DISTANCE, UNREACHABLE_DISTANCE];
+const DOWNWARD_OFFSET: [number, number] = [-UNREACHABLE_DISTANCE, ACTIVATION_DISTANCE];
+const BIDIRECTIONAL_OFFSET: [number, number] = [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE];
+
+interface SheetDragOptions {
+  /** The expanded height less the resting height. */
+  travelHeight: number;
+  isExpanded: boolean;
+  /** False while a drag on the content should scroll it. */
+  isContentDraggable: boolean;
+  onExpandedChange(isExpanded: boolean): void;
+}
+
+function animateSnap(isExpanded: boolean, duration: number): number {
+  'worklet';
+  return withTiming(Number(isExpanded), { duration, easing: Easing.out(Easing.cubic) });
+}
+
+/** Returns a sheet's gestures and its `expansion`, from 0 at rest to 1. All run on the UI thread. */
+export function useSheetDrag({
+  travelHeight,
+  isExpanded,
+  isContentDraggable,
+  onExpandedChange,
+}: SheetDragOptions) {
+  const expansion = useSharedValue(Number(isExpanded));
+  const duration = useIsMotionReduced() ? 0 : SNAP_DURATION_MS;
+
+  useEffect(() => {
+    expansion.set(animateSnap(isExpanded, duration));
+  }, [duration, expansion, isExpanded]);
+
+  const dragCallbacks = {
+    onActivate: () => {
+      'worklet';
+      cancelAnimation(expansion);
+    },
+    onUpdate: ({ changeY }: { changeY: number }) => {
+      'worklet';
+      expansion.set(clamp(expansion.get() - changeY / travelHeight, 0, 1));
+    },
+    onDeactivate: ({ velocityY }: { velocityY: number }) => {
+      'worklet';
+      const shouldExpand = expansion.get() - (velocityY * PROJECTION_S) / travelHeight > 0.5;
+      expansion.set(animateSnap(shouldExpand, duration));
+      scheduleOnRN(onExpandedChange, shouldExpand);
+    },
+  };
+
+  const handleGesture = usePanGesture({
+    enabled: travelHeight > 0,
+    activeOffsetY: BIDIRECTIONAL_OFFSET,
+    ...dragCallbacks,
+  });
+  const contentGesture = usePanGesture({
+    enabled: travelHeight > 0 && isContentDraggable,
+    activeOffsetY: isExpanded ? DOWNWARD_OFFSET : UPWARD_OFFSET,
+    failOffsetY: isExpanded ? UPWARD_OFFSET : DOWNWARD_OFFSET,
+    failOffsetX: BIDIRECTIONAL_OFFSET,
+    ...dragCallbacks,
+  });
+  const scrollGesture = useNativeGesture({ requireToFail: contentGesture });
+
+  return { expansion, handleGesture, contentGesture, scrollGesture };
+}
