@@ -15,6 +15,7 @@ test('dragging sounds over an open sheet on another tab until it is silenced', a
   await page.addInitScript(recordAudioElement);
   await openAnchorWatch(page);
   await pressButton(page, 'Arm watch');
+  await pressButton(page, 'Back');
   await openTab(page, 'Settings');
   await pressButton(page, 'Speed');
   await dragAnchor(page);

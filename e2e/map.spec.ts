@@ -65,6 +65,8 @@ test('the timeline plays', async ({ page }) => {
 });
 
 test('the map stops drawing out of focus', async ({ page }) => {
+  // Only the rail leads to another tab without closing the map.
+  await page.setViewportSize({ width: 844, height: 390 });
   await openWindMap(page);
   await expect.poll(() => countRedraws(page)).toBeGreaterThan(0);
   await openTab(page, 'Study');

@@ -15,6 +15,8 @@ const TEXT_PAIRS = [
   ['onHeaderMuted', 'header'],
   ['onHeaderMuted', 'headerPanel'],
   ['onSlateMuted', 'slate'],
+  ['onControl', 'control'],
+  ['onControl', 'headerControl'],
 ];
 
 /** WCAG 2 relative luminance. */

@@ -8,6 +8,8 @@ const VARIANTS = {
   night: { ...PHONE, width: 320, height: 640, theme: 'night' },
   'large-text': { ...PHONE, textScale: 2 },
   tablet: { ...PHONE, width: 820, height: 1180 },
+  landscape: { ...PHONE, width: 844, height: 390 },
+  'tablet-landscape': { ...PHONE, width: 1180, height: 820 },
 };
 
 /** SCREENSHOT_VARIANTS is a comma-separated list of variant names, or "all". */

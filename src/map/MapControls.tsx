@@ -1,35 +1,29 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../components/common/IconButton';
+import { RoundButton } from '../components/common/RoundButton';
 import { SPACING } from '../styles/metrics';
 import { ZOOM_STEP, type MapCamera } from './useMapCamera';
 
-type MapButtonProps = Omit<ComponentProps<typeof IconButton>, 'color' | 'background'>;
-
-export function MapButton(buttonProps: MapButtonProps) {
-  return <IconButton color="onSlate" background="slate" {...buttonProps} />;
-}
-
 interface MapControlsProps {
   camera: MapCamera;
-  /** Further `MapButton`s, shown above the zoom buttons. */
+  /** Further `RoundButton`s, shown above the zoom buttons. */
   children?: ReactNode;
 }
 
-/** Round buttons over the corner of a map. Render it after the map, in the same parent. */
+/** Round buttons in the bottom corner of a map, for the `overlay` of an `InstrumentScreen`. */
 export function MapControls({ camera, children }: MapControlsProps) {
   const { t } = useTranslation('map');
   return (
     <View style={styles.column}>
       {children}
-      <MapButton
+      <RoundButton
         icon="plus"
         isRepeatable
         label={t('zoomIn')}
         onPress={() => camera.zoomBy(ZOOM_STEP)}
       />
-      <MapButton
+      <RoundButton
         icon="minus"
         isRepeatable
         label={t('zoomOut')}
@@ -43,7 +37,10 @@ const styles = StyleSheet.create({
   column: {
     position: 'absolute',
     top: SPACING.md,
+    bottom: SPACING.md,
     end: SPACING.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },

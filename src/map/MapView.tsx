@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { Position } from '../domain/geodesy/position';
 import type { Basemap } from '../domain/map/tile';
 import { layout } from '../styles/layout';
@@ -28,6 +29,8 @@ export interface MapViewProps {
   palettes?: typeof MAP_PALETTES;
   /** False for a preview: touches pass to the parent, and there is no scale bar. */
   isInteractive?: boolean;
+  /** The margins that the frame covers. The credit and the scale bar keep clear of them. */
+  insets?: EdgeInsets;
   onPressPosition?(position: Position): void;
   /** Layers between the water and the land. */
   underlay?: ReactNode;
@@ -46,6 +49,7 @@ export function MapView({
   distanceUnit,
   palettes = MAP_PALETTES,
   isInteractive = true,
+  insets,
   onPressPosition,
   underlay,
   children,
@@ -78,10 +82,12 @@ export function MapView({
       style={[styles.map, { backgroundColor: palette.water }, !isInteractive && styles.inert]}
     >
       {isInteractive ? <GestureDetector gesture={gesture}>{surface}</GestureDetector> : surface}
-      <View style={[styles.corner, !isInteractive && styles.compactCorner, styles.inert]}>
-        <View style={[styles.backdrop, { backgroundColor: palette.halo }]} />
-        <MapText palette={palette}>{t('credit')}</MapText>
-        {viewProps && isInteractive && <ScaleBar {...viewProps} unit={distanceUnit} />}
+      <View style={[StyleSheet.absoluteFill, insets, styles.inert]}>
+        <View style={[styles.corner, !isInteractive && styles.compactCorner]}>
+          <View style={[styles.backdrop, { backgroundColor: palette.halo }]} />
+          <MapText palette={palette}>{t('credit')}</MapText>
+          {viewProps && isInteractive && <ScaleBar {...viewProps} unit={distanceUnit} />}
+        </View>
       </View>
     </View>
   );

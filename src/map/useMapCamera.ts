@@ -41,19 +41,18 @@ function exceedsCoarseStep(current: Viewport, previous: Viewport): boolean {
 }
 
 /**
- * Keeps `positions` fitted above `bottomInset` until the user operates the map. An empty list shows
+ * Keeps `positions` fitted below `topInset` until the user operates the map. An empty list shows
  * the Gulf. `viewport` changes on the UI thread at every frame. `coarseViewport` is React state that
  * follows it in steps, and is null before layout.
  */
-export function useMapCamera(positions: readonly Position[], bottomInset = 0) {
+export function useMapCamera(positions: readonly Position[], topInset = 0) {
   const [size, setSize] = useState<Size | null>(null);
   const [coarseViewport, setCoarseViewport] = useState<Viewport | null>(null);
   const viewport = useSharedValue<Viewport>({ x: 0, y: 0, resolution: 1, width: 0, height: 0 });
   const publishedViewport = useSharedValue<Viewport | null>(null);
   const isUserControlled = useSharedValue(false);
 
-  const fit =
-    size && fitViewport(positions.length > 0 ? positions : DEFAULT_AREA, size, bottomInset);
+  const fit = size && fitViewport(positions.length > 0 ? positions : DEFAULT_AREA, size, topInset);
   const { x = 0, y = 0, resolution = 1 } = fit ?? {};
   useEffect(() => {
     if (!size) return;
@@ -83,7 +82,7 @@ export function useMapCamera(positions: readonly Position[], bottomInset = 0) {
 
   function zoomBy(scale: number) {
     const current = viewport.get();
-    const focus = { x: current.width / 2, y: (current.height - bottomInset) / 2 };
+    const focus = { x: current.width / 2, y: (current.height + topInset) / 2 };
     moveCamera(zoomViewport(current, scale, focus));
   }
 
@@ -91,7 +90,7 @@ export function useMapCamera(positions: readonly Position[], bottomInset = 0) {
     const current = viewport.get();
     const point = projectPosition(position);
     const centered = { ...current, x: unwrapX(point.x, current.x), y: point.y };
-    moveCamera(panViewport(centered, { x: 0, y: -bottomInset / 2 }));
+    moveCamera(panViewport(centered, { x: 0, y: topInset / 2 }));
   }
 
   return { viewport, coarseViewport, isUserControlled, onLayout, zoomBy, centerOn };

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { LanguageScope } from '../components/common/LanguageScope';
 import type { Language } from '../domain/language';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
@@ -30,7 +30,6 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   return (
     <ThemeContext value={theme}>
       <SetLanguageContext value={setLanguage}>
-        <StatusBar barStyle="light-content" />
         <LanguageScope language={language} style={layout.fill}>
           {children}
         </LanguageScope>

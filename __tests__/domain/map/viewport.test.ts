@@ -66,10 +66,10 @@ test('a fit across the 180th meridian takes the short way', () => {
   expect((east.x - west.x) * computeNmPerPixel(viewport)).toBeCloseTo(60);
 });
 
-test('a fit centres one position above the bottom inset', () => {
+test('a fit centres one position below the top inset', () => {
   const position = { lat: 25, lon: 55 };
   const point = toScreenPoint(fitViewport([position], SIZE, 200), projectPosition(position));
-  expect(point).toEqual({ x: expect.closeTo(195), y: expect.closeTo(250) });
+  expect(point).toEqual({ x: expect.closeTo(195), y: expect.closeTo(450) });
 });
 
 test('a pixel at 60°N covers half the distance of one at the equator', () => {

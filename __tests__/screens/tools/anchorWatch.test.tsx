@@ -18,6 +18,7 @@ import {
   restartApp,
 } from '../../support/app';
 import { createTestServices } from '../../support/createTestServices';
+import { openTabFromRail } from '../../support/rail';
 
 function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -121,7 +122,7 @@ describe('an armed watch', () => {
 
   test('alarms over a sheet on another tab, and stays armed when silenced', async () => {
     const app = await launchArmedApp();
-    await openTab('Settings');
+    await openTabFromRail('Settings');
     await pressButton(/Speed/);
     await receiveFixes(app, 80, { fixCount: 3 });
     await pressButton('Silence alarm');
@@ -133,7 +134,7 @@ describe('an armed watch', () => {
     jest.spyOn(console, 'error').mockImplementation();
     const notifications = createFakeNotifications();
     const app = await launchArmedApp({ notifications });
-    await openTab('Study');
+    await openTabFromRail('Study');
     notifications.checkPermission = () => {
       throw new Error('Effect failure');
     };

@@ -12,6 +12,7 @@ import {
   pressRadio,
 } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
+import { openTabFromRail } from '../../support/rail';
 
 /** Three minutes ago the target was 2 NM north of the stand-in receiver, heading for it at 20 kn. */
 function createReport(changes = {}) {
@@ -145,6 +146,6 @@ test('an impossible jump shows "Position unreliable" for 10 minutes', async () =
 test('the screen stays awake only while the radar is in front', async () => {
   const { keepAwake } = (await openRadar(serveVessels([]))).services;
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(true);
-  await openTab('Settings');
+  await openTabFromRail('Settings');
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(false);
 });

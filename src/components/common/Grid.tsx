@@ -1,21 +1,29 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
-import { useIsTextLarge } from './useTextScale';
+import { useIsTextLarge, useTextScale } from './useTextScale';
 
 const GAP = SPACING.md;
+/** The narrowest window in which `columnCount` cells hold their longest word at 100% text. */
+const MIN_GRID_WIDTH = 280;
 
 interface GridProps {
-  /** The columns on a phone. A tablet has one more, and large text one fewer. */
+  /** The columns on a phone. A tablet has one more, and large text fewer. */
   columnCount?: number;
   children: ReactNode;
 }
 
 /** Equal cells in rows. A child with `flexGrow: 1` takes the height of its row. */
 export function Grid({ columnCount = 2, children }: GridProps) {
-  const isTablet = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const isTextLarge = useIsTextLarge();
-  const shownColumnCount = Math.max(1, columnCount + Number(isTablet) - Number(isTextLarge));
+  const preferredColumnCount =
+    columnCount + Number(width >= MAX_CONTENT_WIDTH) - Number(isTextLarge);
+  const fittingColumnCount = Math.floor(
+    (columnCount * Math.min(width, MAX_CONTENT_WIDTH)) / (MIN_GRID_WIDTH * textScale),
+  );
+  const shownColumnCount = Math.max(1, Math.min(preferredColumnCount, fittingColumnCount));
   // Rounding down keeps the last cell of a row from wrapping.
   const widthPercent = Math.floor(10_000 / shownColumnCount) / 100;
   return (

@@ -18,11 +18,11 @@ export function IconTile({ icon, title, subtitle, onPress }: IconTileProps) {
   return (
     <Touchable onPress={() => onPress()} style={styles.tile}>
       <Badge icon={icon} />
-      <AppText variant="label" isCentered isCompact style={styles.title}>
+      <AppText variant="label" isCentered style={styles.title}>
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant="micro" color="muted" isCentered isCompact>
+        <AppText variant="micro" color="muted" isCentered>
           {subtitle}
         </AppText>
       )}

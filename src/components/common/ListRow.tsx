@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,6 +14,8 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'a
   /** Replaces the chevron that a row with `onPress` has. */
   trailing?: ReactNode;
   onPress?(): void;
+  /** Marks the row whose item a detail pane shows. */
+  isSelected?: boolean;
   /** Shown below the subtitle. */
   children?: ReactNode;
 }
@@ -23,9 +26,11 @@ export function ListRow({
   leading,
   trailing,
   onPress,
+  isSelected,
   children,
   ...ariaProps
 }: ListRowProps) {
+  const { colors } = useTheme();
   const content = (
     <>
       {leading}
@@ -44,7 +49,12 @@ export function ListRow({
 
   if (!onPress) return <View style={[layout.row, styles.row]}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={[layout.row, styles.row]} {...ariaProps}>
+    <Touchable
+      onPress={() => onPress()}
+      aria-selected={isSelected}
+      style={[layout.row, styles.row, isSelected && { backgroundColor: colors.tint }]}
+      {...ariaProps}
+    >
       {content}
     </Touchable>
   );

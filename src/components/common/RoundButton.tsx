@@ -4,11 +4,11 @@ import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const HEADER_CIRCLE_SIZE = 40;
 
-interface RoundButtonProps {
+interface RoundButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   /** The name for screen readers. */
   label: string;
   onPress(): void;
@@ -31,6 +31,7 @@ export function RoundButton({
   variant = 'floating',
   isSelected,
   isDisabled,
+  isRepeatable,
 }: RoundButtonProps) {
   const styles = useStyles();
   return (
@@ -39,6 +40,7 @@ export function RoundButton({
       aria-label={label}
       aria-checked={isSelected}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[layout.centered, styles.target]}
     >

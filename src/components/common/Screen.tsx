@@ -3,10 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
+import { FigureColumn } from '../frame/FigureColumn';
 import { BandExtension, HeaderBand } from '../frame/HeaderBand';
 import { KeyboardAvoidingScreen } from '../frame/KeyboardAvoidingScreen';
 import { PageIntro } from '../frame/PageIntro';
-import { getSidePadding, usePane } from '../frame/pane';
+import { getSidePadding, useHasTwoColumns, usePane } from '../frame/pane';
 import { ScreenFooter, type FooterProps } from '../frame/ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from '../frame/ScreenHeader';
 import { TabBarSlot } from '../frame/TabBarSlot';
@@ -22,6 +23,10 @@ interface ScreenProps extends ScreenHeaderProps, FooterProps {
   headerContent?: ReactNode;
   /** A picture that runs edge to edge above the children, and scrolls with them. */
   banner?: ReactNode;
+  /** The page's main picture: above the children or, in a wide window, in a column beside them. */
+  figure?: ReactNode;
+  /** The figure's width over its height, by which it is fitted to that column. */
+  figureAspectRatio?: number;
   /** With false, the children fill the screen without padding: for a `ScreenList`. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -35,6 +40,8 @@ export function Screen({
   subtitle,
   headerContent,
   banner,
+  figure,
+  figureAspectRatio = 1,
   isScrollable = true,
   scrollRef,
   footer,
@@ -45,6 +52,7 @@ export function Screen({
   const styles = useStyles();
   const { insets, canShowTabBar } = usePane();
   const [isTitleTruncated, setIsTitleTruncated] = useState(false);
+  const hasFigureColumn = useHasTwoColumns() && Boolean(figure);
   const { title, actions } = headerProps;
   const sidePadding = getSidePadding(insets);
   const intro = !isTabHome && (
@@ -69,28 +77,35 @@ export function Screen({
           </View>
         )}
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.growing}
-          >
-            {isTabHome && (
-              <BandExtension isOverlapped={isBandOverlapped}>{headerContent}</BandExtension>
+          <View style={[styles.columns, hasFigureColumn && sidePadding]}>
+            {hasFigureColumn && (
+              <FigureColumn aspectRatio={figureAspectRatio}>{figure}</FigureColumn>
             )}
-            {banner}
-            <View style={[styles.growing, sidePadding]}>
-              <View
-                style={[
-                  layout.contentWidth,
-                  styles.content,
-                  !isTabHome && !banner && styles.belowHeader,
-                ]}
-              >
-                {intro}
-                {children}
+            <ScrollView
+              style={layout.fill}
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.growing}
+            >
+              {isTabHome && (
+                <BandExtension isOverlapped={isBandOverlapped}>{headerContent}</BandExtension>
+              )}
+              {banner}
+              <View style={[styles.growing, !hasFigureColumn && sidePadding]}>
+                <View
+                  style={[
+                    layout.contentWidth,
+                    styles.content,
+                    !isTabHome && !banner && styles.belowHeader,
+                  ]}
+                >
+                  {intro}
+                  {!hasFigureColumn && figure}
+                  {children}
+                </View>
               </View>
-            </View>
-          </ScrollView>
+            </ScrollView>
+          </View>
         ) : (
           <View style={[layout.fill, sidePadding]}>
             {intro}
@@ -109,6 +124,7 @@ export function Screen({
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  columns: { flex: 1, flexDirection: 'row' },
   growing: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   belowHeader: { paddingTop: SPACING.xs },

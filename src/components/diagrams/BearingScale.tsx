@@ -3,6 +3,7 @@ import { G, Path, Text } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import { padNumber } from '../../domain/text/formatNumbers';
 import { FONT_FAMILIES } from '../../styles/typography';
+import { useTextScale } from '../common/useTextScale';
 import { getPolarPoint, type Point } from './polarGeometry';
 
 const TICK_STEP_DEG = 5;
@@ -11,8 +12,10 @@ const MINOR_TICK_LENGTH = 3;
 const MAJOR_TICK_LENGTH = 7;
 const LABEL_OFFSET = 19;
 const LABEL_FONT_SIZE = 10;
-/** Half the height of a digit: moves the baseline so that the label is centred on its point. */
-const LABEL_BASELINE_SHIFT = 3.5;
+/** Half the height of a digit, in ems: centres a label on its point. */
+const LABEL_BASELINE_SHIFT = 0.35;
+/** Larger labels fit the scale's margin only when they lie along the circle. */
+const MAX_UPRIGHT_FONT_SIZE = 12;
 
 interface BearingScaleProps {
   center: Point;
@@ -28,6 +31,11 @@ function listBearings(stepDeg: number): number[] {
   return createRange(360 / stepDeg).map(index => index * stepDeg);
 }
 
+/** Returns the rotation, from -90° to 90°, that lays text along a circle at `angleDeg`. */
+function getTangentAngleDeg(angleDeg: number): number {
+  return angleDeg - 180 * Math.round(angleDeg / 180);
+}
+
 /** Ticks and three-figure labels around a circle, as an SVG group. */
 export const BearingScale = memo(function BearingScale({
   center,
@@ -36,6 +44,7 @@ export const BearingScale = memo(function BearingScale({
   labelStepDeg = 90,
   upBearingDeg = 0,
 }: BearingScaleProps) {
+  const fontSize = LABEL_FONT_SIZE * useTextScale();
   const getPoint = (offset: number, bearingDeg: number) =>
     getPolarPoint(center, radius + offset, bearingDeg - upBearingDeg);
   const tickPaths = listBearings(TICK_STEP_DEG).map(bearingDeg => {
@@ -53,10 +62,15 @@ export const BearingScale = memo(function BearingScale({
           <Text
             key={bearingDeg}
             x={x}
-            y={y + LABEL_BASELINE_SHIFT}
+            y={y + LABEL_BASELINE_SHIFT * fontSize}
+            transform={
+              fontSize > MAX_UPRIGHT_FONT_SIZE
+                ? `rotate(${getTangentAngleDeg(bearingDeg - upBearingDeg)} ${x} ${y})`
+                : undefined
+            }
             fill={color}
             fontFamily={FONT_FAMILIES.regular}
-            fontSize={LABEL_FONT_SIZE}
+            fontSize={fontSize}
             textAnchor="middle"
           >
             {padNumber(bearingDeg, 3)}

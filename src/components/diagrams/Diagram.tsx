@@ -2,26 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { layout } from '../../styles/layout';
-import { TEXT_VARIANTS, type FontWeight } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';
 import { useMeasuredWidth } from '../common/useMeasuredWidth';
+import { useTextScale } from '../common/useTextScale';
+import {
+  LABEL_LINE_SPACING,
+  layOutLabels,
+  type DiagramLabel,
+  type SizedLabel,
+} from './layOutLabels';
 
-const DEFAULT_LABEL_WIDTH = 110;
-const LABEL_BOX_HEIGHT = 120;
-const LABEL_LINE_SPACING = 1.4;
+export type { DiagramLabel };
 
-/** Text centred on `x` and `y`. All sizes are in canvas units. */
-export interface DiagramLabel {
-  x: number;
-  y: number;
-  text: string;
-  color: string;
-  /** The width at which the text wraps. */
-  width?: number;
-  fontSize?: number;
-  weight?: FontWeight;
-}
+const LABEL_BOX_HEIGHT = 240;
 
 interface DiagramProps {
   /** The size of the canvas. It is scaled to the width of the parent. */
@@ -35,10 +29,9 @@ interface DiagramProps {
   children: ReactNode;
 }
 
-function Label({ label, scale }: { label: DiagramLabel; scale: number }) {
-  const { x, y, text, color, weight = 'semibold' } = label;
-  const width = label.width ?? DEFAULT_LABEL_WIDTH;
-  const fontSize = (label.fontSize ?? TEXT_VARIANTS.micro.fontSize) * scale;
+function Label({ label, scale }: { label: SizedLabel; scale: number }) {
+  const { x, y, text, color, width, weight = 'semibold' } = label;
+  const fontSize = label.fontSize * scale;
   const box = {
     left: (x - width / 2) * scale,
     top: (y - LABEL_BOX_HEIGHT / 2) * scale,
@@ -57,6 +50,19 @@ function Label({ label, scale }: { label: DiagramLabel; scale: number }) {
       </AppText>
     </View>
   );
+}
+
+interface LabelsProps extends Required<Pick<DiagramProps, 'width' | 'height' | 'labels'>> {
+  scale: number;
+  /** The text of a decorative picture is part of its artwork, and does not follow the text size. */
+  isDecorative: boolean;
+}
+
+function Labels({ labels, scale, isDecorative, ...canvas }: LabelsProps) {
+  const textScale = useTextScale();
+  return layOutLabels(labels, canvas, isDecorative ? 1 : textScale).map((label, index) => (
+    <Label key={index} label={label} scale={scale} />
+  ));
 }
 
 /**
@@ -83,10 +89,15 @@ export function Diagram({ width, height, description, labels, style, children }:
       >
         {children}
       </Svg>
-      {measuredWidth > 0 &&
-        labels?.map((label, index) => (
-          <Label key={index} label={label} scale={measuredWidth / width} />
-        ))}
+      {measuredWidth > 0 && labels && (
+        <Labels
+          labels={labels}
+          width={width}
+          height={height}
+          scale={measuredWidth / width}
+          isDecorative={isDecorative}
+        />
+      )}
     </LeftToRight>
   );
 }

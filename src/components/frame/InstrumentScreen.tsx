@@ -1,12 +1,12 @@
-import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import {
-  Keyboard,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-  type ScrollView,
-} from 'react-native';
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
@@ -21,6 +21,7 @@ import { ScreenFooter, type FooterProps } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SubPane } from './SubPane';
 import { useIsKeyboardShown } from './useIsKeyboardShown';
+import { useMeasuredHeight } from './useMeasuredHeight';
 
 export interface SheetController {
   setExpanded(isExpanded: boolean): void;
@@ -36,6 +37,10 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   sheetPalette?: Palette;
   /** The resting sheet's share of the screen's height, with its footer. */
   restingFraction?: number;
+  /** For a picture of fixed proportions: the sheet also takes the height that it leaves. */
+  pictureAspectRatio?: number;
+  /** Lays a translucent ground under the header, for a picture as busy as a map. */
+  hasHeaderScrim?: boolean;
   /** Keeps the sheet no taller than its children, so the picture resizes when they do. */
   isSheetFitted?: boolean;
   sheetRef?: Ref<SheetController>;
@@ -50,13 +55,9 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   children?: ReactNode;
 }
 
-function useMeasuredHeight() {
-  const [height, setHeight] = useState<number>();
-  function onLayout({ nativeEvent: { layout: box } }: LayoutChangeEvent) {
-    // A screen that is covered by another can report an empty box.
-    if (box.width > 0) setHeight(box.height);
-  }
-  return [height, onLayout] as const;
+function HeaderScrim() {
+  const backgroundColor = useTheme().colors.page;
+  return <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor }]} />;
 }
 
 function PictureGround({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
@@ -78,6 +79,8 @@ export function InstrumentScreen({
   picturePalette = 'dark',
   sheetPalette = 'inherit',
   restingFraction = 0.4,
+  pictureAspectRatio,
+  hasHeaderScrim,
   isSheetFitted,
   sheetRef,
   subtitle,
@@ -104,7 +107,7 @@ export function InstrumentScreen({
   const endSide = getPhysicalSide('end', useLanguage().isRtl);
   const sheetSide = isSidePanel ? endSide : 'bottom';
   const placement = hasSheet ? sheetSide : 'none';
-  const maxContentHeight = isSheetFitted ? sheetHeaderHeight + contentHeight : Infinity;
+  const maxContentHeight = isSheetFitted ? sheetHeaderHeight + contentHeight : undefined;
   const { picture, sheet } = useMemo(
     () =>
       computeInstrumentLayout({
@@ -113,16 +116,26 @@ export function InstrumentScreen({
         safeInsets,
         placement,
         restingFraction,
+        pictureAspectRatio,
         footerHeight,
         maxContentHeight,
       }),
-    [width, height, safeInsets, placement, restingFraction, footerHeight, maxContentHeight],
+    [
+      width,
+      height,
+      safeInsets,
+      placement,
+      restingFraction,
+      pictureAspectRatio,
+      footerHeight,
+      maxContentHeight,
+    ],
   );
 
-  function setExpanded(shouldExpand: boolean) {
+  const setExpanded = useCallback((shouldExpand: boolean) => {
     if (!shouldExpand) Keyboard.dismiss();
     setIsRaisedByUser(shouldExpand);
-  }
+  }, []);
   useImperativeHandle(sheetRef, () => ({ setExpanded }));
 
   return (
@@ -131,6 +144,7 @@ export function InstrumentScreen({
         <SubPane width={picture.width} side={isSidePanel ? 'start' : undefined}>
           <View style={[styles.picture, { width: picture.width, height: picture.height }]}>
             <View style={styles.header}>
+              {hasHeaderScrim && <HeaderScrim />}
               <ScreenHeader {...headerProps} onTruncationChange={setIsTitleTruncated} />
             </View>
             <PictureGround isCovered={isExpanded && sheet.expandedHeight > sheet.restingHeight}>
@@ -192,6 +206,7 @@ const styles = StyleSheet.create({
   picture: { overflow: 'hidden' },
   // The header comes first for screen readers, and is drawn above the picture.
   header: { zIndex: 1, pointerEvents: 'box-none' },
+  scrim: { opacity: 0.85 },
   overlay: {
     position: 'absolute',
     justifyContent: 'space-between',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { layout } from '../../styles/layout';
@@ -32,7 +32,7 @@ interface TruncationProps {
 }
 
 /** An inner screen's header. It has no background, and takes its colours from the palette. */
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   actions,
   backButton = 'back',
@@ -93,7 +93,7 @@ export function ScreenHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { pointerEvents: 'box-none' },

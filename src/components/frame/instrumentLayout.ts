@@ -24,9 +24,10 @@ interface InstrumentLayoutInput {
   safeInsets: EdgeInsets;
   placement: SheetPlacement;
   restingFraction: number;
+  pictureAspectRatio?: number;
   footerHeight: number;
-  /** The height beyond which the sheet's content would leave empty space, or Infinity. */
-  maxContentHeight: number;
+  /** For a fitted sheet: the height beyond which its content would leave empty space. */
+  maxContentHeight?: number;
 }
 
 export interface SheetSize {
@@ -42,6 +43,7 @@ export function computeInstrumentLayout({
   safeInsets,
   placement,
   restingFraction,
+  pictureAspectRatio,
   footerHeight,
   maxContentHeight,
 }: InstrumentLayoutInput): { picture: PictureArea; sheet: SheetSize } {
@@ -54,11 +56,11 @@ export function computeInstrumentLayout({
   }
 
   if (placement !== 'bottom') {
+    // A sheet that is fitted to its content has little of it, so its panel is the narrowest.
+    const preferredWidth =
+      maxContentHeight === undefined ? Math.min(MAX_PANEL_WIDTH, width * PANEL_WIDTH_FRACTION) : 0;
     const panelWidth = Math.round(
-      Math.min(
-        MAX_PANEL_WIDTH,
-        Math.max(MIN_PANEL_WIDTH + safeInsets[placement], width * PANEL_WIDTH_FRACTION),
-      ),
+      Math.max(MIN_PANEL_WIDTH + safeInsets[placement], preferredWidth),
     );
     return {
       picture: { width: width - panelWidth, height, insets: { ...insets, [placement]: 0 } },
@@ -67,10 +69,22 @@ export function computeInstrumentLayout({
   }
 
   const fixedHeight = SHEET_HANDLE_HEIGHT + footerHeight;
-  const expandedHeight = Math.min(height - insets.top, Math.ceil(fixedHeight + maxContentHeight));
+  const expandedHeight = Math.min(
+    height - insets.top,
+    Math.ceil(fixedHeight + (maxContentHeight ?? Infinity)),
+  );
+  const heightBelowPicture = pictureAspectRatio
+    ? Math.floor(height - insets.top - width / pictureAspectRatio)
+    : 0;
   const restingHeight = Math.min(
     expandedHeight,
-    Math.round(Math.max(height * restingFraction, fixedHeight + MIN_RESTING_CONTENT_HEIGHT)),
+    Math.round(
+      Math.max(
+        height * restingFraction,
+        heightBelowPicture,
+        fixedHeight + MIN_RESTING_CONTENT_HEIGHT,
+      ),
+    ),
   );
   return {
     // The picture continues behind the sheet's rounded corners.

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { MIN_TALL_WINDOW_HEIGHT, MIN_WIDE_WINDOW_WIDTH } from '../../styles/metrics';
+import { HEADER_HEIGHT, MIN_TALL_WINDOW_HEIGHT, MIN_WIDE_WINDOW_WIDTH } from '../../styles/metrics';
 
 /** A small phone in landscape has no rail, but has room for two columns from this width. */
 const MIN_TWO_COLUMN_WIDTH = 560;
@@ -44,4 +44,9 @@ export function useHasTwoColumns(): boolean {
   const { isWide, isShort } = useWindowClass();
   const { role, width } = usePane();
   return role === 'single' && (isWide || (isShort && width >= MIN_TWO_COLUMN_WIDTH));
+}
+
+/** Returns the height that a floating header covers, with the status bar. */
+export function useHeaderInset(): number {
+  return usePane().insets.top + HEADER_HEIGHT;
 }

@@ -7,6 +7,7 @@ import { useSvgId } from '../diagrams/useSvgId';
 import type { VesselFrame } from './vesselPlacement';
 
 export const SCENE_SIZE = { width: 360, height: 210 };
+export const SCENE_ASPECT_RATIO = SCENE_SIZE.width / SCENE_SIZE.height;
 export const SCENE_FRAME: VesselFrame = { centerX: 180, waterlineY: 174, width: 316, height: 156 };
 
 export const HORIZON_Y = 164;

@@ -37,6 +37,7 @@ export function AppModal({ isVisible, placement, onClose, style, children }: App
       deviceWidth={frame.width}
       onBackdropPress={guardPress(() => onClose())}
       onBackButtonPress={onClose}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       statusBarTranslucent
       style={styles.modal}
     >

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
-import { RADIUS, SPACING } from '../../styles/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -31,7 +31,12 @@ export function BottomSheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const insetStyle = { marginTop: insets.top + SPACING.xl, paddingBottom: insets.bottom };
+  const safeWidth = useSafeAreaFrame().width - 2 * Math.max(insets.left, insets.right);
+  const insetStyle = {
+    maxWidth: Math.min(MAX_CONTENT_WIDTH, safeWidth),
+    marginTop: insets.top + SPACING.xl,
+    paddingBottom: insets.bottom,
+  };
   return (
     <AppModal
       isVisible={isVisible}

@@ -37,6 +37,8 @@ interface RadarDisplayProps {
   selectedTargetId?: string;
   /** Receives the tapped offset, and the nearest target within half a touch target of it. */
   onTap?(offsetNm: PlaneVector, target: RadarTarget | undefined): void;
+  /** Draws no panel, for a scope on a picture that has its own backdrop. */
+  isTransparent?: boolean;
   /** Absolutely positioned views behind the scope. */
   backdrop?: ReactNode;
   /** `createRadarProjection(rangeNm, upBearingDeg)` gives the points for labels and children. */
@@ -65,6 +67,7 @@ export function RadarDisplay({
   vectorMinutes = 6,
   selectedTargetId,
   onTap,
+  isTransparent,
   backdrop,
   labels,
   children,
@@ -92,7 +95,7 @@ export function RadarDisplay({
       onLayout={onLayout}
       onStartShouldSetResponder={() => onTap !== undefined}
       onResponderRelease={guardPress(handleRelease)}
-      style={[styles.panel, { backgroundColor: colors.backdropBottom }]}
+      style={[styles.panel, !isTransparent && { backgroundColor: colors.backdropBottom }]}
     >
       {backdrop}
       <Diagram width={SCOPE_SIZE} height={SCOPE_SIZE} description={description} labels={labels}>

@@ -49,22 +49,22 @@ export function zoomViewport(viewport: Viewport, scale: number, focus: Point): V
   );
 }
 
-/** Shows the non-empty line `positions` in the part of the view above `bottomInset`. */
+/** Shows the non-empty line `positions` in the part of the view below `topInset`. */
 export function fitViewport(
   positions: readonly Position[],
   size: Size,
-  bottomInset: number,
+  topInset: number,
 ): Viewport {
   const { left, top, right, bottom } = computeBounds(projectPolyline(positions));
   const resolution = Math.max(
     (right - left) / Math.max(size.width - 2 * FIT_PADDING, FIT_PADDING),
-    (bottom - top) / Math.max(size.height - bottomInset - 2 * FIT_PADDING, FIT_PADDING),
+    (bottom - top) / Math.max(size.height - topInset - 2 * FIT_PADDING, FIT_PADDING),
     MIN_FIT_RESOLUTION,
   );
   const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
   return panViewport(
     { ...size, ...center, resolution: constrainResolution(resolution, size) },
-    { x: 0, y: -bottomInset / 2 },
+    { x: 0, y: topInset / 2 },
   );
 }
 

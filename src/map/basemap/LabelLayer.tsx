@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTextScale } from '../../components/common/useTextScale';
-import { FONT_FAMILIES, MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../styles/typography';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
 import { loadSkia } from '../skia';
@@ -12,7 +12,7 @@ export function LabelLayer({ labels }: { labels: readonly MapLabel[] }) {
   const fonts = useFonts({
     [FONT_FAMILIES.semibold]: [require('../../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf')],
   });
-  const fontSize = TEXT_VARIANTS.micro.fontSize * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const fontSize = TEXT_VARIANTS.micro.fontSize * useTextScale();
   const scene = useMemo(
     () => fonts && createLabelScene(skia, labels, { fonts, fontSize, palette }),
     [fonts, fontSize, labels, palette, skia],

@@ -23,7 +23,7 @@ function DefinitionSheet({ term, isVisible, onClose }: TermSheetProps) {
     <BottomSheet
       isVisible={isVisible}
       title={getText(term, 'term')}
-      actions={<BookmarkButton item={{ type: 'term', id: term.id }} color="primary" />}
+      actions={<BookmarkButton item={{ type: 'term', id: term.id }} />}
       onClose={onClose}
     >
       <AppText variant="reading">{getText(term, 'definition')}</AppText>

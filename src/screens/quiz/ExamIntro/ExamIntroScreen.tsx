@@ -39,13 +39,13 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
       subtitle={t('notOfficial')}
       footer={<Button label={t(openExamId ? 'resumeExam' : 'startExam')} onPress={openExam} />}
     >
-        <FigureRow
-          figures={[
-            { label: t('questions'), value: String(countExamQuestions(format)) },
-            { label: t('time'), value: String(format.durationMinutes), unit: t('units:min') },
-            { label: t('passMark'), value: `${format.passPercent}%` },
-          ]}
-        />
+      <FigureRow
+        figures={[
+          { label: t('questions'), value: String(countExamQuestions(format)) },
+          { label: t('time'), value: String(format.durationMinutes), unit: t('units:min') },
+          { label: t('passMark'), value: `${format.passPercent}%` },
+        ]}
+      />
       <AppText>{getText(format, 'description')}</AppText>
       <Notice icon="timer-outline" title={t('clockTitle')} message={t('clockMessage')} />
       {format.sections.map(section => (

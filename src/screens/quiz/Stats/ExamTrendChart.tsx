@@ -43,6 +43,7 @@ export function ExamTrendChart({ sessions, passFraction, description }: ExamTren
     y,
     text,
     color: isPassMark ? colors.success : colors.muted,
+    isOptional: !isPassMark,
   }));
   const dateLabels = points
     .filter((_, index) => index === 0 || index === lastIndex)

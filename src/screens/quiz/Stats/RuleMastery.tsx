@@ -40,7 +40,7 @@ function RuleRing({ entry, onPress }: { entry: RuleEntry; onPress(): void }) {
         size={MIN_TOUCH_SIZE}
         color={fraction >= TARGET_ACCURACY ? 'success' : 'accent'}
       >
-        <AppText variant="label" color={isStarted ? 'text' : 'muted'} isCompact>
+        <AppText variant="label" color={isStarted ? 'text' : 'muted'}>
           {getRuleNumeral(rule.id)}
         </AppText>
       </ProgressRing>

@@ -1,9 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '../../../components/common/RoundButton';
+import {
+  InstrumentScreen,
+  type InstrumentScreenProps,
+} from '../../../components/frame/InstrumentScreen';
 import type { Position } from '../../../domain/geodesy/position';
-import { MapButton, MapControls } from '../../../map/MapControls';
-import { MapPanel } from '../../../map/MapPanel';
+import { MapControls } from '../../../map/MapControls';
 import { MarkerLayer } from '../../../map/MarkerLayer';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { LocationNotice } from '../position/LocationNotice';
@@ -13,17 +17,23 @@ import type { LocatedCamera } from './useLocatedCamera';
 const CREDIT_PANEL_BOTTOM = 68;
 
 interface LocatedMapProps
-  extends LocatedCamera, Pick<AppMapProps, 'description' | 'palettes' | 'underlay' | 'children'> {
+  extends
+    LocatedCamera,
+    Pick<InstrumentScreenProps, 'title' | 'subtitle' | 'picturePalette'>,
+    Pick<AppMapProps, 'description' | 'palettes' | 'underlay' | 'children'> {
   /** The tapped position. Null means the ship's own. */
   selection: Position | null;
   onSelect(selection: Position | null): void;
-  /** Further `MapButton`s. */
+  /** Further `RoundButton`s. */
   buttons: ReactNode;
   panel: ReactNode;
 }
 
-/** A map that fills a screen, with the ship's position, a selection, controls and a readout. */
+/** A map screen with the ship's position, a selection, controls, and `panel` in its sheet. */
 export function LocatedMap({
+  title,
+  subtitle,
+  picturePalette,
   own,
   camera,
   selection,
@@ -49,31 +59,46 @@ export function LocatedMap({
   }
 
   return (
-    <>
-      <AppMap camera={camera} onPressPosition={selectPosition} {...mapProps}>
-        {children}
-        {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
-        {selection && <MarkerLayer kind="selection" position={selection} />}
-      </AppMap>
-      <MapControls camera={camera}>
-        <MapButton
-          icon={own.location.fix ? 'crosshairs-gps' : 'crosshairs-question'}
-          label={t('myPosition')}
-          onPress={showOwnPosition}
-        />
-        {buttons}
-      </MapControls>
-      <MapPanel>{panel}</MapPanel>
-      {isNoticeRequested && (
-        <View style={styles.notice}>
-          <LocationNotice status={own.location.status} />
-        </View>
+    <InstrumentScreen
+      title={title}
+      subtitle={subtitle}
+      picturePalette={picturePalette}
+      sheetPalette="dark"
+      hasHeaderScrim
+      isSheetFitted
+      renderPicture={({ insets }) => (
+        <AppMap insets={insets} camera={camera} onPressPosition={selectPosition} {...mapProps}>
+          {children}
+          {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
+          {selection && <MarkerLayer kind="selection" position={selection} />}
+        </AppMap>
       )}
-    </>
+      overlay={
+        <>
+          {' '}
+          <MapControls camera={camera}>
+            <RoundButton
+              icon={own.location.fix ? 'crosshairs-gps' : 'crosshairs-question'}
+              label={t('myPosition')}
+              onPress={showOwnPosition}
+            />
+            {buttons}
+          </MapControls>
+          {isNoticeRequested && (
+            <View style={styles.notice}>
+              <LocationNotice status={own.location.status} />
+            </View>
+          )}
+        </>
+      }
+    >
+      <View style={styles.panel}>{panel}</View>
+    </InstrumentScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { gap: SPACING.xs },
   notice: {
     position: 'absolute',
     top: CREDIT_PANEL_BOTTOM + SPACING.sm,

@@ -1,10 +1,8 @@
 import { useState } from 'react';
+import { useHeaderInset } from '../../../components/frame/pane';
 import type { Position } from '../../../domain/geodesy/position';
 import { useOwnPosition } from '../../../hooks/usePosition';
 import { useMapCamera } from '../../../map/useMapCamera';
-
-/** The usual height of `MapPanel`. */
-const PANEL_INSET = 190;
 
 export type LocatedCamera = ReturnType<typeof useLocatedCamera>;
 
@@ -19,5 +17,5 @@ export function useLocatedCamera(radiusDeg: number) {
       { lat, lon: lon + radiusDeg },
     ]);
   }
-  return { own, camera: useMapCamera(initialArea, PANEL_INSET) };
+  return { own, camera: useMapCamera(initialArea, useHeaderInset()) };
 }

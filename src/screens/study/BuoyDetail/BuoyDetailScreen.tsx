@@ -16,6 +16,9 @@ import { PagerFooter } from '../shared/PagerFooter';
 import { BuoyFeatures } from './BuoyFeatures';
 import { BuoyViewer } from './BuoyViewer';
 
+/** The scene with the row of choices below it. */
+const VIEWER_ASPECT_RATIO = 1.25;
+
 type BuoyDetailScreenProps = StaticScreenProps<{
   buoyId: string;
   system?: BuoyageSystem;
@@ -44,9 +47,10 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
           labels={{ previous: t('previous'), quiz: t('quizMe'), next: t('next') }}
         />
       }
+      figure={<BuoyViewer key={buoy.id} buoy={buoy} view={view} />}
+      figureAspectRatio={VIEWER_ASPECT_RATIO}
     >
       <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
-      <BuoyViewer key={buoy.id} buoy={buoy} view={view} />
       <Section title={getText(buoy, 'name')}>
         <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
       </Section>

@@ -38,8 +38,8 @@ export function FlagDetailScreen({ route }: StaticScreenProps<{ flagId: string }
           labels={{ previous: t('previous'), quiz: t('quizMe'), next: t('next') }}
         />
       }
+      figure={<HoistFigure flags={flags} />}
     >
-      <HoistFigure flags={flags} />
       <FlagMeaning entry={entry} />
       {'character' in entry && <FlagSpelling flag={entry} />}
       {entry.kind === 'signal' && (

@@ -25,15 +25,15 @@ function FlagTile({ flag }: { flag: Flag }) {
       <FlagIcon flag={flag} width="100%" height={58} />
       {'character' in flag ? (
         <>
-          <AppText variant="heading" isCentered isCompact style={styles.title}>
+          <AppText variant="heading" isCentered style={styles.title}>
             {flag.character}
           </AppText>
-          <AppText variant="caption" color="muted" isCentered isCompact>
+          <AppText variant="caption" color="muted" isCentered>
             {flag.phonetic}
           </AppText>
         </>
       ) : (
-        <AppText variant="label" isCentered isCompact style={styles.title}>
+        <AppText variant="label" isCentered style={styles.title}>
           {name}
         </AppText>
       )}

@@ -7,7 +7,10 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { Section } from '../../../components/common/Section';
+import { ListDetailLayout, useHasDetailPane } from '../../../components/frame/ListDetailLayout';
+import { getItemAt } from '../../../domain/arrays';
 import { filterItemsByQuery } from '../../../domain/text/findTextMatches';
+import { VesselLightsView } from '../shared/vesselLights/VesselLightsView';
 import { VesselRow } from '../shared/VesselRow';
 
 /** In screen heights. Each row holds a whole scene, so few are kept mounted. */
@@ -16,6 +19,8 @@ const LIST_WINDOW_SIZE = 5;
 export function LightsListScreen() {
   const { t } = useTranslation('lights');
   const [query, setQuery] = useState('');
+  const hasDetailPane = useHasDetailPane();
+  const [selectedId, setSelectedId] = useState(() => getItemAt(vesselCatalog.listAll(), 0).id);
   const vessels = filterItemsByQuery(vesselCatalog.listAll(), query, vessel => [
     vessel.nameEn,
     vessel.nameAr,
@@ -25,26 +30,32 @@ export function LightsListScreen() {
   ]);
 
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('vesselCount', { count: vessels.length })}
-      headerContent={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
-      isScrollable={false}
-    >
-      <ScreenList
-        data={vessels}
-        windowSize={LIST_WINDOW_SIZE}
-        renderItem={({ item, index }) => {
-          const row = (
-            <ListGroup>
-              <VesselRow vessel={item} />
-            </ListGroup>
-          );
-          const isFirstOfGroup = vessels[index - 1]?.group !== item.group;
-          return isFirstOfGroup ? <Section title={t(`group.${item.group}`)}>{row}</Section> : row;
-        }}
-        ListEmptyComponent={NoMatches}
-      />
-    </Screen>
+    <ListDetailLayout detail={<VesselLightsView vesselId={selectedId} />}>
+      <Screen
+        title={t('title')}
+        subtitle={t('vesselCount', { count: vessels.length })}
+        headerContent={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+        isScrollable={false}
+      >
+        <ScreenList
+          data={vessels}
+          windowSize={LIST_WINDOW_SIZE}
+          renderItem={({ item, index }) => {
+            const row = (
+              <ListGroup>
+                <VesselRow
+                  vessel={item}
+                  isSelected={hasDetailPane && item.id === selectedId}
+                  onSelect={hasDetailPane ? setSelectedId : undefined}
+                />
+              </ListGroup>
+            );
+            const isFirstOfGroup = vessels[index - 1]?.group !== item.group;
+            return isFirstOfGroup ? <Section title={t(`group.${item.group}`)}>{row}</Section> : row;
+          }}
+          ListEmptyComponent={NoMatches}
+        />
+      </Screen>
+    </ListDetailLayout>
   );
 }

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shapeCatalog } from '../../../catalog/shapes';
 import { vesselCatalog } from '../../../catalog/vessels';
-import { AppText, TextSpan } from '../../../components/common/AppText';
+import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
+import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { describeHoists } from '../../../components/shapes/describeHoists';
 import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
 import { localizeCitation } from '../../../domain/rules/localizeCitation';
@@ -46,15 +47,14 @@ export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string
           labels={{ previous: t('previous'), quiz: t('quizMe'), next: t('next') }}
         />
       }
+      figure={
+        <View style={styles.figure}>
+          <ShapeFigure shape={shape} description={appearance} />
+        </View>
+      }
+      figureAspectRatio={SCENE_ASPECT_RATIO}
     >
-      <View style={styles.figure}>
-        <ShapeFigure shape={shape} description={appearance} />
-      </View>
-      <AppText variant="reading">
-        {/* The header truncates a long name on a narrow screen. */}
-        <TextSpan weight="semibold">{`${getText(shape, 'name')}. `}</TextSpan>
-        {getText(shape, 'description')}
-      </AppText>
+      <AppText variant="reading">{getText(shape, 'description')}</AppText>
       <CitationLink citation={shape.citation} />
       <Section title={t('sizes')}>
         <ListGroup>

@@ -27,8 +27,8 @@ export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: strin
       title={getText(signal, 'name')}
       subtitle={t(`group.${signal.group}`)}
       actions={<BookmarkButton item={{ type: 'signal', id: signal.id }} />}
+      figure={<SignalPlayer signal={signal} hasLamp={signal.lightSignal !== undefined} />}
     >
-      <SignalPlayer signal={signal} hasLamp={signal.lightSignal !== undefined} />
       <AppText variant="heading">{getText(signal, 'meaning')}</AppText>
       <LinkedText variant="reading" text={getText(signal, 'note')} />
       <CitationLink citation={signal.citation} />

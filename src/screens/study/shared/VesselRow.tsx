@@ -6,7 +6,14 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
-export function VesselRow({ vessel }: { vessel: Vessel }) {
+interface VesselRowProps {
+  vessel: Vessel;
+  isSelected?: boolean;
+  /** Replaces navigation to the vessel's screen. */
+  onSelect?(vesselId: string): void;
+}
+
+export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
   const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
   return (
@@ -18,7 +25,11 @@ export function VesselRow({ vessel }: { vessel: Vessel }) {
           <NightThumbnail vessel={vessel} />
         </ThumbnailFrame>
       }
-      onPress={() => navigation.push('VesselLights', { vesselId: vessel.id })}
+      isSelected={isSelected}
+      trailing={onSelect ? false : undefined}
+      onPress={() =>
+        onSelect ? onSelect(vessel.id) : navigation.push('VesselLights', { vesselId: vessel.id })
+      }
     />
   );
 }

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
+import { getSidePadding } from '../../../components/frame/pane';
+import { ThemedStatusBar } from '../../../components/frame/ThemedStatusBar';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { AlarmKind } from '../../../store/anchor/anchorSelectors';
 import { silenceAlarm } from '../../../store/anchor/anchorSlice';
@@ -26,8 +28,15 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
   const insets = useSafeAreaInsets();
   const hasSoundFault = useAppSelector(state => state.liveAnchor.faults.sound);
   return (
-    <View role="alert" style={[styles.page, { paddingBottom: insets.bottom }]}>
-      <View style={[styles.statusBar, { height: insets.top + SPACING.sm }]} />
+    <View
+      role="alert"
+      style={[
+        styles.page,
+        getSidePadding(insets),
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <ThemedStatusBar />
       <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
         <View style={[layout.centered, styles.disc]}>
           <Icon name={ICONS[kind]} size={40} color="onPrimary" />
@@ -57,7 +66,6 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
 
 const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.dangerTint },
-  statusBar: { backgroundColor: colors.danger },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
   disc: {
     alignSelf: 'center',

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
-import { Screen } from '../../../components/common/Screen';
+import { FittedPicture } from '../../../components/frame/FittedPicture';
+import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { classifyFix, type AnchorWatch } from '../../../domain/anchor/anchorWatch';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
@@ -40,7 +41,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   useKeepAwake(faults.service);
 
   return (
-    <Screen
+    <InstrumentScreen
       title={t('title')}
       subtitle={t('armedFor', { duration: formatElapsedTime(nowMs - watch.startedAtMs, t) })}
       footer={
@@ -50,18 +51,26 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
           onPress={() => setIsConfirmingDisarm(true)}
         />
       }
+      sheetPalette="dark"
+      pictureAspectRatio={1}
+      restingFraction={0.5}
+      renderPicture={area => (
+        <FittedPicture area={area} aspectRatio={1}>
+          <SwingPlot
+            circle={watch}
+            fix={swing.lastUsableFix}
+            track={swing.track}
+            isStale={status === 'missing' || status === 'weak'}
+            formatLength={formatLength}
+          />
+        </FittedPicture>
+      )}
     >
       <StatusCard status={status} anchor={watch} fix={fix} />
       {isLocationUnavailable(locationStatus) && <LocationNotice status={locationStatus} />}
       {gap && <GapNotice {...gap} />}
       <ReadinessNotices />
-      <SwingPlot
-        circle={watch}
-        fix={swing.lastUsableFix}
-        track={swing.track}
-        isStale={status === 'missing' || status === 'weak'}
-        formatLength={formatLength}
-      />
+
       <RadiusControl
         radiusM={watch.radiusM}
         onChange={radiusM => dispatch(setWatchRadius(radiusM))}
@@ -85,6 +94,6 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
         onConfirm={() => dispatch(disarmWatch())}
         onCancel={() => setIsConfirmingDisarm(false)}
       />
-    </Screen>
+    </InstrumentScreen>
   );
 }

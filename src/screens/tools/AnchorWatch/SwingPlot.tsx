@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Circle, G, Line, Path, Polyline } from 'react-native-svg';
 import { BearingScale } from '../../../components/diagrams/BearingScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
@@ -52,7 +51,7 @@ export function SwingPlot({ circle, fix, track, isStale, formatLength }: SwingPl
   }
 
   return (
-    <Diagram width={SIZE} height={SIZE} description={sentences.join(' ')} style={styles.plot}>
+    <Diagram width={SIZE} height={SIZE} description={sentences.join(' ')}>
       <BearingScale center={CENTER} radius={SCALE_RADIUS} color={colors.muted} />
       <Circle
         {...ringProps}
@@ -97,7 +96,3 @@ export function SwingPlot({ circle, fix, track, isStale, formatLength }: SwingPl
     </Diagram>
   );
 }
-
-const styles = StyleSheet.create({
-  plot: { maxWidth: 460, alignSelf: 'center' },
-});

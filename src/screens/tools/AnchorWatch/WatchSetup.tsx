@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { FittedPicture } from '../../../components/frame/FittedPicture';
+import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { DEFAULT_RADIUS_M } from '../../../domain/anchor/alarmRadius';
 import {
   classifyFix,
@@ -15,6 +19,7 @@ import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useLocation } from '../../../hooks/useLocation';
 import { useAppSelector } from '../../../hooks/useStore';
+import { layout } from '../../../styles/layout';
 import { LocationNotice } from '../../shared/position/LocationNotice';
 import { CableRow } from './CableRow';
 import { PlacementRow } from './PlacementRow';
@@ -34,22 +39,47 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
   const circle = fix && createAnchorCircle(fix, placement, radiusM);
   const fixClass = fix && circle && classifyFix(circle, fix);
 
+  const frameProps = {
+    title: t('title'),
+    subtitle: t('notArmed'),
+    footer: (
+      <WatchFooter
+        label={t('arm')}
+        isDisabled={fixClass !== 'inside'}
+        onPress={() => circle && onArm(circle)}
+      />
+    ),
+  };
+
+  if (isLocationUnavailable(status)) {
+    return (
+      <Screen {...frameProps}>
+        <Notice tone="warning" title={t('disabled.title')} message={t('disabled.message')} />
+        <LocationNotice status={status} isFullPage />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('notArmed')}
-      footer={
-        <WatchFooter
-          label={t('arm')}
-          isDisabled={fixClass !== 'inside'}
-          onPress={() => circle && onArm(circle)}
-        />
+    <InstrumentScreen
+      {...frameProps}
+      sheetPalette="dark"
+      pictureAspectRatio={1}
+      restingFraction={0.5}
+      renderPicture={area =>
+        circle ? (
+          <FittedPicture area={area} aspectRatio={1}>
+            <SwingPlot circle={circle} fix={fix} formatLength={formatLength} />
+          </FittedPicture>
+        ) : (
+          <FittedPicture area={area} aspectRatio={1}>
+            <View style={layout.centered}>
+              <Icon name="anchor" size={64} color="track" />
+            </View>
+          </FittedPicture>
+        )
       }
     >
-      {isLocationUnavailable(status) && (
-        <Notice tone="warning" title={t('disabled.title')} message={t('disabled.message')} />
-      )}
-      <LocationNotice status={status} isFullPage />
+      <LocationNotice status={status} />
       {circle && fixClass && (
         <>
           <StatusCard
@@ -59,21 +89,17 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
           />
           {fixClass === 'outside' && <Notice tone="warning" title={t('hint.radiusTooSmall')} />}
           <ReadinessNotices />
-          <SwingPlot circle={circle} fix={fix} formatLength={formatLength} />
         </>
       )}
-      {!isLocationUnavailable(status) && (
-        <>
-          <RadiusControl radiusM={radiusM} onChange={setRadiusM} />
-          <ListGroup>
-            <PlacementRow placement={placement} onChange={setPlacement} />
-            <CableRow onChange={setRadiusM} />
-          </ListGroup>
-          <AppText variant="caption" color="muted">
-            {t('advice')}
-          </AppText>
-        </>
-      )}
-    </Screen>
+
+      <RadiusControl radiusM={radiusM} onChange={setRadiusM} />
+      <ListGroup>
+        <PlacementRow placement={placement} onChange={setPlacement} />
+        <CableRow onChange={setRadiusM} />
+      </ListGroup>
+      <AppText variant="caption" color="muted">
+        {t('advice')}
+      </AppText>
+    </InstrumentScreen>
   );
 }

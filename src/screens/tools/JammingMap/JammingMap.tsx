@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Pill } from '../../../components/common/Pill';
+import { RoundButton } from '../../../components/common/RoundButton';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectJammingCells } from '../../../domain/jamming/jammingCells';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { JammingLayer } from '../../../map/jamming/JammingLayer';
-import { MapButton } from '../../../map/MapControls';
 import type { ReceivedJammingMap } from '../../../store/feeds/fetchFeeds';
 import { LocatedMap } from '../../shared/map/LocatedMap';
 import { SourceRow } from '../../shared/map/SourceRow';
@@ -31,13 +31,16 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
   return (
     <>
       <LocatedMap
+        title={t('title')}
+        subtitle={t('subtitle')}
+        picturePalette="inherit"
         own={own}
         camera={camera}
         description={t('description')}
         selection={selection}
         onSelect={setSelection}
         buttons={
-          <MapButton
+          <RoundButton
             icon="information-outline"
             label={t('explanation')}
             onPress={() => setIsExplanationVisible(true)}

@@ -9,9 +9,10 @@ export function JammingMapScreen() {
   const jamming = useJammingMap();
   // Interference changes quickly, so reports that failed to refresh are not shown.
   const data = jamming.error ? undefined : jamming.data;
+  if (data) return <JammingMap data={data} />;
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')} isScrollable={!data}>
-      {data ? <JammingMap data={data} /> : <FeedStatus feed={jamming} subject="jamming" />}
+    <Screen title={t('title')} subtitle={t('subtitle')}>
+      <FeedStatus feed={jamming} subject="jamming" />
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function CodeTable() {
                 .filter(([character]) => pattern.test(character))
                 .map(([character, code]) => (
                   <View key={character} style={layout.tightRow}>
-                    <AppText variant="subheading" isCentered isCompact style={styles.character}>
+                    <AppText variant="subheading" isCentered style={styles.character}>
                       {character}
                     </AppText>
                     <MorseCode code={code} dotSize={5} color="primary" />

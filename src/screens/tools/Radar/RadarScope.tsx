@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import type { IconName } from '../../../components/common/Icon';
-import { IconButton } from '../../../components/common/IconButton';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Pill } from '../../../components/common/Pill';
-import type { DiagramLabel } from '../../../components/diagrams/Diagram';
+import { RoundButton } from '../../../components/common/RoundButton';
+import { FittedPicture } from '../../../components/frame/FittedPicture';
+import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { createRadarTargets } from '../../../components/radar/createRadarTargets';
 import { RadarDisplay } from '../../../components/radar/RadarDisplay';
-import { MAX_SCOPE_WIDTH, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { RadarSweep } from '../../../components/radar/RadarSweep';
 import { RANGE_SCALES_NM, type RadarSettings } from '../../../domain/radar/radarSettings';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -15,12 +16,13 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
-import { RADAR_COLORS } from '../../../styles/radarColors';
-import { useTheme } from '../../../styles/theme';
 import { ScopeBackdrop } from '../shared/ScopeBackdrop';
 import type { RadarPicture } from './useRadarPicture';
 
-const CORNER_INSET = 46;
+/** The shortest range scale is the only one that does not divide by three. */
+function getRingCount(rangeNm: number): number {
+  return rangeNm === RANGE_SCALES_NM[0] ? 2 : 3;
+}
 
 interface RangeButtonProps {
   icon: IconName;
@@ -32,9 +34,9 @@ interface RangeButtonProps {
 function RangeButton({ rangeNm, ...buttonProps }: RangeButtonProps) {
   const dispatch = useAppDispatch();
   return (
-    <IconButton
+    <RoundButton
       {...buttonProps}
-      background="tint"
+      isRepeatable
       isDisabled={!rangeNm}
       onPress={() => rangeNm && dispatch(updatePreferences({ radar: { rangeNm } }))}
     />
@@ -42,51 +44,27 @@ function RangeButton({ rangeNm, ...buttonProps }: RangeButtonProps) {
 }
 
 interface RadarScopeProps {
+  area: PictureArea;
   picture: RadarPicture;
   summary: string;
   selectedMmsi: string | undefined;
   onSelect(mmsi: string): void;
 }
 
-export function RadarScope({ picture, summary, selectedMmsi, onSelect }: RadarScopeProps) {
+export function RadarScope({ area, picture, summary, selectedMmsi, onSelect }: RadarScopeProps) {
   const { t } = useTranslation('radar');
-  const colors = RADAR_COLORS[useTheme().name];
   const isActive = useIsScreenActive();
   const { ownCourseDeg, ownVelocityKn, orientation, isLive, targets } = picture;
   const { rangeNm, vectorMode, vectorMinutes } = picture.settings;
-  const scaleIndex = RANGE_SCALES_NM.indexOf(rangeNm);
-  // The shortest scale is the only one that does not divide by three.
-  const ringCount = scaleIndex === 0 ? 2 : 3;
-
-  const createCornerLabels = (x: number, title: string, detail: string): DiagramLabel[] => [
-    { x, y: 15, text: title, color: colors.ownShip, fontSize: 14 },
-    { x, y: 31, text: detail, color: colors.scale, fontSize: 10, weight: 'regular' },
-  ];
-  const labels = [
-    ...createCornerLabels(
-      CORNER_INSET,
-      t('miles', { value: rangeNm }),
-      t('rings', { value: rangeNm / ringCount }),
-    ),
-    ...createCornerLabels(
-      SCOPE_SIZE - CORNER_INSET,
-      t('minutes', { value: vectorMinutes }),
-      t(`vectors.${vectorMode}`),
-    ),
-  ];
 
   return (
     <>
-      {!isLive && (
-        <View style={layout.centered}>
-          <Pill label={t('notLive')} icon="alert" tone="warning" />
-        </View>
-      )}
-      <View style={styles.scope}>
+      <ScopeBackdrop />
+      <FittedPicture area={area} aspectRatio={1}>
         <RadarDisplay
           description={t('description', { summary })}
           rangeNm={rangeNm}
-          ringCount={ringCount}
+          ringCount={getRingCount(rangeNm)}
           upBearingDeg={orientation === 'courseUp' && ownCourseDeg !== null ? ownCourseDeg : 0}
           ownCourseDeg={ownCourseDeg}
           ownVectorKn={vectorMode === 'true' ? ownVelocityKn : null}
@@ -94,41 +72,59 @@ export function RadarScope({ picture, summary, selectedMmsi, onSelect }: RadarSc
           vectorMinutes={vectorMinutes}
           selectedTargetId={selectedMmsi}
           onTap={(_offsetNm, target) => target && onSelect(target.id)}
-          labels={labels}
-          backdrop={
-            <>
-              <ScopeBackdrop />
-              {isLive && isActive && <RadarSweep />}
-            </>
-          }
+          isTransparent
+          backdrop={isLive && isActive && <RadarSweep />}
         />
-        <LeftToRight style={styles.bottomRow}>
-          <RangeButton
-            icon="magnify-minus-outline"
-            label={t('longerRange')}
-            rangeNm={RANGE_SCALES_NM[scaleIndex + 1]}
-          />
-          <RangeButton
-            icon="magnify-plus-outline"
-            label={t('shorterRange')}
-            rangeNm={RANGE_SCALES_NM[scaleIndex - 1]}
-          />
-        </LeftToRight>
+      </FittedPicture>
+    </>
+  );
+}
+
+/** The range, the vectors and the range buttons, in the corners around the scope. */
+export function RadarOverlay({ picture: { settings, isLive } }: { picture: RadarPicture }) {
+  const { t } = useTranslation('radar');
+  const { rangeNm, vectorMode, vectorMinutes } = settings;
+  const scaleIndex = RANGE_SCALES_NM.indexOf(rangeNm);
+  return (
+    <>
+      <View style={[styles.corners, styles.inert]}>
+        <View style={layout.shrink}>
+          <AppText variant="subheading">{t('miles', { value: rangeNm })}</AppText>
+          <AppText variant="micro" color="muted">
+            {t('rings', { value: rangeNm / getRingCount(rangeNm) })}
+          </AppText>
+        </View>
+        <View style={[layout.shrink, styles.endCorner]}>
+          <AppText variant="subheading">{t('minutes', { value: vectorMinutes })}</AppText>
+          <AppText variant="micro" color="muted">
+            {t(`vectors.${vectorMode}`)}
+          </AppText>
+        </View>
       </View>
+      {!isLive && (
+        <View style={[layout.centered, styles.inert]}>
+          <Pill label={t('notLive')} icon="alert" tone="warning" />
+        </View>
+      )}
+      <LeftToRight style={[styles.corners, styles.buttons]}>
+        <RangeButton
+          icon="magnify-minus-outline"
+          label={t('longerRange')}
+          rangeNm={RANGE_SCALES_NM[scaleIndex + 1]}
+        />
+        <RangeButton
+          icon="magnify-plus-outline"
+          label={t('shorterRange')}
+          rangeNm={RANGE_SCALES_NM[scaleIndex - 1]}
+        />
+      </LeftToRight>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scope: { width: '100%', maxWidth: MAX_SCOPE_WIDTH, alignSelf: 'center' },
-  bottomRow: {
-    position: 'absolute',
-    left: SPACING.xs,
-    right: SPACING.xs,
-    bottom: SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  corners: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
+  endCorner: { alignItems: 'flex-end' },
+  inert: { pointerEvents: 'none' },
+  buttons: { marginTop: 'auto', pointerEvents: 'box-none' },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { RoundButton } from '../../../components/common/RoundButton';
-import { Screen } from '../../../components/common/Screen';
+import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import type { TrackedTarget } from '../../../domain/radar/target';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
@@ -11,7 +11,7 @@ import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { FixPanel } from '../shared/FixPanel';
 import { OwnPositionStatus } from '../shared/OwnPositionStatus';
 import { DisplayModes } from './DisplayModes';
-import { RadarScope } from './RadarScope';
+import { RadarOverlay, RadarScope } from './RadarScope';
 import { RadarSettingsSheet } from './RadarSettingsSheet';
 import { TargetFeedStatus } from './TargetFeedStatus';
 import { TargetList } from './TargetList';
@@ -40,7 +40,7 @@ export function RadarScreen() {
   ].join(' · ');
 
   return (
-    <Screen
+    <InstrumentScreen
       title={t('tools:tool.Radar')}
       subtitle={summary}
       actions={
@@ -51,15 +51,21 @@ export function RadarScreen() {
           onPress={() => setIsSettingsVisible(true)}
         />
       }
+      sheetPalette="dark"
+      renderPicture={area => (
+        <RadarScope
+          area={area}
+          picture={picture}
+          summary={summary}
+          selectedMmsi={targetSheet.item}
+          onSelect={targetSheet.open}
+        />
+      )}
+      overlay={<RadarOverlay picture={picture} />}
     >
       <OwnPositionStatus {...ownPosition} />
       <FixPanel fix={fix} figures={listMotionFigures(fix?.sogKn ?? null, picture.ownCourseDeg)} />
-      <RadarScope
-        picture={picture}
-        summary={summary}
-        selectedMmsi={targetSheet.item}
-        onSelect={targetSheet.open}
-      />
+
       {ownPosition.position && <TargetFeedStatus feed={feed} targetCount={targetCount} />}
       <DisplayModes />
       {orientation !== settings.orientation && (
@@ -84,6 +90,6 @@ export function RadarScreen() {
         isVisible={isSettingsVisible}
         onClose={() => setIsSettingsVisible(false)}
       />
-    </Screen>
+    </InstrumentScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Figure } from '../../../components/common/FigureRow';
+import type { Figure } from '../../../components/common/LargeFigure';
 import { getDirectionDeg } from '../../../domain/radar/planeVector';
 import type { TrackedTarget } from '../../../domain/radar/target';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';

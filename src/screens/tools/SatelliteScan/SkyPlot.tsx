@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { G, Text } from 'react-native-svg';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../components/diagrams/polarGeometry';
+import { useFittedFigureStyle } from '../../../components/frame/useFittedFigureStyle';
 import {
   MAX_SCOPE_WIDTH,
   SCOPE_CENTER,
@@ -19,7 +21,8 @@ import { FONT_FAMILIES } from '../../../styles/typography';
 import { SatelliteMarker } from './SatelliteMarker';
 
 const RING_ELEVATIONS_DEG = [30, 60];
-const NAME_OFFSET = 16;
+const FONT_SIZE = 9;
+const NAME_GAP = 7;
 const TITLE_POINT = { x: 48, y: 20 };
 
 function getSkyPoint({ azimuthDeg, elevationDeg }: LookAngles): Point {
@@ -38,8 +41,10 @@ interface SkyPlotProps {
 export function SkyPlot({ title, satellites, backdrop }: SkyPlotProps) {
   const { t } = useTranslation('satellites');
   const colors = RADAR_COLORS[useTheme().name];
+  const fontSize = FONT_SIZE * useTextScale();
+  const fittedStyle = useFittedFigureStyle(1, MAX_SCOPE_WIDTH);
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, fittedStyle]}>
       {backdrop}
       <Diagram
         width={SCOPE_SIZE}
@@ -48,7 +53,7 @@ export function SkyPlot({ title, satellites, backdrop }: SkyPlotProps) {
         labels={[{ ...TITLE_POINT, text: title, color: colors.ownShip, fontSize: 14 }]}
       >
         <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />
-        <G fontFamily={FONT_FAMILIES.regular} fontSize={9} textAnchor="middle">
+        <G fontFamily={FONT_FAMILIES.regular} fontSize={fontSize} textAnchor="middle">
           {RING_ELEVATIONS_DEG.map(elevationDeg => {
             const { x, y } = getSkyPoint({ azimuthDeg: 0, elevationDeg });
             return (
@@ -65,7 +70,7 @@ export function SkyPlot({ title, satellites, backdrop }: SkyPlotProps) {
                 <SatelliteMarker constellation={constellation} status={status} x={x} y={y} />
                 {/* A predicted satellite has only its catalogue name, which is too long. */}
                 {status !== 'predicted' && (
-                  <Text x={x} y={y + NAME_OFFSET} fill={colors.scale}>
+                  <Text x={x} y={y + NAME_GAP + fontSize} fill={colors.scale}>
                     {name}
                   </Text>
                 )}
@@ -79,11 +84,5 @@ export function SkyPlot({ title, satellites, backdrop }: SkyPlotProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    width: '100%',
-    maxWidth: MAX_SCOPE_WIDTH,
-    alignSelf: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.lg,
-  },
+  panel: { overflow: 'hidden', borderRadius: RADIUS.lg },
 });

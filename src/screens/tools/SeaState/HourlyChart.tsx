@@ -2,7 +2,9 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../components/diagrams/Diagram';
+import { useFittedFigureStyle } from '../../../components/frame/useFittedFigureStyle';
 import { formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { useTheme } from '../../../styles/theme';
 
@@ -37,6 +39,11 @@ interface HourlyChartProps {
 export function HourlyChart(props: HourlyChartProps) {
   const { title, plotHeight, minAxisValue, fractionDigitCount } = props;
   const { colors } = useTheme();
+  const textScale = useTextScale();
+  const rowHeight = ROW_HEIGHT * textScale;
+  const barsPerLabel = Math.ceil(BARS_PER_LABEL * Math.max(1, textScale));
+  // An enlarged label does not fit under the first bar.
+  const firstLabelIndex = Math.ceil((barsPerLabel - BARS_PER_LABEL) / 2);
   const pitch = (CHART_WIDTH - START_PADDING) / props.bars.length;
   const bars = props.bars.map(({ peakValue = null, windFromDeg = null, ...bar }, index) => ({
     ...bar,
@@ -44,17 +51,19 @@ export function HourlyChart(props: HourlyChartProps) {
     windFromDeg,
     x: START_PADDING + (index + 0.5) * pitch,
   }));
-  const labelledBars = bars.filter((_, index) => index % BARS_PER_LABEL === 0);
+  const labelledBars = bars.filter((_, index) => index % barsPerLabel === firstLabelIndex);
   const knownValues = bars
     .flatMap(bar => [bar.value, bar.peakValue])
     .filter(value => value !== null);
   const axisValue = Math.max(minAxisValue, ...knownValues);
-  const baselineY = ROW_HEIGHT + plotHeight;
+  const baselineY = rowHeight + plotHeight;
   const rowCount = bars.some(bar => bar.windFromDeg !== null) ? 3 : 2;
+  const chartHeight = baselineY + rowCount * rowHeight;
+  const fittedStyle = useFittedFigureStyle(CHART_WIDTH / chartHeight);
 
   const getBarHeight = (value: number) =>
     Math.max(MIN_BAR_HEIGHT, (plotHeight * value) / axisValue);
-  const getRowY = (rowIndex: number) => baselineY + (rowIndex + 0.6) * ROW_HEIGHT;
+  const getRowY = (rowIndex: number) => baselineY + (rowIndex + 0.6) * rowHeight;
   const formatValue = (value: number | null) =>
     value === null ? UNKNOWN_VALUE : formatDecimal(value, fractionDigitCount);
 
@@ -70,7 +79,7 @@ export function HourlyChart(props: HourlyChartProps) {
       { ...mutedLabel, y: getRowY(rowCount - 1), text: timeText, fontSize: 11 },
     ];
     if (peakValue === null) return axisLabels;
-    const y = baselineY - getBarHeight(peakValue) - ROW_HEIGHT / 2;
+    const y = baselineY - getBarHeight(peakValue) - rowHeight / 2;
     return [...axisLabels, { ...mutedLabel, y, text: formatValue(peakValue) }];
   });
   const readings = labelledBars.map(bar => `${bar.timeText}: ${formatValue(bar.value)}`);
@@ -82,7 +91,8 @@ export function HourlyChart(props: HourlyChartProps) {
       </AppText>
       <Diagram
         width={CHART_WIDTH}
-        height={baselineY + rowCount * ROW_HEIGHT}
+        height={chartHeight}
+        style={fittedStyle}
         description={[title, ...readings].join('. ')}
         labels={labels}
       >

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { usePane } from '../../../components/frame/pane';
 import { findNightPeriods } from '../../../domain/tides/findNightPeriods';
 import type { Port } from '../../../domain/tides/port';
 import type { TidePoint } from '../../../domain/tides/tideCurve';
@@ -51,7 +52,8 @@ function useAnnotations({ timeZone }: Port, day: TideDay, scale: TideChartScale)
 export function TideChart({ port, day, cursor, onMoveCursor }: TideChartProps) {
   const { t } = useTranslation('tides');
   const { formatHeight, formatTime, describeExtreme } = useTideFormats(port);
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const { width: paneWidth, insets } = usePane();
+  const width = Math.min(paneWidth - insets.left - insets.right, MAX_CONTENT_WIDTH);
   const scale = useMemo(() => createTideChartScale(day, width), [day, width]);
   const nightPeriods = useMemo(() => findNightPeriods(port, day), [port, day]);
   const annotations = useAnnotations(port, day, scale);

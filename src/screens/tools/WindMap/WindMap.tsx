@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import type { Position } from '../../../domain/geodesy/position';
 import { getPreloadBounds } from '../../../domain/map/viewport';
@@ -7,7 +8,6 @@ import { createWindField } from '../../../domain/wind/windField';
 import { createWindRaster } from '../../../domain/wind/windRaster';
 import type { WindGrids } from '../../../hooks/feeds/useWindGrids';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { MapButton } from '../../../map/MapControls';
 import { BarbLayer } from '../../../map/wind/BarbLayer';
 import { ParticleLayer } from '../../../map/wind/ParticleLayer';
 import { SpeedLayer } from '../../../map/wind/SpeedLayer';
@@ -23,7 +23,7 @@ import { WindReadout } from './WindReadout';
 
 const INITIAL_RADIUS_DEG = 4.5;
 
-export function WindMap({ data }: { data: WindGrids }) {
+export function WindMap({ title, data }: { title: string; data: WindGrids }) {
   const { t } = useTranslation('wind');
   const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
@@ -43,6 +43,7 @@ export function WindMap({ data }: { data: WindGrids }) {
 
   return (
     <LocatedMap
+      title={title}
       own={own}
       camera={camera}
       description={t(hasBarbs ? 'description.barbs' : 'description.particles')}
@@ -52,7 +53,7 @@ export function WindMap({ data }: { data: WindGrids }) {
       underlay={raster && <SpeedLayer raster={raster} />}
       buttons={
         !isMotionReduced && (
-          <MapButton
+          <RoundButton
             icon={hasBarbs ? 'weather-windy' : 'windsock'}
             label={t(hasBarbs ? 'showParticles' : 'showBarbs')}
             onPress={() => setPrefersBarbs(!prefersBarbs)}

@@ -7,9 +7,11 @@ import { WindMap } from './WindMap';
 export function WindMapScreen() {
   const { t } = useTranslation('tools');
   const wind = useWindGrids();
+  const title = t('tool.WindMap');
+  if (wind.data) return <WindMap title={title} data={wind.data} />;
   return (
-    <Screen title={t('tool.WindMap')} isScrollable={!wind.data}>
-      {wind.data ? <WindMap data={wind.data} /> : <FeedStatus feed={wind} subject="wind" />}
+    <Screen title={title}>
+      <FeedStatus feed={wind} subject="wind" />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ function OralProgress({ session, position: { card, cardIndex, followUpIndex } }:
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <ProgressBar fraction={fraction} color="headerHighlight" trackColor="headerPanel" />
+        <ProgressBar fraction={fraction} />
       </View>
       <OralCountdown session={session} />
     </View>

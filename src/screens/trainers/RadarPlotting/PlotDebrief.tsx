@@ -23,21 +23,18 @@ function StepExplanation({ step, ...solvedProblem }: SolvedProblem & { step: Con
   const { sector } = solvedProblem.solution.lawfulTurn;
   const title = t(`step.${step}`);
   return (
-    <>
-      <PlotScope {...solvedProblem} step={step} description={t('stepDescription', { title })} />
-      <Card aria-live="polite" style={layout.tightColumn}>
-        <AppText role="heading" variant="subheading">
-          {title}
-        </AppText>
-        <AppText>{t(`working.${step}`, figures)}</AppText>
-        {step === 'newTrack' && (
-          <>
-            <AppText>{t(`lawfulTurn.${sector}`)}</AppText>
-            <CitationLink citation={SECTOR_CITATIONS[sector]} />
-          </>
-        )}
-      </Card>
-    </>
+    <Card aria-live="polite" style={layout.tightColumn}>
+      <AppText role="heading" variant="subheading">
+        {title}
+      </AppText>
+      <AppText>{t(`working.${step}`, figures)}</AppText>
+      {step === 'newTrack' && (
+        <>
+          <AppText>{t(`lawfulTurn.${sector}`)}</AppText>
+          <CitationLink citation={SECTOR_CITATIONS[sector]} />
+        </>
+      )}
+    </Card>
   );
 }
 
@@ -88,6 +85,15 @@ export function PlotDebrief({
       }
       scrollRef={scrollRef}
       footer={footer}
+      figure={
+        step && (
+          <PlotScope
+            {...solvedProblem}
+            step={step}
+            description={t('stepDescription', { title: t(`step.${step}`) })}
+          />
+        )
+      }
     >
       {step ? (
         <StepExplanation {...solvedProblem} step={step} />

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
+import { useHasTwoColumns } from '../../../components/frame/pane';
 import { RadarDisplay } from '../../../components/radar/RadarDisplay';
 import { createRadarProjection } from '../../../components/radar/radarProjection';
 import { getRangeScaleNm, RING_INTERVAL_NM } from '../../../domain/plotting/generateProblem';
@@ -26,6 +27,7 @@ interface PlotScopeProps {
 export function PlotScope({ problem, solution, step, description }: PlotScopeProps) {
   const colors = PLOT_COLORS[useTheme().name];
   const { height } = useWindowDimensions();
+  const isAboveText = !useHasTwoColumns();
   const rangeNm = getRangeScaleNm(solution);
   // On the whole scope, a side of the triangle is only about 30 points long.
   const isCloseUp = step !== 'echoes';
@@ -56,7 +58,7 @@ export function PlotScope({ problem, solution, step, description }: PlotScopePro
   };
 
   return (
-    <View style={[styles.scope, { maxWidth: height * MAX_WIDTH_PER_WINDOW_HEIGHT }]}>
+    <View style={[styles.scope, isAboveText && { maxWidth: height * MAX_WIDTH_PER_WINDOW_HEIGHT }]}>
       {isCloseUp ? (
         <PlotCloseUp projection={projection} {...frameProps} />
       ) : (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
 import type { BeaufortForce } from '../../../../domain/weather/getBeaufortForce';
 import { RADIUS } from '../../../../styles/metrics';
 import { getSeaPalette } from '../../../../styles/seaColors';
@@ -40,12 +41,13 @@ export const SeaScene = memo(function SeaScene({ force }: { force: BeaufortForce
   };
   const description = t(`weatherScales:forceDescription.${force}`);
 
+  const fittedStyle = useFittedFigureStyle(SCENE_WIDTH / SCENE_HEIGHT);
   return (
     <Diagram
       width={SCENE_WIDTH}
       height={SCENE_HEIGHT}
       description={t('scene', { force, description })}
-      style={styles.scene}
+      style={[styles.scene, fittedStyle]}
     >
       <Defs>
         {Object.entries(gradients).map(([name, [topColor, bottomColor]]) => (

@@ -49,7 +49,7 @@ export function buildTideLabels(
   colors: Colors,
 ): DiagramLabel[] {
   const { width, getX, getY } = scale;
-  const tickStyle = { color: colors.muted, weight: 'regular' } as const;
+  const tickStyle = { color: colors.muted, weight: 'regular', isOptional: true } as const;
   const extremeLabels = annotations.extremes.map(({ timeMs, heightM, kind, text }) => ({
     x: Math.min(Math.max(getX(timeMs), LABEL_WIDTH / 2), width - LABEL_WIDTH / 2),
     y: getY(heightM) + (kind === 'high' ? -1 : 1) * (LABEL_HEIGHT + 2),

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { BearingScale } from '../../../../components/diagrams/BearingScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
+import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTheme } from '../../../../styles/theme';
 import { BodyMarker } from './BodyMarker';
 
 const WIDTH = 358;
 const HEIGHT = 310;
+const MAX_DRAWN_WIDTH = 440;
 export const ROSE_CENTER = { x: WIDTH / 2, y: HEIGHT / 2 };
 export const ROSE_RADIUS = 120;
 const BODY_DISTANCE = ROSE_RADIUS - 14;
@@ -30,8 +31,9 @@ interface AzimuthRoseProps {
 export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: AzimuthRoseProps) {
   const { colors } = useTheme();
   const bodyPoint = getPolarPoint(ROSE_CENTER, BODY_DISTANCE, azimuthDeg);
+  const fittedStyle = useFittedFigureStyle(WIDTH / HEIGHT, MAX_DRAWN_WIDTH);
   return (
-    <Diagram width={WIDTH} height={HEIGHT} style={styles.rose} {...diagramProps}>
+    <Diagram width={WIDTH} height={HEIGHT} style={fittedStyle} {...diagramProps}>
       <Circle
         cx={ROSE_CENTER.x}
         cy={ROSE_CENTER.y}
@@ -65,7 +67,3 @@ export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: Azi
     </Diagram>
   );
 }
-
-const styles = StyleSheet.create({
-  rose: { maxWidth: 440, alignSelf: 'center' },
-});

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Pill } from '../../../../components/common/Pill';
-import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
+import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
+import { useHeaderInset } from '../../../../components/frame/pane';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Position } from '../../../../domain/geodesy/position';
 import type { WeatherStatus } from '../../../../domain/passages/assessWeather';
@@ -56,7 +57,7 @@ export function PassageMapScreen({ route }: StaticScreenProps<PassageMapParams>)
   const legs = useRouteLegs(waypoints);
   // Fitting the current waypoints would move the map after each tap.
   const [initialArea] = useState(() => getInitialArea(waypoints));
-  const camera = useMapCamera(initialArea);
+  const camera = useMapCamera(initialArea, useHeaderInset());
   const [placement, setPlacement] = useState<(typeof PLACEMENTS)[number]>('append');
   const [undoStack, setUndoStack] = useState<Waypoint[][]>([]);
   const isEditing = statuses === undefined;
@@ -78,51 +79,64 @@ export function PassageMapScreen({ route }: StaticScreenProps<PassageMapParams>)
   }
 
   const footer = isEditing && (
-    <>
-      <AppText variant="label" isCentered isCompact>
-        {isFull ? t('routeFull', { max: MAX_WAYPOINT_COUNT }) : t('map.hint')}
-      </AppText>
-      <Segments
-        label={t('addWaypoint')}
-        options={PLACEMENTS.map(value => ({ value, label: t(`map.${value}`) }))}
-        value={placement}
-        onChange={setPlacement}
+    <View style={layout.tightRow}>
+      <Button
+        label={t('undo')}
+        icon="undo"
+        variant="outline"
+        isDisabled={undoStack.length === 0}
+        onPress={undoAddition}
+        style={layout.fill}
       />
-      <View style={layout.tightRow}>
-        <Button
-          label={t('undo')}
-          icon="undo"
-          variant="outline"
-          isDisabled={undoStack.length === 0}
-          onPress={undoAddition}
-          style={layout.fill}
-        />
-        <Button label={t('common:done')} onPress={navigation.goBack} style={layout.fill} />
-      </View>
-    </>
+      <Button label={t('common:done')} onPress={navigation.goBack} style={layout.fill} />
+    </View>
   );
 
   return (
-    <Screen
+    <InstrumentScreen
       title={t('map.title')}
       subtitle={formatRouteSize(waypoints.length, getTotalDistanceNm(legs))}
-      isScrollable={false}
+      picturePalette="inherit"
+      hasHeaderScrim
+      isSheetFitted
+      renderPicture={({ insets }) => (
+        <RouteMap
+          insets={insets}
+          camera={camera}
+          waypoints={waypoints}
+          legs={legs}
+          statuses={statuses}
+          onPressPosition={isEditing && !isFull ? addWaypoint : undefined}
+        />
+      )}
+      overlay={
+        <>
+          {' '}
+          <MapControls camera={camera} />
+          {landLegCount > 0 && (
+            <View aria-live="polite" style={styles.warning}>
+              <Pill tone="danger" icon="terrain" label={t('land.title', { count: landLegCount })} />
+            </View>
+          )}
+        </>
+      }
       footer={footer}
     >
-      <RouteMap
-        camera={camera}
-        waypoints={waypoints}
-        legs={legs}
-        statuses={statuses}
-        onPressPosition={isEditing && !isFull ? addWaypoint : undefined}
-      />
-      <MapControls camera={camera} />
-      {landLegCount > 0 && (
-        <View aria-live="polite" style={styles.warning}>
-          <Pill tone="danger" icon="terrain" label={t('land.title', { count: landLegCount })} />
-        </View>
+      {isEditing && (
+        <>
+          {' '}
+          <AppText variant="label">
+            {isFull ? t('routeFull', { max: MAX_WAYPOINT_COUNT }) : t('map.hint')}
+          </AppText>
+          <Segments
+            label={t('addWaypoint')}
+            options={PLACEMENTS.map(value => ({ value, label: t(`map.${value}`) }))}
+            value={placement}
+            onChange={setPlacement}
+          />
+        </>
       )}
-    </Screen>
+    </InstrumentScreen>
   );
 }
 

@@ -6,15 +6,16 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../../components/common/RoundButton';
-import { Screen } from '../../../../components/common/Screen';
+import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import type { Command } from '../../../../domain/encounters/order';
 import { interpolateFrame } from '../../../../domain/encounters/session';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { VIEW_ASPECT_RATIO } from '../shared/scene/bridgeProjection';
 import { useCommandLabels } from '../shared/useCommandLabels';
 import { useEncounter, type EncounterSource } from '../shared/useEncounter';
 import { ControlBar } from './ControlBar';
-import { LookoutPanel } from './LookoutPanel';
+import { BearingLog, LookoutButtons, LookoutPanel } from './LookoutPanel';
 import { OrderSheets, type OrderSheetName } from './OrderSheets';
 import { OwnShipReadout } from './OwnShipReadout';
 import { RadarPanel } from './RadarPanel';
@@ -60,7 +61,7 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
   }
 
   return (
-    <Screen
+    <InstrumentScreen
       title={title}
       actions={
         <RoundButton
@@ -70,7 +71,19 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
           onPress={() => setOpenModal('skip')}
         />
       }
-      headerContent={<OwnShipReadout frame={frame} windFromDeg={setup.windFromDeg} />}
+      sheetPalette="dark"
+      pictureAspectRatio={VIEW_ASPECT_RATIO}
+      renderPicture={area => (
+        <LookoutPanel
+          area={area}
+          own={frame.own}
+          conditions={setup}
+          lookout={lookout}
+          isAnimated={isRunning}
+        />
+      )}
+      overlay={<LookoutButtons lookout={lookout} />}
+      sheetHeader={<OwnShipReadout frame={frame} windFromDeg={setup.windFromDeg} />}
       footer={
         <>
           <SignalCaptions session={session} />
@@ -84,7 +97,7 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
         </>
       }
     >
-      <LookoutPanel own={frame.own} conditions={setup} lookout={lookout} isAnimated={isRunning} />
+      <BearingLog selectedBearings={lookout.selectedBearings} />
       <RadarPanel frame={frame} setup={setup} lookout={lookout} />
       <OrderSheets
         openName={openModal === 'skip' ? undefined : openModal}
@@ -112,6 +125,6 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
         onConfirm={leaveRun}
         onCancel={() => setExitAction(undefined)}
       />
-    </Screen>
+    </InstrumentScreen>
   );
 }

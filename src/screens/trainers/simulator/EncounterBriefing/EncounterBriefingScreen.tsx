@@ -14,7 +14,7 @@ import { STANDARDS } from '../../../../domain/encounters/standards';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { createBridgeProjection } from '../shared/scene/bridgeProjection';
+import { createBridgeProjection, VIEW_ASPECT_RATIO } from '../shared/scene/bridgeProjection';
 import { BridgeView } from '../shared/scene/BridgeView';
 import { InstrumentPanel } from '../shared/scene/InstrumentPanel';
 import { useEncounter, type EncounterSource } from '../shared/useEncounter';
@@ -46,15 +46,18 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
           onPress={() => navigation.replace('EncounterBridge', { source })}
         />
       }
+      figure={
+        <InstrumentPanel>
+          <BridgeView
+            own={own}
+            sightings={listSightings(frame, setup)}
+            conditions={setup}
+            projection={createBridgeProjection(own.headingDeg, false)}
+          />
+        </InstrumentPanel>
+      }
+      figureAspectRatio={VIEW_ASPECT_RATIO}
     >
-      <InstrumentPanel>
-        <BridgeView
-          own={own}
-          sightings={listSightings(frame, setup)}
-          conditions={setup}
-          projection={createBridgeProjection(own.headingDeg, false)}
-        />
-      </InstrumentPanel>
       <AppText variant="reading">
         {scenario ? getText(scenario, 'briefing') : t('randomBriefing')}
       </AppText>

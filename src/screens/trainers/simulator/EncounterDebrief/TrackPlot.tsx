@@ -4,6 +4,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
+import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Frame, Run } from '../../../../domain/encounters/simulation';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
@@ -69,8 +70,9 @@ export function TrackPlot({ run, frameIndex }: { run: Run; frameIndex: number })
     { x: 342, y: 16, color: colors.scale, text: 'N' },
   ];
 
+  const fittedStyle = useFittedFigureStyle(PLOT_SIZE.width / PLOT_SIZE.height);
   return (
-    <Diagram {...PLOT_SIZE} description={t('plotDescription')} labels={labels}>
+    <Diagram {...PLOT_SIZE} description={t('plotDescription')} labels={labels} style={fittedStyle}>
       <Rect {...PLOT_SIZE} fill={colors.scope} />
       {run.setup.waterway && (
         <WaterwayGroup waterway={run.setup.waterway} color={colors.scale} getPoint={getPoint} />

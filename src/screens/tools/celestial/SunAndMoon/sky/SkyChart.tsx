@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { Diagram, type DiagramLabel } from '../../../../../components/diagrams/Diagram';
+import { useFittedFigureStyle } from '../../../../../components/frame/useFittedFigureStyle';
 import { formatClockTime, type ClockZone } from '../../../../../domain/celestial/clockZone';
 import type { SkyDay } from '../../../../../domain/celestial/computeSkyDay';
 import { HOUR_MS } from '../../../../../domain/time';
@@ -46,6 +47,7 @@ function buildAxisLabels(
     color,
     fontSize: 11,
     weight: 'regular',
+    isOptional: true,
   }));
 }
 
@@ -86,6 +88,7 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
     ],
     [skyDay, zone, scale, colors, skyColors],
   );
+  const fittedStyle = useFittedFigureStyle(CHART_WIDTH / (PLOT_HEIGHT + AXIS_HEIGHT));
   const cursorX = scale.getX(cursor.timeMs);
 
   return (
@@ -94,6 +97,7 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
       height={PLOT_HEIGHT + AXIS_HEIGHT}
       description={description}
       labels={labels}
+      style={fittedStyle}
     >
       <SkyBackdrop sunDay={sunDay} scale={scale} />
       <Path

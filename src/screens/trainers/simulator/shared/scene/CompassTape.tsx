@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
+import { useTextScale } from '../../../../../components/common/useTextScale';
 import { createRange } from '../../../../../domain/arrays';
 import { normalizeBearing } from '../../../../../domain/geodesy/angles';
 import { padNumber } from '../../../../../domain/text/formatNumbers';
@@ -8,10 +9,11 @@ import { FONT_FAMILIES } from '../../../../../styles/typography';
 import { formatFineBearing } from '../formatReadings';
 import { VIEW_CENTER_X, VIEW_SIZE, type BridgeProjection } from './bridgeProjection';
 
-const TAPE_HEIGHT = 28;
-/** Outside these distances from the centre, the readout or the edge would cut a label. */
+const TICK_ROW_HEIGHT = 16;
+const TEXT_ROW_HEIGHT = 12;
+/** At 100% text, a label nearer than these to the centre or the edge would be cut. */
 const MIN_LABEL_OFFSET = 39;
-const MAX_LABEL_OFFSET = VIEW_CENTER_X - 12;
+const LABEL_EDGE_MARGIN = 12;
 const HEADING_MARK_INSET = 7;
 
 interface CompassTapeProps {
@@ -22,6 +24,8 @@ interface CompassTapeProps {
 /** True bearings across the top of the view. The heading mark stays at the edge nearest the bow. */
 export const CompassTape = memo(function CompassTape({ projection, headingDeg }: CompassTapeProps) {
   const { colors } = useTheme();
+  const textScale = useTextScale();
+  const tapeHeight = TICK_ROW_HEIGHT + TEXT_ROW_HEIGHT * textScale;
   const { lookDeg, fieldDeg, isMagnified, getX } = projection;
   const tickStepDeg = isMagnified ? 0.5 : 2.5;
   const labelStepDeg = isMagnified ? 2 : 20;
@@ -31,11 +35,15 @@ export const CompassTape = memo(function CompassTape({ projection, headingDeg }:
     return { bearingDeg, x: getX(bearingDeg), isMajor: bearingDeg % labelStepDeg === 0 };
   });
   const tickPath = ticks
-    .map(({ x, isMajor }) => `M${x.toFixed(1)} ${TAPE_HEIGHT}v${isMajor ? -8 : -4}`)
+    .map(({ x, isMajor }) => `M${x.toFixed(1)} ${tapeHeight}v${isMajor ? -8 : -4}`)
     .join('');
   const labelledTicks = ticks.filter(({ x, isMajor }) => {
     const offset = Math.abs(x - VIEW_CENTER_X);
-    return isMajor && offset > MIN_LABEL_OFFSET && offset < MAX_LABEL_OFFSET;
+    return (
+      isMajor &&
+      offset > MIN_LABEL_OFFSET * textScale &&
+      offset < VIEW_CENTER_X - LABEL_EDGE_MARGIN * textScale
+    );
   });
   const headingX = Math.min(
     Math.max(getX(headingDeg), HEADING_MARK_INSET),
@@ -44,33 +52,33 @@ export const CompassTape = memo(function CompassTape({ projection, headingDeg }:
 
   return (
     <G>
-      <Rect width={VIEW_SIZE.width} height={TAPE_HEIGHT} fill={colors.slate} />
+      <Rect width={VIEW_SIZE.width} height={tapeHeight} fill={colors.slate} />
       <Path d={tickPath} stroke={colors.onSlateMuted} />
       {labelledTicks.map(({ bearingDeg, x }) => (
         <Text
           key={bearingDeg}
           x={x}
-          y={15}
+          y={tapeHeight - 13}
           fill={colors.onSlateMuted}
           fontFamily={FONT_FAMILIES.regular}
-          fontSize={11}
+          fontSize={11 * textScale}
           textAnchor="middle"
         >
           {padNumber(normalizeBearing(bearingDeg), 3)}
         </Text>
       ))}
-      <Path d={`M${headingX} 20l5 8h-10Z`} fill={colors.headerHighlight} />
+      <Path d={`M${headingX} ${tapeHeight - 8}l5 8h-10Z`} fill={colors.headerHighlight} />
       <Text
         x={VIEW_CENTER_X}
-        y={16}
+        y={tapeHeight - 12}
         fill={colors.onSlate}
         fontFamily={FONT_FAMILIES.bold}
-        fontSize={14}
+        fontSize={14 * textScale}
         textAnchor="middle"
       >
         {formatFineBearing(lookDeg)}
       </Text>
-      <Path d={`M${VIEW_CENTER_X} ${TAPE_HEIGHT}v14`} stroke={colors.accent} strokeWidth={1.5} />
+      <Path d={`M${VIEW_CENTER_X} ${tapeHeight}v14`} stroke={colors.accent} strokeWidth={1.5} />
     </G>
   );
 });

@@ -2,6 +2,7 @@ import { SCENE_SIZE } from '../../../../../components/lights/Seascape';
 import { normalizeBearing, normalizeSignedAngle } from '../../../../../domain/geodesy/angles';
 
 export const VIEW_SIZE = { width: SCENE_SIZE.width, height: 216 };
+export const VIEW_ASPECT_RATIO = VIEW_SIZE.width / VIEW_SIZE.height;
 export const VIEW_CENTER_X = VIEW_SIZE.width / 2;
 
 const NAKED_EYE_FIELD_DEG = 112;

@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Pill } from '../../../components/common/Pill';
-import { formatLightGroup } from '../../../components/lights/describeLights';
-import { LightSwatch } from '../../../components/lights/LightSwatch';
-import { describeVisibleHoists } from '../../../components/shapes/describeHoists';
-import { getVisibleLights } from '../../../domain/lights/getVisibleLights';
-import { groupLights, type LightGroup } from '../../../domain/lights/light';
-import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles } from '../../../styles/theme';
-import type { VesselSceneProps } from '../../shared/VesselScene';
+import { AppText } from '../../../../components/common/AppText';
+import { Pill } from '../../../../components/common/Pill';
+import { formatLightGroup } from '../../../../components/lights/describeLights';
+import { LightSwatch } from '../../../../components/lights/LightSwatch';
+import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
+import { getVisibleLights } from '../../../../domain/lights/getVisibleLights';
+import { groupLights, type LightGroup } from '../../../../domain/lights/light';
+import { layout } from '../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { createThemedStyles } from '../../../../styles/theme';
+import type { VesselSceneProps } from '../../../shared/VesselScene';
 import { useRangeText } from './useRangeText';
 
 const LightChip = memo(function LightChip(group: LightGroup) {

@@ -1,10 +1,10 @@
 import { useMemo, type Dispatch, type SetStateAction } from 'react';
 import { usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler';
-import type { Point } from '../../../components/diagrams/polarGeometry';
-import { toDegrees } from '../../../domain/geodesy/angles';
+import type { Point } from '../../../../components/diagrams/polarGeometry';
+import { toDegrees } from '../../../../domain/geodesy/angles';
 
 const SCENE_DRAG_DEG_PER_POINT = 0.6;
-/** A drag on the scene turns the vessel if it first moves this far sideways. Otherwise it scrolls. */
+/** A drag on the scene turns the vessel if it first moves this far sideways. */
 const DRAG_THRESHOLD = 8;
 
 /** Returns the drags that set the bearing. `sectorViewSize` is the side of the square sector view. */

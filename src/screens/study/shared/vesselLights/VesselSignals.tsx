@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { shapeCatalog } from '../../../catalog/shapes';
-import { signalCatalog } from '../../../catalog/signals';
-import { Badge } from '../../../components/common/Badge';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
-import { Section } from '../../../components/common/Section';
-import { describeHoists } from '../../../components/shapes/describeHoists';
-import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
-import { usePatternDescription } from '../../../components/sounds/usePatternDescription';
-import type { Vessel } from '../../../domain/lights/vessel';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { ThumbnailFrame } from '../shared/ThumbnailFrame';
+import { shapeCatalog } from '../../../../catalog/shapes';
+import { signalCatalog } from '../../../../catalog/signals';
+import { Badge } from '../../../../components/common/Badge';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ListRow } from '../../../../components/common/ListRow';
+import { Section } from '../../../../components/common/Section';
+import { describeHoists } from '../../../../components/shapes/describeHoists';
+import { ShapeFigure } from '../../../../components/shapes/ShapeFigure';
+import { usePatternDescription } from '../../../../components/sounds/usePatternDescription';
+import type { Vessel } from '../../../../domain/lights/vessel';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { ThumbnailFrame } from '../ThumbnailFrame';
 
 function DayShapeRow({ shapeId }: Pick<Vessel, 'shapeId'>) {
   const { t } = useTranslation('shapes');

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
-import { Section } from '../../../components/common/Section';
-import { formatLightGroup } from '../../../components/lights/describeLights';
-import { LightSwatch } from '../../../components/lights/LightSwatch';
+import { AppText } from '../../../../components/common/AppText';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ListRow } from '../../../../components/common/ListRow';
+import { Section } from '../../../../components/common/Section';
+import { formatLightGroup } from '../../../../components/lights/describeLights';
+import { LightSwatch } from '../../../../components/lights/LightSwatch';
 import {
   FULL_CIRCLE_DEG,
   getArcWidthDeg,
   groupLights,
   type LightGroup,
-} from '../../../domain/lights/light';
-import type { Vessel } from '../../../domain/lights/vessel';
-import { padNumber } from '../../../domain/text/formatNumbers';
+} from '../../../../domain/lights/light';
+import type { Vessel } from '../../../../domain/lights/vessel';
+import { padNumber } from '../../../../domain/text/formatNumbers';
 import { useRangeText } from './useRangeText';
 
 const SWATCH_SIZE = 22;
