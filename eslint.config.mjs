@@ -71,6 +71,17 @@ const UNGUARDED_TAP_SYNTAX = [
   },
 ];
 
+/** A handler that declares its error and never reads it fails `no-unused-vars` instead. */
+const DISCARDED_ERROR_SYNTAX = [
+  'CatchClause[param=null]',
+  // The `catch` of a zod schema sets a default value.
+  'CallExpression[callee.property.name="catch"][callee.object.name!=/[sS]chema$/][arguments.0.params.length=0]',
+  'CallExpression[callee.property.name="then"][arguments.1.params.length=0]',
+].map(selector => ({
+  selector,
+  message: 'Pass the error to logger.logError, rethrow it, or return it as a cause.',
+}));
+
 const APP_PATHS = ['./src', './App.tsx', './index.js'];
 
 const screenDirectories = readdirSync('src/screens', { recursive: true })
@@ -130,7 +141,9 @@ export default defineConfig(
   {
     files: ['App.tsx', 'src/**'],
     ignores: ['src/components/common/Touchable.tsx'],
-    rules: { 'no-restricted-syntax': ['error', ...UNGUARDED_TAP_SYNTAX] },
+    rules: {
+      'no-restricted-syntax': ['error', ...UNGUARDED_TAP_SYNTAX, ...DISCARDED_ERROR_SYNTAX],
+    },
   },
   {
     files: ['src/domain/**'],

@@ -49,8 +49,8 @@ test('the notice of a reset does not return after a restore and an export', asyn
   await openTab('Settings');
   await pressButton(/Export a backup/);
   files.pickTextFile.mockResolvedValue({
-    status: 'picked',
-    file: files.shareTextFile.mock.lastCall[0],
+    ok: true,
+    value: files.shareTextFile.mock.lastCall[0],
   });
   await pressButton(/Reset progress/);
   await pressButton('Erase my progress');

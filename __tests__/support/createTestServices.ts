@@ -19,7 +19,7 @@ export function createTestServices(overrides = {}) {
     files: {
       shareText: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),
-      pickTextFile: jest.fn(async () => ({ status: 'cancelled' })),
+      pickTextFile: jest.fn(async () => ({ ok: false, errorCode: 'cancelled' })),
     },
     haptics: { playFeedback: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },

@@ -19,8 +19,8 @@ export const browserFiles: FileExchange = {
   },
   async pickTextFile(maxSizeBytes) {
     const file = await pickFile();
-    if (!file) return { status: 'cancelled' };
-    if (file.size > maxSizeBytes) return { status: 'too_large' };
-    return { status: 'picked', file: { name: file.name, text: await file.text() } };
+    if (!file) return { ok: false, errorCode: 'cancelled' };
+    if (file.size > maxSizeBytes) return { ok: false, errorCode: 'too_large' };
+    return { ok: true, value: { name: file.name, text: await file.text() } };
   },
 };

@@ -11,7 +11,7 @@ async function openErrorLog() {
 
 test("shows an error's cause", async () => {
   await openErrorLog();
-  await pressButton(/passage\.import/);
+  await pressButton(/Passage: import/);
   expect(screen.getByText('Error: Cannot open …')).toBeOnTheScreen();
 });
 
@@ -32,7 +32,7 @@ test('a failed share is shown, and becomes an entry', async () => {
   files.shareTextFile.mockRejectedValue(new Error('No space left on device'));
   await pressButton('Share');
   expect(screen.getByText(/Could not share the log/)).toBeOnTheScreen();
-  expect(screen.getByText('log.share')).toBeOnTheScreen();
+  expect(screen.getByText('Log: share')).toBeOnTheScreen();
 });
 
 test('clears the log after a confirmation', async () => {

@@ -14,8 +14,8 @@ const listShownNames = () =>
 async function importCsv(text, serviceOverrides) {
   const app = await launchApp(serviceOverrides);
   app.services.files.pickTextFile.mockResolvedValue({
-    status: 'picked',
-    file: { name: 'Northbound.csv', text },
+    ok: true,
+    value: { name: 'Northbound.csv', text },
   });
   await openPlanner();
   await pressText('Import GPX, RTZ or CSV');

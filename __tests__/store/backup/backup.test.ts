@@ -55,7 +55,7 @@ async function exportFixtures() {
 }
 
 async function restoreText({ store, files }, text) {
-  files.pickTextFile.mockResolvedValue({ status: 'picked', file: { name: 'backup.json', text } });
+  files.pickTextFile.mockResolvedValue({ ok: true, value: { name: 'backup.json', text } });
   const backup = await store.dispatch(pickBackup());
   if (backup) store.dispatch(requestRestore(backup.entries));
   await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);

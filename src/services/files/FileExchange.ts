@@ -1,10 +1,11 @@
+import type { ParseResult } from '../../domain/parseResult';
+
 export interface TextFile {
   name: string;
   text: string;
 }
 
-export type FilePickResult =
-  { status: 'picked'; file: TextFile } | { status: 'cancelled' | 'too_large' };
+export type FilePickResult = ParseResult<TextFile, 'cancelled' | 'too_large'>;
 
 /** Each method rejects if the platform cannot read, write or share the data. */
 export interface FileExchange {

@@ -15,8 +15,9 @@ async function pickDocument() {
 
 async function pickTextFile(maxSizeBytes: number): Promise<FilePickResult> {
   const document = await pickDocument();
-  if (!document) return { status: 'cancelled' };
-  if (document.size !== null && document.size > maxSizeBytes) return { status: 'too_large' };
+  if (!document) return { ok: false, errorCode: 'cancelled' };
+  if (document.size !== null && document.size > maxSizeBytes)
+    return { ok: false, errorCode: 'too_large' };
 
   const [copy] = await keepLocalCopy({
     files: [{ uri: document.uri, fileName: 'import' }],
@@ -26,9 +27,10 @@ async function pickTextFile(maxSizeBytes: number): Promise<FilePickResult> {
   const copyPath = decodeURI(copy.localUri).replace(/^file:\/*/, '/');
   try {
     // Some document providers report no size before the copy.
-    if ((await FileSystem.stat(copyPath)).size > maxSizeBytes) return { status: 'too_large' };
+    if ((await FileSystem.stat(copyPath)).size > maxSizeBytes)
+      return { ok: false, errorCode: 'too_large' };
     const text = await FileSystem.readFile(copyPath);
-    return { status: 'picked', file: { name: document.name ?? '', text } };
+    return { ok: true, value: { name: document.name ?? '', text } };
   } finally {
     await FileSystem.unlink(copyPath);
   }

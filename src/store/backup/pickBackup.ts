@@ -11,8 +11,8 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 async function readBackup(files: FileExchange): Promise<ParseResult<Backup, BackupStatus>> {
   try {
     const result = await files.pickTextFile(MAX_BACKUP_BYTES);
-    if (result.status === 'picked') return parseBackup(result.file.text);
-    return { ok: false, errorCode: result.status === 'cancelled' ? 'idle' : result.status };
+    if (result.ok) return parseBackup(result.value.text);
+    return { ok: false, errorCode: result.errorCode === 'cancelled' ? 'idle' : result.errorCode };
   } catch (error) {
     return { ok: false, errorCode: 'unreadable', cause: error };
   }

@@ -26,9 +26,9 @@ export function importPassage(): AppThunk<Promise<ImportResult | null>> {
       .pickTextFile(MAX_ROUTE_FILE_BYTES)
       .catch(error => logger.logError('passage.pickFile', error));
     if (!pick) return { ok: false, errorCode: 'unreadable' };
-    if (pick.status !== 'picked')
-      return pick.status === 'cancelled' ? null : { ok: false, errorCode: pick.status };
-    const result = parseRouteFile(pick.file.text);
+    if (!pick.ok)
+      return pick.errorCode === 'cancelled' ? null : { ok: false, errorCode: pick.errorCode };
+    const result = parseRouteFile(pick.value.text);
     if (!result.ok) {
       if (result.cause) logger.logError('passage.parseFile', result.cause);
       return result;
@@ -37,7 +37,7 @@ export function importPassage(): AppThunk<Promise<ImportResult | null>> {
     const route = result.value;
     const plan = {
       ...createEmptyPlan(Date.now()),
-      name: normalizeName(route.name || pick.file.name.replace(/\.\w+$/, '')),
+      name: normalizeName(route.name || pick.value.name.replace(/\.\w+$/, '')),
       waypoints: route.waypoints.map(waypoint => createWaypoint(waypoint, waypoint.name)),
     };
     const passageId = nanoid();

@@ -10,6 +10,15 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
+/** Turns 'passage.pickFile' into 'Passage: pick file', which can wrap between words. */
+function formatOperation(operation: string): string {
+  const words = operation
+    .replace('.', ': ')
+    .replace(/_|(?=[A-Z])/g, ' ')
+    .toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 export function LogEntryCard({ entry }: { entry: LogEntry }) {
   const { operation, occurrenceCount, description, stackFrames } = entry;
   const styles = useStyles();
@@ -19,7 +28,7 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
     <ListGroup>
       <Disclosure
         leading={<Badge icon="alert-circle-outline" tone="warning" />}
-        title={operation}
+        title={formatOperation(operation)}
         subtitle={occurrenceCount > 1 ? t('repeated', { time, occurrenceCount }) : time}
       >
         <LanguageScope language="en" style={styles.details}>
