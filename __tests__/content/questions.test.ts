@@ -94,6 +94,23 @@ test('every chapterId names a chapter', () => {
   );
 });
 
+test('every chapter has at least 5 questions', () => {
+  const chapterIds = chapterCatalog.listAll().map(chapter => chapter.id);
+  expect(
+    chapterIds.filter(
+      chapterId => countQuestions(question => question.chapterId === chapterId) < 5,
+    ),
+  ).toEqual([]);
+});
+
+test.each(['MARPOL', 'ISM Code', 'ISPS Code', 'MLC', 'Load Lines'])(
+  'at least 6 questions cite %s',
+  source => {
+    const questions = questionCatalog.listAll().filter(({ citation }) => citation.includes(source));
+    expect(questions.length).toBeGreaterThanOrEqual(6);
+  },
+);
+
 test('every navigation question can be selected by chapter', () => {
   expect(countQuestions(({ category, chapterId }) => category === 'navigation' && !chapterId)).toBe(
     0,

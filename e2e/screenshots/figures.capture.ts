@@ -10,6 +10,11 @@ const QUESTION_IDS = {
   rhythm: 'buoy-rhythm-018',
   hoist: 'flag-picture-033',
   sound: 'sounds-audio-030',
+  'chart-symbol': 'chart-symbol-005',
+  'synoptic-chart': 'synoptic-chart-001',
+  'radar-picture': 'radar-picture-001',
+  'tidal-curve': 'tidal-curve-005',
+  'chartwork-plot': 'chartwork-plot-008',
   drawing: 'encounter-plan-035',
 };
 
