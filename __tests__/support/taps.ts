@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from './app';
 
-export const TAP_INTERVAL_MS = 160;
+const TAP_INTERVAL_MS = 160;
 const TRANSITION_MS = 600;
-const TEST_DURATION_MS = 1e12;
+const TIME_ORIGIN_STEP_MS = 1e12;
 
 // The fake clock restarts with each test, but the timestamps of touches never decrease.
 let timeOriginMs = 0;
 beforeEach(() => {
-  timeOriginMs += TEST_DURATION_MS;
+  timeOriginMs += TIME_ORIGIN_STEP_MS;
 });
 
 /** Returns the event of a touch that occurs now. All touches have one position by default. */
@@ -28,8 +28,8 @@ export function tapButton(name, overrides = {}) {
 }
 
 /** Jest has no layout, so the caller names the control that appears under the second tap. */
-export async function doubleTapButton(firstName, secondName = firstName, secondRole = 'button') {
+export async function doubleTapButton(firstName, secondName = firstName) {
   await tapButton(firstName);
-  await tapElement(screen.getByRole(secondRole, { name: secondName }));
+  await tapButton(secondName);
   await advanceTime(TRANSITION_MS);
 }

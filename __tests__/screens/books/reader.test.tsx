@@ -8,6 +8,7 @@ import {
   pressElement,
   restartApp,
 } from '../../support/app';
+import { doubleTapButton } from '../../support/taps';
 
 const ANSWER_PATTERN = /Add 2.0′ and subtract a dip/;
 
@@ -44,6 +45,12 @@ test('search steps through the matches and wraps round', async () => {
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
   await pressButton('Next match');
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('search counts both taps of a double tap on "Next match"', async () => {
+  await searchChapter('1.7');
+  await doubleTapButton('Next match');
+  expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
 
 test('search says when nothing matches', async () => {

@@ -62,6 +62,14 @@ test('a double tap on "Mark my answers" does not discard the debrief', async () 
   expect(screen.getByText('6 of 6 correct')).toBeOnTheScreen();
 });
 
+test('a double tap on "Next problem" does not submit the empty plot', async () => {
+  await submitAnswers();
+
+  await doubleTapButton('Next problem', 'Mark my answers');
+
+  expect(screen.queryAllByText('Enter a number.')).toEqual([]);
+});
+
 test('each step adds one part of the construction', async () => {
   await submitAnswers();
 
