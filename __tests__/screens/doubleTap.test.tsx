@@ -49,8 +49,8 @@ describe('a double tap on the bin of a waypoint', () => {
     const app = await launchApp();
     const text = 'Name,Lat,Lon\nAlpha,26,53\nBravo,26.5,52.5\nCharlie,27,52';
     app.services.files.pickTextFile.mockResolvedValue({
-      status: 'picked',
-      file: { name: 'Northbound.csv', text },
+      ok: true,
+      value: { name: 'Northbound.csv', text },
     });
     await openPlanner();
     await pressButton(/^Import/);
