@@ -14,15 +14,13 @@ function listLimits(maxLengthM: number | undefined): Limit[] {
 export function useLengthUnit() {
   const { language } = useLanguage();
   const unit = useAppSelector(({ preferences }) => (preferences.units.depth === 'm' ? 'm' : 'ft'));
-  const { formatParts, formatText, symbol, convertToDisplay, convertToBase } = createUnitFormatter(
+  const { formatParts, formatText, convertToDisplay, convertToBase } = createUnitFormatter(
     'depth',
     unit,
     language,
   );
   return {
     unit,
-    symbol,
-    convertToDisplay,
     /** Pass the `maxLengthM` against which the length is judged, such as the alarm radius. */
     formatLength: (lengthM: number, maxLengthM?: number) =>
       formatText(lengthM, 0, listLimits(maxLengthM)),

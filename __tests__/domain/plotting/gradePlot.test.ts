@@ -1,6 +1,13 @@
-import { isAnswerCorrect } from '../../../src/domain/plotting/gradePlot';
+import fc from 'fast-check';
+import {
+  getExpectedAnswer,
+  isAnswerCorrect,
+  PLOT_QUANTITIES,
+  PLOT_TOLERANCES,
+} from '../../../src/domain/plotting/gradePlot';
 import { readPlotAnswers } from '../../../src/domain/plotting/plotFields';
 import { formatPlotTime } from '../../../src/domain/plotting/plottingProblem';
+import { assertProperty } from '../../support/assertProperty';
 
 const TEXTS = {
   cpaNm: '٠٫٥',
@@ -39,4 +46,20 @@ test('only an end-on aspect may lack a side', () => {
 
 test('a time after midnight wraps', () => {
   expect(formatPlotTime({ startHour: 23 }, 59.6)).toBe('0000');
+});
+
+test('an answer is correct exactly when it is within tolerance of the solution as shown', () => {
+  const property = fc.property(
+    fc.constantFrom(...PLOT_QUANTITIES),
+    fc.double({ min: 6, max: 20, noNaN: true }),
+    fc.constantFrom(-1, 1),
+    fc.constantFrom(0, 0.01),
+    (quantity, exactValue, sign, excess) => {
+      const solution = { [quantity]: exactValue };
+      const answer =
+        getExpectedAnswer(quantity, solution) + sign * (PLOT_TOLERANCES[quantity] + excess);
+      return isAnswerCorrect(quantity, { [quantity]: answer }, solution) === (excess === 0);
+    },
+  );
+  assertProperty(property);
 });

@@ -31,6 +31,24 @@ async function offsetAnchor(headingText, distanceText) {
   await pressButton('Set anchor there');
 }
 
+test('a vessel just outside a radius of 50 m is not shown at 50 m', async () => {
+  await receiveFixes(await launchArmedApp(), 50.3);
+  expect(screen.getAllByLabelText('Distance to anchor: 50.3 m')[0]).toBeOnTheScreen();
+});
+
+test.each([
+  [50, /^Last fix .* ±164 ft$/],
+  [50.001, 'Accuracy is ±165 ft. Fixes worse than 164 ft are ignored.'],
+])(
+  'an accuracy of %d m is shown in feet on its side of the limit',
+  async (accuracyM, expectedText) => {
+    const app = await openAnchorWatch();
+    await act(async () => app.store.dispatch(updatePreferences({ units: { depth: 'ft' } })));
+    await receiveFixes(app, 0, { accuracyM });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 describe('setting up', () => {
   test('is disabled without the location permission', async () => {
     await openAnchorWatch({ location: createFakeLocation('blocked') });

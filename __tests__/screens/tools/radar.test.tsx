@@ -54,6 +54,12 @@ test('a target opens with her identity, advanced position, approach and report a
   for (const label of expectedLabels) expect(screen.getAllByLabelText(label)[0]).toBeOnTheScreen();
 });
 
+test('a close approach is not shown at the CPA limit', async () => {
+  const lon = 55.1 + 0.997 / 60 / Math.cos((25.35 * Math.PI) / 180);
+  await openRadar(serveVessels([createReport({ lon })]));
+  expect(screen.getByLabelText(/^CPA: 0\.99\d NM$/)).toBeOnTheScreen();
+});
+
 test('readings follow the units in Settings, and the range scale stays in NM', async () => {
   const { store } = await openRadar(serveVessels([createReport()]));
   const units = { ...DEFAULT_UNITS, distance: 'km', depth: 'ft' };

@@ -17,9 +17,6 @@ export const anchorMessages = defineMessages({
     'disabled.message': 'A typed position cannot show dragging.',
     advice:
       'Keep the phone on charge, in one place with a view of the sky. It does not replace a proper anchor watch.',
-    'duration.seconds': '{{seconds}} s',
-    'duration.minutes': '{{minutes}} min',
-    'duration.hours': '{{hours}} h {{minutes}} min',
     'status.ready': 'Ready to arm',
     'status.inside': 'Holding',
     'status.outside': 'Outside the circle',
@@ -88,9 +85,6 @@ export const anchorMessages = defineMessages({
     'disabled.message': 'الموقع المُدخل يدويًا لا يكشف انجرار المخطاف.',
     advice:
       'أبقِ الهاتف موصولًا بالشاحن في مكان ثابت مكشوف للسماء. وهو لا يغني عن نوبة مراقبة المخطاف.',
-    'duration.seconds': '{{seconds}} ث',
-    'duration.minutes': '{{minutes}} د',
-    'duration.hours': '{{hours}} س {{minutes}} د',
     'status.ready': 'جاهزة للتفعيل',
     'status.inside': 'المخطاف ثابت',
     'status.outside': 'خارج الدائرة',

@@ -5,7 +5,6 @@ import { defineMessages } from '../defineMessages';
 export const unitsMessages = defineMessages({
   en: {
     title: 'Units',
-    min: 'min',
     'quantity.speed': 'Speed',
     'quantity.distance': 'Distance',
     'quantity.depth': 'Depth and height',
@@ -49,7 +48,6 @@ export const unitsMessages = defineMessages({
   },
   ar: {
     title: 'الوحدات',
-    min: 'دقيقة',
     'quantity.speed': 'السرعة',
     'quantity.distance': 'المسافة',
     'quantity.depth': 'العمق والارتفاع',

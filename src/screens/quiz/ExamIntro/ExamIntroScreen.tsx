@@ -12,16 +12,18 @@ import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { CATEGORIES } from '../../../domain/category';
 import { countExamQuestions } from '../../../domain/quiz/examFormat';
+import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppSelector } from '../../../hooks/useStore';
+import { inflectSymbol } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { selectOpenExam } from '../../../store/quiz/quizSelectors';
 
 export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string }>) {
   const { formatId } = route.params;
-  const { t } = useTranslation(['quiz', 'units']);
-  const { getText } = useLanguage();
+  const { t } = useTranslation(['quiz']);
+  const { language, getText } = useLanguage();
   const startQuiz = useStartQuiz('replace');
   const navigation = useAppNavigation();
   const openExamId = useAppSelector(state => selectOpenExam(state, formatId)?.id);
@@ -42,8 +44,12 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
       <FigureRow
         figures={[
           { label: t('questions'), value: String(countExamQuestions(format)) },
-          { label: t('time'), value: String(format.durationMinutes), unit: t('units:min') },
-          { label: t('passMark'), value: `${format.passPercent}%` },
+          {
+            label: t('time'),
+            value: String(format.durationMinutes),
+            unit: inflectSymbol(String(format.durationMinutes), 'minute', language),
+          },
+          { label: t('passMark'), value: formatPercent(format.passPercent / 100) },
         ]}
       />
       <AppText>{getText(format, 'description')}</AppText>

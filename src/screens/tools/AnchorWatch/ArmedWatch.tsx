@@ -15,10 +15,11 @@ import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useLocation } from '../../../hooks/useLocation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { disarmWatch, setWatchRadius } from '../../../store/anchor/anchorSlice';
 import { LocationNotice } from '../../shared/position/LocationNotice';
 import { CableRow } from './CableRow';
-import { formatElapsedTime } from './formatElapsedTime';
 import { GapNotice } from './GapNotice';
 import { RadiusControl } from './RadiusControl';
 import { ReadinessNotices } from './ReadinessNotices';
@@ -34,6 +35,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const { formatLength } = useLengthUnit();
   const dispatch = useAppDispatch();
   const { fix, status: locationStatus } = useLocation();
+  const { language } = useLanguage();
   const nowMs = useNowMs(SECOND_MS);
   const { swing, gap, faults } = useAppSelector(state => state.liveAnchor);
   const [isConfirmingDisarm, setIsConfirmingDisarm] = useState(false);
@@ -43,7 +45,12 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   return (
     <InstrumentScreen
       title={t('title')}
-      subtitle={t('armedFor', { duration: formatElapsedTime(nowMs - watch.startedAtMs, t) })}
+      subtitle={t('armedFor', {
+        duration: formatTimeSpan(nowMs - watch.startedAtMs, language, {
+          smallestUnit: 'second',
+          grammaticalCase: 'genitive',
+        }),
+      })}
       footer={
         <WatchFooter
           variant="outline"

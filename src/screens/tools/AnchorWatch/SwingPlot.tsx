@@ -23,7 +23,7 @@ interface SwingPlotProps {
   track?: AnchorOffset[];
   /** Draws the vessel hollow, as a last known position. */
   isStale?: boolean;
-  formatLength(lengthM: number): string;
+  formatLength(lengthM: number, maxLengthM?: number): string;
 }
 
 /** The alarm circle around the anchor, north up, with the vessel, its accuracy and its track. */
@@ -47,7 +47,9 @@ export function SwingPlot({ circle, fix, track, isStale, formatLength }: SwingPl
   const sentences: string[] = [t('plot', { radius: formatLength(circle.radiusM) })];
   if (fix) {
     const bearing = formatBearing(computeBearingDeg(fix, circle));
-    sentences.push(t('plot.vessel', { distance: formatLength(distanceM), bearing }));
+    sentences.push(
+      t('plot.vessel', { distance: formatLength(distanceM, circle.radiusM), bearing }),
+    );
   }
 
   return (

@@ -2,23 +2,31 @@ import { useTranslation } from 'react-i18next';
 import type { Figure } from '../../../components/common/LargeFigure';
 import { getDirectionDeg } from '../../../domain/radar/planeVector';
 import type { TrackedTarget } from '../../../domain/radar/target';
-import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
+import {
+  formatBearing,
+  formatReading,
+  UNKNOWN_VALUE,
+  type Limit,
+} from '../../../domain/text/formatNumbers';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
 
-export function formatDirection(directionDeg: number | null): string {
-  return directionDeg === null ? UNKNOWN_VALUE : formatBearing(directionDeg);
-}
+const TCPA_LIMITS: Limit[] = [
+  { value: 0, comparison: '>=' },
+  { value: TCPA_LIMIT_MINUTES, comparison: '>' },
+];
 
 export function useTargetFormats() {
   const { t } = useTranslation('radar');
   const speedUnits = useUnits('speed');
   const distanceUnits = useUnits('distance');
+  const cpaLimitNm = useAppSelector(state => state.preferences.radar.cpaLimitNm);
   const isInNauticalMiles = useAppSelector(state => state.preferences.units.distance === 'nm');
 
-  function formatRange(rangeNm: number) {
+  function formatRange(rangeNm: number, limits?: Limit[]) {
     const fractionDigitCount = distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1;
-    const parts = distanceUnits.formatParts(rangeNm, fractionDigitCount);
+    const parts = distanceUnits.formatParts(rangeNm, fractionDigitCount, limits);
     // The usual Arabic symbol for NM is two words, which wrap in a row of four figures.
     return isInNauticalMiles ? { ...parts, unit: t('mileSymbol') } : parts;
   }
@@ -28,7 +36,7 @@ export function useTargetFormats() {
       report.name ?? t('unnamed', { mmsi: report.mmsi }),
     listMotionFigures: (sogKn: number | null, cogDeg: number | null): Figure[] => [
       { label: t('sog'), ...speedUnits.formatParts(sogKn, 1) },
-      { label: t('cog'), value: formatDirection(cogDeg) },
+      { label: t('cog'), value: formatBearing(cogDeg) },
     ],
     listPositionFigures: ({ offsetNm, rangeNm }: TrackedTarget): Figure[] => [
       { label: t('bearing'), value: formatBearing(getDirectionDeg(offsetNm)) },
@@ -37,10 +45,13 @@ export function useTargetFormats() {
     listApproachFigures({ approach }: TrackedTarget): Figure[] {
       if (!approach) return [t('cpa'), t('tcpa')].map(label => ({ label, value: UNKNOWN_VALUE }));
       return [
-        { label: t('cpa'), ...formatRange(approach.cpaNm) },
+        {
+          label: t('cpa'),
+          ...formatRange(approach.cpaNm, [{ value: cpaLimitNm, comparison: '>=' }]),
+        },
         {
           label: t('tcpa'),
-          value: formatDecimal(approach.tcpaMinutes, 0),
+          value: formatReading(approach.tcpaMinutes, 0, TCPA_LIMITS),
           unit: t('minuteSymbol'),
         },
       ];

@@ -28,7 +28,7 @@ interface TideChartProps {
 
 function useAnnotations({ timeZone }: Port, day: TideDay, scale: TideChartScale): TideAnnotations {
   const { language } = useLanguage();
-  const { symbol, convertToDisplay } = useUnits('depth');
+  const { convertToDisplay, formatLimitText } = useUnits('depth');
   const unitsPerM = convertToDisplay(1);
   return useMemo(
     () => ({
@@ -42,10 +42,10 @@ function useAnnotations({ timeZone }: Port, day: TideDay, scale: TideChartScale)
       })),
       heightTicks: listTickValues(scale.minM * unitsPerM, scale.maxM * unitsPerM).map(value => ({
         heightM: value / unitsPerM,
-        text: `${value} ${symbol}`.replace('-', '−'),
+        text: formatLimitText(value / unitsPerM),
       })),
     }),
-    [day, language, scale, symbol, timeZone, unitsPerM],
+    [day, formatLimitText, language, scale, timeZone, unitsPerM],
   );
 }
 

@@ -18,10 +18,9 @@ interface FixPanelProps {
 
 export function FixPanel({ fix, figures }: FixPanelProps) {
   const { t } = useTranslation('satellites');
-  const { symbol, convertToDisplay } = useLengthUnit();
-  const accuracy = fix
-    ? { value: `±${Math.ceil(convertToDisplay(fix.accuracyM))}`, unit: symbol }
-    : { value: UNKNOWN_VALUE };
+  const { formatAccuracyParts } = useLengthUnit();
+  const parts = fix && formatAccuracyParts(fix.accuracyM);
+  const accuracy = parts ? { ...parts, value: `±${parts.value}` } : { value: UNKNOWN_VALUE };
   return (
     <ListGroup>
       <FigureRow figures={[...figures, { label: t('accuracy'), ...accuracy }]} />

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Light } from '../../../../domain/lights/light';
+import { formatMeasure } from '../../../../i18n/formatMeasure';
+import { useLanguage } from '../../../../i18n/useLanguage';
 
 /** Always in nautical miles, whatever the unit setting, because the rules and the exams use them. */
 export function useRangeText({ rangeNm }: Light): string {
-  const { t } = useTranslation(['lights', 'units']);
-  return rangeNm === null ? t('noRange') : `${rangeNm} ${t('units:symbol.nm')}`;
+  const { t } = useTranslation('lights');
+  const { language } = useLanguage();
+  return rangeNm === null ? t('noRange') : formatMeasure(rangeNm, 'nm', language);
 }

@@ -14,9 +14,10 @@ import { FittedPicture } from '../../../../components/frame/FittedPicture';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import type { Conditions } from '../../../../domain/encounters/scenario';
 import type { Ship } from '../../../../domain/encounters/ship';
+import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
-import { formatFineBearing, formatRunTime } from '../shared/formatReadings';
+import { formatRunTime } from '../shared/formatReadings';
 import { VIEW_ASPECT_RATIO } from '../shared/scene/bridgeProjection';
 import { BridgeView } from '../shared/scene/BridgeView';
 import type { Lookout } from './useLookout';
@@ -105,7 +106,7 @@ export function BearingLog({ selectedBearings }: Pick<Lookout, 'selectedBearings
               {formatRunTime(timeS)}
             </AppText>
             <AppText variant="label" color="onSlate" isCompact>
-              {formatFineBearing(bearingDeg)}
+              {formatBearing(bearingDeg, 1)}
             </AppText>
           </View>
         ))}

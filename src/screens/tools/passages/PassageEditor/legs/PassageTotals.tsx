@@ -5,23 +5,9 @@ import type { Figure } from '../../../../../components/common/LargeFigure';
 import type { WeatherStatus } from '../../../../../domain/passages/assessWeather';
 import { computeEtaMs } from '../../../../../domain/passages/legs';
 import type { PassagePlan } from '../../../../../domain/passages/passage';
-import { padNumber } from '../../../../../domain/text/formatNumbers';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../../domain/time';
 import { useUnits } from '../../../../../hooks/useUnits';
-
-const MAX_DURATION_IN_HOURS_MS = 2 * DAY_MS;
-
-function describeDuration(t: TFunction<'passages'>, durationMs: number): string {
-  if (durationMs < MAX_DURATION_IN_HOURS_MS) {
-    const minutes = padNumber((durationMs % HOUR_MS) / MINUTE_MS, 2);
-    return t('duration.hours', { hours: Math.floor(durationMs / HOUR_MS), minutes });
-  }
-  const roundedMs = Math.round(durationMs / HOUR_MS) * HOUR_MS;
-  return t('duration.days', {
-    days: Math.floor(roundedMs / DAY_MS),
-    hours: (roundedMs % DAY_MS) / HOUR_MS,
-  });
-}
+import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../../../i18n/useLanguage';
 
 /** Says that no leg is over a limit only if every leg was checked. */
 function summarizeStatuses(t: TFunction<'passages'>, statuses: readonly WeatherStatus[]): Figure {
@@ -42,13 +28,14 @@ interface PassageTotalsProps {
 
 export function PassageTotals({ plan, distanceNm, statuses }: PassageTotalsProps) {
   const { t } = useTranslation('passages');
+  const { language } = useLanguage();
   const distanceUnits = useUnits('distance');
   const durationMs = computeEtaMs(plan, distanceNm) - plan.departAtMs;
   return (
     <FigureRow
       figures={[
         { label: t('distance'), ...distanceUnits.formatParts(distanceNm, 1) },
-        { label: t('duration'), value: describeDuration(t, durationMs) },
+        { label: t('duration'), value: formatTimeSpan(durationMs, language) },
         summarizeStatuses(t, statuses),
       ]}
     />

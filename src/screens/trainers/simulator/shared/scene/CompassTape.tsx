@@ -3,10 +3,9 @@ import { G, Path, Rect, Text } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { createRange } from '../../../../../domain/arrays';
 import { normalizeBearing } from '../../../../../domain/geodesy/angles';
-import { padNumber } from '../../../../../domain/text/formatNumbers';
+import { formatBearing, padNumber } from '../../../../../domain/text/formatNumbers';
 import { useTheme } from '../../../../../styles/theme';
 import { FONT_FAMILIES } from '../../../../../styles/typography';
-import { formatFineBearing } from '../formatReadings';
 import { VIEW_CENTER_X, VIEW_SIZE, type BridgeProjection } from './bridgeProjection';
 
 const TICK_ROW_HEIGHT = 16;
@@ -76,7 +75,7 @@ export const CompassTape = memo(function CompassTape({ projection, headingDeg }:
         fontSize={14 * textScale}
         textAnchor="middle"
       >
-        {formatFineBearing(lookDeg)}
+        {formatBearing(lookDeg, 1)}
       </Text>
       <Path d={`M${VIEW_CENTER_X} ${tapeHeight}v14`} stroke={colors.accent} strokeWidth={1.5} />
     </G>
