@@ -11,8 +11,8 @@ jest.mock('react-native-file-access', () => ({
 const ALARM_KEY = 0;
 const CLIP_KEY = 1;
 
-/** Starts an alarm, then plays and releases a study clip. Any other native call throws. */
-async function playClipDuringAlarm(platformName) {
+/** Starts an alarm, then loads a study clip. A native call that is not listed here throws. */
+async function loadClipDuringAlarm(platformName) {
   jest.resetModules();
   const { NativeModules, Platform } = require('react-native');
   Platform.OS = platformName;
@@ -29,10 +29,28 @@ async function playClipDuringAlarm(platformName) {
   const { loadSound } = require('../../src/services/audio/deviceAudioSession');
   (await loadSound('alarm.wav', 'Alarm')).play();
   const clip = await createDeviceAudio({ logError: jest.fn() }).loadWav(Uint8Array.of(1, 2, 3));
+  return { clip, nativeSound: NativeModules.RNSound };
+}
+
+async function playClipDuringAlarm(platformName) {
+  const { clip, nativeSound } = await loadClipDuringAlarm(platformName);
   clip.play(jest.fn());
   clip.release();
-  return NativeModules.RNSound;
+  return nativeSound;
 }
+
+test.each([
+  ['ends when the system pauses it', false, [[true]]],
+  ['continues while the native player plays', true, []],
+])('a clip %s', async (_, isPlaying, expectedCalls) => {
+  const { clip, nativeSound } = await loadClipDuringAlarm('ios');
+  nativeSound.getCurrentTime = (key, callback) => callback(0.2, isPlaying);
+  const onEnd = jest.fn();
+  clip.play(onEnd);
+  await jest.advanceTimersByTimeAsync(500);
+  clip.release();
+  expect(onEnd.mock.calls).toEqual(expectedCalls);
+});
 
 test.each(['android', 'ios'])(
   'on %s, stopping a clip releases only that clip',

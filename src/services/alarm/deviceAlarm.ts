@@ -6,7 +6,7 @@ import { renderAlarmWav } from '../../domain/anchor/renderAlarmWav';
 import { SECOND_MS } from '../../domain/time';
 import { nativeAlarmControl } from '../../native/NativeAlarmControlAndroid';
 import { applyTimeout } from '../applyTimeout';
-import { activateAudioSession, loadSound } from '../audio/deviceAudioSession';
+import { activateAudioSession, loadSound, queryIsPlaying } from '../audio/deviceAudioSession';
 import type { Logger } from '../logger/Logger';
 import type { Alarm } from './Alarm';
 
@@ -16,12 +16,6 @@ const LOOP_FOREVER = -1;
 
 /** The library implements this method but omits it from its type declarations. */
 type SoundWithVolume = Sound & { getSystemVolume(callback: (volume: number) => void): void };
-
-/** `Sound.isPlaying` is only a cached flag, which iOS sets even if playback fails to start. */
-function queryIsPlaying(sound: Sound): Promise<boolean> {
-  if (!sound.isLoaded()) return Promise.resolve(false);
-  return new Promise(resolve => sound.getCurrentTime((_seconds, isPlaying) => resolve(isPlaying)));
-}
 
 /** The file is written only if it does not load, so that a full disk cannot truncate a good one. */
 async function loadAlarmSound(logger: Logger): Promise<Sound> {

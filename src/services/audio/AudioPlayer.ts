@@ -1,5 +1,5 @@
 export interface AudioClip {
-  /** Plays from the start, and calls `onEnd` unless the clip is released first. */
+  /** Plays from the start. Calls `onEnd` once the sound stops, also if the system pauses it. */
   play(onEnd: (isSuccessful: boolean) => void): void;
   /** Stops playback and frees the clip. */
   release(): void;

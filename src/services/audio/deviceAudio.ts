@@ -3,10 +3,12 @@ import { Image } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import type { Logger } from '../logger/Logger';
 import type { AudioClip, AudioPlayer } from './AudioPlayer';
-import { loadSound } from './deviceAudioSession';
+import { loadSound, queryIsPlaying } from './deviceAudioSession';
 
 /** Base64 for a whole Morse message, of up to 6.8 MB, would block the JavaScript thread. */
 const CHUNK_SIZE_BYTES = 200_000;
+/** The library does not report a pause by the system, such as for a call, so the player is polled. */
+const PAUSE_POLL_INTERVAL_MS = 500;
 
 /** Each clip has its own file, because a cancelled load can overlap the next one. */
 let nextFileIndex = 0;
@@ -21,9 +23,16 @@ async function writeFileInChunks(filePath: string, bytes: Uint8Array): Promise<v
 
 async function loadClip(uri: string, onRelease?: () => void): Promise<AudioClip> {
   const sound = await loadSound(uri, 'Playback');
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
   return {
-    play: onEnd => sound.play(onEnd),
+    play(onEnd) {
+      sound.play(onEnd);
+      pollTimer = setInterval(async () => {
+        if (!(await queryIsPlaying(sound))) onEnd(true);
+      }, PAUSE_POLL_INTERVAL_MS);
+    },
     release() {
+      clearInterval(pollTimer);
       sound.release();
       onRelease?.();
     },

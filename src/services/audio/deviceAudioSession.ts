@@ -28,3 +28,9 @@ export function activateAudioSession(): void {
   Sound.setCategory('Playback', MIX_WITH_OTHERS);
   Sound.setActive(true);
 }
+
+/** `Sound.isPlaying` is only a cached flag, which iOS sets even if playback fails to start. */
+export function queryIsPlaying(sound: Sound): Promise<boolean> {
+  if (!sound.isLoaded()) return Promise.resolve(false);
+  return new Promise(resolve => sound.getCurrentTime((_seconds, isPlaying) => resolve(isPlaying)));
+}
