@@ -8,7 +8,7 @@ test('a plot is graded, drawn step by step, and completes the plan’s step', as
 
   await submitPlotAnswers(page);
 
-  await expect(getShownText(page, '6 of 6 correct')).toBeVisible();
+  await expect(getShownText(page, '6 of 6')).toBeVisible();
   await pressButton(page, 'Draw the triangle');
   for (let stepNumber = 1; stepNumber < 7; stepNumber++) await pressButton(page, 'Next step');
   await expect(getShownText(page, 'an alteration of 39° to starboard')).toBeVisible();

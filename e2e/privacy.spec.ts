@@ -32,7 +32,7 @@ for (const [tabName, buttonNames] of Object.entries(OFFLINE_FEATURES)) {
 
     for (const buttonName of buttonNames) {
       await pressButton(page, buttonName);
-      await pressButton(page, /^Back$/);
+      await pressButton(page, /^(Back|Close)$/);
     }
 
     expect(traffic).toEqual([]);

@@ -19,7 +19,7 @@ test('five missed questions come back among the first ten of a weak-areas quiz',
   await openTab('Quiz');
   await pressButton(/Steering and sailing/);
   const missedIds = await answerQuestions(store, 5, answerWrongly);
-  await pressButton('Back');
+  await pressButton('Close');
 
   await pressButton(/Weak areas/);
   const drilledIds = await answerQuestions(store, 10, answerCorrectly);

@@ -4,19 +4,13 @@ import { resolveStudyFigure } from '../../src/catalog/studyFigures';
 import { describeBuoy, describeRhythm } from '../../src/components/buoys/describeBuoy';
 import { describeHoist } from '../../src/components/flags/describeHoist';
 import { describeVisibleLights } from '../../src/components/lights/describeLights';
-import { SCENE_FRAME } from '../../src/components/lights/Seascape';
-import { fitVessel, getCanvasPoint } from '../../src/components/lights/vesselPlacement';
+import { hasMergedLamps } from '../../src/components/lights/hasMergedLamps';
 import { describeHoists } from '../../src/components/shapes/describeHoists';
-import { normalizeSignedAngle, toRadians } from '../../src/domain/geodesy/angles';
+import { toRadians } from '../../src/domain/geodesy/angles';
 import { getLocalizedText } from '../../src/domain/language';
-import { getExhibitedLights, projectLights } from '../../src/domain/lights/getVisibleLights';
-import { FULL_CIRCLE_DEG, getArcWidthDeg } from '../../src/domain/lights/light';
+import { isNearSectorLimit } from '../../src/domain/lights/vesselView';
 import { listSoundRuns } from '../../src/domain/sounds/soundPattern';
 import { getTranslator } from '../../src/i18n/getTranslator';
-
-const SECTOR_MARGIN_DEG = 5;
-/** In canvas units. A lamp is 6.8 units across. */
-const MIN_LAMP_SPACING = 10;
 
 const FIGURE_QUESTIONS = questionCatalog.listAll().filter(question => question.figure);
 
@@ -26,22 +20,6 @@ function listFaultyIds(kind, isFaulty) {
   );
   expect(questions).not.toEqual([]);
   return questions.filter(({ figure }) => isFaulty(resolveStudyFigure(figure))).map(({ id }) => id);
-}
-
-function isNearSectorLimit({ vessel, bearingDeg, isMakingWay }) {
-  return getExhibitedLights(vessel, isMakingWay)
-    .filter(light => getArcWidthDeg(light) < FULL_CIRCLE_DEG)
-    .flatMap(light => [light.arcStartDeg, light.arcEndDeg])
-    .some(limitDeg => Math.abs(normalizeSignedAngle(bearingDeg - limitDeg)) <= SECTOR_MARGIN_DEG);
-}
-
-function hasMergedLamps({ vessel, bearingDeg, isMakingWay }) {
-  const placement = fitVessel(vessel, bearingDeg, SCENE_FRAME);
-  const lights = projectLights(vessel, bearingDeg, isMakingWay);
-  const points = lights.map(light => getCanvasPoint(light, placement));
-  return points.some(({ x, y }, index) =>
-    points.slice(0, index).some(other => Math.hypot(x - other.x, y - other.y) < MIN_LAMP_SPACING),
-  );
 }
 
 /** In an encounter plan, the shape before each vessel is its velocity arrow. */
@@ -132,9 +110,7 @@ test.each(['en', 'ar'])('no figure’s label contains its answer in %s', languag
 });
 
 test('no lights are shown within 5° of a sector limit, other than from dead ahead', () => {
-  expect(
-    listFaultyIds('lights', figure => figure.bearingDeg !== 0 && isNearSectorLimit(figure)),
-  ).toEqual([]);
+  expect(listFaultyIds('lights', isNearSectorLimit)).toEqual([]);
 });
 
 test('no two lights merge in a picture', () => {

@@ -123,8 +123,8 @@ describe('receiving drill', () => {
       await pressButton('Check');
       await pressButton(/Next round|See your score/);
     }
-    expect(screen.getByText('90%')).toBeVisible();
-    expect(screen.getByText('27 of 30 correct')).toBeVisible();
+    expect(await screen.findByText('90%')).toBeVisible();
+    expect(screen.getByText('27 of 30')).toBeVisible();
   });
 
   test('it resumes after a restart', async () => {

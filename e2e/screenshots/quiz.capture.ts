@@ -1,7 +1,20 @@
+import { questionCatalog } from '../../src/catalog/questions';
+import { OPTION_COUNT } from '../../src/domain/quiz/question';
 import { HOUR_MS } from '../../src/domain/time';
-import { getAnswerOptions, openApp, openTab, pressButton } from '../app';
+import { dispatchAction, getAnswerOptions, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
+
+async function answerQuestion(page, isCorrect) {
+  const { questionId, optionOrder } = await page.evaluate(() => {
+    const quiz = Object.values(window.preview.store.getState().quizzes).at(-1);
+    return quiz.items[quiz.currentIndex];
+  });
+  const shownIndex = optionOrder.indexOf(questionCatalog.getById(questionId).correctIndex);
+  await getAnswerOptions(page)
+    .nth((shownIndex + Number(!isCorrect)) % OPTION_COUNT)
+    .click();
+}
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -14,7 +27,7 @@ test('timed quiz', async ({ page }) => {
   await captureScreen(page, 'quiz-question');
   await getAnswerOptions(page).first().click();
   await captureScreen(page, 'quiz-feedback');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
   await captureScreen(page, 'quiz-resume');
 });
 
@@ -44,4 +57,52 @@ test('UK-style mock', async ({ page }) => {
   await page.clock.setSystemTime(Date.now() + HOUR_MS);
   await page.getByRole('heading', { name: 'Not passed' }).waitFor();
   await captureScreen(page, 'exam-uk-result');
+});
+
+test('built quiz', async ({ page }) => {
+  await pressButton(page, 'Build a quiz');
+  await page.getByRole('checkbox', { name: 'Buoyage' }).click();
+  await pressButton(page, 'Add single rules');
+  await page.getByRole('checkbox', { name: 'Rule 3 ·' }).click();
+  await captureScreen(page, 'quiz-builder-rules');
+  await pressButton(page, 'Done');
+  await page.getByRole('radio', { name: 'Pictures only' }).click();
+  await page.getByRole('radio', { name: '5', exact: true }).click();
+  await captureScreen(page, 'quiz-builder');
+  await pressButton(page, /^Start/);
+  for (let index = 0; index < 5; index++) {
+    await answerQuestion(page, index < 4);
+    if (index >= 3) await captureScreen(page, index === 3 ? 'quiz-correct' : 'quiz-wrong');
+    await pressButton(page, /Next question|See results/);
+  }
+  await page.getByText('80%', { exact: true }).first().waitFor();
+  await captureScreen(page, 'quiz-result');
+});
+
+test('exam scores on the hub', async ({ page }) => {
+  for (const [index, correctCount] of [28, 32, 31, 37, 41].entries()) {
+    const finishedAtMs = Date.now() - (5 - index) * HOUR_MS;
+    await dispatchAction(page, {
+      type: 'quizHistory/addQuizSession',
+      payload: {
+        id: `exam-${index}`,
+        config: { mode: 'exam', formatId: 'mock' },
+        startedAtMs: finishedAtMs - HOUR_MS,
+        finishedAtMs,
+        correctCount,
+        totalCount: 50,
+        isPassed: correctCount >= 35,
+      },
+    });
+  }
+  await captureScreen(page, 'quiz-home-scores');
+});
+
+test('lights drill', async ({ page }) => {
+  await pressButton(page, 'Lights drill');
+  await captureScreen(page, 'lights-drill');
+  await getAnswerOptions(page).first().click();
+  await captureScreen(page, 'lights-drill-answered');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'lights-drill-result');
 });

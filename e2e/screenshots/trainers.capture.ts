@@ -32,9 +32,9 @@ test('oral examiner', async ({ page }) => {
   await pressButton(page, 'Show key points');
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'oral-points');
-  await dispatchAction(page, updatePreferences({ oral: { isBilingual: true } }));
+  await dispatchAction(page, updatePreferences({ isBilingual: true }));
   await captureScreen(page, 'oral-bilingual');
-  await dispatchAction(page, updatePreferences({ oral: { isBilingual: false } }));
+  await dispatchAction(page, updatePreferences({ isBilingual: false }));
   await pressButton(page, 'Continue');
   await pressButton(page, 'Back');
   await captureScreen(page, 'oral-interrupted');

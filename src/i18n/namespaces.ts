@@ -33,6 +33,7 @@ import { portsMessages } from './messages/ports';
 import { quizMessages } from './messages/quiz';
 import { quizBuilderMessages } from './messages/quizBuilder';
 import { radarMessages } from './messages/radar';
+import { resultMessages } from './messages/result';
 import { routeFilesMessages } from './messages/routeFiles';
 import { rulesMessages } from './messages/rules';
 import { satellitesMessages } from './messages/satellites';
@@ -90,6 +91,7 @@ export const NAMESPACES = {
   quizBuilder: quizBuilderMessages,
   radar: radarMessages,
   routeFiles: routeFilesMessages,
+  result: resultMessages,
   rules: rulesMessages,
   satellites: satellitesMessages,
   seaState: seaStateMessages,

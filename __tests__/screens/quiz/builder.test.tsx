@@ -46,7 +46,7 @@ test('"Missed" asks only what was missed', async () => {
   await pressButton(/^Start/);
   const missedId = getShownQuestion(app.store).id;
   await answerWrongly(app.store);
-  await pressButton('Back');
+  await pressButton('Close');
 
   await pressRadio('Missed');
   await pressButton('Start · 1 question');

@@ -49,7 +49,7 @@ test('a sound stops at the next question, even if that has the same signal', asy
 
 test('a sound stops when the quiz loses focus', async () => {
   const audio = await playFirstSound();
-  await pressButton('Back');
+  await pressButton('Close');
   expect(audio.listPlayingClips()).toEqual([]);
 });
 

@@ -49,7 +49,7 @@ test('an empty answer is not graded as zero', async () => {
 test('a turn to port for a vessel forward of the beam cites Rule 19', async () => {
   await submitAnswers({ 'Your new course at 0815': '320' });
 
-  expect(screen.getByText('5 of 6 correct')).toBeOnTheScreen();
+  expect(screen.getByText('5 of 6')).toBeOnTheScreen();
   expect(screen.getByText('Open Rule 19(d)(i)')).toBeOnTheScreen();
 });
 
@@ -59,7 +59,7 @@ test('a double tap on "Mark my answers" does not discard the debrief', async () 
 
   await doubleTapButton('Mark my answers', 'Next problem');
 
-  expect(screen.getByText('6 of 6 correct')).toBeOnTheScreen();
+  expect(screen.getByText('6 of 6')).toBeOnTheScreen();
 });
 
 test('a double tap on "Next problem" does not submit the empty plot', async () => {

@@ -31,7 +31,7 @@ test('a passed run is recorded once and counted in the list', async () => {
   await pressButton('Engine');
   await pressRadio(/^Slow ahead/);
   await skipToDebrief();
-  await pressButton('Back');
+  await pressButton('Close');
 
   expect(screen.getByText(/^1 of 1\d\d passed/)).toBeOnTheScreen();
   expect(store.getState().trainerStats.simulator).toMatchObject({ correctCount: 4, totalCount: 4 });

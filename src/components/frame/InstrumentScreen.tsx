@@ -43,6 +43,8 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   hasHeaderScrim?: boolean;
   /** Keeps the sheet no taller than its children, so the picture resizes when they do. */
   isSheetFitted?: boolean;
+  /** Keeps the sheet at rest, so that it never covers the picture. */
+  isSheetFixed?: boolean;
   sheetRef?: Ref<SheetController>;
   /** The first line of the sheet. */
   subtitle?: string;
@@ -82,6 +84,7 @@ export function InstrumentScreen({
   pictureAspectRatio,
   hasHeaderScrim,
   isSheetFitted,
+  isSheetFixed,
   sheetRef,
   subtitle,
   sheetHeader,
@@ -165,7 +168,7 @@ export function InstrumentScreen({
               ]}
             >
               <InstrumentSheet
-                size={sheet}
+                size={isSheetFixed ? { ...sheet, expandedHeight: sheet.restingHeight } : sheet}
                 isSidePanel={isSidePanel}
                 isExpanded={isExpanded}
                 onExpandedChange={setExpanded}

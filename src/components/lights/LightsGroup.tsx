@@ -10,7 +10,7 @@ import { useIsMotionReduced } from '../common/useIsMotionReduced';
 import { useSvgId } from '../diagrams/useSvgId';
 import { getCanvasPoint, type VesselPlacement } from './vesselPlacement';
 
-const DEFAULT_LAMP_RADIUS = 3.4;
+export const DEFAULT_LAMP_RADIUS = 3.4;
 /** Marks a flashing light, also in a still picture. In lamp radii. */
 const RAYS_PATH = 'M1.2 1.2l1 1M-1.2 1.2l-1 1M1.2 -1.2l1 -1M-1.2 -1.2l-1 -1M1.7 0h1.4M-1.7 0h-1.4';
 

@@ -8,45 +8,90 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-export type OptionStatus = 'idle' | 'selected' | 'correct' | 'wrong';
+/** `other` is an option that is neither chosen nor correct, once the answer is revealed. */
+export type OptionStatus = 'idle' | 'selected' | 'correct' | 'wrong' | 'other';
 
-const STATUS_COLORS: Record<
-  OptionStatus,
-  Record<'border' | 'fill' | 'marker' | 'letter', ColorName>
-> = {
-  idle: { border: 'border', fill: 'page', marker: 'card', letter: 'text' },
-  selected: { border: 'primary', fill: 'tint', marker: 'primary', letter: 'onPrimary' },
-  correct: { border: 'success', fill: 'successTint', marker: 'page', letter: 'text' },
-  wrong: { border: 'danger', fill: 'dangerTint', marker: 'page', letter: 'text' },
+type OptionColors = Record<'border' | 'fill' | 'text' | 'marker' | 'onMarker', ColorName>;
+
+const STATUS_COLORS: Record<OptionStatus, OptionColors> = {
+  idle: { border: 'border', fill: 'page', text: 'text', marker: 'card', onMarker: 'text' },
+  selected: {
+    border: 'primary',
+    fill: 'tint',
+    text: 'text',
+    marker: 'primary',
+    onMarker: 'onPrimary',
+  },
+  correct: {
+    border: 'success',
+    fill: 'successTint',
+    text: 'text',
+    marker: 'success',
+    onMarker: 'onPrimary',
+  },
+  wrong: {
+    border: 'danger',
+    fill: 'dangerTint',
+    text: 'text',
+    marker: 'danger',
+    onMarker: 'onPrimary',
+  },
+  other: { border: 'card', fill: 'card', text: 'muted', marker: 'page', onMarker: 'muted' },
+};
+
+/** With one hue, the correct option is solid, and a wrong one is dashed and struck through. */
+const NIGHT_STATUS_COLORS: Record<OptionStatus, OptionColors> = {
+  ...STATUS_COLORS,
+  correct: { border: 'muted', fill: 'muted', text: 'onPrimary', marker: 'page', onMarker: 'text' },
+  wrong: { border: 'danger', fill: 'page', text: 'text', marker: 'page', onMarker: 'danger' },
 };
 
 interface AnswerOptionProps {
   letter: string;
   text: string;
   status: OptionStatus;
+  isHalfWidth: boolean;
   /** Absent once the answer is final. */
   onPress?(): void;
 }
 
-export function AnswerOption({ letter, text, status, onPress }: AnswerOptionProps) {
+/** Every status has the same size and font, so that revealing the answer moves nothing. */
+export function AnswerOption({ letter, text, status, isHalfWidth, onPress }: AnswerOptionProps) {
   const { t } = useTranslation('quiz');
-  const { colors } = useTheme();
-  const { border, fill, marker, letter: letterColor } = STATUS_COLORS[status];
+  const { name: themeName, colors } = useTheme();
+  const isNight = themeName === 'night';
+  const names = (isNight ? NIGHT_STATUS_COLORS : STATUS_COLORS)[status];
+  const isStruckThrough = isNight && status === 'wrong';
   const style = [
-    layout.row,
+    layout.tightRow,
     styles.option,
-    { borderColor: colors[border], backgroundColor: colors[fill] },
+    isHalfWidth && styles.halfWidth,
+    isStruckThrough && styles.dashed,
+    { borderColor: colors[names.border], backgroundColor: colors[names.fill] },
   ];
   const content = (
     <>
-      <View style={[layout.centered, styles.marker, { backgroundColor: colors[marker] }]}>
-        <AppText variant="label" color={letterColor} isCompact>
-          {letter}
-        </AppText>
+      <View style={[layout.centered, styles.marker, { backgroundColor: colors[names.marker] }]}>
+        {status === 'correct' || status === 'wrong' ? (
+          <Icon
+            name={status === 'correct' ? 'check-bold' : 'close-thick'}
+            size={18}
+            color={names.onMarker}
+          />
+        ) : (
+          <AppText variant="label" color={names.onMarker} isCompact>
+            {letter}
+          </AppText>
+        )}
       </View>
-      <AppText style={layout.fill}>{text}</AppText>
-      {status === 'correct' && <Icon name="check-circle" size={22} color="success" />}
-      {status === 'wrong' && <Icon name="close-circle" size={22} color="danger" />}
+      <AppText
+        variant={isHalfWidth ? 'label' : 'body'}
+        weight="regular"
+        color={names.text}
+        style={[layout.fill, isStruckThrough && styles.struckThrough]}
+      >
+        {text}
+      </AppText>
     </>
   );
 
@@ -63,12 +108,9 @@ export function AnswerOption({ letter, text, status, onPress }: AnswerOptionProp
       </Touchable>
     );
   }
+  const isUnmarked = status === 'idle' || status === 'other';
   return (
-    <View
-      accessible
-      aria-label={status === 'idle' ? text : t(`option.${status}`, { text })}
-      style={style}
-    >
+    <View accessible aria-label={isUnmarked ? text : t(`option.${status}`, { text })} style={style}>
       {content}
     </View>
   );
@@ -76,11 +118,14 @@ export function AnswerOption({ letter, text, status, onPress }: AnswerOptionProp
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: 56,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
-    borderWidth: 1,
+    minHeight: 52,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+    borderWidth: 2,
     borderRadius: RADIUS.md,
   },
-  marker: { width: 30, height: 30, borderRadius: RADIUS.round },
+  halfWidth: { flexBasis: '40%', flexGrow: 1, minHeight: 64 },
+  dashed: { borderStyle: 'dashed' },
+  struckThrough: { textDecorationLine: 'line-through' },
+  marker: { width: 28, height: 28, borderRadius: RADIUS.round },
 });

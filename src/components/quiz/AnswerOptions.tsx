@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getItemAt } from '../../domain/arrays';
 import type { Question } from '../../domain/quiz/question';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout } from '../../styles/layout';
+import { useTextScale } from '../common/useTextScale';
+import { usePane } from '../frame/pane';
 import { AnswerOption, type OptionStatus } from './AnswerOption';
+
+/** Options within these limits take at most three lines of a half-width cell. */
+const MIN_GRID_PANE_WIDTH = 360;
+const MAX_GRID_TEXT_LENGTH = 36;
+const MAX_GRID_WORD_LENGTH = 13;
 
 /** Every index is into `options`, whatever the order shown. */
 export interface AnswerOptionsProps {
@@ -12,39 +19,58 @@ export interface AnswerOptionsProps {
   optionOrder: readonly number[];
   choice: number | null;
   /** Reveals the answer. */
-  correctIndex?: number;
+  correctIndexes?: readonly number[];
   /** Absent once the answer is final. */
   onChoose?(choice: number): void;
+}
+
+function fitsGridCell(text: string): boolean {
+  return (
+    text.length <= MAX_GRID_TEXT_LENGTH &&
+    text.split(' ').every(word => word.length <= MAX_GRID_WORD_LENGTH)
+  );
 }
 
 export function AnswerOptions({
   options,
   optionOrder,
   choice,
-  correctIndex,
+  correctIndexes,
   onChoose,
 }: AnswerOptionsProps) {
   const { t } = useTranslation('quiz');
   const { getText } = useLanguage();
   const letters = t('optionLetters').split(' ');
+  const texts = options.map(option => getText(option, 'text'));
+  const isGrid =
+    usePane().width / useTextScale() >= MIN_GRID_PANE_WIDTH && texts.every(fitsGridCell);
 
   function getStatus(optionIndex: number): OptionStatus {
-    if (optionIndex === correctIndex) return 'correct';
-    if (optionIndex !== choice) return 'idle';
-    return correctIndex === undefined ? 'selected' : 'wrong';
+    if (!correctIndexes) return optionIndex === choice ? 'selected' : 'idle';
+    if (correctIndexes.includes(optionIndex)) return 'correct';
+    return optionIndex === choice ? 'wrong' : 'other';
   }
 
   return (
-    <View role="radiogroup" aria-label={t('options')} style={layout.tightColumn}>
+    <View
+      role="radiogroup"
+      aria-label={t('options')}
+      style={[layout.tightColumn, isGrid && styles.grid]}
+    >
       {optionOrder.map((optionIndex, shownIndex) => (
         <AnswerOption
           key={optionIndex}
           letter={getItemAt(letters, shownIndex)}
-          text={getText(getItemAt(options, optionIndex), 'text')}
+          text={getItemAt(texts, optionIndex)}
           status={getStatus(optionIndex)}
+          isHalfWidth={isGrid}
           onPress={onChoose && (() => onChoose(optionIndex))}
         />
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -10,11 +10,22 @@ export interface CategoryScore extends Score {
 }
 
 /** The accuracy from which a practice score is shown as good: the mock exam's pass mark. */
-export const TARGET_ACCURACY = 0.7;
+export const TARGET_PERCENT = 70;
+export const TARGET_ACCURACY = TARGET_PERCENT / 100;
 
 /** Returns null if nothing was attempted. */
 export function computeAccuracy({ correctCount, totalCount }: Score): number | null {
   return totalCount === 0 ? null : correctCount / totalCount;
+}
+
+/** Rounds down, so that a score below a pass mark never reads as the mark. */
+export function computePercent({ correctCount, totalCount }: Score): number {
+  return Math.floor((100 * correctCount) / Math.max(1, totalCount));
+}
+
+/** Returns the further correct answers with which `score` would reach `passPercent`. */
+export function countShortfall({ correctCount, totalCount }: Score, passPercent: number): number {
+  return Math.max(0, Math.ceil((totalCount * passPercent) / 100) - correctCount);
 }
 
 export function sumScores(scores: readonly Score[]): Score {

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { categorySchema } from '../category';
 import { defineBilingualFields } from '../language';
 
+/** The main mock exam, whose mix of categories also weights the readiness. */
+export const MOCK_FORMAT_ID = 'mock';
+
 const percentSchema = z.int().min(1).max(100);
 
 const sectionSchema = z.strictObject({

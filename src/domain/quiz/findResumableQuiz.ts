@@ -1,10 +1,5 @@
 import { isUncorrectedMiss, type QuestionStats } from '../progress/questionStats';
-import { hasChoice, quizConfigSchema, type Quiz, type QuizConfig } from './quiz';
-
-/** Parsing puts the keys in the schema's order, so equal configurations serialize alike. */
-function serializeConfig(config: QuizConfig): string {
-  return JSON.stringify(quizConfigSchema.parse(config));
-}
+import { hasChoice, serializeConfig, type Quiz, type QuizConfig } from './quiz';
 
 function lacksLaterMiss({ items, startedAtMs }: Quiz, stats: QuestionStats): boolean {
   return Object.values(stats)

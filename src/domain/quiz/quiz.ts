@@ -8,6 +8,7 @@ import {
   questionSelectionSchema,
   type QuestionSelection,
 } from './questionSelection';
+import type { Verdict } from './verdict';
 
 export const TIMED_QUESTION_MS = 60 * SECOND_MS;
 
@@ -60,6 +61,11 @@ export function createCustomConfig(selection: Partial<QuestionSelection>): QuizC
   return { mode: 'custom', selection: { ...DEFAULT_SELECTION, ...selection } };
 }
 
+/** Parsing puts the keys in the schema's order, so equal configurations serialize alike. */
+export function serializeConfig(config: QuizConfig): string {
+  return JSON.stringify(quizConfigSchema.parse(config));
+}
+
 export function isPastDeadline(quiz: Quiz, nowMs: number): boolean {
   return quiz.deadlineMs !== null && nowMs >= quiz.deadlineMs;
 }
@@ -71,6 +77,11 @@ export function countAnswers(quiz: Quiz): number {
 /** A question whose time ran out has an `answer`, but no choice. */
 export function hasChoice(item: QuizItem): boolean {
   return item.answer !== null && item.answer.choice !== null;
+}
+
+export function getItemVerdict(item: QuizItem): Verdict {
+  if (!hasChoice(item)) return 'unanswered';
+  return item.answer?.isCorrect ? 'correct' : 'wrong';
 }
 
 export function getCurrentItem(quiz: Quiz): QuizItem {

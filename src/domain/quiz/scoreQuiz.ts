@@ -1,5 +1,5 @@
 import { CATEGORIES } from '../category';
-import type { CategoryScore, Score } from '../progress/score';
+import { countShortfall, type CategoryScore, type Score } from '../progress/score';
 import type { ExamFormat, ExamSection } from './examFormat';
 import type { QuizItem } from './quiz';
 
@@ -30,10 +30,6 @@ export function scoreCategories(items: readonly QuizItem[]): CategoryScore[] {
     category,
     ...scoreItems(items.filter(item => item.category === category)),
   })).filter(score => score.totalCount > 0);
-}
-
-function countShortfall({ correctCount, totalCount }: Score, passPercent: number): number {
-  return Math.max(0, Math.ceil((totalCount * passPercent) / 100) - correctCount);
 }
 
 export function gradeExam(items: readonly QuizItem[], format: ExamFormat): ExamResult {

@@ -3,9 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const debriefMessages = defineMessages({
   en: {
     title: 'Debrief',
-    passed: 'Passed',
-    failed: 'Not passed',
-    score: '{{correctCount}} of {{totalCount}} points met',
     retry: 'Try again',
     next: 'Next',
     replay: 'Run to replay',
@@ -133,9 +130,6 @@ export const debriefMessages = defineMessages({
   },
   ar: {
     title: 'التقييم',
-    passed: 'ناجح',
-    failed: 'غير ناجح',
-    score: 'استوفيت {{correctCount}} من {{totalCount}} من المعايير',
     retry: 'أعد المحاولة',
     next: 'التالي',
     replay: 'المحاولة المعروضة',

@@ -40,6 +40,7 @@ export const flashcardsMessages = defineMessages({
     nextReview: 'Your next review is on {{date}}.',
     limitReached: "You have reached today's limit on new cards.",
     unseenCount: 'Cards not started yet: {{unseenCount}}',
+    recalled: 'Recalled',
   },
   ar: {
     title: 'البطاقات',
@@ -84,5 +85,6 @@ export const flashcardsMessages = defineMessages({
     nextReview: 'مراجعتك التالية يوم {{date}}.',
     limitReached: 'بلغت حدّ اليوم من البطاقات الجديدة.',
     unseenCount: 'بطاقات لم تبدأها بعد: {{unseenCount}}',
+    recalled: 'تذكّرت',
   },
 });

@@ -37,6 +37,7 @@ export const statsMessages = defineMessages({
     'trainerScore.simulator': '{{correctCount}} of {{totalCount}} encounters passed',
     'trainerScore.oral': '{{correctCount}} of {{totalCount}} points made, self-marked',
     'trainerScore.plotting': '{{correctCount}} of {{totalCount}} answers within tolerance',
+    'trainerScore.lights': '{{correctCount}} of {{totalCount}} vessels recognised',
   },
   ar: {
     title: 'الإحصاءات',
@@ -75,6 +76,7 @@ export const statsMessages = defineMessages({
     trainerUnused: 'لم تجرّبه بعد',
     'trainerScore.simulator': 'الحالات المجتازة: {{correctCount}} من {{totalCount}}',
     'trainerScore.oral': 'النقاط المذكورة بتقييمك: {{correctCount}} من {{totalCount}}',
+    'trainerScore.lights': 'السفن التي عرفتها: {{correctCount}} من {{totalCount}}',
     'trainerScore.plotting': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
   },
 });

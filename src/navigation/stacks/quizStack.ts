@@ -8,6 +8,7 @@ import { QuizBuilderScreen } from '../../screens/quiz/QuizBuilder/QuizBuilderScr
 import { QuizHomeScreen } from '../../screens/quiz/QuizHome/QuizHomeScreen';
 import { QuizResultScreen } from '../../screens/quiz/QuizResult/QuizResultScreen';
 import { StatsScreen } from '../../screens/quiz/Stats/StatsScreen';
+import { LightsDrillScreen } from '../../screens/trainers/LightsDrill/LightsDrillScreen';
 import { OralHomeScreen } from '../../screens/trainers/OralHome/OralHomeScreen';
 import { OralSessionScreen } from '../../screens/trainers/OralSession/OralSessionScreen';
 import { RadarPlottingScreen } from '../../screens/trainers/RadarPlotting/RadarPlottingScreen';
@@ -26,11 +27,12 @@ export const linkedQuizScreens = {
   ExamIntro: { getComponent: () => ExamIntroScreen },
   QuizBuilder: { getComponent: () => QuizBuilderScreen },
   Question: { getComponent: () => QuestionScreen, isFullScreen: true },
-  QuizResult: { getComponent: () => QuizResultScreen },
+  QuizResult: { getComponent: () => QuizResultScreen, isFullScreen: true },
   AnswerReview: { getComponent: () => AnswerReviewScreen },
   Stats: { getComponent: () => StatsScreen },
   FlashcardDecks: { getComponent: () => FlashcardDecksScreen },
   FlashcardReview: { getComponent: () => FlashcardReviewScreen, isFullScreen: true },
+  LightsDrill: { getComponent: () => LightsDrillScreen, isFullScreen: true },
   OralHome: { getComponent: () => OralHomeScreen },
   OralSession: { getComponent: () => OralSessionScreen, isFullScreen: true },
   RadarPlotting: { getComponent: () => RadarPlottingScreen, isFullScreen: true },

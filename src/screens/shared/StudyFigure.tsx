@@ -40,8 +40,14 @@ function Picture({ figure }: { figure: Exclude<ResolvedStudyFigure, { kind: 'sou
   }
 }
 
+interface StudyFigureProps {
+  figure: StudyFigureReference;
+  /** Replaces the limit that the window's height sets on a picture's width. */
+  maxWidth?: number;
+}
+
 /** Draws or plays `figure`. Its label says only what is seen or heard, never what it means. */
-export function StudyFigure({ figure }: { figure: StudyFigureReference }) {
+export function StudyFigure({ figure, maxWidth }: StudyFigureProps) {
   const { t } = useTranslation('figures');
   const { height } = useWindowDimensions();
   const resolvedFigure = resolveStudyFigure(figure);
@@ -55,7 +61,10 @@ export function StudyFigure({ figure }: { figure: StudyFigureReference }) {
     return <SignalPlayer key={key} signal={resolvedFigure.signal} />;
   }
   return (
-    <View key={key} style={[styles.picture, { maxWidth: height * MAX_WIDTH_PER_WINDOW_HEIGHT }]}>
+    <View
+      key={key}
+      style={[styles.picture, { maxWidth: maxWidth ?? height * MAX_WIDTH_PER_WINDOW_HEIGHT }]}
+    >
       <Picture figure={resolvedFigure} />
     </View>
   );

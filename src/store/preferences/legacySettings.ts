@@ -8,7 +8,7 @@ const GROUP_NAMES_BY_KEY = {
   settings: null,
   dailyForecast: 'dailyForecast',
   morseSettings: 'morse',
-  oralSettings: 'oral',
+  oralSettings: null,
   radarSettings: 'radar',
   readerSettings: 'reader',
   studySettings: 'study',

@@ -24,6 +24,8 @@ const forecastLocationSchema = positionSchema.extend({
  */
 export const preferencesSchema = z.object({
   language: languageSchema.catch('en'),
+  /** If true, questions are in English, and their explanations and key points in Arabic. */
+  isBilingual: z.boolean().catch(false),
   theme: z.enum(THEME_PREFERENCES).catch('system'),
   textScale: textScaleSchema.catch(1),
   hasSeenWelcome: z.boolean().catch(false),
@@ -41,10 +43,6 @@ export const preferencesSchema = z.object({
     location: forecastLocationSchema.nullable().catch(null),
   }),
   morse: morseSettingsSchema,
-  oral: defineFieldGroup({
-    /** If true, questions are in English and key points in Arabic. */
-    isBilingual: z.boolean().catch(false),
-  }),
   radar: radarSettingsSchema,
   reader: defineFieldGroup({
     /** The size of chapter text. Null follows the app's text size. */

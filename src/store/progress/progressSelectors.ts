@@ -6,11 +6,9 @@ import { computeMastery } from '../../domain/progress/mastery';
 import { sumAttemptsByCategory } from '../../domain/progress/questionStats';
 import { computeReadiness } from '../../domain/progress/readiness';
 import { countCurrentStreakDays } from '../../domain/progress/streak';
+import { MOCK_FORMAT_ID } from '../../domain/quiz/examFormat';
 import { getLocalDate } from '../../domain/time';
 import type { RootState } from '../rootReducer';
-
-/** The format whose mix of categories weights the readiness. */
-const READINESS_FORMAT_ID = 'mock';
 
 export const selectCategoryScores = createSelector(
   (state: RootState) => state.questionStats,
@@ -23,7 +21,7 @@ export const selectReadiness = createSelector(
     computeReadiness(
       questionSummaryCatalog.listAll(),
       stats,
-      examFormatCatalog.getById(READINESS_FORMAT_ID),
+      examFormatCatalog.getById(MOCK_FORMAT_ID),
     ),
 );
 

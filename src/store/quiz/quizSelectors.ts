@@ -22,13 +22,18 @@ export function selectOpenExam(state: RootState, formatId: string): Quiz | undef
   );
 }
 
-/** Selects the quizzes in progress and those whose result has not been shown, latest first. */
+/** Selects the exams, then the practice quizzes, that are open or have an unseen result. */
 export const selectPendingQuizzes = createSelector(
   (state: RootState) => state.quizzes,
-  quizzes =>
-    Object.values(quizzes)
+  quizzes => {
+    const pendingQuizzes = Object.values(quizzes)
       .filter(quiz => quiz.finishedAtMs === null || quiz.isResultPending)
-      .sort((left, right) => right.startedAtMs - left.startedAtMs),
+      .sort((left, right) => right.startedAtMs - left.startedAtMs);
+    return [
+      ...pendingQuizzes.filter(({ config }) => config.mode === 'exam'),
+      ...pendingQuizzes.filter(({ config }) => config.mode !== 'exam'),
+    ];
+  },
 );
 
 /** False if an update has removed one of the quiz's questions from the bank. */

@@ -3,14 +3,18 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { chapterCatalog, loadChapterBlocks } from '../../../catalog/books';
+import { Button } from '../../../components/common/Button';
 import { Screen } from '../../../components/common/Screen';
 import { parseChapterAnchor } from '../../../domain/books/chapterAnchor';
+import { createCustomConfig } from '../../../domain/quiz/quiz';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { selectReaderTextScale } from '../../../store/books/readerSelectors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { QuizMeButton } from '../../shared/QuizMeButton';
 import { ChapterBody } from './ChapterBody';
 import { NextChapterLink } from './NextChapterLink';
 import { ReaderFooter } from './ReaderFooter';
@@ -27,7 +31,7 @@ const MAX_PAGE_WIDTH = 640;
 type ChapterReaderScreenProps = StaticScreenProps<{ chapterId: string; anchor?: string }>;
 
 export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation(['books', 'quiz']);
   const { language, getText } = useLanguage();
   const textScale = useAppSelector(selectReaderTextScale);
   const chapter = chapterCatalog.getById(route.params.chapterId);
@@ -45,6 +49,10 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
       onMove: updateProgress,
     });
 
+  const startQuiz = useStartQuiz();
+  const startChapterQuiz = () =>
+    startQuiz(createCustomConfig({ topics: [{ kind: 'chapter', id: chapter.id }] }));
+
   useEffect(() => {
     if (search.currentMatch) scrollToPosition(search.currentMatch.position, MATCH_TOP_INSET);
   }, [search.currentMatch, scrollToPosition]);
@@ -53,7 +61,12 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
     <Screen
       title={t('chapterNumber', { order: chapter.order })}
       subtitle={getText(chapter, 'title')}
-      actions={<BookmarkButton item={{ type: 'chapter', id: chapter.id }} />}
+      actions={
+        <>
+          <QuizMeButton onPress={startChapterQuiz} />
+          <BookmarkButton item={{ type: 'chapter', id: chapter.id }} />
+        </>
+      }
       isScrollable={false}
       footer={
         <ReaderFooter
@@ -80,6 +93,11 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
           currentMatch={search.currentMatch}
           onBlockLayout={setBlockHeight}
         />
+        <Button
+          label={t('quiz:quizMeOnChapter')}
+          onPress={startChapterQuiz}
+          style={styles.quizButton}
+        />
         <NextChapterLink chapter={chapter} />
       </ScrollView>
     </Screen>
@@ -87,5 +105,6 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
 }
 
 const styles = StyleSheet.create({
+  quizButton: { marginVertical: SPACING.md },
   page: { maxWidth: MAX_PAGE_WIDTH, paddingHorizontal: 20, paddingBottom: SPACING.xl },
 });

@@ -13,7 +13,9 @@ import { QuestionView } from '../../shared/QuestionView';
 import { QuizLoader } from '../shared/QuizLoader';
 import { useQuizTitle } from '../shared/useQuizTitle';
 
-function WrongAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
+type AnswerFilter = 'wrong' | 'all';
+
+function ReviewedAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');
   const question = questionCatalog.getById(item.questionId);
   const choice = item.answer?.choice ?? null;
@@ -32,30 +34,34 @@ function WrongAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
         question={question}
         optionOrder={item.optionOrder}
         choice={choice}
-        correctIndex={question.correctIndex}
+        correctIndexes={[question.correctIndex]}
       />
       <QuestionExplanation question={question} choice={choice} />
     </View>
   );
 }
 
-function WrongAnswerList({ quiz }: { quiz: Quiz }) {
+function AnswerList({ quiz, filter }: { quiz: Quiz; filter: AnswerFilter }) {
   const { t } = useTranslation('quiz');
   return (
-    <Screen title={t('wrongAnswers')} subtitle={useQuizTitle(quiz.config)} isScrollable={false}>
+    <Screen title={t(`review.${filter}`)} subtitle={useQuizTitle(quiz.config)} isScrollable={false}>
       <ScreenList
-        data={quiz.items.filter(item => !item.answer?.isCorrect)}
+        data={quiz.items.filter(item => filter === 'all' || !item.answer?.isCorrect)}
         keyExtractor={item => item.questionId}
-        renderItem={({ item }) => <WrongAnswer quiz={quiz} item={item} />}
+        renderItem={({ item }) => <ReviewedAnswer quiz={quiz} item={item} />}
         initialNumToRender={3}
       />
     </Screen>
   );
 }
 
-export function AnswerReviewScreen({ route }: StaticScreenProps<{ quizId: string }>) {
+export function AnswerReviewScreen({
+  route,
+}: StaticScreenProps<{ quizId: string; filter: AnswerFilter }>) {
   return (
-    <QuizLoader quizId={route.params.quizId}>{quiz => <WrongAnswerList quiz={quiz} />}</QuizLoader>
+    <QuizLoader quizId={route.params.quizId}>
+      {quiz => <AnswerList quiz={quiz} filter={route.params.filter} />}
+    </QuizLoader>
   );
 }
 

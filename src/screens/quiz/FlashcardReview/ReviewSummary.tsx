@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
+import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { GRADES, type Grade } from '../../../domain/flashcards/cardSchedule';
 import type { ReviewQueue } from '../../../domain/flashcards/reviewQueue';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -27,23 +29,40 @@ export function ReviewSummary({ title, grades, queue }: ReviewSummaryProps) {
     nextDueAtMs === undefined
       ? t('limitReached')
       : t('nextReview', { date: formatDate(nextDueAtMs, 'weekdayDate', language) });
+  const footer = <Button label={t('common:done')} onPress={navigation.goBack} />;
+  const limitSection = startedCount < totalCount && (
+    <Section title={t('unseenCount', { unseenCount: totalCount - startedCount })}>
+      <NewCardLimitRow />
+    </Section>
+  );
+  const countGrades = (grade: Grade) => grades.filter(givenGrade => givenGrade === grade).length;
+
+  if (grades.length === 0) {
+    return (
+      <Screen title={title} footer={footer}>
+        <EmptyState icon="check-all" title={t('finishedTitle')} message={message} />
+        {limitSection}
+      </Screen>
+    );
+  }
   return (
-    <Screen title={title} footer={<Button label={t('common:done')} onPress={navigation.goBack} />}>
-      <EmptyState icon="check-all" title={t('finishedTitle')} message={message}>
-        {grades.length > 0 && (
-          <FigureRow
-            figures={GRADES.map(grade => ({
-              label: t(`grade.${grade}`),
-              value: String(grades.filter(givenGrade => givenGrade === grade).length),
-            }))}
-          />
-        )}
-      </EmptyState>
-      {startedCount < totalCount && (
-        <Section title={t('unseenCount', { unseenCount: totalCount - startedCount })}>
-          <NewCardLimitRow />
-        </Section>
-      )}
-    </Screen>
+    <ResultScreen
+      title={title}
+      score={{ correctCount: grades.length - countGrades('again'), totalCount: grades.length }}
+      passPercent={0}
+      verdict={t('recalled')}
+      footer={footer}
+    >
+      <Section title={t('finishedTitle')}>
+        <AppText color="muted">{message}</AppText>
+        <FigureRow
+          figures={GRADES.map(grade => ({
+            label: t(`grade.${grade}`),
+            value: String(countGrades(grade)),
+          }))}
+        />
+      </Section>
+      {limitSection}
+    </ResultScreen>
   );
 }

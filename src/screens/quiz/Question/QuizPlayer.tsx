@@ -1,35 +1,31 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
 import { examFormatCatalog, questionCatalog } from '../../../catalog/questions';
-import { Screen } from '../../../components/common/Screen';
-import { useIosAnnouncement } from '../../../components/common/useIosAnnouncement';
-import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
-import { getCurrentItem, type Quiz } from '../../../domain/quiz/quiz';
+import { Button } from '../../../components/common/Button';
+import { getItemAt } from '../../../domain/arrays';
+import { getCurrentItem, getItemVerdict, isAtLastItem, type Quiz } from '../../../domain/quiz/quiz';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { answerQuestion } from '../../../store/quiz/playQuiz';
-import { getVerdict, QuestionExplanation } from '../../shared/QuestionExplanation';
-import { QuestionView } from '../../shared/QuestionView';
+import { finishQuiz } from '../../../store/quiz/finishQuiz';
+import { answerQuestion, goToQuestion } from '../../../store/quiz/playQuiz';
+import { AnswerVerdict } from '../../shared/questionFrame/AnswerVerdict';
+import { QuestionFrame } from '../../shared/questionFrame/QuestionFrame';
 import { useQuizTitle } from '../shared/useQuizTitle';
+import { AnswerSheet } from './AnswerSheet';
 import { ExamControls } from './ExamControls';
-import { ForwardControls } from './ForwardControls';
 import { QuizProgress } from './QuizProgress';
 
-/** Keeps the options in view above an explanation that has been scrolled to. */
-const EXPLANATION_OFFSET = 280;
-
 export function QuizPlayer({ quiz }: { quiz: Quiz }) {
-  const { id: quizId, config, currentIndex, finishedAtMs } = quiz;
+  const { id: quizId, config, items, currentIndex, finishedAtMs } = quiz;
   const { t } = useTranslation('quiz');
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isActive = useIsScreenActive();
-  const isMotionReduced = useIsMotionReduced();
-  const scrollRef = useRef<ScrollView>(null);
+  const title = useQuizTitle(config);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const { questionId, optionOrder, answer } = getCurrentItem(quiz);
   const question = questionCatalog.getById(questionId);
@@ -37,17 +33,9 @@ export function QuizPlayer({ quiz }: { quiz: Quiz }) {
   const canGoBack = isExam && examFormatCatalog.getById(config.formatId).canGoBack;
   const isRevealed = answer !== null && !isExam;
 
-  useIosAnnouncement(
-    isRevealed ? t(getVerdict({ question, choice: answer.choice }).key) : undefined,
-  );
-
   useEffect(() => {
     if (finishedAtMs !== null && isActive) navigation.replace('QuizResult', { quizId });
   }, [finishedAtMs, isActive, navigation, quizId]);
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [currentIndex]);
 
   function chooseOption(choice: number) {
     const acceptedAnswer = dispatch(answerQuestion(quizId, choice));
@@ -55,37 +43,67 @@ export function QuizPlayer({ quiz }: { quiz: Quiz }) {
     else haptics.playFeedback(acceptedAnswer?.isCorrect ? 'success' : 'error');
   }
 
+  function showQuestion(index: number) {
+    setIsSheetVisible(false);
+    dispatch(goToQuestion(quizId, index));
+  }
+
+  function submitQuiz() {
+    setIsSheetVisible(false);
+    dispatch(finishQuiz(quizId));
+  }
+
+  function renderFooter() {
+    if (canGoBack) {
+      return (
+        <ExamControls
+          quiz={quiz}
+          onSelect={showQuestion}
+          onOpenSheet={() => setIsSheetVisible(true)}
+        />
+      );
+    }
+    const action = isAtLastItem(quiz)
+      ? { label: t('seeResults'), onPress: submitQuiz }
+      : { label: t('nextQuestion'), onPress: () => showQuestion(currentIndex + 1) };
+    if (isExam) return <Button {...action} isDisabled={answer === null} />;
+    return (
+      isRevealed && (
+        <AnswerVerdict
+          verdicts={items.slice(0, currentIndex + 1).map(getItemVerdict)}
+          correctOption={
+            answer.isCorrect ? undefined : getItemAt(question.options, question.correctIndex)
+          }
+          explanation={question}
+          action={action}
+        />
+      )
+    );
+  }
+
   return (
-    <Screen
-      title={useQuizTitle(config)}
-      subtitle={t('questionPosition', {
-        position: currentIndex + 1,
-        totalCount: quiz.items.length,
-      })}
-      headerContent={<QuizProgress quiz={quiz} />}
-      scrollRef={scrollRef}
-      footer={canGoBack ? <ExamControls quiz={quiz} /> : <ForwardControls quiz={quiz} />}
-    >
-      <QuestionView
+    <>
+      <QuestionFrame
         key={questionId}
+        title={title}
+        status={<QuizProgress quiz={quiz} />}
         question={question}
         optionOrder={optionOrder}
         choice={answer?.choice ?? null}
-        correctIndex={isRevealed ? question.correctIndex : undefined}
+        correctIndexes={isRevealed ? [question.correctIndex] : undefined}
         onChoose={isRevealed ? undefined : chooseOption}
+        footer={renderFooter()}
+        isFooterEdgeToEdge={isRevealed}
       />
-      {isRevealed && (
-        <View
-          onLayout={({ nativeEvent }) =>
-            scrollRef.current?.scrollTo({
-              y: Math.max(0, nativeEvent.layout.y - EXPLANATION_OFFSET),
-              animated: !isMotionReduced,
-            })
-          }
-        >
-          <QuestionExplanation question={question} choice={answer.choice} />
-        </View>
+      {canGoBack && (
+        <AnswerSheet
+          quiz={quiz}
+          isVisible={isSheetVisible}
+          onSelect={showQuestion}
+          onSubmit={submitQuiz}
+          onClose={() => setIsSheetVisible(false)}
+        />
       )}
-    </Screen>
+    </>
   );
 }

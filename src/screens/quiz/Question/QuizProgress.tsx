@@ -1,5 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from '../../../components/common/ProgressBar';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -8,25 +10,23 @@ import { layout } from '../../../styles/layout';
 import { Countdown } from '../../shared/Countdown';
 
 export function QuizProgress({ quiz }: { quiz: Quiz }) {
+  const { t } = useTranslation('quiz');
   const dispatch = useAppDispatch();
-  const isTimed = quiz.config.mode === 'timed';
   return (
-    <View style={[layout.row, isTimed && styles.countdownHeight]}>
+    <>
+      <AppText variant="caption" color="muted" isCompact>
+        {t('questionPosition', { position: quiz.currentIndex + 1, totalCount: quiz.items.length })}
+      </AppText>
       <View style={layout.fill}>
-        <ProgressBar fraction={countAnswers(quiz) / quiz.items.length} />
+        <SegmentedProgress doneCount={countAnswers(quiz)} totalCount={quiz.items.length} />
       </View>
       {quiz.deadlineMs !== null && (
         <Countdown
           deadlineMs={quiz.deadlineMs}
-          warningMs={isTimed ? 10 * SECOND_MS : 5 * MINUTE_MS}
+          warningMs={quiz.config.mode === 'timed' ? 10 * SECOND_MS : 5 * MINUTE_MS}
           onExpire={() => dispatch(applyQuizDeadlines())}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The options must not move when the countdown disappears after an answer.
-  countdownHeight: { minHeight: 34 },
-});

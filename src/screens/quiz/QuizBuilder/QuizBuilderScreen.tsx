@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { questionSummaryCatalog } from '../../../catalog/questions';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { ListGroup } from '../../../components/common/ListGroup';
 import { Screen } from '../../../components/common/Screen';
 import {
   DEFAULT_SELECTION,
@@ -12,6 +13,7 @@ import {
 } from '../../../domain/quiz/questionSelection';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { QuestionPicker } from '../../shared/questionPicker/QuestionPicker';
 
 export function QuizBuilderScreen({ route }: StaticScreenProps<QuestionSelection | undefined>) {
@@ -46,6 +48,9 @@ export function QuizBuilderScreen({ route }: StaticScreenProps<QuestionSelection
       }
     >
       <QuestionPicker selection={selection} onChange={setSelection} stats={stats} />
+      <ListGroup>
+        <BilingualSwitch />
+      </ListGroup>
     </Screen>
   );
 }

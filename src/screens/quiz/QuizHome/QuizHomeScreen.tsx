@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { examFormatCatalog, questionSummaryCatalog } from '../../../catalog/questions';
+import { StyleSheet, View } from 'react-native';
+import { examFormatCatalog } from '../../../catalog/questions';
 import { Badge } from '../../../components/common/Badge';
 import { Grid } from '../../../components/common/Grid';
+import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
+import { PictureTile } from '../../../components/common/PictureTile';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
-import { countExamQuestions } from '../../../domain/quiz/examFormat';
+import { PaletteScope } from '../../../components/frame/PaletteScope';
+import { countExamQuestions, MOCK_FORMAT_ID } from '../../../domain/quiz/examFormat';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { SPACING } from '../../../styles/metrics';
+import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
+import { ActionTile } from './ActionTile';
 import { CategoryList } from './CategoryList';
+import { MockExamCard } from './MockExamCard';
 import { OpenQuizList } from './OpenQuizList';
-import { StatsPanel } from './StatsPanel';
 
 export function QuizHomeScreen() {
-  const { t } = useTranslation(['quiz', 'quizBuilder', 'shell']);
+  const { t } = useTranslation(['quiz', 'quizBuilder', 'shell', 'stats']);
   const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz();
@@ -27,42 +34,46 @@ export function QuizHomeScreen() {
     <Screen
       isTabHome
       title={t('shell:tab.QuizTab')}
-      subtitle={t('questionCount', { count: questionSummaryCatalog.listAll().length })}
-      headerContent={<StatsPanel />}
+      isBandOverlapped
+      actions={
+        <IconButton
+          icon="chart-line"
+          color="onHeader"
+          label={t('stats:title')}
+          onPress={() => navigation.navigate('Stats')}
+        />
+      }
     >
+      <PaletteScope palette="dark">
+        <MockExamCard format={examFormatCatalog.getById(MOCK_FORMAT_ID)} />
+      </PaletteScope>
       <OpenQuizList />
-      <Section title={t('exams')}>
-        <ListGroup>
-          {examFormatCatalog.listAll().map(format => (
-            <ListRow
-              key={format.id}
-              leading={
-                <Badge
-                  icon={format.canGoBack ? 'clipboard-text-outline' : 'clipboard-clock-outline'}
-                />
-              }
-              title={getText(format, 'name')}
-              subtitle={[
-                t('questionCount', { count: countExamQuestions(format) }),
-                formatTimeCount(format.durationMinutes, 'minute', language),
-                t('passPercent', { percent: format.passPercent }),
-              ].join(' · ')}
-              onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
+      <View style={styles.actionTiles}>
+        <ActionTile
+          icon="tune-variant"
+          title={t('quizBuilder:title')}
+          subtitle={t('quizBuilder:subtitle')}
+          onPress={() => navigation.navigate('QuizBuilder')}
+        />
+        <ActionTile
+          icon="account-group"
+          title={t('entry.ChallengeHome')}
+          subtitle={t('entrySubtitle.ChallengeHome')}
+          onPress={() => navigation.navigate('ChallengeHome')}
+        />
+      </View>
+      <Section title={t('trainers')}>
+        <Grid>
+          {TRAINER_ENTRIES.map(({ routeName, Picture }) => (
+            <PictureTile
+              key={routeName}
+              picture={<Picture />}
+              title={t(`entry.${routeName}`)}
+              subtitle={t(`entrySubtitle.${routeName}`)}
+              onPress={() => navigation.navigate(routeName)}
             />
           ))}
-          <ListRow
-            leading={<Badge icon="tune-variant" />}
-            title={t('quizBuilder:title')}
-            subtitle={t('quizBuilder:subtitle')}
-            onPress={() => navigation.navigate('QuizBuilder')}
-          />
-          <ListRow
-            leading={<Badge icon="account-group-outline" />}
-            title={t('entry.ChallengeHome')}
-            subtitle={t('entrySubtitle.ChallengeHome')}
-            onPress={() => navigation.navigate('ChallengeHome')}
-          />
-        </ListGroup>
+        </Grid>
       </Section>
       <Section title={t('practice')}>
         <Grid columnCount={3}>
@@ -85,21 +96,39 @@ export function QuizHomeScreen() {
             onPress={() => navigation.navigate('FlashcardDecks')}
           />
         </Grid>
-      </Section>
-      <Section title={t('trainers')}>
-        <Grid columnCount={3}>
-          {TRAINER_ENTRIES.map(({ routeName, icon }) => (
-            <IconTile
-              key={routeName}
-              icon={icon}
-              title={t(`entry.${routeName}`)}
-              subtitle={t(`entrySubtitle.${routeName}`)}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
-        </Grid>
+        <ListGroup>
+          <BilingualSwitch />
+        </ListGroup>
       </Section>
       <CategoryList />
+      <Section title={t('otherExams')}>
+        <ListGroup>
+          {examFormatCatalog
+            .listAll()
+            .filter(format => format.id !== MOCK_FORMAT_ID)
+            .map(format => (
+              <ListRow
+                key={format.id}
+                leading={
+                  <Badge
+                    icon={format.canGoBack ? 'clipboard-text-outline' : 'clipboard-clock-outline'}
+                  />
+                }
+                title={getText(format, 'name')}
+                subtitle={[
+                  t('questionCount', { count: countExamQuestions(format) }),
+                  formatTimeCount(format.durationMinutes, 'minute', language),
+                  t('passPercent', { percent: format.passPercent }),
+                ].join(' · ')}
+                onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
+              />
+            ))}
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actionTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

@@ -1,59 +1,92 @@
 import { useTranslation } from 'react-i18next';
-import { examFormatCatalog } from '../../../catalog/questions';
+import { examFormatCatalog, questionSummaryCatalog } from '../../../catalog/questions';
 import { Button } from '../../../components/common/Button';
-import { Screen } from '../../../components/common/Screen';
-import { findWeakestScore } from '../../../domain/progress/score';
-import type { Quiz } from '../../../domain/quiz/quiz';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Notice } from '../../../components/common/Notice';
+import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
+import { listMissedTopics } from '../../../domain/quiz/listMissedTopics';
+import { createCustomConfig, hasChoice, type Quiz } from '../../../domain/quiz/quiz';
 import { gradeExam, scoreCategories, scoreItems } from '../../../domain/quiz/scoreQuiz';
-import { MINUTE_MS } from '../../../domain/time';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useQuizTitle } from '../shared/useQuizTitle';
-import { ScoreBreakdown } from './ScoreBreakdown';
-import { ScoreSummary } from './ScoreSummary';
+import { MissedTopicList } from './MissedTopicList';
+import { CategoryScores, SectionScores } from './ScoreBreakdown';
+import { useResultFigures } from './useResultFigures';
+
+const WEAKEST_TOPIC_COUNT = 3;
+const FOLLOW_UP_QUESTION_COUNT = 10;
 
 export function QuizResult({ quiz }: { quiz: Quiz }) {
-  const { config, items, startedAtMs, finishedAtMs } = quiz;
-  const { t } = useTranslation('quiz');
+  const { id: quizId, config, items } = quiz;
+  const { t } = useTranslation(['result', 'quiz']);
   const navigation = useAppNavigation();
-  const startQuiz = useStartQuiz();
+  const startQuiz = useStartQuiz('replace');
 
   const score = scoreItems(items);
-  const wrongCount = score.totalCount - score.correctCount;
-  const categoryScores = scoreCategories(items);
-  const weakestCategory = findWeakestScore(categoryScores)?.category;
-  const examResult =
-    config.mode === 'exam'
-      ? gradeExam(items, examFormatCatalog.getById(config.formatId))
-      : undefined;
-  const minutes = Math.ceil(((finishedAtMs ?? startedAtMs) - startedAtMs) / MINUTE_MS);
+  const lostCount = score.totalCount - score.correctCount;
+  const unansweredCount = items.filter(item => !hasChoice(item)).length;
+  const format = config.mode === 'exam' ? examFormatCatalog.getById(config.formatId) : undefined;
+  const examResult = format && gradeExam(items, format);
+  const weakestTopics = listMissedTopics(items, questionSummaryCatalog.getById).slice(
+    0,
+    WEAKEST_TOPIC_COUNT,
+  );
+  const followUpConfig = createCustomConfig({
+    topics: weakestTopics.map(({ topic }) => topic),
+    questionCount: FOLLOW_UP_QUESTION_COUNT,
+  });
 
   return (
-    <Screen
+    <ResultScreen
       title={useQuizTitle(config)}
-      subtitle={examResult ? t('finishedIn', { count: Math.max(1, minutes) }) : t('results')}
+      score={score}
+      passPercent={format?.passPercent}
+      shortfallCount={examResult?.shortfallCount}
+      figures={useResultFigures(quiz)}
       footer={
-        weakestCategory ? (
-          <>
-            <Button
-              label={t('reviewWrong', { count: wrongCount })}
-              onPress={() => navigation.navigate('AnswerReview', { quizId: quiz.id })}
-            />
-            <Button
-              variant="outline"
-              label={t('drillCategory', {
-                category: t(`category.${weakestCategory}`).toLowerCase(),
-              })}
-              onPress={() => startQuiz({ mode: 'category', category: weakestCategory })}
-            />
-          </>
+        weakestTopics.length > 0 ? (
+          <Button
+            icon="crosshairs"
+            label={t('practiseTopics', { count: weakestTopics.length })}
+            onPress={() => startQuiz(followUpConfig)}
+          />
         ) : (
-          <Button label={t('tryAnother')} onPress={() => startQuiz(config)} />
+          <Button
+            label={t('tryAnother')}
+            onPress={() =>
+              format ? navigation.replace('ExamIntro', { formatId: format.id }) : startQuiz(config)
+            }
+          />
         )
       }
     >
-      <ScoreSummary score={score} examResult={examResult} />
-      <ScoreBreakdown categoryScores={categoryScores} sectionResults={examResult?.sections ?? []} />
-    </Screen>
+      <SectionScores results={examResult?.sections ?? []} />
+      {weakestTopics.length > 0 && (
+        <MissedTopicList topics={weakestTopics} totalWrongCount={lostCount - unansweredCount} />
+      )}
+      <ListGroup>
+        {lostCount > 0 && (
+          <ListRow
+            title={t('reviewWrong', { count: lostCount })}
+            onPress={() => navigation.push('AnswerReview', { quizId, filter: 'wrong' })}
+          />
+        )}
+        <ListRow
+          title={t('reviewAll', { count: items.length })}
+          onPress={() => navigation.push('AnswerReview', { quizId, filter: 'all' })}
+        />
+      </ListGroup>
+      {unansweredCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="timer-outline"
+          title={t('quiz:unansweredCount', { count: unansweredCount })}
+          message={t('unansweredMessage')}
+        />
+      )}
+      <CategoryScores scores={scoreCategories(items)} />
+    </ResultScreen>
   );
 }

@@ -6,53 +6,53 @@ import { TARGET_ACCURACY, type CategoryScore, type Score } from '../../../domain
 import type { SectionResult } from '../../../domain/quiz/scoreQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
 
-interface ScoreBreakdownProps {
-  categoryScores: readonly CategoryScore[];
-  sectionResults: readonly SectionResult[];
-}
-
 function getBarValues({ correctCount, totalCount }: Score) {
   return { valueText: `${correctCount}/${totalCount}`, fraction: correctCount / totalCount };
 }
 
-export function ScoreBreakdown({ categoryScores, sectionResults }: ScoreBreakdownProps) {
+/** Shows the sections that have a pass mark of their own. */
+export function SectionScores({ results }: { results: readonly SectionResult[] }) {
   const { t } = useTranslation('quiz');
   const { getText } = useLanguage();
-  const gradedSections = sectionResults.filter(({ section }) => section.passPercent !== undefined);
+  const gradedSections = results.filter(({ section }) => section.passPercent !== undefined);
+  if (gradedSections.length === 0) return null;
   return (
-    <>
-      {gradedSections.length > 0 && (
-        <Section title={t('bySection')}>
-          <Card>
-            {gradedSections.map(({ section, shortfallCount, ...score }) => (
-              <ScoreBar
-                key={section.id}
-                label={getText(section, 'name')}
-                meetsTarget={shortfallCount === 0}
-                caption={t(shortfallCount === 0 ? 'sectionPassed' : 'sectionFailed', {
-                  percent: section.passPercent ?? 0,
-                })}
-                {...getBarValues(score)}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
-      <Section title={t('byCategory')}>
-        <Card>
-          {categoryScores.map(score => {
-            const values = getBarValues(score);
-            return (
-              <ScoreBar
-                key={score.category}
-                label={t(`category.${score.category}`)}
-                meetsTarget={values.fraction >= TARGET_ACCURACY}
-                {...values}
-              />
-            );
-          })}
-        </Card>
-      </Section>
-    </>
+    <Section title={t('bySection')}>
+      <Card>
+        {gradedSections.map(({ section, shortfallCount, ...score }) => (
+          <ScoreBar
+            key={section.id}
+            label={getText(section, 'name')}
+            meetsTarget={shortfallCount === 0}
+            caption={t(shortfallCount === 0 ? 'sectionPassed' : 'sectionFailed', {
+              percent: section.passPercent ?? 0,
+            })}
+            {...getBarValues(score)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function CategoryScores({ scores }: { scores: readonly CategoryScore[] }) {
+  const { t } = useTranslation('quiz');
+  if (scores.length < 2) return null;
+  return (
+    <Section title={t('byCategory')}>
+      <Card>
+        {scores.map(score => {
+          const values = getBarValues(score);
+          return (
+            <ScoreBar
+              key={score.category}
+              label={t(`category.${score.category}`)}
+              meetsTarget={values.fraction >= TARGET_ACCURACY}
+              {...values}
+            />
+          );
+        })}
+      </Card>
+    </Section>
   );
 }

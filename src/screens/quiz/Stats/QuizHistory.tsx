@@ -20,7 +20,7 @@ const PAGE_SIZE = 10;
 
 function SessionRow({ session }: { session: QuizSession }) {
   const { id, config, correctCount, totalCount, isPassed } = session;
-  const { t } = useTranslation('quiz');
+  const { t } = useTranslation('result');
   const { language } = useLanguage();
   const navigation = useAppNavigation();
   const isReviewable = useAppSelector(state => id in state.quizzes);
@@ -29,7 +29,7 @@ function SessionRow({ session }: { session: QuizSession }) {
     formatDate(session.finishedAtMs, 'dateTime', language),
     `${correctCount}/${totalCount}`,
   ];
-  if (isPassed !== null) details.push(t(isPassed ? 'outcome.exam.good' : 'outcome.exam.poor'));
+  if (isPassed !== null) details.push(t(isPassed ? 'outcome.exam.passed' : 'outcome.exam.failed'));
 
   return (
     <ListRow

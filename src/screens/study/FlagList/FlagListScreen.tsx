@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { QuizMeButton } from '../../shared/QuizMeButton';
 import { FlagGrid } from './FlagGrid';
 import { FlagSignalList } from './FlagSignalList';
 import { HoistSpeller } from './HoistSpeller';
@@ -10,9 +12,14 @@ const VIEWS = ['flags', 'signals', 'spell'] as const;
 
 export function FlagListScreen() {
   const { t } = useTranslation('flags');
+  const startQuiz = useStartQuiz();
   const [view, setView] = useState<(typeof VIEWS)[number]>('flags');
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')}>
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'flags' })} />}
+    >
       <Segments
         label={t('view')}
         options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}

@@ -7,13 +7,16 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { searchGlossary, sortGlossary } from '../../../domain/glossary/searchGlossary';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TermSheet } from '../../shared/TermSheet';
 import { TermCard } from './TermCard';
 
 export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string } | undefined>) {
   const { t } = useTranslation('study');
+  const navigation = useAppNavigation();
   const { language } = useLanguage();
   const [query, setQuery] = useState('');
   const termSheet = useSheetItem(route.params && glossaryCatalog.getById(route.params.termId));
@@ -24,6 +27,11 @@ export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string } |
     <Screen
       title={t('glossary')}
       subtitle={t('termCount', { count: terms.length })}
+      actions={
+        <QuizMeButton
+          onPress={() => navigation.navigate('FlashcardReview', { deckId: 'glossary' })}
+        />
+      }
       headerContent={
         <SearchField label={t('searchGlossary')} value={query} onChangeText={setQuery} />
       }

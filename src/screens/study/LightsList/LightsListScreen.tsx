@@ -10,14 +10,17 @@ import { Section } from '../../../components/common/Section';
 import { ListDetailLayout, useHasDetailPane } from '../../../components/frame/ListDetailLayout';
 import { getItemAt } from '../../../domain/arrays';
 import { filterItemsByQuery } from '../../../domain/text/findTextMatches';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { QuizMeButton } from '../../shared/QuizMeButton';
+import { VesselRow } from '../../shared/VesselRow';
 import { VesselLightsView } from '../shared/vesselLights/VesselLightsView';
-import { VesselRow } from '../shared/VesselRow';
 
 /** In screen heights. Each row holds a whole scene, so few are kept mounted. */
 const LIST_WINDOW_SIZE = 5;
 
 export function LightsListScreen() {
   const { t } = useTranslation('lights');
+  const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
   const hasDetailPane = useHasDetailPane();
   const [selectedId, setSelectedId] = useState(() => getItemAt(vesselCatalog.listAll(), 0).id);
@@ -34,6 +37,7 @@ export function LightsListScreen() {
       <Screen
         title={t('title')}
         subtitle={t('vesselCount', { count: vessels.length })}
+        actions={<QuizMeButton onPress={() => navigation.navigate('LightsDrill')} />}
         headerContent={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
         isScrollable={false}
       >

@@ -4,12 +4,16 @@ import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { groupItems } from '../../../domain/arrays';
+import { createCustomConfig } from '../../../domain/quiz/quiz';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppSelector } from '../../../hooks/useStore';
+import { QuizMeButton } from '../../shared/QuizMeButton';
 import { RuleGroup } from './RuleGroup';
 
 export function RuleListScreen() {
   const { t } = useTranslation(['rules', 'study']);
+  const startQuiz = useStartQuiz();
   const navigation = useAppNavigation();
   const readRuleIds = useAppSelector(state => state.readRuleIds);
   const rules = ruleHeadingCatalog.listAll();
@@ -18,12 +22,21 @@ export function RuleListScreen() {
       title={t('study:topic.RuleList')}
       subtitle={t('readCount', { readCount: readRuleIds.length, totalCount: rules.length })}
       actions={
-        <RoundButton
-          icon="magnify"
-          variant="header"
-          label={t('study:search')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <>
+          <QuizMeButton
+            onPress={() =>
+              startQuiz(
+                createCustomConfig({ topics: rules.map(({ id }) => ({ kind: 'rule', id })) }),
+              )
+            }
+          />
+          <RoundButton
+            icon="magnify"
+            variant="header"
+            label={t('study:search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </>
       }
     >
       {[...groupItems(rules, rule => rule.part)].map(([part, partRules]) => (

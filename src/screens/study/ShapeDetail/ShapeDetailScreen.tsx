@@ -17,8 +17,9 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
+import { VesselRow } from '../../shared/VesselRow';
+import { createCitationQuizConfig } from '../shared/createCitationQuizConfig';
 import { PagerFooter } from '../shared/PagerFooter';
-import { VesselRow } from '../shared/VesselRow';
 
 const SHAPE_SIZE_CITATION = 'Annex I 6';
 
@@ -43,7 +44,7 @@ export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string
           items={shapeCatalog.listAll()}
           currentId={shapeId}
           onSelect={setShapeId}
-          quizConfig={{ mode: 'category', category: 'lights' }}
+          quizConfig={createCitationQuizConfig(shape.citation, 'lights')}
           labels={{ previous: t('previous'), quiz: t('quizMe'), next: t('next') }}
         />
       }

@@ -8,16 +8,23 @@ import { describeHoists } from '../../../components/shapes/describeHoists';
 import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
 import { groupItems } from '../../../domain/arrays';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { QuizMeButton } from '../../shared/QuizMeButton';
 
 export function ShapeListScreen() {
   const { t } = useTranslation('shapes');
+  const startQuiz = useStartQuiz();
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const shapesByGroup = groupItems(shapeCatalog.listAll(), shape => shape.group);
 
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')}>
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'lights' })} />}
+    >
       {[...shapesByGroup].map(([group, shapes]) => (
         <Section key={group} title={t(`group.${group}`)}>
           <Grid>

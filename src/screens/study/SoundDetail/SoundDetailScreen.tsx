@@ -14,6 +14,7 @@ import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
 import { LinkedText } from '../../shared/LinkedText';
 import { SignalPlayer } from '../../shared/SignalPlayer';
+import { CitationQuizButton } from '../shared/CitationQuizButton';
 import { SignalFacts } from './SignalFacts';
 
 export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: string }>) {
@@ -33,6 +34,7 @@ export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: strin
       <LinkedText variant="reading" text={getText(signal, 'note')} />
       <CitationLink citation={signal.citation} />
       <SignalFacts signal={signal} />
+      <CitationQuizButton citation={signal.citation} category="sounds" />
       {samePatternSignals.length > 0 && (
         <Section title={t('samePattern')}>
           <View style={layout.wrappedRow}>

@@ -6,6 +6,8 @@ import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { Segments } from '../../../components/common/Segments';
 import type { SignalGroup } from '../../../domain/sounds/signal';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { QuizMeButton } from '../../shared/QuizMeButton';
 import { SignalTile } from './SignalTile';
 
 const TOPICS = ['manoeuvres', 'fog', 'distress'] as const;
@@ -19,9 +21,14 @@ const GROUPS_BY_TOPIC: Record<Topic, SignalGroup[]> = {
 
 export function SoundListScreen() {
   const { t } = useTranslation(['sounds', 'study']);
+  const startQuiz = useStartQuiz();
   const [topic, setTopic] = useState<Topic>('manoeuvres');
   return (
-    <Screen title={t('study:topic.SoundList')} subtitle={t('subtitle')}>
+    <Screen
+      title={t('study:topic.SoundList')}
+      subtitle={t('subtitle')}
+      actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'sounds' })} />}
+    >
       <Segments
         label={t('topic')}
         options={TOPICS.map(value => ({ value, label: t(`topic.${value}`) }))}

@@ -1,19 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { LanguageScope } from '../../../components/common/LanguageScope';
-import { Notice } from '../../../components/common/Notice';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Section } from '../../../components/common/Section';
 import { getItemAt } from '../../../domain/arrays';
-import { encodeMorse } from '../../../domain/morse/morseCode';
 import { endDrill, scoreDrill, type MorseDrill } from '../../../domain/morse/morseDrill';
 import { useServices } from '../../../hooks/useServices';
-import { layout } from '../../../styles/layout';
 import { DrillAnswerForm } from './DrillAnswerForm';
 import { MorseTransmitter } from './MorseTransmitter';
-import { MorseWords } from './MorseWords';
 
 interface DrillRoundProps {
   drill: MorseDrill;
@@ -47,27 +41,8 @@ export function DrillRound({ drill, onChange }: DrillRoundProps) {
         <ProgressBar fraction={answers.length / groups.length} />
       </Section>
       <MorseTransmitter text={group} startsOnMount={answer === undefined} />
-      {answer === undefined ? (
+      {answer === undefined && (
         <DrillAnswerForm groupLength={group.length} onSubmit={recordAnswer} />
-      ) : (
-        <>
-          <Notice
-            tone={answer === group ? 'success' : 'danger'}
-            title={answer === group ? t('drill.correct') : t('drill.wrong')}
-          >
-            <MorseWords words={encodeMorse(group)} />
-            <View style={layout.tightRow}>
-              <AppText>{t('drill.typed')}</AppText>
-              <LanguageScope language="en">
-                <AppText weight="semibold">{answer}</AppText>
-              </LanguageScope>
-            </View>
-          </Notice>
-          <Button
-            label={t(answers.length === groups.length ? 'drill.showScore' : 'drill.next')}
-            onPress={() => onChange({ ...drill, roundIndex: roundIndex + 1 })}
-          />
-        </>
       )}
       <Button label={t('drill.end')} variant="text" onPress={() => onChange(endDrill(drill))} />
     </>

@@ -11,6 +11,7 @@ import { DRILL_DRAFT_ID } from './DrillAnswerForm';
 import { DrillResult } from './DrillResult';
 import { DrillRound } from './DrillRound';
 import { DrillSetup } from './DrillSetup';
+import { DrillVerdict } from './DrillVerdict';
 import { MessageTranslator } from './MessageTranslator';
 import { MorseKeypad } from './MorseKeypad';
 
@@ -35,15 +36,25 @@ export function MorseTrainerScreen() {
     if (mode === 'decode')
       return <MessageTranslator mode={mode} input={code} onChangeInput={setCode} />;
     if (!drill) return <DrillSetup onStart={setDrill} />;
-    if (drill.roundIndex === drill.groups.length)
-      return <DrillResult drill={drill} onRestart={() => setDrill(null)} />;
     return <DrillRound key={drill.roundIndex} drill={drill} onChange={setDrill} />;
   }
 
+  if (mode === 'drill' && drill && drill.roundIndex === drill.groups.length) {
+    return <DrillResult drill={drill} onDismiss={() => setDrill(null)} />;
+  }
+  const isRoundAnswered =
+    mode === 'drill' && drill !== null && drill.answers[drill.roundIndex] !== undefined;
   return (
     <Screen
       title={t('tools:tool.MorseTrainer')}
-      footer={mode === 'decode' && <MorseKeypad code={code} onChange={setCode} />}
+      isFooterEdgeToEdge={isRoundAnswered}
+      footer={
+        isRoundAnswered ? (
+          <DrillVerdict drill={drill} onChange={setDrill} />
+        ) : (
+          mode === 'decode' && <MorseKeypad code={code} onChange={setCode} />
+        )
+      }
     >
       <Segments
         label={t('mode')}

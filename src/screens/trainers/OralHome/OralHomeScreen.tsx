@@ -5,7 +5,6 @@ import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
-import { SwitchRow } from '../../../components/common/SwitchRow';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { hasOralAnswers } from '../../../domain/oral/oralProgress';
 import { getOralKind, type OralMode } from '../../../domain/oral/oralSession';
@@ -13,7 +12,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { selectOpenOral, startOral } from '../../../store/oral/playOral';
-import { updatePreferences } from '../../../store/preferences/preferencesSlice';
+import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { MockOralSection } from './MockOralSection';
 import { TopicList } from './TopicList';
 
@@ -24,7 +23,6 @@ export function OralHomeScreen() {
   const openMock = useActiveSelector(state => selectOpenOral(state, 'mock'));
   const openPractice = useActiveSelector(state => selectOpenOral(state, 'practice'));
   const missedCount = useActiveSelector(state => state.oral.missedPointIds.length);
-  const isBilingual = useActiveSelector(state => state.preferences.oral.isBilingual);
   const [requestedMode, setRequestedMode] = useState<OralMode>();
 
   function openSession(mode: OralMode) {
@@ -70,13 +68,7 @@ export function OralHomeScreen() {
             onPress={() => requestPractice('missed')}
           />
         )}
-        <SwitchRow
-          leading={<Badge icon="translate" />}
-          title={t('bilingual')}
-          subtitle={t('bilingualSubtitle')}
-          isOn={isBilingual}
-          onChange={isOn => dispatch(updatePreferences({ oral: { isBilingual: isOn } }))}
-        />
+        <BilingualSwitch />
       </ListGroup>
       <TopicList onOpen={requestPractice} />
       <ConfirmDialog

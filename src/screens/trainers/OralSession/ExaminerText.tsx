@@ -1,7 +1,7 @@
 import { AppText, type AppTextProps } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { getLocalizedText, type Bilingual } from '../../../domain/language';
-import { useOralLanguages } from './useOralLanguages';
+import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 
 interface ExaminerTextProps<Field extends string> extends AppTextProps {
   record: Bilingual<NoInfer<Field>>;
@@ -14,7 +14,7 @@ export function ExaminerText<Field extends string>({
   field,
   ...textProps
 }: ExaminerTextProps<Field>) {
-  const { questionLanguage } = useOralLanguages();
+  const { questionLanguage } = useQuestionLanguages();
   return (
     <LanguageScope language={questionLanguage}>
       <AppText {...textProps}>{getLocalizedText<Field>(record, field, questionLanguage)}</AppText>

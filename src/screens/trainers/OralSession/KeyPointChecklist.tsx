@@ -7,10 +7,10 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import type { KeyPoint } from '../../../domain/oral/oralCard';
 import { localizeCitation } from '../../../domain/rules/localizeCitation';
+import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { useOralLanguages } from './useOralLanguages';
 
 interface KeyPointRowProps {
   point: KeyPoint;
@@ -55,7 +55,7 @@ interface KeyPointChecklistProps {
 export function KeyPointChecklist({ points, checkedPointIds, onChange }: KeyPointChecklistProps) {
   const { t } = useTranslation('oral');
   const { haptics } = useServices();
-  const { answerLanguage } = useOralLanguages();
+  const { answerLanguage } = useQuestionLanguages();
 
   function togglePoint(pointId: string) {
     haptics.playFeedback('selection');

@@ -8,14 +8,14 @@ import { getLocalizedText } from '../../../domain/language';
 import type { FollowUp, OralCard } from '../../../domain/oral/oralCard';
 import { listMissedFollowUps } from '../../../domain/oral/oralProgress';
 import type { OralSession } from '../../../domain/oral/oralSession';
+import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { layout } from '../../../styles/layout';
 import { CitationLink } from '../../shared/CitationLink';
 import { StudyFigure } from '../../shared/StudyFigure';
 import { ExaminerText } from './ExaminerText';
-import { useOralLanguages } from './useOralLanguages';
 
 function MissedFollowUp({ followUp }: { followUp: FollowUp }) {
-  const { answerLanguage } = useOralLanguages();
+  const { answerLanguage } = useQuestionLanguages();
   const citations = new Set(followUp.points.map(point => point.citation));
   return (
     <View style={layout.tightColumn}>

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { ScoreBar } from '../../../components/common/ScoreBar';
-import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
+import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { groupItems } from '../../../domain/arrays';
 import type { OralCard } from '../../../domain/oral/oralCard';
 import { scoreOral } from '../../../domain/oral/oralProgress';
 import type { OralSession } from '../../../domain/oral/oralSession';
 import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../domain/progress/score';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { ScorePanel } from '../shared/ScorePanel';
 import { MissedPoints } from './MissedPoints';
 
 function getVerdict(score: Score) {
@@ -30,16 +31,15 @@ export function OralReport({ session, cards }: { session: OralSession; cards: Or
     .filter(({ totalCount }) => totalCount > 0);
 
   return (
-    <Screen
+    <ResultScreen
       title={t('report')}
-      subtitle={t(`mode.${session.mode}`)}
+      score={score}
       footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
     >
-      <ScorePanel
-        score={score}
-        title={t('score', { ...score })}
-        message={t(`verdict.${getVerdict(score)}`)}
-      />
+      <View>
+        <AppText variant="subheading">{t('score', { ...score })}</AppText>
+        <AppText color="muted">{t(`verdict.${getVerdict(score)}`)}</AppText>
+      </View>
       {score.unreachedCount > 0 && (
         <Notice
           tone="warning"
@@ -64,6 +64,6 @@ export function OralReport({ session, cards }: { session: OralSession; cards: Or
         </Section>
       )}
       <MissedPoints session={session} cards={cards} />
-    </Screen>
+    </ResultScreen>
   );
 }

@@ -6,7 +6,8 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
-import type { PlotAnswers } from '../../../domain/plotting/gradePlot';
+import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
+import { gradePlot, type PlotAnswers } from '../../../domain/plotting/gradePlot';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { layout } from '../../../styles/layout';
@@ -52,54 +53,56 @@ export function PlotDebrief({
   const drawNextStep = () => setDrawnStepCount(drawnStepCount + 1);
   const startNextProblem = () => dispatch(startRandomPlot());
 
-  const footer = step ? (
-    <View style={layout.row}>
-      <IconButton
-        icon="chevron-left"
-        isRepeatable
-        background="tint"
-        label={t('previousStep')}
-        onPress={() => setDrawnStepCount(drawnStepCount - 1)}
-      />
-      <Button
-        style={layout.fill}
-        label={t(isComplete ? 'nextProblem' : 'nextStep')}
-        isRepeatable={!isComplete}
-        onPress={isComplete ? startNextProblem : drawNextStep}
-      />
-    </View>
-  ) : (
-    <>
-      <Button icon="vector-triangle" label={t('drawTriangle')} onPress={drawNextStep} />
-      <Button variant="text" label={t('nextProblem')} onPress={startNextProblem} />
-    </>
-  );
-
+  if (!step) {
+    return (
+      <ResultScreen
+        title={t('title')}
+        score={gradePlot(answers, solvedProblem.solution)}
+        footer={
+          <>
+            <Button icon="vector-triangle" label={t('drawTriangle')} onPress={drawNextStep} />
+            <Button variant="text" label={t('nextProblem')} onPress={startNextProblem} />
+          </>
+        }
+      >
+        <PlotGrades {...solvedProblem} answers={answers} />
+      </ResultScreen>
+    );
+  }
   return (
     <Screen
       title={t('title')}
-      subtitle={
-        step
-          ? t('stepPosition', { position: drawnStepCount, totalCount: CONSTRUCTION_STEPS.length })
-          : t('debrief')
-      }
+      subtitle={t('stepPosition', {
+        position: drawnStepCount,
+        totalCount: CONSTRUCTION_STEPS.length,
+      })}
       scrollRef={scrollRef}
-      footer={footer}
       figure={
-        step && (
-          <PlotScope
-            {...solvedProblem}
-            step={step}
-            description={t('stepDescription', { title: t(`step.${step}`) })}
+        <PlotScope
+          {...solvedProblem}
+          step={step}
+          description={t('stepDescription', { title: t(`step.${step}`) })}
+        />
+      }
+      footer={
+        <View style={layout.row}>
+          <IconButton
+            icon="chevron-left"
+            isRepeatable
+            background="tint"
+            label={t('previousStep')}
+            onPress={() => setDrawnStepCount(drawnStepCount - 1)}
           />
-        )
+          <Button
+            style={layout.fill}
+            label={t(isComplete ? 'nextProblem' : 'nextStep')}
+            isRepeatable={!isComplete}
+            onPress={isComplete ? startNextProblem : drawNextStep}
+          />
+        </View>
       }
     >
-      {step ? (
-        <StepExplanation {...solvedProblem} step={step} />
-      ) : (
-        <PlotGrades {...solvedProblem} answers={answers} />
-      )}
+      <StepExplanation {...solvedProblem} step={step} />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
 import {
-  gradePlot,
   isAnswerCorrect,
   PLOT_QUANTITIES,
   PLOT_TOLERANCES,
@@ -13,7 +13,6 @@ import {
 } from '../../../domain/plotting/gradePlot';
 import { getSide } from '../../../domain/plotting/plottingProblem';
 import { CitationLink } from '../../shared/CitationLink';
-import { ScorePanel } from '../shared/ScorePanel';
 import { QUANTITY_UNITS, SECTOR_CITATIONS, usePlotText, type SolvedProblem } from './usePlotText';
 
 export function PlotGrades({
@@ -23,14 +22,12 @@ export function PlotGrades({
 }: SolvedProblem & { answers: PlotAnswers }) {
   const { t } = useTranslation('plotting');
   const { formatQuantity, formatSolution } = usePlotText({ problem, solution });
-  const score = gradePlot(answers, solution);
   const { sector, side } = solution.lawfulTurn;
   const alterationDeg = normalizeSignedAngle(answers.newCourseDeg - problem.ownCourseDeg);
   const isWrongSide = alterationDeg % 180 !== 0 && getSide(alterationDeg) !== side;
 
   return (
     <>
-      <ScorePanel score={score} title={t('score', { ...score })} message={t('scoreMessage')} />
       {isWrongSide && (
         <Notice tone="danger" title={t('wrongSide')} message={t(`lawfulTurn.${sector}`)}>
           <CitationLink citation={SECTOR_CITATIONS[sector]} />
@@ -63,6 +60,9 @@ export function PlotGrades({
           );
         })}
       </ListGroup>
+      <AppText variant="caption" color="muted">
+        {t('scoreMessage')}
+      </AppText>
     </>
   );
 }

@@ -81,7 +81,7 @@ export function RoundStage({ lobby, round }: RoundProps) {
         question={question}
         optionOrder={optionOrder}
         choice={choice}
-        correctIndex={outcome?.correctIndex}
+        correctIndexes={outcome ? [outcome.correctIndex] : undefined}
         onChoose={canAnswer ? chooseOption : undefined}
       />
       {outcome && (

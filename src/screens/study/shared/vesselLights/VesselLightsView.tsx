@@ -12,6 +12,7 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 import { BookmarkButton } from '../../../shared/BookmarkButton';
 import { CitationLink } from '../../../shared/CitationLink';
 import { SCENE_MODES, type SceneMode } from '../../../shared/VesselScene';
+import { CitationQuizButton } from '../CitationQuizButton';
 import { LightTable } from './LightTable';
 import { VesselInstrument } from './VesselInstrument';
 import { VesselSignals } from './VesselSignals';
@@ -55,6 +56,7 @@ export function VesselLightsView({ vesselId }: { vesselId: string }) {
       <Section title={t('recognition')}>
         <AppText>{getText(vessel, 'description')}</AppText>
         <CitationLink citation={vessel.citation} />
+        <CitationQuizButton citation={vessel.citation} category="lights" />
       </Section>
       <LightTable vessel={vessel} />
       <VesselSignals vessel={vessel} />

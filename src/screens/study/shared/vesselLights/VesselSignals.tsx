@@ -11,7 +11,7 @@ import { usePatternDescription } from '../../../../components/sounds/usePatternD
 import type { Vessel } from '../../../../domain/lights/vessel';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { ThumbnailFrame } from '../ThumbnailFrame';
+import { ThumbnailFrame } from '../../../shared/ThumbnailFrame';
 
 function DayShapeRow({ shapeId }: Pick<Vessel, 'shapeId'>) {
   const { t } = useTranslation('shapes');

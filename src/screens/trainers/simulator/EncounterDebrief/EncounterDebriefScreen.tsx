@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
-import { Screen } from '../../../../components/common/Screen';
+import { Notice } from '../../../../components/common/Notice';
 import { Section } from '../../../../components/common/Section';
+import { ResultScreen } from '../../../../components/quiz/result/ResultScreen';
 import { gradeRun } from '../../../../domain/encounters/grading/gradeRun';
 import type { Order } from '../../../../domain/encounters/order';
 import { simulateRun } from '../../../../domain/encounters/simulation';
@@ -16,7 +17,7 @@ import { layout } from '../../../../styles/layout';
 import { LinkedText } from '../../../shared/LinkedText';
 import { createRandomSource, useEncounter, type EncounterSource } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
-import { DebriefSummary } from './DebriefSummary';
+import { describeFinding } from './describeFinding';
 import { FindingList } from './FindingList';
 import { ReplaySection } from './ReplaySection';
 import { TargetSection } from './TargetSection';
@@ -32,7 +33,7 @@ export function EncounterDebriefScreen({
   const { findNextScenario } = useScenarioProgress();
   const run = useMemo(() => simulateRun(setup, orders, vesselCatalog.getById), [setup, orders]);
   const debrief = useMemo(() => gradeRun(run), [run]);
-  const { isPassed, targetReports, generalFindings } = debrief;
+  const { isPassed, firstFailure, targetReports, generalFindings } = debrief;
 
   function openNextEncounter() {
     const nextScenario = scenario && findNextScenario(scenario);
@@ -42,9 +43,10 @@ export function EncounterDebriefScreen({
   }
 
   return (
-    <Screen
+    <ResultScreen
       title={t('title')}
-      subtitle={title}
+      score={debrief}
+      passPercent={100}
       footer={
         <View style={layout.tightRow}>
           <Button
@@ -62,7 +64,10 @@ export function EncounterDebriefScreen({
         </View>
       }
     >
-      <DebriefSummary debrief={debrief} />
+      <AppText role="heading" variant="subheading">
+        {title}
+      </AppText>
+      {firstFailure && <Notice tone="danger" title={describeFinding(t, firstFailure)} />}
       {scenario && <LinkedText variant="reading" text={getText(scenario, 'lesson')} />}
       <ReplaySection ownRun={run} scenario={scenario} />
       {targetReports.map((report, index) => (
@@ -76,6 +81,6 @@ export function EncounterDebriefScreen({
       <AppText variant="caption" color="muted">
         {t('limitsNote')}
       </AppText>
-    </Screen>
+    </ResultScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextLarge } from '../../../components/common/useTextScale';
-import { RADIUS } from '../../../styles/metrics';
+import { useIsTextLarge } from '../../components/common/useTextScale';
+import { RADIUS } from '../../styles/metrics';
 
 /** Holds the picture that leads a `ListRow`. It narrows to leave room for large text. */
 export function ThumbnailFrame({ children }: { children: ReactNode }) {

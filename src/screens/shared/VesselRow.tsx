@@ -1,9 +1,9 @@
-import { ListRow } from '../../../components/common/ListRow';
-import { NightThumbnail } from '../../../components/lights/NightThumbnail';
-import type { Vessel } from '../../../domain/lights/vessel';
-import { localizeCitation } from '../../../domain/rules/localizeCitation';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLanguage } from '../../../i18n/useLanguage';
+import { ListRow } from '../../components/common/ListRow';
+import { NightThumbnail } from '../../components/lights/NightThumbnail';
+import type { Vessel } from '../../domain/lights/vessel';
+import { localizeCitation } from '../../domain/rules/localizeCitation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLanguage } from '../../i18n/useLanguage';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
 interface VesselRowProps {

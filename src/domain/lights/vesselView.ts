@@ -1,0 +1,55 @@
+import { createRange } from '../arrays';
+import { normalizeSignedAngle } from '../geodesy/angles';
+import { getExhibitedLights, getVisibleLights, hasMakingWayLights } from './getVisibleLights';
+import { FULL_CIRCLE_DEG, getArcWidthDeg, type Light } from './light';
+import { getLightPattern } from './lightPattern';
+import type { Vessel } from './vessel';
+
+const SECTOR_MARGIN_DEG = 5;
+const BEARING_STEP_DEG = 10;
+
+/** One vessel as one observer sees it at night. */
+export interface VesselView {
+  vessel: Vessel;
+  bearingDeg: number;
+  isMakingWay: boolean;
+}
+
+export function listVesselViews(vessel: Vessel): VesselView[] {
+  return (hasMakingWayLights(vessel) ? [true, false] : [true]).flatMap(isMakingWay =>
+    createRange(FULL_CIRCLE_DEG / BEARING_STEP_DEG).map(index => ({
+      vessel,
+      bearingDeg: index * BEARING_STEP_DEG,
+      isMakingWay,
+    })),
+  );
+}
+
+/** True within 5° of a sector limit, where a real light fades. Dead ahead is well defined. */
+export function isNearSectorLimit({ vessel, bearingDeg, isMakingWay }: VesselView): boolean {
+  if (bearingDeg === 0) return false;
+  return getExhibitedLights(vessel, isMakingWay)
+    .filter(light => getArcWidthDeg(light) < FULL_CIRCLE_DEG)
+    .flatMap(light => [light.arcStartDeg, light.arcEndDeg])
+    .some(limitDeg => Math.abs(normalizeSignedAngle(bearingDeg - limitDeg)) <= SECTOR_MARGIN_DEG);
+}
+
+export function listViewLights({ vessel, bearingDeg, isMakingWay }: VesselView): Light[] {
+  return getVisibleLights(vessel, bearingDeg, isMakingWay);
+}
+
+/** Equal for views with the same number of lights of each colour, however arranged. */
+export function getColorKey(view: VesselView): string {
+  return listViewLights(view)
+    .map(({ color, flash }) => (flash ? `flashing ${color}` : color))
+    .sort()
+    .join();
+}
+
+/** Equal for views that an observer cannot tell apart. */
+export function getPatternKey({ vessel, bearingDeg, isMakingWay }: VesselView): string {
+  return JSON.stringify([
+    getLightPattern(vessel, bearingDeg, isMakingWay),
+    vessel.illumination?.kind,
+  ]);
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Diagram } from '../../../components/diagrams/Diagram';
+import { useSvgId } from '../../../components/diagrams/useSvgId';
+import { useTheme } from '../../../styles/theme';
+
+export const SPARKLINE_POINT_COUNT = 5;
+const SIZE = { width: 190, height: 104 };
+const PLOT = { left: 16, right: 174, top: 22, bottom: 76 };
+const MIN_RANGE_PERCENT = 10;
+
+interface ScoreSparklineProps {
+  /** Earliest first. */
+  percents: readonly number[];
+  passPercent: number;
+}
+
+/** The latest exam scores against the pass mark. */
+export function ScoreSparkline({ percents, passPercent }: ScoreSparklineProps) {
+  const { t } = useTranslation('result');
+  const { colors } = useTheme();
+  const id = useSvgId();
+  const minPercent = Math.min(passPercent - MIN_RANGE_PERCENT, ...percents);
+  const maxPercent = Math.max(passPercent + MIN_RANGE_PERCENT, ...percents);
+  const getY = (percent: number) =>
+    PLOT.bottom - ((percent - minPercent) / (maxPercent - minPercent)) * (PLOT.bottom - PLOT.top);
+  const stepX = (PLOT.right - PLOT.left) / (SPARKLINE_POINT_COUNT - 1);
+  const firstX = PLOT.right - (percents.length - 1) * stepX;
+  const points = percents.map((percent, index) => ({
+    percent,
+    x: firstX + index * stepX,
+    y: getY(percent),
+    isLatest: index === percents.length - 1,
+  }));
+  const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+  const passY = getY(passPercent);
+
+  return (
+    <Diagram
+      {...SIZE}
+      labels={[
+        {
+          x: 44,
+          y: passY - 11,
+          text: t('mark.exam', { percent: passPercent }),
+          color: colors.onHeaderMuted,
+        },
+        ...points.map(({ x, percent, isLatest }) => ({
+          x,
+          y: SIZE.height - 10,
+          text: String(percent),
+          color: isLatest ? colors.text : colors.muted,
+        })),
+      ]}
+    >
+      <Defs>
+        <LinearGradient id={id} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors.headerHighlight} stopOpacity={0.32} />
+          <Stop offset={1} stopColor={colors.headerHighlight} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={`${linePath}V${SIZE.height - 10}H${firstX}Z`} fill={`url(#${id})`} />
+      <Path d={`M4 ${passY}H${SIZE.width}`} stroke={colors.muted} strokeDasharray={[3, 4]} />
+      <Path
+        d={linePath}
+        fill="none"
+        stroke={colors.headerHighlight}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+      />
+      {points.map(({ x, y, percent, isLatest }) => (
+        <Circle
+          key={x}
+          cx={x}
+          cy={y}
+          r={isLatest ? 5.5 : 3.8}
+          fill={percent >= passPercent ? colors.headerHighlight : colors.header}
+          stroke={isLatest ? colors.text : colors.headerHighlight}
+          strokeWidth={2}
+        />
+      ))}
+    </Diagram>
+  );
+}

@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { LeftToRight } from '../../../components/common/LeftToRight';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { Section } from '../../../components/common/Section';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { VerdictMark } from '../../../components/quiz/VerdictMark';
+import { PICTURE_ASPECT_RATIO } from '../../../components/topics/pictureSize';
+import { TopicPicture } from '../../../components/topics/TopicPicture';
+import { createRange } from '../../../domain/arrays';
+import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { layout } from '../../../styles/layout';
+import { RADIUS } from '../../../styles/metrics';
+import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
+
+const CATEGORY_PICTURES = {
+  steering: 'rules',
+  lights: 'lights',
+  sounds: 'sounds',
+  general: 'glossary',
+  buoyage: 'buoys',
+  flags: 'flags',
+  distress: 'distress',
+  navigation: 'glossary',
+} as const;
+
+const THUMBNAIL_HEIGHT = 48;
+const MARK_SIZE = 18;
+const MARK_GAP = 3;
+const MARKS_PER_ROW = 4;
+const MAX_MARK_COUNT = 2 * MARKS_PER_ROW;
+
+function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTopic) {
+  const { t } = useTranslation('result');
+  const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
+  const { title, source } = useTopicNames()(topic);
+  const totalCount = correctCount + wrongCount;
+  const openTopic = {
+    rule: () => navigation.push('RuleDetail', { ruleId: topic.id }),
+    chapter: () => navigation.push('ChapterReader', { chapterId: topic.id }),
+    category: undefined,
+  }[topic.kind];
+  return (
+    <ListRow
+      title={title}
+      subtitle={[topic.kind === 'rule' && source, t('topicScore', { correctCount, totalCount })]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={openTopic}
+      leading={
+        !isTextLarge && (
+          <LeftToRight aria-hidden style={[layout.centered, styles.thumbnail]}>
+            <View style={styles.picture}>
+              <TopicPicture topic={CATEGORY_PICTURES[category]} />
+            </View>
+          </LeftToRight>
+        )
+      }
+      trailing={
+        totalCount <= MAX_MARK_COUNT && !isTextLarge ? (
+          <View style={styles.marks}>
+            {createRange(totalCount).map(index => (
+              <VerdictMark
+                key={index}
+                verdict={index < correctCount ? 'correct' : 'wrong'}
+                size={MARK_SIZE}
+              />
+            ))}
+          </View>
+        ) : undefined
+      }
+    />
+  );
+}
+
+interface MissedTopicListProps {
+  topics: readonly MissedTopic[];
+  /** The wrong answers of the whole quiz. */
+  totalWrongCount: number;
+}
+
+export function MissedTopicList({ topics, totalWrongCount }: MissedTopicListProps) {
+  const { t } = useTranslation('result');
+  const wrongCount = topics.reduce((total, topic) => total + topic.wrongCount, 0);
+  return (
+    <Section
+      title={t(
+        topics.every(({ topic }) => topic.kind === 'rule') ? 'weakestRules' : 'weakestTopics',
+      )}
+      accessory={
+        wrongCount < totalWrongCount && (
+          <AppText variant="caption" color="muted" isCompact>
+            {t('missShare', { wrongCount, totalWrongCount })}
+          </AppText>
+        )
+      }
+    >
+      <ListGroup>
+        {topics.map(missedTopic => (
+          <MissedTopicRow key={missedTopic.topic.id} {...missedTopic} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 68, height: THUMBNAIL_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.sm },
+  picture: { width: THUMBNAIL_HEIGHT * PICTURE_ASPECT_RATIO },
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: MARK_GAP,
+    maxWidth: MARKS_PER_ROW * (MARK_SIZE + MARK_GAP),
+  },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/common/Badge';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { updatePreferences } from '../../store/preferences/preferencesSlice';
+
+export function BilingualSwitch() {
+  const { t } = useTranslation('quiz');
+  const dispatch = useAppDispatch();
+  return (
+    <SwitchRow
+      leading={<Badge icon="translate" />}
+      title={t('bilingual')}
+      subtitle={t('bilingualSubtitle')}
+      isOn={useAppSelector(state => state.preferences.isBilingual)}
+      onChange={isBilingual => dispatch(updatePreferences({ isBilingual }))}
+    />
+  );
+}
