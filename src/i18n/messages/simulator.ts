@@ -174,7 +174,7 @@ export const simulatorMessages = defineMessages({
     'help.lookout':
       'اسحب المشهد لتنظر حولك. استعمل المنظار لتمييز أضوائها أو أشكالها، وخذ اتجاهين أو ثلاثة لترى هل يتغير اتجاهها.',
     'help.radar':
-      'أعلى الرادار هو اتجاه مقدمتك. المس صدى لتنظر إلى السفينة وتقرأ أقرب نقطة اقتراب (CPA) والزمن إليها (TCPA).',
+      'أعلى الرادار هو وجهة مقدمتك. المس صدى لتنظر إلى السفينة وتقرأ أقرب نقطة اقتراب (CPA) والزمن إليها (TCPA).',
     'help.orders':
       'أصدر أوامر الدفة والسرعة والصفارة بالأزرار الدائرية. لن تُطلق إشارات المناورة نيابة عنك.',
     'help.clock':
@@ -190,7 +190,7 @@ export const simulatorMessages = defineMessages({
     findTarget: 'إلى الهدف',
     binoculars: 'المنظار',
     takeBearing: 'خذ الاتجاه',
-    radarDescription: 'رادار أعلاه اتجاه المقدمة، بمقياس مدى {{range, mile}}',
+    radarDescription: 'رادار أعلاه وجهة المقدمة، بمقياس مدى {{range, mile}}',
     zoomIn: 'مدى أقصر',
     zoomOut: 'مدى أطول',
     relativeVectors: 'متجهات نسبية',
@@ -203,7 +203,7 @@ export const simulatorMessages = defineMessages({
     course: 'خط السير',
     speed: 'السرعة',
     speedInKnots: 'السرعة، عقدة',
-    heading: 'اتجاه المقدمة',
+    heading: 'وجهة المقدمة',
     time: 'الوقت',
     closest: 'أقرب مسافة',
     changing: '{{current}} إلى {{ordered}}',
@@ -227,7 +227,7 @@ export const simulatorMessages = defineMessages({
     roundTurnToPort: 'دورة كاملة إلى الميسرة',
     roundTurnToStarboard: 'دورة كاملة إلى الميمنة',
     newCourse: 'خط السير الجديد',
-    trialCpa: 'أقرب مسافة متوقعة',
+    trialCpa: 'CPA المتوقعة',
     headToWind: 'خط السير هذا قريب جدًا من الريح، وستفقد سرعتك.',
     'engineSetting.full': 'أمام بكامل السرعة',
     'engineSetting.half': 'أمام بنصف السرعة',
