@@ -12,6 +12,8 @@ const TEXT_PAIRS = [
   ['primary', 'raised'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'danger'],
+  ['onCaution', 'caution'],
+  ['onEmergency', 'emergency'],
   ['onHeaderMuted', 'header'],
   ['onHeaderMuted', 'headerPanel'],
   ['onSlateMuted', 'slate'],

@@ -1,4 +1,5 @@
 import { createFakeAlarm } from '../../dev/standIns/fakeAlarm';
+import { createFakeGateway } from '../../dev/standIns/fakeGateway';
 import { createFakeLocation } from '../../dev/standIns/fakeLocation';
 import { createFakeLogFile } from '../../dev/standIns/fakeLogFile';
 import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
@@ -7,12 +8,14 @@ import { createFakeSatellites } from '../../dev/standIns/fakeSatellites';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
 import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
+import { ShipDataLink } from '../../src/services/shipData/ShipDataLink';
 import { createTestAudio } from './createTestAudio';
 import { createTestLifecycle } from './createTestLifecycle';
 
 /** Returns a phone with empty storage, set to English, in a build that has no server. */
 export function createTestServices(overrides = {}) {
   const { location = createFakeLocation(), logger = createLogger(createFakeLogFile()) } = overrides;
+  const gateway = createFakeGateway();
   return {
     alarm: createFakeAlarm(),
     audio: createTestAudio(),
@@ -21,6 +24,7 @@ export function createTestServices(overrides = {}) {
       shareTextFile: jest.fn(async () => {}),
       pickTextFile: jest.fn(async () => ({ ok: false, errorCode: 'cancelled' })),
     },
+    gateway,
     haptics: { playFeedback: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
     lifecycle: createTestLifecycle(),
@@ -32,6 +36,7 @@ export function createTestServices(overrides = {}) {
     notifications: createFakeNotifications(),
     satellites: createFakeSatellites(),
     server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
+    shipData: new ShipDataLink(gateway, logger),
     storage: createFakeStorage(),
     // The test renderer shows these as host elements with their props.
     DateTimePicker: 'DateTimePicker',

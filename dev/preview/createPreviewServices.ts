@@ -2,12 +2,14 @@ import { deviceLifecycle } from '../../src/services/lifecycle/deviceLifecycle';
 import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
 import type { Services } from '../../src/services/Services';
+import { ShipDataLink } from '../../src/services/shipData/ShipDataLink';
 import { createBrowserAlarm } from '../standIns/browserAlarm';
 import { browserAudio } from '../standIns/browserAudio';
 import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
 import { browserFiles } from '../standIns/browserFiles';
 import { BrowserGradient } from '../standIns/BrowserGradient';
 import { createBrowserServerTransport } from '../standIns/browserServerTransport';
+import { createFakeGateway } from '../standIns/fakeGateway';
 import { createFakeLogFile } from '../standIns/fakeLogFile';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
@@ -37,6 +39,7 @@ export function createPreviewServices() {
       network,
       document.documentElement.dataset.serverUrl ?? null,
     ),
+    shipData: new ShipDataLink(createFakeGateway(), logger),
     storage: createFakeStorage(localStorage),
     DateTimePicker: BrowserDateTimePicker,
     Gradient: BrowserGradient,

@@ -49,24 +49,23 @@ function createSignals(lossDb: number): ReceiverSignal[] {
 
 /** An Android receiver with 29 satellites in view, which reports every second. */
 export function createFakeSatellites(mode: ReceiverMode = 'clear'): FakeSatellites {
-  let isWatching = false;
+  let watchCount = 0;
   return {
     isSupported: () => mode !== 'unsupported',
     watchSignals(onSignals) {
-      if (isWatching) throw new Error('watchSignals was called while a watch was running');
-      isWatching = true;
+      watchCount++;
       const timer = setInterval(() => {
         if (mode === 'clear') onSignals(createSignals(0));
         if (mode === 'jammed') onSignals(createSignals(JAMMING_LOSS_DB));
       }, REPORT_INTERVAL_MS);
       return () => {
-        isWatching = false;
+        watchCount--;
         clearInterval(timer);
       };
     },
     setMode(nextMode) {
       mode = nextMode;
     },
-    isWatching: () => isWatching,
+    isWatching: () => watchCount > 0,
   };
 }

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { positionSchema } from '../../src/domain/geodesy/position';
+import { particularsSchema } from '../../src/domain/nmea/aisMessage';
 import { tileSchema } from './coarsePositions';
 
 const vesselReportSchema = positionSchema.extend({
+  // Optional, so that either side can be of an earlier release.
+  ...particularsSchema.shape,
   mmsi: z.string(),
   name: z.string().nullable(),
   sogKn: z.number().min(0).nullable(),

@@ -19,6 +19,7 @@ import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
 import { flashcardsMessages } from './messages/flashcards';
 import { instructorMessages } from './messages/instructor';
+import { interferenceMessages } from './messages/interference';
 import { jammingMessages } from './messages/jamming';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
@@ -26,6 +27,7 @@ import { mapMessages } from './messages/map';
 import { morseMessages } from './messages/morse';
 import { notificationsMessages } from './messages/notifications';
 import { oralMessages } from './messages/oral';
+import { ownPositionMessages } from './messages/ownPosition';
 import { passagesMessages } from './messages/passages';
 import { planMessages } from './messages/plan';
 import { plottingMessages } from './messages/plotting';
@@ -76,6 +78,7 @@ export const NAMESPACES = {
   flags: flagsMessages,
   flashcards: flashcardsMessages,
   instructor: instructorMessages,
+  interference: interferenceMessages,
   jamming: jammingMessages,
   lights: lightsMessages,
   location: locationMessages,
@@ -83,6 +86,7 @@ export const NAMESPACES = {
   morse: morseMessages,
   notifications: notificationsMessages,
   oral: oralMessages,
+  ownPosition: ownPositionMessages,
   passages: passagesMessages,
   plan: planMessages,
   plotting: plottingMessages,

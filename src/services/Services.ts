@@ -14,6 +14,7 @@ import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Notifications } from './notifications/Notifications';
 import type { SatelliteReceiver } from './satellites/SatelliteReceiver';
 import type { ServerTransport } from './server/ServerTransport';
+import type { ShipDataLink } from './shipData/ShipDataLink';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** Everything that the app needs from the platform. An entry point hands it to `App`. */
@@ -31,6 +32,7 @@ export interface Services {
   notifications: Notifications;
   satellites: SatelliteReceiver;
   server: ServerTransport;
+  shipData: ShipDataLink;
   storage: KeyValueStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;

@@ -17,6 +17,8 @@ import { deviceNotifications } from './notifications/deviceNotifications';
 import { deviceSatellites } from './satellites/deviceSatellites';
 import { deviceServerTransport } from './server/deviceServerTransport';
 import type { Services } from './Services';
+import { deviceTcp } from './shipData/deviceTcp';
+import { ShipDataLink } from './shipData/ShipDataLink';
 import { deviceStorage } from './storage/deviceStorage';
 
 export function createDeviceServices(): Services {
@@ -36,6 +38,7 @@ export function createDeviceServices(): Services {
     notifications: deviceNotifications,
     satellites: deviceSatellites,
     server: deviceServerTransport,
+    shipData: new ShipDataLink(deviceTcp, logger),
     storage: deviceStorage,
     DateTimePicker: DeviceDateTimePicker,
     Gradient: DeviceGradient,

@@ -17,6 +17,8 @@ import { passageDraftsSlice } from './passages/passageDraftsSlice';
 import { passagesSlice } from './passages/passagesSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
 import { plottingSlice } from './plotting/plottingSlice';
+import { interferenceLogSlice } from './position/interferenceLogSlice';
+import { ownPositionSlice } from './position/ownPositionSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { activitySlice } from './progress/activitySlice';
@@ -26,6 +28,7 @@ import { quizHistorySlice } from './progress/quizHistorySlice';
 import { streakSlice } from './progress/streakSlice';
 import { trainerStatsSlice } from './progress/trainerStatsSlice';
 import { quizzesSlice } from './quiz/quizzesSlice';
+import { gatewaySlice } from './shipData/gatewaySlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
 import { favouritePortsSlice } from './tides/favouritePortsSlice';
@@ -44,10 +47,13 @@ export const reduceSlices = combineSlices(
   favouritePortsSlice,
   feedApiSlice,
   feedCacheSlice,
+  gatewaySlice,
+  interferenceLogSlice,
   liveAnchorSlice,
   liveChallengeSlice,
   morseDrillSlice,
   oralSlice,
+  ownPositionSlice,
   passageDraftsSlice,
   passagesSlice,
   plottingSlice,

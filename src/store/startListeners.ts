@@ -5,6 +5,8 @@ import { startClockListeners } from './clock/clockListeners';
 import type { AppStore } from './createAppStore';
 import { startFeedListeners } from './feeds/feedListeners';
 import { startRouteRequestListeners } from './navigation/routeRequestListeners';
+import { startPositionListeners } from './position/positionListeners';
+import { startShipDataListeners } from './shipData/shipDataListeners';
 import { startDailyForecastListeners } from './weather/dailyForecastListeners';
 
 const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
@@ -13,7 +15,9 @@ const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
   startClockListeners,
   startDailyForecastListeners,
   startFeedListeners,
+  startPositionListeners,
   startRouteRequestListeners,
+  startShipDataListeners,
 ];
 
 /** Starts the work that outlasts any screen. */

@@ -10,6 +10,8 @@ import { oralFormat } from './oral/oralSlice';
 import { passageDraftsFormat } from './passages/passageDraftsSlice';
 import { passagesFormat } from './passages/passagesSlice';
 import { plottingFormat } from './plotting/plottingSlice';
+import { interferenceLogFormat } from './position/interferenceLogSlice';
+import { ownPositionFormat } from './position/ownPositionSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { LEGACY_SETTINGS_FORMATS } from './preferences/legacySettings';
 import { preferencesFormat } from './preferences/preferencesSlice';
@@ -20,6 +22,7 @@ import { quizHistoryFormat } from './progress/quizHistorySlice';
 import { streakFormat } from './progress/streakSlice';
 import { trainerStatsFormat } from './progress/trainerStatsSlice';
 import { quizzesFormat } from './quiz/quizzesSlice';
+import { gatewayFormat } from './shipData/gatewaySlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
 import { favouritePortsFormat } from './tides/favouritePortsSlice';
@@ -35,8 +38,11 @@ export const STORAGE_FORMATS = [
   draftsFormat,
   favouritePortsFormat,
   feedCacheFormat,
+  gatewayFormat,
+  interferenceLogFormat,
   morseDrillFormat,
   oralFormat,
+  ownPositionFormat,
   passageDraftsFormat,
   passagesFormat,
   plottingFormat,

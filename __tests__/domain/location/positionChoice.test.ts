@@ -10,12 +10,14 @@ function createArguments(source, status) {
   const fix = status === 'tracking' ? FIX : null;
   return [
     { source, manualPosition: DOVER },
-    { status, fix, lastFix: FIX },
+    { fix, lastGoodFix: FIX, location: { status, fix } },
   ];
 }
 
 test.each([
   ['manual', 'tracking', DOVER],
+  ['fallback', 'denied', DOVER],
+  ['fallback', 'tracking', FIX],
   ['gps', 'tracking', FIX],
   ['gps', 'searching', FIX],
   ['gps', 'blocked', null],

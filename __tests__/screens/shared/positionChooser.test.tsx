@@ -56,7 +56,7 @@ test('a position that is no longer current is labelled as the last fix', async (
   await launchWithLocation(location);
   await act(async () => location.emitFix());
   await advanceTime(FIX_TIMEOUT_MS);
-  expect(screen.getByText(/^Last GPS fix/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Last fix 20\ss ago/)).toBeOnTheScreen();
 });
 
 test('the receiver stops when the screen loses focus', async () => {

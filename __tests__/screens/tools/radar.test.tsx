@@ -140,13 +140,13 @@ test('without location permission, a typed position gives targets but no CPA', a
   expect(screen.getByText('CPA unknown')).toBeOnTheScreen();
 });
 
-test('an impossible jump shows "Position unreliable" for 10 minutes', async () => {
+test('an impossible jump shows "Possible spoofing" for 10 minutes', async () => {
   const { services } = await openRadar(serveVessels([]));
   await emitFix(services, { lat: 25.85 });
-  expect(screen.getByText('Position unreliable')).toBeOnTheScreen();
+  expect(screen.getByText('Possible spoofing')).toBeOnTheScreen();
   jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
   await advanceTime(10 * SECOND_MS);
-  expect(screen.queryByText('Position unreliable')).toBeNull();
+  expect(screen.queryByText('Possible spoofing')).toBeNull();
 });
 
 test('the screen stays awake only while the radar is in front', async () => {

@@ -63,11 +63,11 @@ test('without elements, the screen gives the reason and the accuracy of the fix'
   expect(screen.getByLabelText('Accuracy: ±5 m')).toBeOnTheScreen();
 });
 
-test('an impossible jump shows "Position unreliable" here and then on the radar', async () => {
+test('an impossible jump shows "Possible spoofing" here and then on the radar', async () => {
   const { location } = await openScan(await launchApp());
   act(() => location.emitFix({ lat: 25.85 }));
-  expect(screen.getByText('Position unreliable')).toBeOnTheScreen();
+  expect(screen.getByText('Possible spoofing')).toBeOnTheScreen();
   await pressButton('Back');
   await pressButton(/GPS radar/);
-  expect(screen.getByText('Position unreliable')).toBeOnTheScreen();
+  expect(screen.getByText('Possible spoofing')).toBeOnTheScreen();
 });

@@ -8,8 +8,14 @@ const NEXT_TILE = { lat: 26, lon: 55 };
 
 describe('the index', () => {
   const MOTION = { lat: 25.5, lon: 55.5, sogKn: 10, cogDeg: 0, headingDeg: null };
-  const MESSAGE = { mmsi: '470123000', name: null, timeMs: null, motion: MOTION, isCoarse: false };
-  const NAME_MESSAGE = { name: 'AL DANA', motion: null };
+  const MESSAGE = {
+    mmsi: '470123000',
+    particulars: {},
+    timeMs: null,
+    motion: MOTION,
+    isCoarse: false,
+  };
+  const NAME_MESSAGE = { particulars: { name: 'AL DANA' }, motion: null };
 
   /** Receives each message at time 0. */
   function createIndex(...messages) {

@@ -68,7 +68,6 @@ describe('subscription', () => {
     expect(tracker.getSnapshot()).toMatchObject({
       status: 'searching',
       fix: null,
-      lastFix: { lat: 26 },
     });
   });
 });

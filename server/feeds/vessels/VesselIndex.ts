@@ -6,8 +6,8 @@ import {
   type Tile,
 } from '../../../protocol/feeds/coarsePositions';
 import type { VesselReport, VesselSnapshot } from '../../../protocol/feeds/vessels';
+import type { AisMessage, Particulars } from '../../../src/domain/nmea/aisMessage';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
-import type { AisMessage } from './createAisDecoder';
 
 const MAX_VESSEL_COUNT = 200_000;
 
@@ -27,11 +27,11 @@ export class VesselIndex {
   /** Bounded by the 64,800 tiles of the Earth. */
   private readonly tiles = new Map<string, TileEntry>();
   private readonly reports: LRUCache<string, VesselReport>;
-  private readonly names: LRUCache<string, string>;
+  private readonly particularsByMmsi: LRUCache<string, Particulars>;
   private lastReceivedMs = -Infinity;
 
   constructor(maxVesselCount = MAX_VESSEL_COUNT) {
-    this.names = new LRUCache({ max: maxVesselCount });
+    this.particularsByMmsi = new LRUCache({ max: maxVesselCount });
     this.reports = new LRUCache({
       max: maxVesselCount,
       // Also called for a report that is replaced.
@@ -39,21 +39,26 @@ export class VesselIndex {
     });
   }
 
-  addMessage({ mmsi, name, motion, timeMs, isCoarse }: AisMessage, nowMs: number): void {
+  addMessage({ mmsi, particulars, motion, timeMs, isCoarse }: AisMessage, nowMs: number): void {
     const previous = this.reports.peek(mmsi);
-    if (name) this.names.set(mmsi, name);
-    if (name && previous) previous.name = name;
-
     const reportMs = Math.min(timeMs ?? nowMs, nowMs);
     const minIntervalMs = isCoarse ? SLOWEST_REPORT_INTERVAL_MS : 0;
     const isSuperseded = previous && (reportMs - minIntervalMs) / SECOND_MS < previous.ts;
-    if (!motion || isSuperseded || nowMs - reportMs > MAX_REPORT_AGE_MS) return;
+    if (motion && (isSuperseded || nowMs - reportMs > MAX_REPORT_AGE_MS)) return;
+
+    const knownParticulars = { ...this.particularsByMmsi.get(mmsi), ...particulars };
+    this.particularsByMmsi.set(mmsi, knownParticulars);
+    if (!motion) {
+      if (previous) Object.assign(previous, particulars);
+      return;
+    }
 
     const report = {
       mmsi,
-      name: this.names.get(mmsi) ?? null,
+      name: null,
       ts: reportMs / SECOND_MS,
       ...motion,
+      ...knownParticulars,
     };
     this.reports.set(mmsi, report);
     const tile = this.getTileEntry(report);

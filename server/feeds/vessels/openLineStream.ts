@@ -1,4 +1,5 @@
 import { connect, type Socket } from 'node:net';
+import { createLineSplitter } from '../../../src/domain/nmea/createLineSplitter';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import type { CancelTimer } from '../../clock';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
@@ -8,8 +9,6 @@ const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 const MIN_RECONNECT_DELAY_MS = SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = MINUTE_MS;
-/** A sentence has at most 82 characters, and a tag block at most 80. */
-const MAX_LINE_LENGTH = 1024;
 
 export interface TcpAddress {
   host: string;
@@ -50,16 +49,14 @@ export function openLineStream(
     const socket = connect(address).setEncoding('latin1');
     const restartTimeout = (timeoutMs: number) =>
       restartTimer(timeoutMs, () => socket.destroy(new Error(`timeout after ${timeoutMs} ms`)));
-    let partialLine = '';
+    const splitLines = createLineSplitter(onLine);
 
     restartTimeout(CONNECT_TIMEOUT_MS);
     socket.on('connect', () => restartTimeout(IDLE_TIMEOUT_MS));
     socket.on('data', (text: string) => {
       restartTimeout(IDLE_TIMEOUT_MS);
       reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-      const lines = (partialLine + text).split(/[\r\n]+/);
-      partialLine = (lines.pop() ?? '').slice(-MAX_LINE_LENGTH);
-      for (const line of lines) if (line.length <= MAX_LINE_LENGTH) onLine(line);
+      splitLines(text);
     });
     socket.on('error', (error: NodeJS.ErrnoException) =>
       logFailure('ais', error.code ?? error.message),

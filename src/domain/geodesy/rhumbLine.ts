@@ -7,6 +7,7 @@ import type { Position } from './position';
 const NM_PER_DEGREE = 60;
 /** Below this difference of latitude, Mercator sailing approaches 0/0 and parallel sailing is used. */
 const PARALLEL_TOLERANCE_DEG = 1e-7;
+const MAX_LATITUDE_DEG = 89.99;
 
 function computeMeridionalPartsDeg(lat: number): number {
   return toDegrees(Math.asinh(Math.tan(toRadians(lat))));
@@ -46,4 +47,21 @@ export function interpolateRhumbLine(start: Position, end: Position, fraction: n
     ? fraction
     : (computeMeridionalPartsDeg(lat) - computeMeridionalPartsDeg(start.lat)) / meridionalDeg;
   return { lat, lon: normalizeSignedAngle(start.lon + lonDeg * lonFraction) };
+}
+
+/** Returns the end of a run on a constant true course. A run towards a pole stops short of it. */
+export function computeRhumbDestination(
+  start: Position,
+  courseDeg: number,
+  distanceNm: number,
+): Position {
+  if (distanceNm === 0) return { lat: start.lat, lon: start.lon };
+  const distanceDeg = distanceNm / NM_PER_DEGREE;
+  const unboundedLat = start.lat + distanceDeg * Math.cos(toRadians(courseDeg));
+  const lat = Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, unboundedLat));
+  const { latDeg, meridionalDeg, isParallel } = computeDifferences(start, { lat, lon: start.lon });
+  const departureDeg = distanceDeg * Math.sin(toRadians(courseDeg));
+  const lonDeg =
+    departureDeg / (isParallel ? Math.cos(toRadians(start.lat)) : latDeg / meridionalDeg);
+  return { lat, lon: normalizeSignedAngle(start.lon + lonDeg) };
 }

@@ -27,13 +27,19 @@ function isKnown(measurement: number | null): measurement is number {
   return measurement !== null && measurement >= 0;
 }
 
+export function discardUnreliableCourse(
+  cogDeg: number | null,
+  sogKn: number | null,
+): number | null {
+  return sogKn !== null && sogKn >= MIN_SPEED_FOR_COURSE_KN ? cogDeg : null;
+}
+
 /** Returns null if `reading` has no valid position. */
 export function createFix(reading: ReceiverReading, timeMs: number): Fix | null {
   const { latitude, longitude, accuracy, speed, heading } = reading;
   const position = positionSchema.safeParse({ lat: latitude, lon: longitude }).data;
   if (!position || !isKnown(accuracy)) return null;
   const sogKn = isKnown(speed) ? convertUnits('speed', speed, 'mps', 'kn') : null;
-  const isMoving = sogKn !== null && sogKn >= MIN_SPEED_FOR_COURSE_KN;
-  const cogDeg = isMoving && isKnown(heading) ? heading : null;
+  const cogDeg = isKnown(heading) ? discardUnreliableCourse(heading, sogKn) : null;
   return { ...position, accuracyM: accuracy, sogKn, cogDeg, timeMs };
 }

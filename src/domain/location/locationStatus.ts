@@ -1,5 +1,4 @@
 import type { Fix } from './fix';
-import type { PositionJump } from './positionJump';
 
 export type LocationStatus =
   /** The permission has not been read yet. */
@@ -20,10 +19,6 @@ export interface LocationSnapshot {
   status: LocationStatus;
   /** The current fix; null unless `status` is `tracking`. */
   fix: Fix | null;
-  /** The latest fix of this run, of any age. */
-  lastFix: Fix | null;
-  /** The latest impossible jump between two fixes of this run, of any age. */
-  lastJump?: PositionJump;
 }
 
 /** Tells whether no fix can arrive until the user changes a permission or a setting. */

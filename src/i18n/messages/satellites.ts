@@ -2,10 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const satellitesMessages = defineMessages({
   en: {
-    accuracy: 'Accuracy',
-    'jump.title': 'Position unreliable',
-    'jump.message':
-      'Your position jumped {{distance}} at {{time}}, faster than any vessel moves. Jamming or spoofing can do this. Check it by radar or visual bearings.',
     sourceLabel: 'Satellites shown',
     'source.received': 'Received',
     'source.predicted': 'Predicted',
@@ -48,10 +44,6 @@ export const satellitesMessages = defineMessages({
     jammingMapHint: 'Where aircraft report degraded navigation',
   },
   ar: {
-    accuracy: 'الدقة',
-    'jump.title': 'الموقع غير موثوق',
-    'jump.message':
-      'قفز موقعك {{distance}} عند الساعة {{time}}، بسرعة لا تبلغها أي سفينة. قد يكون السبب تشويشًا أو تزييفًا للإشارة. تحقّق من موقعك بالرادار أو بالاتجاهات البصرية.',
     sourceLabel: 'الأقمار المعروضة',
     'source.received': 'المستقبَلة',
     'source.predicted': 'المتوقَّعة',

@@ -24,6 +24,7 @@ export const shellMessages = defineMessages({
     'dataKind.passages': 'passages',
     'dataKind.drafts': 'form entries',
     'dataKind.anchorWatch': 'anchor watch',
+    'dataKind.navigation': 'position records',
     'dataKind.cache': 'saved forecasts',
     'readFailure.title': 'Some saved data did not open: {{data}}',
     'readFailure.corrupt':
@@ -66,6 +67,7 @@ export const shellMessages = defineMessages({
     'dataKind.passages': 'الرحلات',
     'dataKind.drafts': 'مدخلات النماذج',
     'dataKind.anchorWatch': 'مراقبة المخطاف',
+    'dataKind.navigation': 'سجلات الموقع',
     'dataKind.cache': 'التوقعات المحفوظة',
     'readFailure.title': 'تعذّر فتح بعض البيانات المحفوظة: {{data}}',
     'readFailure.corrupt':

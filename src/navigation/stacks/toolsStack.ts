@@ -8,6 +8,7 @@ import { SunAndMoonScreen } from '../../screens/tools/celestial/SunAndMoon/SunAn
 import { ConverterScreen } from '../../screens/tools/Converter/ConverterScreen';
 import { JammingMapScreen } from '../../screens/tools/JammingMap/JammingMapScreen';
 import { MorseTrainerScreen } from '../../screens/tools/MorseTrainer/MorseTrainerScreen';
+import { OwnPositionScreen } from '../../screens/tools/OwnPosition/OwnPositionScreen';
 import { PassageEditorScreen } from '../../screens/tools/passages/PassageEditor/PassageEditorScreen';
 import { PassageListScreen } from '../../screens/tools/passages/PassageList/PassageListScreen';
 import { PassageMapScreen } from '../../screens/tools/passages/PassageMap/PassageMapScreen';
@@ -26,6 +27,7 @@ export const toolsScreens = {
   ToolsHome: { getComponent: () => ToolsHomeScreen },
   AnchorWatch: { getComponent: () => AnchorWatchScreen },
   Radar: { getComponent: () => RadarScreen },
+  OwnPosition: { getComponent: () => OwnPositionScreen },
   SatelliteScan: { getComponent: () => SatelliteScanScreen },
   JammingMap: { getComponent: () => JammingMapScreen },
   PassageList: { getComponent: () => PassageListScreen },

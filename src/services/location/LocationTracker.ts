@@ -1,6 +1,5 @@
 import type { Fix } from '../../domain/location/fix';
 import type { LocationSnapshot, LocationStatus } from '../../domain/location/locationStatus';
-import { detectPositionJump } from '../../domain/location/positionJump';
 import type { Logger } from '../logger/Logger';
 import type { LocationPermission, LocationProvider } from './LocationProvider';
 import { startFixWatch } from './startFixWatch';
@@ -15,7 +14,8 @@ export interface LocationSubscriber {
 /** The app's one location subscription. The receiver runs only while there is a subscriber. */
 export class LocationTracker {
   private readonly subscribers = new Set<LocationSubscriber>();
-  private snapshot: LocationSnapshot = { status: 'checking', fix: null, lastFix: null };
+  private readonly observers: (() => void)[] = [];
+  private snapshot: LocationSnapshot = { status: 'checking', fix: null };
   /** What a `denied` check means, since on Android it covers all three of these. */
   private deniedStatus: 'undetermined' | 'denied' | 'blocked' = 'undetermined';
   private checkCount = 0;
@@ -41,6 +41,11 @@ export class LocationTracker {
     }
     this.subscribers.add(subscriber);
     return () => this.unsubscribe(subscriber);
+  }
+
+  /** Calls `observer` after each change, before any subscriber. It does not start the receiver. */
+  observe(observer: () => void): void {
+    this.observers.push(observer);
   }
 
   /** Shows the system's prompt, if the system still allows one. */
@@ -84,7 +89,7 @@ export class LocationTracker {
   private startWatch(): void {
     if (this.stopFixWatch || this.subscribers.size === 0) return;
     this.stopFixWatch = startFixWatch(this.provider, {
-      onFix: fix => this.publishFix(fix),
+      onFix: fix => this.publishSnapshot({ status: 'tracking', fix }),
       onFixLost: status => this.publishStatus(status),
     });
     this.publishStatus('searching');
@@ -96,11 +101,6 @@ export class LocationTracker {
     this.publishStatus(status);
   }
 
-  private publishFix(fix: Fix): void {
-    const lastJump = detectPositionJump(this.snapshot.lastFix, fix) ?? this.snapshot.lastJump;
-    this.publishSnapshot({ status: 'tracking', fix, lastFix: fix, lastJump });
-  }
-
   private publishStatus(status: LocationStatus): void {
     if (status === this.snapshot.status) return;
     this.publishSnapshot({ ...this.snapshot, status, fix: null });
@@ -108,6 +108,7 @@ export class LocationTracker {
 
   private publishSnapshot(snapshot: LocationSnapshot): void {
     this.snapshot = snapshot;
+    for (const observer of this.observers) observer();
     // The copy keeps a subscriber that resubscribes in its callback from receiving the fix twice.
     for (const subscriber of [...this.subscribers]) {
       if (snapshot.fix) subscriber.onFix?.(snapshot.fix);

@@ -5,7 +5,7 @@ export interface SatelliteReceiver {
   isSupported(): boolean;
   /**
    * Requires precise location permission, and reports only while a location watch keeps the
-   * receiver on. One watch can run at a time. Returns a function that stops it.
+   * receiver on. Returns a function that stops the watch.
    */
   watchSignals(onSignals: (signals: ReceiverSignal[]) => void): () => void;
 }

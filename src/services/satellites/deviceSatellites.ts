@@ -18,15 +18,18 @@ function createSignal({ constellationType, ...measurements }: StatusEntry): Rece
   return { ...measurements, constellation: CONSTELLATIONS_BY_TYPE[constellationType] ?? 'unknown' };
 }
 
+/** The native updates are global, so one watch must not stop them while another runs. */
+let watchCount = 0;
+
 export const deviceSatellites: SatelliteReceiver = {
   isSupported: () => Boolean(nativeSatelliteStatus),
   watchSignals(onSignals) {
     const subscription = nativeSatelliteStatus?.onStatus(({ entries }) =>
       onSignals(entries.map(createSignal)),
     );
-    nativeSatelliteStatus?.startUpdates();
+    if (++watchCount === 1) nativeSatelliteStatus?.startUpdates();
     return () => {
-      nativeSatelliteStatus?.stopUpdates();
+      if (--watchCount === 0) nativeSatelliteStatus?.stopUpdates();
       subscription?.remove();
     };
   },

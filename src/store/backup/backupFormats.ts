@@ -2,8 +2,8 @@ import { savedChallengeFormat } from '../challenge/savedChallengeSlice';
 import { findKeyFormat, type DataKind, type StorageFormat } from '../persistence/storageFormat';
 import { READABLE_FORMATS, STORAGE_FORMATS } from '../storageFormats';
 
-/** A restored anchor watch would guard another position, or disarm the running one. */
-const DEVICE_LOCAL_KINDS: DataKind[] = ['cache', 'anchorWatch'];
+/** A restored anchor watch or DR would be at another position, or would end the running one. */
+const DEVICE_LOCAL_KINDS: DataKind[] = ['cache', 'anchorWatch', 'navigation'];
 
 /** The saved challenge is omitted: its `playerId` is a secret. */
 function isBackupFormat(format: StorageFormat): boolean {

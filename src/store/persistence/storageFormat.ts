@@ -10,7 +10,14 @@ export const TOMBSTONE = 'removed';
 
 /** What a slice holds, in the user's terms. "Reset progress" clears the `progress` slices. */
 export type DataKind =
-  'settings' | 'progress' | 'bookmarks' | 'passages' | 'drafts' | 'anchorWatch' | 'cache';
+  | 'settings'
+  | 'progress'
+  | 'bookmarks'
+  | 'passages'
+  | 'drafts'
+  | 'anchorWatch'
+  | 'navigation'
+  | 'cache';
 
 export interface StorageFormat {
   sliceName: string;

@@ -19,10 +19,15 @@ export const positionChoiceSlice = createSlice({
       state.source = 'manual';
       state.manualPosition = action.payload;
     },
+    chooseFallbackPosition(state, action: PayloadAction<ManualPosition>) {
+      state.source = 'fallback';
+      state.manualPosition = action.payload;
+    },
   },
 });
 
-export const { chooseGpsPosition, chooseManualPosition } = positionChoiceSlice.actions;
+export const { chooseGpsPosition, chooseManualPosition, chooseFallbackPosition } =
+  positionChoiceSlice.actions;
 
 export const positionChoiceFormat: StorageFormat = {
   sliceName: positionChoiceSlice.name,

@@ -7,10 +7,8 @@ import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch } from '../../../hooks/useStore';
-import {
-  chooseGpsPosition,
-  chooseManualPosition,
-} from '../../../store/position/positionChoiceSlice';
+import { applyManualPosition } from '../../../store/position/applyManualPosition';
+import { chooseGpsPosition } from '../../../store/position/positionChoiceSlice';
 import { layout } from '../../../styles/layout';
 import { LocationNotice } from './LocationNotice';
 import { PositionRow } from './PositionRow';
@@ -23,7 +21,7 @@ interface PositionChooserProps extends ResolvedPosition {
 
 /** Shows and changes the tools' position. It takes the result of a hook of `usePosition.ts`. */
 export function PositionChooser({ children, ...resolvedPosition }: PositionChooserProps) {
-  const { source, manualPosition, location } = resolvedPosition;
+  const { source, manualPosition, fix, evidence, location } = resolvedPosition;
   const { t } = useTranslation('location');
   const dispatch = useAppDispatch();
   const sheet = useSheetItem<PositionSheetSource>();
@@ -35,7 +33,7 @@ export function PositionChooser({ children, ...resolvedPosition }: PositionChoos
         <PositionRow {...resolvedPosition} onPress={() => sheet.open(initialSource)} />
         {children}
       </ListGroup>
-      {source === 'gps' && (
+      {source === 'gps' && !fix && evidence.length === 0 && (
         <LocationNotice status={location.status}>
           {isLocationUnavailable(location.status) && (
             <Button
@@ -52,7 +50,9 @@ export function PositionChooser({ children, ...resolvedPosition }: PositionChoos
         manualPosition={manualPosition}
         onChangeSource={sheet.open}
         onSelect={selection =>
-          dispatch(selection === 'gps' ? chooseGpsPosition() : chooseManualPosition(selection))
+          selection === 'gps'
+            ? dispatch(chooseGpsPosition())
+            : dispatch(applyManualPosition(selection))
         }
         onClose={sheet.close}
       />

@@ -8,6 +8,8 @@ import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { AttributionLink } from '../../shared/feeds/AttributionLink';
+import { PositionBanner } from '../../shared/position/PositionBanner';
+import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
 import { FixPanel } from '../shared/FixPanel';
 import { OwnPositionStatus } from '../shared/OwnPositionStatus';
 import { DisplayModes } from './DisplayModes';
@@ -28,7 +30,7 @@ export function RadarScreen() {
   useKeepAwake(useIsScreenActive());
 
   const { settings, ownPosition, orientation, feed, isLive, targets } = picture;
-  const { fix } = ownPosition.location;
+  const { fix } = ownPosition;
   const isInRange = (target: TrackedTarget) => target.rangeNm <= settings.rangeNm;
   const targetCount = targets.filter(
     target => isInRange(target) && target.risk !== 'ownShip',
@@ -63,6 +65,8 @@ export function RadarScreen() {
       )}
       overlay={<RadarOverlay picture={picture} />}
     >
+      <PositionBanner {...ownPosition} />
+      <PositionSourcePill {...ownPosition} />
       <OwnPositionStatus {...ownPosition} />
       <FixPanel fix={fix} figures={listMotionFigures(fix?.sogKn ?? null, picture.ownCourseDeg)} />
 

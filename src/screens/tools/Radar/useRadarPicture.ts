@@ -11,8 +11,7 @@ export function useRadarPicture() {
   const settings = useAppSelector(state => state.preferences.radar);
   const nowMs = useNowMs(SECOND_MS);
   const ownPosition = useOwnPosition();
-  const { position } = ownPosition;
-  const { fix } = ownPosition.location;
+  const { position, fix } = ownPosition;
   const feed = useVessels(position);
 
   const ownShip: MotionReport | null = fix

@@ -1,12 +1,9 @@
 import { useEffect, useState } from 'react';
+import { REPORT_TIMEOUT_MS } from '../../../domain/interference/SignalMonitor';
 import { mergeSignals } from '../../../domain/satellites/mergeSignals';
 import type { Satellite } from '../../../domain/satellites/satellite';
-import { SECOND_MS } from '../../../domain/time';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
-
-/** A running receiver reports every second, and a stopped one sends no final report. */
-const REPORT_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Returns the receiver's current satellites while `isEnabled` and the screen is active. */
 export function useReceivedSatellites(isEnabled: boolean): Satellite[] {

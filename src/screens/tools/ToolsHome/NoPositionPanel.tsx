@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { chooseManualPosition } from '../../../store/position/positionChoiceSlice';
+import { applyManualPosition } from '../../../store/position/applyManualPosition';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -28,7 +28,7 @@ export function NoPositionPanel() {
       />
       <PortPickerSheet
         isVisible={isPickerVisible}
-        onSelect={({ id, lat, lon }) => dispatch(chooseManualPosition({ lat, lon, portId: id }))}
+        onSelect={({ id, lat, lon }) => dispatch(applyManualPosition({ lat, lon, portId: id }))}
         onClose={() => setIsPickerVisible(false)}
       />
     </View>

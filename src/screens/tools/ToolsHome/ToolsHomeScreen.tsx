@@ -2,31 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { useChosenPosition } from '../../../hooks/usePosition';
+import { PositionBanner } from '../../shared/position/PositionBanner';
+import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
 import { ConditionsPanel } from './ConditionsPanel';
 import { NoPositionPanel } from './NoPositionPanel';
 import { PurposeNotice } from './PurposeNotice';
 import { ToolMenu } from './ToolMenu';
 
 export function ToolsHomeScreen() {
-  const { t } = useTranslation(['tools', 'shell', 'location']);
-  const { position, source, location } = useChosenPosition();
-
-  /** Only a current fix is shown without a qualifier. */
-  function describePosition(): string {
-    const isSearching = location.status === 'searching';
-    if (!position) return t(isSearching ? 'location:searching.title' : 'location:noPosition');
-    const positionText = formatPosition(position);
-    if (source === 'manual') return t('chosenPosition', { position: positionText });
-    return location.fix ? positionText : t('lastPosition', { position: positionText });
-  }
+  const { t } = useTranslation(['shell', 'location']);
+  const chosenPosition = useChosenPosition();
+  const { position, location } = chosenPosition;
+  const noPositionKey =
+    location.status === 'searching' ? 'location:searching.title' : 'location:noPosition';
 
   return (
     <Screen
       isTabHome
       title={t('shell:tab.ToolsTab')}
-      subtitle={describePosition()}
+      subtitle={position ? formatPosition(position) : t(noPositionKey)}
       headerContent={position ? <ConditionsPanel position={position} /> : <NoPositionPanel />}
     >
+      <PositionBanner {...chosenPosition} />
+      <PositionSourcePill {...chosenPosition} />
       <PurposeNotice />
       <ToolMenu />
     </Screen>

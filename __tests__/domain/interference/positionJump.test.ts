@@ -1,5 +1,5 @@
 import { computeDestination } from '../../../src/domain/geodesy/greatCircle';
-import { detectPositionJump } from '../../../src/domain/location/positionJump';
+import { detectPositionJump } from '../../../src/domain/interference/positionJump';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { NAUTICAL_MILE_M } from '../../../src/domain/units/convertUnits';
 

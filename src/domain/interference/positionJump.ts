@@ -1,7 +1,7 @@
 import { computeDistanceM } from '../geodesy/greatCircle';
+import type { Fix } from '../location/fix';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { NAUTICAL_MILE_M } from '../units/convertUnits';
-import type { Fix } from './fix';
 
 const MAX_SPEED_KN = 100;
 /** Reflections from a superstructure move a fix by more than its stated accuracy. */
@@ -11,11 +11,14 @@ const ACCURACY_FACTOR = 2;
 /** After a longer gap, the phone may have been on an aircraft. */
 const MAX_FIX_GAP_MS = 30 * MINUTE_MS;
 
-export const JUMP_WARNING_DURATION_MS = 10 * MINUTE_MS;
-
-export interface PositionJump {
+interface PositionJump {
   timeMs: number;
   distanceNm: number;
+}
+
+/** Returns the greatest distance between two fixes of one position that their errors explain. */
+export function computeMaxErrorM(firstFix: Fix, secondFix: Fix): number {
+  return MULTIPATH_ALLOWANCE_M + ACCURACY_FACTOR * (firstFix.accuracyM + secondFix.accuracyM);
 }
 
 /** Returns null if a vessel could have moved from `previousFix` to `fix`. */
@@ -26,9 +29,7 @@ export function detectPositionJump(previousFix: Fix | null, fix: Fix): PositionJ
   if (gapMs < 0 || gapMs > MAX_FIX_GAP_MS) return null;
 
   const maxRunM = (MAX_SPEED_KN * NAUTICAL_MILE_M * gapMs) / HOUR_MS;
-  const maxErrorM =
-    MULTIPATH_ALLOWANCE_M + ACCURACY_FACTOR * (previousFix.accuracyM + fix.accuracyM);
   const distanceM = computeDistanceM(previousFix, fix);
-  if (distanceM <= maxRunM + maxErrorM) return null;
+  if (distanceM <= maxRunM + computeMaxErrorM(previousFix, fix)) return null;
   return { timeMs: fix.timeMs, distanceNm: distanceM / NAUTICAL_MILE_M };
 }

@@ -1,0 +1,82 @@
+import { getItemAt } from '../arrays';
+import { countUsedSatellites, type Satellite } from '../satellites/satellite';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import type { Evidence } from './evidence';
+
+/** A running receiver reports every second, and a stopped one sends no final report. */
+export const REPORT_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** The level is the mean of this many of the strongest signals: the fewest that give a fix. */
+const LEVEL_SIGNAL_COUNT = 4;
+const MIN_BASELINE_SAMPLE_COUNT = 10;
+const MAX_BASELINE_SAMPLE_COUNT = 300;
+const MAX_BASELINE_AGE_MS = 30 * MINUTE_MS;
+const MIN_LEVEL_DROP_DB = 10;
+const MIN_IN_VIEW_COUNT = 8;
+/** Above this level a receiver can read orbits, so it may only be starting. */
+const ACQUISITION_LEVEL_DB_HZ = 30;
+const COLD_START_MS = MINUTE_MS;
+/** A shorter condition is a hand over the antenna. */
+const MIN_DURATION_MS = 5 * SECOND_MS;
+
+/** Returns the mean C/N0 of the strongest signals. A missing signal counts as 0. */
+export function computeSignalLevelDbHz(satellites: readonly Satellite[]): number {
+  const strongestLevels = satellites
+    .map(satellite => satellite.cn0DbHz ?? 0)
+    .sort((left, right) => right - left)
+    .slice(0, LEVEL_SIGNAL_COUNT);
+  return strongestLevels.reduce((sum, level) => sum + level, 0) / LEVEL_SIGNAL_COUNT;
+}
+
+/** Finds evidence of jamming in the phone's satellite reports. */
+export class SignalMonitor {
+  /** The levels of recent reports with normal reception. */
+  private samples: { levelDbHz: number; timeMs: number }[] = [];
+  private conditions: { evidence: Evidence; startMs: number; minDurationMs: number }[] = [];
+  private lastReportMs = -Infinity;
+
+  addReport(satellites: readonly Satellite[], nowMs: number): void {
+    if (nowMs - this.lastReportMs > REPORT_TIMEOUT_MS) this.conditions = [];
+    this.lastReportMs = nowMs;
+    this.samples = this.samples.filter(sample => nowMs - sample.timeMs <= MAX_BASELINE_AGE_MS);
+
+    const levelDbHz = computeSignalLevelDbHz(satellites);
+    const baselineDbHz = this.computeBaselineDbHz();
+    const usedCount = countUsedSatellites(satellites);
+    const findings: { evidence: Evidence; minDurationMs: number }[] = [];
+    if (baselineDbHz !== null && baselineDbHz - levelDbHz >= MIN_LEVEL_DROP_DB) {
+      findings.push({
+        evidence: { kind: 'weakSignals', levelDbHz, baselineDbHz },
+        minDurationMs: MIN_DURATION_MS,
+      });
+    } else if (usedCount >= LEVEL_SIGNAL_COUNT) {
+      this.samples = [...this.samples, { levelDbHz, timeMs: nowMs }].slice(
+        -MAX_BASELINE_SAMPLE_COUNT,
+      );
+    }
+    if (usedCount === 0 && satellites.length >= MIN_IN_VIEW_COUNT) {
+      findings.push({
+        evidence: { kind: 'unusedSatellites', inViewCount: satellites.length },
+        minDurationMs: levelDbHz > ACQUISITION_LEVEL_DB_HZ ? COLD_START_MS : MIN_DURATION_MS,
+      });
+    }
+    this.conditions = findings.map(finding => {
+      const previous = this.conditions.find(item => item.evidence.kind === finding.evidence.kind);
+      return { ...finding, startMs: previous?.startMs ?? nowMs };
+    });
+  }
+
+  listEvidence(nowMs: number): Evidence[] {
+    if (nowMs - this.lastReportMs > REPORT_TIMEOUT_MS) return [];
+    return this.conditions
+      .filter(({ startMs, minDurationMs }) => this.lastReportMs - startMs >= minDurationMs)
+      .map(condition => condition.evidence);
+  }
+
+  /** The median of `samples`. */
+  private computeBaselineDbHz(): number | null {
+    if (this.samples.length < MIN_BASELINE_SAMPLE_COUNT) return null;
+    const levels = this.samples.map(sample => sample.levelDbHz).sort((left, right) => left - right);
+    return getItemAt(levels, Math.floor(levels.length / 2));
+  }
+}

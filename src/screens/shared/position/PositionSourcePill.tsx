@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Touchable } from '../../../components/common/Touchable';
+import type { ResolvedPosition } from '../../../domain/location/positionChoice';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { TONE_COLORS } from '../../../styles/colors';
+import { layout } from '../../../styles/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
+import { useSourceLabel } from './useSourceLabel';
+
+/** Names the source of a position, and opens the screen on which it is changed. */
+export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
+  const styles = useStyles();
+  const { t } = useTranslation('ownPosition');
+  const navigation = useAppNavigation();
+  const { text, tone } = useSourceLabel(resolvedPosition);
+  const backgroundColor = useTheme().colors[TONE_COLORS[tone].foreground];
+  return (
+    <Touchable
+      aria-label={t('sourceButton', { source: text })}
+      onPress={() => navigation.navigate('OwnPosition')}
+      style={styles.target}
+    >
+      <View style={[layout.tightRow, styles.pill]}>
+        <View style={[styles.dot, { backgroundColor }]} />
+        <AppText variant="caption" weight="semibold" isCompact style={layout.shrink}>
+          {text}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  target: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pill: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.lg,
+    borderColor: colors.track,
+    backgroundColor: colors.control,
+  },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.round },
+}));

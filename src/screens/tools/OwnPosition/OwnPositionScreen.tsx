@@ -1,0 +1,54 @@
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Screen } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { resolveChosenPosition } from '../../../domain/location/positionChoice';
+import { useOwnPosition } from '../../../hooks/usePosition';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { endReckoning } from '../../../store/position/reckoningActions';
+import { InterferenceNotice } from '../../shared/position/InterferenceNotice';
+import { PositionChooser } from '../../shared/position/PositionChooser';
+import { PositionReadout } from './PositionReadout';
+import { ReckoningForm } from './ReckoningForm';
+import { ReckoningNotices } from './ReckoningNotices';
+
+export function OwnPositionScreen() {
+  const { t } = useTranslation('ownPosition');
+  const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
+  const ownPosition = useOwnPosition();
+  const choice = useAppSelector(state => state.positionChoice);
+  const { evidence, lastGoodFix, receiverFix, reckoning } = ownPosition;
+
+  const revealReadout = useCallback(() => {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, []);
+
+  return (
+    <Screen title={t('title')} scrollRef={scrollRef}>
+      <PositionReadout {...ownPosition} />
+      <InterferenceNotice evidence={evidence} />
+      <ReckoningNotices {...ownPosition} />
+      <Section title={t('otherTools')}>
+        <PositionChooser {...resolveChosenPosition(choice, ownPosition)} />
+      </Section>
+      <Section title={t('reckoning.title')}>
+        <AppText variant="caption" color="muted">
+          {t('reckoning.hint')}
+        </AppText>
+        <ReckoningForm lastGoodFix={lastGoodFix} reckoning={reckoning} onSubmit={revealReadout} />
+        {reckoning && !receiverFix && (
+          <Button
+            variant="outline"
+            label={t('reckoning.end')}
+            onPress={() => dispatch(endReckoning())}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}

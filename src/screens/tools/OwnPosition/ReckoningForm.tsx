@@ -1,0 +1,107 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Segments } from '../../../components/common/Segments';
+import { PositionField } from '../../../components/fields/PositionField';
+import { QuantityField } from '../../../components/fields/QuantityField';
+import {
+  defineChoiceField,
+  defineMeasureField,
+  defineNumberField,
+  POSITION_FIELD,
+} from '../../../domain/forms/fields';
+import { formatPosition } from '../../../domain/geodesy/formatPosition';
+import { TYPED_FIX_ACCURACY_M } from '../../../domain/location/deadReckoning';
+import type { ObservedFix } from '../../../domain/location/observedFix';
+import type { ResolvedPosition } from '../../../domain/location/positionChoice';
+import { roundDecimal } from '../../../domain/text/formatNumbers';
+import { useForm } from '../../../hooks/useForm';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { useUnits } from '../../../hooks/useUnits';
+import { alterReckoning, startReckoning } from '../../../store/position/reckoningActions';
+import { useAgeText } from '../../shared/position/useAgeText';
+
+const MAX_SPEED_KN = 60;
+
+interface ReckoningFormProps extends Pick<ResolvedPosition, 'lastGoodFix' | 'reckoning'> {
+  onSubmit(): void;
+}
+
+function formatInitialText(value: number | null): string {
+  return value === null ? '' : String(roundDecimal(value, 1));
+}
+
+function LastGoodFixText(fix: ObservedFix) {
+  const { t } = useTranslation('ownPosition');
+  const age = useAgeText(true).formatAge(fix.timeMs);
+  return (
+    <AppText variant="caption" color="muted">
+      {`${t('lastGoodFix', { age })}\n${formatPosition(fix, 3)}`}
+    </AppText>
+  );
+}
+
+/** Starts dead reckoning, alters its course and speed, or restarts it from a typed fix. */
+export const ReckoningForm = memo(function ReckoningForm(props: ReckoningFormProps) {
+  const { lastGoodFix, reckoning, onSubmit } = props;
+  const { t } = useTranslation('ownPosition');
+  const dispatch = useAppDispatch();
+  const speed = useUnits('speed');
+  const knownStart = reckoning ? 'current' : lastGoodFix && 'lastGood';
+  const starts = knownStart ? ([knownStart, 'typed'] as const) : (['typed'] as const);
+  const speedKn = reckoning?.motion.speedKn ?? lastGoodFix?.sogKn ?? null;
+  const form = useForm(
+    'reckoning',
+    {
+      start: defineChoiceField<(typeof starts)[number]>(starts),
+      courseDeg: defineNumberField({ min: 0, max: 360 }),
+      speedKn: defineMeasureField('speed', speed.unit, { min: 0, max: MAX_SPEED_KN }),
+    },
+    {
+      courseDeg: formatInitialText(reckoning?.motion.courseDeg ?? lastGoodFix?.cogDeg ?? null),
+      speedKn: formatInitialText(speedKn && speed.convertToDisplay(speedKn)),
+    },
+  );
+  const fixForm = useForm('typedFix', { position: POSITION_FIELD });
+  const startProps = form.getChoiceProps('start');
+  const isTyped = startProps.value === 'typed';
+
+  function submitReckoning() {
+    const values = form.submitForm();
+    const position = isTyped ? fixForm.submitForm()?.position : undefined;
+    if (!values || (isTyped && !position)) return;
+    const { start, ...motion } = values;
+    if (position) {
+      const fix = { ...position, timeMs: Date.now(), accuracyM: TYPED_FIX_ACCURACY_M };
+      dispatch(startReckoning({ ...fix, origin: 'typed' }, motion));
+      fixForm.resetForm();
+    } else if (start === 'lastGood' && lastGoodFix) {
+      dispatch(startReckoning(lastGoodFix, motion));
+    } else {
+      dispatch(alterReckoning(motion));
+    }
+    form.resetForm();
+    onSubmit();
+  }
+
+  const runningLabel = t(isTyped ? 'reckoning.restart' : 'reckoning.alter');
+  return (
+    <>
+      {knownStart && (
+        <Segments
+          label={t('reckoning.from')}
+          options={starts.map(value => ({ value, label: t(`reckoning.from.${value}`) }))}
+          {...startProps}
+        />
+      )}
+      {startProps.value === 'lastGood' && lastGoodFix && <LastGoodFixText {...lastGoodFix} />}
+      {isTyped && (
+        <PositionField label={t('reckoning.position')} {...fixForm.getFieldProps('position')} />
+      )}
+      <QuantityField label={t('reckoning.course')} unit="°" {...form.getFieldProps('courseDeg')} />
+      <QuantityField label={t('reckoning.speed')} {...form.getFieldProps('speedKn')} />
+      <Button label={reckoning ? runningLabel : t('reckoning.start')} onPress={submitReckoning} />
+    </>
+  );
+});

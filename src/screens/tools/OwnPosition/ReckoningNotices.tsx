@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Notice } from '../../../components/common/Notice';
+import { computeDistanceNm } from '../../../domain/geodesy/greatCircle';
+import type { ResolvedPosition } from '../../../domain/location/positionChoice';
+import { formatBearing } from '../../../domain/text/formatNumbers';
+import { DAY_MS } from '../../../domain/time';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { useUnits } from '../../../hooks/useUnits';
+import { formatDate } from '../../../i18n/formatDate';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { endReckoning } from '../../../store/position/reckoningActions';
+
+/** Compares the DR with a receiver's current fix, and with the fix that last corrected it. */
+export function ReckoningNotices(ownPosition: ResolvedPosition) {
+  const { fix, receiverFix, reckoning, reckoningError } = ownPosition;
+  const { t } = useTranslation('ownPosition');
+  const { language } = useLanguage();
+  const { formatText } = useUnits('distance');
+  const dispatch = useAppDispatch();
+  if (!fix) return null;
+  return (
+    <>
+      {reckoning && receiverFix && (
+        <Notice
+          icon="crosshairs-gps"
+          title={t('reckoning.gpsTitle', {
+            distance: formatText(computeDistanceNm(fix, receiverFix), 1),
+          })}
+          message={t('reckoning.gpsMessage')}
+        >
+          <Button label={t('reckoning.useGps')} onPress={() => dispatch(endReckoning())} />
+        </Notice>
+      )}
+      {reckoningError && fix.timeMs - reckoningError.timeMs <= DAY_MS && (
+        <Notice
+          tone="neutral"
+          icon="map-marker-distance"
+          title={t('error.title', { distance: formatText(reckoningError.distanceNm, 1) })}
+          message={t('error.message', {
+            time: formatDate(reckoningError.timeMs, 'time', language),
+            elapsed: formatTimeSpan(reckoningError.elapsedMs, language, {
+              grammaticalCase: 'genitive',
+            }),
+            bearing: formatBearing(reckoningError.bearingDeg),
+          })}
+        />
+      )}
+    </>
+  );
+}

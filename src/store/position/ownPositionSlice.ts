@@ -1,0 +1,52 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import {
+  reckoningErrorSchema,
+  reckoningSchema,
+  type Reckoning,
+  type ReckoningError,
+} from '../../domain/location/deadReckoning';
+import { observedFixSchema, type ObservedFix } from '../../domain/location/observedFix';
+import { applyClockRollback } from '../clock/clockSlice';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+const ownPositionSchema = z.object({
+  lastGoodFix: observedFixSchema.nullable().default(null),
+  /** Null unless dead reckoning is running. */
+  reckoning: reckoningSchema.nullable().default(null),
+  /** Of the latest dead reckoning that a fix ended. */
+  reckoningError: reckoningErrorSchema.nullable().default(null),
+});
+
+export const ownPositionSlice = createSlice({
+  name: 'ownPosition',
+  initialState: ownPositionSchema.parse({}),
+  reducers: {
+    saveGoodFix(state, action: PayloadAction<ObservedFix>) {
+      state.lastGoodFix = action.payload;
+    },
+    setReckoning(state, action: PayloadAction<Reckoning | null>) {
+      state.reckoning = action.payload;
+    },
+    setReckoningError(state, action: PayloadAction<ReckoningError>) {
+      state.reckoningError = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(applyClockRollback, (state, { payload }) => {
+      const { lastGoodFix, reckoning, reckoningError } = state;
+      for (const record of [lastGoodFix, reckoning?.fix, reckoning?.legStart, reckoningError]) {
+        if (record) record.timeMs -= payload.rollbackMs;
+      }
+    }),
+});
+
+export const { saveGoodFix, setReckoning, setReckoningError } = ownPositionSlice.actions;
+
+export const ownPositionFormat: StorageFormat = {
+  sliceName: ownPositionSlice.name,
+  dataKind: 'navigation',
+  layout: 'single',
+  version: 1,
+  schema: ownPositionSchema,
+};

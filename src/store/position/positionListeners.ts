@@ -1,0 +1,44 @@
+import { isReckoningSuperseded } from '../../domain/location/deadReckoning';
+import type { ObservedFix } from '../../domain/location/observedFix';
+import { resolveReceiverFix } from '../../domain/location/ownFix';
+import { MINUTE_MS } from '../../domain/time';
+import type { Services } from '../../services/Services';
+import type { AppStore } from '../createAppStore';
+import { saveGoodFix } from './ownPositionSlice';
+import { chooseGpsPosition } from './positionChoiceSlice';
+import { readOwnFixInputs } from './readOwnFix';
+import { endReckoning } from './reckoningActions';
+import { startInterferenceMonitor } from './startInterferenceMonitor';
+
+/** Limits the writes while fixes arrive. The last one before a loss is stored at once. */
+const SAVE_INTERVAL_MS = MINUTE_MS;
+
+/** Keeps the last good fix, and returns to the receivers when they can be trusted again. */
+export function startPositionListeners(store: AppStore, services: Services): void {
+  let unsavedFix: ObservedFix | null = null;
+
+  function saveLatestFix(): void {
+    if (unsavedFix) store.dispatch(saveGoodFix(unsavedFix));
+    unsavedFix = null;
+  }
+
+  function handleReceiverChange(): void {
+    const state = store.getState();
+    const fix = resolveReceiverFix(readOwnFixInputs(state, services));
+    if (!fix || fix.isSuspect) {
+      saveLatestFix();
+      return;
+    }
+    const { lastGoodFix, reckoning } = state.ownPosition;
+    const { lat, lon, timeMs, accuracyM, sogKn, cogDeg } = fix;
+    unsavedFix = { lat, lon, timeMs, accuracyM, sogKn, cogDeg, origin: fix.source };
+    if (!lastGoodFix || Math.abs(timeMs - lastGoodFix.timeMs) >= SAVE_INTERVAL_MS) saveLatestFix();
+    if (reckoning && isReckoningSuperseded(reckoning, fix)) store.dispatch(endReckoning());
+    if (state.positionChoice.source === 'fallback') store.dispatch(chooseGpsPosition());
+  }
+
+  // The monitor subscribes first, so that it has judged each fix before the fix is trusted here.
+  startInterferenceMonitor(store, services);
+  services.locationTracker.observe(handleReceiverChange);
+  services.shipData.subscribe({ onChange: handleReceiverChange });
+}

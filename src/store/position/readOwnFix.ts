@@ -1,0 +1,60 @@
+import {
+  resolveOwnFix,
+  type OwnFix,
+  type OwnFixInputs,
+  type ReceiverFixes,
+} from '../../domain/location/ownFix';
+import { SECOND_MS } from '../../domain/time';
+import type { Services } from '../../services/Services';
+import type { AppStore } from '../createAppStore';
+import type { RootState } from '../rootReducer';
+
+export const RECKONING_INTERVAL_MS = SECOND_MS;
+
+export function readReceiverFixes({ locationTracker, shipData }: Services): ReceiverFixes {
+  return { phone: locationTracker.getSnapshot().fix, ship: shipData.getSnapshot().fix };
+}
+
+export function readOwnFixInputs(state: RootState, services: Services): OwnFixInputs {
+  return {
+    receiverFixes: readReceiverFixes(services),
+    preferredReceiver: state.gateway.preferredReceiver,
+    reckoning: state.ownPosition.reckoning,
+    interferenceLog: state.interferenceLog,
+  };
+}
+
+/** `useOwnPosition().fix` for a thunk. It does not start the phone's receiver. */
+export function readOwnFix(state: RootState, services: Services): OwnFix | null {
+  return resolveOwnFix(readOwnFixInputs(state, services), Date.now());
+}
+
+/**
+ * `useOwnPosition().fix` for a store listener: runs the phone's receiver and reports each new fix
+ * of the source in use, until the returned function is called.
+ */
+export function watchOwnFix(
+  store: AppStore,
+  services: Services,
+  onFix: (fix: OwnFix) => void,
+): () => void {
+  let previousKey = '';
+
+  function reportNewFix(): void {
+    const fix = readOwnFix(store.getState(), services);
+    if (!fix) return;
+    const key = [fix.trackId, fix.timeMs, fix.lat, fix.lon].join();
+    if (key === previousKey) return;
+    previousKey = key;
+    onFix(fix);
+  }
+
+  const unsubscribeFromPhone = services.locationTracker.subscribe({ onChange: reportNewFix });
+  const unsubscribeFromShip = services.shipData.subscribe({ onChange: reportNewFix });
+  const timer = setInterval(reportNewFix, RECKONING_INTERVAL_MS);
+  return () => {
+    unsubscribeFromPhone();
+    unsubscribeFromShip();
+    clearInterval(timer);
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  alterMotion,
+  createReckoning,
+  measureReckoningError,
+  type Motion,
+  type ReckoningFix,
+} from '../../domain/location/deadReckoning';
+import { resolveReceiverFix } from '../../domain/location/ownFix';
+import { checkClock } from '../clock/checkClock';
+import type { AppThunk } from '../createAppStore';
+import { setReckoning, setReckoningError } from './ownPositionSlice';
+import { chooseGpsPosition } from './positionChoiceSlice';
+import { readOwnFixInputs } from './readOwnFix';
+
+/** Makes `fix` the position of every tool, run on from its `timeMs` by dead reckoning. */
+export function startReckoning(fix: ReckoningFix, motion: Motion): AppThunk {
+  return (dispatch, getState, services) => {
+    dispatch(checkClock());
+    const inputs = readOwnFixInputs(getState(), services);
+    const { reckoning } = inputs;
+    if (reckoning && fix.timeMs > reckoning.legStart.timeMs) {
+      dispatch(setReckoningError(measureReckoningError(reckoning, fix)));
+    }
+    dispatch(setReckoning(createReckoning(fix, motion, resolveReceiverFix(inputs) !== null)));
+    dispatch(chooseGpsPosition());
+  };
+}
+
+/** Alters the course and speed of the running dead reckoning, from now on. */
+export function alterReckoning(motion: Motion): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(checkClock());
+    const { reckoning } = getState().ownPosition;
+    if (reckoning) dispatch(setReckoning(alterMotion(reckoning, motion, Date.now())));
+  };
+}
+
+/** Returns to the receivers, and records how far out the DR was if one has a trusted fix. */
+export function endReckoning(): AppThunk {
+  return (dispatch, getState, services) => {
+    const inputs = readOwnFixInputs(getState(), services);
+    const fix = resolveReceiverFix(inputs);
+    if (inputs.reckoning && fix && !fix.isSuspect) {
+      dispatch(setReckoningError(measureReckoningError(inputs.reckoning, fix)));
+    }
+    dispatch(setReckoning(null));
+  };
+}
