@@ -4,6 +4,7 @@ import {
   computeDestination,
   computeDistanceM,
   computeDistanceNm,
+  computeGreatCircleSailing,
 } from '../../../src/domain/geodesy/greatCircle';
 import { assertProperty } from '../../support/assertProperty';
 import { positionArbitrary } from '../../support/positionArbitrary';
@@ -39,4 +40,12 @@ test('the bearing and distance to a position lead to that position', () => {
       expect(computeDistanceM(destination, end)).toBeLessThan(1);
     }),
   );
+});
+
+test('great-circle sailing agrees with Bowditch 2024, section 1307', () => {
+  expect(computeGreatCircleSailing({ lat: -22, lon: 116 }, { lat: -20, lon: 31 })).toEqual({
+    distanceNm: expect.closeTo(4693.5, 0),
+    initialCourseDeg: expect.closeTo(253, 1),
+    finalCourseDeg: expect.closeTo(289.4, 1),
+  });
 });

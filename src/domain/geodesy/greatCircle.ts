@@ -1,5 +1,6 @@
 import LatLon from 'geodesy/latlon-spherical.js';
 import { NAUTICAL_MILE_M } from '../units/convertUnits';
+import { normalizeBearing } from './angles';
 import type { Position } from './position';
 
 const HALF_CIRCUMFERENCE_M = 180 * 60 * NAUTICAL_MILE_M;
@@ -36,4 +37,20 @@ export function computeDestination(
 ): Position {
   const { lat, lon } = createLatLon(start).destinationPoint(distanceM, bearingDeg, EARTH_RADIUS_M);
   return { lat, lon };
+}
+
+export interface GreatCircleSailing {
+  distanceNm: number;
+  /** True courses. Both are 0 if the positions coincide. */
+  initialCourseDeg: number;
+  finalCourseDeg: number;
+}
+
+export function computeGreatCircleSailing(from: Position, to: Position): GreatCircleSailing {
+  const distanceNm = computeDistanceNm(from, to);
+  return {
+    distanceNm,
+    initialCourseDeg: computeBearingDeg(from, to),
+    finalCourseDeg: distanceNm === 0 ? 0 : normalizeBearing(computeBearingDeg(to, from) + 180),
+  };
 }
