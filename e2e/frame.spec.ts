@@ -10,6 +10,7 @@ const TABLETS = [
   { width: 1180, height: 820 },
 ];
 const HEADER_HEIGHT = 56;
+const SHEET_HANDLE_HEIGHT = 20;
 
 async function dragVertically(page, element, deltaY) {
   await element.hover();
@@ -23,8 +24,9 @@ function getSheetHandle(page) {
   return page.getByRole('button', { name: /^(Expand|Collapse) the panel$/ });
 }
 
-async function getTop(element) {
-  return Math.round((await element.boundingBox()).y);
+async function getSheetTop(page) {
+  const { y, height } = await getSheetHandle(page).boundingBox();
+  return Math.round(y + height - SHEET_HANDLE_HEIGHT);
 }
 
 for (const { name, open, pictureName } of PICTURE_SCREENS) {
@@ -58,7 +60,7 @@ test('dragging the handle raises the sheet to the header', async ({ page }) => {
 
   await dragVertically(page, getSheetHandle(page), -300);
 
-  await expect.poll(() => getTop(getSheetHandle(page))).toBe(HEADER_HEIGHT);
+  await expect.poll(() => getSheetTop(page)).toBe(HEADER_HEIGHT);
 });
 
 test('dragging the content raises a resting sheet', async ({ page }) => {
@@ -66,19 +68,19 @@ test('dragging the content raises a resting sheet', async ({ page }) => {
 
   await dragVertically(page, getShownText(page, 'Accuracy'), -300);
 
-  await expect.poll(() => getTop(getSheetHandle(page))).toBe(HEADER_HEIGHT);
+  await expect.poll(() => getSheetTop(page)).toBe(HEADER_HEIGHT);
 });
 
 test('dragging the content lowers a raised sheet', async ({ page }) => {
   await openRadar(page);
   await getSheetHandle(page).hover();
-  const expectedTop = await getTop(getSheetHandle(page));
+  const expectedTop = await getSheetTop(page);
   await getSheetHandle(page).click();
-  await expect.poll(() => getTop(getSheetHandle(page))).toBe(HEADER_HEIGHT);
+  await expect.poll(() => getSheetTop(page)).toBe(HEADER_HEIGHT);
 
   await dragVertically(page, getShownText(page, 'Accuracy'), 300);
 
-  await expect.poll(() => getTop(getSheetHandle(page))).toBe(expectedTop);
+  await expect.poll(() => getSheetTop(page)).toBe(expectedTop);
 });
 
 test('Arabic puts the rail, the picture and the panel from right to left', async ({ page }) => {
@@ -100,7 +102,7 @@ test('a tile label doubles at 200% text', async ({ page }) => {
 
   await updatePreferences(page, { textScale: 2 });
 
-  await expect(getShownText(page, /^Converter$/)).toHaveCSS('font-size', '28px');
+  await expect(getShownText(page, /^GPS radar$/)).toHaveCSS('font-size', '28px');
 });
 
 test('chart text doubles at 200% text', async ({ page }) => {

@@ -24,6 +24,8 @@ interface DiagramProps {
   /** For screen readers. Without one, the diagram is decorative. */
   description?: string;
   labels?: readonly DiagramLabel[];
+  /** For lettering that is part of the picture, or that the page repeats. */
+  isTextSizeFixed?: boolean;
   style?: StyleProp<ViewStyle>;
   /** SVG elements. */
   children: ReactNode;
@@ -52,15 +54,15 @@ function Label({ label, scale }: { label: SizedLabel; scale: number }) {
   );
 }
 
-interface LabelsProps extends Required<Pick<DiagramProps, 'width' | 'height' | 'labels'>> {
+interface LabelsProps extends Required<
+  Pick<DiagramProps, 'width' | 'height' | 'labels' | 'isTextSizeFixed'>
+> {
   scale: number;
-  /** The text of a decorative picture is part of its artwork, and does not follow the text size. */
-  isDecorative: boolean;
 }
 
-function Labels({ labels, scale, isDecorative, ...canvas }: LabelsProps) {
+function Labels({ labels, scale, isTextSizeFixed, ...canvas }: LabelsProps) {
   const textScale = useTextScale();
-  return layOutLabels(labels, canvas, isDecorative ? 1 : textScale).map((label, index) => (
+  return layOutLabels(labels, canvas, isTextSizeFixed ? 1 : textScale).map((label, index) => (
     <Label key={index} label={label} scale={scale} />
   ));
 }
@@ -69,7 +71,15 @@ function Labels({ labels, scale, isDecorative, ...canvas }: LabelsProps) {
  * An SVG canvas that is never mirrored. Labels are native text above it, because react-native-svg
  * reverses and unjoins Arabic on phones.
  */
-export function Diagram({ width, height, description, labels, style, children }: DiagramProps) {
+export function Diagram({
+  width,
+  height,
+  description,
+  labels,
+  isTextSizeFixed = false,
+  style,
+  children,
+}: DiagramProps) {
   const { width: measuredWidth, onLayout } = useMeasuredWidth();
   const isDecorative = description === undefined;
   return (
@@ -95,7 +105,7 @@ export function Diagram({ width, height, description, labels, style, children }:
           width={width}
           height={height}
           scale={measuredWidth / width}
-          isDecorative={isDecorative}
+          isTextSizeFixed={isTextSizeFixed}
         />
       )}
     </LeftToRight>

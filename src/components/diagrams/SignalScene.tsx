@@ -52,6 +52,7 @@ export function SignalScene({
       width={width}
       height={height}
       description={description}
+      isTextSizeFixed
       labels={labels?.map(label => ({ ...label, x: label.x + offsetX }))}
       style={!isThumbnail && { borderRadius: RADIUS.md }}
     >

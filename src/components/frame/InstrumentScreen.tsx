@@ -50,7 +50,7 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   subtitle?: string;
   /** Stays in view above the sheet's scrolling children. */
   sheetHeader?: ReactNode;
-  /** With false, the children fill the sheet without padding, and only the handle drags it. */
+  /** With false, the children fill the sheet without padding, and do not drag it. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   /** The content of the sheet. Without it and a footer, the picture fills the screen. */

@@ -11,7 +11,10 @@ import { SHEET_HANDLE_HEIGHT, type SheetSize } from './instrumentLayout';
 import { getSidePadding, usePane } from './pane';
 import { useSheetDrag } from './useSheetDrag';
 
-const HANDLE_HIT_SLOP = { top: MIN_TOUCH_SIZE - SHEET_HANDLE_HEIGHT };
+/** The part of the handle's touch area that lies above the sheet. */
+const HANDLE_OVERHANG = MIN_TOUCH_SIZE - SHEET_HANDLE_HEIGHT;
+/** A mouse pan activates only inside its view, which a fast drag would leave in its first move. */
+const DRAG_MARGIN = 120;
 
 interface InstrumentSheetProps {
   size: SheetSize;
@@ -55,6 +58,11 @@ export function InstrumentSheet({
     height: restingHeight + expansion.get() * travelHeight,
   }));
 
+  function toggleSheet() {
+    // A mouse drag of the handle ends with a click, which must not reverse the drag.
+    if (Number.isInteger(expansion.get())) onExpandedChange(!isExpanded);
+  }
+
   return (
     <Animated.View
       style={[
@@ -64,25 +72,28 @@ export function InstrumentSheet({
         heightStyle,
       ]}
     >
-      {!isSidePanel && (
-        <GestureDetector gesture={handleGesture}>
-          <View style={styles.handleRow}>
-            {travelHeight > 0 && (
-              <Touchable
-                aria-label={t(isExpanded ? 'collapseSheet' : 'expandSheet')}
-                aria-expanded={isExpanded}
-                hitSlop={HANDLE_HIT_SLOP}
-                onPress={() => onExpandedChange(!isExpanded)}
-                style={[layout.centered, styles.handleButton]}
-              >
-                <View style={styles.handle} />
-              </Touchable>
+      <GestureDetector gesture={handleGesture}>
+        <View collapsable={false} style={styles.dragBounds}>
+          <View style={[styles.dragSurface, getSidePadding(insets)]}>
+            {!isSidePanel && (
+              <View style={styles.handleRow}>
+                {travelHeight > 0 && (
+                  <Touchable
+                    aria-label={t(isExpanded ? 'collapseSheet' : 'expandSheet')}
+                    aria-expanded={isExpanded}
+                    onPress={toggleSheet}
+                    style={[layout.centered, styles.handleButton]}
+                  >
+                    <View style={styles.handle} />
+                  </Touchable>
+                )}
+              </View>
             )}
+            {header}
           </View>
-        </GestureDetector>
-      )}
+        </View>
+      </GestureDetector>
       <View style={[layout.fill, getSidePadding(insets)]}>
-        {header}
         {isScrollable ? (
           <GestureDetector gesture={contentGesture}>
             <View collapsable={false} style={layout.fill}>
@@ -120,8 +131,24 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0 -1px 0 ${colors.border}, 0 -4px 16px rgba(0, 0, 0, 0.12)`,
   },
   sidePanel: { borderStartWidth: 1, borderColor: colors.border },
+  dragBounds: {
+    marginVertical: -DRAG_MARGIN,
+    paddingVertical: DRAG_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  // On Android, Gesture Handler ignores touches on a view that has no background.
+  dragSurface: {
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    backgroundColor: colors.page,
+  },
   handleRow: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center' },
-  handleButton: { width: 2 * MIN_TOUCH_SIZE, height: SHEET_HANDLE_HEIGHT },
+  handleButton: {
+    width: 64,
+    height: MIN_TOUCH_SIZE,
+    marginTop: -HANDLE_OVERHANG,
+    paddingTop: HANDLE_OVERHANG,
+  },
   handle: {
     width: 36,
     height: 4,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../common/AppText';
 
@@ -9,7 +10,7 @@ interface PageIntroProps {
 }
 
 /** The lines at the top of a page for which its header has no room. */
-export function PageIntro({ title, subtitle, style }: PageIntroProps) {
+export const PageIntro = memo(function PageIntro({ title, subtitle, style }: PageIntroProps) {
   if (!title && !subtitle) return null;
   return (
     <View style={style}>
@@ -26,4 +27,4 @@ export function PageIntro({ title, subtitle, style }: PageIntroProps) {
       )}
     </View>
   );
-}
+});

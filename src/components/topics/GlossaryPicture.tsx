@@ -13,6 +13,7 @@ export function GlossaryPicture() {
     <Diagram
       {...PICTURE_SIZE}
       style={{ backgroundColor: colors.tint }}
+      isTextSizeFixed
       labels={[
         { ...LETTER_PROPS, x: 58, y: 33, text: 'A', color: colors.primary },
         { ...LETTER_PROPS, x: 100, y: 39, text: 'ع', color: colors.onPrimary },

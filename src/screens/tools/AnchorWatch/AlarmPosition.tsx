@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
+import { useFittedFigureStyle } from '../../../components/frame/useFittedFigureStyle';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
 import { formatBearing, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
@@ -12,11 +13,14 @@ import { selectArmedWatch } from '../../../store/anchor/anchorSelectors';
 import { SPACING } from '../../../styles/metrics';
 import { SwingPlot } from './SwingPlot';
 
+const MAX_PLOT_WIDTH = 460;
+
 /** The last usable fix, which keeps updating while the alarm sounds. */
 export function AlarmPosition({ isStale }: { isStale: boolean }) {
   const { t } = useTranslation('anchor');
   const { formatLength } = useLengthUnit();
   const { language } = useLanguage();
+  const plotStyle = useFittedFigureStyle(1, MAX_PLOT_WIDTH);
   const watch = useAppSelector(selectArmedWatch);
   const { lastUsableFix: fix, track } = useAppSelector(state => state.liveAnchor.swing);
   if (!watch || !fix) return null;
@@ -33,13 +37,15 @@ export function AlarmPosition({ isStale }: { isStale: boolean }) {
           { label: t('lastFix'), value: formatDate(fix.timeMs, 'time', language) },
         ]}
       />
-      <SwingPlot
-        circle={watch}
-        fix={fix}
-        track={track}
-        isStale={isStale}
-        formatLength={formatLength}
-      />
+      <View style={plotStyle}>
+        <SwingPlot
+          circle={watch}
+          fix={fix}
+          track={track}
+          isStale={isStale}
+          formatLength={formatLength}
+        />
+      </View>
     </Card>
   );
 }

@@ -89,14 +89,18 @@ export function RadarOverlay({ picture: { settings, isLive } }: { picture: Radar
     <>
       <View style={[styles.corners, styles.inert]}>
         <View style={layout.shrink}>
-          <AppText variant="subheading">{t('miles', { value: rangeNm })}</AppText>
-          <AppText variant="micro" color="muted">
+          <AppText variant="subheading" isCompact>
+            {t('miles', { value: rangeNm })}
+          </AppText>
+          <AppText variant="micro" color="muted" isCompact>
             {t('rings', { value: rangeNm / getRingCount(rangeNm) })}
           </AppText>
         </View>
         <View style={[layout.shrink, styles.endCorner]}>
-          <AppText variant="subheading">{t('minutes', { value: vectorMinutes })}</AppText>
-          <AppText variant="micro" color="muted">
+          <AppText variant="subheading" isCompact>
+            {t('minutes', { value: vectorMinutes })}
+          </AppText>
+          <AppText variant="micro" color="muted" isCompact>
             {t(`vectors.${vectorMode}`)}
           </AppText>
         </View>

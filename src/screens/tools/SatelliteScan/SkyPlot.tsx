@@ -50,6 +50,7 @@ export function SkyPlot({ title, satellites, backdrop }: SkyPlotProps) {
         width={SCOPE_SIZE}
         height={SCOPE_SIZE}
         description={t('skyDescription', { satelliteCount: satellites.length })}
+        isTextSizeFixed
         labels={[{ ...TITLE_POINT, text: title, color: colors.ownShip, fontSize: 14 }]}
       >
         <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />

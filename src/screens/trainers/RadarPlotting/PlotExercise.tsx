@@ -41,7 +41,6 @@ const PlotSituation = memo(function PlotSituation(solvedProblem: SolvedProblem) 
           ]),
         ]}
       />
-      <PlotScope {...solvedProblem} step="echoes" description={t('scopeDescription')} />
       <AppText variant="caption" color="muted">
         {t('instructions', figures)}
       </AppText>
@@ -70,6 +69,7 @@ export function PlotExercise({
       title={t('title')}
       subtitle={t('situation')}
       scrollRef={scrollRef}
+      figure={<PlotScope {...solvedProblem} step="echoes" description={t('scopeDescription')} />}
       footer={<Button icon="check" label={t('submit')} onPress={submitAnswers} />}
     >
       <PlotSituation {...solvedProblem} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { useHasTwoColumns } from '../../../components/frame/pane';
@@ -24,7 +25,12 @@ interface PlotScopeProps {
   description: string;
 }
 
-export function PlotScope({ problem, solution, step, description }: PlotScopeProps) {
+export const PlotScope = memo(function PlotScope({
+  problem,
+  solution,
+  step,
+  description,
+}: PlotScopeProps) {
   const colors = PLOT_COLORS[useTheme().name];
   const { height } = useWindowDimensions();
   const isAboveText = !useHasTwoColumns();
@@ -66,7 +72,7 @@ export function PlotScope({ problem, solution, step, description }: PlotScopePro
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scope: { alignSelf: 'center', width: '100%' },

@@ -35,6 +35,7 @@ export function BookCover({ book, hasTitle = true }: { book: Book; hasTitle?: bo
     <Diagram
       width={COVER_WIDTH}
       height={COVER_HEIGHT}
+      isTextSizeFixed
       labels={hasTitle ? [titleLabel] : undefined}
       style={[styles.cover, { backgroundColor: palette.ground }]}
     >
