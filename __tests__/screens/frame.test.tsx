@@ -149,6 +149,12 @@ describe('the sheet', () => {
     expect(screen.getByRole('button', { name: 'Collapse the panel' })).toBeExpanded();
   });
 
+  test('stays below the picture on an upright tablet', async () => {
+    await openVessel();
+    setWindow({ width: 820, height: 1180 });
+    expect(screen.getByRole('button', { name: 'Expand the panel' })).toBeOnTheScreen();
+  });
+
   test('becomes a side panel without remounting its content', async () => {
     await openVessel();
     const control = screen.getByRole('radio', { name: 'Day' });

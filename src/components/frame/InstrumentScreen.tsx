@@ -73,7 +73,7 @@ function PictureGround({ isCovered, children }: { isCovered: boolean; children: 
 
 /**
  * The frame of a screen that a picture dominates. The header floats over the picture, and a
- * draggable sheet rests below it or, in a wide window, stands beside it. It has no tab bar.
+ * draggable sheet rests below it or, in landscape, stands beside it. It has no tab bar.
  */
 export function InstrumentScreen({
   renderPicture,
@@ -96,7 +96,7 @@ export function InstrumentScreen({
   ...headerProps
 }: InstrumentScreenProps) {
   const { width, insets: safeInsets } = usePane();
-  const windowHeight = useWindowDimensions().height;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [height = windowHeight, measureScreen] = useMeasuredHeight();
   const [sheetHeaderHeight = 0, measureSheetHeader] = useMeasuredHeight();
   const [footerHeight = 0, measureFooter] = useMeasuredHeight();
@@ -106,7 +106,8 @@ export function InstrumentScreen({
   const isExpanded = useIsKeyboardShown() || isRaisedByUser;
 
   const hasSheet = Boolean(children || footer);
-  const isSidePanel = useHasTwoColumns() && hasSheet;
+  // On an upright tablet, a picture above the sheet is twice as wide as one beside a panel.
+  const isSidePanel = useHasTwoColumns() && hasSheet && windowWidth > windowHeight;
   const endSide = getPhysicalSide('end', useLanguage().isRtl);
   const sheetSide = isSidePanel ? endSide : 'bottom';
   const placement = hasSheet ? sheetSide : 'none';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
+import { AppText } from '../../../../components/common/AppText';
 import { buildRingSectorPath } from '../../../../components/diagrams/polarGeometry';
 import { RadarDisplay } from '../../../../components/radar/RadarDisplay';
 import {
@@ -94,6 +95,9 @@ export function RadarPanel({ frame, setup, lookout }: RadarPanelProps) {
     >
       <View style={styles.row}>
         <View style={styles.scope}>
+          <AppText variant="micro" weight="semibold" color="onSlateMuted" style={styles.range}>
+            {t('miles', { value: rangeNm })}
+          </AppText>
           <RadarDisplay
             description={t('radarDescription', { range: rangeNm })}
             rangeNm={rangeNm}
@@ -103,15 +107,6 @@ export function RadarPanel({ frame, setup, lookout }: RadarPanelProps) {
             vectorMinutes={vectorMinutes}
             targets={listEchoes(frame, setup, isRelative)}
             selectedTargetId={lookout.selectedIndex?.toString()}
-            labels={[
-              {
-                x: 50,
-                y: 18,
-                fontSize: 18,
-                color: colors.scale,
-                text: t('miles', { value: rangeNm }),
-              },
-            ]}
             onTap={(_, echo) => echo && lookout.selectTarget(Number(echo.id))}
           >
             <Path
@@ -145,5 +140,6 @@ export function RadarPanel({ frame, setup, lookout }: RadarPanelProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingBottom: 0 },
   scope: { width: '63%' },
+  range: { paddingHorizontal: SPACING.sm },
   readout: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm },
 });
