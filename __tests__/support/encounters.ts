@@ -41,9 +41,8 @@ export function runScenario(scenarioId, orders = []) {
 
 /** Returns each finding with `verdict`, as "kind, citation". */
 export function listFindings(run, verdict) {
-  const { targetReports, generalFindings } = gradeRun(run);
-  return [...targetReports.flatMap(report => report.findings), ...generalFindings]
-    .filter(finding => finding.verdict === verdict)
+  return gradeRun(run)
+    .findings.filter(finding => finding.verdict === verdict)
     .map(finding => `${finding.kind}, ${finding.citation}`);
 }
 

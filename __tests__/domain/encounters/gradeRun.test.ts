@@ -103,7 +103,6 @@ test.each([
   ['tooSmall, Rule 8(b)', CROSSING, [1, 3, 5, 7].map(minute => buildSignalledTurn(minute, 10))],
   ['crossedAhead, Rule 15', CROSSING, [buildSignalledTurn(1, -30)]],
   ['crossedAhead, Rule 15', CROSSING, [buildSignalledTurn(1, -60)]],
-  ['unsafeDistance, Rule 8(d)', CROSSING, [buildSignalledTurn(1, 50), buildTurn(2, -50)]],
   ['manoeuvreNotSignalled, Rule 34(a)', CROSSING, [buildTurn(1, 50)]],
   ['manoeuvreNotSignalled, Rule 34(a)', CROSSING, [buildSpeedChange(1, 'astern')]],
   ['falseSignal, Rule 34(a)', CROSSING, [buildTurn(1, 50), buildSignal(1, 'altering-to-port')]],
@@ -167,8 +166,52 @@ test.each([
   ['wrongSideOfChannel, Rule 9(a)', 'small-craft-in-channel', [buildSignalledTurn(1, -30)]],
   ['againstFlow, Rule 10(b)(i)', 'ferry-from-starboard', [buildSignalledTurn(1, 140)]],
   ['againstFlow, Rule 10(b)(i)', 'crossing-the-far-lane', [buildSignalledTurn(1, -90)]],
+  [
+    'notSlowed, Rule 19(e)',
+    'signal-without-echo',
+    [FOG_SIGNAL, buildSpeedChange(0, 'deadSlow'), buildSpeedChange(2.25, 'full')],
+  ],
+  [
+    'notSlowed, Rule 19(e)',
+    'late-detection',
+    [
+      FOG_SIGNAL,
+      buildTurn(0, 60),
+      { timeS: 110, speed: 'deadSlow' },
+      { timeS: 125, speed: 'full' },
+    ],
+  ],
+  [
+    'notToStarboard, Rule 14(a)',
+    'both-sidelights',
+    // An order given at 0:29 is timed on the step that began at 0:25.
+    [buildSignalledTurn(0, -60), buildSignalledTurn(25 / 60, 90)],
+  ],
+  [
+    'stoodOnInDoubt, Rule 14(c)',
+    'head-on-or-crossing',
+    [buildSignal(10, 'doubt'), buildSignalledTurn(10, 90)],
+  ],
+  [
+    'tooSmall, Rule 8(b)',
+    IGNORED,
+    [buildSignal(6.5, 'doubt'), ...[7, 8, 9, 10, 11].map(minute => buildSignalledTurn(minute, 10))],
+  ],
+  ['tooSmall, Rule 8(b)', CROSSING, [1, 2, 3].map(minute => buildSignalledTurn(minute, 20))],
+  [
+    'falseSignal, Rule 34(a)',
+    'both-sidelights',
+    [buildSignalledTurn(1, -60), buildSignalledTurn(1, 100)],
+  ],
 ])('case %#: "%s" is the only failure in %s', (expectedFailure, scenarioId, orders) => {
   expect(listFailures(scenarioId, orders)).toEqual([expectedFailure]);
+});
+
+test('an action that is undone early fails for that, as well as for the distance', () => {
+  expect(listFailures(CROSSING, [buildSignalledTurn(1, 50), buildTurn(2, -50)])).toEqual([
+    'actionUndone, Rule 8(d)',
+    'unsafeDistance, Rule 8(d)',
+  ]);
 });
 
 test('standing on into a collision breaks Rule 17(b)', () => {

@@ -57,10 +57,15 @@ export const debriefMessages = defineMessages({
       'You acted at {{range, mile}}. Earlier action would have left her in no doubt.',
     'finding.late': 'You did not act clearly until {{range, mile}}, which was too late.',
     'finding.noAction': 'You had to act, but kept your course and speed.',
+    'finding.actionUndone':
+      'You resumed your course or speed before she was past and clear, and the risk returned.',
+    'finding.stoodOnInDoubt':
+      'You held on as if you were the stand-on vessel. In doubt, assume that the duty is yours and act early.',
     'finding.needlessAction': 'There was no risk of collision, so no manoeuvre was needed.',
     'finding.substantial': 'Your action was large enough to be readily apparent.',
     'finding.modest': 'Your action was small. A bolder one is easier to see, by eye or radar.',
-    'finding.tooSmall': 'No single alteration was large enough for her to notice.',
+    'finding.tooSmall':
+      'No single alteration was readily apparent. Make one bold alteration, not a succession of small ones.',
     'finding.turnedToStarboard': 'You altered to starboard, to pass port to port.',
     'finding.notToStarboard': 'Head-on, you must alter to starboard and pass port to port.',
     'finding.notCrossedAhead': 'You avoided crossing ahead of her.',
@@ -182,10 +187,14 @@ export const debriefMessages = defineMessages({
     'finding.ratherLate': 'تصرفت على بعد {{range, mile}}، ولو بكّرت لما تركتها في شك.',
     'finding.late': 'لم تتصرف بوضوح إلا على بعد {{range, mile}}، وهذا متأخر جدًا.',
     'finding.noAction': 'كان عليك أن تتصرف، لكنك حافظت على خط سيرك وسرعتك.',
+    'finding.actionUndone': 'عدت إلى خط سيرك أو سرعتك قبل تمام المرور والابتعاد، فعاد الخطر.',
+    'finding.stoodOnInDoubt':
+      'واصلت كأنك السفينة المحافظة على سيرها. عند الشك افترض أن الواجب عليك وتصرّف مبكرًا.',
     'finding.needlessAction': 'لم يكن ثمة خطر تصادم، فلم تكن المناورة لازمة.',
     'finding.substantial': 'كان إجراؤك كبيرًا بما يكفي ليُلاحظ بسهولة.',
     'finding.modest': 'كان إجراؤك صغيرًا، والإجراء الأكبر أوضح للعين وللرادار.',
-    'finding.tooSmall': 'لم يكن أي من تغييراتك كبيرًا بما يكفي لتلاحظه.',
+    'finding.tooSmall':
+      'لم يكن أي من تغييراتك كبيرًا بما يكفي ليُلاحظ بسهولة. أجرِ تغييرًا واحدًا كبيرًا، لا تغييرات صغيرة متتالية.',
     'finding.turnedToStarboard': 'غيّرت خط سيرك إلى الميمنة لتمرّا ميسرةً بميسرة.',
     'finding.notToStarboard': 'في حالة التقابل يجب أن تغيّر خط سيرك إلى الميمنة وتمرّا ميسرةً بميسرة.',
     'finding.notCrossedAhead': 'تجنبت العبور أمامها.',

@@ -9,6 +9,7 @@ const FINDING_KINDS = {
   ratherLate: ['timing', 'remark'],
   late: ['timing', 'fail'],
   noAction: ['timing', 'fail'],
+  actionUndone: ['timing', 'fail'],
   needlessAction: ['timing', 'remark'],
   substantial: ['size', 'pass'],
   modest: ['size', 'remark'],
@@ -38,6 +39,7 @@ const FINDING_KINDS = {
   actedDuringGiveWay: ['standOn', 'remark'],
   notStoodOn: ['standOn', 'fail'],
   stoodOnTooLong: ['standOn', 'fail'],
+  stoodOnInDoubt: ['timing', 'fail'],
   slowed: ['speed', 'pass'],
   notSlowed: ['speed', 'fail'],
   manoeuvresSignalled: ['signals', 'pass'],
@@ -64,19 +66,28 @@ const FINDING_KINDS = {
 
 type FindingKind = keyof typeof FINDING_KINDS;
 
+interface Occurrence {
+  /** When it happened. A finding about the whole run has no time. */
+  timeS?: number;
+  /** The range that the finding's text quotes. */
+  rangeNm?: number;
+}
+
 /** One point of a debrief. */
-export interface Finding {
+export interface Finding extends Occurrence {
   kind: FindingKind;
   criterion: Criterion;
   verdict: Verdict;
   citation: string;
-  /** The range that the finding's text quotes. */
-  rangeNm: number | undefined;
 }
 
-export function createFinding(kind: FindingKind, citation: string, rangeNm?: number): Finding {
+export function createFinding(
+  kind: FindingKind,
+  citation: string,
+  { timeS, rangeNm }: Occurrence = {},
+): Finding {
   const [criterion, verdict] = FINDING_KINDS[kind];
-  return { kind, criterion, verdict, citation, rangeNm };
+  return { kind, criterion, verdict, citation, timeS, rangeNm };
 }
 
 export function countVerdicts(findings: readonly Finding[], verdict: Verdict): number {

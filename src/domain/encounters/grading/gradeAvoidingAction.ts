@@ -1,12 +1,19 @@
-import { getRangeNm, isClosingWithin, isForwardOfBeam, predictApproach } from '../geometry';
-import { SPEED_FRACTIONS, STEP_S } from '../order';
-import { isAudible } from '../perception';
-import type { Duty } from '../rules/ruling';
-import { completeOrders } from '../ship';
+import { getItemAt } from '../../arrays';
+import { getRangeNm, isClosingWithin, predictApproach } from '../geometry';
+import { STEP_S } from '../order';
+import { predictTrialRangeNm } from '../predictTrialRangeNm';
+import { DOUBT_CITATIONS } from '../rules/engagement';
+import type { Duty, Ruling } from '../rules/ruling';
+import { completeOrders, type Ship } from '../ship';
 import { getLeastRangeNm, hasCollided } from '../simulation';
-import { FOG_SIGNAL_INTERVAL_S } from '../targetBehaviour';
 import { createFinding, type Finding } from './finding';
-import { getTurnDeg, getTurnSide, type Manoeuvre } from './manoeuvres';
+import {
+  getSpeedReduction,
+  getTurnDeg,
+  getTurnSide,
+  isResumption,
+  type Manoeuvre,
+} from './manoeuvres';
 import { getManoeuvreSample, type TargetHistory } from './targetHistory';
 
 const SUBSTANTIAL_TURN_DEG = 30;
@@ -15,6 +22,8 @@ const SUBSTANTIAL_CHANNEL_TURN_DEG = 5;
 const SUBSTANTIAL_SPEED_FRACTION = 1 / 3;
 /** The least size, as a fraction of a substantial one, that another vessel can notice. */
 const MIN_APPARENT_SIZE_RATIO = 0.5;
+/** This many alterations, none of them substantial, are the succession of Rule 8(b). */
+const MIN_SUCCESSION_COUNT = 3;
 
 const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
   giveWay: 'Rule 16',
@@ -22,31 +31,48 @@ const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
   avoid: 'Rule 19(d)',
 };
 
-/** Adds the changes of course and speed, where 1 is substantial. Resuming either counts as 0. */
+/**
+ * Adds the changes of course and speed that own ship carried out, where 1 is substantial. Resuming
+ * either counts as 0.
+ */
 function measureSize({ run }: TargetHistory, manoeuvre: Manoeuvre): number {
-  const { frame, orderedOwn } = manoeuvre;
+  const { own, timeS } = manoeuvre.frame;
+  const laterShips = run.frames.slice(timeS / STEP_S).map(frame => frame.own);
+  laterShips.push(completeOrders(getItemAt(laterShips, laterShips.length - 1)));
+  const findMaximum = (getValue: (ship: Ship) => number) => Math.max(...laterShips.map(getValue));
+
+  const orderedTurnDeg = getTurnSide(run, manoeuvre) ? getTurnDeg(manoeuvre) : 0;
+  const turnDeg = Math.min(
+    Math.abs(orderedTurnDeg),
+    findMaximum(ship => Math.sign(orderedTurnDeg) * (ship.headingDeg - own.headingDeg)),
+  );
+  const speedReduction = Math.min(
+    Math.max(getSpeedReduction(manoeuvre), 0),
+    findMaximum(ship => (own.speedKn - ship.speedKn) / own.fullSpeedKn),
+  );
   const isInChannel = run.setup.waterway?.kind === 'channel';
-  const turnDeg = getTurnSide(run, manoeuvre) ? Math.abs(getTurnDeg(manoeuvre)) : 0;
-  const speedReduction =
-    SPEED_FRACTIONS[frame.own.speedSetting] - SPEED_FRACTIONS[orderedOwn.speedSetting];
   return (
     turnDeg / (isInChannel ? SUBSTANTIAL_CHANNEL_TURN_DEG : SUBSTANTIAL_TURN_DEG) +
-    Math.max(speedReduction, 0) / SUBSTANTIAL_SPEED_FRACTION
+    speedReduction / SUBSTANTIAL_SPEED_FRACTION
   );
 }
 
 function gradeTiming(history: TargetHistory, manoeuvre: Manoeuvre, citation: string): Finding {
   const { earlyMinutes, lateMinutes } = history.standard;
-  const { own, target } = getManoeuvreSample(history, manoeuvre);
+  const { own, target, timeS } = getManoeuvreSample(history, manoeuvre);
   const { tcpaMinutes } = predictApproach(own, target);
-  const rangeNm = getRangeNm(own, target);
-  if (tcpaMinutes >= earlyMinutes) return createFinding('early', citation, rangeNm);
-  return createFinding(tcpaMinutes >= lateMinutes ? 'ratherLate' : 'late', citation, rangeNm);
+  const occurrence = { timeS, rangeNm: getRangeNm(own, target) };
+  if (tcpaMinutes >= earlyMinutes) return createFinding('early', citation, occurrence);
+  return createFinding(tcpaMinutes >= lateMinutes ? 'ratherLate' : 'late', citation, occurrence);
 }
 
-function gradeSize(history: TargetHistory, manoeuvres: Manoeuvre[]): Finding {
-  const size = Math.max(...manoeuvres.map(manoeuvre => measureSize(history, manoeuvre)));
+/** Rule 8(b) applies to any action to avoid collision, including a stand-on vessel's. */
+export function gradeSize(history: TargetHistory, manoeuvres: Manoeuvre[]): Finding {
+  const sizes = manoeuvres.map(manoeuvre => measureSize(history, manoeuvre));
+  const size = Math.max(...sizes);
   if (size >= 1) return createFinding('substantial', 'Rule 8(b)');
+  if (sizes.filter(stepSize => stepSize > 0).length >= MIN_SUCCESSION_COUNT)
+    return createFinding('tooSmall', 'Rule 8(b)');
   const { target } = history.closestSample;
   const isSufficientAlone =
     manoeuvres.length === 1 &&
@@ -74,8 +100,20 @@ function listSustainedManoeuvres(history: TargetHistory, manoeuvres: Manoeuvre[]
   return manoeuvres.slice(Math.max(restartIndex, 0));
 }
 
-/** Grades whether a vessel that had to act did so early and substantially. */
-export function gradeAvoidingAction(history: TargetHistory, duty: Duty): Finding[] {
+/** Finds a last manoeuvre that resumed course or speed into an unsafe passing distance. */
+function findEarlyResumption(history: TargetHistory): Manoeuvre | undefined {
+  const { run, standard, manoeuvres } = history;
+  const manoeuvre = manoeuvres.at(-1);
+  if (!manoeuvre || !isResumption(run, manoeuvre)) return undefined;
+  const { own, target } = getManoeuvreSample(history, manoeuvre);
+  const predictRangeNm = (ship: Ship) =>
+    predictTrialRangeNm(ship, [completeOrders(target)], run.setup.windFromDeg);
+  const isUnsafe =
+    predictRangeNm(manoeuvre.orderedOwn) < Math.min(standard.minPassingNm, predictRangeNm(own));
+  return isUnsafe ? manoeuvre : undefined;
+}
+
+function gradeTimingAndSize(history: TargetHistory, duty: Duty): [Finding, ...Finding[]] {
   const citation = TIMING_CITATIONS[duty] ?? 'Rule 8(a)';
   // Head-on, own ship's alteration is due even after the other's has removed the risk.
   const manoeuvres = listSustainedManoeuvres(
@@ -92,37 +130,35 @@ export function gradeAvoidingAction(history: TargetHistory, duty: Duty): Finding
   return [gradeTiming(history, timedManoeuvre, citation), gradeSize(history, manoeuvres)];
 }
 
+/** Grades whether a vessel that had to act did so early, substantially and until it was clear. */
+export function gradeAvoidingAction(
+  history: TargetHistory,
+  { duty, situation }: Ruling,
+): Finding[] {
+  const findings = gradeTimingAndSize(history, duty);
+  const [timing] = findings;
+  const doubtCitation = DOUBT_CITATIONS[situation];
+  const alternativeDuty = history.closestSample.target.engagement?.alternativeRuling?.duty;
+  if (doubtCitation && alternativeDuty === 'standOn' && timing.kind !== 'early')
+    findings.push(createFinding('stoodOnInDoubt', doubtCitation, timing));
+  const resumption = findEarlyResumption(history);
+  if (resumption) {
+    const citation = situation === 'overtaking' ? 'Rule 13(d)' : 'Rule 8(d)';
+    findings.push(createFinding('actionUndone', citation, resumption.frame));
+  }
+  return findings;
+}
+
 export function gradeDistance({
-  closestSample: { own, target },
+  closestSample: { own, target, timeS },
   standard,
 }: TargetHistory): Finding {
   const citation = target.engagement ? 'Rule 8(d)' : 'Rule 8(c)';
   const rangeNm = getLeastRangeNm(own, target);
-  if (hasCollided(own, target)) return createFinding('collision', citation);
+  if (hasCollided(own, target)) return createFinding('collision', citation, { timeS });
   if (rangeNm < (target.record.minPassingNm ?? standard.minPassingNm)) {
-    return createFinding('unsafeDistance', citation, rangeNm);
+    return createFinding('unsafeDistance', citation, { timeS, rangeNm });
   }
-  return createFinding(
-    rangeNm < standard.passingNm ? 'smallDistance' : 'safeDistance',
-    citation,
-    rangeNm,
-  );
-}
-
-/** Rule 19(e): a fog signal forward of the beam, with a risk of collision, requires steerage way. */
-export function gradeFogSpeed({ samples, closestSample, standard }: TargetHistory): Finding[] {
-  const firstAudibleSample = samples.find(
-    ({ own, target }) =>
-      isAudible(own, target) &&
-      isForwardOfBeam(own, target) &&
-      isClosingWithin(own, target, standard.minPassingNm),
-  );
-  if (!firstAudibleSample) return [];
-  // An order first shows in the sample after its time.
-  const deadlineS = firstAudibleSample.timeS + FOG_SIGNAL_INTERVAL_S + STEP_S;
-  const { own } =
-    samples.find(({ timeS }) => timeS === deadlineS && timeS < closestSample.timeS) ??
-    closestSample;
-  const hasSlowed = SPEED_FRACTIONS[own.speedSetting] <= SPEED_FRACTIONS.deadSlow;
-  return [createFinding(hasSlowed ? 'slowed' : 'notSlowed', 'Rule 19(e)')];
+  const kind = rangeNm < standard.passingNm ? 'smallDistance' : 'safeDistance';
+  return createFinding(kind, citation, { timeS, rangeNm });
 }

@@ -5,7 +5,8 @@ import type { Ruling } from '../rules/ruling';
 import type { Run } from '../simulation';
 import type { Target } from '../targetBehaviour';
 import { countVerdicts, createFinding, type Finding } from './finding';
-import { gradeAvoidingAction, gradeDistance, gradeFogSpeed } from './gradeAvoidingAction';
+import { gradeAvoidingAction, gradeDistance } from './gradeAvoidingAction';
+import { gradeFogSpeed } from './gradeFogSpeed';
 import { findBarredTurn, gradeFogSide, gradeSide } from './gradeSide';
 import { gradeOvertakingSignals, gradeSignals } from './gradeSignals';
 import { gradeStandOn } from './gradeStandOn';
@@ -15,6 +16,8 @@ import { buildTargetHistory, type TargetHistory } from './targetHistory';
 
 export interface TargetReport {
   target: Target;
+  /** The time of the closest approach, at which the duty ends. */
+  closestTimeS: number;
   findings: Finding[];
 }
 
@@ -22,6 +25,8 @@ export interface Debrief extends Score {
   isPassed: boolean;
   remarkCount: number;
   firstFailure: Finding | undefined;
+  /** The findings of every target, then the general ones. */
+  findings: Finding[];
   targetReports: TargetReport[];
   /** The findings that concern no single target. */
   generalFindings: Finding[];
@@ -42,7 +47,7 @@ function gradeUnderRuling(
       ({ samples }) => findBarredTurn(getItemAt(samples, 0))?.side,
     );
     return [
-      ...(ruling.situation === 'radarContact' ? gradeAvoidingAction(history, ruling.duty) : []),
+      ...(ruling.situation === 'radarContact' ? gradeAvoidingAction(history, ruling) : []),
       ...gradeFogSide(history, barredSides.includes('port') && barredSides.includes('starboard')),
       ...gradeFogSpeed(history),
     ];
@@ -53,7 +58,7 @@ function gradeUnderRuling(
   return [
     ...(ruling.duty === 'standOn'
       ? gradeStandOn(history, hasOtherDuty)
-      : gradeAvoidingAction(history, ruling.duty)),
+      : gradeAvoidingAction(history, ruling)),
     ...gradeSide(history, ruling),
   ];
 }
@@ -69,7 +74,9 @@ function gradeDuty(history: TargetHistory, engagedHistories: TargetHistory[]): F
         countVerdicts(left, 'fail') - countVerdicts(right, 'fail') ||
         countVerdicts(left, 'remark') - countVerdicts(right, 'remark'),
     );
-  return getItemAt(candidates, 0);
+  // A finding without a time of its own concerns the first manoeuvre, or the lack of one.
+  const { timeS } = history.manoeuvres[0]?.frame ?? history.closestSample;
+  return getItemAt(candidates, 0).map(finding => ({ ...finding, timeS: finding.timeS ?? timeS }));
 }
 
 export function gradeRun(run: Run): Debrief {
@@ -78,6 +85,7 @@ export function gradeRun(run: Run): Debrief {
   const engagedHistories = histories.filter(history => history.closestSample.target.engagement);
   const targetReports = histories.map(history => ({
     target: history.closestSample.target,
+    closestTimeS: history.closestSample.timeS,
     findings: [
       ...gradeDuty(history, engagedHistories),
       ...gradeOvertakingSignals(history),
@@ -107,6 +115,7 @@ export function gradeRun(run: Run): Debrief {
     totalCount: findings.length,
     remarkCount: countVerdicts(findings, 'remark'),
     firstFailure: findings.find(finding => finding.verdict === 'fail'),
+    findings,
     targetReports,
     generalFindings,
   };

@@ -13,7 +13,7 @@ import { getRepeatedFogSignalId, getUnderwayFogSignalId, isInSight } from '../pe
 import type { Run } from '../simulation';
 import { FOG_SIGNAL_INTERVAL_S, type Target } from '../targetBehaviour';
 import { createFinding, type Finding } from './finding';
-import { getFrameAt, getTurnDeg, getTurnSide, type Manoeuvre } from './manoeuvres';
+import { getFrameAt, getTurnDeg, getTurnSide, listManoeuvres, type Manoeuvre } from './manoeuvres';
 import type { TargetHistory } from './targetHistory';
 
 /** A signal indicates a manoeuvre if it is made within this time of the order. */
@@ -44,21 +44,29 @@ function listRequiredSignals(run: Run, manoeuvre: Manoeuvre): SignalOrder[] {
   return orders.flatMap(listMatchingSignals);
 }
 
+/** Omits the helm orders that were countermanded before own ship had visibly turned. */
+function listEffectiveOrders(run: Run): Order[] {
+  const turnOrders = listManoeuvres(run).flatMap(manoeuvre =>
+    manoeuvre.orders.filter(
+      order => 'turnDeg' in order && order.turnDeg * getTurnDeg(manoeuvre) > 0,
+    ),
+  );
+  return [...turnOrders, ...run.orders.filter(order => 'speed' in order)];
+}
+
 function gradeManoeuvringSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
   const signals = listSignalOrders(run.orders, MANOEUVRING_SIGNAL_IDS);
-  const truthfulSignals = run.orders.flatMap(listMatchingSignals);
-  if (signals.some(signal => !includesSignal(truthfulSignals, signal))) {
-    return [createFinding('falseSignal', 'Rule 34(a)')];
-  }
+  const truthfulSignals = listEffectiveOrders(run).flatMap(listMatchingSignals);
+  const falseSignal = signals.find(signal => !includesSignal(truthfulSignals, signal));
+  if (falseSignal) return [createFinding('falseSignal', 'Rule 34(a)', falseSignal)];
   if (getFrameAt(run, 0).own.category === 'sailing') {
     return signals.length > 0 ? [createFinding('needlessSignal', 'Rule 34(a)')] : [];
   }
   const requiredSignals = manoeuvres.flatMap(manoeuvre => listRequiredSignals(run, manoeuvre));
   if (requiredSignals.length === 0) return [];
-  const isComplete = requiredSignals.every(signal => includesSignal(signals, signal));
-  return [
-    createFinding(isComplete ? 'manoeuvresSignalled' : 'manoeuvreNotSignalled', 'Rule 34(a)'),
-  ];
+  const missingSignal = requiredSignals.find(signal => !includesSignal(signals, signal));
+  const kind = missingSignal ? 'manoeuvreNotSignalled' : 'manoeuvresSignalled';
+  return [createFinding(kind, 'Rule 34(a)', missingSignal ?? requiredSignals[0])];
 }
 
 /** Rule 34(d) requires the signal immediately. `doubtTimeS` is when own ship's doubt was certain. */
@@ -98,12 +106,12 @@ function gradeSignalsInFog(run: Run): Finding[] {
     'overtaking-agreed',
     'doubt',
   ]);
-  const hasSignalledUnseen = inSightSignals.some(({ timeS }) => {
+  const unseenSignal = inSightSignals.find(({ timeS }) => {
     const { own, targets } = getFrameAt(run, timeS);
     return !targets.some(target => isInSight(own, target, run.setup));
   });
-  return hasSignalledUnseen
-    ? [gradeFogSignal(run), createFinding('signalNotInSight', 'Rule 34')]
+  return unseenSignal
+    ? [gradeFogSignal(run), createFinding('signalNotInSight', 'Rule 34', unseenSignal)]
     : [gradeFogSignal(run)];
 }
 
@@ -112,12 +120,11 @@ export function gradeSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
   const { setup, orders } = run;
   if (setup.visibility === 'fog') return gradeSignalsInFog(run);
   const findings = gradeManoeuvringSignals(run, manoeuvres);
-  if (listSignalOrders(orders, FOG_SIGNAL_IDS).length > 0) {
-    findings.push(createFinding('needlessSignal', 'Rule 35'));
-  }
+  const [fogSignal] = listSignalOrders(orders, FOG_SIGNAL_IDS);
+  if (fogSignal) findings.push(createFinding('needlessSignal', 'Rule 35', fogSignal));
   const channelSignals = listSignalOrders(orders, [...OVERTAKING_SIGNAL_IDS, 'overtaking-agreed']);
   if (setup.waterway?.kind !== 'channel' && channelSignals.length > 0) {
-    findings.push(createFinding('needlessSignal', 'Rule 34(c)'));
+    findings.push(createFinding('needlessSignal', 'Rule 34(c)', channelSignals[0]));
   }
   return findings;
 }

@@ -3,8 +3,9 @@ import { getRangeNm, isClosingWithin, predictApproach } from '../geometry';
 import { MINUTE_S } from '../order';
 import { completeOrders, isTurning } from '../ship';
 import { createFinding, type Finding } from './finding';
+import { gradeSize } from './gradeAvoidingAction';
 import { gradeDoubtSignal, hasRequestedOvertaking } from './gradeSignals';
-import { getTurnDeg, type Manoeuvre } from './manoeuvres';
+import { getTurnSide, isResumption, type Manoeuvre } from './manoeuvres';
 import { getManoeuvreSample, type Sample, type TargetHistory } from './targetHistory';
 
 /** A manoeuvre at a smaller TCPA no longer affects the passing. */
@@ -15,11 +16,11 @@ function isRiskUnresolved({ standard }: TargetHistory, { own, target }: Sample):
   return isClosingWithin(own, completeOrders(target), standard.passingNm);
 }
 
-function gradeFirstManoeuvre(history: TargetHistory, manoeuvre: Manoeuvre): Finding {
+function gradeManoeuvre(history: TargetHistory, manoeuvre: Manoeuvre): Finding {
   const { standard, samples } = history;
   const sample = getManoeuvreSample(history, manoeuvre);
   const { own, target, timeS } = sample;
-  const rangeNm = getRangeNm(own, target);
+  const occurrence = { timeS, rangeNm: getRangeNm(own, target) };
   if (!isRiskUnresolved(history, sample)) {
     const hasRestoredRisk = isRiskUnresolved(history, {
       ...sample,
@@ -29,39 +30,61 @@ function gradeFirstManoeuvre(history: TargetHistory, manoeuvre: Manoeuvre): Find
     return createFinding(
       isTurning(target) && !hasRestoredRisk ? 'actedDuringGiveWay' : 'notStoodOn',
       'Rule 17(a)(i)',
-      rangeNm,
+      occurrence,
     );
   }
   const { tcpaMinutes } = predictApproach(own, target);
   const observedMinutes = (timeS - getItemAt(samples, 0).timeS) / MINUTE_S;
   if (observedMinutes < standard.observationMinutes && tcpaMinutes > standard.earlyMinutes) {
-    return createFinding('notStoodOn', 'Rule 17(a)(i)', rangeNm);
+    return createFinding('notStoodOn', 'Rule 17(a)(i)', occurrence);
   }
   return createFinding(
     tcpaMinutes > standard.standOnMinutes ? 'actedSoon' : 'actedWhenPermitted',
     'Rule 17(a)(ii)',
-    rangeNm,
+    occurrence,
   );
 }
 
 /** Rule 17. `hasOtherDuty` is true if own ship had to act for another vessel. */
 export function gradeStandOn(history: TargetHistory, hasOtherDuty: boolean): Finding[] {
-  const { own, target, timeS } = history.closestSample;
-  const manoeuvre = history.manoeuvres.find(candidate => {
-    const sample = getManoeuvreSample(history, candidate);
+  const { run, closestSample, standard } = history;
+  const { own, target, timeS } = closestSample;
+  const manoeuvres = history.manoeuvres.filter(manoeuvre => {
+    const sample = getManoeuvreSample(history, manoeuvre);
     return predictApproach(sample.own, sample.target).tcpaMinutes > MIN_TCPA_MINUTES;
   });
-  if (!manoeuvre) {
-    return getRangeNm(own, target) < history.standard.minPassingNm
-      ? [createFinding('stoodOnTooLong', 'Rule 17(b)'), gradeDoubtSignal(history.run, timeS)]
+  const inaction =
+    getRangeNm(own, target) < standard.minPassingNm
+      ? createFinding('stoodOnTooLong', 'Rule 17(b)', closestSample)
+      : undefined;
+  if (manoeuvres.length === 0) {
+    return inaction
+      ? [inaction, gradeDoubtSignal(run, timeS)]
       : [createFinding('stoodOn', 'Rule 17(a)(i)')];
   }
   if (hasOtherDuty) return [createFinding('actedForAnother', 'Rule 2(b)')];
+
   // Slowing down, or moving towards the starboard limit, is a step to permit safe passing.
-  if (hasRequestedOvertaking(target) && getTurnDeg(manoeuvre) >= 0)
-    return [createFinding('permittedOvertaking', 'Rule 9(e)(i)')];
-  const finding = gradeFirstManoeuvre(history, manoeuvre);
-  // Acting under Rule 17(a)(ii) presupposes the doubt that Rule 34(d) requires to be signalled.
-  const isInDoubt = finding.kind === 'actedWhenPermitted' || finding.kind === 'actedSoon';
-  return isInDoubt ? [finding, gradeDoubtSignal(history.run, manoeuvre.frame.timeS)] : [finding];
+  const [firstManoeuvre, ...laterManoeuvres] = manoeuvres.filter(
+    manoeuvre => !hasRequestedOvertaking(target) || getTurnSide(run, manoeuvre) === 'port',
+  );
+  if (!firstManoeuvre) return [createFinding('permittedOvertaking', 'Rule 9(e)(i)')];
+  const finding = gradeManoeuvre(history, firstManoeuvre);
+  if (finding.kind === 'notStoodOn') return [finding];
+  if (finding.kind === 'actedDuringGiveWay') {
+    const laterFailure = laterManoeuvres
+      .filter(manoeuvre => !isResumption(run, manoeuvre))
+      .map(manoeuvre => gradeManoeuvre(history, manoeuvre))
+      .find(({ verdict }) => verdict === 'fail');
+    return [laterFailure ?? finding];
+  }
+
+  const sample = getManoeuvreSample(history, firstManoeuvre);
+  const isLate = predictApproach(sample.own, sample.target).tcpaMinutes < standard.lateMinutes;
+  return [
+    inaction && isLate ? inaction : finding,
+    gradeSize(history, manoeuvres),
+    // Acting under Rule 17(a)(ii) presupposes the doubt that Rule 34(d) requires to be signalled.
+    gradeDoubtSignal(run, sample.timeS),
+  ];
 }

@@ -12,6 +12,12 @@ const DOUBT_LIMITS: SectorLimits[] = [
   { headOnDeg: 3, overtakingDeg: 117.5 },
 ];
 
+/** The situations that a vessel in doubt must assume. */
+export const DOUBT_CITATIONS: Partial<Record<Ruling['situation'], string>> = {
+  overtaking: 'Rule 13(c)',
+  headOn: 'Rule 14(c)',
+};
+
 /** The duties fixed when a risk of collision began. No later bearing changes them: Rule 13(d). */
 export interface Engagement {
   startTimeS: number;
@@ -22,19 +28,28 @@ export interface Engagement {
   notImpededCitation: string | undefined;
 }
 
+function findAssumedRuling(ruling: Ruling): Ruling | undefined {
+  const citation = DOUBT_CITATIONS[ruling.situation];
+  if (!citation) return undefined;
+  return ruling.duty === 'notImpede' ? ruling : { ...ruling, citation };
+}
+
 function createEngagement(
   own: Ship,
   other: Ship,
   conditions: Conditions,
   startTimeS: number,
 ): Engagement {
-  const ruling = classifyEncounter(own, other, conditions);
+  const nominalRuling = classifyEncounter(own, other, conditions);
+  const borderlineRuling = DOUBT_LIMITS.map(limits =>
+    classifyEncounter(own, other, conditions, limits),
+  ).find(({ situation }) => situation !== nominalRuling.situation && situation !== 'uncovered');
+  const assumedRuling = borderlineRuling && findAssumedRuling(borderlineRuling);
+  const ruling = assumedRuling ?? nominalRuling;
   return {
     startTimeS,
     ruling,
-    alternativeRuling: DOUBT_LIMITS.map(limits =>
-      classifyEncounter(own, other, conditions, limits),
-    ).find(({ situation }) => situation !== ruling.situation && situation !== 'uncovered'),
+    alternativeRuling: assumedRuling ? nominalRuling : borderlineRuling,
     notImpededCitation:
       ruling.duty === 'avoid' ? undefined : findNotImpedeCitation(other, own, conditions.waterway),
   };
@@ -56,6 +71,6 @@ export function detectEngagement(
 
 /** Rules 13(c) and 14(c) settle a doubt one way: assume overtaking, and assume head-on. */
 export function listAcceptedRulings({ ruling, alternativeRuling }: Engagement): Ruling[] {
-  const isSettled = ruling.situation === 'overtaking' || ruling.situation === 'headOn';
+  const isSettled = ruling.situation in DOUBT_CITATIONS;
   return alternativeRuling && !isSettled ? [ruling, alternativeRuling] : [ruling];
 }
