@@ -90,7 +90,7 @@ export const plottingMessages = defineMessages({
     situation: 'في الضباب، بالرادار وحده',
     ownCourse: 'خط سيرك',
     ownSpeed: 'سرعتك',
-    requiredCpa: 'الاقتراب المطلوب',
+    requiredCpa: 'CPA المطلوبة',
     time: 'الوقت',
     bearing: 'الاتجاه الحقيقي',
     range: 'المدى بالأميال',
@@ -99,14 +99,14 @@ export const plottingMessages = defineMessages({
     instructions:
       'الشمال إلى أعلى، وبين الحلقات {{ringIntervalNm, mile}}. ارسم المثلث على ورقة توقيع أو ورق مربعات. تُحفظ المسألة وإجاباتك إذا غادرت.',
     answers: 'إجاباتك',
-    'quantity.cpaNm': 'أقرب نقطة اقتراب',
-    'quantity.tcpaMinutes': 'الزمن إليها من {{lastTime}}',
+    'quantity.cpaNm': 'أقرب اقتراب (CPA)',
+    'quantity.tcpaMinutes': 'الزمن (TCPA) من {{lastTime}}',
     'quantity.targetCourseDeg': 'خط سيرها الحقيقي',
     'quantity.targetSpeedKn': 'سرعتها',
     'quantity.aspectDeg': 'زاوية منظرها عند {{lastTime}}',
     'quantity.newCourseDeg': 'خط سيرك الجديد عند {{actionTime}}',
-    'name.cpaNm': 'أقرب نقطة اقتراب',
-    'name.tcpaMinutes': 'الزمن إلى أقرب نقطة اقتراب',
+    'name.cpaNm': 'أقرب اقتراب (CPA)',
+    'name.tcpaMinutes': 'زمن الاقتراب (TCPA)',
     'name.targetCourseDeg': 'خط سيرها',
     'name.targetSpeedKn': 'سرعتها',
     'name.aspectDeg': 'زاوية منظرها',
@@ -117,7 +117,7 @@ export const plottingMessages = defineMessages({
     'side.starboard': 'خضراء (الميمنة)',
     sideMissing: 'اختر حمراء أو خضراء أدناه.',
     newCourseHint:
-      'أقل تغيير يوافق القاعدة 19(d) ويزيد أقرب نقطة اقتراب إلى {{requiredCpaNm, mile}}. حافظ على سرعتك وافترض دورانًا فوريًا.',
+      'أقل تغيير يوافق القاعدة 19(d) ويزيد CPA إلى {{requiredCpaNm, mile}}. حافظ على سرعتك وافترض دورانًا فوريًا.',
     'unit.nm': 'ميل',
     'unit.minutes': 'دقيقة',
     'unit.deg': '°',
@@ -154,13 +154,13 @@ export const plottingMessages = defineMessages({
     'working.echoes':
       'سمِّ نقطة الساعة {{firstTime}} بالحرف O ونقطة الساعة {{lastTime}} بالحرف A. النقاط الثلاث على استقامة واحدة وبمسافات متساوية، فلم تغيّر أي من السفينتين حركتها.',
     'working.approach':
-      'التوقيع مكبَّر ابتداءً من هنا. مدّ OA إلى ما بعد سفينتك، فتكون أقرب نقطة اقتراب {{cpa}}. طول OA هو {{relativeRunNm, mile}} في 12 دقيقة، أي {{relativeSpeedKn, kn}}. ويبقى من A مسافة {{remainingRunNm, mile}}، فالزمن إليها {{tcpa}}، أي عند الساعة {{cpaTime}}.',
+      'التوقيع مكبَّر ابتداءً من هنا. مدّ OA إلى ما بعد سفينتك، فتكون أقرب نقطة اقتراب (CPA) على بعد {{cpa}}. طول OA هو {{relativeRunNm, mile}} في 12 دقيقة، أي {{relativeSpeedKn, kn}}. ويبقى من A مسافة {{remainingRunNm, mile}}، فالزمن إليها (TCPA) هو {{tcpa}}، أي عند الساعة {{cpaTime}}.',
     'working.ownWay':
       'تقطع في 12 دقيقة {{ownRunNm, mile}}. ارسم هذه المسافة من O بعكس خط سيرك {{ownCourse}}، وسمِّ النقطة W.',
     'working.targetWay':
       'صِل W بالنقطة A. اتجاه هذا الضلع هو خط سيرها الحقيقي {{targetCourse}}، وطوله {{targetRunNm, mile}}؛ اضربه في 5 لتحصل على سرعتها {{targetSpeed}}.',
     'working.aspect':
-      'اتجاهك منها عند الساعة {{lastTime}} هو {{reciprocalBearing}}. وبقياسه من اتجاه مقدمتها {{targetCourse}} تكون زاوية المنظر {{aspect}}.',
+      'اتجاهك منها عند الساعة {{lastTime}} هو {{reciprocalBearing}}. وبقياسه من وجهة مقدمتها {{targetCourse}} تكون زاوية المنظر {{aspect}}.',
     'working.newTrack':
       'عند الساعة {{actionTime}} ستكون في P، على اتجاه {{actionBearing}} ومدى {{actionRangeNm, mile}}. ارسم من P مماسًا لدائرة نصف قطرها {{requiredCpaNm, mile}}.',
     'working.newCourse':
