@@ -23,6 +23,7 @@ import { interferenceMessages } from './messages/interference';
 import { jammingMessages } from './messages/jamming';
 import { lightsMessages } from './messages/lights';
 import { locationMessages } from './messages/location';
+import { manOverboardMessages } from './messages/manOverboard';
 import { mapMessages } from './messages/map';
 import { morseMessages } from './messages/morse';
 import { notificationsMessages } from './messages/notifications';
@@ -43,6 +44,7 @@ import { seaStateMessages } from './messages/seaState';
 import { settingsMessages } from './messages/settings';
 import { shapesMessages } from './messages/shapes';
 import { shellMessages } from './messages/shell';
+import { shipMessages } from './messages/ship';
 import { sightsMessages } from './messages/sights';
 import { simulatorMessages } from './messages/simulator';
 import { soundsMessages } from './messages/sounds';
@@ -82,6 +84,7 @@ export const NAMESPACES = {
   jamming: jammingMessages,
   lights: lightsMessages,
   location: locationMessages,
+  manOverboard: manOverboardMessages,
   map: mapMessages,
   morse: morseMessages,
   notifications: notificationsMessages,
@@ -102,6 +105,7 @@ export const NAMESPACES = {
   settings: settingsMessages,
   shapes: shapesMessages,
   shell: shellMessages,
+  ship: shipMessages,
   sights: sightsMessages,
   simulator: simulatorMessages,
   sounds: soundsMessages,

@@ -9,11 +9,13 @@ function createTabState(tabName: RouteName, routeNames: RouteName[]): InitialSta
   return { routes: [{ name: tabName, state: { routes: routeNames.map(name => ({ name })) } }] };
 }
 
+const MAN_OVERBOARD_STATE = createTabState('ToolsTab', ['ToolsHome', 'ManOverboard']);
 const ANCHOR_WATCH_STATE = createTabState('ToolsTab', ['ToolsHome', 'AnchorWatch']);
 const CHALLENGE_STATE = createTabState('QuizTab', ['QuizHome', 'ChallengeHome']);
 
 /** A restarted app opens on whatever was still running. */
 export function selectInitialNavigationState(state: RootState): InitialState | undefined {
+  if (state.manOverboard.incident) return MAN_OVERBOARD_STATE;
   if (selectIsWatchArmed(state)) return ANCHOR_WATCH_STATE;
   return selectIsInChallenge(state) ? CHALLENGE_STATE : undefined;
 }

@@ -3,7 +3,7 @@ import type { IconName } from '../components/common/Icon';
 import type { ParamListOf, ScreenTable } from './screenTable';
 import { booksScreens, linkedBooksScreens } from './stacks/booksStack';
 import { linkedQuizScreens, quizScreens } from './stacks/quizStack';
-import { settingsScreens } from './stacks/settingsStack';
+import { settingsScreens, shipScreens } from './stacks/settingsStack';
 import { linkedStudyScreens, studyScreens } from './stacks/studyStack';
 import { toolsScreens } from './stacks/toolsStack';
 
@@ -13,14 +13,15 @@ const linkedScreens = { ...linkedStudyScreens, ...linkedBooksScreens, ...linkedQ
 const studyStack = { ...studyScreens, ...linkedScreens };
 const booksStack = { ...booksScreens, ...linkedScreens };
 const quizStack = { ...quizScreens, ...linkedScreens };
-const toolsStack = { ...toolsScreens, ...linkedScreens };
+const toolsStack = { ...toolsScreens, ...shipScreens, ...linkedScreens };
+const settingsStack = { ...settingsScreens, ...shipScreens };
 
 export const TABS = [
   { name: 'StudyTab', icon: 'compass-outline', screens: studyStack },
   { name: 'BooksTab', icon: 'bookshelf', screens: booksStack },
   { name: 'QuizTab', icon: 'checkbox-marked-circle-outline', screens: quizStack },
   { name: 'ToolsTab', icon: 'radar', screens: toolsStack },
-  { name: 'SettingsTab', icon: 'cog-outline', screens: settingsScreens },
+  { name: 'SettingsTab', icon: 'cog-outline', screens: settingsStack },
 ] as const satisfies { name: string; icon: IconName; screens: ScreenTable }[];
 
 export type TabParams = {
@@ -33,7 +34,7 @@ type StackParams = ParamListOf<
     typeof booksStack &
     typeof quizStack &
     typeof toolsStack &
-    typeof settingsScreens
+    typeof settingsStack
 >;
 
 declare global {

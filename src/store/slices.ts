@@ -10,6 +10,7 @@ import { draftsSlice } from './drafts/draftsSlice';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
+import { manOverboardSlice } from './manOverboard/manOverboardSlice';
 import { morseDrillSlice } from './morse/morseDrillSlice';
 import { routeRequestSlice } from './navigation/routeRequestSlice';
 import { oralSlice } from './oral/oralSlice';
@@ -51,6 +52,7 @@ export const reduceSlices = combineSlices(
   interferenceLogSlice,
   liveAnchorSlice,
   liveChallengeSlice,
+  manOverboardSlice,
   morseDrillSlice,
   oralSlice,
   ownPositionSlice,

@@ -4,6 +4,7 @@ import { startChallengeListeners } from './challenge/challengeListeners';
 import { startClockListeners } from './clock/clockListeners';
 import type { AppStore } from './createAppStore';
 import { startFeedListeners } from './feeds/feedListeners';
+import { startManOverboardListeners } from './manOverboard/manOverboardListeners';
 import { startRouteRequestListeners } from './navigation/routeRequestListeners';
 import { startPositionListeners } from './position/positionListeners';
 import { startShipDataListeners } from './shipData/shipDataListeners';
@@ -15,6 +16,7 @@ const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
   startClockListeners,
   startDailyForecastListeners,
   startFeedListeners,
+  startManOverboardListeners,
   startPositionListeners,
   startRouteRequestListeners,
   startShipDataListeners,

@@ -5,6 +5,7 @@ import { clockFormat } from './clock/clockSlice';
 import { draftsFormat } from './drafts/draftsSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
+import { manOverboardFormat } from './manOverboard/manOverboardSlice';
 import { morseDrillFormat } from './morse/morseDrillSlice';
 import { oralFormat } from './oral/oralSlice';
 import { passageDraftsFormat } from './passages/passageDraftsSlice';
@@ -40,6 +41,7 @@ export const STORAGE_FORMATS = [
   feedCacheFormat,
   gatewayFormat,
   interferenceLogFormat,
+  manOverboardFormat,
   morseDrillFormat,
   oralFormat,
   ownPositionFormat,

@@ -27,6 +27,11 @@ export function listCurrentEvidence(log: readonly InterferenceEntry[]): Evidence
   return log.filter(entry => entry.endMs === null).map(entry => entry.evidence);
 }
 
+/** Returns null for an open or interrupted entry, and for a jump, which has no duration. */
+export function getMeasuredEndMs({ evidence, startMs, endMs }: InterferenceEntry): number | null {
+  return evidence.kind === 'jump' || endMs === startMs ? null : endMs;
+}
+
 export function findLatestJumpMs(
   log: readonly InterferenceEntry[],
   receiver: Receiver,

@@ -14,7 +14,6 @@ export const radarSettingsSchema = defineFieldGroup({
   vectorMode: z.enum(VECTOR_MODES).catch('true'),
   vectorMinutes: z.literal(VECTOR_TIMES_MINUTES).catch(6),
   cpaLimitNm: z.literal(CPA_LIMITS_NM).catch(1),
-  ownMmsi: z.string().nullable().catch(null),
 });
 
 export type RadarSettings = z.infer<typeof radarSettingsSchema>;

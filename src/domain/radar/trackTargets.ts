@@ -102,7 +102,7 @@ function sortByRisk(targets: TrackedTarget[]): TrackedTarget[] {
 export function trackTargets(
   ownShip: MotionReport,
   reports: readonly TargetReport[],
-  { cpaLimitNm, ownMmsi }: Pick<RadarSettings, 'cpaLimitNm' | 'ownMmsi'>,
+  { cpaLimitNm, ownMmsi }: Pick<RadarSettings, 'cpaLimitNm'> & { ownMmsi: string | null },
   nowMs: number,
 ): TrackedTarget[] {
   const ownVelocityKn = getVelocityKn(ownShip);

@@ -6,7 +6,9 @@ import { SightFormScreen } from '../../screens/tools/celestial/SightForm/SightFo
 import { SightWorkingScreen } from '../../screens/tools/celestial/SightWorking/SightWorkingScreen';
 import { SunAndMoonScreen } from '../../screens/tools/celestial/SunAndMoon/SunAndMoonScreen';
 import { ConverterScreen } from '../../screens/tools/Converter/ConverterScreen';
+import { InterferenceLogScreen } from '../../screens/tools/InterferenceLog/InterferenceLogScreen';
 import { JammingMapScreen } from '../../screens/tools/JammingMap/JammingMapScreen';
+import { ManOverboardScreen } from '../../screens/tools/ManOverboard/ManOverboardScreen';
 import { MorseTrainerScreen } from '../../screens/tools/MorseTrainer/MorseTrainerScreen';
 import { OwnPositionScreen } from '../../screens/tools/OwnPosition/OwnPositionScreen';
 import { PassageEditorScreen } from '../../screens/tools/passages/PassageEditor/PassageEditorScreen';
@@ -27,8 +29,10 @@ export const toolsScreens = {
   ToolsHome: { getComponent: () => ToolsHomeScreen },
   AnchorWatch: { getComponent: () => AnchorWatchScreen },
   Radar: { getComponent: () => RadarScreen },
+  ManOverboard: { getComponent: () => ManOverboardScreen },
   OwnPosition: { getComponent: () => OwnPositionScreen },
   SatelliteScan: { getComponent: () => SatelliteScanScreen },
+  InterferenceLog: { getComponent: () => InterferenceLogScreen },
   JammingMap: { getComponent: () => JammingMapScreen },
   PassageList: { getComponent: () => PassageListScreen },
   PassageEditor: { getComponent: () => PassageEditorScreen },

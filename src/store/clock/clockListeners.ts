@@ -7,6 +7,7 @@ import { checkClock } from './checkClock';
 
 function selectHasOpenDeadline(state: RootState): boolean {
   return (
+    state.manOverboard.incident !== null ||
     state.ownPosition.reckoning !== null ||
     selectOpenOral(state, 'mock') !== undefined ||
     selectOpenQuizzes(state).some(quiz => quiz.deadlineMs !== null)

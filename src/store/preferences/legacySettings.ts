@@ -14,6 +14,11 @@ const GROUP_NAMES_BY_KEY = {
   studySettings: 'study',
 } satisfies Record<string, keyof Preferences | null>;
 
+function convertLegacyFields(groupName: string | null, data: FieldGroup): FieldGroup {
+  if (groupName === 'radar') return { radar: data, shipProfile: { mmsi: data.ownMmsi } };
+  return groupName ? { [groupName]: data } : data;
+}
+
 /** The keys in which release 1.0 stored settings. Each decodes to a part of `Preferences`. */
 export const LEGACY_SETTINGS_FORMATS = Object.entries(GROUP_NAMES_BY_KEY).map(
   ([key, groupName]): StorageFormat => ({
@@ -21,7 +26,7 @@ export const LEGACY_SETTINGS_FORMATS = Object.entries(GROUP_NAMES_BY_KEY).map(
     dataKind: 'settings',
     layout: 'single',
     version: 1,
-    schema: z.looseObject({}).transform(data => (groupName ? { [groupName]: data } : data)),
+    schema: z.looseObject({}).transform(data => convertLegacyFields(groupName, data)),
   }),
 );
 

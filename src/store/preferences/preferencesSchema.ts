@@ -5,6 +5,7 @@ import { defineBilingualFields, languageSchema } from '../../domain/language';
 import { morseSettingsSchema } from '../../domain/morse/morseSettings';
 import { radarSettingsSchema } from '../../domain/radar/radarSettings';
 import { DEFAULT_UNITS, unitPreferencesSchema } from '../../domain/units/unitPreferences';
+import { shipProfileSchema } from '../../domain/vhf/shipProfile';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark', 'night'] as const;
 export const TEXT_SCALES = [0.9, 1, 1.2, 1.5, 2];
@@ -49,6 +50,7 @@ export const preferencesSchema = z.object({
     textScale: textScaleSchema.nullable().catch(null),
     hasSeenInstructorNotice: z.boolean().catch(false),
   }),
+  shipProfile: shipProfileSchema,
   study: defineFieldGroup({
     examDate: z.iso.date().nullable().catch(null),
     newCardLimit: z.int().positive().catch(20),

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Pill } from '../../../components/common/Pill';
-import { PaletteScope } from '../../../components/frame/PaletteScope';
 import { formatCoordinate } from '../../../domain/geodesy/formatPosition';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { formatBearing } from '../../../domain/text/formatNumbers';
@@ -11,10 +10,9 @@ import { useUnits } from '../../../hooks/useUnits';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles } from '../../../styles/theme';
 import { useAgeText } from '../../shared/position/useAgeText';
 import { useSourceLabel } from '../../shared/position/useSourceLabel';
+import { ReadoutPanel } from '../../shared/ReadoutPanel';
 import { useAccuracyFigure } from '../shared/useAccuracyFigure';
 
 const AXES = ['lat', 'lon'] as const;
@@ -22,7 +20,6 @@ const AXES = ['lat', 'lon'] as const;
 /** The position in large figures, with its source and motion. Without a fix, the last good one. */
 export function PositionReadout(ownPosition: ResolvedPosition) {
   const { fix, lastGoodFix, reckoning } = ownPosition;
-  const styles = useStyles();
   const { t } = useTranslation(['ownPosition', 'location']);
   const { language } = useLanguage();
   const { text, icon, tone } = useSourceLabel(ownPosition);
@@ -36,50 +33,39 @@ export function PositionReadout(ownPosition: ResolvedPosition) {
   ];
 
   return (
-    <View style={styles.panel}>
-      <PaletteScope palette="dark">
-        <View style={layout.wrappedRow}>
-          <Pill label={text} icon={icon} tone={tone} />
-        </View>
-        <View accessible>
-          {position ? (
-            AXES.map(axis => (
-              <AppText key={axis} variant="display" color={fix ? 'text' : 'muted'} isCompact>
-                {formatCoordinate(position[axis], axis, reckoning ? 1 : 3)}
-              </AppText>
-            ))
-          ) : (
-            <AppText variant="title" color="muted">
-              {t('location:noPosition')}
+    <ReadoutPanel>
+      <View style={layout.wrappedRow}>
+        <Pill label={text} icon={icon} tone={tone} />
+      </View>
+      <View accessible>
+        {position ? (
+          AXES.map(axis => (
+            <AppText key={axis} variant="display" color={fix ? 'text' : 'muted'} isCompact>
+              {formatCoordinate(position[axis], axis, reckoning ? 1 : 3)}
             </AppText>
-          )}
-          {reckoning && (
-            <AppText variant="caption" color="muted">
-              {t('reckonedFrom', {
-                source: t(`source.${reckoning.fix.origin}`),
-                time: formatDate(reckoning.fix.timeMs, 'time', language),
-                age: formatAge(reckoning.fix.timeMs),
-              })}
-            </AppText>
-          )}
-        </View>
-        {fix && (
-          <FigureRow
-            surface="none"
-            size="medium"
-            figures={reckoning ? motionFigures : [...motionFigures, accuracyFigure]}
-          />
+          ))
+        ) : (
+          <AppText variant="title" color="muted">
+            {t('location:noPosition')}
+          </AppText>
         )}
-      </PaletteScope>
-    </View>
+        {reckoning && (
+          <AppText variant="caption" color="muted">
+            {t('reckonedFrom', {
+              source: t(`source.${reckoning.fix.origin}`),
+              time: formatDate(reckoning.fix.timeMs, 'time', language),
+              age: formatAge(reckoning.fix.timeMs),
+            })}
+          </AppText>
+        )}
+      </View>
+      {fix && (
+        <FigureRow
+          surface="none"
+          size="medium"
+          figures={reckoning ? motionFigures : [...motionFigures, accuracyFigure]}
+        />
+      )}
+    </ReadoutPanel>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  panel: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.slate,
-  },
-}));

@@ -27,7 +27,7 @@ function TargetReadings({ target }: { target: TrackedTarget }) {
   const { listMotionFigures, listPositionFigures, listApproachFigures } = useTargetFormats();
   const dispatch = useAppDispatch();
   const { mmsi, sogKn, cogDeg, headingDeg } = target.report;
-  const isMarked = useAppSelector(state => state.preferences.radar.ownMmsi === mmsi);
+  const isMarked = useAppSelector(state => state.preferences.shipProfile.mmsi === mmsi);
   const { language } = useLanguage();
   return (
     <>
@@ -59,7 +59,7 @@ function TargetReadings({ target }: { target: TrackedTarget }) {
             subtitle={t('markOwnShipHint')}
             isOn={isMarked}
             onChange={isOn =>
-              dispatch(updatePreferences({ radar: { ownMmsi: isOn ? mmsi : null } }))
+              dispatch(updatePreferences({ shipProfile: { mmsi: isOn ? mmsi : null } }))
             }
           />
         )}

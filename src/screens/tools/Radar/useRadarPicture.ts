@@ -9,6 +9,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 /** Returns own ship and the targets, advanced every second. */
 export function useRadarPicture() {
   const settings = useAppSelector(state => state.preferences.radar);
+  const ownMmsi = useAppSelector(state => state.preferences.shipProfile.mmsi);
   const nowMs = useNowMs(SECOND_MS);
   const ownPosition = useOwnPosition();
   const { position, fix } = ownPosition;
@@ -28,7 +29,10 @@ export function useRadarPicture() {
     feed,
     /** Only while this is true does an empty scope mean that no vessel is reporting. */
     isLive: feed.coverage === 'covered' && !feed.error,
-    targets: ownShip && feed.data ? trackTargets(ownShip, feed.data.vessels, settings, nowMs) : [],
+    targets:
+      ownShip && feed.data
+        ? trackTargets(ownShip, feed.data.vessels, { ...settings, ownMmsi }, nowMs)
+        : [],
   };
 }
 

@@ -4,6 +4,7 @@ import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { useChosenPosition } from '../../../hooks/usePosition';
 import { PositionBanner } from '../../shared/position/PositionBanner';
 import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
+import { ManOverboardButton } from '../shared/ManOverboardButton';
 import { ConditionsPanel } from './ConditionsPanel';
 import { NoPositionPanel } from './NoPositionPanel';
 import { PurposeNotice } from './PurposeNotice';
@@ -21,6 +22,7 @@ export function ToolsHomeScreen() {
       isTabHome
       title={t('shell:tab.ToolsTab')}
       subtitle={position ? formatPosition(position) : t(noPositionKey)}
+      actions={<ManOverboardButton shape="pill" />}
       headerContent={position ? <ConditionsPanel position={position} /> : <NoPositionPanel />}
     >
       <PositionBanner {...chosenPosition} />

@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
-import { RadioCallCards } from './RadioCallCards';
+import { RadioCallCards } from '../shared/RadioCallCards';
 import { StandardChannels } from './StandardChannels';
 import { StationList } from './StationList';
 
