@@ -6,9 +6,9 @@ import { Linking } from 'react-native';
 import { computeDistanceNm } from '../../src/domain/geodesy/greatCircle';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time';
 import { useJammingMap } from '../../src/hooks/feeds/useJammingMap';
+import { useLocalForecast } from '../../src/hooks/feeds/useLocalForecast';
 import { useVessels } from '../../src/hooks/feeds/useVessels';
-import { usePointWeather } from '../../src/hooks/feeds/useWeather';
-import { useWindGrids } from '../../src/hooks/feeds/useWindGrids';
+import { useWeather } from '../../src/hooks/feeds/useWeather';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { AppearanceProvider } from '../../src/providers/AppearanceProvider';
 import { StoreProvider } from '../../src/providers/StoreProvider';
@@ -16,11 +16,13 @@ import { AttributionLink } from '../../src/screens/shared/feeds/AttributionLink'
 import { DataAgeLabel } from '../../src/screens/shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../src/screens/shared/feeds/FeedStatus';
 import { openAppStore } from '../../src/store/openAppStore';
+import { buildRegionRequest } from '../../src/store/weather/weatherRequest';
 import { advanceTime, pressButton, pressElement } from '../support/app';
 import { createTestServices } from '../support/createTestServices';
 import { createFeedServices } from '../support/feeds';
 
 const DUBAI = { lat: 25.35, lon: 55.1 };
+const GULF_REQUEST = buildRegionRequest(['gulf']);
 const Stack = createStackNavigator();
 
 /** Renders a feed's hook, with the shared components, on a screen of its own. */
@@ -34,8 +36,8 @@ async function renderFeed(useFeed, position, services = createTestServices(creat
       <>
         <FeedStatus feed={feed} subject="weather" />
         {data && <AttributionLink attribution={data.attribution} />}
-        {data?.forecast && (
-          <DataAgeLabel data={data} distanceNm={computeDistanceNm(position, data.forecast)} />
+        {data?.hourly && (
+          <DataAgeLabel data={data} distanceNm={computeDistanceNm(position, data)} />
         )}
       </>
     );
@@ -110,29 +112,28 @@ test('a call needs a connection after 10 s, and can be tried again', async () =>
 });
 
 test('a feed that is not configured says so', async () => {
-  await renderFeed(useWindGrids, null, createTestServices(createFeedServices({ wind: null })));
+  await renderFeed(
+    useWeather,
+    GULF_REQUEST,
+    createTestServices(createFeedServices({ weatherGrid: null })),
+  );
   expect(screen.getByText('Not available on this server')).toBeOnTheScreen();
 });
 
 test('a feed that the server is preparing is requested again', async () => {
   const getGrid = jest.fn(async () => null);
   await renderFeed(
-    useWindGrids,
-    null,
-    createTestServices(createFeedServices({ wind: { getGrid } })),
+    useWeather,
+    GULF_REQUEST,
+    createTestServices(createFeedServices({ weatherGrid: { getGrid } })),
   );
   expect(screen.getByText('Getting the latest data')).toBeOnTheScreen();
   await advanceTime(16 * SECOND_MS);
-  expect(getGrid).toHaveBeenCalledTimes(8);
-});
-
-test('the wind grids arrive finest first', async () => {
-  const { feed } = await renderFeed(useWindGrids);
-  expect(feed.data.grids.map(grid => grid.dLat)).toEqual([0.5, 1, 1, 5]);
+  expect(getGrid).toHaveBeenCalledTimes(2);
 });
 
 test('cached weather is labelled with its age and its distance', async () => {
-  const { services } = await renderFeed(usePointWeather, { lat: 25, lon: 54 });
+  const { services } = await renderFeed(useLocalForecast, { lat: 25, lon: -30 });
   screen.unmount();
   await advanceTime(3 * HOUR_MS + MINUTE_MS);
   const offlineServices = createTestServices({
@@ -140,7 +141,7 @@ test('cached weather is labelled with its age and its distance', async () => {
     storage: services.storage,
   });
   offlineServices.network.setConnected(false);
-  await renderFeed(usePointWeather, { lat: 26, lon: 54 }, offlineServices);
+  await renderFeed(useLocalForecast, { lat: 26, lon: -30 }, offlineServices);
   expect(
     screen.getByText('Saved copy, updated 3 h ago, for a position 60 NM away'),
   ).toBeOnTheScreen();
@@ -148,7 +149,7 @@ test('cached weather is labelled with its age and its distance', async () => {
 
 test('the attribution opens the address that the server sent', async () => {
   Linking.openURL.mockResolvedValueOnce();
-  await renderFeed(usePointWeather, DUBAI);
+  await renderFeed(useLocalForecast, DUBAI);
   await pressElement(screen.getByRole('link', { name: /Data: Rubban simulator/ }));
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/');
 });

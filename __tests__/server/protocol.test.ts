@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { envelopeSchema } from '../../protocol/feeds/envelope';
 import * as feedsByName from '../../protocol/feeds/feeds';
-import { windRegionSchema } from '../../protocol/feeds/wind';
 import { instructorEventSchema } from '../../protocol/instructor';
+import { WEATHER_REGIONS } from '../../src/domain/weather/weatherRegions';
 import { assertProperty, mixWithJson } from '../support/assertProperty';
 import { postFeedRequest, startTestServer } from '../support/server';
 
@@ -69,7 +69,7 @@ test.each(Object.values(feedsByName))(
       lon: fc.integer({ min: -181, max: 181 }),
     });
     const positions = mixWithJson(fc.array(mixWithJson(position), { maxLength: 3 }));
-    const region = mixWithJson(fc.constantFrom(...windRegionSchema.options));
+    const region = mixWithJson(fc.constantFrom(...WEATHER_REGIONS));
     const requests = mixWithJson(fc.record({ points: positions, tiles: positions, region }));
     await assertProperty(
       fc.asyncProperty(requests, async request => {

@@ -23,7 +23,10 @@ export function createFeedServices(overrides = {}, clock = systemClock) {
   async function serveRequest(url, init) {
     if (!network.isConnected()) throw new TypeError('Network request failed');
     const handler = handlers.find(({ path }) => url === BASE_URL + path);
-    const { statusCode, body } = await handler.handleRequest(JSON.parse(init.body));
+    const { statusCode, body } = await handler.handleRequest(JSON.parse(init.body), {
+      address: '127.0.0.1',
+      signal: init.signal,
+    });
     return { status: statusCode, text: async () => JSON.stringify(body) };
   }
 

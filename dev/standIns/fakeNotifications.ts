@@ -62,7 +62,6 @@ export function createFakeNotifications(
   }
 
   return {
-    reportsBackgroundDelivery: true,
     checkPermission: async () => state.permission,
     async requestPermission() {
       if (state.permission === 'denied') state.permission = state.promptAnswer;

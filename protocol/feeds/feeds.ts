@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { WEATHER_REGIONS } from '../../src/domain/weather/weatherRegions';
 import { MAX_TILE_COUNT, tileSchema, weatherPointSchema } from './coarsePositions';
 import { jammingMapSchema } from './jamming';
 import { orbitalElementsSchema } from './orbitalElements';
 import { vesselSnapshotSchema } from './vessels';
 import { MAX_WEATHER_POINT_COUNT, pointForecastSchema } from './weather';
-import { encodedWindGridSchema, windRegionSchema } from './wind';
+import { encodedWeatherGridSchema } from './weatherGrid';
+import { encodedWindGridSchema } from './wind';
 
 /**
  * A feed is a POST of JSON, so that no position appears in a URL that a proxy could log. The
@@ -35,10 +37,22 @@ export const WEATHER_FEED = {
   payloadSchema: z.array(pointForecastSchema),
 };
 
+/** The payload is `unchanged` if `knownFetchedAtMs` is that of the server's grid. */
+export const WEATHER_GRID_FEED = {
+  name: 'weatherGrid',
+  path: '/feeds/weather-grid',
+  requestSchema: z.object({
+    region: z.enum(WEATHER_REGIONS),
+    knownFetchedAtMs: z.number().optional(),
+  }),
+  payloadSchema: z.union([z.literal('unchanged'), encodedWeatherGridSchema]),
+};
+
+/** The wind of the same grid, which release 1.0 of the app requests. */
 export const WIND_FEED = {
   name: 'wind',
   path: '/feeds/wind',
-  requestSchema: z.object({ region: windRegionSchema }),
+  requestSchema: z.object({ region: z.enum(WEATHER_REGIONS) }),
   payloadSchema: encodedWindGridSchema,
 };
 

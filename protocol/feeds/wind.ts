@@ -7,8 +7,8 @@ export const windRegionSchema = z.enum(['gulf', 'arabianSea', 'northSea', 'world
 
 export type WindRegion = z.infer<typeof windRegionSchema>;
 
-const MAX_SAMPLE = 127;
-const UNKNOWN_SAMPLE = -128;
+export const MAX_WIND_SAMPLE = 127;
+export const UNKNOWN_WIND_SAMPLE = -128;
 const MIN_SCALE_KN = 0.1;
 
 /** `u` and `v` are base64 of signed bytes, in units of `scaleKn`. */
@@ -33,19 +33,19 @@ function findMaxMagnitude(values: Float32Array): number {
 
 function encodeComponent(valuesKn: Float32Array, scaleKn: number): string {
   const samples = Int8Array.from(valuesKn, valueKn =>
-    Number.isNaN(valueKn) ? UNKNOWN_SAMPLE : Math.round(valueKn / scaleKn),
+    Number.isNaN(valueKn) ? UNKNOWN_WIND_SAMPLE : Math.round(valueKn / scaleKn),
   );
   return fromByteArray(new Uint8Array(samples.buffer));
 }
 
 function decodeComponent(base64: string, scaleKn: number): Float32Array {
   const samples = new Float32Array(new Int8Array(toByteArray(base64)));
-  return samples.map(sample => (sample === UNKNOWN_SAMPLE ? NaN : sample * scaleKn));
+  return samples.map(sample => (sample === UNKNOWN_WIND_SAMPLE ? NaN : sample * scaleKn));
 }
 
 export function encodeWindGrid({ u, v, ...grid }: WindGrid, fetchedAtMs: number): EncodedWindGrid {
   const maxKn = Math.max(findMaxMagnitude(u), findMaxMagnitude(v));
-  const scaleKn = Math.max(MIN_SCALE_KN, maxKn / MAX_SAMPLE);
+  const scaleKn = Math.max(MIN_SCALE_KN, maxKn / MAX_WIND_SAMPLE);
   return {
     ...grid,
     fetchedAtMs,

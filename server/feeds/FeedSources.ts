@@ -4,8 +4,10 @@ import type { JammingMap } from '../../protocol/feeds/jamming';
 import type { OrbitalElements } from '../../protocol/feeds/orbitalElements';
 import type { VesselSnapshot } from '../../protocol/feeds/vessels';
 import type { PointForecast } from '../../protocol/feeds/weather';
-import type { EncodedWindGrid, WindRegion } from '../../protocol/feeds/wind';
+import type { EncodedWeatherGrid } from '../../protocol/feeds/weatherGrid';
 import type { Position } from '../../src/domain/geodesy/position';
+import type { WeatherRegion } from '../../src/domain/weather/weatherRegions';
+import type { Requester } from './upstream/RequestQueue';
 
 /**
  * A source contacts nothing until its first call. A call rejects with an `UpstreamError` if
@@ -23,11 +25,11 @@ export interface VesselSource extends FeedSource {
 
 export interface WeatherSource extends FeedSource {
   /** Returns one forecast for each of `points`, in order. */
-  getForecasts(points: Position[]): Promise<PointForecast[]>;
+  getForecasts(points: Position[], requester: Requester): Promise<PointForecast[]>;
 }
 
-export interface WindGridSource extends FeedSource {
-  getGrid(region: WindRegion): Promise<EncodedWindGrid | null>;
+export interface WeatherGridSource extends FeedSource {
+  getGrid(region: WeatherRegion): Promise<EncodedWeatherGrid | null>;
 }
 
 export interface JammingSource extends FeedSource {
@@ -42,7 +44,7 @@ export interface OrbitalElementSource extends FeedSource {
 export interface FeedSources {
   vessels: VesselSource | null;
   weather: WeatherSource | null;
-  wind: WindGridSource | null;
+  weatherGrid: WeatherGridSource | null;
   jamming: JammingSource | null;
   orbitalElements: OrbitalElementSource | null;
 }

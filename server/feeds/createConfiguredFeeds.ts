@@ -5,9 +5,9 @@ import { createJammingSource } from './jamming/createJammingSource';
 import { createOrbitalElementSource } from './orbits/createOrbitalElementSource';
 import type { FailureLogger } from './upstream/UpstreamContext';
 import { createVesselSource } from './vessels/createVesselSource';
+import { createGridSource } from './weather/createGridSource';
 import { createWeatherSource } from './weather/createWeatherSource';
 import { OpenMeteoClient } from './weather/OpenMeteoClient';
-import { createWindGridSource } from './wind/createWindGridSource';
 
 export function createConfiguredFeeds(
   settings: FeedSettings,
@@ -25,7 +25,7 @@ export function createConfiguredFeeds(
   const weatherClient = new OpenMeteoClient(settings, context);
   return {
     weather: createWeatherSource(weatherClient, clock),
-    wind: createWindGridSource(weatherClient, context),
+    weatherGrid: createGridSource(weatherClient, context),
     vessels: aisAddress ? createVesselSource(aisAddress, aisCredit, context) : null,
     jamming: adsbUrl ? createJammingSource(adsbUrl, adsbCredit, context) : null,
     orbitalElements: elementsUrl ? createOrbitalElementSource(elementsUrl, context) : null,

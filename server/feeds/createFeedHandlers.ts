@@ -4,12 +4,15 @@ import {
   ORBITAL_ELEMENT_FEED,
   VESSEL_FEED,
   WEATHER_FEED,
+  WEATHER_GRID_FEED,
   WIND_FEED,
   type Feed,
 } from '../../protocol/feeds/feeds';
 import type { Clock } from '../clock';
 import type { FeedSource, FeedSources } from './FeedSources';
+import type { Requester } from './upstream/RequestQueue';
 import { isQuotaExhausted, UpstreamError } from './upstream/upstreamErrors';
+import { toWindGrid } from './weather/toWindGrid';
 
 interface FeedResponse {
   statusCode: number;
@@ -18,7 +21,7 @@ interface FeedResponse {
 
 interface FeedHandler {
   path: string;
-  handleRequest(requestBody: unknown): Promise<FeedResponse>;
+  handleRequest(requestBody: unknown, requester: Requester): Promise<FeedResponse>;
 }
 
 export function createRefusal(errorCode: FeedRefusalCode): FeedResponse {
@@ -34,14 +37,21 @@ export function createFeedHandlers(
   function createHandler<Request, Payload, Source extends FeedSource>(
     { path, requestSchema }: Feed<Request, Payload>,
     source: Source | null,
-    getPayload: (source: Source, request: Request) => Promise<NoInfer<Payload> | null>,
+    getPayload: (
+      source: Source,
+      request: Request,
+      requester: Requester,
+    ) => Promise<NoInfer<Payload> | null>,
   ): FeedHandler {
-    async function handleRequest(requestBody: unknown): Promise<FeedResponse> {
+    async function handleRequest(
+      requestBody: unknown,
+      requester: Requester,
+    ): Promise<FeedResponse> {
       const request = requestSchema.safeParse(requestBody);
       if (!request.success) return createRefusal('invalid_request');
       if (!source) return createRefusal('not_available');
       try {
-        const payload = await getPayload(source, request.data);
+        const payload = await getPayload(source, request.data, requester);
         if (payload === null) return createRefusal('preparing');
         const body = { serverTimeMs: clock.getNowMs(), attribution: source.attribution, payload };
         return { statusCode: 200, body };
@@ -59,10 +69,17 @@ export function createFeedHandlers(
 
   return [
     createHandler(VESSEL_FEED, sources.vessels, (source, { tiles }) => source.getSnapshot(tiles)),
-    createHandler(WEATHER_FEED, sources.weather, (source, { points }) =>
-      source.getForecasts(points),
+    createHandler(WEATHER_FEED, sources.weather, (source, { points }, requester) =>
+      source.getForecasts(points, requester),
     ),
-    createHandler(WIND_FEED, sources.wind, (source, { region }) => source.getGrid(region)),
+    createHandler(WEATHER_GRID_FEED, sources.weatherGrid, async (source, request) => {
+      const grid = await source.getGrid(request.region);
+      return grid && grid.fetchedAtMs === request.knownFetchedAtMs ? 'unchanged' : grid;
+    }),
+    createHandler(WIND_FEED, sources.weatherGrid, async (source, { region }) => {
+      const grid = await source.getGrid(region);
+      return grid && toWindGrid(grid);
+    }),
     createHandler(JAMMING_FEED, sources.jamming, source => source.getMap()),
     createHandler(ORBITAL_ELEMENT_FEED, sources.orbitalElements, source => source.getElements()),
   ];

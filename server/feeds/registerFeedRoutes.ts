@@ -1,4 +1,4 @@
-import rateLimitPlugin from '@fastify/rate-limit';
+import rateLimitPlugin, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { FEED_REFUSAL_STATUSES } from '../../protocol/feeds/envelope';
 import { summarizeError } from '../../src/domain/errorLog/summarizeError';
@@ -35,7 +35,10 @@ export async function registerFeedRoutes(
 
   for (const { path, handleRequest } of createFeedHandlers(feeds, clock, logFault)) {
     server.post(path, { bodyLimit: MAX_REQUEST_BYTES }, async (request, reply) => {
-      const { statusCode, body } = await handleRequest(request.body);
+      const controller = new AbortController();
+      reply.raw.once('close', () => controller.abort());
+      const requester = { address: normalizeIP(request.ip), signal: controller.signal };
+      const { statusCode, body } = await handleRequest(request.body, requester);
       return reply.code(statusCode).send(body);
     });
   }

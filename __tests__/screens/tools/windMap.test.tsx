@@ -1,21 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
-import { encodeWindGrid } from '../../../protocol/feeds/wind';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
-import { createWindGrid, GULF_GEOMETRY } from '../../support/wind';
+import { createWeatherServices } from '../../support/weather';
 
-/** A north wind of 10 kn that rises by 1 kn an hour. */
-async function getGrid() {
-  const startHour = Math.floor(Date.now() / HOUR_MS);
-  const getWind = ({ hour }) => [0, startHour - hour - 10];
-  return encodeWindGrid(
-    createWindGrid(GULF_GEOMETRY, getWind, [startHour, startHour + 50]),
-    Date.now(),
-  );
+/** A north wind of 10 kn that rises by 1 kn an hour, up to 60 kn. */
+function createRisingWindServices() {
+  const startMs = Date.now() - (Date.now() % HOUR_MS);
+  return createWeatherServices(timeMs => ({
+    windKn: Math.min(60, 10 + (timeMs - startMs) / HOUR_MS),
+    windFromDeg: 0,
+  }));
 }
 
 function createOfflineServices() {
@@ -32,7 +30,7 @@ async function openWindMap({ services }) {
 
 async function launchWindMap(serviceOverrides = {}) {
   const app = await launchApp({
-    ...createFeedServices({ wind: { getGrid } }),
+    ...createRisingWindServices(),
     ...serviceOverrides,
   });
   await openWindMap(app);
@@ -113,7 +111,7 @@ describe('offline after a restart', () => {
   });
 
   test('warns that an expired grid shows past wind', async () => {
-    await reopenAfter(4 * DAY_MS);
+    await reopenAfter(9 * DAY_MS);
     expect(screen.getByText(/This forecast has run out/)).toBeVisible();
   });
 });

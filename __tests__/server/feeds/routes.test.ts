@@ -4,6 +4,7 @@ import {
   ORBITAL_ELEMENT_FEED,
   VESSEL_FEED,
   WEATHER_FEED,
+  WEATHER_GRID_FEED,
   WIND_FEED,
 } from '../../../protocol/feeds/feeds';
 import {
@@ -20,6 +21,7 @@ const VESSEL_REQUEST = { tiles: [{ lat: 25, lon: 55 }] };
 test.each([
   ['vessel', VESSEL_FEED, VESSEL_REQUEST],
   ['weather', WEATHER_FEED, { points: [POINT] }],
+  ['weather grid', WEATHER_GRID_FEED, { region: 'gulf' }],
   ['wind', WIND_FEED, { region: 'gulf' }],
   ['jamming', JAMMING_FEED, {}],
   ['orbital element', ORBITAL_ELEMENT_FEED, {}],

@@ -1,12 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { buildUpstreamBody, startTestFeeds, waitUntil } from '../../support/upstream';
+import { REQUESTER } from '../../support/weather';
 
 const POINT = { lat: 25.4, lon: 55.1 };
 
 let feeds, upstream, clock, logFailure;
 
 beforeEach(async () => {
-  // The quota then allows a whole wind grid within one minute.
+  // The quota then allows a whole grid within one minute.
   ({ feeds, upstream, clock, logFailure } = await startTestFeeds({ WEATHER_QUOTA_FACTOR: '2' }));
 });
 
@@ -20,8 +21,8 @@ function servePartialBodies(onSent) {
 }
 
 describe.each([
-  ['weather', () => feeds.weather.getForecasts([POINT]), 8 * SECOND_MS, 30 * SECOND_MS],
-  ['wind', () => feeds.wind.getGrid('gulf'), 30 * SECOND_MS, MINUTE_MS],
+  ['weather', () => feeds.weather.getForecasts([POINT], REQUESTER), 8 * SECOND_MS, 30 * SECOND_MS],
+  ['weather grid', () => feeds.weatherGrid.getGrid('gulf'), 30 * SECOND_MS, MINUTE_MS],
   ['jamming', () => feeds.jamming.getMap(), 8 * SECOND_MS, MINUTE_MS],
   ['orbital element', () => feeds.orbitalElements.getElements(), 8 * SECOND_MS, 2 * HOUR_MS],
 ])('the %s feed', (_name, getPayload, timeoutMs, backoffMs) => {
@@ -55,8 +56,10 @@ test('a stopped ADS-B receiver is logged', async () => {
 
 test("a request during a backoff fails with the backoff's cause", async () => {
   upstream.respond = () => ({ status: 429 });
-  await expect(feeds.weather.getForecasts([POINT])).rejects.toThrow();
-  await expect(feeds.weather.getForecasts([POINT])).rejects.toMatchObject({ status: 429 });
+  await expect(feeds.weather.getForecasts([POINT], REQUESTER)).rejects.toThrow();
+  await expect(feeds.weather.getForecasts([POINT], REQUESTER)).rejects.toMatchObject({
+    status: 429,
+  });
   expect(upstream.urls).toHaveLength(1);
 });
 
@@ -73,9 +76,9 @@ test.each(['999999999', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
   'Retry-After: %s stops a feed for only a day',
   async retryAfter => {
     upstream.respond = () => ({ status: 429, headers: { 'Retry-After': retryAfter } });
-    await expect(feeds.weather.getForecasts([POINT])).rejects.toThrow();
+    await expect(feeds.weather.getForecasts([POINT], REQUESTER)).rejects.toThrow();
     upstream.respond = () => undefined;
     clock.advanceTime(DAY_MS);
-    expect(await feeds.weather.getForecasts([POINT])).toMatchObject([POINT]);
+    expect(await feeds.weather.getForecasts([POINT], REQUESTER)).toMatchObject([POINT]);
   },
 );

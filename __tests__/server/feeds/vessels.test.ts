@@ -136,7 +136,10 @@ describe('the TCP source', () => {
   });
 
   test('contacts no upstream before its first call', async () => {
-    await feeds.weather.getForecasts([TILE]);
+    await feeds.weather.getForecasts([TILE], {
+      address: 'ship',
+      signal: new AbortController().signal,
+    });
     expect(receiver.sockets).toEqual([]);
     expect(clock.getTimerCount()).toBe(0);
   });

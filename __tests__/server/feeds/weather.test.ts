@@ -1,4 +1,4 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { pointForecastSchema } from '../../../protocol/feeds/weather';
 import { QuotaError } from '../../../server/feeds/upstream/upstreamErrors';
 import { QuotaBudget } from '../../../server/feeds/weather/QuotaBudget';
@@ -10,6 +10,7 @@ import {
   startTestFeeds,
   waitUntil,
 } from '../../support/upstream';
+import { REQUESTER } from '../../support/weather';
 
 const POINT = { lat: 25.4, lon: 55.1 };
 
@@ -19,7 +20,11 @@ beforeEach(async () => {
   ({ feeds, upstream, clock, logFailure, restartFeeds } = await startTestFeeds());
 });
 
-const getForecast = async (point = POINT) => (await feeds.weather.getForecasts([point]))[0];
+const getForecasts = (points, address = REQUESTER.address) =>
+  feeds.weather.getForecasts(points, { address, signal: new AbortController().signal });
+const createBudget = () =>
+  new QuotaBudget(1, { clock, logFailure, cacheDirectory: upstream.environment.CACHE_DIRECTORY });
+const getForecast = async (point = POINT) => (await getForecasts([point]))[0];
 const createRoute = (...lats) => lats.map(lat => ({ lat, lon: 55 }));
 const countCalls = () => upstream.urls.flatMap(listLatitudes).length;
 
@@ -45,7 +50,7 @@ test('requests ask for knots, Unix times and a sea cell', async () => {
 test('a request has at most the 10 variables that one call pays for', async () => {
   await getForecast();
   for (const { searchParams } of upstream.urls) {
-    const variables = `${searchParams.get('current')},${searchParams.get('hourly')}`.split(',');
+    const variables = searchParams.get('hourly').split(',');
     expect(variables.length).toBeLessThanOrEqual(10);
   }
 });
@@ -56,14 +61,14 @@ test('simultaneous requests for one point make one download', async () => {
 });
 
 test('a route downloads only its new points', async () => {
-  await feeds.weather.getForecasts(createRoute(21, 22));
-  await feeds.weather.getForecasts(createRoute(23, 22, 23, 21));
+  await getForecasts(createRoute(21, 22));
+  await getForecasts(createRoute(23, 22, 23, 21));
   expect(listLatitudes(upstream.urls.at(-1))).toEqual([23]);
 });
 
 test('forecasts keep the order of the requested points', async () => {
-  await feeds.weather.getForecasts(createRoute(21, 22));
-  const forecasts = await feeds.weather.getForecasts(createRoute(23, 22, 23, 21));
+  await getForecasts(createRoute(21, 22));
+  const forecasts = await getForecasts(createRoute(23, 22, 23, 21));
   expect(forecasts.map(forecast => forecast.current.windKn)).toEqual([23, 22, 23, 21]);
 });
 
@@ -75,12 +80,25 @@ test('a point is downloaded again after an hour', async () => {
 
 test('waves are matched by time, and are null where the model has none', async () => {
   const hourly = {
-    time: [1, 2].map(hour => Date.UTC(2027, 0, 8, hour) / SECOND_MS),
-    wave_height: [0, null],
+    time: [1, 2, 3].map(hour => Date.UTC(2027, 0, 8, hour) / SECOND_MS),
+    wave_height: [0, null, 0.2],
+    wave_direction: [],
+    wave_period: [],
   };
-  upstream.respond = url =>
-    url.pathname === '/v1/marine' ? { body: { hourly, current: {} } } : undefined;
-  expect((await getForecast()).hourly.waveM.slice(0, 4)).toEqual([null, 0, null, null]);
+  upstream.respond = url => (url.pathname === '/v1/marine' ? { body: { hourly } } : undefined);
+  expect((await getForecast()).hourly.waveM.slice(0, 4)).toEqual([null, 0, null, 0.2]);
+});
+
+test('waves of 0 at every hour are unknown', async () => {
+  upstream.respond = url => {
+    const body = buildOpenMeteoBody(url, clock.getNowMs());
+    body.hourly.wave_height?.fill(0);
+    return { body };
+  };
+  expect(await getForecast()).toMatchObject({
+    current: { waveM: null, wavePeriodS: null },
+    hourly: { waveM: Array(240).fill(null) },
+  });
 });
 
 test('an inland point does not remove the waves of the others', async () => {
@@ -90,7 +108,7 @@ test('an inland point does not remove the waves of the others', async () => {
   };
   upstream.respond = url =>
     url.pathname === '/v1/marine' && listLatitudes(url).includes(22) ? refusal : undefined;
-  const forecasts = await feeds.weather.getForecasts(createRoute(21, 22, 23));
+  const forecasts = await getForecasts(createRoute(21, 22, 23));
   expect(forecasts.map(forecast => forecast.current.waveM)).toEqual([1.5, null, 1.5]);
 });
 
@@ -106,7 +124,10 @@ test.each([
   ['a bare nan', () => '{"latitude":nan,"longitude":nan}'],
   ['text after the JSON', body => `${JSON.stringify(body)}Unexpected error`],
   ['speeds in km/h', body => ({ ...body, hourly_units: { wind_speed_10m: 'km/h' } })],
-  ['times without a zone', body => ({ ...body, current: { time: '2027-01-08T08:00' } })],
+  [
+    'times without a zone',
+    body => ({ ...body, hourly: { ...body.hourly, time: ['2027-01-08T08:00'] } }),
+  ],
   ['too many locations', body => [body, body]],
 ])('a response with %s is a failure, logged without the position', async (_name, changeBody) => {
   upstream.respond = url => ({ body: changeBody(buildOpenMeteoBody(url, clock.getNowMs())) });
@@ -146,28 +167,48 @@ test.each(['600', 'Fri, 08 Jan 2027 08:10:00 GMT'])(
 );
 
 describe('the quota', () => {
-  const requestRoutes = firstLon =>
+  const requestRoutes = (firstLon, getAddress = lon => `ship-${lon}`) =>
     Promise.allSettled(
-      createRange(30).map(index =>
-        feeds.weather.getForecasts(createRange(40).map(lat => ({ lat, lon: firstLon + index }))),
-      ),
+      createRange(30).map(index => {
+        const lon = firstLon + index;
+        return getForecasts(
+          createRange(40).map(lat => ({ lat, lon })),
+          getAddress(lon),
+        );
+      }),
     );
 
   test('holds within a minute for many phones and across a restart', async () => {
     await requestRoutes(0);
     restartFeeds();
     await requestRoutes(30);
-    expect(countCalls()).toBe(560);
+    expect(countCalls()).toBe(480);
   });
 
   test('refuses with a QuotaError once exhausted', async () => {
     expect((await requestRoutes(0)).at(-1).reason).toBeInstanceOf(QuotaError);
   });
 
+  test('gives one address most of an idle server, and still serves another', async () => {
+    for (const firstLon of [0, 30, 60]) {
+      await requestRoutes(firstLon, () => 'class');
+      clock.advanceTime(MINUTE_MS);
+    }
+    expect(countCalls()).toBe(480);
+    expect((await requestRoutes(90, () => 'ship'))[0].status).toBe('fulfilled');
+  });
+
+  test('records no address on disk', async () => {
+    await getForecast();
+    const text = readFileSync(`${upstream.environment.CACHE_DIRECTORY}/weather-quota.json`, 'utf8');
+    expect(text).not.toContain(REQUESTER.address);
+  });
+
   test('logs its exhaustion once, however many requests it refuses', async () => {
-    await requestRoutes(0);
+    const budget = createBudget();
+    for (let count = 0; count < 10; count++) budget.takeCalls({ purpose: 'point' }, 100);
     expect(logFailure.mock.calls).toEqual([
-      ['weather-quota', 'the total quota of 590 calls in 1 min is exhausted'],
+      ['weather-quota', 'the point quota of 150 calls in 60 min is exhausted'],
     ]);
   });
 
@@ -179,15 +220,11 @@ describe('the quota', () => {
   });
 
   test('allows 9,600 calls a day', () => {
-    const budget = new QuotaBudget(1, {
-      clock,
-      logFailure,
-      cacheDirectory: upstream.environment.CACHE_DIRECTORY,
-    });
+    const budget = createBudget();
     let callCount = 0;
     for (let minute = 0; minute < 24 * 60; minute++) {
       for (const purpose of ['grid', 'point', 'route']) {
-        while (budget.takeCalls(purpose, 100)) callCount += 100;
+        while (budget.takeCalls({ purpose }, 100)) callCount += 100;
       }
       clock.advanceTime(MINUTE_MS);
     }

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
 import { removeDirectionalControls } from '../../../src/domain/text/digits';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { restoreSlices } from '../../../src/store/backup/backupStatusSlice';
@@ -25,9 +24,12 @@ async function dispatchAction(action) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-/** The wind speed in knots equals the day of the month, which identifies the date of the figures. */
+/** The midday wind in knots equals the day of the month, which identifies the date of the figures. */
 async function enableForecast(serviceOverrides = {}) {
-  const feedServices = createWeatherServices(timeMs => ({ windKn: dayjs(timeMs).date() }));
+  const feedServices = createWeatherServices(timeMs => {
+    const date = new Date(timeMs);
+    return { windKn: Math.abs(date.getHours() - 12) <= 3 ? date.getDate() : 7 };
+  });
   services = createTestServices({ ...feedServices, ...serviceOverrides });
   store = await openAppStore(services);
   await dispatchAction(
@@ -51,26 +53,27 @@ async function enterForegroundAt(localTime) {
 
 beforeEach(() => jest.useFakeTimers({ now: getLocalTimeMs('2027-01-08T12:00') }));
 
-test('the text has the date and the figures of the day of delivery', async () => {
+test('the text is a dated outlook for three days from the delivery', async () => {
   await enableForecast();
 
   expect(getPendingNotification()).toMatchObject({
     timeMs: getLocalTimeMs('2027-01-09T06:00'),
-    title: 'Sat 9 Jan · Muscat',
-    body: '06:00–24:00: Force 3, up to 9 kn. Gusts 26 kn. Waves up to 1.4 m. Updated 8 Jan, 12:00.',
+    title: 'Daily forecast · Muscat',
+    body: [
+      'Sat 9 Jan: Force 3, up to 9 kn. Gusts 26 kn. Waves up to 1.4 m.',
+      'Sun 10 Jan: Force 3, up to 10 kn. Gusts 26 kn. Waves up to 1.4 m.',
+      'Mon 11 Jan: Force 3–4, up to 11 kn. Gusts 26 kn. Waves up to 1.4 m.',
+      'Updated 8 Jan, 12:00.',
+    ].join('\n'),
   });
 });
 
-test('without background delivery events, as on iOS, the text has no date or figures', async () => {
-  await enableForecast({
-    notifications: { ...createFakeNotifications(), reportsBackgroundDelivery: false },
-  });
+test('inside a region, the notification requests no point forecast', async () => {
+  await enableForecast();
 
-  expect(getPendingNotification()).toMatchObject({
-    title: 'Daily forecast · Muscat',
-    body: BODY_WITHOUT_FIGURES,
-  });
-  expect(services.server.fetch).not.toHaveBeenCalled();
+  expect(services.server.fetch.mock.calls.map(([, init]) => init.body)).toEqual([
+    '{"region":"gulf"}',
+  ]);
 });
 
 test('a delivery settles only after the rewrite with a new forecast', async () => {
@@ -84,8 +87,7 @@ test('a delivery settles only after the rewrite with a new forecast', async () =
   await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
 
   expect(await result).toMatchObject({
-    title: 'Sun 10 Jan · Muscat',
-    body: expect.stringMatching(/up to 10 kn.*Updated 9 Jan/),
+    body: expect.stringMatching(/^Sun 10 Jan: Force 3, up to 10 kn.*Updated 9 Jan/s),
   });
 });
 
@@ -110,8 +112,7 @@ test('offline, a return to the foreground takes the next date from the cache', a
   await enterForegroundAt('2027-01-11T09:00');
 
   expect(getPendingNotification()).toMatchObject({
-    title: 'Tue 12 Jan · Muscat',
-    body: expect.stringMatching(/up to 12 kn.*Updated 8 Jan/),
+    body: expect.stringMatching(/^Tue 12 Jan: Force 3–4, up to 12 kn.*Updated 8 Jan/s),
   });
 });
 
@@ -163,7 +164,9 @@ test('the text follows the language', async () => {
 
   await dispatchAction(updatePreferences({ language: 'ar' }));
 
-  expect(removeDirectionalControls(getPendingNotification().title)).toBe('السبت 9 يناير · مسقط');
+  expect(removeDirectionalControls(getPendingNotification().body)).toMatch(
+    /^السبت 9 يناير: القوة 3/,
+  );
 });
 
 test('the text follows the units', async () => {
@@ -205,5 +208,5 @@ test('start-up restores a trigger that the system has lost', async () => {
   await openAppStore(services);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(getPendingNotification().title).toBe('Sat 9 Jan · Muscat');
+  expect(getPendingNotification().body).toMatch(/^Sat 9 Jan/);
 });

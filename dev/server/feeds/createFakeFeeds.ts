@@ -3,7 +3,7 @@ import type { FeedSources } from '../../../server/feeds/FeedSources';
 import { createFakeJammingMap } from './fakeJamming';
 import { createFakeOrbitalElements } from './fakeOrbitalElements';
 import { createFakeVesselSnapshot } from './fakeVessels';
-import { createFakeForecast, createFakeWindGrid } from './fakeWeather';
+import { createFakeForecast, getLatestFakeGrid } from './fakeWeather';
 
 /** Each fake is a pure function of the request and the time. */
 export function createFakeFeeds({ getNowMs }: Clock): FeedSources {
@@ -17,7 +17,7 @@ export function createFakeFeeds({ getNowMs }: Clock): FeedSources {
       attribution,
       getForecasts: async points => points.map(point => createFakeForecast(point, getNowMs())),
     },
-    wind: { attribution, getGrid: async region => createFakeWindGrid(region, getNowMs()) },
+    weatherGrid: { attribution, getGrid: async region => getLatestFakeGrid(region, getNowMs()) },
     jamming: { attribution, getMap: async () => createFakeJammingMap(getNowMs()) },
     orbitalElements: {
       attribution,

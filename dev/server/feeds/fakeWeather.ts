@@ -1,20 +1,26 @@
 import { LRUCache } from 'lru-cache';
 import { FORECAST_DAY_COUNT, type PointForecast } from '../../../protocol/feeds/weather';
-import {
-  encodeWindGrid,
-  type EncodedWindGrid,
-  type WindRegion,
-} from '../../../protocol/feeds/wind';
-import { buildWindGrid } from '../../../server/feeds/wind/buildWindGrid';
-import { listGridPoints, listValidTimesMs } from '../../../server/feeds/wind/windRegions';
+import { encodeWeatherGrid, type EncodedWeatherGrid } from '../../../protocol/feeds/weatherGrid';
+import { createEmptyGrid } from '../../../server/feeds/weather/createEmptyGrid';
 import { createRange } from '../../../src/domain/arrays';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
-import { computeFakeWind } from './fakeWindField';
+import { isAtSea } from '../../../src/domain/weather/seaMask';
+import { MAX_VISIBILITY_M } from '../../../src/domain/weather/visibility';
+import {
+  ATMOSPHERE_FIELDS,
+  listGridNodes,
+  mapFields,
+  toGridPoint,
+  WAVE_FIELDS,
+  WEATHER_FIELDS,
+  type WeatherField,
+} from '../../../src/domain/weather/weatherGrid';
+import type { WeatherRegion } from '../../../src/domain/weather/weatherRegions';
+import { computeFakeAtmosphere } from './fakeAtmosphere';
 
 /** As upstream, the wave model ends before the wind model does. */
 const WAVE_HOUR_COUNT = 8 * 24;
-const WAVE_LAG_MS = 2 * HOUR_MS;
 
 /** The interiors of Arabia, Iran and the Sahara. */
 const INLAND_AREAS = [
@@ -24,8 +30,7 @@ const INLAND_AREAS = [
   { south: 12, north: 29, west: -8, east: 32 },
 ];
 
-/** The world grid takes long enough to compute that it would slow every test. */
-const gridCache = new LRUCache<string, EncodedWindGrid>({ max: 8 });
+type WeatherModel = (point: Position, timeMs: number) => Record<WeatherField, number | null>;
 
 function isInland({ lat, lon }: Position): boolean {
   return INLAND_AREAS.some(
@@ -34,59 +39,73 @@ function isInland({ lat, lon }: Position): boolean {
 }
 
 function roundToTenth(value: number): number {
-  return Number(value.toFixed(1));
+  return Math.round(value * 10) / 10;
 }
 
-function computeConditions(point: Position, timeMs: number): PointForecast['current'] {
-  const { windKn, windFromDeg } = computeFakeWind(point, timeMs);
-  const earlierWind = computeFakeWind(point, timeMs - WAVE_LAG_MS);
+const computeFakeValues: WeatherModel = (point, timeMs) => {
+  const { windKn, windFromDeg, pressureHpa } = computeFakeAtmosphere(point, timeMs);
   // A fetch-limited sea: about 1.6 m at 20 kn and 3 m at 30 kn.
-  const waveM = 0.1 + 0.0125 * earlierWind.windKn ** 1.6;
-  const isAtSea = !isInland(point);
+  const waveM = 0.1 + 0.0125 * windKn ** 1.6;
+  const hasWaves = !isInland(point);
   return {
-    timeMs,
     windKn: roundToTenth(windKn),
     gustKn: roundToTenth(1.3 * windKn + 1),
     windFromDeg: Math.round(windFromDeg),
-    waveM: isAtSea ? roundToTenth(waveM) : null,
-    waveFromDeg: isAtSea ? Math.round(earlierWind.windFromDeg) : null,
-    wavePeriodS: isAtSea ? roundToTenth(1.5 + 3.2 * Math.sqrt(waveM)) : null,
-    pressureHpa: roundToTenth(1012 + 0.3 * windKn),
+    waveM: hasWaves ? roundToTenth(waveM) : null,
+    waveFromDeg: hasWaves ? Math.round(windFromDeg) : null,
+    wavePeriodS: hasWaves ? roundToTenth(1.5 + 3.2 * Math.sqrt(waveM)) : null,
+    pressureHpa: roundToTenth(pressureHpa),
     // A shamal raises dust.
-    visibilityM: Math.max(2000, 24_000 - 700 * Math.round(windKn)),
+    visibilityM: Math.max(2000, MAX_VISIBILITY_M - 700 * Math.round(windKn)),
   };
-}
+};
 
-export function createFakeForecast(point: Position, nowMs: number): PointForecast {
+export function createFakeForecast(
+  point: Position,
+  nowMs: number,
+  computeValues = computeFakeValues,
+): PointForecast {
   const startMs = Math.floor(nowMs / DAY_MS) * DAY_MS;
   const hours = createRange(FORECAST_DAY_COUNT * 24).map(index =>
-    computeConditions(point, startMs + index * HOUR_MS),
+    computeValues(point, startMs + index * HOUR_MS),
   );
+  const hourly = mapFields(field => hours.map(hour => hour[field]));
+  for (const field of WAVE_FIELDS) hourly[field].fill(null, WAVE_HOUR_COUNT);
   return {
     ...point,
     fetchedAtMs: nowMs,
-    current: computeConditions(point, nowMs),
-    hourly: {
-      startMs,
-      windKn: hours.map(hour => hour.windKn),
-      gustKn: hours.map(hour => hour.gustKn),
-      windFromDeg: hours.map(hour => hour.windFromDeg),
-      waveM: hours.map((hour, index) => (index < WAVE_HOUR_COUNT ? hour.waveM : null)),
-    },
+    current: { timeMs: nowMs, ...computeValues(point, nowMs) },
+    hourly: { startMs, ...hourly },
   };
 }
 
-function computeWindGrid(region: WindRegion, nowMs: number): EncodedWindGrid {
-  const validTimesMs = listValidTimesMs(region, nowMs);
-  const samples = listGridPoints(region).map(point =>
-    validTimesMs.map(timeMs => computeFakeWind(point, timeMs)),
-  );
-  return encodeWindGrid(buildWindGrid(region, validTimesMs, samples), nowMs);
+export function createFakeGrid(
+  region: WeatherRegion,
+  fetchedAtMs: number,
+  computeValues = computeFakeValues,
+): EncodedWeatherGrid {
+  const grid = createEmptyGrid(region, fetchedAtMs);
+  const nodes = listGridNodes(grid);
+  nodes.forEach((node, nodeIndex) => {
+    const { row, column } = toGridPoint(grid, node);
+    const fields = isAtSea(grid, row, column) ? WEATHER_FIELDS : ATMOSPHERE_FIELDS;
+    grid.validTimesMs.forEach((timeMs, timeIndex) => {
+      const values = computeValues(node, timeMs);
+      const index = timeIndex * nodes.length + nodeIndex;
+      for (const field of fields) grid.fields[field][index] = values[field] ?? NaN;
+    });
+  });
+  return encodeWeatherGrid(grid);
 }
 
-export function createFakeWindGrid(region: WindRegion, nowMs: number): EncodedWindGrid {
-  const key = `${region}/${Math.floor(nowMs / HOUR_MS)}`;
-  const grid = gridCache.get(key) ?? computeWindGrid(region, nowMs);
+/** A grid takes long enough to compute that it would slow every test. */
+const gridCache = new LRUCache<string, EncodedWeatherGrid>({ max: 8 });
+
+/** The fake model runs at the start of each hour. */
+export function getLatestFakeGrid(region: WeatherRegion, nowMs: number): EncodedWeatherGrid {
+  const fetchedAtMs = nowMs - (nowMs % HOUR_MS);
+  const key = `${region}/${fetchedAtMs}`;
+  const grid = gridCache.get(key) ?? createFakeGrid(region, fetchedAtMs);
   gridCache.set(key, grid);
-  return { ...grid, fetchedAtMs: nowMs };
+  return grid;
 }

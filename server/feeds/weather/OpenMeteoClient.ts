@@ -3,10 +3,12 @@ import type { Attribution } from '../../../protocol/feeds/envelope';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { SECOND_MS } from '../../../src/domain/time';
 import type { FeedSettings } from '../feedSettings';
+import { RequestQueue } from '../upstream/RequestQueue';
 import { UpstreamClient } from '../upstream/UpstreamClient';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
 import { HttpStatusError, QuotaError } from '../upstream/upstreamErrors';
-import { QuotaBudget, type QuotaPurpose } from './QuotaBudget';
+import type { Endpoint, LocationSeries, OpenMeteoQuery } from './openMeteoQueries';
+import { QuotaBudget, type QuotaAccount } from './QuotaBudget';
 
 export const OPEN_METEO_ATTRIBUTION: Attribution = {
   text: 'Open-Meteo.com (CC BY 4.0)',
@@ -14,16 +16,6 @@ export const OPEN_METEO_ATTRIBUTION: Attribution = {
 };
 
 const BACKOFF_MS = 30 * SECOND_MS;
-
-type Endpoint = 'forecast' | 'marine';
-
-export interface OpenMeteoQuery<Location> {
-  endpoint: Endpoint;
-  /** At most 10 variables and 14 days, so that each location costs one call. */
-  parameters: Record<string, string>;
-  locationSchema: z.ZodType<Location>;
-  timeoutMs?: number;
-}
 
 export function isNoDataError(error: unknown): boolean {
   return error instanceof HttpStatusError && error.status === 400 && /no data/i.test(error.body);
@@ -33,9 +25,11 @@ function getBackoffMs(error: unknown): number {
   return isNoDataError(error) ? 0 : BACKOFF_MS;
 }
 
-/** Every weather and wind call goes through here, so that all are charged to one budget. */
+/** Every weather call goes through here, so that all are charged to one budget. */
 export class OpenMeteoClient {
   readonly budget: QuotaBudget;
+  /** The provider serves one request at a time, so call `fetchLocations` only from a queued task. */
+  readonly queue = new RequestQueue();
   private readonly baseUrls: Record<Endpoint, string>;
   private readonly clients: Record<Endpoint, UpstreamClient>;
 
@@ -52,15 +46,15 @@ export class OpenMeteoClient {
   }
 
   /** Returns one location for each of `points`, in order. */
-  async fetchLocations<Location>(
-    query: OpenMeteoQuery<Location>,
+  async fetchLocations(
+    query: OpenMeteoQuery,
     points: Position[],
-    purpose: QuotaPurpose,
-  ): Promise<Location[]> {
+    account: QuotaAccount,
+  ): Promise<LocationSeries[]> {
     const client = this.clients[query.endpoint];
     client.assertReady();
-    if (!this.budget.takeCalls(purpose, points.length)) {
-      throw new QuotaError(`the ${purpose} quota refused ${points.length} calls`);
+    if (!this.budget.takeCalls(account, points.length)) {
+      throw new QuotaError(`the ${account.purpose} quota refused ${points.length} calls`);
     }
     // The response to one location is an object, and to several an array.
     const schema = z.preprocess(
@@ -74,7 +68,7 @@ export class OpenMeteoClient {
     for (const client of Object.values(this.clients)) client.close();
   }
 
-  private buildUrl({ endpoint, parameters }: OpenMeteoQuery<unknown>, points: Position[]): URL {
+  private buildUrl({ endpoint, parameters }: OpenMeteoQuery, points: Position[]): URL {
     const url = new URL(this.baseUrls[endpoint]);
     // The setting is accepted with or without the endpoint's path.
     url.pathname = url.pathname.replace(/(\/v1(\/\w+)?)?\/*$/, `/v1/${endpoint}`);

@@ -1,16 +1,25 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import { CacheFile } from '../upstream/CacheFile';
+import { isFairShare } from '../upstream/isFairShare';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
 
-const chargeSchema = z.object({
+const storedChargeSchema = z.object({
   timeMs: z.number(),
   purpose: z.enum(['grid', 'point', 'route']),
   callCount: z.number(),
 });
 
-type Charge = z.infer<typeof chargeSchema>;
-export type QuotaPurpose = Charge['purpose'];
+type StoredCharge = z.infer<typeof storedChargeSchema>;
+type QuotaPurpose = StoredCharge['purpose'];
+
+export interface QuotaAccount {
+  purpose: QuotaPurpose;
+  /** The client that asked. It is never written to disk. */
+  address?: string;
+}
+
+type Charge = StoredCharge & QuotaAccount;
 
 interface QuotaLimit {
   /** Undefined for a limit on all calls together. */
@@ -27,18 +36,22 @@ const QUOTA_LIMITS: QuotaLimit[] = [
   { windowMs: MINUTE_MS, maxCallCount: 590 },
   { windowMs: HOUR_MS, maxCallCount: 4900 },
   { purpose: 'grid', windowMs: MINUTE_MS, maxCallCount: 400 },
-  { purpose: 'grid', windowMs: DAY_MS, maxCallCount: 6400 },
-  { purpose: 'point', windowMs: HOUR_MS, maxCallCount: 400 },
-  { purpose: 'point', windowMs: DAY_MS, maxCallCount: 1400 },
-  { purpose: 'route', windowMs: HOUR_MS, maxCallCount: 800 },
-  { purpose: 'route', windowMs: DAY_MS, maxCallCount: 1800 },
+  { purpose: 'grid', windowMs: HOUR_MS, maxCallCount: 4700 },
+  { purpose: 'grid', windowMs: DAY_MS, maxCallCount: 8300 },
+  { purpose: 'point', windowMs: HOUR_MS, maxCallCount: 150 },
+  { purpose: 'point', windowMs: DAY_MS, maxCallCount: 500 },
+  { purpose: 'route', windowMs: DAY_MS, maxCallCount: 800 },
 ];
 
 const LOG_INTERVAL_MS = 10 * MINUTE_MS;
 
+function sumCalls(charges: Charge[]): number {
+  return charges.reduce((sum, charge) => sum + charge.callCount, 0);
+}
+
 /** Counts upstream calls over sliding windows, across restarts. */
 export class QuotaBudget {
-  private readonly file: CacheFile<Charge[]>;
+  private readonly file: CacheFile<StoredCharge[]>;
   private readonly loggedAtMsByLimit = new Map<QuotaLimit, number>();
   private charges: Charge[];
 
@@ -46,29 +59,33 @@ export class QuotaBudget {
     private readonly limitFactor: number,
     private readonly context: UpstreamContext,
   ) {
-    this.file = new CacheFile('weather-quota', z.array(chargeSchema), context);
+    this.file = new CacheFile('weather-quota', z.array(storedChargeSchema), context);
     this.charges = this.file.readValue() ?? [];
   }
 
-  /** Returns false, and logs the limit, if `callCount` more calls would exceed one. */
-  checkCalls(purpose: QuotaPurpose, callCount: number): boolean {
-    const exceededLimit = QUOTA_LIMITS.find(
-      limit =>
-        (!limit.purpose || limit.purpose === purpose) &&
-        this.countCalls(limit) + callCount > limit.maxCallCount * this.limitFactor,
-    );
-    if (!exceededLimit) return true;
-    // The per-minute limits pace every grid download, which is normal operation.
-    if (purpose !== 'grid' || exceededLimit.windowMs > MINUTE_MS) this.logLimit(exceededLimit);
-    return false;
+  /** Returns false if `callCount` more calls would exceed a limit, or the address's share of one. */
+  checkCalls({ purpose, address }: QuotaAccount, callCount: number): boolean {
+    return QUOTA_LIMITS.every(limit => {
+      if (limit.purpose && limit.purpose !== purpose) return true;
+      const charges = this.listCharges(limit);
+      const freeCount = limit.maxCallCount * this.limitFactor - sumCalls(charges) - callCount;
+      if (freeCount < 0) {
+        // The per-minute limits pace every grid download, which is normal operation.
+        if (purpose !== 'grid' || limit.windowMs > MINUTE_MS) this.logLimit(limit);
+        return false;
+      }
+      if (address === undefined) return true;
+      const heldCount = sumCalls(charges.filter(charge => charge.address === address));
+      return isFairShare(heldCount + callCount, freeCount);
+    });
   }
 
-  /** Returns false if the calls would exceed a limit, or if they could not be recorded. */
-  takeCalls(purpose: QuotaPurpose, callCount: number): boolean {
-    if (!this.checkCalls(purpose, callCount)) return false;
+  /** Returns false if `checkCalls` does, or if the calls could not be recorded. */
+  takeCalls(account: QuotaAccount, callCount: number): boolean {
+    if (!this.checkCalls(account, callCount)) return false;
     const timeMs = this.context.clock.getNowMs();
-    const charges = [...this.listCharges(DAY_MS), { timeMs, purpose, callCount }];
-    if (!this.file.writeValue(charges)) return false;
+    const charges = [...this.listCharges({ windowMs: DAY_MS }), { ...account, timeMs, callCount }];
+    if (!this.file.writeValue(charges.map(({ address, ...charge }) => charge))) return false;
     this.charges = charges;
     return true;
   }
@@ -84,14 +101,10 @@ export class QuotaBudget {
     );
   }
 
-  private listCharges(windowMs: number): Charge[] {
+  private listCharges({ purpose, windowMs }: Omit<QuotaLimit, 'maxCallCount'>): Charge[] {
     const startMs = this.context.clock.getNowMs() - windowMs;
-    return this.charges.filter(charge => charge.timeMs > startMs);
-  }
-
-  private countCalls({ purpose, windowMs }: QuotaLimit): number {
-    return this.listCharges(windowMs)
-      .filter(charge => !purpose || charge.purpose === purpose)
-      .reduce((sum, charge) => sum + charge.callCount, 0);
+    return this.charges.filter(
+      charge => charge.timeMs > startMs && (!purpose || charge.purpose === purpose),
+    );
   }
 }

@@ -1,6 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import { getPositionKey, listDistinctPositions } from '../../../protocol/feeds/coarsePositions';
-import type { PointForecast } from '../../../protocol/feeds/weather';
+import {
+  POINT_REUSE_MS,
+  ROUTE_REUSE_MS,
+  type PointForecast,
+} from '../../../protocol/feeds/weather';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { Clock } from '../../clock';
@@ -11,8 +15,7 @@ import { OPEN_METEO_ATTRIBUTION, type OpenMeteoClient } from './OpenMeteoClient'
 
 const MAX_CACHED_POINT_COUNT = 2000;
 
-/** A route uses only the hourly series, which changes with each model run. */
-const MAX_AGES_MS = { point: HOUR_MS, route: 3 * HOUR_MS };
+const MAX_AGES_MS = { point: POINT_REUSE_MS, route: ROUTE_REUSE_MS };
 const MAX_INCOMPLETE_AGE_MS = 10 * MINUTE_MS;
 /** While upstream fails or the quota is exhausted, a forecast is served up to this age. */
 const MAX_STALE_AGE_MS = 6 * HOUR_MS;
@@ -26,10 +29,14 @@ function getPurpose(points: Position[]): keyof typeof MAX_AGES_MS {
   return points.length === 1 ? 'point' : 'route';
 }
 
+function omitOptionalSeries(forecast: PointForecast): PointForecast {
+  const { startMs, windKn, gustKn, windFromDeg, waveM } = forecast.hourly;
+  return { ...forecast, hourly: { startMs, windKn, gustKn, windFromDeg, waveM } };
+}
+
 /** The cache stays in memory, because its keys are users' positions. */
 export function createWeatherSource(client: OpenMeteoClient, clock: Clock): WeatherSource {
   const cache = new LRUCache<string, CacheEntry>({ max: MAX_CACHED_POINT_COUNT });
-  let downloadQueue: Promise<unknown> = Promise.resolve();
 
   const getAgeMs = ({ forecast }: CacheEntry) => clock.getNowMs() - forecast.fetchedAtMs;
 
@@ -41,13 +48,13 @@ export function createWeatherSource(client: OpenMeteoClient, clock: Clock): Weat
     });
   }
 
-  async function refreshCache(points: Position[]): Promise<void> {
+  async function refreshCache(points: Position[], address: string): Promise<void> {
     const outdatedPoints = listOutdatedPoints(points);
     if (outdatedPoints.length === 0) return;
     const { forecasts, isComplete } = await downloadForecasts(
       client,
       outdatedPoints,
-      getPurpose(points),
+      { purpose: getPurpose(points), address },
       clock.getNowMs(),
     );
     for (const forecast of forecasts) cache.set(getPositionKey(forecast), { forecast, isComplete });
@@ -60,18 +67,19 @@ export function createWeatherSource(client: OpenMeteoClient, clock: Clock): Weat
 
   return {
     attribution: OPEN_METEO_ATTRIBUTION,
-    async getForecasts(points) {
+    async getForecasts(points, requester) {
       if (listOutdatedPoints(points).length > 0) {
-        // Upstream serves one request at a time. The queue also merges requests, because each
-        // finds the points of its predecessors in the cache.
-        const download = downloadQueue.then(() => refreshCache(points));
-        downloadQueue = Promise.allSettled([download]);
+        // The queue merges requests, because each finds the points of its predecessors in the cache.
+        const download = client.queue.enqueueTask(requester, () =>
+          refreshCache(points, requester.address),
+        );
         await download.catch(error => {
           const canServeStale = error instanceof UpstreamError && points.every(findCachedForecast);
           if (!canServeStale) throw error;
         });
       }
-      return points.flatMap(point => findCachedForecast(point) ?? []);
+      const forecasts = points.flatMap(point => findCachedForecast(point) ?? []);
+      return getPurpose(points) === 'route' ? forecasts.map(omitOptionalSeries) : forecasts;
     },
     close: () => client.close(),
   };

@@ -2,52 +2,35 @@ import { FORECAST_DAY_COUNT, type PointForecast } from '../../../protocol/feeds/
 import { createRange, getItemAt } from '../../../src/domain/arrays';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { HOUR_MS } from '../../../src/domain/time';
+import { mapFields } from '../../../src/domain/weather/weatherGrid';
 import { QuotaError, UpstreamError } from '../upstream/upstreamErrors';
 import { isNoDataError, type OpenMeteoClient } from './OpenMeteoClient';
-import {
-  findValueAt,
-  WAVE_QUERY,
-  WIND_QUERY,
-  type WaveLocation,
-  type WindLocation,
-} from './openMeteoQueries';
-import type { QuotaPurpose } from './QuotaBudget';
+import { buildPointQuery, type LocationSeries } from './openMeteoQueries';
+import type { QuotaAccount } from './QuotaBudget';
 
 const CALLS_PER_POINT = 2;
 
-const UNKNOWN_WAVES: WaveLocation = {
-  hourly: { time: [], wave_height: [] },
-  current: { wave_height: null, wave_direction: null, wave_period: null },
-};
+const UNKNOWN_WAVES: LocationSeries = { timesMs: [] };
 
-function mergeLocations(
-  wind: WindLocation,
-  waves: WaveLocation,
+function mergeSeries(
+  atmosphere: LocationSeries,
+  waves: LocationSeries,
+  nowMs: number,
 ): Pick<PointForecast, 'current' | 'hourly'> {
-  const startMs = getItemAt(wind.hourly.time, 0);
-  const alignSeries = (timesMs: number[], values: (number | null)[]) =>
-    createRange(FORECAST_DAY_COUNT * 24).map(index =>
-      findValueAt(startMs + index * HOUR_MS, timesMs, values),
+  const startMs = getItemAt(atmosphere.timesMs, 0);
+  const hourly = mapFields(field => {
+    const series = field in atmosphere ? atmosphere : waves;
+    return createRange(FORECAST_DAY_COUNT * 24).map(
+      hour => series[field]?.[series.timesMs.indexOf(startMs + hour * HOUR_MS)] ?? null,
     );
+  });
+  const hourIndex = Math.floor((nowMs - startMs) / HOUR_MS);
   return {
     current: {
-      timeMs: wind.current.time,
-      windKn: wind.current.wind_speed_10m,
-      gustKn: wind.current.wind_gusts_10m,
-      windFromDeg: wind.current.wind_direction_10m,
-      waveM: waves.current.wave_height,
-      waveFromDeg: waves.current.wave_direction,
-      wavePeriodS: waves.current.wave_period,
-      pressureHpa: wind.current.pressure_msl,
-      visibilityM: wind.current.visibility,
+      timeMs: startMs + hourIndex * HOUR_MS,
+      ...mapFields(field => hourly[field][hourIndex] ?? null),
     },
-    hourly: {
-      startMs,
-      windKn: alignSeries(wind.hourly.time, wind.hourly.wind_speed_10m),
-      gustKn: alignSeries(wind.hourly.time, wind.hourly.wind_gusts_10m),
-      windFromDeg: alignSeries(wind.hourly.time, wind.hourly.wind_direction_10m),
-      waveM: alignSeries(waves.hourly.time, waves.hourly.wave_height),
-    },
+    hourly: { startMs, ...hourly },
   };
 }
 
@@ -55,17 +38,17 @@ function mergeLocations(
 async function downloadWaves(
   client: OpenMeteoClient,
   points: Position[],
-  purpose: QuotaPurpose,
-): Promise<WaveLocation[]> {
+  account: QuotaAccount,
+): Promise<LocationSeries[]> {
   try {
-    return await client.fetchLocations(WAVE_QUERY, points, purpose);
+    return await client.fetchLocations(buildPointQuery('marine'), points, account);
   } catch (error) {
     if (!isNoDataError(error)) throw error;
     if (points.length === 1) return [UNKNOWN_WAVES];
     const middleIndex = Math.floor(points.length / 2);
     return [
-      ...(await downloadWaves(client, points.slice(0, middleIndex), purpose)),
-      ...(await downloadWaves(client, points.slice(middleIndex), purpose)),
+      ...(await downloadWaves(client, points.slice(0, middleIndex), account)),
+      ...(await downloadWaves(client, points.slice(middleIndex), account)),
     ];
   }
 }
@@ -77,23 +60,23 @@ async function downloadWaves(
 export async function downloadForecasts(
   client: OpenMeteoClient,
   points: Position[],
-  purpose: QuotaPurpose,
+  account: QuotaAccount,
   fetchedAtMs: number,
 ): Promise<{ forecasts: PointForecast[]; isComplete: boolean }> {
   const callCount = CALLS_PER_POINT * points.length;
-  if (!client.budget.checkCalls(purpose, callCount)) {
-    throw new QuotaError(`the ${purpose} quota refused ${callCount} calls`);
+  if (!client.budget.checkCalls(account, callCount)) {
+    throw new QuotaError(`the ${account.purpose} quota refused ${callCount} calls`);
   }
-  const winds = await client.fetchLocations(WIND_QUERY, points, purpose);
-  const waves = await downloadWaves(client, points, purpose).catch(error => {
+  const atmospheres = await client.fetchLocations(buildPointQuery('forecast'), points, account);
+  const waves = await downloadWaves(client, points, account).catch(error => {
     if (error instanceof UpstreamError) return [];
     throw error;
   });
-  const forecasts = winds.map((wind, index) => ({
+  const forecasts = atmospheres.map((atmosphere, index) => ({
     // The response's coordinates are those of the model's cell.
     ...getItemAt(points, index),
     fetchedAtMs,
-    ...mergeLocations(wind, waves[index] ?? UNKNOWN_WAVES),
+    ...mergeSeries(atmosphere, waves[index] ?? UNKNOWN_WAVES, fetchedAtMs),
   }));
   return { forecasts, isComplete: waves.length > 0 };
 }

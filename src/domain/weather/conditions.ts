@@ -1,23 +1,23 @@
+import dayjs from 'dayjs';
 import { createRange } from '../arrays';
+import type { Position } from '../geodesy/position';
 import { HOUR_MS } from '../time';
 import type { TimeRange } from '../timeZones';
+import { mapFields, type WeatherField } from './weatherGrid';
 
-/** Null means unknown. */
-interface ForecastValues {
-  windKn: number | null;
-  gustKn: number | null;
-  windFromDeg: number | null;
-  waveM: number | null;
+/** The period of the barometric tendency. */
+export const TENDENCY_PERIOD_MS = 3 * HOUR_MS;
+
+export interface Forecast extends Position {
+  fetchedAtMs: number;
+  /** The spacing of the grid that supplied any of the values. Null for a point forecast. */
+  gridSpacingDeg: number | null;
+  /** Index `i` of each array is valid `i` hours after `startMs`. Null or absent means unknown. */
+  hourly: Record<WeatherField, (number | null)[]> & { startMs: number };
 }
 
-export interface Forecast {
-  current: ForecastValues & { timeMs: number };
-  /** Index `i` of each array is valid `i` hours after `startMs`. */
-  hourly: Record<keyof ForecastValues, (number | null)[]> & { startMs: number };
-}
-
-/** The values at a time for which at least the wind speed is known. */
-export interface Conditions extends ForecastValues {
+/** The values of an hour for which at least the wind speed is known. */
+export interface Conditions extends Record<WeatherField, number | null> {
   timeMs: number;
   windKn: number;
 }
@@ -25,54 +25,77 @@ export interface Conditions extends ForecastValues {
 export interface ForecastSummary {
   minWindKn: number;
   maxWindKn: number;
+  /** The direction of the strongest wind. */
+  windFromDeg: number | null;
   maxGustKn: number | null;
   maxWaveM: number | null;
+  minVisibilityM: number | null;
+  startPressureHpa: number | null;
+  endPressureHpa: number | null;
 }
 
-function getHourIndex({ hourly }: Forecast, timeMs: number): number {
-  return Math.floor((timeMs - hourly.startMs) / HOUR_MS);
-}
-
-function getHourConditions({ hourly }: Forecast, hourIndex: number): Conditions | null {
-  const windKn = hourly.windKn[hourIndex] ?? null;
+/** Returns the values of the hour that contains `timeMs`, or null if its wind is unknown. */
+export function getConditions({ hourly }: Forecast, timeMs: number): Conditions | null {
+  const hourIndex = Math.floor((timeMs - hourly.startMs) / HOUR_MS);
+  const { windKn, ...values } = mapFields(field => hourly[field][hourIndex] ?? null);
   if (windKn === null) return null;
-  return {
-    timeMs: hourly.startMs + hourIndex * HOUR_MS,
-    windKn,
-    gustKn: hourly.gustKn[hourIndex] ?? null,
-    windFromDeg: hourly.windFromDeg[hourIndex] ?? null,
-    waveM: hourly.waveM[hourIndex] ?? null,
-  };
-}
-
-/** Returns null if `forecast` has expired. Its `current` values apply only during their own hour. */
-export function getPresentConditions(forecast: Forecast, nowMs: number): Conditions | null {
-  const { timeMs, windKn } = forecast.current;
-  const hourIndex = getHourIndex(forecast, nowMs);
-  return windKn !== null && getHourIndex(forecast, timeMs) === hourIndex
-    ? { ...forecast.current, windKn }
-    : getHourConditions(forecast, hourIndex);
+  return { ...values, windKn, timeMs: hourly.startMs + hourIndex * HOUR_MS };
 }
 
 /** Returns one item for each hour that overlaps `range`: null if its wind is unknown. */
 export function listHourlyConditions(forecast: Forecast, range: TimeRange): (Conditions | null)[] {
-  const firstIndex = getHourIndex(forecast, range.startMs);
-  const hourCount = getHourIndex(forecast, range.endMs - 1) - firstIndex + 1;
-  return createRange(hourCount).map(offset => getHourConditions(forecast, firstIndex + offset));
+  const hourCount = Math.ceil(range.endMs / HOUR_MS) - Math.floor(range.startMs / HOUR_MS);
+  return createRange(hourCount).map(hour =>
+    getConditions(forecast, range.startMs + hour * HOUR_MS),
+  );
 }
 
-function findCompleteMax(values: (number | null)[]): number | null {
-  return values.every(value => value !== null) ? Math.max(...values) : null;
+/** Returns the change of pressure over the three hours from `timeMs`. */
+export function getPressureTendencyHpa(forecast: Forecast, timeMs: number): number | null {
+  const startHpa = getConditions(forecast, timeMs)?.pressureHpa;
+  const endHpa = getConditions(forecast, timeMs + TENDENCY_PERIOD_MS)?.pressureHpa;
+  return startHpa && endHpa ? endHpa - startHpa : null;
 }
 
 /** An extreme is null unless every hour is known, because a missing hour could be the worst. */
-export function summarizeConditions(hours: (Conditions | null)[]): ForecastSummary | null {
-  if (!hours.every(hour => hour !== null)) return null;
+export function summarizeForecast(forecast: Forecast, range: TimeRange): ForecastSummary | null {
+  const hours = listHourlyConditions(forecast, range);
+  if (hours.length === 0 || !hours.every(hour => hour !== null)) return null;
+  const findExtreme = (field: WeatherField, selectValue: typeof Math.max) => {
+    const values = hours.map(hour => hour[field]);
+    return values.every(value => value !== null) ? selectValue(...values) : null;
+  };
   const windsKn = hours.map(hour => hour.windKn);
+  const maxWindKn = Math.max(...windsKn);
   return {
     minWindKn: Math.min(...windsKn),
-    maxWindKn: Math.max(...windsKn),
-    maxGustKn: findCompleteMax(hours.map(hour => hour.gustKn)),
-    maxWaveM: findCompleteMax(hours.map(hour => hour.waveM)),
+    maxWindKn,
+    windFromDeg: hours[windsKn.indexOf(maxWindKn)]?.windFromDeg ?? null,
+    maxGustKn: findExtreme('gustKn', Math.max),
+    maxWaveM: findExtreme('waveM', Math.max),
+    minVisibilityM: findExtreme('visibilityM', Math.min),
+    startPressureHpa: hours.at(0)?.pressureHpa ?? null,
+    endPressureHpa: hours.at(-1)?.pressureHpa ?? null,
   };
+}
+
+/** Returns `dayCount` dates of the device's zone. The first one runs from `startMs`. */
+export function listDayRanges(startMs: number, dayCount: number): TimeRange[] {
+  const midnight = dayjs(startMs).startOf('day');
+  return createRange(dayCount).map(index => ({
+    startMs: Math.max(startMs, midnight.add(index, 'day').valueOf()),
+    endMs: midnight.add(index + 1, 'day').valueOf(),
+  }));
+}
+
+/** Summarizes those of `listDayRanges(startMs, maxDayCount)` that `forecast` covers completely. */
+export function listDaySummaries(
+  forecast: Forecast,
+  startMs: number,
+  maxDayCount: number,
+): (ForecastSummary & TimeRange)[] {
+  return listDayRanges(startMs, maxDayCount).flatMap(range => {
+    const summary = summarizeForecast(forecast, range);
+    return summary ? { ...summary, ...range } : [];
+  });
 }

@@ -9,7 +9,7 @@ import type { FeedBaseQuery } from '../../store/feeds/feedApiSlice';
 import type { FeedErrorCode } from '../../store/feeds/feedResult';
 import { useIsScreenActive } from '../useIsScreenActive';
 
-const RETRY_INTERVAL_MS = 15 * SECOND_MS;
+export const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 /** A feed is loading while it has neither `data` nor `error`. */
 export interface FeedState<Data> {

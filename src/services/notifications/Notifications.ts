@@ -37,8 +37,6 @@ export type NotificationListener = (event: NotificationEvent) => Promise<void> |
 
 /** Local notifications. Operations on one id take effect in the order of the calls. */
 export interface Notifications {
-  /** True on Android, which runs the app for a `delivery` event even while it is closed. */
-  reportsBackgroundDelivery: boolean;
   checkPermission(channel: NotificationChannel): Promise<NotificationPermission>;
   /** Shows the system's prompt, if the system still allows one. */
   requestPermission(): Promise<void>;

@@ -35,7 +35,6 @@ async function checkPermission(channel: NotificationChannel): Promise<Notificati
 }
 
 export const deviceNotifications: Notifications = {
-  reportsBackgroundDelivery: Platform.OS === 'android',
   checkPermission,
   async requestPermission() {
     await notifee.requestPermission();

@@ -2,7 +2,6 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Tile } from '../../../protocol/feeds/coarsePositions';
 import type { OrbitalElements } from '../../../protocol/feeds/orbitalElements';
 import type { EncodedWindGrid, WindRegion } from '../../../protocol/feeds/wind';
-import type { Position } from '../../domain/geodesy/position';
 import type { FeedErrorCode, FeedResult, Provenance } from './feedResult';
 import {
   fetchJammingMap,
@@ -12,12 +11,6 @@ import {
   type ReceivedJammingMap,
   type ReceivedVessels,
 } from './fetchFeeds';
-import {
-  fetchPointWeather,
-  fetchRouteWeather,
-  type PointWeather,
-  type RouteWeather,
-} from './fetchWeather';
 import type { FeedThunk } from './readCacheShard';
 
 export type FeedBaseQuery = BaseQueryFn<FeedThunk<FeedResult<unknown>>, unknown, FeedErrorCode>;
@@ -52,14 +45,6 @@ export const feedApiSlice = createApi({
       providesTags: FEED_TAGS,
       // Every report changes between polls, so comparing them would be wasted work.
       structuralSharing: false,
-    }),
-    pointWeather: build.query<PointWeather, Position>({
-      query: fetchPointWeather,
-      providesTags: FEED_TAGS,
-    }),
-    routeWeather: build.query<RouteWeather, Position[]>({
-      query: fetchRouteWeather,
-      providesTags: FEED_TAGS,
     }),
     windGrid: build.query<EncodedWindGrid & Provenance, WindRegion>({
       query: fetchWindGrid,

@@ -16,7 +16,7 @@ export function createCacheShardSchema(payloadSchema: z.ZodType) {
   );
 }
 
-/** A shard is null if it is in storage and has not been written since start-up. */
+/** A shard is null if it is in storage and has not been loaded or written since start-up. */
 export type FeedCacheState = Record<string, CacheEntry<unknown>[] | null>;
 
 export const feedCacheSlice = createSlice({
@@ -29,10 +29,13 @@ export const feedCacheSlice = createSlice({
     ) {
       state[payload.shardId] = payload.entries;
     },
+    removeCacheShards(state, { payload: shardIds }: PayloadAction<string[]>) {
+      for (const shardId of shardIds) delete state[shardId];
+    },
   },
 });
 
-export const { setCacheShard } = feedCacheSlice.actions;
+export const { setCacheShard, removeCacheShards } = feedCacheSlice.actions;
 
 export const feedCacheFormat: StorageFormat = {
   sliceName: feedCacheSlice.name,

@@ -1,10 +1,13 @@
-import { getDeliveryPeriod } from '../../domain/weather/getDeliveryPeriod';
+import { getNextDeliveryMs } from '../../domain/weather/getNextDeliveryMs';
+import { sampleForecast } from '../../domain/weather/sampleForecast';
 import type { Services } from '../../services/Services';
 import type { AppStore, AppThunk } from '../createAppStore';
-import { fetchPointWeather, readAreaForecast } from '../feeds/fetchWeather';
 import type { ForecastLocation } from '../preferences/preferencesSchema';
 import { retryScheduling, setSchedulingFailed } from './dailyForecastStatusSlice';
 import { buildForecastNotification, FORECAST_NOTIFICATION_ID } from './forecastNotification';
+import { refreshWeather } from './refreshWeather';
+import { loadWeather, readWeather } from './weatherCache';
+import { buildPositionRequest } from './weatherRequest';
 
 /** Overwrites the pending notification. Cancelling it first would race inside Notifee. */
 function scheduleFromCache(
@@ -12,16 +15,16 @@ function scheduleFromCache(
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifications }) => {
-    // Without a rewrite after each delivery, the same figures would repeat every day.
-    const entry = notifications.reportsBackgroundDelivery
-      ? await dispatch(readAreaForecast(location))
-      : undefined;
+    const request = buildPositionRequest([location]);
+    await dispatch(loadWeather(request));
     if (signal.aborted) return;
-    const { preferences } = getState();
-    const period = getDeliveryPeriod(preferences.dailyForecast.time, Date.now());
+    const { preferences, feedCache } = getState();
+    const timeMs = getNextDeliveryMs(preferences.dailyForecast.time, Date.now());
+    const weather = readWeather(feedCache, request, timeMs);
+    const forecast = weather && sampleForecast(weather, location);
     await notifications.scheduleNotification(
-      buildForecastNotification(preferences, location, period, entry),
-      { timeMs: period.startMs, isDaily: true },
+      buildForecastNotification(preferences, location, timeMs, forecast),
+      { timeMs, isDaily: true },
     );
   };
 }
@@ -34,9 +37,9 @@ function syncNotification(signal: AbortSignal): AppThunk<Promise<void>> {
 
     // The first write does not wait for the request, during which the app can be killed.
     await dispatch(scheduleFromCache(location, signal));
-    if (signal.aborted || !notifications.reportsBackgroundDelivery) return;
-    const result = await dispatch(fetchPointWeather(location));
-    if (result.ok && !result.value.isCached) await dispatch(scheduleFromCache(location, signal));
+    if (signal.aborted) return;
+    await dispatch(refreshWeather(buildPositionRequest([location])));
+    await dispatch(scheduleFromCache(location, signal));
   };
 }
 

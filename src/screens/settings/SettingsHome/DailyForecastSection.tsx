@@ -5,7 +5,6 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useServices } from '../../../hooks/useServices';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { describeForecastLocation } from '../../../i18n/describeForecast';
@@ -22,7 +21,6 @@ export function DailyForecastSection() {
   const { t } = useTranslation('dailyForecast');
   const { language } = useLanguage();
   const dispatch = useAppDispatch();
-  const hasFigures = useServices().notifications.reportsBackgroundDelivery;
   const { isEnabled, time, location } = useAppSelector(state => state.preferences.dailyForecast);
   const hasFailed = useAppSelector(state => state.dailyForecastStatus.hasSchedulingFailed);
   const { gpsStatus, selectLocation, cancelGpsRequest } = useForecastLocationPicker();
@@ -42,7 +40,7 @@ export function DailyForecastSection() {
         <SwitchRow
           leading={<Badge icon="bell-outline" />}
           title={t('enable')}
-          subtitle={t(hasFigures ? 'hintWithFigures' : 'hintWithoutFigures')}
+          subtitle={t('hint')}
           isOn={isOn}
           onChange={setEnabled}
         />

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { SAME_AREA_NM } from '../../../domain/weather/sampleForecast';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { Provenance } from '../../../store/feeds/feedResult';
-import { SAME_AREA_NM } from '../../../store/feeds/fetchWeather';
 import { TONE_COLORS, type ColorName } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 

@@ -6,30 +6,32 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { computeDistanceNm } from '../../../domain/geodesy/greatCircle';
 import type { Position } from '../../../domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
-import { getPresentConditions } from '../../../domain/weather/conditions';
-import { usePointWeather } from '../../../hooks/feeds/useWeather';
+import { getConditions } from '../../../domain/weather/conditions';
+import { useLocalForecast } from '../../../hooks/feeds/useLocalForecast';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';
+import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
 import { OutlookSection } from './OutlookSection';
 import { PresentReading } from './PresentReading';
 
 export function ForecastPanel({ position }: { position: Position }) {
   const { t } = useTranslation(['seaState', 'common']);
-  const weather = usePointWeather(position);
+  const weather = useLocalForecast(position);
   const nowMs = useNowMs(MINUTE_MS);
   const { data } = weather;
   if (!data) return <FeedStatus feed={weather} subject="weather" />;
 
-  const conditions = getPresentConditions(data.forecast, nowMs);
+  const conditions = getConditions(data, nowMs);
   return (
     <>
-      <DataAgeLabel data={data} distanceNm={computeDistanceNm(position, data.forecast)} />
+      <DataAgeLabel data={data} distanceNm={computeDistanceNm(position, data)} />
+      <GridSpacingLabel spacingDeg={data.gridSpacingDeg} />
       {conditions ? (
         <>
           <PresentReading conditions={conditions} />
-          <OutlookSection forecast={data.forecast} startMs={nowMs - (nowMs % HOUR_MS)} />
+          <OutlookSection forecast={data} startMs={nowMs - (nowMs % HOUR_MS)} />
           <View>
             <AppText variant="caption" color="muted">
               {t('caution')}

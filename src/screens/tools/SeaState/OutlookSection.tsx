@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { formatUtcOffset } from '../../../domain/timeZones';
 import {
   listHourlyConditions,
-  summarizeConditions,
+  summarizeForecast,
   type Forecast,
 } from '../../../domain/weather/conditions';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -46,7 +46,7 @@ export const OutlookSection = memo(function OutlookSection({
   const speedUnits = useUnits('speed');
   const heightUnits = useUnits('depth');
   const hours = listHourlyConditions(forecast, { startMs, endMs: startMs + DAY_MS });
-  const summary = summarizeConditions(hours);
+  const summary = summarizeForecast(forecast, { startMs, endMs: startMs + DAY_MS });
   const formatHour = (index: number) => formatDate(startMs + index * HOUR_MS, 'time', language);
 
   function getWindColor(windKn = 0): string {

@@ -118,6 +118,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<PassageEditorPa
       )}
       {view === 'legs' && plan && (
         <LegReport
+          passageId={passageId}
           plan={plan}
           onChangeDeparture={departAtMs => updateDraft({ departAtMs })}
           onOpenMap={statuses => navigation.navigate('PassageMap', { passageId, statuses })}

@@ -15,6 +15,7 @@ import { layout } from '../../../../../styles/layout';
 import { AttributionLink } from '../../../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../../../shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../../../shared/feeds/FeedStatus';
+import { GridSpacingLabel } from '../../../../shared/feeds/GridSpacingLabel';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 import { useRouteLegs } from '../../shared/useRouteLegs';
 import { DepartureAdvice } from './DepartureAdvice';
@@ -25,6 +26,7 @@ import { PortTides } from './PortTides';
 import { usePassageWeather } from './usePassageWeather';
 
 interface LegReportProps {
+  passageId: string;
   plan: PassagePlan;
   onChangeDeparture(departAtMs: number): void;
   onOpenMap(statuses: readonly WeatherStatus[]): void;
@@ -32,12 +34,18 @@ interface LegReportProps {
   children: ReactNode;
 }
 
-export function LegReport({ plan, onChangeDeparture, onOpenMap, children }: LegReportProps) {
+export function LegReport({
+  passageId,
+  plan,
+  onChangeDeparture,
+  onOpenMap,
+  children,
+}: LegReportProps) {
   const { t } = useTranslation('passages');
   const { formatDistance, formatOffset } = usePassageFormats();
   const speed = useUnits('speed').formatText(plan.speedKn, 1);
   const legs = useRouteLegs(plan.waypoints);
-  const { feed, forecasts, assessments, statuses } = usePassageWeather(plan, legs);
+  const { feed, forecasts, assessments, statuses } = usePassageWeather(passageId, plan, legs);
   const landLegCount = legs.filter(leg => leg.crossesLand).length;
 
   const header = (
@@ -75,6 +83,7 @@ export function LegReport({ plan, onChangeDeparture, onOpenMap, children }: LegR
         }
       >
         {feed.data && <DataAgeLabel data={feed.data} />}
+        {feed.data && <GridSpacingLabel spacingDeg={feed.data.gridSpacingDeg} />}
       </Section>
     </View>
   );

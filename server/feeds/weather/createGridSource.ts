@@ -1,17 +1,14 @@
-import {
-  encodedWindGridSchema,
-  windRegionSchema,
-  type WindRegion,
-} from '../../../protocol/feeds/wind';
+import { encodedWeatherGridSchema } from '../../../protocol/feeds/weatherGrid';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { WEATHER_REGIONS, type WeatherRegion } from '../../../src/domain/weather/weatherRegions';
 import type { CancelTimer } from '../../clock';
-import type { WindGridSource } from '../FeedSources';
+import type { WeatherGridSource } from '../FeedSources';
 import { CacheFile } from '../upstream/CacheFile';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
 import { logTaskFault, UpstreamError } from '../upstream/upstreamErrors';
-import { OPEN_METEO_ATTRIBUTION, type OpenMeteoClient } from '../weather/OpenMeteoClient';
 import { GridDownload } from './GridDownload';
-import { WIND_REGIONS } from './windRegions';
+import { OPEN_METEO_ATTRIBUTION, type OpenMeteoClient } from './OpenMeteoClient';
+import { REGION_SCHEDULES } from './regionSchedules';
 
 const CHECK_INTERVAL_MS = 15 * SECOND_MS;
 // A failed batch is charged too, so the backoff grows until an outage costs less than normal use.
@@ -21,31 +18,33 @@ const MAX_BACKOFF_MS = 2 * HOUR_MS;
 const MAX_DOWNLOAD_DURATION_MS = HOUR_MS;
 
 /** From its first call on, refreshes every region in the background, finest first. */
-export function createWindGridSource(
+export function createGridSource(
   client: OpenMeteoClient,
   context: UpstreamContext,
-): WindGridSource {
+): WeatherGridSource {
   const { clock } = context;
-  const regions = windRegionSchema.options;
-  const openFile = (region: WindRegion) =>
-    new CacheFile(`wind-${region}`, encodedWindGridSchema, context);
-  const grids = new Map(regions.map(region => [region, openFile(region).readValue()]));
+  const openFile = (region: WeatherRegion) =>
+    new CacheFile(`weather-grid-${region}`, encodedWeatherGridSchema, context);
+  const grids = new Map(WEATHER_REGIONS.map(region => [region, openFile(region).readValue()]));
+  const refusedNodeIndices: Partial<Record<WeatherRegion, Set<number>>> = {};
   let status: 'idle' | 'running' | 'closed' = 'idle';
   let download: GridDownload | undefined;
   let backoffMs = 0;
   let cancelTimer: CancelTimer | undefined;
 
-  function isRefreshDue(region: WindRegion): boolean {
+  function isRefreshDue(region: WeatherRegion): boolean {
     const ageMs = clock.getNowMs() - (grids.get(region)?.fetchedAtMs ?? -Infinity);
-    return ageMs >= WIND_REGIONS[region].refreshIntervalMs;
+    return ageMs >= REGION_SCHEDULES[region].refreshIntervalMs;
   }
 
   /** Returns the download in progress, or else a new one for a region that is due. */
   function selectDownload(): GridDownload | undefined {
     const nowMs = clock.getNowMs();
     if (download && nowMs - download.startedAtMs <= MAX_DOWNLOAD_DURATION_MS) return download;
-    const region = regions.find(isRefreshDue);
-    return region && new GridDownload(client, region, nowMs);
+    const region = WEATHER_REGIONS.find(isRefreshDue);
+    if (!region) return undefined;
+    refusedNodeIndices[region] ??= new Set();
+    return new GridDownload(client, region, nowMs, refusedNodeIndices[region]);
   }
 
   async function downloadDueBatches(): Promise<void> {
@@ -63,7 +62,7 @@ export function createWindGridSource(
     try {
       await downloadDueBatches();
     } catch (error) {
-      logTaskFault(context, 'wind', error);
+      logTaskFault(context, 'weather-grid', error);
       backoffMs = Math.min(MAX_BACKOFF_MS, Math.max(MIN_BACKOFF_MS, 2 * backoffMs));
     }
     if (status === 'running')

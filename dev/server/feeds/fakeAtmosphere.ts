@@ -1,4 +1,4 @@
-// An analytic wind field: the world's wind belts, travelling depressions and a Gulf shamal.
+// Analytic wind and pressure: the world's wind belts, travelling depressions and a Gulf shamal.
 import { createRange } from '../../../src/domain/arrays';
 import {
   normalizeBearing,
@@ -15,6 +15,8 @@ type Vector = [u: number, v: number];
 const SHAMAL_PEAK_MS = Date.UTC(2027, 0, 9, 2);
 const SHAMAL_PERIOD_MS = 3 * DAY_MS;
 const DEPRESSION_DRIFT_DEG_PER_DAY = 11;
+const MAX_DEPRESSION_RANGE_DEG = 20;
+const ARABIAN_HIGH: Position = { lat: 23.5, lon: 49 };
 
 const DEPRESSIONS: Position[] = createRange(6).flatMap(index => [
   { lat: 58 - (index % 3) * 5, lon: index * 60 + 4 },
@@ -69,17 +71,52 @@ function computeShamal({ lat, lon }: Position, timeMs: number): Vector {
   return createVector((7 + 25 * surge) * diurnalFactor * envelope, fromDeg);
 }
 
-export function computeFakeWind(position: Position, timeMs: number) {
+/** A Gaussian low or high of `peakHpa` at `center`. */
+function computeAnomalyHpa(
+  position: Position,
+  center: Position,
+  radiusDeg: number,
+  peakHpa: number,
+) {
+  const eastingDeg =
+    normalizeSignedAngle(position.lon - center.lon) * Math.cos(toRadians(center.lat));
+  return (
+    peakHpa * Math.exp(-(eastingDeg ** 2 + (position.lat - center.lat) ** 2) / (2 * radiusDeg ** 2))
+  );
+}
+
+/** The subtropical ridges, the lows of the wind field, and the Arabian high that drives the shamal. */
+function computePressureHpa(
+  position: Position,
+  timeMs: number,
+  depressions: Position[],
+  makranLow: Position,
+) {
+  const surge = (1 + Math.cos((2 * Math.PI * (timeMs - SHAMAL_PEAK_MS)) / SHAMAL_PERIOD_MS)) / 2;
+  return [
+    1010 + 7 * computeGaussian(Math.abs(position.lat) - 30, 14),
+    computeAnomalyHpa(position, ARABIAN_HIGH, 3.4, 3 + 7 * surge),
+    computeAnomalyHpa(position, makranLow, 3.4, -4 - 5 * surge),
+    ...depressions.map(center => computeAnomalyHpa(position, center, 5, -26)),
+  ].reduce((sum, termHpa) => sum + termHpa);
+}
+
+export function computeFakeAtmosphere(position: Position, timeMs: number) {
   const dayOffset = (timeMs - SHAMAL_PEAK_MS) / DAY_MS;
   const driftDeg = DEPRESSION_DRIFT_DEG_PER_DAY * dayOffset;
-  const makranLow = { lat: 26.5, lon: 60.5 + 1.5 * Math.sin(2 * dayOffset) };
+  const depressions = DEPRESSIONS.filter(
+    ({ lat }) => Math.abs(lat - position.lat) < MAX_DEPRESSION_RANGE_DEG,
+  ).map(({ lat, lon }) => ({ lat, lon: lon + driftDeg }));
+  const makranLow = { lat: 27.5, lon: 58.5 + 1.5 * Math.sin(2 * dayOffset) };
   const [u, v] = [
     ...listWindBelts(position, dayOffset),
-    ...DEPRESSIONS.map(({ lat, lon }) =>
-      computeVortex(position, { lat, lon: lon + driftDeg }, 5, 24),
-    ),
+    ...depressions.map(center => computeVortex(position, center, 5, 24)),
     computeVortex(position, makranLow, 2.2, 9),
     computeShamal(position, timeMs),
   ].reduce((sum, vector) => [sum[0] + vector[0], sum[1] + vector[1]]);
-  return { windKn: Math.hypot(u, v), windFromDeg: normalizeBearing(toDegrees(Math.atan2(-u, -v))) };
+  return {
+    windKn: Math.hypot(u, v),
+    windFromDeg: normalizeBearing(toDegrees(Math.atan2(-u, -v))),
+    pressureHpa: computePressureHpa(position, timeMs, depressions, makranLow),
+  };
 }

@@ -1,0 +1,66 @@
+import { createRange, getItemAt } from '../arrays';
+import type { Position } from '../geodesy/position';
+import { HOUR_MS } from '../time';
+import type { Forecast } from './conditions';
+import {
+  averageDirections,
+  averageMagnitudes,
+  listNodeWeights,
+  listSeaWeights,
+  listTimeWeights,
+} from './interpolation';
+import {
+  mapFields,
+  toGridPoint,
+  WAVE_FIELDS,
+  WEATHER_FIELDS,
+  type WeatherField,
+  type WeatherGrid,
+} from './weatherGrid';
+
+/** Removes the error of 32-bit storage, which could put a value that is on a limit over it. */
+function roundToHundredth(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+/**
+ * Returns the hourly forecast at `position`, which is inside `grid`. Speed and direction are
+ * interpolated separately, so a wind shift between two nodes does not read as a lull.
+ */
+export function sampleGrid(
+  grid: WeatherGrid,
+  position: Position,
+  fields: readonly WeatherField[] = WEATHER_FIELDS,
+): Forecast {
+  const { validTimesMs, fetchedAtMs } = grid;
+  const point = toGridPoint(grid, position);
+  const nodeWeights = listNodeWeights(grid, point);
+  const seaWeights = listSeaWeights(grid, point);
+  const startMs = getItemAt(validTimesMs, 0);
+  const hourCount = (Math.max(...validTimesMs) - startMs) / HOUR_MS + 1;
+  const weightsByHour = createRange(hourCount).map(hour =>
+    listTimeWeights(validTimesMs, startMs + hour * HOUR_MS),
+  );
+
+  function sampleField(field: WeatherField): (number | null)[] {
+    if (!fields.includes(field)) return [];
+    const averageValues = field.endsWith('Deg') ? averageDirections : averageMagnitudes;
+    const weights = WAVE_FIELDS.some(name => name === field) ? seaWeights : nodeWeights;
+    const values = validTimesMs.map((_timeMs, timeIndex) =>
+      averageValues(grid.fields[field], weights, timeIndex * grid.rowCount * grid.columnCount),
+    );
+    return weightsByHour.map(timeWeights =>
+      timeWeights.some(({ index }) => Number.isNaN(values[index]))
+        ? null
+        : roundToHundredth(averageValues(values, timeWeights)),
+    );
+  }
+
+  return {
+    lat: position.lat,
+    lon: position.lon,
+    fetchedAtMs,
+    gridSpacingDeg: grid.dLat,
+    hourly: { startMs, ...mapFields(sampleField) },
+  };
+}

@@ -1,0 +1,136 @@
+import { getPositionKey } from '../../../protocol/feeds/coarsePositions';
+import { WEATHER_FEED, WEATHER_GRID_FEED } from '../../../protocol/feeds/feeds';
+import {
+  MAX_WEATHER_POINT_COUNT,
+  POINT_REUSE_MS,
+  ROUTE_REUSE_MS,
+  type PointForecast,
+} from '../../../protocol/feeds/weather';
+import type { WeatherRegion } from '../../domain/weather/weatherRegions';
+import type { Services } from '../../services/Services';
+import type { AppThunk } from '../createAppStore';
+import { setCacheShard, type CacheEntry } from '../feeds/feedCacheSlice';
+import type { FeedErrorCode } from '../feeds/feedResult';
+import { requestFeed } from '../feeds/requestFeed';
+import {
+  decodeGridEntry,
+  DRAFT_SHARD_ID,
+  findGridEntry,
+  getGridShardId,
+  getPointShardId,
+  listPointEntries,
+  loadWeather,
+  needsWorldFallback,
+  pruneWeatherCache,
+} from './weatherCache';
+import type { WeatherRequest } from './weatherRequest';
+
+const MAX_LOCAL_POINT_COUNT = 10;
+
+/** Resolves to the cause of a failure, or to undefined. */
+type Download = Promise<FeedErrorCode | undefined>;
+
+const gridDownloadsByApp = new WeakMap<Services, Map<WeatherRegion, Download>>();
+
+function downloadGrid(region: WeatherRegion): AppThunk<Download> {
+  return async (dispatch, getState, services) => {
+    const knownFetchedAtMs = findGridEntry(getState().feedCache, region)?.payload.fetchedAtMs;
+    const result = await requestFeed(services, WEATHER_GRID_FEED, { region, knownFetchedAtMs });
+    if (!result.ok) return result.errorCode;
+    const { payload, attribution, clockOffsetMs } = result.value;
+    if (payload === 'unchanged') return undefined;
+    const entry = { payload, attribution, fetchedAtMs: payload.fetchedAtMs + clockOffsetMs };
+    try {
+      decodeGridEntry(region, entry);
+    } catch (error) {
+      services.logger.logError('feeds.weatherGrid', error);
+      return 'service_failed';
+    }
+    dispatch(setCacheShard({ shardId: getGridShardId(region), entries: [entry] }));
+    return undefined;
+  };
+}
+
+/** Downloads in turn, so that a slow link delivers each within its timeout, and each only once. */
+function downloadGrids(regions: WeatherRegion[]): AppThunk<Download> {
+  return async (dispatch, _getState, services) => {
+    const downloads = gridDownloadsByApp.get(services) ?? new Map<WeatherRegion, Download>();
+    gridDownloadsByApp.set(services, downloads);
+    let firstErrorCode: FeedErrorCode | undefined;
+    for (const region of regions) {
+      const download =
+        downloads.get(region) ??
+        dispatch(downloadGrid(region)).finally(() => downloads.delete(region));
+      downloads.set(region, download);
+      const errorCode = await download;
+      if (errorCode === 'unreachable') return errorCode;
+      firstErrorCode ??= errorCode;
+    }
+    return firstErrorCode;
+  };
+}
+
+function savePoints(request: WeatherRequest, entries: CacheEntry<PointForecast>[]): AppThunk {
+  return (dispatch, getState) => {
+    const { feedCache, passageDrafts } = getState();
+    const { passageId } = request;
+    const isDraft = passageId !== null && passageId in passageDrafts;
+    const shardId = isDraft ? DRAFT_SHARD_ID : getPointShardId(passageId);
+    if (entries.every(entry => feedCache[shardId]?.includes(entry))) return;
+    const keys = entries.map(entry => getPositionKey(entry.payload));
+    const otherEntries = listPointEntries(feedCache, request).filter(
+      entry => !keys.includes(getPositionKey(entry.payload)),
+    );
+    const maxCount = passageId === null ? MAX_LOCAL_POINT_COUNT : MAX_WEATHER_POINT_COUNT;
+    dispatch(setCacheShard({ shardId, entries: [...entries, ...otherEntries].slice(0, maxCount) }));
+  };
+}
+
+function downloadPoints(request: WeatherRequest): AppThunk<Download> {
+  return async (dispatch, getState, services) => {
+    const { points, passageId } = request;
+    const keys = points.map(getPositionKey);
+    const cachedEntries = listPointEntries(getState().feedCache, request);
+    const matches = keys.map(key =>
+      cachedEntries.find(entry => getPositionKey(entry.payload) === key),
+    );
+    if (matches.every(entry => entry !== undefined)) {
+      // A passage that has just been saved takes over the forecasts of its draft.
+      dispatch(savePoints(request, matches));
+      const reuseMs = passageId === null ? POINT_REUSE_MS : ROUTE_REUSE_MS;
+      if (matches.every(entry => Math.abs(Date.now() - entry.fetchedAtMs) < reuseMs))
+        return undefined;
+    }
+
+    const result = await requestFeed(services, WEATHER_FEED, { points });
+    if (!result.ok) return result.errorCode;
+    const { payload: forecasts, attribution, clockOffsetMs } = result.value;
+    if (forecasts.map(getPositionKey).join() !== keys.join()) {
+      const error = new Error('The response is not for the requested points');
+      services.logger.logError('feeds.weather', error);
+      return 'service_failed';
+    }
+    const entries = forecasts.map(payload => ({
+      payload,
+      attribution,
+      fetchedAtMs: payload.fetchedAtMs + clockOffsetMs,
+    }));
+    dispatch(savePoints(request, entries));
+    return undefined;
+  };
+}
+
+/** Brings the cache up to date for `request`. Refused points are no failure if a grid answers. */
+export function refreshWeather(request: WeatherRequest): AppThunk<Download> {
+  return async dispatch => {
+    dispatch(pruneWeatherCache());
+    await dispatch(loadWeather(request));
+    const [gridErrorCode, pointErrorCode] = await Promise.all([
+      dispatch(downloadGrids(request.regions)),
+      dispatch(downloadPoints(request)),
+    ]);
+    if (!pointErrorCode || !needsWorldFallback(request)) return gridErrorCode;
+    const worldErrorCode = await dispatch(downloadGrids(['world']));
+    return gridErrorCode ?? (worldErrorCode && pointErrorCode);
+  };
+}

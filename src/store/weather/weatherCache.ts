@@ -1,0 +1,164 @@
+import type { Attribution } from '../../../protocol/feeds/envelope';
+import { pointForecastSchema, type PointForecast } from '../../../protocol/feeds/weather';
+import {
+  decodeWeatherGrid,
+  encodedWeatherGridSchema,
+  type EncodedWeatherGrid,
+} from '../../../protocol/feeds/weatherGrid';
+import type { Forecast } from '../../domain/weather/conditions';
+import type { ForecastSources } from '../../domain/weather/sampleForecast';
+import { mapFields, type WeatherGrid } from '../../domain/weather/weatherGrid';
+import { findRegion, type WeatherRegion } from '../../domain/weather/weatherRegions';
+import type { AppThunk } from '../createAppStore';
+import {
+  removeCacheShards,
+  setCacheShard,
+  type CacheEntry,
+  type FeedCacheState,
+} from '../feeds/feedCacheSlice';
+import { readCacheShard } from '../feeds/readCacheShard';
+import type { WeatherRequest } from './weatherRequest';
+
+const PASSAGE_SHARD_PREFIX = 'passageWeather/';
+/** Holds the route that was last viewed with unsaved edits, so that editing evicts nothing. */
+export const DRAFT_SHARD_ID = 'routeWeather';
+
+export interface RegionalGrid extends WeatherGrid {
+  region: WeatherRegion;
+  /** The size of its download. */
+  byteCount: number;
+}
+
+export interface CachedWeather extends ForecastSources {
+  grids: RegionalGrid[];
+  attribution: Attribution;
+}
+
+const decodedGrids = new WeakMap<CacheEntry<EncodedWeatherGrid>, RegionalGrid>();
+
+export function getGridShardId(region: WeatherRegion): string {
+  return `weatherGrid/${region}`;
+}
+
+/** Each passage has its own shard, so viewing another never evicts its forecast. */
+export function getPointShardId(passageId: string | null): string {
+  return passageId === null ? 'pointWeather' : PASSAGE_SHARD_PREFIX + passageId;
+}
+
+function listPointShardIds({ points, passageId }: WeatherRequest): string[] {
+  if (points.length === 0) return [];
+  return [getPointShardId(passageId), ...(passageId === null ? [] : [DRAFT_SHARD_ID])];
+}
+
+/** Decodes each `entry` once. Throws if its samples are corrupt. */
+export function decodeGridEntry(
+  region: WeatherRegion,
+  entry: CacheEntry<EncodedWeatherGrid>,
+): RegionalGrid {
+  const grid = decodedGrids.get(entry) ?? {
+    ...decodeWeatherGrid(entry.payload),
+    region,
+    fetchedAtMs: entry.fetchedAtMs,
+    byteCount: JSON.stringify(entry.payload).length,
+  };
+  decodedGrids.set(entry, grid);
+  return grid;
+}
+
+// Only `loadWeather` and the downloads put a shard in memory, and both validate it.
+export function findGridEntry(cache: FeedCacheState, region: WeatherRegion) {
+  return cache[getGridShardId(region)]?.[0] as CacheEntry<EncodedWeatherGrid> | undefined;
+}
+
+export function listPointEntries(cache: FeedCacheState, request: WeatherRequest) {
+  return listPointShardIds(request)
+    .flatMap(shardId => (cache[shardId] ?? []) as CacheEntry<PointForecast>[])
+    .sort((left, right) => right.fetchedAtMs - left.fetchedAtMs);
+}
+
+export function needsWorldFallback({ points }: WeatherRequest): boolean {
+  return points.some(point => findRegion(point) === 'world');
+}
+
+function listReadRegions(request: WeatherRequest): WeatherRegion[] {
+  return needsWorldFallback(request) ? [...request.regions, 'world'] : request.regions;
+}
+
+/** Returns the ids of the shards that can answer `request`. */
+export function listShardIds(request: WeatherRequest): string[] {
+  return [...listReadRegions(request).map(getGridShardId), ...listPointShardIds(request)];
+}
+
+function toForecast({ payload, fetchedAtMs }: CacheEntry<PointForecast>): Forecast {
+  const { lat, lon, hourly } = payload;
+  const series = mapFields(field => hourly[field] ?? []);
+  return { lat, lon, fetchedAtMs, gridSpacingDeg: null, hourly: { ...hourly, ...series } };
+}
+
+/** Returns what is in memory for `request`, or undefined if that is nothing. */
+export function readWeather(
+  cache: FeedCacheState,
+  request: WeatherRequest,
+  presentHourMs: number,
+): CachedWeather | undefined {
+  const gridEntries = listReadRegions(request).flatMap(region => {
+    const entry = findGridEntry(cache, region);
+    return entry ? { region, entry } : [];
+  });
+  const pointEntries = listPointEntries(cache, request);
+  const attribution = (gridEntries[0]?.entry ?? pointEntries[0])?.attribution;
+  return (
+    attribution && {
+      attribution,
+      presentHourMs,
+      grids: gridEntries.map(({ region, entry }) => decodeGridEntry(region, entry)),
+      points: pointEntries.map(toForecast),
+    }
+  );
+}
+
+function loadGrid(region: WeatherRegion): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { logger }) => {
+    const shardId = getGridShardId(region);
+    if (getState().feedCache[shardId] !== null) return;
+    const [entry] = await dispatch(readCacheShard(shardId, encodedWeatherGridSchema));
+    if (!entry || getState().feedCache[shardId] !== null) return;
+    try {
+      decodeGridEntry(region, entry);
+      dispatch(setCacheShard({ shardId, entries: [entry] }));
+    } catch (error) {
+      logger.logError('weather.decodeCache', error);
+    }
+  };
+}
+
+function loadPoints(shardId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const entries = await dispatch(readCacheShard(shardId, pointForecastSchema));
+    if (entries.length > 0 && getState().feedCache[shardId] === null) {
+      dispatch(setCacheShard({ shardId, entries }));
+    }
+  };
+}
+
+/** Brings the stored shards of `request` into memory. Makes no request. */
+export function loadWeather(request: WeatherRequest): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await Promise.all([
+      ...listReadRegions(request).map(region => dispatch(loadGrid(region))),
+      ...listPointShardIds(request).map(shardId => dispatch(loadPoints(shardId))),
+    ]);
+  };
+}
+
+/** Removes the forecasts of passages that no longer exist. */
+export function pruneWeatherCache(): AppThunk {
+  return (dispatch, getState) => {
+    const { feedCache, passages } = getState();
+    const usedShardIds = Object.keys(passages).map(getPointShardId);
+    const unusedShardIds = Object.keys(feedCache).filter(
+      shardId => shardId.startsWith(PASSAGE_SHARD_PREFIX) && !usedShardIds.includes(shardId),
+    );
+    if (unusedShardIds.length > 0) dispatch(removeCacheShards(unusedShardIds));
+  };
+}
