@@ -1,4 +1,5 @@
 import type { Category } from '../category';
+import { formatPercent } from '../text/formatNumbers';
 
 export interface Score {
   correctCount: number;
@@ -18,9 +19,9 @@ export function computeAccuracy({ correctCount, totalCount }: Score): number | n
   return totalCount === 0 ? null : correctCount / totalCount;
 }
 
-/** Rounds down, so that a score below a pass mark never reads as the mark. */
-export function computePercent({ correctCount, totalCount }: Score): number {
-  return Math.floor((100 * correctCount) / Math.max(1, totalCount));
+/** Returns the number that `formatPercent` shows for `score`. */
+export function computePercent(score: Score): number {
+  return parseFloat(formatPercent(computeAccuracy(score) ?? 0));
 }
 
 /** Returns the further correct answers with which `score` would reach `passPercent`. */

@@ -62,8 +62,8 @@ export function ScoreRing({
   const id = useSvgId();
   const { name: themeName, colors } = useTheme();
   const progress = useCountUpProgress();
-  const shownFraction = fraction && fraction * progress;
-  const [digits, percentSign] = formatPercent(shownFraction).split(/(%)/);
+  const shownFraction = fraction && progress < 1 ? Math.floor(fraction * progress * 100) / 100 : fraction;
+  const [digits = '', percentSign] = formatPercent(shownFraction).split(/(%)/);
   const isNight = themeName === 'night';
   const [startColor, endColor] = isNight
     ? [colors.text, colors.text]
@@ -141,7 +141,7 @@ export function ScoreRing({
         <AppText
           allowFontScaling={false}
           weight="semibold"
-          style={getFont(fraction === 1 ? 54 : 62, 1.15)}
+          style={getFont(digits.length > 2 ? 52 : 62, 1.15)}
         >
           {digits}
           <TextSpan style={{ fontSize: 25 * scale }}>{percentSign}</TextSpan>

@@ -74,7 +74,7 @@ export function MockExamCard({ format }: { format: ExamFormat }) {
           ) : (
             <LatestScore
               percent={latestPercent}
-              change={latestPercent - (percents.at(-2) ?? latestPercent)}
+              change={Math.round(latestPercent - (percents.at(-2) ?? latestPercent))}
             />
           )}
         </View>

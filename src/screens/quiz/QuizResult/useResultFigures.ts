@@ -35,7 +35,7 @@ export function useResultFigures({
   const figures: ResultFigure[] = [];
 
   if (previousPercent !== undefined) {
-    const change = percent - previousPercent;
+    const change = Math.round(percent - previousPercent);
     figures.push({
       value:
         change === 0
