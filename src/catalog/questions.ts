@@ -1,6 +1,5 @@
 import type { ExamFormat } from '../domain/quiz/examFormat';
 import { getQuestionChunkId, type Question, type QuestionSummary } from '../domain/quiz/question';
-import { isInTopic, type Topic } from '../domain/quiz/questionSelection';
 import { decompressText } from '../domain/text/compression';
 import { createCatalog, type Catalog } from './createCatalog';
 
@@ -24,10 +23,6 @@ export const questionCatalog: Catalog<Question> = {
 export const questionSummaryCatalog = createCatalog<QuestionSummary>('question', () =>
   require('../../generated/question-summaries.json'),
 );
-
-export function hasTopicQuestions(topic: Topic): boolean {
-  return questionSummaryCatalog.listAll().some(question => isInTopic(question, topic));
-}
 
 export const examFormatCatalog = createCatalog<ExamFormat>('exam format', () =>
   require('../../generated/exam-formats.json'),

@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { useIosAnnouncement } from '../common/useIosAnnouncement';
+import { useTextScale } from '../common/useTextScale';
 import { PaletteScope } from '../frame/PaletteScope';
 import { getSidePadding, usePane, useWindowClass } from '../frame/pane';
 import { useEntranceProgress } from './useEntranceProgress';
@@ -20,6 +21,8 @@ const RISE_DURATION_MS = 200;
 const RISE_DISTANCE = 80;
 /** From this width, a short window has the button beside the explanation. */
 const MIN_ROW_WIDTH = 560;
+/** In a narrower pane, the link follows the explanation. */
+const MIN_INLINE_LINK_WIDTH = 350;
 const MAX_HEIGHT_FRACTION = 0.42;
 const MAX_SIDE_PANEL_HEIGHT_FRACTION = 0.72;
 
@@ -54,6 +57,16 @@ function useGroundStyle(verdict: Verdict): ViewStyle {
 function VerdictContent({ verdict, caption, link, children }: VerdictProps) {
   const { t } = useTranslation('result');
   const isNight = useTheme().name === 'night';
+  const hasRoomForLink = usePane().width / useTextScale() >= MIN_INLINE_LINK_WIDTH;
+  const linkButton = link && (
+    <Touchable aria-label={link.label} onPress={() => link.onPress()} style={styles.link}>
+      <Icon name="book-open-variant" size={18} />
+      <AppText variant="label" style={layout.shrink}>
+        {link.label}
+      </AppText>
+      <Icon name="chevron-right" size={20} />
+    </Touchable>
+  );
   return (
     <PaletteScope palette="dark">
       <View style={layout.wrappedRow}>
@@ -68,17 +81,10 @@ function VerdictContent({ verdict, caption, link, children }: VerdictProps) {
             {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
           </View>
         </View>
-        {link && (
-          <Touchable aria-label={link.label} onPress={() => link.onPress()} style={styles.link}>
-            <Icon name="book-open-variant" size={18} />
-            <AppText variant="label" style={layout.shrink}>
-              {link.label}
-            </AppText>
-            <Icon name="chevron-right" size={20} />
-          </Touchable>
-        )}
+        {hasRoomForLink && linkButton}
       </View>
       {children}
+      {!hasRoomForLink && linkButton}
     </PaletteScope>
   );
 }
@@ -173,6 +179,7 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignSelf: 'flex-start',
     gap: 6,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,

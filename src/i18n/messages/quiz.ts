@@ -89,7 +89,7 @@ export const quizMessages = defineMessages({
     'entrySubtitle.LightsDrill': 'Any ship, any bearing',
     otherExams: 'Other mock exams',
     startMock: 'Start a mock exam',
-    firstExam: 'Find out where you stand. The pass mark is {{percent}}%.',
+    firstExam: 'See where you stand: {{percent}}% passes.',
     lastScore: 'Last score',
     scoreRise: 'up by {{change}}',
     scoreFall: 'down by {{change}}',

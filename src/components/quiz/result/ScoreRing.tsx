@@ -62,7 +62,8 @@ export function ScoreRing({
   const id = useSvgId();
   const { name: themeName, colors } = useTheme();
   const progress = useCountUpProgress();
-  const shownFraction = fraction && progress < 1 ? Math.floor(fraction * progress * 100) / 100 : fraction;
+  const shownFraction =
+    fraction && progress < 1 ? Math.floor(fraction * progress * 100) / 100 : fraction;
   const [digits = '', percentSign] = formatPercent(shownFraction).split(/(%)/);
   const isNight = themeName === 'night';
   const [startColor, endColor] = isNight

@@ -7,7 +7,7 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
-const MIN_WIDTH = 160;
+const MIN_WIDTH = 156;
 
 interface ActionTileProps {
   icon: IconName;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bookCatalog, listBookChapters } from '../../../catalog/books';
-import { hasTopicQuestions } from '../../../catalog/questions';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -16,21 +15,16 @@ import { TopicSheetRow } from './TopicSheetRow';
 
 function ChapterChecklists(choiceProps: TopicChoiceProps) {
   const { getText } = useLanguage();
-  const books = bookCatalog.listAll().map(book => ({
-    book,
-    topics: listBookChapters(book.id)
-      .map(({ id }): Topic => ({ kind: 'chapter', id }))
-      .filter(hasTopicQuestions),
-  }));
   return (
     <ListGroup>
-      {books
-        .filter(({ topics }) => topics.length > 0)
-        .map(({ book, topics }) => (
-          <Disclosure key={book.id} title={getText(book, 'title')}>
-            <TopicChecklist topics={topics} {...choiceProps} />
-          </Disclosure>
-        ))}
+      {bookCatalog.listAll().map(book => (
+        <Disclosure key={book.id} title={getText(book, 'title')}>
+          <TopicChecklist
+            topics={listBookChapters(book.id).map(({ id }) => ({ kind: 'chapter', id }))}
+            {...choiceProps}
+          />
+        </Disclosure>
+      ))}
     </ListGroup>
   );
 }
