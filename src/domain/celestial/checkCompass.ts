@@ -27,14 +27,27 @@ function findWarning(skyPosition: SkyPosition, deviationDeg: number): CompassChe
   return skyPosition.altitudeDeg > MAX_RELIABLE_BEARING_ALTITUDE_DEG ? 'highAltitude' : null;
 }
 
+/** East is positive in `variationDeg` and in both results. */
+export function computeCompassError(
+  trueBearingDeg: number,
+  compassBearingDeg: number,
+  variationDeg: number,
+) {
+  const errorDeg = normalizeSignedAngle(trueBearingDeg - compassBearingDeg);
+  return { errorDeg, deviationDeg: normalizeSignedAngle(errorDeg - variationDeg) };
+}
+
 export function checkCompass(
   { body, position, timeMs }: Observation,
   reading: CompassReading,
 ): CompassCheck {
   const skyPosition = computeSkyPosition(body, position, timeMs);
-  const errorDeg = normalizeSignedAngle(skyPosition.azimuthDeg - reading.bearingDeg);
   const variationDeg = reading.compassType === 'magnetic' ? reading.variationDeg : 0;
-  const deviationDeg = normalizeSignedAngle(errorDeg - variationDeg);
+  const { errorDeg, deviationDeg } = computeCompassError(
+    skyPosition.azimuthDeg,
+    reading.bearingDeg,
+    variationDeg,
+  );
   return { skyPosition, errorDeg, deviationDeg, warning: findWarning(skyPosition, deviationDeg) };
 }
 

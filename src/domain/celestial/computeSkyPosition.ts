@@ -14,6 +14,19 @@ export interface SkyPosition extends BodyPosition {
 }
 
 /** Solves the PZX triangle. Unlike the textbook's arccosine, `atan2` is also defined at the poles. */
+export function solvePzxTriangle(latDeg: number, decDeg: number, lhaDeg: number) {
+  const latRad = toRadians(latDeg);
+  const decRad = toRadians(decDeg);
+  const towardsMeridian = Math.cos(decRad) * Math.cos(toRadians(lhaDeg));
+  const east = -Math.cos(decRad) * Math.sin(toRadians(lhaDeg));
+  const north = Math.cos(latRad) * Math.sin(decRad) - Math.sin(latRad) * towardsMeridian;
+  const up = Math.sin(latRad) * Math.sin(decRad) + Math.cos(latRad) * towardsMeridian;
+  return {
+    altitudeDeg: toDegrees(Math.atan2(up, Math.hypot(east, north))),
+    azimuthDeg: normalizeBearing(toDegrees(Math.atan2(east, north))),
+  };
+}
+
 export function computeSkyPosition(
   body: CelestialBody,
   position: Position,
@@ -21,17 +34,10 @@ export function computeSkyPosition(
 ): SkyPosition {
   const bodyPosition = computeBodyPosition(body, timeMs);
   const lhaDeg = normalizeBearing(bodyPosition.ghaDeg + position.lon);
-  const latRad = toRadians(position.lat);
-  const decRad = toRadians(bodyPosition.decDeg);
-  const towardsMeridian = Math.cos(decRad) * Math.cos(toRadians(lhaDeg));
-  const east = -Math.cos(decRad) * Math.sin(toRadians(lhaDeg));
-  const north = Math.cos(latRad) * Math.sin(decRad) - Math.sin(latRad) * towardsMeridian;
-  const up = Math.sin(latRad) * Math.sin(decRad) + Math.cos(latRad) * towardsMeridian;
   return {
     ...bodyPosition,
     lhaDeg,
-    altitudeDeg: toDegrees(Math.atan2(up, Math.hypot(east, north))),
-    azimuthDeg: normalizeBearing(toDegrees(Math.atan2(east, north))),
+    ...solvePzxTriangle(position.lat, bodyPosition.decDeg, lhaDeg),
   };
 }
 

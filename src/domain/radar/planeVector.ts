@@ -23,6 +23,10 @@ export function getDirectionDeg({ east, north }: PlaneVector): number {
   return normalizeBearing(toDegrees(Math.atan2(east, north)));
 }
 
+export function addVectors(left: PlaneVector, right: PlaneVector): PlaneVector {
+  return { east: left.east + right.east, north: left.north + right.north };
+}
+
 export function subtractVectors(left: PlaneVector, right: PlaneVector): PlaneVector {
   return { east: left.east - right.east, north: left.north - right.north };
 }
