@@ -59,7 +59,7 @@ export function Screen({
     <PageIntro
       title={isTitleTruncated ? title : undefined}
       subtitle={subtitle}
-      style={!isScrollable && [layout.contentWidth, styles.pinned]}
+      isPinned={!isScrollable}
     />
   );
 

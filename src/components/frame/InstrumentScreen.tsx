@@ -193,7 +193,7 @@ export function InstrumentScreen({
                 <PageIntro
                   title={isTitleTruncated ? headerProps.title : undefined}
                   subtitle={subtitle}
-                  style={!isScrollable && styles.pinned}
+                  isPinned={!isScrollable}
                 />
                 {children}
               </InstrumentSheet>
