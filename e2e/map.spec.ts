@@ -24,13 +24,13 @@ function countRedraws(page) {
 
 test('a tap reads the wind there', async ({ page }) => {
   await openWindMap(page);
-  await page.touchscreen.tap(110, 280);
+  await page.touchscreen.tap(110, 320);
   await expect(getShownText(page, /26°\d\d′N 052°\d\d′E/)).toBeVisible();
 });
 
 test('My position returns the reading to own ship', async ({ page }) => {
   await openWindMap(page);
-  await page.touchscreen.tap(110, 280);
+  await page.touchscreen.tap(110, 320);
   await expect(getShownText(page, OWN_POSITION)).toBeHidden();
   await pressButton(page, 'My position');
   await expect(getShownText(page, OWN_POSITION)).toBeVisible();
