@@ -30,6 +30,7 @@ export async function captureScreen(page, name) {
     for (const language of ['en', 'ar']) {
       await applyVariant(page, VARIANTS[variantName], language);
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.locator('[data-testid=score][aria-busy=true]').waitFor({ state: 'detached' });
       await page.screenshot({ path: `screenshots/${variantName}/${name}.${language}.png` });
     }
   }

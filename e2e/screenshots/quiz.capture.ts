@@ -5,8 +5,6 @@ import { dispatchAction, getAnswerOptions, openApp, openTab, pressButton } from 
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
-const COUNT_UP_DELAY_MS = 900;
-
 async function answerQuestion(page, isCorrect) {
   const { questionId, optionOrder } = await page.evaluate(() => {
     const quiz = Object.values(window.preview.store.getState().quizzes).at(-1);
@@ -46,7 +44,6 @@ test('mock exam', async ({ page }) => {
   await pressButton(page, 'Answer sheet');
   await captureScreen(page, 'exam-sheet');
   await pressButton(page, 'Hand in the exam');
-  await page.waitForTimeout(COUNT_UP_DELAY_MS);
   await captureScreen(page, 'exam-result');
   await pressButton(page, 'wrong answers');
   await captureScreen(page, 'exam-review');
@@ -78,7 +75,6 @@ test('built quiz', async ({ page }) => {
     if (index >= 3) await captureScreen(page, index === 3 ? 'quiz-correct' : 'quiz-wrong');
     await pressButton(page, /Next question|See results/);
   }
-  await page.waitForTimeout(COUNT_UP_DELAY_MS);
   await captureScreen(page, 'quiz-result');
 });
 
@@ -107,6 +103,5 @@ test('lights drill', async ({ page }) => {
   await getAnswerOptions(page).first().click();
   await captureScreen(page, 'lights-drill-answered');
   await pressButton(page, 'Close');
-  await page.waitForTimeout(COUNT_UP_DELAY_MS);
   await captureScreen(page, 'lights-drill-result');
 });

@@ -46,6 +46,12 @@ test('an empty answer is not graded as zero', async () => {
   expect(store.getState().trainerStats.plotting).toBeUndefined();
 });
 
+test('an unlawful turn is not praised, whatever the score', async () => {
+  await submitAnswers({ 'Your new course at 0815': '320' });
+
+  expect(screen.getByText('Keep going')).toBeOnTheScreen();
+});
+
 test('a turn to port for a vessel forward of the beam cites Rule 19', async () => {
   await submitAnswers({ 'Your new course at 0815': '320' });
 

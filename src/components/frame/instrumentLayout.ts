@@ -3,7 +3,7 @@ import { HEADER_HEIGHT, RADIUS } from '../../styles/metrics';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 /** The content that a resting sheet shows however tall its footer is. */
-const MIN_RESTING_CONTENT_HEIGHT = 72;
+export const MIN_RESTING_CONTENT_HEIGHT = 72;
 const PANEL_WIDTH_FRACTION = 0.45;
 const MIN_PANEL_WIDTH = 320;
 const MAX_PANEL_WIDTH = 520;

@@ -23,7 +23,7 @@ const RISE_DISTANCE = 80;
 const MIN_ROW_WIDTH = 560;
 /** In a narrower pane, the link follows the explanation. */
 const MIN_INLINE_LINK_WIDTH = 350;
-const MAX_HEIGHT_FRACTION = 0.42;
+export const MAX_VERDICT_HEIGHT_FRACTION = 0.42;
 const MAX_SIDE_PANEL_HEIGHT_FRACTION = 0.72;
 
 interface PanelAction {
@@ -135,7 +135,8 @@ export function VerdictPanel({ action, ...verdictProps }: VerdictProps & { actio
   const isRow = isShort && width >= MIN_ROW_WIDTH;
   const maxHeight =
     useWindowDimensions().height *
-    (isShort && !isRow ? MAX_SIDE_PANEL_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION);
+      (isShort && !isRow ? MAX_SIDE_PANEL_HEIGHT_FRACTION : MAX_VERDICT_HEIGHT_FRACTION) -
+    insets.bottom;
   const groundStyle = useGroundStyle(verdict);
   const progress = useEntranceProgress(RISE_DURATION_MS);
   const riseStyle = useAnimatedStyle(() => ({

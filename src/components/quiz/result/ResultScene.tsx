@@ -15,7 +15,7 @@ const SHIP_PATH = 'M0 -6h48l3 -2h7l-5 9h-51zM4 -6v-11h7v11zM14 -6v-6h30v6zM7 -17
 const SHIP_OFFSET_X = 86;
 const MAX_RING_SIZE = 320;
 /** The width on each side of the ring for the label of its pass mark. */
-const MIN_RING_MARGIN = 64;
+const MIN_RING_MARGIN = 76;
 const ESTIMATED_FIGURES_HEIGHT = 44;
 const MIN_SEA_FRACTION = 0.22;
 

@@ -20,7 +20,7 @@ interface ResultScreenProps {
   score: Score;
   /** A pass mark. Without one the score is held to the practice target; with 0, to none. */
   passPercent?: number;
-  /** Replaces the shortfall that follows from `passPercent`, as when sections have own marks. */
+  /** For a pass that the total alone does not decide, as with marks by section. Hides the mark. */
   shortfallCount?: number;
   /** Replaces "Passed", "Well done" and their opposites. It must fit inside the ring. */
   verdict?: string;
@@ -38,7 +38,7 @@ export function ResultScreen({
   title,
   score,
   passPercent,
-  shortfallCount = countShortfall(score, passPercent ?? TARGET_PERCENT),
+  shortfallCount: givenShortfallCount,
   verdict,
   figures = [],
   footer,
@@ -49,6 +49,7 @@ export function ResultScreen({
   const isTextLarge = useIsTextLarge();
   const kind = passPercent === undefined ? 'practice' : 'exam';
   const markPercent = passPercent ?? TARGET_PERCENT;
+  const shortfallCount = givenShortfallCount ?? countShortfall(score, markPercent);
   const isPassed = shortfallCount === 0 && (score.totalCount > 0 || kind === 'exam');
   const verdictText = verdict ?? t(`outcome.${kind}.${isPassed ? 'passed' : 'failed'}`);
   const caption = t('score', { correctCount: score.correctCount, totalCount: score.totalCount });
@@ -61,7 +62,7 @@ export function ResultScreen({
     MAX_FIGURE_COUNT,
   );
   const passMark =
-    markPercent > 0 && markPercent < 100
+    givenShortfallCount === undefined && markPercent > 0 && markPercent < 100
       ? { fraction: markPercent / 100, label: t(`mark.${kind}`, { percent: markPercent }) }
       : undefined;
 

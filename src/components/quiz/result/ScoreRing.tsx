@@ -5,6 +5,7 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-s
 import { scheduleOnRN } from 'react-native-worklets';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 import { RESULT_COLORS } from '../../../styles/quizColors';
 import { useTheme } from '../../../styles/theme';
 import { TEXT_VARIANTS } from '../../../styles/typography';
@@ -138,7 +139,13 @@ export function ScoreRing({
       >
         {verdict}
       </AppText>
-      <LanguageScope language="en" accessible aria-label={formatPercent(fraction)}>
+      <LanguageScope
+        language="en"
+        testID="score"
+        aria-busy={progress < 1}
+        accessible
+        aria-label={formatPercent(fraction)}
+      >
         <AppText
           allowFontScaling={false}
           weight="semibold"
@@ -163,5 +170,10 @@ export function ScoreRing({
 }
 
 const styles = StyleSheet.create({
-  markLabel: { position: 'absolute', alignItems: 'flex-end', justifyContent: 'center' },
+  markLabel: {
+    position: 'absolute',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingLeft: SPACING.sm,
+  },
 });

@@ -29,6 +29,7 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
   const unansweredCount = items.filter(item => !hasChoice(item)).length;
   const format = config.mode === 'exam' ? examFormatCatalog.getById(config.formatId) : undefined;
   const examResult = format && gradeExam(items, format);
+  const hasSectionMarks = format?.sections.some(section => section.passPercent !== undefined);
   const weakestTopics = listMissedTopics(items, questionSummaryCatalog.getById).slice(
     0,
     WEAKEST_TOPIC_COUNT,
@@ -43,7 +44,7 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
       title={useQuizTitle(config)}
       score={score}
       passPercent={format?.passPercent}
-      shortfallCount={examResult?.shortfallCount}
+      shortfallCount={hasSectionMarks ? examResult?.shortfallCount : undefined}
       figures={useResultFigures(quiz)}
       footer={
         weakestTopics.length > 0 ? (

@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { drawingCatalog } from '../../../catalog/drawings';
 import { Screen } from '../../../components/common/Screen';
+import {
+  MIN_RESTING_CONTENT_HEIGHT,
+  SHEET_HANDLE_HEIGHT,
+} from '../../../components/frame/instrumentLayout';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
 import type { FooterProps } from '../../../components/frame/ScreenFooter';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
+import { MAX_VERDICT_HEIGHT_FRACTION } from '../../../components/quiz/VerdictPanel';
+import { DRAWING_WIDTH } from '../../../domain/drawings/drawing';
+import type { StudyFigureReference } from '../../../domain/studyFigure';
 import { layout } from '../../../styles/layout';
 import { HEADER_HEIGHT } from '../../../styles/metrics';
 import { QuestionView, type QuestionViewProps } from '../QuestionView';
 import { QuestionPicture } from './QuestionPicture';
 
-const MAX_FIGURE_HEIGHT_FRACTION = 0.27;
 /** Fixed, so that a countdown that appears or disappears moves nothing. */
 const STATUS_HEIGHT = 32;
 
@@ -20,6 +27,11 @@ interface QuestionFrameProps extends QuestionViewProps, FooterProps {
   status: ReactNode;
   /** Replaces going back. */
   onClose?(): void;
+}
+
+function getAspectRatio(figure: StudyFigureReference): number {
+  const drawing = figure.kind === 'drawing' && drawingCatalog.findById(figure.drawingId);
+  return drawing ? DRAWING_WIDTH / drawing.height : SCENE_ASPECT_RATIO;
 }
 
 /**
@@ -54,12 +66,15 @@ export function QuestionFrame({
     );
   }
 
-  const figureHeight = Math.min(height * MAX_FIGURE_HEIGHT_FRACTION, width / SCENE_ASPECT_RATIO);
+  const pictureHeight = insets.top + HEADER_HEIGHT + STATUS_HEIGHT + width / getAspectRatio(figure);
+  // A lower sheet would rise to hold the verdict, and move the options.
+  const minSheetHeight =
+    height * MAX_VERDICT_HEIGHT_FRACTION + SHEET_HANDLE_HEIGHT + MIN_RESTING_CONTENT_HEIGHT;
   return (
     <InstrumentScreen
       {...frameProps}
       isSheetFixed
-      restingFraction={1 - (insets.top + HEADER_HEIGHT + STATUS_HEIGHT + figureHeight) / height}
+      restingFraction={Math.max(minSheetHeight, height - pictureHeight) / height}
       overlay={statusRow}
       renderPicture={area => (
         <QuestionPicture

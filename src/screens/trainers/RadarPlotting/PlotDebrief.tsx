@@ -8,6 +8,8 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot, type PlotAnswers } from '../../../domain/plotting/gradePlot';
+import { isUnlawfulTurn } from '../../../domain/plotting/isUnlawfulTurn';
+import { countShortfall, TARGET_PERCENT } from '../../../domain/progress/score';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { layout } from '../../../styles/layout';
@@ -54,10 +56,20 @@ export function PlotDebrief({
   const startNextProblem = () => dispatch(startRandomPlot());
 
   if (!step) {
+    const { problem, solution } = solvedProblem;
+    const score = gradePlot(answers, solution);
+    const isWrongSide = isUnlawfulTurn(
+      problem.ownCourseDeg,
+      answers.newCourseDeg,
+      solution.lawfulTurn.side,
+    );
     return (
       <ResultScreen
         title={t('title')}
-        score={gradePlot(answers, solvedProblem.solution)}
+        score={score}
+        shortfallCount={
+          isWrongSide ? Math.max(1, countShortfall(score, TARGET_PERCENT)) : undefined
+        }
         footer={
           <>
             <Button icon="vector-triangle" label={t('drawTriangle')} onPress={drawNextStep} />
@@ -65,7 +77,7 @@ export function PlotDebrief({
           </>
         }
       >
-        <PlotGrades {...solvedProblem} answers={answers} />
+        <PlotGrades {...solvedProblem} answers={answers} isWrongSide={isWrongSide} />
       </ResultScreen>
     );
   }

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
-import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
+import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import {
   isAnswerCorrect,
   PLOT_QUANTITIES,
   PLOT_TOLERANCES,
   type PlotAnswers,
 } from '../../../domain/plotting/gradePlot';
-import { getSide } from '../../../domain/plotting/plottingProblem';
 import { CitationLink } from '../../shared/CitationLink';
 import { QUANTITY_UNITS, SECTOR_CITATIONS, usePlotText, type SolvedProblem } from './usePlotText';
 
@@ -19,12 +17,11 @@ export function PlotGrades({
   problem,
   solution,
   answers,
-}: SolvedProblem & { answers: PlotAnswers }) {
+  isWrongSide,
+}: SolvedProblem & { answers: PlotAnswers; isWrongSide: boolean }) {
   const { t } = useTranslation('plotting');
   const { formatQuantity, formatSolution } = usePlotText({ problem, solution });
-  const { sector, side } = solution.lawfulTurn;
-  const alterationDeg = normalizeSignedAngle(answers.newCourseDeg - problem.ownCourseDeg);
-  const isWrongSide = alterationDeg % 180 !== 0 && getSide(alterationDeg) !== side;
+  const { sector } = solution.lawfulTurn;
 
   return (
     <>
@@ -39,13 +36,7 @@ export function PlotGrades({
           return (
             <ListRow
               key={quantity}
-              leading={
-                <Badge
-                  size={32}
-                  icon={isCorrect ? 'check' : 'close'}
-                  tone={isCorrect ? 'success' : 'danger'}
-                />
-              }
+              leading={<VerdictMark size={32} verdict={isCorrect ? 'correct' : 'wrong'} />}
               title={t('solution', {
                 name: t(`name.${quantity}`),
                 value: formatSolution(quantity),
