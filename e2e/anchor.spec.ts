@@ -32,3 +32,30 @@ test('a restarted app opens on its watch and reports the unmonitored time', asyn
   await expect(getShownText(page, 'Unmonitored for')).toBeVisible();
   await expect(getShownText(page, 'Holding')).toBeVisible();
 });
+
+test('the handle of the circle changes the radius only on release', async ({ page }) => {
+  const readRadiusM = () =>
+    page.evaluate(() => window.preview.store.getState().anchor.watch.radiusM);
+  await openAnchorWatch(page);
+  await pressButton(page, 'Arm watch');
+  await getShownText(page, 'Holding').waitFor();
+  const handle = page.getByTestId('radius-handle');
+  await handle.hover();
+  const { x, y } = await handle.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x - 60, y, { steps: 8 });
+  await expect(getShownText(page, 'Alarm 50')).toBeHidden();
+  expect(await readRadiusM()).toBe(50);
+  await page.mouse.up();
+  await expect.poll(readRadiusM).toBeLessThan(50);
+});
+
+test('a long press disarms without a question', async ({ page }) => {
+  await openAnchorWatch(page);
+  await pressButton(page, 'Arm watch');
+  await page.getByRole('button', { name: 'Hold to disarm' }).hover();
+  await page.mouse.down();
+  await expect(getShownText(page, 'Not armed yet')).toBeVisible();
+  await page.mouse.up();
+  expect(await page.evaluate(() => window.preview.store.getState().anchor.watch.state)).toBe('off');
+});

@@ -1,39 +1,20 @@
 // Runs the real JavaScript of react-native-sound against a stand-in for its native module.
+import { installNativeModules } from '../support/nativeModules';
+
 jest.mock('react-native-file-access', () => ({
   Dirs: { DocumentDir: '/documents' },
   FileSystem: { exists: async () => false, writeFile: jest.fn(async () => {}) },
 }));
 
 function loadAlarm(platformName = 'ios') {
-  jest.resetModules();
-  const { NativeModules, Platform, Vibration } = require('react-native');
+  const { RNSound: native, AlarmControl: alarmControl } = installNativeModules(platformName);
+  const { Vibration } = require('react-native');
   const { writeFile } = require('react-native-file-access').FileSystem;
-  const playingKeys = new Set();
-  const native = {
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    getDirectories: () => ({}),
-    prepare: jest.fn((_uri, _key, _options, onLoad) => {
-      const error = writeFile.mock.calls.length > 0 ? null : { message: 'resource not found' };
-      void Promise.resolve(error).then(onLoad);
-    }),
-    setActive: jest.fn(),
-    setCategory: jest.fn(),
-    setLooping: jest.fn(),
-    setNumberOfLoops: jest.fn(),
-    getCurrentTime: (key, callback) => callback(0, playingKeys.has(key)),
-    getSystemVolume: callback => callback(0.25),
-    play: jest.fn(key => playingKeys.add(key)),
-    release: key => playingKeys.delete(key),
-  };
-  Platform.OS = platformName;
-  NativeModules.RNSound = native;
-  const alarmControl = {
-    setWakeLockHeld: jest.fn(),
-    playVibration: jest.fn(),
-    getAlarmVolume: async () => 0.5,
-  };
-  NativeModules.AlarmControl = alarmControl;
+  const { playingKeys } = native;
+  native.prepare.mockImplementation((_uri, _key, _options, onLoad) => {
+    const error = writeFile.mock.calls.length > 0 ? null : { message: 'resource not found' };
+    void Promise.resolve(error).then(onLoad);
+  });
   const alarm = require('../../src/services/alarm/deviceAlarm').createDeviceAlarm({
     logError: jest.fn(),
   });
@@ -62,7 +43,7 @@ test('on Android, each call vibrates with alarm usage', async () => {
 });
 
 test('on Android, its volume is that of the alarm stream', async () => {
-  expect(await loadAlarm('android').alarm.checkVolume()).toBe(0.5);
+  expect(await loadAlarm('android').alarm.checkVolume()).toBe(0.8);
 });
 
 test('on iOS, arming activates the audio session', () => {
@@ -79,7 +60,7 @@ test('on iOS, it loops in the mixable playback category', async () => {
 });
 
 test('on iOS, its volume is the output volume', async () => {
-  expect(await loadAlarm().alarm.checkVolume()).toBe(0.25);
+  expect(await loadAlarm().alarm.checkVolume()).toBe(0.75);
 });
 
 test('a player that was paused without an event is restarted', async () => {

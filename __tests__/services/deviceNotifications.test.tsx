@@ -1,4 +1,6 @@
 // Runs the real JavaScript of Notifee, with its validators, against a recording of its native calls.
+import { installNativeModules } from '../support/nativeModules';
+
 const NOTIFICATION = {
   id: 'sample',
   channel: 'alarm',
@@ -8,38 +10,20 @@ const NOTIFICATION = {
   routeName: 'AnchorWatch',
   actionLabel: 'Silence alarm',
 };
-const NATIVE_METHOD_NAMES = [
-  'addListener',
-  'cancelAllNotificationsWithIds',
-  'createChannel',
-  'createTriggerNotification',
-  'displayNotification',
-  'getInitialNotification',
-  'getNotificationSettings',
-  'isChannelBlocked',
-  'removeListeners',
-  'requestPermission',
-  'setNotificationCategories',
-  'stopForegroundService',
-];
-const SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';
 const EVENT_TASK_KEY = 'app.notifee.notification-event';
 
 function loadNotifications(platformName = 'android', initialNotification = null) {
-  jest.resetModules();
-  const { AppRegistry, NativeModules, Platform } = require('react-native');
-  const native = Object.fromEntries(
-    NATIVE_METHOD_NAMES.map(name => [name, jest.fn(async () => ({}))]),
-  );
+  const {
+    NotifeeApiModule: native,
+    AlarmControl: alarmControl,
+    WatchService: watchService,
+  } = installNativeModules(platformName);
+  const { AppRegistry } = require('react-native');
   native.getInitialNotification.mockResolvedValue(initialNotification);
   const taskProviders = {};
   jest
     .spyOn(AppRegistry, 'registerHeadlessTask')
     .mockImplementation((key, provider) => (taskProviders[key] = provider));
-  Platform.OS = platformName;
-  NativeModules.NotifeeApiModule = native;
-  const alarmControl = { createAlarmChannel: jest.fn(async () => {}) };
-  NativeModules.AlarmControl = alarmControl;
 
   const notifications =
     require('../../src/services/notifications/deviceNotifications').deviceNotifications;
@@ -53,6 +37,7 @@ function loadNotifications(platformName = 'android', initialNotification = null)
     notifications,
     native,
     alarmControl,
+    watchService,
     listener,
     runTask,
   };
@@ -107,29 +92,17 @@ test('a cancellation does not overtake the scheduling before it', async () => {
   );
 });
 
-test('the task of the location service runs until the service is stopped', async () => {
-  const { notifications, native, runTask, AndroidForegroundServiceType } = loadNotifications();
-  const onTaskEnd = jest.fn();
-  const start = notifications.startForegroundService({ ...NOTIFICATION, channel: 'status' });
-  await jest.advanceTimersByTimeAsync(500);
-  runTask(SERVICE_TASK_KEY).then(onTaskEnd);
-  await start;
-  expect(native.displayNotification.mock.lastCall[0].android).toMatchObject({
-    asForegroundService: true,
-    foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
-  });
-  expect(onTaskEnd).not.toHaveBeenCalled();
-  await notifications.stopForegroundService();
-  expect(onTaskEnd).toHaveBeenCalled();
+test('on Android, the alarm does not make Notifee take its screen wake locks', async () => {
+  const { notifications, native } = loadNotifications();
+  await notifications.showNotification(NOTIFICATION);
+  expect(native.displayNotification.mock.lastCall[0].android.lightUpScreen).toBe(false);
 });
 
-test('a service whose task never runs rejects', async () => {
-  const { notifications } = loadNotifications();
-  const rejection = expect(notifications.startForegroundService(NOTIFICATION)).rejects.toThrow(
-    'Timeout',
-  );
-  await jest.advanceTimersByTimeAsync(10_000);
-  await rejection;
+test('a press on a notification of the watch service reports its route', async () => {
+  const { listener, watchService } = loadNotifications();
+  watchService.onNotificationPress.emit('AnchorWatch');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listener.mock.lastCall[0]).toMatchObject({ type: 'press', routeName: 'AnchorWatch' });
 });
 
 test('a background event reaches a listener that is added after it', async () => {

@@ -1,4 +1,6 @@
+import { createFakeWatchRuntime } from '../../dev/standIns/fakeWatchRuntime';
 import { computeDestination } from '../../src/domain/geodesy/greatCircle';
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/time';
 import { armWatch } from '../../src/store/anchor/anchorSlice';
 import { openAppStore } from '../../src/store/openAppStore';
 import { createTestServices } from './createTestServices';
@@ -9,6 +11,32 @@ export const ANCHOR_CIRCLE = { lat: 25.35, lon: 55.1, radiusM: 50 };
 export function emitFixes({ location }, distanceM, { fixCount = 1, accuracyM = 5 } = {}) {
   const position = computeDestination(ANCHOR_CIRCLE, 90, distanceM);
   for (let index = 0; index < fixCount; index++) location.emitFix({ ...position, accuracyM });
+}
+
+/** Delivers one fix a second. */
+export async function holdPosition(services, distanceM, durationMs, options) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
+    emitFixes(services, distanceM, options);
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+  }
+}
+
+/** Kills the app and starts it after `delayMs`. Storage and the watchdog are carried over. */
+export async function restartStore(
+  { storage, watchRuntime },
+  { delayMs = 10 * MINUTE_MS, ...serviceOverrides } = {},
+) {
+  const restartMs = Date.now() + delayMs;
+  jest.clearAllTimers();
+  jest.setSystemTime(restartMs);
+  const services = createTestServices({
+    storage,
+    watchRuntime: createFakeWatchRuntime({ watchdog: watchRuntime.state.watchdog }),
+    ...serviceOverrides,
+  });
+  const store = await openAppStore(services);
+  await jest.advanceTimersByTimeAsync(0);
+  return { services, store };
 }
 
 /** Arms a watch without rendering anything. */

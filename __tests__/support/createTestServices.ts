@@ -6,6 +6,7 @@ import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { createFakeSatellites } from '../../dev/standIns/fakeSatellites';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
+import { createFakeWatchRuntime } from '../../dev/standIns/fakeWatchRuntime';
 import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
 import { ShipDataLink } from '../../src/services/shipData/ShipDataLink';
@@ -38,6 +39,7 @@ export function createTestServices(overrides = {}) {
     server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
     shipData: new ShipDataLink(gateway, logger),
     storage: createFakeStorage(),
+    watchRuntime: createFakeWatchRuntime(),
     // The test renderer shows these as host elements with their props.
     DateTimePicker: 'DateTimePicker',
     Gradient: 'Gradient',

@@ -2,12 +2,16 @@ import type { PreviewServices } from '../preview/createPreviewServices';
 
 const LOW_VOLUME = 0.2;
 
-export function AlarmControls({ alarm, notifications }: PreviewServices) {
+export function AlarmControls({ alarm, watchRuntime }: PreviewServices) {
+  const { restrictions } = watchRuntime.state;
   const faultSetters: Record<string, (isPresent: boolean) => void> = {
     'Low alarm volume': isPresent => (alarm.state.volume = isPresent ? LOW_VOLUME : 1),
     'Alarm sound fails to load': isPresent => (alarm.state.isSoundLoadable = !isPresent),
-    'Service fails to start': isPresent => (notifications.state.canStartService = !isPresent),
-    'Battery optimisation': isPresent => (notifications.state.isBatteryOptimized = isPresent),
+    'Service fails to start': isPresent => (watchRuntime.state.canStartService = !isPresent),
+    'Battery optimisation': isPresent => (restrictions.batteryOptimization = isPresent),
+    'Battery Saver': isPresent => (restrictions.batterySaver = isPresent),
+    'Background restriction': isPresent => (restrictions.backgroundRestriction = isPresent),
+    'Do Not Disturb mutes alarms': isPresent => (restrictions.doNotDisturb = isPresent),
   };
   return (
     <fieldset>
@@ -18,6 +22,7 @@ export function AlarmControls({ alarm, notifications }: PreviewServices) {
           {label}
         </label>
       ))}
+      <button onClick={watchRuntime.endService}>End the service</button>
     </fieldset>
   );
 }

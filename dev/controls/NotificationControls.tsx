@@ -10,7 +10,7 @@ const PERMISSION_FIELDS = [
   { name: 'promptAnswer', label: 'Answer to the notification prompt' },
 ] as const;
 
-export function NotificationControls({ notifications }: PreviewServices) {
+export function NotificationControls({ notifications, watchRuntime }: PreviewServices) {
   const { state } = notifications;
   const [, refreshView] = useReducer((renderCount: number) => renderCount + 1, 0);
 
@@ -38,7 +38,7 @@ export function NotificationControls({ notifications }: PreviewServices) {
           </select>
         </label>
       ))}
-      <p>Foreground service: {state.serviceNotification?.title ?? 'stopped'}</p>
+      <p>Foreground service: {watchRuntime.state.serviceNotification?.title ?? 'stopped'}</p>
       {[...state.shown.values()].map(({ id, title, body, actionLabel }) => (
         <p key={id}>
           Shown: <b>{title}</b> {body}{' '}

@@ -15,6 +15,7 @@ import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { createFakeSatellites } from '../standIns/fakeSatellites';
 import { createFakeStorage } from '../standIns/fakeStorage';
+import { createFakeWatchRuntime } from '../standIns/fakeWatchRuntime';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
@@ -41,6 +42,7 @@ export function createPreviewServices() {
     ),
     shipData: new ShipDataLink(createFakeGateway(), logger),
     storage: createFakeStorage(localStorage),
+    watchRuntime: createFakeWatchRuntime(),
     DateTimePicker: BrowserDateTimePicker,
     Gradient: BrowserGradient,
   } satisfies Services & { location: typeof location };

@@ -14,10 +14,6 @@ interface FakeNotificationsState {
   permission: NotificationPermission;
   /** The user's answer to the system's prompt. */
   promptAnswer: NotificationPermission;
-  isBatteryOptimized: boolean;
-  canStartService: boolean;
-  /** Null unless the foreground service is running. */
-  serviceNotification: AppNotification | null;
   shown: Map<string, AppNotification>;
   pending: Map<string, PendingNotification>;
 }
@@ -44,9 +40,6 @@ export function createFakeNotifications(
   const state: FakeNotificationsState = {
     permission: 'granted',
     promptAnswer: 'granted',
-    isBatteryOptimized: false,
-    canStartService: true,
-    serviceNotification: null,
     shown: new Map(),
     pending: new Map(),
     ...initialState,
@@ -66,7 +59,6 @@ export function createFakeNotifications(
     async requestPermission() {
       if (state.permission === 'denied') state.permission = state.promptAnswer;
     },
-    isBatteryOptimized: async () => state.isBatteryOptimized,
     async openSettings() {},
     showNotification,
     async scheduleNotification(notification, trigger) {
@@ -82,13 +74,6 @@ export function createFakeNotifications(
       state.pending.delete(id);
     },
     addEventListener: listener => listeners.push(listener),
-    async startForegroundService(notification) {
-      if (!state.canStartService) throw new Error('canStartService is false');
-      state.serviceNotification = notification;
-    },
-    async stopForegroundService() {
-      state.serviceNotification = null;
-    },
 
     state,
     deliverNotification(id) {

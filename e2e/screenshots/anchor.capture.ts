@@ -3,21 +3,26 @@ import { getShownText, pressButton } from '../app';
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
-/** Falls back on the cable, then yaws while the wind backs. */
+/** Falls back on the cable, then yaws for 3 hours while the wind veers. */
 function simulateSwing() {
-  const { location } = window.preview.services;
-  const { lat, lon } = location.getReading();
-  for (let index = 0; index < 240; index++) {
-    location.updateReading({ lat, lon });
-    const distanceM = Math.min(index * 2, 33 + 4 * Math.sin(index / 17));
-    location.movePosition(175 - index / 4 + 20 * Math.sin(index / 11), distanceM);
-    location.emitFix();
-  }
+  const { services, store } = window.preview;
+  const { lat, lon } = services.location.getReading();
+  const track = Array.from({ length: 540 }, (_, index) => {
+    services.location.updateReading({ lat, lon });
+    const distanceM = Math.min(
+      index * 3,
+      36 + 4 * Math.sin(index / 13) + 2 * Math.sin(index / 5.3),
+    );
+    services.location.movePosition(85 + index / 4 + 20 * Math.sin(index / 9), distanceM);
+    return { ...services.location.getReading(), timeMs: Date.now() - (540 - index) * 20_000 };
+  });
+  store.dispatch({ type: 'liveAnchor/updateSwing', payload: { track } });
+  services.location.emitFix();
 }
 
 test('anchor watch', async ({ page }) => {
   await openAnchorWatch(page);
-  await getShownText(page, 'Ready to arm').waitFor();
+  await getShownText(page, 'Not armed yet').waitFor();
   await captureScreen(page, 'anchor-setup');
   await pressButton(page, 'Arm watch');
   await page.evaluate(simulateSwing);
@@ -26,6 +31,9 @@ test('anchor watch', async ({ page }) => {
   await captureScreen(page, 'anchor-alarm');
   await pressButton(page, 'Silence alarm');
   await captureScreen(page, 'anchor-outside');
+  await page.evaluate(() => window.preview.services.location.movePosition(0, 55_000));
+  await page.getByRole('heading', { name: 'Position jumped' }).waitFor();
+  await captureScreen(page, 'anchor-jumped');
 });
 
 test('anchor watch set-up for a ship', async ({ page }) => {
@@ -38,13 +46,36 @@ test('anchor watch set-up for a ship', async ({ page }) => {
   await pressButton(page, 'Radius from cable');
   await page.getByRole('textbox', { name: 'Cable paid out' }).fill('6');
   await page.getByRole('textbox', { name: 'Bridge to bow' }).fill('180');
+  await page.getByRole('textbox', { name: 'heading' }).fill('045');
   await captureScreen(page, 'anchor-cable');
-  await pressButton(page, 'Use this radius');
+  await pressButton(page, 'Use this circle');
   await pressButton(page, 'Test alarm');
   await captureScreen(page, 'anchor-test');
   await pressButton(page, 'Silence alarm');
   await page.evaluate(() => window.preview.services.location.setPermission('blocked'));
   await captureScreen(page, 'anchor-blocked');
+});
+
+function setVisibility(visibilityState) {
+  Object.defineProperty(document, 'visibilityState', {
+    value: visibilityState,
+    configurable: true,
+  });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+test('anchor watch phone check', async ({ page }) => {
+  await page.clock.install();
+  await openAnchorWatch(page);
+  await pressButton(page, 'Check this phone');
+  await captureScreen(page, 'anchor-check');
+  await pressButton(page, 'Start the check');
+  await captureScreen(page, 'anchor-check-running');
+  await page.evaluate(setVisibility, 'hidden');
+  await page.clock.runFor('02:02');
+  await page.evaluate(setVisibility, 'visible');
+  await pressButton(page, 'Silence alarm');
+  await captureScreen(page, 'anchor-check-report');
 });
 
 test('anchor watch warnings', async ({ page }) => {
@@ -61,6 +92,8 @@ test('anchor watch warnings', async ({ page }) => {
   });
   await getShownText(page, 'Weak GPS').waitFor();
   await captureScreen(page, 'anchor-warnings');
+  await pressButton(page, 'Unmonitored for');
+  await captureScreen(page, 'anchor-remedies');
   await page.clock.fastForward('01:00');
   await captureScreen(page, 'anchor-position-lost');
 });

@@ -24,6 +24,8 @@ export function useLengthUnit() {
     /** Pass the `maxLengthM` against which the length is judged, such as the alarm radius. */
     formatLength: (lengthM: number, maxLengthM?: number) =>
       formatText(lengthM, 0, listLimits(maxLengthM)),
+    formatLengthParts: (lengthM: number | null, maxLengthM?: number) =>
+      formatParts(lengthM, 0, listLimits(maxLengthM)),
     /** Rounds up, but never past the limit of a usable fix. */
     formatAccuracyParts(accuracyM: number) {
       const roundedM = convertToBase(Math.ceil(convertToDisplay(accuracyM)));

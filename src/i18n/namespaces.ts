@@ -1,6 +1,7 @@
 import { aboutMessages } from './messages/about';
 import { anchorMessages } from './messages/anchor';
 import { anchorAlarmMessages } from './messages/anchorAlarm';
+import { anchorReadinessMessages } from './messages/anchorReadiness';
 import { backupMessages } from './messages/backup';
 import { booksMessages } from './messages/books';
 import { buoysMessages } from './messages/buoys';
@@ -61,6 +62,7 @@ import { windMessages } from './messages/wind';
 export const NAMESPACES = {
   about: aboutMessages,
   anchorAlarm: anchorAlarmMessages,
+  anchorReadiness: anchorReadinessMessages,
   anchor: anchorMessages,
   backup: backupMessages,
   books: booksMessages,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Alarm } from './alarm/Alarm';
+import type { WatchRuntime } from './alarm/WatchRuntime';
 import type { AudioPlayer } from './audio/AudioPlayer';
 import type { DateTimePickerProps } from './dateTimePicker/DateTimePickerProps';
 import type { FileExchange } from './files/FileExchange';
@@ -34,6 +35,7 @@ export interface Services {
   server: ServerTransport;
   shipData: ShipDataLink;
   storage: KeyValueStorage;
+  watchRuntime: WatchRuntime;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
 }

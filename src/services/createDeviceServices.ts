@@ -1,4 +1,5 @@
 import { createDeviceAlarm } from './alarm/deviceAlarm';
+import { createDeviceWatchRuntime } from './alarm/deviceWatchRuntime';
 import { createDeviceAudio } from './audio/deviceAudio';
 import { DeviceDateTimePicker } from './dateTimePicker/DeviceDateTimePicker';
 import { deviceFiles } from './files/deviceFiles';
@@ -40,6 +41,7 @@ export function createDeviceServices(): Services {
     server: deviceServerTransport,
     shipData: new ShipDataLink(deviceTcp, logger),
     storage: deviceStorage,
+    watchRuntime: createDeviceWatchRuntime(),
     DateTimePicker: DeviceDateTimePicker,
     Gradient: DeviceGradient,
   };

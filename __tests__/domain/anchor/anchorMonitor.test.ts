@@ -8,6 +8,7 @@ import {
 import { assertProperty } from '../../support/assertProperty';
 
 const DRAG = ['outside', 'outside', 'outside'];
+const JUMP = ['jumped', 'jumped', 'jumped'];
 const RETURN = ['inside', 'inside', 'inside'];
 
 function applyFixes(monitor, fixClasses, nowMs = 0) {
@@ -38,6 +39,10 @@ test.each([
   ['one outlier does not alarm', ['inside', 'outside', 'inside'], null],
   ['a weak fix does not count', ['outside', 'outside', 'weak'], null],
   ['a weak fix does not reset the count', ['outside', 'outside', 'weak', 'outside'], 'dragging'],
+  ['one jumped outlier does not alarm', ['inside', 'jumped', 'inside'], null],
+  ['a jumped outlier does not hide a drag', ['outside', 'outside', 'jumped'], 'dragging'],
+  ['three jumped fixes alarm', JUMP, 'positionJumped'],
+  ['dragging replaces a jump', [...JUMP, ...DRAG], 'dragging'],
   ['the alarm stays on after a return inside', [...DRAG, ...RETURN], 'dragging'],
 ])('%s', (_name, fixClasses, expectedCause) => {
   expect(applyFixes(ARMED, fixClasses).alarmCause).toBe(expectedCause);
@@ -80,6 +85,10 @@ describe('after dragging is silenced', () => {
     expect(applyFixes(SILENCED_DRAG, ['inside', ...DRAG], 10_000).alarmCause).toBeNull();
   });
 
+  test('a jump still alarms', () => {
+    expect(applyFixes(SILENCED_DRAG, JUMP, 10_000).alarmCause).toBe('positionJumped');
+  });
+
   test('a lost position still alarms', () => {
     expect(evaluateMonitor(SILENCED_DRAG, 60_000).alarmCause).toBe('positionLost');
   });
@@ -99,6 +108,12 @@ describe('after a lost position is silenced', () => {
   test('dragging still alarms', () => {
     expect(applyFixes(SILENCED_LOSS, DRAG, 61_000).alarmCause).toBe('dragging');
   });
+});
+
+test('a silenced jump sounds again after exactly 2 minutes', () => {
+  const monitor = applyFixes(silenceMonitor(applyFixes(ARMED, JUMP), 0), JUMP, 119_999);
+  expect(monitor.alarmCause).toBeNull();
+  expect(evaluateMonitor(monitor, 120_000).alarmCause).toBe('positionJumped');
 });
 
 test('silencing without an alarm suppresses nothing', () => {

@@ -1,6 +1,8 @@
+import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
+import { computeDestination } from '../../../src/domain/geodesy/greatCircle';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { ALARM_NOTIFICATION_ID } from '../../../src/store/anchor/anchorNotifications';
@@ -37,7 +39,7 @@ test('a vessel just outside a radius of 50 m is not shown at 50 m', async () => 
 });
 
 test.each([
-  [50, /^Last fix .* ±164 ft$/],
+  [50, /±164 ft$/],
   [50.001, 'Accuracy is ±165 ft. Fixes worse than 164 ft are ignored.'],
 ])(
   'an accuracy of %d m is shown in feet on its side of the limit',
@@ -48,6 +50,13 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+async function submitCable(cableText, bridgeToBowText, headingText) {
+  typeText('Cable paid out', cableText);
+  typeText('Bridge to bow', bridgeToBowText);
+  if (headingText !== undefined) typeText('Ship’s heading (true)', headingText);
+  await pressButton(/^Use this circle/);
+}
 
 describe('setting up', () => {
   test('is disabled without the location permission', async () => {
@@ -62,31 +71,65 @@ describe('setting up', () => {
     expect(screen.getByRole('button', { name: 'Arm watch' })).toBeDisabled();
   });
 
-  test('a ship offsets the anchor and derives the radius from her cable', async () => {
-    const { store } = await openAnchorWatch();
-    await offsetAnchor('٠٤٥', '180');
+  test('waits for a current fix', async () => {
+    const app = await openAnchorWatch();
+    await advanceTime(15 * SECOND_MS);
+    expect(screen.getByText('Waiting for a current fix')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Arm watch' })).toBeDisabled();
+    await receiveFixes(app, 0);
+    expect(screen.getByRole('button', { name: 'Arm watch' })).toBeEnabled();
+  });
+
+  // 6 × 27.432 m of cable + 100 m to the bow
+  test.each([
+    ['Brought up', 265],
+    ['Letting go', 100],
+  ])('a circle from the cable, "%s", holds a full swing', async (stateName, expectedDistanceM) => {
+    const { services, store } = await openAnchorWatch();
     await pressButton(/Radius from cable/);
-    typeText('Cable paid out', '6');
-    typeText('Bridge to bow', '180');
-    await pressButton('Use this radius');
+    await pressRadio(stateName);
+    await submitCable('6', '100', '٠٤٥');
     await pressButton('Arm watch');
-    // 6 × 27.432 m + 180 m + 15 m
-    expect(store.getState().anchor.watch.radiusM).toBe(360);
-    expect(screen.getByLabelText('Distance to anchor: 180 m')).toBeOnTheScreen();
-    expect(screen.getByText('Anchor 045°')).toBeOnTheScreen();
+    const { watch } = store.getState().anchor;
+    expect(watch.radiusM).toBe(280);
+    expect(screen.getByLabelText(`Distance to anchor: ${expectedDistanceM} m`)).toBeOnTheScreen();
+    expect(screen.getByText(/^Anchor bears 045°/)).toBeOnTheScreen();
+
+    await act(async () => {
+      for (let swingDeg = 0; swingDeg < 360; swingDeg += 5) {
+        services.location.emitFix(computeDestination(watch, 225 + swingDeg, 264.6));
+      }
+    });
+    expect(services.alarm.state.isSounding).toBe(false);
+  });
+
+  test('a circle from the cable needs the heading', async () => {
+    await openAnchorWatch();
+    await pressButton(/Radius from cable/);
+    await submitCable('6', '100', '');
+    expect(screen.getByLabelText('Cable paid out')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Alarm circle of 50 m/)).toBeOnTheScreen();
+  });
+
+  test('an anchor that was let go stays there while the vessel falls back', async () => {
+    const app = await openAnchorWatch();
+    await offsetAnchor('270', '10');
+    await receiveFixes(app, 30);
+    expect(screen.getByLabelText('Distance to anchor: 40 m')).toBeOnTheScreen();
   });
 
   test.each(['ft', 'fathom'])('takes and shows feet if the depth unit is %s', async depth => {
-    const { store } = await openAnchorWatch();
+    const app = await openAnchorWatch();
+    const { store } = app;
     await act(async () =>
       store.dispatch(updatePreferences({ units: { ...DEFAULT_UNITS, depth } })),
     );
     await offsetAnchor('45', '100');
     await pressButton(/Radius from cable/);
     await pressRadio('Feet');
-    typeText('Cable paid out', '200');
-    typeText('Bridge to bow', '30');
-    await pressButton('Use this radius');
+    await pressRadio('Already set');
+    await submitCable('200', '30');
+    await receiveFixes(app, 0);
     await pressButton('Arm watch');
     // 230 × 0.3048 m + 15 m
     expect(store.getState().anchor.watch.radiusM).toBe(86);
@@ -135,6 +178,7 @@ describe('an armed watch', () => {
   test('offers the remedy when the location permission is revoked', async () => {
     const { services } = await launchArmedApp();
     await act(async () => services.location.setPermission('blocked'));
+    await pressButton(/The watch has no location/);
     expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
 
@@ -162,16 +206,54 @@ describe('an armed watch', () => {
     expect(screen.getByRole('button', { name: 'Silence alarm' })).toBeOnTheScreen();
   });
 
-  test('applies a slider value that is set without a drag', async () => {
-    const { store } = await launchArmedApp();
-    fireEvent(screen.getByLabelText('Alarm radius'), 'valueChange', 0);
-    await advanceTime(2 * SECOND_MS);
-    expect(store.getState().anchor.watch.radiusM).toBe(15);
+  test('keeps its radius until the slider is released', async () => {
+    const app = await launchArmedApp();
+    const slider = screen.UNSAFE_getByType(NativeSlider);
+    fireEvent(slider, 'valueChange', 0);
+    await advanceTime(10 * SECOND_MS);
+    await receiveFixes(app, 40, { fixCount: 3 });
+    expect(app.services.alarm.state.isSounding).toBe(false);
+    fireEvent(slider, 'slidingComplete', 8);
+    expect(app.store.getState().anchor.watch.radiusM).toBe(60);
   });
 
-  test('disarms only after a confirmation', async () => {
+  test('takes a corrected anchor position, and alarms from it', async () => {
+    const app = await launchArmedApp();
+    await offsetAnchor('270', '30');
+    expect(screen.getByLabelText('Distance to anchor: 30 m')).toBeOnTheScreen();
+    await receiveFixes(app, 30, { fixCount: 3 });
+    expect(app.services.alarm.state.isSounding).toBe(true);
+  });
+
+  test('takes the coordinates of the anchor', async () => {
+    const { store } = await launchArmedApp();
+    await pressButton('Move the anchor');
+    await pressRadio('Coordinates');
+    typeText('Latitude and longitude', '25.3502 N 55.1 E');
+    await pressButton('Set anchor there');
+    expect(store.getState().anchor.watch).toMatchObject({ lat: 25.3502, lon: 55.1 });
+  });
+
+  test('refuses an anchor position that leaves the vessel outside', async () => {
+    const { store } = await launchArmedApp();
+    const { watch } = store.getState().anchor;
+    await offsetAnchor('270', '300');
+    expect(screen.getByText(/Choose a radius larger/)).toBeOnTheScreen();
+    expect(store.getState().anchor.watch).toBe(watch);
+  });
+
+  test('says that a jump may be spoofing, and shows the last good distance', async () => {
+    const app = await launchArmedApp();
+    await receiveFixes(app, 20);
+    await receiveFixes(app, 55_560, { fixCount: 3 });
+    expect(screen.getByRole('heading', { name: 'Position jumped' })).toBeOnTheScreen();
+    expect(screen.getByText(/and may be spoofed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance to anchor: 20 m')).toBeOnTheScreen();
+  });
+
+  test('disarms after a tap only with a confirmation', async () => {
     const { services } = await launchArmedApp();
-    await pressButton('Disarm');
+    await pressButton('Hold to disarm');
     expect(services.alarm.state.isArmed).toBe(true);
     await pressButton('Yes, disarm');
     expect(services.alarm.state.isArmed).toBe(false);
@@ -182,15 +264,54 @@ describe('warnings', () => {
   test.each([
     ['Alarm volume is only 20%', 'alarm', { volume: 0.2 }],
     ['The alarm sound cannot play', 'alarm', { isSoundLoadable: false }],
-    ['The watch cannot run in the background', 'notifications', { canStartService: false }],
+    ['The watch cannot run in the background', 'watchRuntime', { canStartService: false }],
     ['Notifications are off', 'notifications', { permission: 'blocked' }],
-    ['Battery saving may stop the watch', 'notifications', { isBatteryOptimized: true }],
+    ...Object.entries({
+      batteryOptimization: 'Battery optimisation may stop the watch',
+      batterySaver: 'Battery Saver stops GPS when locked',
+      backgroundRestriction: 'Locking the phone will stop the watch',
+      doNotDisturb: 'Do Not Disturb mutes the alarm',
+    }).map(([name, text]) => [text, 'watchRuntime', { restrictions: { [name]: true } }]),
   ])('shows "%s"', async (expectedText, serviceName, changes) => {
     const { services } = await openAnchorWatch();
     expect(screen.queryByText(expectedText)).toBeNull();
     Object.assign(services[serviceName].state, changes);
     await pressButton('Arm watch');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('evidence of spoofing is a warning, although the position stays inside', async () => {
+    const app = await openAnchorWatch();
+    await receiveFixes(app, 55_560);
+    await pressButton('Arm watch');
+    expect(screen.getByText('Holding')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /spoof/i })).toBeOnTheScreen();
+  });
+
+  test('several share one strip, which opens them all', async () => {
+    const { services } = await launchArmedApp();
+    expect(screen.getByText('Ready to wake you')).toBeOnTheScreen();
+    services.alarm.state.volume = 0.2;
+    services.watchRuntime.state.restrictions = { doNotDisturb: true, batterySaver: true };
+    await advanceTime(SECOND_MS);
+    expect(screen.queryByText('Do Not Disturb mutes the alarm')).toBeNull();
+    expect(screen.getByText('+2')).toBeOnTheScreen();
+    await pressButton('Alarm volume is only 20%');
+    expect(screen.getByRole('button', { name: 'Open Do Not Disturb' })).toBeOnTheScreen();
+  });
+
+  test('a check is offered first, and a failed one says what to change', async () => {
+    const { services } = await openAnchorWatch();
+    await pressButton(/before your first watch/);
+    await pressButton('Start the check');
+    await act(async () => services.lifecycle.setInForeground(false));
+    await advanceTime(121 * SECOND_MS);
+    await act(async () => services.lifecycle.setInForeground(true));
+    await pressButton('Silence alarm');
+    expect(screen.getByLabelText('Fixes while locked: 0')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Longest gap: 2 min')).toBeOnTheScreen();
+    expect(screen.getByText(/turn off any power-saving mode/)).toBeOnTheScreen();
+    expect(screen.getByText('This phone failed its last check')).toBeOnTheScreen();
   });
 
   test('arming explains notifications before the system asks', async () => {
@@ -253,7 +374,7 @@ describe('opening the app', () => {
     await services.notifications.pressNotification('sample');
     await renderApp(services, storePromise);
     await advanceTime(SECOND_MS);
-    expect(screen.getByText('Not armed')).toBeOnTheScreen();
+    expect(screen.getByText('No GPS fix')).toBeOnTheScreen();
     await pressButton('Back');
     expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
   });

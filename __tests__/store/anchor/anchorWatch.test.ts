@@ -1,46 +1,20 @@
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
+import { createFakeWatchRuntime } from '../../../dev/standIns/fakeWatchRuntime';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
-import {
-  ALARM_NOTIFICATION_ID,
-  STOPPED_NOTIFICATION_ID,
-} from '../../../src/store/anchor/anchorNotifications';
+import { ALARM_NOTIFICATION_ID } from '../../../src/store/anchor/anchorNotifications';
 import { selectAlarmKind } from '../../../src/store/anchor/anchorSelectors';
 import { disarmWatch, setWatchRadius, silenceAlarm } from '../../../src/store/anchor/anchorSlice';
 import { startAlarmTest } from '../../../src/store/anchor/liveAnchorSlice';
-import { openAppStore } from '../../../src/store/openAppStore';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { resetProgress } from '../../../src/store/rootReducer';
-import { emitFixes, openArmedStore } from '../../support/anchor';
+import { emitFixes, holdPosition, openArmedStore, restartStore } from '../../support/anchor';
 import { createTestLifecycle } from '../../support/createTestLifecycle';
-import { createTestServices } from '../../support/createTestServices';
 import '../../support/setupFakeClock';
 
 async function dragAnchor(services) {
   emitFixes(services, 80, { fixCount: 3 });
   await jest.advanceTimersByTimeAsync(0);
-}
-
-async function holdPosition(services, distanceM, durationMs) {
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
-    emitFixes(services, distanceM);
-    await jest.advanceTimersByTimeAsync(SECOND_MS);
-  }
-}
-
-/** Kills the app and starts it 10 minutes later. Storage and notifications are carried over. */
-async function restartStore({ storage, notifications }, serviceOverrides = {}) {
-  const restartMs = Date.now() + 10 * MINUTE_MS;
-  jest.clearAllTimers();
-  jest.setSystemTime(restartMs);
-  const services = createTestServices({
-    storage,
-    notifications: createFakeNotifications({ ...notifications.state, serviceNotification: null }),
-    ...serviceOverrides,
-  });
-  const store = await openAppStore(services);
-  await jest.advanceTimersByTimeAsync(0);
-  return { services, store };
 }
 
 describe('dragging', () => {
@@ -100,6 +74,34 @@ describe('a lost position', () => {
     expect(services.alarm.state.isSounding).toBe(true);
     expect(selectAlarmKind(store.getState())).toBe('positionLost');
   });
+
+  test('after a silenced drag is the only alarm, every 2 minutes', async () => {
+    const { services, store } = await openArmedStore();
+    await dragAnchor(services);
+    const alarms = [];
+    for (let elapsedS = 1; elapsedS <= 420; elapsedS++) {
+      store.dispatch(silenceAlarm());
+      await jest.advanceTimersByTimeAsync(SECOND_MS);
+      const kind = selectAlarmKind(store.getState());
+      if (kind) alarms.push([elapsedS, kind]);
+    }
+    expect(alarms).toEqual([60, 180, 300, 420].map(elapsedS => [elapsedS, 'positionLost']));
+  });
+});
+
+describe('a jump', () => {
+  test.each([
+    ['to 0, 0', { lat: 0, lon: 0 }],
+    ['of 30 NM', { lat: 25.85, lon: 55.1 }],
+  ])('%s sounds as a jump, and stays off the track', async (_name, position) => {
+    const { services, store } = await openArmedStore();
+    await holdPosition(services, 20, 10 * SECOND_MS);
+    const { track } = store.getState().liveAnchor.swing;
+    for (let index = 0; index < 3; index++) services.location.emitFix(position);
+    expect(services.alarm.state.isSounding).toBe(true);
+    expect(selectAlarmKind(store.getState())).toBe('positionJumped');
+    expect(store.getState().liveAnchor.swing.track).toBe(track);
+  });
 });
 
 describe('the alarm output', () => {
@@ -120,10 +122,11 @@ describe('the alarm output', () => {
   });
 
   test('sounds when the service and every notification fail', async () => {
-    const notifications = createFakeNotifications({ canStartService: false });
+    const notifications = createFakeNotifications();
+    const watchRuntime = createFakeWatchRuntime({ canStartService: false });
     jest.spyOn(notifications, 'showNotification').mockRejectedValue(new Error('Rejected'));
-    jest.spyOn(notifications, 'scheduleNotification').mockRejectedValue(new Error('Rejected'));
-    const { services, store } = await openArmedStore({ notifications });
+    jest.spyOn(watchRuntime, 'scheduleWatchdog').mockRejectedValue(new Error('Rejected'));
+    const { services, store } = await openArmedStore({ notifications, watchRuntime });
     await dragAnchor(services);
     expect(services.alarm.state.isSounding).toBe(true);
     expect(store.getState().liveAnchor.faults).toMatchObject({ service: true, notification: true });
@@ -154,7 +157,7 @@ describe('a running watch', () => {
   test('keeps the "stopped" notification at least a minute ahead', async () => {
     const { services } = await openArmedStore();
     await holdPosition(services, 20, 5 * MINUTE_MS - SECOND_MS);
-    const { timeMs } = services.notifications.state.pending.get(STOPPED_NOTIFICATION_ID);
+    const { timeMs } = services.watchRuntime.state.watchdog;
     expect(timeMs - Date.now()).toBe(MINUTE_MS + SECOND_MS);
   });
 
@@ -162,7 +165,7 @@ describe('a running watch', () => {
     const { services } = await openArmedStore();
     const setMany = jest.spyOn(services.storage, 'setMany');
     await holdPosition(services, 20, MINUTE_MS);
-    expect(setMany).toHaveBeenCalledTimes(2);
+    expect(setMany.mock.calls.filter(([values]) => 'anchor' in values)).toHaveLength(2);
   });
 
   test('reports a suspension of the process as unmonitored', async () => {
@@ -170,15 +173,30 @@ describe('a running watch', () => {
     const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + HOUR_MS);
     await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
     nowSpy.mockRestore();
-    expect(store.getState().liveAnchor.gap).not.toBeNull();
+    expect(store.getState().anchor.gap).not.toBeNull();
   });
 
   test('retries a failed service on the next return to the foreground', async () => {
-    const notifications = createFakeNotifications({ canStartService: false });
-    const { services } = await openArmedStore({ notifications });
-    notifications.state.canStartService = true;
+    const watchRuntime = createFakeWatchRuntime({ canStartService: false });
+    const { services } = await openArmedStore({ watchRuntime });
+    watchRuntime.state.canStartService = true;
     services.lifecycle.setInForeground(true);
-    expect(notifications.state.serviceNotification).not.toBeNull();
+    expect(watchRuntime.state.serviceNotification).not.toBeNull();
+  });
+
+  test('restarts a service that ends in the foreground, without an alarm', async () => {
+    const { services } = await openArmedStore();
+    services.watchRuntime.endService();
+    expect(services.watchRuntime.state.serviceNotification).not.toBeNull();
+    expect(services.alarm.state.isSounding).toBe(false);
+  });
+
+  test('lets "stopped" ring if the phone is locked after its service failed to start', async () => {
+    const watchRuntime = createFakeWatchRuntime({ canStartService: false });
+    const { services } = await openArmedStore({ watchRuntime });
+    services.lifecycle.setInForeground(false);
+    await holdPosition(services, 20, 91 * SECOND_MS);
+    expect(watchRuntime.state.watchdog.timeMs).toBeLessThan(Date.now());
   });
 
   test('releases everything when it is disarmed', async () => {
@@ -188,8 +206,8 @@ describe('a running watch', () => {
     await jest.advanceTimersByTimeAsync(0);
     expect(services.alarm.state).toMatchObject({ isArmed: false, isSounding: false });
     expect(services.location.isWatching()).toBe(false);
-    expect(services.notifications.state.serviceNotification).toBeNull();
-    expect(await services.notifications.listPendingIds()).toEqual([]);
+    expect(services.watchRuntime.state.serviceNotification).toBeNull();
+    expect(services.watchRuntime.state.watchdog).toBeNull();
     expect(jest.getTimerCount()).toBe(0);
   });
 });
@@ -198,8 +216,24 @@ describe('after the app is killed', () => {
   test('the watch and its service resume', async () => {
     const { services } = await restartStore((await openArmedStore()).services);
     await dragAnchor(services);
-    expect(services.notifications.state.serviceNotification).not.toBeNull();
+    expect(services.watchRuntime.state.serviceNotification).not.toBeNull();
     expect(services.alarm.state).toMatchObject({ isArmed: true, isSounding: true });
+  });
+
+  test('the swing track is restored, also by a second restart', async () => {
+    const killedApp = await openArmedStore();
+    await holdPosition(killedApp.services, 20, MINUTE_MS);
+    const { track } = killedApp.store.getState().liveAnchor.swing;
+    const { store } = await restartStore((await restartStore(killedApp.services)).services);
+    expect(track).toHaveLength(12);
+    expect(store.getState().liveAnchor.swing.track).toEqual(track);
+  });
+
+  test('a second restart adds to an unmonitored time that was not dismissed', async () => {
+    const killedApp = await openArmedStore();
+    const { services } = await restartStore(killedApp.services, { delayMs: 3 * HOUR_MS });
+    const { store } = await restartStore(services, { delayMs: 12 * SECOND_MS });
+    expect(store.getState().anchor.gap.durationMs).toBe(3 * HOUR_MS + 12 * SECOND_MS);
   });
 
   test('an alarm that was not silenced sounds again without a fix', async () => {
@@ -213,17 +247,16 @@ describe('after the app is killed', () => {
     const location = createFakeLocation('denied');
     const { services } = await restartStore((await openArmedStore()).services, { location });
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
-    expect(services.notifications.state.serviceNotification).toBeNull();
+    expect(services.watchRuntime.state.serviceNotification).toBeNull();
     expect(services.alarm.state.isSounding).toBe(true);
   });
 
   test('a background launch keeps the "stopped" notification and starts no service', async () => {
     const lifecycle = createTestLifecycle(false);
     const { services } = await restartStore((await openArmedStore()).services, { lifecycle });
-    await services.notifications.deliverNotification(STOPPED_NOTIFICATION_ID);
     await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
-    expect([...services.notifications.state.shown.keys()]).toEqual([STOPPED_NOTIFICATION_ID]);
-    expect(services.notifications.state.serviceNotification).toBeNull();
+    expect(services.watchRuntime.state.watchdog.timeMs).toBeLessThan(Date.now());
+    expect(services.watchRuntime.state.serviceNotification).toBeNull();
   });
 
   test('the unmonitored time lasts until the app is in the foreground', async () => {
@@ -231,7 +264,7 @@ describe('after the app is killed', () => {
     const { store } = await restartStore((await openArmedStore()).services, { lifecycle });
     await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
     lifecycle.setInForeground(true);
-    const { startMs, endMs } = store.getState().liveAnchor.gap;
+    const { startMs, endMs } = store.getState().anchor.gap;
     expect(endMs - startMs).toBe(15 * MINUTE_MS);
   });
 });

@@ -19,6 +19,12 @@ export function findSmallerRadiusM(radiusM: number): number | undefined {
   return RADIUS_STEPS_M.filter(stepM => stepM < radiusM).pop();
 }
 
+export function findNearestRadiusM(radiusM: number): number {
+  return RADIUS_STEPS_M.reduce((nearestM, stepM) =>
+    Math.abs(stepM - radiusM) < Math.abs(nearestM - radiusM) ? stepM : nearestM,
+  );
+}
+
 /** The bridge's swinging circle with the cable straight and horizontal, which is its upper bound. */
 export function computeSwingRadiusM(cableM: number, bridgeToBowM: number): number {
   return Math.ceil(cableM + bridgeToBowM + POSITION_MARGIN_M);

@@ -1,6 +1,9 @@
 import { createRange } from '../arrays';
 import { encodeWav, quantizeSamples } from '../sounds/encodeWav';
 
+/** iOS replaces a notification sound of 30 s or more with its default. */
+export const WATCHDOG_SOUND = { fileName: 'watch-stopped.wav', durationS: 28 };
+
 const SAMPLE_RATE_HZ = 16_000;
 const PULSE_DURATION_S = 0.2;
 const PULSE_PERIOD_S = 0.25;
@@ -18,7 +21,8 @@ function renderPulse(frequencyHz: number): number[] {
   });
 }
 
-/** Returns one second of alternating full-scale square waves, to be looped. */
-export function renderAlarmWav(): Uint8Array<ArrayBuffer> {
-  return encodeWav(quantizeSamples(PULSE_FREQUENCIES_HZ.flatMap(renderPulse)), SAMPLE_RATE_HZ);
+/** Returns alternating full-scale square waves. `durationS` is a whole number, and the result loops. */
+export function renderAlarmWav(durationS = 1): Uint8Array<ArrayBuffer> {
+  const cycle = PULSE_FREQUENCIES_HZ.flatMap(renderPulse);
+  return encodeWav(quantizeSamples(createRange(durationS).flatMap(() => cycle)), SAMPLE_RATE_HZ);
 }

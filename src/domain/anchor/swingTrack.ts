@@ -1,38 +1,51 @@
+import { z } from 'zod';
 import { toRadians } from '../geodesy/angles';
 import { computeBearingDeg, computeDistanceM } from '../geodesy/greatCircle';
-import type { Position } from '../geodesy/position';
-import type { AnchorCircle } from './anchorWatch';
+import { positionSchema, type Position } from '../geodesy/position';
+import { HOUR_MS, SECOND_MS } from '../time';
 
 export const MAX_TRACK_POINT_COUNT = 600;
-/** The least spacing of track points, as a fraction of the radius. */
-const MIN_SPACING_FRACTION = 0.03;
+const THINNED_POINT_COUNT = 450;
+const MIN_INTERVAL_MS = 5 * SECOND_MS;
+/** About one semidiurnal tide. */
+const MAX_AGE_MS = 13 * HOUR_MS;
+/** A millionth of a degree is about 0.1 m. */
+const COORDINATE_DIGIT_COUNT = 6;
 
-export interface AnchorOffset {
-  eastM: number;
-  northM: number;
-}
+export const trackPointSchema = positionSchema.extend({ timeMs: z.number() });
 
-export function computeAnchorOffset(anchor: Position, position: Position): AnchorOffset {
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+export function computeAnchorOffset(anchor: Position, position: Position) {
   const distanceM = computeDistanceM(anchor, position);
   const bearingRad = toRadians(computeBearingDeg(anchor, position));
   return { eastM: distanceM * Math.sin(bearingRad), northM: distanceM * Math.cos(bearingRad) };
 }
 
-/** Drops every second point of the older half, so that recent movement keeps its detail. */
-function decimateTrack(track: AnchorOffset[]): AnchorOffset[] {
-  return track.filter((_, index) => index % 2 === 0 || index >= track.length / 2);
+/** Keeps one point in each equal interval: the furthest from `anchor`, so that no peak is lost. */
+function thinTrack(track: TrackPoint[], anchor: Position, nowMs: number): TrackPoint[] {
+  const recentPoints = track.filter(point => nowMs - point.timeMs <= MAX_AGE_MS);
+  const startMs = recentPoints[0]?.timeMs ?? nowMs;
+  const pointsByInterval = new Map<number, TrackPoint>();
+  for (const point of recentPoints) {
+    const index = Math.floor((THINNED_POINT_COUNT * (point.timeMs - startMs)) / (nowMs - startMs));
+    const keptPoint = pointsByInterval.get(index);
+    if (!keptPoint || computeDistanceM(anchor, point) > computeDistanceM(anchor, keptPoint)) {
+      pointsByInterval.set(index, point);
+    }
+  }
+  return [...pointsByInterval.values()];
 }
 
-/** Returns `track` itself if `position` is too close to its last point. */
-export function extendTrack(
-  track: AnchorOffset[],
-  circle: AnchorCircle,
-  position: Position,
-): AnchorOffset[] {
-  const point = computeAnchorOffset(circle, position);
-  const lastPoint = track[track.length - 1];
-  if (!lastPoint) return [point];
-  const spacingM = Math.hypot(point.eastM - lastPoint.eastM, point.northM - lastPoint.northM);
-  if (spacingM < circle.radiusM * MIN_SPACING_FRACTION) return track;
-  return [...(track.length < MAX_TRACK_POINT_COUNT ? track : decimateTrack(track)), point];
+/** Returns `track` itself if `fix` follows its last point too soon. */
+export function extendTrack(track: TrackPoint[], anchor: Position, fix: TrackPoint): TrackPoint[] {
+  const { timeMs } = fix;
+  const intervalMs = timeMs - (track[track.length - 1]?.timeMs ?? -Infinity);
+  // The clock was set back, so the track moves to the new clock.
+  if (intervalMs < 0) return track.map(point => ({ ...point, timeMs: point.timeMs + intervalMs }));
+  if (intervalMs < MIN_INTERVAL_MS) return track;
+  const lat = Number(fix.lat.toFixed(COORDINATE_DIGIT_COUNT));
+  const lon = Number(fix.lon.toFixed(COORDINATE_DIGIT_COUNT));
+  const points = track.length < MAX_TRACK_POINT_COUNT ? track : thinTrack(track, anchor, timeMs);
+  return [...points, { lat, lon, timeMs }];
 }

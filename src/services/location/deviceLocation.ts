@@ -14,6 +14,7 @@ import type { FixObserver, LocationPermission, LocationProvider } from './Locati
 
 /** The library's defaults are the network provider and one fix for each 100 m moved. */
 const WATCH_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0 };
+const RECENT_TIMESTAMP_COUNT = 10;
 
 async function queryAndroidPermission(query: typeof checkMultiple): Promise<LocationPermission> {
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
@@ -31,13 +32,17 @@ async function queryIosPermission(query: typeof check): Promise<LocationPermissi
 }
 
 function watchFixes({ onFix, onSwitchedOff }: FixObserver): () => void {
-  const startMs = Date.now();
+  const startMs = performance.now();
+  let recentTimestamps: number[] = [];
   let isCachePossible = Platform.OS === 'ios';
   const watchId = Geolocation.watchPosition(
     ({ coords, timestamp }) => {
       // Core Location starts a watch with its cached location, which can be of any age.
-      if (isCachePossible && timestamp < startMs) return;
+      if (isCachePossible && Date.now() - timestamp > performance.now() - startMs) return;
       isCachePossible = false;
+      // A receiver that has lost its signal can keep delivering its last reading.
+      if (recentTimestamps.includes(timestamp)) return;
+      recentTimestamps = [...recentTimestamps, timestamp].slice(-RECENT_TIMESTAMP_COUNT);
       const fix = createFix(coords, Date.now());
       if (fix) onFix(fix);
     },

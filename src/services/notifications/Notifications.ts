@@ -16,6 +16,8 @@ export interface AppNotification {
   routeName: string;
   /** The label of a button that reports an `action` event without opening the app. */
   actionLabel?: string;
+  /** A file in the iOS bundle that replaces the default sound. */
+  iosSoundFileName?: string;
 }
 
 export interface NotificationTrigger {
@@ -40,9 +42,7 @@ export interface Notifications {
   checkPermission(channel: NotificationChannel): Promise<NotificationPermission>;
   /** Shows the system's prompt, if the system still allows one. */
   requestPermission(): Promise<void>;
-  /** Tells whether Android's battery optimisation applies to the app. */
-  isBatteryOptimized(): Promise<boolean>;
-  openSettings(page: 'notifications' | 'battery'): Promise<void>;
+  openSettings(): Promise<void>;
 
   showNotification(notification: AppNotification): Promise<void>;
   scheduleNotification(notification: AppNotification, trigger: NotificationTrigger): Promise<void>;
@@ -53,11 +53,4 @@ export interface Notifications {
   cancelNotification(id: string): Promise<void>;
   /** A listener that is added as the store opens also receives the event that launched the app. */
   addEventListener(listener: NotificationListener): void;
-
-  /**
-   * Starts Android's location service or updates its notification; rejects if it does not start.
-   * Android crashes unless the app is in the foreground and has the location permission.
-   */
-  startForegroundService(notification: AppNotification): Promise<void>;
-  stopForegroundService(): Promise<void>;
 }

@@ -17,12 +17,12 @@ interface ChannelOptions extends Pick<Notification, 'android' | 'ios'> {
 export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
   alarm: {
     channel: { id: 'alarm-v1' },
-    android: { category: AndroidCategory.ALARM, loopSound: true, lightUpScreen: true },
+    // Never set lightUpScreen: Notifee does not release the wake locks that it takes.
+    android: { category: AndroidCategory.ALARM, loopSound: true },
     ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
   },
   status: {
     channel: { id: 'status-v1', importance: AndroidImportance.LOW, vibration: false },
-    android: { ongoing: true, autoCancel: false },
   },
   forecast: {
     channel: { id: 'forecast-v1', importance: AndroidImportance.DEFAULT, sound: 'default' },
@@ -32,16 +32,23 @@ export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
 
 const ACTION_ID = 'action';
 
-/** Registers the Android channel and the iOS category of a notification, and converts it. */
-export async function prepareNotification(notification: AppNotification): Promise<Notification> {
-  const { id, title, body, routeName, channelName, actionLabel } = notification;
-  const { channel, android, ios } = CHANNEL_OPTIONS[notification.channel];
+/** Registers the Android channel of `notification`, and returns its id. */
+export async function registerChannel(notification: AppNotification): Promise<string> {
+  const { channel } = CHANNEL_OPTIONS[notification.channel];
   // Notifee's channels always use the notification stream, which silent mode mutes.
   if (notification.channel === 'alarm') {
-    await nativeAlarmControl?.createAlarmChannel(channel.id, channelName);
+    await nativeAlarmControl?.createAlarmChannel(channel.id, notification.channelName);
   } else {
-    await notifee.createChannel({ ...channel, name: channelName });
+    await notifee.createChannel({ ...channel, name: notification.channelName });
   }
+  return channel.id;
+}
+
+/** Registers the Android channel and the iOS category of a notification, and converts it. */
+export async function prepareNotification(notification: AppNotification): Promise<Notification> {
+  const { id, title, body, routeName, actionLabel, iosSoundFileName: sound } = notification;
+  const { android, ios } = CHANNEL_OPTIONS[notification.channel];
+  const channelId = await registerChannel(notification);
   if (actionLabel) {
     // This replaces all categories, which is sufficient while only the alarm has an action.
     const actions = [{ id: ACTION_ID, title: actionLabel }];
@@ -53,7 +60,7 @@ export async function prepareNotification(notification: AppNotification): Promis
     body,
     data: { routeName },
     android: {
-      channelId: channel.id,
+      channelId,
       smallIcon: 'ic_notification',
       visibility: AndroidVisibility.PUBLIC,
       // Without a style, Android truncates the body even when it is expanded.
@@ -63,6 +70,6 @@ export async function prepareNotification(notification: AppNotification): Promis
       ...(actionLabel && { actions: [{ title: actionLabel, pressAction: { id: ACTION_ID } }] }),
       ...android,
     },
-    ios: { ...(actionLabel && { categoryId: id }), ...ios },
+    ios: { ...(actionLabel && { categoryId: id }), ...ios, ...(sound && { sound }) },
   };
 }

@@ -1,6 +1,6 @@
 import notifee, { EventType, type Event } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { runForegroundTask } from './deviceForegroundService';
+import { nativeWatchService } from '../../native/NativeWatchServiceAndroid';
 import type { NotificationEvent, NotificationListener } from './Notifications';
 
 const EVENT_TYPES: Partial<Record<EventType, NotificationEvent['type']>> = {
@@ -20,15 +20,20 @@ export function addEventListener(listener: NotificationListener): void {
  * waits for `ensureListeners`.
  */
 export function registerNotificationHandlers(ensureListeners: () => Promise<unknown>): void {
-  async function handleEvent({ type: nativeType, detail: { notification } }: Event) {
-    const type = EVENT_TYPES[nativeType];
-    if (!type || !notification?.id) return;
-    const event = { type, id: notification.id, routeName: String(notification.data?.routeName) };
+  async function emitEvent(event: NotificationEvent) {
     await ensureListeners();
     await Promise.all(listeners.map(listener => listener(event)));
   }
 
-  notifee.registerForegroundService(runForegroundTask);
+  async function handleEvent({ type: nativeType, detail: { notification } }: Event) {
+    const type = EVENT_TYPES[nativeType];
+    if (!type || !notification?.id) return;
+    await emitEvent({ type, id: notification.id, routeName: String(notification.data?.routeName) });
+  }
+
+  nativeWatchService?.onNotificationPress(routeName =>
+    emitEvent({ type: 'press', id: 'watch-service', routeName }),
+  );
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
   // iOS queues the press that launched the app as an ordinary event.

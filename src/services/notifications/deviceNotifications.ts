@@ -5,24 +5,13 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import { startForegroundService, stopForegroundService } from './deviceForegroundService';
 import { CHANNEL_OPTIONS, prepareNotification } from './deviceNotificationContent';
 import { addEventListener } from './deviceNotificationEvents';
+import { enqueueOperation } from './enqueueOperation';
 import type { NotificationChannel, NotificationPermission, Notifications } from './Notifications';
-
-const SERVICE_QUEUE_ID = 'foreground-service';
-
-const queuesById = new Map<string, Promise<unknown>>();
 
 /** Android does not tell a permission that was refused from one that was never requested. */
 let hasRequestedPermission = false;
-
-/** Notifee uses a thread pool, in which a cancellation could overtake the preceding call. */
-async function enqueueOperation(id: string, operation: () => Promise<unknown>): Promise<void> {
-  const result = (queuesById.get(id) ?? Promise.resolve()).then(operation, operation);
-  queuesById.set(id, result);
-  await result;
-}
 
 async function checkPermission(channel: NotificationChannel): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -40,13 +29,8 @@ export const deviceNotifications: Notifications = {
     await notifee.requestPermission();
     hasRequestedPermission = true;
   },
-  isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
-  openSettings(page) {
-    if (Platform.OS !== 'android') return Linking.openSettings();
-    return page === 'battery'
-      ? notifee.openBatteryOptimizationSettings()
-      : notifee.openNotificationSettings();
-  },
+  openSettings: () =>
+    Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
 
   showNotification: notification =>
     enqueueOperation(notification.id, async () =>
@@ -66,8 +50,4 @@ export const deviceNotifications: Notifications = {
   dismissNotification: id => enqueueOperation(id, () => notifee.cancelDisplayedNotification(id)),
   cancelNotification: id => enqueueOperation(id, () => notifee.cancelNotification(id)),
   addEventListener,
-
-  startForegroundService: notification =>
-    enqueueOperation(SERVICE_QUEUE_ID, () => startForegroundService(notification)),
-  stopForegroundService: () => enqueueOperation(SERVICE_QUEUE_ID, stopForegroundService),
 };

@@ -3,12 +3,13 @@ import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import type { RootState } from '../rootReducer';
 import { ALARM_NOTIFICATION_ID } from './anchorNotifications';
-import { selectAlarmKind, selectArmedWatch } from './anchorSelectors';
-import { silenceAlarm } from './anchorSlice';
+import { selectAlarmKind, selectArmedWatch, selectIsCheckRunning } from './anchorSelectors';
+import { recordMonitoringGap, silenceAlarm } from './anchorSlice';
 import { startAlarmOutput } from './startAlarmOutput';
 import { startBackgroundExecution } from './startBackgroundExecution';
 import { startMonitoring } from './startMonitoring';
-import { reportMonitoringGap, startWatchdog } from './startWatchdog';
+import { startPhoneCheck } from './startPhoneCheck';
+import { startWatchdog } from './startWatchdog';
 
 /** Runs a task while the selected key is not null, and restarts it when the key changes. */
 function runWhileSelected<Key>(
@@ -43,6 +44,14 @@ function selectWatchId(state: RootState): string | null {
   return selectArmedWatch(state)?.id ?? null;
 }
 
+function selectCheckKey(state: RootState): string | null {
+  return selectIsCheckRunning(state) ? 'check' : null;
+}
+
+function selectExecutionKey(state: RootState): string | null {
+  return selectWatchId(state) ?? selectCheckKey(state);
+}
+
 export function startAnchorListeners(store: AppStore, services: Services): void {
   services.notifications.addEventListener(async ({ type, id }) => {
     if (type !== 'action' || id !== ALARM_NOTIFICATION_ID) return;
@@ -53,10 +62,15 @@ export function startAnchorListeners(store: AppStore, services: Services): void 
 
   // A background launch gets no fixes. Resuming there would only withdraw the "stopped" notification.
   runOnceInForeground(services.lifecycle, () => {
-    reportMonitoringGap(store);
+    const wasCheckKilled = store.getState().anchor.checkReport?.problems.includes('killed');
+    if (wasCheckKilled) void services.watchRuntime.cancelWatchdog();
+    store.dispatch(recordMonitoringGap(Date.now()));
     runWhileSelected(store, selectAlarmKind, kind => startAlarmOutput(store, services, kind));
-    for (const startTask of [startWatchdog, startMonitoring, startBackgroundExecution]) {
-      runWhileSelected(store, selectWatchId, () => startTask(store, services));
-    }
+    // In this order, a check cancels its watchdog before a new watch schedules one, and the stored
+    // track is restored before the first heartbeat stores it.
+    runWhileSelected(store, selectCheckKey, () => startPhoneCheck(store, services));
+    runWhileSelected(store, selectWatchId, () => startMonitoring(store, services));
+    runWhileSelected(store, selectWatchId, () => startWatchdog(store, services));
+    runWhileSelected(store, selectExecutionKey, () => startBackgroundExecution(store, services));
   });
 }

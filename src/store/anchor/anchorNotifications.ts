@@ -4,15 +4,27 @@ import type { RootState } from '../rootReducer';
 import type { AlarmKind } from './anchorSelectors';
 
 export const ALARM_NOTIFICATION_ID = 'anchor-alarm';
-export const STOPPED_NOTIFICATION_ID = 'anchor-stopped';
-const SERVICE_NOTIFICATION_ID = 'anchor-service';
+
+/** The notifications of `WatchRuntime`, which have no action. */
+const RUNTIME_CHANNELS = {
+  service: 'status',
+  checkService: 'status',
+  stopped: 'alarm',
+  checkStopped: 'alarm',
+} as const;
+
+type RuntimeKind = keyof typeof RUNTIME_CHANNELS;
+
+function isRuntimeKind(kind: string): kind is RuntimeKind {
+  return kind in RUNTIME_CHANNELS;
+}
 
 export function buildAnchorNotification(
   state: RootState,
-  kind: AlarmKind | 'service' | 'stopped',
+  kind: AlarmKind | RuntimeKind,
 ): AppNotification {
   const t = getTranslator(state.preferences.language).getFixedT(null, 'anchorAlarm');
-  const channel = kind === 'service' ? 'status' : 'alarm';
+  const channel = isRuntimeKind(kind) ? RUNTIME_CHANNELS[kind] : 'alarm';
   const content: Omit<AppNotification, 'id'> = {
     channel,
     channelName: t(`channel.${channel}`),
@@ -20,7 +32,6 @@ export function buildAnchorNotification(
     body: t(`${kind}.message`),
     routeName: 'AnchorWatch',
   };
-  if (kind === 'service') return { ...content, id: SERVICE_NOTIFICATION_ID };
-  if (kind === 'stopped') return { ...content, id: STOPPED_NOTIFICATION_ID };
+  if (isRuntimeKind(kind)) return { ...content, id: `anchor-${kind}` };
   return { ...content, id: ALARM_NOTIFICATION_ID, actionLabel: t('silence') };
 }

@@ -6,12 +6,34 @@ import {
   type AnchorCircle,
   type AnchorWatch,
 } from '../../domain/anchor/anchorWatch';
+import { extendGap, monitoringGapSchema } from '../../domain/anchor/monitoringGap';
+import {
+  checkReportSchema,
+  type CheckProblem,
+  type CheckReport,
+} from '../../domain/anchor/phoneCheck';
+import { trackPointSchema, type TrackPoint } from '../../domain/anchor/swingTrack';
+import type { Position } from '../../domain/geodesy/position';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-/** A disarmed watch is kept, and its radius is the next one's default. */
-const anchorSchema = z.object({ watch: anchorWatchSchema.nullable() });
+/** Each field but `watch` has a default, so that a damaged one cannot disarm the watch. */
+const anchorSchema = z.object({
+  /** A disarmed watch is kept, and its radius is the next one's default. */
+  watch: anchorWatchSchema.nullable(),
+  /** The swing track at the last heartbeat. */
+  track: z.array(trackPointSchema).catch([]),
+  /** Kept until the user dismisses it. */
+  gap: monitoringGapSchema.nullable().catch(null),
+  /** The result of the latest "Check this phone". */
+  checkReport: checkReportSchema.nullable().catch(null),
+});
 
-const initialState: z.infer<typeof anchorSchema> = { watch: null };
+const initialState: z.infer<typeof anchorSchema> = {
+  watch: null,
+  track: [],
+  gap: null,
+  checkReport: null,
+};
 
 function createWatch({ lat, lon, radiusM }: AnchorCircle): AnchorWatch {
   const startedAtMs = Date.now();
@@ -39,13 +61,20 @@ export const anchorSlice = createSlice({
       prepare: (circle: AnchorCircle) => ({ payload: createWatch(circle) }),
       reducer(state, action: PayloadAction<AnchorWatch>) {
         state.watch = action.payload;
+        state.track = [];
+        state.gap = null;
       },
     },
-    disarmWatch({ watch }) {
-      updateArmedWatch(watch, { state: 'off', alarmCause: null });
+    disarmWatch(state) {
+      updateArmedWatch(state.watch, { state: 'off', alarmCause: null });
+      state.track = [];
+      state.gap = null;
     },
     setWatchRadius({ watch }, { payload: radiusM }: PayloadAction<number>) {
       updateArmedWatch(watch, { radiusM });
+    },
+    setAnchorPosition({ watch }, { payload: { lat, lon } }: PayloadAction<Position>) {
+      updateArmedWatch(watch, { lat, lon });
     },
     raiseAlarm({ watch }, { payload: alarmCause }: PayloadAction<AlarmCause>) {
       updateArmedWatch(watch, { state: 'alarm', alarmCause });
@@ -53,14 +82,41 @@ export const anchorSlice = createSlice({
     silenceAlarm({ watch }) {
       updateArmedWatch(watch, { state: 'armed', alarmCause: null });
     },
-    recordHeartbeat({ watch }, { payload: lastHeartbeatAtMs }: PayloadAction<number>) {
-      updateArmedWatch(watch, { lastHeartbeatAtMs });
+    recordHeartbeat(state, { payload }: PayloadAction<{ timeMs: number; track: TrackPoint[] }>) {
+      updateArmedWatch(state.watch, { lastHeartbeatAtMs: payload.timeMs });
+      state.track = payload.track;
+    },
+    /** Counts the time from the last heartbeat of an armed watch to `endMs` as unmonitored. */
+    recordMonitoringGap(state, { payload: endMs }: PayloadAction<number>) {
+      if (!state.watch || state.watch.state === 'off') return;
+      state.gap = extendGap(state.gap, state.watch.lastHeartbeatAtMs, endMs);
+    },
+    dismissMonitoringGap(state) {
+      state.gap = null;
+    },
+    saveCheckReport(state, action: PayloadAction<CheckReport | null>) {
+      state.checkReport = action.payload;
+    },
+    addCheckProblem({ checkReport }, { payload: problem }: PayloadAction<CheckProblem>) {
+      if (checkReport && !checkReport.problems.includes(problem))
+        checkReport.problems.push(problem);
     },
   },
 });
 
-export const { armWatch, disarmWatch, setWatchRadius, raiseAlarm, silenceAlarm, recordHeartbeat } =
-  anchorSlice.actions;
+export const {
+  armWatch,
+  disarmWatch,
+  setWatchRadius,
+  setAnchorPosition,
+  raiseAlarm,
+  silenceAlarm,
+  recordHeartbeat,
+  recordMonitoringGap,
+  dismissMonitoringGap,
+  saveCheckReport,
+  addCheckProblem,
+} = anchorSlice.actions;
 
 const version1Schema = z.object({
   watch: z.looseObject({ startedAt: z.number(), lastHeartbeatAt: z.number() }).nullable(),

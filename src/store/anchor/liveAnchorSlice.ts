@@ -1,34 +1,34 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AnchorOffset } from '../../domain/anchor/swingTrack';
+import type { TrackPoint } from '../../domain/anchor/swingTrack';
 import type { Fix } from '../../domain/location/fix';
-import { disarmWatch, silenceAlarm } from './anchorSlice';
+import { armWatch, disarmWatch, silenceAlarm } from './anchorSlice';
 
 export type WatchFault = 'sound' | 'service' | 'notification';
 
-export interface MonitoringGap {
-  startMs: number;
-  /** Precedes `startMs` if the clock was set back during the gap. */
-  endMs: number;
-}
+/** `interrupted` waits for the lock again, after the phone was unlocked too early. */
+export type CheckStage = 'started' | 'interrupted' | 'sounding';
 
-interface Swing {
-  lastUsableFix: Fix | null;
-  track: AnchorOffset[];
+export interface Swing {
+  /** The latest fix that is neither weak nor jumped. */
+  lastTrustedFix: Fix | null;
+  /** True while the latest usable fix is jumped. */
+  isJumped: boolean;
+  track: TrackPoint[];
 }
 
 interface LiveAnchor {
   swing: Swing;
-  /** Shown until the user dismisses it. */
-  gap: MonitoringGap | null;
   faults: Record<WatchFault, boolean>;
   isTesting: boolean;
+  /** Null unless "Check this phone" is running. */
+  checkStage: CheckStage | null;
 }
 
 const initialState: LiveAnchor = {
-  swing: { lastUsableFix: null, track: [] },
-  gap: null,
+  swing: { lastTrustedFix: null, isJumped: false, track: [] },
   faults: { sound: false, service: false, notification: false },
   isTesting: false,
+  checkStage: null,
 };
 
 /** The part of the watch that is not stored, so that a fix causes no write. */
@@ -36,11 +36,8 @@ export const liveAnchorSlice = createSlice({
   name: 'liveAnchor',
   initialState,
   reducers: {
-    setSwing(state, action: PayloadAction<Swing>) {
-      state.swing = action.payload;
-    },
-    setMonitoringGap(state, action: PayloadAction<MonitoringGap | null>) {
-      state.gap = action.payload;
+    updateSwing(state, action: PayloadAction<Partial<Swing>>) {
+      Object.assign(state.swing, action.payload);
     },
     setFault(state, { payload }: PayloadAction<{ fault: WatchFault; isPresent: boolean }>) {
       state.faults[payload.fault] = payload.isPresent;
@@ -48,13 +45,19 @@ export const liveAnchorSlice = createSlice({
     startAlarmTest(state) {
       state.isTesting = true;
     },
+    setCheckStage(state, action: PayloadAction<CheckStage | null>) {
+      state.checkStage = action.payload;
+    },
   },
   extraReducers: builder =>
     builder
+      .addCase(armWatch, state => {
+        state.checkStage = null;
+      })
       .addCase(disarmWatch, () => initialState)
       .addCase(silenceAlarm, state => {
         state.isTesting = false;
       }),
 });
 
-export const { setSwing, setMonitoringGap, setFault, startAlarmTest } = liveAnchorSlice.actions;
+export const { updateSwing, setFault, startAlarmTest, setCheckStage } = liveAnchorSlice.actions;

@@ -1,12 +1,15 @@
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { buildAnchorNotification } from './anchorNotifications';
+import { selectArmedWatch, selectIsWatchArmed } from './anchorSelectors';
+import { raiseAlarm } from './anchorSlice';
+import { setFault } from './liveAnchorSlice';
 import { reportOutcome } from './reportOutcome';
 
-/** Keeps the app running with the screen off, until the returned function is called. */
+/** Keeps a watch or a check running with the screen off, until the returned function is called. */
 export function startBackgroundExecution(
   store: AppStore,
-  { alarm, lifecycle, locationTracker, notifications }: Services,
+  { alarm, lifecycle, locationTracker, watchRuntime }: Services,
 ): () => void {
   let isStartDue = true;
 
@@ -15,23 +18,38 @@ export function startBackgroundExecution(
     const isReceiverRunning = status === 'searching' || status === 'tracking';
     if (!isStartDue || !isReceiverRunning || !lifecycle.isInForeground()) return;
     isStartDue = false;
-    const notification = buildAnchorNotification(store.getState(), 'service');
-    store.dispatch(reportOutcome('service', notifications.startForegroundService(notification)));
+    const kind = selectIsWatchArmed(store.getState()) ? 'service' : 'checkService';
+    const notification = buildAnchorNotification(store.getState(), kind);
+    store.dispatch(reportOutcome('service', watchRuntime.startService(notification)));
+  }
+
+  function restartService(): void {
+    isStartDue = true;
+    startServiceIfAllowed();
+  }
+
+  /** Only the foreground can restart the service, so in the background the user must be woken. */
+  function handleServiceEnd(): void {
+    store.dispatch(setFault({ fault: 'service', isPresent: true }));
+    if (lifecycle.isInForeground()) restartService();
+    else if (selectArmedWatch(store.getState())?.state === 'armed') {
+      store.dispatch(raiseAlarm('serviceEnded'));
+    }
   }
 
   const unsubscribe = locationTracker.subscribe({ onChange: startServiceIfAllowed });
   // This retries a failed start, and shows the notification once it has been permitted.
-  const removeForegroundListener = lifecycle.addForegroundListener(() => {
-    isStartDue = true;
-    startServiceIfAllowed();
-  });
+  const removeForegroundListener = lifecycle.addForegroundListener(restartService);
+  const removeEndListener = watchRuntime.addServiceEndListener(handleServiceEnd);
   alarm.setArmed(true);
   startServiceIfAllowed();
 
   return () => {
     unsubscribe();
     removeForegroundListener();
+    removeEndListener();
     alarm.setArmed(false);
-    void notifications.stopForegroundService();
+    watchRuntime.stopService();
+    store.dispatch(setFault({ fault: 'service', isPresent: false }));
   };
 }

@@ -5,24 +5,26 @@ import {
   silenceMonitor,
   type AnchorMonitor,
 } from '../../domain/anchor/anchorMonitor';
-import { classifyFix } from '../../domain/anchor/anchorWatch';
+import { isCurrentFix } from '../../domain/anchor/anchorWatch';
+import { createFixClassifier } from '../../domain/anchor/createFixClassifier';
 import { extendTrack } from '../../domain/anchor/swingTrack';
 import type { Fix } from '../../domain/location/fix';
-import { SECOND_MS } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { selectArmedWatch } from './anchorSelectors';
 import { raiseAlarm, silenceAlarm } from './anchorSlice';
-import { setSwing } from './liveAnchorSlice';
-
-const EVALUATION_INTERVAL_MS = SECOND_MS;
+import { updateSwing } from './liveAnchorSlice';
 
 /**
  * Drives the state machine until the returned function is called. It uses `performance.now`, which
  * does not move when the phone is set to ship's time.
  */
-export function startMonitoring(store: AppStore, { locationTracker }: Services): () => void {
+export function startMonitoring(
+  store: AppStore,
+  { locationTracker, watchRuntime }: Services,
+): () => void {
   const getAlarmCause = () => selectArmedWatch(store.getState())?.alarmCause ?? null;
+  const classifyNextFix = createFixClassifier();
   let monitor = createMonitor(getAlarmCause(), performance.now());
 
   function updateMonitor(nextMonitor: AnchorMonitor): void {
@@ -34,29 +36,30 @@ export function startMonitoring(store: AppStore, { locationTracker }: Services):
   function handleFix(fix: Fix): void {
     const watch = selectArmedWatch(store.getState());
     if (!watch) return;
-    const fixClass = classifyFix(watch, fix);
+    const fixClass = classifyNextFix(watch, fix, performance.now());
     updateMonitor(applyFix(monitor, fixClass, performance.now()));
-    if (fixClass === 'weak') return;
+    if (fixClass === 'jumped') store.dispatch(updateSwing({ isJumped: true }));
+    if (fixClass === 'jumped' || fixClass === 'weak') return;
     const track = extendTrack(store.getState().liveAnchor.swing.track, watch, fix);
-    store.dispatch(setSwing({ lastUsableFix: fix, track }));
+    store.dispatch(updateSwing({ lastTrustedFix: fix, isJumped: false, track }));
   }
 
+  store.dispatch(updateSwing({ track: store.getState().anchor.track }));
   const unsubscribe = locationTracker.subscribe({ onFix: handleFix });
-  // Only a timer can detect that no fix arrives at all.
-  const timer = setInterval(
-    () => updateMonitor(evaluateMonitor(monitor, performance.now())),
-    EVALUATION_INTERVAL_MS,
+  // Only a tick can detect that no fix arrives at all.
+  const removeTickListener = watchRuntime.addTickListener(() =>
+    updateMonitor(evaluateMonitor(monitor, performance.now())),
   );
   const stopListening = store.startListening({
     actionCreator: silenceAlarm,
     effect: () => updateMonitor(silenceMonitor(monitor, performance.now())),
   });
-  const { fix: currentFix } = locationTracker.getSnapshot();
-  if (currentFix) handleFix(currentFix);
+  const { fix: latestFix } = locationTracker.getSnapshot();
+  if (latestFix && isCurrentFix(latestFix, Date.now())) handleFix(latestFix);
 
   return () => {
     unsubscribe();
-    clearInterval(timer);
+    removeTickListener();
     stopListening();
   };
 }

@@ -1,49 +1,49 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
-import { buildAnchorNotification, STOPPED_NOTIFICATION_ID } from './anchorNotifications';
-import { selectArmedWatch } from './anchorSelectors';
-import { recordHeartbeat } from './anchorSlice';
-import { setMonitoringGap } from './liveAnchorSlice';
+import { buildAnchorNotification } from './anchorNotifications';
+import { recordHeartbeat, recordMonitoringGap } from './anchorSlice';
 import { reportOutcome } from './reportOutcome';
 
 const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 const WATCHDOG_TIMEOUT_MS = 1.5 * MINUTE_MS;
 
-/** Reports the time since the last heartbeat of an armed watch as unmonitored. */
-export function reportMonitoringGap(store: AppStore): void {
-  const watch = selectArmedWatch(store.getState());
-  if (!watch) return;
-  store.dispatch(setMonitoringGap({ startMs: watch.lastHeartbeatAtMs, endMs: Date.now() }));
-}
-
 /**
  * Keeps postponing the "stopped" notification, which the system therefore delivers only if the app
- * is killed or suspended. Returns a function that cancels it.
+ * is killed, suspended or left without its service. Returns a function that cancels it.
  */
-export function startWatchdog(store: AppStore, { notifications }: Services): () => void {
-  let previousHeartbeatMs = performance.now();
-
-  async function postponeNotification(): Promise<void> {
-    await notifications.scheduleNotification(buildAnchorNotification(store.getState(), 'stopped'), {
-      timeMs: Date.now() + WATCHDOG_TIMEOUT_MS,
-      isDaily: false,
-    });
-    await notifications.dismissNotification(STOPPED_NOTIFICATION_ID);
-  }
+export function startWatchdog(store: AppStore, { lifecycle, watchRuntime }: Services): () => void {
+  let lastHeartbeat = { monotonicMs: performance.now(), wallMs: Date.now() };
+  let wasInterrupted = false;
 
   function sendHeartbeat(): void {
-    if (performance.now() - previousHeartbeatMs > WATCHDOG_TIMEOUT_MS) reportMonitoringGap(store);
-    previousHeartbeatMs = performance.now();
-    store.dispatch(recordHeartbeat(Date.now()));
-    store.dispatch(reportOutcome('notification', postponeNotification()));
+    const state = store.getState();
+    lastHeartbeat = { monotonicMs: performance.now(), wallMs: Date.now() };
+    store.dispatch(recordHeartbeat({ timeMs: Date.now(), track: state.liveAnchor.swing.track }));
+    const notification = buildAnchorNotification(state, 'stopped');
+    const scheduling = watchRuntime.scheduleWatchdog(notification, WATCHDOG_TIMEOUT_MS);
+    store.dispatch(reportOutcome('notification', scheduling));
   }
 
-  const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+  function handleTick(): void {
+    if (store.getState().liveAnchor.faults.service && !lifecycle.isInForeground()) {
+      wasInterrupted = true;
+      return;
+    }
+    const elapsedMs = performance.now() - lastHeartbeat.monotonicMs;
+    const hasGap = wasInterrupted || elapsedMs > WATCHDOG_TIMEOUT_MS;
+    wasInterrupted = false;
+    if (hasGap) store.dispatch(recordMonitoringGap(Date.now()));
+    // The stored heartbeat and the iOS notifications are on the wall clock.
+    const hasClockChanged = Math.abs(Date.now() - lastHeartbeat.wallMs - elapsedMs) > SECOND_MS;
+    if (hasGap || hasClockChanged || elapsedMs >= HEARTBEAT_INTERVAL_MS) sendHeartbeat();
+  }
+
+  const removeTickListener = watchRuntime.addTickListener(handleTick);
   sendHeartbeat();
 
   return () => {
-    clearInterval(timer);
-    void notifications.cancelNotification(STOPPED_NOTIFICATION_ID);
+    removeTickListener();
+    void watchRuntime.cancelWatchdog();
   };
 }

@@ -9,6 +9,7 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.VIBRATE" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
 
@@ -41,11 +42,18 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
-      <!-- Notifee declares shortService, which Android ends after about three minutes. -->
       <service
-        android:name="app.notifee.core.ForegroundService"
+        android:name=".alarm.WatchService"
         android:exported="false"
-        android:foregroundServiceType="location"
-        tools:replace="android:foregroundServiceType" />
+        android:foregroundServiceType="location" />
+      <receiver
+        android:name=".alarm.WatchdogReceiver"
+        android:exported="false">
+        <intent-filter>
+            <action android:name="android.intent.action.BOOT_COMPLETED" />
+            <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
+        </intent-filter>
+      </receiver>
+      <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
     </application>
 </manifest>

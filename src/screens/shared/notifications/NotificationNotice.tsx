@@ -29,7 +29,7 @@ export function NotificationNotice({ channel, purpose }: NotificationNoticeProps
         <Button
           variant="outline"
           label={t('openSettings')}
-          onPress={() => notifications.openSettings('notifications')}
+          onPress={() => notifications.openSettings()}
         />
       )}
       <NotificationPrompt

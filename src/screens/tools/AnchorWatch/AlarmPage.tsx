@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
+import { PaletteScope } from '../../../components/frame/PaletteScope';
 import { getSidePadding } from '../../../components/frame/pane';
 import { ThemedStatusBar } from '../../../components/frame/ThemedStatusBar';
+import { useIsAppVisible } from '../../../hooks/useIsScreenActive';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { AlarmKind } from '../../../store/anchor/anchorSelectors';
 import { silenceAlarm } from '../../../store/anchor/anchorSlice';
@@ -13,12 +15,15 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { AlarmPosition } from './AlarmPosition';
-import { FaultNotice } from './FaultNotice';
+import { FaultNotice } from './readiness/FaultNotice';
 
 const ICONS = {
   dragging: 'anchor',
+  positionJumped: 'map-marker-alert',
   positionLost: 'crosshairs-question',
+  serviceEnded: 'cellphone-off',
   test: 'bell-ring',
+  check: 'cellphone-check',
 } as const;
 
 export function AlarmPage({ kind }: { kind: AlarmKind }) {
@@ -26,6 +31,7 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
   const { t } = useTranslation('anchorAlarm');
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const isAppVisible = useIsAppVisible();
   const hasSoundFault = useAppSelector(state => state.liveAnchor.faults.sound);
   return (
     <View
@@ -46,7 +52,11 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
         </AppText>
         <AppText isCentered>{t(`${kind}.message`)}</AppText>
         {hasSoundFault && <FaultNotice fault="sound" />}
-        {kind !== 'test' && <AlarmPosition isStale={kind === 'positionLost'} />}
+        {kind !== 'test' && isAppVisible && (
+          <PaletteScope palette="dark">
+            <AlarmPosition isStale={kind !== 'dragging'} />
+          </PaletteScope>
+        )}
       </ScrollView>
       <View style={[layout.contentWidth, styles.footer]}>
         <AppText variant="caption" isCentered isCompact>

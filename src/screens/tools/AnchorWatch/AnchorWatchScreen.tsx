@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnchorCircle } from '../../../domain/anchor/anchorWatch';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { selectArmedWatch } from '../../../store/anchor/anchorSelectors';
 import { armWatch } from '../../../store/anchor/anchorSlice';
 import { NotificationPrompt } from '../../shared/notifications/NotificationPrompt';
@@ -10,9 +11,9 @@ import { ArmedWatch } from './ArmedWatch';
 import { WatchSetup } from './WatchSetup';
 
 export function AnchorWatchScreen() {
-  const { t } = useTranslation('anchor');
+  const { t } = useTranslation('anchorReadiness');
   const dispatch = useAppDispatch();
-  const watch = useAppSelector(selectArmedWatch);
+  const watch = useActiveSelector(selectArmedWatch);
   const permission = useNotificationPermission('alarm');
   const [isPromptVisible, setIsPromptVisible] = useState(false);
 

@@ -1,105 +1,123 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/common/Badge';
+import { useWindowDimensions } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
-import { FittedPicture } from '../../../components/frame/FittedPicture';
-import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { classifyFix, type AnchorWatch } from '../../../domain/anchor/anchorWatch';
-import { formatPosition } from '../../../domain/geodesy/formatPosition';
-import { isLocationUnavailable } from '../../../domain/location/locationStatus';
+import { RoundButton } from '../../../components/common/RoundButton';
+import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
+import { usePane } from '../../../components/frame/pane';
+import {
+  classifyFix,
+  isCurrentFix,
+  isOutsideCircle,
+  locateAnchor,
+  type AnchorPlacement,
+  type AnchorWatch,
+} from '../../../domain/anchor/anchorWatch';
 import { SECOND_MS } from '../../../domain/time';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useLocation } from '../../../hooks/useLocation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { disarmWatch, setWatchRadius } from '../../../store/anchor/anchorSlice';
-import { LocationNotice } from '../../shared/position/LocationNotice';
+import { setAnchorPosition, setWatchRadius } from '../../../store/anchor/anchorSlice';
 import { CableRow } from './CableRow';
-import { GapNotice } from './GapNotice';
+import { DisarmButton } from './DisarmButton';
+import { PlacementRow } from './PlacementRow';
+import { PlacementSheet, type PlacementError } from './PlacementSheet';
+import { DistanceTrace } from './plot/DistanceTrace';
 import { RadiusControl } from './RadiusControl';
-import { ReadinessNotices } from './ReadinessNotices';
-import { StatusCard } from './StatusCard';
-import { SwingPlot } from './SwingPlot';
+import { ReadinessStrip } from './readiness/ReadinessStrip';
+import { useRadiusEditor } from './useRadiusEditor';
 import { WatchFooter } from './WatchFooter';
+import { hasKnownPosition } from './WatchReadout';
+import { WatchScene } from './WatchScene';
 
-/** A thousandth of a minute is about 2 m. */
-const POSITION_FRACTION_DIGIT_COUNT = 3;
+/** The handle, the trace, the readiness strip and the buttons. */
+const RESTING_SHEET_HEIGHT = 260;
 
 export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const { t } = useTranslation('anchor');
-  const { formatLength } = useLengthUnit();
+  const { language } = useLanguage();
   const dispatch = useAppDispatch();
   const { fix, status: locationStatus } = useLocation();
-  const { language } = useLanguage();
   const nowMs = useNowMs(SECOND_MS);
-  const { swing, gap, faults } = useAppSelector(state => state.liveAnchor);
-  const [isConfirmingDisarm, setIsConfirmingDisarm] = useState(false);
-  const status = fix ? classifyFix(watch, fix) : 'missing';
-  useKeepAwake(faults.service);
+  const { lastTrustedFix, isJumped, track } = useActiveSelector(state => state.liveAnchor.swing);
+  const radiusEditor = useRadiusEditor(watch.radiusM, radiusM => dispatch(setWatchRadius(radiusM)));
+  const [isPlacing, setIsPlacing] = useState(false);
+  const sheetRef = useRef<SheetController>(null);
+  const restingFraction =
+    (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / useWindowDimensions().height;
+  useKeepAwake(useAppSelector(state => state.liveAnchor.faults.service));
 
+  const fixClass = fix ? classifyFix(watch, fix) : 'missing';
+  const status = fixClass === 'outside' && isJumped ? 'jumped' : fixClass;
+
+  /** Refuses a circle without the vessel, which is a mistyped one and would only sound the alarm. */
+  function placeAnchor(placement: AnchorPlacement | null, radiusM: number): PlacementError | null {
+    if (!fix || !hasKnownPosition(status) || !isCurrentFix(fix, Date.now())) return 'hint.needsFix';
+    const anchor = locateAnchor(fix, placement);
+    if (isOutsideCircle({ ...anchor, radiusM }, fix)) return 'hint.radiusTooSmall';
+    dispatch(setAnchorPosition(anchor));
+    return null;
+  }
+
+  function applyCable(radiusM: number, placement: AnchorPlacement | null) {
+    const error = placement && placeAnchor(placement, radiusM);
+    if (!error) dispatch(setWatchRadius(radiusM));
+    return error;
+  }
+
+  const duration = formatTimeSpan(nowMs - watch.startedAtMs, language, {
+    smallestUnit: 'second',
+    grammaticalCase: 'genitive',
+  });
   return (
     <InstrumentScreen
       title={t('title')}
-      subtitle={t('armedFor', {
-        duration: formatTimeSpan(nowMs - watch.startedAtMs, language, {
-          smallestUnit: 'second',
-          grammaticalCase: 'genitive',
-        }),
-      })}
-      footer={
-        <WatchFooter
-          variant="outline"
-          label={t('disarm')}
-          onPress={() => setIsConfirmingDisarm(true)}
+      actions={
+        <RoundButton
+          variant="header"
+          icon="tune-variant"
+          label={t('adjust')}
+          onPress={() => sheetRef.current?.setExpanded(true)}
         />
       }
+      footer={
+        <>
+          <ReadinessStrip locationStatus={locationStatus} isArmed />
+          <WatchFooter>
+            <DisarmButton />
+          </WatchFooter>
+        </>
+      }
+      sheetRef={sheetRef}
       sheetPalette="dark"
-      pictureAspectRatio={1}
-      restingFraction={0.5}
+      restingFraction={restingFraction}
       renderPicture={area => (
-        <FittedPicture area={area} aspectRatio={1}>
-          <SwingPlot
-            circle={watch}
-            fix={swing.lastUsableFix}
-            track={swing.track}
-            isStale={status === 'missing' || status === 'weak'}
-            formatLength={formatLength}
-          />
-        </FittedPicture>
+        <WatchScene
+          {...{ area, status, fix, track, nowMs, radiusEditor }}
+          circle={watch}
+          plottedFix={lastTrustedFix}
+          onEditAnchor={() => setIsPlacing(true)}
+        />
       )}
     >
-      <StatusCard status={status} anchor={watch} fix={fix} />
-      {isLocationUnavailable(locationStatus) && <LocationNotice status={locationStatus} />}
-      {gap && <GapNotice {...gap} />}
-      <ReadinessNotices />
-
-      <RadiusControl
-        radiusM={watch.radiusM}
-        onChange={radiusM => dispatch(setWatchRadius(radiusM))}
-      />
+      <DistanceTrace track={track} lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
+      <RadiusControl {...radiusEditor} />
       <ListGroup>
-        <ListRow
-          leading={<Badge icon="anchor" />}
-          title={t('position')}
-          subtitle={formatPosition(watch, POSITION_FRACTION_DIGIT_COUNT)}
-        />
-        <CableRow onChange={radiusM => dispatch(setWatchRadius(radiusM))} />
+        <PlacementRow anchor={watch} onPress={() => setIsPlacing(true)} />
+        <CableRow hasAnchorPosition onApply={applyCable} />
       </ListGroup>
-      <ConfirmDialog
-        isVisible={isConfirmingDisarm}
-        isDestructive
-        icon="shield-off-outline"
-        title={t('disarm.title')}
-        message={t('disarm.message')}
-        confirmLabel={t('disarm.confirm')}
-        cancelLabel={t('disarm.cancel')}
-        onConfirm={() => dispatch(disarmWatch())}
-        onCancel={() => setIsConfirmingDisarm(false)}
+      <AppText variant="caption" color="muted">
+        {t('armedFor', { duration })}
+      </AppText>
+      <PlacementSheet
+        isVisible={isPlacing}
+        onApply={placement => placeAnchor(placement, watch.radiusM)}
+        onClose={() => setIsPlacing(false)}
       />
     </InstrumentScreen>
   );

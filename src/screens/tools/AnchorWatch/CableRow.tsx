@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
-import { FigureRow } from '../../../components/common/FigureRow';
 import { ListRow } from '../../../components/common/ListRow';
+import { Notice } from '../../../components/common/Notice';
 import { Segments } from '../../../components/common/Segments';
 import { QuantityField } from '../../../components/fields/QuantityField';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
@@ -14,23 +15,38 @@ import {
   MAX_CABLE_M,
   POSITION_MARGIN_M,
 } from '../../../domain/anchor/alarmRadius';
+import type { AnchorPlacement } from '../../../domain/anchor/anchorWatch';
 import {
   defineChoiceField,
   defineMeasureField,
   defineNumberField,
 } from '../../../domain/forms/fields';
-import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { UNIT_FACTORS } from '../../../domain/units/convertUnits';
 import { useForm } from '../../../hooks/useForm';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { layout } from '../../../styles/layout';
+import type { PlacementError } from './PlacementSheet';
 
 const UNIT_FIELDS = { cableUnit: defineChoiceField(['shackle', 'm', 'ft']) };
 const UNIT_LENGTHS_M = { ...UNIT_FACTORS.distance, ...UNIT_FACTORS.depth };
+const HEADING_FIELDS = { headingDeg: defineNumberField({ min: 0, max: 360 }) };
 
-/** A row whose sheet derives the radius from the cable and the bridge-to-bow distance. */
-export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
+/** Where the anchor is: at the end of the cable, under the bow, or where it was already set. */
+type AnchorState = 'broughtUp' | 'lettingGo' | 'unchanged';
+
+interface CableRowProps {
+  /** Offers to change the radius alone, as after veering cable. */
+  hasAnchorPosition: boolean;
+  /** A null `placement` leaves the anchor where it is. */
+  onApply(radiusM: number, placement: AnchorPlacement | null): PlacementError | null;
+}
+
+/** A row whose sheet derives the radius and the anchor's position from the cable and the heading. */
+export function CableRow({ hasAnchorPosition, onApply }: CableRowProps) {
   const { t } = useTranslation(['anchor', 'units']);
   const [isOpen, setIsOpen] = useState(false);
+  const [anchorState, setAnchorState] = useState<AnchorState>('broughtUp');
+  const [errorKey, setErrorKey] = useState<PlacementError | null>(null);
   const { unit: lengthUnit, formatLength } = useLengthUnit();
   const unitForm = useForm('anchorCable', UNIT_FIELDS);
   const cableUnit = unitForm.results.cableUnit.value;
@@ -40,32 +56,52 @@ export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
     cableLength: defineNumberField({ min: 0, max: Math.floor(MAX_CABLE_M / unitLengthM) }),
     bridgeToBowM: defineMeasureField('depth', lengthUnit, { min: 0, max: MAX_BRIDGE_TO_BOW_M }),
   });
+  const headingForm = useForm('anchorHeading', HEADING_FIELDS);
   const { values } = form;
-  const radiusM =
-    values && computeSwingRadiusM(values.cableLength * unitLengthM, values.bridgeToBowM);
+  const cableM = (values?.cableLength ?? 0) * unitLengthM;
+  const radiusM = values && computeSwingRadiusM(cableM, values.bridgeToBowM);
 
-  function applyRadius() {
-    form.submitForm();
-    if (radiusM === null) return;
-    setIsOpen(false);
-    onChange(radiusM);
+  function openSheet() {
+    setAnchorState('broughtUp');
+    setErrorKey(null);
+    setIsOpen(true);
   }
 
+  function applyCircle() {
+    form.submitForm();
+    const heading = anchorState === 'unchanged' ? null : headingForm.submitForm();
+    if (!values || radiusM === null || (!heading && anchorState !== 'unchanged')) return;
+    const distanceM = values.bridgeToBowM + (anchorState === 'broughtUp' ? cableM : 0);
+    const error = onApply(radiusM, heading && { ...heading, distanceM });
+    if (error) return setErrorKey(error);
+    // The lengths still hold at the next anchorage, but the heading does not.
+    headingForm.resetForm();
+    setIsOpen(false);
+  }
+
+  const anchorStates: AnchorState[] = ['broughtUp', 'lettingGo'];
+  if (hasAnchorPosition) anchorStates.push('unchanged');
   const formula = t('cable.summary', { margin: formatLength(POSITION_MARGIN_M) });
-  const radiusText = radiusM === null ? UNKNOWN_VALUE : formatLength(radiusM);
+  const applyLabel =
+    radiusM === null ? t('cable.apply') : t('cable.applyRadius', { radius: formatLength(radiusM) });
   return (
     <>
       <ListRow
         leading={<Badge icon="link-variant" />}
         title={t('cable.title')}
         subtitle={formula}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <BottomSheet
         isVisible={isOpen}
         title={t('cable.title')}
         onClose={() => setIsOpen(false)}
-        footer={<Button label={t('cable.apply')} onPress={applyRadius} />}
+        footer={
+          <View style={layout.tightColumn}>
+            {errorKey && <Notice tone="warning" title={t(errorKey)} />}
+            <Button label={applyLabel} onPress={applyCircle} />
+          </View>
+        }
       >
         <AppText color="muted">{formula}</AppText>
         <Segments
@@ -79,7 +115,22 @@ export function CableRow({ onChange }: { onChange(radiusM: number): void }) {
           {...form.getFieldProps('cableLength')}
         />
         <QuantityField label={t('cable.bridgeToBow')} {...form.getFieldProps('bridgeToBowM')} />
-        <FigureRow figures={[{ label: t('radius'), value: radiusText }]} />
+        <Segments
+          label={t('position')}
+          options={anchorStates.map(value => ({ value, label: t(`cable.${value}`) }))}
+          value={anchorState}
+          onChange={setAnchorState}
+        />
+        <AppText variant="caption" color="muted">
+          {t(`cable.${anchorState}.hint`)}
+        </AppText>
+        {anchorState !== 'unchanged' && (
+          <QuantityField
+            label={t('offset.heading')}
+            unit="°"
+            {...headingForm.getFieldProps('headingDeg')}
+          />
+        )}
       </BottomSheet>
     </>
   );

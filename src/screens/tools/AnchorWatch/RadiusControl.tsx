@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -13,33 +12,17 @@ import {
 import { getItemAt } from '../../../domain/arrays';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { layout } from '../../../styles/layout';
+import type { RadiusEditor } from './useRadiusEditor';
 
-const DRAFT_TIMEOUT_MS = 1500;
-
-interface RadiusControlProps {
-  radiusM: number;
-  /** Not called while the thumb moves, so that passing over a small radius raises no alarm. */
-  onChange(radiusM: number): void;
-}
-
-export function RadiusControl({ radiusM, onChange }: RadiusControlProps) {
+export function RadiusControl({
+  radiusM,
+  draftRadiusM,
+  setDraftRadiusM,
+  commitRadius,
+}: RadiusEditor) {
   const { t } = useTranslation('anchor');
   const { formatLength } = useLengthUnit();
-  const [draftRadiusM, setDraftRadiusM] = useState<number | null>(null);
   const valueText = formatLength(draftRadiusM ?? radiusM);
-
-  function commitRadius(nextRadiusM: number) {
-    setDraftRadiusM(null);
-    onChange(nextRadiusM);
-  }
-
-  // A screen reader moves the slider without reporting the end of a drag.
-  const commitDraft = useEffectEvent(commitRadius);
-  useEffect(() => {
-    if (draftRadiusM === null) return undefined;
-    const timer = setTimeout(() => commitDraft(draftRadiusM), DRAFT_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [draftRadiusM]);
 
   function getStepProps(nextRadiusM: number | undefined) {
     return {

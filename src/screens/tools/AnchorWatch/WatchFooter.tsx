@@ -1,24 +1,28 @@
-import type { ComponentProps } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startAlarmTest } from '../../../store/anchor/liveAnchorSlice';
 import { layout } from '../../../styles/layout';
 
 /** "Test alarm" beside the screen's main button. */
-export function WatchFooter(mainButtonProps: ComponentProps<typeof Button>) {
+export function WatchFooter({ children }: { children: ReactNode }) {
   const { t } = useTranslation('anchor');
   const dispatch = useAppDispatch();
   return (
-    <View style={layout.row}>
+    <View style={layout.tightRow}>
       <Button
         variant="outline"
         label={t('test')}
         onPress={() => dispatch(startAlarmTest())}
-        style={layout.fill}
+        style={styles.test}
       />
-      <Button {...mainButtonProps} style={layout.fill} />
+      <View style={layout.fill}>{children}</View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  test: { minWidth: '36%' },
+});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/common/Notice';
-import type { WatchFault } from '../../../store/anchor/liveAnchorSlice';
+import { Notice } from '../../../../components/common/Notice';
+import type { WatchFault } from '../../../../store/anchor/liveAnchorSlice';
 
 export function FaultNotice({ fault }: { fault: WatchFault }) {
-  const { t } = useTranslation('anchor');
+  const { t } = useTranslation('anchorReadiness');
   return <Notice tone="danger" title={t(`${fault}.title`)} message={t(`${fault}.message`)} />;
 }

@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { describeFigure } from '../../../components/common/LargeFigure';
+import {
+  isCurrentFix,
+  MAX_USABLE_ACCURACY_M,
+  type AnchorCircle,
+} from '../../../domain/anchor/anchorWatch';
+import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
+import type { Fix } from '../../../domain/location/fix';
+import { formatBearing } from '../../../domain/text/formatNumbers';
+import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { TONE_COLORS } from '../../../styles/colors';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+import { TEXT_VARIANTS } from '../../../styles/typography';
+
+export const STATUS_APPEARANCES = {
+  ready: { icon: 'crosshairs-gps', tone: 'primary' },
+  tooSmall: { icon: 'alert', tone: 'warning' },
+  inside: { icon: 'shield-check', tone: 'success' },
+  outside: { icon: 'alert-octagon', tone: 'danger' },
+  jumped: { icon: 'map-marker-alert', tone: 'danger' },
+  weak: { icon: 'signal-cellular-1', tone: 'warning' },
+  stale: { icon: 'timer-sand', tone: 'warning' },
+  missing: { icon: 'crosshairs-question', tone: 'warning' },
+} as const;
+
+export type WatchStatus = keyof typeof STATUS_APPEARANCES;
+
+export function hasKnownPosition(status: WatchStatus): boolean {
+  return ['ready', 'tooSmall', 'inside', 'outside'].includes(status);
+}
+
+interface WatchReadoutProps {
+  status: WatchStatus;
+  circle: AnchorCircle | null;
+  /** The latest fix, of any quality. */
+  fix: Fix | null;
+  nowMs: number;
+}
+
+/** The state of the watch and the large distance to the anchor. */
+export function WatchReadout({ status, circle, fix, nowMs }: WatchReadoutProps) {
+  const { t } = useTranslation('anchor');
+  const { formatLength, formatLengthParts, formatAccuracyParts } = useLengthUnit();
+  const { language } = useLanguage();
+  const { icon, tone } = STATUS_APPEARANCES[status];
+  const { foreground } = TONE_COLORS[tone];
+  const distanceM =
+    circle && fix && hasKnownPosition(status) ? computeDistanceM(circle, fix) : null;
+  const { value, unit } = formatLengthParts(distanceM, circle?.radiusM);
+
+  function describeFix(): string {
+    if (!fix || !circle || status === 'stale') return t('hint.missing');
+    if (status === 'tooSmall') return t('hint.radiusTooSmall');
+    if (status === 'jumped') return t('hint.jumped');
+    const accuracyParts = formatAccuracyParts(fix.accuracyM);
+    const accuracy = `${accuracyParts.value} ${accuracyParts.unit}`;
+    if (status === 'weak')
+      return t('hint.weak', { accuracy, limit: formatLength(MAX_USABLE_ACCURACY_M) });
+    if (!isCurrentFix(fix, nowMs)) {
+      const options = {
+        smallestUnit: 'second',
+        maxUnitCount: 1,
+        grammaticalCase: 'genitive',
+      } as const;
+      return t('fixAge', { accuracy, age: formatTimeSpan(nowMs - fix.timeMs, language, options) });
+    }
+    if (Math.round(distanceM ?? 0) === 0) return t('accuracy', { accuracy });
+    return t('bearingAndAccuracy', {
+      accuracy,
+      bearing: formatBearing(computeBearingDeg(fix, circle)),
+    });
+  }
+
+  return (
+    <View>
+      <View style={layout.tightRow}>
+        <Icon name={icon} size={20} color={foreground} />
+        <AppText
+          aria-live="polite"
+          variant="subheading"
+          color={foreground}
+          isCompact
+          style={layout.shrink}
+        >
+          {t(`status.${status}`)}
+        </AppText>
+      </View>
+      <View
+        accessible
+        aria-label={describeFigure({ label: t('distance'), value, unit })}
+        style={styles.distance}
+      >
+        <AppText variant="hero" allowFontScaling={false} style={styles.value}>
+          {value}
+        </AppText>
+        <AppText variant="title" weight="regular" color="muted" isCompact>
+          {unit}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="muted" isCompact>
+        {describeFix()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  distance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
+  // Digits need none of the height that Arabic letters do.
+  value: { fontSize: TEXT_VARIANTS.hero.fontSize, lineHeight: TEXT_VARIANTS.hero.lineHeights.en },
+});

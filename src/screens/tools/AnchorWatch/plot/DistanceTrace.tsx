@@ -1,0 +1,156 @@
+import { area } from 'd3-shape';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
+import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
+import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
+import { createRange, getItemAt } from '../../../../domain/arrays';
+import { computeDistanceM } from '../../../../domain/geodesy/greatCircle';
+import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
+import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { formatDate } from '../../../../i18n/formatDate';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { useTheme } from '../../../../styles/theme';
+
+const HEIGHT = 66;
+const TOP = 9;
+const BASELINE = 46;
+const VALUE_COLUMN_WIDTH = 58;
+const LABEL_HEIGHT = 15;
+const TIME_LABEL_HALF_WIDTH = 18;
+const MIN_SPAN_MS = 9 * MINUTE_MS;
+const MAX_SPAN_MS = 3 * HOUR_MS;
+/** The line breaks where no fix arrived for this long. */
+const MAX_POINT_GAP_MS = 5 * MINUTE_MS;
+
+interface Sample {
+  timeMs: number;
+  distanceM: number;
+}
+
+function splitAtGaps(samples: Sample[]): Sample[][] {
+  const runs: Sample[][] = [];
+  samples.forEach((sample, index) => {
+    if (sample.timeMs - (samples[index - 1]?.timeMs ?? -Infinity) > MAX_POINT_GAP_MS) runs.push([]);
+    getItemAt(runs, runs.length - 1).push(sample);
+  });
+  return runs;
+}
+
+interface DistanceTraceProps extends AnchorCircle {
+  track: TrackPoint[];
+}
+
+/** The distance from the anchor over the last hours of `track`, below the alarm radius. */
+export const DistanceTrace = memo(function DistanceTrace({
+  track,
+  radiusM,
+  ...anchor
+}: DistanceTraceProps) {
+  const { t } = useTranslation('anchor');
+  const { colors } = useTheme();
+  const { language } = useLanguage();
+  const { formatLength } = useLengthUnit();
+  const { width, onLayout } = useMeasuredWidth();
+  const fillId = useSvgId();
+
+  const endMs = track[track.length - 1]?.timeMs ?? 0;
+  const samples = track
+    .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
+    .map(point => ({ timeMs: point.timeMs, distanceM: computeDistanceM(anchor, point) }));
+  const lastSample = samples[samples.length - 1];
+  const spanMs = Math.max(MIN_SPAN_MS, endMs - (samples[0]?.timeMs ?? endMs));
+  const maxDistanceM = Math.max(0, ...samples.map(sample => sample.distanceM));
+  const right = width - VALUE_COLUMN_WIDTH;
+  const getX = (timeMs: number) => right * (1 - (endMs - timeMs) / spanMs);
+  const getY = (distanceM: number) =>
+    BASELINE - ((BASELINE - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
+  const buildArea = area<Sample>(
+    sample => getX(sample.timeMs),
+    BASELINE,
+    sample => getY(sample.distanceM),
+  ).digits(1);
+  const runs = splitAtGaps(samples);
+
+  function listLabels({ distanceM }: Sample): DiagramLabel[] {
+    const x = right + VALUE_COLUMN_WIDTH / 2 + 4;
+    const labels = createRange(4).map((index): DiagramLabel => ({
+      x: Math.max(TIME_LABEL_HALF_WIDTH, (right * index) / 3),
+      y: HEIGHT - LABEL_HEIGHT / 2,
+      text: formatDate(endMs - spanMs * (1 - index / 3), 'time', language),
+      color: colors.muted,
+      weight: 'regular',
+      isOptional: true,
+    }));
+    labels.push({ x, y: getY(radiusM), text: formatLength(radiusM), color: colors.success });
+    const offset = Math.max(LABEL_HEIGHT, Math.abs(getY(distanceM) - getY(radiusM)));
+    const y = getY(radiusM) + (distanceM > radiusM ? -offset : offset);
+    // Just outside the circle, there is no room above the radius's label.
+    if (y >= LABEL_HEIGHT / 2) {
+      labels.push({ x, y, text: formatLength(distanceM, radiusM), color: colors.text });
+    }
+    return labels;
+  }
+
+  const furthestText =
+    lastSample && t('trace.furthest', { distance: formatLength(maxDistanceM, radiusM) });
+  return (
+    <Card style={styles.card}>
+      <View style={[layout.wrappedRow, styles.heading]}>
+        <AppText variant="label" isCompact>
+          {t('trace.title')}
+        </AppText>
+        <AppText variant="caption" color="muted" isCompact>
+          {furthestText ?? t('status.missing')}
+        </AppText>
+      </View>
+      <View onLayout={onLayout} style={styles.chart}>
+        {lastSample && width > 0 && (
+          <Diagram width={width} height={HEIGHT} labels={listLabels(lastSample)}>
+            <Defs>
+              <LinearGradient id={fillId} x1={0} y1={0} x2={0} y2={1}>
+                <Stop offset={0} stopColor={colors.headerHighlight} stopOpacity={0.3} />
+                <Stop offset={1} stopColor={colors.headerHighlight} stopOpacity={0} />
+              </LinearGradient>
+            </Defs>
+            <Path d={runs.map(run => buildArea(run)).join('')} fill={`url(#${fillId})`} />
+            <Path
+              d={`M0 ${getY(radiusM)}H${right}`}
+              stroke={colors.success}
+              strokeDasharray="4 3"
+            />
+            <Path
+              d={runs.map(run => buildArea.lineY1()(run)).join('')}
+              fill="none"
+              stroke={colors.headerHighlight}
+              strokeWidth={1.5}
+              strokeLinejoin="round"
+            />
+            <Circle
+              cx={right}
+              cy={getY(lastSample.distanceM)}
+              r={4}
+              fill={colors.accent}
+              stroke={colors.text}
+              strokeWidth={1.5}
+            />
+          </Diagram>
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  chart: { height: HEIGHT },
+});

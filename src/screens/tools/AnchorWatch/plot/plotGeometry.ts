@@ -1,0 +1,50 @@
+import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
+import { computeAnchorOffset } from '../../../../domain/anchor/swingTrack';
+import { createRange } from '../../../../domain/arrays';
+import type { Position } from '../../../../domain/geodesy/position';
+
+/** The room around the alarm circle for its label, its handle and the vessel. */
+const PLOT_MARGIN = 30;
+const TICK_INTERVAL_DEG = 10;
+/** The leading digits of a range ring's label. */
+const RING_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
+
+export interface Projection {
+  center: Point;
+  pointsPerM: number;
+}
+
+/** Fits the alarm circle and a vessel at `distanceM` into a square of `size`. */
+export function createProjection(size: number, radiusM: number, distanceM: number): Projection {
+  const pointsPerM = (size / 2 - PLOT_MARGIN) / Math.max(radiusM, distanceM);
+  return { center: { x: size / 2, y: size / 2 }, pointsPerM };
+}
+
+export function projectPosition(
+  { center, pointsPerM }: Projection,
+  anchor: Position,
+  position: Position,
+): Point {
+  const { eastM, northM } = computeAnchorOffset(anchor, position);
+  return { x: center.x + eastM * pointsPerM, y: center.y - northM * pointsPerM };
+}
+
+/** Returns the largest round number up to a third of `radius`, in the same unit. */
+export function findRingInterval(radius: number): number {
+  const maxInterval = radius / 3;
+  const magnitude = 10 ** Math.floor(Math.log10(maxInterval));
+  return (
+    magnitude * Math.max(1, ...RING_MANTISSAS.filter(value => value * magnitude <= maxInterval))
+  );
+}
+
+/** Returns the bearing ticks inside a circle as one path. Every third one is longer. */
+export function buildTickPath(center: Point, radius: number): string {
+  const ticks = createRange(360 / TICK_INTERVAL_DEG).map(index => {
+    const bearingDeg = index * TICK_INTERVAL_DEG;
+    const outer = getPolarPoint(center, radius, bearingDeg);
+    const inner = getPolarPoint(center, radius * (index % 3 === 0 ? 0.945 : 0.972), bearingDeg);
+    return `M${outer.x.toFixed(1)} ${outer.y.toFixed(1)}L${inner.x.toFixed(1)} ${inner.y.toFixed(1)}`;
+  });
+  return ticks.join('');
+}
