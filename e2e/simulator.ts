@@ -18,7 +18,6 @@ export async function startScenario(page, topic, title) {
 }
 
 export async function chooseTurn(page, side, angleDeg) {
-  await pressButton(page, 'Helm');
   for (let chosenDeg = 0; chosenDeg < angleDeg; chosenDeg += 10) {
     await pressButton(page, `10° more to ${side}`);
   }

@@ -26,10 +26,7 @@ test('simulator run', async ({ page }) => {
   await captureScreen(page, 'simulator-day');
   await chooseTurn(page, 'starboard', 40);
   await captureScreen(page, 'simulator-helm');
-  await pressButton(page, 'Alter 40°');
-  await pressButton(page, 'Engine');
-  await captureScreen(page, 'simulator-engine');
-  await page.getByRole('radio', { name: 'Full ahead' }).click();
+  await pressButton(page, /^Alter to/);
   await pressButton(page, 'Whistle');
   await captureScreen(page, 'simulator-whistle');
   await pressButton(page, /^2 short blasts$/);
@@ -53,6 +50,24 @@ test('simulator at night', async ({ page }) => {
   await pressButton(page, 'Take bearing');
   await toggleBinoculars(page);
   await captureScreen(page, 'simulator-view-night-binoculars');
+});
+
+test('simulator crossing at night', async ({ page }) => {
+  await startScenario(page, /^Crossing/, 'Red to starboard');
+  await chooseTurn(page, 'starboard', 40);
+  await captureScreen(page, 'simulator-night-trial');
+});
+
+test('simulator in exam mode', async ({ page }) => {
+  await openBriefing(page, /^Crossing/, 'A ship on the starboard bow');
+  await page.getByRole('switch', { name: 'Exam mode' }).click();
+  await pressButton(page, 'Take the watch');
+  await pressButton(page, 'Take bearing');
+  await toggleBinoculars(page);
+  await captureScreen(page, 'simulator-exam-binoculars');
+  await pressButton(page, 'Back');
+  await getShownText(page, 'In progress').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'simulator-list-in-progress');
 });
 
 test('simulator under sail', async ({ page }) => {

@@ -7,6 +7,7 @@ import { liveChallengeSlice } from './challenge/liveChallengeSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
 import { clockSlice } from './clock/clockSlice';
 import { draftsSlice } from './drafts/draftsSlice';
+import { encounterRunsSlice } from './encounters/encounterRunsSlice';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
@@ -45,6 +46,7 @@ export const reduceSlices = combineSlices(
   clockSlice,
   dailyForecastStatusSlice,
   draftsSlice,
+  encounterRunsSlice,
   favouritePortsSlice,
   feedApiSlice,
   feedCacheSlice,

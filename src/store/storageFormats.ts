@@ -3,6 +3,7 @@ import { readingProgressFormat } from './books/readingProgressSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { clockFormat } from './clock/clockSlice';
 import { draftsFormat } from './drafts/draftsSlice';
+import { encounterRunsFormat } from './encounters/encounterRunsSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
 import { manOverboardFormat } from './manOverboard/manOverboardSlice';
@@ -37,6 +38,7 @@ export const STORAGE_FORMATS = [
   cardSchedulesFormat,
   clockFormat,
   draftsFormat,
+  encounterRunsFormat,
   favouritePortsFormat,
   feedCacheFormat,
   gatewayFormat,

@@ -10,6 +10,12 @@ const SIDELIGHT_OVERLAP_DEG = 2;
 /** Rule 22 gives minimum ranges. On a clear night, a light is drawn to this multiple of its own. */
 const CLEAR_NIGHT_RANGE_FACTOR = 2;
 const TORCH_RANGE_NM = 0.5;
+/** The distance of the visible horizon for each square root of a metre of height. */
+const HORIZON_FACTOR_NM = 2.08;
+const EYE_HEIGHT_PER_LENGTH = 0.1;
+const MIN_EYE_HEIGHT_M = 2;
+
+const mirroredHulls = new WeakMap<Hull, Hull>();
 
 function addSidelightOverlap(light: Light): Light {
   if (light.kind === 'starboardSidelight')
@@ -34,6 +40,22 @@ function mirrorSails(hull: Hull): Hull {
   };
 }
 
+/** Returns the same object for the same `hull`, so that a view can compare hulls by identity. */
+function getMirroredHull(hull: Hull): Hull {
+  const mirroredHull = mirroredHulls.get(hull) ?? mirrorSails(hull);
+  mirroredHulls.set(hull, mirroredHull);
+  return mirroredHull;
+}
+
+/** Returns how much of a vessel at `rangeNm` is below the observer's horizon. */
+export function getHiddenHeightM(observer: Ship, rangeNm: number): number {
+  const eyeHeightM = Math.max(
+    observer.vessel.hull.lengthM * EYE_HEIGHT_PER_LENGTH,
+    MIN_EYE_HEIGHT_M,
+  );
+  return Math.max(rangeNm / HORIZON_FACTOR_NM - Math.sqrt(eyeHeightM), 0) ** 2;
+}
+
 /** Returns the vessel with the lights that reach `rangeNm`, and the sails to leeward: Rule 12(b). */
 export function getApparentVessel(
   ship: Ship,
@@ -47,7 +69,7 @@ export function getApparentVessel(
     getWindAngleDeg(ship, windFromDeg) < 0;
   return {
     ...vessel,
-    hull: isOnPortTack ? mirrorSails(vessel.hull) : vessel.hull,
+    hull: isOnPortTack ? getMirroredHull(vessel.hull) : vessel.hull,
     lights: vessel.lights
       .filter(light => rangeNm <= (light.rangeNm ?? TORCH_RANGE_NM) * CLEAR_NIGHT_RANGE_FACTOR)
       .map(addSidelightOverlap),

@@ -1,33 +1,41 @@
-import { getRangeNm, predictApproach } from './geometry';
+import { getItemAt } from '../arrays';
+import { predictApproach } from './geometry';
 import { STEP_S } from './order';
 import { isTurning, type Ship } from './ship';
 import { moveShip } from './shipMotion';
 import { getLeastRangeNm } from './simulation';
 
 /**
- * A radar's trial manoeuvre: the least range to any of `targets` if `own` carries out its orders
- * and each target holds its present heading.
+ * A radar's trial manoeuvre: both ships at each step until `own` has carried out its orders, if
+ * `target` holds its present heading.
  */
+export function predictTrialSteps(own: Ship, target: Ship, windFromDeg: number | undefined) {
+  let step = { own, target: { ...target, orderedHeadingDeg: target.headingDeg } };
+  const steps = [step];
+  let isSteady = false;
+  while (!isSteady) {
+    const nextOwn = moveShip(step.own, STEP_S, windFromDeg);
+    isSteady = !isTurning(nextOwn) && nextOwn.speedKn === step.own.speedKn;
+    step = { own: nextOwn, target: moveShip(step.target, STEP_S, windFromDeg) };
+    steps.push(step);
+  }
+  return steps;
+}
+
+/** Returns the least range to any of `targets`, during the trial manoeuvre or after it. */
 export function predictTrialRangeNm(
   own: Ship,
   targets: readonly Ship[],
   windFromDeg: number | undefined,
 ): number {
-  let movedOwn = own;
-  let movedTargets = targets.map(target => ({ ...target, orderedHeadingDeg: target.headingDeg }));
-  let leastRangeNm = Infinity;
-  let isSteady = false;
-  while (!isSteady) {
-    for (const target of movedTargets)
-      leastRangeNm = Math.min(leastRangeNm, getLeastRangeNm(movedOwn, target));
-    const nextOwn = moveShip(movedOwn, STEP_S, windFromDeg);
-    isSteady = !isTurning(nextOwn) && nextOwn.speedKn === movedOwn.speedKn;
-    movedOwn = nextOwn;
-    movedTargets = movedTargets.map(target => moveShip(target, STEP_S, windFromDeg));
-  }
-  const finalRangesNm = movedTargets.map(target => {
-    const { cpaNm, tcpaMinutes } = predictApproach(movedOwn, target);
-    return tcpaMinutes > 0 ? cpaNm : getRangeNm(movedOwn, target);
+  const rangesNm = targets.flatMap(target => {
+    const steps = predictTrialSteps(own, target, windFromDeg);
+    const lastStep = getItemAt(steps, steps.length - 1);
+    const { cpaNm, tcpaMinutes } = predictApproach(lastStep.own, lastStep.target);
+    return [
+      ...steps.map(step => getLeastRangeNm(step.own, step.target)),
+      tcpaMinutes > 0 ? cpaNm : Infinity,
+    ];
   });
-  return Math.min(leastRangeNm, ...finalRangesNm);
+  return Math.min(...rangesNm);
 }

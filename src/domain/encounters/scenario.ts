@@ -64,5 +64,6 @@ export type ShipRecord = z.infer<typeof shipRecordSchema>;
 export type TargetRecord = z.infer<typeof targetRecordSchema>;
 /** All that the simulation needs. A random encounter has nothing else. */
 export type Setup = z.infer<typeof setupSchema>;
+export type Visibility = Setup['visibility'];
 export type Conditions = Pick<Setup, 'visibility' | 'windFromDeg' | 'waterway'>;
 export type Scenario = z.infer<typeof scenarioSchema>;

@@ -7,6 +7,7 @@ import {
   type SignalOrder,
 } from './order';
 import { getRepeatedFogSignalId } from './perception';
+import type { CompassBearing, SavedRun } from './savedRun';
 import type { Setup } from './scenario';
 import { isFinished, moveShips, stepSimulation, type Frame } from './simulation';
 import { FOG_SIGNAL_INTERVAL_S } from './targetBehaviour';
@@ -22,6 +23,9 @@ export interface Session {
   /** The simulated time since `frame`, which is less than one step. */
   remainderS: number;
   orders: Order[];
+  bearings: CompassBearing[];
+  /** The turn that the helm previews. It has not been ordered. */
+  trialTurnDeg: number;
   timeRate: number;
   isPaused: boolean;
   isComplete: boolean;
@@ -30,6 +34,8 @@ export interface Session {
 export type SessionAction =
   | { type: 'advanceClock'; realDurationS: number }
   | { type: 'giveOrder'; command: Command }
+  | { type: 'setTrialTurn'; turnDeg: number }
+  | { type: 'recordBearing'; bearing: CompassBearing }
   | { type: 'togglePause' | 'cycleTimeRate' | 'skipToEnd' };
 
 export function createSession(setup: Setup, frame: Frame): Session {
@@ -38,10 +44,22 @@ export function createSession(setup: Setup, frame: Frame): Session {
     frame,
     remainderS: 0,
     orders: [],
+    bearings: [],
+    trialTurnDeg: 0,
     timeRate: DEFAULT_TIME_RATE,
     isPaused: true,
     isComplete: false,
   };
+}
+
+/** Replays a saved run on a new `session`, which stays paused. */
+export function restoreSession(session: Session, { timeS, orders, bearings }: SavedRun): Session {
+  let { frame, isComplete } = session;
+  while (frame.timeS < timeS && !isComplete) {
+    frame = stepSimulation(session.setup, frame, orders);
+    isComplete = isFinished(session.setup, frame);
+  }
+  return { ...session, frame, orders, bearings, isComplete };
 }
 
 function advanceClock(session: Session, realDurationS: number): Session {
@@ -72,8 +90,13 @@ export function updateSession(session: Session, action: SessionAction): Session 
       return {
         ...session,
         orders: [...session.orders, { ...action.command, timeS: session.frame.timeS }],
+        trialTurnDeg: 'turnDeg' in action.command ? 0 : session.trialTurnDeg,
         timeRate: 'signalId' in action.command ? session.timeRate : REAL_TIME_RATE,
       };
+    case 'setTrialTurn':
+      return { ...session, trialTurnDeg: action.turnDeg };
+    case 'recordBearing':
+      return { ...session, bearings: [...session.bearings, action.bearing] };
     case 'togglePause':
       return { ...session, isPaused: !session.isPaused };
     case 'cycleTimeRate':
@@ -83,6 +106,9 @@ export function updateSession(session: Session, action: SessionAction): Session 
       };
     case 'skipToEnd':
       return { ...session, isComplete: true };
+    // A store also dispatches actions of its own.
+    default:
+      return session;
   }
 }
 

@@ -1,6 +1,6 @@
 import { normalizeBearing } from '../geodesy/angles';
 import type { Vessel } from '../lights/vessel';
-import { getApparentVessel } from './appearance';
+import { getApparentVessel, getHiddenHeightM } from './appearance';
 import { getRangeNm, getRelativeBearingDeg, getTrueBearingDeg } from './geometry';
 import { isInSight } from './perception';
 import type { Conditions } from './scenario';
@@ -14,6 +14,8 @@ export interface Sighting {
   rangeNm: number;
   /** Own ship's bearing from the target, clockwise from the target's bow. */
   aspectDeg: number;
+  /** The height that is hull down. */
+  hiddenHeightM: number;
   isMakingWay: boolean;
 }
 
@@ -28,6 +30,7 @@ export function listSightings({ own, targets }: Frame, conditions: Conditions): 
       trueBearingDeg: getTrueBearingDeg(own, target),
       rangeNm,
       aspectDeg: normalizeBearing(getRelativeBearingDeg(target, own)),
+      hiddenHeightM: getHiddenHeightM(own, rangeNm),
       isMakingWay: target.speedKn > 0,
     };
   });

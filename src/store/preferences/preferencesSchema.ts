@@ -51,6 +51,7 @@ export const preferencesSchema = z.object({
     hasSeenInstructorNotice: z.boolean().catch(false),
   }),
   shipProfile: shipProfileSchema,
+  simulator: defineFieldGroup({ isExamMode: z.boolean().catch(false) }),
   study: defineFieldGroup({
     examDate: z.iso.date().nullable().catch(null),
     newCardLimit: z.int().positive().catch(20),

@@ -24,7 +24,6 @@ export interface TargetReport {
 export interface Debrief extends Score {
   isPassed: boolean;
   remarkCount: number;
-  firstFailure: Finding | undefined;
   /** The findings of every target, then the general ones. */
   findings: Finding[];
   targetReports: TargetReport[];
@@ -114,7 +113,6 @@ export function gradeRun(run: Run): Debrief {
     correctCount: findings.length - failureCount,
     totalCount: findings.length,
     remarkCount: countVerdicts(findings, 'remark'),
-    firstFailure: findings.find(finding => finding.verdict === 'fail'),
     findings,
     targetReports,
     generalFindings,

@@ -1,109 +1,83 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Provider, useStore } from 'react-redux';
+import { vesselCatalog } from '../../../../catalog/vessels';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
+import { PaletteScope } from '../../../../components/frame/PaletteScope';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
-import type { Command } from '../../../../domain/encounters/order';
-import { interpolateFrame } from '../../../../domain/encounters/session';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { VIEW_ASPECT_RATIO } from '../shared/scene/bridgeProjection';
-import { useCommandLabels } from '../shared/useCommandLabels';
-import { useEncounter, type EncounterSource } from '../shared/useEncounter';
-import { ControlBar } from './ControlBar';
-import { BearingLog, LookoutButtons, LookoutPanel } from './LookoutPanel';
-import { OrderSheets, type OrderSheetName } from './OrderSheets';
-import { OwnShipReadout } from './OwnShipReadout';
-import { RadarPanel } from './RadarPanel';
-import { SignalCaptions } from './SignalCaptions';
-import { useLookout } from './useLookout';
+import type { WhistleSignalId } from '../../../../domain/encounters/order';
+import type { EncounterSource } from '../../../../domain/encounters/savedRun';
+import { createSession, restoreSession } from '../../../../domain/encounters/session';
+import { createInitialFrame } from '../../../../domain/encounters/simulation';
+import type { RootState } from '../../../../store/rootReducer';
+import { useEncounter } from '../shared/useEncounter';
+import { selectSavedRun } from '../shared/useSavedRun';
+import { BridgeContext, createBridgeStore, useBridgeStore } from './bridgeStore';
+import { ClockControl } from './controls/ClockControl';
+import { WhistleSheet } from './controls/WhistleSheet';
+import { LandscapeBridge } from './LandscapeBridge';
+import { PortraitBridge } from './PortraitBridge';
+import { useBridgeMotion } from './useBridgeMotion';
 import { useSession } from './useSession';
 
-export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: EncounterSource }>) {
-  const { source } = route.params;
+function Bridge({ source, title }: { source: EncounterSource; title: string }) {
   const { t } = useTranslation('simulator');
-  const navigation = useAppNavigation();
-  const { setup, title } = useEncounter(source);
-  const [openModal, setOpenModal] = useState<OrderSheetName | 'skip'>();
-  const [exitAction, setExitAction] = useState<NavigationAction>();
-  const { session, dispatchSession, isRunning } = useSession(
-    source,
-    setup,
-    Boolean(openModal ?? exitAction),
-  );
-  const frame = interpolateFrame(session);
-  const lookout = useLookout(frame, setup);
-  const { speedControlName } = useCommandLabels(frame.own);
-  usePreventRemove(frame.timeS > 0 && !session.isComplete, ({ data }) =>
-    setExitAction(data.action),
-  );
+  const store = useBridgeStore();
+  const motion = useBridgeMotion(store);
+  const { width, height } = useWindowDimensions();
+  const [openModal, setOpenModal] = useState<'whistle' | 'skip'>();
+  useSession(source, openModal !== undefined);
+  const isLandscape = width > height;
+  const Layout = isLandscape ? LandscapeBridge : PortraitBridge;
 
   const closeModal = () => setOpenModal(undefined);
 
-  function giveOrder(command: Command) {
+  function soundSignal(signalId: WhistleSignalId) {
     // A sheet still receives taps while it closes.
-    if (openModal) dispatchSession({ type: 'giveOrder', command });
+    if (openModal) store.dispatch({ type: 'giveOrder', command: { signalId } });
     closeModal();
   }
 
   function skipToDebrief() {
     closeModal();
-    dispatchSession({ type: 'skipToEnd' });
-  }
-
-  function leaveRun() {
-    setExitAction(undefined);
-    if (exitAction) navigation.dispatch(exitAction);
+    store.dispatch({ type: 'skipToEnd' });
   }
 
   return (
-    <InstrumentScreen
-      title={title}
-      actions={
-        <RoundButton
-          icon="flag-checkered"
-          variant="header"
-          label={t('skip')}
-          onPress={() => setOpenModal('skip')}
-        />
-      }
-      sheetPalette="dark"
-      pictureAspectRatio={VIEW_ASPECT_RATIO}
-      renderPicture={area => (
-        <LookoutPanel
-          area={area}
-          own={frame.own}
-          conditions={setup}
-          lookout={lookout}
-          isAnimated={isRunning}
-        />
-      )}
-      overlay={<LookoutButtons lookout={lookout} />}
-      sheetHeader={<OwnShipReadout frame={frame} windFromDeg={setup.windFromDeg} />}
-      footer={
-        <>
-          <SignalCaptions session={session} />
-          <ControlBar
-            speedControlName={speedControlName}
-            timeRate={session.timeRate}
-            isPaused={session.isPaused}
-            onAction={dispatchSession}
-            onOpenSheet={setOpenModal}
+    <PaletteScope palette="dark">
+      <InstrumentScreen
+        title={title}
+        actions={
+          <>
+            {isLandscape && <ClockControl />}
+            <RoundButton
+              icon="flag-checkered"
+              variant="header"
+              label={t('skip')}
+              onPress={() => setOpenModal('skip')}
+            />
+          </>
+        }
+        renderPicture={area => (
+          <Layout
+            area={area}
+            motion={motion}
+            whistleButton={
+              <RoundButton
+                icon="bullhorn"
+                label={t('whistle')}
+                onPress={() => setOpenModal('whistle')}
+              />
+            }
           />
-        </>
-      }
-    >
-      <BearingLog selectedBearings={lookout.selectedBearings} />
-      <RadarPanel frame={frame} setup={setup} lookout={lookout} />
-      <OrderSheets
-        openName={openModal === 'skip' ? undefined : openModal}
-        frame={frame}
-        windFromDeg={setup.windFromDeg}
-        onOrder={giveOrder}
+        )}
+      />
+      <WhistleSheet
+        isVisible={openModal === 'whistle'}
+        onSelect={soundSignal}
         onClose={closeModal}
       />
       <ConfirmDialog
@@ -115,16 +89,23 @@ export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: Enc
         onConfirm={skipToDebrief}
         onCancel={closeModal}
       />
-      <ConfirmDialog
-        isVisible={exitAction !== undefined}
-        isDestructive
-        icon="exit-run"
-        title={t('leaveTitle')}
-        message={t('leaveMessage')}
-        confirmLabel={t('leave')}
-        onConfirm={leaveRun}
-        onCancel={() => setExitAction(undefined)}
-      />
-    </InstrumentScreen>
+    </PaletteScope>
+  );
+}
+
+/** Continues the saved run of `source`, if there is one. */
+export function EncounterBridgeScreen({ route }: StaticScreenProps<{ source: EncounterSource }>) {
+  const { source } = route.params;
+  const { setup, title } = useEncounter(source);
+  const appStore = useStore<RootState>();
+  const [store] = useState(() => {
+    const session = createSession(setup, createInitialFrame(setup, vesselCatalog.getById));
+    const savedRun = selectSavedRun(appStore.getState(), source);
+    return createBridgeStore(savedRun ? restoreSession(session, savedRun) : session);
+  });
+  return (
+    <Provider store={store} context={BridgeContext}>
+      <Bridge source={source} title={title} />
+    </Provider>
   );
 }

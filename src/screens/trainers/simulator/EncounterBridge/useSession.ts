@@ -1,42 +1,79 @@
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { gradeRun } from '../../../../domain/encounters/grading/gradeRun';
-import type { Setup } from '../../../../domain/encounters/scenario';
-import { createSession, updateSession } from '../../../../domain/encounters/session';
-import { createInitialFrame, simulateRun } from '../../../../domain/encounters/simulation';
+import { getEncounterId, type EncounterSource } from '../../../../domain/encounters/savedRun';
+import { simulateRun } from '../../../../domain/encounters/simulation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import {
+  discardEncounterRun,
+  saveEncounterRun,
+} from '../../../../store/encounters/encounterRunsSlice';
 import { recordTrainerResult } from '../../../../store/progress/recordTrainerResult';
-import type { EncounterSource } from '../shared/useEncounter';
 import { useTicker } from '../shared/useTicker';
+import { useBridgeSelector, useBridgeStore } from './bridgeStore';
+import { TICK_INTERVAL_MS } from './useBridgeMotion';
 
-const RANDOM_ITEM_ID = 'random';
+const SAVE_INTERVAL_MS = 5000;
 
-/** Runs the clock unless `isSuspended`. At the end, records the result and opens the debrief. */
-export function useSession(source: EncounterSource, setup: Setup, isSuspended: boolean) {
+/** Saves the run at each order or bearing, periodically while it runs, and when its clock stops. */
+function useAutosave(source: EncounterSource, isRunning: boolean) {
+  const dispatch = useAppDispatch();
+  const store = useBridgeStore();
+  const entryCount = useBridgeSelector(
+    ({ session }) => session.orders.length + session.bearings.length,
+  );
+  const saveRun = useEffectEvent(() => {
+    const { frame, orders, bearings, isComplete } = store.getState().session;
+    if (!isComplete) dispatch(saveEncounterRun({ source, timeS: frame.timeS, orders, bearings }));
+  });
+
+  useEffect(() => {
+    if (entryCount > 0) saveRun();
+  }, [entryCount]);
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => saveRun(), SAVE_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      saveRun();
+    };
+  }, [isRunning]);
+}
+
+/**
+ * Runs the clock, unless `isSuspended` or the helm shows a trial. At the end, records the result
+ * and opens the debrief.
+ */
+export function useSession(source: EncounterSource, isSuspended: boolean) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const [session, dispatchSession] = useReducer(updateSession, undefined, () =>
-    createSession(setup, createInitialFrame(setup, vesselCatalog.getById)),
+  const store = useBridgeStore();
+  const isComplete = useBridgeSelector(({ session }) => session.isComplete);
+  const isStopped = useBridgeSelector(
+    ({ session }) => session.isPaused || session.trialTurnDeg !== 0,
   );
-  const { orders, isPaused, isComplete } = session;
-  const isRunning = useTicker(!isPaused && !isComplete && !isSuspended, realDurationS =>
-    dispatchSession({ type: 'advanceClock', realDurationS }),
+  const isRunning = useTicker(
+    !isStopped && !isComplete && !isSuspended,
+    TICK_INTERVAL_MS,
+    realDurationS => store.dispatch({ type: 'advanceClock', realDurationS }),
   );
   useKeepAwake(isRunning);
+  useAutosave(source, isRunning);
 
   const finishRun = useEffectEvent(() => {
+    const { setup, orders } = store.getState().session;
     const { correctCount, totalCount } = gradeRun(
       simulateRun(setup, orders, vesselCatalog.getById),
     );
-    const itemId = 'seed' in source ? RANDOM_ITEM_ID : source.scenarioId;
+    const itemId = getEncounterId(source);
     dispatch(recordTrainerResult({ trainer: 'simulator', itemId, correctCount, totalCount }));
+    dispatch(discardEncounterRun(source));
     navigation.replace('EncounterDebrief', { source, orders });
   });
   useEffect(() => {
     if (isComplete) finishRun();
   }, [isComplete]);
-
-  return { session, dispatchSession, isRunning };
 }

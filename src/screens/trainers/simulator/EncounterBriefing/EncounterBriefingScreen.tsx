@@ -8,16 +8,22 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Screen } from '../../../../components/common/Screen';
-import { listSightings } from '../../../../domain/encounters/sightings';
+import { SwitchRow } from '../../../../components/common/SwitchRow';
+import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { createInitialFrame } from '../../../../domain/encounters/simulation';
 import { STANDARDS } from '../../../../domain/encounters/standards';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../../hooks/useStore';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { createBridgeProjection, VIEW_ASPECT_RATIO } from '../shared/scene/bridgeProjection';
-import { BridgeView } from '../shared/scene/BridgeView';
-import { InstrumentPanel } from '../shared/scene/InstrumentPanel';
-import { useEncounter, type EncounterSource } from '../shared/useEncounter';
+import { discardEncounterRun } from '../../../../store/encounters/encounterRunsSlice';
+import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
+import { RADIUS } from '../../../../styles/metrics';
+import { formatRunTime } from '../shared/formatReadings';
+import { SCENE_PICTURE_ASPECT_RATIO, ScenePicture } from '../shared/scene/ScenePicture';
+import { useEncounter } from '../shared/useEncounter';
+import { useIsExamMode } from '../shared/useIsExamMode';
+import { useSavedRun } from '../shared/useSavedRun';
 
 const HELP_TOPICS = ['lookout', 'radar', 'orders', 'clock'] as const;
 
@@ -27,36 +33,41 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const { setup, scenario, title } = useEncounter(source);
-  const frame = createInitialFrame(setup, vesselCatalog.getById);
-  const { own } = frame;
+  const dispatch = useAppDispatch();
+  const savedRun = useSavedRun(source);
+  const isExamMode = useIsExamMode();
+  const { own } = createInitialFrame(setup, vesselCatalog.getById);
   const { passingNm, minPassingNm, earlyMinutes, observationMinutes } = STANDARDS[setup.standard];
   const standingOrders = [
     t('standingOrdersText', { passingNm, minPassingNm, earlyMinutes }),
     ...(setup.visibility === 'fog' ? [] : [t('standOnOrder', { count: observationMinutes })]),
   ];
 
+  function openBridge() {
+    navigation.replace('EncounterBridge', { source });
+  }
+
+  function restartRun() {
+    dispatch(discardEncounterRun(source));
+    openBridge();
+  }
+
   return (
     <Screen
       title={title}
       subtitle={scenario && t(`level.${scenario.level}`)}
       footer={
-        <Button
-          icon="ship-wheel"
-          label={t('start')}
-          onPress={() => navigation.replace('EncounterBridge', { source })}
-        />
-      }
-      figure={
-        <InstrumentPanel>
-          <BridgeView
-            own={own}
-            sightings={listSightings(frame, setup)}
-            conditions={setup}
-            projection={createBridgeProjection(own.headingDeg, false)}
+        <>
+          <Button
+            icon="ship-wheel"
+            label={savedRun ? t('resume', { time: formatRunTime(savedRun.timeS) }) : t('start')}
+            onPress={openBridge}
           />
-        </InstrumentPanel>
+          {savedRun && <Button variant="text" label={t('restart')} onPress={restartRun} />}
+        </>
       }
-      figureAspectRatio={VIEW_ASPECT_RATIO}
+      figure={<ScenePicture setup={setup} style={{ borderRadius: RADIUS.md }} />}
+      figureAspectRatio={SCENE_PICTURE_ASPECT_RATIO}
     >
       <AppText variant="reading">
         {scenario ? getText(scenario, 'briefing') : t('randomBriefing')}
@@ -67,6 +78,12 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
         message={standingOrders.join(' ')}
       />
       <ListGroup>
+        <SwitchRow
+          title={t('examMode')}
+          subtitle={t('examModeHint')}
+          isOn={isExamMode}
+          onChange={isOn => dispatch(updatePreferences({ simulator: { isExamMode: isOn } }))}
+        />
         <ReadingRow label={t('ownShip')} value={getText(own.vessel, 'name')} />
         <ReadingRow
           label={t('courseAndSpeed')}

@@ -1,26 +1,35 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
 import { Section } from '../../../../components/common/Section';
-import { ResultScreen } from '../../../../components/quiz/result/ResultScreen';
+import {
+  InstrumentScreen,
+  type SheetController,
+} from '../../../../components/frame/InstrumentScreen';
 import { gradeRun } from '../../../../domain/encounters/grading/gradeRun';
 import type { Order } from '../../../../domain/encounters/order';
+import { findModelOrders } from '../../../../domain/encounters/randomEncounter';
+import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { simulateRun } from '../../../../domain/encounters/simulation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
 import { LinkedText } from '../../../shared/LinkedText';
-import { createRandomSource, useEncounter, type EncounterSource } from '../shared/useEncounter';
+import { createRandomSource, useEncounter } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
-import { describeFinding } from './describeFinding';
+import { DebriefSummary } from './DebriefSummary';
 import { FindingList } from './FindingList';
-import { ReplaySection } from './ReplaySection';
+import { OrderLog } from './OrderLog';
+import { RunReplay, type ReplayController } from './RunReplay';
 import { TargetSection } from './TargetSection';
+
+/** In a lower window, the summary moves to the sheet to leave room for the plot. */
+const MIN_SUMMARY_WINDOW_HEIGHT = 740;
 
 export function EncounterDebriefScreen({
   route,
@@ -31,9 +40,17 @@ export function EncounterDebriefScreen({
   const navigation = useAppNavigation();
   const { setup, scenario, title } = useEncounter(source);
   const { findNextScenario } = useScenarioProgress();
+  const isTall = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT;
+  const sheetRef = useRef<SheetController>(null);
+  const replayRef = useRef<ReplayController>(null);
   const run = useMemo(() => simulateRun(setup, orders, vesselCatalog.getById), [setup, orders]);
+  const modelRun = useMemo(() => {
+    const modelOrders = scenario?.modelOrders ?? findModelOrders(setup, vesselCatalog.getById);
+    return modelOrders && simulateRun(setup, modelOrders, vesselCatalog.getById);
+  }, [setup, scenario]);
   const debrief = useMemo(() => gradeRun(run), [run]);
-  const { isPassed, firstFailure, targetReports, generalFindings } = debrief;
+  const { isPassed, targetReports } = debrief;
+  const summary = <DebriefSummary debrief={debrief} />;
 
   function openNextEncounter() {
     const nextScenario = scenario && findNextScenario(scenario);
@@ -42,11 +59,27 @@ export function EncounterDebriefScreen({
     });
   }
 
+  function showMoment(timeS: number) {
+    replayRef.current?.seekTime(timeS);
+    sheetRef.current?.setExpanded(false);
+  }
+
   return (
-    <ResultScreen
-      title={t('title')}
-      score={debrief}
-      passPercent={100}
+    <InstrumentScreen
+      title={title}
+      backButton="close"
+      restingFraction={0.38}
+      sheetRef={sheetRef}
+      renderPicture={area => (
+        <RunReplay
+          ref={replayRef}
+          area={area}
+          run={run}
+          modelRun={modelRun}
+          debrief={debrief}
+          header={isTall && summary}
+        />
+      )}
       footer={
         <View style={layout.tightRow}>
           <Button
@@ -64,23 +97,21 @@ export function EncounterDebriefScreen({
         </View>
       }
     >
-      <AppText role="heading" variant="subheading">
-        {title}
-      </AppText>
-      {firstFailure && <Notice tone="danger" title={describeFinding(t, firstFailure)} />}
+      {!isTall && summary}
+      <FindingList debrief={debrief} onShowMoment={showMoment} />
       {scenario && <LinkedText variant="reading" text={getText(scenario, 'lesson')} />}
-      <ReplaySection ownRun={run} scenario={scenario} />
-      {targetReports.map((report, index) => (
-        <TargetSection key={index} report={report} targetIndex={index} />
+      {targetReports.map(({ target }, index) => (
+        <TargetSection key={index} target={target} targetIndex={index} />
       ))}
-      {generalFindings.length > 0 && (
-        <Section title={t('general')}>
-          <FindingList findings={generalFindings} />
-        </Section>
-      )}
+      <Section title={t('run.own')}>
+        <OrderLog run={run} />
+      </Section>
+      <Section title={t('run.model')}>
+        {modelRun ? <OrderLog run={modelRun} /> : <Notice title={t('noModel')} />}
+      </Section>
       <AppText variant="caption" color="muted">
         {t('limitsNote')}
       </AppText>
-    </ResultScreen>
+    </InstrumentScreen>
   );
 }

@@ -1,45 +1,99 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
-import { Badge } from '../../../../components/common/Badge';
-import { ListGroup } from '../../../../components/common/ListGroup';
-import { ListRow } from '../../../../components/common/ListRow';
+import { Icon } from '../../../../components/common/Icon';
+import { Touchable } from '../../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { Finding } from '../../../../domain/encounters/grading/finding';
+import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { parseCitation } from '../../../../domain/rules/citations';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { describeFinding } from './describeFinding';
+import { TONE_COLORS } from '../../../../styles/colors';
+import { layout } from '../../../../styles/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
+import { useTheme } from '../../../../styles/theme';
+import { formatRangeNm } from '../shared/formatReadings';
+import { sortBySeverity, VERDICT_STYLES } from './verdictStyles';
 
-const VERDICT_BADGES = {
-  pass: { icon: 'check', tone: 'success' },
-  remark: { icon: 'exclamation', tone: 'warning' },
-  fail: { icon: 'close', tone: 'danger' },
-} as const;
+interface FindingListProps {
+  debrief: Debrief;
+  onShowMoment(timeS: number): void;
+}
 
-/** Each row opens the paragraph that it cites. */
-export function FindingList({ findings }: { findings: readonly Finding[] }) {
+function FindingCard({
+  finding,
+  debrief: { targetReports },
+  onShowMoment,
+}: FindingListProps & { finding: Finding }) {
   const { t } = useTranslation('debrief');
+  const { colors } = useTheme();
   const { language } = useLanguage();
   const navigation = useAppNavigation();
+  const isStacked = useIsTextLarge();
+  const { kind, criterion, verdict, citation, rangeNm = 0, timeS = 0 } = finding;
+  const { icon, tone } = VERDICT_STYLES[verdict];
+  const paragraph = parseCitation(citation);
+  const title = `${t(`criterion.${criterion}`)}: ${t(`verdict.${verdict}`)}`;
+  const targetNumber = targetReports.findIndex(report => report.findings.includes(finding)) + 1;
+  const backgroundColor = colors[verdict === 'pass' ? 'card' : TONE_COLORS[tone].background];
+
   return (
-    <ListGroup>
-      {findings.map(finding => {
-        const { kind, criterion, verdict, citation } = finding;
-        const paragraph = parseCitation(citation);
-        return (
-          <ListRow
-            key={kind + citation}
-            title={`${t(`criterion.${criterion}`)}: ${t(`verdict.${verdict}`)}`}
-            subtitle={describeFinding(t, finding)}
-            leading={<Badge size={32} {...VERDICT_BADGES[verdict]} />}
-            onPress={paragraph && (() => navigation.push('RuleDetail', paragraph))}
-          >
-            <AppText variant="caption" weight="semibold" color="primary">
-              {localizeCitation(citation, language)}
-            </AppText>
-          </ListRow>
-        );
-      })}
-    </ListGroup>
+    <View style={[styles.card, !isStacked && layout.tightRow, { backgroundColor }]}>
+      <Touchable
+        onPress={() => onShowMoment(timeS)}
+        style={[layout.row, styles.body, !isStacked && layout.fill]}
+      >
+        <View style={[layout.centered, styles.mark, { backgroundColor: colors[tone] }]}>
+          <Icon name={icon} size={16} color="onPrimary" />
+        </View>
+        <View style={layout.fill}>
+          <AppText variant="label">
+            {targetNumber > 0 && targetReports.length > 1
+              ? t('targetFinding', { number: targetNumber, title })
+              : title}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {t(`finding.${kind}`, { range: formatRangeNm(rangeNm) })}
+          </AppText>
+        </View>
+      </Touchable>
+      {paragraph && (
+        <Touchable
+          role="link"
+          onPress={() => navigation.push('RuleDetail', paragraph)}
+          style={styles.link}
+        >
+          <AppText variant="caption" weight="semibold" color="primary">
+            {localizeCitation(citation, language)}
+          </AppText>
+          <Icon name="chevron-right" size={18} color="primary" />
+        </Touchable>
+      )}
+    </View>
   );
 }
+
+/** The worst first. A finding moves the replay to its moment, and its citation opens the Rule. */
+export function FindingList(props: FindingListProps) {
+  return (
+    <View style={layout.tightColumn}>
+      {sortBySeverity(props.debrief.findings).map((finding, index) => (
+        <FindingCard key={index} {...props} finding={finding} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, borderRadius: RADIUS.md },
+  body: { paddingVertical: SPACING.sm },
+  mark: { width: 28, height: 28, borderRadius: RADIUS.round },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: MIN_TOUCH_SIZE,
+  },
+});

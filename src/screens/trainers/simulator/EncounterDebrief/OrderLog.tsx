@@ -17,7 +17,7 @@ function SignalRow({ order }: { order: SignalOrder }) {
 
 export function OrderLog({ run: { orders, frames } }: { run: Run }) {
   const { t } = useTranslation('debrief');
-  const { formatTurn, formatSpeedSetting } = useCommandLabels(getItemAt(frames, 0).own);
+  const { formatTurn, formatSpeedSetting } = useCommandLabels(getItemAt(frames, 0).own.category);
   return (
     <ListGroup>
       {orders.map((order, index) =>

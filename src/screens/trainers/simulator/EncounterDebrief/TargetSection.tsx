@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { Section } from '../../../../components/common/Section';
-import type { TargetReport } from '../../../../domain/encounters/grading/gradeRun';
 import { listAcceptedRulings } from '../../../../domain/encounters/rules/engagement';
 import { NO_RISK_RULING } from '../../../../domain/encounters/rules/ruling';
+import type { Target } from '../../../../domain/encounters/targetBehaviour';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { LinkedText } from '../../../shared/LinkedText';
-import { FindingList } from './FindingList';
 
 interface TargetSectionProps {
-  report: TargetReport;
+  target: Target;
   targetIndex: number;
 }
 
-export function TargetSection({ report: { target, findings }, targetIndex }: TargetSectionProps) {
+export function TargetSection({ target, targetIndex }: TargetSectionProps) {
   const { t } = useTranslation('debrief');
   const { language, getText } = useLanguage();
   const { engagement, vessel } = target;
@@ -38,7 +37,6 @@ export function TargetSection({ report: { target, findings }, targetIndex }: Tar
       <Notice icon="scale-balance" title={t(`duty.${duty}`)}>
         <LinkedText text={sentences.join(' ')} />
       </Notice>
-      <FindingList findings={findings} />
     </Section>
   );
 }

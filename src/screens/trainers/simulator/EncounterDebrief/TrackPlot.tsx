@@ -1,97 +1,201 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { AppText } from '../../../../components/common/AppText';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { Pill } from '../../../../components/common/Pill';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
-import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
-import { getItemAt } from '../../../../domain/arrays';
-import type { Frame, Run } from '../../../../domain/encounters/simulation';
-import { RADAR_COLORS } from '../../../../styles/radarColors';
+import { createRange, getItemAt } from '../../../../domain/arrays';
+import type { Run } from '../../../../domain/encounters/simulation';
+import { STANDARDS, type Standard } from '../../../../domain/encounters/standards';
+import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
-import { buildPolylinePath, fitTracks, PLOT_SIZE } from '../shared/scene/trackGeometry';
+import { formatRangeNm } from '../shared/formatReadings';
+import { GradientBand } from '../shared/scene/gradientShapes';
+import { buildPolylinePath } from '../shared/scene/trackGeometry';
 import { WaterwayGroup } from '../shared/scene/WaterwayGroup';
+import { findNearestTarget, getTrackPose, projectTracks, type Track } from './projectTracks';
 
-const SCALE_LENGTHS_NM = [5, 2, 1, 0.5, 0.2];
-const MIN_SCALE_LENGTH_NM = 0.1;
-const MAX_SCALE_WIDTH = 100;
-const SCALE_ORIGIN = { x: 14, y: PLOT_SIZE.height - 12 };
-const NORTH_ARROW_PATH = 'M342 44V28M338 33L342 27L346 33';
-const SHIP_LENGTH = 20;
-const SHIP_LABEL_DISTANCE = 20;
+const GRID_SPACINGS_NM = [5, 2, 1, 0.5, 0.2];
+const MIN_GRID_SPACING_NM = 0.1;
+const MAX_GRID_SPACING = 90;
+const SHIP_LENGTH = 24;
+const SHIP_LABEL_DISTANCE = 16;
+const MODEL_DASHES = '5 5';
 
-function listShips({ own, targets }: Frame) {
-  return [own, ...targets];
+function getRangeTone(rangeNm: number, { passingNm, minPassingNm }: Standard) {
+  if (rangeNm < minPassingNm) return 'danger';
+  return rangeNm < passingNm ? 'warning' : 'success';
 }
 
-function projectTracks({ frames }: Run) {
-  const positionsByFrame = frames.map(frame => listShips(frame).map(ship => ship.positionNm));
-  const projection = fitTracks(positionsByFrame.flat());
-  const tracks = getItemAt(positionsByFrame, 0).map((_, shipIndex) => {
-    const points = positionsByFrame.map(positions =>
-      projection.getPoint(getItemAt(positions, shipIndex)),
-    );
-    return { points, path: buildPolylinePath(points) };
-  });
-  return { ...projection, tracks };
+function buildGridPath(width: number, height: number, spacing: number): string {
+  return createRange(Math.ceil(Math.max(width, height) / spacing))
+    .map(
+      index =>
+        `M${width - SPACING.lg - index * spacing} 0V${height}M0 ${height - index * spacing}H${width}`,
+    )
+    .join('');
 }
 
-/** Every ship's true track, north up: solid as far as `frameIndex`, and dotted after it. */
-export function TrackPlot({ run, frameIndex }: { run: Run; frameIndex: number }) {
+interface TrackGroupProps {
+  track: Track;
+  frameIndex: number;
+  color: string;
+  hullColor?: string;
+}
+
+/** Bright as far as `frameIndex`, and faint after it. */
+function TrackGroup({ track, frameIndex, color, hullColor = color }: TrackGroupProps) {
+  const start = getTrackPose(track, 0);
+  return (
+    <>
+      <G fill="none" stroke={color} strokeLinecap="round" strokeWidth={2}>
+        <Circle cx={start.x} cy={start.y} r={3.5} />
+        <Path d={track.path} strokeOpacity={0.3} />
+        <Path d={buildPolylinePath(track.poses.slice(0, frameIndex + 1))} strokeWidth={3} />
+      </G>
+      <VesselPlan {...getTrackPose(track, frameIndex)} color={hullColor} length={SHIP_LENGTH} />
+    </>
+  );
+}
+
+const LegendItem = memo(function LegendItem({
+  label,
+  color,
+  dashes,
+}: {
+  label: string;
+  color: string;
+  dashes?: string;
+}) {
+  return (
+    <View style={layout.tightRow}>
+      <Svg width={15} height={4}>
+        <Path d="M0 2H15" stroke={color} strokeWidth={2.5} strokeDasharray={dashes} />
+      </Svg>
+      <AppText variant="micro" isCompact style={{ color }}>
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+interface TrackPlotProps {
+  width: number;
+  height: number;
+  run: Run;
+  modelRun: Run | undefined;
+  frameIndex: number;
+}
+
+/** Every ship's true track, north up, with the model answer as a ghost. */
+export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlotProps) {
   const { t } = useTranslation('debrief');
-  const colors = RADAR_COLORS[useTheme().name];
-  const { tracks, unitsPerNm, getPoint } = useMemo(() => projectTracks(run), [run]);
-  const scaleNm =
-    SCALE_LENGTHS_NM.find(lengthNm => lengthNm * unitsPerNm <= MAX_SCALE_WIDTH) ??
-    MIN_SCALE_LENGTH_NM;
-  const scaleWidth = scaleNm * unitsPerNm;
-  const ships = listShips(getItemAt(run.frames, frameIndex)).map(({ headingDeg }, index) => {
-    const track = getItemAt(tracks, index);
+  const theme = useTheme();
+  const colors = PLAN_VIEW_COLORS[theme.name];
+  const { ownTrack, modelTrack, targetTracks, unitsPerNm, getPoint } = useMemo(
+    () => projectTracks(run, modelRun, { width, height }),
+    [run, modelRun, width, height],
+  );
+  const { waterway, standard } = run.setup;
+  const { rangeNm, targetIndex } = findNearestTarget(getItemAt(run.frames, frameIndex));
+  const rangeTone = getRangeTone(rangeNm, STANDARDS[standard]);
+  const rangeEnds = [ownTrack, getItemAt(targetTracks, targetIndex)].map(track =>
+    getTrackPose(track, frameIndex),
+  );
+  const spacingNm =
+    GRID_SPACINGS_NM.find(lengthNm => lengthNm * unitsPerNm <= MAX_GRID_SPACING) ??
+    MIN_GRID_SPACING_NM;
+  const spacing = spacingNm * unitsPerNm;
+  const scaleEndX = width - SPACING.lg;
+  const targetLabels = targetTracks.map((track, index) => {
+    const pose = getTrackPose(track, frameIndex);
     return {
-      ...track,
-      headingDeg,
-      point: getItemAt(track.points, frameIndex),
-      color: index === 0 ? colors.danger : colors.normal,
-      text: index === 0 ? t('you') : String(index),
+      ...getPolarPoint(pose, SHIP_LABEL_DISTANCE, pose.headingDeg + 90),
+      color: colors.danger,
+      text: String(index + 1),
     };
   });
   const labels = [
-    ...ships.map(({ point, headingDeg, color, text }) => ({
-      ...getPolarPoint(point, SHIP_LABEL_DISTANCE, headingDeg + 90),
-      color,
-      text,
-    })),
+    ...(targetLabels.length > 1 ? targetLabels : []),
     {
-      x: SCALE_ORIGIN.x + scaleWidth / 2,
-      y: SCALE_ORIGIN.y - 13,
+      x: scaleEndX - spacing / 2,
+      y: height - 24,
       color: colors.scale,
-      text: t('distance', { distance: scaleNm }),
+      text: t('distance', { distance: spacingNm }),
     },
-    { x: 342, y: 16, color: colors.scale, text: 'N' },
+    { x: 22, y: 36, color: colors.scale, text: 'N' },
   ];
 
-  const fittedStyle = useFittedFigureStyle(PLOT_SIZE.width / PLOT_SIZE.height);
   return (
-    <Diagram {...PLOT_SIZE} description={t('plotDescription')} labels={labels} style={fittedStyle}>
-      <Rect {...PLOT_SIZE} fill={colors.scope} />
-      {run.setup.waterway && (
-        <WaterwayGroup waterway={run.setup.waterway} color={colors.scale} getPoint={getPoint} />
-      )}
-      <Path
-        d={`M${SCALE_ORIGIN.x} ${SCALE_ORIGIN.y - 4}v4h${scaleWidth}v-4${NORTH_ARROW_PATH}`}
-        fill="none"
-        stroke={colors.scale}
-      />
-      {ships.map(({ points, path, point, headingDeg, color }, index) => (
-        <G key={index}>
-          <G fill="none" stroke={color} strokeLinecap="round">
-            <Circle cx={getItemAt(points, 0).x} cy={getItemAt(points, 0).y} r={3} />
-            <Path d={path} strokeDasharray="1 5" strokeWidth={1.5} strokeOpacity={0.7} />
-            <Path d={buildPolylinePath(points.slice(0, frameIndex + 1))} strokeWidth={2} />
-          </G>
-          <VesselPlan {...point} headingDeg={headingDeg} color={color} length={SHIP_LENGTH} />
-        </G>
-      ))}
-    </Diagram>
+    <LeftToRight style={StyleSheet.absoluteFill}>
+      <Diagram width={width} height={height} description={t('plotDescription')} labels={labels}>
+        <GradientBand
+          width={width}
+          height={height}
+          stops={[0, 0.7, 0.4].map(opacity => ({ color: colors.center, opacity }))}
+        />
+        <Path d={buildGridPath(width, height, spacing)} stroke={colors.grid} strokeOpacity={0.16} />
+        {waterway && <WaterwayGroup waterway={waterway} color={colors.scale} getPoint={getPoint} />}
+        <Path
+          d={`M${scaleEndX} ${height - 14}v5h${-spacing}v-5`}
+          fill="none"
+          stroke={colors.scale}
+        />
+        <Path d="M22 12l5 13l-5 -3l-5 3Z" fill={colors.scale} />
+        {modelTrack && (
+          <>
+            <G fill="none" stroke={colors.scale}>
+              <Path
+                d={modelTrack.path}
+                strokeWidth={9}
+                strokeOpacity={0.14}
+                strokeLinecap="round"
+              />
+              <Path d={modelTrack.path} strokeWidth={1.5} strokeDasharray={MODEL_DASHES} />
+            </G>
+            <VesselPlan
+              {...getTrackPose(modelTrack, frameIndex)}
+              color={colors.scale}
+              opacity={0.6}
+              length={SHIP_LENGTH}
+            />
+          </>
+        )}
+        <Path d={buildPolylinePath(rangeEnds)} stroke={theme.colors[rangeTone]} strokeWidth={1.5} />
+        {targetTracks.map((track, index) => (
+          <TrackGroup key={index} track={track} frameIndex={frameIndex} color={colors.danger} />
+        ))}
+        <TrackGroup
+          track={ownTrack}
+          frameIndex={frameIndex}
+          color={colors.ownTrack}
+          hullColor={colors.ownShip}
+        />
+      </Diagram>
+      <View style={styles.range}>
+        <Pill
+          icon="arrow-expand-horizontal"
+          tone={rangeTone}
+          label={t('distance', { distance: formatRangeNm(rangeNm) })}
+        />
+      </View>
+      <View style={styles.legend}>
+        <LegendItem label={t('you')} color={colors.ownTrack} />
+        {modelTrack && (
+          <LegendItem label={t('run.model')} color={colors.scale} dashes={MODEL_DASHES} />
+        )}
+      </View>
+    </LeftToRight>
   );
 }
+
+const styles = StyleSheet.create({
+  range: { position: 'absolute', top: SPACING.xs, right: SPACING.lg },
+  legend: { ...layout.row, position: 'absolute', left: SPACING.lg, bottom: SPACING.xs },
+});

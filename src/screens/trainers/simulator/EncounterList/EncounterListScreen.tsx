@@ -15,6 +15,7 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
 import { createRandomSource } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
+import { SavedRunList } from './SavedRunList';
 import { TopicGroup } from './TopicGroup';
 
 export function EncounterListScreen() {
@@ -46,6 +47,7 @@ export function EncounterListScreen() {
         </AppText>
         <ProgressBar fraction={passedCount / scenarios.length} />
       </View>
+      <SavedRunList />
       <ListGroup>
         <ListRow
           title={t('random')}

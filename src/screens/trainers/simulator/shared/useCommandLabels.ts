@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import type { SpeedSetting } from '../../../../domain/encounters/order';
-import type { Ship } from '../../../../domain/encounters/ship';
+import type { ShipCategory } from '../../../../domain/encounters/ship';
 
-export function useCommandLabels(own: Ship) {
+export function useCommandLabels(category: ShipCategory) {
   const { t } = useTranslation('simulator');
-  const isSailing = own.category === 'sailing';
+  const isSailing = category === 'sailing';
   return {
     speedControlName: t(isSailing ? 'sails' : 'engine'),
     formatTurn: (turnDeg: number) =>
       t(turnDeg < 0 ? 'turnToPort' : 'turnToStarboard', { angle: Math.abs(turnDeg) }),
+    formatShortSetting: (setting: SpeedSetting) =>
+      isSailing && setting !== 'astern'
+        ? t(`shortSailSetting.${setting}`)
+        : t(`shortEngineSetting.${setting}`),
     formatSpeedSetting: (setting: SpeedSetting) =>
       isSailing && setting !== 'astern'
         ? t(`sailSetting.${setting}`)

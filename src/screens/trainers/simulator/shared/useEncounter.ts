@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { scenarioCatalog } from '../../../../catalog/encounters';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { createRandomSetup } from '../../../../domain/encounters/randomEncounter';
+import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import type { Scenario, Setup } from '../../../../domain/encounters/scenario';
 import { useLanguage } from '../../../../i18n/useLanguage';
 
 const SEED_COUNT = 100_000;
-
-export type EncounterSource = { scenarioId: string } | { seed: number };
 
 export function createRandomSource(): EncounterSource {
   return { seed: Math.floor(Math.random() * SEED_COUNT) };

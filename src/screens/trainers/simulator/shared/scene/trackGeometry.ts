@@ -1,7 +1,6 @@
 import type { Point } from '../../../../../components/diagrams/polarGeometry';
 import type { PlaneVector } from '../../../../../domain/radar/planeVector';
 
-export const PLOT_SIZE = { width: 360, height: 270 };
 const PLOT_MARGIN = 32;
 const MIN_SPAN_NM = 0.5;
 
@@ -16,18 +15,21 @@ function measureExtent(valuesNm: number[]) {
 }
 
 /** Returns a north-up projection that fits all of `positionsNm` into the plot. */
-export function fitTracks(positionsNm: readonly PlaneVector[]) {
+export function fitTracks(
+  positionsNm: readonly PlaneVector[],
+  size: { width: number; height: number },
+) {
   const eastExtent = measureExtent(positionsNm.map(position => position.east));
   const northExtent = measureExtent(positionsNm.map(position => position.north));
   const unitsPerNm = Math.min(
-    (PLOT_SIZE.width - 2 * PLOT_MARGIN) / eastExtent.spanNm,
-    (PLOT_SIZE.height - 2 * PLOT_MARGIN) / northExtent.spanNm,
+    (size.width - 2 * PLOT_MARGIN) / eastExtent.spanNm,
+    Math.max(size.height - 2 * PLOT_MARGIN, PLOT_MARGIN) / northExtent.spanNm,
   );
   return {
     unitsPerNm,
     getPoint: ({ east, north }: PlaneVector): Point => ({
-      x: PLOT_SIZE.width / 2 + (east - eastExtent.centerNm) * unitsPerNm,
-      y: PLOT_SIZE.height / 2 - (north - northExtent.centerNm) * unitsPerNm,
+      x: size.width / 2 + (east - eastExtent.centerNm) * unitsPerNm,
+      y: size.height / 2 - (north - northExtent.centerNm) * unitsPerNm,
     }),
   };
 }

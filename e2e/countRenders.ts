@@ -1,0 +1,26 @@
+/**
+ * Counts renders of components, including the libraries', in `window.renderCount`. Call it before
+ * the app opens. It uses the hook through which React reports each commit to its DevTools.
+ */
+export function installRenderCounter(page) {
+  return page.addInitScript(() => {
+    const PERFORMED_WORK_FLAG = 1;
+
+    function countRenders(fiber) {
+      let count = fiber.flags & PERFORMED_WORK_FLAG;
+      if (fiber.child === fiber.alternate?.child) return count;
+      for (let child = fiber.child; child; child = child.sibling) count += countRenders(child);
+      return count;
+    }
+
+    window.renderCount = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      renderers: new Map(),
+      inject: () => 1,
+      onCommitFiberRoot(_rendererId, root) {
+        window.renderCount += countRenders(root.current);
+      },
+    };
+  });
+}

@@ -1,0 +1,83 @@
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { G } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
+import type { Sighting } from '../../../../../domain/encounters/sightings';
+import { REFLECTION_HEIGHT, SightedVessel } from '../../shared/scene/SightedVessel';
+import { useBridgeSelector } from '../bridgeStore';
+import { measureOffset } from '../pose';
+import {
+  getBearingX,
+  getDrawnLength,
+  getWaterlineY,
+  isSameDrawing,
+  measureVessel,
+} from './viewGeometry';
+import { layerStyles, type ViewLayerProps } from './viewLayer';
+
+interface VesselLayersProps extends ViewLayerProps {
+  /** Runs the flashing lights. */
+  isAnimated: boolean;
+}
+
+function VesselLayer({
+  geometry,
+  motion,
+  visibility,
+  isAnimated,
+  sighting,
+}: VesselLayersProps & { sighting: Sighting }) {
+  const { pose, lookDeg } = motion;
+  const { maxVesselSize } = geometry;
+  const { targetIndex } = sighting;
+  const { lengthM } = sighting.vessel.hull;
+  const isHullDown = sighting.hiddenHeightM > 0;
+  const { maxLength, scale } = measureVessel(geometry, sighting);
+  // The canvas is centred on the waterline, about which the layer is scaled.
+  const halfWidth = (maxVesselSize.width * scale) / 2 + REFLECTION_HEIGHT;
+  const halfHeight = maxVesselSize.height * scale + REFLECTION_HEIGHT / 2;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const { own, targets } = pose.get();
+    const { bearingDeg, distance: rangeNm } = measureOffset(own, targets[targetIndex] ?? own);
+    const waterlineY = isHullDown ? geometry.horizonY : getWaterlineY(geometry, rangeNm);
+    return {
+      transform: [
+        { translateX: getBearingX(geometry, lookDeg.get(), bearingDeg) - halfWidth },
+        { translateY: waterlineY - halfHeight },
+        { scale: Math.min(getDrawnLength(geometry, lengthM, rangeNm) / maxLength, 1) / scale },
+      ],
+    };
+  });
+  return (
+    <Animated.View style={[layerStyles.layer, animatedStyle]}>
+      <Svg width={2 * halfWidth} height={2 * halfHeight}>
+        <G transform={`translate(${halfWidth} ${halfHeight})`}>
+          <SightedVessel
+            sighting={sighting}
+            visibility={visibility}
+            maxSize={maxVesselSize}
+            scale={scale}
+            isAnimated={isAnimated}
+          />
+        </G>
+      </Svg>
+    </Animated.View>
+  );
+}
+
+function TargetLayer({ targetIndex, ...props }: VesselLayersProps & { targetIndex: number }) {
+  const sighting = useBridgeSelector(
+    ({ sightings }) => sightings.find(candidate => candidate.targetIndex === targetIndex),
+    isSameDrawing,
+  );
+  return sighting && <VesselLayer {...props} sighting={sighting} />;
+}
+
+/** The vessels in sight, the nearest in front. */
+export function VesselLayers(props: VesselLayersProps) {
+  const targetIndices = useBridgeSelector(
+    ({ sightings }) => sightings.map(sighting => sighting.targetIndex),
+    shallowEqual,
+  );
+  return targetIndices.map(index => <TargetLayer key={index} {...props} targetIndex={index} />);
+}

@@ -1,0 +1,56 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
+import { AdjustableView } from '../../../../components/common/AdjustableView';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { useGestureGuard } from '../../../../components/common/tapGuard';
+import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
+import { layout } from '../../../../styles/layout';
+import { MIN_TOUCH_SIZE } from '../../../../styles/metrics';
+
+/** The space at each end of the scale, for half of a thumb. */
+export const TRACK_INSET = 14;
+
+interface DragTrackProps {
+  label: string;
+  value: number;
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  /** Must be stable, or each render reconfigures the native handler. */
+  onValueChange(value: number): void;
+  renderScale(getX: (value: number) => number, width: number): ReactNode;
+}
+
+/** A left-to-right slider whose scale and thumb are drawn by the caller. It fills its row. */
+export function DragTrack({ renderScale, ...adjustableProps }: DragTrackProps) {
+  const { min, max, step, onValueChange } = adjustableProps;
+  const { width, onLayout } = useMeasuredWidth();
+  const { touchProps, acceptTouch } = useGestureGuard();
+  const pointsPerUnit = (width - 2 * TRACK_INSET) / (max - min);
+  const panConfig = useMemo((): PanGestureConfig => {
+    function moveThumb({ x }: { x: number }) {
+      const stepCount = Math.round((x - TRACK_INSET) / pointsPerUnit / step);
+      if (acceptTouch()) onValueChange(Math.max(min, Math.min(min + stepCount * step, max)));
+    }
+    return { disableReanimated: true, minDistance: 1, onBegin: moveThumb, onUpdate: moveThumb };
+  }, [min, max, step, pointsPerUnit, acceptTouch, onValueChange]);
+  const panGesture = usePanGesture(panConfig);
+
+  return (
+    <LeftToRight {...touchProps} style={layout.fill}>
+      <AdjustableView {...adjustableProps}>
+        <GestureDetector gesture={panGesture}>
+          <View collapsable={false} onLayout={onLayout} style={{ minHeight: MIN_TOUCH_SIZE }}>
+            {width > 0 && renderScale(value => TRACK_INSET + (value - min) * pointsPerUnit, width)}
+          </View>
+        </GestureDetector>
+      </AdjustableView>
+    </LeftToRight>
+  );
+}
