@@ -171,7 +171,7 @@ test('the spread of answers is lettered in the order shown', async () => {
 test('the next question closes a rule that the player opened', async () => {
   const { deliverEvents } = await submitJoinForm();
   await deliverEvents(LOBBY_EVENT, QUESTION_EVENT, LEADERBOARD_EVENT);
-  await pressButton(/^Open Rule 5/);
+  await pressButton(/^Rule 5/);
   await deliverEvents({ ...QUESTION_EVENT, index: 4 });
   expect(await screen.findByRole('heading', { name: 'Question 5 of 10' })).toBeOnTheScreen();
 });
