@@ -98,7 +98,9 @@ test('a double tap on "Arm watch" does not offer to disarm', async ({ page }) =>
   await openAnchorWatch(page);
   await expect(page.getByRole('button', { name: 'Arm watch' })).toBeEnabled();
   await doubleTapButton(page, 'Arm watch');
-  await expect(page.getByRole('button', { name: /disarm/i })).toHaveAccessibleName('Disarm');
+  await expect(page.getByRole('button', { name: /disarm/i })).toHaveAccessibleName(
+    'Hold to disarm',
+  );
 });
 
 test('a double tap on "Silence alarm" does not change the tab', async ({ page }) => {

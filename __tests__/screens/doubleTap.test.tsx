@@ -231,7 +231,7 @@ test('a double tap on a grade does not reveal the next card', async () => {
 
 test('a double tap on "Arm watch" does not offer to disarm', async () => {
   await openAnchorWatch();
-  await doubleTapButton('Arm watch', 'Disarm');
+  await doubleTapButton('Arm watch', 'Hold to disarm');
   expect(screen.queryByText('Disarm the anchor watch?')).toBeNull();
 });
 

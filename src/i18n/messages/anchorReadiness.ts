@@ -119,7 +119,7 @@ export const anchorReadinessMessages = defineMessages({
     'settings.message': 'تحقّق بنفسك من وضعَي توفير البطارية وعدم الإزعاج.',
     'settings.failed': 'تعذّر فتح الصفحة. ابحث عنها في إعدادات الهاتف.',
     'check.title': 'فحص هذا الهاتف',
-    'check.offer': 'أجرِه قبل أول مراقبة. يستغرق دقيقتين.',
+    'check.offer': 'دقيقتان، قبل أول مراقبة',
     'check.passedOn': 'اجتاز الفحص في {{date}}',
     'check.failedOn': 'لم يجتز الفحص في {{date}}',
     'check.purpose':

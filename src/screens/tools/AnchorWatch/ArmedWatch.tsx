@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
-import { usePane } from '../../../components/frame/pane';
+import { useHasTwoColumns, usePane } from '../../../components/frame/pane';
 import {
   classifyFix,
   isCurrentFix,
@@ -50,6 +50,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const sheetRef = useRef<SheetController>(null);
   const restingFraction =
     (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / useWindowDimensions().height;
+  const hasSidePanel = useHasTwoColumns();
   useKeepAwake(useAppSelector(state => state.liveAnchor.faults.service));
 
   const fixClass = fix ? classifyFix(watch, fix) : 'missing';
@@ -78,12 +79,14 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
     <InstrumentScreen
       title={t('title')}
       actions={
-        <RoundButton
-          variant="header"
-          icon="tune-variant"
-          label={t('adjust')}
-          onPress={() => sheetRef.current?.setExpanded(true)}
-        />
+        !hasSidePanel && (
+          <RoundButton
+            variant="header"
+            icon="tune-variant"
+            label={t('adjust')}
+            onPress={() => sheetRef.current?.setExpanded(true)}
+          />
+        )
       }
       footer={
         <>

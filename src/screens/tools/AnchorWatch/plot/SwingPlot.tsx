@@ -21,8 +21,8 @@ import { VesselMark } from './VesselMark';
 const ANCHOR_PATH = 'M0 -4a2.2 2.2 0 1 1 .01 0v12.5m-3.5-9.5h7m-10.5 4a7.2 7.2 0 0 0 14 0';
 const ANCHOR_DISC_RADIUS = 15;
 const BADGE_HEIGHT = 24;
-/** Below this spacing, the range rings' labels would overlap. */
-const MIN_RING_SPACING = 26;
+/** A range ring any closer to the anchor or the alarm circle has no room for its label. */
+const MIN_RING_CLEARANCE = 26;
 
 interface SwingPlotProps {
   /** The side of the square plot. */
@@ -61,7 +61,10 @@ export function SwingPlot({
 
   const unitLengthM = UNIT_FACTORS.depth[unit];
   const intervalM = findRingInterval(circle.radiusM / unitLengthM) * unitLengthM;
-  const ringRadiiM = intervalM * pointsPerM < MIN_RING_SPACING ? [] : [intervalM, 2 * intervalM];
+  const ringRadiiM = [intervalM, 2 * intervalM].filter(
+    ringRadiusM =>
+      Math.min(ringRadiusM, circle.radiusM - ringRadiusM) * pointsPerM >= MIN_RING_CLEARANCE,
+  );
   const labels = ringRadiiM.map((ringRadiusM): DiagramLabel => ({
     x: center.x,
     y: center.y - ringRadiusM * pointsPerM - 8,

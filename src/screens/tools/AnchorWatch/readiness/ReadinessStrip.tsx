@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -15,6 +15,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { useWarnings } from './useWarnings';
 
+const MIN_WIDTH_FOR_ICONS = 360;
 const CHECKED_ITEMS = [
   { name: 'volume', icon: 'volume-high' },
   { name: 'notifications', icon: 'bell-ring' },
@@ -38,6 +39,7 @@ export const ReadinessStrip = memo(function ReadinessStrip({
   const warnings = useWarnings(locationStatus, checkProblems);
   const [isOpen, setIsOpen] = useState(false);
   const isReady = warnings?.length === 0;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS && isReady;
 
   function getSummary(): { title: string; icon: IconName; tone: Tone } {
     if (!warnings) return { title: t('reading'), icon: 'timer-sand', tone: 'neutral' };
@@ -63,7 +65,7 @@ export const ReadinessStrip = memo(function ReadinessStrip({
         >
           {title}
         </AppText>
-        {isReady &&
+        {hasIcons &&
           CHECKED_ITEMS.map(item => (
             <Icon key={item.name} name={item.icon} size={16} color="success" />
           ))}
