@@ -2,6 +2,7 @@ import type { PreviewServices } from '../preview/createPreviewServices';
 import { AlarmControls } from './AlarmControls';
 import { ChallengeControls } from './ChallengeControls';
 import { ConnectionControls } from './ConnectionControls';
+import { GatewayControls } from './GatewayControls';
 import { LocationControls } from './LocationControls';
 import { NotificationControls } from './NotificationControls';
 import { SatelliteControls } from './SatelliteControls';
@@ -13,6 +14,7 @@ export function PreviewControls({ services }: { services: PreviewServices }) {
       <AlarmControls {...services} />
       <ChallengeControls {...services} />
       <ConnectionControls {...services} />
+      <GatewayControls {...services} />
       <LocationControls {...services} />
       <NotificationControls {...services} />
       <SatelliteControls {...services} />

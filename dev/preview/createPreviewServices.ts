@@ -9,23 +9,25 @@ import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
 import { browserFiles } from '../standIns/browserFiles';
 import { BrowserGradient } from '../standIns/BrowserGradient';
 import { createBrowserServerTransport } from '../standIns/browserServerTransport';
-import { createFakeGateway } from '../standIns/fakeGateway';
 import { createFakeLogFile } from '../standIns/fakeLogFile';
 import { createFakeNetwork } from '../standIns/fakeNetwork';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { createFakeSatellites } from '../standIns/fakeSatellites';
 import { createFakeStorage } from '../standIns/fakeStorage';
 import { createFakeWatchRuntime } from '../standIns/fakeWatchRuntime';
+import { createSimulatedGateway } from '../standIns/simulatedGateway';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
 export function createPreviewServices() {
   const location = createSimulatedLocation();
+  const gateway = createSimulatedGateway(location);
   const logger = createLogger(createFakeLogFile(sessionStorage));
   const network = createFakeNetwork();
   return {
     alarm: createBrowserAlarm(),
     audio: browserAudio,
     files: browserFiles,
+    gateway,
     haptics: { playFeedback() {} },
     keepAwake: { setEnabled() {} },
     lifecycle: deviceLifecycle,
@@ -40,12 +42,12 @@ export function createPreviewServices() {
       network,
       document.documentElement.dataset.serverUrl ?? null,
     ),
-    shipData: new ShipDataLink(createFakeGateway(), logger),
+    shipData: new ShipDataLink(gateway, logger),
     storage: createFakeStorage(localStorage),
     watchRuntime: createFakeWatchRuntime(),
     DateTimePicker: BrowserDateTimePicker,
     Gradient: BrowserGradient,
-  } satisfies Services & { location: typeof location };
+  } satisfies Services & { gateway: typeof gateway; location: typeof location };
 }
 
 export type PreviewServices = ReturnType<typeof createPreviewServices>;

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { computeRhumbLine, interpolateRhumbLine } from '../../../src/domain/geodesy/rhumbLine';
+import {
+  computeRhumbDestination,
+  computeRhumbLine,
+  interpolateRhumbLine,
+} from '../../../src/domain/geodesy/rhumbLine';
 import { assertProperty } from '../../support/assertProperty';
 import { positionArbitrary } from '../../support/positionArbitrary';
 
@@ -51,6 +55,23 @@ test('an interpolated position is at its fraction of the distance', () => {
     fc.property(positionArbitrary, positionArbitrary, (start, end) => {
       const part = computeRhumbLine(start, interpolateRhumbLine(start, end, 0.3));
       expect(part.distanceNm).toBeCloseTo(0.3 * computeRhumbLine(start, end).distanceNm, 2);
+    }),
+  );
+});
+
+test('the line to a destination has the course and distance that were run', () => {
+  const start = fc.record({
+    lat: fc.integer({ min: -70, max: 70 }),
+    lon: fc.integer({ min: -180, max: 180 }),
+  });
+  const distance = fc.integer({ min: 1, max: 600 });
+  assertProperty(
+    fc.property(start, fc.integer({ min: 1, max: 359 }), distance, (position, courseDeg, runNm) => {
+      const destination = computeRhumbDestination(position, courseDeg, runNm);
+      expect(computeRhumbLine(position, destination)).toEqual({
+        courseDeg: expect.closeTo(courseDeg, 4),
+        distanceNm: expect.closeTo(runNm, 4),
+      });
     }),
   );
 });

@@ -8,6 +8,10 @@ import { assertProperty } from '../../support/assertProperty';
 
 const PAYLOAD = '15RTgt0PAso;90TKcjM8h6g208CQ';
 const SENTENCE = `!AIVDM,1,1,,A,${PAYLOAD},0*4A`;
+const VOYAGE_DATA_LINES = [
+  '!AIVDM,2,1,1,A,55?MbV02;H;s<HtKR20EHE:0@T4@Dn2222222216L961O5Gf0NSQEp6ClRp8,0*1C',
+  '!AIVDM,2,2,1,A,88888888880,2*25',
+];
 
 const decodeLines = (...lines) => lines.map(createNmeaDecoder()).filter(Boolean);
 
@@ -49,8 +53,7 @@ test.each([
 test('interleaved fragments are reassembled', () => {
   const messages = decodeLines(
     '!AIVDM,2,1,6,B,542M92h00001@<7;?G0PD4i@R0<tqA8tj37>220o0h:2240Ht50000000000,0*3B',
-    '!AIVDM,2,1,1,A,55?MbV02;H;s<HtKR20EHE:0@T4@Dn2222222216L961O5Gf0NSQEp6ClRp8,0*1C',
-    '!AIVDM,2,2,1,A,88888888880,2*25',
+    ...VOYAGE_DATA_LINES,
     '!AIVDM,2,2,6,B,00000000000,2*21',
   );
   expect(messages.map(({ particulars }) => particulars.name)).toEqual([
@@ -63,6 +66,7 @@ test.each([
   ['a tag time in seconds', `\\s:2573135,c:1671620143*0B\\${SENTENCE}`, 1_671_620_143_000],
   ['a tag time in milliseconds', `\\c:1671620143500*6F\\${SENTENCE}`, 1_671_620_143_500],
   ['fields after the checksum', `${SENTENCE},s28089,d-103`, null],
+  ["Navico's extra field", addChecksum(`AIVDM,1,1,7,,${PAYLOAD},0,0`), null],
   ['another talker', addChecksum(`BSVDM,1,1,,B,${PAYLOAD},0`), null],
 ])('a sentence with %s is read', (_name, line, timeMs) => {
   expect(decodeLines(line)).toMatchObject([{ mmsi: '371798000', timeMs }]);
@@ -75,6 +79,45 @@ test.each([
   ['a fragment without its predecessor', '!AIVDM,2,2,1,A,88888888880,2*25'],
 ])('%s is ignored', (_name, line) => {
   expect(decodeLines(line)).toEqual([]);
+});
+
+test('static and voyage data decode as gpsd decodes them', () => {
+  const [{ particulars }] = decodeLines(...VOYAGE_DATA_LINES);
+  expect(particulars).toEqual({
+    stationKind: 'classA',
+    imoNumber: 9_134_270,
+    callSign: '3FOF8',
+    name: 'EVER DIADEM',
+    shipTypeCode: 70,
+    lengthM: 295,
+    beamM: 32,
+    draughtM: 12.2,
+    destination: 'NEW YORK',
+  });
+});
+
+test.each([
+  [{ aistype: 1, navstatus: 3 }, { statusCode: 3 }],
+  [
+    { aistype: 24, part: 1, cargo: 37, callsign: 'A6E2345', dimA: 8, dimB: 4, dimC: 2, dimD: 2 },
+    { shipTypeCode: 37, callSign: 'A6E2345', lengthM: 12, beamM: 4 },
+  ],
+  [
+    { aistype: 21, aid_type: 29, atonname: 'FAIRWAY', virtual_aid: 1 },
+    { stationKind: 'aid', aidTypeCode: 29, name: 'FAIRWAY', isVirtual: true, lengthM: null },
+  ],
+])('%j from an independent encoder decodes to its particulars', (fields, particulars) => {
+  const { nmea } = new AisEncode({ mmsi: 470_123_000, lat: 25, lon: 55, ...fields });
+  expect(decodeLines(nmea)).toMatchObject([{ particulars }]);
+});
+
+test("the station's own vessel is reported as VDO", () => {
+  expect(decodeLines(addChecksum(`AIVDO,1,1,,,${PAYLOAD},0`))).toMatchObject([{ type: 'VDO' }]);
+});
+
+test('a fragment is not joined to one from long before', () => {
+  const [firstLine, secondLine] = VOYAGE_DATA_LINES;
+  expect(decodeLines(firstLine, ...Array(200).fill('noise'), secondLine)).toEqual([]);
 });
 
 test('values that are not available become null', () => {

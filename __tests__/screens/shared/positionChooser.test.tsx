@@ -74,3 +74,12 @@ test("the position sheet's ports do not name the source of their tides", async (
   expect(screen.getByText('Jebel Ali')).toBeOnTheScreen();
   expect(screen.queryAllByText(/Model estimate/)).toHaveLength(0);
 });
+
+test('a position typed without location gives way to the first fix', async () => {
+  const location = createFakeLocation('blocked');
+  await launchWithLocation(location);
+  await submitPosition('25.27, 55.27');
+  await act(async () => location.setPermission('granted'));
+  act(() => location.emitFix({ lat: 25.2, lon: 56.5 }));
+  expect(screen.getByText('25°12.0′N 056°30.0′E')).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { createFakeSatellites } from '../../../dev/standIns/fakeSatellites';
 import { SECOND_MS } from '../../../src/domain/time';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
+import { openTabFromRail } from '../../support/rail';
 
 async function openScan({ services }) {
   await openTab('Tools');
@@ -34,7 +35,7 @@ test('satellites are removed when the receiver stops reporting', async () => {
 
 test('the receiver watch stops when the screen loses focus', async () => {
   const { satellites } = await openScan(await launchApp());
-  await openTab('Settings');
+  await openTabFromRail('Settings');
   expect(satellites.isWatching()).toBe(false);
 });
 

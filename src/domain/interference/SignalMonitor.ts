@@ -16,6 +16,8 @@ const MIN_IN_VIEW_COUNT = 8;
 /** Above this level a receiver can read orbits, so it may only be starting. */
 const ACQUISITION_LEVEL_DB_HZ = 30;
 const COLD_START_MS = MINUTE_MS;
+/** A receiver that has just been switched on reports no signal at first. */
+const WARM_START_MS = 10 * SECOND_MS;
 /** A shorter condition is a hand over the antenna. */
 const MIN_DURATION_MS = 5 * SECOND_MS;
 
@@ -33,10 +35,14 @@ export class SignalMonitor {
   /** The levels of recent reports with normal reception. */
   private samples: { levelDbHz: number; timeMs: number }[] = [];
   private conditions: { evidence: Evidence; startMs: number; minDurationMs: number }[] = [];
+  private firstReportMs = -Infinity;
   private lastReportMs = -Infinity;
 
   addReport(satellites: readonly Satellite[], nowMs: number): void {
-    if (nowMs - this.lastReportMs > REPORT_TIMEOUT_MS) this.conditions = [];
+    if (Math.abs(nowMs - this.lastReportMs) > REPORT_TIMEOUT_MS) {
+      this.conditions = [];
+      this.firstReportMs = nowMs;
+    }
     this.lastReportMs = nowMs;
     this.samples = this.samples.filter(sample => nowMs - sample.timeMs <= MAX_BASELINE_AGE_MS);
 
@@ -67,7 +73,8 @@ export class SignalMonitor {
   }
 
   listEvidence(nowMs: number): Evidence[] {
-    if (nowMs - this.lastReportMs > REPORT_TIMEOUT_MS) return [];
+    const isStarting = nowMs - this.firstReportMs < WARM_START_MS;
+    if (isStarting || nowMs - this.lastReportMs > REPORT_TIMEOUT_MS) return [];
     return this.conditions
       .filter(({ startMs, minDurationMs }) => this.lastReportMs - startMs >= minDurationMs)
       .map(condition => condition.evidence);

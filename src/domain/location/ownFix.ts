@@ -6,7 +6,7 @@ import {
 } from '../interference/interferenceLog';
 import { computeReckonedFix, type Reckoning } from './deadReckoning';
 import type { Fix } from './fix';
-import { RECEIVERS, type Receiver } from './observedFix';
+import { RECEIVERS, type ObservedFix, type Receiver } from './observedFix';
 
 export type PositionSource = Receiver | 'deadReckoning';
 
@@ -43,6 +43,11 @@ export function resolveReceiverFix(inputs: OwnFixInputs): OwnFix<Receiver> | nul
     return { ...fix, source, trackId, isSuspect: isReceiverSuspect(evidence, source) };
   });
   return candidates.find(fix => !fix.isSuspect) ?? candidates[0] ?? null;
+}
+
+export function createObservedFix(fix: OwnFix<Receiver>): ObservedFix {
+  const { lat, lon, timeMs, accuracyM, sogKn, cogDeg, source } = fix;
+  return { lat, lon, timeMs, accuracyM, sogKn, cogDeg, origin: source };
 }
 
 /** Dead reckoning, while it runs, takes precedence over both receivers. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { computeDistanceNm } from '../geodesy/greatCircle';
 import { positionSchema } from '../geodesy/position';
 import { computeRhumbDestination } from '../geodesy/rhumbLine';
 import type { Fix } from '../location/fix';
@@ -8,8 +9,11 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 /** A mark from a fix that is further than this from the alarm's time is an estimate. */
 const MAX_DIRECT_GAP_MS = 20 * SECOND_MS;
-/** A fix that is further than this from the alarm's time gives no mark. */
+/** An older fix gives no mark. */
 const MAX_GAP_MS = 15 * MINUTE_MS;
+/** The ship turns after the alarm, so a later fix cannot be run back along its course. */
+const MAX_RUN_BACK_MS = 2 * MINUTE_MS;
+const REACH_MARGIN_NM = 0.5;
 
 const markSchema = positionSchema.extend({
   source: z.enum([...RECEIVERS, 'deadReckoning', 'lastGoodFix']),
@@ -41,14 +45,20 @@ function createMark(
   return { ...computeRhumbDestination(fix, cogDeg ?? 0, runNm), source, trackId, isSuspect, gapMs };
 }
 
-/** A recent good fix replaces a current one that is missing or suspect. */
+function isWithinReach(lastGoodFix: Fix, fix: Fix): boolean {
+  const runNm = ((lastGoodFix.sogKn ?? 0) * (fix.timeMs - lastGoodFix.timeMs)) / HOUR_MS;
+  return computeDistanceNm(lastGoodFix, fix) <= runNm + REACH_MARGIN_NM;
+}
+
+/** A recent good fix replaces a current one that is missing, or suspect and out of the ship's reach. */
 export function createIncident(
   fix: OwnFix | null,
   lastGoodFix: ObservedFix | null,
   timeMs: number,
 ): Incident {
   const currentMark = fix && createMark(fix, timeMs);
-  if (currentMark && !currentMark.isSuspect) return { timeMs, mark: currentMark };
+  const isPlausible = fix && (!fix.isSuspect || (lastGoodFix && isWithinReach(lastGoodFix, fix)));
+  if (isPlausible) return { timeMs, mark: currentMark };
   const estimatedMark =
     lastGoodFix &&
     createMark({ ...lastGoodFix, source: 'lastGoodFix', trackId: null, isSuspect: false }, timeMs);
@@ -61,8 +71,8 @@ export function isMarkEstimated(mark: Mark): boolean {
 
 /** Returns the time until which a new fix would give `incident` a better mark. */
 export function computeMarkDeadlineMs({ timeMs, mark }: Incident): number {
-  if (!mark || mark.isSuspect) return timeMs + MAX_GAP_MS;
-  return isMarkEstimated(mark) ? timeMs + mark.gapMs : -Infinity;
+  if (mark && !isMarkEstimated(mark)) return -Infinity;
+  return timeMs + Math.min(MAX_RUN_BACK_MS, mark?.gapMs ?? Infinity);
 }
 
 /** Returns null unless `fix`, which came after the alarm, gives a better mark than the present one. */

@@ -63,16 +63,15 @@ export function getShipType({ shipTypeCode }: Particulars) {
 }
 
 /**
- * Returns null unless `mmsi` is a SART's, a man-overboard device's or an EPIRB's. The status decides
- * `isTest`, because an earlier test's `safetyText` outlasts it. Without proof of a test, it is real.
+ * Returns null unless `mmsi` is a SART's, a man-overboard device's or an EPIRB's. `isTest` needs the
+ * status or the text to say so, and neither to say "active", since either can be out of date.
  */
 export function identifyDistressBeacon(report: Particulars & { mmsi: string }) {
   const { mmsi, statusCode, safetyText } = report;
   const kind = lookUpCode(BEACON_KINDS_BY_PREFIX, Number(mmsi.slice(0, 3)));
   if (!kind) return null;
-  const isTest =
-    statusCode === BEACON_TEST_STATUS_CODE
-      ? !/\bACTIVE\b/.test(safetyText ?? '')
-      : statusCode !== BEACON_ACTIVE_STATUS_CODE && /\bTEST\b/.test(safetyText ?? '');
-  return { kind, isTest };
+  const words = safetyText?.split(' ') ?? [];
+  const isActive = statusCode === BEACON_ACTIVE_STATUS_CODE || words.includes('ACTIVE');
+  const isDeclaredTest = statusCode === BEACON_TEST_STATUS_CODE || words.includes('TEST');
+  return { kind, isTest: isDeclaredTest && !isActive };
 }

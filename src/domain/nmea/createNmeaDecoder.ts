@@ -6,9 +6,9 @@ import { decodeAisPayload } from './decodeAisPayload';
 import { decodeInstrumentFields, type InstrumentMessage } from './decodeInstrumentFields';
 
 // Both patterns leave out a tag block, any fields after the checksum, and a preceding sentence that
-// was cut short.
+// was cut short. Navico GoFree adds a field after the fill bits.
 const AIS_PATTERN =
-  /!([A-Z]{2}VD[MO],[1-9],[1-9],(\d?,[AB12]?),([0-W`-w]+),[0-5])\*([\dA-Fa-f]{2})/;
+  /!([A-Z]{2}VD[MO],[1-9],[1-9],(\d?,[AB12]?),([0-W`-w]+),([0-5])(?:,\d)?)\*([\dA-Fa-f]{2})/;
 /** A talker that starts with P is proprietary: PGRMC is not an RMC. */
 const INSTRUMENT_PATTERN = /\$([A-OQ-Z][A-Z\d][A-Z]{3},[^$!*]*)\*([\dA-Fa-f]{2})/;
 const TAG_TIME_PATTERN = /^\\(?:[^\\]*,)?c:(\d+)/;
@@ -71,10 +71,16 @@ export function createNmeaDecoder(): (line: string) => NmeaMessage | null {
     lineNumber++;
     const match = AIS_PATTERN.exec(line);
     if (!match) return decodeInstrumentLine(line);
-    const { 1: body = '', 2: sequenceAndChannel, 3: fragment = '', 4: checksum = '' } = match;
+    const {
+      1: body = '',
+      2: sequenceAndChannel,
+      3: fragment = '',
+      4: fillBitCount,
+      5: checksum = '',
+    } = match;
     if (computeChecksum(body) !== parseInt(checksum, 16)) return null;
 
-    // The body starts as "AIVDM,2,1," and ends with the number of fill bits.
+    // The body starts as "AIVDM,2,1,".
     const type = body[4] === 'O' ? 'VDO' : 'VDM';
     const fragmentCount = body[6];
     const fragmentNumber = body[8];
@@ -87,7 +93,7 @@ export function createNmeaDecoder(): (line: string) => NmeaMessage | null {
             fragment,
           );
     if (payload === null || fragmentNumber !== fragmentCount) return null;
-    const bits = new AisBits(payload, Number(body[body.length - 1]));
+    const bits = new AisBits(payload, Number(fillBitCount));
     return decodeAisPayload(bits, type, parseTagTimeMs(line));
   };
 }

@@ -14,7 +14,7 @@ export const gatewayAddressSchema = z.object({ host: z.string().min(1), port: po
 
 export type GatewayAddress = z.infer<typeof gatewayAddressSchema>;
 
-/** Factory settings, from the makers' users. A ship can have changed them. */
+/** Usual factory settings, which a ship can have changed. */
 export const GATEWAY_PRESETS: (GatewayAddress & { name: string })[] = [
   { name: 'Digital Yacht', host: '192.168.1.1', port: 2000 },
   { name: 'PredictWind DataHub', host: '10.10.10.1', port: 11102 },

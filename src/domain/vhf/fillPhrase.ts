@@ -49,8 +49,8 @@ export function buildPhraseValues(
 ): PhraseValues {
   return {
     '[name]': profile.name?.toUpperCase() ?? null,
-    '[call sign]': profile.callSign && `CALL SIGN ${profile.callSign}`,
-    '[MMSI]': profile.mmsi && `MMSI ${profile.mmsi}`,
+    '[call sign]': profile.callSign && `CALL\u00a0SIGN\u00a0${profile.callSign}`,
+    '[MMSI]': profile.mmsi && `MMSI\u00a0${profile.mmsi}`,
     '[number]': profile.personCount?.toString() ?? null,
     '[position]': describeOwnPosition(ownPosition, nowMs),
     '[nature of distress]': incident && describeIncident(incident),

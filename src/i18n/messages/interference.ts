@@ -8,8 +8,7 @@ export const interferenceMessages = defineMessages({
     'spoofing.advice': 'Check your position by radar or visual bearings.',
     'receiver.phone': 'The phone’s position',
     'receiver.ship': 'The ship’s GPS position',
-    'evidence.weakSignals':
-      'The strongest signals fell to {{level}} dB-Hz, from a recent {{baseline}}.',
+    'evidence.weakSignals': 'The strongest signals fell from {{baseline}} to {{level}} dB-Hz.',
     'evidence.unusedSatellites': 'None of the {{inViewCount}} satellites in view is used.',
     'evidence.jump': '{{receiver}} jumped {{distance}} at {{time}}, faster than any vessel moves.',
     'evidence.onLand':

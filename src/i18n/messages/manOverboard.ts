@@ -15,7 +15,7 @@ export const manOverboardMessages = defineMessages({
     markTime: 'Marked at {{time}} ({{utcTime}} UTC)',
     noMark: 'No position was marked',
     noMarkHint:
-      'Mark it on the ship’s GPS or chart now. A fix within 15 minutes is run back to this time.',
+      'Mark it on the ship’s GPS or chart now. A fix within two minutes is run back to this time.',
     estimated: 'Estimated by course and speed, from a fix {{gap}} away from that time.',
     suspect: 'Marked while the GPS position was in doubt.',
     sourceChanged:
@@ -52,7 +52,7 @@ export const manOverboardMessages = defineMessages({
     markTime: 'سُجّل عند {{time}}، أي {{utcTime}} بالتوقيت العالمي',
     noMark: 'لم يُسجَّل موقع',
     noMarkHint:
-      'سجّله الآن على GPS السفينة أو على الخريطة. وإن ورد رصد خلال 15 دقيقة حُسب منه موقع السقوط.',
+      'سجّله الآن على GPS السفينة أو على الخريطة. وإن ورد رصد خلال دقيقتين حُسب منه موقع السقوط.',
     estimated: 'مقدَّر بخط السير والسرعة، من رصد بفارق {{gap}} عن وقت السقوط.',
     suspect: 'سُجّل وموقع GPS غير موثوق.',
     sourceChanged: 'تغيّر مصدر موقعك أو قفز منذ التسجيل، فقد يكون الاتجاه والمسافة خاطئين.',

@@ -134,7 +134,9 @@ export class ShipDataLink {
     const { readings, ownMmsi, lineCount, messageCounts } = this.session;
     const previous = this.snapshot;
     const currentFix = readings.getFix(Date.now());
-    const fix = currentFix?.timeMs === previous.fix?.timeMs ? previous.fix : currentFix;
+    // Subscribers tell a new fix by its identity.
+    const fix =
+      JSON.stringify(currentFix) === JSON.stringify(previous.fix) ? previous.fix : currentFix;
     const headingDeg = readings.getHeadingDeg(Date.now());
     const isUnchanged =
       status === previous.status &&

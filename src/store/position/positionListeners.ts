@@ -1,6 +1,6 @@
 import { isReckoningSuperseded } from '../../domain/location/deadReckoning';
 import type { ObservedFix } from '../../domain/location/observedFix';
-import { resolveReceiverFix } from '../../domain/location/ownFix';
+import { createObservedFix, resolveReceiverFix } from '../../domain/location/ownFix';
 import { MINUTE_MS } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
@@ -30,9 +30,9 @@ export function startPositionListeners(store: AppStore, services: Services): voi
       return;
     }
     const { lastGoodFix, reckoning } = state.ownPosition;
-    const { lat, lon, timeMs, accuracyM, sogKn, cogDeg } = fix;
-    unsavedFix = { lat, lon, timeMs, accuracyM, sogKn, cogDeg, origin: fix.source };
-    if (!lastGoodFix || Math.abs(timeMs - lastGoodFix.timeMs) >= SAVE_INTERVAL_MS) saveLatestFix();
+    unsavedFix = createObservedFix(fix);
+    if (!lastGoodFix || Math.abs(fix.timeMs - lastGoodFix.timeMs) >= SAVE_INTERVAL_MS)
+      saveLatestFix();
     if (reckoning && isReckoningSuperseded(reckoning, fix)) store.dispatch(endReckoning());
     if (state.positionChoice.source === 'fallback') store.dispatch(chooseGpsPosition());
   }

@@ -42,7 +42,7 @@ function useBannerText(resolvedPosition: ResolvedPosition): string | null {
   }
   if (interference) return t(`banner.${interference}`);
   if (fix && reckoningError && fix.timeMs - reckoningError.timeMs <= RECKONING_ERROR_DURATION_MS) {
-    return t('banner.returned', { distance: formatText(reckoningError.distanceNm, 1) });
+    return t('banner.returned', { distance: formatText(reckoningError.distanceNm, 2) });
   }
   return null;
 }

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { FigureRow } from '../../../components/common/FigureRow';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
 import { computeRhumbLine } from '../../../domain/geodesy/rhumbLine';
@@ -16,13 +14,9 @@ import { useShipData } from '../../../hooks/useShipData';
 import { useUnits } from '../../../hooks/useUnits';
 import { createUnitFormatter } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { layout } from '../../../styles/layout';
 import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
-import { ScopePicture } from '../shared/ScopePicture';
+import { ScopeCaption, ScopeFigures, ScopePicture } from '../shared/ScopePicture';
 import { RecoveryPlot } from './RecoveryPlot';
-
-/** In a narrower picture, three large figures do not fit side by side. */
-const MIN_WIDTH_FOR_LARGE_FIGURES = 380;
 
 interface RecoveryPictureProps {
   area: PictureArea;
@@ -66,17 +60,13 @@ export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPi
       area={area}
       readings={
         <>
-          <FigureRow
-            surface="none"
-            size={area.width >= MIN_WIDTH_FOR_LARGE_FIGURES ? 'large' : 'medium'}
-            figures={figures}
-          />
-          <View style={layout.tightRow}>
-            <AppText variant="subheading" color="danger" isCompact style={layout.fill}>
+          <ScopeFigures figures={figures} />
+          <ScopeCaption>
+            <AppText variant="subheading" color="danger" isCompact>
               {describeTurn()}
             </AppText>
             <PositionSourcePill {...ownPosition} source="gps" />
-          </View>
+          </ScopeCaption>
           {fix && mark && hasSourceChanged(mark, fix) && (
             <AppText variant="caption" color="warning" isCompact>
               {t('sourceChanged')}

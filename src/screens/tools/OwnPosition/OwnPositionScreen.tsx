@@ -27,7 +27,7 @@ export function OwnPositionScreen() {
   const scrollRef = useRef<ScrollView>(null);
   const ownPosition = useOwnPosition();
   const choice = useAppSelector(state => state.positionChoice);
-  const { evidence, lastGoodFix, receiverFix, reckoning } = ownPosition;
+  const { evidence, receiverFix, reckoning } = ownPosition;
 
   const revealReadout = useCallback(() => {
     Keyboard.dismiss();
@@ -46,7 +46,7 @@ export function OwnPositionScreen() {
         <AppText variant="caption" color="muted">
           {t('reckoning.hint')}
         </AppText>
-        <ReckoningForm lastGoodFix={lastGoodFix} reckoning={reckoning} onSubmit={revealReadout} />
+        <ReckoningForm {...ownPosition} onSubmit={revealReadout} />
         {reckoning && !receiverFix && (
           <Button
             variant="outline"

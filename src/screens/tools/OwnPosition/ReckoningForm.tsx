@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -14,6 +13,7 @@ import {
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { TYPED_FIX_ACCURACY_M } from '../../../domain/location/deadReckoning';
 import type { ObservedFix } from '../../../domain/location/observedFix';
+import { createObservedFix } from '../../../domain/location/ownFix';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { roundDecimal } from '../../../domain/text/formatNumbers';
 import { useForm } from '../../../hooks/useForm';
@@ -24,7 +24,10 @@ import { useAgeText } from '../../shared/position/useAgeText';
 
 const MAX_SPEED_KN = 60;
 
-interface ReckoningFormProps extends Pick<ResolvedPosition, 'lastGoodFix' | 'reckoning'> {
+interface ReckoningFormProps extends Pick<
+  ResolvedPosition,
+  'lastGoodFix' | 'receiverFix' | 'reckoning'
+> {
   onSubmit(): void;
 }
 
@@ -43,11 +46,14 @@ function LastGoodFixText(fix: ObservedFix) {
 }
 
 /** Starts dead reckoning, alters its course and speed, or restarts it from a typed fix. */
-export const ReckoningForm = memo(function ReckoningForm(props: ReckoningFormProps) {
-  const { lastGoodFix, reckoning, onSubmit } = props;
+export function ReckoningForm(props: ReckoningFormProps) {
+  const { lastGoodFix, receiverFix, reckoning, onSubmit } = props;
   const { t } = useTranslation('ownPosition');
   const dispatch = useAppDispatch();
   const speed = useUnits('speed');
+  // The stored fix can be a minute older, but keeps the initial texts from changing every second.
+  const startFix =
+    receiverFix && !receiverFix.isSuspect ? createObservedFix(receiverFix) : lastGoodFix;
   const knownStart = reckoning ? 'current' : lastGoodFix && 'lastGood';
   const starts = knownStart ? ([knownStart, 'typed'] as const) : (['typed'] as const);
   const speedKn = reckoning?.motion.speedKn ?? lastGoodFix?.sogKn ?? null;
@@ -76,8 +82,8 @@ export const ReckoningForm = memo(function ReckoningForm(props: ReckoningFormPro
       const fix = { ...position, timeMs: Date.now(), accuracyM: TYPED_FIX_ACCURACY_M };
       dispatch(startReckoning({ ...fix, origin: 'typed' }, motion));
       fixForm.resetForm();
-    } else if (start === 'lastGood' && lastGoodFix) {
-      dispatch(startReckoning(lastGoodFix, motion));
+    } else if (start === 'lastGood' && startFix) {
+      dispatch(startReckoning(startFix, motion));
     } else {
       dispatch(alterReckoning(motion));
     }
@@ -95,7 +101,7 @@ export const ReckoningForm = memo(function ReckoningForm(props: ReckoningFormPro
           {...startProps}
         />
       )}
-      {startProps.value === 'lastGood' && lastGoodFix && <LastGoodFixText {...lastGoodFix} />}
+      {startProps.value === 'lastGood' && startFix && <LastGoodFixText {...startFix} />}
       {isTyped && (
         <PositionField label={t('reckoning.position')} {...fixForm.getFieldProps('position')} />
       )}
@@ -104,4 +110,4 @@ export const ReckoningForm = memo(function ReckoningForm(props: ReckoningFormPro
       <Button label={reckoning ? runningLabel : t('reckoning.start')} onPress={submitReckoning} />
     </>
   );
-});
+}

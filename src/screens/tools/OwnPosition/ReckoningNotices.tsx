@@ -37,10 +37,11 @@ export function ReckoningNotices(ownPosition: ResolvedPosition) {
         <Notice
           tone="neutral"
           icon="map-marker-distance"
-          title={t('error.title', { distance: formatText(reckoningError.distanceNm, 1) })}
+          title={t('error.title', { distance: formatText(reckoningError.distanceNm, 2) })}
           message={t('error.message', {
             time: formatDate(reckoningError.timeMs, 'time', language),
             elapsed: formatTimeSpan(reckoningError.elapsedMs, language, {
+              smallestUnit: 'second',
               grammaticalCase: 'genitive',
             }),
             bearing: formatBearing(reckoningError.bearingDeg),

@@ -8,6 +8,7 @@ import { RADIUS } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 
 const ICON_CANVAS_SIZE = 24;
+const ICON_CENTER = { x: ICON_CANVAS_SIZE / 2, y: ICON_CANVAS_SIZE / 2 };
 const HEXAGON_PATH = 'm-6 0l3-5.2h6l3 5.2l-3 5.2h-6z';
 
 /** Relative to the marker's centre. The regional systems share the hexagon. */
@@ -20,12 +21,17 @@ const SHAPE_PATHS: Partial<Record<Constellation, string>> = {
 
 type MarkerKind = Pick<Satellite, 'constellation' | 'status'>;
 
-/** An SVG path whose shape gives the constellation, and whose fill and outline give the status. */
-export function SatelliteMarker({ constellation, status, x, y }: MarkerKind & Point) {
+/** One SVG path, whose shapes give the constellation, and whose fill and outline give the status. */
+export function SatelliteMarkers({
+  constellation,
+  status,
+  points,
+}: MarkerKind & { points: Point[] }) {
+  const shapePath = SHAPE_PATHS[constellation] ?? HEXAGON_PATH;
   const color = getConstellationColor(constellation, useTheme().name);
   return (
     <Path
-      d={`M${x} ${y}${SHAPE_PATHS[constellation] ?? HEXAGON_PATH}`}
+      d={points.map(({ x, y }) => `M${x} ${y}${shapePath}`).join('')}
       fill={status === 'used' ? color : 'none'}
       stroke={color}
       strokeWidth={1.5}
@@ -40,7 +46,7 @@ export function SatelliteIcon({ size, ...kind }: MarkerKind & { size: number }) 
   return (
     <View style={[styles.icon, { width: size, backgroundColor: colors.slate }]}>
       <Diagram width={ICON_CANVAS_SIZE} height={ICON_CANVAS_SIZE}>
-        <SatelliteMarker {...kind} x={ICON_CANVAS_SIZE / 2} y={ICON_CANVAS_SIZE / 2} />
+        <SatelliteMarkers {...kind} points={[ICON_CENTER]} />
       </Diagram>
     </View>
   );

@@ -9,7 +9,7 @@ import { createThemedStyles, useTheme } from '../../../styles/theme';
 
 /** A phone's antenna rarely exceeds this. */
 const FULL_SCALE_DB_HZ = 50;
-const FULL_SCALE_HEIGHT = 56;
+const FULL_SCALE_HEIGHT = 44;
 
 function SignalBar({ name, constellation, status, cn0DbHz }: Satellite) {
   const styles = useStyles();
@@ -28,11 +28,13 @@ function SignalBar({ name, constellation, status, cn0DbHz }: Satellite) {
       aria-label={t('signalDescription', { name, strength, status: t(`status.${status}`) })}
       style={styles.column}
     >
-      <AppText variant="micro" color="onSlate" isCompact>
+      <AppText variant="micro" isCompact>
         {strength}
       </AppText>
-      <View style={[styles.bar, barStyle]} />
-      <AppText variant="micro" color="onSlateMuted" isCompact>
+      <View style={styles.track}>
+        {cn0DbHz !== null && <View style={[styles.bar, barStyle]} />}
+      </View>
+      <AppText variant="micro" color="muted" isCompact>
         {name}
       </AppText>
     </View>
@@ -54,11 +56,19 @@ const useStyles = createThemedStyles(colors => ({
   panel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     rowGap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADIUS.md,
-    backgroundColor: colors.slate,
+    backgroundColor: colors.card,
   },
   column: { minWidth: 33, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  bar: { width: 18, borderWidth: 1.5, borderRadius: 3 },
+  track: {
+    width: 12,
+    height: FULL_SCALE_HEIGHT,
+    justifyContent: 'flex-end',
+    borderRadius: 4,
+    backgroundColor: colors.raised,
+  },
+  bar: { borderWidth: 1.5, borderRadius: 4 },
 }));

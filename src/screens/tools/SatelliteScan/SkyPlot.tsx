@@ -1,89 +1,110 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { G, Text } from 'react-native-svg';
+import { Circle, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../components/diagrams/polarGeometry';
-import { useFittedFigureStyle } from '../../../components/frame/useFittedFigureStyle';
-import {
-  MAX_SCOPE_WIDTH,
-  SCOPE_CENTER,
-  SCOPE_RADIUS,
-  SCOPE_SIZE,
-} from '../../../components/radar/radarProjection';
+import { useSvgId } from '../../../components/diagrams/useSvgId';
+import { SCOPE_CENTER, SCOPE_RADIUS, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { ScopeGrid } from '../../../components/radar/ScopeGrid';
+import { getItemAt, groupItems } from '../../../domain/arrays';
 import type { LookAngles, Satellite } from '../../../domain/satellites/satellite';
-import { RADIUS } from '../../../styles/metrics';
-import { RADAR_COLORS } from '../../../styles/radarColors';
+import { getConstellationColor } from '../../../styles/constellationColors';
 import { useTheme } from '../../../styles/theme';
 import { FONT_FAMILIES } from '../../../styles/typography';
-import { SatelliteMarker } from './SatelliteMarker';
+import { SatelliteMarkers } from './SatelliteMarker';
 
 const RING_ELEVATIONS_DEG = [30, 60];
 const FONT_SIZE = 9;
-const NAME_GAP = 7;
-const TITLE_POINT = { x: 48, y: 20 };
+const NAME_GAP = 8;
+const HALO_DIAMETER = 22;
+
+type PlottedSatellite = Satellite & Point;
 
 function getSkyPoint({ azimuthDeg, elevationDeg }: LookAngles): Point {
   const zenithFraction = 1 - Math.max(0, elevationDeg) / 90;
   return getPolarPoint(SCOPE_CENTER, SCOPE_RADIUS * zenithFraction, azimuthDeg);
 }
 
-interface SkyPlotProps {
-  title: string;
-  satellites: readonly Satellite[];
-  /** A dark, absolutely positioned view behind the plot. */
-  backdrop: ReactNode;
-}
-
-/** The sky as on a chart: north up, east to the right, and the horizon at the rim. */
-export function SkyPlot({ title, satellites, backdrop }: SkyPlotProps) {
-  const { t } = useTranslation('satellites');
-  const colors = RADAR_COLORS[useTheme().name];
-  const fontSize = FONT_SIZE * useTextScale();
-  const fittedStyle = useFittedFigureStyle(1, MAX_SCOPE_WIDTH);
+/** A glow that is brightest at the zenith. */
+function SkyDome() {
+  const gradientId = useSvgId();
+  const { primary } = useTheme().colors;
   return (
-    <View style={[styles.panel, fittedStyle]}>
-      {backdrop}
-      <Diagram
-        width={SCOPE_SIZE}
-        height={SCOPE_SIZE}
-        description={t('skyDescription', { satelliteCount: satellites.length })}
-        isTextSizeFixed
-        labels={[{ ...TITLE_POINT, text: title, color: colors.ownShip, fontSize: 14 }]}
-      >
-        <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />
-        <G fontFamily={FONT_FAMILIES.regular} fontSize={fontSize} textAnchor="middle">
-          {RING_ELEVATIONS_DEG.map(elevationDeg => {
-            const { x, y } = getSkyPoint({ azimuthDeg: 0, elevationDeg });
-            return (
-              <Text key={elevationDeg} x={x} y={y - 3} fill={colors.scale}>
-                {`${elevationDeg}°`}
-              </Text>
-            );
-          })}
-          {satellites.map(({ id, name, constellation, status, lookAngles }) => {
-            if (!lookAngles) return null;
-            const { x, y } = getSkyPoint(lookAngles);
-            return (
-              <G key={id}>
-                <SatelliteMarker constellation={constellation} status={status} x={x} y={y} />
-                {/* A predicted satellite has only its catalogue name, which is too long. */}
-                {status !== 'predicted' && (
-                  <Text x={x} y={y + NAME_GAP + fontSize} fill={colors.scale}>
-                    {name}
-                  </Text>
-                )}
-              </G>
-            );
-          })}
-        </G>
-      </Diagram>
-    </View>
+    <>
+      <Defs>
+        <RadialGradient id={gradientId}>
+          <Stop offset={0} stopColor={primary} stopOpacity={0.4} />
+          <Stop offset={1} stopColor={primary} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle
+        cx={SCOPE_CENTER.x}
+        cy={SCOPE_CENTER.y}
+        r={SCOPE_RADIUS}
+        fill={`url(#${gradientId})`}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { overflow: 'hidden', borderRadius: RADIUS.lg },
+/** `satellites` share a constellation and a status. Those used in the fix have a halo. */
+function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {
+  const { constellation, status } = getItemAt(satellites, 0);
+  const color = getConstellationColor(constellation, useTheme().name);
+  return (
+    <>
+      {status === 'used' && (
+        <Path
+          d={satellites.map(({ x, y }) => `M${x} ${y}h0.01`).join('')}
+          stroke={color}
+          strokeOpacity={0.16}
+          strokeWidth={HALO_DIAMETER}
+          strokeLinecap="round"
+        />
+      )}
+      <SatelliteMarkers constellation={constellation} status={status} points={satellites} />
+    </>
+  );
+}
+
+/** The sky as on a chart: north up, east to the right, and the horizon at the rim. */
+export const SkyPlot = memo(function SkyPlot({ satellites }: { satellites: readonly Satellite[] }) {
+  const { t } = useTranslation('satellites');
+  const { colors } = useTheme();
+  const fontSize = FONT_SIZE * useTextScale();
+  const plottedSatellites = satellites.flatMap(satellite =>
+    satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
+  );
+  const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
+  // A predicted satellite has only its catalogue name, which is too long.
+  const namedSatellites = plottedSatellites.filter(({ status }) => status !== 'predicted');
+  return (
+    <Diagram
+      width={SCOPE_SIZE}
+      height={SCOPE_SIZE}
+      description={t('skyDescription', { satelliteCount: satellites.length })}
+    >
+      <SkyDome />
+      <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />
+      {Array.from(groups, ([key, group]) => (
+        <SatelliteGroup key={key} satellites={group} />
+      ))}
+      <G fontFamily={FONT_FAMILIES.regular} fontSize={fontSize} textAnchor="middle">
+        {RING_ELEVATIONS_DEG.map(elevationDeg => {
+          const { x, y } = getSkyPoint({ azimuthDeg: 0, elevationDeg });
+          return (
+            <Text key={elevationDeg} x={x} y={y - 3} fill={colors.muted}>
+              {`${elevationDeg}°`}
+            </Text>
+          );
+        })}
+        {namedSatellites.map(({ id, name, x, y }) => (
+          <Text key={id} x={x} y={y + NAME_GAP + fontSize} fill={colors.text}>
+            {name}
+          </Text>
+        ))}
+      </G>
+    </Diagram>
+  );
 });
