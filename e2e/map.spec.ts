@@ -3,6 +3,7 @@ import { expect, test } from './fixtures';
 import { createTouchSender, openJammingMap, openWindMap } from './map';
 
 const OWN_POSITION = /25°21′N 055°06′E/;
+const METEOGRAM_CAPTION = /^Peak in each 12 h/;
 
 test.use({ hasTouch: true });
 
@@ -22,18 +23,38 @@ function countRedraws(page) {
   });
 }
 
-test('a tap reads the wind there', async ({ page }) => {
+test('a tap opens the meteogram of that point', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
-  await page.touchscreen.tap(110, 320);
+  await page.touchscreen.tap(70, 330);
   await expect(getShownText(page, /26°\d\d′N 052°\d\d′E/)).toBeVisible();
+  await expect(getShownText(page, METEOGRAM_CAPTION)).toBeVisible();
 });
 
-test('My position returns the reading to own ship', async ({ page }) => {
+test('My position returns the picker to own ship', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
-  await page.touchscreen.tap(110, 320);
-  await expect(getShownText(page, OWN_POSITION)).toBeHidden();
+  await page.touchscreen.tap(70, 330);
+  await getShownText(page, METEOGRAM_CAPTION).waitFor();
   await pressButton(page, 'My position');
+  await pressButton(page, /Force \d/);
   await expect(getShownText(page, OWN_POSITION)).toBeVisible();
+});
+
+test('a tap and a drag on the timeline choose the hour', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWindMap(page);
+  const timeline = page.getByRole('slider', { name: 'Forecast time' });
+  const readTime = () => timeline.getAttribute('aria-valuetext');
+  const startTime = await readTime();
+  await timeline.click();
+  await expect.poll(readTime).not.toBe(startTime);
+
+  const { x, y, height } = await timeline.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(readTime).toBe(startTime);
 });
 
 test('a tap on a jamming cell reads its level and counts', async ({ page }) => {
@@ -60,7 +81,7 @@ test('a double tap zooms in', async ({ page }) => {
 test('the timeline plays', async ({ page }) => {
   await openWindMap(page);
   await pressButton(page, 'Play the forecast');
-  const time = getShownText(page, /^\d\d:00$/);
+  const time = getShownText(page, /^\d\d:00 UTC/);
   for (let index = 0; index < 3; index++) await expect(time).not.toHaveText(await time.innerText());
 });
 

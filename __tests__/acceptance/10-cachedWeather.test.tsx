@@ -9,13 +9,13 @@ test('offline, Beaufort shows the cached values of the present hour with their a
   const app = await openSeaStateAtMuscat(
     createWeatherServices(timeMs => (timeMs >= galeStartMs ? { windKn: 36, waveM: 4.5 } : {})),
   );
-  expect(screen.getByText('Force 5')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^The open sea in force 5/)).toBeOnTheScreen();
 
   await restartOffline(app, 3 * HOUR_MS);
   await pressButton('Beaufort');
 
   expect(screen.getByText('Saved copy, updated 3 h ago')).toBeOnTheScreen();
-  expect(screen.getByText('Force 8')).toBeOnTheScreen();
+  expect(screen.getAllByText('Force 8')[0]).toBeOnTheScreen();
   expect(screen.getByLabelText('Wind: 36 kn')).toBeOnTheScreen();
   expect(screen.getByText('Sea state 6 · Very rough')).toBeOnTheScreen();
 });

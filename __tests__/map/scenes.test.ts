@@ -6,22 +6,20 @@ import { findJammingCell, projectJammingCells } from '../../src/domain/jamming/j
 import { computeBounds, unprojectPoint } from '../../src/domain/map/mercator';
 import { selectTiles } from '../../src/domain/map/selectTiles';
 import { getPreloadBounds, panViewport, zoomViewport } from '../../src/domain/map/viewport';
-import { createWindField } from '../../src/domain/wind/windField';
-import { createWindRaster } from '../../src/domain/wind/windRaster';
 import { createLabelScene, drawLabelScene } from '../../src/map/basemap/labelScene';
 import { createLandScene, drawLandScene } from '../../src/map/basemap/landScene';
 import { createStrokePaint } from '../../src/map/drawing';
 import { createJammingScene } from '../../src/map/jamming/jammingScene';
 import { drawPathScene } from '../../src/map/pathScene';
 import { createBarbScene } from '../../src/map/wind/barbScene';
-import { createColorTable, createSpeedScene, drawSpeedScene } from '../../src/map/wind/speedScene';
+import { createColorTable, createFieldScene, drawFieldBlend } from '../../src/map/wind/fieldScene';
 import { advanceTrails, createTrails, drawTrails } from '../../src/map/wind/trails';
 import { JAMMING_COLORS } from '../../src/styles/jammingColors';
 import { MAP_PALETTES } from '../../src/styles/mapColors';
 import { FONT_FAMILIES } from '../../src/styles/typography';
-import { WIND_COLOR_SCALES } from '../../src/styles/windColors';
+import { WEATHER_SCALES } from '../../src/styles/weatherColors';
 import { copyToUiRuntime, createViewport, loadSkiaApi, renderScene } from '../support/skia';
-import { createWindGrid, GULF_GEOMETRY } from '../support/wind';
+import { createWindRaster } from '../support/wind';
 
 const TRANSPARENT = '#00000000';
 const GULF_CENTER = { lat: 26, lon: 54 };
@@ -34,8 +32,11 @@ beforeAll(async () => {
 });
 
 function createRaster(getWind) {
-  const field = createWindField([createWindGrid(GULF_GEOMETRY, getWind)], 0);
-  return createWindRaster(field, getPreloadBounds(gulfViewport));
+  return createWindRaster('gulf', getWind, getPreloadBounds(gulfViewport));
+}
+
+function createSpeedScene(raster) {
+  return createFieldScene(skia, raster, createColorTable(WEATHER_SCALES.light.wind));
 }
 
 describe('land', () => {
@@ -79,14 +80,21 @@ test.each([
   ['unknown wind', { lat: 26, lon: 58 }, TRANSPARENT],
 ])('the speed field has the colour for %s', (_, position, expectedColor) => {
   const raster = createRaster(({ lat, lon }) => (lon > 56 ? [NaN, NaN] : [lat > 26 ? 30 : 10, 0]));
-  const scene = createSpeedScene(skia, raster, createColorTable(skia, WIND_COLOR_SCALES.light));
-  const { getColorAt } = renderScene(skia, gulfViewport, drawSpeedScene, scene);
+  const scene = createSpeedScene(raster);
+  const { getColorAt } = renderScene(skia, gulfViewport, drawFieldBlend, scene, scene, 0);
   expect(getColorAt(position)).toBe(expectedColor);
 });
 
-test('barbs are drawn only where the wind is known', () => {
+test('between two hours, the field is a blend of both', () => {
+  const [previous, current] = [10, 30].map(speedKn => createSpeedScene(createRaster(() => [speedKn, 0])));
+  const { getColorAt } = renderScene(skia, gulfViewport, drawFieldBlend, previous, { ...current, timeMs: 100 }, 50);
+  // The mean of #1490AA and #E2822B.
+  expect(getColorAt(GULF_CENTER)).toMatch(/^#7[AB]896[AB]FF$/);
+});
+
+test.each(['barb', 'arrow'])('a %s is drawn only where the flow is known', symbol => {
   const raster = createRaster(({ lon }) => (lon > 53 ? [NaN, NaN] : [0, -20]));
-  const scene = createBarbScene(skia, raster, gulfViewport, '#FFFFFF');
+  const scene = createBarbScene(skia, raster, gulfViewport, '#FFFFFF', symbol);
   const pixels = renderScene(skia, gulfViewport, drawPathScene, scene).listPaintedPixels();
   expect(new Set(pixels.map(({ x }) => x < 120))).toEqual(new Set([true]));
 });

@@ -1,38 +1,28 @@
+import { toDegrees } from '../../src/domain/geodesy/angles';
 import { HOUR_MS } from '../../src/domain/time';
+import { createRasterStencil } from '../../src/domain/weather/rasterStencil';
+import { listGridNodes, mapFields } from '../../src/domain/weather/weatherGrid';
+import { createWeatherRaster } from '../../src/domain/weather/weatherRaster';
+import { createEmptyGrid } from '../../server/feeds/weather/createEmptyGrid';
 
-export const GULF_GEOMETRY = {
-  lat0: 22,
-  lon0: 47,
-  dLat: 0.5,
-  dLon: 0.5,
-  rowCount: 19,
-  columnCount: 29,
-};
-export const WORLD_GEOMETRY = {
-  lat0: -70,
-  lon0: -180,
-  dLat: 5,
-  dLon: 5,
-  rowCount: 29,
-  columnCount: 72,
-};
+const HOURS = [0, 3];
 
-/** `getWind({lat, lon, hour})` returns `[u, v]`. Hours count from the epoch. */
-export function createWindGrid(geometry, getWind, hours = [0, 3]) {
-  const { lat0, lon0, dLat, dLon, rowCount, columnCount } = geometry;
-  const samples = hours.flatMap(hour =>
-    Array.from({ length: rowCount * columnCount }, (_, index) =>
-      getWind({
-        lat: lat0 + Math.floor(index / columnCount) * dLat,
-        lon: lon0 + (index % columnCount) * dLon,
-        hour,
-      }),
-    ),
-  );
+/** Returns a grid of the first three hours after the epoch, from `getValues({lat, lon, hour})`. */
+export function createShortGrid(region, getValues) {
+  const grid = createEmptyGrid(region, 0);
+  const samples = HOURS.flatMap(hour => listGridNodes(grid).map(node => getValues({ ...node, hour })));
   return {
-    ...geometry,
-    validTimesMs: hours.map(hour => hour * HOUR_MS),
-    u: Float32Array.from(samples, ([u]) => u),
-    v: Float32Array.from(samples, ([, v]) => v),
+    ...grid,
+    validTimesMs: HOURS.map(hour => hour * HOUR_MS),
+    fields: mapFields(field => Float32Array.from(samples, sample => sample[field] ?? NaN)),
   };
+}
+
+/** `getWind({lat, lon})` returns the eastward and northward components. */
+export function createWindRaster(region, getWind, bounds) {
+  const grid = createShortGrid(region, node => {
+    const [u, v] = getWind(node);
+    return { windKn: Math.hypot(u, v), windFromDeg: toDegrees(Math.atan2(-u, -v)) };
+  });
+  return createWeatherRaster(createRasterStencil([grid], bounds, false), 'wind', 0);
 }

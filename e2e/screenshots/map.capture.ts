@@ -26,9 +26,27 @@ test('wind map', async ({ page }) => {
   await openWindMap(page);
   await page.waitForTimeout(TRAIL_GROWTH_MS);
   await captureScreen(page, 'wind-particles');
-  await page.touchscreen.tap(110, 280);
-  await pressButton(page, 'Show wind barbs');
+  await page.touchscreen.tap(90, 330);
+  await page.waitForTimeout(TRAIL_GROWTH_MS);
+  await captureScreen(page, 'wind-meteogram');
+});
+
+test('wind map layers', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWindMap(page);
   await captureScreen(page, 'wind-barbs');
+  await page.getByRole('radio', { name: 'Pressure' }).click();
+  await captureScreen(page, 'wind-pressure');
+  await pressButton(page, /Force \d/);
+  await page.getByRole('radio', { name: 'Waves' }).click();
+  await captureScreen(page, 'wind-waves');
+  await pressButton(page, 'Map options');
+  await captureScreen(page, 'wind-options');
+});
+
+test('wind map without a location', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWindMap(page);
   await page.evaluate(() => window.preview.services.location.setPermission('blocked'));
   await pressButton(page, 'My position');
   await captureScreen(page, 'wind-location-blocked');

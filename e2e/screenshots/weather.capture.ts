@@ -22,6 +22,9 @@ test('sea state', async ({ page }) => {
   await captureScreen(page, 'weather-reading');
   await scrollToText(page, 'Next 24 hours');
   await captureScreen(page, 'weather-outlook');
+  await page.getByRole('button', { name: /Gusts/ }).nth(1).click();
+  await scrollToText(page, 'Day by day');
+  await captureScreen(page, 'weather-days');
   await pressButton(page, 'Back');
   await captureScreen(page, 'weather-tools');
   await pressButton(page, 'Beaufort');

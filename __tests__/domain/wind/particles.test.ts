@@ -3,9 +3,7 @@ import { getViewportBounds } from '../../../src/domain/map/viewport';
 import { createSeededRandom } from '../../../src/domain/random';
 import { adaptParticleCount } from '../../../src/domain/wind/particleCount';
 import { advanceParticles, createParticles } from '../../../src/domain/wind/particles';
-import { createWindField } from '../../../src/domain/wind/windField';
-import { createWindRaster } from '../../../src/domain/wind/windRaster';
-import { createWindGrid, WORLD_GEOMETRY } from '../../support/wind';
+import { createWindRaster } from '../../support/wind';
 
 const SIZE = { width: 390, height: 700 };
 const PARTICLE_COUNT = 50;
@@ -18,8 +16,7 @@ function measureMovements(wind, timeMs) {
     ...SIZE,
     resolution: 2 ** -14,
   });
-  const field = createWindField([createWindGrid(WORLD_GEOMETRY, () => wind)], 0);
-  const raster = createWindRaster(field, visibleBounds);
+  const raster = createWindRaster('world', () => wind, visibleBounds);
   const particles = createParticles(PARTICLE_COUNT);
   const step = { particleCount: PARTICLE_COUNT, distancePerKn: DISTANCE_PER_KN, visibleBounds };
   advanceParticles(particles, raster, { ...step, timeMs: 0 }, createSeededRandom(1));

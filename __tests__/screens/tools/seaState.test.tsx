@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
@@ -38,6 +39,27 @@ test('the outlook and the scales follow the chosen units', async () => {
   ).toBeOnTheScreen();
   await pressRadio('Wind scale');
   expect(screen.getByText('17–21 kn · 31–39 km/h')).toBeOnTheScreen();
+});
+
+test('a later day shows its gusts, visibility and pressure trend', async () => {
+  const frontMs = dayjs().add(5, 'day').hour(12).valueOf();
+  await openSeaStateAtMuscat(
+    createWeatherServices(timeMs => ({
+      ...(timeMs >= frontMs && { pressureHpa: 1006 }),
+      ...(Math.abs(timeMs - frontMs) <= HOUR_MS && { gustKn: 48, visibilityM: 600 }),
+    })),
+  );
+
+  expect(screen.getByRole('button', { name: /Wed 13 Jan/ })).toHaveTextContent(
+    /Gusts 48 kn.*Very poor visibility.*Falling to 1006 hPa/,
+  );
+});
+
+test('when the point is refused, the region answers and says how coarse it is', async () => {
+  await openSeaStateAtMuscat(createWeatherServices(undefined, { weather: null }));
+
+  expect(screen.getByLabelText('Wind: 19 kn')).toBeOnTheScreen();
+  expect(screen.getByText('Regional forecast, with points 30 NM apart')).toBeOnTheScreen();
 });
 
 test('a cache that ends within 24 hours gives no summary', async () => {

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
-import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
+import { advanceTime, launchApp, openTab, pressButton, pressRadio, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 import { createWeatherServices } from '../../support/weather';
 
@@ -28,6 +28,15 @@ async function openWindMap({ services }) {
   act(() => services.location.emitFix());
 }
 
+/** One step of a screen reader is five hours. */
+function advanceTimeline(stepCount) {
+  for (let index = 0; index < stepCount; index++) {
+    fireEvent(screen.getByLabelText('Forecast time'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  }
+}
+
+const getTimelineText = () => screen.getByLabelText('Forecast time').props['aria-valuetext'];
+
 async function launchWindMap(serviceOverrides = {}) {
   const app = await launchApp({
     ...createRisingWindServices(),
@@ -40,7 +49,8 @@ async function launchWindMap(serviceOverrides = {}) {
 test('reads the speed, direction and force at the ship’s position', async () => {
   await launchWindMap();
   expect(screen.getByText('10 kn')).toBeVisible();
-  expect(screen.getByText('from 000° · Force 3')).toBeVisible();
+  expect(screen.getByText('Force 3')).toBeVisible();
+  expect(screen.getByText('From 000° · gusts 26 kn')).toBeVisible();
 });
 
 test('the readout and the legend use the chosen speed unit', async () => {
@@ -48,7 +58,7 @@ test('the readout and the legend use the chosen speed unit', async () => {
   const units = { ...store.getState().preferences.units, speed: 'mps' };
   act(() => void store.dispatch(updatePreferences({ units })));
   expect(screen.getByText('5 m/s')).toBeVisible();
-  expect(screen.getByLabelText(/from 0 to 33 m\/s/)).toBeVisible();
+  expect(screen.getByLabelText(/from 0 m\/s to 33 m\/s/)).toBeVisible();
 });
 
 test('a position outside the grids has no forecast, and is not calm', async () => {
@@ -58,19 +68,46 @@ test('a position outside the grids has no forecast, and is not calm', async () =
   expect(screen.getByText('No forecast here')).toBeVisible();
 });
 
-test('the slider selects a forecast hour', async () => {
+test.each([
+  ['Gusts', '26 kn', 'From 000° · wind 10 kn'],
+  ['Waves', '1.4 m', 'From 315° · period 5 s'],
+  ['Pressure', '1015 hPa', 'Pressure steady · Force 3'],
+])('the %s layer reads %s', async (layerName, expectedFigure, expectedDetails) => {
   await launchWindMap();
-  fireEvent(screen.getByLabelText('Forecast time'), 'valueChange', 24);
-  expect(screen.getByText('from 000° · Force 8')).toBeVisible();
+  await pressRadio(layerName);
+  expect(screen.getByText(expectedFigure)).toBeVisible();
+  expect(screen.getByText(expectedDetails)).toBeVisible();
 });
 
-test('playback stops after 48 hours', async () => {
+test('the timeline selects a forecast hour, and names its zone', async () => {
   await launchWindMap();
-  fireEvent(screen.getByLabelText('Forecast time'), 'valueChange', 45);
+  advanceTimeline(5);
+  expect(screen.getByText('35 kn')).toBeVisible();
+  expect(getTimelineText()).toMatch(/^Sat \d\d:\d\d UTC/);
+});
+
+test('playback stops after seven days', async () => {
+  await launchWindMap();
+  const expectedText = getTimelineText();
+  advanceTimeline(33);
   await pressButton('Play the forecast');
   for (let index = 0; index < 5; index++) await advanceTime(300);
-  expect(screen.getByText('58 kn')).toBeVisible();
+  expect(getTimelineText()).toBe(expectedText);
+  expect(screen.getByText('60 kn')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Play the forecast' })).toBeVisible();
+});
+
+test('the picker opens a meteogram of the whole week', async () => {
+  await launchWindMap();
+  await pressButton(/Force 3/);
+  expect(screen.getAllByLabelText(/Gusts 26 kn\. Waves up to 1\.4 m\.$/).length).toBeGreaterThanOrEqual(14);
+});
+
+test('the options give the size and the spacing of each region', async () => {
+  await launchWindMap();
+  await pressButton('Map options');
+  expect(screen.getByText(/^The Gulf and Gulf of Oman · \d+ kB$/)).toBeOnTheScreen();
+  expect(screen.getByText('Regional forecast, with points 30 NM apart')).toBeOnTheScreen();
 });
 
 test('Reduce Motion replaces the trails with barbs', async () => {
@@ -81,7 +118,8 @@ test('Reduce Motion replaces the trails with barbs', async () => {
     }
   });
   expect(screen.getByLabelText(/Colour and wind barbs/)).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Show moving trails' })).toBeNull();
+  await pressButton('Map options');
+  expect(screen.queryByText('Moving trails')).toBeNull();
 });
 
 test('My position explains why there is no fix', async () => {

@@ -1,4 +1,5 @@
 import type { Position } from '../geodesy/position';
+import { projectPosition, unwrapX, type Bounds } from '../map/mercator';
 import { containsPosition, type GridGeometry } from './weatherGrid';
 
 const DETAILED_REGIONS = ['gulf', 'arabianSea', 'northSea'] as const;
@@ -24,4 +25,18 @@ export function findRegion(position: Position): WeatherRegion {
     DETAILED_REGIONS.find(region => containsPosition(REGION_GEOMETRIES[region], position)) ??
     'world'
   );
+}
+
+/** Returns the regions that overlap `bounds`. `world` is always one of them. */
+export function listRegionsInView(bounds: Bounds): WeatherRegion[] {
+  const centerX = (bounds.left + bounds.right) / 2;
+  const detailedRegions = DETAILED_REGIONS.filter(region => {
+    const { lat0, lon0, dLat, dLon, rowCount, columnCount } = REGION_GEOMETRIES[region];
+    const southWest = projectPosition({ lat: lat0, lon: lon0 });
+    const northEast = projectPosition({ lat: lat0 + (rowCount - 1) * dLat, lon: lon0 + (columnCount - 1) * dLon });
+    const left = unwrapX(southWest.x, centerX);
+    const right = left + northEast.x - southWest.x;
+    return left < bounds.right && right > bounds.left && northEast.y < bounds.bottom && southWest.y > bounds.top;
+  });
+  return [...detailedRegions, 'world'];
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '../map/mercator';
 import type { RandomSource } from '../random';
-import type { WindRaster } from './windRaster';
+import type { WeatherRaster } from '../weather/weatherRaster';
 
 const MIN_LIFETIME_MS = 600;
 const LIFETIME_RANGE_MS = 2400;
@@ -42,7 +42,7 @@ export function createParticles(capacity: number): Particles {
  */
 export function advanceParticles(
   { xs, ys, startXs, startYs, expiryTimesMs }: Particles,
-  raster: WindRaster,
+  raster: WeatherRaster,
   { particleCount, timeMs, distancePerKn, visibleBounds }: ParticleStep,
   random: RandomSource,
 ): void {

@@ -48,3 +48,17 @@ export function buildWindBarb(uKn: number, vKn: number, isSouthern: boolean): Wi
     ]),
   };
 }
+
+/** Builds a plain arrow along the eastward and northward components `u` and `v`. */
+export function buildArrow(u: number, v: number): WindBarb | null {
+  const length = Math.hypot(u, v);
+  if (length === 0) return null;
+  const createPoint = (forward: number, leftward: number): Point => ({
+    x: (forward * u - leftward * v) / length,
+    y: -(forward * v + leftward * u) / length,
+  });
+  return {
+    lines: [[createPoint(-9, 0), createPoint(3, 0)]],
+    pennants: [[createPoint(9, 0), createPoint(2, 3.5), createPoint(2, -3.5)]],
+  };
+}

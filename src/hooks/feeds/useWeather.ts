@@ -74,7 +74,7 @@ export function useWeather(
       Object.fromEntries(listShardIds(request).map(id => [id, feedCache[id] ?? null])),
     shallowEqual,
   );
-  const isCached = !isOnline || errorCode !== undefined;
+  const isCached = !isOnline || (errorCode !== undefined && errorCode !== 'preparing');
   const data = useMemo(() => {
     const weather = readWeather(shards, request, presentHourMs);
     return weather && { ...weather, isCached };

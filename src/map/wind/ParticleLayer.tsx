@@ -7,9 +7,9 @@ import {
   type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { WindRaster } from '../../domain/wind/windRaster';
+import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { useTheme } from '../../styles/theme';
-import { TRAIL_COLORS } from '../../styles/windColors';
+import { TRAIL_COLORS } from '../../styles/weatherColors';
 import { createStrokePaint, type MapFrame } from '../drawing';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
@@ -27,7 +27,7 @@ function drawParticleScene(frame: MapFrame, { sharedTrails, paint }: ParticleSce
 }
 
 interface ParticleLayerProps {
-  raster: WindRaster;
+  raster: WeatherRaster;
   isRunning: boolean;
 }
 

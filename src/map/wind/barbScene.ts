@@ -1,8 +1,8 @@
 import { getItemAt } from '../../domain/arrays';
 import type { Point } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
-import { buildWindBarb } from '../../domain/wind/windBarb';
-import type { WindRaster } from '../../domain/wind/windRaster';
+import { buildArrow, buildWindBarb } from '../../domain/wind/windBarb';
+import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { buildPath, buildPolygonPath, createFillPaint, createStrokePaint } from '../drawing';
 import type { PathScene } from '../pathScene';
 import type { SkiaApi } from '../skia';
@@ -12,14 +12,18 @@ const STROKE_WIDTH = 1.25;
 const CALM_RADIUS = 3;
 const EQUATOR_Y = 0.5;
 
+const SYMBOL_BUILDERS = { barb: buildWindBarb, arrow: buildArrow };
+
+export type FlowSymbol = keyof typeof SYMBOL_BUILDERS;
+
 /** Takes the known nodes on multiples of a power of two, so that barbs stay fixed on the map. */
-function listBarbNodes(raster: WindRaster, viewport: Viewport) {
+function listBarbNodes(raster: WeatherRaster, viewport: Viewport, symbol: FlowSymbol) {
   const spacing = 2 ** Math.ceil(Math.log2(MIN_SPACING * viewport.resolution));
   return Array.from(raster.u).flatMap((uKn, index) => {
     const x = raster.left + (index % raster.columnCount) * raster.cellSize;
     const y = raster.top + Math.floor(index / raster.columnCount) * raster.cellSize;
     if (x % spacing !== 0 || y % spacing !== 0 || Number.isNaN(uKn)) return [];
-    const barb = buildWindBarb(uKn, getItemAt(raster.v, index), y > EQUATOR_Y);
+    const barb = SYMBOL_BUILDERS[symbol](uKn, getItemAt(raster.v, index), y > EQUATOR_Y);
     return [{ center: toScreenPoint(viewport, { x, y }), barb }];
   });
 }
@@ -30,11 +34,12 @@ function offsetPoints(points: Point[], offset: Point): Point[] {
 
 export function createBarbScene(
   skia: SkiaApi,
-  raster: WindRaster,
+  raster: WeatherRaster,
   viewport: Viewport,
   color: string,
+  symbol: FlowSymbol,
 ): PathScene {
-  const nodes = listBarbNodes(raster, viewport);
+  const nodes = listBarbNodes(raster, viewport, symbol);
   const linePath = buildPath(skia, builder => {
     for (const { center, barb } of nodes) {
       if (barb) barb.lines.forEach(line => builder.addPoly(offsetPoints(line, center), false));

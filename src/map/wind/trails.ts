@@ -3,7 +3,7 @@ import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import type { RandomSource } from '../../domain/random';
 import { adaptParticleCount, MAX_PARTICLE_COUNT } from '../../domain/wind/particleCount';
 import { advanceParticles, createParticles, type Particles } from '../../domain/wind/particles';
-import type { WindRaster } from '../../domain/wind/windRaster';
+import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { applyViewportTransform, buildPath, drawHairlines, type MapFrame } from '../drawing';
 import type { SkiaApi } from '../skia';
 
@@ -33,7 +33,7 @@ export interface Trails {
 
 interface TrailStep {
   skia: SkiaApi;
-  raster: WindRaster;
+  raster: WeatherRaster;
   viewport: Viewport;
   frameMs: number;
   random: RandomSource;

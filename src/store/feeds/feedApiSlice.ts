@@ -1,13 +1,11 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Tile } from '../../../protocol/feeds/coarsePositions';
 import type { OrbitalElements } from '../../../protocol/feeds/orbitalElements';
-import type { EncodedWindGrid, WindRegion } from '../../../protocol/feeds/wind';
 import type { FeedErrorCode, FeedResult, Provenance } from './feedResult';
 import {
   fetchJammingMap,
   fetchOrbitalElements,
   fetchVessels,
-  fetchWindGrid,
   type ReceivedJammingMap,
   type ReceivedVessels,
 } from './fetchFeeds';
@@ -45,10 +43,6 @@ export const feedApiSlice = createApi({
       providesTags: FEED_TAGS,
       // Every report changes between polls, so comparing them would be wasted work.
       structuralSharing: false,
-    }),
-    windGrid: build.query<EncodedWindGrid & Provenance, WindRegion>({
-      query: fetchWindGrid,
-      providesTags: FEED_TAGS,
     }),
     jammingMap: build.query<ReceivedJammingMap, undefined>({
       query: fetchJammingMap,

@@ -18,15 +18,3 @@ export interface Provenance {
   /** True if the call failed and the data comes from the device's cache. */
   isCached: boolean;
 }
-
-/** Describes a combination of `items` by its oldest part. Returns undefined if there are none. */
-export function mergeProvenance(items: Provenance[]): Provenance | undefined {
-  const [firstItem] = items;
-  return (
-    firstItem && {
-      attribution: firstItem.attribution,
-      fetchedAtMs: Math.min(...items.map(item => item.fetchedAtMs)),
-      isCached: items.some(item => item.isCached),
-    }
-  );
-}

@@ -4,13 +4,10 @@ import {
   JAMMING_FEED,
   ORBITAL_ELEMENT_FEED,
   VESSEL_FEED,
-  WIND_FEED,
-  type Feed,
 } from '../../../protocol/feeds/feeds';
 import type { JammingMap } from '../../../protocol/feeds/jamming';
 import type { OrbitalElements } from '../../../protocol/feeds/orbitalElements';
 import type { VesselReport, VesselSnapshot } from '../../../protocol/feeds/vessels';
-import type { EncodedWindGrid, WindRegion } from '../../../protocol/feeds/wind';
 import { SECOND_MS } from '../../domain/time';
 import { setCacheShard } from './feedCacheSlice';
 import type { FeedResult, Provenance } from './feedResult';
@@ -27,37 +24,24 @@ export interface ReceivedVessels extends Omit<VesselSnapshot, 'vessels'> {
   attribution: Attribution;
 }
 
-export type ReceivedJammingMap = JammingMap & { attribution: Attribution };
+export type ReceivedJammingMap = JammingMap & Provenance;
 
-/** Stores each response in `shardId`, and falls back to the last one. */
-function fetchWithCache<Request, Payload extends { fetchedAtMs: number }>(
-  feed: Feed<Request, Payload>,
-  request: Request,
-  shardId: string,
-): FeedThunk<FeedResult<Payload & Provenance>> {
+/** Stores each response, and falls back to the last one. */
+export function fetchOrbitalElements(): FeedThunk<FeedResult<OrbitalElements & Provenance>> {
+  const shardId = 'orbitalElements';
   return async (dispatch, _getState, services) => {
-    const result = await requestFeed(services, feed, request);
+    const result = await requestFeed(services, ORBITAL_ELEMENT_FEED, {});
     if (result.ok) {
       const { payload, attribution, clockOffsetMs } = result.value;
       const fetchedAtMs = payload.fetchedAtMs + clockOffsetMs;
       dispatch(setCacheShard({ shardId, entries: [{ payload, attribution, fetchedAtMs }] }));
       return { ok: true, value: { ...payload, attribution, fetchedAtMs, isCached: false } };
     }
-    const [entry] = await dispatch(readCacheShard(shardId, feed.payloadSchema));
+    const [entry] = await dispatch(readCacheShard(shardId, ORBITAL_ELEMENT_FEED.payloadSchema));
     if (!entry) return result;
     const { payload, ...provenance } = entry;
     return { ok: true, value: { ...payload, ...provenance, isCached: true } };
   };
-}
-
-export function fetchWindGrid(
-  region: WindRegion,
-): FeedThunk<FeedResult<EncodedWindGrid & Provenance>> {
-  return fetchWithCache(WIND_FEED, { region }, `${region}Wind`);
-}
-
-export function fetchOrbitalElements(): FeedThunk<FeedResult<OrbitalElements & Provenance>> {
-  return fetchWithCache(ORBITAL_ELEMENT_FEED, {}, 'orbitalElements');
 }
 
 export function fetchVessels(tiles: Tile[]): FeedThunk<FeedResult<ReceivedVessels>> {
@@ -77,7 +61,8 @@ export function fetchJammingMap(): FeedThunk<FeedResult<ReceivedJammingMap>> {
   return async (_dispatch, _getState, services) => {
     const result = await requestFeed(services, JAMMING_FEED, {});
     if (!result.ok) return result;
-    const { payload, attribution } = result.value;
-    return { ok: true, value: { ...payload, attribution } };
+    const { payload, attribution, clockOffsetMs } = result.value;
+    const fetchedAtMs = payload.windowEndMs + clockOffsetMs;
+    return { ok: true, value: { ...payload, attribution, fetchedAtMs, isCached: false } };
   };
 }

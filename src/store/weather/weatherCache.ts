@@ -20,6 +20,8 @@ import { readCacheShard } from '../feeds/readCacheShard';
 import type { WeatherRequest } from './weatherRequest';
 
 const PASSAGE_SHARD_PREFIX = 'passageWeather/';
+/** Release 1.0 stored its wind grids under these ids. */
+const OBSOLETE_SHARD_PATTERN = /Wind$/;
 /** Holds the route that was last viewed with unsaved edits, so that editing evicts nothing. */
 export const DRAFT_SHARD_ID = 'routeWeather';
 
@@ -151,13 +153,13 @@ export function loadWeather(request: WeatherRequest): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the forecasts of passages that no longer exist. */
+/** Removes the forecasts of deleted passages, and the shards that nothing reads. */
 export function pruneWeatherCache(): AppThunk {
   return (dispatch, getState) => {
     const { feedCache, passages } = getState();
     const usedShardIds = Object.keys(passages).map(getPointShardId);
     const unusedShardIds = Object.keys(feedCache).filter(
-      shardId => shardId.startsWith(PASSAGE_SHARD_PREFIX) && !usedShardIds.includes(shardId),
+      shardId => shardId.startsWith(PASSAGE_SHARD_PREFIX) ? !usedShardIds.includes(shardId) : OBSOLETE_SHARD_PATTERN.test(shardId),
     );
     if (unusedShardIds.length > 0) dispatch(removeCacheShards(unusedShardIds));
   };

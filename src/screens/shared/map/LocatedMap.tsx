@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../../components/common/RoundButton';
 import {
   InstrumentScreen,
@@ -27,6 +28,11 @@ interface LocatedMapProps
   /** Further `RoundButton`s. */
   buttons: ReactNode;
   panel: ReactNode;
+  /** One row of controls under the header. */
+  toolbar?: ReactNode;
+  legend?: ReactNode;
+  /** A view in the map's own coordinates. */
+  renderCallout?(insets: EdgeInsets): ReactNode;
 }
 
 /** A map screen with the ship's position, a selection, controls, and `panel` in its sheet. */
@@ -40,14 +46,18 @@ export function LocatedMap({
   onSelect,
   buttons,
   panel,
+  toolbar,
+  legend,
+  renderCallout,
   children,
   ...mapProps
 }: LocatedMapProps) {
   const { t } = useTranslation('map');
   const [isNoticeRequested, setIsNoticeRequested] = useState(false);
+  const toolbarHeight = toolbar ? MIN_TOUCH_SIZE : 0;
 
   function showOwnPosition() {
-    setIsNoticeRequested(!own.location.fix && !isNoticeRequested);
+    setIsNoticeRequested(!own.fix && !isNoticeRequested);
     if (!own.position) return;
     onSelect(null);
     camera.centerOn(own.position);
@@ -66,29 +76,38 @@ export function LocatedMap({
       sheetPalette="dark"
       hasHeaderScrim
       isSheetFitted
-      renderPicture={({ insets }) => (
-        <AppMap insets={insets} camera={camera} onPressPosition={selectPosition} {...mapProps}>
-          {children}
-          {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
-          {selection && <MarkerLayer kind="selection" position={selection} />}
-        </AppMap>
-      )}
+      renderPicture={area => {
+        const insets = { ...area.insets, top: area.insets.top + toolbarHeight };
+        return (
+          <>
+            <AppMap insets={insets} camera={camera} onPressPosition={selectPosition} {...mapProps}>
+              {children}
+              {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
+              {selection && <MarkerLayer kind="selection" position={selection} />}
+            </AppMap>
+            {renderCallout?.(insets)}
+          </>
+        );
+      }}
       overlay={
         <>
-          {' '}
-          <MapControls camera={camera}>
-            <RoundButton
-              icon={own.location.fix ? 'crosshairs-gps' : 'crosshairs-question'}
-              label={t('myPosition')}
-              onPress={showOwnPosition}
-            />
-            {buttons}
-          </MapControls>
-          {isNoticeRequested && (
-            <View style={styles.notice}>
-              <LocationNotice status={own.location.status} />
-            </View>
-          )}
+          {toolbar}
+          <View style={[StyleSheet.absoluteFill, styles.controls, { top: toolbarHeight }]}>
+            {legend && <View style={styles.legend}>{legend}</View>}
+            <MapControls camera={camera}>
+              <RoundButton
+                icon={own.fix ? 'crosshairs-gps' : 'crosshairs-question'}
+                label={t('myPosition')}
+                onPress={showOwnPosition}
+              />
+              {buttons}
+            </MapControls>
+            {isNoticeRequested && (
+              <View style={styles.notice}>
+                <LocationNotice status={own.location.status} />
+              </View>
+            )}
+          </View>
         </>
       }
     >
@@ -99,6 +118,8 @@ export function LocatedMap({
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xs },
+  controls: { pointerEvents: 'box-none' },
+  legend: { position: 'absolute', bottom: SPACING.md, start: SPACING.md, end: MIN_TOUCH_SIZE + 2 * SPACING.md, pointerEvents: 'none' },
   notice: {
     position: 'absolute',
     top: CREDIT_PANEL_BOTTOM + SPACING.sm,

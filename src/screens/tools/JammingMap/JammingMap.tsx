@@ -9,6 +9,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { JammingLayer } from '../../../map/jamming/JammingLayer';
 import type { ReceivedJammingMap } from '../../../store/feeds/fetchFeeds';
+import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { LocatedMap } from '../../shared/map/LocatedMap';
 import { SourceRow } from '../../shared/map/SourceRow';
 import { useLocatedCamera } from '../../shared/map/useLocatedCamera';
@@ -54,10 +55,11 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
             <AppText variant="caption" isCompact>
               {t('caution')}
             </AppText>
+            <AppText variant="caption" color="muted" isCompact>
+              {t('window', { start, end })}
+            </AppText>
             <SourceRow attribution={data.attribution}>
-              <AppText variant="caption" color="muted" isCompact>
-                {t('window', { start, end })}
-              </AppText>
+<DataAgeLabel data={data} />
             </SourceRow>
           </>
         }

@@ -6,13 +6,14 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { computeDistanceNm } from '../../../domain/geodesy/greatCircle';
 import type { Position } from '../../../domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
-import { getConditions } from '../../../domain/weather/conditions';
+import { getConditions, getPressureTendencyHpa } from '../../../domain/weather/conditions';
 import { useLocalForecast } from '../../../hooks/feeds/useLocalForecast';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
+import { AirReading } from './AirReading';
 import { OutlookSection } from './OutlookSection';
 import { PresentReading } from './PresentReading';
 
@@ -31,6 +32,7 @@ export function ForecastPanel({ position }: { position: Position }) {
       {conditions ? (
         <>
           <PresentReading conditions={conditions} />
+<AirReading conditions={conditions} tendencyHpa={getPressureTendencyHpa(data, nowMs)} />
           <OutlookSection forecast={data} startMs={nowMs - (nowMs % HOUR_MS)} />
           <View>
             <AppText variant="caption" color="muted">

@@ -1,62 +1,112 @@
+import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { AdjustableView } from '../../../components/common/AdjustableView';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { LeftToRight } from '../../../components/common/LeftToRight';
-import { Pill } from '../../../components/common/Pill';
-import { Slider } from '../../../components/common/Slider';
-import { HOUR_MS } from '../../../domain/time';
+import { useGestureGuard } from '../../../components/common/tapGuard';
+import { useMeasuredWidth } from '../../../components/common/useMeasuredWidth';
+import { getItemAt } from '../../../domain/arrays';
+import { DAY_MS, HOUR_MS } from '../../../domain/time';
+import { containsTime, formatUtcOffset } from '../../../domain/timeZones';
+import type { AxisDay } from '../../../domain/weather/timeline';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import type { WindTimelineState } from './useWindTimeline';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+import type { TimelineState } from './useTimeline';
 
-export function TimelineControl({ timeline }: { timeline: WindTimelineState }) {
+const DRAG_THRESHOLD = 4;
+/** As a fraction of `labelWidth`. A narrower day shows its date instead of its name. */
+const MIN_WEEKDAY_WIDTHS = { en: 0.58, ar: 0.8 };
+
+interface TimelineControlProps {
+  timeline: TimelineState;
+  days: AxisDay[];
+  labelWidth: number;
+}
+
+export function TimelineControl({ timeline, days, labelWidth }: TimelineControlProps) {
   const { t } = useTranslation('wind');
   const { language } = useLanguage();
-  const { startMs, endMs, timeMs, isExpired, isPlaying } = timeline;
+  const styles = useStyles();
+  const track = useMeasuredWidth();
+  const thumb = useMeasuredWidth();
+  const { touchProps, acceptTouch } = useGestureGuard();
+  const { startMs, endMs, timeMs, isPlaying } = timeline;
+  const axisStartMs = getItemAt(days, 0).startMs;
+  const widthPerMs = track.width / (getItemAt(days, days.length - 1).endMs - axisStartMs);
+  const cursorX = (timeMs - axisStartMs) * widthPerMs;
+  const thumbX = Math.max(0, Math.min(cursorX - thumb.width / 2, track.width - thumb.width));
+  const zone = formatUtcOffset(dayjs(timeMs).utcOffset());
 
-  function selectHour(hourIndex: number) {
-    const selectedMs = startMs + hourIndex * HOUR_MS;
-    // The slider can echo a value that playback set, which must not pause it.
-    if (selectedMs !== timeMs) timeline.selectTime(selectedMs);
+  function selectPoint({ x }: { x: number }) {
+    timeline.selectTime(Math.round((axisStartMs + x / widthPerMs) / HOUR_MS) * HOUR_MS);
+  }
+
+  const gesture = useCompetingGestures(
+    usePanGesture({ runOnJS: true, activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: selectPoint }),
+    useTapGesture({ runOnJS: true, onActivate: event => acceptTouch() && selectPoint(event) }),
+  );
+
+  function formatDay(day: AxisDay): string {
+    // The name of a half day can reach into the margin of its whole neighbour.
+    const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
+    const hasRoom = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
+    return hasRoom && !timeline.isExpired ? formatDate(day.startMs, 'weekday', language) : String(dayjs(day.startMs).date());
   }
 
   return (
-    <>
-      {isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
-      <LeftToRight style={layout.tightRow}>
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          color="onPrimary"
-          background="primary"
-          label={t(isPlaying ? 'pause' : 'play')}
-          onPress={timeline.togglePlayback}
-        />
-        <View style={layout.fill}>
-          <Slider
-            label={t('forecastTime')}
-            value={(timeMs - startMs) / HOUR_MS}
-            valueText={formatDate(timeMs, 'weekdayTime', language)}
-            min={0}
-            max={(endMs - startMs) / HOUR_MS}
-            onChange={selectHour}
-          />
-        </View>
-        <View style={styles.time}>
-          <AppText variant="subheading" isCompact isCentered>
-            {formatDate(timeMs, 'time', language)}
-          </AppText>
-          <AppText variant="micro" color="muted" isCompact isCentered>
-            {formatDate(timeMs, isExpired ? 'dayMonth' : 'weekday', language)}
-          </AppText>
-        </View>
-      </LeftToRight>
-    </>
+    <LeftToRight style={styles.row}>
+      <View style={[styles.playButton, { width: labelWidth }]}>
+        <IconButton icon={isPlaying ? 'pause' : 'play'} color="page" background="text" label={t(isPlaying ? 'pause' : 'play')} onPress={timeline.togglePlayback} />
+      </View>
+      <View style={layout.fill} onLayout={track.onLayout} {...touchProps}>
+        <AdjustableView
+          label={t('forecastTime')}
+          value={timeMs}
+          valueText={`${formatDate(timeMs, 'weekdayTime', language)} ${zone}`}
+          min={startMs}
+          max={endMs}
+          step={HOUR_MS}
+          onValueChange={timeline.selectTime}
+        >
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.track}>
+              <View style={styles.row}>
+                {days.map(day => (
+                  <View key={day.startMs} style={[styles.day, { flex: day.periods.length }]}>
+                    <AppText variant="micro" weight="semibold" color={containsTime(day, timeMs) ? 'text' : 'muted'} isCompact isCentered style={styles.dayName}>
+                      {formatDay(day)}
+                    </AppText>
+                    <View style={styles.bar} />
+                  </View>
+                ))}
+              </View>
+              <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
+              <View onLayout={thumb.onLayout} style={[styles.thumb, { transform: [{ translateX: thumbX }] }]}>
+                <AppText variant="micro" weight="bold" color="page" isCompact>
+                  {`${formatDate(timeMs, 'time', language)} ${zone}`}
+                </AppText>
+              </View>
+            </View>
+          </GestureDetector>
+        </AdjustableView>
+      </View>
+    </LeftToRight>
   );
 }
 
-const styles = StyleSheet.create({
-  // A constant width keeps the slider still while the text changes.
-  time: { minWidth: 58 },
-});
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  playButton: { transform: [{ translateX: -SPACING.xs - 2 }] },
+  track: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  day: { gap: SPACING.xs, marginLeft: 1 },
+  dayName: { marginHorizontal: -SPACING.sm },
+  bar: { height: 4, marginRight: 1, borderRadius: 2, backgroundColor: colors.track },
+  cursor: { width: 3, height: 12, marginTop: -7, marginBottom: -2, marginLeft: -1, borderRadius: 1.5, backgroundColor: colors.accent },
+  thumb: { alignSelf: 'flex-start', paddingVertical: 2, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.sm, backgroundColor: colors.accent },
+}));

@@ -3,76 +3,97 @@ import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import type { Position } from '../../../domain/geodesy/position';
-import { getPreloadBounds } from '../../../domain/map/viewport';
-import { createWindField } from '../../../domain/wind/windField';
-import { createWindRaster } from '../../../domain/wind/windRaster';
-import type { WindGrids } from '../../../hooks/feeds/useWindGrids';
+import { sampleForecast } from '../../../domain/weather/sampleForecast';
+import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
+import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { BarbLayer } from '../../../map/wind/BarbLayer';
+import { FieldLayer } from '../../../map/wind/FieldLayer';
+import { IsobarLayer } from '../../../map/wind/IsobarLayer';
+import { layOutIsobars } from '../../../map/wind/isobarScene';
 import { ParticleLayer } from '../../../map/wind/ParticleLayer';
-import { SpeedLayer } from '../../../map/wind/SpeedLayer';
-import { WIND_MAP_PALETTES } from '../../../styles/windColors';
-import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
+import { WEATHER_MAP_PALETTES } from '../../../styles/weatherColors';
 import { LocatedMap } from '../../shared/map/LocatedMap';
-import { SourceRow } from '../../shared/map/SourceRow';
-import { useLocatedCamera } from '../../shared/map/useLocatedCamera';
-import { TimelineControl } from './TimelineControl';
-import { useWindTimeline } from './useWindTimeline';
-import { WindLegend } from './WindLegend';
-import { WindReadout } from './WindReadout';
+import type { LocatedCamera } from '../../shared/map/useLocatedCamera';
+import { LayerLegend } from './LayerLegend';
+import { LayerSwitch } from './LayerSwitch';
+import { MapOptionsSheet, type MapOptions } from './MapOptionsSheet';
+import { Picker } from './Picker';
+import { TimelinePanel } from './TimelinePanel';
+import { PLAYBACK_STEP_MS, useTimeline } from './useTimeline';
+import { useWeatherRaster } from './useWeatherRaster';
 
-const INITIAL_RADIUS_DEG = 4.5;
+interface WindMapProps extends LocatedCamera {
+  title: string;
+  weather: Weather;
+}
 
-export function WindMap({ title, data }: { title: string; data: WindGrids }) {
+export function WindMap({ title, weather, own, camera }: WindMapProps) {
   const { t } = useTranslation('wind');
   const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
-  const [prefersBarbs, setPrefersBarbs] = useState(false);
+  const [layer, setLayer] = useState<WeatherLayer>('wind');
+  const [options, setOptions] = useState<MapOptions>({ hasTrails: true, passageId: null });
+  const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const [selection, setSelection] = useState<Position | null>(null);
-  const { own, camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
-  const { coarseViewport } = camera;
-  const timeline = useWindTimeline(data.grids);
+  const timeline = useTimeline(weather);
   const { timeMs } = timeline;
+  const { coarseViewport } = camera;
 
-  const field = useMemo(() => createWindField(data.grids, timeMs), [data.grids, timeMs]);
-  const raster = useMemo(
-    () => coarseViewport && createWindRaster(field, getPreloadBounds(coarseViewport)),
-    [coarseViewport, field],
+  const raster = useWeatherRaster(weather.grids, coarseViewport, layer, timeMs);
+  const isobars = useMemo(
+    () => (layer === 'pressure' && raster && coarseViewport ? layOutIsobars(raster, coarseViewport) : null),
+    [coarseViewport, layer, raster],
   );
-  const hasBarbs = isMotionReduced || prefersBarbs;
+  const position = selection ?? own.position;
+  const forecast = useMemo(() => (position ? sampleForecast(weather, position) : undefined), [position, weather]);
+  const hasTrails = options.hasTrails && !isMotionReduced;
+  const symbol = layer === 'waves' ? 'arrow' : 'barb';
+  const hasSymbols = !hasTrails && layer !== 'pressure';
+  const motion = hasTrails ? 'trails' : symbol;
 
   return (
-    <LocatedMap
-      title={title}
-      own={own}
-      camera={camera}
-      description={t(hasBarbs ? 'description.barbs' : 'description.particles')}
-      palettes={WIND_MAP_PALETTES}
-      selection={selection}
-      onSelect={setSelection}
-      underlay={raster && <SpeedLayer raster={raster} />}
-      buttons={
-        !isMotionReduced && (
-          <RoundButton
-            icon={hasBarbs ? 'weather-windy' : 'windsock'}
-            label={t(hasBarbs ? 'showParticles' : 'showBarbs')}
-            onPress={() => setPrefersBarbs(!prefersBarbs)}
-          />
-        )
-      }
-      panel={
-        <>
-          <WindReadout field={field} position={selection ?? own.position} />
-          <TimelineControl timeline={timeline} />
-          <WindLegend hasBarbs={hasBarbs} />
-          <SourceRow attribution={data.attribution}>
-            <DataAgeLabel data={data} />
-          </SourceRow>
-        </>
-      }
-    >
-      {raster && hasBarbs && <BarbLayer raster={raster} />}
-      {raster && !hasBarbs && <ParticleLayer raster={raster} isRunning={isActive} />}
-    </LocatedMap>
+    <>
+      <LocatedMap
+        title={title}
+        own={own}
+        camera={camera}
+        description={t(`description.${layer === 'pressure' ? layer : motion}`, { layer: t(`layer.${layer}`) })}
+        palettes={WEATHER_MAP_PALETTES}
+        selection={selection}
+        onSelect={setSelection}
+        underlay={
+          raster && (
+            <>
+              <FieldLayer raster={raster} layer={layer} fadeMs={PLAYBACK_STEP_MS} />
+              {hasTrails && <ParticleLayer raster={raster} isRunning={isActive} />}
+              {hasSymbols && <BarbLayer raster={raster} symbol={symbol} />}
+            </>
+          )
+        }
+        toolbar={<LayerSwitch layer={layer} onChange={setLayer} />}
+        legend={<LayerLegend layer={layer} />}
+        renderCallout={insets =>
+          position && (
+            <Picker
+              {...{ position, forecast, layer, timeMs, insets }}
+              viewport={camera.viewport}
+              onPress={() => setSelection(selection ? null : position)}
+            />
+          )
+        }
+        buttons={<RoundButton icon="layers-outline" label={t('options')} onPress={() => setAreOptionsVisible(true)} />}
+        panel={<TimelinePanel {...{ weather, timeline, forecast, selection }} onCloseMeteogram={() => setSelection(null)} />}
+      >
+        {isobars && <IsobarLayer layout={isobars} />}
+      </LocatedMap>
+      <MapOptionsSheet
+        weather={weather}
+        options={options}
+        onChange={setOptions}
+        isVisible={areOptionsVisible}
+        onClose={() => setAreOptionsVisible(false)}
+      />
+    </>
   );
 }

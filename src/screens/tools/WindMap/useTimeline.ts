@@ -1,19 +1,18 @@
 import { useEffect, useState } from 'react';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
-import type { WindGrid } from '../../../domain/wind/windGrid';
-import { computeWindTimeline } from '../../../domain/wind/windTimeline';
+import { HOUR_MS } from '../../../domain/time';
+import type { ForecastSources } from '../../../domain/weather/sampleForecast';
+import { computeTimeline } from '../../../domain/weather/timeline';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useNowMs } from '../../../hooks/useNowMs';
 
 /** Playback advances by one forecast hour in this time. */
-const PLAYBACK_INTERVAL_MS = 300;
+export const PLAYBACK_STEP_MS = 160;
 
-export type WindTimelineState = ReturnType<typeof useWindTimeline>;
+export type TimelineState = ReturnType<typeof useTimeline>;
 
 /** `timeMs` is the current hour, or the last one of an expired forecast, until the user selects another. */
-export function useWindTimeline(grids: readonly WindGrid[]) {
+export function useTimeline({ grids, presentHourMs }: ForecastSources) {
   const isActive = useIsScreenActive();
-  const timeline = computeWindTimeline(grids, useNowMs(MINUTE_MS));
+  const timeline = computeTimeline(grids, presentHourMs);
   const { startMs, endMs, isExpired } = timeline;
   const [selection, setSelection] = useState<{ timeMs: number; isPlaying: boolean } | null>(null);
   const requestedMs = selection?.timeMs ?? (isExpired ? endMs : startMs);
@@ -23,7 +22,7 @@ export function useWindTimeline(grids: readonly WindGrid[]) {
   useEffect(() => {
     if (!isPlaying || !isActive) return undefined;
     const nextSelection = { timeMs: timeMs + HOUR_MS, isPlaying: timeMs + HOUR_MS < endMs };
-    const timer = setTimeout(() => setSelection(nextSelection), PLAYBACK_INTERVAL_MS);
+    const timer = setTimeout(() => setSelection(nextSelection), PLAYBACK_STEP_MS);
     return () => clearTimeout(timer);
   }, [endMs, isActive, isPlaying, timeMs]);
 

@@ -1,0 +1,82 @@
+import { computeDistanceNm } from '../../../src/domain/geodesy/greatCircle';
+import { computeBounds, projectPosition, unprojectPoint } from '../../../src/domain/map/mercator';
+import { HOUR_MS } from '../../../src/domain/time';
+import { findPressureCenters, traceIsobars } from '../../../src/domain/weather/pressureChart';
+import { createRasterStencil } from '../../../src/domain/weather/rasterStencil';
+import { createWeatherRaster } from '../../../src/domain/weather/weatherRaster';
+import { listRegionsInView } from '../../../src/domain/weather/weatherRegions';
+import { createShortGrid } from '../../support/wind';
+
+const createBounds = (south, west, north, east) =>
+  computeBounds([{ lat: south, lon: west }, { lat: north, lon: east }].map(projectPosition));
+const GULF_BOUNDS = createBounds(22, 45, 31, 61);
+
+function createRaster(grids, layer, { hour = 0, bounds = GULF_BOUNDS } = {}) {
+  return createWeatherRaster(createRasterStencil(grids, bounds, layer === 'waves'), layer, hour * HOUR_MS);
+}
+
+function readRaster({ values, left, top, cellSize, columnCount }, lat, lon) {
+  const { x, y } = projectPosition({ lat, lon });
+  return values[Math.round((y - top) / cellSize) * columnCount + Math.round((x - left) / cellSize)];
+}
+
+const createPressureRaster = getPressureHpa =>
+  createRaster([createShortGrid('gulf', node => ({ pressureHpa: getPressureHpa(node) }))], 'pressure');
+
+test.each([
+  ['wind', 11],
+  ['gusts', 21],
+  ['waves', 2],
+  ['pressure', 1001],
+])('the %s layer shows its own field between two valid times', (layer, expectedValue) => {
+  const grid = createShortGrid('gulf', ({ hour }) => ({ windKn: 10 + hour, gustKn: 20 + hour, waveM: 1 + hour, pressureHpa: 1000 + hour }));
+  expect(readRaster(createRaster([grid], layer, { hour: 1 }), 26, 53)).toBeCloseTo(expectedValue);
+});
+
+test('a fine grid blends into a coarse one across its outermost cell', () => {
+  const grids = [createShortGrid('gulf', () => ({ windKn: 20 })), createShortGrid('world', () => ({ windKn: 10 }))];
+  const raster = createRaster(grids, 'wind');
+  expect([46.5, 47.25, 48].map(lon => Math.round(readRaster(raster, 26, lon) / 5) * 5)).toEqual([10, 15, 20]);
+});
+
+test('the waves of the Gulf do not colour the Gulf of Oman', () => {
+  const grid = createShortGrid('gulf', ({ lon }) => ({ waveM: lon >= 56.5 ? 0.5 : 3 }));
+  const raster = createRaster([grid], 'waves', { bounds: createBounds(25, 55.5, 27, 57) });
+  expect(readRaster(raster, 25.75, 56.35)).toBeCloseTo(0.5);
+});
+
+test('isobars run where the pressure has their value', () => {
+  const segments = traceIsobars(createPressureRaster(({ lon }) => 1000.5 + (lon - 47)));
+  expect(new Set(segments.map(segment => segment.pressureHpa)).size).toBe(14);
+  for (const { pressureHpa, start } of segments) {
+    expect(unprojectPoint(start).lon).toBeCloseTo(47 + pressureHpa - 1000.5);
+  }
+});
+
+test.each([
+  ['low', -8],
+  ['high', 8],
+])('a shallow %s, rounded to 0.1 hPa, has one centre', (kind, peakHpa) => {
+  const position = { lat: 26.5, lon: 54 };
+  const raster = createPressureRaster(
+    node => 1012 + Math.round(10 * peakHpa * Math.exp(-((computeDistanceNm(node, position) / 300) ** 2))) / 10,
+  );
+  const centers = findPressureCenters(raster);
+  expect(centers).toMatchObject([{ kind, pressureHpa: expect.closeTo(1012 + peakHpa, 0) }]);
+  expect(computeDistanceNm(unprojectPoint(centers[0]), position)).toBeLessThan(15);
+});
+
+test.each([
+  ['level', () => 1012],
+  ['sloping', ({ lat }) => 990 + lat],
+])('%s pressure has no centre', (_name, getPressureHpa) => {
+  expect(findPressureCenters(createPressureRaster(getPressureHpa))).toEqual([]);
+});
+
+test.each([
+  [[27, 48, 30, 52], ['gulf', 'world']],
+  [[20, 50, 30, 60], ['gulf', 'arabianSea', 'world']],
+  [[30, -40, 45, -20], ['world']],
+])('the view %j needs the regions %j', (corners, expectedRegions) => {
+  expect(listRegionsInView(createBounds(...corners))).toEqual(expectedRegions);
+});

@@ -1,0 +1,82 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { Pill } from '../../../components/common/Pill';
+import { useTextScale } from '../../../components/common/useTextScale';
+import { usePane } from '../../../components/frame/pane';
+import { formatPosition } from '../../../domain/geodesy/formatPosition';
+import type { Position } from '../../../domain/geodesy/position';
+import type { Forecast } from '../../../domain/weather/conditions';
+import { listAxisDays } from '../../../domain/weather/timeline';
+import type { Weather } from '../../../hooks/feeds/useWeather';
+import { useUnits } from '../../../hooks/useUnits';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
+import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
+import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
+import { SourceRow } from '../../shared/map/SourceRow';
+import { Meteogram } from './Meteogram';
+import { TimelineControl } from './TimelineControl';
+import type { TimelineState } from './useTimeline';
+
+/** The column of the play button and the meteogram's row names, at 100% text. */
+const LABEL_WIDTH = 48;
+/** A narrower panel has a column for each day, and not for each half day. */
+const MIN_HALF_DAY_PANE_WIDTH = 375;
+
+interface TimelinePanelProps {
+  weather: Weather;
+  timeline: TimelineState;
+  /** The forecast at the picker. */
+  forecast: Forecast | undefined;
+  /** Null closes the meteogram. */
+  selection: Position | null;
+  onCloseMeteogram(): void;
+}
+
+/** The timeline, and below it on the same axis the meteogram of the selected position. */
+export function TimelinePanel({ weather, timeline, forecast, selection, onCloseMeteogram }: TimelinePanelProps) {
+  const { t } = useTranslation('wind');
+  const textScale = Math.min(Math.max(1, useTextScale()), MAX_COMPACT_TEXT_SCALE);
+  const hasHalfDays = usePane().width >= MIN_HALF_DAY_PANE_WIDTH * textScale;
+  const units = { speed: useUnits('speed').symbol, height: useUnits('depth').symbol };
+  const { startMs, endMs } = timeline;
+  const days = useMemo(() => listAxisDays({ startMs, endMs }, hasHalfDays), [endMs, hasHalfDays, startMs]);
+  const axis = { days, labelWidth: LABEL_WIDTH * textScale };
+  const fetchedAtMs = forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(grid => grid.fetchedAtMs));
+
+  return (
+    <View>
+      {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
+      <TimelineControl timeline={timeline} {...axis} />
+      {selection && (
+        <>
+          <View style={styles.heading}>
+            <View style={[layout.fill, styles.titles]}>
+              <AppText variant="label" isCompact>
+                {formatPosition(selection, 0)}
+              </AppText>
+              <AppText variant="micro" color="muted" isCompact>
+                {forecast ? t(hasHalfDays ? 'halfDayPeaks' : 'dayPeaks', units) : t('noForecast')}
+              </AppText>
+            </View>
+            <IconButton icon="close" color="muted" label={t('closeMeteogram')} onPress={onCloseMeteogram} />
+          </View>
+          {forecast && <Meteogram {...{ forecast, startMs, endMs }} {...axis} />}
+        </>
+      )}
+      <SourceRow attribution={weather.attribution}>
+        <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
+      </SourceRow>
+      {selection && forecast && <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md, marginBottom: -SPACING.sm },
+  titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: SPACING.sm },
+});
