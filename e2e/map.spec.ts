@@ -7,6 +7,9 @@ const METEOGRAM_CAPTION = /^Peak in each 12 h/;
 
 test.use({ hasTouch: true });
 
+const getTimeline = page => page.getByRole('slider', { name: 'Forecast time' });
+const readTime = page => getTimeline(page).getAttribute('aria-valuetext');
+
 /** Returns the number of WebGL frames drawn during the next ten animation frames. */
 function countRedraws(page) {
   return page.evaluate(async () => {
@@ -44,17 +47,16 @@ test('My position returns the picker to own ship', async ({ page }) => {
 test('a tap and a drag on the timeline choose the hour', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
-  const timeline = page.getByRole('slider', { name: 'Forecast time' });
-  const readTime = () => timeline.getAttribute('aria-valuetext');
-  const startTime = await readTime();
+  const timeline = getTimeline(page);
+  const startTime = await readTime(page);
   await timeline.click();
-  await expect.poll(readTime).not.toBe(startTime);
+  await expect.poll(() => readTime(page)).not.toBe(startTime);
 
   const { x, y, height } = await timeline.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x, y + height / 2, { steps: 4 });
   await page.mouse.up();
-  await expect.poll(readTime).toBe(startTime);
+  await expect.poll(() => readTime(page)).toBe(startTime);
 });
 
 test('a tap on a jamming cell reads its level and counts', async ({ page }) => {
@@ -73,7 +75,7 @@ test('a double tap zooms in', async ({ page }) => {
   await expect(getShownText(page, '100 NM')).toBeVisible();
   await expect.poll(() => countRedraws(page)).toBe(0);
   const sendTouch = await createTouchSender(page);
-  const sendTap = () => [sendTouch('touchStart', [[150, 300]]), sendTouch('touchEnd', [])];
+  const sendTap = () => [sendTouch('touchStart', [[150, 540]]), sendTouch('touchEnd', [])];
   await Promise.all([...sendTap(), ...sendTap()]);
   await expect(getShownText(page, '50 NM')).toBeVisible();
 });
@@ -81,8 +83,9 @@ test('a double tap zooms in', async ({ page }) => {
 test('the timeline plays', async ({ page }) => {
   await openWindMap(page);
   await pressButton(page, 'Play the forecast');
-  const time = getShownText(page, /^\d\d:00 UTC/);
-  for (let index = 0; index < 3; index++) await expect(time).not.toHaveText(await time.innerText());
+  for (let index = 0; index < 3; index++) {
+    await expect.poll(() => readTime(page)).not.toBe(await readTime(page));
+  }
 });
 
 test('the map stops drawing out of focus', async ({ page }) => {

@@ -86,8 +86,17 @@ test.each([
 });
 
 test('between two hours, the field is a blend of both', () => {
-  const [previous, current] = [10, 30].map(speedKn => createSpeedScene(createRaster(() => [speedKn, 0])));
-  const { getColorAt } = renderScene(skia, gulfViewport, drawFieldBlend, previous, { ...current, timeMs: 100 }, 50);
+  const [previous, current] = [10, 30].map(speedKn =>
+    createSpeedScene(createRaster(() => [speedKn, 0])),
+  );
+  const { getColorAt } = renderScene(
+    skia,
+    gulfViewport,
+    drawFieldBlend,
+    previous,
+    { ...current, timeMs: 100 },
+    50,
+  );
   // The mean of #1490AA and #E2822B.
   expect(getColorAt(GULF_CENTER)).toMatch(/^#7[AB]896[AB]FF$/);
 });

@@ -1,16 +1,18 @@
+import { createEmptyGrid } from '../../server/feeds/weather/createEmptyGrid';
 import { toDegrees } from '../../src/domain/geodesy/angles';
 import { HOUR_MS } from '../../src/domain/time';
 import { createRasterStencil } from '../../src/domain/weather/rasterStencil';
 import { listGridNodes, mapFields } from '../../src/domain/weather/weatherGrid';
 import { createWeatherRaster } from '../../src/domain/weather/weatherRaster';
-import { createEmptyGrid } from '../../server/feeds/weather/createEmptyGrid';
 
 const HOURS = [0, 3];
 
 /** Returns a grid of the first three hours after the epoch, from `getValues({lat, lon, hour})`. */
 export function createShortGrid(region, getValues) {
   const grid = createEmptyGrid(region, 0);
-  const samples = HOURS.flatMap(hour => listGridNodes(grid).map(node => getValues({ ...node, hour })));
+  const samples = HOURS.flatMap(hour =>
+    listGridNodes(grid).map(node => getValues({ ...node, hour })),
+  );
   return {
     ...grid,
     validTimesMs: HOURS.map(hour => hour * HOUR_MS),

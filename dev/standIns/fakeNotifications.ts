@@ -55,6 +55,7 @@ export function createFakeNotifications(
   }
 
   return {
+    canDeliverLate: true,
     checkPermission: async () => state.permission,
     async requestPermission() {
       if (state.permission === 'denied') state.permission = state.promptAnswer;

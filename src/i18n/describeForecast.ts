@@ -27,7 +27,10 @@ export function getPressureDigitCount(unit: string): number {
   return unit === 'inhg' ? 2 : 0;
 }
 
-export function formatPressure(pressureHpa: number | null, { unit, formatText }: ReturnType<typeof createUnitFormatter>): string {
+export function formatPressure(
+  pressureHpa: number | null,
+  { unit, formatText }: ReturnType<typeof createUnitFormatter>,
+): string {
   return formatText(pressureHpa, getPressureDigitCount(unit));
 }
 

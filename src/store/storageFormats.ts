@@ -28,6 +28,7 @@ import { gatewayFormat } from './shipData/gatewaySlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
 import { favouritePortsFormat } from './tides/favouritePortsSlice';
+import { dailyForecastStatusFormat } from './weather/dailyForecastStatusSlice';
 
 /** The slices that are stored on the device. */
 export const STORAGE_FORMATS = [
@@ -37,6 +38,7 @@ export const STORAGE_FORMATS = [
   bookmarksFormat,
   cardSchedulesFormat,
   clockFormat,
+  dailyForecastStatusFormat,
   draftsFormat,
   encounterRunsFormat,
   favouritePortsFormat,

@@ -7,13 +7,16 @@ test.each([
   ['an old forecast', 60, 60, 180, false],
   ['an expired forecast', 200, 12, 180, true],
   ['a clock that is behind', -30, 0, 168, false],
-])('the timeline stays within the valid times for %s', (_name, nowHour, startHour, endHour, isExpired) => {
-  expect(computeTimeline([{ validTimesMs: [0, 180 * HOUR_MS] }], nowHour * HOUR_MS)).toEqual({
-    startMs: startHour * HOUR_MS,
-    endMs: endHour * HOUR_MS,
-    isExpired,
-  });
-});
+])(
+  'the timeline stays within the valid times for %s',
+  (_name, nowHour, startHour, endHour, isExpired) => {
+    expect(computeTimeline([{ validTimesMs: [0, 180 * HOUR_MS] }], nowHour * HOUR_MS)).toEqual({
+      startMs: startHour * HOUR_MS,
+      endMs: endHour * HOUR_MS,
+      isExpired,
+    });
+  },
+);
 
 test.each([
   ['09:00', true, [2, 2, 2, 2, 2, 2, 2, 1]],

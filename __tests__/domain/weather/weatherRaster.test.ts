@@ -8,11 +8,20 @@ import { listRegionsInView } from '../../../src/domain/weather/weatherRegions';
 import { createShortGrid } from '../../support/wind';
 
 const createBounds = (south, west, north, east) =>
-  computeBounds([{ lat: south, lon: west }, { lat: north, lon: east }].map(projectPosition));
+  computeBounds(
+    [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ].map(projectPosition),
+  );
 const GULF_BOUNDS = createBounds(22, 45, 31, 61);
 
 function createRaster(grids, layer, { hour = 0, bounds = GULF_BOUNDS } = {}) {
-  return createWeatherRaster(createRasterStencil(grids, bounds, layer === 'waves'), layer, hour * HOUR_MS);
+  return createWeatherRaster(
+    createRasterStencil(grids, bounds, layer === 'waves'),
+    layer,
+    hour * HOUR_MS,
+  );
 }
 
 function readRaster({ values, left, top, cellSize, columnCount }, lat, lon) {
@@ -21,7 +30,10 @@ function readRaster({ values, left, top, cellSize, columnCount }, lat, lon) {
 }
 
 const createPressureRaster = getPressureHpa =>
-  createRaster([createShortGrid('gulf', node => ({ pressureHpa: getPressureHpa(node) }))], 'pressure');
+  createRaster(
+    [createShortGrid('gulf', node => ({ pressureHpa: getPressureHpa(node) }))],
+    'pressure',
+  );
 
 test.each([
   ['wind', 11],
@@ -29,14 +41,24 @@ test.each([
   ['waves', 2],
   ['pressure', 1001],
 ])('the %s layer shows its own field between two valid times', (layer, expectedValue) => {
-  const grid = createShortGrid('gulf', ({ hour }) => ({ windKn: 10 + hour, gustKn: 20 + hour, waveM: 1 + hour, pressureHpa: 1000 + hour }));
+  const grid = createShortGrid('gulf', ({ hour }) => ({
+    windKn: 10 + hour,
+    gustKn: 20 + hour,
+    waveM: 1 + hour,
+    pressureHpa: 1000 + hour,
+  }));
   expect(readRaster(createRaster([grid], layer, { hour: 1 }), 26, 53)).toBeCloseTo(expectedValue);
 });
 
 test('a fine grid blends into a coarse one across its outermost cell', () => {
-  const grids = [createShortGrid('gulf', () => ({ windKn: 20 })), createShortGrid('world', () => ({ windKn: 10 }))];
+  const grids = [
+    createShortGrid('gulf', () => ({ windKn: 20 })),
+    createShortGrid('world', () => ({ windKn: 10 })),
+  ];
   const raster = createRaster(grids, 'wind');
-  expect([46.5, 47.25, 48].map(lon => Math.round(readRaster(raster, 26, lon) / 5) * 5)).toEqual([10, 15, 20]);
+  expect([46.5, 47.25, 48].map(lon => Math.round(readRaster(raster, 26, lon) / 5) * 5)).toEqual([
+    10, 15, 20,
+  ]);
 });
 
 test('the waves of the Gulf do not colour the Gulf of Oman', () => {
@@ -59,7 +81,9 @@ test.each([
 ])('a shallow %s, rounded to 0.1 hPa, has one centre', (kind, peakHpa) => {
   const position = { lat: 26.5, lon: 54 };
   const raster = createPressureRaster(
-    node => 1012 + Math.round(10 * peakHpa * Math.exp(-((computeDistanceNm(node, position) / 300) ** 2))) / 10,
+    node =>
+      1012 +
+      Math.round(10 * peakHpa * Math.exp(-((computeDistanceNm(node, position) / 300) ** 2))) / 10,
   );
   const centers = findPressureCenters(raster);
   expect(centers).toMatchObject([{ kind, pressureHpa: expect.closeTo(1012 + peakHpa, 0) }]);
@@ -74,8 +98,14 @@ test.each([
 });
 
 test.each([
-  [[27, 48, 30, 52], ['gulf', 'world']],
-  [[20, 50, 30, 60], ['gulf', 'arabianSea', 'world']],
+  [
+    [27, 48, 30, 52],
+    ['gulf', 'world'],
+  ],
+  [
+    [20, 50, 30, 60],
+    ['gulf', 'arabianSea', 'world'],
+  ],
   [[30, -40, 45, -20], ['world']],
 ])('the view %j needs the regions %j', (corners, expectedRegions) => {
   expect(listRegionsInView(createBounds(...corners))).toEqual(expectedRegions);

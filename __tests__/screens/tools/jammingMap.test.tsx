@@ -35,6 +35,12 @@ test('shows the level and counts at the ship’s position, with the time window'
   expect(screen.getByText(/^\w{3} \d\d:\d\d to \w{3} \d\d:\d\d$/)).toBeVisible();
 });
 
+test('says how old the reports are', async () => {
+  await launchJammingMap(createSource(HORMUZ_CELLS));
+  await advanceTime(200_000);
+  expect(screen.getByText('Updated 3 min ago')).toBeVisible();
+});
+
 test('an area without reports is unobserved, and not low', async () => {
   await launchJammingMap(createSource(HORMUZ_CELLS), { lat: 15, lon: 60 });
   expect(screen.getByText('Not observed')).toBeVisible();

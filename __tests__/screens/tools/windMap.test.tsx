@@ -3,7 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
-import { advanceTime, launchApp, openTab, pressButton, pressRadio, restartApp } from '../../support/app';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressRadio,
+  restartApp,
+} from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 import { createWeatherServices } from '../../support/weather';
 
@@ -31,7 +38,9 @@ async function openWindMap({ services }) {
 /** One step of a screen reader is five hours. */
 function advanceTimeline(stepCount) {
   for (let index = 0; index < stepCount; index++) {
-    fireEvent(screen.getByLabelText('Forecast time'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent(screen.getByLabelText('Forecast time'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
   }
 }
 
@@ -100,7 +109,9 @@ test('playback stops after seven days', async () => {
 test('the picker opens a meteogram of the whole week', async () => {
   await launchWindMap();
   await pressButton(/Force 3/);
-  expect(screen.getAllByLabelText(/Gusts 26 kn\. Waves up to 1\.4 m\.$/).length).toBeGreaterThanOrEqual(14);
+  expect(
+    screen.getAllByLabelText(/Gusts 26 kn\. Waves up to 1\.4 m\.$/).length,
+  ).toBeGreaterThanOrEqual(14);
 });
 
 test('the options give the size and the spacing of each region', async () => {
@@ -124,7 +135,7 @@ test('Reduce Motion replaces the trails with barbs', async () => {
 
 test('My position explains why there is no fix', async () => {
   await launchWindMap({ location: createFakeLocation('blocked') });
-  expect(screen.getByText('Tap the map')).toBeVisible();
+  expect(screen.getByText(/^Tap the map/)).toBeVisible();
   await pressButton('My position');
   expect(screen.getByText(/blocked/)).toBeVisible();
 });

@@ -1,10 +1,12 @@
 import dayjs from 'dayjs';
+import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
 import { removeDirectionalControls } from '../../../src/domain/text/digits';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { restoreSlices } from '../../../src/store/backup/backupStatusSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { FORECAST_NOTIFICATION_ID } from '../../../src/store/weather/forecastNotification';
+import { createTestLifecycle } from '../../support/createTestLifecycle';
 import { createTestServices } from '../../support/createTestServices';
 import { createWeatherServices, MUSCAT } from '../../support/weather';
 
@@ -113,6 +115,56 @@ test('offline, a return to the foreground takes the next date from the cache', a
 
   expect(getPendingNotification()).toMatchObject({
     body: expect.stringMatching(/^Tue 12 Jan: Force 3–4, up to 12 kn.*Updated 8 Jan/s),
+  });
+});
+
+describe('opening the app after the chosen time', () => {
+  const getShownNotification = () =>
+    services.notifications.state.shown.get(FORECAST_NOTIFICATION_ID);
+
+  async function restartAt(localTime, overrides = {}) {
+    await jest.advanceTimersByTimeAsync(1000);
+    jest.setSystemTime(getLocalTimeMs(localTime));
+    const notifications = createFakeNotifications(services.notifications.state);
+    services = createTestServices({ storage: services.storage, notifications, ...overrides });
+    await openAppStore(services);
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  test('shows a late delivery at once, and schedules the next', async () => {
+    await enableForecast();
+    await restartAt('2027-01-09T06:20');
+
+    expect(getShownNotification().body).toMatch(/^Sat 9 Jan/);
+    expect(getPendingNotification().timeMs).toBe(getLocalTimeMs('2027-01-10T06:00'));
+  });
+
+  test('in the background leaves a late delivery pending', async () => {
+    await enableForecast();
+    await restartAt('2027-01-09T06:20', { lifecycle: createTestLifecycle(false) });
+
+    expect(getShownNotification()).toBeUndefined();
+    expect(getPendingNotification().timeMs).toBe(getLocalTimeMs('2027-01-09T06:00'));
+  });
+
+  test('does not repeat a delivery that has arrived', async () => {
+    await enableForecast();
+    jest.setSystemTime(getLocalTimeMs('2027-01-09T06:00'));
+    await services.notifications.deliverNotification(FORECAST_NOTIFICATION_ID);
+    await services.notifications.dismissNotification(FORECAST_NOTIFICATION_ID);
+    await restartAt('2027-01-09T06:20');
+
+    expect(getShownNotification()).toBeUndefined();
+  });
+
+  test('shows nothing on iOS, which delivers on time and does not report it', async () => {
+    await enableForecast({
+      notifications: { ...createFakeNotifications(), canDeliverLate: false },
+    });
+    await enterForegroundAt('2027-01-09T06:20');
+
+    expect(getShownNotification()).toBeUndefined();
+    expect(getPendingNotification().body).toMatch(/^Sun 10 Jan: Force 3/);
   });
 });
 

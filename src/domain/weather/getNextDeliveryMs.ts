@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { getLocalDate, SECOND_MS } from '../time';
+import { DAY_MS, getLocalDate, SECOND_MS } from '../time';
 import { addDaysToDate } from '../timeZones';
 
 /** Scheduling is asynchronous, and throws if the trigger time has passed by then. */
@@ -15,4 +15,9 @@ export function getNextDeliveryMs(time: string, nowMs: number): number {
   const today = getLocalDate(earliestMs);
   const date = getLocalTimeMs(today, time) >= earliestMs ? today : addDaysToDate(today, 1);
   return getLocalTimeMs(date, time);
+}
+
+/** Tells whether scheduling at `nowMs` would pass over the delivery that is due at `dueAtMs`. */
+export function isDeliveryOverdue(dueAtMs: number, nowMs: number): boolean {
+  return dueAtMs < nowMs + MIN_LEAD_TIME_MS && nowMs < dueAtMs + DAY_MS;
 }

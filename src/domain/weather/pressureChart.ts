@@ -34,7 +34,10 @@ type RasterNode = ReturnType<typeof readNode>;
 function selectIntervalHpa({ values }: WeatherRaster): number {
   const knownValues = values.filter(value => !Number.isNaN(value));
   const rangeHpa = Math.max(...knownValues) - Math.min(...knownValues);
-  return ISOBAR_INTERVALS_HPA.find(interval => rangeHpa / interval <= MAX_ISOBAR_COUNT) ?? WIDEST_INTERVAL_HPA;
+  return (
+    ISOBAR_INTERVALS_HPA.find(interval => rangeHpa / interval <= MAX_ISOBAR_COUNT) ??
+    WIDEST_INTERVAL_HPA
+  );
 }
 
 /** Returns the points at which the cell's edges have `pressureHpa`: none, two or four. */
@@ -62,11 +65,16 @@ export function traceIsobars(raster: WeatherRaster): IsobarSegment[] {
       readNode(raster, row + 1, column),
     ];
     const cornerLevels = corners.map(corner => corner.pressureHpa / intervalHpa);
-    for (let level = Math.ceil(Math.min(...cornerLevels)); level <= Math.max(...cornerLevels); level++) {
+    for (
+      let level = Math.ceil(Math.min(...cornerLevels));
+      level <= Math.max(...cornerLevels);
+      level++
+    ) {
       const pressureHpa = level * intervalHpa;
       const [start, end, saddleStart, saddleEnd] = listCrossings(corners, pressureHpa);
       if (start && end) segments.push({ pressureHpa, start, end });
-      if (saddleStart && saddleEnd) segments.push({ pressureHpa, start: saddleStart, end: saddleEnd });
+      if (saddleStart && saddleEnd)
+        segments.push({ pressureHpa, start: saddleStart, end: saddleEnd });
     }
   }
 

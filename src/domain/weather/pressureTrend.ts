@@ -11,7 +11,9 @@ export function classifyTrend(changeHpa: number): PressureTrend {
 }
 
 /** `tendencyHpa` is a change over three hours. */
-export function classifyTendency(tendencyHpa: number): PressureTrend | 'risingQuickly' | 'fallingQuickly' {
+export function classifyTendency(
+  tendencyHpa: number,
+): PressureTrend | 'risingQuickly' | 'fallingQuickly' {
   if (Math.abs(tendencyHpa) <= MAX_MODERATE_HPA) return classifyTrend(tendencyHpa);
   return tendencyHpa > 0 ? 'risingQuickly' : 'fallingQuickly';
 }

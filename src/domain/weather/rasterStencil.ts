@@ -43,10 +43,19 @@ function computeGeometry(bounds: Bounds): RasterGeometry {
 }
 
 /** Uses the first of `grids` that covers a node, blended into the next across its outermost cell. */
-export function createRasterStencil(grids: readonly WeatherGrid[], bounds: Bounds, isSeaOnly: boolean): RasterStencil {
+export function createRasterStencil(
+  grids: readonly WeatherGrid[],
+  bounds: Bounds,
+  isSeaOnly: boolean,
+): RasterStencil {
   const geometry = computeGeometry(bounds);
   const { left, top, cellSize, columnCount, rowCount } = geometry;
-  const terms = grids.map((grid): GridTerms => ({ grid, rasterIndices: [], nodeIndices: [], weights: [] }));
+  const terms = grids.map((grid): GridTerms => ({
+    grid,
+    rasterIndices: [],
+    nodeIndices: [],
+    weights: [],
+  }));
   const landIndices: number[] = [];
 
   function addNode(rasterIndex: number, lat: number, lon: number): void {

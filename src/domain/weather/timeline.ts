@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { DAY_MS, HOUR_MS } from '../time';
+import { DAY_MS } from '../time';
 import type { TimeRange } from '../timeZones';
 import { listDayRanges } from './conditions';
 import type { WeatherGrid } from './weatherGrid';
@@ -38,7 +38,10 @@ export function listAxisDays(timeline: TimeRange, hasHalfDays: boolean): AxisDay
   const midnightMs = dayjs(timeline.startMs).startOf('day').valueOf();
   return listDayRanges(midnightMs, TIMELINE_DAY_COUNT + 2).flatMap(day => {
     const noonMs = dayjs(day.startMs).hour(NOON_HOUR).valueOf();
-    const halves = [{ ...day, endMs: noonMs }, { ...day, startMs: noonMs }];
+    const halves = [
+      { ...day, endMs: noonMs },
+      { ...day, startMs: noonMs },
+    ];
     const periods = (hasHalfDays ? halves : [day]).filter(
       period => period.endMs > timeline.startMs && period.startMs < timeline.endMs,
     );

@@ -26,7 +26,11 @@ export interface WeatherRaster extends RasterGeometry {
 }
 
 function createChannels(length: number) {
-  return { values: new Float32Array(length), u: new Float32Array(length), v: new Float32Array(length) };
+  return {
+    values: new Float32Array(length),
+    u: new Float32Array(length),
+    v: new Float32Array(length),
+  };
 }
 
 /** Returns the channels at every node of `grid`. `timeMs` is within its valid times. */
@@ -60,7 +64,11 @@ function fillShore(values: Float32Array, { landIndices, geometry }: RasterStenci
 }
 
 /** `timeMs` is within the valid times of every grid of `stencil`. */
-export function createWeatherRaster(stencil: RasterStencil, layer: WeatherLayer, timeMs: number): WeatherRaster {
+export function createWeatherRaster(
+  stencil: RasterStencil,
+  layer: WeatherLayer,
+  timeMs: number,
+): WeatherRaster {
   const { geometry, terms } = stencil;
   const totalWeights = new Float32Array(geometry.rowCount * geometry.columnCount);
   const { values, u, v } = createChannels(totalWeights.length);

@@ -33,10 +33,18 @@ export function listRegionsInView(bounds: Bounds): WeatherRegion[] {
   const detailedRegions = DETAILED_REGIONS.filter(region => {
     const { lat0, lon0, dLat, dLon, rowCount, columnCount } = REGION_GEOMETRIES[region];
     const southWest = projectPosition({ lat: lat0, lon: lon0 });
-    const northEast = projectPosition({ lat: lat0 + (rowCount - 1) * dLat, lon: lon0 + (columnCount - 1) * dLon });
+    const northEast = projectPosition({
+      lat: lat0 + (rowCount - 1) * dLat,
+      lon: lon0 + (columnCount - 1) * dLon,
+    });
     const left = unwrapX(southWest.x, centerX);
     const right = left + northEast.x - southWest.x;
-    return left < bounds.right && right > bounds.left && northEast.y < bounds.bottom && southWest.y > bounds.top;
+    return (
+      left < bounds.right &&
+      right > bounds.left &&
+      northEast.y < bounds.bottom &&
+      southWest.y > bounds.top
+    );
   });
   return [...detailedRegions, 'world'];
 }

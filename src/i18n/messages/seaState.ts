@@ -19,7 +19,8 @@ export const seaStateMessages = defineMessages({
     scene: 'The open sea in force {{force}}. {{description}}',
     outlook: 'Next 24 hours',
     days: 'Day by day',
-    daysHint: 'Each day shows its strongest wind, highest waves and lowest visibility. Tap one for its hours.',
+    daysHint:
+      'Each day shows its strongest wind, highest waves and lowest visibility. Tap one for its hours.',
     'day.gusts': 'Gusts {{speed}}',
     'day.waves': 'Waves {{height}}',
     'day.steady': 'Steady at {{pressure}}',

@@ -2,7 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export const windMessages = defineMessages({
   en: {
-    'description.trails': 'Forecast map: {{layer}}. Colour shows strength, and moving trails direction.',
+    'description.trails':
+      'Forecast map: {{layer}}. Colour shows strength, and moving trails direction.',
     'description.barb': 'Forecast map: {{layer}}. Colour and wind barbs show speed and direction.',
     'description.arrow': 'Forecast map: {{layer}}. Colour shows height, and arrows direction.',
     'description.pressure': 'Forecast map: {{layer}}, with isobars, highs (H) and lows (L).',
@@ -16,6 +17,7 @@ export const windMessages = defineMessages({
     meanWind: 'wind {{speed}}',
     period: 'period {{period}}',
     pickerHint: 'Shows or hides the next seven days here',
+    tapHint: 'Tap the map for the forecast there.',
     noForecast: 'No forecast here',
     halfDayPeaks: 'Peak in each 12 h · {{speed}}, {{height}}',
     dayPeaks: 'Daily peak · {{speed}}, {{height}}',
@@ -41,10 +43,13 @@ export const windMessages = defineMessages({
     'region.world': 'World',
   },
   ar: {
-    'description.trails': 'خريطة التوقعات: {{layer}}. يبيّن اللون الشدة، وتبيّن الخطوط المتحركة اتجاه الحركة.',
+    'description.trails':
+      'خريطة التوقعات: {{layer}}. يبيّن اللون الشدة، وتبيّن الخطوط المتحركة اتجاه الحركة.',
     'description.barb': 'خريطة التوقعات: {{layer}}. يبيّن اللون وأسهم الرياح سرعتها واتجاهها.',
-    'description.arrow': 'خريطة التوقعات: {{layer}}. يبيّن اللون الارتفاع، وتبيّن الأسهم اتجاه الحركة.',
-    'description.pressure': 'خريطة التوقعات: {{layer}}، مع خطوط تساوي الضغط والمرتفعات (H) والمنخفضات (L).',
+    'description.arrow':
+      'خريطة التوقعات: {{layer}}. يبيّن اللون الارتفاع، وتبيّن الأسهم اتجاه الحركة.',
+    'description.pressure':
+      'خريطة التوقعات: {{layer}}، مع خطوط تساوي الضغط والمرتفعات (H) والمنخفضات (L).',
     layer: 'طبقة الخريطة',
     'layer.wind': 'الرياح',
     'layer.gusts': 'الهبّات',
@@ -55,6 +60,7 @@ export const windMessages = defineMessages({
     meanWind: 'الرياح {{speed}}',
     period: 'الفترة {{period}}',
     pickerHint: 'يعرض توقعات الأيام السبعة القادمة هنا أو يخفيها',
+    tapHint: 'المس الخريطة لعرض التوقعات هناك.',
     noForecast: 'لا توقعات لهذا الموقع',
     halfDayPeaks: 'ذروة كل 12 ساعة · {{speed}}، {{height}}',
     dayPeaks: 'ذروة اليوم · {{speed}}، {{height}}',

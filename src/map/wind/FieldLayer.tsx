@@ -33,7 +33,8 @@ export function FieldLayer({ raster, layer, fadeMs }: FieldLayerProps) {
   const current = useMemo(() => createFieldScene(skia, raster, table), [raster, skia, table]);
   const shownTimeMs = useSharedValue(raster.timeMs);
   const [transition, setTransition] = useState({ previous: current, current, shownTimeMs });
-  if (transition.current !== current) setTransition({ previous: transition.current, current, shownTimeMs });
+  if (transition.current !== current)
+    setTransition({ previous: transition.current, current, shownTimeMs });
 
   useEffect(() => {
     shownTimeMs.set(withTiming(raster.timeMs, { duration: fadeMs, easing: Easing.linear }));

@@ -1,8 +1,8 @@
 import { getItemAt } from '../../domain/arrays';
 import type { Point } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
-import { buildArrow, buildWindBarb } from '../../domain/wind/windBarb';
 import type { WeatherRaster } from '../../domain/weather/weatherRaster';
+import { buildArrow, buildWindBarb } from '../../domain/wind/windBarb';
 import { buildPath, buildPolygonPath, createFillPaint, createStrokePaint } from '../drawing';
 import type { PathScene } from '../pathScene';
 import type { SkiaApi } from '../skia';

@@ -28,7 +28,11 @@ export function createColorTable(scale: ColorScale) {
 }
 
 /** Colours one pixel for each node of `raster`. The GPU interpolates between them. */
-export function createFieldScene(skia: SkiaApi, raster: WeatherRaster, table: ReturnType<typeof createColorTable>) {
+export function createFieldScene(
+  skia: SkiaApi,
+  raster: WeatherRaster,
+  table: ReturnType<typeof createColorTable>,
+) {
   const { values, timeMs, left, top, cellSize, columnCount, rowCount } = raster;
   const pixels = new Uint32Array(values.length).map((_pixel, index) => {
     const entry = Math.round(((values[index] ?? NaN) - table.min) / table.step);
@@ -69,7 +73,12 @@ function drawField({ canvas, viewport }: MapFrame, scene: FieldScene, opacity: n
 }
 
 /** Draws the blend of two scenes for a `timeMs` between theirs, and otherwise `current` alone. */
-export function drawFieldBlend(frame: MapFrame, previous: FieldScene, current: FieldScene, timeMs: number): void {
+export function drawFieldBlend(
+  frame: MapFrame,
+  previous: FieldScene,
+  current: FieldScene,
+  timeMs: number,
+): void {
   'worklet';
   const spanMs = current.timeMs - previous.timeMs;
   const fraction = spanMs === 0 ? 1 : Math.min(1, Math.max(0, (timeMs - previous.timeMs) / spanMs));

@@ -1,7 +1,11 @@
 import type { SkFont } from '@shopify/react-native-skia';
 import type { Point } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
-import { findPressureCenters, traceIsobars, type IsobarSegment } from '../../domain/weather/pressureChart';
+import {
+  findPressureCenters,
+  traceIsobars,
+  type IsobarSegment,
+} from '../../domain/weather/pressureChart';
 import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import type { MapPalette } from '../../styles/mapColors';
 import { buildPath, createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
@@ -31,7 +35,11 @@ function selectLabelledSegments(segments: IsobarSegment[], centers: Point[], res
     const isCrowded =
       centers.some(center => isNear(center, segment.start, MIN_LABEL_SPACING)) ||
       selected.some(({ start, pressureHpa }) =>
-        isNear(start, segment.start, pressureHpa === segment.pressureHpa ? MIN_REPEAT_SPACING : MIN_LABEL_SPACING),
+        isNear(
+          start,
+          segment.start,
+          pressureHpa === segment.pressureHpa ? MIN_REPEAT_SPACING : MIN_LABEL_SPACING,
+        ),
       );
     if (!isCrowded) selected.push(segment);
   }
@@ -70,9 +78,14 @@ export function createIsobarScene(
   return {
     lines: { viewport, shapes: [{ path, paint }] },
     font,
-    textPaints: [createStrokePaint(skia, palette.halo, HALO_WIDTH), createFillPaint(skia, palette.label)],
+    textPaints: [
+      createStrokePaint(skia, palette.halo, HALO_WIDTH),
+      createFillPaint(skia, palette.label),
+    ],
     texts: [
-      ...labelledSegments.map(({ start, pressureHpa }) => createText(start, String(pressureHpa), ISOBAR_FONT_SIZE / 3)),
+      ...labelledSegments.map(({ start, pressureHpa }) =>
+        createText(start, String(pressureHpa), ISOBAR_FONT_SIZE / 3),
+      ),
       ...centers.flatMap(center => [
         createText(center, CENTER_SYMBOLS[center.kind], 1, SYMBOL_SCALE),
         createText(center, center.pressureHpa.toFixed(0), 1.5 * ISOBAR_FONT_SIZE),
@@ -81,7 +94,10 @@ export function createIsobarScene(
   };
 }
 
-export function drawIsobarScene(frame: MapFrame, scene: ReturnType<typeof createIsobarScene>): void {
+export function drawIsobarScene(
+  frame: MapFrame,
+  scene: ReturnType<typeof createIsobarScene>,
+): void {
   'worklet';
   const { canvas, viewport } = frame;
   canvas.save();
@@ -92,7 +108,8 @@ export function drawIsobarScene(frame: MapFrame, scene: ReturnType<typeof create
     canvas.save();
     canvas.translate(x, y);
     canvas.scale(scale, scale);
-    for (const paint of scene.textPaints) canvas.drawText(text, -width / 2, baseline, paint, scene.font);
+    for (const paint of scene.textPaints)
+      canvas.drawText(text, -width / 2, baseline, paint, scene.font);
     canvas.restore();
   }
 }

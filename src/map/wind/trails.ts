@@ -1,9 +1,9 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import type { RandomSource } from '../../domain/random';
+import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { adaptParticleCount, MAX_PARTICLE_COUNT } from '../../domain/wind/particleCount';
 import { advanceParticles, createParticles, type Particles } from '../../domain/wind/particles';
-import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { applyViewportTransform, buildPath, drawHairlines, type MapFrame } from '../drawing';
 import type { SkiaApi } from '../skia';
 

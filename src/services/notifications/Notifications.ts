@@ -39,6 +39,8 @@ export type NotificationListener = (event: NotificationEvent) => Promise<void> |
 
 /** Local notifications. Operations on one id take effect in the order of the calls. */
 export interface Notifications {
+  /** True on Android, whose triggers are inexact. It reports each delivery, even to a closed app. */
+  canDeliverLate: boolean;
   checkPermission(channel: NotificationChannel): Promise<NotificationPermission>;
   /** Shows the system's prompt, if the system still allows one. */
   requestPermission(): Promise<void>;

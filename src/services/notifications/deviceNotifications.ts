@@ -24,6 +24,7 @@ async function checkPermission(channel: NotificationChannel): Promise<Notificati
 }
 
 export const deviceNotifications: Notifications = {
+  canDeliverLate: Platform.OS === 'android',
   checkPermission,
   async requestPermission() {
     await notifee.requestPermission();

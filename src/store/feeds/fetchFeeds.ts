@@ -1,10 +1,6 @@
 import type { Tile } from '../../../protocol/feeds/coarsePositions';
 import type { Attribution } from '../../../protocol/feeds/envelope';
-import {
-  JAMMING_FEED,
-  ORBITAL_ELEMENT_FEED,
-  VESSEL_FEED,
-} from '../../../protocol/feeds/feeds';
+import { JAMMING_FEED, ORBITAL_ELEMENT_FEED, VESSEL_FEED } from '../../../protocol/feeds/feeds';
 import type { JammingMap } from '../../../protocol/feeds/jamming';
 import type { OrbitalElements } from '../../../protocol/feeds/orbitalElements';
 import type { VesselReport, VesselSnapshot } from '../../../protocol/feeds/vessels';

@@ -1,31 +1,47 @@
-import { getNextDeliveryMs } from '../../domain/weather/getNextDeliveryMs';
+import { getNextDeliveryMs, isDeliveryOverdue } from '../../domain/weather/getNextDeliveryMs';
 import { sampleForecast } from '../../domain/weather/sampleForecast';
+import type { AppNotification } from '../../services/notifications/Notifications';
 import type { Services } from '../../services/Services';
 import type { AppStore, AppThunk } from '../createAppStore';
 import type { ForecastLocation } from '../preferences/preferencesSchema';
-import { retryScheduling, setSchedulingFailed } from './dailyForecastStatusSlice';
+import { retryScheduling, setDueTime, setSchedulingFailed } from './dailyForecastStatusSlice';
 import { buildForecastNotification, FORECAST_NOTIFICATION_ID } from './forecastNotification';
 import { refreshWeather } from './refreshWeather';
 import { loadWeather, readWeather } from './weatherCache';
 import { buildPositionRequest } from './weatherRequest';
+
+function buildFromCache(location: ForecastLocation, deliveryMs: number): AppThunk<AppNotification> {
+  return (_dispatch, getState) => {
+    const { preferences, feedCache } = getState();
+    const weather = readWeather(feedCache, buildPositionRequest([location]), deliveryMs);
+    const forecast = weather && sampleForecast(weather, location);
+    return buildForecastNotification(preferences, location, deliveryMs, forecast);
+  };
+}
 
 /** Overwrites the pending notification. Cancelling it first would race inside Notifee. */
 function scheduleFromCache(
   location: ForecastLocation,
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { notifications }) => {
-    const request = buildPositionRequest([location]);
-    await dispatch(loadWeather(request));
+  return async (dispatch, getState, { lifecycle, notifications }) => {
     if (signal.aborted) return;
-    const { preferences, feedCache } = getState();
-    const timeMs = getNextDeliveryMs(preferences.dailyForecast.time, Date.now());
-    const weather = readWeather(feedCache, request, timeMs);
-    const forecast = weather && sampleForecast(weather, location);
-    await notifications.scheduleNotification(
-      buildForecastNotification(preferences, location, timeMs, forecast),
-      { timeMs, isDaily: true },
-    );
+    const { dueAtMs } = getState().dailyForecastStatus;
+    if (
+      notifications.canDeliverLate &&
+      dueAtMs !== null &&
+      isDeliveryOverdue(dueAtMs, Date.now())
+    ) {
+      // A delivery starts a closed app before its event arrives, so in the background this waits.
+      if (!lifecycle.isInForeground()) return;
+      dispatch(setDueTime(null));
+      await notifications.showNotification(dispatch(buildFromCache(location, Date.now())));
+      if (signal.aborted) return;
+    }
+    const timeMs = getNextDeliveryMs(getState().preferences.dailyForecast.time, Date.now());
+    dispatch(setDueTime(timeMs));
+    const notification = dispatch(buildFromCache(location, timeMs));
+    await notifications.scheduleNotification(notification, { timeMs, isDaily: true });
   };
 }
 
@@ -33,12 +49,17 @@ function scheduleFromCache(
 function syncNotification(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifications }) => {
     const { isEnabled, location } = getState().preferences.dailyForecast;
-    if (!isEnabled || !location) return notifications.cancelNotification(FORECAST_NOTIFICATION_ID);
+    if (!isEnabled || !location) {
+      dispatch(setDueTime(null));
+      return notifications.cancelNotification(FORECAST_NOTIFICATION_ID);
+    }
 
     // The first write does not wait for the request, during which the app can be killed.
+    const request = buildPositionRequest([location]);
+    await dispatch(loadWeather(request));
     await dispatch(scheduleFromCache(location, signal));
     if (signal.aborted) return;
-    await dispatch(refreshWeather(buildPositionRequest([location])));
+    await dispatch(refreshWeather(request));
     await dispatch(scheduleFromCache(location, signal));
   };
 }

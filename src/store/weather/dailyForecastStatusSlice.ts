@@ -1,8 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import type { StorageFormat } from '../persistence/storageFormat';
+
+const statusSchema = z.object({
+  hasSchedulingFailed: z.boolean(),
+  /** The time of the scheduled delivery. Null once it has been reported. */
+  dueAtMs: z.number().nullable(),
+});
+
+const initialState: z.infer<typeof statusSchema> = { hasSchedulingFailed: false, dueAtMs: null };
 
 export const dailyForecastStatusSlice = createSlice({
   name: 'dailyForecastStatus',
-  initialState: { hasSchedulingFailed: false },
+  initialState,
   reducers: {
     setSchedulingFailed(state, action: PayloadAction<boolean>) {
       state.hasSchedulingFailed = action.payload;
@@ -10,7 +20,19 @@ export const dailyForecastStatusSlice = createSlice({
     retryScheduling(state) {
       state.hasSchedulingFailed = false;
     },
+    setDueTime(state, action: PayloadAction<number | null>) {
+      state.dueAtMs = action.payload;
+    },
   },
 });
 
-export const { setSchedulingFailed, retryScheduling } = dailyForecastStatusSlice.actions;
+export const { setSchedulingFailed, retryScheduling, setDueTime } =
+  dailyForecastStatusSlice.actions;
+
+export const dailyForecastStatusFormat: StorageFormat = {
+  sliceName: dailyForecastStatusSlice.name,
+  dataKind: 'cache',
+  layout: 'single',
+  version: 1,
+  schema: statusSchema,
+};

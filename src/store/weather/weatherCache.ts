@@ -158,8 +158,10 @@ export function pruneWeatherCache(): AppThunk {
   return (dispatch, getState) => {
     const { feedCache, passages } = getState();
     const usedShardIds = Object.keys(passages).map(getPointShardId);
-    const unusedShardIds = Object.keys(feedCache).filter(
-      shardId => shardId.startsWith(PASSAGE_SHARD_PREFIX) ? !usedShardIds.includes(shardId) : OBSOLETE_SHARD_PATTERN.test(shardId),
+    const unusedShardIds = Object.keys(feedCache).filter(shardId =>
+      shardId.startsWith(PASSAGE_SHARD_PREFIX)
+        ? !usedShardIds.includes(shardId)
+        : OBSOLETE_SHARD_PATTERN.test(shardId),
     );
     if (unusedShardIds.length > 0) dispatch(removeCacheShards(unusedShardIds));
   };

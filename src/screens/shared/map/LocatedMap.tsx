@@ -12,6 +12,7 @@ import { MapControls } from '../../../map/MapControls';
 import { MarkerLayer } from '../../../map/MarkerLayer';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { LocationNotice } from '../position/LocationNotice';
+import { PositionSourcePill } from '../position/PositionSourcePill';
 import { AppMap, type AppMapProps } from './AppMap';
 import type { LocatedCamera } from './useLocatedCamera';
 
@@ -93,6 +94,11 @@ export function LocatedMap({
         <>
           {toolbar}
           <View style={[StyleSheet.absoluteFill, styles.controls, { top: toolbarHeight }]}>
+            {own.position && (
+              <View style={styles.source}>
+                <PositionSourcePill {...own} />
+              </View>
+            )}
             {legend && <View style={styles.legend}>{legend}</View>}
             <MapControls camera={camera}>
               <RoundButton
@@ -119,7 +125,14 @@ export function LocatedMap({
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xs },
   controls: { pointerEvents: 'box-none' },
-  legend: { position: 'absolute', bottom: SPACING.md, start: SPACING.md, end: MIN_TOUCH_SIZE + 2 * SPACING.md, pointerEvents: 'none' },
+  legend: {
+    position: 'absolute',
+    bottom: SPACING.md,
+    start: SPACING.md,
+    end: MIN_TOUCH_SIZE + 2 * SPACING.md,
+    pointerEvents: 'none',
+  },
+  source: { position: 'absolute', top: 0, end: SPACING.md, maxWidth: '50%' },
   notice: {
     position: 'absolute',
     top: CREDIT_PANEL_BOTTOM + SPACING.sm,

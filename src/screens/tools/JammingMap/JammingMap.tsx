@@ -59,7 +59,7 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
               {t('window', { start, end })}
             </AppText>
             <SourceRow attribution={data.attribution}>
-<DataAgeLabel data={data} />
+              <DataAgeLabel data={data} />
             </SourceRow>
           </>
         }

@@ -13,7 +13,10 @@ interface AirReadingProps {
   tendencyHpa: number | null;
 }
 
-export function AirReading({ conditions: { visibilityM, pressureHpa }, tendencyHpa }: AirReadingProps) {
+export function AirReading({
+  conditions: { visibilityM, pressureHpa },
+  tendencyHpa,
+}: AirReadingProps) {
   const { t } = useTranslation('seaState');
   const distanceUnits = useUnits('distance');
   const pressureUnits = useUnits('pressure');
@@ -21,8 +24,15 @@ export function AirReading({ conditions: { visibilityM, pressureHpa }, tendencyH
     <FigureRow
       figures={[
         {
-          label: visibilityM === null ? t('visibility') : t(`visibility.${classifyVisibility(visibilityM)}`),
-          ...distanceUnits.formatParts(visibilityM && visibilityM / NAUTICAL_MILE_M, 1, VISIBILITY_LIMITS),
+          label:
+            visibilityM === null
+              ? t('visibility')
+              : t(`visibility.${classifyVisibility(visibilityM)}`),
+          ...distanceUnits.formatParts(
+            visibilityM && visibilityM / NAUTICAL_MILE_M,
+            1,
+            VISIBILITY_LIMITS,
+          ),
         },
         {
           label: tendencyHpa === null ? t('pressure') : t(`trend.${classifyTendency(tendencyHpa)}`),

@@ -46,25 +46,52 @@ export function DayRow({ forecast, day }: DayRowProps) {
   const pressureUnits = useUnits('pressure');
   const [isExpanded, setIsExpanded] = useState(false);
   const { minVisibilityM, startPressureHpa, endPressureHpa } = day;
-  const trend = startPressureHpa && endPressureHpa ? classifyTrend(endPressureHpa - startPressureHpa) : null;
+  const trend =
+    startPressureHpa && endPressureHpa ? classifyTrend(endPressureHpa - startPressureHpa) : null;
 
   return (
     <View>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.summary}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.summary}
+      >
         <View style={layout.wrappedRow}>
           <AppText variant="subheading" style={styles.date}>
             {formatDate(day.startMs, 'weekdayDate', language)}
           </AppText>
           <AppText variant="label">{t('force', { force: formatForceRange(day) })}</AppText>
           <DownwindArrow fromDeg={day.windFromDeg} size={16} />
-          <ScaleCell layer="wind" value={day.maxWindKn} text={speedUnits.formatText(day.maxWindKn, 0, FORCE_LIMITS)} variant="label" style={styles.speed} />
+          <ScaleCell
+            layer="wind"
+            value={day.maxWindKn}
+            text={speedUnits.formatText(day.maxWindKn, 0, FORCE_LIMITS)}
+            variant="label"
+            style={styles.speed}
+          />
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="muted" />
         </View>
         <View style={styles.details}>
-          <DayDetail icon="weather-windy" text={t('day.gusts', { speed: speedUnits.formatText(day.maxGustKn, 0) })} />
-          <DayDetail icon="waves" text={t('day.waves', { height: heightUnits.formatText(day.maxWaveM, 1) })} />
-          {minVisibilityM !== null && <DayDetail icon="eye-outline" text={t(`visibility.${classifyVisibility(minVisibilityM)}`)} />}
-          {trend && <DayDetail icon={TREND_ICONS[trend]} text={t(`day.${trend}`, { pressure: formatPressure(endPressureHpa, pressureUnits) })} />}
+          <DayDetail
+            icon="weather-windy"
+            text={t('day.gusts', { speed: speedUnits.formatText(day.maxGustKn, 0) })}
+          />
+          <DayDetail
+            icon="waves"
+            text={t('day.waves', { height: heightUnits.formatText(day.maxWaveM, 1) })}
+          />
+          {minVisibilityM !== null && (
+            <DayDetail
+              icon="eye-outline"
+              text={t(`visibility.${classifyVisibility(minVisibilityM)}`)}
+            />
+          )}
+          {trend && (
+            <DayDetail
+              icon={TREND_ICONS[trend]}
+              text={t(`day.${trend}`, { pressure: formatPressure(endPressureHpa, pressureUnits) })}
+            />
+          )}
         </View>
       </Touchable>
       {isExpanded && (
@@ -79,8 +106,19 @@ export function DayRow({ forecast, day }: DayRowProps) {
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs, padding: SPACING.md },
   date: { flexGrow: 1 },
-  speed: { minWidth: 56, paddingVertical: 2, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.sm },
+  speed: {
+    minWidth: 56,
+    paddingVertical: 2,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.sm,
+  },
   details: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minWidth: '50%', maxWidth: '100%' },
+  detail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minWidth: '50%',
+    maxWidth: '100%',
+  },
   hours: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

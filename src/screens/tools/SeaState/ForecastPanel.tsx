@@ -32,7 +32,7 @@ export function ForecastPanel({ position }: { position: Position }) {
       {conditions ? (
         <>
           <PresentReading conditions={conditions} />
-<AirReading conditions={conditions} tendencyHpa={getPressureTendencyHpa(data, nowMs)} />
+          <AirReading conditions={conditions} tendencyHpa={getPressureTendencyHpa(data, nowMs)} />
           <OutlookSection forecast={data} startMs={nowMs - (nowMs % HOUR_MS)} />
           <View>
             <AppText variant="caption" color="muted">

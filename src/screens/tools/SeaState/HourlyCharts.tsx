@@ -32,37 +32,39 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
 
   function getWindColor(windKn = 0): string {
     // The low end of the night scale is too dark to show on a card.
-    return themeName === 'night' ? colors.primary : getScaleColor(WEATHER_SCALES[themeName].wind, windKn);
+    return themeName === 'night'
+      ? colors.primary
+      : getScaleColor(WEATHER_SCALES[themeName].wind, windKn);
   }
 
   return (
-<>
+    <>
+      <HourlyChart
+        title={t('windChart', { unit: speedUnits.symbol })}
+        plotHeight={84}
+        minAxisValue={speedUnits.convertToDisplay(MIN_WIND_AXIS_KN)}
+        fractionDigitCount={0}
+        bars={hours.map((hour, index) => ({
+          timeText: formatHour(index),
+          value: convertValue(speedUnits, hour?.windKn),
+          peakValue: convertValue(speedUnits, hour?.gustKn),
+          windFromDeg: hour?.windFromDeg,
+          color: getWindColor(hour?.windKn),
+        }))}
+      />
+      {hours.some(hour => hour && hour.waveM !== null) && (
         <HourlyChart
-          title={t('windChart', { unit: speedUnits.symbol })}
-          plotHeight={84}
-          minAxisValue={speedUnits.convertToDisplay(MIN_WIND_AXIS_KN)}
-          fractionDigitCount={0}
+          title={t('waveChart', { unit: heightUnits.symbol })}
+          plotHeight={44}
+          minAxisValue={heightUnits.convertToDisplay(MIN_WAVE_AXIS_M)}
+          fractionDigitCount={1}
           bars={hours.map((hour, index) => ({
             timeText: formatHour(index),
-            value: convertValue(speedUnits, hour?.windKn),
-            peakValue: convertValue(speedUnits, hour?.gustKn),
-            windFromDeg: hour?.windFromDeg,
-            color: getWindColor(hour?.windKn),
+            value: convertValue(heightUnits, hour?.waveM),
+            color: colors.primary,
           }))}
         />
-        {hours.some(hour => hour && hour.waveM !== null) && (
-          <HourlyChart
-            title={t('waveChart', { unit: heightUnits.symbol })}
-            plotHeight={44}
-            minAxisValue={heightUnits.convertToDisplay(MIN_WAVE_AXIS_M)}
-            fractionDigitCount={1}
-            bars={hours.map((hour, index) => ({
-              timeText: formatHour(index),
-              value: convertValue(heightUnits, hour?.waveM),
-              color: colors.primary,
-            }))}
-          />
-        )}
-</>
+      )}
+    </>
   );
 }

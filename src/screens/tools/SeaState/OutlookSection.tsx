@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FORECAST_DAY_COUNT } from '../../../../protocol/feeds/weather';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -8,11 +9,14 @@ import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
 import { DAY_MS } from '../../../domain/time';
 import { formatUtcOffset } from '../../../domain/timeZones';
-import { listDaySummaries, summarizeForecast, type Forecast } from '../../../domain/weather/conditions';
+import {
+  listDaySummaries,
+  summarizeForecast,
+  type Forecast,
+} from '../../../domain/weather/conditions';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeForecastSummary } from '../../../i18n/describeForecast';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { FORECAST_DAY_COUNT } from '../../../../protocol/feeds/weather';
 import { DayRow } from './DayRow';
 import { HourlyCharts } from './HourlyCharts';
 
@@ -23,7 +27,10 @@ interface OutlookSectionProps {
 }
 
 /** Memoized, because the screen renders on each fix. */
-export const OutlookSection = memo(function OutlookSection({ forecast, startMs }: OutlookSectionProps) {
+export const OutlookSection = memo(function OutlookSection({
+  forecast,
+  startMs,
+}: OutlookSectionProps) {
   const { t } = useTranslation('seaState');
   const { language } = useLanguage();
   const units = useAppSelector(state => state.preferences.units);
@@ -32,9 +39,14 @@ export const OutlookSection = memo(function OutlookSection({ forecast, startMs }
 
   return (
     <>
-      <Section title={t('outlook')} accessory={<Pill tone="neutral" label={formatUtcOffset(dayjs(startMs).utcOffset())} />}>
+      <Section
+        title={t('outlook')}
+        accessory={<Pill tone="neutral" label={formatUtcOffset(dayjs(startMs).utcOffset())} />}
+      >
         <Card>
-          <AppText>{summary ? describeForecastSummary(summary, language, units) : t('partial')}</AppText>
+          <AppText>
+            {summary ? describeForecastSummary(summary, language, units) : t('partial')}
+          </AppText>
           <HourlyCharts forecast={forecast} startMs={startMs} />
         </Card>
       </Section>

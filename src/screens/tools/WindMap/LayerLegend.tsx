@@ -35,7 +35,12 @@ export const LayerLegend = memo(function LayerLegend({ layer }: { layer: Weather
     .filter(({ fraction }) => fraction >= MIN_TICK_FRACTION && fraction <= MAX_TICK_FRACTION);
 
   return (
-    <LeftToRight accessible role="img" aria-label={t('legend', { min: formatText(min, 0), max: formatText(max, 0) })} style={styles.legend}>
+    <LeftToRight
+      accessible
+      role="img"
+      aria-label={t('legend', { min: formatText(min, 0), max: formatText(max, 0) })}
+      style={styles.legend}
+    >
       <View style={[styles.backdrop, { backgroundColor: colors.page }]} />
       <View style={styles.ticks}>
         <AppText variant="micro" weight="semibold" isCompact>
@@ -67,5 +72,10 @@ const styles = StyleSheet.create({
   legend: { gap: 2, maxWidth: 360, padding: SPACING.sm, paddingTop: SPACING.xs },
   backdrop: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: RADIUS.sm, opacity: 0.75 },
   ticks: { flexDirection: 'row' },
-  tick: { position: 'absolute', alignItems: 'center', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
+  tick: {
+    position: 'absolute',
+    alignItems: 'center',
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+  },
 });

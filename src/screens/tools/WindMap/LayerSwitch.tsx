@@ -19,7 +19,13 @@ export function LayerSwitch({ layer, onChange }: LayerSwitchProps) {
     <View role="radiogroup" aria-label={t('layer')} style={styles.group}>
       <View style={styles.track} />
       {WEATHER_LAYERS.map(option => (
-        <Touchable key={option} role="radio" aria-checked={option === layer} onPress={() => onChange(option)} style={styles.target}>
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === layer}
+          onPress={() => onChange(option)}
+          style={styles.target}
+        >
           <View style={[layout.centered, styles.segment, option === layer && styles.selected]}>
             <AppText variant="label" color={option === layer ? 'page' : 'text'} isCompact>
               {t(`layer.${option}`)}
@@ -32,8 +38,22 @@ export function LayerSwitch({ layer, onChange }: LayerSwitchProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  group: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: 3 },
-  track: { position: 'absolute', left: 0, right: 0, top: SPACING.xs, bottom: SPACING.xs, borderRadius: RADIUS.round, backgroundColor: colors.raised },
+  group: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: 3,
+  },
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.raised,
+  },
   target: { flexGrow: 1, height: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs + 3 },
   segment: { flexGrow: 1, borderRadius: RADIUS.round },
   selected: { backgroundColor: colors.text },

@@ -28,19 +28,41 @@ function MeteogramColumn({ forecast, period }: { forecast: Forecast; period: Tim
   const speedUnits = useUnits('speed');
   const heightUnits = useUnits('depth');
   const summary = summarizeForecast(forecast, period);
-  const peaks = { wind: summary?.maxWindKn ?? null, gusts: summary?.maxGustKn ?? null, waves: summary?.maxWaveM ?? null };
-  const heightDigitCount = heightUnits.convertToDisplay(peaks.waves ?? 0) < MIN_WHOLE_HEIGHT ? 1 : 0;
+  const peaks = {
+    wind: summary?.maxWindKn ?? null,
+    gusts: summary?.maxGustKn ?? null,
+    waves: summary?.maxWaveM ?? null,
+  };
+  const heightDigitCount =
+    heightUnits.convertToDisplay(peaks.waves ?? 0) < MIN_WHOLE_HEIGHT ? 1 : 0;
   const description = summary ? describeForecastSummary(summary, language, units) : t('noForecast');
 
   return (
-    <View accessible role="img" aria-label={`${formatDate(period.startMs, 'weekdayTime', language)}: ${description}`} style={[layout.fill, styles.column]}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatDate(period.startMs, 'weekdayTime', language)}: ${description}`}
+      style={[layout.fill, styles.column]}
+    >
       <View style={[layout.centered, styles.arrow]}>
         <DownwindArrow fromDeg={summary?.windFromDeg ?? null} size={13} />
       </View>
       {ROW_LAYERS.map(layer => {
         const value = peaks[layer];
-        const parts = layer === 'waves' ? heightUnits.formatParts(value, heightDigitCount) : speedUnits.formatParts(value, 0);
-        return <ScaleCell key={layer} layer={layer} value={value} text={parts.value} variant="micro" style={styles.cell} />;
+        const parts =
+          layer === 'waves'
+            ? heightUnits.formatParts(value, heightDigitCount)
+            : speedUnits.formatParts(value, 0);
+        return (
+          <ScaleCell
+            key={layer}
+            layer={layer}
+            value={value}
+            text={parts.value}
+            variant="micro"
+            style={styles.cell}
+          />
+        );
       })}
     </View>
   );
@@ -53,7 +75,13 @@ interface MeteogramProps extends TimeRange {
 }
 
 /** The peak wind, gust and wave of each period. Memoized, because playback renders its parent. */
-export const Meteogram = memo(function Meteogram({ forecast, startMs, endMs, days, labelWidth }: MeteogramProps) {
+export const Meteogram = memo(function Meteogram({
+  forecast,
+  startMs,
+  endMs,
+  days,
+  labelWidth,
+}: MeteogramProps) {
   const { t } = useTranslation('wind');
   return (
     <LeftToRight style={styles.row}>
@@ -73,7 +101,10 @@ export const Meteogram = memo(function Meteogram({ forecast, startMs, endMs, day
             <MeteogramColumn
               key={period.startMs}
               forecast={forecast}
-              period={{ startMs: Math.max(startMs, period.startMs), endMs: Math.min(endMs, period.endMs) }}
+              period={{
+                startMs: Math.max(startMs, period.startMs),
+                endMs: Math.min(endMs, period.endMs),
+              }}
             />
           ))}
         </View>

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { PaletteScope } from '../../../components/frame/PaletteScope';

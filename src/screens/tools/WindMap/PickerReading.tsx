@@ -4,7 +4,11 @@ import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { formatBearing } from '../../../domain/text/formatNumbers';
 import { SECOND_MS } from '../../../domain/time';
-import { getConditions, getPressureTendencyHpa, type Forecast } from '../../../domain/weather/conditions';
+import {
+  getConditions,
+  getPressureTendencyHpa,
+  type Forecast,
+} from '../../../domain/weather/conditions';
 import { FORCE_LIMITS, getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
 import { getDouglasState, STATE_LIMITS } from '../../../domain/weather/getDouglasState';
 import { classifyTendency } from '../../../domain/weather/pressureTrend';
@@ -42,14 +46,18 @@ function useReading({ forecast, layer, timeMs }: PickerReadingProps): Reading | 
   const force = getBeaufortForce(windKn);
   const forceText = t('seaState:force', { force });
   const fromDeg = force === 0 ? null : conditions.windFromDeg;
-  const describeOrigin = (bearingDeg: number | null) => bearingDeg !== null && t('from', { bearing: formatBearing(bearingDeg) });
+  const describeOrigin = (bearingDeg: number | null) =>
+    bearingDeg !== null && t('from', { bearing: formatBearing(bearingDeg) });
 
   switch (layer) {
     case 'wind':
       return {
         figure: units.formatText(windKn, 0, FORCE_LIMITS),
         verdict: forceText,
-        details: [describeOrigin(fromDeg), gustKn !== null && t('gusts', { speed: units.formatText(gustKn, 0) })],
+        details: [
+          describeOrigin(fromDeg),
+          gustKn !== null && t('gusts', { speed: units.formatText(gustKn, 0) }),
+        ],
         fromDeg,
       };
     case 'gusts':
@@ -67,7 +75,12 @@ function useReading({ forecast, layer, timeMs }: PickerReadingProps): Reading | 
         verdict: t('seaState:state', { state: getDouglasState(waveM) }),
         details: [
           describeOrigin(waveFromDeg),
-          wavePeriodS !== null && t('period', { period: formatTimeSpan(Math.round(wavePeriodS) * SECOND_MS, language, { smallestUnit: 'second' }) }),
+          wavePeriodS !== null &&
+            t('period', {
+              period: formatTimeSpan(Math.round(wavePeriodS) * SECOND_MS, language, {
+                smallestUnit: 'second',
+              }),
+            }),
         ],
         fromDeg: waveFromDeg,
       };
@@ -76,7 +89,10 @@ function useReading({ forecast, layer, timeMs }: PickerReadingProps): Reading | 
       const tendencyHpa = getPressureTendencyHpa(forecast, timeMs);
       return {
         figure: formatPressure(pressureHpa, units),
-        details: [tendencyHpa !== null && t(`seaState:trend.${classifyTendency(tendencyHpa)}`), forceText],
+        details: [
+          tendencyHpa !== null && t(`seaState:trend.${classifyTendency(tendencyHpa)}`),
+          forceText,
+        ],
         fromDeg,
       };
     }
@@ -89,7 +105,11 @@ export function PickerReading(props: PickerReadingProps) {
   const styles = useStyles();
   const reading = useReading(props);
   return (
-    <Touchable accessibilityHint={t('pickerHint')} onPress={props.onPress} style={[layout.tightRow, styles.flag]}>
+    <Touchable
+      accessibilityHint={t('pickerHint')}
+      onPress={props.onPress}
+      style={[layout.tightRow, styles.flag]}
+    >
       {reading ? (
         <>
           <View style={layout.shrink}>
@@ -128,5 +148,10 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
   },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 }));

@@ -1,7 +1,12 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { AdjustableView } from '../../../components/common/AdjustableView';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -48,7 +53,11 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
   }
 
   const gesture = useCompetingGestures(
-    usePanGesture({ runOnJS: true, activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: selectPoint }),
+    usePanGesture({
+      runOnJS: true,
+      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+      onUpdate: selectPoint,
+    }),
     useTapGesture({ runOnJS: true, onActivate: event => acceptTouch() && selectPoint(event) }),
   );
 
@@ -56,13 +65,21 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
     // The name of a half day can reach into the margin of its whole neighbour.
     const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
     const hasRoom = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
-    return hasRoom && !timeline.isExpired ? formatDate(day.startMs, 'weekday', language) : String(dayjs(day.startMs).date());
+    return hasRoom && !timeline.isExpired
+      ? formatDate(day.startMs, 'weekday', language)
+      : String(dayjs(day.startMs).date());
   }
 
   return (
     <LeftToRight style={styles.row}>
       <View style={[styles.playButton, { width: labelWidth }]}>
-        <IconButton icon={isPlaying ? 'pause' : 'play'} color="page" background="text" label={t(isPlaying ? 'pause' : 'play')} onPress={timeline.togglePlayback} />
+        <IconButton
+          icon={isPlaying ? 'pause' : 'play'}
+          color="page"
+          background="text"
+          label={t(isPlaying ? 'pause' : 'play')}
+          onPress={timeline.togglePlayback}
+        />
       </View>
       <View style={layout.fill} onLayout={track.onLayout} {...touchProps}>
         <AdjustableView
@@ -79,7 +96,14 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
               <View style={styles.row}>
                 {days.map(day => (
                   <View key={day.startMs} style={[styles.day, { flex: day.periods.length }]}>
-                    <AppText variant="micro" weight="semibold" color={containsTime(day, timeMs) ? 'text' : 'muted'} isCompact isCentered style={styles.dayName}>
+                    <AppText
+                      variant="micro"
+                      weight="semibold"
+                      color={containsTime(day, timeMs) ? 'text' : 'muted'}
+                      isCompact
+                      isCentered
+                      style={styles.dayName}
+                    >
                       {formatDay(day)}
                     </AppText>
                     <View style={styles.bar} />
@@ -87,7 +111,10 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
                 ))}
               </View>
               <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
-              <View onLayout={thumb.onLayout} style={[styles.thumb, { transform: [{ translateX: thumbX }] }]}>
+              <View
+                onLayout={thumb.onLayout}
+                style={[styles.thumb, { transform: [{ translateX: thumbX }] }]}
+              >
                 <AppText variant="micro" weight="bold" color="page" isCompact>
                   {`${formatDate(timeMs, 'time', language)} ${zone}`}
                 </AppText>
@@ -107,6 +134,20 @@ const useStyles = createThemedStyles(colors => ({
   day: { gap: SPACING.xs, marginLeft: 1 },
   dayName: { marginHorizontal: -SPACING.sm },
   bar: { height: 4, marginRight: 1, borderRadius: 2, backgroundColor: colors.track },
-  cursor: { width: 3, height: 12, marginTop: -7, marginBottom: -2, marginLeft: -1, borderRadius: 1.5, backgroundColor: colors.accent },
-  thumb: { alignSelf: 'flex-start', paddingVertical: 2, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.sm, backgroundColor: colors.accent },
+  cursor: {
+    width: 3,
+    height: 12,
+    marginTop: -7,
+    marginBottom: -2,
+    marginLeft: -1,
+    borderRadius: 1.5,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
+    alignSelf: 'flex-start',
+    paddingVertical: 2,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -38,20 +38,35 @@ interface TimelinePanelProps {
 }
 
 /** The timeline, and below it on the same axis the meteogram of the selected position. */
-export function TimelinePanel({ weather, timeline, forecast, selection, onCloseMeteogram }: TimelinePanelProps) {
+export function TimelinePanel({
+  weather,
+  timeline,
+  forecast,
+  selection,
+  onCloseMeteogram,
+}: TimelinePanelProps) {
   const { t } = useTranslation('wind');
   const textScale = Math.min(Math.max(1, useTextScale()), MAX_COMPACT_TEXT_SCALE);
   const hasHalfDays = usePane().width >= MIN_HALF_DAY_PANE_WIDTH * textScale;
   const units = { speed: useUnits('speed').symbol, height: useUnits('depth').symbol };
   const { startMs, endMs } = timeline;
-  const days = useMemo(() => listAxisDays({ startMs, endMs }, hasHalfDays), [endMs, hasHalfDays, startMs]);
+  const days = useMemo(
+    () => listAxisDays({ startMs, endMs }, hasHalfDays),
+    [endMs, hasHalfDays, startMs],
+  );
   const axis = { days, labelWidth: LABEL_WIDTH * textScale };
-  const fetchedAtMs = forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(grid => grid.fetchedAtMs));
+  const fetchedAtMs =
+    forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(grid => grid.fetchedAtMs));
 
   return (
     <View>
       {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
       <TimelineControl timeline={timeline} {...axis} />
+      {!selection && !forecast && (
+        <AppText variant="caption" isCompact>
+          {t('tapHint')}
+        </AppText>
+      )}
       {selection && (
         <>
           <View style={styles.heading}>
@@ -63,7 +78,12 @@ export function TimelinePanel({ weather, timeline, forecast, selection, onCloseM
                 {forecast ? t(hasHalfDays ? 'halfDayPeaks' : 'dayPeaks', units) : t('noForecast')}
               </AppText>
             </View>
-            <IconButton icon="close" color="muted" label={t('closeMeteogram')} onPress={onCloseMeteogram} />
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('closeMeteogram')}
+              onPress={onCloseMeteogram}
+            />
           </View>
           {forecast && <Meteogram {...{ forecast, startMs, endMs }} {...axis} />}
         </>
@@ -77,6 +97,17 @@ export function TimelinePanel({ weather, timeline, forecast, selection, onCloseM
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md, marginBottom: -SPACING.sm },
-  titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: SPACING.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginEnd: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

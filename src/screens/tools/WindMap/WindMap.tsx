@@ -42,11 +42,17 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
 
   const raster = useWeatherRaster(weather.grids, coarseViewport, layer, timeMs);
   const isobars = useMemo(
-    () => (layer === 'pressure' && raster && coarseViewport ? layOutIsobars(raster, coarseViewport) : null),
+    () =>
+      layer === 'pressure' && raster && coarseViewport
+        ? layOutIsobars(raster, coarseViewport)
+        : null,
     [coarseViewport, layer, raster],
   );
   const position = selection ?? own.position;
-  const forecast = useMemo(() => (position ? sampleForecast(weather, position) : undefined), [position, weather]);
+  const forecast = useMemo(
+    () => (position ? sampleForecast(weather, position) : undefined),
+    [position, weather],
+  );
   const hasTrails = options.hasTrails && !isMotionReduced;
   const symbol = layer === 'waves' ? 'arrow' : 'barb';
   const hasSymbols = !hasTrails && layer !== 'pressure';
@@ -58,7 +64,9 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
         title={title}
         own={own}
         camera={camera}
-        description={t(`description.${layer === 'pressure' ? layer : motion}`, { layer: t(`layer.${layer}`) })}
+        description={t(`description.${layer === 'pressure' ? layer : motion}`, {
+          layer: t(`layer.${layer}`),
+        })}
         palettes={WEATHER_MAP_PALETTES}
         selection={selection}
         onSelect={setSelection}
@@ -82,8 +90,19 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
             />
           )
         }
-        buttons={<RoundButton icon="layers-outline" label={t('options')} onPress={() => setAreOptionsVisible(true)} />}
-        panel={<TimelinePanel {...{ weather, timeline, forecast, selection }} onCloseMeteogram={() => setSelection(null)} />}
+        buttons={
+          <RoundButton
+            icon="layers-outline"
+            label={t('options')}
+            onPress={() => setAreOptionsVisible(true)}
+          />
+        }
+        panel={
+          <TimelinePanel
+            {...{ weather, timeline, forecast, selection }}
+            onCloseMeteogram={() => setSelection(null)}
+          />
+        }
       >
         {isobars && <IsobarLayer layout={isobars} />}
       </LocatedMap>

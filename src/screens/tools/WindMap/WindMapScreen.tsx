@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { getViewportBounds } from '../../../domain/map/viewport';
-import { findRegion, listRegionsInView, WEATHER_REGIONS, type WeatherRegion } from '../../../domain/weather/weatherRegions';
+import {
+  findRegion,
+  listRegionsInView,
+  WEATHER_REGIONS,
+  type WeatherRegion,
+} from '../../../domain/weather/weatherRegions';
 import { useWeather } from '../../../hooks/feeds/useWeather';
 import { buildRegionRequest } from '../../../store/weather/weatherRequest';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';
@@ -17,7 +22,9 @@ function useViewedRegions({ own, camera: { coarseViewport } }: LocatedCamera): W
   const regionsInView = coarseViewport
     ? listRegionsInView(getViewportBounds(coarseViewport))
     : [own.position ? findRegion(own.position) : 'gulf'];
-  const union = WEATHER_REGIONS.filter(region => regions.includes(region) || regionsInView.includes(region));
+  const union = WEATHER_REGIONS.filter(
+    region => regions.includes(region) || regionsInView.includes(region),
+  );
   if (union.length > regions.length) setRegions(union);
   return union;
 }

@@ -7,7 +7,12 @@ import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
 import { createWeatherRaster, type WeatherLayer } from '../../../domain/weather/weatherRaster';
 
 /** Returns null until the map has a `viewport`. */
-export function useWeatherRaster(grids: readonly WeatherGrid[], viewport: Viewport | null, layer: WeatherLayer, timeMs: number) {
+export function useWeatherRaster(
+  grids: readonly WeatherGrid[],
+  viewport: Viewport | null,
+  layer: WeatherLayer,
+  timeMs: number,
+) {
   // The list keeps its identity from hour to hour, and so does the stencil.
   const latestGrids = grids.filter(grid => coversTime(grid, timeMs));
   const [validGrids, setValidGrids] = useState(latestGrids);
@@ -18,5 +23,8 @@ export function useWeatherRaster(grids: readonly WeatherGrid[], viewport: Viewpo
     () => viewport && createRasterStencil(validGrids, getPreloadBounds(viewport), isSeaOnly),
     [isSeaOnly, validGrids, viewport],
   );
-  return useMemo(() => stencil && createWeatherRaster(stencil, layer, timeMs), [layer, stencil, timeMs]);
+  return useMemo(
+    () => stencil && createWeatherRaster(stencil, layer, timeMs),
+    [layer, stencil, timeMs],
+  );
 }

@@ -16,11 +16,17 @@ interface ScaleCellProps extends Pick<AppTextProps, 'variant'> {
 /** A figure on the colour that the weather map gives its value. */
 export function ScaleCell({ layer, value, text, variant, style }: ScaleCellProps) {
   const { name, colors } = useTheme();
-  const backgroundColor = value === null ? colors.card : getScaleColor(WEATHER_SCALES[name][layer], value);
+  const backgroundColor =
+    value === null ? colors.card : getScaleColor(WEATHER_SCALES[name][layer], value);
   const color = value === null ? colors.muted : getScaleTextColor(name, layer, value);
   return (
     <View style={[layout.centered, { backgroundColor }, style]}>
-      <AppText variant={variant} weight="semibold" isCompact style={{ color, letterSpacing: variant === 'micro' ? -0.5 : 0 }}>
+      <AppText
+        variant={variant}
+        weight="semibold"
+        isCompact
+        style={{ color, letterSpacing: variant === 'micro' ? -0.5 : 0 }}
+      >
         {text}
       </AppText>
     </View>
