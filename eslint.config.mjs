@@ -97,7 +97,12 @@ const importZones = [
   ...screenDirectories.map(directory => ({
     target: `./src/screens/${directory}`,
     from: './src/screens',
-    except: [directory, `${dirname(directory)}/shared`, 'shared'],
+    except: [
+      directory,
+      `${dirname(directory)}/shared`,
+      `${dirname(dirname(directory))}/shared`,
+      'shared',
+    ],
     message: 'A screen imports no other screen. Move the module to a shared/ directory.',
   })),
   { target: './src/screens/shared', from: './src/screens', except: ['shared'] },

@@ -37,11 +37,11 @@ async function openSavedRoute(page) {
   await openPlanner(page);
   await importRoute(page, 'route.csv', ['Name,Lat,Lon', ...rows].join('\n'));
   await pressButton(page, 'Save passage');
-  await page.getByRole('radio', { name: 'Route', exact: true }).click();
+  await pressButton(page, 'Expand');
 }
 
 async function doubleTapBin(page, scrollAlignment) {
-  const bin = page.getByRole('button', { name: 'Delete W5' });
+  const bin = page.getByRole('button', { name: 'Delete W3' });
   await bin.evaluate((element, block) => element.scrollIntoView({ block }), scrollAlignment);
   await doubleTap(page, bin);
 }

@@ -42,7 +42,6 @@ export const PICTURE_SCREENS = [
     async open(page) {
       await openPlanner(page);
       await pressButton(page, 'New passage');
-      await pressButton(page, 'Tap the map');
     },
   },
   {

@@ -8,8 +8,14 @@ export async function openPlanner(page) {
 
 export async function importRoute(page, name, text) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import GPX, RTZ or CSV');
+  await pressButton(page, 'Import a route file');
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+export async function changeDetail(page, label, text) {
+  await pressButton(page, 'Name, speed and limits');
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await pressButton(page, 'Done');
 }
 
 export async function tapMap(page, position, expectedWaypointCount) {
@@ -17,4 +23,22 @@ export async function tapMap(page, position, expectedWaypointCount) {
   await page
     .getByRole('img', { name: `Map of the route: ${expectedWaypointCount} waypoint` })
     .waitFor();
+}
+
+/** Returns the page coordinates of the middle of a route that the chart has fitted. */
+export async function getChartCenter(page) {
+  const box = await page.getByRole('img', { name: /^Map of the route/ }).boundingBox();
+  const header = await page.getByRole('button', { name: 'Back' }).first().boundingBox();
+  return { x: box.x + box.width / 2, y: (header.y + header.height + box.y + box.height) / 2 };
+}
+
+/** Leaves the button pressed. */
+export async function dragOnChart(page, start, offset) {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 6 });
+}
+
+export async function moveShip(page, reading) {
+  await page.evaluate(changes => window.preview.services.location.updateReading(changes), reading);
 }

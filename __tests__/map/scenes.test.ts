@@ -7,6 +7,7 @@ import { computeBounds, unprojectPoint } from '../../src/domain/map/mercator';
 import { selectTiles } from '../../src/domain/map/selectTiles';
 import { getPreloadBounds, panViewport, zoomViewport } from '../../src/domain/map/viewport';
 import { createLabelScene, drawLabelScene } from '../../src/map/basemap/labelScene';
+import { createSpriteFactory } from '../../src/map/basemap/labelSprite';
 import { createLandScene, drawLandScene } from '../../src/map/basemap/landScene';
 import { createStrokePaint } from '../../src/map/drawing';
 import { createJammingScene } from '../../src/map/jamming/jammingScene';
@@ -46,32 +47,55 @@ describe('land', () => {
   }
 
   test.each([3, 5, 7])('level %d fills Qatar and leaves the Gulf clear', zoom => {
-    const { getColorAt } = renderLand(gulfViewport, zoom);
+    const { getColorAt } = renderLand(gulfViewport, zoom, { ...palette, coastTint: undefined });
     expect([{ lat: 25.3, lon: 51.2 }, GULF_CENTER].map(getColorAt)).toEqual([
       `${palette.land}FF`,
       TRANSPARENT,
     ]);
   });
 
+  test('Great Quoin is land, with the coastal tint around it', () => {
+    const quoin = { lat: 26.504, lon: 56.51 };
+    const { getColorAt } = renderLand(createViewport(quoin, 2 ** -19), 7);
+    expect([quoin, { lat: 26.511, lon: 56.51 }].map(getColorAt)).toEqual([
+      `${palette.land}FF`,
+      `${palette.coastTint}FF`,
+    ]);
+  });
+
   test('a translucent fill has no seam between tiles or at the 180th meridian', () => {
     const viewport = createViewport({ lat: 67, lon: 179.7 }, 1.3 * 2 ** -16);
-    const pixels = renderLand(viewport, 5, { ...palette, land: '#00000080' }).listPaintedPixels();
+    const pixels = renderLand(viewport, 5, {
+      ...palette,
+      land: '#00000080',
+      coastTint: undefined,
+    }).listPaintedPixels();
     expect(pixels.filter(({ alpha }) => alpha === 0x80).length).toBe(240 * 240);
   });
 });
 
-test('a label with no room on either side is omitted', () => {
-  const fonts = skia.TypefaceFontProvider.Make();
-  const data = skia.Data.fromBytes(readFileSync(`generated/fonts/${FONT_FAMILIES.semibold}.ttf`));
-  fonts.registerFont(skia.Typeface.MakeFreeTypeFaceFromData(data), FONT_FAMILIES.semibold);
-  function renderLabels(texts) {
+describe('labels', () => {
+  function renderLabels(texts, space) {
+    const fonts = skia.TypefaceFontProvider.Make();
+    const data = skia.Data.fromBytes(readFileSync(`generated/fonts/${FONT_FAMILIES.semibold}.ttf`));
+    fonts.registerFont(skia.Typeface.MakeFreeTypeFaceFromData(data), FONT_FAMILIES.semibold);
+    const createSprite = createSpriteFactory(skia, { fonts, fontSize: 12, palette });
     const labels = texts.map(text => ({ ...GULF_CENTER, text }));
-    const scene = createLabelScene(skia, labels, { fonts, fontSize: 12, palette });
+    const scene = createLabelScene(skia, labels, { createSprite, palette, ...space });
     return renderScene(skia, gulfViewport, drawLabelScene, scene).listPaintedPixels();
   }
-  const expectedPixels = renderLabels(['مسقط']);
-  expect(computeBounds(expectedPixels).right).toBeGreaterThan(145);
-  expect(renderLabels(['مسقط', 'Sohar'])).toEqual(expectedPixels);
+
+  test('move to the side that no control covers', () => {
+    const obstacleRects = [{ x: 130, y: 0, width: 110, height: 240 }];
+    const { left, right } = computeBounds(renderLabels(['Sohar'], { obstacleRects }));
+    expect([left < 100, right < 130]).toEqual([true, true]);
+  });
+
+  test('are omitted where an earlier one stands', () => {
+    const expectedPixels = renderLabels(['مسقط']);
+    expect(computeBounds(expectedPixels).right).toBeGreaterThan(145);
+    expect(renderLabels(['مسقط', 'Sohar'])).toEqual(expectedPixels);
+  });
 });
 
 test.each([

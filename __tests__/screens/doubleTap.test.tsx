@@ -14,7 +14,7 @@ import {
 } from '../support/app';
 import { createScriptedServer } from '../support/createScriptedServer';
 import { createTestServices } from '../support/createTestServices';
-import { openPlanner } from '../support/passages';
+import { importFile } from '../support/passages';
 import { answerCorrectly } from '../support/quiz';
 import { doubleTapButton, tapButton, tapElement } from '../support/taps';
 
@@ -48,14 +48,8 @@ describe('a double tap on the bin of a waypoint', () => {
   async function openSavedRoute() {
     const app = await launchApp();
     const text = 'Name,Lat,Lon\nAlpha,26,53\nBravo,26.5,52.5\nCharlie,27,52';
-    app.services.files.pickTextFile.mockResolvedValue({
-      ok: true,
-      value: { name: 'Northbound.csv', text },
-    });
-    await openPlanner();
-    await pressButton(/^Import/);
+    await importFile(app, { name: 'Northbound.csv', text });
     await pressButton('Save passage');
-    await pressRadio('Route');
     return app;
   }
 

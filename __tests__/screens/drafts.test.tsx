@@ -5,7 +5,7 @@ import { startRandomPlot } from '../../src/store/plotting/playPlot';
 import PASSAGE_DRAFT_V1 from '../fixtures/storage/passageDrafts.v1.json';
 import PLOTTING_V1 from '../fixtures/storage/plotting.v1.json';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../support/app';
-import { fillField, openPlanner } from '../support/passages';
+import { fillField, openPlanner, pressLabel } from '../support/passages';
 import { pressText } from '../support/tides';
 
 function launchWithFixture(fixture) {
@@ -34,6 +34,7 @@ describe('a passage', () => {
     await launchWithFixture(PASSAGE_DRAFT_V1);
 
     await openUnsavedPassage();
+    await pressText('Name, speed and limits');
 
     expect(screen.getByLabelText('Speed')).toHaveDisplayValue('١٢٫٥');
   });
@@ -41,6 +42,7 @@ describe('a passage', () => {
   test('stores only the changed text on a keystroke', async () => {
     const { services } = await launchWithFixture(PASSAGE_DRAFT_V1);
     await openUnsavedPassage();
+    await pressText('Name, speed and limits');
     const setMany = jest.spyOn(services.storage, 'setMany');
 
     fillField('Speed', '14');
@@ -55,13 +57,13 @@ describe('a passage', () => {
     const app = await launchApp();
     await openPlanner();
     await pressText('New passage');
-    await pressText('Type a position');
+    await pressLabel('Type a position');
     fillField('Position', '26 34.5 N');
     await advanceTime(0);
 
     await restartApp(app);
     await openUnsavedPassage();
-    await pressText('Type a position');
+    await pressLabel('Type a position');
 
     expect(screen.getByLabelText('Position')).toHaveDisplayValue('26 34.5 N');
   });
@@ -69,7 +71,9 @@ describe('a passage', () => {
   test('leaves no draft behind when it is discarded', async () => {
     const { store } = await launchWithFixture(PASSAGE_DRAFT_V1);
     await openUnsavedPassage();
+    await pressText('Name, speed and limits');
     fillField('Speed', '14');
+    await pressText('Done');
 
     await pressText('Discard');
     await pressText('Discard changes');

@@ -23,6 +23,7 @@ export function createTestServices(overrides = {}) {
     files: {
       shareText: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),
+      pickTextOrZipFile: jest.fn(async () => ({ ok: false, errorCode: 'cancelled' })),
       pickTextFile: jest.fn(async () => ({ ok: false, errorCode: 'cancelled' })),
     },
     gateway,

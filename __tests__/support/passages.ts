@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openTab } from './app';
+import { advanceTime, openTab, pressElement } from './app';
 import { pressText } from './tides';
 
 export async function openPlanner() {
@@ -7,12 +7,25 @@ export async function openPlanner() {
   await pressText('Voyage planner');
 }
 
+export function pressLabel(label) {
+  return pressElement(screen.getByLabelText(label));
+}
+
+/** `file` has a name, and a text or the bytes of an archive. */
+export async function importFile({ services }, file) {
+  services.files.pickTextOrZipFile.mockResolvedValue({ ok: true, value: file });
+  await openPlanner();
+  await pressText('Import a route file');
+  // The editor checks for land after it has mounted.
+  await advanceTime(0);
+}
+
 export function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export async function typeWaypoint(position, name = '') {
-  await pressText('Type a position');
+  await pressLabel('Type a position');
   fillField('Position', position);
   fillField('Waypoint name', name);
   await pressText('Add waypoint');

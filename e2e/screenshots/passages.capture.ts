@@ -1,41 +1,70 @@
-import { getShownText, pressButton } from '../app';
+import { dispatchAction, getShownText, pressButton } from '../app';
 import { test } from '../fixtures';
-import { importRoute, openPlanner, tapMap } from '../passages';
+import { changeDetail, importRoute, moveShip, openPlanner } from '../passages';
 import { openPort } from '../tides';
 import { captureScreen } from './captureScreen';
 
 const HORMUZ_CSV = `Name,Lat,Lon
-Jebel Ali pilot,25.08,55.02
-Off Ras Al Khaimah,26.15,55.7
-Strait of Hormuz,26.65,56.5
-Off Musandam,26.35,56.8
-Fujairah,25.1731,56.3692`;
+Jebel Ali,25.058,55.032
+,26.2,55.78
+Hormuz West,26.6,56.55
+,26.15,56.85
+Fujairah,25.161,56.42`;
+const TWO_ROUTES_CSV = `Route name,Name,Lat,Lon,Sailing,Speed,Stay (h)
+Pacific crossing,Tokyo,35,141,,,
+Pacific crossing,San Francisco,37.7,(123),GC,18,30
+Pacific crossing,Honolulu,21.1,(157.8),RL,14,
+Muscat to Sohar,Muscat,23.65,58.58,,,
+Muscat to Sohar,Sohar,24.53,56.64,RL,12,`;
 
 async function scrollToText(page, text) {
   await getShownText(page, text).evaluate(element => element.scrollIntoView());
 }
 
-test('passage report', async ({ page }) => {
-  await openPlanner(page);
-  await captureScreen(page, 'passages-empty');
+async function saveHormuzPassage(page) {
   await importRoute(page, 'Jebel Ali to Fujairah.csv', HORMUZ_CSV);
-  await page.getByLabel('Wind limit').fill('22');
-  await captureScreen(page, 'passages-form');
-  await pressButton(page, 'Delete Off Musandam');
-  await scrollToText(page, /^Waypoints$/);
-  await captureScreen(page, 'passages-waypoints');
-  await pressButton(page, 'Undo');
+  await changeDetail(page, 'Wind limit', '22');
   await pressButton(page, 'Save passage');
   await getShownText(page, /^Updated/).waitFor();
-  await captureScreen(page, 'passages-report');
-  await scrollToText(page, /^Legs at/);
-  await captureScreen(page, 'passages-legs');
+}
+
+test('passage plan', async ({ page }) => {
+  await openPlanner(page);
+  await saveHormuzPassage(page);
+  await getShownText(page, /^Distance$/).evaluate(element =>
+    element.scrollIntoView({ block: 'end' }),
+  );
+  await captureScreen(page, 'passages-chart');
+  await pressButton(page, 'Expand the panel');
+  await captureScreen(page, 'passages-waypoints');
+});
+
+test('passage sheets', async ({ page }) => {
+  await openPlanner(page);
+  await saveHormuzPassage(page);
+  await pressButton(page, 'Expand the panel');
+  for (const [button, name] of [
+    ['Name, speed and limits', 'passages-details'],
+    ['Export', 'passages-export'],
+    ['Edit Hormuz West', 'passages-waypoint-sheet'],
+  ]) {
+    await pressButton(page, button);
+    await captureScreen(page, name);
+    await pressButton(page, 'Close');
+  }
   await scrollToText(page, 'Tides at the ports');
   await captureScreen(page, 'passages-tides');
-  await pressButton(page, 'Back');
-  await importRoute(page, 'Muscat to Sohar.csv', '23.63,58.57\n24.1,58.2\n24.52,56.64');
+});
+
+test('passage import', async ({ page }) => {
+  await openPlanner(page);
+  await captureScreen(page, 'passages-empty');
+  await importRoute(page, 'routes.csv', TWO_ROUTES_CSV);
+  await getShownText(page, 'Choose a route').waitFor();
+  await captureScreen(page, 'passages-route-choice');
+  await pressButton(page, 'Pacific crossing');
   await getShownText(page, 'Check the imported route').waitFor();
-  await captureScreen(page, 'passages-import-warning');
+  await captureScreen(page, 'passages-great-circle');
   await pressButton(page, 'Back');
   await importRoute(page, 'invalid.csv', `${HORMUZ_CSV}\nSohar,94.5,56.6`);
   await captureScreen(page, 'passages-list');
@@ -43,27 +72,50 @@ test('passage report', async ({ page }) => {
 
 test('new passage', async ({ page }) => {
   await openPlanner(page);
-  await pressButton(page, 'New passage');
-  await page.getByRole('radio', { name: 'Legs and weather' }).click();
-  await captureScreen(page, 'passages-incomplete');
-  await page.getByRole('radio', { name: 'Route', exact: true }).click();
-  await pressButton(page, 'Type a position');
-  await page.getByLabel('Position', { exact: true }).fill('25 20 N 54 50 E');
-  await captureScreen(page, 'passages-waypoint-sheet');
-  await pressButton(page, 'Add waypoint');
-  await pressButton(page, 'Save passage');
-  await page.getByLabel('Speed', { exact: true }).fill('45');
-  await captureScreen(page, 'passages-errors');
-  await page.getByLabel('Speed', { exact: true }).fill('14');
-  await pressButton(page, 'Pick a port');
-  await openPort(page, 'Muscat');
-  await pressButton(page, 'Tap the map');
-  await page.getByRole('radio', { name: 'In the nearest leg' }).click();
-  await tapMap(page, { x: 150, y: 90 }, 3);
-  await captureScreen(page, 'passages-map');
-  await pressButton(page, 'Done');
   await page.evaluate(() => window.preview.services.network.setConnected(false));
+  await pressButton(page, 'New passage');
   await pressButton(page, 'Save passage');
-  await getShownText(page, 'Needs connection').waitFor();
+  await captureScreen(page, 'passages-new');
+  for (const portName of ['Jebel Ali', 'Mina Salman']) {
+    await pressButton(page, 'Pick a port');
+    await openPort(page.getByRole('dialog'), portName);
+  }
+  await getShownText(page, '1 leg crosses land').waitFor();
+  await captureScreen(page, 'passages-land');
+  await pressButton(page, 'Expand the panel');
   await captureScreen(page, 'passages-offline');
+});
+
+test('passage under way', async ({ page }) => {
+  await openPlanner(page);
+  await saveHormuzPassage(page);
+  await moveShip(page, { lat: 26.515, lon: 56.39, sogKn: 14, cogDeg: 60 });
+  await pressButton(page, 'Follow passage');
+  await getShownText(page, 'Cross-track').waitFor();
+  await captureScreen(page, 'passages-under-way');
+});
+
+test('passage on dead reckoning', async ({ page }) => {
+  await openPlanner(page);
+  await saveHormuzPassage(page);
+  const timeMs = await page.evaluate(() => {
+    window.preview.services.location.setSwitchedOn(false);
+    return Date.now() - 12 * 60_000;
+  });
+  const fix = { lat: 26.5, lon: 56.365, accuracyM: 10, timeMs };
+  await dispatchAction(page, {
+    type: 'ownPosition/setReckoning',
+    payload: {
+      fix: { ...fix, origin: 'phone' },
+      legStart: fix,
+      motion: { courseDeg: 60, speedKn: 14 },
+      isOverride: false,
+    },
+  });
+  await pressButton(page, 'Follow passage');
+  await getShownText(page, 'Cross-track, estimated').waitFor();
+  await page.getByRole('heading', { name: 'Hormuz West' }).waitFor();
+  await captureScreen(page, 'passages-reckoning');
+  await pressButton(page, 'Show the waypoints');
+  await captureScreen(page, 'passages-ahead');
 });

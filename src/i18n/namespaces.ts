@@ -19,6 +19,7 @@ import { fieldsMessages } from './messages/fields';
 import { figuresMessages } from './messages/figures';
 import { flagsMessages } from './messages/flags';
 import { flashcardsMessages } from './messages/flashcards';
+import { followingMessages } from './messages/following';
 import { instructorMessages } from './messages/instructor';
 import { interferenceMessages } from './messages/interference';
 import { jammingMessages } from './messages/jamming';
@@ -81,6 +82,7 @@ export const NAMESPACES = {
   figures: figuresMessages,
   flags: flagsMessages,
   flashcards: flashcardsMessages,
+  following: followingMessages,
   instructor: instructorMessages,
   interference: interferenceMessages,
   jamming: jammingMessages,

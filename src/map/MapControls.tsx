@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../components/common/RoundButton';
 import { SPACING } from '../styles/metrics';
+import { MapObstacle } from './MapObstacle';
 import { ZOOM_STEP, type MapCamera } from './useMapCamera';
 
 interface MapControlsProps {
@@ -15,33 +16,34 @@ interface MapControlsProps {
 export function MapControls({ camera, children }: MapControlsProps) {
   const { t } = useTranslation('map');
   return (
-    <View style={styles.column}>
-      {children}
-      <RoundButton
-        icon="plus"
-        isRepeatable
-        label={t('zoomIn')}
-        onPress={() => camera.zoomBy(ZOOM_STEP)}
-      />
-      <RoundButton
-        icon="minus"
-        isRepeatable
-        label={t('zoomOut')}
-        onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
-      />
+    <View style={styles.area}>
+      <MapObstacle camera={camera} style={styles.column}>
+        {children}
+        <RoundButton
+          icon="plus"
+          isRepeatable
+          label={t('zoomIn')}
+          onPress={() => camera.zoomBy(ZOOM_STEP)}
+        />
+        <RoundButton
+          icon="minus"
+          isRepeatable
+          label={t('zoomOut')}
+          onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
+        />
+      </MapObstacle>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
+  area: {
     position: 'absolute',
     top: SPACING.md,
     bottom: SPACING.md,
     end: SPACING.md,
-    flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  column: { maxHeight: '100%', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,6 +11,7 @@ import {
   type Size,
   type Viewport,
 } from '../domain/map/viewport';
+import { useMapObstacles } from './useMapObstacles';
 
 export const ZOOM_STEP = 2;
 export const TRANSITION_MS = 300;
@@ -45,14 +46,17 @@ function exceedsCoarseStep(current: Viewport, previous: Viewport): boolean {
  * the Gulf. `viewport` changes on the UI thread at every frame. `coarseViewport` is React state that
  * follows it in steps, and is null before layout.
  */
-export function useMapCamera(positions: readonly Position[], topInset = 0) {
+export function useMapCamera(positions: readonly Position[], topInset = 0, padding?: number) {
   const [size, setSize] = useState<Size | null>(null);
   const [coarseViewport, setCoarseViewport] = useState<Viewport | null>(null);
   const viewport = useSharedValue<Viewport>({ x: 0, y: 0, resolution: 1, width: 0, height: 0 });
   const publishedViewport = useSharedValue<Viewport | null>(null);
   const isUserControlled = useSharedValue(false);
 
-  const fit = size && fitViewport(positions.length > 0 ? positions : DEFAULT_AREA, size, topInset);
+  const obstacles = useMapObstacles();
+
+  const fit =
+    size && fitViewport(positions.length > 0 ? positions : DEFAULT_AREA, size, topInset, padding);
   const { x = 0, y = 0, resolution = 1 } = fit ?? {};
   useEffect(() => {
     if (!size) return;
@@ -75,10 +79,13 @@ export function useMapCamera(positions: readonly Position[], topInset = 0) {
     if (width > 0 && height > 0) setSize({ width, height });
   }
 
-  function moveCamera(target: Viewport) {
-    isUserControlled.set(true);
-    viewport.set(animateViewport(target, TRANSITION_MS));
-  }
+  const moveCamera = useCallback(
+    (target: Viewport) => {
+      isUserControlled.set(true);
+      viewport.set(animateViewport(target, TRANSITION_MS));
+    },
+    [isUserControlled, viewport],
+  );
 
   function zoomBy(scale: number) {
     const current = viewport.get();
@@ -86,12 +93,37 @@ export function useMapCamera(positions: readonly Position[], topInset = 0) {
     moveCamera(zoomViewport(current, scale, focus));
   }
 
-  function centerOn(position: Position) {
-    const current = viewport.get();
-    const point = projectPosition(position);
-    const centered = { ...current, x: unwrapX(point.x, current.x), y: point.y };
-    moveCamera(panViewport(centered, { x: 0, y: topInset / 2 }));
+  /** Also zooms in, if the map is coarser than `maxResolution`. */
+  const centerOn = useCallback(
+    (position: Position, maxResolution = Infinity) => {
+      const current = viewport.get();
+      const point = projectPosition(position);
+      const centered = {
+        ...current,
+        x: unwrapX(point.x, current.x),
+        y: point.y,
+        resolution: Math.min(current.resolution, maxResolution),
+      };
+      moveCamera(panViewport(centered, { x: 0, y: topInset / 2 }));
+    },
+    [moveCamera, topInset, viewport],
+  );
+
+  /** Fits `positions` again, and keeps them fitted. */
+  function resumeFitting() {
+    isUserControlled.set(false);
+    if (fit) viewport.set(fit);
   }
 
-  return { viewport, coarseViewport, isUserControlled, onLayout, zoomBy, centerOn };
+  return {
+    viewport,
+    coarseViewport,
+    size,
+    isUserControlled,
+    obstacles,
+    onLayout,
+    zoomBy,
+    centerOn,
+    resumeFitting,
+  };
 }

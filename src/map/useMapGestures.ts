@@ -11,9 +11,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useGestureGuard } from '../components/common/tapGuard';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Position } from '../domain/geodesy/position';
-import { unprojectPoint } from '../domain/map/mercator';
+import { unprojectPoint, type Point } from '../domain/map/mercator';
 import { fromScreenPoint, panViewport, zoomViewport } from '../domain/map/viewport';
 import { SECOND_MS } from '../domain/time';
+import { useHandleDrag, type HandleControls } from './useHandleDrag';
 import { animateViewport, TRANSITION_MS, ZOOM_STEP, type MapCamera } from './useMapCamera';
 
 const MOMENTUM_MS = 750;
@@ -23,27 +24,35 @@ const MIN_MOMENTUM_VELOCITY = 120;
 const MAX_TAP_DISTANCE = 24;
 const MAX_DOUBLE_TAP_DELAY_MS = 220;
 
-/** Pan with momentum, pinch, double-tap and tap. All run on the UI thread. */
+/** Pan with momentum, pinch, double-tap, tap, and the drag of a handle. All run on the UI thread. */
 export function useMapGestures(
   { viewport, isUserControlled }: MapCamera,
   onPressPosition: ((position: Position) => void) | undefined,
+  handleControls: HandleControls | undefined,
 ) {
   const isMotionReduced = useIsMotionReduced();
   const { touchProps, acceptTouch } = useGestureGuard();
+  const { grabHandle, moveHandle, releaseHandle, pressHandle } = useHandleDrag(
+    viewport,
+    handleControls,
+  );
 
   const pan = usePanGesture({
     averageTouches: true,
-    onBegin: () => {
+    onBegin: event => {
       'worklet';
       isUserControlled.set(true);
       cancelAnimation(viewport);
+      grabHandle(event);
     },
-    onUpdate: ({ changeX, changeY }) => {
+    onUpdate: event => {
       'worklet';
-      viewport.set(panViewport(viewport.get(), { x: changeX, y: changeY }));
+      if (moveHandle(event, event.numberOfPointers)) return;
+      viewport.set(panViewport(viewport.get(), { x: event.changeX, y: event.changeY }));
     },
-    onDeactivate: ({ velocityX, velocityY }) => {
+    onDeactivate: ({ velocityX, velocityY, canceled }) => {
       'worklet';
+      if (releaseHandle(canceled)) return;
       if (isMotionReduced || Math.hypot(velocityX, velocityY) < MIN_MOMENTUM_VELOCITY) return;
       const offset = { x: velocityX * MOMENTUM_PER_VELOCITY, y: velocityY * MOMENTUM_PER_VELOCITY };
       viewport.set(animateViewport(panViewport(viewport.get(), offset), MOMENTUM_MS));
@@ -67,15 +76,19 @@ export function useMapGestures(
     },
   });
 
-  function reportTap(position: Position) {
-    if (onPressPosition && acceptTouch()) onPressPosition(position);
+  function reportTap(screenPoint: Point, position: Position) {
+    if (acceptTouch() && !pressHandle(screenPoint)) onPressPosition?.(position);
   }
 
   const tap = useTapGesture({
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: event => {
       'worklet';
-      scheduleOnRN(reportTap, unprojectPoint(fromScreenPoint(viewport.get(), event)));
+      scheduleOnRN(
+        reportTap,
+        { x: event.x, y: event.y },
+        unprojectPoint(fromScreenPoint(viewport.get(), event)),
+      );
     },
   });
 

@@ -15,6 +15,7 @@ import { manOverboardSlice } from './manOverboard/manOverboardSlice';
 import { morseDrillSlice } from './morse/morseDrillSlice';
 import { routeRequestSlice } from './navigation/routeRequestSlice';
 import { oralSlice } from './oral/oralSlice';
+import { followedPassageSlice } from './passages/followedPassageSlice';
 import { passageDraftsSlice } from './passages/passageDraftsSlice';
 import { passagesSlice } from './passages/passagesSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
@@ -58,6 +59,7 @@ export const reduceSlices = combineSlices(
   morseDrillSlice,
   oralSlice,
   ownPositionSlice,
+  followedPassageSlice,
   passageDraftsSlice,
   passagesSlice,
   plottingSlice,

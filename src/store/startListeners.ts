@@ -6,6 +6,7 @@ import type { AppStore } from './createAppStore';
 import { startFeedListeners } from './feeds/feedListeners';
 import { startManOverboardListeners } from './manOverboard/manOverboardListeners';
 import { startRouteRequestListeners } from './navigation/routeRequestListeners';
+import { startPassageListeners } from './passages/passageListeners';
 import { startPositionListeners } from './position/positionListeners';
 import { startShipDataListeners } from './shipData/shipDataListeners';
 import { startDailyForecastListeners } from './weather/dailyForecastListeners';
@@ -17,6 +18,7 @@ const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
   startDailyForecastListeners,
   startFeedListeners,
   startManOverboardListeners,
+  startPassageListeners,
   startPositionListeners,
   startRouteRequestListeners,
   startShipDataListeners,

@@ -9,6 +9,7 @@ import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
 import { manOverboardFormat } from './manOverboard/manOverboardSlice';
 import { morseDrillFormat } from './morse/morseDrillSlice';
 import { oralFormat } from './oral/oralSlice';
+import { followedPassageFormat } from './passages/followedPassageSlice';
 import { passageDraftsFormat } from './passages/passageDraftsSlice';
 import { passagesFormat } from './passages/passagesSlice';
 import { plottingFormat } from './plotting/plottingSlice';
@@ -49,6 +50,7 @@ export const STORAGE_FORMATS = [
   morseDrillFormat,
   oralFormat,
   ownPositionFormat,
+  followedPassageFormat,
   passageDraftsFormat,
   passagesFormat,
   plottingFormat,

@@ -1,8 +1,19 @@
+import dayjs from 'dayjs';
 import fc from 'fast-check';
 import { createRange } from '../../../src/domain/arrays';
-import { assessWeather, suggestDeparture } from '../../../src/domain/passages/assessWeather';
-import { computeEtaMs, computeLegs } from '../../../src/domain/passages/legs';
-import { listWeatherSamples } from '../../../src/domain/passages/weatherSamples';
+import {
+  assessWeather,
+  getWeatherLevel,
+  listLegExposures,
+  mergeExposures,
+} from '../../../src/domain/passages/assessWeather';
+import { suggestDeparture } from '../../../src/domain/passages/departures';
+import { computeLegs } from '../../../src/domain/passages/legs';
+import { scheduleLegs } from '../../../src/domain/passages/schedule';
+import {
+  findSamplingStartNm,
+  listWeatherSamples,
+} from '../../../src/domain/passages/weatherSamples';
 import { HOUR_MS } from '../../../src/domain/time';
 import { assertProperty } from '../../support/assertProperty';
 
@@ -23,12 +34,36 @@ function createForecasts({ getWindKn = () => 10, getWaveM = () => 1 } = {}) {
   }));
 }
 
-function listStatuses(forecasts, plan = PLAN) {
-  return LEGS.map(leg => assessWeather(plan, leg, forecasts).status);
+function listStatuses(forecasts, plan = PLAN, legs = LEGS) {
+  return listLegExposures(scheduleLegs(legs, plan.speedKn), forecasts).map(
+    exposures => assessWeather(plan, exposures).status,
+  );
 }
 
-test('an ETA is the distance divided by the speed', () => {
-  expect(LEGS.map(leg => computeEtaMs(PLAN, leg.endNm))).toEqual([6 * HOUR_MS, 12 * HOUR_MS]);
+function findSuggestion(plan, forecasts, nowMs) {
+  return suggestDeparture(
+    plan,
+    mergeExposures(listLegExposures(scheduleLegs(LEGS, plan.speedKn), forecasts)),
+    nowMs,
+  );
+}
+
+test('a gale during a stay flags no leg', () => {
+  const legs = computeLegs([0, 1, 2].map(lon => ({ lat: 0, lon, stayMs: 10 * HOUR_MS })));
+  const forecasts = createForecasts({ getWindKn: hour => (hour > 7 && hour < 15 ? 40 : 10) });
+  expect(listStatuses(forecasts, PLAN, legs)).toEqual(['within_limits', 'within_limits']);
+});
+
+test.each([
+  [19, 'within_limits'],
+  [20, 'near_limit'],
+  [26, 'over_limit'],
+])('%d kn against a limit of 25 kn is %s', (windKn, expectedLevel) => {
+  const [exposures] = listLegExposures(
+    scheduleLegs(LEGS, 10),
+    createForecasts({ getWindKn: () => windKn }),
+  );
+  expect(getWeatherLevel(assessWeather(PLAN, exposures))).toBe(expectedLevel);
 });
 
 test.each([
@@ -105,25 +140,47 @@ test('the samples of an ocean route stop rather than spread beyond 60 NM', () =>
   });
 });
 
+describe('a great circle across the Pacific', () => {
+  const legs = computeLegs([
+    { lat: 35, lon: 141 },
+    { lat: 37.7, lon: -123, isGreatCircle: true },
+  ]);
+
+  test('is sampled up to its vertex', () => {
+    const latitudes = listWeatherSamples(legs, MAX_SAMPLE_COUNT).map(sample => sample.lat);
+    expect(Math.max(...latitudes)).toBeCloseTo(47.8, 0);
+  });
+
+  test('is sampled to its end once the ship is half way', () => {
+    const startNm = findSamplingStartNm(legs, MAX_SAMPLE_COUNT, 2207);
+    expect(listWeatherSamples(legs, MAX_SAMPLE_COUNT, startNm).at(-1).endNm).toBe(legs[0].endNm);
+  });
+});
+
 describe('suggestDeparture', () => {
+  test('is not before the planned date', () => {
+    const plan = { ...PLAN, departAtMs: 30 * HOUR_MS };
+    expect(findSuggestion(plan, createForecasts(), 0).departAtMs).toBe(
+      dayjs(plan.departAtMs).startOf('day').valueOf(),
+    );
+  });
+
   test('is the first hour after a gale', () => {
     const forecasts = createForecasts({ getWindKn: hour => (hour < 20 ? 35 : 10) });
-    expect(suggestDeparture(PLAN, LEGS, forecasts, 0).departAtMs).toBe(20 * HOUR_MS);
+    expect(findSuggestion(PLAN, forecasts, 0).departAtMs).toBe(20 * HOUR_MS);
   });
 
   test('is never in the past', () => {
-    expect(suggestDeparture(PLAN, LEGS, createForecasts(), 2.5 * HOUR_MS).departAtMs).toBe(
-      3 * HOUR_MS,
-    );
+    expect(findSuggestion(PLAN, createForecasts(), 2.5 * HOUR_MS).departAtMs).toBe(3 * HOUR_MS);
   });
 
   test('does not run past the end of the forecast', () => {
     const forecasts = createForecasts({ getWindKn: hour => (hour < 40 ? 35 : 10) });
-    expect(suggestDeparture(PLAN, LEGS, forecasts, 0)).toEqual({ status: 'over_limit' });
+    expect(findSuggestion(PLAN, forecasts, 0)).toEqual({ status: 'over_limit' });
   });
 
   test('suggests nothing without wave heights', () => {
-    expect(suggestDeparture(PLAN, LEGS, createForecasts({ getWaveM: () => null }), 0)).toEqual({
+    expect(findSuggestion(PLAN, createForecasts({ getWaveM: () => null }), 0)).toEqual({
       status: 'not_checked',
     });
   });
@@ -144,9 +201,7 @@ describe('suggestDeparture', () => {
                 status => status === 'within_limits',
               ),
             );
-          expect(suggestDeparture({ ...PLAN, speedKn }, LEGS, forecasts, 0).departAtMs).toBe(
-            expectedMs,
-          );
+          expect(findSuggestion({ ...PLAN, speedKn }, forecasts, 0).departAtMs).toBe(expectedMs);
         },
       ),
       50,

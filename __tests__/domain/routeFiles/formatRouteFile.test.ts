@@ -21,40 +21,75 @@ const nameArbitrary = fc
     ),
   )
   .map(parts => normalizeName(parts.join('')));
-const routeArbitrary = fc.record({
-  name: nameArbitrary,
-  waypoints: fc.array(
-    fc
-      .tuple(positionArbitrary, nameArbitrary)
-      .map(([position, name]) => createWaypoint(position, name)),
-    { minLength: 2 },
-  ),
+const optionsArbitrary = fc.record(
+  {
+    isGreatCircle: fc.boolean(),
+    speedKn: fc.integer({ min: 5, max: 400 }).map(tenths => tenths / 10),
+    stayMs: fc.nat(43_200).map(minutes => minutes * 60_000),
+  },
+  { requiredKeys: [] },
+);
+const PLAN = { name: '', speedKn: 12, departAtMs: Date.UTC(2027, 0, 8, 6) };
+const planArbitrary = fc
+  .record({
+    name: nameArbitrary,
+    waypoints: fc.array(
+      fc
+        .tuple(positionArbitrary, nameArbitrary, optionsArbitrary)
+        .map(values => createWaypoint(...values)),
+      { minLength: 2 },
+    ),
+  })
+  .map(route => ({ ...PLAN, ...route }));
+
+const wrapLongitude = waypoint => ({
+  ...waypoint,
+  lon: waypoint.lon === 180 ? -180 : waypoint.lon,
+});
+const formatWaypoints = (waypoints, format) => formatRouteFile({ ...PLAN, waypoints }, format).text;
+
+test.each(['rtz', 'gpx', 'csv'])(
+  'a %s export imports with its names, sailings, speeds and stays',
+  format => {
+    assertProperty(
+      fc.property(planArbitrary, plan => {
+        const [first, ...others] = plan.waypoints;
+        const { name, waypoints, warnings } = parseRouteFile(
+          formatRouteFile(plan, format).text,
+        ).value;
+        expect({ name, waypoints: waypoints.map(wrapLongitude), warnings }).toEqual({
+          name: plan.name,
+          waypoints: [
+            createWaypoint(first, first.name),
+            ...others.map(waypoint => ({ speedKn: 12, ...waypoint })),
+          ].map(wrapLongitude),
+          warnings: [],
+        });
+      }),
+    );
+  },
+);
+
+test('RTZ keeps the departure', () => {
+  const text = formatWaypoints([{ name: 'A', lat: 1, lon: 2 }], 'rtz');
+  expect(parseRouteFile(text).value.departAtMs).toBe(PLAN.departAtMs);
 });
 
-test.each(['gpx', 'csv'])('a %s export imports unchanged', format => {
-  assertProperty(
-    fc.property(routeArbitrary, route => {
-      expect(parseRouteFile(formatRouteFile(route, format).text)).toEqual({
-        ok: true,
-        value: route,
-      });
-    }),
-  );
+test.each(['rtz', 'gpx'])('%s has 180° as −180, which its schema allows', format => {
+  expect(formatWaypoints([{ name: '', lat: 0, lon: 180 }], format)).toContain('lon="-180"');
 });
 
-test('a name that resembles a header with another delimiter imports unchanged', () => {
-  const route = { name: '', waypoints: [{ name: 'Lat;Lon;', lat: 1, lon: 2 }] };
-  expect(parseRouteFile(formatRouteFile(route, 'csv').text).value).toEqual(route);
+test.each(['Lat;Lon;', 'Total'])('a waypoint named %s imports unchanged from CSV', name => {
+  const waypoints = [{ name, lat: 1, lon: 2 }];
+  expect(parseRouteFile(formatWaypoints(waypoints, 'csv')).value.waypoints).toEqual(waypoints);
 });
 
 test('in CSV a formula stays text', () => {
-  const route = { name: '', waypoints: [{ name: '=1+1', lat: 5.5, lon: 6.5 }] };
-  expect(formatRouteFile(route, 'csv').text).toContain(`"'=1+1",5.5`);
+  expect(formatWaypoints([{ name: '=1+1', lat: 5.5, lon: 6.5 }], 'csv')).toContain(`"'=1+1",5.5`);
 });
 
 test('in CSV a negative coordinate stays a number', () => {
-  const route = { name: '', waypoints: [{ name: 'A', lat: -5.5, lon: -6.5 }] };
-  expect(formatRouteFile(route, 'csv').text).toContain('A,-5.5,-6.5');
+  expect(formatWaypoints([{ name: 'A', lat: -5.5, lon: -6.5 }], 'csv')).toContain('A,-5.5,-6.5');
 });
 
 test.each([

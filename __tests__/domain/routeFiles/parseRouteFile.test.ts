@@ -98,6 +98,21 @@ test.each([
     '// ROUTE SHEET\n// WPT No.,LAT,,,LON,,,Sail(RL/GC),Time Zone,,Name\n000,26,30.000,N,056,15.000,E,***,04:00,E,A\n001,25,15.000,S,057,30.000,W,RL,04:00,W,B',
   ],
   ['one position column', 'Name,Lat/Lon\nA,26 30 N 56 15 E\nB,"-25.25, -57.5"'],
+  ['negatives in parentheses', 'Name,Lat,Lon\nA,26.5,56.25\nB,(25.25),(57.5)'],
+  ['parentheses in one position column', 'Name,Position\nA,"(26.5, 56.25)"\nB,(25.25) (57.5)'],
+  [
+    'sums that resemble a position',
+    'Name,Lat,Lon\nA,26.5,56.25\nSubtotal,26.5,56.25\nB,-25.25,-57.5\nTotal,27.5110,65.2011',
+  ],
+  ['exponents', 'Name,Lat,Lon\nA,2.65E+01,5.625E1\nB,-2525E-2,-57.5'],
+  [
+    'tabs, a title row and speeds',
+    'Out\tMuscat\tSur\nA\t26 30.000N\t056 15.000E\t10.00\t 1\t0.100\t0.500\nB\t25 15.000S\t057 30.000W\t10.00\t 1\t0.100\t0.500',
+  ],
+  [
+    'KML pins',
+    '<kml><Placemark><name>A</name><Point><coordinates>56.25,26.5,0</coordinates></Point></Placemark><Placemark><name>B</name><Point><coordinates>-57.5,-25.25</coordinates></Point></Placemark></kml>',
+  ],
   ['no header', '1,A,26.5,56.25\n2,B,-25.25,-57.5'],
 ])('reads %s', (_, text) => {
   expect(parseRouteFile(text)).toMatchObject({ ok: true, value: { waypoints: WAYPOINTS } });
@@ -122,21 +137,31 @@ test.each([
 });
 
 test.each([
-  ['great_circle_legs', RTZ],
-  ['great_circle_legs', 'Lat,Lon,Sail\n1,2,RL\n3,4,GC'],
+  ['assumed_leg_rows', 'Lat,Lon,Sail\n1,2,RL\n3,4,GC'],
+  ['parenthesized_negatives', 'Lat,Lon\n(1.5),2'],
+  ['skipped_total', 'Name,Lat,Lon\nA,1,2\nTotal,1,2'],
+  ['ignored_schedule', 'Lat,Lon,Speed\n1,2,\n3,4,90'],
   ['assumed_column_order', '26.5,56.25\n25.5,57.5'],
 ])('warns of %s', (expectedWarning, text) => {
-  expect(parseRouteFile(text).value.warning).toBe(expectedWarning);
+  expect(parseRouteFile(text).value.warnings).toEqual([expectedWarning]);
 });
 
 test.each([
   ['an empty file', ' \n', 'no_waypoints'],
   ['a header alone', 'Lat,Lon', 'no_waypoints'],
   ['another table', 'Name,Rank\nAli,Cadet', 'unknown_format'],
-  ['another XML format', '<kml></kml>', 'unknown_format'],
+  ['another XML format', '<svg></svg>', 'unknown_format'],
   ['another encoding', 'Name,Lat,Lon\n\ufffd,1,2', 'not_utf8'],
   ['a truncated GPX file', `<gpx><rte>${createGpxPoints('rtept')}`, 'malformed'],
   ['an unclosed quote', 'Lat,Lon,Name\n1,2,"A\n3,4,B', 'malformed'],
+  [
+    'an unclosed quote in a long file',
+    `Lat,Lon,Name\n1,2,"A${'\n3,4,B'.repeat(20_000)}`,
+    'malformed',
+  ],
+  ['an unclosed quote in a total', 'Name,Lat,Lon\nA,1,2\n"Total,,\nB,3,4', 'malformed'],
+  ['an invalid first row without a header', 'A,96.5,56.25\nB,25.5,57.5', 'unknown_format'],
+  ['unknown headings', 'X,Y\n56.25,26.5', 'unknown_format'],
   ['two routes', `<gpx>${GPX_ROUTE}${GPX_ROUTE}</gpx>`, 'multiple_routes'],
   ['unquoted decimal commas', 'Lat,Lon\n26,5,56,25', 'extra_cells'],
   ['minute columns without a header', 'A,26,30.5,56,15.2,12.5', 'unknown_format'],

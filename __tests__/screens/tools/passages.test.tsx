@@ -1,26 +1,35 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { strToU8, zipSync } from 'fflate';
 import { HOUR_MS } from '../../../src/domain/time';
-import { launchApp, pressElement, restartApp } from '../../support/app';
+import { launchApp, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
-import { fillField, openPlanner, typeWaypoint } from '../../support/passages';
+import {
+  fillField,
+  importFile,
+  openPlanner,
+  pressLabel,
+  typeWaypoint,
+} from '../../support/passages';
 import { pressText } from '../../support/tides';
 
 const GULF_CSV = 'Name,Lat,Lon\nAlpha,26,53\nBravo,26.5,52.5\nCharlie,27,52';
 
-const pressLabel = label => pressElement(screen.getByLabelText(label));
 const listShownNames = () =>
   screen.getAllByText(/^(Alpha|Bravo|Charlie|Delta)$/).map(text => text.children.join(''));
 
 async function importCsv(text, serviceOverrides) {
   const app = await launchApp(serviceOverrides);
-  app.services.files.pickTextFile.mockResolvedValue({
-    ok: true,
-    value: { name: 'Northbound.csv', text },
-  });
-  await openPlanner();
-  await pressText('Import GPX, RTZ or CSV');
+  await importFile(app, { name: 'Northbound.csv', text });
   return app;
 }
+
+async function changeDetail(label, text) {
+  await pressText('Name, speed and limits');
+  fillField(label, text);
+  await pressText('Done');
+}
+
+const getDraft = ({ store }) => Object.values(store.getState().passageDrafts)[0];
 
 async function saveCsv(text, serviceOverrides) {
   const app = await importCsv(text, serviceOverrides);
@@ -30,7 +39,7 @@ async function saveCsv(text, serviceOverrides) {
 
 test('a speed of 41 kn blocks saving, with the error beside the field', async () => {
   const { store } = await importCsv(GULF_CSV);
-  fillField('Speed', '41');
+  await changeDetail('Speed', '41');
   await pressText('Save passage');
 
   expect(screen.getByText('Enter a number between 0.5 and 40.')).toBeOnTheScreen();
@@ -69,32 +78,32 @@ test('undo restores deleted waypoints in their order', async () => {
   await pressLabel('Delete Alpha');
   expect(listShownNames()).toEqual(['Charlie']);
 
-  await pressText('Undo');
-  await pressText('Undo');
+  await pressLabel('Undo');
+  await pressLabel('Undo');
 
   expect(listShownNames()).toEqual(['Alpha', 'Bravo', 'Charlie']);
 });
 
 test('an unsaved, invalid edit survives leaving and a killed app', async () => {
   const app = await importCsv(GULF_CSV);
-  fillField('Speed', '99');
+  await changeDetail('Speed', '99');
   await pressLabel('Back');
 
   await restartApp(app);
   await openPlanner();
   await pressText('Unsaved changes');
+  await pressText('Name, speed and limits');
 
   expect(screen.getByLabelText('Speed')).toHaveDisplayValue('99');
 });
 
 test('discarding changes returns to the saved passage', async () => {
   await saveCsv(GULF_CSV);
-  await pressText('Route');
-  fillField('Speed', '20');
+  await changeDetail('Speed', '20');
   await pressText('Discard');
   await pressText('Discard changes');
 
-  expect(screen.getByText('Legs at 12.0 kn')).toBeOnTheScreen();
+  expect(screen.getByText('Time at 12 kn')).toBeOnTheScreen();
 });
 
 test('a passage is deleted after confirmation', async () => {
@@ -113,23 +122,26 @@ test('an invalid row is named, and nothing is imported', async () => {
   expect(screen.getByText('No passages yet')).toBeOnTheScreen();
 });
 
-test('editing requests no forecast', async () => {
+test('an edit requests no forecast at once', async () => {
   const { services } = await importCsv(GULF_CSV, createFeedServices());
   services.server.fetch.mockClear();
-  await typeWaypoint('27.5, 51');
+  await typeWaypoint('0, -30');
 
   expect(services.server.fetch).not.toHaveBeenCalled();
 });
 
 test('the suggested departure brings every leg within limits', async () => {
   await importCsv(GULF_CSV, createFeedServices());
-  fillField('Wind limit', '20');
+  await changeDetail('Wind limit', '20');
   await pressText('Save passage');
   expect(screen.getAllByText('Wind over 20 kn')).not.toHaveLength(0);
 
-  await pressText('Use this time');
+  await pressText(/^First within limits/);
 
-  expect(screen.getAllByText('Within limits')).toHaveLength(2);
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
+    /Within limits|Near a limit/,
+  );
+  expect(screen.queryByText('Wind over 20 kn')).toBeNull();
 });
 
 test('offline, legs are not checked, but land and tides are', async () => {
@@ -146,7 +158,7 @@ test('offline, legs are not checked, but land and tides are', async () => {
 test('a cached forecast shows its age', async () => {
   const feedServices = createFeedServices();
   const app = await saveCsv(GULF_CSV, feedServices);
-  feedServices.network.setConnected(false);
+  act(() => feedServices.network.setConnected(false));
   jest.setSystemTime(Date.now() + 5 * HOUR_MS);
 
   await restartApp(app, feedServices);
@@ -159,7 +171,86 @@ test('a cached forecast shows its age', async () => {
 test('a failed export is reported', async () => {
   const { services } = await saveCsv(GULF_CSV);
   services.files.shareTextFile.mockRejectedValue(new Error('No space left on device'));
-  await pressText('Export CSV');
+  await pressText('Export');
+  await pressText('CSV');
 
   expect(screen.getByText('Could not share the file. Try again.')).toBeOnTheScreen();
+});
+
+test('a leg switched to a great circle is shorter, also after a restart', async () => {
+  const app = await importCsv('Name,Lat,Lon\nAlpha,35,141\nBravo,37.7,-123');
+  expect(screen.getByLabelText(/^Distance: 4,?641 NM/)).toBeOnTheScreen();
+  await pressText('Bravo');
+  await pressText('Great circle');
+  await pressText('Update waypoint');
+  await pressText('Save passage');
+
+  await restartApp(app);
+  await openPlanner();
+  await pressText('Northbound');
+
+  expect(screen.getByLabelText(/^Distance: 4,?414 NM/)).toBeOnTheScreen();
+});
+
+test('a leg’s speed and a stay change the arrival', async () => {
+  await importCsv('Name,Lat,Lon\nAlpha,0,0\nBravo,0,1\nCharlie,0,2');
+  await pressText('Bravo');
+  fillField('Speed on the leg', '6');
+  fillField('Stay here, in hours', '2');
+  await pressText('Update waypoint');
+
+  expect(screen.getByLabelText('Time: 17 h')).toBeOnTheScreen();
+});
+
+test('a cell of the strip sets the departure, and undo returns to the saved passage', async () => {
+  const app = await saveCsv(GULF_CSV);
+  await pressLabel(/^Sat 9 Jan, 06:00/);
+  expect(screen.getByText(/^Departs Sat 9 Jan, 06:00/)).toBeOnTheScreen();
+
+  await pressLabel('Undo');
+
+  expect(getDraft(app)).toBeUndefined();
+});
+
+test('a departure last year is shown with its year, as past', async () => {
+  await importCsv(`<route><waypoints>
+    <waypoint id="1"><position lat="26" lon="53"/></waypoint>
+    <waypoint id="2"><position lat="27" lon="52"/></waypoint>
+  </waypoints><schedule><manual>
+    <scheduleElement waypointId="1" etd="2026-01-09T08:00:00Z"/>
+  </manual></schedule></route>`);
+
+  expect(screen.getByText('The departure is in the past')).toBeOnTheScreen();
+  expect(screen.getByText(/^Departs 9 Jan 2026/)).toBeOnTheScreen();
+  expect(screen.queryByText('No forecast for this leg')).toBeNull();
+});
+
+test('a picked port is added at sea', async () => {
+  const app = await importCsv('Name,Lat,Lon\nAlpha,25.35,55.1');
+  await pressLabel('Pick a port');
+  await pressText(/^Dubai/);
+
+  expect(getDraft(app).waypoints[1]).toMatchObject({ lat: 25.3, lon: 55.245 });
+});
+
+test('an archive with two routes offers a choice', async () => {
+  const createPath = name =>
+    `<Placemark><name>${name}</name><LineString><coordinates>53,26 52,27</coordinates></LineString></Placemark>`;
+  const bytes = zipSync({
+    'doc.kml': strToU8(`<kml>${createPath('Out')}${createPath('Home')}</kml>`),
+  });
+  const app = await launchApp();
+  await importFile(app, { name: 'routes.kmz', bytes });
+
+  await pressText('Home');
+
+  expect(getDraft(app).name).toBe('Home');
+});
+
+test('an import’s warning is still shown on reopening', async () => {
+  await importCsv('26.5,53.5\n27.5,52.5');
+  await pressLabel('Back');
+  await pressText('Northbound');
+
+  expect(screen.getByText('Check the imported route')).toBeOnTheScreen();
 });

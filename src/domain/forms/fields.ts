@@ -59,6 +59,16 @@ export function defineMeasureField<Kind extends Quantity>(
   };
 }
 
+/** Makes `field` optional: an empty text reads as `emptyValue`. */
+export function allowEmptyText(field: NumberField, emptyValue: number): NumberField {
+  const { changeUnit } = field;
+  return {
+    ...field,
+    parse: text => (text.trim() === '' ? { ok: true, value: emptyValue } : field.parse(text)),
+    changeUnit: changeUnit && (unit => allowEmptyText(changeUnit(unit), emptyValue)),
+  };
+}
+
 /** One of `options`. Any other text, such as the empty one, reads as the first option. */
 export function defineChoiceField<const Option extends string>(
   options: readonly Option[],

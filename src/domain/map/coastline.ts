@@ -53,5 +53,9 @@ export function listCoastEdges(basemap: Basemap, area: Bounds): CoastEdge[] {
 export function isOnLand(basemap: Basemap, position: Position): boolean {
   const point = projectPosition(position);
   const tile = getItemAt(selectFinestTiles(basemap, computeBounds([point])), 0);
-  return !isInsideRings(toTilePoint(tile, point), tile.geometry.seaRings);
+  const tilePoint = toTilePoint(tile, point);
+  const { seaRings, isletRings } = tile.geometry;
+  return (
+    !isInsideRings(tilePoint, seaRings) || isletRings.some(ring => isInsideRings(tilePoint, [ring]))
+  );
 }

@@ -1,11 +1,23 @@
-import { getItemAt } from '../arrays';
+import { createRange, getItemAt } from '../arrays';
 import { computeBounds, type Bounds, type Point } from './mercator';
-import { decodeRings } from './ringEncoding';
+import { decodeRings, encodeRings } from './ringEncoding';
 
 /** The side of a tile in its own coordinates. */
 export const TILE_EXTENT = 4096;
 /** Coastlines are split so that an area query can skip most of a tile by bounding box. */
 const MAX_SECTION_POINT_COUNT = 64;
+/** Precedes a tile's islets. It is not a character of the ring encoding. */
+const ISLET_SEPARATOR = ';';
+const ISLET_SIDE_COUNT = 12;
+/** A closed ring of radius 1. */
+const UNIT_RING = createRange(ISLET_SIDE_COUNT + 1)
+  .map(index => (2 * Math.PI * (index % ISLET_SIDE_COUNT)) / ISLET_SIDE_COUNT)
+  .map(angleRad => ({ x: Math.cos(angleRad), y: Math.sin(angleRad) }));
+
+/** A small island whose outline is unknown, as a circle. */
+export interface Islet extends Point {
+  radius: number;
+}
 
 export interface TileAddress {
   zoom: number;
@@ -18,6 +30,8 @@ export interface TileAddress {
 export interface TileGeometry {
   /** The sea by the even-odd rule. Each ring ends on its first point. */
   seaRings: Point[][];
+  /** Land within that sea, by the non-zero rule: these rings can overlap. */
+  isletRings: Point[][];
   coastSections: { points: Point[]; bounds: Bounds }[];
 }
 
@@ -72,10 +86,28 @@ function splitCoastSections(ring: Point[], address: TileAddress): Point[][] {
   return sections;
 }
 
+/** Stores each islet as a line from its centre to its rim. */
+export function encodeTile(seaRings: Point[][], islets: Islet[]): string {
+  const seaText = encodeRings(seaRings);
+  const radialLines = islets.map(({ x, y, radius }) => [
+    { x, y },
+    { x: x + radius, y },
+  ]);
+  return islets.length > 0 ? seaText + ISLET_SEPARATOR + encodeRings(radialLines) : seaText;
+}
+
+function createIsletRing(radialLine: Point[]): Point[] {
+  const center = getItemAt(radialLine, 0);
+  const radius = getItemAt(radialLine, 1).x - center.x;
+  return UNIT_RING.map(({ x, y }) => ({ x: center.x + radius * x, y: center.y + radius * y }));
+}
+
 export function decodeTile(text: string, address: TileAddress): TileGeometry {
-  const seaRings = decodeRings(text);
-  const coastSections = seaRings
+  const [seaText = '', isletText = ''] = text.split(ISLET_SEPARATOR);
+  const seaRings = decodeRings(seaText);
+  const isletRings = decodeRings(isletText).map(createIsletRing);
+  const coastSections = [...seaRings, ...isletRings]
     .flatMap(ring => splitCoastSections(ring, address))
     .map(points => ({ points, bounds: computeBounds(points) }));
-  return { seaRings, coastSections };
+  return { seaRings, isletRings, coastSections };
 }

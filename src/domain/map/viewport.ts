@@ -12,6 +12,9 @@ export interface Viewport extends Point, Size {
   resolution: number;
 }
 
+/** In screen coordinates. */
+export interface Rect extends Point, Size {}
+
 const EQUATOR_LENGTH_NM = 360 * 60;
 /** 38 m per pixel at the equator. The tiles have no finer detail. */
 const MIN_RESOLUTION = 2 ** -20;
@@ -54,11 +57,12 @@ export function fitViewport(
   positions: readonly Position[],
   size: Size,
   topInset: number,
+  padding = FIT_PADDING,
 ): Viewport {
   const { left, top, right, bottom } = computeBounds(projectPolyline(positions));
   const resolution = Math.max(
-    (right - left) / Math.max(size.width - 2 * FIT_PADDING, FIT_PADDING),
-    (bottom - top) / Math.max(size.height - topInset - 2 * FIT_PADDING, FIT_PADDING),
+    (right - left) / Math.max(size.width - 2 * padding, FIT_PADDING),
+    (bottom - top) / Math.max(size.height - topInset - 2 * padding, FIT_PADDING),
     MIN_FIT_RESOLUTION,
   );
   const center = { x: (left + right) / 2, y: (top + bottom) / 2 };

@@ -1,102 +1,134 @@
 import { HOUR_MS } from '../time';
-import { computeEtaMs, getTotalDistanceNm, type RouteInterval } from './legs';
+import { getTotalDistanceNm, type RouteInterval } from './legs';
 import type { PassagePlan } from './passage';
+import { roundToMinute, type ScheduledLeg } from './schedule';
+
+const NEAR_LIMIT_FRACTION = 0.8;
 
 export type WeatherStatus = 'within_limits' | 'over_limit' | 'not_checked';
+/** `near_limit` is within limits, but from 80% of one. */
+export type WeatherLevel = WeatherStatus | 'near_limit';
+export type WeatherCriteria = Pick<PassagePlan, 'departAtMs' | 'maxWindKn' | 'maxWaveM'>;
 
 export interface IntervalForecast extends RouteInterval {
   /** Index `i` of each array is valid `i` hours after `startMs`. Null is unknown. */
   hourly: { startMs: number; windKn: (number | null)[]; waveM: (number | null)[] } | undefined;
 }
 
-interface WorstConditions {
+/** The time, counted from the departure, for which the ship is under way within one forecast. */
+export interface Exposure {
+  hourly: IntervalForecast['hourly'];
+  entryOffsetMs: number;
+  exitOffsetMs: number;
+}
+
+export interface WeatherAssessment {
+  status: WeatherStatus;
   /** The greatest known value, or null if none is known. */
   windKn: number | null;
   waveM: number | null;
   /** False if any wind or wave value is missing. */
   isComplete: boolean;
-}
-
-export interface WeatherAssessment extends WorstConditions {
-  status: WeatherStatus;
   isWindOverLimit: boolean;
   isWaveOverLimit: boolean;
+  /** The greater of the wind and the waves, each divided by its limit. */
+  limitFraction: number;
+  limitingQuantity: 'wind' | 'waves';
 }
 
-export type DepartureSuggestion =
-  { status: 'within_limits'; departAtMs: number } | { status: 'over_limit' | 'not_checked' };
+const UNKNOWN_EXPOSURE: Exposure = { hourly: undefined, entryOffsetMs: 0, exitOffsetMs: 0 };
 
-const UNKNOWN_CONDITIONS: WorstConditions = { windKn: null, waveM: null, isComplete: false };
-
-function findKnownMax(values: (number | null)[]): number | null {
-  const knownValues = values.filter(value => value !== null);
-  return knownValues.length > 0 ? Math.max(...knownValues) : null;
-}
-
-/** Reads from the whole hour before the ship enters the overlap to the whole hour after it leaves. */
-function findWorstConditions(
-  plan: PassagePlan,
-  interval: RouteInterval,
-  { hourly, startNm, endNm }: IntervalForecast,
-): WorstConditions {
-  if (!hourly) return UNKNOWN_CONDITIONS;
-  const entryMs = computeEtaMs(plan, Math.max(startNm, interval.startNm));
-  const exitMs = computeEtaMs(plan, Math.min(endNm, interval.endNm));
-  const startIndex = Math.floor((entryMs - hourly.startMs) / HOUR_MS);
-  const endIndex = Math.ceil((exitMs - hourly.startMs) / HOUR_MS) + 1;
-  const windsKn = hourly.windKn.slice(Math.max(startIndex, 0), Math.max(endIndex, 0));
-  const wavesM = hourly.waveM.slice(Math.max(startIndex, 0), Math.max(endIndex, 0));
+function createExposure(leg: ScheduledLeg, { hourly, startNm, endNm }: IntervalForecast): Exposure {
+  const msPerNm = (leg.endOffsetMs - leg.startOffsetMs) / (leg.endNm - leg.startNm || 1);
   return {
-    windKn: findKnownMax(windsKn),
-    waveM: findKnownMax(wavesM),
-    isComplete: [windsKn, wavesM].every(
-      values => values.length === endIndex - startIndex && !values.includes(null),
-    ),
+    hourly,
+    entryOffsetMs: roundToMinute(leg.startOffsetMs + Math.max(startNm - leg.startNm, 0) * msPerNm),
+    exitOffsetMs: roundToMinute(leg.endOffsetMs - Math.max(leg.endNm - endNm, 0) * msPerNm),
   };
+}
+
+/** Returns each leg's exposures. Both arrays are in sailing order. A stay is not an exposure. */
+export function listLegExposures(
+  legs: readonly ScheduledLeg[],
+  forecasts: readonly IntervalForecast[],
+): Exposure[][] {
+  const coveredNm = getTotalDistanceNm(forecasts);
+  let startIndex = 0;
+  let endIndex = 0;
+  return legs.map(leg => {
+    while ((forecasts[startIndex]?.endNm ?? Infinity) < leg.startNm) startIndex++;
+    while ((forecasts[endIndex]?.startNm ?? Infinity) <= leg.endNm) endIndex++;
+    const exposures = forecasts
+      .slice(startIndex, endIndex)
+      .map(forecast => createExposure(leg, forecast));
+    if (leg.endNm > coveredNm) exposures.push(UNKNOWN_EXPOSURE);
+    return exposures;
+  });
+}
+
+/** Returns the whole route's exposures, with continuous ones within a forecast as one. */
+export function mergeExposures(legExposures: readonly Exposure[][]): Exposure[] {
+  const merged: Exposure[] = [];
+  for (const exposure of legExposures.flat()) {
+    const previous = merged.at(-1);
+    const isContinuous = !exposure.hourly || previous?.exitOffsetMs === exposure.entryOffsetMs;
+    if (previous && previous.hourly === exposure.hourly && isContinuous)
+      previous.exitOffsetMs = exposure.exitOffsetMs;
+    else merged.push({ ...exposure });
+  }
+  return merged;
+}
+
+/** Reads from the whole hour before each exposure to the whole hour after it. */
+function findWorstConditions(departAtMs: number, exposures: readonly Exposure[]) {
+  let windKn: number | null = null;
+  let waveM: number | null = null;
+  let isComplete = exposures.length > 0;
+  for (const { hourly, entryOffsetMs, exitOffsetMs } of exposures) {
+    if (!hourly) {
+      isComplete = false;
+      continue;
+    }
+    const hourCount = hourly.windKn.length;
+    const firstIndex = Math.floor((departAtMs + entryOffsetMs - hourly.startMs) / HOUR_MS);
+    const lastIndex = Math.ceil((departAtMs + exitOffsetMs - hourly.startMs) / HOUR_MS);
+    if (firstIndex < 0 || lastIndex >= hourCount) isComplete = false;
+    for (let index = Math.max(firstIndex, 0); index <= lastIndex && index < hourCount; index++) {
+      const hourWindKn = hourly.windKn[index] ?? null;
+      const hourWaveM = hourly.waveM[index] ?? null;
+      if (hourWindKn === null || hourWaveM === null) isComplete = false;
+      if (hourWindKn !== null && hourWindKn >= (windKn ?? 0)) windKn = hourWindKn;
+      if (hourWaveM !== null && hourWaveM >= (waveM ?? 0)) waveM = hourWaveM;
+    }
+  }
+  return { windKn, waveM, isComplete };
 }
 
 /** A known breach counts even where other values are missing. `within_limits` needs every value. */
 export function assessWeather(
-  plan: PassagePlan,
-  interval: RouteInterval,
-  forecasts: readonly IntervalForecast[],
+  { departAtMs, maxWindKn, maxWaveM }: WeatherCriteria,
+  exposures: readonly Exposure[],
 ): WeatherAssessment {
-  const parts = forecasts
-    .filter(({ startNm, endNm }) => startNm <= interval.endNm && endNm >= interval.startNm)
-    .map(forecast => findWorstConditions(plan, interval, forecast));
-  if (parts.length === 0 || interval.endNm > getTotalDistanceNm(forecasts))
-    parts.push(UNKNOWN_CONDITIONS);
-
-  const windKn = findKnownMax(parts.map(part => part.windKn));
-  const waveM = findKnownMax(parts.map(part => part.waveM));
-  const isComplete = parts.every(part => part.isComplete);
-  const isWindOverLimit = windKn !== null && windKn > plan.maxWindKn;
-  const isWaveOverLimit = waveM !== null && waveM > plan.maxWaveM;
+  const { windKn, waveM, isComplete } = findWorstConditions(departAtMs, exposures);
+  const isWindOverLimit = windKn !== null && windKn > maxWindKn;
+  const isWaveOverLimit = waveM !== null && waveM > maxWaveM;
   const statusWithoutBreach = isComplete ? 'within_limits' : 'not_checked';
-  const status = isWindOverLimit || isWaveOverLimit ? 'over_limit' : statusWithoutBreach;
-  return { status, windKn, waveM, isComplete, isWindOverLimit, isWaveOverLimit };
+  const windFraction = (windKn ?? 0) / maxWindKn;
+  const waveFraction = (waveM ?? 0) / maxWaveM;
+  return {
+    status: isWindOverLimit || isWaveOverLimit ? 'over_limit' : statusWithoutBreach,
+    windKn,
+    waveM,
+    isComplete,
+    isWindOverLimit,
+    isWaveOverLimit,
+    limitFraction: Math.max(windFraction, waveFraction),
+    limitingQuantity: windFraction >= waveFraction ? 'wind' : 'waves',
+  };
 }
 
-/**
- * Finds the first whole hour from `nowMs` that keeps the whole route within limits. Without one, the
- * status is `over_limit` if the forecast covered any departure completely, or else `not_checked`.
- */
-export function suggestDeparture(
-  plan: PassagePlan,
-  legs: readonly RouteInterval[],
-  forecasts: readonly IntervalForecast[],
-  nowMs: number,
-): DepartureSuggestion {
-  const hourly = forecasts[0]?.hourly;
-  if (!hourly) return { status: 'not_checked' };
-  const route = { startNm: 0, endNm: getTotalDistanceNm(legs) };
-  const startMs = Math.ceil(nowMs / HOUR_MS) * HOUR_MS;
-  const endMs = hourly.startMs + hourly.windKn.length * HOUR_MS;
-  let hasCompleteForecast = false;
-  for (let departAtMs = startMs; departAtMs < endMs; departAtMs += HOUR_MS) {
-    const { status, isComplete } = assessWeather({ ...plan, departAtMs }, route, forecasts);
-    if (status === 'within_limits') return { status, departAtMs };
-    hasCompleteForecast ||= isComplete;
-  }
-  return { status: hasCompleteForecast ? 'over_limit' : 'not_checked' };
+export function getWeatherLevel(assessment: WeatherAssessment | undefined): WeatherLevel {
+  if (!assessment) return 'not_checked';
+  const { status, limitFraction } = assessment;
+  return status === 'within_limits' && limitFraction >= NEAR_LIMIT_FRACTION ? 'near_limit' : status;
 }

@@ -1,7 +1,6 @@
+import { getItemAt } from '../arrays';
 import type { Position } from '../geodesy/position';
-import { computeRhumbLine } from '../geodesy/rhumbLine';
-import type { Leg } from './legs';
-import type { Waypoint } from './passage';
+import { createWaypoint, type Waypoint } from './passage';
 
 export function insertWaypoint(
   waypoints: readonly Waypoint[],
@@ -15,13 +14,27 @@ export function removeWaypoint(waypoints: readonly Waypoint[], index: number): W
   return [...waypoints.slice(0, index), ...waypoints.slice(index + 1)];
 }
 
-/** Returns the waypoint index that splits the leg which `position` lengthens least. `legs` must not be empty. */
-export function findInsertionIndex(legs: readonly Leg[], position: Position): number {
-  const detoursNm = legs.map(
-    ({ start, end, distanceNm }) =>
-      computeRhumbLine(start, position).distanceNm +
-      computeRhumbLine(position, end).distanceNm -
-      distanceNm,
+/** The waypoint keeps its name and options. */
+export function moveWaypoint(
+  waypoints: readonly Waypoint[],
+  index: number,
+  position: Position,
+): Waypoint[] {
+  return waypoints.map((waypoint, otherIndex) =>
+    otherIndex === index ? createWaypoint(position, waypoint.name, waypoint) : waypoint,
   );
-  return detoursNm.indexOf(Math.min(...detoursNm)) + 1;
+}
+
+/** Both new legs have the sailing and the speed of the one that they replace. */
+export function splitLeg(
+  waypoints: readonly Waypoint[],
+  legIndex: number,
+  position: Position,
+): Waypoint[] {
+  const { isGreatCircle, speedKn } = getItemAt(waypoints, legIndex + 1);
+  return insertWaypoint(
+    waypoints,
+    legIndex + 1,
+    createWaypoint(position, '', { isGreatCircle, speedKn }),
+  );
 }

@@ -1,82 +1,141 @@
-import { createRange, getItemAt } from '../arrays';
+import { getItemAt } from '../arrays';
+import { computeDistanceNm } from '../geodesy/greatCircle';
 import type { Position } from '../geodesy/position';
-import { interpolateRhumbLine } from '../geodesy/rhumbLine';
 import { isOnLand, listCoastEdges, type CoastEdge } from '../map/coastline';
-import { computeBounds, projectPosition, unwrapX, type Point } from '../map/mercator';
+import {
+  computeBounds,
+  projectPosition,
+  unprojectPoint,
+  unwrapX,
+  type Point,
+} from '../map/mercator';
+import type { PortApproach } from '../map/place';
 import type { Basemap } from '../map/tile';
+import { scaleProgress, type Task } from '../task';
 import type { Port } from '../tides/port';
-import type { Leg } from './legs';
+import { divideLeg, interpolateLeg, type Leg, type LegInterval } from './legs';
 import type { Waypoint } from './passage';
 import { findPortWithin } from './portCalls';
 
-/** A port's position is a gauge or a quay up to 1 NM inland, so this much of its leg is not checked. */
-export const HARBOUR_RADIUS_NM = 1.5;
 const PORT_POSITION_TOLERANCE_NM = 0.1;
-/** The bounding box of a whole ocean leg would decode the coasts of continents. */
-const MAX_SEGMENT_LENGTH_NM = 60;
+/** Bounds one step's work. At 60° of latitude, a great circle is within 50 m of such a chord. */
+const MAX_SEGMENT_LENGTH_NM = 20;
 
-function isLeftOfLine({ start, end }: CoastEdge, point: Point): boolean {
-  return (end.x - start.x) * (point.y - start.y) < (end.y - start.y) * (point.x - start.x);
+/** The parts of a leg that are on land, in sailing order. */
+export type LandIntervals = readonly LegInterval[];
+
+/** Returns a multiple of the signed distance from `line` to `point`. */
+function computeSideValue({ start, end }: CoastEdge, point: Point): number {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
 
 function straddlesLine(line: CoastEdge, { start, end }: CoastEdge): boolean {
-  return isLeftOfLine(line, start) !== isLeftOfLine(line, end);
+  return computeSideValue(line, start) < 0 !== computeSideValue(line, end) < 0;
 }
 
-/** A rhumb line is straight in Mercator coordinates, so this is a plane intersection test. */
-function crossesCoast(basemap: Basemap, startPosition: Position, endPosition: Position): boolean {
+function computeIntersection({ start, end }: CoastEdge, edge: CoastEdge): Position {
+  const startValue = computeSideValue(edge, start);
+  const fraction = startValue / (startValue - computeSideValue(edge, end));
+  return unprojectPoint({
+    x: start.x + (end.x - start.x) * fraction,
+    y: start.y + (end.y - start.y) * fraction,
+  });
+}
+
+/** Returns the ascending fractions of `leg` at which it crosses a coast within the short `interval`. */
+function listCoastFractions(basemap: Basemap, leg: Leg, interval: LegInterval): number[] {
+  const startPosition = interpolateLeg(leg, interval.startFraction);
   const start = projectPosition(startPosition);
-  const { x, y } = projectPosition(endPosition);
+  const { x, y } = projectPosition(interpolateLeg(leg, interval.endFraction));
   const segment = { start, end: { x: unwrapX(x, start.x), y } };
-  return listCoastEdges(basemap, computeBounds([start, segment.end])).some(
-    edge => straddlesLine(segment, edge) && straddlesLine(edge, segment),
-  );
+  return listCoastEdges(basemap, computeBounds([start, segment.end]))
+    .filter(edge => straddlesLine(segment, edge) && straddlesLine(edge, segment))
+    .map(edge => computeDistanceNm(startPosition, computeIntersection(segment, edge)))
+    .map(distanceNm =>
+      Math.min(interval.startFraction + distanceNm / leg.distanceNm, interval.endFraction),
+    )
+    .sort((left, right) => left - right);
 }
 
-/** Returns the ends of the leg's segments without its margins, or nothing if the margins cover it. */
-function listVertices(
-  { start, end, distanceNm }: Leg,
-  startMarginNm: number,
-  endMarginNm: number,
-): Position[] {
-  const lengthNm = distanceNm - startMarginNm - endMarginNm;
-  if (lengthNm <= 0) return [];
-  const segmentCount = Math.ceil(lengthNm / MAX_SEGMENT_LENGTH_NM);
-  return createRange(segmentCount + 1).map(index =>
-    interpolateRhumbLine(
-      start,
-      end,
-      (startMarginNm + (lengthNm * index) / segmentCount) / distanceNm,
-    ),
-  );
-}
+/** Checks legs against the coastline. After an edit, it checks only the legs that changed. */
+export class LandChecker {
+  private readonly resultsByStart = new WeakMap<
+    Waypoint,
+    { end: Waypoint; intervals: LandIntervals }
+  >();
+  /** `isOnLand` scans a whole tile, so it is skipped where a leg that crosses no land has ended. */
+  private readonly waypointsAtSea = new WeakSet<Waypoint>();
 
-/** Returns a test of whether a leg crosses land. After an edit, it checks only the changed legs. */
-export function createLandChecker(basemap: Basemap, ports: readonly Port[]) {
-  const resultsByStart = new WeakMap<Waypoint, { end: Waypoint; crossesLand: boolean }>();
-  // `isOnLand` scans a whole tile, so it is skipped where a leg that crosses no land has ended.
-  const waypointsAtSea = new WeakSet<Waypoint>();
-  const getMarginNm = (waypoint: Waypoint) =>
-    findPortWithin(ports, waypoint, PORT_POSITION_TOLERANCE_NM) ? HARBOUR_RADIUS_NM : 0;
+  constructor(
+    private readonly basemap: Basemap,
+    private readonly ports: readonly Port[],
+    private readonly approaches: readonly PortApproach[],
+  ) {}
 
-  function checkLeg(leg: Leg): boolean {
-    const endMarginNm = getMarginNm(leg.end);
-    const vertices = listVertices(leg, getMarginNm(leg.start), endMarginNm);
-    const [firstVertex, ...endVertices] = vertices;
-    if (!firstVertex) return false;
-    const crossesLand =
-      endVertices.some((end, index) => crossesCoast(basemap, getItemAt(vertices, index), end)) ||
-      // A leg that is wholly inland crosses no coast.
-      (!waypointsAtSea.has(leg.start) && isOnLand(basemap, firstVertex));
-    if (!crossesLand && endMarginNm === 0) waypointsAtSea.add(leg.end);
-    return crossesLand;
+  /** Returns undefined for a leg that has not been checked. */
+  findResult({ start, end }: Leg): LandIntervals | undefined {
+    const result = this.resultsByStart.get(start);
+    return result?.end === end ? result.intervals : undefined;
   }
 
-  return (leg: Leg): boolean => {
-    const cachedResult = resultsByStart.get(leg.start);
-    if (cachedResult?.end === leg.end) return cachedResult.crossesLand;
-    const crossesLand = checkLeg(leg);
-    resultsByStart.set(leg.start, { end: leg.end, crossesLand });
-    return crossesLand;
-  };
+  *checkLegs(legs: readonly Leg[]): Task<LandIntervals[]> {
+    const results: LandIntervals[] = [];
+    for (const leg of legs) {
+      const index = results.length;
+      const intervals =
+        this.findResult(leg) ??
+        (yield* scaleProgress(this.checkLeg(leg), index / legs.length, (index + 1) / legs.length));
+      this.resultsByStart.set(leg.start, { end: leg.end, intervals });
+      results.push(intervals);
+    }
+    return results;
+  }
+
+  /** A port's own position is a gauge or a quay, so its legs are checked from its approach outwards. */
+  private computeHarbourRadiusNm(waypoint: Waypoint): number {
+    const port = findPortWithin(this.ports, waypoint, PORT_POSITION_TOLERANCE_NM)?.port;
+    const approach = port && this.approaches.find(({ id }) => id === port.id);
+    return approach ? computeDistanceNm(waypoint, approach) : 0;
+  }
+
+  private *checkLeg(leg: Leg): Task<LandIntervals> {
+    if (leg.distanceNm === 0) return [];
+    const startFraction = this.computeHarbourRadiusNm(leg.start) / leg.distanceNm;
+    const endFraction = 1 - this.computeHarbourRadiusNm(leg.end) / leg.distanceNm;
+    if (endFraction <= startFraction) return [];
+
+    const fractions = [startFraction];
+    for (const segment of divideLeg(leg, { startFraction, endFraction }, MAX_SEGMENT_LENGTH_NM)) {
+      fractions.push(...listCoastFractions(this.basemap, leg, segment));
+      yield segment.endFraction;
+    }
+    const isKnownClear = fractions.length === 1 && this.waypointsAtSea.has(leg.start);
+    const intervals = isKnownClear
+      ? []
+      : yield* this.listLandIntervals(leg, [...fractions, endFraction]);
+    if (intervals.length === 0 && endFraction === 1) this.waypointsAtSea.add(leg.end);
+    return intervals;
+  }
+
+  /** Tests between each pair of `fractions`, since tiles and islets overlap and repeat crossings. */
+  private *listLandIntervals(leg: Leg, fractions: number[]): Task<LandIntervals> {
+    const intervals: LegInterval[] = [];
+    for (const [index, endFraction] of fractions.slice(1).entries()) {
+      const startFraction = getItemAt(fractions, index);
+      if (isOnLand(this.basemap, interpolateLeg(leg, (startFraction + endFraction) / 2))) {
+        const previous = intervals.at(-1);
+        if (previous?.endFraction === startFraction) previous.endFraction = endFraction;
+        else intervals.push({ startFraction, endFraction });
+      }
+      yield 1;
+    }
+    return intervals;
+  }
+}
+
+/** Returns where `leg` first meets land, and the distance to there from its start. */
+export function findLandfall(leg: Leg | undefined, intervals: LandIntervals | undefined) {
+  const fraction = intervals?.[0]?.startFraction;
+  if (!leg || fraction === undefined) return null;
+  return { position: interpolateLeg(leg, fraction), distanceNm: fraction * leg.distanceNm };
 }

@@ -7,12 +7,13 @@ import {
   unitPreferencesSchema,
   type UnitPreferences,
 } from '../units/unitPreferences';
+import { importWarningSchema } from './importWarning';
 import {
-  MAX_WAYPOINT_COUNT,
   MIN_WAYPOINT_COUNT,
   normalizeName,
   PASSAGE_FIELDS,
   passageSchema,
+  waypointsSchema,
   type PassageField,
   type PassagePlan,
 } from './passage';
@@ -21,11 +22,13 @@ const FIELD_FRACTION_DIGIT_COUNT = 2;
 
 /** An unsaved edit, which may be invalid. */
 export const passageDraftSchema = passageSchema.pick({ name: true, departAtMs: true }).extend({
-  waypoints: z.array(passageSchema.shape.waypoints.element).max(MAX_WAYPOINT_COUNT),
+  waypoints: waypointsSchema,
   /** The text of each numeric field, in `units`. */
   fieldTexts: z.object({ speedKn: z.string(), maxWindKn: z.string(), maxWaveM: z.string() }),
   /** Kept with the texts, so that a change in Settings does not change their meaning. */
   units: unitPreferencesSchema,
+  /** Shown until the passage is saved. */
+  importWarnings: z.array(importWarningSchema).optional(),
 });
 
 export type PassageDraft = z.infer<typeof passageDraftSchema>;
@@ -36,13 +39,17 @@ export function createEmptyPlan(nowMs: number): PassagePlan {
   return { name: '', departAtMs, speedKn: 12, maxWindKn: 25, maxWaveM: 2.5, waypoints: [] };
 }
 
-function convertToFieldUnit(value: number, field: PassageField, units: UnitPreferences): number {
+export function convertToFieldUnit(
+  value: number,
+  field: PassageField,
+  units: UnitPreferences,
+): number {
   const { quantity } = PASSAGE_FIELDS[field];
   const convertedValue = convertUnits(quantity, value, DEFAULT_UNITS[quantity], units[quantity]);
   return Number(convertedValue.toFixed(FIELD_FRACTION_DIGIT_COUNT));
 }
 
-function defineLimitedField(field: PassageField, units: UnitPreferences): NumberField {
+export function defineLimitedField(field: PassageField, units: UnitPreferences): NumberField {
   const { quantity, min, max } = PASSAGE_FIELDS[field];
   const limits = {
     min: convertToFieldUnit(min, field, units),
@@ -73,20 +80,28 @@ export function createDraft(plan: PassagePlan, units: UnitPreferences): PassageD
   return { name, departAtMs, waypoints, fieldTexts, units };
 }
 
+/** Converts a valid typed value to knots or metres. */
+export function convertFromFieldUnit(
+  typedValue: number,
+  field: PassageField,
+  units: UnitPreferences,
+  savedValue?: number,
+): number {
+  // The text is rounded, so an unedited field keeps its saved value.
+  if (savedValue && typedValue === convertToFieldUnit(savedValue, field, units)) return savedValue;
+  const { quantity, min, max } = PASSAGE_FIELDS[field];
+  const value = convertUnits(quantity, typedValue, units[quantity], DEFAULT_UNITS[quantity]);
+  // A limit that was rounded in another unit can convert to just outside the range.
+  return Math.min(Math.max(value, min), max);
+}
+
 function parseField(
   { fieldTexts, units }: PassageDraft,
   field: PassageField,
   savedPlan?: PassagePlan,
 ): number | null {
   const result = defineLimitedField(field, units).parse(fieldTexts[field]);
-  if (!result.ok) return null;
-  // The text is rounded, so an unedited field keeps its saved value.
-  if (savedPlan && result.value === convertToFieldUnit(savedPlan[field], field, units))
-    return savedPlan[field];
-  const { quantity, min, max } = PASSAGE_FIELDS[field];
-  const value = convertUnits(quantity, result.value, units[quantity], DEFAULT_UNITS[quantity]);
-  // A limit that was rounded in another unit can convert to just outside the range.
-  return Math.min(Math.max(value, min), max);
+  return result.ok ? convertFromFieldUnit(result.value, field, units, savedPlan?.[field]) : null;
 }
 
 /** Returns null if a field is invalid or there are too few waypoints. */

@@ -8,8 +8,8 @@ import { predictTideHeight } from '../tides/tideWorking';
 import { DAY_MS, MINUTE_MS } from '../time';
 import type { Leg } from './legs';
 
-/** Includes a port's anchorage and pilot station. */
-const PORT_RADIUS_NM = 5;
+/** Includes a port's anchorage, pilot station and approach. */
+const PORT_RADIUS_NM = 7;
 const NM_PER_LATITUDE_DEG = 60;
 const NEXT_EXTREME_COUNT = 2;
 
@@ -18,8 +18,6 @@ export interface PortCall {
   waypointIndex: number;
   /** From the waypoint to the port. */
   distanceNm: number;
-  /** From the start of the route to the waypoint. */
-  runNm: number;
 }
 
 export function findPortWithin(ports: readonly Port[], position: Position, radiusNm: number) {
@@ -39,7 +37,7 @@ export function listPortCalls(ports: readonly Port[], legs: readonly Leg[]): Por
     const currentCall = match?.port === previousPort ? calls.at(-1) : undefined;
     previousPort = match?.port;
     if (!match) return;
-    const call = { ...match, waypointIndex, runNm: legs[waypointIndex - 1]?.endNm ?? 0 };
+    const call = { ...match, waypointIndex };
     if (!currentCall) calls.push(call);
     else if (call.distanceNm < currentCall.distanceNm) calls[calls.length - 1] = call;
   });

@@ -1,7 +1,6 @@
 import { createRange, getItemAt } from '../arrays';
 import type { Position } from '../geodesy/position';
-import { interpolateRhumbLine } from '../geodesy/rhumbLine';
-import { getTotalDistanceNm, type Leg, type RouteInterval } from './legs';
+import { getTotalDistanceNm, interpolateLeg, type Leg, type RouteInterval } from './legs';
 
 const TARGET_SPACING_NM = 12;
 /** No part of a route is judged by a forecast more than half of this away. */
@@ -11,20 +10,37 @@ const MAX_SPACING_NM = 60;
 export type WeatherSample = Position & RouteInterval;
 
 /**
- * Divides the route into equal intervals. They do not depend on the departure or the speed, so
- * changing those needs no new forecast. The end of a very long route is left without samples.
+ * Returns where the samples begin once `runNm` is sailed: 0 if they cover the whole route. It moves
+ * by whole intervals, so that the samples ahead keep their positions and their cached forecasts.
  */
-export function listWeatherSamples(legs: readonly Leg[], maxCount: number): WeatherSample[] {
-  const coveredNm = Math.min(getTotalDistanceNm(legs), maxCount * MAX_SPACING_NM);
-  const sampleCount = Math.min(Math.floor(coveredNm / TARGET_SPACING_NM) + 1, maxCount);
+export function findSamplingStartNm(legs: readonly Leg[], maxCount: number, runNm: number): number {
+  const uncoveredCount = Math.ceil(getTotalDistanceNm(legs) / MAX_SPACING_NM) - maxCount;
+  return Math.max(Math.min(Math.floor(runNm / MAX_SPACING_NM), uncoveredCount), 0) * MAX_SPACING_NM;
+}
+
+/**
+ * Divides the route from `fromNm` into intervals. They do not depend on the departure or the speed,
+ * so changing those needs no new forecast. The end of a very long route is left without samples.
+ */
+export function listWeatherSamples(
+  legs: readonly Leg[],
+  maxCount: number,
+  fromNm = 0,
+): WeatherSample[] {
+  if (legs.length === 0) return [];
+  const totalNm = getTotalDistanceNm(legs);
+  const sampleCount = Math.min(Math.floor(totalNm / TARGET_SPACING_NM) + 1, maxCount);
+  const spanNm = Math.min(totalNm, maxCount * MAX_SPACING_NM);
+  const getBoundaryNm = (index: number) =>
+    Math.min(fromNm + spanNm * (index / sampleCount), totalNm);
   let legIndex = 0;
   return createRange(sampleCount).map(index => {
-    const startNm = coveredNm * (index / sampleCount);
-    const endNm = coveredNm * ((index + 1) / sampleCount);
+    const startNm = getBoundaryNm(index);
+    const endNm = getBoundaryNm(index + 1);
     const middleNm = (startNm + endNm) / 2;
     while (getItemAt(legs, legIndex).endNm < middleNm) legIndex++;
     const leg = getItemAt(legs, legIndex);
     const fraction = leg.distanceNm === 0 ? 0 : (middleNm - leg.startNm) / leg.distanceNm;
-    return { ...interpolateRhumbLine(leg.start, leg.end, fraction), startNm, endNm };
+    return { ...interpolateLeg(leg, fraction), startNm, endNm };
   });
 }

@@ -12,6 +12,9 @@ import {
   normalizeHeading,
   POSITION_HEADING,
   ROUTE_NAME_HEADING,
+  KILOMETRES_PER_HOUR_SUFFIX,
+  SPEED_HEADING,
+  STAY_HEADING,
   SUBDIVISION_ABBREVIATION,
   SUBDIVISION_HEADING,
 } from './csvHeadings';
@@ -29,6 +32,10 @@ type AxisColumns = Record<keyof Position, CoordinateColumns>;
 export interface CsvColumns {
   nameIndex: number;
   routeNameIndex: number;
+  speedIndex: number;
+  speedUnit: 'kn' | 'kmh';
+  /** In hours. */
+  stayIndex: number;
   /** A number is the index of one column that holds both coordinates. */
   position: AxisColumns | number;
   /** Another notation of the same position, or the end of a leg. */
@@ -117,9 +124,13 @@ export function matchHeaderRow(cells: readonly string[]): CsvColumns | null {
   const position = findAxisColumns(headings) ?? findColumn(POSITION_HEADING);
   if (typeof position === 'number' ? position < 0 : hasLabelledValues(cells, position)) return null;
   const positionIndexes = listPositionIndexes(position);
+  const speedIndex = findColumn(SPEED_HEADING);
   return {
     nameIndex: NAME_HEADINGS.map(findColumn).find(index => index >= 0) ?? -1,
     routeNameIndex: findColumn(ROUTE_NAME_HEADING),
+    speedIndex,
+    speedUnit: KILOMETRES_PER_HOUR_SUFFIX.test(headings[speedIndex] ?? '') ? 'kmh' : 'kn',
+    stayIndex: findColumn(STAY_HEADING),
     position,
     secondPosition: findAxisColumns(
       headings.map((heading, index) =>
@@ -134,15 +145,25 @@ export function inferColumns(cells: readonly string[]): CsvColumns | null {
   // A bare integer could be a waypoint's number, or half of a number with a decimal comma.
   const isCoordinate = (axis: keyof Position, cell = '') =>
     !INTEGER_PATTERN.test(cell) && parseCoordinate(cell, axis).ok;
-  const [latIndex, otherIndex] = createRange(cells.length).filter(
+  const pairIndexes = createRange(cells.length).filter(
     index => isCoordinate('lat', cells[index]) && isCoordinate('lon', cells[index + 1]),
   );
+  // Hemisphere letters tell a position from other numbers, such as a speed and a distance.
+  const letteredIndexes = pairIndexes.filter(index =>
+    [cells[index], cells[index + 1]].every((cell = '') =>
+      /[NSEW]/.test(normalizePositionText(cell)),
+    ),
+  );
+  const [latIndex, otherIndex] = letteredIndexes.length > 0 ? letteredIndexes : pairIndexes;
   if (latIndex === undefined || otherIndex !== undefined) return null;
   // An earlier decimal suggests separate columns of degrees and minutes.
   if (cells.slice(0, latIndex).some(cell => isCoordinate('lat', cell))) return null;
   return {
     nameIndex: latIndex > 0 ? latIndex - 1 : latIndex + 2,
     routeNameIndex: -1,
+    speedIndex: -1,
+    speedUnit: 'kn',
+    stayIndex: -1,
     position: { lat: { indexes: [latIndex] }, lon: { indexes: [latIndex + 1] } },
   };
 }

@@ -2,12 +2,18 @@ import { computeDistanceNm } from '../geodesy/greatCircle';
 import { normalizePositionText } from '../geodesy/normalizePositionText';
 import { parsePosition } from '../geodesy/parsePosition';
 import type { Position } from '../geodesy/position';
+import { mapInSteps, type Task } from '../task';
+import { normalizeDigits } from '../text/digits';
 import { listPositionIndexes, type CoordinateColumns, type CsvColumns } from './csvColumns';
 import { parseCoordinatePair } from './routeFile';
 
 /** Two notations of one position differ by less than this after rounding. */
 const SAME_POSITION_TOLERANCE_NM = 1;
 const MAX_COORDINATE_LENGTH = 200;
+/** A spreadsheet's accounting format writes −24.05 as (24.05). */
+const PARENTHESIZED_CELL = /^\(\s*(\d+(?:[.,]\d+)?°?)\s*\)$/;
+/** In a cell with both coordinates, a comma in parentheses can be the one between them. */
+const PARENTHESIZED_COORDINATE = /\(\s*(\d+(?:\.\d+)?°?)\s*\)|(?!^\([^()]*\)$)\((\d+,\d+°?)\)/g;
 
 // The patterns match the output of `normalizePositionText`.
 const HEMISPHERE_LETTER = /[NSEW]/;
@@ -15,6 +21,9 @@ const NEGATIVE_HEMISPHERE_LETTER = /[SW]/;
 const NEGATIVE_HEMISPHERE_CELL = /^[SW]$/;
 const WHOLE_DEGREES_CELL = /^-?\d+°?$/;
 const UNSIGNED_NUMBER_CELL = /^\d[\d.,°'" :-]*$/;
+
+type RowErrorCode =
+  'separate_minutes' | 'separate_hemisphere' | 'incomplete_position' | 'multiple_positions';
 
 function joinCells(cells: string[], indexes: number[]): string {
   return indexes
@@ -45,18 +54,40 @@ export function readPosition(cells: string[], position: CsvColumns['position']) 
   );
 }
 
+/** Returns `cells` with a minus sign in place of the parentheses around a coordinate. */
+export function convertParenthesizedNegatives(cells: string[], { position }: CsvColumns): string[] {
+  const positionIndexes = listPositionIndexes(position);
+  return cells.map((cell, index) => {
+    if (!cell.includes('(') || !positionIndexes.includes(index)) return cell;
+    const text = normalizeDigits(cell);
+    const signedText =
+      typeof position === 'number'
+        ? text.replace(PARENTHESIZED_COORDINATE, '-$1$2')
+        : text.replace(PARENTHESIZED_CELL, '-$1');
+    return signedText === text ? cell : signedText;
+  });
+}
+
 /** Returns a check of a row's parsed `position` for cells that were ignored or are missing. */
-export function createPositionValidator(rows: string[][], columns: CsvColumns) {
+export function* createPositionValidator(
+  rows: string[][],
+  columns: CsvColumns,
+): Task<(cells: string[], position: Position) => RowErrorCode | undefined> {
   const axes = listAxes(columns);
   const positionIndexes = listPositionIndexes(columns.position);
   const readIndexes = [...positionIndexes, columns.nameIndex, columns.routeNameIndex];
   const adjacentIndexes = positionIndexes
     .flatMap(index => [index - 1, index + 1])
     .filter(index => !readIndexes.includes(index));
+  const axisTextsByRow = yield* mapInSteps(rows, cells =>
+    axes.map(({ indexes }) =>
+      normalizePositionText(joinCells(cells, indexes).slice(0, MAX_COORDINATE_LENGTH)),
+    ),
+  );
   const listAxesMatching = (pattern: RegExp) =>
     axes.filter(
-      ({ indexes, hemisphere }) =>
-        !hemisphere && rows.some(cells => matchesCell(pattern, joinCells(cells, indexes))),
+      ({ hemisphere }, axisIndex) =>
+        !hemisphere && axisTextsByRow.some(texts => pattern.test(texts[axisIndex] ?? '')),
     );
   const axesWithLetters = listAxesMatching(HEMISPHERE_LETTER);
   const axesWithNegativeLetters = listAxesMatching(NEGATIVE_HEMISPHERE_LETTER);

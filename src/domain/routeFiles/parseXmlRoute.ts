@@ -1,56 +1,42 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { computeDistanceNm } from '../geodesy/greatCircle';
 import { MAX_WAYPOINT_COUNT, type Waypoint } from '../passages/passage';
-import { parseCoordinatePair, type RouteFileResult } from './routeFile';
+import { scaleProgress, type Task } from '../task';
+import { GPX_TAGS, readGpxRoutes } from './gpx';
+import { KML_TAGS, readKmlRoutes } from './kml';
+import {
+  createRouteResult,
+  parseCoordinatePair,
+  resolveChoices,
+  type RouteChoice,
+  type RouteFileResult,
+} from './routeFile';
+import { readRtzRoute, RTZ_TAGS } from './rtz';
+import type { XmlPoint, XmlRoute } from './xmlRoute';
+import { parseXmlTree, type XmlElement } from './xmlTree';
 
-/** In order of preference: GPX route, track and loose points, then RTZ. */
-const POINT_TAGS = ['rtept', 'trkpt', 'wpt', 'waypoint'];
-const ROOT_TAG = /<(?:\w+:)?(?:gpx|route)\b/;
+const ROOT_TAG = /<(?:\w+:)?(?:gpx|route|kml)\b/;
+/** The root element follows the declaration and any comments within this many characters. */
+const MAX_PROLOG_LENGTH = 100_000;
+const KEPT_TAGS = new Set([...GPX_TAGS, ...KML_TAGS, ...RTZ_TAGS]);
+/** Across a longer gap, a track's segments are offered separately. */
+const MAX_JOINED_GAP_NM = 5;
+const TREE_PROGRESS_FRACTION = 0.9;
 
-const PARSER_OPTIONS = {
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  removeNSPrefix: true,
-  // A waypoint named 007 is not the number 7.
-  parseTagValue: false,
-  // Enables numeric character references, in which some plotters write Arabic.
-  htmlEntities: true,
-  stopNodes: ['*.extensions'],
-};
-
-/** Lists the child elements or the attribute called `name`. */
-function listChildren(element: unknown, name: string): unknown[] {
-  if (typeof element !== 'object' || element === null) return [];
-  return [(element as Record<string, unknown>)[name] ?? []].flat();
+function readRoutes(root: XmlElement | undefined): Iterable<XmlRoute> | null {
+  if (root?.tag === 'gpx') return readGpxRoutes(root);
+  if (root?.tag === 'kml') return readKmlRoutes(root);
+  return root?.tag === 'route' ? [readRtzRoute(root)] : null;
 }
 
-function getChildText(element: unknown, name: string): string {
-  const [child] = listChildren(element, name);
-  if (child === undefined) return '';
-  return typeof child === 'string' ? child.trim() : getChildText(child, '#text');
-}
-
-/** Counts without parsing, so that an oversized route is refused at once. */
-function countPoints(text: string): number {
-  const pointCounts = POINT_TAGS.map(
-    tag => text.match(new RegExp(`<(?:\\w+:)?${tag}[\\s>]`, 'g'))?.length,
-  );
-  return pointCounts.find(pointCount => pointCount !== undefined) ?? 0;
-}
-
-function readPoints(routeName: string, points: unknown[]): RouteFileResult {
-  if (points.length === 0) return { ok: false, errorCode: 'no_waypoints' };
-  if (points.length > MAX_WAYPOINT_COUNT) return { ok: false, errorCode: 'too_many_waypoints' };
+function* validateRoute({ segments, ...route }: XmlRoute): Task<RouteFileResult> {
+  const pointCount = segments.reduce((count, segment) => count + segment.length, 0);
+  if (pointCount > MAX_WAYPOINT_COUNT) return { ok: false, errorCode: 'too_many_waypoints' };
   const waypoints: Waypoint[] = [];
-  for (const [index, point] of points.entries()) {
-    const name = getChildText(point, 'name');
-    // RTZ has the coordinates on a child element, and GPX on the point itself.
-    const [positionElement = point] = listChildren(point, 'position');
-    const latText = getChildText(positionElement, 'lat');
-    const lonText = getChildText(positionElement, 'lon');
+  for (const { latText, lonText, ...point } of segments.flat()) {
     const position = parseCoordinatePair(latText, lonText);
     if (!position.ok) {
-      const excerpt = [name, latText, lonText].filter(Boolean).join(', ');
-      const location = { kind: 'waypoint', number: index + 1, excerpt } as const;
+      const excerpt = [point.name, latText, lonText].filter(Boolean).join(', ');
+      const location = { kind: 'waypoint', number: waypoints.length + 1, excerpt } as const;
       return {
         ok: false,
         errorCode: 'invalid_position',
@@ -58,68 +44,62 @@ function readPoints(routeName: string, points: unknown[]): RouteFileResult {
         location,
       };
     }
-    waypoints.push({ name, ...position.value });
+    yield waypoints.push({ ...point, ...position.value }) / pointCount;
   }
-  return { ok: true, value: { name: routeName, waypoints } };
+  return createRouteResult({
+    ...route,
+    waypoints,
+    warnings: segments.length > 1 ? ['joined_segments'] : [],
+  });
 }
 
-function listGpxRoutes(gpx: unknown, tag: 'rte' | 'trk') {
-  return listChildren(gpx, tag)
-    .map(element => ({
-      name: getChildText(element, 'name'),
-      points:
-        tag === 'rte'
-          ? listChildren(element, 'rtept')
-          : listChildren(element, 'trkseg').flatMap(segment => listChildren(segment, 'trkpt')),
-    }))
-    .filter(({ points }) => points.length > 0);
-}
-
-function readGpx(gpx: unknown): RouteFileResult {
-  const routes = listGpxRoutes(gpx, 'rte');
-  const [route, otherRoute] = routes.length > 0 ? routes : listGpxRoutes(gpx, 'trk');
-  if (otherRoute) return { ok: false, errorCode: 'multiple_routes' };
-  const [metadata = gpx] = listChildren(gpx, 'metadata');
-  return readPoints(
-    route?.name || getChildText(metadata, 'name'),
-    route?.points ?? listChildren(gpx, 'wpt'),
+function isLongGap(...points: (XmlPoint | undefined)[]): boolean {
+  const [start, end] = points.map(
+    point => point && parseCoordinatePair(point.latText, point.lonText),
+  );
+  return Boolean(
+    start?.ok && end?.ok && computeDistanceNm(start.value, end.value) > MAX_JOINED_GAP_NM,
   );
 }
 
-function readRtz(route: unknown): RouteFileResult {
-  const [routeInfo] = listChildren(route, 'routeInfo');
-  const points = listChildren(route, 'waypoints').flatMap(list => listChildren(list, 'waypoint'));
-  return readPoints(getChildText(routeInfo, 'routeName'), points);
+/** Returns the whole route, after its parts if it has a long gap. An empty route gives nothing. */
+function* listChoices(route: XmlRoute): Task<RouteChoice[]> {
+  const { name } = route;
+  const segments = route.segments.filter(segment => segment.length > 0);
+  const parts: XmlPoint[][][] = [];
+  for (const segment of segments) {
+    const currentPart = parts.at(-1);
+    if (!currentPart || isLongGap(currentPart.at(-1)?.at(-1), segment[0])) parts.push([segment]);
+    else currentPart.push(segment);
+    yield 0;
+  }
+  if (parts.length === 0) return [];
+  const joinedResult = yield* validateRoute({ ...route, segments });
+  if (parts.length === 1) return [{ name, result: joinedResult }];
+
+  const choices: RouteChoice[] = [];
+  for (const partSegments of parts) {
+    const result = yield* validateRoute({ ...route, segments: partSegments });
+    choices.push({ name, part: choices.length + 1, result });
+  }
+  return [...choices, { name, part: 'joined', result: joinedResult }];
 }
 
-export function parseXmlRoute(text: string): RouteFileResult {
-  if (!ROOT_TAG.test(text)) return { ok: false, errorCode: 'unknown_format' };
-  // Neither format uses entity declarations, and the parser leaves nested ones unexpanded.
+export function* parseXmlRoute(text: string): Task<RouteFileResult> {
+  if (!ROOT_TAG.test(text.slice(0, MAX_PROLOG_LENGTH)))
+    return { ok: false, errorCode: 'unknown_format' };
+  // No route format uses entity declarations, and the parser does not expand them.
   if (text.includes('<!ENTITY')) return { ok: false, errorCode: 'entity_declaration' };
-  if (countPoints(text) > MAX_WAYPOINT_COUNT) return { ok: false, errorCode: 'too_many_waypoints' };
-  // The parser alone would accept a truncated file, and return the first part of its route.
-  const validation = XMLValidator.validate(text);
-  if (validation !== true) {
-    const { code, line } = validation.err;
-    // An InvalidXml error concerns the whole document, and always has line 1.
-    if (code === 'InvalidXml') return { ok: false, errorCode: 'malformed' };
-    return {
-      ok: false,
-      errorCode: 'malformed',
-      location: { kind: 'line', number: line, excerpt: '' },
-    };
+  const document = yield* scaleProgress(parseXmlTree(text, KEPT_TAGS), 0, TREE_PROGRESS_FRACTION);
+  if (!document.ok) return document;
+  const routes = readRoutes(document.value.children[0]);
+  if (!routes) return { ok: false, errorCode: 'unknown_format' };
+
+  const choicesByRoute: RouteChoice[][] = [];
+  for (const route of routes) {
+    choicesByRoute.push(
+      yield* scaleProgress(listChoices(route), TREE_PROGRESS_FRACTION, TREE_PROGRESS_FRACTION),
+    );
   }
-  let document: { gpx?: unknown; route?: unknown };
-  try {
-    document = new XMLParser(PARSER_OPTIONS).parse(text);
-  } catch (error) {
-    // The parser throws at its nesting limit.
-    return { ok: false, errorCode: 'malformed', cause: error };
-  }
-  if (document.gpx !== undefined) return readGpx(document.gpx);
-  if (document.route === undefined) return { ok: false, errorCode: 'unknown_format' };
-  const result = readRtz(document.route);
-  const hasGreatCircleLegs = /geometryType\s*=\s*["']Orthodrome/.test(text);
-  if (!result.ok || !hasGreatCircleLegs) return result;
-  return { ok: true, value: { ...result.value, warning: 'great_circle_legs' } };
+  return resolveChoices(choicesByRoute.flat());
 }

@@ -34,7 +34,7 @@ export const aboutMessages = defineMessages({
       "From port authorities' notices, htool/vhfinfo (Apache-2.0) and GerardP515/Global-VTS. Each entry names its source.",
     'credit.map.title': 'Map and live data',
     'credit.map.text':
-      'Coastlines © OpenStreetMap contributors, under the Open Database Licence, through the geo-maps project. Weather, vessel, satellite and jamming data are credited on their own screens. Jamming levels follow the formula of gpsjam.org, and AIS decoding follows the GPSD documentation.',
+      'Coastlines © OpenStreetMap contributors, under the Open Database Licence, through the geo-maps project. Small islands are placed from GSHHG (Wessel and Smith). Weather, vessel, satellite and jamming data are credited on their own screens. Jamming levels follow the formula of gpsjam.org, and AIS decoding follows the GPSD documentation.',
     'credit.design.title': 'Design',
     'credit.design.text':
       'The layout grows from AISight, an open-source vessel monitor by NinaDang97 and contributors.',
@@ -74,7 +74,7 @@ export const aboutMessages = defineMessages({
       'من إعلانات سلطات الموانئ، ومن htool/vhfinfo (Apache-2.0) ومن GerardP515/Global-VTS. يذكر كل مدخل مصدره.',
     'credit.map.title': 'الخريطة والبيانات المباشرة',
     'credit.map.text':
-      'خطوط السواحل © مساهمو OpenStreetMap بترخيص ODbL، عبر مشروع geo-maps. تُذكر مصادر بيانات الطقس والسفن والأقمار والتشويش في شاشاتها. تتبع مستويات التشويش معادلة gpsjam.org، ويتبع فك رسائل AIS وثائق GPSD.',
+      'خطوط السواحل © مساهمو OpenStreetMap بترخيص ODbL، عبر مشروع geo-maps. مواقع الجزر الصغيرة من GSHHG (ويسل وسميث). تُذكر مصادر بيانات الطقس والسفن والأقمار والتشويش في شاشاتها. تتبع مستويات التشويش معادلة gpsjam.org، ويتبع فك رسائل AIS وثائق GPSD.',
     'credit.design.title': 'التصميم',
     'credit.design.text':
       'التخطيط مستوحى من AISight، وهو تطبيق مفتوح المصدر لمراقبة السفن من إعداد NinaDang97 ومساهمين آخرين.',

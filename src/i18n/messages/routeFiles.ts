@@ -4,6 +4,15 @@ export const routeFilesMessages = defineMessages({
   en: {
     failed: 'Nothing was imported',
     check: 'Check the imported route',
+    reading: 'Reading the file…',
+    'choice.title': 'Choose a route',
+    'choice.gaps':
+      'The track has a long gap. Import one part, or join them all with straight legs.',
+    'choice.unnamed': 'Route {{number}}',
+    'choice.part': 'Part {{number}}',
+    'choice.joined': 'All parts joined',
+    'choice.invalid': 'Cannot be imported. Tap to see why.',
+    'choice.more': 'Show more',
     'location.row': 'Row {{number}}',
     'location.line': 'Line {{number}}',
     'location.waypoint': 'Waypoint {{number}}',
@@ -13,12 +22,14 @@ export const routeFilesMessages = defineMessages({
     'error.too_large': 'The file is larger than {{maxMegabytes}} MB.',
     'error.too_many_waypoints':
       'The file has more than {{maxWaypointCount}} waypoints. Split or simplify the route.',
-    'error.not_utf8': 'The file is not UTF-8 text. Save it as GPX, RTZ or “CSV UTF-8”.',
+    'error.not_utf8':
+      'The file is not UTF-8 text. In Excel, use Save As and choose “CSV UTF-8”. In Notepad, use Save As and set Encoding to UTF-8.',
     'error.unknown_format':
-      'Choose a GPX or RTZ route, or a CSV file with columns headed Latitude and Longitude.',
+      'Choose an RTZ, RTZP, GPX, KML or KMZ route, or a CSV file with columns headed Latitude and Longitude.',
     'error.no_waypoints': 'The file has no waypoints.',
-    'error.multiple_routes':
-      'The file holds several routes or tracks. Export the one that you need on its own.',
+    'error.multiple_routes': 'The file holds several routes or tracks.',
+    'error.no_route_in_archive':
+      'The file holds no RTZ or KML route. If it is an Excel workbook, save it as “CSV UTF-8”.',
     'error.malformed': 'The file is damaged or cut short. Export it again.',
     'error.separate_hemisphere': 'Put N or S, and E or W, in the same cell as their coordinate.',
     'error.separate_minutes':
@@ -31,15 +42,29 @@ export const routeFilesMessages = defineMessages({
       'The file has XML entity declarations, which routes do not use. Export it again as plain GPX or RTZ.',
     'error.extra_cells':
       'This row has too many cells. Put quotes around any name or number that contains a comma.',
-    'warning.great_circle_legs':
-      'The file has great-circle legs. They are drawn and measured here as rhumb lines, which follow a different track.',
     'warning.assumed_column_order':
       'The file has no headings, so latitude was read first and longitude second.',
+    'warning.assumed_leg_rows':
+      'Each row’s speed and sailing were applied to the leg that ends at its waypoint.',
+    'warning.parenthesized_negatives':
+      'Coordinates in parentheses were read as negative: south or west.',
+    'warning.skipped_total': 'A row of totals was skipped.',
+    'warning.joined_segments': 'The track’s segments were joined with straight legs.',
+    'warning.ignored_schedule': 'Speeds or stays that are invalid or out of range were left out.',
     'warning.shortened_names': 'Names longer than {{maxNameLength}} characters were shortened.',
   },
   ar: {
     failed: 'لم يُستورد شيء',
     check: 'راجع المسار المستورد',
+    reading: 'جارٍ قراءة الملف…',
+    'choice.title': 'اختر مسارًا',
+    'choice.gaps':
+      'في المسار المسجَّل انقطاع طويل. استورد جزءًا واحدًا، أو صِل الأجزاء كلها بمراحل مستقيمة.',
+    'choice.unnamed': 'المسار {{number}}',
+    'choice.part': 'الجزء {{number}}',
+    'choice.joined': 'كل الأجزاء موصولة',
+    'choice.invalid': 'يتعذّر استيراده. المسه لمعرفة السبب.',
+    'choice.more': 'عرض المزيد',
     'location.row': 'الصف {{number}}',
     'location.line': 'السطر {{number}}',
     'location.waypoint': 'نقطة المسار {{number}}',
@@ -47,11 +72,14 @@ export const routeFilesMessages = defineMessages({
     'error.too_large': 'حجم الملف أكبر من {{maxMegabytes}} ميغابايت.',
     'error.too_many_waypoints':
       'في الملف أكثر من {{maxWaypointCount}} نقطة مسار. قسِّم المسار أو بسِّطه.',
-    'error.not_utf8': 'الملف ليس نصًا بترميز UTF-8. احفظه بصيغة GPX أو RTZ أو CSV UTF-8.',
+    'error.not_utf8':
+      'الملف ليس نصًا بترميز UTF-8. في Excel اختر «حفظ باسم» ثم النوع CSV UTF-8، وفي المفكرة اختر «حفظ باسم» واجعل الترميز UTF-8.',
     'error.unknown_format':
-      'اختر مسارًا بصيغة GPX أو RTZ، أو ملف CSV فيه عمودان بعنوان «خط العرض» و«خط الطول».',
+      'اختر مسارًا بصيغة RTZ أو RTZP أو GPX أو KML أو KMZ، أو ملف CSV فيه عمودان بعنوان «خط العرض» و«خط الطول».',
     'error.no_waypoints': 'لا توجد نقاط مسار في الملف.',
-    'error.multiple_routes': 'في الملف عدة مسارات. صدِّر المسار الذي تحتاج إليه وحده.',
+    'error.multiple_routes': 'في الملف عدة مسارات.',
+    'error.no_route_in_archive':
+      'لا يحتوي الملف على مسار بصيغة RTZ أو KML. إن كان مصنّف Excel فاحفظه بصيغة CSV UTF-8.',
     'error.malformed': 'الملف تالف أو غير مكتمل. صدِّره من جديد.',
     'error.separate_hemisphere': 'اكتب N أو S، وE أو W، في خلية الإحداثي نفسها.',
     'error.separate_minutes':
@@ -61,9 +89,12 @@ export const routeFilesMessages = defineMessages({
     'error.entity_declaration':
       'في الملف تعريفات كيانات XML لا تُستخدم في المسارات. صدِّره من جديد بصيغة GPX أو RTZ.',
     'error.extra_cells': 'في هذا الصف خلايا زائدة. ضع بين علامتَي اقتباس كل اسم أو رقم فيه فاصلة.',
-    'warning.great_circle_legs':
-      'في الملف مراحل على دائرة عظمى، وهي تُرسم وتُقاس هنا خطوطَ سير ثابتة تسلك مسارًا مختلفًا.',
     'warning.assumed_column_order': 'لا عناوين للأعمدة في الملف، فقُرئ خط العرض أولًا ثم خط الطول.',
+    'warning.assumed_leg_rows': 'طُبّقت سرعة كل صف ونوع إبحاره على المرحلة التي تنتهي عند نقطته.',
+    'warning.parenthesized_negatives': 'قُرئت الإحداثيات التي بين قوسين سالبةً، أي جنوبًا أو غربًا.',
+    'warning.skipped_total': 'تم تخطي صف المجاميع.',
+    'warning.joined_segments': 'وُصلت أجزاء المسار المسجَّل بمراحل مستقيمة.',
+    'warning.ignored_schedule': 'أُهملت السرعات ومدد التوقف غير الصالحة أو الخارجة عن النطاق.',
     'warning.shortened_names': 'اختُصرت الأسماء التي تزيد على {{maxNameLength}} حرفًا.',
   },
 });

@@ -1,55 +1,118 @@
-import type { SkPaint, SkRect, SkTypefaceFontProvider } from '@shopify/react-native-skia';
-import type { Position } from '../../domain/geodesy/position';
-import { projectPosition } from '../../domain/map/mercator';
-import { toScreenPoint } from '../../domain/map/viewport';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { projectPosition, unwrapX, type Point } from '../../domain/map/mercator';
+import {
+  computeNmPerPixel,
+  getPreloadBounds,
+  toScreenPoint,
+  type Rect,
+  type Size,
+  type Viewport,
+} from '../../domain/map/viewport';
 import type { MapPalette } from '../../styles/mapColors';
-import { FONT_FAMILIES } from '../../styles/typography';
 import { createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
 import type { SkiaApi } from '../skia';
+import type { SpriteFactory } from './labelSprite';
+import type { MapLabel } from './mapLabel';
 
-export interface MapLabel extends Position {
-  text: string;
-}
-
-interface LabelStyle {
-  fonts: SkTypefaceFontProvider;
-  fontSize: number;
-  palette: MapPalette;
+/** What labels keep clear of. */
+export interface LabelSpace {
+  insets?: EdgeInsets;
+  obstacleRects?: readonly Rect[];
+  markerPoints?: readonly Point[];
 }
 
 const DOT_RADIUS = 2.5;
-const HALO_WIDTH = 2.5;
-const TEXT_OFFSET = 6;
-const MAX_TEXT_WIDTH = 400;
+const MARKER_RADIUS = 12;
+const EDGE_MARGIN = 5;
+/** From a label's position to its nearest edge. */
+const GAPS = { dot: 6, marker: MARKER_RADIUS + 4, card: 14, badge: 24 };
+const SIDES = [
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+];
+const MAX_LABEL_COUNT = 100;
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** Returns the corner of a box that lies `gap` beyond the line through the origin normal to `direction`. */
+function computeOffset({ width, height }: Size, direction: Point, gap: number): Point {
+  const distance = gap + (Math.abs(direction.x) * width + Math.abs(direction.y) * height) / 2;
+  return { x: direction.x * distance - width / 2, y: direction.y * distance - height / 2 };
+}
+
+/** Returns the label's possible top left corners, relative to its anchor, in order of preference. */
+function listOffsets({ kind = 'port', direction }: MapLabel, size: Size): Point[] {
+  switch (kind) {
+    case 'port':
+      return SIDES.slice(0, 2).map(side => computeOffset(size, side, GAPS.dot));
+    case 'island':
+      return SIDES.map(side => computeOffset(size, side, GAPS.dot));
+    case 'marker':
+      return SIDES.map(side => computeOffset(size, side, GAPS.marker));
+    case 'land':
+    case 'water':
+      return [{ x: -size.width / 2, y: -size.height / 2 }];
+    case 'parallel':
+      return [{ x: EDGE_MARGIN, y: -size.height }];
+    case 'meridian':
+      return [{ x: EDGE_MARGIN, y: EDGE_MARGIN }];
+    case 'card':
+      return direction
+        ? [direction, { x: -direction.x, y: -direction.y }].map(side =>
+            computeOffset(size, side, GAPS.card),
+          )
+        : [...SIDES].reverse().map(side => computeOffset(size, side, GAPS.badge));
+  }
+}
+
+/** Returns the labels that are in or near `viewport`, and shown at its scale. */
+export function selectLabels(labels: readonly MapLabel[], viewport: Viewport): MapLabel[] {
+  const { left, top, right, bottom } = getPreloadBounds(viewport);
+  const nmPerPixel = computeNmPerPixel(viewport);
+  return labels
+    .filter(label => {
+      if (nmPerPixel > (label.maxNmPerPixel ?? Infinity)) return false;
+      const point = projectPosition(label);
+      const x = unwrapX(point.x, viewport.x);
+      return x >= left && x <= right && point.y >= top && point.y <= bottom;
+    })
+    .slice(0, MAX_LABEL_COUNT);
+}
+
+interface LabelSceneOptions extends LabelSpace {
+  createSprite: SpriteFactory;
+  palette: MapPalette;
+}
 
 export function createLabelScene(
   skia: SkiaApi,
   labels: readonly MapLabel[],
-  { fonts, fontSize, palette }: LabelStyle,
+  {
+    createSprite,
+    palette,
+    insets = NO_INSETS,
+    obstacleRects = [],
+    markerPoints = [],
+  }: LabelSceneOptions,
 ) {
-  const fillPaint = createFillPaint(skia, palette.label);
-  const haloPaint = createStrokePaint(skia, palette.halo, HALO_WIDTH);
-
-  // Unlike `drawText`, a paragraph joins and orders Arabic letters.
-  function layOutText(text: string, paint: SkPaint) {
-    const builder = skia.ParagraphBuilder.Make({}, fonts);
-    builder.pushStyle({ fontFamilies: [FONT_FAMILIES.semibold], fontSize }, paint);
-    builder.addText(text);
-    const paragraph = builder.build();
-    paragraph.layout(MAX_TEXT_WIDTH);
-    return paragraph;
-  }
-
   const items = labels.map(label => {
-    const fill = layOutText(label.text, fillPaint);
-    const halo = layOutText(label.text, haloPaint);
-    const point = projectPosition(label);
-    return { point, fill, halo, width: fill.getLongestLine(), height: fill.getHeight() };
+    const sprite = createSprite(label);
+    return {
+      kind: label.kind ?? 'port',
+      point: projectPosition(label),
+      sprite,
+      offsets: listOffsets(label, sprite),
+    };
   });
-  return { items, fillPaint, haloPaint };
+  const dotPaints = [
+    createStrokePaint(skia, palette.halo, DOT_RADIUS),
+    createFillPaint(skia, palette.label),
+  ];
+  return { items, dotPaints, insets, obstacleRects, markerPoints };
 }
 
-function hasOverlap(first: SkRect, second: SkRect): boolean {
+function hasOverlap(first: Rect, second: Rect): boolean {
   'worklet';
   return (
     first.x < second.x + second.width &&
@@ -59,28 +122,48 @@ function hasOverlap(first: SkRect, second: SkRect): boolean {
   );
 }
 
-/** Puts each text to the right of its dot, or else to the left. Omits it if neither is free. */
+function createSquare({ x, y }: Point, radius: number): Rect {
+  'worklet';
+  return { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
+}
+
+/** Draws each label at the first of its offsets that is free and wholly in view, or else omits it. */
 export function drawLabelScene(
   { canvas, viewport }: MapFrame,
   scene: ReturnType<typeof createLabelScene>,
 ): void {
   'worklet';
-  const occupiedRects: SkRect[] = [];
-  for (const { point, fill, halo, width, height } of scene.items) {
-    const { x, y } = toScreenPoint(viewport, point);
-    if (x < 0 || y < 0 || x > viewport.width || y > viewport.height) continue;
-    const row = { y: y - height / 2, width: width + 2 * TEXT_OFFSET, height };
-    const rect = [
-      { ...row, x: x - TEXT_OFFSET, textX: x + TEXT_OFFSET },
-      { ...row, x: x - TEXT_OFFSET - width, textX: x - TEXT_OFFSET - width },
-    ]
-      .filter(({ textX }) => textX >= 0 && textX + width <= viewport.width)
-      .find(candidate => !occupiedRects.some(occupied => hasOverlap(candidate, occupied)));
+  const { insets } = scene;
+  const occupiedRects = scene.markerPoints
+    .map(point => createSquare(toScreenPoint(viewport, point), MARKER_RADIUS))
+    .concat(scene.obstacleRects);
+  const isFree = (rect: Rect) =>
+    rect.x >= insets.left &&
+    rect.y >= insets.top &&
+    rect.x + rect.width <= viewport.width - insets.right &&
+    rect.y + rect.height <= viewport.height - insets.bottom &&
+    !occupiedRects.some(occupied => hasOverlap(rect, occupied));
+
+  for (const { kind, point, sprite, offsets } of scene.items) {
+    const anchor = toScreenPoint(viewport, point);
+    if (kind === 'parallel') anchor.x = insets.left;
+    if (kind === 'meridian') anchor.y = insets.top;
+    const dotRect = kind === 'port' ? createSquare(anchor, DOT_RADIUS) : null;
+    if (dotRect && !isFree(dotRect)) continue;
+    const { width, height } = sprite;
+    const rect = offsets
+      .map(({ x, y }) => ({ x: anchor.x + x, y: anchor.y + y, width, height }))
+      .find(isFree);
     if (!rect) continue;
     occupiedRects.push(rect);
-    canvas.drawCircle(x, y, DOT_RADIUS, scene.haloPaint);
-    canvas.drawCircle(x, y, DOT_RADIUS, scene.fillPaint);
-    halo.paint(canvas, rect.textX, rect.y);
-    fill.paint(canvas, rect.textX, rect.y);
+    if (dotRect) {
+      occupiedRects.push(dotRect);
+      for (const paint of scene.dotPaints) canvas.drawCircle(anchor.x, anchor.y, DOT_RADIUS, paint);
+    }
+    canvas.save();
+    canvas.translate(rect.x, rect.y);
+    for (const { shape, paint } of sprite.boxes) canvas.drawRRect(shape, paint);
+    for (const { paragraph, x, y } of sprite.texts) paragraph.paint(canvas, x, y);
+    canvas.restore();
   }
 }

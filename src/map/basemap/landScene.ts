@@ -1,19 +1,21 @@
-import type { SkPath } from '@shopify/react-native-skia';
+import type { SkPaint, SkPath } from '@shopify/react-native-skia';
 import type { Tile } from '../../domain/map/selectTiles';
 import { TILE_EXTENT, type TileGeometry } from '../../domain/map/tile';
 import { getViewportBounds } from '../../domain/map/viewport';
 import type { MapPalette } from '../../styles/mapColors';
 import {
   buildPath,
+  buildPolygonPath,
   createFillPaint,
   createStrokePaint,
   drawHairlines,
   type MapFrame,
 } from '../drawing';
-import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, type SkiaApi } from '../skia';
+import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, TILE_MODE_CLAMP, type SkiaApi } from '../skia';
 
 interface TilePaths {
   land: SkPath;
+  islets: SkPath;
   coast: SkPath;
 }
 
@@ -25,6 +27,10 @@ const OUTER_RECT = {
   height: 3 * TILE_EXTENT,
 };
 
+const TINT_BLUR_SIGMA = 7;
+/** Multiplies the blurred land's opacity, so that a small island has a band too. */
+const TINT_OPACITY_GAIN = 6;
+
 const pathsByGeometry = new WeakMap<TileGeometry, TilePaths>();
 
 function getTilePaths(skia: SkiaApi, geometry: TileGeometry): TilePaths {
@@ -33,12 +39,30 @@ function getTilePaths(skia: SkiaApi, geometry: TileGeometry): TilePaths {
       builder.setFillType(FILL_TYPE_EVEN_ODD).addRect(OUTER_RECT);
       for (const ring of geometry.seaRings) builder.addPoly(ring, true);
     }),
+    islets: buildPolygonPath(skia, geometry.isletRings),
     coast: buildPath(skia, builder => {
       for (const { points } of geometry.coastSections) builder.addPoly(points, false);
     }),
   };
   pathsByGeometry.set(geometry, paths);
   return paths;
+}
+
+/** Spreads a layer's shapes into a soft band. A wide stroke of the coast would be drawn on the CPU. */
+function createTintPaint(skia: SkiaApi, color: string): SkPaint {
+  const [red = 0, green = 0, blue = 0] = skia.Color(color);
+  const matrixRows = [
+    [0, 0, 0, 0, red],
+    [0, 0, 0, 0, green],
+    [0, 0, 0, 0, blue],
+    [0, 0, 0, TINT_OPACITY_GAIN, 0],
+  ];
+  const blur = skia.ImageFilter.MakeBlur(TINT_BLUR_SIGMA, TINT_BLUR_SIGMA, TILE_MODE_CLAMP, null);
+  const paint = skia.Paint();
+  paint.setImageFilter(
+    skia.ImageFilter.MakeColorFilter(skia.ColorFilter.MakeMatrix(matrixRows.flat()), blur),
+  );
+  return paint;
 }
 
 export function createLandScene(skia: SkiaApi, tiles: Tile[], palette: MapPalette) {
@@ -51,15 +75,24 @@ export function createLandScene(skia: SkiaApi, tiles: Tile[], palette: MapPalett
       ...getTilePaths(skia, geometry),
     })),
     landPaint,
+    tintPaint: palette.coastTint ? createTintPaint(skia, palette.coastTint) : null,
     coastPaint: createStrokePaint(skia, palette.coast, 0),
   };
 }
 
-export function drawLandScene(frame: MapFrame, scene: ReturnType<typeof createLandScene>): void {
+type LandScene = ReturnType<typeof createLandScene>;
+
+/** Calls `drawTile` for each visible tile, with the canvas in the tile's coordinates. */
+function drawTiles(
+  frame: MapFrame,
+  scene: LandScene,
+  drawTile: (paths: TilePaths, scale: number) => void,
+): void {
   'worklet';
   const { canvas, viewport } = frame;
   const { left, top } = getViewportBounds(viewport);
-  for (const { zoom, column, row, land, coast } of scene.tiles) {
+  for (const tile of scene.tiles) {
+    const { zoom, column, row } = tile;
     const side = 1 / (2 ** zoom * viewport.resolution);
     const x = column * side - left / viewport.resolution;
     const y = row * side - top / viewport.resolution;
@@ -69,8 +102,23 @@ export function drawLandScene(frame: MapFrame, scene: ReturnType<typeof createLa
     canvas.clipRect({ x, y, width: side, height: side }, CLIP_OP_INTERSECT, false);
     canvas.translate(x, y);
     canvas.scale(scale, scale);
-    canvas.drawPath(land, scene.landPaint);
-    drawHairlines(frame, coast, scene.coastPaint, scale);
+    drawTile(tile, scale);
     canvas.restore();
   }
+}
+
+export function drawLandScene(frame: MapFrame, scene: LandScene): void {
+  'worklet';
+  const { canvas } = frame;
+  function drawLand({ land, islets, coast }: TilePaths, scale: number) {
+    canvas.drawPath(land, scene.landPaint);
+    canvas.drawPath(islets, scene.landPaint);
+    drawHairlines(frame, coast, scene.coastPaint, scale);
+  }
+  if (scene.tintPaint) {
+    canvas.saveLayer(scene.tintPaint);
+    drawTiles(frame, scene, drawLand);
+    canvas.restore();
+  }
+  drawTiles(frame, scene, drawLand);
 }

@@ -1,29 +1,34 @@
 import { useMemo } from 'react';
-import type { Position } from '../../domain/geodesy/position';
+import { ROUTE_PALETTES } from '../../styles/routeColors';
 import { useTheme } from '../../styles/theme';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
 import { loadSkia } from '../skia';
-import { createRouteScene, drawRouteScene, MARKER_FONT_SIZE, type LegStyle } from './routeScene';
+import type { RouteLayout } from './routeLayout';
+import {
+  createRouteScene,
+  drawRouteScene,
+  MARKER_FONT_SIZE,
+  type RouteAppearance,
+} from './routeScene';
 
-interface RouteLayerProps {
-  waypoints: readonly Position[];
-  /** One for each leg. Memoize both arrays. */
-  legStyles: readonly LegStyle[];
-}
-
-/** Rhumb-line legs between numbered waypoints. */
-export function RouteLayer({ waypoints, legStyles }: RouteLayerProps) {
+/** Legs between numbered waypoints, with their parts on land. Memoize `layout` and `legStyles`. */
+export function RouteLayer({
+  layout,
+  legStyles,
+  selectedIndex,
+  isUnderWay,
+}: RouteAppearance & { layout: RouteLayout }) {
   const { useFont } = loadSkia();
   const { skia } = useMapContext();
-  const { colors } = useTheme();
+  const palette = ROUTE_PALETTES[useTheme().name];
   const font = useFont(
     require('../../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf'),
     MARKER_FONT_SIZE,
   );
   const scene = useMemo(
-    () => createRouteScene(skia, { waypoints, legStyles, colors, font }),
-    [colors, font, legStyles, skia, waypoints],
+    () => createRouteScene(skia, layout, { legStyles, selectedIndex, isUnderWay, palette, font }),
+    [font, isUnderWay, layout, legStyles, palette, selectedIndex, skia],
   );
   return <MapLayer scene={scene} drawScene={drawRouteScene} />;
 }

@@ -1,122 +1,179 @@
 import type { SkFont } from '@shopify/react-native-skia';
-import type { Position } from '../../domain/geodesy/position';
-import { computeBounds, projectPolyline, type Point } from '../../domain/map/mercator';
-import { toScreenPoint, type Size } from '../../domain/map/viewport';
-import type { ColorName, Colors } from '../../styles/colors';
-import { createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
+import { toDegrees } from '../../domain/geodesy/angles';
+import type { Point } from '../../domain/map/mercator';
+import { toScreenPoint } from '../../domain/map/viewport';
+import type { LegStyle, RoutePalette } from '../../styles/routeColors';
+import {
+  buildPath,
+  buildPolygonPath,
+  createFillPaint,
+  createStrokePaint,
+  type MapFrame,
+} from '../drawing';
 import type { SkiaApi } from '../skia';
+import type { RouteLayout } from './routeLayout';
 
-export type LegStyle = 'normal' | 'warning' | 'unknown' | 'obstructed';
-
-/** Each differs in width or pattern as well as in colour. */
-const LEG_STROKES: Record<LegStyle, { color: ColorName; width: number; dashes?: number[] }> = {
-  normal: { color: 'primary', width: 3 },
-  warning: { color: 'accent', width: 5.5 },
-  unknown: { color: 'muted', width: 3, dashes: [8, 5] },
-  obstructed: { color: 'danger', width: 6, dashes: [2.5, 3.5] },
+/** The styles of one map differ in width or pattern as well as in colour. */
+const LEG_STROKES: Record<LegStyle, { width: number; dashes?: number[] }> = {
+  within_limits: { width: 3 },
+  near_limit: { width: 4 },
+  over_limit: { width: 5 },
+  not_checked: { width: 3, dashes: [8, 5] },
+  passed: { width: 1.5 },
+  active: { width: 4 },
+  ahead: { width: 2.5 },
 };
+const CASING_WIDTH = 2.5;
+const LAND_LINE_WIDTH = 7;
+const LAND_DASHES = [3, 4];
+/** Points along the x axis. */
+const ARROW_POINTS = [
+  { x: 9, y: 0 },
+  { x: -7, y: -8 },
+  { x: -3, y: 0 },
+  { x: -7, y: 8 },
+];
+const CROSS_RADIUS = 4;
 
-export const MARKER_FONT_SIZE = 11;
+export const MARKER_FONT_SIZE = 13;
 /** The typeface's digits are all 0.6 em wide and 0.7 em high. */
 const DIGIT_WIDTH = 0.6 * MARKER_FONT_SIZE;
 const DIGIT_HEIGHT = 0.7 * MARKER_FONT_SIZE;
-const MIN_MARKER_RADIUS = 9;
+const MARKER_RADIUS = 10.5;
 const MARKER_PADDING = 3;
-/** In pixels. Closer markers are omitted and shorter legs merged, which bounds the draw calls. */
-const MIN_MARKER_SPACING = 28;
-const MIN_LINE_LENGTH = 3;
+const GLOW_RADIUS = 22;
+const GLOW_OPACITY = 0.22;
 
-interface RouteSceneOptions {
-  waypoints: readonly Position[];
+export interface RouteAppearance {
+  /** One for each leg. */
   legStyles: readonly LegStyle[];
-  colors: Colors;
+  /** The waypoint that is being edited, or steered for. */
+  selectedIndex: number | undefined;
+  /** Colours the waypoints by progress, and omits the legs' handles. */
+  isUnderWay: boolean;
+}
+
+interface RouteSceneOptions extends RouteAppearance {
+  palette: RoutePalette;
   /** Null while it loads. */
   font: SkFont | null;
 }
 
-export function createRouteScene(
-  skia: SkiaApi,
-  { waypoints, legStyles, colors, font }: RouteSceneOptions,
-) {
-  const points = projectPolyline(waypoints);
-  const { left, top, right, bottom } = computeBounds(points);
-  const legPaints = Object.entries(LEG_STROKES).map(([style, { color, width, dashes }]) => {
-    const paint = createStrokePaint(skia, colors[color], width);
-    if (dashes) paint.setPathEffect(skia.PathEffect.MakeDash(dashes));
-    return [style, paint] as const;
-  });
+function createLegPaints(skia: SkiaApi, style: LegStyle, palette: RoutePalette) {
+  const { width, dashes } = LEG_STROKES[style];
+  const line = createStrokePaint(skia, palette.legs[style], width);
+  if (dashes) line.setPathEffect(skia.PathEffect.MakeDash(dashes));
   return {
-    points,
-    center: { x: (left + right) / 2, y: (top + bottom) / 2 },
-    legStyles,
-    legPaints: Object.fromEntries(legPaints),
-    markerPaint: createFillPaint(skia, colors.page),
-    outlinePaint: createStrokePaint(skia, colors.primary, 2),
-    textPaint: createFillPaint(skia, colors.primary),
+    line,
+    casing: createStrokePaint(skia, palette.onMarker, width + CASING_WIDTH),
+    fill: createFillPaint(skia, palette.legs[style]),
+  };
+}
+
+function getMarkerColor(
+  index: number,
+  { selectedIndex = Infinity, isUnderWay, palette }: RouteSceneOptions,
+): string {
+  if (!isUnderWay) return index === selectedIndex ? palette.legs.ahead : palette.marker;
+  if (index === selectedIndex) return palette.legs.active;
+  return index < selectedIndex ? palette.legs.passed : palette.legs.ahead;
+}
+
+export function createRouteScene(skia: SkiaApi, layout: RouteLayout, options: RouteSceneOptions) {
+  const { legStyles, selectedIndex, isUnderWay, palette, font } = options;
+  const paintsByStyle: Partial<Record<LegStyle, ReturnType<typeof createLegPaints>>> = {};
+  function getLegPaints(legIndex: number) {
+    const style = legStyles[legIndex] ?? 'not_checked';
+    return (paintsByStyle[style] ??= createLegPaints(skia, style, palette));
+  }
+
+  const landPaint = createStrokePaint(skia, palette.marker, LAND_LINE_WIDTH);
+  const landDashPaint = createStrokePaint(
+    skia,
+    palette.legs.near_limit,
+    LAND_LINE_WIDTH - CASING_WIDTH,
+  );
+  landDashPaint.setPathEffect(skia.PathEffect.MakeDash(LAND_DASHES));
+  const glowPaint = createFillPaint(skia, palette.legs[isUnderWay ? 'active' : 'ahead']);
+  glowPaint.setAlphaf(GLOW_OPACITY);
+
+  return {
+    center: layout.center,
+    strokes: [
+      ...layout.lines.map(line => ({ line, paint: getLegPaints(line.legIndex).casing })),
+      ...layout.lines.map(line => ({ line, paint: getLegPaints(line.legIndex).line })),
+      ...[landPaint, landDashPaint].flatMap(paint =>
+        layout.landLines.map(line => ({ line, paint })),
+      ),
+    ],
+    arrows: (isUnderWay ? [] : layout.legHandles).map(({ index, point, direction }) => ({
+      point,
+      angleDeg: toDegrees(Math.atan2(direction.y, direction.x)),
+      paint: getLegPaints(index).fill,
+    })),
+    markers: layout.waypointHandles.map(({ index, point }) => ({
+      point,
+      text: String(index + 1),
+      isSelected: index === selectedIndex,
+      paint: createFillPaint(skia, getMarkerColor(index, options)),
+    })),
+    landfallPoints: layout.landfallPoints,
+    arrowPath: buildPolygonPath(skia, [ARROW_POINTS]),
+    crossPath: buildPath(skia, builder => {
+      builder.moveTo(-CROSS_RADIUS, -CROSS_RADIUS).lineTo(CROSS_RADIUS, CROSS_RADIUS);
+      builder.moveTo(-CROSS_RADIUS, CROSS_RADIUS).lineTo(CROSS_RADIUS, -CROSS_RADIUS);
+    }),
+    landfallPaint: createFillPaint(skia, palette.legs.over_limit),
+    outlinePaint: createStrokePaint(skia, palette.onMarker, 2),
+    textPaint: createFillPaint(skia, palette.onMarker),
+    glowPaint,
     font,
   };
 }
 
-type RouteScene = ReturnType<typeof createRouteScene>;
-
-function overlapsView(start: Point, end: Point, { width, height }: Size): boolean {
-  'worklet';
-  return (
-    Math.max(start.x, end.x) > -MIN_MARKER_SPACING &&
-    Math.max(start.y, end.y) > -MIN_MARKER_SPACING &&
-    Math.min(start.x, end.x) < width + MIN_MARKER_SPACING &&
-    Math.min(start.y, end.y) < height + MIN_MARKER_SPACING
-  );
-}
-
-function drawLegs(
+export function drawRouteScene(
   { canvas, viewport }: MapFrame,
-  { legStyles, legPaints }: RouteScene,
-  points: Point[],
+  scene: ReturnType<typeof createRouteScene>,
 ): void {
   'worklet';
-  let start = points[0];
-  legStyles.forEach((style, index) => {
-    const end = points[index + 1];
-    const paint = legPaints[style];
-    if (!start || !end || !paint) return;
-    const isShort = Math.hypot(end.x - start.x, end.y - start.y) < MIN_LINE_LENGTH;
-    if (isShort && legStyles[index + 1] === style) return;
-    if (overlapsView(start, end, viewport)) canvas.drawLine(start.x, start.y, end.x, end.y, paint);
-    start = end;
-  });
-}
-
-function drawMarkers({ canvas, viewport }: MapFrame, scene: RouteScene, points: Point[]): void {
-  'worklet';
-  let previous = { x: Infinity, y: Infinity };
-  points.forEach((point, index) => {
-    const { x, y } = point;
-    const overlapsPreviousMarker = Math.hypot(x - previous.x, y - previous.y) < MIN_MARKER_SPACING;
-    if (
-      (overlapsPreviousMarker && index < points.length - 1) ||
-      !overlapsView(point, point, viewport)
-    )
-      return;
-    previous = point;
-    const text = String(index + 1);
-    const halfWidth = (text.length * DIGIT_WIDTH) / 2;
-    const radius = Math.max(MIN_MARKER_RADIUS, halfWidth + MARKER_PADDING);
-    canvas.drawCircle(x, y, radius, scene.markerPaint);
-    canvas.drawCircle(x, y, radius, scene.outlinePaint);
-    if (scene.font)
-      canvas.drawText(text, x - halfWidth, y + DIGIT_HEIGHT / 2, scene.textPaint, scene.font);
-  });
-}
-
-export function drawRouteScene(frame: MapFrame, scene: RouteScene): void {
-  'worklet';
+  const { center, outlinePaint, font } = scene;
   // Offsets from one centre keep a route that crosses 180° in a single copy of the world.
-  const origin = toScreenPoint(frame.viewport, scene.center);
-  const points = scene.points.map(({ x, y }) => ({
-    x: origin.x + (x - scene.center.x) / frame.viewport.resolution,
-    y: origin.y + (y - scene.center.y) / frame.viewport.resolution,
-  }));
-  drawLegs(frame, scene, points);
-  drawMarkers(frame, scene, points);
+  const origin = toScreenPoint(viewport, center);
+  const getScreenX = ({ x }: Point) => origin.x + (x - center.x) / viewport.resolution;
+  const getScreenY = ({ y }: Point) => origin.y + (y - center.y) / viewport.resolution;
+  function drawAtPoint(point: Point, drawShape: () => void) {
+    canvas.save();
+    canvas.translate(getScreenX(point), getScreenY(point));
+    drawShape();
+    canvas.restore();
+  }
+
+  for (const { line, paint } of scene.strokes) {
+    const { start, end } = line;
+    canvas.drawLine(getScreenX(start), getScreenY(start), getScreenX(end), getScreenY(end), paint);
+  }
+  for (const { point, angleDeg, paint } of scene.arrows) {
+    drawAtPoint(point, () => {
+      canvas.rotate(angleDeg, 0, 0);
+      canvas.drawPath(scene.arrowPath, outlinePaint);
+      canvas.drawPath(scene.arrowPath, paint);
+    });
+  }
+  for (const point of scene.landfallPoints) {
+    drawAtPoint(point, () => {
+      canvas.drawCircle(0, 0, MARKER_RADIUS, scene.landfallPaint);
+      canvas.drawCircle(0, 0, MARKER_RADIUS, outlinePaint);
+      canvas.drawPath(scene.crossPath, outlinePaint);
+    });
+  }
+  for (const { point, text, isSelected, paint } of scene.markers) {
+    drawAtPoint(point, () => {
+      const halfWidth = (text.length * DIGIT_WIDTH) / 2;
+      const radius = Math.max(MARKER_RADIUS, halfWidth + MARKER_PADDING) + (isSelected ? 2 : 0);
+      if (isSelected) canvas.drawCircle(0, 0, GLOW_RADIUS, scene.glowPaint);
+      canvas.drawCircle(0, 0, radius + 0.5, outlinePaint);
+      canvas.drawCircle(0, 0, radius, paint);
+      if (font) canvas.drawText(text, -halfWidth, DIGIT_HEIGHT / 2, scene.textPaint, font);
+    });
+  }
 }

@@ -13,7 +13,7 @@ import { MorseTrainerScreen } from '../../screens/tools/MorseTrainer/MorseTraine
 import { OwnPositionScreen } from '../../screens/tools/OwnPosition/OwnPositionScreen';
 import { PassageEditorScreen } from '../../screens/tools/passages/PassageEditor/PassageEditorScreen';
 import { PassageListScreen } from '../../screens/tools/passages/PassageList/PassageListScreen';
-import { PassageMapScreen } from '../../screens/tools/passages/PassageMap/PassageMapScreen';
+import { PassageUnderWayScreen } from '../../screens/tools/passages/PassageUnderWay/PassageUnderWayScreen';
 import { RadarScreen } from '../../screens/tools/Radar/RadarScreen';
 import { SatelliteScanScreen } from '../../screens/tools/SatelliteScan/SatelliteScanScreen';
 import { DailyForecastScreen } from '../../screens/tools/SeaState/DailyForecastScreen';
@@ -35,8 +35,8 @@ export const toolsScreens = {
   InterferenceLog: { getComponent: () => InterferenceLogScreen },
   JammingMap: { getComponent: () => JammingMapScreen },
   PassageList: { getComponent: () => PassageListScreen },
-  PassageEditor: { getComponent: () => PassageEditorScreen },
-  PassageMap: { getComponent: () => PassageMapScreen, isFullScreen: true },
+  PassageEditor: { getComponent: () => PassageEditorScreen, isFullScreen: true },
+  PassageUnderWay: { getComponent: () => PassageUnderWayScreen, isFullScreen: true },
   TidePorts: { getComponent: () => TidePortsScreen },
   Tide: { getComponent: () => TideScreen },
   SunAndMoon: { getComponent: () => SunAndMoonScreen },

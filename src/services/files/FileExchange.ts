@@ -5,7 +5,22 @@ export interface TextFile {
   text: string;
 }
 
-export type FilePickResult = ParseResult<TextFile, 'cancelled' | 'too_large'>;
+export interface ZipFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** The first bytes of a ZIP archive. */
+export const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+export function hasZipSignature(bytes: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
+export type FilePickResult<PickedFile = TextFile> = ParseResult<
+  PickedFile,
+  'cancelled' | 'too_large'
+>;
 
 /** Each method rejects if the platform cannot read, write or share the data. */
 export interface FileExchange {
@@ -15,4 +30,6 @@ export interface FileExchange {
   shareTextFile(file: TextFile, mimeType: string): Promise<void>;
   /** Opens the file picker and decodes the file as UTF-8, unless it exceeds `maxSizeBytes`. */
   pickTextFile(maxSizeBytes: number): Promise<FilePickResult>;
+  /** Like `pickTextFile`, but returns a ZIP archive as bytes. */
+  pickTextOrZipFile(maxSizeBytes: number): Promise<FilePickResult<TextFile | ZipFile>>;
 }

@@ -36,6 +36,8 @@ export const passageDraftsFormat: StorageFormat = {
   sliceName: passageDraftsSlice.name,
   dataKind: 'passages',
   layout: 'sharded',
-  version: 1,
+  version: 2,
   schema: passageDraftSchema,
+  // Version 2 only adds the optional fields of `WaypointOptions`.
+  migrations: { 1: data => data },
 };

@@ -22,6 +22,8 @@ export const passagesFormat: StorageFormat = {
   sliceName: passagesSlice.name,
   dataKind: 'passages',
   layout: 'sharded',
-  version: 1,
+  version: 2,
   schema: passageSchema,
+  // Version 2 only adds the optional fields of `WaypointOptions`.
+  migrations: { 1: data => data },
 };

@@ -1,77 +1,120 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import type { FlatList } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { EmptyState } from '../../../../components/common/EmptyState';
-import { ListGroup } from '../../../../components/common/ListGroup';
 import { Screen } from '../../../../components/common/Screen';
-import type { FileFailureDetails } from '../../../../domain/routeFiles/routeFile';
+import { ScreenList } from '../../../../components/common/ScreenList';
+import type { FileFailureDetails, RouteChoice } from '../../../../domain/routeFiles/routeFile';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useSheetItem } from '../../../../hooks/useSheetItem';
 import { useAppDispatch } from '../../../../hooks/useStore';
-import { importPassage } from '../../../../store/passages/importPassage';
-import { selectPassageSummaries } from '../../../../store/passages/passageSelectors';
+import {
+  importRoute,
+  pickRouteFile,
+  type PickedRouteFile,
+} from '../../../../store/passages/importPassage';
+import {
+  selectPassageSummaries,
+  type PassageSummary,
+} from '../../../../store/passages/passageSelectors';
+import { TaskProgress } from '../shared/TaskProgress';
 import { ImportFailureNotice } from './ImportFailureNotice';
 import { PassageRow } from './PassageRow';
+import { RouteChoiceSheet } from './RouteChoiceSheet';
+
+const VIRTUALIZATION = { initialNumToRender: 7, maxToRenderPerBatch: 5, windowSize: 5 };
+
+/** Holds the progress, so that only this component renders while a file is parsed. */
+function ImportButton({ onPick }: { onPick(file: PickedRouteFile): void }) {
+  const { t } = useTranslation(['passages', 'routeFiles']);
+  const dispatch = useAppDispatch();
+  const [isBusy, setIsBusy] = useState(false);
+  const [progress, setProgress] = useState<number | null>(null);
+
+  async function pickFile() {
+    setIsBusy(true);
+    const file = await dispatch(pickRouteFile(setProgress));
+    setIsBusy(false);
+    setProgress(null);
+    if (file) onPick(file);
+  }
+
+  return (
+    <>
+      {progress !== null && <TaskProgress label={t('routeFiles:reading')} fraction={progress} />}
+      <Button
+        label={t('import')}
+        icon="tray-arrow-down"
+        variant="outline"
+        isBusy={isBusy}
+        onPress={pickFile}
+      />
+    </>
+  );
+}
 
 export function PassageListScreen() {
   const { t } = useTranslation('passages');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const summaries = useActiveSelector(selectPassageSummaries);
-  const scrollRef = useRef<ScrollView>(null);
-  const [isImporting, setIsImporting] = useState(false);
+  const listRef = useRef<FlatList<PassageSummary>>(null);
   const [failure, setFailure] = useState<FileFailureDetails>();
-
-  async function importFile() {
-    setFailure(undefined);
-    setIsImporting(true);
-    const result = await dispatch(importPassage());
-    setIsImporting(false);
-    if (result?.ok) {
-      navigation.navigate('PassageEditor', {
-        passageId: result.value.passageId,
-        importWarnings: result.value.warnings,
-      });
-    } else if (result) {
-      setFailure(result);
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
-  }
+  const choiceSheet = useSheetItem<{ fileName: string; choices: RouteChoice[] }>();
 
   function openPassage(passageId: string) {
     setFailure(undefined);
-    navigation.navigate('PassageEditor', { passageId });
+    // The user can leave while a large file is parsed. Its draft is then in the list.
+    if (navigation.isFocused()) navigation.navigate('PassageEditor', { passageId });
+  }
+
+  function openFile({ fileName, result }: PickedRouteFile) {
+    if (result.ok) {
+      openPassage(dispatch(importRoute(result.value, fileName)));
+    } else if (result.errorCode === 'multiple_routes') {
+      setFailure(undefined);
+      choiceSheet.open({ fileName, choices: result.choices });
+    } else {
+      setFailure(result);
+      listRef.current?.scrollToOffset({ offset: 0 });
+    }
   }
 
   return (
     <Screen
       title={t('title')}
       subtitle={summaries.length > 0 ? t('passageCount', { count: summaries.length }) : undefined}
-      scrollRef={scrollRef}
+      isScrollable={false}
       footer={
         <>
           <Button label={t('newPassage')} icon="plus" onPress={() => openPassage(nanoid())} />
-          <Button
-            label={t('import')}
-            icon="tray-arrow-down"
-            variant="outline"
-            isBusy={isImporting}
-            onPress={importFile}
-          />
+          <ImportButton onPick={openFile} />
         </>
       }
     >
-      {failure && <ImportFailureNotice failure={failure} />}
-      {summaries.length === 0 && (
-        <EmptyState icon="map-marker-path" title={t('empty.title')} message={t('empty.message')} />
-      )}
-      <ListGroup>
-        {summaries.map(summary => (
-          <PassageRow key={summary.id} summary={summary} onPress={() => openPassage(summary.id)} />
-        ))}
-      </ListGroup>
+      <ScreenList
+        {...VIRTUALIZATION}
+        ref={listRef}
+        data={summaries}
+        ListHeaderComponent={failure && <ImportFailureNotice failure={failure} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="map-marker-path"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        }
+        renderItem={({ item: summary }) => <PassageRow {...summary} />}
+      />
+      <RouteChoiceSheet
+        isVisible={choiceSheet.isVisible}
+        choices={choiceSheet.item?.choices ?? []}
+        onSelect={({ result }) => openFile({ fileName: choiceSheet.item?.fileName ?? '', result })}
+        onClose={choiceSheet.close}
+      />
     </Screen>
   );
 }

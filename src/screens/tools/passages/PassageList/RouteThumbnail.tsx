@@ -9,9 +9,13 @@ import { useTheme } from '../../../../styles/theme';
 const SIZE = 64;
 const ROUTE_SIZE = 42;
 const END_RADIUS = 3.5;
+const MAX_POINT_COUNT = 40;
 
 function fitPoints(waypoints: readonly Waypoint[]): Point[] {
-  const points = projectPolyline(waypoints);
+  const stride = Math.ceil(waypoints.length / MAX_POINT_COUNT);
+  const points = projectPolyline(
+    waypoints.filter((_, index) => index % stride === 0 || index === waypoints.length - 1),
+  );
   const { left, top, right, bottom } = computeBounds(points);
   const scale = ROUTE_SIZE / (Math.max(right - left, bottom - top) || 1);
   return points.map(({ x, y }) => ({

@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RhumbLine } from '../../../../domain/geodesy/rhumbLine';
+import type { Leg } from '../../../../domain/passages/legs';
 import type { Route, Waypoint } from '../../../../domain/passages/passage';
-import { formatBearing, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
+import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { formatUtcOffset } from '../../../../domain/timeZones';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
@@ -10,44 +11,66 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 
 const MAX_PRECISE_DISTANCE_NM = 100;
 
+function countFractionDigits(distanceNm: number): number {
+  return distanceNm < MAX_PRECISE_DISTANCE_NM ? 1 : 0;
+}
+
+function isInPresentYear(timeMs: number): boolean {
+  return dayjs(timeMs).year() === dayjs().year();
+}
+
 /** Formats in the user's units, and times in the phone's zone, which at sea is ship's time. */
 export function usePassageFormats() {
   const { t } = useTranslation('passages');
   const { language } = useLanguage();
   const distanceUnits = useUnits('distance');
 
-  const formatDistance = (distanceNm: number) =>
-    distanceUnits.formatText(distanceNm, distanceNm < MAX_PRECISE_DISTANCE_NM ? 1 : 0);
-  const formatOffset = (timeMs: number) => formatUtcOffset(dayjs(timeMs).utcOffset());
-  const formatWaypointName = ({ name }: Waypoint, index: number) =>
-    name || t('waypointNumber', { number: index + 1 });
+  return useMemo(() => {
+    const formatDistance = (distanceNm: number) =>
+      distanceUnits.formatText(distanceNm, countFractionDigits(distanceNm));
+    const formatDistanceParts = (distanceNm: number) =>
+      distanceUnits.formatParts(distanceNm, countFractionDigits(distanceNm));
+    const formatOffset = (timeMs: number) => formatUtcOffset(dayjs(timeMs).utcOffset());
+    const formatWaypointName = ({ name }: Waypoint, index: number) =>
+      name || t('waypointNumber', { number: index + 1 });
 
-  function formatDeparture(timeMs: number): string {
-    return `${formatDate(timeMs, 'dateTime', language)} ${formatOffset(timeMs)}`;
-  }
+    /** Includes the year unless it is the present one. */
+    function formatDay(timeMs: number): string {
+      return formatDate(timeMs, isInPresentYear(timeMs) ? 'weekdayDate' : 'date', language);
+    }
 
-  function formatTitle({ name, waypoints }: Route): string {
-    const from = waypoints[0]?.name;
-    const to = waypoints.length > 1 && waypoints.at(-1)?.name;
-    return name.trim() || (from && to ? t('fromTo', { from, to }) : t('untitled'));
-  }
+    const formatTime = (timeMs: number) => formatDate(timeMs, 'time', language);
+    const formatDayTime = (timeMs: number) =>
+      t('dayTime', { day: formatDay(timeMs), time: formatTime(timeMs) });
+    const formatDeparture = (timeMs: number) => `${formatDayTime(timeMs)} ${formatOffset(timeMs)}`;
 
-  function formatRouteSize(waypointCount: number, distanceNm: number): string {
-    return `${t('waypointCount', { count: waypointCount })} · ${formatDistance(distanceNm)}`;
-  }
+    function formatTitle({ name, waypoints }: Route): string {
+      const from = waypoints[0]?.name;
+      const to = waypoints.length > 1 && waypoints.at(-1)?.name;
+      return name.trim() || (from && to ? t('fromTo', { from, to }) : t('untitled'));
+    }
 
-  function formatRhumbLine({ courseDeg, distanceNm }: RhumbLine): string {
-    const course = courseDeg === null ? UNKNOWN_VALUE : formatBearing(courseDeg);
-    return `${course} · ${distanceUnits.formatText(distanceNm, 1)}`;
-  }
+    function formatRouteSize(waypointCount: number, distanceNm: number): string {
+      return `${t('waypointCount', { count: waypointCount })} · ${formatDistance(distanceNm)}`;
+    }
 
-  return {
-    formatDistance,
-    formatOffset,
-    formatWaypointName,
-    formatDeparture,
-    formatTitle,
-    formatRouteSize,
-    formatRhumbLine,
-  };
+    function formatLeg({ courseDeg, distanceNm, end }: Leg): string {
+      const text = `${formatBearing(courseDeg)} · ${distanceUnits.formatText(distanceNm, 1)}`;
+      return end.isGreatCircle ? `${text} · ${t('sailing.greatCircle')}` : text;
+    }
+
+    return {
+      formatDistance,
+      formatDistanceParts,
+      formatOffset,
+      formatWaypointName,
+      formatDay,
+      formatTime,
+      formatDayTime,
+      formatDeparture,
+      formatTitle,
+      formatRouteSize,
+      formatLeg,
+    };
+  }, [distanceUnits, language, t]);
 }

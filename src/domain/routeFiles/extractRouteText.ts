@@ -1,0 +1,44 @@
+import { DecodeUTF8, Unzip, UnzipInflate } from 'fflate';
+import type { ParseResult } from '../parseResult';
+import type { Task } from '../task';
+import { MAX_ROUTE_FILE_BYTES } from './routeFile';
+
+/** macOS adds a metadata file `._<name>` for each file that it compresses. */
+const ROUTE_ENTRY_NAME = /(?:^|\/)(?!\._)[^/]*\.(?:rtz|kml)$/i;
+/** Deflate expands up to 1,000 times, so this bounds one step's output at 0.5 MB. */
+const CHUNK_SIZE_BYTES = 500;
+
+/** Returns the first RTZ or KML file of an RTZP or KMZ archive. Attachments are not decompressed. */
+export function* extractRouteText(
+  bytes: Uint8Array,
+): Task<ParseResult<string, 'too_large' | 'malformed' | 'no_route_in_archive'>> {
+  const entry = { isFound: false, isComplete: false, sizeBytes: 0, texts: [] as string[] };
+  const decoder = new DecodeUTF8((text, isFinal) => {
+    entry.texts.push(text);
+    entry.isComplete = isFinal;
+  });
+  const archive = new Unzip(file => {
+    if (entry.isFound || !ROUTE_ENTRY_NAME.test(file.name)) return;
+    entry.isFound = true;
+    file.ondata = (error, data, isFinal) => {
+      if (error) throw error;
+      entry.sizeBytes += data.length;
+      decoder.push(data, isFinal);
+    };
+    file.start();
+  });
+  archive.register(UnzipInflate);
+
+  try {
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+      const endOffset = offset + CHUNK_SIZE_BYTES;
+      archive.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
+      if (entry.sizeBytes > MAX_ROUTE_FILE_BYTES) return { ok: false, errorCode: 'too_large' };
+      if (entry.isComplete) return { ok: true, value: entry.texts.join('') };
+      yield offset / bytes.length;
+    }
+  } catch (error) {
+    return { ok: false, errorCode: 'malformed', cause: error };
+  }
+  return { ok: false, errorCode: entry.isFound ? 'malformed' : 'no_route_in_archive' };
+}

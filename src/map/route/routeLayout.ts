@@ -1,0 +1,207 @@
+import { getItemAt } from '../../domain/arrays';
+import type { Position } from '../../domain/geodesy/position';
+import {
+  computeBounds,
+  projectPolyline,
+  projectPosition,
+  unwrapX,
+  type Point,
+} from '../../domain/map/mercator';
+import { getPreloadBounds, type Viewport } from '../../domain/map/viewport';
+import type { LandIntervals } from '../../domain/passages/landCrossing';
+import {
+  divideLeg,
+  getTotalDistanceNm,
+  interpolateLeg,
+  WHOLE_LEG,
+  type Leg,
+  type LegInterval,
+} from '../../domain/passages/legs';
+import type { MapHandle } from '../useHandleDrag';
+
+const MIN_CHORD_LENGTH_NM = 20;
+const MAX_CHORD_COUNT = 1000;
+/** In pixels. Closer markers are omitted and shorter lines merged, which bounds the draw calls. */
+const MIN_MARKER_SPACING = 26;
+const MIN_LINE_LENGTH = 4;
+/** A shorter leg has no handle or label. */
+const MIN_HANDLED_LEG_LENGTH = 56;
+const MAX_HANDLE_COUNT = 80;
+const TANGENT_FRACTION = 0.001;
+
+export interface RouteLine {
+  legIndex: number;
+  start: Point;
+  end: Point;
+}
+
+export interface LegHandle extends MapHandle {
+  /** The unit vector of the track on the screen. */
+  direction: Point;
+}
+
+/** A route in Mercator coordinates, which continue across 180° so that it is in one piece. */
+export interface RouteTrace {
+  legs: readonly Leg[];
+  waypointPoints: Point[];
+  legLines: Point[][];
+  /** For each leg, one line for each part on land. */
+  landLines: Point[][][];
+  center: Point;
+}
+
+/** Returns the positions between which `interval` is straight on the chart, with both ends. */
+function listVertices(leg: Leg, interval: LegInterval, chordLengthNm: number): Position[] {
+  const chords = leg.end.isGreatCircle ? divideLeg(leg, interval, chordLengthNm) : [interval];
+  return [interval.startFraction, ...chords.map(chord => chord.endFraction)].map(fraction =>
+    interpolateLeg(leg, fraction),
+  );
+}
+
+/** Returns the waypoints, and about `chordCount` positions along the route's great circles. */
+export function listTrackPositions(legs: readonly Leg[], chordCount: number): Position[] {
+  const chordLengthNm = Math.max(getTotalDistanceNm(legs) / chordCount, MIN_CHORD_LENGTH_NM);
+  return [
+    ...legs.slice(0, 1).map(leg => leg.start),
+    ...legs.flatMap(leg =>
+      leg.end.isGreatCircle ? listVertices(leg, WHOLE_LEG, chordLengthNm).slice(1) : leg.end,
+    ),
+  ];
+}
+
+export function traceRoute(
+  waypoints: readonly Position[],
+  legs: readonly Leg[],
+  landIntervals: readonly (LandIntervals | undefined)[],
+): RouteTrace {
+  const waypointPoints = projectPolyline(waypoints);
+  const chordLengthNm = Math.max(getTotalDistanceNm(legs) / MAX_CHORD_COUNT, MIN_CHORD_LENGTH_NM);
+
+  function traceInterval(leg: Leg, legIndex: number, interval: LegInterval): Point[] {
+    const middleX =
+      (getItemAt(waypointPoints, legIndex).x + getItemAt(waypointPoints, legIndex + 1).x) / 2;
+    return listVertices(leg, interval, chordLengthNm)
+      .map(projectPosition)
+      .map(({ x, y }) => ({ x: unwrapX(x, middleX), y }));
+  }
+
+  const { left, top, right, bottom } = computeBounds(waypointPoints);
+  return {
+    legs,
+    waypointPoints,
+    legLines: legs.map((leg, index) =>
+      leg.end.isGreatCircle
+        ? traceInterval(leg, index, WHOLE_LEG)
+        : waypointPoints.slice(index, index + 2),
+    ),
+    landLines: legs.map(
+      (leg, index) =>
+        landIntervals[index]?.map(interval => traceInterval(leg, index, interval)) ?? [],
+    ),
+    center:
+      waypoints.length > 0 ? { x: (left + right) / 2, y: (top + bottom) / 2 } : { x: 0, y: 0 },
+  };
+}
+
+function createLegHandle(leg: Leg, index: number, start: Point): LegHandle {
+  const middle = projectPosition(interpolateLeg(leg, 0.5));
+  const ahead = projectPosition(interpolateLeg(leg, 0.5 + TANGENT_FRACTION));
+  const angleRad = Math.atan2(ahead.y - middle.y, unwrapX(ahead.x, middle.x) - middle.x);
+  return {
+    kind: 'leg',
+    index,
+    point: { x: unwrapX(middle.x, start.x), y: middle.y },
+    direction: { x: Math.cos(angleRad), y: Math.sin(angleRad) },
+  };
+}
+
+/** Selects what is drawn at the scale and place of `viewport`. `selectedIndex` always has a marker. */
+export function layOutRoute(
+  trace: RouteTrace,
+  viewport: Viewport,
+  selectedIndex: number | undefined,
+) {
+  const { legs, waypointPoints, center } = trace;
+  const bounds = getPreloadBounds({ ...viewport, x: unwrapX(viewport.x, center.x) });
+  const measurePixels = (start: Point, end: Point) =>
+    Math.hypot(end.x - start.x, end.y - start.y) / viewport.resolution;
+  const isInView = (start: Point, end = start) =>
+    (start.x >= bounds.left || end.x >= bounds.left) &&
+    (start.x <= bounds.right || end.x <= bounds.right) &&
+    (start.y >= bounds.top || end.y >= bounds.top) &&
+    (start.y <= bounds.bottom || end.y <= bounds.bottom);
+
+  /** Drops each handle that is out of view or too near an earlier one. */
+  function thinHandles<Handle extends { point: Point }>(candidates: Handle[]): Handle[] {
+    const kept: Handle[] = [];
+    for (const candidate of candidates) {
+      const isNear = ({ point }: Handle) =>
+        measurePixels(point, candidate.point) < MIN_MARKER_SPACING;
+      // The latest handle is the likeliest to be near, so it is kept first.
+      if (isInView(candidate.point) && !kept.some(isNear)) kept.unshift(candidate);
+      if (kept.length === MAX_HANDLE_COUNT) break;
+    }
+    return kept;
+  }
+
+  /** Extends a line that is too short to see by the one that continues it. */
+  function listLines(polylinesByLeg: Point[][][]): RouteLine[] {
+    const lines: RouteLine[] = [];
+    polylinesByLeg.forEach((polylines, legIndex) => {
+      for (const points of polylines) {
+        for (let index = 1; index < points.length; index++) {
+          const line = {
+            legIndex,
+            start: getItemAt(points, index - 1),
+            end: getItemAt(points, index),
+          };
+          const previous = lines.at(-1);
+          if (
+            previous &&
+            measurePixels(previous.start, line.end) < MIN_LINE_LENGTH &&
+            measurePixels(previous.start, previous.end) < MIN_LINE_LENGTH
+          )
+            previous.end = line.end;
+          else if (isInView(line.start, line.end)) lines.push(line);
+        }
+      }
+    });
+    return lines;
+  }
+
+  const markerIndexes = [
+    selectedIndex ?? 0,
+    0,
+    waypointPoints.length - 1,
+    ...waypointPoints.keys(),
+  ];
+  const waypointHandles = thinHandles(
+    markerIndexes.flatMap<MapHandle>(index => {
+      const point = waypointPoints[index];
+      return point ? { kind: 'waypoint', index, point } : [];
+    }),
+  );
+  const legHandles = thinHandles(
+    legs.flatMap((leg, index) => {
+      const start = getItemAt(waypointPoints, index);
+      const length = measurePixels(start, getItemAt(waypointPoints, index + 1));
+      return length >= MIN_HANDLED_LEG_LENGTH ? createLegHandle(leg, index, start) : [];
+    }),
+  );
+  const landfalls = thinHandles(
+    trace.landLines.flatMap(polylines =>
+      polylines[0] ? { point: getItemAt(polylines[0], 0) } : [],
+    ),
+  );
+
+  return {
+    center,
+    lines: listLines(trace.legLines.map(points => [points])),
+    landLines: listLines(trace.landLines),
+    landfallPoints: landfalls.map(({ point }) => point),
+    waypointHandles,
+    legHandles,
+  };
+}
+
+export type RouteLayout = ReturnType<typeof layOutRoute>;

@@ -1,0 +1,98 @@
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Position } from '../domain/geodesy/position';
+import { unprojectPoint, type Point } from '../domain/map/mercator';
+import { fromScreenPoint, toScreenPoint, type Viewport } from '../domain/map/viewport';
+import { MIN_TOUCH_SIZE } from '../styles/metrics';
+
+/** A point that can be pressed or dragged: a waypoint, or the middle of a leg. */
+export interface MapHandle {
+  kind: 'waypoint' | 'leg';
+  index: number;
+  point: Point;
+}
+
+export interface HandleDrag {
+  handle: MapHandle;
+  position: Position;
+}
+
+export interface HandleControls {
+  handles: readonly MapHandle[];
+  onPress(handle: MapHandle): void;
+  /** Called at each move, and with null when the drag ends. */
+  onDragChange(drag: HandleDrag | null): void;
+  /** Not called for a drag that the system or a second finger cancels. */
+  onDrop(drag: HandleDrag): void;
+}
+
+const NO_HANDLES: readonly MapHandle[] = [];
+
+function findHandle(handles: readonly MapHandle[], viewport: Viewport, touch: Point) {
+  'worklet';
+  let nearest: { handle: MapHandle; offset: Point } | null = null;
+  let minDistance = MIN_TOUCH_SIZE / 2;
+  for (const handle of handles) {
+    const { x, y } = toScreenPoint(viewport, handle.point);
+    const offset = { x: x - touch.x, y: y - touch.y };
+    const distance = Math.hypot(offset.x, offset.y);
+    if (distance > minDistance) continue;
+    minDistance = distance;
+    nearest = { handle, offset };
+  }
+  return nearest;
+}
+
+/** The steps of a handle's gesture. Each that returns true has consumed its event. */
+export function useHandleDrag(
+  viewport: SharedValue<Viewport>,
+  controls: HandleControls | undefined,
+) {
+  const handles = controls?.handles ?? NO_HANDLES;
+  const grab = useSharedValue<ReturnType<typeof findHandle>>(null);
+  const latestDrag = useSharedValue<HandleDrag | null>(null);
+
+  function reportDrag(drag: HandleDrag) {
+    controls?.onDragChange(drag);
+  }
+
+  function reportRelease(drag: HandleDrag | null) {
+    if (drag) controls?.onDrop(drag);
+    controls?.onDragChange(null);
+  }
+
+  function grabHandle(touch: Point) {
+    'worklet';
+    grab.set(findHandle(handles, viewport.get(), touch));
+    latestDrag.set(null);
+  }
+
+  function releaseHandle(isCancelled: boolean): boolean {
+    'worklet';
+    if (!grab.get()) return false;
+    grab.set(null);
+    scheduleOnRN(reportRelease, isCancelled ? null : latestDrag.get());
+    return true;
+  }
+
+  function moveHandle(touch: Point, pointerCount: number): boolean {
+    'worklet';
+    if (pointerCount > 1) releaseHandle(true);
+    const currentGrab = grab.get();
+    if (!currentGrab) return false;
+    const { handle, offset } = currentGrab;
+    const screenPoint = { x: touch.x + offset.x, y: touch.y + offset.y };
+    const drag = { handle, position: unprojectPoint(fromScreenPoint(viewport.get(), screenPoint)) };
+    latestDrag.set(drag);
+    scheduleOnRN(reportDrag, drag);
+    return true;
+  }
+
+  function pressHandle(touch: Point): boolean {
+    const match = findHandle(handles, viewport.get(), touch);
+    if (match) controls?.onPress(match.handle);
+    return match !== null;
+  }
+
+  return { grabHandle, moveHandle, releaseHandle, pressHandle };
+}

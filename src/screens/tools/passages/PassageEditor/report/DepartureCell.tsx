@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../../../components/common/Touchable';
+import {
+  getWeatherLevel,
+  type WeatherAssessment,
+} from '../../../../../domain/passages/assessWeather';
+import { MIN_TOUCH_SIZE } from '../../../../../styles/metrics';
+import { ROUTE_PALETTES } from '../../../../../styles/routeColors';
+import { createThemedStyles, useTheme } from '../../../../../styles/theme';
+import { usePassageFormats } from '../../shared/usePassageFormats';
+
+const MIN_BAR_FRACTION = 0.2;
+const BAR_RADIUS = 4;
+
+interface DepartureCellProps {
+  departAtMs: number;
+  assessment: WeatherAssessment;
+  isSelected: boolean;
+  onSelect(departAtMs: number): void;
+}
+
+/** A bar that is full at the limit, and empty where the weather is not checked. */
+export function DepartureCell({
+  departAtMs,
+  assessment,
+  isSelected,
+  onSelect,
+}: DepartureCellProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('passages');
+  const { formatDayTime } = usePassageFormats();
+  const level = getWeatherLevel(assessment);
+  const backgroundColor = ROUTE_PALETTES[useTheme().name].legs[level];
+  const fraction =
+    level === 'not_checked' ? 0 : Math.min(Math.max(assessment.limitFraction, MIN_BAR_FRACTION), 1);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDayTime(departAtMs)}: ${t(`level.${level}`)}`}
+      isRepeatable
+      onPress={() => !isSelected && onSelect(departAtMs)}
+      style={styles.cell}
+    >
+      <View style={styles.column}>
+        <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor }]} />
+        <View style={[styles.bar, { height: `${fraction * 100}%`, backgroundColor }]} />
+      </View>
+      {isSelected && <View style={styles.outline} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cell: { flex: 1, height: MIN_TOUCH_SIZE, paddingVertical: 8, paddingHorizontal: 1 },
+  column: { flex: 1, justifyContent: 'flex-end' },
+  track: { borderRadius: BAR_RADIUS, opacity: 0.2 },
+  bar: { borderRadius: BAR_RADIUS },
+  outline: {
+    position: 'absolute',
+    top: 4,
+    bottom: 4,
+    left: -1,
+    right: -1,
+    borderWidth: 2,
+    borderRadius: BAR_RADIUS + 2,
+    borderColor: colors.text,
+  },
+}));

@@ -1,0 +1,123 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../../../components/common/AppText';
+import { ScreenList } from '../../../../../components/common/ScreenList';
+import { Section } from '../../../../../components/common/Section';
+import type { Position } from '../../../../../domain/geodesy/position';
+import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
+import type { Waypoint } from '../../../../../domain/passages/passage';
+import { MINUTE_MS } from '../../../../../domain/time';
+import { useNowMs } from '../../../../../hooks/useNowMs';
+import { layout } from '../../../../../styles/layout';
+import { AttributionLink } from '../../../../shared/feeds/AttributionLink';
+import { DataAgeLabel } from '../../../../shared/feeds/DataAgeLabel';
+import { FeedStatus } from '../../../../shared/feeds/FeedStatus';
+import { GridSpacingLabel } from '../../../../shared/feeds/GridSpacingLabel';
+import { usePassageFormats } from '../../shared/usePassageFormats';
+import type { DraftProps } from '../usePassageEditor';
+import type { PassageReport } from '../usePassageReport';
+import { DepartureAdvice } from './DepartureAdvice';
+import { DepartureStrip } from './DepartureStrip';
+import { PassageActions } from './PassageActions';
+import { PassageNotices } from './PassageNotices';
+import { PassageTotals } from './PassageTotals';
+import { PortTides } from './PortTides';
+import { WaypointRow } from './WaypointRow';
+
+/** Each edit renders every mounted row again, so few are mounted. The window is in list heights. */
+const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 4, windowSize: 3 };
+
+interface ReportListProps extends DraftProps {
+  report: PassageReport;
+  onEditDetails(): void;
+  onEditWaypoint(index: number): void;
+  onShowPosition(position: Position): void;
+  /** Undefined for a passage that was never saved. */
+  onDelete: (() => void) | undefined;
+}
+
+/** The editor's sheet: the totals, the departure and the actions, and then each waypoint. */
+export const ReportList = memo(function ReportList({
+  report,
+  draft,
+  onChange,
+  onEditDetails,
+  onEditWaypoint,
+  onShowPosition,
+  onDelete,
+}: ReportListProps) {
+  const { t } = useTranslation('passages');
+  const { formatOffset } = usePassageFormats();
+  const nowMs = useNowMs(MINUTE_MS);
+  const { plan, waypoints, scheduledLegs, feed } = report;
+  const departureProps = plan && {
+    plan,
+    exposures: report.routeExposures,
+    nowMs,
+    onChange: (departAtMs: number) => onChange({ departAtMs }),
+  };
+
+  function reorderWaypoint(waypoint: Waypoint, index: number, newIndex: number) {
+    onChange({ waypoints: insertWaypoint(removeWaypoint(waypoints, index), newIndex, waypoint) });
+  }
+
+  const header = (
+    <View style={layout.tightColumn}>
+      {plan && <PassageTotals plan={plan} legs={scheduledLegs} />}
+      <PassageNotices
+        report={report}
+        draft={draft}
+        nowMs={nowMs}
+        onChange={onChange}
+        onShowPosition={onShowPosition}
+      />
+      {departureProps && <DepartureStrip {...departureProps} />}
+      {departureProps && feed.data && <DepartureAdvice {...departureProps} />}
+      <PassageActions draft={draft} plan={plan} onEditDetails={onEditDetails} onDelete={onDelete} />
+      {plan && <FeedStatus feed={feed} subject="weather" isInline />}
+      {waypoints.length > 0 && (
+        <Section
+          title={t('waypointCount', { count: waypoints.length })}
+          accessory={
+            <AppText variant="caption" color="muted" isCompact>
+              {t('timesIn', { offset: formatOffset(draft.departAtMs) })}
+            </AppText>
+          }
+        >
+          {feed.data && <DataAgeLabel data={feed.data} />}
+        </Section>
+      )}
+    </View>
+  );
+  const footer = plan && (
+    <View style={layout.column}>
+      {feed.data && <GridSpacingLabel spacingDeg={feed.data.gridSpacingDeg} />}
+      {feed.data && <AttributionLink attribution={feed.data.attribution} />}
+      <PortTides departAtMs={plan.departAtMs} legs={scheduledLegs} />
+      <AppText variant="caption" color="muted">
+        {t('method')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <ScreenList
+      {...VIRTUALIZATION}
+      data={waypoints}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      renderItem={({ item: waypoint, index }) => (
+        <WaypointRow
+          report={report}
+          waypoint={waypoint}
+          index={index}
+          nowMs={nowMs}
+          onEdit={() => onEditWaypoint(index)}
+          onReorder={newIndex => reorderWaypoint(waypoint, index, newIndex)}
+          onDelete={() => onChange({ waypoints: removeWaypoint(waypoints, index) })}
+        />
+      )}
+    />
+  );
+});

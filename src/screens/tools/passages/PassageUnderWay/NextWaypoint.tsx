@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { FigureRow } from '../../../../components/common/FigureRow';
+import { Icon } from '../../../../components/common/Icon';
+import { usePane } from '../../../../components/frame/pane';
+import { getItemAt } from '../../../../domain/arrays';
+import { getTotalDistanceNm, type Leg } from '../../../../domain/passages/legs';
+import { computeEtaMs } from '../../../../domain/passages/schedule';
+import { formatBearing, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
+import { getLocalDate } from '../../../../domain/time';
+import { useUnits } from '../../../../hooks/useUnits';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { createThemedStyles } from '../../../../styles/theme';
+import { NumberBadge } from '../shared/NumberBadge';
+import { usePassageFormats } from '../shared/usePassageFormats';
+import { CrossTrackGauge } from './CrossTrackGauge';
+import type { PassageProgress } from './usePassageProgress';
+
+/** In a narrower sheet, the largest figures would wrap. */
+const MIN_LARGE_FIGURE_WIDTH = 375;
+
+interface NextWaypointProps {
+  progress: PassageProgress;
+  leg: Leg;
+  isEstimated: boolean;
+}
+
+export function NextWaypoint({ progress, leg, isEstimated }: NextWaypointProps) {
+  const styles = useStyles();
+  const { t } = useTranslation(['following', 'passages']);
+  const {
+    formatWaypointName,
+    formatDistance,
+    formatDistanceParts,
+    formatDay,
+    formatTime,
+    formatDayTime,
+  } = usePassageFormats();
+  const speedUnits = useUnits('speed');
+  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH;
+  const { legs, legIndex, sailing, scheduledLegs, departAtMs, presentSpeedKn } = progress;
+  const nextLeg = legs[legIndex + 1];
+  const etaMs = computeEtaMs(departAtMs, scheduledLegs[legIndex]);
+  const finalEtaMs = computeEtaMs(departAtMs, scheduledLegs.at(-1));
+  const distance = formatDistance(
+    (sailing?.distanceNm ?? 0) + getTotalDistanceNm(legs) - leg.endNm,
+  );
+  const isToday = (timeMs: number) => getLocalDate(timeMs) === getLocalDate(progress.nowMs);
+
+  return (
+    <>
+      <View style={[layout.wrappedRow, styles.spread]}>
+        <View style={[layout.tightRow, layout.shrink]}>
+          <NumberBadge index={legIndex + 1} legStyle="active" />
+          <AppText role="heading" aria-live="polite" variant="heading" style={layout.shrink}>
+            {formatWaypointName(leg.end, legIndex + 1)}
+          </AppText>
+        </View>
+        {nextLeg && (
+          <AppText variant="caption" color="muted">
+            {t('then', {
+              course: formatBearing(nextLeg.courseDeg),
+              distance: formatDistance(nextLeg.distanceNm),
+            })}
+          </AppText>
+        )}
+      </View>
+      <FigureRow
+        surface="none"
+        size={hasRoom ? 'large' : 'medium'}
+        figures={[
+          { label: t('bearing'), value: formatBearing(sailing?.courseDeg ?? null) },
+          {
+            label: t('passages:distance'),
+            ...(sailing ? formatDistanceParts(sailing.distanceNm) : { value: UNKNOWN_VALUE }),
+          },
+          {
+            label: isToday(etaMs)
+              ? t('passages:eta')
+              : t('passages:etaOn', { day: formatDay(etaMs) }),
+            value: sailing ? formatTime(etaMs) : UNKNOWN_VALUE,
+          },
+        ]}
+      />
+      {progress.crossTrackNm !== null && (
+        <CrossTrackGauge crossTrackNm={progress.crossTrackNm} isEstimated={isEstimated} />
+      )}
+      {sailing && (
+        <View style={[layout.wrappedRow, styles.spread, styles.destination]}>
+          <View style={[layout.tightRow, layout.shrink]}>
+            <Icon name="flag-checkered" size={18} color="muted" />
+            <AppText variant="label" style={layout.shrink}>
+              {t('finalEta', {
+                name: formatWaypointName(getItemAt(legs, legs.length - 1).end, legs.length),
+                time: isToday(finalEtaMs) ? formatTime(finalEtaMs) : formatDayTime(finalEtaMs),
+              })}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="muted">
+            {presentSpeedKn
+              ? t('toGo', { distance, speed: speedUnits.formatText(presentSpeedKn, 1) })
+              : t('toGoAsPlanned', { distance })}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  spread: { justifyContent: 'space-between', rowGap: 0 },
+  destination: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,53 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import {
+  INITIAL_PROGRESS,
+  legProgressSchema,
+  type LegProgress,
+} from '../../domain/passages/following';
+import type { StorageFormat } from '../persistence/storageFormat';
+import { deletePassage } from './passagesSlice';
+
+const followedPassageSchema = z.object({
+  passageId: z.string().nullable(),
+  progress: legProgressSchema,
+});
+
+const INITIAL_STATE: z.infer<typeof followedPassageSchema> = {
+  passageId: null,
+  progress: INITIAL_PROGRESS,
+};
+
+/** The saved passage that the ship is on, if any. */
+export const followedPassageSlice = createSlice({
+  name: 'followedPassage',
+  initialState: INITIAL_STATE,
+  reducers: {
+    startFollowing: (_state, { payload: passageId }: PayloadAction<string>) => ({
+      ...INITIAL_STATE,
+      passageId,
+    }),
+    stopFollowing: () => INITIAL_STATE,
+    setLegProgress(state, { payload: progress }: PayloadAction<LegProgress>) {
+      state.progress = progress;
+    },
+    chooseActiveLeg(state, { payload: legIndex }: PayloadAction<number>) {
+      state.progress = { legIndex, isHeld: true, reachedAtMs: null };
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(deletePassage, (state, { payload: passageId }) =>
+      state.passageId === passageId ? INITIAL_STATE : state,
+    ),
+});
+
+export const { startFollowing, stopFollowing, setLegProgress, chooseActiveLeg } =
+  followedPassageSlice.actions;
+
+export const followedPassageFormat: StorageFormat = {
+  sliceName: followedPassageSlice.name,
+  dataKind: 'navigation',
+  layout: 'single',
+  version: 1,
+  schema: followedPassageSchema,
+};

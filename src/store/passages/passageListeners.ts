@@ -1,0 +1,43 @@
+import type { OwnFix } from '../../domain/location/ownFix';
+import { advanceProgress, transferProgress } from '../../domain/passages/following';
+import type { Passage } from '../../domain/passages/passage';
+import type { Services } from '../../services/Services';
+import type { AppStore } from '../createAppStore';
+import { watchOwnFix } from '../position/readOwnFix';
+import { setLegProgress } from './followedPassageSlice';
+import { selectFollowedLegs, selectFollowedPassage } from './passageSelectors';
+
+/** Advances the followed passage's legs on whichever screen is open. */
+export function startPassageListeners(store: AppStore, services: Services): void {
+  let passage: Passage | undefined;
+  let stopWatch: (() => void) | undefined;
+
+  function handleFix(fix: OwnFix): void {
+    const state = store.getState();
+    const legs = selectFollowedLegs(state);
+    // A spoofed position would skip legs, and they never advance backwards.
+    if (fix.isSuspect || legs.length === 0) return;
+    const progress = advanceProgress(legs, state.followedPassage.progress, fix);
+    if (progress !== state.followedPassage.progress) store.dispatch(setLegProgress(progress));
+  }
+
+  function handleStateChange(): void {
+    const state = store.getState();
+    const previousPassage = passage;
+    passage = selectFollowedPassage(state);
+    if (passage === previousPassage) return;
+    if (!passage) {
+      stopWatch?.();
+    } else if (!previousPassage) {
+      stopWatch = watchOwnFix(store, services, handleFix);
+    } else if (passage.id === previousPassage.id) {
+      const { progress } = state.followedPassage;
+      store.dispatch(
+        setLegProgress(transferProgress(progress, previousPassage.waypoints, passage.waypoints)),
+      );
+    }
+  }
+
+  store.subscribe(handleStateChange);
+  handleStateChange();
+}
