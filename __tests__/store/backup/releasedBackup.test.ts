@@ -7,7 +7,7 @@ import { openAppStore } from '../../../src/store/openAppStore';
 import { LEGACY_SETTINGS_FORMATS } from '../../../src/store/preferences/legacySettings';
 import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
 import { createTestServices } from '../../support/createTestServices';
-import { createStorage, readCurrentFixtures } from '../../support/storage';
+import { createStorage, failReads, readCurrentFixtures } from '../../support/storage';
 
 /** Exported by commit ee4e726 from a phone that held every version 1 fixture. */
 const FILE_TEXT = readFileSync(path.join(__dirname, '../../fixtures/backups/ee4e726.json'), 'utf8');
@@ -65,4 +65,13 @@ describe.each([
       expect.arrayContaining(listScalars(RELEASED_VALUES[key].data)),
     );
   });
+});
+
+test('an export is refused while a settings key of release 1.0 is unreadable', async () => {
+  const storage = failReads(createStorage(RELEASED_VALUES), 'studySettings');
+  const store = await openAppStore(createTestServices({ storage }));
+
+  await store.dispatch(exportBackup());
+
+  expect(store.getState().backupStatus).toBe('export_incomplete');
 });

@@ -2,16 +2,22 @@ import { getLocalDate } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
 import { readEntries } from '../persistence/readEntries';
 import { countUtf8Bytes } from '../persistence/storageFormat';
-import { showLockingFailures } from '../persistence/storageStatusSlice';
+import {
+  isLockingFailure,
+  selectFailedKeys,
+  showLockingFailures,
+} from '../persistence/storageStatusSlice';
 import { formatBackup } from './backupFile';
-import { BACKUP_FORMATS } from './backupFormats';
+import { BACKUP_FORMATS, isBackupKey } from './backupFormats';
 import { setBackupStatus, type BackupStatus } from './backupStatusSlice';
 import { MAX_BACKUP_BYTES } from './pickBackup';
 
 function shareBackup(): AppThunk<Promise<BackupStatus>> {
   return async (dispatch, getState, { files }) => {
     const { entries, isComplete } = await dispatch(readEntries(BACKUP_FORMATS));
-    if (!isComplete) {
+    // A locked legacy key belongs to no slice of `BACKUP_FORMATS`, yet a restore would remove it.
+    const hasLockedKey = selectFailedKeys(getState(), isLockingFailure).some(isBackupKey);
+    if (!isComplete || hasLockedKey) {
       dispatch(showLockingFailures());
       return 'export_incomplete';
     }
