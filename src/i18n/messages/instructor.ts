@@ -23,7 +23,7 @@ export const instructorMessages = defineMessages({
     'failure.interrupted': 'The answer was cut short: the link to the server closed.',
     'failure.stalled': 'The answer stopped arriving. Nothing came for 20 seconds.',
     'failure.truncated':
-      'The answer was cut short at its length limit. Your connection is working, so try a narrower question.',
+      'The answer was cut short at its length limit, where the server ends it. Try a narrower question.',
     'failure.unavailable':
       'It is not available on this server. Rubban still finds the passages that match your question.',
   },
@@ -48,8 +48,7 @@ export const instructorMessages = defineMessages({
     unavailableTitle: 'المدرّب غير مُفعّل',
     'failure.interrupted': 'لم تكتمل الإجابة لانقطاع الاتصال بالخادم.',
     'failure.stalled': 'توقف وصول الإجابة. لم يصل شيء طوال 20 ثانية.',
-    'failure.truncated':
-      'لم تكتمل الإجابة لبلوغها الحد الأقصى للطول. اتصالك سليم، فجرّب سؤالًا أكثر تحديدًا.',
+    'failure.truncated': 'أنهى الخادم الإجابة لبلوغها الحد الأقصى للطول. جرّب سؤالًا أكثر تحديدًا.',
     'failure.unavailable':
       'هذه الخدمة غير متاحة على هذا الخادم. ويظل ربّان يجد لك الفقرات التي تطابق سؤالك.',
   },
