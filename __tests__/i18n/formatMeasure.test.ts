@@ -40,6 +40,22 @@ test.each([
   expect(formatMeasure(figure, unit, 'ar')).toBe(expectedText);
 });
 
+test.each([
+  [2, 'nm', 'ميلان بحريان'],
+  ['2.0', 'nm', '2.0 ميل بحري'],
+  [102, 'nm', '102 ميل بحري'],
+  [2, 'km', '2 كم'],
+])('only exactly two of an unabbreviated unit is a dual: %s %s', (figure, unit, expectedText) => {
+  expect(formatMeasure(figure, unit, 'ar', 'nominative')).toBe(expectedText);
+});
+
+test.each([
+  ['debrief:finding.safeDistance', { range: 2 }, 'على بعد ميلين'],
+  ['sights:plotScale', { squareNm: 2 }, 'المربع ميلان بحريان'],
+])('the message %s puts a dual in its grammatical case', (key, values, expectedText) => {
+  expect(getTranslator('ar').t(key, values)).toContain(expectedText);
+});
+
 test('a message inflects the unit that it names as a format', () => {
   expect(getTranslator('ar').t('sights:plotScale', { squareNm: 5 })).toBe('المربع 5 أميال بحرية');
 });

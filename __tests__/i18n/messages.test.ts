@@ -1,9 +1,10 @@
 import { getTranslator } from '../../src/i18n/getTranslator';
 import { NAMESPACES } from '../../src/i18n/namespaces';
 
-/** An Arabic singular or dual form states its count in words. */
+/** An Arabic singular or dual form states its count in words, and only Arabic units have a case. */
 function listPlaceholders(message) {
-  return [...new Set(message.match(/{{(?!count}})[\w, ]+}}/g))].sort().join();
+  const caselessMessage = message.replaceAll('(case: nominative)', '');
+  return [...new Set(caselessMessage.match(/{{(?!count}})[\w, ]+}}/g))].sort().join();
 }
 
 describe.each(Object.entries(NAMESPACES))('the namespace %s', (_name, { en, ar }) => {

@@ -14,8 +14,3 @@ export function getLocalDate(timeMs: number): string {
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
-
-/** Formats as HH:mm in UTC. */
-export function formatUtcTime(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(11, 16);
-}

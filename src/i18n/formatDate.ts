@@ -1,16 +1,18 @@
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/ar';
+import { CLOCK_PATTERNS } from '../domain/clockZone';
 import type { Language } from '../domain/language';
 
+const TIME_PATTERN = CLOCK_PATTERNS.minutes;
 const DATE_PATTERNS = {
   date: { en: 'D MMM YYYY', ar: 'D MMMM YYYY' },
-  dateTime: { en: 'D MMM, HH:mm', ar: 'D MMMM، HH:mm' },
+  dateTime: { en: `D MMM, ${TIME_PATTERN}`, ar: `D MMMM، ${TIME_PATTERN}` },
   dayMonth: { en: 'D MMM', ar: 'D MMMM' },
   month: { en: 'MMM', ar: 'MMMM' },
   weekday: { en: 'ddd', ar: 'dddd' },
   weekdayDate: { en: 'ddd D MMM', ar: 'dddd D MMMM' },
-  weekdayTime: { en: 'ddd HH:mm', ar: 'dddd HH:mm' },
-  time: { en: 'HH:mm', ar: 'HH:mm' },
+  weekdayTime: { en: `ddd ${TIME_PATTERN}`, ar: `dddd ${TIME_PATTERN}` },
+  time: { en: TIME_PATTERN, ar: TIME_PATTERN },
 };
 
 /** Formats with Western digits, in the device's zone unless `value` is a dayjs with an offset. */

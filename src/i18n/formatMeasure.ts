@@ -9,7 +9,13 @@ import {
 } from '../domain/text/formatNumbers';
 import { convertUnits, type Unit } from '../domain/units/convertUnits';
 import { DEFAULT_UNITS, type Quantity } from '../domain/units/unitPreferences';
-import { INFLECTED_SYMBOLS, unitsMessages, type SymbolName } from './messages/units';
+import {
+  ARABIC_DUALS,
+  INFLECTED_SYMBOLS,
+  unitsMessages,
+  type GrammaticalCase,
+  type SymbolName,
+} from './messages/units';
 
 const PLURAL_RULES = { en: new Intl.PluralRules('en'), ar: new Intl.PluralRules('ar') };
 
@@ -23,12 +29,18 @@ export function inflectSymbol(figure: string, unit: SymbolName, language: Langua
   return forms[PLURAL_RULES[language].select(Number(lastNumber))] ?? symbol;
 }
 
-/** Joins a figure and its unit: "3 NM", «3 أميال بحرية» or «12 ميلًا بحريًا». */
+/**
+ * Joins a figure and its unit: "3 NM", «3 أميال بحرية» or «12 ميلًا بحريًا». With `grammaticalCase`,
+ * 2 becomes the Arabic dual. Omit it for a reading or an axis label, which keeps its digit.
+ */
 export function formatMeasure(
   figure: string | number,
   unit: SymbolName,
   language: Language,
+  grammaticalCase?: GrammaticalCase,
 ): string {
+  const duals = language === 'ar' && String(figure) === '2' && ARABIC_DUALS[unit];
+  if (duals && grammaticalCase) return duals[grammaticalCase];
   return `${figure} ${inflectSymbol(String(figure), unit, language)}`;
 }
 

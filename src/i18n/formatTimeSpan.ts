@@ -1,7 +1,7 @@
 import type { Language } from '../domain/language';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/time';
-import { inflectSymbol } from './formatMeasure';
-import { ARABIC_DUALS, type TimeUnit } from './messages/units';
+import { formatMeasure, inflectSymbol } from './formatMeasure';
+import type { GrammaticalCase, TimeUnit } from './messages/units';
 
 /** Each unit leads from `minSpanMs`, so a passage of 30 hours is not shown in days. */
 const SPAN_UNITS = [
@@ -13,9 +13,6 @@ const SPAN_UNITS = [
 
 const NO_BREAK_SPACE = '\u00a0';
 const SEPARATORS = { en: ' ', ar: ' و' };
-
-/** Arabic takes the genitive after a preposition or a noun: «قبل ساعتين», but «ساعتان» alone. */
-type GrammaticalCase = 'nominative' | 'genitive';
 
 interface TimeSpanOptions {
   smallestUnit?: 'second' | 'minute';
@@ -32,7 +29,8 @@ export function formatTimeCount(
 ): string {
   const symbol = inflectSymbol(String(unitCount), unit, language);
   if (language === 'ar' && unitCount === 1) return symbol;
-  if (language === 'ar' && unitCount === 2) return ARABIC_DUALS[unit][grammaticalCase];
+  if (language === 'ar' && unitCount === 2)
+    return formatMeasure(2, unit, language, grammaticalCase);
   return `${unitCount}${NO_BREAK_SPACE}${symbol}`;
 }
 

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import type { Language } from '../domain/language';
 import { formatMeasure } from './formatMeasure';
+import type { GrammaticalCase } from './messages/units';
 import { NAMESPACES } from './namespaces';
 
 /** In a message, `{{range, nm}}` appends the unit in the form that agrees with the number. */
@@ -32,8 +33,10 @@ function createTranslator(language: Language): i18n {
     interpolation: { escapeValue: false },
   });
   for (const unit of MESSAGE_UNITS) {
-    translator.services.formatter?.add(unit, (figure: string | number) =>
-      formatMeasure(figure, unit, language),
+    translator.services.formatter?.add(
+      unit,
+      (figure: string | number, _language, options: { case?: GrammaticalCase }) =>
+        formatMeasure(figure, unit, language, options.case ?? 'genitive'),
     );
   }
   return translator;

@@ -1,13 +1,10 @@
 import fc from 'fast-check';
 import { getCelestialBody } from '../../../src/catalog/stars';
-import {
-  getClockDateBounds,
-  getNauticalOffsetMinutes,
-} from '../../../src/domain/celestial/clockZone';
 import { computeBodyDay } from '../../../src/domain/celestial/computeBodyDay';
 import { computeSunDay } from '../../../src/domain/celestial/computeSunDay';
 import { findRiseSetEvents } from '../../../src/domain/celestial/findRiseSetEvents';
 import { computeDailyMoonPhase } from '../../../src/domain/celestial/moonPhase';
+import { getClockDateBounds, getNauticalOffsetMinutes } from '../../../src/domain/clockZone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import { addDaysToDate } from '../../../src/domain/timeZones';
 import moonEvents from '../../fixtures/celestial/moonEvents.json';

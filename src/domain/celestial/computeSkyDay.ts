@@ -1,5 +1,5 @@
+import { getClockDateBounds, type ClockZone } from '../clockZone';
 import type { Position } from '../geodesy/position';
-import { getClockDateBounds, type ClockZone } from './clockZone';
 import { computeBodyDay } from './computeBodyDay';
 import { computeSunDay } from './computeSunDay';
 import { computeDailyMoonPhase } from './moonPhase';

@@ -27,10 +27,6 @@ export function formatUtDate(timeMs: number): string {
   return getOffsetWallClock(timeMs, 0).format('YYYY-MM-DD');
 }
 
-export function formatUtTime(timeMs: number): string {
-  return getOffsetWallClock(timeMs, 0).format('HH:mm:ss');
-}
-
 /**
  * Parses "05:24:36" or "052436" into milliseconds after midnight. The seconds are required,
  * because four of them move a line of position by up to a mile.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { padNumber } from '../text/formatNumbers';
+import { formatClockTime } from '../clockZone';
+import { HOUR_MS, MINUTE_MS } from '../time';
 
 export const PLOT_INTERVAL_MINUTES = 6;
 /** From the first observation to the last. */
@@ -32,6 +33,6 @@ export function getSide(angleDeg: number): Side {
 
 /** Formats the time `elapsedMinutes` after the first observation as four figures, such as 0812. */
 export function formatPlotTime({ startHour }: PlottingProblem, elapsedMinutes: number): string {
-  const minutes = Math.round(elapsedMinutes);
-  return padNumber((startHour + Math.floor(minutes / 60)) % 24, 2) + padNumber(minutes % 60, 2);
+  const timeMs = startHour * HOUR_MS + Math.round(elapsedMinutes) * MINUTE_MS;
+  return formatClockTime(timeMs, 0, 'fourFigures');
 }

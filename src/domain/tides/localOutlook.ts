@@ -1,5 +1,5 @@
-import { getNauticalOffsetMinutes, type ClockZone } from '../celestial/clockZone';
 import { findRiseSetEvents } from '../celestial/findRiseSetEvents';
+import { getNauticalOffsetMinutes, type ClockZone } from '../clockZone';
 import type { Position } from '../geodesy/position';
 import { DAY_MS, HOUR_MS } from '../time';
 import { findNearestPorts } from './findNearestPorts';

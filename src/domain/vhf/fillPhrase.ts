@@ -1,7 +1,8 @@
+import { formatClockTime } from '../clockZone';
 import { formatPosition } from '../geodesy/formatPosition';
 import type { OwnPositionState } from '../location/positionChoice';
 import type { Incident } from '../manOverboard/incident';
-import { formatUtcTime, HOUR_MS } from '../time';
+import { HOUR_MS } from '../time';
 import type { ShipProfile } from './shipProfile';
 
 // A call is spoken in English whatever the app's language, so its words are not messages.
@@ -19,7 +20,7 @@ export interface PhrasePart {
 }
 
 function formatSpokenTime(timeMs: number): string {
-  return `${formatUtcTime(timeMs).replace(':', '')} UTC`;
+  return `${formatClockTime(timeMs, 0, 'fourFigures')} UTC`;
 }
 
 /** Never a position that is in doubt, nor a port that was chosen for the weather. */

@@ -122,7 +122,14 @@ export const INFLECTED_SYMBOLS: Record<Language, Partial<Record<SymbolName, Plur
   },
 };
 
-export const ARABIC_DUALS = {
+/** Arabic takes the genitive after a preposition or a noun: «قبل ساعتين», but «ساعتان» alone. */
+export type GrammaticalCase = 'nominative' | 'genitive';
+
+/** Two of a unit is stated by its dual, without the number. An abbreviation has none. */
+export const ARABIC_DUALS: Partial<Record<SymbolName, Record<GrammaticalCase, string>>> = {
+  kn: { nominative: 'عقدتان', genitive: 'عقدتين' },
+  nm: { nominative: 'ميلان بحريان', genitive: 'ميلين بحريين' },
+  mile: { nominative: 'ميلان', genitive: 'ميلين' },
   second: { nominative: 'ثانيتان', genitive: 'ثانيتين' },
   minute: { nominative: 'دقيقتان', genitive: 'دقيقتين' },
   hour: { nominative: 'ساعتان', genitive: 'ساعتين' },

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { formatClockTime } from '../../../domain/clockZone';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { getInterferenceKind } from '../../../domain/interference/evidence';
 import {
   getMeasuredEndMs,
   type InterferenceEntry,
 } from '../../../domain/interference/interferenceLog';
-import { formatUtcTime } from '../../../domain/time';
 import { useEvidenceText } from '../../shared/position/useEvidenceText';
 
 function formatTimestamp(timeMs: number): string {
@@ -23,7 +23,7 @@ export function useLogText() {
     return [
       (endMs === null ? [startMs] : [startMs, endMs]).map(formatTimestamp).join(' – '),
       t(`${getInterferenceKind(evidence)}.title`),
-      describeEvidence(evidence, formatUtcTime),
+      describeEvidence(evidence, timeMs => formatClockTime(timeMs, 0, 'minutes')),
       ...(position ? [t('log.position', { position: formatPosition(position, 3) })] : []),
     ].join('\n');
   }

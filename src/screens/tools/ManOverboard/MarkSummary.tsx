@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { formatClockTime } from '../../../domain/clockZone';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { isMarkEstimated, type Incident } from '../../../domain/manOverboard/incident';
-import { formatUtcTime } from '../../../domain/time';
 import { formatDate } from '../../../i18n/formatDate';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -14,7 +14,7 @@ export function MarkSummary({ timeMs, mark }: Incident) {
   const { language } = useLanguage();
   const timeText = t('markTime', {
     time: formatDate(timeMs, 'time', language),
-    utcTime: formatUtcTime(timeMs),
+    utcTime: formatClockTime(timeMs, 0, 'minutes'),
   });
 
   function describeDoubt(): string | null {

@@ -4,7 +4,7 @@ import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Touchable } from '../../../components/common/Touchable';
-import { formatClockOffsets, formatClockTime } from '../../../domain/celestial/clockZone';
+import { formatClockOffsets, formatClockTime } from '../../../domain/clockZone';
 import type { Position } from '../../../domain/geodesy/position';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { computeLocalOutlook, type LocalOutlook } from '../../../domain/tides/localOutlook';

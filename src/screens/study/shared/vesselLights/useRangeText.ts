@@ -7,5 +7,5 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 export function useRangeText({ rangeNm }: Light): string {
   const { t } = useTranslation('lights');
   const { language } = useLanguage();
-  return rangeNm === null ? t('noRange') : formatMeasure(rangeNm, 'nm', language);
+  return rangeNm === null ? t('noRange') : formatMeasure(rangeNm, 'nm', language, 'nominative');
 }

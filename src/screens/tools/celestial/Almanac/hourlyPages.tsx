@@ -8,12 +8,12 @@ import {
   type AlmanacHour,
 } from '../../../../domain/celestial/almanac';
 import { hasDisc, type SolarSystemBody } from '../../../../domain/celestial/body';
-import { formatClockTime } from '../../../../domain/celestial/clockZone';
 import {
   formatArcmin,
   formatCorrection,
   formatHourAngle,
 } from '../../../../domain/celestial/formatAngles';
+import { formatClockTime } from '../../../../domain/clockZone';
 import { formatCoordinate } from '../../../../domain/geodesy/formatPosition';
 import { padNumber } from '../../../../domain/text/formatNumbers';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';

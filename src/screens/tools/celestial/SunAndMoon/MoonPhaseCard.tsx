@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
+import type { DailyMoonPhase, PrincipalPhase } from '../../../../domain/celestial/moonPhase';
 import {
   formatClockOffset,
   formatClockTime,
   getClockDate,
   type ClockZone,
-} from '../../../../domain/celestial/clockZone';
-import type { DailyMoonPhase, PrincipalPhase } from '../../../../domain/celestial/moonPhase';
+} from '../../../../domain/clockZone';
 import { formatDecimal, formatPercent } from '../../../../domain/text/formatNumbers';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';

@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Slider } from '../../../../components/common/Slider';
-import {
-  formatClockOffset,
-  formatClockTime,
-  type ClockZone,
-} from '../../../../domain/celestial/clockZone';
 import type { SkyDay } from '../../../../domain/celestial/computeSkyDay';
 import {
   computeSkyPosition,
   type SkyPosition,
 } from '../../../../domain/celestial/computeSkyPosition';
 import { formatDegrees } from '../../../../domain/celestial/formatAngles';
+import { formatClockOffset, formatClockTime, type ClockZone } from '../../../../domain/clockZone';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useNowMs } from '../../../../hooks/useNowMs';

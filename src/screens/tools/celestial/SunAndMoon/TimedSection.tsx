@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Section } from '../../../../components/common/Section';
-import { formatClockOffsets, type ClockZone } from '../../../../domain/celestial/clockZone';
+import { formatClockOffsets, type ClockZone } from '../../../../domain/clockZone';
 
 interface TimedSectionProps {
   title: string;

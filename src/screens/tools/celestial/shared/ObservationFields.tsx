@@ -5,11 +5,8 @@ import { Pill } from '../../../../components/common/Pill';
 import { ValidatedField } from '../../../../components/fields/ValidatedField';
 import { ChoiceRow } from '../../../../components/modals/ChoiceRow';
 import { SOLAR_SYSTEM_BODIES } from '../../../../domain/celestial/body';
-import {
-  formatUtDate,
-  formatUtTime,
-  isDateSupported,
-} from '../../../../domain/celestial/observation';
+import { formatUtDate, isDateSupported } from '../../../../domain/celestial/observation';
+import { formatClockTime } from '../../../../domain/clockZone';
 import { getLocalizedText, getOtherLanguage } from '../../../../domain/language';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
@@ -45,7 +42,7 @@ export function ObservationFields({ form, chosenPosition, todayDate }: Observati
 
   function enterCurrentTime() {
     const nowMs = Date.now();
-    enterTime(formatUtDate(nowMs), formatUtTime(nowMs));
+    enterTime(formatUtDate(nowMs), formatClockTime(nowMs, 0, 'seconds'));
   }
 
   return (

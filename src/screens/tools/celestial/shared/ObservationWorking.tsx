@@ -8,15 +8,12 @@ import {
   MAX_RELIABLE_BEARING_ALTITUDE_DEG,
   type CompassCheck,
 } from '../../../../domain/celestial/checkCompass';
-import {
-  formatUtDate,
-  formatUtTime,
-  type Observation,
-} from '../../../../domain/celestial/observation';
+import { formatUtDate, type Observation } from '../../../../domain/celestial/observation';
 import {
   RELIABLE_SIGHT_LIMITS,
   type SightReduction,
 } from '../../../../domain/celestial/reduceSight';
+import { formatClockTime } from '../../../../domain/clockZone';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
@@ -51,7 +48,7 @@ export function ObservationWorking({
       title={typeof body === 'string' ? t(`celestial:body.${body}`) : getText(body, 'name')}
       subtitle={t('observedAt', {
         date: formatDate(formatUtDate(timeMs), 'date', language),
-        time: formatUtTime(timeMs),
+        time: formatClockTime(timeMs, 0, 'seconds'),
       })}
     >
       {warning && (

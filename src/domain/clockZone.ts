@@ -1,20 +1,21 @@
-import { padNumber } from '../text/formatNumbers';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from './time';
 import {
   formatUtcOffset,
   getOffsetWallClock,
   getZoneDateBounds,
   getZoneOffsetMinutes,
   type TimeRange,
-} from '../timeZones';
-import { DEGREES_PER_HOUR } from './ephemeris';
+} from './timeZones';
+
+export const CLOCK_PATTERNS = { minutes: 'HH:mm', seconds: 'HH:mm:ss', fourFigures: 'HHmm' };
+const ZONE_WIDTH_DEG = 15;
 
 /** A port's IANA zone, or the fixed UTC offset of a ship's clocks in minutes. */
 export type ClockZone = string | number;
 
 /** Returns the offset of zone time, which is kept for 7.5° on each side of a standard meridian. */
 export function getNauticalOffsetMinutes(lon: number): number {
-  return Math.round(lon / DEGREES_PER_HOUR) * 60;
+  return Math.round(lon / ZONE_WIDTH_DEG) * 60;
 }
 
 function getClockOffsetMinutes(timeMs: number, zone: ClockZone): number {
@@ -31,11 +32,21 @@ export function getClockDate(timeMs: number, zone: ClockZone): string {
   return getOffsetWallClock(timeMs, getClockOffsetMinutes(timeMs, zone)).format('YYYY-MM-DD');
 }
 
-/** Formats as HH:mm. Like the almanac it rounds to the nearest minute, so 23:59:45 is 24:00. */
-export function formatClockTime(timeMs: number, zone: ClockZone): string {
+/**
+ * Formats a time of day. The `almanac` style rounds to the nearest minute within the date, so
+ * 23:59:45 is 24:00. The other styles truncate, as a clock does.
+ */
+export function formatClockTime(
+  timeMs: number,
+  zone: ClockZone,
+  style: keyof typeof CLOCK_PATTERNS | 'almanac' = 'almanac',
+): string {
   const wallClock = getOffsetWallClock(timeMs, getClockOffsetMinutes(timeMs, zone));
-  const minuteCount = Math.round(wallClock.diff(wallClock.startOf('day')) / MINUTE_MS);
-  return `${padNumber(Math.floor(minuteCount / 60), 2)}:${padNumber(minuteCount % 60, 2)}`;
+  if (style !== 'almanac') return wallClock.format(CLOCK_PATTERNS[style]);
+  const roundedClock = wallClock.add(30, 'second');
+  return roundedClock.date() === wallClock.date()
+    ? roundedClock.format(CLOCK_PATTERNS.minutes)
+    : '24:00';
 }
 
 export function formatClockOffset(timeMs: number, zone: ClockZone): string {
