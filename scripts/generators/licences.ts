@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import type { PackageLicence } from '../../src/catalog/licences';
+import { compressText } from '../../src/domain/text/compression';
 import { readJsonFile, writeGeneratedJson } from '../projectFiles';
 
 const FONT_LICENCE_PATH = 'node_modules/@expo-google-fonts/ibm-plex-sans-arabic/LICENSE_FONT';
@@ -18,14 +19,20 @@ const lockfileSchema = z.object({
   ),
 });
 
+interface LicenceFile {
+  name: string;
+  spdxId: string;
+  text: string | null;
+}
+
 function readLicenceText(directory: string): string | null {
   const fileName = readdirSync(directory).find(candidate => /^licen[cs]e/i.test(candidate));
   return fileName ? readFileSync(path.join(directory, fileName), 'utf8') : null;
 }
 
 /** Lists each production dependency once, direct or transitive. */
-function listPackageLicences(): PackageLicence[] {
-  const licencesByName = new Map<string, PackageLicence>();
+function listPackageLicences(): LicenceFile[] {
+  const licencesByName = new Map<string, LicenceFile>();
   const { packages } = readJsonFile('package-lock.json', lockfileSchema);
   for (const [directory, { license, dev, optional, devOptional }] of Object.entries(packages)) {
     if (directory === '' || dev || optional || devOptional) continue;
@@ -36,10 +43,18 @@ function listPackageLicences(): PackageLicence[] {
 }
 
 export function generateFiles(): void {
-  const fontLicence: PackageLicence = {
+  const fontLicence: LicenceFile = {
     name: 'IBM Plex Sans Arabic',
     spdxId: 'OFL-1.1',
     text: readFileSync(FONT_LICENCE_PATH, 'utf8'),
   };
-  writeGeneratedJson('licences.json', [fontLicence, ...listPackageLicences()]);
+  const licences = [fontLicence, ...listPackageLicences()];
+  const summaries = licences.map(({ name, spdxId, text }): PackageLicence => ({
+    name,
+    spdxId,
+    hasText: text !== null,
+  }));
+  const texts = licences.flatMap(({ name, text }) => (text === null ? [] : { id: name, text }));
+  writeGeneratedJson('licences.json', summaries);
+  writeGeneratedJson('licence-texts.json', compressText(JSON.stringify(texts)));
 }

@@ -5,14 +5,6 @@ import { readChapters } from '../books/readBooks';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 import { buildChapterExcerpts, buildRuleExcerpts } from '../retrieval/buildExcerpts';
 
-/** Hermes stores an ASCII string in one byte a character, and any other string in two. */
-function escapeNonAscii(json: string): string {
-  return json.replace(
-    /[^ -~]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
 /** The app bundles only the index, because it has the text already. The server reads both files. */
 export function generateFiles(): void {
   const chapters = readChapters();
@@ -23,9 +15,6 @@ export function generateFiles(): void {
       ...rules.flatMap(rule => buildRuleExcerpts(rule, language)),
     ];
     writeGeneratedJson(`retrieval/excerpts.${language}.json`, excerpts);
-    writeGeneratedJson(
-      `retrieval/index.${language}.json`,
-      escapeNonAscii(buildSerializedIndex(excerpts)),
-    );
+    writeGeneratedJson(`retrieval/index.${language}.json`, buildSerializedIndex(excerpts));
   }
 }

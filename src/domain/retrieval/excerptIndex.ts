@@ -1,5 +1,6 @@
 import MiniSearch, { type Options } from 'minisearch';
 import { findCitations } from '../rules/citations';
+import { compressText, decompressText } from '../text/compression';
 import { normalizeDigits } from '../text/digits';
 import type { Excerpt, ExcerptRef } from './excerpt';
 import { expandQuestion } from './expandQuestion';
@@ -34,11 +35,11 @@ export interface RankedExcerpt {
 export function buildSerializedIndex(excerpts: readonly Excerpt[]): string {
   const index = new MiniSearch(INDEX_OPTIONS);
   index.addAll(excerpts.map((excerpt, id) => ({ ...excerpt, id })));
-  return JSON.stringify(index);
+  return compressText(JSON.stringify(index));
 }
 
 export function parseIndex(serializedIndex: string): ExcerptIndex {
-  return MiniSearch.loadJSON(serializedIndex, INDEX_OPTIONS);
+  return MiniSearch.loadJSON(decompressText(serializedIndex), INDEX_OPTIONS);
 }
 
 /** Returns the excerpts that share a term with `question`, by descending BM25 score. */

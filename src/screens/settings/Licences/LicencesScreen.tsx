@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { loadLicences } from '../../../catalog/licences';
+import { licenceTextCatalog, loadLicences } from '../../../catalog/licences';
 import { AppText } from '../../../components/common/AppText';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -8,6 +8,14 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 
+function LicenceText({ packageName }: { packageName: string }) {
+  return (
+    <LanguageScope language="en">
+      <AppText variant="caption">{licenceTextCatalog.getById(packageName).text}</AppText>
+    </LanguageScope>
+  );
+}
+
 export function LicencesScreen() {
   const { t } = useTranslation('about');
   return (
@@ -15,15 +23,13 @@ export function LicencesScreen() {
       <ScreenList
         data={loadLicences()}
         keyExtractor={licence => licence.name}
-        renderItem={({ item: { name, spdxId, text } }) => (
+        renderItem={({ item: { name, spdxId, hasText } }) => (
           <ListGroup>
-            {text === null ? (
+            {!hasText ? (
               <ListRow title={name} subtitle={spdxId} />
             ) : (
               <Disclosure title={name} subtitle={spdxId}>
-                <LanguageScope language="en">
-                  <AppText variant="caption">{text}</AppText>
-                </LanguageScope>
+                <LicenceText packageName={name} />
               </Disclosure>
             )}
           </ListGroup>
