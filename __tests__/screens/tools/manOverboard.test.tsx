@@ -38,7 +38,7 @@ test('one press gives the bearing, range and time back to the position', async (
   expect(screen.getByLabelText('Bearing: 270°')).toBeOnTheScreen();
   expect(screen.getByLabelText('Range: 400 m')).toBeOnTheScreen();
   expect(screen.getByLabelText('Elapsed: 1:05')).toBeOnTheScreen();
-  expect(screen.getByText('120° to starboard')).toBeOnTheScreen();
+  expect(screen.getByText('Starboard side, 120°')).toBeOnTheScreen();
 });
 
 test('a restarted app opens on the mark', async () => {

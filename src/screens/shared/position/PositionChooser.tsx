@@ -26,6 +26,7 @@ export function PositionChooser({ children, ...resolvedPosition }: PositionChoos
   const dispatch = useAppDispatch();
   const sheet = useSheetItem<PositionSheetSource>();
   const initialSource = manualPosition && !manualPosition.portId ? 'typed' : 'port';
+  const isSearchExplained = location.status === 'searching' && evidence.length > 0;
 
   return (
     <View style={layout.column}>
@@ -33,7 +34,7 @@ export function PositionChooser({ children, ...resolvedPosition }: PositionChoos
         <PositionRow {...resolvedPosition} onPress={() => sheet.open(initialSource)} />
         {children}
       </ListGroup>
-      {source === 'gps' && !fix && evidence.length === 0 && (
+      {source === 'gps' && !fix && !isSearchExplained && (
         <LocationNotice status={location.status}>
           {isLocationUnavailable(location.status) && (
             <Button

@@ -48,11 +48,13 @@ export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPi
     { label: t('elapsed'), value: formatCountdown(nowMs - timeMs) },
   ];
 
-  function describeTurn(): string {
+  /** Worded as a relative bearing, so that it is not read as a helm order. */
+  function describeSide(): string {
     if (bearingDeg === null || headingDeg === null) return '';
     const angleDeg = Math.round(normalizeSignedAngle(bearingDeg - headingDeg));
-    if (angleDeg === 0) return t('turn.ahead');
-    return t(angleDeg < 0 ? 'turn.port' : 'turn.starboard', { angle: `${Math.abs(angleDeg)}°` });
+    if (angleDeg === 0) return t('side.ahead');
+    if (Math.abs(angleDeg) === 180) return t('side.astern');
+    return t(angleDeg < 0 ? 'side.port' : 'side.starboard', { angle: `${Math.abs(angleDeg)}°` });
   }
 
   return (
@@ -63,7 +65,7 @@ export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPi
           <ScopeFigures figures={figures} />
           <ScopeCaption>
             <AppText variant="subheading" color="danger" isCompact>
-              {describeTurn()}
+              {describeSide()}
             </AppText>
             <PositionSourcePill {...ownPosition} source="gps" />
           </ScopeCaption>

@@ -9,7 +9,7 @@ import { useTheme } from '../../../styles/theme';
 
 const MIN_SCALE_NM = 0.05;
 /** Keeps the lifebuoy clear of the bearing scale. */
-const MAX_MARK_RADIUS = SCOPE_RADIUS - 22;
+const MAX_MARK_RADIUS = SCOPE_RADIUS - 28;
 const BUOY_RADIUS = 10;
 const BUOY_BAND_LENGTH = (Math.PI * BUOY_RADIUS) / 4;
 const { x: centerX, y: centerY } = SCOPE_CENTER;
