@@ -46,7 +46,7 @@ test('dragging the view to the left looks to starboard, also in Arabic', async (
   await page.mouse.move(x + 10, y + height / 2, { steps: 20 });
   await page.mouse.up();
 
-  const tapeLabel = page.locator('svg text', { hasText: /^090$/ });
+  const tapeLabel = page.getByText(/^\D*090[^°]*$/);
   await expect(tapeLabel).toBeInViewport();
 });
 

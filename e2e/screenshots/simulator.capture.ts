@@ -1,4 +1,4 @@
-import { getShownText, pressButton } from '../app';
+import { dispatchAction, getShownText, pressButton } from '../app';
 import { test } from '../fixtures';
 import {
   chooseTurn,
@@ -84,6 +84,23 @@ test('simulator in fog', async ({ page }) => {
   await pressButton(page, /^Run$/);
   await getShownText(page, /^Heard/).waitFor();
   await captureScreen(page, 'simulator-view-fog');
+});
+
+test('simulator at close quarters in fog', async ({ page }) => {
+  await openBriefing(page, /^Restricted visibility/, 'A signal with no echo');
+  await dispatchAction(page, {
+    type: 'encounterRuns/saveEncounterRun',
+    payload: {
+      source: { scenarioId: 'signal-without-echo' },
+      timeS: 350,
+      orders: [],
+      bearings: [],
+    },
+  });
+  await pressButton(page, /^Resume at/);
+  await captureScreen(page, 'simulator-view-fog-close');
+  await skipToDebrief(page);
+  await captureScreen(page, 'simulator-debrief-collision');
 });
 
 test('simulator in a channel', async ({ page }) => {

@@ -41,20 +41,13 @@ const SKY_DETAILS = {
 interface SeascapeProps {
   timeOfDay: TimeOfDay;
   seaHeight?: number;
-  /** Lowers the clouds and stars, for a view that crops the top of the sky. */
-  skyOffsetY?: number;
-  /** Moves the clouds, stars and ripples to the left, by up to the scene's width. They wrap. */
-  scrollX?: number;
 }
 
 /** The sky and sea of a scene of `SCENE_SIZE`, as an SVG group. */
 export const Seascape = memo(function Seascape({
   timeOfDay,
   seaHeight = SEA_HEIGHT,
-  skyOffsetY = 0,
-  scrollX = 0,
 }: SeascapeProps) {
-  const offsetsX = scrollX === 0 ? [0] : [-scrollX, SCENE_SIZE.width - scrollX];
   const id = useSvgId();
   const palette = SCENE_COLORS[timeOfDay];
   return (
@@ -71,16 +64,10 @@ export const Seascape = memo(function Seascape({
       </Defs>
       <Rect {...SCENE_SIZE} fill={`url(#${id}sky)`} />
       <Rect y={HORIZON_Y} width={SCENE_SIZE.width} height={seaHeight} fill={`url(#${id}sea)`} />
-      {offsetsX.map((offsetX, index) => (
-        <G key={index} transform={`translate(${offsetX} 0)`} strokeLinecap="round">
-          <Path
-            {...SKY_DETAILS[timeOfDay]}
-            stroke={SKY_DETAIL_COLOR}
-            transform={`translate(0 ${skyOffsetY})`}
-          />
-          <Path d={RIPPLE_PATH} stroke={palette.ripple} strokeOpacity={0.6} />
-        </G>
-      ))}
+      <G strokeLinecap="round">
+        <Path {...SKY_DETAILS[timeOfDay]} stroke={SKY_DETAIL_COLOR} />
+        <Path d={RIPPLE_PATH} stroke={palette.ripple} strokeOpacity={0.6} />
+      </G>
     </G>
   );
 });

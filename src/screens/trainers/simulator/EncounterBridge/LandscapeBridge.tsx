@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import type { BridgeLayoutProps } from './bridgeLayoutProps';
 import { useBridgeSelector } from './bridgeStore';
 import { Helm } from './controls/Helm';
@@ -17,32 +19,39 @@ import { BridgeView } from './view/BridgeView';
 
 const READOUT_HEIGHTS = { compact: 172, full: 240 };
 const MAX_RADAR_SIZE = 260;
-const MIN_PANEL_WIDTH = 176;
+const MIN_PANEL_WIDTH = 184;
 
 /** The view fills the screen, and the instruments stand at its edges. */
 export function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const freeHeight = height - insets.top - insets.bottom;
   const isCompact = freeHeight < MAX_RADAR_SIZE + READOUT_HEIGHTS.full;
-  const radarSize = Math.min(freeHeight - READOUT_HEIGHTS.compact, MAX_RADAR_SIZE);
+  const radarSize = Math.min(freeHeight - READOUT_HEIGHTS.compact * textScale, MAX_RADAR_SIZE);
+  const panelWidth = Math.max(radarSize + 2 * SPACING.sm, MIN_PANEL_WIDTH);
 
   return (
     <View style={layout.fill}>
-      <BridgeView width={width} height={height} topInset={insets.top} motion={motion} />
+      <BridgeView
+        width={width}
+        height={height}
+        topInset={insets.top}
+        leftInset={isCompact ? insets.left + SPACING.lg + panelWidth : 0}
+        motion={motion}
+      />
       <LeftToRight style={[styles.instruments, insets]}>
-        <View
-          style={[styles.panel, { width: Math.max(radarSize + 2 * SPACING.sm, MIN_PANEL_WIDTH) }]}
-        >
+        <View style={[styles.panel, { width: panelWidth }, isCompact && styles.fullHeight]}>
           <BridgeRadar size={radarSize} motion={motion} />
           <TargetReadout isCompact={isCompact} />
         </View>
         <View style={styles.column}>
           <View style={styles.row}>
             <View style={styles.column}>
-              <SignalCaptions />
-              <LookoutButtons motion={motion} />
+              <LookoutButtons motion={motion}>
+                <SignalCaptions />
+              </LookoutButtons>
             </View>
             <TelegraphStepper />
           </View>
@@ -72,6 +81,7 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'box-none',
   },
   panel: { padding: 6, borderRadius: RADIUS.lg, backgroundColor: colors.slate },
+  fullHeight: { alignSelf: 'stretch' },
   column: { flex: 1, gap: SPACING.xs, pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',

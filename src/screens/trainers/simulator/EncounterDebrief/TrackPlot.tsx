@@ -6,7 +6,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Pill } from '../../../../components/common/Pill';
 import { Diagram } from '../../../../components/diagrams/Diagram';
-import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
+import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
 import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
 import { createRange, getItemAt } from '../../../../domain/arrays';
 import type { Run } from '../../../../domain/encounters/simulation';
@@ -26,11 +26,22 @@ const MIN_GRID_SPACING_NM = 0.1;
 const MAX_GRID_SPACING = 90;
 const SHIP_LENGTH = 24;
 const SHIP_LABEL_DISTANCE = 16;
+const RANGE_LABEL_SIZE = { width: 110, height: 36 };
 const MODEL_DASHES = '5 5';
 
 function getRangeTone(rangeNm: number, { passingNm, minPassingNm }: Standard) {
   if (rangeNm < minPassingNm) return 'danger';
   return rangeNm < passingNm ? 'warning' : 'success';
+}
+
+/** Centres the label between two ships or, if they are too close for that, above or below them. */
+function getRangeLabelPosition(start: Point, end: Point, plotWidth: number) {
+  const { width, height } = RANGE_LABEL_SIZE;
+  const left = Math.max(0, Math.min((start.x + end.x - width) / 2, plotWidth - width));
+  if (Math.abs(start.x - end.x) > width || Math.abs(start.y - end.y) > height + SHIP_LENGTH)
+    return { left, top: (start.y + end.y - height) / 2 };
+  const upperTop = Math.min(start.y, end.y) - SHIP_LENGTH / 2 - height;
+  return { left, top: upperTop >= 0 ? upperTop : Math.max(start.y, end.y) + SHIP_LENGTH / 2 };
 }
 
 function buildGridPath(width: number, height: number, spacing: number): string {
@@ -105,9 +116,8 @@ export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlo
   const { waterway, standard } = run.setup;
   const { rangeNm, targetIndex } = findNearestTarget(getItemAt(run.frames, frameIndex));
   const rangeTone = getRangeTone(rangeNm, STANDARDS[standard]);
-  const rangeEnds = [ownTrack, getItemAt(targetTracks, targetIndex)].map(track =>
-    getTrackPose(track, frameIndex),
-  );
+  const ownPoint = getTrackPose(ownTrack, frameIndex);
+  const targetPoint = getTrackPose(getItemAt(targetTracks, targetIndex), frameIndex);
   const spacingNm =
     GRID_SPACINGS_NM.find(lengthNm => lengthNm * unitsPerNm <= MAX_GRID_SPACING) ??
     MIN_GRID_SPACING_NM;
@@ -122,6 +132,15 @@ export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlo
     };
   });
   const labels = [
+    {
+      ...getPolarPoint(
+        getTrackPose(ownTrack, 0),
+        SHIP_LABEL_DISTANCE,
+        run.setup.own.courseDeg + 180,
+      ),
+      color: colors.ownTrack,
+      text: t('you'),
+    },
     ...(targetLabels.length > 1 ? targetLabels : []),
     {
       x: scaleEndX - spacing / 2,
@@ -167,7 +186,11 @@ export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlo
             />
           </>
         )}
-        <Path d={buildPolylinePath(rangeEnds)} stroke={theme.colors[rangeTone]} strokeWidth={1.5} />
+        <Path
+          d={buildPolylinePath([ownPoint, targetPoint])}
+          stroke={theme.colors[rangeTone]}
+          strokeWidth={1.5}
+        />
         {targetTracks.map((track, index) => (
           <TrackGroup key={index} track={track} frameIndex={frameIndex} color={colors.danger} />
         ))}
@@ -178,15 +201,12 @@ export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlo
           hullColor={colors.ownShip}
         />
       </Diagram>
-      <View style={styles.range}>
-        <Pill
-          icon="arrow-expand-horizontal"
-          tone={rangeTone}
-          label={t('distance', { distance: formatRangeNm(rangeNm) })}
-        />
+      <View
+        style={[layout.centered, styles.range, getRangeLabelPosition(ownPoint, targetPoint, width)]}
+      >
+        <Pill tone={rangeTone} label={t('distance', { distance: formatRangeNm(rangeNm) })} />
       </View>
       <View style={styles.legend}>
-        <LegendItem label={t('you')} color={colors.ownTrack} />
         {modelTrack && (
           <LegendItem label={t('run.model')} color={colors.scale} dashes={MODEL_DASHES} />
         )}
@@ -196,6 +216,6 @@ export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlo
 }
 
 const styles = StyleSheet.create({
-  range: { position: 'absolute', top: SPACING.xs, right: SPACING.lg },
+  range: { position: 'absolute', ...RANGE_LABEL_SIZE },
   legend: { ...layout.row, position: 'absolute', left: SPACING.lg, bottom: SPACING.xs },
 });

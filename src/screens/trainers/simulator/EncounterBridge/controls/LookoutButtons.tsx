@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../../../../components/common/RoundButton';
@@ -10,7 +11,13 @@ import type { BridgeMotion } from '../useBridgeMotion';
 
 const MAX_OFF_CENTER_DEG = 38;
 
-export function LookoutButtons({ motion }: { motion: BridgeMotion }) {
+interface LookoutButtonsProps {
+  motion: BridgeMotion;
+  /** Shown between the two pairs of buttons. */
+  children?: ReactNode;
+}
+
+export function LookoutButtons({ motion, children }: LookoutButtonsProps) {
   const { t } = useTranslation('simulator');
   const { dispatch, getState } = useBridgeStore();
   const isMagnified = useBridgeSelector(state => state.isMagnified);
@@ -79,7 +86,7 @@ export function LookoutButtons({ motion }: { motion: BridgeMotion }) {
         isDisabled={!hasTarget}
         onPress={findTarget}
       />
-      <View style={styles.spacer} />
+      <View style={styles.middle}>{children}</View>
       <RoundButton
         variant="header"
         icon="compass-outline"
@@ -99,6 +106,6 @@ export function LookoutButtons({ motion }: { motion: BridgeMotion }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', pointerEvents: 'box-none' },
-  spacer: { flex: 1, pointerEvents: 'none' },
+  buttons: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  middle: { flex: 1, pointerEvents: 'none' },
 });

@@ -101,6 +101,11 @@ function BearingCard({ maxCount }: { maxCount: number }) {
   }
   return (
     <ReadoutCard>
+      {isExamMode && hasEcho && (
+        <AppText variant="micro" weight="semibold" isCentered isCompact>
+          {t('bearings')}
+        </AppText>
+      )}
       <View aria-live="polite">
         {bearings.map(({ timeS, bearingDeg }, index) => (
           <Reading
@@ -139,11 +144,7 @@ export function TargetReadout({ isCompact }: { isCompact: boolean }) {
 
   return (
     <View style={styles.readout}>
-      <LiveText
-        variant={isCompact ? 'label' : 'subheading'}
-        isCentered
-        selectText={selectPositionText}
-      />
+      <LiveText variant="label" isCentered selectText={selectPositionText} />
       {hasApproach ? (
         <ApproachCard isCompact={isCompact} />
       ) : (

@@ -30,6 +30,7 @@ interface BridgeViewProps {
   width: number;
   height: number;
   topInset: number;
+  leftInset?: number;
   motion: BridgeMotion;
 }
 
@@ -44,6 +45,7 @@ export const BridgeView = memo(function BridgeView({
   width,
   height,
   topInset,
+  leftInset = 0,
   motion,
 }: BridgeViewProps) {
   const { visibility, waterway, targets, own } = useBridgeSelector(state => state.session.setup);
@@ -51,8 +53,16 @@ export const BridgeView = memo(function BridgeView({
   const isActive = useIsScreenActive();
   const elapsedMs = useElapsedMs(!useIsMotionReduced() && isActive);
   const geometry = useMemo(
-    () => createViewGeometry({ width, height, topInset, isMagnified, targetCount: targets.length }),
-    [width, height, topInset, isMagnified, targets],
+    () =>
+      createViewGeometry({
+        width,
+        height,
+        topInset,
+        leftInset,
+        isMagnified,
+        targetCount: targets.length,
+      }),
+    [width, height, topInset, leftInset, isMagnified, targets],
   );
   const { offsetDeg } = motion;
   const { pointsPerDeg } = geometry;

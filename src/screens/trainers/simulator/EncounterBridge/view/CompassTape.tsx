@@ -2,28 +2,89 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path, Text } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../../../../components/common/AppText';
+import { usePane } from '../../../../../components/frame/pane';
 import { createRange } from '../../../../../domain/arrays';
 import { getTrueBearingDeg } from '../../../../../domain/encounters/geometry';
 import { normalizeBearing } from '../../../../../domain/geodesy/angles';
 import { formatBearing, padNumber } from '../../../../../domain/text/formatNumbers';
 import { layout } from '../../../../../styles/layout';
-import { RADIUS } from '../../../../../styles/metrics';
+import { RADIUS, SPACING } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
-import { FONT_FAMILIES } from '../../../../../styles/typography';
 import { useBridgeSelector, type BridgeState } from '../bridgeStore';
 import { getReferenceDeg } from '../pose';
 import { LiveText } from '../readouts/LiveText';
-import { getBearingX } from './viewGeometry';
+import { getBearingX, type ViewGeometry } from './viewGeometry';
 import { layerStyles, type ViewLayerProps } from './viewLayer';
 
 const SCALE_HEIGHT = 38;
 const MARKER_SIZE = { width: 56, height: 24 };
 
+/** A label this near to a marker would be partly covered. */
+const MIN_LABEL_DISTANCE = 42;
+
+interface TapeProps extends ViewLayerProps {
+  targetIndex?: number;
+}
+
+/** Keeps a label inside the view, and beside another whose marker is at `avoidedX`. */
+function getMarkerLabelX(
+  { leftInset, width }: ViewGeometry,
+  x: number,
+  avoidedX: number | undefined,
+): number {
+  'worklet';
+  const minX = leftInset + MARKER_SIZE.width / 2;
+  const maxX = width - MARKER_SIZE.width / 2;
+  const labelX = clamp(x, minX, maxX);
+  if (avoidedX === undefined) return labelX;
+  const otherX = clamp(avoidedX, minX, maxX);
+  return x <= avoidedX
+    ? Math.min(labelX, otherX - MARKER_SIZE.width)
+    : Math.max(labelX, otherX + MARKER_SIZE.width);
+}
+
+function ScaleLabel({
+  geometry,
+  motion: { pose, lookDeg },
+  targetIndex,
+  bearingDeg,
+  x,
+}: TapeProps & { bearingDeg: number; x: number }) {
+  const animatedStyle = useAnimatedStyle(() => {
+    const getX = (atDeg: number) => getBearingX(geometry, lookDeg.get(), atDeg);
+    const headingX = getX(pose.get().own.headingDeg);
+    const targetX =
+      targetIndex === undefined ? undefined : getX(getReferenceDeg(pose.get(), targetIndex));
+    const isCovered = [
+      getMarkerLabelX(geometry, headingX, targetX),
+      getMarkerLabelX(geometry, targetX ?? headingX, undefined),
+    ].some(markerX => Math.abs(markerX - getX(bearingDeg)) < MIN_LABEL_DISTANCE);
+    return { opacity: isCovered ? 0 : 1 };
+  });
+  return (
+    <Animated.View
+      style={[
+        layerStyles.layer,
+        layout.centered,
+        styles.label,
+        { left: x - MARKER_SIZE.width / 2 },
+        animatedStyle,
+      ]}
+    >
+      <AppText variant="caption" isCompact>
+        {padNumber(normalizeBearing(bearingDeg), 3)}
+      </AppText>
+    </Animated.View>
+  );
+}
+
 /** Draws two fields of the compass, and redraws when the view has turned by half a field. */
-function CompassScale({ geometry, motion: { lookDeg } }: ViewLayerProps) {
+function CompassScale(props: TapeProps) {
+  const { geometry } = props;
+  const { lookDeg } = props.motion;
   const { colors } = useTheme();
   const { width, fieldDeg, pointsPerDeg, isMagnified, topInset } = geometry;
   const [centerDeg, setCenterDeg] = useState(0);
@@ -53,40 +114,33 @@ function CompassScale({ geometry, motion: { lookDeg } }: ViewLayerProps) {
           stroke={colors.text}
           strokeOpacity={0.6}
         />
-        {ticks
-          .filter(tick => tick.isMajor)
-          .map(({ bearingDeg, x }) => (
-            <Text
-              key={bearingDeg}
-              x={x}
-              y={17}
-              fill={colors.onSlate}
-              fontFamily={FONT_FAMILIES.regular}
-              fontSize={13}
-              textAnchor="middle"
-            >
-              {padNumber(normalizeBearing(bearingDeg), 3)}
-            </Text>
-          ))}
       </Svg>
+      {ticks
+        .filter(tick => tick.isMajor)
+        .map(({ bearingDeg, x }) => (
+          <ScaleLabel key={bearingDeg} {...props} bearingDeg={bearingDeg} x={x} />
+        ))}
     </Animated.View>
   );
 }
 
-/** Marks a target's bearing, or the heading without `targetIndex`. Out of view, it stays at the edge. */
+/** Marks a target's bearing, or the heading without `targetIndex`. */
 function BearingMarker({
   geometry,
   motion: { pose, lookDeg },
   targetIndex,
-}: ViewLayerProps & { targetIndex?: number }) {
+  avoidedIndex,
+}: TapeProps & { avoidedIndex?: number }) {
   const backgroundColor = useTheme().colors[targetIndex === undefined ? 'text' : 'accent'];
   const labelStyle = useAnimatedStyle(() => {
-    const x = getBearingX(geometry, lookDeg.get(), getReferenceDeg(pose.get(), targetIndex));
-    return {
-      transform: [
-        { translateX: clamp(x - MARKER_SIZE.width / 2, 0, geometry.width - MARKER_SIZE.width) },
-      ],
-    };
+    const getX = (index: number | undefined) =>
+      getBearingX(geometry, lookDeg.get(), getReferenceDeg(pose.get(), index));
+    const x = getMarkerLabelX(
+      geometry,
+      getX(targetIndex),
+      avoidedIndex === undefined ? undefined : getX(avoidedIndex),
+    );
+    return { transform: [{ translateX: x - MARKER_SIZE.width / 2 }] };
   });
   const pointerStyle = useAnimatedStyle(() => ({
     transform: [
@@ -114,6 +168,8 @@ function BearingMarker({
 /** True bearings across the top of the view. */
 export function CompassTape(props: ViewLayerProps) {
   const { t } = useTranslation('simulator');
+  const { colors } = useTheme();
+  const rightInset = usePane().insets.right;
   const { topInset, isMagnified } = props.geometry;
   const hasSighting = useBridgeSelector(({ sightings }) => sightings.length > 0);
   const sightedIndex = useBridgeSelector(
@@ -122,26 +178,31 @@ export function CompassTape(props: ViewLayerProps) {
   );
   return (
     <>
-      <CompassScale {...props} />
+      <CompassScale {...props} targetIndex={sightedIndex} />
       {hasSighting && !isMagnified && (
-        <AppText
-          variant="micro"
-          color="onSlate"
-          isCentered
-          isCompact
-          style={[styles.note, { top: topInset + SCALE_HEIGHT + 2 }]}
+        <View
+          style={[
+            styles.note,
+            {
+              top: topInset + SCALE_HEIGHT + SPACING.xs,
+              right: rightInset + SPACING.sm,
+              backgroundColor: colors.slate,
+            },
+          ]}
         >
-          {t('view.enlarged')}
-        </AppText>
+          <AppText variant="micro" isCompact>
+            {t('view.enlarged')}
+          </AppText>
+        </View>
       )}
-      <BearingMarker {...props} />
+      <BearingMarker {...props} avoidedIndex={sightedIndex} />
       {sightedIndex !== undefined && <BearingMarker {...props} targetIndex={sightedIndex} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { position: 'absolute', left: 0, right: 0 },
+  note: { position: 'absolute', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.round },
   label: { ...MARKER_SIZE, borderRadius: RADIUS.round },
   pointer: { left: -1, width: 2, height: 16 },
 });

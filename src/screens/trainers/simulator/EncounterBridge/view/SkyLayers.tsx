@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { SECOND_MS } from '../../../../../domain/time';
 import { SEASCAPE_COLORS } from '../../../../../styles/bridgeColors';
+import { useTheme } from '../../../../../styles/theme';
 import { GradientBand, SoftEllipses } from '../../shared/scene/gradientShapes';
 import { buildGlitterPath, buildStarPath } from '../../shared/scene/scenePaths';
 import { wrapValue } from '../pose';
@@ -21,7 +22,7 @@ const CLOUD_BANKS = [
 const FOG_THICKNESS_FACTOR = 3.4;
 const GLARE_RADIUS = 80;
 /** The sun or moon stands this far from the initial course. */
-const GLARE_OFFSET_DEG = 12;
+const GLARE_OFFSET_DEG = -14;
 
 interface PanoramaProps extends ViewLayerProps {
   top: number;
@@ -61,7 +62,7 @@ export function HazeLayer(props: ViewLayerProps) {
   const { cloud, haze } = SEASCAPE_COLORS[props.visibility];
   const isFog = props.visibility === 'fog';
   const height = isFog ? seaHeight * 1.5 : horizonY - topInset;
-  const top = isFog ? horizonY - height / 2 : topInset;
+  const top = isFog ? horizonY - height * 0.6 : topInset;
   const ellipses = CLOUD_BANKS.map(({ cx, cy, rx, ry }) => ({
     cx: cx * tileWidth,
     cy: cy * height,
@@ -75,7 +76,7 @@ export function HazeLayer(props: ViewLayerProps) {
           <GradientBand
             width={width}
             height={height}
-            stops={[0, 0.75, 1, 0.75, 0].map(opacity => ({ color: haze, opacity }))}
+            stops={[0, 0.5, 0.9, 1, 0.35, 0].map(opacity => ({ color: haze, opacity }))}
           />
         </Svg>
       )}
@@ -96,6 +97,7 @@ export function SkyLayers({
   const { tileWidth, horizonY, topInset, height, seaHeight, isMagnified } = geometry;
   const { glare } = SEASCAPE_COLORS[visibility];
   const isNight = visibility === 'night';
+  const isNightTheme = useTheme().name === 'night';
   const center = { cx: GLARE_RADIUS, cy: topInset + (horizonY - topInset) * 0.42 };
   const starHeight = center.cy + 30;
   const glareStyle = useAnimatedStyle(() => ({
@@ -130,7 +132,7 @@ export function SkyLayers({
             opacity={isNight ? 0.28 : 0.6}
             ellipses={[{ ...center, rx: GLARE_RADIUS, ry: GLARE_RADIUS }]}
           />
-          {isNight && <Circle {...center} r={10} fill={glare} />}
+          {isNight && !isNightTheme && <Circle {...center} r={10} fill={glare} />}
           <Path
             d={buildGlitterPath(GLARE_RADIUS, seaHeight, 170)}
             fill={glare}

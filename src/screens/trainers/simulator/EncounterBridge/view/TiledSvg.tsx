@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import Svg, { G } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
 interface TiledSvgProps {
   tileWidth: number;
@@ -7,12 +8,20 @@ interface TiledSvgProps {
   children: ReactNode;
 }
 
-/** Two copies of a pattern, which cover the view when moved left by up to `tileWidth`. */
+/**
+ * Two copies of a pattern, which cover the view when moved left by up to `tileWidth`. Each has its
+ * own canvas, because Android draws a canvas into one texture of limited width.
+ */
 export function TiledSvg({ tileWidth, height, children }: TiledSvgProps) {
-  return (
-    <Svg width={2 * tileWidth} height={height}>
+  const tile = (
+    <Svg width={tileWidth} height={height}>
       {children}
-      <G transform={`translate(${tileWidth} 0)`}>{children}</G>
     </Svg>
+  );
+  return (
+    <View style={{ flexDirection: 'row', width: 2 * tileWidth }}>
+      {tile}
+      {tile}
+    </View>
   );
 }

@@ -31,20 +31,24 @@ function VesselLayer({
   const { targetIndex } = sighting;
   const { lengthM } = sighting.vessel.hull;
   const isHullDown = sighting.hiddenHeightM > 0;
-  const { maxLength, scale } = measureVessel(geometry, sighting);
+  const { maxLength, maxOffsetX, scale } = measureVessel(geometry, sighting);
+  // A tug is drawn on its bearing, except that the binoculars frame it together with its tow.
+  const offsetX = geometry.isMagnified ? 0 : maxOffsetX;
   // The canvas is centred on the waterline, about which the layer is scaled.
   const halfWidth = (maxVesselSize.width * scale) / 2 + REFLECTION_HEIGHT;
-  const halfHeight = maxVesselSize.height * scale + REFLECTION_HEIGHT / 2;
+  const halfHeight = maxVesselSize.height * scale + REFLECTION_HEIGHT;
 
   const animatedStyle = useAnimatedStyle(() => {
     const { own, targets } = pose.get();
     const { bearingDeg, distance: rangeNm } = measureOffset(own, targets[targetIndex] ?? own);
     const waterlineY = isHullDown ? geometry.horizonY : getWaterlineY(geometry, rangeNm);
+    const exactScale = Math.min(getDrawnLength(geometry, lengthM, rangeNm) / maxLength, 1);
+    const x = getBearingX(geometry, lookDeg.get(), bearingDeg) - offsetX * exactScale;
     return {
       transform: [
-        { translateX: getBearingX(geometry, lookDeg.get(), bearingDeg) - halfWidth },
+        { translateX: x - halfWidth },
         { translateY: waterlineY - halfHeight },
-        { scale: Math.min(getDrawnLength(geometry, lengthM, rangeNm) / maxLength, 1) / scale },
+        { scale: exactScale / scale },
       ],
     };
   });

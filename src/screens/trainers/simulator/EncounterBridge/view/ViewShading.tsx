@@ -29,7 +29,10 @@ export function ViewShading({ geometry, visibility }: ViewLayerProps) {
           <GradientBand
             width={width}
             height={topInset + HEADER_SHADE_OVERHANG}
-            stops={[0.4, 0.38, 0.32, 0].map(opacity => ({ color: VIEW_SHADE_COLOR, opacity }))}
+            stops={[0.4, 0.38, 0.36, 0.3, 0.1, 0].map(opacity => ({
+              color: VIEW_SHADE_COLOR,
+              opacity,
+            }))}
           />
           <NightThemeScrim width={width} height={height} />
         </>

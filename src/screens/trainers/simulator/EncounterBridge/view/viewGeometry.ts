@@ -5,7 +5,7 @@ import { getAngleBetweenDeg } from '../pose';
 
 const PREFERRED_POINTS_PER_DEG = 5.1;
 const MIN_FIELD_DEG = 76;
-const MAX_FIELD_DEG = 130;
+const MAX_FIELD_DEG = 120;
 const BINOCULAR_MAGNIFICATION = 7;
 const HORIZON_FRACTIONS = { nakedEye: 0.53, binoculars: 0.66 };
 const TAPE_HEIGHT = 48;
@@ -15,7 +15,7 @@ const TAPE_HEIGHT = 48;
  */
 const SIZE_EXPONENT = 0.45;
 /** The drawn angle of an object of 1 m at 1 NM. Several targets are smaller, to keep them apart. */
-const UNIT_ANGLES_DEG = { single: 5.4, several: 3 };
+const UNIT_ANGLES_DEG = { single: 6.4, several: 3.4 };
 const MIN_RANGE_NM = 0.02;
 /** A waterline is this fraction of the sea below the horizon at zero range, and half at the next. */
 const MAX_DROP_FRACTION = 0.28;
@@ -29,6 +29,8 @@ interface ViewOptions {
   width: number;
   height: number;
   topInset: number;
+  /** The width that an instrument covers. */
+  leftInset: number;
   isMagnified: boolean;
   targetCount: number;
 }
@@ -38,6 +40,7 @@ export function createViewGeometry({
   width,
   height,
   topInset,
+  leftInset,
   isMagnified,
   targetCount,
 }: ViewOptions) {
@@ -52,6 +55,7 @@ export function createViewGeometry({
     width,
     height,
     topInset,
+    leftInset,
     isMagnified,
     fieldDeg,
     pointsPerDeg,
@@ -82,15 +86,21 @@ export function getDrawnLength(geometry: ViewGeometry, lengthM: number, rangeNm:
   return geometry.unitLength * (lengthM / Math.max(rangeNm, MIN_RANGE_NM)) ** SIZE_EXPONENT;
 }
 
-/** Returns the vessel's length at `maxVesselSize`, and the fraction of it at which it is drawn. */
-export function measureVessel(geometry: ViewGeometry, { vessel, rangeNm }: Sighting) {
+/**
+ * Returns the vessel's length at `maxVesselSize`, its offset there from the middle of a drawing that
+ * includes its tow, and the fraction of that size at which it is drawn.
+ */
+export function measureVessel(geometry: ViewGeometry, { vessel, rangeNm, aspectDeg }: Sighting) {
   const { lengthM } = vessel.hull;
-  const maxLength =
-    lengthM *
-    fitVessel(vessel, 0, { centerX: 0, waterlineY: 0, ...geometry.maxVesselSize }).unitsPerM;
+  const fit = fitVessel(vessel, aspectDeg, {
+    centerX: 0,
+    waterlineY: 0,
+    ...geometry.maxVesselSize,
+  });
+  const maxLength = lengthM * fit.unitsPerM;
   const exactScale = Math.min(getDrawnLength(geometry, lengthM, rangeNm) / maxLength, 1);
   const stepCount = Math.ceil(Math.log(exactScale) / Math.log(SCALE_STEP_RATIO));
-  return { maxLength, scale: SCALE_STEP_RATIO ** stepCount };
+  return { maxLength, maxOffsetX: fit.x, scale: SCALE_STEP_RATIO ** stepCount };
 }
 
 function getDrawingKey({ vessel, aspectDeg, rangeNm, isMakingWay }: Sighting): string {

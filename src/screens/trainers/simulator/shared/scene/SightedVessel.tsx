@@ -19,11 +19,11 @@ import { NAVIGATION_LIGHT_COLORS } from '../../../../../styles/vesselColors';
 import { buildGlitterPath, buildWaveletPath } from './scenePaths';
 
 export const REFLECTION_HEIGHT = 46;
-const LIGHT_REFLECTION_PATH = buildGlitterPath(9, REFLECTION_HEIGHT - 4, 15);
+const LIGHT_REFLECTION_PATH = buildGlitterPath(9, REFLECTION_HEIGHT - 4, 22);
 /** Beyond this range at night, sails are not drawn, since they would show the tack: Rule 12(a)(iii). */
 const NIGHT_SAIL_RANGE_NM = 0.3;
 const NIGHT_SILHOUETTE_RANGE_NM = 9;
-const MIN_LAMP_RADIUS = 1.1;
+const MIN_LAMP_RADIUS = 1.25;
 const MAX_LAMP_RADIUS = 2.7;
 
 interface SilhouetteProps {
@@ -119,21 +119,14 @@ export function SightedVessel({
       {isNight && (
         <>
           {projectLights(vessel, aspectDeg, isMakingWay)
-            .filter(({ light }) => !light.flash && !isHullDown)
+            .filter(({ light }) => !light.flash)
             .map((point, index) => (
               <Path
                 key={index}
                 d={LIGHT_REFLECTION_PATH}
                 fill={NAVIGATION_LIGHT_COLORS[point.light.color]}
-                fillOpacity={0.4}
-                transform={[
-                  0.7 / scale,
-                  0,
-                  0,
-                  1 / Math.sqrt(scale),
-                  getCanvasPoint(point, placement).x,
-                  2,
-                ]}
+                fillOpacity={0.6}
+                transform={[0.7 / scale, 0, 0, 0.9 / scale, getCanvasPoint(point, placement).x, 2]}
               />
             ))}
           {vessel.illumination && (

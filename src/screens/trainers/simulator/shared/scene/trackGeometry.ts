@@ -1,7 +1,7 @@
 import type { Point } from '../../../../../components/diagrams/polarGeometry';
 import type { PlaneVector } from '../../../../../domain/radar/planeVector';
 
-const PLOT_MARGIN = 32;
+const PLOT_MARGIN = 42;
 const MIN_SPAN_NM = 0.5;
 
 export function buildPolylinePath(points: readonly Point[]): string {
