@@ -64,21 +64,23 @@ test('dragging the handle raises the sheet to the header', async ({ page }) => {
 });
 
 test('dragging the content raises a resting sheet', async ({ page }) => {
-  await openRadar(page);
+  await openApp(page);
+  await openVessel(page, 'Power-driven, 50 m or more');
 
-  await dragVertically(page, getShownText(page, 'Accuracy'), -300);
+  await dragVertically(page, getShownText(page, 'You are on her starboard bow'), -300);
 
   await expect.poll(() => getSheetTop(page)).toBe(HEADER_HEIGHT);
 });
 
 test('dragging the content lowers a raised sheet', async ({ page }) => {
-  await openRadar(page);
+  await openApp(page);
+  await openVessel(page, 'Power-driven, 50 m or more');
   await getSheetHandle(page).hover();
   const expectedTop = await getSheetTop(page);
   await getSheetHandle(page).click();
   await expect.poll(() => getSheetTop(page)).toBe(HEADER_HEIGHT);
 
-  await dragVertically(page, getShownText(page, 'Accuracy'), 300);
+  await dragVertically(page, getShownText(page, 'You are on her starboard bow'), 300);
 
   await expect.poll(() => getSheetTop(page)).toBe(expectedTop);
 });
@@ -91,7 +93,7 @@ test('Arabic puts the rail, the picture and the panel from right to left', async
 
   const tab = await page.getByRole('tab', { name: 'الأدوات' }).boundingBox();
   const picture = await page.getByRole('img', { name: /رادار/ }).boundingBox();
-  const panelControl = await page.getByRole('radiogroup').first().boundingBox();
+  const panelControl = await page.getByRole('button', { name: 'البحث في الأهداف' }).boundingBox();
   expect(tab.x).toBeGreaterThanOrEqual(picture.x + picture.width);
   expect(picture.x).toBeGreaterThanOrEqual(panelControl.x + panelControl.width);
 });

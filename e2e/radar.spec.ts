@@ -1,20 +1,71 @@
-import { createRadarProjection, SCOPE_SIZE } from '../src/components/radar/radarProjection';
-import { getShownText, openApp, openTab, pressButton, updatePreferences } from './app';
+import { encodePositionReport } from '../dev/nmea/encodeSentences';
+import { createRange } from '../src/domain/arrays';
+import { computeDestination } from '../src/domain/geodesy/greatCircle';
+import {
+  createCenteredView,
+  createViewProjection,
+} from '../src/screens/tools/Radar/scope/scopeView';
+import { HEADER_HEIGHT, RADIUS } from '../src/styles/metrics';
+import { updatePreferences } from './app';
+import { installRenderCounter } from './countRenders';
 import { expect, test } from './fixtures';
+import { openRadar } from './frame';
+import { getScope, openRadarAboard } from './radar';
 
 /** The fake feed's CORAL BAY is anchored on a bearing of 200° at 4.2 NM. */
 const ANCHORED_OFFSET_NM = { east: -1.44, north: -3.95 };
+const OWN_POSITION = { lat: 25.35, lon: 55.1 };
+const MAX_RENDERS_PER_UPDATE = 400;
 
 test('a tap on the scope opens that target, also in the right-to-left layout', async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Tools');
-  await pressButton(page, 'GPS radar');
-  await expect(getShownText(page, /6 NM · \d+ targets/)).toBeVisible();
+  await openRadar(page);
+  await expect(getScope(page, /6 NM · \d+ targets/)).toBeVisible();
   await updatePreferences(page, { language: 'ar' });
 
-  const scope = page.getByRole('img', { name: /صورة الرادار/ }).locator('..');
-  const scale = (await scope.boundingBox()).width / SCOPE_SIZE;
-  const { x, y } = createRadarProjection(6).getPoint(ANCHORED_OFFSET_NM);
-  await scope.click({ position: { x: x * scale, y: y * scale } });
+  const scope = getScope(page, /صورة الرادار/);
+  const insets = { top: HEADER_HEIGHT, bottom: RADIUS.lg, left: 0, right: 0 };
+  const view = createCenteredView({ ...(await scope.boundingBox()), insets }, 6, 0);
+  await scope.click({ position: createViewProjection(view).getPoint(ANCHORED_OFFSET_NM) });
   await expect(page.getByRole('heading', { name: /CORAL BAY/ })).toBeVisible();
+});
+
+test('two fingers that move apart shorten the range', async ({ page }) => {
+  await openRadar(page);
+  await expect(getScope(page, /6 NM · \d+ targets/)).toBeVisible();
+  const session = await page.context().newCDPSession(page);
+
+  for (const offset of createRange(9).map(index => 40 + index * 10)) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 40 ? 'touchStart' : 'touchMove',
+      touchPoints: [195 - offset, 195 + offset].map(x => ({ x, y: 350 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(getScope(page, /· (3|1\.5) NM/)).toBeVisible();
+});
+
+test('an update of 500 targets renders few components', async ({ page }) => {
+  const lines = createRange(500).map(index =>
+    encodePositionReport({
+      ...computeDestination(OWN_POSITION, index * 137.5, 900 + index * 20),
+      mmsi: String(470_000_000 + index),
+      sogKn: index % 21,
+      cogDeg: (index * 53) % 360,
+    }),
+  );
+  await installRenderCounter(page);
+  await page.clock.install();
+  await openRadarAboard(page);
+  await page.evaluate(text => window.preview.services.gateway.sendText(text), lines.join(''));
+  await expect(getScope(page, /5\d\d targets/)).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  await page.clock.runFor(2000);
+
+  const updateCount = 10;
+  await page.evaluate(() => (window.renderCount = 0));
+  for (let index = 0; index < updateCount; index++) await page.clock.runFor(1000);
+
+  const renderCount = await page.evaluate(() => window.renderCount);
+  expect(renderCount / updateCount).toBeLessThan(MAX_RENDERS_PER_UPDATE);
 });

@@ -1,5 +1,7 @@
 import { getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
+import { getScope, openRadarAboard } from '../radar';
+import { setGatewayMode } from '../shipData';
 import { captureScreen } from './captureScreen';
 
 async function openTool(page, name) {
@@ -19,27 +21,59 @@ function setReceiverMode(page, mode) {
   return page.evaluate(value => window.preview.services.satellites.setMode(value), mode);
 }
 
-test('radar', async ({ page }) => {
+async function openRadarUnderWay(page) {
   await openTool(page, 'GPS radar');
   await page.evaluate(() => window.preview.services.location.emitFix({ sogKn: 12.4, cogDeg: 192 }));
-  await captureAtText(page, /\d+ targets/, 'radar');
-  await page.getByRole('radio', { name: 'Course up' }).click();
-  await page.getByRole('radio', { name: 'Relative' }).click();
-  await pressButton(page, 'Longer range');
-  await pressButton(page, 'Close approach');
-  await captureScreen(page, 'radar-target');
-  await page.getByRole('button', { name: 'Close', exact: true }).last().click();
-  await captureAtText(page, 'Targets by risk', 'radar-list', 'start');
-  await captureAtText(page, 'Accuracy', 'radar-course-up');
+  await getScope(page, /\d+ targets?/).waitFor();
+}
+
+async function selectRange(page, rangeNm) {
+  await pressButton(page, 'Range scale');
+  await page.getByRole('radio', { name: String(rangeNm), exact: true }).click();
+}
+
+async function openTarget(page, name) {
+  await pressButton(page, 'Search targets');
+  await page.getByRole('searchbox').fill(name);
+  await pressButton(page, name);
+}
+
+test('radar scope', async ({ page }) => {
+  await openRadarUnderWay(page);
+  await captureScreen(page, 'radar');
+  await selectRange(page, 12);
+  await page.getByRole('switch', { name: 'Course up' }).click();
+  await captureScreen(page, 'radar-course-up');
+  await page.getByRole('button', { expanded: false }).click();
+  await captureAtText(page, 'Targets are AIS reports', 'radar-list');
   await pressButton(page, 'Radar settings');
   await captureScreen(page, 'radar-settings');
 });
 
+test('radar target', async ({ page }) => {
+  await openRadarUnderWay(page);
+  await pressButton(page, 'Close approach');
+  await captureScreen(page, 'radar-target');
+  await pressButton(page, 'Close target');
+  await openTarget(page, 'SAQR 7');
+  await page.getByRole('button', { expanded: false }).click();
+  await captureScreen(page, 'radar-particulars');
+});
+
+test('radar distress', async ({ page }) => {
+  await openRadarAboard(page);
+  await setGatewayMode(page, 'SART active');
+  await page.getByRole('button', { name: 'Acknowledge and silence' }).waitFor();
+  await captureScreen(page, 'radar-distress');
+  await pressButton(page, 'Acknowledge and silence');
+  await pressButton(page, 'AIS-SART');
+  await captureScreen(page, 'radar-beacon');
+});
+
 test('radar failures', async ({ page }) => {
-  await openTool(page, 'GPS radar');
-  await getShownText(page, /\d+ targets/).waitFor();
+  await openRadarUnderWay(page);
   await page.evaluate(() => window.preview.services.network.setConnected(false));
-  await captureAtText(page, 'Needs connection', 'radar-offline');
+  await captureAtText(page, 'No live target data', 'radar-offline');
   await page.evaluate(() => {
     window.preview.services.network.setConnected(true);
     window.preview.services.location.emitFix({ lat: 22, lon: 62 });

@@ -11,6 +11,8 @@ const vesselReportSchema = positionSchema.extend({
   sogKn: z.number().min(0).nullable(),
   cogDeg: z.number().min(0).lt(360).nullable(),
   headingDeg: z.number().min(0).lt(360).nullable(),
+  /** True if `mmsi` is also heard at another position, in any tile. */
+  isMmsiShared: z.boolean().optional(),
   /** The time of the report, in epoch seconds on the server's clock. */
   ts: z.number(),
 });

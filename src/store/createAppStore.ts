@@ -6,6 +6,7 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { TargetTable } from '../domain/radar/TargetTable';
 import type { Services } from '../services/Services';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { rootReducer, type RootState } from './rootReducer';
@@ -36,7 +37,8 @@ export function createAppStore(services: Services, preloadedState: Partial<RootS
         .concat(feedApiSlice.middleware),
   });
   const startListening: StartListening = listeners.startListening;
-  return { ...store, startListening };
+  // AIS reports arrive too often to be actions, so their table is kept beside the state.
+  return { ...store, startListening, targetTable: new TargetTable() };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

@@ -11,6 +11,20 @@ const standardColors = {
   normal: '#5CE1F0',
   danger: '#FF7043',
   stale: '#94A3B8',
+  sea: '#0E3A60',
+  deepSea: '#081527',
+  land: '#3F4A4B',
+  coast: '#B7AB82',
+  placeName: '#E8DFBE',
+  callout: '#1A1420D9',
+  distress: '#FF5C7A',
+  cargo: '#6EE7A8',
+  tanker: '#C4A1FF',
+  passenger: '#6DB8FF',
+  smallCraft: '#FFD966',
+  service: '#5CE1F0',
+  other: '#C3D0E0',
+  aid: '#F5A9E1',
 };
 
 const nightVisionColors: typeof standardColors = {
@@ -24,6 +38,20 @@ const nightVisionColors: typeof standardColors = {
   normal: '#E5483B',
   danger: '#FF7A6B',
   stale: '#B5362B',
+  sea: '#1E0504',
+  deepSea: '#060101',
+  land: '#3A0D09',
+  coast: '#84231B',
+  placeName: '#E5483B',
+  callout: '#060101D9',
+  distress: '#FF7A6B',
+  cargo: '#E5483B',
+  tanker: '#E5483B',
+  passenger: '#E5483B',
+  smallCraft: '#E5483B',
+  service: '#E5483B',
+  other: '#E5483B',
+  aid: '#E5483B',
 };
 
 /** A scope is dark in every theme. */

@@ -1,44 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
+import { advanceTime, pressButton, pressElement, pressRadio } from '../../support/app';
 import {
-  advanceTime,
-  launchApp,
-  openTab,
-  pressButton,
-  pressElement,
-  pressRadio,
-} from '../../support/app';
-import { createFeedServices } from '../../support/feeds';
+  createReport,
+  emitFix,
+  getScopeSummary,
+  openRadar,
+  serveVessels,
+} from '../../support/radar';
 import { openTabFromRail } from '../../support/rail';
-
-/** Three minutes ago the target was 2 NM north of the stand-in receiver, heading for it at 20 kn. */
-function createReport(changes = {}) {
-  const position = { lat: 25.35 + 2 / 60, lon: 55.1 };
-  const motion = { sogKn: 20, cogDeg: 180, headingDeg: null };
-  const ts = (Date.now() - 3 * MINUTE_MS) / SECOND_MS;
-  return { mmsi: '470123000', name: 'EXAMPLE', ...position, ...motion, ts, ...changes };
-}
-
-function serveVessels(vessels, changes = {}) {
-  const getSnapshot = tiles => ({ isReceiving: true, coveredTiles: tiles, vessels, ...changes });
-  return createFeedServices({ vessels: { getSnapshot } });
-}
-
-async function emitFix({ location }, changes = {}) {
-  act(() => location.emitFix(changes));
-  await advanceTime(SECOND_MS);
-}
-
-async function openRadar(serviceOverrides) {
-  const app = await launchApp(serviceOverrides);
-  await openTab('Tools');
-  await pressButton(/GPS radar/);
-  await emitFix(app.services);
-  return app;
-}
 
 test('a target opens with her identity, advanced position, approach and report age', async () => {
   await openRadar(serveVessels([createReport()]));
@@ -57,16 +31,16 @@ test('a target opens with her identity, advanced position, approach and report a
 test('a close approach is not shown at the CPA limit', async () => {
   const lon = 55.1 + 0.997 / 60 / Math.cos((25.35 * Math.PI) / 180);
   await openRadar(serveVessels([createReport({ lon })]));
-  expect(screen.getByLabelText(/^CPA: 0\.99\d NM$/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /CPA 0\.99\d NM/ })).toBeOnTheScreen();
 });
 
 test('readings follow the units in Settings, and the range scale stays in NM', async () => {
   const { store } = await openRadar(serveVessels([createReport()]));
   const units = { ...DEFAULT_UNITS, distance: 'km', depth: 'ft' };
   await act(async () => store.dispatch(updatePreferences({ units })));
-  expect(screen.getByLabelText('Range: 1.8 km')).toBeOnTheScreen();
+  expect(screen.getByText('Close approach · 000° · 1.8 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Accuracy: ±17 ft')).toBeOnTheScreen();
-  expect(screen.getByText('North up · 6 NM · 1 target')).toBeOnTheScreen();
+  expect(getScopeSummary()).toMatch('North up · 6 NM · 1 target');
   await pressButton('Radar settings');
   expect(screen.getByRole('radio', { name: '1.85' })).toBeChecked();
 });
@@ -74,6 +48,7 @@ test('readings follow the units in Settings, and the range scale stays in NM', a
 test('a target links to the rules with their conditions', async () => {
   await openRadar(serveVessels([createReport()]));
   await pressButton(/EXAMPLE/);
+  await pressButton('Which rule applies?');
   expect(screen.getByText('In sight, both power-driven: Rule 15')).toBeOnTheScreen();
   await pressButton(/In restricted visibility, not in sight: Rule 19/);
   expect(screen.getByRole('heading', { name: 'Rule 19' })).toBeOnTheScreen();
@@ -81,6 +56,7 @@ test('a target links to the rules with their conditions', async () => {
 
 test('a target without a speed shows no CPA', async () => {
   await openRadar(serveVessels([createReport({ sogKn: null })]));
+  await pressButton(/CPA unknown/);
   expect(screen.getByLabelText('CPA: —')).toBeOnTheScreen();
 });
 
@@ -93,9 +69,10 @@ test('a target marked as own ship is no longer a close approach', async () => {
 
 test('a close approach stays listed beyond the selected range', async () => {
   await openRadar(serveVessels([createReport({ lat: 25.35 + 5 / 60 })]));
-  await pressButton('Shorter range');
-  expect(screen.getByText('North up · 3 NM · 0 targets')).toBeOnTheScreen();
-  expect(screen.getByText('Close approach')).toBeOnTheScreen();
+  await pressButton('Range scale: 6 NM');
+  await pressRadio('3');
+  expect(getScopeSummary()).toMatch('North up · 3 NM · 0 targets');
+  expect(screen.getByRole('button', { name: /Close approach/ })).toBeOnTheScreen();
 });
 
 test('an open target that expires is reported as lost', async () => {
@@ -108,10 +85,10 @@ test('an open target that expires is reported as lost', async () => {
 
 test('course-up takes effect once own ship has a course', async () => {
   const { services } = await openRadar(serveVessels([]));
-  await pressRadio('Course up');
-  expect(screen.getByText(/^North up · /)).toBeOnTheScreen();
+  await pressElement(screen.getByRole('switch', { name: 'Course up' }));
+  expect(getScopeSummary()).toMatch(/^North up · /);
   await emitFix(services, { sogKn: 12.4, cogDeg: 20 });
-  expect(screen.getByText(/^Course up · /)).toBeOnTheScreen();
+  expect(getScopeSummary()).toMatch(/^Course up · /);
 });
 
 test('offline, own-ship data continues and the targets need a connection', async () => {
@@ -129,7 +106,7 @@ test.each([
 ])('an empty scope is explained: %s', async (expectedTitle, changes, expectedCount) => {
   await openRadar(serveVessels([], changes));
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-  expect(screen.getByText(`North up · 6 NM · ${expectedCount}`)).toBeOnTheScreen();
+  expect(getScopeSummary()).toMatch(`North up · 6 NM · ${expectedCount}`);
 });
 
 test('without location permission, a typed position gives targets but no CPA', async () => {
@@ -137,7 +114,7 @@ test('without location permission, a typed position gives targets but no CPA', a
   await pressButton('Enter a position');
   fireEvent.changeText(screen.getByLabelText('Latitude and longitude'), '25.35, 55.1');
   await pressButton('Use this position');
-  expect(screen.getByText('CPA unknown')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /CPA unknown/ })).toBeOnTheScreen();
 });
 
 test('an impossible jump shows "Possible spoofing" for 10 minutes', async () => {
@@ -154,4 +131,95 @@ test('the screen stays awake only while the radar is in front', async () => {
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(true);
   await openTabFromRail('Settings');
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(false);
+});
+
+test('offline, a close approach from a fresh report is dimmed at once', async () => {
+  const report = createReport({ ts: Date.now() / SECOND_MS });
+  const { services } = await openRadar(serveVessels([report]));
+  expect(screen.queryByText('Old report')).toBeNull();
+  act(() => services.network.setConnected(false));
+  await emitFix(services);
+  expect(screen.getByText('Old report')).toBeOnTheScreen();
+  expect(screen.getByTestId('targets-danger-stale', { includeHiddenElements: true })).toBeTruthy();
+});
+
+describe('a vessel that moves with own ship', () => {
+  const serveNeighbour = () =>
+    serveVessels([
+      createReport({ lat: 25.35 + 0.08 / 60, sogKn: 0.8, ts: Date.now() / SECOND_MS }),
+    ]);
+
+  test('stays a close approach while the radar asks about her', async () => {
+    await openRadar(serveNeighbour());
+    expect(screen.getByText('Is EXAMPLE your ship?')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Close approach.*CPA 0\.00/ })).toBeOnTheScreen();
+    expect(getScopeSummary()).toMatch('1 target');
+  });
+
+  test.each([
+    ['This is my ship', '0 targets'],
+    ['Another vessel', '1 target'],
+  ])('after the answer "%s" leaves %s', async (answer, expectedCount) => {
+    await openRadar(serveNeighbour());
+    await pressButton(answer);
+    expect(screen.queryByText('Is EXAMPLE your ship?')).toBeNull();
+    expect(getScopeSummary()).toMatch(expectedCount);
+  });
+});
+
+test.each(['al dana', '٤٧٠٩٩٩'])('the search "%s" finds a target beyond the range', async query => {
+  await openRadar(
+    serveVessels([createReport(), createReport({ mmsi: '470999000', name: 'AL DANA', lat: 25.1 })]),
+  );
+  await pressButton('Search targets');
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  expect(screen.getByRole('button', { name: /AL DANA/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /EXAMPLE/ })).toBeNull();
+});
+
+test('a pinch to twice the size halves the range', async () => {
+  await openRadar(serveVessels([]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('range-pinch'), [
+      { scale: 1 },
+      { scale: 1 },
+      { scale: 2 },
+    ]),
+  );
+  expect(getScopeSummary()).toMatch('3 NM');
+});
+
+test('Back closes an open target before it leaves the radar', async () => {
+  await openRadar(serveVessels([createReport()]));
+  await pressButton(/EXAMPLE/);
+  await pressButton('Back');
+  expect(screen.getByRole('heading', { name: /Targets by risk/ })).toBeOnTheScreen();
+});
+
+test("a target's lights open their Study page at her aspect", async () => {
+  await openRadar(serveVessels([createReport({ statusCode: 0, lengthM: 120, headingDeg: 150 })]));
+  await pressButton(/EXAMPLE/);
+  expect(screen.getByText('Masthead light × 2')).toBeOnTheScreen();
+  await pressElement(screen.getByText('Starboard sidelight'));
+  expect(screen.getByRole('heading', { name: 'Power-driven, 50 m or more' })).toBeOnTheScreen();
+  expect(screen.getByText('030°')).toBeOnTheScreen();
+});
+
+test('a target without a status is given no lights', async () => {
+  await openRadar(serveVessels([createReport()]));
+  await pressButton(/EXAMPLE/);
+  expect(screen.getByText('Her lights cannot be predicted')).toBeOnTheScreen();
+});
+
+test('a close approach sounds once', async () => {
+  const { services } = await openRadar(serveVessels([createReport()]));
+  await advanceTime(5 * SECOND_MS);
+  expect(services.audio.loadWav).toHaveBeenCalledTimes(1);
+});
+
+test('an alert that cannot sound is reported', async () => {
+  const { services } = await openRadar(serveVessels([createReport()]));
+  services.audio.listPlayingClips()[0].finish(false);
+  await advanceTime(SECOND_MS);
+  expect(screen.getByText('The last alert could not sound')).toBeOnTheScreen();
 });

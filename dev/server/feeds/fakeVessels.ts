@@ -7,6 +7,7 @@ import {
 import type { VesselReport, VesselSnapshot } from '../../../protocol/feeds/vessels';
 import { normalizeSignedAngle } from '../../../src/domain/geodesy/angles';
 import { computeDestination } from '../../../src/domain/geodesy/greatCircle';
+import type { Particulars } from '../../../src/domain/nmea/aisMessage';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { NAUTICAL_MILE_M } from '../../../src/domain/units/convertUnits';
 import { createFakeLocation } from '../../standIns/fakeLocation';
@@ -43,6 +44,47 @@ const TRACKS: Track[] = [
   ['MARJAN', 0, 330, 5.3, 0],
 ];
 
+/** The codes are those of AIS: see `getShipType` and `getNavigationStatus`. */
+type Description = [shipTypeCode: number, statusCode: number, lengthM: number, destination: string];
+
+/** A vessel that is not listed reports no particulars. */
+const DESCRIPTIONS: Record<string, Description> = {
+  'GULF PEARL': [70, 0, 229, 'AEJEA'],
+  'AL DANA': [80, 0, 183, 'AEFJR'],
+  'JUMEIRAH STAR': [60, 0, 42, 'AEDXB'],
+  'KHOR TRADER': [70, 0, 140, 'AEKLF'],
+  'SIRRI SUPPLIER': [90, 3, 62, 'SURVEY'],
+  'DESERT ROSE': [60, 0, 290, 'QADOH'],
+  'NORDIC AURORA': [70, 0, 366, 'AEJEA'],
+  'HORMUZ SPIRIT': [80, 4, 333, 'SGSIN'],
+  'SAQR 7': [52, 11, 28, 'AESHJ'],
+  'EASTERN HORIZON': [70, 0, 199, 'SADMM'],
+  MUSANDAM: [40, 0, 65, 'OMKHS'],
+  'OCEAN FALCON': [70, 0, 300, 'KWSWK'],
+  LIWA: [80, 0, 250, 'AEFJR'],
+  'ARABIAN DAWN': [80, 1, 244, 'FOR ORDERS'],
+  'CORAL BAY': [70, 1, 96, 'AEJEA'],
+  MARJAN: [30, 7, 22, 'FISHING'],
+};
+
+function getParticulars(name: string | null, trackIndex: number): Particulars {
+  const description = DESCRIPTIONS[name ?? ''];
+  if (!description) return {};
+  const [shipTypeCode, statusCode, lengthM, destination] = description;
+  const dimensions = {
+    lengthM,
+    beamM: Math.round(3 + lengthM / 7),
+    draughtM: Math.round(2 + lengthM / 22),
+  };
+  return {
+    shipTypeCode,
+    statusCode,
+    destination,
+    callSign: `A6E${2100 + trackIndex}`,
+    ...dimensions,
+  };
+}
+
 function createReport(track: Track, trackIndex: number, nowMs: number): VesselReport {
   const [name, sogKn, cogDeg, cpaNm, cpaMinute] = track;
   const intervalMs = sogKn > 0 ? UNDERWAY_REPORT_INTERVAL_MS : ANCHORED_REPORT_INTERVAL_MS;
@@ -54,6 +96,7 @@ function createReport(track: Track, trackIndex: number, nowMs: number): VesselRe
   const closestPoint = computeDestination(ORIGIN, cogDeg + 90, cpaNm * NAUTICAL_MILE_M);
   return {
     ...computeDestination(closestPoint, cogDeg, runNm * NAUTICAL_MILE_M),
+    ...getParticulars(name, trackIndex),
     mmsi: String(FIRST_MMSI + trackIndex * 1000),
     name,
     sogKn,

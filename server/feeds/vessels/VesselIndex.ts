@@ -6,83 +6,101 @@ import {
   type Tile,
 } from '../../../protocol/feeds/coarsePositions';
 import type { VesselReport, VesselSnapshot } from '../../../protocol/feeds/vessels';
-import type { AisMessage, Particulars } from '../../../src/domain/nmea/aisMessage';
+import type { AisMessage } from '../../../src/domain/nmea/aisMessage';
+import {
+  AisStation,
+  SLOWEST_REPORT_INTERVAL_MS,
+  type AisTrack,
+} from '../../../src/domain/radar/AisStation';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 
 const MAX_VESSEL_COUNT = 200_000;
 
-// A vessel at anchor reports every 3 minutes.
-const SLOWEST_REPORT_INTERVAL_MS = 3 * MINUTE_MS;
 const MAX_SILENCE_MS = 2 * SLOWEST_REPORT_INTERVAL_MS;
 const MAX_REPORT_AGE_MS = 20 * MINUTE_MS;
 const COVERAGE_WINDOW_MS = 30 * MINUTE_MS;
 
 interface TileEntry {
-  reports: Set<VesselReport>;
+  stationsByTrack: Map<AisTrack, AisStation>;
   lastReportMs: number;
 }
 
-/** The latest report of each vessel, by tile. When it is full, the longest-silent vessel is evicted. */
+/** A station, and the tile under which each of its tracks is indexed. */
+interface StationEntry {
+  station: AisStation;
+  indexedTracks: { track: AisTrack; tile: TileEntry }[];
+}
+
+function createVesselReport({ report, reportedAtMs }: AisTrack, station: AisStation): VesselReport {
+  const vesselReport = { ts: reportedAtMs / SECOND_MS, ...report };
+  return station.tracks.length > 1 ? { ...vesselReport, isMmsiShared: true } : vesselReport;
+}
+
+/** The latest report of each vessel, by tile. When it is full, the longest-silent MMSI is evicted. */
 export class VesselIndex {
   /** Bounded by the 64,800 tiles of the Earth. */
   private readonly tiles = new Map<string, TileEntry>();
-  private readonly reports: LRUCache<string, VesselReport>;
-  private readonly particularsByMmsi: LRUCache<string, Particulars>;
+  private readonly stations: LRUCache<string, StationEntry>;
   private lastReceivedMs = -Infinity;
 
   constructor(maxVesselCount = MAX_VESSEL_COUNT) {
-    this.particularsByMmsi = new LRUCache({ max: maxVesselCount });
-    this.reports = new LRUCache({
-      max: maxVesselCount,
-      // Also called for a report that is replaced.
-      dispose: report => this.getTileEntry(report).reports.delete(report),
+    this.stations = new LRUCache({
+      maxSize: maxVesselCount,
+      sizeCalculation: ({ indexedTracks }) => Math.max(1, indexedTracks.length),
+      // Also called for an entry that is replaced.
+      dispose({ indexedTracks }) {
+        for (const { track, tile } of indexedTracks) tile.stationsByTrack.delete(track);
+      },
     });
   }
 
   addMessage({ mmsi, particulars, motion, timeMs, isCoarse }: AisMessage, nowMs: number): void {
-    const previous = this.reports.peek(mmsi);
-    const reportMs = Math.min(timeMs ?? nowMs, nowMs);
-    const minIntervalMs = isCoarse ? SLOWEST_REPORT_INTERVAL_MS : 0;
-    const isSuperseded = previous && (reportMs - minIntervalMs) / SECOND_MS < previous.ts;
-    if (motion && (isSuperseded || nowMs - reportMs > MAX_REPORT_AGE_MS)) return;
-
-    const knownParticulars = { ...this.particularsByMmsi.get(mmsi), ...particulars };
-    this.particularsByMmsi.set(mmsi, knownParticulars);
+    const station = this.stations.peek(mmsi)?.station ?? new AisStation(mmsi);
     if (!motion) {
-      if (previous) Object.assign(previous, particulars);
+      station.addParticulars(particulars);
+      this.indexStation(station);
       return;
     }
 
-    const report = {
-      mmsi,
-      name: null,
-      ts: reportMs / SECOND_MS,
-      ...motion,
-      ...knownParticulars,
-    };
-    this.reports.set(mmsi, report);
-    const tile = this.getTileEntry(report);
-    tile.reports.add(report);
-    tile.lastReportMs = Math.max(tile.lastReportMs, reportMs);
+    const reportMs = Math.min(timeMs ?? nowMs, nowMs);
+    const track = station.findTrack(motion, reportMs);
+    const minIntervalMs = isCoarse ? SLOWEST_REPORT_INTERVAL_MS : 0;
+    const isSuperseded = track && reportMs - minIntervalMs < track.reportedAtMs;
+    if (isSuperseded || nowMs - reportMs > MAX_REPORT_AGE_MS) return;
+
+    station.addReport(track, { ...motion, ...particulars }, reportMs);
+    station.removeTracks(({ reportedAtMs }) => nowMs - reportedAtMs > MAX_REPORT_AGE_MS);
+    this.indexStation(station);
     this.lastReceivedMs = nowMs;
   }
 
   getSnapshot(tiles: Tile[], nowMs: number): VesselSnapshot {
     const isReceiving = nowMs - this.lastReceivedMs <= MAX_SILENCE_MS;
     const snapshot: VesselSnapshot = { isReceiving, coveredTiles: [], vessels: [] };
-    const minTs = (nowMs - MAX_REPORT_AGE_MS) / SECOND_MS;
     for (const tile of listDistinctPositions(tiles)) {
       const entry = this.tiles.get(getPositionKey(tile));
       if (!entry || nowMs - entry.lastReportMs > COVERAGE_WINDOW_MS) continue;
       snapshot.coveredTiles.push(tile);
-      for (const report of entry.reports) if (report.ts >= minTs) snapshot.vessels.push(report);
+      for (const [track, station] of entry.stationsByTrack) {
+        if (nowMs - track.reportedAtMs > MAX_REPORT_AGE_MS) continue;
+        snapshot.vessels.push(createVesselReport(track, station));
+      }
     }
     return snapshot;
   }
 
-  private getTileEntry(report: VesselReport): TileEntry {
+  private indexStation(station: AisStation): void {
+    const indexedTracks = station.tracks.map(track => ({ track, tile: this.getTileEntry(track) }));
+    this.stations.set(station.mmsi, { station, indexedTracks });
+    for (const { track, tile } of indexedTracks) {
+      tile.stationsByTrack.set(track, station);
+      tile.lastReportMs = Math.max(tile.lastReportMs, track.reportedAtMs);
+    }
+  }
+
+  private getTileEntry({ report }: AisTrack): TileEntry {
     const key = getPositionKey(getTile(report));
-    const entry = this.tiles.get(key) ?? { reports: new Set(), lastReportMs: -Infinity };
+    const entry = this.tiles.get(key) ?? { stationsByTrack: new Map(), lastReportMs: -Infinity };
     this.tiles.set(key, entry);
     return entry;
   }

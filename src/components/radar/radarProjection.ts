@@ -18,20 +18,26 @@ export interface RadarProjection {
   getOffsetNm(point: Point): PlaneVector;
 }
 
-export function createRadarProjection(rangeNm: number, upBearingDeg = 0): RadarProjection {
-  const unitsPerNm = SCOPE_RADIUS / rangeNm;
+/** `rangeNm` spans `radius` canvas units from `center`. */
+export function createRadarProjection(
+  rangeNm: number,
+  upBearingDeg = 0,
+  center = SCOPE_CENTER,
+  radius = SCOPE_RADIUS,
+): RadarProjection {
+  const unitsPerNm = radius / rangeNm;
   const sine = Math.sin(toRadians(upBearingDeg));
   const cosine = Math.cos(toRadians(upBearingDeg));
   return {
     upBearingDeg,
     unitsPerNm,
     getPoint: ({ east, north }) => ({
-      x: SCOPE_CENTER.x + (east * cosine - north * sine) * unitsPerNm,
-      y: SCOPE_CENTER.y - (east * sine + north * cosine) * unitsPerNm,
+      x: center.x + (east * cosine - north * sine) * unitsPerNm,
+      y: center.y - (east * sine + north * cosine) * unitsPerNm,
     }),
     getOffsetNm({ x, y }) {
-      const rightNm = (x - SCOPE_CENTER.x) / unitsPerNm;
-      const upNm = (SCOPE_CENTER.y - y) / unitsPerNm;
+      const rightNm = (x - center.x) / unitsPerNm;
+      const upNm = (center.y - y) / unitsPerNm;
       return { east: rightNm * cosine + upNm * sine, north: upNm * cosine - rightNm * sine };
     },
   };

@@ -14,6 +14,15 @@ export const radarSettingsSchema = defineFieldGroup({
   vectorMode: z.enum(VECTOR_MODES).catch('true'),
   vectorMinutes: z.literal(VECTOR_TIMES_MINUTES).catch(6),
   cpaLimitNm: z.literal(CPA_LIMITS_NM).catch(1),
+  isApproachAlertEnabled: z.boolean().catch(true),
 });
 
 export type RadarSettings = z.infer<typeof radarSettingsSchema>;
+
+/** Returns the range scale whose ratio to `rangeNm` is nearest to 1. */
+export function findNearestRangeScale(rangeNm: number): RadarSettings['rangeNm'] {
+  const getError = (scaleNm: number) => Math.abs(Math.log(scaleNm / rangeNm));
+  return RANGE_SCALES_NM.reduce((nearestNm, scaleNm) =>
+    getError(scaleNm) < getError(nearestNm) ? scaleNm : nearestNm,
+  );
+}

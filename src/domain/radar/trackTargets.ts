@@ -1,33 +1,30 @@
 import type { Position } from '../geodesy/position';
+import { identifyDistressBeacon } from '../nmea/aisCodes';
 import { MINUTE_MS } from '../time';
 import { computeOffsetNm } from './computeOffsetNm';
-import { findOwnEcho } from './findOwnEcho';
-import {
-  createVector,
-  getMagnitude,
-  subtractVectors,
-  ZERO_VECTOR,
-  type PlaneVector,
-} from './planeVector';
+import { findOwnEcho } from './ownEcho';
+import { getMagnitude, subtractVectors, ZERO_VECTOR, type PlaneVector } from './planeVector';
 import type { RadarSettings } from './radarSettings';
 import { advanceOffset, computePlaneApproach, type ClosestApproach } from './relativeMotion';
-import type { MotionReport, TargetReport, TargetRisk, TrackedTarget } from './target';
+import {
+  getAgeLimitsMs,
+  getVelocityKn,
+  MIN_SPEED_KN,
+  type MotionReport,
+  type TargetReport,
+  type TargetRisk,
+  type TrackedTarget,
+} from './target';
 
 export const TCPA_LIMIT_MINUTES = 30;
-/** The feed is complete only up to this range. */
-const MAX_TRACKING_RANGE_NM = 30;
-/** Below this speed a course is noise, and receivers omit it. */
-const MIN_SPEED_KN = 0.5;
-/** A transponder slower than this may report only every 3 minutes, instead of within 30 s. */
-const SLOW_REPORTING_SPEED_KN = 3;
-const AGE_LIMITS_MS = { stale: 3 * MINUTE_MS, expired: 10 * MINUTE_MS };
-const SLOW_AGE_LIMITS_MS = { stale: 7 * MINUTE_MS, expired: 18 * MINUTE_MS };
+/** The feed is complete only up to this range. An active distress beacon is tracked at any range. */
+export const MAX_TRACKING_RANGE_NM = 30;
 
-/** Returns null if the speed is unknown, or if the course is unknown while moving. */
-export function getVelocityKn({ sogKn, cogDeg }: MotionReport): PlaneVector | null {
-  if (sogKn === null) return null;
-  if (sogKn < MIN_SPEED_KN) return ZERO_VECTOR;
-  return cogDeg === null ? null : createVector(cogDeg, sogKn);
+/** Returns null for a vessel, whose risk depends on its motion. */
+function classifyStation(report: TargetReport): TargetRisk | null {
+  const beacon = identifyDistressBeacon(report);
+  if (beacon) return beacon.isTest ? 'beaconTest' : 'distress';
+  return report.stationKind === 'aid' ? 'aid' : null;
 }
 
 function classifyApproach({ cpaNm, tcpaMinutes }: ClosestApproach, cpaLimitNm: number): TargetRisk {
@@ -48,15 +45,16 @@ interface TrackingContext {
 function trackTarget(report: TargetReport, context: TrackingContext): TrackedTarget | null {
   const { ownPosition, ownVelocityKn, ownRunNm, cpaLimitNm, nowMs } = context;
   const ageMs = Math.max(0, nowMs - report.reportedAtMs);
-  const isSlow = report.sogKn !== null && report.sogKn < SLOW_REPORTING_SPEED_KN;
-  const ageLimitsMs = isSlow ? SLOW_AGE_LIMITS_MS : AGE_LIMITS_MS;
+  const ageLimitsMs = getAgeLimitsMs(report);
   if (ageMs > ageLimitsMs.expired) return null;
 
-  const velocityKn = getVelocityKn(report);
+  const stationRisk = classifyStation(report);
+  // A floating beacon's velocity is mostly wave motion, so it stays at its reported position.
+  const velocityKn = stationRisk ? null : getVelocityKn(report);
   const reportedOffsetNm = subtractVectors(computeOffsetNm(ownPosition, report), ownRunNm);
   const offsetNm = advanceOffset(reportedOffsetNm, velocityKn ?? ZERO_VECTOR, ageMs / MINUTE_MS);
   const rangeNm = getMagnitude(offsetNm);
-  if (rangeNm > MAX_TRACKING_RANGE_NM) return null;
+  if (rangeNm > MAX_TRACKING_RANGE_NM && stationRisk !== 'distress') return null;
 
   const relativeVelocityKn =
     velocityKn && ownVelocityKn && subtractVectors(velocityKn, ownVelocityKn);
@@ -64,10 +62,11 @@ function trackTarget(report: TargetReport, context: TrackingContext): TrackedTar
     relativeVelocityKn && getMagnitude(relativeVelocityKn) >= MIN_SPEED_KN
       ? computePlaneApproach(offsetNm, relativeVelocityKn)
       : null;
-  const riskWithoutApproach = relativeVelocityKn ? 'stationary' : 'unknown';
+  const riskWithoutApproach = stationRisk ?? (relativeVelocityKn ? 'stationary' : 'unknown');
   const risk = approach ? classifyApproach(approach, cpaLimitNm) : riskWithoutApproach;
-  const isStale = ageMs > ageLimitsMs.stale;
+  const isStale = ageMs > ageLimitsMs.stale || Boolean(report.isSourceLost);
   return {
+    id: report.trackNumber ? `${report.mmsi}:${report.trackNumber}` : report.mmsi,
     report,
     ageMs,
     isStale,
@@ -82,11 +81,14 @@ function trackTarget(report: TargetReport, context: TrackingContext): TrackedTar
 
 /** In the order of the list. Each risk has the quantity by which its targets are sorted. */
 const SORT_KEYS: Record<TargetRisk, (target: TrackedTarget) => number> = {
+  distress: target => target.rangeNm,
   close: target => target.approach?.tcpaMinutes ?? Infinity,
+  beaconTest: target => target.rangeNm,
   unknown: target => target.rangeNm,
   closing: target => target.approach?.cpaNm ?? Infinity,
   stationary: target => target.rangeNm,
   opening: target => target.rangeNm,
+  aid: target => target.rangeNm,
   ownShip: target => target.rangeNm,
 };
 
@@ -113,7 +115,7 @@ export function trackTargets(
     .map(report => trackTarget(report, context))
     .filter(target => target !== null);
 
-  const ownEcho = findOwnEcho(targets, ownShip, ownMmsi);
+  const ownEcho = findOwnEcho(targets, ownMmsi);
   if (ownEcho) {
     ownEcho.risk = 'ownShip';
     ownEcho.approach = null;

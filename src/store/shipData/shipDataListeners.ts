@@ -15,6 +15,10 @@ export function startShipDataListeners(store: AppStore, { lifecycle, shipData }:
     else shipData.disconnect();
   }
 
+  // Names arrive only every 6 minutes, so targets are also collected while the radar is closed.
+  shipData.subscribe({
+    onAisMessage: message => store.targetTable.addShipMessage(message, Date.now()),
+  });
   store.subscribe(updateConnection);
   lifecycle.addChangeListener(updateConnection);
   updateConnection();

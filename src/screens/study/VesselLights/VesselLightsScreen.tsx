@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { VesselLightsView } from '../shared/vesselLights/VesselLightsView';
+import { VesselLightsView, type VesselLightsParams } from '../shared/vesselLights/VesselLightsView';
 
-export function VesselLightsScreen({ route }: StaticScreenProps<{ vesselId: string }>) {
-  return <VesselLightsView vesselId={route.params.vesselId} />;
+export function VesselLightsScreen({ route }: StaticScreenProps<VesselLightsParams>) {
+  return <VesselLightsView {...route.params} />;
 }

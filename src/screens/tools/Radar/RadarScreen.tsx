@@ -1,99 +1,101 @@
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
+import type { ScrollView } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
-import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
-import type { TrackedTarget } from '../../../domain/radar/target';
+import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useSheetItem } from '../../../hooks/useSheetItem';
-import { AttributionLink } from '../../shared/feeds/AttributionLink';
-import { PositionBanner } from '../../shared/position/PositionBanner';
-import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
-import { FixPanel } from '../shared/FixPanel';
-import { OwnPositionStatus } from '../shared/OwnPositionStatus';
-import { DisplayModes } from './DisplayModes';
-import { RadarOverlay, RadarScope } from './RadarScope';
+import { ManOverboardButton } from '../shared/ManOverboardButton';
+import { AlertBanners } from './AlertBanners';
+import { ListHeader } from './list/ListHeader';
+import { TargetOverview } from './list/TargetOverview';
 import { RadarSettingsSheet } from './RadarSettingsSheet';
-import { TargetFeedStatus } from './TargetFeedStatus';
-import { TargetList } from './TargetList';
-import { TargetSheet } from './TargetSheet';
-import { useRadarPicture } from './useRadarPicture';
-import { useTargetFormats } from './useTargetFormats';
+import { RadarOverlay } from './scope/RadarOverlay';
+import { RadarScope } from './scope/RadarScope';
+import { TargetDetails } from './target/TargetDetails';
+import { TargetHeader } from './target/TargetHeader';
+import { RadarContext, useRadarSession } from './useRadar';
+
+const LIST_RESTING_FRACTION = 0.32;
+const TARGET_RESTING_FRACTION = 0.53;
 
 export function RadarScreen() {
   const { t } = useTranslation(['radar', 'tools']);
-  const { listMotionFigures } = useTargetFormats();
-  const targetSheet = useSheetItem<string>();
+  const navigation = useAppNavigation();
+  const { monitor, feed } = useRadarSession();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [query, setQuery] = useState<string | null>(null);
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
-  const picture = useRadarPicture();
+  const sheetRef = useRef<SheetController>(null);
+  const scrollRef = useRef<ScrollView>(null);
   useKeepAwake(useIsScreenActive());
 
-  const { settings, ownPosition, orientation, feed, isLive, targets } = picture;
-  const { fix } = ownPosition;
-  const isInRange = (target: TrackedTarget) => target.rangeNm <= settings.rangeNm;
-  const targetCount = targets.filter(
-    target => isInRange(target) && target.risk !== 'ownShip',
-  ).length;
-  const summary = [
-    t(`orientation.${orientation}`),
-    t('miles', { value: settings.rangeNm }),
-    isLive ? t('targetCount', { count: targetCount }) : t('noData'),
-  ].join(' · ');
+  const selectTarget = useCallback((targetId: string | null) => {
+    setSelectedId(targetId);
+    setQuery(null);
+    sheetRef.current?.setExpanded(false);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, []);
+  const closeTarget = useCallback(() => selectTarget(null), [selectTarget]);
+
+  usePreventRemove(selectedId !== null, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK') closeTarget();
+    else navigation.dispatch(action);
+  });
+
+  function changeQuery(nextQuery: string | null) {
+    setQuery(nextQuery);
+    sheetRef.current?.setExpanded(nextQuery !== null);
+  }
 
   return (
-    <InstrumentScreen
-      title={t('tools:tool.Radar')}
-      subtitle={summary}
-      actions={
-        <RoundButton
-          icon="tune"
-          variant="header"
-          label={t('settings')}
-          onPress={() => setIsSettingsVisible(true)}
+    <RadarContext value={monitor}>
+      <InstrumentScreen
+        title={t('tools:tool.Radar')}
+        actions={
+          <>
+            <ManOverboardButton shape="pill" />
+            <RoundButton
+              icon="tune"
+              variant="header"
+              label={t('settings')}
+              onPress={() => setIsSettingsVisible(true)}
+            />
+          </>
+        }
+        sheetPalette="dark"
+        sheetRef={sheetRef}
+        scrollRef={scrollRef}
+        restingFraction={selectedId ? TARGET_RESTING_FRACTION : LIST_RESTING_FRACTION}
+        renderPicture={area => (
+          <>
+            <RadarScope area={area} selectedId={selectedId} onSelect={selectTarget} />
+            <RadarOverlay area={area} hasSelection={selectedId !== null} />
+          </>
+        )}
+        sheetHeader={
+          <>
+            <AlertBanners />
+            {selectedId ? (
+              <TargetHeader targetId={selectedId} onClose={closeTarget} />
+            ) : (
+              <ListHeader query={query} onQueryChange={changeQuery} />
+            )}
+          </>
+        }
+      >
+        {selectedId ? (
+          <TargetDetails targetId={selectedId} />
+        ) : (
+          <TargetOverview feed={feed} query={query} onSelect={selectTarget} />
+        )}
+        <RadarSettingsSheet
+          isVisible={isSettingsVisible}
+          onClose={() => setIsSettingsVisible(false)}
         />
-      }
-      sheetPalette="dark"
-      renderPicture={area => (
-        <RadarScope
-          area={area}
-          picture={picture}
-          summary={summary}
-          selectedMmsi={targetSheet.item}
-          onSelect={targetSheet.open}
-        />
-      )}
-      overlay={<RadarOverlay picture={picture} />}
-    >
-      <PositionBanner {...ownPosition} />
-      <PositionSourcePill {...ownPosition} />
-      <OwnPositionStatus {...ownPosition} />
-      <FixPanel fix={fix} figures={listMotionFigures(fix?.sogKn ?? null, picture.ownCourseDeg)} />
-
-      {ownPosition.position && <TargetFeedStatus feed={feed} targetCount={targetCount} />}
-      <DisplayModes />
-      {orientation !== settings.orientation && (
-        <AppText variant="caption" color="muted">
-          {t('noCourse')}
-        </AppText>
-      )}
-      <TargetList
-        targets={targets.filter(target => isInRange(target) || target.risk === 'close')}
-        onSelect={targetSheet.open}
-      />
-      <AppText variant="caption" color="muted">
-        {t('aisOnly')}
-      </AppText>
-      {feed.data && <AttributionLink attribution={feed.data.attribution} />}
-      <TargetSheet
-        target={targets.find(target => target.report.mmsi === targetSheet.item)}
-        isVisible={targetSheet.isVisible}
-        onClose={targetSheet.close}
-      />
-      <RadarSettingsSheet
-        isVisible={isSettingsVisible}
-        onClose={() => setIsSettingsVisible(false)}
-      />
-    </InstrumentScreen>
+      </InstrumentScreen>
+    </RadarContext>
   );
 }

@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
+import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
 import { Segments } from '../../../components/common/Segments';
+import { SwitchRow } from '../../../components/common/SwitchRow';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
-import { CPA_LIMITS_NM, VECTOR_TIMES_MINUTES } from '../../../domain/radar/radarSettings';
+import {
+  CPA_LIMITS_NM,
+  ORIENTATIONS,
+  VECTOR_MODES,
+  VECTOR_TIMES_MINUTES,
+} from '../../../domain/radar/radarSettings';
 import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
 import { formatLimit } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -27,7 +34,19 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
   }));
   return (
     <BottomSheet title={t('settings')} {...sheetProps}>
-      <Section title={t('vectorTime')}>
+      <Segments
+        label={t('orientationLabel')}
+        options={ORIENTATIONS.map(value => ({ value, label: t(`orientation.${value}`) }))}
+        value={settings.orientation}
+        onChange={orientation => dispatch(updatePreferences({ radar: { orientation } }))}
+      />
+      <Section title={t('vectorsLabel')}>
+        <Segments
+          label={t('vectorsLabel')}
+          options={VECTOR_MODES.map(value => ({ value, label: t(`vectorMode.${value}`) }))}
+          value={settings.vectorMode}
+          onChange={vectorMode => dispatch(updatePreferences({ radar: { vectorMode } }))}
+        />
         <Segments
           label={t('vectorTime')}
           options={VECTOR_TIMES_MINUTES.map(value => ({ value, label: t('minutes', { value }) }))}
@@ -49,6 +68,16 @@ export function RadarSettingsSheet(sheetProps: RadarSettingsSheetProps) {
           {t('cpaLimitHint', { minutes: TCPA_LIMIT_MINUTES })}
         </AppText>
       </Section>
+      <ListGroup>
+        <SwitchRow
+          title={t('approachAlert')}
+          subtitle={t('approachAlertHint')}
+          isOn={settings.isApproachAlertEnabled}
+          onChange={isApproachAlertEnabled =>
+            dispatch(updatePreferences({ radar: { isApproachAlertEnabled } }))
+          }
+        />
+      </ListGroup>
     </BottomSheet>
   );
 }

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Figure } from '../../../components/common/LargeFigure';
+import { getShipType, identifyDistressBeacon } from '../../../domain/nmea/aisCodes';
+import { getAidType } from '../../../domain/radar/getAidType';
 import { getDirectionDeg } from '../../../domain/radar/planeVector';
-import type { TrackedTarget } from '../../../domain/radar/target';
+import type { ClosestApproach } from '../../../domain/radar/relativeMotion';
+import { isOtherVessel, type MotionReport, type TrackedTarget } from '../../../domain/radar/target';
 import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
 import {
   formatBearing,
@@ -17,44 +20,84 @@ const TCPA_LIMITS: Limit[] = [
   { value: TCPA_LIMIT_MINUTES, comparison: '>' },
 ];
 
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 export function useTargetFormats() {
   const { t } = useTranslation('radar');
   const speedUnits = useUnits('speed');
   const distanceUnits = useUnits('distance');
   const cpaLimitNm = useAppSelector(state => state.preferences.radar.cpaLimitNm);
   const isInNauticalMiles = useAppSelector(state => state.preferences.units.distance === 'nm');
+  const cpaLimits: Limit[] = [{ value: cpaLimitNm, comparison: '>=' }];
+  const getDigitCount = (rangeNm: number) => (distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1);
 
-  function formatRange(rangeNm: number, limits?: Limit[]) {
-    const fractionDigitCount = distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1;
-    const parts = distanceUnits.formatParts(rangeNm, fractionDigitCount, limits);
+  function formatRangeParts(rangeNm: number, limits?: Limit[]) {
+    const parts = distanceUnits.formatParts(rangeNm, getDigitCount(rangeNm), limits);
     // The usual Arabic symbol for NM is two words, which wrap in a row of four figures.
     return isInNauticalMiles ? { ...parts, unit: t('mileSymbol') } : parts;
   }
 
+  function formatRange(rangeNm: number, limits?: Limit[]): string {
+    return t('reading', formatRangeParts(rangeNm, limits));
+  }
+
+  function formatTcpaParts({ tcpaMinutes }: ClosestApproach) {
+    return { value: formatReading(tcpaMinutes, 0, TCPA_LIMITS), unit: t('minuteSymbol') };
+  }
+
+  function getName({ report }: TrackedTarget): string {
+    const beacon = identifyDistressBeacon(report);
+    if (beacon) return t(`beacon.${beacon.kind}`);
+    return report.name ?? t('unnamed', { mmsi: report.mmsi });
+  }
+
+  function getTypeName({ report, risk }: TrackedTarget): string {
+    if (identifyDistressBeacon(report)) return t(`risk.${risk}`);
+    if (risk !== 'aid') return t(`type.${getShipType(report) ?? 'unknown'}`);
+    const aidType = getAidType(report);
+    const name = aidType ? t(`aid.${aidType}`) : t('risk.aid');
+    return report.isVirtual ? t('virtualAid', { name }) : name;
+  }
+
+  function listFigures(target: TrackedTarget): Figure[] {
+    const { offsetNm, rangeNm, approach, risk } = target;
+    const positionFigures = [
+      { label: t('bearing'), value: formatBearing(getDirectionDeg(offsetNm)) },
+      { label: t('range'), ...formatRangeParts(rangeNm) },
+    ];
+    if (!isOtherVessel(target)) return positionFigures;
+    const color = risk === 'close' ? 'accent' : undefined;
+    const unknownParts = { value: UNKNOWN_VALUE };
+    return [
+      ...positionFigures,
+      {
+        label: t('cpa'),
+        color,
+        ...(approach ? formatRangeParts(approach.cpaNm, cpaLimits) : unknownParts),
+      },
+      { label: t('tcpa'), color, ...(approach ? formatTcpaParts(approach) : unknownParts) },
+    ];
+  }
+
   return {
-    getName: ({ report }: TrackedTarget): string =>
-      report.name ?? t('unnamed', { mmsi: report.mmsi }),
+    getName,
+    getTypeName,
+    listFigures,
+    formatRange,
+    formatCpaParts: ({ cpaNm }: ClosestApproach) => formatRangeParts(cpaNm, cpaLimits),
+    formatCpa: ({ cpaNm }: ClosestApproach) =>
+      t('cpaValue', { cpa: formatRange(cpaNm, cpaLimits) }),
+    formatTcpa: (approach: ClosestApproach): string => t('reading', formatTcpaParts(approach)),
+    formatMotion: ({ sogKn, cogDeg }: Pick<MotionReport, 'sogKn' | 'cogDeg'>) =>
+      joinDetails(
+        sogKn !== null && speedUnits.formatText(sogKn, 1),
+        cogDeg !== null && formatBearing(cogDeg),
+      ),
     listMotionFigures: (sogKn: number | null, cogDeg: number | null): Figure[] => [
       { label: t('sog'), ...speedUnits.formatParts(sogKn, 1) },
       { label: t('cog'), value: formatBearing(cogDeg) },
     ],
-    listPositionFigures: ({ offsetNm, rangeNm }: TrackedTarget): Figure[] => [
-      { label: t('bearing'), value: formatBearing(getDirectionDeg(offsetNm)) },
-      { label: t('range'), ...formatRange(rangeNm) },
-    ],
-    listApproachFigures({ approach }: TrackedTarget): Figure[] {
-      if (!approach) return [t('cpa'), t('tcpa')].map(label => ({ label, value: UNKNOWN_VALUE }));
-      return [
-        {
-          label: t('cpa'),
-          ...formatRange(approach.cpaNm, [{ value: cpaLimitNm, comparison: '>=' }]),
-        },
-        {
-          label: t('tcpa'),
-          value: formatReading(approach.tcpaMinutes, 0, TCPA_LIMITS),
-          unit: t('minuteSymbol'),
-        },
-      ];
-    },
   };
 }

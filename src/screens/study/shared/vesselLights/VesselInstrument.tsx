@@ -23,7 +23,7 @@ import { VesselScene, type VesselSceneProps } from '../../../shared/VesselScene'
 import { SignalsInSight } from './SignalsInSight';
 import { useBearingGestures } from './useBearingGestures';
 
-const INITIAL_BEARING_DEG = 60;
+const DEFAULT_BEARING_DEG = 60;
 const MAX_BEARING_DEG = 359;
 const RESTING_FRACTION = 0.35;
 const MIN_WIDTH_BESIDE_DIAL = 600;
@@ -33,6 +33,7 @@ interface VesselInstrumentProps extends Pick<
   'title' | 'subtitle' | 'actions' | 'children'
 > {
   scene: Omit<VesselSceneProps, 'bearingDeg'>;
+  initialBearingDeg?: number;
   /** Placed above the list of lights in sight, because its height varies. */
   controls: ReactNode;
 }
@@ -40,6 +41,7 @@ interface VesselInstrumentProps extends Pick<
 /** Holds the bearing, so that changing it does not re-render `controls` and `children`. */
 export function VesselInstrument({
   scene,
+  initialBearingDeg = DEFAULT_BEARING_DEG,
   controls,
   children,
   ...headerProps
@@ -47,7 +49,7 @@ export function VesselInstrument({
   const { vessel, mode, isMakingWay } = scene;
   const { t } = useTranslation('lights');
   const edgeColors = useSeascapeEdgeColors(mode === 'day' ? 'day' : 'night');
-  const [unroundedBearingDeg, setBearingDeg] = useState(INITIAL_BEARING_DEG);
+  const [unroundedBearingDeg, setBearingDeg] = useState(initialBearingDeg);
   const sectorView = useMeasuredWidth();
   const { sceneGesture, sectorGesture } = useBearingGestures(setBearingDeg, sectorView.width);
   const lights = useMemo(() => getExhibitedLights(vessel, isMakingWay), [vessel, isMakingWay]);

@@ -17,12 +17,17 @@ import { LightTable } from './LightTable';
 import { VesselInstrument } from './VesselInstrument';
 import { VesselSignals } from './VesselSignals';
 
+export type VesselLightsParams = {
+  vesselId: string;
+  initialView?: { bearingDeg: number; isMakingWay: boolean };
+};
+
 /** One vessel's lights: a screen of its own on a phone, and the list's detail pane on a tablet. */
-export function VesselLightsView({ vesselId }: { vesselId: string }) {
+export function VesselLightsView({ vesselId, initialView }: VesselLightsParams) {
   const { t } = useTranslation('lights');
   const { language, getText } = useLanguage();
   const [mode, setMode] = useState<SceneMode>('night');
-  const [isMakingWay, setIsMakingWay] = useState(true);
+  const [isMakingWay, setIsMakingWay] = useState(initialView?.isMakingWay ?? true);
   const vessel = vesselCatalog.getById(vesselId);
 
   return (
@@ -31,6 +36,7 @@ export function VesselLightsView({ vesselId }: { vesselId: string }) {
       subtitle={`${t(`status.${vessel.status}`)} · ${localizeCitation(vessel.citation, language)}`}
       actions={<BookmarkButton item={{ type: 'vessel', id: vessel.id }} />}
       scene={{ vessel, mode, isMakingWay }}
+      initialBearingDeg={initialView?.bearingDeg}
       controls={
         <>
           {' '}

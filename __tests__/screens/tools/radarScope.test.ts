@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { createVector, ZERO_VECTOR } from '../../../src/domain/radar/planeVector';
+import { buildTargetLayers } from '../../../src/screens/tools/Radar/scope/buildTargetLayers';
+import { layOutCallouts } from '../../../src/screens/tools/Radar/scope/layOutCallouts';
+import {
+  computeApproachOffsets,
+  createCenteredView,
+  createFramedView,
+  createViewProjection,
+  getUncoveredBounds,
+} from '../../../src/screens/tools/Radar/scope/scopeView';
+import { assertProperty } from '../../support/assertProperty';
+
+const AREA = { width: 388, height: 600, insets: { top: 56, bottom: 20, left: 0, right: 0 } };
+const BOUNDS = getUncoveredBounds(AREA);
+const SETTINGS = { vectorMode: 'true', vectorMinutes: 6 };
+const TARGET = {
+  report: { shipTypeCode: 80, sogKn: 30, cogDeg: 270, headingDeg: 270 },
+  offsetNm: createVector(90, 3),
+  velocityKn: createVector(270, 30),
+  risk: 'closing',
+  isStale: false,
+};
+
+function isInsideBox({ x, y }, { left, top, right, bottom }) {
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
+
+test.each([
+  ['north-up', 0, 'M284 360L194 360'],
+  ['course-up on 090°', 90, 'M194 270L194 360'],
+])(
+  '%s, a vector runs from the target to her position after the vector time',
+  (_name, upBearingDeg, expectedPath) => {
+    const view = createCenteredView(AREA, 6, upBearingDeg);
+    expect(buildTargetLayers([TARGET], view, SETTINGS)).toMatchObject([
+      { colorName: 'tanker', lines: expectedPath },
+    ]);
+  },
+);
+
+test('targets of one appearance share a layer, and the riskiest is drawn last', () => {
+  const targets = [{ ...TARGET, risk: 'close' }, TARGET, TARGET, { ...TARGET, isStale: true }];
+  const layers = buildTargetLayers(targets, createCenteredView(AREA, 6, 0), SETTINGS);
+  expect(layers.map(layer => layer.id)).toEqual(['tanker-stale', 'tanker', 'danger']);
+});
+
+test('at the CPA, each ship has run her own velocity for the TCPA', () => {
+  const target = { ...TARGET, approach: { tcpaMinutes: 5.4 } };
+  expect(computeApproachOffsets(target, createVector(0, 10))).toEqual({
+    ownNm: { east: expect.closeTo(0), north: expect.closeTo(0.9) },
+    targetNm: { east: expect.closeTo(0.3), north: expect.closeTo(0) },
+  });
+});
+
+test('a framed view shows own ship and every framed offset', () => {
+  const bearingArbitrary = fc.integer({ min: 0, max: 359 });
+  const offsetArbitrary = fc
+    .tuple(bearingArbitrary, fc.double({ min: 0, max: 40, noNaN: true }))
+    .map(([bearingDeg, rangeNm]) => createVector(bearingDeg, rangeNm));
+  assertProperty(
+    fc.property(fc.array(offsetArbitrary), bearingArbitrary, (offsetsNm, upBearingDeg) => {
+      const { getPoint } = createViewProjection(createFramedView(AREA, offsetsNm, upBearingDeg));
+      for (const offsetNm of [ZERO_VECTOR, ...offsetsNm])
+        expect(isInsideBox(getPoint(offsetNm), BOUNDS)).toBe(true);
+    }),
+  );
+});
+
+test('two dangerous targets are both labelled, and no label covers one of them or own ship', () => {
+  const ownPoint = { x: 194, y: 360 };
+  const pointArbitrary = fc.record({
+    x: fc.integer({ min: 14, max: 374 }),
+    y: fc.integer({ min: 180, max: 540 }),
+  });
+  const space = { bounds: BOUNDS, ownPoint, reservedBoxes: [], avoidedPoints: [], textScale: 1 };
+  assertProperty(
+    fc.property(fc.tuple(pointArbitrary, pointArbitrary), anchors => {
+      const callouts = anchors.map(anchor => ({
+        anchor,
+        gap: 25,
+        title: 'ARABIAN DAWN',
+        detail: 'CPA 0.35 NM · 14 min',
+      }));
+      const coveredPoints = layOutCallouts(callouts, space).map(({ box }) =>
+        [ownPoint, ...anchors].filter(point => isInsideBox(point, box)),
+      );
+      expect(coveredPoints).toEqual([[], []]);
+    }),
+  );
+});

@@ -1,0 +1,97 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Touchable } from '../../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
+import { layout } from '../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { createThemedStyles } from '../../../../styles/theme';
+import { TargetSilhouette, type SilhouetteName } from '../TargetSilhouette';
+import type { TargetColorName } from '../targetStyles';
+
+/** All are primitives or stable, so a row renders only when what it shows has changed. */
+export interface TargetRowProps {
+  targetId: string;
+  name: string;
+  details: string;
+  /** Empty if nothing is wrong with the report. */
+  warnings: string;
+  cpaValue?: string;
+  cpaUnit?: string;
+  cpaCaption?: string;
+  /** For screen readers. */
+  description: string;
+  silhouetteName: SilhouetteName;
+  colorName: TargetColorName;
+  isDangerous: boolean;
+  isStale: boolean;
+  onSelect(targetId: string): void;
+}
+
+export const TargetRow = memo(function TargetRow(props: TargetRowProps) {
+  const { targetId, name, details, warnings, cpaValue, isDangerous, isStale, onSelect } = props;
+  const styles = useStyles();
+  const isStacked = useIsTextLarge();
+  const textColor = isStale ? 'muted' : 'text';
+  return (
+    <Touchable
+      aria-label={props.description}
+      onPress={() => onSelect(targetId)}
+      style={[
+        !isStacked && layout.row,
+        styles.row,
+        isDangerous && styles.dangerBorder,
+        isDangerous && !isStale && styles.dangerFill,
+      ]}
+    >
+      <View style={isStale && styles.stale}>
+        <TargetSilhouette name={props.silhouetteName} colorName={props.colorName} />
+      </View>
+      <View style={!isStacked && layout.fill}>
+        <AppText variant="label" color={textColor}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {details}
+        </AppText>
+        {warnings !== '' && (
+          <AppText variant="caption" color="warning">
+            {warnings}
+          </AppText>
+        )}
+      </View>
+      {cpaValue !== undefined && (
+        <View style={!isStacked && styles.approach}>
+          <View style={styles.reading}>
+            <AppText variant="heading" color={isDangerous && !isStale ? 'accent' : textColor}>
+              {cpaValue}
+            </AppText>
+            <AppText variant="micro" color="muted">
+              {props.cpaUnit}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="muted">
+            {props.cpaCaption}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: 58,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  dangerBorder: { borderColor: colors.accent },
+  dangerFill: { backgroundColor: colors.dangerTint },
+  stale: { opacity: 0.45 },
+  approach: { alignItems: 'flex-end' },
+  reading: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+}));

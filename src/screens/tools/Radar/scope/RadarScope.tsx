@@ -1,0 +1,182 @@
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { guardPress } from '../../../../components/common/tapGuard';
+import type { Point } from '../../../../components/diagrams/polarGeometry';
+import type { PictureArea } from '../../../../components/frame/instrumentLayout';
+import { getDirectionDeg } from '../../../../domain/radar/planeVector';
+import type { TrackedTarget } from '../../../../domain/radar/target';
+import { useServices } from '../../../../hooks/useServices';
+import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
+import { RADAR_COLORS } from '../../../../styles/radarColors';
+import { useTheme } from '../../../../styles/theme';
+import { useRadarSnapshot } from '../useRadar';
+import { joinDetails } from '../useTargetFormats';
+import { CalloutLabel } from './CalloutLabel';
+import { ChartLayer } from './ChartLayer';
+import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
+import { RadarSweep } from './RadarSweep';
+import { RingLayer } from './RingLayer';
+import { buildLinePath, OwnShipMark, SelectionMarks, TargetMarks } from './scopeMarks';
+import {
+  computeApproachOffsets,
+  createCenteredView,
+  createFramedView,
+  createViewProjection,
+  isAreaWide,
+  READOUT_HEIGHT,
+  selectRingLabelAngleDeg,
+  type ScopeView,
+} from './scopeView';
+import { useCallouts, type Selection } from './useCallouts';
+import { useRangePinch } from './useRangePinch';
+
+const MAX_TAP_DISTANCE = MIN_TOUCH_SIZE / 2;
+
+function createView(picture: RadarPicture, selection: Selection | undefined, area: PictureArea) {
+  const { settings, upBearingDeg } = picture;
+  if (!selection) return createCenteredView(area, settings.rangeNm, upBearingDeg);
+  const { target, approachOffsets } = selection;
+  const cpaOffsetsNm = approachOffsets ? [approachOffsets.ownNm, approachOffsets.targetNm] : [];
+  return createFramedView(area, [target.offsetNm, ...cpaOffsetsNm], upBearingDeg);
+}
+
+function computeDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
+  return { x: nativeEvent.locationX, y: nativeEvent.locationY };
+}
+
+function findTappedTargetId(
+  tapPoint: Point,
+  targets: readonly TrackedTarget[],
+  callouts: readonly PositionedCallout[],
+  view: ScopeView,
+): string | undefined {
+  const projection = createViewProjection(view);
+  return [
+    ...callouts.map(({ targetId, box }) => ({
+      id: targetId,
+      point: findNearestBoxPoint(box, tapPoint),
+    })),
+    ...targets.map(({ id, offsetNm }) => ({ id, point: projection.getPoint(offsetNm) })),
+  ]
+    .map(({ id, point }) => ({ id, distance: computeDistance(point, tapPoint) }))
+    .filter(({ id, distance }) => id !== undefined && distance <= MAX_TAP_DISTANCE)
+    .sort((left, right) => left.distance - right.distance)[0]?.id;
+}
+
+/** Darkens the chart under the header and the readings. */
+const TopScrim = memo(function TopScrim({ height }: { height: number }) {
+  const { Gradient } = useServices();
+  const { deepSea } = RADAR_COLORS[useTheme().name];
+  return (
+    <Gradient
+      colors={[deepSea, `${deepSea}E6`, `${deepSea}B3`, `${deepSea}00`]}
+      style={[styles.scrim, { height }]}
+    />
+  );
+});
+
+interface RadarScopeProps {
+  area: PictureArea;
+  selectedId: string | null;
+  onSelect(targetId: string): void;
+}
+
+/** The chart, the rings and the targets. Each is its own canvas, so an update repaints only the last. */
+export function RadarScope({ area, selectedId, onSelect }: RadarScopeProps) {
+  const { t } = useTranslation('radar');
+  const picture = useRadarSnapshot();
+  const { targets, settings, ownPosition, ownVelocityKn } = picture;
+  const target = targets.find(({ id }) => id === selectedId);
+  const selection = target && {
+    target,
+    approachOffsets: computeApproachOffsets(target, ownVelocityKn),
+  };
+  const view = createView(picture, selection, area);
+  const { callouts, textScale } = useCallouts(picture, selection, area, view);
+  const pinchGesture = useRangePinch(!selection);
+  const touchStartRef = useRef<Point>({ x: 0, y: 0 });
+  const isLive = picture.liveSources.length > 0 && ownPosition.position !== null;
+  const hasReadoutAbove = selectedId === null && !isAreaWide(area);
+  const busyAnglesDeg = [ownPosition.fix?.cogDeg, target && getDirectionDeg(target.offsetNm)]
+    .filter(bearingDeg => typeof bearingDeg === 'number')
+    .map(bearingDeg => bearingDeg - view.upBearingDeg);
+  const summary = joinDetails(
+    t(`orientation.${picture.orientation}`),
+    t('miles', { value: settings.rangeNm }),
+    isLive ? t('targetCount', { count: picture.targetCount }) : t('noData'),
+  );
+
+  function handleRelease(event: GestureResponderEvent) {
+    const point = getTouchPoint(event);
+    if (computeDistance(point, touchStartRef.current) > MAX_TAP_DISTANCE) return;
+    const targetId = findTappedTargetId(point, targets, callouts, view);
+    if (targetId) onSelect(targetId);
+  }
+
+  return (
+    <GestureDetector gesture={pinchGesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('description', { summary })}
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={event => {
+          touchStartRef.current = getTouchPoint(event);
+        }}
+        onResponderRelease={event => guardPress(handleRelease)(event)}
+        style={[StyleSheet.absoluteFill, styles.scope]}
+      >
+        <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
+          <ChartLayer view={view} position={ownPosition.position} />
+          {isLive && <RadarSweep {...view} />}
+          <RingLayer {...view} labelAngleDeg={selectRingLabelAngleDeg(view, busyAnglesDeg)} />
+          <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+            {callouts
+              .filter(callout => callout.detail)
+              .map(({ id, anchor, box, color }) => (
+                <Path
+                  key={id}
+                  d={buildLinePath(anchor, findNearestBoxPoint(box, anchor))}
+                  stroke={color}
+                  strokeOpacity={0.5}
+                />
+              ))}
+            {selection && <SelectionMarks picture={picture} view={view} selection={selection} />}
+            {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
+            <TargetMarks picture={picture} view={view} />
+          </Svg>
+          <TopScrim
+            height={area.insets.top + (hasReadoutAbove ? READOUT_HEIGHT : 0) + SPACING.lg}
+          />
+          {callouts.map(({ id, box, title, detail, color }) => (
+            <CalloutLabel
+              key={id}
+              {...box}
+              title={title}
+              detail={detail}
+              color={color}
+              textScale={textScale}
+            />
+          ))}
+        </LeftToRight>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With `box-only`, the location of a touch is relative to the scope and never to a child.
+  scope: { pointerEvents: 'box-only' },
+  layers: { overflow: 'hidden', pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

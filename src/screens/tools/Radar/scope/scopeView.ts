@@ -1,0 +1,158 @@
+import type { Point } from '../../../../components/diagrams/polarGeometry';
+import type { PictureArea } from '../../../../components/frame/instrumentLayout';
+import {
+  createRadarProjection,
+  type RadarProjection,
+} from '../../../../components/radar/radarProjection';
+import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
+import { computeBounds, type Bounds } from '../../../../domain/map/mercator';
+import { roundDownToScaleStep } from '../../../../domain/map/viewport';
+import { ZERO_VECTOR, type PlaneVector } from '../../../../domain/radar/planeVector';
+import { RANGE_SCALES_NM } from '../../../../domain/radar/radarSettings';
+import { advanceOffset } from '../../../../domain/radar/relativeMotion';
+import type { TrackedTarget } from '../../../../domain/radar/target';
+
+/** Of own speed and course, above the scope. In a wide picture they stand beside it. */
+export const READOUT_HEIGHT = 84;
+const SIDE_MARGIN = 14;
+const BEARING_LABEL_MARGIN = 22;
+const FRAME_PADDING = { x: 72, y: 44 };
+const MIN_FRAMED_SPAN_NM = 0.25;
+/** A CPA that is further ahead is not drawn, because framing it would make both ships one point. */
+const MAX_FRAMED_TCPA_MINUTES = 60;
+/** A framed view changes in steps, so that the chart does not creep at each update. */
+const FRAME_SCALE_STEPS_PER_OCTAVE = 4;
+const FRAME_CENTER_STEP = 12;
+const MAX_RING_SPACING = 120;
+/** In order of preference. */
+const RING_LABEL_ANGLES_DEG = [0, 30, -30, 60, -60];
+const RING_LABEL_CLEARANCE_DEG = 25;
+
+/** The geometry of the scope, in points. It holds only primitives, so it can be spread as props. */
+export interface ScopeView {
+  width: number;
+  height: number;
+  /** Own ship's position. */
+  centerX: number;
+  centerY: number;
+  unitsPerNm: number;
+  upBearingDeg: number;
+  ringStepNm: number;
+  ringCount: number;
+  /** True if the view is fitted to one target. It then has no outer ring. */
+  isFramed: boolean;
+}
+
+/** Where both ships will be at the CPA, as offsets from own ship's present position. */
+export interface ApproachOffsets {
+  ownNm: PlaneVector;
+  targetNm: PlaneVector;
+}
+
+export function createViewProjection(view: ScopeView): RadarProjection {
+  const center = { x: view.centerX, y: view.centerY };
+  return createRadarProjection(1, view.upBearingDeg, center, view.unitsPerNm);
+}
+
+export function getOuterRadius({ ringStepNm, ringCount, unitsPerNm }: ScopeView): number {
+  return ringStepNm * ringCount * unitsPerNm;
+}
+
+export function getUncoveredBounds({ width, height, insets }: PictureArea): Bounds {
+  return { ...insets, right: width - insets.right, bottom: height - insets.bottom };
+}
+
+export function isAreaWide(area: PictureArea): boolean {
+  const { left, top, right, bottom } = getUncoveredBounds(area);
+  return right - left > bottom - top;
+}
+
+export function isInsideCanvas({ x, y }: Point, { width, height }: ScopeView, margin = 0): boolean {
+  return x >= margin && x <= width - margin && y >= margin && y <= height - margin;
+}
+
+export function computeApproachOffsets(
+  { approach, offsetNm, velocityKn }: TrackedTarget,
+  ownVelocityKn: PlaneVector | null,
+): ApproachOffsets | null {
+  if (!approach || !velocityKn || !ownVelocityKn) return null;
+  const { tcpaMinutes } = approach;
+  if (tcpaMinutes < 0 || tcpaMinutes > MAX_FRAMED_TCPA_MINUTES) return null;
+  return {
+    ownNm: advanceOffset(ZERO_VECTOR, ownVelocityKn, tcpaMinutes),
+    targetNm: advanceOffset(offsetNm, velocityKn, tcpaMinutes),
+  };
+}
+
+/** Centres own ship, with the outer ring at `rangeNm` and as large as fits `area`. */
+export function createCenteredView(
+  area: PictureArea,
+  rangeNm: number,
+  upBearingDeg: number,
+): ScopeView {
+  const { left, top, right, bottom } = getUncoveredBounds(area);
+  const scopeTop = top + (isAreaWide(area) ? 0 : READOUT_HEIGHT);
+  const radius = Math.min(
+    (right - left) / 2 - SIDE_MARGIN,
+    (bottom - scopeTop) / 2 - BEARING_LABEL_MARGIN,
+  );
+  // The shortest range scale is the only one that does not divide by three.
+  const ringCount = rangeNm === RANGE_SCALES_NM[0] ? 2 : 3;
+  return {
+    width: area.width,
+    height: area.height,
+    centerX: (left + right) / 2,
+    centerY: (scopeTop + bottom) / 2,
+    unitsPerNm: Math.max(BEARING_LABEL_MARGIN, radius) / rangeNm,
+    upBearingDeg,
+    ringStepNm: rangeNm / ringCount,
+    ringCount,
+    isFramed: false,
+  };
+}
+
+/** Fits own ship and `offsetsNm` into the uncovered part of `area`. */
+export function createFramedView(
+  area: PictureArea,
+  offsetsNm: readonly PlaneVector[],
+  upBearingDeg: number,
+): ScopeView {
+  const { left, top, right, bottom } = getUncoveredBounds(area);
+  const rotation = createRadarProjection(1, upBearingDeg, { x: 0, y: 0 }, 1);
+  const boundsNm = computeBounds(
+    [ZERO_VECTOR, ...offsetsNm].map(offsetNm => rotation.getPoint(offsetNm)),
+  );
+  const computeScale = (length: number, padding: number, spanNm: number) =>
+    Math.max(padding, length - 2 * padding) / Math.max(MIN_FRAMED_SPAN_NM, spanNm);
+  const maxUnitsPerNm = Math.min(
+    computeScale(right - left, FRAME_PADDING.x, boundsNm.right - boundsNm.left),
+    computeScale(bottom - top, FRAME_PADDING.y, boundsNm.bottom - boundsNm.top),
+  );
+  const stepCount = Math.floor(Math.log2(maxUnitsPerNm) * FRAME_SCALE_STEPS_PER_OCTAVE);
+  const unitsPerNm = 2 ** (stepCount / FRAME_SCALE_STEPS_PER_OCTAVE);
+  const computeCenter = (middle: number, middleNm: number) =>
+    Math.round((middle - middleNm * unitsPerNm) / FRAME_CENTER_STEP) * FRAME_CENTER_STEP;
+  const ringStepNm = roundDownToScaleStep(MAX_RING_SPACING / unitsPerNm);
+  return {
+    width: area.width,
+    height: area.height,
+    centerX: computeCenter((left + right) / 2, (boundsNm.left + boundsNm.right) / 2),
+    centerY: computeCenter((top + bottom) / 2, (boundsNm.top + boundsNm.bottom) / 2),
+    unitsPerNm,
+    upBearingDeg,
+    ringStepNm,
+    ringCount: Math.floor(Math.max(area.width, area.height) / (ringStepNm * unitsPerNm)),
+    isFramed: true,
+  };
+}
+
+/** Returns the direction in which to label the rings: clear of `busyAnglesDeg`. */
+export function selectRingLabelAngleDeg(view: ScopeView, busyAnglesDeg: readonly number[]): number {
+  const isUpperHalf = view.isFramed && view.centerY < view.height / 2;
+  const anglesDeg = RING_LABEL_ANGLES_DEG.map(angleDeg => angleDeg + (isUpperHalf ? 180 : 0));
+  const isClear = (angleDeg: number) =>
+    busyAnglesDeg.every(
+      busyDeg => Math.abs(normalizeSignedAngle(angleDeg - busyDeg)) >= RING_LABEL_CLEARANCE_DEG,
+    );
+  return anglesDeg.find(isClear) ?? 0;
+}

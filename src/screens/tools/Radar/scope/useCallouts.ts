@@ -1,0 +1,154 @@
+import { useTranslation } from 'react-i18next';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import type { Point } from '../../../../components/diagrams/polarGeometry';
+import type { PictureArea } from '../../../../components/frame/instrumentLayout';
+import { createRange } from '../../../../domain/arrays';
+import type { Bounds } from '../../../../domain/map/mercator';
+import { ZERO_VECTOR } from '../../../../domain/radar/planeVector';
+import { advanceOffset } from '../../../../domain/radar/relativeMotion';
+import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
+import { MINUTE_MS } from '../../../../domain/time';
+import { formatDate } from '../../../../i18n/formatDate';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
+import { RADAR_COLORS } from '../../../../styles/radarColors';
+import { useTheme } from '../../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
+import { getTargetColorName } from '../targetStyles';
+import { joinDetails, useTargetFormats } from '../useTargetFormats';
+import { DANGER_RING_RADIUS } from './buildTargetLayers';
+import { createSymbolBox, layOutCallouts, type Callout } from './layOutCallouts';
+import {
+  createViewProjection,
+  getUncoveredBounds,
+  isAreaWide,
+  isInsideCanvas,
+  READOUT_HEIGHT,
+  type ApproachOffsets,
+  type ScopeView,
+} from './scopeView';
+
+/** More would hide the picture. The rest keep their rings, and lead the list. */
+const MAX_DANGER_CALLOUT_COUNT = 4;
+const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
+const TRACK_SAMPLE_COUNT = 8;
+
+export interface Selection {
+  target: TrackedTarget;
+  approachOffsets: ApproachOffsets | null;
+}
+
+function sampleSegment(start: Point, end: Point): Point[] {
+  return createRange(TRACK_SAMPLE_COUNT).map(index => ({
+    x: start.x + ((end.x - start.x) * index) / TRACK_SAMPLE_COUNT,
+    y: start.y + ((end.y - start.y) * index) / TRACK_SAMPLE_COUNT,
+  }));
+}
+
+/** The bottom corners of `bounds`, where the round buttons are. */
+function listControlBoxes({ left, right, bottom }: Bounds): Bounds[] {
+  const width = MIN_TOUCH_SIZE + SPACING.md;
+  const top = bottom - MIN_TOUCH_SIZE;
+  return [
+    { left, top, right: left + width, bottom },
+    { left: right - width, top, right, bottom },
+  ];
+}
+
+/** Labels the dangerous targets or, with a `selection`, its CPA and the motion of both ships. */
+export function useCallouts(
+  picture: RadarPicture,
+  selection: Selection | undefined,
+  area: PictureArea,
+  view: ScopeView,
+) {
+  const { t } = useTranslation('radar');
+  const { language } = useLanguage();
+  const { getName, formatCpa, formatTcpa, formatMotion, formatRange } = useTargetFormats();
+  const colors = RADAR_COLORS[useTheme().name];
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const projection = createViewProjection(view);
+  const ownPoint = { x: view.centerX, y: view.centerY };
+  const getTargetPoint = (target: TrackedTarget) => projection.getPoint(target.offsetNm);
+
+  function createDangerCallout(target: TrackedTarget): Callout {
+    const { id, approach, risk, rangeNm } = target;
+    return {
+      id,
+      targetId: id,
+      anchor: getTargetPoint(target),
+      gap: LEADER_GAP,
+      title: getName(target),
+      detail: approach
+        ? joinDetails(formatCpa(approach), formatTcpa(approach))
+        : joinDetails(t(`risk.${risk}`), formatRange(rangeNm)),
+      color: target.isStale ? colors.stale : colors[getTargetColorName(target)],
+    };
+  }
+
+  function listSelectionCallouts({ target, approachOffsets }: Selection): Callout[] {
+    const color = colors[getTargetColorName(target)];
+    const { fix } = picture.ownPosition;
+    const gap = DANGER_RING_RADIUS + 1;
+    const motionCallouts = [
+      {
+        id: 'target',
+        anchor: getTargetPoint(target),
+        gap,
+        title: formatMotion(target.report),
+        color,
+      },
+      {
+        id: 'own',
+        anchor: ownPoint,
+        gap,
+        title: fix ? formatMotion(fix) : '',
+        color: colors.ownShip,
+      },
+    ].filter(callout => callout.title !== '');
+    if (!target.approach || !approachOffsets) return motionCallouts;
+    const cpaTimeMs = picture.timeMs + target.approach.tcpaMinutes * MINUTE_MS;
+    const cpaCallout = {
+      id: 'cpa',
+      anchor: projection.getPoint(approachOffsets.ownNm),
+      gap: LEADER_GAP + SPACING.md,
+      title: formatCpa(target.approach),
+      detail: t('atTime', { time: formatDate(cpaTimeMs, 'time', language) }),
+      color,
+    };
+    return [cpaCallout, ...motionCallouts];
+  }
+
+  const shownTargets = picture.targets.filter(target =>
+    isInsideCanvas(getTargetPoint(target), view),
+  );
+  const dangerousTargets = shownTargets.filter(isDangerous);
+  const callouts = selection
+    ? listSelectionCallouts(selection)
+    : dangerousTargets.slice(0, MAX_DANGER_CALLOUT_COUNT).map(createDangerCallout);
+  const { left, top, right, bottom } = getUncoveredBounds(area);
+  const bounds = {
+    left: left + SPACING.sm,
+    top: top + (selection || isAreaWide(area) ? 0 : READOUT_HEIGHT),
+    right: right - SPACING.sm,
+    bottom: bottom - SPACING.xl,
+  };
+  const { settings, ownVelocityKn } = picture;
+  const approachOffsets = selection?.approachOffsets;
+  const ownRunNm =
+    approachOffsets?.ownNm ??
+    advanceOffset(ZERO_VECTOR, ownVelocityKn ?? ZERO_VECTOR, settings.vectorMinutes);
+  const avoidedPoints = [
+    ...shownTargets.map(getTargetPoint),
+    ...sampleSegment(ownPoint, projection.getPoint(ownRunNm)),
+  ];
+  const reservedBoxes = selection ? [] : listControlBoxes(bounds);
+  if (selection && approachOffsets) {
+    const targetCpaPoint = projection.getPoint(approachOffsets.targetNm);
+    reservedBoxes.push(createSymbolBox(targetCpaPoint));
+    avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), targetCpaPoint));
+  }
+  const space = { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale };
+  return { textScale, callouts: layOutCallouts(callouts, space) };
+}

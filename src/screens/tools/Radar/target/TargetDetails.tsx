@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { FigureRow } from '../../../../components/common/FigureRow';
+import type { IconName } from '../../../../components/common/Icon';
+import { Notice } from '../../../../components/common/Notice';
+import { Pill } from '../../../../components/common/Pill';
+import { usePane } from '../../../../components/frame/pane';
+import { getNavigationStatus } from '../../../../domain/nmea/aisCodes';
+import {
+  isOtherVessel,
+  type TargetRisk,
+  type TrackedTarget,
+} from '../../../../domain/radar/target';
+import type { Tone } from '../../../../styles/colors';
+import { layout } from '../../../../styles/layout';
+import { PositionBanner } from '../../../shared/position/PositionBanner';
+import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
+import { useRadarSelector } from '../useRadar';
+import { useTargetFormats } from '../useTargetFormats';
+import { RuleLinks } from './RuleLinks';
+import { TargetLights } from './TargetLights';
+import { TargetParticulars } from './TargetParticulars';
+import { useTarget } from './useTarget';
+
+const MIN_WIDTH_FOR_MEDIUM_FIGURES = 375;
+
+const RISK_STYLES: Record<TargetRisk, { icon: IconName; tone: Tone }> = {
+  distress: { icon: 'alarm-light', tone: 'danger' },
+  close: { icon: 'alert', tone: 'danger' },
+  beaconTest: { icon: 'information-outline', tone: 'neutral' },
+  unknown: { icon: 'help-circle-outline', tone: 'warning' },
+  closing: { icon: 'arrow-collapse', tone: 'primary' },
+  opening: { icon: 'arrow-expand', tone: 'neutral' },
+  stationary: { icon: 'equal', tone: 'neutral' },
+  aid: { icon: 'lighthouse', tone: 'neutral' },
+  ownShip: { icon: 'ferry', tone: 'neutral' },
+};
+
+function StatusPills({ target }: { target: TrackedTarget }) {
+  const { t } = useTranslation('radar');
+  const { risk, isStale, report } = target;
+  const status = getNavigationStatus(report);
+  return (
+    <View style={layout.wrappedRow}>
+      <Pill label={t(`risk.${risk}`)} {...RISK_STYLES[risk]} />
+      {status && (
+        <Pill
+          label={t(`status.${status}`)}
+          tone={status === 'underWayUsingEngine' ? 'neutral' : 'warning'}
+        />
+      )}
+      {isStale && <Pill label={t('stale')} icon="clock-alert-outline" tone="warning" />}
+      {report.isOffPosition && <Pill label={t('offPosition')} icon="alert" tone="warning" />}
+    </View>
+  );
+}
+
+function TargetNotices({ target: { risk, report, velocityKn } }: { target: TrackedTarget }) {
+  const { t } = useTranslation('radar');
+  const explanations = [
+    risk === 'distress' && t('distressAdvice'),
+    risk === 'beaconTest' && t('beaconTestHint'),
+    risk === 'unknown' && t(velocityKn ? 'ownMotionUnknown' : 'targetMotionUnknown'),
+    report.isVirtual && t('virtualAidHint'),
+  ].filter(text => typeof text === 'string');
+  return (
+    <>
+      {explanations.map(text => (
+        <AppText key={text} variant="label" weight="regular">
+          {text}
+        </AppText>
+      ))}
+      {report.isMmsiShared && (
+        <Notice tone="warning" title={t('sharedMmsi')} message={t('sharedMmsiHint')} />
+      )}
+    </>
+  );
+}
+
+/** The sheet's content while a target is selected. */
+export function TargetDetails({ targetId }: { targetId: string }) {
+  const { t } = useTranslation('radar');
+  const { listFigures } = useTargetFormats();
+  const { width } = usePane();
+  const ownPosition = useRadarSelector(snapshot => snapshot.ownPosition);
+  const target = useTarget(targetId);
+  if (!ownPosition.position) return <OwnPositionStatus {...ownPosition} />;
+  if (!target) return <AppText>{t('lost.message')}</AppText>;
+
+  return (
+    <>
+      <PositionBanner {...ownPosition} />
+      <StatusPills target={target} />
+      <FigureRow
+        surface="none"
+        size={width >= MIN_WIDTH_FOR_MEDIUM_FIGURES ? 'medium' : 'small'}
+        figures={listFigures(target)}
+      />
+      <TargetNotices target={target} />
+      {isOtherVessel(target) && (
+        <>
+          <TargetLights target={target} />
+          <RuleLinks />
+        </>
+      )}
+      <TargetParticulars target={target} />
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import { shallowEqual } from 'react-redux';
+import { encodeMorse } from '../../domain/morse/morseCode';
+import { renderMorseWav } from '../../domain/morse/renderMorseWav';
+import { RadarAlerts } from '../../domain/radar/RadarAlerts';
+import type { TargetReport } from '../../domain/radar/target';
+import type { DistressSignal } from '../../domain/radar/TargetTable';
+import { SECOND_MS } from '../../domain/time';
+import { startExclusivePlayback } from '../../services/audio/startExclusivePlayback';
+import type { Services } from '../../services/Services';
+import type { AppStore } from '../createAppStore';
+import { readRadarPicture, type RadarPicture } from './readRadarPicture';
+
+const UPDATE_INTERVAL_MS = SECOND_MS;
+/** In the International Code of Signals, U means "You are running into danger". */
+const ALERT_MORSE_TEXTS = { approach: 'U U', distress: 'SOS' };
+const ALERT_WORDS_PER_MINUTE = 15;
+
+export interface RadarSnapshot extends RadarPicture {
+  unacknowledgedSignals: DistressSignal[];
+  hasSoundFailed: boolean;
+}
+
+/**
+ * Samples own position and the target table once a second, and sounds the alerts. Fixes and reports
+ * between two samples notify nobody, so their rate does not affect the rate of renders.
+ */
+export class RadarMonitor {
+  private readonly listeners = new Set<() => void>();
+  private readonly alerts = new RadarAlerts();
+  private readonly rejectedOwnMmsis = new Set<string>();
+  private snapshot: RadarSnapshot;
+  private isRunning = false;
+  private isFeedLive = false;
+  private hasSoundFailed = false;
+  private stopSound: (() => void) | undefined;
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly services: Services,
+  ) {
+    this.snapshot = { ...this.readPicture(), unacknowledgedSignals: [], hasSoundFailed: false };
+  }
+
+  getSnapshot(): RadarSnapshot {
+    return this.snapshot;
+  }
+
+  /** Returns a function that unsubscribes. */
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Runs the phone's receiver and the updates, until the returned function is called. */
+  startUpdates(): () => void {
+    const { locationTracker, shipData } = this.services;
+    let previousInputs = this.listImmediateInputs();
+    const onChange = () => {
+      const inputs = this.listImmediateInputs();
+      if (shallowEqual(inputs, previousInputs)) return;
+      previousInputs = inputs;
+      this.publishSnapshot();
+    };
+    const unsubscribeFunctions = [
+      this.store.subscribe(onChange),
+      locationTracker.subscribe({ onChange }),
+      shipData.subscribe({ onChange }),
+    ];
+    const timer = setInterval(() => this.publishSnapshot(), UPDATE_INTERVAL_MS);
+    this.isRunning = true;
+    this.publishSnapshot();
+
+    return () => {
+      this.isRunning = false;
+      clearInterval(timer);
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      this.stopSound?.();
+    };
+  }
+
+  setFeed(reports: readonly TargetReport[], isLive: boolean): void {
+    this.store.targetTable.addFeedReports(reports, Date.now());
+    if (isLive === this.isFeedLive) return;
+    this.isFeedLive = isLive;
+    this.publishSnapshot();
+  }
+
+  acknowledgeDistress(mmsi: string): void {
+    this.alerts.acknowledgeDistress(mmsi);
+    this.stopSound?.();
+    this.publishSnapshot();
+  }
+
+  /** Stops asking whether `mmsi` is own ship. */
+  rejectOwnEcho(mmsi: string): void {
+    this.rejectedOwnMmsis.add(mmsi);
+    this.publishSnapshot();
+  }
+
+  /** The values whose change is shown without waiting for the next sample. */
+  private listImmediateInputs(): unknown[] {
+    const { preferences, positionChoice } = this.store.getState();
+    const { locationTracker, shipData } = this.services;
+    return [
+      preferences,
+      positionChoice,
+      locationTracker.getSnapshot().status,
+      shipData.getSnapshot().status,
+    ];
+  }
+
+  private readPicture(): RadarPicture {
+    const picture = readRadarPicture(this.store, this.services, this.isFeedLive, Date.now());
+    const candidateMmsi = picture.ownEchoCandidate?.report.mmsi;
+    const isRejected = candidateMmsi !== undefined && this.rejectedOwnMmsis.has(candidateMmsi);
+    return isRejected ? { ...picture, ownEchoCandidate: undefined } : picture;
+  }
+
+  private publishSnapshot(): void {
+    if (!this.isRunning) return;
+    const picture = this.readPicture();
+    const { targets, distressSignals, settings, timeMs } = picture;
+    const hasNewApproach = this.alerts.recordApproaches(targets, timeMs).length > 0;
+    const { unacknowledgedSignals, isAlertDue } = this.alerts.recordDistressSignals(
+      distressSignals,
+      timeMs,
+    );
+    if (isAlertDue) this.soundAlert('distress');
+    else if (hasNewApproach && settings.isApproachAlertEnabled) this.soundAlert('approach');
+
+    this.snapshot = { ...picture, unacknowledgedSignals, hasSoundFailed: this.hasSoundFailed };
+    for (const listener of this.listeners) listener();
+  }
+
+  private soundAlert(kind: keyof typeof ALERT_MORSE_TEXTS): void {
+    const { audio, haptics, logger } = this.services;
+    const words = encodeMorse(ALERT_MORSE_TEXTS[kind]);
+    haptics.playFeedback('error');
+    this.stopSound = startExclusivePlayback(
+      () => audio.loadWav(renderMorseWav(words, ALERT_WORDS_PER_MINUTE)),
+      status => {
+        if (status !== 'loading') this.hasSoundFailed = status === 'failed';
+      },
+      error => logger.logError('radar.soundAlert', error),
+    );
+  }
+}
