@@ -1,8 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { getItemAt } from '../../domain/arrays';
 import { attemptSchema, type Attempt } from '../../domain/progress/attempt';
 import type { StorageFormat } from '../persistence/storageFormat';
+
+/** Replaces the whole log with one that lacks `removedAttempts`. Each list is oldest first. */
+export const removeUnansweredAttempts = createAction<{
+  removedAttempts: Attempt[];
+  closedShards: Attempt[][];
+  openShard: Attempt[];
+}>('removeUnansweredAttempts');
 
 /** Closed shards of the attempt log, by their first attempt's id; null if not loaded. */
 export const attemptArchiveSlice = createSlice({
@@ -13,6 +20,10 @@ export const attemptArchiveSlice = createSlice({
       state[getItemAt(attempts, 0).id] = attempts;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(removeUnansweredAttempts, (_state, { payload: { closedShards } }) =>
+      Object.fromEntries(closedShards.map(attempts => [getItemAt(attempts, 0).id, attempts])),
+    ),
 });
 
 export const { archiveAttempts } = attemptArchiveSlice.actions;
@@ -27,11 +38,13 @@ export const recentAttemptsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    // When replayed after a late load, `state` also holds attempts that were not archived.
-    builder.addCase(archiveAttempts, (state, { payload: attempts }) => {
-      const archivedIds = new Set(attempts.map(attempt => attempt.id));
-      return state.filter(attempt => !archivedIds.has(attempt.id));
-    }),
+    builder
+      .addCase(removeUnansweredAttempts, (_state, { payload }) => payload.openShard)
+      // When replayed after a late load, `state` also holds attempts that were not archived.
+      .addCase(archiveAttempts, (state, { payload: attempts }) => {
+        const archivedIds = new Set(attempts.map(attempt => attempt.id));
+        return state.filter(attempt => !archivedIds.has(attempt.id));
+      }),
 });
 
 export const { appendAttempts } = recentAttemptsSlice.actions;

@@ -9,7 +9,7 @@ import {
 } from '../../domain/progress/questionStats';
 import { getQuestionSubject } from '../../domain/quiz/question';
 import type { StorageFormat } from '../persistence/storageFormat';
-import { appendAttempts } from './attemptLogSlices';
+import { appendAttempts, removeUnansweredAttempts } from './attemptLogSlices';
 
 function countAttempts(stats: QuestionStats, attempts: Attempt[]): void {
   for (const attempt of attempts) {
@@ -36,7 +36,21 @@ export const questionStatsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(appendAttempts, (state, action) => countAttempts(state, action.payload)),
+    builder
+      .addCase(appendAttempts, (state, action) => countAttempts(state, action.payload))
+      .addCase(removeUnansweredAttempts, (state, { payload }) => {
+        const questionIds = new Set(payload.removedAttempts.map(attempt => attempt.questionId));
+        for (const questionId of questionIds)
+          delete state[getQuestionSubject(questionId)]?.[questionId];
+        const attempts = [...payload.closedShards.flat(), ...payload.openShard];
+        countAttempts(
+          state,
+          attempts.filter(attempt => questionIds.has(attempt.questionId)),
+        );
+        for (const [subject, statsById] of Object.entries(state)) {
+          if (Object.keys(statsById).length === 0) delete state[subject];
+        }
+      }),
 });
 
 export const { recountAttempts } = questionStatsSlice.actions;

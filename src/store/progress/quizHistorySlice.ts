@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { examFormatCatalog } from '../../catalog/questions';
 import { quizSessionSchema, type QuizSession } from '../../domain/progress/quizSession';
 import type { StorageFormat } from '../persistence/storageFormat';
+import { removeUnansweredAttempts } from './attemptLogSlices';
 
 /** Finished quizzes by their UTC month, YYYY-MM. */
 export const quizHistorySlice = createSlice({
@@ -14,6 +15,10 @@ export const quizHistorySlice = createSlice({
       (state[month] ??= []).push(session);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(removeUnansweredAttempts, state => {
+      for (const session of Object.values(state).flat()) delete session.hasUnansweredAttempts;
+    }),
 });
 
 export const { addQuizSession } = quizHistorySlice.actions;
@@ -23,11 +28,16 @@ function hasKnownFormat({ config }: QuizSession): boolean {
   return config.mode !== 'exam' || examFormatCatalog.findById(config.formatId) !== undefined;
 }
 
+/** `session` is not validated yet. */
+function markLegacyExam(session: Partial<QuizSession> | null) {
+  return session?.config?.mode === 'exam' ? { ...session, hasUnansweredAttempts: true } : session;
+}
+
 export const quizHistoryFormat: StorageFormat = {
   sliceName: quizHistorySlice.name,
   dataKind: 'progress',
   layout: 'sharded',
   version: 2,
-  migrations: { 1: sessions => sessions },
+  migrations: { 1: sessions => (sessions as QuizSession[]).map(markLegacyExam) },
   schema: z.array(quizSessionSchema.refine(hasKnownFormat)),
 };

@@ -1,10 +1,13 @@
+import { createRange } from '../../domain/arrays';
 import { getDateMonth } from '../../domain/progress/activity';
 import type { Attempt } from '../../domain/progress/attempt';
+import { isUnansweredAttempt, type QuizSession } from '../../domain/progress/quizSession';
 import { getLocalDate } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
 import { readEntries } from '../persistence/readEntries';
 import { findKeyFormat, parseStorageKey, type StorageFormat } from '../persistence/storageFormat';
 import {
+  isLockingFailure,
   removeReadFailures,
   requestErasure,
   selectFailedKeys,
@@ -12,7 +15,11 @@ import {
 } from '../persistence/storageStatusSlice';
 import type { RootState } from '../rootReducer';
 import { activityFormat, addMissingActivity } from './activitySlice';
-import { attemptArchiveFormat, recentAttemptsFormat } from './attemptLogSlices';
+import {
+  attemptArchiveFormat,
+  recentAttemptsFormat,
+  removeUnansweredAttempts,
+} from './attemptLogSlices';
 import { questionStatsFormat, recountAttempts } from './questionStatsSlice';
 import { ATTEMPTS_PER_SHARD } from './recordAttempts';
 import { addMissingStreakDays } from './streakSlice';
@@ -48,6 +55,34 @@ function rebuildActivity(attempts: Attempt[]): AppThunk {
   };
 }
 
+function selectLegacyExams({ quizHistory }: RootState): QuizSession[] {
+  return Object.values(quizHistory)
+    .flat()
+    .filter(session => session.hasUnansweredAttempts);
+}
+
+/** Removes the unanswered items of release 1.0's exams from `attempts`, which is the whole log. */
+function repairLegacyExams(attempts: Attempt[]): AppThunk {
+  return (dispatch, getState) => {
+    const exams = selectLegacyExams(getState());
+    // With a locked key, only a part of the repair would be saved.
+    const lockedKeys = selectFailedKeys(
+      getState(),
+      failure => failure.dataKind === 'progress' && isLockingFailure(failure),
+    );
+    if (exams.length === 0 || lockedKeys.length > 0) return;
+
+    const isRemoved = (attempt: Attempt) => exams.some(exam => isUnansweredAttempt(attempt, exam));
+    const keptAttempts = attempts.filter(attempt => !isRemoved(attempt));
+    const closedShards = createRange(Math.floor(keptAttempts.length / ATTEMPTS_PER_SHARD)).map(
+      index => keptAttempts.slice(index * ATTEMPTS_PER_SHARD, (index + 1) * ATTEMPTS_PER_SHARD),
+    );
+    const openShard = keptAttempts.slice(closedShards.length * ATTEMPTS_PER_SHARD);
+    const removedAttempts = attempts.filter(isRemoved);
+    dispatch(removeUnansweredAttempts({ removedAttempts, closedShards, openShard }));
+  };
+}
+
 function rebuildFromLog(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { recentAttempts, attemptArchive } = getState();
@@ -62,6 +97,7 @@ function rebuildFromLog(): AppThunk<Promise<void>> {
       .sort((left, right) => left.answeredAtMs - right.answeredAtMs);
     dispatch(recountAttempts(attempts));
     dispatch(rebuildActivity(attempts));
+    dispatch(repairLegacyExams(attempts));
 
     if (selectFailedFormatKeys(state, LOG_FORMATS).length > 0) return;
     // The whole log was counted, so the stored totals that failed to load are redundant.
@@ -75,7 +111,10 @@ function rebuildFromLog(): AppThunk<Promise<void>> {
 export function rebuildProgress(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const failedKeys = selectFailedFormatKeys(getState(), [questionStatsFormat, activityFormat]);
-    if (failedKeys.length > 0 || areTotalsBelowLog(getState())) await dispatch(rebuildFromLog());
+    const hasLegacyExams = selectLegacyExams(getState()).length > 0;
+    if (failedKeys.length > 0 || hasLegacyExams || areTotalsBelowLog(getState())) {
+      await dispatch(rebuildFromLog());
+    }
     const today = getLocalDate(Date.now());
     const dates = Object.values(getState().activity).flatMap(Object.keys);
     dispatch(addMissingStreakDays(dates.filter(date => date <= today)));
