@@ -9,15 +9,17 @@ interface StoreProviderProps {
   children: ReactNode;
 }
 
-/** Continues the launch screen's background until the stored state has loaded. */
+/** Continues the launch screen's background until `storePromise` resolves. Throws if it rejects. */
 export function StoreProvider({ storePromise, children }: StoreProviderProps) {
-  const [store, setStore] = useState<AppStore>();
+  const [result, setResult] = useState<PromiseSettledResult<AppStore>>();
 
   useEffect(() => {
-    void storePromise.then(setStore);
+    void Promise.allSettled([storePromise]).then(([settledResult]) => setResult(settledResult));
   }, [storePromise]);
 
-  return store ? <Provider store={store}>{children}</Provider> : <View style={styles.launch} />;
+  if (!result) return <View style={styles.launch} />;
+  if (result.status === 'rejected') throw result.reason;
+  return <Provider store={result.value}>{children}</Provider>;
 }
 
 const styles = StyleSheet.create({

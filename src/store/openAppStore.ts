@@ -6,7 +6,7 @@ import { startPersistence } from './persistence/startPersistence';
 import { DEFAULT_PREFERENCES } from './preferences/preferencesSchema';
 import { startListeners } from './startListeners';
 
-function findDeviceLanguage(locale: Locale): Language {
+export function findDeviceLanguage(locale: Locale): Language {
   const languages = locale
     .getLanguageCodes()
     .flatMap(code => languageSchema.safeParse(code).data ?? []);

@@ -1,5 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { launchApp, openTab, pressButton } from '../../support/app';
+import { act, render, screen } from '@testing-library/react-native';
+import { App } from '../../../App';
+import { createAppStore } from '../../../src/store/createAppStore';
+import { advanceTime, launchApp, openTab, pressButton } from '../../support/app';
+import { createTestServices } from '../../support/createTestServices';
 
 async function openErrorLog() {
   const { services } = await launchApp();
@@ -59,4 +62,27 @@ test('a crashed screen is logged', async () => {
   expect(services.logger.getEntries()).toMatchObject([
     { operation: 'app.render', description: 'TypeError: Render failed' },
   ]);
+});
+
+describe.each([
+  ['the store does not open', () => Promise.reject(new TypeError('Cannot read'))],
+  ['a provider throws', async services => createAppStore(services, { preferences: null })],
+])('when %s', (_name, openStore) => {
+  async function renderFailingApp() {
+    jest.spyOn(console, 'error').mockImplementation();
+    const services = createTestServices();
+    render(<App services={services} storePromise={openStore(services)} />);
+    await advanceTime(0);
+    return services;
+  }
+
+  test('the error is logged', async () => {
+    const { logger } = await renderFailingApp();
+    expect(logger.getEntries()).toMatchObject([{ operation: 'app.launch' }]);
+  });
+
+  test('the page shows the cause', async () => {
+    await renderFailingApp();
+    expect(screen.getByText(/^TypeError: Cannot read/)).toBeOnTheScreen();
+  });
 });

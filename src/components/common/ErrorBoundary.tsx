@@ -19,15 +19,22 @@ function ErrorPage({ onRestart }: { onRestart(): void }) {
 
 interface ErrorBoundaryProps {
   onError(error: unknown): void;
+  /** Replaces the default page, which needs the language and theme providers above it. */
+  renderFallback?(error: unknown): ReactNode;
   children: ReactNode;
 }
 
-/** Catches a render error. Its button mounts the children again, from their initial state. */
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
-  override state = { hasError: false };
+interface ErrorBoundaryState {
+  hasError: boolean;
+  error?: unknown;
+}
 
-  static getDerivedStateFromError() {
-    return { hasError: true };
+/** Catches a render error. Its button mounts the children again, from their initial state. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(error: unknown) {
+    return { hasError: true, error };
   }
 
   override componentDidCatch(error: unknown) {
@@ -35,7 +42,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   }
 
   override render() {
-    if (!this.state.hasError) return this.props.children;
+    const { children, renderFallback } = this.props;
+    if (!this.state.hasError) return children;
+    if (renderFallback) return renderFallback(this.state.error);
     return <ErrorPage onRestart={() => this.setState({ hasError: false })} />;
   }
 }

@@ -18,6 +18,9 @@ export const shellMessages = defineMessages({
     'crash.title': 'This screen stopped working',
     'crash.message': 'Your progress and settings are safe.',
     'crash.restart': 'Back to Study',
+    'launchFailure.title': 'Rubban could not start',
+    'launchFailure.message':
+      'Close the app and open it again. Your progress and settings are safe. If you report this, include the text below.',
     'dataKind.settings': 'settings',
     'dataKind.progress': 'study progress',
     'dataKind.bookmarks': 'bookmarks',
@@ -61,6 +64,9 @@ export const shellMessages = defineMessages({
     'crash.title': 'توقفت هذه الشاشة عن العمل',
     'crash.message': 'تقدّمك وإعداداتك محفوظة.',
     'crash.restart': 'العودة إلى الدراسة',
+    'launchFailure.title': 'تعذّر تشغيل ربّان',
+    'launchFailure.message':
+      'أغلق التطبيق ثم افتحه من جديد. تقدّمك وإعداداتك محفوظة. وإذا أبلغت عن المشكلة فأرفق النص التالي.',
     'dataKind.settings': 'الإعدادات',
     'dataKind.progress': 'التقدّم الدراسي',
     'dataKind.bookmarks': 'المحفوظات',
