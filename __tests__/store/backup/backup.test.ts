@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
 import { parseBackup } from '../../../src/store/backup/backupFile';
-import { BACKUP_FORMATS } from '../../../src/store/backup/backupFormats';
+import { BACKUP_FORMATS, isBackupKey } from '../../../src/store/backup/backupFormats';
 import { requestRestore } from '../../../src/store/backup/backupStatusSlice';
 import { exportBackup } from '../../../src/store/backup/exportBackup';
 import { pickBackup } from '../../../src/store/backup/pickBackup';
@@ -34,6 +34,12 @@ beforeEach(() => jest.useFakeTimers());
 async function openStorage(storage) {
   const services = createTestServices({ storage });
   return { ...services, store: await openAppStore(services) };
+}
+
+/** Omits device-local values, which listeners write in response to restored settings. */
+function parseBackupValues(storage) {
+  const entries = Object.entries(parseStoredValues(storage));
+  return Object.fromEntries(entries.filter(([key]) => isBackupKey(key)));
 }
 
 function openDevice(values) {
@@ -175,7 +181,7 @@ describe('restore', () => {
 
     await restoreText(device, await exportFixtures());
 
-    expect(parseStoredValues(device.storage)).toEqual(BACKUP_VALUES);
+    expect(parseBackupValues(device.storage)).toEqual(BACKUP_VALUES);
   });
 
   test('replaces the state without a restart', async () => {
@@ -228,7 +234,7 @@ describe('restore', () => {
 
     await restoreText(device, await exportFixtures());
 
-    expect(parseStoredValues(device.storage)).toEqual(BACKUP_VALUES);
+    expect(parseBackupValues(device.storage)).toEqual(BACKUP_VALUES);
   });
 
   test('resumes saving a key that had failed to load', async () => {
