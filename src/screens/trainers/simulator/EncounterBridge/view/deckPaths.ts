@@ -83,14 +83,14 @@ export const STERN: DeckPath[] = [
   },
 ];
 
-/** `getX` takes the nearness and a spread, each from 0 to 1. The foam is on both sides. */
-function buildFoamPath(topY: number, getX: (nearness: number, spread: number) => number): string {
+/** `getX` takes `yFraction` and `spread`, each from 0 to 1. The foam is on both sides. */
+function buildFoamPath(topY: number, getX: (yFraction: number, spread: number) => number): string {
   const random = createSeededRandom(topY);
   const wavelets = createRange(150).map(index => {
-    const nearness = random();
-    const x = (index % 2 === 0 ? 1 : -1) * getX(nearness, random() ** 2);
-    const y = topY + nearness * (DECK_CANVAS.height - topY);
-    return buildWaveletPath(x, y, 4 + 14 * nearness * random(), 1 + 2 * nearness);
+    const yFraction = random();
+    const x = (index % 2 === 0 ? 1 : -1) * getX(yFraction, random() ** 2);
+    const y = topY + yFraction * (DECK_CANVAS.height - topY);
+    return buildWaveletPath(x, y, 4 + 14 * yFraction * random(), 1 + 2 * yFraction);
   });
   return wavelets.join('');
 }
@@ -98,10 +98,10 @@ function buildFoamPath(topY: number, getX: (nearness: number, spread: number) =>
 export function buildBowWavePath(): string {
   return buildFoamPath(
     38,
-    (nearness, spread) => 10 + 66 * nearness ** 0.7 + spread * (6 + 30 * nearness),
+    (yFraction, spread) => 10 + 66 * yFraction ** 0.7 + spread * (6 + 30 * yFraction),
   );
 }
 
 export function buildWakePath(): string {
-  return buildFoamPath(10, (nearness, spread) => Math.sqrt(spread) * (6 + 90 * nearness));
+  return buildFoamPath(10, (yFraction, spread) => Math.sqrt(spread) * (6 + 90 * yFraction));
 }

@@ -16,9 +16,9 @@ export function buildSeaPath(
 ): string {
   const random = createSeededRandom(seed);
   const wavelets = createRange(waveletCount).map(() => {
-    const nearness = random() ** 1.7;
-    const length = (6 + 38 * nearness) * (0.5 + random());
-    return buildWaveletPath(random() * width, 2 + nearness * height, length, 0.5 + 2 * nearness);
+    const yFraction = random() ** 1.7;
+    const length = (6 + 38 * yFraction) * (0.5 + random());
+    return buildWaveletPath(random() * width, 2 + yFraction * height, length, 0.5 + 2 * yFraction);
   });
   return wavelets.join('');
 }
@@ -27,9 +27,9 @@ export function buildSeaPath(
 export function buildGlitterPath(width: number, height: number, waveletCount: number): string {
   const random = createSeededRandom(waveletCount);
   const wavelets = createRange(waveletCount).map(index => {
-    const nearness = (index / waveletCount) ** 1.4;
-    const x = (random() - random()) * width * (0.25 + 0.4 * nearness);
-    return buildWaveletPath(x, 1 + nearness * height, 4 + 11 * random(), 0.7 + nearness);
+    const yFraction = (index / waveletCount) ** 1.4;
+    const x = (random() - random()) * width * (0.25 + 0.4 * yFraction);
+    return buildWaveletPath(x, 1 + yFraction * height, 4 + 11 * random(), 0.7 + yFraction);
   });
   return wavelets.join('');
 }
