@@ -20,6 +20,7 @@ import { getPhysicalSide, useHasTwoColumns, usePane } from './pane';
 import { ScreenFooter, type FooterProps } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SubPane } from './SubPane';
+import { useBackButton } from './useBackButton';
 import { useIsKeyboardShown } from './useIsKeyboardShown';
 import { useMeasuredHeight } from './useMeasuredHeight';
 
@@ -141,6 +142,10 @@ export function InstrumentScreen({
     setIsRaisedByUser(shouldExpand);
   }, []);
   useImperativeHandle(sheetRef, () => ({ setExpanded }));
+  const isPictureCovered =
+    isExpanded && !isSheetFixed && sheet.expandedHeight > sheet.restingHeight;
+  const collapseSheet = useCallback(() => setExpanded(false), [setExpanded]);
+  useBackButton(isPictureCovered, collapseSheet);
 
   return (
     <View onLayout={measureScreen} style={styles.screen}>
@@ -151,7 +156,7 @@ export function InstrumentScreen({
               {hasHeaderScrim && <HeaderScrim />}
               <ScreenHeader {...headerProps} onTruncationChange={setIsTitleTruncated} />
             </View>
-            <PictureGround isCovered={isExpanded && sheet.expandedHeight > sheet.restingHeight}>
+            <PictureGround isCovered={isPictureCovered}>
               {renderPicture(picture)}
               {Boolean(overlay) && <View style={[styles.overlay, picture.insets]}>{overlay}</View>}
             </PictureGround>

@@ -48,10 +48,13 @@ export function InstrumentSheet({
   const { insets } = usePane();
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
   const travelHeight = expandedHeight - restingHeight;
+  const isContentDraggable = travelHeight > 0 && (!isExpanded || isScrolledToTop);
+  // A touch scrolls the content only in the direction that does not drag the sheet.
+  const scrollDirection = isExpanded ? 'pan-down' : 'pan-up';
   const { expansion, handleGesture, contentGesture, scrollGesture } = useSheetDrag({
     travelHeight,
     isExpanded,
-    isContentDraggable: !isExpanded || isScrolledToTop,
+    isContentDraggable,
     onExpandedChange,
   });
   const heightStyle = useAnimatedStyle(() => ({
@@ -97,7 +100,10 @@ export function InstrumentSheet({
         {isScrollable ? (
           <GestureDetector gesture={contentGesture}>
             <View collapsable={false} style={layout.fill}>
-              <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+              <GestureDetector
+                gesture={scrollGesture}
+                touchAction={isContentDraggable ? scrollDirection : 'pan-y'}
+              >
                 <ScrollView
                   ref={scrollRef}
                   keyboardShouldPersistTaps="handled"

@@ -73,7 +73,7 @@ export function useSheetDrag({
         ...dragCallbacks,
       },
       content: {
-        enabled: travelHeight > 0 && isContentDraggable,
+        enabled: isContentDraggable,
         activeOffsetY: isExpanded ? DOWNWARD_OFFSET : UPWARD_OFFSET,
         failOffsetY: isExpanded ? UPWARD_OFFSET : DOWNWARD_OFFSET,
         failOffsetX: BIDIRECTIONAL_OFFSET,
