@@ -4,7 +4,14 @@ import { DAY_MS } from '../../src/domain/time';
 import { startRandomPlot } from '../../src/store/plotting/playPlot';
 import PASSAGE_DRAFT_V1 from '../fixtures/storage/passageDrafts.v1.json';
 import PLOTTING_V1 from '../fixtures/storage/plotting.v1.json';
-import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../support/app';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressRadio,
+  restartApp,
+} from '../support/app';
 import { fillField, openPlanner, pressLabel } from '../support/passages';
 import { pressText } from '../support/tides';
 
@@ -89,7 +96,8 @@ describe('a plot', () => {
     await openPlotting();
 
     expect(screen.getByLabelText('CPA')).toHaveDisplayValue('0.5');
-    expect(screen.getByRole('radio', { name: 'Red (port)' })).toBeChecked();
+    await pressRadio('Triangle');
+    expect(screen.getByRole('radio', { name: 'Red' })).toBeChecked();
   });
 
   test('does not pass its answers to the next problem', async () => {

@@ -11,12 +11,9 @@ export const BOOK_PROBLEM = {
   requiredCpaNm: 2,
 };
 
-/** The chapter's answers, by the label of their field. The aspect is red. */
+/** The chapter's answers, by stage and by the label of their field. The aspect is red. */
 export const BOOK_ANSWERS = {
-  CPA: '0.5',
-  'TCPA from 0812': '20',
-  'Her true course': '276',
-  'Her speed': '10.4',
-  'Her aspect at 0812': '58',
-  'Your new course at 0815': '040',
+  Track: { CPA: '0.5', 'TCPA from 0812': '20' },
+  Triangle: { 'Her true course': '276', 'Her speed': '10.4', 'Her aspect at 0812': '58' },
+  Alteration: { 'Your new course at 0815': '040' },
 };

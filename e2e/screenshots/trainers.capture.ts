@@ -7,13 +7,14 @@ import { startPlot } from '../../src/store/plotting/plottingSlice';
 import { updatePreferences } from '../../src/store/preferences/preferencesSlice';
 import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
-import { completeOral, openBookPlot, submitPlotAnswers } from '../trainers';
+import {
+  completeOral,
+  drawBookConstruction,
+  openBookPlot,
+  pressScope,
+  submitPlotAnswers,
+} from '../trainers';
 import { captureScreen } from './captureScreen';
-
-async function advanceSteps(page, stepCount) {
-  for (let index = 0; index < stepCount; index++)
-    await pressButton(page, /Draw the triangle|Next step/);
-}
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -48,24 +49,21 @@ test('oral examiner', async ({ page }) => {
 test('radar plotting', async ({ page }) => {
   await openBookPlot(page);
   await captureScreen(page, 'plotting-problem');
-  await pressButton(page, 'Mark my answers');
-  await captureScreen(page, 'plotting-errors');
+  await pressScope(page, 'whole', { east: -0.35, north: 0.33 });
+  await captureScreen(page, 'plotting-magnifier');
+  await page.mouse.up();
+  await drawBookConstruction(page, { newPointONm: { east: 3.6, north: 5.6 } });
+  await captureScreen(page, 'plotting-new-vector');
+  await page.getByRole('radio', { name: 'Triangle' }).click();
+  await captureScreen(page, 'plotting-triangle');
   await submitPlotAnswers(page, { 'Your new course at 0815': '320' });
   await captureScreen(page, 'plotting-grades');
-  await advanceSteps(page, 2);
-  await captureScreen(page, 'plotting-approach');
-  await advanceSteps(page, 3);
-  await captureScreen(page, 'plotting-aspect');
-  await advanceSteps(page, 1);
+  await pressButton(page, 'See the construction');
+  await page.getByRole('radio', { name: 'Step 5' }).click();
   await captureScreen(page, 'plotting-tangent');
-  await advanceSteps(page, 1);
+  await page.getByRole('radio', { name: 'Step 6' }).click();
   await captureScreen(page, 'plotting-alteration');
-  await dispatchAction(
-    page,
-    startPlot({ ...generateProblem(createSeededRandom(7)), startHour: 8 }),
-  );
-  await submitPlotAnswers(page);
-  await advanceSteps(page, 7);
+  await dispatchAction(page, startPlot(generateProblem(createSeededRandom(7))));
   await captureScreen(page, 'plotting-generated');
   await pressButton(page, 'Back');
   await pressButton(page, 'Stats');

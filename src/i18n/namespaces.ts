@@ -35,6 +35,11 @@ import { passagesMessages } from './messages/passages';
 import { planMessages } from './messages/plan';
 import { plottingMessages } from './messages/plotting';
 import { portsMessages } from './messages/ports';
+import { problemMistakesMessages } from './messages/problemMistakes';
+import { problemsMessages } from './messages/problems';
+import { problemStepsMessages } from './messages/problemSteps';
+import { problemTasksMessages } from './messages/problemTasks';
+import { problemTermsMessages } from './messages/problemTerms';
 import { quizMessages } from './messages/quiz';
 import { quizBuilderMessages } from './messages/quizBuilder';
 import { radarMessages } from './messages/radar';
@@ -98,6 +103,11 @@ export const NAMESPACES = {
   plan: planMessages,
   plotting: plottingMessages,
   ports: portsMessages,
+  problemMistakes: problemMistakesMessages,
+  problems: problemsMessages,
+  problemSteps: problemStepsMessages,
+  problemTasks: problemTasksMessages,
+  problemTerms: problemTermsMessages,
   quiz: quizMessages,
   quizBuilder: quizBuilderMessages,
   radar: radarMessages,

@@ -24,6 +24,7 @@ import { interferenceLogSlice } from './position/interferenceLogSlice';
 import { ownPositionSlice } from './position/ownPositionSlice';
 import { positionChoiceSlice } from './position/positionChoiceSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { problemsSlice } from './problems/problemsSlice';
 import { activitySlice } from './progress/activitySlice';
 import { attemptArchiveSlice, recentAttemptsSlice } from './progress/attemptLogSlices';
 import { questionStatsSlice } from './progress/questionStatsSlice';
@@ -65,6 +66,7 @@ export const reduceSlices = combineSlices(
   plottingSlice,
   positionChoiceSlice,
   preferencesSlice,
+  problemsSlice,
   questionStatsSlice,
   quizHistorySlice,
   quizzesSlice,

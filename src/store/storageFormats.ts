@@ -18,6 +18,7 @@ import { ownPositionFormat } from './position/ownPositionSlice';
 import { positionChoiceFormat } from './position/positionChoiceSlice';
 import { LEGACY_SETTINGS_FORMATS } from './preferences/legacySettings';
 import { preferencesFormat } from './preferences/preferencesSlice';
+import { problemsFormat } from './problems/problemsSlice';
 import { activityFormat } from './progress/activitySlice';
 import { attemptArchiveFormat, recentAttemptsFormat } from './progress/attemptLogSlices';
 import { questionStatsFormat } from './progress/questionStatsSlice';
@@ -56,6 +57,7 @@ export const STORAGE_FORMATS = [
   plottingFormat,
   positionChoiceFormat,
   preferencesFormat,
+  problemsFormat,
   questionStatsFormat,
   quizHistoryFormat,
   quizzesFormat,

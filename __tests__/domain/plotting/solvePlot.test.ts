@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createRange } from '../../../src/domain/arrays';
 import { normalizeSignedAngle, toDegrees, toRadians } from '../../../src/domain/geodesy/angles';
 import { generateProblem } from '../../../src/domain/plotting/generateProblem';
-import { getExpectedAnswer, PLOT_QUANTITIES } from '../../../src/domain/plotting/gradePlot';
+import { listPlotAnswers, TYPED_NAMES } from '../../../src/domain/plotting/plotAnswers';
 import { solvePlot } from '../../../src/domain/plotting/solvePlot';
 import { createSeededRandom } from '../../../src/domain/random';
 import { assertProperty } from '../../support/assertProperty';
@@ -53,7 +53,7 @@ function assertForProblems(checkProblem) {
 
 test('the solution of the book’s example is the book’s', () => {
   const solution = solvePlot(BOOK_PROBLEM);
-  expect(PLOT_QUANTITIES.map(quantity => getExpectedAnswer(quantity, solution))).toEqual([
+  expect(listPlotAnswers(solution, TYPED_NAMES).map(answer => answer.expected)).toEqual([
     0.5, 20, 276, 10.4, -58, 39,
   ]);
 });

@@ -32,13 +32,14 @@ interface DiagramProps {
 }
 
 function Label({ label, scale }: { label: SizedLabel; scale: number }) {
-  const { x, y, text, color, width, weight = 'semibold' } = label;
+  const { x, y, text, color, width, weight = 'semibold', rotationDeg } = label;
   const fontSize = label.fontSize * scale;
   const box = {
     left: (x - width / 2) * scale,
     top: (y - LABEL_BOX_HEIGHT / 2) * scale,
     width: width * scale,
     height: LABEL_BOX_HEIGHT * scale,
+    ...(rotationDeg ? { transform: [{ rotate: `${rotationDeg}deg` }] } : {}),
   };
   return (
     <View style={[layout.centered, styles.label, box]}>

@@ -16,6 +16,8 @@ export interface DiagramLabel {
   width?: number;
   fontSize?: number;
   weight?: FontWeight;
+  /** Clockwise, for text along a line. */
+  rotationDeg?: number;
   /** For an axis tick: it is left out where enlarged text has no room for it. */
   isOptional?: boolean;
 }

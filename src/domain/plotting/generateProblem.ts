@@ -1,9 +1,10 @@
 import { getItemAt } from '../arrays';
 import { normalizeBearing } from '../geodesy/angles';
+import { gradeAnswer } from '../problems/gradeProblem';
 import { createVector, getDirectionDeg, getMagnitude, subtractVectors } from '../radar/planeVector';
 import { advanceOffset } from '../radar/relativeMotion';
 import type { RandomSource } from '../random';
-import { isAnswerCorrect, PLOT_QUANTITIES } from './gradePlot';
+import { listPlotAnswers, TYPED_NAMES } from './plotAnswers';
 import {
   PLOT_DURATION_MINUTES,
   PLOT_INTERVAL_MINUTES,
@@ -84,11 +85,12 @@ function listPerturbations({ bearingDeg, rangeNm }: RadarObservation): RadarObse
 /** True if one plotting error in O or A leaves every answer within its tolerance. */
 function isWellConditioned(problem: PlottingProblem, solution: PlotSolution): boolean {
   const [first, middle, last] = problem.observations;
+  const answers = listPlotAnswers(solution, TYPED_NAMES);
   function isStillCorrect(observations: PlottingProblem['observations']): boolean {
-    const answers = solvePlot({ ...problem, observations });
+    const values = solvePlot({ ...problem, observations });
     return (
-      answers !== undefined &&
-      PLOT_QUANTITIES.every(quantity => isAnswerCorrect(quantity, answers, solution))
+      values !== undefined &&
+      answers.every(answer => gradeAnswer(answer, values[answer.name]) === 'correct')
     );
   }
   return (

@@ -1,60 +1,54 @@
 import { normalizeSignedAngle } from '../geodesy/angles';
-import type { Score } from '../progress/score';
+import { areAnswersComplete, readAnswer, type AnswerTexts } from '../problems/answerFields';
+import {
+  combineVerdicts,
+  gradeAnswer,
+  gradeProblem,
+  scoreVerdicts,
+} from '../problems/gradeProblem';
+import {
+  listPlotAnswers,
+  PLOT_STAGES,
+  TYPED_NAMES,
+  type PlotAnswerName,
+  type PlotStage,
+} from './plotAnswers';
+import { listPlotSteps } from './plotSteps';
+import { getSide, type PlottingProblem } from './plottingProblem';
+import type { PlotSolution } from './solvePlot';
 
-export const PLOT_QUANTITIES = [
-  'cpaNm',
-  'tcpaMinutes',
-  'targetCourseDeg',
-  'targetSpeedKn',
-  'aspectDeg',
-  'newCourseDeg',
-] as const;
-
-export type PlotQuantity = (typeof PLOT_QUANTITIES)[number];
-/** `aspectDeg` is positive for green and negative for red. */
-export type PlotAnswers = Record<PlotQuantity, number>;
-
-export const PLOT_TOLERANCES: PlotAnswers = {
-  cpaNm: 0.2,
-  tcpaMinutes: 2,
-  targetCourseDeg: 5,
-  targetSpeedKn: 1,
-  aspectDeg: 5,
-  newCourseDeg: 5,
-};
-
-const FRACTION_DIGIT_COUNTS: PlotAnswers = {
-  cpaNm: 1,
-  tcpaMinutes: 0,
-  targetCourseDeg: 0,
-  targetSpeedKn: 1,
-  aspectDeg: 0,
-  newCourseDeg: 0,
-};
-
-const ANGLE_QUANTITIES: PlotQuantity[] = ['targetCourseDeg', 'aspectDeg', 'newCourseDeg'];
-const FLOATING_POINT_MARGIN = 1e-9;
-
-/** Rounds one quantity of `solution` to the precision of a plot on paper. */
-export function getExpectedAnswer(quantity: PlotQuantity, solution: PlotAnswers): number {
-  return Number(solution[quantity].toFixed(FRACTION_DIGIT_COUNTS[quantity]));
-}
-
-/** Compares with the solution as it is displayed, so that the cadet can check the verdict. */
-export function isAnswerCorrect(
-  quantity: PlotQuantity,
-  answers: PlotAnswers,
-  solution: PlotAnswers,
-): boolean {
-  const difference = answers[quantity] - getExpectedAnswer(quantity, solution);
-  const error = ANGLE_QUANTITIES.includes(quantity) ? normalizeSignedAngle(difference) : difference;
-  return Math.abs(error) <= PLOT_TOLERANCES[quantity] + FLOATING_POINT_MARGIN;
-}
-
-export function gradePlot(answers: PlotAnswers, solution: PlotAnswers): Score {
+/** Gives one mark for each typed figure, and one for the drawing of each stage. */
+export function gradePlot(problem: PlottingProblem, solution: PlotSolution, texts: AnswerTexts) {
+  const listVerdicts = (names: readonly PlotAnswerName[]) =>
+    listPlotAnswers(solution, names).map(answer => gradeAnswer(answer, readAnswer(answer, texts)));
+  const grade = gradeProblem(listPlotSteps(problem, solution), texts);
+  const drawings = PLOT_STAGES.map(stage => ({
+    stage,
+    verdict: combineVerdicts(listVerdicts(stage.drawnNames)) ?? 'unanswered',
+  }));
+  const alterationDeg = normalizeSignedAngle(
+    (grade.values.newCourseDeg ?? problem.ownCourseDeg) - problem.ownCourseDeg,
+  );
   return {
-    correctCount: PLOT_QUANTITIES.filter(quantity => isAnswerCorrect(quantity, answers, solution))
-      .length,
-    totalCount: PLOT_QUANTITIES.length,
+    ...grade,
+    drawings,
+    score: scoreVerdicts([
+      ...listVerdicts(TYPED_NAMES),
+      ...drawings.map(drawing => drawing.verdict),
+    ]),
+    isTurnUnlawful:
+      alterationDeg % 180 !== 0 && getSide(alterationDeg) !== solution.lawfulTurn.side,
   };
+}
+
+export type PlotGrade = ReturnType<typeof gradePlot>;
+
+/** Returns the first stage with a missing or invalid figure. A drawing can be left out. */
+export function findIncompleteStage(
+  solution: PlotSolution,
+  texts: AnswerTexts,
+): PlotStage | undefined {
+  return PLOT_STAGES.find(
+    stage => !areAnswersComplete(listPlotAnswers(solution, stage.typedNames), texts),
+  );
 }

@@ -36,6 +36,7 @@ export const statsMessages = defineMessages({
     trainerUnused: 'Not tried yet',
     'trainerScore.simulator': '{{correctCount}} of {{totalCount}} encounters passed',
     'trainerScore.oral': '{{correctCount}} of {{totalCount}} points made, self-marked',
+    'trainerScore.problems': '{{correctCount}} of {{totalCount}} answers within tolerance',
     'trainerScore.plotting': '{{correctCount}} of {{totalCount}} answers within tolerance',
     'trainerScore.lights': '{{correctCount}} of {{totalCount}} vessels recognised',
   },
@@ -77,6 +78,7 @@ export const statsMessages = defineMessages({
     'trainerScore.simulator': 'الحالات المجتازة: {{correctCount}} من {{totalCount}}',
     'trainerScore.oral': 'النقاط المذكورة بتقييمك: {{correctCount}} من {{totalCount}}',
     'trainerScore.lights': 'السفن التي عرفتها: {{correctCount}} من {{totalCount}}',
+    'trainerScore.problems': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
     'trainerScore.plotting': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
   },
 });

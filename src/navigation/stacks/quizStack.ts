@@ -9,8 +9,12 @@ import { QuizHomeScreen } from '../../screens/quiz/QuizHome/QuizHomeScreen';
 import { QuizResultScreen } from '../../screens/quiz/QuizResult/QuizResultScreen';
 import { StatsScreen } from '../../screens/quiz/Stats/StatsScreen';
 import { LightsDrillScreen } from '../../screens/trainers/LightsDrill/LightsDrillScreen';
+import { NavigationProblemScreen } from '../../screens/trainers/NavigationProblem/NavigationProblemScreen';
 import { OralHomeScreen } from '../../screens/trainers/OralHome/OralHomeScreen';
 import { OralSessionScreen } from '../../screens/trainers/OralSession/OralSessionScreen';
+import { PaperSolutionScreen } from '../../screens/trainers/PaperSolution/PaperSolutionScreen';
+import { ProblemListScreen } from '../../screens/trainers/ProblemList/ProblemListScreen';
+import { ProblemPaperScreen } from '../../screens/trainers/ProblemPaper/ProblemPaperScreen';
 import { RadarPlottingScreen } from '../../screens/trainers/RadarPlotting/RadarPlottingScreen';
 import { EncounterBridgeScreen } from '../../screens/trainers/simulator/EncounterBridge/EncounterBridgeScreen';
 import { EncounterBriefingScreen } from '../../screens/trainers/simulator/EncounterBriefing/EncounterBriefingScreen';
@@ -35,6 +39,10 @@ export const linkedQuizScreens = {
   LightsDrill: { getComponent: () => LightsDrillScreen, isFullScreen: true },
   OralHome: { getComponent: () => OralHomeScreen },
   OralSession: { getComponent: () => OralSessionScreen, isFullScreen: true },
+  ProblemList: { getComponent: () => ProblemListScreen },
+  NavigationProblem: { getComponent: () => NavigationProblemScreen, isFullScreen: true },
+  ProblemPaper: { getComponent: () => ProblemPaperScreen, isFullScreen: true },
+  PaperSolution: { getComponent: () => PaperSolutionScreen, isFullScreen: true },
   RadarPlotting: { getComponent: () => RadarPlottingScreen, isFullScreen: true },
   EncounterList: { getComponent: () => EncounterListScreen },
   EncounterBriefing: { getComponent: () => EncounterBriefingScreen, isFullScreen: true },

@@ -1,6 +1,7 @@
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { selectOpenOral } from '../oral/playOral';
+import { selectOpenPaper } from '../problems/problemsSlice';
 import { selectOpenQuizzes } from '../quiz/quizSelectors';
 import type { RootState } from '../rootReducer';
 import { checkClock } from './checkClock';
@@ -10,6 +11,7 @@ function selectHasOpenDeadline(state: RootState): boolean {
     state.manOverboard.incident !== null ||
     state.ownPosition.reckoning !== null ||
     selectOpenOral(state, 'mock') !== undefined ||
+    selectOpenPaper(state) !== undefined ||
     selectOpenQuizzes(state).some(quiz => quiz.deadlineMs !== null)
   );
 }

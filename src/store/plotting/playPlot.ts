@@ -1,6 +1,6 @@
 import { generateProblem } from '../../domain/plotting/generateProblem';
-import { gradePlot } from '../../domain/plotting/gradePlot';
-import { readPlotAnswers, type PlotTexts } from '../../domain/plotting/plotFields';
+import { findIncompleteStage, gradePlot } from '../../domain/plotting/gradePlot';
+import type { PlotStage } from '../../domain/plotting/plotAnswers';
 import { solvePlot } from '../../domain/plotting/solvePlot';
 import type { AppThunk } from '../createAppStore';
 import { discardDraft } from '../drafts/draftsSlice';
@@ -14,21 +14,26 @@ export function startRandomPlot(): AppThunk {
   };
 }
 
-/** Grades and records the current exercise once, if its answers are complete. */
-export function submitPlot(answerTexts: PlotTexts): AppThunk {
+/** Grades and records the current exercise once. If a figure is missing, returns its stage instead. */
+export function submitPlot(): AppThunk<PlotStage | undefined> {
   return (dispatch, getState) => {
-    const { problem, isGraded } = getState().plotting;
+    const { plotting, drafts } = getState();
+    const { problem, isGraded } = plotting;
     const solution = problem && solvePlot(problem);
-    const answers = readPlotAnswers(answerTexts);
-    if (isGraded || !solution || !answers) return;
+    if (isGraded || !solution) return undefined;
+    const answerTexts = { ...plotting.answerTexts, ...drafts[PLOT_DRAFT_ID] };
+    const incompleteStage = findIncompleteStage(solution, answerTexts);
+    if (incompleteStage) return incompleteStage;
+
     dispatch(markPlotGraded(answerTexts));
     dispatch(discardDraft(PLOT_DRAFT_ID));
     dispatch(
       recordTrainerResult({
         trainer: 'plotting',
         itemId: solution.lawfulTurn.sector,
-        ...gradePlot(answers, solution),
+        ...gradePlot(problem, solution, answerTexts).score,
       }),
     );
+    return undefined;
   };
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import type { PlotTexts } from '../../domain/plotting/plotFields';
 import { plottingProblemSchema, type PlottingProblem } from '../../domain/plotting/plottingProblem';
+import type { AnswerTexts } from '../../domain/problems/answerFields';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 export const PLOT_DRAFT_ID = 'plot';
@@ -19,7 +19,7 @@ const initialState: z.infer<typeof plottingSchema> = {
   isGraded: false,
 };
 
-/** The current exercise. It is stored because the phone may sleep during a plot on paper. */
+/** The current exercise. What is drawn and typed for it is in the draft `PLOT_DRAFT_ID`. */
 export const plottingSlice = createSlice({
   name: 'plotting',
   initialState,
@@ -27,7 +27,7 @@ export const plottingSlice = createSlice({
     startPlot(_state, { payload: problem }: PayloadAction<PlottingProblem>) {
       return { ...initialState, problem };
     },
-    markPlotGraded(state, { payload: answerTexts }: PayloadAction<PlotTexts>) {
+    markPlotGraded(state, { payload: answerTexts }: PayloadAction<AnswerTexts>) {
       state.answerTexts = answerTexts;
       state.isGraded = true;
     },
@@ -42,7 +42,7 @@ const version1Schema = z.looseObject({
 
 function flattenDraft(data: unknown) {
   const { draft, ...exercise } = version1Schema.parse(data);
-  return { ...exercise, answerTexts: { ...draft.texts, aspectSide: draft.aspectSide ?? 'none' } };
+  return { ...exercise, answerTexts: { ...draft.texts, 'aspectDeg.side': draft.aspectSide ?? '' } };
 }
 
 export const plottingFormat: StorageFormat = {

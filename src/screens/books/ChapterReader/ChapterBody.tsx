@@ -1,6 +1,7 @@
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { drawingCatalog } from '../../../catalog/drawings';
+import { listWorkedExamples } from '../../../catalog/workedExamples';
 import { groupItems } from '../../../domain/arrays';
 import type { Block } from '../../../domain/books/blocks';
 import type { ChapterMatch } from '../../../domain/books/findChapterMatches';
@@ -9,8 +10,10 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { SPACING } from '../../../styles/metrics';
 import { ThemeContext, useTheme } from '../../../styles/theme';
 import { BlockView } from './blocks/BlockView';
+import { PracticeLink } from './PracticeLink';
 
 interface ChapterBodyProps {
+  chapterId: string;
   blocks: readonly Block[];
   textScale: number;
   matches: readonly ChapterMatch[];
@@ -19,7 +22,7 @@ interface ChapterBodyProps {
 }
 
 export const ChapterBody = memo(function ChapterBody(props: ChapterBodyProps) {
-  const { blocks, textScale, matches, currentMatch, onBlockLayout } = props;
+  const { chapterId, blocks, textScale, matches, currentMatch, onBlockLayout } = props;
   const navigation = useAppNavigation();
   const appTheme = useTheme();
   const theme = useMemo(() => ({ ...appTheme, textScale }), [appTheme, textScale]);
@@ -27,6 +30,7 @@ export const ChapterBody = memo(function ChapterBody(props: ChapterBodyProps) {
     () => groupItems(matches, match => match.position.blockIndex),
     [matches],
   );
+  const examples = useMemo(() => listWorkedExamples(chapterId), [chapterId]);
   const openCitation = useCallback(
     ({ ruleId, label }: Citation) =>
       navigation.push('RuleDetail', { ruleId, label: label || undefined }),
@@ -48,6 +52,11 @@ export const ChapterBody = memo(function ChapterBody(props: ChapterBodyProps) {
             getDrawing={drawingCatalog.getById}
             onOpenCitation={openCitation}
           />
+          {examples
+            .filter(example => example.lastBlockIndex === index)
+            .map(({ kind }) => (
+              <PracticeLink key={kind} kind={kind} />
+            ))}
         </View>
       ))}
     </ThemeContext>

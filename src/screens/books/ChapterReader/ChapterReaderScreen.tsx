@@ -87,6 +87,7 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
         {...scrollProps}
       >
         <ChapterBody
+          chapterId={chapter.id}
           blocks={blocks}
           textScale={textScale}
           matches={search.matches}

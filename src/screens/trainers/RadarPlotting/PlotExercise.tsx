@@ -1,81 +1,103 @@
-import { memo, useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { FigureRow } from '../../../components/common/FigureRow';
-import { Screen } from '../../../components/common/Screen';
-import { Table } from '../../../components/common/Table';
-import { PLOT_FIELDS, readPlotAnswers, type PlotTexts } from '../../../domain/plotting/plotFields';
-import { formatPlotTime, PLOT_INTERVAL_MINUTES } from '../../../domain/plotting/plottingProblem';
-import { formatBearing, formatDecimal } from '../../../domain/text/formatNumbers';
-import { useForm } from '../../../hooks/useForm';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { Disclosure } from '../../../components/common/Disclosure';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { Segments } from '../../../components/common/Segments';
+import { getItemAt } from '../../../domain/arrays';
+import { listPlotAnswers, PLOT_STAGES, type PlotStage } from '../../../domain/plotting/plotAnswers';
+import { areAnswersComplete, type AnswerTexts } from '../../../domain/problems/answerFields';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { submitPlot } from '../../../store/plotting/playPlot';
 import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
-import { AnswerFields } from './AnswerFields';
-import { PlotScope } from './PlotScope';
-import { usePlotText, type SolvedProblem } from './usePlotText';
-
-const PlotSituation = memo(function PlotSituation(solvedProblem: SolvedProblem) {
-  const { problem } = solvedProblem;
-  const { t } = useTranslation('plotting');
-  const { figures } = usePlotText(solvedProblem);
-  return (
-    <>
-      <FigureRow
-        surface="slate"
-        figures={[
-          { label: t('ownCourse'), value: figures.ownCourse },
-          { label: t('ownSpeed'), value: String(problem.ownSpeedKn), unit: t('unit.kn') },
-          { label: t('requiredCpa'), value: figures.requiredCpaNm, unit: t('unit.nm') },
-        ]}
-      />
-      <Table
-        rows={[
-          [t('time'), t('bearing'), t('range')],
-          ...problem.observations.map(({ bearingDeg, rangeNm }, index) => [
-            formatPlotTime(problem, index * PLOT_INTERVAL_MINUTES),
-            formatBearing(bearingDeg),
-            formatDecimal(rangeNm, 1),
-          ]),
-        ]}
-      />
-      <AppText variant="caption" color="muted">
-        {t('instructions', figures)}
-      </AppText>
-    </>
-  );
-});
+import { AnswerFields } from '../shared/problemFrame/AnswerFields';
+import { ProblemFrame } from '../shared/problemFrame/ProblemFrame';
+import { WorkedExampleButton } from '../shared/problemFrame/WorkedExampleButton';
+import { useScrollReset } from '../shared/useScrollReset';
+import { DrawingScope } from './DrawingScope';
+import { ObservationTable } from './ObservationTable';
+import { usePlotText, type SolvedPlot } from './usePlotText';
 
 export function PlotExercise({
+  plot,
   initialTexts,
-  ...solvedProblem
-}: SolvedProblem & { initialTexts: PlotTexts }) {
-  const { t } = useTranslation('plotting');
+}: {
+  plot: SolvedPlot;
+  initialTexts: AnswerTexts;
+}) {
+  const { t } = useTranslation(['plotting', 'problems']);
   const dispatch = useAppDispatch();
-  const scrollRef = useRef<ScrollView>(null);
-  const fieldsTopRef = useRef(0);
-  const form = useForm(PLOT_DRAFT_ID, PLOT_FIELDS, initialTexts);
+  const { figures, givens, getLabel } = usePlotText(plot);
+  const [stage, setStage] = useState<PlotStage>(PLOT_STAGES[0]);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useScrollReset(stage.id);
+  const hasPointW = useAppSelector(state =>
+    areAnswersComplete(
+      listPlotAnswers(plot.solution, ['pointWDeg', 'pointWNm']),
+      state.drafts[PLOT_DRAFT_ID] ?? {},
+    ),
+  );
+  const stageIndex = PLOT_STAGES.indexOf(stage);
+  const isLastStage = stageIndex === PLOT_STAGES.length - 1;
+  const formProps = { draftId: PLOT_DRAFT_ID, initialTexts, getLabel };
+
+  function showStage(index: number) {
+    Keyboard.dismiss();
+    setStage(getItemAt(PLOT_STAGES, index));
+  }
 
   function submitAnswers() {
-    form.submitForm();
-    if (readPlotAnswers(form.texts)) dispatch(submitPlot(form.texts));
-    else scrollRef.current?.scrollTo({ y: fieldsTopRef.current, animated: false });
+    const incompleteStage = dispatch(submitPlot());
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+    if (incompleteStage) setStage(incompleteStage);
   }
 
   return (
-    <Screen
+    <ProblemFrame
       title={t('title')}
-      subtitle={t('situation')}
+      actions={<WorkedExampleButton kind="radar-plot" />}
+      task={stage.id === 'newVector' && !hasPointW ? t('pointWMissing') : t(`task.${stage.id}`)}
+      givens={givens}
+      restingFraction={0.45}
       scrollRef={scrollRef}
-      figure={<PlotScope {...solvedProblem} step="echoes" description={t('scopeDescription')} />}
-      footer={<Button icon="check" label={t('submit')} onPress={submitAnswers} />}
+      renderPicture={area => <DrawingScope plot={plot} stage={stage} area={area} />}
+      sheetHeader={
+        <Segments
+          label={t('stages')}
+          options={PLOT_STAGES.map(({ id }, index) => ({ value: index, label: t(`stage.${id}`) }))}
+          value={stageIndex}
+          onChange={showStage}
+        />
+      }
+      footer={
+        isLastStage ? (
+          <Button icon="check" label={t('problems:submit')} onPress={submitAnswers} />
+        ) : (
+          <Button label={t('nextStep')} onPress={() => showStage(stageIndex + 1)} />
+        )
+      }
     >
-      <PlotSituation {...solvedProblem} />
-      <View onLayout={({ nativeEvent }) => (fieldsTopRef.current = nativeEvent.layout.y)}>
-        <AnswerFields {...solvedProblem} form={form} />
-      </View>
-    </Screen>
+      <AnswerFields
+        {...formProps}
+        answers={listPlotAnswers(plot.solution, stage.typedNames)}
+        isSubmitted={isSubmitted}
+      />
+      <AppText variant="caption" color="muted">
+        {t(`hint.${stage.id}`, figures)}
+      </AppText>
+      <ObservationTable problem={plot.problem} />
+      <ListGroup>
+        <Disclosure title={t('typeLine')}>
+          <AnswerFields
+            {...formProps}
+            answers={listPlotAnswers(plot.solution, stage.drawnNames)}
+            isSubmitted={false}
+          />
+        </Disclosure>
+      </ListGroup>
+    </ProblemFrame>
   );
 }

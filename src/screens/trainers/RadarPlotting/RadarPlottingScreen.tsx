@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { readPlotAnswers } from '../../../domain/plotting/plotFields';
 import { solvePlot } from '../../../domain/plotting/solvePlot';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
@@ -13,24 +12,26 @@ export function RadarPlottingScreen() {
   const { t } = useTranslation('plotting');
   const dispatch = useAppDispatch();
   const { problem, answerTexts, isGraded } = useAppSelector(state => state.plotting);
-  const solution = problem && solvePlot(problem);
-  const hasSolution = Boolean(solution);
+  const plot = useMemo(() => {
+    const solution = problem && solvePlot(problem);
+    return solution ? { problem, solution } : null;
+  }, [problem]);
+  const hasSolution = plot !== null;
 
   useEffect(() => {
     if (!hasSolution) dispatch(startRandomPlot());
   }, [dispatch, hasSolution]);
 
-  if (!problem || !solution) {
+  if (!plot) {
     return (
       <Screen title={t('title')}>
         <EmptyState title={t('preparing')} />
       </Screen>
     );
   }
-  const answers = isGraded && readPlotAnswers(answerTexts);
-  return answers ? (
-    <PlotDebrief problem={problem} solution={solution} answers={answers} />
+  return isGraded ? (
+    <PlotDebrief plot={plot} answerTexts={answerTexts} />
   ) : (
-    <PlotExercise problem={problem} solution={solution} initialTexts={answerTexts} />
+    <PlotExercise plot={plot} initialTexts={answerTexts} />
   );
 }

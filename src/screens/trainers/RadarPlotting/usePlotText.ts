@@ -1,61 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { getItemAt } from '../../../domain/arrays';
 import { RING_INTERVAL_NM } from '../../../domain/plotting/generateProblem';
-import { getExpectedAnswer, type PlotQuantity } from '../../../domain/plotting/gradePlot';
+import { listPlotAnswers, type PlotAnswerName } from '../../../domain/plotting/plotAnswers';
+import { formatSideLength } from '../../../domain/plotting/plotSteps';
 import {
   ACTION_DELAY_MINUTES,
   formatPlotTime,
-  getSide,
   PLOT_DURATION_MINUTES,
   type PlottingProblem,
 } from '../../../domain/plotting/plottingProblem';
 import type { PlotSolution } from '../../../domain/plotting/solvePlot';
-import {
-  getDirectionDeg,
-  getMagnitude,
-  subtractVectors,
-  type PlaneVector,
-} from '../../../domain/radar/planeVector';
+import { describeKnots, describeMiles, formatTrueBearing } from '../../../domain/problems/phrase';
+import { getDirectionDeg, getMagnitude } from '../../../domain/radar/planeVector';
 import { formatBearing, formatDecimal } from '../../../domain/text/formatNumbers';
+import { useProblemText } from '../shared/problemFrame/useProblemText';
 
-export interface SolvedProblem {
+export interface SolvedPlot {
   problem: PlottingProblem;
   solution: PlotSolution;
 }
 
-export const QUANTITY_UNITS = {
-  cpaNm: 'nm',
-  tcpaMinutes: 'minutes',
-  targetCourseDeg: 'deg',
-  targetSpeedKn: 'kn',
-  aspectDeg: 'deg',
-  newCourseDeg: 'deg',
-} as const;
-
 export const SECTOR_CITATIONS = { forward: 'Rule 19(d)(i)', abaft: 'Rule 19(d)(ii)' };
 
-function formatSideLength(startNm: PlaneVector, endNm: PlaneVector): string {
-  return formatDecimal(getMagnitude(subtractVectors(endNm, startNm)), 2);
-}
-
-/** Returns the formatters of an exercise, and the `figures` that its messages interpolate. */
-export function usePlotText({ problem, solution }: SolvedProblem) {
+/** Returns an exercise's `givens`, its labels, and the `figures` that its messages interpolate. */
+export function usePlotText({ problem, solution }: SolvedPlot) {
   const { t } = useTranslation('plotting');
+  const { formatPhrase, formatAnswer } = useProblemText();
   const { pointONm, pointANm, pointWNm, actionPointNm } = solution;
 
-  function formatQuantity(quantity: PlotQuantity, value: number): string {
-    if (quantity === 'aspectDeg') {
-      return t(value % 180 === 0 ? 'value.deg' : `aspect.${getSide(value)}`, {
-        value: Math.abs(value),
-      });
-    }
-    const unit = QUANTITY_UNITS[quantity];
-    return unit === 'deg' && Number.isInteger(value)
-      ? formatBearing(value)
-      : t(`value.${unit}`, { value });
-  }
-
-  function formatSolution(quantity: PlotQuantity): string {
-    return formatQuantity(quantity, getExpectedAnswer(quantity, solution));
+  function formatSolution(name: PlotAnswerName): string {
+    const { expected, format } = getItemAt(listPlotAnswers(solution, [name]), 0);
+    return formatAnswer(expected, format);
   }
 
   const figures = {
@@ -67,10 +42,6 @@ export function usePlotText({ problem, solution }: SolvedProblem) {
     requiredCpaNm: formatDecimal(problem.requiredCpaNm, 1),
     ownCourse: formatBearing(problem.ownCourseDeg),
     ownRunNm: formatSideLength(pointWNm, pointONm),
-    relativeRunNm: formatSideLength(pointONm, pointANm),
-    relativeSpeedKn: formatDecimal(solution.relativeSpeedKn, 1),
-    remainingRunNm: formatSideLength(pointANm, solution.cpaPointNm),
-    targetRunNm: formatSideLength(pointWNm, pointANm),
     reciprocalBearing: formatBearing(getDirectionDeg(pointANm) + 180),
     actionBearing: formatBearing(getDirectionDeg(actionPointNm)),
     actionRangeNm: formatDecimal(getMagnitude(actionPointNm), 1),
@@ -78,11 +49,14 @@ export function usePlotText({ problem, solution }: SolvedProblem) {
       value: formatDecimal(Math.abs(solution.alterationDeg), 0),
     }),
     cpa: formatSolution('cpaNm'),
-    tcpa: formatSolution('tcpaMinutes'),
     targetCourse: formatSolution('targetCourseDeg'),
-    targetSpeed: formatSolution('targetSpeedKn'),
     aspect: formatSolution('aspectDeg'),
     newCourse: formatSolution('newCourseDeg'),
   };
-  return { formatQuantity, formatSolution, figures };
+  const givens = [
+    { label: t('ownCourse'), value: formatTrueBearing(problem.ownCourseDeg) },
+    { label: t('ownSpeed'), value: formatPhrase(describeKnots(problem.ownSpeedKn)) },
+    { label: t('requiredCpa'), value: formatPhrase(describeMiles(problem.requiredCpaNm)) },
+  ];
+  return { figures, givens, getLabel: (name: PlotAnswerName) => t(`quantity.${name}`, figures) };
 }

@@ -1,0 +1,129 @@
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { createRange } from '../../domain/arrays';
+import type { Backdrop } from '../../domain/problems/problem';
+import type { ConstructionColors } from '../../styles/constructionColors';
+import { FONT_FAMILIES } from '../../styles/typography';
+import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
+import type { PictureArea } from '../frame/instrumentLayout';
+import { buildPolyline, measureDistance } from './canvasPaths';
+import { getUncoveredBox } from './fitProjection';
+
+const GRID_SPACING = 150;
+const COAST_STEP = 12;
+const ROSE_RADIUS = 32;
+const SOUNDING_SPACING = 84;
+
+interface ChartBackdropProps {
+  backdrop: Backdrop;
+  area: PictureArea;
+  colors: ConstructionColors;
+  isFree(center: Point, side: number): boolean;
+}
+
+/** Returns the outline of everything inshore of an uneven line at about `y`, rising to the east. */
+function buildContour(width: number, y: number, roughness: number): string {
+  const points = createRange(Math.ceil(width / COAST_STEP) + 3).map(index => {
+    const x = (index - 1) * COAST_STEP;
+    return {
+      x,
+      y: y - (44 * x) / width + 6 * Math.sin(x / 37 + y) + roughness * Math.sin(index * index),
+    };
+  });
+  return `${buildPolyline(points)}V-9H${-COAST_STEP}Z`;
+}
+
+function CompassRose({ center, color }: { center: Point; color: string }) {
+  const starPoints = createRange(8).map(index =>
+    getPolarPoint(center, index % 2 === 0 ? 0.62 * ROSE_RADIUS : 4, 45 * index),
+  );
+  const ticks = createRange(36).map(index =>
+    buildPolyline(
+      [ROSE_RADIUS, ROSE_RADIUS - (index % 3 === 0 ? 6 : 3)].map(radius =>
+        getPolarPoint(center, radius, 10 * index),
+      ),
+    ),
+  );
+  return (
+    <G opacity={0.7}>
+      <Circle
+        cx={center.x}
+        cy={center.y}
+        r={ROSE_RADIUS}
+        fill="none"
+        stroke={color}
+        strokeWidth={0.8}
+      />
+      <Path d={ticks.join('')} stroke={color} strokeWidth={0.8} />
+      <Path d={`${buildPolyline(starPoints)}Z`} fill={color} />
+    </G>
+  );
+}
+
+/** The ground of a problem's picture. A chart's coast, rose and soundings are invented decoration. */
+export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropProps) {
+  const { width, height } = area;
+  const paper = (
+    <Rect width={width} height={height} fill={backdrop === 'sky' ? colors.sky : colors.paper} />
+  );
+  if (backdrop === 'sky' || backdrop === 'graph') return paper;
+
+  const box = getUncoveredBox(area);
+  const listOffsets = (length: number, spacing: number) =>
+    createRange(Math.ceil(length / spacing)).map(index => (index + 0.6) * spacing);
+  const gridPath = [
+    ...listOffsets(width, GRID_SPACING).map(x => `M${x} 0V${height}`),
+    ...listOffsets(height - box.top, GRID_SPACING).map(y => `M0 ${box.top + y}H${width}`),
+  ].join('');
+  const roseInset = ROSE_RADIUS + 18;
+  const roseCenter = [(box.top + box.bottom) / 2, box.bottom - roseInset - 14, box.top + roseInset]
+    .flatMap(y => [box.right - roseInset, box.left + roseInset].map(x => ({ x, y })))
+    .find(center => isFree(center, 2 * ROSE_RADIUS + 8));
+  const soundingPoints = listOffsets(box.bottom - box.top - 70, SOUNDING_SPACING)
+    .flatMap(y =>
+      listOffsets(width, SOUNDING_SPACING).map(x => ({
+        x: x - 20 * Math.cos(x * y),
+        y: box.top + y - 16 + 16 * Math.sin(x + y),
+      })),
+    )
+    .filter(
+      point => isFree(point, 36) && (!roseCenter || measureDistance(point, roseCenter) > roseInset),
+    );
+
+  return (
+    <G>
+      {paper}
+      <Path d={gridPath} stroke={colors.grid} strokeWidth={0.8} />
+      {backdrop === 'chart' && (
+        <G>
+          <Path
+            d={buildContour(width, box.top + 62, 0)}
+            fill={colors.sea}
+            fillOpacity={0.4}
+            stroke={colors.grid}
+          />
+          <Path d={buildContour(width, box.top + 38, 0)} fill={colors.sea} stroke={colors.grid} />
+          <Path
+            d={buildContour(width, box.top + 14, 2.5)}
+            fill={colors.land}
+            stroke={colors.coast}
+          />
+          {soundingPoints.map(({ x, y }, index) => (
+            <Text
+              key={index}
+              x={x}
+              y={y}
+              fill={colors.guide}
+              fillOpacity={0.75}
+              fontFamily={FONT_FAMILIES.regular}
+              fontSize={11}
+              textAnchor="middle"
+            >
+              {Math.round(5 + (y - box.top) / 9 + (8 * x) / width)}
+            </Text>
+          ))}
+        </G>
+      )}
+      {roseCenter && <CompassRose center={roseCenter} color={colors.magenta} />}
+    </G>
+  );
+}

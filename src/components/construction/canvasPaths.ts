@@ -1,0 +1,52 @@
+import { createRange, getItemAt } from '../../domain/arrays';
+import { toDegrees } from '../../domain/geodesy/angles';
+import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
+
+export const ANGLE_RADIUS = 46;
+/** Arrowheads are just past the middle of their line, clear of a mark there. */
+export const ARROW_FRACTION = 0.62;
+const BARB_LENGTH = 8;
+const BARB_ANGLE_DEG = 148;
+const ARROW_SPACING = 6;
+
+export function measureDistance(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+export function measureLength(points: readonly Point[]): number {
+  return points
+    .slice(1)
+    .reduce((sum, point, index) => sum + measureDistance(getItemAt(points, index), point), 0);
+}
+
+/** Returns the point at `fraction` of a polyline's segments, and its direction there. */
+export function locateOnLine(points: readonly Point[], fraction: number) {
+  const exactIndex = fraction * (points.length - 1);
+  const index = Math.min(Math.floor(exactIndex), points.length - 2);
+  const [start, end] = [getItemAt(points, index), getItemAt(points, index + 1)];
+  const directionDeg = toDegrees(Math.atan2(end.x - start.x, start.y - end.y));
+  return {
+    point: getPolarPoint(start, (exactIndex - index) * measureDistance(start, end), directionDeg),
+    directionDeg,
+  };
+}
+
+export function buildPolyline(points: readonly Point[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+export function buildArrowheads(points: readonly Point[], arrowCount: number): string {
+  const { point, directionDeg } = locateOnLine(points, ARROW_FRACTION);
+  return createRange(arrowCount)
+    .map(index => {
+      const tip = getPolarPoint(
+        point,
+        (index - (arrowCount - 2) / 2) * ARROW_SPACING,
+        directionDeg,
+      );
+      const getBarb = (angleDeg: number) =>
+        getPolarPoint(tip, BARB_LENGTH, directionDeg + angleDeg);
+      return buildPolyline([getBarb(-BARB_ANGLE_DEG), tip, getBarb(BARB_ANGLE_DEG)]);
+    })
+    .join('');
+}

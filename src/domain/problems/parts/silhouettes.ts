@@ -1,0 +1,54 @@
+import type { PlaneVector } from '../../radar/planeVector';
+import { createArea, createMark, createPoint, type Shape } from '../shapes';
+
+type Outline = readonly (readonly [east: number, north: number])[];
+
+// prettier-ignore
+const SHIP_PROFILE: Outline = [
+  [-0.6, -0.6], [-0.7, 0.4], [-0.25, 0.4], [-0.25, 0.75], [-0.15, 0.75], [-0.15, 1], [0.15, 1],
+  [0.15, 0.4], [0.7, 0.4], [1, 0.55], [0.6, -0.3],
+];
+// prettier-ignore
+const SHIP_SECTION: Outline = [
+  [-0.8, 0], [-1, 0.06], [-1, 0.55], [-0.6, 0.55], [-0.6, 0.72], [-0.9, 0.78], [-0.07, 0.78],
+  [-0.04, 1], [0.04, 1], [0.07, 0.78], [0.9, 0.78], [0.6, 0.72], [0.6, 0.55], [1, 0.55], [1, 0.06],
+  [0.8, 0],
+];
+// prettier-ignore
+const ISLET: Outline = [[-1.6, -0.6], [-0.8, 0.22], [-0.4, 0.42], [0.4, 0.42], [0.9, 0.15], [1.8, -0.9]];
+// prettier-ignore
+const TOWER: Outline = [[-0.25, 0.42], [-0.14, 0.95], [0.14, 0.95], [0.25, 0.42]];
+
+function scaleOutline(
+  outline: Outline,
+  origin: PlaneVector,
+  eastScale: number,
+  northScale: number,
+): PlaneVector[] {
+  return outline.map(([east, north]) =>
+    createPoint(origin.east + east * eastScale, origin.north + north * northScale),
+  );
+}
+
+/** The invisible mark keeps the stern in view. */
+export function buildShipProfile(waterline: PlaneVector, height: number): Shape[] {
+  return [
+    createArea('guide', scaleOutline(SHIP_PROFILE, waterline, height, height)),
+    createMark('guide', 'none', createPoint(waterline.east - height / 2, waterline.north)),
+  ];
+}
+
+export function createShipSection(keel: PlaneVector, halfBeam: number, height: number): Shape {
+  return createArea('guide', scaleOutline(SHIP_SECTION, keel, halfBeam, height));
+}
+
+/** The invisible mark keeps the islet in view. */
+export function buildLighthouse(foot: PlaneVector, lantern: PlaneVector): Shape[] {
+  const height = lantern.north - foot.north;
+  return [
+    createArea('land', scaleOutline(ISLET, foot, 1, height)),
+    createArea('guide', scaleOutline(TOWER, foot, 1, height)),
+    createMark('accent', 'sun', lantern),
+    createMark('guide', 'none', createPoint(foot.east + 0.5, foot.north - 0.5)),
+  ];
+}

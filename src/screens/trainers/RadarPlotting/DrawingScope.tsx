@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { LeftToRight } from '../../../components/common/LeftToRight';
+import { ConstructionView } from '../../../components/construction/ConstructionView';
+import { ShapeGroup } from '../../../components/construction/ShapeGroup';
+import type { Point } from '../../../components/diagrams/polarGeometry';
+import type { PictureArea } from '../../../components/frame/instrumentLayout';
+import { listPlotAnswers, PLOT_STAGES, type PlotStage } from '../../../domain/plotting/plotAnswers';
+import {
+  buildDrawingShapes,
+  describeSide,
+  formatDrawnLine,
+  locateDrawnLines,
+} from '../../../domain/plotting/plotDrawing';
+import { listEchoMarks } from '../../../domain/plotting/plotSteps';
+import { readAnswers } from '../../../domain/problems/answerFields';
+import { subtractVectors } from '../../../domain/radar/planeVector';
+import { useDraft } from '../../../hooks/useDraft';
+import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
+import { SCOPE_COLORS } from '../../../styles/constructionColors';
+import { useTheme } from '../../../styles/theme';
+import { useProblemText } from '../shared/problemFrame/useProblemText';
+import { fitPlot } from './fitPlot';
+import { Magnifier } from './Magnifier';
+import { ScopeBackdrop } from './ScopeBackdrop';
+import { usePencilDrag } from './usePencilDrag';
+import type { SolvedPlot } from './usePlotText';
+
+const DRAWN_NAMES = PLOT_STAGES.flatMap(stage => stage.drawnNames);
+
+interface DrawingScopeProps {
+  plot: SolvedPlot;
+  stage: PlotStage;
+  area: PictureArea;
+}
+
+/** The scope on which a finger draws the line of `stage`. Lifting it stores the line in the draft. */
+export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
+  const { problem, solution } = plot;
+  const { t } = useTranslation('plotting');
+  const colors = SCOPE_COLORS[useTheme().name];
+  const { formatPhrase } = useProblemText();
+  const draft = useDraft(PLOT_DRAFT_ID);
+  const projection = useMemo(
+    () => fitPlot(plot, stage.id === 'pointW' ? 'aroundO' : 'whole', area),
+    [area, plot, stage],
+  );
+  const drawnAnswers = listPlotAnswers(solution, DRAWN_NAMES);
+  const { startNm, endNm } = locateDrawnLines(solution, readAnswers(drawnAnswers, draft.texts))[
+    stage.id
+  ];
+  const formatLineTo = (pencil: Point) =>
+    startNm ? formatDrawnLine(stage, subtractVectors(projection.getVector(pencil), startNm)) : {};
+  const { gesture, drag } = usePencilDrag({
+    isEnabled: startNm !== undefined,
+    handle: endNm && projection.getPoint(endNm),
+    onRelease: pencil => draft.setTexts(formatLineTo(pencil)),
+  });
+
+  const values = readAnswers(drawnAnswers, {
+    ...draft.texts,
+    ...(drag && formatLineTo(drag.pencil)),
+  });
+  const shapes = [
+    ...buildDrawingShapes(problem, solution, values, stage),
+    ...listEchoMarks(problem),
+  ];
+  const backdrop = <ScopeBackdrop plot={plot} area={area} projection={projection} />;
+  return (
+    <LeftToRight>
+      <GestureDetector gesture={gesture}>
+        {/* On Android, Gesture Handler ignores touches on a view that has no background. */}
+        <View collapsable={false} style={{ backgroundColor: colors.paper }}>
+          <ConstructionView
+            area={area}
+            projection={projection}
+            layers={[shapes]}
+            drawnCount={0}
+            colors={colors}
+            description={t('scopeDescription')}
+            formatPhrase={formatPhrase}
+            renderBackdrop={() => backdrop}
+          />
+        </View>
+      </GestureDetector>
+      {drag && startNm && (
+        <Magnifier
+          area={area}
+          focus={drag.pencil}
+          finger={drag.finger}
+          reading={formatPhrase(describeSide(startNm, projection.getVector(drag.pencil)))}
+        >
+          {backdrop}
+          <ShapeGroup shapes={shapes} projection={projection} colors={colors} />
+        </Magnifier>
+      )}
+    </LeftToRight>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../../components/common/AppText';
+import { getUncoveredBox } from '../../../components/construction/fitProjection';
+import type { Point } from '../../../components/diagrams/polarGeometry';
+import type { PictureArea } from '../../../components/frame/instrumentLayout';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
+
+export const MAGNIFICATION = 2.5;
+const LENS_SIZE = 104;
+const WIDTH = 132;
+
+interface MagnifierProps {
+  area: PictureArea;
+  /** The canvas point under the crosshair. */
+  focus: Point;
+  finger: Point;
+  reading: string;
+  /** SVG elements, in the coordinates of the canvas. */
+  children: ReactNode;
+}
+
+/** A lens in the upper corner that is farther from the finger. */
+export function Magnifier({ area, focus: { x, y }, finger, reading, children }: MagnifierProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const box = getUncoveredBox(area);
+  const left = finger.x > area.width / 2 ? box.left + SPACING.sm : box.right - WIDTH - SPACING.sm;
+  const side = LENS_SIZE / MAGNIFICATION;
+  return (
+    <View
+      testID="magnifier"
+      aria-hidden
+      style={[styles.magnifier, { left, top: box.top + SPACING.sm }]}
+    >
+      <View style={styles.lens}>
+        <Svg width="100%" height="100%" viewBox={`${x - side / 2} ${y - side / 2} ${side} ${side}`}>
+          {children}
+          <Path
+            d={`M${x - side / 2} ${y}h${side}M${x} ${y - side / 2}v${side}`}
+            stroke={colors.accent}
+            strokeWidth={0.5}
+          />
+        </Svg>
+      </View>
+      <AppText
+        variant="micro"
+        weight="semibold"
+        color="onSlate"
+        isCompact
+        isCentered
+        style={styles.reading}
+      >
+        {reading}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  magnifier: {
+    position: 'absolute',
+    width: WIDTH,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    pointerEvents: 'none',
+  },
+  lens: {
+    width: LENS_SIZE,
+    height: LENS_SIZE,
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: RADIUS.round,
+    borderColor: colors.onSlate,
+    backgroundColor: colors.slate,
+  },
+  reading: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.slate,
+  },
+}));

@@ -1,0 +1,84 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
+import type { PictureArea } from '../../../../components/frame/instrumentLayout';
+import {
+  InstrumentScreen,
+  type InstrumentScreenProps,
+} from '../../../../components/frame/InstrumentScreen';
+import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
+import { layout } from '../../../../styles/layout';
+import { GivenFigures, type GivenText } from './GivenFigures';
+
+const MAX_PINNED_COUNT = 3;
+const ESTIMATED_PANEL_HEIGHT = 54;
+
+interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'> {
+  area: PictureArea;
+  topInset: number;
+}
+
+function InsetPicture({ area, topInset, renderPicture }: InsetPictureProps) {
+  return renderPicture(
+    useMemo(
+      () => ({ ...area, insets: { ...area.insets, top: area.insets.top + topInset } }),
+      [area, topInset],
+    ),
+  );
+}
+
+export interface ProblemFrameProps extends Omit<InstrumentScreenProps, 'overlay'> {
+  task: string;
+  givens: readonly GivenText[];
+  /** The tables that the problem prints. */
+  extracts?: ReactNode;
+  /** Puts `children`, which are then the marks and the working, before the statement. */
+  isSolved?: boolean;
+}
+
+/** The screen of a navigation problem or a radar plot. The first figures stay over the picture. */
+export function ProblemFrame({
+  task,
+  givens,
+  extracts,
+  isSolved,
+  renderPicture,
+  children,
+  ...screenProps
+}: ProblemFrameProps) {
+  const [panelHeight = ESTIMATED_PANEL_HEIGHT, measurePanel] = useMeasuredHeight();
+  // Four figures are usually two pairs, such as two positions.
+  const fittingCount = givens.length === MAX_PINNED_COUNT + 1 ? 2 : MAX_PINNED_COUNT;
+  const pinnedCount = useIsTextLarge() ? 0 : fittingCount;
+  return (
+    <InstrumentScreen
+      restingFraction={0.52}
+      {...screenProps}
+      renderPicture={area => (
+        <InsetPicture
+          area={area}
+          topInset={pinnedCount > 0 ? panelHeight : 0}
+          renderPicture={renderPicture}
+        />
+      )}
+      overlay={
+        <View style={layout.contentWidth}>
+          <GivenFigures
+            surface="slate"
+            givens={givens.slice(0, pinnedCount)}
+            onLayout={measurePanel}
+          />
+        </View>
+      }
+    >
+      {isSolved && children}
+      <AppText variant="label" weight="regular">
+        {task}
+      </AppText>
+      <GivenFigures surface="card" givens={givens.slice(pinnedCount)} />
+      {extracts}
+      {!isSolved && children}
+    </InstrumentScreen>
+  );
+}

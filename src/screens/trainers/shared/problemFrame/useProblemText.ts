@@ -1,0 +1,57 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatArcmin } from '../../../../domain/celestial/formatAngles';
+import {
+  formatAnswerMagnitude,
+  getAnswerSide,
+  type AnswerFormat,
+} from '../../../../domain/problems/answerFormats';
+import type { Phrase } from '../../../../domain/problems/phrase';
+import type { Answer } from '../../../../domain/problems/problem';
+import { formatMeasure } from '../../../../i18n/formatMeasure';
+import { useLanguage } from '../../../../i18n/useLanguage';
+
+/** Returns the functions that put a problem's phrases and answers into the current language. */
+export function useProblemText() {
+  const { t } = useTranslation(['problems', 'problemTerms']);
+  const { language } = useLanguage();
+
+  const formatPhrase = useCallback(
+    (phrase: Phrase) =>
+      [phrase]
+        .flat()
+        .map(fragment => {
+          if (typeof fragment === 'string') return fragment;
+          return 'termId' in fragment
+            ? t(`problemTerms:${fragment.termId}`)
+            : formatMeasure(fragment.figure, fragment.unit, language);
+        })
+        .join(' '),
+    [language, t],
+  );
+
+  function formatAnswer(answerValue: number, format: AnswerFormat): string {
+    const figure = formatAnswerMagnitude(answerValue, format);
+    const value = format.unit
+      ? formatMeasure(figure, format.unit, language)
+      : figure + (format.reference ?? '');
+    const side = getAnswerSide(answerValue, format);
+    return side ? t(`sided.${side}`, { value }) : value;
+  }
+
+  /** Formats as "062°T ±2°". */
+  function formatExpected({ expected, format, tolerance }: Answer<string>): string {
+    const toleranceTexts = {
+      decimal: String(tolerance),
+      bearing: `${tolerance}°`,
+      angle: `${tolerance}°`,
+      degreesMinutes: formatArcmin(tolerance),
+      clock: formatMeasure(tolerance, 'minute', language),
+    };
+    return (
+      formatAnswer(expected, format) + (tolerance > 0 ? ` ±${toleranceTexts[format.notation]}` : '')
+    );
+  }
+
+  return { formatPhrase, formatAnswer, formatExpected };
+}
