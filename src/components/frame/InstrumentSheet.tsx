@@ -49,8 +49,6 @@ export function InstrumentSheet({
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
   const travelHeight = expandedHeight - restingHeight;
   const isContentDraggable = travelHeight > 0 && (!isExpanded || isScrolledToTop);
-  // A touch scrolls the content only in the direction that does not drag the sheet.
-  const scrollDirection = isExpanded ? 'pan-down' : 'pan-up';
   const { expansion, handleGesture, contentGesture, scrollGesture } = useSheetDrag({
     travelHeight,
     isExpanded,
@@ -100,10 +98,7 @@ export function InstrumentSheet({
         {isScrollable ? (
           <GestureDetector gesture={contentGesture}>
             <View collapsable={false} style={layout.fill}>
-              <GestureDetector
-                gesture={scrollGesture}
-                touchAction={isContentDraggable ? scrollDirection : 'pan-y'}
-              >
+              <GestureDetector gesture={scrollGesture}>
                 <ScrollView
                   ref={scrollRef}
                   keyboardShouldPersistTaps="handled"
