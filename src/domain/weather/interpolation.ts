@@ -4,6 +4,7 @@ import type { GridGeometry, GridPoint, WeatherGrid } from './weatherGrid';
 
 /** On the edge of a cell, its far corners still answer if land hides the near ones. */
 const MIN_SEA_WEIGHT = 1e-6;
+const NEIGHBOUR_OFFSETS = [-1, 0, 1];
 
 /** One term of a weighted mean. */
 export interface Weight {
@@ -11,34 +12,46 @@ export interface Weight {
   weight: number;
 }
 
+function weighCorner(grid: GridGeometry, point: GridPoint, row: number, column: number) {
+  return {
+    row,
+    column,
+    index: row * grid.columnCount + ((column + grid.columnCount) % grid.columnCount),
+    weight: (1 - Math.abs(point.row - row)) * (1 - Math.abs(point.column - column)),
+  };
+}
+
 /** Returns the bilinear weights of the four nodes around `point`, which is inside `grid`. */
 export function listNodeWeights(grid: GridGeometry, point: GridPoint): (Weight & GridPoint)[] {
   const southRow = Math.min(Math.floor(point.row), grid.rowCount - 2);
   const westColumn = Math.max(0, Math.ceil(point.column) - 1);
-  const createWeight = (row: number, column: number) => ({
-    row,
-    column,
-    index: row * grid.columnCount + (column % grid.columnCount),
-    weight: (1 - Math.abs(point.row - row)) * (1 - Math.abs(point.column - column)),
-  });
   return [
-    createWeight(southRow, westColumn),
-    createWeight(southRow, westColumn + 1),
-    createWeight(southRow + 1, westColumn),
-    createWeight(southRow + 1, westColumn + 1),
+    weighCorner(grid, point, southRow, westColumn),
+    weighCorner(grid, point, southRow, westColumn + 1),
+    weighCorner(grid, point, southRow + 1, westColumn),
+    weighCorner(grid, point, southRow + 1, westColumn + 1),
   ];
 }
 
-/** Like `listNodeWeights`, without the nodes that are on land or behind it. */
+/** Returns the nine nodes nearest to `point`, with equal weights. */
+function listNearbyNodes(grid: GridGeometry, point: GridPoint): (Weight & GridPoint)[] {
+  const [row, column] = [Math.round(point.row), Math.round(point.column)];
+  return NEIGHBOUR_OFFSETS.flatMap(rowOffset =>
+    NEIGHBOUR_OFFSETS.map(columnOffset => ({ ...weighCorner(grid, point, row + rowOffset, column + columnOffset), weight: 1 })),
+  );
+}
+
+/**
+ * Like `listNodeWeights`, without the nodes that are on land or behind it. In a bay that reaches no
+ * corner of its cell, it takes the nodes that it reaches just outside.
+ */
 export function listSeaWeights(grid: WeatherGrid, point: GridPoint): Weight[] {
   const seaPoint = findSeaPoint(grid, point);
   if (!seaPoint) return [];
-  const nodes = listNodeWeights(grid, point).filter(node => isSeaPath(grid, seaPoint, node));
+  const corners = listNodeWeights(grid, point).filter(node => isSeaPath(grid, seaPoint, node));
+  const nodes = corners.length > 0 ? corners : listNearbyNodes(grid, point).filter(node => isSeaPath(grid, seaPoint, node));
   const totalWeight = nodes.reduce((sum, { weight }) => sum + weight + MIN_SEA_WEIGHT, 0);
-  return nodes.map(({ index, weight }) => ({
-    index,
-    weight: (weight + MIN_SEA_WEIGHT) / totalWeight,
-  }));
+  return nodes.map(({ index, weight }) => ({ index, weight: (weight + MIN_SEA_WEIGHT) / totalWeight }));
 }
 
 /** Returns the linear weights of the valid times around `timeMs`, or none outside them. */

@@ -8,6 +8,7 @@ import {
   listNodeWeights,
   listSeaWeights,
   listTimeWeights,
+  type Weight,
 } from './interpolation';
 import {
   mapFields,
@@ -17,6 +18,18 @@ import {
   type WeatherField,
   type WeatherGrid,
 } from './weatherGrid';
+
+const hourlyWeightsByTimes = new WeakMap<number[], Weight[][]>();
+
+/** Returns the time weights of each hour. Every position of a grid shares them. */
+function listHourlyWeights(validTimesMs: number[]): Weight[][] {
+  const startMs = getItemAt(validTimesMs, 0);
+  const weights =
+    hourlyWeightsByTimes.get(validTimesMs) ??
+    createRange((Math.max(...validTimesMs) - startMs) / HOUR_MS + 1).map(hour => listTimeWeights(validTimesMs, startMs + hour * HOUR_MS));
+  hourlyWeightsByTimes.set(validTimesMs, weights);
+  return weights;
+}
 
 /** Removes the error of 32-bit storage, which could put a value that is on a limit over it. */
 function roundToHundredth(value: number): number {
@@ -37,10 +50,7 @@ export function sampleGrid(
   const nodeWeights = listNodeWeights(grid, point);
   const seaWeights = listSeaWeights(grid, point);
   const startMs = getItemAt(validTimesMs, 0);
-  const hourCount = (Math.max(...validTimesMs) - startMs) / HOUR_MS + 1;
-  const weightsByHour = createRange(hourCount).map(hour =>
-    listTimeWeights(validTimesMs, startMs + hour * HOUR_MS),
-  );
+  const weightsByHour = listHourlyWeights(validTimesMs);
 
   function sampleField(field: WeatherField): (number | null)[] {
     if (!fields.includes(field)) return [];
