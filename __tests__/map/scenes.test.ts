@@ -14,6 +14,11 @@ import { createJammingScene } from '../../src/map/jamming/jammingScene';
 import { drawPathScene } from '../../src/map/pathScene';
 import { createBarbScene } from '../../src/map/wind/barbScene';
 import { createColorTable, createFieldScene, drawFieldBlend } from '../../src/map/wind/fieldScene';
+import {
+  createIsobarScene,
+  drawIsobarScene,
+  ISOBAR_FONT_SIZE,
+} from '../../src/map/wind/isobarScene';
 import { advanceTrails, createTrails, drawTrails } from '../../src/map/wind/trails';
 import { JAMMING_COLORS } from '../../src/styles/jammingColors';
 import { MAP_PALETTES } from '../../src/styles/mapColors';
@@ -130,6 +135,18 @@ test.each(['barb', 'arrow'])('a %s is drawn only where the flow is known', symbo
   const scene = createBarbScene(skia, raster, gulfViewport, '#FFFFFF', symbol);
   const pixels = renderScene(skia, gulfViewport, drawPathScene, scene).listPaintedPixels();
   expect(new Set(pixels.map(({ x }) => x < 120))).toEqual(new Set([true]));
+});
+
+test('a low is lettered at its centre, and follows a pan', () => {
+  const data = skia.Data.fromBytes(readFileSync(`generated/fonts/${FONT_FAMILIES.semibold}.ttf`));
+  const font = skia.Font(skia.Typeface.MakeFreeTypeFaceFromData(data), ISOBAR_FONT_SIZE);
+  const centers = [{ x: gulfViewport.x, y: gulfViewport.y, kind: 'low', pressureHpa: 996 }];
+  const scene = createIsobarScene(skia, { segments: [], centers }, gulfViewport, { font, palette });
+  const viewport = panViewport(gulfViewport, { x: 40, y: 0 });
+  const { left, right } = computeBounds(
+    renderScene(skia, viewport, drawIsobarScene, scene).listPaintedPixels(),
+  );
+  expect(Math.abs((left + right) / 2 - 160)).toBeLessThan(2);
 });
 
 describe('trails', () => {

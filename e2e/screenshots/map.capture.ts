@@ -1,4 +1,4 @@
-import { getShownText, openApp, openTab, pressButton } from '../app';
+import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
 import { createTouchSender, openJammingMap, openWindMap } from '../map';
 import { captureScreen } from './captureScreen';
@@ -6,6 +6,20 @@ import { captureScreen } from './captureScreen';
 const TRAIL_GROWTH_MS = 2000;
 const GESTURE_STEP_COUNT = 12;
 const STEPS_PER_FRAME = 3;
+const PASSAGE = {
+  id: 'doha',
+  name: '',
+  speedKn: 8,
+  maxWindKn: 25,
+  maxWaveM: 2.5,
+  waypoints: [
+    { name: 'Jebel Ali', lat: 25.1, lon: 54.9 },
+    { name: '', lat: 25.8, lon: 53.4 },
+    { name: 'Doha', lat: 25.3, lon: 51.8 },
+  ],
+  createdAtMs: 0,
+  updatedAtMs: 0,
+};
 
 test.use({ hasTouch: true });
 
@@ -36,12 +50,26 @@ test('wind map layers', async ({ page }) => {
   await openWindMap(page);
   await captureScreen(page, 'wind-barbs');
   await page.getByRole('radio', { name: 'Pressure' }).click();
+  await pressButton(page, 'Zoom out');
   await captureScreen(page, 'wind-pressure');
+  await pressButton(page, 'Zoom in');
   await pressButton(page, /Force \d/);
   await page.getByRole('radio', { name: 'Waves' }).click();
   await captureScreen(page, 'wind-waves');
+});
+
+test('wind map with a passage', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWindMap(page);
+  await dispatchAction(page, {
+    type: 'passages/savePassage',
+    payload: { ...PASSAGE, departAtMs: Date.now() },
+  });
   await pressButton(page, 'Map options');
   await captureScreen(page, 'wind-options');
+  await page.getByRole('switch', { name: /Doha/ }).click();
+  await page.getByRole('slider', { name: 'Forecast time' }).click({ position: { x: 26, y: 20 } });
+  await captureScreen(page, 'wind-passage');
 });
 
 test('wind map without a location', async ({ page }) => {

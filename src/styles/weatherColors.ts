@@ -89,6 +89,7 @@ const DAY_PALETTE: MapPalette = {
   land: '#1B2536EE',
   coast: '#9FB0C5',
   label: '#FFFFFF',
+  landLabel: '#C3CEDD',
   halo: '#0A1222',
   ownPosition: '#64B5F6',
 };

@@ -32,7 +32,7 @@ test('shows the level and counts at the ship’s position, with the time window'
   await launchJammingMap(createSource(HORMUZ_CELLS));
   expect(screen.getByText('High interference')).toBeVisible();
   expect(screen.getByText('Aircraft with poor accuracy: 7 of 20')).toBeVisible();
-  expect(screen.getByText(/^\w{3} \d\d:\d\d to \w{3} \d\d:\d\d$/)).toBeVisible();
+  expect(screen.getByText(/ · \w{3} \d\d:\d\d to \w{3} \d\d:\d\d$/)).toBeVisible();
 });
 
 test('says how old the reports are', async () => {

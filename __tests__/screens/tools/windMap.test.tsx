@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
+import { createEmptyPlan } from '../../../src/domain/passages/passageDraft';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
+import { savePassage } from '../../../src/store/passages/passagesSlice';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import {
   advanceTime,
   launchApp,
   openTab,
   pressButton,
+  pressElement,
   pressRadio,
   restartApp,
 } from '../../support/app';
@@ -112,6 +115,31 @@ test('the picker opens a meteogram of the whole week', async () => {
   expect(
     screen.getAllByLabelText(/Gusts 26 kn\. Waves up to 1\.4 m\.$/).length,
   ).toBeGreaterThanOrEqual(14);
+});
+
+test('with a passage shown, the picker reads the weather where the ship will be', async () => {
+  const { store } = await launchWindMap(
+    createWeatherServices((_timeMs, { lat }) => ({ windKn: 4 * Math.abs(lat - 22) })),
+  );
+  const waypoints = [25, 27].map(lat => ({ name: '', lat, lon: 52.5 }));
+  const plan = {
+    ...createEmptyPlan(0),
+    name: 'Northbound',
+    waypoints,
+    speedKn: 12,
+    departAtMs: Date.now(),
+  };
+  act(
+    () =>
+      void store.dispatch(savePassage({ ...plan, id: 'north', createdAtMs: 0, updatedAtMs: 0 })),
+  );
+  await pressButton('Map options');
+  await pressElement(screen.getByRole('switch', { name: /Northbound/ }));
+  expect(screen.getByText('12 kn')).toBeOnTheScreen();
+
+  advanceTimeline(1);
+
+  expect(screen.getByText('16 kn')).toBeOnTheScreen();
 });
 
 test('the options give the size and the spacing of each region', async () => {

@@ -37,7 +37,10 @@ export function listNodeWeights(grid: GridGeometry, point: GridPoint): (Weight &
 function listNearbyNodes(grid: GridGeometry, point: GridPoint): (Weight & GridPoint)[] {
   const [row, column] = [Math.round(point.row), Math.round(point.column)];
   return NEIGHBOUR_OFFSETS.flatMap(rowOffset =>
-    NEIGHBOUR_OFFSETS.map(columnOffset => ({ ...weighCorner(grid, point, row + rowOffset, column + columnOffset), weight: 1 })),
+    NEIGHBOUR_OFFSETS.map(columnOffset => ({
+      ...weighCorner(grid, point, row + rowOffset, column + columnOffset),
+      weight: 1,
+    })),
   );
 }
 
@@ -49,9 +52,15 @@ export function listSeaWeights(grid: WeatherGrid, point: GridPoint): Weight[] {
   const seaPoint = findSeaPoint(grid, point);
   if (!seaPoint) return [];
   const corners = listNodeWeights(grid, point).filter(node => isSeaPath(grid, seaPoint, node));
-  const nodes = corners.length > 0 ? corners : listNearbyNodes(grid, point).filter(node => isSeaPath(grid, seaPoint, node));
+  const nodes =
+    corners.length > 0
+      ? corners
+      : listNearbyNodes(grid, point).filter(node => isSeaPath(grid, seaPoint, node));
   const totalWeight = nodes.reduce((sum, { weight }) => sum + weight + MIN_SEA_WEIGHT, 0);
-  return nodes.map(({ index, weight }) => ({ index, weight: (weight + MIN_SEA_WEIGHT) / totalWeight }));
+  return nodes.map(({ index, weight }) => ({
+    index,
+    weight: (weight + MIN_SEA_WEIGHT) / totalWeight,
+  }));
 }
 
 /** Returns the linear weights of the valid times around `timeMs`, or none outside them. */

@@ -4,6 +4,9 @@ import type { WeatherRaster } from './weatherRaster';
 const ISOBAR_INTERVALS_HPA = [1, 2, 4];
 const WIDEST_INTERVAL_HPA = 8;
 const MAX_ISOBAR_COUNT = 14;
+/** In raster cells: between any two labels, and between two of the same isobar. */
+const MIN_LABEL_SPACING = 6;
+const MIN_REPEAT_SPACING = 24;
 /** A centre is the extreme of this many raster cells on every side. */
 const CENTER_RADIUS = 8;
 /** It stands out by this much from the whole rim of that square, which rounding noise does not. */
@@ -89,6 +92,22 @@ export function traceIsobars(raster: WeatherRaster): IsobarSegment[] {
     }
   }
   return segments;
+}
+
+/** Returns segments that are far enough apart for each to carry its value. */
+export function selectLabelledSegments(
+  segments: IsobarSegment[],
+  cellSize: number,
+): IsobarSegment[] {
+  const selected: IsobarSegment[] = [];
+  for (const segment of segments) {
+    const isCrowded = selected.some(({ start, pressureHpa }) => {
+      const spacing = pressureHpa === segment.pressureHpa ? MIN_REPEAT_SPACING : MIN_LABEL_SPACING;
+      return Math.hypot(start.x - segment.start.x, start.y - segment.start.y) < spacing * cellSize;
+    });
+    if (!isCrowded) selected.push(segment);
+  }
+  return selected;
 }
 
 /** `sign` is 1 for a high and −1 for a low. Of several equal nodes, only the first is the centre. */

@@ -26,7 +26,9 @@ function listHourlyWeights(validTimesMs: number[]): Weight[][] {
   const startMs = getItemAt(validTimesMs, 0);
   const weights =
     hourlyWeightsByTimes.get(validTimesMs) ??
-    createRange((Math.max(...validTimesMs) - startMs) / HOUR_MS + 1).map(hour => listTimeWeights(validTimesMs, startMs + hour * HOUR_MS));
+    createRange((Math.max(...validTimesMs) - startMs) / HOUR_MS + 1).map(hour =>
+      listTimeWeights(validTimesMs, startMs + hour * HOUR_MS),
+    );
   hourlyWeightsByTimes.set(validTimesMs, weights);
   return weights;
 }

@@ -6,20 +6,20 @@ import {
   createIsobarScene,
   drawIsobarScene,
   ISOBAR_FONT_SIZE,
-  type IsobarLayout,
+  type PressureChart,
 } from './isobarScene';
 
-/** Isobars with their values, and the highs and lows. */
-export function IsobarLayer({ layout }: { layout: IsobarLayout }) {
+/** Isobars, highs and lows. The isobars' values are among the map's labels. */
+export function IsobarLayer({ segments, centers }: PressureChart) {
   const { useFont } = loadSkia();
-  const { skia, palette } = useMapContext();
+  const { skia, palette, coarseViewport } = useMapContext();
   const font = useFont(
     require('../../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf'),
     ISOBAR_FONT_SIZE,
   );
   const scene = useMemo(
-    () => font && createIsobarScene(skia, layout, { font, palette }),
-    [font, layout, palette, skia],
+    () => font && createIsobarScene(skia, { segments, centers }, coarseViewport, { font, palette }),
+    [centers, coarseViewport, font, palette, segments, skia],
   );
   return scene && <MapLayer scene={scene} drawScene={drawIsobarScene} />;
 }

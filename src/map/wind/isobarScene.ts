@@ -1,23 +1,15 @@
 import type { SkFont } from '@shopify/react-native-skia';
 import type { Point } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
-import {
-  findPressureCenters,
-  traceIsobars,
-  type IsobarSegment,
-} from '../../domain/weather/pressureChart';
-import type { WeatherRaster } from '../../domain/weather/weatherRaster';
+import type { IsobarSegment, PressureCenter } from '../../domain/weather/pressureChart';
 import type { MapPalette } from '../../styles/mapColors';
 import { buildPath, createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
 import { drawPathScene } from '../pathScene';
 import type { SkiaApi } from '../skia';
 
 export const ISOBAR_FONT_SIZE = 11;
-const LINE_OPACITY = 0.7;
+const LINE_OPACITY = 0.55;
 const HALO_WIDTH = 3.5;
-/** In pixels: between any two labels, and between two of the same isobar. */
-const MIN_LABEL_SPACING = 64;
-const MIN_REPEAT_SPACING = 260;
 /** Weather charts use these letters in every language. */
 const CENTER_SYMBOLS = { high: 'H', low: 'L' };
 const SYMBOL_SCALE = 2.4;
@@ -27,39 +19,15 @@ interface IsobarStyle {
   palette: MapPalette;
 }
 
-function selectLabelledSegments(segments: IsobarSegment[], centers: Point[], resolution: number) {
-  const isNear = (first: Point, second: Point, spacing: number) =>
-    Math.hypot(first.x - second.x, first.y - second.y) < spacing * resolution;
-  const selected: IsobarSegment[] = [];
-  for (const segment of segments) {
-    const isCrowded =
-      centers.some(center => isNear(center, segment.start, MIN_LABEL_SPACING)) ||
-      selected.some(({ start, pressureHpa }) =>
-        isNear(
-          start,
-          segment.start,
-          pressureHpa === segment.pressureHpa ? MIN_REPEAT_SPACING : MIN_LABEL_SPACING,
-        ),
-      );
-    if (!isCrowded) selected.push(segment);
-  }
-  return selected;
+export interface PressureChart {
+  segments: IsobarSegment[];
+  centers: PressureCenter[];
 }
-
-/** Returns what the pressure layer draws. Place names keep clear of its `labelPoints`. */
-export function layOutIsobars(raster: WeatherRaster, viewport: Viewport) {
-  const segments = traceIsobars(raster);
-  const centers = findPressureCenters(raster);
-  const labelledSegments = selectLabelledSegments(segments, centers, viewport.resolution);
-  const labelPoints = [...centers, ...labelledSegments.map(({ start }) => start)];
-  return { viewport, segments, centers, labelledSegments, labelPoints };
-}
-
-export type IsobarLayout = ReturnType<typeof layOutIsobars>;
 
 export function createIsobarScene(
   skia: SkiaApi,
-  { viewport, segments, centers, labelledSegments }: IsobarLayout,
+  { segments, centers }: PressureChart,
+  viewport: Viewport,
   { font, palette }: IsobarStyle,
 ) {
   const path = buildPath(skia, builder => {
@@ -82,15 +50,10 @@ export function createIsobarScene(
       createStrokePaint(skia, palette.halo, HALO_WIDTH),
       createFillPaint(skia, palette.label),
     ],
-    texts: [
-      ...labelledSegments.map(({ start, pressureHpa }) =>
-        createText(start, String(pressureHpa), ISOBAR_FONT_SIZE / 3),
-      ),
-      ...centers.flatMap(center => [
-        createText(center, CENTER_SYMBOLS[center.kind], 1, SYMBOL_SCALE),
-        createText(center, center.pressureHpa.toFixed(0), 1.5 * ISOBAR_FONT_SIZE),
-      ]),
-    ],
+    texts: centers.flatMap(center => [
+      createText(center, CENTER_SYMBOLS[center.kind], 1, SYMBOL_SCALE),
+      createText(center, center.pressureHpa.toFixed(0), 1.5 * ISOBAR_FONT_SIZE),
+    ]),
   };
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../../../components/frame/InstrumentScreen';
 import type { Position } from '../../../domain/geodesy/position';
 import { MapControls } from '../../../map/MapControls';
+import { MapObstacle } from '../../../map/MapObstacle';
 import { MarkerLayer } from '../../../map/MarkerLayer';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { LocationNotice } from '../position/LocationNotice';
@@ -21,8 +22,11 @@ const CREDIT_PANEL_BOTTOM = 68;
 interface LocatedMapProps
   extends
     LocatedCamera,
-    Pick<InstrumentScreenProps, 'title' | 'subtitle' | 'picturePalette'>,
-    Pick<AppMapProps, 'description' | 'palettes' | 'underlay' | 'children'> {
+    Pick<InstrumentScreenProps, 'title' | 'picturePalette'>,
+    Pick<
+      AppMapProps,
+      'description' | 'palettes' | 'labels' | 'markerPoints' | 'underlay' | 'overlay' | 'children'
+    > {
   /** The tapped position. Null means the ship's own. */
   selection: Position | null;
   onSelect(selection: Position | null): void;
@@ -39,7 +43,6 @@ interface LocatedMapProps
 /** A map screen with the ship's position, a selection, controls, and `panel` in its sheet. */
 export function LocatedMap({
   title,
-  subtitle,
   picturePalette,
   own,
   camera,
@@ -72,7 +75,6 @@ export function LocatedMap({
   return (
     <InstrumentScreen
       title={title}
-      subtitle={subtitle}
       picturePalette={picturePalette}
       sheetPalette="dark"
       hasHeaderScrim
@@ -95,11 +97,15 @@ export function LocatedMap({
           {toolbar}
           <View style={[StyleSheet.absoluteFill, styles.controls, { top: toolbarHeight }]}>
             {own.position && (
-              <View style={styles.source}>
+              <MapObstacle camera={camera} style={styles.source}>
                 <PositionSourcePill {...own} />
-              </View>
+              </MapObstacle>
             )}
-            {legend && <View style={styles.legend}>{legend}</View>}
+            {legend && (
+              <MapObstacle camera={camera} style={styles.legend}>
+                {legend}
+              </MapObstacle>
+            )}
             <MapControls camera={camera}>
               <RoundButton
                 icon={own.fix ? 'crosshairs-gps' : 'crosshairs-question'}

@@ -14,7 +14,7 @@ interface SourceRowProps {
 export function SourceRow({ attribution, children }: SourceRowProps) {
   return (
     <View style={styles.row}>
-      <View style={styles.item}>{children}</View>
+      <View style={[styles.item, styles.age]}>{children}</View>
       <View style={styles.item}>
         <AttributionLink attribution={attribution} />
       </View>
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
+  age: { paddingVertical: SPACING.xs },
   item: { maxWidth: '100%' },
 });

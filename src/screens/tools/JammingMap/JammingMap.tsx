@@ -33,7 +33,6 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
     <>
       <LocatedMap
         title={t('title')}
-        subtitle={t('subtitle')}
         picturePalette="inherit"
         own={own}
         camera={camera}
@@ -56,7 +55,7 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
               {t('caution')}
             </AppText>
             <AppText variant="caption" color="muted" isCompact>
-              {t('window', { start, end })}
+              {`${t('subtitle')} · ${t('window', { start, end })}`}
             </AppText>
             <SourceRow attribution={data.attribution}>
               <DataAgeLabel data={data} />

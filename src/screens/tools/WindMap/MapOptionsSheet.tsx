@@ -8,6 +8,10 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { Weather } from '../../../hooks/feeds/useWeather';
+import { useAppSelector } from '../../../hooks/useStore';
+import { formatDate } from '../../../i18n/formatDate';
+import { formatPassageTitle } from '../../../i18n/formatPassageTitle';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
 
@@ -34,7 +38,17 @@ export function MapOptionsSheet({
   ...sheetProps
 }: MapOptionsSheetProps) {
   const { t } = useTranslation('wind');
+  const { language } = useLanguage();
   const isMotionReduced = useIsMotionReduced();
+  const passages = Object.values(useAppSelector(state => state.passages)).sort(
+    (left, right) => right.departAtMs - left.departAtMs,
+  );
+
+  function selectPassage(passageId: string | null) {
+    onChange({ ...options, passageId });
+    if (passageId) sheetProps.onClose();
+  }
+
   return (
     <BottomSheet title={t('options')} {...sheetProps}>
       {!isMotionReduced && (
@@ -50,6 +64,26 @@ export function MapOptionsSheet({
       <AppText variant="caption" color="muted">
         {t('barbKey')}
       </AppText>
+      <Section title={t('passages')}>
+        <AppText variant="caption" color="muted">
+          {t(passages.length > 0 ? 'passageHint' : 'noPassages')}
+        </AppText>
+        {passages.length > 0 && (
+          <ListGroup>
+            {passages.map(passage => (
+              <SwitchRow
+                key={passage.id}
+                title={formatPassageTitle(passage, language)}
+                subtitle={t('departs', {
+                  time: formatDate(passage.departAtMs, 'dateTime', language),
+                })}
+                isOn={passage.id === options.passageId}
+                onChange={isOn => selectPassage(isOn ? passage.id : null)}
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Section>
       <Section title={t('downloads')}>
         <Card>
           {weather.grids.map(({ region, byteCount, fetchedAtMs, dLat }) => (

@@ -1,17 +1,19 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
-  type SharedValue,
 } from 'react-native-reanimated';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectPosition } from '../../../domain/map/mercator';
-import { toScreenPoint, type Viewport } from '../../../domain/map/viewport';
+import { toScreenPoint, type Rect } from '../../../domain/map/viewport';
 import { useLanguage } from '../../../i18n/useLanguage';
+import type { MapCamera } from '../../../map/useMapCamera';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { PickerReading, type PickerReadingProps } from './PickerReading';
@@ -20,16 +22,39 @@ const POLE_LENGTH = 44;
 const POLE_WIDTH = 2;
 /** The pole starts at the edge of the position's marker. */
 const MARKER_RADIUS = 9;
+const CREDIT_ROW_HEIGHT = 56;
 const CONTROLS_WIDTH = MIN_TOUCH_SIZE + SPACING.md;
+const SETTLING_MS = 150;
+
+/** Returns a function that reports the flag's rectangle. Labels avoid it once it has stopped moving. */
+function useFlagObstacle({ obstacles: { setRect } }: MapCamera) {
+  const id = useId();
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(
+    () => () => {
+      clearTimeout(timer.current);
+      setRect(id, undefined);
+    },
+    [id, setRect],
+  );
+  return useCallback(
+    (rect: Rect) => {
+      clearTimeout(timer.current);
+      timer.current = setTimeout(() => setRect(id, rect), SETTLING_MS);
+    },
+    [id, setRect],
+  );
+}
 
 interface PickerProps extends PickerReadingProps {
   position: Position;
-  viewport: SharedValue<Viewport>;
+  camera: MapCamera;
   insets: EdgeInsets;
 }
 
 /** A flag on a pole at `position`. It follows the camera on the UI thread, and stays in view. */
-export function Picker({ position, viewport, insets, ...readingProps }: PickerProps) {
+export function Picker({ position, camera, insets, ...readingProps }: PickerProps) {
+  const { viewport } = camera;
   const { direction, isRtl } = useLanguage();
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -40,7 +65,7 @@ export function Picker({ position, viewport, insets, ...readingProps }: PickerPr
   const placement = useDerivedValue(() => {
     const view = viewport.get();
     const { x, y } = toScreenPoint(view, point);
-    const isAbove = y - MARKER_RADIUS - POLE_LENGTH - height >= insets.top;
+    const isAbove = y - MARKER_RADIUS - POLE_LENGTH - height >= insets.top + CREDIT_ROW_HEIGHT;
     const poleY = isAbove ? y - MARKER_RADIUS - POLE_LENGTH : y + MARKER_RADIUS;
     const flagX = Math.max(leftMargin, Math.min(x - RADIUS.md, view.width - rightMargin - width));
     return {
@@ -51,6 +76,13 @@ export function Picker({ position, viewport, insets, ...readingProps }: PickerPr
       flagY: isAbove ? poleY - height : poleY + POLE_LENGTH,
     };
   });
+  const reportFlagRect = useFlagObstacle(camera);
+  useAnimatedReaction(
+    () => placement.get(),
+    ({ flagX: x, flagY: y }) => {
+      if (width > 0) scheduleOnRN(reportFlagRect, { x, y, width, height });
+    },
+  );
   const poleStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: placement.get().poleX }, { translateY: placement.get().poleY }],
   }));

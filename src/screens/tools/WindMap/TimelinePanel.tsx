@@ -13,7 +13,7 @@ import { listAxisDays } from '../../../domain/weather/timeline';
 import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useUnits } from '../../../hooks/useUnits';
 import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
@@ -33,8 +33,9 @@ interface TimelinePanelProps {
   /** The forecast at the picker. */
   forecast: Forecast | undefined;
   /** Null closes the meteogram. */
-  selection: Position | null;
-  onCloseMeteogram(): void;
+  position: Position | null;
+  /** Absent in a side panel, which always has room for the meteogram. */
+  onCloseMeteogram?(): void;
 }
 
 /** The timeline, and below it on the same axis the meteogram of the selected position. */
@@ -42,7 +43,7 @@ export function TimelinePanel({
   weather,
   timeline,
   forecast,
-  selection,
+  position,
   onCloseMeteogram,
 }: TimelinePanelProps) {
   const { t } = useTranslation('wind');
@@ -62,28 +63,30 @@ export function TimelinePanel({
     <View>
       {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
       <TimelineControl timeline={timeline} {...axis} />
-      {!selection && !forecast && (
+      {!position && !forecast && (
         <AppText variant="caption" isCompact>
           {t('tapHint')}
         </AppText>
       )}
-      {selection && (
+      {position && (
         <>
           <View style={styles.heading}>
             <View style={[layout.fill, styles.titles]}>
               <AppText variant="label" isCompact>
-                {formatPosition(selection, 0)}
+                {formatPosition(position, 0)}
               </AppText>
               <AppText variant="micro" color="muted" isCompact>
                 {forecast ? t(hasHalfDays ? 'halfDayPeaks' : 'dayPeaks', units) : t('noForecast')}
               </AppText>
             </View>
-            <IconButton
-              icon="close"
-              color="muted"
-              label={t('closeMeteogram')}
-              onPress={onCloseMeteogram}
-            />
+            {onCloseMeteogram && (
+              <IconButton
+                icon="close"
+                color="muted"
+                label={t('closeMeteogram')}
+                onPress={onCloseMeteogram}
+              />
+            )}
           </View>
           {forecast && <Meteogram {...{ forecast, startMs, endMs }} {...axis} />}
         </>
@@ -91,7 +94,7 @@ export function TimelinePanel({
       <SourceRow attribution={weather.attribution}>
         <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
       </SourceRow>
-      {selection && forecast && <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />}
+      {position && forecast && <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />}
     </View>
   );
 }
@@ -100,7 +103,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginEnd: -SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
     marginBottom: -SPACING.sm,
   },
   titles: {

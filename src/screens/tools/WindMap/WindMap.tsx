@@ -2,15 +2,21 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
+import { useHasTwoColumns } from '../../../components/frame/pane';
+import { getItemAt } from '../../../domain/arrays';
 import type { Position } from '../../../domain/geodesy/position';
+import { projectPosition } from '../../../domain/map/mercator';
+import { HOUR_MS } from '../../../domain/time';
 import { sampleForecast } from '../../../domain/weather/sampleForecast';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
 import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useAppSelector } from '../../../hooks/useStore';
+import { OwnShipLayer } from '../../../map/route/OwnShipLayer';
+import { PassageLayer } from '../../../map/route/PassageLayer';
 import { BarbLayer } from '../../../map/wind/BarbLayer';
 import { FieldLayer } from '../../../map/wind/FieldLayer';
 import { IsobarLayer } from '../../../map/wind/IsobarLayer';
-import { layOutIsobars } from '../../../map/wind/isobarScene';
 import { ParticleLayer } from '../../../map/wind/ParticleLayer';
 import { WEATHER_MAP_PALETTES } from '../../../styles/weatherColors';
 import { LocatedMap } from '../../shared/map/LocatedMap';
@@ -20,6 +26,8 @@ import { LayerSwitch } from './LayerSwitch';
 import { MapOptionsSheet, type MapOptions } from './MapOptionsSheet';
 import { Picker } from './Picker';
 import { TimelinePanel } from './TimelinePanel';
+import { usePlannedShip } from './usePlannedShip';
+import { usePressureChart } from './usePressureChart';
 import { PLAYBACK_STEP_MS, useTimeline } from './useTimeline';
 import { useWeatherRaster } from './useWeatherRaster';
 
@@ -32,6 +40,7 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
   const { t } = useTranslation('wind');
   const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
+  const hasSidePanel = useHasTwoColumns();
   const [layer, setLayer] = useState<WeatherLayer>('wind');
   const [options, setOptions] = useState<MapOptions>({ hasTrails: true, passageId: null });
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
@@ -41,14 +50,15 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
   const { coarseViewport } = camera;
 
   const raster = useWeatherRaster(weather.grids, coarseViewport, layer, timeMs);
-  const isobars = useMemo(
-    () =>
-      layer === 'pressure' && raster && coarseViewport
-        ? layOutIsobars(raster, coarseViewport)
-        : null,
-    [coarseViewport, layer, raster],
-  );
-  const position = selection ?? own.position;
+  const { segments, centers, labels } = usePressureChart(layer === 'pressure' ? raster : null);
+  const passages = useAppSelector(state => state.passages);
+  const passage = options.passageId === null ? undefined : passages[options.passageId];
+  const ship = usePlannedShip(passage, timeMs);
+  const markerPoints = useMemo(() => {
+    const ends = passage ? [...passage.waypoints.slice(0, 1), ...passage.waypoints.slice(-1)] : [];
+    return [...(centers ?? []), ...ends.map(projectPosition)];
+  }, [centers, passage]);
+  const position = selection ?? ship?.position ?? own.position;
   const forecast = useMemo(
     () => (position ? sampleForecast(weather, position) : undefined),
     [position, weather],
@@ -57,6 +67,15 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
   const symbol = layer === 'waves' ? 'arrow' : 'barb';
   const hasSymbols = !hasTrails && layer !== 'pressure';
   const motion = hasTrails ? 'trails' : symbol;
+
+  function changeOptions(nextOptions: MapOptions) {
+    setOptions(nextOptions);
+    const nextPassage = nextOptions.passageId !== null && passages[nextOptions.passageId];
+    if (!nextPassage || nextPassage === passage) return;
+    setSelection(null);
+    timeline.selectTime(Math.floor(nextPassage.departAtMs / HOUR_MS) * HOUR_MS);
+    camera.centerOn(getItemAt(nextPassage.waypoints, 0));
+  }
 
   return (
     <>
@@ -81,11 +100,27 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
         }
         toolbar={<LayerSwitch layer={layer} onChange={setLayer} />}
         legend={<LayerLegend layer={layer} />}
+        labels={labels}
+        markerPoints={markerPoints}
+        overlay={
+          passage &&
+          ship && (
+            <>
+              <PassageLayer waypoints={passage.waypoints} />
+              <OwnShipLayer
+                {...ship.position}
+                cogDeg={ship.courseDeg}
+                accuracyM={0}
+                isUncertain={false}
+              />
+            </>
+          )
+        }
         renderCallout={insets =>
           position && (
             <Picker
               {...{ position, forecast, layer, timeMs, insets }}
-              viewport={camera.viewport}
+              camera={camera}
               onPress={() => setSelection(selection ? null : position)}
             />
           )
@@ -99,17 +134,18 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
         }
         panel={
           <TimelinePanel
-            {...{ weather, timeline, forecast, selection }}
-            onCloseMeteogram={() => setSelection(null)}
+            {...{ weather, timeline, forecast }}
+            position={hasSidePanel ? position : selection}
+            onCloseMeteogram={hasSidePanel ? undefined : () => setSelection(null)}
           />
         }
       >
-        {isobars && <IsobarLayer layout={isobars} />}
+        {segments && <IsobarLayer segments={segments} centers={centers} />}
       </LocatedMap>
       <MapOptionsSheet
         weather={weather}
         options={options}
-        onChange={setOptions}
+        onChange={changeOptions}
         isVisible={areOptionsVisible}
         onClose={() => setAreOptionsVisible(false)}
       />

@@ -7,6 +7,7 @@ import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { formatUtcOffset } from '../../../../domain/timeZones';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
+import { formatPassageTitle } from '../../../../i18n/formatPassageTitle';
 import { useLanguage } from '../../../../i18n/useLanguage';
 
 const MAX_PRECISE_DISTANCE_NM = 100;
@@ -44,11 +45,7 @@ export function usePassageFormats() {
       t('dayTime', { day: formatDay(timeMs), time: formatTime(timeMs) });
     const formatDeparture = (timeMs: number) => `${formatDayTime(timeMs)} ${formatOffset(timeMs)}`;
 
-    function formatTitle({ name, waypoints }: Route): string {
-      const from = waypoints[0]?.name;
-      const to = waypoints.length > 1 && waypoints.at(-1)?.name;
-      return name.trim() || (from && to ? t('fromTo', { from, to }) : t('untitled'));
-    }
+    const formatTitle = (route: Route) => formatPassageTitle(route, language);
 
     function formatRouteSize(waypointCount: number, distanceNm: number): string {
       return `${t('waypointCount', { count: waypointCount })} · ${formatDistance(distanceNm)}`;
