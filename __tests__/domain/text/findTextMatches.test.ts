@@ -20,6 +20,10 @@ test.each([
   ['a hyphen typed as a space', 'a power-driven vessel', 'power driven', ['power-driven']],
   ['Arabic digits in the query', 'القاعدة 15', '١٥', ['15']],
   ['a curly apostrophe', "the vessel's side", 'vessel’s', ["vessel's"]],
+  ['a missing hyphen', 'a proper look-out', 'lookout', ['look-out']],
+  ['a space typed in a compound', 'her sternlight', 'stern light', ['sternlight']],
+  ['accents', 'København', 'kobenhavn', ['København']],
+  ['the article', 'للسفينة الشراعية', 'سفينة شراعية', ['للسفينة الشراعية']],
   ['spaces around the query', 'fog signal', ' fog ', ['fog']],
 ])('ignores %s', (_description, text, query, expectedTexts) => {
   expect(listMatchedTexts(text, query)).toEqual(expectedTexts);
@@ -33,19 +37,39 @@ test.each(['', '  ', 'َ'])('finds nothing for the blank query "%s"', query => {
   expect(findTextMatches('سَفينة', query)).toEqual([]);
 });
 
-test('every match is a spelling of the query', () => {
-  const unit = fc.constantFrom(...'aB (.سأاةهَّـ-1');
-  assertProperty(
-    fc.property(
-      fc.string({ unit, maxLength: 60 }),
-      fc.string({ unit, maxLength: 3 }),
-      (text, query) => {
-        for (const matchedText of listMatchedTexts(text, query)) {
-          expect(normalizeSearchText(matchedText)).toBe(normalizeSearchText(query));
-        }
-      },
-    ),
-  );
+test('a word that only seems to have the article keeps its first letters', () => {
+  expect(listMatchedTexts('عنوان الألوان', 'ألوان')).toEqual(['الألوان']);
+});
+
+describe('for any text', () => {
+  const unit = fc.constantFrom(...'aBé (.?سأالةهوؤيَّـ-1', 'ئو', 'ئا', 'يء ');
+  const textArbitrary = fc.string({ unit, maxLength: 12 });
+
+  test('normalization is idempotent', () => {
+    assertProperty(
+      fc.property(textArbitrary.map(normalizeSearchText), text => {
+        expect(normalizeSearchText(text)).toBe(text);
+      }),
+    );
+  });
+
+  test('the text, typed as a query, passes the filter', () => {
+    assertProperty(
+      fc.property(textArbitrary, text => {
+        expect(filterItemsByQuery([text], text, item => [item])).toEqual([text]);
+      }),
+    );
+  });
+
+  test('a query and its normalized form have the same matches, none of them empty', () => {
+    assertProperty(
+      fc.property(textArbitrary, fc.string({ unit, maxLength: 2 }), (text, query) => {
+        const matchedTexts = listMatchedTexts(text, query);
+        expect(matchedTexts).toEqual(listMatchedTexts(text, normalizeSearchText(query)));
+        expect(matchedTexts).not.toContain('');
+      }),
+    );
+  });
 });
 
 test('filters by every word of the query, in any order', () => {

@@ -1,12 +1,25 @@
-import type { Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 
+interface ScreenListProps<Item> extends FlatListProps<Item> {
+  /** Identifies the query or filter behind `data`. The list returns to its top when it changes. */
+  filterKey?: string;
+  ref?: Ref<FlatList<Item> | null>;
+}
+
 /** A virtualized list with a screen's padding, for use in `<Screen isScrollable={false}>`. */
-export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
+export function ScreenList<Item>({ filterKey, ref, ...props }: ScreenListProps<Item>) {
+  const listRef = useRef<FlatList<Item>>(null);
+  useImperativeHandle<FlatList<Item> | null, FlatList<Item> | null>(ref, () => listRef.current);
+  useEffect(() => {
+    if (filterKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
   return (
     <FlatList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[layout.contentWidth, styles.content]}

@@ -1,8 +1,7 @@
-import { buildPhrasePattern, normalizeSearchText } from '../text/findTextMatches';
+import { ARABIC_PREFIXES, buildPhrasePattern, splitQuery } from '../text/findTextMatches';
 
 const WORD_CHARACTERS = 'a-z0-9\\u0621-\\u065f';
-/** Arabic joins the article, conjunctions and some prepositions to the start of a word. */
-const ARABIC_WORD_START = `(?:^|[^${WORD_CHARACTERS}])[وف]?(?:[بك]?ال|لل|[بل])?`;
+const ARABIC_WORD_START = `(?:^|[^${WORD_CHARACTERS}])${ARABIC_PREFIXES}`;
 
 /** Matches one phrase, with three degrees of strictness. */
 export interface PhrasePatterns {
@@ -28,13 +27,13 @@ function compilePhrase(phrase: string): PhrasePatterns {
 }
 
 export function listQueryWords(query: string): string[] {
-  const words = new Set(normalizeSearchText(query).split(' ').filter(Boolean));
+  const words = new Set(splitQuery(query));
   return [...words].sort((left, right) => right.length - left.length);
 }
 
 export function compileQuery(query: string): CompiledQuery {
   return {
-    phrase: compilePhrase(normalizeSearchText(query)),
+    phrase: compilePhrase(splitQuery(query).join(' ')),
     words: listQueryWords(query).map(compilePhrase),
   };
 }

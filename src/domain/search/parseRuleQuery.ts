@@ -1,6 +1,6 @@
 import { parseCitation, type Citation } from '../rules/citations';
 import { ANNEX_NUMERALS } from '../rules/rule';
-import { normalizeSearchText } from '../text/findTextMatches';
+import { splitQuery } from '../text/findTextMatches';
 
 // These match normalized text, in which the letter ة has become ه.
 const RULE_QUERY = /^(?:rule|r\.?|(?:ال)?قاعده)? ?(\d+)(?![\d.])(.*)$/;
@@ -16,7 +16,7 @@ function parseLabel(text: string): string | undefined {
 
 /** Reads a query that is only a reference, such as "15", "rule 17a ii" or "annex 4". */
 export function parseRuleQuery(query: string): Citation | undefined {
-  const text = normalizeSearchText(query);
+  const text = splitQuery(query).join(' ');
   const [, ruleNumber, ruleLabel] = RULE_QUERY.exec(text) ?? [];
   const [, annex = '', section, annexLabel] = ANNEX_QUERY.exec(text) ?? [];
   const labelText = ruleLabel ?? annexLabel;

@@ -1,61 +1,111 @@
 import { normalizeDigits } from './digits';
-import { findContentWord } from './searchSynonyms';
+import { listEquivalentPhrases } from './searchSynonyms';
 import type { TextRange } from './textRange';
 
-/** Arabic vowel marks, the superscript alef and the tatweel. */
-const IGNORED_CHARACTER_CLASS = '[\\u064b-\\u065f\\u0670\\u0640]';
+/** Combining accents, Arabic vowel marks, the tatweel, and characters without width. */
+const IGNORED_CHARACTER_CLASS =
+  '[\\u0300-\\u036f\\u064b-\\u065f\\u0670\\u0640\\u00ad\\u200b-\\u200d\\ufeff]';
 const IGNORED_CHARACTERS = new RegExp(IGNORED_CHARACTER_CLASS, 'g');
+/** The shaped letters and ligatures of Arabic text that was copied from a PDF. */
+const PRESENTATION_FORMS = /[\ufb50-\ufdff\ufe70-\ufefc]+/g;
 
 /** Each key stands for all the characters of its value, which people type interchangeably. */
 const CHARACTER_VARIANTS: Record<string, string> = {
   ا: 'اأإآٱ',
-  ي: 'يىی',
+  و: 'وؤ',
+  ي: 'يىیئ',
   ه: 'هة',
   ك: 'كک',
+  a: 'aàáâãäå',
+  e: 'eèéêë',
+  o: 'oóôöø',
+  u: 'uúü',
   "'": "'’‘′",
 };
-const VARIANT_REPLACEMENTS = Object.entries(CHARACTER_VARIANTS).map(([character, variants]) => ({
-  character,
-  pattern: new RegExp(`[${variants}]`, 'g'),
-}));
-const WORD_SEPARATOR = '[\\s\\-–]+';
-const WORD_SEPARATORS = new RegExp(WORD_SEPARATOR, 'g');
+const CHARACTERS_BY_VARIANT = new Map(
+  Object.entries(CHARACTER_VARIANTS).flatMap(([character, variants]) =>
+    [...variants.slice(1)].map(variant => [variant, character] as const),
+  ),
+);
+const VARIANTS = new RegExp(`[${[...CHARACTERS_BY_VARIANT.keys()].join('')}]`, 'g');
+
+const PUNCTUATION = `"“”„«»'’‘′?؟!.,،;؛:…`;
+const EDGE_PUNCTUATION = new RegExp(`^[${PUNCTUATION}]+|[${PUNCTUATION}]+$`, 'g');
+/** Can be empty, so that "stern light" finds "sternlight". */
+const WORD_SEPARATOR = `[\\s\\-–${PUNCTUATION}]*`;
+
+/** Arabic joins the article, conjunctions and some prepositions to the start of a word. */
+export const ARABIC_PREFIXES = '[وف]?(?:[بك]?ال|لل|[بل])?';
+const ARTICLE = /^[وف]?(?:[بك]?ال|لل)(?=..)/;
+/** Normalized words, such as ألوان and آلية, whose first letters only look like the article. */
+const FALSE_ARTICLE = /^ال(?:وا[نح]|ي[ها]|يا[تف]|ا[تف]|غا[مء]|زام|زاميه?|قاء)$/;
 
 /** Returns the form in which two spellings of one phrase are equal. */
 export function normalizeSearchText(text: string): string {
-  const plainText = normalizeDigits(text).toLowerCase().replace(IGNORED_CHARACTERS, '');
-  return VARIANT_REPLACEMENTS.reduce(
-    (result, { pattern, character }) => result.replace(pattern, character),
-    plainText.replace(WORD_SEPARATORS, ' ').trim(),
-  );
+  return normalizeDigits(text)
+    .replace(PRESENTATION_FORMS, forms => forms.normalize('NFKC'))
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(/[ئء](?=[وؤ])/g, 'و')
+    .replace(VARIANTS, variant => CHARACTERS_BY_VARIANT.get(variant) ?? variant)
+    .replace(/يء+/g, 'ي')
+    .replace(/[\s\-–]+/g, ' ')
+    .trim();
 }
 
-function buildCharacterPattern(character: string): string {
-  const variants = CHARACTER_VARIANTS[character];
-  const pattern = variants ? `[${variants}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
-  return `${pattern}${IGNORED_CHARACTER_CLASS}*`;
+function removeArticle(word: string): string {
+  return FALSE_ARTICLE.test(word) ? word : word.replace(ARTICLE, '');
+}
+
+/** Returns the normalized words of `query`, without the quotes and punctuation around them. */
+export function splitQuery(query: string): string[] {
+  return normalizeSearchText(query)
+    .split(' ')
+    .map(word => word.replace(EDGE_PUNCTUATION, ''))
+    .filter(Boolean);
+}
+
+/** Inverts `normalizeSearchText` for one character. A hyphen may join two Latin letters. */
+function buildCharacterPattern(character: string, nextCharacter = ''): string {
+  const isHamzaSeat = character === 'و' && nextCharacter === 'و';
+  const variants = isHamzaSeat ? 'وؤئء' : CHARACTER_VARIANTS[character];
+  return [
+    variants ? `[${variants}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'),
+    `${IGNORED_CHARACTER_CLASS}*`,
+    character === 'ي' ? `(?:ء${IGNORED_CHARACTER_CLASS}*)*` : '',
+    /^[a-z]{2}$/.test(character + nextCharacter) ? '-?' : '',
+  ].join('');
 }
 
 function buildSpellingPattern(word: string): string {
-  return [...word].map(buildCharacterPattern).join('');
+  return [...word]
+    .map((character, index, characters) => buildCharacterPattern(character, characters[index + 1]))
+    .join('');
 }
 
 function buildWordPattern(word: string): string {
-  const contentWord = findContentWord(word);
-  if (!contentWord) return buildSpellingPattern(word);
-  return `(?:${buildSpellingPattern(word)}|${buildSpellingPattern(contentWord)})`;
+  const stem = removeArticle(word);
+  const patterns = [...listEquivalentPhrases(stem), stem].map(phrase =>
+    phrase.split(' ').map(buildSpellingPattern).join(WORD_SEPARATOR),
+  );
+  return `(?:${patterns.join('|')})`;
 }
 
-/** Returns the source of a regular expression for every spelling and synonym of `phrase`. */
+/**
+ * Returns the source of a regular expression for every spelling and synonym of `phrase`, with or
+ * without the Arabic article. A match begins after the first word's prefixes.
+ */
 export function buildPhrasePattern(phrase: string): string {
-  return normalizeSearchText(phrase).split(' ').map(buildWordPattern).join(WORD_SEPARATOR);
+  return splitQuery(phrase)
+    .map(buildWordPattern)
+    .join(WORD_SEPARATOR + ARABIC_PREFIXES);
 }
 
 /** Compiles `query` once, for searching many texts. A blank query matches nothing. */
 export function createTextMatcher(query: string): (text: string) => TextRange[] {
   const source = buildPhrasePattern(query);
   if (source === '') return () => [];
-  const pattern = new RegExp(source, 'gi');
+  const pattern = new RegExp(`(?:ال|لل)?${source}`, 'gi');
   return text => {
     const ranges: TextRange[] = [];
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
@@ -65,7 +115,7 @@ export function createTextMatcher(query: string): (text: string) => TextRange[] 
   };
 }
 
-/** Finds `query` in `text`, ignoring case, hyphens, Arabic vowel marks, tatweel and alef forms. */
+/** Finds the phrase `query` in `text`, in any spelling that `buildPhrasePattern` accepts. */
 export function findTextMatches(text: string, query: string): TextRange[] {
   return createTextMatcher(query)(text);
 }
@@ -76,8 +126,8 @@ export function filterItemsByQuery<Item>(
   query: string,
   getTexts: (item: Item) => string[],
 ): Item[] {
-  const words = normalizeSearchText(query).split(' ').filter(Boolean);
-  const patterns = words.map(word => new RegExp(buildPhrasePattern(word), 'i'));
+  const patterns = splitQuery(query).map(word => new RegExp(buildWordPattern(word), 'i'));
+  if (patterns.length === 0) return [...items];
   return items.filter(item => {
     const text = getTexts(item).join('\n');
     return patterns.every(pattern => pattern.test(text));

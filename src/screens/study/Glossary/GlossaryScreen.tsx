@@ -39,6 +39,7 @@ export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string } |
     >
       <ScreenList
         data={terms}
+        filterKey={query}
         renderItem={({ item }) => (
           <TermCard term={item} query={query} onPress={() => termSheet.open(item)} />
         )}

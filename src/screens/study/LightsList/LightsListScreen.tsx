@@ -9,7 +9,7 @@ import { SearchField } from '../../../components/common/SearchField';
 import { Section } from '../../../components/common/Section';
 import { ListDetailLayout, useHasDetailPane } from '../../../components/frame/ListDetailLayout';
 import { getItemAt } from '../../../domain/arrays';
-import { filterItemsByQuery } from '../../../domain/text/findTextMatches';
+import { searchVessels } from '../../../domain/lights/searchVessels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { VesselRow } from '../../shared/VesselRow';
@@ -24,13 +24,7 @@ export function LightsListScreen() {
   const [query, setQuery] = useState('');
   const hasDetailPane = useHasDetailPane();
   const [selectedId, setSelectedId] = useState(() => getItemAt(vesselCatalog.listAll(), 0).id);
-  const vessels = filterItemsByQuery(vesselCatalog.listAll(), query, vessel => [
-    vessel.nameEn,
-    vessel.nameAr,
-    vessel.descriptionEn,
-    vessel.descriptionAr,
-    vessel.citation,
-  ]);
+  const vessels = searchVessels(vesselCatalog.listAll(), query);
 
   return (
     <ListDetailLayout detail={<VesselLightsView vesselId={selectedId} />}>
@@ -43,6 +37,7 @@ export function LightsListScreen() {
       >
         <ScreenList
           data={vessels}
+          filterKey={query}
           windowSize={LIST_WINDOW_SIZE}
           renderItem={({ item, index }) => {
             const row = (

@@ -39,8 +39,7 @@ export function SearchScreen() {
       isScrollable={false}
     >
       <ScreenList
-        // A new query starts at the top of its results.
-        key={query}
+        filterKey={query}
         data={results}
         keyExtractor={result => getStudyItemKey(result.item)}
         renderItem={({ item: result }) => (
