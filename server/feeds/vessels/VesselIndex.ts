@@ -32,7 +32,7 @@ interface StationEntry {
 }
 
 function createVesselReport({ report, reportedAtMs }: AisTrack, station: AisStation): VesselReport {
-  const vesselReport = { ts: reportedAtMs / SECOND_MS, ...report };
+  const vesselReport = { ...report, ts: reportedAtMs / SECOND_MS };
   return station.tracks.length > 1 ? { ...vesselReport, isMmsiShared: true } : vesselReport;
 }
 

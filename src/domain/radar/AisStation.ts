@@ -92,7 +92,8 @@ export class AisStation {
     };
     const isFull = this.tracks.length === MAX_TRACKS_PER_MMSI;
     const keptTracks = isFull ? [...this.tracks].sort(compareEvictionOrder).slice(1) : this.tracks;
-    this.tracks = [...keptTracks, newTrack];
+    // Unlike a spread, `concat` allocates no spare capacity, which adds up over 200,000 stations.
+    this.tracks = keptTracks.concat(newTrack);
     return newTrack;
   }
 

@@ -223,9 +223,9 @@ export const radarMessages = defineMessages({
     'noMatch.title': 'لا هدف مطابق',
     'noMatch.message':
       'يشمل البحث الأهداف الملتقطة ضمن {{value, mile}}، وقد يتأخر وصول الاسم 6 دقائق.',
-    'source.ship': 'نظام AIS للسفينة',
-    'source.feed': 'AIS عبر الإنترنت',
-    'source.both': 'السفينة والإنترنت',
+    'source.ship': 'من السفينة',
+    'source.feed': 'من الإنترنت',
+    'source.both': 'من المصدرين',
     'group.cargo': 'بضائع',
     'group.tanker': 'ناقلة',
     'group.passenger': 'ركاب، سريعة',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
+import { usePane } from '../../../components/frame/pane';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
@@ -14,6 +15,7 @@ import { TargetOverview } from './list/TargetOverview';
 import { RadarSettingsSheet } from './RadarSettingsSheet';
 import { RadarOverlay } from './scope/RadarOverlay';
 import { RadarScope } from './scope/RadarScope';
+import { MIN_REGULAR_WIDTH } from './scope/scopeView';
 import { TargetDetails } from './target/TargetDetails';
 import { TargetHeader } from './target/TargetHeader';
 import { RadarContext, useRadarSession } from './useRadar';
@@ -24,6 +26,7 @@ const TARGET_RESTING_FRACTION = 0.53;
 export function RadarScreen() {
   const { t } = useTranslation(['radar', 'tools']);
   const navigation = useAppNavigation();
+  const isNarrow = usePane().width < MIN_REGULAR_WIDTH;
   const { monitor, feed } = useRadarSession();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [query, setQuery] = useState<string | null>(null);
@@ -56,7 +59,7 @@ export function RadarScreen() {
         title={t('tools:tool.Radar')}
         actions={
           <>
-            <ManOverboardButton shape="pill" />
+            {!isNarrow && <ManOverboardButton shape="pill" />}
             <RoundButton
               icon="tune"
               variant="header"
@@ -72,7 +75,11 @@ export function RadarScreen() {
         renderPicture={area => (
           <>
             <RadarScope area={area} selectedId={selectedId} onSelect={selectTarget} />
-            <RadarOverlay area={area} hasSelection={selectedId !== null} />
+            <RadarOverlay
+              area={area}
+              hasSelection={selectedId !== null}
+              hasManOverboardButton={isNarrow}
+            />
           </>
         )}
         sheetHeader={

@@ -54,7 +54,7 @@ export function useTargetFormats() {
   }
 
   function getTypeName({ report, risk }: TrackedTarget): string {
-    if (identifyDistressBeacon(report)) return t(`risk.${risk}`);
+    if (identifyDistressBeacon(report)) return t('unnamed', { mmsi: report.mmsi });
     if (risk !== 'aid') return t(`type.${getShipType(report) ?? 'unknown'}`);
     const aidType = getAidType(report);
     const name = aidType ? t(`aid.${aidType}`) : t('risk.aid');

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
@@ -15,11 +15,10 @@ import { updatePreferences } from '../../../../store/preferences/preferencesSlic
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { PositionSourcePill } from '../../../shared/position/PositionSourcePill';
+import { ManOverboardButton } from '../../shared/ManOverboardButton';
 import { useRadarSelector } from '../useRadar';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
-import { isAreaWide } from './scopeView';
-
-const MIN_WIDTH_FOR_LARGE_FIGURES = 375;
+import { isAreaWide, MIN_REGULAR_WIDTH } from './scopeView';
 
 function OwnMotion({ size }: { size: FigureSize }) {
   const { listMotionFigures } = useTargetFormats();
@@ -42,96 +41,104 @@ function Caption({ text }: { text: string }) {
   );
 }
 
-function ScopeControls() {
+function ScopeWarning() {
+  const { t } = useTranslation('radar');
+  const messageKey = useRadarSelector(({ ownPosition, liveSources, orientation, settings }) => {
+    if (!ownPosition.position) return 'noPosition';
+    if (liveSources.length === 0) return 'notLive';
+    return orientation === settings.orientation ? null : 'noCourse';
+  });
+  if (!messageKey) return null;
+  return (
+    <View style={[layout.centered, styles.inert]}>
+      <Pill label={t(messageKey)} icon="alert" tone="warning" />
+    </View>
+  );
+}
+
+/** The orientation and range buttons, with `children` between them. */
+function ScopeControls({ children }: { children: ReactNode }) {
   const { t } = useTranslation('radar');
   const dispatch = useAppDispatch();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const settings = useRadarSelector(snapshot => snapshot.settings);
-  const orientation = useRadarSelector(snapshot => snapshot.orientation);
-  const isLive = useRadarSelector(snapshot => snapshot.liveSources.length > 0);
-  const hasPosition = useRadarSelector(snapshot => snapshot.ownPosition.position !== null);
   const isCourseUp = settings.orientation === 'courseUp';
 
-  function getWarning() {
-    if (!hasPosition) return t('noPosition');
-    if (!isLive) return t('notLive');
-    return orientation === settings.orientation ? null : t('noCourse');
-  }
-
-  if (isChoosingRange) {
-    return (
-      <Segments
-        label={t('rangeScale')}
-        options={RANGE_SCALES_NM.map(value => ({ value, label: String(value) }))}
-        value={settings.rangeNm}
-        onChange={rangeNm => {
-          dispatch(updatePreferences({ radar: { rangeNm } }));
-          setIsChoosingRange(false);
-        }}
-      />
-    );
-  }
-  const warning = getWarning();
   return (
-    <View style={styles.spreadRow}>
-      <RoundButton
-        label={t('orientation.courseUp')}
-        isSelected={isCourseUp}
-        onPress={() =>
-          dispatch(
-            updatePreferences({ radar: { orientation: isCourseUp ? 'northUp' : 'courseUp' } }),
-          )
-        }
-      >
-        <Icon name="navigation" size={16} color={isCourseUp ? 'onPrimary' : 'onControl'} />
-        <AppText
-          variant="micro"
-          weight="bold"
-          color={isCourseUp ? 'onPrimary' : 'onControl'}
-          isCompact
-        >
-          {isCourseUp ? 'COG' : 'N'}
-        </AppText>
-      </RoundButton>
-      {warning && (
-        <View style={[layout.shrink, styles.inert]}>
-          <Pill label={warning} icon="alert" tone="warning" />
-        </View>
+    <>
+      {isChoosingRange && (
+        <Segments
+          label={t('rangeScale')}
+          options={RANGE_SCALES_NM.map(value => ({ value, label: String(value) }))}
+          value={settings.rangeNm}
+          onChange={rangeNm => {
+            dispatch(updatePreferences({ radar: { rangeNm } }));
+            setIsChoosingRange(false);
+          }}
+        />
       )}
-      <RoundButton
-        label={t('rangeButton', { value: settings.rangeNm })}
-        onPress={() => setIsChoosingRange(true)}
-      >
-        <AppText
-          variant="label"
-          weight="bold"
-          color="onControl"
-          isCompact
-          style={styles.rangeValue}
+      <View style={styles.spreadRow}>
+        <RoundButton
+          label={t('orientation.courseUp')}
+          isSelected={isCourseUp}
+          onPress={() =>
+            dispatch(
+              updatePreferences({ radar: { orientation: isCourseUp ? 'northUp' : 'courseUp' } }),
+            )
+          }
         >
-          {String(settings.rangeNm)}
-        </AppText>
-        <AppText variant="micro" weight="semibold" color="muted" isCompact>
-          {t('mileSymbol')}
-        </AppText>
-      </RoundButton>
-    </View>
+          <Icon name="navigation" size={16} color={isCourseUp ? 'onPrimary' : 'onControl'} />
+          <AppText
+            variant="micro"
+            weight="bold"
+            color={isCourseUp ? 'onPrimary' : 'onControl'}
+            isCompact
+          >
+            {isCourseUp ? 'COG' : 'N'}
+          </AppText>
+        </RoundButton>
+        {children}
+        <RoundButton
+          label={t('rangeButton', { value: settings.rangeNm })}
+          onPress={() => setIsChoosingRange(!isChoosingRange)}
+        >
+          <AppText
+            variant="label"
+            weight="bold"
+            color="onControl"
+            isCompact
+            style={styles.rangeValue}
+          >
+            {String(settings.rangeNm)}
+          </AppText>
+          <AppText variant="micro" weight="semibold" color="muted" isCompact>
+            {t('mileSymbol')}
+          </AppText>
+        </RoundButton>
+      </View>
+    </>
   );
 }
 
 interface RadarOverlayProps {
   area: PictureArea;
   hasSelection: boolean;
+  hasManOverboardButton: boolean;
 }
 
 /** Own speed and course, the position's source and the controls, around the scope. */
-export const RadarOverlay = memo(function RadarOverlay({ area, hasSelection }: RadarOverlayProps) {
+export const RadarOverlay = memo(function RadarOverlay({
+  area,
+  hasSelection,
+  hasManOverboardButton,
+}: RadarOverlayProps) {
   const { t } = useTranslation(['radar', 'map']);
   const { vectorMode, vectorMinutes, cpaLimitNm } = useRadarSelector(snapshot => snapshot.settings);
   const { formatRange } = useTargetFormats();
   const isTextLarge = useIsTextLarge();
   const isWide = isAreaWide(area);
-  const uprightSize = area.width >= MIN_WIDTH_FOR_LARGE_FIGURES ? 'large' : 'medium';
+  const uprightSize = area.width >= MIN_REGULAR_WIDTH ? 'large' : 'medium';
+  const manOverboardButton = hasManOverboardButton && <ManOverboardButton shape="pill" />;
   const captions = (
     <View style={[styles.spreadRow, styles.inert]}>
       <Caption
@@ -145,8 +152,14 @@ export const RadarOverlay = memo(function RadarOverlay({ area, hasSelection }: R
     </View>
   );
 
-  if (hasSelection)
-    return <View style={[styles.overlay, styles.bottomOnly, area.insets]}>{captions}</View>;
+  if (hasSelection) {
+    return (
+      <View style={[styles.overlay, area.insets]}>
+        <View style={styles.spreadRow}>{manOverboardButton}</View>
+        {captions}
+      </View>
+    );
+  }
   return (
     <View style={[styles.overlay, area.insets]}>
       <View style={styles.group}>
@@ -158,8 +171,9 @@ export const RadarOverlay = memo(function RadarOverlay({ area, hasSelection }: R
         </View>
         {!isWide && captions}
       </View>
-      <View style={styles.group}>
-        <ScopeControls />
+      <View style={[styles.group, styles.controls]}>
+        {hasManOverboardButton && <ScopeWarning />}
+        <ScopeControls>{manOverboardButton || <ScopeWarning />}</ScopeControls>
         {isWide && captions}
       </View>
     </View>
@@ -174,8 +188,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  bottomOnly: { justifyContent: 'flex-end' },
   group: { pointerEvents: 'box-none' },
+  controls: { gap: SPACING.xs },
   spreadRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,7 +48,7 @@ export const RadarSweep = memo(function RadarSweep(view: ScopeView) {
     <Animated.View style={[styles.sweep, box, isActive && !isMotionReduced && ROTATION]}>
       <Diagram width={SCOPE_SIZE} height={SCOPE_SIZE}>
         {WEDGE_PATHS.map(path => (
-          <Path key={path} d={path} fill={sweep} fillOpacity={0.016} />
+          <Path key={path} d={path} fill={sweep} fillOpacity={0.024} />
         ))}
       </Diagram>
     </Animated.View>
@@ -56,5 +56,5 @@ export const RadarSweep = memo(function RadarSweep(view: ScopeView) {
 });
 
 const styles = StyleSheet.create({
-  sweep: { position: 'absolute' },
+  sweep: { position: 'absolute', opacity: 0.7 },
 });

@@ -17,6 +17,8 @@ const TICK_LENGTHS = { minor: 4, major: 9 };
 const LABEL_OFFSET = 13;
 /** A label whose centre is nearer than this to the canvas's edge would be cut. */
 const LABEL_MARGIN = 12;
+/** At the bottom of a framed view, with the part that the sheet covers. */
+const CAPTION_HEIGHT = 56;
 
 function listBearingsDeg(stepDeg: number): number[] {
   return createRange(360 / stepDeg).map(index => index * stepDeg);
@@ -53,7 +55,10 @@ export const RingLayer = memo(function RingLayer({ labelAngleDeg, ...view }: Rin
     ...getScalePoint(LABEL_OFFSET, bearingDeg),
     text: bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3),
   }));
-  const labels = [...rangeLabels, ...(isFramed ? [] : bearingLabels)]
+  const candidateLabels = isFramed
+    ? rangeLabels.filter(label => label.y < height - CAPTION_HEIGHT)
+    : [...rangeLabels, ...bearingLabels];
+  const labels = candidateLabels
     .filter(label => isInsideCanvas(label, view, LABEL_MARGIN))
     .map((label): DiagramLabel => ({ ...label, color: colors.scale, fontSize: 11 }));
 

@@ -14,6 +14,8 @@ import type { TrackedTarget } from '../../../../domain/radar/target';
 
 /** Of own speed and course, above the scope. In a wide picture they stand beside it. */
 export const READOUT_HEIGHT = 84;
+/** A narrower pane has smaller figures, and no room for the MOB button in its header. */
+export const MIN_REGULAR_WIDTH = 375;
 const SIDE_MARGIN = 14;
 const BEARING_LABEL_MARGIN = 22;
 const FRAME_PADDING = { x: 72, y: 44 };

@@ -24,6 +24,7 @@ import {
   getUncoveredBounds,
   isAreaWide,
   isInsideCanvas,
+  MIN_REGULAR_WIDTH,
   READOUT_HEIGHT,
   type ApproachOffsets,
   type ScopeView,
@@ -33,6 +34,7 @@ import {
 const MAX_DANGER_CALLOUT_COUNT = 4;
 const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
 const TRACK_SAMPLE_COUNT = 8;
+const CORNER_READOUT_SIZE = 104;
 
 export interface Selection {
   target: TrackedTarget;
@@ -46,14 +48,14 @@ function sampleSegment(start: Point, end: Point): Point[] {
   }));
 }
 
-/** The bottom corners of `bounds`, where the round buttons are. */
-function listControlBoxes({ left, right, bottom }: Bounds): Bounds[] {
-  const width = MIN_TOUCH_SIZE + SPACING.md;
-  const top = bottom - MIN_TOUCH_SIZE;
-  return [
-    { left, top, right: left + width, bottom },
-    { left: right - width, top, right, bottom },
-  ];
+/** The corners of `bounds` that hold the round buttons and, in a wide picture, the readings. */
+function listControlBoxes({ left, top, right, bottom }: Bounds, isWide: boolean): Bounds[] {
+  const buttonRow = { top: bottom - MIN_TOUCH_SIZE, bottom, width: MIN_TOUCH_SIZE + SPACING.md };
+  const readoutRow = { top, bottom: top + CORNER_READOUT_SIZE, width: CORNER_READOUT_SIZE };
+  return (isWide ? [buttonRow, readoutRow] : [buttonRow]).flatMap(({ width, ...row }) => [
+    { ...row, left, right: left + width },
+    { ...row, left: right - width, right },
+  ]);
 }
 
 /** Labels the dangerous targets or, with a `selection`, its CPA and the motion of both ships. */
@@ -143,7 +145,11 @@ export function useCallouts(
     ...shownTargets.map(getTargetPoint),
     ...sampleSegment(ownPoint, projection.getPoint(ownRunNm)),
   ];
-  const reservedBoxes = selection ? [] : listControlBoxes(bounds);
+  const reservedBoxes = selection ? [] : listControlBoxes(bounds, isAreaWide(area));
+  const hasCenterControl = picture.liveSources.length === 0 || area.width < MIN_REGULAR_WIDTH;
+  if (!selection && hasCenterControl) {
+    reservedBoxes.push({ ...bounds, top: bottom - MIN_TOUCH_SIZE - SPACING.xs });
+  }
   if (selection && approachOffsets) {
     const targetCpaPoint = projection.getPoint(approachOffsets.targetNm);
     reservedBoxes.push(createSymbolBox(targetCpaPoint));

@@ -16,14 +16,13 @@ import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { PositionBanner } from '../../../shared/position/PositionBanner';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
+import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { useRadarSelector } from '../useRadar';
 import { useTargetFormats } from '../useTargetFormats';
 import { RuleLinks } from './RuleLinks';
 import { TargetLights } from './TargetLights';
 import { TargetParticulars } from './TargetParticulars';
 import { useTarget } from './useTarget';
-
-const MIN_WIDTH_FOR_MEDIUM_FIGURES = 375;
 
 const RISK_STYLES: Record<TargetRisk, { icon: IconName; tone: Tone }> = {
   distress: { icon: 'alarm-light', tone: 'danger' },
@@ -94,7 +93,7 @@ export function TargetDetails({ targetId }: { targetId: string }) {
       <StatusPills target={target} />
       <FigureRow
         surface="none"
-        size={width >= MIN_WIDTH_FOR_MEDIUM_FIGURES ? 'medium' : 'small'}
+        size={width >= MIN_REGULAR_WIDTH ? 'medium' : 'small'}
         figures={listFigures(target)}
       />
       <TargetNotices target={target} />

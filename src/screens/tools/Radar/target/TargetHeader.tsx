@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { RoundButton } from '../../../../components/common/RoundButton';
+import { usePane } from '../../../../components/frame/pane';
 import { isOtherVessel } from '../../../../domain/radar/target';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { layout } from '../../../../styles/layout';
 import { RADIUS } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
+import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { getSilhouetteName, TargetSilhouette } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
@@ -17,11 +19,12 @@ export function TargetHeader({ targetId, onClose }: { targetId: string; onClose(
   const { t } = useTranslation('radar');
   const { getName, getTypeName } = useTargetFormats();
   const { formatLength } = useLengthUnit();
+  const isNarrow = usePane().width < MIN_REGULAR_WIDTH;
   const target = useTarget(targetId);
   const lengthM = target && isOtherVessel(target) ? target.report.lengthM : null;
   return (
     <View style={layout.row}>
-      {target && (
+      {target && !isNarrow && (
         <View style={[layout.centered, styles.picture]}>
           <TargetSilhouette
             name={getSilhouetteName(target)}
