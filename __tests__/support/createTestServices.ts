@@ -9,6 +9,7 @@ import { createFakeStorage } from '../../dev/standIns/fakeStorage';
 import { createFakeWatchRuntime } from '../../dev/standIns/fakeWatchRuntime';
 import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
+import { PendingDownloads } from '../../src/services/server/PendingDownloads';
 import { ShipDataLink } from '../../src/services/shipData/ShipDataLink';
 import { createTestAudio } from './createTestAudio';
 import { createTestLifecycle } from './createTestLifecycle';
@@ -36,6 +37,7 @@ export function createTestServices(overrides = {}) {
     logger,
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    pendingDownloads: new PendingDownloads(),
     satellites: createFakeSatellites(),
     server: { baseUrl: null, fetch: jest.fn(), WebSocket: jest.fn() },
     shipData: new ShipDataLink(gateway, logger),

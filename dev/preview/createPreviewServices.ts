@@ -2,6 +2,7 @@ import { deviceLifecycle } from '../../src/services/lifecycle/deviceLifecycle';
 import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
 import type { Services } from '../../src/services/Services';
+import { PendingDownloads } from '../../src/services/server/PendingDownloads';
 import { ShipDataLink } from '../../src/services/shipData/ShipDataLink';
 import { createBrowserAlarm } from '../standIns/browserAlarm';
 import { browserAudio } from '../standIns/browserAudio';
@@ -37,6 +38,7 @@ export function createPreviewServices() {
     logger,
     network,
     notifications: createFakeNotifications(),
+    pendingDownloads: new PendingDownloads(),
     satellites: createFakeSatellites(),
     server: createBrowserServerTransport(
       network,

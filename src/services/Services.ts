@@ -14,6 +14,7 @@ import type { Logger } from './logger/Logger';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Notifications } from './notifications/Notifications';
 import type { SatelliteReceiver } from './satellites/SatelliteReceiver';
+import type { PendingDownloads } from './server/PendingDownloads';
 import type { ServerTransport } from './server/ServerTransport';
 import type { ShipDataLink } from './shipData/ShipDataLink';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -31,6 +32,7 @@ export interface Services {
   logger: Logger;
   network: NetworkMonitor;
   notifications: Notifications;
+  pendingDownloads: PendingDownloads;
   satellites: SatelliteReceiver;
   server: ServerTransport;
   shipData: ShipDataLink;

@@ -19,6 +19,7 @@ import { deviceSatellites } from './satellites/deviceSatellites';
 import { deviceServerTransport } from './server/deviceServerTransport';
 import type { Services } from './Services';
 import { deviceTcp } from './shipData/deviceTcp';
+import { PendingDownloads } from './server/PendingDownloads';
 import { ShipDataLink } from './shipData/ShipDataLink';
 import { deviceStorage } from './storage/deviceStorage';
 
@@ -37,6 +38,7 @@ export function createDeviceServices(): Services {
     logger,
     network: createDeviceNetwork(),
     notifications: deviceNotifications,
+    pendingDownloads: new PendingDownloads(),
     satellites: deviceSatellites,
     server: deviceServerTransport,
     shipData: new ShipDataLink(deviceTcp, logger),

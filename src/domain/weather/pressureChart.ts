@@ -101,11 +101,11 @@ export function selectLabelledSegments(
 ): IsobarSegment[] {
   const selected: IsobarSegment[] = [];
   for (const segment of segments) {
-    const isCrowded = selected.some(({ start, pressureHpa }) => {
+    const hasNearbyLabel = selected.some(({ start, pressureHpa }) => {
       const spacing = pressureHpa === segment.pressureHpa ? MIN_REPEAT_SPACING : MIN_LABEL_SPACING;
       return Math.hypot(start.x - segment.start.x, start.y - segment.start.y) < spacing * cellSize;
     });
-    if (!isCrowded) selected.push(segment);
+    if (!hasNearbyLabel) selected.push(segment);
   }
   return selected;
 }

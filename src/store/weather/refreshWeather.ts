@@ -7,7 +7,6 @@ import {
   type PointForecast,
 } from '../../../protocol/feeds/weather';
 import type { WeatherRegion } from '../../domain/weather/weatherRegions';
-import type { Services } from '../../services/Services';
 import type { AppThunk } from '../createAppStore';
 import { setCacheShard, type CacheEntry } from '../feeds/feedCacheSlice';
 import type { FeedErrorCode } from '../feeds/feedResult';
@@ -30,8 +29,6 @@ const MAX_LOCAL_POINT_COUNT = 10;
 /** Resolves to the cause of a failure, or to undefined. */
 type Download = Promise<FeedErrorCode | undefined>;
 
-const gridDownloadsByApp = new WeakMap<Services, Map<WeatherRegion, Download>>();
-
 function downloadGrid(region: WeatherRegion): AppThunk<Download> {
   return async (dispatch, getState, services) => {
     const knownFetchedAtMs = findGridEntry(getState().feedCache, region)?.payload.fetchedAtMs;
@@ -53,16 +50,10 @@ function downloadGrid(region: WeatherRegion): AppThunk<Download> {
 
 /** Downloads in turn, so that a slow link delivers each within its timeout, and each only once. */
 function downloadGrids(regions: WeatherRegion[]): AppThunk<Download> {
-  return async (dispatch, _getState, services) => {
-    const downloads = gridDownloadsByApp.get(services) ?? new Map<WeatherRegion, Download>();
-    gridDownloadsByApp.set(services, downloads);
+  return async (dispatch, _getState, { pendingDownloads }) => {
     let firstErrorCode: FeedErrorCode | undefined;
     for (const region of regions) {
-      const download =
-        downloads.get(region) ??
-        dispatch(downloadGrid(region)).finally(() => downloads.delete(region));
-      downloads.set(region, download);
-      const errorCode = await download;
+      const errorCode = await pendingDownloads.shareDownload(getGridShardId(region), () => dispatch(downloadGrid(region)));
       if (errorCode === 'unreachable') return errorCode;
       firstErrorCode ??= errorCode;
     }
