@@ -41,7 +41,7 @@ for (const [tabName, buttonNames] of Object.entries(OFFLINE_FEATURES)) {
 
 for (const [toolName, feedName] of [
   ['GPS radar', 'vessels'],
-  ['Beaufort', 'weather'],
+  ['Weather', 'weather'],
 ]) {
   test(`${toolName} does not send the exact position`, async ({ page }) => {
     await openApp(page);

@@ -12,7 +12,7 @@ test('offline, Beaufort shows the cached values of the present hour with their a
   expect(screen.getByLabelText(/^The open sea in force 5/)).toBeOnTheScreen();
 
   await restartOffline(app, 3 * HOUR_MS);
-  await pressButton('Beaufort');
+  await pressButton('Weather');
 
   expect(screen.getByText('Saved copy, updated 3 h ago')).toBeOnTheScreen();
   expect(screen.getAllByText('Force 8')[0]).toBeOnTheScreen();

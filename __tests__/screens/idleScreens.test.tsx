@@ -18,7 +18,7 @@ const ENTRIES = [
     'Tides',
     'Sun & Moon',
     'Wind map',
-    'Beaufort',
+    'Weather',
   ].map(name => ['Tools', name]),
 ];
 

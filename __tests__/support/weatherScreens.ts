@@ -13,7 +13,7 @@ export async function openSeaStateAtMuscat(serviceOverrides) {
   const app = await launchApp(serviceOverrides);
   act(() => void app.store.dispatch(chooseManualPosition({ ...MUSCAT, portId: 'muscat' })));
   await openTab('Tools');
-  await pressButton('Beaufort');
+  await pressButton('Weather');
   return app;
 }
 

@@ -1,8 +1,8 @@
 import { deviceLifecycle } from '../../src/services/lifecycle/deviceLifecycle';
 import { LocationTracker } from '../../src/services/location/LocationTracker';
 import { createLogger } from '../../src/services/logger/createLogger';
-import type { Services } from '../../src/services/Services';
 import { PendingDownloads } from '../../src/services/server/PendingDownloads';
+import type { Services } from '../../src/services/Services';
 import { ShipDataLink } from '../../src/services/shipData/ShipDataLink';
 import { createBrowserAlarm } from '../standIns/browserAlarm';
 import { browserAudio } from '../standIns/browserAudio';

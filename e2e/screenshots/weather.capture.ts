@@ -13,7 +13,7 @@ function scrollToText(page, text) {
 async function openSeaState(page) {
   await openApp(page);
   await openTab(page, 'Tools');
-  await pressButton(page, 'Beaufort');
+  await pressButton(page, 'Weather');
   await getShownText(page, 'Next 24 hours').waitFor();
 }
 
@@ -27,7 +27,7 @@ test('sea state', async ({ page }) => {
   await captureScreen(page, 'weather-days');
   await pressButton(page, 'Back');
   await captureScreen(page, 'weather-tools');
-  await pressButton(page, 'Beaufort');
+  await pressButton(page, 'Weather');
   await page.evaluate(() => window.preview.services.network.setConnected(false));
   await dispatchAction(page, {
     type: 'positionChoice/chooseManualPosition',
@@ -36,7 +36,7 @@ test('sea state', async ({ page }) => {
   await captureScreen(page, 'weather-cached');
   await pressButton(page, 'Back');
   await page.clock.setSystemTime(Date.now() + EXPIRED_AGE_MS);
-  await pressButton(page, 'Beaufort');
+  await pressButton(page, 'Weather');
   await captureScreen(page, 'weather-expired');
 });
 
@@ -44,7 +44,7 @@ test('sea state without a cached forecast', async ({ page }) => {
   await openApp(page);
   await page.evaluate(() => window.preview.services.network.setConnected(false));
   await openTab(page, 'Tools');
-  await pressButton(page, 'Beaufort');
+  await pressButton(page, 'Weather');
   await getShownText(page, 'Needs connection').waitFor();
   await captureScreen(page, 'weather-offline');
 });

@@ -17,9 +17,9 @@ import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceNotifications } from './notifications/deviceNotifications';
 import { deviceSatellites } from './satellites/deviceSatellites';
 import { deviceServerTransport } from './server/deviceServerTransport';
+import { PendingDownloads } from './server/PendingDownloads';
 import type { Services } from './Services';
 import { deviceTcp } from './shipData/deviceTcp';
-import { PendingDownloads } from './server/PendingDownloads';
 import { ShipDataLink } from './shipData/ShipDataLink';
 import { deviceStorage } from './storage/deviceStorage';
 

@@ -64,14 +64,14 @@ test('when the point is refused, the region answers and says how coarse it is', 
 
 test('a cache that ends within 24 hours gives no summary', async () => {
   await restartWithCache(9 * DAY_MS);
-  await pressButton('Beaufort');
+  await pressButton('Weather');
 
   expect(screen.getByText(/covers only part of the next 24 hours/)).toBeOnTheScreen();
 });
 
 test('an expired cache says so and shows no reading', async () => {
   await restartWithCache(10 * DAY_MS);
-  await pressButton('Beaufort');
+  await pressButton('Weather');
 
   expect(screen.getByText('This forecast has run out')).toBeOnTheScreen();
   expect(screen.getByText('Saved copy, updated 10 days ago')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ test('the slider changes the drawn sea', async () => {
 test('without the location permission, a position can be entered', async () => {
   await launchApp({ location: createFakeLocation('blocked') });
   await openTab('Tools');
-  await pressButton('Beaufort');
+  await pressButton('Weather');
 
   expect(screen.getByRole('button', { name: 'Enter a position' })).toBeOnTheScreen();
 });

@@ -5,7 +5,8 @@ export class PendingDownloads {
   /** Calls `startDownload` unless one with `key` is pending. A key always has one type of result. */
   shareDownload<Result>(key: string, startDownload: () => Promise<Result>): Promise<Result> {
     const download =
-      this.downloadsByKey.get(key) ?? startDownload().finally(() => this.downloadsByKey.delete(key));
+      this.downloadsByKey.get(key) ??
+      startDownload().finally(() => this.downloadsByKey.delete(key));
     this.downloadsByKey.set(key, download);
     return download as Promise<Result>;
   }

@@ -53,7 +53,9 @@ function downloadGrids(regions: WeatherRegion[]): AppThunk<Download> {
   return async (dispatch, _getState, { pendingDownloads }) => {
     let firstErrorCode: FeedErrorCode | undefined;
     for (const region of regions) {
-      const errorCode = await pendingDownloads.shareDownload(getGridShardId(region), () => dispatch(downloadGrid(region)));
+      const errorCode = await pendingDownloads.shareDownload(getGridShardId(region), () =>
+        dispatch(downloadGrid(region)),
+      );
       if (errorCode === 'unreachable') return errorCode;
       firstErrorCode ??= errorCode;
     }
