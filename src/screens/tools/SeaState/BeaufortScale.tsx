@@ -15,8 +15,8 @@ import {
 import { useUnits } from '../../../hooks/useUnits';
 import { formatMeasure } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { SeaScene } from '../shared/sea/SeaScene';
 import { ScaleRow } from './ScaleRow';
-import { SeaScene } from './scene/SeaScene';
 
 const INITIAL_FORCE = 5;
 const TONE_THRESHOLDS = { warning: 6, danger: 8 };

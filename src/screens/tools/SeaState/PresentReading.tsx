@@ -9,7 +9,7 @@ import { FORCE_LIMITS, getBeaufortForce } from '../../../domain/weather/getBeauf
 import { getDouglasState, STATE_LIMITS } from '../../../domain/weather/getDouglasState';
 import { useUnits } from '../../../hooks/useUnits';
 import { layout } from '../../../styles/layout';
-import { SeaScene } from './scene/SeaScene';
+import { SeaScene } from '../shared/sea/SeaScene';
 
 export function PresentReading({ conditions }: { conditions: Conditions }) {
   const { windKn, gustKn, windFromDeg, waveM } = conditions;

@@ -16,7 +16,7 @@ import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
-import { MoonDisc } from './sky/MoonDisc';
+import { MoonDisc } from '../../shared/moon/MoonDisc';
 
 interface PhaseProps<Phase> {
   phase: Phase;

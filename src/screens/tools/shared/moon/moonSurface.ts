@@ -1,8 +1,8 @@
 // SVG paths of the Moon's near side, north up, on a disc centred on the origin.
 import { curveBasisClosed, line } from 'd3-shape';
-import { createRange } from '../../../../../domain/arrays';
-import { toRadians } from '../../../../../domain/geodesy/angles';
-import { createSeededRandom } from '../../../../../domain/random';
+import { createRange } from '../../../../domain/arrays';
+import { toRadians } from '../../../../domain/geodesy/angles';
+import { createSeededRandom } from '../../../../domain/random';
 
 export const MOON_RADIUS = 100;
 const KM_PER_DEGREE = 30.3;

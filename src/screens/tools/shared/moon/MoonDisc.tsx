@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
-import { Diagram } from '../../../../../components/diagrams/Diagram';
-import { useSvgId } from '../../../../../components/diagrams/useSvgId';
-import { createRange } from '../../../../../domain/arrays';
-import { toRadians } from '../../../../../domain/geodesy/angles';
-import { SKY_COLORS } from '../../../../../styles/skyColors';
-import { useTheme } from '../../../../../styles/theme';
+import { Diagram } from '../../../../components/diagrams/Diagram';
+import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { createRange } from '../../../../domain/arrays';
+import { toRadians } from '../../../../domain/geodesy/angles';
+import { SKY_COLORS } from '../../../../styles/skyColors';
+import { useTheme } from '../../../../styles/theme';
 import { buildMoonShadowPath, MOON_RADIUS, MOON_SURFACE_LAYERS } from './moonSurface';
 
 const HALO_RADIUS = 118;
