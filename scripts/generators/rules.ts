@@ -1,4 +1,6 @@
 import { ruleSchema, type RuleHeading } from '../../src/domain/rules/rule';
+import { ruleSceneSchema } from '../../src/domain/rules/ruleScene';
+import { keyTermSchema } from '../../src/domain/rules/recall/keyTerm';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 
 export function generateFiles(): void {
@@ -20,4 +22,6 @@ export function generateFiles(): void {
   );
   writeGeneratedJson('rules.json', rules);
   writeGeneratedJson('rule-headings.json', headings);
+  writeGeneratedJson('rule-scenes.json', readContentRecords('rule-scenes', ruleSceneSchema));
+  writeGeneratedJson('rule-terms.json', readContentRecords('rule-terms', keyTermSchema));
 }

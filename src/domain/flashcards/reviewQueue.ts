@@ -35,6 +35,10 @@ function correctDueTime(schedule: CardSchedule, nowMs: number): CardSchedule {
   return schedule.lastReviewAtMs > nowMs + DAY_MS ? { ...schedule, dueAtMs: nowMs } : schedule;
 }
 
+export function isDueToday(schedule: CardSchedule, nowMs: number): boolean {
+  return correctDueTime(schedule, nowMs).dueAtMs <= dayjs(nowMs).endOf('day').valueOf();
+}
+
 /** Returns the started cards by due time, and the unseen cards with one from each deck in turn. */
 function partitionCards(decks: readonly Deck[], { schedules, nowMs }: ReviewContext) {
   const started: { card: Flashcard; schedule: CardSchedule }[] = [];

@@ -1,4 +1,5 @@
-import { createEmptyCard, fsrs, Rating, State, type Card } from 'ts-fsrs';
+import { createEmptyCard, fsrs, Rating, State, type Card, type FSRS } from 'ts-fsrs';
+import { getLocalDate } from '../time';
 import { cardScheduleSchema, type CardSchedule, type Grade } from './cardSchedule';
 
 const RATINGS = {
@@ -9,13 +10,20 @@ const RATINGS = {
 } as const;
 
 /** Without fuzz, a grade gives exactly the interval that its button showed. */
-const scheduler = fsrs({ request_retention: 0.9, maximum_interval: 365, enable_fuzz: false });
+const PARAMETERS = { request_retention: 0.9, maximum_interval: 365, enable_fuzz: false };
+const cardScheduler = fsrs(PARAMETERS);
+const paragraphScheduler = fsrs({ ...PARAMETERS, enable_short_term: false });
+
+/** FSRS counts elapsed days by UTC date, so it is given the local date of `timeMs` as one. */
+function convertToFsrsDate(timeMs: number): Date {
+  return new Date(getLocalDate(timeMs));
+}
 
 function convertToFsrsCard(schedule: CardSchedule): Card {
   return {
     ...createEmptyCard(schedule.dueAtMs),
     state: State[schedule.phase],
-    last_review: new Date(schedule.lastReviewAtMs),
+    last_review: convertToFsrsDate(schedule.lastReviewAtMs),
     stability: schedule.stabilityDays,
     difficulty: schedule.difficulty,
     learning_steps: schedule.learningStepIndex,
@@ -24,8 +32,8 @@ function convertToFsrsCard(schedule: CardSchedule): Card {
   };
 }
 
-/** Returns the schedule after a review at `nowMs`. `schedule` is undefined for a new card. */
-export function scheduleCard(
+function applyGrade(
+  scheduler: FSRS,
   schedule: CardSchedule | undefined,
   grade: Grade,
   nowMs: number,
@@ -34,10 +42,11 @@ export function scheduleCard(
   const previousCard = schedule
     ? convertToFsrsCard({ ...schedule, lastReviewAtMs: Math.min(schedule.lastReviewAtMs, nowMs) })
     : createEmptyCard(nowMs);
-  const { card } = scheduler.next(previousCard, nowMs, RATINGS[grade]);
+  const reviewDate = convertToFsrsDate(nowMs);
+  const { card } = scheduler.next(previousCard, reviewDate, RATINGS[grade]);
   return {
     phase: cardScheduleSchema.shape.phase.parse(State[card.state]),
-    dueAtMs: card.due.getTime(),
+    dueAtMs: nowMs + card.due.getTime() - reviewDate.getTime(),
     firstReviewAtMs: schedule?.firstReviewAtMs ?? nowMs,
     lastReviewAtMs: nowMs,
     stabilityDays: card.stability,
@@ -46,4 +55,14 @@ export function scheduleCard(
     reviewCount: card.reps,
     lapseCount: card.lapses,
   };
+}
+
+/** Returns the schedule after a review at `nowMs`. `schedule` is undefined for a new card. */
+export function scheduleCard(schedule: CardSchedule | undefined, grade: Grade, nowMs: number): CardSchedule {
+  return applyGrade(cardScheduler, schedule, grade, nowMs);
+}
+
+/** Like `scheduleCard` without learning steps, so every interval is at least a day. */
+export function scheduleParagraph(schedule: CardSchedule | undefined, grade: Grade, nowMs: number): CardSchedule {
+  return applyGrade(paragraphScheduler, schedule, grade, nowMs);
 }

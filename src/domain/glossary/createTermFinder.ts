@@ -33,7 +33,7 @@ function splitWords(text: string) {
  * wins, so "towing light" is not reported as "towing".
  */
 export function createTermFinder(
-  terms: readonly GlossaryTerm[],
+  terms: readonly Pick<GlossaryTerm, 'id' | 'linkPhrasesEn' | 'linkPhrasesAr'>[],
   language: Language,
 ): (text: string) => TermRange[] {
   const phrases = terms.flatMap(term =>
