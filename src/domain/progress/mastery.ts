@@ -1,5 +1,6 @@
 import type { QuestionSummary } from '../quiz/question';
 import { getQuestionStat, type QuestionStats } from './questionStats';
+import { TARGET_ACCURACY } from './score';
 
 /** Counts of questions by their latest answer. */
 export interface Mastery {
@@ -24,4 +25,12 @@ export function computeMastery(
   }
   const questionCount = questions.length;
   return { ...counts, questionCount, fraction: counts.knownCount / Math.max(1, questionCount) };
+}
+
+export type MasteryStatus = 'mastered' | 'needsReview';
+
+/** A subject needs review if the known share of its seen questions is below the practice target. */
+export function getMasteryStatus({ fraction, knownCount, missedCount }: Mastery): MasteryStatus | undefined {
+  if (fraction === 1) return 'mastered';
+  return knownCount < TARGET_ACCURACY * (knownCount + missedCount) ? 'needsReview' : undefined;
 }

@@ -14,7 +14,7 @@ import { gradeCard } from '../../../store/flashcards/gradeCard';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
 import { FlipCard } from './FlipCard';
-import { GradeButtons } from './GradeButtons';
+import { GradeButtons } from '../../shared/GradeButtons';
 import { ReviewSummary } from './ReviewSummary';
 
 /** Without a `deckId`, it reviews all decks together. */

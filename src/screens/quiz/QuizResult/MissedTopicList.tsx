@@ -1,33 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { LeftToRight } from '../../../components/common/LeftToRight';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
-import { PICTURE_ASPECT_RATIO } from '../../../components/topics/pictureSize';
-import { TopicPicture } from '../../../components/topics/TopicPicture';
+import { CATEGORY_TOPICS, CroppedTopicPicture } from '../../../components/topics/CroppedTopicPicture';
 import { createRange } from '../../../domain/arrays';
 import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { layout } from '../../../styles/layout';
 import { RADIUS } from '../../../styles/metrics';
 import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
+import { RulePicture } from '../../shared/RulePicture';
 
-const CATEGORY_PICTURES = {
-  steering: 'rules',
-  lights: 'lights',
-  sounds: 'sounds',
-  general: 'glossary',
-  buoyage: 'buoys',
-  flags: 'flags',
-  distress: 'distress',
-  navigation: 'glossary',
-} as const;
-
-const THUMBNAIL_HEIGHT = 48;
+const THUMBNAIL_ASPECT_RATIO = 1.4;
 const MARK_SIZE = 18;
 const MARK_GAP = 3;
 const MARKS_PER_ROW = 4;
@@ -53,11 +40,13 @@ function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTop
       onPress={openTopic}
       leading={
         !isTextLarge && (
-          <LeftToRight aria-hidden style={[layout.centered, styles.thumbnail]}>
-            <View style={styles.picture}>
-              <TopicPicture topic={CATEGORY_PICTURES[category]} />
-            </View>
-          </LeftToRight>
+          <View style={styles.thumbnail}>
+            {topic.kind === 'rule' ? (
+              <RulePicture ruleId={topic.id} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
+            ) : (
+              <CroppedTopicPicture topic={CATEGORY_TOPICS[category]} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
+            )}
+          </View>
         )
       }
       trailing={
@@ -109,8 +98,7 @@ export function MissedTopicList({ topics, totalWrongCount }: MissedTopicListProp
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 68, height: THUMBNAIL_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.sm },
-  picture: { width: THUMBNAIL_HEIGHT * PICTURE_ASPECT_RATIO },
+  thumbnail: { width: 68, overflow: 'hidden', borderRadius: RADIUS.sm },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

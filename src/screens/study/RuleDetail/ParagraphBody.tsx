@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { findOfficialParagraph } from '../../../catalog/officialText';
-import { AppText } from '../../../components/common/AppText';
+import { getParagraphWording } from '../../../catalog/officialText';
+import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Table } from '../../../components/common/Table';
 import type { Rule, RuleParagraph } from '../../../domain/rules/rule';
-import { getStudyWording, parseOfficialWording } from '../../../domain/rules/ruleWording';
+import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import type { TextVariant } from '../../../styles/typography';
@@ -14,32 +14,30 @@ export interface ParagraphProps {
   paragraph: RuleParagraph;
   /** Shows the official wording if the build has it in this language. */
   prefersOfficial: boolean;
+  /** Its words are highlighted. */
+  query?: string;
 }
 
 export function ParagraphBody({
   rule,
   paragraph,
   prefersOfficial,
+  query,
   variant,
 }: ParagraphProps & { variant: TextVariant }) {
   const { language } = useLanguage();
-  const officialText = findOfficialParagraph(rule.id, paragraph.label, language);
-  const { heading, text, table } =
-    prefersOfficial && officialText !== undefined
-      ? parseOfficialWording(paragraph, officialText)
-      : getStudyWording(paragraph, language);
+  const { heading, text, table } = getParagraphWording(rule.id, paragraph, language, prefersOfficial);
   return (
     <View style={layout.tightColumn}>
       {heading !== undefined && (
-        <AppText role="heading" variant={variant} weight="bold">
-          {heading}
-        </AppText>
+        <HighlightedText role="heading" variant={variant} weight="bold" text={heading} matches={findQueryMatches(heading, query ?? '')} />
       )}
       {text !== '' && (
         <LinkedText
           variant={variant}
           weight="regular"
           text={text}
+          query={query}
           rule={rule}
           label={paragraph.label}
         />

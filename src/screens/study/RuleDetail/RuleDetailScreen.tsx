@@ -1,100 +1,114 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
-import { loadOfficialText } from '../../../catalog/officialText';
+import { View } from 'react-native';
+import { hasOfficialRule } from '../../../catalog/officialText';
 import { ruleCatalog } from '../../../catalog/rules';
-import { Screen } from '../../../components/common/Screen';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Segments } from '../../../components/common/Segments';
 import { formatCitation } from '../../../domain/rules/formatCitation';
-import { getRuleKind } from '../../../domain/rules/rule';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { markRuleRead } from '../../../store/study/readRulesSlice';
+import { layout } from '../../../styles/layout';
 import { BookmarkButton } from '../../shared/BookmarkButton';
-import { PagerFooter } from '../shared/PagerFooter';
+import { LinkedText } from '../../shared/LinkedText';
 import { RelatedTopics } from './RelatedTopics';
 import { RuleExplanation } from './RuleExplanation';
-import { RuleText, type TextView } from './RuleText';
-
-type RuleView = TextView | 'explanation';
+import { RuleFrame } from './RuleFrame';
+import { findCitedLocation, findSearchedBlock, type RuleDetailParams, type RuleView } from './ruleLocation';
+import { RulePager } from './RulePager';
+import { RuleText } from './RuleText';
+import { useScrollAnchor } from './useScrollAnchor';
 
 const STUDY_VIEWS: RuleView[] = ['explanation', 'study', 'bilingual'];
-/** Keeps the lines before a cited paragraph in view. */
-const CITED_PARAGRAPH_OFFSET = 96;
 
-/** With a `label`, even "", the screen opens on the rule's text and scrolls to that paragraph. */
-type RuleDetailScreenProps = StaticScreenProps<{ ruleId: string; label?: string }>;
+function RuleActions({ ruleId }: { ruleId: string }) {
+  const { t } = useTranslation(['rules', 'recall']);
+  const navigation = useAppNavigation();
+  const startQuiz = useStartQuiz();
+  return (
+    <View style={layout.tightRow}>
+      <Button variant="tonal" icon="head-heart-outline" label={t('recall:title')} onPress={() => navigation.push('LearnByHeart', { ruleId })} style={layout.grow} />
+      <Button icon="check-circle-outline" label={t('quizMe')} onPress={() => startQuiz({ mode: 'rule', ruleId })} style={layout.grow} />
+    </View>
+  );
+}
 
-export function RuleDetailScreen({ route }: RuleDetailScreenProps) {
-  const { ruleId, label } = route.params;
+interface RulePageProps {
+  params: RuleDetailParams;
+  selectedView: RuleView | undefined;
+  onSelectView(view: RuleView): void;
+}
+
+function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
+  const { ruleId, label, search } = params;
   const { t } = useTranslation('rules');
   const { language, getText } = useLanguage();
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  const scrollRef = useRef<ScrollView>(null);
   const rule = ruleCatalog.getById(ruleId);
+  const match = useMemo(() => findSearchedBlock(rule, params), [rule, params]);
+  const [location] = useState(() => match ?? findCitedLocation(rule, label, language));
 
-  const hasOfficialText = language in loadOfficialText().rules;
-  const views: RuleView[] = hasOfficialText ? ['official', ...STUDY_VIEWS] : STUDY_VIEWS;
-  const firstStudyView = label === undefined ? 'explanation' : 'study';
-  const [selectedView, setSelectedView] = useState<RuleView>(
-    hasOfficialText ? 'official' : firstStudyView,
-  );
+  const views: RuleView[] = hasOfficialRule(ruleId, language) ? ['official', ...STUDY_VIEWS] : STUDY_VIEWS;
   // A build can have the official text in one language only.
-  const view = views.includes(selectedView) ? selectedView : 'study';
+  const view = views.find(candidate => candidate === (selectedView ?? location.view)) ?? 'study';
+  const contentKey = `${view} ${language}`;
+  const { onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(location.blockKey, contentKey);
 
-  useEffect(() => {
-    dispatch(markRuleRead(ruleId));
-  }, [dispatch, ruleId]);
-
-  function scrollTo(y: number) {
-    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+  function selectView(nextView: RuleView) {
+    if (nextView === 'explanation' || view === 'explanation') scrollToTop();
+    onSelectView(nextView);
   }
 
-  function showRule(nextRuleId: string) {
-    navigation.setParams({ ruleId: nextRuleId, label: undefined });
-    scrollTo(0);
+  function renderBlock(blockKey: string, content: ReactNode) {
+    const isMatchHidden = blockKey === match?.blockKey && search?.language !== language && view !== 'bilingual';
+    return (
+      <View key={`${contentKey} ${blockKey}`} onLayout={event => onBlockLayout(blockKey, event.nativeEvent.layout.y)} style={layout.tightColumn}>
+        {search && isMatchHidden && (
+          <LanguageScope language={search.language}>
+            <Card>
+              <LinkedText text={match.text} query={search.query} />
+            </Card>
+          </LanguageScope>
+        )}
+        {content}
+      </View>
+    );
   }
 
+  const contentProps = { rule, query: search?.query, renderBlock };
   return (
-    <Screen
-      title={formatCitation({ ruleId }, language)}
-      subtitle={getText(rule, 'title')}
+    <RuleFrame
+      {...scrollProps}
+      ruleId={ruleId}
+      title={`${formatCitation({ ruleId }, language)} · ${getText(rule, 'title')}`}
       actions={<BookmarkButton item={{ type: 'rule', id: ruleId }} />}
-      scrollRef={scrollRef}
-      footer={
-        <PagerFooter
-          items={ruleCatalog.listAll()}
-          currentId={ruleId}
-          onSelect={showRule}
-          quizConfig={{ mode: 'rule', ruleId }}
-          labels={{
-            previous: t('previous'),
-            quiz: t(`quizMe.${getRuleKind(ruleId)}`),
-            next: t('next'),
-          }}
-        />
-      }
+      isTextFirst={location.blockKey !== undefined}
+      tabs={<Segments label={t('view')} options={views.map(value => ({ value, label: t(`view.${value}`) }))} value={view} onChange={selectView} />}
+      footer={<RuleActions ruleId={ruleId} />}
     >
-      <Segments
-        label={t('view')}
-        options={views.map(value => ({ value, label: t(`view.${value}`) }))}
-        value={view}
-        onChange={setSelectedView}
-      />
       {view === 'explanation' ? (
-        <RuleExplanation rule={rule} />
+        <RuleExplanation {...contentProps} />
       ) : (
-        <RuleText
-          rule={rule}
-          view={view}
-          citedLabel={label}
-          onCitedParagraphLayout={y => scrollTo(y - CITED_PARAGRAPH_OFFSET)}
-        />
+        <RuleText {...contentProps} view={view} citedLabel={match ? undefined : label} />
       )}
       <RelatedTopics rule={rule} />
-    </Screen>
+      <RulePager ruleId={ruleId} />
+    </RuleFrame>
   );
+}
+
+export function RuleDetailScreen({ route: { params } }: StaticScreenProps<RuleDetailParams>) {
+  const dispatch = useAppDispatch();
+  const [selectedView, setSelectedView] = useState<RuleView>();
+
+  useEffect(() => {
+    dispatch(markRuleRead(params.ruleId));
+  }, [dispatch, params.ruleId]);
+
+  return <RulePage key={params.ruleId} params={params} selectedView={selectedView} onSelectView={setSelectedView} />;
 }

@@ -1,43 +1,71 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listRuleDrawings } from '../../../catalog/drawings';
 import { AppText } from '../../../components/common/AppText';
+import { HighlightedText } from '../../../components/common/HighlightedText';
+import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { DrawingView } from '../../../components/diagrams/DrawingView';
 import type { Rule } from '../../../domain/rules/rule';
+import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
 import { LinkedText } from '../../shared/LinkedText';
+import { listExplanationBlocks } from './ruleLocation';
 
-export function RuleExplanation({ rule }: { rule: Rule }) {
-  const { t } = useTranslation('rules');
-  const { getText } = useLanguage();
-  const [firstFigure, ...otherFigures] = listRuleDrawings(rule.id).map(drawing => (
-    <View key={drawing.id} style={layout.tightColumn}>
-      <DrawingView drawing={drawing} />
-      <AppText aria-hidden variant="caption" color="muted">
-        {getText(drawing, 'description')}
-      </AppText>
+function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
+  const styles = useStyles();
+  return (
+    <View style={[layout.row, styles.keyPoint]}>
+      {!useIsTextLarge() && (
+        <View style={[layout.centered, styles.keyIcon]}>
+          <Icon name="key-variant" size={20} color="onPrimary" />
+        </View>
+      )}
+      <HighlightedText weight="semibold" text={text} matches={findQueryMatches(text, query)} style={layout.fill} />
     </View>
-  ));
+  );
+}
+
+interface RuleExplanationProps {
+  rule: Rule;
+  query?: string;
+  /** Wraps each block of text. */
+  renderBlock(blockKey: string, content: ReactNode): ReactNode;
+}
+
+export function RuleExplanation({ rule, query, renderBlock }: RuleExplanationProps) {
+  const { t } = useTranslation('rules');
+  const { language, getText } = useLanguage();
   return (
     <>
-      {firstFigure}
-      <AppText variant="reading" weight="semibold">
-        {getText(rule, 'summary')}
-      </AppText>
-      {getText(rule, 'plain')
-        .split('\n\n')
-        .map(paragraph => (
-          <LinkedText key={paragraph} variant="reading" text={paragraph} rule={rule} />
-        ))}
-      {otherFigures}
-      <Notice tone="primary" icon="ferry" title={t('example')}>
-        <LinkedText text={getText(rule, 'example')} rule={rule} />
-      </Notice>
-      <Notice tone="warning" title={t('mistake')}>
-        <LinkedText text={getText(rule, 'mistake')} rule={rule} />
-      </Notice>
+      {listExplanationBlocks(rule, language).map(({ field, blockKey, text }) => {
+        const textProps = { text, rule, query };
+        const contentByField = {
+          summary: <KeyPoint text={text} query={query} />,
+          plain: <LinkedText variant="reading" {...textProps} />,
+          example: <Notice tone="primary" icon="ferry" title={t('example')}><LinkedText {...textProps} /></Notice>,
+          mistake: <Notice tone="warning" title={t('mistake')}><LinkedText {...textProps} /></Notice>,
+        };
+        return renderBlock(blockKey, contentByField[field]);
+      })}
+      {listRuleDrawings(rule.id).map(drawing => (
+        <View key={drawing.id} style={layout.tightColumn}>
+          <DrawingView drawing={drawing} />
+          <AppText aria-hidden variant="caption" color="muted">
+            {getText(drawing, 'description')}
+          </AppText>
+        </View>
+      ))}
     </>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  keyPoint: { padding: SPACING.md, borderRadius: RADIUS.md, backgroundColor: colors.tint },
+  keyIcon: { width: 40, height: 40, borderRadius: RADIUS.round, backgroundColor: colors.primary },
+}));

@@ -1,4 +1,5 @@
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
+import { hasOfficialRule } from '../../../catalog/officialText';
 import { LANGUAGES } from '../../../domain/language';
 import { isWithinLabel } from '../../../domain/rules/paragraphLabels';
 import type { Rule } from '../../../domain/rules/rule';
@@ -17,18 +18,18 @@ interface RuleTextProps {
   view: TextView;
   /** This paragraph and its sub-paragraphs are highlighted. */
   citedLabel?: string;
-  onCitedParagraphLayout(y: number): void;
+  query?: string;
+  /** Receives each paragraph's position, by its label. */
+  onBlockLayout(label: string, y: number): void;
 }
 
-export function RuleText({ rule, view, citedLabel, onCitedParagraphLayout }: RuleTextProps) {
+export function RuleText({ rule, view, citedLabel, query, onBlockLayout }: RuleTextProps) {
   const styles = useStyles();
   const { language } = useLanguage();
   const prefersOfficial = view !== 'study';
   const citedParagraphs = rule.paragraphs.filter(
     ({ label }) => citedLabel && isWithinLabel(label, citedLabel),
   );
-  const reportLayout = (event: LayoutChangeEvent) =>
-    onCitedParagraphLayout(event.nativeEvent.layout.y);
 
   return (
     <>
@@ -37,16 +38,16 @@ export function RuleText({ rule, view, citedLabel, onCitedParagraphLayout }: Rul
           <WordingCredit
             key={textLanguage}
             textLanguage={textLanguage}
-            prefersOfficial={prefersOfficial}
+            prefersOfficial={prefersOfficial && hasOfficialRule(rule.id, textLanguage)}
           />
         ))}
       </View>
       {rule.paragraphs.map((paragraph, index) => {
-        const paragraphProps = { rule, paragraph, prefersOfficial };
+        const paragraphProps = { rule, paragraph, prefersOfficial, query };
         return (
           <View
-            key={`${rule.id} ${paragraph.label}`}
-            onLayout={paragraph === citedParagraphs[0] ? reportLayout : undefined}
+            key={paragraph.label}
+            onLayout={event => onBlockLayout(paragraph.label, event.nativeEvent.layout.y)}
             style={citedParagraphs.includes(paragraph) && styles.cited}
           >
             {view === 'bilingual' ? (

@@ -1,26 +1,44 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
+import { AppText } from '../../../components/common/AppText';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
-import { groupItems } from '../../../domain/arrays';
+import { ScreenList } from '../../../components/common/ScreenList';
+import { getMasteryStatus } from '../../../domain/progress/mastery';
 import { createCustomConfig } from '../../../domain/quiz/quiz';
+import type { RuleHeading } from '../../../domain/rules/rule';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
-import { useAppSelector } from '../../../hooks/useStore';
+import { selectRuleMasteries } from '../../../store/progress/progressSelectors';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 import { QuizMeButton } from '../../shared/QuizMeButton';
-import { RuleGroup } from './RuleGroup';
+import { PartBar } from './PartBar';
+import { RuleRow } from './RuleRow';
+import { usePartScroll } from './usePartScroll';
+
+/** Fills an upright tablet. */
+const INITIAL_ROW_COUNT = 15;
+
+function isSameSection(rule: RuleHeading, other: RuleHeading | undefined): boolean {
+  return rule.part === other?.part && rule.section === other.section;
+}
 
 export function RuleListScreen() {
   const { t } = useTranslation(['rules', 'study']);
   const startQuiz = useStartQuiz();
   const navigation = useAppNavigation();
-  const readRuleIds = useAppSelector(state => state.readRuleIds);
+  const readRuleIds = useActiveSelector(state => state.readRuleIds);
+  const masteries = useActiveSelector(selectRuleMasteries);
+  const { currentPart, selectPart, listProps } = usePartScroll(masteries);
   const rules = ruleHeadingCatalog.listAll();
   return (
     <Screen
       title={t('study:topic.RuleList')}
-      subtitle={t('readCount', { readCount: readRuleIds.length, totalCount: rules.length })}
+      isScrollable={false}
+      headerContent={<PartBar currentPart={currentPart} onSelect={selectPart} />}
       actions={
         <>
           <QuizMeButton
@@ -39,18 +57,49 @@ export function RuleListScreen() {
         </>
       }
     >
-      {[...groupItems(rules, rule => rule.part)].map(([part, partRules]) => (
-        <Section key={part} title={t(`part.${part}`)}>
-          {[...groupItems(partRules, rule => rule.section)].map(([section, sectionRules]) => (
-            <RuleGroup
-              key={section ?? part}
-              title={section && t(`section.${section}`)}
-              rules={sectionRules}
-              readRuleIds={readRuleIds}
-            />
-          ))}
-        </Section>
-      ))}
+      <ScreenList
+        {...listProps}
+        data={masteries}
+        keyExtractor={({ rule }) => rule.id}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={5}
+        contentContainerStyle={[layout.contentWidth, styles.list]}
+        renderItem={({ item: { rule, ...mastery }, index }) => {
+          const previousRule = rules[index - 1];
+          const isFirst = !isSameSection(rule, previousRule);
+          return (
+            <>
+              {isFirst && (
+                <View style={styles.headings}>
+                  {rule.part !== previousRule?.part && (
+                    <AppText role="heading" variant="subheading">
+                      {t(`part.${rule.part}`)}
+                    </AppText>
+                  )}
+                  {rule.section && (
+                    <AppText variant="caption" color="muted">
+                      {t(`section.${rule.section}`)}
+                    </AppText>
+                  )}
+                </View>
+              )}
+              <RuleRow
+                rule={rule}
+                fraction={mastery.fraction}
+                status={getMasteryStatus(mastery)}
+                isRead={readRuleIds.includes(rule.id)}
+                isFirst={isFirst}
+                isLast={!isSameSection(rule, rules[index + 1])}
+              />
+            </>
+          );
+        }}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  headings: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+});

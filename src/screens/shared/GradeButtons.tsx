@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Touchable } from '../../../components/common/Touchable';
-import { findCardSchedule, GRADES, type Grade } from '../../../domain/flashcards/cardSchedule';
-import type { Flashcard } from '../../../domain/flashcards/deck';
-import { roundInterval } from '../../../domain/flashcards/roundInterval';
-import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
-import { MINUTE_MS } from '../../../domain/time';
-import { useNowMs } from '../../../hooks/useNowMs';
-import { useAppSelector } from '../../../hooks/useStore';
-import { formatTimeCount } from '../../../i18n/formatTimeSpan';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { TONE_COLORS, type Tone } from '../../../styles/colors';
-import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { useTheme } from '../../../styles/theme';
+import { AppText } from '../../components/common/AppText';
+import { Touchable } from '../../components/common/Touchable';
+import { findCardSchedule, GRADES, type Grade } from '../../domain/flashcards/cardSchedule';
+import type { Flashcard } from '../../domain/flashcards/deck';
+import { roundInterval } from '../../domain/flashcards/roundInterval';
+import { scheduleCard } from '../../domain/flashcards/scheduleCard';
+import { MINUTE_MS } from '../../domain/time';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useAppSelector } from '../../hooks/useStore';
+import { formatTimeCount } from '../../i18n/formatTimeSpan';
+import { useLanguage } from '../../i18n/useLanguage';
+import { TONE_COLORS, type Tone } from '../../styles/colors';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
 
 const GRADE_TONES: Record<Grade, Tone> = {
   again: 'danger',

@@ -1,0 +1,104 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { getItemAt } from '../../domain/arrays';
+import { computeTrack, getPose, RULE_SCENE_SIZE, type RuleScene } from '../../domain/rules/ruleScene';
+import { useLanguage } from '../../i18n/useLanguage';
+import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
+import { AppText } from '../common/AppText';
+import { LeftToRight } from '../common/LeftToRight';
+import type { Point } from '../diagrams/polarGeometry';
+import type { PictureArea } from '../frame/instrumentLayout';
+import { NightThemeScrim } from '../lights/NightThemeScrim';
+import { MovingLabel, MovingShip, MovingWake } from './MovingShip';
+import { buildLinePath, formatPoseTransform, WAKE_LAYERS } from './scenePaths';
+import { SceneTracks } from './SceneTracks';
+import { SceneWater } from './SceneWater';
+
+const WIND_POSITION = { x: 50, y: 70 };
+const NOTE_WIDTH = 96;
+const NOTE_GAP = 16;
+
+interface EncounterSceneProps {
+  scene: RuleScene;
+  frame: SharedValue<number>;
+  area: PictureArea;
+  /** The height that controls cover, above the area's bottom inset. */
+  controlsHeight: number;
+}
+
+/** Centres the scene in the uncovered part of `area`, and returns all of `area` in its units. */
+function fitScene({ width, height, insets }: PictureArea, controlsHeight: number) {
+  const freeWidth = width - insets.left - insets.right;
+  const freeHeight = Math.max(1, height - insets.top - insets.bottom - controlsHeight);
+  const scale = Math.min(freeWidth / RULE_SCENE_SIZE.width, freeHeight / RULE_SCENE_SIZE.height);
+  const bounds = {
+    x: RULE_SCENE_SIZE.width / 2 - (insets.left + freeWidth / 2) / scale,
+    y: RULE_SCENE_SIZE.height / 2 - (insets.top + freeHeight / 2) / scale,
+    width: width / scale,
+    height: height / scale,
+  };
+  return { scale, bounds };
+}
+
+/** A rule's encounter at `frame`. Ships, wakes and labels move on the UI thread. */
+export const EncounterScene = memo(function EncounterScene({ scene, frame, area, controlsHeight }: EncounterSceneProps) {
+  const { t } = useTranslation('rules');
+  const { getText } = useLanguage();
+  const tracks = useMemo(() => scene.ships.map(computeTrack), [scene]);
+  const { scale, bounds } = fitScene(area, controlsHeight);
+  const { collision, windFromDeg, bearingFrames } = scene;
+  const size = { width: area.width, height: area.height };
+  const ships = scene.ships.map((ship, index) => ({ ship, isOwn: index === 0, track: getItemAt(tracks, index), frame, bounds, scale }));
+
+  const renderNote = ({ x, y }: Point, text: string) => (
+    <AppText
+      variant="micro"
+      isCentered
+      isCompact
+      style={[styles.note, { left: (x - bounds.x) * scale - NOTE_WIDTH / 2, bottom: area.height - (y - bounds.y - NOTE_GAP) * scale }]}
+    >
+      {text}
+    </AppText>
+  );
+
+  return (
+    <LeftToRight accessible role="img" aria-label={scene.stops.map(stop => getText(stop, 'caption')).join('. ')} style={size}>
+      <Svg {...size} viewBox={`${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`}>
+        <SceneWater water={scene.water} bounds={bounds} />
+        {tracks.map((track, index) =>
+          WAKE_LAYERS.map(layer => <MovingWake key={`${index} ${layer.frameCount}`} {...{ track, frame, layer }} />),
+        )}
+        <SceneTracks tracks={tracks} strokeWidth={2.4} />
+        <G fill="none" stroke={COLORS.foam} strokeWidth={1.3} strokeLinecap="round">
+          {bearingFrames?.map(bearingFrame => (
+            <Path key={bearingFrame} d={buildLinePath(tracks.map(track => getPose(track, bearingFrame)))} stroke={COLORS.cargoAccent} />
+          ))}
+          {collision && (
+            <>
+              <Path d={scene.ships.map(ship => buildLinePath([ship, collision])).join('')} strokeDasharray={[1, 6]} strokeOpacity={0.55} />
+              <Circle cx={collision.x} cy={collision.y} r={9} fill={COLORS.deepWater} />
+              <Path d={`M${collision.x - 3} ${collision.y - 3}l6 6m0 -6l-6 6`} />
+            </>
+          )}
+          {windFromDeg !== undefined && (
+            <Path d="M0 -12V22m-6 -7l6 7l6 -7M-13 -8V10M13 -8V10" strokeWidth={2} transform={formatPoseTransform({ ...WIND_POSITION, headingDeg: windFromDeg })} />
+          )}
+        </G>
+      </Svg>
+      {collision && renderNote(collision, t('collisionPoint'))}
+      {windFromDeg !== undefined && renderNote(WIND_POSITION, t('wind'))}
+      {ships.map((shipProps, index) => <MovingShip key={index} {...shipProps} windFromDeg={windFromDeg} />)}
+      {ships.map((shipProps, index) => <MovingLabel key={index} {...shipProps} />)}
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        <NightThemeScrim {...size} />
+      </Svg>
+    </LeftToRight>
+  );
+});
+
+const styles = StyleSheet.create({
+  note: { position: 'absolute', width: NOTE_WIDTH, color: COLORS.foam },
+});

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedProps, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { getPose, type SceneShip, type ShipPose } from '../../domain/rules/ruleScene';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
+import { AppText } from '../common/AppText';
+import { LightSectors, PlanShip, SECTOR_RADIUS } from './PlanShip';
+import { buildWakePath, type WakeLayer } from './scenePaths';
+import type { SceneBounds } from './SceneWater';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+const LABEL_SIZE = { width: 140, height: 48 };
+/** From a ship to the centre of its label, in points. */
+const LABEL_DISTANCE = { x: 84, y: 40 };
+
+interface MotionProps {
+  track: readonly ShipPose[];
+  frame: SharedValue<number>;
+}
+
+interface ShipProps extends MotionProps {
+  ship: SceneShip;
+  isOwn: boolean;
+  bounds: SceneBounds;
+  /** Points per unit of the scene. */
+  scale: number;
+}
+
+export function MovingWake({ track, frame, layer }: MotionProps & { layer: WakeLayer }) {
+  const animatedProps = useAnimatedProps(() => ({ d: buildWakePath(track, frame.get(), layer) }));
+  return <AnimatedPath animatedProps={animatedProps} fill={COLORS.foam} opacity={layer.opacity} />;
+}
+
+export function MovingShip({ track, frame, bounds, scale, ...shipProps }: ShipProps & { windFromDeg?: number }) {
+  const size = 2 * SECTOR_RADIUS;
+  const poseStyle = useAnimatedStyle(() => {
+    const { x, y, headingDeg } = getPose(track, frame.get());
+    return {
+      transform: [
+        { translateX: (x - bounds.x - SECTOR_RADIUS) * scale },
+        { translateY: (y - bounds.y - SECTOR_RADIUS) * scale },
+        { rotate: `${headingDeg}deg` },
+      ],
+    };
+  });
+  return (
+    <Animated.View style={[styles.atOrigin, poseStyle]}>
+      <Svg width={size * scale} height={size * scale} viewBox={`${-SECTOR_RADIUS} ${-SECTOR_RADIUS} ${size} ${size}`}>
+        <LightSectors />
+        <PlanShip {...shipProps} />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+/** States the ship's duty, abeam to starboard. */
+export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipProps) {
+  const { t } = useTranslation('rules');
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y, headingDeg } = getPose(track, frame.get());
+    const headingRad = (headingDeg * Math.PI) / 180;
+    const centerX = (x - bounds.x) * scale + LABEL_DISTANCE.x * Math.cos(headingRad);
+    const centerY = (y - bounds.y) * scale + LABEL_DISTANCE.y * Math.sin(headingRad);
+    return {
+      transform: [
+        { translateX: clamp(centerX - LABEL_SIZE.width / 2, 0, bounds.width * scale - LABEL_SIZE.width) },
+        { translateY: centerY - LABEL_SIZE.height / 2 },
+      ],
+    };
+  });
+  if (ship.role === 'other') return null;
+  return (
+    <Animated.View style={[styles.atOrigin, layout.centered, LABEL_SIZE, positionStyle]}>
+      <AppText variant="micro" weight="semibold" isCentered isCompact style={[styles.label, isOwn && styles.ownLabel]}>
+        {t(`role.${ship.role}`)}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  atOrigin: { position: 'absolute', top: 0, left: 0 },
+  label: {
+    overflow: 'hidden',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.md,
+    color: COLORS.ink,
+    backgroundColor: COLORS.foam,
+  },
+  ownLabel: { color: COLORS.foam, backgroundColor: COLORS.ownLabel },
+});

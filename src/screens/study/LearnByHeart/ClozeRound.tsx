@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { keyTermCatalog } from '../../../catalog/rules';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { getOtherLanguage, type Language } from '../../../domain/language';
+import { drawCloze, formatOption } from '../../../domain/rules/recall/blanks';
+import { layout } from '../../../styles/layout';
+import { ClozeHint, ClozeText } from './ClozeText';
+import { OptionChip } from './OptionChip';
+import { RoundFrame, useHasTallWindow, type RoundPosition } from './RoundFrame';
+
+/** A revealed answer was not recalled, so it weighs enough to fail the paragraph. */
+const REVEAL_MISTAKE_COUNT = 2;
+
+interface ClozeRoundProps {
+  position: RoundPosition;
+  language: Language;
+  onMistakes(mistakeCount: number): void;
+  /** The footer once every blank is filled. */
+  finishedFooter: ReactNode;
+}
+
+export function ClozeRound({ position, language, onMistakes, finishedFooter }: ClozeRoundProps) {
+  const { card } = position;
+  const { t } = useTranslation('recall');
+  const hasTallWindow = useHasTallWindow();
+  const [{ blanks, options }] = useState(() => drawCloze(card.blanks, keyTermCatalog.listAll(), language, Math.random));
+  const [filledCount, setFilledCount] = useState(0);
+  const [rejectedOptions, setRejectedOptions] = useState<string[]>([]);
+  const answers = blanks.map(formatOption);
+  const expectedOption = answers[filledCount];
+
+  function fillBlank() {
+    setFilledCount(filledCount + 1);
+    setRejectedOptions([]);
+  }
+
+  function chooseOption(option: string) {
+    if (option === expectedOption) {
+      fillBlank();
+    } else if (!rejectedOptions.includes(option)) {
+      setRejectedOptions([...rejectedOptions, option]);
+      onMistakes(1);
+    }
+  }
+
+  function revealBlank() {
+    onMistakes(REVEAL_MISTAKE_COUNT);
+    fillBlank();
+  }
+
+  const chips = expectedOption !== undefined && (
+    <LanguageScope language={language}>
+      <View style={layout.wrappedRow}>
+        {options.map(option => (
+          <OptionChip
+            key={option}
+            label={option}
+            isCorrect={option === expectedOption}
+            isRejected={rejectedOptions.includes(option)}
+            isPlaced={answers.includes(option) && !answers.includes(option, filledCount)}
+            onPress={() => chooseOption(option)}
+          />
+        ))}
+      </View>
+    </LanguageScope>
+  );
+  const openFooter = (
+    <>
+      {hasTallWindow && chips}
+      <Button variant="tonal" icon="eye-outline" label={t('showWord')} onPress={revealBlank} />
+    </>
+  );
+
+  return (
+    <RoundFrame position={position} footer={chips ? openFooter : finishedFooter}>
+      <LanguageScope language={language} style={layout.tightColumn}>
+        {card.leadIn !== undefined && <AppText color="muted">{card.leadIn}</AppText>}
+        <ClozeText text={card.text} blanks={blanks} filledCount={filledCount} />
+      </LanguageScope>
+      {!hasTallWindow && chips}
+      <ClozeHint card={card} blank={blanks[filledCount]} hintLanguage={getOtherLanguage(language)} />
+    </RoundFrame>
+  );
+}

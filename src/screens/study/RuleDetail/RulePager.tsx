@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ruleHeadingCatalog } from '../../../catalog/rules';
+import { Button } from '../../../components/common/Button';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { layout } from '../../../styles/layout';
+
+const INDEX_OFFSETS = [['previous', -1], ['next', 1]] as const;
+
+export function RulePager({ ruleId }: { ruleId: string }) {
+  const { t } = useTranslation('rules');
+  const navigation = useAppNavigation();
+  const rules = ruleHeadingCatalog.listAll();
+  const index = rules.findIndex(rule => rule.id === ruleId);
+  return (
+    <View style={layout.tightRow}>
+      {INDEX_OFFSETS.map(([direction, offset]) => {
+        const target = rules[index + offset];
+        return (
+          <Button
+            key={direction}
+            variant="outline"
+            label={t(direction)}
+            isDisabled={!target}
+            onPress={() => navigation.setParams({ ruleId: target?.id, label: undefined, search: undefined })}
+            style={layout.fill}
+          />
+        );
+      })}
+    </View>
+  );
+}

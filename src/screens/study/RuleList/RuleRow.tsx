@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { ProgressRing } from '../../../components/common/ProgressRing';
+import { Touchable } from '../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
+import type { MasteryStatus } from '../../../domain/progress/mastery';
+import { formatCitation } from '../../../domain/rules/formatCitation';
+import type { RuleHeading } from '../../../domain/rules/rule';
+import { formatPercent } from '../../../domain/text/formatNumbers';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
+import { RulePicture } from '../../shared/RulePicture';
+
+const RING_SIZE = 42;
+const NOTE_COLORS = { mastered: 'success', needsReview: 'warning', read: 'muted' } as const;
+
+interface RuleRowProps {
+  rule: RuleHeading;
+  fraction: number;
+  status: MasteryStatus | undefined;
+  isRead: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const RuleRow = memo(function RuleRow({ rule, fraction, status, isRead, isFirst, isLast }: RuleRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('rules');
+  const { language, getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
+  const note = status ?? (isRead ? 'read' : undefined);
+  const percent = formatPercent(fraction);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('RuleDetail', { ruleId: rule.id })}
+      style={[layout.row, styles.row, isFirst && styles.first, isLast && styles.last]}
+    >
+      {!isTextLarge && (
+        <View style={styles.thumbnail}>
+          <RulePicture ruleId={rule.id} aspectRatio={1.4} />
+        </View>
+      )}
+      <View style={layout.fill}>
+        <AppText variant="subheading">{getText(rule, 'title')}</AppText>
+        <View style={styles.captions}>
+          <AppText variant="caption" color="muted">
+            {formatCitation({ ruleId: rule.id }, language)}
+          </AppText>
+          {note && (
+            <AppText variant="caption" weight="semibold" color={NOTE_COLORS[note]}>
+              {t(note)}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <View role="img" aria-label={t('mastery', { percent })}>
+        {status === 'mastered' ? (
+          <View style={[layout.centered, styles.masteredMark]}>
+            <Icon name="check-bold" size={22} color="page" />
+          </View>
+        ) : (
+          <ProgressRing fraction={fraction} size={RING_SIZE} color={status ? 'accent' : 'primary'}>
+            <AppText variant="label" color={fraction > 0 ? 'text' : 'muted'} isCompact>
+              {parseFloat(percent)}
+            </AppText>
+          </ProgressRing>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: { marginBottom: 1, padding: SPACING.sm, paddingEnd: SPACING.md, backgroundColor: colors.card },
+  first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
+  last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
+  thumbnail: { width: 72, overflow: 'hidden', borderRadius: RADIUS.sm },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  masteredMark: { width: RING_SIZE, height: RING_SIZE, borderRadius: RADIUS.round, backgroundColor: colors.success },
+}));

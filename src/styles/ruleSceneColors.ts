@@ -1,0 +1,22 @@
+/** A rule's scene has these colours in every theme. The night theme dims it. */
+export const RULE_SCENE_COLORS = {
+  deepWater: '#0B2C58',
+  water: '#13609A',
+  deepFog: '#33465C',
+  fog: '#5A7087',
+  foam: '#FFFFFF',
+  land: '#3D5A4C',
+  shallows: '#4FB3C8',
+  scheme: '#E879D6',
+  shadow: '#04142B',
+  ownHull: '#FF5722',
+  ownTrack: '#FF8A5C',
+  ownLabel: '#C93C0B',
+  otherHull: '#F1F5F9',
+  otherDeck: '#8296AD',
+  ownDeck: '#C93C0B',
+  ownCargo: '#FFB199',
+  otherCargo: '#2F7BD0',
+  cargoAccent: '#F2C14E',
+  ink: '#16202C',
+} as const;
