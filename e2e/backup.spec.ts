@@ -4,7 +4,7 @@ import { expect, test } from './fixtures';
 
 test('a backup brings back progress that was reset', async ({ page }) => {
   await openApp(page);
-  await pressButton(page, 'Review 20 cards');
+  await pressButton(page, ': Cards');
   await pressButton(page, 'Show answer');
   await pressButton(page, 'Again');
   await pressButton(page, 'Back');

@@ -15,7 +15,8 @@ import {
 import { ruleSchema } from '../src/domain/rules/rule';
 import { readContentRecords, readJsonFile, writeGeneratedJson } from './projectFiles';
 
-const USAGE = 'Usage: npm run import:official-text -- <file.txt|file.json> [--language en|ar] [--credit <text>]';
+const USAGE =
+  'Usage: npm run import:official-text -- <file.txt|file.json> [--language en|ar] [--credit <text>]';
 const ENGLISH_CREDITS = {
   rules:
     'UK Merchant Shipping Notice 1781. Contains public sector information licensed under the Open Government Licence v3.0.',

@@ -172,7 +172,7 @@ describe('in landscape', () => {
     ['the header', openRuleList, 'Switch to Arabic'],
     ['a page', openRuleList, /Crossing situation/],
     ['a list', openLightsList, new RegExp(`^${VESSEL_NAME}`)],
-    ['a footer', openRule, /^Next rule/],
+    ['a footer', openRule, /^Quiz me/],
     ['a side panel', openVessel, /prolonged/i],
   ])('%s keeps clear of the notch', async (_part, openScreen, name) => {
     initialWindowMetrics.insets = { ...ZERO_INSETS, right: 47 };

@@ -23,8 +23,42 @@ test('rules', async ({ page }) => {
   await captureScreen(page, 'rules-term');
 });
 
+test('encounters', async ({ page }) => {
+  await pressButton(page, '41 rules');
+  for (const ruleNumber of [7, 10, 12, 13, 16, 19]) {
+    await pressButton(page, `Rule ${ruleNumber}`);
+    await captureScreen(page, `rules-scene-${ruleNumber}`);
+    await pressButton(page, 'Back');
+  }
+});
+
+test('learn by heart', async ({ page }) => {
+  await pressButton(page, '41 rules');
+  await pressButton(page, 'Rule 16');
+  await pressButton(page, 'Learn by heart');
+  await pressButton(page, 'keep out of the way');
+  await pressButton(page, 'well clear');
+  await captureScreen(page, 'recall-terms');
+  // A capture switches the language, which restarts the paragraph.
+  for (const option of ['keep out of the way', 'early', 'substantial', 'well clear'])
+    await pressButton(page, option);
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'recall-finished');
+  await pressButton(page, /^Done$/);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Rule 18');
+  await pressButton(page, 'Learn by heart');
+  for (const name of ['underway', 'power-driven', 'keep out of the way', 'Next round', 'next item'])
+    await pressButton(page, name);
+  await captureScreen(page, 'recall-list');
+});
+
 test('annex table', async ({ page }) => {
   await pressButton(page, '41 rules');
+  await page.getByRole('radio', { name: 'Part C' }).click();
+  await captureScreen(page, 'rules-list-lights');
+  await page.getByRole('radio', { name: 'Annexes' }).click();
+  await captureScreen(page, 'rules-list-annexes');
   await pressButton(page, 'sound signal appliances');
   await page.getByRole('radio', { name: 'Full text' }).click();
   await page.getByRole('table').first().scrollIntoViewIfNeeded();

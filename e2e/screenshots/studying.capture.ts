@@ -45,8 +45,8 @@ function listSampleProgressActions() {
     appendAttempts(attempts),
     ...activities,
     ...exams,
-    markRuleRead('rule-19'),
-    updatePreferences({ study: { examDate } }),
+    ...createRange(22).map(index => markRuleRead(`rule-${index + 1}`)),
+    updatePreferences({ study: { examDate, examId: 'oral' } }),
   ];
 }
 
@@ -60,10 +60,19 @@ test('first use', async ({ page }) => {
   await captureScreen(page, 'plan-empty');
   await scrollToText(page, 'Bookmarks');
   await captureScreen(page, 'plan-topics');
-  await pressButton(page, 'Set exam date');
+  await pressButton(page, 'Choose my exam');
+  await page.getByRole('radio', { name: 'Oral exam' }).click();
+  await page.getByRole('switch', { name: 'I know the date' }).click();
   await captureScreen(page, 'plan-exam-date');
-  await pressButton(page, 'Save date');
-  await pressButton(page, 'Days in a row');
+  await pressButton(page, 'Show my plan');
+  await dispatchAction(
+    page,
+    updatePreferences({ study: { examDate: getLocalDate(Date.now() + 3 * DAY_MS) } }),
+  );
+  await scrollToText(page, 'Oral exam in 3 days');
+  await captureScreen(page, 'plan-short');
+  await openTab(page, 'Quiz');
+  await pressButton(page, 'Stats');
   await scrollToText(page, 'Activity');
   await captureScreen(page, 'progress-empty');
 });
@@ -74,7 +83,7 @@ test('after weeks of study', async ({ page }) => {
     listSampleProgressActions(),
   );
   await captureScreen(page, 'plan-home');
-  await pressButton(page, 'Exam readiness');
+  await pressButton(page, 'exam in 21 days');
   await captureScreen(page, 'plan-readiness');
   await pressButton(page, 'Close');
   await pressButton(page, 'Days in a row');
@@ -88,7 +97,7 @@ test('after weeks of study', async ({ page }) => {
 
 test('flashcard session', async ({ page }) => {
   await dispatchAction(page, updatePreferences({ study: { newCardLimit: 10 } }));
-  await pressButton(page, 'Review 10 cards');
+  await pressButton(page, ': Cards');
   for (const grade of ['Again', 'Easy', 'Good', ...createRange(7).map(() => 'Easy')]) {
     await pressButton(page, 'Show answer');
     await pressButton(page, grade);

@@ -1,6 +1,6 @@
+import { keyTermSchema } from '../../src/domain/rules/recall/keyTerm';
 import { ruleSchema, type RuleHeading } from '../../src/domain/rules/rule';
 import { ruleSceneSchema } from '../../src/domain/rules/ruleScene';
-import { keyTermSchema } from '../../src/domain/rules/recall/keyTerm';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 
 export function generateFiles(): void {

@@ -1,7 +1,11 @@
 import type { Language } from '../domain/language';
 import type { OfficialText } from '../domain/rules/officialText';
 import type { RuleParagraph } from '../domain/rules/rule';
-import { getStudyWording, parseOfficialWording, type ParagraphWording } from '../domain/rules/ruleWording';
+import {
+  getStudyWording,
+  parseOfficialWording,
+  type ParagraphWording,
+} from '../domain/rules/ruleWording';
 
 /** Returns the official wording in this build. It is empty unless imported before bundling. */
 export function loadOfficialText(): OfficialText {

@@ -13,5 +13,10 @@ export function listRecallCards(ruleId: string, language: Language): RecallCard[
     label: paragraph.label,
     text: getParagraphWording(ruleId, paragraph, language, true).text,
   }));
-  return buildRecallCards(ruleId, paragraphs, hasOfficialRule(ruleId, language), termFinders[language]);
+  return buildRecallCards(
+    ruleId,
+    paragraphs,
+    hasOfficialRule(ruleId, language),
+    termFinders[language],
+  );
 }

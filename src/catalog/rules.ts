@@ -1,5 +1,5 @@
-import type { Rule, RuleHeading } from '../domain/rules/rule';
 import type { KeyTerm } from '../domain/rules/recall/keyTerm';
+import type { Rule, RuleHeading } from '../domain/rules/rule';
 import type { RuleScene } from '../domain/rules/ruleScene';
 import { createCatalog } from './createCatalog';
 
@@ -10,6 +10,10 @@ export const ruleHeadingCatalog = createCatalog<RuleHeading>('rule', () =>
 );
 
 /** A scene has the id of its rule. */
-export const ruleSceneCatalog = createCatalog<RuleScene>('rule scene', () => require('../../generated/rule-scenes.json'));
+export const ruleSceneCatalog = createCatalog<RuleScene>('rule scene', () =>
+  require('../../generated/rule-scenes.json'),
+);
 
-export const keyTermCatalog = createCatalog<KeyTerm>('key term', () => require('../../generated/rule-terms.json'));
+export const keyTermCatalog = createCatalog<KeyTerm>('key term', () =>
+  require('../../generated/rule-terms.json'),
+);

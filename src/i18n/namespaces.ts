@@ -43,6 +43,7 @@ import { problemTermsMessages } from './messages/problemTerms';
 import { quizMessages } from './messages/quiz';
 import { quizBuilderMessages } from './messages/quizBuilder';
 import { radarMessages } from './messages/radar';
+import { recallMessages } from './messages/recall';
 import { resultMessages } from './messages/result';
 import { routeFilesMessages } from './messages/routeFiles';
 import { rulesMessages } from './messages/rules';
@@ -112,6 +113,7 @@ export const NAMESPACES = {
   quizBuilder: quizBuilderMessages,
   radar: radarMessages,
   routeFiles: routeFilesMessages,
+  recall: recallMessages,
   result: resultMessages,
   rules: rulesMessages,
   satellites: satellitesMessages,

@@ -11,6 +11,7 @@ import { encounterRunsSlice } from './encounters/encounterRunsSlice';
 import { feedApiSlice } from './feeds/feedApiSlice';
 import { feedCacheSlice } from './feeds/feedCacheSlice';
 import { cardSchedulesSlice } from './flashcards/cardSchedulesSlice';
+import { recallSchedulesSlice } from './flashcards/recallSchedulesSlice';
 import { manOverboardSlice } from './manOverboard/manOverboardSlice';
 import { morseDrillSlice } from './morse/morseDrillSlice';
 import { routeRequestSlice } from './navigation/routeRequestSlice';
@@ -19,6 +20,7 @@ import { followedPassageSlice } from './passages/followedPassageSlice';
 import { passageDraftsSlice } from './passages/passageDraftsSlice';
 import { passagesSlice } from './passages/passagesSlice';
 import { storageStatusSlice } from './persistence/storageStatusSlice';
+import { dailyPlanSlice } from './plan/dailyPlanSlice';
 import { plottingSlice } from './plotting/plottingSlice';
 import { interferenceLogSlice } from './position/interferenceLogSlice';
 import { ownPositionSlice } from './position/ownPositionSlice';
@@ -47,6 +49,7 @@ export const reduceSlices = combineSlices(
   cardSchedulesSlice,
   clockSlice,
   dailyForecastStatusSlice,
+  dailyPlanSlice,
   draftsSlice,
   encounterRunsSlice,
   favouritePortsSlice,
@@ -72,6 +75,7 @@ export const reduceSlices = combineSlices(
   quizzesSlice,
   readRulesSlice,
   readingProgressSlice,
+  recallSchedulesSlice,
   recentAttemptsSlice,
   routeRequestSlice,
   savedChallengeSlice,

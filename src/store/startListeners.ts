@@ -7,6 +7,8 @@ import { startFeedListeners } from './feeds/feedListeners';
 import { startManOverboardListeners } from './manOverboard/manOverboardListeners';
 import { startRouteRequestListeners } from './navigation/routeRequestListeners';
 import { startPassageListeners } from './passages/passageListeners';
+import { startPlanListeners } from './plan/planListeners';
+import { startReminderListeners } from './plan/reminderListeners';
 import { startPositionListeners } from './position/positionListeners';
 import { startShipDataListeners } from './shipData/shipDataListeners';
 import { startDailyForecastListeners } from './weather/dailyForecastListeners';
@@ -19,7 +21,9 @@ const LISTENER_STARTERS: ((store: AppStore, services: Services) => void)[] = [
   startFeedListeners,
   startManOverboardListeners,
   startPassageListeners,
+  startPlanListeners,
   startPositionListeners,
+  startReminderListeners,
   startRouteRequestListeners,
   startShipDataListeners,
 ];

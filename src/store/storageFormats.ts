@@ -6,12 +6,14 @@ import { draftsFormat } from './drafts/draftsSlice';
 import { encounterRunsFormat } from './encounters/encounterRunsSlice';
 import { feedCacheFormat } from './feeds/feedCacheSlice';
 import { cardSchedulesFormat } from './flashcards/cardSchedulesSlice';
+import { recallSchedulesFormat } from './flashcards/recallSchedulesSlice';
 import { manOverboardFormat } from './manOverboard/manOverboardSlice';
 import { morseDrillFormat } from './morse/morseDrillSlice';
 import { oralFormat } from './oral/oralSlice';
 import { followedPassageFormat } from './passages/followedPassageSlice';
 import { passageDraftsFormat } from './passages/passageDraftsSlice';
 import { passagesFormat } from './passages/passagesSlice';
+import { dailyPlanFormat } from './plan/dailyPlanSlice';
 import { plottingFormat } from './plotting/plottingSlice';
 import { interferenceLogFormat } from './position/interferenceLogSlice';
 import { ownPositionFormat } from './position/ownPositionSlice';
@@ -41,6 +43,7 @@ export const STORAGE_FORMATS = [
   cardSchedulesFormat,
   clockFormat,
   dailyForecastStatusFormat,
+  dailyPlanFormat,
   draftsFormat,
   encounterRunsFormat,
   favouritePortsFormat,
@@ -63,6 +66,7 @@ export const STORAGE_FORMATS = [
   quizzesFormat,
   readRulesFormat,
   readingProgressFormat,
+  recallSchedulesFormat,
   recentAttemptsFormat,
   savedChallengeFormat,
   streakFormat,

@@ -5,6 +5,8 @@ import { MAX_CONTENT_WIDTH, SPACING } from './metrics';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** Like `fill`, but starts from the size of its content. */
+  grow: { flexGrow: 1, flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -24,6 +24,8 @@ export const TEXT_VARIANTS = {
   title: { fontSize: 26, lineHeights: { en: 34, ar: 40 }, weight: 'bold' },
   heading: { fontSize: 19, lineHeights: { en: 26, ar: 31 }, weight: 'semibold' },
   subheading: { fontSize: 16, lineHeights: { en: 22, ar: 26 }, weight: 'semibold' },
+  /** A text with blanks to fill. */
+  exercise: { fontSize: 20, lineHeights: { en: 30, ar: 34 }, weight: 'regular' },
   reading: { fontSize: 17, lineHeights: { en: 27, ar: 32 }, weight: 'regular' },
   body: { fontSize: 16, lineHeights: { en: 23, ar: 27 }, weight: 'regular' },
   label: { fontSize: 14, lineHeights: { en: 20, ar: 23 }, weight: 'semibold' },

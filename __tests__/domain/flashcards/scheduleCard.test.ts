@@ -6,12 +6,12 @@ import { scheduleCard } from '../../../src/domain/flashcards/scheduleCard';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
 import { assertProperty } from '../../support/assertProperty';
 
-const NOW_MS = Date.UTC(2027, 0, 8, 8);
+const NOW_MS = new Date(2027, 0, 8, 14).getTime();
 
 test("a stored schedule gives the same due times as the library's own card", () => {
   const review = fc.record({
     grade: fc.constantFrom(...GRADES),
-    delayMs: fc.integer({ min: 0, max: 200 * DAY_MS }),
+    delayMs: fc.nat(200).map(dayCount => dayCount * DAY_MS + MINUTE_MS),
   });
   assertProperty(
     fc.property(fc.array(review, { minLength: 1, maxLength: 20 }), reviews => {
@@ -47,4 +47,16 @@ test.each([
   [365 * DAY_MS, 12, 'month'],
 ])('an interval of %d ms rounds to %d %s', (intervalMs, unitCount, unit) => {
   expect(roundInterval(intervalMs)).toEqual({ unitCount, unit });
+});
+
+test('two grades on one local date give the same interval at any hour', () => {
+  const intervalsMs = Array.from({ length: 23 }, (_, hour) => {
+    const firstMs = new Date(2027, 0, 8, hour, 55).getTime();
+    const secondMs = firstMs + 10 * MINUTE_MS;
+    return (
+      scheduleCard(scheduleCard(undefined, 'good', firstMs), 'good', secondMs).dueAtMs - secondMs
+    );
+  });
+
+  expect(new Set(intervalsMs)).toEqual(new Set([2 * DAY_MS]));
 });

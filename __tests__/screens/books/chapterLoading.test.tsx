@@ -12,6 +12,7 @@ test('only the reader loads chapter text, and only its own', async () => {
   await pressButton('Back');
   await pressButton(/41 rules/);
   await pressButton(/Crossing situation/);
+  await pressButton('Back');
   await openTab('Books');
   await pressButton(/Ship Handling/);
   await pressButton(/Anchoring/);

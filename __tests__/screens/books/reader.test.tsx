@@ -68,7 +68,7 @@ test("a review question's answer is hidden until it is asked for", async () => {
 test('a rule reference opens that rule', async () => {
   await openChapter(/Handbook/, /Keeping the watch/);
   await pressElement(screen.getAllByRole('link', { name: 'Rule 5' })[0]);
-  expect(screen.getByRole('heading', { name: 'Rule 5' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: /^Rule 5 / })).toBeOnTheScreen();
 });
 
 test('the end of a chapter leads to the next one', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { glossaryCatalog } from '../../../src/catalog/glossary';
 import { launchApp, pressButton, pressElement, restartApp } from '../../support/app';
 import { getShownQuestion } from '../../support/quiz';
@@ -20,7 +20,7 @@ test('a cross-reference opens that rule', async () => {
 
   await pressLink('Rule 17');
 
-  expect(screen.getByRole('heading', { name: 'Rule 17' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: /^Rule 17 / })).toBeOnTheScreen();
 });
 
 test('a glossary term opens its definition', async () => {
@@ -34,8 +34,8 @@ test('a glossary term opens its definition', async () => {
 });
 
 test.each([
-  ['Next rule', 'Rule 16'],
-  ['Previous rule', 'Rule 14'],
+  ['Next rule', /^Rule 16 /],
+  ['Previous rule', /^Rule 14 /],
 ])('"%s" leads to %s', async (buttonName, expectedTitle) => {
   await openCrossingRule();
 
@@ -44,10 +44,10 @@ test.each([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
-test('"Quiz me on this rule" asks about that rule', async () => {
+test('"Quiz me" asks about that rule', async () => {
   const { store } = await openCrossingRule();
 
-  await pressButton('Quiz me on this rule');
+  await pressButton('Quiz me');
 
   expect(getShownQuestion(store).citation).toBe('Rule 15');
 });
@@ -69,4 +69,12 @@ test('the glossary finds a term by its name in the other language', async () => 
   fireEvent.changeText(screen.getByLabelText('Search the glossary'), 'سفينه اليه');
 
   expect(screen.getByText('Power-driven vessel')).toBeOnTheScreen();
+});
+
+test('scrubbing the encounter captions the nearest stop', async () => {
+  await openCrossingRule();
+
+  act(() => screen.UNSAFE_getByProps({ label: 'Moment of the encounter' }).props.onChange(100));
+
+  expect(screen.getByText('Past and clear')).toBeOnTheScreen();
 });

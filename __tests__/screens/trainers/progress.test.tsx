@@ -5,7 +5,9 @@ import { launchApp, openTab, pressButton } from '../../support/app';
 test('a new plan offers the simulator', async () => {
   await launchApp();
 
-  expect(screen.getByRole('button', { name: /^Handle an encounter/ })).toBeOnTheScreen();
+  await pressButton(/: Trainer$/);
+
+  expect(screen.getByRole('heading', { name: /simulator/i })).toBeOnTheScreen();
 });
 
 test('Stats counts an encounter with one fault as failed', async () => {

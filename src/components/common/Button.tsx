@@ -7,13 +7,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonVariant = 'filled' | 'outline' | 'text' | 'danger' | 'onHeader';
+type ButtonVariant = 'filled' | 'tonal' | 'outline' | 'text' | 'danger' | 'onHeader';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
   { label: ColorName; background?: ColorName; border?: ColorName }
 > = {
   filled: { label: 'onPrimary', background: 'primary' },
+  tonal: { label: 'primary', background: 'tint' },
   outline: { label: 'primary', border: 'primary' },
   text: { label: 'primary' },
   danger: { label: 'onPrimary', background: 'danger' },

@@ -30,6 +30,7 @@ interface ScreenProps extends ScreenHeaderProps, FooterProps {
   /** With false, the children fill the screen without padding: for a `ScreenList`. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScrollOffsetChange?(offsetY: number): void;
   children: ReactNode;
 }
 
@@ -44,6 +45,7 @@ export function Screen({
   figureAspectRatio = 1,
   isScrollable = true,
   scrollRef,
+  onScrollOffsetChange,
   footer,
   isFooterEdgeToEdge,
   children,
@@ -84,6 +86,11 @@ export function Screen({
             <ScrollView
               style={layout.fill}
               ref={scrollRef}
+              scrollEventThrottle={16}
+              onScroll={
+                onScrollOffsetChange &&
+                (event => onScrollOffsetChange(event.nativeEvent.contentOffset.y))
+              }
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.growing}
             >

@@ -54,6 +54,7 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   /** With false, the children fill the sheet without padding, and do not drag it. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScrollOffsetChange?(offsetY: number): void;
   /** The content of the sheet. Without it and a footer, the picture fills the screen. */
   children?: ReactNode;
 }
@@ -91,6 +92,7 @@ export function InstrumentScreen({
   sheetHeader,
   isScrollable = true,
   scrollRef,
+  onScrollOffsetChange,
   footer,
   isFooterEdgeToEdge,
   children,
@@ -180,6 +182,7 @@ export function InstrumentScreen({
                 onExpandedChange={setExpanded}
                 isScrollable={isScrollable}
                 scrollRef={scrollRef}
+                onScrollOffsetChange={onScrollOffsetChange}
                 onContentHeightChange={isSheetFitted ? setContentHeight : undefined}
                 header={
                   <View

@@ -24,6 +24,7 @@ interface InstrumentSheetProps {
   onExpandedChange(isExpanded: boolean): void;
   isScrollable: boolean;
   scrollRef: Ref<ScrollView> | undefined;
+  onScrollOffsetChange: ((offsetY: number) => void) | undefined;
   onContentHeightChange: ((height: number) => void) | undefined;
   header: ReactNode;
   footer: ReactNode;
@@ -38,6 +39,7 @@ export function InstrumentSheet({
   onExpandedChange,
   isScrollable,
   scrollRef,
+  onScrollOffsetChange,
   onContentHeightChange,
   header,
   footer,
@@ -103,9 +105,10 @@ export function InstrumentSheet({
                   ref={scrollRef}
                   keyboardShouldPersistTaps="handled"
                   scrollEventThrottle={16}
-                  onScroll={({ nativeEvent }) =>
-                    setIsScrolledToTop(nativeEvent.contentOffset.y <= 0)
-                  }
+                  onScroll={({ nativeEvent }) => {
+                    setIsScrolledToTop(nativeEvent.contentOffset.y <= 0);
+                    onScrollOffsetChange?.(nativeEvent.contentOffset.y);
+                  }}
                   onContentSizeChange={(_width, height) => onContentHeightChange?.(height)}
                   contentContainerStyle={[layout.contentWidth, styles.content]}
                 >

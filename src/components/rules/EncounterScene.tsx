@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getItemAt } from '../../domain/arrays';
-import { computeTrack, getPose, RULE_SCENE_SIZE, type RuleScene } from '../../domain/rules/ruleScene';
+import {
+  computeTrack,
+  getPose,
+  RULE_SCENE_SIZE,
+  type RuleScene,
+} from '../../domain/rules/ruleScene';
 import { useLanguage } from '../../i18n/useLanguage';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { AppText } from '../common/AppText';
@@ -44,54 +49,95 @@ function fitScene({ width, height, insets }: PictureArea, controlsHeight: number
 }
 
 /** A rule's encounter at `frame`. Ships, wakes and labels move on the UI thread. */
-export const EncounterScene = memo(function EncounterScene({ scene, frame, area, controlsHeight }: EncounterSceneProps) {
+export const EncounterScene = memo(function EncounterScene({
+  scene,
+  frame,
+  area,
+  controlsHeight,
+}: EncounterSceneProps) {
   const { t } = useTranslation('rules');
   const { getText } = useLanguage();
   const tracks = useMemo(() => scene.ships.map(computeTrack), [scene]);
   const { scale, bounds } = fitScene(area, controlsHeight);
   const { collision, windFromDeg, bearingFrames } = scene;
   const size = { width: area.width, height: area.height };
-  const ships = scene.ships.map((ship, index) => ({ ship, isOwn: index === 0, track: getItemAt(tracks, index), frame, bounds, scale }));
+  const ships = scene.ships.map((ship, index) => ({
+    ship,
+    isOwn: index === 0,
+    track: getItemAt(tracks, index),
+    frame,
+    bounds,
+    scale,
+  }));
 
   const renderNote = ({ x, y }: Point, text: string) => (
     <AppText
       variant="micro"
       isCentered
       isCompact
-      style={[styles.note, { left: (x - bounds.x) * scale - NOTE_WIDTH / 2, bottom: area.height - (y - bounds.y - NOTE_GAP) * scale }]}
+      style={[
+        styles.note,
+        {
+          left: (x - bounds.x) * scale - NOTE_WIDTH / 2,
+          bottom: area.height - (y - bounds.y - NOTE_GAP) * scale,
+        },
+      ]}
     >
       {text}
     </AppText>
   );
 
   return (
-    <LeftToRight accessible role="img" aria-label={scene.stops.map(stop => getText(stop, 'caption')).join('. ')} style={size}>
+    <LeftToRight
+      accessible
+      role="img"
+      aria-label={scene.stops.map(stop => getText(stop, 'caption')).join('. ')}
+      style={size}
+    >
       <Svg {...size} viewBox={`${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`}>
         <SceneWater water={scene.water} bounds={bounds} />
         {tracks.map((track, index) =>
-          WAKE_LAYERS.map(layer => <MovingWake key={`${index} ${layer.frameCount}`} {...{ track, frame, layer }} />),
+          WAKE_LAYERS.map(layer => (
+            <MovingWake key={`${index} ${layer.frameCount}`} {...{ track, frame, layer }} />
+          )),
         )}
         <SceneTracks tracks={tracks} strokeWidth={2.4} />
         <G fill="none" stroke={COLORS.foam} strokeWidth={1.3} strokeLinecap="round">
           {bearingFrames?.map(bearingFrame => (
-            <Path key={bearingFrame} d={buildLinePath(tracks.map(track => getPose(track, bearingFrame)))} stroke={COLORS.cargoAccent} />
+            <Path
+              key={bearingFrame}
+              d={buildLinePath(tracks.map(track => getPose(track, bearingFrame)))}
+              stroke={COLORS.cargoAccent}
+            />
           ))}
           {collision && (
             <>
-              <Path d={scene.ships.map(ship => buildLinePath([ship, collision])).join('')} strokeDasharray={[1, 6]} strokeOpacity={0.55} />
+              <Path
+                d={scene.ships.map(ship => buildLinePath([ship, collision])).join('')}
+                strokeDasharray={[1, 6]}
+                strokeOpacity={0.55}
+              />
               <Circle cx={collision.x} cy={collision.y} r={9} fill={COLORS.deepWater} />
               <Path d={`M${collision.x - 3} ${collision.y - 3}l6 6m0 -6l-6 6`} />
             </>
           )}
           {windFromDeg !== undefined && (
-            <Path d="M0 -12V22m-6 -7l6 7l6 -7M-13 -8V10M13 -8V10" strokeWidth={2} transform={formatPoseTransform({ ...WIND_POSITION, headingDeg: windFromDeg })} />
+            <Path
+              d="M0 -12V22m-6 -7l6 7l6 -7M-13 -8V10M13 -8V10"
+              strokeWidth={2}
+              transform={formatPoseTransform({ ...WIND_POSITION, headingDeg: windFromDeg })}
+            />
           )}
         </G>
       </Svg>
       {collision && renderNote(collision, t('collisionPoint'))}
       {windFromDeg !== undefined && renderNote(WIND_POSITION, t('wind'))}
-      {ships.map((shipProps, index) => <MovingShip key={index} {...shipProps} windFromDeg={windFromDeg} />)}
-      {ships.map((shipProps, index) => <MovingLabel key={index} {...shipProps} />)}
+      {ships.map((shipProps, index) => (
+        <MovingShip key={index} {...shipProps} windFromDeg={windFromDeg} />
+      ))}
+      {ships.map((shipProps, index) => (
+        <MovingLabel key={index} {...shipProps} />
+      ))}
       <Svg {...size} style={StyleSheet.absoluteFill}>
         <NightThemeScrim {...size} />
       </Svg>

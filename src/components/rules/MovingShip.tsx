@@ -1,8 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { clamp, useAnimatedProps, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedProps,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { getPose, type SceneShip, type ShipPose } from '../../domain/rules/ruleScene';
+import { normalizeSignedAngle } from '../../domain/geodesy/angles';
+import {
+  getPose,
+  RULE_SCENE_SIZE,
+  type SceneShip,
+  type ShipPose,
+} from '../../domain/rules/ruleScene';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
@@ -13,8 +24,8 @@ import type { SceneBounds } from './SceneWater';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const LABEL_SIZE = { width: 140, height: 48 };
-/** From a ship to the centre of its label, in points. */
-const LABEL_DISTANCE = { x: 84, y: 40 };
+/** From a ship's centre to the centre of its label, in the scene's units. */
+const LABEL_DISTANCE = 54;
 
 interface MotionProps {
   track: readonly ShipPose[];
@@ -34,7 +45,13 @@ export function MovingWake({ track, frame, layer }: MotionProps & { layer: WakeL
   return <AnimatedPath animatedProps={animatedProps} fill={COLORS.foam} opacity={layer.opacity} />;
 }
 
-export function MovingShip({ track, frame, bounds, scale, ...shipProps }: ShipProps & { windFromDeg?: number }) {
+export function MovingShip({
+  track,
+  frame,
+  bounds,
+  scale,
+  ...shipProps
+}: ShipProps & { windFromDeg?: number }) {
   const size = 2 * SECTOR_RADIUS;
   const poseStyle = useAnimatedStyle(() => {
     const { x, y, headingDeg } = getPose(track, frame.get());
@@ -48,7 +65,11 @@ export function MovingShip({ track, frame, bounds, scale, ...shipProps }: ShipPr
   });
   return (
     <Animated.View style={[styles.atOrigin, poseStyle]}>
-      <Svg width={size * scale} height={size * scale} viewBox={`${-SECTOR_RADIUS} ${-SECTOR_RADIUS} ${size} ${size}`}>
+      <Svg
+        width={size * scale}
+        height={size * scale}
+        viewBox={`${-SECTOR_RADIUS} ${-SECTOR_RADIUS} ${size} ${size}`}
+      >
         <LightSectors />
         <PlanShip {...shipProps} />
       </Svg>
@@ -56,17 +77,24 @@ export function MovingShip({ track, frame, bounds, scale, ...shipProps }: ShipPr
   );
 }
 
-/** States the ship's duty, abeam to starboard. */
+/** States the ship's duty, below a ship that starts up the canvas and above any other. */
 export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipProps) {
   const { t } = useTranslation('rules');
+  const offsetY =
+    Math.abs(normalizeSignedAngle(ship.headingDeg)) < 90 ? LABEL_DISTANCE : -LABEL_DISTANCE;
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y, headingDeg } = getPose(track, frame.get());
-    const headingRad = (headingDeg * Math.PI) / 180;
-    const centerX = (x - bounds.x) * scale + LABEL_DISTANCE.x * Math.cos(headingRad);
-    const centerY = (y - bounds.y) * scale + LABEL_DISTANCE.y * Math.sin(headingRad);
+    const { x, y } = getPose(track, frame.get());
+    const centerX = (x - bounds.x) * scale;
+    const centerY = (clamp(y + offsetY, 0, RULE_SCENE_SIZE.height) - bounds.y) * scale;
     return {
       transform: [
-        { translateX: clamp(centerX - LABEL_SIZE.width / 2, 0, bounds.width * scale - LABEL_SIZE.width) },
+        {
+          translateX: clamp(
+            centerX - LABEL_SIZE.width / 2,
+            0,
+            bounds.width * scale - LABEL_SIZE.width,
+          ),
+        },
         { translateY: centerY - LABEL_SIZE.height / 2 },
       ],
     };
@@ -74,7 +102,13 @@ export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipPr
   if (ship.role === 'other') return null;
   return (
     <Animated.View style={[styles.atOrigin, layout.centered, LABEL_SIZE, positionStyle]}>
-      <AppText variant="micro" weight="semibold" isCentered isCompact style={[styles.label, isOwn && styles.ownLabel]}>
+      <AppText
+        variant="micro"
+        weight="semibold"
+        isCentered
+        isCompact
+        style={[styles.label, isOwn && styles.ownLabel]}
+      >
         {t(`role.${ship.role}`)}
       </AppText>
     </Animated.View>

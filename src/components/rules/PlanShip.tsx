@@ -26,7 +26,13 @@ export function LightSectors() {
   return SECTORS.map(({ color, startDeg, endDeg, opacity }) => (
     <G key={color} opacity={opacity}>
       <Defs>
-        <RadialGradient id={id + color} cx={0} cy={0} r={SECTOR_RADIUS} gradientUnits="userSpaceOnUse">
+        <RadialGradient
+          id={id + color}
+          cx={0}
+          cy={0}
+          r={SECTOR_RADIUS}
+          gradientUnits="userSpaceOnUse"
+        >
           <Stop offset={0.1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.85} />
           <Stop offset={1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.14} />
         </RadialGradient>
@@ -43,24 +49,44 @@ export function LightSectors() {
 }
 
 interface PlanShipProps {
-  ship: Pick<SceneShip, 'hull' | 'headingDeg'>;
+  ship?: Pick<SceneShip, 'hull' | 'headingDeg'>;
   isOwn: boolean;
   windFromDeg?: number;
 }
 
 /** A ship from above, at the origin and heading up. Sails are set to leeward. */
-export function PlanShip({ ship, isOwn, windFromDeg = 0 }: PlanShipProps) {
+export function PlanShip({
+  ship = { hull: 'power', headingDeg: 0 },
+  isOwn,
+  windFromDeg = 0,
+}: PlanShipProps) {
   const outline = ship.hull === 'sailing' ? SAILING_HULL : POWER_HULL;
   const isWindToPort = normalizeSignedAngle(windFromDeg - ship.headingDeg) < 0;
   return (
     <>
-      <Path d={outline} stroke={COLORS.shadow} strokeWidth={5} strokeLinejoin="round" opacity={0.25} />
+      <Path
+        d={outline}
+        stroke={COLORS.shadow}
+        strokeWidth={5}
+        strokeLinejoin="round"
+        opacity={0.25}
+      />
       <Path d={outline} fill={isOwn ? COLORS.ownHull : COLORS.otherHull} stroke={COLORS.foam} />
-      <Path d={outline} fill={isOwn ? COLORS.ownDeck : COLORS.otherDeck} transform="scale(0.76 0.9)" />
+      <Path
+        d={outline}
+        fill={isOwn ? COLORS.ownDeck : COLORS.otherDeck}
+        transform="scale(0.76 0.9)"
+      />
       {ship.hull === 'sailing' ? (
         <>
           <Path d="M-3 -2h6v12h-6zM-3 14h6v7h-6z" fill={COLORS.foam} opacity={0.7} />
-          <Path d={SAILS} fill={COLORS.foam} stroke={COLORS.ink} strokeWidth={0.4} transform={`scale(${isWindToPort ? 1 : -1} 1)`} />
+          <Path
+            d={SAILS}
+            fill={COLORS.foam}
+            stroke={COLORS.ink}
+            strokeWidth={0.4}
+            transform={`scale(${isWindToPort ? 1 : -1} 1)`}
+          />
           <Circle cy={-7} r={1.6} fill={COLORS.ink} />
         </>
       ) : (
@@ -69,7 +95,10 @@ export function PlanShip({ ship, isOwn, windFromDeg = 0 }: PlanShipProps) {
             d="M-5.5 -16h5v8h-5zM.5 -16h5v8h-5zM-5.5 -7h5v8h-5zM.5 2h5v8h-5zM-5.5 11h11v4h-11z"
             fill={isOwn ? COLORS.ownCargo : COLORS.otherCargo}
           />
-          <Path d="M.5 -7h5v8h-5zM-5.5 2h5v8h-5z" fill={isOwn ? COLORS.ownTrack : COLORS.cargoAccent} />
+          <Path
+            d="M.5 -7h5v8h-5zM-5.5 2h5v8h-5z"
+            fill={isOwn ? COLORS.ownTrack : COLORS.cargoAccent}
+          />
           <Path d="M-10.5 17h21v3.5h-4.5V28h-12v-7.5h-4.5zM-1.5 -25h3v3h-3z" fill={COLORS.foam} />
           <Path d="M-6 17.6h12v1.4h-12zM-2 23h4v4h-4z" fill={COLORS.ink} />
         </>

@@ -21,7 +21,10 @@ export function SceneTracks({ tracks, strokeWidth }: SceneTracksProps) {
       strokeLinejoin="round"
     >
       <Path d={buildLinePath(track)} strokeDasharray={[size, size]} />
-      <Path d={`M${-size} ${size}L0 0L${size} ${size}`} transform={formatPoseTransform(getPose(track, LAST_FRAME))} />
+      <Path
+        d={`M${-size} ${size}L0 0L${size} ${size}`}
+        transform={formatPoseTransform(getPose(track, LAST_FRAME))}
+      />
     </G>
   ));
 }

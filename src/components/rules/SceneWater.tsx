@@ -1,4 +1,13 @@
-import { Defs, Ellipse, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import {
+  Defs,
+  Ellipse,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import { createSeededRandom } from '../../domain/random';
 import type { RuleScene } from '../../domain/rules/ruleScene';
@@ -6,7 +15,8 @@ import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useSvgId } from '../diagrams/useSvgId';
 
 const RIPPLE_COUNT = 70;
-const BANKS = 'M-900 -900H62V-60Q44 40 60 130T58 330T62 520V1200H-900ZM1200 -900H298V-40Q316 60 300 150T302 340T298 520V1200H1200Z';
+const BANKS =
+  'M-900 -900H62V-60Q44 40 60 130T58 330T62 520V1200H-900ZM1200 -900H298V-40Q316 60 300 150T302 340T298 520V1200H1200Z';
 /** Westbound above the separation zone and eastbound below it, which keeps the zone to port. */
 const FLOW_ARROWS = 'M330 110h-34v-7l-16 12l16 12v-7h34zM16 220h34v-7l16 12l-16 12v-7h-34z';
 const FOG_BANKS = [
@@ -24,7 +34,10 @@ export interface SceneBounds {
 function buildRipplePath({ x, y, width, height }: SceneBounds): string {
   const random = createSeededRandom(15);
   return createRange(RIPPLE_COUNT)
-    .map(() => `M${Math.round(x + random() * width)} ${Math.round(y + random() * height)}q4 -2 8 0t8 0`)
+    .map(
+      () =>
+        `M${Math.round(x + random() * width)} ${Math.round(y + random() * height)}q4 -2 8 0t8 0`,
+    )
     .join('');
 }
 

@@ -14,7 +14,10 @@ export const CATEGORY_TOPICS = {
   navigation: 'glossary',
 } as const;
 
-export function CroppedTopicPicture({ topic, aspectRatio }: ComponentProps<typeof TopicPicture> & { aspectRatio: number }) {
+export function CroppedTopicPicture({
+  topic,
+  aspectRatio,
+}: ComponentProps<typeof TopicPicture> & { aspectRatio: number }) {
   return (
     <CroppedPicture aspectRatio={aspectRatio} pictureAspectRatio={PICTURE_ASPECT_RATIO}>
       <TopicPicture topic={topic} />

@@ -1,24 +1,29 @@
 import { G, Path } from 'react-native-svg';
-import { useTheme } from '../../styles/theme';
+import { RULE_SCENE_COLORS } from '../../styles/ruleSceneColors';
 import { Diagram } from '../diagrams/Diagram';
-import { VesselPlan } from '../diagrams/VesselPlan';
+import { NightThemeScrim } from '../lights/NightThemeScrim';
+import { PlanShip } from '../rules/PlanShip';
+import { SceneWater } from '../rules/SceneWater';
 import { PICTURE_ASPECT_RATIO } from './pictureSize';
+
+const CANVAS_SIZE = { width: 280, height: 280 / PICTURE_ASPECT_RATIO };
 
 /** A crossing situation: the give-way vessel turns to starboard and passes astern. */
 export function RulesPicture() {
-  const { colors } = useTheme();
   return (
-    <Diagram
-      width={174}
-      height={174 / PICTURE_ASPECT_RATIO}
-      style={{ backgroundColor: colors.tint }}
-    >
-      <G fill="none" strokeWidth={2} strokeDasharray={[5, 4]}>
-        <Path d="M92 18H28" stroke={colors.primary} />
-        <Path d="M58 44C60 30 110 40 132 32Q146 26 146 8" stroke={colors.accent} />
+    <Diagram {...CANVAS_SIZE}>
+      <SceneWater bounds={{ x: 0, y: 0, ...CANVAS_SIZE }} />
+      <G fill="none" strokeWidth={2.5} strokeDasharray={[7, 6]}>
+        <Path d="M120 30H48" stroke={RULE_SCENE_COLORS.foam} />
+        <Path d="M130 86L205 62Q226 54 226 14" stroke={RULE_SCENE_COLORS.ownTrack} />
       </G>
-      <VesselPlan x={108} y={18} headingDeg={270} length={32} color={colors.primary} />
-      <VesselPlan x={58} y={59} headingDeg={0} length={32} color={colors.accent} />
+      <G transform="translate(155 30) rotate(270)">
+        <PlanShip isOwn={false} />
+      </G>
+      <G transform="translate(98 97) rotate(71)">
+        <PlanShip isOwn />
+      </G>
+      <NightThemeScrim {...CANVAS_SIZE} />
     </Diagram>
   );
 }

@@ -39,6 +39,10 @@ export function isDueToday(schedule: CardSchedule, nowMs: number): boolean {
   return correctDueTime(schedule, nowMs).dueAtMs <= dayjs(nowMs).endOf('day').valueOf();
 }
 
+export function omitNewCards(deck: Deck, schedules: CardSchedules): Deck {
+  return { ...deck, cards: deck.cards.filter(card => findCardSchedule(schedules, card)) };
+}
+
 /** Returns the started cards by due time, and the unseen cards with one from each deck in turn. */
 function partitionCards(decks: readonly Deck[], { schedules, nowMs }: ReviewContext) {
   const started: { card: Flashcard; schedule: CardSchedule }[] = [];

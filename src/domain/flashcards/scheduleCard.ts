@@ -58,11 +58,19 @@ function applyGrade(
 }
 
 /** Returns the schedule after a review at `nowMs`. `schedule` is undefined for a new card. */
-export function scheduleCard(schedule: CardSchedule | undefined, grade: Grade, nowMs: number): CardSchedule {
+export function scheduleCard(
+  schedule: CardSchedule | undefined,
+  grade: Grade,
+  nowMs: number,
+): CardSchedule {
   return applyGrade(cardScheduler, schedule, grade, nowMs);
 }
 
 /** Like `scheduleCard` without learning steps, so every interval is at least a day. */
-export function scheduleParagraph(schedule: CardSchedule | undefined, grade: Grade, nowMs: number): CardSchedule {
+export function scheduleParagraph(
+  schedule: CardSchedule | undefined,
+  grade: Grade,
+  nowMs: number,
+): CardSchedule {
   return applyGrade(paragraphScheduler, schedule, grade, nowMs);
 }

@@ -30,7 +30,11 @@ export function computeMastery(
 export type MasteryStatus = 'mastered' | 'needsReview';
 
 /** A subject needs review if the known share of its seen questions is below the practice target. */
-export function getMasteryStatus({ fraction, knownCount, missedCount }: Mastery): MasteryStatus | undefined {
+export function getMasteryStatus({
+  fraction,
+  knownCount,
+  missedCount,
+}: Mastery): MasteryStatus | undefined {
   if (fraction === 1) return 'mastered';
   return knownCount < TARGET_ACCURACY * (knownCount + missedCount) ? 'needsReview' : undefined;
 }

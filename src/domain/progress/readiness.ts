@@ -51,12 +51,3 @@ export function findLargestGapCategory({ categories }: Readiness): Category {
     computeGap(entry) > computeGap(largest) ? entry : largest,
   ).category;
 }
-
-/** Returns the unseen questions to answer each day, or null if there is no future exam to pace. */
-export function computeDailyQuestionTarget(
-  unseenCount: number,
-  examDayCount: number | null,
-): number | null {
-  if (examDayCount === null || examDayCount < 1 || unseenCount === 0) return null;
-  return Math.ceil(unseenCount / examDayCount);
-}

@@ -19,7 +19,17 @@ const orderSchema = z.strictObject({
 });
 
 const shipSchema = pointSchema.extend({
-  role: z.enum(['own', 'ownGiveWay', 'ownStandOn', 'ownAlter', 'other', 'giveWay', 'standOn', 'alter', 'contact']),
+  role: z.enum([
+    'own',
+    'ownGiveWay',
+    'ownStandOn',
+    'ownAlter',
+    'other',
+    'giveWay',
+    'standOn',
+    'alter',
+    'contact',
+  ]),
   hull: z.enum(['power', 'sailing']),
   headingDeg: z.number(),
   /** Canvas units per frame. */
@@ -37,7 +47,9 @@ export const ruleSceneSchema = z.strictObject({
   bearingFrames: z.array(frameSchema).optional(),
   /** Own ship is first. */
   ships: z.array(shipSchema).min(1),
-  stops: z.array(z.strictObject({ frame: frameSchema, ...defineBilingualFields('caption') })).min(2),
+  stops: z
+    .array(z.strictObject({ frame: frameSchema, ...defineBilingualFields('caption') }))
+    .min(2),
 });
 
 /** The encounter that illustrates a steering rule. */

@@ -8,8 +8,13 @@ export function findQueryMatches(text: string, query: string): TextRange[] {
 }
 
 /** Returns the first item that has `query` as a phrase, or else the most of its words. */
-export function findBestMatch<Item extends { text: string }>(items: readonly Item[], query: string): Item | undefined {
+export function findBestMatch<Item extends { text: string }>(
+  items: readonly Item[],
+  query: string,
+): Item | undefined {
   const phrases = [query, ...listQueryWords(query)];
-  const scores = items.map(({ text }) => phrases.filter(phrase => findTextMatches(text, phrase).length > 0).length);
+  const scores = items.map(
+    ({ text }) => phrases.filter(phrase => findTextMatches(text, phrase).length > 0).length,
+  );
   return items[scores.indexOf(Math.max(1, ...scores))];
 }

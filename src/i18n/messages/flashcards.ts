@@ -41,6 +41,8 @@ export const flashcardsMessages = defineMessages({
     limitReached: "You have reached today's limit on new cards.",
     unseenCount: 'Cards not started yet: {{unseenCount}}',
     recalled: 'Recalled',
+    includeGlossary: 'New terms in daily cards',
+    includeGlossarySubtitle: 'From the glossary. Those you have started always come back.',
   },
   ar: {
     title: 'البطاقات',
@@ -86,5 +88,7 @@ export const flashcardsMessages = defineMessages({
     limitReached: 'بلغت حدّ اليوم من البطاقات الجديدة.',
     unseenCount: 'بطاقات لم تبدأها بعد: {{unseenCount}}',
     recalled: 'تذكّرت',
+    includeGlossary: 'مصطلحات جديدة في بطاقات اليوم',
+    includeGlossarySubtitle: 'من قائمة المصطلحات. أما ما بدأته منها فيعود إليك دائمًا.',
   },
 });

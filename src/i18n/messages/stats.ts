@@ -39,6 +39,7 @@ export const statsMessages = defineMessages({
     'trainerScore.problems': '{{correctCount}} of {{totalCount}} answers within tolerance',
     'trainerScore.plotting': '{{correctCount}} of {{totalCount}} answers within tolerance',
     'trainerScore.lights': '{{correctCount}} of {{totalCount}} vessels recognised',
+    noActivity: 'Each day that you study fills a square.',
   },
   ar: {
     title: 'الإحصاءات',
@@ -80,5 +81,6 @@ export const statsMessages = defineMessages({
     'trainerScore.lights': 'السفن التي عرفتها: {{correctCount}} من {{totalCount}}',
     'trainerScore.problems': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
     'trainerScore.plotting': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
+    noActivity: 'كل يوم تدرس فيه يملأ مربعًا.',
   },
 });

@@ -2,9 +2,11 @@ import { BookmarksScreen } from '../../screens/study/Bookmarks/BookmarksScreen';
 import { BuoyDetailScreen } from '../../screens/study/BuoyDetail/BuoyDetailScreen';
 import { BuoyListScreen } from '../../screens/study/BuoyList/BuoyListScreen';
 import { DistressSignalsScreen } from '../../screens/study/DistressSignals/DistressSignalsScreen';
+import { ExamSetupScreen } from '../../screens/study/ExamSetup/ExamSetupScreen';
 import { FlagDetailScreen } from '../../screens/study/FlagDetail/FlagDetailScreen';
 import { FlagListScreen } from '../../screens/study/FlagList/FlagListScreen';
 import { GlossaryScreen } from '../../screens/study/Glossary/GlossaryScreen';
+import { LearnByHeartScreen } from '../../screens/study/LearnByHeart/LearnByHeartScreen';
 import { LightsListScreen } from '../../screens/study/LightsList/LightsListScreen';
 import { RuleDetailScreen } from '../../screens/study/RuleDetail/RuleDetailScreen';
 import { RuleListScreen } from '../../screens/study/RuleList/RuleListScreen';
@@ -19,11 +21,13 @@ import type { ScreenTable } from '../screenTable';
 
 export const studyScreens = {
   StudyHome: { getComponent: () => StudyHomeScreen },
+  ExamSetup: { getComponent: () => ExamSetupScreen },
 } satisfies ScreenTable;
 
 export const linkedStudyScreens = {
   RuleList: { getComponent: () => RuleListScreen },
   RuleDetail: { getComponent: () => RuleDetailScreen },
+  LearnByHeart: { getComponent: () => LearnByHeartScreen },
   Glossary: { getComponent: () => GlossaryScreen },
   Search: { getComponent: () => SearchScreen },
   Bookmarks: { getComponent: () => BookmarksScreen },

@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
-import { findCardSchedule, GRADES, type Grade } from '../../domain/flashcards/cardSchedule';
-import type { Flashcard } from '../../domain/flashcards/deck';
+import { GRADES, type CardSchedule, type Grade } from '../../domain/flashcards/cardSchedule';
 import { roundInterval } from '../../domain/flashcards/roundInterval';
-import { scheduleCard } from '../../domain/flashcards/scheduleCard';
 import { MINUTE_MS } from '../../domain/time';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useAppSelector } from '../../hooks/useStore';
 import { formatTimeCount } from '../../i18n/formatTimeSpan';
 import { useLanguage } from '../../i18n/useLanguage';
 import { TONE_COLORS, type Tone } from '../../styles/colors';
@@ -24,17 +21,17 @@ const GRADE_TONES: Record<Grade, Tone> = {
 };
 
 interface GradeButtonsProps {
-  card: Flashcard;
+  /** Returns the schedule that `grade` would give. */
+  getSchedule(grade: Grade, nowMs: number): CardSchedule;
   onGrade(grade: Grade): void;
 }
 
 /** The four grades, each with the interval after which it would show the card again. */
-export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
+export function GradeButtons({ getSchedule, onGrade }: GradeButtonsProps) {
   const { t } = useTranslation('flashcards');
   const { language } = useLanguage();
   const { colors } = useTheme();
   const nowMs = useNowMs(MINUTE_MS);
-  const schedule = useAppSelector(state => findCardSchedule(state.cardSchedules, card));
 
   return (
     <>
@@ -44,9 +41,7 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
       <View style={styles.row}>
         {GRADES.map(grade => {
           const { foreground, background } = TONE_COLORS[GRADE_TONES[grade]];
-          const { unit, unitCount } = roundInterval(
-            scheduleCard(schedule, grade, nowMs).dueAtMs - nowMs,
-          );
+          const { unit, unitCount } = roundInterval(getSchedule(grade, nowMs).dueAtMs - nowMs);
           const name = t(`grade.${grade}`);
           const interval = formatTimeCount(unitCount, unit, language);
           return (

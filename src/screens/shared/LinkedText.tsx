@@ -4,6 +4,7 @@ import { AppText, TextSpan, type AppTextProps } from '../../components/common/Ap
 import type { GlossaryTerm } from '../../domain/glossary/glossaryTerm';
 import { findCitations, findRelativeCitations, type Citation } from '../../domain/rules/citations';
 import type { Rule } from '../../domain/rules/rule';
+import { findQueryMatches } from '../../domain/search/findQueryMatches';
 import { splitTextByRanges } from '../../domain/text/textRange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheetItem } from '../../hooks/useSheetItem';
@@ -16,10 +17,12 @@ interface LinkedTextProps extends AppTextProps {
   /** The rule and paragraph that contain `text`, for resolving "paragraph (a)". */
   rule?: Rule;
   label?: string;
+  /** The words of this search are highlighted. */
+  query?: string;
 }
 
 /** Text in which references to the rules, and glossary terms, can be tapped. */
-export function LinkedText({ text, rule, label = '', ...textProps }: LinkedTextProps) {
+export function LinkedText({ text, rule, label = '', query = '', ...textProps }: LinkedTextProps) {
   const styles = useStyles();
   const { language } = useLanguage();
   const navigation = useAppNavigation();
@@ -34,6 +37,28 @@ export function LinkedText({ text, rule, label = '', ...textProps }: LinkedTextP
     [text, rule, label, language],
   );
 
+  const matches = useMemo(() => findQueryMatches(text, query), [text, query]);
+
+  function renderSegment(segmentText: string, index: number) {
+    const offset = segments[index]?.range?.startIndex ?? segments[index - 1]?.range?.endIndex ?? 0;
+    const segmentMatches = matches
+      .map(match => ({
+        startIndex: Math.max(0, match.startIndex - offset),
+        endIndex: Math.min(segmentText.length, match.endIndex - offset),
+      }))
+      .filter(match => match.startIndex < match.endIndex);
+    if (segmentMatches.length === 0) return segmentText;
+    return splitTextByRanges(segmentText, segmentMatches).map((part, partIndex) =>
+      part.range ? (
+        <TextSpan key={partIndex} color="warning" style={styles.match}>
+          {part.text}
+        </TextSpan>
+      ) : (
+        part.text
+      ),
+    );
+  }
+
   function openCitation(citation: Citation) {
     // A reference to a whole rule opens its first view, not its full text.
     navigation.push('RuleDetail', { ruleId: citation.ruleId, label: citation.label || undefined });
@@ -43,7 +68,8 @@ export function LinkedText({ text, rule, label = '', ...textProps }: LinkedTextP
     <>
       <AppText {...textProps}>
         {segments.map(({ text: segmentText, range }, index) => {
-          if (!range) return segmentText;
+          const content = renderSegment(segmentText, index);
+          if (!range) return content;
           return 'citation' in range ? (
             <TextSpan
               key={index}
@@ -52,16 +78,17 @@ export function LinkedText({ text, rule, label = '', ...textProps }: LinkedTextP
               style={styles.citation}
               onPress={() => openCitation(range.citation)}
             >
-              {segmentText}
+              {content}
             </TextSpan>
           ) : (
             <TextSpan
               key={index}
               role="link"
-              style={styles.term}
+              // An underline would run through the dots of Arabic letters.
+              {...(language === 'ar' ? { color: 'primary' } : { style: styles.term })}
               onPress={() => termSheet.open(glossaryCatalog.getById(range.termId))}
             >
-              {segmentText}
+              {content}
             </TextSpan>
           );
         })}
@@ -79,6 +106,7 @@ export function LinkedText({ text, rule, label = '', ...textProps }: LinkedTextP
 
 const useStyles = createThemedStyles(colors => ({
   citation: { backgroundColor: colors.tint },
+  match: { backgroundColor: colors.warningTint },
   term: {
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',

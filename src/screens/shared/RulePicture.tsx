@@ -3,9 +3,15 @@ import { ruleSceneCatalog } from '../../catalog/rules';
 import { vesselCatalog } from '../../catalog/vessels';
 import { CroppedPicture } from '../../components/common/CroppedPicture';
 import { DayScene } from '../../components/lights/DayScene';
+import { NightScene } from '../../components/lights/NightScene';
 import { NightThumbnail } from '../../components/lights/NightThumbnail';
 import { SCENE_ASPECT_RATIO } from '../../components/lights/Seascape';
-import { SceneStill, SectorStill, WhistleStill, type Blast } from '../../components/rules/SceneStill';
+import {
+  SceneStill,
+  SectorStill,
+  WhistleStill,
+  type Blast,
+} from '../../components/rules/SceneStill';
 import { PICTURE_ASPECT_RATIO } from '../../components/topics/pictureSize';
 import { TopicPicture } from '../../components/topics/TopicPicture';
 
@@ -17,7 +23,7 @@ type Subject =
   | { hasSectors: true }
   | ComponentProps<typeof TopicPicture>;
 
-const DAY_BEARING_DEG = 65;
+const BEARING_DEG = 65;
 
 /** A rule that is absent here shows its own scene. */
 const SUBJECTS: Partial<Record<string, Subject>> = {
@@ -55,23 +61,43 @@ const SUBJECTS: Partial<Record<string, Subject>> = {
   'annex-4': { topic: 'distress' },
 };
 
-function renderSubject(subject: Subject) {
+function renderSubject(subject: Subject, isLarge: boolean) {
   if ('topic' in subject) return <TopicPicture {...subject} />;
   if ('blasts' in subject) return <WhistleStill {...subject} />;
   if ('hasSectors' in subject) return <SectorStill />;
-  if ('sceneId' in subject) return <SceneStill scene={ruleSceneCatalog.getById(subject.sceneId)} />;
+  if ('sceneId' in subject)
+    return <SceneStill isDetailed={isLarge} scene={ruleSceneCatalog.getById(subject.sceneId)} />;
   if ('nightVesselId' in subject) {
-    return <NightThumbnail vessel={vesselCatalog.getById(subject.nightVesselId)} />;
+    const vessel = vesselCatalog.getById(subject.nightVesselId);
+    return isLarge ? (
+      <NightScene vessel={vessel} bearingDeg={BEARING_DEG} />
+    ) : (
+      <NightThumbnail vessel={vessel} />
+    );
   }
-  return <DayScene vessel={vesselCatalog.getById(subject.dayVesselId)} bearingDeg={DAY_BEARING_DEG} />;
+  return <DayScene vessel={vesselCatalog.getById(subject.dayVesselId)} bearingDeg={BEARING_DEG} />;
+}
+
+interface RulePictureProps {
+  ruleId: string;
+  aspectRatio: number;
+  /** Adds the detail that a thumbnail omits. */
+  isLarge?: boolean;
 }
 
 /** A decorative picture of a rule or an annex, cropped to `aspectRatio`. */
-export const RulePicture = memo(function RulePicture({ ruleId, aspectRatio }: { ruleId: string; aspectRatio: number }) {
+export const RulePicture = memo(function RulePicture({
+  ruleId,
+  aspectRatio,
+  isLarge = false,
+}: RulePictureProps) {
   const subject = SUBJECTS[ruleId] ?? { sceneId: ruleId };
   return (
-    <CroppedPicture aspectRatio={aspectRatio} pictureAspectRatio={'topic' in subject ? PICTURE_ASPECT_RATIO : SCENE_ASPECT_RATIO}>
-      {renderSubject(subject)}
+    <CroppedPicture
+      aspectRatio={aspectRatio}
+      pictureAspectRatio={'topic' in subject ? PICTURE_ASPECT_RATIO : SCENE_ASPECT_RATIO}
+    >
+      {renderSubject(subject, isLarge)}
     </CroppedPicture>
   );
 });

@@ -1,5 +1,5 @@
-/** `alarm` is urgent and insistent, `status` is silent, and `forecast` is an ordinary alert. */
-export type NotificationChannel = 'alarm' | 'status' | 'forecast';
+/** `alarm` is urgent and insistent, `status` is silent, and the others are ordinary alerts. */
+export type NotificationChannel = 'alarm' | 'status' | 'forecast' | 'study';
 
 /** `denied` can be requested. Only the system's settings can change `blocked`. */
 export type NotificationPermission = 'granted' | 'denied' | 'blocked';
@@ -12,7 +12,7 @@ export interface AppNotification {
   channelName: string;
   title: string;
   body: string;
-  /** The route of the Tools tab that a press opens. */
+  /** The route that a press opens: `StudyHome`, or one of the Tools tab. */
   routeName: string;
   /** The label of a button that reports an `action` event without opening the app. */
   actionLabel?: string;

@@ -28,6 +28,10 @@ export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
     channel: { id: 'forecast-v1', importance: AndroidImportance.DEFAULT, sound: 'default' },
     ios: { sound: 'default' },
   },
+  study: {
+    channel: { id: 'study-v1', importance: AndroidImportance.DEFAULT, sound: 'default' },
+    ios: { sound: 'default' },
+  },
 };
 
 const ACTION_ID = 'action';

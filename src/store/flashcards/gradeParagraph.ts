@@ -8,7 +8,11 @@ import { saveRecallSchedule } from './recallSchedulesSlice';
 export function gradeParagraph(cardId: string, language: Language, grade: Grade): AppThunk {
   return (dispatch, getState) => {
     const nowMs = Date.now();
-    const schedule = scheduleParagraph(getState().recallSchedules[language]?.[cardId], grade, nowMs);
+    const schedule = scheduleParagraph(
+      getState().recallSchedules[language]?.[cardId],
+      grade,
+      nowMs,
+    );
     dispatch(saveRecallSchedule({ language, cardId, schedule }));
     dispatch(recordActivity(nowMs));
   };

@@ -10,7 +10,10 @@ export const recallSchedulesSlice = createSlice({
   name: 'recallSchedules',
   initialState: {} as Partial<Record<Language, RecallSchedules>>,
   reducers: {
-    saveRecallSchedule(state, action: PayloadAction<{ language: Language; cardId: string; schedule: CardSchedule }>) {
+    saveRecallSchedule(
+      state,
+      action: PayloadAction<{ language: Language; cardId: string; schedule: CardSchedule }>,
+    ) {
       const { language, cardId, schedule } = action.payload;
       (state[language] ??= {})[cardId] = schedule;
     },

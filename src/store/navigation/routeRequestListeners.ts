@@ -1,9 +1,9 @@
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
-import { requestToolsRoute } from './routeRequestSlice';
+import { requestRoute } from './routeRequestSlice';
 
 export function startRouteRequestListeners(store: AppStore, { notifications }: Services): void {
   notifications.addEventListener(({ type, routeName }) => {
-    if (type === 'press') store.dispatch(requestToolsRoute(routeName));
+    if (type === 'press') store.dispatch(requestRoute(routeName));
   });
 }

@@ -1,17 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-const initialState: { toolsRouteName: string | null } = { toolsRouteName: null };
+const initialState: { routeName: string | null } = { routeName: null };
 
 /** Holds the route of a pressed notification until the navigator is mounted and opens it. */
 export const routeRequestSlice = createSlice({
   name: 'routeRequest',
   initialState,
   reducers: {
-    requestToolsRoute(state, action: PayloadAction<string>) {
-      state.toolsRouteName = action.payload;
+    requestRoute(state, action: PayloadAction<string>) {
+      state.routeName = action.payload;
     },
     clearRouteRequest: () => initialState,
   },
 });
 
-export const { requestToolsRoute, clearRouteRequest } = routeRequestSlice.actions;
+export const { requestRoute, clearRouteRequest } = routeRequestSlice.actions;

@@ -3,6 +3,7 @@ import { defineFieldGroup } from '../../domain/defineFieldGroup';
 import { positionSchema } from '../../domain/geodesy/position';
 import { defineBilingualFields, languageSchema } from '../../domain/language';
 import { morseSettingsSchema } from '../../domain/morse/morseSettings';
+import { EXAM_IDS } from '../../domain/progress/plan/exam';
 import { radarSettingsSchema } from '../../domain/radar/radarSettings';
 import { DEFAULT_UNITS, unitPreferencesSchema } from '../../domain/units/unitPreferences';
 import { shipProfileSchema } from '../../domain/vhf/shipProfile';
@@ -31,6 +32,7 @@ export const preferencesSchema = z.object({
   textScale: textScaleSchema.catch(1),
   hasSeenWelcome: z.boolean().catch(false),
   hasSeenToolsNotice: z.boolean().catch(false),
+  hasSkippedExamPrompt: z.boolean().catch(false),
   units: defineFieldGroup({
     speed: unitSchemas.speed.catch(DEFAULT_UNITS.speed),
     distance: unitSchemas.distance.catch(DEFAULT_UNITS.distance),
@@ -53,8 +55,15 @@ export const preferencesSchema = z.object({
   shipProfile: shipProfileSchema,
   simulator: defineFieldGroup({ isExamMode: z.boolean().catch(false) }),
   study: defineFieldGroup({
+    examId: z.enum(EXAM_IDS).nullable().catch(null),
     examDate: z.iso.date().nullable().catch(null),
     newCardLimit: z.int().positive().catch(20),
+    includesGlossaryCards: z.boolean().catch(false),
+  }),
+  studyReminder: defineFieldGroup({
+    isEnabled: z.boolean().catch(false),
+    /** HH:mm in the device's zone. */
+    time: z.iso.time({ precision: z.TimePrecision.Minute }).catch('19:00'),
   }),
 });
 

@@ -3,10 +3,10 @@ import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questio
 import { ruleHeadingCatalog } from '../../catalog/rules';
 import { groupItems } from '../../domain/arrays';
 import { computeMastery } from '../../domain/progress/mastery';
+import { getExamFormatId } from '../../domain/progress/plan/exam';
 import { sumAttemptsByCategory } from '../../domain/progress/questionStats';
 import { computeReadiness } from '../../domain/progress/readiness';
 import { countCurrentStreakDays } from '../../domain/progress/streak';
-import { MOCK_FORMAT_ID } from '../../domain/quiz/examFormat';
 import { getLocalDate } from '../../domain/time';
 import type { RootState } from '../rootReducer';
 
@@ -17,12 +17,9 @@ export const selectCategoryScores = createSelector(
 
 export const selectReadiness = createSelector(
   (state: RootState) => state.questionStats,
-  stats =>
-    computeReadiness(
-      questionSummaryCatalog.listAll(),
-      stats,
-      examFormatCatalog.getById(MOCK_FORMAT_ID),
-    ),
+  (state: RootState) => getExamFormatId(state.preferences.study.examId),
+  (stats, formatId) =>
+    computeReadiness(questionSummaryCatalog.listAll(), stats, examFormatCatalog.getById(formatId)),
 );
 
 export const selectRuleMasteries = createSelector(

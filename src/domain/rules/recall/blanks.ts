@@ -9,9 +9,11 @@ import type { KeyTerm } from './keyTerm';
 const MAX_BLANK_COUNT = 4;
 const DISTRACTOR_COUNT = 3;
 /** A number, unless it is part of a label or a name: "2(a)", "A.1070". */
-const FIGURE = /[A-Za-z.(]*\d+(?:\.\d+)?\(?/g;
+const FIGURE = /[A-Za-z.(]*\d+(?:\.\d+)?(?:\(\w+)?/g;
 /** Figures that occur in the rules, which makes them plausible distractors. */
-const COMMON_FIGURES = [1, 2, 3, 4, 5, 6, 7, 10, 12, 20, 25, 50, 100, 120, 135, 150, 200, 225, 360, 500, 1000];
+const COMMON_FIGURES = [
+  1, 2, 3, 4, 5, 6, 7, 10, 12, 20, 25, 50, 100, 120, 135, 150, 200, 225, 360, 500, 1000,
+];
 const COMMON_DECIMALS = [0.6, 0.9, 1.5, 2.5, 4.5, 7.5, 22.5, 67.5, 112.5];
 
 /** The `termId` of a figure is the figure itself. */
@@ -21,7 +23,11 @@ export type Blank = TermRange & { answer: string };
 export function listBlanks(text: string, termRanges: readonly TermRange[]): Blank[] {
   const figureRanges = [...text.matchAll(FIGURE)]
     .filter(([figure]) => /^[\d.]+$/.test(figure))
-    .map(({ 0: figure, index }) => ({ termId: figure, startIndex: index, endIndex: index + figure.length }));
+    .map(({ 0: figure, index }) => ({
+      termId: figure,
+      startIndex: index,
+      endIndex: index + figure.length,
+    }));
   return splitTextByRanges(text, [...findCitations(text), ...termRanges, ...figureRanges]).flatMap(
     ({ text: answer, range }) => (range && 'termId' in range ? { ...range, answer } : []),
   );
@@ -32,7 +38,10 @@ function listDistractors(blank: Blank, terms: readonly KeyTerm[], language: Lang
   if (group !== undefined) {
     return terms
       .filter(term => term.group === group)
-      .map(term => ({ termId: term.id, answer: getItemAt(term[`linkPhrases${LANGUAGE_SUFFIXES[language]}`], 0) }));
+      .map(term => ({
+        termId: term.id,
+        answer: getItemAt(term[`linkPhrases${LANGUAGE_SUFFIXES[language]}`], 0),
+      }));
   }
   const value = Number(blank.answer);
   return [...(Number.isInteger(value) ? COMMON_FIGURES : COMMON_DECIMALS)]

@@ -48,7 +48,8 @@ export function buildRecallCards(
         id: `${ruleId}/${paragraph.label}`,
         ruleId,
         isOfficial,
-        leadIn: paragraphs.filter(other => introduces(other, paragraph)).at(-1)?.text,
+        leadIn: paragraphs.filter(other => introduces(other, paragraph) && other.text !== '').at(-1)
+          ?.text,
         blanks: listBlanks(paragraph.text, findTerms(paragraph.text)),
         items: isList ? children : [],
       };
@@ -78,7 +79,7 @@ export function maskWords(text: string, round: 'half' | 'initials'): string {
   });
 }
 
-export function gradeMistakes(mistakeCount: number): Grade {
+export function gradeMistakes(mistakeCount: number): Exclude<Grade, 'easy'> {
   if (mistakeCount === 0) return 'good';
   return mistakeCount === 1 ? 'hard' : 'again';
 }

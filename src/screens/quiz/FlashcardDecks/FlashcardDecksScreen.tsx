@@ -4,17 +4,21 @@ import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Screen } from '../../../components/common/Screen';
+import { SwitchRow } from '../../../components/common/SwitchRow';
 import { MINUTE_MS } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
+import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { NewCardLimitRow } from '../shared/NewCardLimitRow';
 import { DeckRow } from './DeckRow';
 
 export function FlashcardDecksScreen() {
   const { t } = useTranslation('flashcards');
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const nowMs = useNowMs(MINUTE_MS);
   const queue = useActiveSelector(state => selectReviewQueue(state, nowMs));
   const isFinished = queue.cards.length === 0;
@@ -42,6 +46,16 @@ export function FlashcardDecksScreen() {
         {deckCatalog.listAll().map(({ id }) => (
           <DeckRow key={id} deckId={id} nowMs={nowMs} />
         ))}
+      </ListGroup>
+      <ListGroup>
+        <SwitchRow
+          title={t('includeGlossary')}
+          subtitle={t('includeGlossarySubtitle')}
+          isOn={useAppSelector(state => state.preferences.study.includesGlossaryCards)}
+          onChange={includesGlossaryCards =>
+            dispatch(updatePreferences({ study: { includesGlossaryCards } }))
+          }
+        />
       </ListGroup>
       <NewCardLimitRow />
     </Screen>

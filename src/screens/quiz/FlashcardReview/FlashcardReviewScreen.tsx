@@ -5,16 +5,17 @@ import type { ScrollView } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Screen } from '../../../components/common/Screen';
-import type { Grade } from '../../../domain/flashcards/cardSchedule';
+import { findCardSchedule, type Grade } from '../../../domain/flashcards/cardSchedule';
 import type { DeckId } from '../../../domain/flashcards/deck';
+import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
 import { gradeCard } from '../../../store/flashcards/gradeCard';
+import { GradeButtons } from '../../shared/GradeButtons';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
 import { FlipCard } from './FlipCard';
-import { GradeButtons } from '../../shared/GradeButtons';
 import { ReviewSummary } from './ReviewSummary';
 
 /** Without a `deckId`, it reviews all decks together. */
@@ -30,6 +31,7 @@ export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: De
   const [queueTimeMs, setQueueTimeMs] = useState(Date.now);
   const queue = useAppSelector(state => selectReviewQueue(state, queueTimeMs, deckId));
   const [card] = queue.cards;
+  const schedule = useAppSelector(state => card && findCardSchedule(state.cardSchedules, card));
   const title = deckId ? t(`deck.${deckId}`) : t('title');
   if (!card) return <ReviewSummary title={title} grades={grades} queue={queue} />;
 
@@ -53,7 +55,10 @@ export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: De
       }
       footer={
         isFlipped ? (
-          <GradeButtons card={card} onGrade={submitGrade} />
+          <GradeButtons
+            getSchedule={(grade, nowMs) => scheduleCard(schedule, grade, nowMs)}
+            onGrade={submitGrade}
+          />
         ) : (
           <Button icon="rotate-3d-variant" label={t('showAnswer')} onPress={flipCard} />
         )

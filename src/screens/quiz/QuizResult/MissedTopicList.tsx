@@ -6,7 +6,10 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
-import { CATEGORY_TOPICS, CroppedTopicPicture } from '../../../components/topics/CroppedTopicPicture';
+import {
+  CATEGORY_TOPICS,
+  CroppedTopicPicture,
+} from '../../../components/topics/CroppedTopicPicture';
 import { createRange } from '../../../domain/arrays';
 import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -14,7 +17,7 @@ import { RADIUS } from '../../../styles/metrics';
 import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
 import { RulePicture } from '../../shared/RulePicture';
 
-const THUMBNAIL_ASPECT_RATIO = 1.4;
+const THUMBNAIL_ASPECT_RATIO = 1.5;
 const MARK_SIZE = 18;
 const MARK_GAP = 3;
 const MARKS_PER_ROW = 4;
@@ -44,7 +47,10 @@ function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTop
             {topic.kind === 'rule' ? (
               <RulePicture ruleId={topic.id} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
             ) : (
-              <CroppedTopicPicture topic={CATEGORY_TOPICS[category]} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
+              <CroppedTopicPicture
+                topic={CATEGORY_TOPICS[category]}
+                aspectRatio={THUMBNAIL_ASPECT_RATIO}
+              />
             )}
           </View>
         )
@@ -98,7 +104,7 @@ export function MissedTopicList({ topics, totalWrongCount }: MissedTopicListProp
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 68, overflow: 'hidden', borderRadius: RADIUS.sm },
+  thumbnail: { width: 72, overflow: 'hidden', borderRadius: RADIUS.sm },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

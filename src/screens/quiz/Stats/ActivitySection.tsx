@@ -21,7 +21,7 @@ export function ActivitySection({ today }: { today: string }) {
       <Card>
         <ActivityCalendar days={days} description={t('activityDescription')} />
         <AppText variant="caption" color="muted">
-          {t('activitySummary', counts)}
+          {counts.activeDayCount > 0 ? t('activitySummary', counts) : t('noActivity')}
         </AppText>
       </Card>
     </Section>

@@ -33,12 +33,22 @@ export function CardDrill({ language, onGrade, ...cardPosition }: CardDrillProps
       return <Button label={t('nextRound')} onPress={() => setRoundIndex(roundIndex + 1)} />;
     }
     if (round !== 'terms') {
-      return <GradeButtons getSchedule={(grade, nowMs) => scheduleParagraph(schedule, grade, nowMs)} onGrade={onGrade} />;
+      return (
+        <GradeButtons
+          getSchedule={(grade, nowMs) => scheduleParagraph(schedule, grade, nowMs)}
+          onGrade={onGrade}
+        />
+      );
     }
     const grade = gradeMistakes(mistakeCount);
     return (
       <>
-        <AppText variant="label" color={grade === 'good' ? 'success' : 'warning'} isCentered isCompact>
+        <AppText
+          variant="label"
+          color={grade === 'good' ? 'success' : 'warning'}
+          isCentered
+          isCompact
+        >
           {t(`verdict.${grade}`)}
         </AppText>
         <Button label={t('continue')} onPress={() => onGrade(grade)} />

@@ -27,7 +27,9 @@ export function ClozeRound({ position, language, onMistakes, finishedFooter }: C
   const { card } = position;
   const { t } = useTranslation('recall');
   const hasTallWindow = useHasTallWindow();
-  const [{ blanks, options }] = useState(() => drawCloze(card.blanks, keyTermCatalog.listAll(), language, Math.random));
+  const [{ blanks, options }] = useState(() =>
+    drawCloze(card.blanks, keyTermCatalog.listAll(), language, Math.random),
+  );
   const [filledCount, setFilledCount] = useState(0);
   const [rejectedOptions, setRejectedOptions] = useState<string[]>([]);
   const answers = blanks.map(formatOption);
@@ -76,13 +78,21 @@ export function ClozeRound({ position, language, onMistakes, finishedFooter }: C
   );
 
   return (
-    <RoundFrame position={position} footer={chips ? openFooter : finishedFooter}>
+    <RoundFrame
+      position={position}
+      progress={{ doneCount: filledCount, totalCount: blanks.length }}
+      footer={chips ? openFooter : finishedFooter}
+    >
       <LanguageScope language={language} style={layout.tightColumn}>
         {card.leadIn !== undefined && <AppText color="muted">{card.leadIn}</AppText>}
         <ClozeText text={card.text} blanks={blanks} filledCount={filledCount} />
       </LanguageScope>
       {!hasTallWindow && chips}
-      <ClozeHint card={card} blank={blanks[filledCount]} hintLanguage={getOtherLanguage(language)} />
+      <ClozeHint
+        card={card}
+        blank={blanks[filledCount]}
+        hintLanguage={getOtherLanguage(language)}
+      />
     </RoundFrame>
   );
 }

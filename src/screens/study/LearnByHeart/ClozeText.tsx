@@ -4,6 +4,7 @@ import { listRecallCards } from '../../../catalog/recallCards';
 import { AppText, TextSpan } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { LanguageScope } from '../../../components/common/LanguageScope';
+import { useTextScale } from '../../../components/common/useTextScale';
 import type { Language } from '../../../domain/language';
 import type { Blank } from '../../../domain/rules/recall/blanks';
 import type { RecallCard } from '../../../domain/rules/recall/recallCard';
@@ -12,8 +13,7 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
-/** Every blank has one width, which therefore does not reveal its answer. */
-const PADDING = '\u00a0'.repeat(9);
+const WORD_GAP = 5;
 
 interface ClozeTextProps {
   text: string;
@@ -21,30 +21,64 @@ interface ClozeTextProps {
   filledCount: number;
 }
 
+/** Lays the text out word by word, because a span inside a `Text` cannot have a border. */
 export function ClozeText({ text, blanks, filledCount }: ClozeTextProps) {
   const styles = useStyles();
   const { t } = useTranslation('recall');
+  const columnGap = WORD_GAP * useTextScale();
   const segments = splitTextByRanges(text, blanks);
   const isOpen = (blank?: Blank) => blank !== undefined && blanks.indexOf(blank) >= filledCount;
+
+  function renderBlank(blank: Blank) {
+    const isActive = blank === blanks[filledCount];
+    const placeholder = isActive ? t('questionMark') : '\u00a0';
+    return (
+      <View
+        key={blank.startIndex}
+        style={[
+          styles.blank,
+          isOpen(blank) ? styles.open : styles.filled,
+          isActive && styles.active,
+        ]}
+      >
+        <AppText
+          variant="exercise"
+          weight="semibold"
+          color={isOpen(blank) ? 'primary' : 'success'}
+          isCentered
+        >
+          {isOpen(blank) ? placeholder : blank.answer}
+        </AppText>
+      </View>
+    );
+  }
+
+  function renderWords(segmentText: string) {
+    return segmentText.match(/\n|\S+/g)?.map((word, index) =>
+      word === '\n' ? (
+        <View key={index} style={styles.lineBreak} />
+      ) : (
+        <AppText key={index} variant="exercise">
+          {word}
+        </AppText>
+      ),
+    );
+  }
+
   return (
-    <AppText
-      variant="exercise"
+    <View
+      accessible
+      role="group"
       aria-live="polite"
-      aria-label={segments.map(segment => (isOpen(segment.range) ? t('blank') : segment.text)).join('')}
+      aria-label={segments
+        .map(segment => (isOpen(segment.range) ? t('blank') : segment.text))
+        .join('')}
+      style={[styles.paragraph, { columnGap }]}
     >
-      {segments.map(({ text: segmentText, range }, index) => {
-        if (!range) return segmentText;
-        if (!isOpen(range)) {
-          return <TextSpan key={index} color="success" weight="semibold" style={styles.filled}>{`\u00a0${segmentText}\u00a0`}</TextSpan>;
-        }
-        const isActive = range === blanks[filledCount];
-        return (
-          <TextSpan key={index} color={isActive ? 'onPrimary' : 'muted'} weight="bold" style={isActive ? styles.active : styles.open}>
-            {PADDING + (isActive ? t('questionMark') : '…') + PADDING}
-          </TextSpan>
-        );
-      })}
-    </AppText>
+      {segments.map(segment =>
+        segment.range ? renderBlank(segment.range) : renderWords(segment.text),
+      )}
+    </View>
   );
 }
 
@@ -69,7 +103,13 @@ export function ClozeHint({ card, blank, hintLanguage }: ClozeHintProps) {
           {splitTextByRanges(hint.text, hint.blanks).map(({ text, range }, index) => {
             const shownText = isAnswer(text) ? '…' : text;
             if (!range || range.termId !== blank?.termId) return shownText;
-            return <TextSpan key={index} color="onPrimary" style={styles.active}>{`\u00a0${shownText}\u00a0`}</TextSpan>;
+            return (
+              <TextSpan
+                key={index}
+                color="onPrimary"
+                style={styles.counterpart}
+              >{`\u00a0${shownText}\u00a0`}</TextSpan>
+            );
           })}
         </AppText>
       </View>
@@ -78,8 +118,18 @@ export function ClozeHint({ card, blank, hintLanguage }: ClozeHintProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  filled: { backgroundColor: colors.successTint },
-  active: { backgroundColor: colors.primary },
-  open: { backgroundColor: colors.neutralTint },
+  paragraph: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.xs },
+  lineBreak: { width: '100%' },
+  blank: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.md,
+  },
+  filled: { borderColor: colors.successTint, backgroundColor: colors.successTint },
+  // One width for every open blank, so that it does not reveal its answer.
+  open: { width: 112, borderStyle: 'dashed', borderColor: colors.muted },
+  active: { borderStyle: 'solid', borderColor: colors.primary, backgroundColor: colors.tint },
+  counterpart: { backgroundColor: colors.primary },
   hint: { padding: SPACING.md, borderRadius: RADIUS.md, backgroundColor: colors.card },
 }));

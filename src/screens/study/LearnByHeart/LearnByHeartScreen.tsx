@@ -10,7 +10,11 @@ import type { Grade } from '../../../domain/flashcards/cardSchedule';
 import type { Language } from '../../../domain/language';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { getRecallRuleId, type RecallCard } from '../../../domain/rules/recall/recallCard';
-import { buildRecallQueue, listDueCardIds, type RecallSchedules } from '../../../domain/rules/recall/recallQueue';
+import {
+  buildRecallQueue,
+  listDueCardIds,
+  type RecallSchedules,
+} from '../../../domain/rules/recall/recallQueue';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -23,14 +27,24 @@ import { CardDrill } from './CardDrill';
 /** With `includesAllDue`, the due paragraphs of every other rule come first. */
 type LearnByHeartParams = { ruleId: string; includesAllDue?: boolean };
 
-function createQueue({ ruleId, includesAllDue }: LearnByHeartParams, language: Language, schedules: RecallSchedules): RecallCard[] {
+function createQueue(
+  { ruleId, includesAllDue }: LearnByHeartParams,
+  language: Language,
+  schedules: RecallSchedules,
+): RecallCard[] {
   const nowMs = Date.now();
   const dueRuleIds = includesAllDue ? listDueCardIds(schedules, nowMs).map(getRecallRuleId) : [];
   const cards = [...new Set([...dueRuleIds, ruleId])].flatMap(id => listRecallCards(id, language));
   return buildRecallQueue(cards, ruleId, schedules, nowMs);
 }
 
-function RecallSession({ params, textLanguage }: { params: LearnByHeartParams; textLanguage: Language }) {
+function RecallSession({
+  params,
+  textLanguage,
+}: {
+  params: LearnByHeartParams;
+  textLanguage: Language;
+}) {
   const { ruleId } = params;
   const { t } = useTranslation(['recall', 'flashcards']);
   const { language } = useLanguage();
@@ -48,7 +62,16 @@ function RecallSession({ params, textLanguage }: { params: LearnByHeartParams; t
   }
 
   if (card) {
-    return <CardDrill key={index} card={card} cardNumber={index + 1} cardCount={queue.length} language={textLanguage} onGrade={grade => submitGrade(card, grade)} />;
+    return (
+      <CardDrill
+        key={index}
+        card={card}
+        cardNumber={index + 1}
+        cardCount={queue.length}
+        language={textLanguage}
+        onGrade={grade => submitGrade(card, grade)}
+      />
+    );
   }
 
   const ruleCards = listRecallCards(ruleId, textLanguage);
@@ -66,7 +89,13 @@ function RecallSession({ params, textLanguage }: { params: LearnByHeartParams; t
       figureAspectRatio={SCENE_ASPECT_RATIO}
       footer={<Button label={t('done')} onPress={navigation.goBack} />}
     >
-      <EmptyState icon="check-bold" title={t('finishedTitle')} message={t('flashcards:nextReview', { date: formatDate(nextDueAtMs, 'weekdayDate', language) })}>
+      <EmptyState
+        icon="check-bold"
+        title={t('finishedTitle')}
+        message={t('flashcards:nextReview', {
+          date: formatDate(nextDueAtMs, 'weekdayDate', language),
+        })}
+      >
         <Button variant="tonal" label={t('repeat')} onPress={repeatRule} />
       </EmptyState>
     </Screen>
@@ -75,5 +104,7 @@ function RecallSession({ params, textLanguage }: { params: LearnByHeartParams; t
 
 export function LearnByHeartScreen({ route }: StaticScreenProps<LearnByHeartParams>) {
   const { questionLanguage } = useQuestionLanguages();
-  return <RecallSession key={questionLanguage} params={route.params} textLanguage={questionLanguage} />;
+  return (
+    <RecallSession key={questionLanguage} params={route.params} textLanguage={questionLanguage} />
+  );
 }

@@ -1,4 +1,9 @@
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { layout } from '../../../styles/layout';
@@ -24,15 +29,33 @@ export function OptionChip({ label, isCorrect, isRejected, isPlaced, onPress }: 
 
   function pressChip() {
     if (!isCorrect) {
-      offsetX.set(withSequence(...SHAKE_OFFSETS.map(x => withTiming(x, { duration: SHAKE_STEP_MS }))));
+      offsetX.set(
+        withSequence(...SHAKE_OFFSETS.map(x => withTiming(x, { duration: SHAKE_STEP_MS }))),
+      );
     }
     onPress();
   }
 
   return (
     <Animated.View aria-hidden={isPlaced} style={[layout.grow, shakeStyle]}>
-      <Touchable aria-label={label} disabled={isPlaced} onPress={pressChip} style={[layout.centered, styles.chip, isRejected && styles.rejected, isPlaced && styles.placed]}>
-        <AppText variant="subheading" color={isRejected ? 'danger' : 'text'} isCentered isCompact style={isPlaced && styles.hidden}>
+      <Touchable
+        aria-label={label}
+        disabled={isPlaced}
+        onPress={pressChip}
+        style={[
+          layout.centered,
+          styles.chip,
+          isRejected && styles.rejected,
+          isPlaced && styles.placed,
+        ]}
+      >
+        <AppText
+          variant="subheading"
+          color={isRejected ? 'danger' : 'text'}
+          isCentered
+          isCompact
+          style={isPlaced && styles.hidden}
+        >
           {label}
         </AppText>
       </Touchable>
@@ -51,7 +74,11 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.raised,
   },
-  rejected: { borderStyle: 'dashed', borderColor: colors.danger, backgroundColor: colors.dangerTint },
+  rejected: {
+    borderStyle: 'dashed',
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerTint,
+  },
   placed: { borderColor: colors.track, backgroundColor: colors.track },
   hidden: { opacity: 0 },
 }));

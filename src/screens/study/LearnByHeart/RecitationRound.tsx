@@ -25,18 +25,35 @@ export function RecitationRound({ position, language, finishedFooter }: Recitati
   const { t } = useTranslation('recall');
   const [revealedCount, setRevealedCount] = useState(0);
   const items = round === 'list' ? card.items : [];
-  const isFinished = revealedCount >= Math.max(1, items.length);
+  const totalCount = Math.max(1, items.length);
+  const isFinished = revealedCount >= totalCount;
   const isMasked = !isFinished && (round === 'half' || round === 'initials');
   const revealButton = (
-    <Button icon="eye-outline" label={t(round === 'list' ? 'showItem' : 'showParagraph')} onPress={() => setRevealedCount(revealedCount + 1)} />
+    <Button
+      icon="eye-outline"
+      label={t(round === 'list' ? 'showItem' : 'showParagraph')}
+      onPress={() => setRevealedCount(revealedCount + 1)}
+    />
   );
   return (
-    <RoundFrame position={position} footer={isFinished ? finishedFooter : revealButton}>
+    <RoundFrame
+      position={position}
+      progress={{ doneCount: revealedCount, totalCount }}
+      footer={isFinished ? finishedFooter : revealButton}
+    >
       <AppText color="muted">{t(round === 'list' ? 'listPrompt' : 'recitePrompt')}</AppText>
       <LanguageScope language={language} aria-live="polite" style={layout.tightColumn}>
         <AppText variant="exercise">{isMasked ? maskWords(card.text, round) : card.text}</AppText>
         {items.map(({ label, text }, index) => (
-          <View key={label} style={[layout.row, styles.item, index < revealedCount && styles.revealed, index === revealedCount && styles.active]}>
+          <View
+            key={label}
+            style={[
+              layout.row,
+              styles.item,
+              index < revealedCount && styles.revealed,
+              index === revealedCount && styles.active,
+            ]}
+          >
             <AppText variant="label" color="primary" style={styles.label}>
               {label.slice(card.label.length)}
             </AppText>
@@ -49,7 +66,14 @@ export function RecitationRound({ position, language, finishedFooter }: Recitati
 }
 
 const useStyles = createThemedStyles(colors => ({
-  item: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted, borderRadius: RADIUS.md },
+  item: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+    borderRadius: RADIUS.md,
+  },
   revealed: { borderStyle: 'solid', borderColor: colors.card, backgroundColor: colors.card },
   active: { borderStyle: 'solid', borderColor: colors.primary, backgroundColor: colors.tint },
   label: { minWidth: 28 },

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { ruleSceneCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { useTextScale } from '../../../components/common/useTextScale';
+import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import type { RecallCard, RecallRound } from '../../../domain/rules/recall/recallCard';
@@ -11,9 +13,10 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { RuleFigure } from '../shared/RuleFigure';
 
-const FIGURE_ASPECT_RATIO = 2.2;
+/** Only an encounter is cropped to this, because a vessel would lose its upper lights. */
+const ENCOUNTER_ASPECT_RATIO = 2.2;
+const MIN_TALL_HEIGHT = 780;
 /** The picture is omitted where it would push the paragraph out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 780;
 const MAX_ILLUSTRATED_TEXT_LENGTH = 200;
 
 export interface RoundPosition {
@@ -27,24 +30,34 @@ export interface RoundPosition {
 
 interface RoundFrameProps {
   position: RoundPosition;
+  /** The blanks or items of this round. */
+  progress: { doneCount: number; totalCount: number };
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function RoundFrame({ position, footer, children }: RoundFrameProps) {
+/** True if the window has room for more than the paragraph, at the user's text size. */
+export function useHasTallWindow(): boolean {
+  return useWindowDimensions().height >= MIN_TALL_HEIGHT * useTextScale();
+}
+
+export function RoundFrame({ position, progress, footer, children }: RoundFrameProps) {
   const { card, round, roundNumber, roundCount, cardNumber, cardCount } = position;
   const { t } = useTranslation('recall');
   const { language } = useLanguage();
   const isIllustrated =
-    useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT * useTextScale() &&
+    useHasTallWindow() &&
     round !== 'list' &&
     card.text.length + (card.leadIn?.length ?? 0) <= MAX_ILLUSTRATED_TEXT_LENGTH;
+  const aspectRatio = ruleSceneCatalog.findById(card.ruleId)
+    ? ENCOUNTER_ASPECT_RATIO
+    : SCENE_ASPECT_RATIO;
   const name = t(`round.${round}`);
   return (
     <Screen
       title={`${t('title')} · ${formatCitation(card, language)}`}
-      figure={isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={FIGURE_ASPECT_RATIO} />}
-      figureAspectRatio={FIGURE_ASPECT_RATIO}
+      figure={isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={aspectRatio} />}
+      figureAspectRatio={aspectRatio}
       footer={footer}
     >
       <View style={layout.tightRow}>
@@ -55,7 +68,7 @@ export function RoundFrame({ position, footer, children }: RoundFrameProps) {
           {t('cardPosition', { cardNumber, cardCount })}
         </AppText>
       </View>
-      <SegmentedProgress doneCount={cardNumber - 1} totalCount={cardCount} />
+      <SegmentedProgress {...progress} />
       {children}
     </Screen>
   );

@@ -26,11 +26,22 @@ export function ParagraphBody({
   variant,
 }: ParagraphProps & { variant: TextVariant }) {
   const { language } = useLanguage();
-  const { heading, text, table } = getParagraphWording(rule.id, paragraph, language, prefersOfficial);
+  const { heading, text, table } = getParagraphWording(
+    rule.id,
+    paragraph,
+    language,
+    prefersOfficial,
+  );
   return (
     <View style={layout.tightColumn}>
       {heading !== undefined && (
-        <HighlightedText role="heading" variant={variant} weight="bold" text={heading} matches={findQueryMatches(heading, query ?? '')} />
+        <HighlightedText
+          role="heading"
+          variant={variant}
+          weight="bold"
+          text={heading}
+          matches={findQueryMatches(heading, query ?? '')}
+        />
       )}
       {text !== '' && (
         <LinkedText

@@ -20,7 +20,12 @@ import { LinkedText } from '../../shared/LinkedText';
 import { RelatedTopics } from './RelatedTopics';
 import { RuleExplanation } from './RuleExplanation';
 import { RuleFrame } from './RuleFrame';
-import { findCitedLocation, findSearchedBlock, type RuleDetailParams, type RuleView } from './ruleLocation';
+import {
+  findCitedLocation,
+  findSearchedBlock,
+  type RuleDetailParams,
+  type RuleView,
+} from './ruleLocation';
 import { RulePager } from './RulePager';
 import { RuleText } from './RuleText';
 import { useScrollAnchor } from './useScrollAnchor';
@@ -33,8 +38,19 @@ function RuleActions({ ruleId }: { ruleId: string }) {
   const startQuiz = useStartQuiz();
   return (
     <View style={layout.tightRow}>
-      <Button variant="tonal" icon="head-heart-outline" label={t('recall:title')} onPress={() => navigation.push('LearnByHeart', { ruleId })} style={layout.grow} />
-      <Button icon="check-circle-outline" label={t('quizMe')} onPress={() => startQuiz({ mode: 'rule', ruleId })} style={layout.grow} />
+      <Button
+        variant="tonal"
+        icon="head-heart-outline"
+        label={t('recall:title')}
+        onPress={() => navigation.push('LearnByHeart', { ruleId })}
+        style={layout.grow}
+      />
+      <Button
+        icon="check-circle-outline"
+        label={t('quizMe')}
+        onPress={() => startQuiz({ mode: 'rule', ruleId })}
+        style={layout.grow}
+      />
     </View>
   );
 }
@@ -53,11 +69,16 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
   const match = useMemo(() => findSearchedBlock(rule, params), [rule, params]);
   const [location] = useState(() => match ?? findCitedLocation(rule, label, language));
 
-  const views: RuleView[] = hasOfficialRule(ruleId, language) ? ['official', ...STUDY_VIEWS] : STUDY_VIEWS;
+  const views: RuleView[] = hasOfficialRule(ruleId, language)
+    ? ['official', ...STUDY_VIEWS]
+    : STUDY_VIEWS;
   // A build can have the official text in one language only.
   const view = views.find(candidate => candidate === (selectedView ?? location.view)) ?? 'study';
   const contentKey = `${view} ${language}`;
-  const { onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(location.blockKey, contentKey);
+  const { onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(
+    location.blockKey,
+    contentKey,
+  );
 
   function selectView(nextView: RuleView) {
     if (nextView === 'explanation' || view === 'explanation') scrollToTop();
@@ -65,9 +86,14 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
   }
 
   function renderBlock(blockKey: string, content: ReactNode) {
-    const isMatchHidden = blockKey === match?.blockKey && search?.language !== language && view !== 'bilingual';
+    const isMatchHidden =
+      blockKey === match?.blockKey && search?.language !== language && view !== 'bilingual';
     return (
-      <View key={`${contentKey} ${blockKey}`} onLayout={event => onBlockLayout(blockKey, event.nativeEvent.layout.y)} style={layout.tightColumn}>
+      <View
+        key={`${contentKey} ${blockKey}`}
+        onLayout={event => onBlockLayout(blockKey, event.nativeEvent.layout.y)}
+        style={layout.tightColumn}
+      >
         {search && isMatchHidden && (
           <LanguageScope language={search.language}>
             <Card>
@@ -87,8 +113,17 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
       ruleId={ruleId}
       title={`${formatCitation({ ruleId }, language)} · ${getText(rule, 'title')}`}
       actions={<BookmarkButton item={{ type: 'rule', id: ruleId }} />}
-      isTextFirst={location.blockKey !== undefined}
-      tabs={<Segments label={t('view')} options={views.map(value => ({ value, label: t(`view.${value}`) }))} value={view} onChange={selectView} />}
+      isTextFirst={
+        location.blockKey !== undefined || (selectedView ?? 'explanation') !== 'explanation'
+      }
+      tabs={
+        <Segments
+          label={t('view')}
+          options={views.map(value => ({ value, label: t(`view.${value}`) }))}
+          value={view}
+          onChange={selectView}
+        />
+      }
       footer={<RuleActions ruleId={ruleId} />}
     >
       {view === 'explanation' ? (
@@ -110,5 +145,12 @@ export function RuleDetailScreen({ route: { params } }: StaticScreenProps<RuleDe
     dispatch(markRuleRead(params.ruleId));
   }, [dispatch, params.ruleId]);
 
-  return <RulePage key={params.ruleId} params={params} selectedView={selectedView} onSelectView={setSelectedView} />;
+  return (
+    <RulePage
+      key={params.ruleId}
+      params={params}
+      selectedView={selectedView}
+      onSelectView={setSelectedView}
+    />
+  );
 }

@@ -26,7 +26,12 @@ function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
           <Icon name="key-variant" size={20} color="onPrimary" />
         </View>
       )}
-      <HighlightedText weight="semibold" text={text} matches={findQueryMatches(text, query)} style={layout.fill} />
+      <HighlightedText
+        weight="semibold"
+        text={text}
+        matches={findQueryMatches(text, query)}
+        style={layout.fill}
+      />
     </View>
   );
 }
@@ -48,8 +53,16 @@ export function RuleExplanation({ rule, query, renderBlock }: RuleExplanationPro
         const contentByField = {
           summary: <KeyPoint text={text} query={query} />,
           plain: <LinkedText variant="reading" {...textProps} />,
-          example: <Notice tone="primary" icon="ferry" title={t('example')}><LinkedText {...textProps} /></Notice>,
-          mistake: <Notice tone="warning" title={t('mistake')}><LinkedText {...textProps} /></Notice>,
+          example: (
+            <Notice tone="primary" icon="ferry" title={t('example')}>
+              <LinkedText {...textProps} />
+            </Notice>
+          ),
+          mistake: (
+            <Notice tone="warning" title={t('mistake')}>
+              <LinkedText {...textProps} />
+            </Notice>
+          ),
         };
         return renderBlock(blockKey, contentByField[field]);
       })}

@@ -2,21 +2,33 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { ruleSceneCatalog } from '../../../catalog/rules';
 import { Screen } from '../../../components/common/Screen';
-import { InstrumentScreen, type InstrumentScreenProps, type SheetController } from '../../../components/frame/InstrumentScreen';
+import {
+  InstrumentScreen,
+  type InstrumentScreenProps,
+  type SheetController,
+} from '../../../components/frame/InstrumentScreen';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { EncounterScene } from '../../../components/rules/EncounterScene';
 import { getPosterFrame, type RuleScene } from '../../../domain/rules/ruleScene';
 import { RuleFigure } from '../shared/RuleFigure';
 import { PLAYER_HEIGHT, ScenePlayer } from './ScenePlayer';
 
-interface FrameProps extends Pick<InstrumentScreenProps, 'title' | 'actions' | 'footer' | 'scrollRef' | 'onScrollOffsetChange'> {
+interface FrameProps extends Pick<
+  InstrumentScreenProps,
+  'title' | 'actions' | 'footer' | 'scrollRef' | 'onScrollOffsetChange'
+> {
   tabs: ReactNode;
-  /** Opens with the text raised over the scene. */
+  /** Raises the text over the scene. */
   isTextFirst: boolean;
   children: ReactNode;
 }
 
-function SceneFrame({ scene, tabs, isTextFirst, ...screenProps }: FrameProps & { scene: RuleScene }) {
+function SceneFrame({
+  scene,
+  tabs,
+  isTextFirst,
+  ...screenProps
+}: FrameProps & { scene: RuleScene }) {
   const frame = useSharedValue(getPosterFrame(scene));
   const sheetRef = useRef<SheetController>(null);
   useEffect(() => {
@@ -28,17 +40,29 @@ function SceneFrame({ scene, tabs, isTextFirst, ...screenProps }: FrameProps & {
       sheetRef={sheetRef}
       sheetHeader={tabs}
       restingFraction={0.42}
-      renderPicture={area => <EncounterScene scene={scene} frame={frame} area={area} controlsHeight={PLAYER_HEIGHT} />}
+      renderPicture={area => (
+        <EncounterScene scene={scene} frame={frame} area={area} controlsHeight={PLAYER_HEIGHT} />
+      )}
       overlay={<ScenePlayer scene={scene} frame={frame} />}
     />
   );
 }
 
 /** An instrument for a rule that has an encounter, and an illustrated page for any other. */
-export function RuleFrame({ ruleId, tabs, isTextFirst, ...screenProps }: FrameProps & { ruleId: string }) {
+export function RuleFrame({
+  ruleId,
+  tabs,
+  isTextFirst,
+  ...screenProps
+}: FrameProps & { ruleId: string }) {
   const scene = ruleSceneCatalog.findById(ruleId);
   if (scene) return <SceneFrame {...screenProps} {...{ scene, tabs, isTextFirst }} />;
   return (
-    <Screen {...screenProps} headerContent={tabs} figure={<RuleFigure ruleId={ruleId} aspectRatio={SCENE_ASPECT_RATIO} />} figureAspectRatio={SCENE_ASPECT_RATIO} />
+    <Screen
+      {...screenProps}
+      headerContent={tabs}
+      figure={<RuleFigure ruleId={ruleId} aspectRatio={SCENE_ASPECT_RATIO} />}
+      figureAspectRatio={SCENE_ASPECT_RATIO}
+    />
   );
 }

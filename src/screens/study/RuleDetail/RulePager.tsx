@@ -5,7 +5,10 @@ import { Button } from '../../../components/common/Button';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { layout } from '../../../styles/layout';
 
-const INDEX_OFFSETS = [['previous', -1], ['next', 1]] as const;
+const INDEX_OFFSETS = [
+  ['previous', -1],
+  ['next', 1],
+] as const;
 
 export function RulePager({ ruleId }: { ruleId: string }) {
   const { t } = useTranslation('rules');
@@ -22,7 +25,9 @@ export function RulePager({ ruleId }: { ruleId: string }) {
             variant="outline"
             label={t(direction)}
             isDisabled={!target}
-            onPress={() => navigation.setParams({ ruleId: target?.id, label: undefined, search: undefined })}
+            onPress={() =>
+              navigation.setParams({ ruleId: target?.id, label: undefined, search: undefined })
+            }
             style={layout.fill}
           />
         );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasOfficialRule } from '../../../catalog/officialText';
 import { LANGUAGES } from '../../../domain/language';
@@ -19,11 +20,11 @@ interface RuleTextProps {
   /** This paragraph and its sub-paragraphs are highlighted. */
   citedLabel?: string;
   query?: string;
-  /** Receives each paragraph's position, by its label. */
-  onBlockLayout(label: string, y: number): void;
+  /** Wraps each paragraph. */
+  renderBlock(label: string, content: ReactNode): ReactNode;
 }
 
-export function RuleText({ rule, view, citedLabel, query, onBlockLayout }: RuleTextProps) {
+export function RuleText({ rule, view, citedLabel, query, renderBlock }: RuleTextProps) {
   const styles = useStyles();
   const { language } = useLanguage();
   const prefersOfficial = view !== 'study';
@@ -44,12 +45,9 @@ export function RuleText({ rule, view, citedLabel, query, onBlockLayout }: RuleT
       </View>
       {rule.paragraphs.map((paragraph, index) => {
         const paragraphProps = { rule, paragraph, prefersOfficial, query };
-        return (
-          <View
-            key={paragraph.label}
-            onLayout={event => onBlockLayout(paragraph.label, event.nativeEvent.layout.y)}
-            style={citedParagraphs.includes(paragraph) && styles.cited}
-          >
+        return renderBlock(
+          paragraph.label,
+          <View style={citedParagraphs.includes(paragraph) && styles.cited}>
             {view === 'bilingual' ? (
               <BilingualParagraph {...paragraphProps} />
             ) : (
@@ -58,7 +56,7 @@ export function RuleText({ rule, view, citedLabel, query, onBlockLayout }: RuleT
                 previousLabel={rule.paragraphs[index - 1]?.label ?? ''}
               />
             )}
-          </View>
+          </View>,
         );
       })}
     </>

@@ -1,13 +1,27 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { cancelAnimation, Easing, ReduceMotion, withDelay, withRepeat, withSequence, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  withDelay,
+  withRepeat,
+  withSequence,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Slider } from '../../../components/common/Slider';
 import { Touchable } from '../../../components/common/Touchable';
 import { getItemAt } from '../../../domain/arrays';
-import { findStopIndex, getPosterFrame, LAST_FRAME, type RuleScene } from '../../../domain/rules/ruleScene';
+import {
+  findStopIndex,
+  getPosterFrame,
+  LAST_FRAME,
+  type RuleScene,
+} from '../../../domain/rules/ruleScene';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
@@ -23,9 +37,21 @@ const { Never } = ReduceMotion;
 
 function createLoop(startFrame: number) {
   const animateTo = (frame: number, frameCount: number) =>
-    withTiming(frame, { duration: frameCount * FRAME_DURATION_MS, easing: Easing.linear, reduceMotion: Never });
-  const replay = withSequence(Never, withDelay(END_PAUSE_MS, animateTo(0, 0), Never), animateTo(LAST_FRAME, LAST_FRAME));
-  return withSequence(Never, animateTo(LAST_FRAME, LAST_FRAME - startFrame), withRepeat(replay, -1, false, undefined, Never));
+    withTiming(frame, {
+      duration: frameCount * FRAME_DURATION_MS,
+      easing: Easing.linear,
+      reduceMotion: Never,
+    });
+  const replay = withSequence(
+    Never,
+    withDelay(END_PAUSE_MS, animateTo(0, 0), Never),
+    animateTo(LAST_FRAME, LAST_FRAME),
+  );
+  return withSequence(
+    Never,
+    animateTo(LAST_FRAME, LAST_FRAME - startFrame),
+    withRepeat(replay, -1, false, undefined, Never),
+  );
 }
 
 /** Plays and scrubs `frame`, and captions the nearest stop. */
@@ -57,7 +83,11 @@ export function ScenePlayer({ scene, frame }: { scene: RuleScene; frame: SharedV
 
   return (
     <View style={[layout.row, styles.player]}>
-      <Touchable aria-label={t(isPlaying ? 'pause' : 'play')} onPress={() => setIsPlaying(!isPlaying)} style={[layout.centered, styles.button, { backgroundColor }]}>
+      <Touchable
+        aria-label={t(isPlaying ? 'pause' : 'play')}
+        onPress={() => setIsPlaying(!isPlaying)}
+        style={[layout.centered, styles.button, { backgroundColor }]}
+      >
         <Icon name={isPlaying ? 'pause' : 'play'} size={30} color="page" />
       </Touchable>
       <View style={[layout.fill, styles.timeline]}>
@@ -69,7 +99,14 @@ export function ScenePlayer({ scene, frame }: { scene: RuleScene; frame: SharedV
             {t('stopPosition', { stopNumber: stopIndex + 1, stopCount: scene.stops.length })}
           </AppText>
         </View>
-        <Slider label={t('timeline')} value={shownFrame} valueText={caption} min={0} max={LAST_FRAME} onChange={seekFrame} />
+        <Slider
+          label={t('timeline')}
+          value={shownFrame}
+          valueText={caption}
+          min={0}
+          max={LAST_FRAME}
+          onChange={seekFrame}
+        />
       </View>
     </View>
   );

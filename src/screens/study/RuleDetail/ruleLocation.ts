@@ -31,8 +31,17 @@ export function listExplanationBlocks(rule: Rule, language: Language) {
 
 function listParagraphBlocks(rule: Rule, language: Language, view: RuleView) {
   return rule.paragraphs.map(paragraph => {
-    const { heading, text, table } = getParagraphWording(rule.id, paragraph, language, view === 'official');
-    return { view, blockKey: paragraph.label, text: [heading, text, table].flat(2).join(' ').trim() };
+    const { heading, text, table } = getParagraphWording(
+      rule.id,
+      paragraph,
+      language,
+      view === 'official',
+    );
+    return {
+      view,
+      blockKey: paragraph.label,
+      text: [heading, text, table].flat(2).join(' ').trim(),
+    };
   });
 }
 
@@ -41,17 +50,25 @@ export function findSearchedBlock(rule: Rule, { label, search }: RuleDetailParam
   if (!search) return undefined;
   const { query, language } = search;
   const blocks = [
-    ...listExplanationBlocks(rule, language).map(block => ({ ...block, view: 'explanation' as const })),
+    ...listExplanationBlocks(rule, language).map(block => ({
+      ...block,
+      view: 'explanation' as const,
+    })),
     ...(hasOfficialRule(rule.id, language) ? listParagraphBlocks(rule, language, 'official') : []),
     ...listParagraphBlocks(rule, language, 'study'),
   ];
   return findBestMatch([...blocks.filter(block => block.blockKey === label), ...blocks], query);
 }
 
-export function findCitedLocation(rule: Rule, label: string | undefined, language: Language): RuleLocation {
+export function findCitedLocation(
+  rule: Rule,
+  label: string | undefined,
+  language: Language,
+): RuleLocation {
   const studyView = label === undefined ? 'explanation' : 'study';
   return {
     view: hasOfficialRule(rule.id, language) ? 'official' : studyView,
-    blockKey: rule.paragraphs.find(paragraph => label && isWithinLabel(paragraph.label, label))?.label,
+    blockKey: rule.paragraphs.find(paragraph => label && isWithinLabel(paragraph.label, label))
+      ?.label,
   };
 }

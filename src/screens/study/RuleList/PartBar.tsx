@@ -18,7 +18,15 @@ export function PartBar({ currentPart, onSelect }: PartBarProps) {
   return (
     <View role="radiogroup" aria-label={t('parts')} style={styles.bar}>
       {ruleSchema.shape.part.options.map(part => (
-        <Touchable key={part} role="radio" isRepeatable aria-label={t(`part.${part}`)} aria-checked={part === currentPart} onPress={() => onSelect(part)} style={styles.target}>
+        <Touchable
+          key={part}
+          role="radio"
+          isRepeatable
+          aria-label={t(`part.${part}`)}
+          aria-checked={part === currentPart}
+          onPress={() => onSelect(part)}
+          style={styles.target}
+        >
           <View style={[layout.centered, styles.segment, part === currentPart && styles.current]}>
             <AppText variant="label" color={part === currentPart ? 'onPrimary' : 'muted'} isCompact>
               {part === 'annexes' ? t('part.annexes') : part}
@@ -31,7 +39,12 @@ export function PartBar({ currentPart, onSelect }: PartBarProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.md, backgroundColor: colors.card },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
   target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
   segment: { flexGrow: 1, borderRadius: RADIUS.sm },
   current: { backgroundColor: colors.primary },

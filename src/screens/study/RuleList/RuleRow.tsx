@@ -29,7 +29,14 @@ interface RuleRowProps {
   isLast: boolean;
 }
 
-export const RuleRow = memo(function RuleRow({ rule, fraction, status, isRead, isFirst, isLast }: RuleRowProps) {
+export const RuleRow = memo(function RuleRow({
+  rule,
+  fraction,
+  status,
+  isRead,
+  isFirst,
+  isLast,
+}: RuleRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('rules');
   const { language, getText } = useLanguage();
@@ -44,7 +51,7 @@ export const RuleRow = memo(function RuleRow({ rule, fraction, status, isRead, i
     >
       {!isTextLarge && (
         <View style={styles.thumbnail}>
-          <RulePicture ruleId={rule.id} aspectRatio={1.4} />
+          <RulePicture ruleId={rule.id} aspectRatio={1.5} />
         </View>
       )}
       <View style={layout.fill}>
@@ -68,7 +75,7 @@ export const RuleRow = memo(function RuleRow({ rule, fraction, status, isRead, i
         ) : (
           <ProgressRing fraction={fraction} size={RING_SIZE} color={status ? 'accent' : 'primary'}>
             <AppText variant="label" color={fraction > 0 ? 'text' : 'muted'} isCompact>
-              {parseFloat(percent)}
+              {fraction > 0 || status ? parseFloat(percent) : '–'}
             </AppText>
           </ProgressRing>
         )}
@@ -78,10 +85,20 @@ export const RuleRow = memo(function RuleRow({ rule, fraction, status, isRead, i
 });
 
 const useStyles = createThemedStyles(colors => ({
-  row: { marginBottom: 1, padding: SPACING.sm, paddingEnd: SPACING.md, backgroundColor: colors.card },
+  row: {
+    marginBottom: 1,
+    padding: SPACING.sm,
+    paddingEnd: SPACING.md,
+    backgroundColor: colors.card,
+  },
   first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
-  thumbnail: { width: 72, overflow: 'hidden', borderRadius: RADIUS.sm },
+  thumbnail: { width: 76, overflow: 'hidden', borderRadius: RADIUS.sm },
   captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  masteredMark: { width: RING_SIZE, height: RING_SIZE, borderRadius: RADIUS.round, backgroundColor: colors.success },
+  masteredMark: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.success,
+  },
 }));

@@ -13,9 +13,12 @@ export function usePartScroll<Row extends { rule: RuleHeading }>(rows: readonly 
   const [selectedPart, setSelectedPart] = useState<RuleHeading['part']>();
   useEffect(() => () => clearTimeout(retryTimer.current), []);
 
-  const onViewableItemsChanged = useCallback(({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
-    setVisibleParts(viewableItems.map(({ item }) => item.rule.part));
-  }, []);
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
+      setVisibleParts(viewableItems.map(({ item }) => item.rule.part));
+    },
+    [],
+  );
 
   function scrollToIndex(index: number) {
     clearTimeout(retryTimer.current);
@@ -24,7 +27,8 @@ export function usePartScroll<Row extends { rule: RuleHeading }>(rows: readonly 
 
   return {
     // The last parts cannot reach the top, so a selected part stays current while it is in view.
-    currentPart: visibleParts.find(part => part === selectedPart) ?? visibleParts[0] ?? selectedPart ?? 'A',
+    currentPart:
+      visibleParts.find(part => part === selectedPart) ?? visibleParts[0] ?? selectedPart ?? 'A',
     selectPart(part: RuleHeading['part']) {
       setSelectedPart(part);
       scrollToIndex(rows.findIndex(({ rule }) => rule.part === part));
@@ -35,7 +39,13 @@ export function usePartScroll<Row extends { rule: RuleHeading }>(rows: readonly 
       viewabilityConfig: VIEWABILITY_CONFIG,
       onScrollBeginDrag: () => setSelectedPart(undefined),
       // A row has no position until the list has scrolled near enough to render it.
-      onScrollToIndexFailed({ index, averageItemLength }: { index: number; averageItemLength: number }) {
+      onScrollToIndexFailed({
+        index,
+        averageItemLength,
+      }: {
+        index: number;
+        averageItemLength: number;
+      }) {
         ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
         retryTimer.current = setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);
       },

@@ -1,32 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { Notice } from '../../../components/common/Notice';
 import { ScoreBar } from '../../../components/common/ScoreBar';
-import { computeDailyQuestionTarget, type Readiness } from '../../../domain/progress/readiness';
+import type { Readiness } from '../../../domain/progress/readiness';
 import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatDecimal } from '../../../domain/text/formatNumbers';
 import { MasteryCounts } from '../../shared/MasteryCounts';
 
-interface ReadinessExplanationProps {
-  readiness: Readiness;
-  examDayCount: number | null;
-}
-
-export function ReadinessExplanation({ readiness, examDayCount }: ReadinessExplanationProps) {
+export function ReadinessExplanation({ readiness }: { readiness: Readiness }) {
   const { t } = useTranslation(['plan', 'quiz']);
-  const dailyTarget = computeDailyQuestionTarget(readiness.bankMastery.unseenCount, examDayCount);
   return (
     <>
       <AppText>{t('readinessMethod')}</AppText>
       <MasteryCounts mastery={readiness.bankMastery} />
-      {dailyTarget !== null && (
-        <Notice
-          icon="calendar-check"
-          title={t('paceTitle', { count: dailyTarget })}
-          message={t('paceMessage')}
-        />
-      )}
       <Card>
         {readiness.categories.map(({ category, weight, fraction, knownCount, questionCount }) => (
           <ScoreBar

@@ -3,77 +3,91 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
-import { ProgressRing } from '../../../components/common/ProgressRing';
+import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Touchable } from '../../../components/common/Touchable';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { formatPercent } from '../../../domain/text/formatNumbers';
+import { countDaysBetween, getLocalDate } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppSelector } from '../../../hooks/useStore';
 import { selectReadiness, selectStreakDayCount } from '../../../store/progress/progressSelectors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { ReadinessExplanation } from './ReadinessExplanation';
 
+function useExamCountdown(today: string): string {
+  const { t } = useTranslation('plan');
+  const { examId, examDate } = useAppSelector(state => state.preferences.study);
+  const exam = examId ? t(`examName.${examId}`) : t('exam');
+  if (examDate === null) return examId ? exam : t('planExam');
+  const dayCount = countDaysBetween(today, examDate);
+  if (dayCount < 0) return t('examPassed');
+  return dayCount === 0 ? t('examToday') : t('examCountdown', { exam, count: dayCount });
+}
+
 function StreakButton({ nowMs }: { nowMs: number }) {
   const styles = useStyles();
   const { t } = useTranslation('plan');
   const navigation = useAppNavigation();
   const dayCount = useActiveSelector(state => selectStreakDayCount(state, nowMs));
+  if (dayCount === 0) return null;
   return (
     <Touchable
       aria-label={t('streak', { dayCount })}
       onPress={() => navigation.navigate('Stats')}
-      style={[layout.centered, styles.streakTarget]}
+      style={styles.streak}
     >
-      <View style={styles.streak}>
-        <Icon name="fire" size={18} color="warning" />
-        <AppText variant="label" weight="bold" color="warning" isCompact>
+      <Icon name="fire" size={26} color="caution" />
+      <View>
+        <AppText variant="subheading" weight="bold" color="onHeader" isCompact>
           {dayCount}
+        </AppText>
+        <AppText variant="micro" color="onHeaderMuted" isCompact>
+          {t('streakCaption')}
         </AppText>
       </View>
     </Touchable>
   );
 }
 
-interface ReadinessPanelProps {
-  nowMs: number;
-  examDayCount: number | null;
-}
-
-export function ReadinessPanel({ nowMs, examDayCount }: ReadinessPanelProps) {
+/** The countdown and, once there are any, the questions known and the streak. */
+export function ReadinessPanel({ nowMs }: { nowMs: number }) {
   const styles = useStyles();
   const { t } = useTranslation('plan');
+  const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const countdown = useExamCountdown(getLocalDate(nowMs));
   const readiness = useActiveSelector(selectReadiness);
-  const { knownCount, questionCount } = readiness.bankMastery;
+  const hasAnswers = readiness.bankMastery.unseenCount < readiness.bankMastery.questionCount;
   const percent = formatPercent(readiness.fraction);
   return (
-    <View style={[layout.tightRow, styles.panel]}>
+    <View style={layout.tightRow}>
       <Touchable
-        aria-label={t('readinessLabel', { percent })}
-        onPress={() => setIsSheetOpen(true)}
-        style={[layout.row, layout.fill]}
+        onPress={() => (hasAnswers ? setIsSheetOpen(true) : navigation.navigate('ExamSetup'))}
+        style={styles.summary}
       >
-        <ProgressRing
-          fraction={readiness.fraction}
-          size={62}
-          color="headerHighlight"
-          trackColor="header"
-        >
-          <AppText variant="label" weight="bold" color="onHeader" isCompact>
-            {percent}
+        <View style={layout.tightRow}>
+          <AppText variant="heading" color="onHeader" isCompact style={layout.shrink}>
+            {countdown}
           </AppText>
-        </ProgressRing>
-        <View style={layout.fill}>
-          <AppText variant="subheading" color="onHeader" isCompact>
-            {t('readiness')}&nbsp;
-            <Icon name="information-outline" size={15} color="onHeaderMuted" />
-          </AppText>
-          <AppText variant="caption" color="onHeaderMuted" isCompact>
-            {t('knownCount', { knownCount, questionCount })}
-          </AppText>
+          {!hasAnswers && <Icon name="chevron-right" size={22} color="onHeader" />}
         </View>
+        {hasAnswers && (
+          <View style={layout.tightRow}>
+            <View style={styles.bar}>
+              <ProgressBar
+                fraction={readiness.fraction}
+                color="headerHighlight"
+                trackColor="headerPanel"
+              />
+            </View>
+            <AppText variant="caption" color="onHeaderMuted" isCompact style={layout.shrink}>
+              {t('knownPercent', { percent })}
+            </AppText>
+          </View>
+        )}
       </Touchable>
       <StreakButton nowMs={nowMs} />
       <BottomSheet
@@ -81,22 +95,23 @@ export function ReadinessPanel({ nowMs, examDayCount }: ReadinessPanelProps) {
         title={t('readinessTitle', { percent })}
         onClose={() => setIsSheetOpen(false)}
       >
-        <ReadinessExplanation readiness={readiness} examDayCount={examDayCount} />
+        <ReadinessExplanation readiness={readiness} />
       </BottomSheet>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  panel: { padding: SPACING.md, borderRadius: RADIUS.md, backgroundColor: colors.headerPanel },
-  streakTarget: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  summary: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  bar: { flex: 1, minWidth: 32, maxWidth: 112 },
   streak: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.raised,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingStart: SPACING.sm,
+    paddingEnd: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.headerPanel,
   },
 }));

@@ -3,38 +3,36 @@ import { Badge } from '../../../components/common/Badge';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
+import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
-import { countDaysBetween, getLocalDate, MINUTE_MS } from '../../../domain/time';
+import { PaletteScope } from '../../../components/frame/PaletteScope';
+import { MINUTE_MS } from '../../../domain/time';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectDailyPlan } from '../../../store/plan/planSelectors';
 import { ContinueRow } from './ContinueRow';
-import { ExamDateButton } from './ExamDateButton';
-import { FlashcardStep, PracticeStep, ReadingStep, TrainerStep } from './planSteps';
+import { DailyPassage } from './DailyPassage';
+import { ExamPrompt } from './ExamPrompt';
+import { NextStepCard } from './NextStepCard';
 import { ReadinessPanel } from './ReadinessPanel';
 import { TopicGrid } from './TopicGrid';
-
-function useExamCountdown(examDayCount: number | null): string | undefined {
-  const { t } = useTranslation('plan');
-  if (examDayCount === null) return undefined;
-  if (examDayCount < 0) return t('examPassed');
-  return examDayCount === 0 ? t('examToday') : t('examCountdown', { count: examDayCount });
-}
+import { useStepViews } from './useStepViews';
 
 export function StudyHomeScreen() {
   const { t } = useTranslation(['study', 'plan', 'shell']);
   const navigation = useAppNavigation();
   const nowMs = useNowMs(MINUTE_MS);
-  const today = getLocalDate(nowMs);
   const bookmarkCount = useAppSelector(state => Object.keys(state.bookmarks).length);
-  const examDate = useAppSelector(state => state.preferences.study.examDate);
-  const examDayCount = examDate === null ? null : countDaysBetween(today, examDate);
+  const plan = useActiveSelector(state => selectDailyPlan(state, nowMs));
+  const steps = useStepViews(plan.steps, plan.date);
+  const nextStep = steps.find(step => !step.isDone);
   return (
     <Screen
       isTabHome
       title={t('shell:tab.StudyTab')}
-      subtitle={useExamCountdown(examDayCount)}
+      isBandOverlapped
       actions={
         <IconButton
           icon="magnify"
@@ -43,26 +41,34 @@ export function StudyHomeScreen() {
           onPress={() => navigation.navigate('Search')}
         />
       }
-      headerContent={<ReadinessPanel nowMs={nowMs} examDayCount={examDayCount} />}
+      headerContent={<ReadinessPanel nowMs={nowMs} />}
     >
-      <ContinueRow />
-      <Section
-        title={t('plan:title')}
-        accessory={<ExamDateButton examDate={examDate} today={today} />}
-      >
-        <ListGroup>
-          <FlashcardStep nowMs={nowMs} />
-          <PracticeStep today={today} />
-          <ReadingStep />
-          <TrainerStep today={today} />
-        </ListGroup>
-      </Section>
+      <PaletteScope palette="dark">
+        <NextStepCard step={nextStep} />
+      </PaletteScope>
+      <DailyPassage steps={steps} nextStep={nextStep} />
+      {plan.isTimeShort && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          title={t('plan:timeShortTitle')}
+          message={t('plan:timeShortMessage')}
+        />
+      )}
+      <ExamPrompt />
       <TopicGrid />
+      <ContinueRow />
       <ListGroup>
+        <ListRow
+          leading={<Badge icon="calendar-check" />}
+          title={t('plan:exam')}
+          subtitle={t('plan:examSubtitle')}
+          onPress={() => navigation.navigate('ExamSetup')}
+        />
         <ListRow
           leading={<Badge icon="bookmark-outline" />}
           title={t('bookmarks')}
-          subtitle={t('bookmarkCount', { count: bookmarkCount })}
+          subtitle={bookmarkCount > 0 && t('bookmarkCount', { count: bookmarkCount })}
           onPress={() => navigation.navigate('Bookmarks')}
         />
       </ListGroup>

@@ -1,39 +1,78 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Grid } from '../../../components/common/Grid';
-import { PictureTile } from '../../../components/common/PictureTile';
-import { TopicPicture } from '../../../components/topics/TopicPicture';
+import { Section } from '../../../components/common/Section';
+import { Touchable } from '../../../components/common/Touchable';
+import { CroppedTopicPicture } from '../../../components/topics/CroppedTopicPicture';
+import { formatPercent } from '../../../domain/text/formatNumbers';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { selectReadiness } from '../../../store/progress/progressSelectors';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
 
 const TOPICS = [
-  { topic: 'rules', routeName: 'RuleList' },
-  { topic: 'lights', routeName: 'LightsList' },
-  { topic: 'shapes', routeName: 'ShapeList' },
-  { topic: 'sounds', routeName: 'SoundList' },
-  { topic: 'buoys', routeName: 'BuoyList' },
-  { topic: 'flags', routeName: 'FlagList' },
-  { topic: 'distress', routeName: 'DistressSignals' },
+  { topic: 'rules', routeName: 'RuleList', category: 'steering' },
+  { topic: 'lights', routeName: 'LightsList', category: 'lights' },
+  { topic: 'buoys', routeName: 'BuoyList', category: 'buoyage' },
+  { topic: 'shapes', routeName: 'ShapeList', category: null },
+  { topic: 'flags', routeName: 'FlagList', category: 'flags' },
+  { topic: 'distress', routeName: 'DistressSignals', category: 'distress' },
+  { topic: 'sounds', routeName: 'SoundList', category: 'sounds' },
+  { topic: 'glossary', routeName: 'Glossary', category: null },
 ] as const;
 
 export function TopicGrid() {
-  const { t } = useTranslation('study');
+  const styles = useStyles();
+  const { t } = useTranslation(['study', 'plan']);
   const navigation = useAppNavigation();
+  const { categories } = useActiveSelector(selectReadiness);
   return (
-    <Grid>
-      {TOPICS.map(({ topic, routeName }) => (
-        <PictureTile
-          key={topic}
-          picture={<TopicPicture topic={topic} />}
-          title={t(`topic.${routeName}`)}
-          subtitle={t(`topicSubtitle.${routeName}`)}
-          onPress={() => navigation.navigate(routeName)}
-        />
-      ))}
-      <PictureTile
-        picture={<TopicPicture topic="glossary" />}
-        title={t('glossary')}
-        subtitle={t('glossarySubtitle')}
-        onPress={() => navigation.navigate('Glossary')}
-      />
-    </Grid>
+    <Section title={t('plan:topics')}>
+      <Grid columnCount={3}>
+        {TOPICS.map(({ topic, routeName, category }) => {
+          const isGlossary = routeName === 'Glossary';
+          const title = isGlossary ? t('glossary') : t(`topic.${routeName}`);
+          const description = isGlossary ? t('glossarySubtitle') : t(`topicSubtitle.${routeName}`);
+          const fraction = categories.find(entry => entry.category === category)?.fraction;
+          const percent = fraction ? formatPercent(fraction) : undefined;
+          return (
+            <Touchable
+              key={topic}
+              aria-label={[title, description, percent && t('plan:knownPercent', { percent })]
+                .filter(Boolean)
+                .join('. ')}
+              onPress={() =>
+                isGlossary ? navigation.navigate('Glossary') : navigation.navigate(routeName)
+              }
+              style={styles.tile}
+            >
+              <CroppedTopicPicture topic={topic} aspectRatio={1.55} />
+              <View style={styles.caption}>
+                <AppText variant="label">{title}</AppText>
+                {percent !== undefined && (
+                  <AppText variant="caption" color="muted">
+                    {percent}
+                  </AppText>
+                )}
+              </View>
+            </Touchable>
+          );
+        })}
+      </Grid>
+    </Section>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  tile: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.card },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+    padding: SPACING.sm,
+  },
+}));

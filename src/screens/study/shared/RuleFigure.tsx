@@ -7,7 +7,7 @@ import { RulePicture } from '../../shared/RulePicture';
 export function RuleFigure(props: ComponentProps<typeof RulePicture>) {
   return (
     <View style={styles.figure}>
-      <RulePicture {...props} />
+      <RulePicture {...props} isLarge />
     </View>
   );
 }

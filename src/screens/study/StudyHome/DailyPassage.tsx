@@ -1,0 +1,193 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { LeftToRight } from '../../../components/common/LeftToRight';
+import { Touchable } from '../../../components/common/Touchable';
+import { useMeasuredWidth } from '../../../components/common/useMeasuredWidth';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { createRange, getItemAt } from '../../../domain/arrays';
+import { sumMinutes } from '../../../domain/progress/plan/workload';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
+import { PassageBoat } from './PassageBoat';
+import { useFormatMinutes } from './useFormatMinutes';
+import type { StepView } from './useStepViews';
+
+const CHART_HEIGHT = 72;
+const MARK_SIZE = 34;
+/** The y of each mark in a row, which is also the most that a row holds. */
+const MARK_YS = [44, 32, 42, 32, 44];
+const LARGE_TEXT_COLUMN_COUNT = 2;
+
+function StepButton({ step, y, isNext }: { step: StepView; y: number; isNext: boolean }) {
+  const styles = useStyles();
+  const { t } = useTranslation('plan');
+  const formatMinutes = useFormatMinutes();
+  const openStatus = isNext ? t('next') : formatMinutes(step.durationMinutes);
+  const status = step.isDone ? t('done') : openStatus;
+  return (
+    <Touchable
+      aria-label={t('stepLabel', { status, label: step.label })}
+      onPress={step.openTask}
+      style={styles.step}
+    >
+      <View style={{ height: CHART_HEIGHT, paddingTop: y - MARK_SIZE / 2 }}>
+        <View style={[layout.centered, styles.mark, step.isDone && styles.doneMark]}>
+          <Icon
+            name={step.isDone ? 'check' : step.icon}
+            size={19}
+            color={step.isDone ? 'onPrimary' : 'primary'}
+          />
+        </View>
+      </View>
+      <AppText
+        variant="caption"
+        weight={step.isDone ? 'regular' : 'semibold'}
+        color={step.isDone ? 'muted' : 'text'}
+        isCentered
+      >
+        {step.label}
+      </AppText>
+      <AppText
+        variant="micro"
+        weight={isNext ? 'semibold' : 'regular'}
+        color={isNext ? 'warning' : 'muted'}
+        isCentered
+      >
+        {status}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface PassageProps {
+  steps: readonly StepView[];
+  nextStep: StepView | undefined;
+}
+
+function PassageRow({ steps, nextStep }: PassageProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isRtl } = useLanguage();
+  const { width, onLayout } = useMeasuredWidth();
+  const points = steps.map((_, index) => {
+    const fraction = (index + 0.5) / steps.length;
+    return { x: width * (isRtl ? 1 - fraction : fraction), y: getItemAt(MARK_YS, index) };
+  });
+  const boatPoint = nextStep && points[steps.indexOf(nextStep)];
+  return (
+    <View onLayout={onLayout} style={styles.row}>
+      <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
+        <Path
+          d={[10, 20]
+            .map(y => `M0 ${y}q${width / 6} -12 ${width / 3} 0t${width / 3} 0t${width / 3} 0`)
+            .join('')}
+          fill="none"
+          stroke={colors.primary}
+          strokeOpacity={0.15}
+        />
+        {points.slice(1).map((end, index) => {
+          const start = getItemAt(points, index);
+          const middleX = (start.x + end.x) / 2;
+          const { isDone } = getItemAt(steps, index);
+          return (
+            <Path
+              key={index}
+              d={`M${start.x} ${start.y}C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}`}
+              fill="none"
+              stroke={colors.primary}
+              strokeWidth={3}
+              strokeLinecap="round"
+              strokeOpacity={isDone ? 1 : 0.5}
+              strokeDasharray={isDone ? undefined : [1, 7]}
+            />
+          );
+        })}
+      </Svg>
+      {steps.map((step, index) => (
+        <StepButton
+          key={index}
+          step={step}
+          y={getItemAt(MARK_YS, index)}
+          isNext={step === nextStep}
+        />
+      ))}
+      {boatPoint && width > 0 && (
+        <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.boatLayer]}>
+          <PassageBoat key={`${isRtl} ${width}`} {...boatPoint} />
+        </LeftToRight>
+      )}
+    </View>
+  );
+}
+
+/** Today's steps as marks along a track. */
+export function DailyPassage({ steps, nextStep }: PassageProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('plan');
+  const formatMinutes = useFormatMinutes();
+  const isTextLarge = useIsTextLarge();
+  const rowCount = Math.ceil(
+    steps.length / (isTextLarge ? LARGE_TEXT_COLUMN_COUNT : MARK_YS.length),
+  );
+  const columnCount = Math.ceil(steps.length / rowCount);
+  const openSteps = steps.filter(step => !step.isDone);
+  const doneCount = steps.length - openSteps.length;
+  const summary = (
+    <AppText variant="caption" color="muted">
+      {[
+        doneCount > 0 && t('doneCount', { doneCount, stepCount: steps.length }),
+        nextStep && t('timeLeft', { duration: formatMinutes(sumMinutes(openSteps)) }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+    </AppText>
+  );
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="subheading">
+          {t('title')}
+        </AppText>
+        {summary}
+      </View>
+      <View style={styles.chart}>
+        {createRange(rowCount).map(rowIndex => (
+          <PassageRow
+            key={rowIndex}
+            steps={steps.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
+            nextStep={nextStep}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  section: { gap: SPACING.sm, marginTop: SPACING.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  chart: { overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.tint },
+  row: { flexDirection: 'row' },
+  step: { flex: 1, alignItems: 'center', paddingBottom: SPACING.sm },
+  mark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.raised,
+  },
+  doneMark: { backgroundColor: colors.primary },
+  boatLayer: { pointerEvents: 'none' },
+}));

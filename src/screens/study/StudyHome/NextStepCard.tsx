@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { Touchable } from '../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { useSvgId } from '../../../components/diagrams/useSvgId';
+import { usePane } from '../../../components/frame/pane';
+import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
+import { FadeInLayer } from '../../../components/quiz/FadeInLayer';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { layout } from '../../../styles/layout';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
+import { RulePicture } from '../../shared/RulePicture';
+import { useFormatMinutes } from './useFormatMinutes';
+import type { StepView } from './useStepViews';
+
+const FADE_DURATION_MS = 400;
+
+/** Blends the foot of the picture into the card. */
+function PictureFade() {
+  const id = useSvgId();
+  const color = useTheme().colors.page;
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={id} x2={0} y2={1}>
+          <Stop offset={0.8} stopColor={color} stopOpacity={0} />
+          <Stop offset={0.95} stopColor={color} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
+
+/** Without a `step`, the day's plan is finished. Render it in the dark palette. */
+export function NextStepCard({ step }: { step: StepView | undefined }) {
+  const styles = useStyles();
+  const { t } = useTranslation('plan');
+  const navigation = useAppNavigation();
+  const formatMinutes = useFormatMinutes();
+  const isWide = usePane().width >= MAX_CONTENT_WIDTH;
+  const isStacked = useIsTextLarge() || isWide;
+  const title = step?.title ?? t('finishedTitle');
+  const captions = step
+    ? [t('next'), step.detail, formatMinutes(step.durationMinutes)]
+    : [t('doneToday')];
+  return (
+    <Touchable
+      onPress={step ? step.openTask : () => navigation.navigate('Stats')}
+      style={[styles.card, isWide && layout.tightRow]}
+    >
+      <View style={[styles.picture, isWide && styles.widePicture]}>
+        <FadeInLayer key={title} durationMs={FADE_DURATION_MS}>
+          {step?.renderPicture(SCENE_ASPECT_RATIO) ?? (
+            <RulePicture ruleId="rule-30" aspectRatio={SCENE_ASPECT_RATIO} isLarge />
+          )}
+        </FadeInLayer>
+        {!isWide && <PictureFade />}
+      </View>
+      <View
+        style={[
+          isStacked ? layout.column : layout.row,
+          styles.caption,
+          isWide && styles.wideCaption,
+        ]}
+      >
+        <View style={!isStacked && layout.fill}>
+          <AppText variant="caption" weight="semibold" color="headerHighlight">
+            {captions.filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="heading">{title}</AppText>
+        </View>
+        <View style={[layout.centered, styles.action]}>
+          <Icon name={step ? 'play' : 'chart-line'} size={20} color="page" />
+          <AppText variant="subheading" color="page" isCompact>
+            {t(step ? 'start' : 'showStats')}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 6px 16px rgba(0, 0, 0, 0.22)`,
+  },
+  picture: { aspectRatio: SCENE_ASPECT_RATIO },
+  widePicture: { width: '58%' },
+  caption: {
+    marginTop: -SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: 0,
+    paddingBottom: SPACING.md,
+  },
+  wideCaption: { flex: 1, marginTop: 0, paddingTop: SPACING.md },
+  action: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.text,
+  },
+}));
