@@ -13,7 +13,7 @@ const CHARACTER_WIDTH = 0.54;
 const MARK_RADIUS = 8;
 /** Text beside a steeper line is level. */
 const MAX_ROTATION_DEG = 62;
-const COSTS = { line: 2, label: 6, outside: 12, laterCandidate: 0.35 };
+const COSTS = { line: 2, label: 15, outside: 20, laterCandidate: 0.35 };
 
 export interface PlacedLabel extends Point {
   text: string;
@@ -56,6 +56,13 @@ function sampleRectangle({ x, y, rotationDeg }: Placement, { width, height }: Te
     }
   }
   return points;
+}
+
+function sampleLine(points: readonly Point[], maxSampleCount: number): Point[] {
+  const sampleCount = Math.ceil(
+    Math.min(maxSampleCount, 1 + (1.5 * measureLength(points)) / CELL_SIZE),
+  );
+  return createRange(sampleCount + 1).map(index => locateOnLine(points, index / sampleCount).point);
 }
 
 /** Sets level text so that its nearest corner is `gap` from `point`, along `directionDeg`. */
@@ -146,15 +153,12 @@ export function placeLabels(
   for (const shape of shapes) {
     if (shape.type === 'mark' && shape.symbol !== 'none') {
       grid.addCost(sampleSquare(projection.getPoint(shape.point), MARK_RADIUS), COSTS.label);
+    } else if (shape.type === 'area' && shape.color === 'guide') {
+      // A silhouette is too dark for text.
+      const outline = [...shape.points, ...shape.points.slice(0, 1)].map(projection.getPoint);
+      grid.addCost(sampleLine(outline, maxSampleCount), COSTS.label);
     } else if ((shape.type === 'line' || shape.type === 'ray') && shape.color !== 'guide') {
-      const points = shape.points.map(projection.getPoint);
-      const sampleCount = Math.ceil(
-        Math.min(maxSampleCount, 1 + (1.5 * measureLength(points)) / CELL_SIZE),
-      );
-      grid.addCost(
-        createRange(sampleCount + 1).map(index => locateOnLine(points, index / sampleCount).point),
-        COSTS.line,
-      );
+      grid.addCost(sampleLine(shape.points.map(projection.getPoint), maxSampleCount), COSTS.line);
     }
   }
 

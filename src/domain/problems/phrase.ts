@@ -1,4 +1,6 @@
+import { formatClockTime } from '../clockZone';
 import { formatBearing, formatDecimal, padNumber } from '../text/formatNumbers';
+import { MINUTE_MS } from '../time';
 import type { TermId } from './messageIds';
 
 export const MINUTES_PER_HOUR = 60;
@@ -38,12 +40,12 @@ export function formatTrueBearing(bearingDeg: number, fractionDigitCount: 0 | 1 
   return `${formatBearing(bearingDeg, fractionDigitCount)}T`;
 }
 
-/** Formats minutes after any midnight as four figures, such as 0939. */
-export function formatClock(timeMinutes: number): string {
-  const minutes = ((Math.round(timeMinutes) % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return (
-    padNumber(Math.floor(minutes / MINUTES_PER_HOUR), 2) + padNumber(minutes % MINUTES_PER_HOUR, 2)
-  );
+/** Formats minutes after any midnight, by default as four figures. */
+export function formatClock(
+  timeMinutes: number,
+  style: 'fourFigures' | 'minutes' = 'fourFigures',
+): string {
+  return formatClockTime(Math.round(timeMinutes) * MINUTE_MS, 0, style);
 }
 
 /** Formats a non-negative duration for an equation, as 2h 05m. */

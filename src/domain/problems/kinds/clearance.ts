@@ -80,7 +80,7 @@ function createSection(tide: TideInput) {
     createBand: (color: ShapeColor, bottom: number, top: number) =>
       createArea(color, listRectanglePoints(left, bottom, 1, top)),
     createShip: (keel: number, top: number) =>
-      createShipSection(createPoint(getEast(0.27), keel), 0.18 * (1 - left), top - keel),
+      createShipSection(createPoint(getEast(0.27), keel), 0.24 * (1 - left), top - keel),
     buildDatum: (north: number, name: string) => [
       createLine('ink', [createPoint(getEast(0.5), north), createPoint(1, north)], {
         isDashed: true,
@@ -176,7 +176,7 @@ export function buildUnderKeelProblem({
         equations: [
           [formatTenths(chartedDepthM), `+ ${formatTenths(tideHeightM)}`, describeMetres(depthM)],
         ],
-        shapes: [section.createDimension('primary', 0.68, [levels.seabed, levels.surface], depthM)],
+        shapes: [section.createDimension('primary', 0.6, [levels.seabed, levels.surface], depthM)],
         mistakes: [
           {
             id: 'tideOmitted',
@@ -287,7 +287,7 @@ export function buildOverheadProblem({
           ],
         ],
         shapes: [
-          section.createDimension('primary', 0.68, [levels.surface, levels.bridge], headroomM),
+          section.createDimension('primary', 0.6, [levels.surface, levels.bridge], headroomM),
         ],
         mistakes: [
           { id: 'tideOmitted', values: solveAnswers(0) },

@@ -61,8 +61,13 @@ function splitTime(timeMinutes: number) {
   };
 }
 
+/** The colon keeps a time after a month from reading as a year. */
 function describeTime(timeMinutes: number): Phrase {
-  return [String(splitTime(timeMinutes).arrivalDay), { termId: 'march' }, formatClock(timeMinutes)];
+  return [
+    String(splitTime(timeMinutes).arrivalDay),
+    { termId: 'march' },
+    formatClock(timeMinutes, 'minutes'),
+  ];
 }
 
 /** Formats for an equation, as 17d 1651. */

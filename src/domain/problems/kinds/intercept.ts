@@ -126,7 +126,7 @@ export function buildInterceptProblem({ sun, altitude }: InterceptInput): Proble
         createAttemptLine(
           ZERO_VECTOR,
           createVector(azimuthDeg, answerNm),
-          describeIntercept(answerNm),
+          describeMiles(Math.abs(answerNm)),
         ),
     },
   };

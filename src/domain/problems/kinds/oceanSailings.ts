@@ -284,7 +284,7 @@ export function buildGreatCircleProblem({
       buildShapes: answerDeg =>
         createAttemptLine(
           ZERO_VECTOR,
-          createVector(answerDeg, getMagnitude(end) / 4),
+          createVector(answerDeg, getMagnitude(end) / 2),
           formatBearing(answerDeg),
         ),
     },

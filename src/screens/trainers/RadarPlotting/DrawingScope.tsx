@@ -16,7 +16,7 @@ import {
 } from '../../../domain/plotting/plotDrawing';
 import { listEchoMarks } from '../../../domain/plotting/plotSteps';
 import { readAnswers } from '../../../domain/problems/answerFields';
-import { subtractVectors } from '../../../domain/radar/planeVector';
+import { subtractVectors, ZERO_VECTOR } from '../../../domain/radar/planeVector';
 import { useDraft } from '../../../hooks/useDraft';
 import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { SCOPE_COLORS } from '../../../styles/constructionColors';
@@ -89,7 +89,10 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
         <Magnifier
           area={area}
           focus={drag.pencil}
-          finger={drag.finger}
+          avoidedPoints={[
+            drag.finger,
+            ...[solution.pointONm, ZERO_VECTOR].map(projection.getPoint),
+          ]}
           reading={formatPhrase(describeSide(startNm, projection.getVector(drag.pencil)))}
         >
           {backdrop}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
+import { measureDistance } from '../../../components/construction/canvasPaths';
 import { getUncoveredBox } from '../../../components/construction/fitProjection';
 import type { Point } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
@@ -16,24 +17,40 @@ interface MagnifierProps {
   area: PictureArea;
   /** The canvas point under the crosshair. */
   focus: Point;
-  finger: Point;
+  /** The finger, and whatever else the lens must not cover. */
+  avoidedPoints: readonly Point[];
   reading: string;
   /** SVG elements, in the coordinates of the canvas. */
   children: ReactNode;
 }
 
-/** A lens in the upper corner that is farther from the finger. */
-export function Magnifier({ area, focus: { x, y }, finger, reading, children }: MagnifierProps) {
+/** Returns the magnifier's centre in the corner of `area` that is farthest from `avoidedPoints`. */
+function chooseCorner(area: PictureArea, avoidedPoints: readonly Point[]): Point {
+  const { left, top, right, bottom } = getUncoveredBox(area);
+  const inset = WIDTH / 2 + SPACING.sm;
+  const measureClearance = (center: Point) =>
+    Math.min(...avoidedPoints.map(point => measureDistance(center, point)));
+  return [top + inset, bottom - inset]
+    .flatMap(y => [left + inset, right - inset].map(x => ({ x, y })))
+    .reduce((best, center) => (measureClearance(center) > measureClearance(best) ? center : best));
+}
+
+export function Magnifier({
+  area,
+  focus: { x, y },
+  avoidedPoints,
+  reading,
+  children,
+}: MagnifierProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const box = getUncoveredBox(area);
-  const left = finger.x > area.width / 2 ? box.left + SPACING.sm : box.right - WIDTH - SPACING.sm;
+  const center = chooseCorner(area, avoidedPoints);
   const side = LENS_SIZE / MAGNIFICATION;
   return (
     <View
       testID="magnifier"
       aria-hidden
-      style={[styles.magnifier, { left, top: box.top + SPACING.sm }]}
+      style={[styles.magnifier, { left: center.x - WIDTH / 2, top: center.y - WIDTH / 2 }]}
     >
       <View style={styles.lens}>
         <Svg width="100%" height="100%" viewBox={`${x - side / 2} ${y - side / 2} ${side} ${side}`}>

@@ -4,6 +4,7 @@ import { Button } from '../../../components/common/Button';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot } from '../../../domain/plotting/gradePlot';
 import type { AnswerTexts } from '../../../domain/problems/answerFields';
+import { countShortfall, TARGET_PERCENT } from '../../../domain/progress/score';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { PlotMarks } from './PlotMarks';
@@ -34,6 +35,11 @@ export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTex
     <ResultScreen
       title={t('title')}
       score={grade.score}
+      // An unlawful turn is never praised, however good the other marks are.
+      shortfallCount={Math.max(
+        countShortfall(grade.score, TARGET_PERCENT),
+        Number(grade.isTurnUnlawful),
+      )}
       footer={
         <>
           <Button

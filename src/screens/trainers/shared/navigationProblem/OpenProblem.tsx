@@ -38,6 +38,9 @@ export function OpenProblem({
     <ProblemFrame
       {...statement}
       {...frameProps}
+      // Only a graph is needed to answer, so any other picture leaves more room for the extracts.
+      restingFraction={problem.backdrop === 'graph' ? 0.52 : 0.62}
+      isSheetFitted
       scrollRef={scrollRef}
       renderPicture={area => (
         <ProblemPicture

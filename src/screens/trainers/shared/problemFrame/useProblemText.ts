@@ -48,9 +48,10 @@ export function useProblemText() {
       degreesMinutes: formatArcmin(tolerance),
       clock: formatMeasure(tolerance, 'minute', language),
     };
-    return (
-      formatAnswer(expected, format) + (tolerance > 0 ? ` ±${toleranceTexts[format.notation]}` : '')
-    );
+    const value = formatAnswer(expected, format);
+    return tolerance > 0
+      ? t('withTolerance', { value, tolerance: toleranceTexts[format.notation] })
+      : value;
   }
 
   return { formatPhrase, formatAnswer, formatExpected };
