@@ -13,7 +13,7 @@ const CHARACTER_WIDTH = 0.54;
 const MARK_RADIUS = 8;
 /** Text beside a steeper line is level. */
 const MAX_ROTATION_DEG = 62;
-const COSTS = { line: 2, label: 15, outside: 20, laterCandidate: 0.35 };
+const COSTS = { line: 4, label: 15, outside: 20, laterCandidate: 0.35 };
 
 export interface PlacedLabel extends Point {
   text: string;
@@ -101,7 +101,7 @@ function listLinePlacements(points: Point[], size: TextSize): Placement[] {
   });
   return [
     ...alignedPlacements,
-    ...anchors.flatMap(({ point }) => listPlacementsAround(point, size)),
+    ...[...anchors, locateOnLine(points, 1)].flatMap(({ point }) => listPlacementsAround(point, size)),
   ];
 }
 

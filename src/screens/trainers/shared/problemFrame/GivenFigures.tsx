@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(colors => ({
   panel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
+    columnGap: SPACING.lg,
     rowGap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
@@ -48,5 +48,5 @@ const useStyles = createThemedStyles(colors => ({
   slate: { justifyContent: 'space-around', backgroundColor: colors.slate },
   card: { backgroundColor: colors.card },
   figure: { flexShrink: 1 },
-  column: { minWidth: '30%' },
+  column: { minWidth: '28%' },
 }));
