@@ -101,7 +101,9 @@ function listLinePlacements(points: Point[], size: TextSize): Placement[] {
   });
   return [
     ...alignedPlacements,
-    ...[...anchors, locateOnLine(points, 1)].flatMap(({ point }) => listPlacementsAround(point, size)),
+    ...[...anchors, locateOnLine(points, 1)].flatMap(({ point }) =>
+      listPlacementsAround(point, size),
+    ),
   ];
 }
 
@@ -131,6 +133,30 @@ function measureText(text: string, fontSize: number): TextSize {
     width: Math.max(...lines.map(line => line.length)) * CHARACTER_WIDTH * fontSize,
     height: fontSize * (1 + (lines.length - 1) * LABEL_LINE_SPACING),
   };
+}
+
+interface Candidate {
+  text: string;
+  size: TextSize;
+  placement: Placement;
+  /** 0 for the preferred placement. */
+  rank: number;
+}
+
+/** Runs on each move of a drag, so it skips every candidate that cannot be the cheapest. */
+function chooseCandidate(
+  candidates: Candidate[],
+  grid: ReturnType<typeof createCostGrid>,
+): Candidate {
+  let best = { candidate: getItemAt(candidates, 0), cost: Infinity };
+  for (const candidate of candidates.sort((left, right) => left.rank - right.rank)) {
+    const { placement, size, rank } = candidate;
+    const rankCost = rank * COSTS.laterCandidate;
+    if (rankCost >= best.cost) break;
+    const cost = rankCost + grid.sumCosts(sampleRectangle(placement, size));
+    if (cost < best.cost) best = { candidate, cost };
+  }
+  return best.candidate;
 }
 
 export interface LabelOptions {
@@ -171,21 +197,16 @@ export function placeLabels(
     if (shape.label === undefined) continue;
     const candidates = listTextLayouts(formatPhrase(shape.label)).flatMap(text => {
       const size = measureText(text, fontSize);
-      return listPlacements(shape, projection, size).map((placement, index) => {
-        const points = sampleRectangle(placement, size);
-        return {
-          label: { ...placement, text },
-          points,
-          cost: grid.sumCosts(points) + index * COSTS.laterCandidate,
-        };
-      });
+      return listPlacements(shape, projection, size).map((placement, rank) => ({
+        text,
+        size,
+        placement,
+        rank,
+      }));
     });
-    const { label, points } = getItemAt(
-      candidates.sort((left, right) => left.cost - right.cost),
-      0,
-    );
-    grid.addCost(points, COSTS.label);
-    labels.set(shape, label);
+    const { text, size, placement } = chooseCandidate(candidates, grid);
+    grid.addCost(sampleRectangle(placement, size), COSTS.label);
+    labels.set(shape, { ...placement, text });
   }
   return {
     labels,
