@@ -15,6 +15,7 @@ import { findOfficialParagraph } from './officialText';
 import { ruleCatalog } from './rules';
 import { shapeCatalog } from './shapes';
 import { signalCatalog } from './signals';
+import { SEARCHABLE_TOOLS } from './tools';
 import { vesselCatalog } from './vessels';
 
 function convertRule(rule: Rule): StudyItem {
@@ -114,6 +115,7 @@ export function listStudyItems(): StudyItem[] {
     ...convertRecords('distress', distressSignalCatalog.listAll(), ['meaning']),
     ...glossaryCatalog.listAll().map(convertTerm),
     ...chapterCatalog.listAll().map(convertChapter),
+...convertRecords('tool', SEARCHABLE_TOOLS, ['summary']),
   ]);
 }
 

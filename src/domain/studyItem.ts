@@ -13,6 +13,7 @@ export const studyItemRefSchema = z.object({
     'flag',
     'distress',
     'chapter',
+    'tool',
   ]),
   id: z.string(),
 });

@@ -6,7 +6,7 @@ import {
   findNextMatchIndex,
 } from '../../../src/domain/books/findChapterMatches';
 import {
-  computeReadFraction,
+  computeScrollPercent,
   convertOffsetToPosition,
   convertPositionToOffset,
   readingPositionSchema,
@@ -33,11 +33,11 @@ describe('reading position', () => {
 
   test.each([
     [-40, 0],
-    [600, 0.5],
-    [1200, 1],
-    [1400, 1],
-  ])('offset %d of a 2000-high chapter in an 800-high viewport is %d read', (offset, expected) => {
-    expect(computeReadFraction([1000, 1000], offset, 800)).toBe(expected);
+    [600, 50],
+    [1200, 100],
+    [1400, 100],
+  ])('offset %d of a 2000-high chapter in an 800-high viewport is at %d percent', (offset, expected) => {
+    expect(computeScrollPercent([1000, 1000], offset, 800)).toBe(expected);
   });
 });
 
@@ -76,6 +76,13 @@ describe('in-chapter search', () => {
   test('finds a phrase that crosses the edge of bold text', () => {
     expect(findChapterMatches(parseChapter('A **safe** speed'), 'safe speed')).toMatchObject([
       { startIndex: 2, endIndex: 12 },
+    ]);
+  });
+
+  test('locates a match in a formula by its line and column', () => {
+    const formula = { kind: 'formula', content: { text: 'Hs 10\nIE 2 + dip' } };
+    expect(findChapterMatches([formula], 'dip')).toMatchObject([
+      { position: { blockFraction: 0.5 }, columnFraction: 0.85 },
     ]);
   });
 

@@ -24,6 +24,6 @@ test.each([
   expect(getBlockPlainText(block)).toBe(expectedText);
 });
 
-test('progress in a chapter without shifts is unchanged', () => {
-  expect(decodeVersion1('handbook-handover-and-standing-orders', 30)).toEqual(createProgress(30));
+test('progress in a chapter without shifts keeps its position and share', () => {
+  expect(decodeVersion1('handbook-handover-and-standing-orders', 30)).toEqual({...createProgress(30), readRanges: [{ startPercent: 0, endPercent: 40 }] });
 });

@@ -36,12 +36,12 @@ export function convertOffsetToPosition(
   return { blockIndex: blockHeights.length - 1, blockFraction: 1 };
 }
 
-/** Returns 0 at the top of the chapter and 1 once the end of its last block is in view. */
-export function computeReadFraction(
+/** Returns 0 at the top of the chapter and 100 once the end of its last block is in view. */
+export function computeScrollPercent(
   blockHeights: readonly number[],
   offset: number,
   viewportHeight: number,
 ): number {
   const maxOffset = sumHeights(blockHeights) - viewportHeight;
-  return offset >= maxOffset ? 1 : Math.max(0, offset) / maxOffset;
+  return offset >= maxOffset ? 100 : Math.floor((100 * Math.max(0, offset)) / maxOffset);
 }

@@ -2,17 +2,19 @@ import { z } from 'zod';
 import { getItemAt } from '../arrays';
 import type { Chapter } from './book';
 import { readingPositionSchema } from './readingPosition';
+import { readRangeSchema } from './readRanges';
 
 export const chapterProgressSchema = z.object({
   position: readingPositionSchema,
-  /** Stays at 1 once the chapter has been finished. */
+  readRanges: z.array(readRangeSchema),
+  /** The share of the chapter that `readRanges` cover. */
   readFraction: z.number().min(0).max(1),
   readAtMs: z.number(),
 });
 
 export type ChapterProgress = z.infer<typeof chapterProgressSchema>;
 
-/** Progress by chapter id, for the chapters that have been opened. */
+/** Progress by chapter id, for the chapters that have been opened for reading. */
 export type ReadingProgress = Record<string, ChapterProgress>;
 
 export function getReadFraction(chapter: Chapter, progress: ReadingProgress): number {

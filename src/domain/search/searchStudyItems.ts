@@ -18,6 +18,7 @@ export interface SearchDocument {
 /** An item with its best excerpt. It has no anchor if the item as a whole is the match. */
 export interface SearchResult extends SearchExcerpt {
   item: StudyItem;
+  isTitleMatch: boolean;
 }
 
 /** The kinds of match, from best to worst. */
@@ -36,6 +37,7 @@ interface Match {
   /** Orders the matches of one rank, lowest first. */
   tieBreaker: number;
   excerpt: SearchExcerpt;
+  isTitleMatch?: boolean;
 }
 
 function hasAllWords(text: string, words: PhrasePatterns[], strictness: keyof PhrasePatterns) {
@@ -54,13 +56,13 @@ function matchCitation(document: SearchDocument, citation?: Citation): Match | u
   const excerpt = citation.label
     ? excerpts.find(({ anchor }) => anchor?.startsWith(citation.label))
     : getOpeningExcerpt(document);
-  return excerpt && { rank: RANKS.citedRule, tieBreaker: 0, excerpt };
+  return excerpt && { rank: RANKS.citedRule, tieBreaker: 0, excerpt, isTitleMatch: true };
 }
 
 /** Rules come first, in their own order, then shorter titles, which the query covers better. */
 function matchTitle(document: SearchDocument, rank: number): Match {
   const tieBreaker = document.item.type === 'rule' ? 0 : document.title.length;
-  return { rank, tieBreaker, excerpt: getOpeningExcerpt(document) };
+  return { rank, tieBreaker, excerpt: getOpeningExcerpt(document), isTitleMatch: true };
 }
 
 function matchDocument(document: SearchDocument, query: CompiledQuery): Match | undefined {
@@ -101,5 +103,5 @@ export function searchStudyItems(
       ({ match: left }, { match: right }) =>
         left.rank - right.rank || left.tieBreaker - right.tieBreaker,
     )
-    .map(({ item, match }) => ({ item, ...match.excerpt }));
+    .map(({ item, match }) => ({ item, ...match.excerpt, isTitleMatch: Boolean(match.isTitleMatch) }));
 }

@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const studyMessages = defineMessages({
   en: {
     search: 'Search',
+    searchMatch: 'From your search',
     searchScope: 'Everything in Rubban',
     searchPlaceholder: 'English or Arabic',
     searchEmptyTitle: 'What are you looking for?',
@@ -31,6 +32,7 @@ export const studyMessages = defineMessages({
     'itemType.buoy': 'Buoy or mark',
     'itemType.flag': 'Code flag',
     'itemType.distress': 'Distress signal',
+    'itemType.tool': 'Tool',
     'itemType.chapter': 'Book chapter',
     'topic.RuleList': 'Rules',
     'topic.LightsList': 'Lights',
@@ -49,6 +51,7 @@ export const studyMessages = defineMessages({
   },
   ar: {
     search: 'البحث',
+    searchMatch: 'من نتيجة بحثك',
     searchScope: 'كل ما في ربّان',
     searchPlaceholder: 'بالعربية أو الإنجليزية',
     searchEmptyTitle: 'عمّ تبحث؟',
@@ -88,6 +91,7 @@ export const studyMessages = defineMessages({
     'itemType.buoy': 'عوامة أو علامة',
     'itemType.flag': 'علم إشارة',
     'itemType.distress': 'إشارة استغاثة',
+    'itemType.tool': 'أداة',
     'itemType.chapter': 'فصل من كتاب',
     'topic.RuleList': 'القواعد',
     'topic.LightsList': 'الأضواء',

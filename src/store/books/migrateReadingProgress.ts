@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createReadRanges } from '../../domain/books/readRanges';
 
 /**
  * By chapter id, then by version 1 block index: the number of blocks inserted, less the number
@@ -8,7 +9,7 @@ type BlockShifts = Record<string, Record<string, number>>;
 
 const progressV1Schema = z.record(
   z.string(),
-  z.looseObject({ position: z.looseObject({ blockIndex: z.int() }) }),
+  z.looseObject({ position: z.looseObject({ blockIndex: z.int() }), readFraction: z.number() }),
 );
 
 function shiftBlockIndex(chapterId: string, blockIndex: number): number {
@@ -18,10 +19,15 @@ function shiftBlockIndex(chapterId: string, blockIndex: number): number {
     .reduce((index, [, shift]) => index + shift, blockIndex);
 }
 
-/** Moves each position to the present index of its block, or of the next one if it was removed. */
+/**
+ * Moves each position to the present index of its block, or of the next one if it was removed, and
+ * takes `readFraction` as read from the chapter's start.
+ */
 export function migrateReadingProgressV1(data: unknown): unknown {
   const progress = progressV1Schema.parse(data);
-  for (const [chapterId, { position }] of Object.entries(progress)) {
+  for (const [chapterId, chapter] of Object.entries(progress)) {
+const { position, readFraction } = chapter;
+chapter.readRanges = createReadRanges(readFraction);
     position.blockIndex = shiftBlockIndex(chapterId, position.blockIndex);
   }
   return progress;

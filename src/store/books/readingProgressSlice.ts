@@ -1,14 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { CHAPTER_START } from '../../domain/books/readingPosition';
 import {
   chapterProgressSchema,
   type ChapterProgress,
   type ReadingProgress,
 } from '../../domain/books/readingProgress';
+import { addReadRange, computeReadFraction, createReadRanges, type ReadRange } from '../../domain/books/readRanges';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { migrateReadingProgressV1 } from './migrateReadingProgress';
 
-type ProgressUpdate = ChapterProgress & { chapterId: string };
+interface ProgressUpdate extends Pick<ChapterProgress, 'position' | 'readAtMs'> {
+chapterId: string;
+addedRanges: ReadRange[];
+}
 
 export const readingProgressSlice = createSlice({
   name: 'readingProgress',
@@ -18,15 +23,21 @@ export const readingProgressSlice = createSlice({
       prepare: (update: Omit<ProgressUpdate, 'readAtMs'>) => ({
         payload: { ...update, readAtMs: Date.now() },
       }),
-      reducer(state, { payload: { chapterId, ...progress } }: PayloadAction<ProgressUpdate>) {
-        const isFinished = state[chapterId]?.readFraction === 1;
-        state[chapterId] = isFinished ? { ...progress, readFraction: 1 } : progress;
-      },
-    },
+reducer(state, { payload }: PayloadAction<ProgressUpdate>) {
+const { chapterId, addedRanges, ...progress } = payload;
+const readRanges = addedRanges.reduce(addReadRange, state[chapterId]?.readRanges ?? []);
+state[chapterId] = { ...progress, readRanges, readFraction: computeReadFraction(readRanges) };
+},
+},
+setChapterFinished(state, { payload }: PayloadAction<{ chapterId: string; isFinished: boolean }>) {
+const readFraction = Number(payload.isFinished);
+state[payload.chapterId] = {
+position: CHAPTER_START, readAtMs: 0, ...state[payload.chapterId], readRanges: createReadRanges(readFraction), readFraction };
+},
   },
 });
 
-export const { saveChapterProgress } = readingProgressSlice.actions;
+export const { saveChapterProgress, setChapterFinished } = readingProgressSlice.actions;
 
 export const readingProgressFormat: StorageFormat = {
   sliceName: readingProgressSlice.name,

@@ -1,11 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { chapterCatalog, loadChapterBlocks } from '../../../catalog/books';
 import { Button } from '../../../components/common/Button';
+import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Screen } from '../../../components/common/Screen';
 import { parseChapterAnchor } from '../../../domain/books/chapterAnchor';
+import type { Language } from '../../../domain/language';
 import { createCustomConfig } from '../../../domain/quiz/quiz';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -27,27 +29,44 @@ const MATCH_TOP_INSET = 120;
 /** About 75 characters a line on a tablet. */
 const MAX_PAGE_WIDTH = 640;
 
-/** `anchor` is read by `parseChapterAnchor`. Without one, the chapter opens where it was left. */
-type ChapterReaderScreenProps = StaticScreenProps<{ chapterId: string; anchor?: string }>;
+type ChapterReaderScreenProps = StaticScreenProps<{
+chapterId: string;
+/** Read by `parseChapterAnchor`. Without one, the chapter opens where it was left. */
+anchor?: string;
+/** For a search result: the query's language, in which the text opens. */
+searchLanguage?: Language;
+}>;
 
 export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
   const { t } = useTranslation(['books', 'quiz']);
-  const { language, getText } = useLanguage();
+  const { language: appLanguage, getText } = useLanguage();
+  const { searchLanguage } = route.params;
+  const [languages, setLanguages] = useState({ app: appLanguage, text: searchLanguage ?? appLanguage });
+  if (languages.app !== appLanguage) setLanguages({ app: appLanguage, text: appLanguage });
   const textScale = useAppSelector(selectReaderTextScale);
   const chapter = chapterCatalog.getById(route.params.chapterId);
-  const blocks = loadChapterBlocks(chapter.id, language);
+  const blocks = loadChapterBlocks(chapter.id, languages.text);
   const anchor = parseChapterAnchor(route.params.anchor);
 
-  const { storedPosition, readFraction, updateProgress } = useChapterProgress(chapter.id);
+  const { storedPosition, readFraction, recordPosition, recordScrollStep } = useChapterProgress(chapter.id, Boolean(anchor ?? searchLanguage));
   const search = useChapterSearch(blocks, anchor);
-  const { scrollRef, scrollProps, setBlockHeight, scrollToPosition, moveToBlock, getBlockIndex } =
+  const { scrollRef, scrollProps, setBlockHeight, scrollToPosition, getBlockIndex, getTopPosition } =
     useChapterScroll({
       blockCount: blocks.length,
       initialPosition: anchor
         ? { blockIndex: anchor.blockIndex, blockFraction: 0 }
         : storedPosition,
-      onMove: updateProgress,
-    });
+onScrollStep(step) {
+recordScrollStep(step);
+search.setViewedBlock(step.position.blockIndex);
+},
+});
+
+function jumpToBlock(blockIndex: number) {
+const position = { blockIndex, blockFraction: 0 };
+scrollToPosition(position);
+recordPosition(position);
+}
 
   const startQuiz = useStartQuiz();
   const startChapterQuiz = () =>
@@ -75,25 +94,29 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
           readFraction={readFraction}
           search={search}
           getBlockIndex={getBlockIndex}
-          onSelectBlock={moveToBlock}
+          onSelectBlock={jumpToBlock}
+onCloseSearch={() => recordPosition(getTopPosition())}
         />
       }
     >
       <ScrollView
         ref={scrollRef}
+testID="chapter"
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.contentWidth, styles.page]}
         {...scrollProps}
       >
-        <ChapterBody
+<LanguageScope language={languages.text}>
+<ChapterBody
           chapterId={chapter.id}
           blocks={blocks}
           textScale={textScale}
-          matches={search.matches}
+          matches={search.highlightedMatches}
           currentMatch={search.currentMatch}
           onBlockLayout={setBlockHeight}
-        />
+/>
+</LanguageScope>
         <Button
           label={t('quiz:quizMeOnChapter')}
           onPress={startChapterQuiz}

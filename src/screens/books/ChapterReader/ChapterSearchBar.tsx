@@ -44,7 +44,7 @@ export function ChapterSearchBar({ search, onChangeQuery, onClose }: ChapterSear
         />
         <AppText aria-live="polite" variant="label" isCentered isCompact style={layout.fill}>
           {hasMatches && t('matchPosition', { ordinal: currentIndex + 1, total: matches.length })}
-          {!hasMatches && query.trim() !== '' && t('noMatches')}
+          {!hasMatches && search.isQueryComplete && t('noMatches')}
         </AppText>
         <Button variant="text" label={t('common:done')} onPress={onClose} />
       </View>

@@ -5,14 +5,18 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { Touchable } from '../../../components/common/Touchable';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { findSection, listOutline, type Block } from '../../../domain/books/blocks';
+import type { Chapter } from '../../../domain/books/book';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { setChapterFinished } from '../../../store/books/readingProgressSlice';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
 interface ContentsSheetProps {
   isVisible: boolean;
-  bookId: string;
+chapter: Chapter;
+isFinished: boolean;
   blocks: readonly Block[];
   currentBlockIndex: number;
   onSelectBlock(blockIndex: number): void;
@@ -20,23 +24,29 @@ interface ContentsSheetProps {
 }
 
 export function ContentsSheet(props: ContentsSheetProps) {
-  const { isVisible, bookId, blocks, currentBlockIndex, onSelectBlock, onClose } = props;
+  const { isVisible, chapter, isFinished, blocks, currentBlockIndex, onSelectBlock, onClose } = props;
   const styles = useStyles();
   const { t } = useTranslation('books');
   const navigation = useAppNavigation();
+const dispatch = useAppDispatch();
   const currentSection = findSection(blocks, currentBlockIndex);
 
   function openBook() {
     onClose();
-    navigation.popTo('BookChapters', { bookId });
-  }
+    navigation.popTo('BookChapters', { bookId: chapter.bookId });
+}
+
+function toggleFinished() {
+onClose();
+dispatch(setChapterFinished({ chapterId: chapter.id, isFinished: !isFinished }));
+}
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('contents')}
       onClose={onClose}
-      footer={<Button variant="outline" label={t('allChapters')} onPress={openBook} />}
+      footer={<><Button variant="outline" label={t('allChapters')} onPress={openBook} /><Button variant="text" label={t(isFinished ? 'markUnread' : 'markFinished')} onPress={toggleFinished} /></>}
     >
       <ListGroup>
         {listOutline(blocks).map(({ blockIndex, level, title }) => {

@@ -16,6 +16,7 @@ interface ReaderFooterProps {
   /** Returns the index of the block at the top of the screen. */
   getBlockIndex(): number;
   onSelectBlock(blockIndex: number): void;
+onCloseSearch(): void;
 }
 
 /** The reader's controls. Search and text size replace the toolbar, so the text stays in view. */
@@ -26,6 +27,7 @@ export function ReaderFooter(props: ReaderFooterProps) {
   const setQuery = (query: string) => search.startSearch({ query, blockIndex: getBlockIndex() });
 
   function closeSearch() {
+props.onCloseSearch();
     setQuery('');
     closeTool();
   }
@@ -49,7 +51,8 @@ export function ReaderFooter(props: ReaderFooterProps) {
       {renderBar()}
       <ContentsSheet
         isVisible={openTool === 'contents'}
-        bookId={chapter.bookId}
+        chapter={chapter}
+isFinished={readFraction === 1}
         blocks={blocks}
         currentBlockIndex={getBlockIndex()}
         onSelectBlock={onSelectBlock}

@@ -1,26 +1,36 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { CHAPTER_START, type ReadingPosition } from '../../../domain/books/readingPosition';
+import { addReadRange, type ReadRange } from '../../../domain/books/readRanges';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { saveChapterProgress } from '../../../store/books/readingProgressSlice';
+import type { ScrollStep } from './useChapterScroll';
 
-const SAVE_DELAY_MS = 500;
-const INITIAL_PROGRESS = { position: CHAPTER_START, readFraction: 0 };
+const SAVE_DELAY_MS = 300;
+/** A look-up becomes reading once the user has scrolled this many screens on from it. */
+const LOOKUP_SCREEN_COUNT = 2;
 
-/** Stores the progress on opening a chapter, when scrolling pauses, and on leaving the screen. */
-export function useChapterProgress(chapterId: string) {
+/**
+ * Stores the position and the ranges read: on opening a chapter, when scrolling pauses, and on
+ * leaving the screen. With `isLookup`, it stores nothing unless the user goes on to read.
+ */
+export function useChapterProgress(chapterId: string, isLookup: boolean) {
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
-  const storedProgress = useAppSelector(
-    state => state.readingProgress[chapterId] ?? INITIAL_PROGRESS,
-  );
-  const latestProgress = useRef(storedProgress);
+  const storedProgress = useAppSelector(state => state.readingProgress[chapterId]);
+  const storedPosition = storedProgress?.position ?? CHAPTER_START;
+  const position = useRef(storedPosition);
+  const unsavedRanges = useRef<ReadRange[]>([]);
+  const isReading = useRef(!isLookup);
+  const scrolledScreenCount = useRef(0);
   const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [readFraction, setReadFraction] = useState(storedProgress.readFraction);
 
   const saveProgress = useCallback(() => {
     clearTimeout(saveTimer.current);
-    dispatch(saveChapterProgress({ ...latestProgress.current, chapterId }));
+    if (!isReading.current) return;
+    const addedRanges = unsavedRanges.current;
+    unsavedRanges.current = [];
+    dispatch(saveChapterProgress({ chapterId, position: position.current, addedRanges }));
   }, [dispatch, chapterId]);
 
   useEffect(() => {
@@ -29,14 +39,19 @@ export function useChapterProgress(chapterId: string) {
     return saveProgress;
   }, [isActive, saveProgress]);
 
-  function updateProgress(position: ReadingPosition, exactFraction: number) {
-    // Whole percentages keep most scroll events from causing a render.
-    const roundedFraction = Math.floor(exactFraction * 100) / 100;
-    latestProgress.current = { position, readFraction: roundedFraction };
-    setReadFraction(roundedFraction);
+  function recordPosition(nextPosition: ReadingPosition) {
+    position.current = nextPosition;
     clearTimeout(saveTimer.current);
     saveTimer.current = setTimeout(saveProgress, SAVE_DELAY_MS);
   }
 
-  return { storedPosition: storedProgress.position, readFraction, updateProgress };
+  function recordScrollStep(step: ScrollStep) {
+    scrolledScreenCount.current += step.screenCount;
+    if (scrolledScreenCount.current >= LOOKUP_SCREEN_COUNT) isReading.current = true;
+    unsavedRanges.current = addReadRange(unsavedRanges.current, step.range);
+    recordPosition(step.position);
+  }
+
+  const readFraction = storedProgress?.readFraction ?? 0;
+  return { storedPosition, readFraction, recordPosition, recordScrollStep };
 }

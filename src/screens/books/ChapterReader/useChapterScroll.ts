@@ -1,31 +1,42 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import {
-  computeReadFraction,
+  computeScrollPercent,
   convertOffsetToPosition,
   convertPositionToOffset,
   type ReadingPosition,
 } from '../../../domain/books/readingPosition';
+import type { ReadRange } from '../../../domain/books/readRanges';
 
 /** Scroll events this soon after a reflow or a jump come from it, not from the user. */
 const SETTLE_DURATION_MS = 200;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
+/** The user's movement since the previous scroll event or jump. */
+export interface ScrollStep {
+  position: ReadingPosition;
+  /** Reversed for a step backwards. */
+  range: ReadRange;
+  /** The distance in viewport heights, negative for a step backwards. */
+  screenCount: number;
+}
+
 interface ChapterScrollOptions {
   blockCount: number;
   initialPosition: ReadingPosition;
-  /** Called when the user moves through the text. Looking up a match or an anchor is not a move. */
-  onMove(position: ReadingPosition, readFraction: number): void;
+  /** Called when the user scrolls, and not for a jump or a reflow. */
+  onScrollStep(step: ScrollStep): void;
 }
 
 /** Keeps one point of the text at the top of a `ScrollView` while its blocks change height. */
 export function useChapterScroll(options: ChapterScrollOptions) {
-  const { blockCount, initialPosition, onMove } = options;
+  const { blockCount, initialPosition, onScrollStep } = options;
   const scrollRef = useRef<ScrollView>(null);
   const blockHeights = useRef(new Array<number>(blockCount).fill(0));
   const contentHeight = useRef(0);
   const viewportHeight = useRef(0);
   const target = useRef({ position: initialPosition, topInset: 0 });
+  const lastOffset = useRef(0);
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const restorePosition = useCallback(() => {
@@ -33,7 +44,8 @@ export function useChapterScroll(options: ChapterScrollOptions) {
     settleTimer.current = setTimeout(() => (settleTimer.current = undefined), SETTLE_DURATION_MS);
     const { position, topInset } = target.current;
     const offset = convertPositionToOffset(blockHeights.current, position) - topInset;
-    scrollRef.current?.scrollTo({ y: Math.max(0, Math.ceil(offset)), animated: false });
+    lastOffset.current = Math.max(0, Math.ceil(offset));
+    scrollRef.current?.scrollTo({ y: lastOffset.current, animated: false });
   }, []);
 
   useEffect(() => () => clearTimeout(settleTimer.current), []);
@@ -61,15 +73,16 @@ export function useChapterScroll(options: ChapterScrollOptions) {
     const heights = blockHeights.current;
     const position = convertOffsetToPosition(heights, offset);
     target.current = { position, topInset: 0 };
-    onMove(position, computeReadFraction(heights, offset, viewportHeight.current));
-  }
-
-  /** Scrolls to a block and, unlike `scrollToPosition`, reports it through `onMove`. */
-  function moveToBlock(blockIndex: number) {
-    const position = { blockIndex, blockFraction: 0 };
-    reportOffset(Math.ceil(convertPositionToOffset(blockHeights.current, position)));
-    restorePosition();
-  }
+    onScrollStep({
+position,
+range: {
+startPercent: computeScrollPercent(heights, lastOffset.current, viewportHeight.current),
+endPercent: computeScrollPercent(heights, offset, viewportHeight.current),
+},
+screenCount: (offset - lastOffset.current) / viewportHeight.current,
+});
+lastOffset.current = offset;
+}
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
@@ -88,6 +101,7 @@ export function useChapterScroll(options: ChapterScrollOptions) {
   };
 
   const getBlockIndex = () => target.current.position.blockIndex;
+  const getTopPosition = () => convertOffsetToPosition(blockHeights.current, lastOffset.current);
 
-  return { scrollRef, scrollProps, setBlockHeight, scrollToPosition, moveToBlock, getBlockIndex };
+  return { scrollRef, scrollProps, setBlockHeight, scrollToPosition, getBlockIndex, getTopPosition };
 }

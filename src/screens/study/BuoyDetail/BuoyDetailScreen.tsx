@@ -10,8 +10,11 @@ import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { getItemAt } from '../../../domain/arrays';
 import { getEquivalentBuoy, listSystemBuoys, type BuoyageSystem } from '../../../domain/buoys/buoy';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { PagerFooter } from '../shared/PagerFooter';
 import { BuoyFeatures } from './BuoyFeatures';
 import { BuoyViewer } from './BuoyViewer';
@@ -23,6 +26,7 @@ type BuoyDetailScreenProps = StaticScreenProps<{
   buoyId: string;
   system?: BuoyageSystem;
   view?: BuoyView;
+match?: SearchMatch;
 }>;
 
 export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
@@ -33,8 +37,10 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
   const [system, setSystem] = useState(params.system ?? getItemAt(selectedBuoy.systems, 0));
   const [view, setView] = useState(params.view ?? 'day');
   const buoy = getEquivalentBuoy(buoyCatalog.listAll(), selectedBuoy, system);
+const scrollRef = useScrollReset(selectedId);
   return (
     <Screen
+scrollRef={scrollRef}
       title={getText(buoy, 'shortName')}
       subtitle={buoy.systems.length > 1 ? t('bothSystems') : t('systemName', { system })}
       actions={<BookmarkButton item={{ type: 'buoy', id: buoy.id }} />}
@@ -50,6 +56,7 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
       figure={<BuoyViewer key={buoy.id} buoy={buoy} view={view} />}
       figureAspectRatio={VIEWER_ASPECT_RATIO}
     >
+{buoy.id === params.buoyId && <MatchedExcerpt match={params.match} />}
       <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
       <Section title={getText(buoy, 'name')}>
         <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>

@@ -2,13 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buoyCatalog } from '../../../catalog/buoys';
 import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
-import { Grid } from '../../../components/common/Grid';
 import { Screen } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
-import { groupItems } from '../../../domain/arrays';
 import { listSystemBuoys, type BuoyageSystem } from '../../../domain/buoys/buoy';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { QuizMeButton } from '../../shared/QuizMeButton';
+import { TileList } from '../shared/TileList';
 import { BuoyTile } from './BuoyTile';
 
 export function BuoyListScreen() {
@@ -16,7 +14,6 @@ export function BuoyListScreen() {
   const startQuiz = useStartQuiz();
   const [system, setSystem] = useState<BuoyageSystem>('A');
   const [view, setView] = useState<BuoyView>('day');
-  const groups = groupItems(listSystemBuoys(buoyCatalog.listAll(), system), buoy => buoy.group);
   return (
     <Screen
       title={t('title')}
@@ -24,17 +21,7 @@ export function BuoyListScreen() {
       actions={
         <QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'buoyage' })} />
       }
-    >
-      <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
-      {[...groups].map(([group, buoys]) => (
-        <Section key={group} title={t(`group.${group}`)}>
-          <Grid>
-            {buoys.map(buoy => (
-              <BuoyTile key={buoy.id} buoy={buoy} system={system} view={view} />
-            ))}
-          </Grid>
-        </Section>
-      ))}
-    </Screen>
+isScrollable={false}>
+<TileList items={listSystemBuoys(buoyCatalog.listAll(), system)} header={<BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />} getSectionTitle={buoy => t(`group.${buoy.group}`)} renderTile={buoy => <BuoyTile key={buoy.id} buoy={buoy} view={view} />} /></Screen>
   );
 }

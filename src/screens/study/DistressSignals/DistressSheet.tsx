@@ -1,18 +1,21 @@
 import { AppText } from '../../../components/common/AppText';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { DistressSignal } from '../../../domain/distress/distressSignal';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { SignalLinks } from '../shared/SignalLinks';
 import { DistressFigure } from './DistressFigure';
 
 interface DistressSheetProps {
   signal: DistressSignal;
+match?: SearchMatch;
   isVisible: boolean;
   onClose(): void;
 }
 
-export function DistressSheet({ signal, isVisible, onClose }: DistressSheetProps) {
+export function DistressSheet({ signal, match, isVisible, onClose }: DistressSheetProps) {
   const { getText } = useLanguage();
   return (
     <BottomSheet
@@ -22,6 +25,7 @@ export function DistressSheet({ signal, isVisible, onClose }: DistressSheetProps
       onClose={onClose}
     >
       <DistressFigure signal={signal} />
+<MatchedExcerpt match={match} />
       <AppText variant="reading">{getText(signal, 'meaning')}</AppText>
       <SignalLinks targets={signal} onOpen={onClose} />
     </BottomSheet>

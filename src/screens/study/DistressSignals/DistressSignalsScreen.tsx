@@ -2,23 +2,21 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { distressSignalCatalog } from '../../../catalog/distressSignals';
 import { Button } from '../../../components/common/Button';
-import { Grid } from '../../../components/common/Grid';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
-import { groupItems } from '../../../domain/arrays';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { TileList } from '../shared/TileList';
 import { DistressSheet } from './DistressSheet';
 import { DistressTile } from './DistressTile';
 
 export function DistressSignalsScreen({
   route,
-}: StaticScreenProps<{ signalId: string } | undefined>) {
+}: StaticScreenProps<{ signalId: string; match?: SearchMatch } | undefined>) {
   const { t } = useTranslation('distress');
   const startQuiz = useStartQuiz();
   const sheet = useSheetItem(route.params && distressSignalCatalog.getById(route.params.signalId));
-  const groups = groupItems(distressSignalCatalog.listAll(), signal => signal.group);
   return (
     <Screen
       title={t('title')}
@@ -29,19 +27,10 @@ export function DistressSignalsScreen({
           onPress={() => startQuiz({ mode: 'category', category: 'distress' })}
         />
       }
-    >
-      <Notice tone="warning" title={t('warningTitle')} message={t('warningMessage')} />
-      {[...groups].map(([group, signals]) => (
-        <Section key={group} title={t(`group.${group}`)}>
-          <Grid>
-            {signals.map(signal => (
-              <DistressTile key={signal.id} signal={signal} onPress={() => sheet.open(signal)} />
-            ))}
-          </Grid>
-        </Section>
-      ))}
-      {sheet.item && (
-        <DistressSheet signal={sheet.item} isVisible={sheet.isVisible} onClose={sheet.close} />
+isScrollable={false}>
+<TileList items={distressSignalCatalog.listAll()} header={<Notice tone="warning" title={t('warningTitle')} message={t('warningMessage')} />} getSectionTitle={signal => t(`group.${signal.group}`)} renderTile={signal => <DistressTile key={signal.id} signal={signal} onPress={() => sheet.open(signal)} />} />
+{sheet.item && (
+        <DistressSheet signal={sheet.item} match={sheet.item.id === route.params?.signalId ? route.params.match : undefined} isVisible={sheet.isVisible} onClose={sheet.close} />
       )}
     </Screen>
   );

@@ -7,19 +7,23 @@ import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { HoistFigure } from '../../../components/flags/HoistFigure';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { FlagEntryRow } from '../shared/FlagEntryRow';
 import { PagerFooter } from '../shared/PagerFooter';
 import { SignalLinks } from '../shared/SignalLinks';
 import { FlagMeaning } from './FlagMeaning';
 import { FlagSpelling } from './FlagSpelling';
 
-export function FlagDetailScreen({ route }: StaticScreenProps<{ flagId: string }>) {
+export function FlagDetailScreen({ route }: StaticScreenProps<{ flagId: string; match?: SearchMatch }>) {
   const { t } = useTranslation('flags');
   const { getText } = useLanguage();
   const [flagId, setFlagId] = useState(route.params.flagId);
   const entry = flagCatalog.getById(flagId);
+const scrollRef = useScrollReset(flagId);
   const flags = listEntryFlags(entry);
   const notes = [
     entry.note && getText(entry.note, 'text'),
@@ -27,6 +31,7 @@ export function FlagDetailScreen({ route }: StaticScreenProps<{ flagId: string }
   ].filter(Boolean);
   return (
     <Screen
+scrollRef={scrollRef}
       title={getText(entry, 'name')}
       actions={<BookmarkButton item={{ type: 'flag', id: flagId }} />}
       footer={
@@ -40,6 +45,7 @@ export function FlagDetailScreen({ route }: StaticScreenProps<{ flagId: string }
       }
       figure={<HoistFigure flags={flags} />}
     >
+{flagId === route.params.flagId && <MatchedExcerpt match={route.params.match} />}
       <FlagMeaning entry={entry} />
       {'character' in entry && <FlagSpelling flag={entry} />}
       {entry.kind === 'signal' && (

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { flagCatalog } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
-import { Grid } from '../../../components/common/Grid';
-import { Section } from '../../../components/common/Section';
 import { Touchable } from '../../../components/common/Touchable';
 import { FlagIcon } from '../../../components/flags/FlagIcon';
-import { groupItems } from '../../../domain/arrays';
 import type { Flag } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { TileList } from '../shared/TileList';
 
 function FlagTile({ flag }: { flag: Flag }) {
   const styles = useStyles();
@@ -44,16 +42,7 @@ function FlagTile({ flag }: { flag: Flag }) {
 export function FlagGrid() {
   const { t } = useTranslation('flags');
   const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
-  const groups = groupItems(flags, flag => ('character' in flag ? flag.kind : ('other' as const)));
-  return [...groups].map(([group, groupFlags]) => (
-    <Section key={group} title={t(`group.${group}`)}>
-      <Grid columnCount={3}>
-        {groupFlags.map(flag => (
-          <FlagTile key={flag.id} flag={flag} />
-        ))}
-      </Grid>
-    </Section>
-  ));
+return <TileList items={flags} columnCount={3} getSectionTitle={flag => t(`group.${'character' in flag ? flag.kind : 'other'}`)} renderTile={flag => <FlagTile key={flag.id} flag={flag} />} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

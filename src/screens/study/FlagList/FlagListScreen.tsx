@@ -19,13 +19,12 @@ export function FlagListScreen() {
       title={t('title')}
       subtitle={t('subtitle')}
       actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'flags' })} />}
-    >
-      <Segments
+headerContent={<Segments
         label={t('view')}
         options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}
         value={view}
         onChange={setView}
-      />
+      />} isScrollable={view !== 'flags'}>
       {view === 'flags' && <FlagGrid />}
       {view === 'signals' && <FlagSignalList />}
       {view === 'spell' && <HoistSpeller />}

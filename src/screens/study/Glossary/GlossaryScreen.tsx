@@ -7,6 +7,7 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { searchGlossary, sortGlossary } from '../../../domain/glossary/searchGlossary';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -14,7 +15,7 @@ import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TermSheet } from '../../shared/TermSheet';
 import { TermCard } from './TermCard';
 
-export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string } | undefined>) {
+export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string; match?: SearchMatch } | undefined>) {
   const { t } = useTranslation('study');
   const navigation = useAppNavigation();
   const { language } = useLanguage();
@@ -48,6 +49,7 @@ export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string } |
       {termSheet.item && (
         <TermSheet
           term={termSheet.item}
+query={query || route.params?.match?.query}
           isVisible={termSheet.isVisible}
           onClose={termSheet.close}
         />

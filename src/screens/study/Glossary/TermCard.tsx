@@ -5,7 +5,7 @@ import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
 import type { GlossaryTerm } from '../../../domain/glossary/glossaryTerm';
 import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
-import { findTextMatches } from '../../../domain/text/findTextMatches';
+import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
@@ -19,7 +19,7 @@ interface TermCardProps {
 export function TermCard({ term, query, onPress }: TermCardProps) {
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
-  const getTextProps = (text: string) => ({ text, matches: findTextMatches(text, query) });
+  const getTextProps = (text: string) => ({ text, matches: findQueryMatches(text, query) });
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>

@@ -3,9 +3,8 @@ import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
-import { addQueryToAnchor } from '../../../domain/books/chapterAnchor';
 import type { Language } from '../../../domain/language';
-import { createExcerpt, findMatchedPhrase } from '../../../domain/search/createExcerpt';
+import { createExcerpt } from '../../../domain/search/createExcerpt';
 import type { SearchResult } from '../../../domain/search/searchStudyItems';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { StudyItemRow } from '../shared/StudyItemRow';
@@ -18,16 +17,14 @@ interface SearchResultRowProps {
 }
 
 export function SearchResultRow({ result, query, language }: SearchResultRowProps) {
-  const { item, anchor, text } = result;
+  const { item, anchor, text, isTitleMatch } = result;
   const { t } = useTranslation('study');
-  const { language: appLanguage, getText } = useLanguage();
+  const { getText } = useLanguage();
   const isChapter = item.type === 'chapter';
-  // The reader opens in the app's language, where a query in the other one would match nothing.
-  const canHighlight = isChapter && anchor !== undefined && language === appLanguage;
   return (
     <StudyItemRow
       item={item}
-      anchor={canHighlight ? addQueryToAnchor(anchor, findMatchedPhrase(text, query)) : anchor}
+      anchor={anchor} match={{ query, language, text, isTitleMatch }}
     >
       <AppText variant="caption" weight="semibold" color="primary">
         {isChapter

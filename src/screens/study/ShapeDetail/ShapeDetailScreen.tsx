@@ -13,21 +13,25 @@ import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { describeHoists } from '../../../components/shapes/describeHoists';
 import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
 import { localizeCitation } from '../../../domain/rules/localizeCitation';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
+import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { VesselRow } from '../../shared/VesselRow';
 import { createCitationQuizConfig } from '../shared/createCitationQuizConfig';
 import { PagerFooter } from '../shared/PagerFooter';
 
 const SHAPE_SIZE_CITATION = 'Annex I 6';
 
-export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string }>) {
+export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string; match?: SearchMatch }>) {
   const { t } = useTranslation('shapes');
   const { language, getText } = useLanguage();
   const [shapeId, setShapeId] = useState(route.params.shapeId);
   const shape = shapeCatalog.getById(shapeId);
+const scrollRef = useScrollReset(shapeId);
   const appearance = describeHoists(t, shape.hoists);
   const forms = [...new Set(shape.hoists.flatMap(hoist => hoist.forms))];
   const vessels = vesselCatalog
@@ -36,6 +40,7 @@ export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string
 
   return (
     <Screen
+scrollRef={scrollRef}
       title={getText(shape, 'name')}
       subtitle={localizeCitation(shape.citation, language)}
       actions={<BookmarkButton item={{ type: 'shape', id: shape.id }} />}
@@ -55,6 +60,7 @@ export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string
       }
       figureAspectRatio={SCENE_ASPECT_RATIO}
     >
+{shapeId === route.params.shapeId && <MatchedExcerpt match={route.params.match} />}
       <AppText variant="reading">{getText(shape, 'description')}</AppText>
       <CitationLink citation={shape.citation} />
       <Section title={t('sizes')}>

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Pill } from '../../../components/common/Pill';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { listSignalsWithSamePattern } from '../../../domain/sounds/signal';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -13,11 +14,12 @@ import { layout } from '../../../styles/layout';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
 import { LinkedText } from '../../shared/LinkedText';
+import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { SignalPlayer } from '../../shared/SignalPlayer';
 import { CitationQuizButton } from '../shared/CitationQuizButton';
 import { SignalFacts } from './SignalFacts';
 
-export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: string }>) {
+export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: string; match?: SearchMatch }>) {
   const { t } = useTranslation('sounds');
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
@@ -30,6 +32,7 @@ export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: strin
       actions={<BookmarkButton item={{ type: 'signal', id: signal.id }} />}
       figure={<SignalPlayer signal={signal} hasLamp={signal.lightSignal !== undefined} />}
     >
+<MatchedExcerpt match={route.params.match} />
       <AppText variant="heading">{getText(signal, 'meaning')}</AppText>
       <LinkedText variant="reading" text={getText(signal, 'note')} />
       <CitationLink citation={signal.citation} />

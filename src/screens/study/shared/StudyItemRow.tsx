@@ -4,6 +4,7 @@ import { Badge } from '../../../components/common/Badge';
 import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
 import type { StudyItem, StudyItemType } from '../../../domain/studyItem';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -19,16 +20,18 @@ export const STUDY_ITEM_ICONS: Record<StudyItemType, IconName> = {
   flag: CATEGORY_ICONS.flags,
   distress: CATEGORY_ICONS.distress,
   chapter: 'bookshelf',
+tool: 'radar',
 };
 
 interface StudyItemRowProps {
   item: StudyItem;
   anchor?: string;
+match?: SearchMatch;
   /** Replaces the name of the item's type. */
   children?: ReactNode;
 }
 
-export function StudyItemRow({ item, anchor, children }: StudyItemRowProps) {
+export function StudyItemRow({ item, anchor, match, children }: StudyItemRowProps) {
   const { t } = useTranslation('study');
   const { getText } = useLanguage();
   const openStudyItem = useOpenStudyItem();
@@ -38,7 +41,7 @@ export function StudyItemRow({ item, anchor, children }: StudyItemRowProps) {
         leading={<Badge icon={STUDY_ITEM_ICONS[item.type]} />}
         title={getText(item, 'title')}
         subtitle={children ? undefined : t(`itemType.${item.type}`)}
-        onPress={() => openStudyItem(item, anchor)}
+        onPress={() => openStudyItem(item, anchor, match)}
       >
         {children}
       </ListRow>

@@ -9,6 +9,7 @@ import { ChoiceRow } from '../../../components/modals/ChoiceRow';
 import { PORT_REGIONS, type Port, type PortRegion } from '../../../domain/tides/port';
 import { searchPorts } from '../../../domain/tides/searchPorts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useAppSelector } from '../../../hooks/useStore';
 import { PortRow } from '../../shared/PortRow';
 import { PortSections } from '../../shared/PortSections';
@@ -36,6 +37,7 @@ export function TidePortsScreen() {
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
   const [region, setRegion] = useState<PortRegion | 'all'>('all');
+const scrollRef = useScrollReset(query);
   // A search covers every region.
   const isSearching = query.trim() !== '';
   const ports = isSearching
@@ -45,6 +47,7 @@ export function TidePortsScreen() {
 
   return (
     <Screen
+scrollRef={scrollRef}
       title={t('tools:tool.TidePorts')}
       subtitle={t('portCount', { count: ports.length })}
       headerContent={
