@@ -1,4 +1,5 @@
 import type { ThemeName } from './colors';
+import { SCENE_COLORS, SKY_DETAIL_COLOR } from './vesselColors';
 
 /** The colours of marks, flags and distress signals by day, the same in every theme. */
 export const PAINT_COLORS = {
@@ -21,23 +22,13 @@ export const FLASH_COLORS = {
   blue: '#3D8BFF',
 };
 
-export interface BackdropColors {
-  skyTop: string;
-  skyBottom: string;
-  swell: string;
-  sea: string;
-}
+export type BackdropColors = Record<'zenith' | 'horizon' | 'skyDetail' | 'farSea' | 'nearSea' | 'ripple', string>;
 
 /** Daylight is dimmed in the dark themes, but only so far that black paint stays visible. */
 export const DAY_BACKDROP_COLORS: Record<ThemeName, BackdropColors> = {
-  light: { skyTop: '#C9E4FA', skyBottom: '#EAF5FE', swell: '#63B3EE', sea: '#3A9AE3' },
-  dark: { skyTop: '#7C9CC0', skyBottom: '#A3BAD3', swell: '#3F77AD', sea: '#2A5C8F' },
-  night: { skyTop: '#544A4C', skyBottom: '#625658', swell: '#332B2E', sea: '#221B1E' },
+  light: { ...SCENE_COLORS.day, skyDetail: SKY_DETAIL_COLOR },
+  dark: { zenith: '#6F96C2', horizon: '#A9C0D8', skyDetail: '#D3DFEC', farSea: '#4580B5', nearSea: '#2A5C8F', ripple: '#7AA6CE' },
+  night: { zenith: '#544A4C', horizon: '#625658', skyDetail: '#6E6163', farSea: '#4A4043', nearSea: '#332B2E', ripple: '#625658' },
 };
 
-export const NIGHT_BACKDROP_COLORS: BackdropColors = {
-  skyTop: '#050914',
-  skyBottom: '#182646',
-  swell: '#0B1427',
-  sea: '#050A15',
-};
+export const NIGHT_BACKDROP_COLORS: BackdropColors = { ...SCENE_COLORS.night, skyDetail: SKY_DETAIL_COLOR };

@@ -11,15 +11,15 @@ export const NAVIGATION_LIGHT_COLORS: Record<LightColor, string> = {
 };
 
 export const MATERIAL_COLORS: Record<Material, Record<TimeOfDay, string>> = {
-  navy: { day: '#28507F', night: '#263653' },
-  red: { day: '#C8473B', night: '#283854' },
-  teal: { day: '#1F8A8F', night: '#263A56' },
-  orange: { day: '#F08A32', night: '#2B3C5A' },
-  grey: { day: '#9AA8B6', night: '#2C3E5D' },
+  navy: { day: '#28507F', night: '#283A5E' },
+  red: { day: '#C8473B', night: '#413549' },
+  teal: { day: '#1F8A8F', night: '#1F4356' },
+  orange: { day: '#F08A32', night: '#48414C' },
+  grey: { day: '#9AA8B6', night: '#304263' },
   charcoal: { day: '#3F4A58', night: '#22304A' },
-  white: { day: '#FFFFFF', night: '#334768' },
+  white: { day: '#FFFFFF', night: '#3D5278' },
   wood: { day: '#A9743F', night: '#293956' },
-  glass: { day: '#24415F', night: '#22324F' },
+  glass: { day: '#24415F', night: '#131E36' },
   canvas: { day: '#FFF8E6', night: '#2A3B59' },
 };
 
@@ -39,10 +39,12 @@ export const SCENE_COLORS = {
     farSea: '#08111F',
     nearSea: '#040912',
     ripple: '#13213A',
-    spar: '#334768',
+    spar: '#3D5278',
     shade: '#040914',
   },
 };
+
+export const CALLOUT_COLORS = { name: '#DCE4F2', detail: '#9DAEC9' };
 
 export const SKY_DETAIL_COLOR = '#FFFFFF';
 

@@ -58,6 +58,6 @@ export function BuoyLightFigure({
 }
 
 const styles = StyleSheet.create({
-  figure: { width: '100%', backgroundColor: NIGHT_BACKDROP_COLORS.sea },
+  figure: { width: '100%', backgroundColor: NIGHT_BACKDROP_COLORS.nearSea },
   rounded: { borderRadius: RADIUS.md },
 });

@@ -2,11 +2,12 @@ import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { getItemAt } from '../../domain/arrays';
 import type { Buoy, BuoyShape } from '../../domain/buoys/buoy';
 import { PAINT_COLORS } from '../../styles/markColors';
+import { Shading } from '../diagrams/Shading';
 import { useSvgId } from '../diagrams/useSvgId';
 import { BODY_SHAPES, buildBandPath, TOPMARK_SHAPES } from './buoyShapes';
 
 const TOPMARK_GAP = 6;
-const OUTLINE_PROPS = { stroke: PAINT_COLORS.black, strokeWidth: 0.5, strokeOpacity: 0.55 };
+const OUTLINE_PROPS = { stroke: PAINT_COLORS.black, strokeWidth: 0.5, strokeOpacity: 0.4 };
 
 interface BuoySymbolProps {
   buoy: Pick<Buoy, 'colors' | 'pattern' | 'shapes' | 'topmark'>;
@@ -44,8 +45,8 @@ export function BuoySymbol({
         <Path
           d={topmark.d}
           fill={PAINT_COLORS[topmark.color ?? getItemAt(buoy.colors, 0)]}
-          {...OUTLINE_PROPS}
-        />
+{...OUTLINE_PROPS} />
+<Shading d={topmark.d} profile="round" />
       </G>
       <G clipPath={`url(#${clipId})`}>
         {buoy.colors.map((color, index) => (
@@ -56,7 +57,8 @@ export function BuoySymbol({
           />
         ))}
       </G>
-      <Path d={body.d} fill="none" {...OUTLINE_PROPS} />
+<Shading d={body.d} profile="round" />
+      <Path d={body.d + body.seamPath} fill="none" {...OUTLINE_PROPS} />
     </G>
   );
 }

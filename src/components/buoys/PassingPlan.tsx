@@ -42,7 +42,7 @@ export function PassingPlan({ buoy }: { buoy: Buoy }) {
         cx={markX}
         cy={markPoint.y}
         r={24}
-        fill={DAY_BACKDROP_COLORS[themeName].skyBottom}
+        fill={DAY_BACKDROP_COLORS[themeName].horizon}
         stroke={palette.muted}
       />
       <BuoySymbol buoy={buoy} x={markX} y={markPoint.y + 17} scale={0.42} />

@@ -69,7 +69,7 @@ export function RhythmTimeline({ rhythm, elapsedMs }: RhythmTimelineProps) {
 
 const useStyles = createThemedStyles(colors => ({
   timeline: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
-  track: { height: 14, backgroundColor: NIGHT_BACKDROP_COLORS.skyBottom },
+  track: { height: 14, backgroundColor: NIGHT_BACKDROP_COLORS.horizon },
   flash: { position: 'absolute', top: 0, bottom: 0 },
   playhead: {
     position: 'absolute',

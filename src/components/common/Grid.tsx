@@ -13,8 +13,8 @@ interface GridProps {
   children: ReactNode;
 }
 
-/** Equal cells in rows. A child with `flexGrow: 1` takes the height of its row. */
-export function Grid({ columnCount = 2, children }: GridProps) {
+/** Returns the number of columns that a `Grid` with `columnCount` shows in this window. */
+export function useColumnCount(columnCount = 2): number {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const isTextLarge = useIsTextLarge();
@@ -23,7 +23,12 @@ export function Grid({ columnCount = 2, children }: GridProps) {
   const fittingColumnCount = Math.floor(
     (columnCount * Math.min(width, MAX_CONTENT_WIDTH)) / (MIN_GRID_WIDTH * textScale),
   );
-  const shownColumnCount = Math.max(1, Math.min(preferredColumnCount, fittingColumnCount));
+return Math.max(1, Math.min(preferredColumnCount, fittingColumnCount));
+}
+
+/** Equal cells in rows. A child with `flexGrow: 1` takes the height of its row. */
+export function Grid({ columnCount, children }: GridProps) {
+const shownColumnCount = useColumnCount(columnCount);
   // Rounding down keeps the last cell of a row from wrapping.
   const widthPercent = Math.floor(10_000 / shownColumnCount) / 100;
   return (

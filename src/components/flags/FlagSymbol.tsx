@@ -1,6 +1,7 @@
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import type { FlagDesign } from '../../domain/flags/flag';
 import { PAINT_COLORS } from '../../styles/markColors';
+import { Shading } from '../diagrams/Shading';
 import { useSvgId } from '../diagrams/useSvgId';
 import { buildFlagLayerPath, FLAG_OUTLINES } from './flagGeometry';
 
@@ -31,6 +32,7 @@ export function FlagSymbol({ design, x, y }: FlagSymbolProps) {
           />
         ))}
       </G>
+<Shading d={outlinePath} profile="cloth" />
       <Path d={outlinePath} fill="none" stroke={PAINT_COLORS.steel} strokeWidth={0.6} />
     </G>
   );

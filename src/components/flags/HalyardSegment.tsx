@@ -11,7 +11,7 @@ const FLAG_BOX_HEIGHT = 58;
 
 /** A decorative flag on a length of halyard, which joins those of the rows above and below. */
 export function HalyardSegment({ flag }: { flag: Flag }) {
-  const backgroundColor = DAY_BACKDROP_COLORS[useTheme().name].skyTop;
+  const backgroundColor = DAY_BACKDROP_COLORS[useTheme().name].horizon;
   return (
     <LeftToRight aria-hidden style={[styles.segment, { backgroundColor }]}>
       <View style={styles.halyard} />

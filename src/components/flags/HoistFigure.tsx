@@ -1,7 +1,8 @@
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import type { Flag } from '../../domain/flags/flag';
 import { useLanguage } from '../../i18n/useLanguage';
 import { PAINT_COLORS } from '../../styles/markColors';
+import { SignalMast } from '../diagrams/shipboardScenery';
 import {
   SCENE_HEIGHT,
   SCENE_WIDTH,
@@ -18,6 +19,8 @@ const TOP_MARGIN = 7;
 const BOTTOM_MARGIN = 24;
 const SINGLE_FLAG_SCALE = 1.3;
 const HOIST_SCALE = 0.8;
+const MAST_CLEARANCE = 24;
+const MAX_HOIST_WIDTH = 120;
 
 interface HoistFigureProps extends SceneFrameProps {
   /** From the top down. */
@@ -27,20 +30,20 @@ interface HoistFigureProps extends SceneFrameProps {
 /** One or more flags on a halyard. Neither the picture nor its description names them. */
 export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
   const { language } = useLanguage();
-  const scale = flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE;
-  const hoistWidth =
-    scale * Math.max(...flags.map(flag => FLAG_OUTLINES[flag.design.outline].width));
+const flagWidth = Math.max(...flags.map(flag => FLAG_OUTLINES[flag.design.outline].width));
+const scale = Math.min(flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE, MAX_HOIST_WIDTH / flagWidth);
   const hoistHeight = scale * SLOT_HEIGHT * flags.length;
   const height = Math.max(SCENE_HEIGHT, TOP_MARGIN + hoistHeight + BOTTOM_MARGIN);
-  const left = (SCENE_WIDTH - hoistWidth) / 2;
+  const left = (SCENE_WIDTH + MAST_CLEARANCE - scale * flagWidth) / 2;
   const top = (TOP_MARGIN + height - BOTTOM_MARGIN - hoistHeight) / 2;
   return (
     <SignalScene
       height={height}
       description={describeHoist(flags, language)}
       isThumbnail={isThumbnail}
-    >
-      <Path d={`M${left - 0.6} 0V${height}`} stroke={PAINT_COLORS.hull} strokeWidth={1.2} />
+foreground={
+<>
+<SignalMast sceneHeight={height} halyardX={left} />
       <G transform={`translate(${left} ${top}) scale(${scale})`}>
         {flags.map(({ design }, index) => (
           <FlagSymbol
@@ -51,6 +54,7 @@ export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
           />
         ))}
       </G>
-    </SignalScene>
+</>
+} />
   );
 }

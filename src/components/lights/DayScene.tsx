@@ -1,7 +1,7 @@
 import type { Vessel } from '../../domain/lights/vessel';
 import { DaylightDiagram } from './DaylightDiagram';
 import { DayVesselGroup } from './DayVesselGroup';
-import { SCENE_FRAME } from './Seascape';
+import { SCENE_FRAME } from './sceneFrame';
 import { fitVessel } from './vesselPlacement';
 
 interface DaySceneProps {
@@ -16,7 +16,7 @@ export function DayScene({ vessel, bearingDeg, description }: DaySceneProps) {
   const placement = fitVessel(vessel, bearingDeg, SCENE_FRAME);
   return (
     <DaylightDiagram description={description}>
-      <DayVesselGroup vessel={vessel} bearingDeg={bearingDeg} placement={placement} />
+      <DayVesselGroup vessel={vessel} bearingDeg={bearingDeg} placement={placement} isDetailed />
     </DaylightDiagram>
   );
 }

@@ -9,14 +9,16 @@ interface DayVesselGroupProps {
   vessel: Vessel;
   bearingDeg: number;
   placement: VesselPlacement;
+isDetailed?: boolean;
 }
 
 /** A vessel in daylight with its day shapes, as an SVG group. */
-export function DayVesselGroup({ vessel, bearingDeg, placement }: DayVesselGroupProps) {
+export function DayVesselGroup(props: DayVesselGroupProps) {
+const { vessel, bearingDeg, placement } = props;
   const projectPoint = createProjector(bearingDeg);
   return (
     <G>
-      <HullGroup vessel={vessel} bearingDeg={bearingDeg} placement={placement} timeOfDay="day" />
+      <HullGroup {...props} timeOfDay="day" />
       {vessel.hoists.map((hoist, index) => (
         <HoistGroup
           key={index}

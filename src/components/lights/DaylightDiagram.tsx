@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Diagram } from '../diagrams/Diagram';
 import { NightThemeScrim } from './NightThemeScrim';
-import { SCENE_SIZE, Seascape } from './Seascape';
+import { SCENE_SIZE } from './sceneFrame';
+import { Seascape } from './Seascape';
 
 interface DaylightDiagramProps {
   width?: number;

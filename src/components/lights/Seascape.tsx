@@ -1,40 +1,20 @@
 import { memo } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { createRange } from '../../domain/arrays';
-import { createSeededRandom } from '../../domain/random';
 import { SCENE_COLORS, SKY_DETAIL_COLOR, type TimeOfDay } from '../../styles/vesselColors';
+import { buildScatterPath } from '../diagrams/buildScatterPath';
 import { useSvgId } from '../diagrams/useSvgId';
-import type { VesselFrame } from './vesselPlacement';
+import { SCENE_SIZE } from './sceneFrame';
 
-export const SCENE_SIZE = { width: 360, height: 210 };
 export const SCENE_ASPECT_RATIO = SCENE_SIZE.width / SCENE_SIZE.height;
-export const SCENE_FRAME: VesselFrame = { centerX: 180, waterlineY: 174, width: 316, height: 156 };
 
 export const HORIZON_Y = 164;
 const SEA_HEIGHT = SCENE_SIZE.height - HORIZON_Y;
-const SCATTER_SEED = 23;
 
-/** Returns `dashCount` horizontal dashes scattered over a band of the scene. */
-function buildScatterPath(
-  dashCount: number,
-  topY: number,
-  height: number,
-  maxLength: number,
-): string {
-  const random = createSeededRandom(SCATTER_SEED);
-  const dashes = createRange(dashCount).map(() => {
-    const x = Math.round(random() * SCENE_SIZE.width);
-    const y = Math.round(topY + random() * height);
-    return `M${x} ${y}h${(maxLength * random()).toFixed(2)}`;
-  });
-  return dashes.join('');
-}
-
-const RIPPLE_PATH = buildScatterPath(26, HORIZON_Y + 4, SEA_HEIGHT, 30);
+const RIPPLE_PATH = buildScatterPath(26, { width: SCENE_SIZE.width, topY: HORIZON_Y + 4, height: SEA_HEIGHT }, 30);
 
 const SKY_DETAILS = {
   // Stars stay small and dim, so that none can be taken for a white light.
-  night: { d: buildScatterPath(46, 0, 130, 0.3), strokeWidth: 0.9, strokeOpacity: 0.3 },
+  night: { d: buildScatterPath(46, { width: SCENE_SIZE.width, topY: 0, height: 130 }, 0.3), strokeWidth: 0.9, strokeOpacity: 0.3 },
   day: { d: 'M26 46h50M42 38h20M218 66h58M238 58h22', strokeWidth: 12, strokeOpacity: 0.45 },
 };
 

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { Circle, Line, Path } from 'react-native-svg';
+import { Circle, G, Line, Path } from 'react-native-svg';
 import { isBearingInArc, type Light } from '../../domain/lights/light';
 import { useTheme } from '../../styles/theme';
 import { NAVIGATION_LIGHT_COLORS } from '../../styles/vesselColors';
@@ -13,11 +13,13 @@ const CANVAS_SIZE = 216;
 const CENTER = { x: CANVAS_SIZE / 2, y: CANVAS_SIZE / 2 };
 const SCALE_RADIUS = 77;
 const OBSERVER_ORBIT_RADIUS = 80;
+const FACE_RADIUS = 86;
+const EYE_PATH = 'M-7 0Q0 -9 7 0Q0 9 -7 0Z';
 
 /** Thickness as well as brightness marks an arc in sight. */
 const ARC_STYLES = {
-  inSight: { thickness: 3.6, edgeOpacity: 1, wedgeOpacity: 0.2 },
-  outOfSight: { thickness: 1.2, edgeOpacity: 0.7, wedgeOpacity: 0.06 },
+  inSight: { thickness: 4.4, edgeOpacity: 1, wedgeOpacity: 0.32 },
+  outOfSight: { thickness: 2.2, edgeOpacity: 0.75, wedgeOpacity: 0.14 },
 };
 
 const Arc = memo(function Arc({ arc, isInSight }: { arc: SectorArc; isInSight: boolean }) {
@@ -40,10 +42,19 @@ const Arc = memo(function Arc({ arc, isInSight }: { arc: SectorArc; isInSight: b
     buildRingSectorPath(CENTER, innerRadius, radius, light.arcStartDeg, light.arcEndDeg);
   return (
     <>
-      <Path d={buildPath(0)} fill={color} fillOpacity={wedgeOpacity} />
+      <Path d={buildPath(0)} fill={color} fillOpacity={light.color === 'white' ? wedgeOpacity / 4 : wedgeOpacity} />
       <Path d={buildPath(radius - thickness)} fill={color} fillOpacity={edgeOpacity} />
     </>
   );
+});
+
+const ObserverMarker = memo(function ObserverMarker() {
+const { colors } = useTheme();
+return (<>
+<Circle r={12} fill={colors.accent} stroke={colors.onSlate} strokeWidth={1.5} />
+<Path d={EYE_PATH} fill={colors.onSlate} />
+<Circle r={2.4} fill={colors.accent} />
+</>);
 });
 
 interface SectorViewProps {
@@ -59,6 +70,7 @@ export function SectorView({ lights, bearingDeg, description }: SectorViewProps)
   const observer = getPolarPoint(CENTER, OBSERVER_ORBIT_RADIUS, bearingDeg);
   return (
     <Diagram width={CANVAS_SIZE} height={CANVAS_SIZE} description={description}>
+<Circle cx={CENTER.x} cy={CENTER.y} r={FACE_RADIUS} fill={colors.card} />
       <BearingScale center={CENTER} radius={SCALE_RADIUS} color={colors.onSlateMuted} />
       {arcs.map(arc => (
         <Arc key={arc.key} arc={arc} isInSight={isBearingInArc(arc.light, bearingDeg)} />
@@ -72,15 +84,10 @@ export function SectorView({ lights, bearingDeg, description }: SectorViewProps)
         strokeWidth={1.5}
         strokeDasharray={[3, 3]}
       />
-      <VesselPlan {...CENTER} headingDeg={0} length={34} color={colors.onSlate} />
-      <Circle
-        cx={observer.x}
-        cy={observer.y}
-        r={8}
-        fill={colors.accent}
-        stroke={colors.onSlate}
-        strokeWidth={1.5}
-      />
+      <VesselPlan {...CENTER} headingDeg={0} length={40} color={colors.onSlate} />
+<G transform={[1, 0, 0, 1, observer.x, observer.y]}>
+<ObserverMarker />
+</G>
     </Diagram>
   );
 }

@@ -1,4 +1,4 @@
-import { projectHull } from '../../domain/lights/projectHull';
+import { projectHull, type ProjectedMarking } from '../../domain/lights/projectHull';
 import type { ViewPoint } from '../../domain/lights/projection';
 import type { Vessel } from '../../domain/lights/vessel';
 import { MATERIAL_COLORS, SCENE_COLORS, type TimeOfDay } from '../../styles/vesselColors';
@@ -7,26 +7,49 @@ import { MATERIAL_COLORS, SCENE_COLORS, type TimeOfDay } from '../../styles/vess
 export const PATH_UNITS_PER_M = 100;
 const MAX_SHADE_OPACITY = 0.32;
 
+const convertToUnits = (lengthM: number) => Math.round(lengthM * PATH_UNITS_PER_M);
+
 function buildLinePath(points: ViewPoint[]): string {
   const coordinates = points.map(
-    ({ rightM, heightM }) =>
-      `${Math.round(rightM * PATH_UNITS_PER_M)} ${Math.round(-heightM * PATH_UNITS_PER_M)}`,
+    ({ rightM, heightM }) => `${convertToUnits(rightM)} ${convertToUnits(-heightM)}`,
   );
   return `M${coordinates.join('L')}`;
 }
 
-export function buildHullPaths(vessel: Vessel, bearingDeg: number, timeOfDay: TimeOfDay) {
-  const { parts, spars, wires } = projectHull(vessel, bearingDeg);
+/** Heights are never foreshortened, so all dashes of a marking are one stroke of one width. */
+function buildMarkingStroke(marking: ProjectedMarking, timeOfDay: TimeOfDay) {
+  let d = '';
+  for (const { start, end, dashCount } of marking.rows) {
+    const pitchM = (end.rightM - start.rightM) / dashCount;
+    const firstRightM = start.rightM + (pitchM * (1 - marking.dashFraction)) / 2;
+    const dash = ` ${convertToUnits(-start.heightM)}h${convertToUnits(pitchM * marking.dashFraction)}`;
+    for (let index = 0; index < dashCount; index++) {
+      d += `M${convertToUnits(firstRightM + index * pitchM)}${dash}`;
+    }
+  }
+  return {
+    d,
+    fillOpacity: 0,
+    stroke: MATERIAL_COLORS[marking.material][timeOfDay],
+    strokeWidth: convertToUnits(marking.thicknessM),
+    strokeOpacity: marking.opacity,
+  };
+}
+
+/** `isDetailed` adds the markings, which a thumbnail or a distant vessel is too small to show. */
+export function buildHullPaths(vessel: Vessel, bearingDeg: number, timeOfDay: TimeOfDay, isDetailed = false) {
+  const { parts, spars, wires } = projectHull(vessel, bearingDeg, isDetailed);
   return {
     sparPath: spars.map(buildLinePath).join(''),
     wirePath: wires.map(buildLinePath).join(''),
-    surfaces: parts.flatMap(({ material, outline, shadedFaces }) => [
+    surfaces: parts.flatMap(({ material, outline, shadedFaces, markings }) => [
       { d: `${buildLinePath(outline)}Z`, fill: MATERIAL_COLORS[material][timeOfDay] },
       ...shadedFaces.map(({ vertices, shade }) => ({
         d: `${buildLinePath(vertices)}Z`,
         fill: SCENE_COLORS[timeOfDay].shade,
         fillOpacity: shade * MAX_SHADE_OPACITY,
       })),
+      ...markings.map(marking => buildMarkingStroke(marking, timeOfDay)),
     ]),
   };
 }

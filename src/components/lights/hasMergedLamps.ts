@@ -1,6 +1,6 @@
 import { projectLights } from '../../domain/lights/getVisibleLights';
 import type { VesselView } from '../../domain/lights/vesselView';
-import { SCENE_FRAME } from './Seascape';
+import { SCENE_FRAME } from './sceneFrame';
 import { fitVessel, getCanvasPoint } from './vesselPlacement';
 
 /** In canvas units. A lamp is 6.8 units across. */

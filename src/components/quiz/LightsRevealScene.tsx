@@ -13,7 +13,8 @@ import { describeVisibleLights, formatLightGroup } from '../lights/describeLight
 import { HullGroup } from '../lights/HullGroup';
 import { IlluminationGroup } from '../lights/IlluminationGroup';
 import { DEFAULT_LAMP_RADIUS, LightsGroup } from '../lights/LightsGroup';
-import { HORIZON_Y, SCENE_FRAME, SCENE_SIZE } from '../lights/Seascape';
+import { SCENE_FRAME, SCENE_SIZE } from '../lights/sceneFrame';
+import { HORIZON_Y } from '../lights/Seascape';
 import { fitVessel } from '../lights/vesselPlacement';
 import { FadeInLayer } from './FadeInLayer';
 import { HorizonBackdrop } from './HorizonBackdrop';

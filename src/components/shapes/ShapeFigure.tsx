@@ -3,7 +3,7 @@ import { toRadians } from '../../domain/geodesy/angles';
 import type { Shape } from '../../domain/shapes/shape';
 import { DaylightDiagram } from '../lights/DaylightDiagram';
 import { DayVesselGroup } from '../lights/DayVesselGroup';
-import { SCENE_FRAME } from '../lights/Seascape';
+import { SCENE_FRAME } from '../lights/sceneFrame';
 import { fitVessel, type VesselPlacement } from '../lights/vesselPlacement';
 import { ShapeInset } from './ShapeInset';
 

@@ -17,3 +17,11 @@ export function getAspect(bearingDeg: number): Aspect {
   if (Math.abs(offBowDeg - BEAM_DEG) <= TOLERANCE_DEG) return `${side}Beam`;
   return offBowDeg < BEAM_DEG ? `${side}Bow` : `${side}Quarter`;
 }
+
+/** Returns the direction in which the observer sees the vessel's bow point. */
+export function getApparentHeading(bearingDeg: number): 'towards' | 'away' | 'left' | 'right' {
+const signedBearingDeg = normalizeSignedAngle(bearingDeg);
+if (signedBearingDeg === 0) return 'towards';
+if (Math.abs(signedBearingDeg) === ASTERN_DEG) return 'away';
+return signedBearingDeg > 0 ? 'right' : 'left';
+}

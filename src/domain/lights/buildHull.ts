@@ -1,4 +1,5 @@
 import type { Hull, HullRecord, Material, MeshPart, Solid } from './hull';
+import { buildMarkings } from './hullMarkings';
 import type { VesselPoint } from './projection';
 
 /** Halfway along its taper, a bow keeps this fraction of its breadth. */
@@ -34,19 +35,19 @@ function createPart(material: Material, base: VesselPoint[], top: VesselPoint[])
     starboardM: computeMean('starboardM'),
     heightM: computeMean('heightM'),
   };
-  return { material, center, base, top };
+  return { material, center, base, top, markings: [] };
+}
+
+function buildSolidPart(solid: Solid): MeshPart {
+const base = buildOutline(solid, solid.base, 0);
+const top = buildOutline(solid, solid.top, solid.sheerM);
+return { ...createPart(solid.material, base, top), markings: buildMarkings(solid, base, top) };
 }
 
 /** Converts a record of content/hulls.json to vertices. */
 export function buildHull({ solids, panels, ...record }: HullRecord): Hull {
   const parts = [
-    ...solids.map(solid =>
-      createPart(
-        solid.material,
-        buildOutline(solid, solid.base, 0),
-        buildOutline(solid, solid.top, solid.sheerM),
-      ),
-    ),
+    ...solids.map(buildSolidPart),
     ...panels.map(panel => createPart(panel.material, panel.vertices, [])),
   ];
   const points = [...parts.flatMap(part => [...part.base, ...part.top]), ...record.spars.flat()];

@@ -1,10 +1,12 @@
 import { getItemAt } from '../arrays';
-import type { Hull, Material, MeshPart } from './hull';
+import type { Hull, Marking, Material, MeshPart } from './hull';
 import { compareDepths, createProjector, type Projector, type ViewPoint } from './projection';
 import type { Vessel } from './vessel';
 
 /** Shading below this is not visible, so the face is not drawn. */
 const MIN_SHADE = 0.05;
+
+export type ProjectedMarking = Marking<ViewPoint>;
 
 export interface ProjectedPart {
   material: Material;
@@ -12,6 +14,7 @@ export interface ProjectedPart {
   outline: ViewPoint[];
   /** Visible sides turned away from a light source on the observer's left. `shade` is 0 to 1. */
   shadedFaces: { vertices: ViewPoint[]; shade: number }[];
+markings: ProjectedMarking[];
 }
 
 export interface ProjectedHull {
@@ -50,7 +53,15 @@ function computeConvexOutline(points: ViewPoint[]): ViewPoint[] {
   return [...buildConvexChain(sortedPoints), ...buildConvexChain([...sortedPoints].reverse())];
 }
 
-function projectPart(part: MeshPart, projectPoint: Projector): ProjectedPart {
+/** Keeps the rows on the sides that face the observer. */
+function projectMarkings(markings: Marking[], projectPoint: Projector): ProjectedMarking[] {
+return markings.map(marking => ({
+...marking,
+rows: marking.rows.map(({ start, end, dashCount }) => ({ start: projectPoint(start), end: projectPoint(end), dashCount })).filter(({ start, end }) => end.rightM > start.rightM),
+}));
+}
+
+function projectPart(part: MeshPart, projectPoint: Projector, isDetailed: boolean): ProjectedPart {
   const base = part.base.map(projectPoint);
   const top = part.top.map(projectPoint);
   const shadedFaces = top.flatMap((start, index) => {
@@ -68,32 +79,37 @@ function projectPart(part: MeshPart, projectPoint: Projector): ProjectedPart {
     depthM: projectPoint(part.center).depthM,
     outline: computeConvexOutline([...base, ...top]),
     shadedFaces,
+markings: isDetailed ? projectMarkings(part.markings.filter(marking => !marking.isInFront), projectPoint) : [],
   };
 }
 
-function projectParts(hull: Hull, projectPoint: Projector): ProjectedPart[] {
-  return hull.parts.map(part => projectPart(part, projectPoint)).sort(compareDepths);
+function projectParts(hull: Hull, projectPoint: Projector, isDetailed: boolean): ProjectedPart[] {
+const parts = hull.parts.map(part => projectPart(part, projectPoint, isDetailed)).sort(compareDepths);
+if (isDetailed) {
+const rails = hull.parts.flatMap(part => part.markings).filter(marking => marking.isInFront);
+getItemAt(parts, parts.length - 1).markings.push(...projectMarkings(rails, projectPoint));
+}
+return parts;
 }
 
-function projectVesselParts({ hull, tow }: Vessel, projectPoint: Projector): ProjectedPart[] {
-  const ownParts = projectParts(hull, projectPoint);
+function projectVesselParts({ hull, tow }: Vessel, projectPoint: Projector, isDetailed: boolean): ProjectedPart[] {
+  const ownParts = projectParts(hull, projectPoint, isDetailed);
   if (!tow) return ownParts;
   const towParts = projectParts(tow.hull, point =>
     projectPoint({
       forwardM: point.forwardM + tow.origin.forwardM,
       starboardM: point.starboardM + tow.origin.starboardM,
       heightM: point.heightM,
-    }),
-  );
+    }), isDetailed);
   const isTowFarther = projectPoint(tow.origin).depthM > 0;
   return isTowFarther ? [...towParts, ...ownParts] : [...ownParts, ...towParts];
 }
 
 /** Projects the hull, the tow and the rigging as `projectLights` projects the lights. */
-export function projectHull(vessel: Vessel, bearingDeg: number): ProjectedHull {
+export function projectHull(vessel: Vessel, bearingDeg: number, isDetailed = false): ProjectedHull {
   const projectPoint = createProjector(bearingDeg);
   return {
-    parts: projectVesselParts(vessel, projectPoint),
+    parts: projectVesselParts(vessel, projectPoint, isDetailed),
     spars: [...vessel.hull.spars, ...vessel.masts].map(line => line.map(projectPoint)),
     wires: [...vessel.hull.wires, ...vessel.wires].map(line => line.map(projectPoint)),
   };

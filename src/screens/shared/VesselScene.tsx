@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DayScene } from '../../components/lights/DayScene';
 import { describeVisibleLights } from '../../components/lights/describeLights';
+import type { LightCallout } from '../../components/lights/lightCallouts';
 import { NightScene } from '../../components/lights/NightScene';
 import { describeVisibleHoists } from '../../components/shapes/describeHoists';
 import type { Vessel } from '../../domain/lights/vessel';
@@ -15,9 +16,10 @@ export interface VesselSceneProps {
   mode: SceneMode;
   isMakingWay: boolean;
   bearingDeg: number;
+callouts?: readonly LightCallout[];
 }
 
-export function VesselScene({ vessel, mode, isMakingWay, bearingDeg }: VesselSceneProps) {
+export function VesselScene({ vessel, mode, isMakingWay, bearingDeg, callouts }: VesselSceneProps) {
   const { t } = useTranslation('lights');
   const { t: translateShapes } = useTranslation('shapes');
   const isScreenActive = useIsScreenActive();
@@ -34,6 +36,7 @@ export function VesselScene({ vessel, mode, isMakingWay, bearingDeg }: VesselSce
       isMakingWay={isMakingWay}
       description={t('sceneDescription', { lights })}
       isHullHidden={mode === 'lightsOnly'}
+callouts={callouts}
       isAnimated={isScreenActive}
     />
   );

@@ -1,9 +1,36 @@
-import { Path } from 'react-native-svg';
-import { SignalScene, type SceneFrameProps } from '../../../components/diagrams/SignalScene';
+import { G, Path, Rect } from 'react-native-svg';
+import { vesselCatalog } from '../../../catalog/vessels';
+import { buildScatterPath } from '../../../components/diagrams/buildScatterPath';
+import { Shading } from '../../../components/diagrams/Shading';
+import { Deck, SignalMast, Wheelhouse, WHEELHOUSE_HORIZON_Y } from '../../../components/diagrams/shipboardScenery';
+import { SCENE_HEIGHT, SCENE_WIDTH, SignalScene, type SceneFrameProps } from '../../../components/diagrams/SignalScene';
+import { HullGroup } from '../../../components/lights/HullGroup';
 import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { DAY_BACKDROP_COLORS, PAINT_COLORS } from '../../../styles/markColors';
 import { useTheme } from '../../../styles/theme';
+
+const VESSEL_BEARING_DEG = 70;
+const VESSEL_WATERLINE_Y = 100.5;
+const HALYARD_X = 60;
+const RIPPLE_PATH = buildScatterPath(40, { width: SCENE_WIDTH, topY: 0, height: SCENE_HEIGHT }, 12);
+
+function SeaFromAbove() {
+  const { nearSea, ripple } = DAY_BACKDROP_COLORS[useTheme().name];
+  return (
+    <>
+      <Rect x={-SCENE_WIDTH} width={3 * SCENE_WIDTH} height={SCENE_HEIGHT} fill={nearSea} />
+      <Path d={RIPPLE_PATH} stroke={ripple} strokeOpacity={0.5} strokeWidth={0.6} />
+    </>
+  );
+}
+
+const SCENERY = {
+  deck: <Deck />,
+  mast: <SignalMast halyardX={HALYARD_X} />,
+  wheelhouse: <Wheelhouse />,
+  aerial: <SeaFromAbove />,
+};
 
 interface DistressFigureProps extends SceneFrameProps {
   signal: DistressSignal;
@@ -11,25 +38,45 @@ interface DistressFigureProps extends SceneFrameProps {
 
 export function DistressFigure({ signal, isThumbnail }: DistressFigureProps) {
   const { getText } = useLanguage();
-  const palette = { ...PAINT_COLORS, sea: DAY_BACKDROP_COLORS[useTheme().name].sea };
-  const { isNight, shapes, labels } = signal.picture;
+  const { isNight, setting, vessel, shapes, labels } = signal.picture;
+  const paths = shapes.map(({ color, isShaded, transform, ...shape }, index) => (
+    <G key={index} transform={transform}>
+      <Path
+        {...shape}
+        fill={shape.strokeWidth ? 'none' : PAINT_COLORS[color]}
+        stroke={shape.strokeWidth ? PAINT_COLORS[color] : 'none'}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {isShaded && <Shading d={shape.d} profile={setting === 'mast' ? 'cloth' : 'round'} />}
+    </G>
+  ));
   return (
     <SignalScene
       isNight={isNight}
       isThumbnail={isThumbnail}
       description={getText(signal, 'name')}
-      labels={labels.map(label => ({ ...label, color: palette[label.color], weight: 'bold' }))}
+      horizonY={setting === 'wheelhouse' ? WHEELHOUSE_HORIZON_Y : undefined}
+      labels={labels.map(label => ({ ...label, color: PAINT_COLORS[label.color], weight: 'bold' }))}
+      foreground={
+        setting !== 'afloat' && (
+          <>
+            {SCENERY[setting]}
+            {paths}
+          </>
+        )
+      }
     >
-      {shapes.map(({ color, ...shape }, index) => (
-        <Path
-          key={index}
-          {...shape}
-          fill={shape.strokeWidth ? 'none' : palette[color]}
-          stroke={shape.strokeWidth ? palette[color] : 'none'}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+      {vessel && (
+        <HullGroup
+          vessel={vesselCatalog.getById(vessel.id)}
+          bearingDeg={VESSEL_BEARING_DEG}
+          placement={{ x: vessel.x, y: VESSEL_WATERLINE_Y, unitsPerM: vessel.unitsPerM }}
+          timeOfDay={isNight ? 'night' : 'day'}
+          isDetailed={!isThumbnail}
         />
-      ))}
+      )}
+      {setting === 'afloat' && paths}
     </SignalScene>
   );
 }

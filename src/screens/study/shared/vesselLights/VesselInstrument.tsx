@@ -3,80 +3,76 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../../components/common/AppText';
-import { Slider } from '../../../../components/common/Slider';
 import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { FittedPicture } from '../../../../components/frame/FittedPicture';
-import {
-  InstrumentScreen,
-  type InstrumentScreenProps,
-} from '../../../../components/frame/InstrumentScreen';
+import { InstrumentScreen, type InstrumentScreenProps } from '../../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../../components/frame/pane';
 import { SCENE_ASPECT_RATIO } from '../../../../components/lights/Seascape';
 import { SectorView } from '../../../../components/lights/SectorView';
 import { useSeascapeEdgeColors } from '../../../../components/lights/useSeascapeEdgeColors';
+import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
 import { normalizeBearing } from '../../../../domain/geodesy/angles';
-import { getAspect } from '../../../../domain/lights/aspect';
+import { getApparentHeading, getAspect } from '../../../../domain/lights/aspect';
 import { getExhibitedLights } from '../../../../domain/lights/getVisibleLights';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
-import { VesselScene, type VesselSceneProps } from '../../../shared/VesselScene';
-import { SignalsInSight } from './SignalsInSight';
+import { SPACING } from '../../../../styles/metrics';
+import type { VesselSceneProps } from '../../../shared/VesselScene';
+import { ArcSlider } from './ArcSlider';
+import { BearingPresets, BearingSteppers } from './BearingButtons';
+import { LabelledScene } from './LabelledScene';
 import { useBearingGestures } from './useBearingGestures';
 
 const DEFAULT_BEARING_DEG = 60;
-const MAX_BEARING_DEG = 359;
 const RESTING_FRACTION = 0.35;
-const MIN_WIDTH_BESIDE_DIAL = 600;
+const MIN_WIDE_PANE_WIDTH = 600;
 
-interface VesselInstrumentProps extends Pick<
-  InstrumentScreenProps,
-  'title' | 'subtitle' | 'actions' | 'children'
-> {
+interface VesselInstrumentProps extends Pick<InstrumentScreenProps, 'title' | 'subtitle' | 'actions' | 'children'> {
   scene: Omit<VesselSceneProps, 'bearingDeg'>;
   initialBearingDeg?: number;
-  /** Placed above the list of lights in sight, because its height varies. */
-  controls: ReactNode;
+  /** Shown at the top of the sheet. */
+  notice: ReactNode;
+  /** Shown below `notice` or, in a wide pane, in the header. */
+  modeControl: ReactNode;
 }
 
-/** Holds the bearing, so that changing it does not re-render `controls` and `children`. */
-export function VesselInstrument({
-  scene,
-  initialBearingDeg = DEFAULT_BEARING_DEG,
-  controls,
-  children,
-  ...headerProps
-}: VesselInstrumentProps) {
+/** Holds the bearing, so that changing it re-renders none of the elements that it is given. */
+export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DEG, notice, modeControl, actions, children, ...headerProps }: VesselInstrumentProps) {
   const { vessel, mode, isMakingWay } = scene;
+  const isDay = mode === 'day';
   const { t } = useTranslation('lights');
-  const edgeColors = useSeascapeEdgeColors(mode === 'day' ? 'day' : 'night');
+  const { t: translateShapes } = useTranslation('shapes');
+  const edgeColors = useSeascapeEdgeColors(isDay ? 'day' : 'night');
   const [unroundedBearingDeg, setBearingDeg] = useState(initialBearingDeg);
   const sectorView = useMeasuredWidth();
   const { sceneGesture, sectorGesture } = useBearingGestures(setBearingDeg, sectorView.width);
-  const lights = useMemo(() => getExhibitedLights(vessel, isMakingWay), [vessel, isMakingWay]);
+  const lights = useMemo(() => (isDay ? [] : getExhibitedLights(vessel, isMakingWay)), [vessel, isMakingWay, isDay]);
   const bearingDeg = normalizeBearing(Math.round(unroundedBearingDeg));
   const bearingText = formatBearing(bearingDeg);
   const aspectText = t(`aspect.${getAspect(bearingDeg)}`);
   const pane = usePane();
-  const areControlsBesideDial = pane.role === 'detail' && pane.width >= MIN_WIDTH_BESIDE_DIAL;
+  const textScale = useTextScale();
+  const isWide = pane.role === 'detail' && pane.width >= MIN_WIDE_PANE_WIDTH * textScale;
+  const steppers = <BearingSteppers setBearingDeg={setBearingDeg} />;
   const bearingControls = (
-    <>
-      {' '}
-      <Slider
-        label={t('bearing')}
-        value={bearingDeg}
-        valueText={`${bearingText}. ${aspectText}`}
-        min={0}
-        max={MAX_BEARING_DEG}
-        onChange={setBearingDeg}
-      />
-      {controls}
-    </>
+    <View style={layout.tightColumn}>
+      <ArcSlider lights={lights} bearingDeg={bearingDeg} valueText={`${bearingText}. ${aspectText}`} onChange={setBearingDeg} />
+      <BearingPresets setBearingDeg={setBearingDeg} />
+      {isDay && <AppText variant="label">{describeVisibleHoists(translateShapes, vessel, bearingDeg)}</AppText>}
+    </View>
   );
 
   return (
     <InstrumentScreen
       {...headerProps}
-      picturePalette={mode === 'day' ? 'light' : 'dark'}
+      actions={
+        <>
+          {isWide && <View style={styles.headerControl}>{modeControl}</View>}
+          {actions}
+        </>
+      }
+      picturePalette={isDay ? 'light' : 'dark'}
       sheetPalette="dark"
       restingFraction={RESTING_FRACTION}
       pictureAspectRatio={SCENE_ASPECT_RATIO}
@@ -84,39 +80,50 @@ export function VesselInstrument({
         <FittedPicture area={area} aspectRatio={SCENE_ASPECT_RATIO} edgeColors={edgeColors}>
           <GestureDetector gesture={sceneGesture}>
             <View collapsable={false}>
-              <VesselScene {...scene} bearingDeg={bearingDeg} />
+              <LabelledScene {...scene} bearingDeg={bearingDeg} />
             </View>
           </GestureDetector>
         </FittedPicture>
       )}
     >
+      {notice}
+      {!isWide && modeControl}
       <View style={layout.row}>
         <GestureDetector gesture={sectorGesture}>
           <View collapsable={false} onLayout={sectorView.onLayout} style={styles.sectorView}>
-            <SectorView
-              lights={lights}
-              bearingDeg={bearingDeg}
-              description={t('sectorDescription', { bearing: bearingText })}
-            />
+            <SectorView lights={lights} bearingDeg={bearingDeg} description={t('sectorDescription', { bearing: bearingText })} />
           </View>
         </GestureDetector>
-        <View style={layout.fill}>
-          <AppText variant="display" isCompact>
-            {bearingText}
-          </AppText>
-          <AppText color="muted" isCompact>
-            {aspectText}
-          </AppText>
-          {areControlsBesideDial && <View style={layout.tightColumn}>{bearingControls}</View>}
+        <View style={styles.readout}>
+          <View style={isWide && layout.row}>
+            <View style={styles.bearing}>
+              <AppText variant="display" isCompact>
+                {bearingText}
+              </AppText>
+              {!isWide && steppers}
+            </View>
+            <View style={isWide && layout.fill}>
+              <AppText variant="label" weight="semibold" isCompact>
+                {aspectText}
+              </AppText>
+              <AppText variant="caption" color="muted" isCompact>
+                {t(`heading.${getApparentHeading(bearingDeg)}`)}
+              </AppText>
+            </View>
+            {isWide && steppers}
+          </View>
+          {isWide && bearingControls}
         </View>
       </View>
-      {!areControlsBesideDial && bearingControls}
-      <SignalsInSight {...scene} bearingDeg={bearingDeg} />
+      {!isWide && bearingControls}
       {children}
     </InstrumentScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  sectorView: { width: '56%', maxWidth: 240 },
+  headerControl: { width: 300 },
+  sectorView: { width: '46%', maxWidth: 240, alignSelf: 'flex-start' },
+  readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
+  bearing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingVertical: SPACING.xs },
 });

@@ -8,9 +8,11 @@ import { Segments } from '../../../../components/common/Segments';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
 import { hasMakingWayLights } from '../../../../domain/lights/getVisibleLights';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
+import type { SearchMatch } from '../../../../domain/search/searchMatch';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { BookmarkButton } from '../../../shared/BookmarkButton';
 import { CitationLink } from '../../../shared/CitationLink';
+import { MatchedExcerpt } from '../../../shared/MatchedExcerpt';
 import { SCENE_MODES, type SceneMode } from '../../../shared/VesselScene';
 import { CitationQuizButton } from '../CitationQuizButton';
 import { LightTable } from './LightTable';
@@ -20,10 +22,11 @@ import { VesselSignals } from './VesselSignals';
 export type VesselLightsParams = {
   vesselId: string;
   initialView?: { bearingDeg: number; isMakingWay: boolean };
+match?: SearchMatch;
 };
 
 /** One vessel's lights: a screen of its own on a phone, and the list's detail pane on a tablet. */
-export function VesselLightsView({ vesselId, initialView }: VesselLightsParams) {
+export function VesselLightsView({ vesselId, initialView, match }: VesselLightsParams) {
   const { t } = useTranslation('lights');
   const { language, getText } = useLanguage();
   const [mode, setMode] = useState<SceneMode>('night');
@@ -37,16 +40,15 @@ export function VesselLightsView({ vesselId, initialView }: VesselLightsParams) 
       actions={<BookmarkButton item={{ type: 'vessel', id: vessel.id }} />}
       scene={{ vessel, mode, isMakingWay }}
       initialBearingDeg={initialView?.bearingDeg}
-      controls={
-        <>
-          {' '}
-          <Segments
+notice={<MatchedExcerpt match={match} />}
+modeControl={<Segments
             label={t('view')}
             options={SCENE_MODES.map(value => ({ value, label: t(`view.${value}`) }))}
             value={mode}
             onChange={setMode}
-          />
-          {hasMakingWayLights(vessel) && (
+          />}
+>
+{hasMakingWayLights(vessel) && (
             <ListGroup>
               <SwitchRow
                 title={t('makingWay')}
@@ -56,9 +58,6 @@ export function VesselLightsView({ vesselId, initialView }: VesselLightsParams) 
               />
             </ListGroup>
           )}
-        </>
-      }
-    >
       <Section title={t('recognition')}>
         <AppText>{getText(vessel, 'description')}</AppText>
         <CitationLink citation={vessel.citation} />

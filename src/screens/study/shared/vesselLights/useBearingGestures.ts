@@ -4,8 +4,14 @@ import type { Point } from '../../../../components/diagrams/polarGeometry';
 import { toDegrees } from '../../../../domain/geodesy/angles';
 
 const SCENE_DRAG_DEG_PER_POINT = 0.6;
-/** A drag on the scene turns the vessel if it first moves this far sideways. */
+/** A drag turns the vessel if it first moves this far sideways. */
 const DRAG_THRESHOLD = 8;
+
+export const SIDEWAYS_DRAG_CONFIG: PanGestureConfig = {
+disableReanimated: true,
+activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+};
 
 /** Returns the drags that set the bearing. `sectorViewSize` is the side of the square sector view. */
 export function useBearingGestures(
@@ -15,9 +21,7 @@ export function useBearingGestures(
   // Stable configurations keep each bearing change from reconfiguring the native handlers.
   const sceneConfig = useMemo(
     (): PanGestureConfig => ({
-      disableReanimated: true,
-      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+...SIDEWAYS_DRAG_CONFIG,
       onUpdate: ({ changeX }) =>
         setBearingDeg(bearingDeg => bearingDeg + changeX * SCENE_DRAG_DEG_PER_POINT),
     }),

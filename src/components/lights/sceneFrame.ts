@@ -1,0 +1,4 @@
+import type { VesselFrame } from './vesselPlacement';
+
+export const SCENE_SIZE = { width: 360, height: 210 };
+export const SCENE_FRAME: VesselFrame = { centerX: 180, waterlineY: 174, width: 316, height: 156 };
