@@ -1,4 +1,4 @@
-import { getShownText, openApp, openTab, pressButton } from './app';
+import { getShownText, openApp, openTab, pressButton, updatePreferences } from './app';
 import { expect, test } from './fixtures';
 
 test.beforeEach(async ({ page }) => {
@@ -43,4 +43,21 @@ test('the instructor answers, and its link opens the excerpt', async ({ page }) 
   await expect(getShownText(page, 'This is a stand-in')).toBeVisible();
   await pressButton(page, /When the horizon misleads/);
   await expect(getShownText(page, /^Mirages, distorted ships/)).toBeInViewport();
+});
+
+test('a search result scrolls its rule to the match', async ({ page }) => {
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('overtaking');
+  await pressButton(page, 'Rule 15 ·');
+  await expect(getShownText(page, /^overtaking$/i)).toBeInViewport();
+});
+
+test('at 200% text, a formula scrolls sideways to its match', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await updatePreferences(page, { reader: { textScale: 2 } });
+  await pressButton(page, 'Celestial Navigation');
+  await pressButton(page, 'Altitude corrections');
+  await pressButton(page, 'Search this chapter');
+  await page.getByRole('searchbox').fill('cos altitude');
+  await expect(getShownText(page, /^cos altitude$/)).toBeInViewport({ ratio: 1 });
 });

@@ -30,3 +30,10 @@ test('dragging the sector view to the right gives 090°, also in Arabic', async 
 
   await expect(getShownText(page, '090°')).toBeVisible();
 });
+
+test('the middle of the slider is astern', async ({ page }) => {
+  await page.getByLabel('Your bearing from her bow').click();
+
+  await expect(getShownText(page, 'You are astern of her')).toBeVisible();
+  await expect(getShownText(page, 'Sternlight · 3 NM')).toBeInViewport();
+});

@@ -115,7 +115,7 @@ export function listStudyItems(): StudyItem[] {
     ...convertRecords('distress', distressSignalCatalog.listAll(), ['meaning']),
     ...glossaryCatalog.listAll().map(convertTerm),
     ...chapterCatalog.listAll().map(convertChapter),
-...convertRecords('tool', SEARCHABLE_TOOLS, ['summary']),
+    ...convertRecords('tool', SEARCHABLE_TOOLS, ['summary']),
   ]);
 }
 

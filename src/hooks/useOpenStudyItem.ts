@@ -13,7 +13,11 @@ export function useOpenStudyItem(): OpenStudyItem {
   return ({ type, id }, anchor, match) => {
     switch (type) {
       case 'rule':
-        return navigation.push('RuleDetail', { ruleId: id, label: anchor });
+        return navigation.push('RuleDetail', {
+          ruleId: id,
+          label: anchor,
+          search: match?.isTitleMatch ? undefined : match,
+        });
       case 'term':
         return navigation.push('Glossary', { termId: id, match });
       case 'vessel':
@@ -31,12 +35,17 @@ export function useOpenStudyItem(): OpenStudyItem {
       case 'chapter':
         return navigation.push('ChapterReader', {
           chapterId: id,
-          anchor: anchor && match ? addQueryToAnchor(anchor, findMatchedPhrase(match.text, match.query)) : anchor,
+          anchor:
+            anchor && match
+              ? addQueryToAnchor(anchor, findMatchedPhrase(match.text, match.query))
+              : anchor,
           searchLanguage: match?.language,
         });
       case 'tool': {
         const tool = SEARCHABLE_TOOLS.find(candidate => candidate.id === id);
-        return tool && navigation.navigate('Tools', { screen: tool.id, initial: false });
+        return (
+          tool && navigation.navigate('ToolsTab', { screen: tool.id, initial: false, pop: true })
+        );
       }
     }
   };

@@ -22,13 +22,33 @@ export const FLASH_COLORS = {
   blue: '#3D8BFF',
 };
 
-export type BackdropColors = Record<'zenith' | 'horizon' | 'skyDetail' | 'farSea' | 'nearSea' | 'ripple', string>;
+export type BackdropColors = Record<
+  'zenith' | 'horizon' | 'skyDetail' | 'farSea' | 'nearSea' | 'ripple',
+  string
+>;
 
 /** Daylight is dimmed in the dark themes, but only so far that black paint stays visible. */
 export const DAY_BACKDROP_COLORS: Record<ThemeName, BackdropColors> = {
   light: { ...SCENE_COLORS.day, skyDetail: SKY_DETAIL_COLOR },
-  dark: { zenith: '#6F96C2', horizon: '#A9C0D8', skyDetail: '#D3DFEC', farSea: '#4580B5', nearSea: '#2A5C8F', ripple: '#7AA6CE' },
-  night: { zenith: '#544A4C', horizon: '#625658', skyDetail: '#6E6163', farSea: '#4A4043', nearSea: '#332B2E', ripple: '#625658' },
+  dark: {
+    zenith: '#6F96C2',
+    horizon: '#A9C0D8',
+    skyDetail: '#D3DFEC',
+    farSea: '#4580B5',
+    nearSea: '#2A5C8F',
+    ripple: '#7AA6CE',
+  },
+  night: {
+    zenith: '#544A4C',
+    horizon: '#625658',
+    skyDetail: '#6E6163',
+    farSea: '#4A4043',
+    nearSea: '#332B2E',
+    ripple: '#625658',
+  },
 };
 
-export const NIGHT_BACKDROP_COLORS: BackdropColors = { ...SCENE_COLORS.night, skyDetail: SKY_DETAIL_COLOR };
+export const NIGHT_BACKDROP_COLORS: BackdropColors = {
+  ...SCENE_COLORS.night,
+  skyDetail: SKY_DETAIL_COLOR,
+};

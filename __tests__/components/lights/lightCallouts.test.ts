@@ -9,11 +9,18 @@ import { isBearingInArc, listArcSpans } from '../../../src/domain/lights/light';
 import { getTranslator } from '../../../src/i18n/getTranslator';
 import { assertProperty } from '../../support/assertProperty';
 
-const TEXT = { t: getTranslator('en').getFixedT(null, 'lights'), formatRange: light => `${light.rangeNm} NM`, fontSize: 10.5 };
-const vessels = fc.constantFrom(...vesselCatalog.listAll().map(({ id }) => id)).map(vesselCatalog.getById);
+const TEXT = {
+  t: getTranslator('en').getFixedT(null, 'lights'),
+  formatRange: light => `${light.rangeNm} NM`,
+  fontSize: 10.5,
+};
+const vessels = fc
+  .constantFrom(...vesselCatalog.listAll().map(({ id }) => id))
+  .map(vesselCatalog.getById);
 const bearings = fc.integer({ min: 1, max: 359 });
 
-const buildCallouts = (vessel, bearingDeg) => buildLightCallouts({ vessel, bearingDeg, isMakingWay: true }, TEXT);
+const buildCallouts = (vessel, bearingDeg) =>
+  buildLightCallouts({ vessel, bearingDeg, isMakingWay: true }, TEXT);
 
 test("on a large ship's starboard bow, the callouts name three lights and their ranges", () => {
   const callouts = buildCallouts(vesselCatalog.getById('power-driven-50m-or-more'), 60);
@@ -28,7 +35,11 @@ test('no callout covers a light or another callout', () => {
   assertProperty(
     fc.property(vessels, bearings, (vessel, bearingDeg) => {
       const placement = fitVessel(vessel, bearingDeg, SCENE_FRAME);
-      const obstacles = projectLights(vessel, bearingDeg).map(light => ({ ...getCanvasPoint(light, placement), width: 7, height: 7 }));
+      const obstacles = projectLights(vessel, bearingDeg).map(light => ({
+        ...getCanvasPoint(light, placement),
+        width: 7,
+        height: 7,
+      }));
       for (const { box } of buildCallouts(vessel, bearingDeg)) {
         expect(obstacles.filter(obstacle => areBoxesOverlapping(obstacle, box))).toEqual([]);
         obstacles.push(box);
@@ -41,7 +52,9 @@ test("the slider's spans cover exactly the bearings from which a light is seen",
   assertProperty(
     fc.property(vessels, bearings, (vessel, bearingDeg) => {
       for (const light of vessel.lights) {
-        const isInSpan = listArcSpans(light).some(({ startDeg, endDeg }) => startDeg <= bearingDeg && bearingDeg <= endDeg);
+        const isInSpan = listArcSpans(light).some(
+          ({ startDeg, endDeg }) => startDeg <= bearingDeg && bearingDeg <= endDeg,
+        );
         expect(isInSpan).toBe(isBearingInArc(light, bearingDeg));
       }
     }),

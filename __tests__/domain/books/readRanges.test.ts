@@ -11,10 +11,38 @@ const readSteps = steps =>
   );
 
 test.each([
-  ['scrolling back', [[0, 63], [63, 0]], 0.63],
-  ['reading a part twice', [[0, 40], [10, 30]], 0.4],
-  ['a jump', [[0, 19], [83, 84]], 0.2],
-  ['reading the halves in reverse order', [[50, 100], [1, 49]], 1],
+  [
+    'scrolling back',
+    [
+      [0, 63],
+      [63, 0],
+    ],
+    0.63,
+  ],
+  [
+    'reading a part twice',
+    [
+      [0, 40],
+      [10, 30],
+    ],
+    0.4,
+  ],
+  [
+    'a jump',
+    [
+      [0, 19],
+      [83, 84],
+    ],
+    0.2,
+  ],
+  [
+    'reading the halves in reverse order',
+    [
+      [50, 100],
+      [1, 49],
+    ],
+    1,
+  ],
 ])('after %s, the steps %j have read %d', (_description, steps, expectedFraction) => {
   expect(readSteps(steps)).toBe(expectedFraction);
 });

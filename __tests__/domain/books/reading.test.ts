@@ -36,9 +36,12 @@ describe('reading position', () => {
     [600, 50],
     [1200, 100],
     [1400, 100],
-  ])('offset %d of a 2000-high chapter in an 800-high viewport is at %d percent', (offset, expected) => {
-    expect(computeScrollPercent([1000, 1000], offset, 800)).toBe(expected);
-  });
+  ])(
+    'offset %d of a 2000-high chapter in an 800-high viewport is at %d percent',
+    (offset, expected) => {
+      expect(computeScrollPercent([1000, 1000], offset, 800)).toBe(expected);
+    },
+  );
 });
 
 describe('book progress', () => {

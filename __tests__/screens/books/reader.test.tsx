@@ -53,6 +53,14 @@ test('search counts both taps of a double tap on "Next match"', async () => {
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
 
+test('search waits for a second letter, and then highlights only the nearest matches', async () => {
+  await searchChapter('t');
+  expect(screen.queryByText(/^\d+ of \d+$|No matches/)).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Search this chapter'), 'th');
+  await advanceTime(100);
+  expect(screen.getAllByText(/^th$/i)).toHaveLength(100);
+});
+
 test('search says when nothing matches', async () => {
   await searchChapter('(((');
   expect(screen.getByText('No matches')).toBeOnTheScreen();

@@ -16,7 +16,8 @@ beforeEach(async () => {
 
 async function openListedChapter() {
   await pressButton(/Altitude corrections/);
-  const setHeight = (view, height) => fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
+  const setHeight = (view, height) =>
+    fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
   setHeight(screen.getByTestId('chapter'), VIEWPORT_HEIGHT);
   for (const block of screen.getAllByTestId('chapter-block')) setHeight(block, BLOCK_HEIGHT);
   fireEvent(screen.getByTestId('chapter'), 'contentSizeChange', 390, getContentHeight());
@@ -41,7 +42,8 @@ async function scrollToOffset(y) {
   await advanceTime(500);
 }
 
-const scrollToFraction = fraction => scrollToOffset(1 + fraction * (getContentHeight() - VIEWPORT_HEIGHT));
+const scrollToFraction = fraction =>
+  scrollToOffset(1 + fraction * (getContentHeight() - VIEWPORT_HEIGHT));
 
 test('a jump to the last section moves the position and reads nothing', async () => {
   await openFromBook();

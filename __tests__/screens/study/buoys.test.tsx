@@ -3,12 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { advanceTime, launchApp, pressButton, pressRadio } from '../../support/app';
 import { openTabFromRail } from '../../support/rail';
+import { renderAllTiles } from '../../support/tileList';
 
 const SAMPLE_INTERVAL_MS = 100;
 
 async function openBuoy(name) {
   const app = await launchApp();
   await pressButton(/IALA A and B/);
+  await renderAllTiles();
   await pressButton(name);
   return app;
 }
@@ -44,6 +46,7 @@ test('region B turns the port-hand mark green and keeps its shape', async () => 
 test('the list shows the lights of the selected region', async () => {
   await launchApp();
   await pressButton(/IALA A and B/);
+  await renderAllTiles();
   await pressRadio('IALA B');
   expect(screen.getByRole('button', { name: /Starboard hand/ })).toHaveTextContent(/Fl R/);
 });
@@ -92,6 +95,7 @@ test('under Reduce Motion the light does not flash', async () => {
 test('under Reduce Motion every light of the list has a timeline', async () => {
   await launchApp();
   await pressButton(/IALA A and B/);
+  await renderAllTiles();
   await pressRadio('Night');
   enableReduceMotion();
   expect(screen.getAllByTestId('rhythm-timeline', { includeHiddenElements: true })).toHaveLength(
@@ -104,4 +108,11 @@ test('a bookmark records the mark of the selected region', async () => {
   await pressRadio('IALA B');
   await pressButton('Add bookmark');
   expect(Object.keys(store.getState().bookmarks)).toEqual(['buoy:port-hand-b']);
+});
+
+test('IALA B, chosen on a mark, stays chosen on Back', async () => {
+  await openBuoy(/North cardinal/);
+  await pressRadio('IALA B');
+  await pressButton('Back');
+  expect(screen.getByRole('radio', { name: 'IALA B' })).toBeChecked();
 });

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, pressButton } from '../../support/app';
+import { renderAllTiles } from '../../support/tileList';
 
 async function openSignal(name) {
   const app = await launchApp();
   await pressButton(/Annex IV, illustrated/);
+  await renderAllTiles();
   await pressButton(name);
   return app;
 }

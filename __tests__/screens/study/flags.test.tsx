@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { loadOfficialText } from '../../../src/catalog/officialText';
 import { getByArabicText, launchApp, pressButton, pressRadio } from '../../support/app';
+import { renderAllTiles } from '../../support/tileList';
 
 async function openFlags() {
   const app = await launchApp();
   await pressButton(/Meanings and phonetics/);
+  await renderAllTiles();
   return app;
 }
 

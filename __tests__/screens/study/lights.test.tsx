@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, pressButton, pressElement, pressRadio } from '../../support/app';
 import { listDrawnLights, openVessel, searchVessels, setBearing } from '../../support/lights';
 import { openTabFromRail } from '../../support/rail';
+import { renderAllTiles } from '../../support/tileList';
 
 test('an Arabic query finds a vessel while the app is in English', async () => {
   await searchVessels('الالغام');
@@ -47,6 +48,7 @@ test('the mine-clearance balls are described as a triangle', async () => {
   await launchApp();
 
   await pressButton(/^Day shapes/);
+  await renderAllTiles();
 
   expect(screen.getAllByText(/^Three balls in a triangle/)).toHaveLength(2);
 });
@@ -113,9 +115,30 @@ test('a vessel and her day shape can each be bookmarked', async () => {
 test('a day shape links to the lights that replace it at night', async () => {
   await launchApp();
   await pressButton(/^Day shapes/);
+  await renderAllTiles();
   await pressButton('Aground');
 
   await pressButton('Aground, under 50 m');
 
   expect(listDrawnLights()).toEqual(['allRound', 'allRound', 'anchor']);
+});
+
+test('one degree abaft 112° the sternlight replaces the sidelight', async () => {
+  await openVessel('Power-driven, 50 m or more');
+  setBearing(112);
+  expect(screen.getByText('Starboard sidelight · 3 NM')).toBeOnTheScreen();
+
+  await pressButton('One degree more');
+
+  expect(screen.getByText('Sternlight · 3 NM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Starboard sidelight, not in sight')).toBeOnTheScreen();
+});
+
+test('from her port beam, her bow points to the left', async () => {
+  await openVessel('Power-driven, 50 m or more');
+
+  await pressButton('Port');
+
+  expect(listDrawnLights()).toContain('portSidelight');
+  expect(screen.getByText('Her bow points to your left')).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findStudyItem } from '../../../src/catalog/studyItems';
+import { SEARCHABLE_TOOLS } from '../../../src/catalog/tools';
+import { toolsMessages } from '../../../src/i18n/messages/tools';
 import { toggleBookmark } from '../../../src/store/study/bookmarksSlice';
 import { advanceTime, launchApp, pressButton } from '../../support/app';
 
@@ -41,4 +43,31 @@ test.each([
   await pressButton(/Bookmarks/);
   await pressButton(new RegExp(findStudyItem(item).titleEn));
   expect(screen.getByRole('button', { name: 'Remove bookmark' })).toBeOnTheScreen();
+});
+
+test('an Arabic result opens its chapter in Arabic while the app is in English', async () => {
+  await searchFor('الانكسار');
+  await pressButton(/Altitude corrections/);
+  expect(screen.getByText(/^\d+ of \d+$/)).toBeOnTheScreen();
+  expect(screen.getAllByText('الانكسار')).not.toHaveLength(0);
+});
+
+test("a match in a flag's Arabic meaning is shown at the top of its page", async () => {
+  await searchFor('الغواص');
+  await pressButton(/Flag A, Alfa/);
+  expect(screen.getByText('From your search')).toBeOnTheScreen();
+  expect(screen.getByText('غواص')).toBeOnTheScreen();
+});
+
+test('"morse lamp" opens the Morse trainer', async () => {
+  await searchFor('morse lamp');
+  await pressButton(/^Morse trainer/);
+  expect(screen.getByRole('heading', { name: 'Morse trainer' })).toBeOnTheScreen();
+});
+
+test.each(SEARCHABLE_TOOLS)('search names $id as the Tools tab does', ({ id, nameEn, nameAr }) => {
+  expect([nameEn, nameAr]).toEqual([
+    toolsMessages.en[`tool.${id}`],
+    toolsMessages.ar[`tool.${id}`],
+  ]);
 });

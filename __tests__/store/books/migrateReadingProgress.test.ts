@@ -25,5 +25,8 @@ test.each([
 });
 
 test('progress in a chapter without shifts keeps its position and share', () => {
-  expect(decodeVersion1('handbook-handover-and-standing-orders', 30)).toEqual({...createProgress(30), readRanges: [{ startPercent: 0, endPercent: 40 }] });
+  expect(decodeVersion1('handbook-handover-and-standing-orders', 30)).toEqual({
+    ...createProgress(30),
+    readRanges: [{ startPercent: 0, endPercent: 40 }],
+  });
 });

@@ -18,15 +18,38 @@ interface BuoyDayFigureProps extends SceneFrameProps {
 }
 
 /** A mark by day. Neither the picture nor its description names it. */
-export function BuoyDayFigure({ buoy, shape = getItemAt(buoy.shapes, 0), isThumbnail }: BuoyDayFigureProps) {
+export function BuoyDayFigure({
+  buoy,
+  shape = getItemAt(buoy.shapes, 0),
+  isThumbnail,
+}: BuoyDayFigureProps) {
   const { language } = useLanguage();
   return (
-    <SignalScene description={describeBuoy(buoy, language, shape)} isThumbnail={isThumbnail} foreground={
-// A coloured reflection could be taken for another band, so the mark only darkens the water.
-<G transform={[BODY_SHAPES[shape].width / WASH_WIDTH, 0, 0, 1, SCENE_WIDTH / 2, BASE_Y]} fill="none" strokeLinecap="round">
-<Path d="M-19 0h38M-15 3h33M-17 6h27M-7 9h19" stroke={PAINT_COLORS.black} strokeOpacity={0.2} strokeWidth={1.8} />
-<Path d="M-25 -2q5 1.4 11 0.6M-7 -1.4h9M13 -1.4q6 0.8 12 -0.6" stroke={PAINT_COLORS.white} strokeOpacity={0.55} strokeWidth={0.8} />
-</G>}>
+    <SignalScene
+      description={describeBuoy(buoy, language, shape)}
+      isThumbnail={isThumbnail}
+      foreground={
+        // A coloured reflection could be taken for another band, so the mark only darkens the water.
+        <G
+          transform={[BODY_SHAPES[shape].width / WASH_WIDTH, 0, 0, 1, SCENE_WIDTH / 2, BASE_Y]}
+          fill="none"
+          strokeLinecap="round"
+        >
+          <Path
+            d="M-19 0h38M-15 3h33M-17 6h27M-7 9h19"
+            stroke={PAINT_COLORS.black}
+            strokeOpacity={0.2}
+            strokeWidth={1.8}
+          />
+          <Path
+            d="M-25 -2q5 1.4 11 0.6M-7 -1.4h9M13 -1.4q6 0.8 12 -0.6"
+            stroke={PAINT_COLORS.white}
+            strokeOpacity={0.55}
+            strokeWidth={0.8}
+          />
+        </G>
+      }
+    >
       <BuoySymbol buoy={buoy} shape={shape} x={SCENE_WIDTH / 2} y={BASE_Y} />
     </SignalScene>
   );

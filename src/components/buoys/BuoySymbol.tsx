@@ -45,8 +45,9 @@ export function BuoySymbol({
         <Path
           d={topmark.d}
           fill={PAINT_COLORS[topmark.color ?? getItemAt(buoy.colors, 0)]}
-{...OUTLINE_PROPS} />
-<Shading d={topmark.d} profile="round" />
+          {...OUTLINE_PROPS}
+        />
+        <Shading d={topmark.d} profile="round" />
       </G>
       <G clipPath={`url(#${clipId})`}>
         {buoy.colors.map((color, index) => (
@@ -57,7 +58,7 @@ export function BuoySymbol({
           />
         ))}
       </G>
-<Shading d={body.d} profile="round" />
+      <Shading d={body.d} profile="round" />
       <Path d={body.d + body.seamPath} fill="none" {...OUTLINE_PROPS} />
     </G>
   );

@@ -4,7 +4,7 @@ import type { Buoy, BuoyColor, BuoyShape } from '../../domain/buoys/buoy';
 interface BodyShape {
   d: string;
   /** Hairlines at the rims and the fender, too thin to be taken for a band. */
-seamPath: string;
+  seamPath: string;
   width: number;
   height: number;
   /** Vertical stripes follow the sides of a tower, which is narrower than its float. */
@@ -12,12 +12,18 @@ seamPath: string;
 }
 
 export const BODY_SHAPES: Record<BuoyShape, BodyShape> = {
-  can: { d: 'M-20 0V-45Q-20 -48 -17 -48H17Q20 -48 20 -45V0Z', seamPath: 'M-20 -44.5H20M-20 -6H20', width: 40, height: 48 },
+  can: {
+    d: 'M-20 0V-45Q-20 -48 -17 -48H17Q20 -48 20 -45V0Z',
+    seamPath: 'M-20 -44.5H20M-20 -6H20',
+    width: 40,
+    height: 48,
+  },
   cone: { d: 'M-26 0L-1.5 -52H1.5L26 0Z', seamPath: 'M-23.2 -6H23.2', width: 52, height: 52 },
   sphere: { d: 'M-15 0A25 25 0 1 1 15 0Z', seamPath: 'M-20.7 -6H20.7', width: 50, height: 45 },
   pillar: {
     d: 'M-23 0V-9Q-23 -13 -19 -13H-13L-7 -54H7L13 -13H19Q23 -13 23 -9V0Z',
-    seamPath: 'M-13 -13H13M-23 -7H23M-7.4 -51H7.4', width: 46,
+    seamPath: 'M-13 -13H13M-23 -7H23M-7.4 -51H7.4',
+    width: 46,
     height: 54,
     tower: { baseWidth: 30, topWidth: 14 },
   },

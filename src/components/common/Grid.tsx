@@ -23,12 +23,12 @@ export function useColumnCount(columnCount = 2): number {
   const fittingColumnCount = Math.floor(
     (columnCount * Math.min(width, MAX_CONTENT_WIDTH)) / (MIN_GRID_WIDTH * textScale),
   );
-return Math.max(1, Math.min(preferredColumnCount, fittingColumnCount));
+  return Math.max(1, Math.min(preferredColumnCount, fittingColumnCount));
 }
 
 /** Equal cells in rows. A child with `flexGrow: 1` takes the height of its row. */
 export function Grid({ columnCount, children }: GridProps) {
-const shownColumnCount = useColumnCount(columnCount);
+  const shownColumnCount = useColumnCount(columnCount);
   // Rounding down keeps the last cell of a row from wrapping.
   const widthPercent = Math.floor(10_000 / shownColumnCount) / 100;
   return (

@@ -22,7 +22,12 @@ export function Shading({ d, profile }: ShadingProps) {
       <Defs>
         <LinearGradient id={id}>
           {PROFILES[profile].map((opacity, index, { length }) => (
-            <Stop key={index} offset={index / (length - 1)} stopColor={opacity > 0 ? PAINT_COLORS.white : SCENE_COLORS.day.shade} stopOpacity={Math.abs(opacity)} />
+            <Stop
+              key={index}
+              offset={index / (length - 1)}
+              stopColor={opacity > 0 ? PAINT_COLORS.white : SCENE_COLORS.day.shade}
+              stopOpacity={Math.abs(opacity)}
+            />
           ))}
         </LinearGradient>
       </Defs>

@@ -16,10 +16,18 @@ const SEA_HEIGHT = 28;
 const WATERLINE_HEIGHT = 16;
 
 const WAVES_PATH = 'q4 -1.2 8 0t8 0'.repeat(WIDE_SCENE_WIDTH / 16);
-const RIPPLE_PATH = buildScatterPath(14, { width: WIDE_SCENE_WIDTH, topY: 2, height: WATERLINE_HEIGHT }, 16);
+const RIPPLE_PATH = buildScatterPath(
+  14,
+  { width: WIDE_SCENE_WIDTH, topY: 2, height: WATERLINE_HEIGHT },
+  16,
+);
 const SKY_DETAILS = {
   // Stars stay small and dim, so that none can be taken for a white light.
-  night: { d: buildScatterPath(24, { width: WIDE_SCENE_WIDTH, topY: 0, height: 50 }, 0.2), strokeWidth: 0.5, strokeOpacity: 0.3 },
+  night: {
+    d: buildScatterPath(24, { width: WIDE_SCENE_WIDTH, topY: 0, height: 50 }, 0.2),
+    strokeWidth: 0.5,
+    strokeOpacity: 0.3,
+  },
   day: { d: 'M10 24h26M18 20h11M134 44h30M144 40h12', strokeWidth: 6.5, strokeOpacity: 0.45 },
 };
 
@@ -41,7 +49,16 @@ interface SignalSceneProps extends SceneFrameProps {
 }
 
 /** The sky and sea behind a mark, a hoist or a distress signal. */
-export function SignalScene({ description, isNight, isThumbnail, height = SCENE_HEIGHT, horizonY = height - SEA_HEIGHT, labels, children, foreground }: SignalSceneProps) {
+export function SignalScene({
+  description,
+  isNight,
+  isThumbnail,
+  height = SCENE_HEIGHT,
+  horizonY = height - SEA_HEIGHT,
+  labels,
+  children,
+  foreground,
+}: SignalSceneProps) {
   const id = useSvgId();
   const themeName = useTheme().name;
   const colors = isNight ? NIGHT_BACKDROP_COLORS : DAY_BACKDROP_COLORS[themeName];
@@ -62,17 +79,34 @@ export function SignalScene({ description, isNight, isThumbnail, height = SCENE_
           <Stop offset={0} stopColor={colors.zenith} />
           <Stop offset={horizonY / height} stopColor={colors.horizon} />
         </LinearGradient>
-        <LinearGradient id={`${id}sea`} gradientUnits="userSpaceOnUse" x2={0} y1={horizonY} y2={height}>
+        <LinearGradient
+          id={`${id}sea`}
+          gradientUnits="userSpaceOnUse"
+          x2={0}
+          y1={horizonY}
+          y2={height}
+        >
           <Stop offset={0} stopColor={colors.farSea} />
           <Stop offset={1} stopColor={colors.nearSea} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${id}sky)`} />
-      <Path {...SKY_DETAILS[isNight ? 'night' : 'day']} stroke={colors.skyDetail} strokeLinecap="round" />
+      <Path
+        {...SKY_DETAILS[isNight ? 'night' : 'day']}
+        stroke={colors.skyDetail}
+        strokeLinecap="round"
+      />
       <Rect y={horizonY} width={width} height={height - horizonY} fill={`url(#${id}sea)`} />
       <G transform={`translate(${offsetX} 0)`}>{children}</G>
       <Path d={`M0 ${waterlineY}${WAVES_PATH}V${height}H0Z`} fill={`url(#${id}sea)`} />
-      <Path d={RIPPLE_PATH} transform={`translate(0 ${waterlineY})`} stroke={colors.ripple} strokeOpacity={0.6} strokeWidth={0.6} strokeLinecap="round" />
+      <Path
+        d={RIPPLE_PATH}
+        transform={`translate(0 ${waterlineY})`}
+        stroke={colors.ripple}
+        strokeOpacity={0.6}
+        strokeWidth={0.6}
+        strokeLinecap="round"
+      />
       <G transform={`translate(${offsetX} 0)`}>{foreground}</G>
     </Diagram>
   );

@@ -4,7 +4,11 @@ import { createSeededRandom } from '../../domain/random';
 const SCATTER_SEED = 23;
 
 /** Returns `dashCount` horizontal dashes scattered over `band`: stars, or ripples on the sea. */
-export function buildScatterPath(dashCount: number, band: { width: number; topY: number; height: number }, maxLength: number): string {
+export function buildScatterPath(
+  dashCount: number,
+  band: { width: number; topY: number; height: number },
+  maxLength: number,
+): string {
   const random = createSeededRandom(SCATTER_SEED);
   const dashes = createRange(dashCount).map(() => {
     const x = Math.round(random() * band.width);

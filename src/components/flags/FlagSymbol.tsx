@@ -32,7 +32,7 @@ export function FlagSymbol({ design, x, y }: FlagSymbolProps) {
           />
         ))}
       </G>
-<Shading d={outlinePath} profile="cloth" />
+      <Shading d={outlinePath} profile="cloth" />
       <Path d={outlinePath} fill="none" stroke={PAINT_COLORS.steel} strokeWidth={0.6} />
     </G>
   );

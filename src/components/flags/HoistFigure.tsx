@@ -1,7 +1,6 @@
 import { G } from 'react-native-svg';
 import type { Flag } from '../../domain/flags/flag';
 import { useLanguage } from '../../i18n/useLanguage';
-import { PAINT_COLORS } from '../../styles/markColors';
 import { SignalMast } from '../diagrams/shipboardScenery';
 import {
   SCENE_HEIGHT,
@@ -30,8 +29,11 @@ interface HoistFigureProps extends SceneFrameProps {
 /** One or more flags on a halyard. Neither the picture nor its description names them. */
 export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
   const { language } = useLanguage();
-const flagWidth = Math.max(...flags.map(flag => FLAG_OUTLINES[flag.design.outline].width));
-const scale = Math.min(flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE, MAX_HOIST_WIDTH / flagWidth);
+  const flagWidth = Math.max(...flags.map(flag => FLAG_OUTLINES[flag.design.outline].width));
+  const scale = Math.min(
+    flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE,
+    MAX_HOIST_WIDTH / flagWidth,
+  );
   const hoistHeight = scale * SLOT_HEIGHT * flags.length;
   const height = Math.max(SCENE_HEIGHT, TOP_MARGIN + hoistHeight + BOTTOM_MARGIN);
   const left = (SCENE_WIDTH + MAST_CLEARANCE - scale * flagWidth) / 2;
@@ -41,20 +43,21 @@ const scale = Math.min(flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE, MAX
       height={height}
       description={describeHoist(flags, language)}
       isThumbnail={isThumbnail}
-foreground={
-<>
-<SignalMast sceneHeight={height} halyardX={left} />
-      <G transform={`translate(${left} ${top}) scale(${scale})`}>
-        {flags.map(({ design }, index) => (
-          <FlagSymbol
-            key={index}
-            design={design}
-            x={0}
-            y={(index + 0.5) * SLOT_HEIGHT - FLAG_OUTLINES[design.outline].height / 2}
-          />
-        ))}
-      </G>
-</>
-} />
+      foreground={
+        <>
+          <SignalMast sceneHeight={height} halyardX={left} />
+          <G transform={`translate(${left} ${top}) scale(${scale})`}>
+            {flags.map(({ design }, index) => (
+              <FlagSymbol
+                key={index}
+                design={design}
+                x={0}
+                y={(index + 0.5) * SLOT_HEIGHT - FLAG_OUTLINES[design.outline].height / 2}
+              />
+            ))}
+          </G>
+        </>
+      }
+    />
   );
 }

@@ -9,12 +9,12 @@ interface DayVesselGroupProps {
   vessel: Vessel;
   bearingDeg: number;
   placement: VesselPlacement;
-isDetailed?: boolean;
+  isDetailed?: boolean;
 }
 
 /** A vessel in daylight with its day shapes, as an SVG group. */
 export function DayVesselGroup(props: DayVesselGroupProps) {
-const { vessel, bearingDeg, placement } = props;
+  const { vessel, bearingDeg, placement } = props;
   const projectPoint = createProjector(bearingDeg);
   return (
     <G>

@@ -12,13 +12,24 @@ interface HullGroupProps {
   bearingDeg: number;
   placement: VesselPlacement;
   timeOfDay: TimeOfDay;
-/** Adds windows, rails and other markings, for a picture that is large enough to show them. */
-isDetailed?: boolean;
+  /** Adds windows, rails and other markings, for a picture that is large enough to show them. */
+  isDetailed?: boolean;
 }
 
 /** A vessel's hull, tow and rigging seen from `bearingDeg`, as an SVG group. */
-export function HullGroup({ vessel, bearingDeg, placement, timeOfDay, isDetailed }: HullGroupProps) {
-  const { sparPath, wirePath, surfaces } = buildHullPaths(vessel, bearingDeg, timeOfDay, isDetailed);
+export function HullGroup({
+  vessel,
+  bearingDeg,
+  placement,
+  timeOfDay,
+  isDetailed,
+}: HullGroupProps) {
+  const { sparPath, wirePath, surfaces } = buildHullPaths(
+    vessel,
+    bearingDeg,
+    timeOfDay,
+    isDetailed,
+  );
   const scale = placement.unitsPerM / PATH_UNITS_PER_M;
   const stroke = SCENE_COLORS[timeOfDay].spar;
   return (

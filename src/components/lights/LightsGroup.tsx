@@ -14,7 +14,8 @@ export const DEFAULT_LAMP_RADIUS = 3.4;
 /** Marks a flashing light, also in a still picture. In lamp radii. */
 const RAYS_PATH = 'M1.2 1.2l1 1M-1.2 1.2l-1 1M1.2 -1.2l1 -1M-1.2 -1.2l-1 -1M1.7 0h1.4M-1.7 0h-1.4';
 /** Glints on the water below a light, relative to the waterline. In lamp radii. */
-const REFLECTION_PATH = 'm-0.8 1h1.6m-2 0.9h2m-1.3 0.9h2.1m-2.9 1h2.2m-1.4 1.1h2.3m-3 1.2h1.8m-0.7 1.3h1.5m-2 1.4h1';
+const REFLECTION_PATH =
+  'm-0.8 1h1.6m-2 0.9h2m-1.3 0.9h2.1m-2.9 1h2.2m-1.4 1.1h2.3m-3 1.2h1.8m-0.7 1.3h1.5m-2 1.4h1';
 
 const GlowGradients = memo(function GlowGradients({ idPrefix }: { idPrefix: string }) {
   return (
@@ -43,7 +44,13 @@ const Lamp = memo(function Lamp({ light, idPrefix, waterlineY }: LampProps) {
   const glow = `url(#${idPrefix}${light.color})`;
   return (
     <>
-      <Path d={`M0 ${waterlineY}${REFLECTION_PATH}`} stroke={color} strokeOpacity={0.22} strokeWidth={0.28} strokeLinecap="round" />
+      <Path
+        d={`M0 ${waterlineY}${REFLECTION_PATH}`}
+        stroke={color}
+        strokeOpacity={0.22}
+        strokeWidth={0.28}
+        strokeLinecap="round"
+      />
       <Circle r={4.6} fill={glow} />
       <Circle testID={`lamp-${light.kind}`} r={1} fill={color} />
       {light.flash && <Path d={RAYS_PATH} stroke={color} strokeWidth={0.3} strokeLinecap="round" />}

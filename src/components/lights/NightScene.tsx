@@ -21,8 +21,8 @@ interface NightSceneProps {
   /** Runs the flashing lights. Pass false while the screen is out of focus. */
   isAnimated?: boolean;
   lampRadius?: number;
-isDetailed?: boolean;
-callouts?: readonly LightCallout[];
+  isDetailed?: boolean;
+  callouts?: readonly LightCallout[];
 }
 
 export function NightScene({
@@ -30,17 +30,31 @@ export function NightScene({
   bearingDeg,
   description,
   isHullHidden,
-isDetailed = true,
-callouts,
+  isDetailed = true,
+  callouts,
   ...lightProps
 }: NightSceneProps) {
   const view = { bearingDeg, placement: fitVessel(vessel, bearingDeg, SCENE_FRAME) };
   return (
-    <Diagram {...SCENE_SIZE} description={description} labels={callouts?.flatMap(callout => callout.labels)} isTextSizeFixed>
+    <Diagram
+      {...SCENE_SIZE}
+      description={description}
+      labels={callouts?.flatMap(callout => callout.labels)}
+      isTextSizeFixed
+    >
       <Seascape timeOfDay="night" />
-      {!isHullHidden && <HullGroup vessel={vessel} timeOfDay="night" isDetailed={isDetailed} {...view} />}
+      {!isHullHidden && (
+        <HullGroup vessel={vessel} timeOfDay="night" isDetailed={isDetailed} {...view} />
+      )}
       {vessel.illumination && <IlluminationGroup illumination={vessel.illumination} {...view} />}
-{callouts && <Path d={callouts.map(callout => callout.leaderPath).join('')} stroke={CALLOUT_COLORS.detail} strokeOpacity={0.7} strokeWidth={0.5} />}
+      {callouts && (
+        <Path
+          d={callouts.map(callout => callout.leaderPath).join('')}
+          stroke={CALLOUT_COLORS.detail}
+          strokeOpacity={0.7}
+          strokeWidth={0.5}
+        />
+      )}
       <LightsGroup vessel={vessel} {...view} {...lightProps} />
     </Diagram>
   );

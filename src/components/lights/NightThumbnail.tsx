@@ -12,7 +12,7 @@ export const NightThumbnail = memo(function NightThumbnail({ vessel }: { vessel:
     <NightScene
       vessel={vessel}
       bearingDeg={THUMBNAIL_BEARING_DEG}
-isDetailed={false}
+      isDetailed={false}
       lampRadius={THUMBNAIL_LAMP_RADIUS}
     />
   );

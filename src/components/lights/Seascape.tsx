@@ -10,11 +10,19 @@ export const SCENE_ASPECT_RATIO = SCENE_SIZE.width / SCENE_SIZE.height;
 export const HORIZON_Y = 164;
 const SEA_HEIGHT = SCENE_SIZE.height - HORIZON_Y;
 
-const RIPPLE_PATH = buildScatterPath(26, { width: SCENE_SIZE.width, topY: HORIZON_Y + 4, height: SEA_HEIGHT }, 30);
+const RIPPLE_PATH = buildScatterPath(
+  26,
+  { width: SCENE_SIZE.width, topY: HORIZON_Y + 4, height: SEA_HEIGHT },
+  30,
+);
 
 const SKY_DETAILS = {
   // Stars stay small and dim, so that none can be taken for a white light.
-  night: { d: buildScatterPath(46, { width: SCENE_SIZE.width, topY: 0, height: 130 }, 0.3), strokeWidth: 0.9, strokeOpacity: 0.3 },
+  night: {
+    d: buildScatterPath(46, { width: SCENE_SIZE.width, topY: 0, height: 130 }, 0.3),
+    strokeWidth: 0.9,
+    strokeOpacity: 0.3,
+  },
   day: { d: 'M26 46h50M42 38h20M218 66h58M238 58h22', strokeWidth: 12, strokeOpacity: 0.45 },
 };
 

@@ -42,19 +42,25 @@ const Arc = memo(function Arc({ arc, isInSight }: { arc: SectorArc; isInSight: b
     buildRingSectorPath(CENTER, innerRadius, radius, light.arcStartDeg, light.arcEndDeg);
   return (
     <>
-      <Path d={buildPath(0)} fill={color} fillOpacity={light.color === 'white' ? wedgeOpacity / 4 : wedgeOpacity} />
+      <Path
+        d={buildPath(0)}
+        fill={color}
+        fillOpacity={light.color === 'white' ? wedgeOpacity / 4 : wedgeOpacity}
+      />
       <Path d={buildPath(radius - thickness)} fill={color} fillOpacity={edgeOpacity} />
     </>
   );
 });
 
 const ObserverMarker = memo(function ObserverMarker() {
-const { colors } = useTheme();
-return (<>
-<Circle r={12} fill={colors.accent} stroke={colors.onSlate} strokeWidth={1.5} />
-<Path d={EYE_PATH} fill={colors.onSlate} />
-<Circle r={2.4} fill={colors.accent} />
-</>);
+  const { colors } = useTheme();
+  return (
+    <>
+      <Circle r={12} fill={colors.accent} stroke={colors.onSlate} strokeWidth={1.5} />
+      <Path d={EYE_PATH} fill={colors.onSlate} />
+      <Circle r={2.4} fill={colors.accent} />
+    </>
+  );
 });
 
 interface SectorViewProps {
@@ -70,7 +76,7 @@ export function SectorView({ lights, bearingDeg, description }: SectorViewProps)
   const observer = getPolarPoint(CENTER, OBSERVER_ORBIT_RADIUS, bearingDeg);
   return (
     <Diagram width={CANVAS_SIZE} height={CANVAS_SIZE} description={description}>
-<Circle cx={CENTER.x} cy={CENTER.y} r={FACE_RADIUS} fill={colors.card} />
+      <Circle cx={CENTER.x} cy={CENTER.y} r={FACE_RADIUS} fill={colors.card} />
       <BearingScale center={CENTER} radius={SCALE_RADIUS} color={colors.onSlateMuted} />
       {arcs.map(arc => (
         <Arc key={arc.key} arc={arc} isInSight={isBearingInArc(arc.light, bearingDeg)} />
@@ -85,9 +91,9 @@ export function SectorView({ lights, bearingDeg, description }: SectorViewProps)
         strokeDasharray={[3, 3]}
       />
       <VesselPlan {...CENTER} headingDeg={0} length={40} color={colors.onSlate} />
-<G transform={[1, 0, 0, 1, observer.x, observer.y]}>
-<ObserverMarker />
-</G>
+      <G transform={[1, 0, 0, 1, observer.x, observer.y]}>
+        <ObserverMarker />
+      </G>
     </Diagram>
   );
 }

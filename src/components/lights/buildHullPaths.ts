@@ -37,7 +37,12 @@ function buildMarkingStroke(marking: ProjectedMarking, timeOfDay: TimeOfDay) {
 }
 
 /** `isDetailed` adds the markings, which a thumbnail or a distant vessel is too small to show. */
-export function buildHullPaths(vessel: Vessel, bearingDeg: number, timeOfDay: TimeOfDay, isDetailed = false) {
+export function buildHullPaths(
+  vessel: Vessel,
+  bearingDeg: number,
+  timeOfDay: TimeOfDay,
+  isDetailed = false,
+) {
   const { parts, spars, wires } = projectHull(vessel, bearingDeg, isDetailed);
   return {
     sparPath: spars.map(buildLinePath).join(''),

@@ -26,9 +26,11 @@ export function describeVisibleLights(
 export function formatLightGroup(
   t: TFunction<'lights'>,
   { light, lightCount }: LightGroup,
-mast?: 'forward' | 'after',
+  mast?: 'forward' | 'after',
 ): string {
-  const kindName = mast ? t(`masthead.${mast}`) : t(`kind.${light.kind}`, { color: t(`color.${light.color}`) });
+  const kindName = mast
+    ? t(`masthead.${mast}`)
+    : t(`kind.${light.kind}`, { color: t(`color.${light.color}`) });
   const name = light.isOnTow ? t('onTow', { name: kindName }) : kindName;
   return lightCount > 1 ? `${name}\u00a0×\u00a0${lightCount}` : name;
 }

@@ -28,7 +28,12 @@ function findFreeBox(anchor: Point, { width, height }: Size, obstacles: Box[], c
   const outwardSign = anchor.x < canvas.width / 2 ? -1 : 1;
   for (const offset of OFFSETS) {
     for (const sign of [outwardSign, -outwardSign]) {
-      const box = { x: anchor.x + sign * (offset.x + width / 2), y: anchor.y + offset.y, width, height };
+      const box = {
+        x: anchor.x + sign * (offset.x + width / 2),
+        y: anchor.y + offset.y,
+        width,
+        height,
+      };
       const isInside =
         Math.abs(box.x - canvas.width / 2) <= (canvas.width - width) / 2 - BOX_MARGIN &&
         Math.abs(box.y - canvas.height / 2) <= (canvas.height - height) / 2;
@@ -62,7 +67,8 @@ export function layOutCallouts<Callout extends { anchor: Point; size: Size }>(
   return callouts.flatMap(callout => {
     const { anchor, size } = callout;
     const box =
-      findFreeBox(anchor, size, [hullBox, ...obstacles], canvas) ?? findFreeBox(anchor, size, obstacles, canvas);
+      findFreeBox(anchor, size, [hullBox, ...obstacles], canvas) ??
+      findFreeBox(anchor, size, obstacles, canvas);
     if (!box) return [];
     obstacles.push(box);
     return { ...callout, box, leaderPath: buildLeaderPath(anchor, box) };

@@ -33,7 +33,9 @@ interface CalloutText {
 
 /** Tells the two masthead lights of a larger vessel apart. */
 function findMast(light: Light, lights: readonly Light[]) {
-  const other = lights.find(({ kind, forwardM }) => kind === 'masthead' && forwardM !== light.forwardM);
+  const other = lights.find(
+    ({ kind, forwardM }) => kind === 'masthead' && forwardM !== light.forwardM,
+  );
   if (light.kind !== 'masthead' || !other) return undefined;
   return light.forwardM > other.forwardM ? 'forward' : 'after';
 }
@@ -45,29 +47,41 @@ export function buildLightCallouts(view: VesselView, { t, formatRange, fontSize 
   const lamps = projectLights(vessel, bearingDeg, isMakingWay)
     .map(lamp => ({ light: lamp.light, ...getCanvasPoint(lamp, placement) }))
     .sort((left, right) => left.y - right.y);
-  const groups = groupItems(lamps, ({ light }) => `${light.kind}:${light.color}:${light.forwardM}:${light.starboardM}`);
+  const groups = groupItems(
+    lamps,
+    ({ light }) => `${light.kind}:${light.color}:${light.forwardM}:${light.starboardM}`,
+  );
   const lineCount = groups.size > MAX_TWO_LINE_COUNT ? 1 : 2;
   const lineHeight = fontSize * LINE_HEIGHT;
   const callouts = [...groups].map(([id, members]) => {
     const { light, ...anchor } = getItemAt(members, 0);
-    const name = formatLightGroup(t, { id, light, lightCount: members.length }, findMast(light, vessel.lights));
-    const size = { width: name.length * fontSize * CHARACTER_WIDTH, height: lineCount * lineHeight };
+    const name = formatLightGroup(
+      t,
+      { id, light, lightCount: members.length },
+      findMast(light, vessel.lights),
+    );
+    const size = {
+      width: name.length * fontSize * CHARACTER_WIDTH,
+      height: lineCount * lineHeight,
+    };
     return { anchor, size, lines: [name, formatRange(light)].slice(0, lineCount) };
   });
 
-  return layOutCallouts(callouts, lamps, HULL_BOX, SCENE_SIZE).map(({ box, leaderPath, lines }) => ({
-    box,
-    leaderPath,
-    labels: lines.map((text, index): DiagramLabel => ({
-      text,
-      fontSize,
-      x: box.x,
-      y: box.y + (index - (lineCount - 1) / 2) * lineHeight,
-      width: SCENE_SIZE.width,
-      color: index === 0 ? CALLOUT_COLORS.name : CALLOUT_COLORS.detail,
-      weight: index === 0 ? 'semibold' : 'regular',
-    })),
-  }));
+  return layOutCallouts(callouts, lamps, HULL_BOX, SCENE_SIZE).map(
+    ({ box, leaderPath, lines }) => ({
+      box,
+      leaderPath,
+      labels: lines.map((text, index): DiagramLabel => ({
+        text,
+        fontSize,
+        x: box.x,
+        y: box.y + (index - (lineCount - 1) / 2) * lineHeight,
+        width: SCENE_SIZE.width,
+        color: index === 0 ? CALLOUT_COLORS.name : CALLOUT_COLORS.detail,
+        weight: index === 0 ? 'semibold' : 'regular',
+      })),
+    }),
+  );
 }
 
 export type LightCallout = ReturnType<typeof buildLightCallouts>[number];

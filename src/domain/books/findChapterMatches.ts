@@ -22,7 +22,8 @@ function locateInFormula(text: string, range: TextRange, blockIndex: number) {
   const lines = text.split('\n');
   const precedingText = text.slice(0, range.startIndex);
   const lineIndex = precedingText.split('\n').length - 1;
-  const centerColumn = (range.startIndex + range.endIndex) / 2 - precedingText.lastIndexOf('\n') - 1;
+  const centerColumn =
+    (range.startIndex + range.endIndex) / 2 - precedingText.lastIndexOf('\n') - 1;
   return {
     position: { blockIndex, blockFraction: lineIndex / lines.length },
     columnFraction: centerColumn / Math.max(...lines.map(line => line.length)),
@@ -41,7 +42,12 @@ export function findChapterMatches(blocks: readonly Block[], query: string): Cha
       for (const range of findMatches(content.text)) {
         const textFraction = (precedingLength + range.startIndex) / blockLength;
         const blockFraction = block.kind === 'figure' ? CAPTION_BLOCK_FRACTION : textFraction;
-        matches.push({ ...range, content, position: { blockIndex, blockFraction }, ...(block.kind === 'formula' && locateInFormula(content.text, range, blockIndex)) });
+        matches.push({
+          ...range,
+          content,
+          position: { blockIndex, blockFraction },
+          ...(block.kind === 'formula' && locateInFormula(content.text, range, blockIndex)),
+        });
       }
       precedingLength += content.text.length;
     }
@@ -50,7 +56,10 @@ export function findChapterMatches(blocks: readonly Block[], query: string): Cha
 }
 
 /** Returns up to `MAX_HIGHLIGHT_COUNT` matches around `matchIndex`, most of them after it. */
-export function selectMatchesNear(matches: readonly ChapterMatch[], matchIndex: number): readonly ChapterMatch[] {
+export function selectMatchesNear(
+  matches: readonly ChapterMatch[],
+  matchIndex: number,
+): readonly ChapterMatch[] {
   const excessCount = matches.length - MAX_HIGHLIGHT_COUNT;
   if (excessCount <= 0) return matches;
   const startIndex = Math.min(excessCount, Math.max(0, matchIndex - MAX_HIGHLIGHT_COUNT / 5));

@@ -16,10 +16,10 @@ const colorSchema = z.enum([
 /** Coordinates are those of the `SignalScene` canvas. */
 const pictureSchema = z.strictObject({
   isNight: z.boolean(),
-/** The scenery in which the shapes stand. */
-setting: z.enum(['afloat', 'deck', 'mast', 'wheelhouse', 'aerial']),
-/** A vessel afloat behind the shapes, amidships at `x`. */
-vessel: z.strictObject({ id: z.string(), x: z.number(), unitsPerM: z.number() }).optional(),
+  /** The scenery in which the shapes stand. */
+  setting: z.enum(['afloat', 'deck', 'mast', 'wheelhouse', 'aerial']),
+  /** A vessel afloat behind the shapes, amidships at `x`. */
+  vessel: z.strictObject({ id: z.string(), x: z.number(), unitsPerM: z.number() }).optional(),
   shapes: z.array(
     z.strictObject({
       d: z.string(),
@@ -27,8 +27,8 @@ vessel: z.strictObject({ id: z.string(), x: z.number(), unitsPerM: z.number() })
       opacity: z.number().min(0).max(1).optional(),
       /** With a width the path is stroked; without one it is filled. */
       strokeWidth: z.number().positive().optional(),
-isShaded: z.boolean().optional(),
-transform: z.string().optional(),
+      isShaded: z.boolean().optional(),
+      transform: z.string().optional(),
     }),
   ),
   /** Text that is the same in both languages, such as "SOS". */

@@ -20,8 +20,8 @@ export function getAspect(bearingDeg: number): Aspect {
 
 /** Returns the direction in which the observer sees the vessel's bow point. */
 export function getApparentHeading(bearingDeg: number): 'towards' | 'away' | 'left' | 'right' {
-const signedBearingDeg = normalizeSignedAngle(bearingDeg);
-if (signedBearingDeg === 0) return 'towards';
-if (Math.abs(signedBearingDeg) === ASTERN_DEG) return 'away';
-return signedBearingDeg > 0 ? 'right' : 'left';
+  const signedBearingDeg = normalizeSignedAngle(bearingDeg);
+  if (signedBearingDeg === 0) return 'towards';
+  if (Math.abs(signedBearingDeg) === ASTERN_DEG) return 'away';
+  return signedBearingDeg > 0 ? 'right' : 'left';
 }

@@ -39,9 +39,9 @@ function createPart(material: Material, base: VesselPoint[], top: VesselPoint[])
 }
 
 function buildSolidPart(solid: Solid): MeshPart {
-const base = buildOutline(solid, solid.base, 0);
-const top = buildOutline(solid, solid.top, solid.sheerM);
-return { ...createPart(solid.material, base, top), markings: buildMarkings(solid, base, top) };
+  const base = buildOutline(solid, solid.base, 0);
+  const top = buildOutline(solid, solid.top, solid.sheerM);
+  return { ...createPart(solid.material, base, top), markings: buildMarkings(solid, base, top) };
 }
 
 /** Converts a record of content/hulls.json to vertices. */

@@ -42,7 +42,7 @@ const solidSchema = z.object({
   taperM: z.number().default(0),
   /** How much higher the top is at its forward end than at its after end. */
   sheerM: z.number().default(0),
-details: z.array(z.enum(['windows', 'ribs', 'band', 'strakes', 'rail'])).default([]),
+  details: z.array(z.enum(['windows', 'ribs', 'band', 'strakes', 'rail'])).default([]),
 });
 
 export type Solid = z.infer<typeof solidSchema>;
@@ -66,14 +66,14 @@ export type HullRecord = z.infer<typeof hullRecordSchema>;
 
 /** Level rows of equal dashes, such as windows. Seen from outside, a row runs from left to right. */
 export interface Marking<Point = VesselPoint> {
-material: Material;
-opacity: number;
-thicknessM: number;
-/** A dash's length as a share of the pitch. */
-dashFraction: number;
-/** True for a rail, which is drawn after every part of its hull. */
-isInFront: boolean;
-rows: { start: Point; end: Point; dashCount: number }[];
+  material: Material;
+  opacity: number;
+  thicknessM: number;
+  /** A dash's length as a share of the pitch. */
+  dashFraction: number;
+  /** True for a rail, which is drawn after every part of its hull. */
+  isInFront: boolean;
+  rows: { start: Point; end: Point; dashCount: number }[];
 }
 
 /** A convex part. Its sides join `base[i]` to `top[i]`; a sheet has an empty `top`. */
@@ -82,7 +82,7 @@ export interface MeshPart {
   center: VesselPoint;
   base: VesselPoint[];
   top: VesselPoint[];
-markings: Marking[];
+  markings: Marking[];
 }
 
 export interface Hull extends Omit<HullRecord, 'solids' | 'panels'> {

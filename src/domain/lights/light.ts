@@ -47,10 +47,13 @@ export function isBearingInArc(light: Light, bearingDeg: number): boolean {
 
 /** Returns the arc on a scale from 0 to 360, where one that crosses the bow has two spans. */
 export function listArcSpans(light: Light): { startDeg: number; endDeg: number }[] {
-const startDeg = normalizeBearing(light.arcStartDeg);
-const endDeg = startDeg + getArcWidthDeg(light);
-if (endDeg <= FULL_CIRCLE_DEG) return [{ startDeg, endDeg }];
-return [{ startDeg: 0, endDeg: endDeg - FULL_CIRCLE_DEG }, { startDeg, endDeg: FULL_CIRCLE_DEG }];
+  const startDeg = normalizeBearing(light.arcStartDeg);
+  const endDeg = startDeg + getArcWidthDeg(light);
+  if (endDeg <= FULL_CIRCLE_DEG) return [{ startDeg, endDeg }];
+  return [
+    { startDeg: 0, endDeg: endDeg - FULL_CIRCLE_DEG },
+    { startDeg, endDeg: FULL_CIRCLE_DEG },
+  ];
 }
 
 export function isLightOn({ flash }: Light, elapsedMs: number): boolean {

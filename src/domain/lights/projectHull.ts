@@ -14,7 +14,7 @@ export interface ProjectedPart {
   outline: ViewPoint[];
   /** Visible sides turned away from a light source on the observer's left. `shade` is 0 to 1. */
   shadedFaces: { vertices: ViewPoint[]; shade: number }[];
-markings: ProjectedMarking[];
+  markings: ProjectedMarking[];
 }
 
 export interface ProjectedHull {
@@ -55,10 +55,16 @@ function computeConvexOutline(points: ViewPoint[]): ViewPoint[] {
 
 /** Keeps the rows on the sides that face the observer. */
 function projectMarkings(markings: Marking[], projectPoint: Projector): ProjectedMarking[] {
-return markings.map(marking => ({
-...marking,
-rows: marking.rows.map(({ start, end, dashCount }) => ({ start: projectPoint(start), end: projectPoint(end), dashCount })).filter(({ start, end }) => end.rightM > start.rightM),
-}));
+  return markings.map(marking => ({
+    ...marking,
+    rows: marking.rows
+      .map(({ start, end, dashCount }) => ({
+        start: projectPoint(start),
+        end: projectPoint(end),
+        dashCount,
+      }))
+      .filter(({ start, end }) => end.rightM > start.rightM),
+  }));
 }
 
 function projectPart(part: MeshPart, projectPoint: Projector, isDetailed: boolean): ProjectedPart {
@@ -79,28 +85,43 @@ function projectPart(part: MeshPart, projectPoint: Projector, isDetailed: boolea
     depthM: projectPoint(part.center).depthM,
     outline: computeConvexOutline([...base, ...top]),
     shadedFaces,
-markings: isDetailed ? projectMarkings(part.markings.filter(marking => !marking.isInFront), projectPoint) : [],
+    markings: isDetailed
+      ? projectMarkings(
+          part.markings.filter(marking => !marking.isInFront),
+          projectPoint,
+        )
+      : [],
   };
 }
 
 function projectParts(hull: Hull, projectPoint: Projector, isDetailed: boolean): ProjectedPart[] {
-const parts = hull.parts.map(part => projectPart(part, projectPoint, isDetailed)).sort(compareDepths);
-if (isDetailed) {
-const rails = hull.parts.flatMap(part => part.markings).filter(marking => marking.isInFront);
-getItemAt(parts, parts.length - 1).markings.push(...projectMarkings(rails, projectPoint));
-}
-return parts;
+  const parts = hull.parts
+    .map(part => projectPart(part, projectPoint, isDetailed))
+    .sort(compareDepths);
+  if (isDetailed) {
+    const rails = hull.parts.flatMap(part => part.markings).filter(marking => marking.isInFront);
+    getItemAt(parts, parts.length - 1).markings.push(...projectMarkings(rails, projectPoint));
+  }
+  return parts;
 }
 
-function projectVesselParts({ hull, tow }: Vessel, projectPoint: Projector, isDetailed: boolean): ProjectedPart[] {
+function projectVesselParts(
+  { hull, tow }: Vessel,
+  projectPoint: Projector,
+  isDetailed: boolean,
+): ProjectedPart[] {
   const ownParts = projectParts(hull, projectPoint, isDetailed);
   if (!tow) return ownParts;
-  const towParts = projectParts(tow.hull, point =>
-    projectPoint({
-      forwardM: point.forwardM + tow.origin.forwardM,
-      starboardM: point.starboardM + tow.origin.starboardM,
-      heightM: point.heightM,
-    }), isDetailed);
+  const towParts = projectParts(
+    tow.hull,
+    point =>
+      projectPoint({
+        forwardM: point.forwardM + tow.origin.forwardM,
+        starboardM: point.starboardM + tow.origin.starboardM,
+        heightM: point.heightM,
+      }),
+    isDetailed,
+  );
   const isTowFarther = projectPoint(tow.origin).depthM > 0;
   return isTowFarther ? [...towParts, ...ownParts] : [...ownParts, ...towParts];
 }

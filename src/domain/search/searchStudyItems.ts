@@ -103,5 +103,9 @@ export function searchStudyItems(
       ({ match: left }, { match: right }) =>
         left.rank - right.rank || left.tieBreaker - right.tieBreaker,
     )
-    .map(({ item, match }) => ({ item, ...match.excerpt, isTitleMatch: Boolean(match.isTitleMatch) }));
+    .map(({ item, match }) => ({
+      item,
+      ...match.excerpt,
+      isTitleMatch: Boolean(match.isTitleMatch),
+    }));
 }

@@ -15,7 +15,7 @@ import { CitationLink } from './CitationLink';
 interface TermSheetProps {
   term: GlossaryTerm;
   /** Its words are highlighted in the definitions. */
-query?: string;
+  query?: string;
   isVisible: boolean;
   onClose(): void;
 }
@@ -23,7 +23,7 @@ query?: string;
 function DefinitionSheet({ term, query = '', isVisible, onClose }: TermSheetProps) {
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
-const getTextProps = (text: string) => ({ text, matches: findQueryMatches(text, query) });
+  const getTextProps = (text: string) => ({ text, matches: findQueryMatches(text, query) });
   return (
     <BottomSheet
       isVisible={isVisible}

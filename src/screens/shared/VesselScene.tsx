@@ -16,7 +16,7 @@ export interface VesselSceneProps {
   mode: SceneMode;
   isMakingWay: boolean;
   bearingDeg: number;
-callouts?: readonly LightCallout[];
+  callouts?: readonly LightCallout[];
 }
 
 export function VesselScene({ vessel, mode, isMakingWay, bearingDeg, callouts }: VesselSceneProps) {
@@ -36,7 +36,7 @@ export function VesselScene({ vessel, mode, isMakingWay, bearingDeg, callouts }:
       isMakingWay={isMakingWay}
       description={t('sceneDescription', { lights })}
       isHullHidden={mode === 'lightsOnly'}
-callouts={callouts}
+      callouts={callouts}
       isAnimated={isScreenActive}
     />
   );

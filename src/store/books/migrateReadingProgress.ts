@@ -26,8 +26,8 @@ function shiftBlockIndex(chapterId: string, blockIndex: number): number {
 export function migrateReadingProgressV1(data: unknown): unknown {
   const progress = progressV1Schema.parse(data);
   for (const [chapterId, chapter] of Object.entries(progress)) {
-const { position, readFraction } = chapter;
-chapter.readRanges = createReadRanges(readFraction);
+    const { position, readFraction } = chapter;
+    chapter.readRanges = createReadRanges(readFraction);
     position.blockIndex = shiftBlockIndex(chapterId, position.blockIndex);
   }
   return progress;

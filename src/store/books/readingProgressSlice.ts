@@ -6,13 +6,18 @@ import {
   type ChapterProgress,
   type ReadingProgress,
 } from '../../domain/books/readingProgress';
-import { addReadRange, computeReadFraction, createReadRanges, type ReadRange } from '../../domain/books/readRanges';
+import {
+  addReadRange,
+  computeReadFraction,
+  createReadRanges,
+  type ReadRange,
+} from '../../domain/books/readRanges';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { migrateReadingProgressV1 } from './migrateReadingProgress';
 
 interface ProgressUpdate extends Pick<ChapterProgress, 'position' | 'readAtMs'> {
-chapterId: string;
-addedRanges: ReadRange[];
+  chapterId: string;
+  addedRanges: ReadRange[];
 }
 
 export const readingProgressSlice = createSlice({
@@ -23,17 +28,29 @@ export const readingProgressSlice = createSlice({
       prepare: (update: Omit<ProgressUpdate, 'readAtMs'>) => ({
         payload: { ...update, readAtMs: Date.now() },
       }),
-reducer(state, { payload }: PayloadAction<ProgressUpdate>) {
-const { chapterId, addedRanges, ...progress } = payload;
-const readRanges = addedRanges.reduce(addReadRange, state[chapterId]?.readRanges ?? []);
-state[chapterId] = { ...progress, readRanges, readFraction: computeReadFraction(readRanges) };
-},
-},
-setChapterFinished(state, { payload }: PayloadAction<{ chapterId: string; isFinished: boolean }>) {
-const readFraction = Number(payload.isFinished);
-state[payload.chapterId] = {
-position: CHAPTER_START, readAtMs: 0, ...state[payload.chapterId], readRanges: createReadRanges(readFraction), readFraction };
-},
+      reducer(state, { payload }: PayloadAction<ProgressUpdate>) {
+        const { chapterId, addedRanges, ...progress } = payload;
+        const readRanges = addedRanges.reduce(addReadRange, state[chapterId]?.readRanges ?? []);
+        state[chapterId] = {
+          ...progress,
+          readRanges,
+          readFraction: computeReadFraction(readRanges),
+        };
+      },
+    },
+    setChapterFinished(
+      state,
+      { payload }: PayloadAction<{ chapterId: string; isFinished: boolean }>,
+    ) {
+      const readFraction = Number(payload.isFinished);
+      state[payload.chapterId] = {
+        position: CHAPTER_START,
+        readAtMs: 0,
+        ...state[payload.chapterId],
+        readRanges: createReadRanges(readFraction),
+        readFraction,
+      };
+    },
   },
 });
 

@@ -45,6 +45,7 @@ export const preferencesSchema = z.object({
     time: z.iso.time({ precision: z.TimePrecision.Minute }).catch('06:00'),
     location: forecastLocationSchema.nullable().catch(null),
   }),
+  buoyageSystem: z.enum(['A', 'B']).catch('A'),
   morse: morseSettingsSchema,
   radar: radarSettingsSchema,
   reader: defineFieldGroup({

@@ -42,7 +42,7 @@ export const ChapterBody = memo(function ChapterBody(props: ChapterBodyProps) {
       {blocks.map((block, index) => (
         <View
           key={index}
-testID="chapter-block"
+          testID="chapter-block"
           onLayout={event => onBlockLayout(index, event.nativeEvent.layout.height)}
           style={block.kind === 'heading' ? styles.heading : styles.block}
         >

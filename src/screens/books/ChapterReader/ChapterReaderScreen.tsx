@@ -30,43 +30,53 @@ const MATCH_TOP_INSET = 120;
 const MAX_PAGE_WIDTH = 640;
 
 type ChapterReaderScreenProps = StaticScreenProps<{
-chapterId: string;
-/** Read by `parseChapterAnchor`. Without one, the chapter opens where it was left. */
-anchor?: string;
-/** For a search result: the query's language, in which the text opens. */
-searchLanguage?: Language;
+  chapterId: string;
+  /** Read by `parseChapterAnchor`. Without one, the chapter opens where it was left. */
+  anchor?: string;
+  /** For a search result: the query's language, in which the text opens. */
+  searchLanguage?: Language;
 }>;
 
 export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
   const { t } = useTranslation(['books', 'quiz']);
   const { language: appLanguage, getText } = useLanguage();
   const { searchLanguage } = route.params;
-  const [languages, setLanguages] = useState({ app: appLanguage, text: searchLanguage ?? appLanguage });
+  const [languages, setLanguages] = useState({
+    app: appLanguage,
+    text: searchLanguage ?? appLanguage,
+  });
   if (languages.app !== appLanguage) setLanguages({ app: appLanguage, text: appLanguage });
   const textScale = useAppSelector(selectReaderTextScale);
   const chapter = chapterCatalog.getById(route.params.chapterId);
   const blocks = loadChapterBlocks(chapter.id, languages.text);
   const anchor = parseChapterAnchor(route.params.anchor);
 
-  const { storedPosition, readFraction, recordPosition, recordScrollStep } = useChapterProgress(chapter.id, Boolean(anchor ?? searchLanguage));
+  const { storedPosition, readFraction, recordPosition, recordScrollStep } = useChapterProgress(
+    chapter.id,
+    Boolean(anchor ?? searchLanguage),
+  );
   const search = useChapterSearch(blocks, anchor);
-  const { scrollRef, scrollProps, setBlockHeight, scrollToPosition, getBlockIndex, getTopPosition } =
-    useChapterScroll({
-      blockCount: blocks.length,
-      initialPosition: anchor
-        ? { blockIndex: anchor.blockIndex, blockFraction: 0 }
-        : storedPosition,
-onScrollStep(step) {
-recordScrollStep(step);
-search.setViewedBlock(step.position.blockIndex);
-},
-});
+  const {
+    scrollRef,
+    scrollProps,
+    setBlockHeight,
+    scrollToPosition,
+    getBlockIndex,
+    getTopPosition,
+  } = useChapterScroll({
+    blockCount: blocks.length,
+    initialPosition: anchor ? { blockIndex: anchor.blockIndex, blockFraction: 0 } : storedPosition,
+    onScrollStep(step) {
+      recordScrollStep(step);
+      search.setViewedBlock(step.position.blockIndex);
+    },
+  });
 
-function jumpToBlock(blockIndex: number) {
-const position = { blockIndex, blockFraction: 0 };
-scrollToPosition(position);
-recordPosition(position);
-}
+  function jumpToBlock(blockIndex: number) {
+    const position = { blockIndex, blockFraction: 0 };
+    scrollToPosition(position);
+    recordPosition(position);
+  }
 
   const startQuiz = useStartQuiz();
   const startChapterQuiz = () =>
@@ -95,28 +105,28 @@ recordPosition(position);
           search={search}
           getBlockIndex={getBlockIndex}
           onSelectBlock={jumpToBlock}
-onCloseSearch={() => recordPosition(getTopPosition())}
+          onCloseSearch={() => recordPosition(getTopPosition())}
         />
       }
     >
       <ScrollView
         ref={scrollRef}
-testID="chapter"
+        testID="chapter"
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.contentWidth, styles.page]}
         {...scrollProps}
       >
-<LanguageScope language={languages.text}>
-<ChapterBody
-          chapterId={chapter.id}
-          blocks={blocks}
-          textScale={textScale}
-          matches={search.highlightedMatches}
-          currentMatch={search.currentMatch}
-          onBlockLayout={setBlockHeight}
-/>
-</LanguageScope>
+        <LanguageScope language={languages.text}>
+          <ChapterBody
+            chapterId={chapter.id}
+            blocks={blocks}
+            textScale={textScale}
+            matches={search.highlightedMatches}
+            currentMatch={search.currentMatch}
+            onBlockLayout={setBlockHeight}
+          />
+        </LanguageScope>
         <Button
           label={t('quiz:quizMeOnChapter')}
           onPress={startChapterQuiz}

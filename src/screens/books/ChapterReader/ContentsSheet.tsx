@@ -15,8 +15,8 @@ import { createThemedStyles } from '../../../styles/theme';
 
 interface ContentsSheetProps {
   isVisible: boolean;
-chapter: Chapter;
-isFinished: boolean;
+  chapter: Chapter;
+  isFinished: boolean;
   blocks: readonly Block[];
   currentBlockIndex: number;
   onSelectBlock(blockIndex: number): void;
@@ -24,29 +24,39 @@ isFinished: boolean;
 }
 
 export function ContentsSheet(props: ContentsSheetProps) {
-  const { isVisible, chapter, isFinished, blocks, currentBlockIndex, onSelectBlock, onClose } = props;
+  const { isVisible, chapter, isFinished, blocks, currentBlockIndex, onSelectBlock, onClose } =
+    props;
   const styles = useStyles();
   const { t } = useTranslation('books');
   const navigation = useAppNavigation();
-const dispatch = useAppDispatch();
+  const dispatch = useAppDispatch();
   const currentSection = findSection(blocks, currentBlockIndex);
 
   function openBook() {
     onClose();
     navigation.popTo('BookChapters', { bookId: chapter.bookId });
-}
+  }
 
-function toggleFinished() {
-onClose();
-dispatch(setChapterFinished({ chapterId: chapter.id, isFinished: !isFinished }));
-}
+  function toggleFinished() {
+    onClose();
+    dispatch(setChapterFinished({ chapterId: chapter.id, isFinished: !isFinished }));
+  }
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('contents')}
       onClose={onClose}
-      footer={<><Button variant="outline" label={t('allChapters')} onPress={openBook} /><Button variant="text" label={t(isFinished ? 'markUnread' : 'markFinished')} onPress={toggleFinished} /></>}
+      footer={
+        <>
+          <Button variant="outline" label={t('allChapters')} onPress={openBook} />
+          <Button
+            variant="text"
+            label={t(isFinished ? 'markUnread' : 'markFinished')}
+            onPress={toggleFinished}
+          />
+        </>
+      }
     >
       <ListGroup>
         {listOutline(blocks).map(({ blockIndex, level, title }) => {

@@ -16,7 +16,7 @@ interface ReaderFooterProps {
   /** Returns the index of the block at the top of the screen. */
   getBlockIndex(): number;
   onSelectBlock(blockIndex: number): void;
-onCloseSearch(): void;
+  onCloseSearch(): void;
 }
 
 /** The reader's controls. Search and text size replace the toolbar, so the text stays in view. */
@@ -27,7 +27,7 @@ export function ReaderFooter(props: ReaderFooterProps) {
   const setQuery = (query: string) => search.startSearch({ query, blockIndex: getBlockIndex() });
 
   function closeSearch() {
-props.onCloseSearch();
+    props.onCloseSearch();
     setQuery('');
     closeTool();
   }
@@ -52,7 +52,7 @@ props.onCloseSearch();
       <ContentsSheet
         isVisible={openTool === 'contents'}
         chapter={chapter}
-isFinished={readFraction === 1}
+        isFinished={readFraction === 1}
         blocks={blocks}
         currentBlockIndex={getBlockIndex()}
         onSelectBlock={onSelectBlock}

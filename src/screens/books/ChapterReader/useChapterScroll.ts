@@ -74,15 +74,15 @@ export function useChapterScroll(options: ChapterScrollOptions) {
     const position = convertOffsetToPosition(heights, offset);
     target.current = { position, topInset: 0 };
     onScrollStep({
-position,
-range: {
-startPercent: computeScrollPercent(heights, lastOffset.current, viewportHeight.current),
-endPercent: computeScrollPercent(heights, offset, viewportHeight.current),
-},
-screenCount: (offset - lastOffset.current) / viewportHeight.current,
-});
-lastOffset.current = offset;
-}
+      position,
+      range: {
+        startPercent: computeScrollPercent(heights, lastOffset.current, viewportHeight.current),
+        endPercent: computeScrollPercent(heights, offset, viewportHeight.current),
+      },
+      screenCount: (offset - lastOffset.current) / viewportHeight.current,
+    });
+    lastOffset.current = offset;
+  }
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
@@ -103,5 +103,12 @@ lastOffset.current = offset;
   const getBlockIndex = () => target.current.position.blockIndex;
   const getTopPosition = () => convertOffsetToPosition(blockHeights.current, lastOffset.current);
 
-  return { scrollRef, scrollProps, setBlockHeight, scrollToPosition, getBlockIndex, getTopPosition };
+  return {
+    scrollRef,
+    scrollProps,
+    setBlockHeight,
+    scrollToPosition,
+    getBlockIndex,
+    getTopPosition,
+  };
 }

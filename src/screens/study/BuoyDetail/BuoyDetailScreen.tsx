@@ -16,6 +16,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { PagerFooter } from '../shared/PagerFooter';
+import { useBuoyageSystem } from '../shared/useBuoyageSystem';
 import { BuoyFeatures } from './BuoyFeatures';
 import { BuoyViewer } from './BuoyViewer';
 
@@ -24,9 +25,8 @@ const VIEWER_ASPECT_RATIO = 1.25;
 
 type BuoyDetailScreenProps = StaticScreenProps<{
   buoyId: string;
-  system?: BuoyageSystem;
   view?: BuoyView;
-match?: SearchMatch;
+  match?: SearchMatch;
 }>;
 
 export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
@@ -34,13 +34,25 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
   const { getText } = useLanguage();
   const [selectedId, setSelectedId] = useState(params.buoyId);
   const selectedBuoy = buoyCatalog.getById(selectedId);
-  const [system, setSystem] = useState(params.system ?? getItemAt(selectedBuoy.systems, 0));
+  const [preferredSystem, setPreferredSystem] = useBuoyageSystem();
+  // A bookmark or a search can open a mark of the other region.
+  const [system, setSystem] = useState(
+    selectedBuoy.systems.includes(preferredSystem)
+      ? preferredSystem
+      : getItemAt(selectedBuoy.systems, 0),
+  );
   const [view, setView] = useState(params.view ?? 'day');
   const buoy = getEquivalentBuoy(buoyCatalog.listAll(), selectedBuoy, system);
-const scrollRef = useScrollReset(selectedId);
+  const scrollRef = useScrollReset(selectedId);
+
+  function selectSystem(nextSystem: BuoyageSystem) {
+    setSystem(nextSystem);
+    setPreferredSystem(nextSystem);
+  }
+
   return (
     <Screen
-scrollRef={scrollRef}
+      scrollRef={scrollRef}
       title={getText(buoy, 'shortName')}
       subtitle={buoy.systems.length > 1 ? t('bothSystems') : t('systemName', { system })}
       actions={<BookmarkButton item={{ type: 'buoy', id: buoy.id }} />}
@@ -56,8 +68,13 @@ scrollRef={scrollRef}
       figure={<BuoyViewer key={buoy.id} buoy={buoy} view={view} />}
       figureAspectRatio={VIEWER_ASPECT_RATIO}
     >
-{buoy.id === params.buoyId && <MatchedExcerpt match={params.match} />}
-      <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
+      {buoy.id === params.buoyId && <MatchedExcerpt match={params.match} />}
+      <BuoyControls
+        system={system}
+        view={view}
+        onChangeSystem={selectSystem}
+        onChangeView={setView}
+      />
       <Section title={getText(buoy, 'name')}>
         <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
       </Section>

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { buoyCatalog } from '../../../catalog/buoys';
 import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
 import { Screen } from '../../../components/common/Screen';
-import { listSystemBuoys, type BuoyageSystem } from '../../../domain/buoys/buoy';
+import { listSystemBuoys } from '../../../domain/buoys/buoy';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TileList } from '../shared/TileList';
+import { useBuoyageSystem } from '../shared/useBuoyageSystem';
 import { BuoyTile } from './BuoyTile';
 
 export function BuoyListScreen() {
   const { t } = useTranslation('buoys');
   const startQuiz = useStartQuiz();
-  const [system, setSystem] = useState<BuoyageSystem>('A');
+  const [system, setSystem] = useBuoyageSystem();
   const [view, setView] = useState<BuoyView>('day');
   return (
     <Screen
@@ -21,7 +22,21 @@ export function BuoyListScreen() {
       actions={
         <QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'buoyage' })} />
       }
-isScrollable={false}>
-<TileList items={listSystemBuoys(buoyCatalog.listAll(), system)} header={<BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />} getSectionTitle={buoy => t(`group.${buoy.group}`)} renderTile={buoy => <BuoyTile key={buoy.id} buoy={buoy} view={view} />} /></Screen>
+      isScrollable={false}
+    >
+      <TileList
+        items={listSystemBuoys(buoyCatalog.listAll(), system)}
+        header={
+          <BuoyControls
+            system={system}
+            view={view}
+            onChangeSystem={setSystem}
+            onChangeView={setView}
+          />
+        }
+        getSectionTitle={buoy => t(`group.${buoy.group}`)}
+        renderTile={buoy => <BuoyTile key={buoy.id} buoy={buoy} view={view} />}
+      />
+    </Screen>
   );
 }

@@ -3,18 +3,17 @@ import { BuoyDayFigure } from '../../../components/buoys/BuoyDayFigure';
 import { BuoyLightFigure } from '../../../components/buoys/BuoyLightFigure';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { getItemAt } from '../../../domain/arrays';
-import type { Buoy, BuoyageSystem } from '../../../domain/buoys/buoy';
+import type { Buoy } from '../../../domain/buoys/buoy';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../i18n/useLanguage';
 
 interface BuoyTileProps {
   buoy: Buoy;
-  system: BuoyageSystem;
   view: BuoyView;
 }
 
-export function BuoyTile({ buoy, system, view }: BuoyTileProps) {
+export function BuoyTile({ buoy, view }: BuoyTileProps) {
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const isActive = useIsScreenActive();
@@ -30,7 +29,7 @@ export function BuoyTile({ buoy, system, view }: BuoyTileProps) {
           <BuoyLightFigure rhythm={rhythm} isActive={isActive} isThumbnail />
         )
       }
-      onPress={() => navigation.push('BuoyDetail', { buoyId: buoy.id, system, view })}
+      onPress={() => navigation.push('BuoyDetail', { buoyId: buoy.id, view })}
     />
   );
 }

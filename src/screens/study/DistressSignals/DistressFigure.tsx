@@ -2,8 +2,18 @@ import { G, Path, Rect } from 'react-native-svg';
 import { vesselCatalog } from '../../../catalog/vessels';
 import { buildScatterPath } from '../../../components/diagrams/buildScatterPath';
 import { Shading } from '../../../components/diagrams/Shading';
-import { Deck, SignalMast, Wheelhouse, WHEELHOUSE_HORIZON_Y } from '../../../components/diagrams/shipboardScenery';
-import { SCENE_HEIGHT, SCENE_WIDTH, SignalScene, type SceneFrameProps } from '../../../components/diagrams/SignalScene';
+import {
+  Deck,
+  SignalMast,
+  Wheelhouse,
+  WHEELHOUSE_HORIZON_Y,
+} from '../../../components/diagrams/shipboardScenery';
+import {
+  SCENE_HEIGHT,
+  SCENE_WIDTH,
+  SignalScene,
+  type SceneFrameProps,
+} from '../../../components/diagrams/SignalScene';
 import { HullGroup } from '../../../components/lights/HullGroup';
 import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import { useLanguage } from '../../../i18n/useLanguage';

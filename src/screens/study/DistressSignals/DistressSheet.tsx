@@ -10,7 +10,7 @@ import { DistressFigure } from './DistressFigure';
 
 interface DistressSheetProps {
   signal: DistressSignal;
-match?: SearchMatch;
+  match?: SearchMatch;
   isVisible: boolean;
   onClose(): void;
 }
@@ -25,7 +25,7 @@ export function DistressSheet({ signal, match, isVisible, onClose }: DistressShe
       onClose={onClose}
     >
       <DistressFigure signal={signal} />
-<MatchedExcerpt match={match} />
+      <MatchedExcerpt match={match} />
       <AppText variant="reading">{getText(signal, 'meaning')}</AppText>
       <SignalLinks targets={signal} onOpen={onClose} />
     </BottomSheet>

@@ -27,10 +27,23 @@ export function DistressSignalsScreen({
           onPress={() => startQuiz({ mode: 'category', category: 'distress' })}
         />
       }
-isScrollable={false}>
-<TileList items={distressSignalCatalog.listAll()} header={<Notice tone="warning" title={t('warningTitle')} message={t('warningMessage')} />} getSectionTitle={signal => t(`group.${signal.group}`)} renderTile={signal => <DistressTile key={signal.id} signal={signal} onPress={() => sheet.open(signal)} />} />
-{sheet.item && (
-        <DistressSheet signal={sheet.item} match={sheet.item.id === route.params?.signalId ? route.params.match : undefined} isVisible={sheet.isVisible} onClose={sheet.close} />
+      isScrollable={false}
+    >
+      <TileList
+        items={distressSignalCatalog.listAll()}
+        header={<Notice tone="warning" title={t('warningTitle')} message={t('warningMessage')} />}
+        getSectionTitle={signal => t(`group.${signal.group}`)}
+        renderTile={signal => (
+          <DistressTile key={signal.id} signal={signal} onPress={() => sheet.open(signal)} />
+        )}
+      />
+      {sheet.item && (
+        <DistressSheet
+          signal={sheet.item}
+          match={sheet.item.id === route.params?.signalId ? route.params.match : undefined}
+          isVisible={sheet.isVisible}
+          onClose={sheet.close}
+        />
       )}
     </Screen>
   );

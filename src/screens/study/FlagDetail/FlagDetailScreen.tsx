@@ -18,12 +18,14 @@ import { SignalLinks } from '../shared/SignalLinks';
 import { FlagMeaning } from './FlagMeaning';
 import { FlagSpelling } from './FlagSpelling';
 
-export function FlagDetailScreen({ route }: StaticScreenProps<{ flagId: string; match?: SearchMatch }>) {
+export function FlagDetailScreen({
+  route,
+}: StaticScreenProps<{ flagId: string; match?: SearchMatch }>) {
   const { t } = useTranslation('flags');
   const { getText } = useLanguage();
   const [flagId, setFlagId] = useState(route.params.flagId);
   const entry = flagCatalog.getById(flagId);
-const scrollRef = useScrollReset(flagId);
+  const scrollRef = useScrollReset(flagId);
   const flags = listEntryFlags(entry);
   const notes = [
     entry.note && getText(entry.note, 'text'),
@@ -31,7 +33,7 @@ const scrollRef = useScrollReset(flagId);
   ].filter(Boolean);
   return (
     <Screen
-scrollRef={scrollRef}
+      scrollRef={scrollRef}
       title={getText(entry, 'name')}
       actions={<BookmarkButton item={{ type: 'flag', id: flagId }} />}
       footer={
@@ -45,7 +47,7 @@ scrollRef={scrollRef}
       }
       figure={<HoistFigure flags={flags} />}
     >
-{flagId === route.params.flagId && <MatchedExcerpt match={route.params.match} />}
+      {flagId === route.params.flagId && <MatchedExcerpt match={route.params.match} />}
       <FlagMeaning entry={entry} />
       {'character' in entry && <FlagSpelling flag={entry} />}
       {entry.kind === 'signal' && (

@@ -42,7 +42,14 @@ function FlagTile({ flag }: { flag: Flag }) {
 export function FlagGrid() {
   const { t } = useTranslation('flags');
   const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
-return <TileList items={flags} columnCount={3} getSectionTitle={flag => t(`group.${'character' in flag ? flag.kind : 'other'}`)} renderTile={flag => <FlagTile key={flag.id} flag={flag} />} />;
+  return (
+    <TileList
+      items={flags}
+      columnCount={3}
+      getSectionTitle={flag => t(`group.${'character' in flag ? flag.kind : 'other'}`)}
+      renderTile={flag => <FlagTile key={flag.id} flag={flag} />}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -19,12 +19,16 @@ export function FlagListScreen() {
       title={t('title')}
       subtitle={t('subtitle')}
       actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'flags' })} />}
-headerContent={<Segments
-        label={t('view')}
-        options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />} isScrollable={view !== 'flags'}>
+      headerContent={
+        <Segments
+          label={t('view')}
+          options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+      isScrollable={view !== 'flags'}
+    >
       {view === 'flags' && <FlagGrid />}
       {view === 'signals' && <FlagSignalList />}
       {view === 'spell' && <HoistSpeller />}

@@ -15,7 +15,9 @@ import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TermSheet } from '../../shared/TermSheet';
 import { TermCard } from './TermCard';
 
-export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string; match?: SearchMatch } | undefined>) {
+export function GlossaryScreen({
+  route,
+}: StaticScreenProps<{ termId: string; match?: SearchMatch } | undefined>) {
   const { t } = useTranslation('study');
   const navigation = useAppNavigation();
   const { language } = useLanguage();
@@ -49,7 +51,7 @@ export function GlossaryScreen({ route }: StaticScreenProps<{ termId: string; ma
       {termSheet.item && (
         <TermSheet
           term={termSheet.item}
-query={query || route.params?.match?.query}
+          query={query || route.params?.match?.query}
           isVisible={termSheet.isVisible}
           onClose={termSheet.close}
         />

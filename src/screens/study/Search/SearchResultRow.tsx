@@ -22,10 +22,7 @@ export function SearchResultRow({ result, query, language }: SearchResultRowProp
   const { getText } = useLanguage();
   const isChapter = item.type === 'chapter';
   return (
-    <StudyItemRow
-      item={item}
-      anchor={anchor} match={{ query, language, text, isTitleMatch }}
-    >
+    <StudyItemRow item={item} anchor={anchor} match={{ query, language, text, isTitleMatch }}>
       <AppText variant="caption" weight="semibold" color="primary">
         {isChapter
           ? getText(bookCatalog.getById(chapterCatalog.getById(item.id).bookId), 'title')

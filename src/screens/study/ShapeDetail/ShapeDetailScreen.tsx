@@ -26,12 +26,14 @@ import { PagerFooter } from '../shared/PagerFooter';
 
 const SHAPE_SIZE_CITATION = 'Annex I 6';
 
-export function ShapeDetailScreen({ route }: StaticScreenProps<{ shapeId: string; match?: SearchMatch }>) {
+export function ShapeDetailScreen({
+  route,
+}: StaticScreenProps<{ shapeId: string; match?: SearchMatch }>) {
   const { t } = useTranslation('shapes');
   const { language, getText } = useLanguage();
   const [shapeId, setShapeId] = useState(route.params.shapeId);
   const shape = shapeCatalog.getById(shapeId);
-const scrollRef = useScrollReset(shapeId);
+  const scrollRef = useScrollReset(shapeId);
   const appearance = describeHoists(t, shape.hoists);
   const forms = [...new Set(shape.hoists.flatMap(hoist => hoist.forms))];
   const vessels = vesselCatalog
@@ -40,7 +42,7 @@ const scrollRef = useScrollReset(shapeId);
 
   return (
     <Screen
-scrollRef={scrollRef}
+      scrollRef={scrollRef}
       title={getText(shape, 'name')}
       subtitle={localizeCitation(shape.citation, language)}
       actions={<BookmarkButton item={{ type: 'shape', id: shape.id }} />}
@@ -60,7 +62,7 @@ scrollRef={scrollRef}
       }
       figureAspectRatio={SCENE_ASPECT_RATIO}
     >
-{shapeId === route.params.shapeId && <MatchedExcerpt match={route.params.match} />}
+      {shapeId === route.params.shapeId && <MatchedExcerpt match={route.params.match} />}
       <AppText variant="reading">{getText(shape, 'description')}</AppText>
       <CitationLink citation={shape.citation} />
       <Section title={t('sizes')}>

@@ -21,13 +21,21 @@ export function ShapeListScreen() {
       title={t('title')}
       subtitle={t('subtitle')}
       actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'lights' })} />}
-isScrollable={false}>
-<TileList items={shapeCatalog.listAll()} getSectionTitle={shape => t(`group.${shape.group}`)} renderTile={shape => (<PictureTile
-                key={shape.id}
-                title={getText(shape, 'name')}
-                subtitle={describeHoists(t, shape.hoists)}
-                picture={<ShapeFigure shape={shape} />}
-                onPress={() => navigation.push('ShapeDetail', { shapeId: shape.id })}
-              />)} /></Screen>
+      isScrollable={false}
+    >
+      <TileList
+        items={shapeCatalog.listAll()}
+        getSectionTitle={shape => t(`group.${shape.group}`)}
+        renderTile={shape => (
+          <PictureTile
+            key={shape.id}
+            title={getText(shape, 'name')}
+            subtitle={describeHoists(t, shape.hoists)}
+            picture={<ShapeFigure shape={shape} />}
+            onPress={() => navigation.push('ShapeDetail', { shapeId: shape.id })}
+          />
+        )}
+      />
+    </Screen>
   );
 }

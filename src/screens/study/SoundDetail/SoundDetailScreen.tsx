@@ -19,7 +19,9 @@ import { SignalPlayer } from '../../shared/SignalPlayer';
 import { CitationQuizButton } from '../shared/CitationQuizButton';
 import { SignalFacts } from './SignalFacts';
 
-export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: string; match?: SearchMatch }>) {
+export function SoundDetailScreen({
+  route,
+}: StaticScreenProps<{ signalId: string; match?: SearchMatch }>) {
   const { t } = useTranslation('sounds');
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
@@ -32,7 +34,7 @@ export function SoundDetailScreen({ route }: StaticScreenProps<{ signalId: strin
       actions={<BookmarkButton item={{ type: 'signal', id: signal.id }} />}
       figure={<SignalPlayer signal={signal} hasLamp={signal.lightSignal !== undefined} />}
     >
-<MatchedExcerpt match={route.params.match} />
+      <MatchedExcerpt match={route.params.match} />
       <AppText variant="heading">{getText(signal, 'meaning')}</AppText>
       <LinkedText variant="reading" text={getText(signal, 'note')} />
       <CitationLink citation={signal.citation} />

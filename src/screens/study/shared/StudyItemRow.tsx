@@ -20,13 +20,13 @@ export const STUDY_ITEM_ICONS: Record<StudyItemType, IconName> = {
   flag: CATEGORY_ICONS.flags,
   distress: CATEGORY_ICONS.distress,
   chapter: 'bookshelf',
-tool: 'radar',
+  tool: 'radar',
 };
 
 interface StudyItemRowProps {
   item: StudyItem;
   anchor?: string;
-match?: SearchMatch;
+  match?: SearchMatch;
   /** Replaces the name of the item's type. */
   children?: ReactNode;
 }

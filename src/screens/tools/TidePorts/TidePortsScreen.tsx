@@ -37,7 +37,7 @@ export function TidePortsScreen() {
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
   const [region, setRegion] = useState<PortRegion | 'all'>('all');
-const scrollRef = useScrollReset(query);
+  const scrollRef = useScrollReset(query);
   // A search covers every region.
   const isSearching = query.trim() !== '';
   const ports = isSearching
@@ -47,7 +47,7 @@ const scrollRef = useScrollReset(query);
 
   return (
     <Screen
-scrollRef={scrollRef}
+      scrollRef={scrollRef}
       title={t('tools:tool.TidePorts')}
       subtitle={t('portCount', { count: ports.length })}
       headerContent={

@@ -38,7 +38,11 @@ export const BlockView = memo(function BlockView(props: BlockViewProps) {
         </Notice>
       );
     case 'formula':
-      return <Formula matchFraction={spanOptions.currentMatch?.columnFraction}>{renderSpans(block.content)}</Formula>;
+      return (
+        <Formula matchFraction={spanOptions.currentMatch?.columnFraction}>
+          {renderSpans(block.content)}
+        </Formula>
+      );
     case 'list':
       return <ItemList isOrdered={block.isOrdered} items={block.items.map(renderSpans)} />;
     case 'table':

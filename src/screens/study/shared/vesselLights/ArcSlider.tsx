@@ -1,14 +1,18 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
 import { useTextScale } from '../../../../components/common/useTextScale';
-import { FULL_CIRCLE_DEG, groupLights, isBearingInArc, type Light } from '../../../../domain/lights/light';
+import { FULL_CIRCLE_DEG, groupLights, type Light } from '../../../../domain/lights/light';
 import { padNumber } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../styles/metrics';
@@ -20,7 +24,7 @@ const MAX_BEARING_DEG = 359;
 const THUMB_SIZE = 26;
 const TICK_LABEL_WIDTH = 72;
 const NAME_WIDTH = 176;
-const MIN_WIDTH_WITH_INLINE_NAMES = 440;
+const MIN_WIDTH_WITH_INLINE_NAMES = 400;
 /** Right ahead, and the limits of the sidelights. */
 const TICKS_DEG = [0, 112.5, 247.5, 360];
 
@@ -70,17 +74,27 @@ export function ArcSlider({ lights, bearingDeg, valueText, onChange }: ArcSlider
 
   return (
     <LeftToRight onLayout={onLayout} style={styles.slider}>
-      <View style={[styles.cursorArea, { left: nameWidth }]}>
-        <View style={[styles.cursor, { left }]} />
-      </View>
       <GestureDetector gesture={arcsGesture}>
         <View collapsable={false} style={styles.rows}>
           {groups.map(group => (
-            <ArcRow key={group.id} group={group} isInSight={isBearingInArc(group.light, bearingDeg)} nameWidth={nameWidth} />
+            <ArcRow
+              key={group.id}
+              group={group}
+              bearingDeg={bearingDeg}
+              nameWidth={nameWidth || undefined}
+            />
           ))}
         </View>
       </GestureDetector>
-      <AdjustableView label={t('bearing')} value={bearingDeg} valueText={valueText} min={0} max={MAX_BEARING_DEG} step={1} onValueChange={onChange}>
+      <AdjustableView
+        label={t('bearing')}
+        value={bearingDeg}
+        valueText={valueText}
+        min={0}
+        max={MAX_BEARING_DEG}
+        step={1}
+        onValueChange={onChange}
+      >
         <GestureDetector gesture={scaleGesture}>
           <View collapsable={false} style={{ paddingLeft: nameWidth }}>
             <View style={styles.scale}>
@@ -98,13 +112,22 @@ export function ArcSlider({ lights, bearingDeg, valueText, onChange }: ArcSlider
 const useStyles = createThemedStyles(colors => ({
   slider: { marginHorizontal: THUMB_SIZE / 2 },
   rows: { gap: 3, paddingBottom: 3 },
-  cursorArea: { position: 'absolute', top: 0, right: 0, bottom: MIN_TOUCH_SIZE, pointerEvents: 'none' },
-  cursor: { width: 2, height: '100%', marginLeft: -1, backgroundColor: colors.accent },
   scale: { height: MIN_TOUCH_SIZE },
   rail: { top: THUMB_SIZE / 2 - 1, height: 2, backgroundColor: colors.track },
-  tick: { position: 'absolute', top: THUMB_SIZE, width: TICK_LABEL_WIDTH, marginLeft: -TICK_LABEL_WIDTH / 2 },
+  tick: {
+    position: 'absolute',
+    top: THUMB_SIZE,
+    width: TICK_LABEL_WIDTH,
+    marginLeft: -TICK_LABEL_WIDTH / 2,
+  },
   thumb: {
-    position: 'absolute', width: THUMB_SIZE, height: THUMB_SIZE, marginLeft: -THUMB_SIZE / 2,
-    borderWidth: 2, borderColor: colors.onSlate, borderRadius: RADIUS.round, backgroundColor: colors.accent,
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.onSlate,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
   },
 }));

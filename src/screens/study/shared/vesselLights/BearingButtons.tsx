@@ -17,13 +17,27 @@ interface BearingButtonsProps {
   setBearingDeg: Dispatch<SetStateAction<number>>;
 }
 
-export const BearingSteppers = memo(function BearingSteppers({ setBearingDeg }: BearingButtonsProps) {
+export const BearingSteppers = memo(function BearingSteppers({
+  setBearingDeg,
+}: BearingButtonsProps) {
   const { t } = useTranslation('lights');
   const stepBearing = (stepDeg: number) => setBearingDeg(bearingDeg => bearingDeg + stepDeg);
   return (
     <LeftToRight style={layout.tightRow}>
-      <IconButton icon="minus" isRepeatable background="tint" label={t('decreaseBearing')} onPress={() => stepBearing(-1)} />
-      <IconButton icon="plus" isRepeatable background="tint" label={t('increaseBearing')} onPress={() => stepBearing(1)} />
+      <IconButton
+        icon="minus"
+        isRepeatable
+        background="tint"
+        label={t('decreaseBearing')}
+        onPress={() => stepBearing(-1)}
+      />
+      <IconButton
+        icon="plus"
+        isRepeatable
+        background="tint"
+        label={t('increaseBearing')}
+        onPress={() => stepBearing(1)}
+      />
     </LeftToRight>
   );
 });

@@ -16,8 +16,12 @@ export function LabelledScene(scene: VesselSceneProps) {
   const { t } = useTranslation('lights');
   const formatRange = useRangeFormatter();
   const { width, onLayout } = useMeasuredWidth();
-  const fontSize = Math.min(MAX_FONT_SIZE, (TEXT_VARIANTS.caption.fontSize * useTextScale() * SCENE_SIZE.width) / width);
-  const callouts = scene.mode === 'night' ? buildLightCallouts(scene, { t, formatRange, fontSize }) : [];
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    (TEXT_VARIANTS.caption.fontSize * useTextScale() * SCENE_SIZE.width) / width,
+  );
+  const callouts =
+    scene.mode === 'night' ? buildLightCallouts(scene, { t, formatRange, fontSize }) : [];
   return (
     <View onLayout={onLayout}>
       <VesselScene {...scene} callouts={callouts} />

@@ -6,7 +6,10 @@ import { AppText } from '../../../../components/common/AppText';
 import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { FittedPicture } from '../../../../components/frame/FittedPicture';
-import { InstrumentScreen, type InstrumentScreenProps } from '../../../../components/frame/InstrumentScreen';
+import {
+  InstrumentScreen,
+  type InstrumentScreenProps,
+} from '../../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../../components/frame/pane';
 import { SCENE_ASPECT_RATIO } from '../../../../components/lights/Seascape';
 import { SectorView } from '../../../../components/lights/SectorView';
@@ -28,7 +31,10 @@ const DEFAULT_BEARING_DEG = 60;
 const RESTING_FRACTION = 0.35;
 const MIN_WIDE_PANE_WIDTH = 600;
 
-interface VesselInstrumentProps extends Pick<InstrumentScreenProps, 'title' | 'subtitle' | 'actions' | 'children'> {
+interface VesselInstrumentProps extends Pick<
+  InstrumentScreenProps,
+  'title' | 'subtitle' | 'actions' | 'children'
+> {
   scene: Omit<VesselSceneProps, 'bearingDeg'>;
   initialBearingDeg?: number;
   /** Shown at the top of the sheet. */
@@ -38,7 +44,15 @@ interface VesselInstrumentProps extends Pick<InstrumentScreenProps, 'title' | 's
 }
 
 /** Holds the bearing, so that changing it re-renders none of the elements that it is given. */
-export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DEG, notice, modeControl, actions, children, ...headerProps }: VesselInstrumentProps) {
+export function VesselInstrument({
+  scene,
+  initialBearingDeg = DEFAULT_BEARING_DEG,
+  notice,
+  modeControl,
+  actions,
+  children,
+  ...headerProps
+}: VesselInstrumentProps) {
   const { vessel, mode, isMakingWay } = scene;
   const isDay = mode === 'day';
   const { t } = useTranslation('lights');
@@ -47,7 +61,10 @@ export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DE
   const [unroundedBearingDeg, setBearingDeg] = useState(initialBearingDeg);
   const sectorView = useMeasuredWidth();
   const { sceneGesture, sectorGesture } = useBearingGestures(setBearingDeg, sectorView.width);
-  const lights = useMemo(() => (isDay ? [] : getExhibitedLights(vessel, isMakingWay)), [vessel, isMakingWay, isDay]);
+  const lights = useMemo(
+    () => (isDay ? [] : getExhibitedLights(vessel, isMakingWay)),
+    [vessel, isMakingWay, isDay],
+  );
   const bearingDeg = normalizeBearing(Math.round(unroundedBearingDeg));
   const bearingText = formatBearing(bearingDeg);
   const aspectText = t(`aspect.${getAspect(bearingDeg)}`);
@@ -57,9 +74,18 @@ export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DE
   const steppers = <BearingSteppers setBearingDeg={setBearingDeg} />;
   const bearingControls = (
     <View style={layout.tightColumn}>
-      <ArcSlider lights={lights} bearingDeg={bearingDeg} valueText={`${bearingText}. ${aspectText}`} onChange={setBearingDeg} />
+      <ArcSlider
+        lights={lights}
+        bearingDeg={bearingDeg}
+        valueText={`${bearingText}. ${aspectText}`}
+        onChange={setBearingDeg}
+      />
       <BearingPresets setBearingDeg={setBearingDeg} />
-      {isDay && <AppText variant="label">{describeVisibleHoists(translateShapes, vessel, bearingDeg)}</AppText>}
+      {isDay && (
+        <AppText variant="label">
+          {describeVisibleHoists(translateShapes, vessel, bearingDeg)}
+        </AppText>
+      )}
     </View>
   );
 
@@ -91,7 +117,11 @@ export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DE
       <View style={layout.row}>
         <GestureDetector gesture={sectorGesture}>
           <View collapsable={false} onLayout={sectorView.onLayout} style={styles.sectorView}>
-            <SectorView lights={lights} bearingDeg={bearingDeg} description={t('sectorDescription', { bearing: bearingText })} />
+            <SectorView
+              lights={lights}
+              bearingDeg={bearingDeg}
+              description={t('sectorDescription', { bearing: bearingText })}
+            />
           </View>
         </GestureDetector>
         <View style={styles.readout}>
@@ -102,7 +132,7 @@ export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DE
               </AppText>
               {!isWide && steppers}
             </View>
-            <View style={isWide && layout.fill}>
+            <View style={isWide ? layout.fill : styles.aspect}>
               <AppText variant="label" weight="semibold" isCompact>
                 {aspectText}
               </AppText>
@@ -123,7 +153,15 @@ export function VesselInstrument({ scene, initialBearingDeg = DEFAULT_BEARING_DE
 
 const styles = StyleSheet.create({
   headerControl: { width: 300 },
-  sectorView: { width: '46%', maxWidth: 240, alignSelf: 'flex-start' },
+  sectorView: { width: '42%', maxWidth: 230, alignSelf: 'flex-start' },
+  // Four lines, so that the slider stays under the finger when the text wraps differently.
+  aspect: { minHeight: 84 },
   readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
-  bearing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingVertical: SPACING.xs },
+  bearing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
+  },
 });

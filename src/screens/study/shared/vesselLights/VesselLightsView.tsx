@@ -22,7 +22,7 @@ import { VesselSignals } from './VesselSignals';
 export type VesselLightsParams = {
   vesselId: string;
   initialView?: { bearingDeg: number; isMakingWay: boolean };
-match?: SearchMatch;
+  match?: SearchMatch;
 };
 
 /** One vessel's lights: a screen of its own on a phone, and the list's detail pane on a tablet. */
@@ -40,24 +40,26 @@ export function VesselLightsView({ vesselId, initialView, match }: VesselLightsP
       actions={<BookmarkButton item={{ type: 'vessel', id: vessel.id }} />}
       scene={{ vessel, mode, isMakingWay }}
       initialBearingDeg={initialView?.bearingDeg}
-notice={<MatchedExcerpt match={match} />}
-modeControl={<Segments
-            label={t('view')}
-            options={SCENE_MODES.map(value => ({ value, label: t(`view.${value}`) }))}
-            value={mode}
-            onChange={setMode}
-          />}
->
-{hasMakingWayLights(vessel) && (
-            <ListGroup>
-              <SwitchRow
-                title={t('makingWay')}
-                subtitle={t(isMakingWay ? 'makingWayOn' : 'makingWayOff')}
-                isOn={isMakingWay}
-                onChange={setIsMakingWay}
-              />
-            </ListGroup>
-          )}
+      notice={<MatchedExcerpt match={match} />}
+      modeControl={
+        <Segments
+          label={t('view')}
+          options={SCENE_MODES.map(value => ({ value, label: t(`view.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      }
+    >
+      {hasMakingWayLights(vessel) && (
+        <ListGroup>
+          <SwitchRow
+            title={t('makingWay')}
+            subtitle={t(isMakingWay ? 'makingWayOn' : 'makingWayOff')}
+            isOn={isMakingWay}
+            onChange={setIsMakingWay}
+          />
+        </ListGroup>
+      )}
       <Section title={t('recognition')}>
         <AppText>{getText(vessel, 'description')}</AppText>
         <CitationLink citation={vessel.citation} />

@@ -8,9 +8,9 @@ const SCENE_DRAG_DEG_PER_POINT = 0.6;
 const DRAG_THRESHOLD = 8;
 
 export const SIDEWAYS_DRAG_CONFIG: PanGestureConfig = {
-disableReanimated: true,
-activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+  disableReanimated: true,
+  activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+  failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
 };
 
 /** Returns the drags that set the bearing. `sectorViewSize` is the side of the square sector view. */
@@ -21,7 +21,7 @@ export function useBearingGestures(
   // Stable configurations keep each bearing change from reconfiguring the native handlers.
   const sceneConfig = useMemo(
     (): PanGestureConfig => ({
-...SIDEWAYS_DRAG_CONFIG,
+      ...SIDEWAYS_DRAG_CONFIG,
       onUpdate: ({ changeX }) =>
         setBearingDeg(bearingDeg => bearingDeg + changeX * SCENE_DRAG_DEG_PER_POINT),
     }),

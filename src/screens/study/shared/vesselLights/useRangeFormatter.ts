@@ -7,5 +7,6 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 export function useRangeFormatter(): (light: Light) => string {
   const { t } = useTranslation('lights');
   const { language } = useLanguage();
-  return ({ rangeNm }) => rangeNm === null ? t('noRange') : formatMeasure(rangeNm, 'nm', language, 'nominative');
+  return ({ rangeNm }) =>
+    rangeNm === null ? t('noRange') : formatMeasure(rangeNm, 'nm', language, 'nominative');
 }
