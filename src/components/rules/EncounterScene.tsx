@@ -25,6 +25,8 @@ import { SceneWater } from './SceneWater';
 const WIND_POSITION = { x: 50, y: 70 };
 const NOTE_WIDTH = 96;
 const NOTE_GAP = 16;
+/** Below this scale, the note of the collision point would overlap a ship's label. */
+const MIN_NOTE_SCALE = 0.9;
 
 interface EncounterSceneProps {
   scene: RuleScene;
@@ -130,21 +132,21 @@ export const EncounterScene = memo(function EncounterScene({
           )}
         </G>
       </Svg>
-      {collision && renderNote(collision, t('collisionPoint'))}
-      {windFromDeg !== undefined && renderNote(WIND_POSITION, t('wind'))}
       {ships.map((shipProps, index) => (
         <MovingShip key={index} {...shipProps} windFromDeg={windFromDeg} />
-      ))}
-      {ships.map((shipProps, index) => (
-        <MovingLabel key={index} {...shipProps} />
       ))}
       <Svg {...size} style={StyleSheet.absoluteFill}>
         <NightThemeScrim {...size} />
       </Svg>
+      {collision && scale >= MIN_NOTE_SCALE && renderNote(collision, t('collisionPoint'))}
+      {windFromDeg !== undefined && renderNote(WIND_POSITION, t('wind'))}
+      {ships.map((shipProps, index) => (
+        <MovingLabel key={index} {...shipProps} />
+      ))}
     </LeftToRight>
   );
 });
 
 const styles = StyleSheet.create({
-  note: { position: 'absolute', width: NOTE_WIDTH, color: COLORS.foam },
+  note: { position: 'absolute', width: NOTE_WIDTH },
 });

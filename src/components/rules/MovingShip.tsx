@@ -17,6 +17,7 @@ import {
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
+import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { LightSectors, PlanShip, SECTOR_RADIUS } from './PlanShip';
 import { buildWakePath, type WakeLayer } from './scenePaths';
@@ -80,6 +81,7 @@ export function MovingShip({
 /** States the ship's duty, below a ship that starts up the canvas and above any other. */
 export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipProps) {
   const { t } = useTranslation('rules');
+  const { name: themeName, colors } = useTheme();
   const offsetY =
     Math.abs(normalizeSignedAngle(ship.headingDeg)) < 90 ? LABEL_DISTANCE : -LABEL_DISTANCE;
   const positionStyle = useAnimatedStyle(() => {
@@ -107,7 +109,11 @@ export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipPr
         weight="semibold"
         isCentered
         isCompact
-        style={[styles.label, isOwn && styles.ownLabel]}
+        style={[
+          styles.label,
+          isOwn && styles.ownLabel,
+          themeName === 'night' && { color: colors.text, backgroundColor: colors.page },
+        ]}
       >
         {t(`role.${ship.role}`)}
       </AppText>

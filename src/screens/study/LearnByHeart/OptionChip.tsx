@@ -50,7 +50,7 @@ export function OptionChip({ label, isCorrect, isRejected, isPlaced, onPress }: 
         ]}
       >
         <AppText
-          variant="subheading"
+          variant="label"
           color={isRejected ? 'danger' : 'text'}
           isCentered
           isCompact
