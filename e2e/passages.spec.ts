@@ -2,20 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { zipSync } from 'fflate';
 import { getShownText, pressButton } from './app';
 import { expect, test } from './fixtures';
-import {
-  dragOnChart,
-  getChartCenter,
-  importRoute,
-  moveShip,
-  openPlanner,
-  tapMap,
-} from './passages';
+import { dragOnChart, getChartCenter, importRoute, openPlanner, tapMap } from './passages';
 import { openPort } from './tides';
 
 const TRANSITION_MS = 1000;
+const SHIP_POSITION = { lat: 26.2, lon: 52.995 };
 
 async function openRoute(page, ...rows) {
-  await openPlanner(page);
+  await openPlanner(page, SHIP_POSITION);
   await importRoute(page, 'route.csv', ['Name,Lat,Lon', ...rows].join('\n'));
   await getShownText(page, /^Updated/).waitFor();
   await page.waitForTimeout(TRANSITION_MS);
@@ -91,7 +85,6 @@ test('a passage is followed offline', async ({ page }) => {
   await openRoute(page, 'A,25.5,53', 'B,26,53', 'C,26.5,53');
   await pressButton(page, 'Save passage');
   await page.evaluate(() => window.preview.services.network.setConnected(false));
-  await moveShip(page, { lat: 26.2, lon: 52.995 });
 
   await pressButton(page, 'Follow passage');
 

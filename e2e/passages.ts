@@ -1,7 +1,12 @@
 import { openApp, openTab, pressButton } from './app';
 
-export async function openPlanner(page) {
+/** `shipReading` is set before the first fix, because a later jump would be taken for spoofing. */
+export async function openPlanner(page, shipReading = {}) {
   await openApp(page);
+  await page.evaluate(
+    reading => window.preview.services.location.updateReading(reading),
+    shipReading,
+  );
   await openTab(page, 'Tools');
   await pressButton(page, 'Voyage planner');
 }
@@ -10,12 +15,6 @@ export async function importRoute(page, name, text) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Import a route file');
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
-}
-
-export async function changeDetail(page, label, text) {
-  await pressButton(page, 'Name, speed and limits');
-  await page.getByLabel(label, { exact: true }).fill(text);
-  await pressButton(page, 'Done');
 }
 
 export async function tapMap(page, position, expectedWaypointCount) {
@@ -37,8 +36,4 @@ export async function dragOnChart(page, start, offset) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 6 });
-}
-
-export async function moveShip(page, reading) {
-  await page.evaluate(changes => window.preview.services.location.updateReading(changes), reading);
 }

@@ -1,11 +1,11 @@
 import { dispatchAction, getShownText, pressButton } from '../app';
 import { test } from '../fixtures';
-import { changeDetail, importRoute, moveShip, openPlanner } from '../passages';
+import { importRoute, openPlanner } from '../passages';
 import { openPort } from '../tides';
 import { captureScreen } from './captureScreen';
 
 const HORMUZ_CSV = `Name,Lat,Lon
-Jebel Ali,25.058,55.032
+Jebel Ali,25.07,54.97
 ,26.2,55.78
 Hormuz West,26.6,56.55
 ,26.15,56.85
@@ -23,7 +23,6 @@ async function scrollToText(page, text) {
 
 async function saveHormuzPassage(page) {
   await importRoute(page, 'Jebel Ali to Fujairah.csv', HORMUZ_CSV);
-  await changeDetail(page, 'Wind limit', '22');
   await pressButton(page, 'Save passage');
   await getShownText(page, /^Updated/).waitFor();
 }
@@ -31,9 +30,7 @@ async function saveHormuzPassage(page) {
 test('passage plan', async ({ page }) => {
   await openPlanner(page);
   await saveHormuzPassage(page);
-  await getShownText(page, /^Distance$/).evaluate(element =>
-    element.scrollIntoView({ block: 'end' }),
-  );
+  await page.getByRole('radiogroup', { name: 'Departure' }).getByRole('radio').nth(8).click();
   await captureScreen(page, 'passages-chart');
   await pressButton(page, 'Expand the panel');
   await captureScreen(page, 'passages-waypoints');
@@ -49,8 +46,10 @@ test('passage sheets', async ({ page }) => {
     ['Edit Hormuz West', 'passages-waypoint-sheet'],
   ]) {
     await pressButton(page, button);
+    await page.getByRole('button', { name: 'Close' }).hover();
     await captureScreen(page, name);
     await pressButton(page, 'Close');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
   }
   await scrollToText(page, 'Tides at the ports');
   await captureScreen(page, 'passages-tides');
@@ -87,9 +86,8 @@ test('new passage', async ({ page }) => {
 });
 
 test('passage under way', async ({ page }) => {
-  await openPlanner(page);
+  await openPlanner(page, { lat: 26.515, lon: 56.39, sogKn: 14, cogDeg: 60 });
   await saveHormuzPassage(page);
-  await moveShip(page, { lat: 26.515, lon: 56.39, sogKn: 14, cogDeg: 60 });
   await pressButton(page, 'Follow passage');
   await getShownText(page, 'Cross-track').waitFor();
   await captureScreen(page, 'passages-under-way');

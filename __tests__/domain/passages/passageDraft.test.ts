@@ -1,4 +1,9 @@
-import { createWaypoint, MAX_WAYPOINT_COUNT } from '../../../src/domain/passages/passage';
+import {
+  createWaypoint,
+  MAX_STAY_MS,
+  MAX_WAYPOINT_COUNT,
+  waypointsSchema,
+} from '../../../src/domain/passages/passage';
 import {
   createDraft,
   createEmptyPlan,
@@ -46,4 +51,23 @@ test.each(['ض', 'ﻻ', '"', '🚢', 'a\u0001', 'a\ud800'])(
 test('showing a saved passage in other units does not change its speed or limits', () => {
   const draft = createDraft(PLAN, { ...DEFAULT_UNITS, speed: 'mps', depth: 'ft' });
   expect(parseDraft(draft, PLAN)).toEqual(PLAN);
+});
+
+test('the largest draft with Arabic names fits one stored value with every option set', () => {
+  const options = { isGreatCircle: true, speedKn: 12.3456, stayMs: MAX_STAY_MS };
+  const waypoint = createWaypoint({ lat: -12.123456, lon: -123.123456 }, 'ض'.repeat(500), options);
+  const draft = createDraft(
+    { ...PLAN, waypoints: Array(MAX_WAYPOINT_COUNT).fill(waypoint) },
+    DEFAULT_UNITS,
+  );
+  expect(isValueOversized(encodeStoredValue(passageDraftsFormat, draft))).toBe(false);
+});
+
+test.each([
+  null,
+  { lat: 1, lon: 1 },
+  { name: '', lat: 91, lon: 1 },
+  { name: '', lat: 1, lon: 1, speedKn: 0 },
+])('the stored waypoint %j is invalid', waypoint => {
+  expect(waypointsSchema.safeParse([waypoint]).success).toBe(false);
 });

@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
+import { createRange } from '../../../src/domain/arrays';
 import { HOUR_MS } from '../../../src/domain/time';
+import { savePassage } from '../../../src/store/passages/passagesSlice';
+import PASSAGES_V1 from '../../fixtures/storage/passages.v1.json';
 import { launchApp, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 import {
@@ -199,7 +202,7 @@ test('a leg’s speed and a stay change the arrival', async () => {
   fillField('Stay here, in hours', '2');
   await pressText('Update waypoint');
 
-  expect(screen.getByLabelText('Time: 17 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Time: 17 h 0 min')).toBeOnTheScreen();
 });
 
 test('a cell of the strip sets the departure, and undo returns to the saved passage', async () => {
@@ -253,4 +256,29 @@ test('an import’s warning is still shown on reopening', async () => {
   await pressText('Northbound');
 
   expect(screen.getByText('Check the imported route')).toBeOnTheScreen();
+});
+
+test('a keystroke in the name does not render the waypoints again', async () => {
+  await importCsv(GULF_CSV);
+  await pressText('Name, speed and limits');
+  fillField('Passage name', 'M');
+  const rowProps = screen.getByText('Alpha').props;
+
+  fillField('Passage name', 'Mu');
+
+  expect(screen.getByText('Alpha').props).toBe(rowProps);
+});
+
+test('the list mounts only the first of 200 passages', async () => {
+  const { store } = await launchApp();
+  const [{ data: passage }] = Object.values(PASSAGES_V1);
+  act(() =>
+    createRange(200).forEach(index =>
+      store.dispatch(savePassage({ ...passage, id: String(index) })),
+    ),
+  );
+
+  await openPlanner();
+
+  expect(screen.getAllByText(passage.name).length).toBeLessThan(15);
 });

@@ -25,7 +25,7 @@ const DOT_RADIUS = 2.5;
 const MARKER_RADIUS = 12;
 const EDGE_MARGIN = 5;
 /** From a label's position to its nearest edge. */
-const GAPS = { dot: 6, marker: MARKER_RADIUS + 4, card: 14, badge: 24 };
+const GAPS = { dot: 6, island: 9, marker: MARKER_RADIUS + 4, card: 9, badge: 24 };
 const SIDES = [
   { x: 1, y: 0 },
   { x: -1, y: 0 },
@@ -47,7 +47,7 @@ function listOffsets({ kind = 'port', direction }: MapLabel, size: Size): Point[
     case 'port':
       return SIDES.slice(0, 2).map(side => computeOffset(size, side, GAPS.dot));
     case 'island':
-      return SIDES.map(side => computeOffset(size, side, GAPS.dot));
+      return SIDES.map(side => computeOffset(size, side, GAPS.island));
     case 'marker':
       return SIDES.map(side => computeOffset(size, side, GAPS.marker));
     case 'land':
@@ -164,6 +164,10 @@ export function drawLabelScene(
     canvas.translate(rect.x, rect.y);
     for (const { shape, paint } of sprite.boxes) canvas.drawRRect(shape, paint);
     for (const { paragraph, x, y } of sprite.texts) paragraph.paint(canvas, x, y);
+    if (sprite.icon) {
+      canvas.translate(sprite.icon.x, sprite.icon.y);
+      canvas.drawPath(sprite.icon.path, sprite.icon.paint);
+    }
     canvas.restore();
   }
 }

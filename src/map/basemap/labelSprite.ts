@@ -1,6 +1,7 @@
 import type {
   SkPaint,
   SkParagraph,
+  SkPath,
   SkRRect,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
@@ -22,6 +23,7 @@ export interface LabelStyle {
 /** A label's shapes and texts, relative to its top left corner. */
 export interface LabelSprite extends Size {
   boxes: { shape: SkRRect; paint: SkPaint }[];
+  icon?: Point & { path: SkPath; paint: SkPaint };
   texts: (Point & { paragraph: SkParagraph })[];
 }
 
@@ -42,11 +44,18 @@ const TEXT_STYLES: Record<
 const HALO_WIDTH = 2.5;
 const HALO_OPACITY = 0.75;
 const MAX_TEXT_WIDTH = 200;
-const CARD_PADDING = { x: 7, y: 2 };
-const CARD_RADIUS = 8;
+const CARD_PADDING = { x: 5, y: 2 };
+const CARD_RADIUS = 7;
 const CARD_BORDER_OPACITY = 0.2;
 /** As a multiple of the font size. */
 const CARD_LINE_HEIGHT = 1.3;
+const ICON_WIDTH = 16;
+const ICON_STROKE_WIDTH = 1.3;
+/** Centred on y = 0. */
+const ICON_PATHS = {
+  wind: 'M0 -2.5H5a1.6 1.6 0 1 0 -1.5 -2.1M0 0H10a1.8 1.8 0 1 0 -1.7 -2.4M0 2.5H7a1.6 1.6 0 1 1 -1.5 2.1',
+  waves: 'M0 -2q1.5 -2.5 3 0t3 0t3 0t3 0M0 2.5q1.5 -2.5 3 0t3 0t3 0t3 0',
+};
 const MAX_CACHED_SPRITE_COUNT = 300;
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 
@@ -96,9 +105,11 @@ export function createSpriteFactory(skia: SkiaApi, { fonts, fontSize, palette }:
     const badgeLine =
       badge && layOutText(badge.text, 'semibold', createFillPaint(skia, badge.textColor));
     const lineHeight = CARD_LINE_HEIGHT * fontSize;
+    const iconWidth = badge?.icon ? ICON_WIDTH : 0;
+    const badgeWidth = iconWidth + (badgeLine?.getLongestLine() ?? 0);
     const width =
-      Math.max(...[...lines, badgeLine].map(line => line?.getLongestLine() ?? 0)) +
-      2 * CARD_PADDING.x;
+      Math.max(badgeWidth, ...lines.map(line => line.getLongestLine())) + 2 * CARD_PADDING.x;
+    const badgeX = (width - badgeWidth) / 2;
     const badgeY = lines.length > 0 ? lines.length * lineHeight + 2 * CARD_PADDING.y : 0;
     const height = badgeY + (badge ? lineHeight + 2 * CARD_PADDING.y : 0);
     const centerLine = (paragraph: SkParagraph, top: number) => ({
@@ -120,9 +131,13 @@ export function createSpriteFactory(skia: SkiaApi, { fonts, fontSize, palette }:
           createFillPaint(skia, badge.color),
         ),
       );
-      texts.push(centerLine(badgeLine, badgeY));
+      texts.push({ ...centerLine(badgeLine, badgeY), x: badgeX + iconWidth });
     }
-    return { width, height, boxes, texts };
+    const iconPath = badge?.icon && skia.Path.MakeFromSVGString(ICON_PATHS[badge.icon]);
+    if (!badge || !iconPath) return { width, height, boxes, texts };
+    const iconPaint = createStrokePaint(skia, badge.textColor, ICON_STROKE_WIDTH);
+    const icon = { x: badgeX, y: (badgeY + height) / 2, path: iconPath, paint: iconPaint };
+    return { width, height, boxes, texts, icon };
   }
 
   return (label: MapLabel): LabelSprite => {

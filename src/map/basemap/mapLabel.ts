@@ -18,7 +18,7 @@ export interface MapLabel extends Position {
   /** At a smaller scale the label is omitted. */
   maxNmPerPixel?: number;
   detail?: string;
-  badge?: { text: string; color: string; textColor: string };
+  badge?: { text: string; icon?: 'wind' | 'waves'; color: string; textColor: string };
   /** A unit vector on the screen. A card stands on that side of its position, or else opposite. */
   direction?: Point;
 }

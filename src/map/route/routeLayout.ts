@@ -24,6 +24,8 @@ const MAX_CHORD_COUNT = 1000;
 /** In pixels. Closer markers are omitted and shorter lines merged, which bounds the draw calls. */
 const MIN_MARKER_SPACING = 26;
 const MIN_LINE_LENGTH = 4;
+/** Each chord restarts a dash pattern, so it must be long enough to show a gap. */
+const MIN_CHORD_LENGTH = 25;
 /** A shorter leg has no handle or label. */
 const MIN_HANDLED_LEG_LENGTH = 56;
 const MAX_HANDLE_COUNT = 80;
@@ -144,25 +146,34 @@ export function layOutRoute(
     return kept;
   }
 
-  /** Extends a line that is too short to see by the one that continues it. */
+  /** Drops the vertices of a curve that are too close together to show. */
+  function simplifyCurve(points: Point[]): Point[] {
+    const kept = points.slice(0, 1);
+    for (const point of points.slice(1, -1)) {
+      if (measurePixels(getItemAt(kept, kept.length - 1), point) >= MIN_CHORD_LENGTH)
+        kept.push(point);
+    }
+    return [...kept, ...points.slice(-1)];
+  }
+
+  /** Joins consecutive lines that are together too short to see. */
   function listLines(polylinesByLeg: Point[][][]): RouteLine[] {
     const lines: RouteLine[] = [];
+    function addLine(legIndex: number, start: Point, end: Point) {
+      const previous = lines.at(-1);
+      const isTooShort =
+        previous &&
+        measurePixels(previous.start, previous.end) + measurePixels(previous.end, end) <
+          MIN_LINE_LENGTH;
+      if (isTooShort) previous.end = end;
+      else if (isInView(start, end)) lines.push({ legIndex, start, end });
+    }
+
     polylinesByLeg.forEach((polylines, legIndex) => {
-      for (const points of polylines) {
+      for (const polyline of polylines) {
+        const points = polyline.length > 2 ? simplifyCurve(polyline) : polyline;
         for (let index = 1; index < points.length; index++) {
-          const line = {
-            legIndex,
-            start: getItemAt(points, index - 1),
-            end: getItemAt(points, index),
-          };
-          const previous = lines.at(-1);
-          if (
-            previous &&
-            measurePixels(previous.start, line.end) < MIN_LINE_LENGTH &&
-            measurePixels(previous.start, previous.end) < MIN_LINE_LENGTH
-          )
-            previous.end = line.end;
-          else if (isInView(line.start, line.end)) lines.push(line);
+          addLine(legIndex, getItemAt(points, index - 1), getItemAt(points, index));
         }
       }
     });

@@ -3,9 +3,13 @@ import { passageDraftSchema, type PassageDraft } from '../../domain/passages/pas
 import type { StorageFormat } from '../persistence/storageFormat';
 import { deletePassage, savePassage } from './passagesSlice';
 
-/** Names the draft of the passage's typed fields. Those of its waypoint sheets are nested in it. */
+/** The drafts of all the passage's forms are nested in this one. */
 export function getPassageDraftId(passageId: string): string {
   return `passage/${passageId}`;
+}
+
+export function getDetailsDraftId(passageId: string): string {
+  return `${getPassageDraftId(passageId)}/details`;
 }
 
 /** Unsaved passages, by id. Each gives its form the initial texts; typed ones are in `drafts`. */

@@ -3,7 +3,7 @@ import { computeLegs } from '../../domain/passages/legs';
 import type { Passage } from '../../domain/passages/passage';
 import { listDraftIds } from '../drafts/draftsSlice';
 import type { RootState } from '../rootReducer';
-import { getPassageDraftId } from './passageDraftsSlice';
+import { getDetailsDraftId, getPassageDraftId } from './passageDraftsSlice';
 
 /** Saved and new passages with their unsaved edits: the followed one, then the latest departure. */
 export const selectPassageSummaries = createSelector(
@@ -17,7 +17,7 @@ export const selectPassageSummaries = createSelector(
     Object.entries({ ...passages, ...drafts })
       .map(([id, { name, departAtMs, waypoints }]) => ({
         id,
-        name: typedTexts[getPassageDraftId(id)]?.name ?? name,
+        name: typedTexts[getDetailsDraftId(id)]?.name ?? name,
         departAtMs,
         waypoints,
         hasUnsavedChanges: id in drafts,

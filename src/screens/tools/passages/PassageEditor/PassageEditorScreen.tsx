@@ -19,7 +19,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { listTrackPositions } from '../../../../map/route/routeLayout';
 import type { HandleDrag, MapHandle } from '../../../../map/useHandleDrag';
 import { useMapCamera } from '../../../../map/useMapCamera';
-import { getPassageDraftId } from '../../../../store/passages/passageDraftsSlice';
+import { getDetailsDraftId } from '../../../../store/passages/passageDraftsSlice';
 import { ROUTE_FIT_PADDING, RouteMap } from '../shared/RouteMap';
 import { usePassageFormats } from '../shared/usePassageFormats';
 import { ChartControls } from './ChartControls';
@@ -84,7 +84,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
   const sheetRef = useRef<SheetController>(null);
 
   // Texts that were being typed when the app closed reopen their sheet.
-  const hasTypedDetails = useAppSelector(state => getPassageDraftId(passageId) in state.drafts);
+  const hasTypedDetails = useAppSelector(state => getDetailsDraftId(passageId) in state.drafts);
   const [isEditingDetails, setIsEditingDetails] = useState(hasTypedDetails);
   const openDetails = useCallback(() => setIsEditingDetails(true), []);
   const [waypointSheet, setWaypointSheet] = useState({

@@ -7,14 +7,16 @@ import type { Leg } from '../../../../domain/passages/legs';
 import type { PassagePlan, Waypoint } from '../../../../domain/passages/passage';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';
+import { formatMeasure } from '../../../../i18n/formatMeasure';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
 import type { LegHandle, RouteLayout } from '../../../../map/route/routeLayout';
 import { ROUTE_PALETTES } from '../../../../styles/routeColors';
 import { useTheme } from '../../../../styles/theme';
-import { usePassageFormats } from './usePassageFormats';
 
 /** With more markers in view, only the route's ends are named. */
 const MAX_NAMED_MARKER_COUNT = 8;
+const MIN_ROUNDED_DISTANCE_NM = 10;
 
 export type WeatherLimits = Pick<PassagePlan, 'maxWindKn' | 'maxWaveM'>;
 
@@ -37,7 +39,8 @@ export function useRouteLabels(
   { waypoints, legs, assessments, limits }: LabelledRoute,
 ): MapLabel[] {
   const { t } = useTranslation('passages');
-  const { formatDistance } = usePassageFormats();
+  const { language } = useLanguage();
+  const distanceUnits = useUnits('distance');
   const speedUnits = useUnits('speed');
   const depthUnits = useUnits('depth');
   const palette = ROUTE_PALETTES[useTheme().name];
@@ -45,23 +48,30 @@ export function useRouteLabels(
   return useMemo(() => {
     if (!layout) return [];
 
+    /** On a chart, Arabic shortens the nautical mile to "mile". */
+    function formatDistance(distanceNm: number): string {
+      const { value } = distanceUnits.formatParts(
+        distanceNm,
+        distanceNm < MIN_ROUNDED_DISTANCE_NM ? 1 : 0,
+      );
+      const isShortened = language === 'ar' && distanceUnits.unit === 'nm';
+      return formatMeasure(value, isShortened ? 'mile' : distanceUnits.unit, language);
+    }
+
     function createBadge(assessment: WeatherAssessment | undefined): MapLabel['badge'] {
       const level = getWeatherLevel(assessment);
       if (!assessment || !limits || (level !== 'over_limit' && level !== 'near_limit'))
         return undefined;
       return {
+        icon: assessment.limitingQuantity,
         text:
           assessment.limitingQuantity === 'wind'
-            ? t('map.wind', {
-                wind: speedUnits.formatText(assessment.windKn, 0, [
-                  { value: limits.maxWindKn, comparison: '>' },
-                ]),
-              })
-            : t('map.waves', {
-                waves: depthUnits.formatText(assessment.waveM, 1, [
-                  { value: limits.maxWaveM, comparison: '>' },
-                ]),
-              }),
+            ? speedUnits.formatText(assessment.windKn, 0, [
+                { value: limits.maxWindKn, comparison: '>' },
+              ])
+            : depthUnits.formatText(assessment.waveM, 1, [
+                { value: limits.maxWaveM, comparison: '>' },
+              ]),
         color: palette.legs[level],
         textColor: level === 'near_limit' ? palette.onNearLimit : palette.onMarker,
       };
@@ -89,7 +99,8 @@ export function useRouteLabels(
   }, [
     assessments,
     depthUnits,
-    formatDistance,
+    distanceUnits,
+    language,
     layout,
     legs,
     limits,

@@ -1,30 +1,49 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../../../components/common/FigureRow';
 import { usePane } from '../../../../../components/frame/pane';
 import { getTotalDistanceNm } from '../../../../../domain/passages/legs';
 import type { PassagePlan } from '../../../../../domain/passages/passage';
 import { computeEtaMs, type ScheduledLeg } from '../../../../../domain/passages/schedule';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../../domain/time';
 import { useUnits } from '../../../../../hooks/useUnits';
-import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
+import { formatDate } from '../../../../../i18n/formatDate';
 import { useLanguage } from '../../../../../i18n/useLanguage';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 
 /** In a narrower sheet, the larger figures would wrap. */
 const MIN_LARGE_FIGURE_WIDTH = 375;
+/** Up to this far ahead, a weekday names one date. */
+const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
 
-export function PassageTotals({
-  plan,
-  legs,
-}: {
+/** `formatTimeSpan` spells out its Arabic units, which leaves no room for three figures. */
+function formatShortSpan(t: TFunction<'passages'>, spanMs: number): string {
+  if (spanMs < 2 * DAY_MS) {
+    return t('span.hours', {
+      hours: Math.floor(spanMs / HOUR_MS),
+      minutes: (spanMs % HOUR_MS) / MINUTE_MS,
+    });
+  }
+  return t('span.days', {
+    days: Math.floor(spanMs / DAY_MS),
+    hours: Math.floor((spanMs % DAY_MS) / HOUR_MS),
+  });
+}
+
+interface PassageTotalsProps {
   plan: PassagePlan;
   legs: readonly ScheduledLeg[];
-}) {
+  nowMs: number;
+}
+
+export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const { t } = useTranslation('passages');
-  const { language, isRtl } = useLanguage();
+  const { language } = useLanguage();
   const { formatDistanceParts, formatDay, formatTime } = usePassageFormats();
   const speed = useUnits('speed').formatLimitText(plan.speedKn);
-  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH && !isRtl;
+  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH;
   const etaMs = computeEtaMs(plan.departAtMs, legs.at(-1));
+  const isEtaThisWeek = etaMs >= nowMs && etaMs < nowMs + MAX_WEEKDAY_ONLY_MS;
   const hasOneSpeed = legs.every(leg => leg.speedKn === plan.speedKn);
   return (
     <FigureRow
@@ -34,9 +53,14 @@ export function PassageTotals({
         { label: t('distance'), ...formatDistanceParts(getTotalDistanceNm(legs)) },
         {
           label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'),
-          value: formatTimeSpan(etaMs - plan.departAtMs, language),
+          value: formatShortSpan(t, etaMs - plan.departAtMs),
         },
-        { label: t('etaOn', { day: formatDay(etaMs) }), value: formatTime(etaMs) },
+        {
+          label: t('etaOn', {
+            day: isEtaThisWeek ? formatDate(etaMs, 'weekday', language) : formatDay(etaMs),
+          }),
+          value: formatTime(etaMs),
+        },
       ]}
     />
   );

@@ -64,7 +64,7 @@ export const ReportList = memo(function ReportList({
 
   const header = (
     <View style={layout.tightColumn}>
-      {plan && <PassageTotals plan={plan} legs={scheduledLegs} />}
+      {plan && <PassageTotals plan={plan} legs={scheduledLegs} nowMs={nowMs} />}
       <PassageNotices
         report={report}
         draft={draft}

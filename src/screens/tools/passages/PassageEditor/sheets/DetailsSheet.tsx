@@ -15,7 +15,7 @@ import {
 import { getLocalDate } from '../../../../../domain/time';
 import { useForm } from '../../../../../hooks/useForm';
 import { discardDraft } from '../../../../../store/drafts/draftsSlice';
-import { getPassageDraftId } from '../../../../../store/passages/passageDraftsSlice';
+import { getDetailsDraftId } from '../../../../../store/passages/passageDraftsSlice';
 import type { RootState } from '../../../../../store/rootReducer';
 import { DateTimeRow } from '../../../../shared/DateTimeRow';
 import { usePassageFormats } from '../../shared/usePassageFormats';
@@ -98,7 +98,7 @@ export function DetailsSheet({
 }: DetailsSheetProps) {
   const { t } = useTranslation(['passages', 'common']);
   const store = useStore<RootState>();
-  const draftId = getPassageDraftId(passageId);
+  const draftId = getDetailsDraftId(passageId);
 
   function applyTexts() {
     onClose();
