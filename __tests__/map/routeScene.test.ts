@@ -80,3 +80,13 @@ test('the graticule is labelled on both sides of 180° and of the equator', () =
     expect.arrayContaining(["00°20'S", "00°00'", "00°20'N", "179°40'E", "180°00'", "179°40'W"]),
   );
 });
+
+test('a leg whose middle is out of view has its handle in view', () => {
+  const waypoints = [
+    { lat: 0, lon: 0 },
+    { lat: 0, lon: 10 },
+  ];
+  const viewport = createViewport({ lat: 0.01, lon: 9 }, 2 ** -18);
+  const { legHandles } = layOutRoute(traceRoute(waypoints, computeLegs(waypoints), []), viewport);
+  expect(legHandles.map(handle => handle.point.x)).toEqual([expect.closeTo(viewport.x, 9)]);
+});

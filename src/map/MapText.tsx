@@ -7,5 +7,5 @@ interface MapTextProps extends Pick<AppTextProps, 'weight' | 'children'> {
 
 /** Small text in the colour of the map's labels. */
 export function MapText({ palette, ...textProps }: MapTextProps) {
-  return <AppText variant="micro" style={{ color: palette.label }} {...textProps} />;
+  return <AppText variant="micro" isCompact style={{ color: palette.label }} {...textProps} />;
 }

@@ -1,13 +1,15 @@
 import { getItemAt } from '../../domain/arrays';
 import type { Position } from '../../domain/geodesy/position';
+import { clipLine } from '../../domain/map/clipLine';
 import {
   computeBounds,
   projectPolyline,
   projectPosition,
   unwrapX,
+  type Bounds,
   type Point,
 } from '../../domain/map/mercator';
-import { getPreloadBounds, type Viewport } from '../../domain/map/viewport';
+import { getPreloadBounds, getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import type { LandIntervals } from '../../domain/passages/landCrossing';
 import {
   divideLeg,
@@ -26,10 +28,9 @@ const MIN_MARKER_SPACING = 26;
 const MIN_LINE_LENGTH = 4;
 /** Each chord restarts a dash pattern, so it must be long enough to show a gap. */
 const MIN_CHORD_LENGTH = 25;
-/** A shorter leg has no handle or label. */
+/** A leg of which less is in view has no handle or label. */
 const MIN_HANDLED_LEG_LENGTH = 56;
 const MAX_HANDLE_COUNT = 80;
-const TANGENT_FRACTION = 0.001;
 
 export interface RouteLine {
   legIndex: number;
@@ -105,14 +106,28 @@ export function traceRoute(
   };
 }
 
-function createLegHandle(leg: Leg, index: number, start: Point): LegHandle {
-  const middle = projectPosition(interpolateLeg(leg, 0.5));
-  const ahead = projectPosition(interpolateLeg(leg, 0.5 + TANGENT_FRACTION));
-  const angleRad = Math.atan2(ahead.y - middle.y, unwrapX(ahead.x, middle.x) - middle.x);
+/** Returns the handle in the middle of the part of a leg's `points` that is within `bounds`. */
+function findLegHandle(
+  index: number,
+  points: Point[],
+  bounds: Bounds,
+  minLength: number,
+): LegHandle | null {
+  const chords = points
+    .slice(1)
+    .map((end, pointIndex) => clipLine(getItemAt(points, pointIndex), end, bounds))
+    .filter(chord => chord !== null);
+  const length = chords.reduce(
+    (sum, [start, end]) => sum + Math.hypot(end.x - start.x, end.y - start.y),
+    0,
+  );
+  if (length < minLength) return null;
+  const [start, end] = getItemAt(chords, Math.floor(chords.length / 2));
+  const angleRad = Math.atan2(end.y - start.y, end.x - start.x);
   return {
     kind: 'leg',
     index,
-    point: { x: unwrapX(middle.x, start.x), y: middle.y },
+    point: chords.length % 2 === 0 ? start : { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 },
     direction: { x: Math.cos(angleRad), y: Math.sin(angleRad) },
   };
 }
@@ -123,8 +138,9 @@ export function layOutRoute(
   viewport: Viewport,
   selectedIndex: number | undefined,
 ) {
-  const { legs, waypointPoints, center } = trace;
-  const bounds = getPreloadBounds({ ...viewport, x: unwrapX(viewport.x, center.x) });
+  const { waypointPoints, center } = trace;
+  const routeViewport = { ...viewport, x: unwrapX(viewport.x, center.x) };
+  const bounds = getPreloadBounds(routeViewport);
   const measurePixels = (start: Point, end: Point) =>
     Math.hypot(end.x - start.x, end.y - start.y) / viewport.resolution;
   const isInView = (start: Point, end = start) =>
@@ -193,10 +209,14 @@ export function layOutRoute(
     }),
   );
   const legHandles = thinHandles(
-    legs.flatMap((leg, index) => {
-      const start = getItemAt(waypointPoints, index);
-      const length = measurePixels(start, getItemAt(waypointPoints, index + 1));
-      return length >= MIN_HANDLED_LEG_LENGTH ? createLegHandle(leg, index, start) : [];
+    trace.legLines.flatMap((points, index) => {
+      const length = measurePixels(
+        getItemAt(waypointPoints, index),
+        getItemAt(waypointPoints, index + 1),
+      );
+      if (length < MIN_HANDLED_LEG_LENGTH) return [];
+      const minLength = MIN_HANDLED_LEG_LENGTH * viewport.resolution;
+      return findLegHandle(index, points, getViewportBounds(routeViewport), minLength) ?? [];
     }),
   );
   const landfalls = thinHandles(

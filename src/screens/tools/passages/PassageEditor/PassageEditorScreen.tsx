@@ -33,6 +33,7 @@ import { usePassageReport } from './usePassageReport';
 /** Leaves room around a single waypoint in which to tap the second. */
 const SINGLE_WAYPOINT_MARGIN_DEG = 1;
 const FITTED_CHORD_COUNT = 16;
+const RESTING_FRACTION = 0.415;
 /** About 25 NM across a phone. */
 const LANDFALL_RESOLUTION = 2 ** -18;
 
@@ -120,6 +121,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
         picturePalette="inherit"
         hasHeaderScrim
         isScrollable={false}
+        restingFraction={RESTING_FRACTION}
         sheetRef={sheetRef}
         renderPicture={({ insets }) => (
           <RouteMap

@@ -15,7 +15,7 @@ const RANGES = [0.5, 1, 2, 5, 10, 20];
 const MAX_RANGE = 50;
 /** Below this the error rounds to 0.00. */
 const MIN_SHOWN_ERROR = 0.005;
-const MAX_NORMAL_ERROR_NM = 0.1;
+const CAUTION_ERROR_NM = 0.1;
 const DIVISION_COUNT = 10;
 const HEIGHT = 24;
 const BAR = { y: 7, height: 10 };
@@ -36,7 +36,7 @@ export function CrossTrackGauge({
   const error = units.convertToDisplay(crossTrackNm);
   const range = RANGES.find(candidate => candidate >= Math.abs(error)) ?? MAX_RANGE;
   const color =
-    Math.abs(crossTrackNm) > MAX_NORMAL_ERROR_NM
+    Math.abs(crossTrackNm) >= CAUTION_ERROR_NM
       ? ROUTE_PALETTES[themeName].legs.near_limit
       : colors.success;
   const centerX = width / 2;
@@ -58,7 +58,9 @@ export function CrossTrackGauge({
           {Math.abs(error) < MIN_SHOWN_ERROR
             ? t('onTrack')
             : t(error > 0 ? 'offset.starboard' : 'offset.port', {
-                distance: units.formatText(Math.abs(crossTrackNm), 2),
+                distance: units.formatText(Math.abs(crossTrackNm), 2, [
+                  { value: CAUTION_ERROR_NM, comparison: '>=' },
+                ]),
               })}
         </AppText>
       </View>

@@ -29,7 +29,7 @@ import { ProgressChart } from './ProgressChart';
 import { ProgressList } from './ProgressList';
 import { usePassageProgress } from './usePassageProgress';
 
-const RESTING_FRACTION = 0.34;
+const RESTING_FRACTION = 0.38;
 
 function FollowedPassage({ passage }: { passage: Passage }) {
   const { t } = useTranslation('following');

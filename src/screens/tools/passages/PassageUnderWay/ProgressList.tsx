@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
-import { Grid } from '../../../../components/common/Grid';
 import { Notice } from '../../../../components/common/Notice';
 import { ScreenList } from '../../../../components/common/ScreenList';
 import { getItemAt } from '../../../../domain/arrays';
@@ -62,7 +61,7 @@ export function ProgressList({
         <PositionSourcePill {...own} />
       </View>
       {feed.data && <DataAgeLabel data={feed.data} />}
-      <Grid>
+      <View style={[layout.wrappedRow, styles.buttons]}>
         <Button
           label={t('edit')}
           icon="pencil-outline"
@@ -72,7 +71,7 @@ export function ProgressList({
           }
         />
         {leg && <DestructiveButton action="stop" onConfirm={endPassage} />}
-      </Grid>
+      </View>
     </View>
   );
   const footer = (
@@ -109,3 +108,7 @@ export function ProgressList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { justifyContent: 'space-around' },
+});

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Button } from '../../../../../components/common/Button';
-import { Grid } from '../../../../../components/common/Grid';
 import { ListGroup } from '../../../../../components/common/ListGroup';
 import { ListRow } from '../../../../../components/common/ListRow';
 import { normalizeName, type PassagePlan } from '../../../../../domain/passages/passage';
 import type { PassageDraft } from '../../../../../domain/passages/passageDraft';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../../hooks/useUnits';
+import { layout } from '../../../../../styles/layout';
 import { DestructiveButton } from '../../shared/DestructiveButton';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 import { ExportSheet } from '../sheets/ExportSheet';
@@ -36,7 +37,7 @@ export function PassageActions({ draft, plan, onEditDetails, onDelete }: Passage
   return (
     <>
       {(plan || onDelete) && (
-        <Grid>
+        <View style={[layout.wrappedRow, styles.buttons]}>
           {plan && (
             <Button
               label={t('export')}
@@ -46,7 +47,7 @@ export function PassageActions({ draft, plan, onEditDetails, onDelete }: Passage
             />
           )}
           {onDelete && <DestructiveButton action="delete" onConfirm={deleteAndLeave} />}
-        </Grid>
+        </View>
       )}
       <ListGroup>
         <ListRow
@@ -74,3 +75,7 @@ export function PassageActions({ draft, plan, onEditDetails, onDelete }: Passage
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { justifyContent: 'space-around' },
+});
