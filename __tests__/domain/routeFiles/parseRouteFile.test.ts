@@ -222,6 +222,7 @@ test('separate columns of degrees, minutes and hemispheres give the written posi
   const headerArbitrary = fc.constantFrom(
     "Lat °;Lat ';N/S;Long °;Long ';E/W",
     'Lat;Lat;Lat;Lon;Lon;Lon',
+    'خط العرض درجات;خط العرض دقائق;الاتجاه;خط الطول درجات;خط الطول دقائق;الاتجاه',
     'Latitude;;;Longitude;;',
     'Lat Deg;Lat Mins;Hem;Lon Deg;Lon Dec Min;Hem',
     'Bredde grader;Bredde minutter;N/S;Længde grader;Længde minutter;Ø/V',

@@ -1,25 +1,25 @@
 import { normalizeSearchText } from '../text/findTextMatches';
 
 // The English, Arabic and Danish vocabulary of passage plans. Each pattern matches the output of
-// `normalizeHeading`, in which ة is ه and every alef is ا.
+// `normalizeHeading`, in which ø is o, ة is ه, ئ is ي and every alef is ا.
 
 /** Returns lower-case words without punctuation or digits. */
 export function normalizeHeading(cell: string): string {
   return normalizeSearchText(cell.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/[^a-zæøå\u0621-\u064a]+/g, ' ')
+    .replace(/[^a-zæ\u0621-\u064a]+/g, ' ')
     .trim();
 }
 
 /** Before a definite noun, عرض and طول mean its width and length. */
 export const AXIS_HEADINGS = {
   lat: /^(?:(?:wpt?|waypoint|pos|position|gps) )?(?:lat|latitude|bredde(?:grad)?|(?:خط|دائره) (?:ال)?عرض|(?:ال)?عرض(?! ال(?!جغرافي)))(?: |$)/,
-  lon: /^(?:(?:wpt?|waypoint|pos|position|gps) )?(?:long?(?! name)|lng|longitude|længde(?:grad)?|خط (?:ال)?طول|(?:ال)?طول(?! ال(?!جغرافي)))(?: (?!nm|sm|km|sømil|(?:بال)?ميل)|$)/,
+  lon: /^(?:(?:wpt?|waypoint|pos|position|gps) )?(?:long?(?! name)|lng|longitude|længde(?:grad)?|خط (?:ال)?طول|(?:ال)?طول(?! ال(?!جغرافي)))(?: (?!nm|sm|km|somil|(?:بال)?ميل)|$)/,
 };
-export const HEMISPHERE_HEADINGS = { lat: /^n ?s$/, lon: /^(?:e ?w|ø ?v)$/ };
+export const HEMISPHERE_HEADINGS = { lat: /^n ?s$/, lon: /^(?:e ?w|o ?v)$/ };
 /** Does not name the axis, and could also head a course or a wind direction. */
 export const DIRECTION_HEADING = /^(?:hemi?|hemisphere|dir|direction|(?:ال)?اتجاه|نصف الكره)$/;
 export const SUBDIVISION_HEADING =
-  /^(?:(?:dec |decimal )?(?:mins?|minutes?|minutter|secs?|seconds?|sek|sekunder)|(?:ال)?(?:دقيقه|دقائق|ثانيه|ثواني))$/;
+  /^(?:(?:dec |decimal )?(?:mins?|minutes?|minutter|secs?|seconds?|sek|sekunder)|(?:ال)?(?:دقيقه|دقايق|ثانيه|ثواني))$/;
 /** Only valid after an axis, as in "Lat M". */
 export const SUBDIVISION_ABBREVIATION = /^(?:mm?|ss?)$/;
 export const DEGREE_WORD = /^(?:dd?|degs?|degrees?|dec|decimal|grader|(?:ال)?(?:درجه|درجات))$/;

@@ -89,9 +89,9 @@ export function useRouteLabels(
         direction: getOutwardNormal(handle, layout.center),
       };
     });
-    const isCrowded = layout.waypointHandles.length > MAX_NAMED_MARKER_COUNT;
+    const exceedsLabelLimit = layout.waypointHandles.length > MAX_NAMED_MARKER_COUNT;
     const nameLabels = layout.waypointHandles
-      .filter(({ index }) => !isCrowded || index === 0 || index === waypoints.length - 1)
+      .filter(({ index }) => !exceedsLabelLimit || index === 0 || index === waypoints.length - 1)
       .map(({ index }) => getItemAt(waypoints, index))
       .filter(({ name }) => name !== '')
       .map(({ lat, lon, name }): MapLabel => ({ lat, lon, kind: 'marker', text: name }));
