@@ -1,11 +1,6 @@
-import { groupItems } from '../../src/domain/arrays';
-import {
-  getQuestionChunkId,
-  questionSchema,
-  type QuestionSummary,
-} from '../../src/domain/quiz/question';
+import { questionSchema, type QuestionSummary } from '../../src/domain/quiz/question';
+import { compressChunks } from '../../src/domain/recordChunks';
 import { parseCitation } from '../../src/domain/rules/citations';
-import { compressText } from '../../src/domain/text/compression';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 
 /** The server reads questions.json. The app bundles the two smaller files. */
@@ -21,10 +16,7 @@ export function generateFiles(): void {
       figureKind: figure?.kind,
     }),
   );
-  const chunkEntries = [...groupItems(questions, question => getQuestionChunkId(question.id))].map(
-    ([chunk, chunkQuestions]) => [chunk, compressText(JSON.stringify(chunkQuestions))],
-  );
   writeGeneratedJson('questions.json', questions);
-  writeGeneratedJson('question-chunks.json', Object.fromEntries(chunkEntries));
+  writeGeneratedJson('question-chunks.json', compressChunks(questions));
   writeGeneratedJson('question-summaries.json', summaries);
 }

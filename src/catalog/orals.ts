@@ -1,6 +1,11 @@
-import type { OralCard } from '../domain/oral/oralCard';
+import type { OralCard, OralCardSummary } from '../domain/oral/oralCard';
 import { createCatalog } from './createCatalog';
+import { createChunkedCatalog } from './createChunkedCatalog';
 
-export const oralCardCatalog = createCatalog<OralCard>('oral card', () =>
-  require('../../generated/orals.json'),
+export const oralCardCatalog = createChunkedCatalog<OralCard>('oral card', () =>
+  require('../../generated/oral-chunks.json'),
+);
+
+export const oralSummaryCatalog = createCatalog<OralCardSummary>('oral card', () =>
+  require('../../generated/oral-summaries.json'),
 );

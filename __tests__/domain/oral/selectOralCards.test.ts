@@ -1,6 +1,8 @@
 import { oralCardCatalog } from '../../../src/catalog/orals';
+import { MOCK_ORALS } from '../../../src/domain/oral/mockOrals';
 import { listKeyPoints } from '../../../src/domain/oral/oralCard';
-import { MOCK_ORAL_TOPICS, selectOralCards } from '../../../src/domain/oral/selectOralCards';
+import { MOCK_MODES, ORAL_TOPICS } from '../../../src/domain/oral/oralSession';
+import { selectOralCards } from '../../../src/domain/oral/selectOralCards';
 import { createSeededRandom } from '../../../src/domain/random';
 
 const CARDS = oralCardCatalog.listAll();
@@ -17,8 +19,12 @@ function selectCards(mode, missedCards = []) {
   });
 }
 
-test('a mock oral has distinct cards in its order of topics', () => {
-  expect([...new Set(selectCards('mock'))].map(card => card.topic)).toEqual(MOCK_ORAL_TOPICS);
+test.each(MOCK_MODES)('mode %s has distinct cards in its order of topics', mode => {
+  expect([...new Set(selectCards(mode))].map(card => card.topic)).toEqual(MOCK_ORALS[mode].topics);
+});
+
+test('the full-length mock covers every topic', () => {
+  expect(new Set(selectCards('full').map(card => card.topic))).toEqual(new Set(ORAL_TOPICS));
 });
 
 test('a review holds only the cards with missed points, oldest first', () => {

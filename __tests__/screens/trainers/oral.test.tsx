@@ -129,7 +129,7 @@ test('a mock oral resumes after a restart with its question, checks and deadline
 test('a mock oral whose deadline passed while the app was closed ends with a report', async () => {
   await interruptMock(20 * MINUTE_MS);
 
-  await pressButton(/^Last report/);
+  await pressButton(/^Mock oral/);
 
   expect(screen.getByText(/^2 of \d\d points made/)).toBeOnTheScreen();
   expect(screen.getByText(/^Points not reached/)).toBeOnTheScreen();
@@ -166,4 +166,28 @@ test('key points that were shown but not marked are not missed when the oral end
   await pressButton('End and see report');
 
   expect(store.getState().oral.missedPointIds).toEqual([]);
+});
+
+test('the report of a practice oral outlasts the next practice and a restart', async () => {
+  const app = await openLookoutCard();
+  for (const madeCount of [1, 2, 0]) await answerFollowUp(madeCount);
+  await pressButton('Done');
+  await pressButton(/^Emergencies/);
+  await restartApp(app);
+  await openOralHome();
+
+  await pressButton(/3 of 4 points made/);
+
+  expect(screen.getByText(/^To make a full appraisal/)).toBeOnTheScreen();
+});
+
+test('the full-length mock has 20 cards and an hour', async () => {
+  await launchApp();
+  await openOralHome();
+
+  await pressElement(screen.getByRole('radio', { name: 'Full length' }));
+  await pressButton('Start mock oral');
+
+  expect(screen.getByText('Card 1 of 20')).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent(/59:5\d|60:00|1:00:00/);
 });

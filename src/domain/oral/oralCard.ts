@@ -18,6 +18,8 @@ const followUpSchema = z.strictObject({
 export const oralCardSchema = z.strictObject({
   id: z.string().min(1),
   topic: oralTopicSchema,
+  /** The book chapter that teaches the answers. */
+  chapterId: z.string().min(1).optional(),
   ...defineBilingualFields('situation'),
   figure: studyFigureSchema.optional(),
   followUps: z.array(followUpSchema).min(3).max(6),
@@ -26,6 +28,14 @@ export const oralCardSchema = z.strictObject({
 export type KeyPoint = z.infer<typeof keyPointSchema>;
 export type FollowUp = z.infer<typeof followUpSchema>;
 export type OralCard = z.infer<typeof oralCardSchema>;
+
+/** What selection and counts need, without loading a card's text. */
+export type OralCardSummary = Pick<OralCard, 'id' | 'topic'>;
+
+/** Returns "lights-024" for "lights-024-b". */
+export function getPointCardId(pointId: string): string {
+  return pointId.slice(0, pointId.lastIndexOf('-'));
+}
 
 export function listKeyPoints(card: OralCard): KeyPoint[] {
   return card.followUps.flatMap(followUp => followUp.points);

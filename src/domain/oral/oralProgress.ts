@@ -1,6 +1,6 @@
 import type { Score } from '../progress/score';
 import { listKeyPoints, type FollowUp, type OralCard } from './oralCard';
-import type { OralSession } from './oralSession';
+import { isMockMode, type OralSession } from './oralSession';
 
 export interface OralPosition {
   card: OralCard;
@@ -9,21 +9,26 @@ export interface OralPosition {
   followUpIndex: number;
 }
 
-/** Returns the first unanswered follow-up of `cards`, or undefined after the last. */
-export function findOralPosition(
+/** Starts after the last answer, so that a point added to an answered card is not counted as due. */
+function listRemainingPositions(
   { isMadeByPointId }: OralSession,
   cards: readonly OralCard[],
+): OralPosition[] {
+  const positions = cards.flatMap((card, cardIndex) =>
+    card.followUps.map((followUp, followUpIndex) => ({ card, cardIndex, followUp, followUpIndex })),
+  );
+  const lastAnsweredIndex = positions
+    .map(({ followUp }) => followUp.points.some(point => point.id in isMadeByPointId))
+    .lastIndexOf(true);
+  return positions.slice(lastAnsweredIndex + 1);
+}
+
+/** Returns the next follow-up of `cards` to answer, or undefined after the last. */
+export function findOralPosition(
+  session: OralSession,
+  cards: readonly OralCard[],
 ): OralPosition | undefined {
-  return cards
-    .flatMap((card, cardIndex) =>
-      card.followUps.map((followUp, followUpIndex) => ({
-        card,
-        cardIndex,
-        followUp,
-        followUpIndex,
-      })),
-    )
-    .find(({ followUp }) => followUp.points.some(point => !(point.id in isMadeByPointId)));
+  return listRemainingPositions(session, cards)[0];
 }
 
 export function hasOralAnswers({ isMadeByPointId, checkedPointIds }: OralSession): boolean {
@@ -45,9 +50,14 @@ export function scoreOral(
   cards: readonly OralCard[],
 ): Score & { unreachedCount: number } {
   const answeredScore = scoreAnsweredPoints(session, cards);
-  const totalCount =
-    session.mode === 'mock' ? cards.flatMap(listKeyPoints).length : answeredScore.totalCount;
-  return { ...answeredScore, totalCount, unreachedCount: totalCount - answeredScore.totalCount };
+  const unreachedCount = isMockMode(session.mode)
+    ? listRemainingPositions(session, cards).flatMap(({ followUp }) => followUp.points).length
+    : 0;
+  return {
+    ...answeredScore,
+    totalCount: answeredScore.totalCount + unreachedCount,
+    unreachedCount,
+  };
 }
 
 /** Returns the follow-ups of `card` that have a missed point, with only those points. */

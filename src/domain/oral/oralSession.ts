@@ -7,14 +7,25 @@ export const ORAL_TOPICS = [
   'sounds',
   'buoyage',
   'rules',
+  'watch',
+  'planning',
+  'pilotage',
+  'ecdis',
+  'radar',
+  'compass',
+  'weather',
+  'distress',
+  'emergencies',
 ] as const;
 export const oralTopicSchema = z.enum(ORAL_TOPICS);
 export type OralTopic = z.infer<typeof oralTopicSchema>;
 
-export const MOCK_ORAL_MINUTES = 20;
+/** The short mock oral, and the full-length one. */
+export const MOCK_MODES = ['mock', 'full'] as const;
+export type MockMode = (typeof MOCK_MODES)[number];
 
 /** A mock oral, a review of missed points, or practice in one topic. */
-const oralModeSchema = z.enum(['mock', 'missed', ...ORAL_TOPICS]);
+const oralModeSchema = z.enum([...MOCK_MODES, 'missed', ...ORAL_TOPICS]);
 export type OralMode = z.infer<typeof oralModeSchema>;
 
 /** One session of each kind is kept, so that practice never replaces a mock oral. */
@@ -34,6 +45,18 @@ export const oralSessionSchema = z.object({
 
 export type OralSession = z.infer<typeof oralSessionSchema>;
 
+export const oralReportSchema = oralSessionSchema.extend({
+  id: z.string(),
+  /** Null for a session of release 1.0, which stored no time. */
+  finishedAtMs: z.number().nullable(),
+});
+
+export type OralReport = z.infer<typeof oralReportSchema>;
+
+export function isMockMode(mode: OralMode): mode is MockMode {
+  return MOCK_MODES.some(mockMode => mockMode === mode);
+}
+
 export function getOralKind(mode: OralMode): OralKind {
-  return mode === 'mock' ? 'mock' : 'practice';
+  return isMockMode(mode) ? 'mock' : 'practice';
 }

@@ -1,33 +1,23 @@
 import type { TrainerStat } from '../progress/trainerStats';
 import { shuffleItems, type RandomSource } from '../random';
-import { listKeyPoints, type OralCard } from './oralCard';
-import type { OralMode, OralTopic } from './oralSession';
+import { MOCK_ORALS } from './mockOrals';
+import { getPointCardId, type OralCardSummary } from './oralCard';
+import { isMockMode, type MockMode, type OralMode } from './oralSession';
 
-/** The topic of each card of a mock oral, in order. */
-export const MOCK_ORAL_TOPICS: readonly OralTopic[] = [
-  'lights',
-  'encounters',
-  'buoyage',
-  'shapes',
-  'sounds',
-  'lights',
-  'encounters',
-  'rules',
-];
 export const PRACTICE_CARD_COUNT = 5;
 /** Leaves room for unseen cards in a topic's practice, however many points were missed. */
 const MAX_REPEATED_CARD_COUNT = 2;
 
 interface SelectionContext {
-  cards: readonly OralCard[];
+  cards: readonly OralCardSummary[];
   missedPointIds: readonly string[];
   latestByCardId: TrainerStat['latestByItemId'];
   random: RandomSource;
 }
 
-function selectMockCards(shuffledCards: OralCard[]): OralCard[] {
-  const selectedCards: OralCard[] = [];
-  for (const topic of MOCK_ORAL_TOPICS) {
+function selectMockCards(mode: MockMode, shuffledCards: OralCardSummary[]): OralCardSummary[] {
+  const selectedCards: OralCardSummary[] = [];
+  for (const topic of MOCK_ORALS[mode].topics) {
     const nextCard = shuffledCards.find(
       card => card.topic === topic && !selectedCards.includes(card),
     );
@@ -40,18 +30,16 @@ function selectMockCards(shuffledCards: OralCard[]): OralCard[] {
 export function selectOralCards(
   mode: OralMode,
   { cards, missedPointIds, latestByCardId, random }: SelectionContext,
-): OralCard[] {
+): OralCardSummary[] {
   const shuffledCards = shuffleItems(cards, random);
-  if (mode === 'mock') return selectMockCards(shuffledCards);
+  if (isMockMode(mode)) return selectMockCards(mode, shuffledCards);
 
-  const getFinishedAtMs = (card: OralCard) => latestByCardId[card.id]?.finishedAtMs ?? 0;
+  const getFinishedAtMs = (card: OralCardSummary) => latestByCardId[card.id]?.finishedAtMs ?? 0;
   const candidates = shuffledCards
     .filter(card => mode === 'missed' || card.topic === mode)
     .sort((left, right) => getFinishedAtMs(left) - getFinishedAtMs(right));
-  const missedIds = new Set(missedPointIds);
-  const missedCards = candidates.filter(card =>
-    listKeyPoints(card).some(point => missedIds.has(point.id)),
-  );
+  const missedCardIds = new Set(missedPointIds.map(getPointCardId));
+  const missedCards = candidates.filter(card => missedCardIds.has(card.id));
   const orderedCards =
     mode === 'missed'
       ? missedCards

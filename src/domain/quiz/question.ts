@@ -38,8 +38,3 @@ export interface QuestionSummary extends Pick<
 export function getQuestionSubject(questionId: string): string {
   return questionId.slice(0, questionId.lastIndexOf('-'));
 }
-
-/** The bank is bundled in chunks of ten consecutive ids: "rule-17-004" is in "rule-17-00". */
-export function getQuestionChunkId(questionId: string): string {
-  return questionId.slice(0, -1);
-}

@@ -1,4 +1,4 @@
-import { oralCardCatalog } from '../../catalog/orals';
+import { oralSummaryCatalog } from '../../catalog/orals';
 import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questions';
 import { ruleHeadingCatalog } from '../../catalog/rules';
 import type { OralSession } from '../../domain/oral/oralSession';
@@ -18,7 +18,7 @@ function isKnownQuiz({ config, items }: Quiz): boolean {
 }
 
 function isKnownOral(session: OralSession | null): boolean {
-  return !session || session.cardIds.every(oralCardCatalog.findById);
+  return !session || session.cardIds.every(oralSummaryCatalog.findById);
 }
 
 function isKeyedById(recordsById: Record<string, { id: string }>): boolean {
@@ -37,6 +37,6 @@ export function hasValidReferences(slices: Partial<RootState>): boolean {
     isKeyedById(quizzes) &&
     Object.values(quizzes).every(isKnownQuiz) &&
     sessions.every(session => isKnownConfig(session.config)) &&
-    (!oral || Object.values(oral.sessions).every(isKnownOral))
+    (!oral || [...Object.values(oral.sessions), ...oral.reports].every(isKnownOral))
   );
 }

@@ -1,9 +1,15 @@
-import { oralCardCatalog } from '../../catalog/orals';
+import { nanoid } from '@reduxjs/toolkit';
+import { oralCardCatalog, oralSummaryCatalog } from '../../catalog/orals';
+import { MOCK_ORALS } from '../../domain/oral/mockOrals';
 import type { OralCard } from '../../domain/oral/oralCard';
-import { findOralPosition, scoreAnsweredPoints } from '../../domain/oral/oralProgress';
+import {
+  findOralPosition,
+  hasOralAnswers,
+  scoreAnsweredPoints,
+} from '../../domain/oral/oralProgress';
 import {
   getOralKind,
-  MOCK_ORAL_MINUTES,
+  isMockMode,
   type OralKind,
   type OralMode,
   type OralSession,
@@ -14,7 +20,7 @@ import { checkClock } from '../clock/checkClock';
 import type { AppThunk } from '../createAppStore';
 import { recordTrainerResult } from '../progress/recordTrainerResult';
 import type { RootState } from '../rootReducer';
-import { saveOralSession, updateMissedPoints } from './oralSlice';
+import { addOralReport, saveOralSession, updateMissedPoints } from './oralSlice';
 
 export function listSessionCards(session: OralSession): OralCard[] {
   return session.cardIds.map(oralCardCatalog.getById);
@@ -38,7 +44,7 @@ export function startOral(mode: OralMode): AppThunk {
     dispatch(finishOral(kind));
     const { oral, trainerStats } = getState();
     const cards = selectOralCards(mode, {
-      cards: oralCardCatalog.listAll(),
+      cards: oralSummaryCatalog.listAll(),
       missedPointIds: oral.missedPointIds,
       latestByCardId: trainerStats.oral?.latestByItemId ?? {},
       random: Math.random,
@@ -49,7 +55,9 @@ export function startOral(mode: OralMode): AppThunk {
         cardIds: cards.map(card => card.id),
         isMadeByPointId: {},
         checkedPointIds: null,
-        deadlineMs: mode === 'mock' ? Date.now() + MOCK_ORAL_MINUTES * MINUTE_MS : null,
+        deadlineMs: isMockMode(mode)
+          ? Date.now() + MOCK_ORALS[mode].durationMinutes * MINUTE_MS
+          : null,
         isFinished: cards.length === 0,
       }),
     );
@@ -86,6 +94,10 @@ function advanceSession(session: OralSession, isEnding: boolean): AppThunk {
     const nextPosition = isEnding ? undefined : findOralPosition(gradedSession, cards);
     dispatch(saveOralSession({ ...gradedSession, isFinished: !nextPosition }));
     dispatch(updateMissedPoints(grades));
+    if (!nextPosition && hasOralAnswers(gradedSession)) {
+      const finishedAtMs = Math.min(Date.now(), session.deadlineMs ?? Infinity);
+      dispatch(addOralReport({ ...gradedSession, isFinished: true, id: nanoid(), finishedAtMs }));
+    }
 
     if (!position || position.card === nextPosition?.card) return;
     const score = scoreAnsweredPoints(gradedSession, [position.card]);

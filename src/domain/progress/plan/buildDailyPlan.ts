@@ -1,5 +1,5 @@
 import { groupItems } from '../../arrays';
-import { MOCK_ORAL_MINUTES } from '../../oral/oralSession';
+import { MOCK_ORALS } from '../../oral/mockOrals';
 import type { ExamFormat } from '../../quiz/examFormat';
 import { countDaysBetween } from '../../time';
 import { findLargestGapCategory, type Readiness } from '../readiness';
@@ -84,7 +84,7 @@ function createExerciseStep(input: PlanInput, dayCount: number | undefined): Pla
     !input.isNewcomer &&
     (lastMockDate === undefined || Math.abs(countDaysBetween(lastMockDate, today)) >= intervalDays);
   if (!isMockDue) return createStep({ kind: 'trainer' }, TRAINER_MINUTES);
-  if (input.isOral) return createStep({ kind: 'oral' }, MOCK_ORAL_MINUTES);
+  if (input.isOral) return createStep({ kind: 'oral' }, MOCK_ORALS.mock.durationMinutes);
   return createStep({ kind: 'mock', formatId: format.id }, format.durationMinutes);
 }
 

@@ -5,40 +5,55 @@ import { FigureRow } from '../../../components/common/FigureRow';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
+import { Segments } from '../../../components/common/Segments';
+import { MOCK_ORALS } from '../../../domain/oral/mockOrals';
 import { scoreOral } from '../../../domain/oral/oralProgress';
-import { MOCK_ORAL_MINUTES } from '../../../domain/oral/oralSession';
-import { MOCK_ORAL_TOPICS } from '../../../domain/oral/selectOralCards';
+import { MOCK_MODES, type MockMode, type OralSession } from '../../../domain/oral/oralSession';
 import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
-import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { listSessionCards } from '../../../store/oral/playOral';
 import { OralCountdown } from '../shared/OralCountdown';
 
-export function MockOralSection() {
+interface MockOralSectionProps {
+  mode: MockMode;
+  onModeChange(mode: MockMode): void;
+  /** The open mock oral. Its length cannot be changed. */
+  session?: OralSession;
+}
+
+export function MockOralSection({ mode, onModeChange, session }: MockOralSectionProps) {
   const { t } = useTranslation('oral');
   const navigation = useAppNavigation();
-  const session = useActiveSelector(state => state.oral.sessions.mock);
+  const { durationMinutes, topics } = MOCK_ORALS[mode];
   return (
     <Section title={t('mode.mock')}>
+      {!session && (
+        <Segments
+          label={t('mode.mock')}
+          options={MOCK_MODES.map(value => ({ value, label: t(`length.${value}`) }))}
+          value={mode}
+          onChange={onModeChange}
+        />
+      )}
       <FigureRow
         surface="slate"
         figures={[
-          { label: t('minutes'), value: String(MOCK_ORAL_MINUTES) },
-          { label: t('cards'), value: String(MOCK_ORAL_TOPICS.length) },
+          { label: t('minutes'), value: String(durationMinutes) },
+          { label: t('cards'), value: String(topics.length) },
           { label: t('target'), value: formatPercent(TARGET_ACCURACY) },
         ]}
       />
       <AppText variant="caption" color="muted">
-        {t('mockRules')}
+        {`${t(`scope.${mode}`)} ${t('mockRules')}`}
       </AppText>
       {session && (
         <ListGroup>
           <ListRow
-            leading={<Badge icon={session.isFinished ? 'clipboard-text-outline' : 'play'} />}
-            title={t(session.isFinished ? 'lastReport' : 'inProgress')}
+            leading={<Badge icon="play" />}
+            title={t('inProgress')}
             subtitle={t('score', { ...scoreOral(session, listSessionCards(session)) })}
-            trailing={session.isFinished ? undefined : <OralCountdown session={session} />}
+            trailing={<OralCountdown session={session} />}
             onPress={() => navigation.navigate('OralSession', { kind: 'mock' })}
           />
         </ListGroup>

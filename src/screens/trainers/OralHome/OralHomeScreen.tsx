@@ -7,13 +7,19 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { hasOralAnswers } from '../../../domain/oral/oralProgress';
-import { getOralKind, type OralMode } from '../../../domain/oral/oralSession';
+import {
+  getOralKind,
+  isMockMode,
+  type MockMode,
+  type OralMode,
+} from '../../../domain/oral/oralSession';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { selectOpenOral, startOral } from '../../../store/oral/playOral';
 import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { MockOralSection } from './MockOralSection';
+import { ReportList } from './ReportList';
 import { TopicList } from './TopicList';
 
 export function OralHomeScreen() {
@@ -24,6 +30,8 @@ export function OralHomeScreen() {
   const openPractice = useActiveSelector(state => selectOpenOral(state, 'practice'));
   const missedCount = useActiveSelector(state => state.oral.missedPointIds.length);
   const [requestedMode, setRequestedMode] = useState<OralMode>();
+  const [selectedMockMode, setSelectedMockMode] = useState<MockMode>('mock');
+  const mockMode = openMock && isMockMode(openMock.mode) ? openMock.mode : selectedMockMode;
 
   function openSession(mode: OralMode) {
     setRequestedMode(undefined);
@@ -46,11 +54,11 @@ export function OralHomeScreen() {
         <Button
           icon="account-voice"
           label={t(openMock ? 'resumeMock' : 'startMock')}
-          onPress={() => openSession('mock')}
+          onPress={() => openSession(mockMode)}
         />
       }
     >
-      <MockOralSection />
+      <MockOralSection mode={mockMode} onModeChange={setSelectedMockMode} session={openMock} />
       <ListGroup>
         {openPractice && (
           <ListRow
@@ -71,6 +79,7 @@ export function OralHomeScreen() {
         <BilingualSwitch />
       </ListGroup>
       <TopicList onOpen={requestPractice} />
+      <ReportList />
       <ConfirmDialog
         isVisible={requestedMode !== undefined}
         icon="swap-horizontal"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { oralCardCatalog } from '../../../catalog/orals';
+import { oralSummaryCatalog } from '../../../catalog/orals';
 import { Grid } from '../../../components/common/Grid';
 import type { IconName } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
@@ -15,6 +15,15 @@ const TOPIC_ICONS: Record<OralTopic, IconName> = {
   sounds: CATEGORY_ICONS.sounds,
   buoyage: CATEGORY_ICONS.buoyage,
   rules: CATEGORY_ICONS.general,
+  watch: 'binoculars',
+  planning: 'map-marker-path',
+  pilotage: 'ferry',
+  ecdis: 'monitor',
+  radar: 'radar',
+  compass: CATEGORY_ICONS.navigation,
+  weather: 'weather-windy',
+  distress: 'radio-handheld',
+  emergencies: CATEGORY_ICONS.distress,
 };
 
 export function TopicList({ onOpen }: { onOpen(topic: OralTopic): void }) {
@@ -24,7 +33,7 @@ export function TopicList({ onOpen }: { onOpen(topic: OralTopic): void }) {
     <Section title={t('byTopic')}>
       <Grid columnCount={3}>
         {ORAL_TOPICS.map(topic => {
-          const cards = oralCardCatalog.listAll().filter(card => card.topic === topic);
+          const cards = oralSummaryCatalog.listAll().filter(card => card.topic === topic);
           const seenCount = cards.filter(card => latestByCardId?.[card.id]).length;
           return (
             <IconTile

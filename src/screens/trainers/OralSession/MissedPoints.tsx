@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { LanguageScope } from '../../../components/common/LanguageScope';
+import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
 import { getLocalizedText } from '../../../domain/language';
 import type { FollowUp, OralCard } from '../../../domain/oral/oralCard';
 import { listMissedFollowUps } from '../../../domain/oral/oralProgress';
 import type { OralSession } from '../../../domain/oral/oralSession';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { CitationLink } from '../../shared/CitationLink';
 import { StudyFigure } from '../../shared/StudyFigure';
@@ -34,6 +38,20 @@ function MissedFollowUp({ followUp }: { followUp: FollowUp }) {
   );
 }
 
+function ChapterLink({ chapterId }: { chapterId: string }) {
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  return (
+    <View style={layout.wrappedRow}>
+      <Pill
+        icon="book-open-variant"
+        label={getText(chapterCatalog.getById(chapterId), 'title')}
+        onPress={() => navigation.push('ChapterReader', { chapterId })}
+      />
+    </View>
+  );
+}
+
 export function MissedPoints({ session, cards }: { session: OralSession; cards: OralCard[] }) {
   const { t } = useTranslation('oral');
   const missedCards = cards
@@ -49,6 +67,7 @@ export function MissedPoints({ session, cards }: { session: OralSession; cards: 
           {card.followUps.map(followUp => (
             <MissedFollowUp key={followUp.questionEn} followUp={followUp} />
           ))}
+          {card.chapterId !== undefined && <ChapterLink chapterId={card.chapterId} />}
         </Card>
       ))}
     </Section>

@@ -9,9 +9,15 @@ import { listSessionCards } from '../../../store/oral/playOral';
 import { OralPlayer } from './OralPlayer';
 import { OralReport } from './OralReport';
 
-export function OralSessionScreen({ route }: StaticScreenProps<{ kind: OralKind }>) {
+export function OralSessionScreen({
+  route: { params },
+}: StaticScreenProps<{ kind: OralKind } | { reportId: string }>) {
   const { t } = useTranslation('oral');
-  const session = useAppSelector(state => state.oral.sessions[route.params.kind]);
+  const session = useAppSelector(({ oral }) =>
+    'kind' in params
+      ? oral.sessions[params.kind]
+      : oral.reports.find(report => report.id === params.reportId),
+  );
   if (!session) {
     return (
       <Screen title={t('title')}>
