@@ -38,7 +38,7 @@ function TypedFields({ draftId, draft }: { draftId: string; draft: PassageDraft 
         maxLength={MAX_NAME_LENGTH}
         {...form.getTextProps('name')}
       />
-      <Grid columnCount={FIELDS.length}>
+      <Grid>
         {FIELDS.map(field => (
           <QuantityField
             key={field}
