@@ -109,10 +109,13 @@ test('a tile label doubles at 200% text', async ({ page }) => {
 
 test('chart text doubles at 200% text', async ({ page }) => {
   await openTools(page);
-  await pressButton(page, /^Tides$/);
+  await pressButton(page, 'Tide ports');
   await openPort(page, 'Muscat');
 
   await updatePreferences(page, { textScale: 2 });
 
-  await expect(getTideCurve(page).getByText('12', { exact: true })).toHaveCSS('font-size', '24px');
+  await expect(getTideCurve(page).getByText('12', { exact: true }).first()).toHaveCSS(
+    'font-size',
+    '24px',
+  );
 });

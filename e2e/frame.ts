@@ -59,7 +59,7 @@ export const PICTURE_SCREENS = [
     pictureName: /^Tide curve/,
     async open(page) {
       await openTools(page);
-      await pressButton(page, /^Tides$/);
+      await pressButton(page, 'Tide ports');
       await openPort(page, 'Muscat');
     },
   },

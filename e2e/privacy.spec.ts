@@ -28,6 +28,8 @@ const OFFLINE_FEATURES = {
 for (const [tabName, buttonNames] of Object.entries(OFFLINE_FEATURES)) {
   test(`the offline features of ${tabName} send nothing`, async ({ page, traffic }) => {
     await openApp(page);
+    // With a position, the Tools home refreshes its forecast.
+    await page.evaluate(() => window.preview.services.location.setPermission('denied'));
     await openTab(page, tabName);
 
     for (const buttonName of buttonNames) {
@@ -48,9 +50,9 @@ for (const [toolName, feedName] of [
     await page.evaluate(() =>
       window.preview.services.location.updateReading({ lat: 25.3217, lon: 55.1234 }),
     );
-    await openTab(page, 'Tools');
 
     const request = page.waitForRequest(`**/feeds/${feedName}*`);
+    await openTab(page, 'Tools');
     await pressButton(page, toolName);
 
     expect((await request).postData()).not.toMatch(/25\.32|55\.12/);

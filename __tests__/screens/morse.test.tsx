@@ -42,7 +42,7 @@ beforeEach(async () => {
 
 test('text is shown as code', () => {
   typeText('Message', 'sos 1');
-  expect(screen.getByText('... --- ... / .----')).toBeVisible();
+  expect(screen.getByLabelText('... --- ... / .----')).toBeVisible();
 });
 
 test('a message is played at the chosen speed', async () => {

@@ -9,10 +9,13 @@ async function scrollToText(page, text) {
 
 test('tools home', async ({ page }) => {
   await openTools(page);
-  await getShownText(page, /UTC\+4/).waitFor();
+  await getShownText(page, /^Force \d/).waitFor();
   await captureScreen(page, 'tools-first-use');
   await pressButton(page, 'Understood');
   await captureScreen(page, 'tools');
+  await scrollToText(page, 'Converter');
+  await captureScreen(page, 'tools-links');
+  await scrollToText(page, /^Force \d/);
   await page.evaluate(() => window.preview.services.location.setPermission('denied'));
   await captureScreen(page, 'tools-no-position');
   await pressButton(page, 'Choose a port');
@@ -21,8 +24,8 @@ test('tools home', async ({ page }) => {
 
 test('tide', async ({ page }) => {
   await openTools(page);
-  await pressButton(page, /^Tides$/);
-  await pressButton(page, 'Muscat');
+  await pressButton(page, 'Tide ports');
+  await openPort(page, 'Muscat');
   await pressButton(page, 'Add to favourites');
   await captureScreen(page, 'tide');
   await pressButton(page, 'Show working');
@@ -37,14 +40,22 @@ test('tide', async ({ page }) => {
   await captureScreen(page, 'tide-windows');
   await scrollToText(page, 'About this prediction');
   await captureScreen(page, 'tide-source');
-  await pressButton(page, 'Back');
-  await scrollToText(page, /^Region$/);
+  await pressButton(page, 'The month’s table');
+  await captureScreen(page, 'tide-month');
+});
+
+test('tide ports', async ({ page }) => {
+  await openTools(page);
+  await pressButton(page, 'Tide ports');
   await captureScreen(page, 'tide-ports');
+  await pressButton(page, 'Choose on the map');
+  await getShownText(page, /^Tap the map/).hover();
+  await captureScreen(page, 'tide-port-map');
 });
 
 test('unusual tides', async ({ page }) => {
   await openTools(page);
-  await pressButton(page, /^Tides$/);
+  await pressButton(page, 'Tide ports');
   for (const [portName, date, name] of [
     ['Southampton', '2027-02-06', 'tide-double-high-water'],
     ['Copenhagen', '2027-03-28', 'tide-clock-change'],
@@ -54,7 +65,7 @@ test('unusual tides', async ({ page }) => {
     await pressButton(page, 'Choose a date');
     await page.getByLabel('Date', { exact: true }).fill(date);
     await pressButton(page, 'Choose a date');
-    await getTideCurve(page).click({ position: { x: 150, y: 100 } });
+    await getTideCurve(page).click({ position: { x: 150, y: 300 } });
     await captureScreen(page, name);
     await pressButton(page, 'Back');
   }

@@ -19,3 +19,16 @@ test('VHF directory', async ({ page }) => {
   await page.getByRole('radio', { name: 'Mayday cards' }).click();
   await captureScreen(page, 'vhf-mayday');
 });
+
+test('own station', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Tools');
+  await pressButton(page, 'VHF directory');
+  await pressButton(page, 'Add a station');
+  await page.getByLabel('Port or station').fill('Training berth');
+  await page.getByLabel('VHF channels').fill('10, 16');
+  await page.getByLabel('Position, to sort').fill('25 16 N 55 16 E');
+  await captureScreen(page, 'vhf-station-form');
+  await pressButton(page, 'Save the station');
+  await captureScreen(page, 'vhf-own-station');
+});

@@ -9,6 +9,7 @@ const DATE_PATTERNS = {
   dateTime: { en: `D MMM, ${TIME_PATTERN}`, ar: `D MMMM، ${TIME_PATTERN}` },
   dayMonth: { en: 'D MMM', ar: 'D MMMM' },
   month: { en: 'MMM', ar: 'MMMM' },
+  monthYear: { en: 'MMMM YYYY', ar: 'MMMM YYYY' },
   weekday: { en: 'ddd', ar: 'dddd' },
   weekdayDate: { en: 'ddd D MMM', ar: 'dddd D MMMM' },
   weekdayTime: { en: `ddd ${TIME_PATTERN}`, ar: `dddd ${TIME_PATTERN}` },

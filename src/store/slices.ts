@@ -38,6 +38,7 @@ import { gatewaySlice } from './shipData/gatewaySlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
 import { favouritePortsSlice } from './tides/favouritePortsSlice';
+import { ownStationsSlice } from './vhf/ownStationsSlice';
 import { dailyForecastStatusSlice } from './weather/dailyForecastStatusSlice';
 
 export const reduceSlices = combineSlices(
@@ -53,6 +54,7 @@ export const reduceSlices = combineSlices(
   draftsSlice,
   encounterRunsSlice,
   favouritePortsSlice,
+  ownStationsSlice,
   feedApiSlice,
   feedCacheSlice,
   gatewaySlice,

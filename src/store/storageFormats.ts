@@ -32,6 +32,7 @@ import { gatewayFormat } from './shipData/gatewaySlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
 import { favouritePortsFormat } from './tides/favouritePortsSlice';
+import { ownStationsFormat } from './vhf/ownStationsSlice';
 import { dailyForecastStatusFormat } from './weather/dailyForecastStatusSlice';
 
 /** The slices that are stored on the device. */
@@ -54,6 +55,7 @@ export const STORAGE_FORMATS = [
   morseDrillFormat,
   oralFormat,
   ownPositionFormat,
+  ownStationsFormat,
   followedPassageFormat,
   passageDraftsFormat,
   passagesFormat,

@@ -56,3 +56,17 @@ test.each(['.-/-.', '.- | -.', '.-\r\n-.', '.-       -.'])('%j is two words', co
 test('a code group with no character is kept and marked', () => {
   expect(formatMorseText(decodeMorse('.- ....... constructor'))).toBe('A[.......][constructor]');
 });
+
+test('the distress signal decodes, and is sent again, as one group', () => {
+  const text = formatMorseText(decodeMorse('...---...'));
+
+  expect(text).toBe('<SOS>');
+  expect(formatMorseCode(encodeMorse(text))).toBe('...---...');
+});
+
+test.each([
+  ['— ..', 'TI'],
+  ['— .-', 'TA'],
+])('an em dash reads the same whatever the other groups are: %j is %s', (code, expectedText) => {
+  expect(formatMorseText(decodeMorse(code))).toBe(expectedText);
+});

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
 import { createRange } from '../../../src/domain/arrays';
-import { predictTideCurve, TIDE_STEP_MS } from '../../../src/domain/tides/tideCurve';
-import { predictTideDay, predictTideWeek } from '../../../src/domain/tides/tideDay';
+import { predictTideCurve } from '../../../src/domain/tides/tideCurve';
+import { predictTideDays } from '../../../src/domain/tides/tideDay';
 import { findNextHighWater, findTideExtremes } from '../../../src/domain/tides/tideExtremes';
 import { findWindowsAbove } from '../../../src/domain/tides/tideWindows';
 import { predictTideHeight } from '../../../src/domain/tides/tideWorking';
@@ -12,6 +12,10 @@ import { assertProperty } from '../../support/assertProperty';
 const dover = portCatalog.getById('dover');
 const anyPort = fc.constantFrom(...portCatalog.listAll());
 const anyDate = fc.nat(3650).map(dayCount => addDaysToDate('2027-01-01', dayCount));
+
+function predictTideDay(port, date) {
+  return predictTideDays(port, date, 1)[0];
+}
 
 test('consecutive days list each turning point exactly once', () => {
   const days = createRange(365).map(index =>
@@ -36,22 +40,55 @@ test("Southampton's double high waters are kept", () => {
   expect(extremes.filter(({ kind }) => kind === 'high').length).toBeGreaterThan(2);
 });
 
-test("Southampton's highs and lows alternate, at least one step apart", () => {
-  const extremes = findTideExtremes(
-    predictTideCurve(portCatalog.getById('southampton'), Date.UTC(2027, 0), Date.UTC(2028, 0)),
-  );
-  const invalidExtremes = extremes.slice(1).filter(({ kind, timeMs }, index) => {
-    const previous = extremes[index];
-    return kind === previous.kind || timeMs - previous.timeMs < TIDE_STEP_MS;
-  });
+test('at every port, highs and lows alternate and are at least 3 cm apart', () => {
+  for (const port of portCatalog.listAll()) {
+    const extremes = predictTideDays(port, '2027-02-01', 60).flatMap(day => day.extremes);
+    const invalidExtremes = extremes.slice(1).filter(({ kind, heightM }, index) => {
+      const previous = extremes[index];
+      return kind === previous.kind || Math.abs(heightM - previous.heightM) < 0.03;
+    });
 
-  expect(invalidExtremes).toEqual([]);
+    expect(invalidExtremes).toEqual([]);
+  }
+});
+
+test("Ruwais's rise of 4 mm at 19:35 on 19 February 2027 is a stand, not a high water", () => {
+  const highWater = findNextHighWater(
+    portCatalog.getById('ruwais'),
+    Date.parse('2027-02-19T18:30+04:00'),
+  );
+
+  expect(highWater.timeMs).toBe(Date.parse('2027-02-20T08:27+04:00'));
+  expect(highWater.heightM).toBeCloseTo(1.68, 2);
+});
+
+test('of two highs with a stand between them, the higher is kept', () => {
+  const curve = [0, 1, 1, 0.99, 0.99, 1.2, 1.2, 0]
+    .flatMap(heightM => Array(20).fill(heightM))
+    .map((_, index, heightsM) => ({
+      timeMs: index * 360_000,
+      heightM: heightsM.slice(index, index + 40).reduce((sumM, heightM) => sumM + heightM) / 40,
+    }));
+
+  expect(findTideExtremes(curve)).toMatchObject([
+    { kind: 'high', heightM: expect.closeTo(1.2, 1) },
+  ]);
+});
+
+test('a day has the same tides alone as within a longer table', () => {
+  assertProperty(
+    fc.property(anyPort, anyDate, (port, date) => {
+      const listTimesMs = day => day.extremes.map(({ timeMs }) => timeMs);
+      const expectedDay = predictTideDays(port, addDaysToDate(date, -3), 7)[3];
+      expect(listTimesMs(predictTideDay(port, date))).toEqual(listTimesMs(expectedDay));
+    }),
+  );
 });
 
 test("the next high water is the first one in the week's table", () => {
   assertProperty(
     fc.property(anyPort, anyDate, (port, date) => {
-      const week = predictTideWeek(port, date);
+      const week = predictTideDays(port, date, 7);
       const expected = week.flatMap(day => day.extremes).find(({ kind }) => kind === 'high');
       expect(findNextHighWater(port, week[0].startMs).timeMs).toBe(expected.timeMs);
     }),

@@ -12,7 +12,9 @@ test.each([
     { nm: '1', cable: '10', km: '1.852', mi: '1.150779', m: '1852', shackle: '67.51239' },
   ],
   ['depth', 10, 'fathom', { m: '18.288', ft: '60', fathom: '10' }],
-  ['pressure', 1, 'inhg', { hpa: '33.86389', inhg: '1', mmhg: '25.4' }],
+  ['pressure', 1, 'inhg', { hpa: '33.8639', inhg: '1', mmhg: '25.4' }],
+  ['pressure', 1013.25, 'hpa', { hpa: '1013.25', inhg: '29.9213', mmhg: '760' }],
+  ['pressure', 760, 'mmhg', { hpa: '1013.25', inhg: '29.9213', mmhg: '760' }],
 ])('%s: %d %s is converted to every unit', (quantity, sourceValue, sourceUnit, expectedTexts) => {
   const conversions = convertToAllUnits(quantity, sourceValue, sourceUnit);
   const entries = conversions.map(({ unit, value }) => [unit, formatConvertedValue(value)]);

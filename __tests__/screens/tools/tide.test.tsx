@@ -20,8 +20,7 @@ test('Dover at 10:00 UTC on 28 March 2027 is shown at 11:00, with its offset and
   await openDover();
 
   expect(screen.getByText('28 Mar 2027 · 11:00 UTC+1')).toBeOnTheScreen();
-  expect(screen.getByText('Port time, UTC then UTC+1')).toBeOnTheScreen();
-  expect(screen.getByText('above computed LAT')).toBeOnTheScreen();
+  expect(screen.getByText('Heights above computed LAT')).toBeOnTheScreen();
 });
 
 test('the mean level and the 47 listed terms add up to the height shown', async () => {
@@ -36,7 +35,9 @@ test('the mean level and the 47 listed terms add up to the height shown', async 
   const totalM = addendsM.reduce((sumM, addendM) => sumM + addendM);
 
   expect(addendsM).toHaveLength(48);
-  expect(screen.getAllByText(`${totalM.toFixed(2)} m`).length).toBeGreaterThanOrEqual(2);
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: `11:00, ${totalM.toFixed(2)} m`,
+  });
   expect(totalM).toBeCloseTo(expectedHeightM, 3);
 });
 
@@ -45,15 +46,17 @@ test('the height follows the unit in Settings', async () => {
 
   act(() => void store.dispatch(updatePreferences({ units: { ...DEFAULT_UNITS, depth: 'ft' } })));
 
-  expect(screen.getByText(`${(expectedHeightM / 0.3048).toFixed(2)} ft`)).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: `11:00, ${(expectedHeightM / 0.3048).toFixed(2)} ft`,
+  });
 });
 
-test('"Show now" returns from another day to the present', async () => {
+test('"Now" returns from another day to the present', async () => {
   await openDover();
   await pressRadio('Tue 30 Mar');
   expect(screen.getByText('30 Mar 2027 · 12:00 UTC+1')).toBeOnTheScreen();
 
-  await pressText('Show now');
+  await pressText('Now');
 
   expect(screen.getByText('28 Mar 2027 · 11:00 UTC+1')).toBeOnTheScreen();
 });
@@ -98,4 +101,39 @@ test("a screen reader's increment action moves the cursor by an hour", async () 
   });
 
   expect(screen.getByText('28 Mar 2027 · 12:00 UTC+1')).toBeOnTheScreen();
+});
+
+test('the headline counts down to the next turn', async () => {
+  jest.setSystemTime(Date.parse('2027-01-19T08:23+04:00'));
+  await launchApp();
+  await openTide('Muscat');
+
+  expect(screen.getByText('Low in 4 h 22 min')).toBeOnTheScreen();
+  expect(screen.getByText('1.26 m still to fall')).toBeOnTheScreen();
+});
+
+describe("the month's table", () => {
+  test('it is shared with each offset, its datum and its credit', async () => {
+    const { services } = await openDover();
+    const shareTextFile = jest.spyOn(services.files, 'shareTextFile');
+    await pressText('The month’s table');
+
+    await pressText('Share this month');
+
+    const [{ name, text }] = shareTextFile.mock.lastCall;
+    expect(name).toBe('tides-dover-2027-03.csv');
+    expect(text).toMatch(/^2027-03-01,\d\d:\d\d,UTC,High,\d/m);
+    expect(text).toMatch(/^2027-03-31,\d\d:\d\d,UTC\+1,Low,\d/m);
+    expect(text).toMatch(/Height above LAT \(m\).*CC BY 4\.0/s);
+  });
+
+  test('a day of the next month opens on the curve', async () => {
+    await openDover();
+    await pressText('The month’s table');
+    await pressButton('Next month');
+
+    await pressText('Fri 2 Apr');
+
+    expect(screen.getByText(/^2 Apr 2027 · /)).toBeOnTheScreen();
+  });
 });

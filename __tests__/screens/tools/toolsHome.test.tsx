@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { launchApp, openTab, pressButton, restartApp } from '../../support/app';
+import { createWeatherServices } from '../../support/weather';
 
-async function openToolsAt(position) {
-  const { services } = await launchApp();
+async function openToolsAt(position, serviceOverrides = {}) {
+  const { services } = await launchApp(serviceOverrides);
   await openTab('Tools');
-  act(() => services.location.emitFix(position));
+  await act(async () => services.location.emitFix(position));
 }
 
 test('the purpose notice stays dismissed after a restart', async () => {
@@ -20,23 +21,69 @@ test('the purpose notice stays dismissed after a restart', async () => {
   expect(screen.queryByText('Study and cross-check aids')).toBeNull();
 });
 
-test("near a port, the header gives its high water and the sunset in the port's time", async () => {
+function getTileText(name) {
+  return screen.getByRole('button', { name }).props.accessibilityValue.text;
+}
+
+test('near a port, the tiles give its high water and the sunset', async () => {
   await openToolsAt({ lat: 25.27, lon: 55.3 });
 
   expect(screen.getByText('25°16.2′N 055°18.0′E')).toBeOnTheScreen();
-  expect(screen.getByText('Dubai (Port Rashid) · Model estimate · UTC+4')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Next high water: \d\d:\d\d$/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Sunset: 17:45')).toBeOnTheScreen();
+  expect(getTileText('Tides')).toMatch(/^Dubai\. \d\d:\d\d\. .*High \d\.\d\d\sm · estimate/);
+  expect(getTileText('Sun & Moon')).toMatch(/^17:45\. Sunset/);
 });
 
-test('in mid-ocean, the header gives no high water and uses zone time', async () => {
+test("tomorrow's high water says so, and opens on its date", async () => {
+  jest.setSystemTime(Date.parse('2027-02-19T18:30+04:00'));
+  await openToolsAt({ lat: 24.2, lon: 52.7 });
+  expect(getTileText('Tides')).toMatch(/^Ruwais\. 08:27\. Tomorrow · High 1\.68/);
+
+  await pressButton('Tides');
+
+  expect(screen.getByText('20 Feb 2027 · 08:27 UTC+4')).toBeOnTheScreen();
+});
+
+test('in mid-ocean, there is no high water, and times are zone time', async () => {
   await openToolsAt({ lat: 0, lon: -30 });
 
-  expect(screen.getByLabelText('Next high water: —')).toBeOnTheScreen();
-  expect(screen.getByText('No tide port nearby · UTC−2')).toBeOnTheScreen();
+  expect(getTileText('Tides')).toBe('No tide port nearby');
+  expect(getTileText('Sun & Moon')).toMatch(/UTC−2$/);
 });
 
-test('without the location permission, a port fills the header and nothing prompts', async () => {
+test('with a position, the home fetches the forecast and shows it', async () => {
+  await openToolsAt(
+    { lat: 25.3, lon: 55.1 },
+    createWeatherServices(() => ({ windKn: 26, gustKn: 34 })),
+  );
+
+  expect(await screen.findByText('Force 6 · 26 kn')).toBeOnTheScreen();
+  expect(getTileText('Wind map')).toMatch(/^34\skn\. Gusts here$/);
+});
+
+test('without a position, each tile says what it is for, and nothing is sent', async () => {
+  const { services } = await launchApp({
+    ...createWeatherServices(() => ({})),
+    location: createFakeLocation('denied'),
+  });
+  await openTab('Tools');
+
+  expect(['Tides', 'Anchor watch', 'Voyage planner'].map(getTileText)).toEqual([
+    'Find high and low water',
+    'Set a dragging alarm',
+    'Plan a passage',
+  ]);
+  expect(services.server.fetch).not.toHaveBeenCalled();
+});
+
+test('the radio cards open from the home', async () => {
+  await openToolsAt({ lat: 25.3, lon: 55.1 });
+
+  await pressButton('Mayday cards');
+
+  expect(screen.getByText('MAYDAY, MAYDAY, MAYDAY')).toBeOnTheScreen();
+});
+
+test('without the location permission, a port fills the tiles and nothing prompts', async () => {
   const location = createFakeLocation('denied');
   const requestPermission = jest.spyOn(location, 'requestPermission');
   await launchApp({ location });
@@ -45,6 +92,6 @@ test('without the location permission, a port fills the header and nothing promp
   await pressButton('Choose a port');
   await pressButton(/^Muscat/);
 
-  expect(screen.getByText('Muscat · UTC+4')).toBeOnTheScreen();
+  expect(getTileText('Tides')).toMatch(/^Muscat/);
   expect(requestPermission).not.toHaveBeenCalled();
 });

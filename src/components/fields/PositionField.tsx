@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import type { POSITION_FIELD } from '../../domain/forms/fields';
+import type { Field, POSITION_FIELD } from '../../domain/forms/fields';
 import { formatPosition } from '../../domain/geodesy/formatPosition';
 import { containsArabic } from '../../domain/text/isolateLatinRuns';
 import { ValidatedField, type FieldProps } from './ValidatedField';
@@ -8,11 +8,15 @@ import { ValidatedField, type FieldProps } from './ValidatedField';
 const EXAMPLE_TEXT = '26 34.5 N 56 15 E';
 const ECHO_FRACTION_DIGIT_COUNT = 3;
 
+/** An optional field reads an empty text as null. */
+type PositionRule = Field<ReturnType<typeof POSITION_FIELD.parse> | { ok: true; value: null }>;
+
 /** A latitude and longitude field that shows how it reads its text. */
-export function PositionField(fieldProps: FieldProps<typeof POSITION_FIELD>) {
+export function PositionField(fieldProps: FieldProps<PositionRule>) {
   const { t } = useTranslation('fields');
   const result = fieldProps.field.parse(fieldProps.value);
-  const position = result.ok && formatPosition(result.value, ECHO_FRACTION_DIGIT_COUNT);
+  const position =
+    result.ok && result.value && formatPosition(result.value, ECHO_FRACTION_DIGIT_COUNT);
   return (
     <ValidatedField
       autoCapitalize="characters"

@@ -54,8 +54,24 @@ export const MORSE_CODES: Readonly<Record<string, string>> = {
   '@': '.--.-.',
 };
 
+/** Procedure signals: letters that are sent as one group, and written in angle brackets. */
+const PROCEDURE_SIGNAL_CODES = {
+  '<SOS>': '...---...',
+  '<AS>': '.-...',
+  '<HH>': '........',
+  '<KA>': '-.-.-',
+  '<SK>': '...-.-',
+  '<SN>': '...-.',
+};
+
+const CODES_BY_CHARACTER: Readonly<Record<string, string>> = {
+  ...MORSE_CODES,
+  ...PROCEDURE_SIGNAL_CODES,
+};
+const CHARACTER_PATTERN = new RegExp(`${Object.keys(PROCEDURE_SIGNAL_CODES).join('|')}|.`, 'gu');
+
 const CHARACTERS_BY_CODE = new Map(
-  Object.entries(MORSE_CODES).map(([character, code]) => [code, character]),
+  Object.entries(CODES_BY_CHARACTER).map(([character, code]) => [code, character]),
 );
 
 /** A null field marks input that has no counterpart in the code table. */
@@ -77,11 +93,14 @@ export function normalizeMorseText(text: string): string {
     .replace(/؟/g, '?');
 }
 
+/** An em dash is one dash, except in a group with a hyphen, where smart punctuation made it of two. */
+function expandEmDashes(group: string): string {
+  return group.replace(/—/g, group.includes('-') ? '--' : '-');
+}
+
 function normalizeMorseCode(text: string): string {
-  // Smart punctuation turns "--" into an em dash, and leaves hyphens or an ellipsis beside it.
-  const emDashReplacement = /[-…]/.test(text) ? '--' : '-';
   return removeDirectionalControls(text)
-    .replace(/—/g, emDashReplacement)
+    .replace(/[^\s/|]+/g, expandEmDashes)
     .replace(/…/g, '...')
     .replace(/[·•∙]/g, '.')
     .replace(/[_−–ـ]/g, '-');
@@ -93,7 +112,10 @@ function splitOnWhitespace(text: string): string[] {
 
 export function encodeMorse(text: string): MorseWord[] {
   return splitOnWhitespace(normalizeMorseText(text)).map(word =>
-    [...word].map(character => ({ character, code: MORSE_CODES[character] ?? null })),
+    (word.match(CHARACTER_PATTERN) ?? []).map(character => ({
+      character,
+      code: CODES_BY_CHARACTER[character] ?? null,
+    })),
   );
 }
 

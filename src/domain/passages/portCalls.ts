@@ -1,11 +1,9 @@
 import type { Position } from '../geodesy/position';
 import { findNearestPorts } from '../tides/findNearestPorts';
 import type { Port } from '../tides/port';
-import { predictTideCurve, TIDE_STEP_MS } from '../tides/tideCurve';
 import { TIDE_YEAR_LIMITS } from '../tides/tideDay';
-import { findTideExtremes } from '../tides/tideExtremes';
-import { predictTideHeight } from '../tides/tideWorking';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { findNextExtremes } from '../tides/tideExtremes';
+import { computeTideWorking, isTideRising } from '../tides/tideWorking';
 import type { Leg } from './legs';
 
 /** Includes a port's anchorage, pilot station and approach. */
@@ -48,11 +46,10 @@ export function listPortCalls(ports: readonly Port[], legs: readonly Leg[]): Por
 export function predictPortTide(port: Port, timeMs: number) {
   const year = new Date(timeMs).getUTCFullYear();
   if (year < TIDE_YEAR_LIMITS.min || year > TIDE_YEAR_LIMITS.max) return null;
-  // Sampling on whole steps gives the same minutes as the port's tide table.
-  const startMs = (Math.floor(timeMs / TIDE_STEP_MS) - 1) * TIDE_STEP_MS;
-  const nextExtremes = findTideExtremes(predictTideCurve(port, startMs, startMs + DAY_MS))
-    .filter(extreme => extreme.timeMs >= timeMs)
-    .slice(0, NEXT_EXTREME_COUNT);
-  const heightM = predictTideHeight(port, timeMs);
-  return { heightM, isRising: predictTideHeight(port, timeMs + MINUTE_MS) > heightM, nextExtremes };
+  const working = computeTideWorking(port, timeMs);
+  return {
+    heightM: working.heightM,
+    isRising: isTideRising(working),
+    nextExtremes: findNextExtremes(port, timeMs).slice(0, NEXT_EXTREME_COUNT),
+  };
 }

@@ -1,4 +1,4 @@
-import { filterItemsByQuery } from '../text/findTextMatches';
+import { filterPlacesByQuery } from '../text/filterPlacesByQuery';
 import type { Port } from './port';
 
 /** Other spellings and abbreviations of a port's `nameEn` or `countryEn`. */
@@ -12,9 +12,9 @@ const ALIASES: Record<string, string> = {
   Aarhus: 'Århus',
 };
 
-/** Returns the ports whose name or country, in either language, has every word of `query`. */
+/** Returns the ports whose name or country, in either language, matches `query`. */
 export function searchPorts(ports: readonly Port[], query: string): Port[] {
-  return filterItemsByQuery(ports, query, ({ nameEn, nameAr, countryEn, countryAr }) => [
+  return filterPlacesByQuery(ports, query, ({ nameEn, nameAr, countryEn, countryAr }) => [
     nameEn,
     nameAr,
     countryEn,

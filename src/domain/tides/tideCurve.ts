@@ -1,9 +1,13 @@
+import { getItemAt } from '../arrays';
 import { toRadians } from '../geodesy/angles';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import type { Port } from './port';
 import { computeTideWorking, type TideTerm } from './tideWorking';
 
 export const TIDE_STEP_MS = 6 * MINUTE_MS;
+
+const PAST_STEP_COUNT = 60;
+const FUTURE_STEP_COUNT = 150;
 
 export interface TidePoint {
   timeMs: number;
@@ -77,4 +81,14 @@ export function predictTideCurve(port: Port, startMs: number, endMs: number): Ti
     }
   }
   return curve;
+}
+
+/** Returns the point at `nowMs`, and the curve from 6 hours before it to 15 hours after. */
+export function predictPresentTide(port: Port, nowMs: number) {
+  const curve = predictTideCurve(
+    port,
+    nowMs - PAST_STEP_COUNT * TIDE_STEP_MS,
+    nowMs + FUTURE_STEP_COUNT * TIDE_STEP_MS,
+  );
+  return { curve, present: getItemAt(curve, PAST_STEP_COUNT) };
 }

@@ -1,11 +1,9 @@
-import { createRange } from '../arrays';
-import { addDaysToDate, containsTime, getZoneDateBounds, type TimeRange } from '../timeZones';
+import { createRange, getItemAt } from '../arrays';
+import { addDaysToDate, containsTime, getZoneTimeMs, type TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
 import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
-import { findTideExtremes, PADDING_STEP_COUNT, type TideExtreme } from './tideExtremes';
-
-const WEEK_DAY_COUNT = 7;
+import { EXTREME_PADDING_MS, findTideExtremes, type TideExtreme } from './tideExtremes';
 
 /** Sea level and harbours change, so the constants do not hold far from their observations. */
 export const TIDE_YEAR_LIMITS = { min: 1980, max: 2060 };
@@ -25,27 +23,45 @@ export function isDatePredictable(date: string): boolean {
   return year >= TIDE_YEAR_LIMITS.min && year <= TIDE_YEAR_LIMITS.max;
 }
 
-/** Predicts the calendar date `date` (YYYY-MM-DD) in the port's own zone. */
-export function predictTideDay(port: Port, date: string): TideDay {
-  const bounds = getZoneDateBounds(date, port.timeZone);
-  const { startMs, endMs } = bounds;
-  const paddingMs = PADDING_STEP_COUNT * TIDE_STEP_MS;
-  const paddedCurve = predictTideCurve(port, startMs - paddingMs, endMs + paddingMs);
-  const curve = paddedCurve.slice(PADDING_STEP_COUNT, -PADDING_STEP_COUNT);
-  const heightsM = curve.map(point => point.heightM);
+/** Returns the span of `TIDE_YEAR_LIMITS` in the port's zone. */
+export function getPredictableRange({ timeZone }: Port): TimeRange {
   return {
-    ...bounds,
-    date,
-    curve,
-    extremes: findTideExtremes(paddedCurve).filter(({ timeMs }) => containsTime(bounds, timeMs)),
-    minHeightM: Math.min(...heightsM),
-    maxHeightM: Math.max(...heightsM),
-    cycle: computeSpringNeapCycle(port, bounds),
+    startMs: getZoneTimeMs(`${TIDE_YEAR_LIMITS.min}-01-01`, '00:00', timeZone),
+    endMs: getZoneTimeMs(`${TIDE_YEAR_LIMITS.max + 1}-01-01`, '00:00', timeZone),
   };
 }
 
-export function predictTideWeek(port: Port, firstDate: string): TideDay[] {
-  return createRange(WEEK_DAY_COUNT).map(index =>
-    predictTideDay(port, addDaysToDate(firstDate, index)),
+/** Predicts `dayCount` calendar dates from `firstDate` (YYYY-MM-DD), in the port's own zone. */
+export function predictTideDays(port: Port, firstDate: string, dayCount: number): TideDay[] {
+  const midnightsMs = createRange(dayCount + 1).map(index =>
+    getZoneTimeMs(addDaysToDate(firstDate, index), '00:00', port.timeZone),
   );
+  const curveStartMs = getItemAt(midnightsMs, 0) - EXTREME_PADDING_MS;
+  const curveEndMs = getItemAt(midnightsMs, dayCount) + EXTREME_PADDING_MS;
+  const paddedCurve = predictTideCurve(port, curveStartMs, curveEndMs);
+  const extremes = findTideExtremes(paddedCurve);
+  const getStepIndex = (timeMs: number) => Math.round((timeMs - curveStartMs) / TIDE_STEP_MS);
+
+  return createRange(dayCount).map(index => {
+    const bounds = {
+      startMs: getItemAt(midnightsMs, index),
+      endMs: getItemAt(midnightsMs, index + 1),
+    };
+    const curve = paddedCurve.slice(getStepIndex(bounds.startMs), getStepIndex(bounds.endMs) + 1);
+    const heightsM = curve.map(point => point.heightM);
+    return {
+      ...bounds,
+      date: addDaysToDate(firstDate, index),
+      curve,
+      extremes: extremes.filter(({ timeMs }) => containsTime(bounds, timeMs)),
+      minHeightM: Math.min(...heightsM),
+      maxHeightM: Math.max(...heightsM),
+      cycle: computeSpringNeapCycle(port, bounds),
+    };
+  });
+}
+
+/** Returns the curve of consecutive `days`, with each midnight once. */
+export function joinDayCurves(days: readonly TideDay[]): TidePoint[] {
+  return days.flatMap((day, index) => (index === 0 ? day.curve : day.curve.slice(1)));
 }

@@ -5,6 +5,8 @@ import type { Quantity } from './unitPreferences';
 export const CONVERTER_FIELD = defineNumberField({ min: 0, max: 1_000_000 });
 
 const SIGNIFICANT_DIGIT_COUNT = 7;
+/** The density that defines a column of mercury has six, so 1013.25 hPa is 760 mmHg. */
+const PRESSURE_SIGNIFICANT_DIGIT_COUNT = 6;
 const MAX_FRACTION_DIGIT_COUNT = 20;
 
 /** Converts `value` to each unit of `quantity`. A null `value` gives null in each. */
@@ -14,10 +16,12 @@ export function convertToAllUnits(
   sourceUnit: Unit,
 ): { unit: Unit; value: number | null }[] {
   const units = Object.keys(UNIT_FACTORS[quantity]) as Unit[];
-  return units.map(unit => ({
-    unit,
-    value: value === null ? null : convertUnits(quantity, value, sourceUnit, unit),
-  }));
+  return units.map(unit => {
+    if (value === null || unit === sourceUnit) return { unit, value };
+    const exactValue = convertUnits(quantity, value, sourceUnit, unit);
+    if (quantity !== 'pressure') return { unit, value: exactValue };
+    return { unit, value: Number(exactValue.toPrecision(PRESSURE_SIGNIFICANT_DIGIT_COUNT)) };
+  });
 }
 
 /** Rounds the fraction to seven significant digits, with no exponent and no trailing zeros. */

@@ -9,13 +9,15 @@ export const VHF_REGIONS = [
   'international',
 ] as const;
 
-/** Two-digit channel numbers separated by slashes, such as "69/16". */
-const channelSchema = z.string().regex(/^\d\d(\/\d\d)*$/);
+/** Channel numbers of two or four digits, separated by slashes, such as "69/16". */
+export const channelSchema = z.string().regex(/^(\d\d){1,2}(\/(\d\d){1,2})*$/);
 
 export const vhfEntrySchema = z.strictObject({
   id: z.string().regex(/^[a-z0-9-]+$/),
   region: z.enum(VHF_REGIONS),
   ...defineBilingualFields('portName', 'country'),
+  /** The tide port at which the station is. It gives the station a position. */
+  portId: z.string().optional(),
   /** Further names that the search finds. */
   aliases: z.array(z.string().min(1)).optional(),
   /** As spoken on the air. Null where the source gives none. */

@@ -52,6 +52,8 @@ export const morseMessages = defineMessages({
     'drill.missed': 'Characters to practise',
     'drill.sent': 'This was sent:',
     'drill.noneMissed': 'You received every character.',
+    share: 'Share or copy',
+    shareFailed: 'The text could not be shared. Try again.',
   },
   ar: {
     dot: 'نقطة',
@@ -107,5 +109,7 @@ export const morseMessages = defineMessages({
     'drill.missed': 'رموز تحتاج إلى تمرين',
     'drill.sent': 'المرسَل هو:',
     'drill.noneMissed': 'استقبلت كل الرموز.',
+    share: 'مشاركة أو نسخ',
+    shareFailed: 'تعذّرت مشاركة النص. حاول مرة أخرى.',
   },
 });

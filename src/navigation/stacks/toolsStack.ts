@@ -15,13 +15,17 @@ import { PassageEditorScreen } from '../../screens/tools/passages/PassageEditor/
 import { PassageListScreen } from '../../screens/tools/passages/PassageList/PassageListScreen';
 import { PassageUnderWayScreen } from '../../screens/tools/passages/PassageUnderWay/PassageUnderWayScreen';
 import { RadarScreen } from '../../screens/tools/Radar/RadarScreen';
+import { RadioCardsScreen } from '../../screens/tools/RadioCards/RadioCardsScreen';
 import { SatelliteScanScreen } from '../../screens/tools/SatelliteScan/SatelliteScanScreen';
 import { DailyForecastScreen } from '../../screens/tools/SeaState/DailyForecastScreen';
 import { SeaStateScreen } from '../../screens/tools/SeaState/SeaStateScreen';
 import { TideScreen } from '../../screens/tools/Tide/TideScreen';
+import { TideMonthScreen } from '../../screens/tools/TideMonth/TideMonthScreen';
+import { TidePortMapScreen } from '../../screens/tools/TidePortMap/TidePortMapScreen';
 import { TidePortsScreen } from '../../screens/tools/TidePorts/TidePortsScreen';
 import { ToolsHomeScreen } from '../../screens/tools/ToolsHome/ToolsHomeScreen';
 import { VhfDirectoryScreen } from '../../screens/tools/VhfDirectory/VhfDirectoryScreen';
+import { VhfStationFormScreen } from '../../screens/tools/VhfStationForm/VhfStationFormScreen';
 import { WindMapScreen } from '../../screens/tools/WindMap/WindMapScreen';
 import type { ScreenTable } from '../screenTable';
 
@@ -38,6 +42,8 @@ export const toolsScreens = {
   PassageEditor: { getComponent: () => PassageEditorScreen, isFullScreen: true },
   PassageUnderWay: { getComponent: () => PassageUnderWayScreen, isFullScreen: true },
   TidePorts: { getComponent: () => TidePortsScreen },
+  TidePortMap: { getComponent: () => TidePortMapScreen },
+  TideMonth: { getComponent: () => TideMonthScreen },
   Tide: { getComponent: () => TideScreen },
   SunAndMoon: { getComponent: () => SunAndMoonScreen },
   Almanac: { getComponent: () => AlmanacScreen },
@@ -49,6 +55,8 @@ export const toolsScreens = {
   DailyForecast: { getComponent: () => DailyForecastScreen },
   WindMap: { getComponent: () => WindMapScreen },
   VhfDirectory: { getComponent: () => VhfDirectoryScreen },
+  VhfStationForm: { getComponent: () => VhfStationFormScreen },
+  RadioCards: { getComponent: () => RadioCardsScreen },
   MorseTrainer: { getComponent: () => MorseTrainerScreen, isFullScreen: true },
   Converter: { getComponent: () => ConverterScreen },
 } satisfies ScreenTable;

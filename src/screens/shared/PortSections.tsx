@@ -1,26 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
 import { NoMatches } from '../../components/common/NoMatches';
 import { Section } from '../../components/common/Section';
 import { groupItems } from '../../domain/arrays';
 import type { Port } from '../../domain/tides/port';
-import { PortRow } from './PortRow';
+import { useLanguage } from '../../i18n/useLanguage';
 
 interface PortSectionsProps {
   ports: readonly Port[];
-  isTideSourceShown?: boolean;
   onSelect(port: Port): void;
 }
 
 /** Lists `ports` under their regions. */
-export function PortSections({ ports, ...rowProps }: PortSectionsProps) {
+export function PortSections({ ports, onSelect }: PortSectionsProps) {
   const { t } = useTranslation('ports');
+  const { getText } = useLanguage();
   if (ports.length === 0) return <NoMatches />;
   return [...groupItems(ports, port => port.region)].map(([region, regionPorts]) => (
     <Section key={region} title={t(`region.${region}`)}>
       <ListGroup>
         {regionPorts.map(port => (
-          <PortRow key={port.id} port={port} {...rowProps} />
+          <ListRow
+            key={port.id}
+            title={getText(port, 'name')}
+            subtitle={getText(port, 'country')}
+            onPress={() => onSelect(port)}
+          />
         ))}
       </ListGroup>
     </Section>

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
-import { LanguageScope } from '../../../components/common/LanguageScope';
 import { TextField } from '../../../components/common/TextField';
-import { encodeMorse, decodeMorse } from '../../../domain/morse/morseCode';
+import { decodeMorse, encodeMorse } from '../../../domain/morse/morseCode';
 import {
-  MAX_MESSAGE_LENGTH,
-  listUnknownInputs,
   formatMorseCode,
   formatMorseText,
+  listUnknownInputs,
+  MAX_MESSAGE_LENGTH,
 } from '../../../domain/morse/morseMessage';
 import { CodeTable } from './CodeTable';
 import { MorseTransmitter } from './MorseTransmitter';
 import { MorseWords } from './MorseWords';
 import { OutputSettings } from './OutputSettings';
+import { TranslatedText } from './TranslatedText';
 
 const TRANSLATORS = {
   encode: { parseInput: encodeMorse, formatOutput: formatMorseCode, placeholder: 'SOS' },
@@ -72,15 +71,7 @@ export function MessageTranslator({ mode, input, onChangeInput }: MessageTransla
       />
       {words.length > 0 && !isTooLong && (
         <Card>
-          {/* In an Arabic scope, copied text would include directional controls. */}
-          <LanguageScope language="en">
-            {/* A line break between hyphens would make one character read as two. */}
-            <ScrollView horizontal>
-              <AppText selectable variant="heading" style={styles.spacedText}>
-                {formatOutput(words)}
-              </AppText>
-            </ScrollView>
-          </LanguageScope>
+          <TranslatedText text={formatOutput(words)} isCode={mode === 'encode'} />
           <MorseWords words={words} />
         </Card>
       )}

@@ -5,7 +5,7 @@ import { Section } from '../../../components/common/Section';
 import type { Port } from '../../../domain/tides/port';
 import type { TideDay } from '../../../domain/tides/tideDay';
 import { useUnits } from '../../../hooks/useUnits';
-import { useTideFormats } from './useTideFormats';
+import { useTideFormats } from '../shared/tides/useTideFormats';
 
 export function CycleSection({ port, day }: { port: Port; day: TideDay }) {
   const { t } = useTranslation('tides');

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Port } from '../../../domain/tides/port';
 import type { TideExtreme } from '../../../domain/tides/tideExtremes';
 import { SPACING } from '../../../styles/metrics';
-import { useTideFormats } from './useTideFormats';
+import { useTideFormats } from '../shared/tides/useTideFormats';
 
 interface ExtremeGridProps {
   port: Port;
@@ -14,13 +15,13 @@ interface ExtremeGridProps {
   onSelect(timeMs: number): void;
 }
 
-/** The day's high and low waters, four to a row. */
+/** The day's high and low waters, four to a row, in the direction of the curve. */
 export function ExtremeGrid({ port, extremes, onSelect }: ExtremeGridProps) {
   const { t } = useTranslation('tides');
   const { formatHeight, formatTime, describeExtreme } = useTideFormats(port);
   return (
     <Card style={styles.card}>
-      <View style={styles.grid}>
+      <LeftToRight style={styles.grid}>
         {extremes.map(extreme => (
           <Touchable
             key={extreme.kind + extreme.timeMs}
@@ -43,7 +44,7 @@ export function ExtremeGrid({ port, extremes, onSelect }: ExtremeGridProps) {
             </AppText>
           </Touchable>
         ))}
-      </View>
+      </LeftToRight>
       <AppText variant="micro" color="muted" isCentered isCompact>
         {extremes.length === 0 ? t('noExtremes') : t('heightsAboveDatum', { datum: port.datum })}
       </AppText>

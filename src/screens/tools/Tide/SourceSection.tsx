@@ -5,7 +5,7 @@ import { Section } from '../../../components/common/Section';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Port } from '../../../domain/tides/port';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { useTideFormats } from './useTideFormats';
+import { useTideFormats } from '../shared/tides/useTideFormats';
 
 export function SourceSection({ port }: { port: Port }) {
   const { t } = useTranslation('tideSources');

@@ -15,7 +15,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import { useTideFormats } from './useTideFormats';
+import { useTideFormats } from '../shared/tides/useTideFormats';
 
 interface WindowFinderProps {
   port: Port;

@@ -5,15 +5,14 @@ import { Button } from '../../../components/common/Button';
 import { Section } from '../../../components/common/Section';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { findNearestPorts } from '../../../domain/tides/findNearestPorts';
-import type { Port } from '../../../domain/tides/port';
 import { useChosenPosition } from '../../../hooks/usePosition';
-import { PortRow } from '../../shared/PortRow';
 import { PositionChooser } from '../../shared/position/PositionChooser';
+import { TidePortRow } from '../shared/tides/TidePortRow';
 
 const NEAREST_PORT_COUNT = 3;
 
 /** Tides need no position, so location is mentioned only once the user asks for the nearest ports. */
-export function NearestPorts({ onSelect }: { onSelect(port: Port): void }) {
+export function NearestPorts({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation('tides');
   const chosen = useChosenPosition();
   const [isRequested, setIsRequested] = useState(false);
@@ -34,7 +33,7 @@ export function NearestPorts({ onSelect }: { onSelect(port: Port): void }) {
       <PositionChooser {...chosen}>
         {position &&
           findNearestPorts(portCatalog.listAll(), position, NEAREST_PORT_COUNT).map(nearPort => (
-            <PortRow key={nearPort.port.id} {...nearPort} isTideSourceShown onSelect={onSelect} />
+            <TidePortRow key={nearPort.port.id} {...nearPort} nowMs={nowMs} />
           ))}
       </PositionChooser>
     </Section>

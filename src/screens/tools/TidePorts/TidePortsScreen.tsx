@@ -1,21 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
+import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
+import { NoMatches } from '../../../components/common/NoMatches';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
+import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { Section } from '../../../components/common/Section';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
-import { PORT_REGIONS, type Port, type PortRegion } from '../../../domain/tides/port';
+import { groupItems } from '../../../domain/arrays';
+import { PORT_REGIONS, type PortRegion } from '../../../domain/tides/port';
 import { searchPorts } from '../../../domain/tides/searchPorts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useAppSelector } from '../../../hooks/useStore';
-import { PortRow } from '../../shared/PortRow';
-import { PortSections } from '../../shared/PortSections';
+import { layout } from '../../../styles/layout';
+import { TidePortRow } from '../shared/tides/TidePortRow';
+import { useMinuteMs } from '../shared/useMinuteMs';
 import { NearestPorts } from './NearestPorts';
 
-function FavouritePorts({ onSelect }: { onSelect(port: Port): void }) {
+function FavouritePorts({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation('tides');
   const ports = useAppSelector(state => state.favouritePorts).flatMap(
     id => portCatalog.findById(id) ?? [],
@@ -23,11 +29,9 @@ function FavouritePorts({ onSelect }: { onSelect(port: Port): void }) {
   if (ports.length === 0) return null;
   return (
     <Section title={t('favourites')}>
-      <ListGroup>
-        {ports.map(port => (
-          <PortRow key={port.id} port={port} isTideSourceShown onSelect={onSelect} />
-        ))}
-      </ListGroup>
+      {ports.map(port => (
+        <TidePortRow key={port.id} port={port} nowMs={nowMs} />
+      ))}
     </Section>
   );
 }
@@ -35,25 +39,21 @@ function FavouritePorts({ onSelect }: { onSelect(port: Port): void }) {
 export function TidePortsScreen() {
   const { t } = useTranslation(['tides', 'ports', 'tools']);
   const navigation = useAppNavigation();
+  const nowMs = useMinuteMs();
   const [query, setQuery] = useState('');
   const [region, setRegion] = useState<PortRegion | 'all'>('all');
-  const scrollRef = useScrollReset(query);
   // A search covers every region.
   const isSearching = query.trim() !== '';
-  const ports = isSearching
+  const matchingPorts = isSearching
     ? searchPorts(portCatalog.listAll(), query)
     : portCatalog.listAll().filter(port => region === 'all' || port.region === region);
-  const openPort = (port: Port) => navigation.navigate('Tide', { portId: port.id });
+  const ports = [...groupItems(matchingPorts, port => port.region).values()].flat();
 
-  return (
-    <Screen
-      scrollRef={scrollRef}
-      title={t('tools:tool.TidePorts')}
-      subtitle={t('portCount', { count: ports.length })}
-      headerContent={
-        <SearchField label={t('ports:search')} value={query} onChangeText={setQuery} />
-      }
-    >
+  const header = (
+    <View style={layout.column}>
+      <AppText variant="caption" color="muted">
+        {t('portCount', { count: ports.length })}
+      </AppText>
       {!isSearching && (
         <ListGroup>
           <ChoiceRow
@@ -70,11 +70,44 @@ export function TidePortsScreen() {
       )}
       {!isSearching && region === 'all' && (
         <>
-          <FavouritePorts onSelect={openPort} />
-          <NearestPorts onSelect={openPort} />
+          <FavouritePorts nowMs={nowMs} />
+          <NearestPorts nowMs={nowMs} />
         </>
       )}
-      <PortSections ports={ports} isTideSourceShown onSelect={openPort} />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('tools:tool.TidePorts')}
+      isScrollable={false}
+      actions={
+        <RoundButton
+          variant="header"
+          icon="map-outline"
+          label={t('map.open')}
+          onPress={() => navigation.navigate('TidePortMap')}
+        />
+      }
+      headerContent={
+        <SearchField label={t('ports:search')} value={query} onChangeText={setQuery} />
+      }
+    >
+      <ScreenList
+        data={ports}
+        filterKey={query}
+        windowSize={5}
+        ListHeaderComponent={header}
+        ListEmptyComponent={NoMatches}
+        renderItem={({ item: port, index }) => (
+          <View style={layout.tightColumn}>
+            {port.region !== ports[index - 1]?.region && (
+              <Section title={t(`ports:region.${port.region}`)} />
+            )}
+            <TidePortRow port={port} nowMs={nowMs} />
+          </View>
+        )}
+      />
     </Screen>
   );
 }

@@ -6,24 +6,28 @@ import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { findTextMatches } from '../../../domain/text/findTextMatches';
-import type { VhfEntry } from '../../../domain/vhf/vhfEntry';
+import { getStationNote, type Station } from '../../../domain/vhf/listStations';
+import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { ChannelBadges } from './ChannelBadges';
+import { OwnStationPill } from './OwnStationPill';
 
 interface StationCardProps {
-  entry: VhfEntry;
+  station: Station;
   query: string;
   onPress(): void;
 }
 
-export function StationCard({ entry, query, onPress }: StationCardProps) {
+export function StationCard({ station, query, onPress }: StationCardProps) {
   const { t } = useTranslation('vhf');
-  const { getText } = useLanguage();
+  const { language, getText } = useLanguage();
   const isTextLarge = useIsTextLarge();
-  const { callName, channel, note, source } = entry;
-  const portName = getText(entry, 'portName');
+  const distanceUnits = useUnits('distance');
+  const { callName, channel, distanceNm, entry, ownStation } = station;
+  const note = getStationNote(station, language);
+  const portName = getText(station, 'portName');
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
@@ -42,13 +46,22 @@ export function StationCard({ entry, query, onPress }: StationCardProps) {
                 matches={findTextMatches(callName, query)}
               />
             )}
+            {distanceNm !== undefined && (
+              <AppText variant="caption" color="muted">
+                {distanceUnits.formatText(distanceNm, 0)}
+              </AppText>
+            )}
           </View>
           <ChannelBadges channel={channel} />
         </View>
-        {note && <AppText variant="caption">{getText(note, 'text')}</AppText>}
-        <AppText variant="micro" color="muted">
-          {t('sourceLine', { name: source.name, date: source.year ?? t('undated') })}
-        </AppText>
+        {note !== '' && <AppText variant="caption">{note}</AppText>}
+        {ownStation ? (
+          <OwnStationPill station={station} />
+        ) : (
+          <AppText variant="micro" color="muted">
+            {t('sourceLine', { name: entry.source.name, date: entry.source.year ?? t('undated') })}
+          </AppText>
+        )}
       </Card>
     </Touchable>
   );

@@ -1,9 +1,12 @@
-import { useState, useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
+import type { StationFilter } from '../../../domain/vhf/searchStations';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { RadioCallCards } from '../shared/RadioCallCards';
 import { StandardChannels } from './StandardChannels';
 import { StationList } from './StationList';
@@ -15,6 +18,9 @@ type SectionName = (typeof SECTIONS)[number];
 export function VhfDirectoryScreen() {
   const { t } = useTranslation(['vhf', 'tools']);
   const [section, setSection] = useState<SectionName>('stations');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<StationFilter>('all');
+  const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
 
   function openSection(nextSection: SectionName) {
@@ -26,6 +32,14 @@ export function VhfDirectoryScreen() {
     <Screen
       title={t('tools:tool.VhfDirectory')}
       isScrollable={section !== 'stations'}
+      actions={
+        <RoundButton
+          variant="header"
+          icon="plus"
+          label={t('add')}
+          onPress={() => navigation.navigate('VhfStationForm', {})}
+        />
+      }
       scrollRef={scrollRef}
       headerContent={
         <Segments
@@ -36,7 +50,14 @@ export function VhfDirectoryScreen() {
         />
       }
     >
-      {section === 'stations' && <StationList />}
+      {section === 'stations' && (
+        <StationList
+          query={query}
+          filter={filter}
+          onChangeQuery={setQuery}
+          onChangeFilter={setFilter}
+        />
+      )}
       {section === 'channels' && <StandardChannels />}
       {section === 'calls' && <RadioCallCards />}
       {section !== 'stations' && (

@@ -10,8 +10,8 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import type { PassageSummary } from '../../../../store/passages/passageSelectors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
+import { RouteThumbnail } from '../../shared/RouteThumbnail';
 import { usePassageFormats } from '../shared/usePassageFormats';
-import { RouteThumbnail } from './RouteThumbnail';
 
 export const PassageRow = memo(function PassageRow(summary: PassageSummary) {
   const navigation = useAppNavigation();

@@ -6,7 +6,7 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import type { RouteChoice } from '../../../../domain/routeFiles/routeFile';
-import { RouteThumbnail } from './RouteThumbnail';
+import { RouteThumbnail } from '../../shared/RouteThumbnail';
 
 const PAGE_SIZE = 12;
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
@@ -28,8 +28,14 @@ const CLOUD_TRANSFORMS = [
   'translate(170 16) scale(2.6 1.2)',
 ];
 
+interface SeaSceneProps {
+  force: BeaufortForce;
+  /** Replaces the rounded frame that is fitted to the page. */
+  style?: StyleProp<ViewStyle>;
+}
+
 /** The open sea as it looks in `force`. */
-export const SeaScene = memo(function SeaScene({ force }: { force: BeaufortForce }) {
+export const SeaScene = memo(function SeaScene({ force, style }: SeaSceneProps) {
   const { t } = useTranslation(['seaState', 'weatherScales']);
   const palette = getSeaPalette(useTheme().name, force);
   const id = useSvgId();
@@ -47,7 +53,7 @@ export const SeaScene = memo(function SeaScene({ force }: { force: BeaufortForce
       width={SCENE_WIDTH}
       height={SCENE_HEIGHT}
       description={t('scene', { force, description })}
-      style={[styles.scene, fittedStyle]}
+      style={style ?? [styles.scene, fittedStyle]}
     >
       <Defs>
         {Object.entries(gradients).map(([name, [topColor, bottomColor]]) => (

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { Notice } from '../../../components/common/Notice';
+import { useFallibleAction } from '../../../hooks/useFallibleAction';
+import { useServices } from '../../../hooks/useServices';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+
+interface TranslatedTextProps {
+  text: string;
+  isCode: boolean;
+}
+
+/** The translator's output, which wraps and can be shared. */
+export function TranslatedText({ text, isCode }: TranslatedTextProps) {
+  const { t } = useTranslation('morse');
+  const { files } = useServices();
+  const { hasFailed, runAction } = useFallibleAction('morse.share');
+  // Text would break between hyphens, and one character would read as two. So each group is a view.
+  const parts = isCode ? text.split(' ') : [text];
+  return (
+    <>
+      <View style={styles.row}>
+        <LanguageScope language="en" style={layout.fill}>
+          <View accessible aria-label={text} style={styles.parts}>
+            {parts.map((part, index) => (
+              <AppText
+                key={index}
+                selectable={!isCode}
+                variant="heading"
+                style={[layout.shrink, styles.part]}
+              >
+                {part}
+              </AppText>
+            ))}
+          </View>
+        </LanguageScope>
+        <IconButton
+          icon="share-variant-outline"
+          label={t('share')}
+          onPress={() => runAction(() => files.shareText(text))}
+        />
+      </View>
+      {hasFailed && <Notice tone="danger" title={t('shareFailed')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  // Keeps consecutive dashes visibly separate.
+  part: { letterSpacing: 2 },
+});

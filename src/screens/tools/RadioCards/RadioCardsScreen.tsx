@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Screen } from '../../../components/common/Screen';
+import { RadioCallCards } from '../shared/RadioCallCards';
+
+export function RadioCardsScreen() {
+  const { t } = useTranslation(['vhf', 'tools']);
+  return (
+    <Screen title={t('tools:tool.RadioCards')}>
+      <RadioCallCards />
+      <AppText variant="caption" color="muted">
+        {t('regulations')}
+      </AppText>
+    </Screen>
+  );
+}

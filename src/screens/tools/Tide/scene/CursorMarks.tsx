@@ -1,0 +1,112 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { getItemAt } from '../../../../domain/arrays';
+import { type SkyOutline, SUN_STEP_MS } from '../../../../domain/celestial/skyOutline';
+import { TIDE_STEP_MS } from '../../../../domain/tides/tideCurve';
+import { joinDayCurves, type TideDay } from '../../../../domain/tides/tideDay';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { SKY_COLORS } from '../../../../styles/skyColors';
+import { createThemedStyles, useTheme } from '../../../../styles/theme';
+import type { SceneScale } from './sceneScale';
+
+const LINE_WIDTH = 2;
+const DOT_SIZE = 20;
+const SUN_SIZE = 26;
+
+/** Values at equal steps of time. */
+interface TimeSeries {
+  startMs: number;
+  stepMs: number;
+  values: number[];
+}
+
+function interpolateTimeSeries({ startMs, stepMs, values }: TimeSeries, timeMs: number): number {
+  'worklet';
+  const stepCount = clamp((timeMs - startMs) / stepMs, 0, values.length - 1);
+  const previousValue = values[Math.floor(stepCount)] ?? 0;
+  const nextValue = values[Math.ceil(stepCount)] ?? 0;
+  return previousValue + (nextValue - previousValue) * (stepCount % 1);
+}
+
+interface CursorMarksProps {
+  days: readonly TideDay[];
+  /** One for each of `days`. */
+  skies: readonly SkyOutline[];
+  cursorMs: SharedValue<number>;
+  scale: SceneScale;
+}
+
+/** The cursor's line, on which the Sun and the water level move on the UI thread. */
+export const CursorMarks = memo(function CursorMarks({
+  days,
+  skies,
+  cursorMs,
+  scale,
+}: CursorMarksProps) {
+  const styles = useStyles();
+  const sunColor = SKY_COLORS[useTheme().name].sun;
+  const { cursorX: left, top, crestY, axisY, getY, getSkyY } = scale;
+  const { startMs } = getItemAt(days, 0);
+  const waterYs = {
+    startMs,
+    stepMs: TIDE_STEP_MS,
+    values: joinDayCurves(days).map(point => getY(point.heightM)),
+  };
+  const sunYs = {
+    startMs,
+    stepMs: SUN_STEP_MS,
+    values: skies.flatMap(sky => sky.sunAltitudesDeg.slice(0, -1)).map(getSkyY),
+  };
+  const dotStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: interpolateTimeSeries(waterYs, cursorMs.get()) }],
+  }));
+  const sunStyle = useAnimatedStyle(() => {
+    const translateY = interpolateTimeSeries(sunYs, cursorMs.get());
+    return {
+      opacity: clamp((crestY - translateY) / (SUN_SIZE / 2), 0, 1),
+      transform: [{ translateY }],
+    };
+  });
+  return (
+    <>
+      <Animated.View
+        style={[
+          styles.sun,
+          { left, backgroundColor: sunColor, boxShadow: `0 0 22px 8px ${sunColor}88` },
+          sunStyle,
+        ]}
+      />
+      <View style={[styles.line, { left, top, height: axisY + SPACING.sm - top }]} />
+      <Animated.View style={[styles.dot, { left }, dotStyle]} />
+    </>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  line: {
+    position: 'absolute',
+    width: LINE_WIDTH,
+    marginLeft: -LINE_WIDTH / 2,
+    backgroundColor: colors.accent,
+  },
+  sun: {
+    position: 'absolute',
+    top: 0,
+    width: SUN_SIZE,
+    height: SUN_SIZE,
+    margin: -SUN_SIZE / 2,
+    borderRadius: RADIUS.round,
+  },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    margin: -DOT_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.text,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+  },
+}));

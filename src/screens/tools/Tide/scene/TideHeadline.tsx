@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Icon } from '../../../../components/common/Icon';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { usePane, useWindowClass } from '../../../../components/frame/pane';
+import { isModelEstimate, type Port } from '../../../../domain/tides/port';
+import type { TidePoint } from '../../../../domain/tides/tideCurve';
+import type { TideExtreme } from '../../../../domain/tides/tideExtremes';
+import { getZoneDate } from '../../../../domain/timeZones';
+import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { TEXT_VARIANTS } from '../../../../styles/typography';
+import { useTideFormats } from '../../shared/tides/useTideFormats';
+
+/** The English headline fits on one line of the display size from this width. */
+const MIN_DISPLAY_WIDTH = 380;
+
+interface TideHeadlineProps {
+  port: Port;
+  point: TidePoint;
+  /** The first high or low water at or after `point`. */
+  nextExtreme: TideExtreme;
+  isPresent: boolean;
+}
+
+/** Counts down to the next high or low water. Away from the present, it gives the clock time. */
+export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadlineProps) {
+  const { t } = useTranslation(['tides', 'ports']);
+  const { language, isRtl } = useLanguage();
+  const { formatHeight, formatTime } = useTideFormats(port);
+  const { isShort } = useWindowClass();
+  const hasRoom = usePane().width / useTextScale() >= MIN_DISPLAY_WIDTH && !isShort && !isRtl;
+  const { kind, timeMs, heightM } = nextExtreme;
+  const remainingMs = timeMs - point.timeMs;
+  const notes = [
+    t(port.isDatumComputed ? 'heightsAboveComputedDatum' : 'heightsAboveDatum', {
+      datum: port.datum,
+    }),
+    isModelEstimate(port) && t('ports:modelEstimate'),
+  ];
+
+  function formatHeadline(): string {
+    if (isPresent && remainingMs > 0) {
+      return t(`headline.${kind}In`, {
+        span: formatTimeSpan(remainingMs, language, { grammaticalCase: 'genitive' }),
+      });
+    }
+    const isSameDate =
+      getZoneDate(timeMs, port.timeZone) === getZoneDate(point.timeMs, port.timeZone);
+    return t(`headline.${kind}At`, {
+      time: formatTime(timeMs, isSameDate ? 'time' : 'weekdayTime'),
+    });
+  }
+
+  // Each line keeps its height during a scroll, or the scene below would be redrawn.
+  return (
+    <>
+      <AppText
+        variant={hasRoom ? 'display' : 'title'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        allowFontScaling={false}
+        isCompact
+        style={!hasRoom && (isRtl ? styles.arabicTitle : styles.title)}
+      >
+        {formatHeadline()}
+      </AppText>
+      <View style={layout.tightRow}>
+        <Icon name={kind === 'high' ? 'arrow-up' : 'arrow-down'} size={18} color="text" />
+        <AppText numberOfLines={1} isCompact style={layout.shrink}>
+          {remainingMs > 0
+            ? t(`remaining.${kind}`, { height: formatHeight(Math.abs(heightM - point.heightM)) })
+            : t('turning')}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="onSlate" isCompact>
+        {notes.filter(Boolean).join(' · ')}
+      </AppText>
+    </>
+  );
+}
+
+// These sizes fit the longest headline in 320 points, so they do not grow with the text size.
+const styles = StyleSheet.create({
+  title: { fontSize: TEXT_VARIANTS.title.fontSize },
+  arabicTitle: { fontSize: 22 },
+});

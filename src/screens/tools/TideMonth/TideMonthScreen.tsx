@@ -1,0 +1,84 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { portCatalog } from '../../../catalog/ports';
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenList } from '../../../components/common/ScreenList';
+import { isModelEstimate } from '../../../domain/tides/port';
+import { isDatePredictable, predictTideDays } from '../../../domain/tides/tideDay';
+import { getZoneDate } from '../../../domain/timeZones';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
+import { useMinuteMs } from '../shared/useMinuteMs';
+import { DayRow } from './DayRow';
+import { ShareMonthButton } from './ShareMonthButton';
+
+function addMonths(month: string, monthCount: number): string {
+  return dayjs(month).add(monthCount, 'month').format('YYYY-MM');
+}
+
+/** The route's `month` is YYYY-MM. */
+export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; month: string }>) {
+  const port = portCatalog.getById(route.params.portId);
+  const { t } = useTranslation(['tides', 'ports']);
+  const { language, getText } = useLanguage();
+  const [month, setMonth] = useState(route.params.month);
+  const todayDate = getZoneDate(useMinuteMs(), port.timeZone);
+  const days = useMemo(
+    () => predictTideDays(port, `${month}-01`, dayjs(month).daysInMonth()),
+    [port, month],
+  );
+  const notes = [
+    t('heightsAboveDatum', { datum: port.datum }),
+    isModelEstimate(port) && t('ports:modelEstimate'),
+  ];
+
+  function renderStepButton(monthCount: -1 | 1) {
+    const targetMonth = addMonths(month, monthCount);
+    return (
+      <IconButton
+        icon={monthCount < 0 ? 'chevron-left' : 'chevron-right'}
+        label={t(monthCount < 0 ? 'month.previous' : 'month.next')}
+        isRepeatable
+        isDisabled={!isDatePredictable(targetMonth)}
+        onPress={() => setMonth(targetMonth)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={getText(port, 'name')}
+      isScrollable={false}
+      headerContent={
+        <View style={layout.tightRow}>
+          {renderStepButton(-1)}
+          <View style={layout.fill}>
+            <AppText role="heading" variant="subheading" isCentered isCompact>
+              {formatDate(month, 'monthYear', language)}
+            </AppText>
+            <AppText variant="micro" color="muted" isCentered isCompact>
+              {notes.filter(Boolean).join(' · ')}
+            </AppText>
+          </View>
+          {renderStepButton(1)}
+        </View>
+      }
+      footer={<ShareMonthButton port={port} month={month} days={days} />}
+    >
+      <ScreenList
+        data={days}
+        filterKey={month}
+        keyExtractor={day => day.date}
+        renderItem={({ item }) => (
+          <DayRow port={port} day={item} isToday={item.date === todayDate} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Circle, Path } from 'react-native-svg';
+import { type AnchorCircle, classifyFix } from '../../../../domain/anchor/anchorWatch';
+import { computeBearingDeg, computeDistanceM } from '../../../../domain/geodesy/greatCircle';
+import type { Position } from '../../../../domain/geodesy/position';
+import { createVector } from '../../../../domain/radar/planeVector';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { useLocation } from '../../../../hooks/useLocation';
+import { selectArmedWatch } from '../../../../store/anchor/anchorSelectors';
+import { TONE_COLORS } from '../../../../styles/colors';
+import { useTheme } from '../../../../styles/theme';
+import { LiveTile } from './LiveTile';
+import { DIAL_RADIUS, TileDial } from './TileDial';
+
+const ANCHOR_PATH = 'M0,-5a2,2 0 1 1 0.1,0V8M-4,-1H4M-7,3Q-6,8 0,8Q6,8 7,3';
+const VESSEL_RADIUS = 3.5;
+const STATUS_TONES = {
+  inside: 'success',
+  outside: 'danger',
+  jumped: 'danger',
+  weak: 'warning',
+  missing: 'warning',
+} as const;
+
+export function AnchorTile() {
+  const { t } = useTranslation(['tools', 'anchor']);
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const { formatLength, formatLengthParts } = useLengthUnit();
+  const watch = useActiveSelector(selectArmedWatch);
+  const isJumped = useActiveSelector(state => state.liveAnchor.swing.isJumped);
+  const { fix } = useLocation(watch !== null);
+  const fixClass = watch && fix ? classifyFix(watch, fix) : 'missing';
+  const status = fixClass === 'outside' && isJumped ? 'jumped' : fixClass;
+  const { foreground, background } = TONE_COLORS[watch ? STATUS_TONES[status] : 'primary'];
+  const trustedFix = status === 'inside' || status === 'outside' ? fix : null;
+
+  function describeSwing(circle: AnchorCircle): string {
+    const radius = formatLength(circle.radiusM);
+    if (!trustedFix) return t('anchorRadius', { radius });
+    const { value, unit } = formatLengthParts(computeDistanceM(circle, trustedFix), circle.radiusM);
+    return t('anchorDistance', { value, unit, radius });
+  }
+
+  function renderVessel(circle: AnchorCircle, position: Position) {
+    const fraction = Math.min(1, computeDistanceM(circle, position) / circle.radiusM);
+    const { east, north } = createVector(
+      computeBearingDeg(circle, position),
+      fraction * (DIAL_RADIUS - VESSEL_RADIUS),
+    );
+    return <Circle cx={east} cy={-north} r={VESSEL_RADIUS} fill={colors.accent} />;
+  }
+
+  return (
+    <LiveTile
+      title={t('tool.AnchorWatch')}
+      reading={
+        watch && {
+          value: t(`anchor:status.${status}`),
+          detail: describeSwing(watch),
+          color: foreground,
+        }
+      }
+      purpose={t('purpose.AnchorWatch')}
+      picture={
+        <TileDial fill={colors[background]} stroke={colors[foreground]}>
+          <Path d={ANCHOR_PATH} stroke={colors.text} strokeWidth={1.75} />
+          {watch && trustedFix && renderVessel(watch, trustedFix)}
+        </TileDial>
+      }
+      onPress={() => navigation.navigate('AnchorWatch')}
+    />
+  );
+}

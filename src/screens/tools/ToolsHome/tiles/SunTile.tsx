@@ -1,0 +1,121 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
+import { createRange } from '../../../../domain/arrays';
+import { computeSkyOutline } from '../../../../domain/celestial/skyOutline';
+import { getClockDate, getClockDateBounds } from '../../../../domain/clockZone';
+import { toRadians } from '../../../../domain/geodesy/angles';
+import type { Position } from '../../../../domain/geodesy/position';
+import type { LocalOutlook } from '../../../../domain/tides/localOutlook';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { SKY_COLORS } from '../../../../styles/skyColors';
+import { useTheme } from '../../../../styles/theme';
+import { MoonDisc } from '../../shared/moon/MoonDisc';
+import { LiveTile, TILE_STRIP_HEIGHT } from './LiveTile';
+import { useEventReading } from './useEventReading';
+
+const SUN_RADIUS = 5;
+const HORIZON_OFFSET = 8;
+const MOON_SIZE = 32;
+/** Decorates the tile without a position: the equator at an equinox. */
+const IDLE_ALTITUDES_DEG = createRange(49).map(index => 90 - 7.5 * Math.abs(index - 24));
+
+interface SunArcProps {
+  altitudesDeg: readonly number[];
+  /** The elapsed part of the day. */
+  dayFraction: number | undefined;
+  width: number;
+}
+
+function SunArc({ altitudesDeg, dayFraction, width }: SunArcProps) {
+  const { name: themeName, colors } = useTheme();
+  const { afterglow } = SKY_COLORS[themeName];
+  const horizonY = TILE_STRIP_HEIGHT - HORIZON_OFFSET;
+  const lastIndex = altitudesDeg.length - 1;
+  const peakSine = Math.sin(toRadians(Math.max(1, ...altitudesDeg)));
+  const points = altitudesDeg.map((altitudeDeg, index) => ({
+    x: SPACING.md + (index / lastIndex) * (width - 2 * SPACING.md),
+    y:
+      horizonY -
+      (Math.max(0, Math.sin(toRadians(altitudeDeg))) / peakSine) * (horizonY - SUN_RADIUS),
+  }));
+  const sunPoint =
+    dayFraction === undefined ? undefined : points[Math.round(dayFraction * lastIndex)];
+  const path = buildLinePath(points);
+  return (
+    <Svg width={width} height={TILE_STRIP_HEIGHT}>
+      <Path d={`${path}V${horizonY}H${SPACING.md}Z`} fill={afterglow} fillOpacity={0.22} />
+      <Path d={path} fill="none" stroke={afterglow} strokeWidth={1.25} strokeDasharray="3 3" />
+      {sunPoint && (
+        <Circle
+          cx={sunPoint.x}
+          cy={sunPoint.y}
+          r={SUN_RADIUS}
+          fill={sunPoint.y < horizonY ? afterglow : colors.muted}
+        />
+      )}
+    </Svg>
+  );
+}
+
+interface SunTileProps {
+  outlook: LocalOutlook | null;
+  position: Position | null;
+  nowMs: number;
+}
+
+export function SunTile({ outlook, position, nowMs }: SunTileProps) {
+  const { t } = useTranslation('tools');
+  const navigation = useAppNavigation();
+  const backgroundColor = SKY_COLORS[useTheme().name].astronomical;
+  const formatEventReading = useEventReading(nowMs);
+  const sky = useMemo(() => {
+    if (!outlook || !position) return undefined;
+    const day = getClockDateBounds(getClockDate(nowMs, outlook.zone), outlook.zone);
+    return {
+      ...computeSkyOutline(position, day),
+      dayFraction: (nowMs - day.startMs) / (day.endMs - day.startMs),
+    };
+  }, [outlook, position, nowMs]);
+
+  const renderStrip = (width: number) => (
+    <>
+      <SunArc
+        altitudesDeg={sky?.sunAltitudesDeg ?? IDLE_ALTITUDES_DEG}
+        dayFraction={sky?.dayFraction}
+        width={sky ? width - MOON_SIZE - SPACING.xs : width}
+      />
+      {sky && position && (
+        <View style={[styles.moon, { backgroundColor }]}>
+          <MoonDisc
+            elongationDeg={sky.moonElongationDeg}
+            isSouthUp={position.lat < 0}
+            size={MOON_SIZE}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <LiveTile
+      title={t('tool.SunAndMoon')}
+      reading={
+        outlook?.sunEvent &&
+        formatEventReading(outlook.sunEvent.timeMs, outlook.zone, [
+          t(`sun.${outlook.sunEvent.kind}`),
+        ])
+      }
+      purpose={t('purpose.SunAndMoon')}
+      renderStrip={renderStrip}
+      onPress={() => navigation.navigate('SunAndMoon')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  moon: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, borderRadius: RADIUS.round },
+});

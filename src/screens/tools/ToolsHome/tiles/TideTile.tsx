@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createRange } from '../../../../domain/arrays';
+import type { LocalOutlook } from '../../../../domain/tides/localOutlook';
+import { isModelEstimate } from '../../../../domain/tides/port';
+import { predictPresentTide } from '../../../../domain/tides/tideCurve';
+import { getZoneDate } from '../../../../domain/timeZones';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useUnits } from '../../../../hooks/useUnits';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { TideSparkline } from '../../shared/tides/TideSparkline';
+import { LiveTile, TILE_STRIP_HEIGHT } from './LiveTile';
+import { useEventReading } from './useEventReading';
+
+const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
+/** Decorates the tile while no port is near. */
+const IDLE_CURVE = createRange(120).map(index => ({
+  timeMs: index,
+  heightM: Math.sin(index / 10),
+}));
+
+export function TideTile({ outlook, nowMs }: { outlook: LocalOutlook | null; nowMs: number }) {
+  const { t } = useTranslation('tools');
+  const { getText } = useLanguage();
+  const navigation = useAppNavigation();
+  const depthUnits = useUnits('depth');
+  const formatEventReading = useEventReading(nowMs);
+  const { port, highWater } = outlook ?? {};
+  const tide = useMemo(() => port && predictPresentTide(port, nowMs), [port, nowMs]);
+
+  /** A high water on a later date opens on that date. */
+  function openTide() {
+    if (!port || !highWater) return navigation.navigate('TidePorts');
+    const isToday =
+      getZoneDate(highWater.timeMs, port.timeZone) === getZoneDate(nowMs, port.timeZone);
+    navigation.navigate('Tide', {
+      portId: port.id,
+      timeMs: isToday ? undefined : highWater.timeMs,
+    });
+  }
+
+  return (
+    <LiveTile
+      title={t('tool.Tide')}
+      subject={port && getText(port, 'name').replace(ALTERNATIVE_NAME_PATTERN, '')}
+      reading={
+        port &&
+        highWater &&
+        formatEventReading(highWater.timeMs, port.timeZone, [
+          t('highWater', { height: depthUnits.formatText(highWater.heightM, 2) }),
+          isModelEstimate(port) && t('estimate'),
+        ])
+      }
+      purpose={t(outlook ? 'noPortNearby' : 'purpose.Tide')}
+      renderStrip={width => (
+        <TideSparkline
+          curve={tide?.curve ?? IDLE_CURVE}
+          marker={tide?.present}
+          width={width}
+          height={TILE_STRIP_HEIGHT}
+        />
+      )}
+      onPress={openTide}
+    />
+  );
+}

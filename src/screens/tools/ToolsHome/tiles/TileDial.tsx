@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import Svg, { Circle, G } from 'react-native-svg';
+import { TILE_PICTURE_SIZE } from './LiveTile';
+
+export const DIAL_RADIUS = TILE_PICTURE_SIZE / 2 - 1;
+
+interface TileDialProps {
+  fill: string;
+  stroke: string;
+  /** SVG elements, with their origin at the centre. */
+  children: ReactNode;
+}
+
+/** The round picture of a tile, north up. */
+export function TileDial({ fill, stroke, children }: TileDialProps) {
+  const center = TILE_PICTURE_SIZE / 2;
+  return (
+    <Svg width={TILE_PICTURE_SIZE} height={TILE_PICTURE_SIZE}>
+      <G
+        transform={`translate(${center} ${center})`}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <Circle r={DIAL_RADIUS} fill={fill} stroke={stroke} strokeWidth={1.5} />
+        {children}
+      </G>
+    </Svg>
+  );
+}

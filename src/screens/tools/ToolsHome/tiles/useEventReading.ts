@@ -1,0 +1,36 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import {
+  type ClockZone,
+  formatClockOffset,
+  formatClockTime,
+  getClockDate,
+} from '../../../../domain/clockZone';
+import { countDaysBetween } from '../../../../domain/time';
+import { formatUtcOffset } from '../../../../domain/timeZones';
+import { formatDate } from '../../../../i18n/formatDate';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import type { TileReading } from './LiveTile';
+
+/** Returns a formatter for a coming event. It names a later date, and a zone that is not the phone's. */
+export function useEventReading(nowMs: number) {
+  const { t } = useTranslation('tools');
+  const { language } = useLanguage();
+
+  return function formatEventReading(
+    timeMs: number,
+    zone: ClockZone,
+    notes: (string | false)[],
+  ): TileReading {
+    const date = getClockDate(timeMs, zone);
+    const dayCount = countDaysBetween(getClockDate(nowMs, zone), date);
+    const offset = formatClockOffset(timeMs, zone);
+    const details = [
+      dayCount === 1 && t('tomorrow'),
+      dayCount > 1 && formatDate(date, 'weekday', language),
+      ...notes,
+      offset !== formatUtcOffset(dayjs(timeMs).utcOffset()) && offset,
+    ];
+    return { value: formatClockTime(timeMs, zone), detail: details.filter(Boolean).join(' · ') };
+  };
+}
