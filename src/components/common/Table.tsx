@@ -8,6 +8,8 @@ import { useMeasuredWidth } from './useMeasuredWidth';
 import { useTextScale } from './useTextScale';
 
 const MIN_COLUMN_WIDTH = 68;
+/** The column width that each character of a plain header needs, to wrap in about five lines. */
+const WIDTH_PER_HEADER_CHARACTER = 1.6;
 
 interface TableProps {
   /** The first row is the header. */
@@ -20,7 +22,13 @@ export function Table({ rows }: TableProps) {
   const { width, onLayout } = useMeasuredWidth();
   const textScale = useTextScale();
   const [header = [], ...bodyRows] = rows;
-  const isStacked = width > 0 && width < header.length * MIN_COLUMN_WIDTH * textScale;
+  const minColumnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    ...header.map(cell =>
+      typeof cell === 'string' ? cell.length * WIDTH_PER_HEADER_CHARACTER : 0,
+    ),
+  );
+  const isStacked = width > 0 && width < header.length * minColumnWidth * textScale;
 
   return (
     <View role="table" onLayout={onLayout} style={styles.table}>

@@ -86,7 +86,7 @@ export function LightsRevealScene({
       {isRevealed && (
         <FadeInLayer durationMs={REVEAL_DURATION_MS}>
           <Svg testID="revealed-hull" {...svgProps}>
-            <HullGroup vessel={vessel} timeOfDay="night" {...view} />
+            <HullGroup vessel={vessel} timeOfDay="night" isDetailed {...view} />
             <Path
               d={labels.map(label => label.leaderPath).join('')}
               stroke={colors.muted}

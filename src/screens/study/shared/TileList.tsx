@@ -8,8 +8,6 @@ import { SPACING } from '../../../styles/metrics';
 
 /** Fills a phone's screen. */
 const INITIAL_ROW_COUNT = 4;
-/** In screen heights. */
-const WINDOW_SIZE = 9;
 
 interface TileListProps<Item> {
   items: readonly Item[];
@@ -37,7 +35,6 @@ export function TileList<Item>(props: TileListProps<Item>) {
       data={rows}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_SIZE}
       ListHeaderComponent={header}
       renderItem={({ item: { title, rowItems } }) => {
         const grid = (

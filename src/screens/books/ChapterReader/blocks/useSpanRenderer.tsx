@@ -50,7 +50,6 @@ const useStyles = createThemedStyles(colors => ({
   match: {
     color: colors.warning,
     backgroundColor: colors.warningTint,
-    textDecorationLine: 'underline',
   },
   currentMatch: { color: colors.page, backgroundColor: colors.warning },
 }));
