@@ -217,7 +217,7 @@ describe('the tab bar or footer that appears ignores the second tap on', () => {
 
 test('a double tap on a grade does not reveal the next card', async () => {
   await launchApp();
-  await pressButton(/Review \d+ cards/);
+  await pressButton(/: Cards$/);
   await pressButton('Show answer');
   await doubleTapButton(/^Good/, 'Show answer');
   expect(screen.getByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
