@@ -16,6 +16,8 @@ export const askMessageSchema = z.object({
   question: z.string().trim().min(1),
   /** The language of the answer. */
   language: languageSchema.default('en'),
+  /** Whether the app knows the `queued` event. Release 1.0 does not. */
+  canQueue: z.boolean().optional(),
 });
 
 const errorCodeSchema = z.enum([
@@ -28,8 +30,9 @@ const errorCodeSchema = z.enum([
   'answer_failed',
 ]);
 
-/** An answer is `sources`, then `token` messages, then either `done` or `error`. */
+/** After any `queued` messages, an answer is `sources`, `token` messages, and `done` or `error`. */
 export const instructorEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('queued'), position: z.int().positive() }),
   z.object({ type: z.literal('sources'), passages: z.array(excerptRefSchema) }),
   z.object({ type: z.literal('token'), text: z.string() }),
   z.object({ type: z.literal('done') }),

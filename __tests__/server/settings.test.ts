@@ -12,6 +12,8 @@ test.each([
   ['HOST', 'http://localhost'],
   ['TRUSTED_PROXIES', '127.0.0.1, true'],
   ['MAX_CHALLENGES', '0'],
+  ['INSTRUCTOR_EXTRA_FIELDS', '{reasoning_effort:none}'],
+  ['OPERATOR_CONTACT', 'ربّان'],
   ['AIS_TCP_ADDRESS', 'localhost'],
   ['AIS_TCP_ADDRESS', 'localhost:70000'],
   ['WEATHER_MARINE_URL', 'localhost:8080'],
@@ -25,6 +27,14 @@ test.each([
   ['[::1]:5631', '::1'],
 ])('AIS_TCP_ADDRESS=%s is a host and a port', (address, host) => {
   expect(parseSettings({ AIS_TCP_ADDRESS: address }).AIS_TCP_ADDRESS).toEqual({ host, port: 5631 });
+});
+
+test.each([' ', ',', ', '])('ADSB_URL is a list separated by "%s"', separator => {
+  const expectedUrls = [
+    'http://127.0.0.1/?circle=26,56,250',
+    'http://127.0.0.1/v2/point/28/50/250',
+  ];
+  expect(parseSettings({ ADSB_URL: expectedUrls.join(separator) }).ADSB_URL).toEqual(expectedUrls);
 });
 
 test('.env.example holds the defaults', () => {

@@ -1,7 +1,10 @@
 import { MAX_FRAME_BYTES } from '../../protocol/socket';
 import { FRAME_RATE_LIMIT } from '../../server/sockets/registerSocketRoute';
 import { HEARTBEAT_INTERVAL_MS } from '../../server/sockets/startHeartbeat';
+import { createRange } from '../../src/domain/arrays';
+import { openTestChallenge } from '../support/challengeServer';
 import { startTestServer } from '../support/server';
+import { waitUntil } from '../support/upstream';
 
 test('GET /health reports ok', async () => {
   const { baseUrl } = await startTestServer();
@@ -47,4 +50,64 @@ test('a connection beyond MAX_CONNECTIONS is refused', async () => {
   const { connectClient } = await startTestServer({ environment: { MAX_CONNECTIONS: '1' } });
   await connectClient();
   await expect(connectClient()).rejects.toMatchObject({ code: 'ECONNRESET' });
+});
+
+describe.each([
+  ['directly', {}, { localAddress: '127.0.0.2' }],
+  [
+    'through a proxy',
+    { TRUSTED_PROXIES: '127.0.0.0/8' },
+    { headers: { 'x-forwarded-for': '127.0.0.2' } },
+  ],
+])('an address that opens every connection %s', (_name, environment, socketOptions) => {
+  async function openAllConnections() {
+    const testServer = await startTestServer({
+      environment: { MAX_CONNECTIONS: '30', ...environment },
+    });
+    const tryConnection = () => testServer.connectClient(socketOptions).catch(() => null);
+    const clients = [];
+    for (const _ of createRange(60)) clients.push(await tryConnection());
+    return { ...testServer, tryConnection, clients: clients.filter(Boolean) };
+  }
+
+  test('gets two thirds, and leaves /health reachable', async () => {
+    const { clients, baseUrl } = await openAllConnections();
+    expect(clients).toHaveLength(20);
+    expect((await fetch(`${baseUrl}/health`)).status).toBe(200);
+  });
+
+  test('can replace one that it has closed', async () => {
+    const { clients, tryConnection } = await openAllConnections();
+    clients[0].socket.close();
+    await waitUntil(tryConnection);
+    expect(await tryConnection()).toBeNull();
+  });
+});
+
+test('after two heartbeats, only the sockets that are in a challenge stay open', async () => {
+  const {
+    testServer,
+    clock,
+    host,
+    players: [formerPlayer],
+  } = await openTestChallenge({ playerCount: 1 });
+  const idleClient = await testServer.connectClient();
+  formerPlayer.sendMessage({ type: 'leave' });
+  await host.readMessage('lobby');
+  clock.advanceTime(HEARTBEAT_INTERVAL_MS);
+  for (const client of [host, formerPlayer, idleClient]) {
+    // The second round trip follows the client's pong.
+    await client.drainMessages();
+    await client.drainMessages();
+  }
+  clock.advanceTime(HEARTBEAT_INTERVAL_MS);
+  expect([await idleClient.waitForClose(), await formerPlayer.waitForClose()]).toEqual([
+    1000, 1000,
+  ]);
+  expect(await host.drainMessages()).toEqual([]);
+});
+
+test('an idle HTTP connection is kept longer than Caddy’s 120 seconds', async () => {
+  const { headers } = await fetch(`${(await startTestServer()).baseUrl}/health`);
+  expect(headers.get('keep-alive')).toBe('timeout=130');
 });

@@ -1,6 +1,6 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { countRequestedDays, listLatitudes } from './upstream';
+import { countRequestedDays, listLatitudes } from './upstreamBodies';
 
 const CALL_LIMITS = [
   { windowMs: MINUTE_MS, maxCallCount: 600 },

@@ -4,7 +4,7 @@ import { setConnected } from '../challenge';
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
-const EVENTS_BY_FAILURE = {
+const EVENTS_BY_STATE = {
   stalled: [
     { type: 'token', text: 'Call the master at once if visibility is' },
     { type: 'error', errorCode: 'answer_stalled' },
@@ -15,6 +15,7 @@ const EVENTS_BY_FAILURE = {
   ],
   busy: [{ type: 'error', errorCode: 'server_busy' }],
   unconfigured: [{ type: 'error', errorCode: 'instructor_unavailable' }],
+  queued: [{ type: 'queued', position: 12 }],
 };
 
 async function openInstructor(page) {
@@ -42,16 +43,16 @@ test('answer', async ({ page }) => {
   await captureScreen(page, 'instructor-answer');
 });
 
-test('server failures', async ({ page }) => {
-  const replies = Object.values(EVENTS_BY_FAILURE);
+test('server failures and the queue', async ({ page }) => {
+  const replies = Object.values(EVENTS_BY_STATE);
   await page.routeWebSocket(`**${SOCKET_PATH}`, socket =>
     socket.onMessage(() => {
       for (const event of replies.shift()) socket.send(JSON.stringify(event));
     }),
   );
   await openInstructor(page);
-  for (const failure of Object.keys(EVENTS_BY_FAILURE)) {
+  for (const stateName of Object.keys(EVENTS_BY_STATE)) {
     await sendQuestion(page);
-    await captureScreen(page, `instructor-${failure}`);
+    await captureScreen(page, `instructor-${stateName}`);
   }
 });

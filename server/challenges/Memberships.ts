@@ -6,6 +6,7 @@ interface Membership {
   challenge: Challenge;
   participant: Participant;
   removeCloseListener(): void;
+  removeUsageCheck(): void;
 }
 
 /**
@@ -45,7 +46,13 @@ export class Memberships {
       if (this.findMembership(connection)) challenge.disconnectParticipant(participant);
       this.unbindConnection(connection);
     });
-    this.byConnection.set(connection, { challenge, participant, removeCloseListener });
+    const removeUsageCheck = connection.addUsageCheck(() => participant.connection === connection);
+    this.byConnection.set(connection, {
+      challenge,
+      participant,
+      removeCloseListener,
+      removeUsageCheck,
+    });
     challenge.connectParticipant(participant, connection);
   }
 
@@ -62,7 +69,9 @@ export class Memberships {
   }
 
   private unbindConnection(connection: ChallengeConnection): void {
-    this.byConnection.get(connection)?.removeCloseListener();
+    const membership = this.byConnection.get(connection);
+    membership?.removeCloseListener();
+    membership?.removeUsageCheck();
     this.byConnection.delete(connection);
   }
 }

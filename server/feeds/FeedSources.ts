@@ -7,7 +7,7 @@ import type { PointForecast } from '../../protocol/feeds/weather';
 import type { EncodedWeatherGrid } from '../../protocol/feeds/weatherGrid';
 import type { Position } from '../../src/domain/geodesy/position';
 import type { WeatherRegion } from '../../src/domain/weather/weatherRegions';
-import type { Requester } from './upstream/RequestQueue';
+import type { Requester } from '../fairShare/FairQueue';
 
 /**
  * A source contacts nothing until its first call. A call rejects with an `UpstreamError` if

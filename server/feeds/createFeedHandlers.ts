@@ -9,8 +9,8 @@ import {
   type Feed,
 } from '../../protocol/feeds/feeds';
 import type { Clock } from '../clock';
+import type { Requester } from '../fairShare/FairQueue';
 import type { FeedSource, FeedSources } from './FeedSources';
-import type { Requester } from './upstream/RequestQueue';
 import { isQuotaExhausted, UpstreamError } from './upstream/upstreamErrors';
 import { toWindGrid } from './weather/toWindGrid';
 

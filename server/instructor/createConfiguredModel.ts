@@ -16,5 +16,6 @@ export function createConfiguredModel(settings: InstructorSettings): InstructorM
     modelName,
     apiKey: settings.INSTRUCTOR_API_KEY,
     maxTokenCount: settings.INSTRUCTOR_MAX_TOKENS,
+    extraFields: settings.INSTRUCTOR_EXTRA_FIELDS,
   });
 }

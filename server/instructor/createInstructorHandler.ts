@@ -8,11 +8,13 @@ import {
 } from '../../protocol/instructor';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { Clock } from '../clock';
+import { FairQueue } from '../fairShare/FairQueue';
 import { createAddressBuckets } from '../rateLimits';
 import type { Connection } from '../sockets/Connection';
 import { createMessageHandler, type MessageHandler } from '../sockets/messageHandler';
 import type { InstructorModel } from './InstructorModel';
 import type { InstructorSettings } from './instructorSettings';
+import { queueAnswer } from './queueAnswer';
 import { relayAnswer } from './relayAnswer';
 import { retrieveExcerpts } from './retrieveExcerpts';
 
@@ -25,7 +27,8 @@ interface InstructorOptions {
 
 export function createInstructorHandler(options: InstructorOptions): MessageHandler {
   const { settings, model, clock, log } = options;
-  const answeringConnections = new Set<Connection<InstructorEvent>>();
+  const queue = new FairQueue(settings.INSTRUCTOR_MAX_CONCURRENT_ANSWERS);
+  const askingConnections = new Set<Connection<InstructorEvent>>();
   const getQuestionBucket = createAddressBuckets(
     { maxCount: settings.INSTRUCTOR_MAX_QUESTIONS_PER_MINUTE, windowMs: MINUTE_MS },
     clock,
@@ -33,22 +36,26 @@ export function createInstructorHandler(options: InstructorOptions): MessageHand
   const logFailure = (reason: string) => log.warn({ reason }, 'An instructor answer failed');
 
   async function handleAsk(connection: Connection<InstructorEvent>, message: AskMessage) {
-    const { question, language } = message;
+    const { question, language, canQueue = false } = message;
     const sendError = (errorCode: InstructorErrorCode) =>
       connection.sendMessage({ type: 'error', errorCode });
-    const isAtCapacity = answeringConnections.size >= settings.INSTRUCTOR_MAX_CONCURRENT_ANSWERS;
     if (!model) return sendError('instructor_unavailable');
     if (question.length > MAX_QUESTION_LENGTH) return sendError('question_too_long');
-    if (isAtCapacity || answeringConnections.has(connection)) return sendError('server_busy');
+    if (askingConnections.has(connection)) return sendError('server_busy');
     if (!getQuestionBucket(connection.address).takeToken()) return sendError('rate_limited');
 
-    const excerpts = retrieveExcerpts(message);
-    connection.sendMessage({ type: 'sources', passages: excerpts.map(({ ref }) => ref) });
-    answeringConnections.add(connection);
-    try {
+    const sendAnswer = async () => {
+      const excerpts = retrieveExcerpts(message);
+      connection.sendMessage({ type: 'sources', passages: excerpts.map(({ ref }) => ref) });
       await relayAnswer(connection, { question, language, excerpts }, { model, clock, logFailure });
+    };
+    const removeUsageCheck = connection.addUsageCheck(() => true);
+    askingConnections.add(connection);
+    try {
+      await queueAnswer(connection, sendAnswer, { queue, clock, canQueue });
     } finally {
-      answeringConnections.delete(connection);
+      askingConnections.delete(connection);
+      removeUsageCheck();
     }
   }
 

@@ -6,6 +6,8 @@ const TEXT_FRAME = { binary: false };
 
 /** One client's socket. `Message` is what a feature sends on it. */
 export class Connection<Message> {
+  private readonly usageChecks = new Set<() => boolean>();
+
   constructor(
     private readonly socket: WebSocket,
     /** The key for per-address limits. It must not be logged. */
@@ -27,6 +29,16 @@ export class Connection<Message> {
   addCloseListener(listener: () => void): () => void {
     this.socket.on('close', listener);
     return () => this.socket.off('close', listener);
+  }
+
+  /** Keeps the socket from closing as idle while `isInUse` is true. Returns the check's remover. */
+  addUsageCheck(isInUse: () => boolean): () => void {
+    this.usageChecks.add(isInUse);
+    return () => this.usageChecks.delete(isInUse);
+  }
+
+  isIdle(): boolean {
+    return ![...this.usageChecks].some(isInUse => isInUse());
   }
 
   closeSocket(): void {

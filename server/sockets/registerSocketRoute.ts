@@ -62,7 +62,7 @@ function serveSocket(
       connection.sendMessage({ type: 'error', errorCode: 'invalid_message' });
     }
   });
-  startHeartbeat(socket, clock);
+  startHeartbeat(socket, clock, () => connection.isIdle());
 }
 
 /** Serves the WebSocket. Each message goes to the first of `featureHandlers` that accepts it. */

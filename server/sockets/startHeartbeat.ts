@@ -4,13 +4,21 @@ import type { Clock } from '../clock';
 
 export const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Pings `socket`, and terminates it if a ping is still unanswered when the next is due. */
-export function startHeartbeat(socket: WebSocket, clock: Clock): void {
+const NORMAL_CLOSE_CODE = 1000;
+
+/**
+ * Pings `socket`, and terminates it if a ping is still unanswered when the next is due. Closes it
+ * if `isIdle` is true at two pings in a row.
+ */
+export function startHeartbeat(socket: WebSocket, clock: Clock, isIdle: () => boolean): void {
   let isPongPending = false;
+  let wasIdle = false;
   let cancelTimer = clock.startTimer(HEARTBEAT_INTERVAL_MS, sendPing);
 
   function sendPing(): void {
     if (isPongPending) return socket.terminate();
+    if (wasIdle && isIdle()) return socket.close(NORMAL_CLOSE_CODE);
+    wasIdle = isIdle();
     isPongPending = true;
     socket.ping();
     cancelTimer = clock.startTimer(HEARTBEAT_INTERVAL_MS, sendPing);

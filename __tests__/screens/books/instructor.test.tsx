@@ -50,7 +50,14 @@ test('sends the question with its book, chapter and language, and nothing else',
   const { socket } = await startAnswer();
   const chapterId = 'handling-forces-and-the-pivot-point';
   expect(socket.sentMessages).toEqual([
-    { type: 'ask', bookId: 'handling', chapterId, question: QUESTION, language: 'en' },
+    {
+      type: 'ask',
+      bookId: 'handling',
+      chapterId,
+      question: QUESTION,
+      language: 'en',
+      canQueue: true,
+    },
   ]);
 });
 
@@ -89,7 +96,7 @@ test('the 20 s limit runs from the latest token, and ends with a retry', async (
 test.each([
   ['rate_limited', /The service is busy/],
   ['server_busy', /The service is busy/],
-  ['answer_truncated', /cut short at its length limit/],
+  ['answer_truncated', /cut short at its length or time limit/],
   ['answer_failed', /The service failed/],
   ['a_newer_code', /The service failed/],
 ])('error %s shows %s under the heading', async (errorCode, expectedCause) => {
@@ -142,4 +149,22 @@ test('says that the question leaves the device only until one has been sent', as
   await restartApp(app, { server: createScriptedServer() });
   await openSheet();
   expect(screen.queryByText(PRIVACY_NOTICE)).toBeNull();
+});
+
+test('a queued question shows its position, and does not stall while the server repeats it', async () => {
+  const { sockets } = await launchSheet();
+  await sendQuestion();
+  sockets[0].acceptConnection();
+  for (const position of [4, 3]) {
+    act(() => sockets[0].deliverMessage({ type: 'queued', position }));
+    await advanceTime(15_000);
+  }
+  expect(screen.getByText('You are number 3 in the queue')).toBeOnTheScreen();
+});
+
+test('identical excerpts are listed once', async () => {
+  const { deliverMessage } = await startAnswer();
+  deliverMessage({ type: 'sources', passages: Array(2).fill({ type: 'rule', id: 'rule-6' }) });
+  deliverMessage({ type: 'done' });
+  expect(screen.getAllByText('Safe speed')).toHaveLength(1);
 });

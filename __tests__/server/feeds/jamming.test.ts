@@ -25,6 +25,7 @@ const LOST_FIX = { gpsOkBefore: 1_799_395_000, gpsOkLat: HORMUZ.lat, gpsOkLon: H
 describe('an aircraft', () => {
   test.each([
     ['at both thresholds', {}, false],
+    ['without type, as dump1090 reports it', { type: undefined }, false],
     ['without nac_p', { nac_p: undefined }, false],
     ['whose low nic comes from multilateration', { nic: 0, mlat: ['lat', 'lon', 'nic'] }, false],
     ['with a low nic', { nic: 6 }, true],
@@ -156,4 +157,32 @@ describe('the map', () => {
     upstream.respond = () => ({ body: { now: clock.getNowMs() - HOUR_MS, ac: [AIRCRAFT] } });
     await expect(feeds.jamming.getMap()).rejects.toThrow();
   });
+});
+
+test('several addresses are polled in turn into one map', async () => {
+  const { feeds, upstream, clock, restartFeeds } = await startTestFeeds();
+  const { ADSB_URL: url } = upstream.environment;
+  restartFeeds({ ADSB_URL: [`${url}?hex=a`, `${url}?hex=b`] });
+  upstream.respond = ({ searchParams }) => ({
+    body: { now: clock.getNowMs(), ac: [AIRCRAFT, { ...AIRCRAFT, hex: searchParams.get('hex') }] },
+  });
+  await feeds.jamming.getMap();
+  clock.advanceTime(MINUTE_MS / 2);
+  await waitUntil(async () => (await feeds.jamming.getMap()).windowEndMs === clock.getNowMs());
+  expect((await feeds.jamming.getMap()).cells[0].aircraftCount).toBe(3);
+});
+
+test('a list without a usable record is logged, and gives no map', async () => {
+  const { feeds, upstream, clock, logFailure } = await startTestFeeds();
+  upstream.respond = () => ({ body: { now: clock.getNowMs(), ac: [{ icao: '896001' }] } });
+  await expect(feeds.jamming.getMap()).rejects.toThrow();
+  expect(logFailure).toHaveBeenCalledWith('adsb', expect.stringContaining('none of 1 records'));
+});
+
+test('the User-Agent carries OPERATOR_CONTACT', async () => {
+  const { feeds, upstream } = await startTestFeeds({ OPERATOR_CONTACT: 'ops@example.org' });
+  upstream.respond = jest.fn();
+  await feeds.jamming.getMap();
+  const [[, response]] = upstream.respond.mock.calls;
+  expect(response.req.headers['user-agent']).toBe('Rubban (ops@example.org)');
 });

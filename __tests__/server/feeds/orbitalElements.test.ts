@@ -47,3 +47,35 @@ test('a plain-text notice with status 200 leaves the earlier elements', async ()
   await waitUntil(() => logFailure.mock.calls.length > 0);
   expect(await getElements()).toEqual(expectedElements);
 });
+
+describe('after status 503 for one group', () => {
+  const listConstellations = async () =>
+    (await getElements()).satellites.map(({ constellation }) => constellation);
+
+  beforeEach(() => {
+    upstream.respond = url =>
+      url.searchParams.get('GROUP') === 'galileo' ? { status: 503 } : { body: [OMM] };
+  });
+
+  test('the earlier groups are served, also after a restart', async () => {
+    await getElements();
+    restartFeeds();
+    expect(await listConstellations()).toEqual(['gps', 'glonass']);
+    expect(upstream.urls).toHaveLength(3);
+  });
+
+  test('the later groups follow in two hours, although that group still fails', async () => {
+    await getElements();
+    clock.advanceTime(2 * HOUR_MS);
+    await getElements();
+    await waitUntil(() => logFailure.mock.calls.length === 2);
+    expect(await listConstellations()).toEqual(['gps', 'glonass', 'beidou']);
+  });
+});
+
+test('a corrected address is asked at once', async () => {
+  upstream.respond = url => (url.pathname === '/gp.php' ? { status: 404 } : { body: [OMM] });
+  await expect(getElements()).rejects.toThrow();
+  restartFeeds({ ORBITAL_ELEMENTS_URL: `${upstream.environment.ORBITAL_ELEMENTS_URL}/corrected` });
+  expect((await getElements()).satellites).toHaveLength(4);
+});

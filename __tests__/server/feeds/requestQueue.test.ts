@@ -3,7 +3,8 @@ import { RequestQueue } from '../../../server/feeds/upstream/RequestQueue';
 import { QuotaError } from '../../../server/feeds/upstream/upstreamErrors';
 import { createRange } from '../../../src/domain/arrays';
 import { postFeedRequest, startTestServer } from '../../support/server';
-import { listLatitudes, startTestFeeds, waitUntil } from '../../support/upstream';
+import { startTestFeeds, waitUntil } from '../../support/upstream';
+import { listLatitudes } from '../../support/upstreamBodies';
 
 const createRequester = address => ({ address, signal: new AbortController().signal });
 

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
-import { buildUpstreamBody, startTestFeeds, waitUntil } from '../../support/upstream';
+import { startTestFeeds, waitUntil } from '../../support/upstream';
+import { buildUpstreamBody } from '../../support/upstreamBodies';
 import { REQUESTER } from '../../support/weather';
 
 const POINT = { lat: 25.4, lon: 55.1 };

@@ -4,12 +4,8 @@ import { QuotaError } from '../../../server/feeds/upstream/upstreamErrors';
 import { QuotaBudget } from '../../../server/feeds/weather/QuotaBudget';
 import { createRange } from '../../../src/domain/arrays';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
-import {
-  buildOpenMeteoBody,
-  listLatitudes,
-  startTestFeeds,
-  waitUntil,
-} from '../../support/upstream';
+import { startTestFeeds, waitUntil } from '../../support/upstream';
+import { buildOpenMeteoBody, listLatitudes } from '../../support/upstreamBodies';
 import { REQUESTER } from '../../support/weather';
 
 const POINT = { lat: 25.4, lon: 55.1 };

@@ -9,12 +9,8 @@ import { sampleGrid } from '../../../src/domain/weather/sampleGrid';
 import { WEATHER_REGIONS } from '../../../src/domain/weather/weatherRegions';
 import { buildPositionRequest } from '../../../src/store/weather/weatherRequest';
 import { enforceProviderLimits } from '../../support/enforceProviderLimits';
-import {
-  buildOpenMeteoBody,
-  listLatitudes,
-  startTestFeeds,
-  waitUntil,
-} from '../../support/upstream';
+import { startTestFeeds, waitUntil } from '../../support/upstream';
+import { buildOpenMeteoBody, listLatitudes } from '../../support/upstreamBodies';
 import { REQUESTER } from '../../support/weather';
 
 const MID_GULF = { lat: 26.5, lon: 52.5 };

@@ -21,12 +21,15 @@ export const aircraftListSchema = z.union([
     .transform(({ now, ac }) => ({ timeMs: now, records: ac })),
 ]);
 
+export type AircraftList = z.infer<typeof aircraftListSchema>;
+
 const agedPositionSchema = positionSchema.extend({ seen_pos: z.number().default(0) });
 
 // readsb omits a field that it does not know.
 const aircraftSchema = z.object({
   hex: z.string().max(7),
-  type: z.string(),
+  // dump1090 omits the most common type.
+  type: z.string().default('adsb_icao'),
   version: z.number().optional(),
   alt_baro: z.union([z.number(), z.literal('ground')]).optional(),
   nic: z.number().optional(),

@@ -22,11 +22,12 @@ export async function downloadJson<Value>(
   url: URL,
   schema: z.ZodType<Value>,
   signal: AbortSignal,
+  operatorContact: string | undefined,
 ): Promise<Value> {
   const response = await fetch(url, {
     signal,
     redirect: 'manual',
-    headers: { 'User-Agent': 'Rubban' },
+    headers: { 'User-Agent': operatorContact ? `Rubban (${operatorContact})` : 'Rubban' },
   });
   const body = await readBody(response);
   if (response.status !== 200) {

@@ -4,7 +4,7 @@ import type { Position } from '../../../src/domain/geodesy/position';
 import { isAtSea } from '../../../src/domain/weather/seaMask';
 import { listGridNodes, type WeatherGrid } from '../../../src/domain/weather/weatherGrid';
 import type { WeatherRegion } from '../../../src/domain/weather/weatherRegions';
-import type { Requester } from '../upstream/RequestQueue';
+import type { Requester } from '../../fairShare/FairQueue';
 import { createEmptyGrid } from './createEmptyGrid';
 import { isNoDataError, type OpenMeteoClient } from './OpenMeteoClient';
 import { buildGridQuery, type Endpoint } from './openMeteoQueries';

@@ -25,6 +25,26 @@ function getBackoffMs(error: unknown): number {
   return isNoDataError(error) ? 0 : BACKOFF_MS;
 }
 
+export function buildOpenMeteoUrl(
+  baseUrl: string,
+  { endpoint, parameters }: OpenMeteoQuery,
+  points: Position[],
+): URL {
+  const url = new URL(baseUrl);
+  // The setting is accepted with or without the endpoint's path.
+  url.pathname = url.pathname.replace(/(\/v1(\/\w+)?)?\/*$/, `/v1/${endpoint}`);
+  const allParameters = {
+    latitude: points.map(point => point.lat).join(),
+    longitude: points.map(point => point.lon).join(),
+    // The defaults are km/h, and times without a zone.
+    wind_speed_unit: 'kn',
+    timeformat: 'unixtime',
+    ...parameters,
+  };
+  for (const [name, value] of Object.entries(allParameters)) url.searchParams.set(name, value);
+  return url;
+}
+
 /** Every weather call goes through here, so that all are charged to one budget. */
 export class OpenMeteoClient {
   readonly budget: QuotaBudget;
@@ -40,8 +60,13 @@ export class OpenMeteoClient {
       marine: settings.WEATHER_MARINE_URL,
     };
     this.clients = {
-      forecast: new UpstreamClient('weather-forecast', context, getBackoffMs),
-      marine: new UpstreamClient('weather-marine', context, getBackoffMs),
+      forecast: new UpstreamClient(
+        'weather-forecast',
+        this.baseUrls.forecast,
+        context,
+        getBackoffMs,
+      ),
+      marine: new UpstreamClient('weather-marine', this.baseUrls.marine, context, getBackoffMs),
     };
   }
 
@@ -61,26 +86,14 @@ export class OpenMeteoClient {
       json => [json].flat(),
       z.array(query.locationSchema).length(points.length),
     );
-    return client.fetchJson(this.buildUrl(query, points), schema, query.timeoutMs);
+    return client.fetchJson(
+      buildOpenMeteoUrl(this.baseUrls[query.endpoint], query, points),
+      schema,
+      query.timeoutMs,
+    );
   }
 
   close(): void {
     for (const client of Object.values(this.clients)) client.close();
-  }
-
-  private buildUrl({ endpoint, parameters }: OpenMeteoQuery, points: Position[]): URL {
-    const url = new URL(this.baseUrls[endpoint]);
-    // The setting is accepted with or without the endpoint's path.
-    url.pathname = url.pathname.replace(/(\/v1(\/\w+)?)?\/*$/, `/v1/${endpoint}`);
-    const allParameters = {
-      latitude: points.map(point => point.lat).join(),
-      longitude: points.map(point => point.lon).join(),
-      // The defaults are km/h, and times without a zone.
-      wind_speed_unit: 'kn',
-      timeformat: 'unixtime',
-      ...parameters,
-    };
-    for (const [name, value] of Object.entries(allParameters)) url.searchParams.set(name, value);
-    return url;
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import { isFairShare } from '../../fairShare/isFairShare';
 import { CacheFile } from '../upstream/CacheFile';
-import { isFairShare } from '../upstream/isFairShare';
 import type { UpstreamContext } from '../upstream/UpstreamContext';
 
 const storedChargeSchema = z.object({

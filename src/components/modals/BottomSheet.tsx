@@ -13,6 +13,8 @@ interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   onClose(): void;
+  /** For content that grows, which would otherwise move the title and its buttons. */
+  isFullHeight?: boolean;
   /** Icon buttons shown before the close button. */
   actions?: ReactNode;
   /** Stays in view below the scrolling children. */
@@ -24,6 +26,7 @@ export function BottomSheet({
   isVisible,
   title,
   onClose,
+  isFullHeight,
   actions,
   footer,
   children,
@@ -42,7 +45,7 @@ export function BottomSheet({
       isVisible={isVisible}
       placement="bottom"
       onClose={onClose}
-      style={[layout.contentWidth, styles.sheet, insetStyle]}
+      style={[layout.contentWidth, styles.sheet, isFullHeight && styles.fullHeight, insetStyle]}
     >
       <View style={styles.titleRow}>
         <AppText role="heading" variant="heading" isCompact style={styles.title}>
@@ -68,6 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
+  fullHeight: { flexGrow: 1 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -45,12 +45,10 @@ export function requestAnswer(
 
   function handleEvent(event: AnswerEvent) {
     if (isClosed) return;
+    clearTimeout(stallTimer);
     if (event.type === 'done' || event.type === 'error') closeSocket();
+    else stallTimer = setTimeout(handleTimeout, TOKEN_TIMEOUT_MS);
     if (event.type === 'error') logger.logError('instructor.ask', new ServerError(event.errorCode));
-    if (event.type === 'token') {
-      clearTimeout(stallTimer);
-      stallTimer = setTimeout(handleTimeout, TOKEN_TIMEOUT_MS);
-    }
     onEvent(event);
   }
 
@@ -66,7 +64,7 @@ export function requestAnswer(
     hasOpened = true;
     // Android ignores `close` on a socket that is still connecting.
     if (isClosed) socket.close();
-    else socket.send(JSON.stringify(message));
+    else socket.send(JSON.stringify({ ...message, canQueue: true }));
   });
   socket.addEventListener('message', ({ data }) => {
     const event = instructorEventSchema.safeParse(parseFrame(data));

@@ -14,7 +14,15 @@ interface ExcerptLinksProps {
 
 export function ExcerptLinks({ title, excerptRefs, onOpen }: ExcerptLinksProps) {
   const { language } = useLanguage();
-  const excerpts = excerptRefs.flatMap(ref => findExcerptPreview(ref, language) ?? []);
+  const previews = excerptRefs.flatMap(ref => findExcerptPreview(ref, language) ?? []);
+  // A long section is several excerpts, which would have the same row.
+  const excerpts = previews.filter(
+    (preview, index) =>
+      index ===
+      previews.findIndex(
+        ({ title, heading }) => title === preview.title && heading === preview.heading,
+      ),
+  );
   if (excerpts.length === 0) return null;
   return (
     <Section title={title}>

@@ -5,6 +5,7 @@ import { findBestExcerpts } from '../../../../catalog/excerpts';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
+import { Notice } from '../../../../components/common/Notice';
 import type { Chapter } from '../../../../domain/books/book';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useLanguage } from '../../../../i18n/useLanguage';
@@ -38,7 +39,7 @@ function LocalExcerpts({ chapter, exchange: { question }, onOpenExcerpt }: Excha
 
 export function ExchangeView(props: ExchangeViewProps) {
   const { exchange, onRetry, onOpenExcerpt } = props;
-  const { question, answer, sources, status, failure } = exchange;
+  const { question, answer, sources, queuePosition, status, failure } = exchange;
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation(['instructor', 'common']);
@@ -55,7 +56,14 @@ export function ExchangeView(props: ExchangeViewProps) {
           </AppText>
         </LanguageScope>
       )}
-      {status === 'streaming' && answer === '' && (
+      {status === 'streaming' && queuePosition !== undefined && (
+        <Notice
+          icon="account-clock-outline"
+          title={t('queueTitle', { position: queuePosition })}
+          message={t('queueMessage')}
+        />
+      )}
+      {status === 'streaming' && queuePosition === undefined && answer === '' && (
         <View aria-live="polite" style={layout.tightRow}>
           <ActivityIndicator color={colors.primary} />
           <AppText color="muted">{t('waiting')}</AppText>

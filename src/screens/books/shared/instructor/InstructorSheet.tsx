@@ -56,6 +56,7 @@ export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheet
     <BottomSheet
       isVisible={isVisible}
       title={t('title')}
+      isFullHeight={exchange !== null}
       onClose={closeSheet}
       actions={
         exchange && (

@@ -13,6 +13,8 @@ export interface Exchange {
   /** The app's language may have changed since the question was asked. */
   answerLanguage: Language;
   sources: ExcerptRef[];
+  /** Set while the question waits for the instructor; 1 is the next to be answered. */
+  queuePosition?: number;
   status: 'streaming' | 'done' | 'stopped' | 'failed';
   failure?: Failure;
 }
@@ -38,8 +40,10 @@ export function reduceExchange(exchange: Exchange | null, action: ExchangeAction
   }
   if (exchange?.status !== 'streaming') return exchange;
   switch (action.type) {
+    case 'queued':
+      return { ...exchange, queuePosition: action.position };
     case 'sources':
-      return { ...exchange, sources: action.passages };
+      return { ...exchange, sources: action.passages, queuePosition: undefined };
     case 'token':
       return { ...exchange, answer: exchange.answer + action.text };
     case 'done':
