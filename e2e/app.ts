@@ -6,6 +6,17 @@ export async function updatePreferences(page, settings) {
   await dispatchAction(page, { type: 'preferences/updatePreferences', payload: settings });
 }
 
+/** Call before `openApp`. With null, the app has no server. */
+export async function setServerUrl(page, serverUrl) {
+  await page.addInitScript(url => {
+    // The root element does not exist yet. It is parsed before the bundle runs.
+    new MutationObserver(() => {
+      if (url) document.documentElement.dataset.serverUrl = url;
+      else delete document.documentElement.dataset.serverUrl;
+    }).observe(document, { childList: true });
+  }, serverUrl);
+}
+
 /** Opens the app on the Study tab, past the welcome page. */
 export async function openApp(page) {
   await page.goto('/app');

@@ -1,9 +1,15 @@
-import { openApp, openTab, pressButton } from './app';
+import { DEFAULT_SELECTION } from '../src/domain/quiz/questionSelection';
+import { dispatchAction, openApp, openTab, pressButton } from './app';
 
 export async function openChallengeScreen(page) {
   await openApp(page);
   await openTab(page, 'Quiz');
   await pressButton(page, 'Group challenge');
+}
+
+export function chooseQuestions(hostPage, questionIds) {
+  const payload = { selection: DEFAULT_SELECTION, questionIds, secondsPerQuestion: 120 };
+  return dispatchAction(hostPage, { type: 'questionSets/setDraftQuestionSet', payload });
 }
 
 /** Returns the code that the lobby shows. */

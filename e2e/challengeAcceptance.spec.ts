@@ -52,6 +52,7 @@ test('a player who drops in question 3 returns in question 4 with their score', 
     await pressButton(hostPage, position === 1 ? 'Start the challenge' : 'Next question');
     await answerCorrectly(playerPage, position);
   }
+  await pressButton(hostPage, 'Leaderboard');
   await expect(getShownText(hostPage, '3 of 3 correct')).toBeVisible();
 
   await setConnected(playerPage, false);
@@ -59,11 +60,12 @@ test('a player who drops in question 3 returns in question 4 with their score', 
   await pressButton(hostPage, 'Next question');
   await setConnected(playerPage, true);
   await answerCorrectly(playerPage, 4);
+  await pressButton(playerPage, 'Leaderboard');
   await expect(getShownText(playerPage, '4 of 4 correct')).toBeVisible();
 
   await pressButton(hostPage, 'End the challenge');
   await pressButton(hostPage, 'End now');
   const download = hostPage.waitForEvent('download');
-  await pressButton(hostPage, 'Share results as CSV');
+  await pressButton(hostPage, 'Share');
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^1,Salem,4\d{3},4,4$/m);
 });

@@ -22,6 +22,7 @@ const errorCodeSchema = z.enum([
   'server_busy',
   'too_many_attempts',
   'no_questions',
+  'unknown_questions',
   'question_closed',
   'not_allowed',
 ]);
@@ -75,6 +76,8 @@ export const challengeEventSchema = z.discriminatedUnion('type', [
     optionOrder: z.array(optionIndexSchema).length(OPTION_COUNT),
     /** A duration, so that the phone's clock need not agree with the server's. */
     remainingMs: z.number(),
+    /** True for a new player who may answer only from the next question. */
+    isSpectator: z.boolean().optional(),
   }),
   z.object({ type: z.literal('answered'), questionId: z.string(), choice: optionIndexSchema }),
   z.object({ type: z.literal('progress'), answerCount: z.int() }),
@@ -88,6 +91,7 @@ export const challengeEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('history'), answers: z.array(gradedAnswerSchema) }),
   z.object({ type: z.literal('end'), ...challengeResultsSchema.shape }),
+  z.object({ type: z.literal('withdrawn') }),
   z.object({ type: z.literal('error'), errorCode: errorCodeSchema.catch('internal_error') }),
 ]);
 

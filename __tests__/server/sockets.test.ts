@@ -1,7 +1,6 @@
 import { MAX_FRAME_BYTES } from '../../protocol/socket';
 import { FRAME_RATE_LIMIT } from '../../server/sockets/registerSocketRoute';
 import { HEARTBEAT_INTERVAL_MS } from '../../server/sockets/startHeartbeat';
-import { createRange } from '../../src/domain/arrays';
 import { openTestChallenge } from '../support/challengeServer';
 import { startTestServer } from '../support/server';
 import { waitUntil } from '../support/upstream';
@@ -66,7 +65,7 @@ describe.each([
     });
     const tryConnection = () => testServer.connectClient(socketOptions).catch(() => null);
     const clients = [];
-    for (const _ of createRange(60)) clients.push(await tryConnection());
+    while (clients.length < 60) clients.push(await tryConnection());
     return { ...testServer, tryConnection, clients: clients.filter(Boolean) };
   }
 

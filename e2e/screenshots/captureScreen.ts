@@ -10,6 +10,7 @@ const VARIANTS = {
   tablet: { ...PHONE, width: 820, height: 1180 },
   landscape: { ...PHONE, width: 844, height: 390 },
   'tablet-landscape': { ...PHONE, width: 1180, height: 820 },
+  projector: { ...PHONE, width: 1280, height: 720 },
 };
 
 /** SCREENSHOT_VARIANTS is a comma-separated list of variant names, or "all". */

@@ -1,6 +1,13 @@
 import { SOCKET_PATH } from '../../protocol/socket';
-import { dispatchAction, getAnswerOptions, getShownText, pressButton } from '../app';
-import { hostChallenge, joinChallenge, openChallengeScreen, setConnected } from '../challenge';
+import { questionSummaryCatalog } from '../../src/catalog/questions';
+import { getAnswerOptions, getShownText, pressButton, setServerUrl } from '../app';
+import {
+  chooseQuestions,
+  hostChallenge,
+  joinChallenge,
+  openChallengeScreen,
+  setConnected,
+} from '../challenge';
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -9,17 +16,20 @@ async function addSamplePlayers(page, code) {
   await page.request.post(`${baseUrl}/dev/challenges/${code}/players`);
 }
 
-/** Skips the server's questions up to the first whose figure is of `figureKind`. */
-async function skipToFigure(hostPage, figureKind) {
-  for (let index = 0; ; index++) {
-    await getShownText(hostPage, `Question ${index + 1} of`).waitFor();
-    const { figure } = await hostPage.evaluate(
-      () => window.preview.store.getState().liveChallenge.round.question,
-    );
-    if (figure?.kind === figureKind) return;
-    await dispatchAction(hostPage, { type: 'challenge/sendRequest', payload: { type: 'next' } });
-  }
+function findQuestionId(figureKind) {
+  return questionSummaryCatalog.listAll().find(question => question.figureKind === figureKind).id;
 }
+
+test('preparing a lesson', async ({ page }) => {
+  await openChallengeScreen(page);
+  await page.getByRole('radio', { name: 'Host' }).click();
+  await chooseQuestions(page, ['rule-17-001', findQuestionId('lights'), 'rule-19-001']);
+  await pressButton(page, 'Preview and save');
+  await page.getByLabel('Name of this set').fill('Rules 17 and 19');
+  await captureScreen(page, 'challenge-preview');
+  await pressButton(page, 'Save the set');
+  await captureScreen(page, 'challenge-setup');
+});
 
 test('entering a challenge', async ({ page: hostPage, otherPage: playerPage }) => {
   await Promise.all([hostPage, playerPage].map(openChallengeScreen));
@@ -51,8 +61,8 @@ test('playing a challenge', async ({ page: hostPage, otherPage: playerPage }) =>
       captureScreen(playerPage, `challenge-${name}-player`),
     ]);
   await Promise.all([hostPage, playerPage].map(openChallengeScreen));
-  await hostPage.getByRole('radio', { name: 'Host' }).click();
-  await hostPage.getByRole('radio', { name: '60' }).click();
+  const ruleQuestionIds = [13, 15, 17].flatMap(rule => [`rule-${rule}-001`, `rule-${rule}-002`]);
+  await chooseQuestions(hostPage, [findQuestionId('lights'), ...ruleQuestionIds]);
   const code = await hostChallenge(hostPage);
   await joinChallenge(playerPage, code, 'Abdulrahman Al Balushi');
   await addSamplePlayers(hostPage, code);
@@ -66,30 +76,37 @@ test('playing a challenge', async ({ page: hostPage, otherPage: playerPage }) =>
   await getAnswerOptions(playerPage).first().click();
   await getShownText(hostPage, 'Leaderboard').waitFor();
   await captureBothScreens('answer');
-  await pressButton(hostPage, 'Manage players');
-  await getShownText(playerPage, 'Sextant').scrollIntoViewIfNeeded();
+  await Promise.all([hostPage, playerPage].map(page => pressButton(page, 'Leaderboard')));
   await captureBothScreens('leaderboard');
-  await pressButton(hostPage, 'End the challenge');
-  await pressButton(hostPage, 'End now');
+  for (let index = 0; index < ruleQuestionIds.length; index++) {
+    await pressButton(hostPage, 'Next question');
+    await getAnswerOptions(playerPage).first().click();
+  }
+  await pressButton(hostPage, /^See .*results/);
   await captureBothScreens('results');
+  await pressButton(hostPage, 'Sextant');
+  await captureScreen(hostPage, 'challenge-cadet-answers');
+  await hostPage.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await hostPage.getByRole('dialog').waitFor({ state: 'detached' });
+  await pressButton(hostPage, 'Close');
+  await hostPage.getByRole('radio', { name: 'Host' }).click();
+  await pressButton(hostPage, 'Past classes');
+  await captureScreen(hostPage, 'challenge-past-classes');
 });
 
-for (const [category, figureKind] of [
-  ['Lights and shapes', 'lights'],
-  ['Sound signals', 'sound'],
-]) {
-  test(`a ${figureKind} question`, async ({ page: hostPage, otherPage: playerPage }) => {
-    await Promise.all([hostPage, playerPage].map(openChallengeScreen));
-    await hostPage.getByRole('radio', { name: 'Host' }).click();
-    await hostPage.getByRole('checkbox', { name: category }).click();
-    await hostPage.getByRole('radio', { name: '30' }).first().click();
-    await hostPage.getByRole('radio', { name: '60' }).click();
-    await joinChallenge(playerPage, await hostChallenge(hostPage), 'سالم');
-    await pressButton(hostPage, 'Start the challenge');
-    await skipToFigure(hostPage, figureKind);
+test('each kind of question', async ({ page: hostPage, otherPage: playerPage }) => {
+  const figureKinds = [undefined, 'drawing', 'flags', 'sound'];
+  await Promise.all([hostPage, playerPage].map(openChallengeScreen));
+  await chooseQuestions(hostPage, figureKinds.map(findQuestionId));
+  await joinChallenge(playerPage, await hostChallenge(hostPage), 'سالم');
+  for (const [index, figureKind = 'text'] of figureKinds.entries()) {
+    await pressButton(hostPage, index === 0 ? 'Start the challenge' : 'Next question');
     await captureScreen(playerPage, `challenge-${figureKind}-question`);
-  });
-}
+    await getAnswerOptions(playerPage).first().click();
+  }
+  await pressButton(playerPage, 'Back');
+  await captureScreen(playerPage, 'challenge-on-quiz-hub');
+});
 
 test('losing a connection', async ({ page: hostPage, otherPage: playerPage }) => {
   await Promise.all([hostPage, playerPage].map(openChallengeScreen));
@@ -107,11 +124,7 @@ test('losing a connection', async ({ page: hostPage, otherPage: playerPage }) =>
 });
 
 test('a build without a server', async ({ page }) => {
-  await page.route('**/app', async route => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(/data-server-url="[^"]*"/, '');
-    await route.fulfill({ response, body });
-  });
+  await setServerUrl(page, null);
   await openChallengeScreen(page);
   await captureScreen(page, 'challenge-no-server');
 });

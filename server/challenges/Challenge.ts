@@ -33,6 +33,12 @@ export class Challenge {
     });
   }
 
+  addPlayer(playerId: string, typedNickname: string): Participant {
+    const player = this.roster.addPlayer(playerId, typedNickname);
+    this.quiz.round?.admitNewPlayer(player);
+    return player;
+  }
+
   connectParticipant(participant: Participant, connection: ChallengeConnection): void {
     const previousConnection = participant.connection;
     const player = this.roster.findPlayer(participant.playerId);
@@ -65,6 +71,7 @@ export class Challenge {
   leaveChallenge(participant: Participant): void {
     const player = this.roster.findPlayer(participant.playerId);
     if (!player) return this.quiz.endQuiz('host_left');
+    if (player.hasLeft) return;
     player.connection = null;
     player.hasLeft = true;
     const hasAnswered =
@@ -106,7 +113,9 @@ export class Challenge {
 
   private publishResults(results: ChallengeResults): void {
     this.cancelHostTimer?.();
-    this.roster.broadcastEvent({ type: 'end', ...results });
+    for (const participant of this.roster.listParticipants()) {
+      participant.connection?.sendMessage(this.roster.createEndEvent(participant, results));
+    }
     this.options.onEnd(results);
   }
 

@@ -2,8 +2,9 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { ChallengeRequest } from '../../protocol/challengeRequests';
 import { drawChallengeCode } from '../../src/domain/challenge/challengeCode';
 import type { Question } from '../../src/domain/quiz/question';
-import { sampleItems, type RandomSource } from '../../src/domain/random';
+import type { RandomSource } from '../../src/domain/random';
 import type { Clock } from '../clock';
+import { FairPool } from '../fairShare/FairPool';
 import type { Settings } from '../settings';
 import { Challenge } from './Challenge';
 import { FailedJoinLimiter } from './FailedJoinLimiter';
@@ -11,6 +12,7 @@ import type { Memberships } from './Memberships';
 import type { ChallengeConnection } from './participants';
 import { RefusalError } from './RefusalError';
 import { ResultCache } from './ResultCache';
+import { selectQuestions } from './selectQuestions';
 
 /** Earlier codes must not predict later ones, as they would with `Math.random`. */
 const drawSecureRandom: RandomSource = () => randomInt(2 ** 32) / 2 ** 32;
@@ -21,10 +23,11 @@ export interface RegistryOptions {
   clock: Clock;
 }
 
-/** The open challenges, and the three requests that enter one. */
+/** The open challenges, and the requests that name one by its code or its host. */
 export class ChallengeRegistry {
   private readonly serverId = randomUUID();
-  private readonly entriesByCode = new Map<string, { challenge: Challenge; hostAddress: string }>();
+  private readonly challengesByCode = new Map<string, Challenge>();
+  private readonly challengePool: FairPool;
   private readonly resultCache: ResultCache;
   private readonly failedJoins: FailedJoinLimiter;
 
@@ -34,16 +37,17 @@ export class ChallengeRegistry {
   ) {
     const { settings, clock } = options;
     this.failedJoins = new FailedJoinLimiter(settings.MAX_FAILED_JOINS_PER_MINUTE, clock);
+    this.challengePool = new FairPool(settings.MAX_CHALLENGES);
     this.resultCache = new ResultCache(clock);
   }
 
   /** A repeated `host` with the same `playerId` returns to the same challenge. */
   hostChallenge(connection: ChallengeConnection, request: ChallengeRequest<'host'>): void {
-    const existingEntry = [...this.entriesByCode.values()].find(
-      entry => entry.challenge.roster.host.playerId === request.playerId,
+    const existingChallenge = [...this.challengesByCode.values()].find(
+      ({ roster }) => roster.host.playerId === request.playerId,
     );
-    this.memberships.assertBindable(connection, existingEntry?.challenge, request.playerId);
-    const challenge = existingEntry?.challenge ?? this.openChallenge(connection.address, request);
+    this.memberships.assertBindable(connection, existingChallenge, request.playerId);
+    const challenge = existingChallenge ?? this.openChallenge(connection.address, request);
     this.memberships.bindConnection(connection, challenge, challenge.roster.host);
   }
 
@@ -53,16 +57,12 @@ export class ChallengeRegistry {
     if (this.reconnectParticipant(connection, code, playerId)) return;
     // A valid code is refused too. Otherwise the reply would still confirm a guess.
     if (this.failedJoins.isBlocked(connection)) throw new RefusalError('too_many_attempts');
-    const challenge = this.entriesByCode.get(code)?.challenge;
+    const challenge = this.challengesByCode.get(code);
     if (!challenge || this.options.clock.getNowMs() >= challenge.codeExpiresAtMs) {
       this.failedJoins.recordFailure(connection);
       throw new RefusalError('no_challenge');
     }
-    this.memberships.bindConnection(
-      connection,
-      challenge,
-      challenge.roster.addPlayer(playerId, nick),
-    );
+    this.memberships.bindConnection(connection, challenge, challenge.addPlayer(playerId, nick));
   }
 
   /** Unlike `host` and `join`, never creates a challenge or a player. */
@@ -75,13 +75,27 @@ export class ChallengeRegistry {
     for (const event of finalEvents) connection.sendMessage(event);
   }
 
+  /** Leaves without entering first. If the challenge has ended, as it does for a host, sends its results. */
+  withdrawParticipant(
+    connection: ChallengeConnection,
+    request: ChallengeRequest<'withdraw'>,
+  ): void {
+    const { code, playerId } = request;
+    const challenge = this.challengesByCode.get(code);
+    const participant = challenge?.roster.findParticipant(playerId);
+    if (participant) challenge?.leaveChallenge(participant);
+    const finalEvents = this.resultCache.findFinalEvents(code, playerId) ?? [];
+    for (const event of finalEvents) connection.sendMessage(event);
+    connection.sendMessage({ type: 'withdrawn' });
+  }
+
   /** Returns false if `playerId` is not in an open challenge with `code`. */
   private reconnectParticipant(
     connection: ChallengeConnection,
     code: string,
     playerId: string,
   ): boolean {
-    const challenge = this.entriesByCode.get(code)?.challenge;
+    const challenge = this.challengesByCode.get(code);
     this.memberships.assertBindable(connection, challenge, playerId);
     const participant = challenge?.roster.findParticipant(playerId);
     if (!challenge || !participant) return false;
@@ -89,25 +103,20 @@ export class ChallengeRegistry {
     return true;
   }
 
-  private assertCapacity(hostAddress: string): void {
-    const { MAX_CHALLENGES, MAX_CHALLENGES_PER_ADDRESS } = this.options.settings;
-    const entries = [...this.entriesByCode.values()];
-    const addressCount = entries.filter(entry => entry.hostAddress === hostAddress).length;
-    if (entries.length >= MAX_CHALLENGES || addressCount >= MAX_CHALLENGES_PER_ADDRESS) {
+  private reserveCapacity(hostAddress: string): void {
+    const { MAX_CHALLENGES_PER_ADDRESS } = this.options.settings;
+    const isBelowLimit =
+      this.challengePool.countHeldUnits(hostAddress) < MAX_CHALLENGES_PER_ADDRESS;
+    if (!isBelowLimit || !this.challengePool.takeUnit(hostAddress))
       throw new RefusalError('server_busy');
-    }
   }
 
   private openChallenge(hostAddress: string, request: ChallengeRequest<'host'>): Challenge {
-    this.assertCapacity(hostAddress);
-    const { playerId, categories, questionCount, secondsPerQuestion } = request;
-    const candidates = this.options.questions.filter(({ category }) =>
-      categories.includes(category),
-    );
-    const questions = sampleItems(candidates, questionCount, Math.random);
-    if (questions.length === 0) throw new RefusalError('no_questions');
+    const { playerId, secondsPerQuestion } = request;
+    const { questions, categories } = selectQuestions(this.options.questions, request);
+    this.reserveCapacity(hostAddress);
     const code = drawChallengeCode(
-      candidate => this.entriesByCode.has(candidate),
+      candidate => this.challengesByCode.has(candidate),
       drawSecureRandom,
     );
     const challenge: Challenge = new Challenge({
@@ -118,12 +127,13 @@ export class ChallengeRegistry {
       questions,
       clock: this.options.clock,
       onEnd: results => {
-        this.entriesByCode.delete(code);
+        this.challengesByCode.delete(code);
+        this.challengePool.releaseUnit(hostAddress);
         this.memberships.unbindChallenge(challenge);
         this.resultCache.saveResults(code, challenge.roster, results);
       },
     });
-    this.entriesByCode.set(code, { challenge, hostAddress });
+    this.challengesByCode.set(code, challenge);
     return challenge;
   }
 }

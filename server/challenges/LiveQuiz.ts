@@ -1,5 +1,5 @@
 import type { ChallengeRequest } from '../../protocol/challengeRequests';
-import type { ChallengeResults, QuestionResult } from '../../src/domain/challenge/challengeResults';
+import type { ChallengeResults } from '../../src/domain/challenge/challengeResults';
 import type { ChallengeSettings } from '../../src/domain/challenge/challengeSettings';
 import { rankPlayers } from '../../src/domain/challenge/standings';
 import type { Question } from '../../src/domain/quiz/question';
@@ -27,7 +27,7 @@ export interface LiveQuizOptions {
 export class LiveQuiz {
   /** Null before the first question. */
   round: Round | null = null;
-  private readonly questionResults: QuestionResult[] = [];
+  private readonly closedRounds: Round[] = [];
   private cancelTimer: CancelTimer | null = null;
 
   constructor(
@@ -41,7 +41,7 @@ export class LiveQuiz {
   askNextQuestion(): void {
     const { questions, settings, clock } = this.options;
     this.closeQuestion();
-    const index = this.questionResults.length;
+    const index = this.closedRounds.length;
     const question = questions[index];
     if (!question) return this.endQuiz('completed');
     this.round = new Round(index, question, settings, clock);
@@ -52,7 +52,9 @@ export class LiveQuiz {
   /** Only the first answer counts. A repeat is acknowledged with the first one's choice. */
   submitAnswer(player: Player, { questionId, choice }: ChallengeRequest<'answer'>): void {
     const { round } = this;
-    if (round?.question.id !== questionId) throw new RefusalError('question_closed');
+    if (round?.question.id !== questionId || round.isSpectator(player)) {
+      throw new RefusalError('question_closed');
+    }
     const firstChoice = round.getChoice(player);
     if (firstChoice === undefined && !round.isOpen) throw new RefusalError('question_closed');
     player.connection?.sendMessage({ type: 'answered', questionId, choice: firstChoice ?? choice });
@@ -66,7 +68,7 @@ export class LiveQuiz {
     if (!this.round?.isOpen) return;
     const { host, players } = this.roster;
     const answerCount = this.round.countAnswers(players);
-    if (answerCount > 0 && answerCount === this.round.countExpectedAnswers(players)) {
+    if (answerCount > 0 && answerCount === this.round.listExpectedPlayers(players).length) {
       this.closeQuestion();
     } else {
       host.connection?.sendMessage({ type: 'progress', answerCount });
@@ -75,17 +77,25 @@ export class LiveQuiz {
 
   closeQuestion(): void {
     if (!this.round?.isOpen) return;
-    this.questionResults.push(this.round.gradeAnswers(this.roster.players));
+    this.round.gradeAnswers(this.roster.players);
+    this.closedRounds.push(this.round);
     this.startIdleTimer();
     this.roster.broadcastEvent(this.round.createLeaderboardEvent(this.roster.players));
   }
 
+  /** An open question is left out, because some players still had time to answer it. */
   endQuiz(reason: ChallengeResults['reason']): void {
-    const { players } = this.roster;
-    // A question that is cut short before any answer is not one that the class missed.
-    if (this.round && this.round.countAnswers(players) > 0) this.closeQuestion();
+    const players = [...this.roster.players].sort((left, right) => right.score - left.score);
     this.cancelTimer?.();
-    this.options.onEnd({ reason, players: rankPlayers(players), questions: this.questionResults });
+    this.options.onEnd({
+      reason,
+      players: rankPlayers(players),
+      questions: this.closedRounds.map(round => round.createResult(players)),
+      answerSheets: players.map(player => ({
+        nick: player.nick,
+        choices: this.closedRounds.map(round => round.getRecordedChoice(player)),
+      })),
+    });
   }
 
   /** Sends the state of the quiz to a participant who has just connected. The host has no `player`. */
@@ -93,7 +103,10 @@ export class LiveQuiz {
     const { round } = this;
     if (!round) return;
     if (player) connection.sendMessage({ type: 'history', answers: player.gradedAnswers });
-    connection.sendMessage(round.createQuestionEvent());
+    connection.sendMessage({
+      ...round.createQuestionEvent(),
+      ...(player && round.isSpectator(player) && { isSpectator: true }),
+    });
     const choice = player && round.getChoice(player);
     if (choice !== undefined) {
       connection.sendMessage({ type: 'answered', questionId: round.question.id, choice });

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { ChallengeEvent, GradedAnswer } from '../../protocol/challengeEvents';
+import type { ChallengeEvent } from '../../protocol/challengeEvents';
 import type { ChallengeResults } from '../../src/domain/challenge/challengeResults';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { CancelTimer, Clock } from '../clock';
@@ -9,8 +9,7 @@ export const RESULT_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_RESULT_COUNT = 300;
 
 interface CachedResults {
-  results: ChallengeResults;
-  answersByPlayerId: Map<string, GradedAnswer[]>;
+  eventsByPlayerId: Map<string, ChallengeEvent[]>;
   cancelTimer: CancelTimer;
 }
 
@@ -24,21 +23,20 @@ export class ResultCache {
   constructor(private readonly clock: Clock) {}
 
   saveResults(code: string, roster: Roster, results: ChallengeResults): void {
-    const answersByPlayerId = new Map<string, GradedAnswer[]>([[roster.host.playerId, []]]);
-    for (const player of roster.players)
-      answersByPlayerId.set(player.playerId, player.gradedAnswers);
+    const eventsByPlayerId = new Map<string, ChallengeEvent[]>();
+    for (const participant of roster.listParticipants()) {
+      const answers = roster.findPlayer(participant.playerId)?.gradedAnswers ?? [];
+      eventsByPlayerId.set(participant.playerId, [
+        { type: 'history', answers },
+        roster.createEndEvent(participant, results),
+      ]);
+    }
     const cancelTimer = this.clock.startTimer(RESULT_LIFETIME_MS, () => this.entries.delete(code));
-    this.entries.set(code, { results, answersByPlayerId, cancelTimer });
+    this.entries.set(code, { eventsByPlayerId, cancelTimer });
   }
 
   /** Returns undefined unless `playerId` took part in the challenge. */
   findFinalEvents(code: string, playerId: string): ChallengeEvent[] | undefined {
-    const entry = this.entries.peek(code);
-    const answers = entry?.answersByPlayerId.get(playerId);
-    if (!entry || !answers) return undefined;
-    return [
-      { type: 'history', answers },
-      { type: 'end', ...entry.results },
-    ];
+    return this.entries.peek(code)?.eventsByPlayerId.get(playerId);
   }
 }

@@ -1,4 +1,5 @@
 import type { ChallengeEvent } from '../../protocol/challengeEvents';
+import type { ChallengeResults } from '../../src/domain/challenge/challengeResults';
 import { MAX_PLAYER_COUNT } from '../../src/domain/challenge/challengeSettings';
 import { getNicknameKey, parseNickname } from '../../src/domain/challenge/nickname';
 import { Connection } from '../sockets/Connection';
@@ -68,6 +69,15 @@ export class Roster {
 
   listParticipants(): Participant[] {
     return [this.host, ...this.players];
+  }
+
+  /** Only the host receives the answers of other players. */
+  createEndEvent({ playerId }: Participant, results: ChallengeResults): ChallengeEvent<'end'> {
+    const ownNick = this.findPlayer(playerId)?.nick;
+    const answerSheets = results.answerSheets.filter(
+      ({ nick }) => playerId === this.host.playerId || nick === ownNick,
+    );
+    return { type: 'end', ...results, answerSheets };
   }
 
   broadcastEvent(event: ChallengeEvent): void {

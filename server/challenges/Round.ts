@@ -4,11 +4,13 @@ import {
   type ChallengeEvent,
 } from '../../protocol/challengeEvents';
 import { getItemAt } from '../../src/domain/arrays';
-import type { QuestionResult } from '../../src/domain/challenge/challengeResults';
+import type { QuestionResult, RecordedChoice } from '../../src/domain/challenge/challengeResults';
 import type { ChallengeSettings } from '../../src/domain/challenge/challengeSettings';
 import { computeAnswerPoints, rankPlayers } from '../../src/domain/challenge/standings';
 import { shuffleOptionOrder } from '../../src/domain/quiz/createQuiz';
 import type { Question } from '../../src/domain/quiz/question';
+import { getNarrowestTopic } from '../../src/domain/quiz/questionSelection';
+import { parseCitation } from '../../src/domain/rules/citations';
 import { SECOND_MS } from '../../src/domain/time';
 import type { Clock } from '../clock';
 import type { Player } from './participants';
@@ -18,7 +20,10 @@ export class Round {
   readonly durationMs: number;
   private readonly deadlineMs: number;
   private readonly optionOrder = shuffleOptionOrder(Math.random);
-  private readonly answers = new WeakMap<Player, { choice: number; points: number }>();
+  private readonly answers = new Map<Player, { choice: number; points: number }>();
+  private readonly spectators = new WeakSet<Player>();
+  /** Set when the question closes. */
+  private askedPlayers: readonly Player[] = [];
   isOpen = true;
 
   constructor(
@@ -35,13 +40,31 @@ export class Round {
     return this.answers.get(player)?.choice;
   }
 
+  getRecordedChoice(player: Player): RecordedChoice {
+    return this.getChoice(player) ?? (this.askedPlayers.includes(player) ? 'unanswered' : 'absent');
+  }
+
+  /**
+   * A new player cannot be told from one who has answered, gone and come back under another
+   * nickname. So while such a player is missing, a new one only watches this question.
+   */
+  admitNewPlayer(player: Player): void {
+    if ([...this.answers.keys()].some(({ connection }) => !connection)) this.spectators.add(player);
+  }
+
+  isSpectator(player: Player): boolean {
+    return this.spectators.has(player);
+  }
+
   countAnswers(players: readonly Player[]): number {
     return players.filter(player => this.answers.has(player)).length;
   }
 
   /** Includes disconnected players, who can still return and answer. */
-  countExpectedAnswers(players: readonly Player[]): number {
-    return players.filter(player => !player.hasLeft || this.answers.has(player)).length;
+  listExpectedPlayers(players: readonly Player[]): Player[] {
+    return players.filter(
+      player => this.answers.has(player) || !(player.hasLeft || this.isSpectator(player)),
+    );
   }
 
   recordAnswer(player: Player, choice: number): void {
@@ -54,9 +77,10 @@ export class Round {
   }
 
   /** Scores change only now, because a score would reveal the answer to an open question. */
-  gradeAnswers(players: readonly Player[]): QuestionResult {
+  gradeAnswers(players: readonly Player[]): void {
     const { id: questionId, correctIndex } = this.question;
     this.isOpen = false;
+    this.askedPlayers = this.listExpectedPlayers(players);
     for (const player of players) {
       const answer = this.answers.get(player);
       player.latestPoints = answer?.points ?? 0;
@@ -66,7 +90,6 @@ export class Round {
       player.correctCount += Number(isCorrect);
       player.gradedAnswers.push({ questionId, isCorrect });
     }
-    return this.createResult(players);
   }
 
   createQuestionEvent(): ChallengeEvent<'question'> {
@@ -90,7 +113,7 @@ export class Round {
     };
   }
 
-  private createResult(players: readonly Player[]): QuestionResult {
+  createResult(players: readonly Player[]): QuestionResult {
     const { id, citation, figure, promptEn, promptAr, options, correctIndex } = this.question;
     const { textEn, textAr } = getItemAt(options, correctIndex);
     return {
@@ -102,7 +125,10 @@ export class Round {
       answerEn: textEn,
       answerAr: textAr,
       correctCount: this.countChoices(players, correctIndex),
-      totalCount: this.countExpectedAnswers(players),
+      totalCount: players.filter(player => this.askedPlayers.includes(player)).length,
+      topic: getNarrowestTopic({ ...this.question, ruleId: parseCitation(citation)?.ruleId }),
+      options,
+      correctIndex,
     };
   }
 

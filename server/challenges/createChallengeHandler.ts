@@ -13,6 +13,7 @@ export function createChallengeHandler(options: RegistryOptions): MessageHandler
     if (request.type === 'host') return registry.hostChallenge(connection, request);
     if (request.type === 'join') return registry.joinChallenge(connection, request);
     if (request.type === 'resume') return registry.resumeChallenge(connection, request);
+    if (request.type === 'withdraw') return registry.withdrawParticipant(connection, request);
 
     const { challenge, participant } = memberships.getMembership(connection);
     if (request.type === 'answer') return challenge.submitAnswer(participant, request);

@@ -3,7 +3,9 @@ import { anchorSlice } from './anchor/anchorSlice';
 import { liveAnchorSlice } from './anchor/liveAnchorSlice';
 import { backupStatusSlice } from './backup/backupStatusSlice';
 import { readingProgressSlice } from './books/readingProgressSlice';
+import { classReportsSlice } from './challenge/classReportsSlice';
 import { liveChallengeSlice } from './challenge/liveChallengeSlice';
+import { questionSetsSlice } from './challenge/questionSetsSlice';
 import { savedChallengeSlice } from './challenge/savedChallengeSlice';
 import { clockSlice } from './clock/clockSlice';
 import { draftsSlice } from './drafts/draftsSlice';
@@ -48,6 +50,7 @@ export const reduceSlices = combineSlices(
   backupStatusSlice,
   bookmarksSlice,
   cardSchedulesSlice,
+  classReportsSlice,
   clockSlice,
   dailyForecastStatusSlice,
   dailyPlanSlice,
@@ -73,6 +76,7 @@ export const reduceSlices = combineSlices(
   preferencesSlice,
   problemsSlice,
   questionStatsSlice,
+  questionSetsSlice,
   quizHistorySlice,
   quizzesSlice,
   readRulesSlice,

@@ -1,5 +1,7 @@
 import { anchorFormat } from './anchor/anchorSlice';
 import { readingProgressFormat } from './books/readingProgressSlice';
+import { classReportsFormat } from './challenge/classReportsSlice';
+import { questionSetsFormat } from './challenge/questionSetsSlice';
 import { savedChallengeFormat } from './challenge/savedChallengeSlice';
 import { clockFormat } from './clock/clockSlice';
 import { draftsFormat } from './drafts/draftsSlice';
@@ -42,6 +44,7 @@ export const STORAGE_FORMATS = [
   attemptArchiveFormat,
   bookmarksFormat,
   cardSchedulesFormat,
+  classReportsFormat,
   clockFormat,
   dailyForecastStatusFormat,
   dailyPlanFormat,
@@ -64,6 +67,7 @@ export const STORAGE_FORMATS = [
   preferencesFormat,
   problemsFormat,
   questionStatsFormat,
+  questionSetsFormat,
   quizHistoryFormat,
   quizzesFormat,
   readRulesFormat,

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { askedQuestionSchema, solutionSchema } from '../../../protocol/challengeEvents';
 import { questionCatalog } from '../../../src/catalog/questions';
 import { DEFAULT_CHALLENGE_SETTINGS } from '../../../src/domain/challenge/challengeSettings';
+import storedReports from '../../fixtures/storage/classReports.v1.json';
 import {
   advanceTime,
   getByArabicText,
@@ -10,6 +11,7 @@ import {
   pressButton,
   pressElement,
   pressRadio,
+  restartApp,
 } from '../../support/app';
 import { createScriptedServer } from '../../support/createScriptedServer';
 
@@ -42,7 +44,7 @@ const LEADERBOARD_EVENT = {
 };
 
 async function openChallengeScreen(server = createScriptedServer()) {
-  const { services } = await launchApp({ server });
+  const { services, store } = await launchApp({ server });
   await openTab('Quiz');
   await pressButton(/^Group challenge/);
   const getSocket = () => server.sockets.at(-1);
@@ -51,7 +53,7 @@ async function openChallengeScreen(server = createScriptedServer()) {
       if (getSocket().readyState === 0) getSocket().acceptConnection();
       for (const event of events) getSocket().deliverMessage(event);
     });
-  return { services, getSocket, deliverEvents };
+  return { services, store, getSocket, deliverEvents };
 }
 
 async function submitJoinForm(code = 'K7RM') {
@@ -162,10 +164,68 @@ test('an answer that the server never acknowledged is reported', async () => {
   expect(screen.getByText(/did not reach the server/)).toBeOnTheScreen();
 });
 
-test('the spread of answers is lettered in the order shown', async () => {
+test('each option shows how many players chose it', async () => {
   await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, QUESTION_EVENT, LEADERBOARD_EVENT);
-  expect(screen.getByLabelText('Answer A: chosen by 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Answer B, correct: chosen by 7')).toBeOnTheScreen();
+  const [correctOption, , otherOption] = QUESTION.options;
+  expect(screen.getByLabelText(`${otherOption.textEn}. Chosen by 2`)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(`Correct answer: ${correctOption.textEn}. Chosen by 7`),
+  ).toBeOnTheScreen();
+});
+
+test('the Quiz hub leads back into a running challenge', async () => {
+  await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
+  await pressButton('Back');
+  await pressButton('Return to the challenge');
+  expect(screen.getByText(QUESTION.promptEn)).toBeOnTheScreen();
+});
+
+test('a spectator cannot answer, and is told when they can', async () => {
+  await (
+    await submitJoinForm()
+  ).deliverEvents(LOBBY_EVENT, { ...QUESTION_EVENT, isSpectator: true });
+  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.getByText('You play from the next question')).toBeOnTheScreen();
+});
+
+test('a set that was saved without a dropped question is hosted after a restart', async () => {
+  const server = createScriptedServer();
+  const app = await openChallengeScreen(server);
+  await pressRadio('Host');
+  await pressRadio('5');
+  const [, ...expectedIds] = app.store.getState().questionSets.draft.questionIds;
+  await pressButton('Preview and save');
+  await pressButton('Drop question 1');
+  fireEvent.changeText(screen.getByLabelText('Name of this set'), 'Week 3');
+  await pressButton('Save the set');
+  await pressRadio('10');
+
+  await restartApp(app, { server });
+  await openTab('Quiz');
+  await pressButton(/^Group challenge/);
+  await pressRadio('Host');
+  await pressRadio(/Week 3/);
+  await pressButton('Get a code');
+  await app.deliverEvents();
+  expect(app.getSocket().sentMessages[0].questionIds).toEqual(expectedIds);
+});
+
+test('a closed report stays among the past classes until it is deleted', async () => {
+  const { deliverEvents } = await openChallengeScreen();
+  await pressRadio('Host');
+  await pressButton('Get a code');
+  await deliverEvents(LOBBY_EVENT, {
+    type: 'end',
+    ...Object.values(storedReports)[0].data.results,
+  });
+  await pressButton('Close');
+  await pressRadio('Host');
+  await pressButton(/Past classes/);
+  await pressButton(/2 cadets/);
+  expect(screen.getByText('Re-teach Rule 5')).toBeOnTheScreen();
+  await pressButton('Delete this report');
+  await pressButton('Delete');
+  expect(await screen.findByText('No classes yet')).toBeOnTheScreen();
 });
 
 test('the next question closes a rule that the player opened', async () => {

@@ -121,13 +121,14 @@ test('a player who leaves keeps their result, and no question waits for them', a
   });
 });
 
-test('ending early omits a question that nobody has answered', async () => {
+test('ending early omits the open question, and its points', async () => {
   const { host, players, askQuestion } = await openTestChallenge({ playerCount: 2 });
   await submitAnswer(players[0], await askQuestion('start'));
-  await askQuestion();
+  await submitAnswer(players[1], await askQuestion());
   host.sendMessage({ type: 'end' });
   expect(await players[1].readMessage('end')).toMatchObject({
     reason: 'host_ended',
+    players: [{ score: 1100 }, { score: 0 }],
     questions: [{ correctCount: 1, totalCount: 2 }],
   });
 });

@@ -1,8 +1,10 @@
 import { WebSocket } from 'ws';
 import { createFakeStorage } from '../../../dev/standIns/fakeStorage';
-import { DEFAULT_CHALLENGE_SETTINGS } from '../../../src/domain/challenge/challengeSettings';
 import { HOUR_MS } from '../../../src/domain/time';
-import { clearChallenge } from '../../../src/store/challenge/challengeActions';
+import {
+  clearChallenge,
+  sendChallengeRequest,
+} from '../../../src/store/challenge/challengeActions';
 import { selectIsInChallenge } from '../../../src/store/challenge/challengeSelectors';
 import {
   answerChallengeQuestion,
@@ -10,13 +12,14 @@ import {
   joinChallenge,
   leaveChallenge,
 } from '../../../src/store/challenge/playChallenge';
-import { saveMembership } from '../../../src/store/challenge/savedChallengeSlice';
+import { saveMembership, settleWithdrawal } from '../../../src/store/challenge/savedChallengeSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
 import { selectStreakDayCount } from '../../../src/store/progress/progressSelectors';
 import { getCorrectChoice, openTestChallenge } from '../../support/challengeServer';
 import { createTestServices } from '../../support/createTestServices';
 import { startTestServer } from '../../support/server';
 
+const QUESTION_SET = { questionIds: ['rule-17-001', 'rule-19-001'], secondsPerQuestion: 30 };
 const runningApps = [];
 
 afterEach(() => runningApps.splice(0).forEach(app => app.killApp()));
@@ -36,11 +39,15 @@ async function startApp(testServer, storage = createFakeStorage()) {
   const app = {
     ...store,
     storage,
-    dropSocket: () => sockets.at(-1).terminate(),
+    dropSocket() {
+      sockets.at(-1).terminate();
+      return app.waitUntil(({ isConnected }) => !isConnected);
+    },
     /** Closes the socket without `leave` and without a write, as killing the process would. */
     killApp() {
       Object.assign(appStorage, createFakeStorage());
       store.dispatch(clearChallenge());
+      store.dispatch(settleWithdrawal());
     },
     async waitUntil(predicate) {
       do await new Promise(resolve => setTimeout(resolve));
@@ -85,8 +92,7 @@ test('a graded answer counts towards the statistics and the streak', async () =>
 
 test('an answer given while disconnected is sent on reconnection', async () => {
   const { app, host, answerCorrectly } = await joinFirstQuestion();
-  app.dropSocket();
-  await app.waitUntil(({ isConnected }) => !isConnected);
+  await app.dropSocket();
   await answerCorrectly();
   expect(await host.readMessage('progress')).toMatchObject({ answerCount: 1 });
 });
@@ -139,9 +145,65 @@ test('each entry has a new playerId', async () => {
 
 test('hosting twice before the reply keeps the first playerId', async () => {
   const app = await startApp(await startTestServer());
-  app.dispatch(hostChallenge(DEFAULT_CHALLENGE_SETTINGS));
+  app.dispatch(hostChallenge(QUESTION_SET));
   const { playerId } = app.getState().liveChallenge.entryRequest;
-  app.dispatch(hostChallenge(DEFAULT_CHALLENGE_SETTINGS));
+  app.dispatch(hostChallenge(QUESTION_SET));
   await app.waitUntil(({ lobby }) => lobby);
   expect(app.getState().savedChallenge.membership.playerId).toBe(playerId);
+});
+
+describe('an answer given while disconnected, before the app is killed,', () => {
+  async function answerAndKillApp() {
+    const challenge = await joinFirstQuestion();
+    await challenge.app.dropSocket();
+    challenge.app.dispatch(answerChallengeQuestion(2));
+    await challenge.app.waitUntil(({ round }) => round.choice === 2);
+    challenge.app.killApp();
+    return challenge;
+  }
+
+  test('is sent after the restart', async () => {
+    const app = await (await answerAndKillApp()).restartApp();
+    await app.waitUntil(({ round }) => round?.isChoiceConfirmed);
+    expect(app.getState().liveChallenge).toMatchObject({
+      round: { choice: 2 },
+      lateQuestionIndex: null,
+    });
+  });
+
+  test.each([[['reveal']], [['next']], [['reveal', 'end']]])(
+    'is reported as late after %j',
+    async commandTypes => {
+      const { host, restartApp } = await answerAndKillApp();
+      for (const type of commandTypes) host.sendMessage({ type });
+      await host.drainMessages();
+      const app = await restartApp();
+      await app.waitUntil(() => !app.getState().savedChallenge.pendingAnswer);
+      expect(app.getState().liveChallenge.lateQuestionIndex).toBe(0);
+    },
+  );
+});
+
+test('leaving while disconnected reaches the server later', async () => {
+  const { app, host, answerCorrectly } = await joinFirstQuestion();
+  await answerCorrectly();
+  await app.dropSocket();
+  app.dispatch(leaveChallenge());
+  await app.waitUntil(() => !app.getState().savedChallenge.withdrawal);
+  const lobby = (await host.drainMessages()).findLast(({ type }) => type === 'lobby');
+  expect(lobby.players[1]).toMatchObject({ nick: 'Salem', status: 'left' });
+});
+
+test('a host who ends the challenge while disconnected still gets its report', async () => {
+  const app = await startApp(await startTestServer());
+  app.dispatch(hostChallenge(QUESTION_SET));
+  await app.waitUntil(({ lobby }) => lobby);
+  for (const type of ['start', 'reveal']) app.dispatch(sendChallengeRequest({ type }));
+  await app.waitUntil(({ round }) => round?.outcome);
+  await app.dropSocket();
+  app.dispatch(leaveChallenge());
+  await app.waitUntil(() => !app.getState().savedChallenge.withdrawal);
+  expect(Object.values(app.getState().classReports)).toMatchObject([
+    { results: { questions: [{ questionId: 'rule-17-001' }] } },
+  ]);
 });

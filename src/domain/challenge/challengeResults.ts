@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { defineBilingualFields } from '../language';
+import { optionIndexSchema, questionSchema } from '../quiz/question';
+import { topicSchema } from '../quiz/questionSelection';
 import { studyFigureSchema } from '../studyFigure';
 import { standingSchema } from './standings';
 
@@ -14,15 +16,34 @@ const questionResultSchema = z.object({
   correctCount: z.int(),
   /** The players who were asked, whether or not they answered. */
   totalCount: z.int(),
+  // Results from release 1.0 lack the remaining fields.
+  topic: topicSchema.optional().catch(undefined),
+  options: questionSchema.shape.options.optional(),
+  correctIndex: optionIndexSchema.optional(),
 });
 
 export type QuestionResult = z.infer<typeof questionResultSchema>;
+
+/** `absent` is a question that the player was not asked, before joining or after leaving. */
+const choiceSchema = z.union([optionIndexSchema, z.enum(['unanswered', 'absent'])]);
+
+export type RecordedChoice = z.infer<typeof choiceSchema>;
+
+const answerSheetSchema = z.object({
+  nick: z.string(),
+  /** Parallel to the results' `questions`. */
+  choices: z.array(choiceSchema),
+});
+
+export type AnswerSheet = z.infer<typeof answerSheetSchema>;
 
 export const challengeResultsSchema = z.object({
   reason: z.enum(['completed', 'host_ended', 'host_left', 'expired']),
   players: z.array(standingSchema),
   /** The questions that were closed, in the order asked. */
   questions: z.array(questionResultSchema),
+  /** Highest score first. The host has every player's, and a player only their own. */
+  answerSheets: z.array(answerSheetSchema).default([]),
 });
 
 export type ChallengeResults = z.infer<typeof challengeResultsSchema>;

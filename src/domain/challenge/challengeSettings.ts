@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CATEGORIES, categorySchema } from '../category';
 
 export const MAX_PLAYER_COUNT = 30;
+export const MAX_QUESTION_COUNT = 50;
 
 export const challengeSettingsSchema = z.object({
   categories: z
@@ -9,7 +10,7 @@ export const challengeSettingsSchema = z.object({
     .min(1)
     .max(CATEGORIES.length)
     .default([...CATEGORIES]),
-  questionCount: z.int().min(1).max(50).default(10),
+  questionCount: z.int().min(1).max(MAX_QUESTION_COUNT).default(10),
   secondsPerQuestion: z.int().min(5).max(120).default(30),
 });
 

@@ -1,40 +1,73 @@
 import { unparse } from 'papaparse';
 import { getLocalizedText, type Language } from '../language';
 import { localizeCitation } from '../rules/localizeCitation';
-import { listMissedQuestions, type ChallengeResults } from './challengeResults';
+import type { StudyFigureReference } from '../studyFigure';
+import type { ChallengeResults } from './challengeResults';
+import { markAnswers, type MarkedAnswer } from './classReport';
 
 const PLAYER_COLUMNS = ['rank', 'nickname', 'points', 'correct', 'questions'] as const;
-const QUESTION_COLUMNS = ['source', 'question', 'answer', 'missed', 'players'] as const;
+const QUESTION_COLUMNS = [
+  'number',
+  'source',
+  'question',
+  'figure',
+  'answer',
+  'missed',
+  'players',
+] as const;
+const ANSWER_COLUMNS = ['nickname', 'number', 'source', 'choice', 'mark'] as const;
 
 /** Without it, Excel does not read Arabic as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-type Column = (typeof PLAYER_COLUMNS | typeof QUESTION_COLUMNS)[number];
+type Column = (typeof PLAYER_COLUMNS | typeof QUESTION_COLUMNS | typeof ANSWER_COLUMNS)[number];
 
-/** Returns the standings, an empty row, and the missed questions, most missed first. */
+interface CsvWording {
+  language: Language;
+  getHeading(column: Column): string;
+  getMarkName(mark: MarkedAnswer['mark']): string;
+  getFigureName(figure: StudyFigureReference): string;
+}
+
+/** Returns three tables with an empty row between them: standings, questions and answers. */
 export function formatResultsCsv(
-  { players, questions }: ChallengeResults,
-  language: Language,
-  getHeading: (column: Column) => string,
+  { players, questions, answerSheets }: ChallengeResults,
+  { language, getHeading, getMarkName, getFigureName }: CsvWording,
 ): string {
+  const playerRows = players.map(({ rank, nick, score, correctCount }) => [
+    rank,
+    nick,
+    score,
+    correctCount,
+    questions.length,
+  ]);
+  const questionRows = questions.map((question, index) => [
+    index + 1,
+    localizeCitation(question.citation, language),
+    getLocalizedText(question, 'prompt', language),
+    question.figure && getFigureName(question.figure),
+    getLocalizedText(question, 'answer', language),
+    question.totalCount - question.correctCount,
+    question.totalCount,
+  ]);
+  const answerRows = answerSheets.flatMap(sheet =>
+    markAnswers(questions, sheet).map(({ question, mark, chosenOption }, index) => [
+      sheet.nick,
+      index + 1,
+      localizeCitation(question.citation, language),
+      chosenOption && getLocalizedText(chosenOption, 'text', language),
+      getMarkName(mark),
+    ]),
+  );
   const rows = [
     PLAYER_COLUMNS.map(getHeading),
-    ...players.map(player => [
-      player.rank,
-      player.nick,
-      player.score,
-      player.correctCount,
-      questions.length,
-    ]),
+    ...playerRows,
     [],
     QUESTION_COLUMNS.map(getHeading),
-    ...listMissedQuestions(questions).map(question => [
-      localizeCitation(question.citation, language),
-      getLocalizedText(question, 'prompt', language),
-      getLocalizedText(question, 'answer', language),
-      question.totalCount - question.correctCount,
-      question.totalCount,
-    ]),
+    ...questionRows,
+    [],
+    ANSWER_COLUMNS.map(getHeading),
+    ...answerRows,
   ];
   // A nickname such as "=1+1" must stay text in a spreadsheet.
   return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: true });

@@ -33,3 +33,12 @@ export function rankPlayers(players: readonly Omit<Standing, 'rank'>[]): Standin
     latestPoints,
   }));
 }
+
+/** Returns the rows by which the latest question moved each of `standings` up. */
+export function listRankGains(standings: readonly Standing[]): number[] {
+  const getEarlierScore = ({ score, latestPoints }: Standing) => score - latestPoints;
+  const earlierOrder = [...standings].sort(
+    (left, right) => getEarlierScore(right) - getEarlierScore(left),
+  );
+  return standings.map((standing, index) => earlierOrder.indexOf(standing) - index);
+}

@@ -1,7 +1,7 @@
 import { getItemAt, groupItems } from '../arrays';
 import type { Category } from '../category';
 import type { QuestionSummary } from './question';
-import type { Topic } from './questionSelection';
+import { getNarrowestTopic, type Topic } from './questionSelection';
 import { hasChoice, type QuizItem } from './quiz';
 import { scoreItems } from './scoreQuiz';
 
@@ -10,11 +10,6 @@ export interface MissedTopic {
   category: Category;
   correctCount: number;
   wrongCount: number;
-}
-
-function getNarrowestTopic({ ruleId, chapterId, category }: QuestionSummary): Topic {
-  if (ruleId) return { kind: 'rule', id: ruleId };
-  return chapterId ? { kind: 'chapter', id: chapterId } : { kind: 'category', id: category };
 }
 
 /** Returns the topics with a wrong answer, most wrong answers first. Ignores unanswered items. */

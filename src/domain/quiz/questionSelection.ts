@@ -8,7 +8,7 @@ export const PRACTICE_QUESTION_COUNT = 20;
 export const MEDIA_FILTERS = ['any', 'pictures', 'sounds'] as const;
 export const HISTORY_FILTERS = ['any', 'unseen', 'missed'] as const;
 
-const topicSchema = z.discriminatedUnion('kind', [
+export const topicSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('category'), id: categorySchema }),
   z.object({ kind: z.literal('rule'), id: z.string() }),
   z.object({ kind: z.literal('chapter'), id: z.string() }),
@@ -34,6 +34,15 @@ export const DEFAULT_SELECTION: QuestionSelection = {
 };
 
 const TOPIC_FIELDS = { category: 'category', rule: 'ruleId', chapter: 'chapterId' } as const;
+
+export function getNarrowestTopic({
+  ruleId,
+  chapterId,
+  category,
+}: Pick<QuestionSummary, 'ruleId' | 'chapterId' | 'category'>): Topic {
+  if (ruleId) return { kind: 'rule', id: ruleId };
+  return chapterId ? { kind: 'chapter', id: chapterId } : { kind: 'category', id: category };
+}
 
 export function isInTopic(question: QuestionSummary, { kind, id }: Topic): boolean {
   return question[TOPIC_FIELDS[kind]] === id;

@@ -1,4 +1,6 @@
 import { ChallengeHomeScreen } from '../../screens/challenge/ChallengeHome/ChallengeHomeScreen';
+import { ClassReportScreen } from '../../screens/challenge/ClassReport/ClassReportScreen';
+import { PastClassesScreen } from '../../screens/challenge/PastClasses/PastClassesScreen';
 import { AnswerReviewScreen } from '../../screens/quiz/AnswerReview/AnswerReviewScreen';
 import { ExamIntroScreen } from '../../screens/quiz/ExamIntro/ExamIntroScreen';
 import { FlashcardDecksScreen } from '../../screens/quiz/FlashcardDecks/FlashcardDecksScreen';
@@ -25,6 +27,8 @@ import type { ScreenTable } from '../screenTable';
 export const quizScreens = {
   QuizHome: { getComponent: () => QuizHomeScreen },
   ChallengeHome: { getComponent: () => ChallengeHomeScreen, isFullScreen: true },
+  PastClasses: { getComponent: () => PastClassesScreen },
+  ClassReport: { getComponent: () => ClassReportScreen, isFullScreen: true },
 } satisfies ScreenTable;
 
 export const linkedQuizScreens = {

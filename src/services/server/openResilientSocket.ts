@@ -16,7 +16,7 @@ interface SocketOptions extends Pick<ServerTransport, 'WebSocket'> {
   baseUrl: string;
   /** Called for the first connection and for each reconnection. */
   onOpen(): void;
-  onDisconnect(): void;
+  onDisconnect?(): void;
   onMessage(data: unknown): void;
   onError(error: unknown): void;
 }
@@ -60,7 +60,7 @@ export function openResilientSocket<Message>(options: SocketOptions): ResilientS
     options.onError(event.error ?? new Error('The socket connection failed'));
   socket.onclose = () => {
     clearTimeout(heartbeatTimer);
-    options.onDisconnect();
+    options.onDisconnect?.();
   };
 
   return {

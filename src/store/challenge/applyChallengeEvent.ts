@@ -4,6 +4,11 @@ import type {
   GradedAnswer,
 } from '../../../protocol/challengeEvents';
 import { SOCKET_ERROR_CODES } from '../../../protocol/socket';
+import {
+  challengeResultsSchema,
+  type ChallengeResults,
+} from '../../domain/challenge/challengeResults';
+import { createClassReport } from '../../domain/challenge/classReport';
 import type { Attempt } from '../../domain/progress/attempt';
 import { ServerError } from '../../services/server/ServerError';
 import type { AppThunk } from '../createAppStore';
@@ -11,15 +16,23 @@ import { discardDraft } from '../drafts/draftsSlice';
 import { recordAttempts } from '../progress/recordAttempts';
 import { failChallenge, JOIN_DRAFT_ID } from './challengeActions';
 import { selectIsHost } from './challengeSelectors';
+import { saveClassReport } from './classReportsSlice';
 import {
+  markAnswerLate,
   receiveLobby,
   receiveOutcome,
   receiveQuestion,
   setAnswerCount,
   setChoice,
 } from './liveChallengeSlice';
-import { sendUnconfirmedChoice } from './playChallenge';
-import { markQuestionsRecorded, saveMembership, saveResults } from './savedChallengeSlice';
+import { sendPendingAnswer } from './playChallenge';
+import {
+  markQuestionsRecorded,
+  saveMembership,
+  saveResults,
+  setPendingAnswer,
+  type Membership,
+} from './savedChallengeSlice';
 
 /** After any other refusal, a participant is still in the challenge. */
 const FATAL_ERROR_CODES: ChallengeErrorCode[] = ['removed', 'server_restarted', 'challenge_ended'];
@@ -43,6 +56,24 @@ function recordNewAnswers(answers: GradedAnswer[]): AppThunk {
   };
 }
 
+/** Call once the pending answer's question has closed. Unless it was graded, it was too late. */
+function settlePendingAnswer(): AppThunk {
+  return (dispatch, getState) => {
+    const { pendingAnswer, membership } = getState().savedChallenge;
+    if (!pendingAnswer) return;
+    const isGraded = membership?.recordedQuestionIds.includes(pendingAnswer.questionId);
+    if (!isGraded) dispatch(markAnswerLate(pendingAnswer.questionIndex));
+    dispatch(setPendingAnswer(null));
+  };
+}
+
+export function keepHostReport(membership: Membership, results: ChallengeResults): AppThunk {
+  return dispatch => {
+    if (membership.nick !== null || results.questions.length === 0) return;
+    dispatch(saveClassReport(createClassReport(membership, results)));
+  };
+}
+
 function applyLobby(event: ChallengeEvent<'lobby'>): AppThunk {
   return (dispatch, getState) => {
     const { entryRequest } = getState().liveChallenge;
@@ -63,10 +94,19 @@ function applyLobby(event: ChallengeEvent<'lobby'>): AppThunk {
   };
 }
 
+function applyQuestion(event: ChallengeEvent<'question'>): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(receiveQuestion({ ...event, deadlineMs: Date.now() + event.remainingMs }));
+    const isAnswerCurrent = getState().savedChallenge.pendingAnswer?.questionIndex === event.index;
+    dispatch(isAnswerCurrent ? sendPendingAnswer() : settlePendingAnswer());
+  };
+}
+
 function applyLeaderboard(event: ChallengeEvent<'leaderboard'>): AppThunk {
   return (dispatch, getState, { haptics }) => {
     const { round } = getState().liveChallenge;
     dispatch(receiveOutcome(event));
+    dispatch(settlePendingAnswer());
     if (!round?.isChoiceConfirmed || round.outcome) return;
     const isCorrect = round.choice === event.correctIndex;
     haptics.playFeedback(isCorrect ? 'success' : 'error');
@@ -76,9 +116,18 @@ function applyLeaderboard(event: ChallengeEvent<'leaderboard'>): AppThunk {
 
 function applyEnd(event: ChallengeEvent<'end'>): AppThunk {
   return (dispatch, getState) => {
-    if (event.questions.length > 0) dispatch(saveResults(event));
-    else if (event.reason === 'expired') dispatch(failChallenge('expired'));
-    else dispatch(failChallenge(selectIsHost(getState()) ? 'challenge_ended' : 'host_left'));
+    const { membership, pendingAnswer } = getState().savedChallenge;
+    const results = challengeResultsSchema.parse(event);
+    if (results.questions.length === 0) {
+      const failure = selectIsHost(getState()) ? 'challenge_ended' : 'host_left';
+      dispatch(failChallenge(results.reason === 'expired' ? 'expired' : failure));
+      return;
+    }
+    // A question that was still open at the end counts for nobody.
+    if (pendingAnswer && pendingAnswer.questionIndex < results.questions.length)
+      dispatch(settlePendingAnswer());
+    if (membership) dispatch(keepHostReport(membership, results));
+    dispatch(saveResults(results));
   };
 }
 
@@ -98,9 +147,9 @@ export function applyChallengeEvent(event: ChallengeEvent): AppThunk {
       case 'lobby':
         return dispatch(applyLobby(event));
       case 'question':
-        dispatch(receiveQuestion({ ...event, deadlineMs: Date.now() + event.remainingMs }));
-        return dispatch(sendUnconfirmedChoice());
+        return dispatch(applyQuestion(event));
       case 'answered':
+        dispatch(setPendingAnswer(null));
         return dispatch(setChoice({ choice: event.choice, isChoiceConfirmed: true }));
       case 'progress':
         return dispatch(setAnswerCount(event.answerCount));

@@ -16,6 +16,8 @@ import {
 } from './challengeActions';
 import { createOpeningRequest, selectIsConnected, selectIsInChallenge } from './challengeSelectors';
 import { beginEntry, markDisconnected } from './liveChallengeSlice';
+import { manageWithdrawal } from './manageWithdrawal';
+import { settleWithdrawal, type Membership } from './savedChallengeSlice';
 
 const ENTRY_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -23,9 +25,10 @@ const ENTRY_TIMEOUT_MS = 10 * SECOND_MS;
 const MAX_RESUME_AGE_MS = 6 * HOUR_MS;
 
 function discardStaleChallenge(store: AppStore): void {
-  const { membership, results } = store.getState().savedChallenge;
-  if (!membership || results) return;
-  if (Date.now() - membership.enteredAtMs > MAX_RESUME_AGE_MS) store.dispatch(clearChallenge());
+  const { membership, results, withdrawal } = store.getState().savedChallenge;
+  const isStale = ({ enteredAtMs }: Membership) => Date.now() - enteredAtMs > MAX_RESUME_AGE_MS;
+  if (membership && !results && isStale(membership)) store.dispatch(clearChallenge());
+  if (withdrawal && isStale(withdrawal)) store.dispatch(settleWithdrawal());
 }
 
 /** Keeps a socket open for exactly as long as the user is entering a challenge or is in one. */
@@ -100,4 +103,5 @@ export function startChallengeListeners(store: AppStore, services: Services): vo
     },
   });
   manageSocket(store, server.baseUrl, services);
+  manageWithdrawal(store, server.baseUrl, services);
 }

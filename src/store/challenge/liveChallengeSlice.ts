@@ -5,7 +5,7 @@ import { clearChallenge, failChallenge, type ChallengeFailure } from './challeng
 
 export interface LiveRound extends Pick<
   ChallengeEvent<'question'>,
-  'index' | 'question' | 'optionOrder'
+  'index' | 'question' | 'optionOrder' | 'isSpectator'
 > {
   /** By this device's clock. */
   deadlineMs: number;
@@ -25,6 +25,8 @@ interface LiveChallengeState {
   isConnected: boolean;
   lobby: ChallengeEvent<'lobby'> | null;
   round: LiveRound | null;
+  /** The index of the question whose answer arrived too late, while that is news. */
+  lateQuestionIndex: number | null;
   failure: ChallengeFailure | null;
 }
 
@@ -34,6 +36,7 @@ const initialState: LiveChallengeState = {
   isConnected: false,
   lobby: null,
   round: null,
+  lateQuestionIndex: null,
   failure: null,
 };
 
@@ -60,15 +63,17 @@ export const liveChallengeSlice = createSlice({
       state,
       action: PayloadAction<ChallengeEvent<'question'> & { deadlineMs: number }>,
     ) {
-      const { index, question, optionOrder, deadlineMs } = action.payload;
+      const { index, question, optionOrder, isSpectator, deadlineMs } = action.payload;
       if (state.round?.index === index) {
         state.round.deadlineMs = deadlineMs;
         return;
       }
+      state.lateQuestionIndex = null;
       state.round = {
         index,
         question,
         optionOrder,
+        isSpectator,
         deadlineMs,
         choice: null,
         isChoiceConfirmed: false,
@@ -79,11 +84,20 @@ export const liveChallengeSlice = createSlice({
     setChoice({ round }, action: PayloadAction<Pick<LiveRound, 'choice' | 'isChoiceConfirmed'>>) {
       if (round) Object.assign(round, action.payload);
     },
+    markAnswerLate(state, action: PayloadAction<number>) {
+      state.lateQuestionIndex = action.payload;
+    },
     setAnswerCount({ round }, action: PayloadAction<number>) {
       if (round) round.answerCount = action.payload;
     },
-    receiveOutcome({ round }, action: PayloadAction<ChallengeEvent<'leaderboard'>>) {
-      if (round) round.outcome = action.payload;
+    receiveOutcome(
+      { round, lobby },
+      { payload: outcome }: PayloadAction<ChallengeEvent<'leaderboard'>>,
+    ) {
+      if (round) round.outcome = outcome;
+      for (const player of lobby?.players ?? []) {
+        player.score = outcome.players.find(({ nick }) => nick === player.nick)?.score ?? 0;
+      }
     },
   },
   extraReducers: builder =>
@@ -102,6 +116,7 @@ export const {
   receiveLobby,
   receiveQuestion,
   setChoice,
+  markAnswerLate,
   setAnswerCount,
   receiveOutcome,
 } = liveChallengeSlice.actions;

@@ -1,15 +1,23 @@
 import { v4 as createUuid } from 'uuid';
-import type { ChallengeSettings } from '../../domain/challenge/challengeSettings';
+import { questionSummaryCatalog } from '../../catalog/questions';
+import type { QuestionSet } from '../../domain/challenge/questionSet';
 import type { AppThunk } from '../createAppStore';
 import { recordActivity } from '../progress/streakSlice';
 import { clearChallenge, sendChallengeRequest } from './challengeActions';
 import { beginEntry, setChoice } from './liveChallengeSlice';
+import { beginWithdrawal, setPendingAnswer } from './savedChallengeSlice';
 
-export function hostChallenge(settings: ChallengeSettings): AppThunk {
+export function hostChallenge({ questionIds, secondsPerQuestion }: QuestionSet): AppThunk {
   return (dispatch, getState) => {
     // A second id would replace the one that the server has received, which `resume` needs.
     if (getState().liveChallenge.isEntering) return;
-    dispatch(beginEntry({ type: 'host', playerId: createUuid(), ...settings }));
+    const categories = questionIds.map(id => questionSummaryCatalog.getById(id).category);
+    const settings = {
+      categories: [...new Set(categories)],
+      questionCount: questionIds.length,
+      secondsPerQuestion,
+    };
+    dispatch(beginEntry({ type: 'host', playerId: createUuid(), ...settings, questionIds }));
   };
 }
 
@@ -29,24 +37,26 @@ export function joinChallenge(code: string, nick: string): AppThunk {
   };
 }
 
-/** Sends the user's choice unless the server has acknowledged it. */
-export function sendUnconfirmedChoice(): AppThunk {
+/** Shows the pending answer as the choice for the current question, and sends it. */
+export function sendPendingAnswer(): AppThunk {
   return (dispatch, getState) => {
-    const { round } = getState().liveChallenge;
-    if (!round || round.choice === null || round.isChoiceConfirmed) return;
-    dispatch(
-      sendChallengeRequest({ type: 'answer', questionId: round.question.id, choice: round.choice }),
-    );
+    const { pendingAnswer } = getState().savedChallenge;
+    if (!pendingAnswer) return;
+    const { questionId, choice } = pendingAnswer;
+    dispatch(setChoice({ choice, isChoiceConfirmed: false }));
+    dispatch(sendChallengeRequest({ type: 'answer', questionId, choice }));
   };
 }
 
-/** An answer that is given while disconnected is sent on reconnection. */
+/** An answer that is given while disconnected is sent on reconnection, also after a restart. */
 export function answerChallengeQuestion(choice: number): AppThunk {
   return (dispatch, getState) => {
     const { round } = getState().liveChallenge;
     if (!round || round.choice !== null || round.outcome) return;
-    dispatch(setChoice({ choice, isChoiceConfirmed: false }));
-    dispatch(sendUnconfirmedChoice());
+    dispatch(
+      setPendingAnswer({ questionId: round.question.id, questionIndex: round.index, choice }),
+    );
+    dispatch(sendPendingAnswer());
     dispatch(recordActivity(Date.now()));
   };
 }
@@ -55,6 +65,8 @@ export function answerChallengeQuestion(choice: number): AppThunk {
 export function leaveChallenge(): AppThunk {
   return dispatch => {
     dispatch(sendChallengeRequest({ type: 'leave' }));
+    // The socket may be dead without the app knowing it yet.
+    dispatch(beginWithdrawal());
     dispatch(clearChallenge());
   };
 }

@@ -20,16 +20,28 @@ const membershipSchema = z.object({
 
 export type Membership = z.infer<typeof membershipSchema>;
 
+const pendingAnswerSchema = z.object({
+  questionId: z.string(),
+  questionIndex: z.int(),
+  choice: z.int(),
+});
+
 const savedChallengeSchema = z.object({
   lastNick: z.string(),
   membership: membershipSchema.nullable(),
   results: challengeResultsSchema.nullable(),
+  /** An answer that the server has not acknowledged. */
+  pendingAnswer: pendingAnswerSchema.nullable(),
+  /** A challenge that the user has left, until the server acknowledges it. */
+  withdrawal: membershipSchema.nullable(),
 });
 
 const initialState: z.infer<typeof savedChallengeSchema> = {
   lastNick: '',
   membership: null,
   results: null,
+  pendingAnswer: null,
+  withdrawal: null,
 };
 
 /** What a killed app needs in order to resume its challenge or show the results again. */
@@ -44,26 +56,41 @@ export const savedChallengeSlice = createSlice({
     markQuestionsRecorded(state, { payload: questionIds }: PayloadAction<string[]>) {
       state.membership?.recordedQuestionIds.push(...questionIds);
     },
-    saveResults(
-      state,
-      { payload: { reason, players, questions } }: PayloadAction<ChallengeResults>,
-    ) {
-      state.results = { reason, players, questions };
+    saveResults(state, { payload: results }: PayloadAction<ChallengeResults>) {
+      state.results = results;
+    },
+    setPendingAnswer(state, action: PayloadAction<z.infer<typeof pendingAnswerSchema> | null>) {
+      state.pendingAnswer = action.payload;
+    },
+    beginWithdrawal(state) {
+      state.withdrawal = state.membership;
+    },
+    settleWithdrawal(state) {
+      state.withdrawal = null;
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(clearChallenge, failChallenge), ({ lastNick }) => ({
+    builder.addMatcher(isAnyOf(clearChallenge, failChallenge), ({ lastNick, withdrawal }) => ({
       ...initialState,
       lastNick,
+      withdrawal,
     })),
 });
 
-export const { saveMembership, markQuestionsRecorded, saveResults } = savedChallengeSlice.actions;
+export const {
+  saveMembership,
+  markQuestionsRecorded,
+  saveResults,
+  setPendingAnswer,
+  beginWithdrawal,
+  settleWithdrawal,
+} = savedChallengeSlice.actions;
 
 export const savedChallengeFormat: StorageFormat = {
   sliceName: savedChallengeSlice.name,
   dataKind: 'settings',
   layout: 'single',
-  version: 1,
+  version: 2,
   schema: savedChallengeSchema,
+  migrations: { 1: data => ({ ...(data as object), pendingAnswer: null, withdrawal: null }) },
 };

@@ -14,6 +14,7 @@ export type DataKind =
   | 'progress'
   | 'bookmarks'
   | 'passages'
+  | 'classes'
   | 'drafts'
   | 'anchorWatch'
   | 'navigation'

@@ -7,7 +7,7 @@ import { resyncChallenge } from '../../../store/challenge/challengeActions';
 import { selectIsInChallenge } from '../../../store/challenge/challengeSelectors';
 import { EntryStage } from './entry/EntryStage';
 import { LobbyStage } from './lobby/LobbyStage';
-import { ResultsStage } from './results/ResultsStage';
+import { ResultsStage } from './ResultsStage';
 import { RoundStage } from './round/RoundStage';
 import { InterruptedStage, isInterruption, NoServerStage, ResumingStage } from './StatusStages';
 

@@ -22,6 +22,7 @@ import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
 import { ActionTile } from './ActionTile';
 import { CategoryList } from './CategoryList';
 import { MockExamCard } from './MockExamCard';
+import { OpenChallengeCard } from './OpenChallengeCard';
 import { OpenQuizList } from './OpenQuizList';
 
 export function QuizHomeScreen() {
@@ -44,6 +45,7 @@ export function QuizHomeScreen() {
         />
       }
     >
+      <OpenChallengeCard />
       <PaletteScope palette="dark">
         <MockExamCard format={examFormatCatalog.getById(MOCK_FORMAT_ID)} />
       </PaletteScope>

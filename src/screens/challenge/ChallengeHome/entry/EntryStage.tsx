@@ -4,26 +4,23 @@ import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
 import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
-import {
-  DEFAULT_CHALLENGE_SETTINGS,
-  MAX_PLAYER_COUNT,
-} from '../../../../domain/challenge/challengeSettings';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { hostChallenge } from '../../../../store/challenge/playChallenge';
+import { MAX_PLAYER_COUNT } from '../../../../domain/challenge/challengeSettings';
+import { useAppSelector } from '../../../../hooks/useStore';
 import { findGeneralError } from './entryErrors';
 import { EntryFailureNotice } from './EntryFailureNotice';
+import { HostActions } from './HostActions';
 import { HostFields } from './HostFields';
 import { JoinFields } from './JoinFields';
 import { useJoinForm } from './useJoinForm';
+import { useQuestionSet } from './useQuestionSet';
 
 const ROLES = ['join', 'host'] as const;
 
 export function EntryStage() {
   const { t } = useTranslation('challenge');
-  const dispatch = useAppDispatch();
   const { isEntering, failure } = useAppSelector(state => state.liveChallenge);
   const [role, setRole] = useState<(typeof ROLES)[number]>('join');
-  const [settings, setSettings] = useState(DEFAULT_CHALLENGE_SETTINGS);
+  const setProps = useQuestionSet();
   const joinForm = useJoinForm();
   const generalError = findGeneralError(failure);
 
@@ -34,13 +31,11 @@ export function EntryStage() {
       footer={
         <>
           {generalError && <EntryFailureNotice error={generalError} />}
-          <Button
-            label={t(role === 'join' ? 'join' : 'create')}
-            isBusy={isEntering}
-            onPress={
-              role === 'join' ? joinForm.submitForm : () => dispatch(hostChallenge(settings))
-            }
-          />
+          {role === 'join' ? (
+            <Button label={t('join')} isBusy={isEntering} onPress={joinForm.submitForm} />
+          ) : (
+            <HostActions {...setProps} />
+          )}
         </>
       }
     >
@@ -50,11 +45,7 @@ export function EntryStage() {
         value={role}
         onChange={setRole}
       />
-      {role === 'join' ? (
-        <JoinFields form={joinForm} />
-      ) : (
-        <HostFields settings={settings} onChange={setSettings} />
-      )}
+      {role === 'join' ? <JoinFields form={joinForm} /> : <HostFields {...setProps} />}
       <Notice icon="trophy-outline" title={t('scoringTitle')} message={t('scoringMessage')} />
     </Screen>
   );

@@ -1,71 +1,44 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Pill } from '../../../../components/common/Pill';
+import { Badge } from '../../../../components/common/Badge';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
-import { CATEGORIES, type Category } from '../../../../domain/category';
-import type { ChallengeSettings } from '../../../../domain/challenge/challengeSettings';
-import { layout } from '../../../../styles/layout';
-import { CATEGORY_ICONS } from '../../../shared/categoryIcons';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { QuestionPicker } from '../../../shared/questionPicker/QuestionPicker';
+import { SavedSetList } from './SavedSetList';
+import { drawQuestionSet, type QuestionSetProps } from './useQuestionSet';
 
-const NUMBER_FIELDS = [
-  { name: 'questionCount', values: [5, 10, 15, 20, 30] },
-  { name: 'secondsPerQuestion', values: [15, 20, 30, 45, 60] },
-] as const;
+const QUESTION_COUNTS = [5, 10, 15, 20, 30];
+const DURATIONS_S = [15, 20, 30, 45, 60];
 
-interface HostFieldsProps {
-  settings: ChallengeSettings;
-  onChange(settings: ChallengeSettings): void;
-}
-
-export function HostFields({ settings, onChange }: HostFieldsProps) {
-  const { t } = useTranslation(['challenge', 'quiz']);
-  const hasAllCategories = settings.categories.length === CATEGORIES.length;
-  const chosenCategories = hasAllCategories ? [] : settings.categories;
-
-  /** An empty choice means every category. */
-  function setChosenCategories(categories: Category[]) {
-    onChange({ ...settings, categories: categories.length > 0 ? categories : [...CATEGORIES] });
-  }
-
-  function toggleCategory(category: Category) {
-    const otherCategories = chosenCategories.filter(chosenCategory => chosenCategory !== category);
-    setChosenCategories(
-      chosenCategories.includes(category) ? otherCategories : [...otherCategories, category],
-    );
-  }
-
+export function HostFields({ set, onChange }: QuestionSetProps) {
+  const { t } = useTranslation('challenge');
+  const navigation = useAppNavigation();
   return (
     <>
-      <Section title={t('quiz:categories')}>
-        <View style={layout.wrappedRow}>
-          <Pill
-            icon={hasAllCategories ? 'check' : 'view-grid-outline'}
-            label={t('allCategories')}
-            isSelected={hasAllCategories}
-            onPress={() => setChosenCategories([])}
-          />
-          {CATEGORIES.map(category => (
-            <Pill
-              key={category}
-              icon={chosenCategories.includes(category) ? 'check' : CATEGORY_ICONS[category]}
-              label={t(`quiz:category.${category}`)}
-              isSelected={chosenCategories.includes(category)}
-              onPress={() => toggleCategory(category)}
-            />
-          ))}
-        </View>
+      <ListGroup>
+        <ListRow
+          leading={<Badge icon="history" />}
+          title={t('pastClasses')}
+          subtitle={t('pastClassesHint')}
+          onPress={() => navigation.navigate('PastClasses')}
+        />
+      </ListGroup>
+      <SavedSetList set={set} onChange={onChange} />
+      <QuestionPicker
+        selection={set.selection}
+        questionCounts={QUESTION_COUNTS}
+        onChange={selection => onChange(drawQuestionSet({ ...set, selection }))}
+      />
+      <Section title={t('secondsPerQuestion')}>
+        <Segments
+          label={t('secondsPerQuestion')}
+          options={DURATIONS_S.map(value => ({ value, label: String(value) }))}
+          value={set.secondsPerQuestion}
+          onChange={secondsPerQuestion => onChange({ ...set, secondsPerQuestion })}
+        />
       </Section>
-      {NUMBER_FIELDS.map(({ name, values }) => (
-        <Section key={name} title={t(name)}>
-          <Segments<number>
-            label={t(name)}
-            options={values.map(value => ({ value, label: String(value) }))}
-            value={settings[name]}
-            onChange={value => onChange({ ...settings, [name]: value })}
-          />
-        </Section>
-      ))}
     </>
   );
 }

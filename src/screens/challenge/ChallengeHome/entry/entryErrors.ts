@@ -9,7 +9,7 @@ const CODE_ERRORS = [
 ] as const;
 const NICKNAME_ERRORS = ['nick_empty', 'nick_too_long', 'nick_taken'] as const;
 
-export type GeneralError = CallFailure | 'no_questions' | 'unexpected';
+export type GeneralError = CallFailure | 'no_questions' | 'unknown_questions' | 'unexpected';
 
 const GENERAL_ERRORS: Partial<Record<ChallengeFailure, GeneralError>> = {
   offline: 'offline',
@@ -18,6 +18,7 @@ const GENERAL_ERRORS: Partial<Record<ChallengeFailure, GeneralError>> = {
   server_busy: 'service_busy',
   rate_limited: 'service_busy',
   no_questions: 'no_questions',
+  unknown_questions: 'unknown_questions',
 };
 
 /** Assigns `failure` to the field that it concerns, if any. */

@@ -2,45 +2,45 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { PaletteScope } from '../../../../components/frame/PaletteScope';
 import { layout } from '../../../../styles/layout';
-import { RADIUS, SPACING } from '../../../../styles/metrics';
-import { createThemedStyles } from '../../../../styles/theme';
+import { useTheme } from '../../../../styles/theme';
 
-/** The join code, large enough to read across a classroom. */
-export function CodeTiles({ code }: { code: string }) {
-  const styles = useStyles();
-  const { t } = useTranslation('challenge');
-  const characters = [...code];
+function CodeTile({ character, width }: { character: string; width: number }) {
+  const height = width * 1.22;
+  const tileStyle = {
+    width,
+    height,
+    borderRadius: width / 5,
+    backgroundColor: useTheme().colors.raised,
+  };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('labelledCode', { code: characters.join(' ') })}
-      style={styles.container}
-    >
-      <AppText variant="caption" color="muted" isCentered isCompact>
-        {t('code')}
+    <View style={[layout.centered, tileStyle]}>
+      <AppText
+        weight="bold"
+        color="primary"
+        allowFontScaling={false}
+        style={{ fontSize: width * 0.75, lineHeight: height }}
+      >
+        {character}
       </AppText>
-      <LeftToRight style={[layout.tightRow, layout.centered]}>
-        {characters.map((character, index) => (
-          <View key={index} style={[layout.centered, styles.tile]}>
-            <AppText
-              weight="bold"
-              color="primary"
-              allowFontScaling={false}
-              style={styles.character}
-            >
-              {character}
-            </AppText>
-          </View>
-        ))}
-      </LeftToRight>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  container: { gap: SPACING.xs, paddingBottom: SPACING.sm },
-  tile: { width: 64, height: 78, borderRadius: RADIUS.md, backgroundColor: colors.tint },
-  character: { fontSize: 46, lineHeight: 70 },
-}));
+/** The join code, for reading across a classroom. */
+export function CodeTiles({ code, tileWidth }: { code: string; tileWidth: number }) {
+  const { t } = useTranslation('challenge');
+  const characters = [...code];
+  return (
+    <View accessible role="img" aria-label={t('labelledCode', { code: characters.join(' ') })}>
+      <PaletteScope palette="light">
+        <LeftToRight style={[layout.tightRow, layout.centered, { gap: tileWidth / 8 }]}>
+          {characters.map((character, index) => (
+            <CodeTile key={index} character={character} width={tileWidth} />
+          ))}
+        </LeftToRight>
+      </PaletteScope>
+    </View>
+  );
+}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ChallengeEvent } from '../../../../../protocol/challengeEvents';
 import { Button } from '../../../../components/common/Button';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { Pill } from '../../../../components/common/Pill';
 import { Screen } from '../../../../components/common/Screen';
 import { Section } from '../../../../components/common/Section';
+import { PaletteScope } from '../../../../components/frame/PaletteScope';
 import { getItemAt } from '../../../../domain/arrays';
 import { CATEGORIES } from '../../../../domain/category';
 import {
@@ -15,13 +17,20 @@ import { useServices } from '../../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import { selectIsConnected, selectIsHost } from '../../../../store/challenge/challengeSelectors';
+import { layout } from '../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { ShareRow } from '../../shared/ShareRow';
+import { StageText } from '../../shared/StageText';
+import { useStage } from '../../shared/useStage';
 import { ConnectionNotice } from '../ConnectionNotice';
 import { ExitButton } from '../ExitButton';
-import { ShareButton } from '../ShareButton';
 import { StatusLine } from '../StatusLine';
 import { CodeTiles } from './CodeTiles';
 import { LockSwitch } from './LockSwitch';
 import { PlayerList } from './PlayerList';
+
+const CODE_TILE_WIDTH = 60;
+const CODE_PANEL_ASPECT_RATIO = 1.5;
 
 interface LobbyProps {
   lobby: ChallengeEvent<'lobby'>;
@@ -33,17 +42,13 @@ function HostActions({ lobby: { code, players } }: LobbyProps) {
   const dispatch = useAppDispatch();
   const isConnected = useAppSelector(selectIsConnected);
   return (
-    <>
+    <ShareRow label={t('share')} onShare={() => files.shareText(t('invitation', { code }))}>
       <Button
         label={t('start')}
         isDisabled={!isConnected || players.length === 0}
         onPress={() => dispatch(sendChallengeRequest({ type: 'start' }))}
       />
-      <ShareButton
-        label={t('shareCode')}
-        onShare={() => files.shareText(t('invitation', { code }))}
-      />
-    </>
+    </ShareRow>
   );
 }
 
@@ -59,41 +64,74 @@ function useSettingsSummary({ categories, questionCount }: ChallengeSettings): s
   return `${describeCategories()} · ${t('quiz:questionCount', { count: questionCount })}`;
 }
 
+function CodePanel({ code }: { code: string }) {
+  const { t } = useTranslation('challenge');
+  const { Gradient } = useServices();
+  const { isLandscape, scale, stageColors } = useStage();
+  return (
+    <Gradient
+      colors={stageColors.podiumGradient}
+      style={[layout.centered, styles.codePanel, isLandscape && styles.projectedPanel]}
+    >
+      <StageText variant="heading" isCentered isCompact>
+        {t('code')}
+      </StageText>
+      <CodeTiles code={code} tileWidth={CODE_TILE_WIDTH * scale} />
+      <StageText variant="label" weight="regular" isCentered isCompact>
+        {t('joinIn')}
+      </StageText>
+    </Gradient>
+  );
+}
+
 export function LobbyStage({ lobby }: LobbyProps) {
   const { code, settings, players, isLocked } = lobby;
   const { t } = useTranslation('challenge');
   const isHost = useAppSelector(selectIsHost);
   return (
-    <Screen
-      title={t('title')}
-      subtitle={useSettingsSummary(settings)}
-      actions={<ExitButton />}
-      footer={
-        <>
-          <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
-          {isHost ? (
-            <HostActions lobby={lobby} />
-          ) : (
-            <StatusLine icon="timer-sand" text={t('waitingForStart')} />
-          )}
-        </>
-      }
-    >
-      <CodeTiles code={code} />
-      {isHost && <LockSwitch isLocked={isLocked} />}
-      <Section
-        title={t('players')}
-        accessory={<Pill label={`${players.length} / ${MAX_PLAYER_COUNT}`} />}
+    <PaletteScope palette="dark">
+      <Screen
+        title={t('title')}
+        subtitle={useSettingsSummary(settings)}
+        actions={<ExitButton />}
+        figure={<CodePanel code={code} />}
+        figureAspectRatio={CODE_PANEL_ASPECT_RATIO}
+        footer={
+          <>
+            <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
+            {isHost ? (
+              <HostActions lobby={lobby} />
+            ) : (
+              <StatusLine icon="timer-sand" text={t('waitingForStart')} />
+            )}
+          </>
+        }
       >
-        <PlayerList players={players} />
-      </Section>
-      {players.length === 0 && (
-        <EmptyState
-          icon="account-group-outline"
-          title={t('noPlayersTitle')}
-          message={t('noPlayersMessage')}
-        />
-      )}
-    </Screen>
+        {isHost && <LockSwitch isLocked={isLocked} />}
+        <Section
+          title={t('players')}
+          accessory={<Pill label={`${players.length} / ${MAX_PLAYER_COUNT}`} />}
+        >
+          <PlayerList players={players} />
+        </Section>
+        {players.length === 0 && (
+          <EmptyState
+            icon="account-group-outline"
+            title={t('noPlayersTitle')}
+            message={t('noPlayersMessage')}
+          />
+        )}
+      </Screen>
+    </PaletteScope>
   );
 }
+
+const styles = StyleSheet.create({
+  codePanel: {
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.lg,
+  },
+  projectedPanel: { aspectRatio: CODE_PANEL_ASPECT_RATIO },
+});

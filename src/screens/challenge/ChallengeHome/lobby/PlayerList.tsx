@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LobbyPlayer } from '../../../../../protocol/challengeEvents';
-import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { IconButton } from '../../../../components/common/IconButton';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -17,6 +16,7 @@ import {
 } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
+import { StageText } from '../../shared/StageText';
 import { Avatar } from '../Avatar';
 
 function PlayerStatus({ status }: Pick<LobbyPlayer, 'status'>) {
@@ -53,7 +53,7 @@ export function PlayerList({ players }: { players: readonly LobbyPlayer[] }) {
             <Avatar nick={nick} />
             <View style={[layout.fill, layout.wrappedRow]}>
               <View style={styles.nick}>
-                <AppText variant="subheading">{nick}</AppText>
+                <StageText variant="subheading">{nick}</StageText>
               </View>
               {nick === ownNick && <Pill label={t('you')} />}
               <PlayerStatus status={nick === ownNick && !isConnected ? 'disconnected' : status} />

@@ -1,45 +1,62 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
+import { RoundButton } from '../../../../components/common/RoundButton';
+import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import { selectIsConnected } from '../../../../store/challenge/challengeSelectors';
-import { StatusLine } from '../StatusLine';
+import { StageText } from '../../shared/StageText';
+import { LockSwitch } from '../lobby/LockSwitch';
+import { PlayerList } from '../lobby/PlayerList';
 import type { RoundProps } from './roundProps';
 
-export function HostRoundControls({ lobby, round }: RoundProps) {
-  const { index, answerCount, outcome } = round;
+export function HostButton({ lobby, round: { index, outcome } }: RoundProps) {
   const { t } = useTranslation(['challenge', 'quiz']);
   const dispatch = useAppDispatch();
   const isConnected = useAppSelector(selectIsConnected);
+  const nextLabel = t(
+    index + 1 === lobby.settings.questionCount ? 'quiz:seeResults' : 'quiz:nextQuestion',
+  );
+  return (
+    <Button
+      variant={outcome ? undefined : 'outline'}
+      label={outcome ? nextLabel : t('reveal')}
+      isDisabled={!isConnected}
+      onPress={() =>
+        dispatch(sendChallengeRequest(outcome ? { type: 'next', index } : { type: 'reveal' }))
+      }
+    />
+  );
+}
 
-  if (outcome) {
-    const isLastQuestion = index + 1 === lobby.settings.questionCount;
-    return (
-      <Button
-        label={t(isLastQuestion ? 'quiz:seeResults' : 'quiz:nextQuestion')}
-        isDisabled={!isConnected}
-        onPress={() => dispatch(sendChallengeRequest({ type: 'next', index }))}
-      />
-    );
-  }
-
+export function AnswerCount({ lobby, round }: RoundProps) {
+  const { t } = useTranslation('challenge');
+  const answerCount =
+    round.outcome?.choiceCounts.reduce((sum, count) => sum + count) ?? round.answerCount;
   const playerCount = lobby.players.filter(player => player.status !== 'left').length;
   return (
+    <StageText aria-live="polite" variant="label" isCompact>
+      {t('answerCount', { answerCount, totalCount: Math.max(answerCount, playerCount) })}
+    </StageText>
+  );
+}
+
+export function PlayersButton({ lobby }: Pick<RoundProps, 'lobby'>) {
+  const { t } = useTranslation('challenge');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
     <>
-      <StatusLine
-        icon="account-check-outline"
-        color="text"
-        text={t('answerCount', {
-          answerCount,
-          totalCount: Math.max(answerCount, playerCount),
-        })}
+      <RoundButton
+        icon="account-group-outline"
+        variant="header"
+        label={t('managePlayers')}
+        onPress={() => setIsOpen(true)}
       />
-      <Button
-        variant="outline"
-        label={t('reveal')}
-        isDisabled={!isConnected}
-        onPress={() => dispatch(sendChallengeRequest({ type: 'reveal' }))}
-      />
+      <BottomSheet isVisible={isOpen} title={t('managePlayers')} onClose={() => setIsOpen(false)}>
+        <LockSwitch isLocked={lobby.isLocked} />
+        <PlayerList players={lobby.players} />
+      </BottomSheet>
     </>
   );
 }

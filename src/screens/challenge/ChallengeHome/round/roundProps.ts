@@ -5,3 +5,8 @@ export interface RoundProps {
   lobby: ChallengeEvent<'lobby'>;
   round: LiveRound;
 }
+
+/** Returns null for a choice that did not reach the server before the question closed. */
+export function getCountedChoice({ choice, isChoiceConfirmed, outcome }: LiveRound): number | null {
+  return outcome && !isChoiceConfirmed ? null : choice;
+}

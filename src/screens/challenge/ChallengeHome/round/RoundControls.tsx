@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../../components/common/Button';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { selectIsHost, selectOwnNick } from '../../../../store/challenge/challengeSelectors';
+import { layout } from '../../../../styles/layout';
+import { StageText } from '../../shared/StageText';
+import { ConnectionNotice } from '../ConnectionNotice';
+import { LateAnswerNotice } from '../LateAnswerNotice';
+import { AnswerStatus } from './AnswerStatus';
+import { AnswerCount, HostButton } from './HostRoundControls';
+import type { RoundProps } from './roundProps';
+
+export interface RoundLayoutProps extends RoundProps {
+  /** Shown in place of the tiles, if the user has asked for it. */
+  leaderboard: ReactNode;
+  onToggleLeaderboard(): void;
+}
+
+/** The host's count of answers, or a player's rank and points. */
+export function RoundTally({ lobby, round }: RoundProps) {
+  const { t } = useTranslation('challenge');
+  const ownNick = useAppSelector(selectOwnNick);
+  if (ownNick === null) return <AnswerCount lobby={lobby} round={round} />;
+  const { players } = lobby;
+  const score = players.find(({ nick }) => nick === ownNick)?.score ?? 0;
+  const rank = players.filter(player => player.score > score).length + 1;
+  const hasScores = players.some(player => player.score > 0);
+  return (
+    <StageText variant="label" isCompact>
+      {hasScores ? t('ownStanding', { rank, playerCount: players.length, score }) : ownNick}
+    </StageText>
+  );
+}
+
+export function RoundControls({
+  lobby,
+  round,
+  leaderboard,
+  onToggleLeaderboard,
+}: RoundLayoutProps) {
+  const { t } = useTranslation('challenge');
+  const isHost = useAppSelector(selectIsHost);
+  return (
+    <>
+      {/* An open question runs without the host, and the notice would hide its options. */}
+      <ConnectionNotice isHostDisconnected={!lobby.isHostConnected && round.outcome !== null} />
+      <LateAnswerNotice />
+      <View style={layout.tightRow}>
+        {round.outcome && (
+          <Button
+            variant="outline"
+            label={t(leaderboard ? 'showAnswer' : 'leaderboard')}
+            onPress={onToggleLeaderboard}
+          />
+        )}
+        <View style={layout.fill}>
+          {isHost ? <HostButton lobby={lobby} round={round} /> : <AnswerStatus round={round} />}
+        </View>
+      </View>
+    </>
+  );
+}

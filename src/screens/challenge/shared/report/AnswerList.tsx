@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { Pill } from '../../../../components/common/Pill';
+import type { AnswerSheet, QuestionResult } from '../../../../domain/challenge/challengeResults';
+import { markAnswers } from '../../../../domain/challenge/classReport';
+import { localizeCitation } from '../../../../domain/rules/localizeCitation';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { StudyFigure } from '../../../shared/StudyFigure';
+import { AnswerLine } from '../AnswerLine';
+
+const MARK_TONES = {
+  correct: 'success',
+  wrong: 'danger',
+  unanswered: 'warning',
+  absent: 'neutral',
+} as const;
+
+interface AnswerListProps {
+  questions: readonly QuestionResult[];
+  sheet: AnswerSheet;
+}
+
+/** Every answer of one player. A missed question also shows its figure. */
+export function AnswerList({ questions, sheet }: AnswerListProps) {
+  const { t } = useTranslation('challenge');
+  const { language, getText } = useLanguage();
+  return markAnswers(questions, sheet).map(({ question, mark, chosenOption }, index) => (
+    <Card key={question.questionId} style={layout.tightColumn}>
+      <View style={layout.tightRow}>
+        <AppText variant="label" color="muted" style={layout.fill}>
+          {`${t('questionNumber', { position: index + 1 })} · ${localizeCitation(question.citation, language)}`}
+        </AppText>
+        <Pill label={t(`mark.${mark}`)} tone={MARK_TONES[mark]} />
+      </View>
+      {question.figure && (mark === 'wrong' || mark === 'unanswered') && (
+        <StudyFigure figure={question.figure} />
+      )}
+      <AppText>{getText(question, 'prompt')}</AppText>
+      {chosenOption && mark === 'wrong' && (
+        <AnswerLine text={getText(chosenOption, 'text')} isWrong />
+      )}
+      <AnswerLine text={getText(question, 'answer')} />
+    </Card>
+  ));
+}

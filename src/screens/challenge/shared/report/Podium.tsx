@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Icon } from '../../../../components/common/Icon';
+import type { PictureArea } from '../../../../components/frame/instrumentLayout';
+import { useEntranceProgress } from '../../../../components/quiz/useEntranceProgress';
+import { getItemAt } from '../../../../domain/arrays';
+import type { Standing } from '../../../../domain/challenge/standings';
+import { useServices } from '../../../../hooks/useServices';
+import { layout } from '../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { RankMedal } from '../RankMedal';
+import { StageText } from '../StageText';
+import { useStage } from '../useStage';
+
+/** Shares of the free height, by rank, so that tied players stand level. */
+const STEP_FRACTIONS = [0.56, 0.42, 0.3];
+
+/** The winner stands between the second and the third. */
+const STANDING_INDEXES = [1, 0, 2];
+
+/** From this free height, the winner has a trophy and each medal stands above its name. */
+const MIN_TALL_HEIGHT = 220;
+const TROPHY_SIZE = 32;
+const RISE_MS = 700;
+
+function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: number }) {
+  const { rank, nick, score } = standing;
+  const { t } = useTranslation('challenge');
+  const { scale, stageColors } = useStage();
+  const progress = useEntranceProgress(RISE_MS);
+  const height = freeHeight * getItemAt(STEP_FRACTIONS, rank - 1);
+  const isTall = freeHeight >= MIN_TALL_HEIGHT;
+  const riseStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: height * (1 - progress.get()) }],
+  }));
+  const stepStyle = {
+    height,
+    backgroundColor: stageColors.podiumStep,
+    borderTopColor: stageColors.medals[rank - 1],
+  };
+  return (
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={t('podiumStep', { rank, nick, score })}
+      style={[styles.column, riseStyle]}
+    >
+      <View style={[layout.centered, styles.name, !isTall && styles.inlineName]}>
+        {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="text" />}
+        <RankMedal rank={rank} score={score} />
+        <StageText variant="subheading" numberOfLines={1} isCompact style={styles.nick}>
+          {nick}
+        </StageText>
+      </View>
+      <View style={[styles.step, stepStyle]}>
+        <StageText variant={isTall ? 'heading' : 'label'} isCentered isCompact>
+          {score}
+        </StageText>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** The picture of a results screen. */
+export function Podium({ area, standings }: { area: PictureArea; standings: readonly Standing[] }) {
+  const { Gradient } = useServices();
+  const { stageColors } = useStage();
+  const scorers = standings.filter(standing => standing.score > 0);
+  const freeHeight = area.height - area.insets.top - area.insets.bottom;
+  return (
+    <Gradient
+      colors={stageColors.podiumGradient}
+      style={{ width: area.width, height: area.height }}
+    >
+      <View style={[styles.podium, scorers.length === 0 && layout.centered, area.insets]}>
+        {scorers.length === 0 && <Icon name="flag-checkered" size={freeHeight / 2} color="muted" />}
+        {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
+          <PodiumStep key={standing.nick} standing={standing} freeHeight={freeHeight} />
+        ))}
+      </View>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    overflow: 'hidden',
+  },
+  column: { flex: 1, maxWidth: '40%', gap: SPACING.xs },
+  name: { gap: SPACING.xs },
+  inlineName: { flexDirection: 'row' },
+  nick: { flexShrink: 1, maxWidth: '100%' },
+  step: {
+    paddingTop: 2,
+    borderTopWidth: 4,
+    borderTopLeftRadius: RADIUS.sm / 2,
+    borderTopRightRadius: RADIUS.sm / 2,
+  },
+});
