@@ -14,11 +14,12 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';
+import { buildLinePath } from '../diagrams/buildLinePath';
 import type { Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
 import { MovingLabel, MovingShip, MovingWake } from './MovingShip';
-import { buildLinePath, formatPoseTransform, WAKE_LAYERS } from './scenePaths';
+import { formatPoseTransform, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
 import { SceneWater } from './SceneWater';
 

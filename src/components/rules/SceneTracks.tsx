@@ -1,7 +1,8 @@
 import { G, Path } from 'react-native-svg';
 import { getPose, LAST_FRAME, type ShipPose } from '../../domain/rules/ruleScene';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
-import { buildLinePath, formatPoseTransform } from './scenePaths';
+import { buildLinePath } from '../diagrams/buildLinePath';
+import { formatPoseTransform } from './scenePaths';
 
 interface SceneTracksProps {
   /** Own ship's is first. */

@@ -1,5 +1,4 @@
 import { getPose, type ShipPose } from '../../domain/rules/ruleScene';
-import type { Point } from '../diagrams/polarGeometry';
 
 const WAKE_STEP_COUNT = 8;
 
@@ -12,10 +11,6 @@ export const WAKE_LAYERS = [
 ];
 
 export type WakeLayer = (typeof WAKE_LAYERS)[number];
-
-export function buildLinePath(points: readonly Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
 
 export function formatPoseTransform({ x, y, headingDeg }: Omit<ShipPose, 'speed'>): string {
   return `translate(${x} ${y}) rotate(${headingDeg})`;

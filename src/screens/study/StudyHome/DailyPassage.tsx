@@ -118,7 +118,7 @@ function PassageRow({ steps, nextStep }: PassageProps) {
       ))}
       {boatPoint && width > 0 && (
         <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.boatLayer]}>
-          <PassageBoat key={`${isRtl} ${width}`} {...boatPoint} />
+          <PassageBoat key={`${isRtl} ${width} ${steps.length}`} {...boatPoint} />
         </LeftToRight>
       )}
     </View>
