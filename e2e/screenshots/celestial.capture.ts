@@ -1,5 +1,6 @@
 import { dispatchAction, getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
+import { addSight, fillSightForm, openSights, STAR_SIGHTS } from '../sights';
 import { captureScreen } from './captureScreen';
 
 async function choosePosition(page, position) {
@@ -58,9 +59,12 @@ test('almanac', async ({ page }) => {
 
 test('sight reduction', async ({ page }) => {
   await openSunAndMoon(page, '2027-02-10T05:24:36Z');
-  await pressButton(page, 'Sight');
-  await pressButton(page, 'Work the sight');
+  await pressButton(page, 'Star sights');
+  await pressButton(page, 'Add a sight');
   await captureScreen(page, 'celestial-sight-form');
+  await fillSightForm(page, ['052436', '31', '53.8']);
+  await scrollToText(page, /^Sextant altitude$/);
+  await captureScreen(page, 'celestial-sight-reading');
   await pressButton(page, 'See a worked example');
   await captureScreen(page, 'celestial-sight-plot');
   await scrollToText(page, 'Correct the altitude');
@@ -69,13 +73,34 @@ test('sight reduction', async ({ page }) => {
   await captureScreen(page, 'celestial-sight-triangle');
 });
 
+test('star fix', async ({ page }) => {
+  await openSights(page);
+  for (const sight of STAR_SIGHTS) await addSight(page, sight);
+  await dispatchAction(page, {
+    type: 'sightLog/setSightMotion',
+    payload: { courseDeg: 0, speedKn: 0 },
+  });
+  await captureScreen(page, 'celestial-fix');
+  await pressButton(page, 'Collapse the panel');
+  await captureScreen(page, 'celestial-stars');
+  await addSight(page, ['Deneb', '141402', '23', '59.1']);
+  await addSight(page, ['Capella', '141040', '45', '18.9']);
+  await captureScreen(page, 'celestial-fix-suspect');
+});
+
+test('morning stars and Polaris', async ({ page }) => {
+  await openSights(page, '2027-01-19T20:00:00Z');
+  await captureScreen(page, 'celestial-stars-morning');
+  await addSight(page, ['Polaris', '141000', '25', '18.0']);
+  await captureScreen(page, 'celestial-polaris');
+});
+
 test('compass error', async ({ page }) => {
   await openSunAndMoon(page, '2027-02-10T05:24:36Z');
   await pressButton(page, 'Compass error');
   await page.getByRole('radio', { name: 'Magnetic' }).click();
   await pressButton(page, 'Now');
   await page.getByLabel('Compass bearing').fill('110');
-  await page.getByRole('textbox', { name: 'Variation' }).fill('2');
   await captureScreen(page, 'celestial-compass-form');
   await pressButton(page, 'Find the error');
   await captureScreen(page, 'celestial-compass-plot');

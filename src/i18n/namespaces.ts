@@ -56,6 +56,7 @@ import { shipMessages } from './messages/ship';
 import { sightsMessages } from './messages/sights';
 import { simulatorMessages } from './messages/simulator';
 import { soundsMessages } from './messages/sounds';
+import { starFixMessages } from './messages/starFix';
 import { statsMessages } from './messages/stats';
 import { studyMessages } from './messages/study';
 import { tidesMessages } from './messages/tides';
@@ -125,6 +126,7 @@ export const NAMESPACES = {
   sights: sightsMessages,
   simulator: simulatorMessages,
   sounds: soundsMessages,
+  starFix: starFixMessages,
   stats: statsMessages,
   study: studyMessages,
   tideSources: tideSourcesMessages,

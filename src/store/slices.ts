@@ -37,6 +37,7 @@ import { streakSlice } from './progress/streakSlice';
 import { trainerStatsSlice } from './progress/trainerStatsSlice';
 import { quizzesSlice } from './quiz/quizzesSlice';
 import { gatewaySlice } from './shipData/gatewaySlice';
+import { sightLogSlice } from './sights/sightLogSlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
 import { favouritePortsSlice } from './tides/favouritePortsSlice';
@@ -85,6 +86,7 @@ export const reduceSlices = combineSlices(
   recentAttemptsSlice,
   routeRequestSlice,
   savedChallengeSlice,
+  sightLogSlice,
   storageStatusSlice,
   streakSlice,
   trainerStatsSlice,

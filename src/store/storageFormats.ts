@@ -31,6 +31,7 @@ import { streakFormat } from './progress/streakSlice';
 import { trainerStatsFormat } from './progress/trainerStatsSlice';
 import { quizzesFormat } from './quiz/quizzesSlice';
 import { gatewayFormat } from './shipData/gatewaySlice';
+import { sightLogFormat } from './sights/sightLogSlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
 import { favouritePortsFormat } from './tides/favouritePortsSlice';
@@ -75,6 +76,7 @@ export const STORAGE_FORMATS = [
   recallSchedulesFormat,
   recentAttemptsFormat,
   savedChallengeFormat,
+  sightLogFormat,
   streakFormat,
   trainerStatsFormat,
 ];

@@ -20,6 +20,12 @@ test.each(positions.rows)(
   },
 );
 
+test('a crescent Venus is placed at its centre of light, as by the US Naval Observatory', () => {
+  const { ghaDeg, decDeg } = computeBodyPosition('venus', Date.parse('1999-08-20T12:00Z'));
+
+  expect(Math.hypot(ghaDeg - 1.906938, decDeg - 4.872546) * 60).toBeLessThan(0.15);
+});
+
 test('the GHA of Aries agrees with example 12.a of Meeus, Astronomical Algorithms', () => {
   const expectedGhaDeg = (13 + 10 / 60 + 46.1351 / 3600) * 15;
 

@@ -68,6 +68,54 @@ describe('reduceSight', () => {
     expect(formatDegreesMinutes(corrections.trueAltitudeDeg)).toBe('35°30.0′');
   });
 
+  test.each([
+    [10, 1010, -9.9],
+    [40, 1010, -8.9],
+    [10, 960, -9.4],
+  ])('refraction at 5° in %d °C and %d hPa is %d′', (temperatureC, pressureHpa, expectedArcmin) => {
+    const lowReading = {
+      sextantAltitudeDeg: 5,
+      indexErrorArcmin: 0,
+      eyeHeightM: 0,
+      limb: 'lower',
+      atmosphere: { temperatureC, pressureHpa },
+    };
+
+    expect(reduceSight(observation, lowReading).corrections.refractionDeg * 60).toBeCloseTo(
+      expectedArcmin,
+    );
+  });
+
+  test('allows for the Earth’s flattening in the Moon’s parallax, as the US Naval Observatory does', () => {
+    const { corrections } = reduceSight(
+      {
+        body: 'moon',
+        position: { lat: -39.6759, lon: -142.794 },
+        timeMs: Date.parse('2004-01-26T04:12:38Z'),
+      },
+      { sextantAltitudeDeg: 35.5116, indexErrorArcmin: 0, eyeHeightM: 0, limb: 'lower' },
+    );
+
+    expect(corrections.parallaxDeg).toBeCloseTo(0.763256, 3);
+  });
+
+  test('reproduces the latitude by Polaris in the celestial book', () => {
+    const { latDeg } = reduceSight(
+      {
+        body: getCelestialBody('polaris'),
+        position: { lat: 22, lon: 61 },
+        timeMs: Date.parse('2027-04-15T14:55Z'),
+      },
+      { sextantAltitudeDeg: 22 + 10.6 / 60, indexErrorArcmin: 0, eyeHeightM: 0, limb: 'lower' },
+    );
+
+    expect(formatDegreesMinutes(latDeg)).toBe('22°03.0′');
+  });
+
+  test('warns of a meridian altitude taken hours from the passage', () => {
+    expect(reduceSight(observation, reading, 'south').warning).toBe('offMeridian');
+  });
+
   test('subtracts the semi-diameter for the upper limb', () => {
     expect(reduceSight(observation, { ...reading, limb: 'upper' }).interceptNm).toBeCloseTo(
       baseInterceptNm - 2 * 16.2,

@@ -3,7 +3,7 @@ import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { portCatalog } from '../../../src/catalog/ports';
 import { chooseManualPosition } from '../../../src/store/position/positionChoiceSlice';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
-import { launchApp, openTab, pressButton, pressRadio } from '../../support/app';
+import { advanceTime, launchApp, openTab, pressButton, pressRadio } from '../../support/app';
 
 const GULF_OF_OMAN = { lat: 24 + 40 / 60, lon: 58 + 20 / 60 };
 const SUN_SIGHT = {
@@ -32,6 +32,17 @@ async function openTool(name) {
   const store = await openSunAndMoon(GULF_OF_OMAN, '2027-02-10');
   await pressButton(name);
   return store;
+}
+
+async function openSightForm() {
+  const store = await openTool('Star sights');
+  await pressButton('Add a sight');
+  return store;
+}
+
+async function plotAndOpenWorking() {
+  await pressButton('Plot the sight');
+  await pressButton(/Ho \d/);
 }
 
 function fillFields(textsByLabel) {
@@ -80,6 +91,17 @@ describe('Sun & Moon', () => {
     expect(screen.getByLabelText('Dusk: 17:51')).toBeOnTheScreen();
   });
 
+  test('keeps a chosen zone after its screen closes', async () => {
+    await openSunAndMoon({ lat: 24.5, lon: 58.5 }, '2027-02-10');
+    await pressButton(/Time zone/);
+    await pressRadio('UTC+3:30');
+
+    await pressButton('Back');
+    await pressButton(/Sun & Moon/);
+
+    expect(screen.getByLabelText('Dusk: 17:51')).toBeOnTheScreen();
+  });
+
   test('asks for a position when location is blocked', async () => {
     await launchApp({ location: createFakeLocation('blocked') });
     await openTab('Tools');
@@ -119,22 +141,22 @@ describe('almanac', () => {
 
 describe('sight reduction', () => {
   test('corrects a typed altitude', async () => {
-    await openTool('Sight');
+    await openSightForm();
     fillFields(SUN_SIGHT);
 
-    await pressButton('Work the sight');
+    await plotAndOpenWorking();
 
     expect(screen.getAllByLabelText('True altitude: 31°58.4′')).toHaveLength(2);
     expect(screen.getByText('towards 127.5°')).toBeOnTheScreen();
   });
 
   test('warns that a chosen star is below the horizon', async () => {
-    await openTool('Sight');
+    await openSightForm();
     await pressButton(/Body/);
     await pressRadio(/Sirius/);
     fillFields(SUN_SIGHT);
 
-    await pressButton('Work the sight');
+    await plotAndOpenWorking();
 
     expect(screen.getByText('The body is below the horizon')).toBeOnTheScreen();
   });
@@ -143,34 +165,109 @@ describe('sight reduction', () => {
     [{ Degrees: '31.53' }, 'Enter a whole number.'],
     [{ 'Time (UT)': '0524' }, /^Type hours, minutes and seconds/],
   ])('refuses %j', async (changes, expectedError) => {
-    await openTool('Sight');
+    await openSightForm();
     fillFields({ ...SUN_SIGHT, ...changes });
 
-    await pressButton('Work the sight');
+    await pressButton('Plot the sight');
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
 
   test('keeps the height of eye in the unit in which it was typed', async () => {
-    const store = await openTool('Sight');
+    const store = await openSightForm();
     setHeightUnit(store, 'ft');
     fillFields({ ...SUN_SIGHT, 'Height of eye': '31' });
     setHeightUnit(store, 'm');
 
-    await pressButton('Work the sight');
+    await plotAndOpenWorking();
 
     expect(screen.getByLabelText('Height of eye 9.4 m: −5.4′')).toBeOnTheScreen();
   });
 
+  test('lists the bodies above the horizon first', async () => {
+    await openSightForm();
+
+    await pressButton(/Body/);
+
+    const options = screen.getAllByRole('radio', { name: /Acrux|Vega/ });
+    expect(options[0]).toHaveTextContent(/^VegaAltitude/);
+    expect(options[1]).toHaveTextContent(/^AcruxBelow the horizon/);
+  });
+
+  test('gives a new time its own date', async () => {
+    await openSightForm();
+    fillFields(SUN_SIGHT);
+    jest.setSystemTime(Date.parse('2027-02-11T08:00Z'));
+    await advanceTime(60_000);
+
+    fillFields({ 'Time (UT)': '052500' });
+    await plotAndOpenWorking();
+
+    expect(screen.getByText('11 Feb 2027, 05:25:00 UT')).toBeOnTheScreen();
+  });
+
+  test('corrects a stored sight in place', async () => {
+    await openSightForm();
+    fillFields(SUN_SIGHT);
+    await plotAndOpenWorking();
+
+    await pressButton('Correct');
+    fillFields({ Minutes: '50.8' });
+    await pressButton('Plot the sight');
+
+    expect(screen.getByText(/^Ho /)).toHaveTextContent('Ho 31°55.4′');
+  });
+
+  test('deletes a sight', async () => {
+    await openSightForm();
+    fillFields(SUN_SIGHT);
+    await plotAndOpenWorking();
+
+    await pressButton('Delete sight');
+    await pressButton('Delete');
+
+    expect(screen.getByText('No sights yet')).toBeOnTheScreen();
+  });
+
+  test('gives the latitude by meridian altitude', async () => {
+    await openSightForm();
+    jest.setSystemTime(Date.parse('2027-02-10T08:20Z'));
+    fillFields({ ...SUN_SIGHT, 'Time (UT)': '081800', Degrees: '51', Minutes: '14.7' });
+    await pressRadio('Meridian altitude');
+
+    await plotAndOpenWorking();
+
+    expect(screen.getByLabelText('Observed latitude: 24°17.0′N')).toBeOnTheScreen();
+  });
+
   test('keeps typed readings after its screen closes', async () => {
-    await openTool('Sight');
+    await openSightForm();
     fillFields(SUN_SIGHT);
 
     await pressButton('Back');
-    await pressButton('Sight');
+    await pressButton('Add a sight');
 
     expect(screen.getByLabelText('Degrees')).toHaveDisplayValue('31');
   });
+});
+
+test('the variation comes from the magnetic model, and can return to it', async () => {
+  await openTool('Compass error');
+  await pressRadio('Magnetic');
+  fillFields({ Variation: '7' });
+
+  await pressButton('Use the model');
+
+  expect(screen.getByLabelText('Variation')).toHaveDisplayValue(/^[12]\.\d$/);
+});
+
+test('the compass form says when the magnetic model has expired', async () => {
+  await openSunAndMoon(GULF_OF_OMAN, '2030-01-02');
+  await pressButton('Compass error');
+
+  await pressRadio('Magnetic');
+
+  expect(screen.getByText(/expires at the end of 2029/)).toBeOnTheScreen();
 });
 
 test('a westerly variation increases an easterly deviation', async () => {

@@ -2,7 +2,6 @@ import { getClockDateBounds, type ClockZone } from '../clockZone';
 import type { Position } from '../geodesy/position';
 import { computeBodyDay } from './computeBodyDay';
 import { computeSunDay } from './computeSunDay';
-import { computeDailyMoonPhase } from './moonPhase';
 
 export type SkyDay = ReturnType<typeof computeSkyDay>;
 
@@ -14,6 +13,5 @@ export function computeSkyDay(position: Position, date: string, zone: ClockZone)
     range,
     sunDay: computeSunDay(position, range),
     moonDay: computeBodyDay('moon', position, range),
-    moonPhase: computeDailyMoonPhase(range),
   };
 }

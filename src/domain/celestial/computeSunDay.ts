@@ -9,7 +9,7 @@ import { createSeaLevelObserver } from './ephemeris';
 import { SEARCH_DIRECTIONS } from './findRiseSetEvents';
 
 /** The altitude of the Sun's centre at the dark end of each twilight, brightest first. */
-const TWILIGHT_LIMITS = [
+export const TWILIGHT_LIMITS = [
   { kind: 'civil', altitudeDeg: -6 },
   { kind: 'nautical', altitudeDeg: -12 },
   { kind: 'astronomical', altitudeDeg: -18 },

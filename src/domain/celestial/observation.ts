@@ -13,6 +13,8 @@ export interface Observation {
 
 /** The predicted rotation of the Earth (ΔT), and so the Moon's position, degrades in later years. */
 export const SUPPORTED_YEARS = { min: 1950, max: 2050 };
+/** How far the chronometer may be ahead of the phone's clock. */
+export const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 const SEPARATED_TIME_PATTERN = /^(\d{1,2})[:., -]+(\d\d)[:., -]+(\d\d)$/;
 const COMPACT_TIME_PATTERN = /^(\d\d)(\d\d)(\d\d)$/;
@@ -41,4 +43,10 @@ export function parseTimeOfDay(
   const [hours = 0, minutes = 0, seconds = 0] = match.slice(1).map(Number);
   if (hours > 23 || minutes > 59 || seconds > 59) return { ok: false, errorCode: 'out_of_range' };
   return { ok: true, value: hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS };
+}
+
+/** Returns the UT date on which `timeText` last occurred, or today's while it is incomplete. */
+export function inferUtDate(timeText: string, nowMs: number): string {
+  const time = parseTimeOfDay(timeText);
+  return formatUtDate(time.ok ? nowMs + MAX_CLOCK_SKEW_MS - time.value : nowMs);
 }

@@ -20,7 +20,7 @@ const MAX_RECKONING_AGE_MS = DAY_MS;
 /** A tenth of a minute, the precision to which a position is usually typed. */
 export const TYPED_FIX_ACCURACY_M = NAUTICAL_MILE_M / 10;
 
-const motionSchema = z.object({
+export const motionSchema = z.object({
   courseDeg: z.number().min(0).max(360),
   speedKn: z.number().min(0),
 });
@@ -55,11 +55,16 @@ export function createReckoning(fix: ReckoningFix, motion: Motion, isOverride: b
   return { fix: { ...legStart, origin }, legStart, motion, isOverride };
 }
 
+/** Returns how much a run of `elapsedMs` adds to the radius of a position's uncertainty. */
+export function computeRunUncertaintyNm(speedKn: number, elapsedMs: number): number {
+  return ((DRIFT_ALLOWANCE_KN + RUN_ERROR_FRACTION * speedKn) * elapsedMs) / HOUR_MS;
+}
+
 /** Returns the DR position at `timeMs`. Its `accuracyM` is the radius of its uncertainty. */
 export function computeReckonedFix({ legStart, motion }: Reckoning, timeMs: number): Fix {
-  const elapsedHours = Math.max(0, timeMs - legStart.timeMs) / HOUR_MS;
-  const runNm = motion.speedKn * elapsedHours;
-  const growthNm = DRIFT_ALLOWANCE_KN * elapsedHours + RUN_ERROR_FRACTION * runNm;
+  const elapsedMs = Math.max(0, timeMs - legStart.timeMs);
+  const runNm = motion.speedKn * (elapsedMs / HOUR_MS);
+  const growthNm = computeRunUncertaintyNm(motion.speedKn, elapsedMs);
   return {
     ...computeRhumbDestination(legStart, motion.courseDeg, runNm),
     accuracyM: legStart.accuracyM + growthNm * NAUTICAL_MILE_M,

@@ -3,9 +3,10 @@ import { defineMessages } from '../defineMessages';
 export const sightsMessages = defineMessages({
   en: {
     sight: 'Sight reduction',
-    sightShort: 'Sight',
     compass: 'Compass error',
     body: 'Body',
+    bodyInSky: 'Altitude {{altitude}}, bearing {{azimuth}}',
+    bodyBelowHorizon: 'Below the horizon',
     date: 'Date at Greenwich',
     time: 'Time (UT)',
     timeHint: 'Hours, minutes and seconds, such as 052436. Not ship’s time.',
@@ -28,13 +29,29 @@ export const sightsMessages = defineMessages({
     'indexSide.on': 'On the arc',
     'indexSide.off': 'Off the arc',
     eyeHeight: 'Height of eye',
-    reduce: 'Work the sight',
+    method: 'Kind of sight',
+    'method.intercept': 'Timed sight',
+    'method.meridian': 'Meridian altitude',
+    meridianBearing: 'Bearing on the meridian',
+    'meridianBearing.south': 'Bearing south',
+    'meridianBearing.north': 'Bearing north',
+    conditions: 'Corrections',
+    temperature: 'Air temperature',
+    pressure: 'Air pressure',
+    atmosphereHint:
+      'If these two are empty, refraction is for 10°C and 1010 hPa. The corrections are kept for your next sight.',
+    plot: 'Plot the sight',
     compassType: 'Compass',
     'compassType.gyro': 'Gyro',
     'compassType.magnetic': 'Magnetic',
     'bearing.gyro': 'Gyro bearing',
     'bearing.magnetic': 'Compass bearing',
     variation: 'Variation',
+    'variation.model': 'The World Magnetic Model gives {{angle}} here.',
+    'variation.reset': 'Use the model',
+    'variation.expired': 'The magnetic model does not cover this date',
+    'variation.expiredHint':
+      'It starts in {{min}} and expires at the end of {{max}}. Take the variation from the chart.',
     variationSide: 'Name of the variation',
     'variationSide.east': 'East',
     'variationSide.west': 'West',
@@ -44,7 +61,7 @@ export const sightsMessages = defineMessages({
       'The almanac gives GHA and declination for the time. Add east longitude or subtract west, and keep the result from 0° to 360°.',
     'step.corrections': 'Correct the altitude',
     'step.correctionsHint':
-      'These turn your reading into the altitude of the body’s centre from the Earth’s centre. Refraction is for 10°C and 1010 hPa, and h is in metres.',
+      'These turn your reading into the altitude of the body’s centre from the Earth’s centre. h is in metres, and f allows for air at {{temperature}} and {{pressure}}.',
     'step.triangle': 'Solve the PZX triangle',
     'step.triangleEastHint':
       'North is positive and south negative. The LHA is over 180°, so the body is in the east and Zn equals Z.',
@@ -53,6 +70,14 @@ export const sightsMessages = defineMessages({
     'step.intercept': 'Compare and plot',
     'step.interceptHint':
       'True altitude greater: plot towards the body. Smaller: plot away. The line of position crosses the azimuth at right angles, and the ship may be anywhere along it.',
+    'step.latitude': 'Find the latitude',
+    'step.meridianHint':
+      'Name the zenith distance opposite to the body’s bearing. Same names: add the declination. Different names: subtract, and keep the name of the greater.',
+    'step.polarisHint':
+      'Polaris circles the pole at the polar distance p. Take away its height above the pole to leave the pole’s altitude, which is your latitude. The correction shown is exact.',
+    zenithDistance: 'Zenith distance',
+    polarisCorrection: 'Pole Star correction',
+    observedLatitude: 'Observed latitude',
     'step.compare': 'Compare the bearings',
     'step.gyroHint':
       'A gyro that reads more than the true bearing is high. One that reads less is low.',
@@ -93,6 +118,9 @@ export const sightsMessages = defineMessages({
     'gyro.low': '{{angle}} low',
     'gyro.none': '{{angle}}',
     deviation: 'Deviation',
+    'warning.offMeridian': 'The body is not on the meridian at this time',
+    'warning.offMeridianHint':
+      'Check the date, the longitude and that the time is UT. If you missed the upper passage, work it as a timed sight.',
     'warning.belowHorizon': 'The body is below the horizon',
     'warning.belowHorizonHint':
       'It cannot be seen from this position at this time. Check the body, the date and that the time is UT.',
@@ -114,9 +142,10 @@ export const sightsMessages = defineMessages({
   },
   ar: {
     sight: 'حل الرصدة',
-    sightShort: 'حل الرصدة',
     compass: 'خطأ البوصلة',
     body: 'الجرم',
+    bodyInSky: 'الارتفاع {{altitude}}، والاتجاه {{azimuth}}',
+    bodyBelowHorizon: 'تحت الأفق',
     date: 'التاريخ في غرينتش',
     time: 'الوقت (UT)',
     timeHint: 'الساعات والدقائق والثواني، مثل 052436، وليس بوقت السفينة.',
@@ -139,13 +168,29 @@ export const sightsMessages = defineMessages({
     'indexSide.on': 'على القوس',
     'indexSide.off': 'خارج القوس',
     eyeHeight: 'ارتفاع العين',
-    reduce: 'حُلّ الرصدة',
+    method: 'نوع الرصدة',
+    'method.intercept': 'رصدة موقوتة',
+    'method.meridian': 'ارتفاع زوالي',
+    meridianBearing: 'اتجاه الجرم عند الزوال',
+    'meridianBearing.south': 'اتجاهه جنوب',
+    'meridianBearing.north': 'اتجاهه شمال',
+    conditions: 'التصحيحات',
+    temperature: 'حرارة الهواء',
+    pressure: 'الضغط الجوي',
+    atmosphereHint:
+      'إذا تركتهما فارغين حُسب الانكسار عند 10°C وضغط 1010 hPa. وتُحفظ التصحيحات لرصدتك التالية.',
+    plot: 'وقّع الرصدة',
     compassType: 'البوصلة',
     'compassType.gyro': 'جيروسكوبية',
     'compassType.magnetic': 'مغناطيسية',
     'bearing.gyro': 'الاتجاه الجيروسكوبي',
     'bearing.magnetic': 'الاتجاه البوصلي',
     variation: 'الاختلاف المغناطيسي',
+    'variation.model': 'يعطي النموذج المغناطيسي العالمي {{angle}} هنا.',
+    'variation.reset': 'قيمة النموذج',
+    'variation.expired': 'النموذج المغناطيسي لا يغطي هذا التاريخ',
+    'variation.expiredHint':
+      'تبدأ صلاحيته سنة {{min}} وتنتهي بنهاية سنة {{max}}. خذ الاختلاف المغناطيسي من الخريطة.',
     variationSide: 'جهة الاختلاف المغناطيسي',
     'variationSide.east': 'شرقي',
     'variationSide.west': 'غربي',
@@ -155,7 +200,7 @@ export const sightsMessages = defineMessages({
       'يعطي التقويم الزاوية الساعية لغرينتش (GHA) والميل الفلكي لوقت الرصد. أضف خط الطول الشرقي أو اطرح الغربي، وأبقِ الناتج بين 0° و360°.',
     'step.corrections': 'صحّح الارتفاع',
     'step.correctionsHint':
-      'تحوّل هذه التصحيحات قراءتك إلى ارتفاع مركز الجرم من مركز الأرض. الانكسار محسوب عند 10°C وضغط 1010 hPa، وارتفاع العين h بالأمتار.',
+      'تحوّل هذه التصحيحات قراءتك إلى ارتفاع مركز الجرم من مركز الأرض. ارتفاع العين h بالأمتار، والمعامل f لهواء حرارته {{temperature}} وضغطه {{pressure}}.',
     'step.triangle': 'حُلّ المثلث PZX',
     'step.triangleEastHint':
       'الشمالي موجب والجنوبي سالب. الزاوية الساعية المحلية (LHA) أكبر من 180°، فالجرم في الشرق والسمت يساوي Z.',
@@ -164,6 +209,14 @@ export const sightsMessages = defineMessages({
     'step.intercept': 'قارن ووقّع',
     'step.interceptHint':
       'الارتفاع الحقيقي أكبر: وقّع نحو الجرم. أصغر: وقّع بعيدًا عنه. يتعامد خط الموقع مع السمت، وقد تكون السفينة في أي نقطة عليه.',
+    'step.latitude': 'أوجد خط العرض',
+    'step.meridianHint':
+      'سمِّ البعد السمتي بعكس اتجاه الجرم. فإن اتفقت جهته مع جهة الميل الفلكي فاجمعهما، وإن اختلفتا فاطرح وخذ جهة الأكبر.',
+    'step.polarisHint':
+      'يدور النجم القطبي حول القطب على البعد القطبي p. اطرح علوّه فوق القطب ليبقى ارتفاع القطب، وهو خط عرضك. والتصحيح المعروض محسوب بلا تقريب.',
+    zenithDistance: 'البعد السمتي',
+    polarisCorrection: 'تصحيح النجم القطبي',
+    observedLatitude: 'خط العرض المرصود',
     'step.compare': 'قارن الاتجاهين',
     'step.gyroHint':
       'إذا قرأت البوصلة الجيروسكوبية أكثر من الاتجاه الحقيقي فخطؤها عالٍ، وإذا قرأت أقل فخطؤها منخفض.',
@@ -203,6 +256,9 @@ export const sightsMessages = defineMessages({
     'gyro.low': '{{angle}} منخفض',
     'gyro.none': '{{angle}}',
     deviation: 'انحراف البوصلة',
+    'warning.offMeridian': 'الجرم ليس على خط الزوال في هذا الوقت',
+    'warning.offMeridianHint':
+      'تحقق من التاريخ وخط الطول ومن أن الوقت بالتوقيت العالمي. وإن فاتك العبور العلوي فحُلّها رصدةً موقوتة.',
     'warning.belowHorizon': 'الجرم تحت الأفق',
     'warning.belowHorizonHint':
       'لا يمكن رؤيته من هذا الموقع في هذا الوقت. تحقق من الجرم والتاريخ ومن أن الوقت بالتوقيت العالمي.',

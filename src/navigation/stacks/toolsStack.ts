@@ -3,6 +3,7 @@ import { AlmanacScreen } from '../../screens/tools/celestial/Almanac/AlmanacScre
 import { CompassFormScreen } from '../../screens/tools/celestial/CompassForm/CompassFormScreen';
 import { CompassWorkingScreen } from '../../screens/tools/celestial/CompassWorking/CompassWorkingScreen';
 import { SightFormScreen } from '../../screens/tools/celestial/SightForm/SightFormScreen';
+import { SightsScreen } from '../../screens/tools/celestial/Sights/SightsScreen';
 import { SightWorkingScreen } from '../../screens/tools/celestial/SightWorking/SightWorkingScreen';
 import { SunAndMoonScreen } from '../../screens/tools/celestial/SunAndMoon/SunAndMoonScreen';
 import { ConverterScreen } from '../../screens/tools/Converter/ConverterScreen';
@@ -47,6 +48,7 @@ export const toolsScreens = {
   Tide: { getComponent: () => TideScreen },
   SunAndMoon: { getComponent: () => SunAndMoonScreen },
   Almanac: { getComponent: () => AlmanacScreen },
+  Sights: { getComponent: () => SightsScreen },
   SightForm: { getComponent: () => SightFormScreen },
   SightWorking: { getComponent: () => SightWorkingScreen },
   CompassForm: { getComponent: () => CompassFormScreen },

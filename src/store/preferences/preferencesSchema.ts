@@ -55,6 +55,8 @@ export const preferencesSchema = z.object({
   }),
   shipProfile: shipProfileSchema,
   simulator: defineFieldGroup({ isExamMode: z.boolean().catch(false) }),
+  /** The UTC offset chosen for the sky tools. Null follows the position. */
+  skyOffsetMinutes: z.int().min(-720).max(840).nullable().catch(null),
   study: defineFieldGroup({
     examId: z.enum(EXAM_IDS).nullable().catch(null),
     examDate: z.iso.date().nullable().catch(null),

@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../../styles/theme';
 const LINKS = [
   { routeName: 'SatelliteScan', icon: 'satellite-variant' },
   { routeName: 'TidePorts', icon: 'waves' },
-  { routeName: 'SightForm', icon: 'star-four-points-outline' },
+  { routeName: 'Sights', icon: 'star-four-points-outline' },
   { routeName: 'CompassForm', icon: 'compass-outline' },
   { routeName: 'VhfDirectory', icon: 'radio-handheld' },
   { routeName: 'RadioCards', icon: 'lifebuoy' },

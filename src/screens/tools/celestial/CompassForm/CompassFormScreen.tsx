@@ -5,18 +5,19 @@ import { COMPASS_TYPES } from '../../../../domain/celestial/checkCompass';
 import {
   COMPASS_FIELDS,
   createCompassReading,
-  VARIATION_SIDES,
 } from '../../../../domain/celestial/observationFields';
 import { TEXTBOOK_COMPASS_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useForm } from '../../../../hooks/useForm';
 import { ObservationForm } from '../shared/ObservationForm';
 import { useObservationForm } from '../shared/useObservationForm';
+import { useVariationForm, VariationFields } from './VariationFields';
 
 export function CompassFormScreen() {
   const { t } = useTranslation('sights');
   const navigation = useAppNavigation();
-  const observationState = useObservationForm();
+  const observationState = useObservationForm('observation');
+  const variation = useVariationForm(observationState);
   const form = useForm('compassReading', COMPASS_FIELDS);
   const compassType = form.results.compassType.value;
 
@@ -25,10 +26,14 @@ export function CompassFormScreen() {
       title={t('compass')}
       submitLabel={t('check')}
       observationState={observationState}
-      reading={createCompassReading(form.results)}
-      textbookReading={TEXTBOOK_COMPASS_READING}
-      onValidate={form.submitForm}
-      onSubmit={params => navigation.navigate('CompassWorking', params)}
+      reading={createCompassReading(form.values, variation.form.values)}
+      forms={[form, variation.form]}
+      onSubmit={(observation, reading) =>
+        navigation.navigate('CompassWorking', { observation, reading })
+      }
+      onShowExample={observation =>
+        navigation.navigate('CompassWorking', { observation, reading: TEXTBOOK_COMPASS_READING })
+      }
     >
       <Segments
         label={t('compassType')}
@@ -40,16 +45,7 @@ export function CompassFormScreen() {
         unit="°"
         {...form.getFieldProps('bearingDeg')}
       />
-      {compassType === 'magnetic' && (
-        <>
-          <QuantityField label={t('variation')} unit="°" {...form.getFieldProps('variationDeg')} />
-          <Segments
-            label={t('variationSide')}
-            options={VARIATION_SIDES.map(value => ({ value, label: t(`variationSide.${value}`) }))}
-            {...form.getChoiceProps('variationSide')}
-          />
-        </>
-      )}
+      {compassType === 'magnetic' && <VariationFields {...variation} />}
     </ObservationForm>
   );
 }

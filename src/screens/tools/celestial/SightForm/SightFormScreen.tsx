@@ -1,58 +1,157 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
 import { Grid } from '../../../../components/common/Grid';
 import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
 import { QuantityField } from '../../../../components/fields/QuantityField';
-import { hasDisc } from '../../../../domain/celestial/body';
-import { LIMBS } from '../../../../domain/celestial/correctAltitude';
+import { getBodyId, hasDisc } from '../../../../domain/celestial/body';
+import { LIMBS, type SextantReading } from '../../../../domain/celestial/correctAltitude';
+import { getFixMotion } from '../../../../domain/celestial/fix/run';
+import { MERIDIAN_BEARINGS } from '../../../../domain/celestial/meridianAltitude';
+import type { Observation } from '../../../../domain/celestial/observation';
 import {
   createSextantReading,
-  defineSextantFields,
   INDEX_SIDES,
+  SIGHT_METHODS,
 } from '../../../../domain/celestial/observationFields';
+import { POLARIS_ID } from '../../../../domain/celestial/polarisLatitude';
 import { TEXTBOOK_SEXTANT_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { useForm } from '../../../../hooks/useForm';
-import { useUnits } from '../../../../hooks/useUnits';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { saveSight } from '../../../../store/sights/sightLogSlice';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 import { ObservationForm } from '../shared/ObservationForm';
-import { useObservationForm } from '../shared/useObservationForm';
+import { useSightForms } from './useSightForms';
 
-export function SightFormScreen() {
+/** With `sightId`, the form corrects that stored sight. */
+export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string } | undefined>) {
   const { t } = useTranslation('sights');
+  const { isRtl } = useLanguage();
   const navigation = useAppNavigation();
-  const observationState = useObservationForm();
-  const form = useForm('sextantReading', defineSextantFields(useUnits('depth').unit));
+  const dispatch = useAppDispatch();
+  const editedSight = useAppSelector(state =>
+    state.sightLog.sights.find(({ id }) => id === route.params?.sightId),
+  );
+  const { observationState, altitudeForm, conditionsForm, resetForms } = useSightForms(editedSight);
+  const { body, chosenPosition } = observationState;
+  const isPolaris = getBodyId(body) === POLARIS_ID;
+  const isMeridian = !isPolaris && altitudeForm.results.method.value === 'meridian';
+
+  function submitSight({ timeMs, position }: Observation, reading: SextantReading) {
+    const sight = {
+      id: editedSight?.id ?? nanoid(),
+      bodyId: getBodyId(body),
+      timeMs,
+      position,
+      reading,
+      meridianBearing: isMeridian ? altitudeForm.results.meridianBearing.value : null,
+      isExcluded: false,
+    };
+    const ownMotion = chosenPosition.source === 'gps' ? getFixMotion(chosenPosition.fix) : null;
+    dispatch(saveSight({ sight, ownMotion }));
+    resetForms();
+    navigation.goBack();
+  }
 
   return (
     <ObservationForm
       title={t('sight')}
-      submitLabel={t('reduce')}
+      submitLabel={t('plot')}
       observationState={observationState}
-      reading={form.values && createSextantReading(form.values)}
-      textbookReading={TEXTBOOK_SEXTANT_READING}
-      onValidate={form.submitForm}
-      onSubmit={params => navigation.navigate('SightWorking', params)}
+      reading={
+        altitudeForm.values &&
+        conditionsForm.values &&
+        createSextantReading(altitudeForm.values, conditionsForm.values)
+      }
+      forms={[altitudeForm, conditionsForm]}
+      onSubmit={submitSight}
+      onShowExample={observation =>
+        navigation.navigate('SightWorking', {
+          observation,
+          reading: TEXTBOOK_SEXTANT_READING,
+          meridianBearing: null,
+        })
+      }
     >
       <Section title={t('sextantAltitude')}>
-        <Grid>
-          <QuantityField label={t('degrees')} unit="°" {...form.getFieldProps('degrees')} />
-          <QuantityField label={t('minutes')} unit="′" {...form.getFieldProps('minutes')} />
-        </Grid>
+        {/* An angle reads degrees, then minutes, from left to right in both languages. */}
+        <View style={[styles.angle, isRtl && styles.reversed]}>
+          <View style={layout.fill}>
+            <QuantityField
+              label={t('degrees')}
+              unit="°"
+              {...altitudeForm.getFieldProps('degrees')}
+            />
+          </View>
+          <View style={layout.fill}>
+            <QuantityField
+              label={t('minutes')}
+              unit="′"
+              {...altitudeForm.getFieldProps('minutes')}
+            />
+          </View>
+        </View>
       </Section>
-      {hasDisc(observationState.body) && (
+      {hasDisc(body) && (
         <Segments
           label={t('limb')}
           options={LIMBS.map(value => ({ value, label: t(`limb.${value}`) }))}
-          {...form.getChoiceProps('limb')}
+          {...altitudeForm.getChoiceProps('limb')}
         />
       )}
-      <QuantityField label={t('indexError')} unit="′" {...form.getFieldProps('indexErrorArcmin')} />
+      {!isPolaris && (
+        <Segments
+          label={t('method')}
+          options={SIGHT_METHODS.map(value => ({ value, label: t(`method.${value}`) }))}
+          {...altitudeForm.getChoiceProps('method')}
+        />
+      )}
+      {isMeridian && (
+        <Segments
+          label={t('meridianBearing')}
+          options={MERIDIAN_BEARINGS.map(value => ({
+            value,
+            label: t(`meridianBearing.${value}`),
+          }))}
+          {...altitudeForm.getChoiceProps('meridianBearing')}
+        />
+      )}
+      <Section title={t('conditions')}>
+        <Grid>
+          <QuantityField
+            label={t('indexError')}
+            unit="′"
+            {...conditionsForm.getFieldProps('indexErrorArcmin')}
+          />
+          <QuantityField label={t('eyeHeight')} {...conditionsForm.getFieldProps('eyeHeightM')} />
+        </Grid>
+      </Section>
       <Segments
         label={t('indexSide')}
         options={INDEX_SIDES.map(value => ({ value, label: t(`indexSide.${value}`) }))}
-        {...form.getChoiceProps('indexSide')}
+        {...conditionsForm.getChoiceProps('indexSide')}
       />
-      <QuantityField label={t('eyeHeight')} {...form.getFieldProps('eyeHeightM')} />
+      <Grid>
+        <QuantityField
+          label={t('temperature')}
+          unit="°C"
+          {...conditionsForm.getFieldProps('temperatureC')}
+        />
+        <QuantityField label={t('pressure')} {...conditionsForm.getFieldProps('pressureHpa')} />
+      </Grid>
+      <AppText variant="caption" color="muted">
+        {t('atmosphereHint')}
+      </AppText>
     </ObservationForm>
   );
 }
+
+const styles = StyleSheet.create({
+  angle: { flexDirection: 'row', gap: SPACING.md },
+  reversed: { flexDirection: 'row-reverse' },
+});

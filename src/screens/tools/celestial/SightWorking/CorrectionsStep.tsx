@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import type {
-  AltitudeCorrections,
-  SextantReading,
+import {
+  computeRefractionFactor,
+  STANDARD_ATMOSPHERE,
+  type AltitudeCorrections,
+  type SextantReading,
 } from '../../../../domain/celestial/correctAltitude';
 import {
   formatArcmin,
   formatCorrection,
   formatDegreesMinutes,
 } from '../../../../domain/celestial/formatAngles';
+import { formatDecimal } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';
 import { WorkingStep } from '../shared/WorkingStep';
-
-const FORMULAS = ['Dip = 1.76′ × √h', 'R = 1′ / tan (Ha + 7.31 / (Ha + 4.4))'];
 
 interface CorrectionsStepProps {
   stepNumber: number;
@@ -29,7 +30,15 @@ export function CorrectionsStep({
   const { t } = useTranslation('sights');
   const height = useUnits('depth').formatText(reading.eyeHeightM, 1);
   const { indexCorrectionDeg, dipDeg, refractionDeg, semiDiameterDeg, parallaxDeg } = corrections;
-  const parallaxFormula = `P = HP × cos (Ha − R ± SD); HP = ${formatArcmin(horizontalParallaxDeg)}`;
+  const { temperatureC, pressureHpa } = reading.atmosphere ?? STANDARD_ATMOSPHERE;
+  const pressure = useUnits('pressure').formatText(pressureHpa, 1);
+  const temperature = `${formatDecimal(temperatureC, 0)}°C`;
+  const factorText = formatDecimal(computeRefractionFactor(reading.atmosphere), 2);
+  const formulas = [
+    'Dip = 1.76′ × √h',
+    `R = f × 1′ / tan (Ha + 7.31 / (Ha + 4.4)); f = ${factorText}`,
+  ];
+  const parallaxFormula = `P ≈ HP × cos (Ha − R ± SD); HP = ${formatArcmin(horizontalParallaxDeg)}`;
   const lines = [
     {
       symbol: 'Hs',
@@ -66,9 +75,9 @@ export function CorrectionsStep({
     <WorkingStep
       stepNumber={stepNumber}
       title={t('step.corrections')}
-      formulas={parallaxDeg === 0 ? FORMULAS : [...FORMULAS, parallaxFormula]}
+      formulas={parallaxDeg === 0 ? formulas : [...formulas, parallaxFormula]}
       lines={lines.filter(line => line !== false)}
-      explanation={t('step.correctionsHint')}
+      explanation={t('step.correctionsHint', { temperature, pressure })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
@@ -17,22 +17,24 @@ import { MoonPhaseCard } from './MoonPhaseCard';
 import { SkyPanel } from './SkyPanel';
 import { TwilightSection } from './TwilightSection';
 
-interface DayReportProps extends Position {
+interface DayReportProps {
+  position: Position;
   date: string;
   zone: ClockZone;
   onChangeDate(date: string): void;
 }
 
 export const DayReport = memo(function DayReport({
-  lat,
-  lon,
+  position,
   date,
   zone,
   onChangeDate,
 }: DayReportProps) {
   const { t } = useTranslation('celestial');
-  const skyDay = useMemo(() => computeSkyDay({ lat, lon }, date, zone), [lat, lon, date, zone]);
-  const { sunDay, moonDay, moonPhase } = skyDay;
+  const skyDay = useMemo(() => computeSkyDay(position, date, zone), [position, date, zone]);
+  // The sections below the fold cost most of the screen, so they follow its first commit.
+  const isComplete = useDeferredValue(true, false);
+  const { sunDay, moonDay, range } = skyDay;
   const { language } = useLanguage();
   const daylightMs = Math.round(sunDay.daylightMs / MINUTE_MS) * MINUTE_MS;
   return (
@@ -46,10 +48,14 @@ export const DayReport = memo(function DayReport({
           <ReadingRow label={t('daylight')} value={formatTimeSpan(daylightMs, language)} />
         </ListGroup>
       </BodySection>
-      <TwilightSection twilights={sunDay.twilights} zone={zone} />
-      <BodySection body="moon" day={moonDay} zone={zone}>
-        <MoonPhaseCard phase={moonPhase} zone={zone} isSouthUp={lat < 0} />
-      </BodySection>
+      {isComplete && (
+        <>
+          <TwilightSection twilights={sunDay.twilights} zone={zone} />
+          <BodySection body="moon" day={moonDay} zone={zone}>
+            <MoonPhaseCard range={range} zone={zone} isSouthUp={position.lat < 0} />
+          </BodySection>
+        </>
+      )}
       <AppText variant="caption" color="muted">
         {t('eventsNote')}
       </AppText>

@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
-import type { DailyMoonPhase, PrincipalPhase } from '../../../../domain/celestial/moonPhase';
+import { computeDailyMoonPhase, type PrincipalPhase } from '../../../../domain/celestial/moonPhase';
 import {
   formatClockOffset,
   formatClockTime,
@@ -10,6 +11,7 @@ import {
   type ClockZone,
 } from '../../../../domain/clockZone';
 import { formatDecimal, formatPercent } from '../../../../domain/text/formatNumbers';
+import type { TimeRange } from '../../../../domain/timeZones';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
@@ -18,13 +20,16 @@ import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
 import { MoonDisc } from '../../shared/moon/MoonDisc';
 
-interface PhaseProps<Phase> {
-  phase: Phase;
+interface PhaseViewProps {
   zone: ClockZone;
   isSouthUp: boolean;
 }
 
-function PrincipalPhaseTile({ phase, zone, isSouthUp }: PhaseProps<PrincipalPhase>) {
+function PrincipalPhaseTile({
+  phase,
+  zone,
+  isSouthUp,
+}: PhaseViewProps & { phase: PrincipalPhase }) {
   const { t } = useTranslation('celestial');
   const { language } = useLanguage();
   const { name, timeMs, elongationDeg } = phase;
@@ -47,7 +52,8 @@ function PrincipalPhaseTile({ phase, zone, isSouthUp }: PhaseProps<PrincipalPhas
   );
 }
 
-export function MoonPhaseCard({ phase, ...viewProps }: PhaseProps<DailyMoonPhase>) {
+export function MoonPhaseCard({ range, ...viewProps }: PhaseViewProps & { range: TimeRange }) {
+  const phase = useMemo(() => computeDailyMoonPhase(range), [range]);
   const { t } = useTranslation('celestial');
   const theme = useTheme();
   const colorStyle = {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { portCatalog } from '../../../../catalog/ports';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Pill } from '../../../../components/common/Pill';
 import { Screen } from '../../../../components/common/Screen';
 import { isDateSupported } from '../../../../domain/celestial/observation';
-import { getClockDate, getNauticalOffsetMinutes } from '../../../../domain/clockZone';
+import { getClockDate } from '../../../../domain/clockZone';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../../hooks/useNowMs';
@@ -16,32 +15,23 @@ import { layout } from '../../../../styles/layout';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
 import { PositionChooser } from '../../../shared/position/PositionChooser';
 import { UnsupportedDateNotice } from '../shared/UnsupportedDateNotice';
+import { useSkyView } from '../shared/useSkyView';
+import { ZoneRow } from '../shared/ZoneRow';
 import { DayReport } from './DayReport';
-import { ZoneRow, type ZoneChoice } from './ZoneRow';
-
-/** Keeps each GPS fix from recomputing the day. 0.01° of longitude is 2.4 s of time. */
-function roundCoordinate(angleDeg: number): number {
-  return Number(angleDeg.toFixed(2));
-}
 
 export function SunAndMoonScreen() {
-  const { t } = useTranslation(['celestial', 'sights']);
+  const { t } = useTranslation(['celestial', 'sights', 'starFix']);
   const navigation = useAppNavigation();
   const nowMs = useNowMs(MINUTE_MS);
   const chosenPosition = useChosenPosition();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const [zoneChoice, setZoneChoice] = useState<ZoneChoice>('default');
-  const { position, source, manualPosition } = chosenPosition;
-  const portId = source === 'manual' ? manualPosition?.portId : undefined;
-  const port = portId ? portCatalog.findById(portId) : undefined;
-  const defaultZone = port?.timeZone ?? getNauticalOffsetMinutes(position?.lon ?? 0);
-  const zone = zoneChoice === 'default' ? defaultZone : zoneChoice;
+  const { position, zone, isPort } = useSkyView(chosenPosition);
   const date = selectedDate ?? getClockDate(nowMs, zone);
 
   const links = (
     <View style={layout.wrappedRow}>
       <Pill label={t('almanac')} onPress={() => navigation.navigate('Almanac', { date })} />
-      <Pill label={t('sights:sightShort')} onPress={() => navigation.navigate('SightForm')} />
+      <Pill label={t('starFix:title')} onPress={() => navigation.navigate('Sights')} />
       <Pill label={t('sights:compass')} onPress={() => navigation.navigate('CompassForm')} />
     </View>
   );
@@ -58,15 +48,9 @@ export function SunAndMoonScreen() {
       )}
       {position && isDateSupported(date) && (
         <>
-          <DayReport
-            lat={roundCoordinate(position.lat)}
-            lon={roundCoordinate(position.lon)}
-            date={date}
-            zone={zone}
-            onChangeDate={setSelectedDate}
-          />
+          <DayReport position={position} date={date} zone={zone} onChangeDate={setSelectedDate} />
           <ListGroup>
-            <ZoneRow isPort={port !== undefined} value={zoneChoice} onChange={setZoneChoice} />
+            <ZoneRow isPort={isPort} />
           </ListGroup>
         </>
       )}

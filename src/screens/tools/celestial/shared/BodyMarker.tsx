@@ -5,8 +5,16 @@ import { hasDisc, type CelestialBody } from '../../../../domain/celestial/body';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
 
-const STAR_PATH = 'M0 -9L2.2 -2.2L9 0L2.2 2.2L0 9L-2.2 2.2L-9 0L-2.2 -2.2Z';
+export const STAR_PATH = 'M0 -9L2.2 -2.2L9 0L2.2 2.2L0 9L-2.2 2.2L-9 0L-2.2 -2.2Z';
 const HALO_SCALE = 2.6;
+
+/** Returns a circle as a subpath, so that many share one `Path`. */
+export function buildDotPath({ x, y }: Point, radius: number): string {
+  const radiusText = radius.toFixed(1);
+  const diameter = 2 * Number(radiusText);
+  const arc = `a${radiusText} ${radiusText} 0 1 0`;
+  return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} ${-diameter} 0`;
+}
 
 /** A glowing disc or star, as an SVG group. */
 export function BodyMarker({ body, center }: { body: CelestialBody; center: Point }) {

@@ -15,25 +15,23 @@ interface ObservationFormProps<Reading> {
   observationState: ObservationFormState;
   /** Null while a field in `children` is invalid. */
   reading: Reading | null;
-  textbookReading: Reading;
-  /** Shows the errors of the fields in `children`. */
-  onValidate(): void;
-  onSubmit(params: { observation: Observation; reading: Reading }): void;
+  /** The forms of the fields in `children`. */
+  forms: { submitForm(): unknown }[];
+  onSubmit(observation: Observation, reading: Reading): void;
+  onShowExample(observation: Observation): void;
   children: ReactNode;
 }
 
 export function ObservationForm<Reading>(props: ObservationFormProps<Reading>) {
-  const { title, submitLabel, observationState, reading, textbookReading, onSubmit, children } =
-    props;
+  const { title, submitLabel, observationState, reading, forms, onSubmit, children } = props;
   const { observation, form } = observationState;
   const { t } = useTranslation('sights');
   const isValid = observation !== null && reading !== null;
 
   function submitObservation() {
     Keyboard.dismiss();
-    form.submitForm();
-    props.onValidate();
-    if (isValid) onSubmit({ observation, reading });
+    for (const { submitForm } of [form, ...forms]) submitForm();
+    if (isValid) onSubmit(observation, reading);
   }
 
   const footer = (
@@ -55,7 +53,7 @@ export function ObservationForm<Reading>(props: ObservationFormProps<Reading>) {
         variant="text"
         icon="book-open-variant"
         label={t('showExample')}
-        onPress={() => onSubmit({ observation: TEXTBOOK_OBSERVATION, reading: textbookReading })}
+        onPress={() => props.onShowExample(TEXTBOOK_OBSERVATION)}
       />
     </Screen>
   );

@@ -6,12 +6,16 @@ import { createRange } from '../../../../domain/arrays';
 import { toRadians } from '../../../../domain/geodesy/angles';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
-import { buildMoonShadowPath, MOON_RADIUS, MOON_SURFACE_LAYERS } from './moonSurface';
+import { buildMoonShadowPath, getMoonSurfaceLayers, MOON_RADIUS } from './moonSurface';
 
 const HALO_RADIUS = 118;
+/** Up to this size, the disc has a few plain layers, since finer ones would not show. */
+const MAX_PLAIN_SIZE = 72;
 /** Overlapping shadows, a little apart, soften the terminator and leave some earthshine. */
-const SHADOW_OFFSETS_DEG = createRange(9).map(index => (index - 3) * 1.4);
-const SHADOW_OPACITY = 0.23;
+const SHADOWS = {
+  plain: { offsetsDeg: [-2, 4], opacity: 0.69 },
+  fine: { offsetsDeg: createRange(9).map(index => (index - 3) * 1.4), opacity: 0.23 },
+};
 
 interface MoonDiscProps {
   /** 0 at new moon, 90 at first quarter and 180 at full moon. */
@@ -31,6 +35,7 @@ export const MoonDisc = memo(function MoonDisc({
   const colors = SKY_COLORS[useTheme().name];
   const surfaceId = useSvgId();
   const haloId = useSvgId();
+  const detail = size <= MAX_PLAIN_SIZE ? 'plain' : 'fine';
   const isWaxing = elongationDeg < 180;
   const separationDeg = isWaxing ? elongationDeg : 360 - elongationDeg;
   const getIlluminatedFraction = (offsetDeg: number) =>
@@ -60,7 +65,7 @@ export const MoonDisc = memo(function MoonDisc({
       <G transform={`translate(${HALO_RADIUS} ${HALO_RADIUS}) rotate(${isSouthUp ? 180 : 0})`}>
         <Circle r={HALO_RADIUS} fill={`url(#${haloId})`} />
         <Circle r={MOON_RADIUS} fill={`url(#${surfaceId})`} />
-        {MOON_SURFACE_LAYERS.map(({ path, isDark, opacity }, index) => (
+        {getMoonSurfaceLayers(detail).map(({ path, isDark, opacity }, index) => (
           <Path
             key={index}
             d={path}
@@ -68,12 +73,12 @@ export const MoonDisc = memo(function MoonDisc({
             fillOpacity={opacity}
           />
         ))}
-        {SHADOW_OFFSETS_DEG.map(offsetDeg => (
+        {SHADOWS[detail].offsetsDeg.map(offsetDeg => (
           <Path
             key={offsetDeg}
             d={buildMoonShadowPath(getIlluminatedFraction(offsetDeg), isWaxing)}
             fill={colors.night}
-            fillOpacity={SHADOW_OPACITY}
+            fillOpacity={SHADOWS[detail].opacity}
           />
         ))}
       </G>

@@ -8,6 +8,7 @@ export const MOON_RADIUS = 100;
 const KM_PER_DEGREE = 30.3;
 const OUTLINE_POINT_COUNT = 22;
 const TYCHO_RAY_COUNT = 14;
+const SURFACE_SEED = 1969;
 
 /** Selenographic coordinates, with north and east positive. */
 type Feature = readonly [latDeg: number, lonDeg: number, diameterKm: number];
@@ -48,8 +49,9 @@ const RAYED_CRATERS: Record<string, Feature> = {
   stevinus: [-32, 54, 100],
 };
 
-const random = createSeededRandom(1969);
-const buildClosedCurve = line().curve(curveBasisClosed);
+type Random = () => number;
+
+const buildClosedCurve = line().curve(curveBasisClosed).digits(1);
 
 /** Returns the orthographic projection of the point `distanceKm` from a feature's centre. */
 function projectOffset(
@@ -65,6 +67,7 @@ function projectOffset(
 }
 
 function buildIrregularOutlines(
+  random: Random,
   features: Feature[],
   scale: number,
   pointCount = OUTLINE_POINT_COUNT,
@@ -80,16 +83,16 @@ function buildIrregularOutlines(
   return outlines.join('');
 }
 
-function buildMottling(featureCount: number, maxDiameterKm: number): string {
+function buildMottling(random: Random, featureCount: number, maxDiameterKm: number): string {
   const features = createRange(featureCount).map((): Feature => [
     140 * random() - 70,
     160 * random() - 80,
     maxDiameterKm * (0.25 + 0.75 * random() ** 2),
   ]);
-  return buildIrregularOutlines(features, 1, 5);
+  return buildIrregularOutlines(random, features, 1, 5);
 }
 
-function buildTychoRays(): string {
+function buildTychoRays(random: Random): string {
   const rays = createRange(TYCHO_RAY_COUNT).map(index => {
     const bearingRad = (2 * Math.PI * (index + random())) / TYCHO_RAY_COUNT;
     const tip = projectOffset(TYCHO, bearingRad, 450 + 700 * random());
@@ -105,21 +108,40 @@ const maria = Object.values(MARIA);
 const craters = Object.values(RAYED_CRATERS);
 
 /** Translucent outlines of several sizes give soft edges without an SVG filter. */
-export const MOON_SURFACE_LAYERS = [
-  ...[1.5, 1.3, 1.15, 1.05, 1, 0.92, 0.85, 0.7].map(scale => ({
-    path: buildIrregularOutlines(maria, scale),
+function buildFineLayers(random: Random) {
+  return [
+    ...[1.5, 1.3, 1.15, 1.05, 1, 0.92, 0.85, 0.7].map(scale => ({
+      path: buildIrregularOutlines(random, maria, scale),
+      isDark: true,
+      opacity: scale > 1.1 ? 0.06 : 0.12,
+    })),
+    { path: buildMottling(random, 110, 330), isDark: true, opacity: 0.08 },
+    { path: buildMottling(random, 70, 260), isDark: false, opacity: 0.07 },
+    { path: buildMottling(random, 90, 120), isDark: true, opacity: 0.12 },
+    { path: buildMottling(random, 90, 70), isDark: false, opacity: 0.35 },
+    { path: buildTychoRays(random), isDark: false, opacity: 0.3 },
+    { path: buildIrregularOutlines(random, craters, 3.2), isDark: false, opacity: 0.13 },
+    { path: buildIrregularOutlines(random, craters, 1.8), isDark: false, opacity: 0.2 },
+    { path: buildIrregularOutlines(random, craters, 0.8), isDark: false, opacity: 0.7 },
+  ];
+}
+
+function buildPlainLayers(random: Random) {
+  return [1.2, 0.9].map(scale => ({
+    path: buildIrregularOutlines(random, maria, scale, 7),
     isDark: true,
-    opacity: scale > 1.1 ? 0.06 : 0.12,
-  })),
-  { path: buildMottling(110, 330), isDark: true, opacity: 0.08 },
-  { path: buildMottling(70, 260), isDark: false, opacity: 0.07 },
-  { path: buildMottling(90, 120), isDark: true, opacity: 0.12 },
-  { path: buildMottling(90, 70), isDark: false, opacity: 0.35 },
-  { path: buildTychoRays(), isDark: false, opacity: 0.3 },
-  { path: buildIrregularOutlines(craters, 3.2), isDark: false, opacity: 0.13 },
-  { path: buildIrregularOutlines(craters, 1.8), isDark: false, opacity: 0.2 },
-  { path: buildIrregularOutlines(craters, 0.8), isDark: false, opacity: 0.7 },
-];
+    opacity: 0.3,
+  }));
+}
+
+const LAYER_BUILDERS = { plain: buildPlainLayers, fine: buildFineLayers };
+type SurfaceDetail = keyof typeof LAYER_BUILDERS;
+const layerCache: Partial<Record<SurfaceDetail, ReturnType<typeof buildFineLayers>>> = {};
+
+/** Builds the layers on first use, so that a small disc does not pay for a large one's. */
+export function getMoonSurfaceLayers(detail: SurfaceDetail) {
+  return (layerCache[detail] ??= LAYER_BUILDERS[detail](createSeededRandom(SURFACE_SEED)));
+}
 
 /** Returns the unlit part of the disc. The terminator is a half ellipse. */
 export function buildMoonShadowPath(illuminatedFraction: number, isWaxing: boolean): string {

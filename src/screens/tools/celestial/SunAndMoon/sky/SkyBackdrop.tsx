@@ -1,20 +1,12 @@
 import { memo } from 'react';
-import {
-  Circle,
-  Defs,
-  G,
-  Line,
-  LinearGradient,
-  RadialGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import { Defs, G, Line, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import { createRange } from '../../../../../domain/arrays';
 import type { SunDay } from '../../../../../domain/celestial/computeSunDay';
 import { createSeededRandom } from '../../../../../domain/random';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
+import { buildDotPath } from '../../shared/BodyMarker';
 import { CHART_WIDTH, PLOT_HEIGHT, type SkyChartScale } from './skyChartScale';
 
 const STAR_COUNT = 90;
@@ -25,7 +17,7 @@ const random = createSeededRandom(57);
 const STARS = createRange(STAR_COUNT).map(() => ({
   x: random() * CHART_WIDTH,
   heightFraction: random(),
-  brightness: 0.35 + 0.6 * random(),
+  radius: 0.35 + 0.6 * random(),
 }));
 
 /** The bands of day, twilight and night, with the sea below the horizon, as an SVG group. */
@@ -75,16 +67,15 @@ export const SkyBackdrop = memo(function SkyBackdrop({
           fill={level === 'day' ? `url(#${daylightId})` : colors[level]}
         />
       ))}
-      {visibleStars.map(({ x, heightFraction, brightness }) => (
-        <Circle
-          key={x}
-          cx={x}
-          cy={heightFraction * horizonY}
-          r={brightness}
-          fill={colors.label}
-          opacity={brightness}
-        />
-      ))}
+      <Path
+        d={visibleStars
+          .map(({ x, heightFraction, radius }) =>
+            buildDotPath({ x, y: heightFraction * horizonY }, radius),
+          )
+          .join('')}
+        fill={colors.label}
+        fillOpacity={0.75}
+      />
       {crossings.map(({ timeMs }) => (
         <Rect
           key={timeMs}

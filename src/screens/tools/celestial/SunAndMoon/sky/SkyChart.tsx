@@ -20,6 +20,8 @@ import {
 const AXIS_HEIGHT = 24;
 const AXIS_HOURS = [3, 6, 9, 12, 15, 18, 21];
 const LABEL_MARGIN = 22;
+/** In polar night, the passage's label would otherwise lie on the horizon. */
+const HORIZON_CLEARANCE = 12;
 /** Keeps each label clear of the Sun's path. */
 const EVENT_LABEL_OFFSETS = {
   rise: { x: 19, y: 14 },
@@ -59,13 +61,16 @@ function buildEventLabels(
 ): DiagramLabel[] {
   // On a short day there is no room between sunrise and sunset, so their labels go outside.
   const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 4 * LABEL_MARGIN;
+  const horizonY = scale.getY(0);
   return sunDay.events.map(({ kind, timeMs, altitudeDeg }) => {
     const offsetScale = isDayShort ? -1 : 1;
     const offset = EVENT_LABEL_OFFSETS[kind];
     const x = scale.getX(timeMs) + offset.x * offsetScale;
+    const y = scale.getY(altitudeDeg) + offset.y;
+    const isOnHorizon = Math.abs(y - horizonY) < HORIZON_CLEARANCE;
     return {
       x: Math.min(Math.max(x, LABEL_MARGIN), CHART_WIDTH - LABEL_MARGIN),
-      y: scale.getY(altitudeDeg) + offset.y,
+      y: isOnHorizon ? horizonY - HORIZON_CLEARANCE : y,
       text: formatClockTime(timeMs, zone),
       color,
     };

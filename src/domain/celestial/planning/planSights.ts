@@ -1,0 +1,42 @@
+import { normalizeSignedAngle } from '../../geodesy/angles';
+import type { Position } from '../../geodesy/position';
+import { PLANETS, type CelestialBody } from '../body';
+import { computeSkyPosition, type SkyPosition } from '../computeSkyPosition';
+import type { Star } from '../star';
+import { chooseBestStars } from './chooseBestStars';
+import { findSightTwilight, type SightTwilight } from './findSightTwilight';
+
+export type SkyBody<Body = CelestialBody> = SkyPosition & { body: Body };
+
+export interface SightPlan {
+  twilight: SightTwilight | null;
+  /** The time of the positions: the civil limit of a twilight to come, and otherwise the present. */
+  timeMs: number;
+  sun: SkyPosition;
+  /** The Moon, planets and stars above the horizon. */
+  bodies: SkyBody[];
+  /** In the order in which to take them, from the east. They stay the same throughout a twilight. */
+  bestStars: SkyBody<Star>[];
+}
+
+function measureAngleFromEastDeg({ azimuthDeg }: SkyPosition): number {
+  return Math.abs(normalizeSignedAngle(azimuthDeg - 90));
+}
+
+export function planSights(stars: readonly Star[], position: Position, nowMs: number): SightPlan {
+  const locateBodies = <Body extends CelestialBody>(bodies: readonly Body[], atMs: number) =>
+    bodies.map(body => ({ body, ...computeSkyPosition(body, position, atMs) }));
+  const twilight = findSightTwilight(position, nowMs);
+  const timeMs = twilight && nowMs < twilight.startMs ? twilight.civilMs : nowMs;
+  const bestStars = chooseBestStars(twilight ? locateBodies(stars, twilight.civilMs) : [])
+    .sort((left, right) => measureAngleFromEastDeg(left) - measureAngleFromEastDeg(right))
+    .map(({ body }) => body);
+  const bodies = locateBodies<CelestialBody>(['moon', ...PLANETS, ...stars], timeMs);
+  return {
+    twilight,
+    timeMs,
+    sun: computeSkyPosition('sun', position, timeMs),
+    bodies: bodies.filter(({ altitudeDeg }) => altitudeDeg > 0),
+    bestStars: locateBodies(bestStars, timeMs),
+  };
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/common/Notice';
+import { Pill } from '../../../../components/common/Pill';
+import { Segments } from '../../../../components/common/Segments';
+import { QuantityField } from '../../../../components/fields/QuantityField';
+import { formatEastWest } from '../../../../domain/celestial/formatAngles';
+import { VARIATION_FIELDS, VARIATION_SIDES } from '../../../../domain/celestial/observationFields';
+import {
+  computeVariationDeg,
+  isMagneticModelValid,
+  MAGNETIC_MODEL_YEARS,
+} from '../../../../domain/celestial/variation';
+import { useForm } from '../../../../hooks/useForm';
+import type { ObservationFormState } from '../shared/useObservationForm';
+
+/** The variation follows the World Magnetic Model until the user changes it. */
+export function useVariationForm({ chosenPosition, observation, nowMs }: ObservationFormState) {
+  const timeMs = observation?.timeMs ?? nowMs;
+  const modelDeg = chosenPosition.position && computeVariationDeg(chosenPosition.position, timeMs);
+  const modelTexts = {
+    variationDeg: modelDeg === null ? '' : Math.abs(modelDeg).toFixed(1),
+    variationSide: (modelDeg ?? 0) < 0 ? 'west' : 'east',
+  };
+  const form = useForm('variation', VARIATION_FIELDS, modelTexts);
+  const isEdited =
+    form.texts.variationDeg !== modelTexts.variationDeg ||
+    form.texts.variationSide !== modelTexts.variationSide;
+  return { form, modelDeg, isEdited, isModelValid: isMagneticModelValid(timeMs) };
+}
+
+export function VariationFields({
+  form,
+  modelDeg,
+  isEdited,
+  isModelValid,
+}: ReturnType<typeof useVariationForm>) {
+  const { t } = useTranslation('sights');
+  const hasModel = modelDeg !== null;
+  return (
+    <>
+      {!isModelValid && (
+        <Notice
+          tone="warning"
+          title={t('variation.expired')}
+          message={t('variation.expiredHint', MAGNETIC_MODEL_YEARS)}
+        />
+      )}
+      <QuantityField
+        label={t('variation')}
+        unit="°"
+        hint={hasModel ? t('variation.model', { angle: formatEastWest(modelDeg) }) : undefined}
+        trailing={
+          hasModel && isEdited ? (
+            <Pill label={t('variation.reset')} onPress={form.resetForm} />
+          ) : undefined
+        }
+        {...form.getFieldProps('variationDeg')}
+      />
+      <Segments
+        label={t('variationSide')}
+        options={VARIATION_SIDES.map(value => ({ value, label: t(`variationSide.${value}`) }))}
+        {...form.getChoiceProps('variationSide')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { computeBodyPosition } from '../../../../domain/celestial/computeBodyPosition';
+import { STANDARD_ATMOSPHERE } from '../../../../domain/celestial/correctAltitude';
+import type { StoredSight } from '../../../../domain/celestial/fix/sightLog';
+import { ARCMIN_PER_DEGREE } from '../../../../domain/celestial/formatAngles';
+import type { MeridianBearing } from '../../../../domain/celestial/meridianAltitude';
+import type { Observation } from '../../../../domain/celestial/observation';
+import {
+  ALTITUDE_FIELDS,
+  defineConditionFields,
+} from '../../../../domain/celestial/observationFields';
+import { roundDecimal } from '../../../../domain/text/formatNumbers';
+import { useForm } from '../../../../hooks/useForm';
+import { useUnits } from '../../../../hooks/useUnits';
+import { getSightDraftIds } from '../shared/sightDrafts';
+import { useObservationForm } from '../shared/useObservationForm';
+
+function formatInput(value: number): string {
+  return String(roundDecimal(value, 2));
+}
+
+function predictBearing({ body, position, timeMs }: Observation): MeridianBearing {
+  return computeBodyPosition(body, timeMs).decDeg > position.lat ? 'north' : 'south';
+}
+
+function formatAltitudeTexts({ reading, meridianBearing }: StoredSight) {
+  return {
+    degrees: formatInput(Math.floor(reading.sextantAltitudeDeg)),
+    minutes: formatInput((reading.sextantAltitudeDeg % 1) * ARCMIN_PER_DEGREE),
+    limb: reading.limb,
+    ...(meridianBearing && { method: 'meridian', meridianBearing }),
+  };
+}
+
+/** The three parts of the sight form, empty or filled from `editedSight`. */
+export function useSightForms(editedSight: StoredSight | undefined) {
+  const height = useUnits('depth');
+  const pressure = useUnits('pressure');
+  const draftIds = getSightDraftIds(editedSight?.id);
+  const observationState = useObservationForm(draftIds.observation, editedSight);
+  const { observation } = observationState;
+
+  function formatConditionTexts({ reading }: StoredSight) {
+    const { temperatureC, pressureHpa } = reading.atmosphere ?? STANDARD_ATMOSPHERE;
+    return {
+      indexErrorArcmin: formatInput(Math.abs(reading.indexErrorArcmin)),
+      indexSide: reading.indexErrorArcmin < 0 ? 'off' : 'on',
+      eyeHeightM: formatInput(height.convertToDisplay(reading.eyeHeightM)),
+      temperatureC: formatInput(temperatureC),
+      pressureHpa: formatInput(pressure.convertToDisplay(pressureHpa)),
+    };
+  }
+
+  const altitudeForm = useForm(draftIds.altitude, ALTITUDE_FIELDS, {
+    ...(observation && { meridianBearing: predictBearing(observation) }),
+    ...(editedSight && formatAltitudeTexts(editedSight)),
+  });
+  const conditionsForm = useForm(
+    draftIds.conditions,
+    defineConditionFields(height.unit, pressure.unit),
+    editedSight && formatConditionTexts(editedSight),
+  );
+
+  /** Keeps what the next sight shares with a new one: the conditions and a picked date. */
+  function resetForms() {
+    const { form } = observationState;
+    form.resetForm();
+    altitudeForm.resetForm();
+    if (editedSight) {
+      conditionsForm.resetForm();
+    } else if (form.texts.datePickedOn) {
+      form.setText('date', form.texts.date);
+      form.setText('datePickedOn', form.texts.datePickedOn);
+    }
+  }
+
+  return { observationState, altitudeForm, conditionsForm, resetForms };
+}

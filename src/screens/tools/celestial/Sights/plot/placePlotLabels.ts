@@ -1,0 +1,132 @@
+import type { DiagramLabel } from '../../../../../components/diagrams/Diagram';
+import { getPolarPoint, type Point } from '../../../../../components/diagrams/polarGeometry';
+import { createRange } from '../../../../../domain/arrays';
+import { normalizeBearing, toRadians } from '../../../../../domain/geodesy/angles';
+import { SHEET_HEIGHT, SHEET_WIDTH } from './plottingSheet';
+
+export const CALLOUT_SIZE = { width: 112, height: 42 };
+/** The part of the sheet that the labels of latitude and longitude leave free. */
+const FREE_BOX = { left: 52, right: SHEET_WIDTH, top: 0, bottom: SHEET_HEIGHT - 20 };
+const CHARACTER_WIDTH = 6;
+const LINE_LABEL_GAP = 10;
+/** More clearance than this is no better, so that an earlier candidate wins. */
+const AMPLE_CLEARANCE = 12;
+const DR_LABEL_DISTANCE = 20;
+const MIN_EDGE_CLEARANCE = 5;
+const BEARINGS_DEG = [90, 270, 45, 315, 135, 225, 0, 180];
+const LINE_OFFSETS = createRange(12).flatMap(index => [30 + 16 * index, -30 - 16 * index]);
+const SAMPLE_FRACTIONS = createRange(7).map(index => index / 6);
+
+export interface PlottedLine {
+  terminalPoint: Point;
+  azimuthDeg: number;
+  text: string;
+  color: string;
+}
+
+function measureLineDistance({ x, y }: Point, { terminalPoint, azimuthDeg }: PlottedLine): number {
+  const azimuthRad = toRadians(azimuthDeg);
+  return Math.abs(
+    (x - terminalPoint.x) * Math.sin(azimuthRad) - (y - terminalPoint.y) * Math.cos(azimuthRad),
+  );
+}
+
+function sampleCallout({ x, y }: Point): Point[] {
+  return SAMPLE_FRACTIONS.flatMap(fraction =>
+    [-0.5, -0.25, 0, 0.25, 0.5].map(down => ({
+      x: x + (fraction - 0.5) * CALLOUT_SIZE.width,
+      y: y + down * CALLOUT_SIZE.height,
+    })),
+  );
+}
+
+function listCalloutCenters({ x, y }: Point): Point[] {
+  return [16, 30, 44].flatMap(gap =>
+    BEARINGS_DEG.map(toRadians).map(bearingRad => ({
+      x: x + Math.round(Math.sin(bearingRad)) * (CALLOUT_SIZE.width / 2 + gap),
+      y: y - Math.round(Math.cos(bearingRad)) * (CALLOUT_SIZE.height / 2 + gap),
+    })),
+  );
+}
+
+/** Places the fix's callout, "DR" and each line's name in turn, where each has the most room. */
+export function placePlotLabels(
+  lines: readonly PlottedLine[],
+  drPoint: Point,
+  fixPoint: Point | null,
+) {
+  const endPoints = [fixPoint ?? drPoint, ...lines.map(line => line.terminalPoint)];
+  const occupiedPoints = endPoints.flatMap(({ x, y }) =>
+    SAMPLE_FRACTIONS.map(fraction => ({
+      x: drPoint.x + fraction * (x - drPoint.x),
+      y: drPoint.y + fraction * (y - drPoint.y),
+    })),
+  );
+
+  /** Covering a mark or leaving the sheet counts for more than covering one of `avoidedLines`. */
+  function scorePoints(points: Point[], avoidedLines: readonly PlottedLine[]): number {
+    const { left, right, top, bottom } = FREE_BOX;
+    const measureClearance = (listDistances: (point: Point) => number[]) =>
+      Math.min(AMPLE_CLEARANCE, ...points.map(point => Math.min(...listDistances(point))));
+    const edgeClearance = measureClearance(({ x, y }) => [
+      x - left,
+      right - x,
+      y - top,
+      bottom - y,
+    ]);
+    const markClearance = measureClearance(({ x, y }) =>
+      occupiedPoints.map(other => Math.hypot(x - other.x, y - other.y)),
+    );
+    const lineClearance = measureClearance(point =>
+      avoidedLines.map(line => measureLineDistance(point, line)),
+    );
+    return 10 * Math.min(MIN_EDGE_CLEARANCE, edgeClearance) + 2 * markClearance + lineClearance;
+  }
+
+  function claimBestCenter(
+    centers: Point[],
+    samplePoints: (center: Point) => Point[],
+    avoidedLines = lines,
+  ): Point {
+    const best = centers
+      .map(center => ({ center, score: scorePoints(samplePoints(center), avoidedLines) }))
+      .reduce((left, right) => (right.score > left.score ? right : left));
+    occupiedPoints.push(...samplePoints(best.center));
+    return best.center;
+  }
+
+  function placeLineLabel(line: PlottedLine): DiagramLabel {
+    const { terminalPoint, azimuthDeg, text, color } = line;
+    const rotationDeg = (normalizeBearing(azimuthDeg + 90) % 180) - 90;
+    const moveAlongLine = (point: Point, distance: number) =>
+      getPolarPoint(point, distance, rotationDeg + 90);
+    const centers = [LINE_LABEL_GAP, -LINE_LABEL_GAP].flatMap(gap =>
+      LINE_OFFSETS.map(offset =>
+        moveAlongLine(getPolarPoint(terminalPoint, gap, rotationDeg), offset),
+      ),
+    );
+    const sampleText = (center: Point) =>
+      SAMPLE_FRACTIONS.map(fraction =>
+        moveAlongLine(center, (fraction - 0.5) * text.length * CHARACTER_WIDTH),
+      );
+    const otherLines = lines.filter(other => other !== line);
+    return {
+      ...claimBestCenter(centers, sampleText, otherLines),
+      text,
+      color,
+      rotationDeg,
+      width: SHEET_WIDTH,
+    };
+  }
+
+  return {
+    calloutCenter: fixPoint && claimBestCenter(listCalloutCenters(fixPoint), sampleCallout),
+    drLabelCenter: claimBestCenter(
+      BEARINGS_DEG.map(bearingDeg => getPolarPoint(drPoint, DR_LABEL_DISTANCE, bearingDeg)),
+      center => [center],
+    ),
+    lineLabels: lines
+      .filter((line, index) => lines.findIndex(({ text }) => text === line.text) === index)
+      .map(placeLineLabel),
+  };
+}

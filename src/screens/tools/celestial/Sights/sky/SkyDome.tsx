@@ -1,0 +1,195 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { useTextScale } from '../../../../../components/common/useTextScale';
+import { BearingScale } from '../../../../../components/diagrams/BearingScale';
+import { Diagram } from '../../../../../components/diagrams/Diagram';
+import { getPolarPoint, type Point } from '../../../../../components/diagrams/polarGeometry';
+import { useSvgId } from '../../../../../components/diagrams/useSvgId';
+import type { CelestialBody } from '../../../../../domain/celestial/body';
+import type { SightPlan } from '../../../../../domain/celestial/planning/planSights';
+import { POLARIS_ID } from '../../../../../domain/celestial/polarisLatitude';
+import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone';
+import { SKY_COLORS } from '../../../../../styles/skyColors';
+import { useTheme } from '../../../../../styles/theme';
+import { buildSegmentPath } from '../../shared/AzimuthRose';
+import { BodyMarker, buildDotPath, STAR_PATH } from '../../shared/BodyMarker';
+import { useBodyName } from '../../shared/useBodyName';
+import { useBodyColor } from '../useBodyColor';
+import { placeDomeLabels, type DomeLabel } from './placeDomeLabels';
+
+const SCALE_MARGIN = 30;
+const RING_ALTITUDES_DEG = [30, 60];
+const BEST_STAR_RADIUS = 12;
+/** Beyond this, the longest names do not fit beside their stars. */
+const MAX_LABEL_SCALE = 1.4;
+/** The dome names one body, brightest first, for each such length of its diameter. */
+const DIAMETER_PER_NAME = 22;
+/** The glow is drawn while the Sun is above this. */
+const MIN_GLOW_ALTITUDE_DEG = -18;
+
+/** The Moon and planets are drawn and ranked like the brightest stars. */
+function getMagnitude(body: CelestialBody): number {
+  return typeof body === 'string' ? -1 : body.magnitude;
+}
+
+/** Polaris is faint, but is always worth naming. */
+function getNamingRank(body: CelestialBody): number {
+  return typeof body !== 'string' && body.id === POLARIS_ID ? 0 : getMagnitude(body);
+}
+
+function sampleSpoke(center: Point, end: Point): Point[] {
+  return [0.1, 0.3, 0.5, 0.7].map(fraction => ({
+    x: center.x + fraction * (end.x - center.x),
+    y: center.y + fraction * (end.y - center.y),
+  }));
+}
+
+interface DomeGroundProps {
+  center: Point;
+  radius: number;
+  sun: SightPlan['sun'];
+}
+
+function DomeGround({ center, radius, sun }: DomeGroundProps) {
+  const { name, colors } = useTheme();
+  const skyColors = SKY_COLORS[name];
+  const skyId = useSvgId();
+  const glowId = useSvgId();
+  const glowCenter = getPolarPoint(center, 1.3 * radius, sun.azimuthDeg);
+  const circleProps = { cx: center.x, cy: center.y, r: radius };
+  return (
+    <G>
+      <Defs>
+        <RadialGradient id={skyId}>
+          <Stop offset={0.1} stopColor={skyColors.zenith} />
+          <Stop offset={0.85} stopColor={skyColors.dome} />
+          <Stop offset={1} stopColor={skyColors.domeHorizon} />
+        </RadialGradient>
+        <RadialGradient
+          id={glowId}
+          gradientUnits="userSpaceOnUse"
+          cx={glowCenter.x}
+          cy={glowCenter.y}
+          r={0.9 * radius}
+        >
+          <Stop offset={0.33} stopColor={skyColors.afterglow} />
+          <Stop offset={0.56} stopColor={skyColors.afterglowEdge} stopOpacity={0.5} />
+          <Stop offset={1} stopColor={skyColors.civil} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle {...circleProps} fill={`url(#${skyId})`} stroke={colors.muted} strokeOpacity={0.7} />
+      {sun.altitudeDeg > MIN_GLOW_ALTITUDE_DEG && (
+        <Circle {...circleProps} fill={`url(#${glowId})`} />
+      )}
+      <Path
+        d={RING_ALTITUDES_DEG.map(altitudeDeg =>
+          buildDotPath(center, radius * (1 - altitudeDeg / 90)),
+        ).join('')}
+        fill="none"
+        stroke={skyColors.label}
+        strokeOpacity={0.14}
+      />
+      <BearingScale center={center} radius={radius} color={colors.muted} labelStepDeg={30} />
+    </G>
+  );
+}
+
+interface SkyDomeProps {
+  plan: SightPlan;
+  size: number;
+  zone: ClockZone;
+  coloredBodyIds: readonly string[];
+}
+
+/** The sky as on a star finder: north up, east to the right, and the zenith at the centre. */
+export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
+  const { t } = useTranslation('starFix');
+  const { name, colors } = useTheme();
+  const skyColors = SKY_COLORS[name];
+  const getBodyName = useBodyName();
+  const getBodyColor = useBodyColor(coloredBodyIds);
+  const textScale = Math.min(useTextScale(), MAX_LABEL_SCALE);
+  const center = { x: size / 2, y: size / 2 };
+  const radius = size / 2 - SCALE_MARGIN;
+  const projectBody = ({ altitudeDeg, azimuthDeg }: { altitudeDeg: number; azimuthDeg: number }) =>
+    getPolarPoint(center, radius * (1 - altitudeDeg / 90), azimuthDeg);
+  const bestStars = plan.bestStars.map(star => ({ body: star.body, ...projectBody(star) }));
+  const otherBodies = plan.bodies
+    .filter(({ body }) => bestStars.every(star => star.body !== body))
+    .sort((left, right) => getNamingRank(left.body) - getNamingRank(right.body))
+    .map(skyBody => ({
+      body: skyBody.body,
+      ...projectBody(skyBody),
+      markerRadius: skyBody.body === 'moon' ? 7 : 2.6 - 0.55 * getMagnitude(skyBody.body),
+    }));
+  const moon = otherBodies.find(({ body }) => body === 'moon');
+  const minorStyle = { fontSize: 11 * textScale, weight: 'regular', isOptional: true } as const;
+  const labels: DomeLabel[] = [
+    ...bestStars.map(({ body, ...point }) => ({
+      ...point,
+      text: getBodyName(body),
+      color: getBodyColor(body),
+      fontSize: 13 * textScale,
+      markerRadius: BEST_STAR_RADIUS,
+    })),
+    ...otherBodies
+      .slice(0, Math.floor((2 * radius) / DIAMETER_PER_NAME))
+      .map(({ body, ...marker }) => ({
+        ...marker,
+        ...minorStyle,
+        text: getBodyName(body),
+        color: colors.onSlate,
+      })),
+    ...bestStars
+      .flatMap(star => sampleSpoke(center, star))
+      .map(point => ({ ...point, ...minorStyle, text: '', color: colors.muted, markerRadius: 1 })),
+    ...RING_ALTITUDES_DEG.map(altitudeDeg => ({
+      ...projectBody({ altitudeDeg, azimuthDeg: 180 }),
+      ...minorStyle,
+      text: `${altitudeDeg}°`,
+      color: colors.muted,
+      markerRadius: 0,
+    })),
+  ];
+
+  return (
+    <Diagram
+      width={size}
+      height={size}
+      description={t('skyDescription', { time: formatClockTime(plan.timeMs, zone) })}
+      labels={placeDomeLabels(labels, size / 2, radius)}
+      isTextSizeFixed
+      style={[styles.dome, { width: size }]}
+    >
+      <DomeGround center={center} radius={radius} sun={plan.sun} />
+      <Path
+        d={otherBodies.map(marker => buildDotPath(marker, 2.4 * marker.markerRadius)).join('')}
+        fill={skyColors.label}
+        fillOpacity={0.09}
+      />
+      <Path
+        d={otherBodies.map(marker => buildDotPath(marker, marker.markerRadius)).join('')}
+        fill={skyColors.label}
+      />
+      {moon && <BodyMarker body="moon" center={moon} />}
+      {bestStars.map(star => (
+        <G key={star.body.id} stroke={getBodyColor(star.body)} strokeWidth={1.5}>
+          <Path d={buildSegmentPath(center, star)} strokeDasharray="2 4" />
+          <G transform={`translate(${star.x} ${star.y})`}>
+            <Circle
+              r={BEST_STAR_RADIUS}
+              fill={skyColors.dome}
+              strokeWidth={9}
+              strokeOpacity={0.14}
+            />
+            <Circle r={BEST_STAR_RADIUS} fill={getBodyColor(star.body)} fillOpacity={0.2} />
+            <Path d={STAR_PATH} fill={skyColors.label} stroke="none" />
+          </G>
+        </G>
+      ))}
+    </Diagram>
+  );
+}
+
+const styles = StyleSheet.create({ dome: { alignSelf: 'center' } });

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import type { CelestialBody } from '../../../../domain/celestial/body';
+import { useLanguage } from '../../../../i18n/useLanguage';
+
+export function useBodyName(): (body: CelestialBody) => string {
+  const { t } = useTranslation('celestial');
+  const { getText } = useLanguage();
+  return body => (typeof body === 'string' ? t(`body.${body}`) : getText(body, 'name'));
+}
