@@ -1,7 +1,7 @@
-import { unparse } from 'papaparse';
 import { getLocalizedText, type Language } from '../language';
 import { localizeCitation } from '../rules/localizeCitation';
 import type { StudyFigureReference } from '../studyFigure';
+import { formatCsv } from '../text/formatCsv';
 import type { ChallengeResults } from './challengeResults';
 import { markAnswers, type MarkedAnswer } from './classReport';
 
@@ -16,9 +16,6 @@ const QUESTION_COLUMNS = [
   'players',
 ] as const;
 const ANSWER_COLUMNS = ['nickname', 'number', 'source', 'choice', 'mark'] as const;
-
-/** Without it, Excel does not read Arabic as UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 type Column = (typeof PLAYER_COLUMNS | typeof QUESTION_COLUMNS | typeof ANSWER_COLUMNS)[number];
 
@@ -45,7 +42,7 @@ export function formatResultsCsv(
     index + 1,
     localizeCitation(question.citation, language),
     getLocalizedText(question, 'prompt', language),
-    question.figure && getFigureName(question.figure),
+    question.figure ? getFigureName(question.figure) : '',
     getLocalizedText(question, 'answer', language),
     question.totalCount - question.correctCount,
     question.totalCount,
@@ -55,11 +52,11 @@ export function formatResultsCsv(
       sheet.nick,
       index + 1,
       localizeCitation(question.citation, language),
-      chosenOption && getLocalizedText(chosenOption, 'text', language),
+      chosenOption ? getLocalizedText(chosenOption, 'text', language) : '',
       getMarkName(mark),
     ]),
   );
-  const rows = [
+  return formatCsv([
     PLAYER_COLUMNS.map(getHeading),
     ...playerRows,
     [],
@@ -68,7 +65,5 @@ export function formatResultsCsv(
     [],
     ANSWER_COLUMNS.map(getHeading),
     ...answerRows,
-  ];
-  // A nickname such as "=1+1" must stay text in a spreadsheet.
-  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: true });
+  ]);
 }
