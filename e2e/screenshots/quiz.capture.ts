@@ -57,6 +57,12 @@ test('UK-style mock', async ({ page }) => {
   await page.clock.setSystemTime(Date.now() + HOUR_MS);
   await page.getByRole('heading', { name: 'Not passed' }).waitFor();
   await captureScreen(page, 'exam-uk-result');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Stats');
+  const formatOption = page.getByRole('radio', { name: 'UK-style mock' });
+  await formatOption.click();
+  await formatOption.evaluate(element => element.scrollIntoView());
+  await captureScreen(page, 'exam-uk-trend');
 });
 
 test('built quiz', async ({ page }) => {

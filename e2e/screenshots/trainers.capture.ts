@@ -46,6 +46,23 @@ test('oral examiner', async ({ page }) => {
   await captureScreen(page, 'oral-missed');
 });
 
+test('oral topics and reports', async ({ page }) => {
+  await dispatchAction(
+    page,
+    saveOralSession(createOralSession('emergencies', ['emergencies-001'])),
+  );
+  await openTab(page, 'Quiz');
+  await pressButton(page, 'Oral examiner');
+  await page.getByRole('radio', { name: 'Full length' }).click();
+  await captureScreen(page, 'oral-full-length');
+  await pressButton(page, 'Resume practice');
+  await captureScreen(page, 'oral-emergency');
+  await completeOral(page);
+  await pressButton(page, 'Done');
+  await getShownText(page, 'Your reports').evaluate(element => element.scrollIntoView());
+  await captureScreen(page, 'oral-reports');
+});
+
 test('radar plotting', async ({ page }) => {
   await openBookPlot(page);
   await captureScreen(page, 'plotting-problem');

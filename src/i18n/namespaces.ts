@@ -54,6 +54,7 @@ import { shapesMessages } from './messages/shapes';
 import { shellMessages } from './messages/shell';
 import { shipMessages } from './messages/ship';
 import { sightsMessages } from './messages/sights';
+import { signalsTestMessages } from './messages/signalsTest';
 import { simulatorMessages } from './messages/simulator';
 import { soundsMessages } from './messages/sounds';
 import { starFixMessages } from './messages/starFix';
@@ -100,6 +101,7 @@ export const NAMESPACES = {
   morse: morseMessages,
   notifications: notificationsMessages,
   oral: oralMessages,
+  signalsTest: signalsTestMessages,
   ownPosition: ownPositionMessages,
   passages: passagesMessages,
   plan: planMessages,

@@ -38,6 +38,7 @@ import { trainerStatsSlice } from './progress/trainerStatsSlice';
 import { quizzesSlice } from './quiz/quizzesSlice';
 import { gatewaySlice } from './shipData/gatewaySlice';
 import { sightLogSlice } from './sights/sightLogSlice';
+import { signalsTestsSlice } from './signalsTest/signalsTestsSlice';
 import { bookmarksSlice } from './study/bookmarksSlice';
 import { readRulesSlice } from './study/readRulesSlice';
 import { favouritePortsSlice } from './tides/favouritePortsSlice';
@@ -68,6 +69,7 @@ export const reduceSlices = combineSlices(
   manOverboardSlice,
   morseDrillSlice,
   oralSlice,
+  signalsTestsSlice,
   ownPositionSlice,
   followedPassageSlice,
   passageDraftsSlice,

@@ -32,6 +32,7 @@ import { trainerStatsFormat } from './progress/trainerStatsSlice';
 import { quizzesFormat } from './quiz/quizzesSlice';
 import { gatewayFormat } from './shipData/gatewaySlice';
 import { sightLogFormat } from './sights/sightLogSlice';
+import { signalsTestsFormat } from './signalsTest/signalsTestsSlice';
 import { bookmarksFormat } from './study/bookmarksSlice';
 import { readRulesFormat } from './study/readRulesSlice';
 import { favouritePortsFormat } from './tides/favouritePortsSlice';
@@ -58,6 +59,7 @@ export const STORAGE_FORMATS = [
   manOverboardFormat,
   morseDrillFormat,
   oralFormat,
+  signalsTestsFormat,
   ownPositionFormat,
   ownStationsFormat,
   followedPassageFormat,

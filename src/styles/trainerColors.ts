@@ -50,4 +50,5 @@ export const TRAINER_COLORS = {
     hull: '#0A1630',
     rigging: '#3A5686',
   },
+  signals: { lamp: '#FFE28A' },
 } as const;

@@ -109,7 +109,7 @@ test('a double tap on "Next question" in the UK-style mock advances by one', asy
   fireEvent.press(screen.getByRole('button', { name: 'Next question' }));
   await pressButton('Next question');
 
-  expect(screen.getByText('Question 2 of 60')).toBeOnTheScreen();
+  expect(screen.getByText('Question 2 of 52')).toBeOnTheScreen();
 });
 
 test('a sheet ignores a tap while it closes', async () => {
@@ -131,4 +131,15 @@ test('the Quiz home shows the latest mock score', async () => {
   await pressButton('Close');
 
   expect(screen.getByRole('button', { name: /^Mock exam/ })).toHaveTextContent(/2%Last score/);
+});
+
+test('the UK-style mock says what passing takes, and gives no single pass mark', async () => {
+  await launchApp();
+  await openTab('Quiz');
+
+  await pressButton(/^UK-style/);
+
+  expect(screen.getByText(/at least 40 right answers of 52/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Seaworthiness and cargo work/)).toBeOnTheScreen();
+  expect(screen.queryByText('Pass mark')).toBeNull();
 });

@@ -76,14 +76,14 @@ test('three days are too few, and start with the category that carries most mark
   expect(workSteps.find(({ task }) => task.kind === 'practice').task.category).toBe('steering');
 });
 
-test('the UK online test puts buoyage first', () => {
+test('the UK online test puts navigation, its largest category, first', () => {
   expect(
     listTasks(createStore(30, 'ukOnline')).find(task => task.kind === 'practice').category,
-  ).toBe('buoyage');
+  ).toBe('navigation');
 });
 
 test.each([
-  ['ukOnline', { kind: 'mock', formatId: 'uk-style' }],
+  ['ukOnline', { kind: 'mock', formatId: 'uk-part-a' }],
   ['oral', { kind: 'oral' }],
 ])('the exam "%s" has the mock %j', (examId, expectedTask) => {
   const store = createStore(30, examId);

@@ -6,6 +6,7 @@ import {
   BuoysPicture,
   DistressPicture,
   FlagsPicture,
+  LifeSavingPicture,
   ShapesPicture,
   SoundsPicture,
 } from './signalPictures';
@@ -18,6 +19,7 @@ const PICTURES = {
   buoys: BuoysPicture,
   flags: FlagsPicture,
   distress: DistressPicture,
+  lifeSaving: LifeSavingPicture,
   glossary: GlossaryPicture,
 };
 

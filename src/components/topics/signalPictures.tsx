@@ -93,3 +93,26 @@ export function DistressPicture() {
     </SignalScene>
   );
 }
+
+/** A green star above a signaller on the shore. */
+export function LifeSavingPicture() {
+  return (
+    <SignalScene {...SCENE_PROPS} isNight>
+      <Path d="M0 46Q40 44 70 52T130 66H0Z" fill={PAINT_COLORS.hull} />
+      <Path
+        d="M54 36v7l-3 8M54 43l3 8M47 29l7 7l7 -7"
+        fill="none"
+        stroke={PAINT_COLORS.orange}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
+      <Circle cx={54} cy={30} r={2.8} fill={PAINT_COLORS.white} />
+      <Path d="M72 52Q80 32 96 26" stroke={PAINT_COLORS.steel} fill="none" />
+      <G transform="translate(104 23)" fill={PAINT_COLORS.green}>
+        <Circle r={17} opacity={0.25} />
+        <Path d="M0 -11L3 -3L11 0L3 3L0 11L-3 3L-11 0L-3 -3Z" />
+        <Circle r={2} fill={PAINT_COLORS.white} />
+      </G>
+    </SignalScene>
+  );
+}

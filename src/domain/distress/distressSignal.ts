@@ -14,10 +14,10 @@ const colorSchema = z.enum([
 ]);
 
 /** Coordinates are those of the `SignalScene` canvas. */
-const pictureSchema = z.strictObject({
+export const signalPictureSchema = z.strictObject({
   isNight: z.boolean(),
   /** The scenery in which the shapes stand. */
-  setting: z.enum(['afloat', 'deck', 'mast', 'wheelhouse', 'aerial']),
+  setting: z.enum(['afloat', 'deck', 'mast', 'wheelhouse', 'aerial', 'shore']),
   /** A vessel afloat behind the shapes, amidships at `x`. */
   vessel: z.strictObject({ id: z.string(), x: z.number(), unitsPerM: z.number() }).optional(),
   shapes: z.array(
@@ -51,7 +51,7 @@ export const distressSignalSchema = z.strictObject({
   ...defineBilingualFields('name', 'meaning'),
   flagId: z.string().optional(),
   soundSignalId: z.string().optional(),
-  picture: pictureSchema,
+  picture: signalPictureSchema,
 });
 
 export type DistressSignal = z.infer<typeof distressSignalSchema>;

@@ -9,7 +9,7 @@ export const DRILL_ROUND_COUNT = 10;
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const NUMERALS = [...'0123456789'];
-const CHARACTERS_BY_SET = {
+export const CHARACTERS_BY_SET = {
   letters: LETTERS,
   numerals: NUMERALS,
   mixed: [...LETTERS, ...NUMERALS],

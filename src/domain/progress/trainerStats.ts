@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Score } from './score';
 
-export type Trainer = 'simulator' | 'oral' | 'problems' | 'plotting' | 'lights';
+export type Trainer = 'simulator' | 'oral' | 'problems' | 'plotting' | 'lights' | 'signals';
 
 export interface TrainerResult extends Score {
   trainer: Trainer;

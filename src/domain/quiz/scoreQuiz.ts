@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../category';
 import { countShortfall, type CategoryScore, type Score } from '../progress/score';
-import type { ExamFormat, ExamSection } from './examFormat';
+import { countSectionQuestions, type ExamFormat, type ExamSection } from './examFormat';
 import type { QuizItem } from './quiz';
 
 export interface SectionResult extends Score {
@@ -32,9 +32,11 @@ export function scoreCategories(items: readonly QuizItem[]): CategoryScore[] {
   })).filter(score => score.totalCount > 0);
 }
 
+/** `items` are in the order of the sections, as `selectExamQuestions` returns them. */
 export function gradeExam(items: readonly QuizItem[], format: ExamFormat): ExamResult {
+  const remainingItems = [...items];
   const sections = format.sections.map(section => {
-    const score = scoreItems(items.filter(item => item.category in section.questionCounts));
+    const score = scoreItems(remainingItems.splice(0, countSectionQuestions(section)));
     return { ...score, section, shortfallCount: countShortfall(score, section.passPercent ?? 0) };
   });
   const shortfallCount = Math.max(

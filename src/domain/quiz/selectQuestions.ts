@@ -7,7 +7,7 @@ import {
   type QuestionStats,
 } from '../progress/questionStats';
 import { sampleItems, sampleWeightedItems, shuffleItems, type RandomSource } from '../random';
-import type { ExamFormat } from './examFormat';
+import type { ExamFormat, ExamSection } from './examFormat';
 import type { QuestionSummary } from './question';
 import { PRACTICE_QUESTION_COUNT } from './questionSelection';
 
@@ -43,6 +43,10 @@ export function selectWeakAreaQuestions(
   return [...misses, ...others].map(entry => entry.question);
 }
 
+function isInSectionChapters({ chapterId }: QuestionSummary, section: ExamSection): boolean {
+  return section.chapterPrefixes?.some(prefix => chapterId?.startsWith(prefix)) ?? true;
+}
+
 /** Fills each section's category quotas. Sections keep their order; each is shuffled within. */
 export function selectExamQuestions(
   bank: readonly QuestionSummary[],
@@ -53,7 +57,9 @@ export function selectExamQuestions(
     const questions = CATEGORIES.flatMap(category => {
       const questionCount = section.questionCounts[category];
       if (questionCount === undefined) return [];
-      const candidates = bank.filter(question => question.category === category);
+      const candidates = bank.filter(
+        question => question.category === category && isInSectionChapters(question, section),
+      );
       return sampleItems(candidates, questionCount, random);
     });
     return shuffleItems(questions, random);

@@ -18,6 +18,8 @@ export const statsMessages = defineMessages({
     trend: 'Mock exam trend',
     trendDescription: 'Scores from earliest to latest: {{scores}}',
     trendLegend: 'A filled point is a pass. The dashed line is the overall pass mark.',
+    sectionTrendLegend:
+      'A filled point is a pass. There is no pass line, because the sections decide.',
     latestScore: 'Latest',
     bestScore: 'Best',
     passCount: 'Passed',
@@ -39,6 +41,7 @@ export const statsMessages = defineMessages({
     'trainerScore.problems': '{{correctCount}} of {{totalCount}} answers within tolerance',
     'trainerScore.plotting': '{{correctCount}} of {{totalCount}} answers within tolerance',
     'trainerScore.lights': '{{correctCount}} of {{totalCount}} vessels recognised',
+    'trainerScore.signals': '{{correctCount}} of {{totalCount}} signals right',
     noActivity: 'Each day that you study fills a square.',
   },
   ar: {
@@ -61,6 +64,7 @@ export const statsMessages = defineMessages({
     trend: 'تطوّر نتائج الامتحانات التجريبية',
     trendDescription: 'النتائج من الأقدم إلى الأحدث: {{scores}}',
     trendLegend: 'النقطة المملوءة تعني النجاح، والخط المتقطع هو درجة النجاح الكلية.',
+    sectionTrendLegend: 'النقطة المملوءة تعني النجاح. لا خط للنجاح، لأن الأقسام هي التي تحسمه.',
     latestScore: 'الأخيرة',
     bestScore: 'الأفضل',
     passCount: 'مرات النجاح',
@@ -78,6 +82,7 @@ export const statsMessages = defineMessages({
     trainerUnused: 'لم تجرّبه بعد',
     'trainerScore.simulator': 'الحالات المجتازة: {{correctCount}} من {{totalCount}}',
     'trainerScore.oral': 'النقاط المذكورة بتقييمك: {{correctCount}} من {{totalCount}}',
+    'trainerScore.signals': 'الإشارات الصحيحة: {{correctCount}} من {{totalCount}}',
     'trainerScore.lights': 'السفن التي عرفتها: {{correctCount}} من {{totalCount}}',
     'trainerScore.problems': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',
     'trainerScore.plotting': 'الإجابات ضمن حد السماح: {{correctCount}} من {{totalCount}}',

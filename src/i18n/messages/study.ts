@@ -48,6 +48,8 @@ export const studyMessages = defineMessages({
     'topicSubtitle.BuoyList': 'IALA A and B',
     'topicSubtitle.FlagList': 'Meanings and phonetics',
     'topicSubtitle.DistressSignals': 'Annex IV, illustrated',
+    'topic.LifeSavingSignals': 'Life-saving signals',
+    'topicSubtitle.LifeSavingSignals': 'The SOLAS table',
   },
   ar: {
     search: 'البحث',
@@ -107,5 +109,7 @@ export const studyMessages = defineMessages({
     'topicSubtitle.BuoyList': 'المنطقتان A وB',
     'topicSubtitle.FlagList': 'المعاني والتهجئة',
     'topicSubtitle.DistressSignals': 'الملحق IV بالرسوم',
+    'topic.LifeSavingSignals': 'إشارات الإنقاذ',
+    'topicSubtitle.LifeSavingSignals': 'جدول سولاس',
   },
 });

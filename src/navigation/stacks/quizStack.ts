@@ -18,6 +18,8 @@ import { PaperSolutionScreen } from '../../screens/trainers/PaperSolution/PaperS
 import { ProblemListScreen } from '../../screens/trainers/ProblemList/ProblemListScreen';
 import { ProblemPaperScreen } from '../../screens/trainers/ProblemPaper/ProblemPaperScreen';
 import { RadarPlottingScreen } from '../../screens/trainers/RadarPlotting/RadarPlottingScreen';
+import { SignalsHomeScreen } from '../../screens/trainers/SignalsHome/SignalsHomeScreen';
+import { SignalsTestScreen } from '../../screens/trainers/SignalsTest/SignalsTestScreen';
 import { EncounterBridgeScreen } from '../../screens/trainers/simulator/EncounterBridge/EncounterBridgeScreen';
 import { EncounterBriefingScreen } from '../../screens/trainers/simulator/EncounterBriefing/EncounterBriefingScreen';
 import { EncounterDebriefScreen } from '../../screens/trainers/simulator/EncounterDebrief/EncounterDebriefScreen';
@@ -48,6 +50,8 @@ export const linkedQuizScreens = {
   ProblemPaper: { getComponent: () => ProblemPaperScreen, isFullScreen: true },
   PaperSolution: { getComponent: () => PaperSolutionScreen, isFullScreen: true },
   RadarPlotting: { getComponent: () => RadarPlottingScreen, isFullScreen: true },
+  SignalsHome: { getComponent: () => SignalsHomeScreen },
+  SignalsTest: { getComponent: () => SignalsTestScreen, isFullScreen: true },
   EncounterList: { getComponent: () => EncounterListScreen },
   EncounterBriefing: { getComponent: () => EncounterBriefingScreen, isFullScreen: true },
   EncounterBridge: { getComponent: () => EncounterBridgeScreen, isFullScreen: true },

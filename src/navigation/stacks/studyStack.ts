@@ -7,6 +7,7 @@ import { FlagDetailScreen } from '../../screens/study/FlagDetail/FlagDetailScree
 import { FlagListScreen } from '../../screens/study/FlagList/FlagListScreen';
 import { GlossaryScreen } from '../../screens/study/Glossary/GlossaryScreen';
 import { LearnByHeartScreen } from '../../screens/study/LearnByHeart/LearnByHeartScreen';
+import { LifeSavingSignalsScreen } from '../../screens/study/LifeSavingSignals/LifeSavingSignalsScreen';
 import { LightsListScreen } from '../../screens/study/LightsList/LightsListScreen';
 import { RuleDetailScreen } from '../../screens/study/RuleDetail/RuleDetailScreen';
 import { RuleListScreen } from '../../screens/study/RuleList/RuleListScreen';
@@ -40,6 +41,7 @@ export const linkedStudyScreens = {
   FlagList: { getComponent: () => FlagListScreen },
   FlagDetail: { getComponent: () => FlagDetailScreen },
   DistressSignals: { getComponent: () => DistressSignalsScreen },
+  LifeSavingSignals: { getComponent: () => LifeSavingSignalsScreen },
   SoundList: { getComponent: () => SoundListScreen },
   SoundDetail: { getComponent: () => SoundDetailScreen },
 } satisfies ScreenTable;

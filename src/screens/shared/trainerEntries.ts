@@ -2,6 +2,7 @@ import { LightsDrillPicture } from './trainerPictures/LightsDrillPicture';
 import { OralPicture } from './trainerPictures/OralPicture';
 import { PlottingPicture } from './trainerPictures/PlottingPicture';
 import { ProblemsPicture } from './trainerPictures/ProblemsPicture';
+import { SignalsPicture } from './trainerPictures/SignalsPicture';
 import { SimulatorPicture } from './trainerPictures/SimulatorPicture';
 
 /** Each entry gives a trainer its tile on the Quiz tab, its row in Stats and its turn in the plan. */
@@ -21,4 +22,5 @@ export const TRAINER_ENTRIES = [
     icon: 'lightbulb-on-outline',
     Picture: LightsDrillPicture,
   },
+  { trainer: 'signals', routeName: 'SignalsHome', icon: 'flag-outline', Picture: SignalsPicture },
 ] as const;

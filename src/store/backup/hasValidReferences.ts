@@ -1,8 +1,11 @@
+import { flagCatalog } from '../../catalog/flags';
 import { oralSummaryCatalog } from '../../catalog/orals';
 import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questions';
 import { ruleHeadingCatalog } from '../../catalog/rules';
+import { CHOICE_CATALOGS } from '../../catalog/signalsTest';
 import type { OralSession } from '../../domain/oral/oralSession';
 import type { Quiz, QuizConfig } from '../../domain/quiz/quiz';
+import { splitAnswer, type SignalsTest } from '../../domain/signalsTest/signalsTest';
 import type { RootState } from '../rootReducer';
 
 function isKnownConfig(config: QuizConfig): boolean {
@@ -21,6 +24,24 @@ function isKnownOral(session: OralSession | null): boolean {
   return !session || session.cardIds.every(oralSummaryCatalog.findById);
 }
 
+function isKnownFlag(flagId: string): boolean {
+  const entry = flagCatalog.findById(flagId);
+  return entry !== undefined && entry.kind !== 'signal';
+}
+
+function isKnownSignalsTest({ items, answers, itemIndex, draft }: SignalsTest): boolean {
+  const hoistedIds =
+    items[itemIndex]?.part === 'encode' ? splitAnswer(answers[itemIndex] ?? draft) : [];
+  return (
+    hoistedIds.every(isKnownFlag) &&
+    items.every(
+      item =>
+        'group' in item ||
+        [item.signalId, ...item.optionIds].every(CHOICE_CATALOGS[item.part].findById),
+    )
+  );
+}
+
 function isKeyedById(recordsById: Record<string, { id: string }>): boolean {
   return Object.entries(recordsById).every(([key, { id }]) => key === id);
 }
@@ -37,6 +58,7 @@ export function hasValidReferences(slices: Partial<RootState>): boolean {
     isKeyedById(quizzes) &&
     Object.values(quizzes).every(isKnownQuiz) &&
     sessions.every(session => isKnownConfig(session.config)) &&
+    Object.values(slices.signalsTests ?? {}).every(isKnownSignalsTest) &&
     (!oral || [...Object.values(oral.sessions), ...oral.reports].every(isKnownOral))
   );
 }

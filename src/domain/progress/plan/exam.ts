@@ -6,5 +6,5 @@ export type ExamId = (typeof EXAM_IDS)[number];
 
 /** Returns the mock whose mix of categories weights the plan for `examId`. */
 export function getExamFormatId(examId: ExamId | null): string {
-  return examId === 'ukOnline' ? 'uk-style' : MOCK_FORMAT_ID;
+  return examId === 'ukOnline' ? 'uk-part-a' : MOCK_FORMAT_ID;
 }

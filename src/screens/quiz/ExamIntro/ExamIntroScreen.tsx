@@ -6,12 +6,17 @@ import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
-import { Pill } from '../../../components/common/Pill';
 import { ReadingRow } from '../../../components/common/ReadingRow';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { CATEGORIES } from '../../../domain/category';
-import { countExamQuestions } from '../../../domain/quiz/examFormat';
+import {
+  countExamQuestions,
+  countSectionPassAnswers,
+  countSectionQuestions,
+  hasSectionMarks,
+  type ExamFormat,
+} from '../../../domain/quiz/examFormat';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
@@ -19,9 +24,50 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { inflectSymbol } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { selectOpenExam } from '../../../store/quiz/quizSelectors';
+import { ExamConditions } from '../shared/ExamConditions';
+
+function SectionMarks({ format }: { format: ExamFormat }) {
+  const { t } = useTranslation(['quiz', 'result']);
+  const { getText } = useLanguage();
+  return (
+    <Section title={t('sectionMarks')}>
+      <ListGroup>
+        {format.sections.map(section => (
+          <ReadingRow
+            key={section.id}
+            label={getText(section, 'name')}
+            value={t('result:score', {
+              correctCount: countSectionPassAnswers(section),
+              totalCount: countSectionQuestions(section),
+            })}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+function CategoryCounts({ format }: { format: ExamFormat }) {
+  const { t } = useTranslation('quiz');
+  const { getText } = useLanguage();
+  return format.sections.map(section => (
+    <Section key={section.id} title={getText(section, 'name')}>
+      <ListGroup>
+        {CATEGORIES.filter(category => category in section.questionCounts).map(category => (
+          <ReadingRow
+            key={category}
+            label={t(`category.${category}`)}
+            value={String(section.questionCounts[category])}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  ));
+}
 
 export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string }>) {
-  const { formatId } = route.params;
+  const formatId =
+    examFormatCatalog.getById(route.params.formatId).successorId ?? route.params.formatId;
   const { t } = useTranslation(['quiz']);
   const { language, getText } = useLanguage();
   const startQuiz = useStartQuiz('replace');
@@ -49,32 +95,19 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
             value: String(format.durationMinutes),
             unit: inflectSymbol(String(format.durationMinutes), 'minute', language),
           },
-          { label: t('passMark'), value: formatPercent(format.passPercent / 100) },
+          hasSectionMarks(format)
+            ? { label: t('sections'), value: String(format.sections.length) }
+            : { label: t('passMark'), value: formatPercent(format.passPercent / 100) },
         ]}
       />
       <AppText>{getText(format, 'description')}</AppText>
+      <ExamConditions format={format} />
+      {hasSectionMarks(format) ? (
+        <SectionMarks format={format} />
+      ) : (
+        <CategoryCounts format={format} />
+      )}
       <Notice icon="timer-outline" title={t('clockTitle')} message={t('clockMessage')} />
-      {format.sections.map(section => (
-        <Section
-          key={section.id}
-          title={getText(section, 'name')}
-          accessory={
-            section.passPercent !== undefined && (
-              <Pill label={t('passPercent', { percent: section.passPercent })} />
-            )
-          }
-        >
-          <ListGroup>
-            {CATEGORIES.filter(category => category in section.questionCounts).map(category => (
-              <ReadingRow
-                key={category}
-                label={t(`category.${category}`)}
-                value={String(section.questionCounts[category])}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      ))}
     </Screen>
   );
 }

@@ -11,7 +11,11 @@ import { PictureTile } from '../../../components/common/PictureTile';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
-import { countExamQuestions, MOCK_FORMAT_ID } from '../../../domain/quiz/examFormat';
+import {
+  countExamQuestions,
+  hasSectionMarks,
+  MOCK_FORMAT_ID,
+} from '../../../domain/quiz/examFormat';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { formatTimeCount } from '../../../i18n/formatTimeSpan';
@@ -107,7 +111,7 @@ export function QuizHomeScreen() {
         <ListGroup>
           {examFormatCatalog
             .listAll()
-            .filter(format => format.id !== MOCK_FORMAT_ID)
+            .filter(format => format.id !== MOCK_FORMAT_ID && !format.successorId)
             .map(format => (
               <ListRow
                 key={format.id}
@@ -120,7 +124,9 @@ export function QuizHomeScreen() {
                 subtitle={[
                   t('questionCount', { count: countExamQuestions(format) }),
                   formatTimeCount(format.durationMinutes, 'minute', language),
-                  t('passPercent', { percent: format.passPercent }),
+                  hasSectionMarks(format)
+                    ? t('everySection')
+                    : t('passPercent', { percent: format.passPercent }),
                 ].join(' · ')}
                 onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
               />

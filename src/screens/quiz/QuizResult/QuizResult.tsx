@@ -5,11 +5,13 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
+import { hasSectionMarks } from '../../../domain/quiz/examFormat';
 import { listMissedTopics } from '../../../domain/quiz/listMissedTopics';
 import { createCustomConfig, hasChoice, type Quiz } from '../../../domain/quiz/quiz';
 import { gradeExam, scoreCategories, scoreItems } from '../../../domain/quiz/scoreQuiz';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { ExamConditions } from '../shared/ExamConditions';
 import { useQuizTitle } from '../shared/useQuizTitle';
 import { MissedTopicList } from './MissedTopicList';
 import { CategoryScores, SectionScores } from './ScoreBreakdown';
@@ -29,7 +31,6 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
   const unansweredCount = items.filter(item => !hasChoice(item)).length;
   const format = config.mode === 'exam' ? examFormatCatalog.getById(config.formatId) : undefined;
   const examResult = format && gradeExam(items, format);
-  const hasSectionMarks = format?.sections.some(section => section.passPercent !== undefined);
   const weakestTopics = listMissedTopics(items, questionSummaryCatalog.getById).slice(
     0,
     WEAKEST_TOPIC_COUNT,
@@ -44,7 +45,7 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
       title={useQuizTitle(config)}
       score={score}
       passPercent={format?.passPercent}
-      shortfallCount={hasSectionMarks ? examResult?.shortfallCount : undefined}
+      shortfallCount={format && hasSectionMarks(format) ? examResult?.shortfallCount : undefined}
       figures={useResultFigures(quiz)}
       footer={
         weakestTopics.length > 0 ? (
@@ -64,6 +65,7 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
       }
     >
       <SectionScores results={examResult?.sections ?? []} />
+      {format && <ExamConditions format={format} />}
       {weakestTopics.length > 0 && (
         <MissedTopicList topics={weakestTopics} totalWrongCount={lostCount - unansweredCount} />
       )}

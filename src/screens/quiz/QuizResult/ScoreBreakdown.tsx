@@ -3,6 +3,7 @@ import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import { Section } from '../../../components/common/Section';
 import { TARGET_ACCURACY, type CategoryScore, type Score } from '../../../domain/progress/score';
+import { countSectionPassAnswers } from '../../../domain/quiz/examFormat';
 import type { SectionResult } from '../../../domain/quiz/scoreQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
 
@@ -26,6 +27,7 @@ export function SectionScores({ results }: { results: readonly SectionResult[] }
             meetsTarget={shortfallCount === 0}
             caption={t(shortfallCount === 0 ? 'sectionPassed' : 'sectionFailed', {
               percent: section.passPercent ?? 0,
+              passCount: countSectionPassAnswers(section),
             })}
             {...getBarValues(score)}
           />

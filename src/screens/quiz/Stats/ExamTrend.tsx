@@ -9,17 +9,20 @@ import { Section } from '../../../components/common/Section';
 import { Segments } from '../../../components/common/Segments';
 import { getItemAt } from '../../../domain/arrays';
 import type { QuizSession } from '../../../domain/progress/quizSession';
+import { hasSectionMarks } from '../../../domain/quiz/examFormat';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { selectExamSessions } from '../../../store/progress/progressSelectors';
+import { selectExamSessions, selectQuizSessions } from '../../../store/progress/progressSelectors';
+import { ExamConditions } from '../shared/ExamConditions';
 import { ExamTrendChart } from './ExamTrendChart';
 
 const CHARTED_EXAM_COUNT = 12;
 
 function ExamScores({ sessions, formatId }: { sessions: QuizSession[]; formatId: string }) {
   const { t } = useTranslation(['stats', 'common']);
+  const format = examFormatCatalog.getById(formatId);
   const fractions = sessions.map(({ correctCount, totalCount }) => correctCount / totalCount);
   const passCount = sessions.filter(session => session.isPassed).length;
   const scores = fractions.slice(-CHARTED_EXAM_COUNT).map(formatPercent);
@@ -35,13 +38,14 @@ function ExamScores({ sessions, formatId }: { sessions: QuizSession[]; formatId:
       <Card>
         <ExamTrendChart
           sessions={sessions.slice(-CHARTED_EXAM_COUNT)}
-          passFraction={examFormatCatalog.getById(formatId).passPercent / 100}
+          passFraction={hasSectionMarks(format) ? undefined : format.passPercent / 100}
           description={t('trendDescription', { scores: scores.join(t('common:listSeparator')) })}
         />
         <AppText variant="caption" color="muted">
-          {t('trendLegend')}
+          {t(hasSectionMarks(format) ? 'sectionTrendLegend' : 'trendLegend')}
         </AppText>
       </Card>
+      <ExamConditions format={format} />
     </>
   );
 }
@@ -50,7 +54,14 @@ export function ExamTrend() {
   const { t } = useTranslation('stats');
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
-  const formats = examFormatCatalog.listAll();
+  const allSessions = useActiveSelector(selectQuizSessions);
+  const formats = examFormatCatalog
+    .listAll()
+    .filter(
+      ({ id, successorId }) =>
+        !successorId ||
+        allSessions.some(({ config }) => config.mode === 'exam' && config.formatId === id),
+    );
   const [formatId, setFormatId] = useState(getItemAt(formats, 0).id);
   const sessions = useActiveSelector(state => selectExamSessions(state, formatId));
   return (

@@ -19,7 +19,8 @@ function getPlotY(fraction: number): number {
 interface ExamTrendChartProps {
   /** Earliest first, evenly spaced. */
   sessions: readonly QuizSession[];
-  passFraction: number;
+  /** Absent if the total alone does not decide a pass. */
+  passFraction?: number;
   description: string;
 }
 
@@ -33,11 +34,13 @@ export function ExamTrendChart({ sessions, passFraction, description }: ExamTren
     x: POINT_RANGE.left + POINT_RANGE.width * (lastIndex === 0 ? 0.5 : index / lastIndex),
     y: getPlotY(session.correctCount / session.totalCount),
   }));
-  const gridLines = [0, 0.5, passFraction, 1].map(fraction => ({
-    y: getPlotY(fraction),
-    text: formatPercent(fraction),
-    isPassMark: fraction === passFraction,
-  }));
+  const gridLines = [0, 0.5, passFraction, 1]
+    .filter(fraction => fraction !== undefined)
+    .map(fraction => ({
+      y: getPlotY(fraction),
+      text: formatPercent(fraction),
+      isPassMark: fraction === passFraction,
+    }));
   const scaleLabels = gridLines.map(({ y, text, isPassMark }) => ({
     x: 18,
     y,

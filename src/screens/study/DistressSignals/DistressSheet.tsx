@@ -4,9 +4,9 @@ import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { DistressFigure } from '../../shared/DistressFigure';
 import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { SignalLinks } from '../shared/SignalLinks';
-import { DistressFigure } from './DistressFigure';
 
 interface DistressSheetProps {
   signal: DistressSignal;

@@ -3,7 +3,7 @@ import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import { parseCitation } from '../../../domain/rules/citations';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { DistressFigure } from './DistressFigure';
+import { DistressFigure } from '../../shared/DistressFigure';
 
 export function DistressTile({ signal, onPress }: { signal: DistressSignal; onPress(): void }) {
   const { language, getText } = useLanguage();

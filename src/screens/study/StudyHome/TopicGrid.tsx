@@ -20,6 +20,7 @@ const TOPICS = [
   { topic: 'flags', routeName: 'FlagList', category: 'flags' },
   { topic: 'distress', routeName: 'DistressSignals', category: 'distress' },
   { topic: 'sounds', routeName: 'SoundList', category: 'sounds' },
+  { topic: 'lifeSaving', routeName: 'LifeSavingSignals', category: null },
   { topic: 'glossary', routeName: 'Glossary', category: null },
 ] as const;
 

@@ -4,9 +4,9 @@ import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
+import { MorseWords } from '../../../components/sounds/MorseWords';
 import { encodeMorse } from '../../../domain/morse/morseCode';
 import { scoreDrill, type MorseDrill } from '../../../domain/morse/morseDrill';
-import { MorseWords } from './MorseWords';
 
 interface DrillResultProps {
   drill: MorseDrill;

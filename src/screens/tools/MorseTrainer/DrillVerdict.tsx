@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { VerdictPanel } from '../../../components/quiz/VerdictPanel';
+import { MorseWords } from '../../../components/sounds/MorseWords';
 import { getItemAt } from '../../../domain/arrays';
 import { encodeMorse } from '../../../domain/morse/morseCode';
 import type { MorseDrill } from '../../../domain/morse/morseDrill';
 import { layout } from '../../../styles/layout';
-import { MorseWords } from './MorseWords';
 
 interface DrillVerdictProps {
   /** Its current round must have an answer. */

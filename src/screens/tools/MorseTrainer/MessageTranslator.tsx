@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { TextField } from '../../../components/common/TextField';
+import { MorseWords } from '../../../components/sounds/MorseWords';
 import { decodeMorse, encodeMorse } from '../../../domain/morse/morseCode';
 import {
   formatMorseCode,
@@ -12,7 +13,6 @@ import {
 } from '../../../domain/morse/morseMessage';
 import { CodeTable } from './CodeTable';
 import { MorseTransmitter } from './MorseTransmitter';
-import { MorseWords } from './MorseWords';
 import { OutputSettings } from './OutputSettings';
 import { TranslatedText } from './TranslatedText';
 

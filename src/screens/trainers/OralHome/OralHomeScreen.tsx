@@ -78,8 +78,8 @@ export function OralHomeScreen() {
         )}
         <BilingualSwitch />
       </ListGroup>
-      <TopicList onOpen={requestPractice} />
       <ReportList />
+      <TopicList onOpen={requestPractice} />
       <ConfirmDialog
         isVisible={requestedMode !== undefined}
         icon="swap-horizontal"

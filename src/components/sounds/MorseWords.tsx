@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { LeftToRight } from '../../../components/common/LeftToRight';
-import { MorseCode } from '../../../components/sounds/MorseCode';
-import { type MorseWord, type MorseSymbol } from '../../../domain/morse/morseCode';
-import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles } from '../../../styles/theme';
+import { type MorseWord, type MorseSymbol } from '../../domain/morse/morseCode';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { LeftToRight } from '../common/LeftToRight';
+import { MorseCode } from './MorseCode';
 
 function SymbolCell({ symbol }: { symbol: MorseSymbol }) {
   const { t } = useTranslation('morse');

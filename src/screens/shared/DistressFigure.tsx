@@ -1,24 +1,24 @@
 import { G, Path, Rect } from 'react-native-svg';
-import { vesselCatalog } from '../../../catalog/vessels';
-import { buildScatterPath } from '../../../components/diagrams/buildScatterPath';
-import { Shading } from '../../../components/diagrams/Shading';
+import { vesselCatalog } from '../../catalog/vessels';
+import { buildScatterPath } from '../../components/diagrams/buildScatterPath';
+import { Shading } from '../../components/diagrams/Shading';
 import {
   Deck,
   SignalMast,
   Wheelhouse,
   WHEELHOUSE_HORIZON_Y,
-} from '../../../components/diagrams/shipboardScenery';
+} from '../../components/diagrams/shipboardScenery';
 import {
   SCENE_HEIGHT,
   SCENE_WIDTH,
   SignalScene,
   type SceneFrameProps,
-} from '../../../components/diagrams/SignalScene';
-import { HullGroup } from '../../../components/lights/HullGroup';
-import type { DistressSignal } from '../../../domain/distress/distressSignal';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { DAY_BACKDROP_COLORS, PAINT_COLORS } from '../../../styles/markColors';
-import { useTheme } from '../../../styles/theme';
+} from '../../components/diagrams/SignalScene';
+import { HullGroup } from '../../components/lights/HullGroup';
+import type { DistressSignal } from '../../domain/distress/distressSignal';
+import { useLanguage } from '../../i18n/useLanguage';
+import { DAY_BACKDROP_COLORS, PAINT_COLORS } from '../../styles/markColors';
+import { useTheme } from '../../styles/theme';
 
 const VESSEL_BEARING_DEG = 70;
 const VESSEL_WATERLINE_Y = 100.5;
@@ -35,7 +35,24 @@ function SeaFromAbove() {
   );
 }
 
+function Shore() {
+  return (
+    <>
+      <Path d="M-16 68Q8 58 34 72T96 78T176 70V92H-16Z" fill={PAINT_COLORS.hull} />
+      <Path d="M-16 88Q60 83 176 89V97Q120 102 70 99T-16 99Z" fill={PAINT_COLORS.steel} />
+      <Path
+        d="M176 97Q120 102 70 99T-16 99"
+        fill="none"
+        stroke={PAINT_COLORS.white}
+        strokeOpacity={0.6}
+        strokeWidth={1.4}
+      />
+    </>
+  );
+}
+
 const SCENERY = {
+  shore: <Shore />,
   deck: <Deck />,
   mast: <SignalMast halyardX={HALYARD_X} />,
   wheelhouse: <Wheelhouse />,
@@ -43,7 +60,8 @@ const SCENERY = {
 };
 
 interface DistressFigureProps extends SceneFrameProps {
-  signal: DistressSignal;
+  /** A distress signal or a life-saving signal. */
+  signal: Pick<DistressSignal, 'nameEn' | 'nameAr' | 'picture'>;
 }
 
 export function DistressFigure({ signal, isThumbnail }: DistressFigureProps) {

@@ -1,0 +1,75 @@
+import { useMemo, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PlayerPanel } from '../../components/sounds/PlayerPanel';
+import { SignalLamp } from '../../components/sounds/SignalLamp';
+import { encodeMorse } from '../../domain/morse/morseCode';
+import type { MorseSettings } from '../../domain/morse/morseSettings';
+import { buildLampTimeline } from '../../domain/morse/morseTiming';
+import { renderMorseWav } from '../../domain/morse/renderMorseWav';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import { type AudioClip } from '../../services/audio/AudioPlayer';
+import { layout } from '../../styles/layout';
+
+const LAMP_SIZE = 112;
+
+/** Times a lamp message, so that it starts and stops as a sound does. */
+function createSilentClip(durationMs: number): AudioClip {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    play(onEnd) {
+      timer = setTimeout(() => onEnd(true), durationMs);
+    },
+    release: () => clearTimeout(timer),
+  };
+}
+
+export interface MorsePlayerProps {
+  /** Every character must have a code. An empty text disables playback. */
+  text: string;
+  output: MorseSettings['output'];
+  wordsPerMinute: number;
+  startsOnMount?: boolean;
+}
+
+export function MorsePlayer({ text, output, wordsPerMinute, startsOnMount }: MorsePlayerProps) {
+  const { t } = useTranslation('morse');
+  const { audio } = useServices();
+  const lampTimeline = useMemo(
+    () => buildLampTimeline(encodeMorse(text), wordsPerMinute),
+    [text, wordsPerMinute],
+  );
+  const playback = usePlayback(`${output} ${wordsPerMinute} ${text}`, async () =>
+    output === 'lamp'
+      ? createSilentClip(lampTimeline.durationMs)
+      : audio.loadWav(renderMorseWav(encodeMorse(text), wordsPerMinute)),
+  );
+  // A slow message outlasts the screen's auto-lock timeout.
+  useKeepAwake(playback.isPlaying);
+
+  const startPlayback = useEffectEvent(playback.togglePlayback);
+  useEffect(() => {
+    if (startsOnMount) startPlayback();
+  }, [startsOnMount]);
+
+  return (
+    <PlayerPanel
+      playback={playback}
+      caption={`${t(`output.${output}`)} · ${t('wordsPerMinute', { count: wordsPerMinute })}`}
+      isDisabled={text === ''}
+    >
+      {output === 'lamp' && (
+        <View style={layout.centered}>
+          <SignalLamp
+            label={t('output.lamp')}
+            size={LAMP_SIZE}
+            isPlaying={playback.isPlaying}
+            {...lampTimeline}
+          />
+        </View>
+      )}
+    </PlayerPanel>
+  );
+}

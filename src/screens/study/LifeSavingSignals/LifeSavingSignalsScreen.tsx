@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { lifeSavingSignalCatalog } from '../../../catalog/lifeSavingSignals';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { PictureTile } from '../../../components/common/PictureTile';
+import { Screen } from '../../../components/common/Screen';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import type { LifeSavingSignal } from '../../../domain/distress/lifeSavingSignal';
+import { useOpenSignalsTest } from '../../../hooks/useOpenSignalsTest';
+import { useSheetItem } from '../../../hooks/useSheetItem';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { CitationLink } from '../../shared/CitationLink';
+import { DistressFigure } from '../../shared/DistressFigure';
+import { TileList } from '../shared/TileList';
+
+export function LifeSavingSignalsScreen() {
+  const { t } = useTranslation('signalsTest');
+  const { getText } = useLanguage();
+  const openTest = useOpenSignalsTest();
+  const sheet = useSheetItem<LifeSavingSignal>();
+  return (
+    <Screen
+      title={t('mode.lifeSaving')}
+      subtitle={t('lifeSavingSubtitle')}
+      footer={<Button label={t('quizMe')} onPress={() => openTest('lifeSaving')} />}
+      isScrollable={false}
+    >
+      <TileList
+        items={lifeSavingSignalCatalog.listAll()}
+        getSectionTitle={signal => t(`group.${signal.group}`)}
+        renderTile={signal => (
+          <PictureTile
+            key={signal.id}
+            title={getText(signal, 'meaning')}
+            subtitle={getText(signal, 'name')}
+            picture={<DistressFigure signal={signal} isThumbnail />}
+            onPress={() => sheet.open(signal)}
+          />
+        )}
+      />
+      {sheet.item && (
+        <BottomSheet
+          isVisible={sheet.isVisible}
+          title={t(`group.${sheet.item.group}`)}
+          onClose={sheet.close}
+        >
+          <DistressFigure signal={sheet.item} />
+          <AppText color="muted">{getText(sheet.item, 'name')}</AppText>
+          <AppText variant="heading">{getText(sheet.item, 'meaning')}</AppText>
+          {sheet.item.note && <AppText>{getText(sheet.item.note, 'text')}</AppText>}
+          <CitationLink citation="SOLAS V/29" />
+        </BottomSheet>
+      )}
+    </Screen>
+  );
+}

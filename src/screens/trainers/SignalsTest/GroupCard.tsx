@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { IconButton } from '../../../components/common/IconButton';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { LeftToRight } from '../../../components/common/LeftToRight';
+import type { GroupItem } from '../../../domain/signalsTest/signalsTest';
+import { layout } from '../../../styles/layout';
+import type { RoundProps } from './RoundFrame';
+
+interface GroupCardProps extends RoundProps<GroupItem> {
+  prompt: string;
+  /** What has been keyed or hoisted. */
+  children: ReactNode;
+}
+
+/** The group to send, above the cadet's attempt and a button that removes its last character. */
+export function GroupCard({ item, round, prompt, children }: GroupCardProps) {
+  const { t } = useTranslation('signalsTest');
+
+  function removeLastCharacter() {
+    round.setDraft(round.draft.replace(/\S+ ?$/, ''));
+  }
+
+  return (
+    <Card>
+      <AppText color="muted" isCentered>
+        {prompt}
+      </AppText>
+      <LanguageScope language="en">
+        <AppText role="heading" variant="title" isCentered>
+          {[...item.group].join(' ')}
+        </AppText>
+      </LanguageScope>
+      <LeftToRight style={layout.tightRow}>
+        <View aria-live="polite" style={[layout.wrappedRow, layout.fill]}>
+          {children}
+        </View>
+        <IconButton
+          icon="backspace-outline"
+          label={t('removeLast')}
+          isDisabled={round.draft === ''}
+          onPress={removeLastCharacter}
+        />
+      </LeftToRight>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getFlag } from '../../../catalog/flags';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { LanguageScope } from '../../../components/common/LanguageScope';
+import { ValidatedField } from '../../../components/fields/ValidatedField';
+import { HoistFigure } from '../../../components/flags/HoistFigure';
+import { parseDrillAnswer } from '../../../domain/morse/morseDrill';
+import {
+  listHoistFlagIds,
+  TEST_WORDS_PER_MINUTE,
+  type GroupItem,
+} from '../../../domain/signalsTest/signalsTest';
+import { useForm } from '../../../hooks/useForm';
+import { layout } from '../../../styles/layout';
+import { MorsePlayer } from '../../shared/MorsePlayer';
+import { RoundFrame, type RoundProps } from './RoundFrame';
+
+/** Of a `HoistFigure` with four flags. */
+const HOIST_ASPECT_RATIO = 0.95;
+
+/** Shows a group by lamp or as a hoist, to be typed. */
+export function ReadingRound({
+  item,
+  round,
+  draftId,
+}: RoundProps<GroupItem> & { draftId: string }) {
+  const { group, part } = item;
+  const { t } = useTranslation(['morse', 'signalsTest']);
+  const form = useForm(draftId, {
+    answer: { parse: (text: string) => parseDrillAnswer(text, group.length) },
+  });
+
+  function submitAnswer() {
+    const values = form.submitForm();
+    if (!values) return;
+    round.submitAnswer(values.answer);
+    form.resetForm();
+  }
+
+  const figureProps =
+    part === 'lamp'
+      ? {
+          figure: <MorsePlayer text={group} output="lamp" wordsPerMinute={TEST_WORDS_PER_MINUTE} />,
+        }
+      : {
+          figure: <HoistFigure flags={listHoistFlagIds(group).map(getFlag)} />,
+          figureAspectRatio: HOIST_ASPECT_RATIO,
+        };
+  return (
+    <RoundFrame
+      item={item}
+      round={round}
+      {...figureProps}
+      footer={<Button label={t('drill.check')} onPress={submitAnswer} />}
+    >
+      {round.answer === undefined ? (
+        <ValidatedField
+          label={t(part === 'lamp' ? 'signalsTest:prompt.lamp' : 'signalsTest:prompt.decode')}
+          hint={t('drill.answerHint')}
+          describeError={errorCode => t(`drill.${errorCode}`, { length: group.length })}
+          onSubmitEditing={submitAnswer}
+          autoCapitalize="characters"
+          enterKeyHint="done"
+          keyboardType="ascii-capable"
+          {...form.getFieldProps('answer')}
+        />
+      ) : (
+        <View style={layout.tightRow}>
+          <AppText color="muted">{t('drill.typed')}</AppText>
+          <LanguageScope language="en">
+            <AppText variant="heading">{round.answer}</AppText>
+          </LanguageScope>
+        </View>
+      )}
+    </RoundFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { ScoreBar } from '../../../components/common/ScoreBar';
+import { Section } from '../../../components/common/Section';
+import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
+import { groupItems } from '../../../domain/arrays';
+import { TARGET_ACCURACY } from '../../../domain/progress/score';
+import {
+  gradeItems,
+  scoreGrades,
+  type SignalsMode,
+  type SignalsTest,
+} from '../../../domain/signalsTest/signalsTest';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { startSignalsTest } from '../../../store/signalsTest/playSignalsTest';
+import { ItemSolution } from './ItemSolution';
+
+export function SignalsResult({ mode, test }: { mode: SignalsMode; test: SignalsTest }) {
+  const { t } = useTranslation(['signalsTest', 'result', 'oral']);
+  const dispatch = useAppDispatch();
+  const grades = gradeItems(test);
+  const missedItems = grades.filter(grade => !grade.isCorrect).map(grade => grade.item);
+  const partScores = [...groupItems(grades, grade => grade.item.part)].map(
+    ([part, partGrades]) => ({ part, ...scoreGrades(partGrades) }),
+  );
+  return (
+    <ResultScreen
+      title={t(`mode.${mode}`)}
+      score={scoreGrades(grades)}
+      footer={
+        <Button label={t('result:tryAnother')} onPress={() => dispatch(startSignalsTest(mode))} />
+      }
+    >
+      <Card>
+        {partScores.map(({ part, correctCount, totalCount }) => (
+          <ScoreBar
+            key={part}
+            label={t(`mode.${part}`)}
+            valueText={`${correctCount}/${totalCount}`}
+            fraction={correctCount / totalCount}
+            meetsTarget={correctCount / totalCount >= TARGET_ACCURACY}
+          />
+        ))}
+      </Card>
+      {missedItems.length > 0 && (
+        <Section title={t('oral:missedPoints')}>
+          {missedItems.map((item, index) => (
+            <Card key={index}>
+              <AppText variant="caption" color="muted">
+                {t(`mode.${item.part}`)}
+              </AppText>
+              <ItemSolution item={item} />
+            </Card>
+          ))}
+        </Section>
+      )}
+    </ResultScreen>
+  );
+}

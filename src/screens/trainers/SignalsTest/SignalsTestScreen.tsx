@@ -1,0 +1,61 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { getExpectedAnswer, type SignalsMode } from '../../../domain/signalsTest/signalsTest';
+import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { answerSignalsItem } from '../../../store/signalsTest/playSignalsTest';
+import { saveSignalsTest } from '../../../store/signalsTest/signalsTestsSlice';
+import { ChoiceRound } from './ChoiceRound';
+import { HoistingRound } from './HoistingRound';
+import { KeyingRound } from './KeyingRound';
+import { ReadingRound } from './ReadingRound';
+import type { Round } from './RoundFrame';
+import { SignalsResult } from './SignalsResult';
+
+export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMode }>) {
+  const { mode } = route.params;
+  const { t } = useTranslation(['signalsTest', 'oral']);
+  const { haptics } = useServices();
+  const dispatch = useAppDispatch();
+  const test = useAppSelector(state => state.signalsTests[mode]);
+  if (!test) {
+    return (
+      <Screen title={t(`mode.${mode}`)}>
+        <EmptyState icon="flag-outline" title={t('noTest')} message={t('oral:noSessionMessage')} />
+      </Screen>
+    );
+  }
+  const { items, itemIndex, answers, draft } = test;
+  const item = items[itemIndex];
+  if (!item) return <SignalsResult mode={mode} test={test} />;
+
+  const round: Round = {
+    itemIndex,
+    itemCount: items.length,
+    draft,
+    answer: answers[itemIndex],
+    setDraft: text => dispatch(saveSignalsTest({ mode, test: { ...test, draft: text } })),
+    submitAnswer: answer => {
+      haptics.playFeedback(answer === getExpectedAnswer(item) ? 'success' : 'error');
+      dispatch(answerSignalsItem(mode, answer));
+    },
+    showNextItem: () =>
+      dispatch(saveSignalsTest({ mode, test: { ...test, itemIndex: itemIndex + 1, draft: '' } })),
+  };
+  switch (item.part) {
+    case 'lamp':
+    case 'decode':
+      return (
+        <ReadingRound key={itemIndex} item={item} round={round} draftId={`signalsAnswer-${mode}`} />
+      );
+    case 'key':
+      return <KeyingRound key={itemIndex} item={item} round={round} />;
+    case 'encode':
+      return <HoistingRound key={itemIndex} item={item} round={round} />;
+    case 'meaning':
+    case 'lifeSaving':
+      return <ChoiceRound key={itemIndex} item={item} round={round} />;
+  }
+}
