@@ -152,3 +152,14 @@ describe('500 targets that report every second', () => {
     expect(await countCommits(app, 5)).toBe(0);
   });
 });
+
+test("the Tools home's tile gives a close approach", async () => {
+  const app = await launchAboard();
+  await openTab('Tools');
+
+  await receiveLines(app, encodeRmc(OWN_SHIP), encodePositionReport(TARGET));
+
+  expect(screen.getByRole('button', { name: 'GPS radar' })).toHaveTextContent(
+    /0\.00 NMCPA in [56] min/,
+  );
+});

@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
+import { launchArmedApp, receiveFixes } from '../../support/anchorScreen';
 import { launchApp, openTab, pressButton, restartApp } from '../../support/app';
+import { importFile } from '../../support/passages';
+import { pressText } from '../../support/tides';
 import { createWeatherServices } from '../../support/weather';
 
 async function openToolsAt(position, serviceOverrides = {}) {
@@ -94,4 +97,24 @@ test('without the location permission, a port fills the tiles and nothing prompt
 
   expect(getTileText('Tides')).toMatch(/^Muscat/);
   expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test('the anchor tile follows an armed watch', async () => {
+  const app = await launchArmedApp();
+  await pressButton('Back');
+
+  await receiveFixes(app, 12);
+
+  expect(getTileText('Anchor watch')).toMatch(/^Holding\. 12\sm of 50\sm$/);
+});
+
+test('the planner tile gives the next passage', async () => {
+  const app = await launchApp();
+  await importFile(app, { name: 'Northbound.csv', text: 'Name,Lat,Lon\nA,25.5,53\nB,26.5,53' });
+  await pressText('Save passage');
+
+  await restartApp(app);
+  await openTab('Tools');
+
+  expect(getTileText('Voyage planner')).toMatch(/^60\sNM\. Northbound$/);
 });

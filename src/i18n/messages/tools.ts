@@ -43,6 +43,7 @@ export const toolsMessages = defineMessages({
     gustsHere: 'Gusts here',
     windHere: 'Wind here',
     estimate: 'estimate',
+    underWayTotal: 'whole route, under way',
   },
   ar: {
     'tool.Radar': 'رادار GPS',
@@ -86,5 +87,6 @@ export const toolsMessages = defineMessages({
     gustsHere: 'الهبّات هنا',
     windHere: 'الرياح هنا',
     estimate: 'تقديري',
+    underWayTotal: 'طول الرحلة الجارية',
   },
 });

@@ -57,7 +57,8 @@ const WeatherButton = memo(function WeatherButton({ weather }: { weather: LocalW
   const { width, insets } = usePane();
   const [headline, detail] = useWeatherLines(weather);
   const [textHeight = INITIAL_SKY_HEIGHT, measureText] = useMeasuredHeight();
-  const seaHeight = useWindowClass().isShort ? SHORT_SEA_HEIGHT : SEA_HEIGHT;
+  const { isShort } = useWindowClass();
+  const seaHeight = isShort ? SHORT_SEA_HEIGHT : SEA_HEIGHT;
   const force = weather ? getBeaufortForce(weather.windKn) : IDLE_FORCE;
   const sceneCount = Math.ceil(width / MAX_SCENE_WIDTH);
   // The scene covers the banner, with its horizon just below the text.
@@ -77,11 +78,12 @@ const WeatherButton = memo(function WeatherButton({ weather }: { weather: LocalW
     >
       <LeftToRight aria-hidden style={StyleSheet.absoluteFill}>
         <View style={[styles.scenes, { top: textHeight - HORIZON_Y * scale }]}>
-          {/* The first scene's buoy is on the side opposite the floating control. */}
+          {/* The buoy is on the side opposite the floating control. */}
           {createRange(sceneCount).map(index => (
             <SeaScene
               key={index}
               force={force}
+              hasBuoy={sceneCount === 1 && !isShort}
               style={[sceneStyle, index % 2 === Number(isRtl) && styles.mirrored]}
             />
           ))}

@@ -20,20 +20,21 @@ export function CursorBadge({ text, variant, centerX, top }: CursorBadgeProps) {
   const styles = useStyles();
   return (
     <View style={[layout.centered, styles.box, { top, left: centerX - BOX_WIDTH / 2 }]}>
-      <AppText variant={variant} weight="bold" color="page" isCompact style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.badge}>
+        <AppText variant={variant} weight="bold" color="page" isCompact>
+          {text}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   box: { position: 'absolute', width: BOX_WIDTH, height: BADGE_HEIGHT },
-  text: {
-    overflow: 'hidden',
+  badge: {
     paddingHorizontal: 10,
-    paddingVertical: 3,
-    borderRadius: RADIUS.lg,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
     backgroundColor: colors.text,
   },
 }));

@@ -78,7 +78,7 @@ export const DayLabels = memo(function DayLabels({
   const { labelWidth, labelHeight } = scale;
   const lineStyle = { lineHeight: labelHeight / 2 - 2 };
   const heightAxis = { centerX: scale.left, width: 1.5 * labelWidth };
-  const timeBadge = { centerX: scale.cursorX, width: labelWidth + FADE_WIDTH };
+  const timeBadge = { centerX: scale.cursorX, width: labelWidth + 2 * FADE_WIDTH };
   const ticks = [
     {
       timeMs: day.startMs,

@@ -14,6 +14,7 @@ import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { createRange, getItemAt } from '../../../../domain/arrays';
 import { type SkyOutline, SUN_STEP_MS } from '../../../../domain/celestial/skyOutline';
+import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import { createSeededRandom } from '../../../../domain/random';
 import type { TidePoint } from '../../../../domain/tides/tideCurve';
 import type { TideDay } from '../../../../domain/tides/tideDay';
@@ -30,6 +31,8 @@ const STAR_COUNT = 110;
 const MAX_STARLIT_SUN_ALTITUDE_DEG = -10;
 const AFTERGLOW_RADIUS_MS = 3 * HOUR_MS;
 const MOON_SIZE = 36;
+/** Nearer to the Sun, the Moon is not seen. */
+const MIN_VISIBLE_ELONGATION_DEG = 20;
 /** Each day runs on beneath the next, so that no seam shows between them. */
 const OVERLAP_WIDTH = 1;
 
@@ -176,6 +179,9 @@ function WaterGroup({ day, scale }: DayPictureProps) {
 export const DayPicture = memo(function DayPicture(props: DayPictureProps) {
   const { day, sky, isSouthUp, scale } = props;
   const width = (day.endMs - day.startMs) * scale.unitsPerMs;
+  const isMoonShown =
+    containsTime(day, sky.moonPassageMs) &&
+    Math.abs(normalizeSignedAngle(sky.moonElongationDeg)) > MIN_VISIBLE_ELONGATION_DEG;
   const moonLeft = (sky.moonPassageMs - day.startMs) * scale.unitsPerMs - MOON_SIZE / 2;
   const moonBox = { left: Math.min(Math.max(moonLeft, 0), width - MOON_SIZE), top: scale.top };
   return (
@@ -184,7 +190,7 @@ export const DayPicture = memo(function DayPicture(props: DayPictureProps) {
         <SkyGroup {...props} />
         <WaterGroup {...props} />
       </Svg>
-      {containsTime(day, sky.moonPassageMs) && (
+      {isMoonShown && (
         <View style={[styles.moon, moonBox]}>
           <MoonDisc elongationDeg={sky.moonElongationDeg} isSouthUp={isSouthUp} size={MOON_SIZE} />
         </View>

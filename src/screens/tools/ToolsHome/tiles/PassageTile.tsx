@@ -12,7 +12,7 @@ import { LiveTile, TILE_PICTURE_SIZE } from './LiveTile';
 
 /** Shows the passage under way or, without one, the next to depart. */
 export function PassageTile({ nowMs }: { nowMs: number }) {
-  const { t } = useTranslation(['tools', 'passages']);
+  const { t } = useTranslation('tools');
   const { language } = useLanguage();
   const navigation = useAppNavigation();
   const distanceUnits = useUnits('distance');
@@ -31,10 +31,7 @@ export function PassageTile({ nowMs }: { nowMs: number }) {
       reading={
         passage && {
           value: distanceUnits.formatText(distanceNm, 0),
-          detail: [
-            formatPassageTitle(passage, language),
-            passage.isFollowed && t('passages:underWay'),
-          ]
+          detail: [formatPassageTitle(passage, language), passage.isFollowed && t('underWayTotal')]
             .filter(Boolean)
             .join(' · '),
         }

@@ -30,12 +30,13 @@ const CLOUD_TRANSFORMS = [
 
 interface SeaSceneProps {
   force: BeaufortForce;
+  hasBuoy?: boolean;
   /** Replaces the rounded frame that is fitted to the page. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** The open sea as it looks in `force`. */
-export const SeaScene = memo(function SeaScene({ force, style }: SeaSceneProps) {
+export const SeaScene = memo(function SeaScene({ force, hasBuoy = true, style }: SeaSceneProps) {
   const { t } = useTranslation(['seaState', 'weatherScales']);
   const palette = getSeaPalette(useTheme().name, force);
   const id = useSvgId();
@@ -76,7 +77,9 @@ export const SeaScene = memo(function SeaScene({ force, style }: SeaSceneProps) 
       ))}
       {buildWaveRows(appearance).map((row, rowIndex) => (
         <G key={rowIndex} fill="none" strokeLinecap="round" strokeWidth={1.3 * row.scale}>
-          {rowIndex === BUOY_ROW_INDEX && <FlagBuoy force={force} row={row} color={palette.buoy} />}
+          {hasBuoy && rowIndex === BUOY_ROW_INDEX && (
+            <FlagBuoy force={force} row={row} color={palette.buoy} />
+          )}
           <Path
             d={row.waterPath}
             fill={`url(#${id}wave)`}
