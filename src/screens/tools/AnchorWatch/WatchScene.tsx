@@ -103,6 +103,7 @@ export function WatchScene({
                 draftRadiusM={radiusEditor.draftRadiusM}
                 fix={plottedFix}
                 track={track}
+                nowMs={nowMs}
                 tone={STATUS_APPEARANCES[status].tone}
                 isStale={!hasKnownPosition(status)}
               />

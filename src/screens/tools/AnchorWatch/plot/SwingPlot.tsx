@@ -7,14 +7,18 @@ import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
 import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { computeBearingDeg, computeDistanceM } from '../../../../domain/geodesy/greatCircle';
+import type { Position } from '../../../../domain/geodesy/position';
 import type { Fix } from '../../../../domain/location/fix';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { TONE_COLORS, type Tone } from '../../../../styles/colors';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
-import { buildTickPath, createProjection, findRingInterval } from './plotGeometry';
+import { findAgeMark } from './findAgeMark';
+import { buildTickPath, createProjection, findRingInterval, projectPosition } from './plotGeometry';
 import { TrackPaths } from './TrackPaths';
 import { VesselMark } from './VesselMark';
 
@@ -23,6 +27,7 @@ const ANCHOR_DISC_RADIUS = 15;
 const BADGE_HEIGHT = 24;
 /** A range ring any closer to the anchor or the alarm circle has no room for its label. */
 const MIN_RING_CLEARANCE = 26;
+const AGE_FORMAT = { maxUnitCount: 1, grammaticalCase: 'genitive' } as const;
 
 interface SwingPlotProps {
   /** The side of the square plot. */
@@ -32,6 +37,8 @@ interface SwingPlotProps {
   draftRadiusM?: number | null;
   fix: Fix | null;
   track?: TrackPoint[];
+  /** With it, the track is labelled with its age. */
+  nowMs?: number;
   tone: Tone;
   isStale?: boolean;
 }
@@ -43,10 +50,12 @@ export function SwingPlot({
   draftRadiusM,
   fix,
   track,
+  nowMs,
   tone,
   isStale,
 }: SwingPlotProps) {
   const { t } = useTranslation('anchor');
+  const { language } = useLanguage();
   const { colors } = useTheme();
   const { unit, formatLength } = useLengthUnit();
   const glowId = useSvgId();
@@ -72,6 +81,16 @@ export function SwingPlot({
     color: colors.muted,
     isOptional: true,
   }));
+
+  const projectPoint = (position: Position) => projectPosition(projection, circle, position);
+  const badgeCenter = { x: center.x, y: center.y - radius };
+  const handleCenter = { x: center.x + radius, y: center.y };
+  const obstacles = [center, badgeCenter, handleCenter, projectPoint(fix ?? circle), ...labels];
+  const ageMark = track && nowMs ? findAgeMark(track, nowMs, projectPoint, obstacles) : null;
+  if (ageMark) {
+    const text = t('plot.age', { age: formatTimeSpan(ageMark.ageMs, language, AGE_FORMAT) });
+    labels.push({ ...ageMark.labelCenter, text, color: colors.headerHighlight, isOptional: true });
+  }
 
   const sentences: string[] = [t('plot', { radius: formatLength(circle.radiusM) })];
   if (fix) {
@@ -116,6 +135,9 @@ export function SwingPlot({
             size={size}
             pointsPerM={pointsPerM}
           />
+        )}
+        {ageMark && (
+          <Circle cx={ageMark.point.x} cy={ageMark.point.y} r={2} fill={colors.headerHighlight} />
         )}
         {fix && <VesselMark projection={projection} anchor={circle} fix={fix} isStale={isStale} />}
         <Circle {...centerProps} r={ANCHOR_DISC_RADIUS} fill={colors.card} stroke={colors.track} />
