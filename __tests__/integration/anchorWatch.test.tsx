@@ -1,5 +1,5 @@
 // Starts from index.js, with the real device adapters over stand-ins for the native modules.
-import { HOUR_MS } from '../../src/domain/time';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { launchPhone } from '../support/launchPhone';
 
 let phone;
@@ -65,6 +65,14 @@ describe.each(['android', 'ios'])('on a locked %s phone', platformName => {
     expect(phone.isSounding()).toBe(false);
     await phone.passSecondsWithoutTimers(1);
     expect(phone.isSounding()).toBe(true);
+  });
+
+  test('a process that resumes after "stopped" was due sounds, although fixes return', async () => {
+    phone.native.Ticker.sleepDurationMs += 2 * MINUTE_MS;
+    jest.setSystemTime(Date.now() + 2 * MINUTE_MS);
+    await phone.passSeconds(1, () => phone.emitReading(0));
+    expect(phone.isSounding()).toBe(true);
+    expect(getAlarmTitle()).toBe('The phone stopped the watch');
   });
 
   test('a drag sounds after the clock is set back', async () => {

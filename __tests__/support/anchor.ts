@@ -21,6 +21,12 @@ export async function holdPosition(services, distanceM, durationMs, options) {
   }
 }
 
+/** Passes `durationMs` with the processor asleep, so no timer runs. */
+export function suspendProcess({ watchRuntime }, durationMs) {
+  watchRuntime.state.sleepDurationMs += durationMs;
+  jest.setSystemTime(Date.now() + durationMs);
+}
+
 /** Kills the app and starts it after `delayMs`. Storage and the watchdog are carried over. */
 export async function restartStore(
   { storage, watchRuntime },

@@ -62,6 +62,8 @@ function createGeolocationModule() {
 function createTickerModule() {
   const ticker = {
     isRunning: false,
+    sleepDurationMs: 0,
+    getMonotonicMs: () => performance.now() + ticker.sleepDurationMs,
     startTicks: () => (ticker.isRunning = true),
     stopTicks: () => (ticker.isRunning = false),
     onTick: createEventEmitter(),

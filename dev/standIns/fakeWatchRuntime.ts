@@ -9,6 +9,8 @@ import type { AppNotification } from '../../src/services/notifications/Notificat
 interface FakeWatchRuntimeState {
   canStartService: boolean;
   restrictions: Partial<Record<Restriction, boolean>>;
+  /** The total time asleep, which `performance.now` omits. */
+  sleepDurationMs: number;
   /** Null unless the service is running. */
   serviceNotification: AppNotification | null;
   /** The pending watchdog notification. Nothing delivers it. */
@@ -28,6 +30,7 @@ export function createFakeWatchRuntime(
   const state: FakeWatchRuntimeState = {
     canStartService: true,
     restrictions: {},
+    sleepDurationMs: 0,
     serviceNotification: null,
     watchdog: null,
     ...initialState,
@@ -38,6 +41,7 @@ export function createFakeWatchRuntime(
       const timer = setInterval(listener, TICK_INTERVAL_MS);
       return () => clearInterval(timer);
     },
+    getMonotonicMs: () => performance.now() + state.sleepDurationMs,
     async startService(notification) {
       if (!state.canStartService) throw new Error('canStartService is false');
       state.serviceNotification = notification;

@@ -7,6 +7,8 @@ import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-
 export interface Spec extends TurboModule {
   startTicks(intervalMs: number): void;
   stopTicks(): void;
+  /** Unlike `performance.now`, this clock keeps running while the processor sleeps. */
+  getMonotonicMs(): number;
   readonly onTick: CodegenTypes.EventEmitter<void>;
 }
 

@@ -6,9 +6,16 @@ import { ALARM_NOTIFICATION_ID } from '../../../src/store/anchor/anchorNotificat
 import { selectAlarmKind } from '../../../src/store/anchor/anchorSelectors';
 import { disarmWatch, setWatchRadius, silenceAlarm } from '../../../src/store/anchor/anchorSlice';
 import { startAlarmTest } from '../../../src/store/anchor/liveAnchorSlice';
+import { READ_RETRY_DELAY_MS } from '../../../src/store/persistence/startLoading';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { resetProgress } from '../../../src/store/rootReducer';
-import { emitFixes, holdPosition, openArmedStore, restartStore } from '../../support/anchor';
+import {
+  emitFixes,
+  holdPosition,
+  openArmedStore,
+  restartStore,
+  suspendProcess,
+} from '../../support/anchor';
 import { createTestLifecycle } from '../../support/createTestLifecycle';
 import '../../support/setupFakeClock';
 
@@ -169,11 +176,18 @@ describe('a running watch', () => {
   });
 
   test('reports a suspension of the process as unmonitored', async () => {
-    const { store } = await openArmedStore();
-    const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + HOUR_MS);
-    await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
-    nowSpy.mockRestore();
-    expect(store.getState().anchor.gap).not.toBeNull();
+    const { services, store } = await openArmedStore();
+    suspendProcess(services, HOUR_MS);
+    await holdPosition(services, 20, SECOND_MS);
+    expect(store.getState().anchor.gap.durationMs).toBe(HOUR_MS + SECOND_MS);
+  });
+
+  test('keeps a drag as the cause when its service ends during the alarm', async () => {
+    const { services, store } = await openArmedStore();
+    services.lifecycle.setInForeground(false);
+    await dragAnchor(services);
+    services.watchRuntime.endService();
+    expect(selectAlarmKind(store.getState())).toBe('dragging');
   });
 
   test('retries a failed service on the next return to the foreground', async () => {
@@ -234,6 +248,15 @@ describe('after the app is killed', () => {
     const { services } = await restartStore(killedApp.services, { delayMs: 3 * HOUR_MS });
     const { store } = await restartStore(services, { delayMs: 12 * SECOND_MS });
     expect(store.getState().anchor.gap.durationMs).toBe(3 * HOUR_MS + 12 * SECOND_MS);
+  });
+
+  test('a watch that loads only after a failed read reports its unmonitored time', async () => {
+    const { services } = await openArmedStore();
+    const readSpy = jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('Locked'));
+    const { store } = await restartStore(services, { delayMs: HOUR_MS });
+    readSpy.mockRestore();
+    await jest.advanceTimersByTimeAsync(READ_RETRY_DELAY_MS);
+    expect(store.getState().anchor.gap.durationMs).toBe(HOUR_MS + READ_RETRY_DELAY_MS);
   });
 
   test('an alarm that was not silenced sounds again without a fix', async () => {

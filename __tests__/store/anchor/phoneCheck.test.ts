@@ -1,8 +1,8 @@
-import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { armWatch, silenceAlarm } from '../../../src/store/anchor/anchorSlice';
 import { setCheckStage } from '../../../src/store/anchor/liveAnchorSlice';
 import { openAppStore } from '../../../src/store/openAppStore';
-import { ANCHOR_CIRCLE, holdPosition, restartStore } from '../../support/anchor';
+import { ANCHOR_CIRCLE, holdPosition, restartStore, suspendProcess } from '../../support/anchor';
 import { createTestServices } from '../../support/createTestServices';
 import '../../support/setupFakeClock';
 
@@ -21,7 +21,10 @@ test('it sounds after exactly 2 locked minutes, and counts only their fixes', as
   expect(services.alarm.state.isSounding).toBe(false);
   await holdPosition(services, 0, SECOND_MS);
   expect(services.alarm.state.isSounding).toBe(true);
-  expect(getReport()).toMatchObject({ fixes: { count: 120, longestGapMs: 1000 }, problems: [] });
+  expect(getReport()).toMatchObject({
+    fixes: { usableCount: 120, longestGapMs: 1000 },
+    problems: [],
+  });
 });
 
 test('its service runs until the alarm is silenced', async () => {
@@ -54,9 +57,16 @@ test.each([
 
 test('an app that got no tick until it was opened was suspended', async () => {
   const { services, getReport } = await startLockedCheck();
-  jest.setSystemTime(Date.now() + 3 * MINUTE_MS);
+  suspendProcess(services, 3 * MINUTE_MS);
   services.lifecycle.setInForeground(true);
   expect(getReport().problems).toEqual(['suspended']);
+});
+
+test('a clock that is set forward does not fail the check', async () => {
+  const { services, getReport } = await startLockedCheck();
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await holdPosition(services, 0, 2 * MINUTE_MS);
+  expect(getReport().problems).toEqual([]);
 });
 
 test('a killed app leaves a notification, and reports the kill when it is opened', async () => {

@@ -18,7 +18,7 @@ const checkProblemSchema = z.enum([
 export const checkReportSchema = z.object({
   timeMs: z.number(),
   /** The usable fixes that arrived while locked. Null if the app was killed. */
-  fixes: z.object({ count: z.int(), longestGapMs: z.number() }).nullable(),
+  fixes: z.object({ usableCount: z.int(), longestGapMs: z.number() }).nullable(),
   problems: z.array(checkProblemSchema),
 });
 
@@ -55,7 +55,7 @@ export function evaluateRecording(
 ): Omit<CheckReport, 'timeMs'> {
   const { usableFixTimesMs, weakFixCount, tickTimesMs, hasServiceFailed } = recording;
   const fixes = {
-    count: usableFixTimesMs.length,
+    usableCount: usableFixTimesMs.length,
     longestGapMs: findLongestGapMs(usableFixTimesMs, durationMs),
   };
   // Each problem would also cause those below it, whose remedies would then mislead.

@@ -16,6 +16,8 @@ export type Restriction = (typeof RESTRICTIONS)[number];
 export interface WatchRuntime {
   /** A change of the wall clock does not affect ticks. Returns a function that removes `listener`. */
   addTickListener(listener: () => void): () => void;
+  /** Reads a clock that ignores changes of the wall clock and includes the time asleep. */
+  getMonotonicMs(): number;
 
   /**
    * Starts Android's location service or updates its notification. Rejects if it does not start, as

@@ -17,7 +17,7 @@ const LOOP_FOREVER = -1;
 /** The library implements this method but omits it from its type declarations. */
 type SoundWithVolume = Sound & { getSystemVolume(callback: (volume: number) => void): void };
 
-/** The file is written only if it does not load, so that a full disk cannot truncate a good one. */
+/** The file is written only if it does not load, so that a full disk cannot truncate a valid one. */
 async function loadAlarmSound(logger: Logger): Promise<Sound> {
   // The system can purge the cache directory while the watch is armed.
   const filePath = `${Dirs.DocumentDir}/alarm-v1.wav`;

@@ -3,6 +3,10 @@ import { TICK_INTERVAL_MS } from './WatchRuntime';
 
 const subscriptions = new Set<unknown>();
 
+export function getMonotonicMs(): number {
+  return nativeTicker.getMonotonicMs();
+}
+
 /** The native timer runs only while there is a listener. */
 export function addTickListener(listener: () => void): () => void {
   if (subscriptions.size === 0) nativeTicker.startTicks(TICK_INTERVAL_MS);

@@ -9,7 +9,7 @@ import { applyTimeout } from '../applyTimeout';
 import { registerChannel } from '../notifications/deviceNotificationContent';
 import { enqueueOperation } from '../notifications/enqueueOperation';
 import type { AppNotification } from '../notifications/Notifications';
-import { addTickListener } from './deviceTicks';
+import { addTickListener, getMonotonicMs } from './deviceTicks';
 import { RESTRICTIONS, type WatchRuntime } from './WatchRuntime';
 
 /** Started and finished by WatchService.kt. */
@@ -50,6 +50,7 @@ export function createAndroidWatchRuntime(
 
   return {
     addTickListener,
+    getMonotonicMs,
 
     async startService(notification) {
       const runId = currentRunId;

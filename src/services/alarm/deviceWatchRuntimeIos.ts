@@ -3,7 +3,7 @@ import { WATCHDOG_SOUND } from '../../domain/anchor/renderAlarmWav';
 import { createRange } from '../../domain/arrays';
 import { SECOND_MS } from '../../domain/time';
 import { deviceNotifications } from '../notifications/deviceNotifications';
-import { addTickListener } from './deviceTicks';
+import { addTickListener, getMonotonicMs } from './deviceTicks';
 import type { WatchRuntime } from './WatchRuntime';
 
 /** iOS cannot loop a notification's sound, so a series rings for five minutes. */
@@ -13,6 +13,7 @@ const SERIES_INTERVAL_MS = 30 * SECOND_MS;
 /** iOS has no service: the location background mode keeps the app running. */
 export const iosWatchRuntime: WatchRuntime = {
   addTickListener,
+  getMonotonicMs,
 
   async startService() {},
   stopService() {},

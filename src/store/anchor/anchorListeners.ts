@@ -4,7 +4,7 @@ import type { AppStore } from '../createAppStore';
 import type { RootState } from '../rootReducer';
 import { ALARM_NOTIFICATION_ID } from './anchorNotifications';
 import { selectAlarmKind, selectArmedWatch, selectIsCheckRunning } from './anchorSelectors';
-import { recordMonitoringGap, silenceAlarm } from './anchorSlice';
+import { silenceAlarm } from './anchorSlice';
 import { startAlarmOutput } from './startAlarmOutput';
 import { startBackgroundExecution } from './startBackgroundExecution';
 import { startMonitoring } from './startMonitoring';
@@ -64,7 +64,6 @@ export function startAnchorListeners(store: AppStore, services: Services): void 
   runOnceInForeground(services.lifecycle, () => {
     const wasCheckKilled = store.getState().anchor.checkReport?.problems.includes('killed');
     if (wasCheckKilled) void services.watchRuntime.cancelWatchdog();
-    store.dispatch(recordMonitoringGap(Date.now()));
     runWhileSelected(store, selectAlarmKind, kind => startAlarmOutput(store, services, kind));
     // In this order, a check cancels its watchdog before a new watch schedules one, and the stored
     // track is restored before the first heartbeat stores it.

@@ -79,6 +79,10 @@ export const anchorSlice = createSlice({
     raiseAlarm({ watch }, { payload: alarmCause }: PayloadAction<AlarmCause>) {
       updateArmedWatch(watch, { state: 'alarm', alarmCause });
     },
+    /** Sounds for a watch that the system stopped or suspended, unless another alarm is sounding. */
+    raiseInterruptionAlarm({ watch }) {
+      updateArmedWatch(watch, { state: 'alarm', alarmCause: watch?.alarmCause ?? 'serviceEnded' });
+    },
     silenceAlarm({ watch }) {
       updateArmedWatch(watch, { state: 'armed', alarmCause: null });
     },
@@ -110,6 +114,7 @@ export const {
   setWatchRadius,
   setAnchorPosition,
   raiseAlarm,
+  raiseInterruptionAlarm,
   silenceAlarm,
   recordHeartbeat,
   recordMonitoringGap,

@@ -1,8 +1,8 @@
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { buildAnchorNotification } from './anchorNotifications';
-import { selectArmedWatch, selectIsWatchArmed } from './anchorSelectors';
-import { raiseAlarm } from './anchorSlice';
+import { selectIsWatchArmed } from './anchorSelectors';
+import { raiseInterruptionAlarm } from './anchorSlice';
 import { setFault } from './liveAnchorSlice';
 import { reportOutcome } from './reportOutcome';
 
@@ -32,9 +32,7 @@ export function startBackgroundExecution(
   function handleServiceEnd(): void {
     store.dispatch(setFault({ fault: 'service', isPresent: true }));
     if (lifecycle.isInForeground()) restartService();
-    else if (selectArmedWatch(store.getState())?.state === 'armed') {
-      store.dispatch(raiseAlarm('serviceEnded'));
-    }
+    else store.dispatch(raiseInterruptionAlarm());
   }
 
   const unsubscribe = locationTracker.subscribe({ onChange: startServiceIfAllowed });

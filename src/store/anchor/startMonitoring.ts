@@ -15,17 +15,15 @@ import { selectArmedWatch } from './anchorSelectors';
 import { raiseAlarm, silenceAlarm } from './anchorSlice';
 import { updateSwing } from './liveAnchorSlice';
 
-/**
- * Drives the state machine until the returned function is called. It uses `performance.now`, which
- * does not move when the phone is set to ship's time.
- */
+/** Drives the state machine until the returned function is called. */
 export function startMonitoring(
   store: AppStore,
   { locationTracker, watchRuntime }: Services,
 ): () => void {
+  const { getMonotonicMs } = watchRuntime;
   const getAlarmCause = () => selectArmedWatch(store.getState())?.alarmCause ?? null;
   const classifyNextFix = createFixClassifier();
-  let monitor = createMonitor(getAlarmCause(), performance.now());
+  let monitor = createMonitor(getAlarmCause(), getMonotonicMs());
 
   function updateMonitor(nextMonitor: AnchorMonitor): void {
     monitor = nextMonitor;
@@ -36,8 +34,9 @@ export function startMonitoring(
   function handleFix(fix: Fix): void {
     const watch = selectArmedWatch(store.getState());
     if (!watch) return;
-    const fixClass = classifyNextFix(watch, fix, performance.now());
-    updateMonitor(applyFix(monitor, fixClass, performance.now()));
+    const nowMs = getMonotonicMs();
+    const fixClass = classifyNextFix(watch, fix, nowMs);
+    updateMonitor(applyFix(monitor, fixClass, nowMs));
     if (fixClass === 'jumped') store.dispatch(updateSwing({ isJumped: true }));
     if (fixClass === 'jumped' || fixClass === 'weak') return;
     const track = extendTrack(store.getState().liveAnchor.swing.track, watch, fix);
@@ -48,11 +47,11 @@ export function startMonitoring(
   const unsubscribe = locationTracker.subscribe({ onFix: handleFix });
   // Only a tick can detect that no fix arrives at all.
   const removeTickListener = watchRuntime.addTickListener(() =>
-    updateMonitor(evaluateMonitor(monitor, performance.now())),
+    updateMonitor(evaluateMonitor(monitor, getMonotonicMs())),
   );
   const stopListening = store.startListening({
     actionCreator: silenceAlarm,
-    effect: () => updateMonitor(silenceMonitor(monitor, performance.now())),
+    effect: () => updateMonitor(silenceMonitor(monitor, getMonotonicMs())),
   });
   const { fix: latestFix } = locationTracker.getSnapshot();
   if (latestFix && isCurrentFix(latestFix, Date.now())) handleFix(latestFix);

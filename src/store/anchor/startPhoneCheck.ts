@@ -17,8 +17,7 @@ import { reportOutcome } from './reportOutcome';
 const CHECK_TIMEOUT_MS = CHECK_DURATION_MS + 15 * SECOND_MS;
 
 interface Lock {
-  monotonicMs: number;
-  wallMs: number;
+  startMs: number;
   recording: CheckRecording;
 }
 
@@ -30,12 +29,13 @@ export function startPhoneCheck(
   const previousReport = store.getState().anchor.checkReport;
   const getFaults = () => store.getState().liveAnchor.faults;
   const isSounding = () => store.getState().liveAnchor.checkStage === 'sounding';
+  const getElapsedMs = ({ startMs }: Lock) => watchRuntime.getMonotonicMs() - startMs;
   let lock: Lock | null = null;
 
   function startRecording(): void {
     const hasServiceFailed = getFaults().service;
     const recording = { usableFixTimesMs: [], weakFixCount: 0, tickTimesMs: [], hasServiceFailed };
-    lock = { monotonicMs: performance.now(), wallMs: Date.now(), recording };
+    lock = { startMs: watchRuntime.getMonotonicMs(), recording };
     // This report and this notification remain only if the app is killed.
     store.dispatch(saveCheckReport({ timeMs: Date.now(), fixes: null, problems: ['killed'] }));
     const notification = buildAnchorNotification(store.getState(), 'checkStopped');
@@ -57,8 +57,7 @@ export function startPhoneCheck(
   }
 
   function handleUnlock(endedLock: Lock): void {
-    // The monotonic clock stops while Android sleeps.
-    const durationMs = Date.now() - endedLock.wallMs;
+    const durationMs = getElapsedMs(endedLock);
     if (durationMs >= CHECK_TIMEOUT_MS) {
       finishRecording(endedLock, durationMs);
       store.dispatch(setCheckStage(null));
@@ -75,8 +74,7 @@ export function startPhoneCheck(
 
   function handleFix(fix: Fix): void {
     if (!lock) return;
-    if (isUsableFix(fix))
-      lock.recording.usableFixTimesMs.push(performance.now() - lock.monotonicMs);
+    if (isUsableFix(fix)) lock.recording.usableFixTimesMs.push(getElapsedMs(lock));
     else lock.recording.weakFixCount++;
   }
 
@@ -84,11 +82,11 @@ export function startPhoneCheck(
     // A sound that fails while locked can play after unlocking, which clears the fault.
     if (isSounding() && getFaults().sound) store.dispatch(addCheckProblem('sound'));
     if (!lock) return;
-    const elapsedMs = performance.now() - lock.monotonicMs;
+    const elapsedMs = getElapsedMs(lock);
     lock.recording.tickTimesMs.push(elapsedMs);
     lock.recording.hasServiceFailed ||= getFaults().service;
     if (elapsedMs < CHECK_DURATION_MS) return;
-    finishRecording(lock, Math.max(elapsedMs, Date.now() - lock.wallMs));
+    finishRecording(lock, elapsedMs);
     store.dispatch(setCheckStage('sounding'));
   }
 

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { buildAnchorNotification } from './anchorNotifications';
-import { recordHeartbeat, recordMonitoringGap } from './anchorSlice';
+import { raiseInterruptionAlarm, recordHeartbeat, recordMonitoringGap } from './anchorSlice';
 import { reportOutcome } from './reportOutcome';
 
 const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
@@ -13,12 +13,12 @@ const WATCHDOG_TIMEOUT_MS = 1.5 * MINUTE_MS;
  * is killed, suspended or left without its service. Returns a function that cancels it.
  */
 export function startWatchdog(store: AppStore, { lifecycle, watchRuntime }: Services): () => void {
-  let lastHeartbeat = { monotonicMs: performance.now(), wallMs: Date.now() };
+  let lastHeartbeat = { monotonicMs: watchRuntime.getMonotonicMs(), wallMs: Date.now() };
   let wasInterrupted = false;
 
   function sendHeartbeat(): void {
     const state = store.getState();
-    lastHeartbeat = { monotonicMs: performance.now(), wallMs: Date.now() };
+    lastHeartbeat = { monotonicMs: watchRuntime.getMonotonicMs(), wallMs: Date.now() };
     store.dispatch(recordHeartbeat({ timeMs: Date.now(), track: state.liveAnchor.swing.track }));
     const notification = buildAnchorNotification(state, 'stopped');
     const scheduling = watchRuntime.scheduleWatchdog(notification, WATCHDOG_TIMEOUT_MS);
@@ -30,8 +30,11 @@ export function startWatchdog(store: AppStore, { lifecycle, watchRuntime }: Serv
       wasInterrupted = true;
       return;
     }
-    const elapsedMs = performance.now() - lastHeartbeat.monotonicMs;
-    const hasGap = wasInterrupted || elapsedMs > WATCHDOG_TIMEOUT_MS;
+    const elapsedMs = watchRuntime.getMonotonicMs() - lastHeartbeat.monotonicMs;
+    const wasSuspended = elapsedMs >= WATCHDOG_TIMEOUT_MS;
+    // Delivering "stopped" resumes a frozen Android process, whose heartbeat then withdraws it.
+    if (wasSuspended && !lifecycle.isInForeground()) store.dispatch(raiseInterruptionAlarm());
+    const hasGap = wasInterrupted || wasSuspended;
     wasInterrupted = false;
     if (hasGap) store.dispatch(recordMonitoringGap(Date.now()));
     // The stored heartbeat and the iOS notifications are on the wall clock.
@@ -39,6 +42,9 @@ export function startWatchdog(store: AppStore, { lifecycle, watchRuntime }: Serv
     if (hasGap || hasClockChanged || elapsedMs >= HEARTBEAT_INTERVAL_MS) sendHeartbeat();
   }
 
+  // A new watch has a current heartbeat, so any other was loaded from storage.
+  const heartbeatAgeMs = Date.now() - (store.getState().anchor.watch?.lastHeartbeatAtMs ?? 0);
+  if (Math.abs(heartbeatAgeMs) > SECOND_MS) store.dispatch(recordMonitoringGap(Date.now()));
   const removeTickListener = watchRuntime.addTickListener(handleTick);
   sendHeartbeat();
 

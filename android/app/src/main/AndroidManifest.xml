@@ -54,6 +54,15 @@
             <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
         </intent-filter>
       </receiver>
+      <receiver
+        android:name=".alarm.LockedBootReceiver"
+        android:directBootAware="true"
+        android:exported="false"
+        android:process=":boot">
+        <intent-filter>
+            <action android:name="android.intent.action.LOCKED_BOOT_COMPLETED" />
+        </intent-filter>
+      </receiver>
       <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
     </application>
 </manifest>

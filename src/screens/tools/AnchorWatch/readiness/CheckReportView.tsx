@@ -27,7 +27,7 @@ export function CheckReportView({ report: { fixes, problems } }: { report: Check
         <FigureRow
           size="medium"
           figures={[
-            { label: t('check.fixCount'), value: String(fixes.count) },
+            { label: t('check.fixCount'), value: String(fixes.usableCount) },
             {
               label: t('check.longestGap'),
               value: formatTimeSpan(
