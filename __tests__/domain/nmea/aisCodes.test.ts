@@ -34,6 +34,17 @@ test("a SART's sentences give its status and its text", () => {
   ]);
 });
 
+// Transmissions published with their decoded values by the libais and nmeaais projects.
+test.each([
+  ['!AIVDM,1,1,,A,>>M@rl1<59B1@E=@0000000,2*0D', '970210000'],
+  ['!AIVDM,1,1,,A,>>M;1IM<59B1@E=@,0*5E', '970113381'],
+])('the published sentence %s is a test of the SART %s', (sentence, expectedMmsi) => {
+  expect(createNmeaDecoder()(sentence)).toMatchObject({
+    mmsi: expectedMmsi,
+    particulars: { safetyText: 'SART TEST' },
+  });
+});
+
 test.each([
   [30, 'fishing'],
   [84, 'tanker'],

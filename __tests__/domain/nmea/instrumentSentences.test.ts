@@ -88,3 +88,11 @@ test('no fields give an invalid position or a number that is not finite', () => 
     ),
   );
 });
+
+// Verbatim, with their own checksums: the usual example of NMEA references, and a line of a recording.
+test.each([
+  ['$GPHDT,274.07,T*03', 274.07],
+  ['$IIHDT,,T*0C', null],
+])('the published sentence %s has the heading %s', (sentence, headingDeg) => {
+  expect(createNmeaDecoder()(sentence)).toEqual({ type: 'HDT', headingDeg });
+});

@@ -145,3 +145,17 @@ test.each([
   addMessage({ mmsi: '972010001', motion, particulars: { statusCode } });
   expect(table.listDistressSignals()).toMatchObject(expectedSignals);
 });
+
+test('a test transmission does not become a distress signal when its track expires', () => {
+  const beacon = { mmsi: '970010001', statusCode: 15 };
+  addMessage({ mmsi: beacon.mmsi, particulars: { statusCode: beacon.statusCode } });
+  addFeedReport(beacon, 30 * SECOND_MS);
+  table.removeExpired(HOUR_MS + SECOND_MS);
+  expect(table.listDistressSignals()).toEqual([]);
+});
+
+test('a silent receiver is still noticed after the clock is set back', () => {
+  addMessage({}, 5 * HOUR_MS);
+  table.removeExpired(0);
+  expect(table.hasShipAis(5 * MINUTE_MS)).toBe(false);
+});

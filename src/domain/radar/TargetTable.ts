@@ -69,9 +69,12 @@ export class TargetTable {
   }
 
   removeExpired(nowMs: number): void {
-    for (const [mmsi, { station, heardAtMs }] of this.entries) {
-      if (nowMs - heardAtMs > MAX_SILENCE_MS) this.entries.delete(mmsi);
-      // After the clock is set back, a report would otherwise not age.
+    // After the clock is set back, a time in the future would not age.
+    this.shipMessageMs = Math.min(this.shipMessageMs, nowMs);
+    for (const [mmsi, entry] of this.entries) {
+      const { station } = entry;
+      entry.heardAtMs = Math.min(entry.heardAtMs, nowMs);
+      if (nowMs - entry.heardAtMs > MAX_SILENCE_MS) this.entries.delete(mmsi);
       for (const track of station.tracks) track.reportedAtMs = Math.min(track.reportedAtMs, nowMs);
       station.removeTracks(
         ({ report, reportedAtMs }) => nowMs - reportedAtMs > getAgeLimitsMs(report).expired,
@@ -100,8 +103,12 @@ export class TargetTable {
       if (!kind) continue;
       const { tracks, particulars } = station;
       const activeTrack = tracks.find(track => !identifyDistressBeacon(track.report)?.isTest);
+      // A station can outlive its last track, and with it the status that declared a test.
+      const hasReportWithoutFix = Object.keys(particulars).length > 0;
       const isActiveWithoutFix =
-        tracks.length === 0 && !identifyDistressBeacon({ mmsi, ...particulars })?.isTest;
+        tracks.length === 0 &&
+        hasReportWithoutFix &&
+        !identifyDistressBeacon({ mmsi, ...particulars })?.isTest;
       if (activeTrack || isActiveWithoutFix) {
         signals.push({ mmsi, kind, position: activeTrack?.report ?? null });
       }
