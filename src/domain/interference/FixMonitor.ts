@@ -4,7 +4,7 @@ import type { ReceiverFixes } from '../location/ownFix';
 import type { Basemap } from '../map/tile';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import type { Evidence } from './evidence';
-import { detectDisagreement, detectFixOnLand } from './positionEvidence';
+import { detectDisagreement, detectFixOnLand, isWaterwayPlausible } from './positionEvidence';
 import { detectPositionJump } from './positionJump';
 
 export const JUMP_WARNING_DURATION_MS = 10 * MINUTE_MS;
@@ -55,8 +55,14 @@ export class FixMonitor {
   private checkFix(receiver: Receiver, fix: Fix, lastGoodFix: Fix | null): void {
     const jump = detectPositionJump(this.previousFixes[receiver], fix);
     if (jump) this.setFinding(`jump:${receiver}`, { kind: 'jump', receiver, ...jump }, fix.timeMs);
-    const landEvidence = detectFixOnLand(this.basemap, receiver, fix, lastGoodFix);
-    this.setFinding(`onLand:${receiver}`, landEvidence, fix.timeMs);
+    const landCheckName = `onLand:${receiver}`;
+    // The ship's reach grows with time, so it must not clear a finding that was made earlier.
+    const isExplained =
+      !this.findingsByCheck.has(landCheckName) && !jump && isWaterwayPlausible(fix, lastGoodFix);
+    const landEvidence = isExplained
+      ? null
+      : detectFixOnLand(this.basemap, receiver, fix, lastGoodFix);
+    this.setFinding(landCheckName, landEvidence, fix.timeMs);
     this.previousFixes[receiver] = fix;
   }
 

@@ -50,12 +50,14 @@ export class SignalMonitor {
     const baselineDbHz = this.computeBaselineDbHz();
     const usedCount = countUsedSatellites(satellites);
     const findings: { evidence: Evidence; minDurationMs: number }[] = [];
-    if (baselineDbHz !== null && baselineDbHz - levelDbHz >= MIN_LEVEL_DROP_DB) {
+    const hasDropped = baselineDbHz !== null && baselineDbHz - levelDbHz >= MIN_LEVEL_DROP_DB;
+    // A wheelhouse's windows cause such a drop too, but leave the signals usable.
+    if (hasDropped && levelDbHz <= ACQUISITION_LEVEL_DB_HZ) {
       findings.push({
         evidence: { kind: 'weakSignals', levelDbHz, baselineDbHz },
         minDurationMs: MIN_DURATION_MS,
       });
-    } else if (usedCount >= LEVEL_SIGNAL_COUNT) {
+    } else if (!hasDropped && usedCount >= LEVEL_SIGNAL_COUNT) {
       this.samples = [...this.samples, { levelDbHz, timeMs: nowMs }].slice(
         -MAX_BASELINE_SAMPLE_COUNT,
       );

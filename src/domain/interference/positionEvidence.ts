@@ -1,4 +1,4 @@
-import { computeDestination, computeDistanceM } from '../geodesy/greatCircle';
+import { computeDestination, computeDistanceM, computeDistanceNm } from '../geodesy/greatCircle';
 import type { Position } from '../geodesy/position';
 import type { Fix } from '../location/fix';
 import type { Receiver } from '../location/observedFix';
@@ -16,6 +16,8 @@ const MIN_UNDER_WAY_SPEED_KN = 3;
 const INLAND_MARGIN_M = NAUTICAL_MILE_M / 2;
 const MARGIN_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 const MAX_TRACK_GAP_MS = 2 * MINUTE_MS;
+/** Over the ground, in a canal or a river. */
+const MAX_WATERWAY_SPEED_KN = 18;
 
 /** Compares the two receivers' current fixes, which can be some seconds apart. */
 export function detectDisagreement(phoneFix: Fix, shipFix: Fix): Evidence | null {
@@ -40,6 +42,14 @@ function isLandExpected(basemap: Basemap, fix: Fix, lastGoodFix: Fix): boolean {
   const isTracked =
     fix.timeMs - lastGoodFix.timeMs <= MAX_TRACK_GAP_MS && !detectPositionJump(lastGoodFix, fix);
   return isTracked ? isOnLand(basemap, lastGoodFix) : isInland(basemap, lastGoodFix);
+}
+
+/** True if a ship can have sailed to `fix` unobserved and be in a canal, a river or a dock there. */
+export function isWaterwayPlausible(fix: Fix, lastGoodFix: Fix | null): boolean {
+  if (!lastGoodFix || (fix.sogKn ?? 0) > MAX_WATERWAY_SPEED_KN) return false;
+  const speedKn = Math.max(MAX_WATERWAY_SPEED_KN, lastGoodFix.sogKn ?? 0);
+  const maxRunNm = (speedKn * (fix.timeMs - lastGoodFix.timeMs)) / HOUR_MS;
+  return computeDistanceNm(lastGoodFix, fix) <= maxRunNm;
 }
 
 /** A spoofed fix can be stationary, so the speed of a good fix of the last hour also counts. */
