@@ -28,3 +28,12 @@ test.each([
   const mark = findBetterMark(incident, { ...FIX, timeMs: ALARM_MS + delayMs });
   expect(mark !== null).toBe(isExpectedReplaced);
 });
+
+test.each([
+  ['30 NM from it', 24.5, true],
+  ['beside it', 24.001, false],
+])('whether a trusted fix replaces a suspect mark %s', (_name, lat, isExpectedReplaced) => {
+  const incident = createIncident({ ...FIX, lat, isSuspect: true }, null, ALARM_MS);
+  const mark = findBetterMark(incident, { ...FIX, timeMs: ALARM_MS + 5 * SECOND_MS });
+  expect(mark !== null).toBe(isExpectedReplaced);
+});

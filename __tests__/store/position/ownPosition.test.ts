@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { raiseManOverboard } from '../../../src/store/manOverboard/raiseManOverboard';
 import { alterReckoning, startReckoning } from '../../../src/store/position/reckoningActions';
 import { launchPositionStore } from '../../support/ownPosition';
 
@@ -85,6 +86,16 @@ describe('dead reckoning', () => {
       lat: expect.closeTo(24.2, 6),
       lon: expect.closeTo(60 + 6.578 / 60, 4),
     });
+  });
+
+  test('that is started after a man-overboard alarm without a fix gives the mark', async () => {
+    const { location, store } = await launchPositionStore();
+    location.emitFix(OPEN_SEA);
+    jest.advanceTimersByTime(HOUR_MS);
+    store.dispatch(raiseManOverboard());
+    jest.advanceTimersByTime(5 * MINUTE_MS);
+    store.dispatch(startReckoning(store.getState().ownPosition.lastGoodFix, NORTHWARD));
+    expect(store.getState().manOverboard.incident.mark.lat).toBeCloseTo(24.2, 6);
   });
 
   test('survives a restart', async () => {

@@ -50,10 +50,7 @@ export function createObservedFix(fix: OwnFix<Receiver>): ObservedFix {
   return { lat, lon, timeMs, accuracyM, sogKn, cogDeg, origin: source };
 }
 
-/** Dead reckoning, while it runs, takes precedence over both receivers. */
-export function resolveOwnFix(inputs: OwnFixInputs, nowMs: number): OwnFix | null {
-  const { reckoning } = inputs;
-  if (!reckoning) return resolveReceiverFix(inputs);
+export function resolveReckonedFix(reckoning: Reckoning, nowMs: number): OwnFix {
   const { lat, lon, timeMs } = reckoning.fix;
   return {
     ...computeReckonedFix(reckoning, nowMs),
@@ -61,4 +58,10 @@ export function resolveOwnFix(inputs: OwnFixInputs, nowMs: number): OwnFix | nul
     trackId: `deadReckoning:${timeMs}:${lat}:${lon}`,
     isSuspect: false,
   };
+}
+
+/** Dead reckoning, while it runs, takes precedence over both receivers. */
+export function resolveOwnFix(inputs: OwnFixInputs, nowMs: number): OwnFix | null {
+  const { reckoning } = inputs;
+  return reckoning ? resolveReckonedFix(reckoning, nowMs) : resolveReceiverFix(inputs);
 }

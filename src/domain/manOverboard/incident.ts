@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { computeDistanceNm } from '../geodesy/greatCircle';
 import { positionSchema } from '../geodesy/position';
 import { computeRhumbDestination } from '../geodesy/rhumbLine';
+import type { Reckoning } from '../location/deadReckoning';
 import type { Fix } from '../location/fix';
 import { RECEIVERS, type ObservedFix } from '../location/observedFix';
-import type { OwnFix } from '../location/ownFix';
+import { resolveReckonedFix, type OwnFix } from '../location/ownFix';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 /** A mark from a fix that is further than this from the alarm's time is an estimate. */
@@ -45,9 +46,9 @@ function createMark(
   return { ...computeRhumbDestination(fix, cogDeg ?? 0, runNm), source, trackId, isSuspect, gapMs };
 }
 
-function isWithinReach(lastGoodFix: Fix, fix: Fix): boolean {
-  const runNm = ((lastGoodFix.sogKn ?? 0) * (fix.timeMs - lastGoodFix.timeMs)) / HOUR_MS;
-  return computeDistanceNm(lastGoodFix, fix) <= runNm + REACH_MARGIN_NM;
+function isWithinReach(earlierFix: Fix, fix: Fix): boolean {
+  const runNm = ((earlierFix.sogKn ?? 0) * (fix.timeMs - earlierFix.timeMs)) / HOUR_MS;
+  return computeDistanceNm(earlierFix, fix) <= runNm + REACH_MARGIN_NM;
 }
 
 /** A recent good fix replaces a current one that is missing, or suspect and out of the ship's reach. */
@@ -71,14 +72,24 @@ export function isMarkEstimated(mark: Mark): boolean {
 
 /** Returns the time until which a new fix would give `incident` a better mark. */
 export function computeMarkDeadlineMs({ timeMs, mark }: Incident): number {
-  if (mark && !isMarkEstimated(mark)) return -Infinity;
-  return timeMs + Math.min(MAX_RUN_BACK_MS, mark?.gapMs ?? Infinity);
+  if (!mark || mark.isSuspect) return timeMs + MAX_RUN_BACK_MS;
+  return isMarkEstimated(mark) ? timeMs + Math.min(MAX_RUN_BACK_MS, mark.gapMs) : -Infinity;
 }
 
 /** Returns null unless `fix`, which came after the alarm, gives a better mark than the present one. */
 export function findBetterMark(incident: Incident, fix: OwnFix): Mark | null {
-  const isWorse = fix.timeMs >= computeMarkDeadlineMs(incident) || (fix.isSuspect && incident.mark);
-  return isWorse ? null : createMark(fix, incident.timeMs);
+  const { timeMs, mark } = incident;
+  if (fix.timeMs >= computeMarkDeadlineMs(incident) || (fix.isSuspect && mark)) return null;
+  // A suspect mark that `fix` confirms is more exact than `fix` run back through the ship's turn.
+  const isConfirmed = mark?.isSuspect && isWithinReach({ ...fix, ...mark, timeMs }, fix);
+  return isConfirmed ? null : createMark(fix, timeMs);
+}
+
+/** Returns the DR position at the alarm's `timeMs`, or null if the current leg began after it. */
+export function createReckonedMark(reckoning: Reckoning, timeMs: number): Mark | null {
+  if (reckoning.legStart.timeMs > timeMs) return null;
+  const { lat, lon, source, trackId, isSuspect } = resolveReckonedFix(reckoning, timeMs);
+  return { lat, lon, source, trackId, isSuspect, gapMs: timeMs - reckoning.fix.timeMs };
 }
 
 /** Tells whether the line from `fix` to `mark` also contains the difference between two sources. */

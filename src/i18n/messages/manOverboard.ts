@@ -19,6 +19,7 @@ export const manOverboardMessages = defineMessages({
       'Mark it on the ship’s GPS or chart now. A fix within two minutes is run back to this time.',
     estimated: 'Estimated by course and speed, from a fix {{gap}} away from that time.',
     suspect: 'Marked while the GPS position was in doubt.',
+    reckoned: 'DR does not follow your turn: do not steer by this bearing and range.',
     sourceChanged: 'The source changed or jumped: the bearing and range may be wrong.',
     view: 'Guidance',
     'view.actions': 'Immediate actions',
@@ -56,6 +57,8 @@ export const manOverboardMessages = defineMessages({
       'سجّله الآن على GPS السفينة أو على الخريطة. وإن ورد رصد خلال دقيقتين حُسب منه موقع السقوط.',
     estimated: 'مقدَّر بخط السير والسرعة، من رصد بفارق {{gap}} عن وقت السقوط.',
     suspect: 'سُجّل وموقع GPS غير موثوق.',
+    reckoned:
+      'الموقع الحسابي لا يتبع دوران السفينة: لا تعتمد في التوجيه على هذا الاتجاه وهذه المسافة.',
     sourceChanged: 'تغيّر المصدر أو قفز، فقد يخطئ الاتجاه والمسافة.',
     view: 'الإرشادات',
     'view.actions': 'الإجراءات الفورية',

@@ -1,8 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { incidentSchema, type Incident } from '../../domain/manOverboard/incident';
+import {
+  createReckonedMark,
+  incidentSchema,
+  type Incident,
+} from '../../domain/manOverboard/incident';
 import { applyClockRollback } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
+import { setReckoning } from '../position/ownPositionSlice';
 
 const manOverboardSchema = z.object({ incident: incidentSchema.nullable() });
 
@@ -17,9 +22,13 @@ export const manOverboardSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(applyClockRollback, (state, { payload }) => {
-      if (state.incident) state.incident.timeMs -= payload.rollbackMs;
-    }),
+    builder
+      .addCase(applyClockRollback, (state, { payload }) => {
+        if (state.incident) state.incident.timeMs -= payload.rollbackMs;
+      })
+      .addCase(setReckoning, ({ incident }, { payload: reckoning }) => {
+        if (incident && reckoning) incident.mark ??= createReckonedMark(reckoning, incident.timeMs);
+      }),
 });
 
 export const { setIncident } = manOverboardSlice.actions;

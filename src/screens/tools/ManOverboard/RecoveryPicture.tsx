@@ -57,6 +57,13 @@ export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPi
     return t(angleDeg < 0 ? 'side.port' : 'side.starboard', { angle: `${Math.abs(angleDeg)}°` });
   }
 
+  function describeWarning(): string | null {
+    if (!fix || !mark) return null;
+    if (fix.source === 'deadReckoning') return t('reckoned');
+    return hasSourceChanged(mark, fix) ? t('sourceChanged') : null;
+  }
+
+  const warning = describeWarning();
   return (
     <ScopePicture
       area={area}
@@ -69,9 +76,9 @@ export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPi
             </AppText>
             <PositionSourcePill {...ownPosition} source="gps" />
           </ScopeCaption>
-          {fix && mark && hasSourceChanged(mark, fix) && (
+          {warning !== null && (
             <AppText variant="caption" color="warning" isCompact>
-              {t('sourceChanged')}
+              {warning}
             </AppText>
           )}
         </>
