@@ -3,28 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
-import { getPolarPoint, type Point } from '../../../components/diagrams/polarGeometry';
+import type { Point } from '../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { SCOPE_CENTER, SCOPE_RADIUS, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { ScopeGrid } from '../../../components/radar/ScopeGrid';
 import { getItemAt, groupItems } from '../../../domain/arrays';
-import type { LookAngles, Satellite } from '../../../domain/satellites/satellite';
+import type { Satellite } from '../../../domain/satellites/satellite';
 import { getConstellationColor } from '../../../styles/constellationColors';
 import { useTheme } from '../../../styles/theme';
 import { FONT_FAMILIES } from '../../../styles/typography';
 import { SatelliteMarkers } from './SatelliteMarker';
+import { findRingLabelPoint, getSkyPoint } from './skyGeometry';
 
 const RING_ELEVATIONS_DEG = [30, 60];
 const FONT_SIZE = 9;
 const NAME_GAP = 8;
 const HALO_DIAMETER = 22;
+/** Half the width of a ring's label plus half that of a satellite's name, with a gap. */
+const LABEL_CLEARANCE_EM = 2.4;
 
 type PlottedSatellite = Satellite & Point;
-
-function getSkyPoint({ azimuthDeg, elevationDeg }: LookAngles): Point {
-  const zenithFraction = 1 - Math.max(0, elevationDeg) / 90;
-  return getPolarPoint(SCOPE_CENTER, SCOPE_RADIUS * zenithFraction, azimuthDeg);
-}
 
 /** A glow that is brightest at the zenith. */
 function SkyDome() {
@@ -79,6 +77,10 @@ export const SkyPlot = memo(function SkyPlot({ satellites }: { satellites: reado
   const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
   // A predicted satellite has only its catalogue name, which is too long.
   const namedSatellites = plottedSatellites.filter(({ status }) => status !== 'predicted');
+  const obstacles = [
+    ...plottedSatellites,
+    ...namedSatellites.map(({ x, y }) => ({ x, y: y + NAME_GAP + fontSize / 2 })),
+  ];
   return (
     <Diagram
       width={SCOPE_SIZE}
@@ -92,9 +94,13 @@ export const SkyPlot = memo(function SkyPlot({ satellites }: { satellites: reado
       ))}
       <G fontFamily={FONT_FAMILIES.regular} fontSize={fontSize} textAnchor="middle">
         {RING_ELEVATIONS_DEG.map(elevationDeg => {
-          const { x, y } = getSkyPoint({ azimuthDeg: 0, elevationDeg });
+          const { x, y } = findRingLabelPoint(
+            elevationDeg,
+            obstacles,
+            LABEL_CLEARANCE_EM * fontSize,
+          );
           return (
-            <Text key={elevationDeg} x={x} y={y - 3} fill={colors.muted}>
+            <Text key={elevationDeg} x={x} y={y + fontSize / 3} fill={colors.muted}>
               {`${elevationDeg}°`}
             </Text>
           );
