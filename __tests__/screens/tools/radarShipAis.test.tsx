@@ -145,6 +145,11 @@ describe('500 targets that report every second', () => {
     expect(await countCommits(app, 5)).toBe(5);
   });
 
+  test('mount only the first rows of the list', async () => {
+    await countCommits(await openRadarAboard(await launchAboard()), 1);
+    expect(screen.getAllByRole('button', { name: /^MMSI 470/ }).length).toBeLessThanOrEqual(10);
+  });
+
   test('cost no commit behind another tab', async () => {
     const app = await openRadarAboard(await launchAboard());
     await openTabFromRail('Settings');

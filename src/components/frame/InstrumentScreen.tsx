@@ -51,7 +51,7 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   subtitle?: string;
   /** Stays in view above the sheet's scrolling children. */
   sheetHeader?: ReactNode;
-  /** With false, the children fill the sheet without padding, and do not drag it. */
+  /** With false, the children fill the sheet without padding. Only a `SheetScrollArea` drags it. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   onScrollOffsetChange?(offsetY: number): void;

@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { Touchable } from '../common/Touchable';
 import { SHEET_HANDLE_HEIGHT, type SheetSize } from './instrumentLayout';
 import { getSidePadding, usePane } from './pane';
+import { SheetScrollArea, SheetScrollContext } from './SheetScrollArea';
 import { useSheetDrag } from './useSheetDrag';
 
 /** The part of the handle's touch area that lies above the sheet. */
@@ -31,7 +32,7 @@ interface InstrumentSheetProps {
   children: ReactNode;
 }
 
-/** The sheet of an `InstrumentScreen`. A drag raises it before its content scrolls. */
+/** The sheet of an `InstrumentScreen`. */
 export function InstrumentSheet({
   size: { width, restingHeight, expandedHeight },
   isSidePanel,
@@ -60,6 +61,11 @@ export function InstrumentSheet({
   const heightStyle = useAnimatedStyle(() => ({
     height: restingHeight + expansion.get() * travelHeight,
   }));
+
+  function handleScroll(offsetY: number) {
+    setIsScrolledToTop(offsetY <= 0);
+    onScrollOffsetChange?.(offsetY);
+  }
 
   function toggleSheet() {
     // A mouse drag of the handle ends with a click, which must not reverse the drag.
@@ -97,29 +103,23 @@ export function InstrumentSheet({
         </View>
       </GestureDetector>
       <View style={[layout.fill, getSidePadding(insets)]}>
-        {isScrollable ? (
-          <GestureDetector gesture={contentGesture}>
-            <View collapsable={false} style={layout.fill}>
-              <GestureDetector gesture={scrollGesture}>
+        <SheetScrollContext value={{ contentGesture, scrollGesture, onOffsetChange: handleScroll }}>
+          {isScrollable ? (
+            <SheetScrollArea>
+              {scrollProps => (
                 <ScrollView
+                  {...scrollProps}
                   ref={scrollRef}
-                  keyboardShouldPersistTaps="handled"
-                  scrollEventThrottle={16}
-                  onScroll={({ nativeEvent }) => {
-                    setIsScrolledToTop(nativeEvent.contentOffset.y <= 0);
-                    onScrollOffsetChange?.(nativeEvent.contentOffset.y);
-                  }}
                   onContentSizeChange={(_width, height) => onContentHeightChange?.(height)}
-                  contentContainerStyle={[layout.contentWidth, styles.content]}
                 >
                   {children}
                 </ScrollView>
-              </GestureDetector>
-            </View>
-          </GestureDetector>
-        ) : (
-          children
-        )}
+              )}
+            </SheetScrollArea>
+          ) : (
+            children
+          )}
+        </SheetScrollContext>
       </View>
       {footer}
     </Animated.View>
@@ -160,5 +160,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.muted,
     opacity: 0.5,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

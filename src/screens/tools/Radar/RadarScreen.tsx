@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
@@ -11,12 +10,11 @@ import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { ManOverboardButton } from '../shared/ManOverboardButton';
 import { AlertBanners } from './AlertBanners';
 import { ListHeader } from './list/ListHeader';
-import { TargetOverview } from './list/TargetOverview';
 import { RadarSettingsSheet } from './RadarSettingsSheet';
+import { RadarSheetContent } from './RadarSheetContent';
 import { RadarOverlay } from './scope/RadarOverlay';
 import { RadarScope } from './scope/RadarScope';
 import { MIN_REGULAR_WIDTH } from './scope/scopeView';
-import { TargetDetails } from './target/TargetDetails';
 import { TargetHeader } from './target/TargetHeader';
 import { RadarContext, useRadarSession } from './useRadar';
 
@@ -32,14 +30,12 @@ export function RadarScreen() {
   const [query, setQuery] = useState<string | null>(null);
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
   const sheetRef = useRef<SheetController>(null);
-  const scrollRef = useRef<ScrollView>(null);
   useKeepAwake(useIsScreenActive());
 
   const selectTarget = useCallback((targetId: string | null) => {
     setSelectedId(targetId);
     setQuery(null);
     sheetRef.current?.setExpanded(false);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, []);
   const closeTarget = useCallback(() => selectTarget(null), [selectTarget]);
 
@@ -70,7 +66,7 @@ export function RadarScreen() {
         }
         sheetPalette="dark"
         sheetRef={sheetRef}
-        scrollRef={scrollRef}
+        isScrollable={false}
         restingFraction={selectedId ? TARGET_RESTING_FRACTION : LIST_RESTING_FRACTION}
         renderPicture={area => (
           <>
@@ -93,11 +89,12 @@ export function RadarScreen() {
           </>
         }
       >
-        {selectedId ? (
-          <TargetDetails targetId={selectedId} />
-        ) : (
-          <TargetOverview feed={feed} query={query} onSelect={selectTarget} />
-        )}
+        <RadarSheetContent
+          feed={feed}
+          query={query}
+          selectedId={selectedId}
+          onSelect={selectTarget}
+        />
         <RadarSettingsSheet
           isVisible={isSettingsVisible}
           onClose={() => setIsSettingsVisible(false)}

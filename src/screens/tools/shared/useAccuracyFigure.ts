@@ -4,7 +4,7 @@ import type { Fix } from '../../../domain/location/fix';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 
-export function useAccuracyFigure(fix: Fix | null): Figure {
+export function useAccuracyFigure(fix: Pick<Fix, 'accuracyM'> | null): Figure {
   const { t } = useTranslation('ownPosition');
   const { formatAccuracyParts } = useLengthUnit();
   if (!fix) return { label: t('accuracy'), value: UNKNOWN_VALUE };

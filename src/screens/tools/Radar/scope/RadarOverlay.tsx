@@ -170,9 +170,9 @@ export const RadarOverlay = memo(function RadarOverlay({
           <PositionSource />
         </View>
         {!isWide && captions}
+        {hasManOverboardButton && <ScopeWarning />}
       </View>
       <View style={[styles.group, styles.controls]}>
-        {hasManOverboardButton && <ScopeWarning />}
         <ScopeControls>{manOverboardButton || <ScopeWarning />}</ScopeControls>
         {isWide && captions}
       </View>

@@ -33,7 +33,8 @@ import {
 /** More would hide the picture. The rest keep their rings, and lead the list. */
 const MAX_DANGER_CALLOUT_COUNT = 4;
 const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
-const TRACK_SAMPLE_COUNT = 8;
+/** Less than a symbol's width, so that no callout fits between two samples of a track. */
+const TRACK_SAMPLE_SPACING = 24;
 const CORNER_READOUT_SIZE = 104;
 
 export interface Selection {
@@ -42,10 +43,19 @@ export interface Selection {
 }
 
 function sampleSegment(start: Point, end: Point): Point[] {
-  return createRange(TRACK_SAMPLE_COUNT).map(index => ({
-    x: start.x + ((end.x - start.x) * index) / TRACK_SAMPLE_COUNT,
-    y: start.y + ((end.y - start.y) * index) / TRACK_SAMPLE_COUNT,
+  const sampleCount = Math.ceil(
+    Math.hypot(end.x - start.x, end.y - start.y) / TRACK_SAMPLE_SPACING,
+  );
+  return createRange(sampleCount).map(index => ({
+    x: start.x + ((end.x - start.x) * index) / sampleCount,
+    y: start.y + ((end.y - start.y) * index) / sampleCount,
   }));
+}
+
+/** The corner of a narrow picture that holds the man-overboard button while a target is selected. */
+function getManOverboardBox({ left, top, right }: Bounds, isRtl: boolean): Bounds {
+  const boxLeft = isRtl ? right - CORNER_READOUT_SIZE : left;
+  return { left: boxLeft, top, right: boxLeft + CORNER_READOUT_SIZE, bottom: top + MIN_TOUCH_SIZE };
 }
 
 /** The corners of `bounds` that hold the round buttons and, in a wide picture, the readings. */
@@ -66,7 +76,7 @@ export function useCallouts(
   view: ScopeView,
 ) {
   const { t } = useTranslation('radar');
-  const { language } = useLanguage();
+  const { language, isRtl } = useLanguage();
   const { getName, formatCpa, formatTcpa, formatMotion, formatRange } = useTargetFormats();
   const colors = RADAR_COLORS[useTheme().name];
   const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
@@ -146,7 +156,9 @@ export function useCallouts(
     ...sampleSegment(ownPoint, projection.getPoint(ownRunNm)),
   ];
   const reservedBoxes = selection ? [] : listControlBoxes(bounds, isAreaWide(area));
-  const hasCenterControl = picture.liveSources.length === 0 || area.width < MIN_REGULAR_WIDTH;
+  const isNarrow = area.width < MIN_REGULAR_WIDTH;
+  const hasCenterControl = picture.liveSources.length === 0 || isNarrow;
+  if (selection && isNarrow) reservedBoxes.push(getManOverboardBox(bounds, isRtl));
   if (!selection && hasCenterControl) {
     reservedBoxes.push({ ...bounds, top: bottom - MIN_TOUCH_SIZE - SPACING.xs });
   }

@@ -4,23 +4,19 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { ListGroup } from '../../../../components/common/ListGroup';
-import { Notice } from '../../../../components/common/Notice';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Section } from '../../../../components/common/Section';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
 import { AttributionLink } from '../../../shared/feeds/AttributionLink';
-import { PositionBanner } from '../../../shared/position/PositionBanner';
 import { ShipInstrumentsRow } from '../../../shared/ship/ShipInstrumentsRow';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { useAccuracyFigure } from '../../shared/useAccuracyFigure';
 import { TargetSilhouette, type SilhouetteName } from '../TargetSilhouette';
 import { TYPE_GROUPS, type TypeGroup } from '../targetStyles';
-import { useRadarSelector, useRadarSnapshot, type VesselFeed } from '../useRadar';
-import { joinDetails } from '../useTargetFormats';
+import { useRadarSelector, type VesselFeed } from '../useRadar';
 import { SourceStatus } from './SourceStatus';
-import { TargetList } from './TargetList';
 
 const LEGEND_SILHOUETTES: Record<TypeGroup, SilhouetteName> = {
   cargo: 'cargo',
@@ -31,53 +27,38 @@ const LEGEND_SILHOUETTES: Record<TypeGroup, SilhouetteName> = {
   other: 'unknown',
 };
 
-/** The distress signals that cannot be plotted, and any doubt about own position. */
-function PositionNotices() {
-  const { t } = useTranslation('radar');
-  const { ownPosition, distressSignals } = useRadarSnapshot();
-  const unplottedSignals = distressSignals.filter(
-    signal => !signal.position || !ownPosition.position,
-  );
-  return (
-    <>
-      {unplottedSignals.map(({ mmsi, kind, position }) => (
-        <Notice
-          key={mmsi}
-          tone="danger"
-          title={t('distressTitle', { kind: t(`beacon.${kind}`) })}
-          message={joinDetails(
-            t('unnamed', { mmsi }),
-            position ? formatPosition(position, 3) : t('noBeaconPosition'),
-          )}
-        />
-      ))}
-      <PositionBanner {...ownPosition} />
-    </>
-  );
+// Each reading subscribes to its own value, so a fix renders only the readings that it changes.
+function OwnStatus() {
+  return <OwnPositionStatus {...useRadarSelector(snapshot => snapshot.ownPosition)} />;
 }
 
-function OwnPositionPanel() {
+function OwnFigures() {
   const { t } = useTranslation('radar');
-  const ownPosition = useRadarSelector(snapshot => snapshot.ownPosition);
-  const headingDeg = useRadarSelector(snapshot => snapshot.ownHeadingDeg);
-  const { fix } = ownPosition;
-  const accuracyFigure = useAccuracyFigure(fix);
-  return (
-    <>
-      <OwnPositionStatus {...ownPosition} />
-      {fix && (
-        <Section title={t('risk.ownShip')}>
-          <ListGroup>
-            <FigureRow
-              figures={[{ label: t('heading'), value: formatBearing(headingDeg) }, accuracyFigure]}
-            />
-            <ReadingRow label={t('position')} value={formatPosition(fix, 3)} />
-          </ListGroup>
-        </Section>
-      )}
-    </>
-  );
+  const headingText = useRadarSelector(snapshot => formatBearing(snapshot.ownHeadingDeg));
+  const accuracyM = useRadarSelector(({ ownPosition }) => ownPosition.fix?.accuracyM ?? null);
+  const accuracyFigure = useAccuracyFigure(accuracyM === null ? null : { accuracyM });
+  return <FigureRow figures={[{ label: t('heading'), value: headingText }, accuracyFigure]} />;
 }
+
+function OwnCoordinates() {
+  const { t } = useTranslation('radar');
+  const text = useRadarSelector(({ ownPosition: { fix } }) => (fix ? formatPosition(fix, 3) : ''));
+  return <ReadingRow label={t('position')} value={text} />;
+}
+
+const OwnShipSection = memo(function OwnShipSection() {
+  const { t } = useTranslation('radar');
+  const hasFix = useRadarSelector(snapshot => snapshot.ownPosition.fix !== null);
+  if (!hasFix) return null;
+  return (
+    <Section title={t('risk.ownShip')}>
+      <ListGroup>
+        <OwnFigures />
+        <OwnCoordinates />
+      </ListGroup>
+    </Section>
+  );
+});
 
 const Legend = memo(function Legend() {
   const { t } = useTranslation('radar');
@@ -95,23 +76,14 @@ const Legend = memo(function Legend() {
   );
 });
 
-interface TargetOverviewProps {
-  feed: VesselFeed;
-  /** Null while the search is closed. */
-  query: string | null;
-  onSelect(targetId: string): void;
-}
-
-/** The sheet's content while no target is selected. */
-export function TargetOverview({ feed, query, onSelect }: TargetOverviewProps) {
+/** Below the targets: the state of their sources, own ship and the legend. */
+export const ListFooter = memo(function ListFooter({ feed }: { feed: VesselFeed }) {
   const { t } = useTranslation('radar');
-  if (query !== null) return <TargetList query={query} onSelect={onSelect} />;
   return (
     <>
-      <PositionNotices />
-      <TargetList query={null} onSelect={onSelect} />
       <SourceStatus feed={feed} />
-      <OwnPositionPanel />
+      <OwnStatus />
+      <OwnShipSection />
       <ListGroup>
         <ShipInstrumentsRow />
       </ListGroup>
@@ -122,4 +94,4 @@ export function TargetOverview({ feed, query, onSelect }: TargetOverviewProps) {
       {feed.data && <AttributionLink attribution={feed.data.attribution} />}
     </>
   );
-}
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/common/Notice';
+import { formatPosition } from '../../../../domain/geodesy/formatPosition';
+import { MAX_TRACKING_RANGE_NM } from '../../../../domain/radar/trackTargets';
+import { PositionBanner } from '../../../shared/position/PositionBanner';
+import { useRadarSnapshot } from '../useRadar';
+import { joinDetails } from '../useTargetFormats';
+
+/** The distress signals that cannot be plotted, and any doubt about own position. */
+export function PositionNotices() {
+  const { t } = useTranslation('radar');
+  const { ownPosition, distressSignals } = useRadarSnapshot();
+  const unplottedSignals = distressSignals.filter(
+    signal => !signal.position || !ownPosition.position,
+  );
+  return (
+    <>
+      {unplottedSignals.map(({ mmsi, kind, position }) => (
+        <Notice
+          key={mmsi}
+          tone="danger"
+          title={t('distressTitle', { kind: t(`beacon.${kind}`) })}
+          message={joinDetails(
+            t('unnamed', { mmsi }),
+            position ? formatPosition(position, 3) : t('noBeaconPosition'),
+          )}
+        />
+      ))}
+      <PositionBanner {...ownPosition} />
+    </>
+  );
+}
+
+export function NoMatchNotice() {
+  const { t } = useTranslation('radar');
+  return (
+    <Notice
+      tone="neutral"
+      icon="magnify"
+      title={t('noMatch.title')}
+      message={t('noMatch.message', { value: MAX_TRACKING_RANGE_NM })}
+    />
+  );
+}
