@@ -27,9 +27,9 @@ export function* scaleProgress<Result>(
 /** `items.map`, with one step for each item. */
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],
-  mapItem: (item: Item) => Result,
+  mapItem: (item: Item, index: number) => Result,
 ): Task<Result[]> {
   const results: Result[] = [];
-  for (const item of items) yield results.push(mapItem(item)) / items.length;
+  for (const item of items) yield results.push(mapItem(item, results.length)) / items.length;
   return results;
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { createWaypoint, normalizeName } from '../../../src/domain/passages/passage';
 import { formatRouteFile } from '../../../src/domain/routeFiles/formatRouteFile';
 import { parseRouteFile } from '../../../src/domain/routeFiles/parseRouteFile';
+import { completeTask } from '../../../src/domain/task';
 import { assertProperty } from '../../support/assertProperty';
 import { positionArbitrary } from '../../support/positionArbitrary';
 
@@ -46,7 +47,7 @@ const wrapLongitude = waypoint => ({
   ...waypoint,
   lon: waypoint.lon === 180 ? -180 : waypoint.lon,
 });
-const formatWaypoints = (waypoints, format) => formatRouteFile({ ...PLAN, waypoints }, format).text;
+const formatWaypoints = (waypoints, format) => completeTask(formatRouteFile({ ...PLAN, waypoints }, format)).text;
 
 test.each(['rtz', 'gpx', 'csv'])(
   'a %s export imports with its names, sailings, speeds and stays',
@@ -55,7 +56,7 @@ test.each(['rtz', 'gpx', 'csv'])(
       fc.property(planArbitrary, plan => {
         const [first, ...others] = plan.waypoints;
         const { name, waypoints, warnings } = parseRouteFile(
-          formatRouteFile(plan, format).text,
+          completeTask(formatRouteFile(plan, format)).text,
         ).value;
         expect({ name, waypoints: waypoints.map(wrapLongitude), warnings }).toEqual({
           name: plan.name,
@@ -96,5 +97,5 @@ test.each([
   ['../Muscat / صور #2', 'Muscat-صور-2.gpx'],
   ['?', 'passage.gpx'],
 ])('the passage %s is exported as %s', (name, expectedFileName) => {
-  expect(formatRouteFile({ name, waypoints: [] }, 'gpx').name).toBe(expectedFileName);
+  expect(completeTask(formatRouteFile({ name, waypoints: [] }, 'gpx')).name).toBe(expectedFileName);
 });

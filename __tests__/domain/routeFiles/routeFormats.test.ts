@@ -162,3 +162,18 @@ test('the commonest speed of a file becomes the passage’s', () => {
     undefined,
   ]);
 });
+
+test.each(['G.C.', 'G/C', 'Great circle sailing', 'الدائرة العظمى'])('%s in a table is a great circle', sailing => {
+  const { waypoints } = parseRouteFile(`Lat,Lon,Sailing\n35,141,\n37.7,-123,${sailing}`).value;
+  expect(waypoints[1].isGreatCircle).toBe(true);
+});
+
+test('a sailing in only a middle row gives a warning, since it could describe either leg', () => {
+  const { warnings } = parseRouteFile('Lat,Lon,Sailing\n35,140,\n35,141,GC\n37.7,-123,').value;
+  expect(warnings).toEqual(['assumed_leg_rows']);
+});
+
+test.each(['Total (2 legs)', 'Voyage total', 'Total time'])('the row %s is skipped', label => {
+  const { waypoints } = parseRouteFile(`Name,Lat,Lon\nA,1.5,2.5\n${label},27.5,65.2`).value;
+  expect(waypoints).toHaveLength(1);
+});

@@ -37,7 +37,7 @@ export const SIGNATURE_LABEL =
   /^(?:(?:prepared|checked|approved) by|signed|signature|(?:udarbejdet|godkendt) af|اعداد|اعتماد|(?:ال)?توقيع)(?: |$)/;
 /** The whole label of a summary row. "Total ABK" is the name of a place. */
 export const SUMMARY_LABEL =
-  /^(?:(?:grand |sub ?)?totals?(?: (?:distance|dist|miles|nm))*|sum|average|i alt|(?:ال)?(?:مجموع|اجمالي|متوسط)(?: الكلي| العام| المسافه)?)$/;
+  /^(?:(?:grand |sub ?|route |voyage |passage )?totals?(?: (?:distance|dist|miles|nm|time|hours|legs?|route|voyage|passage))*|sum|average|i alt|(?:ال)?(?:مجموع|اجمالي|متوسط)(?: الكلي| العام| المسافه)?)$/;
 export const SPEED_HEADING =
   /^(?:(?:plan(?:ned)?|leg) )?(?:speed|spd|sog|fart|(?:ال)?سرعه)(?: (?:in )?(?:kn|kts?|knots?|knob|(?:بال)?عقده?|km ?h|kph|كم س))?$/;
 export const KILOMETRES_PER_HOUR_SUFFIX = / (?:km ?h|kph|كم س)$/;

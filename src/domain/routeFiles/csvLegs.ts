@@ -5,8 +5,10 @@ import { convertUnits } from '../units/convertUnits';
 import type { CsvColumns } from './csvColumns';
 import type { CsvTable } from './csvTable';
 
-const GREAT_CIRCLE_CELL = /^(?:gc|great[ _-]?circle|orthodrome|storcirkel|دائرة عظمى)$/i;
-const RHUMB_LINE_CELL = /^(?:rl|rhumb(?:[ _-]?line)?|loxodrome|kompaslinje|خط سير ثابت)$/i;
+const GREAT_CIRCLE_CELL =
+  /^(?:g[./]? ?c\.?|great[ _-]?circle(?: sailing)?|orthodrom(?:e|ic)?|storcirkel|(?:ال)?دائرة (?:ال)?عظمى)$/i;
+const RHUMB_LINE_CELL =
+  /^(?:r[./]? ?l\.?|rhumb(?:[ _-]?line)?(?: sailing)?|loxodrom(?:e|ic)?|mercator|kompaslinje|خط سير ثابت)$/i;
 const UNIT_SUFFIX = / ?(?:kn|kts?|knots?|h)$/i;
 
 /**
@@ -44,14 +46,14 @@ function readNumber(cell: string | undefined): number | undefined {
 
 /**
  * A table puts a leg's value in the row of its start or of its end. An empty first or last cell
- * shows which. Returns the values by the leg's end, which is assumed if both cells are filled.
+ * shows which. Returns the values by the leg's end, which is assumed if both or neither is empty.
  */
 function alignToLegEnds<Value>(values: (Value | undefined)[]) {
   const hasFirstValue = values[0] !== undefined;
-  const isByLegStart = hasFirstValue && values.at(-1) === undefined;
+  const hasLastValue = values.at(-1) !== undefined;
   return {
-    values: isByLegStart ? [undefined, ...values] : values,
-    isAssumed: hasFirstValue && !isByLegStart && new Set(values).size > 1,
+    values: hasFirstValue && !hasLastValue ? [undefined, ...values] : values,
+    isAssumed: hasFirstValue === hasLastValue && new Set(values).size > 1,
   };
 }
 

@@ -1,4 +1,4 @@
-import { DecodeUTF8, Unzip, UnzipInflate } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate } from 'fflate';
 import type { ParseResult } from '../parseResult';
 import type { Task } from '../task';
 import { MAX_ROUTE_FILE_BYTES } from './routeFile';
@@ -8,22 +8,30 @@ const ROUTE_ENTRY_NAME = /(?:^|\/)(?!\._)[^/]*\.(?:rtz|kml)$/i;
 /** Deflate expands up to 1,000 times, so this bounds one step's output at 0.5 MB. */
 const CHUNK_SIZE_BYTES = 500;
 
+type ExtractionResult = ParseResult<string, 'too_large' | 'malformed' | 'not_utf8' | 'no_route_in_archive'>;
+
+/** Hermes has no `TextDecoder`, and fflate's substitute accepts bytes that are not UTF-8. */
+function decodeUtf8(percentEncodedBytes: string): ExtractionResult {
+  try {
+    return { ok: true, value: decodeURIComponent(percentEncodedBytes) };
+  } catch {
+    return { ok: false, errorCode: 'not_utf8' };
+  }
+}
+
 /** Returns the first RTZ or KML file of an RTZP or KMZ archive. Attachments are not decompressed. */
 export function* extractRouteText(
   bytes: Uint8Array,
-): Task<ParseResult<string, 'too_large' | 'malformed' | 'no_route_in_archive'>> {
-  const entry = { isFound: false, isComplete: false, sizeBytes: 0, texts: [] as string[] };
-  const decoder = new DecodeUTF8((text, isFinal) => {
-    entry.texts.push(text);
-    entry.isComplete = isFinal;
-  });
+): Task<ExtractionResult> {
+  const entry = { isFound: false, isComplete: false, sizeBytes: 0, chunks: [] as string[] };
   const archive = new Unzip(file => {
     if (entry.isFound || !ROUTE_ENTRY_NAME.test(file.name)) return;
     entry.isFound = true;
     file.ondata = (error, data, isFinal) => {
       if (error) throw error;
       entry.sizeBytes += data.length;
-      decoder.push(data, isFinal);
+      entry.chunks.push(escape(strFromU8(data, true)));
+      entry.isComplete = isFinal;
     };
     file.start();
   });
@@ -34,7 +42,7 @@ export function* extractRouteText(
       const endOffset = offset + CHUNK_SIZE_BYTES;
       archive.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
       if (entry.sizeBytes > MAX_ROUTE_FILE_BYTES) return { ok: false, errorCode: 'too_large' };
-      if (entry.isComplete) return { ok: true, value: entry.texts.join('') };
+      if (entry.isComplete) return decodeUtf8(entry.chunks.join(''));
       yield offset / bytes.length;
     }
   } catch (error) {

@@ -2,7 +2,8 @@ import { XMLBuilder } from 'fast-xml-parser';
 import { unparse } from 'papaparse';
 import { computeLegs } from '../passages/legs';
 import type { PassagePlan, Waypoint } from '../passages/passage';
-import { computeEtaMs, scheduleLegs } from '../passages/schedule';
+import { computeEtaMs, scheduleLegs, type ScheduledLeg } from '../passages/schedule';
+import { mapInSteps, scaleProgress, type Task } from '../task';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
 /** Includes text that already starts with apostrophes, so that an import can remove exactly one. */
@@ -12,16 +13,18 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 export type ExportedRoute = Pick<PassagePlan, 'name' | 'waypoints' | 'speedKn' | 'departAtMs'>;
 
-function formatXml(root: object): string {
-  // By default the builder writes the attribute name="true" without its value.
-  return new XMLBuilder({
-    ignoreAttributes: false,
-    format: true,
-    suppressBooleanAttributes: false,
-  }).build({
-    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
-    ...root,
-  });
+const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
+
+// By default the builder writes the attribute name="true" without its value.
+const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, suppressBooleanAttributes: false });
+
+/** Returns one line of XML for each of `items`. The builder escapes their texts. */
+function* formatElements<Item>(
+  items: readonly Item[],
+  createElement: (item: Item, index: number) => object,
+): Task<string> {
+  const lines = yield* mapInSteps(items, (item, index) => xmlBuilder.build(createElement(item, index)));
+  return lines.join('\n');
 }
 
 /** The schemas of GPX and RTZ take longitudes from −180 up to, but not including, 180. */
@@ -34,69 +37,78 @@ function formatGeometryType({ isGreatCircle }: Waypoint) {
 }
 
 /** GPX has no sailing, speed or stay, so they are in an extension that other programs ignore. */
-function formatGpxRoute({ name, waypoints, speedKn }: ExportedRoute): string {
+function* formatGpxRoute({ name, waypoints, speedKn }: ExportedRoute): Task<string> {
   const formatLeg = (waypoint: Waypoint) => ({
     ...formatGeometryType(waypoint),
     '@_speed': waypoint.speedKn ?? speedKn,
     '@_stayMinutes': waypoint.stayMs && waypoint.stayMs / MINUTE_MS,
   });
-  return formatXml({
-    gpx: {
-      '@_version': '1.1',
-      '@_creator': 'Rubban',
-      '@_xmlns': 'http://www.topografix.com/GPX/1/1',
-      '@_xmlns:rubban': 'urn:rubban:gpx:1',
-      rte: {
-        name,
-        rtept: waypoints.map((waypoint, index) => ({
-          ...formatCoordinates(waypoint),
-          name: waypoint.name,
-          extensions: index > 0 ? { 'rubban:leg': formatLeg(waypoint) } : undefined,
-        })),
-      },
+  const points = yield* formatElements(waypoints, (waypoint, index) => ({
+    rtept: {
+      ...formatCoordinates(waypoint),
+      name: waypoint.name,
+      extensions: index > 0 ? { 'rubban:leg': formatLeg(waypoint) } : undefined,
     },
-  });
+  }));
+  return `${XML_DECLARATION}
+<gpx version="1.1" creator="Rubban" xmlns="http://www.topografix.com/GPX/1/1" xmlns:rubban="urn:rubban:gpx:1">
+<rte>
+${xmlBuilder.build({ name })}
+${points}
+</rte>
+</gpx>
+`;
 }
 
-function formatRtzSchedule(route: ExportedRoute) {
+function formatRtzSchedule({ waypoints, speedKn, departAtMs }: ExportedRoute): Task<string> {
   const formatTime = (timeMs: number) => new Date(timeMs).toISOString().replace('.000', '');
-  const legs = scheduleLegs(computeLegs(route.waypoints), route.speedKn);
-  const legElements = legs.map((leg, index) => {
-    const etaMs = computeEtaMs(route.departAtMs, leg);
+  const legs = scheduleLegs(computeLegs(waypoints), speedKn);
+
+  function formatTimes(leg: ScheduledLeg | undefined) {
+    if (!leg) return { '@_etd': formatTime(departAtMs) };
+    const etaMs = computeEtaMs(departAtMs, leg);
     return {
-      '@_waypointId': index + 2,
       '@_speed': leg.speedKn,
       '@_eta': formatTime(etaMs),
       '@_etd': leg.end.stayMs ? formatTime(etaMs + leg.end.stayMs) : undefined,
     };
-  });
-  return [{ '@_waypointId': 1, '@_etd': formatTime(route.departAtMs) }, ...legElements];
+  }
+
+  // The spelling `sheduleElement` is that of the version's schema.
+  return formatElements(waypoints, (_waypoint, index) => ({
+    sheduleElement: { '@_waypointId': index + 1, ...formatTimes(legs[index - 1]) },
+  }));
+}
+
+function formatRtzWaypoints({ waypoints }: ExportedRoute): Task<string> {
+  return formatElements(waypoints, (waypoint, index) => ({
+    waypoint: {
+      '@_id': index + 1,
+      '@_name': waypoint.name || undefined,
+      position: formatCoordinates(waypoint),
+      leg: index > 0 ? formatGeometryType(waypoint) : undefined,
+    },
+  }));
 }
 
 /** Version 1.0 is the one that IEC 61174:2015 requires of an ECDIS. */
-function formatRtzRoute(route: ExportedRoute): string {
-  return formatXml({
-    route: {
-      '@_xmlns': 'http://www.cirm.org/RTZ/1/0',
-      '@_version': '1.0',
-      routeInfo: { '@_routeName': route.name },
-      waypoints: {
-        waypoint: route.waypoints.map((waypoint, index) => ({
-          '@_id': index + 1,
-          '@_name': waypoint.name || undefined,
-          position: formatCoordinates(waypoint),
-          leg: index > 0 ? formatGeometryType(waypoint) : undefined,
-        })),
-      },
-      // The spelling `sheduleElement` is that of the version's schema.
-      schedules: {
-        schedule: { '@_id': 1, calculated: { sheduleElement: formatRtzSchedule(route) } },
-      },
-    },
-  });
+function* formatRtzRoute(route: ExportedRoute): Task<string> {
+  const waypoints = yield* scaleProgress(formatRtzWaypoints(route), 0, 0.5);
+  const schedule = yield* scaleProgress(formatRtzSchedule(route), 0.5, 1);
+  return `${XML_DECLARATION}
+<route xmlns="http://www.cirm.org/RTZ/1/0" version="1.0">
+${xmlBuilder.build({ routeInfo: { '@_routeName': route.name } })}
+<waypoints>
+${waypoints}
+</waypoints>
+<schedules><schedule id="1"><calculated>
+${schedule}
+</calculated></schedule></schedules>
+</route>
+`;
 }
 
-function formatCsvRoute({ name, waypoints, speedKn }: ExportedRoute): string {
+function* formatCsvRoute({ name, waypoints, speedKn }: ExportedRoute): Task<string> {
   const fields = [
     'No.',
     'Name',
@@ -112,7 +124,7 @@ function formatCsvRoute({ name, waypoints, speedKn }: ExportedRoute): string {
     waypoint.speedKn ?? speedKn,
     waypoint.stayMs ? waypoint.stayMs / HOUR_MS : '',
   ];
-  const data = waypoints.map((waypoint, index) => [
+  const data = yield* mapInSteps(waypoints, (waypoint, index) => [
     index + 1,
     waypoint.name,
     waypoint.lat,
@@ -131,9 +143,9 @@ const EXPORT_FORMATS = {
 
 export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
-export function formatRouteFile(route: ExportedRoute, format: ExportFormat) {
+export function* formatRouteFile(route: ExportedRoute, format: ExportFormat): Task<{ name: string; text: string; mimeType: string }> {
   const { formatRoute, mimeType } = EXPORT_FORMATS[format];
   // The name becomes part of a path and of a file URL.
   const baseName = route.name.match(/[\wÀ-ÿ\u0621-\u0669]+/g)?.join('-') ?? 'passage';
-  return { name: `${baseName}.${format}`, text: formatRoute(route), mimeType };
+  return { name: `${baseName}.${format}`, text: yield* formatRoute(route), mimeType };
 }

@@ -30,6 +30,7 @@ import {
 /** The apostrophe with which `formatCsvRoute` and spreadsheets mark a formula as text. */
 const FORMULA_ESCAPE = /^'(?='*[=+\-@])/;
 const COMMENT_PREFIX = /^(?:#|\/\/)/;
+const PARENTHESIZED_SUFFIX = /\([^()]*\):?$/;
 const UNIT_PATTERNS = [
   /^(?:mm)?$/,
   DEGREE_WORD,
@@ -74,7 +75,7 @@ function isAnnotationRow(
 
 /** A row of sums, which can be in the range of a position. A numbered row is a waypoint. */
 function isSummaryRow({ cells }: CsvRow): boolean {
-  const label = cells.find(Boolean) ?? '';
+  const label = (cells.find(Boolean) ?? '').replace(PARENTHESIZED_SUFFIX, '');
   return !/\d/.test(label) && SUMMARY_LABEL.test(normalizeHeading(label));
 }
 

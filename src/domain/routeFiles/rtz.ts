@@ -51,7 +51,7 @@ function readSchedule(route: XmlElement): Map<string | undefined, Attributes> {
 }
 
 function getGeometryType(waypoint: XmlElement | undefined): string | undefined {
-  return findChild(waypoint, 'leg')?.attributes.geometryType;
+  return findChild(waypoint, 'leg')?.attributes.geometryType?.trim().toLowerCase();
 }
 
 /** In RTZ, a waypoint's `leg` and speed describe the leg that ends at it. */
@@ -67,7 +67,7 @@ export function readRtzRoute(route: XmlElement): XmlRoute {
       name: waypoint.attributes.name?.trim() ?? '',
       latText: lat.trim(),
       lonText: lon.trim(),
-      isGreatCircle: (getGeometryType(waypoint) ?? defaultGeometryType) === 'Orthodrome',
+      isGreatCircle: (getGeometryType(waypoint) ?? defaultGeometryType) === 'orthodrome',
       speedKn: readOptionalNumber(scheduleEntry.speed),
       stayMs: readStayMs(scheduleEntry),
     };

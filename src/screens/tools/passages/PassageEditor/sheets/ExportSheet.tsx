@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../../components/common/Badge';
 import type { IconName } from '../../../../../components/common/Icon';
@@ -12,6 +13,8 @@ import {
 } from '../../../../../domain/routeFiles/formatRouteFile';
 import { useFallibleAction } from '../../../../../hooks/useFallibleAction';
 import { useServices } from '../../../../../hooks/useServices';
+import { runTask } from '../../../../../services/runTask';
+import { TaskProgress } from '../../shared/TaskProgress';
 
 const FORMATS: { format: ExportFormat; icon: IconName }[] = [
   { format: 'rtz', icon: 'monitor' },
@@ -30,15 +33,17 @@ export function ExportSheet({ route, isVisible, onClose }: ExportSheetProps) {
   const { t } = useTranslation('passages');
   const { files } = useServices();
   const { hasFailed, runAction } = useFallibleAction('passage.export');
+  const [progress, setProgress] = useState<number | null>(null);
 
-  function exportRoute(format: ExportFormat) {
-    const { mimeType, ...file } = formatRouteFile(route, format);
+  async function exportRoute(format: ExportFormat) {
+    const { mimeType, ...file } = await runTask(formatRouteFile(route, format), setProgress).finally(() => setProgress(null));
     return files.shareTextFile(file, mimeType);
   }
 
   return (
     <BottomSheet isVisible={isVisible} title={t('export.title')} onClose={onClose}>
       {hasFailed && <Notice tone="danger" title={t('exportFailed')} />}
+      {progress !== null && <TaskProgress label={t('export.writing')} fraction={progress} />}
       <ListGroup>
         {FORMATS.map(({ format, icon }) => (
           <ListRow
