@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { computeDestination } from '../../../src/domain/geodesy/greatCircle';
 import {
   advanceProgress,
+  correctProgress,
   INITIAL_PROGRESS,
   scheduleRemainingLegs,
   transferProgress,
@@ -68,6 +69,16 @@ test('a passed leg that is set by hand holds until the ship is short of its end 
   expect(advanceProgress(LEGS, progress, { lat: 0, lon: 0.9, cogDeg: 90 })).toEqual(
     createProgress(0),
   );
+});
+
+test.each([
+  ['back before the waypoint reopens its leg', LEGS, [0, 1.01, 90], [0, 0.95, 90], 0],
+  ['along the active leg keeps it', LEGS, [0.5, 1, 0], [0.4, 1, 0], 1],
+  ['keeps a later leg that was set by hand', LEGS, [0, 0.5, 45], [0, 0.4, 45], 1],
+  ['onto the outbound track keeps the homebound leg', RETURN_LEGS, [0.003, 0.5, 270], [0, 0.52, 270], 1],
+])('a jump %s', (_, legs, oldValues, newValues, expectedIndex) => {
+  const [oldShip, newShip] = [oldValues, newValues].map(([lat, lon, cogDeg]) => ({ lat, lon, cogDeg }));
+  expect(correctProgress(legs, createProgress(1), oldShip, newShip).legIndex).toBe(expectedIndex);
 });
 
 test('the next waypoint stays the same when one is inserted before it', () => {

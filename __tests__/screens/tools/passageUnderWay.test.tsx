@@ -72,6 +72,21 @@ test('dead reckoning advances the leg', async () => {
   expect(screen.getByText('Cross-track, estimated')).toBeOnTheScreen();
 });
 
+test('correcting a mistyped fix returns to the waypoint that it had skipped', async () => {
+  const { store } = await followRoute();
+  async function typeFix(lat) {
+    const fix = { lat, lon: 53, timeMs: Date.now(), accuracyM: 50, origin: 'typed' };
+    act(() => void store.dispatch(startReckoning(fix, { courseDeg: 0, speedKn: 12 })));
+    await advanceTime(SECOND_MS);
+  }
+  await typeFix(26.2);
+  expect(getNextWaypoint()).toHaveTextContent('Charlie');
+
+  await typeFix(25.7);
+
+  expect(getNextWaypoint()).toHaveTextContent('Bravo');
+});
+
 test('the receiver runs on other screens until following stops', async () => {
   const { services } = await followRoute();
   await pressLabel('Back');

@@ -72,6 +72,12 @@ function isLegComplete(legs: readonly Leg[], legIndex: number, ship: ShipMotion)
   return isPastAbeam || (isNear && hasTurnedEarly(leg, nextLeg, ship));
 }
 
+function skipCompleteLegs(legs: readonly Leg[], startIndex: number, ship: ShipMotion): number {
+  let legIndex = startIndex;
+  while (isLegComplete(legs, legIndex, ship)) legIndex++;
+  return legIndex;
+}
+
 /** Returns `progress` itself if the fix `ship` changes nothing. `legs` must not be empty. */
 export function advanceProgress(
   legs: readonly Leg[],
@@ -82,10 +88,26 @@ export function advanceProgress(
   if (progress.isHeld) {
     return isLegComplete(legs, startIndex, ship) ? progress : { ...progress, isHeld: false };
   }
-  let legIndex = startIndex;
-  while (isLegComplete(legs, legIndex, ship)) legIndex++;
+  const legIndex = skipCompleteLegs(legs, startIndex, ship);
   if (legIndex === progress.legIndex) return progress;
   return { legIndex, isHeld: false, reachedAtMs: legIndex > startIndex ? ship.timeMs : null };
+}
+
+/**
+ * For a position that jumps from `oldShip` to `newShip`, as when a fix corrects dead reckoning: takes
+ * back the legs that only `oldShip` had completed. A leg set by hand ahead of the ship is kept.
+ */
+export function correctProgress(
+  legs: readonly Leg[],
+  progress: LegProgress,
+  oldShip: ShipMotion,
+  newShip: ShipMotion,
+): LegProgress {
+  if (progress.isHeld || computeDistanceNm(oldShip, newShip) <= ARRIVAL_RADIUS_NM) return progress;
+  const findLegIndex = (ship: ShipMotion) => skipCompleteLegs(legs, findNearestLegIndex(legs, ship), ship);
+  if (findLegIndex(oldShip) !== progress.legIndex) return progress;
+  const legIndex = findLegIndex(newShip);
+  return legIndex < progress.legIndex ? { ...INITIAL_PROGRESS, legIndex } : progress;
 }
 
 /** Keeps the next waypoint through an edit of the route. If it is gone, the next fix finds the leg. */

@@ -1,5 +1,5 @@
 import type { OwnFix } from '../../domain/location/ownFix';
-import { advanceProgress, transferProgress } from '../../domain/passages/following';
+import { advanceProgress, correctProgress, transferProgress } from '../../domain/passages/following';
 import type { Passage } from '../../domain/passages/passage';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
@@ -11,13 +11,17 @@ import { selectFollowedLegs, selectFollowedPassage } from './passageSelectors';
 export function startPassageListeners(store: AppStore, services: Services): void {
   let passage: Passage | undefined;
   let stopWatch: (() => void) | undefined;
+  let previousFix: OwnFix | undefined;
 
   function handleFix(fix: OwnFix): void {
     const state = store.getState();
     const legs = selectFollowedLegs(state);
-    // A spoofed position would skip legs, and they never advance backwards.
     if (fix.isSuspect || legs.length === 0) return;
-    const progress = advanceProgress(legs, state.followedPassage.progress, fix);
+    let { progress } = state.followedPassage;
+    if (previousFix && previousFix.trackId !== fix.trackId)
+      progress = correctProgress(legs, progress, previousFix, fix);
+    progress = advanceProgress(legs, progress, fix);
+    previousFix = fix;
     if (progress !== state.followedPassage.progress) store.dispatch(setLegProgress(progress));
   }
 
@@ -28,6 +32,7 @@ export function startPassageListeners(store: AppStore, services: Services): void
     if (passage === previousPassage) return;
     if (!passage) {
       stopWatch?.();
+      previousFix = undefined;
     } else if (!previousPassage) {
       stopWatch = watchOwnFix(store, services, handleFix);
     } else if (passage.id === previousPassage.id) {
