@@ -75,9 +75,19 @@ test.each([
   ['back before the waypoint reopens its leg', LEGS, [0, 1.01, 90], [0, 0.95, 90], 0],
   ['along the active leg keeps it', LEGS, [0.5, 1, 0], [0.4, 1, 0], 1],
   ['keeps a later leg that was set by hand', LEGS, [0, 0.5, 45], [0, 0.4, 45], 1],
-  ['onto the outbound track keeps the homebound leg', RETURN_LEGS, [0.003, 0.5, 270], [0, 0.52, 270], 1],
+  [
+    'onto the outbound track keeps the homebound leg',
+    RETURN_LEGS,
+    [0.003, 0.5, 270],
+    [0, 0.52, 270],
+    1,
+  ],
 ])('a jump %s', (_, legs, oldValues, newValues, expectedIndex) => {
-  const [oldShip, newShip] = [oldValues, newValues].map(([lat, lon, cogDeg]) => ({ lat, lon, cogDeg }));
+  const [oldShip, newShip] = [oldValues, newValues].map(([lat, lon, cogDeg]) => ({
+    lat,
+    lon,
+    cogDeg,
+  }));
   expect(correctProgress(legs, createProgress(1), oldShip, newShip).legIndex).toBe(expectedIndex);
 });
 

@@ -47,7 +47,8 @@ const wrapLongitude = waypoint => ({
   ...waypoint,
   lon: waypoint.lon === 180 ? -180 : waypoint.lon,
 });
-const formatWaypoints = (waypoints, format) => completeTask(formatRouteFile({ ...PLAN, waypoints }, format)).text;
+const formatWaypoints = (waypoints, format) =>
+  completeTask(formatRouteFile({ ...PLAN, waypoints }, format)).text;
 
 test.each(['rtz', 'gpx', 'csv'])(
   'a %s export imports with its names, sailings, speeds and stays',

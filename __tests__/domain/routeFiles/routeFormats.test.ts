@@ -163,10 +163,13 @@ test('the commonest speed of a file becomes the passage’s', () => {
   ]);
 });
 
-test.each(['G.C.', 'G/C', 'Great circle sailing', 'الدائرة العظمى'])('%s in a table is a great circle', sailing => {
-  const { waypoints } = parseRouteFile(`Lat,Lon,Sailing\n35,141,\n37.7,-123,${sailing}`).value;
-  expect(waypoints[1].isGreatCircle).toBe(true);
-});
+test.each(['G.C.', 'G/C', 'Great circle sailing', 'الدائرة العظمى'])(
+  '%s in a table is a great circle',
+  sailing => {
+    const { waypoints } = parseRouteFile(`Lat,Lon,Sailing\n35,141,\n37.7,-123,${sailing}`).value;
+    expect(waypoints[1].isGreatCircle).toBe(true);
+  },
+);
 
 test('a sailing in only a middle row gives a warning, since it could describe either leg', () => {
   const { warnings } = parseRouteFile('Lat,Lon,Sailing\n35,140,\n35,141,GC\n37.7,-123,').value;

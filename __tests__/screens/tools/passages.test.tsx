@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
+import { portCatalog } from '../../../src/catalog/ports';
 import { createRange } from '../../../src/domain/arrays';
 import { HOUR_MS } from '../../../src/domain/time';
 import { savePassage } from '../../../src/store/passages/passagesSlice';
@@ -14,6 +15,7 @@ import {
   typeWaypoint,
 } from '../../support/passages';
 import { pressText } from '../../support/tides';
+import { createWeatherServices } from '../../support/weather';
 
 const GULF_CSV = 'Name,Lat,Lon\nAlpha,26,53\nBravo,26.5,52.5\nCharlie,27,52';
 
@@ -281,4 +283,33 @@ test('the list mounts only the first of 200 passages', async () => {
   await openPlanner();
 
   expect(screen.getAllByText(passage.name).length).toBeLessThan(15);
+});
+
+test('a gale beyond the first 2,400 NM of a great circle flags the leg', async () => {
+  const galeStartMs = Date.now() + 90 * HOUR_MS;
+  await importCsv(
+    'Name,Lat,Lon,Sailing,Speed\nAlpha,35,141,,\nBravo,37.7,-123,GC,40',
+    createWeatherServices(timeMs => ({ windKn: timeMs < galeStartMs ? 10 : 40, waveM: 1 })),
+  );
+
+  expect(screen.getByText('Wind over 25 kn')).toBeOnTheScreen();
+});
+
+describe('a waypoint at a port’s own position', () => {
+  const { lat, lon } = portCatalog.getById('dubai');
+  const csv = `Name,Lat,Lon\nAlpha,${lat},${lon}\nBravo,25.35,55.1`;
+
+  test('says how far land is not checked', async () => {
+    await importCsv(csv);
+
+    expect(screen.getByText(/^Land is not checked within \d\.\d NM of Alpha/)).toBeOnTheScreen();
+  });
+
+  test('can be moved to the port’s approach', async () => {
+    const app = await importCsv(csv);
+    await pressText('Move it out to sea');
+
+    expect(getDraft(app).waypoints[0]).toEqual({ name: 'Alpha', lat: 25.3, lon: 55.245 });
+    expect(screen.queryByText(/^Land is not checked/)).toBeNull();
+  });
 });

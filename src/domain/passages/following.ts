@@ -104,7 +104,8 @@ export function correctProgress(
   newShip: ShipMotion,
 ): LegProgress {
   if (progress.isHeld || computeDistanceNm(oldShip, newShip) <= ARRIVAL_RADIUS_NM) return progress;
-  const findLegIndex = (ship: ShipMotion) => skipCompleteLegs(legs, findNearestLegIndex(legs, ship), ship);
+  const findLegIndex = (ship: ShipMotion) =>
+    skipCompleteLegs(legs, findNearestLegIndex(legs, ship), ship);
   if (findLegIndex(oldShip) !== progress.legIndex) return progress;
   const legIndex = findLegIndex(newShip);
   return legIndex < progress.legIndex ? { ...INITIAL_PROGRESS, legIndex } : progress;

@@ -24,6 +24,12 @@ const MAX_SEGMENT_LENGTH_NM = 20;
 /** The parts of a leg that are on land, in sailing order. */
 export type LandIntervals = readonly LegInterval[];
 
+/** The circle around a waypoint in which land is not checked. `approach` is at sea, on its edge. */
+interface Harbour {
+  approach: Position;
+  radiusNm: number;
+}
+
 /** Returns a multiple of the signed distance from `line` to `point`. */
 function computeSideValue({ start, end }: CoastEdge, point: Point): number {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
@@ -92,16 +98,19 @@ export class LandChecker {
   }
 
   /** A port's own position is a gauge or a quay, so its legs are checked from its approach outwards. */
-  private computeHarbourRadiusNm(waypoint: Waypoint): number {
+  findHarbour(waypoint: Waypoint): Harbour | undefined {
     const port = findPortWithin(this.ports, waypoint, PORT_POSITION_TOLERANCE_NM)?.port;
     const approach = port && this.approaches.find(({ id }) => id === port.id);
-    return approach ? computeDistanceNm(waypoint, approach) : 0;
+    if (!approach) return undefined;
+    const radiusNm = computeDistanceNm(waypoint, approach);
+    // An offshore terminal is its own approach.
+    return radiusNm > PORT_POSITION_TOLERANCE_NM ? { approach, radiusNm } : undefined;
   }
 
   private *checkLeg(leg: Leg): Task<LandIntervals> {
     if (leg.distanceNm === 0) return [];
-    const startFraction = this.computeHarbourRadiusNm(leg.start) / leg.distanceNm;
-    const endFraction = 1 - this.computeHarbourRadiusNm(leg.end) / leg.distanceNm;
+    const startFraction = (this.findHarbour(leg.start)?.radiusNm ?? 0) / leg.distanceNm;
+    const endFraction = 1 - (this.findHarbour(leg.end)?.radiusNm ?? 0) / leg.distanceNm;
     if (endFraction <= startFraction) return [];
 
     const fractions = [startFraction];

@@ -8,21 +8,22 @@ const ROUTE_ENTRY_NAME = /(?:^|\/)(?!\._)[^/]*\.(?:rtz|kml)$/i;
 /** Deflate expands up to 1,000 times, so this bounds one step's output at 0.5 MB. */
 const CHUNK_SIZE_BYTES = 500;
 
-type ExtractionResult = ParseResult<string, 'too_large' | 'malformed' | 'not_utf8' | 'no_route_in_archive'>;
+type ExtractionResult = ParseResult<
+  string,
+  'too_large' | 'malformed' | 'not_utf8' | 'no_route_in_archive'
+>;
 
 /** Hermes has no `TextDecoder`, and fflate's substitute accepts bytes that are not UTF-8. */
 function decodeUtf8(percentEncodedBytes: string): ExtractionResult {
   try {
     return { ok: true, value: decodeURIComponent(percentEncodedBytes) };
-  } catch {
-    return { ok: false, errorCode: 'not_utf8' };
+  } catch (error) {
+    return { ok: false, errorCode: 'not_utf8', cause: error };
   }
 }
 
 /** Returns the first RTZ or KML file of an RTZP or KMZ archive. Attachments are not decompressed. */
-export function* extractRouteText(
-  bytes: Uint8Array,
-): Task<ExtractionResult> {
+export function* extractRouteText(bytes: Uint8Array): Task<ExtractionResult> {
   const entry = { isFound: false, isComplete: false, sizeBytes: 0, chunks: [] as string[] };
   const archive = new Unzip(file => {
     if (entry.isFound || !ROUTE_ENTRY_NAME.test(file.name)) return;

@@ -23,7 +23,9 @@ function* formatElements<Item>(
   items: readonly Item[],
   createElement: (item: Item, index: number) => object,
 ): Task<string> {
-  const lines = yield* mapInSteps(items, (item, index) => xmlBuilder.build(createElement(item, index)));
+  const lines = yield* mapInSteps(items, (item, index) =>
+    xmlBuilder.build(createElement(item, index)),
+  );
   return lines.join('\n');
 }
 
@@ -143,7 +145,10 @@ const EXPORT_FORMATS = {
 
 export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
-export function* formatRouteFile(route: ExportedRoute, format: ExportFormat): Task<{ name: string; text: string; mimeType: string }> {
+export function* formatRouteFile(
+  route: ExportedRoute,
+  format: ExportFormat,
+): Task<{ name: string; text: string; mimeType: string }> {
   const { formatRoute, mimeType } = EXPORT_FORMATS[format];
   // The name becomes part of a path and of a file URL.
   const baseName = route.name.match(/[\wÀ-ÿ\u0621-\u0669]+/g)?.join('-') ?? 'passage';

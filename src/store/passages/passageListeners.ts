@@ -1,5 +1,9 @@
 import type { OwnFix } from '../../domain/location/ownFix';
-import { advanceProgress, correctProgress, transferProgress } from '../../domain/passages/following';
+import {
+  advanceProgress,
+  correctProgress,
+  transferProgress,
+} from '../../domain/passages/following';
 import type { Passage } from '../../domain/passages/passage';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';

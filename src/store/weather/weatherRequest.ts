@@ -23,19 +23,19 @@ export function buildRegionRequest(regions: WeatherRegion[]): WeatherRequest {
   return { regions, points: [], passageId: null };
 }
 
-/** Requests the regions of `positions`, and points for the first 40 that are outside them. */
+/** Requests the regions of `positions`. Outside them: 40 points, and the world grid for any more. */
 export function buildPositionRequest(
   positions: readonly Position[],
   passageId: string | null = null,
 ): WeatherRequest {
   const regions = positions.map(findRegion);
   const outsidePositions = positions.filter((_position, index) => regions[index] === 'world');
+  const points = listDistinctPositions(outsidePositions.map(roundToWeatherPoint));
   return {
-    regions: WEATHER_REGIONS.filter(region => region !== 'world' && regions.includes(region)),
-    points: listDistinctPositions(outsidePositions.map(roundToWeatherPoint)).slice(
-      0,
-      MAX_WEATHER_POINT_COUNT,
+    regions: WEATHER_REGIONS.filter(region =>
+      region === 'world' ? points.length > MAX_WEATHER_POINT_COUNT : regions.includes(region),
     ),
+    points: points.slice(0, MAX_WEATHER_POINT_COUNT),
     passageId,
   };
 }

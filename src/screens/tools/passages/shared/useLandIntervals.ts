@@ -10,7 +10,11 @@ import { runTimeSlice } from '../../../../services/runTask';
 /** Progress is rounded to this many steps, which bounds the renders that it causes. */
 const PROGRESS_STEP_COUNT = 10;
 
-const landChecker = new LandChecker(basemap, portCatalog.listAll(), portApproachCatalog.listAll());
+export const landChecker = new LandChecker(
+  basemap,
+  portCatalog.listAll(),
+  portApproachCatalog.listAll(),
+);
 
 /**
  * Checks `legs` for land after the render, in time slices. A leg's entry is undefined until it is

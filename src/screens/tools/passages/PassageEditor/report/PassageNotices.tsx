@@ -12,6 +12,7 @@ import {
 } from '../../../../../domain/passages/passage';
 import { createEmptyPlan } from '../../../../../domain/passages/passageDraft';
 import { layout } from '../../../../../styles/layout';
+import { HarbourNotices } from '../../shared/HarbourNotices';
 import { TaskProgress } from '../../shared/TaskProgress';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 import type { DraftProps } from '../usePassageEditor';
@@ -23,7 +24,7 @@ interface PassageNoticesProps extends DraftProps {
   onShowPosition(position: Position): void;
 }
 
-/** Whatever the user has to correct or check. With a sound passage it renders nothing. */
+/** Whatever the user has to correct or check. Without a fault or a warning it renders nothing. */
 export function PassageNotices({
   report,
   draft,
@@ -71,6 +72,10 @@ export function PassageNotices({
           </View>
         </Notice>
       )}
+      <HarbourNotices
+        waypoints={waypoints}
+        onChange={movedWaypoints => onChange({ waypoints: movedWaypoints })}
+      />
       {draft.departAtMs < nowMs && (
         <Notice
           tone="warning"

@@ -36,7 +36,10 @@ export function ExportSheet({ route, isVisible, onClose }: ExportSheetProps) {
   const [progress, setProgress] = useState<number | null>(null);
 
   async function exportRoute(format: ExportFormat) {
-    const { mimeType, ...file } = await runTask(formatRouteFile(route, format), setProgress).finally(() => setProgress(null));
+    const { mimeType, ...file } = await runTask(
+      formatRouteFile(route, format),
+      setProgress,
+    ).finally(() => setProgress(null));
     return files.shareTextFile(file, mimeType);
   }
 
