@@ -40,6 +40,9 @@ test('signals test', async ({ page }) => {
   await captureScreen(page, 'signals-result');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
+  await getShownText(page, 'Lamp, key and flags').evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
   await captureScreen(page, 'signals-tile');
 });
 

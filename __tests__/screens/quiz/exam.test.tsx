@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/domain/time';
+import { startQuiz } from '../../../src/store/quiz/startQuiz';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { answerCorrectly, answerWrongly, getShownQuestion } from '../../support/quiz';
 
@@ -142,4 +143,16 @@ test('the UK-style mock says what passing takes, and gives no single pass mark',
   expect(screen.getByText(/at least 40 right answers of 52/)).toBeOnTheScreen();
   expect(screen.getByText(/^Seaworthiness and cargo work/)).toBeOnTheScreen();
   expect(screen.queryByText('Pass mark')).toBeNull();
+});
+
+test('an open exam of the retired UK-style format is graded by its own sections', async () => {
+  const app = await launchApp();
+  act(() => {
+    app.store.dispatch(startQuiz({ mode: 'exam', formatId: 'uk-style' }));
+  });
+
+  await restartLater(app, 90 * MINUTE_MS);
+  await pressButton('See results');
+
+  expect(await screen.findByText(/at least 52 right answers of 60/)).toBeOnTheScreen();
 });

@@ -9,6 +9,9 @@ import { getExpectedAnswer, type SignalsItem } from '../../../domain/signalsTest
 import { layout } from '../../../styles/layout';
 import { ItemSolution } from './ItemSolution';
 
+/** Of a full-width `SignalScene`. */
+const DEFAULT_FIGURE_ASPECT_RATIO = 1.65;
+
 /** The state and the actions of the current item. */
 export interface Round {
   itemIndex: number;
@@ -41,6 +44,7 @@ export function RoundFrame({ item, round, footer, ...screenProps }: RoundFramePr
   const isLast = itemIndex === itemCount - 1;
   return (
     <Screen
+      figureAspectRatio={DEFAULT_FIGURE_ASPECT_RATIO}
       {...screenProps}
       title={t(`mode.${item.part}`)}
       backButton="close"
