@@ -74,7 +74,7 @@ test('a tap on the map selects a port, whose row opens its tide', async ({ page 
   await pressButton(page, 'Tide ports');
   await pressButton(page, 'Choose on the map');
   await getShownText(page, /^Tap the map/).hover();
-  const row = page.getByRole('button', { name: /Model estimate/ });
+  const row = page.getByRole('button', { name: /\d\.\d\d\sm$/ });
   const initialText = await row.textContent();
 
   await expect(async () => {
