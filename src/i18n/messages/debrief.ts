@@ -71,7 +71,7 @@ export const debriefMessages = defineMessages({
     'finding.substantial': 'Your action was large enough to be readily apparent.',
     'finding.modest': 'Your action was small. A bolder one is easier to see, by eye or radar.',
     'finding.tooSmall':
-      'No single alteration was readily apparent. Make one bold alteration, not a succession of small ones.',
+      'Your action was not readily apparent. Make one bold alteration, not a succession of small ones.',
     'finding.turnedToStarboard': 'You altered to starboard, to pass port to port.',
     'finding.notToStarboard': 'Head-on, you must alter to starboard and pass port to port.',
     'finding.notCrossedAhead': 'You avoided crossing ahead of her.',
@@ -206,7 +206,7 @@ export const debriefMessages = defineMessages({
     'finding.substantial': 'كان إجراؤك كبيرًا بما يكفي ليُلاحظ بسهولة.',
     'finding.modest': 'كان إجراؤك صغيرًا، والإجراء الأكبر أوضح للعين وللرادار.',
     'finding.tooSmall':
-      'لم يكن أي من تغييراتك كبيرًا بما يكفي ليُلاحظ بسهولة. أجرِ تغييرًا واحدًا كبيرًا، لا تغييرات صغيرة متتالية.',
+      'لم يكن إجراؤك واضحًا بما يكفي ليُلاحظ بسهولة. أجرِ تغييرًا واحدًا كبيرًا، لا تغييرات صغيرة متتالية.',
     'finding.turnedToStarboard': 'غيّرت خط سيرك إلى الميمنة لتمرّا ميسرةً بميسرة.',
     'finding.notToStarboard': 'في حالة التقابل يجب أن تغيّر خط سيرك إلى الميمنة وتمرّا ميسرةً بميسرة.',
     'finding.notCrossedAhead': 'تجنبت العبور أمامها.',

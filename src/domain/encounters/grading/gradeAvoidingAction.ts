@@ -1,28 +1,17 @@
-import { getItemAt } from '../../arrays';
 import { getRangeNm, isClosingWithin, predictApproach } from '../geometry';
-import { STEP_S } from '../order';
 import { predictTrialRangeNm } from '../predictTrialRangeNm';
 import { DOUBT_CITATIONS } from '../rules/engagement';
 import type { Duty, Ruling } from '../rules/ruling';
 import { completeOrders, type Ship } from '../ship';
-import { getLeastRangeNm, hasCollided } from '../simulation';
+import { getLeastRangeNm, hasCollided, type Run } from '../simulation';
 import { createFinding, type Finding } from './finding';
-import {
-  getSpeedReduction,
-  getTurnDeg,
-  getTurnSide,
-  isResumption,
-  type Manoeuvre,
-} from './manoeuvres';
+import { isResumption, type Manoeuvre } from './manoeuvres';
+import { measureDeviation, measureSize } from './manoeuvreSize';
 import { getManoeuvreSample, type TargetHistory } from './targetHistory';
 
-const SUBSTANTIAL_TURN_DEG = 30;
-/** A narrow channel does not admit a large alteration. */
-const SUBSTANTIAL_CHANNEL_TURN_DEG = 5;
-const SUBSTANTIAL_SPEED_FRACTION = 1 / 3;
 /** The least size, as a fraction of a substantial one, that another vessel can notice. */
 const MIN_APPARENT_SIZE_RATIO = 0.5;
-/** This many alterations, none of them substantial, are the succession of Rule 8(b). */
+/** This many alterations before any substantial one are the succession of Rule 8(b). */
 const MIN_SUCCESSION_COUNT = 3;
 
 const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
@@ -30,32 +19,6 @@ const TIMING_CITATIONS: Partial<Record<Duty, string>> = {
   notImpede: 'Rule 8(f)(i)',
   avoid: 'Rule 19(d)',
 };
-
-/**
- * Adds the changes of course and speed that own ship carried out, where 1 is substantial. Resuming
- * either counts as 0.
- */
-function measureSize({ run }: TargetHistory, manoeuvre: Manoeuvre): number {
-  const { own, timeS } = manoeuvre.frame;
-  const laterShips = run.frames.slice(timeS / STEP_S).map(frame => frame.own);
-  laterShips.push(completeOrders(getItemAt(laterShips, laterShips.length - 1)));
-  const findMaximum = (getValue: (ship: Ship) => number) => Math.max(...laterShips.map(getValue));
-
-  const orderedTurnDeg = getTurnSide(run, manoeuvre) ? getTurnDeg(manoeuvre) : 0;
-  const turnDeg = Math.min(
-    Math.abs(orderedTurnDeg),
-    findMaximum(ship => Math.sign(orderedTurnDeg) * (ship.headingDeg - own.headingDeg)),
-  );
-  const speedReduction = Math.min(
-    Math.max(getSpeedReduction(manoeuvre), 0),
-    findMaximum(ship => (own.speedKn - ship.speedKn) / own.fullSpeedKn),
-  );
-  const isInChannel = run.setup.waterway?.kind === 'channel';
-  return (
-    turnDeg / (isInChannel ? SUBSTANTIAL_CHANNEL_TURN_DEG : SUBSTANTIAL_TURN_DEG) +
-    speedReduction / SUBSTANTIAL_SPEED_FRACTION
-  );
-}
 
 function gradeTiming(history: TargetHistory, manoeuvre: Manoeuvre, citation: string): Finding {
   const { earlyMinutes, lateMinutes } = history.standard;
@@ -68,49 +31,59 @@ function gradeTiming(history: TargetHistory, manoeuvre: Manoeuvre, citation: str
 
 /** Rule 8(b) applies to any action to avoid collision, including a stand-on vessel's. */
 export function gradeSize(history: TargetHistory, manoeuvres: Manoeuvre[]): Finding {
-  const sizes = manoeuvres.map(manoeuvre => measureSize(history, manoeuvre));
-  const size = Math.max(...sizes);
-  if (size >= 1) return createFinding('substantial', 'Rule 8(b)');
-  if (sizes.filter(stepSize => stepSize > 0).length >= MIN_SUCCESSION_COUNT)
+  const sizes = manoeuvres.map(manoeuvre => measureSize(history.run, manoeuvre));
+  const substantialIndex = sizes.findIndex(size => size >= 1);
+  const smallSizes = substantialIndex < 0 ? sizes : sizes.slice(0, substantialIndex);
+  if (smallSizes.filter(size => size > 0).length >= MIN_SUCCESSION_COUNT)
     return createFinding('tooSmall', 'Rule 8(b)');
+  if (substantialIndex >= 0) return createFinding('substantial', 'Rule 8(b)');
   const { target } = history.closestSample;
   const isSufficientAlone =
     manoeuvres.length === 1 &&
     target.headingDeg === target.record.courseDeg &&
     gradeDistance(history).verdict === 'pass';
   return createFinding(
-    size >= MIN_APPARENT_SIZE_RATIO || isSufficientAlone ? 'modest' : 'tooSmall',
+    Math.max(...sizes) >= MIN_APPARENT_SIZE_RATIO || isSufficientAlone ? 'modest' : 'tooSmall',
     'Rule 8(b)',
   );
 }
 
-/** Omits the manoeuvres that own ship undid while the passing distance was still unsafe. */
-function listSustainedManoeuvres(history: TargetHistory, manoeuvres: Manoeuvre[]): Manoeuvre[] {
-  const { run, standard } = history;
-  const restartIndex = manoeuvres
-    .map(manoeuvre => {
-      const { own, target } = getManoeuvreSample(history, manoeuvre);
-      return (
-        own.orderedHeadingDeg === run.setup.own.courseDeg &&
-        own.speedSetting === 'full' &&
-        isClosingWithin(completeOrders(own), target, standard.minPassingNm)
-      );
-    })
-    .lastIndexOf(true);
-  return manoeuvres.slice(Math.max(restartIndex, 0));
+/** Returns the index of the last of `manoeuvres` that is not a resumption, or -1. */
+function findLastActionIndex(run: Run, manoeuvres: Manoeuvre[]): number {
+  return manoeuvres.map(manoeuvre => isResumption(run, manoeuvre)).lastIndexOf(false);
 }
 
-/** Finds a last manoeuvre that resumed course or speed into an unsafe passing distance. */
+/** Omits the manoeuvres that own ship undid, into an unsafe passing distance, before acting again. */
+export function listSustainedManoeuvres(
+  history: TargetHistory,
+  manoeuvres: Manoeuvre[],
+): Manoeuvre[] {
+  const { run, standard } = history;
+  const undoIndex = manoeuvres
+    .map(manoeuvre => {
+      const { orderedOwn } = manoeuvre;
+      const { own, target } = getManoeuvreSample(history, manoeuvre);
+      return (
+        measureDeviation(run.setup, orderedOwn) < measureDeviation(run.setup, own) &&
+        isClosingWithin(completeOrders(orderedOwn), completeOrders(target), standard.minPassingNm)
+      );
+    })
+    .slice(0, Math.max(findLastActionIndex(run, manoeuvres), 0))
+    .lastIndexOf(true);
+  return manoeuvres.slice(undoIndex + 1);
+}
+
+/** Finds a resumption of course or speed, after the last action, into an unsafe passing distance. */
 function findEarlyResumption(history: TargetHistory): Manoeuvre | undefined {
   const { run, standard, manoeuvres } = history;
-  const manoeuvre = manoeuvres.at(-1);
-  if (!manoeuvre || !isResumption(run, manoeuvre)) return undefined;
-  const { own, target } = getManoeuvreSample(history, manoeuvre);
-  const predictRangeNm = (ship: Ship) =>
-    predictTrialRangeNm(ship, [completeOrders(target)], run.setup.windFromDeg);
-  const isUnsafe =
-    predictRangeNm(manoeuvre.orderedOwn) < Math.min(standard.minPassingNm, predictRangeNm(own));
-  return isUnsafe ? manoeuvre : undefined;
+  return manoeuvres.slice(findLastActionIndex(run, manoeuvres) + 1).find(manoeuvre => {
+    const { own, target } = getManoeuvreSample(history, manoeuvre);
+    const predictRangeNm = (ship: Ship) =>
+      predictTrialRangeNm(ship, [completeOrders(target)], run.setup.windFromDeg);
+    return (
+      predictRangeNm(manoeuvre.orderedOwn) < Math.min(standard.minPassingNm, predictRangeNm(own))
+    );
+  });
 }
 
 function gradeTimingAndSize(history: TargetHistory, duty: Duty): [Finding, ...Finding[]] {
@@ -124,7 +97,7 @@ function gradeTimingAndSize(history: TargetHistory, duty: Duty): [Finding, ...Fi
   );
   // A token alteration does not make a later, real one early.
   const timedManoeuvre =
-    manoeuvres.find(manoeuvre => measureSize(history, manoeuvre) >= MIN_APPARENT_SIZE_RATIO) ??
+    manoeuvres.find(manoeuvre => measureSize(history.run, manoeuvre) >= MIN_APPARENT_SIZE_RATIO) ??
     manoeuvres[0];
   if (!timedManoeuvre) return [createFinding('noAction', citation)];
   return [gradeTiming(history, timedManoeuvre, citation), gradeSize(history, manoeuvres)];

@@ -4,6 +4,7 @@ import { NOMINAL_LIMITS } from '../rules/classifyEncounter';
 import type { Ruling } from '../rules/ruling';
 import { createFinding, type Finding } from './finding';
 import { getTurnSide, type Side } from './manoeuvres';
+import { computeSize } from './manoeuvreSize';
 import {
   findBowCrossingNm,
   getManoeuvreSample,
@@ -16,6 +17,8 @@ import {
 const DOUBT_DEG = 5;
 /** For a target broader on the bow than this, a turn to port leads away from its track. */
 const BROAD_BEARING_DEG = 60;
+/** A smaller turn is no alteration under Rule 14(a), however much speed is also taken off. */
+const MIN_HEAD_ON_TURN_SIZE = 1 / 3;
 
 function hasTurnedTo({ run, avoidingManoeuvres }: TargetHistory, side: Side): boolean {
   return avoidingManoeuvres.some(manoeuvre => getTurnSide(run, manoeuvre) === side);
@@ -60,10 +63,16 @@ export function gradeFogSide(history: TargetHistory, areBothSidesBarred: boolean
 }
 
 function gradeHeadOnSide(history: TargetHistory): Finding {
-  const firstSide = history.manoeuvres
-    .map(manoeuvre => getTurnSide(history.run, manoeuvre))
-    .find(Boolean);
-  const isLawful = firstSide === 'starboard' && !hasTurnedTo(history, 'port');
+  const { run, manoeuvres, closestSample } = history;
+  const firstSide = manoeuvres.map(manoeuvre => getTurnSide(run, manoeuvre)).find(Boolean);
+  const turnDeg =
+    Math.max(...manoeuvres.map(({ orderedOwn }) => orderedOwn.orderedHeadingDeg)) -
+    run.setup.own.courseDeg;
+  const isLawful =
+    firstSide === 'starboard' &&
+    computeSize(run.setup, turnDeg, 0) >= MIN_HEAD_ON_TURN_SIZE &&
+    !hasTurnedTo(history, 'port') &&
+    resolveOwnOffset(closestSample).starboardNm < 0;
   return createFinding(isLawful ? 'turnedToStarboard' : 'notToStarboard', 'Rule 14(a)');
 }
 

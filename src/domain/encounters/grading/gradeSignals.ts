@@ -10,6 +10,7 @@ import {
   type SignalOrder,
 } from '../order';
 import { getRepeatedFogSignalId, getUnderwayFogSignalId, isInSight } from '../perception';
+import { isTurning } from '../ship';
 import type { Run } from '../simulation';
 import { FOG_SIGNAL_INTERVAL_S, type Target } from '../targetBehaviour';
 import { createFinding, type Finding } from './finding';
@@ -54,10 +55,20 @@ function listEffectiveOrders(run: Run): Order[] {
   return [...turnOrders, ...run.orders.filter(order => 'speed' in order)];
 }
 
+/** Tells whether own ship was still turning or going astern as `signalId` states. */
+function isManoeuvreInProgress(run: Run, { signalId, timeS }: SignalOrder): boolean {
+  const { own } = getFrameAt(run, timeS);
+  return signalId === 'astern-propulsion'
+    ? own.speedSetting === 'astern'
+    : isTurning(own) && signalId === getTurnSignalId(own.orderedHeadingDeg - own.headingDeg);
+}
+
 function gradeManoeuvringSignals(run: Run, manoeuvres: Manoeuvre[]): Finding[] {
   const signals = listSignalOrders(run.orders, MANOEUVRING_SIGNAL_IDS);
   const truthfulSignals = listEffectiveOrders(run).flatMap(listMatchingSignals);
-  const falseSignal = signals.find(signal => !includesSignal(truthfulSignals, signal));
+  const falseSignal = signals.find(
+    signal => !includesSignal(truthfulSignals, signal) && !isManoeuvreInProgress(run, signal),
+  );
   if (falseSignal) return [createFinding('falseSignal', 'Rule 34(a)', falseSignal)];
   if (getFrameAt(run, 0).own.category === 'sailing') {
     return signals.length > 0 ? [createFinding('needlessSignal', 'Rule 34(a)')] : [];

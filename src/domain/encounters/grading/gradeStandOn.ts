@@ -3,7 +3,7 @@ import { getRangeNm, isClosingWithin, predictApproach } from '../geometry';
 import { MINUTE_S } from '../order';
 import { completeOrders, isTurning } from '../ship';
 import { createFinding, type Finding } from './finding';
-import { gradeSize } from './gradeAvoidingAction';
+import { gradeSize, listSustainedManoeuvres } from './gradeAvoidingAction';
 import { gradeDoubtSignal, hasRequestedOvertaking } from './gradeSignals';
 import { getTurnSide, isResumption, type Manoeuvre } from './manoeuvres';
 import { getManoeuvreSample, type Sample, type TargetHistory } from './targetHistory';
@@ -83,7 +83,7 @@ export function gradeStandOn(history: TargetHistory, hasOtherDuty: boolean): Fin
   const isLate = predictApproach(sample.own, sample.target).tcpaMinutes < standard.lateMinutes;
   return [
     inaction && isLate ? inaction : finding,
-    gradeSize(history, manoeuvres),
+    gradeSize(history, listSustainedManoeuvres(history, manoeuvres)),
     // Acting under Rule 17(a)(ii) presupposes the doubt that Rule 34(d) requires to be signalled.
     gradeDoubtSignal(run, sample.timeS),
   ];
