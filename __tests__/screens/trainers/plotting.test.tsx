@@ -93,6 +93,20 @@ test('the problem and typed answers survive a restart', async () => {
   expect(screen.getByLabelText('TCPA from 0812')).toHaveDisplayValue('20');
 });
 
+test('an exercise graded in format version 1 keeps its score, without a construction', async () => {
+  const app = await submitAnswers();
+  await advanceTime(1000);
+  const { 'aspectDeg.side': aspectSide, ...texts } = app.store.getState().plotting.answerTexts;
+  const data = { problem: BOOK_PROBLEM, draft: { texts, aspectSide }, isGraded: true };
+  await app.services.storage.setMany({ plotting: JSON.stringify({ version: 1, data }) });
+
+  await restartApp(app);
+  await openPlotting();
+
+  expect(screen.getByText('6 of 6')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/Not drawn/)).toEqual([]);
+});
+
 test('the next problem starts with empty fields', async () => {
   await submitAnswers();
 

@@ -17,12 +17,23 @@ import { listPlotSteps } from './plotSteps';
 import { getSide, type PlottingProblem } from './plottingProblem';
 import type { PlotSolution } from './solvePlot';
 
-/** Gives one mark for each typed figure, and one for the drawing of each stage. */
-export function gradePlot(problem: PlottingProblem, solution: PlotSolution, texts: AnswerTexts) {
+/** Gives one mark for each typed figure and, if `hasConstruction`, for the line of each stage. */
+export function gradePlot(
+  problem: PlottingProblem,
+  solution: PlotSolution,
+  texts: AnswerTexts,
+  hasConstruction = true,
+) {
   const listVerdicts = (names: readonly PlotAnswerName[]) =>
     listPlotAnswers(solution, names).map(answer => gradeAnswer(answer, readAnswer(answer, texts)));
-  const grade = gradeProblem(listPlotSteps(problem, solution), texts);
-  const drawings = PLOT_STAGES.map(stage => ({
+  const drawnStages: readonly PlotStage[] = hasConstruction ? PLOT_STAGES : [];
+  const gradedNames = [...TYPED_NAMES, ...drawnStages.flatMap(stage => stage.drawnNames)];
+  const steps = listPlotSteps(problem, solution).map(step => ({
+    ...step,
+    answers: step.answers?.filter(({ name }) => gradedNames.includes(name)),
+  }));
+  const grade = gradeProblem(steps, texts);
+  const drawings = drawnStages.map(stage => ({
     stage,
     verdict: combineVerdicts(listVerdicts(stage.drawnNames)) ?? 'unanswered',
   }));

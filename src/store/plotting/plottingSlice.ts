@@ -11,12 +11,15 @@ const plottingSchema = z.object({
   /** The answers that were graded. Before that, the initial texts of the form. */
   answerTexts: z.record(z.string(), z.string()),
   isGraded: z.boolean(),
+  /** False for an exercise that was graded in format version 1, which stores no lines. */
+  hasConstruction: z.boolean(),
 });
 
 const initialState: z.infer<typeof plottingSchema> = {
   problem: null,
   answerTexts: {},
   isGraded: false,
+  hasConstruction: true,
 };
 
 /** The current exercise. What is drawn and typed for it is in the draft `PLOT_DRAFT_ID`. */
@@ -42,7 +45,11 @@ const version1Schema = z.looseObject({
 
 function flattenDraft(data: unknown) {
   const { draft, ...exercise } = version1Schema.parse(data);
-  return { ...exercise, answerTexts: { ...draft.texts, 'aspectDeg.side': draft.aspectSide ?? '' } };
+  return {
+    ...exercise,
+    answerTexts: { ...draft.texts, 'aspectDeg.side': draft.aspectSide ?? '' },
+    hasConstruction: !exercise.isGraded,
+  };
 }
 
 export const plottingFormat: StorageFormat = {

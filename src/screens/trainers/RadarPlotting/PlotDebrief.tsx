@@ -5,7 +5,7 @@ import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot } from '../../../domain/plotting/gradePlot';
 import type { AnswerTexts } from '../../../domain/problems/answerFields';
 import { countShortfall, TARGET_PERCENT } from '../../../domain/progress/score';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { PlotMarks } from './PlotMarks';
 import { PlotSolutionView } from './PlotSolutionView';
@@ -15,10 +15,11 @@ import type { SolvedPlot } from './usePlotText';
 export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTexts: AnswerTexts }) {
   const { t } = useTranslation(['plotting', 'problems']);
   const dispatch = useAppDispatch();
+  const hasConstruction = useAppSelector(state => state.plotting.hasConstruction);
   const [isSolutionShown, setIsSolutionShown] = useState(false);
   const grade = useMemo(
-    () => gradePlot(plot.problem, plot.solution, answerTexts),
-    [answerTexts, plot],
+    () => gradePlot(plot.problem, plot.solution, answerTexts, hasConstruction),
+    [answerTexts, hasConstruction, plot],
   );
   const startNextProblem = () => dispatch(startRandomPlot());
 

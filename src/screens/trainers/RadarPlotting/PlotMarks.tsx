@@ -36,18 +36,20 @@ export function PlotMarks({ plot, grade }: { plot: SolvedPlot; grade: PlotGrade 
         </Notice>
       )}
       {grade.mistake && <Notice tone="warning" title={t(`problemMistakes:${grade.mistake.id}`)} />}
-      <Section title={t('construction')}>
-        <ListGroup>
-          {grade.drawings.map(({ stage, verdict }) => (
-            <ListRow
-              key={stage.id}
-              leading={<VerdictMark verdict={verdict} size={28} />}
-              title={t(`line.${stage.id}`)}
-              subtitle={t(`lineVerdict.${verdict}`, describeLine(stage))}
-            />
-          ))}
-        </ListGroup>
-      </Section>
+      {grade.drawings.length > 0 && (
+        <Section title={t('construction')}>
+          <ListGroup>
+            {grade.drawings.map(({ stage, verdict }) => (
+              <ListRow
+                key={stage.id}
+                leading={<VerdictMark verdict={verdict} size={28} />}
+                title={t(`line.${stage.id}`)}
+                subtitle={t(`lineVerdict.${verdict}`, describeLine(stage))}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
       <Section title={t('figures')}>
         <GradeTiles
           answers={listPlotAnswers(plot.solution, TYPED_NAMES)}
