@@ -16,21 +16,30 @@ function createSmallGrid(values) {
   };
 }
 
-test('encoding keeps a wind within 0.25 kn, and an unknown one unknown', () => {
-  const windArbitrary = fc.oneof(
-    fc.constant(NaN),
-    fc.nat(1200).map(tenths => tenths / 10),
-  );
-  assertProperty(
-    fc.property(fc.array(windArbitrary, { minLength: 8, maxLength: 8 }), windsKn => {
-      const { windKn } = decodeWeatherGrid(encodeWeatherGrid(createSmallGrid(windsKn))).fields;
-      return windsKn.every((expectedKn, index) =>
-        Number.isNaN(expectedKn)
-          ? Number.isNaN(windKn[index])
-          : Math.abs(windKn[index] - expectedKn) <= 0.25,
-      );
-    }),
-  );
+const encodeAndDecode = values =>
+  decodeWeatherGrid(encodeWeatherGrid(createSmallGrid(values))).fields;
+
+test.each([
+  { field: 'windKn', maxValue: 120, minError: 0, maxError: 0.5 },
+  { field: 'waveM', maxValue: 15, minError: 0, maxError: 0.06 },
+  { field: 'visibilityM', maxValue: 24_000, minError: -100, maxError: 0 },
+  { field: 'windFromDeg', maxValue: 360, minError: -0.75, maxError: 0.75 },
+])(
+  'encoding changes $field by $minError to $maxError',
+  ({ field, maxValue, minError, maxError }) => {
+    const valueArbitrary = fc.nat(1500).map(step => (maxValue * step) / 1500);
+    assertProperty(
+      fc.property(fc.array(valueArbitrary, { minLength: 8, maxLength: 8 }), values => {
+        const errors = encodeAndDecode(values)[field].map((value, index) => value - values[index]);
+        return errors.every(error => error > minError - 1e-4 && error < maxError + 1e-4);
+      }),
+    );
+  },
+);
+
+test('encoding keeps an unknown value unknown', () => {
+  const windsKn = [NaN, 0, 60, NaN, 0, NaN, 5, NaN];
+  expect([...encodeAndDecode(windsKn).windKn]).toEqual(windsKn);
 });
 
 test('a grid is refused if its samples do not fill it', () => {

@@ -24,6 +24,19 @@ const FINEST_STEPS: Record<WeatherField, number> = {
   wavePeriodS: 0.1,
 };
 
+/** In steps. It absorbs the error of 32-bit storage, so that a value on a step stays there. */
+const ROUNDING_TOLERANCE = 0.001;
+const roundUp = (stepCount: number) => Math.ceil(stepCount - ROUNDING_TOLERANCE);
+const roundDown = (stepCount: number) => Math.floor(stepCount + ROUNDING_TOLERANCE);
+
+/** These round towards the hazard, so that encoding never brings a value within a limit. */
+const DIRECTED_ROUNDINGS: Partial<Record<WeatherField, typeof Math.round>> = {
+  windKn: roundUp,
+  gustKn: roundUp,
+  waveM: roundUp,
+  visibilityM: roundDown,
+};
+
 /**
  * A value is `(offset + sample) * step`. `samples` is Base64 DEFLATE data with a byte for each
  * value: its sample minus that of the same node at the previous time, modulo 256.
@@ -45,14 +58,16 @@ export const encodedWeatherGridSchema = gridGeometrySchema.extend({
 type EncodedField = z.infer<typeof encodedFieldSchema>;
 export type EncodedWeatherGrid = z.infer<typeof encodedWeatherGridSchema>;
 
-function encodeField(values: Float32Array, finestStep: number, nodeCount: number): EncodedField {
+function encodeField(values: Float32Array, field: WeatherField, nodeCount: number): EncodedField {
+  const finestStep = FINEST_STEPS[field];
+  const roundSteps = DIRECTED_ROUNDINGS[field] ?? Math.round;
   const knownValues = values.filter(value => !Number.isNaN(value)).sort();
   const min = knownValues.at(0) ?? 0;
   const range = (knownValues.at(-1) ?? 0) - min;
   const step = finestStep * Math.max(1, Math.ceil(range / finestStep / (MAX_SAMPLE - 1)));
-  const offset = Math.round(min / step);
+  const offset = Math.floor(min / step);
   const samples = new Uint8Array(
-    values.map(value => (Number.isNaN(value) ? UNKNOWN_SAMPLE : Math.round(value / step) - offset)),
+    values.map(value => (Number.isNaN(value) ? UNKNOWN_SAMPLE : roundSteps(value / step) - offset)),
   );
   const differences = samples.map((sample, index) => sample - (samples[index - nodeCount] ?? 0));
   return { offset, step, samples: compressBytes(differences) };
@@ -80,7 +95,7 @@ export function encodeWeatherGrid(grid: WeatherGrid): EncodedWeatherGrid {
   const nodeCount = grid.rowCount * grid.columnCount;
   return {
     ...grid,
-    fields: mapFields(field => encodeField(grid.fields[field], FINEST_STEPS[field], nodeCount)),
+    fields: mapFields(field => encodeField(grid.fields[field], field, nodeCount)),
     seaMask: compressBytes(grid.seaMask),
   };
 }

@@ -24,9 +24,9 @@ const sampleSources = (position, points) =>
   sampleForecast({ grids: [gulfGrid, worldGrid], points, presentHourMs: NOW_MS }, position);
 
 test('interpolates linearly in latitude, longitude and time', () => {
-  const getWindKn = (lat, lon, hour) => (lat + lon) / 2 + hour / 4;
+  const getPressureHpa = (lat, lon, hour) => 990 + (lat + lon) / 5 + hour / 10;
   const grid = createGrid('gulf', NOW_MS, (timeMs, { lat, lon }) => ({
-    windKn: getWindKn(lat, lon, (timeMs - NOW_MS) / HOUR_MS),
+    pressureHpa: getPressureHpa(lat, lon, (timeMs - NOW_MS) / HOUR_MS),
   }));
   const createRangeArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
   assertProperty(
@@ -35,10 +35,19 @@ test('interpolates linearly in latitude, longitude and time', () => {
       createRangeArbitrary(47, 61),
       fc.nat(174),
       (lat, lon, hour) => {
-        expect(readGrid(grid, lat, lon, hour).windKn).toBeCloseTo(getWindKn(lat, lon, hour), 1);
+        expect(readGrid(grid, lat, lon, hour).pressureHpa).toBeCloseTo(
+          getPressureHpa(lat, lon, hour),
+          1,
+        );
       },
     ),
   );
+});
+
+test('the wind off a coast is not lowered by the nodes on land', () => {
+  const grid = createGrid('gulf', NOW_MS, (_timeMs, { lon }) => ({ windKn: lon >= 56.5 ? 28 : 8 }));
+  const offFujairah = readGrid(grid, 25.18, 56.4);
+  expect(offFujairah.windKn).toBe(28);
 });
 
 test('a wind shift between two nodes keeps its speed and turns the short way', () => {
@@ -64,6 +73,13 @@ describe('waves', () => {
     ['off Sha’am', 26.05, 56.05, 3],
   ])('%s take nothing from the other side of Musandam', (_name, lat, lon, expectedM) => {
     expect(readGrid(grid, lat, lon).waveM).toBe(expectedM);
+  });
+
+  test.each(['gulf', 'arabianSea'])('of the %s grid do not cross Qatar', region => {
+    const qatarGrid = createGrid(region, NOW_MS, (_timeMs, { lon }) => ({
+      waveM: lon > 51 ? 3 : 0.4,
+    }));
+    expect(readGrid(qatarGrid, 25.3, 51.65).waveM).toBe(3);
   });
 
   test('at a quay are not lowered by the nodes on land', () => {

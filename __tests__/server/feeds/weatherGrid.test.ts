@@ -79,11 +79,15 @@ test('a grid carries every field', async () => {
   ]);
 });
 
-test('a gust between two valid times is kept', async () => {
-  const gustTimeS = Date.UTC(2027, 0, 13, 1) / SECOND_MS;
-  changeResponses(({ time, wind_gusts_10m: gusts = [] }) => (gusts[time.indexOf(gustTimeS)] = 55));
+test.each([
+  ['wind_speed_10m', 'windKn', 40],
+  ['wind_gusts_10m', 'gustKn', 55],
+  ['wave_height', 'waveM', 4],
+])('a peak of %s between two valid times is kept', async (variable, field, peakValue) => {
+  const peakTimeS = Date.UTC(2027, 0, 13, 1) / SECOND_MS;
+  changeResponses(hourly => hourly[variable]?.splice(hourly.time.indexOf(peakTimeS), 1, peakValue));
   await runRefresh(1);
-  expect(Math.max(...(await sampleGulf()).gustKn)).toBe(55);
+  expect(Math.max(...(await sampleGulf())[field])).toBe(peakValue);
 });
 
 test('waves of 0 at every hour are unknown', async () => {

@@ -6,9 +6,11 @@ import {
 } from '../../../src/domain/weather/weatherGrid';
 import type { LocationSeries } from './openMeteoQueries';
 
-/** A squall or a fog bank can fall between two valid times, so each takes the worst hour near it. */
+/** A limit can be exceeded between two valid times, so each takes the worst hour near it. */
 const WORST_VALUE_SELECTORS: Partial<Record<WeatherField, typeof Math.max>> = {
+  windKn: Math.max,
   gustKn: Math.max,
+  waveM: Math.max,
   visibilityM: Math.min,
 };
 

@@ -19,6 +19,9 @@ import {
   type WeatherGrid,
 } from './weatherGrid';
 
+/** The wind is weaker over land, so a position at sea takes it from sea nodes, like the waves. */
+const WIND_FIELDS: WeatherField[] = ['windKn', 'windFromDeg', 'gustKn'];
+
 const hourlyWeightsByTimes = new WeakMap<number[], Weight[][]>();
 
 /** Returns the time weights of each hour. Every position of a grid shares them. */
@@ -57,7 +60,10 @@ export function sampleGrid(
   function sampleField(field: WeatherField): (number | null)[] {
     if (!fields.includes(field)) return [];
     const averageValues = field.endsWith('Deg') ? averageDirections : averageMagnitudes;
-    const weights = WAVE_FIELDS.some(name => name === field) ? seaWeights : nodeWeights;
+    const isSeaField =
+      WAVE_FIELDS.some(name => name === field) ||
+      (WIND_FIELDS.includes(field) && seaWeights.length > 0);
+    const weights = isSeaField ? seaWeights : nodeWeights;
     const values = validTimesMs.map((_timeMs, timeIndex) =>
       averageValues(grid.fields[field], weights, timeIndex * grid.rowCount * grid.columnCount),
     );
