@@ -2,16 +2,22 @@ import { useMemo } from 'react';
 import { MAX_WEATHER_POINT_COUNT } from '../../../protocol/feeds/weather';
 import type { IntervalForecast } from '../../domain/passages/assessWeather';
 import type { Leg } from '../../domain/passages/legs';
+import { sampleRouteWeather } from '../../domain/passages/sampleRouteWeather';
 import { findSamplingStartNm, listWeatherSamples } from '../../domain/passages/weatherSamples';
-import { useRouteWeather } from './useRouteWeather';
-import type { WeatherOptions } from './useWeather';
+import { buildPositionRequest } from '../../store/weather/weatherRequest';
+import { useWeather, type WeatherOptions } from './useWeather';
+
+const NO_FORECASTS: IntervalForecast[] = [];
 
 interface PassageWeatherOptions extends WeatherOptions {
   /** The distance sailed. On an ocean passage the samples move ahead with it. */
   runNm?: number;
 }
 
-/** Returns the forecasts along `legs`, which must be memoized. */
+/**
+ * Returns the forecasts along `legs`, which must be memoized. Outside the regions each new route
+ * costs upstream quota, so pass `isCacheOnly` until an edit has settled.
+ */
 export function usePassageWeather(
   passageId: string,
   legs: readonly Leg[],
@@ -22,12 +28,14 @@ export function usePassageWeather(
     () => listWeatherSamples(legs, MAX_WEATHER_POINT_COUNT, startNm),
     [legs, startNm],
   );
-  const feed = useRouteWeather(passageId, samples, options);
-  const pointForecasts = feed.data?.forecasts;
-  const forecasts = useMemo(
-    (): IntervalForecast[] =>
-      samples.map((sample, index) => ({ ...sample, hourly: pointForecasts?.[index]?.hourly })),
-    [pointForecasts, samples],
-  );
-  return { feed, forecasts };
+  const request = useMemo(() => buildPositionRequest(samples, passageId), [passageId, samples]);
+  const { data: weather, refreshError, ...feed } = useWeather(request, options);
+  const data = useMemo(() => {
+    const route = weather && sampleRouteWeather(weather, samples);
+    return route && { ...route, attribution: weather.attribution, isCached: weather.isCached };
+  }, [samples, weather]);
+  return {
+    feed: { ...feed, data, error: data ? undefined : refreshError },
+    forecasts: data?.forecasts ?? NO_FORECASTS,
+  };
 }

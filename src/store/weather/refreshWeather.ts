@@ -6,6 +6,9 @@ import {
   ROUTE_REUSE_MS,
   type PointForecast,
 } from '../../../protocol/feeds/weather';
+import { computeLegs } from '../../domain/passages/legs';
+import type { Passage } from '../../domain/passages/passage';
+import { listWeatherSamples } from '../../domain/passages/weatherSamples';
 import type { WeatherRegion } from '../../domain/weather/weatherRegions';
 import type { AppThunk } from '../createAppStore';
 import { setCacheShard, type CacheEntry } from '../feeds/feedCacheSlice';
@@ -13,7 +16,6 @@ import type { FeedErrorCode } from '../feeds/feedResult';
 import { requestFeed } from '../feeds/requestFeed';
 import {
   decodeGridEntry,
-  DRAFT_SHARD_ID,
   findGridEntry,
   getGridShardId,
   getPointShardId,
@@ -22,9 +24,11 @@ import {
   needsWorldFallback,
   pruneWeatherCache,
 } from './weatherCache';
-import type { WeatherRequest } from './weatherRequest';
+import { buildPositionRequest, type WeatherRequest } from './weatherRequest';
 
 const MAX_LOCAL_POINT_COUNT = 10;
+/** The saved route and one edited version of it. */
+const MAX_PASSAGE_POINT_COUNT = 2 * MAX_WEATHER_POINT_COUNT;
 
 /** Resolves to the cause of a failure, or to undefined. */
 type Download = Promise<FeedErrorCode | undefined>;
@@ -63,18 +67,26 @@ function downloadGrids(regions: WeatherRegion[]): AppThunk<Download> {
   };
 }
 
+function listSavedRouteKeys(passage: Passage | undefined): string[] {
+  if (!passage) return [];
+  const samples = listWeatherSamples(computeLegs(passage.waypoints), MAX_WEATHER_POINT_COUNT);
+  return buildPositionRequest(samples).points.map(getPositionKey);
+}
+
+/** Evicts the oldest entries, but never those of the saved route, since an edit can be discarded. */
 function savePoints(request: WeatherRequest, entries: CacheEntry<PointForecast>[]): AppThunk {
   return (dispatch, getState) => {
-    const { feedCache, passageDrafts } = getState();
-    const { passageId } = request;
-    const isDraft = passageId !== null && passageId in passageDrafts;
-    const shardId = isDraft ? DRAFT_SHARD_ID : getPointShardId(passageId);
-    if (entries.every(entry => feedCache[shardId]?.includes(entry))) return;
-    const keys = entries.map(entry => getPositionKey(entry.payload));
-    const otherEntries = listPointEntries(feedCache, request).filter(
-      entry => !keys.includes(getPositionKey(entry.payload)),
-    );
-    const maxCount = passageId === null ? MAX_LOCAL_POINT_COUNT : MAX_WEATHER_POINT_COUNT;
+    const { feedCache, passages } = getState();
+    const { points, passageId } = request;
+    const keys = points.map(getPositionKey);
+    const savedKeys = passageId === null ? [] : listSavedRouteKeys(passages[passageId]);
+    const getPriority = ({ payload }: CacheEntry<PointForecast>) =>
+      Number(savedKeys.includes(getPositionKey(payload)));
+    const otherEntries = listPointEntries(feedCache, request)
+      .filter(entry => !keys.includes(getPositionKey(entry.payload)))
+      .sort((left, right) => getPriority(right) - getPriority(left));
+    const maxCount = passageId === null ? MAX_LOCAL_POINT_COUNT : MAX_PASSAGE_POINT_COUNT;
+    const shardId = getPointShardId(passageId);
     dispatch(setCacheShard({ shardId, entries: [...entries, ...otherEntries].slice(0, maxCount) }));
   };
 }
@@ -83,17 +95,11 @@ function downloadPoints(request: WeatherRequest): AppThunk<Download> {
   return async (dispatch, getState, services) => {
     const { points, passageId } = request;
     const keys = points.map(getPositionKey);
-    const cachedEntries = listPointEntries(getState().feedCache, request);
-    const matches = keys.map(key =>
-      cachedEntries.find(entry => getPositionKey(entry.payload) === key),
-    );
-    if (matches.every(entry => entry !== undefined)) {
-      // A passage that has just been saved takes over the forecasts of its draft.
-      dispatch(savePoints(request, matches));
-      const reuseMs = passageId === null ? POINT_REUSE_MS : ROUTE_REUSE_MS;
-      if (matches.every(entry => Math.abs(Date.now() - entry.fetchedAtMs) < reuseMs))
-        return undefined;
-    }
+    const reuseMs = passageId === null ? POINT_REUSE_MS : ROUTE_REUSE_MS;
+    const reusableKeys = listPointEntries(getState().feedCache, request)
+      .filter(entry => Math.abs(Date.now() - entry.fetchedAtMs) < reuseMs)
+      .map(entry => getPositionKey(entry.payload));
+    if (keys.every(key => reusableKeys.includes(key))) return undefined;
 
     const result = await requestFeed(services, WEATHER_FEED, { points });
     if (!result.ok) return result.errorCode;

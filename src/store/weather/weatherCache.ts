@@ -20,10 +20,8 @@ import { readCacheShard } from '../feeds/readCacheShard';
 import type { WeatherRequest } from './weatherRequest';
 
 const PASSAGE_SHARD_PREFIX = 'passageWeather/';
-/** Release 1.0 stored its wind grids under these ids. */
-const OBSOLETE_SHARD_PATTERN = /Wind$/;
-/** Holds the route that was last viewed with unsaved edits, so that editing evicts nothing. */
-export const DRAFT_SHARD_ID = 'routeWeather';
+/** Release 1.0 stored its wind grids and route forecasts under these ids. */
+const OBSOLETE_SHARD_PATTERN = /Wind$|^routeWeather$/;
 
 export interface RegionalGrid extends WeatherGrid {
   region: WeatherRegion;
@@ -48,8 +46,7 @@ export function getPointShardId(passageId: string | null): string {
 }
 
 function listPointShardIds({ points, passageId }: WeatherRequest): string[] {
-  if (points.length === 0) return [];
-  return [getPointShardId(passageId), ...(passageId === null ? [] : [DRAFT_SHARD_ID])];
+  return points.length === 0 ? [] : [getPointShardId(passageId)];
 }
 
 /** Decodes each `entry` once. Throws if its samples are corrupt. */
@@ -156,8 +153,8 @@ export function loadWeather(request: WeatherRequest): AppThunk<Promise<void>> {
 /** Removes the forecasts of deleted passages, and the shards that nothing reads. */
 export function pruneWeatherCache(): AppThunk {
   return (dispatch, getState) => {
-    const { feedCache, passages } = getState();
-    const usedShardIds = Object.keys(passages).map(getPointShardId);
+    const { feedCache, passages, passageDrafts } = getState();
+    const usedShardIds = Object.keys({ ...passages, ...passageDrafts }).map(getPointShardId);
     const unusedShardIds = Object.keys(feedCache).filter(shardId =>
       shardId.startsWith(PASSAGE_SHARD_PREFIX)
         ? !usedShardIds.includes(shardId)

@@ -13,6 +13,7 @@ import { stopFollowing } from '../../../../store/passages/followedPassageSlice';
 import { layout } from '../../../../styles/layout';
 import { AttributionLink } from '../../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../../shared/feeds/DataAgeLabel';
+import { GridSpacingLabel } from '../../../shared/feeds/GridSpacingLabel';
 import { PositionSourcePill } from '../../../shared/position/PositionSourcePill';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { DestructiveButton } from '../shared/DestructiveButton';
@@ -76,6 +77,7 @@ export function ProgressList({
   );
   const footer = (
     <View style={layout.tightColumn}>
+      {feed.data && <GridSpacingLabel spacingDeg={feed.data.gridSpacingDeg} />}
       {feed.data && <AttributionLink attribution={feed.data.attribution} />}
       <AppText variant="caption" color="muted">
         {t('limits')}
