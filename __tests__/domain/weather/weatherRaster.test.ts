@@ -2,7 +2,7 @@ import { computeDistanceNm } from '../../../src/domain/geodesy/greatCircle';
 import { computeBounds, projectPosition, unprojectPoint } from '../../../src/domain/map/mercator';
 import { HOUR_MS } from '../../../src/domain/time';
 import { findPressureCenters, traceIsobars } from '../../../src/domain/weather/pressureChart';
-import { createRasterStencil } from '../../../src/domain/weather/rasterStencil';
+import { createRasterStencil, moveRasterStencil } from '../../../src/domain/weather/rasterStencil';
 import { createWeatherRaster } from '../../../src/domain/weather/weatherRaster';
 import { listRegionsInView } from '../../../src/domain/weather/weatherRegions';
 import { createShortGrid } from '../../support/wind';
@@ -65,6 +65,21 @@ test('the waves of the Gulf do not colour the Gulf of Oman', () => {
   const grid = createShortGrid('gulf', ({ lon }) => ({ waveM: lon >= 56.5 ? 0.5 : 3 }));
   const raster = createRaster([grid], 'waves', { bounds: createBounds(25, 55.5, 27, 57) });
   expect(readRaster(raster, 25.75, 56.35)).toBeCloseTo(0.5);
+});
+
+test.each([
+  ['a pan', createBounds(23, 44, 32, 60)],
+  ['a pan past its edge', createBounds(12, 61, 21, 77)],
+  ['a small zoom', createBounds(22.3, 45.5, 30.7, 60.5)],
+  ['a zoom that changes the cells', createBounds(25, 55, 27, 57)],
+])('after %s, a moved stencil gives the raster of a new one', (_name, bounds) => {
+  const grids = ['gulf', 'world'].map(region =>
+    createShortGrid(region, ({ lat, lon }) => ({ waveM: Math.abs(lat + lon) / 50 })),
+  );
+  const stencil = moveRasterStencil(createRasterStencil(grids, GULF_BOUNDS, true), bounds);
+  expect(createWeatherRaster(stencil, 'waves', 0)).toEqual(
+    createRaster(grids, 'waves', { bounds }),
+  );
 });
 
 test('isobars run where the pressure has their value', () => {

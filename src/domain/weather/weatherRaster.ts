@@ -73,6 +73,7 @@ export function createWeatherRaster(
   const totalWeights = new Float32Array(geometry.rowCount * geometry.columnCount);
   const { values, u, v } = createChannels(totalWeights.length);
   for (const { grid, rasterIndices, nodeIndices, weights } of terms) {
+    if (weights.length === 0) continue;
     const nodes = interpolateTime(grid, layer, timeMs);
     for (let term = 0; term < weights.length; term++) {
       const node = nodeIndices[term] ?? 0;

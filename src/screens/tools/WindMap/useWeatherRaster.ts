@@ -1,10 +1,31 @@
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { getPreloadBounds, type Viewport } from '../../../domain/map/viewport';
-import { createRasterStencil } from '../../../domain/weather/rasterStencil';
+import {
+  createRasterStencil,
+  moveRasterStencil,
+  type RasterStencil,
+} from '../../../domain/weather/rasterStencil';
 import { coversTime } from '../../../domain/weather/timeline';
 import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
 import { createWeatherRaster, type WeatherLayer } from '../../../domain/weather/weatherRaster';
+
+/** The stencil keeps its identity from hour to hour. A camera move derives it from the last one. */
+function useRasterStencil(grids: WeatherGrid[], viewport: Viewport | null, isSeaOnly: boolean) {
+  const [previous, setPrevious] = useState<{ viewport: Viewport; stencil: RasterStencil }>();
+  if (!viewport) return null;
+  const previousGrids = previous?.stencil.terms.map(({ grid }) => grid);
+  const isReusable =
+    previous?.stencil.isSeaOnly === isSeaOnly && shallowEqual(previousGrids, grids);
+  if (isReusable && previous.viewport === viewport) return previous.stencil;
+
+  const bounds = getPreloadBounds(viewport);
+  const stencil = isReusable
+    ? moveRasterStencil(previous.stencil, bounds)
+    : createRasterStencil(grids, bounds, isSeaOnly);
+  setPrevious({ viewport, stencil });
+  return stencil;
+}
 
 /** Returns null until the map has a `viewport`. */
 export function useWeatherRaster(
@@ -13,16 +34,8 @@ export function useWeatherRaster(
   layer: WeatherLayer,
   timeMs: number,
 ) {
-  // The list keeps its identity from hour to hour, and so does the stencil.
-  const latestGrids = grids.filter(grid => coversTime(grid, timeMs));
-  const [validGrids, setValidGrids] = useState(latestGrids);
-  if (!shallowEqual(validGrids, latestGrids)) setValidGrids(latestGrids);
-
-  const isSeaOnly = layer === 'waves';
-  const stencil = useMemo(
-    () => viewport && createRasterStencil(validGrids, getPreloadBounds(viewport), isSeaOnly),
-    [isSeaOnly, validGrids, viewport],
-  );
+  const validGrids = grids.filter(grid => coversTime(grid, timeMs));
+  const stencil = useRasterStencil(validGrids, viewport, layer === 'waves');
   return useMemo(
     () => stencil && createWeatherRaster(stencil, layer, timeMs),
     [layer, stencil, timeMs],
