@@ -46,6 +46,12 @@ export function useHasTwoColumns(): boolean {
   return role === 'single' && (isWide || (isShort && width >= MIN_TWO_COLUMN_WIDTH));
 }
 
+/** Tells whether an `InstrumentScreen` has its sheet beside the picture. */
+export function useHasSidePanel(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useHasTwoColumns() && width > height;
+}
+
 /** Returns the height that a floating header covers, with the status bar. */
 export function useHeaderInset(): number {
   return usePane().insets.top + HEADER_HEIGHT;

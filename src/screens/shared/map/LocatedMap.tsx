@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import {
   type InstrumentScreenProps,
 } from '../../../components/frame/InstrumentScreen';
 import type { Position } from '../../../domain/geodesy/position';
+import { projectPosition } from '../../../domain/map/mercator';
 import { MapControls } from '../../../map/MapControls';
 import { MapObstacle } from '../../../map/MapObstacle';
 import { MarkerLayer } from '../../../map/MarkerLayer';
@@ -16,6 +17,7 @@ import { LocationNotice } from '../position/LocationNotice';
 import { PositionSourcePill } from '../position/PositionSourcePill';
 import { AppMap, type AppMapProps } from './AppMap';
 import type { LocatedCamera } from './useLocatedCamera';
+import { useRoundedPosition } from './useRoundedPosition';
 
 const CREDIT_PANEL_BOTTOM = 68;
 
@@ -53,12 +55,18 @@ export function LocatedMap({
   toolbar,
   legend,
   renderCallout,
+  markerPoints,
   children,
   ...mapProps
 }: LocatedMapProps) {
   const { t } = useTranslation('map');
   const [isNoticeRequested, setIsNoticeRequested] = useState(false);
   const toolbarHeight = toolbar ? MIN_TOUCH_SIZE : 0;
+  const ownPosition = useRoundedPosition(own.position);
+  const allMarkerPoints = useMemo(() => {
+    const positions = [ownPosition, selection].filter(position => position !== null);
+    return [...(markerPoints ?? []), ...positions.map(projectPosition)];
+  }, [markerPoints, ownPosition, selection]);
 
   function showOwnPosition() {
     setIsNoticeRequested(!own.fix && !isNoticeRequested);
@@ -83,7 +91,13 @@ export function LocatedMap({
         const insets = { ...area.insets, top: area.insets.top + toolbarHeight };
         return (
           <>
-            <AppMap insets={insets} camera={camera} onPressPosition={selectPosition} {...mapProps}>
+            <AppMap
+              markerPoints={allMarkerPoints}
+              insets={insets}
+              camera={camera}
+              onPressPosition={selectPosition}
+              {...mapProps}
+            >
               {children}
               {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
               {selection && <MarkerLayer kind="selection" position={selection} />}

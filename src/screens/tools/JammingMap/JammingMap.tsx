@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Pill } from '../../../components/common/Pill';
 import { RoundButton } from '../../../components/common/RoundButton';
+import { useHasSidePanel } from '../../../components/frame/pane';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectJammingCells } from '../../../domain/jamming/jammingCells';
 import { formatDate } from '../../../i18n/formatDate';
@@ -13,7 +15,7 @@ import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { LocatedMap } from '../../shared/map/LocatedMap';
 import { SourceRow } from '../../shared/map/SourceRow';
 import { useLocatedCamera } from '../../shared/map/useLocatedCamera';
-import { ExplanationSheet } from './ExplanationSheet';
+import { JammingExplanation } from './JammingExplanation';
 import { JammingLegend } from './JammingLegend';
 import { JammingReadout } from './JammingReadout';
 
@@ -22,6 +24,7 @@ const INITIAL_RADIUS_DEG = 2.8;
 export function JammingMap({ data }: { data: ReceivedJammingMap }) {
   const { t } = useTranslation('jamming');
   const { language } = useLanguage();
+  const hasSidePanel = useHasSidePanel();
   const { own, camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
   const [selection, setSelection] = useState<Position | null>(null);
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
@@ -40,11 +43,13 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
         selection={selection}
         onSelect={setSelection}
         buttons={
-          <RoundButton
-            icon="information-outline"
-            label={t('explanation')}
-            onPress={() => setIsExplanationVisible(true)}
-          />
+          !hasSidePanel && (
+            <RoundButton
+              icon="information-outline"
+              label={t('explanation')}
+              onPress={() => setIsExplanationVisible(true)}
+            />
+          )
         }
         panel={
           <>
@@ -60,15 +65,19 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
             <SourceRow attribution={data.attribution}>
               <DataAgeLabel data={data} />
             </SourceRow>
+            {hasSidePanel && <JammingExplanation />}
           </>
         }
       >
         <JammingLayer cells={cells} />
       </LocatedMap>
-      <ExplanationSheet
+      <BottomSheet
+        title={t('explanation')}
         isVisible={isExplanationVisible}
         onClose={() => setIsExplanationVisible(false)}
-      />
+      >
+        <JammingExplanation />
+      </BottomSheet>
     </>
   );
 }

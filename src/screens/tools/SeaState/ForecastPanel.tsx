@@ -13,8 +13,8 @@ import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
+import { OutlookSection } from '../shared/outlook/OutlookSection';
 import { AirReading } from './AirReading';
-import { OutlookSection } from './OutlookSection';
 import { PresentReading } from './PresentReading';
 
 export function ForecastPanel({ position }: { position: Position }) {

@@ -34,7 +34,7 @@ interface TimelinePanelProps {
   forecast: Forecast | undefined;
   /** Null closes the meteogram. */
   position: Position | null;
-  /** Absent in a side panel, which always has room for the meteogram. */
+  /** Absent in a wide window, which always has room for the meteogram. */
   onCloseMeteogram?(): void;
 }
 

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
-import { useHasTwoColumns } from '../../../components/frame/pane';
+import { useHasSidePanel, useHasTwoColumns } from '../../../components/frame/pane';
 import { getItemAt } from '../../../domain/arrays';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectPosition } from '../../../domain/map/mercator';
@@ -21,6 +21,8 @@ import { ParticleLayer } from '../../../map/wind/ParticleLayer';
 import { WEATHER_MAP_PALETTES } from '../../../styles/weatherColors';
 import { LocatedMap } from '../../shared/map/LocatedMap';
 import type { LocatedCamera } from '../../shared/map/useLocatedCamera';
+import { useRoundedPosition } from '../../shared/map/useRoundedPosition';
+import { OutlookSection } from '../shared/outlook/OutlookSection';
 import { LayerLegend } from './LayerLegend';
 import { LayerSwitch } from './LayerSwitch';
 import { MapOptionsSheet, type MapOptions } from './MapOptionsSheet';
@@ -40,7 +42,8 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
   const { t } = useTranslation('wind');
   const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
-  const hasSidePanel = useHasTwoColumns();
+  const isMeteogramPinned = useHasTwoColumns();
+  const hasSidePanel = useHasSidePanel();
   const [layer, setLayer] = useState<WeatherLayer>('wind');
   const [options, setOptions] = useState<MapOptions>({ hasTrails: true, passageId: null });
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
@@ -59,10 +62,13 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
     return [...(centers ?? []), ...ends.map(projectPosition)];
   }, [centers, passage]);
   const position = selection ?? ship?.position ?? own.position;
+  const sampledPosition = useRoundedPosition(position);
   const forecast = useMemo(
-    () => (position ? sampleForecast(weather, position) : undefined),
-    [position, weather],
+    () => (sampledPosition ? sampleForecast(weather, sampledPosition) : undefined),
+    [sampledPosition, weather],
   );
+  // A planned ship moves at each step of playback, which is too often to redraw the outlook.
+  const hasOutlook = hasSidePanel && !timeline.isExpired && position !== ship?.position;
   const hasTrails = options.hasTrails && !isMotionReduced;
   const symbol = layer === 'waves' ? 'arrow' : 'barb';
   const hasSymbols = !hasTrails && layer !== 'pressure';
@@ -133,11 +139,16 @@ export function WindMap({ title, weather, own, camera }: WindMapProps) {
           />
         }
         panel={
-          <TimelinePanel
-            {...{ weather, timeline, forecast }}
-            position={hasSidePanel ? position : selection}
-            onCloseMeteogram={hasSidePanel ? undefined : () => setSelection(null)}
-          />
+          <>
+            <TimelinePanel
+              {...{ weather, timeline, forecast }}
+              position={isMeteogramPinned ? position : selection}
+              onCloseMeteogram={isMeteogramPinned ? undefined : () => setSelection(null)}
+            />
+            {hasOutlook && forecast && (
+              <OutlookSection forecast={forecast} startMs={weather.presentHourMs} />
+            )}
+          </>
         }
       >
         {segments && <IsobarLayer segments={segments} centers={centers} />}

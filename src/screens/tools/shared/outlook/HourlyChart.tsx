@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
-import { AppText } from '../../../components/common/AppText';
-import { useTextScale } from '../../../components/common/useTextScale';
-import { Diagram, type DiagramLabel } from '../../../components/diagrams/Diagram';
-import { useFittedFigureStyle } from '../../../components/frame/useFittedFigureStyle';
-import { formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
-import { useTheme } from '../../../styles/theme';
+import { AppText } from '../../../../components/common/AppText';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
+import { formatDecimal, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
+import { useTheme } from '../../../../styles/theme';
 
 const CHART_WIDTH = 326;
 const START_PADDING = 10;
@@ -85,7 +85,7 @@ export function HourlyChart(props: HourlyChartProps) {
   const readings = labelledBars.map(bar => `${bar.timeText}: ${formatValue(bar.value)}`);
 
   return (
-    <View>
+    <View style={styles.chart}>
       <AppText variant="label" color="muted">
         {title}
       </AppText>
@@ -117,3 +117,7 @@ export function HourlyChart(props: HourlyChartProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1, flexShrink: 1, flexBasis: 0.9 * CHART_WIDTH },
+});

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { DAY_MS, HOUR_MS } from '../../../domain/time';
-import { listHourlyConditions, type Forecast } from '../../../domain/weather/conditions';
-import { useUnits } from '../../../hooks/useUnits';
-import { formatDate } from '../../../i18n/formatDate';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTheme } from '../../../styles/theme';
-import { getScaleColor, WEATHER_SCALES } from '../../../styles/weatherColors';
+import { StyleSheet, View } from 'react-native';
+import { DAY_MS, HOUR_MS } from '../../../../domain/time';
+import { listHourlyConditions, type Forecast } from '../../../../domain/weather/conditions';
+import { useUnits } from '../../../../hooks/useUnits';
+import { formatDate } from '../../../../i18n/formatDate';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { SPACING } from '../../../../styles/metrics';
+import { useTheme } from '../../../../styles/theme';
+import { getScaleColor, WEATHER_SCALES } from '../../../../styles/weatherColors';
 import { HourlyChart } from './HourlyChart';
 
 const MIN_WIND_AXIS_KN = 20;
@@ -20,7 +22,7 @@ function convertValue(units: ReturnType<typeof useUnits>, value: number | null =
   return value === null ? null : units.convertToDisplay(value);
 }
 
-/** The wind and the waves of the 24 hours from `startMs`. */
+/** The wind and the waves of the 24 hours from `startMs`, side by side if there is room. */
 export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
   const { t } = useTranslation('seaState');
   const { language } = useLanguage();
@@ -38,7 +40,7 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
   }
 
   return (
-    <>
+    <View style={styles.charts}>
       <HourlyChart
         title={t('windChart', { unit: speedUnits.symbol })}
         plotHeight={84}
@@ -65,6 +67,10 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
           }))}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  charts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

@@ -3,20 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
-import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { JAMMING_LEVELS } from '../../../domain/jamming/jammingCells';
 import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
 import { layout } from '../../../styles/layout';
 
-interface ExplanationSheetProps {
-  isVisible: boolean;
-  onClose(): void;
-}
-
-export function ExplanationSheet(sheetProps: ExplanationSheetProps) {
+export function JammingExplanation() {
   const { t } = useTranslation('jamming');
   return (
-    <BottomSheet title={t('explanation')} {...sheetProps}>
+    <View style={layout.column}>
       <AppText>{t('method')}</AppText>
       <Notice tone="warning" title={t('limits.title')} message={t('limits.message')} />
       <Notice icon="radar" title={t('advice.title')} message={t('advice.message')} />
@@ -36,6 +30,6 @@ export function ExplanationSheet(sheetProps: ExplanationSheetProps) {
           {t('discount')}
         </AppText>
       </Card>
-    </BottomSheet>
+    </View>
   );
 }

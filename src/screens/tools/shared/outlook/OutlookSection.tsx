@@ -1,22 +1,22 @@
 import dayjs from 'dayjs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FORECAST_DAY_COUNT } from '../../../../protocol/feeds/weather';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { Pill } from '../../../components/common/Pill';
-import { Section } from '../../../components/common/Section';
-import { DAY_MS } from '../../../domain/time';
-import { formatUtcOffset } from '../../../domain/timeZones';
+import { FORECAST_DAY_COUNT } from '../../../../../protocol/feeds/weather';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { Pill } from '../../../../components/common/Pill';
+import { Section } from '../../../../components/common/Section';
+import { DAY_MS } from '../../../../domain/time';
+import { formatUtcOffset } from '../../../../domain/timeZones';
 import {
   listDaySummaries,
   summarizeForecast,
   type Forecast,
-} from '../../../domain/weather/conditions';
-import { useAppSelector } from '../../../hooks/useStore';
-import { describeForecastSummary } from '../../../i18n/describeForecast';
-import { useLanguage } from '../../../i18n/useLanguage';
+} from '../../../../domain/weather/conditions';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { describeForecastSummary } from '../../../../i18n/describeForecast';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { DayRow } from './DayRow';
 import { HourlyCharts } from './HourlyCharts';
 

@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Icon, type IconName } from '../../../components/common/Icon';
-import { Touchable } from '../../../components/common/Touchable';
-import type { TimeRange } from '../../../domain/timeZones';
-import type { Forecast, ForecastSummary } from '../../../domain/weather/conditions';
-import { FORCE_LIMITS } from '../../../domain/weather/getBeaufortForce';
-import { classifyTrend } from '../../../domain/weather/pressureTrend';
-import { classifyVisibility } from '../../../domain/weather/visibility';
-import { useUnits } from '../../../hooks/useUnits';
-import { formatForceRange, formatPressure } from '../../../i18n/describeForecast';
-import { formatDate } from '../../../i18n/formatDate';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { DownwindArrow } from '../shared/DownwindArrow';
-import { ScaleCell } from '../shared/ScaleCell';
+import { AppText } from '../../../../components/common/AppText';
+import { Icon, type IconName } from '../../../../components/common/Icon';
+import { Touchable } from '../../../../components/common/Touchable';
+import type { TimeRange } from '../../../../domain/timeZones';
+import type { Forecast, ForecastSummary } from '../../../../domain/weather/conditions';
+import { FORCE_LIMITS } from '../../../../domain/weather/getBeaufortForce';
+import { classifyTrend } from '../../../../domain/weather/pressureTrend';
+import { classifyVisibility } from '../../../../domain/weather/visibility';
+import { useUnits } from '../../../../hooks/useUnits';
+import { formatForceRange, formatPressure } from '../../../../i18n/describeForecast';
+import { formatDate } from '../../../../i18n/formatDate';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { DownwindArrow } from '../DownwindArrow';
+import { ScaleCell } from '../ScaleCell';
 import { HourlyCharts } from './HourlyCharts';
 
 const TREND_ICONS = { steady: 'minus', rising: 'arrow-up', falling: 'arrow-down' } as const;
@@ -56,11 +56,13 @@ export function DayRow({ forecast, day }: DayRowProps) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}
       >
-        <View style={layout.wrappedRow}>
-          <AppText variant="subheading" style={styles.date}>
-            {formatDate(day.startMs, 'weekdayDate', language)}
-          </AppText>
-          <AppText variant="label">{t('force', { force: formatForceRange(day) })}</AppText>
+        <View style={layout.tightRow}>
+          <View style={[layout.fill, styles.heading]}>
+            <AppText variant="subheading">
+              {formatDate(day.startMs, 'weekdayDate', language)}
+            </AppText>
+            <AppText variant="label">{t('force', { force: formatForceRange(day) })}</AppText>
+          </View>
           <DownwindArrow fromDeg={day.windFromDeg} size={16} />
           <ScaleCell
             layer="wind"
@@ -105,7 +107,13 @@ export function DayRow({ forecast, day }: DayRowProps) {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs, padding: SPACING.md },
-  date: { flexGrow: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   speed: {
     minWidth: 56,
     paddingVertical: 2,
