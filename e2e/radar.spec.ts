@@ -45,7 +45,7 @@ test('two fingers that move apart shorten the range', async ({ page }) => {
   await expect(getScope(page, /· (3|1\.5) NM/)).toBeVisible();
 });
 
-test('an update of 500 targets renders few components', async ({ page }) => {
+async function sendDenseTraffic(page) {
   const lines = createRange(500).map(index =>
     encodePositionReport({
       ...computeDestination(OWN_POSITION, index * 137.5, 900 + index * 20),
@@ -54,11 +54,31 @@ test('an update of 500 targets renders few components', async ({ page }) => {
       cogDeg: (index * 53) % 360,
     }),
   );
+  await page.evaluate(text => window.preview.services.gateway.sendText(text), lines.join(''));
+  await expect(getScope(page, /5\d\d targets/)).toBeVisible();
+}
+
+test('a changed search returns the list to its top', async ({ page }) => {
+  await openRadarAboard(page);
+  await sendDenseTraffic(page);
+  await page.getByRole('button', { name: 'Search targets' }).click();
+  await page.getByRole('searchbox').fill('4700');
+  const list = page.getByTestId('radar-list');
+  await expect(async () => {
+    await list.evaluate(node => (node.scrollTop = 400));
+    expect(await list.evaluate(node => node.scrollTop)).toBeGreaterThan(0);
+  }).toPass();
+
+  await page.getByRole('searchbox').fill('4700001');
+
+  await expect.poll(() => list.evaluate(node => node.scrollTop)).toBe(0);
+});
+
+test('an update of 500 targets renders few components', async ({ page }) => {
   await installRenderCounter(page);
   await page.clock.install();
   await openRadarAboard(page);
-  await page.evaluate(text => window.preview.services.gateway.sendText(text), lines.join(''));
-  await expect(getScope(page, /5\d\d targets/)).toBeVisible();
+  await sendDenseTraffic(page);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
   await page.clock.runFor(2000);
 

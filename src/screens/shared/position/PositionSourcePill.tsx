@@ -1,21 +1,20 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { TONE_COLORS } from '../../../styles/colors';
+import { TONE_COLORS, type Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { useSourceLabel } from './useSourceLabel';
 
-/** Names the source of a position, and opens the screen on which it is changed. */
-export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
+const SourceButton = memo(function SourceButton({ text, tone }: { text: string; tone: Tone }) {
   const styles = useStyles();
   const { t } = useTranslation('ownPosition');
   const navigation = useAppNavigation();
-  const { text, tone } = useSourceLabel(resolvedPosition);
   const backgroundColor = useTheme().colors[TONE_COLORS[tone].foreground];
   return (
     <Touchable
@@ -31,6 +30,12 @@ export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
       </View>
     </Touchable>
   );
+});
+
+/** Names the source of a position, and opens the screen on which it is changed. */
+export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
+  const { text, tone } = useSourceLabel(resolvedPosition);
+  return <SourceButton text={text} tone={tone} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -68,6 +68,7 @@ export function RadarSheetContent({ feed, query, selectedId, onSelect }: RadarSh
       {scrollProps => (
         <ScreenList
           {...scrollProps}
+          testID="radar-list"
           data={targetIds}
           filterKey={JSON.stringify([selectedId, query])}
           keyExtractor={targetId => targetId}
