@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { SECOND_MS } from './time';
+
+/** A smaller difference between the two clocks is drift. */
+export const MIN_CLOCK_SHIFT_MS = SECOND_MS;
 
 export const clockReadingSchema = z.object({
   /** `Date.now()`, which the user can set. */

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS, SECOND_MS } from '../../../src/domain/time';
 import { startReckoning } from '../../../src/store/position/reckoningActions';
+import { suspendProcess } from '../../support/anchor';
 import { advanceTime, launchApp, restartApp } from '../../support/app';
 import { importFile, openPlanner, pressLabel } from '../../support/passages';
 import { pressText } from '../../support/tides';
@@ -59,13 +60,13 @@ test('a leg set by hand survives a restart', async () => {
 });
 
 test('dead reckoning advances the leg', async () => {
-  const { store } = await followRoute();
+  const { services, store } = await followRoute();
   const fix = { lat: 25.9, lon: 53, timeMs: Date.now(), accuracyM: 50, origin: 'typed' };
   act(() => void store.dispatch(startReckoning(fix, { courseDeg: 0, speedKn: 12 })));
   await advanceTime(SECOND_MS);
   expect(getNextWaypoint()).toHaveTextContent('Bravo');
 
-  jest.setSystemTime(Date.now() + HOUR_MS);
+  suspendProcess(services, HOUR_MS);
   await advanceTime(SECOND_MS);
 
   expect(getNextWaypoint()).toHaveTextContent('Charlie');

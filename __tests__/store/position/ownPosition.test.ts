@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { raiseManOverboard } from '../../../src/store/manOverboard/raiseManOverboard';
 import { alterReckoning, startReckoning } from '../../../src/store/position/reckoningActions';
+import { suspendProcess } from '../../support/anchor';
 import { launchPositionStore } from '../../support/ownPosition';
 
 const OPEN_SEA = { lat: 24, lon: 60, sogKn: 12, cogDeg: 0 };
@@ -96,6 +97,29 @@ describe('dead reckoning', () => {
     jest.advanceTimersByTime(5 * MINUTE_MS);
     store.dispatch(startReckoning(store.getState().ownPosition.lastGoodFix, NORTHWARD));
     expect(store.getState().manOverboard.incident.mark.lat).toBeCloseTo(24.2, 6);
+  });
+
+  test.each([60, -60])('keeps its run when the clock is moved by %d minutes', async minutes => {
+    const { lifecycle, readFix } = await reckonForAnHour();
+    lifecycle.setInForeground(false);
+    jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+    lifecycle.setInForeground(true);
+    expect(readFix().lat).toBeCloseTo(24.2, 6);
+  });
+
+  test('runs on while the phone sleeps', async () => {
+    const { lifecycle, readFix, watchRuntime } = await reckonForAnHour();
+    lifecycle.setInForeground(false);
+    suspendProcess({ watchRuntime }, HOUR_MS);
+    lifecycle.setInForeground(true);
+    expect(readFix().lat).toBeCloseTo(24.4, 6);
+  });
+
+  test('keeps its run when the clock is set back between two runs', async () => {
+    const { storage } = await reckonForAnHour();
+    await jest.advanceTimersByTimeAsync(0);
+    jest.setSystemTime(Date.now() - HOUR_MS);
+    expect((await launchPositionStore({ storage })).readFix().lat).toBeCloseTo(24.2, 6);
   });
 
   test('survives a restart', async () => {

@@ -1,4 +1,8 @@
-import { computeClockRollbackMs } from '../../domain/clockReading';
+import {
+  computeClockRollbackMs,
+  MIN_CLOCK_SHIFT_MS,
+  type ClockReading,
+} from '../../domain/clockReading';
 import { SECOND_MS } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
 import { applyClockRollback, saveClockReading } from './clockSlice';
@@ -6,8 +10,9 @@ import { applyClockRollback, saveClockReading } from './clockSlice';
 /** The minimum interval between stored readings, which limits the writes. */
 const CLOCK_READING_INTERVAL_MS = 5 * SECOND_MS;
 
-/** A smaller difference between the two clocks is drift. */
-const MIN_ROLLBACK_MS = SECOND_MS;
+export function readClocks(): ClockReading {
+  return { wallMs: Date.now(), monotonicMs: performance.now() };
+}
 
 /**
  * Moves the stored deadlines back with the wall clock, so that their remaining time does not grow.
@@ -16,9 +21,9 @@ const MIN_ROLLBACK_MS = SECOND_MS;
 export function checkClock(): AppThunk {
   return (dispatch, getState) => {
     const previous = getState().clock.reading;
-    const current = { wallMs: Date.now(), monotonicMs: performance.now() };
+    const current = readClocks();
     const rollbackMs = previous ? computeClockRollbackMs(previous, current) : 0;
-    if (rollbackMs >= MIN_ROLLBACK_MS) dispatch(applyClockRollback({ rollbackMs }));
+    if (rollbackMs >= MIN_CLOCK_SHIFT_MS) dispatch(applyClockRollback({ rollbackMs }));
     else if (previous && current.wallMs - previous.wallMs < CLOCK_READING_INTERVAL_MS) return;
     dispatch(saveClockReading(current));
   };

@@ -23,6 +23,9 @@ export const { saveClockReading } = clockSlice.actions;
 /** Every slice that stores a deadline subtracts `rollbackMs` from it. */
 export const applyClockRollback = createAction<{ rollbackMs: number }>('applyClockRollback');
 
+/** Moves the times of navigation with the wall clock. `shiftMs` is negative if it was set back. */
+export const applyClockShift = createAction<{ shiftMs: number }>('applyClockShift');
+
 export const clockFormat: StorageFormat = {
   sliceName: clockSlice.name,
   dataKind: 'cache',

@@ -5,7 +5,7 @@ import {
   incidentSchema,
   type Incident,
 } from '../../domain/manOverboard/incident';
-import { applyClockRollback } from '../clock/clockSlice';
+import { applyClockShift } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { setReckoning } from '../position/ownPositionSlice';
 
@@ -23,8 +23,8 @@ export const manOverboardSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(applyClockRollback, (state, { payload }) => {
-        if (state.incident) state.incident.timeMs -= payload.rollbackMs;
+      .addCase(applyClockShift, (state, { payload }) => {
+        if (state.incident) state.incident.timeMs += payload.shiftMs;
       })
       .addCase(setReckoning, ({ incident }, { payload: reckoning }) => {
         if (incident && reckoning) incident.mark ??= createReckonedMark(reckoning, incident.timeMs);

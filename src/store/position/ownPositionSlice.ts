@@ -7,7 +7,7 @@ import {
   type ReckoningError,
 } from '../../domain/location/deadReckoning';
 import { observedFixSchema, type ObservedFix } from '../../domain/location/observedFix';
-import { applyClockRollback } from '../clock/clockSlice';
+import { applyClockShift } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 const ownPositionSchema = z.object({
@@ -33,10 +33,10 @@ export const ownPositionSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(applyClockRollback, (state, { payload }) => {
+    builder.addCase(applyClockShift, (state, { payload }) => {
       const { lastGoodFix, reckoning, reckoningError } = state;
       for (const record of [lastGoodFix, reckoning?.fix, reckoning?.legStart, reckoningError]) {
-        if (record) record.timeMs -= payload.rollbackMs;
+        if (record) record.timeMs += payload.shiftMs;
       }
     }),
 });

@@ -51,7 +51,10 @@ export function watchOwnFix(
 
   const unsubscribeFromPhone = services.locationTracker.subscribe({ onChange: reportNewFix });
   const unsubscribeFromShip = services.shipData.subscribe({ onChange: reportNewFix });
-  const timer = setInterval(reportNewFix, RECKONING_INTERVAL_MS);
+  // A timer can fire before the return to the foreground has corrected a change of the wall clock.
+  const timer = setInterval(() => {
+    if (services.lifecycle.isVisible()) reportNewFix();
+  }, RECKONING_INTERVAL_MS);
   return () => {
     unsubscribeFromPhone();
     unsubscribeFromShip();
