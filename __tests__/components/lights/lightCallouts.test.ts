@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { vesselCatalog } from '../../../src/catalog/vessels';
 import { areBoxesOverlapping } from '../../../src/components/lights/layOutCallouts';
-import { buildLightCallouts } from '../../../src/components/lights/lightCallouts';
+import { buildLightCallouts, listPartBoxes } from '../../../src/components/lights/lightCallouts';
 import { SCENE_FRAME } from '../../../src/components/lights/sceneFrame';
 import { fitVessel, getCanvasPoint } from '../../../src/components/lights/vesselPlacement';
 import { projectLights } from '../../../src/domain/lights/getVisibleLights';
@@ -29,6 +29,15 @@ test("on a large ship's starboard bow, the callouts name three lights and their 
     ['Forward masthead light', '6 NM'],
     ['Starboard sidelight', '3 NM'],
   ]);
+});
+
+test("on a large ship's starboard bow, no callout touches the deckhouse or the cargo", () => {
+  const vessel = vesselCatalog.getById('power-driven-50m-or-more');
+  const partBoxes = listPartBoxes({ vessel, bearingDeg: 60 }, fitVessel(vessel, 60, SCENE_FRAME));
+
+  const overlaps = buildCallouts(vessel, 60).filter(({ box }) => partBoxes.some(partBox => areBoxesOverlapping(partBox, box)));
+
+  expect(overlaps).toEqual([]);
 });
 
 test('no callout covers a light or another callout', () => {

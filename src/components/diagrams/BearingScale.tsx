@@ -23,6 +23,8 @@ interface BearingScaleProps {
   radius: number;
   color: string;
   labelStepDeg?: number;
+  /** For a canvas that is drawn at less than one point per unit. */
+  minFontSize?: number;
   /** The bearing drawn straight up. */
   upBearingDeg?: number;
 }
@@ -42,9 +44,10 @@ export const BearingScale = memo(function BearingScale({
   radius,
   color,
   labelStepDeg = 90,
+  minFontSize = 0,
   upBearingDeg = 0,
 }: BearingScaleProps) {
-  const fontSize = LABEL_FONT_SIZE * useTextScale();
+  const fontSize = Math.max(minFontSize, LABEL_FONT_SIZE * useTextScale());
   const getPoint = (offset: number, bearingDeg: number) =>
     getPolarPoint(center, radius + offset, bearingDeg - upBearingDeg);
   const tickPaths = listBearings(TICK_STEP_DEG).map(bearingDeg => {

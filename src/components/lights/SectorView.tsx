@@ -12,6 +12,8 @@ import { layOutSectorArcs, type SectorArc } from './sectorArcs';
 const CANVAS_SIZE = 216;
 const CENTER = { x: CANVAS_SIZE / 2, y: CANVAS_SIZE / 2 };
 const SCALE_RADIUS = 77;
+/** 11 points at the size that a phone draws the canvas. */
+const SCALE_FONT_SIZE = 16;
 const OBSERVER_ORBIT_RADIUS = 80;
 const FACE_RADIUS = 86;
 const EYE_PATH = 'M-7 0Q0 -9 7 0Q0 9 -7 0Z';
@@ -77,7 +79,7 @@ export function SectorView({ lights, bearingDeg, description }: SectorViewProps)
   return (
     <Diagram width={CANVAS_SIZE} height={CANVAS_SIZE} description={description}>
       <Circle cx={CENTER.x} cy={CENTER.y} r={FACE_RADIUS} fill={colors.card} />
-      <BearingScale center={CENTER} radius={SCALE_RADIUS} color={colors.onSlateMuted} />
+      <BearingScale center={CENTER} radius={SCALE_RADIUS} minFontSize={SCALE_FONT_SIZE} color={colors.onSlateMuted} />
       {arcs.map(arc => (
         <Arc key={arc.key} arc={arc} isInSight={isBearingInArc(arc.light, bearingDeg)} />
       ))}

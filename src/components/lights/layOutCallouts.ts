@@ -6,7 +6,7 @@ const BOX_MARGIN = 3;
 
 /** From a lamp to the nearer edge of its callout, the shortest leader first. */
 const OFFSETS = [20, 44, 76]
-  .flatMap(x => [0, -16, 16, -32, 32, -48, 48, -68].map(y => ({ x, y })))
+  .flatMap(x => [0, -16, 16, -32, 32, -48, 48, -68, 76].map(y => ({ x, y })))
   .sort((left, right) => Math.hypot(left.x, left.y) - Math.hypot(right.x, right.y));
 
 interface Size {
@@ -54,12 +54,12 @@ function buildLeaderPath(anchor: Point, box: Box): string {
 
 /**
  * Places each callout beside its anchor, inside `canvas` and clear of `lamps` and of the others, and
- * also of `hullBox` where possible. A callout for which there is no room is left out.
+ * also of `hullBoxes` where possible. A callout for which there is no room is left out.
  */
 export function layOutCallouts<Callout extends { anchor: Point; size: Size }>(
   callouts: readonly Callout[],
   lamps: readonly Point[],
-  hullBox: Box,
+  hullBoxes: readonly Box[],
   canvas: Size,
 ) {
   const lampSize = 2 * (LAMP_CLEARANCE - BOX_MARGIN);
@@ -67,7 +67,7 @@ export function layOutCallouts<Callout extends { anchor: Point; size: Size }>(
   return callouts.flatMap(callout => {
     const { anchor, size } = callout;
     const box =
-      findFreeBox(anchor, size, [hullBox, ...obstacles], canvas) ??
+      findFreeBox(anchor, size, [...hullBoxes, ...obstacles], canvas) ??
       findFreeBox(anchor, size, obstacles, canvas);
     if (!box) return [];
     obstacles.push(box);

@@ -2,27 +2,20 @@ import type { TFunction } from 'i18next';
 import { getItemAt, groupItems } from '../../domain/arrays';
 import { projectLights } from '../../domain/lights/getVisibleLights';
 import type { Light } from '../../domain/lights/light';
+import { projectHull } from '../../domain/lights/projectHull';
 import type { VesselView } from '../../domain/lights/vesselView';
 import { CALLOUT_COLORS } from '../../styles/vesselColors';
 import type { DiagramLabel } from '../diagrams/layOutLabels';
 import { formatLightGroup } from './describeLights';
-import { layOutCallouts } from './layOutCallouts';
+import { layOutCallouts, type Box } from './layOutCallouts';
 import { SCENE_FRAME, SCENE_SIZE } from './sceneFrame';
-import { fitVessel, getCanvasPoint } from './vesselPlacement';
+import { fitVessel, getCanvasPoint, type VesselPlacement } from './vesselPlacement';
 
 /** In ems. */
 const CHARACTER_WIDTH = 0.5;
 const LINE_HEIGHT = 1.25;
 /** With more callouts than this, each is one line, without the range. */
 const MAX_TWO_LINE_COUNT = 4;
-const SUPERSTRUCTURE_HEIGHT = 64;
-/** The band in which hulls are drawn. */
-const HULL_BOX = {
-  x: SCENE_FRAME.centerX,
-  y: SCENE_FRAME.waterlineY,
-  width: SCENE_SIZE.width,
-  height: 2 * SUPERSTRUCTURE_HEIGHT,
-};
 
 interface CalloutText {
   t: TFunction<'lights'>;
@@ -38,6 +31,18 @@ function findMast(light: Light, lights: readonly Light[]) {
   );
   if (light.kind !== 'masthead' || !other) return undefined;
   return light.forwardM > other.forwardM ? 'forward' : 'after';
+}
+
+/** Returns the bounding box of each part of the hull and of its tow. */
+export function listPartBoxes({ vessel, bearingDeg }: VesselView, placement: VesselPlacement): Box[] {
+  return projectHull(vessel, bearingDeg).parts.map(({ outline }) => {
+    const points = outline.map(point => getCanvasPoint(point, placement));
+    const left = Math.min(...points.map(({ x }) => x));
+    const top = Math.min(...points.map(({ y }) => y));
+    const width = Math.max(...points.map(({ x }) => x)) - left;
+    const height = Math.max(...points.map(({ y }) => y)) - top;
+    return { x: left + width / 2, y: top + height / 2, width, height };
+  });
 }
 
 /** Names the lights of `view` in a scene. Like lights in one vertical line share a callout. */
@@ -67,7 +72,8 @@ export function buildLightCallouts(view: VesselView, { t, formatRange, fontSize 
     return { anchor, size, lines: [name, formatRange(light)].slice(0, lineCount) };
   });
 
-  return layOutCallouts(callouts, lamps, HULL_BOX, SCENE_SIZE).map(
+  const hullBoxes = listPartBoxes(view, placement);
+  return layOutCallouts(callouts, lamps, hullBoxes, SCENE_SIZE).map(
     ({ box, leaderPath, lines }) => ({
       box,
       leaderPath,
