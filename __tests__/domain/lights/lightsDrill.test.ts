@@ -91,3 +91,13 @@ test.each([
 test('white over red is offered against red over white', () => {
   expect(listWrongIds(drawRoundsOf('fishing', 50))).toContain('pilot');
 });
+
+test.each([
+  ['anchored-50m-or-more', 50, 'power-driven-50m-or-more'],
+  ['power-driven-under-50m', 310, 'pilot'],
+])(
+  'for %s from %d°, %s is never wrong, as its sidelights could be out of range',
+  (vesselId, bearingDeg, otherId) => {
+    expect(listWrongIds(drawRoundsOf(vesselId, bearingDeg))).not.toContain(otherId);
+  },
+);

@@ -14,6 +14,8 @@ import {
 
 /** Rules 24(b) and 25(e) light these as power-driven vessels, although their group differs. */
 const POWER_DRIVEN_IDS = ['composite-unit', 'motor-sailing'];
+/** The lights that are low or of short range, and so are the first to be lost with distance. */
+const NEAR_LIGHT_KINDS: Light['kind'][] = ['starboardSidelight', 'portSidelight', 'sternlight'];
 const LOOK_ALIKE_OPTION_PROBABILITY = 0.25;
 /** The weight of a distractor with the subject's group or colours. Any other weighs 1. */
 const SIMILAR_DISTRACTOR_WEIGHT = 8;
@@ -52,6 +54,10 @@ function hasSignalInOrder(view: VesselView, vessel: Vessel): boolean {
   return missingColors.length === 0;
 }
 
+function listDistantLights(view: VesselView): Light[] {
+  return listViewLights(view).filter(light => !NEAR_LIGHT_KINDS.includes(light.kind));
+}
+
 function listDistinctVessels(views: readonly VesselView[]): Vessel[] {
   return [...new Set(views.map(view => view.vessel))];
 }
@@ -72,7 +78,8 @@ function drawView(
 
 /**
  * Draws one vessel from each class that cannot show `view`. The rules leave positions and some
- * lights open, so a class is excluded if any member has the same colours and a matching signal.
+ * lights open, so a class is excluded if any member has the same colours, near or from a distance,
+ * and a matching signal.
  */
 function drawDistractors(
   view: VesselView,
@@ -95,7 +102,9 @@ export function createLightsDrill(
   vessels: readonly Vessel[],
   isLegible: (view: VesselView) => boolean,
 ): (recentIds: readonly string[], random: RandomSource) => LightsRound {
-  const viewsByColorKey = groupItems(vessels.flatMap(listVesselViews), getColorKey);
+  const views = vessels.flatMap(listVesselViews);
+  const viewsByColorKey = groupItems(views, view => getColorKey(listViewLights(view)));
+  const distantViewsByColorKey = groupItems(views, view => getColorKey(listDistantLights(view)));
 
   return function drawRound(recentIds, random) {
     const view = drawView(
@@ -104,8 +113,9 @@ export function createLightsDrill(
       random,
     );
     const patternKey = getPatternKey(view);
-    const sameColorViews = viewsByColorKey.get(getColorKey(view)) ?? [];
-    const sameColorVessels = listDistinctVessels(sameColorViews);
+    const colorKey = getColorKey(listViewLights(view));
+    const sameColorViews = viewsByColorKey.get(colorKey) ?? [];
+    const sameColorVessels = listDistinctVessels([...sameColorViews, ...(distantViewsByColorKey.get(colorKey) ?? [])]);
     const lookAlikes = listDistinctVessels(
       sameColorViews.filter(
         other => other.vessel !== view.vessel && getPatternKey(other) === patternKey,

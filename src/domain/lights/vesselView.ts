@@ -38,9 +38,9 @@ export function listViewLights({ vessel, bearingDeg, isMakingWay }: VesselView):
   return getVisibleLights(vessel, bearingDeg, isMakingWay);
 }
 
-/** Equal for views with the same number of lights of each colour, however arranged. */
-export function getColorKey(view: VesselView): string {
-  return listViewLights(view)
+/** Equal for the same number of `lights` of each colour, however arranged. */
+export function getColorKey(lights: readonly Light[]): string {
+  return lights
     .map(({ color, flash }) => (flash ? `flashing ${color}` : color))
     .sort()
     .join();
