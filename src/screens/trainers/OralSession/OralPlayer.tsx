@@ -16,7 +16,7 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { StudyFigure } from '../../shared/StudyFigure';
 import { OralCountdown } from '../shared/OralCountdown';
-import { useScrollReset } from '../shared/useScrollReset';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { EndOralButton } from './EndOralButton';
 import { ExaminerText } from './ExaminerText';
 import { KeyPointChecklist } from './KeyPointChecklist';

@@ -15,7 +15,7 @@ import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { AnswerFields } from '../shared/problemFrame/AnswerFields';
 import { ProblemFrame } from '../shared/problemFrame/ProblemFrame';
 import { WorkedExampleButton } from '../shared/problemFrame/WorkedExampleButton';
-import { useScrollReset } from '../shared/useScrollReset';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { DrawingScope } from './DrawingScope';
 import { ObservationTable } from './ObservationTable';
 import { usePlotText, type SolvedPlot } from './usePlotText';
