@@ -39,9 +39,7 @@ test('learn by heart', async ({ page }) => {
   await pressButton(page, 'keep out of the way');
   await pressButton(page, 'well clear');
   await captureScreen(page, 'recall-terms');
-  // A capture switches the language, which restarts the paragraph.
-  for (const option of ['keep out of the way', 'early', 'substantial', 'well clear'])
-    await pressButton(page, option);
+  for (const option of ['early', 'substantial', 'well clear']) await pressButton(page, option);
   await pressButton(page, 'Continue');
   await captureScreen(page, 'recall-finished');
   await pressButton(page, /^Done$/);

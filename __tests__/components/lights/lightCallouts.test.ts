@@ -35,7 +35,9 @@ test("on a large ship's starboard bow, no callout touches the deckhouse or the c
   const vessel = vesselCatalog.getById('power-driven-50m-or-more');
   const partBoxes = listPartBoxes({ vessel, bearingDeg: 60 }, fitVessel(vessel, 60, SCENE_FRAME));
 
-  const overlaps = buildCallouts(vessel, 60).filter(({ box }) => partBoxes.some(partBox => areBoxesOverlapping(partBox, box)));
+  const overlaps = buildCallouts(vessel, 60).filter(({ box }) =>
+    partBoxes.some(partBox => areBoxesOverlapping(partBox, box)),
+  );
 
   expect(overlaps).toEqual([]);
 });

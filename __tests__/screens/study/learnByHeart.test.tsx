@@ -48,6 +48,16 @@ test('Arabic has its own schedule', async () => {
   expect(Object.keys(store.getState().recallSchedules)).toEqual(['ar']);
 });
 
+test('a language switch after an answer keeps the answer and its schedule', async () => {
+  const { store } = await openRuleEleven();
+  await pressButton('in sight of one another');
+
+  await pressButton('Switch to Arabic');
+  await pressButton('تابع');
+
+  expect(Object.keys(store.getState().recallSchedules)).toEqual(['en']);
+});
+
 test('official text continues to its first letters', async () => {
   const paragraphs = { 'rule-11': { '': 'Sample wording about restricted visibility.' } };
   await openRuleEleven({ en: { credit: 'Test', paragraphs } });

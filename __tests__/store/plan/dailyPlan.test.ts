@@ -1,11 +1,14 @@
 import { chapterCatalog } from '../../../src/catalog/books';
 import { questionSummaryCatalog } from '../../../src/catalog/questions';
+import { listRecallCardIds } from '../../../src/catalog/recallCards';
 import { MAX_DAILY_WORK_MINUTES } from '../../../src/domain/progress/plan/buildDailyPlan';
+import { keepDoneSteps } from '../../../src/domain/progress/plan/dailyPlan';
 import { sumMinutes } from '../../../src/domain/progress/plan/workload';
 import { getQuestionStat } from '../../../src/domain/progress/questionStats';
 import { DAY_MS, getLocalDate } from '../../../src/domain/time';
 import { createAppStore } from '../../../src/store/createAppStore';
 import { selectReviewQueue } from '../../../src/store/flashcards/flashcardSelectors';
+import { gradeParagraph } from '../../../src/store/flashcards/gradeParagraph';
 import { startPlanListeners } from '../../../src/store/plan/planListeners';
 import { createDailyPlan, selectDailyPlan } from '../../../src/store/plan/planSelectors';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
@@ -117,6 +120,41 @@ test('finished practice stays done when another category has more marks to gain'
   expect(steps.filter(({ task }) => task.kind === 'practice')).toMatchObject([
     { task: { category: 'steering' }, isDone: true },
   ]);
+});
+
+test('a rebuilt plan does not list a finished category again', () => {
+  const createStep = (category, isDone) => ({ task: { kind: 'practice', category }, isDone });
+
+  const { steps } = keepDoneSteps(
+    { steps: [createStep('lights', false), createStep('general', false)] },
+    { steps: [createStep('general', true)] },
+  );
+
+  expect(steps).toEqual([createStep('general', true), createStep('lights', false)]);
+});
+
+describe('a rule that is learnt by heart', () => {
+  function gradeRuleSix(paragraphCount) {
+    const store = createAppStore({}, {});
+    store.dispatch(markRuleRead('rule-6'));
+    startPlanListeners(store);
+    for (const cardId of listRecallCardIds('rule-6', 'en').slice(0, paragraphCount))
+      store.dispatch(gradeParagraph(cardId, 'en', 'good'));
+    return store;
+  }
+
+  test.each([
+    [1, false],
+    [Infinity, true],
+  ])('after %d paragraphs has isDone %s', (paragraphCount, isDone) => {
+    const { steps } = selectDailyPlan(gradeRuleSix(paragraphCount).getState(), NOW_MS);
+
+    expect(steps.find(({ task }) => task.kind === 'recall')).toMatchObject({ isDone });
+  });
+
+  test('returns the next day if it was left unfinished', () => {
+    expect(listTasks(gradeRuleSix(1), 1)).toContainEqual({ kind: 'recall', ruleId: 'rule-6' });
+  });
 });
 
 test.each([false, true])(

@@ -79,7 +79,12 @@ export function SectorView({ lights, bearingDeg, description }: SectorViewProps)
   return (
     <Diagram width={CANVAS_SIZE} height={CANVAS_SIZE} description={description}>
       <Circle cx={CENTER.x} cy={CENTER.y} r={FACE_RADIUS} fill={colors.card} />
-      <BearingScale center={CENTER} radius={SCALE_RADIUS} minFontSize={SCALE_FONT_SIZE} color={colors.onSlateMuted} />
+      <BearingScale
+        center={CENTER}
+        radius={SCALE_RADIUS}
+        minFontSize={SCALE_FONT_SIZE}
+        color={colors.onSlateMuted}
+      />
       {arcs.map(arc => (
         <Arc key={arc.key} arc={arc} isInSight={isBearingInArc(arc.light, bearingDeg)} />
       ))}

@@ -34,7 +34,10 @@ function findMast(light: Light, lights: readonly Light[]) {
 }
 
 /** Returns the bounding box of each part of the hull and of its tow. */
-export function listPartBoxes({ vessel, bearingDeg }: VesselView, placement: VesselPlacement): Box[] {
+export function listPartBoxes(
+  { vessel, bearingDeg }: VesselView,
+  placement: VesselPlacement,
+): Box[] {
   return projectHull(vessel, bearingDeg).parts.map(({ outline }) => {
     const points = outline.map(point => getCanvasPoint(point, placement));
     const left = Math.min(...points.map(({ x }) => x));

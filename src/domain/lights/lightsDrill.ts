@@ -115,7 +115,10 @@ export function createLightsDrill(
     const patternKey = getPatternKey(view);
     const colorKey = getColorKey(listViewLights(view));
     const sameColorViews = viewsByColorKey.get(colorKey) ?? [];
-    const sameColorVessels = listDistinctVessels([...sameColorViews, ...(distantViewsByColorKey.get(colorKey) ?? [])]);
+    const sameColorVessels = listDistinctVessels([
+      ...sameColorViews,
+      ...(distantViewsByColorKey.get(colorKey) ?? []),
+    ]);
     const lookAlikes = listDistinctVessels(
       sameColorViews.filter(
         other => other.vessel !== view.vessel && getPatternKey(other) === patternKey,

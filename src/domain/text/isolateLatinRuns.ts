@@ -5,7 +5,7 @@ export const RIGHT_TO_LEFT_MARK = '\u200f';
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 /** Latin and Greek letters, digits, and the symbols that attach to a number. */
-const CHARACTER = '[A-Za-z0-9À-ÖØ-öø-ÿΑ-ω²³¹⁰-⁻₀-₉°′″%½¼¾√]';
+const CHARACTER = '[A-Za-z0-9À-ÖØ-öø-ÿΑ-ω²³¹⁰-⁻ᴰ₀-₉°′″%½¼¾√]';
 const PARENTHESIZED = `\\((?:${CHARACTER}|[+−×÷.,/ -])+\\)`;
 const TOKEN = `[+−±-]?(?:${CHARACTER}|${PARENTHESIZED})+`;
 /** A full stop or colon before a space ends a run, unless an English sentence follows. */

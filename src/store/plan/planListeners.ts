@@ -2,7 +2,6 @@ import { chapterCatalog } from '../../catalog/books';
 import { getReadFraction } from '../../domain/books/readingProgress';
 import { keepDoneSteps, type PlanTask } from '../../domain/progress/plan/dailyPlan';
 import type { QuizConfig } from '../../domain/quiz/quiz';
-import { listDueCardIds } from '../../domain/rules/recall/recallQueue';
 import { getLocalDate } from '../../domain/time';
 import { readingProgressSlice } from '../books/readingProgressSlice';
 import type { AppStore } from '../createAppStore';
@@ -18,10 +17,10 @@ import type { RootState } from '../rootReducer';
 import { readRulesSlice } from '../study/readRulesSlice';
 import { saveDailyPlan } from './dailyPlanSlice';
 import {
+  countRecallParagraphs,
   createDailyPlan,
   listTrainerTimesMs,
   selectDailyPlan,
-  selectRecallSchedules,
 } from './planSelectors';
 
 /** The slice whose actions can complete each kind of task. */
@@ -54,7 +53,7 @@ function isTaskDone(task: PlanTask, state: RootState, nowMs: number): boolean {
     case 'rules':
       return task.ruleIds.every(id => state.readRuleIds.includes(id));
     case 'recall':
-      return listDueCardIds(selectRecallSchedules(state), nowMs).length === 0;
+      return countRecallParagraphs(state, task.ruleId, nowMs) === 0;
     case 'practice':
       return (
         countQuizzes(config => config.mode === 'category' && config.category === task.category) >=

@@ -1,10 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { chapterCatalog } from '../../catalog/books';
 import { examFormatCatalog } from '../../catalog/questions';
+import { listRecallCardIds } from '../../catalog/recallCards';
 import { ruleHeadingCatalog } from '../../catalog/rules';
 import { computeRemainingMinutes, getReadFraction } from '../../domain/books/readingProgress';
+import type { Language } from '../../domain/language';
 import { listUnreadRules } from '../../domain/progress/listUnreadRules';
-import { buildDailyPlan } from '../../domain/progress/plan/buildDailyPlan';
+import { buildDailyPlan, type PlanInput } from '../../domain/progress/plan/buildDailyPlan';
 import type { DailyPlan } from '../../domain/progress/plan/dailyPlan';
 import { getExamFormatId } from '../../domain/progress/plan/exam';
 import type { WorkItem } from '../../domain/progress/plan/workload';
@@ -23,12 +25,24 @@ export function selectIsNewcomer({ readRuleIds, streak }: RootState): boolean {
   return readRuleIds.length === 0 && streak.lastAnswer === null;
 }
 
+function selectExamLanguage({ preferences }: RootState): Language {
+  return preferences.isBilingual ? 'en' : preferences.language;
+}
+
 /** Selects the schedules in the language of the exam. */
-export function selectRecallSchedules({
-  preferences,
-  recallSchedules,
-}: RootState): RecallSchedules {
-  return recallSchedules[preferences.isBilingual ? 'en' : preferences.language] ?? {};
+function selectRecallSchedules(state: RootState): RecallSchedules {
+  return state.recallSchedules[selectExamLanguage(state)] ?? {};
+}
+
+function countNewParagraphs(state: RootState, ruleId: string): number {
+  const schedules = selectRecallSchedules(state);
+  return listRecallCardIds(ruleId, selectExamLanguage(state)).filter(id => !schedules[id]).length;
+}
+
+/** Counts the due paragraphs of every rule and the new paragraphs of `ruleId`. */
+export function countRecallParagraphs(state: RootState, ruleId: string, nowMs: number): number {
+  const dueCount = listDueCardIds(selectRecallSchedules(state), nowMs).length;
+  return dueCount + countNewParagraphs(state, ruleId);
 }
 
 function listReadings({ readRuleIds, readingProgress }: RootState): WorkItem[] {
@@ -47,23 +61,24 @@ function listReadings({ readRuleIds, readingProgress }: RootState): WorkItem[] {
   return [...rules, ...chapters.filter(chapter => chapter.durationMinutes > 0)];
 }
 
-/** Returns a rule that was read and is not yet being learnt, or else one with a paragraph due. */
-function findRecallRuleId(state: RootState, nowMs: number): string | undefined {
-  const schedules = selectRecallSchedules(state);
-  const startedRuleIds = new Set(Object.keys(schedules).map(getRecallRuleId));
+/** Chooses a rule that was read and has a new paragraph, or else one with a paragraph due. */
+function planRecall(state: RootState, nowMs: number): PlanInput['recall'] {
   const rules = ruleHeadingCatalog
     .listAll()
     .filter(
       ({ id, part }) =>
-        RECALL_PARTS.includes(part) && state.readRuleIds.includes(id) && !startedRuleIds.has(id),
+        RECALL_PARTS.includes(part) &&
+        state.readRuleIds.includes(id) &&
+        countNewParagraphs(state, id) > 0,
     );
   const newRule = rules.find(rule => rule.category === 'steering') ?? rules[0];
-  return (
+  const ruleId =
     newRule?.id ??
-    listDueCardIds(schedules, nowMs)
+    listDueCardIds(selectRecallSchedules(state), nowMs)
       .map(getRecallRuleId)
-      .find(id => ruleHeadingCatalog.findById(id))
-  );
+      .find(id => ruleHeadingCatalog.findById(id));
+  if (ruleId === undefined) return undefined;
+  return { ruleId, paragraphCount: countRecallParagraphs(state, ruleId, nowMs) };
 }
 
 export function listTrainerTimesMs({ trainerStats }: RootState, trainer?: 'oral'): number[] {
@@ -80,6 +95,7 @@ export function createDailyPlan(state: RootState, nowMs: number): DailyPlan {
   const mockTimesMs = isOral
     ? listTrainerTimesMs(state, 'oral')
     : selectExamSessions(state, format.id).map(session => session.finishedAtMs);
+  const { dueCount, newCount } = selectReviewQueue(state, nowMs);
   return buildDailyPlan({
     today: getLocalDate(nowMs),
     examDate,
@@ -87,8 +103,8 @@ export function createDailyPlan(state: RootState, nowMs: number): DailyPlan {
     format,
     readiness: selectReadiness(state),
     readings: listReadings(state),
-    cardCount: selectReviewQueue(state, nowMs).cards.length,
-    recallRuleId: findRecallRuleId(state, nowMs),
+    cards: { dueCount, newCount },
+    recall: planRecall(state, nowMs),
     lastMockDate: mockTimesMs.length > 0 ? getLocalDate(Math.max(...mockTimesMs)) : undefined,
     isNewcomer: selectIsNewcomer(state),
   });

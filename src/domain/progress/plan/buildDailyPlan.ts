@@ -9,7 +9,7 @@ import { QUIZ_MINUTES, rankWork, sumMinutes, takeWithinBudget, type WorkItem } f
 /** The limit on a day's rules, chapters and quizzes. Reviews and a trainer or a mock are extra. */
 export const MAX_DAILY_WORK_MINUTES = 120;
 const CARDS_PER_MINUTE = 4;
-const RECALL_MINUTES = 5;
+const PARAGRAPHS_PER_MINUTE = 2;
 const TRAINER_MINUTES = 8;
 const DAYS_PER_WEEK = 7;
 const FINAL_WEEK_MOCK_INTERVAL_DAYS = 2;
@@ -22,9 +22,9 @@ export interface PlanInput {
   readiness: Readiness;
   /** The unread rules and chapters, in reading order. */
   readings: readonly WorkItem[];
-  cardCount: number;
+  cards: { dueCount: number; newCount: number };
   /** Undefined if there is nothing to learn by heart today. */
-  recallRuleId: string | undefined;
+  recall: { ruleId: string; paragraphCount: number } | undefined;
   lastMockDate: string | undefined;
   isNewcomer: boolean;
 }
@@ -89,7 +89,8 @@ function createExerciseStep(input: PlanInput, dayCount: number | undefined): Pla
 }
 
 export function buildDailyPlan(input: PlanInput): DailyPlan {
-  const { today, examDate, cardCount, recallRuleId, isNewcomer } = input;
+  const { today, examDate, cards, recall, isNewcomer } = input;
+  const cardCount = cards.dueCount + cards.newCount;
   const dayCount =
     examDate !== null && examDate >= today ? countDaysBetween(today, examDate) : undefined;
   const { items, isTimeShort } = selectWork(input, dayCount);
@@ -100,14 +101,17 @@ export function buildDailyPlan(input: PlanInput): DailyPlan {
 
   const cardStep =
     cardCount > 0 &&
-    createStep({ kind: 'cards', cardCount }, Math.ceil(cardCount / CARDS_PER_MINUTE));
+    createStep({ kind: 'cards', ...cards }, Math.ceil(cardCount / CARDS_PER_MINUTE));
   const ruleStep =
     rules.length > 0 &&
     createStep({ kind: 'rules', ruleIds: rules.map(({ id }) => id) }, sumMinutes(rules));
   const steps = [
     ...(isNewcomer ? [ruleStep, cardStep] : [cardStep, ruleStep]),
-    recallRuleId !== undefined &&
-      createStep({ kind: 'recall', ruleId: recallRuleId }, RECALL_MINUTES),
+    recall !== undefined &&
+      createStep(
+        { kind: 'recall', ruleId: recall.ruleId },
+        Math.ceil(recall.paragraphCount / PARAGRAPHS_PER_MINUTE),
+      ),
     ...[...quizzesByCategory].map(([category, quizzes]) =>
       createStep({ kind: 'practice', category, quizCount: quizzes.length }, sumMinutes(quizzes)),
     ),

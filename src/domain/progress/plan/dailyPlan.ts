@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { categorySchema } from '../../category';
 
 const taskSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('cards'), cardCount: z.int().positive() }),
+  z.object({ kind: z.literal('cards'), dueCount: z.int().min(0), newCount: z.int().min(0) }),
   z.object({ kind: z.literal('rules'), ruleIds: z.array(z.string()).min(1) }),
   z.object({ kind: z.literal('recall'), ruleId: z.string() }),
   z.object({
@@ -33,12 +33,19 @@ export type PlanTask = z.infer<typeof taskSchema>;
 export type PlanStep = z.infer<typeof stepSchema>;
 export type DailyPlan = z.infer<typeof dailyPlanSchema>;
 
+/** Prefers the practice of the same category, which would otherwise be listed twice. */
+function findReplacedStep({ steps }: DailyPlan, doneTask: PlanTask): PlanStep | undefined {
+  const getCategory = (task: PlanTask) => (task.kind === 'practice' ? task.category : undefined);
+  const candidates = steps.filter(({ task }) => task.kind === doneTask.kind);
+  return (
+    candidates.find(({ task }) => getCategory(task) === getCategory(doneTask)) ?? candidates[0]
+  );
+}
+
 /** Returns `plan` with the steps that were done in `previousPlan`, which replace those of their kind. */
 export function keepDoneSteps(plan: DailyPlan, previousPlan: DailyPlan): DailyPlan {
   const doneSteps = previousPlan.steps.filter(step => step.isDone);
-  const replacedSteps = doneSteps.map(({ task }) =>
-    plan.steps.find(step => step.task.kind === task.kind),
-  );
+  const replacedSteps = doneSteps.map(({ task }) => findReplacedStep(plan, task));
   return {
     ...plan,
     steps: [...doneSteps, ...plan.steps.filter(step => !replacedSteps.includes(step))],

@@ -26,6 +26,10 @@ export interface RecallCard extends ParagraphText {
   items: ParagraphText[];
 }
 
+export function getRecallCardId(ruleId: string, label: string): string {
+  return `${ruleId}/${label}`;
+}
+
 export function getRecallRuleId(cardId: string): string {
   return cardId.replace(/\/.*/, '');
 }
@@ -45,7 +49,7 @@ export function buildRecallCards(
       const isList = paragraph.text.endsWith(':') && children.length >= MIN_LIST_LENGTH;
       return {
         ...paragraph,
-        id: `${ruleId}/${paragraph.label}`,
+        id: getRecallCardId(ruleId, paragraph.label),
         ruleId,
         isOfficial,
         leadIn: paragraphs.filter(other => introduces(other, paragraph) && other.text !== '').at(-1)

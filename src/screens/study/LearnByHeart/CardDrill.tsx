@@ -15,11 +15,12 @@ import type { RoundPosition } from './RoundFrame';
 
 interface CardDrillProps extends Pick<RoundPosition, 'card' | 'cardNumber' | 'cardCount'> {
   language: Language;
+  onAnswer(): void;
   onGrade(grade: Grade): void;
 }
 
 /** Runs the rounds of one card. Mistakes grade a last round of blanks, and the cadet any other. */
-export function CardDrill({ language, onGrade, ...cardPosition }: CardDrillProps) {
+export function CardDrill({ language, onAnswer, onGrade, ...cardPosition }: CardDrillProps) {
   const { card } = cardPosition;
   const { t } = useTranslation('recall');
   const schedule = useAppSelector(state => state.recallSchedules[language]?.[card.id]);
@@ -27,6 +28,11 @@ export function CardDrill({ language, onGrade, ...cardPosition }: CardDrillProps
   const [mistakeCount, setMistakeCount] = useState(0);
   const [rounds] = useState(() => listRounds(card, schedule));
   const round = getItemAt(rounds, roundIndex);
+
+  function recordAnswer(addedMistakeCount: number) {
+    onAnswer();
+    setMistakeCount(mistakeCount + addedMistakeCount);
+  }
 
   function renderFinishedFooter() {
     if (roundIndex < rounds.length - 1) {
@@ -62,8 +68,8 @@ export function CardDrill({ language, onGrade, ...cardPosition }: CardDrillProps
     finishedFooter: renderFinishedFooter(),
   };
   return round === 'terms' ? (
-    <ClozeRound {...roundProps} onMistakes={count => setMistakeCount(mistakeCount + count)} />
+    <ClozeRound {...roundProps} onAnswer={recordAnswer} />
   ) : (
-    <RecitationRound key={round} {...roundProps} />
+    <RecitationRound key={round} {...roundProps} onReveal={onAnswer} />
   );
 }

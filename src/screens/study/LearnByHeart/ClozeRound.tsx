@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { getOtherLanguage, type Language } from '../../../domain/language';
-import { drawCloze, formatOption } from '../../../domain/rules/recall/blanks';
+import { drawCloze } from '../../../domain/rules/recall/blanks';
 import { layout } from '../../../styles/layout';
 import { ClozeHint, ClozeText } from './ClozeText';
 import { OptionChip } from './OptionChip';
@@ -18,21 +18,21 @@ const REVEAL_MISTAKE_COUNT = 2;
 interface ClozeRoundProps {
   position: RoundPosition;
   language: Language;
-  onMistakes(mistakeCount: number): void;
+  /** Called for each option chosen and each word revealed. */
+  onAnswer(mistakeCount: number): void;
   /** The footer once every blank is filled. */
   finishedFooter: ReactNode;
 }
 
-export function ClozeRound({ position, language, onMistakes, finishedFooter }: ClozeRoundProps) {
+export function ClozeRound({ position, language, onAnswer, finishedFooter }: ClozeRoundProps) {
   const { card } = position;
   const { t } = useTranslation('recall');
   const hasTallWindow = useHasTallWindow();
-  const [{ blanks, options }] = useState(() =>
-    drawCloze(card.blanks, keyTermCatalog.listAll(), language, Math.random),
+  const [{ blanks, answers, options }] = useState(() =>
+    drawCloze(card, keyTermCatalog.listAll(), language, Math.random),
   );
   const [filledCount, setFilledCount] = useState(0);
   const [rejectedOptions, setRejectedOptions] = useState<string[]>([]);
-  const answers = blanks.map(formatOption);
   const expectedOption = answers[filledCount];
 
   function fillBlank() {
@@ -42,15 +42,16 @@ export function ClozeRound({ position, language, onMistakes, finishedFooter }: C
 
   function chooseOption(option: string) {
     if (option === expectedOption) {
+      onAnswer(0);
       fillBlank();
     } else if (!rejectedOptions.includes(option)) {
       setRejectedOptions([...rejectedOptions, option]);
-      onMistakes(1);
+      onAnswer(1);
     }
   }
 
   function revealBlank() {
-    onMistakes(REVEAL_MISTAKE_COUNT);
+    onAnswer(REVEAL_MISTAKE_COUNT);
     fillBlank();
   }
 

@@ -38,13 +38,13 @@ function createQueue(
   return buildRecallQueue(cards, ruleId, schedules, nowMs);
 }
 
-function RecallSession({
-  params,
-  textLanguage,
-}: {
+interface RecallSessionProps {
   params: LearnByHeartParams;
   textLanguage: Language;
-}) {
+  onAnswer(): void;
+}
+
+function RecallSession({ params, textLanguage, onAnswer }: RecallSessionProps) {
   const { ruleId } = params;
   const { t } = useTranslation(['recall', 'flashcards']);
   const { language } = useLanguage();
@@ -69,6 +69,7 @@ function RecallSession({
         cardNumber={index + 1}
         cardCount={queue.length}
         language={textLanguage}
+        onAnswer={onAnswer}
         onGrade={grade => submitGrade(card, grade)}
       />
     );
@@ -104,7 +105,15 @@ function RecallSession({
 
 export function LearnByHeartScreen({ route }: StaticScreenProps<LearnByHeartParams>) {
   const { questionLanguage } = useQuestionLanguages();
+  // Each language has its own schedules, so a session keeps the language of its first answer.
+  const [answeredLanguage, setAnsweredLanguage] = useState<Language>();
+  const textLanguage = answeredLanguage ?? questionLanguage;
   return (
-    <RecallSession key={questionLanguage} params={route.params} textLanguage={questionLanguage} />
+    <RecallSession
+      key={textLanguage}
+      params={route.params}
+      textLanguage={textLanguage}
+      onAnswer={() => setAnsweredLanguage(textLanguage)}
+    />
   );
 }

@@ -14,12 +14,18 @@ import { RoundFrame, type RoundPosition } from './RoundFrame';
 interface RecitationRoundProps {
   position: RoundPosition;
   language: Language;
+  onReveal(): void;
   /** The footer once everything is revealed. */
   finishedFooter: ReactNode;
 }
 
 /** The cadet says a list's items or a masked paragraph aloud, and then reveals them. */
-export function RecitationRound({ position, language, finishedFooter }: RecitationRoundProps) {
+export function RecitationRound({
+  position,
+  language,
+  onReveal,
+  finishedFooter,
+}: RecitationRoundProps) {
   const { card, round } = position;
   const styles = useStyles();
   const { t } = useTranslation('recall');
@@ -28,11 +34,17 @@ export function RecitationRound({ position, language, finishedFooter }: Recitati
   const totalCount = Math.max(1, items.length);
   const isFinished = revealedCount >= totalCount;
   const isMasked = !isFinished && (round === 'half' || round === 'initials');
+
+  function revealNextText() {
+    onReveal();
+    setRevealedCount(revealedCount + 1);
+  }
+
   const revealButton = (
     <Button
       icon="eye-outline"
       label={t(round === 'list' ? 'showItem' : 'showParagraph')}
-      onPress={() => setRevealedCount(revealedCount + 1)}
+      onPress={revealNextText}
     />
   );
   return (

@@ -73,7 +73,11 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
         return {
           icon: 'cards-outline',
           label: t('label.cards'),
-          title: t('reviewCards', { count: task.cardCount }),
+          title: t('studyCards', { count: task.dueCount + task.newCount }),
+          detail:
+            task.dueCount > 0
+              ? t('cardCounts', { dueCount: task.dueCount, newCount: task.newCount })
+              : undefined,
           renderPicture: createRuleRenderer('rule-26'),
           openTask: () => navigation.navigate('FlashcardReview', {}),
         };
