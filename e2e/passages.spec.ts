@@ -72,6 +72,18 @@ test('dragging the middle of a leg inserts a waypoint', async ({ page }) => {
     .toEqual(['A', '', 'C']);
 });
 
+test('dragging the totals raises the sheet', async ({ page }) => {
+  await openRoute(page, 'A,25.5,53', 'C,26.5,53');
+  const { x, y, width, height } = await page.getByLabel('Distance: 60.0 NM').boundingBox();
+
+  await page.mouse.move(x + width / 2, y + height);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y - 300, { steps: 30 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Expand the panel' })).toBeHidden();
+});
+
 test('a tap on a waypoint opens it', async ({ page }) => {
   await openRoute(page, 'A,25.5,53', 'B,26,53', 'C,26.5,53');
   const { x, y } = await getChartCenter(page);

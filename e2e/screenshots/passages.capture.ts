@@ -85,6 +85,13 @@ test('new passage', async ({ page }) => {
   await captureScreen(page, 'passages-offline');
 });
 
+test('passage from inside a harbour', async ({ page }) => {
+  await openPlanner(page);
+  await importRoute(page, 'Outbound.csv', 'Name,Lat,Lon\nJebel Ali,25.0167,55.05\n,25.3,54.9');
+  await getShownText(page, 'Move it out to sea').waitFor();
+  await captureScreen(page, 'passages-harbour');
+});
+
 test('passage under way', async ({ page }) => {
   await openPlanner(page, { lat: 26.515, lon: 56.39, sogKn: 14, cogDeg: 60 });
   await saveHormuzPassage(page);

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
-import { ScreenList } from '../../../../../components/common/ScreenList';
 import { Section } from '../../../../../components/common/Section';
 import type { Position } from '../../../../../domain/geodesy/position';
 import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
@@ -15,6 +14,7 @@ import { DataAgeLabel } from '../../../../shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../../../shared/feeds/FeedStatus';
 import { GridSpacingLabel } from '../../../../shared/feeds/GridSpacingLabel';
 import { usePassageFormats } from '../../shared/usePassageFormats';
+import { WaypointList } from '../../shared/WaypointList';
 import type { DraftProps } from '../usePassageEditor';
 import type { PassageReport } from '../usePassageReport';
 import { DepartureAdvice } from './DepartureAdvice';
@@ -24,9 +24,6 @@ import { PassageNotices } from './PassageNotices';
 import { PassageTotals } from './PassageTotals';
 import { PortTides } from './PortTides';
 import { WaypointRow } from './WaypointRow';
-
-/** Each edit renders every mounted row again, so few are mounted. The window is in list heights. */
-const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 4, windowSize: 3 };
 
 interface ReportListProps extends DraftProps {
   report: PassageReport;
@@ -102,8 +99,7 @@ export const ReportList = memo(function ReportList({
   );
 
   return (
-    <ScreenList
-      {...VIRTUALIZATION}
+    <WaypointList
       data={waypoints}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
