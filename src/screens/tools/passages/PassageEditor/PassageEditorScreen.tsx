@@ -74,7 +74,9 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
   );
   const report = usePassageReport(passageId, waypoints, plan);
   // The chart follows a drag first, and the list when there is time.
-  const listedReport = useDeferredValue(report);
+  const deferredReport = useDeferredValue(report);
+  // The rows edit the waypoints that they show, so stale ones would revert the previous edit.
+  const listedReport = drag || deferredReport.waypoints === waypoints ? deferredReport : report;
   const { legs, assessments } = report;
   const legStyles = useMemo(
     () => legs.map((_, index) => getWeatherLevel(assessments[index])),
