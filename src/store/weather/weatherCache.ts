@@ -75,8 +75,8 @@ export function listPointEntries(cache: FeedCacheState, request: WeatherRequest)
     .sort((left, right) => right.fetchedAtMs - left.fetchedAtMs);
 }
 
-export function needsWorldFallback({ points }: WeatherRequest): boolean {
-  return points.some(point => findRegion(point) === 'world');
+export function needsWorldFallback({ regions, points }: WeatherRequest): boolean {
+  return !regions.includes('world') && points.some(point => findRegion(point) === 'world');
 }
 
 function listReadRegions(request: WeatherRequest): WeatherRegion[] {
