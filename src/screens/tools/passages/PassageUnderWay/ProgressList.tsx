@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
-import { ScreenList } from '../../../../components/common/ScreenList';
 import { getItemAt } from '../../../../domain/arrays';
 import type { ResolvedPosition } from '../../../../domain/location/positionChoice';
 import { computeEtaMs } from '../../../../domain/passages/schedule';
@@ -17,12 +16,12 @@ import { GridSpacingLabel } from '../../../shared/feeds/GridSpacingLabel';
 import { PositionSourcePill } from '../../../shared/position/PositionSourcePill';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { DestructiveButton } from '../shared/DestructiveButton';
+import { HarbourNotices } from '../shared/HarbourNotices';
+import { WaypointList } from '../shared/WaypointList';
 import { ConditionsAhead } from './ConditionsAhead';
 import { NextWaypoint } from './NextWaypoint';
 import { ProgressRow } from './ProgressRow';
 import type { PassageProgress } from './usePassageProgress';
-
-const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 4, windowSize: 3 };
 
 /** The readings, and then the legs from the one before the active leg onwards. */
 export function ProgressList({
@@ -62,6 +61,7 @@ export function ProgressList({
         <PositionSourcePill {...own} />
       </View>
       {feed.data && <DataAgeLabel data={feed.data} />}
+      {leg && <HarbourNotices waypoints={passage.waypoints} />}
       <View style={[layout.wrappedRow, styles.buttons]}>
         <Button
           label={t('edit')}
@@ -86,8 +86,7 @@ export function ProgressList({
   );
 
   return (
-    <ScreenList
-      {...VIRTUALIZATION}
+    <WaypointList
       data={legIndexes}
       keyExtractor={String}
       ListHeaderComponent={header}
