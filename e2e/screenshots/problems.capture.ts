@@ -38,6 +38,17 @@ test('a practice problem', async ({ page }) => {
   await captureScreen(page, 'problem-errors');
 });
 
+test('exam-level statements', async ({ page }) => {
+  await setExercise(page, { kind: 'vertical-angle', level: 3, seed: 5, answerTexts: null });
+  await pressButton(page, new RegExp(`^${problemsMessages.en['kind.vertical-angle']}`));
+  await captureScreen(page, 'problem-hidden-base');
+  await pressButton(page, 'Back');
+  await setExercise(page, { ...STEERING_EXERCISE, level: 3 });
+  await pressButton(page, /^Course to steer/);
+  await page.getByRole('textbox').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'problem-deviation-card');
+});
+
 test('a timed paper', async ({ page }) => {
   const paper = createPaper(3, Date.now() - 64 * MINUTE_MS, createSeededRandom(1));
   await dispatchAction(page, savePaper({ ...paper, currentIndex: 1 }));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { computeCourseToSteer } from '../../../src/domain/chartwork/computeCourseToSteer';
 import { computeRunningFix } from '../../../src/domain/chartwork/computeRunningFix';
+import { computeHiddenBaseDistanceNm } from '../../../src/domain/chartwork/distanceOff';
 import {
   addVectors,
   createVector,
@@ -55,6 +56,23 @@ describe('computeRunningFix', () => {
     'returns null if a bearing of 040° becomes %d° on a northerly run',
     bearingDeg => {
       expect(computeRunningFix(40, bearingDeg, createVector(0, 5))).toBeNull();
+    },
+  );
+});
+
+describe('computeHiddenBaseDistanceNm', () => {
+  test.each([
+    [100, 30, 1.8],
+    [50, 10, 2.6],
+    [100, 5, 7.1],
+    [140, 60, 1.3],
+  ])(
+    "%d ft at %d′ is %d NM off, as in Bowditch's Table 15",
+    (heightFt, altitudeArcmin, expectedNm) => {
+      expect(computeHiddenBaseDistanceNm(heightFt * 0.3048, altitudeArcmin)).toBeCloseTo(
+        expectedNm,
+        1,
+      );
     },
   );
 });

@@ -3,10 +3,7 @@ import { findWorkedExample } from '../../../src/catalog/workedExamples';
 import { buildOverheadProblem } from '../../../src/domain/problems/kinds/clearance';
 import { buildTransitProblem } from '../../../src/domain/problems/kinds/compassError';
 import { buildCourseToSteerProblem } from '../../../src/domain/problems/kinds/courseToSteer';
-import {
-  buildDippingProblem,
-  buildVerticalAngleProblem,
-} from '../../../src/domain/problems/kinds/distanceOff';
+import { buildDippingProblem } from '../../../src/domain/problems/kinds/dippingRange';
 import { buildEtaProblem } from '../../../src/domain/problems/kinds/eta';
 import {
   buildGreatCircleProblem,
@@ -23,6 +20,7 @@ import {
   buildTideHeightProblem,
   buildTideTimeProblem,
 } from '../../../src/domain/problems/kinds/standardPort';
+import { buildVerticalAngleProblem } from '../../../src/domain/problems/kinds/verticalAngle';
 import { listAnswers } from '../../../src/domain/problems/problem';
 import { WORKED_EXAMPLES } from '../../../src/domain/problems/workedExamples';
 
@@ -115,7 +113,12 @@ describe('the trainer gives the answers of the books', () => {
       tide: { highWaterSpringsM: 2.6, heightM: 0.6 },
     };
     expectAnswers(
-      buildVerticalAngleProblem({ light, sextantAngleArcmin: 46.5, indexErrorArcmin: 1.5 }),
+      buildVerticalAngleProblem({
+        light,
+        sextantAngleArcmin: 46.5,
+        indexErrorArcmin: 1.5,
+        eyeHeightM: 12,
+      }),
       [2.47],
     );
   });

@@ -66,3 +66,12 @@ describe.each(PROBLEM_KINDS)('%s', kind => {
     expect(answers.map(answer => Number(answer.expected.toFixed(3)))).toEqual(STORED_ANSWERS[kind]);
   });
 });
+
+test.each(['compass-transit', 'dr-ep', 'course-to-steer'] as const)(
+  '%s prints no compass bearing as a temperature',
+  kind => {
+    expect(JSON.stringify(generateNavigationProblem({ kind, level: 3, seed: 1 }))).not.toContain(
+      '°C',
+    );
+  },
+);

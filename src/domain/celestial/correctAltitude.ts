@@ -3,7 +3,7 @@ import { toRadians } from '../geodesy/angles';
 import type { BodyPosition } from './computeBodyPosition';
 import { ARCMIN_PER_DEGREE, roundToTenthArcmin } from './formatAngles';
 
-const DIP_ARCMIN_PER_ROOT_METRE = 1.76;
+export const DIP_ARCMIN_PER_ROOT_METRE = 1.76;
 const EARTH_FLATTENING = 1 / 298.257;
 const ZERO_CELSIUS_K = 273;
 

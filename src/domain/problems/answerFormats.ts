@@ -13,7 +13,7 @@ export interface AnswerFormat {
   fractionDigitCount?: number;
   unit?: Measure['unit'];
   /** The letter that follows a bearing. */
-  reference?: 'T' | 'C';
+  reference?: 'T' | '(C)';
   /** Values that differ by this much are equal. */
   period?: number;
   sides?: readonly [positive: AnswerSide, negative: AnswerSide];
@@ -25,7 +25,7 @@ const DISTANCE = { notation: 'decimal', max: 99_999, unit: 'mile' } as const;
 export const ANSWER_FORMATS = {
   trueBearing: BEARING,
   azimuth: { ...BEARING, fractionDigitCount: 1 },
-  compassBearing: { ...BEARING, reference: 'C' },
+  compassBearing: { ...BEARING, reference: '(C)' },
   eastWest: { notation: 'angle', max: 180, fractionDigitCount: 1, sides: ['east', 'west'] },
   aspect: { notation: 'angle', max: 180, period: 360, sides: ['starboard', 'port'] },
   shortDistance: { ...DISTANCE, fractionDigitCount: 2 },

@@ -15,12 +15,7 @@ import {
   drawTransitInput,
 } from './kinds/compassError';
 import { buildCourseToSteerProblem, drawCourseToSteerInput } from './kinds/courseToSteer';
-import {
-  buildDippingProblem,
-  buildVerticalAngleProblem,
-  drawDippingInput,
-  drawVerticalAngleInput,
-} from './kinds/distanceOff';
+import { buildDippingProblem, drawDippingInput } from './kinds/dippingRange';
 import { buildEstimateProblem, drawEstimateInput } from './kinds/estimatedPosition';
 import { buildEtaProblem, drawEtaInput } from './kinds/eta';
 import { buildInterceptProblem, drawInterceptInput } from './kinds/intercept';
@@ -46,6 +41,7 @@ import {
   drawTideHeightInput,
   drawTideTimeInput,
 } from './kinds/standardPort';
+import { buildVerticalAngleProblem, drawVerticalAngleInput } from './kinds/verticalAngle';
 import { listAnswers, type AnswerValues, type Problem } from './problem';
 import type { Exercise, ProblemKind, ProblemLevel } from './problemKinds';
 import { createSampler, type Sampler } from './sampler';

@@ -40,6 +40,11 @@ export function formatTrueBearing(bearingDeg: number, fractionDigitCount: 0 | 1 
   return `${formatBearing(bearingDeg, fractionDigitCount)}T`;
 }
 
+/** The letter is in brackets, because 086°C reads as a temperature. */
+export function formatCompassBearing(bearingDeg: number, fractionDigitCount: 0 | 1 = 0): string {
+  return `${formatBearing(bearingDeg, fractionDigitCount)}(C)`;
+}
+
 /** Formats minutes after any midnight, by default as four figures. */
 export function formatClock(
   timeMinutes: number,

@@ -22,6 +22,7 @@ export const problemMistakesMessages = defineMessages({
     heightsAdded: 'You added the two heights before taking the square root.',
     indexErrorReversed: 'You applied the index error the wrong way.',
     ratioInverted: 'You divided the angle by the height.',
+    waterlineAssumed: 'You used 1.856 h ÷ angle, which holds only if you can see the waterline.',
     departureAsLongitude:
       'You took a minute of longitude for a mile. That is true only on the equator.',
     cosineInverted:
@@ -79,6 +80,7 @@ export const problemMistakesMessages = defineMessages({
     heightsAdded: 'جمعت الارتفاعين قبل أخذ الجذر التربيعي.',
     indexErrorReversed: 'طبّقت خطأ المؤشر بعكس إشارته.',
     ratioInverted: 'قسمت الزاوية على الارتفاع.',
+    waterlineAssumed: 'استعملت قانون المعامل 1.856، وهو لا يصح إلا إذا رأيت خط الماء.',
     departureAsLongitude: 'عددت دقيقة الطول ميلًا، وهذا لا يصح إلا على خط الاستواء.',
     cosineInverted: 'عكست الضرب والقسمة في جيب التمام. فرق الطول لا يقل أبدًا عن التباعد.',
     differenceOfLongitudeReversed: 'طبّقت فرق الطول إلى الجهة الخطأ.',

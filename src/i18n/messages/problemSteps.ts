@@ -97,7 +97,7 @@ export const problemStepsMessages = defineMessages({
     'runningFix.name': 'Fix',
     'runningFix.title': 'cross it with the second',
     'runningFix.working':
-      'The fix is where the transferred line cuts the second bearing. Measure to the light, or use the sine rule.',
+      'The fix is where the transferred line cuts the second bearing. Measure to the light. Or multiply the run over the ground by the sine of its angle to the first bearing, and divide by the sine of the angle between the bearings.',
     'elevation.name': 'Elevation',
     'elevation.title': 'read the elevation',
     'elevation.working':
@@ -127,6 +127,13 @@ export const problemStepsMessages = defineMessages({
     'verticalDistance.title': 'find the distance',
     'verticalDistance.working':
       'Multiply the height in metres by 1.856, and divide by the angle in minutes.',
+    'dip.name': 'Dip',
+    'dip.title': 'subtract the dip',
+    'dip.working': 'The sea horizon lies below the level of your eye. Subtract the dip to get A.',
+    'hiddenBaseDistance.name': 'Distance',
+    'hiddenBaseDistance.title': 'allow for the Earth’s curve',
+    'hiddenBaseDistance.working':
+      'Subtract your height of eye to get H. The formula allows for the part of the height that the sea hides.',
     'differences.name': 'Difference',
     'differences.title': 'subtract A from B',
     'differences.working':
@@ -361,7 +368,7 @@ export const problemStepsMessages = defineMessages({
     'runningFix.name': 'الموقع',
     'runningFix.title': 'قاطعه مع الثاني',
     'runningFix.working':
-      'موقعك حيث يقطع الخط المنقول الاتجاه الثاني. قِس منه إلى الضوء، أو استعمل قانون الجيوب.',
+      'موقعك حيث يقطع الخط المنقول الاتجاه الثاني. قِس منه إلى الضوء. أو اضرب المسافة المقطوعة بالنسبة للأرض في جيب زاويتها مع الاتجاه الأول، واقسم على جيب الزاوية بين الاتجاهين.',
     'elevation.name': 'الضوء',
     'elevation.title': 'اقرأ ارتفاع الضوء',
     'elevation.working':
@@ -387,6 +394,13 @@ export const problemStepsMessages = defineMessages({
     'verticalDistance.name': 'البعد',
     'verticalDistance.title': 'أوجد البعد',
     'verticalDistance.working': 'اضرب الارتفاع بالأمتار في 1.856، واقسم على الزاوية بالدقائق.',
+    'dip.name': 'الانخفاض',
+    'dip.title': 'اطرح انخفاض الأفق',
+    'dip.working': 'أفق البحر أدنى من مستوى عينك. اطرح انخفاضه لتحصل على A.',
+    'hiddenBaseDistance.name': 'البعد',
+    'hiddenBaseDistance.title': 'احسب أثر تقوّس الأرض',
+    'hiddenBaseDistance.working':
+      'اطرح ارتفاع عينك لتحصل على H. يراعي القانون الجزء الذي يحجبه البحر من الارتفاع.',
     'differences.name': 'الفرق',
     'differences.title': 'اطرح A من B',
     'differences.working': 'احسب بالدقائق، وسمِّ كل فرق بجهة سيرك. خذ فرق الطول من الطريق الأقصر.',

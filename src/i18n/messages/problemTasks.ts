@@ -16,6 +16,8 @@ export const problemTasksMessages = defineMessages({
       'On a clear night, this light has just risen above the horizon. How far off is it?',
     verticalAngle:
       'You measure the angle from a lighthouse’s lantern down to the waterline. How far off is it?',
+    hiddenBase:
+      'A lighthouse’s foot is hidden, so you measure from its lantern down to the horizon. How far off is it? A is the corrected angle in minutes, and H the lantern’s height above your eye in metres.',
     parallelDistance: 'You sail along the parallel from A to B. Find the distance.',
     parallelLongitude: 'You sail along the parallel from A to B. Find the longitude of B.',
     planeComponents: 'Resolve this run into its difference of latitude and its departure.',
@@ -50,6 +52,8 @@ export const problemTasksMessages = defineMessages({
     runningFix: 'أخذت اتجاهين لضوء واحد. كم يبعد عند الاتجاه الثاني؟',
     dippingRange: 'ظهر هذا الضوء للتو فوق الأفق في ليلة صافية. كم يبعد؟',
     verticalAngle: 'قست الزاوية من مصباح منارة إلى خط الماء تحتها. كم تبعد؟',
+    hiddenBase:
+      'قاعدة المنارة محجوبة، فقست الزاوية من مصباحها إلى الأفق. كم تبعد؟ الرمز A هو الزاوية المصححة بالدقائق، والرمز H ارتفاع المصباح فوق عينك بالأمتار.',
     parallelDistance: 'تبحر على دائرة العرض من A إلى B. أوجد المسافة.',
     parallelLongitude: 'تبحر على دائرة العرض من A إلى B. أوجد خط طول B.',
     planeComponents: 'حلّل هذه المرحلة إلى فرق العرض والتباعد.',

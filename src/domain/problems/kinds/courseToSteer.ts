@@ -15,6 +15,7 @@ import { buildStreamPart, drawDiamond, drawStream, type StreamInput } from '../p
 import {
   describeKnots,
   formatAddend,
+  formatCompassBearing,
   formatTenths,
   formatTrueBearing,
   formatWholeDegrees,
@@ -61,7 +62,7 @@ function buildCompassCourseStep(trueCourseDeg: number, compass: SteeringCompass)
       [
         magneticText,
         formatAddend(-deviationDeg, formatDegrees),
-        `${formatBearing(convertToCompass(magneticDeg))}C`,
+        formatCompassBearing(convertToCompass(magneticDeg)),
       ],
     ],
     answers: [

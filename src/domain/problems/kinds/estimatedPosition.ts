@@ -31,6 +31,7 @@ import {
   describeKnots,
   describeMiles,
   formatAddend,
+  formatCompassBearing,
   formatTenths,
   formatTrueBearing,
   MINUTES_PER_HOUR,
@@ -86,7 +87,7 @@ function buildTrueCourseStep(
     id: 'trueCourse',
     equations: [
       [
-        `${formatBearing(compassCourseDeg)}C`,
+        formatCompassBearing(compassCourseDeg),
         formatAddend(deviationDeg, formatDegrees),
         magneticText,
       ],
@@ -130,7 +131,7 @@ export function buildEstimateProblem(input: EstimateInput): Problem {
     taskId: 'estimate',
     backdrop: 'chart',
     givens: [
-      ['course', `${formatBearing(courseDeg)}${compass ? 'C' : 'T'}`],
+      ['course', compass ? formatCompassBearing(courseDeg) : formatTrueBearing(courseDeg)],
       ['shipSpeed', describeKnots(speedKn)],
       ...stream.givens,
       ...includeIf<Given>('setDeg' in input.stream, [

@@ -2,9 +2,8 @@ import { computeCompassError } from '../../celestial/checkCompass';
 import { ARCMIN_PER_DEGREE, formatEastWest } from '../../celestial/formatAngles';
 import { normalizeBearing } from '../../geodesy/angles';
 import { createVector, ZERO_VECTOR } from '../../radar/planeVector';
-import { formatBearing } from '../../text/formatNumbers';
 import type { TermId } from '../messageIds';
-import { formatTrueBearing } from '../phrase';
+import { formatCompassBearing, formatTrueBearing } from '../phrase';
 import { createAnswer, EMPTY_PART, type Problem, type ProblemPart, type Step } from '../problem';
 import type { ProblemLevel } from '../problemKinds';
 import { roundToStep, type Sampler } from '../sampler';
@@ -140,7 +139,7 @@ export function appendCompassCheck(
   const compassBearingDeg = normalizeBearing(
     roundToStep(trueBearingDeg - compass.approximateErrorDeg, 0.5),
   );
-  const compassText = `${formatBearing(compassBearingDeg, 1)}C`;
+  const compassText = formatCompassBearing(compassBearingDeg, 1);
   const { errorDeg } = computeCompassError(trueBearingDeg, compassBearingDeg, 0);
   const deviation = compass.variation
     ? buildDeviationPart(compass.variation, trueBearingDeg, compassBearingDeg)

@@ -32,17 +32,18 @@ export function drawLightInput(level: ProblemLevel, { drawNumber, drawItem }: Sa
   };
 }
 
+/** Returns the light's height above the present sea level. */
+export function computeLightHeightM({ elevationM, tide }: LightInput): number {
+  return elevationM + (tide ? tide.highWaterSpringsM - tide.heightM : 0);
+}
+
 /** Finds the light's height above the sea. `solveAnswers` returns the answers for any such height. */
 export function buildLightHeightPart(
-  { elevationM, listEntry, tide }: LightInput,
+  light: LightInput,
   solveAnswers: (heightM: number) => AnswerValues,
-): ProblemPart & { heightM: number } {
-  if (!listEntry)
-    return {
-      ...EMPTY_PART,
-      heightM: elevationM,
-      givens: [['elevation', describeMetres(elevationM)]],
-    };
+): ProblemPart {
+  const { elevationM, listEntry, tide } = light;
+  if (!listEntry) return { ...EMPTY_PART, givens: [['elevation', describeMetres(elevationM)]] };
 
   const extracts: Extract[] = [
     {
@@ -57,17 +58,16 @@ export function buildLightHeightPart(
       ],
     },
   ];
-  const fallM = tide ? tide.highWaterSpringsM - tide.heightM : 0;
-  const heightM = elevationM + fallM;
+  const heightM = computeLightHeightM(light);
+  const fallM = heightM - elevationM;
   const mistake: Mistake = {
     id: 'structureHeightUsed',
     values: solveAnswers(listEntry.structureHeightM + fallM),
   };
   const elevationStep = { id: 'elevation' as const, mistakes: [mistake] };
-  if (!tide) return { heightM, extracts, givens: [['tideHeight', 'MHWS']], steps: [elevationStep] };
+  if (!tide) return { extracts, givens: [['tideHeight', 'MHWS']], steps: [elevationStep] };
 
   return {
-    heightM,
     extracts,
     givens: [
       ['tideHeight', describeMetres(tide.heightM)],

@@ -1,5 +1,8 @@
 import type { PlaneVector } from '../../radar/planeVector';
-import { createArea, createMark, createPoint, type Shape } from '../shapes';
+import { createArea, createMark, createPoint, listCurvePoints, type Shape } from '../shapes';
+
+/** A side view is about 10 units wide, and its sea extends this far beyond the centre. */
+export const SEA_EXTENT = 30;
 
 type Outline = readonly (readonly [east: number, north: number])[];
 
@@ -52,5 +55,24 @@ export function buildLighthouse(foot: PlaneVector, lantern: PlaneVector): Shape[
     createArea('guide', scaleOutline(TOWER, foot, 1, height)),
     createMark('accent', 'sun', lantern),
     createMark('guide', 'none', createPoint(foot.east + 0.5, foot.north - 0.5)),
+  ];
+}
+
+function getCurvedSeaPoint(east: number): PlaneVector {
+  return createPoint(east, -0.075 * east ** 2);
+}
+
+export function listCurvedSeaPoints(west: number, east: number): PlaneVector[] {
+  return listCurvePoints(fraction => getCurvedSeaPoint(west + fraction * (east - west)));
+}
+
+/** A ship and a lighthouse on either side of the horizon, which is at the origin. */
+export function buildHorizonScene(eye: PlaneVector, lantern: PlaneVector): Shape[] {
+  const waterline = getCurvedSeaPoint(eye.east);
+  return [
+    ...buildLighthouse(getCurvedSeaPoint(lantern.east), lantern),
+    ...buildShipProfile(waterline, eye.north - waterline.north),
+    createArea('sea', listCurvedSeaPoints(-SEA_EXTENT / 2, SEA_EXTENT / 2)),
+    createMark('ink', 'dot', eye),
   ];
 }

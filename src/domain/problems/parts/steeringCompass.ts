@@ -1,8 +1,8 @@
 import { createRange, getItemAt } from '../../arrays';
 import { formatEastWest } from '../../celestial/formatAngles';
 import { normalizeBearing, toRadians } from '../../geodesy/angles';
-import { formatBearing } from '../../text/formatNumbers';
 import { interpolateEntries } from '../../tides/tideTable';
+import { formatCompassBearing } from '../phrase';
 import { EMPTY_PART, type ProblemPart } from '../problem';
 import { roundToStep, type Sampler } from '../sampler';
 
@@ -56,7 +56,7 @@ export function describeSteeringCompass(
   if (!compass) return EMPTY_PART;
   const rowCount = CARD_ENTRY_COUNT / 2;
   const formatEntry = (index: number) => [
-    `${formatBearing(index * CARD_STEP_DEG)}C`,
+    formatCompassBearing(index * CARD_STEP_DEG),
     formatEastWest(getItemAt(compass.deviationsDeg, index)),
   ];
   return {
