@@ -204,7 +204,7 @@ test('a leg’s speed and a stay change the arrival', async () => {
   fillField('Stay here, in hours', '2');
   await pressText('Update waypoint');
 
-  expect(screen.getByLabelText('Time: 17 h 0 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Time: 17 h')).toBeOnTheScreen();
 });
 
 test('a cell of the strip sets the departure, and undo returns to the saved passage', async () => {

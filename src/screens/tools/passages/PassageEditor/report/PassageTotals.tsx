@@ -1,34 +1,20 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../../../components/common/FigureRow';
 import { usePane } from '../../../../../components/frame/pane';
 import { getTotalDistanceNm } from '../../../../../domain/passages/legs';
 import type { PassagePlan } from '../../../../../domain/passages/passage';
 import { computeEtaMs, type ScheduledLeg } from '../../../../../domain/passages/schedule';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../../domain/time';
+import { DAY_MS } from '../../../../../domain/time';
 import { useUnits } from '../../../../../hooks/useUnits';
 import { formatDate } from '../../../../../i18n/formatDate';
+import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../../i18n/useLanguage';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 
-/** In a narrower sheet, the larger figures would wrap. */
+/** In a narrower sheet, or with Arabic's unabbreviated units, the larger figures would wrap. */
 const MIN_LARGE_FIGURE_WIDTH = 375;
 /** Up to this far ahead, a weekday names one date. */
 const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
-
-/** `formatTimeSpan` spells out its Arabic units, which leaves no room for three figures. */
-function formatShortSpan(t: TFunction<'passages'>, spanMs: number): string {
-  if (spanMs < 2 * DAY_MS) {
-    return t('span.hours', {
-      hours: Math.floor(spanMs / HOUR_MS),
-      minutes: (spanMs % HOUR_MS) / MINUTE_MS,
-    });
-  }
-  return t('span.days', {
-    days: Math.floor(spanMs / DAY_MS),
-    hours: Math.floor((spanMs % DAY_MS) / HOUR_MS),
-  });
-}
 
 interface PassageTotalsProps {
   plan: PassagePlan;
@@ -41,7 +27,7 @@ export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const { language } = useLanguage();
   const { formatDistanceParts, formatDay, formatTime } = usePassageFormats();
   const speed = useUnits('speed').formatLimitText(plan.speedKn);
-  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH;
+  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH && language === 'en';
   const etaMs = computeEtaMs(plan.departAtMs, legs.at(-1));
   const isEtaThisWeek = etaMs >= nowMs && etaMs < nowMs + MAX_WEEKDAY_ONLY_MS;
   const hasOneSpeed = legs.every(leg => leg.speedKn === plan.speedKn);
@@ -53,7 +39,7 @@ export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
         { label: t('distance'), ...formatDistanceParts(getTotalDistanceNm(legs)) },
         {
           label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'),
-          value: formatShortSpan(t, etaMs - plan.departAtMs),
+          value: formatTimeSpan(etaMs - plan.departAtMs, language),
         },
         {
           label: t('etaOn', {
