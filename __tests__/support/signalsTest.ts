@@ -19,5 +19,8 @@ export const SIGNALS_ITEMS = {
 
 /** Returns the action that stores an unanswered whole test of `items`. */
 export function seedSignalsTest(items) {
-  return saveSignalsTest({ mode: 'full', test: { items, answers: [], itemIndex: 0, draft: '' } });
+  return saveSignalsTest({
+    mode: 'full',
+    test: { items, answers: [], itemIndex: 0, draft: '', playCount: 0 },
+  });
 }

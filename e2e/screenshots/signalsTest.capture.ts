@@ -13,6 +13,7 @@ test('signals test', async ({ page }) => {
   await openSignalsHome(page, Object.values(SIGNALS_ITEMS));
   await captureScreen(page, 'signals-home');
   await pressButton(page, 'Resume at');
+  await captureScreen(page, 'signals-lamp-open');
   await page.getByRole('textbox').fill('K7R?A');
   await checkButton.click();
   await captureScreen(page, 'signals-lamp');

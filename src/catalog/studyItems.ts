@@ -1,4 +1,5 @@
 import type { Chapter } from '../domain/books/book';
+import type { LifeSavingSignal } from '../domain/distress/lifeSavingSignal';
 import type { FlagEntry } from '../domain/flags/flag';
 import type { GlossaryTerm } from '../domain/glossary/glossaryTerm';
 import { getLocalizedText, type Bilingual } from '../domain/language';
@@ -11,6 +12,7 @@ import { buoyCatalog } from './buoys';
 import { distressSignalCatalog } from './distressSignals';
 import { flagCatalog } from './flags';
 import { glossaryCatalog } from './glossary';
+import { lifeSavingSignalCatalog } from './lifeSavingSignals';
 import { findOfficialParagraph } from './officialText';
 import { ruleCatalog } from './rules';
 import { shapeCatalog } from './shapes';
@@ -92,6 +94,22 @@ function convertFlag(flag: FlagEntry): StudyItem {
   return createItem('flag', flag, excerpts);
 }
 
+const LIFE_SAVING_EXCERPT: StudyExcerpt = {
+  textEn: 'From the SOLAS table of life-saving signals.',
+  textAr: 'من جدول إشارات الإنقاذ في اتفاقية سولاس (SOLAS).',
+};
+
+/** The title includes the meaning, because two signals can have the same name. */
+function convertLifeSavingSignal(signal: LifeSavingSignal): StudyItem {
+  return {
+    type: 'lifeSaving',
+    id: signal.id,
+    titleEn: `${signal.nameEn} · ${signal.meaningEn}`,
+    titleAr: `${signal.nameAr} · ${signal.meaningAr}`,
+    excerpts: signal.note ? [signal.note, LIFE_SAVING_EXCERPT] : [LIFE_SAVING_EXCERPT],
+  };
+}
+
 function convertTerm(term: GlossaryTerm): StudyItem {
   const record = { ...term, nameEn: term.termEn, nameAr: term.termAr };
   return createItem('term', record, [createExcerpt(term, 'definition')]);
@@ -113,6 +131,7 @@ export function listStudyItems(): StudyItem[] {
     ...convertRecords('buoy', buoyCatalog.listAll(), ['meaning', 'coloring', 'note']),
     ...flagCatalog.listAll().map(convertFlag),
     ...convertRecords('distress', distressSignalCatalog.listAll(), ['meaning']),
+    ...lifeSavingSignalCatalog.listAll().map(convertLifeSavingSignal),
     ...glossaryCatalog.listAll().map(convertTerm),
     ...chapterCatalog.listAll().map(convertChapter),
     ...convertRecords('tool', SEARCHABLE_TOOLS, ['summary']),

@@ -12,6 +12,7 @@ export const studyItemRefSchema = z.object({
     'buoy',
     'flag',
     'distress',
+    'lifeSaving',
     'chapter',
     'tool',
   ]),

@@ -32,6 +32,8 @@ export function useOpenStudyItem(): OpenStudyItem {
         return navigation.push('FlagDetail', { flagId: id, match });
       case 'distress':
         return navigation.push('DistressSignals', { signalId: id, match });
+      case 'lifeSaving':
+        return navigation.push('LifeSavingSignals', { signalId: id, match });
       case 'chapter':
         return navigation.push('ChapterReader', {
           chapterId: id,

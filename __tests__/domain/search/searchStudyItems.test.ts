@@ -23,6 +23,7 @@ test.each([
   ['Annex II', 'rule:annex-2'],
   ['safe speed', 'rule:rule-6'],
   ['flag a', 'flag:letter-a'],
+  ['flag n', 'flag:letter-n'],
   ['NC', 'flag:signal-nc'],
 ])('"%s" puts %s first', (query, expectedKey) => {
   expect(findKeys(query)[0]).toBe(expectedKey);
@@ -35,6 +36,9 @@ test.each([
   ['north cardinal', 'buoy:north-cardinal'],
   ['diver flag', 'flag:letter-a'],
   ['orange smoke', 'distress:orange-smoke'],
+  ['green star', 'lifeSaving:shore-green-star'],
+  ['نجمة خضراء', 'lifeSaving:shore-green-star'],
+  ['breeches buoy', 'lifeSaving:apparatus-vertical-flag'],
   ['abaft', 'term:abaft-the-beam'],
   ['squat', 'chapter:handling-squat-and-interaction'],
   ['السُّدس', 'chapter:celestial-the-sextant'],

@@ -55,6 +55,20 @@ test.each(['meaning', 'lifeSaving'])(
 );
 
 test.each([
+  ['lifeSaving', /better place/, /^Landing here is highly dangerous\.$/],
+  ['meaning', /^I need a pilot/, /I need a pilot/],
+  ['meaning', /^I am on exercises/, /^Stay well away/],
+])('a %s item that means %s has no wrong option %s', (part, meaningPattern, optionPattern) => {
+  const getMeaning = id => CHOICE_CATALOGS[part].getById(id).meaningEn;
+  assertForTests(part, ({ items }) => {
+    const wrongOptionIds = items
+      .filter(({ signalId }) => meaningPattern.test(getMeaning(signalId)))
+      .flatMap(({ signalId, optionIds }) => optionIds.filter(id => id !== signalId));
+    expect(wrongOptionIds.filter(id => optionPattern.test(getMeaning(id)))).toEqual([]);
+  });
+});
+
+test.each([
   ['key', 'K7A', '-.- --... .-'],
   ['encode', '1100', 'numeral-1 substitute-1 numeral-0 substitute-3'],
   ['encode', 'ABBA', 'letter-a letter-b substitute-2 substitute-1'],

@@ -36,6 +36,7 @@ test.each([
   { type: 'flag', id: 'letter-a' },
   { type: 'flag', id: 'signal-nc' },
   { type: 'distress', id: 'orange-smoke' },
+  { type: 'lifeSaving', id: 'shore-green-star' },
   { type: 'chapter', id: 'weather-tides' },
 ])('the bookmark of $type $id opens that item', async item => {
   const { store } = await launchApp();

@@ -49,6 +49,30 @@ test('a lamp group typed in lower case with an Arabic digit is right, and is rec
   expect(store.getState().trainerStats.signals).toMatchObject({ correctCount: 1, totalCount: 1 });
 });
 
+describe('after the lamp has been played twice in the whole test', () => {
+  async function playLampTwice() {
+    const app = await openItem(SIGNALS_ITEMS.lamp);
+    for (const name of ['Play', 'Stop', 'Play', 'Stop']) await pressButton(name);
+    return app;
+  }
+
+  test('it cannot be played again, even after a restart', async () => {
+    await restartApp(await playLampTwice());
+    await resumeTest();
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeDisabled();
+  });
+
+  test('answering allows it to be played again', async () => {
+    await playLampTwice();
+
+    fireEvent.changeText(screen.getByLabelText(/^Play the lamp/), 'AAAAA');
+    await pressButton('Check');
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeEnabled();
+  });
+});
+
 test.each([
   ['.- -. .', 1],
   ['.--. .', 0],

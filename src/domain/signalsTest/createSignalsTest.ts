@@ -21,7 +21,7 @@ const FULL_TEST_COUNTS: Record<SignalsPart, number> = {
   lifeSaving: 4,
 };
 export const FULL_TEST_ITEM_COUNT = Object.values(FULL_TEST_COUNTS).reduce(
-  (total, count) => total + count,
+  (total, itemCount) => total + itemCount,
 );
 const PRACTICE_ITEM_COUNT = 8;
 const MORSE_GROUP_LENGTHS = { lamp: 5, key: 3 };
@@ -36,6 +36,11 @@ const UNASKED_FLAG_ID = 'letter-r';
 const OVERLAPPING_IDS = [
   ['signal-nc', 'signal-cb'],
   ['signal-ac', 'signal-ae'],
+  ['signal-pp', 'signal-ir'],
+  ['signal-pp', 'signal-uy'],
+  ['signal-ry', 'signal-ir'],
+  ['letter-f', 'letter-k'],
+  ['letter-g', 'letter-p'],
 ];
 
 interface ChoiceSignal {
@@ -57,27 +62,28 @@ function drawHoistGroup(characters: readonly string[], random: RandomSource): st
   return [...pattern].map(index => distinctCharacters[Number(index)]).join('');
 }
 
+/** An option that states part of the meaning of `signal` is not wrong. */
 function isWrongOption(option: ChoiceSignal, signal: ChoiceSignal): boolean {
   return (
     option.group === signal.group &&
-    option.meaningEn !== signal.meaningEn &&
+    !signal.meaningEn.includes(option.meaningEn) &&
     !OVERLAPPING_IDS.some(ids => ids.includes(option.id) && ids.includes(signal.id))
   );
 }
 
-/** Samples up to `count` of `signals`, no two with the same meaning. */
-function sampleMeanings(signals: readonly ChoiceSignal[], count: number, random: RandomSource) {
+/** Samples up to `itemCount` of `signals`, no two with the same meaning. */
+function sampleMeanings(signals: readonly ChoiceSignal[], itemCount: number, random: RandomSource) {
   const signalsByMeaning = groupItems(shuffleItems(signals, random), signal => signal.meaningEn);
-  return [...signalsByMeaning.values()].slice(0, count).map(synonyms => getItemAt(synonyms, 0));
+  return [...signalsByMeaning.values()].slice(0, itemCount).map(synonyms => getItemAt(synonyms, 0));
 }
 
 function drawChoiceItems(
   part: ChoiceItem['part'],
   signals: readonly ChoiceSignal[],
-  count: number,
+  itemCount: number,
   random: RandomSource,
 ): ChoiceItem[] {
-  return sampleMeanings(signals, count, random).map(signal => {
+  return sampleMeanings(signals, itemCount, random).map(signal => {
     const candidates = signals.filter(option => isWrongOption(option, signal));
     const options = [signal, ...sampleMeanings(candidates, OPTION_COUNT - 1, random)];
     return {
@@ -88,19 +94,19 @@ function drawChoiceItems(
   });
 }
 
-function drawItems(part: SignalsPart, count: number, context: SignalsContext): SignalsItem[] {
+function drawItems(part: SignalsPart, itemCount: number, context: SignalsContext): SignalsItem[] {
   const { flagEntries, lifeSavingSignals, random } = context;
   const { letters, numerals, mixed } = CHARACTERS_BY_SET;
   switch (part) {
     case 'lamp':
     case 'key':
-      return createRange(count).map(() => ({
+      return createRange(itemCount).map(() => ({
         part,
         group: sampleItems(mixed, MORSE_GROUP_LENGTHS[part], random).join(''),
       }));
     case 'decode':
     case 'encode':
-      return createRange(count).map(index => ({
+      return createRange(itemCount).map(index => ({
         part,
         group: drawHoistGroup(index % 2 === 0 ? letters : numerals, random),
       }));
@@ -108,10 +114,10 @@ function drawItems(part: SignalsPart, count: number, context: SignalsContext): S
       const signals = flagEntries
         .filter(({ id, kind }) => ['letter', 'signal'].includes(kind) && id !== UNASKED_FLAG_ID)
         .map(({ id, kind, meaningEn }) => ({ id, group: kind, meaningEn }));
-      return drawChoiceItems(part, signals, count, random);
+      return drawChoiceItems(part, signals, itemCount, random);
     }
     case 'lifeSaving':
-      return drawChoiceItems(part, lifeSavingSignals, count, random);
+      return drawChoiceItems(part, lifeSavingSignals, itemCount, random);
   }
 }
 
@@ -120,5 +126,5 @@ export function createSignalsTest(mode: SignalsMode, context: SignalsContext): S
     mode === 'full'
       ? SIGNALS_PARTS.flatMap(part => drawItems(part, FULL_TEST_COUNTS[part], context))
       : drawItems(mode, PRACTICE_ITEM_COUNT, context);
-  return { items, answers: [], itemIndex: 0, draft: '' };
+  return { items, answers: [], itemIndex: 0, draft: '', playCount: 0 };
 }

@@ -12,6 +12,9 @@ export type SignalsMode = 'full' | SignalsPart;
 /** The reported speed of the UK signals examination, for reading and for sending. */
 export const TEST_WORDS_PER_MINUTE = 3;
 
+/** The whole test sends each lamp group once, and repeats it once. Practice has no limit. */
+export const MAX_LAMP_PLAY_COUNT = 2;
+
 const groupItemSchema = z.object({
   part: z.enum(['lamp', 'key', 'decode', 'encode']),
   group: z.string().regex(/^[A-Z0-9]+$/),
@@ -33,6 +36,8 @@ export const signalsTestSchema = z
     itemIndex: z.int().min(0),
     /** What has been keyed or hoisted for the current item. */
     draft: z.string(),
+    /** How often the lamp has been started for the current item. */
+    playCount: z.int().min(0),
   })
   .refine(
     ({ items, answers, itemIndex }) =>

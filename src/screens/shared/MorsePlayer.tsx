@@ -32,20 +32,31 @@ export interface MorsePlayerProps {
   output: MorseSettings['output'];
   wordsPerMinute: number;
   startsOnMount?: boolean;
+  /** Replaces the caption. At 0, playback cannot be started. */
+  remainingPlayCount?: number;
+  onStart?(): void;
 }
 
-export function MorsePlayer({ text, output, wordsPerMinute, startsOnMount }: MorsePlayerProps) {
+export function MorsePlayer({
+  text,
+  output,
+  wordsPerMinute,
+  startsOnMount,
+  remainingPlayCount,
+  onStart,
+}: MorsePlayerProps) {
   const { t } = useTranslation('morse');
   const { audio } = useServices();
   const lampTimeline = useMemo(
     () => buildLampTimeline(encodeMorse(text), wordsPerMinute),
     [text, wordsPerMinute],
   );
-  const playback = usePlayback(`${output} ${wordsPerMinute} ${text}`, async () =>
-    output === 'lamp'
+  const playback = usePlayback(`${output} ${wordsPerMinute} ${text}`, async () => {
+    onStart?.();
+    return output === 'lamp'
       ? createSilentClip(lampTimeline.durationMs)
-      : audio.loadWav(renderMorseWav(encodeMorse(text), wordsPerMinute)),
-  );
+      : audio.loadWav(renderMorseWav(encodeMorse(text), wordsPerMinute));
+  });
   // A slow message outlasts the screen's auto-lock timeout.
   useKeepAwake(playback.isPlaying);
 
@@ -57,8 +68,12 @@ export function MorsePlayer({ text, output, wordsPerMinute, startsOnMount }: Mor
   return (
     <PlayerPanel
       playback={playback}
-      caption={`${t(`output.${output}`)} · ${t('wordsPerMinute', { count: wordsPerMinute })}`}
-      isDisabled={text === ''}
+      caption={
+        remainingPlayCount === undefined
+          ? `${t(`output.${output}`)} · ${t('wordsPerMinute', { count: wordsPerMinute })}`
+          : t('remainingPlays', { remainingPlayCount })
+      }
+      isDisabled={text === '' || (remainingPlayCount === 0 && !playback.isStarted)}
     >
       {output === 'lamp' && (
         <View style={layout.centered}>

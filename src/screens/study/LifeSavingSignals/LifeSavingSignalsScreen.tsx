@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { lifeSavingSignalCatalog } from '../../../catalog/lifeSavingSignals';
 import { AppText } from '../../../components/common/AppText';
@@ -5,19 +6,25 @@ import { Button } from '../../../components/common/Button';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { Screen } from '../../../components/common/Screen';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
-import type { LifeSavingSignal } from '../../../domain/distress/lifeSavingSignal';
+import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useOpenSignalsTest } from '../../../hooks/useOpenSignalsTest';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
 import { DistressFigure } from '../../shared/DistressFigure';
+import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { TileList } from '../shared/TileList';
 
-export function LifeSavingSignalsScreen() {
+export function LifeSavingSignalsScreen({
+  route,
+}: StaticScreenProps<{ signalId: string; match?: SearchMatch } | undefined>) {
   const { t } = useTranslation('signalsTest');
   const { getText } = useLanguage();
   const openTest = useOpenSignalsTest();
-  const sheet = useSheetItem<LifeSavingSignal>();
+  const sheet = useSheetItem(
+    route.params && lifeSavingSignalCatalog.getById(route.params.signalId),
+  );
   return (
     <Screen
       title={t('mode.lifeSaving')}
@@ -42,9 +49,13 @@ export function LifeSavingSignalsScreen() {
         <BottomSheet
           isVisible={sheet.isVisible}
           title={t(`group.${sheet.item.group}`)}
+          actions={<BookmarkButton item={{ type: 'lifeSaving', id: sheet.item.id }} />}
           onClose={sheet.close}
         >
           <DistressFigure signal={sheet.item} />
+          {sheet.item.id === route.params?.signalId && (
+            <MatchedExcerpt match={route.params.match} />
+          )}
           <AppText color="muted">{getText(sheet.item, 'name')}</AppText>
           <AppText variant="heading">{getText(sheet.item, 'meaning')}</AppText>
           {sheet.item.note && <AppText>{getText(sheet.item.note, 'text')}</AppText>}

@@ -19,6 +19,7 @@ export const STUDY_ITEM_ICONS: Record<StudyItemType, IconName> = {
   buoy: CATEGORY_ICONS.buoyage,
   flag: CATEGORY_ICONS.flags,
   distress: CATEGORY_ICONS.distress,
+  lifeSaving: CATEGORY_ICONS.distress,
   chapter: 'bookshelf',
   tool: 'radar',
 };

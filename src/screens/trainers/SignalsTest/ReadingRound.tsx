@@ -42,7 +42,15 @@ export function ReadingRound({
   const figureProps =
     part === 'lamp'
       ? {
-          figure: <MorsePlayer text={group} output="lamp" wordsPerMinute={TEST_WORDS_PER_MINUTE} />,
+          figure: (
+            <MorsePlayer
+              text={group}
+              output="lamp"
+              wordsPerMinute={TEST_WORDS_PER_MINUTE}
+              remainingPlayCount={round.remainingPlayCount}
+              onStart={round.recordPlay}
+            />
+          ),
         }
       : {
           figure: <HoistFigure flags={listHoistFlagIds(group).map(getFlag)} />,

@@ -19,6 +19,9 @@ export interface Round {
   draft: string;
   /** Undefined until the item is answered. */
   answer: string | undefined;
+  /** Undefined if the lamp can be played without limit. */
+  remainingPlayCount: number | undefined;
+  recordPlay(): void;
   setDraft(draft: string): void;
   submitAnswer(answer: string): void;
   showNextItem(): void;

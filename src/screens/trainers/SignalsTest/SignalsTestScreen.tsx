@@ -2,7 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { getExpectedAnswer, type SignalsMode } from '../../../domain/signalsTest/signalsTest';
+import {
+  getExpectedAnswer,
+  MAX_LAMP_PLAY_COUNT,
+  type SignalsMode,
+} from '../../../domain/signalsTest/signalsTest';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { answerSignalsItem } from '../../../store/signalsTest/playSignalsTest';
@@ -27,7 +31,7 @@ export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMo
       </Screen>
     );
   }
-  const { items, itemIndex, answers, draft } = test;
+  const { items, itemIndex, answers, draft, playCount } = test;
   const item = items[itemIndex];
   if (!item) return <SignalsResult mode={mode} test={test} />;
 
@@ -36,13 +40,22 @@ export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMo
     itemCount: items.length,
     draft,
     answer: answers[itemIndex],
+    remainingPlayCount:
+      mode === 'full' && answers.length === itemIndex ? MAX_LAMP_PLAY_COUNT - playCount : undefined,
+    recordPlay: () =>
+      dispatch(saveSignalsTest({ mode, test: { ...test, playCount: playCount + 1 } })),
     setDraft: text => dispatch(saveSignalsTest({ mode, test: { ...test, draft: text } })),
     submitAnswer: answer => {
       haptics.playFeedback(answer === getExpectedAnswer(item) ? 'success' : 'error');
       dispatch(answerSignalsItem(mode, answer));
     },
     showNextItem: () =>
-      dispatch(saveSignalsTest({ mode, test: { ...test, itemIndex: itemIndex + 1, draft: '' } })),
+      dispatch(
+        saveSignalsTest({
+          mode,
+          test: { ...test, itemIndex: itemIndex + 1, draft: '', playCount: 0 },
+        }),
+      ),
   };
   switch (item.part) {
     case 'lamp':
