@@ -98,7 +98,7 @@ export const problemStepsMessages = defineMessages({
     'runningFix.title': 'cross it with the second',
     'runningFix.working':
       'The fix is where the transferred line cuts the second bearing. Measure to the light. Or multiply the run over the ground by the sine of its angle to the first bearing, and divide by the sine of the angle between the bearings.',
-    'elevation.name': 'Elevation',
+    'elevation.name': 'Height',
     'elevation.title': 'read the elevation',
     'elevation.working':
       'Use the elevation, which is the height of the light above MHWS. The tower’s own height only helps you to recognise it.',
@@ -130,7 +130,7 @@ export const problemStepsMessages = defineMessages({
     'dip.name': 'Dip',
     'dip.title': 'subtract the dip',
     'dip.working': 'The sea horizon lies below the level of your eye. Subtract the dip to get A.',
-    'hiddenBaseDistance.name': 'Distance',
+    'hiddenBaseDistance.name': 'Range',
     'hiddenBaseDistance.title': 'allow for the Earth’s curve',
     'hiddenBaseDistance.working':
       'Subtract your height of eye to get H. The formula allows for the part of the height that the sea hides.',
