@@ -93,6 +93,38 @@ test('morning stars and Polaris', async ({ page }) => {
   await captureScreen(page, 'celestial-stars-morning');
   await addSight(page, ['Polaris', '141000', '25', '18.0']);
   await captureScreen(page, 'celestial-polaris');
+  await pressButton(page, /Ho \d/);
+  await scrollToText(page, /^Lat ≈/);
+  await captureScreen(page, 'celestial-polaris-working');
+});
+
+test('sheets and dialogs of a fix', async ({ page }) => {
+  await openSights(page);
+  for (const sight of STAR_SIGHTS.slice(0, 2)) await addSight(page, sight);
+  await pressButton(page, 'Use this fix');
+  await page.getByRole('textbox', { name: 'Course' }).fill('135');
+  await page.getByRole('textbox', { name: 'Speed' }).fill('14.5');
+  await captureScreen(page, 'celestial-motion');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Use this fix');
+  await captureScreen(page, 'celestial-use-fix');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete all sights');
+  await captureScreen(page, 'celestial-delete');
+});
+
+test('meridian altitude', async ({ page }) => {
+  await openSights(page, '2027-02-10T08:25:00Z');
+  await pressButton(page, 'Add a sight');
+  await fillSightForm(page, ['082000', '51', '0.7']);
+  await page.getByRole('radio', { name: 'Meridian altitude' }).click();
+  await pressButton(page, 'Plot the sight');
+  await pressButton(page, /Ho \d/);
+  await captureScreen(page, 'celestial-meridian');
+  await scrollToText(page, 'Zenith distance');
+  await captureScreen(page, 'celestial-meridian-working');
+  await pressButton(page, 'Correct');
+  await captureScreen(page, 'celestial-correction');
 });
 
 test('compass error', async ({ page }) => {

@@ -50,6 +50,7 @@ test('tide ports', async ({ page }) => {
   await captureScreen(page, 'tide-ports');
   await pressButton(page, 'Choose on the map');
   await getShownText(page, /^Tap the map/).hover();
+  await page.locator('canvas').waitFor();
   await captureScreen(page, 'tide-port-map');
 });
 

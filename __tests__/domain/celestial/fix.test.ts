@@ -2,8 +2,13 @@ import fc from 'fast-check';
 import { getCelestialBody, starCatalog } from '../../../src/catalog/stars';
 import { computeSkyPosition } from '../../../src/domain/celestial/computeSkyPosition';
 import { isFixRecent, reduceRound } from '../../../src/domain/celestial/fix/reduceRound';
-import { estimatePositionAt, STOPPED } from '../../../src/domain/celestial/fix/run';
-import { splitCurrentRound, upsertSight } from '../../../src/domain/celestial/fix/sightLog';
+import { estimatePositionAt, getFixMotion, STOPPED } from '../../../src/domain/celestial/fix/run';
+import {
+  MAX_SIGHT_COUNT,
+  removeSights,
+  splitCurrentRound,
+  upsertSight,
+} from '../../../src/domain/celestial/fix/sightLog';
 import { chooseBestStars } from '../../../src/domain/celestial/planning/chooseBestStars';
 import { reduceSight } from '../../../src/domain/celestial/reduceSight';
 import {
@@ -13,6 +18,7 @@ import {
 import { computeDistanceNm } from '../../../src/domain/geodesy/greatCircle';
 import { computeRhumbDestination } from '../../../src/domain/geodesy/rhumbLine';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
 import { assertProperty } from '../../support/assertProperty';
 
 const SHIP = { lat: 24.5, lon: 58.5 };
@@ -172,6 +178,18 @@ describe('a sight that disagrees', () => {
     );
   });
 
+  test('is singled out although the others are 3′ out', () => {
+    const errorsArcmin = { betelgeuse: 3, schedar: -3, fomalhaut: 3, capella: 60, acamar: -3 };
+
+    expect(listSuspectIds(observeStars(FIVE_STAR_IDS, errorsArcmin))).toEqual(['capella']);
+  });
+
+  test('is not singled out where all have the same error', () => {
+    const errorsArcmin = Object.fromEntries(FIVE_STAR_IDS.map(starId => [starId, 6]));
+
+    expect(listSuspectIds(observeStars(FIVE_STAR_IDS, errorsArcmin)).length).toBeGreaterThan(1);
+  });
+
   test('cannot be told from the others among three', () => {
     const starIds = FIVE_STAR_IDS.slice(0, 3);
 
@@ -192,6 +210,39 @@ describe('the sight log', () => {
     expect(upsertSight(log, sight, null).motion).toEqual(expectedMotion);
   });
 
+  test.each([
+    [5, motion],
+    [720, null],
+  ])(
+    'without a sight %d minutes after the rest has the motion %j',
+    (minuteCount, expectedMotion) => {
+      const sights = [...log.sights, { id: 'second', timeMs: minuteCount * MINUTE_MS }];
+
+      expect(removeSights({ sights, motion }, ['second']).motion).toEqual(expectedMotion);
+    },
+  );
+
+  test('fits in one stored value when full', () => {
+    const longNumber = -100 / 3;
+    const sight = {
+      id: 'x'.repeat(21),
+      bodyId: 'rigil-kentaurus',
+      timeMs: TWILIGHT_MS,
+      position: { lat: longNumber, lon: longNumber },
+      reading: {
+        sextantAltitudeDeg: longNumber,
+        indexErrorArcmin: longNumber,
+        eyeHeightM: longNumber,
+        limb: 'lower',
+        atmosphere: { temperatureC: longNumber, pressureHpa: longNumber },
+      },
+      meridianBearing: 'south',
+      isExcluded: false,
+    };
+
+    expect(JSON.stringify(sight).length * MAX_SIGHT_COUNT).toBeLessThan(MAX_VALUE_BYTES);
+  });
+
   test('keeps the morning’s stars out of the evening’s round', () => {
     const evening = { id: 'second', timeMs: 12 * HOUR_MS };
 
@@ -203,6 +254,12 @@ test('the ship’s fix is run back to the time of a sight', () => {
   const fix = { ...SHIP, timeMs: HOUR_MS, cogDeg: 0, sogKn: 30, isSuspect: false };
 
   expect(estimatePositionAt(fix, 0).lat).toBeCloseTo(24);
+});
+
+test('the ship’s present motion does not apply to yesterday’s sight', () => {
+  const fix = { ...SHIP, timeMs: 24 * HOUR_MS, cogDeg: 0, sogKn: 30, isSuspect: false };
+
+  expect(getFixMotion(fix, 0)).toBeNull();
 });
 
 test.each([

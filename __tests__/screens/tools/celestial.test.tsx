@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { portCatalog } from '../../../src/catalog/ports';
+import { MAX_SIGHT_COUNT } from '../../../src/domain/celestial/fix/sightLog';
 import { chooseManualPosition } from '../../../src/store/position/positionChoiceSlice';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
+import sightLogFixture from '../../fixtures/storage/sightLog.v1.json';
 import { advanceTime, launchApp, openTab, pressButton, pressRadio } from '../../support/app';
+import { createStorage } from '../../support/storage';
 
 const GULF_OF_OMAN = { lat: 24 + 40 / 60, lon: 58 + 20 / 60 };
 const SUN_SIGHT = {
@@ -218,6 +221,46 @@ describe('sight reduction', () => {
     expect(screen.getByText(/^Ho /)).toHaveTextContent('Ho 31°55.4′');
   });
 
+  test.each([
+    [{}, /^Intercepts from DR 24°40.0′N/],
+    [
+      { 'DR position at the time of the sight': '24 45 N 58 20 E' },
+      /^Intercepts from DR 24°45.0′N/,
+    ],
+  ])('a correction of %j ignores the present position', async (changes, expectedText) => {
+    const store = await openSightForm();
+    fillFields(SUN_SIGHT);
+    await plotAndOpenWorking();
+    act(() => store.dispatch(chooseManualPosition(getPortPosition('dover'))));
+
+    await pressButton('Correct');
+    fillFields(changes);
+    await pressButton('Plot the sight');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a full log accepts a sight only after the user deletes some', async () => {
+    const [sight] = sightLogFixture.sightLog.data.sights;
+    const sights = Array.from({ length: MAX_SIGHT_COUNT }, (_, index) => ({
+      ...sight,
+      id: String(index),
+      timeMs: Date.UTC(2020, 0, index),
+    }));
+    await launchApp({
+      storage: createStorage({ sightLog: { version: 1, data: { sights, motion: null } } }),
+    });
+    await openTab('Tools');
+    await pressButton('Star sights');
+    await pressButton('Add a sight');
+    expect(screen.getByText('The sight log is full')).toBeOnTheScreen();
+
+    await pressButton('Delete the oldest 100 sights');
+    await pressButton('Delete');
+
+    expect(screen.getByLabelText('Degrees')).toBeOnTheScreen();
+  });
+
   test('deletes a sight', async () => {
     await openSightForm();
     fillFields(SUN_SIGHT);
@@ -259,6 +302,16 @@ test('the variation comes from the magnetic model, and can return to it', async 
   await pressButton('Use the model');
 
   expect(screen.getByLabelText('Variation')).toHaveDisplayValue(/^[12]\.\d$/);
+});
+
+test('a typed variation keeps its side where the model changes sign', async () => {
+  const store = await openTool('Compass error');
+  await pressRadio('Magnetic');
+  fillFields({ Variation: '2' });
+
+  act(() => store.dispatch(chooseManualPosition({ lat: -34, lon: 18 })));
+
+  expect(screen.getByRole('radio', { name: 'East' })).toBeChecked();
 });
 
 test('the compass form says when the magnetic model has expired', async () => {

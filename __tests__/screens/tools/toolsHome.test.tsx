@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
+import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { launchArmedApp, receiveFixes } from '../../support/anchorScreen';
 import { launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { importFile } from '../../support/passages';
@@ -7,9 +8,10 @@ import { pressText } from '../../support/tides';
 import { createWeatherServices } from '../../support/weather';
 
 async function openToolsAt(position, serviceOverrides = {}) {
-  const { services } = await launchApp(serviceOverrides);
+  const { services, store } = await launchApp(serviceOverrides);
   await openTab('Tools');
   await act(async () => services.location.emitFix(position));
+  return store;
 }
 
 test('the purpose notice stays dismissed after a restart', async () => {
@@ -44,6 +46,14 @@ test("tomorrow's high water says so, and opens on its date", async () => {
   await pressButton('Tides');
 
   expect(screen.getByText('20 Feb 2027 · 08:27 UTC+4')).toBeOnTheScreen();
+});
+
+test('the sunset is in the zone chosen in Sun & Moon', async () => {
+  const store = await openToolsAt({ lat: 25.27, lon: 55.3 });
+
+  act(() => store.dispatch(updatePreferences({ skyOffsetMinutes: 180 })));
+
+  expect(getTileText('Sun & Moon')).toBe('16:45. Sunset · UTC+3');
 });
 
 test('in mid-ocean, there is no high water, and times are zone time', async () => {

@@ -75,6 +75,10 @@ describe('export', () => {
     expect(Object.keys(values)).toContainEqual(expect.stringMatching(/^attemptArchive\//));
   });
 
+  test.each(['sightLog', 'ownStations'])('holds %s, which the user typed', async key => {
+    expect(JSON.parse(await exportFixtures()).values).toHaveProperty(key);
+  });
+
   test('omits the secret of a challenge', async () => {
     expect(await exportFixtures()).not.toContain(
       ALL_VALUES.savedChallenge.data.membership.playerId,
@@ -292,6 +296,7 @@ describe('a refused file changes nothing', () => {
       }),
       'corrupt',
     ],
+    ['a sight of an unknown body', replaceText('"bodyId":"sun"', '"bodyId":"x"'), 'corrupt'],
     ['an unknown oral card', replaceText('"lights-001"', '"lights-999"'), 'corrupt'],
     ['a passage under another id', replaceText('"passages/', '"passages/x'), 'corrupt'],
     ['one newer value', editFile(file => (file.values.streak.version = 99)), 'newer_version'],

@@ -27,6 +27,8 @@ interface BearingScaleProps {
   minFontSize?: number;
   /** The bearing drawn straight up. */
   upBearingDeg?: number;
+  /** With false, 000, 090, 180 and 270 are left for the caller to label. */
+  hasCardinalLabels?: boolean;
 }
 
 function listBearings(stepDeg: number): number[] {
@@ -46,6 +48,7 @@ export const BearingScale = memo(function BearingScale({
   labelStepDeg = 90,
   minFontSize = 0,
   upBearingDeg = 0,
+  hasCardinalLabels = true,
 }: BearingScaleProps) {
   const fontSize = Math.max(minFontSize, LABEL_FONT_SIZE * useTextScale());
   const getPoint = (offset: number, bearingDeg: number) =>
@@ -56,10 +59,13 @@ export const BearingScale = memo(function BearingScale({
     const end = getPoint(length, bearingDeg);
     return `M${start.x.toFixed(1)} ${start.y.toFixed(1)}L${end.x.toFixed(1)} ${end.y.toFixed(1)}`;
   });
+  const labelBearingsDeg = listBearings(labelStepDeg).filter(
+    bearingDeg => hasCardinalLabels || bearingDeg % 90 !== 0,
+  );
   return (
     <G>
       <Path d={tickPaths.join('')} stroke={color} strokeOpacity={0.7} />
-      {listBearings(labelStepDeg).map(bearingDeg => {
+      {labelBearingsDeg.map(bearingDeg => {
         const { x, y } = getPoint(LABEL_OFFSET, bearingDeg);
         return (
           <Text

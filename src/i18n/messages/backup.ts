@@ -3,13 +3,14 @@ import { defineMessages } from '../defineMessages';
 export const backupMessages = defineMessages({
   en: {
     export: 'Export a backup',
-    exportSubtitle: 'One file with your progress, bookmarks, passages and settings',
+    exportSubtitle:
+      'One file with your progress, bookmarks, passages, sights, VHF stations and settings',
     restore: 'Restore from a backup',
     restoreSubtitle: 'From this phone or another',
     working: 'Working',
     confirmTitle: 'Replace the data on this phone?',
     confirmMessage:
-      'This backup was made on {{date}} at {{time}}. It replaces your progress, bookmarks, passages and settings, and that cannot be undone.',
+      'This backup was made on {{date}} at {{time}}. It replaces your progress, bookmarks, passages, sights, VHF stations and settings, and that cannot be undone.',
     confirm: 'Replace my data',
     restored: 'Your backup has been restored',
     notExported: 'No backup was made',
@@ -34,13 +35,13 @@ export const backupMessages = defineMessages({
   },
   ar: {
     export: 'تصدير نسخة احتياطية',
-    exportSubtitle: 'ملف واحد فيه تقدّمك ومحفوظاتك ورحلاتك وإعداداتك',
+    exportSubtitle: 'ملف واحد فيه تقدّمك ومحفوظاتك ورحلاتك وأرصادك ومحطاتك اللاسلكية وإعداداتك',
     restore: 'الاستعادة من نسخة احتياطية',
     restoreSubtitle: 'من هذا الهاتف أو من هاتف آخر',
     working: 'جارٍ التنفيذ',
     confirmTitle: 'هل تريد استبدال بيانات هذا الهاتف؟',
     confirmMessage:
-      'أُنشئت هذه النسخة في {{date}} الساعة {{time}}. ستحلّ محل تقدّمك ومحفوظاتك ورحلاتك وإعداداتك، ولا يمكن التراجع عن ذلك.',
+      'أُنشئت هذه النسخة في {{date}} الساعة {{time}}. ستحلّ محل تقدّمك ومحفوظاتك ورحلاتك وأرصادك ومحطاتك اللاسلكية وإعداداتك، ولا يمكن التراجع عن ذلك.',
     confirm: 'استبدل بياناتي',
     restored: 'تمت استعادة نسختك الاحتياطية',
     notExported: 'لم تُنشأ نسخة احتياطية',

@@ -3,6 +3,7 @@ import { oralSummaryCatalog } from '../../catalog/orals';
 import { examFormatCatalog, questionSummaryCatalog } from '../../catalog/questions';
 import { ruleHeadingCatalog } from '../../catalog/rules';
 import { CHOICE_CATALOGS } from '../../catalog/signalsTest';
+import { isKnownBodyId } from '../../catalog/stars';
 import type { OralSession } from '../../domain/oral/oralSession';
 import type { Quiz, QuizConfig } from '../../domain/quiz/quiz';
 import { splitAnswer, type SignalsTest } from '../../domain/signalsTest/signalsTest';
@@ -59,6 +60,7 @@ export function hasValidReferences(slices: Partial<RootState>): boolean {
     Object.values(quizzes).every(isKnownQuiz) &&
     sessions.every(session => isKnownConfig(session.config)) &&
     Object.values(slices.signalsTests ?? {}).every(isKnownSignalsTest) &&
+    (slices.sightLog?.sights ?? []).every(({ bodyId }) => isKnownBodyId(bodyId)) &&
     (!oral || [...Object.values(oral.sessions), ...oral.reports].every(isKnownOral))
   );
 }

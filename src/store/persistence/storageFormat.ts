@@ -14,6 +14,8 @@ export type DataKind =
   | 'progress'
   | 'bookmarks'
   | 'passages'
+  | 'sights'
+  | 'stations'
   | 'classes'
   | 'drafts'
   | 'anchorWatch'

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
+  removeSights,
   sightLogSchema,
   upsertSight,
   type SightLog,
@@ -20,9 +21,7 @@ export const sightLogSlice = createSlice({
       const sight = log.sights.find(({ id }) => id === payload.id);
       if (sight) sight.isExcluded = payload.isExcluded;
     },
-    deleteSights(log, { payload: ids }: PayloadAction<string[]>) {
-      log.sights = log.sights.filter(({ id }) => !ids.includes(id));
-    },
+    deleteSights: (log, { payload: ids }: PayloadAction<string[]>) => removeSights(log, ids),
     setSightMotion(log, action: PayloadAction<Motion>) {
       log.motion = action.payload;
     },
@@ -33,7 +32,7 @@ export const { saveSight, setSightExcluded, deleteSights, setSightMotion } = sig
 
 export const sightLogFormat: StorageFormat = {
   sliceName: sightLogSlice.name,
-  dataKind: 'navigation',
+  dataKind: 'sights',
   layout: 'single',
   version: 1,
   schema: sightLogSchema,

@@ -20,7 +20,7 @@ export const { saveOwnStation, deleteOwnStation } = ownStationsSlice.actions;
 
 export const ownStationsFormat: StorageFormat = {
   sliceName: ownStationsSlice.name,
-  dataKind: 'bookmarks',
+  dataKind: 'stations',
   layout: 'single',
   version: 1,
   schema: z.array(ownStationSchema),

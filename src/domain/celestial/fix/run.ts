@@ -17,16 +17,15 @@ export function runPosition(position: Position, motion: Motion, elapsedMs: numbe
   return computeRhumbDestination(position, courseDeg, distanceNm);
 }
 
-/** Returns null unless `fix` is trusted and states its motion. */
-export function getFixMotion(fix: OwnFix | null): Motion | null {
+/** Returns null unless `fix` is trusted, states its motion and is within `MAX_RUN_MS` of `timeMs`. */
+export function getFixMotion(fix: OwnFix | null, timeMs: number): Motion | null {
   if (!fix || fix.isSuspect || fix.sogKn === null) return null;
+  if (Math.abs(timeMs - fix.timeMs) > MAX_RUN_MS) return null;
   if (fix.sogKn < MAX_STOPPED_SPEED_KN) return STOPPED;
   return fix.cogDeg === null ? null : { courseDeg: fix.cogDeg, speedKn: fix.sogKn };
 }
 
 /** Runs the ship's present `fix` back to `timeMs`, because a sight is typed after it is taken. */
 export function estimatePositionAt(fix: OwnFix, timeMs: number): Position {
-  const elapsedMs = timeMs - fix.timeMs;
-  const motion = Math.abs(elapsedMs) <= MAX_RUN_MS ? getFixMotion(fix) : null;
-  return runPosition(fix, motion ?? STOPPED, elapsedMs);
+  return runPosition(fix, getFixMotion(fix, timeMs) ?? STOPPED, timeMs - fix.timeMs);
 }

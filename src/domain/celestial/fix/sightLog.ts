@@ -5,7 +5,8 @@ import { HOUR_MS } from '../../time';
 import { sextantReadingSchema } from '../correctAltitude';
 import { MERIDIAN_BEARINGS } from '../meridianAltitude';
 
-export const MAX_SIGHT_COUNT = 100;
+/** At about 350 bytes a sight, a full log fits in one stored value. */
+export const MAX_SIGHT_COUNT = 1000;
 /** The longest run over which a sight or a fix is transferred. It covers Sun-run-noon. */
 export const MAX_RUN_MS = 6 * HOUR_MS;
 /** After a longer interval between sights, the stored course and speed may no longer hold. */
@@ -33,17 +34,29 @@ export const sightLogSchema = z.object({
 export type StoredSight = z.infer<typeof storedSightSchema>;
 export type SightLog = z.infer<typeof sightLogSchema>;
 
+/** Returns the log's motion if it still holds at the time of `sight`. */
+function getMotionAt(log: SightLog, sight: StoredSight | undefined): Motion | null {
+  const lastSight = log.sights.at(-1);
+  if (!lastSight || !sight) return null;
+  return Math.abs(sight.timeMs - lastSight.timeMs) <= MAX_MOTION_AGE_MS ? log.motion : null;
+}
+
+export function isSightLogFull({ sights }: SightLog): boolean {
+  return sights.length >= MAX_SIGHT_COUNT;
+}
+
 /** Appends `sight`, or replaces the one with its id. `ownMotion` is the ship's, if it is known. */
 export function upsertSight(log: SightLog, sight: StoredSight, ownMotion: Motion | null): SightLog {
   if (log.sights.some(({ id }) => id === sight.id)) {
     return { ...log, sights: log.sights.map(item => (item.id === sight.id ? sight : item)) };
   }
-  const previous = log.sights.at(-1);
-  const isMotionCurrent = previous && Math.abs(sight.timeMs - previous.timeMs) <= MAX_MOTION_AGE_MS;
-  return {
-    sights: [...log.sights, sight].slice(-MAX_SIGHT_COUNT),
-    motion: isMotionCurrent ? (log.motion ?? ownMotion) : ownMotion,
-  };
+  return { sights: [...log.sights, sight], motion: getMotionAt(log, sight) ?? ownMotion };
+}
+
+/** An earlier round that becomes current does not inherit the motion of the removed one. */
+export function removeSights(log: SightLog, sightIds: readonly string[]): SightLog {
+  const sights = log.sights.filter(({ id }) => !sightIds.includes(id));
+  return { sights, motion: getMotionAt(log, sights.at(-1)) };
 }
 
 /** The current round is the sights within `MAX_RUN_MS` of the one entered last. Both are sorted by time. */

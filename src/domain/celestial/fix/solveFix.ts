@@ -38,6 +38,11 @@ export function hasUsableCut(lines: readonly PositionLine[]): boolean {
   );
 }
 
+/** Returns the ratio of the lines' observed variance to their assumed one, and at least 1. */
+function computeVarianceFactor(chiSquare: number, lineCount: number): number {
+  return Math.max(1, chiSquare / Math.max(1, lineCount - 2));
+}
+
 /** Solves the weighted normal equations of the lines as they are at `position`. */
 function solveLinearStep(constraints: readonly FixConstraint[], position: Position) {
   const rows = constraints.map(({ computeLine, standardErrorNm }) => {
@@ -79,7 +84,7 @@ export function solveFix(
     const { eastNm, northNm, chiSquare, minEigenvalue } = solveLinearStep(constraints, position);
     const stepNm = Math.hypot(eastNm, northNm);
     if (stepNm < CONVERGENCE_NM) {
-      const varianceFactor = Math.max(1, chiSquare / Math.max(1, constraints.length - 2));
+      const varianceFactor = computeVarianceFactor(chiSquare, constraints.length);
       return { position, chiSquare, accuracyNm: 2 * Math.sqrt(varianceFactor / minEigenvalue) };
     }
     const bearingDeg = toDegrees(Math.atan2(eastNm, northNm));
@@ -104,7 +109,9 @@ export function findSuspects<Constraint extends FixConstraint>(
   }));
   const minChiSquare = Math.min(...trials.map(trial => trial.chiSquare));
   if (computeChiSquare(constraints) <= minChiSquare + DISAGREEMENT_CHI_SQUARE) return [];
+  // If the remaining lines scatter too, as with a wrong index error, no single line is at fault.
+  const varianceFactor = computeVarianceFactor(minChiSquare, constraints.length - 1);
   return trials
-    .filter(trial => trial.chiSquare <= minChiSquare + AMBIGUITY_CHI_SQUARE)
+    .filter(trial => trial.chiSquare <= minChiSquare + AMBIGUITY_CHI_SQUARE * varianceFactor)
     .map(trial => trial.constraint);
 }

@@ -10,6 +10,7 @@ import { toRadians } from '../../../../domain/geodesy/angles';
 import type { Position } from '../../../../domain/geodesy/position';
 import type { LocalOutlook } from '../../../../domain/tides/localOutlook';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useAppSelector } from '../../../../hooks/useStore';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
@@ -72,14 +73,15 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
   const navigation = useAppNavigation();
   const backgroundColor = SKY_COLORS[useTheme().name].astronomical;
   const formatEventReading = useEventReading(nowMs);
+  const zone = useAppSelector(state => state.preferences.skyOffsetMinutes) ?? outlook?.zone ?? 0;
   const sky = useMemo(() => {
     if (!outlook || !position) return undefined;
-    const day = getClockDateBounds(getClockDate(nowMs, outlook.zone), outlook.zone);
+    const day = getClockDateBounds(getClockDate(nowMs, zone), zone);
     return {
       ...computeSkyOutline(position, day),
       dayFraction: (nowMs - day.startMs) / (day.endMs - day.startMs),
     };
-  }, [outlook, position, nowMs]);
+  }, [outlook, position, nowMs, zone]);
 
   const renderStrip = (width: number) => (
     <>
@@ -105,9 +107,7 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
       title={t('tool.SunAndMoon')}
       reading={
         outlook?.sunEvent &&
-        formatEventReading(outlook.sunEvent.timeMs, outlook.zone, [
-          t(`sun.${outlook.sunEvent.kind}`),
-        ])
+        formatEventReading(outlook.sunEvent.timeMs, zone, [t(`sun.${outlook.sunEvent.kind}`)])
       }
       purpose={t('purpose.SunAndMoon')}
       renderStrip={renderStrip}

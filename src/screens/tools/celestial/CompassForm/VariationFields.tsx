@@ -36,6 +36,13 @@ export function VariationFields({
 }: ReturnType<typeof useVariationForm>) {
   const { t } = useTranslation('sights');
   const hasModel = modelDeg !== null;
+
+  /** Also stores the side shown, or it would flip with the model's under the typed `angleText`. */
+  function enterAngle(angleText: string) {
+    form.setText('variationDeg', angleText);
+    form.setText('variationSide', form.texts.variationSide);
+  }
+
   return (
     <>
       {!isModelValid && (
@@ -55,6 +62,7 @@ export function VariationFields({
           ) : undefined
         }
         {...form.getFieldProps('variationDeg')}
+        onChangeText={enterAngle}
       />
       <Segments
         label={t('variationSide')}

@@ -10,6 +10,7 @@ import { QuantityField } from '../../../../components/fields/QuantityField';
 import { getBodyId, hasDisc } from '../../../../domain/celestial/body';
 import { LIMBS, type SextantReading } from '../../../../domain/celestial/correctAltitude';
 import { getFixMotion } from '../../../../domain/celestial/fix/run';
+import { isSightLogFull } from '../../../../domain/celestial/fix/sightLog';
 import { MERIDIAN_BEARINGS } from '../../../../domain/celestial/meridianAltitude';
 import type { Observation } from '../../../../domain/celestial/observation';
 import {
@@ -26,6 +27,7 @@ import { saveSight } from '../../../../store/sights/sightLogSlice';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { ObservationForm } from '../shared/ObservationForm';
+import { FullLogPage } from './FullLogPage';
 import { useSightForms } from './useSightForms';
 
 /** With `sightId`, the form corrects that stored sight. */
@@ -34,9 +36,8 @@ export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string }
   const { isRtl } = useLanguage();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const editedSight = useAppSelector(state =>
-    state.sightLog.sights.find(({ id }) => id === route.params?.sightId),
-  );
+  const log = useAppSelector(state => state.sightLog);
+  const editedSight = log.sights.find(({ id }) => id === route.params?.sightId);
   const { observationState, altitudeForm, conditionsForm, resetForms } = useSightForms(editedSight);
   const { body, chosenPosition } = observationState;
   const isPolaris = getBodyId(body) === POLARIS_ID;
@@ -52,11 +53,14 @@ export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string }
       meridianBearing: isMeridian ? altitudeForm.results.meridianBearing.value : null,
       isExcluded: false,
     };
-    const ownMotion = chosenPosition.source === 'gps' ? getFixMotion(chosenPosition.fix) : null;
+    const ownMotion =
+      chosenPosition.source === 'gps' ? getFixMotion(chosenPosition.fix, timeMs) : null;
     dispatch(saveSight({ sight, ownMotion }));
     resetForms();
     navigation.goBack();
   }
+
+  if (!editedSight && isSightLogFull(log)) return <FullLogPage sights={log.sights} />;
 
   return (
     <ObservationForm

@@ -1,25 +1,32 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { getCelestialBody, starCatalog } from '../../../../catalog/stars';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
+import { usePane } from '../../../../components/frame/pane';
 import { reduceRound } from '../../../../domain/celestial/fix/reduceRound';
 import { STOPPED } from '../../../../domain/celestial/fix/run';
 import { splitCurrentRound, type SightLog } from '../../../../domain/celestial/fix/sightLog';
 import { planSights } from '../../../../domain/celestial/planning/planSights';
-import { MINUTE_MS } from '../../../../domain/time';
-import { useNowMs } from '../../../../hooks/useNowMs';
 import { useChosenPosition } from '../../../../hooks/usePosition';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { PositionChooser } from '../../../shared/position/PositionChooser';
+import { useMinuteMs } from '../../shared/useMinuteMs';
 import { useSkyView } from '../shared/useSkyView';
 import { ZoneRow } from '../shared/ZoneRow';
 import { FixActions } from './log/FixActions';
 import { FixSummary } from './log/FixSummary';
 import { RoundReport } from './log/RoundReport';
 import { TwilightSky } from './sky/TwilightSky';
+
+/** The sheet's handle and footer. */
+const SHEET_CONTROLS_HEIGHT = 95;
+/** `FixSummary` in Arabic, at 100% text. */
+const SUMMARY_HEIGHT = 95;
 
 function reduceLog({ sights, motion }: SightLog) {
   const { currentSights, otherSights } = splitCurrentRound(sights);
@@ -32,6 +39,13 @@ function reduceLog({ sights, motion }: SightLog) {
     currentSights,
     otherSights,
   };
+}
+
+/** Returns the share of the screen at which the resting sheet shows all of `FixSummary`. */
+function useSummaryFraction(): number {
+  const sheetHeight =
+    SHEET_CONTROLS_HEIGHT + SUMMARY_HEIGHT * useTextScale() + usePane().insets.bottom;
+  return sheetHeight / useWindowDimensions().height;
 }
 
 /** Raises the sheet to show the plot whenever `sightCount` grows. */
@@ -49,7 +63,8 @@ export function SightsScreen() {
   const { t } = useTranslation('starFix');
   const chosenPosition = useChosenPosition();
   const { position, zone, isPort } = useSkyView(chosenPosition);
-  const nowMs = Math.floor(useNowMs(MINUTE_MS) / MINUTE_MS) * MINUTE_MS;
+  const nowMs = useMinuteMs();
+  const summaryFraction = useSummaryFraction();
   const log = useAppSelector(state => state.sightLog);
   const sheetRef = useSheetRaisedOnGrowth(log.sights.length);
   const plan = useMemo(
@@ -67,7 +82,7 @@ export function SightsScreen() {
     <InstrumentScreen
       title={t('title')}
       sheetRef={sheetRef}
-      restingFraction={plan ? 0.24 : 0.6}
+      restingFraction={plan ? summaryFraction : 0.6}
       renderPicture={area => (
         <TwilightSky area={area} plan={plan} sights={currentSights} {...view} />
       )}

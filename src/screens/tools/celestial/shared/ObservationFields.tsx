@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
+import { PositionField } from '../../../../components/fields/PositionField';
 import { ValidatedField } from '../../../../components/fields/ValidatedField';
 import {
   formatUtDate,
@@ -10,20 +12,21 @@ import {
 import { formatClockTime } from '../../../../domain/clockZone';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
 import { PositionChooser } from '../../../shared/position/PositionChooser';
+import { useCoarsePosition } from '../../shared/useCoarsePosition';
 import { BodyRow } from './BodyRow';
 import { UnsupportedDateNotice } from './UnsupportedDateNotice';
 import type { ObservationFormState } from './useObservationForm';
-import { useSkyView } from './useSkyView';
 
 /** The position, body, date and time of an observation. */
 export function ObservationFields({
   form,
+  drForm,
   chosenPosition,
   observation,
   nowMs,
 }: ObservationFormState) {
   const { t } = useTranslation(['sights', 'celestial']);
-  const { position } = useSkyView(chosenPosition);
+  const position = useCoarsePosition(drForm?.values?.position ?? chosenPosition.position);
   const todayDate = formatUtDate(nowMs);
   const isDatePicked = form.texts.datePickedOn === todayDate;
   const date = isDatePicked || form.texts.time !== '' ? form.texts.date : todayDate;
@@ -46,17 +49,36 @@ export function ObservationFields({
     form.setText('time', formatClockTime(timeMs, 0, 'seconds'));
   }
 
+  const bodyRow = (
+    <BodyRow
+      position={position}
+      timeMs={observation?.timeMs ?? nowMs}
+      {...form.getChoiceProps('bodyId')}
+    />
+  );
+  const dateRow = <DateTimeRow mode="date" label={t('date')} value={date} onChange={pickDate} />;
+
   return (
     <>
-      <PositionChooser {...chosenPosition}>
-        <BodyRow
-          position={position}
-          timeMs={observation?.timeMs ?? nowMs}
-          {...form.getChoiceProps('bodyId')}
-        />
-        <DateTimeRow mode="date" label={t('date')} value={date} onChange={pickDate} />
-      </PositionChooser>
-      {form.isSubmitted && !chosenPosition.position && (
+      {drForm ? (
+        <>
+          <PositionField
+            label={t('drPosition')}
+            {...drForm.getFieldProps('position')}
+            isSubmitted={form.isSubmitted}
+          />
+          <ListGroup>
+            {bodyRow}
+            {dateRow}
+          </ListGroup>
+        </>
+      ) : (
+        <PositionChooser {...chosenPosition}>
+          {bodyRow}
+          {dateRow}
+        </PositionChooser>
+      )}
+      {form.isSubmitted && !drForm && !chosenPosition.position && (
         <Notice tone="danger" title={t('celestial:noPosition')} />
       )}
       {!isDateSupported(date) && <UnsupportedDateNotice />}

@@ -4,31 +4,22 @@ import { View } from 'react-native';
 import { getCelestialBody } from '../../../../../catalog/stars';
 import { AppText } from '../../../../../components/common/AppText';
 import { Button } from '../../../../../components/common/Button';
-import { Disclosure } from '../../../../../components/common/Disclosure';
-import { ListGroup } from '../../../../../components/common/ListGroup';
-import { ListRow } from '../../../../../components/common/ListRow';
 import { Notice } from '../../../../../components/common/Notice';
 import { isFixRecent, type ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
-import {
-  MAX_RUN_MS,
-  MAX_SIGHT_COUNT,
-  type StoredSight,
-} from '../../../../../domain/celestial/fix/sightLog';
-import { formatClockTime, getClockDate, type ClockZone } from '../../../../../domain/clockZone';
+import { MAX_RUN_MS, type StoredSight } from '../../../../../domain/celestial/fix/sightLog';
+import type { ClockZone } from '../../../../../domain/clockZone';
 import { formatPosition } from '../../../../../domain/geodesy/formatPosition';
 import type { Position } from '../../../../../domain/geodesy/position';
 import type { Motion } from '../../../../../domain/location/deadReckoning';
 import { HOUR_MS } from '../../../../../domain/time';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../../hooks/useStore';
-import { formatDate } from '../../../../../i18n/formatDate';
-import { useLanguage } from '../../../../../i18n/useLanguage';
 import { setSightExcluded } from '../../../../../store/sights/sightLogSlice';
 import { DeleteSightsButton } from '../../shared/DeleteSightsButton';
-import { useBodyName } from '../../shared/useBodyName';
 import { FixPlot } from '../plot/FixPlot';
 import { useBodyColor } from '../useBodyColor';
 import { MotionRow } from './MotionRow';
+import { OtherSights } from './OtherSights';
 import { SightRow } from './SightRow';
 import { useRoundWarning } from './useRoundWarning';
 
@@ -44,10 +35,8 @@ interface RoundReportProps {
 export const RoundReport = memo(function RoundReport(props: RoundReportProps) {
   const { round, motion, otherSights, zone, nowMs, coloredBodyIds } = props;
   const { t } = useTranslation('starFix');
-  const { language } = useLanguage();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const getBodyName = useBodyName();
   const getBodyColor = useBodyColor(coloredBodyIds);
   const warning = useRoundWarning(round, zone);
   const suspectId = warning?.suspectId;
@@ -93,24 +82,11 @@ export const RoundReport = memo(function RoundReport(props: RoundReportProps) {
         <Notice title={t('useFix.tooOld', { hourCount: MAX_RUN_MS / HOUR_MS })} />
       )}
       {otherSights.length > 0 && (
-        <ListGroup>
-          <Disclosure
-            title={t('otherSights')}
-            subtitle={t('otherSightsHint', { maxCount: MAX_SIGHT_COUNT })}
-          >
-            {[...otherSights].reverse().map(sight => (
-              <ListRow
-                key={sight.id}
-                title={getBodyName(getCelestialBody(sight.bodyId))}
-                subtitle={t('takenAt', {
-                  date: formatDate(getClockDate(sight.timeMs, zone), 'date', language),
-                  time: formatClockTime(sight.timeMs, zone, 'seconds'),
-                })}
-                onPress={() => openWorking(sight, sight.position)}
-              />
-            ))}
-          </Disclosure>
-        </ListGroup>
+        <OtherSights
+          sights={otherSights}
+          zone={zone}
+          onOpen={sight => openWorking(sight, sight.position)}
+        />
       )}
       <DeleteSightsButton label={t('delete.all')} sightIds={allSights.map(({ id }) => id)} />
     </>

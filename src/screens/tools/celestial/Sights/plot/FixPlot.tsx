@@ -13,7 +13,7 @@ import { useTheme } from '../../../../../styles/theme';
 import { buildSegmentPath } from '../../shared/AzimuthRose';
 import { useBodyName } from '../../shared/useBodyName';
 import { useBodyColor } from '../useBodyColor';
-import { CALLOUT_SIZE, placePlotLabels } from './placePlotLabels';
+import { CALLOUT_SIZE, layOutPlotLabels } from './layOutPlotLabels';
 import {
   createPlottingSheet,
   SHEET_HEIGHT,
@@ -68,7 +68,7 @@ export function FixPlot({ round, coloredBodyIds }: FixPlotProps) {
       text: getBodyName(observation.body),
       color: getBodyColor(observation.body),
     }));
-  const { calloutCenter, drLabelCenter, lineLabels } = placePlotLabels(lines, drPoint, fixPoint);
+  const { calloutCenter, drLabelCenter, lineLabels } = layOutPlotLabels(lines, drPoint, fixPoint);
   const offsetTexts = round.fix && {
     distance: distanceUnits.formatText(computeDistanceNm(round.drPosition, round.fix.position), 1),
     bearing: formatBearing(computeBearingDeg(round.drPosition, round.fix.position)),

@@ -16,9 +16,11 @@ import { buildSegmentPath } from '../../shared/AzimuthRose';
 import { BodyMarker, buildDotPath, STAR_PATH } from '../../shared/BodyMarker';
 import { useBodyName } from '../../shared/useBodyName';
 import { useBodyColor } from '../useBodyColor';
-import { placeDomeLabels, type DomeLabel } from './placeDomeLabels';
+import { isMarkerCovered, layOutDomeLabels, type DomeLabel } from './layOutDomeLabels';
 
 const SCALE_MARGIN = 30;
+const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
+const CARDINAL_LABEL_OFFSET = 19;
 const RING_ALTITUDES_DEG = [30, 60];
 const BEST_STAR_RADIUS = 12;
 /** Beyond this, the longest names do not fit beside their stars. */
@@ -90,7 +92,13 @@ function DomeGround({ center, radius, sun }: DomeGroundProps) {
         stroke={skyColors.label}
         strokeOpacity={0.14}
       />
-      <BearingScale center={center} radius={radius} color={colors.muted} labelStepDeg={30} />
+      <BearingScale
+        center={center}
+        radius={radius}
+        color={colors.muted}
+        labelStepDeg={30}
+        hasCardinalLabels={false}
+      />
     </G>
   );
 }
@@ -124,6 +132,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
       markerRadius: skyBody.body === 'moon' ? 7 : 2.6 - 0.55 * getMagnitude(skyBody.body),
     }));
   const moon = otherBodies.find(({ body }) => body === 'moon');
+  const nameCount = Math.floor((2 * radius) / DIAMETER_PER_NAME);
   const minorStyle = { fontSize: 11 * textScale, weight: 'regular', isOptional: true } as const;
   const labels: DomeLabel[] = [
     ...bestStars.map(({ body, ...point }) => ({
@@ -133,14 +142,12 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
       fontSize: 13 * textScale,
       markerRadius: BEST_STAR_RADIUS,
     })),
-    ...otherBodies
-      .slice(0, Math.floor((2 * radius) / DIAMETER_PER_NAME))
-      .map(({ body, ...marker }) => ({
-        ...marker,
-        ...minorStyle,
-        text: getBodyName(body),
-        color: colors.onSlate,
-      })),
+    ...otherBodies.map(({ body, ...marker }, index) => ({
+      ...marker,
+      ...minorStyle,
+      text: index < nameCount ? getBodyName(body) : '',
+      color: colors.onSlate,
+    })),
     ...bestStars
       .flatMap(star => sampleSpoke(center, star))
       .map(point => ({ ...point, ...minorStyle, text: '', color: colors.muted, markerRadius: 1 })),
@@ -152,24 +159,32 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
       markerRadius: 0,
     })),
   ];
+  const bodyLabels = layOutDomeLabels(labels, size / 2, radius);
+  const dots = otherBodies.filter(marker => !isMarkerCovered(marker, bodyLabels));
+  const cardinalLabels = CARDINAL_POINTS.map((cardinalPoint, index) => ({
+    ...getPolarPoint(center, radius + CARDINAL_LABEL_OFFSET, index * 90),
+    text: t(`cardinal.${cardinalPoint}`),
+    color: colors.onSlate,
+    fontSize: 13 * textScale,
+  }));
 
   return (
     <Diagram
       width={size}
       height={size}
       description={t('skyDescription', { time: formatClockTime(plan.timeMs, zone) })}
-      labels={placeDomeLabels(labels, size / 2, radius)}
+      labels={[...bodyLabels, ...cardinalLabels]}
       isTextSizeFixed
       style={[styles.dome, { width: size }]}
     >
       <DomeGround center={center} radius={radius} sun={plan.sun} />
       <Path
-        d={otherBodies.map(marker => buildDotPath(marker, 2.4 * marker.markerRadius)).join('')}
+        d={dots.map(marker => buildDotPath(marker, 2.4 * marker.markerRadius)).join('')}
         fill={skyColors.label}
         fillOpacity={0.09}
       />
       <Path
-        d={otherBodies.map(marker => buildDotPath(marker, marker.markerRadius)).join('')}
+        d={dots.map(marker => buildDotPath(marker, marker.markerRadius)).join('')}
         fill={skyColors.label}
       />
       {moon && <BodyMarker body="moon" center={moon} />}

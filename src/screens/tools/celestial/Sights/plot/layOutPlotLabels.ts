@@ -49,8 +49,8 @@ function listCalloutCenters({ x, y }: Point): Point[] {
   );
 }
 
-/** Places the fix's callout, "DR" and each line's name in turn, where each has the most room. */
-export function placePlotLabels(
+/** Positions the fix's callout, "DR" and each line's name in turn, where each has the most room. */
+export function layOutPlotLabels(
   lines: readonly PlottedLine[],
   drPoint: Point,
   fixPoint: Point | null,
@@ -95,7 +95,7 @@ export function placePlotLabels(
     return best.center;
   }
 
-  function placeLineLabel(line: PlottedLine): DiagramLabel {
+  function layOutLineLabel(line: PlottedLine): DiagramLabel {
     const { terminalPoint, azimuthDeg, text, color } = line;
     const rotationDeg = (normalizeBearing(azimuthDeg + 90) % 180) - 90;
     const moveAlongLine = (point: Point, distance: number) =>
@@ -127,6 +127,6 @@ export function placePlotLabels(
     ),
     lineLabels: lines
       .filter((line, index) => lines.findIndex(({ text }) => text === line.text) === index)
-      .map(placeLineLabel),
+      .map(layOutLineLabel),
   };
 }
