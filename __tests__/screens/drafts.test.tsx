@@ -27,8 +27,8 @@ async function openUnsavedPassage() {
 
 async function openSight() {
   await openTab('Tools');
-  await pressButton(/Sun & Moon/);
-  await pressButton('Sight');
+  await pressButton('Star sights');
+  await pressButton('Add a sight');
 }
 
 async function openPlotting() {

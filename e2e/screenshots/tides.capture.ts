@@ -1,5 +1,7 @@
 import { getShownText, pressButton } from '../app';
 import { test } from '../fixtures';
+import { importRoute } from '../passages';
+import { openRadarAboard } from '../radar';
 import { getTideCurve, openPort, openTools } from '../tides';
 import { captureScreen } from './captureScreen';
 
@@ -20,6 +22,26 @@ test('tools home', async ({ page }) => {
   await captureScreen(page, 'tools-no-position');
   await pressButton(page, 'Choose a port');
   await captureScreen(page, 'tools-port-picker');
+});
+
+test('live tiles', async ({ page }) => {
+  await openRadarAboard(page);
+  await page.evaluate(() => window.preview.services.network.setConnected(true));
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Voyage planner');
+  await importRoute(
+    page,
+    'To Fujairah.csv',
+    'Lat,Lon\n25.1,54.95\n26.55,56.3\n26.5,56.7\n25.2,56.5',
+  );
+  await page.locator('canvas').waitFor();
+  await pressButton(page, 'Back');
+  await getShownText(page, 'Unsaved changes').waitFor();
+  await captureScreen(page, 'passage-list-chart');
+  await pressButton(page, 'Back');
+  await getShownText(page, /^Force \d/).waitFor();
+  await pressButton(page, 'Understood');
+  await captureScreen(page, 'tools-live');
 });
 
 test('tide', async ({ page }) => {

@@ -6,6 +6,8 @@ export const WORLD_ZOOM = 5;
 export const WORLD_ZOOMS = [1, 3, WORLD_ZOOM];
 /** A tile at `WORLD_ZOOM` has either all of its descendants at this level or none. */
 export const DETAIL_ZOOM = 7;
+/** At this size on screen, a tile's simplification error is under 1.5 pixels. */
+const MAX_TILE_SIDE = 720;
 
 export interface Tile extends TileAddress {
   geometry: TileGeometry;
@@ -21,6 +23,11 @@ function findTiles(basemap: Basemap, addresses: TileAddress[]): Tile[] {
 export function isDescendantTile(address: TileAddress, ancestor: TileAddress): boolean {
   const depth = address.zoom - ancestor.zoom;
   return address.column >> depth === ancestor.column && address.row >> depth === ancestor.row;
+}
+
+/** `resolution` is in Mercator units per pixel. */
+export function computeMinZoom(resolution: number): number {
+  return -Math.log2(resolution * MAX_TILE_SIDE);
 }
 
 /** Covers `bounds`, without overlap, at the first level of at least `minZoom` or else the finest. */

@@ -27,12 +27,7 @@ export function TranslatedText({ text, isCode }: TranslatedTextProps) {
         <LanguageScope language="en" style={layout.fill}>
           <View accessible aria-label={text} style={styles.parts}>
             {parts.map((part, index) => (
-              <AppText
-                key={index}
-                selectable={!isCode}
-                variant="heading"
-                style={[layout.shrink, styles.part]}
-              >
+              <AppText key={index} selectable={!isCode} variant="heading" style={styles.part}>
                 {part}
               </AppText>
             ))}
@@ -52,6 +47,6 @@ export function TranslatedText({ text, isCode }: TranslatedTextProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  // Keeps consecutive dashes visibly separate.
-  part: { letterSpacing: 2 },
+  // The spacing keeps consecutive dashes visibly separate.
+  part: { maxWidth: '100%', letterSpacing: 2 },
 });

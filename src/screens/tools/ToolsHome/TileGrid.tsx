@@ -19,7 +19,7 @@ interface TileGridProps {
 
 /** Memoized, because the screen renders on each fix. */
 export const TileGrid = memo(function TileGrid({ position, weather, nowMs }: TileGridProps) {
-  // The first frame loads neither ports nor astronomy.
+  // The first frame loads no ports, astronomy or coastline.
   const isPastFirstFrame = useDeferredValue(true, false);
   const outlook = useMemo(
     () =>
@@ -35,7 +35,7 @@ export const TileGrid = memo(function TileGrid({ position, weather, nowMs }: Til
       <RadarTile />
       <AnchorTile />
       <PassageTile nowMs={nowMs} />
-      <WindTile weather={weather} />
+      <WindTile position={isPastFirstFrame ? position : null} weather={weather} />
     </Grid>
   );
 });

@@ -1,27 +1,31 @@
 import { useMemo } from 'react';
-import Svg, { Circle, G, Polyline, Rect } from 'react-native-svg';
+import { Circle, G, Polyline } from 'react-native-svg';
 import { Badge } from '../../../components/common/Badge';
-import { computeBounds, projectPolyline, type Point } from '../../../domain/map/mercator';
+import { getItemAt } from '../../../domain/arrays';
+import { projectPolyline } from '../../../domain/map/mercator';
+import { fitViewport, toScreenPoint } from '../../../domain/map/viewport';
 import type { Waypoint } from '../../../domain/passages/passage';
-import { RADIUS } from '../../../styles/metrics';
+import { MAP_PALETTES } from '../../../styles/mapColors';
 import { useTheme } from '../../../styles/theme';
+import { ChartThumbnail } from './ChartThumbnail';
 
 const SIZE = 64;
-const ROUTE_SIZE = 42;
-const END_RADIUS = 3.5;
+const ROUTE_PADDING = 10;
+const END_RADIUS = 3;
 const MAX_POINT_COUNT = 40;
 
-function fitPoints(waypoints: readonly Waypoint[]): Point[] {
+/** Returns null if `waypoints` is empty. */
+function fitRoute(waypoints: readonly Waypoint[], size: number) {
+  if (waypoints.length === 0) return null;
   const stride = Math.ceil(waypoints.length / MAX_POINT_COUNT);
-  const points = projectPolyline(
-    waypoints.filter((_, index) => index % stride === 0 || index === waypoints.length - 1),
+  const positions = waypoints.filter(
+    (_, index) => index % stride === 0 || index === waypoints.length - 1,
   );
-  const { left, top, right, bottom } = computeBounds(points);
-  const scale = ROUTE_SIZE / (Math.max(right - left, bottom - top) || 1);
-  return points.map(({ x, y }) => ({
-    x: SIZE / 2 + (x - (left + right) / 2) * scale,
-    y: SIZE / 2 + (y - (top + bottom) / 2) * scale,
-  }));
+  const viewport = fitViewport(positions, { width: size, height: size }, 0, ROUTE_PADDING);
+  return {
+    viewport,
+    points: projectPolyline(positions).map(point => toScreenPoint(viewport, point)),
+  };
 }
 
 interface RouteThumbnailProps {
@@ -29,16 +33,17 @@ interface RouteThumbnailProps {
   size?: number;
 }
 
-/** The route's outline, north up, from a ring to a dot. It decorates a row that has the facts. */
+/** The route on its chart, north up, from a ring to a dot. */
 export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) {
-  const { colors } = useTheme();
-  const points = useMemo(() => fitPoints(waypoints), [waypoints]);
-  const start = points[0];
-  const end = points.at(-1);
-  if (!start || !end) return <Badge icon="map-marker-path" size={size} />;
+  const { name: themeName, colors } = useTheme();
+  const { coastTint, water } = MAP_PALETTES[themeName];
+  const route = useMemo(() => fitRoute(waypoints, size), [waypoints, size]);
+  if (!route) return <Badge icon="map-marker-path" size={size} />;
+  const { viewport, points } = route;
+  const start = getItemAt(points, 0);
+  const end = getItemAt(points, points.length - 1);
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
-      <Rect width={SIZE} height={SIZE} rx={RADIUS.md} fill={colors.tint} />
+    <ChartThumbnail viewport={viewport} seaColor={coastTint ?? water}>
       <G stroke={colors.primary} strokeWidth={2} strokeLinejoin="round">
         <Polyline
           points={points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
@@ -47,6 +52,6 @@ export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) 
         <Circle cx={start.x} cy={start.y} r={END_RADIUS} fill={colors.page} />
         <Circle cx={end.x} cy={end.y} r={END_RADIUS} fill={colors.primary} />
       </G>
-    </Svg>
+    </ChartThumbnail>
   );
 }

@@ -5,7 +5,6 @@ import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
 import type { ColorName } from '../../../../styles/colors';
-import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 
@@ -57,9 +56,9 @@ export function LiveTile({
           {title}
           {subject && <TextSpan color="muted" weight="regular">{` · ${subject}`}</TextSpan>}
         </AppText>
-        <View style={[styles.reading, !reading && styles.idle]}>
+        <View style={styles.reading}>
           {reading && (
-            <AppText variant="heading" weight="bold" color={reading.color} style={layout.shrink}>
+            <AppText variant="heading" weight="bold" color={reading.color} style={styles.value}>
               {reading.value}
             </AppText>
           )}
@@ -84,8 +83,8 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
   },
-  idle: { justifyContent: 'flex-end' },
+  value: { flexGrow: 1, flexShrink: 1 },
   strip: { height: TILE_STRIP_HEIGHT },
 }));
