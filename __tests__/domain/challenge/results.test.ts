@@ -118,6 +118,11 @@ describe('the results CSV', () => {
     expect(parse(formatCsv({ players })).data[1][1]).toBe(expectedCell);
   });
 
+  test('counts only the questions that a late joiner was asked', () => {
+    const players = [{ rank: 1, nick: 'Omar', score: 1100, correctCount: 1 }];
+    expect(parse(formatCsv({ players })).data[1]).toEqual(['1', 'Omar', '1100', '1', '2']);
+  });
+
   test('names the figure of a question', () => {
     expect(parse(formatCsv({})).data[3]).toEqual([
       '1',

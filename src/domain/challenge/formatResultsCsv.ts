@@ -3,7 +3,7 @@ import { localizeCitation } from '../rules/localizeCitation';
 import type { StudyFigureReference } from '../studyFigure';
 import { formatCsv } from '../text/formatCsv';
 import type { ChallengeResults } from './challengeResults';
-import { markAnswers, type MarkedAnswer } from './classReport';
+import { markAnswers, scoreAnswers, type MarkedAnswer } from './classReport';
 
 const PLAYER_COLUMNS = ['rank', 'nickname', 'points', 'correct', 'questions'] as const;
 const QUESTION_COLUMNS = [
@@ -31,12 +31,17 @@ export function formatResultsCsv(
   { players, questions, answerSheets }: ChallengeResults,
   { language, getHeading, getMarkName, getFigureName }: CsvWording,
 ): string {
+  function countAskedQuestions(nick: string): number {
+    const sheet = answerSheets.find(candidate => candidate.nick === nick);
+    return sheet ? scoreAnswers(markAnswers(questions, sheet)).totalCount : questions.length;
+  }
+
   const playerRows = players.map(({ rank, nick, score, correctCount }) => [
     rank,
     nick,
     score,
     correctCount,
-    questions.length,
+    countAskedQuestions(nick),
   ]);
   const questionRows = questions.map((question, index) => [
     index + 1,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ParseResult } from '../parseResult';
 import type { QuestionSummary } from '../quiz/question';
 import { drawQuestions, questionSelectionSchema } from '../quiz/questionSelection';
 import type { RandomSource } from '../random';
@@ -18,6 +19,11 @@ export const savedQuestionSetSchema = questionSetSchema.extend({ name: z.string(
 
 export type QuestionSet = z.infer<typeof questionSetSchema>;
 export type SavedQuestionSet = z.infer<typeof savedQuestionSetSchema>;
+
+export function parseSetName(text: string): ParseResult<string, 'name_empty'> {
+  const name = text.trim();
+  return name === '' ? { ok: false, errorCode: 'name_empty' } : { ok: true, value: name };
+}
 
 /** Adds up to `questionCount` matching questions that are not yet in `set`. */
 export function addQuestions(

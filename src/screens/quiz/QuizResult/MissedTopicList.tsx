@@ -6,18 +6,13 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
-import {
-  CATEGORY_TOPICS,
-  CroppedTopicPicture,
-} from '../../../components/topics/CroppedTopicPicture';
 import { createRange } from '../../../domain/arrays';
 import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { RADIUS } from '../../../styles/metrics';
 import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
-import { RulePicture } from '../../shared/RulePicture';
+import { TopicThumbnail } from '../../shared/TopicThumbnail';
 
-const THUMBNAIL_ASPECT_RATIO = 1.5;
+const THUMBNAIL_SIZE = { width: 72, aspectRatio: 1.5 };
 const MARK_SIZE = 18;
 const MARK_GAP = 3;
 const MARKS_PER_ROW = 4;
@@ -42,18 +37,7 @@ function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTop
         .join(' · ')}
       onPress={openTopic}
       leading={
-        !isTextLarge && (
-          <View style={styles.thumbnail}>
-            {topic.kind === 'rule' ? (
-              <RulePicture ruleId={topic.id} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
-            ) : (
-              <CroppedTopicPicture
-                topic={CATEGORY_TOPICS[category]}
-                aspectRatio={THUMBNAIL_ASPECT_RATIO}
-              />
-            )}
-          </View>
-        )
+        !isTextLarge && <TopicThumbnail topic={topic} category={category} {...THUMBNAIL_SIZE} />
       }
       trailing={
         totalCount <= MAX_MARK_COUNT && !isTextLarge ? (
@@ -104,7 +88,6 @@ export function MissedTopicList({ topics, totalWrongCount }: MissedTopicListProp
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 72, overflow: 'hidden', borderRadius: RADIUS.sm },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,43 +1,45 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
-import { TextField } from '../../../../components/common/TextField';
-import { MAX_SET_NAME_LENGTH, type QuestionSet } from '../../../../domain/challenge/questionSet';
-import { useDraftText } from '../../../../hooks/useDraft';
+import { ValidatedField } from '../../../../components/fields/ValidatedField';
+import {
+  MAX_SET_NAME_LENGTH,
+  parseSetName,
+  type QuestionSet,
+} from '../../../../domain/challenge/questionSet';
+import { useForm } from '../../../../hooks/useForm';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { saveQuestionSet } from '../../../../store/challenge/questionSetsSlice';
+
+const SET_FIELDS = { name: { parse: parseSetName } };
 
 export function SaveSetForm({ set, onSaved }: { set: QuestionSet; onSaved(): void }) {
   const { t } = useTranslation('challenge');
   const { direction } = useLanguage();
   const dispatch = useAppDispatch();
-  const [text, setText] = useDraftText('questionSetName');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const name = text.trim();
+  const form = useForm('questionSet', SET_FIELDS);
   const isReplacing = useAppSelector(state =>
-    state.questionSets.savedSets.some(savedSet => savedSet.name === name),
+    state.questionSets.savedSets.some(savedSet => savedSet.name === form.values?.name),
   );
 
   function saveSet() {
-    if (name === '') return setIsSubmitted(true);
-    dispatch(saveQuestionSet({ ...set, name }));
-    setIsSubmitted(false);
-    setText('');
+    const values = form.submitForm();
+    if (!values) return;
+    dispatch(saveQuestionSet({ ...set, ...values }));
+    form.resetForm();
     onSaved();
   }
 
   if (set.questionIds.length === 0) return null;
   return (
     <>
-      <TextField
+      <ValidatedField
         label={t('setName')}
-        value={text}
-        error={isSubmitted && name === '' ? t('setNameError') : undefined}
+        describeError={() => t('setNameError')}
+        {...form.getFieldProps('name')}
         maxLength={MAX_SET_NAME_LENGTH}
         textDirection={direction}
         enterKeyHint="done"
-        onChangeText={setText}
         onSubmitEditing={saveSet}
       />
       <Button label={t(isReplacing ? 'replaceSet' : 'saveSet')} onPress={saveSet} />

@@ -43,7 +43,7 @@ export function AnswerTiles({ round }: Pick<RoundProps, 'round'>) {
   // A lettered code flag would give away, or be mistaken for, the answer to a question on flags.
   const isAboutFlags = question.category === 'flags' || question.figure?.kind === 'flags';
   const hasFlags = useTheme().name !== 'night' && !isAboutFlags && !isNarrow;
-  const answerCount = outcome?.choiceCounts.reduce((sum, count) => sum + count) || 1;
+  const answerCount = outcome?.choiceCounts.reduce((sum, choiceCount) => sum + choiceCount) || 1;
 
   function getStatus(optionIndex: number): OptionStatus {
     if (!outcome) return optionIndex === choice ? 'selected' : 'idle';

@@ -33,7 +33,8 @@ export function HostButton({ lobby, round: { index, outcome } }: RoundProps) {
 export function AnswerCount({ lobby, round }: RoundProps) {
   const { t } = useTranslation('challenge');
   const answerCount =
-    round.outcome?.choiceCounts.reduce((sum, count) => sum + count) ?? round.answerCount;
+    round.outcome?.choiceCounts.reduce((sum, choiceCount) => sum + choiceCount) ??
+    round.answerCount;
   const playerCount = lobby.players.filter(player => player.status !== 'left').length;
   return (
     <StageText aria-live="polite" variant="label" isCompact>

@@ -20,6 +20,7 @@ export function TimerRing({ lobby, round }: RoundProps) {
     durationMs,
     Math.max(0, round.deadlineMs - useNowMs(TICK_INTERVAL_MS)),
   );
+  const secondsText = String(Math.ceil(remainingMs / SECOND_MS));
   return (
     <View
       accessible
@@ -31,8 +32,8 @@ export function TimerRing({ lobby, round }: RoundProps) {
         size={TIMER_SIZE * scale}
         color={remainingMs <= WARNING_MS ? 'accent' : 'headerHighlight'}
       >
-        <StageText variant="heading" weight="bold" isCompact>
-          {Math.ceil(remainingMs / SECOND_MS)}
+        <StageText variant={secondsText.length > 2 ? 'label' : 'heading'} weight="bold" isCompact>
+          {secondsText}
         </StageText>
       </ProgressRing>
     </View>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { questionSummaryCatalog } from '../../../../catalog/questions';
 import { AppText, TextSpan } from '../../../../components/common/AppText';
-import { Icon } from '../../../../components/common/Icon';
 import { Notice } from '../../../../components/common/Notice';
-import { ProgressRing } from '../../../../components/common/ProgressRing';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { ChallengeResults } from '../../../../domain/challenge/challengeResults';
 import { findCommonMistake, type TopicScore } from '../../../../domain/challenge/classReport';
 import { TARGET_ACCURACY } from '../../../../domain/progress/score';
@@ -13,6 +13,9 @@ import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { useTopicNames } from '../../../shared/questionPicker/useTopicNames';
+import { TopicThumbnail } from '../../../shared/TopicThumbnail';
+
+const THUMBNAIL_SIZE = { width: 88, aspectRatio: 1.2 };
 
 interface ReteachCardProps {
   results: ChallengeResults;
@@ -25,17 +28,21 @@ export function ReteachCard({ results, score }: ReteachCardProps) {
   const { t } = useTranslation('challenge');
   const { getText } = useLanguage();
   const getTopicNames = useTopicNames();
+  const isTextLarge = useIsTextLarge();
   if (!score) {
     const message = t('nothingToReteachMessage', { percent: formatPercent(TARGET_ACCURACY) });
     return <Notice tone="success" title={t('nothingToReteach')} message={message} />;
   }
   const accuracy = score.correctCount / score.totalCount;
   const mistake = findCommonMistake(results, score.questions);
+  const [category = 'general'] = score.questions.flatMap(
+    ({ questionId }) => questionSummaryCatalog.findById(questionId)?.category ?? [],
+  );
   return (
     <View style={[layout.row, styles.card]}>
-      <ProgressRing fraction={accuracy} size={60} color="accent" trackColor="page">
-        <Icon name="human-male-board" size={28} color="warning" />
-      </ProgressRing>
+      {!isTextLarge && (
+        <TopicThumbnail topic={score.topic} category={category} {...THUMBNAIL_SIZE} />
+      )}
       <View style={layout.fill}>
         <AppText role="heading" variant="heading" weight="bold" color="warning">
           {t('reteach', { topic: getTopicNames(score.topic).shortName })}
