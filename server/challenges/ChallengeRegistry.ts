@@ -130,7 +130,7 @@ export class ChallengeRegistry {
         this.challengesByCode.delete(code);
         this.challengePool.releaseUnit(hostAddress);
         this.memberships.unbindChallenge(challenge);
-        this.resultCache.saveResults(code, challenge.roster, results);
+        this.resultCache.saveResults(code, hostAddress, challenge.roster, results);
       },
     });
     this.challengesByCode.set(code, challenge);

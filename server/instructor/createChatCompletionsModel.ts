@@ -76,7 +76,10 @@ async function* readTokens(body: NonNullable<Response['body']>): AsyncGenerator<
     if (choice?.finish_reason === 'length') {
       throw new ModelError('The answer reached its token limit', 'answer_truncated');
     }
-    if (choice?.finish_reason) throw new ModelError(`finish_reason is "${choice.finish_reason}"`);
+    if (choice?.finish_reason) {
+      const reason = identifierSchema.parse(choice.finish_reason) ?? 'malformed';
+      throw new ModelError(`finish_reason is "${reason}"`);
+    }
   }
   throw new ModelError('The stream ended without a finish_reason');
 }

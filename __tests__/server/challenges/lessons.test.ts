@@ -1,3 +1,10 @@
+import { MAX_RESULT_COUNT } from '../../../server/challenges/ResultCache';
+import { questionCatalog, questionSummaryCatalog } from '../../../src/catalog/questions';
+import {
+  MAX_PLAYER_COUNT,
+  MAX_QUESTION_COUNT,
+} from '../../../src/domain/challenge/challengeSettings';
+import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
 import {
   disconnectClient,
   getCorrectChoice,
@@ -62,6 +69,21 @@ describe('the results', () => {
     }
   });
 
+  test('stay cached while another address ends more challenges than the cache holds', async () => {
+    const { testServer, host, sendResume } = await playLesson();
+    for (let index = 0; index < MAX_RESULT_COUNT; index++) {
+      const otherHost = await sendEntryRequest(
+        testServer,
+        { type: 'host' },
+        { localAddress: '127.0.0.2' },
+      );
+      otherHost.sendMessage({ type: 'end' });
+      await otherHost.readMessage('end');
+    }
+    const events = await (await sendResume(host)).drainMessages();
+    expect(events.map(({ type }) => type)).toEqual(['history', 'end']);
+  });
+
   test('omit a removed player from every count', async () => {
     const { results } = await playLesson([{ type: 'remove', nick: 'Cadet 1' }]);
     expect(results.questions).toMatchObject([
@@ -69,6 +91,24 @@ describe('the results', () => {
       { correctCount: 0, totalCount: 2 },
     ]);
   });
+});
+
+test('the results of a full class and the longest questions take under half a stored value', async () => {
+  const countBytes = value => Buffer.byteLength(JSON.stringify(value));
+  const questionIds = questionSummaryCatalog
+    .listAll()
+    .map(({ id }) => ({ id, byteCount: countBytes(questionCatalog.getById(id)) }))
+    .sort((left, right) => right.byteCount - left.byteCount)
+    .slice(0, MAX_QUESTION_COUNT)
+    .map(({ id }) => id);
+  const { host } = await openTestChallenge({
+    playerCount: MAX_PLAYER_COUNT,
+    settings: { questionIds },
+  });
+  for (const type of ['start', ...questionIds.map(() => 'next')]) host.sendMessage({ type });
+  const results = await host.readMessage('end');
+  expect(results.questions).toHaveLength(MAX_QUESTION_COUNT);
+  expect(countBytes(results)).toBeLessThan(MAX_VALUE_BYTES / 2);
 });
 
 describe.each([

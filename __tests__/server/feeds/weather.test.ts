@@ -202,9 +202,18 @@ describe('the quota', () => {
 
   test('logs its exhaustion once, however many requests it refuses', async () => {
     const budget = createBudget();
-    for (let count = 0; count < 10; count++) budget.takeCalls({ purpose: 'point' }, 100);
+    for (let index = 0; index < 10; index++) budget.takeCalls({ purpose: 'point' }, 100);
     expect(logFailure.mock.calls).toEqual([
       ['weather-quota', 'the point quota of 150 calls in 60 min is exhausted'],
+    ]);
+  });
+
+  test('logs once that an address has used its share, without the address', () => {
+    const budget = createBudget();
+    const account = { purpose: 'point', address: REQUESTER.address };
+    for (let index = 0; index < 20; index++) budget.takeCalls(account, 10);
+    expect(logFailure.mock.calls).toEqual([
+      ['weather-quota', 'one address has used its share of the point quota of 150 calls in 60 min'],
     ]);
   });
 

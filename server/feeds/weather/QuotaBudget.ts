@@ -52,7 +52,7 @@ function sumCalls(charges: Charge[]): number {
 /** Counts upstream calls over sliding windows, across restarts. */
 export class QuotaBudget {
   private readonly file: CacheFile<StoredCharge[]>;
-  private readonly loggedAtMsByLimit = new Map<QuotaLimit, number>();
+  private readonly loggedAtMsByReason = new Map<string, number>();
   private charges: Charge[];
 
   constructor(
@@ -71,12 +71,16 @@ export class QuotaBudget {
       const freeCount = limit.maxCallCount * this.limitFactor - sumCalls(charges) - callCount;
       if (freeCount < 0) {
         // The per-minute limits pace every grid download, which is normal operation.
-        if (purpose !== 'grid' || limit.windowMs > MINUTE_MS) this.logLimit(limit);
+        if (purpose !== 'grid' || limit.windowMs > MINUTE_MS) {
+          this.logRefusal(`${this.describeLimit(limit)} is exhausted`);
+        }
         return false;
       }
       if (address === undefined) return true;
       const heldCount = sumCalls(charges.filter(charge => charge.address === address));
-      return isFairShare(heldCount + callCount, freeCount);
+      if (isFairShare(heldCount + callCount, freeCount)) return true;
+      this.logRefusal(`one address has used its share of ${this.describeLimit(limit)}`);
+      return false;
     });
   }
 
@@ -90,15 +94,16 @@ export class QuotaBudget {
     return true;
   }
 
-  private logLimit(limit: QuotaLimit): void {
+  private describeLimit({ purpose, maxCallCount, windowMs }: QuotaLimit): string {
+    const rate = `${maxCallCount * this.limitFactor} calls in ${windowMs / MINUTE_MS} min`;
+    return `the ${purpose ?? 'total'} quota of ${rate}`;
+  }
+
+  private logRefusal(reason: string): void {
     const nowMs = this.context.clock.getNowMs();
-    if (nowMs - (this.loggedAtMsByLimit.get(limit) ?? -Infinity) < LOG_INTERVAL_MS) return;
-    this.loggedAtMsByLimit.set(limit, nowMs);
-    const rate = `${limit.maxCallCount * this.limitFactor} calls in ${limit.windowMs / MINUTE_MS} min`;
-    this.context.logFailure(
-      'weather-quota',
-      `the ${limit.purpose ?? 'total'} quota of ${rate} is exhausted`,
-    );
+    if (nowMs - (this.loggedAtMsByReason.get(reason) ?? -Infinity) < LOG_INTERVAL_MS) return;
+    this.loggedAtMsByReason.set(reason, nowMs);
+    this.context.logFailure('weather-quota', reason);
   }
 
   private listCharges({ purpose, windowMs }: Omit<QuotaLimit, 'maxCallCount'>): Charge[] {
