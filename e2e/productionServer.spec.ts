@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { LOOPBACK_ANSWER, LOOPBACK_VESSEL } from '../__tests__/support/startLoopbackSources';
+import { WEATHER_GRID_FEED } from '../protocol/feeds/feeds';
 import { questionCatalog } from '../src/catalog/questions';
 import { getShownText, openApp, openTab, pressButton } from './app';
 import { chooseQuestions, hostChallenge, joinChallenge, openChallengeScreen } from './challenge';
@@ -26,7 +27,12 @@ test('the weather screen shows the provider’s wind', async ({ page }) => {
   await expect(getShownText(page, /^Force 6$/)).toBeVisible();
 });
 
-test('the wind map shows the downloaded grid', async ({ page }) => {
+test('the wind map shows the downloaded grid', async ({ page, request, serverUrl }) => {
+  // The download is awaited here, so that it does not count against a locator's timeout.
+  await expect(async () => {
+    const data = { region: 'gulf' };
+    await expect(await request.post(serverUrl + WEATHER_GRID_FEED.path, { data })).toBeOK();
+  }).toPass();
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   await expect(page.getByRole('button', { name: /Force 6/ }).first()).toBeVisible();

@@ -1,6 +1,6 @@
-import { systemClock } from '../../server/clock';
 import { parseSettings } from '../../server/settings';
 import { checkSources } from '../../server/sourceChecks/checkSources';
+import { createTestClock } from '../support/createTestClock';
 import { startLoopbackSources } from '../support/startLoopbackSources';
 import { startLoopbackServer } from '../support/upstream';
 
@@ -14,8 +14,9 @@ afterEach(() => sources.stopSources());
 
 async function listProblems(environment) {
   const settings = parseSettings({ ...sources.environment, ...environment });
+  const clock = createTestClock(Date.now());
   const results = [];
-  for await (const result of checkSources({ settings, clock: systemClock })) results.push(result);
+  for await (const result of checkSources({ settings, clock })) results.push(result);
   expect(results).toHaveLength(7);
   return results.filter(({ status }) => status !== 'ok');
 }

@@ -10,17 +10,20 @@ import { parseSettings } from '../../server/settings';
 import { createTestClock } from './createTestClock';
 import { buildUpstreamBody } from './upstreamBodies';
 
-const MAX_POLL_COUNT = 5000;
+const POLL_INTERVAL_MS = 2;
 const cleanups = [];
 
 afterEach(() => {
   for (const runCleanup of cleanups.splice(0).reverse()) runCleanup();
 });
 
+/** Polls until the test ends, so that Jest's timeout is the only time limit. */
 export async function waitUntil(isSatisfied) {
-  for (let pollCount = 0; !(await isSatisfied()); pollCount++) {
-    if (pollCount === MAX_POLL_COUNT) throw new Error(`Timeout waiting for ${isSatisfied}`);
-    await waitForDelay(2);
+  const controller = new AbortController();
+  cleanups.push(() => controller.abort());
+  while (!(await isSatisfied())) {
+    await waitForDelay(POLL_INTERVAL_MS);
+    if (controller.signal.aborted) throw new Error(`Timeout waiting for ${isSatisfied}`);
   }
 }
 

@@ -1,6 +1,7 @@
 import { MAX_SILENCE_MS } from '../../../server/instructor/queueAnswer';
 import { createRange } from '../../../src/domain/arrays';
 import { startTestServer } from '../../support/server';
+import { waitUntil } from '../../support/upstream';
 
 const ASK_MESSAGE = {
   type: 'ask',
@@ -62,6 +63,15 @@ describe('with the only slot taken', () => {
     expect(client.firstEvents).toEqual([{ type: 'queued', position: 2 }]);
     earlierClient.socket.close();
     expect((await client.readMessage('queued')).position).toBe(1);
+  });
+
+  test('an abandoned question leaves no timer', async () => {
+    const expectedTimerCount = clock.getTimerCount();
+    const client = await askQuestion();
+    const queuedTimerCount = clock.getTimerCount();
+    client.socket.terminate();
+    await waitUntil(() => clock.getTimerCount() < queuedTimerCount);
+    expect(clock.getTimerCount()).toBe(expectedTimerCount);
   });
 
   test('an unchanged position is repeated', async () => {
