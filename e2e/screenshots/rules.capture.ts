@@ -46,6 +46,8 @@ test('learn by heart', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Rule 18');
   await pressButton(page, 'Learn by heart');
+  await pressButton(page, 'Show this word');
+  await pressButton(page, 'Continue');
   for (const name of ['underway', 'power-driven', 'keep out of the way', 'Next round', 'next item'])
     await pressButton(page, name);
   await captureScreen(page, 'recall-list');

@@ -28,6 +28,7 @@ test.each([
   ['“safe speed”', 'safe speed'],
   ['safe speed?', 'safe speed'],
   ['«السرعة الآمنة»؟', 'السرعة الآمنة'],
+  ['N.U.C.', 'NUC'],
   ['Rule 15?', 'rule 15'],
 ])('"%s" has the results of "%s"', (query, cleanQuery) => {
   expect(findKeys(cleanQuery)).not.toEqual([]);

@@ -57,11 +57,14 @@ function removeArticle(word: string): string {
   return FALSE_ARTICLE.test(word) ? word : word.replace(ARTICLE, '');
 }
 
+const DOTTED_ACRONYM = /^(?:[a-z]\.){2,}[a-z]$/;
+
 /** Returns the normalized words of `query`, without the quotes and punctuation around them. */
 export function splitQuery(query: string): string[] {
   return normalizeSearchText(query)
     .split(' ')
     .map(word => word.replace(EDGE_PUNCTUATION, ''))
+    .map(word => (DOTTED_ACRONYM.test(word) ? word.replace(/\./g, '') : word))
     .filter(Boolean);
 }
 
