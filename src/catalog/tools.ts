@@ -30,8 +30,8 @@ export const SEARCHABLE_TOOLS = [
   },
   {
     id: 'TidePorts',
-    nameEn: 'Tides',
-    nameAr: 'المد والجزر',
+    nameEn: 'Tide ports',
+    nameAr: 'موانئ المد والجزر',
     summaryEn: 'Tide tables and curves, with high and low water by port.',
     summaryAr: 'جداول المد والجزر ومنحنياته لكل ميناء.',
   },

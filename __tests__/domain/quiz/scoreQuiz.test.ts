@@ -44,8 +44,8 @@ test.each([
   [[10, 12, 12, 4, 4, 4, 4], 1],
   [[12, 12, 12, 4, 4, 0, 4], 2],
 ])('section scores %j in the UK-style mock are %d short', (correctCounts, shortfallCount) => {
-  const items = correctCounts.flatMap((count, index) =>
-    createItems('navigation', count, index < 3 ? 12 : 4),
+  const items = correctCounts.flatMap((correctCount, index) =>
+    createItems('navigation', correctCount, index < 3 ? 12 : 4),
   );
   expect(gradeExam(items, examFormatCatalog.getById('uk-part-a'))).toMatchObject({
     shortfallCount,

@@ -19,7 +19,7 @@ const PROBLEM_COUNTS: Record<ProblemTopic, number> = {
 };
 
 export const PAPER_PROBLEM_COUNT = Object.values(PROBLEM_COUNTS).reduce(
-  (sum, count) => sum + count,
+  (sum, problemCount) => sum + problemCount,
 );
 export const PAPER_DURATIONS_MINUTES: Record<ProblemLevel, number> = { 1: 40, 2: 60, 3: 90 };
 export const PAPER_PASS_PERCENT = 70;

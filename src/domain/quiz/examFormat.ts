@@ -35,7 +35,10 @@ export type ExamFormat = z.infer<typeof examFormatSchema>;
 export type ExamSection = z.infer<typeof sectionSchema>;
 
 export function countSectionQuestions(section: ExamSection): number {
-  return Object.values(section.questionCounts).reduce((total, count) => total + count, 0);
+  return Object.values(section.questionCounts).reduce(
+    (total, questionCount) => total + questionCount,
+    0,
+  );
 }
 
 export function countExamQuestions(format: ExamFormat): number {
