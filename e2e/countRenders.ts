@@ -7,10 +7,10 @@ export function installRenderCounter(page) {
     const PERFORMED_WORK_FLAG = 1;
 
     function countRenders(fiber) {
-      let count = fiber.flags & PERFORMED_WORK_FLAG;
-      if (fiber.child === fiber.alternate?.child) return count;
-      for (let child = fiber.child; child; child = child.sibling) count += countRenders(child);
-      return count;
+      let subtreeRenderCount = fiber.flags & PERFORMED_WORK_FLAG;
+      if (fiber.child === fiber.alternate?.child) return subtreeRenderCount;
+      for (let child = fiber.child; child; child = child.sibling) subtreeRenderCount += countRenders(child);
+      return subtreeRenderCount;
     }
 
     window.renderCount = 0;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+
 import {
   collectValues,
   parseFields,
@@ -8,6 +8,7 @@ import {
 } from '../domain/forms/fields';
 import type { Draft } from '../store/drafts/draftsSlice';
 import { useDraft } from './useDraft';
+import { useSubmission } from './useSubmission';
 
 export type Form<FormFields extends Fields> = ReturnType<typeof useForm<FormFields>>;
 
@@ -35,9 +36,7 @@ export function useForm<FormFields extends Fields>(
 ) {
   type FieldName = keyof FormFields & string;
   const draft = useDraft(draftId);
-  const [submissions, setSubmissions] = useState({ draftId, submitCount: 0 });
-  const submitCount = submissions.draftId === draftId ? submissions.submitCount : 0;
-  const isSubmitted = submitCount > 0;
+  const { isSubmitted, submitCount, recordSubmission, resetSubmissions } = useSubmission(draftId);
   const fields = restoreUnits(declaredFields, draft.texts);
   const texts = Object.fromEntries(
     Object.keys(fields).map((name: FieldName) => [
@@ -78,13 +77,13 @@ export function useForm<FormFields extends Fields>(
     },
     /** Shows every field's error, and returns `values`. */
     submitForm() {
-      setSubmissions({ draftId, submitCount: submitCount + 1 });
+      recordSubmission();
       return values;
     },
     /** Discards the draft and hides the errors. Call it once the values are kept elsewhere. */
     resetForm() {
       draft.discardTexts();
-      setSubmissions({ draftId, submitCount: 0 });
+      resetSubmissions();
     },
   };
 }

@@ -29,7 +29,7 @@ function readRoutes(root: XmlElement | undefined): Iterable<XmlRoute> | null {
 }
 
 function* validateRoute({ segments, ...route }: XmlRoute): Task<RouteFileResult> {
-  const pointCount = segments.reduce((count, segment) => count + segment.length, 0);
+  const pointCount = segments.reduce((total, segment) => total + segment.length, 0);
   if (pointCount > MAX_WAYPOINT_COUNT) return { ok: false, errorCode: 'too_many_waypoints' };
   const waypoints: Waypoint[] = [];
   for (const { latText, lonText, ...point } of segments.flat()) {

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -7,6 +7,7 @@ import { Screen } from '../../../components/common/Screen';
 import type { Exercise, ProblemKind } from '../../../domain/problems/problemKinds';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useSubmission } from '../../../hooks/useSubmission';
 import {
   checkDraftComplete,
   prepareExercise,
@@ -21,8 +22,8 @@ import { WorkedExampleButton } from '../shared/problemFrame/WorkedExampleButton'
 function PracticeProblem({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation('problems');
   const dispatch = useAppDispatch();
-  const [rejectionCount, setRejectionCount] = useState(0);
   const draftId = getExerciseDraftId(exercise);
+const { submitCount, recordSubmission } = useSubmission(draftId);
 
   function showSolution() {
     Keyboard.dismiss();
@@ -31,14 +32,14 @@ function PracticeProblem({ exercise }: { exercise: Exercise }) {
 
   function submitAnswers() {
     if (dispatch(checkDraftComplete(exercise, draftId))) showSolution();
-    else setRejectionCount(rejectionCount + 1);
+    else recordSubmission();
   }
 
   return (
     <OpenProblem
       exercise={exercise}
       draftId={draftId}
-      rejectionCount={rejectionCount}
+      rejectionCount={submitCount}
       actions={<WorkedExampleButton kind={exercise.kind} />}
       footer={
         <ActionPair
