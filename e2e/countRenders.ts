@@ -9,7 +9,8 @@ export function installRenderCounter(page) {
     function countRenders(fiber) {
       let subtreeRenderCount = fiber.flags & PERFORMED_WORK_FLAG;
       if (fiber.child === fiber.alternate?.child) return subtreeRenderCount;
-      for (let child = fiber.child; child; child = child.sibling) subtreeRenderCount += countRenders(child);
+      for (let child = fiber.child; child; child = child.sibling)
+        subtreeRenderCount += countRenders(child);
       return subtreeRenderCount;
     }
 

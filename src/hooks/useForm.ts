@@ -1,4 +1,3 @@
-
 import {
   collectValues,
   parseFields,

@@ -29,7 +29,9 @@ const COMMAND_ARBITRARY = fc.oneof(
 );
 
 function generateDurationS(minS, maxS) {
-  return fc.integer({ min: minS / STEP_S, max: maxS / STEP_S }).map(stepCount => stepCount * STEP_S);
+  return fc
+    .integer({ min: minS / STEP_S, max: maxS / STEP_S })
+    .map(stepCount => stepCount * STEP_S);
 }
 
 /** Returns the failures of `manoeuvres`, properly signalled, with the model's other signals. */

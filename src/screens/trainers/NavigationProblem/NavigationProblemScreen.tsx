@@ -23,7 +23,7 @@ function PracticeProblem({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation('problems');
   const dispatch = useAppDispatch();
   const draftId = getExerciseDraftId(exercise);
-const { submitCount, recordSubmission } = useSubmission(draftId);
+  const { submitCount, recordSubmission } = useSubmission(draftId);
 
   function showSolution() {
     Keyboard.dismiss();

@@ -11,6 +11,7 @@ import { listPlotAnswers, PLOT_STAGES, type PlotStage } from '../../../domain/pl
 import { areAnswersComplete, type AnswerTexts } from '../../../domain/problems/answerFields';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { submitPlot } from '../../../store/plotting/playPlot';
 import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { AnswerFields } from '../shared/problemFrame/AnswerFields';
@@ -31,7 +32,7 @@ export function PlotExercise({
   const dispatch = useAppDispatch();
   const { figures, givens, getLabel } = usePlotText(plot);
   const [stage, setStage] = useState<PlotStage>(PLOT_STAGES[0]);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { isSubmitted, recordSubmission } = useSubmission(PLOT_DRAFT_ID);
   const scrollRef = useScrollReset(stage.id);
   const hasPointW = useAppSelector(state =>
     areAnswersComplete(
@@ -51,7 +52,7 @@ export function PlotExercise({
   function submitAnswers() {
     const incompleteStage = dispatch(submitPlot());
     Keyboard.dismiss();
-    setIsSubmitted(true);
+    recordSubmission();
     if (incompleteStage) setStage(incompleteStage);
   }
 
