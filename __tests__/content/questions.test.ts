@@ -124,7 +124,8 @@ test('the bank fills every quota of every exam format', () => {
     .flatMap(section => Object.entries(section.questionCounts));
   expect(
     quotas.filter(
-      ([category, count]) => countQuestions(question => question.category === category) < count,
+      ([category, minCount]) =>
+        countQuestions(question => question.category === category) < minCount,
     ),
   ).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { groupItems } from '../../src/domain/arrays';
 import { getQuestionSubject, OPTION_COUNT } from '../../src/domain/quiz/question';
 
 /** One question in one language, without its prompt. */
-export interface OptionSet {
+interface OptionSet {
   id: string;
   texts: string[];
   correctIndex: number;

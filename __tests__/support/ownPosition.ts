@@ -5,7 +5,7 @@ import { readOwnFix } from '../../src/store/position/readOwnFix';
 import { enableGateway } from '../../src/store/shipData/gatewaySlice';
 import { createTestServices } from './createTestServices';
 
-export const GATEWAY_ADDRESS = { host: 'gateway.invalid', port: 10110 };
+const GATEWAY_ADDRESS = { host: 'gateway.invalid', port: 10110 };
 
 /** Opens the store on a fake clock, with the phone's receiver running. */
 export async function launchPositionStore(serviceOverrides = {}) {

@@ -18,7 +18,7 @@ interface FakeNotificationsState {
   pending: Map<string, PendingNotification>;
 }
 
-export interface FakeNotifications extends Notifications {
+interface FakeNotifications extends Notifications {
   /** What the system holds, which outlives the app. */
   state: FakeNotificationsState;
   /** Delivers a pending notification, whatever its time. Nothing else delivers one. */

@@ -25,7 +25,7 @@ export const RECEIVER_MODES = ['clear', 'jammed', 'starting', 'unsupported'] as 
 
 export type ReceiverMode = (typeof RECEIVER_MODES)[number];
 
-export interface FakeSatellites extends SatelliteReceiver {
+interface FakeSatellites extends SatelliteReceiver {
   setMode(mode: ReceiverMode): void;
   isWatching(): boolean;
 }

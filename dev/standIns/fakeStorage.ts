@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
 
-export interface FakeStorage extends KeyValueStorage {
+interface FakeStorage extends KeyValueStorage {
   values: Record<string, string>;
   /** While false, every write rejects, as on a full device. */
   setWritable(isWritable: boolean): void;

@@ -17,7 +17,7 @@ interface FakeWatchRuntimeState {
   watchdog: (AppNotification & { timeMs: number }) | null;
 }
 
-export interface FakeWatchRuntime extends WatchRuntime {
+interface FakeWatchRuntime extends WatchRuntime {
   state: FakeWatchRuntimeState;
   /** Ends the service as the system would. */
   endService(): void;

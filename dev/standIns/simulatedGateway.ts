@@ -19,7 +19,7 @@ export const GATEWAY_MODES = [
 
 export type GatewayMode = (typeof GATEWAY_MODES)[number];
 
-export interface SimulatedGateway extends FakeGateway {
+interface SimulatedGateway extends FakeGateway {
   setMode(mode: GatewayMode): void;
 }
 

@@ -4,7 +4,7 @@ import { createFakeLocation, type FakeLocation } from './fakeLocation';
 
 const FIX_INTERVAL_MS = SECOND_MS;
 
-export interface SimulatedLocation extends FakeLocation {
+interface SimulatedLocation extends FakeLocation {
   /** With false the periodic fixes stop, so that only `emitFix` delivers one. */
   setSignalAvailable(isAvailable: boolean): void;
 }

@@ -4,7 +4,7 @@ import type { CancelTimer, Clock } from '../clock';
 import { QueueError, type FairQueue } from '../fairShare/FairQueue';
 import type { Connection } from '../sockets/Connection';
 
-export const QUEUE_TIMEOUT_MS = 10 * MINUTE_MS;
+const QUEUE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** The longest silence that stays clear of the app's stall timer. */
 export const MAX_SILENCE_MS = TOKEN_TIMEOUT_MS / 2;

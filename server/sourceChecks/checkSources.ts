@@ -25,7 +25,7 @@ import type { Settings } from '../settings';
 const AIS_TIMEOUT_MS = 35 * SECOND_MS;
 const SEA_POSITION = { lat: 26, lon: 53 };
 
-export interface CheckResult {
+interface CheckResult {
   /** The variable that configures the source. */
   settingName: keyof Settings;
   status: 'ok' | 'failed' | 'off';

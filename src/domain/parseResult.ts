@@ -1,4 +1,4 @@
-export interface ParseFailure<ErrorCode extends string = string> {
+interface ParseFailure<ErrorCode extends string = string> {
   ok: false;
   errorCode: ErrorCode;
   /** The exception behind `errorCode`, if any. Pure code returns it for its caller to log. */

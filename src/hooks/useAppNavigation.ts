@@ -6,7 +6,7 @@ export type RouteParams = {
   [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
 };
 
-export type AppNavigationProp = StackNavigationProp<RouteParams>;
+type AppNavigationProp = StackNavigationProp<RouteParams>;
 
 export function useAppNavigation(): AppNavigationProp {
   return useNavigation<AppNavigationProp>();

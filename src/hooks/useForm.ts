@@ -9,8 +9,6 @@ import type { Draft } from '../store/drafts/draftsSlice';
 import { useDraft } from './useDraft';
 import { useSubmission } from './useSubmission';
 
-export type Form<FormFields extends Fields> = ReturnType<typeof useForm<FormFields>>;
-
 function getUnitKey(fieldName: string): string {
   return `${fieldName}.unit`;
 }

@@ -13,7 +13,7 @@ import { rootReducer, type RootState } from './rootReducer';
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
-export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
+type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
 
 export function createAppStore(services: Services, preloadedState: Partial<RootState>) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({

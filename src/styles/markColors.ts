@@ -22,7 +22,7 @@ export const FLASH_COLORS = {
   blue: '#3D8BFF',
 };
 
-export type BackdropColors = Record<
+type BackdropColors = Record<
   'zenith' | 'horizon' | 'skyDetail' | 'farSea' | 'nearSea' | 'ripple',
   string
 >;

@@ -13,7 +13,7 @@ const FAIR_PALETTE = {
   buoy: '#16202C',
 };
 
-export type SeaPalette = typeof FAIR_PALETTE;
+type SeaPalette = typeof FAIR_PALETTE;
 
 const OVERCAST_PALETTE: SeaPalette = {
   ...FAIR_PALETTE,

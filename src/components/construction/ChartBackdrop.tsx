@@ -3,9 +3,10 @@ import { createRange } from '../../domain/arrays';
 import type { Backdrop } from '../../domain/problems/problem';
 import type { ConstructionColors } from '../../styles/constructionColors';
 import { FONT_FAMILIES } from '../../styles/typography';
+import { buildLinePath } from '../diagrams/buildLinePath';
 import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
-import { buildPolyline, measureDistance } from './canvasPaths';
+import { measureDistance } from './canvasPaths';
 import { getUncoveredBox } from './fitProjection';
 
 const GRID_SPACING = 150;
@@ -29,7 +30,7 @@ function buildContour(width: number, y: number, roughness: number): string {
       y: y - (44 * x) / width + 6 * Math.sin(x / 37 + y) + roughness * Math.sin(index * index),
     };
   });
-  return `${buildPolyline(points)}V-9H${-COAST_STEP}Z`;
+  return `${buildLinePath(points)}V-9H${-COAST_STEP}Z`;
 }
 
 function CompassRose({ center, color }: { center: Point; color: string }) {
@@ -37,7 +38,7 @@ function CompassRose({ center, color }: { center: Point; color: string }) {
     getPolarPoint(center, index % 2 === 0 ? 0.62 * ROSE_RADIUS : 4, 45 * index),
   );
   const ticks = createRange(36).map(index =>
-    buildPolyline(
+    buildLinePath(
       [ROSE_RADIUS, ROSE_RADIUS - (index % 3 === 0 ? 6 : 3)].map(radius =>
         getPolarPoint(center, radius, 10 * index),
       ),
@@ -54,7 +55,7 @@ function CompassRose({ center, color }: { center: Point; color: string }) {
         strokeWidth={0.8}
       />
       <Path d={ticks.join('')} stroke={color} strokeWidth={0.8} />
-      <Path d={`${buildPolyline(starPoints)}Z`} fill={color} />
+      <Path d={`${buildLinePath(starPoints)}Z`} fill={color} />
     </G>
   );
 }

@@ -8,7 +8,7 @@ import { Diagram } from '../diagrams/Diagram';
 import type { Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { getUncoveredBox, type Projection } from './fitProjection';
-import { placeLabels } from './placeLabels';
+import { layOutShapeLabels } from './layOutShapeLabels';
 import { ShapeGroup } from './ShapeGroup';
 
 export interface ConstructionProgress {
@@ -45,7 +45,7 @@ export function ConstructionView({
   const fontSize = TEXT_VARIANTS.micro.fontSize * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const { labels, isFree } = useMemo(
     () =>
-      placeLabels(layers.flat(), {
+      layOutShapeLabels(layers.flat(), {
         projection,
         box: getUncoveredBox(area),
         fontSize,

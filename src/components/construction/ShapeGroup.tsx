@@ -3,15 +3,10 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 import type { Shape } from '../../domain/problems/shapes';
 import type { ConstructionColors } from '../../styles/constructionColors';
+import { buildLinePath } from '../diagrams/buildLinePath';
 import { buildRingSectorPath, type Point } from '../diagrams/polarGeometry';
 import { useEntranceProgress } from '../quiz/useEntranceProgress';
-import {
-  ANGLE_RADIUS,
-  ARROW_FRACTION,
-  buildArrowheads,
-  buildPolyline,
-  measureLength,
-} from './canvasPaths';
+import { ANGLE_RADIUS, ARROW_FRACTION, buildArrowheads, measureLength } from './canvasPaths';
 import type { Projection } from './fitProjection';
 import { MarkView } from './MarkView';
 
@@ -30,7 +25,7 @@ function GrowingLine({ points, arrowheadsPath }: { points: Point[]; arrowheadsPa
   return (
     <>
       <AnimatedPath
-        d={buildPolyline(points)}
+        d={buildLinePath(points)}
         fill="none"
         strokeDasharray={[length, length]}
         animatedProps={lineProps}
@@ -81,10 +76,10 @@ function ShapeView({
     );
   }
   const points = shape.points.map(getPoint);
-  if (shape.type === 'area') return <Path d={`${buildPolyline(points)}Z`} fill={color} />;
+  if (shape.type === 'area') return <Path d={`${buildLinePath(points)}Z`} fill={color} />;
 
   const arrowheadsPath = buildArrowheads(points, shape.arrowCount ?? 0);
-  const path = buildPolyline(points) + arrowheadsPath;
+  const path = buildLinePath(points) + arrowheadsPath;
   if (shape.color === 'guide')
     return <Path d={path} fill="none" stroke={color} strokeOpacity={0.3} />;
   const strokeWidth = (shape.isDashed ? 1.3 : 2) * (isHighlighted ? 1.6 : 1);

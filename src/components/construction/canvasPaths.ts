@@ -1,5 +1,6 @@
 import { createRange, getItemAt } from '../../domain/arrays';
 import { toDegrees } from '../../domain/geodesy/angles';
+import { buildLinePath } from '../diagrams/buildLinePath';
 import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
 
 export const ANGLE_RADIUS = 46;
@@ -31,10 +32,6 @@ export function locateOnLine(points: readonly Point[], fraction: number) {
   };
 }
 
-export function buildPolyline(points: readonly Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
-
 export function buildArrowheads(points: readonly Point[], arrowCount: number): string {
   const { point, directionDeg } = locateOnLine(points, ARROW_FRACTION);
   return createRange(arrowCount)
@@ -46,7 +43,7 @@ export function buildArrowheads(points: readonly Point[], arrowCount: number): s
       );
       const getBarb = (angleDeg: number) =>
         getPolarPoint(tip, BARB_LENGTH, directionDeg + angleDeg);
-      return buildPolyline([getBarb(-BARB_ANGLE_DEG), tip, getBarb(BARB_ANGLE_DEG)]);
+      return buildLinePath([getBarb(-BARB_ANGLE_DEG), tip, getBarb(BARB_ANGLE_DEG)]);
     })
     .join('');
 }

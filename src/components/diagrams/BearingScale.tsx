@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { G, Path, Text } from 'react-native-svg';
-import { createRange } from '../../domain/arrays';
 import { padNumber } from '../../domain/text/formatNumbers';
 import { FONT_FAMILIES } from '../../styles/typography';
 import { useTextScale } from '../common/useTextScale';
-import { getPolarPoint, type Point } from './polarGeometry';
+import { getPolarPoint, listBearingsDeg, type Point } from './polarGeometry';
 
 const TICK_STEP_DEG = 5;
 const MAJOR_TICK_STEP_DEG = 30;
@@ -31,10 +30,6 @@ interface BearingScaleProps {
   hasCardinalLabels?: boolean;
 }
 
-function listBearings(stepDeg: number): number[] {
-  return createRange(360 / stepDeg).map(index => index * stepDeg);
-}
-
 /** Returns the rotation, from -90° to 90°, that lays text along a circle at `angleDeg`. */
 function getTangentAngleDeg(angleDeg: number): number {
   return angleDeg - 180 * Math.round(angleDeg / 180);
@@ -53,13 +48,13 @@ export const BearingScale = memo(function BearingScale({
   const fontSize = Math.max(minFontSize, LABEL_FONT_SIZE * useTextScale());
   const getPoint = (offset: number, bearingDeg: number) =>
     getPolarPoint(center, radius + offset, bearingDeg - upBearingDeg);
-  const tickPaths = listBearings(TICK_STEP_DEG).map(bearingDeg => {
+  const tickPaths = listBearingsDeg(TICK_STEP_DEG).map(bearingDeg => {
     const length = bearingDeg % MAJOR_TICK_STEP_DEG === 0 ? MAJOR_TICK_LENGTH : MINOR_TICK_LENGTH;
     const start = getPoint(0, bearingDeg);
     const end = getPoint(length, bearingDeg);
     return `M${start.x.toFixed(1)} ${start.y.toFixed(1)}L${end.x.toFixed(1)} ${end.y.toFixed(1)}`;
   });
-  const labelBearingsDeg = listBearings(labelStepDeg).filter(
+  const labelBearingsDeg = listBearingsDeg(labelStepDeg).filter(
     bearingDeg => hasCardinalLabels || bearingDeg % 90 !== 0,
   );
   return (

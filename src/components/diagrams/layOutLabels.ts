@@ -68,14 +68,14 @@ function enlargeLabels(labels: readonly DiagramLabel[], canvas: Size, scale: num
   for (const label of labels) {
     const original = scaleLabel(label, 1);
     const enlarged = moveIntoCanvas(scaleLabel(label, scale), canvas);
-    const hasRoom =
+    const fitsCanvas =
       estimateTextSize(enlarged).height <= canvas.height &&
       keptPairs.every(
         kept =>
           !areLabelsOverlapping(kept.enlarged, enlarged) ||
           areLabelsOverlapping(kept.original, original),
       );
-    if (hasRoom) keptPairs.push({ original, enlarged });
+    if (fitsCanvas) keptPairs.push({ original, enlarged });
     else if (!label.isOptional) return null;
   }
   return keptPairs.map(pair => pair.enlarged);

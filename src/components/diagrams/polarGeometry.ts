@@ -1,8 +1,14 @@
+import { createRange } from '../../domain/arrays';
 import { normalizeBearing, toRadians } from '../../domain/geodesy/angles';
 
 export interface Point {
   x: number;
   y: number;
+}
+
+/** Returns every multiple of `stepDeg` in [0, 360). */
+export function listBearingsDeg(stepDeg: number): number[] {
+  return createRange(360 / stepDeg).map(index => index * stepDeg);
 }
 
 /** Returns the canvas point at `bearingDeg`, clockwise from straight up. */

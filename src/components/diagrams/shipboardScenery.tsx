@@ -5,7 +5,7 @@ import { Shading } from './Shading';
 import { SCENE_HEIGHT } from './SignalScene';
 
 // Every path spans the wide form of the `SignalScene` canvas, from −16 to 176.
-export const DECK_HEIGHT = 14;
+const DECK_HEIGHT = 14;
 const STANCHIONS_PATH = createRange(9)
   .map(index => `M${index * 22 - 8} 0v-17`)
   .join('');

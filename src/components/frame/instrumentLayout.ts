@@ -16,7 +16,7 @@ export interface PictureArea {
   insets: EdgeInsets;
 }
 
-export type SheetPlacement = 'bottom' | 'left' | 'right' | 'none';
+type SheetPlacement = 'bottom' | 'left' | 'right' | 'none';
 
 interface InstrumentLayoutInput {
   width: number;

@@ -57,7 +57,7 @@ function useGroundStyle(verdict: Verdict): ViewStyle {
 function VerdictContent({ verdict, caption, link, children }: VerdictProps) {
   const { t } = useTranslation('result');
   const isNight = useTheme().name === 'night';
-  const hasRoomForLink = usePane().width / useTextScale() >= MIN_INLINE_LINK_WIDTH;
+  const isLinkInline = usePane().width / useTextScale() >= MIN_INLINE_LINK_WIDTH;
   const linkButton = link && (
     <Touchable aria-label={link.label} onPress={() => link.onPress()} style={styles.link}>
       <Icon name="book-open-variant" size={18} />
@@ -81,10 +81,10 @@ function VerdictContent({ verdict, caption, link, children }: VerdictProps) {
             {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
           </View>
         </View>
-        {hasRoomForLink && linkButton}
+        {isLinkInline && linkButton}
       </View>
       {children}
-      {!hasRoomForLink && linkButton}
+      {!isLinkInline && linkButton}
     </PaletteScope>
   );
 }

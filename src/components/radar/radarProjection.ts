@@ -6,8 +6,6 @@ import type { Point } from '../diagrams/polarGeometry';
 export const SCOPE_SIZE = 360;
 export const SCOPE_CENTER: Point = { x: SCOPE_SIZE / 2, y: SCOPE_SIZE / 2 };
 export const SCOPE_RADIUS = 146;
-/** In points. On a tablet, a wider scope would push its readings off the screen. */
-export const MAX_SCOPE_WIDTH = 560;
 
 export interface RadarProjection {
   /** The bearing drawn straight up. */

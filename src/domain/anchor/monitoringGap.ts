@@ -8,7 +8,7 @@ export const monitoringGapSchema = z.object({
   durationMs: z.number().nullable(),
 });
 
-export type MonitoringGap = z.infer<typeof monitoringGapSchema>;
+type MonitoringGap = z.infer<typeof monitoringGapSchema>;
 
 export function extendGap(
   gap: MonitoringGap | null,

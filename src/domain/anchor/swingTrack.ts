@@ -23,7 +23,7 @@ export function computeAnchorOffset(anchor: Position, position: Position) {
 }
 
 /** Keeps one point in each equal interval: the furthest from `anchor`, so that no peak is lost. */
-function thinTrack(track: TrackPoint[], anchor: Position, nowMs: number): TrackPoint[] {
+function decimateTrack(track: TrackPoint[], anchor: Position, nowMs: number): TrackPoint[] {
   const recentPoints = track.filter(point => nowMs - point.timeMs <= MAX_AGE_MS);
   const startMs = recentPoints[0]?.timeMs ?? nowMs;
   const pointsByInterval = new Map<number, TrackPoint>();
@@ -46,6 +46,7 @@ export function extendTrack(track: TrackPoint[], anchor: Position, fix: TrackPoi
   if (intervalMs < MIN_INTERVAL_MS) return track;
   const lat = Number(fix.lat.toFixed(COORDINATE_DIGIT_COUNT));
   const lon = Number(fix.lon.toFixed(COORDINATE_DIGIT_COUNT));
-  const points = track.length < MAX_TRACK_POINT_COUNT ? track : thinTrack(track, anchor, timeMs);
+  const points =
+    track.length < MAX_TRACK_POINT_COUNT ? track : decimateTrack(track, anchor, timeMs);
   return [...points, { lat, lon, timeMs }];
 }

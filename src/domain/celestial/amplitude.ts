@@ -1,6 +1,6 @@
 import { normalizeBearing, toDegrees, toRadians } from '../geodesy/angles';
 
-export interface AmplitudeSight {
+interface AmplitudeSight {
   latDeg: number;
   decDeg: number;
   event: 'rise' | 'set';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { toRadians } from '../geodesy/angles';
+import { ARCMIN_PER_DEGREE, toRadians } from '../geodesy/angles';
 import type { BodyPosition } from './computeBodyPosition';
-import { ARCMIN_PER_DEGREE, roundToTenthArcmin } from './formatAngles';
+import { roundToTenthArcmin } from './formatAngles';
 
 export const DIP_ARCMIN_PER_ROOT_METRE = 1.76;
 const EARTH_FLATTENING = 1 / 298.257;

@@ -1,7 +1,6 @@
-import { normalizeBearing } from '../geodesy/angles';
+import { ARCMIN_PER_DEGREE, normalizeBearing } from '../geodesy/angles';
 import { formatDecimal } from '../text/formatNumbers';
 
-export const ARCMIN_PER_DEGREE = 60;
 const TENTHS_PER_DEGREE = 10 * ARCMIN_PER_DEGREE;
 
 /** Rounds to 0.1′, the precision of the almanac. */

@@ -22,7 +22,7 @@ export interface PrincipalPhase {
   elongationDeg: number;
 }
 
-export interface DailyMoonPhase {
+interface DailyMoonPhase {
   name: PrincipalPhase['name'] | (typeof INTERMEDIATE_PHASES)[number];
   /** The Moon's ecliptic longitude minus the Sun's: 0 at new moon and 180 at full moon. */
   elongationDeg: number;

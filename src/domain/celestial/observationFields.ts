@@ -6,12 +6,12 @@ import {
   TEXT_FIELD,
   type FieldValues,
 } from '../forms/fields';
+import { ARCMIN_PER_DEGREE } from '../geodesy/angles';
 import type { ParseResult } from '../parseResult';
 import type { Unit } from '../units/convertUnits';
 import { SOLAR_SYSTEM_BODIES } from './body';
 import { COMPASS_TYPES, type CompassReading } from './checkCompass';
 import { LIMBS, STANDARD_ATMOSPHERE, type SextantReading } from './correctAltitude';
-import { ARCMIN_PER_DEGREE } from './formatAngles';
 import { MERIDIAN_BEARINGS } from './meridianAltitude';
 import { isDateSupported, parseTimeOfDay } from './observation';
 

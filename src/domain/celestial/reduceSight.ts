@@ -1,11 +1,11 @@
-import { normalizeBearing, normalizeSignedAngle } from '../geodesy/angles';
+import { ARCMIN_PER_DEGREE, normalizeBearing, normalizeSignedAngle } from '../geodesy/angles';
 import { computeDestination } from '../geodesy/greatCircle';
 import type { Position } from '../geodesy/position';
 import { NAUTICAL_MILE_M } from '../units/convertUnits';
 import { getBodyId } from './body';
 import { computeSkyPosition, isAboveHorizon, type SkyPosition } from './computeSkyPosition';
 import { correctAltitude, type AltitudeCorrections, type SextantReading } from './correctAltitude';
-import { ARCMIN_PER_DEGREE, roundToTenthArcmin } from './formatAngles';
+import { roundToTenthArcmin } from './formatAngles';
 import {
   computeMeridianLatitude,
   predictMeridianAltitude,

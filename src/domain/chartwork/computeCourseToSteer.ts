@@ -1,6 +1,6 @@
 import { normalizeBearing, toDegrees, toRadians } from '../geodesy/angles';
 
-export interface StreamTriangle {
+interface StreamTriangle {
   /** The ground track to make good. */
   trackDeg: number;
   /** Through the water. */

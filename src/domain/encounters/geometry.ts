@@ -1,4 +1,4 @@
-import { normalizeSignedAngle } from '../geodesy/angles';
+import { BEAM_DEG, normalizeSignedAngle } from '../geodesy/angles';
 import {
   createVector,
   getDirectionDeg,
@@ -8,8 +8,6 @@ import {
 } from '../radar/planeVector';
 import { computePlaneApproach, type ClosestApproach } from '../radar/relativeMotion';
 import type { Ship } from './ship';
-
-export const BEAM_DEG = 90;
 
 export function getOffsetNm(observer: Ship, other: Ship): PlaneVector {
   return subtractVectors(other.positionNm, observer.positionNm);

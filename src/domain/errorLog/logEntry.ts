@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_LOG_ENTRY_COUNT = 100;
+const MAX_LOG_ENTRY_COUNT = 100;
 
 const errorSummarySchema = z.object({
   /** The name, code and redacted message of the error and of its causes. */

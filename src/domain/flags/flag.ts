@@ -63,7 +63,7 @@ export const flagSignalSchema = z.strictObject({
 export type FlagDesign = z.infer<typeof designSchema>;
 export type CharacterFlag = z.infer<typeof characterFlagSchema>;
 export type Flag = z.infer<typeof flagSchema>;
-export type FlagSignal = z.infer<typeof flagSignalSchema>;
+type FlagSignal = z.infer<typeof flagSignalSchema>;
 export type FlagEntry = Flag | FlagSignal;
 
 export const ANSWERING_PENNANT_ID = 'answering-pennant';

@@ -3,7 +3,7 @@ import { DAY_MS } from '../time';
 import { findCardSchedule, type CardSchedule, type CardSchedules } from './cardSchedule';
 import type { Deck, Flashcard } from './deck';
 
-export interface ReviewContext {
+interface ReviewContext {
   schedules: CardSchedules;
   /** The new cards allowed on one local date, over all decks. */
   newCardLimit: number;

@@ -16,7 +16,7 @@ export interface Field<Result extends ParseResult<unknown> = ParseResult<unknown
 
 export type Fields = Record<string, Field>;
 export type FieldTexts<FormFields extends Fields> = Record<keyof FormFields, string>;
-export type FieldResults<FormFields extends Fields> = {
+type FieldResults<FormFields extends Fields> = {
   [Name in keyof FormFields]: ReturnType<FormFields[Name]['parse']>;
 };
 export type FieldValues<FormFields extends Fields> = {

@@ -1,3 +1,9 @@
+export const ARCMIN_PER_DEGREE = 60;
+/** Along a great circle. */
+export const NM_PER_DEGREE = 60;
+/** The angle between the bow and either beam. */
+export const BEAM_DEG = 90;
+
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }

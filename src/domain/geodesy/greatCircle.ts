@@ -39,7 +39,7 @@ export function computeDestination(
   return { lat, lon };
 }
 
-export interface GreatCircleSailing {
+interface GreatCircleSailing {
   distanceNm: number;
   /** True courses. Both are 0 if the positions coincide. */
   initialCourseDeg: number;

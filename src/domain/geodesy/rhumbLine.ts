@@ -1,10 +1,15 @@
-import { normalizeBearing, normalizeSignedAngle, toDegrees, toRadians } from './angles';
+import {
+  NM_PER_DEGREE,
+  normalizeBearing,
+  normalizeSignedAngle,
+  toDegrees,
+  toRadians,
+} from './angles';
 import type { Position } from './position';
 
 // Mercator sailing on the sphere on which a minute of arc is one nautical mile. The `geodesy`
 // library has no intermediate point of a rhumb line.
 
-const NM_PER_DEGREE = 60;
 /** Below this difference of latitude, Mercator sailing approaches 0/0 and parallel sailing is used. */
 const PARALLEL_TOLERANCE_DEG = 1e-7;
 const MAX_LATITUDE_DEG = 89.99;

@@ -1,11 +1,16 @@
-import { normalizeBearing, normalizeSignedAngle, toDegrees, toRadians } from './angles';
+import {
+  ARCMIN_PER_DEGREE,
+  normalizeBearing,
+  normalizeSignedAngle,
+  toDegrees,
+  toRadians,
+} from './angles';
 import { computeDestination, EARTH_RADIUS_M } from './greatCircle';
 import type { Position } from './position';
 
 // The sailings of the nautical tables: a minute of latitude is one mile, and meridional parts are
 // those of the ellipsoid. rhumbLine.ts uses the sphere of the map's projection instead.
 
-const ARCMIN_PER_DEGREE = 60;
 const WGS84_ECCENTRICITY = 0.0818191908426;
 /** Below this d.lat, Mercator sailing approaches 0/0 and parallel sailing is used. */
 const PARALLEL_TOLERANCE_ARCMIN = 1e-5;

@@ -7,7 +7,7 @@ import type { Evidence } from './evidence';
 import { detectDisagreement, detectFixOnLand, isWaterwayPlausible } from './positionEvidence';
 import { detectPositionJump } from './positionJump';
 
-export const JUMP_WARNING_DURATION_MS = 10 * MINUTE_MS;
+const JUMP_WARNING_DURATION_MS = 10 * MINUTE_MS;
 /** Carries a condition over the gap in which the receiver restarts between two screens. */
 const CONDITION_TIMEOUT_MS = 20 * SECOND_MS;
 

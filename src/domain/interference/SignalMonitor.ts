@@ -22,7 +22,7 @@ const WARM_START_MS = 10 * SECOND_MS;
 const MIN_DURATION_MS = 5 * SECOND_MS;
 
 /** Returns the mean C/N0 of the strongest signals. A missing signal counts as 0. */
-export function computeSignalLevelDbHz(satellites: readonly Satellite[]): number {
+function computeSignalLevelDbHz(satellites: readonly Satellite[]): number {
   const strongestLevels = satellites
     .map(satellite => satellite.cn0DbHz ?? 0)
     .sort((left, right) => right - left)

@@ -17,7 +17,7 @@ export const evidenceSchema = z.discriminatedUnion('kind', [
 /** One observation that jamming or spoofing would explain. */
 export type Evidence = z.infer<typeof evidenceSchema>;
 
-export type InterferenceKind = 'jamming' | 'spoofing';
+type InterferenceKind = 'jamming' | 'spoofing';
 
 export function getInterferenceKind({ kind }: Evidence): InterferenceKind {
   return kind === 'weakSignals' || kind === 'unusedSatellites' ? 'jamming' : 'spoofing';

@@ -1,6 +1,5 @@
-import { normalizeSignedAngle } from '../geodesy/angles';
+import { BEAM_DEG, normalizeSignedAngle } from '../geodesy/angles';
 
-const BEAM_DEG = 90;
 const ASTERN_DEG = 180;
 /** "On the beam" and "astern" extend this far to each side. */
 const TOLERANCE_DEG = 5;

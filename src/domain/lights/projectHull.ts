@@ -8,7 +8,7 @@ const MIN_SHADE = 0.05;
 
 export type ProjectedMarking = Marking<ViewPoint>;
 
-export interface ProjectedPart {
+interface ProjectedPart {
   material: Material;
   depthM: number;
   outline: ViewPoint[];
@@ -17,7 +17,7 @@ export interface ProjectedPart {
   markings: ProjectedMarking[];
 }
 
-export interface ProjectedHull {
+interface ProjectedHull {
   /** The farthest first. */
   parts: ProjectedPart[];
   spars: ViewPoint[][];

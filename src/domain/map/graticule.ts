@@ -8,7 +8,7 @@ const MAX_STEP_MINUTES = 1800;
 const MIN_LINE_SPACING = 90;
 const MINUTES_PER_TURN = 360 * 60;
 
-export interface GraticuleLine {
+interface GraticuleLine {
   angleDeg: number;
   /** Such as 26°N or 056°20'E. The bundled typeface has no prime, and the map has no fallback font. */
   text: string;

@@ -15,7 +15,7 @@ export interface Viewport extends Point, Size {
 /** In screen coordinates. */
 export interface Rect extends Point, Size {}
 
-const EQUATOR_LENGTH_NM = 360 * 60;
+export const EQUATOR_LENGTH_NM = 360 * 60;
 /** 38 m per pixel at the equator. The tiles have no finer detail. */
 const MIN_RESOLUTION = 2 ** -20;
 /** Shows some coast around a single position. */

@@ -27,7 +27,7 @@ export const morseDrillSchema = z
 
 export type MorseDrill = z.infer<typeof morseDrillSchema>;
 
-export type DrillAnswerErrorCode = 'invalid_character' | 'wrong_length';
+type DrillAnswerErrorCode = 'invalid_character' | 'wrong_length';
 
 export function createDrill(
   { characterSet, groupLength }: MorseSettings,

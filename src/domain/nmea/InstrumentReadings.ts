@@ -3,7 +3,7 @@ import { SECOND_MS } from '../time';
 import type { NmeaMessage } from './createNmeaDecoder';
 
 /** Instruments send every second or two. */
-export const READING_TIMEOUT_MS = 10 * SECOND_MS;
+const READING_TIMEOUT_MS = 10 * SECOND_MS;
 /** The range error by which HDOP is multiplied. */
 const RANGE_ERROR_M = 5;
 const DEFAULT_HDOP = 2;

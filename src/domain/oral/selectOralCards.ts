@@ -4,7 +4,7 @@ import { MOCK_ORALS } from './mockOrals';
 import { getPointCardId, type OralCardSummary } from './oralCard';
 import { isMockMode, type MockMode, type OralMode } from './oralSession';
 
-export const PRACTICE_CARD_COUNT = 5;
+const PRACTICE_CARD_COUNT = 5;
 /** Leaves room for unseen cards in a topic's practice, however many points were missed. */
 const MAX_REPEATED_CARD_COUNT = 2;
 

@@ -5,7 +5,7 @@ import { roundToMinute, type ScheduledLeg } from './schedule';
 
 const NEAR_LIMIT_FRACTION = 0.8;
 
-export type WeatherStatus = 'within_limits' | 'over_limit' | 'not_checked';
+type WeatherStatus = 'within_limits' | 'over_limit' | 'not_checked';
 /** `near_limit` is within limits, but from 80% of one. */
 export type WeatherLevel = WeatherStatus | 'near_limit';
 export type WeatherCriteria = Pick<PassagePlan, 'departAtMs' | 'maxWindKn' | 'maxWaveM'>;

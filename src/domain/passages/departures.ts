@@ -3,10 +3,10 @@ import { createRange } from '../arrays';
 import { HOUR_MS } from '../time';
 import { assessWeather, type Exposure, type WeatherCriteria } from './assessWeather';
 
-export const SLOT_MS = 3 * HOUR_MS;
+const SLOT_MS = 3 * HOUR_MS;
 export const SLOTS_PER_PAGE = 24;
 
-export type DepartureSuggestion =
+type DepartureSuggestion =
   { status: 'within_limits'; departAtMs: number } | { status: 'over_limit' | 'not_checked' };
 
 /**

@@ -11,7 +11,7 @@ const PORT_RADIUS_NM = 7;
 const NM_PER_LATITUDE_DEG = 60;
 const NEXT_EXTREME_COUNT = 2;
 
-export interface PortCall {
+interface PortCall {
   port: Port;
   waypointIndex: number;
   /** From the waypoint to the port. */

@@ -1,12 +1,10 @@
-import { toDegrees, toRadians } from '../geodesy/angles';
+import { NM_PER_DEGREE, toDegrees, toRadians } from '../geodesy/angles';
 import { computeBearingDeg, computeDistanceNm } from '../geodesy/greatCircle';
 import type { Position } from '../geodesy/position';
 import { projectPosition, unprojectPoint, unwrapX } from '../map/mercator';
 import type { Leg } from './legs';
 
-const NM_PER_DEGREE = 60;
-
-export interface TrackOffset {
+interface TrackOffset {
   /** 0 abeam of the leg's start and 1 abeam of its end. It continues beyond both. */
   abeamFraction: number;
   /** The distance from the track or its extension, positive to starboard. */

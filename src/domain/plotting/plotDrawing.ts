@@ -25,7 +25,7 @@ import { createCpaRing, createRay } from './plotSteps';
 import type { PlottingProblem } from './plottingProblem';
 import type { PlotSolution } from './solvePlot';
 
-export type PlotValues = AnswerValues<PlotAnswerName>;
+type PlotValues = AnswerValues<PlotAnswerName>;
 
 interface DrawnLine {
   /** Undefined until the line that it starts from is drawn. */

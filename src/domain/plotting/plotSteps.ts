@@ -1,5 +1,5 @@
 import { normalizeBearing } from '../geodesy/angles';
-import { describeKnots, formatTenths, MINUTES_PER_HOUR } from '../problems/phrase';
+import { describeKnots, formatTenths } from '../problems/phrase';
 import type { Step } from '../problems/problem';
 import {
   createAngle,
@@ -19,6 +19,7 @@ import {
   type PlaneVector,
 } from '../radar/planeVector';
 import { formatDecimal } from '../text/formatNumbers';
+import { MINUTES_PER_HOUR } from '../time';
 import { listPlotAnswers, type PlotAnswerName } from './plotAnswers';
 import { PLOT_DURATION_MINUTES, type PlottingProblem } from './plottingProblem';
 import { getEchoOffsetNm, type PlotSolution } from './solvePlot';
@@ -26,7 +27,7 @@ import { getEchoOffsetNm, type PlotSolution } from './solvePlot';
 /** Longer than the diameter of the largest scope. */
 const RAY_LENGTH_NM = 30;
 
-export type PlotStepId = 'approach' | 'ownWay' | 'targetWay' | 'aspect' | 'newTrack' | 'newCourse';
+type PlotStepId = 'approach' | 'ownWay' | 'targetWay' | 'aspect' | 'newTrack' | 'newCourse';
 
 export function createRay(color: ShapeColor, startNm: PlaneVector, directionDeg: number): Shape {
   return {

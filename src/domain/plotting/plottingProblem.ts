@@ -23,8 +23,7 @@ export type RadarObservation = z.infer<typeof observationSchema>;
 /** Holds only the rounded figures that the cadet is shown. */
 export type PlottingProblem = z.infer<typeof plottingProblemSchema>;
 
-export const sideSchema = z.enum(['port', 'starboard']);
-export type Side = z.infer<typeof sideSchema>;
+export type Side = 'port' | 'starboard';
 
 /** `angleDeg` is signed, clockwise from the bow. */
 export function getSide(angleDeg: number): Side {

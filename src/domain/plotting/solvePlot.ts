@@ -1,4 +1,4 @@
-import { normalizeSignedAngle, toDegrees, toRadians } from '../geodesy/angles';
+import { BEAM_DEG, normalizeSignedAngle, toDegrees, toRadians } from '../geodesy/angles';
 import {
   createVector,
   getDirectionDeg,
@@ -17,7 +17,6 @@ import {
 } from './plottingProblem';
 
 const PLOTS_PER_HOUR = 60 / PLOT_DURATION_MINUTES;
-const BEAM_DEG = 90;
 
 export function getEchoOffsetNm({ bearingDeg, rangeNm }: RadarObservation): PlaneVector {
   return createVector(bearingDeg, rangeNm);

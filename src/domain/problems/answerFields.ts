@@ -1,8 +1,9 @@
 import { defineNumberField } from '../forms/fields';
 import type { ParseResult } from '../parseResult';
 import { normalizeDigits } from '../text/digits';
+import { MINUTES_PER_HOUR } from '../time';
 import { getAnswerSide } from './answerFormats';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './phrase';
+import { MINUTES_PER_DAY } from './phrase';
 import type { Answer, AnswerValues } from './problem';
 
 export type AnswerTexts = Record<string, string>;

@@ -2,8 +2,7 @@ import { formatDegreesMinutes } from '../celestial/formatAngles';
 import { formatBearing, formatDecimal, roundDecimal } from '../text/formatNumbers';
 import { formatClock, MINUTES_PER_DAY, type Measure } from './phrase';
 
-export type AnswerSide =
-  'north' | 'south' | 'east' | 'west' | 'towards' | 'away' | 'starboard' | 'port';
+type AnswerSide = 'north' | 'south' | 'east' | 'west' | 'towards' | 'away' | 'starboard' | 'port';
 
 export interface AnswerFormat {
   /** A value in `clock` notation is minutes after midnight; in `degreesMinutes`, degrees. */

@@ -1,9 +1,8 @@
 import { formatClockTime } from '../clockZone';
 import { formatBearing, formatDecimal, padNumber } from '../text/formatNumbers';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, MINUTES_PER_HOUR } from '../time';
 import type { TermId } from './messageIds';
 
-export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 export interface Measure {

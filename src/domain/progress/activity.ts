@@ -1,7 +1,6 @@
 import { createRange } from '../arrays';
+import { DAYS_PER_WEEK } from '../time';
 import { addDaysToDate } from '../timeZones';
-
-const DAYS_PER_WEEK = 7;
 
 export const CALENDAR_WEEK_COUNT = 14;
 

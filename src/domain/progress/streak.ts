@@ -16,7 +16,7 @@ export const streakSchema = dayRunSchema.extend({
 });
 
 export type LocalTime = z.infer<typeof localTimeSchema>;
-export type Streak = z.infer<typeof streakSchema>;
+type Streak = z.infer<typeof streakSchema>;
 type DayRun = z.infer<typeof dayRunSchema>;
 
 const EMPTY_RUN: DayRun = { currentDayCount: 0, lastAnswer: null };

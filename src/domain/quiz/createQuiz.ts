@@ -13,7 +13,7 @@ import {
 import { TIMED_QUESTION_MS, type Quiz, type QuizConfig } from './quiz';
 import { selectExamQuestions, selectWeakAreaQuestions } from './selectQuestions';
 
-export interface QuizContext {
+interface QuizContext {
   bank: readonly QuestionSummary[];
   getExamFormat(formatId: string): ExamFormat;
   stats: QuestionStats;

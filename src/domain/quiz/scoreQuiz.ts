@@ -9,7 +9,7 @@ export interface SectionResult extends Score {
   shortfallCount: number;
 }
 
-export interface ExamResult {
+interface ExamResult {
   isPassed: boolean;
   /** The fewest further correct answers that would have passed the exam. */
   shortfallCount: number;

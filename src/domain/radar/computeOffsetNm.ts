@@ -1,14 +1,13 @@
-import { normalizeSignedAngle, toRadians } from '../geodesy/angles';
+import { NM_PER_DEGREE, normalizeSignedAngle, toRadians } from '../geodesy/angles';
 import type { Position } from '../geodesy/position';
 import type { PlaneVector } from './planeVector';
-
-const NM_PER_DEG = 60;
 
 /** Returns the offset of `position` by mid-latitude sailing, the short way round the Earth. */
 export function computeOffsetNm(origin: Position, position: Position): PlaneVector {
   const midLatitudeRad = toRadians((origin.lat + position.lat) / 2);
   return {
-    east: normalizeSignedAngle(position.lon - origin.lon) * NM_PER_DEG * Math.cos(midLatitudeRad),
-    north: (position.lat - origin.lat) * NM_PER_DEG,
+    east:
+      normalizeSignedAngle(position.lon - origin.lon) * NM_PER_DEGREE * Math.cos(midLatitudeRad),
+    north: (position.lat - origin.lat) * NM_PER_DEGREE,
   };
 }

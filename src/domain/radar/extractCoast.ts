@@ -4,15 +4,15 @@ import type { Position } from '../geodesy/position';
 import { projectPosition, unprojectPoint, type Bounds, type Point } from '../map/mercator';
 import { DETAIL_ZOOM, selectTiles, type Tile } from '../map/selectTiles';
 import { TILE_EXTENT, type Basemap } from '../map/tile';
+import { EQUATOR_LENGTH_NM } from '../map/viewport';
 import { computeOffsetNm } from './computeOffsetNm';
 import type { PlaneVector } from './planeVector';
 
-const EQUATOR_LENGTH_NM = 360 * 60;
 /** The basemap's projection ends at 85°, and its scale grows without bound towards the poles. */
 const MAX_LATITUDE_DEG = 84;
 
 /** Offsets from an origin, in NM. */
-export interface Coast {
+interface Coast {
   /** The land, by the even-odd rule. */
   landRings: PlaneVector[][];
   /** Further land, by the non-zero rule, because islets can overlap. */

@@ -31,7 +31,7 @@ const POWER_DRIVEN_TYPES: (ShipType | null)[] = [
   'pilot',
 ];
 
-export type LightsNote =
+type LightsNote =
   | ConfigurationNote
   | 'statusUnknown'
   | 'statusContradicted'

@@ -1,6 +1,6 @@
+import { MINUTES_PER_HOUR } from '../time';
 import { getMagnitude, type PlaneVector } from './planeVector';
 
-const MINUTES_PER_HOUR = 60;
 /** Below this relative speed, the difference of two velocities is a rounding error. */
 const MIN_RELATIVE_SPEED_KN = 1e-6;
 

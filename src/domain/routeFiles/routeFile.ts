@@ -7,7 +7,7 @@ import { isValidSpeed, isValidStay, type Route, type Waypoint } from '../passage
 export const MAX_ROUTE_FILE_MEGABYTES = 5;
 export const MAX_ROUTE_FILE_BYTES = MAX_ROUTE_FILE_MEGABYTES * 1_000_000;
 
-export type FileErrorCode =
+type FileErrorCode =
   | 'unreadable'
   | 'too_large'
   | 'too_many_waypoints'

@@ -9,7 +9,7 @@ export interface Citation {
   label: string;
 }
 
-export type CitationRange = TextRange & { citation: Citation };
+type CitationRange = TextRange & { citation: Citation };
 
 const RULE_COUNT = 41;
 const ALL_RULE_IDS = [

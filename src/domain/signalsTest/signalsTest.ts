@@ -50,7 +50,7 @@ export type ChoiceItem = z.infer<typeof choiceItemSchema>;
 export type SignalsItem = GroupItem | ChoiceItem;
 export type SignalsTest = z.infer<typeof signalsTestSchema>;
 
-export interface GradedItem {
+interface GradedItem {
   item: SignalsItem;
   isCorrect: boolean;
 }

@@ -4,7 +4,7 @@ export interface TextRange {
   endIndex: number;
 }
 
-export interface TextSegment<Range> {
+interface TextSegment<Range> {
   text: string;
   /** The range that covers this segment, if any. */
   range?: Range;

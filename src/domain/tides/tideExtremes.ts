@@ -6,7 +6,7 @@ import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
 /** A diurnal tide can go more than a day between high waters. */
 const SEARCH_DURATION_MS = 2 * DAY_MS;
 /** A high and a low water that differ by less are a stand of the tide. */
-export const MIN_TIDE_RANGE_M = 0.03;
+const MIN_TIDE_RANGE_M = 0.03;
 /** The curve needed beyond each end of a period to tell the period's tides from stands. */
 export const EXTREME_PADDING_MS = 18 * HOUR_MS;
 

@@ -12,7 +12,7 @@ const BRACKETED_PART = /(\[.+?\])/;
 const MAX_FIX_AGE_MS = 6 * HOUR_MS;
 
 /** The words for each placeholder, such as `[name]`. */
-export type PhraseValues = Record<string, string | null>;
+type PhraseValues = Record<string, string | null>;
 
 export interface PhrasePart {
   text: string;

@@ -6,7 +6,7 @@ import type { TimeRange } from '../timeZones';
 import { mapFields, type WeatherField } from './weatherGrid';
 
 /** The period of the barometric tendency. */
-export const TENDENCY_PERIOD_MS = 3 * HOUR_MS;
+const TENDENCY_PERIOD_MS = 3 * HOUR_MS;
 
 export interface Forecast extends Position {
   fetchedAtMs: number;

@@ -7,7 +7,7 @@ export const BEAUFORT_FORCES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as con
 export type BeaufortForce = (typeof BEAUFORT_FORCES)[number];
 
 /** The lowest whole-knot speed of forces 1 to 12 (WMO code table 1100). */
-export const FORCE_THRESHOLDS_KN = [1, 4, 7, 11, 17, 22, 28, 34, 41, 48, 56, 64];
+const FORCE_THRESHOLDS_KN = [1, 4, 7, 11, 17, 22, 28, 34, 41, 48, 56, 64];
 
 /** A speed counts as its nearest whole knot, except that any speed under 1 kn is a calm. */
 export const FORCE_LIMITS = FORCE_THRESHOLDS_KN.map((speedKn): Limit => ({

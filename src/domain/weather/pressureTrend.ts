@@ -3,7 +3,7 @@ const MAX_STEADY_HPA = 1;
 /** Marine forecasts call a larger change in three hours quick. */
 const MAX_MODERATE_HPA = 3.5;
 
-export type PressureTrend = 'steady' | 'rising' | 'falling';
+type PressureTrend = 'steady' | 'rising' | 'falling';
 
 export function classifyTrend(changeHpa: number): PressureTrend {
   if (Math.abs(changeHpa) <= MAX_STEADY_HPA) return 'steady';

@@ -15,7 +15,7 @@ export interface Particles {
   expiryTimesMs: Float64Array;
 }
 
-export interface ParticleStep {
+interface ParticleStep {
   /** The number of particles in use, from index 0. */
   particleCount: number;
   timeMs: number;

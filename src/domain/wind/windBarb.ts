@@ -6,7 +6,7 @@ const FEATHER_LENGTH = 9;
 const FEATHER_SPACING = 4;
 
 /** In screen pixels around the shaft's midpoint. */
-export interface WindBarb {
+interface WindBarb {
   /** The shaft from its downwind end, a line for each 10 kn, and a half line for 5 kn. */
   lines: Point[][];
   /** A filled triangle for each 50 kn. */

@@ -9,7 +9,7 @@ import { useFeedQuery, type FeedState } from './useFeedQuery';
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
 /** An empty list means "no vessels" only when the position is `covered`. */
-export type VesselCoverage = 'no_feed' | 'no_coverage' | 'covered';
+type VesselCoverage = 'no_feed' | 'no_coverage' | 'covered';
 
 function getCoverage(snapshot: ReceivedVessels, position: Position): VesselCoverage {
   if (!snapshot.isReceiving) return 'no_feed';

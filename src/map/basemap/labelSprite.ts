@@ -14,14 +14,14 @@ import { createFillPaint, createStrokePaint } from '../drawing';
 import type { SkiaApi } from '../skia';
 import type { LabelKind, MapLabel } from './mapLabel';
 
-export interface LabelStyle {
+interface LabelStyle {
   fonts: SkTypefaceFontProvider;
   fontSize: number;
   palette: MapPalette;
 }
 
 /** A label's shapes and texts, relative to its top left corner. */
-export interface LabelSprite extends Size {
+interface LabelSprite extends Size {
   boxes: { shape: SkRRect; paint: SkPaint }[];
   icon?: Point & { path: SkPath; paint: SkPaint };
   texts: (Point & { paragraph: SkParagraph })[];

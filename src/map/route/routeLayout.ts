@@ -32,7 +32,7 @@ const MIN_CHORD_LENGTH = 25;
 const MIN_HANDLED_LEG_LENGTH = 56;
 const MAX_HANDLE_COUNT = 80;
 
-export interface RouteLine {
+interface RouteLine {
   legIndex: number;
   start: Point;
   end: Point;
@@ -44,7 +44,7 @@ export interface LegHandle extends MapHandle {
 }
 
 /** A route in Mercator coordinates, which continue across 180° so that it is in one piece. */
-export interface RouteTrace {
+interface RouteTrace {
   legs: readonly Leg[];
   waypointPoints: Point[];
   legLines: Point[][];

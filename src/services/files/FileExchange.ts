@@ -5,7 +5,7 @@ export interface TextFile {
   text: string;
 }
 
-export interface ZipFile {
+interface ZipFile {
   name: string;
   bytes: Uint8Array;
 }

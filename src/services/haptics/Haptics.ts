@@ -1,4 +1,4 @@
-export type HapticFeedback = 'selection' | 'success' | 'error';
+type HapticFeedback = 'selection' | 'success' | 'error';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;

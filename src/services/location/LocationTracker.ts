@@ -4,7 +4,7 @@ import type { Logger } from '../logger/Logger';
 import type { LocationPermission, LocationProvider } from './LocationProvider';
 import { startFixWatch } from './startFixWatch';
 
-export interface LocationSubscriber {
+interface LocationSubscriber {
   /** Called exactly once for each fix that arrives after subscribing, also in the background. */
   onFix?(fix: Fix): void;
   /** Called after each change of the snapshot. */

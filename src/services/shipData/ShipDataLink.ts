@@ -33,7 +33,7 @@ export interface ShipDataSnapshot {
   messageCounts: Partial<Record<NmeaMessage['type'], number>>;
 }
 
-export interface ShipDataSubscriber {
+interface ShipDataSubscriber {
   /** Called at a change of status, and otherwise at most once in `PUBLISH_INTERVAL_MS`. */
   onChange?(snapshot: ShipDataSnapshot): void;
   /** Called for each AIS message as it arrives. Own ship's have the type `VDO`. */

@@ -6,7 +6,7 @@ import { armWatch, disarmWatch, silenceAlarm } from './anchorSlice';
 export type WatchFault = 'sound' | 'service' | 'notification';
 
 /** `interrupted` waits for the lock again, after the phone was unlocked too early. */
-export type CheckStage = 'started' | 'interrupted' | 'sounding';
+type CheckStage = 'started' | 'interrupted' | 'sounding';
 
 export interface Swing {
   /** The latest fix that is neither weak nor jumped. */

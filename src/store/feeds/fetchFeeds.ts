@@ -10,7 +10,7 @@ import type { FeedResult, Provenance } from './feedResult';
 import { readCacheShard, type FeedThunk } from './readCacheShard';
 import { requestFeed } from './requestFeed';
 
-export interface ReceivedVessel extends Omit<VesselReport, 'ts'> {
+interface ReceivedVessel extends Omit<VesselReport, 'ts'> {
   /** On the phone's clock, so `Date.now() - reportedAtMs` is right even if that clock is wrong. */
   reportedAtMs: number;
 }

@@ -8,7 +8,7 @@ import {
 } from './storageFormat';
 import type { ReadFailure } from './storageStatusSlice';
 
-export interface StoredState {
+interface StoredState {
   entries: StorageEntry[];
   readFailures: ReadFailure[];
 }

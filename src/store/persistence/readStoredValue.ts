@@ -11,7 +11,7 @@ import { writeTransaction } from './writeTransaction';
 
 const READ_ATTEMPT_COUNT = 3;
 
-export interface StoredValue {
+interface StoredValue {
   /** Undefined if the key is absent, or if nothing of its value loaded. */
   data?: unknown;
   failure?: ReadFailure;

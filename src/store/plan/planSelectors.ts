@@ -21,7 +21,7 @@ const RULE_MINUTES = 6;
 /** The parts whose rules examiners ask by heart. */
 const RECALL_PARTS = ['A', 'B', 'C', 'D'];
 
-export function selectIsNewcomer({ readRuleIds, streak }: RootState): boolean {
+function selectIsNewUser({ readRuleIds, streak }: RootState): boolean {
   return readRuleIds.length === 0 && streak.lastAnswer === null;
 }
 
@@ -106,7 +106,7 @@ export function createDailyPlan(state: RootState, nowMs: number): DailyPlan {
     cards: { dueCount, newCount },
     recall: planRecall(state, nowMs),
     lastMockDate: mockTimesMs.length > 0 ? getLocalDate(Math.max(...mockTimesMs)) : undefined,
-    isNewcomer: selectIsNewcomer(state),
+    isNewUser: selectIsNewUser(state),
   });
 }
 

@@ -14,7 +14,7 @@ export const PAPER_DRAFT_ID = 'problemPaper';
 
 type ExerciseSlot = Pick<Exercise, 'kind' | 'level'>;
 
-export function getExerciseKey({ kind, level }: ExerciseSlot): string {
+function getExerciseKey({ kind, level }: ExerciseSlot): string {
   return `${kind}-${level}`;
 }
 

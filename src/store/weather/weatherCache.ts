@@ -23,7 +23,7 @@ const PASSAGE_SHARD_PREFIX = 'passageWeather/';
 /** Release 1.0 stored its wind grids and route forecasts under these ids. */
 const OBSOLETE_SHARD_PATTERN = /Wind$|^routeWeather$/;
 
-export interface RegionalGrid extends WeatherGrid {
+interface RegionalGrid extends WeatherGrid {
   region: WeatherRegion;
   /** The size of its download. */
   byteCount: number;

@@ -1,9 +1,9 @@
 import { getItemAt } from '../../arrays';
+import { ARCMIN_PER_DEGREE } from '../../geodesy/angles';
 import type { Position } from '../../geodesy/position';
 import { computeRunUncertaintyNm, type Motion } from '../../location/deadReckoning';
 import type { CelestialBody } from '../body';
 import { solvePzxTriangle } from '../computeSkyPosition';
-import { ARCMIN_PER_DEGREE } from '../formatAngles';
 import { predictMeridianAltitude } from '../meridianAltitude';
 import { MAX_CLOCK_SKEW_MS, type Observation } from '../observation';
 import { reduceSight, type SightReduction } from '../reduceSight';

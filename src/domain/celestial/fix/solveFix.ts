@@ -19,7 +19,7 @@ export interface PositionLine {
   interceptNm: number;
 }
 
-export interface FixConstraint {
+interface FixConstraint {
   computeLine(position: Position): PositionLine;
   standardErrorNm: number;
 }
@@ -31,7 +31,7 @@ export interface LeastSquaresFix {
   chiSquare: number;
 }
 
-export function hasUsableCut(lines: readonly PositionLine[]): boolean {
+function hasUsableCut(lines: readonly PositionLine[]): boolean {
   const minSine = Math.sin(toRadians(MIN_CUT_DEG));
   return lines.some(first =>
     lines.some(second => Math.sin(toRadians(first.azimuthDeg - second.azimuthDeg)) >= minSine),

@@ -1,5 +1,5 @@
 /** The lower limit leaves a star 5° to sink during twilight before its refraction is unreliable. */
-export const BEST_ALTITUDES_DEG = { min: 20, max: 70 };
+const BEST_ALTITUDES_DEG = { min: 20, max: 70 };
 const IDEAL_GAP_DEG = 120;
 /** The total departure from the ideal gaps that one magnitude of brightness is worth. */
 const DEGREES_PER_MAGNITUDE = 25;

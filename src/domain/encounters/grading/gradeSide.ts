@@ -1,5 +1,6 @@
 import { getItemAt } from '../../arrays';
-import { BEAM_DEG, getRangeNm, getRelativeBearingDeg } from '../geometry';
+import { BEAM_DEG } from '../../geodesy/angles';
+import { getRangeNm, getRelativeBearingDeg } from '../geometry';
 import { NOMINAL_LIMITS } from '../rules/classifyEncounter';
 import type { Ruling } from '../rules/ruling';
 import { createFinding, type Finding } from './finding';

@@ -1,6 +1,5 @@
 import { getItemAt } from '../../arrays';
-import { normalizeSignedAngle } from '../../geodesy/angles';
-import { BEAM_DEG } from '../geometry';
+import { BEAM_DEG, normalizeSignedAngle } from '../../geodesy/angles';
 import { isTurning, type Ship } from '../ship';
 import type { Run } from '../simulation';
 import {

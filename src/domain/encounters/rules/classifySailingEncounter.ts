@@ -1,5 +1,5 @@
-import { normalizeSignedAngle } from '../../geodesy/angles';
-import { BEAM_DEG, getOffsetNm, getTrueBearingDeg } from '../geometry';
+import { BEAM_DEG, normalizeSignedAngle } from '../../geodesy/angles';
+import { getOffsetNm, getTrueBearingDeg } from '../geometry';
 import type { Conditions } from '../scenario';
 import type { Ship } from '../ship';
 import { resolveOffset } from '../waterway';

@@ -3,6 +3,7 @@ import { computeCourseToSteer } from '../../chartwork/computeCourseToSteer';
 import { normalizeBearing, normalizeSignedAngle } from '../../geodesy/angles';
 import { addVectors, createVector, ZERO_VECTOR } from '../../radar/planeVector';
 import { formatBearing } from '../../text/formatNumbers';
+import { MINUTES_PER_HOUR } from '../../time';
 import { buildRunEquation, createChartVector } from '../parts/chartVectors';
 import { drawLeeway, getSignedLeewayDeg, listLeewayGivens, type Leeway } from '../parts/leeway';
 import {
@@ -19,7 +20,6 @@ import {
   formatTenths,
   formatTrueBearing,
   formatWholeDegrees,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import { createAnswer, includeIf, type Problem, type Step } from '../problem';
 import type { ProblemLevel } from '../problemKinds';

@@ -7,6 +7,7 @@ import {
   ZERO_VECTOR,
 } from '../../radar/planeVector';
 import { formatBearing } from '../../text/formatNumbers';
+import { MINUTES_PER_HOUR } from '../../time';
 import {
   buildRunEquation,
   computeRunNm,
@@ -34,7 +35,6 @@ import {
   formatCompassBearing,
   formatTenths,
   formatTrueBearing,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import {
   createAnswer,

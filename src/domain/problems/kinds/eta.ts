@@ -1,4 +1,5 @@
 import { formatDecimal } from '../../text/formatNumbers';
+import { MINUTES_PER_HOUR } from '../../time';
 import {
   describeKnots,
   describeMiles,
@@ -8,7 +9,6 @@ import {
   formatSigned,
   formatTenths,
   MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
   type Phrase,
 } from '../phrase';
 import { createAnswer, type Equation, type Problem } from '../problem';

@@ -1,10 +1,7 @@
 import { computeSkyPosition, solvePzxTriangle } from '../../celestial/computeSkyPosition';
-import {
-  ARCMIN_PER_DEGREE,
-  formatDegreesMinutes,
-  roundToTenthArcmin,
-} from '../../celestial/formatAngles';
+import { formatDegreesMinutes, roundToTenthArcmin } from '../../celestial/formatAngles';
 import { RELIABLE_SIGHT_LIMITS } from '../../celestial/reduceSight';
+import { ARCMIN_PER_DEGREE } from '../../geodesy/angles';
 import { formatCoordinate } from '../../geodesy/formatPosition';
 import { addVectors, createVector, ZERO_VECTOR } from '../../radar/planeVector';
 import {

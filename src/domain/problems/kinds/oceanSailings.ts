@@ -1,5 +1,5 @@
-import { ARCMIN_PER_DEGREE, formatDegreesMinutes } from '../../celestial/formatAngles';
-import { normalizeBearing, normalizeSignedAngle } from '../../geodesy/angles';
+import { formatDegreesMinutes } from '../../celestial/formatAngles';
+import { ARCMIN_PER_DEGREE, normalizeBearing, normalizeSignedAngle } from '../../geodesy/angles';
 import { formatCoordinate } from '../../geodesy/formatPosition';
 import { computeDestination, computeGreatCircleSailing } from '../../geodesy/greatCircle';
 import type { Position } from '../../geodesy/position';

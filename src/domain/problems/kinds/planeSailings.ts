@@ -1,5 +1,4 @@
-import { ARCMIN_PER_DEGREE } from '../../celestial/formatAngles';
-import { normalizeSignedAngle, toRadians } from '../../geodesy/angles';
+import { ARCMIN_PER_DEGREE, normalizeSignedAngle, toRadians } from '../../geodesy/angles';
 import { formatCoordinate } from '../../geodesy/formatPosition';
 import type { Position } from '../../geodesy/position';
 import { computeDifferencesArcmin, computePlaneDestination } from '../../geodesy/sailings';

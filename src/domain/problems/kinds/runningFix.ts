@@ -8,6 +8,7 @@ import {
   subtractVectors,
   ZERO_VECTOR,
 } from '../../radar/planeVector';
+import { MINUTES_PER_HOUR } from '../../time';
 import {
   buildRunEquation,
   computeRunNm,
@@ -28,7 +29,6 @@ import {
   formatTenths,
   formatTrueBearing,
   formatWholeDegrees,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import { createAnswer, includeIf, type Problem, type Step } from '../problem';
 import type { ProblemLevel } from '../problemKinds';

@@ -1,6 +1,7 @@
 import { getItemAt } from '../../arrays';
 import { formatDecimal, roundDecimal } from '../../text/formatNumbers';
 import { interpolateEntries, type TableEntry, type TableTide } from '../../tides/tideTable';
+import { MINUTES_PER_HOUR } from '../../time';
 import type { TermId } from '../messageIds';
 import { buildTideTable, STANDARD_PORTS } from '../parts/tidalCurve';
 import {
@@ -10,7 +11,6 @@ import {
   formatInterval,
   formatSigned,
   formatTenths,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import { createAnswer, type Equation, type Extract, type Problem, type Step } from '../problem';
 import type { ProblemLevel } from '../problemKinds';

@@ -13,6 +13,7 @@ import {
   type PlaneVector,
 } from '../../radar/planeVector';
 import { formatBearing, roundDecimal } from '../../text/formatNumbers';
+import { MINUTES_PER_HOUR } from '../../time';
 import {
   buildRunEquation,
   computeRunNm,
@@ -34,7 +35,6 @@ import {
   formatClock,
   formatTenths,
   formatTrueBearing,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import { createAnswer, includeIf, type Given, type Mistake, type Problem } from '../problem';
 import type { ProblemLevel } from '../problemKinds';

@@ -5,6 +5,7 @@ import {
   getTideRangeM,
   type TidePair,
 } from '../../tides/tideTable';
+import { MINUTES_PER_HOUR } from '../../time';
 import {
   buildCurveGraph,
   buildRangeEquation,
@@ -22,7 +23,6 @@ import {
   formatInterval,
   formatSigned,
   formatTenths,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import {
   createAnswer,

@@ -5,7 +5,8 @@ import {
   type PlaneVector,
 } from '../../radar/planeVector';
 import { formatBearing } from '../../text/formatNumbers';
-import { describeMiles, formatClock, formatTenths, MINUTES_PER_HOUR } from '../phrase';
+import { MINUTES_PER_HOUR } from '../../time';
+import { describeMiles, formatClock, formatTenths } from '../phrase';
 import type { Equation } from '../problem';
 import { createLine, type Shape } from '../shapes';
 

@@ -1,6 +1,6 @@
 import { computeCompassError } from '../../celestial/checkCompass';
-import { ARCMIN_PER_DEGREE, formatEastWest } from '../../celestial/formatAngles';
-import { normalizeBearing } from '../../geodesy/angles';
+import { formatEastWest } from '../../celestial/formatAngles';
+import { ARCMIN_PER_DEGREE, normalizeBearing } from '../../geodesy/angles';
 import { createVector, ZERO_VECTOR } from '../../radar/planeVector';
 import type { TermId } from '../messageIds';
 import { formatCompassBearing, formatTrueBearing } from '../phrase';

@@ -12,7 +12,7 @@ import type { Sampler } from '../sampler';
 /** Ho − Hs for the lower limb, to within a few minutes. */
 const TYPICAL_CORRECTION_DEG = 8 / 60;
 
-export interface SextantInput {
+interface SextantInput {
   /** Positive on the arc. */
   indexErrorArcmin: number;
   eyeHeightM: number;

@@ -7,15 +7,9 @@ import {
   type TableTide,
   type TidePair,
 } from '../../tides/tideTable';
+import { MINUTES_PER_HOUR } from '../../time';
 import type { TermId } from '../messageIds';
-import {
-  describeMetres,
-  formatClock,
-  formatInterval,
-  formatSigned,
-  formatTenths,
-  MINUTES_PER_HOUR,
-} from '../phrase';
+import { describeMetres, formatClock, formatInterval, formatSigned, formatTenths } from '../phrase';
 import { createAnswer, type Equation, type Extract, type Step } from '../problem';
 import type { Sampler } from '../sampler';
 import {
@@ -158,7 +152,7 @@ export function buildCurveGraph(tides: TidePair, right = 1) {
   };
 }
 
-export type CurveGraph = ReturnType<typeof buildCurveGraph>;
+type CurveGraph = ReturnType<typeof buildCurveGraph>;
 
 export function buildRangeEquation(tides: TidePair): Equation {
   return [

@@ -2,6 +2,7 @@ import { createRange, getItemAt } from '../../arrays';
 import { normalizeBearing } from '../../geodesy/angles';
 import { formatBearing, formatDecimal, roundDecimal } from '../../text/formatNumbers';
 import { interpolateEntries } from '../../tides/tideTable';
+import { MINUTES_PER_HOUR } from '../../time';
 import {
   describeKnots,
   describeMetres,
@@ -9,7 +10,6 @@ import {
   formatSigned,
   formatTenths,
   formatTrueBearing,
-  MINUTES_PER_HOUR,
 } from '../phrase';
 import { EMPTY_PART, type ProblemPart } from '../problem';
 import type { Sampler } from '../sampler';

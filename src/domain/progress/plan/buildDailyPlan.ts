@@ -1,7 +1,7 @@
 import { groupItems } from '../../arrays';
 import { MOCK_ORALS } from '../../oral/mockOrals';
 import type { ExamFormat } from '../../quiz/examFormat';
-import { countDaysBetween } from '../../time';
+import { countDaysBetween, DAYS_PER_WEEK } from '../../time';
 import { findLargestGapCategory, type Readiness } from '../readiness';
 import type { DailyPlan, PlanStep, PlanTask } from './dailyPlan';
 import { QUIZ_MINUTES, rankWork, sumMinutes, takeWithinBudget, type WorkItem } from './workload';
@@ -11,7 +11,6 @@ export const MAX_DAILY_WORK_MINUTES = 120;
 const CARDS_PER_MINUTE = 4;
 const PARAGRAPHS_PER_MINUTE = 2;
 const TRAINER_MINUTES = 8;
-const DAYS_PER_WEEK = 7;
 const FINAL_WEEK_MOCK_INTERVAL_DAYS = 2;
 
 export interface PlanInput {
@@ -26,7 +25,7 @@ export interface PlanInput {
   /** Undefined if there is nothing to learn by heart today. */
   recall: { ruleId: string; paragraphCount: number } | undefined;
   lastMockDate: string | undefined;
-  isNewcomer: boolean;
+  isNewUser: boolean;
 }
 
 function createStep(task: PlanTask, durationMinutes: number): PlanStep {
@@ -81,7 +80,7 @@ function createExerciseStep(input: PlanInput, dayCount: number | undefined): Pla
     (dayCount ?? 0) > DAYS_PER_WEEK ? DAYS_PER_WEEK : FINAL_WEEK_MOCK_INTERVAL_DAYS;
   const isMockDue =
     dayCount !== undefined &&
-    !input.isNewcomer &&
+    !input.isNewUser &&
     (lastMockDate === undefined || Math.abs(countDaysBetween(lastMockDate, today)) >= intervalDays);
   if (!isMockDue) return createStep({ kind: 'trainer' }, TRAINER_MINUTES);
   if (input.isOral) return createStep({ kind: 'oral' }, MOCK_ORALS.mock.durationMinutes);
@@ -89,7 +88,7 @@ function createExerciseStep(input: PlanInput, dayCount: number | undefined): Pla
 }
 
 export function buildDailyPlan(input: PlanInput): DailyPlan {
-  const { today, examDate, cards, recall, isNewcomer } = input;
+  const { today, examDate, cards, recall, isNewUser } = input;
   const cardCount = cards.dueCount + cards.newCount;
   const dayCount =
     examDate !== null && examDate >= today ? countDaysBetween(today, examDate) : undefined;
@@ -106,7 +105,7 @@ export function buildDailyPlan(input: PlanInput): DailyPlan {
     rules.length > 0 &&
     createStep({ kind: 'rules', ruleIds: rules.map(({ id }) => id) }, sumMinutes(rules));
   const steps = [
-    ...(isNewcomer ? [ruleStep, cardStep] : [cardStep, ruleStep]),
+    ...(isNewUser ? [ruleStep, cardStep] : [cardStep, ruleStep]),
     recall !== undefined &&
       createStep(
         { kind: 'recall', ruleId: recall.ruleId },

@@ -9,7 +9,7 @@ const RECITATION_STABILITY_DAYS = 7;
 
 export type RecallRound = 'terms' | 'list' | 'half' | 'initials';
 
-export interface ParagraphText {
+interface ParagraphText {
   label: string;
   text: string;
 }

@@ -57,7 +57,10 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const status = fixClass === 'outside' && isJumped ? 'jumped' : fixClass;
 
   /** Refuses a circle without the vessel, which is a mistyped one and would only sound the alarm. */
-  function placeAnchor(placement: AnchorPlacement | null, radiusM: number): PlacementError | null {
+  function applyPlacement(
+    placement: AnchorPlacement | null,
+    radiusM: number,
+  ): PlacementError | null {
     if (!fix || !hasKnownPosition(status) || !isCurrentFix(fix, Date.now())) return 'hint.needsFix';
     const anchor = locateAnchor(fix, placement);
     if (isOutsideCircle({ ...anchor, radiusM }, fix)) return 'hint.radiusTooSmall';
@@ -66,7 +69,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   }
 
   function applyCable(radiusM: number, placement: AnchorPlacement | null) {
-    const error = placement && placeAnchor(placement, radiusM);
+    const error = placement && applyPlacement(placement, radiusM);
     if (!error) dispatch(setWatchRadius(radiusM));
     return error;
   }
@@ -119,7 +122,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
       </AppText>
       <PlacementSheet
         isVisible={isPlacing}
-        onApply={placement => placeAnchor(placement, watch.radiusM)}
+        onApply={placement => applyPlacement(placement, watch.radiusM)}
         onClose={() => setIsPlacing(false)}
       />
     </InstrumentScreen>

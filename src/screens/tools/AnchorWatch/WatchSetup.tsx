@@ -60,7 +60,7 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
   const status = getStatus();
 
   /** A heading holds only at this moment, so the anchor stays there while the vessel falls back. */
-  function placeAnchor(placement: AnchorPlacement | null): PlacementError | null {
+  function applyPlacement(placement: AnchorPlacement | null): PlacementError | null {
     if (!placement || 'lat' in placement) setAnchor(placement);
     else if (fix && hasKnownPosition(status)) setAnchor(locateAnchor(fix, placement));
     else return 'hint.needsFix';
@@ -68,7 +68,7 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
   }
 
   function applyCable(nextRadiusM: number, placement: AnchorPlacement | null) {
-    const error = placement && placeAnchor(placement);
+    const error = placement && applyPlacement(placement);
     if (!error) setRadiusM(nextRadiusM);
     return error;
   }
@@ -122,7 +122,7 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
       </AppText>
       <PlacementSheet
         isVisible={isPlacing}
-        onApply={placeAnchor}
+        onApply={applyPlacement}
         onClose={() => setIsPlacing(false)}
       />
     </InstrumentScreen>

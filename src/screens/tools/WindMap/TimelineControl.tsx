@@ -64,8 +64,8 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
   function formatDay(day: AxisDay): string {
     // The name of a half day can reach into the margin of its whole neighbour.
     const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
-    const hasRoom = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
-    return hasRoom && !timeline.isExpired
+    const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
+    return fitsWeekday && !timeline.isExpired
       ? formatDate(day.startMs, 'weekday', language)
       : String(dayjs(day.startMs).date());
   }

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { buildPolyline } from '../../../components/construction/canvasPaths';
 import type { Projection } from '../../../components/construction/fitProjection';
 import { BearingScale } from '../../../components/diagrams/BearingScale';
+import { buildLinePath } from '../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { createRange } from '../../../domain/arrays';
@@ -31,7 +31,7 @@ export const ScopeBackdrop = memo(function ScopeBackdrop({
   const rangeNm = getRangeScaleNm(plot.solution);
   const radius = rangeNm * projection.scale;
   const buildSpoke = (bearingDeg: number) =>
-    buildPolyline([center, getPolarPoint(center, radius, bearingDeg)]);
+    buildLinePath([center, getPolarPoint(center, radius, bearingDeg)]);
   return (
     <G>
       <Rect width={area.width} height={area.height} fill={colors.backdropBottom} />

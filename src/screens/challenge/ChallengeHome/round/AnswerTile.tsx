@@ -26,7 +26,7 @@ const STATUS_ICONS = {
   wrong: 'close-thick',
 } as const;
 
-export interface TileProps {
+interface TileProps {
   /** The position on the screen, which gives the letter and the colour. */
   shownIndex: number;
   text: string;

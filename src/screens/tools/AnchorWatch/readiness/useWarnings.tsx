@@ -31,7 +31,7 @@ import { FaultNotice } from './FaultNotice';
 
 const MIN_SAFE_VOLUME = 0.6;
 
-export interface Warning {
+interface Warning {
   title: string;
   /** Explains the warning and offers its remedy. */
   notice: ReactNode;

@@ -8,6 +8,7 @@ import {
   type SizedLabel,
 } from '../../../../components/diagrams/layOutLabels';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { NM_PER_DEGREE } from '../../../../domain/geodesy/angles';
 import type { Position } from '../../../../domain/geodesy/position';
 import { computeOffsetNm } from '../../../../domain/radar/computeOffsetNm';
 import { extractCoast } from '../../../../domain/radar/extractCoast';
@@ -21,7 +22,6 @@ import { createViewProjection, isInsideCanvas, type ScopeView } from './scopeVie
 
 /** The coast's paths are rebuilt when own ship has moved this many points, and shifted until then. */
 const ORIGIN_STEP = 48;
-const NM_PER_DEG = 60;
 const LABEL_STYLE = { width: 90, fontSize: 11, weight: 'regular' } as const;
 
 interface ChartProps extends ScopeView {
@@ -122,7 +122,7 @@ const Chart = memo(function Chart(props: ChartProps) {
 /** The sea and the coast. They are redrawn only when they move by a whole point. */
 export function ChartLayer({ view, position }: { view: ScopeView; position: Position | null }) {
   if (!position) return <Chart {...view} originLat={null} originLon={null} shiftX={0} shiftY={0} />;
-  const stepDeg = ORIGIN_STEP / view.unitsPerNm / NM_PER_DEG;
+  const stepDeg = ORIGIN_STEP / view.unitsPerNm / NM_PER_DEGREE;
   const lat = Math.round(position.lat / stepDeg) * stepDeg;
   const lon = Math.round(position.lon / stepDeg) * stepDeg;
   const { east, north } = computeOffsetNm(position, { lat, lon });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
-import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
+import { getPolarPoint, listBearingsDeg } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
 import { padNumber, roundDecimal } from '../../../../domain/text/formatNumbers';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
@@ -19,10 +19,6 @@ const LABEL_OFFSET = 13;
 const LABEL_MARGIN = 12;
 /** At the bottom of a framed view, with the part that the sheet covers. */
 const CAPTION_HEIGHT = 56;
-
-function listBearingsDeg(stepDeg: number): number[] {
-  return createRange(360 / stepDeg).map(index => index * stepDeg);
-}
 
 interface RingLayerProps extends ScopeView {
   /** The direction on the canvas in which the rings are labelled. */

@@ -31,7 +31,8 @@ export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadli
   const { language, isRtl } = useLanguage();
   const { formatHeight, formatTime } = useTideFormats(port);
   const { isShort } = useWindowClass();
-  const hasRoom = usePane().width / useTextScale() >= MIN_DISPLAY_WIDTH && !isShort && !isRtl;
+  const fitsDisplayText =
+    usePane().width / useTextScale() >= MIN_DISPLAY_WIDTH && !isShort && !isRtl;
   const { kind, timeMs, heightM } = nextExtreme;
   const remainingMs = timeMs - point.timeMs;
   const notes = [
@@ -58,12 +59,12 @@ export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadli
   return (
     <>
       <AppText
-        variant={hasRoom ? 'display' : 'title'}
+        variant={fitsDisplayText ? 'display' : 'title'}
         numberOfLines={1}
         adjustsFontSizeToFit
         allowFontScaling={false}
         isCompact
-        style={!hasRoom && (isRtl ? styles.arabicTitle : styles.title)}
+        style={!fitsDisplayText && (isRtl ? styles.arabicTitle : styles.title)}
       >
         {formatHeadline()}
       </AppText>

@@ -37,18 +37,18 @@ export function createSceneScale({ area, days, headlineHeight, labelScale }: Sce
   const maxM = Math.max(0, ...days.map(day => day.maxHeightM));
   const top = insets.top + headlineHeight;
   const axisY = height - insets.bottom - AXIS_HEIGHT;
-  const labelRoom = labelHeight + LABEL_GAP + SPACING.xs;
+  const labelRowHeight = labelHeight + LABEL_GAP + SPACING.xs;
   const waterHeight = Math.max(
-    MIN_CURVE_HEIGHT + labelRoom,
+    MIN_CURVE_HEIGHT + labelRowHeight,
     Math.min(
-      (axisY - top) * MAX_CURVE_HEIGHT_FRACTION + labelRoom,
-      axisY - top - BADGE_HEIGHT - labelRoom,
+      (axisY - top) * MAX_CURVE_HEIGHT_FRACTION + labelRowHeight,
+      axisY - top - BADGE_HEIGHT - labelRowHeight,
     ),
   );
   // Both the datum and the label of the lowest water stay above the time axis.
   const unitsPerM = Math.min(
     waterHeight / (maxM - minM),
-    (waterHeight - labelRoom) / (maxM - lowestM),
+    (waterHeight - labelRowHeight) / (maxM - lowestM),
   );
   const crestY = axisY - waterHeight;
   const skyHeight = Math.max(SPACING.xl, crestY - top - BADGE_HEIGHT - SPACING.lg);

@@ -1,13 +1,13 @@
 import { computeBodyPosition } from '../../../../domain/celestial/computeBodyPosition';
 import { STANDARD_ATMOSPHERE } from '../../../../domain/celestial/correctAltitude';
 import type { StoredSight } from '../../../../domain/celestial/fix/sightLog';
-import { ARCMIN_PER_DEGREE } from '../../../../domain/celestial/formatAngles';
 import type { MeridianBearing } from '../../../../domain/celestial/meridianAltitude';
 import type { Observation } from '../../../../domain/celestial/observation';
 import {
   ALTITUDE_FIELDS,
   defineConditionFields,
 } from '../../../../domain/celestial/observationFields';
+import { ARCMIN_PER_DEGREE } from '../../../../domain/geodesy/angles';
 import { roundDecimal } from '../../../../domain/text/formatNumbers';
 import { useForm } from '../../../../hooks/useForm';
 import { useUnits } from '../../../../hooks/useUnits';

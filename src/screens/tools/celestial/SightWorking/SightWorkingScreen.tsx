@@ -1,14 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
-import {
-  ARCMIN_PER_DEGREE,
-  formatCorrection,
-  formatDegreesMinutes,
-} from '../../../../domain/celestial/formatAngles';
+import { formatCorrection, formatDegreesMinutes } from '../../../../domain/celestial/formatAngles';
 import type { MeridianBearing } from '../../../../domain/celestial/meridianAltitude';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { reduceSight, type SightReduction } from '../../../../domain/celestial/reduceSight';
+import { ARCMIN_PER_DEGREE } from '../../../../domain/geodesy/angles';
 import { formatCoordinate, formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';

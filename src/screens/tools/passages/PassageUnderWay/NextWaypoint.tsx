@@ -39,7 +39,7 @@ export function NextWaypoint({ progress, leg, isEstimated }: NextWaypointProps) 
     formatDayTime,
   } = usePassageFormats();
   const speedUnits = useUnits('speed');
-  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH;
+  const fitsLargeFigure = usePane().width >= MIN_LARGE_FIGURE_WIDTH;
   const { legs, legIndex, sailing, scheduledLegs, departAtMs, presentSpeedKn } = progress;
   const nextLeg = legs[legIndex + 1];
   const etaMs = computeEtaMs(departAtMs, scheduledLegs[legIndex]);
@@ -69,7 +69,7 @@ export function NextWaypoint({ progress, leg, isEstimated }: NextWaypointProps) 
       </View>
       <FigureRow
         surface="none"
-        size={hasRoom ? 'large' : 'medium'}
+        size={fitsLargeFigure ? 'large' : 'medium'}
         figures={[
           { label: t('bearing'), value: formatBearing(sailing?.courseDeg ?? null) },
           {

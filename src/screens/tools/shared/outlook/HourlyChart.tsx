@@ -18,7 +18,7 @@ const BARS_PER_LABEL = 3;
 const ARROW_PATH = 'M0,7L-5,-6L0,-3L5,-6Z';
 
 /** Values are in the display unit, and null if unknown. */
-export interface HourlyBar {
+interface HourlyBar {
   timeText: string;
   value: number | null;
   color: string;

@@ -16,7 +16,7 @@ import type { SolutionPlayback } from './useSolutionPlayback';
 
 const MARK_SIZE = 18;
 
-export interface StepText {
+interface StepText {
   /** One word, for the row of steps. */
   name: string;
   title: string;

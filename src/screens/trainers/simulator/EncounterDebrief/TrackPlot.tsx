@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Pill } from '../../../../components/common/Pill';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
 import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
@@ -17,7 +18,6 @@ import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { formatRangeNm } from '../shared/formatReadings';
 import { GradientBand } from '../shared/scene/gradientShapes';
-import { buildPolylinePath } from '../shared/scene/trackGeometry';
 import { WaterwayGroup } from '../shared/scene/WaterwayGroup';
 import { findNearestTarget, getTrackPose, projectTracks, type Track } from './projectTracks';
 
@@ -68,7 +68,7 @@ function TrackGroup({ track, frameIndex, color, hullColor = color }: TrackGroupP
       <G fill="none" stroke={color} strokeLinecap="round" strokeWidth={2}>
         <Circle cx={start.x} cy={start.y} r={3.5} />
         <Path d={track.path} strokeOpacity={0.3} />
-        <Path d={buildPolylinePath(track.poses.slice(0, frameIndex + 1))} strokeWidth={3} />
+        <Path d={buildLinePath(track.poses.slice(0, frameIndex + 1))} strokeWidth={3} />
       </G>
       <VesselPlan {...getTrackPose(track, frameIndex)} color={hullColor} length={SHIP_LENGTH} />
     </>
@@ -187,7 +187,7 @@ export function TrackPlot({ width, height, run, modelRun, frameIndex }: TrackPlo
           </>
         )}
         <Path
-          d={buildPolylinePath([ownPoint, targetPoint])}
+          d={buildLinePath([ownPoint, targetPoint])}
           stroke={theme.colors[rangeTone]}
           strokeWidth={1.5}
         />

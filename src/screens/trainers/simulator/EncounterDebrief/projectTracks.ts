@@ -1,7 +1,8 @@
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Ship } from '../../../../domain/encounters/ship';
 import { getLeastRangeNm, type Frame, type Run } from '../../../../domain/encounters/simulation';
-import { buildPolylinePath, fitTracks } from '../shared/scene/trackGeometry';
+import { fitTracks } from '../shared/scene/trackGeometry';
 
 export function findNearestTarget({ own, targets }: Frame) {
   const rangesNm = targets.map(target => getLeastRangeNm(own, target));
@@ -35,7 +36,7 @@ export function projectTracks(
       ...projection.getPoint(positionNm),
       headingDeg,
     }));
-    return { poses, path: buildPolylinePath(poses) };
+    return { poses, path: buildLinePath(poses) };
   }
 
   return {

@@ -17,7 +17,7 @@ const BEARINGS_DEG = [90, 270, 45, 315, 135, 225, 0, 180];
 const LINE_OFFSETS = createRange(12).flatMap(index => [30 + 16 * index, -30 - 16 * index]);
 const SAMPLE_FRACTIONS = createRange(7).map(index => index / 6);
 
-export interface PlottedLine {
+interface PlottedLine {
   terminalPoint: Point;
   azimuthDeg: number;
   text: string;

@@ -3,8 +3,11 @@ import { getPolarPoint, type Point } from '../../../../../components/diagrams/po
 import { createRange } from '../../../../../domain/arrays';
 import type { ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
 import type { PositionLine } from '../../../../../domain/celestial/fix/solveFix';
-import { ARCMIN_PER_DEGREE } from '../../../../../domain/celestial/formatAngles';
-import { normalizeSignedAngle, toRadians } from '../../../../../domain/geodesy/angles';
+import {
+  ARCMIN_PER_DEGREE,
+  normalizeSignedAngle,
+  toRadians,
+} from '../../../../../domain/geodesy/angles';
 
 export const SHEET_WIDTH = 358;
 export const SHEET_HEIGHT = 280;

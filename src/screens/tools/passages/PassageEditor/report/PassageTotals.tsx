@@ -27,14 +27,14 @@ export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const { language } = useLanguage();
   const { formatDistanceParts, formatDay, formatTime } = usePassageFormats();
   const speed = useUnits('speed').formatLimitText(plan.speedKn);
-  const hasRoom = usePane().width >= MIN_LARGE_FIGURE_WIDTH && language === 'en';
+  const fitsLargeFigure = usePane().width >= MIN_LARGE_FIGURE_WIDTH && language === 'en';
   const etaMs = computeEtaMs(plan.departAtMs, legs.at(-1));
   const isEtaThisWeek = etaMs >= nowMs && etaMs < nowMs + MAX_WEEKDAY_ONLY_MS;
   const hasOneSpeed = legs.every(leg => leg.speedKn === plan.speedKn);
   return (
     <FigureRow
       surface="none"
-      size={hasRoom ? 'medium' : 'small'}
+      size={fitsLargeFigure ? 'medium' : 'small'}
       figures={[
         { label: t('distance'), ...formatDistanceParts(getTotalDistanceNm(legs)) },
         {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
+import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import { createRange } from '../../../../../domain/arrays';
@@ -8,7 +9,6 @@ import { getMagnitude, subtractVectors } from '../../../../../domain/radar/plane
 import { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { useTheme } from '../../../../../styles/theme';
 import { FONT_FAMILIES } from '../../../../../styles/typography';
-import { buildPolylinePath } from '../../shared/scene/trackGeometry';
 import { WaterwayGroup } from '../../shared/scene/WaterwayGroup';
 import { selectPassingNm, useBridgeSelector } from '../bridgeStore';
 import { getScopePoint, RIM_WIDTH, type ScopeScale } from './scopeScale';
@@ -22,7 +22,7 @@ export function ScopeFace({ scale: { size, radius, center, pointsPerNm } }: { sc
   const colors = PLAN_VIEW_COLORS[useTheme().name];
   const passingNm = useBridgeSelector(selectPassingNm);
   const tickPaths = createRange(360 / TICK_STEP_DEG).map(index =>
-    buildPolylinePath(
+    buildLinePath(
       [0, index % 3 === 0 ? RIM_WIDTH : RIM_WIDTH / 2].map(inset =>
         getPolarPoint(center, radius - inset, index * TICK_STEP_DEG),
       ),

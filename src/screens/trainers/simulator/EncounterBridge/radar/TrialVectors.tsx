@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { getItemAt } from '../../../../../domain/arrays';
 import {
   getOffsetNm,
@@ -11,7 +12,6 @@ import { applyCommand, getOrderedSpeedKn, type Ship } from '../../../../../domai
 import { advanceOffset } from '../../../../../domain/radar/relativeMotion';
 import { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { useTheme } from '../../../../../styles/theme';
-import { buildPolylinePath } from '../../shared/scene/trackGeometry';
 import { useIsExamMode } from '../../shared/useIsExamMode';
 import { useBridgeSelector } from '../bridgeStore';
 import { getScopePoint, type ScopeScale } from './scopeScale';
@@ -37,7 +37,7 @@ function projectRelativeTrack(
     );
   const points = steps.map(step => getScopePoint(scale, getOffsetNm(step.own, step.target)));
   return {
-    path: buildPolylinePath([...points, getPointAfter(tcpaMinutes * TRACK_EXTENSION_FACTOR)]),
+    path: buildLinePath([...points, getPointAfter(tcpaMinutes * TRACK_EXTENSION_FACTOR)]),
     closestPoint: tcpaMinutes > 0 ? getPointAfter(tcpaMinutes) : undefined,
   };
 }

@@ -1,4 +1,5 @@
 import { G, Path } from 'react-native-svg';
+import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import type { Point } from '../../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../../domain/arrays';
 import {
@@ -7,7 +8,6 @@ import {
   type Waterway,
 } from '../../../../../domain/encounters/waterway';
 import type { PlaneVector } from '../../../../../domain/radar/planeVector';
-import { buildPolylinePath } from './trackGeometry';
 
 const HALF_LENGTH_NM = 30;
 const ARROW_SPACING_NM = 3;
@@ -31,7 +31,7 @@ export function WaterwayGroup({ waterway, color, getPoint }: WaterwayGroupProps)
   const getLocalPoint = (alongNm: number, offsetNm: number) =>
     getPoint(getWaterwayPosition(waterway, alongNm, offsetNm));
   const buildBandPath = (halfWidthNm: number) =>
-    buildPolylinePath([
+    buildLinePath([
       getLocalPoint(-HALF_LENGTH_NM, -halfWidthNm),
       getLocalPoint(HALF_LENGTH_NM, -halfWidthNm),
       getLocalPoint(HALF_LENGTH_NM, halfWidthNm),
@@ -42,7 +42,7 @@ export function WaterwayGroup({ waterway, color, getPoint }: WaterwayGroupProps)
     const laneOffsetNm = (direction * (waterway.halfWidthNm + SEPARATION_ZONE_HALF_WIDTH_NM)) / 2;
     const arrowPaths = createRange((2 * HALF_LENGTH_NM) / ARROW_SPACING_NM).map(index => {
       const centerNm = (index + 0.5) * ARROW_SPACING_NM - HALF_LENGTH_NM;
-      return buildPolylinePath(
+      return buildLinePath(
         ARROW_OUTLINE.map(([alongNm, acrossNm]) =>
           getLocalPoint(centerNm + direction * alongNm, laneOffsetNm + acrossNm),
         ),

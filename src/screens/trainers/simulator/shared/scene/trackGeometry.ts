@@ -4,10 +4,6 @@ import type { PlaneVector } from '../../../../../domain/radar/planeVector';
 const PLOT_MARGIN = 42;
 const MIN_SPAN_NM = 0.5;
 
-export function buildPolylinePath(points: readonly Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
-
 function measureExtent(valuesNm: number[]) {
   const minNm = valuesNm.reduce((left, right) => Math.min(left, right));
   const maxNm = valuesNm.reduce((left, right) => Math.max(left, right));

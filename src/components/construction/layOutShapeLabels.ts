@@ -15,7 +15,7 @@ const MARK_RADIUS = 8;
 const MAX_ROTATION_DEG = 62;
 const COSTS = { line: 4, label: 15, outside: 20, laterCandidate: 0.35 };
 
-export interface PlacedLabel extends Point {
+interface PositionedLabel extends Point {
   text: string;
   rotationDeg: number;
 }
@@ -25,7 +25,7 @@ interface TextSize {
   height: number;
 }
 
-type Placement = Omit<PlacedLabel, 'text'>;
+type Placement = Omit<PositionedLabel, 'text'>;
 
 /** Records what is drawn in each cell of the canvas, as the cost of covering it. */
 function createCostGrid(box: Box) {
@@ -66,7 +66,7 @@ function sampleLine(points: readonly Point[], maxSampleCount: number): Point[] {
 }
 
 /** Sets level text so that its nearest corner is `gap` from `point`, along `directionDeg`. */
-function placeBeside(
+function getAdjacentPlacement(
   point: Point,
   directionDeg: number,
   gap: number,
@@ -90,10 +90,10 @@ function listPlacementsAround({ x, y }: Point, { width, height }: TextSize): Pla
 
 function listLinePlacements(points: Point[], size: TextSize): Placement[] {
   const anchors = [0.5, 0.35, 0.65].map(fraction => locateOnLine(points, fraction));
-  const isLongEnough = measureLength(points) > 0.85 * size.width;
+  const fitsAlongLine = measureLength(points) > 0.85 * size.width;
   const alignedPlacements = anchors.flatMap(({ point, directionDeg }) => {
     const rotationDeg = (normalizeBearing(directionDeg) % 180) - 90;
-    if (!isLongEnough || Math.abs(rotationDeg) > MAX_ROTATION_DEG) return [];
+    if (!fitsAlongLine || Math.abs(rotationDeg) > MAX_ROTATION_DEG) return [];
     return [0, 180].map(turnDeg => ({
       ...getPolarPoint(point, size.height / 2 + 8, rotationDeg + turnDeg),
       rotationDeg,
@@ -117,7 +117,7 @@ function listPlacements(shape: Shape, { getPoint }: Projection, size: TextSize):
       : listPlacementsAround(point, size);
   const bisectorDeg = shape.startDeg + shape.sweepDeg / 2;
   return [
-    ...[3, 16, 30].map(gap => placeBeside(point, bisectorDeg, ANGLE_RADIUS + gap, size)),
+    ...[3, 16, 30].map(gap => getAdjacentPlacement(point, bisectorDeg, ANGLE_RADIUS + gap, size)),
     ...listPlacementsAround(getPolarPoint(point, ANGLE_RADIUS, bisectorDeg), size),
   ];
 }
@@ -159,7 +159,7 @@ function chooseCandidate(
   return best.candidate;
 }
 
-export interface LabelOptions {
+interface LabelOptions {
   projection: Projection;
   box: Box;
   fontSize: number;
@@ -167,7 +167,7 @@ export interface LabelOptions {
 }
 
 /** Places each label in turn where it covers the least. `isFree` tests a square for decoration. */
-export function placeLabels(
+export function layOutShapeLabels(
   shapes: readonly Shape[],
   { projection, box, fontSize, formatPhrase }: LabelOptions,
 ) {
@@ -188,7 +188,7 @@ export function placeLabels(
     }
   }
 
-  const labels = new Map<Shape, PlacedLabel>();
+  const labels = new Map<Shape, PositionedLabel>();
   // A line's label has the most room to move, so it comes last.
   for (const shape of [
     ...shapes.filter(item => 'point' in item),
