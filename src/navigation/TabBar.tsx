@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useCallback } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { getPhysicalSide, getSidePadding, useWindowClass } from '../components/frame/pane';
@@ -34,12 +34,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     opacity: withTiming(Number(isVisible), { duration: FADE_DURATION_MS }),
   }));
 
-  function selectTab(index: number) {
-    const route = getItemAt(state.routes, index);
-    // On this event, the stack of a tab that is already selected returns to its first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name);
-  }
+  const selectTab = useCallback(
+    (tabName: string) => {
+      const { routes, index: selectedIndex } = navigation.getState();
+      const index = routes.findIndex(({ name }) => name === tabName);
+      // On this event, the stack of a tab that is already selected returns to its first screen.
+      navigation.emit({
+        type: 'tabPress',
+        target: getItemAt(routes, index).key,
+        canPreventDefault: true,
+      });
+      if (index !== selectedIndex) navigation.navigate(tabName);
+    },
+    [navigation],
+  );
 
   const railInsets = { ...insets, [getPhysicalSide('end', isRtl)]: 0 };
   return (
@@ -66,7 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={tab.name}
             tab={tab}
             isSelected={index === state.index}
-            onPress={() => selectTab(index)}
+            onSelect={selectTab}
             style={
               isRail ? !isShort && tab.name === 'SettingsTab' && styles.bottomTab : layout.fill
             }

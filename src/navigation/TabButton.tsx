@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../components/common/AppText';
@@ -12,11 +13,16 @@ import type { TABS } from './tabs';
 interface TabButtonProps {
   tab: (typeof TABS)[number];
   isSelected: boolean;
-  onPress(): void;
+  onSelect(tabName: string): void;
   style: StyleProp<ViewStyle>;
 }
 
-export function TabButton({ tab: { name, icon }, isSelected, onPress, style }: TabButtonProps) {
+export const TabButton = memo(function TabButton({
+  tab: { name, icon },
+  isSelected,
+  onSelect,
+  style,
+}: TabButtonProps) {
   const styles = useStyles();
   const { t } = useTranslation(['shell', 'anchor']);
   const hasActivity = useAppSelector(state => name === 'ToolsTab' && selectIsWatchArmed(state));
@@ -26,7 +32,7 @@ export function TabButton({ tab: { name, icon }, isSelected, onPress, style }: T
       role="tab"
       aria-label={hasActivity ? t('anchor:armedTab', { tab: label }) : label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[layout.centered, style]}
     >
       <View style={[layout.centered, styles.circle, isSelected && styles.selectedCircle]}>
@@ -44,7 +50,7 @@ export function TabButton({ tab: { name, icon }, isSelected, onPress, style }: T
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   circle: { width: 38, height: 38, borderRadius: 19, backgroundColor: colors.card },

@@ -29,13 +29,14 @@ export function usePassageWeather(
     [legs, startNm],
   );
   const request = useMemo(() => buildPositionRequest(samples, passageId), [passageId, samples]);
-  const { data: weather, refreshError, ...feed } = useWeather(request, options);
+  const { data: weather, refreshError, isFetching, refetch } = useWeather(request, options);
   const data = useMemo(() => {
     const route = weather && sampleRouteWeather(weather, samples);
     return route && { ...route, attribution: weather.attribution, isCached: weather.isCached };
   }, [samples, weather]);
-  return {
-    feed: { ...feed, data, error: data ? undefined : refreshError },
-    forecasts: data?.forecasts ?? NO_FORECASTS,
-  };
+  const feed = useMemo(
+    () => ({ data, error: data ? undefined : refreshError, isFetching, refetch }),
+    [data, isFetching, refetch, refreshError],
+  );
+  return { feed, forecasts: data?.forecasts ?? NO_FORECASTS };
 }

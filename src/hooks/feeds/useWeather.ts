@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { FeedErrorCode } from '../../store/feeds/feedResult';
@@ -79,12 +79,13 @@ export function useWeather(
     const weather = readWeather(shards, request, presentHourMs);
     return weather && { ...weather, isCached };
   }, [isCached, presentHourMs, request, shards]);
+  const refetch = useCallback(() => setRefetchCount(count => count + 1), []);
 
   return {
     data,
     error: data ? undefined : errorCode,
     refreshError: errorCode,
     isFetching: isFetching && !isCacheOnly,
-    refetch: () => setRefetchCount(refetchCount + 1),
+    refetch,
   };
 }

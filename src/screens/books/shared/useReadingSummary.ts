@@ -5,12 +5,12 @@ import {
   selectChapterToRead,
   sumReadingMinutes,
 } from '../../../domain/books/readingProgress';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 
 /** Summarises the progress through `chapters`: one book, or the whole shelf. */
 export function useReadingSummary(chapters: readonly Chapter[]) {
   const { t } = useTranslation('books');
-  const progress = useAppSelector(state => state.readingProgress);
+  const progress = useActiveSelector(state => state.readingProgress);
   const isStarted = chapters.some(chapter => chapter.id in progress);
   return {
     progress,

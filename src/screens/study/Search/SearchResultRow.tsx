@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
@@ -16,7 +17,11 @@ interface SearchResultRowProps {
   language: Language;
 }
 
-export function SearchResultRow({ result, query, language }: SearchResultRowProps) {
+export const SearchResultRow = memo(function SearchResultRow({
+  result,
+  query,
+  language,
+}: SearchResultRowProps) {
   const { item, anchor, text, isTitleMatch } = result;
   const { t } = useTranslation('study');
   const { getText } = useLanguage();
@@ -33,4 +38,4 @@ export function SearchResultRow({ result, query, language }: SearchResultRowProp
       </LanguageScope>
     </StudyItemRow>
   );
-}
+});

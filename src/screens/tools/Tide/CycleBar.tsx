@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -10,7 +11,13 @@ import { useTheme } from '../../../styles/theme';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
 /** The last and the next of springs and neaps, with a wedge that widens towards springs. */
-export function CycleBar({ port, cycle }: { port: Port; cycle: SpringNeapCycle }) {
+export const CycleBar = memo(function CycleBar({
+  port,
+  cycle,
+}: {
+  port: Port;
+  cycle: SpringNeapCycle;
+}) {
   const { t } = useTranslation('tides');
   const { colors } = useTheme();
   const { formatTime } = useTideFormats(port);
@@ -38,4 +45,4 @@ export function CycleBar({ port, cycle }: { port: Port; cycle: SpringNeapCycle }
       </AppText>
     </LeftToRight>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -7,7 +8,13 @@ import type { TideDay } from '../../../domain/tides/tideDay';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
-export function CycleSection({ port, day }: { port: Port; day: TideDay }) {
+export const CycleSection = memo(function CycleSection({
+  port,
+  day,
+}: {
+  port: Port;
+  day: TideDay;
+}) {
   const { t } = useTranslation('tides');
   const { formatParts } = useUnits('depth');
   const { formatTime } = useTideFormats(port);
@@ -28,4 +35,4 @@ export function CycleSection({ port, day }: { port: Port; day: TideDay }) {
       )}
     </Section>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -7,7 +8,7 @@ import type { Port } from '../../../domain/tides/port';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
-export function SourceSection({ port }: { port: Port }) {
+export const SourceSection = memo(function SourceSection({ port }: { port: Port }) {
   const { t } = useTranslation('tideSources');
   const { getText } = useLanguage();
   const { formatHeight } = useTideFormats(port);
@@ -34,4 +35,4 @@ export function SourceSection({ port }: { port: Port }) {
       </ListGroup>
     </Section>
   );
-}
+});

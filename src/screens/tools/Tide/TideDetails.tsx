@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { Disclosure } from '../../../components/common/Disclosure';
@@ -7,7 +6,6 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import type { Port } from '../../../domain/tides/port';
 import type { TideDay } from '../../../domain/tides/tideDay';
-import { computeTideWorking } from '../../../domain/tides/tideWorking';
 import { getZoneTimeMs } from '../../../domain/timeZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatDate } from '../../../i18n/formatDate';
@@ -31,7 +29,6 @@ export function TideDetails({ port, day, timeMs, onSelectTime }: TideDetailsProp
   const { language } = useLanguage();
   const navigation = useAppNavigation();
   const { formatOffset, formatTime } = useTideFormats(port);
-  const working = useMemo(() => computeTideWorking(port, timeMs), [port, timeMs]);
   const month = dayjs(day.date).format('YYYY-MM');
   return (
     <>
@@ -41,7 +38,7 @@ export function TideDetails({ port, day, timeMs, onSelectTime }: TideDetailsProp
           title={t('working.title')}
           subtitle={t('working.subtitle')}
         >
-          <WorkingPanel port={port} working={working} />
+          <WorkingPanel port={port} timeMs={timeMs} />
         </Disclosure>
       </ListGroup>
       <ExtremeGrid port={port} extremes={day.extremes} onSelect={onSelectTime} />

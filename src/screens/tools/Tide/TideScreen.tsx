@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { portCatalog } from '../../../catalog/ports';
 import { RoundButton } from '../../../components/common/RoundButton';
@@ -67,11 +67,14 @@ function PortTide({ port, initialTimeMs }: { port: Port; initialTimeMs: number |
   const dayIndex = sceneDays.findIndex(sceneDay => sceneDay.date === date);
   const day = getItemAt(sceneDays, dayIndex);
 
-  function selectDate(nextDate: string) {
-    setSelectedMs(
-      nextDate === todayDate ? undefined : getZoneTimeMs(nextDate, '12:00', port.timeZone),
-    );
-  }
+  const selectDate = useCallback(
+    (nextDate: string) => {
+      setSelectedMs(
+        nextDate === todayDate ? undefined : getZoneTimeMs(nextDate, '12:00', port.timeZone),
+      );
+    },
+    [port, todayDate],
+  );
 
   return (
     <InstrumentScreen

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -24,7 +24,12 @@ interface WeekStripProps {
 }
 
 /** A button for each of `days`, over their curve. It is a time axis, so it is never mirrored. */
-export function WeekStrip({ days, date, todayDate, onSelect }: WeekStripProps) {
+export const WeekStrip = memo(function WeekStrip({
+  days,
+  date,
+  todayDate,
+  onSelect,
+}: WeekStripProps) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
@@ -66,7 +71,7 @@ export function WeekStrip({ days, date, todayDate, onSelect }: WeekStripProps) {
       </View>
     </LeftToRight>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   strip: {

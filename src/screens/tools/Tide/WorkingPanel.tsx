@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import type { Port } from '../../../domain/tides/port';
-import type { TideWorking } from '../../../domain/tides/tideWorking';
+import { computeTideWorking } from '../../../domain/tides/tideWorking';
 import { getOffsetWallClock } from '../../../domain/timeZones';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -17,13 +17,14 @@ const STEP_IDS = ['constants', 'astronomy', 'angle', 'sum'] as const;
 
 interface WorkingPanelProps {
   port: Port;
-  working: TideWorking;
+  timeMs: number;
 }
 
-export const WorkingPanel = memo(function WorkingPanel({ port, working }: WorkingPanelProps) {
+export const WorkingPanel = memo(function WorkingPanel({ port, timeMs }: WorkingPanelProps) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
+  const working = computeTideWorking(port, timeMs);
   const date = formatDate(getOffsetWallClock(working.epochMs, 0), 'date', language);
   const hours = working.elapsedHours.toFixed(4);
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
@@ -5,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 /** Shown until it is dismissed. About repeats it. */
-export function PurposeNotice() {
+export const PurposeNotice = memo(function PurposeNotice() {
   const { t } = useTranslation('tools');
   const dispatch = useAppDispatch();
   if (useAppSelector(state => state.preferences.hasSeenToolsNotice)) return null;
@@ -18,4 +19,4 @@ export function PurposeNotice() {
       />
     </Notice>
   );
-}
+});

@@ -45,7 +45,10 @@ export function usePassageReport(
       routeExposures: mergeExposures(legExposures),
     };
   }, [forecasts, legs, plan]);
-  return { waypoints, plan, legs, landIntervals, landProgress, feed, ...timing };
+  return useMemo(
+    () => ({ waypoints, plan, legs, landIntervals, landProgress, feed, ...timing }),
+    [waypoints, plan, legs, landIntervals, landProgress, feed, timing],
+  );
 }
 
 export type PassageReport = ReturnType<typeof usePassageReport>;

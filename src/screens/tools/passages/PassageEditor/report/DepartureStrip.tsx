@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
@@ -40,7 +40,12 @@ export interface DepartureProps {
 }
 
 /** The worst weather of the whole passage for each departure in three days, to choose from. */
-export function DepartureStrip({ plan, exposures, nowMs, onChange }: DepartureProps) {
+export const DepartureStrip = memo(function DepartureStrip({
+  plan,
+  exposures,
+  nowMs,
+  onChange,
+}: DepartureProps) {
   const styles = useStyles();
   const { t } = useTranslation('passages');
   const { language } = useLanguage();
@@ -153,7 +158,7 @@ export function DepartureStrip({ plan, exposures, nowMs, onChange }: DeparturePr
       </LeftToRight>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   heading: { marginVertical: SPACING.xs, rowGap: 0 },

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
@@ -48,11 +48,12 @@ export const ReportList = memo(function ReportList({
   const { formatOffset } = usePassageFormats();
   const nowMs = useNowMs(MINUTE_MS);
   const { plan, waypoints, scheduledLegs, feed } = report;
+  const changeDeparture = useCallback((departAtMs: number) => onChange({ departAtMs }), [onChange]);
   const departureProps = plan && {
     plan,
     exposures: report.routeExposures,
     nowMs,
-    onChange: (departAtMs: number) => onChange({ departAtMs }),
+    onChange: changeDeparture,
   };
 
   function reorderWaypoint(waypoint: Waypoint, index: number, newIndex: number) {
