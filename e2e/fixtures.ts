@@ -18,11 +18,17 @@ function separateClickTimestamps() {
   }
 }
 
-/** Fails the test on an uncaught error in `context`, or on traffic that breaks the privacy rules. */
+/** Chromium only logs a malformed SVG attribute, such as NaN in path data. Android throws on it. */
+const INVALID_SVG_PATTERN = /^Error: <\w+> attribute (d|points|transform):/;
+
+/** Fails the test on an uncaught error, invalid SVG, or traffic that breaks the privacy rules. */
 async function monitorContext(context, baseURL, runTest) {
   const errors = [];
   context.on('weberror', webError => errors.push(webError.error().stack));
-  const traffic = recordTraffic(context, baseURL);
+  context.on('console', message => {
+if (INVALID_SVG_PATTERN.test(message.text())) errors.push(message.text());
+});
+const traffic = recordTraffic(context, baseURL);
   await runTest(traffic);
   expect(errors).toEqual([]);
   expect(listPrivacyViolations(traffic)).toEqual([]);
