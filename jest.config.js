@@ -32,6 +32,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which doubles the run on a two-core machine.
   maxWorkers: Math.max(2, availableParallelism() - 1),
+  // A worker retains memory from each screen suite, so it is restarted above this heap size.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedOptions,

@@ -11,3 +11,6 @@ beforeEach(() => {
 afterEach(() => {
   expect(consoleErrors).toEqual([]);
 });
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 15;
