@@ -34,7 +34,7 @@ export const PICTURE_SCREENS = [
     open: page => startScenario(page, /^Head-on/, 'Closing at over 40 knots'),
   },
   { name: 'anchor', pictureName: /^Alarm circle/, open: openAnchorWatch },
-  { name: 'wind', pictureName: /^Map of the forecast wind/, open: openWindMap },
+  { name: 'wind', pictureName: /^Forecast map: Wind/, open: openWindMap },
   { name: 'jamming', pictureName: /^Map of satellite/, open: openJammingMap },
   {
     name: 'passage',

@@ -21,7 +21,7 @@ test('a drawn plot earns every mark, is explained, and completes the plan’s st
   await pressButton(page, 'Back');
   await pressButton(page, 'Close');
   await openTab(page, 'Study');
-  await expect(page.getByRole('button', { name: /Solve a radar plot.*Done/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Done: Trainer' })).toBeVisible();
 });
 
 test('the magnifier is shown until the finger lifts', async ({ page }) => {
