@@ -26,9 +26,9 @@ async function monitorContext(context, baseURL, runTest) {
   const errors = [];
   context.on('weberror', webError => errors.push(webError.error().stack));
   context.on('console', message => {
-if (INVALID_SVG_PATTERN.test(message.text())) errors.push(message.text());
-});
-const traffic = recordTraffic(context, baseURL);
+    if (INVALID_SVG_PATTERN.test(message.text())) errors.push(message.text());
+  });
+  const traffic = recordTraffic(context, baseURL);
   await runTest(traffic);
   expect(errors).toEqual([]);
   expect(listPrivacyViolations(traffic)).toEqual([]);

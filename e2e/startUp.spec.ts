@@ -10,16 +10,19 @@ function listLoadedModules(page) {
   );
 }
 
-test('start-up loads only the indexes of the content', async ({ page }) => {
+test('start-up loads only the content indexes and the next step’s picture', async ({ page }) => {
   await openApp(page);
 
   const modules = await listLoadedModules(page);
 
   expect(modules.filter(name => /^generated\/.*\.json$/.test(name)).sort()).toEqual([
+    'generated/chapters.json',
     'generated/exam-formats.json',
     'generated/flashcard-decks.json',
+    'generated/hulls.json',
     'generated/question-summaries.json',
     'generated/rule-headings.json',
+    'generated/vessels.json',
   ]);
 });
 

@@ -34,11 +34,12 @@ test('the second launch has every setting', async () => {
   expect(await loadPreferences(storage)).toEqual(EXPECTED_PREFERENCES);
 });
 
-test('the migration leaves one key', async () => {
+test('the migration leaves one settings key', async () => {
   const storage = createStorage(LEGACY_VALUES);
   await launchStore(storage);
 
-  expect(Object.keys(storage.values)).toEqual(['preferences']);
+  // The fixture enables the daily forecast, whose scheduling stores `dailyForecastStatus`.
+  expect(Object.keys(storage.values)).toEqual(['preferences', 'dailyForecastStatus']);
 });
 
 test('English chosen on an Arabic phone is kept', async () => {
