@@ -16,7 +16,10 @@ export interface Limit {
 }
 
 /** Every pass mark, target and minimum that is shown as a percentage is one of these. */
-const PERCENT_LIMITS = [0.6, 0.7, 0.8, 0.9, 1].map((value): Limit => ({ value, comparison: '>=' }));
+const PERCENT_LIMITS = [0.5, 0.6, 0.7, 0.8, 0.9, 1].map((value): Limit => ({
+  value,
+  comparison: '>=',
+}));
 
 export function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');
