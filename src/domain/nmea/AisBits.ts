@@ -15,17 +15,15 @@ export class AisBits {
   readUnsigned(startBit: number, bitCount: number): number {
     const endBit = startBit + bitCount;
     if (endBit > this.bitCount) return NaN;
-    let value = 0;
-    for (let bit = startBit; bit < endBit;) {
-      const code = this.payload.charCodeAt(Math.floor(bit / BITS_PER_CHARACTER)) - 48;
-      const sextet = code > 40 ? code - 8 : code;
-      const availableCount = BITS_PER_CHARACTER - (bit % BITS_PER_CHARACTER);
-      const readCount = Math.min(availableCount, endBit - bit);
-      const part = (sextet >> (availableCount - readCount)) & ((1 << readCount) - 1);
-      value = (value << readCount) | part;
-      bit += readCount;
+    const endIndex = Math.ceil(endBit / BITS_PER_CHARACTER);
+    let sextets = 0;
+    for (let index = Math.floor(startBit / BITS_PER_CHARACTER); index < endIndex; index++) {
+      const code = this.payload.charCodeAt(index) - 48;
+      sextets = sextets * 64 + (code > 40 ? code - 8 : code);
     }
-    return value;
+    // `sextets` has up to 36 bits, which is too many for a shift.
+    const trailingBitCount = endIndex * BITS_PER_CHARACTER - endBit;
+    return (sextets / (1 << trailingBitCount)) & ((1 << bitCount) - 1);
   }
 
   readSigned(startBit: number, bitCount: number): number {
