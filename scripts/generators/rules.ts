@@ -1,7 +1,8 @@
 import { keyTermSchema } from '../../src/domain/rules/recall/keyTerm';
 import { ruleSchema, type RuleHeading } from '../../src/domain/rules/rule';
 import { ruleSceneSchema } from '../../src/domain/rules/ruleScene';
-import { readContentRecords, writeGeneratedJson } from '../projectFiles';
+import { formatExponents } from '../books/applyTypography';
+import { readContentRecords, writeGeneratedFile, writeGeneratedJson } from '../projectFiles';
 
 export function generateFiles(): void {
   const records = readContentRecords('rules', ruleSchema);
@@ -20,7 +21,7 @@ export function generateFiles(): void {
       titleAr,
     }),
   );
-  writeGeneratedJson('rules.json', rules);
+  writeGeneratedFile('rules.json', formatExponents(JSON.stringify(rules)));
   writeGeneratedJson('rule-headings.json', headings);
   writeGeneratedJson('rule-scenes.json', readContentRecords('rule-scenes', ruleSceneSchema));
   writeGeneratedJson('rule-terms.json', readContentRecords('rule-terms', keyTermSchema));
