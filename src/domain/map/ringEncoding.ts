@@ -27,23 +27,28 @@ function encodeRing(ring: Point[]): string {
 }
 
 function decodeRing(text: string): Point[] {
-  let index = 0;
-
-  function readDelta(): number {
-    let bits = 0;
-    let chunk = CONTINUATION_BIT;
-    for (let shift = 0; chunk & CONTINUATION_BIT; shift += CHUNK_BIT_COUNT) {
-      chunk = text.charCodeAt(index++) - CHARACTER_OFFSET;
-      bits |= (chunk & CHUNK_MASK) << shift;
-    }
-    return bits & 1 ? ~(bits >> 1) : bits >> 1;
-  }
-
   const ring: Point[] = [];
-  let point = { x: 0, y: 0 };
-  while (index < text.length) {
-    point = { x: point.x + readDelta(), y: point.y + readDelta() };
-    ring.push(point);
+  let x = 0;
+  let y = 0;
+  let isY = false;
+  let bits = 0;
+  let shift = 0;
+  for (let index = 0; index < text.length; index++) {
+    const chunk = text.charCodeAt(index) - CHARACTER_OFFSET;
+    bits |= (chunk & CHUNK_MASK) << shift;
+    shift += CHUNK_BIT_COUNT;
+    if (chunk & CONTINUATION_BIT) continue;
+
+    const delta = bits & 1 ? ~(bits >> 1) : bits >> 1;
+    if (isY) {
+      y += delta;
+      ring.push({ x, y });
+    } else {
+      x += delta;
+    }
+    isY = !isY;
+    bits = 0;
+    shift = 0;
   }
   return ring;
 }

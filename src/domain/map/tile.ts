@@ -105,9 +105,20 @@ function createIsletRing(radialLine: Point[]): Point[] {
 export function decodeTile(text: string, address: TileAddress): TileGeometry {
   const [seaText = '', isletText = ''] = text.split(ISLET_SEPARATOR);
   const seaRings = decodeRings(seaText);
-  const isletRings = decodeRings(isletText).map(createIsletRing);
-  const coastSections = [...seaRings, ...isletRings]
-    .flatMap(ring => splitCoastSections(ring, address))
-    .map(points => ({ points, bounds: computeBounds(points) }));
-  return { seaRings, isletRings, coastSections };
+  let isletRings: Point[][] | undefined;
+  let coastSections: TileGeometry['coastSections'] | undefined;
+  // A thumbnail reads only `seaRings`, so the rest is computed on first use.
+  const getIsletRings = () => (isletRings ??= decodeRings(isletText).map(createIsletRing));
+  return {
+    seaRings,
+    get isletRings() {
+      return getIsletRings();
+    },
+    get coastSections() {
+      coastSections ??= [...seaRings, ...getIsletRings()]
+        .flatMap(ring => splitCoastSections(ring, address))
+        .map(points => ({ points, bounds: computeBounds(points) }));
+      return coastSections;
+    },
+  };
 }

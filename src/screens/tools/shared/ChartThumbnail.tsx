@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { basemap } from '../../../catalog/basemap';
-import { buildLinePath } from '../../../components/diagrams/buildLinePath';
 import { computeLandRings } from '../../../domain/map/landOutline';
 import type { Viewport } from '../../../domain/map/viewport';
 import { MAP_PALETTES } from '../../../styles/mapColors';
@@ -23,7 +22,7 @@ export function ChartThumbnail({ viewport, seaColor, children }: ChartThumbnailP
   const landPath = useMemo(
     () =>
       computeLandRings(basemap, viewport)
-        .map(ring => `${buildLinePath(ring)}Z`)
+        .map(ring => `M${ring.map(({ x, y }) => `${x} ${y}`).join('L')}Z`)
         .join(''),
     [viewport],
   );
