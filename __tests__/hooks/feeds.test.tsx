@@ -117,7 +117,7 @@ test('a feed that is not configured says so', async () => {
     GULF_REQUEST,
     createTestServices(createFeedServices({ weatherGrid: null })),
   );
-  expect(screen.getByText('Not available on this server')).toBeOnTheScreen();
+  expect(screen.getByText('Not offered at present')).toBeOnTheScreen();
 });
 
 test('a feed that the server is preparing is requested again', async () => {

@@ -96,9 +96,9 @@ test('the 20 s limit runs from the latest token, and ends with a retry', async (
 test.each([
   ['rate_limited', /The service is busy/],
   ['server_busy', /The service is busy/],
-  ['answer_truncated', /cut short at its length or time limit/],
-  ['answer_failed', /The service failed/],
-  ['a_newer_code', /The service failed/],
+  ['answer_truncated', /ran too long and was cut short/],
+  ['answer_failed', /Something went wrong at our end/],
+  ['a_newer_code', /Something went wrong at our end/],
 ])('error %s shows %s under the heading', async (errorCode, expectedCause) => {
   const { deliverMessage } = await startAnswer();
   deliverMessage({ type: 'error', errorCode });
@@ -109,13 +109,13 @@ test.each([
 test('a server without an instructor says so', async () => {
   const { deliverMessage } = await startAnswer();
   deliverMessage({ type: 'error', errorCode: 'instructor_unavailable' });
-  expectFailure('The instructor is not set up');
+  expectFailure('The instructor is not offered at present');
 });
 
 test('a socket that closes before "done" is a failure', async () => {
   const { socket } = await startAnswer();
   act(() => socket.close());
-  expectFailure(/the link to the server closed/);
+  expectFailure(/The connection dropped/);
 });
 
 test('offline, it opens no socket and finds excerpts on the device', async () => {
@@ -130,7 +130,7 @@ test('offline, it opens no socket and finds excerpts on the device', async () =>
 test('a build without a server says so', async () => {
   await launchSheet({ baseUrl: null });
   await sendQuestion();
-  expectFailure('The instructor is not set up');
+  expectFailure('The instructor is not offered at present');
 });
 
 test('a question over the limit is kept, explained and not sent', async () => {

@@ -83,7 +83,7 @@ test.each([
   ['nick_taken', /nickname is taken/],
   ['server_busy', /The service is busy/],
   ['invalid_message', /could not do that/],
-  ['code_of_a_newer_server', /The service failed/],
+  ['code_of_a_newer_server', /Something went wrong at our end/],
 ])(
   'a join refused with %s shows its message and keeps the form',
   async (errorCode, expectedText) => {

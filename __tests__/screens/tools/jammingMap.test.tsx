@@ -67,5 +67,5 @@ test('replaces the reports with "Needs connection" when a refresh fails', async 
 
 test('says so if the server has no jamming feed', async () => {
   await launchJammingMap(null);
-  expect(screen.getByText('Not available on this server')).toBeVisible();
+  expect(screen.getByText('Not offered at present')).toBeVisible();
 });

@@ -4,13 +4,13 @@ export const feedsMessages = defineMessages({
   en: {
     loading: 'Loading…',
     'title.failed': 'Needs connection',
-    'title.not_available': 'Not available on this server',
+    'title.not_available': 'Not offered at present',
     'title.preparing': 'Getting the latest data',
     'message.failed': 'Could not load {{subject}}. {{cause}}',
     'message.not_available':
-      'This copy of Rubban has no source for {{subject}}. Whoever runs its server can add one.',
+      'Rubban has no source for {{subject}} yet. Nothing is wrong with your phone or its connection.',
     'message.preparing':
-      'The server is collecting {{subject}}. This can take a few minutes, and the screen updates by itself.',
+      'Rubban is collecting {{subject}}. This can take a few minutes, and the screen updates by itself.',
     'subject.vessels': 'vessel targets',
     'subject.weather': 'the forecast',
     'subject.wind': 'the wind forecast',
@@ -29,12 +29,12 @@ export const feedsMessages = defineMessages({
   ar: {
     loading: 'جارٍ التحميل…',
     'title.failed': 'يلزم الاتصال',
-    'title.not_available': 'غير متاح على هذا الخادم',
+    'title.not_available': 'الخدمة غير متوفرة حاليًا',
     'title.preparing': 'جارٍ جلب أحدث البيانات',
     'message.failed': 'تعذّر تحميل {{subject}}. {{cause}}',
     'message.not_available':
-      'لا يتوفر في هذه النسخة من ربّان مصدر يقدّم {{subject}}. يمكن لمشغّل الخادم إضافته.',
-    'message.preparing': 'يجمع الخادم {{subject}}. قد يستغرق ذلك بضع دقائق، وستُحدَّث الشاشة تلقائيًا.',
+      'ليس لدى ربّان حتى الآن مصدر يقدّم {{subject}}. ولا خلل في هاتفك أو اتصاله.',
+    'message.preparing': 'يجمع ربّان {{subject}}. قد يستغرق ذلك بضع دقائق، وستُحدَّث الشاشة تلقائيًا.',
     'subject.vessels': 'بيانات السفن',
     'subject.weather': 'توقعات الطقس',
     'subject.wind': 'توقعات الرياح',

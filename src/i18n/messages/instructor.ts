@@ -22,13 +22,11 @@ export const instructorMessages = defineMessages({
     localExcerpts: 'Best matches on this device',
     noExcerpts: 'Nothing in this book or the rules matches. Try other words.',
     failureTitle: 'Instructor needs a connection',
-    unavailableTitle: 'The instructor is not set up',
-    'failure.interrupted': 'The answer was cut short: the link to the server closed.',
+    unavailableTitle: 'The instructor is not offered at present',
+    'failure.interrupted': 'The connection dropped before the answer was finished.',
     'failure.stalled': 'The answer stopped arriving. Nothing came for 20 seconds.',
-    'failure.truncated':
-      'The answer was cut short at its length or time limit, where the server ends it. Try a narrower question.',
-    'failure.unavailable':
-      'It is not available on this server. Rubban still finds the passages that match your question.',
+    'failure.truncated': 'The answer ran too long and was cut short. Try a narrower question.',
+    'failure.unavailable': 'Rubban still finds the passages that match your question.',
   },
   ar: {
     title: 'اسأل المدرّب',
@@ -50,12 +48,10 @@ export const instructorMessages = defineMessages({
     localExcerpts: 'أقرب الفقرات على هذا الجهاز',
     noExcerpts: 'لا شيء يطابق سؤالك في هذا الكتاب أو القواعد. جرّب كلمات أخرى.',
     failureTitle: 'المدرّب يحتاج إلى اتصال',
-    unavailableTitle: 'المدرّب غير مُفعّل',
-    'failure.interrupted': 'لم تكتمل الإجابة لانقطاع الاتصال بالخادم.',
+    unavailableTitle: 'المدرّب غير متوفر حاليًا',
+    'failure.interrupted': 'انقطع الاتصال قبل أن تكتمل الإجابة.',
     'failure.stalled': 'توقف وصول الإجابة. لم يصل شيء طوال 20 ثانية.',
-    'failure.truncated':
-      'أنهى الخادم الإجابة لبلوغها الحد الأقصى للطول أو للوقت. جرّب سؤالًا أكثر تحديدًا.',
-    'failure.unavailable':
-      'هذه الخدمة غير متاحة على هذا الخادم. ويظل ربّان يجد لك الفقرات التي تطابق سؤالك.',
+    'failure.truncated': 'طالت الإجابة فتوقفت قبل نهايتها. جرّب سؤالًا أكثر تحديدًا.',
+    'failure.unavailable': 'يظل ربّان يجد لك الفقرات التي تطابق سؤالك.',
   },
 });

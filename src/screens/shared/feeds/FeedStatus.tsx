@@ -7,7 +7,7 @@ import type { FeedState } from '../../../hooks/feeds/useFeedQuery';
 import { CALL_FAILURE_ICONS } from '../callFailureIcons';
 
 const FEED_STATE_STYLES = {
-  not_available: { icon: 'server-off', tone: 'neutral' },
+  not_available: { icon: 'information-outline', tone: 'neutral' },
   preparing: { icon: 'cloud-download-outline', tone: 'primary' },
 } as const;
 

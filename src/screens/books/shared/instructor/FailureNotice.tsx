@@ -10,7 +10,7 @@ const FAILURE_ICONS: Record<Failure, IconName> = {
   interrupted: 'connection',
   stalled: 'timer-sand',
   truncated: 'content-cut',
-  unavailable: 'server-off',
+  unavailable: 'message-off-outline',
 };
 
 export function FailureNotice({ failure }: { failure: Failure }) {
