@@ -28,8 +28,11 @@ test('dragging sounds over an open sheet on another tab until it is silenced', a
 test('a restarted app opens on its watch and reports the unmonitored time', async ({ page }) => {
   await openAnchorWatch(page);
   await pressButton(page, 'Arm watch');
-  await page.reload();
-  await expect(getShownText(page, 'Unmonitored for')).toBeVisible();
+  await getShownText(page, 'Holding').waitFor();
+  await page.goto('about:blank');
+  await page.clock.install({ time: Date.now() + 10 * 60_000 });
+  await page.goto('/app');
+  await expect(getShownText(page, /Unmonitored for 1\d\smin/)).toBeVisible();
   await expect(getShownText(page, 'Holding')).toBeVisible();
 });
 
