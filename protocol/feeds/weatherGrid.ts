@@ -49,6 +49,7 @@ const encodedFieldSchema = z.object({
 
 export const encodedWeatherGridSchema = gridGeometrySchema.extend({
   fetchedAtMs: z.number(),
+  waveLagMs: z.number().optional(),
   validTimesMs: z.array(z.number()).min(2),
   fields: z.record(z.enum(WEATHER_FIELDS), encodedFieldSchema),
   /** Base64 DEFLATE data. */

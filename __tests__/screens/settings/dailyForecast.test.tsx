@@ -16,7 +16,7 @@ test("a press opens the forecast of the notification's location", async () => {
   await advanceTime(1000);
 
   expect(screen.getByRole('heading', { name: 'Muscat' })).toBeOnTheScreen();
-  expect(screen.getAllByText('Force 7')[0]).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Force 7' })).toBeOnTheScreen();
   expect(store.getState().positionChoice.source).toBe('gps');
 });
 

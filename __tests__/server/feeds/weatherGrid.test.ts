@@ -112,6 +112,20 @@ test('a lasting marine outage leaves a grid with wind and unknown waves', async 
   expect([windKn[0], waveM[0]]).toEqual([26.5, null]);
 });
 
+test('a lasting marine outage retains the earlier waves, with their age, until they expire', async () => {
+  await runRefresh(1);
+  const { fetchedAtMs } = await feeds.weatherGrid.getGrid('gulf');
+  upstream.respond = url => (url.pathname === '/v1/marine' ? { status: 503 } : undefined);
+  clock.advanceTime(REGION_SCHEDULES.gulf.refreshIntervalMs);
+  await runRefresh(9);
+
+  const grid = decodeWeatherGrid(await feeds.weatherGrid.getGrid('gulf'));
+  const forecast = sampleGrid(grid, MID_GULF);
+  expect(grid.fetchedAtMs).toBeGreaterThan(fetchedAtMs);
+  expect(forecast.fetchedAtMs).toBe(fetchedAtMs);
+  expect([forecast.hourly.waveM[0], forecast.hourly.waveM.at(-1)]).toEqual([1.5, null]);
+});
+
 test('a grid that the phone already has is not sent again', async () => {
   await runRefresh(1);
   const { fetchedAtMs } = await feeds.weatherGrid.getGrid('gulf');

@@ -5,7 +5,8 @@ import { createRange } from '../../../src/domain/arrays';
 import { computeLegs } from '../../../src/domain/passages/legs';
 import { createDraft, createEmptyPlan } from '../../../src/domain/passages/passageDraft';
 import { listWeatherSamples } from '../../../src/domain/passages/weatherSamples';
-import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import { getConditions } from '../../../src/domain/weather/conditions';
 import { sampleForecast } from '../../../src/domain/weather/sampleForecast';
 import { openAppStore } from '../../../src/store/openAppStore';
 import {
@@ -18,6 +19,7 @@ import { readWeather } from '../../../src/store/weather/weatherCache';
 import { buildLocalRequest, buildPositionRequest } from '../../../src/store/weather/weatherRequest';
 import { createTestServices } from '../../support/createTestServices';
 import { createFeedServices } from '../../support/feeds';
+import { createWeatherServices } from '../../support/weather';
 
 const DUBAI = { lat: 25.3712, lon: 55.1234 };
 const ATLANTIC = { lat: 40, lon: -30 };
@@ -206,3 +208,22 @@ describe('a passage outside the regions', () => {
     expect(Object.keys(store.getState().feedCache)).toEqual(['passageWeather/second']);
   });
 });
+
+test.each([
+  [2, 3, 2],
+  [11, null, 0],
+])(
+  'after %d days of a marine outage, a point has waves of %s m and an age of %d days',
+  async (dayCount, expectedWaveM, expectedAgeDays) => {
+    const values = { windKn: 10, waveM: 3 };
+    const store = await openStore(createWeatherServices(() => values));
+    await fetchForecast(store, ATLANTIC);
+    Object.assign(values, { windKn: 30, waveM: null });
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+    const { forecast } = await fetchForecast(store, ATLANTIC);
+
+    expect(getConditions(forecast, Date.now())).toMatchObject({ windKn: 30, waveM: expectedWaveM });
+    expect(Date.now() - forecast.fetchedAtMs).toBe(expectedAgeDays * DAY_MS);
+  },
+);

@@ -1,4 +1,8 @@
-import { encodeWeatherGrid, type EncodedWeatherGrid } from '../../../protocol/feeds/weatherGrid';
+import {
+  decodeWeatherGrid,
+  encodeWeatherGrid,
+  type EncodedWeatherGrid,
+} from '../../../protocol/feeds/weatherGrid';
 import { createRange, getItemAt } from '../../../src/domain/arrays';
 import type { Position } from '../../../src/domain/geodesy/position';
 import { isAtSea } from '../../../src/domain/weather/seaMask';
@@ -8,11 +12,12 @@ import type { Requester } from '../../fairShare/FairQueue';
 import { createEmptyGrid } from './createEmptyGrid';
 import { isNoDataError, type OpenMeteoClient } from './OpenMeteoClient';
 import { buildGridQuery, type Endpoint } from './openMeteoQueries';
+import { retainGridWaves } from './retainGridWaves';
 import { writeNodeSeries } from './writeNodeSeries';
 
 /** A point request can wait for one batch, so a batch is small. */
 const BATCH_NODE_COUNT = 100;
-/** After this many failures in a row, the grid is published without its remaining waves. */
+/** After this many failures in a row, the remaining nodes keep the waves of the previous grid. */
 const MAX_MARINE_FAILURE_COUNT = 4;
 
 const GRID_ACCOUNT = { purpose: 'grid' } as const;
@@ -43,6 +48,7 @@ export class GridDownload {
     readonly startedAtMs: number,
     /** The sea nodes that the wave model has refused. The download skips them, and adds to them. */
     private readonly refusedNodeIndices: Set<number>,
+    private readonly previousGrid: EncodedWeatherGrid | undefined,
   ) {
     const grid = createEmptyGrid(region, startedAtMs);
     this.grid = grid;
@@ -75,7 +81,7 @@ export class GridDownload {
       if (batch.endpoint === 'forecast') throw error;
       if (isNoDataError(error)) this.bisectBatch(batch);
       else if (++this.marineFailureCount < MAX_MARINE_FAILURE_COUNT) throw error;
-      else this.batches = [];
+      else this.skipMarineBatches();
     }
     return this.batches.length === 0 ? encodeWeatherGrid(this.grid) : null;
   }
@@ -89,6 +95,13 @@ export class GridDownload {
     locations.forEach((series, index) =>
       writeNodeSeries(this.grid, getItemAt(nodeIndices, index), series),
     );
+  }
+
+  private skipMarineBatches(): void {
+    const nodeIndices = this.batches.flatMap(batch => batch.nodeIndices);
+    this.batches = [];
+    if (this.previousGrid)
+      retainGridWaves(this.grid, decodeWeatherGrid(this.previousGrid), nodeIndices);
   }
 
   /** One node without wave data can fail its whole batch. */

@@ -44,7 +44,7 @@ export function createGridSource(
     const region = WEATHER_REGIONS.find(isRefreshDue);
     if (!region) return undefined;
     refusedNodeIndices[region] ??= new Set();
-    return new GridDownload(client, region, nowMs, refusedNodeIndices[region]);
+    return new GridDownload(client, region, nowMs, refusedNodeIndices[region], grids.get(region));
   }
 
   async function downloadDueBatches(): Promise<void> {

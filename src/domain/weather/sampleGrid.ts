@@ -50,7 +50,7 @@ export function sampleGrid(
   position: Position,
   fields: readonly WeatherField[] = WEATHER_FIELDS,
 ): Forecast {
-  const { validTimesMs, fetchedAtMs } = grid;
+  const { validTimesMs, fetchedAtMs, waveLagMs = 0 } = grid;
   const point = toGridPoint(grid, position);
   const nodeWeights = listNodeWeights(grid, point);
   const seaWeights = listSeaWeights(grid, point);
@@ -77,7 +77,7 @@ export function sampleGrid(
   return {
     lat: position.lat,
     lon: position.lon,
-    fetchedAtMs,
+    fetchedAtMs: fetchedAtMs - waveLagMs,
     gridSpacingDeg: grid.dLat,
     hourly: { startMs, ...mapFields(sampleField) },
   };

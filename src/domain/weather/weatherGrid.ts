@@ -35,6 +35,8 @@ export interface GridPoint {
 
 export interface WeatherGrid extends GridGeometry {
   fetchedAtMs: number;
+  /** How much older the waves are, if they were retained from an earlier download. */
+  waveLagMs?: number;
   /** Whole hours, ascending. */
   validTimesMs: number[];
   /** At `(timeIndex * rowCount + rowIndex) * columnCount + columnIndex`. NaN means unknown. */

@@ -4,7 +4,6 @@ import {
   MAX_WEATHER_POINT_COUNT,
   POINT_REUSE_MS,
   ROUTE_REUSE_MS,
-  type PointForecast,
 } from '../../../protocol/feeds/weather';
 import { computeLegs } from '../../domain/passages/legs';
 import type { Passage } from '../../domain/passages/passage';
@@ -14,6 +13,7 @@ import type { AppThunk } from '../createAppStore';
 import { setCacheShard, type CacheEntry } from '../feeds/feedCacheSlice';
 import type { FeedErrorCode } from '../feeds/feedResult';
 import { requestFeed } from '../feeds/requestFeed';
+import { retainPointWaves, type StoredPoint } from './storedPoint';
 import {
   decodeGridEntry,
   findGridEntry,
@@ -74,13 +74,13 @@ function listSavedRouteKeys(passage: Passage | undefined): string[] {
 }
 
 /** Evicts the oldest entries, but never those of the saved route, since an edit can be discarded. */
-function savePoints(request: WeatherRequest, entries: CacheEntry<PointForecast>[]): AppThunk {
+function savePoints(request: WeatherRequest, entries: CacheEntry<StoredPoint>[]): AppThunk {
   return (dispatch, getState) => {
     const { feedCache, passages } = getState();
     const { points, passageId } = request;
     const keys = points.map(getPositionKey);
     const savedKeys = passageId === null ? [] : listSavedRouteKeys(passages[passageId]);
-    const getPriority = ({ payload }: CacheEntry<PointForecast>) =>
+    const getPriority = ({ payload }: CacheEntry<StoredPoint>) =>
       Number(savedKeys.includes(getPositionKey(payload)));
     const otherEntries = listPointEntries(feedCache, request)
       .filter(entry => !keys.includes(getPositionKey(entry.payload)))
@@ -109,8 +109,14 @@ function downloadPoints(request: WeatherRequest): AppThunk<Download> {
       services.logger.logError('feeds.weather', error);
       return 'service_failed';
     }
+    const storedPoints = listPointEntries(getState().feedCache, request).map(
+      entry => entry.payload,
+    );
     const entries = forecasts.map(payload => ({
-      payload,
+      payload: retainPointWaves(
+        payload,
+        storedPoints.find(point => getPositionKey(point) === getPositionKey(payload)),
+      ),
       attribution,
       fetchedAtMs: payload.fetchedAtMs + clockOffsetMs,
     }));

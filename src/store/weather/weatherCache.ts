@@ -1,5 +1,4 @@
 import type { Attribution } from '../../../protocol/feeds/envelope';
-import { pointForecastSchema, type PointForecast } from '../../../protocol/feeds/weather';
 import {
   decodeWeatherGrid,
   encodedWeatherGridSchema,
@@ -17,6 +16,7 @@ import {
   type FeedCacheState,
 } from '../feeds/feedCacheSlice';
 import { readCacheShard } from '../feeds/readCacheShard';
+import { storedPointSchema, type StoredPoint } from './storedPoint';
 import type { WeatherRequest } from './weatherRequest';
 
 const PASSAGE_SHARD_PREFIX = 'passageWeather/';
@@ -71,7 +71,7 @@ export function findGridEntry(cache: FeedCacheState, region: WeatherRegion) {
 
 export function listPointEntries(cache: FeedCacheState, request: WeatherRequest) {
   return listPointShardIds(request)
-    .flatMap(shardId => (cache[shardId] ?? []) as CacheEntry<PointForecast>[])
+    .flatMap(shardId => (cache[shardId] ?? []) as CacheEntry<StoredPoint>[])
     .sort((left, right) => right.fetchedAtMs - left.fetchedAtMs);
 }
 
@@ -88,10 +88,16 @@ export function listShardIds(request: WeatherRequest): string[] {
   return [...listReadRegions(request).map(getGridShardId), ...listPointShardIds(request)];
 }
 
-function toForecast({ payload, fetchedAtMs }: CacheEntry<PointForecast>): Forecast {
-  const { lat, lon, hourly } = payload;
+function toForecast({ payload, fetchedAtMs }: CacheEntry<StoredPoint>): Forecast {
+  const { lat, lon, hourly, waveLagMs = 0 } = payload;
   const series = mapFields(field => hourly[field] ?? []);
-  return { lat, lon, fetchedAtMs, gridSpacingDeg: null, hourly: { ...hourly, ...series } };
+  return {
+    lat,
+    lon,
+    fetchedAtMs: fetchedAtMs - waveLagMs,
+    gridSpacingDeg: null,
+    hourly: { ...hourly, ...series },
+  };
 }
 
 /** Returns what is in memory for `request`, or undefined if that is nothing. */
@@ -133,7 +139,7 @@ function loadGrid(region: WeatherRegion): AppThunk<Promise<void>> {
 
 function loadPoints(shardId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const entries = await dispatch(readCacheShard(shardId, pointForecastSchema));
+    const entries = await dispatch(readCacheShard(shardId, storedPointSchema));
     if (entries.length > 0 && getState().feedCache[shardId] === null) {
       dispatch(setCacheShard({ shardId, entries }));
     }

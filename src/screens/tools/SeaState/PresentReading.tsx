@@ -30,7 +30,7 @@ export function PresentReading({ conditions }: { conditions: Conditions }) {
       <View style={[layout.column, hasTwoColumns && layout.fill]}>
         <View style={styles.reading}>
           <View style={[layout.wrappedRow, styles.force]}>
-            <AppText variant="display" isCompact>
+            <AppText role="heading" variant="display" isCompact>
               {t('force', { force })}
             </AppText>
             <AppText variant="heading" color="muted">
