@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
-import { predictTideCurve } from '../../../src/domain/tides/tideCurve';
+import { getCurvePoint, predictTideCurve } from '../../../src/domain/tides/tideCurve';
 import { findTideExtremes } from '../../../src/domain/tides/tideExtremes';
 import {
   computeTideWorking,
@@ -55,7 +55,7 @@ test('the quantities that the working lists reproduce the height', () => {
 test('each point of a curve has the height of the working at its time', () => {
   assertProperty(
     fc.property(anyPort, anyTimeMs, fc.nat(480), (port, timeMs, index) => {
-      const point = predictTideCurve(port, timeMs, timeMs + 2 * DAY_MS)[index];
+      const point = getCurvePoint(predictTideCurve(port, timeMs, timeMs + 2 * DAY_MS), index);
       expect(point.timeMs).toBe(timeMs + index * 6 * MINUTE_MS);
       expect(point.heightM).toBeCloseTo(predictTideHeight(port, point.timeMs), 8);
     }),
@@ -63,11 +63,11 @@ test('each point of a curve has the height of the working at its time', () => {
 });
 
 test('a curve that ends before it starts is empty', () => {
-  expect(predictTideCurve(boston, startMs, startMs - 1)).toEqual([]);
+  expect(predictTideCurve(boston, startMs, startMs - 1).heightsM).toEqual([]);
 });
 
 test('a turning point midway between two steps is found once', () => {
-  const curve = [0, 1, 1, 0].map((heightM, index) => ({ timeMs: index * 6 * MINUTE_MS, heightM }));
+  const curve = { startMs: 0, stepMs: 6 * MINUTE_MS, heightsM: [0, 1, 1, 0] };
 
   expect(findTideExtremes(curve)).toEqual([
     { timeMs: 9 * MINUTE_MS, heightM: 1.125, kind: 'high' },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
 import { createRange } from '../../../src/domain/arrays';
-import { predictTideCurve } from '../../../src/domain/tides/tideCurve';
+import { getCurvePoint, predictTideCurve } from '../../../src/domain/tides/tideCurve';
 import { predictTideDays } from '../../../src/domain/tides/tideDay';
 import { findNextHighWater, findTideExtremes } from '../../../src/domain/tides/tideExtremes';
 import { findWindowsAbove } from '../../../src/domain/tides/tideWindows';
@@ -31,7 +31,7 @@ test('consecutive days list each turning point exactly once', () => {
 });
 
 test('the curve covers 23 hours on the day that the clocks go forward', () => {
-  expect(predictTideDay(dover, '2027-03-28').curve).toHaveLength(23 * 10 + 1);
+  expect(predictTideDay(dover, '2027-03-28').curve.heightsM).toHaveLength(23 * 10 + 1);
 });
 
 test("Southampton's double high waters are kept", () => {
@@ -63,14 +63,14 @@ test("Ruwais's rise of 4 mm at 19:35 on 19 February 2027 is a stand, not a high 
 });
 
 test('of two highs with a stand between them, the higher is kept', () => {
-  const curve = [0, 1, 1, 0.99, 0.99, 1.2, 1.2, 0]
+  const heightsM = [0, 1, 1, 0.99, 0.99, 1.2, 1.2, 0]
     .flatMap(heightM => Array(20).fill(heightM))
-    .map((_, index, heightsM) => ({
-      timeMs: index * 360_000,
-      heightM: heightsM.slice(index, index + 40).reduce((sumM, heightM) => sumM + heightM) / 40,
-    }));
+    .map(
+      (_, index, stepsM) =>
+        stepsM.slice(index, index + 40).reduce((sumM, heightM) => sumM + heightM) / 40,
+    );
 
-  expect(findTideExtremes(curve)).toMatchObject([
+  expect(findTideExtremes({ startMs: 0, stepMs: 360_000, heightsM })).toMatchObject([
     { kind: 'high', heightM: expect.closeTo(1.2, 1) },
   ]);
 });
@@ -146,9 +146,8 @@ describe('windows above a height', () => {
         const isInside = ({ timeMs }) =>
           windows.some(range => timeMs >= range.startMs && timeMs <= range.endMs);
 
-        expect(day.curve.map(isInside)).toEqual(
-          day.curve.map(point => point.heightM >= thresholdM),
-        );
+        const points = day.curve.heightsM.map((_, index) => getCurvePoint(day.curve, index));
+        expect(points.map(isInside)).toEqual(points.map(point => point.heightM >= thresholdM));
         for (const timeMs of windows.flatMap(range => [range.startMs, range.endMs])) {
           expect(predictTideHeight(port, timeMs)).toBeGreaterThan(thresholdM - 0.003);
         }

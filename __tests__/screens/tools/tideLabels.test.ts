@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
+import { getCurvePoint } from '../../../src/domain/tides/tideCurve';
 import { joinDayCurves, predictTideDays } from '../../../src/domain/tides/tideDay';
 import { addDaysToDate } from '../../../src/domain/timeZones';
 import { layOutExtremeLabels } from '../../../src/screens/tools/Tide/scene/layOutExtremeLabels';
@@ -30,9 +31,10 @@ test('a label meets neither the curve, another label nor the time axis', () => {
         const { labelWidth, labelHeight, unitsPerMs, axisY, getY } = scale;
         const labels = layOutExtremeLabels(days, scale);
         const curve = joinDayCurves(days);
+        const points = curve.heightsM.map((_, index) => getCurvePoint(curve, index));
 
         const isOnCurve = ({ centerMs, top }) =>
-          curve.some(
+          points.some(
             ({ timeMs, heightM }) =>
               Math.abs(timeMs - centerMs) * unitsPerMs < labelWidth / 2 &&
               Math.abs(getY(heightM) - top - labelHeight / 2) < labelHeight / 2,

@@ -2,9 +2,10 @@ import { createRange, getItemAt } from '../arrays';
 import { normalizeBearing } from '../geodesy/angles';
 import { DAY_MS, HOUR_MS } from '../time';
 import type { SolarSystemBody } from './body';
-import { findMeridianPassages } from './computeBodyDay';
 import { computeAriesGhaDeg, computeBodyPosition, type BodyPosition } from './computeBodyPosition';
+import { createSkyTrack } from './createSkyTrack';
 import { DEGREES_PER_HOUR } from './ephemeris';
+import { findMeridianPassages } from './skyEvents';
 import type { Star } from './star';
 
 const HOUR_COUNT = 24;
@@ -43,7 +44,10 @@ export function computeBodyAlmanac(body: SolarSystemBody, date: string): BodyAlm
     };
   });
   const range = { startMs, endMs: startMs + DAY_MS };
-  const [meridianPassageMs = null] = findMeridianPassages(body, GREENWICH_MERIDIAN, range);
+  const [meridianPassageMs = null] = findMeridianPassages(
+    createSkyTrack(body, GREENWICH_MERIDIAN),
+    range,
+  );
   return { hours, midday: getItemAt(hours, HOUR_COUNT / 2), meridianPassageMs };
 }
 

@@ -1,12 +1,8 @@
-import { SearchHourAngle } from 'astronomy-engine';
 import { createRange } from '../arrays';
-import type { Position } from '../geodesy/position';
 import type { TimeRange } from '../timeZones';
-import type { SolarSystemBody } from './body';
-import { collectEventTimes } from './collectEventTimes';
-import { computeSkyPosition, isAboveHorizon } from './computeSkyPosition';
-import { createSeaLevelObserver, resolveEphemerisBody } from './ephemeris';
-import { findRiseSetEvents, type RiseSetEvent } from './findRiseSetEvents';
+import type { SkyTrack } from './createSkyTrack';
+import type { Crossing } from './findZeroCrossings';
+import { findMeridianPassages, findRiseSetEvents, getLimbAltitudeDeg } from './skyEvents';
 
 const PATH_INTERVAL_COUNT = 24;
 
@@ -17,7 +13,7 @@ export interface SkyPoint {
 }
 
 export interface BodyEvent extends SkyPoint {
-  kind: RiseSetEvent['kind'] | 'meridianPassage';
+  kind: Crossing['kind'] | 'meridianPassage';
 }
 
 type HorizonStatus = 'risesAndSets' | 'noRise' | 'noSet' | 'alwaysAbove' | 'alwaysBelow';
@@ -29,39 +25,21 @@ export interface BodyDay {
   path: SkyPoint[];
 }
 
-/** Returns the times of upper transit in `range`, whether or not the body is above the horizon. */
-export function findMeridianPassages(
-  body: SolarSystemBody,
-  position: Position,
-  range: TimeRange,
-): number[] {
-  const observer = createSeaLevelObserver(position);
-  return collectEventTimes(
-    time => SearchHourAngle(resolveEphemerisBody(body, time), observer, 0, time).time,
-    range.startMs,
-    range.endMs,
-  );
-}
-
-function getHorizonStatus(crossings: RiseSetEvent[], isInitiallyAbove: boolean): HorizonStatus {
+function getHorizonStatus(crossings: Crossing[], isInitiallyAbove: boolean): HorizonStatus {
   if (crossings.length === 0) return isInitiallyAbove ? 'alwaysAbove' : 'alwaysBelow';
   if (crossings.every(({ kind }) => kind === 'set')) return 'noRise';
   if (crossings.every(({ kind }) => kind === 'rise')) return 'noSet';
   return 'risesAndSets';
 }
 
-export function computeBodyDay(
-  body: SolarSystemBody,
-  position: Position,
-  range: TimeRange,
-): BodyDay {
+export function computeBodyDay(track: SkyTrack, range: TimeRange): BodyDay {
   const { startMs, endMs } = range;
   const computePoint = (timeMs: number): SkyPoint => {
-    const { altitudeDeg, azimuthDeg } = computeSkyPosition(body, position, timeMs);
+    const { altitudeDeg, azimuthDeg } = track.getPoint(timeMs);
     return { timeMs, altitudeDeg, azimuthDeg };
   };
-  const crossings = findRiseSetEvents(body, position, startMs, endMs);
-  const passages = findMeridianPassages(body, position, range).map(timeMs => ({
+  const crossings = findRiseSetEvents(track, range);
+  const passages = findMeridianPassages(track, range).map(timeMs => ({
     timeMs,
     kind: 'meridianPassage' as const,
   }));
@@ -70,10 +48,7 @@ export function computeBodyDay(
     events: [...crossings, ...passages]
       .map(({ kind, timeMs }) => ({ kind, ...computePoint(timeMs) }))
       .sort((left, right) => left.timeMs - right.timeMs),
-    horizonStatus: getHorizonStatus(
-      crossings,
-      isAboveHorizon(computeSkyPosition(body, position, startMs)),
-    ),
+    horizonStatus: getHorizonStatus(crossings, getLimbAltitudeDeg(track, startMs) > 0),
     path: createRange(PATH_INTERVAL_COUNT + 1).map(index =>
       computePoint(startMs + index * intervalMs),
     ),

@@ -2,6 +2,7 @@ import { getClockDateBounds, type ClockZone } from '../clockZone';
 import type { Position } from '../geodesy/position';
 import { computeBodyDay } from './computeBodyDay';
 import { computeSunDay } from './computeSunDay';
+import { createSkyTrack } from './createSkyTrack';
 
 export type SkyDay = ReturnType<typeof computeSkyDay>;
 
@@ -12,6 +13,6 @@ export function computeSkyDay(position: Position, date: string, zone: ClockZone)
     position,
     range,
     sunDay: computeSunDay(position, range),
-    moonDay: computeBodyDay('moon', position, range),
+    moonDay: computeBodyDay(createSkyTrack('moon', position), range),
   };
 }

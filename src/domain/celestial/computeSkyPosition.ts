@@ -3,7 +3,7 @@ import type { Position } from '../geodesy/position';
 import type { CelestialBody } from './body';
 import { computeBodyPosition, type BodyPosition } from './computeBodyPosition';
 
-const HORIZON_REFRACTION_DEG = 34 / 60;
+export const HORIZON_REFRACTION_DEG = 34 / 60;
 
 export interface SkyPosition extends BodyPosition {
   lhaDeg: number;
@@ -41,7 +41,7 @@ export function computeSkyPosition(
   };
 }
 
-/** Tells whether the upper limb is above the sea horizon, as `findRiseSetEvents` defines it. */
+/** Tells whether the upper limb is above the sea horizon. */
 export function isAboveHorizon(skyPosition: SkyPosition): boolean {
   const { altitudeDeg, horizontalParallaxDeg, semiDiameterDeg } = skyPosition;
   return altitudeDeg - horizontalParallaxDeg + semiDiameterDeg + HORIZON_REFRACTION_DEG > 0;

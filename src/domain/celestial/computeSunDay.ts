@@ -1,12 +1,10 @@
-import { Body, SearchAltitude } from 'astronomy-engine';
 import { getItemAt } from '../arrays';
 import type { Position } from '../geodesy/position';
 import type { TimeRange } from '../timeZones';
-import { collectEventTimes } from './collectEventTimes';
 import { computeBodyDay, type BodyDay } from './computeBodyDay';
-import { computeSkyPosition, isAboveHorizon } from './computeSkyPosition';
-import { createSeaLevelObserver } from './ephemeris';
-import { SEARCH_DIRECTIONS } from './findRiseSetEvents';
+import { createSkyTrack, type SkyTrack } from './createSkyTrack';
+import type { Crossing } from './findZeroCrossings';
+import { findAltitudeCrossings, getCenterAltitudeDeg, getLimbAltitudeDeg } from './skyEvents';
 
 /** The altitude of the Sun's centre at the dark end of each twilight, brightest first. */
 export const TWILIGHT_LIMITS = [
@@ -36,45 +34,35 @@ export interface SunDay extends BodyDay {
   daylightMs: number;
 }
 
-function computeTwilight(
-  limit: TwilightLimit,
-  position: Position,
-  { startMs, endMs }: TimeRange,
-): Twilight {
-  const observer = createSeaLevelObserver(position);
-  const findCrossings = (direction: number) =>
-    collectEventTimes(
-      (time, limitDays) =>
-        SearchAltitude(Body.Sun, observer, direction, time, limitDays, limit.altitudeDeg),
-      startMs,
-      endMs,
-    );
-  const dawnTimesMs = findCrossings(SEARCH_DIRECTIONS.rise);
-  const duskTimesMs = findCrossings(SEARCH_DIRECTIONS.set);
-  const twilight = { ...limit, dawnTimesMs, duskTimesMs };
-  if (dawnTimesMs.length + duskTimesMs.length > 0) return { ...twilight, status: 'crosses' };
-  const isAbove = computeSkyPosition('sun', position, startMs).altitudeDeg > limit.altitudeDeg;
+function computeTwilight(limit: TwilightLimit, track: SkyTrack, range: TimeRange): Twilight {
+  const crossings = findAltitudeCrossings(track, limit.altitudeDeg, range);
+  const listTimesMs = (kind: Crossing['kind']) =>
+    crossings.filter(crossing => crossing.kind === kind).map(({ timeMs }) => timeMs);
+  const twilight = { ...limit, dawnTimesMs: listTimesMs('rise'), duskTimesMs: listTimesMs('set') };
+  if (crossings.length > 0) return { ...twilight, status: 'crosses' };
+  const isAbove = getCenterAltitudeDeg(track, range.startMs) > limit.altitudeDeg;
   return { ...twilight, status: isAbove ? 'alwaysAbove' : 'alwaysBelow' };
 }
 
-function computeLightLevel(position: Position, timeMs: number): LightLevel {
-  const sun = computeSkyPosition('sun', position, timeMs);
-  if (isAboveHorizon(sun)) return 'day';
-  return TWILIGHT_LIMITS.find(limit => sun.altitudeDeg > limit.altitudeDeg)?.kind ?? 'night';
+function computeLightLevel(track: SkyTrack, timeMs: number): LightLevel {
+  if (getLimbAltitudeDeg(track, timeMs) > 0) return 'day';
+  const altitudeDeg = getCenterAltitudeDeg(track, timeMs);
+  return TWILIGHT_LIMITS.find(limit => altitudeDeg > limit.altitudeDeg)?.kind ?? 'night';
 }
 
-function splitIntoLightPeriods(position: Position, boundariesMs: number[]): LightPeriod[] {
+function splitIntoLightPeriods(track: SkyTrack, boundariesMs: number[]): LightPeriod[] {
   const sortedMs = [...boundariesMs].sort((left, right) => left - right);
   return sortedMs.slice(1).map((endMs, index) => {
     const startMs = getItemAt(sortedMs, index);
-    return { startMs, endMs, level: computeLightLevel(position, (startMs + endMs) / 2) };
+    return { startMs, endMs, level: computeLightLevel(track, (startMs + endMs) / 2) };
   });
 }
 
 export function computeSunDay(position: Position, range: TimeRange): SunDay {
-  const bodyDay = computeBodyDay('sun', position, range);
-  const twilights = TWILIGHT_LIMITS.map(limit => computeTwilight(limit, position, range));
-  const lightPeriods = splitIntoLightPeriods(position, [
+  const track = createSkyTrack('sun', position);
+  const bodyDay = computeBodyDay(track, range);
+  const twilights = TWILIGHT_LIMITS.map(limit => computeTwilight(limit, track, range));
+  const lightPeriods = splitIntoLightPeriods(track, [
     range.startMs,
     range.endMs,
     ...bodyDay.events.filter(({ kind }) => kind !== 'meridianPassage').map(({ timeMs }) => timeMs),

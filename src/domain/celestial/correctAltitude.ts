@@ -4,7 +4,7 @@ import type { BodyPosition } from './computeBodyPosition';
 import { roundToTenthArcmin } from './formatAngles';
 
 export const DIP_ARCMIN_PER_ROOT_METRE = 1.76;
-const EARTH_FLATTENING = 1 / 298.257;
+export const EARTH_FLATTENING = 1 / 298.257;
 const ZERO_CELSIUS_K = 273;
 
 export const LIMBS = ['lower', 'upper'] as const;

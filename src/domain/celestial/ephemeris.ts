@@ -1,6 +1,5 @@
-import { Body, DefineStar, MakeTime, Observer, type AstroTime } from 'astronomy-engine';
+import { Body, DefineStar, MakeTime, type AstroTime } from 'astronomy-engine';
 import { normalizeBearing, toRadians } from '../geodesy/angles';
-import type { Position } from '../geodesy/position';
 import type { CelestialBody, SolarSystemBody } from './body';
 
 export const DEGREES_PER_HOUR = 15;
@@ -21,10 +20,6 @@ const EPHEMERIS_BODIES: Record<SolarSystemBody, Body> = {
 /** `timeMs` is taken as UT1, as in the printed almanac. UTC differs from it by under 0.9 s. */
 export function createEphemerisTime(timeMs: number): AstroTime {
   return MakeTime(new Date(timeMs));
-}
-
-export function createSeaLevelObserver({ lat, lon }: Position): Observer {
-  return new Observer(lat, lon, 0);
 }
 
 /**

@@ -1,4 +1,6 @@
-import { findRiseSetEvents, type RiseSetEvent } from '../celestial/findRiseSetEvents';
+import { createSkyTrack } from '../celestial/createSkyTrack';
+import type { Crossing } from '../celestial/findZeroCrossings';
+import { findRiseSetEvents } from '../celestial/skyEvents';
 import { type ClockZone, getNauticalOffsetMinutes } from '../clockZone';
 import type { Position } from '../geodesy/position';
 import { DAY_MS } from '../time';
@@ -14,7 +16,7 @@ export interface LocalOutlook {
   port?: Port;
   highWater?: TideExtreme;
   /** Absent during polar day and polar night. */
-  sunEvent?: RiseSetEvent;
+  sunEvent?: Crossing;
   /** The port's zone or, without a port, zone time. */
   zone: ClockZone;
 }
@@ -31,7 +33,10 @@ export function computeLocalOutlook(
   return {
     port,
     highWater: port && findNextHighWater(port, nowMs),
-    sunEvent: findRiseSetEvents('sun', position, nowMs, nowMs + DAY_MS)[0],
+    sunEvent: findRiseSetEvents(createSkyTrack('sun', position), {
+      startMs: nowMs,
+      endMs: nowMs + DAY_MS,
+    })[0],
     zone: port?.timeZone ?? getNauticalOffsetMinutes(position.lon),
   };
 }

@@ -4,6 +4,8 @@ import type { TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeTideWorking, type TideTerm } from './tideWorking';
 
+const CYCLE_CONSTITUENTS = new Set(['M2', 'S2', 'O1']);
+
 export interface SpringNeapCycle {
   stage: 'springs' | 'neaps' | 'towardsSprings' | 'towardsNeaps';
   nextSpringsMs: number;
@@ -29,7 +31,8 @@ function getStage(springsMs: number, neapsMs: number, endMs: number): SpringNeap
  * Moon's phase, this includes the age of the tide at the port.
  */
 export function computeSpringNeapCycle(port: Port, { startMs, endMs }: TimeRange): SpringNeapCycle {
-  const { terms } = computeTideWorking(port, startMs);
+  const constituents = port.constituents.filter(({ name }) => CYCLE_CONSTITUENTS.has(name));
+  const { terms } = computeTideWorking({ ...port, constituents }, startMs);
   const lunar = getTerm(terms, 'M2');
   const solar = getTerm(terms, 'S2');
   const beatSpeedDegPerHr = solar.constituent.speedDegPerHr - lunar.constituent.speedDegPerHr;

@@ -2,7 +2,7 @@ import { createRange, getItemAt } from '../arrays';
 import { addDaysToDate, containsTime, getZoneTimeMs, type TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
-import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
+import { predictTideCurve, sliceCurve, type TideCurve } from './tideCurve';
 import { EXTREME_PADDING_MS, findTideExtremes, type TideExtreme } from './tideExtremes';
 
 /** Sea level and harbours change, so the constants do not hold far from their observations. */
@@ -11,7 +11,7 @@ export const TIDE_YEAR_LIMITS = { min: 1980, max: 2060 };
 export interface TideDay extends TimeRange {
   date: string;
   /** From midnight to midnight, with both ends. */
-  curve: TidePoint[];
+  curve: TideCurve;
   extremes: TideExtreme[];
   minHeightM: number;
   maxHeightM: number;
@@ -40,28 +40,28 @@ export function predictTideDays(port: Port, firstDate: string, dayCount: number)
   const curveEndMs = getItemAt(midnightsMs, dayCount) + EXTREME_PADDING_MS;
   const paddedCurve = predictTideCurve(port, curveStartMs, curveEndMs);
   const extremes = findTideExtremes(paddedCurve);
-  const getStepIndex = (timeMs: number) => Math.round((timeMs - curveStartMs) / TIDE_STEP_MS);
 
   return createRange(dayCount).map(index => {
     const bounds = {
       startMs: getItemAt(midnightsMs, index),
       endMs: getItemAt(midnightsMs, index + 1),
     };
-    const curve = paddedCurve.slice(getStepIndex(bounds.startMs), getStepIndex(bounds.endMs) + 1);
-    const heightsM = curve.map(point => point.heightM);
+    const curve = sliceCurve(paddedCurve, bounds);
     return {
       ...bounds,
       date: addDaysToDate(firstDate, index),
       curve,
       extremes: extremes.filter(({ timeMs }) => containsTime(bounds, timeMs)),
-      minHeightM: Math.min(...heightsM),
-      maxHeightM: Math.max(...heightsM),
+      minHeightM: Math.min(...curve.heightsM),
+      maxHeightM: Math.max(...curve.heightsM),
       cycle: computeSpringNeapCycle(port, bounds),
     };
   });
 }
 
 /** Returns the curve of consecutive `days`, with each midnight once. */
-export function joinDayCurves(days: readonly TideDay[]): TidePoint[] {
-  return days.flatMap((day, index) => (index === 0 ? day.curve : day.curve.slice(1)));
+export function joinDayCurves(days: readonly TideDay[]): TideCurve {
+  const { curve } = getItemAt(days, 0);
+  const laterHeightsM = days.slice(1).map(day => day.curve.heightsM.slice(1));
+  return { ...curve, heightsM: curve.heightsM.concat(...laterHeightsM) };
 }

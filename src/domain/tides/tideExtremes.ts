@@ -1,7 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { containsTime } from '../timeZones';
 import type { Port } from './port';
-import { predictTideCurve, TIDE_STEP_MS, type TidePoint } from './tideCurve';
+import {
+  getCurvePoint,
+  predictTideCurve,
+  TIDE_STEP_MS,
+  type TideCurve,
+  type TidePoint,
+} from './tideCurve';
 
 /** A diurnal tide can go more than a day between high waters. */
 const SEARCH_DURATION_MS = 2 * DAY_MS;
@@ -14,29 +20,33 @@ export interface TideExtreme extends TidePoint {
   kind: 'high' | 'low';
 }
 
-/** Returns the vertex of the parabola through three equally spaced points, to the minute. */
-function refineExtreme(previous: TidePoint, current: TidePoint, next: TidePoint): TideExtreme {
-  const slopeM = (next.heightM - previous.heightM) / 2;
-  const curvatureM = next.heightM - 2 * current.heightM + previous.heightM;
+/** Returns the vertex of the parabola through the point at `index` and its neighbors, to the minute. */
+function refineExtreme(curve: TideCurve, index: number): TideExtreme {
+  const { timeMs, heightM } = getCurvePoint(curve, index);
+  const previousM = getCurvePoint(curve, index - 1).heightM;
+  const nextM = getCurvePoint(curve, index + 1).heightM;
+  const slopeM = (nextM - previousM) / 2;
+  const curvatureM = nextM - 2 * heightM + previousM;
   const stepFraction = -slopeM / curvatureM;
-  const timeMs = current.timeMs + stepFraction * (next.timeMs - current.timeMs);
   return {
-    timeMs: Math.round(timeMs / MINUTE_MS) * MINUTE_MS,
-    heightM: current.heightM + (slopeM * stepFraction) / 2,
+    timeMs: Math.round((timeMs + stepFraction * curve.stepMs) / MINUTE_MS) * MINUTE_MS,
+    heightM: heightM + (slopeM * stepFraction) / 2,
     kind: curvatureM < 0 ? 'high' : 'low',
   };
 }
 
-function findTurningPoints(curve: readonly TidePoint[]): TideExtreme[] {
+function findTurningPoints(curve: TideCurve): TideExtreme[] {
+  const { heightsM } = curve;
   const turningPoints: TideExtreme[] = [];
-  curve.forEach((current, index) => {
-    const previous = curve[index - 1];
-    const next = curve[index + 1];
-    if (!previous || !next) return;
-    const wasRising = current.heightM > previous.heightM;
-    const isRising = next.heightM > current.heightM;
-    if (wasRising !== isRising) turningPoints.push(refineExtreme(previous, current, next));
-  });
+  let previousM = 0;
+  let wasRising = false;
+  for (let index = 0, stepCount = heightsM.length; index < stepCount; index++) {
+    const heightM = heightsM[index] ?? 0;
+    const isRising = heightM > previousM;
+    if (isRising !== wasRising && index > 1) turningPoints.push(refineExtreme(curve, index - 1));
+    previousM = heightM;
+    wasRising = isRising;
+  }
   return turningPoints;
 }
 
@@ -44,7 +54,7 @@ function findTurningPoints(curve: readonly TidePoint[]): TideExtreme[] {
  * Returns the high and low waters of `curve`, including double ones, but no stand. Of two highs with
  * only a stand between them the higher is kept, and of two lows the lower.
  */
-export function findTideExtremes(curve: readonly TidePoint[]): TideExtreme[] {
+export function findTideExtremes(curve: TideCurve): TideExtreme[] {
   const extremes: TideExtreme[] = [];
   for (const point of findTurningPoints(curve)) {
     const lastExtreme = extremes.at(-1);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../time';
 import type { TimeRange } from '../timeZones';
-import type { TidePoint } from './tideCurve';
+import { getCurvePoint, type TideCurve, type TidePoint } from './tideCurve';
 
 /** Returns the time at which the line from `point` to `neighbor` has `heightM`. */
 function interpolateTimeMs(point: TidePoint, neighbor: TidePoint | undefined, heightM: number) {
@@ -13,14 +13,15 @@ function interpolateTimeMs(point: TidePoint, neighbor: TidePoint | undefined, he
  * Returns the periods of `curve` at or above `thresholdM`. Each is rounded inward to whole minutes,
  * so that it never promises more water than is predicted.
  */
-export function findWindowsAbove(curve: readonly TidePoint[], thresholdM: number): TimeRange[] {
+export function findWindowsAbove(curve: TideCurve, thresholdM: number): TimeRange[] {
+  const points = curve.heightsM.map((_, index) => getCurvePoint(curve, index));
   const isAbove = (point?: TidePoint) => point !== undefined && point.heightM >= thresholdM;
   const windows: TimeRange[] = [];
   let startMs = 0;
-  curve.forEach((point, index) => {
+  points.forEach((point, index) => {
     if (!isAbove(point)) return;
-    const previous = curve[index - 1];
-    const next = curve[index + 1];
+    const previous = points[index - 1];
+    const next = points[index + 1];
     if (!isAbove(previous)) {
       startMs = Math.ceil(interpolateTimeMs(point, previous, thresholdM) / MINUTE_MS) * MINUTE_MS;
     }

@@ -28,10 +28,14 @@ export function planSights(stars: readonly Star[], position: Position, nowMs: nu
     bodies.map(body => ({ body, ...computeSkyPosition(body, position, atMs) }));
   const twilight = findSightTwilight(position, nowMs);
   const timeMs = twilight && nowMs < twilight.startMs ? twilight.civilMs : nowMs;
-  const bestStars = chooseBestStars(twilight ? locateBodies(stars, twilight.civilMs) : [])
+  const twilightStars = twilight ? locateBodies(stars, twilight.civilMs) : [];
+  const bestStars = chooseBestStars(twilightStars)
     .sort((left, right) => measureAngleFromEastDeg(left) - measureAngleFromEastDeg(right))
     .map(({ body }) => body);
-  const bodies = locateBodies<CelestialBody>(['moon', ...PLANETS, ...stars], timeMs);
+  const bodies = [
+    ...locateBodies(['moon', ...PLANETS], timeMs),
+    ...(timeMs === twilight?.civilMs ? twilightStars : locateBodies(stars, timeMs)),
+  ];
   return {
     twilight,
     timeMs,

@@ -67,7 +67,7 @@ export const WeekStrip = memo(function WeekStrip({
         );
       })}
       <View style={styles.curve}>
-        <TideSparkline curve={curve} width={width} height={CURVE_HEIGHT} />
+        {width > 0 && <TideSparkline curve={curve} width={width} height={CURVE_HEIGHT} />}
       </View>
     </LeftToRight>
   );

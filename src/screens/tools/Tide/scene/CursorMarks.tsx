@@ -51,7 +51,7 @@ export const CursorMarks = memo(function CursorMarks({
   const waterYs = {
     startMs,
     stepMs: TIDE_STEP_MS,
-    values: joinDayCurves(days).map(point => getY(point.heightM)),
+    values: joinDayCurves(days).heightsM.map(getY),
   };
   const sunYs = {
     startMs,

@@ -16,7 +16,7 @@ import { createRange, getItemAt } from '../../../../domain/arrays';
 import { type SkyOutline, SUN_STEP_MS } from '../../../../domain/celestial/skyOutline';
 import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import { createSeededRandom } from '../../../../domain/random';
-import type { TidePoint } from '../../../../domain/tides/tideCurve';
+import { getCurvePoint, type TidePoint } from '../../../../domain/tides/tideCurve';
 import type { TideDay } from '../../../../domain/tides/tideDay';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { containsTime } from '../../../../domain/timeZones';
@@ -138,7 +138,9 @@ function WaterGroup({ day, scale }: DayPictureProps) {
     x: (timeMs - day.startMs) * unitsPerMs,
     y: getY(heightM),
   });
-  const curvePath = buildLinePath(day.curve.map(projectTidePoint));
+  const curvePath = buildLinePath(
+    day.curve.heightsM.map((_, index) => projectTidePoint(getCurvePoint(day.curve, index))),
+  );
   const extremePath = day.extremes
     .map(extreme => `${buildLinePath([projectTidePoint(extreme)])}h0.1`)
     .join('');
@@ -164,7 +166,7 @@ function WaterGroup({ day, scale }: DayPictureProps) {
       <G fill="none" stroke={colors.curve} strokeLinecap="round">
         <Path d={tickPath} strokeOpacity={0.4} />
         <Path
-          d={`M0.5,${getY(getItemAt(day.curve, 0).heightM)}V${axisY}`}
+          d={`M0.5,${getY(getCurvePoint(day.curve, 0).heightM)}V${axisY}`}
           strokeOpacity={0.3}
           strokeDasharray="3 5"
         />

@@ -1,5 +1,5 @@
 import { getItemAt } from '../../../../domain/arrays';
-import { TIDE_STEP_MS } from '../../../../domain/tides/tideCurve';
+import { sliceCurve } from '../../../../domain/tides/tideCurve';
 import { joinDayCurves, type TideDay } from '../../../../domain/tides/tideDay';
 import type { TideExtreme } from '../../../../domain/tides/tideExtremes';
 import { SPACING } from '../../../../styles/metrics';
@@ -26,19 +26,14 @@ function spreadTimes(timesMs: readonly number[], spacingMs: number): number[] {
 export function layOutExtremeLabels(days: readonly TideDay[], scale: SceneScale): ExtremeLabel[] {
   const curve = joinDayCurves(days);
   const spanMs = (scale.labelWidth + SPACING.xs) / scale.unitsPerMs;
-  const getStepIndex = (timeMs: number) =>
-    Math.max(0, Math.round((timeMs - getItemAt(curve, 0).timeMs) / TIDE_STEP_MS));
 
   return (['high', 'low'] as const).flatMap(kind => {
     const extremes = days.flatMap(day => day.extremes).filter(extreme => extreme.kind === kind);
     const timesMs = extremes.map(extreme => extreme.timeMs);
     return spreadTimes(timesMs, spanMs).map((centerMs, index) => {
       const extreme = getItemAt(extremes, index);
-      const spannedPoints = curve.slice(
-        getStepIndex(centerMs - spanMs / 2),
-        getStepIndex(centerMs + spanMs / 2) + 1,
-      );
-      const heightsM = [extreme, ...spannedPoints].map(point => point.heightM);
+      const span = { startMs: centerMs - spanMs / 2, endMs: centerMs + spanMs / 2 };
+      const heightsM = [extreme.heightM, ...sliceCurve(curve, span).heightsM];
       const top =
         kind === 'high'
           ? scale.getY(Math.max(...heightsM)) - LABEL_GAP - scale.labelHeight

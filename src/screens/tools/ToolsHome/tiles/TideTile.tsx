@@ -14,10 +14,11 @@ import { useEventReading } from './useEventReading';
 
 const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
 /** Decorates the tile while no port is near. */
-const IDLE_CURVE = createRange(120).map(index => ({
-  timeMs: index,
-  heightM: Math.sin(index / 10),
-}));
+const IDLE_CURVE = {
+  startMs: 0,
+  stepMs: 1,
+  heightsM: createRange(60).map(index => Math.sin(index / 5)),
+};
 
 export function TideTile({ outlook, nowMs }: { outlook: LocalOutlook | null; nowMs: number }) {
   const { t } = useTranslation('tools');

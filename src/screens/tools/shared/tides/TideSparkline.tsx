@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
-import { getItemAt } from '../../../../domain/arrays';
-import type { TidePoint } from '../../../../domain/tides/tideCurve';
+import { createRange } from '../../../../domain/arrays';
+import { getCurvePoint, type TideCurve, type TidePoint } from '../../../../domain/tides/tideCurve';
 import { useTheme } from '../../../../styles/theme';
 
 const MARKER_RADIUS = 4;
 const PADDING = MARKER_RADIUS + 2;
-/** Every third point of a curve is smooth at this size. */
-const POINT_STRIDE = 3;
+/** Points that are closer do not make a curve smoother. */
+const MIN_POINT_SPACING = 1.5;
 
 interface TideSparklineProps {
-  curve: readonly TidePoint[];
+  curve: TideCurve;
   width: number;
   height: number;
   marker?: TidePoint;
@@ -25,10 +25,10 @@ export const TideSparkline = memo(function TideSparkline({
   marker,
 }: TideSparklineProps) {
   const { colors } = useTheme();
-  const lastIndex = curve.length - 1;
-  const startMs = getItemAt(curve, 0).timeMs;
-  const durationMs = getItemAt(curve, lastIndex).timeMs - startMs;
-  const heightsM = curve.map(point => point.heightM);
+  const { startMs, stepMs, heightsM } = curve;
+  const lastIndex = heightsM.length - 1;
+  const durationMs = lastIndex * stepMs;
+  const stride = Math.ceil((lastIndex * MIN_POINT_SPACING) / width);
   const maxM = Math.max(...heightsM);
   const rangeM = maxM - Math.min(...heightsM);
   const projectTidePoint = ({ timeMs, heightM }: TidePoint) => ({
@@ -36,9 +36,9 @@ export const TideSparkline = memo(function TideSparkline({
     y: PADDING + ((maxM - heightM) / rangeM) * (height - 2 * PADDING),
   });
   const path = buildLinePath(
-    curve
-      .filter((_, index) => index % POINT_STRIDE === 0 || index === lastIndex)
-      .map(projectTidePoint),
+    createRange(Math.ceil(lastIndex / stride) + 1).map(index =>
+      projectTidePoint(getCurvePoint(curve, Math.min(index * stride, lastIndex))),
+    ),
   );
   const markerPoint = marker && projectTidePoint(marker);
   return (
