@@ -5,15 +5,21 @@ import path from 'node:path';
 
 interface GeneratorModule {
   generateFiles(): void | Promise<void>;
+  /** True if it reads other generators' output, so that it runs after them. */
+  readsGeneratedFiles?: boolean;
 }
 
 const GENERATOR_DIRECTORY = path.join(__dirname, 'generators');
 
 async function runGenerators(names: string[]): Promise<void> {
-  for (const name of names) {
-    const generator: GeneratorModule = require(path.join(GENERATOR_DIRECTORY, name));
-    await generator.generateFiles();
-  }
+  const generators = names.map((name): GeneratorModule =>
+    require(path.join(GENERATOR_DIRECTORY, name)),
+  );
+  const orderedGenerators = [
+    ...generators.filter(generator => !generator.readsGeneratedFiles),
+    ...generators.filter(generator => generator.readsGeneratedFiles),
+  ];
+  for (const generator of orderedGenerators) await generator.generateFiles();
 }
 
 const requestedNames = process.argv.slice(2);

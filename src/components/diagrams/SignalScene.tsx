@@ -4,7 +4,7 @@ import { DAY_BACKDROP_COLORS, NIGHT_BACKDROP_COLORS } from '../../styles/markCol
 import { RADIUS } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { buildScatterPath } from './buildScatterPath';
-import { Diagram, type DiagramLabel } from './Diagram';
+import { Diagram } from './Diagram';
 import { useSvgId } from './useSvgId';
 
 export const SCENE_WIDTH = 160;
@@ -41,7 +41,6 @@ interface SignalSceneProps extends SceneFrameProps {
   isNight?: boolean;
   height?: number;
   horizonY?: number;
-  labels?: readonly DiagramLabel[];
   /** SVG elements afloat, on a canvas `SCENE_WIDTH` wide. The water covers their lowest part. */
   children?: ReactNode;
   /** SVG elements on the same canvas, in front of the water: on board, or reflected in it. */
@@ -55,7 +54,6 @@ export function SignalScene({
   isThumbnail,
   height = SCENE_HEIGHT,
   horizonY = height - SEA_HEIGHT,
-  labels,
   children,
   foreground,
 }: SignalSceneProps) {
@@ -70,8 +68,6 @@ export function SignalScene({
       width={width}
       height={height}
       description={description}
-      isTextSizeFixed
-      labels={labels?.map(label => ({ ...label, x: label.x + offsetX }))}
       style={!isThumbnail && { borderRadius: RADIUS.md }}
     >
       <Defs>

@@ -21,7 +21,6 @@ interface NightSceneProps {
   /** Runs the flashing lights. Pass false while the screen is out of focus. */
   isAnimated?: boolean;
   lampRadius?: number;
-  isDetailed?: boolean;
   callouts?: readonly LightCallout[];
 }
 
@@ -30,7 +29,6 @@ export function NightScene({
   bearingDeg,
   description,
   isHullHidden,
-  isDetailed = true,
   callouts,
   ...lightProps
 }: NightSceneProps) {
@@ -43,9 +41,7 @@ export function NightScene({
       isTextSizeFixed
     >
       <Seascape timeOfDay="night" />
-      {!isHullHidden && (
-        <HullGroup vessel={vessel} timeOfDay="night" isDetailed={isDetailed} {...view} />
-      )}
+      {!isHullHidden && <HullGroup vessel={vessel} timeOfDay="night" isDetailed {...view} />}
       {vessel.illumination && <IlluminationGroup illumination={vessel.illumination} {...view} />}
       {callouts && (
         <Path

@@ -34,6 +34,7 @@ export const ShapeFigure = memo(function ShapeFigure({ shape, description }: Sha
         vessel={shape.vessel}
         bearingDeg={shape.bearingDeg}
         placement={computeShapePlacement(shape)}
+        isDetailed
       />
       <ShapeInset hoists={shape.hoists} box={INSET_BOX} />
     </DaylightDiagram>

@@ -1,4 +1,4 @@
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { FlagDesign } from '../../domain/flags/flag';
 import { PAINT_COLORS } from '../../styles/markColors';
 import { useTheme } from '../../styles/theme';
@@ -67,7 +67,8 @@ export function BuoysPicture() {
 
 export function FlagsPicture() {
   return (
-    <Diagram {...PICTURE_SIZE} style={{ backgroundColor: useTheme().colors.tint }}>
+    <Diagram {...PICTURE_SIZE}>
+      <Rect {...PICTURE_SIZE} fill={useTheme().colors.tint} />
       <G transform="translate(14 22) scale(0.68)">
         {FLAG_DESIGNS.map((design, index) => (
           <FlagSymbol key={design.pattern} design={design} x={index * 67} y={0} />

@@ -1,6 +1,7 @@
 import { G, Path, Rect } from 'react-native-svg';
 import { vesselCatalog } from '../../catalog/vessels';
 import { buildScatterPath } from '../../components/diagrams/buildScatterPath';
+import { Lettering } from '../../components/diagrams/Lettering';
 import { Shading } from '../../components/diagrams/Shading';
 import {
   Deck,
@@ -85,14 +86,14 @@ export function DistressFigure({ signal, isThumbnail }: DistressFigureProps) {
       isThumbnail={isThumbnail}
       description={getText(signal, 'name')}
       horizonY={setting === 'wheelhouse' ? WHEELHOUSE_HORIZON_Y : undefined}
-      labels={labels.map(label => ({ ...label, color: PAINT_COLORS[label.color], weight: 'bold' }))}
       foreground={
-        setting !== 'afloat' && (
-          <>
-            {SCENERY[setting]}
-            {paths}
-          </>
-        )
+        <>
+          {setting !== 'afloat' && SCENERY[setting]}
+          {setting !== 'afloat' && paths}
+          {labels.map(label => (
+            <Lettering key={label.text} {...label} color={PAINT_COLORS[label.color]} />
+          ))}
+        </>
       }
     >
       {vessel && (
@@ -101,7 +102,7 @@ export function DistressFigure({ signal, isThumbnail }: DistressFigureProps) {
           bearingDeg={VESSEL_BEARING_DEG}
           placement={{ x: vessel.x, y: VESSEL_WATERLINE_Y, unitsPerM: vessel.unitsPerM }}
           timeOfDay={isNight ? 'night' : 'day'}
-          isDetailed={!isThumbnail}
+          isDetailed
         />
       )}
       {setting === 'afloat' && paths}

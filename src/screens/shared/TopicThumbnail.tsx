@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { ruleHeadingCatalog } from '../../catalog/rules';
-import { CATEGORY_TOPICS, CroppedTopicPicture } from '../../components/topics/CroppedTopicPicture';
 import type { Category } from '../../domain/category';
 import type { Topic } from '../../domain/quiz/questionSelection';
 import { RADIUS } from '../../styles/metrics';
+import { CATEGORY_TOPICS } from './categoryTopics';
 import { RulePicture } from './RulePicture';
+import { Thumbnail } from './Thumbnail';
 
 interface TopicThumbnailProps {
   topic: Topic;
@@ -20,7 +21,7 @@ export function TopicThumbnail({ topic, category, width, aspectRatio }: TopicThu
       {topic.kind === 'rule' && ruleHeadingCatalog.findById(topic.id) ? (
         <RulePicture ruleId={topic.id} aspectRatio={aspectRatio} />
       ) : (
-        <CroppedTopicPicture topic={CATEGORY_TOPICS[category]} aspectRatio={aspectRatio} />
+        <Thumbnail kind="topic" id={CATEGORY_TOPICS[category]} aspectRatio={aspectRatio} />
       )}
     </View>
   );

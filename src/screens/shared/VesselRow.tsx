@@ -1,9 +1,9 @@
 import { ListRow } from '../../components/common/ListRow';
-import { NightThumbnail } from '../../components/lights/NightThumbnail';
 import type { Vessel } from '../../domain/lights/vessel';
 import { localizeCitation } from '../../domain/rules/localizeCitation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../i18n/useLanguage';
+import { Thumbnail } from './Thumbnail';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
 interface VesselRowProps {
@@ -22,7 +22,7 @@ export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
       subtitle={localizeCitation(vessel.citation, language)}
       leading={
         <ThumbnailFrame>
-          <NightThumbnail vessel={vessel} />
+          <Thumbnail kind="vessel" id={vessel.id} />
         </ThumbnailFrame>
       }
       isSelected={isSelected}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
-import { TopicPicture } from '../../../components/topics/TopicPicture';
 import type { DeckId } from '../../../domain/flashcards/deck';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
 import { layout } from '../../../styles/layout';
 import { RADIUS } from '../../../styles/metrics';
+import { Thumbnail } from '../../shared/Thumbnail';
 
 export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
   const { t } = useTranslation('flashcards');
@@ -25,7 +25,7 @@ export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
     <ListRow
       leading={
         <View aria-hidden style={styles.picture}>
-          <TopicPicture topic={deckId} />
+          <Thumbnail kind="topic" id={deckId} />
         </View>
       }
       title={t(`deck.${deckId}`)}

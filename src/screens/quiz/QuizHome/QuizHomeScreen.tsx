@@ -22,6 +22,7 @@ import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 import { BilingualSwitch } from '../../shared/BilingualSwitch';
+import { Thumbnail } from '../../shared/Thumbnail';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
 import { ActionTile } from './ActionTile';
 import { CategoryList } from './CategoryList';
@@ -70,10 +71,10 @@ export function QuizHomeScreen() {
       </View>
       <Section title={t('trainers')}>
         <Grid>
-          {TRAINER_ENTRIES.map(({ routeName, Picture }) => (
+          {TRAINER_ENTRIES.map(({ routeName, trainer }) => (
             <PictureTile
               key={routeName}
-              picture={<Picture />}
+              picture={<Thumbnail kind="trainer" id={trainer} />}
               title={t(`entry.${routeName}`)}
               subtitle={t(`entrySubtitle.${routeName}`)}
               onPress={() => navigation.navigate(routeName)}

@@ -5,7 +5,6 @@ import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { NightThemeScrim } from '../../../components/lights/NightThemeScrim';
 
 const CANVAS_SIZE = { width: 174, height: 92 };
-export const TRAINER_ASPECT_RATIO = CANVAS_SIZE.width / CANVAS_SIZE.height;
 
 interface TrainerPictureProps {
   /** The stops of the background's vertical gradient. */

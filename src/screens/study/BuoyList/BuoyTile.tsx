@@ -1,5 +1,4 @@
 import type { BuoyView } from '../../../components/buoys/BuoyControls';
-import { BuoyDayFigure } from '../../../components/buoys/BuoyDayFigure';
 import { BuoyLightFigure } from '../../../components/buoys/BuoyLightFigure';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { getItemAt } from '../../../domain/arrays';
@@ -7,6 +6,7 @@ import type { Buoy } from '../../../domain/buoys/buoy';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { Thumbnail } from '../../shared/Thumbnail';
 
 interface BuoyTileProps {
   buoy: Buoy;
@@ -24,7 +24,7 @@ export function BuoyTile({ buoy, view }: BuoyTileProps) {
       subtitle={rhythm.notation}
       picture={
         view === 'day' ? (
-          <BuoyDayFigure buoy={buoy} isThumbnail />
+          <Thumbnail kind="buoy" id={buoy.id} />
         ) : (
           <BuoyLightFigure rhythm={rhythm} isActive={isActive} isThumbnail />
         )

@@ -3,7 +3,7 @@ import type { DistressSignal } from '../../../domain/distress/distressSignal';
 import { parseCitation } from '../../../domain/rules/citations';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { DistressFigure } from '../../shared/DistressFigure';
+import { Thumbnail } from '../../shared/Thumbnail';
 
 export function DistressTile({ signal, onPress }: { signal: DistressSignal; onPress(): void }) {
   const { language, getText } = useLanguage();
@@ -12,7 +12,7 @@ export function DistressTile({ signal, onPress }: { signal: DistressSignal; onPr
     <PictureTile
       title={getText(signal, 'name')}
       subtitle={citation ? formatCitation(citation, language) : signal.citation}
-      picture={<DistressFigure signal={signal} isThumbnail />}
+      picture={<Thumbnail kind="distress" id={signal.id} />}
       onPress={onPress}
     />
   );

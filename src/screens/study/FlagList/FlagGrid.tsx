@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { flagCatalog } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
-import { FlagIcon } from '../../../components/flags/FlagIcon';
 import type { Flag } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { FlagIcon } from '../../shared/FlagIcon';
 import { TileList } from '../shared/TileList';
 
 function FlagTile({ flag }: { flag: Flag }) {

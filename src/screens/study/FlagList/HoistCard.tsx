@@ -4,7 +4,6 @@ import { flagCatalog, getFlag } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Touchable } from '../../../components/common/Touchable';
-import { HalyardSegment } from '../../../components/flags/HalyardSegment';
 import { getHoistText, type Hoist, type HoistedFlag } from '../../../domain/flags/encodeHoists';
 import { getFlagEntryId } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -12,6 +11,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { FlagEntryRow } from '../shared/FlagEntryRow';
+import { HalyardSegment } from './HalyardSegment';
 
 function HoistedFlagRow({ flagId, character }: HoistedFlag) {
   const { t } = useTranslation('flags');

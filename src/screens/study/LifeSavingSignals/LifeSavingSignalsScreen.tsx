@@ -14,6 +14,7 @@ import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
 import { DistressFigure } from '../../shared/DistressFigure';
 import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
+import { Thumbnail } from '../../shared/Thumbnail';
 import { TileList } from '../shared/TileList';
 
 export function LifeSavingSignalsScreen({
@@ -40,7 +41,7 @@ export function LifeSavingSignalsScreen({
             key={signal.id}
             title={getText(signal, 'meaning')}
             subtitle={getText(signal, 'name')}
-            picture={<DistressFigure signal={signal} isThumbnail />}
+            picture={<Thumbnail kind="lifeSaving" id={signal.id} />}
             onPress={() => sheet.open(signal)}
           />
         )}

@@ -3,11 +3,11 @@ import { shapeCatalog } from '../../../catalog/shapes';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { Screen } from '../../../components/common/Screen';
 import { describeHoists } from '../../../components/shapes/describeHoists';
-import { ShapeFigure } from '../../../components/shapes/ShapeFigure';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { QuizMeButton } from '../../shared/QuizMeButton';
+import { Thumbnail } from '../../shared/Thumbnail';
 import { TileList } from '../shared/TileList';
 
 export function ShapeListScreen() {
@@ -31,7 +31,7 @@ export function ShapeListScreen() {
             key={shape.id}
             title={getText(shape, 'name')}
             subtitle={describeHoists(t, shape.hoists)}
-            picture={<ShapeFigure shape={shape} />}
+            picture={<Thumbnail kind="shape" id={shape.id} />}
             onPress={() => navigation.push('ShapeDetail', { shapeId: shape.id })}
           />
         )}

@@ -4,13 +4,13 @@ import { AppText } from '../../../components/common/AppText';
 import { Grid } from '../../../components/common/Grid';
 import { Section } from '../../../components/common/Section';
 import { Touchable } from '../../../components/common/Touchable';
-import { CroppedTopicPicture } from '../../../components/topics/CroppedTopicPicture';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { selectReadiness } from '../../../store/progress/progressSelectors';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { Thumbnail } from '../../shared/Thumbnail';
 
 const TOPICS = [
   { topic: 'rules', routeName: 'RuleList', category: 'steering' },
@@ -49,7 +49,7 @@ export function TopicGrid() {
               }
               style={styles.tile}
             >
-              <CroppedTopicPicture topic={topic} aspectRatio={1.55} />
+              <Thumbnail kind="topic" id={topic} aspectRatio={1.55} />
               <View style={styles.caption}>
                 <AppText variant="label">{title}</AppText>
                 {percent !== undefined && (

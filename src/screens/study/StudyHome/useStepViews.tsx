@@ -3,27 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { chapterCatalog } from '../../../catalog/books';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
-import { CroppedPicture } from '../../../components/common/CroppedPicture';
 import type { IconName } from '../../../components/common/Icon';
-import {
-  CATEGORY_TOPICS,
-  CroppedTopicPicture,
-} from '../../../components/topics/CroppedTopicPicture';
 import { getItemAt } from '../../../domain/arrays';
 import { getReadFraction } from '../../../domain/books/readingProgress';
 import type { Category } from '../../../domain/category';
 import type { PlanStep, PlanTask } from '../../../domain/progress/plan/dailyPlan';
 import { planTrainer } from '../../../domain/progress/planTrainer';
 import { formatCitation } from '../../../domain/rules/formatCitation';
+import type { ThumbnailKind } from '../../../domain/thumbnail';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
-import { RulePicture } from '../../shared/RulePicture';
+import { CATEGORY_TOPICS } from '../../shared/categoryTopics';
+import { Thumbnail } from '../../shared/Thumbnail';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
-import { OralPicture } from '../../shared/trainerPictures/OralPicture';
-import { TRAINER_ASPECT_RATIO } from '../../shared/trainerPictures/TrainerPicture';
 
 /** The rules whose pictures stand for a category at a large size. */
 const CATEGORY_RULE_IDS: Partial<Record<Category, string>> = {
@@ -46,16 +41,8 @@ interface TaskView {
 
 export type StepView = PlanStep & TaskView;
 
-function createRuleRenderer(ruleId: string): TaskView['renderPicture'] {
-  return aspectRatio => <RulePicture ruleId={ruleId} aspectRatio={aspectRatio} isLarge />;
-}
-
-function createTrainerRenderer(picture: ReactNode): TaskView['renderPicture'] {
-  return aspectRatio => (
-    <CroppedPicture aspectRatio={aspectRatio} pictureAspectRatio={TRAINER_ASPECT_RATIO}>
-      {picture}
-    </CroppedPicture>
-  );
+function createRenderer(kind: ThumbnailKind, id: string): TaskView['renderPicture'] {
+  return aspectRatio => <Thumbnail kind={kind} id={id} aspectRatio={aspectRatio} isLarge />;
 }
 
 export function useStepViews(steps: readonly PlanStep[], today: string): StepView[] {
@@ -78,7 +65,7 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
             task.dueCount > 0
               ? t('cardCounts', { dueCount: task.dueCount, newCount: task.newCount })
               : undefined,
-          renderPicture: createRuleRenderer('rule-26'),
+          renderPicture: createRenderer('rule', 'rule-26'),
           openTask: () => navigation.navigate('FlashcardReview', {}),
         };
       case 'rules': {
@@ -90,7 +77,7 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
           label: ruleIds.length > 1 ? t('label.rules') : citation,
           title: t(readRuleIds.length === 0 ? 'startWith' : 'read', { citation }),
           detail: getText(ruleHeadingCatalog.getById(ruleId), 'title'),
-          renderPicture: createRuleRenderer(ruleId),
+          renderPicture: createRenderer('rule', ruleId),
           openTask: () => navigation.navigate('RuleDetail', { ruleId }),
         };
       }
@@ -99,7 +86,7 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
           icon: 'head-heart-outline',
           label: t('label.recall'),
           title: t('recall', { citation: formatCitation(task, language) }),
-          renderPicture: createRuleRenderer(task.ruleId),
+          renderPicture: createRenderer('rule', task.ruleId),
           openTask: () =>
             navigation.navigate('LearnByHeart', { ruleId: task.ruleId, includesAllDue: true }),
         };
@@ -112,10 +99,8 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
           title: t('practise', { category: t(`quiz:category.${category}`) }),
           detail: quizCount > 1 ? t('quizCount', { quizCount }) : undefined,
           renderPicture: ruleId
-            ? createRuleRenderer(ruleId)
-            : aspectRatio => (
-                <CroppedTopicPicture topic={CATEGORY_TOPICS[category]} aspectRatio={aspectRatio} />
-              ),
+            ? createRenderer('rule', ruleId)
+            : createRenderer('topic', CATEGORY_TOPICS[category]),
           openTask: () => startQuiz({ mode: 'category', category }),
         };
       }
@@ -128,18 +113,18 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
           icon: 'book-open-variant',
           label: t('label.chapters'),
           title: getText(chapter, 'title'),
-          renderPicture: createRuleRenderer('rule-4'),
+          renderPicture: createRenderer('rule', 'rule-4'),
           openTask: () => navigation.navigate('ChapterReader', { chapterId: chapter.id }),
         };
       }
       case 'trainer': {
-        const { trainer, icon, routeName, Picture } =
+        const { trainer, icon, routeName } =
           planTrainer(TRAINER_ENTRIES, trainerStats, today) ?? TRAINER_ENTRIES[0];
         return {
           icon,
           label: t('label.trainer'),
           title: t(`trainer.${trainer}`),
-          renderPicture: createTrainerRenderer(<Picture />),
+          renderPicture: createRenderer('trainer', trainer),
           openTask: () => navigation.navigate(routeName),
         };
       }
@@ -148,7 +133,7 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
           icon: 'clipboard-check-outline',
           label: t('label.mock'),
           title: getText(examFormatCatalog.getById(task.formatId), 'name'),
-          renderPicture: createRuleRenderer('rule-27'),
+          renderPicture: createRenderer('rule', 'rule-27'),
           openTask: () => navigation.navigate('ExamIntro', { formatId: task.formatId }),
         };
       case 'oral':
@@ -156,7 +141,7 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
           icon: 'microphone-outline',
           label: t('label.oral'),
           title: t('trainer.oral'),
-          renderPicture: createTrainerRenderer(<OralPicture />),
+          renderPicture: createRenderer('trainer', 'oral'),
           openTask: () => navigation.navigate('OralHome'),
         };
     }

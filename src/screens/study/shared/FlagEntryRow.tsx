@@ -1,11 +1,11 @@
 import { listEntryFlags } from '../../../catalog/flags';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { ListRow } from '../../../components/common/ListRow';
-import { FlagIcon } from '../../../components/flags/FlagIcon';
 import type { FlagEntry } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
+import { FlagIcon } from '../../shared/FlagIcon';
 
 /** A flag or a two-flag signal with its meaning, as a row that opens its detail. */
 export function FlagEntryRow({ entry }: { entry: FlagEntry }) {

@@ -4,13 +4,13 @@ import { flagCatalog, getFlag } from '../../../catalog/flags';
 import { Button } from '../../../components/common/Button';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
-import { FlagIcon } from '../../../components/flags/FlagIcon';
 import { getCharacterKind } from '../../../domain/flags/flag';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { FlagIcon } from '../../shared/FlagIcon';
 import { GroupCard } from './GroupCard';
 import { RoundFrame, type RoundProps } from './RoundFrame';
 

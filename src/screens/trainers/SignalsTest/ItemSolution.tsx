@@ -4,7 +4,6 @@ import { getFlag } from '../../../catalog/flags';
 import { CHOICE_CATALOGS } from '../../../catalog/signalsTest';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
-import { FlagIcon } from '../../../components/flags/FlagIcon';
 import { MorseWords } from '../../../components/sounds/MorseWords';
 import { encodeMorse } from '../../../domain/morse/morseCode';
 import {
@@ -14,6 +13,7 @@ import {
 } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
+import { FlagIcon } from '../../shared/FlagIcon';
 
 function HoistSolution({ group }: { group: string }) {
   const { t } = useTranslation('signalsTest');

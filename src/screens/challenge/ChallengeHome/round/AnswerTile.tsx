@@ -3,7 +3,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getFlag } from '../../../../catalog/flags';
 import { Icon } from '../../../../components/common/Icon';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
-import { FlagIcon } from '../../../../components/flags/FlagIcon';
 import type { OptionStatus } from '../../../../components/quiz/AnswerOption';
 import { useEntranceProgress } from '../../../../components/quiz/useEntranceProgress';
 import { getItemAt } from '../../../../domain/arrays';
@@ -12,6 +11,7 @@ import { SPREAD_TRACK_COLOR } from '../../../../styles/challengeColors';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
+import { FlagIcon } from '../../../shared/FlagIcon';
 import { StageText } from '../../shared/StageText';
 import { useStage } from '../../shared/useStage';
 

@@ -6,11 +6,11 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';
 import { describeHoists } from '../../../../components/shapes/describeHoists';
-import { ShapeFigure } from '../../../../components/shapes/ShapeFigure';
 import { usePatternDescription } from '../../../../components/sounds/usePatternDescription';
 import type { Vessel } from '../../../../domain/lights/vessel';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { Thumbnail } from '../../../shared/Thumbnail';
 import { ThumbnailFrame } from '../../../shared/ThumbnailFrame';
 
 function DayShapeRow({ shapeId }: Pick<Vessel, 'shapeId'>) {
@@ -23,7 +23,7 @@ function DayShapeRow({ shapeId }: Pick<Vessel, 'shapeId'>) {
       title={describeHoists(t, shape.hoists)}
       leading={
         <ThumbnailFrame>
-          <ShapeFigure shape={shape} />
+          <Thumbnail kind="shape" id={shape.id} />
         </ThumbnailFrame>
       }
       onPress={() => navigation.push('ShapeDetail', { shapeId })}

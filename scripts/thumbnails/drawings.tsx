@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import Svg from 'react-native-svg';
+import { buoyCatalog } from '../../src/catalog/buoys';
+import { distressSignalCatalog } from '../../src/catalog/distressSignals';
+import { flagCatalog } from '../../src/catalog/flags';
+import { lifeSavingSignalCatalog } from '../../src/catalog/lifeSavingSignals';
+import { ruleHeadingCatalog } from '../../src/catalog/rules';
+import { shapeCatalog } from '../../src/catalog/shapes';
+import { vesselCatalog } from '../../src/catalog/vessels';
+import { BuoyDayFigure } from '../../src/components/buoys/BuoyDayFigure';
+import { FLAG_OUTLINES } from '../../src/components/flags/flagGeometry';
+import { FlagSymbol } from '../../src/components/flags/FlagSymbol';
+import { ShapeFigure } from '../../src/components/shapes/ShapeFigure';
+import { TOPIC_PICTURES } from '../../src/components/topics/topicPictures';
+import type { FlagDesign } from '../../src/domain/flags/flag';
+import {
+  getThumbnailKey,
+  type ThumbnailKind,
+  type ThumbnailSize,
+} from '../../src/domain/thumbnail';
+import { DistressFigure } from '../../src/screens/shared/DistressFigure';
+import { TRAINER_PICTURES } from '../../src/screens/shared/trainerPictures/trainerPictures';
+import { RuleDrawing } from './RuleDrawing';
+import { VesselDrawing } from './VesselDrawing';
+
+/** Each is three times the width in points at which a phone shows the image. */
+const ICON_WIDTH_PX = 330;
+const TILE_WIDTH_PX = 540;
+const SCREEN_WIDTH_PX = 1080;
+
+export interface Drawing {
+  key: string;
+  widthPx: number;
+  /** Renders one `Svg`. Native views around it, such as a `Diagram`'s labels, are not drawn. */
+  element: ReactElement;
+}
+
+function defineDrawings<Item extends { id: string }>(
+  kind: ThumbnailKind,
+  items: readonly Item[],
+  widthPx: number,
+  renderItem: (item: Item) => ReactElement,
+): Drawing[] {
+  const size: ThumbnailSize = widthPx === SCREEN_WIDTH_PX ? 'large' : 'small';
+  return items.map(item => ({
+    key: getThumbnailKey(kind, item.id, size),
+    widthPx,
+    element: renderItem(item),
+  }));
+}
+
+/** The margin of 1 holds the flag's edge. */
+function FlagDrawing({ design }: { design: FlagDesign }) {
+  const { width, height } = FLAG_OUTLINES[design.outline];
+  return (
+    <Svg viewBox={`0 0 ${width + 2} ${height + 2}`}>
+      <FlagSymbol design={design} x={1} y={1} />
+    </Svg>
+  );
+}
+
+export function listDrawings(): Drawing[] {
+  const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
+  const rules = ruleHeadingCatalog.listAll();
+  return [
+    defineDrawings('vessel', vesselCatalog.listAll(), TILE_WIDTH_PX, vessel => (
+      <VesselDrawing vessel={vessel} />
+    )),
+    defineDrawings('shape', shapeCatalog.listAll(), TILE_WIDTH_PX, shape => (
+      <ShapeFigure shape={shape} />
+    )),
+    defineDrawings('buoy', buoyCatalog.listAll(), TILE_WIDTH_PX, buoy => (
+      <BuoyDayFigure buoy={buoy} isThumbnail />
+    )),
+    defineDrawings('flag', flags, ICON_WIDTH_PX, flag => <FlagDrawing design={flag.design} />),
+    defineDrawings('distress', distressSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
+      <DistressFigure signal={signal} isThumbnail />
+    )),
+    defineDrawings('lifeSaving', lifeSavingSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
+      <DistressFigure signal={signal} isThumbnail />
+    )),
+    ...[ICON_WIDTH_PX, SCREEN_WIDTH_PX].map(widthPx =>
+      defineDrawings('rule', rules, widthPx, rule => (
+        <RuleDrawing ruleId={rule.id} isLarge={widthPx === SCREEN_WIDTH_PX} />
+      )),
+    ),
+    ...[TILE_WIDTH_PX, SCREEN_WIDTH_PX].flatMap(widthPx => [
+      defineDrawings('topic', TOPIC_PICTURES, widthPx, ({ Picture }) => <Picture />),
+      defineDrawings('trainer', TRAINER_PICTURES, widthPx, ({ Picture }) => <Picture />),
+    ]),
+  ].flat();
+}
