@@ -1,15 +1,27 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import type { LocationSnapshot } from '../domain/location/locationStatus';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useActiveSubscription } from './useActiveSubscription';
 import { useServices } from './useServices';
 
-/** Holds the location subscription while `isEnabled` and the screen is active. Renders on each fix. */
-export function useLocation(isEnabled = true): LocationSnapshot {
+/**
+ * Runs the phone's receiver while `isEnabled` and the screen is active, and renders when the
+ * selected value changes. `selector` must not return a new object.
+ */
+export function useLocationSelector<Value>(
+  selector: (snapshot: LocationSnapshot) => Value,
+  isEnabled = true,
+): Value {
   const { locationTracker } = useServices();
-  const isSubscribed = useIsScreenActive() && isEnabled;
   const subscribe = useCallback(
-    (onChange: () => void) => (isSubscribed ? locationTracker.subscribe({ onChange }) : () => {}),
-    [isSubscribed, locationTracker],
+    (onChange: () => void) => (isEnabled ? locationTracker.subscribe({ onChange }) : () => {}),
+    [isEnabled, locationTracker],
   );
-  return useSyncExternalStore(subscribe, () => locationTracker.getSnapshot());
+  return useSyncExternalStore(useActiveSubscription(subscribe), () =>
+    selector(locationTracker.getSnapshot()),
+  );
+}
+
+/** Renders on each fix of the phone's receiver. */
+export function useLocation(isEnabled = true): LocationSnapshot {
+  return useLocationSelector(snapshot => snapshot, isEnabled);
 }

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { SECOND_MS } from '../domain/time';
 import type { OperationName } from '../services/logger/Logger';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useActiveSubscription } from './useActiveSubscription';
 import { useServices } from './useServices';
 
 const POLL_INTERVAL_MS = SECOND_MS;
@@ -15,20 +16,26 @@ export function usePolledValue<Value>(
   readValue: () => Promise<Value>,
 ): Value | null | undefined {
   const { logger } = useServices();
-  const [value, setValue] = useState<Value | null>();
-  const isActive = useIsScreenActive();
+  const valueRef = useRef<Value | null>(undefined);
 
-  useEffect(() => {
-    if (!isActive) return undefined;
-    function handleError(error: unknown) {
-      logger.logError(operation, error);
-      setValue(null);
-    }
-    const pollValue = () => void readValue().then(setValue, handleError);
-    const timer = setInterval(pollValue, POLL_INTERVAL_MS);
-    pollValue();
-    return () => clearInterval(timer);
-  }, [isActive, logger, operation, readValue]);
+  const startPolling = useCallback(
+    (onChange: () => void) => {
+      function storeValue(value: Value | null) {
+        if (shallowEqual(value, valueRef.current)) return;
+        valueRef.current = value;
+        onChange();
+      }
+      function handleError(error: unknown) {
+        logger.logError(operation, error);
+        storeValue(null);
+      }
+      const pollValue = () => void readValue().then(storeValue, handleError);
+      const timer = setInterval(pollValue, POLL_INTERVAL_MS);
+      pollValue();
+      return () => clearInterval(timer);
+    },
+    [logger, operation, readValue],
+  );
 
-  return value;
+  return useSyncExternalStore(useActiveSubscription(startPolling), () => valueRef.current);
 }

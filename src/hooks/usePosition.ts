@@ -1,49 +1,92 @@
-import { useMemo } from 'react';
-import { listCurrentEvidence } from '../domain/interference/interferenceLog';
-import { resolveOwnFix, resolveReceiverFix } from '../domain/location/ownFix';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import {
   resolveChosenPosition,
   resolveOwnPosition,
-  type OwnPositionState,
   type ResolvedPosition,
 } from '../domain/location/positionChoice';
+import type { Services } from '../services/Services';
+import type { AppStore } from '../store/createAppStore';
+import { createStabilizer } from '../store/createStabilizer';
+import { createOwnPositionReader } from '../store/position/createOwnPositionReader';
 import { RECKONING_INTERVAL_MS } from '../store/position/readOwnFix';
 import { useActiveSelector } from './useActiveSelector';
-import { useLocation } from './useLocation';
-import { useNowMs } from './useNowMs';
-import { useShipData } from './useShipData';
+import { useActiveSubscription } from './useActiveSubscription';
+import { useServices } from './useServices';
+import { useAppStore } from './useStore';
 
-/** Without `isEnabled`, the phone's receiver stays off and no source causes a render. */
-function useOwnPositionState(isEnabled: boolean): OwnPositionState {
-  const location = useLocation(isEnabled);
-  const shipFix = useShipData(snapshot => (isEnabled ? snapshot.fix : null));
-  const storedState = useActiveSelector(state => state.ownPosition);
-  const interferenceLog = useActiveSelector(state => state.interferenceLog);
-  const preferredReceiver = useActiveSelector(state => state.gateway.preferredReceiver);
-  const nowMs = useNowMs(RECKONING_INTERVAL_MS, isEnabled && storedState.reckoning !== null);
+type PositionResolver = typeof resolveOwnPosition;
+type PositionSelector<Value> = (position: ResolvedPosition) => Value;
 
-  return useMemo(() => {
-    const { reckoning } = storedState;
-    const receiverFixes = { phone: location.fix, ship: shipFix };
-    const inputs = { receiverFixes, preferredReceiver, reckoning, interferenceLog };
-    return {
-      ...storedState,
-      fix: resolveOwnFix(inputs, nowMs),
-      receiverFix: resolveReceiverFix(inputs),
-      evidence: listCurrentEvidence(interferenceLog),
-      location,
+/** Without `needsReceivers`, the phone's receiver stays off and only the store notifies. */
+function createPositionSource(
+  store: AppStore,
+  services: Services,
+  resolvePosition: PositionResolver,
+  needsReceivers: boolean,
+) {
+  const readOwnPosition = createOwnPositionReader(services);
+  let nowMs = Date.now();
+
+  function subscribe(onChange: () => void): () => void {
+    if (!needsReceivers) return store.subscribe(onChange);
+    nowMs = Date.now();
+    const timer = setInterval(() => {
+      nowMs = Date.now();
+      if (store.getState().ownPosition.reckoning) onChange();
+    }, RECKONING_INTERVAL_MS);
+    const unsubscribeFunctions = [
+      store.subscribe(onChange),
+      services.locationTracker.subscribe({ onChange }),
+      services.shipData.subscribe({ onChange }),
+    ];
+    return () => {
+      clearInterval(timer);
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
     };
-  }, [interferenceLog, location, nowMs, preferredReceiver, shipFix, storedState]);
+  }
+
+  function readPosition(): ResolvedPosition {
+    const state = store.getState();
+    return resolvePosition(state.positionChoice, readOwnPosition(state, nowMs));
+  }
+
+  return { subscribe, readPosition };
+}
+
+function usePositionSelector<Value>(
+  resolvePosition: PositionResolver,
+  needsReceivers: boolean,
+  selector: PositionSelector<Value>,
+): Value {
+  const store = useAppStore();
+  const services = useServices();
+  const source = useMemo(
+    () => createPositionSource(store, services, resolvePosition, needsReceivers),
+    [needsReceivers, resolvePosition, services, store],
+  );
+  const [stabilizeValue] = useState(createStabilizer);
+  return useSyncExternalStore(useActiveSubscription(source.subscribe), () =>
+    stabilizeValue(selector(source.readPosition())),
+  );
+}
+
+/** Selects from `useChosenPosition()`, and renders only if the result is not shallowly equal. */
+export function useChosenPositionSelector<Value>(selector: PositionSelector<Value>): Value {
+  const needsReceivers = useActiveSelector(state => state.positionChoice.source !== 'manual');
+  return usePositionSelector(resolveChosenPosition, needsReceivers, selector);
+}
+
+/** Selects from `useOwnPosition()`, and renders only if the result is not shallowly equal. */
+export function useOwnPositionSelector<Value>(selector: PositionSelector<Value>): Value {
+  return usePositionSelector(resolveOwnPosition, true, selector);
 }
 
 /** Returns the position set in `PositionChooser`: the ship's own, a port's or a typed one. */
 export function useChosenPosition(): ResolvedPosition {
-  const choice = useActiveSelector(state => state.positionChoice);
-  return resolveChosenPosition(choice, useOwnPositionState(choice.source !== 'manual'));
+  return useChosenPositionSelector(position => position);
 }
 
 /** Returns the ship's own position, which a port chosen in another tool does not override. */
 export function useOwnPosition(): ResolvedPosition {
-  const choice = useActiveSelector(state => state.positionChoice);
-  return resolveOwnPosition(choice, useOwnPositionState(true));
+  return useOwnPositionSelector(position => position);
 }

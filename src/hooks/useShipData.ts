@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import type { ShipDataSnapshot } from '../services/shipData/ShipDataLink';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useActiveSubscription } from './useActiveSubscription';
 import { useServices } from './useServices';
 
 /**
@@ -9,10 +9,11 @@ import { useServices } from './useServices';
  */
 export function useShipData<Value>(selector: (snapshot: ShipDataSnapshot) => Value): Value {
   const { shipData } = useServices();
-  const isActive = useIsScreenActive();
   const subscribe = useCallback(
-    (onChange: () => void) => (isActive ? shipData.subscribe({ onChange }) : () => {}),
-    [isActive, shipData],
+    (onChange: () => void) => shipData.subscribe({ onChange }),
+    [shipData],
   );
-  return useSyncExternalStore(subscribe, () => selector(shipData.getSnapshot()));
+  return useSyncExternalStore(useActiveSubscription(subscribe), () =>
+    selector(shipData.getSnapshot()),
+  );
 }

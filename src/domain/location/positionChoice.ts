@@ -32,7 +32,7 @@ export interface OwnPositionState {
   /** The current evidence of jamming or spoofing. */
   evidence: Evidence[];
   /** The phone's receiver alone. */
-  location: LocationSnapshot;
+  location: Pick<LocationSnapshot, 'status'>;
 }
 
 export interface ResolvedPosition extends OwnPositionState {

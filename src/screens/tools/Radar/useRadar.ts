@@ -1,15 +1,12 @@
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
-import { useStore } from 'react-redux';
 import { useVessels } from '../../../hooks/feeds/useVessels';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
-import type { AppStore } from '../../../store/createAppStore';
+import { useAppStore } from '../../../hooks/useStore';
 import { RadarMonitor, type RadarSnapshot } from '../../../store/radar/RadarMonitor';
 
 /** The feed's tiles are chosen from a position this coarse, so that a fix renders nothing. */
 const FEED_STEPS_PER_DEG = 100;
-
-const useAppStore = useStore.withTypes<AppStore>();
 
 export type VesselFeed = ReturnType<typeof useVessels>;
 

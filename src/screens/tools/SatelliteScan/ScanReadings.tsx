@@ -4,6 +4,7 @@ import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { countUsedSatellites, type Satellite } from '../../../domain/satellites/satellite';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { useLocation } from '../../../hooks/useLocation';
 import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
 import { ScopeCaption, ScopeFigures } from '../shared/ScopePicture';
 import { useAccuracyFigure } from '../shared/useAccuracyFigure';
@@ -18,7 +19,7 @@ interface ScanReadingsProps {
 export function ScanReadings({ ownPosition, satellites, isPredicted }: ScanReadingsProps) {
   const { t } = useTranslation('satellites');
   const position = ownPosition.position ?? ownPosition.lastGoodFix;
-  const accuracyFigure = useAccuracyFigure(ownPosition.location.fix);
+  const accuracyFigure = useAccuracyFigure(useLocation().fix);
   const formatCount = (satelliteCount: number) =>
     satellites.length > 0 ? String(satelliteCount) : UNKNOWN_VALUE;
   const countFigures = isPredicted
