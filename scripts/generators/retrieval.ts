@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../src/domain/language';
-import { buildSerializedIndex } from '../../src/domain/retrieval/excerptIndex';
+import { buildExcerptIndex } from '../../src/domain/retrieval/excerptIndex';
 import { ruleSchema } from '../../src/domain/rules/rule';
 import { readChapters } from '../books/readBooks';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
@@ -15,6 +15,6 @@ export function generateFiles(): void {
       ...rules.flatMap(rule => buildRuleExcerpts(rule, language)),
     ];
     writeGeneratedJson(`retrieval/excerpts.${language}.json`, excerpts);
-    writeGeneratedJson(`retrieval/index.${language}.json`, buildSerializedIndex(excerpts));
+    writeGeneratedJson(`retrieval/index.${language}.json`, buildExcerptIndex(excerpts));
   }
 }

@@ -39,7 +39,7 @@ export function useOpenStudyItem(): OpenStudyItem {
           chapterId: id,
           anchor:
             anchor && match
-              ? addQueryToAnchor(anchor, findMatchedPhrase(match.text, match.query))
+              ? addQueryToAnchor(anchor, findMatchedPhrase(match.text, match.query)?.text ?? '')
               : anchor,
           searchLanguage: match?.language,
         });

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 import { findBestExcerpts, findExcerptPreview } from '../../../src/catalog/excerpts';
-import { parseIndex, rankExcerpts } from '../../../src/domain/retrieval/excerptIndex';
+import { createRange } from '../../../src/domain/arrays';
+import { buildExcerptIndex, rankExcerpts } from '../../../src/domain/retrieval/excerptIndex';
 import { extractStems } from '../../../src/domain/retrieval/extractTerms';
 import heldOutQuestions from '../../fixtures/instructor/heldOutQuestions.json';
 import retrievalQuestions from '../../fixtures/instructor/retrievalQuestions.json';
 import { assertProperty } from '../../support/assertProperty';
 
 const indexes = {
-  en: parseIndex(require('../../../generated/retrieval/index.en.json')),
-  ar: parseIndex(require('../../../generated/retrieval/index.ar.json')),
+  en: require('../../../generated/retrieval/index.en.json'),
+  ar: require('../../../generated/retrieval/index.ar.json'),
 };
 
 function isInTopThreeChapters({ language, question, expectedChapterId }) {
@@ -34,6 +35,14 @@ test.each([
     );
   },
 );
+
+test('finds every term, in whichever chunk of the index it is', () => {
+  const terms = createRange(150).map(String);
+  const index = buildExcerptIndex(
+    terms.map(term => ({ ref: { type: 'rule', id: term }, title: '', heading: '', text: term })),
+  );
+  expect(terms.flatMap(term => rankExcerpts(index, term).map(({ ref }) => ref.id))).toEqual(terms);
+});
 
 test('returns excerpts of the open book and the rules only', () => {
   const ids = findWeatherExcerptIds('How do I use radar in fog?');

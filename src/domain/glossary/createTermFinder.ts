@@ -13,18 +13,29 @@ const ARABIC_PREFIXES = ARABIC_CONJUNCTIONS.flatMap(conjunction =>
   ARABIC_PREPOSITIONS_AND_ARTICLES.map(prefix => conjunction + prefix),
 );
 
-/** Returns `word` as written and with each prefix that it could carry removed. */
-function listStems(word: string): string[] {
-  return ARABIC_PREFIXES.filter(prefix => word.startsWith(prefix)).map(prefix =>
-    word.slice(prefix.length),
+const LATIN_WORD = /^\w+$/;
+const stemsByWord = new Map<string, string[]>();
+
+/** Returns the normalized `word`, whole and with each prefix that it could carry removed. */
+function computeStems(word: string): string[] {
+  if (LATIN_WORD.test(word)) return [word.toLowerCase()];
+  const normalizedWord = normalizeSearchText(word);
+  return ARABIC_PREFIXES.filter(prefix => normalizedWord.startsWith(prefix)).map(prefix =>
+    normalizedWord.slice(prefix.length),
   );
+}
+
+function listStems(word: string): string[] {
+  const stems = stemsByWord.get(word) ?? computeStems(word);
+  stemsByWord.set(word, stems);
+  return stems;
 }
 
 function splitWords(text: string) {
   return [...text.matchAll(WORD)].map(match => ({
     startIndex: match.index,
     endIndex: match.index + match[0].length,
-    stems: listStems(normalizeSearchText(match[0])),
+    stems: listStems(match[0]),
   }));
 }
 
@@ -43,13 +54,14 @@ export function createTermFinder(
     })),
   );
   const phrasesByFirstWord = groupItems(phrases, phrase => phrase.words[0]);
+  const isFirstWord = (stem: string) => phrasesByFirstWord.has(stem);
 
   return text => {
     const words = splitWords(text);
     const rangesByTermId = new Map<string, TermRange>();
     let matchedEndIndex = 0;
     for (const [wordIndex, { startIndex, stems }] of words.entries()) {
-      if (startIndex < matchedEndIndex) continue;
+      if (startIndex < matchedEndIndex || !stems.some(isFirstWord)) continue;
       const [phrase] = stems
         .flatMap(stem => phrasesByFirstWord.get(stem) ?? [])
         .filter(candidate =>

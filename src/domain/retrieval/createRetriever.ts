@@ -1,7 +1,6 @@
 import type { Language } from '../language';
 import { detectLanguage } from '../search/detectLanguage';
 import {
-  parseIndex,
   rankExcerpts,
   type ExcerptIndex,
   type RankedExcerpt,
@@ -24,12 +23,11 @@ interface Retrieval {
 
 /** Returns the search that the server and the device share. Each index is loaded on first use. */
 export function createRetriever(
-  indexLoaders: Record<Language, () => string>,
+  indexLoaders: Record<Language, () => ExcerptIndex>,
 ): (query: RetrievalQuery) => Retrieval {
-  const indexes: Partial<Record<Language, ExcerptIndex>> = {};
   return query => {
     const language = detectLanguage(query.question, query.language);
-    const index = (indexes[language] ??= parseIndex(indexLoaders[language]()));
+    const index = indexLoaders[language]();
     return {
       language,
       results: rankExcerpts(index, query.question, query).slice(0, MAX_EXCERPT_COUNT),

@@ -1,6 +1,6 @@
-import { findTextMatches } from '../text/findTextMatches';
 import type { TextRange } from '../text/textRange';
-import { compileQuery, listQueryWords } from './compileQuery';
+import { compileQuery, type PhrasePatterns } from './compileQuery';
+import { findQueryMatches } from './findQueryMatches';
 
 const LEAD_LENGTH = 40;
 const EXCERPT_LENGTH = 150;
@@ -11,15 +11,15 @@ interface Excerpt {
 }
 
 /** Returns `query` if `text` has it as a phrase, or else its longest word that `text` has. */
-export function findMatchedPhrase(text: string, query: string): string {
-  const candidates = [query, ...listQueryWords(query)];
-  return candidates.find(candidate => findTextMatches(text, candidate).length > 0) ?? '';
+export function findMatchedPhrase(text: string, query: string): PhrasePatterns | undefined {
+  const { phrase, words } = compileQuery(query);
+  return [phrase, ...words].find(candidate => candidate.anywhere.test(text));
 }
 
 /** Cuts whole words from around the best match of `query`, and marks its words. */
 export function createExcerpt(fullText: string, query: string): Excerpt {
-  const { phrase } = compileQuery(findMatchedPhrase(fullText, query));
-  const match = phrase.atWordStart.exec(fullText) ?? phrase.anywhere.exec(fullText);
+  const phrase = findMatchedPhrase(fullText, query);
+  const match = phrase?.atWordStart.exec(fullText) ?? phrase?.anywhere.exec(fullText);
   const startIndex = fullText.lastIndexOf(' ', (match?.index ?? 0) - LEAD_LENGTH) + 1;
   const endIndex = fullText.indexOf(' ', startIndex + EXCERPT_LENGTH);
   const text = [
@@ -28,5 +28,5 @@ export function createExcerpt(fullText: string, query: string): Excerpt {
   ]
     .join('')
     .replace(/\s+/g, ' ');
-  return { text, matches: listQueryWords(query).flatMap(word => findTextMatches(text, word)) };
+  return { text, matches: findQueryMatches(text, query) };
 }

@@ -1,10 +1,9 @@
-import { findTextMatches } from '../text/findTextMatches';
 import type { TextRange } from '../text/textRange';
-import { listQueryWords } from './compileQuery';
+import { compileQuery } from './compileQuery';
 
 /** Finds each word of `query` in `text`. */
 export function findQueryMatches(text: string, query: string): TextRange[] {
-  return listQueryWords(query).flatMap(word => findTextMatches(text, word));
+  return compileQuery(query).words.flatMap(word => word.findRanges(text));
 }
 
 /** Returns the first item that has `query` as a phrase, or else the most of its words. */
@@ -12,9 +11,9 @@ export function findBestMatch<Item extends { text: string }>(
   items: readonly Item[],
   query: string,
 ): Item | undefined {
-  const phrases = [query, ...listQueryWords(query)];
+  const { phrase, words } = compileQuery(query);
   const scores = items.map(
-    ({ text }) => phrases.filter(phrase => findTextMatches(text, phrase).length > 0).length,
+    ({ text }) => [phrase, ...words].filter(part => part.findRanges(text).length > 0).length,
   );
   return items[scores.indexOf(Math.max(1, ...scores))];
 }
