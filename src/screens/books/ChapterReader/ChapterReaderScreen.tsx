@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { chapterCatalog, loadChapterBlocks } from '../../../catalog/books';
 import { Button } from '../../../components/common/Button';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -10,24 +10,17 @@ import { parseChapterAnchor } from '../../../domain/books/chapterAnchor';
 import type { Language } from '../../../domain/language';
 import { createCustomConfig } from '../../../domain/quiz/quiz';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
-import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { selectReaderTextScale } from '../../../store/books/readerSelectors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { QuizMeButton } from '../../shared/QuizMeButton';
-import { ChapterBody } from './ChapterBody';
+import { ChapterPage } from './ChapterPage';
+import { ChapterSearchProvider } from './ChapterSearchProvider';
 import { NextChapterLink } from './NextChapterLink';
 import { ReaderFooter } from './ReaderFooter';
 import { useChapterProgress } from './useChapterProgress';
 import { useChapterScroll } from './useChapterScroll';
-import { useChapterSearch } from './useChapterSearch';
-
-/** Keeps a few lines in view above the current match. */
-const MATCH_TOP_INSET = 120;
-/** About 75 characters a line on a tablet. */
-const MAX_PAGE_WIDTH = 640;
 
 type ChapterReaderScreenProps = StaticScreenProps<{
   chapterId: string;
@@ -46,35 +39,23 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
     text: searchLanguage ?? appLanguage,
   });
   if (languages.app !== appLanguage) setLanguages({ app: appLanguage, text: appLanguage });
-  const textScale = useAppSelector(selectReaderTextScale);
   const chapter = chapterCatalog.getById(route.params.chapterId);
   const blocks = loadChapterBlocks(chapter.id, languages.text);
   const anchor = parseChapterAnchor(route.params.anchor);
 
-  const { storedPosition, readFraction, recordPosition, recordScrollStep } = useChapterProgress(
+  const { storedPosition, recordPosition, recordScrollStep } = useChapterProgress(
     chapter.id,
     Boolean(anchor ?? searchLanguage),
   );
-  const search = useChapterSearch(blocks, anchor);
-  const {
-    scrollRef,
-    scrollProps,
-    setBlockHeight,
-    scrollToPosition,
-    getBlockIndex,
-    getTopPosition,
-  } = useChapterScroll({
+  const scroll = useChapterScroll({
     blockCount: blocks.length,
     initialPosition: anchor ? { blockIndex: anchor.blockIndex, blockFraction: 0 } : storedPosition,
-    onScrollStep(step) {
-      recordScrollStep(step);
-      search.setViewedBlock(step.position.blockIndex);
-    },
+    onScrollStep: recordScrollStep,
   });
 
   function jumpToBlock(blockIndex: number) {
     const position = { blockIndex, blockFraction: 0 };
-    scrollToPosition(position);
+    scroll.scrollToPosition(position);
     recordPosition(position);
   }
 
@@ -82,63 +63,46 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
   const startChapterQuiz = () =>
     startQuiz(createCustomConfig({ topics: [{ kind: 'chapter', id: chapter.id }] }));
 
-  useEffect(() => {
-    if (search.currentMatch) scrollToPosition(search.currentMatch.position, MATCH_TOP_INSET);
-  }, [search.currentMatch, scrollToPosition]);
-
   return (
-    <Screen
-      title={t('chapterNumber', { order: chapter.order })}
-      subtitle={getText(chapter, 'title')}
-      actions={
-        <>
-          <QuizMeButton onPress={startChapterQuiz} />
-          <BookmarkButton item={{ type: 'chapter', id: chapter.id }} />
-        </>
-      }
-      isScrollable={false}
-      footer={
-        <ReaderFooter
-          chapter={chapter}
-          blocks={blocks}
-          readFraction={readFraction}
-          search={search}
-          getBlockIndex={getBlockIndex}
-          onSelectBlock={jumpToBlock}
-          onCloseSearch={() => recordPosition(getTopPosition())}
-        />
-      }
-    >
-      <ScrollView
-        ref={scrollRef}
-        testID="chapter"
-        onScrollBeginDrag={Keyboard.dismiss}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.contentWidth, styles.page]}
-        {...scrollProps}
-      >
-        <LanguageScope language={languages.text}>
-          <ChapterBody
-            chapterId={chapter.id}
+    <ChapterSearchProvider blocks={blocks} initialOrigin={anchor}>
+      <Screen
+        title={t('chapterNumber', { order: chapter.order })}
+        subtitle={getText(chapter, 'title')}
+        actions={
+          <>
+            <QuizMeButton onPress={startChapterQuiz} />
+            <BookmarkButton item={{ type: 'chapter', id: chapter.id }} />
+          </>
+        }
+        isScrollable={false}
+        footer={
+          <ReaderFooter
+            chapter={chapter}
             blocks={blocks}
-            textScale={textScale}
-            matches={search.highlightedMatches}
-            currentMatch={search.currentMatch}
-            onBlockLayout={setBlockHeight}
+            initialTool={anchor?.query ? 'search' : null}
+            getBlockIndex={scroll.getBlockIndex}
+            onSelectBlock={jumpToBlock}
+            onCloseSearch={() => recordPosition(scroll.getTopPosition())}
           />
+        }
+      >
+        <LanguageScope language={languages.text} style={layout.fill}>
+          <ChapterPage chapterId={chapter.id} blocks={blocks} scroll={scroll}>
+            <LanguageScope language={appLanguage}>
+              <Button
+                label={t('quiz:quizMeOnChapter')}
+                onPress={startChapterQuiz}
+                style={styles.quizButton}
+              />
+              <NextChapterLink chapter={chapter} />
+            </LanguageScope>
+          </ChapterPage>
         </LanguageScope>
-        <Button
-          label={t('quiz:quizMeOnChapter')}
-          onPress={startChapterQuiz}
-          style={styles.quizButton}
-        />
-        <NextChapterLink chapter={chapter} />
-      </ScrollView>
-    </Screen>
+      </Screen>
+    </ChapterSearchProvider>
   );
 }
 
 const styles = StyleSheet.create({
   quizButton: { marginVertical: SPACING.md },
-  page: { maxWidth: MAX_PAGE_WIDTH, paddingHorizontal: 20, paddingBottom: SPACING.xl },
 });

@@ -5,25 +5,32 @@ import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { SearchField } from '../../../components/common/SearchField';
 import { layout } from '../../../styles/layout';
-import type { ChapterSearch } from './useChapterSearch';
+import { useChapterSearch } from './ChapterSearchProvider';
 
 interface ChapterSearchBarProps {
-  search: ChapterSearch;
-  onChangeQuery(query: string): void;
+  /** Returns the index of the block from which a new query is searched. */
+  getBlockIndex(): number;
   onClose(): void;
 }
 
-export function ChapterSearchBar({ search, onChangeQuery, onClose }: ChapterSearchBarProps) {
+export function ChapterSearchBar({ getBlockIndex, onClose }: ChapterSearchBarProps) {
   const { t } = useTranslation(['books', 'common']);
-  const { query, matches, currentIndex, stepMatch } = search;
+  const { query, isQueryComplete, matches, currentIndex, startSearch, stepMatch } = useChapterSearch();
   const hasMatches = matches.length > 0;
+  const setQuery = (text: string) => startSearch({ query: text, blockIndex: getBlockIndex() });
+
+  function closeSearch() {
+    setQuery('');
+    onClose();
+  }
+
   return (
     <>
       <SearchField
         autoFocus={query === ''}
         label={t('searchChapter')}
         value={query}
-        onChangeText={onChangeQuery}
+        onChangeText={setQuery}
       />
       <View style={layout.tightRow}>
         <IconButton
@@ -44,9 +51,9 @@ export function ChapterSearchBar({ search, onChangeQuery, onClose }: ChapterSear
         />
         <AppText aria-live="polite" variant="label" isCentered isCompact style={layout.fill}>
           {hasMatches && t('matchPosition', { ordinal: currentIndex + 1, total: matches.length })}
-          {!hasMatches && search.isQueryComplete && t('noMatches')}
+          {!hasMatches && isQueryComplete && t('noMatches')}
         </AppText>
-        <Button variant="text" label={t('common:done')} onPress={onClose} />
+        <Button variant="text" label={t('common:done')} onPress={closeSearch} />
       </View>
     </>
   );

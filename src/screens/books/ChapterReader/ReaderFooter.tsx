@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import type { Block } from '../../../domain/books/blocks';
 import type { Chapter } from '../../../domain/books/book';
+import { useAppSelector } from '../../../hooks/useStore';
 import { InstructorSheet } from '../shared/instructor/InstructorSheet';
 import { ChapterSearchBar } from './ChapterSearchBar';
 import { ContentsSheet } from './ContentsSheet';
 import { ReaderToolbar, type ReaderTool } from './ReaderToolbar';
 import { TextSizeBar } from './TextSizeBar';
-import type { ChapterSearch } from './useChapterSearch';
 
 interface ReaderFooterProps {
   chapter: Chapter;
   blocks: readonly Block[];
-  readFraction: number;
-  search: ChapterSearch;
+  initialTool: ReaderTool | null;
   /** Returns the index of the block at the top of the screen. */
   getBlockIndex(): number;
   onSelectBlock(blockIndex: number): void;
@@ -21,21 +20,20 @@ interface ReaderFooterProps {
 
 /** The reader's controls. Search and text size replace the toolbar, so the text stays in view. */
 export function ReaderFooter(props: ReaderFooterProps) {
-  const { chapter, blocks, readFraction, search, getBlockIndex, onSelectBlock } = props;
-  const [openTool, setOpenTool] = useState<ReaderTool | null>(search.query ? 'search' : null);
+  const { chapter, blocks, initialTool, getBlockIndex, onSelectBlock } = props;
+  const [openTool, setOpenTool] = useState(initialTool);
+  const readFraction = useAppSelector(state => state.readingProgress[chapter.id]?.readFraction ?? 0);
   const closeTool = () => setOpenTool(null);
-  const setQuery = (query: string) => search.startSearch({ query, blockIndex: getBlockIndex() });
 
   function closeSearch() {
     props.onCloseSearch();
-    setQuery('');
     closeTool();
   }
 
   function renderBar() {
     if (openTool === 'textSize') return <TextSizeBar onClose={closeTool} />;
     if (openTool === 'search') {
-      return <ChapterSearchBar search={search} onChangeQuery={setQuery} onClose={closeSearch} />;
+      return <ChapterSearchBar getBlockIndex={getBlockIndex} onClose={closeSearch} />;
     }
     return (
       <ReaderToolbar

@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { CHAPTER_START, type ReadingPosition } from '../../../domain/books/readingPosition';
 import { addReadRange, type ReadRange } from '../../../domain/books/readRanges';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch, useAppStore } from '../../../hooks/useStore';
 import { saveChapterProgress } from '../../../store/books/readingProgressSlice';
 import type { ScrollStep } from './useChapterScroll';
 
@@ -17,8 +17,10 @@ const LOOKUP_SCREEN_COUNT = 2;
 export function useChapterProgress(chapterId: string, isLookup: boolean) {
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
-  const storedProgress = useAppSelector(state => state.readingProgress[chapterId]);
-  const storedPosition = storedProgress?.position ?? CHAPTER_START;
+  const store = useAppStore();
+  const [storedPosition] = useState(
+    () => store.getState().readingProgress[chapterId]?.position ?? CHAPTER_START,
+  );
   const position = useRef(storedPosition);
   const unsavedRanges = useRef<ReadRange[]>([]);
   const isReading = useRef(!isLookup);
@@ -52,6 +54,5 @@ export function useChapterProgress(chapterId: string, isLookup: boolean) {
     recordPosition(step.position);
   }
 
-  const readFraction = storedProgress?.readFraction ?? 0;
-  return { storedPosition, readFraction, recordPosition, recordScrollStep };
+  return { storedPosition, recordPosition, recordScrollStep };
 }

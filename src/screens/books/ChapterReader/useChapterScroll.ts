@@ -106,6 +106,7 @@ export function useChapterScroll(options: ChapterScrollOptions) {
   return {
     scrollRef,
     scrollProps,
+    initialBlockIndex: initialPosition.blockIndex,
     setBlockHeight,
     scrollToPosition,
     getBlockIndex,

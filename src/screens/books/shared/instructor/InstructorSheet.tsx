@@ -5,7 +5,6 @@ import { Notice } from '../../../../components/common/Notice';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import type { Chapter } from '../../../../domain/books/book';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
-import { useDraftText } from '../../../../hooks/useDraft';
 import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
@@ -28,18 +27,12 @@ export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheet
   const openStudyItem = useOpenStudyItem();
   const hasSeenNotice = useAppSelector(state => state.preferences.reader.hasSeenInstructorNotice);
   const { exchange, knownFailure, askQuestion, stopAnswer, clearExchange } = useInstructor(chapter);
-  const [draft, setDraft] = useDraftText(`instructor/${chapter.id}`);
 
   function sendQuestion(question: string) {
     Keyboard.dismiss();
     // The notice stays until a question has really left the device.
     if (!knownFailure) dispatch(updatePreferences({ reader: { hasSeenInstructorNotice: true } }));
     askQuestion(question);
-  }
-
-  function sendDraft() {
-    sendQuestion(draft.trim());
-    setDraft('');
   }
 
   function closeSheet() {
@@ -69,10 +62,9 @@ export function InstructorSheet({ chapter, isVisible, onClose }: InstructorSheet
       }
       footer={
         <QuestionField
-          value={draft}
+          chapterId={chapter.id}
           isAnswering={exchange?.status === 'streaming'}
-          onChangeText={setDraft}
-          onSend={sendDraft}
+          onSend={sendQuestion}
           onStop={stopAnswer}
         />
       }

@@ -3,20 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../../../../protocol/instructor';
 import { IconButton } from '../../../../components/common/IconButton';
 import { TextField } from '../../../../components/common/TextField';
+import { useDraftText } from '../../../../hooks/useDraft';
 import { SPACING } from '../../../../styles/metrics';
 
 interface QuestionFieldProps {
-  value: string;
+  chapterId: string;
   isAnswering: boolean;
-  onChangeText(text: string): void;
-  onSend(): void;
+  onSend(question: string): void;
   onStop(): void;
 }
 
-export function QuestionField({ isAnswering, onSend, onStop, ...inputProps }: QuestionFieldProps) {
+export function QuestionField({ chapterId, isAnswering, onSend, onStop }: QuestionFieldProps) {
   const { t } = useTranslation('instructor');
-  const { length } = inputProps.value.trim();
+  const [draft, setDraft] = useDraftText(`instructor/${chapterId}`);
+  const { length } = draft.trim();
   const isTooLong = length > MAX_QUESTION_LENGTH;
+
+  function sendDraft() {
+    onSend(draft.trim());
+    setDraft('');
+  }
+
   return (
     <View style={styles.field}>
       <TextField
@@ -32,11 +39,12 @@ export function QuestionField({ isAnswering, onSend, onStop, ...inputProps }: Qu
               background="primary"
               label={t(isAnswering ? 'stop' : 'send')}
               isDisabled={!isAnswering && (length === 0 || isTooLong)}
-              onPress={isAnswering ? onStop : onSend}
+              onPress={isAnswering ? onStop : sendDraft}
             />
           </View>
         }
-        {...inputProps}
+        value={draft}
+        onChangeText={setDraft}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import type { Block } from '../../../domain/books/blocks';
 import type { ChapterAnchor } from '../../../domain/books/chapterAnchor';
 import {
@@ -12,7 +12,7 @@ const NO_SEARCH: ChapterAnchor = { blockIndex: 0, query: '' };
 /** One letter is the start of a query: it would match most words. */
 const INCOMPLETE_QUERY = /^\s*[a-z\u0621-\u064a]?\s*$/i;
 
-export type ChapterSearch = ReturnType<typeof useChapterSearch>;
+const ChapterSearchContext = createContext<ReturnType<typeof useSearchState> | null>(null);
 
 interface SearchState extends ChapterAnchor {
   stepCount: number;
@@ -21,9 +21,9 @@ interface SearchState extends ChapterAnchor {
 }
 
 /** Finds a query in `blocks`. Stepping begins at the first match in or after the origin's block. */
-export function useChapterSearch(blocks: readonly Block[], initialOrigin = NO_SEARCH) {
-  const [typedState, setTypedState] = useState<SearchState>({ ...initialOrigin, stepCount: 0 });
-  const { query, blockIndex, stepCount, viewedBlockIndex } = useDeferredValue(typedState);
+function useSearchState(blocks: readonly Block[], initialOrigin = NO_SEARCH) {
+  const [searchState, setSearchState] = useState<SearchState>({ ...initialOrigin, stepCount: 0 });
+  const { query, blockIndex, stepCount, viewedBlockIndex } = searchState;
   const isQueryComplete = !INCOMPLETE_QUERY.test(query);
   const searchedQuery = isQueryComplete ? query : '';
   const matches = useMemo(() => findChapterMatches(blocks, searchedQuery), [blocks, searchedQuery]);
@@ -39,22 +39,41 @@ export function useChapterSearch(blocks: readonly Block[], initialOrigin = NO_SE
   );
 
   return {
-    query: typedState.query,
+    query,
     isQueryComplete,
     matches,
     highlightedMatches,
     currentIndex,
     currentMatch: matches[currentIndex],
-    startSearch: (origin: ChapterAnchor) => setTypedState({ ...origin, stepCount: 0 }),
+    startSearch: (origin: ChapterAnchor) => setSearchState({ ...origin, stepCount: 0 }),
     stepMatch: (step: 1 | -1) =>
-      setTypedState(state => ({
+      setSearchState(state => ({
         ...state,
         stepCount: state.stepCount + step,
         viewedBlockIndex: undefined,
       })),
     setViewedBlock(index: number) {
-      if (matches.length <= MAX_HIGHLIGHT_COUNT || index === typedState.viewedBlockIndex) return;
-      setTypedState(state => ({ ...state, viewedBlockIndex: index }));
+      if (matches.length <= MAX_HIGHLIGHT_COUNT || index === viewedBlockIndex) return;
+      setSearchState(state => ({ ...state, viewedBlockIndex: index }));
     },
   };
+}
+
+interface ChapterSearchProviderProps {
+  blocks: readonly Block[];
+  initialOrigin: ChapterAnchor | undefined;
+  children: ReactNode;
+}
+
+/** Holds the search, so that a keystroke renders the field and the text, and not the frame. */
+export function ChapterSearchProvider({ blocks, initialOrigin, children }: ChapterSearchProviderProps) {
+  return (
+    <ChapterSearchContext value={useSearchState(blocks, initialOrigin)}>{children}</ChapterSearchContext>
+  );
+}
+
+export function useChapterSearch() {
+  const search = use(ChapterSearchContext);
+  if (!search) throw new Error('useChapterSearch was called outside a ChapterSearchProvider');
+  return search;
 }

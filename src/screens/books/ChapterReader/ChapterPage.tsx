@@ -1,0 +1,100 @@
+import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { listWorkedExamples } from '../../../catalog/workedExamples';
+import { groupItems } from '../../../domain/arrays';
+import type { Block } from '../../../domain/books/blocks';
+import type { Citation } from '../../../domain/rules/citations';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useMountedRange } from '../../../hooks/useMountedRange';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectReaderTextScale } from '../../../store/books/readerSelectors';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
+import { ThemeContext, useTheme } from '../../../styles/theme';
+import { ChapterBlock } from './ChapterBlock';
+import { useChapterSearch } from './ChapterSearchProvider';
+import type { useChapterScroll } from './useChapterScroll';
+
+/** Keeps a few lines in view above the current match. */
+const MATCH_TOP_INSET = 120;
+/** About 75 characters a line on a tablet. */
+const MAX_PAGE_WIDTH = 640;
+/** Less than the average, so that the first batch of blocks fills the window. */
+const ESTIMATED_BLOCK_HEIGHT = 100;
+
+interface ChapterPageProps {
+  chapterId: string;
+  blocks: readonly Block[];
+  scroll: ReturnType<typeof useChapterScroll>;
+  /** Follows the last block. */
+  children: ReactNode;
+}
+
+/** The scrolling text of a chapter, with the matches of its search. */
+export function ChapterPage({ chapterId, blocks, scroll, children }: ChapterPageProps) {
+  const { scrollRef, scrollProps, setBlockHeight, scrollToPosition, getBlockIndex } = scroll;
+  const navigation = useAppNavigation();
+  const appTheme = useTheme();
+  const textScale = useAppSelector(selectReaderTextScale);
+  const theme = useMemo(() => ({ ...appTheme, textScale }), [appTheme, textScale]);
+  const { highlightedMatches, currentMatch, setViewedBlock } = useChapterSearch();
+  const matchesByBlock = useMemo(
+    () => groupItems(highlightedMatches, match => match.position.blockIndex),
+    [highlightedMatches],
+  );
+  const examples = useMemo(() => listWorkedExamples(chapterId), [chapterId]);
+  const { startIndex, endIndex } = useMountedRange({
+    itemCount: blocks.length,
+    initialIndex: scroll.initialBlockIndex,
+    batchSize: Math.ceil(useWindowDimensions().height / ESTIMATED_BLOCK_HEIGHT),
+  });
+  const openCitation = useCallback(
+    ({ ruleId, label }: Citation) =>
+      navigation.push('RuleDetail', { ruleId, label: label || undefined }),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (currentMatch) scrollToPosition(currentMatch.position, MATCH_TOP_INSET);
+  }, [currentMatch, scrollToPosition]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="chapter"
+      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardShouldPersistTaps="handled"
+      // Holds the text still while the blocks above it mount.
+      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+      contentContainerStyle={[layout.contentWidth, styles.page]}
+      {...scrollProps}
+      onScroll={event => {
+        scrollProps.onScroll?.(event);
+        setViewedBlock(getBlockIndex());
+      }}
+    >
+      <ThemeContext value={theme}>
+        {blocks.slice(startIndex, endIndex).map((block, offset) => {
+          const index = startIndex + offset;
+          return (
+            <ChapterBlock
+              key={index}
+              block={block}
+              index={index}
+              examples={examples}
+              matches={matchesByBlock.get(index)}
+              currentMatch={currentMatch?.position.blockIndex === index ? currentMatch : undefined}
+              onOpenCitation={openCitation}
+              onHeightChange={setBlockHeight}
+            />
+          );
+        })}
+      </ThemeContext>
+      {endIndex >= blocks.length && children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { maxWidth: MAX_PAGE_WIDTH, paddingHorizontal: 20, paddingBottom: SPACING.xl },
+});
