@@ -1,15 +1,21 @@
 import { ruleSceneCatalog } from '../../src/catalog/rules';
+import { createRange } from '../../src/domain/arrays';
 import { classifyEncounter } from '../../src/domain/encounters/rules/classifyEncounter';
-import { computeTrack } from '../../src/domain/rules/ruleScene';
+import { computeTrack, getPose, LAST_FRAME } from '../../src/domain/rules/ruleScene';
 import { buildShip } from '../support/encounters';
 
 const SCENES = ruleSceneCatalog.listAll();
 const HULL_LENGTH = 67;
 
+function listPoses(ship) {
+  const track = computeTrack(ship);
+  return createRange(LAST_FRAME + 1).map(frame => getPose(track, frame));
+}
+
 function computeLeastDistance(ship, otherShip) {
-  const otherTrack = computeTrack(otherShip);
+  const otherTrack = listPoses(otherShip);
   return Math.min(
-    ...computeTrack(ship).map(({ x, y }, frame) =>
+    ...listPoses(ship).map(({ x, y }, frame) =>
       Math.hypot(x - otherTrack[frame].x, y - otherTrack[frame].y),
     ),
   );
@@ -60,7 +66,7 @@ test.each([
 test.each(['rule-7', 'rule-8', 'rule-12', 'rule-15', 'rule-16', 'rule-18'])(
   'in %s own ship does not cross ahead',
   sceneId => {
-    const [ownTrack, otherTrack] = ruleSceneCatalog.getById(sceneId).ships.map(computeTrack);
+    const [ownTrack, otherTrack] = ruleSceneCatalog.getById(sceneId).ships.map(listPoses);
 
     const posesAhead = ownTrack.filter((pose, frame) =>
       otherTrack.slice(frame).some(({ x, y }) => Math.hypot(x - pose.x, y - pose.y) < 10),

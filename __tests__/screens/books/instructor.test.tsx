@@ -42,7 +42,7 @@ async function startAnswer() {
 
 function expectFailure(title) {
   expect(screen.getByText(title)).toBeOnTheScreen();
-  expect(screen.getByText('Best matches on this device')).toBeOnTheScreen();
+  expect(screen.getByText('Passages that may help')).toBeOnTheScreen();
   expect(screen.getAllByText('Squat')).not.toHaveLength(0);
 }
 

@@ -73,6 +73,15 @@ test("a review question's answer is hidden until it is asked for", async () => {
   expect(screen.getByText(ANSWER_PATTERN)).toBeOnTheScreen();
 });
 
+test('a chapter mounts the blocks in view first, and then the rest', async () => {
+  await launchApp();
+  await openTab('Books');
+  fireEvent.press(screen.getByRole('button', { name: /Start reading/ }));
+  expect(screen.getAllByTestId('chapter-block')).toHaveLength(9);
+  await advanceTime(1000);
+  expect(screen.getByRole('heading', { name: 'Sources' })).toBeOnTheScreen();
+});
+
 test('a rule reference opens that rule', async () => {
   await openChapter(/Handbook/, /Keeping the watch/);
   await pressElement(screen.getAllByRole('link', { name: 'Rule 5' })[0]);

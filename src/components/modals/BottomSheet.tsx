@@ -57,7 +57,7 @@ export function BottomSheet({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      {Boolean(footer) && <View style={styles.content}>{footer}</View>}
+      {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </AppModal>
   );
 }
@@ -80,4 +80,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: { flex: 1, paddingHorizontal: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.card },
 }));

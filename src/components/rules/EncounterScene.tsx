@@ -12,13 +12,14 @@ import {
 } from '../../domain/rules/ruleScene';
 import { useLanguage } from '../../i18n/useLanguage';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
+import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';
 import { buildLinePath } from '../diagrams/buildLinePath';
 import type { Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
-import { MovingLabel, MovingShip, MovingWake } from './MovingShip';
+import { MovingLabel, MovingShip, MovingWakes } from './MovingShip';
 import { formatPoseTransform, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
 import { SceneWater } from './SceneWater';
@@ -60,6 +61,7 @@ export const EncounterScene = memo(function EncounterScene({
 }: EncounterSceneProps) {
   const { t } = useTranslation('rules');
   const { getText } = useLanguage();
+  const themeName = useTheme().name;
   const tracks = useMemo(() => scene.ships.map(computeTrack), [scene]);
   const { scale, bounds } = fitScene(area, controlsHeight);
   const { collision, windFromDeg, bearingFrames } = scene;
@@ -99,11 +101,9 @@ export const EncounterScene = memo(function EncounterScene({
     >
       <Svg {...size} viewBox={`${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`}>
         <SceneWater water={scene.water} bounds={bounds} />
-        {tracks.map((track, index) =>
-          WAKE_LAYERS.map(layer => (
-            <MovingWake key={`${index} ${layer.frameCount}`} {...{ track, frame, layer }} />
-          )),
-        )}
+        {WAKE_LAYERS.map(layer => (
+          <MovingWakes key={layer.frameCount} {...{ tracks, frame, layer }} />
+        ))}
         <SceneTracks tracks={tracks} strokeWidth={2.4} />
         <G fill="none" stroke={COLORS.foam} strokeWidth={1.3} strokeLinecap="round">
           {bearingFrames?.map(bearingFrame => (
@@ -136,9 +136,11 @@ export const EncounterScene = memo(function EncounterScene({
       {ships.map((shipProps, index) => (
         <MovingShip key={index} {...shipProps} windFromDeg={windFromDeg} />
       ))}
-      <Svg {...size} style={StyleSheet.absoluteFill}>
-        <NightThemeScrim {...size} />
-      </Svg>
+      {themeName === 'night' && (
+        <Svg {...size} style={StyleSheet.absoluteFill}>
+          <NightThemeScrim {...size} />
+        </Svg>
+      )}
       {collision && scale >= MIN_NOTE_SCALE && renderNote(collision, t('collisionPoint'))}
       {windFromDeg !== undefined && renderNote(WIND_POSITION, t('wind'))}
       {ships.map((shipProps, index) => (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -12,7 +13,7 @@ import {
   getPose,
   RULE_SCENE_SIZE,
   type SceneShip,
-  type ShipPose,
+  type ShipTrack,
 } from '../../domain/rules/ruleScene';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
@@ -20,7 +21,7 @@ import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { LightSectors, PlanShip, SECTOR_RADIUS } from './PlanShip';
-import { buildWakePath, type WakeLayer } from './scenePaths';
+import { buildWakeLayerPath, type WakeLayer } from './scenePaths';
 import type { SceneBounds } from './SceneWater';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -28,12 +29,15 @@ const LABEL_SIZE = { width: 140, height: 48 };
 /** From a ship's centre to the centre of its label, in the scene's units. */
 const LABEL_DISTANCE = 54;
 
-interface MotionProps {
-  track: readonly ShipPose[];
+interface WakeProps {
+  tracks: readonly ShipTrack[];
   frame: SharedValue<number>;
+  layer: WakeLayer;
 }
 
-interface ShipProps extends MotionProps {
+interface ShipProps {
+  track: ShipTrack;
+  frame: SharedValue<number>;
   ship: SceneShip;
   isOwn: boolean;
   bounds: SceneBounds;
@@ -41,10 +45,12 @@ interface ShipProps extends MotionProps {
   scale: number;
 }
 
-export function MovingWake({ track, frame, layer }: MotionProps & { layer: WakeLayer }) {
-  const animatedProps = useAnimatedProps(() => ({ d: buildWakePath(track, frame.get(), layer) }));
+export const MovingWakes = memo(function MovingWakes({ tracks, frame, layer }: WakeProps) {
+  const animatedProps = useAnimatedProps(() => ({
+    d: buildWakeLayerPath(tracks, frame.get(), layer),
+  }));
   return <AnimatedPath animatedProps={animatedProps} fill={COLORS.foam} opacity={layer.opacity} />;
-}
+});
 
 export function MovingShip({
   track,

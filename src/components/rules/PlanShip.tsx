@@ -1,4 +1,5 @@
-import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { memo } from 'react';
+import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { normalizeSignedAngle } from '../../domain/geodesy/angles';
 import type { SceneShip } from '../../domain/rules/ruleScene';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
@@ -21,32 +22,39 @@ const SECTORS = [
 ] as const;
 
 /** The arcs of the sidelights and the sternlight of a ship at the origin that heads up. */
-export function LightSectors() {
+export const LightSectors = memo(function LightSectors() {
   const id = useSvgId();
-  return SECTORS.map(({ color, startDeg, endDeg, opacity }) => (
-    <G key={color} opacity={opacity}>
+  return (
+    <>
       <Defs>
-        <RadialGradient
-          id={id + color}
-          cx={0}
-          cy={0}
-          r={SECTOR_RADIUS}
-          gradientUnits="userSpaceOnUse"
-        >
-          <Stop offset={0.1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.85} />
-          <Stop offset={1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.14} />
-        </RadialGradient>
+        {SECTORS.map(({ color }) => (
+          <RadialGradient
+            key={color}
+            id={id + color}
+            cx={0}
+            cy={0}
+            r={SECTOR_RADIUS}
+            gradientUnits="userSpaceOnUse"
+          >
+            <Stop offset={0.1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.85} />
+            <Stop offset={1} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.14} />
+          </RadialGradient>
+        ))}
       </Defs>
-      <Path
-        d={buildRingSectorPath({ x: 0, y: 0 }, 0, SECTOR_RADIUS - 1, startDeg, endDeg)}
-        fill={`url(#${id}${color})`}
-        stroke={NAVIGATION_LIGHT_COLORS[color]}
-        strokeOpacity={0.7}
-        strokeWidth={0.8}
-      />
-    </G>
-  ));
-}
+      {SECTORS.map(({ color, startDeg, endDeg, opacity }) => (
+        <Path
+          key={color}
+          d={buildRingSectorPath({ x: 0, y: 0 }, 0, SECTOR_RADIUS - 1, startDeg, endDeg)}
+          fill={`url(#${id}${color})`}
+          stroke={NAVIGATION_LIGHT_COLORS[color]}
+          strokeOpacity={0.7}
+          strokeWidth={0.8}
+          opacity={opacity}
+        />
+      ))}
+    </>
+  );
+});
 
 interface PlanShipProps {
   ship?: Pick<SceneShip, 'hull' | 'headingDeg'>;
@@ -55,7 +63,7 @@ interface PlanShipProps {
 }
 
 /** A ship from above, at the origin and heading up. Sails are set to leeward. */
-export function PlanShip({
+export const PlanShip = memo(function PlanShip({
   ship = { hull: 'power', headingDeg: 0 },
   isOwn,
   windFromDeg = 0,
@@ -105,4 +113,4 @@ export function PlanShip({
       )}
     </>
   );
-}
+});

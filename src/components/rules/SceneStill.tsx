@@ -12,7 +12,7 @@ import { Diagram } from '../diagrams/Diagram';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
 import { SCENE_ASPECT_RATIO } from '../lights/Seascape';
 import { LightSectors, PlanShip } from './PlanShip';
-import { buildWakePath, formatPoseTransform, WAKE_LAYERS } from './scenePaths';
+import { buildWakeLayerPath, formatPoseTransform, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
 import { SceneWater } from './SceneWater';
 
@@ -36,7 +36,7 @@ export function SceneStill({ scene, isDetailed }: { scene: RuleScene; isDetailed
           WAKE_LAYERS.map(layer => (
             <Path
               key={layer.frameCount}
-              d={tracks.map(track => buildWakePath(track, frame, layer)).join('')}
+              d={buildWakeLayerPath(tracks, frame, layer)}
               fill={COLORS.foam}
               opacity={layer.opacity}
             />

@@ -1,16 +1,21 @@
+import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
-import { getPose, LAST_FRAME, type ShipPose } from '../../domain/rules/ruleScene';
+import { createRange } from '../../domain/arrays';
+import { getPose, LAST_FRAME, type ShipTrack } from '../../domain/rules/ruleScene';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { buildLinePath } from '../diagrams/buildLinePath';
 import { formatPoseTransform } from './scenePaths';
 
+const FRAME_STEP = 2;
+const DRAWN_FRAMES = createRange(LAST_FRAME / FRAME_STEP + 1).map(index => index * FRAME_STEP);
+
 interface SceneTracksProps {
   /** Own ship's is first. */
-  tracks: readonly ShipPose[][];
+  tracks: readonly ShipTrack[];
   strokeWidth: number;
 }
 
-export function SceneTracks({ tracks, strokeWidth }: SceneTracksProps) {
+export const SceneTracks = memo(function SceneTracks({ tracks, strokeWidth }: SceneTracksProps) {
   const size = 3 * strokeWidth;
   return tracks.map((track, index) => (
     <G
@@ -21,11 +26,14 @@ export function SceneTracks({ tracks, strokeWidth }: SceneTracksProps) {
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      <Path d={buildLinePath(track)} strokeDasharray={[size, size]} />
+      <Path
+        d={buildLinePath(DRAWN_FRAMES.map(frame => getPose(track, frame)))}
+        strokeDasharray={[size, size]}
+      />
       <Path
         d={`M${-size} ${size}L0 0L${size} ${size}`}
         transform={formatPoseTransform(getPose(track, LAST_FRAME))}
       />
     </G>
   ));
-}
+});

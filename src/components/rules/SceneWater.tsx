@@ -15,6 +15,9 @@ import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useSvgId } from '../diagrams/useSvgId';
 
 const RIPPLE_COUNT = 70;
+const random = createSeededRandom(15);
+/** As fractions of the bounds. */
+const RIPPLES = createRange(RIPPLE_COUNT).map(() => ({ x: random(), y: random() }));
 const BANKS =
   'M-900 -900H62V-60Q44 40 60 130T58 330T62 520V1200H-900ZM1200 -900H298V-40Q316 60 300 150T302 340T298 520V1200H1200Z';
 /** Westbound above the separation zone and eastbound below it, which keeps the zone to port. */
@@ -32,13 +35,10 @@ export interface SceneBounds {
 }
 
 function buildRipplePath({ x, y, width, height }: SceneBounds): string {
-  const random = createSeededRandom(15);
-  return createRange(RIPPLE_COUNT)
-    .map(
-      () =>
-        `M${Math.round(x + random() * width)} ${Math.round(y + random() * height)}q4 -2 8 0t8 0`,
-    )
-    .join('');
+  return RIPPLES.map(
+    ripple =>
+      `M${Math.round(x + ripple.x * width)} ${Math.round(y + ripple.y * height)}q4 -2 8 0t8 0`,
+  ).join('');
 }
 
 /** Fills `bounds`, which are in the scene's units. */
@@ -53,10 +53,12 @@ export function SceneWater({ water, bounds }: Pick<RuleScene, 'water'> & { bound
           <Stop offset={0.65} stopColor={isFog ? COLORS.fog : COLORS.water} />
           <Stop offset={1} stopColor={isFog ? COLORS.deepFog : COLORS.deepWater} />
         </LinearGradient>
-        <RadialGradient id={`${id}fog`}>
-          <Stop offset={0} stopColor={COLORS.foam} stopOpacity={0.4} />
-          <Stop offset={1} stopColor={COLORS.foam} stopOpacity={0} />
-        </RadialGradient>
+        {isFog && (
+          <RadialGradient id={`${id}fog`}>
+            <Stop offset={0} stopColor={COLORS.foam} stopOpacity={0.4} />
+            <Stop offset={1} stopColor={COLORS.foam} stopOpacity={0} />
+          </RadialGradient>
+        )}
       </Defs>
       <Rect {...bounds} fill={`url(#${id})`} />
       <Path d={buildRipplePath(bounds)} fill="none" stroke={COLORS.foam} strokeOpacity={0.1} />

@@ -1,4 +1,4 @@
-import { getPose, type ShipPose } from '../../domain/rules/ruleScene';
+import { getPose, type ShipPose, type ShipTrack } from '../../domain/rules/ruleScene';
 
 const WAKE_STEP_COUNT = 8;
 
@@ -12,12 +12,12 @@ export const WAKE_LAYERS = [
 
 export type WakeLayer = (typeof WAKE_LAYERS)[number];
 
-export function formatPoseTransform({ x, y, headingDeg }: Omit<ShipPose, 'speed'>): string {
+export function formatPoseTransform({ x, y, headingDeg }: ShipPose): string {
   return `translate(${x} ${y}) rotate(${headingDeg})`;
 }
 
 /** Returns a band along the track that precedes `frame`, so it bends in a turn and shortens with speed. */
-export function buildWakePath(track: readonly ShipPose[], frame: number, layer: WakeLayer): string {
+function buildWakePath(track: ShipTrack, frame: number, layer: WakeLayer): string {
   'worklet';
   const points: string[] = [];
   for (let step = 0; step <= WAKE_STEP_COUNT; step++) {
@@ -30,4 +30,14 @@ export function buildWakePath(track: readonly ShipPose[], frame: number, layer: 
     points.unshift(`${(x - offsetX).toFixed(1)} ${(y - offsetY).toFixed(1)}`);
   }
   return `M${points.join('L')}Z`;
+}
+
+/** Returns one layer of every ship's wake. */
+export function buildWakeLayerPath(
+  tracks: readonly ShipTrack[],
+  frame: number,
+  layer: WakeLayer,
+): string {
+  'worklet';
+  return tracks.map(track => buildWakePath(track, frame, layer)).join('');
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createRange, getItemAt } from '../arrays';
+import { getItemAt } from '../arrays';
 import { toRadians } from '../geodesy/angles';
 import { defineBilingualFields } from '../language';
 
@@ -55,37 +55,42 @@ export const ruleSceneSchema = z.strictObject({
 /** The encounter that illustrates a steering rule. */
 export type RuleScene = z.infer<typeof ruleSceneSchema>;
 export type SceneShip = z.infer<typeof shipSchema>;
-export type ShipPose = Pick<SceneShip, 'x' | 'y' | 'headingDeg' | 'speed'>;
+export type ShipPose = Pick<SceneShip, 'x' | 'y' | 'headingDeg'>;
+/** The pose at each frame. A typed array is copied to the UI thread in one call. */
+export type ShipTrack = Record<keyof ShipPose, Float32Array>;
 
 /** Returns the pose at each frame from 0 to `LAST_FRAME`. */
-export function computeTrack({ x, y, headingDeg, speed, orders }: SceneShip): ShipPose[] {
-  const track = [{ x, y, headingDeg, speed }];
-  for (const frame of createRange(LAST_FRAME)) {
-    const pose = { ...getItemAt(track, frame) };
-    for (const { startFrame, endFrame, turnDeg = 0, speedChange = 0 } of orders) {
+export function computeTrack(ship: SceneShip): ShipTrack {
+  const createValues = () => new Float32Array(LAST_FRAME + 1);
+  const track = { x: createValues(), y: createValues(), headingDeg: createValues() };
+  let { x, y, headingDeg, speed } = ship;
+  for (let frame = 0; frame <= LAST_FRAME; frame++) {
+    track.x[frame] = x;
+    track.y[frame] = y;
+    track.headingDeg[frame] = headingDeg;
+    for (const { startFrame, endFrame, turnDeg = 0, speedChange = 0 } of ship.orders) {
       if (frame < startFrame || frame >= endFrame) continue;
-      pose.headingDeg += turnDeg / (endFrame - startFrame);
-      pose.speed += speedChange / (endFrame - startFrame);
+      headingDeg += turnDeg / (endFrame - startFrame);
+      speed += speedChange / (endFrame - startFrame);
     }
-    pose.x += pose.speed * Math.sin(toRadians(pose.headingDeg));
-    pose.y -= pose.speed * Math.cos(toRadians(pose.headingDeg));
-    track.push(pose);
+    x += speed * Math.sin(toRadians(headingDeg));
+    y -= speed * Math.cos(toRadians(headingDeg));
   }
   return track;
 }
 
 /** Interpolates `track` at a fractional `frame`, and extrapolates beyond either end. */
-export function getPose(track: readonly ShipPose[], frame: number): ShipPose {
+export function getPose(track: ShipTrack, frame: number): ShipPose {
   'worklet';
-  const index = Math.max(0, Math.min(track.length - 2, Math.floor(frame)));
-  const start = track[index] as ShipPose;
-  const end = track[index + 1] as ShipPose;
-  const fraction = frame - index;
+  const index = Math.max(0, Math.min(LAST_FRAME - 1, Math.floor(frame)));
+  const interpolateValue = (values: Float32Array) => {
+    const start = values[index] as number;
+    return start + ((values[index + 1] as number) - start) * (frame - index);
+  };
   return {
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-    headingDeg: start.headingDeg + (end.headingDeg - start.headingDeg) * fraction,
-    speed: start.speed,
+    x: interpolateValue(track.x),
+    y: interpolateValue(track.y),
+    headingDeg: interpolateValue(track.headingDeg),
   };
 }
 

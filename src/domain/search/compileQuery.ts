@@ -1,5 +1,10 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { ARABIC_PREFIXES, buildPhrasePattern, createTextMatcher, splitQuery } from '../text/findTextMatches';
+import {
+  ARABIC_PREFIXES,
+  buildPhrasePattern,
+  createTextMatcher,
+  splitQuery,
+} from '../text/findTextMatches';
 import type { TextRange } from '../text/textRange';
 
 const WORD_CHARACTERS = 'a-z0-9\\u0621-\\u065f';
@@ -43,7 +48,9 @@ export const compileQuery = lruMemoize(
     const phrase = compilePhrase(splitQuery(query).join(' '));
     return {
       phrase: { ...phrase, text: query },
-      words: listQueryWords(query).map(word => (word === phrase.text ? phrase : compilePhrase(word))),
+      words: listQueryWords(query).map(word =>
+        word === phrase.text ? phrase : compilePhrase(word),
+      ),
     };
   },
   { maxSize: 4 },

@@ -27,6 +27,7 @@ export function createExcerpt(fullText: string, query: string): Excerpt {
     endIndex < 0 ? fullText.slice(startIndex) : `${fullText.slice(startIndex, endIndex)}…`,
   ]
     .join('')
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    .replace(/[.,;:،؛]…$/, '…');
   return { text, matches: findQueryMatches(text, query) };
 }

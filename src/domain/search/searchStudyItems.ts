@@ -40,7 +40,11 @@ interface Match {
   isTitleMatch?: boolean;
 }
 
-function hasAllWords(text: string, words: PhrasePatterns[], strictness: keyof PhrasePatterns) {
+function hasAllWords(
+  text: string,
+  words: PhrasePatterns[],
+  strictness: 'anywhere' | 'atWordStart' | 'asWholeWord',
+) {
   for (const word of words) if (!word[strictness].test(text)) return false;
   return true;
 }

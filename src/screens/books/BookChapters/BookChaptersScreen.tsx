@@ -34,7 +34,6 @@ export function BookChaptersScreen({ route }: StaticScreenProps<{ bookId: string
   return (
     <Screen
       title={getText(book, 'title')}
-      subtitle={t('chapterCount', { count: chapters.length })}
       footer={
         <View style={layout.tightRow}>
           <Button
@@ -70,7 +69,7 @@ export function BookChaptersScreen({ route }: StaticScreenProps<{ bookId: string
           />
         </View>
       </View>
-      <Section title={t('chapters')}>
+      <Section title={t('chapterCount', { count: chapters.length })}>
         <ListGroup>
           {chapters.map(chapter => (
             <ChapterRow

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { listWorkedExamples } from '../../../catalog/workedExamples';
+import { useMountedRange } from '../../../components/common/useMountedRange';
 import { groupItems } from '../../../domain/arrays';
 import type { Block } from '../../../domain/books/blocks';
 import type { Citation } from '../../../domain/rules/citations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useMountedRange } from '../../../hooks/useMountedRange';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectReaderTextScale } from '../../../store/books/readerSelectors';
 import { layout } from '../../../styles/layout';
@@ -19,7 +19,6 @@ import type { useChapterScroll } from './useChapterScroll';
 const MATCH_TOP_INSET = 120;
 /** About 75 characters a line on a tablet. */
 const MAX_PAGE_WIDTH = 640;
-/** Less than the average, so that the first batch of blocks fills the window. */
 const ESTIMATED_BLOCK_HEIGHT = 100;
 
 interface ChapterPageProps {
@@ -44,9 +43,9 @@ export function ChapterPage({ chapterId, blocks, scroll, children }: ChapterPage
   );
   const examples = useMemo(() => listWorkedExamples(chapterId), [chapterId]);
   const { startIndex, endIndex } = useMountedRange({
-    itemCount: blocks.length,
+    blockCount: blocks.length,
     initialIndex: scroll.initialBlockIndex,
-    batchSize: Math.ceil(useWindowDimensions().height / ESTIMATED_BLOCK_HEIGHT),
+    blockHeight: ESTIMATED_BLOCK_HEIGHT,
   });
   const openCitation = useCallback(
     ({ ruleId, label }: Citation) =>

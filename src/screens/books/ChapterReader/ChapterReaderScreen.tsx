@@ -32,7 +32,7 @@ type ChapterReaderScreenProps = StaticScreenProps<{
 
 export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
   const { t } = useTranslation(['books', 'quiz']);
-  const { language: appLanguage, getText } = useLanguage();
+  const { language: appLanguage } = useLanguage();
   const { searchLanguage } = route.params;
   const [languages, setLanguages] = useState({
     app: appLanguage,
@@ -67,7 +67,6 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
     <ChapterSearchProvider blocks={blocks} initialOrigin={anchor}>
       <Screen
         title={t('chapterNumber', { order: chapter.order })}
-        subtitle={getText(chapter, 'title')}
         actions={
           <>
             <QuizMeButton onPress={startChapterQuiz} />

@@ -15,7 +15,8 @@ interface ChapterSearchBarProps {
 
 export function ChapterSearchBar({ getBlockIndex, onClose }: ChapterSearchBarProps) {
   const { t } = useTranslation(['books', 'common']);
-  const { query, isQueryComplete, matches, currentIndex, startSearch, stepMatch } = useChapterSearch();
+  const { query, isQueryComplete, matches, currentIndex, startSearch, stepMatch } =
+    useChapterSearch();
   const hasMatches = matches.length > 0;
   const setQuery = (text: string) => startSearch({ query: text, blockIndex: getBlockIndex() });
 

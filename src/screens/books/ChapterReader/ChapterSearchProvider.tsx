@@ -66,9 +66,15 @@ interface ChapterSearchProviderProps {
 }
 
 /** Holds the search, so that a keystroke renders the field and the text, and not the frame. */
-export function ChapterSearchProvider({ blocks, initialOrigin, children }: ChapterSearchProviderProps) {
+export function ChapterSearchProvider({
+  blocks,
+  initialOrigin,
+  children,
+}: ChapterSearchProviderProps) {
   return (
-    <ChapterSearchContext value={useSearchState(blocks, initialOrigin)}>{children}</ChapterSearchContext>
+    <ChapterSearchContext value={useSearchState(blocks, initialOrigin)}>
+      {children}
+    </ChapterSearchContext>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -48,14 +49,20 @@ export function ContentsSheet(props: ContentsSheetProps) {
       title={t('contents')}
       onClose={onClose}
       footer={
-        <>
-          <Button variant="outline" label={t('allChapters')} onPress={openBook} />
+        <View style={layout.wrappedRow}>
           <Button
-            variant="text"
+            variant="outline"
+            label={t('allChapters')}
+            onPress={openBook}
+            style={layout.grow}
+          />
+          <Button
+            variant="tonal"
             label={t(isFinished ? 'markUnread' : 'markFinished')}
             onPress={toggleFinished}
+            style={layout.grow}
           />
-        </>
+        </View>
       }
     >
       <ListGroup>

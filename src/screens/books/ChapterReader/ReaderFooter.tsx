@@ -22,7 +22,9 @@ interface ReaderFooterProps {
 export function ReaderFooter(props: ReaderFooterProps) {
   const { chapter, blocks, initialTool, getBlockIndex, onSelectBlock } = props;
   const [openTool, setOpenTool] = useState(initialTool);
-  const readFraction = useAppSelector(state => state.readingProgress[chapter.id]?.readFraction ?? 0);
+  const readFraction = useAppSelector(
+    state => state.readingProgress[chapter.id]?.readFraction ?? 0,
+  );
   const closeTool = () => setOpenTool(null);
 
   function closeSearch() {
@@ -35,13 +37,7 @@ export function ReaderFooter(props: ReaderFooterProps) {
     if (openTool === 'search') {
       return <ChapterSearchBar getBlockIndex={getBlockIndex} onClose={closeSearch} />;
     }
-    return (
-      <ReaderToolbar
-        readingMinutes={chapter.readingMinutes}
-        readFraction={readFraction}
-        onOpenTool={setOpenTool}
-      />
-    );
+    return <ReaderToolbar chapter={chapter} readFraction={readFraction} onOpenTool={setOpenTool} />;
   }
 
   return (

@@ -4,24 +4,38 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Pill } from '../../../components/common/Pill';
 import { ProgressBar } from '../../../components/common/ProgressBar';
+import type { Chapter } from '../../../domain/books/book';
 import { computeRemainingMinutes } from '../../../domain/books/readingProgress';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 
 export type ReaderTool = 'contents' | 'search' | 'textSize' | 'instructor';
 
 interface ReaderToolbarProps {
-  readingMinutes: number;
+  chapter: Chapter;
   readFraction: number;
   onOpenTool(tool: ReaderTool): void;
 }
 
-export function ReaderToolbar({ readingMinutes, readFraction, onOpenTool }: ReaderToolbarProps) {
+export function ReaderToolbar({ chapter, readFraction, onOpenTool }: ReaderToolbarProps) {
   const { t } = useTranslation(['books', 'instructor']);
-  const remainingMinutes = computeRemainingMinutes(readingMinutes, readFraction);
+  const { getText } = useLanguage();
+  const remainingMinutes = computeRemainingMinutes(chapter.readingMinutes, readFraction);
   return (
     <View>
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={[layout.row, styles.progress]}>
+        <AppText
+          variant="micro"
+          weight="semibold"
+          color="muted"
+          numberOfLines={1}
+          isCompact
+          style={layout.shrink}
+        >
+          {getText(chapter, 'title')}
+        </AppText>
+        <View style={styles.bar}>
           <ProgressBar fraction={readFraction} />
         </View>
         <AppText variant="micro" color="muted" isCompact>
@@ -57,6 +71,8 @@ export function ReaderToolbar({ readingMinutes, readFraction, onOpenTool }: Read
 }
 
 const styles = StyleSheet.create({
+  progress: { marginBottom: SPACING.xs },
+  bar: { flex: 1, minWidth: 64 },
   tools: { flexDirection: 'row', alignItems: 'center' },
   instructor: { flex: 1, alignItems: 'flex-end' },
 });

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { glossaryCatalog } from '../../../catalog/glossary';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
-import { ScreenList } from '../../../components/common/ScreenList';
-import { SearchField } from '../../../components/common/SearchField';
 import { searchGlossary, sortGlossary } from '../../../domain/glossary/searchGlossary';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -13,36 +11,31 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TermSheet } from '../../shared/TermSheet';
+import { SearchList } from '../shared/SearchList';
 import { TermCard } from './TermCard';
 
-export function GlossaryScreen({
-  route,
-}: StaticScreenProps<{ termId: string; match?: SearchMatch } | undefined>) {
+const ROW_HEIGHT = 90;
+
+/** The screen opens with this term's sheet. */
+type GlossaryParams = { termId: string; match?: SearchMatch } | undefined;
+
+function GlossaryTerms({ params }: { params: GlossaryParams }) {
   const { t } = useTranslation('study');
-  const navigation = useAppNavigation();
   const { language } = useLanguage();
   const [query, setQuery] = useState('');
-  const termSheet = useSheetItem(route.params && glossaryCatalog.getById(route.params.termId));
+  const termSheet = useSheetItem(params && glossaryCatalog.getById(params.termId));
   const allTerms = useMemo(() => sortGlossary(glossaryCatalog.listAll(), language), [language]);
   const terms = useMemo(() => searchGlossary(allTerms, query), [allTerms, query]);
 
   return (
-    <Screen
-      title={t('glossary')}
-      subtitle={t('termCount', { count: terms.length })}
-      actions={
-        <QuizMeButton
-          onPress={() => navigation.navigate('FlashcardReview', { deckId: 'glossary' })}
-        />
-      }
-      headerContent={
-        <SearchField label={t('searchGlossary')} value={query} onChangeText={setQuery} />
-      }
-      isScrollable={false}
-    >
-      <ScreenList
-        data={terms}
-        filterKey={query}
+    <>
+      <SearchList
+        label={t('searchGlossary')}
+        query={query}
+        onQueryChange={setQuery}
+        summary={t('termCount', { count: terms.length })}
+        results={terms}
+        rowHeight={ROW_HEIGHT}
         renderItem={({ item }) => (
           <TermCard term={item} query={query} onPress={() => termSheet.open(item)} />
         )}
@@ -51,11 +44,29 @@ export function GlossaryScreen({
       {termSheet.item && (
         <TermSheet
           term={termSheet.item}
-          query={query || route.params?.match?.query}
+          query={query || params?.match?.query}
           isVisible={termSheet.isVisible}
           onClose={termSheet.close}
         />
       )}
+    </>
+  );
+}
+
+export function GlossaryScreen({ route }: StaticScreenProps<GlossaryParams>) {
+  const { t } = useTranslation('study');
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      title={t('glossary')}
+      actions={
+        <QuizMeButton
+          onPress={() => navigation.navigate('FlashcardReview', { deckId: 'glossary' })}
+        />
+      }
+      isScrollable={false}
+    >
+      <GlossaryTerms params={route.params} />
     </Screen>
   );
 }

@@ -75,7 +75,7 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
   // A build can have the official text in one language only.
   const view = views.find(candidate => candidate === (selectedView ?? location.view)) ?? 'study';
   const contentKey = `${view} ${language}`;
-  const { onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(
+  const { getCurrentBlockKey, onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(
     location.blockKey,
     contentKey,
   );
@@ -90,7 +90,7 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
       blockKey === match?.blockKey && search?.language !== language && view !== 'bilingual';
     return (
       <View
-        key={`${contentKey} ${blockKey}`}
+        key={blockKey}
         onLayout={event => onBlockLayout(blockKey, event.nativeEvent.layout.y)}
         style={layout.tightColumn}
       >
@@ -106,7 +106,18 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
     );
   }
 
-  const contentProps = { rule, query: search?.query, renderBlock };
+  const contentProps = {
+    rule,
+    query: search?.query,
+    initialBlockKey: getCurrentBlockKey(),
+    renderBlock,
+    footer: (
+      <>
+        <RelatedTopics rule={rule} />
+        <RulePager ruleId={ruleId} />
+      </>
+    ),
+  };
   return (
     <RuleFrame
       {...scrollProps}
@@ -127,12 +138,15 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
       footer={<RuleActions ruleId={ruleId} />}
     >
       {view === 'explanation' ? (
-        <RuleExplanation {...contentProps} />
+        <RuleExplanation key={contentKey} {...contentProps} />
       ) : (
-        <RuleText {...contentProps} view={view} citedLabel={match ? undefined : label} />
+        <RuleText
+          key={contentKey}
+          {...contentProps}
+          view={view}
+          citedLabel={match ? undefined : label}
+        />
       )}
-      <RelatedTopics rule={rule} />
-      <RulePager ruleId={ruleId} />
     </RuleFrame>
   );
 }

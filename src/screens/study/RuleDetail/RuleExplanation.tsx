@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listRuleDrawings } from '../../../catalog/drawings';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
@@ -16,6 +17,9 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { LinkedText } from '../../shared/LinkedText';
 import { listExplanationBlocks } from './ruleLocation';
+
+/** Allows for the picture, which takes part of the window. */
+const ESTIMATED_BLOCK_HEIGHT = 220;
 
 function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
   const styles = useStyles();
@@ -39,16 +43,26 @@ function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
 interface RuleExplanationProps {
   rule: Rule;
   query?: string;
+  initialBlockKey: string | undefined;
   /** Wraps each block of text. */
   renderBlock(blockKey: string, content: ReactNode): ReactNode;
+  footer: ReactNode;
 }
 
-export function RuleExplanation({ rule, query, renderBlock }: RuleExplanationProps) {
+export function RuleExplanation({
+  rule,
+  query,
+  initialBlockKey,
+  renderBlock,
+  footer,
+}: RuleExplanationProps) {
   const { t } = useTranslation('rules');
   const { language, getText } = useLanguage();
+  const blocks = listExplanationBlocks(rule, language);
+  const initialIndex = blocks.findIndex(({ blockKey }) => blockKey === initialBlockKey);
   return (
-    <>
-      {listExplanationBlocks(rule, language).map(({ field, blockKey, text }) => {
+    <BlockList initialIndex={Math.max(0, initialIndex)} blockHeight={ESTIMATED_BLOCK_HEIGHT}>
+      {blocks.map(({ field, blockKey, text }) => {
         const textProps = { text, rule, query };
         const contentByField = {
           summary: <KeyPoint text={text} query={query} />,
@@ -74,7 +88,8 @@ export function RuleExplanation({ rule, query, renderBlock }: RuleExplanationPro
           </AppText>
         </View>
       ))}
-    </>
+      {footer}
+    </BlockList>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasOfficialRule } from '../../../catalog/officialText';
+import { BlockList } from '../../../components/common/BlockList';
 import { LANGUAGES } from '../../../domain/language';
 import { isWithinLabel } from '../../../domain/rules/paragraphLabels';
 import type { Rule } from '../../../domain/rules/rule';
@@ -11,6 +12,8 @@ import { BilingualParagraph } from './BilingualParagraph';
 import { HangingParagraph } from './HangingParagraph';
 import { WordingCredit } from './WordingCredit';
 
+const ESTIMATED_PARAGRAPH_HEIGHT = 70;
+
 /** `bilingual` uses the official wording in each language that has one. */
 export type TextView = 'official' | 'study' | 'bilingual';
 
@@ -20,20 +23,32 @@ interface RuleTextProps {
   /** This paragraph and its sub-paragraphs are highlighted. */
   citedLabel?: string;
   query?: string;
+  initialBlockKey: string | undefined;
   /** Wraps each paragraph. */
   renderBlock(label: string, content: ReactNode): ReactNode;
+  footer: ReactNode;
 }
 
-export function RuleText({ rule, view, citedLabel, query, renderBlock }: RuleTextProps) {
+export function RuleText({
+  rule,
+  view,
+  citedLabel,
+  query,
+  initialBlockKey,
+  renderBlock,
+  footer,
+}: RuleTextProps) {
   const styles = useStyles();
   const { language } = useLanguage();
   const prefersOfficial = view !== 'study';
   const citedParagraphs = rule.paragraphs.filter(
     ({ label }) => citedLabel && isWithinLabel(label, citedLabel),
   );
+  // The credit is the first block.
+  const initialIndex = 1 + rule.paragraphs.findIndex(({ label }) => label === initialBlockKey);
 
   return (
-    <>
+    <BlockList initialIndex={initialIndex} blockHeight={ESTIMATED_PARAGRAPH_HEIGHT}>
       <View>
         {(view === 'bilingual' ? LANGUAGES : [language]).map(textLanguage => (
           <WordingCredit
@@ -59,7 +74,8 @@ export function RuleText({ rule, view, citedLabel, query, renderBlock }: RuleTex
           </View>,
         );
       })}
-    </>
+      {footer}
+    </BlockList>
   );
 }
 

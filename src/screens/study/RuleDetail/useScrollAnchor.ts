@@ -22,6 +22,7 @@ export function useScrollAnchor(initialBlockKey: string | undefined, contentKey:
 
   return {
     scrollRef,
+    getCurrentBlockKey: () => currentBlockKey.current,
     onBlockLayout(blockKey: string, y: number) {
       blockTops.current.set(blockKey, y);
       if (blockKey !== pendingBlockKey.current) return;

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../../../styles/theme';
 const LEVEL_PROPS = {
   1: { variant: 'title', style: { marginTop: SPACING.xl } },
   2: { variant: 'heading', weight: 'bold', style: { marginTop: SPACING.lg } },
-  3: { variant: 'reading', weight: 'semibold', color: 'primary' },
+  3: { variant: 'reading', weight: 'semibold', color: 'primary', style: { marginTop: SPACING.sm } },
 } satisfies Record<number, AppTextProps>;
 
 interface ChapterHeadingProps {

@@ -39,7 +39,7 @@ export function ExcerptLinks({ title, excerptRefs, onOpen }: ExcerptLinksProps) 
             onPress={() => onOpen(excerpt.ref)}
           >
             <AppText variant="caption" color="muted" numberOfLines={2}>
-              {excerpt.text}
+              {excerpt.text.replaceAll('\n', ' ')}
             </AppText>
           </ListRow>
         ))}

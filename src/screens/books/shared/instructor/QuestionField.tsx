@@ -25,33 +25,30 @@ export function QuestionField({ chapterId, isAnswering, onSend, onStop }: Questi
   }
 
   return (
-    <View style={styles.field}>
-      <TextField
-        multiline
-        label={t('question')}
-        error={isTooLong ? t('tooLong', { max: MAX_QUESTION_LENGTH, length }) : undefined}
-        style={styles.input}
-        trailing={
-          <View style={styles.button}>
-            <IconButton
-              icon={isAnswering ? 'stop' : 'send'}
-              color="onPrimary"
-              background="primary"
-              label={t(isAnswering ? 'stop' : 'send')}
-              isDisabled={!isAnswering && (length === 0 || isTooLong)}
-              onPress={isAnswering ? onStop : sendDraft}
-            />
-          </View>
-        }
-        value={draft}
-        onChangeText={setDraft}
-      />
-    </View>
+    <TextField
+      multiline
+      label={t('question')}
+      error={isTooLong ? t('tooLong', { max: MAX_QUESTION_LENGTH, length }) : undefined}
+      style={styles.input}
+      trailing={
+        <View style={styles.button}>
+          <IconButton
+            icon={isAnswering ? 'stop' : 'send'}
+            color="onPrimary"
+            background="primary"
+            label={t(isAnswering ? 'stop' : 'send')}
+            isDisabled={!isAnswering && (length === 0 || isTooLong)}
+            onPress={isAnswering ? onStop : sendDraft}
+          />
+        </View>
+      }
+      value={draft}
+      onChangeText={setDraft}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { paddingTop: SPACING.sm },
   input: { maxHeight: 120 },
   button: { marginVertical: SPACING.xs, marginEnd: -SPACING.xs },
 });
