@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../components/common/RoundButton';
+import { useTranslation } from '../i18n/useTranslation';
 import { SPACING } from '../styles/metrics';
 import { MapObstacle } from './MapObstacle';
 import { ZOOM_STEP, type MapCamera } from './useMapCamera';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { useAppSelector } from '../hooks/useStore';
+import { useTranslation } from '../i18n/useTranslation';
 import { selectIsWatchArmed } from '../store/anchor/anchorSelectors';
 import { layout } from '../styles/layout';
 import { createThemedStyles } from '../styles/theme';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BUOYAGE_SYSTEMS, type BuoyageSystem } from '../../domain/buoys/buoy';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { Segments } from '../common/Segments';
 

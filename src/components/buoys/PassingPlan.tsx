@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Circle, G } from 'react-native-svg';
 import type { Buoy } from '../../domain/buoys/buoy';
 import { DRAWING_WIDTH } from '../../domain/drawings/drawing';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DRAWING_COLORS } from '../../styles/drawingColors';
 import { DAY_BACKDROP_COLORS } from '../../styles/markColors';
 import { RADIUS } from '../../styles/metrics';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { buildRhythmTimeline } from '../../domain/buoys/buildRhythmTimeline';
 import type { LightRhythm } from '../../domain/buoys/buoy';
 import { SECOND_MS } from '../../domain/time';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FLASH_COLORS, NIGHT_BACKDROP_COLORS } from '../../styles/markColors';
 import { SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createThemedStyles } from '../../styles/theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -1,8 +1,8 @@
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getOtherLanguage, LANGUAGES } from '../../domain/language';
 import { SetLanguageContext, useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../styles/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

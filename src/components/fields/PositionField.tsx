@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Field, POSITION_FIELD } from '../../domain/forms/fields';
 import { formatPosition } from '../../domain/geodesy/formatPosition';
 import { containsArabic } from '../../domain/text/isolateLatinRuns';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ValidatedField, type FieldProps } from './ValidatedField';
 
 const EXAMPLE_TEXT = '26 34.5 N 56 15 E';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';

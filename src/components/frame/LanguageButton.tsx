@@ -1,8 +1,8 @@
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getOtherLanguage } from '../../domain/language';
 import { SetLanguageContext, useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { HEADER_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';

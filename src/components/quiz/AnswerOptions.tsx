@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getItemAt } from '../../domain/arrays';
 import type { Question } from '../../domain/quiz/question';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { useTextScale } from '../common/useTextScale';
 import { usePane } from '../frame/pane';

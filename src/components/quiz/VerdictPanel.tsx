@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Verdict } from '../../domain/quiz/verdict';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { VERDICT_GROUNDS } from '../../styles/quizColors';

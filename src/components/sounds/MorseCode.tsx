@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { LeftToRight } from '../common/LeftToRight';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path, Rect } from 'react-native-svg';
 import { createRange, getItemAt, groupItems } from '../../domain/arrays';
 import type { SoundEvent, SoundTimeline } from '../../domain/sounds/soundPattern';
 import { SECOND_MS } from '../../domain/time';
+import { useTranslation } from '../../i18n/useTranslation';
 import { INSTRUMENT_COLORS } from '../../styles/soundColors';
 import { useTheme } from '../../styles/theme';
 import { LeftToRight } from '../common/LeftToRight';

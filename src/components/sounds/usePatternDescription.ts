@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { listSoundRuns } from '../../domain/sounds/soundPattern';
 import { capitalizeText } from '../../domain/text/capitalizeText';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Describes what is heard, without its meaning: "1 prolonged blast, then 2 short blasts". */
 export function usePatternDescription(pattern: string): string {

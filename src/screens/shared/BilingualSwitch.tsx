@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/common/Badge';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { updatePreferences } from '../../store/preferences/preferencesSlice';
 
 export function BilingualSwitch() {

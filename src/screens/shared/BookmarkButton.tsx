@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/common/RoundButton';
 import { getStudyItemKey, type StudyItemRef } from '../../domain/studyItem';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { toggleBookmark } from '../../store/study/bookmarksSlice';
 
 export function BookmarkButton({ item }: { item: StudyItemRef }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Pill } from '../../components/common/Pill';
@@ -6,6 +5,7 @@ import { parseCitation } from '../../domain/rules/citations';
 import { formatCitation } from '../../domain/rules/formatCitation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 
 interface CitationLinkProps {

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../components/common/Pill';
 import { formatCountdown } from '../../domain/text/formatNumbers';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { checkClock } from '../../store/clock/checkClock';
 
 const TICK_INTERVAL_MS = 250;

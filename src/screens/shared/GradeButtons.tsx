@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
@@ -8,6 +7,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { useNowMs } from '../../hooks/useNowMs';
 import { formatTimeCount } from '../../i18n/formatTimeSpan';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TONE_COLORS, type Tone } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../components/common/FigureRow';
 import type { Mastery } from '../../domain/progress/mastery';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function MasteryCounts({ mastery }: { mastery: Mastery }) {
   const { t } = useTranslation('stats');

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { HighlightedText } from '../../components/common/HighlightedText';
 import { LanguageScope } from '../../components/common/LanguageScope';
 import { Notice } from '../../components/common/Notice';
 import { createExcerpt } from '../../domain/search/createExcerpt';
 import type { SearchMatch } from '../../domain/search/searchMatch';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Heads a page that a search opened with the words that were found, in the query's language. */
 export function MatchedExcerpt({ match }: { match?: SearchMatch }) {

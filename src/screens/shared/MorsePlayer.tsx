@@ -1,5 +1,4 @@
 import { useMemo, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlayerPanel } from '../../components/sounds/PlayerPanel';
 import { SignalLamp } from '../../components/sounds/SignalLamp';
@@ -10,6 +9,7 @@ import { renderMorseWav } from '../../domain/morse/renderMorseWav';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type AudioClip } from '../../services/audio/AudioPlayer';
 import { layout } from '../../styles/layout';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/modals/BottomSheet';
 import type { Port } from '../../domain/tides/port';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PortSearch } from './PortSearch';
 
 interface PortPickerSheetProps {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { portCatalog } from '../../catalog/ports';
 import { SearchField } from '../../components/common/SearchField';
 import type { Port } from '../../domain/tides/port';
 import { searchPorts } from '../../domain/tides/searchPorts';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PortSections } from './PortSections';
 
 export function PortSearch({ onSelect }: { onSelect(port: Port): void }) {

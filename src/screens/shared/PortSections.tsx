@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { NoMatches } from '../../components/common/NoMatches';
@@ -6,6 +5,7 @@ import { Section } from '../../components/common/Section';
 import { groupItems } from '../../domain/arrays';
 import type { Port } from '../../domain/tides/port';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface PortSectionsProps {
   ports: readonly Port[];

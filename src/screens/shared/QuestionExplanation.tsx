@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { chapterCatalog } from '../../catalog/books';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -13,6 +12,7 @@ import { formatCitation } from '../../domain/rules/formatCitation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQuestionLanguages } from '../../hooks/useQuestionLanguages';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 
 export type Explanation = Pick<Question, 'explainEn' | 'explainAr' | 'citation' | 'chapterId'>;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/common/RoundButton';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** The header action that tests the reader on the page in view. */
 export function QuizMeButton({ onPress }: { onPress(): void }) {

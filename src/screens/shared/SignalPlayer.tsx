@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PlayerPanel } from '../../components/sounds/PlayerPanel';
 import { SignalLamp } from '../../components/sounds/SignalLamp';
 import { SignalTimeline } from '../../components/sounds/SignalTimeline';
@@ -7,6 +6,7 @@ import { usePatternDescription } from '../../components/sounds/usePatternDescrip
 import type { Signal } from '../../domain/sounds/signal';
 import { buildSoundTimeline } from '../../domain/sounds/soundPattern';
 import { useSignalPlayback } from '../../hooks/useSignalPlayback';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface SignalPlayerProps {
   signal: Signal;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { resolveStudyFigure, type ResolvedStudyFigure } from '../../catalog/studyFigures';
 import { BuoyDayFigure } from '../../components/buoys/BuoyDayFigure';
@@ -10,6 +9,7 @@ import { describeHoists } from '../../components/shapes/describeHoists';
 import { ShapeFigure } from '../../components/shapes/ShapeFigure';
 import type { StudyFigureReference } from '../../domain/studyFigure';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS } from '../../styles/metrics';
 import { SignalPlayer } from './SignalPlayer';
 import { VesselScene } from './VesselScene';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   computeAccuracy,
   countShortfall,
   TARGET_PERCENT,
   type Score,
 } from '../../../domain/progress/score';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AppText } from '../../common/AppText';
 import { useIsTextLarge } from '../../common/useTextScale';
 import { InstrumentScreen } from '../../frame/InstrumentScreen';

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bookCatalog, listBookChapters } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
@@ -13,6 +12,7 @@ import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { getReadFraction } from '../../../domain/books/readingProgress';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { BookCover } from '../shared/covers/BookCover';
 import { InstructorSheet } from '../shared/instructor/InstructorSheet';

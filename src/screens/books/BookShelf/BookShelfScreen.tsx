@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { Grid } from '../../../components/common/Grid';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BookTile } from './BookTile';
 import { ContinueCard } from './ContinueCard';
 

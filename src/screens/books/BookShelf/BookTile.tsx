@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listBookChapters } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
@@ -7,6 +6,7 @@ import type { Book } from '../../../domain/books/book';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../styles/metrics';
 import { BookCover } from '../shared/covers/BookCover';
 import { ReadingMeter } from '../shared/ReadingMeter';

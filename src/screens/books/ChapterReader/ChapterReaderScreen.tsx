@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { chapterCatalog, loadChapterBlocks } from '../../../catalog/books';
 import { Button } from '../../../components/common/Button';
@@ -11,6 +10,7 @@ import type { Language } from '../../../domain/language';
 import { createCustomConfig } from '../../../domain/quiz/quiz';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -9,6 +8,7 @@ import { findSection, listOutline, type Block } from '../../../domain/books/bloc
 import type { Chapter } from '../../../domain/books/book';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setChapterFinished } from '../../../store/books/readingProgressSlice';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -8,6 +7,7 @@ import type { Chapter } from '../../../domain/books/book';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BookCover } from '../shared/covers/BookCover';
 
 export function NextChapterLink({ chapter }: { chapter: Chapter }) {

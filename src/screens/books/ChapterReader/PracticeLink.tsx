@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import type { ExampleKind } from '../../../domain/problems/workedExamples';
 import { useOpenProblem } from '../../../hooks/useOpenProblem';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../styles/metrics';
 
 /** Follows a worked example, and opens the trainer on a problem of its kind. */

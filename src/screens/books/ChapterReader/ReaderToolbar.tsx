@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -7,6 +6,7 @@ import { ProgressBar } from '../../../components/common/ProgressBar';
 import type { Chapter } from '../../../domain/books/book';
 import { computeRemainingMinutes } from '../../../domain/books/readingProgress';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
@@ -6,6 +5,7 @@ import { computeRemainingMinutes } from '../../../domain/books/readingProgress';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../styles/metrics';
 
 const SURFACE_COLORS = {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Chapter } from '../../../domain/books/book';
 import {
   computeBookFraction,
@@ -6,6 +5,7 @@ import {
   sumReadingMinutes,
 } from '../../../domain/books/readingProgress';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Summarises the progress through `chapters`: one book, or the whole shelf. */
 export function useReadingSummary(chapters: readonly Chapter[]) {

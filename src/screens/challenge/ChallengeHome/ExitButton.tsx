@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../store/challenge/challengeActions';
 import { selectIsConnected, selectIsHost } from '../../../store/challenge/challengeSelectors';
 import { leaveChallenge } from '../../../store/challenge/playChallenge';

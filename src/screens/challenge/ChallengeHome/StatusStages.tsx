@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import type { IconName } from '../../../components/common/Icon';
 import { Screen } from '../../../components/common/Screen';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { clearChallenge, type ChallengeFailure } from '../../../store/challenge/challengeActions';
 import { selectIsHost } from '../../../store/challenge/challengeSelectors';
 import { ExitButton } from './ExitButton';

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { deleteClassReport } from '../../../store/challenge/classReportsSlice';
 import { ClassReportView } from '../shared/report/ClassReportView';
 

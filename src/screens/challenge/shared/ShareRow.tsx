@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 interface ShareRowProps {

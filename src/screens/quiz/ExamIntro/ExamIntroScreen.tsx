@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -23,6 +22,7 @@ import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppSelector } from '../../../hooks/useStore';
 import { inflectSymbol } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectOpenExam } from '../../../store/quiz/quizSelectors';
 import { ExamConditions } from '../shared/ExamConditions';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
@@ -6,6 +5,7 @@ import { useIsTextLarge } from '../../../components/common/useTextScale';
 import type { DeckId } from '../../../domain/flashcards/deck';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
 import { layout } from '../../../styles/layout';
 import { RADIUS } from '../../../styles/metrics';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { deckCatalog } from '../../../catalog/decks';
 import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -10,6 +9,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { NewCardLimitRow } from '../shared/NewCardLimitRow';

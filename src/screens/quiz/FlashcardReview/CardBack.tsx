@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCardAnswer, getCardFigures } from '../../../catalog/flashcards';
 import { AppText } from '../../../components/common/AppText';
@@ -7,6 +6,7 @@ import { Notice } from '../../../components/common/Notice';
 import type { Flashcard } from '../../../domain/flashcards/deck';
 import { getOtherLanguage } from '../../../domain/language';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { CitationLink } from '../../shared/CitationLink';
 import { StudyFigure } from '../../shared/StudyFigure';

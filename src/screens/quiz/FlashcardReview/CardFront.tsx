@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { buoyCatalog } from '../../../catalog/buoys';
 import { getCardAnswer, getCardFigures } from '../../../catalog/flashcards';
@@ -9,6 +8,7 @@ import { Pill } from '../../../components/common/Pill';
 import type { Flashcard } from '../../../domain/flashcards/deck';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { StudyFigure } from '../../shared/StudyFigure';
 

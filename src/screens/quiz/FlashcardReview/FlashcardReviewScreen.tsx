@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
@@ -10,6 +9,7 @@ import type { DeckId } from '../../../domain/flashcards/deck';
 import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
 import { gradeCard } from '../../../store/flashcards/gradeCard';
 import { GradeButtons } from '../../shared/GradeButtons';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -7,6 +6,7 @@ import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

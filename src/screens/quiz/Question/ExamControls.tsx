@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { getCurrentItem, isAtLastItem, type Quiz } from '../../../domain/quiz/quiz';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { toggleQuestionFlag } from '../../../store/quiz/playQuiz';
 import { layout } from '../../../styles/layout';
 

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { examFormatCatalog, questionCatalog } from '../../../catalog/questions';
 import { Button } from '../../../components/common/Button';
 import { getItemAt } from '../../../domain/arrays';
@@ -8,6 +7,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { finishQuiz } from '../../../store/quiz/finishQuiz';
 import { answerQuestion, goToQuestion } from '../../../store/quiz/playQuiz';
 import { AnswerVerdict } from '../../shared/questionFrame/AnswerVerdict';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { applyQuizDeadlines } from '../../../store/quiz/playQuiz';
 import { layout } from '../../../styles/layout';
 import { Countdown } from '../../shared/Countdown';

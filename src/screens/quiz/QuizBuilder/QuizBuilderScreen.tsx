@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { questionSummaryCatalog } from '../../../catalog/questions';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/quiz/questionSelection';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { QuestionPicker } from '../../shared/questionPicker/QuestionPicker';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -8,6 +7,7 @@ import { computeAccuracy, TARGET_ACCURACY } from '../../../domain/progress/score
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectCategoryScores } from '../../../store/progress/progressSelectors';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -11,6 +10,7 @@ import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
 import { MINUTE_MS } from '../../../domain/time';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { applyQuizDeadlines } from '../../../store/quiz/playQuiz';
 import { removeQuiz } from '../../../store/quiz/quizzesSlice';
 import { layout } from '../../../styles/layout';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Section } from '../../../components/common/Section';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectPendingQuizzes } from '../../../store/quiz/quizSelectors';
 import { OpenQuizCard } from './OpenQuizCard';
 

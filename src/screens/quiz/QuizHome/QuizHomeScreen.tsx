@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { Badge } from '../../../components/common/Badge';
@@ -20,6 +19,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../styles/metrics';
 import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { Thumbnail } from '../../shared/Thumbnail';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../components/diagrams/useSvgId';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTheme } from '../../../styles/theme';
 
 export const SPARKLINE_POINT_COUNT = 5;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -9,6 +8,7 @@ import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import { createRange } from '../../../domain/arrays';
 import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
 import { TopicThumbnail } from '../../shared/TopicThumbnail';
 

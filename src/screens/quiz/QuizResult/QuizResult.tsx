@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { examFormatCatalog, questionSummaryCatalog } from '../../../catalog/questions';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -11,6 +10,7 @@ import { createCustomConfig, hasChoice, type Quiz } from '../../../domain/quiz/q
 import { gradeExam, scoreCategories, scoreItems } from '../../../domain/quiz/scoreQuiz';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ExamConditions } from '../shared/ExamConditions';
 import { useQuizTitle } from '../shared/useQuizTitle';
 import { MissedTopicList } from './MissedTopicList';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import { Section } from '../../../components/common/Section';
@@ -6,6 +5,7 @@ import { TARGET_ACCURACY, type CategoryScore, type Score } from '../../../domain
 import { countSectionPassAnswers } from '../../../domain/quiz/examFormat';
 import type { SectionResult } from '../../../domain/quiz/scoreQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function getBarValues({ correctCount, totalCount }: Score) {
   return { valueText: `${correctCount}/${totalCount}`, fraction: correctCount / totalCount };

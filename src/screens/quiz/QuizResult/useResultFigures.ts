@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { examFormatCatalog } from '../../../catalog/questions';
 import type { ResultFigure } from '../../../components/quiz/result/ResultFigures';
 import { computePercent } from '../../../domain/progress/score';
@@ -9,6 +8,7 @@ import { MINUTE_MS } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { formatMeasure } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectQuizSessions } from '../../../store/progress/progressSelectors';
 
 /** Compares a finished quiz with the earlier ones of its configuration, and gives an exam's time. */

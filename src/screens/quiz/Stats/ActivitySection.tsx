@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Section } from '../../../components/common/Section';
 import { getItemAt } from '../../../domain/arrays';
 import { listCalendarDays } from '../../../domain/progress/activity';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ActivityCalendar } from './ActivityCalendar';
 
 export function ActivitySection({ today }: { today: string }) {

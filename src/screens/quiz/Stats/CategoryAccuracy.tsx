@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import { Section } from '../../../components/common/Section';
@@ -8,6 +7,7 @@ import {
   type CategoryScore,
 } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function CategoryAccuracy({ scores }: { scores: readonly CategoryScore[] }) {
   const { t } = useTranslation(['stats', 'quiz']);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -14,6 +13,7 @@ import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectExamSessions, selectQuizSessions } from '../../../store/progress/progressSelectors';
 import { ExamConditions } from '../shared/ExamConditions';
 import { ExamTrendChart } from './ExamTrendChart';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -13,6 +12,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectQuizSessions } from '../../../store/progress/progressSelectors';
 import { useQuizTitle } from '../shared/useQuizTitle';
 

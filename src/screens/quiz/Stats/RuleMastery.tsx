@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -16,6 +15,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectRuleMasteries } from '../../../store/progress/progressSelectors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
 import { sumScores } from '../../../domain/progress/score';
 import { getLocalDate, MINUTE_MS } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useTranslation } from '../../../i18n/useTranslation';
 import {
   selectCategoryScores,
   selectStreakDayCount,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import {
   countExamPassAnswers,
@@ -7,6 +6,7 @@ import {
   type ExamFormat,
 } from '../../../domain/quiz/examFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** What passing takes, if one percentage does not say it, and what `format` leaves out. */
 export function ExamConditions({ format }: { format: ExamFormat }) {

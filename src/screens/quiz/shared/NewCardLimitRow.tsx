@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { NEW_CARD_LIMITS } from '../../../store/preferences/preferencesSchema';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import type { Quiz } from '../../../domain/quiz/quiz';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { hasAllQuestions } from '../../../store/quiz/quizSelectors';
 
 interface QuizLoaderProps {

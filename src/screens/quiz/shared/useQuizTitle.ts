@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { examFormatCatalog } from '../../../catalog/questions';
 import type { QuizConfig } from '../../../domain/quiz/quiz';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
 
 export function useQuizTitle(config: QuizConfig): string {

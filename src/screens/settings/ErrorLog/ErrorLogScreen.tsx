@@ -1,5 +1,4 @@
 import { useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -14,6 +13,7 @@ import { getErrorKey } from '../../../domain/errorLog/logEntry';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { LogEntryCard } from './LogEntryCard';
 
 const FILE_NAME = 'rubban-error-log.txt';

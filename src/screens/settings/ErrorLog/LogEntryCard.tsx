@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Disclosure } from '../../../components/common/Disclosure';
@@ -7,6 +6,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import type { LogEntry } from '../../../domain/errorLog/logEntry';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { licenceTextCatalog, loadLicences } from '../../../catalog/licences';
 import { AppText } from '../../../components/common/AppText';
 import { Disclosure } from '../../../components/common/Disclosure';
@@ -7,6 +6,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function LicenceText({ packageName }: { packageName: string }) {
   return (

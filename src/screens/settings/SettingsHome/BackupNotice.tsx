@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { BackupStatus } from '../../../store/backup/backupStatusSlice';
 import { MAX_BACKUP_MEGABYTES } from '../../../store/backup/pickBackup';
 

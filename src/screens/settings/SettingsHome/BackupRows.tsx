@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -8,6 +7,7 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Backup } from '../../../store/backup/backupFile';
 import { requestRestore } from '../../../store/backup/backupStatusSlice';
 import { exportBackup } from '../../../store/backup/exportBackup';

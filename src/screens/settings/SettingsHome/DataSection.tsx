@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -7,6 +6,7 @@ import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setBackupStatus } from '../../../store/backup/backupStatusSlice';
 import { resetProgress } from '../../../store/rootReducer';
 import { BackupRows } from './BackupRows';

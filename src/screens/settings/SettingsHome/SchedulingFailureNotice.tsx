@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { retryScheduling } from '../../../store/weather/dailyForecastStatusSlice';
 
 /** Hidden without the permission: iOS then rejects scheduling, and `NotificationNotice` says why. */

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ShipInstrumentsRow } from '../../shared/ship/ShipInstrumentsRow';
 import { ShipProfileRow } from '../../shared/ship/ShipProfileRow';
 import { AppearanceSection } from './AppearanceSection';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
@@ -9,6 +8,7 @@ import {
   type Quantity,
 } from '../../../domain/units/unitPreferences';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 const QUANTITY_ICONS: Record<Quantity, IconName> = {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/nmea/gatewayAddress';
 import { useForm } from '../../../hooks/useForm';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { disableGateway, enableGateway } from '../../../store/shipData/gatewaySlice';
 import { layout } from '../../../styles/layout';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { createRange } from '../../../domain/arrays';
 import { formatGatewayAddress, type GatewayAddress } from '../../../domain/nmea/gatewayAddress';
 import { useShipData } from '../../../hooks/useShipData';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { LinkStatus } from '../../../services/shipData/ShipDataLink';
 import { TONE_COLORS, type Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';

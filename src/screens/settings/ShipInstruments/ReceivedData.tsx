@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Pill } from '../../../components/common/Pill';
@@ -8,6 +7,7 @@ import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { formatBearing, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { useShipData } from '../../../hooks/useShipData';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 /** The latest readings, and the number of messages of each sentence type. */

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setPreferredReceiver } from '../../../store/shipData/gatewaySlice';
 import { GatewayForm } from './GatewayForm';
 import { LinkPanel } from './LinkPanel';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Screen } from '../../../components/common/Screen';
 import { ValidatedField } from '../../../components/fields/ValidatedField';
@@ -7,6 +6,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useForm } from '../../../hooks/useForm';
 import { useShipData } from '../../../hooks/useShipData';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 export function ShipProfileScreen() {

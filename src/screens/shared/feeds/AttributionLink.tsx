@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import type { Attribution } from '../../../../protocol/feeds/envelope';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ColorName } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -8,6 +7,7 @@ import { useNowMs } from '../../../hooks/useNowMs';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Provenance } from '../../../store/feeds/feedResult';
 import { TONE_COLORS, type ColorName } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';

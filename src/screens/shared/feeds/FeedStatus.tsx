@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { isCallFailure } from '../../../domain/callFailure';
 import type { FeedState } from '../../../hooks/feeds/useFeedQuery';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CALL_FAILURE_ICONS } from '../callFailureIcons';
 
 const FEED_STATE_STYLES = {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { NM_PER_DEGREE } from '../../../domain/geodesy/angles';
 import { REGION_GEOMETRIES } from '../../../domain/weather/weatherRegions';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { NotificationChannel } from '../../../services/notifications/Notifications';
 import { NotificationPrompt } from './NotificationPrompt';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface NotificationPromptProps {
   isVisible: boolean;

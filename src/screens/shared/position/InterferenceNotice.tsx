@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import {
@@ -7,6 +6,7 @@ import {
   getEvidenceKey,
   type Evidence,
 } from '../../../domain/interference/evidence';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useEvidenceText } from './useEvidenceText';
 
 interface InterferenceNoticeProps {

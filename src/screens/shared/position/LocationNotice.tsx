@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import type { LocationStatus } from '../../../domain/location/locationStatus';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { LocationPrompt } from './LocationPrompt';
 
 const APPEARANCES = {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
@@ -8,6 +7,7 @@ import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Segments } from '../../../components/common/Segments';
@@ -8,6 +7,7 @@ import { POSITION_FIELD } from '../../../domain/forms/fields';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { ManualPosition } from '../../../domain/location/positionChoice';
 import { useForm } from '../../../hooks/useForm';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { PortSearch } from '../PortSearch';
 
 const SOURCES = ['gps', 'port', 'typed'] as const;

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Evidence } from '../../../domain/interference/evidence';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Returns a function that states one piece of evidence, by default in the device's time zone. */
 export function useEvidenceText() {

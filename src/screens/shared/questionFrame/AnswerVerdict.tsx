@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { VerdictPanel } from '../../../components/quiz/VerdictPanel';
@@ -8,6 +7,7 @@ import type { Bilingual } from '../../../domain/language';
 import { countTrailingCorrect, type Verdict } from '../../../domain/quiz/verdict';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ExplanationText, useSourceLink, type Explanation } from '../QuestionExplanation';
 
 const MIN_STREAK_COUNT = 2;

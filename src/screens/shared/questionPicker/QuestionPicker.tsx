@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { questionSummaryCatalog } from '../../../catalog/questions';
 import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
@@ -13,6 +12,7 @@ import {
   toggleTopic,
   type QuestionSelection,
 } from '../../../domain/quiz/questionSelection';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TopicFields } from './TopicFields';
 
 const DEFAULT_QUESTION_COUNTS = [5, 10, 20, 50];

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import type { QuestionSummary } from '../../../domain/quiz/question';
 import { includesTopic, isInTopic, type Topic } from '../../../domain/quiz/questionSelection';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTopicNames } from './useTopicNames';
 
 export interface TopicChoiceProps {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bookCatalog, listBookChapters } from '../../../catalog/books';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
@@ -8,6 +7,7 @@ import { Pill } from '../../../components/common/Pill';
 import { CATEGORIES } from '../../../domain/category';
 import { includesTopic, type Topic } from '../../../domain/quiz/questionSelection';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { CATEGORY_ICONS } from '../categoryIcons';
 import { TopicChecklist, type TopicChoiceProps } from './TopicChecklist';

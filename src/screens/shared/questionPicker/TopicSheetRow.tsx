@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import type { IconName } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { Topic } from '../../../domain/quiz/questionSelection';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTopicNames } from './useTopicNames';
 
 interface TopicSheetRowProps {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
 import type { Topic } from '../../../domain/quiz/questionSelection';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface TopicNames {
   /** For a rule, its number; otherwise the title. */

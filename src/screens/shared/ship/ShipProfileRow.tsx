@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListRow } from '../../../components/common/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ShipProfileRow() {
   const { t } = useTranslation('ship');

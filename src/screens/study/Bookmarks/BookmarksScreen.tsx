@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { findStudyItem } from '../../../catalog/studyItems';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -7,6 +6,7 @@ import { ScreenList } from '../../../components/common/ScreenList';
 import { getStudyItemKey } from '../../../domain/studyItem';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { StudyItemRow } from '../shared/StudyItemRow';
 
 export function BookmarksScreen() {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BuoyView } from '../../../components/buoys/BuoyControls';
 import { BuoyDayFigure } from '../../../components/buoys/BuoyDayFigure';
@@ -8,6 +7,7 @@ import { Pill } from '../../../components/common/Pill';
 import { getItemAt } from '../../../domain/arrays';
 import type { Buoy } from '../../../domain/buoys/buoy';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 /** A mark in any of its shapes by day, or with any of its rhythms at night. */

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { distressSignalCatalog } from '../../../catalog/distressSignals';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
@@ -7,6 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TileList } from '../shared/TileList';
 import { DistressSheet } from './DistressSheet';
 import { DistressTile } from './DistressTile';

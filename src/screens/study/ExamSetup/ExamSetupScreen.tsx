@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
@@ -14,6 +13,7 @@ import { addDaysToDate } from '../../../domain/timeZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Preferences } from '../../../store/preferences/preferencesSchema';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { DateTimeRow } from '../../shared/DateTimeRow';

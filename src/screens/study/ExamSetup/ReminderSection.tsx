@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { DateTimeRow } from '../../shared/DateTimeRow';
 import { NotificationNotice } from '../../shared/notifications/NotificationNotice';

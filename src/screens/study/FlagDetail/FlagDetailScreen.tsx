@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { flagCatalog, listEntryFlags } from '../../../catalog/flags';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
@@ -10,6 +9,7 @@ import { HoistFigure } from '../../../components/flags/HoistFigure';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { FlagEntryRow } from '../shared/FlagEntryRow';

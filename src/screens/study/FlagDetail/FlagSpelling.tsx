@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -6,6 +5,7 @@ import { ReadingRow } from '../../../components/common/ReadingRow';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import type { CharacterFlag } from '../../../domain/flags/flag';
 import { MORSE_CODES } from '../../../domain/morse/morseCode';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
@@ -9,6 +8,7 @@ import {
   MAX_HOIST_TEXT_LENGTH,
 } from '../../../domain/flags/encodeHoists';
 import { useDraftText } from '../../../hooks/useDraft';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { HoistCard } from './HoistCard';
 
 export function HoistSpeller() {

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { glossaryCatalog } from '../../../catalog/glossary';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
@@ -9,6 +8,7 @@ import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TermSheet } from '../../shared/TermSheet';
 import { SearchList } from '../shared/SearchList';

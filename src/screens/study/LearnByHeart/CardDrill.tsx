@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { getItemAt } from '../../../domain/arrays';
@@ -8,6 +7,7 @@ import { scheduleParagraph } from '../../../domain/flashcards/scheduleCard';
 import type { Language } from '../../../domain/language';
 import { gradeMistakes, listRounds } from '../../../domain/rules/recall/recallCard';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { GradeButtons } from '../../shared/GradeButtons';
 import { ClozeRound } from './ClozeRound';
 import { RecitationRound } from './RecitationRound';

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listRecallCards } from '../../../catalog/recallCards';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -20,6 +19,7 @@ import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { gradeParagraph } from '../../../store/flashcards/gradeParagraph';
 import { RuleFigure } from '../shared/RuleFigure';
 import { CardDrill } from './CardDrill';

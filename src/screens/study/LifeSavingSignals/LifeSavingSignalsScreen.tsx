@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { lifeSavingSignalCatalog } from '../../../catalog/lifeSavingSignals';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -10,6 +9,7 @@ import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useOpenSignalsTest } from '../../../hooks/useOpenSignalsTest';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';
 import { DistressFigure } from '../../shared/DistressFigure';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listStudyItems } from '../../../catalog/studyItems';
 import { Pill } from '../../../components/common/Pill';
@@ -10,6 +9,7 @@ import type { Rule } from '../../../domain/rules/rule';
 import { getStudyItemKey } from '../../../domain/studyItem';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { STUDY_ITEM_ICONS } from '../shared/StudyItemRow';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listRuleDrawings } from '../../../catalog/drawings';
 import { AppText } from '../../../components/common/AppText';
@@ -12,6 +11,7 @@ import { DrawingView } from '../../../components/diagrams/DrawingView';
 import type { Rule } from '../../../domain/rules/rule';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

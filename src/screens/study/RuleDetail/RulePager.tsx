@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
 import { Button } from '../../../components/common/Button';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 const INDEX_OFFSETS = [

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
@@ -8,6 +7,7 @@ import type { Language } from '../../../domain/language';
 import { createExcerpt } from '../../../domain/search/createExcerpt';
 import type { SearchResult } from '../../../domain/search/searchStudyItems';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { StudyItemRow } from '../shared/StudyItemRow';
 
 interface SearchResultRowProps {

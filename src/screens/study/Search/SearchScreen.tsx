@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { loadSearchDocuments } from '../../../catalog/search';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { NoMatches } from '../../../components/common/NoMatches';
@@ -7,6 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import { detectLanguage } from '../../../domain/search/detectLanguage';
 import { searchStudyItems } from '../../../domain/search/searchStudyItems';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SearchList } from '../shared/SearchList';
 import { SearchResultRow } from './SearchResultRow';
 

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shapeCatalog } from '../../../catalog/shapes';
 import { vesselCatalog } from '../../../catalog/vessels';
@@ -16,6 +15,7 @@ import { localizeCitation } from '../../../domain/rules/localizeCitation';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';

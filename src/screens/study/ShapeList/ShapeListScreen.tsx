@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { shapeCatalog } from '../../../catalog/shapes';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { Screen } from '../../../components/common/Screen';
@@ -6,6 +5,7 @@ import { describeHoists } from '../../../components/shapes/describeHoists';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { Thumbnail } from '../../shared/Thumbnail';
 import { TileList } from '../shared/TileList';

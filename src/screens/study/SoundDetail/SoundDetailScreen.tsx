@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { signalCatalog } from '../../../catalog/signals';
 import { AppText } from '../../../components/common/AppText';
@@ -10,6 +9,7 @@ import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { listSignalsWithSamePattern } from '../../../domain/sounds/signal';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { CitationLink } from '../../shared/CitationLink';

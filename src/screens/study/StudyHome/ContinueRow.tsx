@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -7,6 +6,7 @@ import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Reopens the rule that was read last, if there is one. */
 export function ContinueRow() {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
 import type { Readiness } from '../../../domain/progress/readiness';
 import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatDecimal } from '../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MasteryCounts } from '../../shared/MasteryCounts';
 
 export function ReadinessExplanation({ readiness }: { readiness: Readiness }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -11,6 +10,7 @@ import { countDaysBetween, getLocalDate } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectReadiness, selectStreakDayCount } from '../../../store/progress/progressSelectors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';

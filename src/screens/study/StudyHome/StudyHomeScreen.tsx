@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -11,6 +10,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectDailyPlan } from '../../../store/plan/planSelectors';
 import { ContinueRow } from './ContinueRow';
 import { DailyPassage } from './DailyPassage';

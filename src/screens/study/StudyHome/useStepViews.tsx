@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { chapterCatalog } from '../../../catalog/books';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
@@ -15,6 +14,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 import { CATEGORY_TOPICS } from '../../shared/categoryTopics';
 import { Thumbnail } from '../../shared/Thumbnail';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import type { Category } from '../../../domain/category';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { createCitationQuizConfig } from './createCitationQuizConfig';
 
 export function CitationQuizButton({

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -8,6 +7,7 @@ import type { SearchMatch } from '../../../domain/search/searchMatch';
 import type { StudyItem, StudyItemType } from '../../../domain/studyItem';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 
 export const STUDY_ITEM_ICONS: Record<StudyItemType, IconName> = {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
@@ -9,6 +8,7 @@ import { getSidePadding } from '../../../components/frame/pane';
 import { ThemedStatusBar } from '../../../components/frame/ThemedStatusBar';
 import { useIsAppVisible } from '../../../hooks/useIsScreenActive';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { AlarmKind } from '../../../store/anchor/anchorSelectors';
 import { silenceAlarm } from '../../../store/anchor/anchorSlice';
 import { layout } from '../../../styles/layout';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -9,6 +8,7 @@ import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectArmedWatch } from '../../../store/anchor/anchorSelectors';
 import { SPACING } from '../../../styles/metrics';
 import { SwingPlot } from './plot/SwingPlot';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AnchorCircle } from '../../../domain/anchor/anchorWatch';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectArmedWatch } from '../../../store/anchor/anchorSelectors';
 import { armWatch } from '../../../store/anchor/anchorSlice';
 import { NotificationPrompt } from '../../shared/notifications/NotificationPrompt';

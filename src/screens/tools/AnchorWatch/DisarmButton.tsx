@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -13,6 +12,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { disarmWatch } from '../../../store/anchor/anchorSlice';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';

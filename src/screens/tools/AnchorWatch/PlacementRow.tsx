@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListRow } from '../../../components/common/ListRow';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Position } from '../../../domain/geodesy/position';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** A thousandth of a minute is about 2 m. */
 const POSITION_FRACTION_DIGIT_COUNT = 3;

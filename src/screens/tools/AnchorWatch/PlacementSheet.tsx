@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -17,6 +16,7 @@ import {
 } from '../../../domain/forms/fields';
 import { useForm } from '../../../hooks/useForm';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 const MAX_DISTANCE_M = MAX_CABLE_M + MAX_BRIDGE_TO_BOW_M;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
@@ -10,6 +9,7 @@ import { QUANTITIES } from '../../../domain/units/unitPreferences';
 import { useDraft } from '../../../hooks/useDraft';
 import { useForm } from '../../../hooks/useForm';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../../styles/typography';
 import { UnitRow } from './UnitRow';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -7,6 +6,7 @@ import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { formatConvertedValue } from '../../../domain/units/convertToAllUnits';
 import type { Unit } from '../../../domain/units/convertUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

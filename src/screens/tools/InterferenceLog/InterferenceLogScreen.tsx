@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -12,6 +11,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { clearEndedEntries } from '../../../store/position/interferenceLogSlice';
 import { InterferenceCard } from './InterferenceCard';
 import { useLogText } from './useLogText';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { formatClockTime } from '../../../domain/clockZone';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { getInterferenceKind } from '../../../domain/interference/evidence';
@@ -6,6 +5,7 @@ import {
   getMeasuredEndMs,
   type InterferenceEntry,
 } from '../../../domain/interference/interferenceLog';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useEvidenceText } from '../../shared/position/useEvidenceText';
 
 function formatTimestamp(timeMs: number): string {

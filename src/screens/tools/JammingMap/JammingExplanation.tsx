@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { JAMMING_LEVELS } from '../../../domain/jamming/jammingCells';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
 import { layout } from '../../../styles/layout';
 

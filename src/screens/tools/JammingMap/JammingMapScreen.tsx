@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { useJammingMap } from '../../../hooks/feeds/useJammingMap';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';
 import { JammingMap } from './JammingMap';
 

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { radioCallCatalog } from '../../../catalog/vhf';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -11,6 +10,7 @@ import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setIncident } from '../../../store/manOverboard/manOverboardSlice';
 import { RadioCallScript } from '../shared/RadioCallScript';
 import { ImmediateActions } from './ImmediateActions';

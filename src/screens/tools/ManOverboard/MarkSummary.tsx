@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { formatClockTime } from '../../../domain/clockZone';
@@ -7,6 +6,7 @@ import { isMarkEstimated, type Incident } from '../../../domain/manOverboard/inc
 import { formatDate } from '../../../i18n/formatDate';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** The stored position and time, with any reason to doubt the position. */
 export function MarkSummary({ timeMs, mark }: Incident) {

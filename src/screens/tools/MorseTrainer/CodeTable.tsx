@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Disclosure } from '../../../components/common/Disclosure';
@@ -7,6 +6,7 @@ import { LeftToRight } from '../../../components/common/LeftToRight';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import { MORSE_CODES } from '../../../domain/morse/morseCode';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
@@ -7,6 +6,7 @@ import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { MorseWords } from '../../../components/sounds/MorseWords';
 import { encodeMorse } from '../../../domain/morse/morseCode';
 import { scoreDrill, type MorseDrill } from '../../../domain/morse/morseDrill';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface DrillResultProps {
   drill: MorseDrill;

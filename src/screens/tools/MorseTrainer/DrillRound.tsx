@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
@@ -6,6 +5,7 @@ import { Section } from '../../../components/common/Section';
 import { getItemAt } from '../../../domain/arrays';
 import { endDrill, scoreDrill, type MorseDrill } from '../../../domain/morse/morseDrill';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { DrillAnswerForm } from './DrillAnswerForm';
 import { MorseTransmitter } from './MorseTransmitter';
 

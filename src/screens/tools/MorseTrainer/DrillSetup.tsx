@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
@@ -6,6 +5,7 @@ import { Segments } from '../../../components/common/Segments';
 import { createDrill, DRILL_ROUND_COUNT, type MorseDrill } from '../../../domain/morse/morseDrill';
 import { CHARACTER_SETS, GROUP_LENGTHS } from '../../../domain/morse/morseSettings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { OutputSettings } from './OutputSettings';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -7,6 +6,7 @@ import { MorseWords } from '../../../components/sounds/MorseWords';
 import { getItemAt } from '../../../domain/arrays';
 import { encodeMorse } from '../../../domain/morse/morseCode';
 import type { MorseDrill } from '../../../domain/morse/morseDrill';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 interface DrillVerdictProps {

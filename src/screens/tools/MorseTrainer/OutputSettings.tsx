@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Section } from '../../../components/common/Section';
 import { Segments } from '../../../components/common/Segments';
 import { Slider } from '../../../components/common/Slider';
 import { MORSE_OUTPUTS, SPEED_RANGES } from '../../../domain/morse/morseSettings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 export function OutputSettings() {

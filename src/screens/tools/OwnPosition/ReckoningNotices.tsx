@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { computeDistanceNm } from '../../../domain/geodesy/greatCircle';
@@ -10,6 +9,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { formatDate } from '../../../i18n/formatDate';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { endReckoning } from '../../../store/position/reckoningActions';
 
 /** Compares the DR with a receiver's current fix, and with the fix that last corrected it. */

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -7,6 +6,7 @@ import { Pill } from '../../../components/common/Pill';
 import { useIosAnnouncement } from '../../../components/common/useIosAnnouncement';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { DistressSignal } from '../../../domain/radar/TargetTable';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
@@ -15,6 +14,7 @@ import { TCPA_LIMIT_MINUTES } from '../../../domain/radar/trackTargets';
 import { formatLimit } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 interface RadarSettingsSheetProps {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Figure } from '../../../components/common/LargeFigure';
 import { getShipType, identifyDistressBeacon } from '../../../domain/nmea/aisCodes';
 import { getAidType } from '../../../domain/radar/getAidType';
@@ -14,6 +13,7 @@ import {
 } from '../../../domain/text/formatNumbers';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const TCPA_LIMITS: Limit[] = [
   { value: 0, comparison: '>=' },

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RadioCallCards } from '../shared/RadioCallCards';
 
 export function RadioCardsScreen() {

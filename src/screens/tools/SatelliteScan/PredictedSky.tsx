@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import type { Satellite } from '../../../domain/satellites/satellite';
 import type { useOrbitalElements } from '../../../hooks/feeds/useOrbitalElements';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { NAUTICAL_MILE_M } from '../../../domain/units/convertUnits';
 import type { Conditions } from '../../../domain/weather/conditions';
@@ -6,6 +5,7 @@ import { classifyTendency } from '../../../domain/weather/pressureTrend';
 import { classifyVisibility, VISIBILITY_LIMITS } from '../../../domain/weather/visibility';
 import { useUnits } from '../../../hooks/useUnits';
 import { getPressureDigitCount } from '../../../i18n/describeForecast';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface AirReadingProps {
   conditions: Conditions;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -15,6 +14,7 @@ import {
 import { useUnits } from '../../../hooks/useUnits';
 import { formatMeasure } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SeaScene } from '../shared/sea/SeaScene';
 import { ScaleRow } from './ScaleRow';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeForecastLocation } from '../../../i18n/describeForecast';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ForecastPanel } from './ForecastPanel';
 
 /** Opened by the daily notification. It leaves the position of the other tools unchanged. */

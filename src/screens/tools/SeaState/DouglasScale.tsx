@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ProgressBar } from '../../../components/common/ProgressBar';
@@ -10,6 +9,7 @@ import {
   type DouglasState,
 } from '../../../domain/weather/getDouglasState';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ScaleRow } from './ScaleRow';
 
 const TONE_THRESHOLDS = { warning: 5, danger: 7 };

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -9,6 +8,7 @@ import type { Conditions } from '../../../domain/weather/conditions';
 import { FORCE_LIMITS, getBeaufortForce } from '../../../domain/weather/getBeaufortForce';
 import { getDouglasState, STATE_LIMITS } from '../../../domain/weather/getDouglasState';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SeaScene } from '../shared/sea/SeaScene';
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Port } from '../../../domain/tides/port';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
 export const SourceSection = memo(function SourceSection({ port }: { port: Port }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import type { Port } from '../../../domain/tides/port';
@@ -9,6 +8,7 @@ import {
   type TideWorking,
 } from '../../../domain/tides/tideWorking';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { WorkingRow } from './WorkingRow';
 
 const LARGEST_TERM_COUNT = 6;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../../components/common/Pill';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { applyManualPosition } from '../../../store/position/applyManualPosition';
 import { SPACING } from '../../../styles/metrics';
 import { PortPickerSheet } from '../../shared/PortPickerSheet';

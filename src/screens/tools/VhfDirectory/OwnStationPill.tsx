@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../../components/common/Pill';
 import type { Station } from '../../../domain/vhf/listStations';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 
 /** Marks a station as the user's, with the date on which it was entered. */

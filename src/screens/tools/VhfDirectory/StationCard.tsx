@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -9,6 +8,7 @@ import { findTextMatches } from '../../../domain/text/findTextMatches';
 import { getStationNote, type Station } from '../../../domain/vhf/listStations';
 import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { ChannelBadges } from './ChannelBadges';

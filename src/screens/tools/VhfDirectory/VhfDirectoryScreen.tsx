@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { RoundButton } from '../../../components/common/RoundButton';
@@ -7,6 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import type { StationFilter } from '../../../domain/vhf/searchStations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RadioCallCards } from '../shared/RadioCallCards';
 import { StandardChannels } from './StandardChannels';
 import { StationList } from './StationList';

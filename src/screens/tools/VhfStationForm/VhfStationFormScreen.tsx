@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { vhfCatalog } from '../../../catalog/vhf';
 import { Button } from '../../../components/common/Button';
 import { Screen } from '../../../components/common/Screen';
@@ -15,6 +14,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useForm } from '../../../hooks/useForm';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { deleteOwnStation, saveOwnStation } from '../../../store/vhf/ownStationsSlice';
 
 const POSITION_FRACTION_DIGIT_COUNT = 3;

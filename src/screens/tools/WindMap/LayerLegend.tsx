@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
@@ -8,6 +7,7 @@ import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import { roundDownToScaleStep } from '../../../domain/map/viewport';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { WEATHER_SCALES } from '../../../styles/weatherColors';

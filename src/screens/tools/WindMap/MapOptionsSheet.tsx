@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -12,6 +11,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { formatPassageTitle } from '../../../i18n/formatPassageTitle';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
@@ -11,6 +10,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { describeForecastSummary } from '../../../i18n/describeForecast';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { DownwindArrow } from '../shared/DownwindArrow';
 import { ScaleCell } from '../shared/ScaleCell';

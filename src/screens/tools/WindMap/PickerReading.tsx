@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
@@ -16,6 +15,7 @@ import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
 import { formatPressure } from '../../../i18n/describeForecast';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -6,6 +5,7 @@ import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { raiseManOverboard } from '../../../store/manOverboard/raiseManOverboard';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { InterferenceNotice } from '../../shared/position/InterferenceNotice';
 import { LocationNotice } from '../../shared/position/LocationNotice';
 import { PositionChooser } from '../../shared/position/PositionChooser';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { radioCallCatalog } from '../../../catalog/vhf';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { Segments } from '../../../components/common/Segments';
 import type { RadioCall } from '../../../domain/vhf/radioCall';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CALL_TONES, RadioCallScript } from './RadioCallScript';
 
 export function RadioCallCards() {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { VesselRow } from '../../shared/VesselRow';
 import { scoreAnswers, type DrillAnswer } from './drillRounds';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import type { LightsRound } from '../../../domain/lights/lightsDrill';
 import type { Vessel } from '../../../domain/lights/vessel';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AnswerVerdict } from '../../shared/questionFrame/AnswerVerdict';
 import { buildVesselOption, type DrillAnswer } from './drillRounds';
 

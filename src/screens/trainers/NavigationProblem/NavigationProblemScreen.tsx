@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
@@ -8,6 +7,7 @@ import type { Exercise, ProblemKind } from '../../../domain/problems/problemKind
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useSubmission } from '../../../hooks/useSubmission';
+import { useTranslation } from '../../../i18n/useTranslation';
 import {
   checkDraftComplete,
   prepareExercise,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -12,6 +11,7 @@ import { MOCK_MODES, type MockMode, type OralSession } from '../../../domain/ora
 import { TARGET_ACCURACY } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { listSessionCards } from '../../../store/oral/playOral';
 import { OralCountdown } from '../shared/OralCountdown';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -16,6 +15,7 @@ import {
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectOpenOral, startOral } from '../../../store/oral/playOral';
 import { BilingualSwitch } from '../../shared/BilingualSwitch';
 import { MockOralSection } from './MockOralSection';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { oralSummaryCatalog } from '../../../catalog/orals';
 import { Grid } from '../../../components/common/Grid';
 import type { IconName } from '../../../components/common/Icon';
@@ -6,6 +5,7 @@ import { IconTile } from '../../../components/common/IconTile';
 import { Section } from '../../../components/common/Section';
 import { ORAL_TOPICS, type OralTopic } from '../../../domain/oral/oralSession';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 
 const TOPIC_ICONS: Record<OralTopic, IconName> = {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import type { OralKind } from '../../../domain/oral/oralSession';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { finishOral } from '../../../store/oral/playOral';
 
 export function EndOralButton({ kind }: { kind: OralKind }) {

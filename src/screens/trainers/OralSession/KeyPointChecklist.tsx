@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -11,6 +10,7 @@ import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface KeyPointRowProps {
   point: KeyPoint;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
@@ -13,6 +12,7 @@ import type { OralSession } from '../../../domain/oral/oralSession';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { CitationLink } from '../../shared/CitationLink';
 import { StudyFigure } from '../../shared/StudyFigure';

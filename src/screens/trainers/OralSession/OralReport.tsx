@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -13,6 +12,7 @@ import { scoreOral } from '../../../domain/oral/oralProgress';
 import type { OralSession } from '../../../domain/oral/oralSession';
 import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../domain/progress/score';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MissedPoints } from './MissedPoints';
 
 function getVerdict(score: Score) {

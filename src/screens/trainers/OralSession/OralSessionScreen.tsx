@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { findOralPosition } from '../../../domain/oral/oralProgress';
 import type { OralKind } from '../../../domain/oral/oralSession';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { listSessionCards } from '../../../store/oral/playOral';
 import { OralPlayer } from './OralPlayer';
 import { OralReport } from './OralReport';

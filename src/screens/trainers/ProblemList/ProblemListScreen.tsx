@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -19,6 +18,7 @@ import type { Score } from '../../../domain/progress/score';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useOpenProblem } from '../../../hooks/useOpenProblem';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setProblemLevel } from '../../../store/problems/problemsSlice';
 import type { Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';

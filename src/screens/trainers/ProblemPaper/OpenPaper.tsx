@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -10,6 +9,7 @@ import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { getItemAt } from '../../../domain/arrays';
 import type { Paper } from '../../../domain/problems/paper';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { checkDraftComplete, finishPaper } from '../../../store/problems/playProblems';
 import { getPaperDraftId, showPaperProblem } from '../../../store/problems/problemsSlice';
 import { layout } from '../../../styles/layout';

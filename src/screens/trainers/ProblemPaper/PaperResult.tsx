@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenProblem } from '../../../hooks/useOpenProblem';
 import { formatMeasure } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function isFullScore({ correctCount, totalCount }: Score): boolean {
   return correctCount === totalCount;

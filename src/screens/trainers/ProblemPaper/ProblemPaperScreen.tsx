@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { startPaper } from '../../../store/problems/playProblems';
 import { OpenPaper } from './OpenPaper';
 import { PaperResult } from './PaperResult';

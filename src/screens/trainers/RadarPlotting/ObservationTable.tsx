@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Table } from '../../../components/common/Table';
 import {
   formatPlotTime,
@@ -6,6 +5,7 @@ import {
   type PlottingProblem,
 } from '../../../domain/plotting/plottingProblem';
 import { formatBearing, formatDecimal } from '../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ObservationTable({ problem }: { problem: PlottingProblem }) {
   const { t } = useTranslation('plotting');

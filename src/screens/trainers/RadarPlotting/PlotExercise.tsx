@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -12,6 +11,7 @@ import { areAnswersComplete, type AnswerTexts } from '../../../domain/problems/a
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useSubmission } from '../../../hooks/useSubmission';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { submitPlot } from '../../../store/plotting/playPlot';
 import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { AnswerFields } from '../shared/problemFrame/AnswerFields';

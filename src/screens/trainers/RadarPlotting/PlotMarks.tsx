@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
@@ -6,6 +5,7 @@ import { Section } from '../../../components/common/Section';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import type { PlotGrade } from '../../../domain/plotting/gradePlot';
 import { listPlotAnswers, TYPED_NAMES, type PlotStage } from '../../../domain/plotting/plotAnswers';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CitationLink } from '../../shared/CitationLink';
 import { GradeTiles } from '../shared/problemFrame/GradeTiles';
 import { useProblemText } from '../shared/problemFrame/useProblemText';

@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { solvePlot } from '../../../domain/plotting/solvePlot';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { PlotDebrief } from './PlotDebrief';
 import { PlotExercise } from './PlotExercise';

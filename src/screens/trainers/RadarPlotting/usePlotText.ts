@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getItemAt } from '../../../domain/arrays';
 import { RING_INTERVAL_NM } from '../../../domain/plotting/generateProblem';
 import { listPlotAnswers, type PlotAnswerName } from '../../../domain/plotting/plotAnswers';
@@ -13,6 +12,7 @@ import type { PlotSolution } from '../../../domain/plotting/solvePlot';
 import { describeKnots, describeMiles, formatTrueBearing } from '../../../domain/problems/phrase';
 import { getDirectionDeg, getMagnitude } from '../../../domain/radar/planeVector';
 import { formatBearing, formatDecimal } from '../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useProblemText } from '../shared/problemFrame/useProblemText';
 
 export interface SolvedPlot {

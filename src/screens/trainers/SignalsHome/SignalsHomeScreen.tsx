@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
@@ -22,6 +21,7 @@ import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenSignalsTest } from '../../../hooks/useOpenSignalsTest';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PART_ICONS: Record<SignalsPart, IconName> = {
   lamp: 'spotlight-beam',

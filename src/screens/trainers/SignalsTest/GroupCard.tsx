@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -7,6 +6,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import type { GroupItem } from '../../../domain/signalsTest/signalsTest';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import type { RoundProps } from './RoundFrame';
 

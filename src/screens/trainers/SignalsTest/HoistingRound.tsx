@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { flagCatalog, getFlag } from '../../../catalog/flags';
 import { Button } from '../../../components/common/Button';
@@ -7,6 +6,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { getCharacterKind } from '../../../domain/flags/flag';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getFlag } from '../../../catalog/flags';
 import { CHOICE_CATALOGS } from '../../../catalog/signalsTest';
@@ -12,6 +11,7 @@ import {
   type SignalsItem,
 } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { FlagIcon } from '../../shared/FlagIcon';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getFlag } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
@@ -13,6 +12,7 @@ import {
   type GroupItem,
 } from '../../../domain/signalsTest/signalsTest';
 import { useForm } from '../../../hooks/useForm';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MorsePlayer } from '../../shared/MorsePlayer';
 import { RoundFrame, type RoundProps } from './RoundFrame';

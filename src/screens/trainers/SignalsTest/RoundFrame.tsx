@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { VerdictPanel } from '../../../components/quiz/VerdictPanel';
 import { getExpectedAnswer, type SignalsItem } from '../../../domain/signalsTest/signalsTest';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ItemSolution } from './ItemSolution';
 

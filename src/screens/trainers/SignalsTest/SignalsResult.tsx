@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -14,6 +13,7 @@ import {
   type SignalsTest,
 } from '../../../domain/signalsTest/signalsTest';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { startSignalsTest } from '../../../store/signalsTest/playSignalsTest';
 import { ItemSolution } from './ItemSolution';
 

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../../domain/signalsTest/signalsTest';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { answerSignalsItem } from '../../../store/signalsTest/playSignalsTest';
 import { saveSignalsTest } from '../../../store/signalsTest/signalsTestsSlice';
 import { ChoiceRound } from './ChoiceRound';

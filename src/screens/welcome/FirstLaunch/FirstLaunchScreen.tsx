@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
@@ -7,6 +6,7 @@ import { Icon } from '../../../components/common/Icon';
 import { LanguageChip } from '../../../components/common/LanguageChip';
 import { AppLogo } from '../../../components/diagrams/AppLogo';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';

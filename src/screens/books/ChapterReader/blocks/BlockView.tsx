@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Notice } from '../../../../components/common/Notice';
@@ -7,6 +6,7 @@ import { Table } from '../../../../components/common/Table';
 import { DrawingView } from '../../../../components/diagrams/DrawingView';
 import type { Block } from '../../../../domain/books/blocks';
 import type { Drawing } from '../../../../domain/drawings/drawing';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { ChapterHeading } from './ChapterHeading';
 import { Formula } from './Formula';

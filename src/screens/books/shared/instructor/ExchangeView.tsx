@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { findBestExcerpts } from '../../../../catalog/excerpts';
 import { AppText } from '../../../../components/common/AppText';
@@ -9,6 +8,7 @@ import { Notice } from '../../../../components/common/Notice';
 import type { Chapter } from '../../../../domain/books/book';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';

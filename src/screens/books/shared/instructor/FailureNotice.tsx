@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../../components/common/Icon';
 import { Notice } from '../../../../components/common/Notice';
 import { isCallFailure } from '../../../../domain/callFailure';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CALL_FAILURE_ICONS } from '../../../shared/callFailureIcons';
 import type { Failure } from './exchange';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
 import { Notice } from '../../../../components/common/Notice';
@@ -7,6 +6,7 @@ import type { Chapter } from '../../../../domain/books/book';
 import type { ExcerptRef } from '../../../../domain/retrieval/excerpt';
 import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { ExchangeView } from './ExchangeView';
 import { FailureNotice } from './FailureNotice';

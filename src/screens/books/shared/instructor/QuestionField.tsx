@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../../../../protocol/instructor';
 import { IconButton } from '../../../../components/common/IconButton';
 import { TextField } from '../../../../components/common/TextField';
 import { useDraftText } from '../../../../hooks/useDraft';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 
 interface QuestionFieldProps {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { loadChapterBlocks } from '../../../../catalog/books';
 import { TextSpan } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -7,6 +6,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';
 import { suggestQuestions } from '../../../../domain/books/suggestQuestions';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 interface SuggestedQuestionsProps {
   chapterId: string;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { isCallFailure } from '../../../../domain/callFailure';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CALL_FAILURE_ICONS } from '../../../shared/callFailureIcons';
 import type { GeneralError } from './entryErrors';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
 import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
 import { MAX_PLAYER_COUNT } from '../../../../domain/challenge/challengeSettings';
 import { useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { findGeneralError } from './entryErrors';
 import { EntryFailureNotice } from './EntryFailureNotice';
 import { HostActions } from './HostActions';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { hostChallenge } from '../../../../store/challenge/playChallenge';
 import { layout } from '../../../../styles/layout';
 import { QuestionSetSheet } from './QuestionSetSheet';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/common/Badge';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { QuestionPicker } from '../../../shared/questionPicker/QuestionPicker';
 import { SavedSetList } from './SavedSetList';
 import { drawQuestionSet, type QuestionSetProps } from './useQuestionSet';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { Icon } from '../../../../components/common/Icon';
 import { ValidatedField } from '../../../../components/fields/ValidatedField';
 import { MAX_NICKNAME_LENGTH } from '../../../../domain/challenge/nickname';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../../../styles/typography';
 import type { JoinForm } from './useJoinForm';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { questionCatalog, questionSummaryCatalog } from '../../../../catalog/questions';
 import { AppText } from '../../../../components/common/AppText';
@@ -13,6 +12,7 @@ import { addQuestions } from '../../../../domain/challenge/questionSet';
 import { filterQuestions } from '../../../../domain/quiz/questionSelection';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { StudyFigure } from '../../../shared/StudyFigure';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { ValidatedField } from '../../../../components/fields/ValidatedField';
 import {
@@ -9,6 +8,7 @@ import {
 import { useForm } from '../../../../hooks/useForm';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { saveQuestionSet } from '../../../../store/challenge/questionSetsSlice';
 
 const SET_FIELDS = { name: { parse: parseSetName } };

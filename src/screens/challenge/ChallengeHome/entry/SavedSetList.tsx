@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../../components/common/Badge';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -8,6 +7,7 @@ import { Section } from '../../../../components/common/Section';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import { useSheetItem } from '../../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { deleteQuestionSet } from '../../../../store/challenge/questionSetsSlice';
 import { layout } from '../../../../styles/layout';
 import type { QuestionSetProps } from './useQuestionSet';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ChallengeEvent } from '../../../../../protocol/challengeEvents';
 import { Button } from '../../../../components/common/Button';
@@ -15,6 +14,7 @@ import {
 } from '../../../../domain/challenge/challengeSettings';
 import { useServices } from '../../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import { selectIsConnected, selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';

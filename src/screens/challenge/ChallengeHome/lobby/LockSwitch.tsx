@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/common/Badge';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 
 export function LockSwitch({ isLocked }: { isLocked: boolean }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LobbyPlayer } from '../../../../../protocol/challengeEvents';
 import { Icon } from '../../../../components/common/Icon';
@@ -8,6 +7,7 @@ import { Pill } from '../../../../components/common/Pill';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import { useSheetItem } from '../../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import {
   selectIsConnected,

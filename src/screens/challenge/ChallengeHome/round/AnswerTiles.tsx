@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../../../../components/common/Touchable';
 import type { OptionStatus } from '../../../../components/quiz/AnswerOption';
@@ -6,6 +5,7 @@ import { getItemAt } from '../../../../domain/arrays';
 import { useServices } from '../../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import { answerChallengeQuestion } from '../../../../store/challenge/playChallenge';
 import { RADIUS } from '../../../../styles/metrics';

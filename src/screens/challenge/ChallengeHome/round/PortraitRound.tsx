@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
@@ -6,6 +5,7 @@ import { Screen } from '../../../../components/common/Screen';
 import { SegmentedProgress } from '../../../../components/quiz/SegmentedProgress';
 import { useQuestionLanguages } from '../../../../hooks/useQuestionLanguages';
 import { useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
 import { ExitButton } from '../ExitButton';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressRing } from '../../../../components/common/ProgressRing';
 import { formatCountdown } from '../../../../domain/text/formatNumbers';
 import { SECOND_MS } from '../../../../domain/time';
 import { useNowMs } from '../../../../hooks/useNowMs';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StageText } from '../../shared/StageText';
 import { useStage } from '../../shared/useStage';
 import type { RoundProps } from './roundProps';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
@@ -7,6 +6,7 @@ import type { AnswerSheet, QuestionResult } from '../../../../domain/challenge/c
 import { markAnswers } from '../../../../domain/challenge/classReport';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { StudyFigure } from '../../../shared/StudyFigure';
 import { AnswerLine } from '../AnswerLine';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Notice } from '../../../../components/common/Notice';
@@ -11,6 +10,7 @@ import {
 } from '../../../../domain/challenge/challengeResults';
 import { findCommonMistake } from '../../../../domain/challenge/classReport';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { CitationLink } from '../../../shared/CitationLink';
 import { StudyFigure } from '../../../shared/StudyFigure';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../../components/common/Icon';
@@ -7,6 +6,7 @@ import { useEntranceProgress } from '../../../../components/quiz/useEntranceProg
 import { getItemAt } from '../../../../domain/arrays';
 import type { Standing } from '../../../../domain/challenge/standings';
 import { useServices } from '../../../../hooks/useServices';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { RankMedal } from '../RankMedal';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { questionSummaryCatalog } from '../../../../catalog/questions';
 import { AppText, TextSpan } from '../../../../components/common/AppText';
@@ -9,6 +8,7 @@ import { findCommonMistake, type TopicScore } from '../../../../domain/challenge
 import { TARGET_ACCURACY } from '../../../../domain/progress/score';
 import { formatPercent } from '../../../../domain/text/formatNumbers';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';

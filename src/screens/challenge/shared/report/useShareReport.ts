@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { resolveStudyFigure, type ResolvedStudyFigure } from '../../../../catalog/studyFigures';
 import type { ClassReport } from '../../../../domain/challenge/classReport';
 import { formatResultsCsv } from '../../../../domain/challenge/formatResultsCsv';
@@ -7,6 +6,7 @@ import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { getLocalDate } from '../../../../domain/time';
 import { useServices } from '../../../../hooks/useServices';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns a function that shares `report` as a CSV file. */
 export function useShareReport({ code, heldAtMs, results }: ClassReport): () => Promise<void> {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { Notice } from '../../../../components/common/Notice';
 import { PROBLEM_REMEDIES, type CheckReport } from '../../../../domain/anchor/phoneCheck';
 import { SECOND_MS } from '../../../../domain/time';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** What "Check this phone" measured, and what to change. */
 export function CheckReportView({ report: { fixes, problems } }: { report: CheckReport }) {

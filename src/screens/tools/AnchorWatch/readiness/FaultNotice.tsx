@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { WatchFault } from '../../../../store/anchor/liveAnchorSlice';
 
 export function FaultNotice({ fault }: { fault: WatchFault }) {

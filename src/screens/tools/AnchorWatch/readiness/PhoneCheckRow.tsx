@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
@@ -13,6 +12,7 @@ import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { setCheckStage } from '../../../../store/anchor/liveAnchorSlice';
 import { CheckReportView } from './CheckReportView';
 import { useWarnings } from './useWarnings';

@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
@@ -9,6 +8,7 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import type { LocationStatus } from '../../../../domain/location/locationStatus';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS, type Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import type { IconName } from '../../../../components/common/Icon';
@@ -21,6 +20,7 @@ import { useAppDispatch } from '../../../../hooks/useStore';
 import { formatDate } from '../../../../i18n/formatDate';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Restriction } from '../../../../services/alarm/WatchRuntime';
 import { dismissMonitoringGap } from '../../../../store/anchor/anchorSlice';
 import type { WatchFault } from '../../../../store/anchor/liveAnchorSlice';

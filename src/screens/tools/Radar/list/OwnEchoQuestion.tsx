@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
 import type { TrackedTarget } from '../../../../domain/radar/target';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { layout } from '../../../../styles/layout';
 import { useRadarMonitor } from '../useRadar';

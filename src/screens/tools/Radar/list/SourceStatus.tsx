@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { useShipData } from '../../../../hooks/useShipData';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { FeedStatus } from '../../../shared/feeds/FeedStatus';
 import { useRadarSelector, type VesselFeed } from '../useRadar';
 

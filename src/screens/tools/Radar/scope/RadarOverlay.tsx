@@ -1,5 +1,4 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -11,6 +10,7 @@ import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import { RANGE_SCALES_NM } from '../../../../domain/radar/radarSettings';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';

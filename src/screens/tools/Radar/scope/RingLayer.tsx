@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint, listBearingsDeg } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
 import { padNumber, roundDecimal } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
 import { buildCirclePath, formatPoint } from './buildTargetLayers';

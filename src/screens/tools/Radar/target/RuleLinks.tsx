@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
 import { Button } from '../../../../components/common/Button';
@@ -7,6 +6,7 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** The same for every target: a report does not give the visibility, and its status can be wrong. */
 const RULE_NUMBERS = [13, 14, 15, 18, 19] as const;

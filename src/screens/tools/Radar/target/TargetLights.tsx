@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { vesselCatalog } from '../../../../catalog/vessels';
@@ -23,6 +22,7 @@ import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { capitalizeText } from '../../../../domain/text/capitalizeText';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
@@ -13,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { useTargetFormats } from '../useTargetFormats';
 

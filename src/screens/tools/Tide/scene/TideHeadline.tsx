@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -10,6 +9,7 @@ import type { TideExtreme } from '../../../../domain/tides/tideExtremes';
 import { getZoneDate } from '../../../../domain/timeZones';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { TEXT_VARIANTS } from '../../../../styles/typography';
 import { useTideFormats } from '../../shared/tides/useTideFormats';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { type AnchorCircle, classifyFix } from '../../../../domain/anchor/anchorWatch';
 import { computeBearingDeg, computeDistanceM } from '../../../../domain/geodesy/greatCircle';
@@ -8,6 +7,7 @@ import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { useLocation } from '../../../../hooks/useLocation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectArmedWatch } from '../../../../store/anchor/anchorSelectors';
 import { TONE_COLORS } from '../../../../styles/colors';
 import { useTheme } from '../../../../styles/theme';

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
 import { PLANETS, type SolarSystemBody } from '../../../../domain/celestial/body';
 import { isDateSupported } from '../../../../domain/celestial/observation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
 import { UnsupportedDateNotice } from '../shared/UnsupportedDateNotice';
 import { AriesPage, BodyPage } from './hourlyPages';

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { starCatalog } from '../../../../catalog/stars';
 import { AppText } from '../../../../components/common/AppText';
 import { NoMatches } from '../../../../components/common/NoMatches';
@@ -11,6 +10,7 @@ import { getLocalizedText, getOtherLanguage } from '../../../../domain/language'
 import { filterItemsByQuery } from '../../../../domain/text/findTextMatches';
 import { formatDecimal } from '../../../../domain/text/formatNumbers';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AlmanacTable } from './AlmanacTable';
 
 export function StarPage({ date }: { date: string }) {

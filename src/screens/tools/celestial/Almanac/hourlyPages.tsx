@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import {
@@ -18,6 +17,7 @@ import { formatCoordinate } from '../../../../domain/geodesy/formatPosition';
 import { padNumber } from '../../../../domain/text/formatNumbers';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { useNowMs } from '../../../../hooks/useNowMs';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AlmanacTable, type AlmanacColumn } from './AlmanacTable';
 
 const COLUMNS = {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import { buildRingSectorPath, getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
 import { AzimuthRose, buildSegmentPath, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
 

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import {
   checkCompass,
   getGyroErrorName,
@@ -8,6 +7,7 @@ import {
 import { formatDegrees, formatEastWest } from '../../../../domain/celestial/formatAngles';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ObservationWorking } from '../shared/ObservationWorking';
 import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
 import { WorkingStep, type WorkingLine } from '../shared/WorkingStep';

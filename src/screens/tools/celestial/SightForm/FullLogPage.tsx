@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { Screen } from '../../../../components/common/Screen';
 import { MAX_SIGHT_COUNT, type StoredSight } from '../../../../domain/celestial/fix/sightLog';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DeleteSightsButton } from '../shared/DeleteSightsButton';
 
 const DELETION_BATCH_SIZE = 100;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   computeRefractionFactor,
   STANDARD_ATMOSPHERE,
@@ -12,6 +11,7 @@ import {
 } from '../../../../domain/celestial/formatAngles';
 import { formatDecimal } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { WorkingStep } from '../shared/WorkingStep';
 
 interface CorrectionsStepProps {

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
 import { formatCorrection, formatDegreesMinutes } from '../../../../domain/celestial/formatAngles';
 import type { MeridianBearing } from '../../../../domain/celestial/meridianAltitude';
@@ -9,6 +8,7 @@ import { ARCMIN_PER_DEGREE } from '../../../../domain/geodesy/angles';
 import { formatCoordinate, formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ObservationWorking } from '../shared/ObservationWorking';
 import { HourAngleStep, TriangleStep } from '../shared/triangleSteps';
 import { WorkingStep } from '../shared/WorkingStep';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { setSightExcluded } from '../../../../store/sights/sightLogSlice';
 import { DeleteSightsButton } from '../shared/DeleteSightsButton';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { formatCorrection, formatDegreesMinutes } from '../../../../domain/celestial/formatAngles';
 import { formatCoordinate } from '../../../../domain/geodesy/formatPosition';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { WorkingStep } from '../shared/WorkingStep';
 
 interface LatitudeStepProps {

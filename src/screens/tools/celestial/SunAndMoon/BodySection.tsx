@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
@@ -9,6 +8,7 @@ import type { BodyDay, BodyEvent } from '../../../../domain/celestial/computeBod
 import { formatDegrees } from '../../../../domain/celestial/formatAngles';
 import { formatClockTime, type ClockZone } from '../../../../domain/clockZone';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { TimedSection } from './TimedSection';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
@@ -14,6 +13,7 @@ import { formatDecimal, formatPercent } from '../../../../domain/text/formatNumb
 import type { TimeRange } from '../../../../domain/timeZones';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';

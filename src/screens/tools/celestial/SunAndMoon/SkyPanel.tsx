@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Slider } from '../../../../components/common/Slider';
@@ -13,6 +12,7 @@ import { formatClockOffset, formatClockTime, type ClockZone } from '../../../../
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useNowMs } from '../../../../hooks/useNowMs';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { SkyChart } from './sky/SkyChart';

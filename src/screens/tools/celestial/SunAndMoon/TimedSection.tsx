@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Section } from '../../../../components/common/Section';
 import { formatClockOffsets, type ClockZone } from '../../../../domain/clockZone';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 interface TimedSectionProps {
   title: string;

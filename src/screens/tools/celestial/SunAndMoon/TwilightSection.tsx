@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -7,6 +6,7 @@ import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { Twilight } from '../../../../domain/celestial/computeSunDay';
 import { formatClockTime, type ClockZone } from '../../../../domain/clockZone';
 import { formatDecimal } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';

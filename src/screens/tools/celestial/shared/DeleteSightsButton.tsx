@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { discardDraft } from '../../../../store/drafts/draftsSlice';
 import { deleteSights } from '../../../../store/sights/sightLogSlice';
 import { getSightDraftIds } from './sightDrafts';

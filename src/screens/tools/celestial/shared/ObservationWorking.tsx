@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Notice } from '../../../../components/common/Notice';
@@ -16,6 +15,7 @@ import {
 import { formatClockTime } from '../../../../domain/clockZone';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { SUPPORTED_YEARS } from '../../../../domain/celestial/observation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function UnsupportedDateNotice() {
   const { t } = useTranslation('celestial');

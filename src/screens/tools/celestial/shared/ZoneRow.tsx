@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../../../components/modals/ChoiceRow';
 import { createRange } from '../../../../domain/arrays';
 import { formatUtcOffset } from '../../../../domain/timeZones';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 
 /** The default zone of the position, or an offset from UTC in minutes. */

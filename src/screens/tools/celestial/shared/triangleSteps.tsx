@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { SkyPosition } from '../../../../domain/celestial/computeSkyPosition';
 import {
   formatDegrees,
@@ -9,6 +8,7 @@ import type { Observation } from '../../../../domain/celestial/observation';
 import { normalizeSignedAngle, toRadians } from '../../../../domain/geodesy/angles';
 import { formatCoordinate } from '../../../../domain/geodesy/formatPosition';
 import { formatBearing, formatDecimal } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { WorkingStep } from './WorkingStep';
 
 function listTriangleFormulas({ altitudeDeg, azimuthDeg }: SkyPosition): string[] {

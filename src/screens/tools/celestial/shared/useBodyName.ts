@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function useBodyName(): (body: CelestialBody) => string {
   const { t } = useTranslation('celestial');

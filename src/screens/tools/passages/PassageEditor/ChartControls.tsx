@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { portApproachCatalog } from '../../../../catalog/chart';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { createWaypoint, type Waypoint } from '../../../../domain/passages/passage';
 import type { Port } from '../../../../domain/tides/port';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MapControls } from '../../../../map/MapControls';
 import { MapObstacle } from '../../../../map/MapObstacle';
 import type { MapCamera } from '../../../../map/useMapCamera';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { MIN_WAYPOINT_COUNT, type Passage } from '../../../../domain/passages/passage';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { startFollowing } from '../../../../store/passages/followedPassageSlice';
 import { layout } from '../../../../styles/layout';
 import { DestructiveButton } from '../shared/DestructiveButton';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Notice } from '../../../../components/common/Notice';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
@@ -7,6 +6,7 @@ import {
   MAX_ROUTE_FILE_MEGABYTES,
   type FileFailureDetails,
 } from '../../../../domain/routeFiles/routeFile';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const MAX_EXCERPT_LENGTH = 200;
 const LIMITS = { maxMegabytes: MAX_ROUTE_FILE_MEGABYTES, maxWaypointCount: MAX_WAYPOINT_COUNT };

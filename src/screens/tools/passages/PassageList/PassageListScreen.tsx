@@ -1,6 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { EmptyState } from '../../../../components/common/EmptyState';
@@ -11,6 +10,7 @@ import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useSheetItem } from '../../../../hooks/useSheetItem';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import {
   importRoute,
   pickRouteFile,

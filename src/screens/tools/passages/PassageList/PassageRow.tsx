@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -7,6 +6,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { Pill } from '../../../../components/common/Pill';
 import { computeLegs, getTotalDistanceNm } from '../../../../domain/passages/legs';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { PassageSummary } from '../../../../store/passages/passageSelectors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';

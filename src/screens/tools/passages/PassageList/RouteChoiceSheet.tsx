@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import type { RouteChoice } from '../../../../domain/routeFiles/routeFile';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RouteThumbnail } from '../../shared/RouteThumbnail';
 
 const PAGE_SIZE = 12;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 interface DestructiveButtonProps {
   action: 'discard' | 'delete' | 'stop';

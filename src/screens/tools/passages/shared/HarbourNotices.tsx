@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
 import { moveWaypoint } from '../../../../domain/passages/editWaypoints';
 import type { Waypoint } from '../../../../domain/passages/passage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { landChecker } from './useLandIntervals';
 import { usePassageFormats } from './usePassageFormats';

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Leg } from '../../../../domain/passages/legs';
 import type { Route, Waypoint } from '../../../../domain/passages/passage';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
@@ -9,6 +8,7 @@ import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
 import { formatPassageTitle } from '../../../../i18n/formatPassageTitle';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const MAX_PRECISE_DISTANCE_NM = 100;
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
@@ -13,6 +12,7 @@ import { useUnits } from '../../../../hooks/useUnits';
 import { formatForceRange, formatPressure } from '../../../../i18n/describeForecast';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { DownwindArrow } from '../DownwindArrow';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DAY_MS, HOUR_MS } from '../../../../domain/time';
 import { listHourlyConditions, type Forecast } from '../../../../domain/weather/conditions';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { getScaleColor, WEATHER_SCALES } from '../../../../styles/weatherColors';

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FORECAST_DAY_COUNT } from '../../../../../protocol/feeds/weather';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
@@ -17,6 +16,7 @@ import {
 import { useAppSelector } from '../../../../hooks/useStore';
 import { describeForecastSummary } from '../../../../i18n/describeForecast';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DayRow } from './DayRow';
 import { HourlyCharts } from './HourlyCharts';
 

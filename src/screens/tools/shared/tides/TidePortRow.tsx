@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -9,6 +8,7 @@ import { predictPresentTide } from '../../../../domain/tides/tideCurve';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../hooks/useUnits';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { TideSparkline } from './TideSparkline';
 import { useTideFormats } from './useTideFormats';

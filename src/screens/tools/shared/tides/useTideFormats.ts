@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Port } from '../../../../domain/tides/port';
 import type { TideExtreme } from '../../../../domain/tides/tideExtremes';
 import {
@@ -10,6 +9,7 @@ import {
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Formats times in the port's zone, and heights in the user's unit. */
 export function useTideFormats({ timeZone, datum }: Port) {

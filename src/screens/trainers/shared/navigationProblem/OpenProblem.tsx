@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { listAnswers } from '../../../../domain/problems/problem';
 import type { Exercise } from '../../../../domain/problems/problemKinds';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AnswerFields } from '../problemFrame/AnswerFields';
 import { ProblemFrame, type ProblemFrameProps } from '../problemFrame/ProblemFrame';
 import { ProblemPicture } from './ProblemPicture';

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
@@ -17,6 +16,7 @@ import {
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import type { Problem } from '../../../../domain/problems/problem';
 import { listRectanglePoints, type Shape } from '../../../../domain/problems/shapes';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CHART_COLORS } from '../../../../styles/constructionColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';

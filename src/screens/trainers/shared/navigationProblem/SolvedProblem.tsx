@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getItemAt } from '../../../../domain/arrays';
 import { buildAttemptShapes } from '../../../../domain/problems/gradeExercise';
 import { gradeProblem } from '../../../../domain/problems/gradeProblem';
 import { listAnswers } from '../../../../domain/problems/problem';
 import type { Exercise } from '../../../../domain/problems/problemKinds';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ActionPair } from '../problemFrame/ActionPair';
 import { GradeTiles } from '../problemFrame/GradeTiles';
 import { ProblemFrame } from '../problemFrame/ProblemFrame';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Table } from '../../../../components/common/Table';
 import { generateNavigationProblem } from '../../../../domain/problems/generateNavigationProblem';
 import type { TermId } from '../../../../domain/problems/messageIds';
 import type { Exercise } from '../../../../domain/problems/problemKinds';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { useProblemText } from '../problemFrame/useProblemText';
 

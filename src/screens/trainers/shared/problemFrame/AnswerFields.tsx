@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Segments } from '../../../../components/common/Segments';
@@ -15,6 +14,7 @@ import {
 } from '../../../../domain/problems/answerFields';
 import type { Answer } from '../../../../domain/problems/problem';
 import { useDraft } from '../../../../hooks/useDraft';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 
 const MAX_ANSWER_LENGTH = 12;

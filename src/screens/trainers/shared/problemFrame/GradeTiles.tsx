@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
@@ -6,6 +5,7 @@ import { VerdictMark } from '../../../../components/quiz/VerdictMark';
 import { gradeAnswer } from '../../../../domain/problems/gradeProblem';
 import type { Answer, AnswerValues } from '../../../../domain/problems/problem';
 import { UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { findWorkedExample } from '../../../../catalog/workedExamples';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import type { ExampleKind } from '../../../../domain/problems/workedExamples';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** A header action that opens the book at the worked example of `kind`. */
 export function WorkedExampleButton({ kind }: { kind: ExampleKind }) {

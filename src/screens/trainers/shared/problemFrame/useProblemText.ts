@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatArcmin } from '../../../../domain/celestial/formatAngles';
 import {
   formatAnswerMagnitude,
@@ -10,6 +9,7 @@ import type { Phrase } from '../../../../domain/problems/phrase';
 import type { Answer } from '../../../../domain/problems/problem';
 import { formatMeasure } from '../../../../i18n/formatMeasure';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns the functions that put a problem's phrases and answers into the current language. */
 export function useProblemText() {

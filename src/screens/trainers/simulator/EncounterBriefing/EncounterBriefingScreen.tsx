@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
@@ -16,6 +15,7 @@ import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { discardEncounterRun } from '../../../../store/encounters/encounterRunsSlice';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { RADIUS } from '../../../../styles/metrics';

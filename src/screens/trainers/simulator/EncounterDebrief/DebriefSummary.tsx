@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
@@ -7,6 +6,7 @@ import { COUNT_UP_DURATION_MS } from '../../../../components/quiz/result/ScoreRi
 import { useEntranceProgress } from '../../../../components/quiz/useEntranceProgress';
 import { VerdictMark } from '../../../../components/quiz/VerdictMark';
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { useTheme } from '../../../../styles/theme';
 import { sortBySeverity, VERDICT_STYLES } from './verdictStyles';

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
@@ -18,6 +17,7 @@ import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { simulateRun } from '../../../../domain/encounters/simulation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { LinkedText } from '../../../shared/LinkedText';
 import { createRandomSource, useEncounter } from '../shared/useEncounter';

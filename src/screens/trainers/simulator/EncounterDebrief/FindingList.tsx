@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -10,6 +9,7 @@ import { parseCitation } from '../../../../domain/rules/citations';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { signalCatalog } from '../../../../catalog/signals';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
@@ -7,6 +6,7 @@ import { usePatternDescription } from '../../../../components/sounds/usePatternD
 import { getItemAt } from '../../../../domain/arrays';
 import type { SignalOrder } from '../../../../domain/encounters/order';
 import type { Run } from '../../../../domain/encounters/simulation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatRunTime } from '../shared/formatReadings';
 import { useCommandLabels } from '../shared/useCommandLabels';
 

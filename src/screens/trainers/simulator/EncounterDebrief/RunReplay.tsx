@@ -1,5 +1,4 @@
 import { useCallback, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -10,6 +9,7 @@ import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeigh
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { STEP_S } from '../../../../domain/encounters/order';
 import type { Run } from '../../../../domain/encounters/simulation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';

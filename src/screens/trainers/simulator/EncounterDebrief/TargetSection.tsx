@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { Section } from '../../../../components/common/Section';
 import { listAcceptedRulings } from '../../../../domain/encounters/rules/engagement';
@@ -6,6 +5,7 @@ import { NO_RISK_RULING } from '../../../../domain/encounters/rules/ruling';
 import type { Target } from '../../../../domain/encounters/targetBehaviour';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { LinkedText } from '../../../shared/LinkedText';
 
 interface TargetSectionProps {

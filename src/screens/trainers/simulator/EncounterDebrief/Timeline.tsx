@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
@@ -8,6 +7,7 @@ import { NO_RISK_RULING } from '../../../../domain/encounters/rules/ruling';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS, type ColorName } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';

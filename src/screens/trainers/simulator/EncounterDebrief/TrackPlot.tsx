@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
@@ -12,6 +11,7 @@ import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
 import { createRange, getItemAt } from '../../../../domain/arrays';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { STANDARDS, type Standard } from '../../../../domain/encounters/standards';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';

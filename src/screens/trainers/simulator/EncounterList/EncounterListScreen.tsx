@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { scenarioCatalog } from '../../../../catalog/encounters';
 import { AppText } from '../../../../components/common/AppText';
@@ -12,6 +11,7 @@ import { Section } from '../../../../components/common/Section';
 import { groupItems } from '../../../../domain/arrays';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { createRandomSource } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';

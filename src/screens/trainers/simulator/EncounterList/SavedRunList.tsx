@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { scenarioCatalog } from '../../../../catalog/encounters';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
@@ -6,6 +5,7 @@ import { Section } from '../../../../components/common/Section';
 import type { SavedRun } from '../../../../domain/encounters/savedRun';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatRunTime } from '../shared/formatReadings';
 import { useEncounter } from '../shared/useEncounter';
 import { SceneThumbnail } from './SceneThumbnail';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../../components/common/Badge';
 import { PictureTile } from '../../../../components/common/PictureTile';
 import type { Scenario } from '../../../../domain/encounters/scenario';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { ScenePicture } from '../shared/scene/ScenePicture';
 import { useScenarioProgress } from '../shared/useScenarioProgress';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Disclosure } from '../../../../components/common/Disclosure';
 import { Grid } from '../../../../components/common/Grid';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Scenario } from '../../../../domain/encounters/scenario';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 import { ScenarioTile } from './ScenarioTile';
 import { SceneThumbnail } from './SceneThumbnail';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { SpeedSetting } from '../../../../domain/encounters/order';
 import type { ShipCategory } from '../../../../domain/encounters/ship';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function useCommandLabels(category: ShipCategory) {
   const { t } = useTranslation('simulator');

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { scenarioCatalog } from '../../../../catalog/encounters';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { createRandomSetup } from '../../../../domain/encounters/randomEncounter';
 import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import type { Scenario, Setup } from '../../../../domain/encounters/scenario';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const SEED_COUNT = 100_000;
 

@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../../components/common/Button';
 import { Notice } from '../../../../../components/common/Notice';
@@ -13,6 +12,7 @@ import { NAUTICAL_MILE_M } from '../../../../../domain/units/convertUnits';
 import { useActiveSelector } from '../../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../../hooks/useStore';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { startReckoning } from '../../../../../store/position/reckoningActions';
 import { layout } from '../../../../../styles/layout';
 import { MotionSheet, useMotionText } from './MotionRow';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import type { ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
@@ -15,6 +14,7 @@ import type { Motion } from '../../../../../domain/location/deadReckoning';
 import { useUnits } from '../../../../../hooks/useUnits';
 import { formatDate } from '../../../../../i18n/formatDate';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { useRoundWarning } from './useRoundWarning';
 
 interface FixSummaryProps {

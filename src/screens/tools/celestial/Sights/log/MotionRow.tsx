@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../../components/common/AppText';
 import { Badge } from '../../../../../components/common/Badge';
 import { Button } from '../../../../../components/common/Button';
@@ -15,6 +14,7 @@ import { formatBearing, roundDecimal } from '../../../../../domain/text/formatNu
 import { useForm } from '../../../../../hooks/useForm';
 import { useAppDispatch } from '../../../../../hooks/useStore';
 import { useUnits } from '../../../../../hooks/useUnits';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { setSightMotion } from '../../../../../store/sights/sightLogSlice';
 
 const MAX_SPEED_KN = 60;

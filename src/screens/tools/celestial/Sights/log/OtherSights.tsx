@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getCelestialBody } from '../../../../../catalog/stars';
 import { Button } from '../../../../../components/common/Button';
 import { Disclosure } from '../../../../../components/common/Disclosure';
@@ -9,6 +8,7 @@ import type { StoredSight } from '../../../../../domain/celestial/fix/sightLog';
 import { formatClockTime, getClockDate, type ClockZone } from '../../../../../domain/clockZone';
 import { formatDate } from '../../../../../i18n/formatDate';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { useBodyName } from '../../shared/useBodyName';
 
 const PAGE_SIZE = 20;

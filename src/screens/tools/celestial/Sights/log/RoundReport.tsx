@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCelestialBody } from '../../../../../catalog/stars';
 import { AppText } from '../../../../../components/common/AppText';
@@ -14,6 +13,7 @@ import type { Motion } from '../../../../../domain/location/deadReckoning';
 import { HOUR_MS } from '../../../../../domain/time';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../../hooks/useStore';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { setSightExcluded } from '../../../../../store/sights/sightLogSlice';
 import { DeleteSightsButton } from '../../shared/DeleteSightsButton';
 import { FixPlot } from '../plot/FixPlot';

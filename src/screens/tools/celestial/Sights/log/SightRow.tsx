@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
@@ -13,6 +12,7 @@ import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone
 import { formatCoordinate } from '../../../../../domain/geodesy/formatPosition';
 import { formatBearing } from '../../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../../hooks/useUnits';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { SPACING } from '../../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../../styles/theme';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
 import { RELIABLE_SIGHT_LIMITS } from '../../../../../domain/celestial/reduceSight';
 import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { useBodyName } from '../../shared/useBodyName';
 
 interface RoundWarning {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { Diagram, type DiagramLabel } from '../../../../../components/diagrams/Diagram';
@@ -8,6 +7,7 @@ import { formatCoordinate } from '../../../../../domain/geodesy/formatPosition';
 import { computeBearingDeg, computeDistanceNm } from '../../../../../domain/geodesy/greatCircle';
 import { formatBearing } from '../../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../../hooks/useUnits';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { RADIUS } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
 import { buildSegmentPath } from '../../shared/AzimuthRose';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, TextSpan } from '../../../../../components/common/AppText';
 import { Icon } from '../../../../../components/common/Icon';
@@ -12,6 +11,7 @@ import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone
 import { formatBearing, formatDecimal } from '../../../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../../hooks/useStore';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { updateDraft } from '../../../../../store/drafts/draftsSlice';
 import { layout } from '../../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../../styles/metrics';

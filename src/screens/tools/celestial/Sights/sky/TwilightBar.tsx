@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
@@ -13,6 +12,7 @@ import {
 import { MINUTE_MS } from '../../../../../domain/time';
 import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { SPACING } from '../../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../../styles/skyColors';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { EmptyState } from '../../../../../components/common/EmptyState';
@@ -9,6 +8,7 @@ import type { PictureArea } from '../../../../../components/frame/instrumentLayo
 import type { StoredSight } from '../../../../../domain/celestial/fix/sightLog';
 import type { SightPlan } from '../../../../../domain/celestial/planning/planSights';
 import type { ClockZone } from '../../../../../domain/clockZone';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { SPACING } from '../../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../../styles/skyColors';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../../components/common/AppText';
 import { Button } from '../../../../../components/common/Button';
 import { assessWeather } from '../../../../../domain/passages/assessWeather';
 import { suggestDeparture } from '../../../../../domain/passages/departures';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 import type { DepartureProps } from './DepartureStrip';
 

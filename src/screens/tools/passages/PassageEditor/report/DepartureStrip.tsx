@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { IconButton } from '../../../../../components/common/IconButton';
@@ -20,6 +19,7 @@ import type { PassagePlan } from '../../../../../domain/passages/passage';
 import { getLocalDate, HOUR_MS } from '../../../../../domain/time';
 import { formatDate } from '../../../../../i18n/formatDate';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../../styles/metrics';
 import { ROUTE_PALETTES } from '../../../../../styles/routeColors';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Button } from '../../../../../components/common/Button';
@@ -9,6 +8,7 @@ import { normalizeName, type PassagePlan } from '../../../../../domain/passages/
 import type { PassageDraft } from '../../../../../domain/passages/passageDraft';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../../hooks/useUnits';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { DestructiveButton } from '../../shared/DestructiveButton';
 import { usePassageFormats } from '../../shared/usePassageFormats';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../../../../components/common/Notice';
 import { Pill } from '../../../../../components/common/Pill';
@@ -11,6 +10,7 @@ import {
   MIN_WAYPOINT_COUNT,
 } from '../../../../../domain/passages/passage';
 import { createEmptyPlan } from '../../../../../domain/passages/passageDraft';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { HarbourNotices } from '../../shared/HarbourNotices';
 import { TaskProgress } from '../../shared/TaskProgress';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../../../components/common/FigureRow';
 import { usePane } from '../../../../../components/frame/pane';
 import { getTotalDistanceNm } from '../../../../../domain/passages/legs';
@@ -9,6 +8,7 @@ import { useUnits } from '../../../../../hooks/useUnits';
 import { formatDate } from '../../../../../i18n/formatDate';
 import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 
 /** In a narrower sheet, or with Arabic's unabbreviated units, the larger figures would wrap. */

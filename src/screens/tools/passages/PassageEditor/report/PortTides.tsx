@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { portCatalog } from '../../../../../catalog/ports';
 import { AppText } from '../../../../../components/common/AppText';
@@ -17,6 +16,7 @@ import {
 import { useUnits } from '../../../../../hooks/useUnits';
 import { formatDate } from '../../../../../i18n/formatDate';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 
 const HEIGHT_FRACTION_DIGIT_COUNT = 2;

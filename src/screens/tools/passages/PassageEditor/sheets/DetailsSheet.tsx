@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { Button } from '../../../../../components/common/Button';
 import { Grid } from '../../../../../components/common/Grid';
@@ -14,6 +13,7 @@ import {
 } from '../../../../../domain/passages/passageDraft';
 import { getLocalDate } from '../../../../../domain/time';
 import { useForm } from '../../../../../hooks/useForm';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { discardDraft } from '../../../../../store/drafts/draftsSlice';
 import { getDetailsDraftId } from '../../../../../store/passages/passageDraftsSlice';
 import type { RootState } from '../../../../../store/rootReducer';

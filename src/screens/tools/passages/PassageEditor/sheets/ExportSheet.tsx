@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../../components/common/Badge';
 import type { IconName } from '../../../../../components/common/Icon';
 import { ListGroup } from '../../../../../components/common/ListGroup';
@@ -13,6 +12,7 @@ import {
 } from '../../../../../domain/routeFiles/formatRouteFile';
 import { useFallibleAction } from '../../../../../hooks/useFallibleAction';
 import { useServices } from '../../../../../hooks/useServices';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { runTask } from '../../../../../services/runTask';
 import { TaskProgress } from '../../shared/TaskProgress';
 

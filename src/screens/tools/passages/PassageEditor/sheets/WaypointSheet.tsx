@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../../components/common/AppText';
 import { Button } from '../../../../../components/common/Button';
 import { Grid } from '../../../../../components/common/Grid';
@@ -17,6 +16,7 @@ import {
   SAILINGS,
 } from '../../../../../domain/passages/waypointForm';
 import { useForm } from '../../../../../hooks/useForm';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { getPassageDraftId } from '../../../../../store/passages/passageDraftsSlice';
 import type { DraftProps } from '../usePassageEditor';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Icon } from '../../../../../components/common/Icon';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../../components/common/Touchable';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../../styles/metrics';
 import { createThemedStyles } from '../../../../../styles/theme';

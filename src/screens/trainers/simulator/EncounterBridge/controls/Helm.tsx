@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
@@ -7,6 +6,7 @@ import { Icon } from '../../../../../components/common/Icon';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../../components/common/Touchable';
 import { createRange } from '../../../../../domain/arrays';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../../../styles/colors';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../../styles/metrics';

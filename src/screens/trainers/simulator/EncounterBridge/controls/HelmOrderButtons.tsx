@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../../../components/common/Button';
 import { RoundButton } from '../../../../../components/common/RoundButton';
 import { formatBearing } from '../../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { SPACING } from '../../../../../styles/metrics';
 import { useBridgeSelector, useBridgeStore } from '../bridgeStore';
 

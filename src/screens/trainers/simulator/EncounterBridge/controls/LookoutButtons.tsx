@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../../../../components/common/RoundButton';
 import { getItemAt } from '../../../../../domain/arrays';
 import { getTrueBearingDeg } from '../../../../../domain/encounters/geometry';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { normalizeSignedAngle } from '../../../../../domain/geodesy/angles';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { listDetectedIndices, useBridgeSelector, useBridgeStore } from '../bridgeStore';
 import type { BridgeMotion } from '../useBridgeMotion';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Icon } from '../../../../../components/common/Icon';
@@ -6,6 +5,7 @@ import { LeftToRight } from '../../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../../components/common/Touchable';
 import { SPEED_SETTINGS, type SpeedSetting } from '../../../../../domain/encounters/order';
 import { formatDecimal } from '../../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../../styles/metrics';
 import { createThemedStyles } from '../../../../../styles/theme';

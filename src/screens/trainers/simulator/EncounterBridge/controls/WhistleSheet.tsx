@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { signalCatalog } from '../../../../../catalog/signals';
 import { AppText } from '../../../../../components/common/AppText';
 import { Grid } from '../../../../../components/common/Grid';
@@ -7,6 +6,7 @@ import { BottomSheet } from '../../../../../components/modals/BottomSheet';
 import { PatternPicture } from '../../../../../components/sounds/PatternPicture';
 import { usePatternDescription } from '../../../../../components/sounds/usePatternDescription';
 import { WHISTLE_SIGNAL_IDS, type WhistleSignalId } from '../../../../../domain/encounters/order';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 
 interface WhistleSheetProps {
   isVisible: boolean;

@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../../components/common/Icon';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
 import { Touchable, type TouchableProps } from '../../../../../components/common/Touchable';
 import { getItemAt } from '../../../../../domain/arrays';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../../styles/metrics';
 import { createThemedStyles } from '../../../../../styles/theme';

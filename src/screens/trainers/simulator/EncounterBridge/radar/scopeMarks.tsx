@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -8,6 +7,7 @@ import { VesselPlan } from '../../../../../components/diagrams/VesselPlan';
 import { getItemAt } from '../../../../../domain/arrays';
 import { isClosingWithin } from '../../../../../domain/encounters/geometry';
 import type { PlaneVector } from '../../../../../domain/radar/planeVector';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../../styles/metrics';

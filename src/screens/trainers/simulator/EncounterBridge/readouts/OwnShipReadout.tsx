@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { isTurning } from '../../../../../domain/encounters/ship';
 import { formatBearing } from '../../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../../styles/metrics';
 import { createThemedStyles } from '../../../../../styles/theme';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { findLatestOwnSignal } from '../../../../../domain/encounters/session';
 import { getAspect } from '../../../../../domain/lights/aspect';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { SPACING } from '../../../../../styles/metrics';
 import { useBridgeSelector, type BridgeState } from '../bridgeStore';
 import { SignalCaption } from './SignalCaption';

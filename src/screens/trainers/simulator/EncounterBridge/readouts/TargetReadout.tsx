@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import {
@@ -11,6 +10,7 @@ import {
   formatDecimal,
   UNKNOWN_VALUE,
 } from '../../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { SPACING } from '../../../../../styles/metrics';
 import { formatRangeNm, formatRunTime } from '../../shared/formatReadings';
 import { useIsExamMode } from '../../shared/useIsExamMode';

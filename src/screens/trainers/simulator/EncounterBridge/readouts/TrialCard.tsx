@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../../components/common/AppText';
 import { predictTrialRangeNm } from '../../../../../domain/encounters/predictTrialRangeNm';
 import { applyCommand, completeOrders } from '../../../../../domain/encounters/ship';
 import { isHeadToWind } from '../../../../../domain/encounters/shipMotion';
 import { formatBearing } from '../../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { formatRangeNm } from '../../shared/formatReadings';
 import { selectPassingNm, useBridgeSelector } from '../bridgeStore';
 import { Reading, ReadoutCard } from './ReadoutCard';

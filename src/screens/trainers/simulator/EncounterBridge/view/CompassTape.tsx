@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -10,6 +9,7 @@ import { createRange } from '../../../../../domain/arrays';
 import { getTrueBearingDeg } from '../../../../../domain/encounters/geometry';
 import { normalizeBearing } from '../../../../../domain/geodesy/angles';
 import { formatBearing, padNumber } from '../../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
