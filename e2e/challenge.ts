@@ -7,6 +7,7 @@ export async function openChallengeScreen(page) {
   await pressButton(page, 'Group challenge');
 }
 
+/** Each question gets the longest duration, so that none times out on a slow machine. */
 export function chooseQuestions(hostPage, questionIds) {
   const payload = { selection: DEFAULT_SELECTION, questionIds, secondsPerQuestion: 120 };
   return dispatchAction(hostPage, { type: 'questionSets/setDraftQuestionSet', payload });

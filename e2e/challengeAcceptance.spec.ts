@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { questionCatalog } from '../src/catalog/questions';
-import { getShownText, pressButton } from './app';
-import { hostChallenge, joinChallenge, openChallengeScreen, setConnected } from './challenge';
+import { getAnswerOptions, getShownText, pressButton } from './app';
+import { chooseQuestions, hostChallenge, joinChallenge, openChallengeScreen, setConnected } from './challenge';
 import { expect, test } from './fixtures';
+
+const QUESTION_IDS = [13, 14, 15, 16, 17].flatMap(rule => [`rule-${rule}-001`, `rule-${rule}-002`]);
 
 async function waitForQuestion(page, position) {
   await expect(getShownText(page, `Question ${position} of 10`)).toBeVisible();
@@ -19,6 +21,7 @@ async function answerCorrectly(page, position) {
 
 async function openLobby(hostPage, playerPage) {
   await Promise.all([hostPage, playerPage].map(openChallengeScreen));
+  await chooseQuestions(hostPage, QUESTION_IDS);
   const code = await hostChallenge(hostPage);
   await joinChallenge(playerPage, code.toLowerCase(), 'Salem');
 }
@@ -68,4 +71,20 @@ test('a player who drops in question 3 returns in question 4 with their score', 
   const download = hostPage.waitForEvent('download');
   await pressButton(hostPage, 'Share');
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^1,Salem,4\d{3},4,4$/m);
+});
+
+test('a lost connection moves no option, and leaves the last one in view', async ({
+  page: hostPage,
+  otherPage: playerPage,
+}) => {
+  await openLobby(hostPage, playerPage);
+  await pressButton(hostPage, 'Start the challenge');
+  const lastOption = getAnswerOptions(playerPage).last();
+  const expectedBox = await lastOption.boundingBox();
+
+  await setConnected(playerPage, false);
+
+  await expect(getShownText(playerPage, 'Reconnecting')).toBeVisible();
+  await expect(lastOption).toBeInViewport({ ratio: 1 });
+  expect(await lastOption.boundingBox()).toEqual(expectedBox);
 });

@@ -110,8 +110,13 @@ test('each kind of question', async ({ page: hostPage, otherPage: playerPage }) 
 
 test('losing a connection', async ({ page: hostPage, otherPage: playerPage }) => {
   await Promise.all([hostPage, playerPage].map(openChallengeScreen));
+  await chooseQuestions(hostPage, ['rule-17-001', 'rule-19-001']);
   await joinChallenge(playerPage, await hostChallenge(hostPage), 'Salem');
   await pressButton(hostPage, 'Start the challenge');
+  await getAnswerOptions(playerPage).first().waitFor();
+  await setConnected(playerPage, false);
+  await captureScreen(playerPage, 'challenge-reconnecting');
+  await setConnected(playerPage, true);
   await getAnswerOptions(playerPage).first().click();
   // The host's app restarts, and its new socket receives no reply.
   await hostPage.routeWebSocket(`**${SOCKET_PATH}`, () => {});

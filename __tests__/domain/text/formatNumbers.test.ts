@@ -49,10 +49,10 @@ test.each([
 
 test.each([
   [2 / 3, '67%'],
-  [0.698, '69.8%'],
-  [0.6999, '69.9%'],
+  [0.698, '69%'],
+  [0.6999, '69%'],
   [42 / 60, '70%'],
-  [0.998, '99.8%'],
+  [0.998, '99%'],
 ])('formats the fraction %d as %s', (fraction, expectedText) => {
   expect(formatPercent(fraction)).toBe(expectedText);
 });

@@ -161,7 +161,7 @@ test('an answer that the server never acknowledged is reported', async () => {
   await deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
   await pressRadio(QUESTION.options[0].textEn);
   await deliverEvents(LEADERBOARD_EVENT);
-  expect(screen.getByText(/did not reach the server/)).toBeOnTheScreen();
+  expect(screen.getByText('Your answer to question 4 did not arrive in time')).toBeOnTheScreen();
 });
 
 test('each option shows how many players chose it', async () => {
@@ -280,7 +280,7 @@ test('the host’s Arabic answer count refers to the players', async () => {
 test('a disconnected host is reported once the open question has closed', async () => {
   const { deliverEvents } = await submitJoinForm();
   await deliverEvents({ ...LOBBY_EVENT, isHostConnected: false }, QUESTION_EVENT);
-  expect(screen.queryByText('The host lost connection')).toBeNull();
+  expect(screen.queryByText(/The host lost connection/)).toBeNull();
   await deliverEvents(LEADERBOARD_EVENT);
-  expect(screen.getByText('The host lost connection')).toBeOnTheScreen();
+  expect(screen.getByText(/The host lost connection/)).toBeOnTheScreen();
 });

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { categorySchema } from '../category';
 import { defineBilingualFields } from '../language';
 import { countShortfall } from '../progress/score';
+import { PASS_MARK_STEP_PERCENT } from '../text/formatNumbers';
 
 /** The main mock exam, whose mix of categories also weights the readiness. */
 export const MOCK_FORMAT_ID = 'mock';
 
-const percentSchema = z.int().min(1).max(100);
+const percentSchema = z.int().min(1).max(100).multipleOf(PASS_MARK_STEP_PERCENT);
 
 const sectionSchema = z.strictObject({
   id: z.string(),

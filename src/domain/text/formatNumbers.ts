@@ -15,11 +15,8 @@ export interface Limit {
   fractionDigitCount?: number;
 }
 
-/** Every pass mark, target and minimum that is shown as a percentage is one of these. */
-const PERCENT_LIMITS = [0.5, 0.6, 0.7, 0.8, 0.9, 1].map((value): Limit => ({
-  value,
-  comparison: '>=',
-}));
+/** Every pass mark, target and minimum that is shown as a percentage is a multiple of this. */
+export const PASS_MARK_STEP_PERCENT = 10;
 
 export function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');
@@ -90,9 +87,12 @@ export function formatBearing(bearingDeg: number | null, fractionDigitCount: 0 |
   return `${figure.padStart((360).toFixed(fractionDigitCount).length, '0')}°`;
 }
 
+/** Formats a whole percentage that is never rounded up to a pass mark: 0.698 is "69%". */
 export function formatPercent(fraction: number | null): string {
   if (fraction === null) return UNKNOWN_VALUE;
-  return `${formatReading(fraction, 0, PERCENT_LIMITS, value => value * 100)}%`;
+  const percent = Math.round(fraction * 100);
+  const isBelowPassMark = percent % PASS_MARK_STEP_PERCENT === 0 && fraction < percent / 100;
+  return `${isBelowPassMark ? percent - 1 : percent}%`;
 }
 
 /** Formats as m:ss, rounding up so that 0:00 appears only when the time has run out. */

@@ -6,11 +6,5 @@ export function LateAnswerNotice() {
   const { t } = useTranslation('challenge');
   const questionIndex = useAppSelector(state => state.liveChallenge.lateQuestionIndex);
   if (questionIndex === null) return null;
-  return (
-    <Notice
-      tone="warning"
-      title={t('answerLate')}
-      message={t('questionNumber', { position: questionIndex + 1 })}
-    />
-  );
+  return <Notice tone="warning" title={t('answerLate', { position: questionIndex + 1 })} />;
 }

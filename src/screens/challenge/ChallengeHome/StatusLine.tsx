@@ -3,7 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import type { ColorName } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 
 interface StatusLineProps {
   icon: IconName;
@@ -11,7 +11,7 @@ interface StatusLineProps {
   color?: ColorName;
 }
 
-/** A player's footer, where the host has a button. */
+/** A player's footer, where the host has a button. It has the same height with one line or two. */
 export function StatusLine({ icon, text, color = 'muted' }: StatusLineProps) {
   return (
     <View aria-live="polite" style={[layout.tightRow, styles.line]}>
@@ -24,5 +24,5 @@ export function StatusLine({ icon, text, color = 'muted' }: StatusLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'center', paddingVertical: SPACING.sm },
+  line: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 });

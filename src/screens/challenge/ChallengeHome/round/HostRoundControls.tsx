@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useAppDispatch } from '../../../../hooks/useStore';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
-import { selectIsConnected } from '../../../../store/challenge/challengeSelectors';
 import { StageText } from '../../shared/StageText';
 import { LockSwitch } from '../lobby/LockSwitch';
 import { PlayerList } from '../lobby/PlayerList';
@@ -14,7 +13,6 @@ import type { RoundProps } from './roundProps';
 export function HostButton({ lobby, round: { index, outcome } }: RoundProps) {
   const { t } = useTranslation(['challenge', 'quiz']);
   const dispatch = useAppDispatch();
-  const isConnected = useAppSelector(selectIsConnected);
   const nextLabel = t(
     index + 1 === lobby.settings.questionCount ? 'quiz:seeResults' : 'quiz:nextQuestion',
   );
@@ -22,7 +20,6 @@ export function HostButton({ lobby, round: { index, outcome } }: RoundProps) {
     <Button
       variant={outcome ? undefined : 'outline'}
       label={outcome ? nextLabel : t('reveal')}
-      isDisabled={!isConnected}
       onPress={() =>
         dispatch(sendChallengeRequest(outcome ? { type: 'next', index } : { type: 'reveal' }))
       }

@@ -80,7 +80,7 @@ export function LandscapeRound(props: RoundLayoutProps) {
             )}
             <RoundExplanation round={round} />
           </ScrollView>
-          <View style={[layout.tightColumn, gutter]}>
+          <View style={gutter}>
             <RoundControls {...props} />
           </View>
         </View>

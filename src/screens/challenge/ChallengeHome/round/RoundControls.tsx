@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { selectIsHost, selectOwnNick } from '../../../../store/challenge/challengeSelectors';
+import { selectIsConnected, selectIsHost, selectOwnNick } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
 import { StageText } from '../../shared/StageText';
-import { ConnectionNotice } from '../ConnectionNotice';
-import { LateAnswerNotice } from '../LateAnswerNotice';
+import { ReconnectingLine } from '../ConnectionNotice';
 import { AnswerStatus } from './AnswerStatus';
 import { AnswerCount, HostButton } from './HostRoundControls';
 import type { RoundProps } from './roundProps';
@@ -42,23 +41,20 @@ export function RoundControls({
 }: RoundLayoutProps) {
   const { t } = useTranslation('challenge');
   const isHost = useAppSelector(selectIsHost);
+  const isConnected = useAppSelector(selectIsConnected);
+  const MainControl = isHost ? HostButton : AnswerStatus;
   return (
-    <>
-      {/* An open question runs without the host, and the notice would hide its options. */}
-      <ConnectionNotice isHostDisconnected={!lobby.isHostConnected && round.outcome !== null} />
-      <LateAnswerNotice />
-      <View style={layout.tightRow}>
-        {round.outcome && (
-          <Button
-            variant="outline"
-            label={t(leaderboard ? 'showAnswer' : 'leaderboard')}
-            onPress={onToggleLeaderboard}
-          />
-        )}
-        <View style={layout.fill}>
-          {isHost ? <HostButton lobby={lobby} round={round} /> : <AnswerStatus round={round} />}
-        </View>
+    <View style={layout.tightRow}>
+      {round.outcome && (
+        <Button
+          variant="outline"
+          label={t(leaderboard ? 'showAnswer' : 'leaderboard')}
+          onPress={onToggleLeaderboard}
+        />
+      )}
+      <View style={layout.fill}>
+        {isConnected ? <MainControl lobby={lobby} round={round} /> : <ReconnectingLine />}
       </View>
-    </>
+    </View>
   );
 }
