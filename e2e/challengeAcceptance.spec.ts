@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { questionCatalog } from '../src/catalog/questions';
 import { getAnswerOptions, getShownText, pressButton } from './app';
-import { chooseQuestions, hostChallenge, joinChallenge, openChallengeScreen, setConnected } from './challenge';
+import {
+  chooseQuestions,
+  hostChallenge,
+  joinChallenge,
+  openChallengeScreen,
+  setConnected,
+} from './challenge';
 import { expect, test } from './fixtures';
 
 const QUESTION_IDS = [13, 14, 15, 16, 17].flatMap(rule => [`rule-${rule}-001`, `rule-${rule}-002`]);

@@ -40,17 +40,18 @@ export function createClassReport(
   return { id: `${enteredAtMs}-${code}`, code, heldAtMs: enteredAtMs, results };
 }
 
+function markAnswer(question: QuestionResult, choice: RecordedChoice = 'absent'): MarkedAnswer {
+  if (typeof choice !== 'number') return { question, mark: choice };
+  const mark = choice === question.correctIndex ? 'correct' : 'wrong';
+  return { question, mark, chosenOption: question.options?.[choice] };
+}
+
 /** Returns one answer for each of `questions`. */
 export function markAnswers(
   questions: readonly QuestionResult[],
   sheet: AnswerSheet,
 ): MarkedAnswer[] {
-  return questions.map((question, index) => {
-    const choice = sheet.choices[index] ?? 'absent';
-    if (typeof choice !== 'number') return { question, mark: choice };
-    const mark = choice === question.correctIndex ? 'correct' : 'wrong';
-    return { question, mark, chosenOption: question.options?.[choice] };
-  });
+  return questions.map((question, index) => markAnswer(question, sheet.choices[index]));
 }
 
 /** An unanswered question counts against the player, and one that they were not asked does not. */
@@ -66,20 +67,27 @@ function getSortKey({ kind, id }: Topic): string {
   return kind === 'rule' ? id.replace(/\d+/, digits => digits.padStart(2, '0')) : `~${id}`;
 }
 
+export function listTopics(questions: readonly QuestionResult[]): Topic[] {
+  return [...groupItems(questions, ({ topic }) => topic?.id).values()]
+    .flatMap(([question]) => question?.topic ?? [])
+    .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}
+
 /** Returns the columns of the cadet-by-rule table. */
 export function listTopicScores({ questions, answerSheets }: ChallengeResults): TopicScore[] {
-  const markedSheets = answerSheets.map(sheet => markAnswers(questions, sheet));
-  return [...groupItems(questions, ({ topic }) => topic?.id).values()]
-    .flatMap(topicQuestions => {
-      const topic = topicQuestions[0]?.topic;
-      const playerScores = markedSheets.map(answers =>
-        scoreAnswers(answers.filter(({ question }) => topicQuestions.includes(question))),
+  return listTopics(questions)
+    .map(topic => {
+      const topicQuestions = questions.filter(question => question.topic?.id === topic.id);
+      const playerScores = answerSheets.map(({ choices }) =>
+        scoreAnswers(
+          topicQuestions.map(question =>
+            markAnswer(question, choices[questions.indexOf(question)]),
+          ),
+        ),
       );
-      const classScore = sumScores(playerScores);
-      if (!topic || classScore.totalCount === 0) return [];
-      return { topic, questions: topicQuestions, playerScores, ...classScore };
+      return { topic, questions: topicQuestions, playerScores, ...sumScores(playerScores) };
     })
-    .sort((left, right) => (getSortKey(left.topic) < getSortKey(right.topic) ? -1 : 1));
+    .filter(({ totalCount }) => totalCount > 0);
 }
 
 /** Returns the class's weakest topic, if it is below the pass mark. */
@@ -92,8 +100,10 @@ export function findTopicToReteach(scores: readonly TopicScore[]): TopicScore | 
 /** Returns the wrong option of `questions` that most players chose. */
 export function findCommonMistake(results: ChallengeResults, questions: readonly QuestionResult[]) {
   const mistakes = results.answerSheets
-    .flatMap(sheet => markAnswers(results.questions, sheet))
-    .filter(({ mark, question }) => mark === 'wrong' && questions.includes(question));
+    .flatMap(({ choices }) =>
+      questions.map(question => markAnswer(question, choices[results.questions.indexOf(question)])),
+    )
+    .filter(({ mark }) => mark === 'wrong');
   const [commonMistakes = []] = [
     ...groupItems(mistakes, ({ chosenOption }) => chosenOption).values(),
   ].sort((left, right) => right.length - left.length);

@@ -333,8 +333,7 @@ export const challengeMessages = defineMessages({
     noPastClassesMessage: 'استضف تحديًا، وسيبقى تقريره هنا إلى أن تحذفه.',
     deleteReport: 'احذف هذا التقرير',
     deleteReportTitle: 'هل تحذف هذا التقرير؟',
-    deleteReportMessage:
-      'ستُحذف أسماء هذا الصف وإجاباته من هذا الهاتف، ولا نحتفظ بنسخة منها.',
+    deleteReportMessage: 'ستُحذف أسماء هذا الصف وإجاباته من هذا الهاتف، ولا نحتفظ بنسخة منها.',
     'figure.lights': 'الأضواء: {{name}}، من الاتجاه {{bearing}}',
     'figure.vesselByDay': 'نهارًا: {{name}}، من الاتجاه {{bearing}}',
     'figure.shape': 'الأشكال النهارية: {{name}}',

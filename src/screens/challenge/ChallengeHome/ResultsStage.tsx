@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Notice } from '../../../components/common/Notice';
-import { Section } from '../../../components/common/Section';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import type { ChallengeResults } from '../../../domain/challenge/challengeResults';
 import { createClassReport, type ClassReport } from '../../../domain/challenge/classReport';
@@ -10,11 +10,15 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { keepHostReport } from '../../../store/challenge/applyChallengeEvent';
 import { clearChallenge } from '../../../store/challenge/challengeActions';
 import type { Membership } from '../../../store/challenge/savedChallengeSlice';
-import { Leaderboard } from '../shared/Leaderboard';
-import { AnswerList } from '../shared/report/AnswerList';
+import { layout } from '../../../styles/layout';
 import { ClassReportView } from '../shared/report/ClassReportView';
-import { MissedQuestions } from '../shared/report/MissedQuestions';
 import { Podium } from '../shared/report/Podium';
+import { ReportList } from '../shared/report/ReportList';
+import {
+  listMissedQuestionRows,
+  listOwnAnswerRows,
+  listStandingRows,
+} from '../shared/report/reportRows';
 import { useShareReport } from '../shared/report/useShareReport';
 import { ShareRow } from '../shared/ShareRow';
 import { LateAnswerNotice } from './LateAnswerNotice';
@@ -25,29 +29,12 @@ interface PlayerResultsProps {
   onClose(): void;
 }
 
-function PlayerResults({ report, ownNick, onClose }: PlayerResultsProps) {
-  const {
-    reason,
-    players,
-    questions,
-    answerSheets: [ownSheet],
-  } = report.results;
-  const { t } = useTranslation(['challenge', 'quiz', 'common']);
-  const shareReport = useShareReport(report);
+function OwnStanding({ results, ownNick }: { results: ChallengeResults; ownNick: string }) {
+  const { reason, players } = results;
+  const { t } = useTranslation('challenge');
   const standing = players.find(({ nick }) => nick === ownNick);
   return (
-    <InstrumentScreen
-      title={t('quiz:results')}
-      backButton="close"
-      onBack={onClose}
-      restingFraction={0.6}
-      renderPicture={area => <Podium area={area} standings={players} />}
-      footer={
-        <ShareRow label={t('share')} onShare={shareReport}>
-          <Button label={t('common:done')} onPress={onClose} />
-        </ShareRow>
-      }
-    >
+    <View style={layout.column}>
       {standing && (
         <FigureRow
           figures={[
@@ -62,16 +49,35 @@ function PlayerResults({ report, ownNick, onClose }: PlayerResultsProps) {
       )}
       <LateAnswerNotice />
       {reason !== 'completed' && <Notice tone="neutral" title={t(`ended.${reason}`)} />}
-      <Section title={t('leaderboard')}>
-        <Leaderboard standings={players} questionCount={questions.length} ownNick={ownNick} />
-      </Section>
-      {ownSheet ? (
-        <Section title={t('ownAnswers')}>
-          <AnswerList questions={questions} sheet={ownSheet} />
-        </Section>
-      ) : (
-        <MissedQuestions results={report.results} />
-      )}
+    </View>
+  );
+}
+
+function PlayerResults({ report, ownNick, onClose }: PlayerResultsProps) {
+  const { results } = report;
+  const [ownSheet] = results.answerSheets;
+  const { t } = useTranslation(['challenge', 'quiz', 'common']);
+  const shareReport = useShareReport(report);
+  const rows = [
+    { key: 'own', element: <OwnStanding results={results} ownNick={ownNick} /> },
+    ...listStandingRows(results, t, ownNick),
+    ...(ownSheet ? listOwnAnswerRows(results, t, ownSheet) : listMissedQuestionRows(results, t)),
+  ];
+  return (
+    <InstrumentScreen
+      title={t('quiz:results')}
+      backButton="close"
+      onBack={onClose}
+      restingFraction={0.6}
+      isScrollable={false}
+      renderPicture={area => <Podium area={area} standings={results.players} />}
+      footer={
+        <ShareRow label={t('share')} onShare={shareReport}>
+          <Button label={t('common:done')} onPress={onClose} />
+        </ShareRow>
+      }
+    >
+      <ReportList rows={rows} initialRowCount={7} />
     </InstrumentScreen>
   );
 }

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { ProgressRing } from '../../../components/common/ProgressRing';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
-import { listTopicScores, type ClassReport } from '../../../domain/challenge/classReport';
+import { listTopics, type ClassReport } from '../../../domain/challenge/classReport';
 import { computeAccuracy, sumScores } from '../../../domain/progress/score';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -21,7 +21,7 @@ function ReportRow({ report: { id, heldAtMs, results } }: { report: ClassReport 
   const navigation = useAppNavigation();
   const getTopicNames = useTopicNames();
   const accuracy = computeAccuracy(sumScores(results.questions));
-  const topicNames = listTopicScores(results).map(({ topic }) => getTopicNames(topic).shortName);
+  const topicNames = listTopics(results.questions).map(topic => getTopicNames(topic).shortName);
   return (
     <ListGroup>
       <ListRow
@@ -53,6 +53,8 @@ export function PastClassesScreen() {
         data={Object.values(reportsById).sort((left, right) => right.heldAtMs - left.heldAtMs)}
         keyExtractor={report => report.id}
         renderItem={({ item }) => <ReportRow report={item} />}
+        initialNumToRender={8}
+        windowSize={5}
         ListEmptyComponent={
           <EmptyState
             icon="history"

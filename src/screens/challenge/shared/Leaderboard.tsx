@@ -14,34 +14,25 @@ import { useStage } from './useStage';
 const ROW_HEIGHT = 52;
 const REORDER_MS = 900;
 
-interface LeaderboardProps {
-  standings: readonly Standing[];
+interface StandingRowProps {
+  standing: Standing;
   /** The questions that have closed so far. */
   questionCount: number;
   ownNick?: string | null;
-  /** Shows the latest question's points, and slides each row from where it stood before them. */
-  isLive?: boolean;
+  showsLatestPoints?: boolean;
 }
 
-interface RowProps extends Omit<LeaderboardProps, 'standings'> {
-  standing: Standing;
-  rankGain: number;
-  progress: SharedValue<number>;
-}
-
-function StandingRow({ standing, rankGain, progress, questionCount, ownNick, isLive }: RowProps) {
-  const { rank, nick, score, correctCount, latestPoints } = standing;
+export function StandingRow({
+  standing: { rank, nick, score, correctCount, latestPoints },
+  questionCount,
+  ownNick,
+  showsLatestPoints,
+}: StandingRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('challenge');
   const minHeight = ROW_HEIGHT * useStage().scale;
-  const startOffset = rankGain * (minHeight + SPACING.sm);
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: startOffset * (1 - progress.get()) }],
-  }));
   return (
-    <Animated.View
-      style={[layout.row, styles.row, nick === ownNick && styles.ownRow, { minHeight }, slideStyle]}
-    >
+    <View style={[layout.row, styles.row, nick === ownNick && styles.ownRow, { minHeight }]}>
       <RankMedal rank={rank} score={score} />
       <View style={layout.fill}>
         <StageText variant="subheading">{nick}</StageText>
@@ -50,23 +41,45 @@ function StandingRow({ standing, rankGain, progress, questionCount, ownNick, isL
         </StageText>
       </View>
       {nick === ownNick && <Pill label={t('you')} />}
-      {isLive && latestPoints > 0 && (
+      {showsLatestPoints && latestPoints > 0 && (
         <StageText variant="caption" color="success" isCompact>{`+${latestPoints}`}</StageText>
       )}
       <StageText variant="heading" isCompact>
         {score}
       </StageText>
+    </View>
+  );
+}
+
+interface SlidingRowProps extends StandingRowProps {
+  rankGain: number;
+  progress: SharedValue<number>;
+}
+
+function SlidingRow({ rankGain, progress, ...rowProps }: SlidingRowProps) {
+  const startOffset = rankGain * (ROW_HEIGHT * useStage().scale + SPACING.sm);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: startOffset * (1 - progress.get()) }],
+  }));
+  return (
+    <Animated.View style={slideStyle}>
+      <StandingRow {...rowProps} showsLatestPoints />
     </Animated.View>
   );
 }
 
+interface LeaderboardProps extends Pick<StandingRowProps, 'questionCount' | 'ownNick'> {
+  standings: readonly Standing[];
+}
+
+/** Slides each row from where it stood before the latest question's points. */
 export function Leaderboard({ standings, ...rowProps }: LeaderboardProps) {
   const progress = useEntranceProgress(REORDER_MS);
-  const rankGains = rowProps.isLive ? listRankGains(standings) : [];
+  const rankGains = listRankGains(standings);
   return (
     <View style={layout.tightColumn}>
       {standings.map((standing, index) => (
-        <StandingRow
+        <SlidingRow
           key={standing.nick}
           {...rowProps}
           standing={standing}

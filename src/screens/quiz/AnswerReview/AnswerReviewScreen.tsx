@@ -15,6 +15,9 @@ import { useQuizTitle } from '../shared/useQuizTitle';
 
 type AnswerFilter = 'wrong' | 'all';
 
+/** One answer nearly fills a phone's screen. The window is in list heights. */
+const VIRTUALIZATION = { initialNumToRender: 2, maxToRenderPerBatch: 1, windowSize: 5 };
+
 function ReviewedAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');
   const question = questionCatalog.getById(item.questionId);
@@ -49,7 +52,7 @@ function AnswerList({ quiz, filter }: { quiz: Quiz; filter: AnswerFilter }) {
         data={quiz.items.filter(item => filter === 'all' || !item.answer?.isCorrect)}
         keyExtractor={item => item.questionId}
         renderItem={({ item }) => <ReviewedAnswer quiz={quiz} item={item} />}
-        initialNumToRender={3}
+        {...VIRTUALIZATION}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import {
   ACTIVITY_LEVEL_MIN_COUNTS,
@@ -40,37 +40,15 @@ function hasMonthLabel({ date, weekIndex, weekdayIndex }: CalendarDay): boolean 
   );
 }
 
-function Cell({
-  x,
-  y,
-  level,
-  isToday,
-}: {
-  x: number;
-  y: number;
-  level: number;
-  isToday?: boolean;
-}) {
-  const { colors } = useTheme();
-  const mark = LEVEL_MARKS[level - 1];
-  const getSquare = (size: number) => ({
-    x: x - size / 2,
-    y: y - size / 2,
-    width: size,
-    height: size,
-    rx: size / 4,
-  });
-  return (
-    <>
-      <Rect
-        {...getSquare(CELL_SIZE)}
-        fill={colors.track}
-        stroke={isToday ? colors.accent : 'none'}
-        strokeWidth={3}
-      />
-      {mark && <Rect {...getSquare(mark.size)} fill={colors.primary} opacity={mark.opacity} />}
-    </>
-  );
+/** Returns one path of rounded squares, each centred on one of `centers`. */
+function buildSquaresPath(centers: readonly { x: number; y: number }[], size: number): string {
+  const radius = size / 4;
+  const side = size / 2;
+  const arc = `a${radius} ${radius} 0 0 1`;
+  const outline =
+    `h${side}${arc} ${radius} ${radius}v${side}${arc} ${-radius} ${radius}` +
+    `h${-side}${arc} ${-radius} ${-radius}v${-side}${arc} ${radius} ${-radius}z`;
+  return centers.map(({ x, y }) => `M${x - side / 2} ${y - size / 2}${outline}`).join('');
 }
 
 interface ActivityCalendarProps {
@@ -85,9 +63,11 @@ export function ActivityCalendar({ days, description }: ActivityCalendarProps) {
   const { language } = useLanguage();
   const legend = ACTIVITY_LEVEL_MIN_COUNTS.map((minCount, index) => ({
     x: GRID_LEFT + CELL_PITCH / 2 + index * LEGEND_PITCH,
+    y: LEGEND_Y,
     level: index + 1,
     text: `${minCount}+`,
   }));
+  const cells = [...legend, ...days.map(day => ({ ...getCellCenter(day), level: day.level }))];
   const monthLabels = days
     .filter(hasMonthLabel)
     .map(day => ({ x: getCellCenter(day).x, y: 8, text: formatDate(day.date, 'month', language) }));
@@ -98,7 +78,7 @@ export function ActivityCalendar({ days, description }: ActivityCalendarProps) {
       y: getCellCenter(day).y,
       text: formatDate(day.date, 'weekday', language),
     }));
-  const legendLabels = legend.map(({ x, text }) => ({ x: x + 24, y: LEGEND_Y, text }));
+  const legendLabels = legend.map(({ x, y, text }) => ({ x: x + 24, y, text }));
   return (
     <Diagram
       width={WIDTH}
@@ -111,16 +91,23 @@ export function ActivityCalendar({ days, description }: ActivityCalendarProps) {
         weight: 'regular',
       }))}
     >
-      {days.map((day, index) => (
-        <Cell
-          key={day.date}
-          {...getCellCenter(day)}
-          level={day.level}
-          isToday={index === days.length - 1}
+      <Path d={buildSquaresPath(cells, CELL_SIZE)} fill={colors.track} />
+      <Path
+        d={buildSquaresPath(cells.slice(-1), CELL_SIZE)}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={3}
+      />
+      {LEVEL_MARKS.map(({ size, opacity }, index) => (
+        <Path
+          key={size}
+          d={buildSquaresPath(
+            cells.filter(({ level }) => level === index + 1),
+            size,
+          )}
+          fill={colors.primary}
+          opacity={opacity}
         />
-      ))}
-      {legend.map(({ x, level }) => (
-        <Cell key={level} x={x} y={LEGEND_Y} level={level} />
       ))}
     </Diagram>
   );

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { selectIsConnected, selectIsHost, selectOwnNick } from '../../../../store/challenge/challengeSelectors';
+import {
+  selectIsConnected,
+  selectIsHost,
+  selectOwnNick,
+} from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
 import { StageText } from '../../shared/StageText';
 import { ReconnectingLine } from '../ConnectionNotice';

@@ -29,12 +29,7 @@ export function RoundStage({ lobby, round }: RoundProps) {
         leaderboard={
           outcome &&
           isLeaderboardShown && (
-            <Leaderboard
-              standings={outcome.players}
-              questionCount={index + 1}
-              ownNick={ownNick}
-              isLive
-            />
+            <Leaderboard standings={outcome.players} questionCount={index + 1} ownNick={ownNick} />
           )
         }
         onToggleLeaderboard={() => setIsLeaderboardShown(!isLeaderboardShown)}

@@ -1,9 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
-import { Section } from '../../../../components/common/Section';
 import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../../components/frame/pane';
 import type { ScreenHeaderProps } from '../../../../components/frame/ScreenHeader';
@@ -15,27 +14,29 @@ import {
 import {
   findTopicToReteach,
   listTopicScores,
+  markAnswers,
   type ClassReport,
   type TopicScore,
 } from '../../../../domain/challenge/classReport';
 import { useSheetItem } from '../../../../hooks/useSheetItem';
 import { useSourceLink } from '../../../shared/QuestionExplanation';
-import { Leaderboard } from '../Leaderboard';
 import { ShareRow } from '../ShareRow';
-import { AnswerList } from './AnswerList';
-import { MissedQuestions } from './MissedQuestions';
+import { AnswerCard } from './AnswerCard';
 import { Podium } from './Podium';
+import { ReportList, type ReportRow } from './ReportList';
+import { listMissedQuestionRows, listStandingRows } from './reportRows';
 import { ReteachCard } from './ReteachCard';
-import { TopicTable } from './TopicTable';
 import { useShareReport } from './useShareReport';
+import { useTopicTableRows } from './useTopicTableRows';
 
 const PODIUM_HEIGHT = 112;
+const INITIAL_ROW_COUNT = 11;
 
 interface ClassReportViewProps extends Pick<ScreenHeaderProps, 'actions' | 'backButton'> {
   report: ClassReport;
   onClose(): void;
   /** Shown below the table. */
-  children?: ReactNode;
+  children?: ReactElement;
 }
 
 /** Opens the source of the most missed question in `weakestScore`, or else closes the report. */
@@ -67,6 +68,30 @@ export function ClassReportView({
   const openSheet = useSheetItem<AnswerSheet>();
   const scores = useMemo(() => listTopicScores(results), [results]);
   const weakestScore = findTopicToReteach(scores);
+  const tableRows = useTopicTableRows({
+    sheets: answerSheets,
+    scores,
+    weakestScore,
+    onOpenSheet: openSheet.open,
+  });
+  const topicRows: ReportRow[] = [
+    { key: 'reteach', element: <ReteachCard results={results} score={weakestScore} /> },
+    ...tableRows,
+    {
+      key: 'hint',
+      element: (
+        <AppText variant="caption" color="muted">
+          {t('tableHint')}
+        </AppText>
+      ),
+    },
+  ];
+  const rows = [
+    ...(scores.length > 0 ? topicRows : []),
+    ...(children ? [{ key: 'children', element: children }] : []),
+    ...listMissedQuestionRows(results, t),
+    ...listStandingRows(results, t),
+  ];
 
   return (
     <>
@@ -74,6 +99,7 @@ export function ClassReportView({
         {...headerProps}
         title={`${t('report')} · ${t('cadetCount', { count: players.length })}`}
         onBack={onClose}
+        isScrollable={false}
         restingFraction={1 - (headerInset + PODIUM_HEIGHT) / height}
         renderPicture={area => <Podium area={area} standings={players} />}
         footer={
@@ -82,32 +108,17 @@ export function ClassReportView({
           </ShareRow>
         }
       >
-        {scores.length > 0 && (
-          <>
-            <ReteachCard results={results} score={weakestScore} />
-            <TopicTable
-              sheets={answerSheets}
-              scores={scores}
-              weakestScore={weakestScore}
-              onOpenSheet={openSheet.open}
-            />
-            <AppText variant="caption" color="muted">
-              {t('tableHint')}
-            </AppText>
-          </>
-        )}
-        {children}
-        <MissedQuestions results={results} />
-        <Section title={t('leaderboard')}>
-          <Leaderboard standings={players} questionCount={questions.length} />
-        </Section>
+        <ReportList rows={rows} initialRowCount={INITIAL_ROW_COUNT} />
       </InstrumentScreen>
       <BottomSheet
         isVisible={openSheet.isVisible}
         title={openSheet.item?.nick ?? ''}
         onClose={openSheet.close}
       >
-        {openSheet.item && <AnswerList questions={questions} sheet={openSheet.item} />}
+        {openSheet.item &&
+          markAnswers(questions, openSheet.item).map((answer, index) => (
+            <AnswerCard key={index} answer={answer} position={index + 1} />
+          ))}
       </BottomSheet>
     </>
   );

@@ -1,10 +1,7 @@
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
-import { Notice } from '../../../../components/common/Notice';
 import { ProgressBar } from '../../../../components/common/ProgressBar';
-import { Section } from '../../../../components/common/Section';
 import {
-  listMissedQuestions,
   type ChallengeResults,
   type QuestionResult,
 } from '../../../../domain/challenge/challengeResults';
@@ -16,10 +13,7 @@ import { CitationLink } from '../../../shared/CitationLink';
 import { StudyFigure } from '../../../shared/StudyFigure';
 import { AnswerLine } from '../AnswerLine';
 
-/** The CSV lists all of them. */
-const MAX_SHOWN_COUNT = 5;
-
-function MissedQuestionCard({
+export function MissedQuestionCard({
   results,
   question,
 }: {
@@ -51,18 +45,5 @@ function MissedQuestionCard({
       <AnswerLine text={getText(question, 'answer')} />
       <CitationLink citation={citation} />
     </Card>
-  );
-}
-
-export function MissedQuestions({ results }: { results: ChallengeResults }) {
-  const { t } = useTranslation('challenge');
-  const missedQuestions = listMissedQuestions(results.questions).slice(0, MAX_SHOWN_COUNT);
-  if (missedQuestions.length === 0) return <Notice tone="success" title={t('noneMissed')} />;
-  return (
-    <Section title={t('mostMissed')}>
-      {missedQuestions.map(question => (
-        <MissedQuestionCard key={question.questionId} results={results} question={question} />
-      ))}
-    </Section>
   );
 }

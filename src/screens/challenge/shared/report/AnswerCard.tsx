@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Pill } from '../../../../components/common/Pill';
-import type { AnswerSheet, QuestionResult } from '../../../../domain/challenge/challengeResults';
-import { markAnswers } from '../../../../domain/challenge/classReport';
+import type { MarkedAnswer } from '../../../../domain/challenge/classReport';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -18,20 +17,23 @@ const MARK_TONES = {
   absent: 'neutral',
 } as const;
 
-interface AnswerListProps {
-  questions: readonly QuestionResult[];
-  sheet: AnswerSheet;
+interface AnswerCardProps {
+  answer: MarkedAnswer;
+  position: number;
 }
 
-/** Every answer of one player. A missed question also shows its figure. */
-export function AnswerList({ questions, sheet }: AnswerListProps) {
+/** One answer of a player. A missed question also shows its figure. */
+export function AnswerCard({
+  answer: { question, mark, chosenOption },
+  position,
+}: AnswerCardProps) {
   const { t } = useTranslation('challenge');
   const { language, getText } = useLanguage();
-  return markAnswers(questions, sheet).map(({ question, mark, chosenOption }, index) => (
-    <Card key={question.questionId} style={layout.tightColumn}>
+  return (
+    <Card style={layout.tightColumn}>
       <View style={layout.tightRow}>
         <AppText variant="label" color="muted" style={layout.fill}>
-          {`${t('questionNumber', { position: index + 1 })} · ${localizeCitation(question.citation, language)}`}
+          {`${t('questionNumber', { position })} · ${localizeCitation(question.citation, language)}`}
         </AppText>
         <Pill label={t(`mark.${mark}`)} tone={MARK_TONES[mark]} />
       </View>
@@ -44,5 +46,5 @@ export function AnswerList({ questions, sheet }: AnswerListProps) {
       )}
       <AnswerLine text={getText(question, 'answer')} />
     </Card>
-  ));
+  );
 }
