@@ -111,7 +111,7 @@ test('a retry after a timeout reuses its playerId', async () => {
 
 test.each([
   ['You were removed', { type: 'error', errorCode: 'removed' }],
-  ['The server restarted', { type: 'error', errorCode: 'server_restarted' }],
+  ['The challenge was cut off', { type: 'error', errorCode: 'server_restarted' }],
   ['The host left', { type: 'end', reason: 'host_left', players: [], questions: [] }],
   ['The host lost connection', { ...LOBBY_EVENT, isHostConnected: false }],
 ])('a player in the lobby is told "%s"', async (expectedText, event) => {
