@@ -20,6 +20,8 @@ test('settings', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'About Rubban');
   await captureScreen(page, 'settings-about');
+  await page.getByText('Collision rules').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-about-online');
   await pressButton(page, 'Open-source software');
   await captureScreen(page, 'settings-licences');
 });

@@ -32,3 +32,11 @@ test('own station', async ({ page }) => {
   await pressButton(page, 'Save the station');
   await captureScreen(page, 'vhf-own-station');
 });
+
+test('Mayday cards', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Mayday cards');
+  await page.getByRole('radio', { name: 'Pan-Pan' }).click();
+  await captureScreen(page, 'radio-cards');
+});

@@ -12,6 +12,7 @@ const lockfileSchema = z.object({
     z.string(),
     z.object({
       license: z.string().default(''),
+      dependencies: z.record(z.string(), z.string()).default({}),
       dev: z.boolean().optional(),
       optional: z.boolean().optional(),
       devOptional: z.boolean().optional(),
@@ -30,7 +31,7 @@ function readLicenceText(directory: string): string | null {
   return fileName ? readFileSync(path.join(directory, fileName), 'utf8') : null;
 }
 
-/** Lists each production dependency once, direct or transitive. */
+/** Lists each production dependency once: the direct ones, then the transitive ones. */
 function listPackageLicences(): LicenceFile[] {
   const licencesByName = new Map<string, LicenceFile>();
   const { packages } = readJsonFile('package-lock.json', lockfileSchema);
@@ -39,7 +40,12 @@ function listPackageLicences(): LicenceFile[] {
     const name = directory.replace(/.*node_modules\//, '');
     licencesByName.set(name, { name, spdxId: license, text: readLicenceText(directory) });
   }
-  return [...licencesByName.values()].sort((left, right) => left.name.localeCompare(right.name));
+  const directNames = Object.keys(packages['']?.dependencies ?? {});
+  const getSortKey = ({ name }: LicenceFile) =>
+    `${directNames.includes(name) ? 0 : 1} ${name.replace('@', '')}`;
+  return [...licencesByName.values()].sort((left, right) =>
+    getSortKey(left).localeCompare(getSortKey(right)),
+  );
 }
 
 export function generateFiles(): void {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { NumberField } from '../../domain/forms/fields';
-import { useLanguage } from '../../i18n/useLanguage';
 import { ValidatedField, type FieldProps } from './ValidatedField';
 
 /** The numeric keypads of iOS have no minus sign. */
@@ -9,9 +8,8 @@ const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' :
 const NUMBER_PREFIX_PATTERN = /^[+−-]?[.,٫]?$/;
 
 /** A number field, whose keypad, unit and errors follow from `field`. */
-export function QuantityField({ style, ...fieldProps }: FieldProps<NumberField>) {
+export function QuantityField(fieldProps: FieldProps<NumberField>) {
   const { t } = useTranslation(['fields', 'units']);
-  const { isRtl } = useLanguage();
   const { field, value } = fieldProps;
   const { min = -Infinity, max = Infinity, isInteger, unit } = field;
   const result = field.parse(value);
@@ -27,7 +25,6 @@ export function QuantityField({ style, ...fieldProps }: FieldProps<NumberField>)
         return t(`quantity.${messageKey}`, { min, max });
       }}
       isIncomplete={(isBelowMin && min > 0) || NUMBER_PREFIX_PATTERN.test(value)}
-      style={[isRtl && { textAlign: 'right' }, style]}
       {...fieldProps}
     />
   );

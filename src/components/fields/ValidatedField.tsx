@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Field } from '../../domain/forms/fields';
 import type { ParseResult } from '../../domain/parseResult';
+import { useLanguage } from '../../i18n/useLanguage';
 import { TextField, type TextFieldProps } from '../common/TextField';
 
 /** `useForm`'s `getFieldProps` supplies all that this adds to `TextFieldProps`. */
@@ -27,8 +28,10 @@ export function ValidatedField<ErrorCode extends string>({
   isIncomplete = true,
   isSubmitted,
   error,
+  style,
   ...inputProps
 }: ValidatedFieldProps<ErrorCode>) {
+  const { isRtl } = useLanguage();
   const [phase, setPhase] = useState<'untouched' | 'editing' | 'edited'>('untouched');
   const result = field.parse(inputProps.value);
   const isErrorWithheld =
@@ -42,6 +45,7 @@ export function ValidatedField<ErrorCode extends string>({
       error={error ?? (result.ok || isErrorWithheld ? undefined : describeError(result.errorCode))}
       onFocus={() => setPhase('editing')}
       onBlur={() => setPhase('edited')}
+      style={[isRtl && { textAlign: 'right' }, style]}
       {...inputProps}
     />
   );

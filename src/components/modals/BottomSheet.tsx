@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1, paddingHorizontal: SPACING.md },
+  title: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.card },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Badge } from '../common/Badge';
 import { Icon, type IconName } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
@@ -8,7 +8,7 @@ import { BottomSheet } from './BottomSheet';
 interface ChoiceRowProps<Value> {
   icon: IconName;
   title: string;
-  options: readonly { value: Value; label: string; description?: string }[];
+  options: readonly { value: Value; label: string; description?: string; picture?: ReactNode }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
 }
@@ -39,6 +39,7 @@ export function ChoiceRow<Value extends string | number>({
                 key={option.value}
                 role="radio"
                 aria-checked={isSelected}
+                leading={option.picture}
                 title={option.label}
                 subtitle={option.description}
                 trailing={

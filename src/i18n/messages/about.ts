@@ -5,10 +5,22 @@ export const aboutMessages = defineMessages({
     title: 'About Rubban',
     subtitle: 'Privacy, credits and licences',
     version: 'Version {{version}}',
-    tagline: "Arabic for a ship's master. Free, for every cadet.",
+    tagline: 'Arabic for a ship’s master. Free, for every cadet.',
     'privacy.title': 'Privacy',
     'privacy.text':
-      'Rubban has no account, adverts, tracking or analytics. Your progress, bookmarks and passages stay on this phone. Online features contact only the Rubban server: a challenge sends your nickname and a random code made for that challenge, the instructor sends your question, which the server passes to the AI model that its operator chose, the weather, which the Tools tab also shows, sends positions rounded to 0.1°, and the radar sends whole 1° squares. The server does not log them. The host of a challenge keeps its nicknames and answers on their phone.',
+      'No account, adverts, tracking or analytics. Your progress, bookmarks and passages stay on this phone.',
+    'sent.title': 'What is sent online',
+    'sent.text': 'Online features contact only the Rubban server, which logs none of this.',
+    'sent.challenge.title': 'Group challenge',
+    'sent.challenge.text':
+      'Your nickname, your answers and a random code made for that challenge. The host keeps the nicknames and answers on their phone.',
+    'sent.instructor.title': 'Instructor',
+    'sent.instructor.text':
+      'Your question, which the server passes to the AI model that its operator chose.',
+    'sent.weather.title': 'Weather',
+    'sent.weather.text': 'Positions rounded to 0.1°, also when you open the Tools tab.',
+    'sent.radar.title': 'Radar',
+    'sent.radar.text': 'The whole 1° squares around you.',
     'content.title': 'The content is model-written',
     'content.text':
       'AI models wrote the study wording, explanations, questions, books and Arabic, and checked them against published references. No maritime authority or examiner has reviewed them. Where they differ from the official text or your instructor, those come first.',
@@ -48,7 +60,18 @@ export const aboutMessages = defineMessages({
     tagline: 'مجاني، لكل طالب بحري.',
     'privacy.title': 'الخصوصية',
     'privacy.text':
-      'ليس في ربّان حساب ولا إعلانات ولا تتبّع ولا تحليلات. يبقى تقدّمك ومحفوظاتك ورحلاتك على هذا الهاتف. لا تتصل الميزات التي تحتاج إلى الإنترنت إلا بخادم ربّان: يرسل التحدي اسمك المستعار ورمزًا عشوائيًا خاصًا به، ويرسل المدرّب سؤالك ليمرّره الخادم إلى نموذج الذكاء الاصطناعي الذي اختاره مشغّله، ويرسل الطقس، الذي يظهر أيضًا في تبويب الأدوات، مواقع مقرّبة إلى 0.1°، ويرسل الرادار مربعات كاملة ضلعها 1°. ولا يدوّن الخادم شيئًا منها في سجلاته. ويحتفظ مضيف التحدي بالأسماء المستعارة والإجابات على هاتفه.',
+      'لا حساب ولا إعلانات ولا تتبّع ولا تحليلات. يبقى تقدّمك ومحفوظاتك ورحلاتك على هذا الهاتف.',
+    'sent.title': 'ما يُرسل عبر الإنترنت',
+    'sent.text': 'لا يتصل التطبيق إلا بخادم ربّان، ولا يدوّن الخادم شيئًا من ذلك في سجلاته.',
+    'sent.challenge.title': 'التحدي الجماعي',
+    'sent.challenge.text':
+      'اسمك المستعار وإجاباتك ورمز عشوائي خاص بذلك التحدي. ويحتفظ المضيف بالأسماء المستعارة والإجابات على هاتفه.',
+    'sent.instructor.title': 'المدرّب',
+    'sent.instructor.text': 'سؤالك، ويمرّره الخادم إلى نموذج الذكاء الاصطناعي الذي اختاره مشغّله.',
+    'sent.weather.title': 'الطقس',
+    'sent.weather.text': 'مواقع مقرّبة إلى 0.1°، وتُرسل أيضًا عند فتح تبويب الأدوات.',
+    'sent.radar.title': 'الرادار',
+    'sent.radar.text': 'المربعات الكاملة المحيطة بك، وضلع كل منها 1°.',
     'content.title': 'المحتوى مكتوب بنموذج ذكاء اصطناعي',
     'content.text':
       'كتبت نماذج ذكاء اصطناعي الصياغة الدراسية والشروح والأسئلة والكتب والنص العربي، وراجعتها على مراجع منشورة. لم تراجعها أي سلطة بحرية ولا أي ممتحن. وعند الاختلاف يُقدَّم النص الرسمي وما يقوله مدرّسك.',

@@ -40,9 +40,9 @@ export const shellMessages = defineMessages({
     'readFailure.unreadable':
       "The phone's storage could not be read. The data is untouched. Keep Rubban open: it keeps trying, and saves your changes to that part once it opens.",
     'readFailure.erase': 'Erase that part',
-    'readFailure.eraseTitle': 'Erase the part that did not open?',
+    'readFailure.eraseTitle': 'Erase that part?',
     'readFailure.eraseMessage':
-      'It belongs to: {{data}}. Everything that you see in the app now is kept, and saving and backups work again. This cannot be undone.',
+      'Only the part of your {{data}} that did not open is erased. Everything that you see now is kept, and saving and backups work again. This cannot be undone.',
     'readFailure.eraseConfirm': 'Erase for good',
     'writeFailure.title': 'Your latest changes are not saved yet',
     'writeFailure.unwritable':
@@ -81,7 +81,7 @@ export const shellMessages = defineMessages({
     'dataKind.anchorWatch': 'مراقبة المخطاف',
     'dataKind.navigation': 'سجلات الموقع',
     'dataKind.cache': 'التوقعات المحفوظة',
-    'readFailure.title': 'تعذّر فتح بعض البيانات المحفوظة: {{data}}',
+    'readFailure.title': 'تعذّر فتح بعض بياناتك: {{data}}',
     'readFailure.corrupt':
       'هذا الجزء تالف. احتُفظ بنسخة منه على هذا الهاتف، وفُتح كل ما عداه كالمعتاد.',
     'readFailure.newer_version':

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
-import { Pill } from '../../components/common/Pill';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
@@ -12,6 +12,7 @@ import {
   type ReadFailure,
 } from '../../store/persistence/storageStatusSlice';
 import { layout } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
 
 interface ReadFailureNoticeProps {
   cause: ReadFailure['cause'];
@@ -32,17 +33,25 @@ export function ReadFailureNotice({ cause, failures }: ReadFailureNoticeProps) {
         title={t('readFailure.title', { data })}
         message={t(`readFailure.${cause}`)}
       >
-        <View style={layout.wrappedRow}>
-          <Pill label={t('common:dismiss')} onPress={() => dispatch(dismissReadFailures(cause))} />
+        <View style={[layout.wrappedRow, styles.actions]}>
           {isLockingFailure({ cause }) && (
-            <Pill label={t('readFailure.erase')} onPress={() => setIsConfirming(true)} />
+            <Button
+              variant="text"
+              label={t('readFailure.erase')}
+              onPress={() => setIsConfirming(true)}
+            />
           )}
+          <Button
+            variant="text"
+            label={t('common:dismiss')}
+            onPress={() => dispatch(dismissReadFailures(cause))}
+          />
         </View>
       </Notice>
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive
-        icon="restart"
+        icon="trash-can-outline"
         title={t('readFailure.eraseTitle')}
         message={t('readFailure.eraseMessage', { data })}
         confirmLabel={t('readFailure.eraseConfirm')}
@@ -55,3 +64,8 @@ export function ReadFailureNotice({ cause, failures }: ReadFailureNoticeProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A text button has its own padding.
+  actions: { justifyContent: 'flex-end', gap: 0, margin: -SPACING.md },
+});

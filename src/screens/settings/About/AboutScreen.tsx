@@ -13,11 +13,19 @@ import { AppLogo } from '../../../components/diagrams/AppLogo';
 import { APP_VERSION } from '../../../config/appVersion';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { layout } from '../../../styles/layout';
+import { ReadoutPanel } from '../../shared/ReadoutPanel';
 
 const STATEMENTS = [
   { id: 'privacy', icon: 'shield-lock-outline' },
   { id: 'content', icon: 'robot-outline' },
   { id: 'purpose', icon: 'compass-outline' },
+] as const;
+
+const ONLINE_FEATURES = [
+  { id: 'challenge', icon: 'account-group-outline' },
+  { id: 'instructor', icon: 'chat-question-outline' },
+  { id: 'weather', icon: 'weather-windy' },
+  { id: 'radar', icon: 'radar' },
 ] as const;
 
 const CREDIT_IDS = ['rules', 'arabic', 'signals', 'celestial', 'vhf', 'map', 'design'] as const;
@@ -27,14 +35,23 @@ export function AboutScreen() {
   const { t } = useTranslation(['about', 'common', 'tideSources']);
   const navigation = useAppNavigation();
   return (
-    <Screen title={t('title')} subtitle={t('version', { version: APP_VERSION })}>
-      <View style={layout.row}>
-        <AppLogo size={72} />
-        <View style={layout.fill}>
-          <AppText variant="title">{t('common:appName')}</AppText>
-          <AppText color="muted">{t('tagline')}</AppText>
+    <Screen title={t('title')}>
+      <ReadoutPanel>
+        <View style={layout.centered}>
+          <AppLogo size={88} />
         </View>
-      </View>
+        <View>
+          <AppText variant="title" isCentered>
+            {t('common:appName')}
+          </AppText>
+          <AppText variant="label" weight="regular" isCentered>
+            {t('tagline')}
+          </AppText>
+          <AppText variant="caption" color="muted" isCentered>
+            {t('version', { version: APP_VERSION })}
+          </AppText>
+        </View>
+      </ReadoutPanel>
       {STATEMENTS.map(({ id, icon }) => (
         <Card key={id} style={layout.tightColumn}>
           <View style={layout.tightRow}>
@@ -43,9 +60,26 @@ export function AboutScreen() {
               {t(`${id}.title`)}
             </AppText>
           </View>
-          <AppText>{t(`${id}.text`)}</AppText>
+          <AppText variant="label" weight="regular">
+            {t(`${id}.text`)}
+          </AppText>
         </Card>
       ))}
+      <Section title={t('sent.title')}>
+        <ListGroup>
+          {ONLINE_FEATURES.map(({ id, icon }) => (
+            <ListRow
+              key={id}
+              leading={<Badge icon={icon} />}
+              title={t(`sent.${id}.title`)}
+              subtitle={t(`sent.${id}.text`)}
+            />
+          ))}
+        </ListGroup>
+        <AppText variant="caption" color="muted">
+          {t('sent.text')}
+        </AppText>
+      </Section>
       <Section title={t('credits')}>
         <ListGroup>
           {CREDIT_IDS.map(id => (

@@ -7,6 +7,7 @@ import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { TEXT_SCALES, THEME_PREFERENCES } from '../../../store/preferences/preferencesSchema';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
+import { ThemePreview } from './ThemePreview';
 
 export function AppearanceSection() {
   const { t } = useTranslation('settings');
@@ -29,6 +30,7 @@ export function AppearanceSection() {
             value,
             label: t(`theme.${value}`),
             description: t(`themeDescription.${value}`),
+            picture: <ThemePreview preference={value} />,
           }))}
           value={settings.theme}
           onChange={theme => dispatch(updatePreferences({ theme }))}

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { listChannelNumbers } from '../../../domain/vhf/vhfEntry';
+import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+
+const BADGE_SIZE = 44;
 
 interface ChannelBadgesProps {
   channel: string;
@@ -24,7 +27,7 @@ export function ChannelBadges({ channel, isLarge }: ChannelBadgesProps) {
           role="img"
           accessible
           aria-label={t('channel', { number })}
-          style={styles.badge}
+          style={[layout.centered, styles.badge]}
         >
           <AppText
             variant={isLarge ? 'display' : 'heading'}
@@ -43,10 +46,13 @@ export function ChannelBadges({ channel, isLarge }: ChannelBadgesProps) {
 const useStyles = createThemedStyles(colors => ({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   centered: { justifyContent: 'center' },
-  trailing: { maxWidth: '46%', justifyContent: 'flex-end' },
+  // Two badges to a row, also at 125% text.
+  trailing: { maxWidth: 2.5 * BADGE_SIZE, justifyContent: 'flex-end' },
   badge: {
+    minWidth: BADGE_SIZE,
+    minHeight: 40,
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
     backgroundColor: colors.slate,
   },

@@ -29,7 +29,7 @@ function SourceDetails({
         <ReadingRow label={t('source')} value={source.name} />
         <ReadingRow label={t('evidence')} value={t(`evidence.${source.evidence}`)} />
         {source.original !== null && <ReadingRow label={t('original')} value={source.original} />}
-        <ReadingRow label={t('date')} value={String(source.year ?? t('undated'))} />
+        <ReadingRow label={t('date')} value={String(source.year ?? t('noDate'))} />
       </ListGroup>
       {hasLinkFailed && (
         <Notice tone="warning" title={t('openSourceFailed')} message={source.url} />

@@ -57,7 +57,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
   );
   const hasOwnFilter = filter === 'own' || allStations.some(station => station.ownStation);
   const filters: StationFilter[] = hasOwnFilter
-    ? ['all', 'own', ...VHF_REGIONS]
+    ? ['all', ...VHF_REGIONS, 'own']
     : ['all', ...VHF_REGIONS];
 
   function openStation(station: Station) {
@@ -101,7 +101,11 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState icon="radio-handheld" title={t('noMatches')} message={t('noMatchesHint')}>
+          <EmptyState
+            icon="radio-handheld"
+            title={t('noMatches')}
+            message={t(filter === 'all' ? 'noMatchesHint' : 'noMatchesInRegion')}
+          >
             {filter === 'all' ? (
               <Button
                 icon="plus"

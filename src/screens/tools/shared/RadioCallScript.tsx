@@ -25,9 +25,10 @@ export const CALL_TONES: Record<RadioCall['id'], Tone> = {
 };
 
 function SpokenPhrase({ parts }: { parts: PhrasePart[] }) {
+  const { isRtl } = useLanguage();
   return (
     <LanguageScope language="en">
-      <AppText variant="subheading" weight="bold">
+      <AppText variant="subheading" weight="bold" style={isRtl && { textAlign: 'right' }}>
         {parts.map(({ text, kind }, index) =>
           kind === 'fixed' ? (
             text
