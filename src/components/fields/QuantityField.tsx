@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { NumberField } from '../../domain/forms/fields';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ValidatedField, type FieldProps } from './ValidatedField';
 
 /** The numeric keypads of iOS have no minus sign. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -18,12 +18,16 @@ interface AppModalProps {
   children: ReactNode;
 }
 
-/** The scrim, animation and direction that sheets and dialogs share. */
+/** The scrim, animation and direction that sheets and dialogs share. It mounts when first opened. */
 export function AppModal({ isVisible, placement, onClose, style, children }: AppModalProps) {
   const { colors } = useTheme();
   const { language } = useLanguage();
   const frame = useSafeAreaFrame();
   const isSliding = !useIsMotionReduced() && placement === 'bottom';
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
+
   return (
     <Modal
       isVisible={isVisible}

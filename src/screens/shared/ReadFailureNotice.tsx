@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   dismissReadFailures,
   isLockingFailure,

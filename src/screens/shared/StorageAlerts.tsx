@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../components/common/Notice';
@@ -7,6 +6,7 @@ import { ScreenOffsetContext } from '../../components/frame/KeyboardAvoidingScre
 import { getSidePadding } from '../../components/frame/pane';
 import { groupItems } from '../../domain/arrays';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -17,7 +17,8 @@ export function StorageAlerts({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { t } = useTranslation('shell');
   const insets = useSafeAreaInsets();
-  const { readFailures, writeFailure } = useAppSelector(state => state.storageStatus);
+  const readFailures = useAppSelector(state => state.storageStatus.readFailures);
+  const writeFailure = useAppSelector(state => state.storageStatus.writeFailure);
   const [alertsHeight, setAlertsHeight] = useState(0);
   const shownFailures = readFailures.filter(failure => !failure.isDismissed);
   const hasAlerts = writeFailure !== null || shownFailures.length > 0;

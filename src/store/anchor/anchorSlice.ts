@@ -139,6 +139,6 @@ export const anchorFormat: StorageFormat = {
   dataKind: 'anchorWatch',
   layout: 'single',
   version: 2,
-  schema: anchorSchema,
+  getSchema: () => anchorSchema,
   migrations: { 1: migrateVersion1 },
 };

@@ -2,11 +2,8 @@ import { getLocalDate } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
 import { readEntries } from '../persistence/readEntries';
 import { countUtf8Bytes } from '../persistence/storageFormat';
-import {
-  isLockingFailure,
-  selectFailedKeys,
-  showLockingFailures,
-} from '../persistence/storageStatusSlice';
+import { selectLockedKeys, showLockingFailures } from '../persistence/storageStatusSlice';
+import { waitForDeferredKeys } from '../persistence/waitForDeferredKeys';
 import { formatBackup } from './backupFile';
 import { BACKUP_FORMATS, isBackupKey } from './backupFormats';
 import { setBackupStatus, type BackupStatus } from './backupStatusSlice';
@@ -14,9 +11,10 @@ import { MAX_BACKUP_BYTES } from './pickBackup';
 
 function shareBackup(): AppThunk<Promise<BackupStatus>> {
   return async (dispatch, getState, { files }) => {
+    await dispatch(waitForDeferredKeys());
     const { entries, isComplete } = await dispatch(readEntries(BACKUP_FORMATS));
     // A locked legacy key belongs to no slice of `BACKUP_FORMATS`, yet a restore would remove it.
-    const hasLockedKey = selectFailedKeys(getState(), isLockingFailure).some(isBackupKey);
+    const hasLockedKey = selectLockedKeys(getState()).some(isBackupKey);
     if (!isComplete || hasLockedKey) {
       dispatch(showLockingFailures());
       return 'export_incomplete';

@@ -61,6 +61,6 @@ export const readingProgressFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 2,
-  schema: z.record(z.string(), chapterProgressSchema),
+  getSchema: () => z.record(z.string(), chapterProgressSchema),
   migrations: { 1: migrateReadingProgressV1 },
 };

@@ -22,6 +22,7 @@ export const classReportsFormat: StorageFormat = {
   sliceName: classReportsSlice.name,
   dataKind: 'classes',
   layout: 'sharded',
+  startUpShardCount: 0,
   version: 1,
-  schema: classReportSchema,
+  getSchema: () => classReportSchema,
 };

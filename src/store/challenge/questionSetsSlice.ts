@@ -9,14 +9,16 @@ import {
 import type { StorageFormat } from '../persistence/storageFormat';
 import { saveClassReport } from './classReportsSlice';
 
-const questionSetsSchema = z.object({
-  /** The set being prepared. Null until the host first changes it. */
-  draft: questionSetSchema.nullable(),
-  /** Newest first, with unique names. */
-  savedSets: z.array(savedQuestionSetSchema),
-});
+function createStateSchema() {
+  return z.object({
+    /** The set being prepared. Null until the host first changes it. */
+    draft: questionSetSchema.nullable(),
+    /** Newest first, with unique names. */
+    savedSets: z.array(savedQuestionSetSchema),
+  });
+}
 
-const initialState: z.infer<typeof questionSetsSchema> = { draft: null, savedSets: [] };
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = { draft: null, savedSets: [] };
 
 export const questionSetsSlice = createSlice({
   name: 'questionSets',
@@ -49,5 +51,5 @@ export const questionSetsFormat: StorageFormat = {
   dataKind: 'classes',
   layout: 'single',
   version: 1,
-  schema: questionSetsSchema,
+  getSchema: createStateSchema,
 };

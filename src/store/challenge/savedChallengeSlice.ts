@@ -26,17 +26,19 @@ const pendingAnswerSchema = z.object({
   choice: z.int(),
 });
 
-const savedChallengeSchema = z.object({
-  lastNick: z.string(),
-  membership: membershipSchema.nullable(),
-  results: challengeResultsSchema.nullable(),
-  /** An answer that the server has not acknowledged. */
-  pendingAnswer: pendingAnswerSchema.nullable(),
-  /** A challenge that the user has left, until the server acknowledges it. */
-  withdrawal: membershipSchema.nullable(),
-});
+function createStateSchema() {
+  return z.object({
+    lastNick: z.string(),
+    membership: membershipSchema.nullable(),
+    results: challengeResultsSchema.nullable(),
+    /** An answer that the server has not acknowledged. */
+    pendingAnswer: pendingAnswerSchema.nullable(),
+    /** A challenge that the user has left, until the server acknowledges it. */
+    withdrawal: membershipSchema.nullable(),
+  });
+}
 
-const initialState: z.infer<typeof savedChallengeSchema> = {
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
   lastNick: '',
   membership: null,
   results: null,
@@ -91,6 +93,6 @@ export const savedChallengeFormat: StorageFormat = {
   dataKind: 'settings',
   layout: 'single',
   version: 2,
-  schema: savedChallengeSchema,
+  getSchema: createStateSchema,
   migrations: { 1: data => ({ ...(data as object), pendingAnswer: null, withdrawal: null }) },
 };

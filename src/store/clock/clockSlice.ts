@@ -31,5 +31,5 @@ export const clockFormat: StorageFormat = {
   dataKind: 'cache',
   layout: 'single',
   version: 1,
-  schema: clockSchema,
+  getSchema: () => clockSchema,
 };

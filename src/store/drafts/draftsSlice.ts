@@ -38,5 +38,5 @@ export const draftsFormat: StorageFormat = {
   dataKind: 'drafts',
   layout: 'sharded',
   version: 1,
-  schema: z.record(z.string(), z.string()),
+  getSchema: () => z.record(z.string(), z.string()),
 };

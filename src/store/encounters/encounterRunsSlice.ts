@@ -28,5 +28,5 @@ export const encounterRunsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  schema: savedRunSchema,
+  getSchema: () => savedRunSchema,
 };

@@ -43,5 +43,5 @@ export const feedCacheFormat: StorageFormat = {
   layout: 'archive',
   version: 1,
   // `readCacheShard` validates the payloads against their feed's schema.
-  schema: createCacheShardSchema(z.unknown()),
+  getSchema: () => createCacheShardSchema(z.unknown()),
 };

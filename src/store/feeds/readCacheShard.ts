@@ -28,7 +28,7 @@ export function readCacheShard<Payload>(
       const key = buildShardKey(feedCacheFormat.sliceName, shardId);
       const readResult = await retryRead(services, () => services.storage.getItem(key));
       if (!readResult.ok || !readResult.value) return [];
-      const format = { ...feedCacheFormat, schema: createCacheShardSchema(payloadSchema) };
+      const format = { ...feedCacheFormat, getSchema: () => createCacheShardSchema(payloadSchema) };
       const result = decodeStoredValue(format, readResult.value);
       if (result.ok) return result.value;
       services.logger.logError('feeds.decodeCache', result.cause ?? { code: result.errorCode });

@@ -27,5 +27,5 @@ export const recallSchedulesFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  schema: z.record(z.string(), cardScheduleSchema),
+  getSchema: () => z.record(z.string(), cardScheduleSchema),
 };

@@ -38,5 +38,5 @@ export const manOverboardFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  schema: manOverboardSchema,
+  getSchema: () => manOverboardSchema,
 };

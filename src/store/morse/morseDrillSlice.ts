@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { morseDrillSchema, type MorseDrill } from '../../domain/morse/morseDrill';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-const stateSchema = z.object({ drill: morseDrillSchema.nullable() });
+function createStateSchema() {
+  return z.object({ drill: morseDrillSchema.nullable() });
+}
 
-const initialState: z.infer<typeof stateSchema> = { drill: null };
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = { drill: null };
 
 /** The receiving drill, from its start until its result is dismissed. */
 export const morseDrillSlice = createSlice({
@@ -25,5 +27,5 @@ export const morseDrillFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 1,
-  schema: stateSchema,
+  getSchema: createStateSchema,
 };

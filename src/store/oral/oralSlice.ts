@@ -13,20 +13,26 @@ import type { StorageFormat } from '../persistence/storageFormat';
 /** For each kind of session, so that practice never displaces a mock oral's report. */
 export const MAX_REPORT_COUNT = 15;
 
-const oralSchema = z.object({
-  sessions: z
-    .object({
-      mock: oralSessionSchema.nullable(),
-      practice: oralSessionSchema.nullable(),
-    })
-    .default({ mock: null, practice: null }),
-  /** The key points that were not made when they were last asked. */
-  missedPointIds: z.array(z.string()).default([]),
-  /** Latest first. */
-  reports: z.array(oralReportSchema).default([]),
-});
+function createStateSchema() {
+  return z.object({
+    sessions: z
+      .object({
+        mock: oralSessionSchema.nullable(),
+        practice: oralSessionSchema.nullable(),
+      })
+      .default({ mock: null, practice: null }),
+    /** The key points that were not made when they were last asked. */
+    missedPointIds: z.array(z.string()).default([]),
+    /** Latest first. */
+    reports: z.array(oralReportSchema).default([]),
+  });
+}
 
-const initialState = oralSchema.parse({});
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
+  sessions: { mock: null, practice: null },
+  missedPointIds: [],
+  reports: [],
+};
 
 export const oralSlice = createSlice({
   name: 'oral',
@@ -73,5 +79,5 @@ export const oralFormat: StorageFormat = {
   layout: 'single',
   version: 2,
   migrations: { 1: addSessionReports },
-  schema: oralSchema,
+  getSchema: createStateSchema,
 };

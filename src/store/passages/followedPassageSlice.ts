@@ -49,5 +49,5 @@ export const followedPassageFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  schema: followedPassageSchema,
+  getSchema: () => followedPassageSchema,
 };

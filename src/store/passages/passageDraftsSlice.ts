@@ -41,7 +41,7 @@ export const passageDraftsFormat: StorageFormat = {
   dataKind: 'passages',
   layout: 'sharded',
   version: 2,
-  schema: passageDraftSchema,
+  getSchema: () => passageDraftSchema,
   // Version 2 only adds the optional fields of `WaypointOptions`.
   migrations: { 1: data => data },
 };

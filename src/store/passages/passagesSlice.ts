@@ -22,8 +22,9 @@ export const passagesFormat: StorageFormat = {
   sliceName: passagesSlice.name,
   dataKind: 'passages',
   layout: 'sharded',
+  startUpShardCount: 5,
   version: 2,
-  schema: passageSchema,
+  getSchema: () => passageSchema,
   // Version 2 only adds the optional fields of `WaypointOptions`.
   migrations: { 1: data => data },
 };

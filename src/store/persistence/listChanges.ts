@@ -21,10 +21,12 @@ export function listChanges(
   previousState: Values,
   nextState: Values,
 ): StorageEntry[] {
-  return formats.flatMap(format => {
+  const changedFormats = formats.filter(
+    ({ sliceName }) => nextState[sliceName] !== previousState[sliceName],
+  );
+  return changedFormats.flatMap(format => {
     const previous = previousState[format.sliceName];
     const next = nextState[format.sliceName];
-    if (next === previous) return [];
     if (format.layout === 'single') return { key: format.sliceName, format, data: next };
     return listChangedShards(format, previous as Values, next as Values);
   });

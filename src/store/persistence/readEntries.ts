@@ -7,12 +7,7 @@ import {
   type StorageEntry,
   type StorageFormat,
 } from './storageFormat';
-import {
-  addReadFailure,
-  isLockingFailure,
-  removeReadFailures,
-  selectFailedKeys,
-} from './storageStatusSlice';
+import { addReadFailure, removeReadFailures, selectLockedKeys } from './storageStatusSlice';
 
 /**
  * Returns the store's entries of `formats`, including changes that failed to save. It reads archived
@@ -24,7 +19,7 @@ export function readEntries(
   return async (dispatch, getState, services) => {
     const stateEntries = listStateEntries(formats, getState());
     const archivedKeys = stateEntries.filter(isUnloadedShard).map(entry => entry.key);
-    const lockedKeys = selectFailedKeys(getState(), isLockingFailure);
+    const lockedKeys = selectLockedKeys(getState());
     let isComplete = lockedKeys.every(
       key => !findKeyFormat(formats, key) || archivedKeys.includes(key),
     );

@@ -7,7 +7,7 @@ import { rebuildProgress } from '../progress/rebuildProgress';
 import { resetProgress, rootReducer, type RootState } from '../rootReducer';
 import { READABLE_FORMATS } from '../storageFormats';
 import type { StateWriter } from './createStateWriter';
-import { loadStoredState } from './loadStoredState';
+import { loadDeferredState, loadStoredState, type StoredState } from './loadStoredState';
 import {
   assembleSlices,
   findKeyFormat,
@@ -29,12 +29,12 @@ function selectUnreadableKeys(state: RootState): string[] {
 
 /** Returns the slices of `state` to which `keys` belong, by name. */
 function pickSlices(state: RootState, keys: string[]): Record<string, unknown> {
-  const sliceNames = keys.map(key => parseStorageKey(key).sliceName);
-  return Object.fromEntries(Object.entries(state).filter(([name]) => sliceNames.includes(name)));
+  const sliceNames = new Set(keys.map(key => parseStorageKey(key).sliceName));
+  return Object.fromEntries(Object.entries(state).filter(([name]) => sliceNames.has(name)));
 }
 
-function affectsUnreadableSlice(action: UnknownAction, state: RootState, previousState: RootState) {
-  const keys = selectUnreadableKeys(state);
+function affectsUnloadedSlice(action: UnknownAction, state: RootState, previousState: RootState) {
+  const keys = [...state.storageStatus.deferredKeys, ...selectUnreadableKeys(state)];
   if (keys.length === 0 || applyLoadResult.match(action)) return false;
   const previousSlices = pickSlices(previousState, keys);
   return (
@@ -44,10 +44,11 @@ function affectsUnreadableSlice(action: UnknownAction, state: RootState, previou
 }
 
 /**
- * Loads every stored value into `store`, and resolves after the first pass. An unreadable value is
- * retried until it loads, and the actions dispatched in the meantime are then replayed on it.
+ * Loads every stored value into `store`, and resolves after the first pass. Deferred values follow at
+ * once, and an unreadable value is retried until it loads. The actions dispatched in the meantime are
+ * replayed on both.
  */
-export function startLoading(
+export async function startLoading(
   store: AppStore,
   services: StorageServices,
   writer: StateWriter,
@@ -67,12 +68,12 @@ export function startLoading(
     for (const entry of entries) writer.queue.enqueueChange({ ...entry, data: undefined });
   }
 
-  async function loadKeys(requestedKeys: string[]): Promise<void> {
-    const { entries, readFailures } = await loadStoredState(
-      services,
-      READABLE_FORMATS,
-      requestedKeys,
-    );
+  function applyStoredState({
+    requestedKeys,
+    entries,
+    deferredKeys,
+    readFailures,
+  }: StoredState): void {
     loadedEntries.push(...entries.filter(entry => !isLegacyEntry(entry)));
     pendingLegacyEntries.push(...entries.filter(isLegacyEntry));
     const loadedState = { ...initialState, ...assembleSlices(loadedEntries) };
@@ -81,24 +82,48 @@ export function startLoading(
     );
     const slices = pickSlices(actionsToReplay.reduce(rootReducer, loadedState), settledKeys);
     const storedSlices = pickSlices(loadedState, settledKeys);
-    store.dispatch(applyLoadResult({ settledKeys, storedSlices, slices, readFailures }));
+    store.dispatch(
+      applyLoadResult({ settledKeys, storedSlices, slices, deferredKeys, readFailures }),
+    );
     if (pendingLegacyEntries.length > 0) migrateLegacySettings();
   }
 
-  async function runPass(selectKeys: (state: RootState) => string[]): Promise<void> {
-    const requestedKeys = selectKeys(store.getState());
-    await writer.queue.runExclusiveTask(() => loadKeys(selectKeys(store.getState())));
+  function scheduleRetry(): void {
+    const unreadableKeys = selectUnreadableKeys(store.getState());
+    if (unreadableKeys.length > 0) setTimeout(retryUnreadableKeys, READ_RETRY_DELAY_MS);
+  }
+
+  /** No write, restore or erasure runs between the start of `loadState` and its result. */
+  function runPass(loadState: () => Promise<StoredState>): Promise<void> {
+    return writer.queue.runExclusiveTask(async () => applyStoredState(await loadState()));
+  }
+
+  async function retryUnreadableKeys(): Promise<void> {
+    const requestedKeys = selectUnreadableKeys(store.getState());
+    await runPass(() =>
+      loadStoredState(services, READABLE_FORMATS, selectUnreadableKeys(store.getState())),
+    );
     const unreadableKeys = selectUnreadableKeys(store.getState());
     const hasSettledKeys = requestedKeys.some(key => !unreadableKeys.includes(key));
     if (hasSettledKeys) await store.dispatch(rebuildProgress());
-    if (unreadableKeys.length > 0) {
-      setTimeout(() => runPass(selectUnreadableKeys), READ_RETRY_DELAY_MS);
+    scheduleRetry();
+  }
+
+  async function loadDeferredKeys(): Promise<void> {
+    const { deferredKeys } = store.getState().storageStatus;
+    if (deferredKeys.length > 0) {
+      await runPass(() => loadDeferredState(services, READABLE_FORMATS, deferredKeys));
+      await store.dispatch(rebuildProgress());
     }
+    scheduleRetry();
   }
 
   store.startListening({
-    predicate: affectsUnreadableSlice,
+    predicate: affectsUnloadedSlice,
     effect: action => void actionsToReplay.push(action),
   });
-  return runPass(() => READABLE_FORMATS.map(format => format.sliceName));
+  const sliceNames = READABLE_FORMATS.map(format => format.sliceName);
+  await runPass(() => loadStoredState(services, READABLE_FORMATS, sliceNames, { isStartUp: true }));
+  await store.dispatch(rebuildProgress());
+  void loadDeferredKeys();
 }

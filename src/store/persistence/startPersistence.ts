@@ -7,7 +7,7 @@ import { startLoading } from './startLoading';
 import type { StorageServices } from './storageFormat';
 import { requestErasure, selectFailedKeys } from './storageStatusSlice';
 
-/** Connects a new `store` to storage. Resolves once the stored state has loaded. */
+/** Connects a new `store` to storage. Resolves once all but the deferred values have loaded. */
 export function startPersistence(store: AppStore, services: StorageServices): Promise<void> {
   const { logger } = services;
   const writer = createStateWriter(store, services);

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { ParseResult } from '../../domain/parseResult';
 import type { Services } from '../../services/Services';
@@ -31,9 +32,17 @@ export interface StorageFormat {
    * - `archive`: like `sharded`, but stored entries are not read at start-up and load as null.
    */
   layout: 'single' | 'sharded' | 'archive';
+  /**
+   * For a sharded slice that grows without limit. Start-up waits only for this many shards, the last
+   * in the order of their keys. The others are deferred: they load while the first screen is shown.
+   */
+  startUpShardCount?: number;
   version: number;
-  /** Validates one stored value: the slice, or one entry of it. */
-  schema: z.ZodType;
+  /**
+   * Returns the schema of one stored value: the slice, or one entry of it. Schemas are costly to
+   * build, so this is called only if a value is stored, and only once.
+   */
+  getSchema(): z.ZodType;
   /** `migrations[n]` converts the data of version n to version n + 1. */
   migrations?: Record<number, (data: unknown) => unknown>;
 }
@@ -50,14 +59,16 @@ export type StorageServices = Pick<Services, 'storage' | 'logger'>;
 export type DecodeErrorCode = 'corrupt' | 'newer_version';
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
+const getFormatSchema = weakMapMemoize((format: StorageFormat) => format.getSchema());
 
 export function buildShardKey(sliceName: string, shardId: string): string {
   return `${sliceName}/${shardId}`;
 }
 
 export function parseStorageKey(key: string): { sliceName: string; shardId: string } {
-  const [sliceName = '', ...shardIdParts] = key.split('/');
-  return { sliceName, shardId: shardIdParts.join('/') };
+  const separatorIndex = key.indexOf('/');
+  if (separatorIndex < 0) return { sliceName: key, shardId: '' };
+  return { sliceName: key.slice(0, separatorIndex), shardId: key.slice(separatorIndex + 1) };
 }
 
 /** True if `keys` includes `key` or the name of its slice. */
@@ -143,9 +154,10 @@ export function decodeStoredValue(
     const envelope = envelopeSchema.parse(JSON.parse(text));
     if (envelope.version > format.version) return { ok: false, errorCode: 'newer_version' };
     const data = migrateData(format, envelope.version, envelope.data);
-    const result = format.schema.safeParse(data);
+    const schema = getFormatSchema(format);
+    const result = schema.safeParse(data);
     if (result.success) return { ok: true, value: result.data };
-    const validItems = format.schema.safeParse(omitInvalidItems(data, result.error)).data;
+    const validItems = schema.safeParse(omitInvalidItems(data, result.error)).data;
     return { ok: false, errorCode: 'corrupt', cause: result.error, validItems };
   } catch (error) {
     return { ok: false, errorCode: 'corrupt', cause: error };

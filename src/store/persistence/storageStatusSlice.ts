@@ -12,6 +12,8 @@ export interface ReadFailure {
 export type WriteFailure = 'unwritable' | 'too_large';
 
 interface StorageStatus {
+  /** The keys that start-up did not wait for, until they have been read. */
+  deferredKeys: string[];
   readFailures: ReadFailure[];
   writeFailure: WriteFailure | null;
 }
@@ -23,13 +25,14 @@ interface LoadResult {
   storedSlices: Record<string, unknown>;
   /** `storedSlices` with the changes made since start-up. */
   slices: Record<string, unknown>;
+  deferredKeys: string[];
   readFailures: ReadFailure[];
 }
 
 /** Asks persistence to erase the stored values of these locked keys, and to resume saving them. */
 export const requestErasure = createAction<string[]>('requestErasure');
 
-const initialState: StorageStatus = { readFailures: [], writeFailure: null };
+const initialState: StorageStatus = { deferredKeys: [], readFailures: [], writeFailure: null };
 
 function addNewFailure({ readFailures }: StorageStatus, failure: ReadFailure): void {
   const isKnown = readFailures.some(
@@ -44,7 +47,8 @@ export const storageStatusSlice = createSlice({
   reducers: {
     /** `rootReducer` applies the `slices`. */
     applyLoadResult(state, { payload }: PayloadAction<LoadResult>) {
-      const { settledKeys, readFailures } = payload;
+      const { settledKeys, deferredKeys, readFailures } = payload;
+      state.deferredKeys = deferredKeys;
       state.readFailures = state.readFailures.filter(({ key }) => !settledKeys.includes(key));
       for (const failure of readFailures) addNewFailure(state, failure);
     },
@@ -88,6 +92,11 @@ export function selectFailedKeys(
   return state.storageStatus.readFailures.filter(isSelected).map(({ key }) => key);
 }
 
+/** Selects the keys whose stored values are not in the store. */
+export function selectLockedKeys(state: { storageStatus: StorageStatus }): string[] {
+  return [...state.storageStatus.deferredKeys, ...selectFailedKeys(state, isLockingFailure)];
+}
+
 export function selectIsKeyLocked(state: { storageStatus: StorageStatus }, key: string): boolean {
-  return isKeyCovered(selectFailedKeys(state, isLockingFailure), key);
+  return isKeyCovered(selectLockedKeys(state), key);
 }

@@ -36,10 +36,11 @@ export const dailyPlanFormat: StorageFormat = {
   layout: 'single',
   version: 1,
   // An unusable plan is dropped, because it can be rebuilt.
-  schema: z.object({
-    plan: dailyPlanSchema
-      .refine(plan => plan.steps.every(hasKnownContent))
-      .nullable()
-      .catch(null),
-  }),
+  getSchema: () =>
+    z.object({
+      plan: dailyPlanSchema
+        .refine(plan => plan.steps.every(hasKnownContent))
+        .nullable()
+        .catch(null),
+    }),
 };

@@ -6,16 +6,18 @@ import type { StorageFormat } from '../persistence/storageFormat';
 
 export const PLOT_DRAFT_ID = 'plot';
 
-const plottingSchema = z.object({
-  problem: plottingProblemSchema.nullable(),
-  /** The answers that were graded. Before that, the initial texts of the form. */
-  answerTexts: z.record(z.string(), z.string()),
-  isGraded: z.boolean(),
-  /** False for an exercise that was graded in format version 1, which stores no lines. */
-  hasConstruction: z.boolean(),
-});
+function createStateSchema() {
+  return z.object({
+    problem: plottingProblemSchema.nullable(),
+    /** The answers that were graded. Before that, the initial texts of the form. */
+    answerTexts: z.record(z.string(), z.string()),
+    isGraded: z.boolean(),
+    /** False for an exercise that was graded in format version 1, which stores no lines. */
+    hasConstruction: z.boolean(),
+  });
+}
 
-const initialState: z.infer<typeof plottingSchema> = {
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
   problem: null,
   answerTexts: {},
   isGraded: false,
@@ -57,6 +59,6 @@ export const plottingFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 2,
-  schema: plottingSchema,
+  getSchema: createStateSchema,
   migrations: { 1: flattenDraft },
 };

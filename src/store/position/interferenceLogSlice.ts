@@ -28,5 +28,5 @@ export const interferenceLogFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  schema: z.array(interferenceEntrySchema),
+  getSchema: () => z.array(interferenceEntrySchema),
 };

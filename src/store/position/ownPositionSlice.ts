@@ -48,5 +48,5 @@ export const ownPositionFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  schema: ownPositionSchema,
+  getSchema: () => ownPositionSchema,
 };

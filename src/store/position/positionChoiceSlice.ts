@@ -34,5 +34,5 @@ export const positionChoiceFormat: StorageFormat = {
   dataKind: 'settings',
   layout: 'single',
   version: 1,
-  schema: positionChoiceSchema,
+  getSchema: () => positionChoiceSchema,
 };

@@ -26,7 +26,7 @@ export const LEGACY_SETTINGS_FORMATS = Object.entries(GROUP_NAMES_BY_KEY).map(
     dataKind: 'settings',
     layout: 'single',
     version: 1,
-    schema: z.looseObject({}).transform(data => convertLegacyFields(groupName, data)),
+    getSchema: () => z.looseObject({}).transform(data => convertLegacyFields(groupName, data)),
   }),
 );
 

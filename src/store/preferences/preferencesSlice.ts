@@ -41,5 +41,5 @@ export const preferencesFormat: StorageFormat = {
   dataKind: 'settings',
   layout: 'single',
   version: 1,
-  schema: preferencesSchema,
+  getSchema: () => preferencesSchema,
 };

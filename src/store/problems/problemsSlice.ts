@@ -76,5 +76,5 @@ export const problemsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 1,
-  schema: problemsSchema,
+  getSchema: () => problemsSchema,
 };

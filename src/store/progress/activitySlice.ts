@@ -30,5 +30,5 @@ export const activityFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  schema: z.record(z.iso.date(), z.int().positive()),
+  getSchema: () => z.record(z.iso.date(), z.int().positive()),
 };

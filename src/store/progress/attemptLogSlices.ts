@@ -54,7 +54,7 @@ export const recentAttemptsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 2,
-  schema: z.array(attemptSchema),
+  getSchema: () => z.array(attemptSchema),
   migrations: { 1: attempts => attempts },
 };
 

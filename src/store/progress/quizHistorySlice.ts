@@ -37,7 +37,9 @@ export const quizHistoryFormat: StorageFormat = {
   sliceName: quizHistorySlice.name,
   dataKind: 'progress',
   layout: 'sharded',
+  // Today's plan depends on the last seven days.
+  startUpShardCount: 2,
   version: 2,
   migrations: { 1: sessions => (sessions as QuizSession[]).map(markLegacyExam) },
-  schema: z.array(quizSessionSchema.refine(hasKnownFormat)),
+  getSchema: () => z.array(quizSessionSchema.refine(hasKnownFormat)),
 };

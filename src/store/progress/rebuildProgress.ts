@@ -5,9 +5,9 @@ import { isUnansweredAttempt, type QuizSession } from '../../domain/progress/qui
 import { getLocalDate } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
 import { readEntries } from '../persistence/readEntries';
+import { selectHasLockedData } from '../persistence/selectHasLockedData';
 import { findKeyFormat, parseStorageKey, type StorageFormat } from '../persistence/storageFormat';
 import {
-  isLockingFailure,
   removeReadFailures,
   requestErasure,
   selectFailedKeys,
@@ -66,11 +66,7 @@ function repairLegacyExams(attempts: Attempt[]): AppThunk {
   return (dispatch, getState) => {
     const exams = selectLegacyExams(getState());
     // With a locked key, only a part of the repair would be saved.
-    const lockedKeys = selectFailedKeys(
-      getState(),
-      failure => failure.dataKind === 'progress' && isLockingFailure(failure),
-    );
-    if (exams.length === 0 || lockedKeys.length > 0) return;
+    if (exams.length === 0 || selectHasLockedData(getState(), 'progress')) return;
 
     const isRemoved = (attempt: Attempt) => exams.some(exam => isUnansweredAttempt(attempt, exam));
     const keptAttempts = attempts.filter(attempt => !isRemoved(attempt));

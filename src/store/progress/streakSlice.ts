@@ -37,5 +37,5 @@ export const streakFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 1,
-  schema: streakSchema,
+  getSchema: () => streakSchema,
 };

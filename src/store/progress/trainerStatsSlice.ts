@@ -27,5 +27,5 @@ export const trainerStatsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  schema: trainerStatSchema,
+  getSchema: () => trainerStatSchema,
 };

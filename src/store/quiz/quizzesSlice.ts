@@ -36,6 +36,6 @@ export const quizzesFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 2,
-  schema: quizSchema,
+  getSchema: () => quizSchema,
   migrations: { 1: quiz => Object.assign({ isResultPending: false }, quiz) },
 };

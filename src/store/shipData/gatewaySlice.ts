@@ -4,15 +4,17 @@ import { receiverSchema, type Receiver } from '../../domain/location/observedFix
 import { gatewayAddressSchema, type GatewayAddress } from '../../domain/nmea/gatewayAddress';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-const gatewaySchema = z.object({
-  /** Kept while `isEnabled` is false. */
-  address: gatewayAddressSchema.nullable(),
-  isEnabled: z.boolean(),
-  /** The receiver that gives the position while both have a fix. */
-  preferredReceiver: receiverSchema,
-});
+function createStateSchema() {
+  return z.object({
+    /** Kept while `isEnabled` is false. */
+    address: gatewayAddressSchema.nullable(),
+    isEnabled: z.boolean(),
+    /** The receiver that gives the position while both have a fix. */
+    preferredReceiver: receiverSchema,
+  });
+}
 
-const initialState: z.infer<typeof gatewaySchema> = {
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
   address: null,
   isEnabled: false,
   preferredReceiver: 'ship',
@@ -44,5 +46,5 @@ export const gatewayFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  schema: gatewaySchema,
+  getSchema: createStateSchema,
 };

@@ -35,5 +35,5 @@ export const sightLogFormat: StorageFormat = {
   dataKind: 'sights',
   layout: 'single',
   version: 1,
-  schema: sightLogSchema,
+  getSchema: () => sightLogSchema,
 };

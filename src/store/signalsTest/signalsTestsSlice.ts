@@ -26,5 +26,5 @@ export const signalsTestsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  schema: signalsTestSchema,
+  getSchema: () => signalsTestSchema,
 };

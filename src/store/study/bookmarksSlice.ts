@@ -36,5 +36,5 @@ export const bookmarksFormat: StorageFormat = {
   dataKind: 'bookmarks',
   layout: 'single',
   version: 1,
-  schema: z.record(z.string(), bookmarkSchema),
+  getSchema: () => z.record(z.string(), bookmarkSchema),
 };

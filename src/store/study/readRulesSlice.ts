@@ -20,5 +20,5 @@ export const readRulesFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 1,
-  schema: z.array(z.string()),
+  getSchema: () => z.array(z.string()),
 };

@@ -30,5 +30,5 @@ export const favouritePortsFormat: StorageFormat = {
   dataKind: 'bookmarks',
   layout: 'single',
   version: 1,
-  schema: z.array(z.string()),
+  getSchema: () => z.array(z.string()),
 };

@@ -23,5 +23,5 @@ export const ownStationsFormat: StorageFormat = {
   dataKind: 'stations',
   layout: 'single',
   version: 1,
-  schema: z.array(ownStationSchema),
+  getSchema: () => z.array(ownStationSchema),
 };

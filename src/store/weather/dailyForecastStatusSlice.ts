@@ -34,5 +34,5 @@ export const dailyForecastStatusFormat: StorageFormat = {
   dataKind: 'cache',
   layout: 'single',
   version: 1,
-  schema: statusSchema,
+  getSchema: () => statusSchema,
 };

@@ -16,6 +16,7 @@ import {
   type FeedCacheState,
 } from '../feeds/feedCacheSlice';
 import { readCacheShard } from '../feeds/readCacheShard';
+import { selectHasLockedData } from '../persistence/selectHasLockedData';
 import { storedPointSchema, type StoredPoint } from './storedPoint';
 import type { WeatherRequest } from './weatherRequest';
 
@@ -159,6 +160,8 @@ export function loadWeather(request: WeatherRequest): AppThunk<Promise<void>> {
 /** Removes the forecasts of deleted passages, and the shards that nothing reads. */
 export function pruneWeatherCache(): AppThunk {
   return (dispatch, getState) => {
+    // A passage that has not loaded would count as deleted.
+    if (selectHasLockedData(getState(), 'passages')) return;
     const { feedCache, passages, passageDrafts } = getState();
     const usedShardIds = Object.keys({ ...passages, ...passageDrafts }).map(getPointShardId);
     const unusedShardIds = Object.keys(feedCache).filter(shardId =>

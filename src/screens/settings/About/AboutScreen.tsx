@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -12,6 +11,7 @@ import { Section } from '../../../components/common/Section';
 import { AppLogo } from '../../../components/diagrams/AppLogo';
 import { APP_VERSION } from '../../../config/appVersion';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ReadoutPanel } from '../../shared/ReadoutPanel';
 

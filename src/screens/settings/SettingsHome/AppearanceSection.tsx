@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
 import { LANGUAGES } from '../../../domain/language';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TEXT_SCALES, THEME_PREFERENCES } from '../../../store/preferences/preferencesSchema';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { ThemePreview } from './ThemePreview';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -10,6 +9,7 @@ import { getStationNote, type Station } from '../../../domain/vhf/listStations';
 import type { VhfEntry } from '../../../domain/vhf/vhfEntry';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ChannelBadges } from './ChannelBadges';
 import { OwnStationPill } from './OwnStationPill';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { vhfCatalog } from '../../../catalog/vhf';
@@ -23,6 +22,7 @@ import { useChosenPosition } from '../../../hooks/usePosition';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useCoarsePosition } from '../shared/useCoarsePosition';
 import { StationCard } from './StationCard';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, TextSpan } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -12,6 +11,7 @@ import { useNowMs } from '../../../hooks/useNowMs';
 import { useOwnPosition } from '../../../hooks/usePosition';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
