@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { toRadians } from '../geodesy/angles';
-import { computeBearingDeg, computeDistanceM } from '../geodesy/greatCircle';
+import { computeDistanceM } from '../geodesy/greatCircle';
 import { positionSchema, type Position } from '../geodesy/position';
+import { computeOffsetNm } from '../radar/computeOffsetNm';
 import { HOUR_MS, SECOND_MS } from '../time';
+import { NAUTICAL_MILE_M } from '../units/convertUnits';
 
 export const MAX_TRACK_POINT_COUNT = 600;
 const THINNED_POINT_COUNT = 450;
@@ -16,10 +17,14 @@ export const trackPointSchema = positionSchema.extend({ timeMs: z.number() });
 
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-export function computeAnchorOffset(anchor: Position, position: Position) {
-  const distanceM = computeDistanceM(anchor, position);
-  const bearingRad = toRadians(computeBearingDeg(anchor, position));
-  return { eastM: distanceM * Math.sin(bearingRad), northM: distanceM * Math.cos(bearingRad) };
+export interface AnchorOffset {
+  eastM: number;
+  northM: number;
+}
+
+export function computeAnchorOffset(anchor: Position, position: Position): AnchorOffset {
+  const { east, north } = computeOffsetNm(anchor, position);
+  return { eastM: east * NAUTICAL_MILE_M, northM: north * NAUTICAL_MILE_M };
 }
 
 /** Keeps one point in each equal interval: the furthest from `anchor`, so that no peak is lost. */

@@ -4,7 +4,7 @@ export const anchorMessages = defineMessages({
   en: {
     title: 'Anchor watch',
     notArmed: 'Not armed',
-    armedFor: 'Armed for {{duration}}',
+    armedSince: 'Armed since {{time}}',
     armedTab: '{{tab}}, anchor watch armed',
     arm: 'Arm watch',
     test: 'Test alarm',
@@ -75,7 +75,7 @@ export const anchorMessages = defineMessages({
   ar: {
     title: 'مراقبة المخطاف',
     notArmed: 'غير مفعّلة',
-    armedFor: 'مفعّلة منذ {{duration}}',
+    armedSince: 'مفعّلة منذ {{time}}',
     armedTab: '{{tab}}، مراقبة المخطاف مفعّلة',
     arm: 'تفعيل المراقبة',
     test: 'تجربة الإنذار',

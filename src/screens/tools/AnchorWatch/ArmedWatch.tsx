@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -14,13 +14,14 @@ import {
   type AnchorPlacement,
   type AnchorWatch,
 } from '../../../domain/anchor/anchorWatch';
-import { SECOND_MS } from '../../../domain/time';
+import type { Fix } from '../../../domain/location/fix';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useLocation } from '../../../hooks/useLocation';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLocationSelector } from '../../../hooks/useLocation';
+import { useServices } from '../../../hooks/useServices';
+import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
+import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { setAnchorPosition, setWatchRadius } from '../../../store/anchor/anchorSlice';
 import { CableRow } from './CableRow';
@@ -29,39 +30,58 @@ import { PlacementRow } from './PlacementRow';
 import { PlacementSheet, type PlacementError } from './PlacementSheet';
 import { DistanceTrace } from './plot/DistanceTrace';
 import { RadiusControl } from './RadiusControl';
+import { RadiusEditor } from './RadiusEditor';
 import { ReadinessStrip } from './readiness/ReadinessStrip';
-import { useRadiusEditor } from './useRadiusEditor';
+import { readTimedFix, useTimedFix } from './useTimedFix';
 import { WatchFooter } from './WatchFooter';
-import { hasKnownPosition } from './WatchReadout';
-import { WatchScene } from './WatchScene';
+import { hasKnownPosition, type WatchStatus } from './WatchReadout';
+import { WatchScene, type SceneFrameProps } from './WatchScene';
 
 /** The handle, the trace, the readiness strip and the buttons. */
 const RESTING_SHEET_HEIGHT = 260;
+
+function getStatus(watch: AnchorWatch, fix: Fix | null, isJumped: boolean): WatchStatus {
+  const fixClass = fix ? classifyFix(watch, fix) : 'missing';
+  return fixClass === 'outside' && isJumped ? 'jumped' : fixClass;
+}
+
+function ArmedScene({ watch, ...frameProps }: SceneFrameProps & { watch: AnchorWatch }) {
+  const timedFix = useTimedFix();
+  const { lastTrustedFix, isJumped, track } = useActiveSelector(state => state.liveAnchor.swing);
+  return (
+    <WatchScene
+      {...frameProps}
+      {...timedFix}
+      status={getStatus(watch, timedFix.fix, isJumped)}
+      circle={watch}
+      plottedFix={lastTrustedFix}
+      track={track}
+    />
+  );
+}
 
 export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const { t } = useTranslation('anchor');
   const { language } = useLanguage();
   const dispatch = useAppDispatch();
-  const { fix, status: locationStatus } = useLocation();
-  const nowMs = useNowMs(SECOND_MS);
-  const { lastTrustedFix, isJumped, track } = useActiveSelector(state => state.liveAnchor.swing);
-  const radiusEditor = useRadiusEditor(watch.radiusM, radiusM => dispatch(setWatchRadius(radiusM)));
-  const [isPlacing, setIsPlacing] = useState(false);
+  const { locationTracker } = useServices();
+  const locationStatus = useLocationSelector(location => location.status);
+  const isJumped = useActiveSelector(state => state.liveAnchor.swing.isJumped);
+  const placementSheet = useSheetItem<true>();
   const sheetRef = useRef<SheetController>(null);
   const restingFraction =
     (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / useWindowDimensions().height;
   const hasSidePanel = useHasTwoColumns();
   useKeepAwake(useAppSelector(state => state.liveAnchor.faults.service));
 
-  const fixClass = fix ? classifyFix(watch, fix) : 'missing';
-  const status = fixClass === 'outside' && isJumped ? 'jumped' : fixClass;
-
   /** Refuses a circle without the vessel, which is a mistyped one and would only sound the alarm. */
   function applyPlacement(
     placement: AnchorPlacement | null,
     radiusM: number,
   ): PlacementError | null {
-    if (!fix || !hasKnownPosition(status) || !isCurrentFix(fix, Date.now())) return 'hint.needsFix';
+    const { fix, nowMs } = readTimedFix(locationTracker);
+    const isPositionKnown = hasKnownPosition(getStatus(watch, fix, isJumped));
+    if (!fix || !isPositionKnown || !isCurrentFix(fix, nowMs)) return 'hint.needsFix';
     const anchor = locateAnchor(fix, placement);
     if (isOutsideCircle({ ...anchor, radiusM }, fix)) return 'hint.radiusTooSmall';
     dispatch(setAnchorPosition(anchor));
@@ -74,57 +94,53 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
     return error;
   }
 
-  const duration = formatTimeSpan(nowMs - watch.startedAtMs, language, {
-    smallestUnit: 'second',
-    grammaticalCase: 'genitive',
-  });
+  const openPlacementSheet = () => placementSheet.open(true);
   return (
-    <InstrumentScreen
-      title={t('title')}
-      actions={
-        !hasSidePanel && (
-          <RoundButton
-            variant="header"
-            icon="tune-variant"
-            label={t('adjust')}
-            onPress={() => sheetRef.current?.setExpanded(true)}
+    <RadiusEditor radiusM={watch.radiusM} onChange={radiusM => dispatch(setWatchRadius(radiusM))}>
+      <InstrumentScreen
+        title={t('title')}
+        actions={
+          !hasSidePanel && (
+            <RoundButton
+              variant="header"
+              icon="tune-variant"
+              label={t('adjust')}
+              onPress={() => sheetRef.current?.setExpanded(true)}
+            />
+          )
+        }
+        footer={
+          <>
+            <ReadinessStrip locationStatus={locationStatus} isArmed />
+            <WatchFooter>
+              <DisarmButton />
+            </WatchFooter>
+          </>
+        }
+        sheetRef={sheetRef}
+        sheetPalette="dark"
+        restingFraction={restingFraction}
+        renderPicture={area => (
+          <ArmedScene area={area} watch={watch} onEditAnchor={openPlacementSheet} />
+        )}
+      >
+        <DistanceTrace lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
+        <RadiusControl />
+        <ListGroup>
+          <PlacementRow anchor={watch} onPress={openPlacementSheet} />
+          <CableRow hasAnchorPosition onApply={applyCable} />
+        </ListGroup>
+        <AppText variant="caption" color="muted">
+          {t('armedSince', { time: formatDate(watch.startedAtMs, 'dateTime', language) })}
+        </AppText>
+        {placementSheet.item && (
+          <PlacementSheet
+            isVisible={placementSheet.isVisible}
+            onApply={placement => applyPlacement(placement, watch.radiusM)}
+            onClose={placementSheet.close}
           />
-        )
-      }
-      footer={
-        <>
-          <ReadinessStrip locationStatus={locationStatus} isArmed />
-          <WatchFooter>
-            <DisarmButton />
-          </WatchFooter>
-        </>
-      }
-      sheetRef={sheetRef}
-      sheetPalette="dark"
-      restingFraction={restingFraction}
-      renderPicture={area => (
-        <WatchScene
-          {...{ area, status, fix, track, nowMs, radiusEditor }}
-          circle={watch}
-          plottedFix={lastTrustedFix}
-          onEditAnchor={() => setIsPlacing(true)}
-        />
-      )}
-    >
-      <DistanceTrace track={track} lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
-      <RadiusControl {...radiusEditor} />
-      <ListGroup>
-        <PlacementRow anchor={watch} onPress={() => setIsPlacing(true)} />
-        <CableRow hasAnchorPosition onApply={applyCable} />
-      </ListGroup>
-      <AppText variant="caption" color="muted">
-        {t('armedFor', { duration })}
-      </AppText>
-      <PlacementSheet
-        isVisible={isPlacing}
-        onApply={placement => applyPlacement(placement, watch.radiusM)}
-        onClose={() => setIsPlacing(false)}
-      />
-    </InstrumentScreen>
+        )}
+      </InstrumentScreen>
+    </RadiusEditor>
   );
 }

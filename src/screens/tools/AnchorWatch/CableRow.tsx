@@ -1,137 +1,34 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
-import { Button } from '../../../components/common/Button';
 import { ListRow } from '../../../components/common/ListRow';
-import { Notice } from '../../../components/common/Notice';
-import { Segments } from '../../../components/common/Segments';
-import { QuantityField } from '../../../components/fields/QuantityField';
-import { BottomSheet } from '../../../components/modals/BottomSheet';
-import {
-  computeSwingRadiusM,
-  MAX_BRIDGE_TO_BOW_M,
-  MAX_CABLE_M,
-  POSITION_MARGIN_M,
-} from '../../../domain/anchor/alarmRadius';
-import type { AnchorPlacement } from '../../../domain/anchor/anchorWatch';
-import {
-  defineChoiceField,
-  defineMeasureField,
-  defineNumberField,
-} from '../../../domain/forms/fields';
-import { UNIT_FACTORS } from '../../../domain/units/convertUnits';
-import { useForm } from '../../../hooks/useForm';
+import { POSITION_MARGIN_M } from '../../../domain/anchor/alarmRadius';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
-import { layout } from '../../../styles/layout';
-import type { PlacementError } from './PlacementSheet';
+import { useSheetItem } from '../../../hooks/useSheetItem';
+import { CableSheet, type CableSheetProps } from './CableSheet';
 
-const UNIT_FIELDS = { cableUnit: defineChoiceField(['shackle', 'm', 'ft']) };
-const UNIT_LENGTHS_M = { ...UNIT_FACTORS.distance, ...UNIT_FACTORS.depth };
-const HEADING_FIELDS = { headingDeg: defineNumberField({ min: 0, max: 360 }) };
-
-/** Where the anchor is: at the end of the cable, under the bow, or where it was already set. */
-type AnchorState = 'broughtUp' | 'lettingGo' | 'unchanged';
-
-interface CableRowProps {
-  /** Offers to change the radius alone, as after veering cable. */
-  hasAnchorPosition: boolean;
-  /** A null `placement` leaves the anchor where it is. */
-  onApply(radiusM: number, placement: AnchorPlacement | null): PlacementError | null;
-}
-
-/** A row whose sheet derives the radius and the anchor's position from the cable and the heading. */
-export function CableRow({ hasAnchorPosition, onApply }: CableRowProps) {
-  const { t } = useTranslation(['anchor', 'units']);
-  const [isOpen, setIsOpen] = useState(false);
-  const [anchorState, setAnchorState] = useState<AnchorState>('broughtUp');
-  const [errorKey, setErrorKey] = useState<PlacementError | null>(null);
-  const { unit: lengthUnit, formatLength } = useLengthUnit();
-  const unitForm = useForm('anchorCable', UNIT_FIELDS);
-  const cableUnit = unitForm.results.cableUnit.value;
-  const cableUnits = ['shackle', cableUnit === 'shackle' ? lengthUnit : cableUnit] as const;
-  const unitLengthM = UNIT_LENGTHS_M[cableUnit];
-  const form = useForm('anchorCable', {
-    cableLength: defineNumberField({ min: 0, max: Math.floor(MAX_CABLE_M / unitLengthM) }),
-    bridgeToBowM: defineMeasureField('depth', lengthUnit, { min: 0, max: MAX_BRIDGE_TO_BOW_M }),
-  });
-  const headingForm = useForm('anchorHeading', HEADING_FIELDS);
-  const { values } = form;
-  const cableM = (values?.cableLength ?? 0) * unitLengthM;
-  const radiusM = values && computeSwingRadiusM(cableM, values.bridgeToBowM);
-
-  function openSheet() {
-    setAnchorState('broughtUp');
-    setErrorKey(null);
-    setIsOpen(true);
-  }
-
-  function applyCircle() {
-    form.submitForm();
-    const heading = anchorState === 'unchanged' ? null : headingForm.submitForm();
-    if (!values || radiusM === null || (!heading && anchorState !== 'unchanged')) return;
-    const distanceM = values.bridgeToBowM + (anchorState === 'broughtUp' ? cableM : 0);
-    const error = onApply(radiusM, heading && { ...heading, distanceM });
-    if (error) return setErrorKey(error);
-    // The lengths still hold at the next anchorage, but the heading does not.
-    headingForm.resetForm();
-    setIsOpen(false);
-  }
-
-  const anchorStates: AnchorState[] = ['broughtUp', 'lettingGo'];
-  if (hasAnchorPosition) anchorStates.push('unchanged');
-  const formula = t('cable.summary', { margin: formatLength(POSITION_MARGIN_M) });
-  const applyLabel =
-    radiusM === null ? t('cable.apply') : t('cable.applyRadius', { radius: formatLength(radiusM) });
+export function CableRow(sheetProps: Pick<CableSheetProps, 'hasAnchorPosition' | 'onApply'>) {
+  const { t } = useTranslation('anchor');
+  const { formatLength } = useLengthUnit();
+  const { item: openCount = 0, ...sheet } = useSheetItem<number>();
+  const formulaText = t('cable.summary', { margin: formatLength(POSITION_MARGIN_M) });
   return (
     <>
       <ListRow
         leading={<Badge icon="link-variant" />}
         title={t('cable.title')}
-        subtitle={formula}
-        onPress={openSheet}
+        subtitle={formulaText}
+        onPress={() => sheet.open(openCount + 1)}
       />
-      <BottomSheet
-        isVisible={isOpen}
-        title={t('cable.title')}
-        onClose={() => setIsOpen(false)}
-        footer={
-          <View style={layout.tightColumn}>
-            {errorKey && <Notice tone="warning" title={t(errorKey)} />}
-            <Button label={applyLabel} onPress={applyCircle} />
-          </View>
-        }
-      >
-        <AppText color="muted">{formula}</AppText>
-        <Segments
-          label={t('cable.unit')}
-          options={cableUnits.map(value => ({ value, label: t(`units:name.${value}`) }))}
-          {...unitForm.getChoiceProps('cableUnit')}
+      {openCount > 0 && (
+        // The key resets the anchor's state and the error at each opening.
+        <CableSheet
+          key={openCount}
+          {...sheetProps}
+          isVisible={sheet.isVisible}
+          formulaText={formulaText}
+          onClose={sheet.close}
         />
-        <QuantityField
-          label={t('cable.length')}
-          unit={t(`units:symbol.${cableUnit}`)}
-          {...form.getFieldProps('cableLength')}
-        />
-        <QuantityField label={t('cable.bridgeToBow')} {...form.getFieldProps('bridgeToBowM')} />
-        <Segments
-          label={t('position')}
-          options={anchorStates.map(value => ({ value, label: t(`cable.${value}`) }))}
-          value={anchorState}
-          onChange={setAnchorState}
-        />
-        <AppText variant="caption" color="muted">
-          {t(`cable.${anchorState}.hint`)}
-        </AppText>
-        {anchorState !== 'unchanged' && (
-          <QuantityField
-            label={t('offset.heading')}
-            unit="°"
-            {...headingForm.getFieldProps('headingDeg')}
-          />
-        )}
-      </BottomSheet>
+      )}
     </>
   );
 }

@@ -12,17 +12,18 @@ import {
 import { getItemAt } from '../../../domain/arrays';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { layout } from '../../../styles/layout';
-import type { RadiusEditor } from './useRadiusEditor';
+import { useDraftRadiusM, useRadiusEditor } from './RadiusEditor';
 
-export function RadiusControl({
-  radiusM,
-  draftRadiusM,
-  setDraftRadiusM,
-  commitRadius,
-}: RadiusEditor) {
+function RadiusValue({ radiusM }: { radiusM: number }) {
+  const { formatLength } = useLengthUnit();
+  const draftRadiusM = useDraftRadiusM();
+  return <AppText variant="heading">{formatLength(draftRadiusM ?? radiusM)}</AppText>;
+}
+
+export function RadiusControl() {
   const { t } = useTranslation('anchor');
   const { formatLength } = useLengthUnit();
-  const valueText = formatLength(draftRadiusM ?? radiusM);
+  const { radiusM, setDraftRadiusM, commitRadius } = useRadiusEditor();
 
   function getStepProps(nextRadiusM: number | undefined) {
     return {
@@ -35,7 +36,7 @@ export function RadiusControl({
     <View>
       <View style={layout.row}>
         <AppText style={layout.fill}>{t('radius')}</AppText>
-        <AppText variant="heading">{valueText}</AppText>
+        <RadiusValue radiusM={radiusM} />
       </View>
       <LeftToRight style={layout.tightRow}>
         <IconButton
@@ -49,7 +50,7 @@ export function RadiusControl({
           <Slider
             label={t('radius')}
             value={RADIUS_STEPS_M.findIndex(stepM => stepM >= radiusM)}
-            valueText={valueText}
+            valueText={formatLength(radiusM)}
             min={0}
             max={RADIUS_STEPS_M.length - 1}
             onChange={index => setDraftRadiusM(getItemAt(RADIUS_STEPS_M, index))}

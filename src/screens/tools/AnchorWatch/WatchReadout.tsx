@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -9,7 +10,6 @@ import {
   type AnchorCircle,
 } from '../../../domain/anchor/anchorWatch';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
-import type { Fix } from '../../../domain/location/fix';
 import { formatBearing } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
@@ -18,6 +18,7 @@ import { TONE_COLORS } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { TEXT_VARIANTS } from '../../../styles/typography';
+import type { TimedFix } from './useTimedFix';
 
 export const STATUS_APPEARANCES = {
   ready: { icon: 'crosshairs-gps', tone: 'primary' },
@@ -36,12 +37,29 @@ export function hasKnownPosition(status: WatchStatus): boolean {
   return ['ready', 'tooSmall', 'inside', 'outside'].includes(status);
 }
 
-interface WatchReadoutProps {
+const StatusLine = memo(function StatusLine({ status }: { status: WatchStatus }) {
+  const { t } = useTranslation('anchor');
+  const { icon, tone } = STATUS_APPEARANCES[status];
+  const { foreground } = TONE_COLORS[tone];
+  return (
+    <View style={layout.tightRow}>
+      <Icon name={icon} size={20} color={foreground} />
+      <AppText
+        aria-live="polite"
+        variant="subheading"
+        color={foreground}
+        isCompact
+        style={layout.shrink}
+      >
+        {t(`status.${status}`)}
+      </AppText>
+    </View>
+  );
+});
+
+interface WatchReadoutProps extends TimedFix {
   status: WatchStatus;
   circle: AnchorCircle | null;
-  /** The latest fix, of any quality. */
-  fix: Fix | null;
-  nowMs: number;
 }
 
 /** The state of the watch and the large distance to the anchor. */
@@ -49,8 +67,6 @@ export function WatchReadout({ status, circle, fix, nowMs }: WatchReadoutProps) 
   const { t } = useTranslation('anchor');
   const { formatLength, formatLengthParts, formatAccuracyParts } = useLengthUnit();
   const { language } = useLanguage();
-  const { icon, tone } = STATUS_APPEARANCES[status];
-  const { foreground } = TONE_COLORS[tone];
   const distanceM =
     circle && fix && hasKnownPosition(status) ? computeDistanceM(circle, fix) : null;
   const { value, unit } = formatLengthParts(distanceM, circle?.radiusM);
@@ -80,18 +96,7 @@ export function WatchReadout({ status, circle, fix, nowMs }: WatchReadoutProps) 
 
   return (
     <View>
-      <View style={layout.tightRow}>
-        <Icon name={icon} size={20} color={foreground} />
-        <AppText
-          aria-live="polite"
-          variant="subheading"
-          color={foreground}
-          isCompact
-          style={layout.shrink}
-        >
-          {t(`status.${status}`)}
-        </AppText>
-      </View>
+      <StatusLine status={status} />
       <View
         accessible
         aria-label={describeFigure({ label: t('distance'), value, unit })}

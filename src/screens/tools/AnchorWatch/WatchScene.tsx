@@ -18,7 +18,7 @@ import { useTheme } from '../../../styles/theme';
 import { createProjection } from './plot/plotGeometry';
 import { RadiusHandle } from './plot/RadiusHandle';
 import { SwingPlot } from './plot/SwingPlot';
-import type { RadiusEditor } from './useRadiusEditor';
+import type { TimedFix } from './useTimedFix';
 import {
   hasKnownPosition,
   STATUS_APPEARANCES,
@@ -30,18 +30,17 @@ import {
 const READOUT_SIZE = { width: 150, height: 108 };
 const MIN_PLOT_SIZE = 120;
 
-interface WatchSceneProps {
+export interface SceneFrameProps {
   area: PictureArea;
+  onEditAnchor(): void;
+}
+
+interface WatchSceneProps extends SceneFrameProps, TimedFix {
   status: WatchStatus;
   circle: AnchorCircle | null;
-  /** The latest fix, of any quality. */
-  fix: Fix | null;
   /** Where the vessel is drawn. */
   plottedFix: Fix | null;
   track?: TrackPoint[];
-  nowMs: number;
-  radiusEditor: RadiusEditor;
-  onEditAnchor(): void;
 }
 
 const SeaGround = memo(function SeaGround() {
@@ -60,6 +59,23 @@ const SeaGround = memo(function SeaGround() {
   );
 });
 
+const CornerControls = memo(function CornerControls({
+  onEditAnchor,
+}: Pick<SceneFrameProps, 'onEditAnchor'>) {
+  const { t } = useTranslation('anchor');
+  return (
+    <LeftToRight style={styles.corners}>
+      <View aria-hidden style={[layout.centered, styles.north]}>
+        <Icon name="navigation" size={16} color="muted" />
+        <AppText variant="micro" weight="semibold" color="muted" isCompact>
+          {t('plot.north')}
+        </AppText>
+      </View>
+      <RoundButton icon="crosshairs-gps" label={t('offset.move')} onPress={onEditAnchor} />
+    </LeftToRight>
+  );
+});
+
 /** The picture of the watch screen: the readout, the plot and their controls. */
 export function WatchScene({
   area: { width, height, insets },
@@ -69,10 +85,8 @@ export function WatchScene({
   plottedFix,
   track,
   nowMs,
-  radiusEditor,
   onEditAnchor,
 }: WatchSceneProps) {
-  const { t } = useTranslation('anchor');
   const innerWidth = width - insets.left - insets.right;
   const innerHeight = height - insets.top - insets.bottom;
   const sizeBelow = Math.min(innerWidth, innerHeight - READOUT_SIZE.height);
@@ -100,33 +114,19 @@ export function WatchScene({
               <SwingPlot
                 size={size}
                 circle={circle}
-                draftRadiusM={radiusEditor.draftRadiusM}
                 fix={plottedFix}
                 track={track}
                 nowMs={nowMs}
                 tone={STATUS_APPEARANCES[status].tone}
                 isStale={!hasKnownPosition(status)}
               />
-              <RadiusHandle
-                projection={createProjection(size, circle.radiusM, distanceM)}
-                {...radiusEditor}
-              />
+              <RadiusHandle {...createProjection(size, circle.radiusM, distanceM)} />
             </View>
           ) : (
             <Icon name="anchor" size={64} color="track" />
           )}
         </View>
-        {circle && (
-          <LeftToRight style={styles.corners}>
-            <View aria-hidden style={[layout.centered, styles.north]}>
-              <Icon name="navigation" size={16} color="muted" />
-              <AppText variant="micro" weight="semibold" color="muted" isCompact>
-                {t('plot.north')}
-              </AppText>
-            </View>
-            <RoundButton icon="crosshairs-gps" label={t('offset.move')} onPress={onEditAnchor} />
-          </LeftToRight>
-        )}
+        {circle && <CornerControls onEditAnchor={onEditAnchor} />}
       </View>
     </>
   );

@@ -17,21 +17,22 @@ import {
 } from '../../../domain/anchor/anchorWatch';
 import type { Position } from '../../../domain/geodesy/position';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
-import { SECOND_MS } from '../../../domain/time';
-import { useLocation } from '../../../hooks/useLocation';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLocationSelector } from '../../../hooks/useLocation';
+import { useServices } from '../../../hooks/useServices';
+import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
 import { LocationNotice } from '../../shared/position/LocationNotice';
 import { CableRow } from './CableRow';
 import { PlacementRow } from './PlacementRow';
 import { PlacementSheet, type PlacementError } from './PlacementSheet';
 import { RadiusControl } from './RadiusControl';
+import { RadiusEditor } from './RadiusEditor';
 import { PhoneCheckRow } from './readiness/PhoneCheckRow';
 import { ReadinessStrip } from './readiness/ReadinessStrip';
-import { useRadiusEditor } from './useRadiusEditor';
+import { readTimedFix, useTimedFix, type TimedFix } from './useTimedFix';
 import { WatchFooter } from './WatchFooter';
 import { hasKnownPosition, type WatchStatus } from './WatchReadout';
-import { WatchScene } from './WatchScene';
+import { WatchScene, type SceneFrameProps } from './WatchScene';
 
 /** The handle, the offer of a check, the radius, the readiness strip and the buttons. */
 const RESTING_SHEET_HEIGHT = 340;
@@ -39,28 +40,67 @@ const MAX_RESTING_FRACTION = 0.46;
 
 const SETUP_STATUSES = { inside: 'ready', outside: 'tooSmall', weak: 'weak' } as const;
 
-export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
+interface PlannedCircle {
+  /** While null, the anchor follows the phone. */
+  anchor: Position | null;
+  radiusM: number;
+}
+
+interface WatchSetupProps {
+  onArm(circle: AnchorCircle): void;
+}
+
+function resolveCircle(
+  { anchor, radiusM }: PlannedCircle,
+  { fix, nowMs }: TimedFix,
+): { circle: AnchorCircle | null; status: WatchStatus } {
+  if (!fix) return { circle: null, status: 'missing' };
+  const circle = { ...locateAnchor(fix, anchor), radiusM };
+  const status = isCurrentFix(fix, nowMs) ? SETUP_STATUSES[classifyFix(circle, fix)] : 'stale';
+  return { circle, status };
+}
+
+function SetupScene({ plan, ...frameProps }: SceneFrameProps & { plan: PlannedCircle }) {
+  const timedFix = useTimedFix();
+  return (
+    <WatchScene
+      {...frameProps}
+      {...timedFix}
+      {...resolveCircle(plan, timedFix)}
+      plottedFix={timedFix.fix}
+    />
+  );
+}
+
+function ArmButton({ plan, onArm }: WatchSetupProps & { plan: PlannedCircle }) {
   const { t } = useTranslation('anchor');
-  const { status: locationStatus, fix } = useLocation();
-  const nowMs = useNowMs(SECOND_MS);
+  const { locationTracker } = useServices();
+  const isReady = resolveCircle(plan, useTimedFix()).status === 'ready';
+
+  function handleArm() {
+    // `isReady` comes from a timer, which a change of the clock can stall.
+    const { circle, status } = resolveCircle(plan, readTimedFix(locationTracker));
+    if (circle && status === 'ready') onArm(circle);
+  }
+
+  return <Button label={t('arm')} isDisabled={!isReady} onPress={handleArm} />;
+}
+
+export function WatchSetup({ onArm }: WatchSetupProps) {
+  const { t } = useTranslation('anchor');
+  const { locationTracker } = useServices();
+  const locationStatus = useLocationSelector(location => location.status);
   const previousRadiusM = useAppSelector(state => state.anchor.watch?.radiusM);
   const [radiusM, setRadiusM] = useState(previousRadiusM ?? DEFAULT_RADIUS_M);
-  const radiusEditor = useRadiusEditor(radiusM, setRadiusM);
-  // While null, the anchor follows the phone.
   const [anchor, setAnchor] = useState<Position | null>(null);
-  const [isPlacing, setIsPlacing] = useState(false);
+  const placementSheet = useSheetItem<true>();
   const windowHeight = useWindowDimensions().height;
-  const circle = fix && { ...locateAnchor(fix, anchor), radiusM };
-
-  function getStatus(): WatchStatus {
-    if (!fix || !circle) return 'missing';
-    if (!isCurrentFix(fix, nowMs)) return 'stale';
-    return SETUP_STATUSES[classifyFix(circle, fix)];
-  }
-  const status = getStatus();
+  const plan = { anchor, radiusM };
 
   /** A heading holds only at this moment, so the anchor stays there while the vessel falls back. */
   function applyPlacement(placement: AnchorPlacement | null): PlacementError | null {
+    const { fix, nowMs } = readTimedFix(locationTracker);
+    const { status } = resolveCircle(plan, { fix, nowMs });
     if (!placement || 'lat' in placement) setAnchor(placement);
     else if (fix && hasKnownPosition(status)) setAnchor(locateAnchor(fix, placement));
     else return 'hint.needsFix';
@@ -73,14 +113,10 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
     return error;
   }
 
-  function handleArm() {
-    // `nowMs` comes from a timer, which a change of the clock can stall.
-    if (fix && circle && isCurrentFix(fix, Date.now())) onArm(circle);
-  }
-
+  const openPlacementSheet = () => placementSheet.open(true);
   const buttons = (
     <WatchFooter>
-      <Button label={t('arm')} isDisabled={status !== 'ready'} onPress={handleArm} />
+      <ArmButton plan={plan} onArm={onArm} />
     </WatchFooter>
   );
 
@@ -93,38 +129,38 @@ export function WatchSetup({ onArm }: { onArm(circle: AnchorCircle): void }) {
     );
   }
   return (
-    <InstrumentScreen
-      title={t('title')}
-      footer={
-        <>
-          <ReadinessStrip locationStatus={locationStatus} isArmed={false} />
-          {buttons}
-        </>
-      }
-      sheetPalette="dark"
-      restingFraction={Math.min(MAX_RESTING_FRACTION, RESTING_SHEET_HEIGHT / windowHeight)}
-      renderPicture={area => (
-        <WatchScene
-          {...{ area, status, circle, fix, nowMs, radiusEditor }}
-          plottedFix={fix}
-          onEditAnchor={() => setIsPlacing(true)}
-        />
-      )}
-    >
-      <PhoneCheckRow />
-      <RadiusControl {...radiusEditor} />
-      <ListGroup>
-        <PlacementRow anchor={anchor} onPress={() => setIsPlacing(true)} />
-        <CableRow hasAnchorPosition={anchor !== null} onApply={applyCable} />
-      </ListGroup>
-      <AppText variant="caption" color="muted">
-        {t('advice')}
-      </AppText>
-      <PlacementSheet
-        isVisible={isPlacing}
-        onApply={applyPlacement}
-        onClose={() => setIsPlacing(false)}
-      />
-    </InstrumentScreen>
+    <RadiusEditor radiusM={radiusM} onChange={setRadiusM}>
+      <InstrumentScreen
+        title={t('title')}
+        footer={
+          <>
+            <ReadinessStrip locationStatus={locationStatus} isArmed={false} />
+            {buttons}
+          </>
+        }
+        sheetPalette="dark"
+        restingFraction={Math.min(MAX_RESTING_FRACTION, RESTING_SHEET_HEIGHT / windowHeight)}
+        renderPicture={area => (
+          <SetupScene area={area} plan={plan} onEditAnchor={openPlacementSheet} />
+        )}
+      >
+        <PhoneCheckRow />
+        <RadiusControl />
+        <ListGroup>
+          <PlacementRow anchor={anchor} onPress={openPlacementSheet} />
+          <CableRow hasAnchorPosition={anchor !== null} onApply={applyCable} />
+        </ListGroup>
+        <AppText variant="caption" color="muted">
+          {t('advice')}
+        </AppText>
+        {placementSheet.item && (
+          <PlacementSheet
+            isVisible={placementSheet.isVisible}
+            onApply={applyPlacement}
+            onClose={placementSheet.close}
+          />
+        )}
+      </InstrumentScreen>
+    </RadiusEditor>
   );
 }

@@ -1,4 +1,3 @@
-import { area } from 'd3-shape';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +5,14 @@ import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
+import { computeAnchorOffset } from '../../../../domain/anchor/swingTrack';
 import { createRange, getItemAt } from '../../../../domain/arrays';
-import { computeDistanceM } from '../../../../domain/geodesy/greatCircle';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
@@ -45,16 +45,9 @@ function splitAtGaps(samples: Sample[]): Sample[][] {
   return runs;
 }
 
-interface DistanceTraceProps extends AnchorCircle {
-  track: TrackPoint[];
-}
-
-/** The distance from the anchor over the last hours of `track`, below the alarm radius. */
-export const DistanceTrace = memo(function DistanceTrace({
-  track,
-  radiusM,
-  ...anchor
-}: DistanceTraceProps) {
+/** The distance from the anchor over the last hours, below the alarm radius. */
+export const DistanceTrace = memo(function DistanceTrace({ radiusM, ...anchor }: AnchorCircle) {
+  const track = useActiveSelector(state => state.liveAnchor.swing.track);
   const { t } = useTranslation('anchor');
   const { colors } = useTheme();
   const { language } = useLanguage();
@@ -65,7 +58,10 @@ export const DistanceTrace = memo(function DistanceTrace({
   const endMs = track[track.length - 1]?.timeMs ?? 0;
   const samples = track
     .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
-    .map(point => ({ timeMs: point.timeMs, distanceM: computeDistanceM(anchor, point) }));
+    .map(point => {
+      const { eastM, northM } = computeAnchorOffset(anchor, point);
+      return { timeMs: point.timeMs, distanceM: Math.hypot(eastM, northM) };
+    });
   const lastSample = samples[samples.length - 1];
   const spanMs = Math.max(MIN_SPAN_MS, endMs - (samples[0]?.timeMs ?? endMs));
   const maxDistanceM = Math.max(0, ...samples.map(sample => sample.distanceM));
@@ -73,12 +69,10 @@ export const DistanceTrace = memo(function DistanceTrace({
   const getX = (timeMs: number) => right * (1 - (endMs - timeMs) / spanMs);
   const getY = (distanceM: number) =>
     BASELINE - ((BASELINE - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
-  const buildArea = area<Sample>(
-    sample => getX(sample.timeMs),
-    BASELINE,
-    sample => getY(sample.distanceM),
-  ).digits(1);
-  const runs = splitAtGaps(samples);
+  const lines = splitAtGaps(samples).map(run => {
+    const points = run.map(({ timeMs, distanceM }) => ({ x: getX(timeMs), y: getY(distanceM) }));
+    return { path: buildLinePath(points), startX: getItemAt(points, 0).x };
+  });
 
   function listLabels({ distanceM }: Sample): DiagramLabel[] {
     const x = right + VALUE_COLUMN_WIDTH / 2 + 4;
@@ -121,14 +115,17 @@ export const DistanceTrace = memo(function DistanceTrace({
                 <Stop offset={1} stopColor={colors.headerHighlight} stopOpacity={0} />
               </LinearGradient>
             </Defs>
-            <Path d={runs.map(run => buildArea(run)).join('')} fill={`url(#${fillId})`} />
+            <Path
+              d={lines.map(({ path, startX }) => `${path}V${BASELINE}H${startX}Z`).join('')}
+              fill={`url(#${fillId})`}
+            />
             <Path
               d={`M0 ${getY(radiusM)}H${right}`}
               stroke={colors.success}
               strokeDasharray="4 3"
             />
             <Path
-              d={runs.map(run => buildArea.lineY1()(run)).join('')}
+              d={lines.map(line => line.path).join('')}
               fill="none"
               stroke={colors.headerHighlight}
               strokeWidth={1.5}

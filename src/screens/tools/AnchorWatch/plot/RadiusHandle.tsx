@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Icon } from '../../../../components/common/Icon';
@@ -6,53 +7,50 @@ import { findNearestRadiusM } from '../../../../domain/anchor/alarmRadius';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
-import type { RadiusEditor } from '../useRadiusEditor';
+import { useDraftRadiusM, useRadiusEditor } from '../RadiusEditor';
 import type { Projection } from './plotGeometry';
 
 const KNOB_SIZE = 28;
 
-interface RadiusHandleProps extends RadiusEditor {
-  projection: Projection;
+function HandleTarget({ size, pointsPerM }: Projection) {
+  const styles = useStyles();
+  const { radiusM } = useRadiusEditor();
+  const shownRadiusM = useDraftRadiusM() ?? radiusM;
+  const offset = Math.min(shownRadiusM * pointsPerM, (size - KNOB_SIZE) / 2);
+  const top = (size - MIN_TOUCH_SIZE) / 2;
+  return (
+    <View
+      collapsable={false}
+      testID="radius-handle"
+      style={[layout.centered, styles.target, { left: top + offset, top }]}
+    >
+      <View style={[layout.centered, styles.knob]}>
+        <Icon name="arrow-left-right" size={16} color="onControl" />
+      </View>
+    </View>
+  );
 }
 
 /** Drags the alarm circle. Screen readers use `RadiusControl`. */
-export function RadiusHandle({
-  projection: { center, pointsPerM },
-  radiusM,
-  draftRadiusM,
-  setDraftRadiusM,
-  commitRadius,
-}: RadiusHandleProps) {
+export const RadiusHandle = memo(function RadiusHandle(projection: Projection) {
   const styles = useStyles();
+  const { radiusM, setDraftRadiusM, commitRadius } = useRadiusEditor();
   const findRadiusM = (translationX: number) =>
-    findNearestRadiusM(radiusM + translationX / pointsPerM);
+    findNearestRadiusM(radiusM + translationX / projection.pointsPerM);
   const gesture = usePanGesture({
     disableReanimated: true,
     onUpdate: ({ translationX }) => setDraftRadiusM(findRadiusM(translationX)),
     onDeactivate: ({ translationX, canceled }) =>
       canceled ? setDraftRadiusM(null) : commitRadius(findRadiusM(translationX)),
   });
-  const offset = Math.min((draftRadiusM ?? radiusM) * pointsPerM, center.x - KNOB_SIZE / 2);
-  const origin = {
-    left: center.x + offset - MIN_TOUCH_SIZE / 2,
-    top: center.y - MIN_TOUCH_SIZE / 2,
-  };
   return (
     <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          testID="radius-handle"
-          style={[layout.centered, styles.target, origin]}
-        >
-          <View style={[layout.centered, styles.knob]}>
-            <Icon name="arrow-left-right" size={16} color="onControl" />
-          </View>
-        </View>
+        <HandleTarget {...projection} />
       </GestureDetector>
     </LeftToRight>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   layer: { pointerEvents: 'box-none' },

@@ -2,11 +2,8 @@ import { curveCatmullRom, line } from 'd3-shape';
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
-import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { createRange } from '../../../../domain/arrays';
-import type { Position } from '../../../../domain/geodesy/position';
 import { useTheme } from '../../../../styles/theme';
-import { projectPosition } from './plotGeometry';
 
 const SEGMENT_COUNT = 6;
 const buildCurve = line<Point>(
@@ -16,22 +13,9 @@ const buildCurve = line<Point>(
   .curve(curveCatmullRom)
   .digits(1);
 
-interface TrackPathsProps extends Position {
-  track: TrackPoint[];
-  size: number;
-  pointsPerM: number;
-}
-
-/** The swing track around the anchor at `lat` and `lon`. It fades with age. */
-export const TrackPaths = memo(function TrackPaths({
-  track,
-  size,
-  pointsPerM,
-  ...anchor
-}: TrackPathsProps) {
+/** The swing track through `points`, oldest first. It fades with age. */
+export const TrackPaths = memo(function TrackPaths({ points }: { points: Point[] }) {
   const { colors } = useTheme();
-  const projection = { center: { x: size / 2, y: size / 2 }, pointsPerM };
-  const points = track.map(point => projectPosition(projection, anchor, point));
   const segmentLength = Math.ceil(points.length / SEGMENT_COUNT);
   return (
     <G fill="none" stroke={colors.headerHighlight} strokeLinejoin="round">

@@ -1,11 +1,14 @@
 import type { Point } from '../../../../components/diagrams/polarGeometry';
-import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 
 const MIN_AGE_MS = 5 * MINUTE_MS;
 const LABEL_OFFSET = 12;
 /** The least distance, on one axis or the other, from the label's centre to an obstacle. */
 const MIN_CLEARANCE = { x: 58, y: 28 };
+
+export interface TimedPoint extends Point {
+  timeMs: number;
+}
 
 interface AgeMark {
   point: Point;
@@ -22,15 +25,13 @@ function isOverlapping(first: Point, second: Point): boolean {
 
 /** Returns the oldest point of `track` whose label clears `obstacles`, or null without one. */
 export function findAgeMark(
-  track: TrackPoint[],
+  track: TimedPoint[],
   nowMs: number,
-  projectPoint: (trackPoint: TrackPoint) => Point,
   obstacles: Point[],
 ): AgeMark | null {
-  for (const trackPoint of track) {
-    const exactAgeMs = nowMs - trackPoint.timeMs;
+  for (const point of track) {
+    const exactAgeMs = nowMs - point.timeMs;
     if (exactAgeMs < MIN_AGE_MS) break;
-    const point = projectPoint(trackPoint);
     const labelCenter = { x: point.x, y: point.y - LABEL_OFFSET };
     if (obstacles.some(obstacle => isOverlapping(obstacle, labelCenter))) continue;
     const ageMs = exactAgeMs < HOUR_MS ? exactAgeMs : Math.round(exactAgeMs / HOUR_MS) * HOUR_MS;

@@ -1,7 +1,6 @@
 import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
-import { computeAnchorOffset } from '../../../../domain/anchor/swingTrack';
+import type { AnchorOffset } from '../../../../domain/anchor/swingTrack';
 import { createRange } from '../../../../domain/arrays';
-import type { Position } from '../../../../domain/geodesy/position';
 
 /** The room around the alarm circle for its label, its handle and the vessel. */
 const PLOT_MARGIN = 30;
@@ -10,23 +9,22 @@ const TICK_INTERVAL_DEG = 10;
 const RING_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
 export interface Projection {
-  center: Point;
+  /** The side of the square plot, which has the anchor at its centre. */
+  size: number;
   pointsPerM: number;
 }
 
 /** Fits the alarm circle and a vessel at `distanceM` into a square of `size`. */
 export function createProjection(size: number, radiusM: number, distanceM: number): Projection {
   const pointsPerM = (size / 2 - PLOT_MARGIN) / Math.max(radiusM, distanceM);
-  return { center: { x: size / 2, y: size / 2 }, pointsPerM };
+  return { size, pointsPerM };
 }
 
-export function projectPosition(
-  { center, pointsPerM }: Projection,
-  anchor: Position,
-  position: Position,
+export function projectOffset(
+  { size, pointsPerM }: Projection,
+  { eastM, northM }: AnchorOffset,
 ): Point {
-  const { eastM, northM } = computeAnchorOffset(anchor, position);
-  return { x: center.x + eastM * pointsPerM, y: center.y - northM * pointsPerM };
+  return { x: size / 2 + eastM * pointsPerM, y: size / 2 - northM * pointsPerM };
 }
 
 /** Returns the largest round number up to a third of `radius`, in the same unit. */

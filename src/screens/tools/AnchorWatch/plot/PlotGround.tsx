@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle } from 'react-native-svg';
+import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
+import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import type { Tone } from '../../../../styles/colors';
+import { useTheme } from '../../../../styles/theme';
+import { AlarmCircle } from './AlarmCircle';
+import { findAgeMark, type TimedPoint } from './findAgeMark';
+import { findRingInterval, type Projection } from './plotGeometry';
+import { TrackPaths } from './TrackPaths';
+
+/** A range ring any closer to the anchor or the alarm circle has no room for its label. */
+const MIN_RING_CLEARANCE = 26;
+const AGE_FORMAT = { maxUnitCount: 1, grammaticalCase: 'genitive' } as const;
+
+interface PlotGroundProps extends Projection {
+  radiusM: number;
+  tone: Tone;
+  track: TimedPoint[] | undefined;
+  /** With it, the track is labelled with its age. */
+  nowMs: number | undefined;
+}
+
+/** The part of the plot that most fixes leave unchanged: the circle, the rings and the track. */
+export const PlotGround = memo(function PlotGround({ track, nowMs, ...circle }: PlotGroundProps) {
+  const { size, pointsPerM, radiusM } = circle;
+  const { t } = useTranslation('anchor');
+  const { language } = useLanguage();
+  const { colors } = useTheme();
+  const { unit, formatLength } = useLengthUnit();
+  const center = { x: size / 2, y: size / 2 };
+
+  const unitLengthM = UNIT_FACTORS.depth[unit];
+  const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
+  const ringRadiiM = [intervalM, 2 * intervalM].filter(
+    ringRadiusM => Math.min(ringRadiusM, radiusM - ringRadiusM) * pointsPerM >= MIN_RING_CLEARANCE,
+  );
+  const labels = ringRadiiM.map((ringRadiusM): DiagramLabel => ({
+    x: center.x,
+    y: center.y - ringRadiusM * pointsPerM - 8,
+    text: formatLength(ringRadiusM),
+    color: colors.muted,
+    isOptional: true,
+  }));
+
+  const badgeCenter = { x: center.x, y: center.y - radiusM * pointsPerM };
+  const handleCenter = { x: center.x + radiusM * pointsPerM, y: center.y };
+  const vesselPoint = track?.[track.length - 1] ?? center;
+  const obstacles = [center, vesselPoint, badgeCenter, handleCenter, ...labels];
+  const ageMark = track && nowMs ? findAgeMark(track, nowMs, obstacles) : null;
+  if (ageMark) {
+    const text = t('plot.age', { age: formatTimeSpan(ageMark.ageMs, language, AGE_FORMAT) });
+    labels.push({ ...ageMark.labelCenter, text, color: colors.headerHighlight, isOptional: true });
+  }
+
+  return (
+    <Diagram width={size} height={size} labels={labels}>
+      <AlarmCircle {...circle} />
+      {ringRadiiM.map(ringRadiusM => (
+        <Circle
+          key={ringRadiusM}
+          cx={center.x}
+          cy={center.y}
+          r={ringRadiusM * pointsPerM}
+          fill="none"
+          stroke={colors.muted}
+          strokeOpacity={0.3}
+        />
+      ))}
+      {track && <TrackPaths points={track} />}
+      {ageMark && (
+        <Circle cx={ageMark.point.x} cy={ageMark.point.y} r={2} fill={colors.headerHighlight} />
+      )}
+    </Diagram>
+  );
+});
