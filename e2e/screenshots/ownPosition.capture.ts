@@ -42,11 +42,24 @@ test('man overboard', async ({ page }) => {
   await captureScreen(page, 'mob-mayday');
 });
 
+test('man overboard without a position', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => window.preview.services.location.setSignalAvailable(false));
+  await openTab(page, 'Tools');
+  await pressButton(page, 'Man overboard');
+  await captureScreen(page, 'mob-no-position');
+});
+
 test('jamming and dead reckoning', async ({ page }) => {
+  await page.clock.install();
   await openToolsUnderWay(page);
   await pressButton(page, 'GNSS scan');
+  await pressButton(page, 'Interference log');
+  await captureScreen(page, 'interference-log-empty');
+  await pressButton(page, 'Back');
+  await getShownText(page, 'Heard, not used').waitFor();
   // The signal baseline needs ten reports.
-  await page.waitForTimeout(11_000);
+  await page.clock.runFor('00:11');
   await page.evaluate(() => {
     window.preview.services.satellites.setMode('jammed');
     window.preview.services.location.setSignalAvailable(false);

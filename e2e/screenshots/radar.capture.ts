@@ -94,7 +94,9 @@ test('satellites', async ({ page }) => {
   await page.getByRole('radio', { name: 'Received' }).click();
   await captureAtText(page, 'Listening for satellites', 'satellites-listening');
   await page.evaluate(() => window.preview.services.network.setConnected(true));
+  await pressButton(page, 'Back');
   await setReceiverMode(page, 'unsupported');
+  await pressButton(page, 'GNSS scan');
   await captureAtText(page, 'Predicted, not received', 'satellites-predicted');
   await pressButton(page, 'Galileo');
   await captureAtText(page, 'Constellations', 'satellites-list', 'start');

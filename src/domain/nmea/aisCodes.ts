@@ -37,6 +37,7 @@ const SHIP_TYPES_BY_TENS_DIGIT = {
   8: 'tanker',
 } as const;
 
+const BEACON_COMMON_PREFIX = '97';
 const BEACON_KINDS_BY_PREFIX = { 970: 'sart', 972: 'manOverboard', 974: 'epirb' } as const;
 const BEACON_ACTIVE_STATUS_CODE = 14;
 const BEACON_TEST_STATUS_CODE = 15;
@@ -67,6 +68,7 @@ export function getShipType({ shipTypeCode }: Particulars) {
  * status or the text to say so, and neither to say "active", since either can be out of date.
  */
 export function identifyDistressBeacon(report: Particulars & { mmsi: string }) {
+  if (!report.mmsi.startsWith(BEACON_COMMON_PREFIX)) return null;
   const { mmsi, statusCode, safetyText } = report;
   const kind = lookUpCode(BEACON_KINDS_BY_PREFIX, Number(mmsi.slice(0, 3)));
   if (!kind) return null;

@@ -1,3 +1,4 @@
+import { groupItems } from '../arrays';
 import type { Position } from '../geodesy/position';
 import { identifyDistressBeacon } from '../nmea/aisCodes';
 import { MINUTE_MS } from '../time';
@@ -93,10 +94,12 @@ const SORT_KEYS: Record<TargetRisk, (target: TrackedTarget) => number> = {
 };
 
 function sortByRisk(targets: TrackedTarget[]): TrackedTarget[] {
+  const groups = groupItems<TrackedTarget, string>(targets, target => target.risk);
   return Object.entries(SORT_KEYS).flatMap(([risk, getKey]) =>
-    targets
-      .filter(target => target.risk === risk)
-      .sort((left, right) => getKey(left) - getKey(right)),
+    (groups.get(risk) ?? [])
+      .map(target => ({ target, key: getKey(target) }))
+      .sort((left, right) => left.key - right.key)
+      .map(entry => entry.target),
   );
 }
 

@@ -31,3 +31,19 @@ export interface Satellite {
 export function countUsedSatellites(satellites: readonly Satellite[]): number {
   return satellites.filter(satellite => satellite.status === 'used').length;
 }
+
+/** Tells whether two reports differ in nothing but signal strength. */
+export function isSameSky(first: readonly Satellite[], second: readonly Satellite[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ id, status, lookAngles }, index) => {
+      const other = second[index];
+      return (
+        id === other?.id &&
+        status === other.status &&
+        lookAngles?.azimuthDeg === other.lookAngles?.azimuthDeg &&
+        lookAngles?.elevationDeg === other.lookAngles?.elevationDeg
+      );
+    })
+  );
+}

@@ -5,7 +5,7 @@ import {
   type Motion,
   type ReckoningFix,
 } from '../../domain/location/deadReckoning';
-import { resolveReceiverFix } from '../../domain/location/ownFix';
+import { resolveLatestGoodFix, resolveReceiverFix } from '../../domain/location/ownFix';
 import { checkClock } from '../clock/checkClock';
 import type { AppThunk } from '../createAppStore';
 import { setReckoning, setReckoningError } from './ownPositionSlice';
@@ -23,6 +23,14 @@ export function startReckoning(fix: ReckoningFix, motion: Motion): AppThunk {
     }
     dispatch(setReckoning(createReckoning(fix, motion, resolveReceiverFix(inputs) !== null)));
     dispatch(chooseGpsPosition());
+  };
+}
+
+export function startReckoningFromLastFix(motion: Motion): AppThunk {
+  return (dispatch, getState, services) => {
+    const receiverFix = resolveReceiverFix(readOwnFixInputs(getState(), services));
+    const fix = resolveLatestGoodFix(receiverFix, getState().ownPosition.lastGoodFix);
+    if (fix) dispatch(startReckoning(fix, motion));
   };
 }
 

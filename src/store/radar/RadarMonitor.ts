@@ -8,6 +8,7 @@ import { SECOND_MS } from '../../domain/time';
 import { startExclusivePlayback } from '../../services/audio/startExclusivePlayback';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
+import { createOwnPositionReader } from '../position/createOwnPositionReader';
 import { readRadarPicture, type RadarPicture } from './readRadarPicture';
 
 const UPDATE_INTERVAL_MS = SECOND_MS;
@@ -28,6 +29,7 @@ export class RadarMonitor {
   private readonly listeners = new Set<() => void>();
   private readonly alerts = new RadarAlerts();
   private readonly rejectedOwnMmsis = new Set<string>();
+  private readonly readOwnPosition: ReturnType<typeof createOwnPositionReader>;
   private snapshot: RadarSnapshot;
   private isRunning = false;
   private isFeedLive = false;
@@ -38,6 +40,7 @@ export class RadarMonitor {
     private readonly store: AppStore,
     private readonly services: Services,
   ) {
+    this.readOwnPosition = createOwnPositionReader(services);
     this.snapshot = { ...this.readPicture(), unacknowledgedSignals: [], hasSoundFailed: false };
   }
 
@@ -110,7 +113,8 @@ export class RadarMonitor {
   }
 
   private readPicture(): RadarPicture {
-    const picture = readRadarPicture(this.store, this.services, this.isFeedLive, Date.now());
+    const { store, services, isFeedLive, readOwnPosition } = this;
+    const picture = readRadarPicture(store, services, isFeedLive, Date.now(), readOwnPosition);
     const candidateMmsi = picture.ownEchoCandidate?.report.mmsi;
     const isRejected = candidateMmsi !== undefined && this.rejectedOwnMmsis.has(candidateMmsi);
     return isRejected ? { ...picture, ownEchoCandidate: undefined } : picture;

@@ -1,5 +1,3 @@
-import { listCurrentEvidence } from '../../domain/interference/interferenceLog';
-import { resolveOwnFix, resolveReceiverFix } from '../../domain/location/ownFix';
 import { resolveOwnPosition, type ResolvedPosition } from '../../domain/location/positionChoice';
 import { findOwnEchoCandidate } from '../../domain/radar/ownEcho';
 import type { PlaneVector } from '../../domain/radar/planeVector';
@@ -14,8 +12,7 @@ import type { DistressSignal } from '../../domain/radar/TargetTable';
 import { trackTargets } from '../../domain/radar/trackTargets';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
-import { readOwnFixInputs } from '../position/readOwnFix';
-import type { RootState } from '../rootReducer';
+import { createOwnPositionReader } from '../position/createOwnPositionReader';
 
 /** Own ship and the targets at one moment. */
 export interface RadarPicture {
@@ -37,17 +34,6 @@ export interface RadarPicture {
   distressSignals: DistressSignal[];
 }
 
-function readOwnPosition(state: RootState, services: Services, nowMs: number): ResolvedPosition {
-  const inputs = readOwnFixInputs(state, services);
-  return resolveOwnPosition(state.positionChoice, {
-    ...state.ownPosition,
-    fix: resolveOwnFix(inputs, nowMs),
-    receiverFix: resolveReceiverFix(inputs),
-    evidence: listCurrentEvidence(state.interferenceLog),
-    location: services.locationTracker.getSnapshot(),
-  });
-}
-
 function getOwnMotion({ fix, position }: ResolvedPosition, nowMs: number): MotionReport | null {
   if (fix) return { ...fix, reportedAtMs: fix.timeMs };
   return position && { ...position, sogKn: null, cogDeg: null, reportedAtMs: nowMs };
@@ -58,6 +44,7 @@ export function readRadarPicture(
   services: Services,
   isFeedLive: boolean,
   nowMs: number,
+  readOwnPosition = createOwnPositionReader(services),
 ): RadarPicture {
   const state = getState();
   const { radar: settings, shipProfile } = state.preferences;
@@ -75,7 +62,7 @@ export function readRadarPicture(
     .listReports(liveSources)
     .filter(({ mmsi, source }) => mmsi !== transponderMmsi || source === 'ship');
 
-  const ownPosition = readOwnPosition(state, services, nowMs);
+  const ownPosition = resolveOwnPosition(state.positionChoice, readOwnPosition(state, nowMs));
   const ownShip = getOwnMotion(ownPosition, nowMs);
   const ownMmsi = transponderMmsi ?? shipProfile.mmsi;
   const targets = ownShip ? trackTargets(ownShip, reports, { ...settings, ownMmsi }, nowMs) : [];

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useOwnPosition } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TONE_COLORS, type Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
@@ -36,6 +37,11 @@ const SourceButton = memo(function SourceButton({ text, tone }: { text: string; 
 export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
   const { text, tone } = useSourceLabel(resolvedPosition);
   return <SourceButton text={text} tone={tone} />;
+}
+
+/** A `PositionSourcePill` for own position, whose fixes render no parent. */
+export function OwnSourcePill(overrides: Partial<Pick<ResolvedPosition, 'source'>>) {
+  return <PositionSourcePill {...useOwnPosition()} {...overrides} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

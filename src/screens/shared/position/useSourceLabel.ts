@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { portCatalog } from '../../../catalog/ports';
 import type { IconName } from '../../../components/common/Icon';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { NAUTICAL_MILE_M } from '../../../domain/units/convertUnits';
 import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Tone } from '../../../styles/colors';
 import { useAgeText } from './useAgeText';
 
-interface SourceLabel {
+export interface SourceLabel {
   text: string;
   icon: IconName;
   tone: Tone;

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -23,6 +22,7 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setAnchorPosition, setWatchRadius } from '../../../store/anchor/anchorSlice';
 import { CableRow } from './CableRow';
 import { DisarmButton } from './DisarmButton';

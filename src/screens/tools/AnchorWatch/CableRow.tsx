@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListRow } from '../../../components/common/ListRow';
 import { POSITION_MARGIN_M } from '../../../domain/anchor/alarmRadius';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useSheetItem } from '../../../hooks/useSheetItem';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CableSheet, type CableSheetProps } from './CableSheet';
 
 export function CableRow(sheetProps: Pick<CableSheetProps, 'hasAnchorPosition' | 'onApply'>) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -21,6 +20,7 @@ import {
 import { UNIT_FACTORS } from '../../../domain/units/convertUnits';
 import { useForm } from '../../../hooks/useForm';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import type { PlacementError } from './PlacementSheet';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -11,6 +10,7 @@ import {
 } from '../../../domain/anchor/alarmRadius';
 import { getItemAt } from '../../../domain/arrays';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useDraftRadiusM, useRadiusEditor } from './RadiusEditor';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -14,6 +13,7 @@ import { formatBearing } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
@@ -12,6 +11,7 @@ import type { AnchorCircle } from '../../../domain/anchor/anchorWatch';
 import type { TrackPoint } from '../../../domain/anchor/swingTrack';
 import { computeDistanceM } from '../../../domain/geodesy/greatCircle';
 import type { Fix } from '../../../domain/location/fix';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';

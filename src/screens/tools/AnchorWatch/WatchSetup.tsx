@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -21,6 +20,7 @@ import { useLocationSelector } from '../../../hooks/useLocation';
 import { useServices } from '../../../hooks/useServices';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { LocationNotice } from '../../shared/position/LocationNotice';
 import { CableRow } from './CableRow';
 import { PlacementRow } from './PlacementRow';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
@@ -9,18 +8,31 @@ import { SECOND_MS } from '../../../domain/time';
 import { NAUTICAL_MILE_M } from '../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
 import { useNowMs } from '../../../hooks/useNowMs';
-import { useOwnPosition } from '../../../hooks/usePosition';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useShipData } from '../../../hooks/useShipData';
 import { useUnits } from '../../../hooks/useUnits';
 import { createUnitFormatter } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { OwnSourcePill } from '../../shared/position/PositionSourcePill';
 import { ScopeCaption, ScopeFigures, ScopePicture } from '../shared/ScopePicture';
 import { RecoveryPlot } from './RecoveryPlot';
 
 interface RecoveryPictureProps {
   area: PictureArea;
   incident: Incident;
+}
+
+type MarkProps = Pick<Incident, 'mark'>;
+
+/** Returns null if own position or `mark` is unknown. */
+function useLineToMark(mark: Incident['mark']) {
+  return useOwnPositionSelector(({ fix }) => fix && mark && computeRhumbLine(fix, mark));
+}
+
+function useHeadingDeg(): number | null {
+  const cogDeg = useOwnPositionSelector(({ fix }) => fix?.cogDeg ?? null);
+  return useShipData(snapshot => snapshot.headingDeg) ?? cogDeg;
 }
 
 /** Below one nautical mile, a range is in metres or feet. */
@@ -33,20 +45,22 @@ function useRangeParts(rangeNm: number | null) {
     : distance.formatParts(rangeNm, 1);
 }
 
-/** The way back to the mark, advanced every second. */
-export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPictureProps) {
+function RecoveryFigures({ timeMs, mark }: Incident) {
   const { t } = useTranslation('manOverboard');
   const nowMs = useNowMs(SECOND_MS);
-  const ownPosition = useOwnPosition();
-  const { fix } = ownPosition;
-  const headingDeg = useShipData(snapshot => snapshot.headingDeg) ?? fix?.cogDeg ?? null;
-  const line = fix && mark && computeRhumbLine(fix, mark);
-  const bearingDeg = line?.courseDeg ?? null;
+  const line = useLineToMark(mark);
   const figures = [
-    { label: t('bearing'), value: formatBearing(bearingDeg) },
+    { label: t('bearing'), value: formatBearing(line?.courseDeg ?? null) },
     { label: t('range'), ...useRangeParts(line?.distanceNm ?? null) },
     { label: t('elapsed'), value: formatCountdown(nowMs - timeMs) },
   ];
+  return <ScopeFigures figures={figures} />;
+}
+
+function MarkSide({ mark }: MarkProps) {
+  const { t } = useTranslation('manOverboard');
+  const bearingDeg = useLineToMark(mark)?.courseDeg ?? null;
+  const headingDeg = useHeadingDeg();
 
   /** Worded as a relative bearing, so that it is not read as a helm order. */
   function describeSide(): string {
@@ -57,34 +71,50 @@ export function RecoveryPicture({ area, incident: { timeMs, mark } }: RecoveryPi
     return t(angleDeg < 0 ? 'side.port' : 'side.starboard', { angle: `${Math.abs(angleDeg)}°` });
   }
 
-  function describeWarning(): string | null {
-    if (!fix || !mark) return null;
-    if (fix.source === 'deadReckoning') return t('reckoned');
-    return hasSourceChanged(mark, fix) ? t('sourceChanged') : null;
-  }
+  return (
+    <AppText variant="subheading" color="danger" isCompact>
+      {describeSide()}
+    </AppText>
+  );
+}
 
-  const warning = describeWarning();
+function SourceWarning({ mark }: MarkProps) {
+  const { t } = useTranslation('manOverboard');
+  const messageKey = useOwnPositionSelector(({ fix }) => {
+    if (!fix || !mark) return null;
+    if (fix.source === 'deadReckoning') return 'reckoned';
+    return hasSourceChanged(mark, fix) ? 'sourceChanged' : null;
+  });
+  if (!messageKey) return null;
+  return (
+    <AppText variant="caption" color="warning" isCompact>
+      {t(messageKey)}
+    </AppText>
+  );
+}
+
+function LivePlot({ mark }: MarkProps) {
+  return <RecoveryPlot line={useLineToMark(mark)} headingDeg={useHeadingDeg()} />;
+}
+
+/** The way back to the mark, advanced every second. */
+export function RecoveryPicture({ area, incident }: RecoveryPictureProps) {
+  const { mark } = incident;
   return (
     <ScopePicture
       area={area}
       readings={
         <>
-          <ScopeFigures figures={figures} />
+          <RecoveryFigures {...incident} />
           <ScopeCaption>
-            <AppText variant="subheading" color="danger" isCompact>
-              {describeSide()}
-            </AppText>
-            <PositionSourcePill {...ownPosition} source="gps" />
+            <MarkSide mark={mark} />
+            <OwnSourcePill source="gps" />
           </ScopeCaption>
-          {warning !== null && (
-            <AppText variant="caption" color="warning" isCompact>
-              {warning}
-            </AppText>
-          )}
+          <SourceWarning mark={mark} />
         </>
       }
     >
-      <RecoveryPlot line={line} headingDeg={headingDeg} />
+      <LivePlot mark={mark} />
     </ScopePicture>
   );
 }

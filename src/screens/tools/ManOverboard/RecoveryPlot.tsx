@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../components/diagrams/polarGeometry';
 import { SCOPE_CENTER, SCOPE_RADIUS, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { ScopeGrid } from '../../../components/radar/ScopeGrid';
 import type { RhumbLine } from '../../../domain/geodesy/rhumbLine';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTheme } from '../../../styles/theme';
 
 const MIN_SCALE_NM = 0.05;
@@ -34,11 +35,38 @@ function computeMarkPoint({ courseDeg, distanceNm }: RhumbLine): Point {
   return getPolarPoint(SCOPE_CENTER, radius, courseDeg ?? 0);
 }
 
-function MarkSymbol(line: RhumbLine) {
+const Lifebuoy = memo(function Lifebuoy() {
   const { accent, text } = useTheme().colors;
+  const ringProps = { r: BUOY_RADIUS, fill: 'none', strokeWidth: 7 };
+  return (
+    <>
+      <Circle r={32} fill={accent} fillOpacity={0.12} />
+      <Circle r={22} fill={accent} fillOpacity={0.2} />
+      <Circle {...ringProps} stroke={text} />
+      <Circle {...ringProps} stroke={accent} strokeDasharray={BUOY_BAND_LENGTH} />
+    </>
+  );
+});
+
+const OwnShipSymbol = memo(function OwnShipSymbol({
+  headingDeg,
+}: Pick<RecoveryPlotProps, 'headingDeg'>) {
+  const { text, page } = useTheme().colors;
+  if (headingDeg === null)
+    return <Circle cx={centerX} cy={centerY} r={5} fill={text} stroke={page} />;
+  return (
+    <G transform={buildRotation(headingDeg)}>
+      <Path d={HEADING_LINE_PATH} stroke={text} strokeOpacity={0.5} />
+      <Path d={HULL_PATH} fill={text} stroke={page} />
+    </G>
+  );
+});
+
+function MarkSymbol(line: RhumbLine) {
+  const { accent } = useTheme().colors;
   const { x, y } = computeMarkPoint(line);
   return (
-    <G>
+    <>
       <Path
         d={`M${centerX} ${centerY}L${x} ${y}`}
         stroke={accent}
@@ -49,32 +77,21 @@ function MarkSymbol(line: RhumbLine) {
       {line.courseDeg !== null && (
         <Path d={BEARING_POINTER_PATH} fill={accent} transform={buildRotation(line.courseDeg)} />
       )}
-      <Circle cx={x} cy={y} r={32} fill={accent} fillOpacity={0.12} />
-      <Circle cx={x} cy={y} r={22} fill={accent} fillOpacity={0.2} />
-      <G fill="none" strokeWidth={7}>
-        <Circle cx={x} cy={y} r={BUOY_RADIUS} stroke={text} />
-        <Circle cx={x} cy={y} r={BUOY_RADIUS} stroke={accent} strokeDasharray={BUOY_BAND_LENGTH} />
+      <G transform={`translate(${x.toFixed(1)} ${y.toFixed(1)})`}>
+        <Lifebuoy />
       </G>
-    </G>
+    </>
   );
 }
 
 /** Own ship at the centre and the mark as a lifebuoy, north up. */
 export function RecoveryPlot({ line, headingDeg }: RecoveryPlotProps) {
   const { t } = useTranslation('manOverboard');
-  const { text, page } = useTheme().colors;
   return (
     <Diagram width={SCOPE_SIZE} height={SCOPE_SIZE} description={t('plotDescription')}>
       <ScopeGrid ringCount={3} />
       {line && <MarkSymbol {...line} />}
-      {headingDeg === null ? (
-        <Circle cx={centerX} cy={centerY} r={5} fill={text} stroke={page} />
-      ) : (
-        <G transform={buildRotation(headingDeg)}>
-          <Path d={HEADING_LINE_PATH} stroke={text} strokeOpacity={0.5} />
-          <Path d={HULL_PATH} fill={text} stroke={page} />
-        </G>
-      )}
+      <OwnShipSymbol headingDeg={headingDeg} />
     </Diagram>
   );
 }

@@ -1,5 +1,4 @@
-import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -8,10 +7,14 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
-import { resolveChosenPosition } from '../../../domain/location/positionChoice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useOwnPosition } from '../../../hooks/usePosition';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import {
+  useChosenPosition,
+  useOwnPosition,
+  useOwnPositionSelector,
+} from '../../../hooks/usePosition';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { endReckoning } from '../../../store/position/reckoningActions';
 import { InterferenceNotice } from '../../shared/position/InterferenceNotice';
 import { PositionChooser } from '../../shared/position/PositionChooser';
@@ -20,34 +23,45 @@ import { PositionReadout } from './PositionReadout';
 import { ReckoningForm } from './ReckoningForm';
 import { ReckoningNotices } from './ReckoningNotices';
 
+function LivePosition() {
+  const ownPosition = useOwnPosition();
+  return (
+    <>
+      <PositionReadout {...ownPosition} />
+      <InterferenceNotice evidence={ownPosition.evidence} />
+      <ReckoningNotices {...ownPosition} />
+    </>
+  );
+}
+
+function ToolsPosition() {
+  return <PositionChooser {...useChosenPosition()} />;
+}
+
 export function OwnPositionScreen() {
   const { t } = useTranslation('ownPosition');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  const ownPosition = useOwnPosition();
-  const choice = useAppSelector(state => state.positionChoice);
-  const { evidence, receiverFix, reckoning } = ownPosition;
+  const canEndReckoning = useOwnPositionSelector(own => own.reckoning !== null && !own.receiverFix);
 
-  const revealReadout = useCallback(() => {
+  function revealReadout() {
     Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: 0 });
-  }, []);
+  }
 
   return (
     <Screen title={t('title')} scrollRef={scrollRef}>
-      <PositionReadout {...ownPosition} />
-      <InterferenceNotice evidence={evidence} />
-      <ReckoningNotices {...ownPosition} />
+      <LivePosition />
       <Section title={t('otherTools')}>
-        <PositionChooser {...resolveChosenPosition(choice, ownPosition)} />
+        <ToolsPosition />
       </Section>
       <Section title={t('reckoning.title')}>
         <AppText variant="caption" color="muted">
           {t('reckoning.hint')}
         </AppText>
-        <ReckoningForm {...ownPosition} onSubmit={revealReadout} />
-        {reckoning && !receiverFix && (
+        <ReckoningForm onSubmit={revealReadout} />
+        {canEndReckoning && (
           <Button
             variant="outline"
             label={t('reckoning.end')}

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -9,6 +9,7 @@ import { formatBearing } from '../../../domain/text/formatNumbers';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useAgeText } from '../../shared/position/useAgeText';
 import { useSourceLabel } from '../../shared/position/useSourceLabel';
@@ -17,6 +18,29 @@ import { useAccuracyFigure } from '../shared/useAccuracyFigure';
 
 const AXES = ['lat', 'lon'] as const;
 
+interface MotionFiguresProps {
+  sogKn: number | null;
+  cogDeg: number | null;
+  /** Left out under dead reckoning, whose label states its uncertainty. */
+  accuracyM: number | undefined;
+}
+
+const MotionFigures = memo(function MotionFigures({
+  sogKn,
+  cogDeg,
+  accuracyM,
+}: MotionFiguresProps) {
+  const { t } = useTranslation('ownPosition');
+  const speed = useUnits('speed');
+  const accuracyFigure = useAccuracyFigure(accuracyM);
+  const figures = [
+    { label: t('speed'), ...speed.formatParts(sogKn, 1) },
+    { label: t('course'), value: formatBearing(cogDeg) },
+    ...(accuracyM === undefined ? [] : [accuracyFigure]),
+  ];
+  return <FigureRow surface="none" size="medium" figures={figures} />;
+});
+
 /** The position in large figures, with its source and motion. Without a fix, the last good one. */
 export function PositionReadout(ownPosition: ResolvedPosition) {
   const { fix, lastGoodFix, reckoning } = ownPosition;
@@ -24,13 +48,7 @@ export function PositionReadout(ownPosition: ResolvedPosition) {
   const { language } = useLanguage();
   const { text, icon, tone } = useSourceLabel(ownPosition);
   const { formatAge } = useAgeText(reckoning !== null);
-  const speed = useUnits('speed');
-  const accuracyFigure = useAccuracyFigure(fix);
   const position = ownPosition.position ?? lastGoodFix;
-  const motionFigures = [
-    { label: t('speed'), ...speed.formatParts(fix?.sogKn ?? null, 1) },
-    { label: t('course'), value: formatBearing(fix?.cogDeg ?? null) },
-  ];
 
   return (
     <ReadoutPanel>
@@ -60,10 +78,10 @@ export function PositionReadout(ownPosition: ResolvedPosition) {
         )}
       </View>
       {fix && (
-        <FigureRow
-          surface="none"
-          size="medium"
-          figures={reckoning ? motionFigures : [...motionFigures, accuracyFigure]}
+        <MotionFigures
+          sogKn={fix.sogKn}
+          cogDeg={fix.cogDeg}
+          accuracyM={reckoning ? undefined : fix.accuracyM}
         />
       )}
     </ReadoutPanel>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Segments } from '../../../components/common/Segments';
@@ -12,32 +11,33 @@ import {
 } from '../../../domain/forms/fields';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { TYPED_FIX_ACCURACY_M } from '../../../domain/location/deadReckoning';
-import type { ObservedFix } from '../../../domain/location/observedFix';
-import { createObservedFix } from '../../../domain/location/ownFix';
-import type { ResolvedPosition } from '../../../domain/location/positionChoice';
+import { resolveLatestGoodFix } from '../../../domain/location/ownFix';
 import { roundDecimal } from '../../../domain/text/formatNumbers';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useForm } from '../../../hooks/useForm';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
-import { alterReckoning, startReckoning } from '../../../store/position/reckoningActions';
+import { useTranslation } from '../../../i18n/useTranslation';
+import {
+  alterReckoning,
+  startReckoning,
+  startReckoningFromLastFix,
+} from '../../../store/position/reckoningActions';
 import { useAgeText } from '../../shared/position/useAgeText';
 
 const MAX_SPEED_KN = 60;
-
-interface ReckoningFormProps extends Pick<
-  ResolvedPosition,
-  'lastGoodFix' | 'receiverFix' | 'reckoning'
-> {
-  onSubmit(): void;
-}
 
 function formatInitialText(value: number | null): string {
   return value === null ? '' : String(roundDecimal(value, 1));
 }
 
-function LastGoodFixText(fix: ObservedFix) {
+function LastGoodFixText() {
   const { t } = useTranslation('ownPosition');
-  const age = useAgeText(true).formatAge(fix.timeMs);
+  const { formatAge } = useAgeText(true);
+  const fix = useOwnPositionSelector(own => resolveLatestGoodFix(own.receiverFix, own.lastGoodFix));
+  if (!fix) return null;
+  const age = formatAge(fix.timeMs);
   return (
     <AppText variant="caption" color="muted">
       {`${t('lastGoodFix', { age })}\n${formatPosition(fix, 3)}`}
@@ -46,14 +46,12 @@ function LastGoodFixText(fix: ObservedFix) {
 }
 
 /** Starts dead reckoning, alters its course and speed, or restarts it from a typed fix. */
-export function ReckoningForm(props: ReckoningFormProps) {
-  const { lastGoodFix, receiverFix, reckoning, onSubmit } = props;
+export function ReckoningForm({ onSubmit }: { onSubmit(): void }) {
   const { t } = useTranslation('ownPosition');
   const dispatch = useAppDispatch();
   const speed = useUnits('speed');
   // The stored fix can be a minute older, but keeps the initial texts from changing every second.
-  const startFix =
-    receiverFix && !receiverFix.isSuspect ? createObservedFix(receiverFix) : lastGoodFix;
+  const { lastGoodFix, reckoning } = useActiveSelector(state => state.ownPosition);
   const knownStart = reckoning ? 'current' : lastGoodFix && 'lastGood';
   const starts = knownStart ? ([knownStart, 'typed'] as const) : (['typed'] as const);
   const speedKn = reckoning?.motion.speedKn ?? lastGoodFix?.sogKn ?? null;
@@ -82,8 +80,8 @@ export function ReckoningForm(props: ReckoningFormProps) {
       const fix = { ...position, timeMs: Date.now(), accuracyM: TYPED_FIX_ACCURACY_M };
       dispatch(startReckoning({ ...fix, origin: 'typed' }, motion));
       fixForm.resetForm();
-    } else if (start === 'lastGood' && startFix) {
-      dispatch(startReckoning(startFix, motion));
+    } else if (start === 'lastGood') {
+      dispatch(startReckoningFromLastFix(motion));
     } else {
       dispatch(alterReckoning(motion));
     }
@@ -101,7 +99,7 @@ export function ReckoningForm(props: ReckoningFormProps) {
           {...startProps}
         />
       )}
-      {startProps.value === 'lastGood' && startFix && <LastGoodFixText {...startFix} />}
+      {startProps.value === 'lastGood' && <LastGoodFixText />}
       {isTyped && (
         <PositionField label={t('reckoning.position')} {...fixForm.getFieldProps('position')} />
       )}

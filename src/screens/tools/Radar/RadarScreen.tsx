@@ -1,15 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
+import { useSheetItem } from '../../../hooks/useSheetItem';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ManOverboardButton } from '../shared/ManOverboardButton';
 import { AlertBanners } from './AlertBanners';
 import { ListHeader } from './list/ListHeader';
+import { SearchQueryProvider } from './list/SearchQuery';
 import { RadarSettingsSheet } from './RadarSettingsSheet';
 import { RadarSheetContent } from './RadarSheetContent';
 import { RadarOverlay } from './scope/RadarOverlay';
@@ -27,14 +29,14 @@ export function RadarScreen() {
   const isNarrow = usePane().width < MIN_REGULAR_WIDTH;
   const { monitor, feed } = useRadarSession();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [query, setQuery] = useState<string | null>(null);
-  const [isSettingsVisible, setIsSettingsVisible] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
+  const settingsSheet = useSheetItem<true>();
   const sheetRef = useRef<SheetController>(null);
   useKeepAwake(useIsScreenActive());
 
   const selectTarget = useCallback((targetId: string | null) => {
     setSelectedId(targetId);
-    setQuery(null);
+    setIsSearching(false);
     sheetRef.current?.setExpanded(false);
   }, []);
   const closeTarget = useCallback(() => selectTarget(null), [selectTarget]);
@@ -44,62 +46,58 @@ export function RadarScreen() {
     else navigation.dispatch(action);
   });
 
-  function changeQuery(nextQuery: string | null) {
-    setQuery(nextQuery);
-    sheetRef.current?.setExpanded(nextQuery !== null);
+  function toggleSearch() {
+    setIsSearching(!isSearching);
+    sheetRef.current?.setExpanded(!isSearching);
   }
 
   return (
     <RadarContext value={monitor}>
-      <InstrumentScreen
-        title={t('tools:tool.Radar')}
-        actions={
-          <>
-            {!isNarrow && <ManOverboardButton shape="pill" />}
-            <RoundButton
-              icon="tune"
-              variant="header"
-              label={t('settings')}
-              onPress={() => setIsSettingsVisible(true)}
-            />
-          </>
-        }
-        sheetPalette="dark"
-        sheetRef={sheetRef}
-        isScrollable={false}
-        restingFraction={selectedId ? TARGET_RESTING_FRACTION : LIST_RESTING_FRACTION}
-        renderPicture={area => (
-          <>
-            <RadarScope area={area} selectedId={selectedId} onSelect={selectTarget} />
-            <RadarOverlay
-              area={area}
-              hasSelection={selectedId !== null}
-              hasManOverboardButton={isNarrow}
-            />
-          </>
-        )}
-        sheetHeader={
-          <>
-            <AlertBanners />
-            {selectedId ? (
-              <TargetHeader targetId={selectedId} onClose={closeTarget} />
-            ) : (
-              <ListHeader query={query} onQueryChange={changeQuery} />
-            )}
-          </>
-        }
-      >
-        <RadarSheetContent
-          feed={feed}
-          query={query}
-          selectedId={selectedId}
-          onSelect={selectTarget}
-        />
-        <RadarSettingsSheet
-          isVisible={isSettingsVisible}
-          onClose={() => setIsSettingsVisible(false)}
-        />
-      </InstrumentScreen>
+      <SearchQueryProvider isOpen={isSearching}>
+        <InstrumentScreen
+          title={t('tools:tool.Radar')}
+          actions={
+            <>
+              {!isNarrow && <ManOverboardButton shape="pill" />}
+              <RoundButton
+                icon="tune"
+                variant="header"
+                label={t('settings')}
+                onPress={() => settingsSheet.open(true)}
+              />
+            </>
+          }
+          sheetPalette="dark"
+          sheetRef={sheetRef}
+          isScrollable={false}
+          restingFraction={selectedId ? TARGET_RESTING_FRACTION : LIST_RESTING_FRACTION}
+          renderPicture={area => (
+            <>
+              <RadarScope area={area} selectedId={selectedId} onSelect={selectTarget} />
+              <RadarOverlay
+                area={area}
+                hasSelection={selectedId !== null}
+                hasManOverboardButton={isNarrow}
+              />
+            </>
+          )}
+          sheetHeader={
+            <>
+              <AlertBanners />
+              {selectedId ? (
+                <TargetHeader targetId={selectedId} onClose={closeTarget} />
+              ) : (
+                <ListHeader onToggleSearch={toggleSearch} />
+              )}
+            </>
+          }
+        >
+          <RadarSheetContent feed={feed} selectedId={selectedId} onSelect={selectTarget} />
+          {settingsSheet.item && (
+            <RadarSettingsSheet isVisible={settingsSheet.isVisible} onClose={settingsSheet.close} />
+          )}
+        </InstrumentScreen>
+      </SearchQueryProvider>
     </RadarContext>
   );
 }

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SheetScrollArea } from '../../../components/frame/SheetScrollArea';
 import { isDangerous } from '../../../domain/radar/target';
@@ -8,13 +8,16 @@ import type { RadarPicture } from '../../../store/radar/readRadarPicture';
 import { SPACING } from '../../../styles/metrics';
 import { ListFooter } from './list/ListFooter';
 import { NoMatchNotice, PositionNotices } from './list/listNotices';
+import { useSearchQuery } from './list/SearchQuery';
 import { TargetListItem } from './list/TargetListItem';
 import { TargetDetails } from './target/TargetDetails';
 import { useRadarSelector, type VesselFeed } from './useRadar';
 
 /** In viewport heights. Each mounted row is formatted every second. */
 const LIST_WINDOW_SIZE = 3;
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 4;
+/** The footer is the list's last item, so that it mounts only when it is about to be seen. */
+const FOOTER_ID = 'footer';
 
 /** A search covers every tracked target, at any range. */
 function filterTargets({ targets, settings }: RadarPicture, query: string | null) {
@@ -28,30 +31,34 @@ function filterTargets({ targets, settings }: RadarPicture, query: string | null
   ]);
 }
 
-/** Selects the ids as one string, so it renders only when the targets or their order change. */
-function useListedTargetIds(query: string | null, isEnabled: boolean): string[] {
-  const joinedIds = useRadarSelector(snapshot => {
-    const targets = isEnabled ? filterTargets(snapshot, query) : [];
-    return targets.map(target => target.id).join(',');
-  });
-  return useMemo(() => (joinedIds === '' ? [] : joinedIds.split(',')), [joinedIds]);
+function getItemKey(itemId: string): string {
+  return itemId;
 }
 
 interface RadarSheetContentProps {
   feed: VesselFeed;
-  /** Null while the search is closed. */
-  query: string | null;
   selectedId: string | null;
   onSelect(targetId: string): void;
 }
 
-/**
- * The targets, the search results or the selected target's details. They share one list, so that
- * the sheet's gestures stay attached to one native view.
- */
-export function RadarSheetContent({ feed, query, selectedId, onSelect }: RadarSheetContentProps) {
-  const targetIds = useListedTargetIds(query, selectedId === null);
+function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewProps }) {
+  const { feed, selectedId, scrollProps, onSelect } = props;
+  const { query } = useSearchQuery();
+  const targetIds = useRadarSelector(snapshot =>
+    selectedId === null ? filterTargets(snapshot, query).map(target => target.id) : [],
+  );
   const isOverview = selectedId === null && query === null;
+  const renderItem = useCallback(
+    ({ item }: { item: string }) =>
+      item === FOOTER_ID ? (
+        <View style={styles.footer}>
+          <ListFooter feed={feed} />
+        </View>
+      ) : (
+        <TargetListItem targetId={item} onSelect={onSelect} />
+      ),
+    [feed, onSelect],
+  );
 
   function renderHeader() {
     if (query !== null) return targetIds.length === 0 ? <NoMatchNotice /> : undefined;
@@ -64,24 +71,30 @@ export function RadarSheetContent({ feed, query, selectedId, onSelect }: RadarSh
   }
 
   return (
+    <ScreenList
+      {...scrollProps}
+      testID="radar-list"
+      data={isOverview ? [...targetIds, FOOTER_ID] : targetIds}
+      filterKey={JSON.stringify([selectedId, query])}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
+      contentContainerStyle={[scrollProps.contentContainerStyle, styles.rows]}
+      ListHeaderComponent={renderHeader()}
+      ListHeaderComponentStyle={styles.header}
+    />
+  );
+}
+
+/**
+ * The targets, the search results or the selected target's details. They share one list, so that
+ * the sheet's gestures stay attached to one native view.
+ */
+export function RadarSheetContent(props: RadarSheetContentProps) {
+  return (
     <SheetScrollArea>
-      {scrollProps => (
-        <ScreenList
-          {...scrollProps}
-          testID="radar-list"
-          data={targetIds}
-          filterKey={JSON.stringify([selectedId, query])}
-          keyExtractor={targetId => targetId}
-          renderItem={({ item }) => <TargetListItem targetId={item} onSelect={onSelect} />}
-          initialNumToRender={INITIAL_ROW_COUNT}
-          windowSize={LIST_WINDOW_SIZE}
-          contentContainerStyle={[scrollProps.contentContainerStyle, styles.rows]}
-          ListHeaderComponent={renderHeader()}
-          ListHeaderComponentStyle={styles.header}
-          ListFooterComponent={isOverview ? <ListFooter feed={feed} /> : undefined}
-          ListFooterComponentStyle={styles.footer}
-        />
-      )}
+      {scrollProps => <TargetList {...props} scrollProps={scrollProps} />}
     </SheetScrollArea>
   );
 }

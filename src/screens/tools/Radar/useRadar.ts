@@ -3,6 +3,7 @@ import { useVessels } from '../../../hooks/feeds/useVessels';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 import { useAppStore } from '../../../hooks/useStore';
+import { createStabilizer } from '../../../store/createStabilizer';
 import { RadarMonitor, type RadarSnapshot } from '../../../store/radar/RadarMonitor';
 
 /** The feed's tiles are chosen from a position this coarse, so that a fix renders nothing. */
@@ -18,10 +19,13 @@ export function useRadarMonitor(): RadarMonitor {
   return monitor;
 }
 
-/** Renders when a part of the snapshot changes. `selector` must not return a new object. */
+/** Renders only if the result of `selector` is not shallowly equal to its previous one. */
 export function useRadarSelector<Value>(selector: (snapshot: RadarSnapshot) => Value): Value {
   const monitor = useRadarMonitor();
-  return useSyncExternalStore(monitor.subscribe, () => selector(monitor.getSnapshot()));
+  const [stabilizeValue] = useState(createStabilizer);
+  return useSyncExternalStore(monitor.subscribe, () =>
+    stabilizeValue(selector(monitor.getSnapshot())),
+  );
 }
 
 /** Renders at every update. */

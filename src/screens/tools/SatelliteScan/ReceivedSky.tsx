@@ -1,18 +1,18 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
-import type { Satellite } from '../../../domain/satellites/satellite';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ConstellationList } from './ConstellationList';
+import { useReceivedSatellites } from './ReceivedSatellitesProvider';
 import { SatelliteIcon } from './SatelliteMarker';
 import { SignalBars } from './SignalBars';
 
 const LEGEND_STATUSES = ['used', 'heard', 'silent'] as const;
 
-function StatusLegend() {
+const StatusLegend = memo(function StatusLegend() {
   const { t } = useTranslation('satellites');
   return (
     <View style={[layout.wrappedRow, layout.centered]}>
@@ -26,10 +26,11 @@ function StatusLegend() {
       ))}
     </View>
   );
-}
+});
 
-export const ReceivedSky = memo(function ReceivedSky({ satellites }: { satellites: Satellite[] }) {
+export function ReceivedSky() {
   const { t } = useTranslation('satellites');
+  const satellites = useReceivedSatellites();
   if (satellites.length === 0) {
     return (
       <Notice
@@ -51,4 +52,4 @@ export const ReceivedSky = memo(function ReceivedSky({ satellites }: { satellite
       <ConstellationList source="received" satellites={satellites} />
     </>
   );
-});
+}

@@ -1,78 +1,73 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Segments } from '../../../components/common/Segments';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { useOrbitalElements } from '../../../hooks/feeds/useOrbitalElements';
+import { useLocationSelector } from '../../../hooks/useLocation';
 import { useOwnPosition } from '../../../hooks/usePosition';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { OwnPositionStatus } from '../shared/OwnPositionStatus';
-import { ScopePicture } from '../shared/ScopePicture';
 import { InterferenceLinks } from './InterferenceLinks';
 import { PredictedSky } from './PredictedSky';
+import { ReceivedSatellitesProvider } from './ReceivedSatellitesProvider';
 import { ReceivedSky } from './ReceivedSky';
-import { ScanReadings } from './ScanReadings';
-import { SkyPlot } from './SkyPlot';
+import { ScanPicture } from './ScanPicture';
 import { usePredictedSatellites } from './usePredictedSatellites';
-import { useReceivedSatellites } from './useReceivedSatellites';
 
 const SOURCES = ['received', 'predicted'] as const;
 
+function PositionStatus() {
+  return <OwnPositionStatus {...useOwnPosition()} />;
+}
+
 export function SatelliteScanScreen() {
   const { t } = useTranslation(['satellites', 'tools']);
-  const ownPosition = useOwnPosition();
-  const { status } = ownPosition.location;
+  const status = useLocationSelector(location => location.status);
   const [chosenSource, setChosenSource] = useState<(typeof SOURCES)[number]>('received');
   const isSupported = useServices().satellites.isSupported();
   const canReceive = isSupported && !isLocationUnavailable(status);
   const isPredicted = !canReceive || chosenSource === 'predicted';
   const feed = useOrbitalElements(isPredicted);
   const orbits = isPredicted ? feed.data?.satellites : undefined;
-  const predictedSatellites = usePredictedSatellites(orbits, ownPosition.position);
-  const receivedSatellites = useReceivedSatellites(!isPredicted && status !== 'checking');
-  const satellites = predictedSatellites ?? receivedSatellites;
+  const predictedSatellites = usePredictedSatellites(orbits);
 
   return (
-    <InstrumentScreen
-      title={t('tools:tool.SatelliteScan')}
-      sheetPalette="dark"
-      restingFraction={0.34}
-      renderPicture={area => (
-        <ScopePicture
-          area={area}
-          readings={
-            <ScanReadings
-              ownPosition={ownPosition}
-              satellites={satellites}
-              isPredicted={isPredicted}
-            />
-          }
-        >
-          <SkyPlot satellites={satellites} />
-        </ScopePicture>
-      )}
-    >
-      <OwnPositionStatus {...ownPosition} />
-      {canReceive && (
-        <Segments
-          label={t('sourceLabel')}
-          options={SOURCES.map(value => ({ value, label: t(`source.${value}`) }))}
-          value={chosenSource}
-          onChange={setChosenSource}
-        />
-      )}
-      {!isSupported && (
-        <AppText variant="caption" color="muted">
-          {t('unsupported')}
-        </AppText>
-      )}
-      {isPredicted ? (
-        <PredictedSky feed={feed} satellites={predictedSatellites} />
-      ) : (
-        <ReceivedSky satellites={receivedSatellites} />
-      )}
-      <InterferenceLinks />
-    </InstrumentScreen>
+    <ReceivedSatellitesProvider isEnabled={!isPredicted && status !== 'checking'}>
+      <InstrumentScreen
+        title={t('tools:tool.SatelliteScan')}
+        sheetPalette="dark"
+        restingFraction={0.34}
+        renderPicture={area => (
+          <ScanPicture
+            area={area}
+            isPredicted={isPredicted}
+            predictedSatellites={predictedSatellites}
+          />
+        )}
+      >
+        <PositionStatus />
+        {canReceive && (
+          <Segments
+            label={t('sourceLabel')}
+            options={SOURCES.map(value => ({ value, label: t(`source.${value}`) }))}
+            value={chosenSource}
+            onChange={setChosenSource}
+          />
+        )}
+        {!isSupported && (
+          <AppText variant="caption" color="muted">
+            {t('unsupported')}
+          </AppText>
+        )}
+        {isPredicted ? (
+          <PredictedSky feed={feed} satellites={predictedSatellites} />
+        ) : (
+          <ReceivedSky />
+        )}
+        <InterferenceLinks />
+      </InstrumentScreen>
+    </ReceivedSatellitesProvider>
   );
 }

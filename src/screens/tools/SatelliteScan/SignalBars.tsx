@@ -1,8 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import type { Satellite } from '../../../domain/satellites/satellite';
 import { formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { getConstellationColor } from '../../../styles/constellationColors';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
@@ -11,7 +12,14 @@ import { createThemedStyles, useTheme } from '../../../styles/theme';
 const FULL_SCALE_DB_HZ = 50;
 const FULL_SCALE_HEIGHT = 44;
 
-function SignalBar({ name, constellation, status, cn0DbHz }: Satellite) {
+type SignalBarProps = Omit<Satellite, 'id' | 'lookAngles'>;
+
+const SignalBar = memo(function SignalBar({
+  name,
+  constellation,
+  status,
+  cn0DbHz,
+}: SignalBarProps) {
   const styles = useStyles();
   const { t } = useTranslation('satellites');
   const color = getConstellationColor(constellation, useTheme().name);
@@ -39,14 +47,20 @@ function SignalBar({ name, constellation, status, cn0DbHz }: Satellite) {
       </AppText>
     </View>
   );
-}
+});
 
 export function SignalBars({ satellites }: { satellites: readonly Satellite[] }) {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
-      {satellites.map(satellite => (
-        <SignalBar key={satellite.id} {...satellite} />
+      {satellites.map(({ id, name, constellation, status, cn0DbHz }) => (
+        <SignalBar
+          key={id}
+          name={name}
+          constellation={constellation}
+          status={status}
+          cn0DbHz={cn0DbHz && Math.round(cn0DbHz)}
+        />
       ))}
     </View>
   );

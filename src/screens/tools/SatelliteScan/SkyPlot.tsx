@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Circle, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
+import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import type { Point } from '../../../components/diagrams/polarGeometry';
@@ -8,19 +7,14 @@ import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { SCOPE_CENTER, SCOPE_RADIUS, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { ScopeGrid } from '../../../components/radar/ScopeGrid';
 import { getItemAt, groupItems } from '../../../domain/arrays';
-import type { Satellite } from '../../../domain/satellites/satellite';
+import { isSameSky, type Satellite } from '../../../domain/satellites/satellite';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { getConstellationColor } from '../../../styles/constellationColors';
 import { useTheme } from '../../../styles/theme';
-import { FONT_FAMILIES } from '../../../styles/typography';
 import { SatelliteMarkers } from './SatelliteMarker';
-import { findRingLabelPoint, getSkyPoint } from './skyGeometry';
+import { getSkyPoint, HALO_DIAMETER, layOutSkyLabels, RING_ELEVATIONS_DEG } from './skyGeometry';
 
-const RING_ELEVATIONS_DEG = [30, 60];
-const FONT_SIZE = 9;
-const NAME_GAP = 8;
-const HALO_DIAMETER = 22;
-/** Half the width of a ring's label plus half that of a satellite's name, with a gap. */
-const LABEL_CLEARANCE_EM = 2.4;
+const FONT_SIZE = 10;
 
 type PlottedSatellite = Satellite & Point;
 
@@ -67,50 +61,44 @@ function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {
 }
 
 /** The sky as on a chart: north up, east to the right, and the horizon at the rim. */
-export const SkyPlot = memo(function SkyPlot({ satellites }: { satellites: readonly Satellite[] }) {
-  const { t } = useTranslation('satellites');
-  const { colors } = useTheme();
-  const fontSize = FONT_SIZE * useTextScale();
-  const plottedSatellites = satellites.flatMap(satellite =>
-    satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
-  );
-  const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
-  // A predicted satellite has only its catalogue name, which is too long.
-  const namedSatellites = plottedSatellites.filter(({ status }) => status !== 'predicted');
-  const obstacles = [
-    ...plottedSatellites,
-    ...namedSatellites.map(({ x, y }) => ({ x, y: y + NAME_GAP + fontSize / 2 })),
-  ];
-  return (
-    <Diagram
-      width={SCOPE_SIZE}
-      height={SCOPE_SIZE}
-      description={t('skyDescription', { satelliteCount: satellites.length })}
-    >
-      <SkyDome />
-      <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />
-      {Array.from(groups, ([key, group]) => (
-        <SatelliteGroup key={key} satellites={group} />
-      ))}
-      <G fontFamily={FONT_FAMILIES.regular} fontSize={fontSize} textAnchor="middle">
-        {RING_ELEVATIONS_DEG.map(elevationDeg => {
-          const { x, y } = findRingLabelPoint(
-            elevationDeg,
-            obstacles,
-            LABEL_CLEARANCE_EM * fontSize,
-          );
-          return (
-            <Text key={elevationDeg} x={x} y={y + fontSize / 3} fill={colors.muted}>
-              {`${elevationDeg}°`}
-            </Text>
-          );
-        })}
-        {namedSatellites.map(({ id, name, x, y }) => (
-          <Text key={id} x={x} y={y + NAME_GAP + fontSize} fill={colors.text}>
-            {name}
-          </Text>
+export const SkyPlot = memo(
+  function SkyPlot({ satellites }: { satellites: readonly Satellite[] }) {
+    const { t } = useTranslation('satellites');
+    const { colors } = useTheme();
+    const fontSize = FONT_SIZE * useTextScale();
+    const plottedSatellites = satellites.flatMap(satellite =>
+      satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
+    );
+    const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
+    const { ringLabels, nameLabels } = layOutSkyLabels(
+      // A predicted satellite has only its catalogue name, which is too long.
+      plottedSatellites.map(({ x, y, name, status }) => ({
+        x,
+        y,
+        name: status === 'predicted' ? null : name,
+      })),
+      fontSize,
+    );
+    const createLabels = (labels: typeof ringLabels, color: string) =>
+      labels.map(({ x, y, text }) => ({ x, y, text, color, fontSize, weight: 'regular' }) as const);
+    return (
+      <Diagram
+        width={SCOPE_SIZE}
+        height={SCOPE_SIZE}
+        description={t('skyDescription', { satelliteCount: satellites.length })}
+        labels={[
+          ...createLabels(ringLabels, colors.muted),
+          ...createLabels(nameLabels, colors.text),
+        ]}
+        isTextSizeFixed
+      >
+        <SkyDome />
+        <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />
+        {Array.from(groups, ([key, group]) => (
+          <SatelliteGroup key={key} satellites={group} />
         ))}
-      </G>
-    </Diagram>
-  );
-});
+      </Diagram>
+    );
+  },
+  (previous, next) => isSameSky(previous.satellites, next.satellites),
+);

@@ -1,20 +1,22 @@
 import { useMemo } from 'react';
-import type { Position } from '../../../domain/geodesy/position';
 import { predictSatellites, type Orbit } from '../../../domain/satellites/predictSatellites';
 import { SECOND_MS } from '../../../domain/time';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 
 /** A satellite crosses about a quarter of a degree of sky in this time. */
 const UPDATE_INTERVAL_MS = 30 * SECOND_MS;
 
-/** Returns null without `orbits` or `position`. */
-export function usePredictedSatellites(orbits: Orbit[] | undefined, position: Position | null) {
+/** Returns null without `orbits` or own position. */
+export function usePredictedSatellites(orbits: Orbit[] | undefined) {
   const nowMs = useNowMs(UPDATE_INTERVAL_MS, orbits !== undefined);
   // Rounding to 0.1° keeps each new fix from repeating the prediction.
-  const lat = position && Number(position.lat.toFixed(1));
-  const lon = position && Number(position.lon.toFixed(1));
-  return useMemo(() => {
-    if (!orbits || lat === null || lon === null) return null;
-    return predictSatellites(orbits, { lat, lon }, nowMs);
-  }, [orbits, lat, lon, nowMs]);
+  const observer = useOwnPositionSelector(
+    ({ position }) =>
+      position && { lat: Number(position.lat.toFixed(1)), lon: Number(position.lon.toFixed(1)) },
+  );
+  return useMemo(
+    () => (orbits && observer ? predictSatellites(orbits, observer, nowMs) : null),
+    [orbits, observer, nowMs],
+  );
 }

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import type { Figure } from '../../../components/common/LargeFigure';
-import type { Fix } from '../../../domain/location/fix';
 import { UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../i18n/useTranslation';
 
-export function useAccuracyFigure(fix: Pick<Fix, 'accuracyM'> | null): Figure {
+export function useAccuracyFigure(accuracyM: number | undefined): Figure {
   const { t } = useTranslation('ownPosition');
   const { formatAccuracyParts } = useLengthUnit();
-  if (!fix) return { label: t('accuracy'), value: UNKNOWN_VALUE };
-  const { value, unit } = formatAccuracyParts(fix.accuracyM);
+  if (accuracyM === undefined) return { label: t('accuracy'), value: UNKNOWN_VALUE };
+  const { value, unit } = formatAccuracyParts(accuracyM);
   return { label: t('accuracy'), value: `±${value}`, unit };
 }

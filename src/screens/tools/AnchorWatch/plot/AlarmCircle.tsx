@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS, type Tone } from '../../../../styles/colors';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { useTheme } from '../../../../styles/theme';
 import { AlarmCircle } from './AlarmCircle';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
 import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
@@ -9,6 +8,7 @@ import type { Fix } from '../../../../domain/location/fix';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { RadiusBadge } from './AlarmCircle';
 import { createProjection, projectOffset, type Projection } from './plotGeometry';

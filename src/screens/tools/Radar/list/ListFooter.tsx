@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
@@ -8,6 +7,7 @@ import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Section } from '../../../../components/common/Section';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { AttributionLink } from '../../../shared/feeds/AttributionLink';
 import { ShipInstrumentsRow } from '../../../shared/ship/ShipInstrumentsRow';
@@ -35,8 +35,8 @@ function OwnStatus() {
 function OwnFigures() {
   const { t } = useTranslation('radar');
   const headingText = useRadarSelector(snapshot => formatBearing(snapshot.ownHeadingDeg));
-  const accuracyM = useRadarSelector(({ ownPosition }) => ownPosition.fix?.accuracyM ?? null);
-  const accuracyFigure = useAccuracyFigure(accuracyM === null ? null : { accuracyM });
+  const accuracyM = useRadarSelector(({ ownPosition }) => ownPosition.fix?.accuracyM);
+  const accuracyFigure = useAccuracyFigure(accuracyM);
   return <FigureRow figures={[{ label: t('heading'), value: headingText }, accuracyFigure]} />;
 }
 

@@ -1,20 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, TextSpan } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
 import { SearchField } from '../../../../components/common/SearchField';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { useRadarSelector } from '../useRadar';
+import { useSearchQuery } from './SearchQuery';
 
-interface ListHeaderProps {
-  /** Null while the search is closed. */
-  query: string | null;
-  onQueryChange(query: string | null): void;
-}
-
-export function ListHeader({ query, onQueryChange }: ListHeaderProps) {
+export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   const { t } = useTranslation('radar');
+  const { query, setQuery } = useSearchQuery();
   const targetCount = useRadarSelector(snapshot => snapshot.targetCount);
   const source = useRadarSelector(({ liveSources }) =>
     liveSources.length > 1 ? 'both' : liveSources[0],
@@ -24,19 +20,9 @@ export function ListHeader({ query, onQueryChange }: ListHeaderProps) {
     return (
       <View style={layout.tightRow}>
         <View style={layout.fill}>
-          <SearchField
-            label={t('searchField')}
-            value={query}
-            onChangeText={onQueryChange}
-            autoFocus
-          />
+          <SearchField label={t('searchField')} value={query} onChangeText={setQuery} autoFocus />
         </View>
-        <IconButton
-          icon="close"
-          color="muted"
-          label={t('closeSearch')}
-          onPress={() => onQueryChange(null)}
-        />
+        <IconButton icon="close" color="muted" label={t('closeSearch')} onPress={onToggleSearch} />
       </View>
     );
   }
@@ -51,12 +37,7 @@ export function ListHeader({ query, onQueryChange }: ListHeaderProps) {
           {t(`source.${source}`)}
         </AppText>
       )}
-      <IconButton
-        icon="magnify"
-        color="text"
-        label={t('search')}
-        onPress={() => onQueryChange('')}
-      />
+      <IconButton icon="magnify" color="text" label={t('search')} onPress={onToggleSearch} />
     </View>
   );
 }

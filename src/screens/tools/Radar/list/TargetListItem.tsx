@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
-import { useTarget } from '../target/useTarget';
+import { findTarget } from '../target/useTarget';
 import { getSilhouetteName } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
 import { useRadarSelector } from '../useRadar';
@@ -55,23 +55,26 @@ function useRowFormatter(): (target: TrackedTarget) => Omit<TargetRowProps, 'onS
   };
 }
 
-/** Subscribes to its own target, so that an update does not render the list. */
+/** Subscribes to its own target, and renders only when a text of its row changes. */
 export const TargetListItem = memo(function TargetListItem({
   targetId,
   onSelect,
 }: Pick<TargetRowProps, 'targetId' | 'onSelect'>) {
   const formatRow = useRowFormatter();
-  const target = useTarget(targetId);
-  const isOwnEchoCandidate = useRadarSelector(
-    snapshot => snapshot.ownEchoCandidate?.id === targetId,
+  const rowProps = useRadarSelector(snapshot => {
+    const target = findTarget(snapshot, targetId);
+    return target && formatRow(target);
+  });
+  const candidate = useRadarSelector(({ ownEchoCandidate }) =>
+    ownEchoCandidate?.id === targetId ? ownEchoCandidate : null,
   );
-  if (!target) return null;
-  const row = <TargetRow {...formatRow(target)} onSelect={onSelect} />;
-  if (!isOwnEchoCandidate) return row;
+  if (!rowProps) return null;
+  const row = <TargetRow {...rowProps} onSelect={onSelect} />;
+  if (!candidate) return row;
   return (
     <View style={layout.tightColumn}>
       {row}
-      <OwnEchoQuestion candidate={target} />
+      <OwnEchoQuestion candidate={candidate} />
     </View>
   );
 });

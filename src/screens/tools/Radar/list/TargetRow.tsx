@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
@@ -9,7 +8,7 @@ import { createThemedStyles } from '../../../../styles/theme';
 import { TargetSilhouette, type SilhouetteName } from '../TargetSilhouette';
 import type { TargetColorName } from '../targetStyles';
 
-/** All are primitives or stable, so a row renders only when what it shows has changed. */
+/** The values are primitives, so that a shallow comparison finds any change. */
 export interface TargetRowProps {
   targetId: string;
   name: string;
@@ -28,7 +27,7 @@ export interface TargetRowProps {
   onSelect(targetId: string): void;
 }
 
-export const TargetRow = memo(function TargetRow(props: TargetRowProps) {
+export function TargetRow(props: TargetRowProps) {
   const { targetId, name, details, warnings, cpaValue, isDangerous, isStale, onSelect } = props;
   const styles = useStyles();
   const isStacked = useIsTextLarge();
@@ -77,7 +76,7 @@ export const TargetRow = memo(function TargetRow(props: TargetRowProps) {
       )}
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   row: {

@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { MAX_TRACKING_RANGE_NM } from '../../../../domain/radar/trackTargets';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PositionBanner } from '../../../shared/position/PositionBanner';
-import { useRadarSnapshot } from '../useRadar';
+import { useRadarSelector } from '../useRadar';
 import { joinDetails } from '../useTargetFormats';
 
 /** The distress signals that cannot be plotted, and any doubt about own position. */
 export function PositionNotices() {
   const { t } = useTranslation('radar');
-  const { ownPosition, distressSignals } = useRadarSnapshot();
-  const unplottedSignals = distressSignals.filter(
-    signal => !signal.position || !ownPosition.position,
+  const ownPosition = useRadarSelector(snapshot => snapshot.ownPosition);
+  const unplottedSignals = useRadarSelector(snapshot =>
+    snapshot.distressSignals.filter(signal => !signal.position || !snapshot.ownPosition.position),
   );
   return (
     <>

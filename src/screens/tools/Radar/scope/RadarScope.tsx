@@ -1,8 +1,7 @@
 import { memo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { guardPress } from '../../../../components/common/tapGuard';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
@@ -10,18 +9,20 @@ import type { PictureArea } from '../../../../components/frame/instrumentLayout'
 import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import type { TrackedTarget } from '../../../../domain/radar/target';
 import { useServices } from '../../../../hooks/useServices';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
-import { useRadarSnapshot } from '../useRadar';
+import { findTarget } from '../target/useTarget';
+import { useRadarSelector, useRadarSnapshot } from '../useRadar';
 import { joinDetails } from '../useTargetFormats';
 import { CalloutLabel } from './CalloutLabel';
 import { ChartLayer } from './ChartLayer';
 import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
 import { RadarSweep } from './RadarSweep';
 import { RingLayer } from './RingLayer';
-import { buildLinePath, OwnShipMark, SelectionMarks, TargetMarks } from './scopeMarks';
+import { LeaderLines, OwnShipMark, SelectionMarks, TargetMarks } from './scopeMarks';
 import {
   computeApproachOffsets,
   createCenteredView,
@@ -91,18 +92,17 @@ interface RadarScopeProps {
 }
 
 /** The chart, the rings and the targets. Each is its own canvas, so an update repaints only the last. */
-export function RadarScope({ area, selectedId, onSelect }: RadarScopeProps) {
+function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
   const { t } = useTranslation('radar');
   const picture = useRadarSnapshot();
   const { targets, settings, ownPosition, ownVelocityKn } = picture;
-  const target = targets.find(({ id }) => id === selectedId);
+  const target = findTarget(picture, selectedId);
   const selection = target && {
     target,
     approachOffsets: computeApproachOffsets(target, ownVelocityKn),
   };
   const view = createView(picture, selection, area);
   const { callouts, textScale } = useCallouts(picture, selection, area, view);
-  const pinchGesture = useRangePinch(!selection);
   const touchStartRef = useRef<Point>({ x: 0, y: 0 });
   const isLive = picture.liveSources.length > 0 && ownPosition.position !== null;
   const hasReadoutAbove = selectedId === null && !isAreaWide(area);
@@ -123,56 +123,53 @@ export function RadarScope({ area, selectedId, onSelect }: RadarScopeProps) {
   }
 
   return (
-    <GestureDetector gesture={pinchGesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('description', { summary })}
-        collapsable={false}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={event => {
-          touchStartRef.current = getTouchPoint(event);
-        }}
-        onResponderRelease={event => guardPress(handleRelease)(event)}
-        style={[StyleSheet.absoluteFill, styles.scope]}
-      >
-        <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
-          <ChartLayer view={view} position={ownPosition.position} />
-          {isLive && <RadarSweep {...view} />}
-          <RingLayer {...view} labelAngleDeg={selectRingLabelAngleDeg(view, busyAnglesDeg)} />
-          <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
-            {callouts
-              .filter(callout => callout.detail)
-              .map(({ id, anchor, box, color }) => (
-                <Path
-                  key={id}
-                  d={buildLinePath(anchor, findNearestBoxPoint(box, anchor))}
-                  stroke={color}
-                  strokeOpacity={0.5}
-                />
-              ))}
-            {selection && <SelectionMarks picture={picture} view={view} selection={selection} />}
-            {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
-            <TargetMarks picture={picture} view={view} />
-          </Svg>
-          <TopScrim
-            height={area.insets.top + (hasReadoutAbove ? READOUT_HEIGHT : 0) + SPACING.lg}
+    <View
+      accessible
+      role="img"
+      aria-label={t('description', { summary })}
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={event => {
+        touchStartRef.current = getTouchPoint(event);
+      }}
+      onResponderRelease={event => guardPress(handleRelease)(event)}
+      style={[StyleSheet.absoluteFill, styles.scope]}
+    >
+      <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
+        <ChartLayer view={view} position={ownPosition.position} />
+        {isLive && <RadarSweep {...view} />}
+        <RingLayer {...view} labelAngleDeg={selectRingLabelAngleDeg(view, busyAnglesDeg)} />
+        <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+          <LeaderLines callouts={callouts} />
+          {selection && <SelectionMarks picture={picture} view={view} selection={selection} />}
+          {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
+          <TargetMarks picture={picture} view={view} />
+        </Svg>
+        <TopScrim height={area.insets.top + (hasReadoutAbove ? READOUT_HEIGHT : 0) + SPACING.lg} />
+        {callouts.map(({ id, box, title, detail, color }) => (
+          <CalloutLabel
+            key={id}
+            {...box}
+            title={title}
+            detail={detail}
+            color={color}
+            textScale={textScale}
           />
-          {callouts.map(({ id, box, title, detail, color }) => (
-            <CalloutLabel
-              key={id}
-              {...box}
-              title={title}
-              detail={detail}
-              color={color}
-              textScale={textScale}
-            />
-          ))}
-        </LeftToRight>
-      </View>
-    </GestureDetector>
+        ))}
+      </LeftToRight>
+    </View>
   );
 }
+
+export const RadarScope = memo(function RadarScope(props: RadarScopeProps) {
+  const isFramed = useRadarSelector(snapshot => Boolean(findTarget(snapshot, props.selectedId)));
+  const pinchGesture = useRangePinch(!isFramed);
+  return (
+    <GestureDetector gesture={pinchGesture}>
+      <ScopeLayers {...props} />
+    </GestureDetector>
+  );
+});
 
 const styles = StyleSheet.create({
   // With `box-only`, the location of a touch is relative to the scope and never to a child.

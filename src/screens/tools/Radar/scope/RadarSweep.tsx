@@ -1,30 +1,20 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 import { useIsMotionReduced } from '../../../../components/common/useIsMotionReduced';
-import { Diagram } from '../../../../components/diagrams/Diagram';
-import { buildRingSectorPath } from '../../../../components/diagrams/polarGeometry';
-import {
-  SCOPE_CENTER,
-  SCOPE_RADIUS,
-  SCOPE_SIZE,
-} from '../../../../components/radar/radarProjection';
-import { createRange } from '../../../../domain/arrays';
+import { buildRingSectorPath, getPolarPoint } from '../../../../components/diagrams/polarGeometry';
+import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
 import { getOuterRadius, type ScopeView } from './scopeView';
 
-const WEDGE_COUNT = 24;
-const WEDGE_STEP_DEG = 2;
+const WEDGE_ANGLE_DEG = 48;
+/** Of the radius: the distance from the trailing edge at which the wedge is brightest. */
+const FADE_LENGTH_FRACTION = 0.6;
 /** Of the picture's width. It bounds the sweep's bitmap in a framed view, whose rings run off it. */
 const MAX_RADIUS_FRACTION = 0.5;
-
-/** SVG has no conic gradient, so translucent wedges that share a leading edge add up to one. */
-const WEDGE_PATHS = createRange(WEDGE_COUNT).map(index =>
-  buildRingSectorPath(SCOPE_CENTER, 0, SCOPE_RADIUS, -(index + 1) * WEDGE_STEP_DEG, 0),
-);
 
 const ROTATION: CSSAnimationProperties = {
   animationName: {
@@ -41,20 +31,37 @@ export const RadarSweep = memo(function RadarSweep(view: ScopeView) {
   const { sweep } = RADAR_COLORS[useTheme().name];
   const isMotionReduced = useIsMotionReduced();
   const isActive = useIsScreenActive();
-  const size =
-    (Math.min(getOuterRadius(view), view.width * MAX_RADIUS_FRACTION) * SCOPE_SIZE) / SCOPE_RADIUS;
-  const box = { left: view.centerX - size / 2, top: view.centerY - size / 2, width: size };
+  const gradientId = useSvgId();
+  const radius = Math.min(getOuterRadius(view), view.width * MAX_RADIUS_FRACTION);
+  const center = { x: radius, y: radius };
+  // SVG has no conic gradient, so a linear one runs at right angles to the trailing edge.
+  const fadeEnd = getPolarPoint(center, radius * FADE_LENGTH_FRACTION, 90 - WEDGE_ANGLE_DEG);
+  const origin = { left: view.centerX - radius, top: view.centerY - radius };
   return (
-    <Animated.View style={[styles.sweep, box, isActive && !isMotionReduced && ROTATION]}>
-      <Diagram width={SCOPE_SIZE} height={SCOPE_SIZE}>
-        {WEDGE_PATHS.map(path => (
-          <Path key={path} d={path} fill={sweep} fillOpacity={0.024} />
-        ))}
-      </Diagram>
+    <Animated.View style={[styles.sweep, origin, isActive && !isMotionReduced && ROTATION]}>
+      <Svg width={2 * radius} height={2 * radius}>
+        <Defs>
+          <LinearGradient
+            id={gradientId}
+            x1={center.x}
+            y1={center.y}
+            x2={fadeEnd.x}
+            y2={fadeEnd.y}
+            gradientUnits="userSpaceOnUse"
+          >
+            <Stop offset={0} stopColor={sweep} stopOpacity={0} />
+            <Stop offset={1} stopColor={sweep} stopOpacity={0.32} />
+          </LinearGradient>
+        </Defs>
+        <Path
+          d={buildRingSectorPath(center, 0, radius, -WEDGE_ANGLE_DEG, 0)}
+          fill={`url(#${gradientId})`}
+        />
+      </Svg>
     </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
-  sweep: { position: 'absolute', opacity: 0.7 },
+  sweep: { position: 'absolute' },
 });

@@ -22,10 +22,10 @@ export interface TargetLayer {
   id: string;
   colorName: TargetColorName;
   isStale: boolean;
-  /** The vessels' symbols, which are filled unless they are stale. */
-  hulls: string;
-  /** Vectors, rings and the symbols that are never filled. */
-  lines: string;
+  /** The vessels' symbols, which are filled unless they are stale, and all straight lines. */
+  vessels: string;
+  /** Rings and the symbols that are never filled. */
+  outlines: string;
 }
 
 export function formatPoint({ x, y }: Point): string {
@@ -84,21 +84,21 @@ export function buildTargetLayers(
     if (risk === 'ownShip' || !isInsideCanvas(point, view)) continue;
     const colorName = getTargetColorName(target);
     const id = isStale ? `${colorName}-stale` : colorName;
-    const layer = layers.get(id) ?? { id, colorName, isStale, hulls: '', lines: '' };
+    const layer = layers.get(id) ?? { id, colorName, isStale, vessels: '', outlines: '' };
     layers.set(id, layer);
 
     const moveCommand = `M${formatPoint(point)}`;
-    if (isBeacon(target)) layer.lines += moveCommand + BEACON_PATH;
+    if (isBeacon(target)) layer.outlines += moveCommand + BEACON_PATH;
     else if (risk === 'aid')
-      layer.lines += moveCommand + (report.isVirtual ? VIRTUAL_AID_PATH : AID_PATH);
-    else layer.hulls += moveCommand + getHullPath(target, view.upBearingDeg);
-    if (isDangerous(target)) layer.lines += moveCommand + DANGER_RING_PATH;
-    if (isStale) layer.lines += moveCommand + STRIKE_PATH;
+      layer.outlines += moveCommand + (report.isVirtual ? VIRTUAL_AID_PATH : AID_PATH);
+    else layer.vessels += moveCommand + getHullPath(target, view.upBearingDeg);
+    if (isDangerous(target)) layer.outlines += moveCommand + DANGER_RING_PATH;
+    if (isStale) layer.vessels += moveCommand + STRIKE_PATH;
 
     const vectorKn = vectorMode === 'true' ? target.velocityKn : target.relativeVelocityKn;
     const vectorEnd =
       vectorKn && projection.getPoint(advanceOffset(offsetNm, vectorKn, vectorMinutes));
-    if (vectorEnd) layer.lines += `${moveCommand}L${formatPoint(vectorEnd)}`;
+    if (vectorEnd) layer.vessels += `${moveCommand}L${formatPoint(vectorEnd)}`;
   }
   return [...layers.values()].reverse();
 }

@@ -11,6 +11,7 @@ const SYMBOL_CLEARANCE = 17;
 /** A callout tries these directions from its anchor, at each of these distances beyond its gap. */
 const ANGLES_DEG = [180, 0, 90, 270, 150, 210, 30, 330, 120, 240, 60, 300];
 const EXTRA_GAPS = [0, 24, 56];
+const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
 const COVERED_SYMBOL_COST = 60;
 /** Prefers the side that is away from own ship, where the picture matters less. */
@@ -73,8 +74,7 @@ function listCandidateBoxes(callout: Callout, bounds: Bounds, textScale: number)
     bottom: bounds.bottom - halfHeight,
   };
   return EXTRA_GAPS.flatMap(extraGap =>
-    ANGLES_DEG.map(angleDeg => {
-      const { x, y } = getPolarPoint({ x: 0, y: 0 }, 1, angleDeg);
+    DIRECTIONS.map(({ x, y }) => {
       const center = {
         x: anchor.x + x * (gap + extraGap + halfWidth),
         y: anchor.y + y * (gap + extraGap + halfHeight),
@@ -111,19 +111,28 @@ export function layOutCallouts(
   const anchors = callouts.map(callout => callout.anchor);
   const occupiedBoxes = [...reservedBoxes, ...[ownPoint, ...anchors].map(createSymbolBox)];
   const avoidedBoxes = avoidedPoints.map(createSymbolBox);
-  const computeCost = (box: Bounds, anchor: Point) =>
-    avoidedBoxes.filter(avoidedBox => areOverlapping(box, avoidedBox)).length *
-      COVERED_SYMBOL_COST +
-    computeBoxDistance(box, anchor) -
-    computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
+
+  function findBestBox(callout: Callout): Bounds | null {
+    let bestBox = null;
+    let bestCost = Infinity;
+    for (const box of listCandidateBoxes(callout, bounds, textScale)) {
+      const isCovered = (other: Bounds) => areOverlapping(box, other);
+      const distanceCost =
+        computeBoxDistance(box, callout.anchor) -
+        computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
+      if (distanceCost >= bestCost || occupiedBoxes.some(isCovered)) continue;
+      const cost = distanceCost + avoidedBoxes.filter(isCovered).length * COVERED_SYMBOL_COST;
+      if (cost >= bestCost) continue;
+      bestBox = box;
+      bestCost = cost;
+    }
+    return bestBox;
+  }
 
   return callouts.flatMap(callout => {
-    const [best] = listCandidateBoxes(callout, bounds, textScale)
-      .filter(box => !occupiedBoxes.some(occupiedBox => areOverlapping(box, occupiedBox)))
-      .map(box => ({ box, cost: computeCost(box, callout.anchor) }))
-      .sort((left, right) => left.cost - right.cost);
-    if (!best) return [];
-    occupiedBoxes.push(best.box);
-    return { ...callout, box: best.box };
+    const box = findBestBox(callout);
+    if (!box) return [];
+    occupiedBoxes.push(box);
+    return { ...callout, box };
   });
 }

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
+import { groupItems } from '../../../../domain/arrays';
 import { ZERO_VECTOR } from '../../../../domain/radar/planeVector';
 import { advanceOffset } from '../../../../domain/radar/relativeMotion';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
@@ -7,6 +9,7 @@ import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
 import { getTargetColorName } from '../targetStyles';
 import { buildCirclePath, buildTargetLayers, formatPoint, getHullPath } from './buildTargetLayers';
+import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
 import { createViewProjection, getOuterRadius, type ScopeView } from './scopeView';
 import type { Selection } from './useCallouts';
 
@@ -16,12 +19,14 @@ const OWN_DOT_PATH = `M0 0${buildCirclePath(5)}`;
 /** The four corners of a square around the current point. */
 const SELECTION_PATH = 'm-19-10v-9h9m20 0h9v9m0 20v9h-9m-20 0h-9v-9';
 
+const MemoizedPath = memo(Path);
+
 interface MarkProps {
   picture: RadarPicture;
   view: ScopeView;
 }
 
-export function buildLinePath(start: Point, end: Point): string {
+function buildLinePath(start: Point, end: Point): string {
   return `M${formatPoint(start)}L${formatPoint(end)}`;
 }
 
@@ -41,19 +46,53 @@ function getOwnSymbol({ picture, view }: MarkProps, { x, y }: Point) {
 export function TargetMarks(props: MarkProps) {
   const colors = RADAR_COLORS[useTheme().name];
   const layers = buildTargetLayers(props.picture.targets, props.view, getVectorSettings(props));
-  return layers.map(({ id, colorName, isStale, hulls, lines }) => (
-    <G
-      key={id}
-      testID={`targets-${id}`}
-      stroke={colors[colorName]}
-      strokeOpacity={isStale ? STALE_OPACITY : 1}
-      strokeWidth={1.4}
-      strokeLinejoin="round"
-    >
-      {lines !== '' && <Path d={lines} fill="none" />}
-      {hulls !== '' && <Path d={hulls} fill={isStale ? 'none' : colors[colorName]} />}
-    </G>
-  ));
+  return layers.flatMap(({ id, colorName, isStale, vessels, outlines }) => {
+    const color = colors[colorName];
+    const strokeProps = {
+      stroke: color,
+      strokeOpacity: isStale ? STALE_OPACITY : 1,
+      strokeWidth: 1.4,
+      strokeLinejoin: 'round',
+    } as const;
+    return [
+      outlines !== '' && (
+        <Path
+          key={`${id}-outlines`}
+          testID={`outlines-${id}`}
+          d={outlines}
+          fill="none"
+          {...strokeProps}
+        />
+      ),
+      vessels !== '' && (
+        <Path
+          key={id}
+          testID={`targets-${id}`}
+          d={vessels}
+          fill={isStale ? 'none' : color}
+          {...strokeProps}
+        />
+      ),
+    ];
+  });
+}
+
+/** Joins each framed callout to its anchor. */
+export function LeaderLines({ callouts }: { callouts: readonly PositionedCallout[] }) {
+  const framedCallouts = callouts.filter(callout => callout.detail);
+  return Array.from(
+    groupItems(framedCallouts, callout => callout.color),
+    ([color, group]) => (
+      <Path
+        key={color}
+        d={group
+          .map(({ anchor, box }) => buildLinePath(anchor, findNearestBoxPoint(box, anchor)))
+          .join('')}
+        stroke={color}
+        strokeOpacity={0.5}
+      />
+    ),
+  );
 }
 
 /** Own ship, a faint line along own course, and own true vector. */
@@ -65,24 +104,30 @@ export function OwnShipMark(props: MarkProps) {
   const cogDeg = picture.ownPosition.fix?.cogDeg ?? null;
   const runNm = advanceOffset(ZERO_VECTOR, picture.ownVelocityKn ?? ZERO_VECTOR, vectorMinutes);
   return (
-    <G stroke={colors.ownShip}>
+    <>
       {cogDeg !== null && !view.isFramed && (
-        <Path
+        <MemoizedPath
           d={buildLinePath(
             center,
             getPolarPoint(center, getOuterRadius(view), cogDeg - view.upBearingDeg),
           )}
+          stroke={colors.ownShip}
           strokeOpacity={0.3}
         />
       )}
       {vectorMode === 'true' && (
-        <Path
+        <MemoizedPath
           d={buildLinePath(center, createViewProjection(view).getPoint(runNm))}
+          stroke={colors.ownShip}
           strokeWidth={2}
         />
       )}
-      <Path {...getOwnSymbol(props, center)} fill={colors.ownShip} stroke={colors.deepSea} />
-    </G>
+      <MemoizedPath
+        {...getOwnSymbol(props, center)}
+        fill={colors.ownShip}
+        stroke={colors.deepSea}
+      />
+    </>
   );
 }
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
@@ -10,6 +9,7 @@ import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target
 import { MINUTE_MS } from '../../../../domain/time';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
@@ -32,6 +32,8 @@ import {
 
 /** More would hide the picture. The rest keep their rings, and lead the list. */
 const MAX_DANGER_CALLOUT_COUNT = 4;
+/** In denser traffic every position covers some targets, so only the riskiest are avoided. */
+const MAX_AVOIDED_TARGET_COUNT = 40;
 const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
 /** Less than a symbol's width, so that no callout fits between two samples of a track. */
 const TRACK_SAMPLE_SPACING = 24;
@@ -132,9 +134,11 @@ export function useCallouts(
     return [cpaCallout, ...motionCallouts];
   }
 
-  const shownTargets = picture.targets.filter(target =>
-    isInsideCanvas(getTargetPoint(target), view),
-  );
+  const shownTargets: TrackedTarget[] = [];
+  for (const target of picture.targets) {
+    if (isInsideCanvas(getTargetPoint(target), view)) shownTargets.push(target);
+    if (shownTargets.length === MAX_AVOIDED_TARGET_COUNT) break;
+  }
   const dangerousTargets = shownTargets.filter(isDangerous);
   const callouts = selection
     ? listSelectionCallouts(selection)

@@ -1,13 +1,12 @@
 import { useMemo, useRef } from 'react';
 import { usePinchGesture, type PinchGestureConfig } from 'react-native-gesture-handler';
-import { useStore } from 'react-redux';
 import { findNearestRangeScale } from '../../../../domain/radar/radarSettings';
+import { useAppStore } from '../../../../hooks/useStore';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
-import type { RootState } from '../../../../store/rootReducer';
 
 /** Returns the pinch that steps through the range scales. */
 export function useRangePinch(isEnabled: boolean) {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const startRangeNmRef = useRef(0);
   // A stable configuration keeps each update from reconfiguring the native handler.
   const config = useMemo((): PinchGestureConfig => {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
@@ -6,15 +6,15 @@ import type { IconName } from '../../../../components/common/Icon';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
 import { usePane } from '../../../../components/frame/pane';
-import { getNavigationStatus } from '../../../../domain/nmea/aisCodes';
+import { getNavigationStatus, type NavigationStatus } from '../../../../domain/nmea/aisCodes';
 import {
   isOtherVessel,
   type TargetRisk,
   type TrackedTarget,
 } from '../../../../domain/radar/target';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
-import { PositionBanner } from '../../../shared/position/PositionBanner';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { useRadarSelector } from '../useRadar';
@@ -36,10 +36,14 @@ const RISK_STYLES: Record<TargetRisk, { icon: IconName; tone: Tone }> = {
   ownShip: { icon: 'ferry', tone: 'neutral' },
 };
 
-function StatusPills({ target }: { target: TrackedTarget }) {
+interface StatusPillsProps extends Pick<TrackedTarget, 'risk' | 'isStale'> {
+  status: NavigationStatus | null;
+  isOffPosition: boolean | undefined;
+}
+
+const StatusPills = memo(function StatusPills(props: StatusPillsProps) {
+  const { risk, isStale, status, isOffPosition } = props;
   const { t } = useTranslation('radar');
-  const { risk, isStale, report } = target;
-  const status = getNavigationStatus(report);
   return (
     <View style={layout.wrappedRow}>
       <Pill label={t(`risk.${risk}`)} {...RISK_STYLES[risk]} />
@@ -50,10 +54,10 @@ function StatusPills({ target }: { target: TrackedTarget }) {
         />
       )}
       {isStale && <Pill label={t('stale')} icon="clock-alert-outline" tone="warning" />}
-      {report.isOffPosition && <Pill label={t('offPosition')} icon="alert" tone="warning" />}
+      {isOffPosition && <Pill label={t('offPosition')} icon="alert" tone="warning" />}
     </View>
   );
-}
+});
 
 function TargetNotices({ target: { risk, report, velocityKn } }: { target: TrackedTarget }) {
   const { t } = useTranslation('radar');
@@ -89,8 +93,12 @@ export function TargetDetails({ targetId }: { targetId: string }) {
 
   return (
     <>
-      <PositionBanner {...ownPosition} />
-      <StatusPills target={target} />
+      <StatusPills
+        risk={target.risk}
+        isStale={target.isStale}
+        status={getNavigationStatus(target.report)}
+        isOffPosition={target.report.isOffPosition}
+      />
       <FigureRow
         surface="none"
         size={width >= MIN_REGULAR_WIDTH ? 'medium' : 'small'}

@@ -1,18 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { usePane } from '../../../../components/frame/pane';
 import { isOtherVessel } from '../../../../domain/radar/target';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { getSilhouetteName, TargetSilhouette } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
+import { useRadarSelector } from '../useRadar';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
-import { useTarget } from './useTarget';
+import { findTarget } from './useTarget';
 
 export function TargetHeader({ targetId, onClose }: { targetId: string; onClose(): void }) {
   const styles = useStyles();
@@ -20,30 +21,36 @@ export function TargetHeader({ targetId, onClose }: { targetId: string; onClose(
   const { getName, getTypeName } = useTargetFormats();
   const { formatLength } = useLengthUnit();
   const isNarrow = usePane().width < MIN_REGULAR_WIDTH;
-  const target = useTarget(targetId);
-  const lengthM = target && isOtherVessel(target) ? target.report.lengthM : null;
+  const identity = useRadarSelector(snapshot => {
+    const target = findTarget(snapshot, targetId);
+    if (!target) return null;
+    const { lengthM, callSign } = target.report;
+    const lengthText = lengthM && isOtherVessel(target) ? formatLength(lengthM) : null;
+    return {
+      name: getName(target),
+      details: joinDetails(getTypeName(target), lengthText, callSign),
+      silhouetteName: getSilhouetteName(target),
+      colorName: getTargetColorName(target),
+    };
+  });
   return (
     <View style={layout.row}>
-      {target && !isNarrow && (
+      {identity && !isNarrow && (
         <View style={[layout.centered, styles.picture]}>
           <TargetSilhouette
-            name={getSilhouetteName(target)}
-            colorName={getTargetColorName(target)}
+            name={identity.silhouetteName}
+            colorName={identity.colorName}
             width={58}
           />
         </View>
       )}
       <View style={layout.fill}>
         <AppText role="heading" variant="heading" weight="bold" isCompact>
-          {target ? getName(target) : t('lost.title')}
+          {identity?.name ?? t('lost.title')}
         </AppText>
-        {target && (
+        {identity && (
           <AppText variant="label" weight="regular" color="muted" isCompact>
-            {joinDetails(
-              getTypeName(target),
-              lengthM ? formatLength(lengthM) : null,
-              target.report.callSign,
-            )}
+            {identity.details}
           </AppText>
         )}
       </View>
