@@ -20,7 +20,7 @@ test('dragging the scene to the left turns her port side towards you', async ({ 
   await dragBy(page, page.getByRole('img', { name: /^You see/ }), -160, 0);
 
   await expect(getShownText(page, 'You are on her port bow')).toBeVisible();
-  await expect(getShownText(page, 'Port sidelight · 3 NM')).toBeVisible();
+  await expect(page.getByLabel('Port sidelight, in sight')).toBeVisible();
 });
 
 test('dragging the sector view to the right gives 090°, also in Arabic', async ({ page }) => {
@@ -35,5 +35,5 @@ test('the middle of the slider is astern', async ({ page }) => {
   await page.getByLabel('Your bearing from her bow').click();
 
   await expect(getShownText(page, 'You are astern of her')).toBeVisible();
-  await expect(getShownText(page, 'Sternlight · 3 NM')).toBeInViewport();
+  await expect(page.getByLabel('Sternlight, in sight')).toBeInViewport();
 });

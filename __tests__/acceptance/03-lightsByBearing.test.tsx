@@ -8,5 +8,5 @@ test('from 180°, only the sternlight of a power-driven vessel is drawn', async 
   setBearing(180);
 
   expect(listDrawnLights()).toEqual(['sternlight']);
-  expect(screen.getByText('Sternlight · 3 NM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sternlight, in sight')).toBeOnTheScreen();
 });

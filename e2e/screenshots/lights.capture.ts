@@ -21,8 +21,14 @@ test('power-driven vessel', async ({ page }) => {
   await captureScreen(page, 'lights-night');
 });
 
+test('sailing vessel', async ({ page }) => {
+  await openVessel(page, 'red over green');
+  await captureScreen(page, 'lights-sailing');
+});
+
 test('dredger', async ({ page }) => {
   await openVessel(page, 'Dredging');
+  await captureScreen(page, 'lights-many');
   await page.getByRole('radio', { name: 'Lights only' }).click();
   await captureScreen(page, 'lights-only');
   await page.getByRole('radio', { name: 'Day' }).click();

@@ -44,8 +44,6 @@ export const SCENE_COLORS = {
   },
 };
 
-export const CALLOUT_COLORS = { name: '#DCE4F2', detail: '#9DAEC9' };
-
 export const SKY_DETAIL_COLOR = '#FFFFFF';
 
 export const SHAPE_COLORS = {

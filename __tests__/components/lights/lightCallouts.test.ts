@@ -1,30 +1,36 @@
 import fc from 'fast-check';
 import { vesselCatalog } from '../../../src/catalog/vessels';
-import { areBoxesOverlapping } from '../../../src/components/lights/layOutCallouts';
-import { buildLightCallouts, listPartBoxes } from '../../../src/components/lights/lightCallouts';
-import { SCENE_FRAME } from '../../../src/components/lights/sceneFrame';
+import { isBoxClear } from '../../../src/components/lights/layOutCallouts';
+import { layOutScene } from '../../../src/components/lights/layOutScene';
+import {
+  buildLightCallouts,
+  listLightNames,
+  listPartBoxes,
+} from '../../../src/components/lights/lightCallouts';
+import { LAMP_RADIUS, SCENE_FRAME } from '../../../src/components/lights/sceneFrame';
 import { fitVessel, getCanvasPoint } from '../../../src/components/lights/vesselPlacement';
 import { projectLights } from '../../../src/domain/lights/getVisibleLights';
 import { isBearingInArc, listArcSpans } from '../../../src/domain/lights/light';
 import { getTranslator } from '../../../src/i18n/getTranslator';
 import { assertProperty } from '../../support/assertProperty';
 
-const TEXT = {
-  t: getTranslator('en').getFixedT(null, 'lights'),
-  formatRange: light => `${light.rangeNm} NM`,
-  fontSize: 10.5,
-};
+const t = getTranslator('en').getFixedT(null, 'lights');
+const INSETS = { top: 56, bottom: 16, left: 0, right: 0 };
+const PHONE_LAYOUT = layOutScene({ width: 390, height: 347, insets: INSETS });
 const vessels = fc
   .constantFrom(...vesselCatalog.listAll().map(({ id }) => id))
   .map(vesselCatalog.getById);
 const bearings = fc.integer({ min: 1, max: 359 });
 
-const buildCallouts = (vessel, bearingDeg) =>
-  buildLightCallouts({ vessel, bearingDeg, isMakingWay: true }, TEXT);
+function buildCallouts(vessel, bearingDeg) {
+  const view = { vessel, bearingDeg, isMakingWay: true };
+  const names = listLightNames(t, view, light => `${light.rangeNm} NM`);
+  return buildLightCallouts(view, names, PHONE_LAYOUT, 12);
+}
 
 test("on a large ship's starboard bow, the callouts name three lights and their ranges", () => {
   const callouts = buildCallouts(vesselCatalog.getById('power-driven-50m-or-more'), 60);
-  expect(callouts.map(({ labels }) => labels.map(({ text }) => text))).toEqual([
+  expect(callouts.map(({ request }) => [request.name, request.detail])).toEqual([
     ['After masthead light', '6 NM'],
     ['Forward masthead light', '6 NM'],
     ['Starboard sidelight', '3 NM'],
@@ -33,28 +39,51 @@ test("on a large ship's starboard bow, the callouts name three lights and their 
 
 test("on a large ship's starboard bow, no callout touches the deckhouse or the cargo", () => {
   const vessel = vesselCatalog.getById('power-driven-50m-or-more');
-  const partBoxes = listPartBoxes({ vessel, bearingDeg: 60 }, fitVessel(vessel, 60, SCENE_FRAME));
-
-  const overlaps = buildCallouts(vessel, 60).filter(({ box }) =>
-    partBoxes.some(partBox => areBoxesOverlapping(partBox, box)),
+  const { hullBoxes } = listPartBoxes(
+    { vessel, bearingDeg: 60 },
+    fitVessel(vessel, 60, PHONE_LAYOUT.frame),
   );
 
+  const overlaps = buildCallouts(vessel, 60).filter(({ box }) => !isBoxClear(box, hullBoxes));
+
   expect(overlaps).toEqual([]);
+});
+
+test("each of a dredger's seven callouts is within 20 points of its lamp's height", () => {
+  const callouts = buildCallouts(vesselCatalog.getById('dredging'), 60);
+
+  const distantNames = callouts
+    .filter(({ request: { anchor }, box }) => Math.abs((box.top + box.bottom) / 2 - anchor.y) > 20)
+    .map(({ request }) => request.name);
+
+  expect(callouts).toHaveLength(7);
+  // The sidelight is on the deckhouse, which its callout avoids.
+  expect(distantNames).toEqual(['Starboard sidelight']);
 });
 
 test('no callout covers a light or another callout', () => {
   assertProperty(
     fc.property(vessels, bearings, (vessel, bearingDeg) => {
-      const placement = fitVessel(vessel, bearingDeg, SCENE_FRAME);
-      const obstacles = projectLights(vessel, bearingDeg).map(light => ({
-        ...getCanvasPoint(light, placement),
-        width: 7,
-        height: 7,
-      }));
+      const placement = fitVessel(vessel, bearingDeg, PHONE_LAYOUT.frame);
+      const obstacles = projectLights(vessel, bearingDeg)
+        .map(light => getCanvasPoint(light, placement))
+        .map(({ x, y }) => ({ left: x - 4, right: x + 4, top: y - 4, bottom: y + 4 }));
       for (const { box } of buildCallouts(vessel, bearingDeg)) {
-        expect(obstacles.filter(obstacle => areBoxesOverlapping(obstacle, box))).toEqual([]);
+        expect(isBoxClear(box, obstacles)).toBe(true);
         obstacles.push(box);
       }
+    }),
+  );
+});
+
+test('a scene of any size keeps its lamps at least as far apart as a NightScene does', () => {
+  const sizes = fc.integer({ min: 150, max: 1400 });
+  assertProperty(
+    fc.property(sizes, sizes, (width, height) => {
+      const { frame, lampRadius } = layOutScene({ width, height, insets: INSETS });
+      const scale = lampRadius / LAMP_RADIUS;
+      expect(frame.width).toBeGreaterThan(SCENE_FRAME.width * scale - 0.001);
+      expect(frame.height).toBeGreaterThan(SCENE_FRAME.height * scale - 0.001);
     }),
   );
 });

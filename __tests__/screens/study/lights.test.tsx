@@ -123,11 +123,11 @@ test('a day shape links to the lights that replace it at night', async () => {
 test('one degree abaft 112° the sternlight replaces the sidelight', async () => {
   await openVessel('Power-driven, 50 m or more');
   setBearing(112);
-  expect(screen.getByText('Starboard sidelight · 3 NM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Starboard sidelight, in sight')).toBeOnTheScreen();
 
   await pressButton('One degree more');
 
-  expect(screen.getByText('Sternlight · 3 NM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sternlight, in sight')).toBeOnTheScreen();
   expect(screen.getByLabelText('Starboard sidelight, not in sight')).toBeOnTheScreen();
 });
 

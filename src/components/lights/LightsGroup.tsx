@@ -8,19 +8,26 @@ import { NAVIGATION_LIGHT_COLORS } from '../../styles/vesselColors';
 import { useElapsedMs } from '../common/useElapsedMs';
 import { useIsMotionReduced } from '../common/useIsMotionReduced';
 import { useSvgId } from '../diagrams/useSvgId';
+import { LAMP_RADIUS } from './sceneFrame';
 import { getCanvasPoint, type VesselPlacement } from './vesselPlacement';
 
-export const DEFAULT_LAMP_RADIUS = 3.4;
 /** Marks a flashing light, also in a still picture. In lamp radii. */
 const RAYS_PATH = 'M1.2 1.2l1 1M-1.2 1.2l-1 1M1.2 -1.2l1 -1M-1.2 -1.2l-1 -1M1.7 0h1.4M-1.7 0h-1.4';
 /** Glints on the water below a light, relative to the waterline. In lamp radii. */
 const REFLECTION_PATH =
   'm-0.8 1h1.6m-2 0.9h2m-1.3 0.9h2.1m-2.9 1h2.2m-1.4 1.1h2.3m-3 1.2h1.8m-0.7 1.3h1.5m-2 1.4h1';
 
-const GlowGradients = memo(function GlowGradients({ idPrefix }: { idPrefix: string }) {
+const GlowGradients = memo(function GlowGradients({
+  idPrefix,
+  lights,
+}: {
+  idPrefix: string;
+  lights: readonly Light[];
+}) {
+  const colors = LIGHT_COLORS.filter(color => lights.some(light => light.color === color));
   return (
     <Defs>
-      {LIGHT_COLORS.map(color => (
+      {colors.map(color => (
         <RadialGradient key={color} id={idPrefix + color}>
           <Stop offset={0} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.75} />
           <Stop offset={0.4} stopColor={NAVIGATION_LIGHT_COLORS[color]} stopOpacity={0.22} />
@@ -68,41 +75,49 @@ interface LightsGroupProps {
   lampRadius?: number;
 }
 
-/** The lights visible from `bearingDeg`, as an SVG group. */
-export function LightsGroup({
-  vessel,
-  bearingDeg,
-  placement,
-  isMakingWay,
-  isAnimated,
-  lampRadius = DEFAULT_LAMP_RADIUS,
-}: LightsGroupProps) {
+interface LampsProps extends LightsGroupProps {
+  /** The time within the period of the flashing lights. Without it, all are lit. */
+  phaseMs?: number;
+}
+
+function Lamps(props: LampsProps) {
+  const { vessel, bearingDeg, placement, isMakingWay, lampRadius = LAMP_RADIUS, phaseMs } = props;
   const idPrefix = useSvgId();
-  const periodMs = vessel.lights.find(light => light.flash)?.flash?.periodMs;
-  const isFlashing = !useIsMotionReduced() && Boolean(isAnimated && periodMs);
-  const elapsedMs = useElapsedMs(isFlashing);
-  // The lights change only at each half of `periodMs`, so the group renders only then.
-  const [phaseMs, setPhaseMs] = useState(0);
-  useAnimatedReaction(
-    () => (periodMs && elapsedMs.get() % periodMs >= periodMs / 2 ? periodMs / 2 : 0),
-    (nextPhaseMs, previousPhaseMs) => {
-      if (nextPhaseMs !== (previousPhaseMs ?? 0)) scheduleOnRN(setPhaseMs, nextPhaseMs);
-    },
-  );
   const litLights = projectLights(vessel, bearingDeg, isMakingWay).filter(
-    ({ light }) => !isFlashing || isLightOn(light, phaseMs),
+    ({ light }) => phaseMs === undefined || isLightOn(light, phaseMs),
   );
   return (
-    <G>
-      <GlowGradients idPrefix={idPrefix} />
-      {litLights.map(({ light, ...viewPoint }) => {
-        const { x, y } = getCanvasPoint(viewPoint, placement);
+    <>
+      <GlowGradients idPrefix={idPrefix} lights={vessel.lights} />
+      {litLights.map(projectedLight => {
+        const { light } = projectedLight;
+        const { x, y } = getCanvasPoint(projectedLight, placement);
         return (
           <G key={vessel.lights.indexOf(light)} transform={[lampRadius, 0, 0, lampRadius, x, y]}>
             <Lamp light={light} idPrefix={idPrefix} waterlineY={(placement.y - y) / lampRadius} />
           </G>
         );
       })}
-    </G>
+    </>
   );
+}
+
+function FlashingLamps({ periodMs, ...props }: LightsGroupProps & { periodMs: number }) {
+  const isFlashing = !useIsMotionReduced() && Boolean(props.isAnimated);
+  const elapsedMs = useElapsedMs(isFlashing);
+  // The lights change only at each half of `periodMs`, so the group renders only then.
+  const [phaseMs, setPhaseMs] = useState(0);
+  useAnimatedReaction(
+    () => (elapsedMs.get() % periodMs >= periodMs / 2 ? periodMs / 2 : 0),
+    (nextPhaseMs, previousPhaseMs) => {
+      if (nextPhaseMs !== (previousPhaseMs ?? 0)) scheduleOnRN(setPhaseMs, nextPhaseMs);
+    },
+  );
+  return <Lamps {...props} phaseMs={isFlashing ? phaseMs : undefined} />;
+}
+
+/** The lights visible from `bearingDeg`, as SVG elements. */
+export function LightsGroup(props: LightsGroupProps) {
+  const flash = props.vessel.lights.find(light => light.flash)?.flash;
+  return flash ? <FlashingLamps {...props} periodMs={flash.periodMs} /> : <Lamps {...props} />;
 }

@@ -3,17 +3,18 @@ import type { ViewPoint } from '../../domain/lights/projection';
 import type { Vessel } from '../../domain/lights/vessel';
 import { MATERIAL_COLORS, SCENE_COLORS, type TimeOfDay } from '../../styles/vesselColors';
 
-/** Paths are in whole centimetres, because integers are the cheapest to format. */
-export const PATH_UNITS_PER_M = 100;
+/** Paths are in whole millimetres, because integers are the cheapest to format. */
+export const PATH_UNITS_PER_M = 1000;
 const MAX_SHADE_OPACITY = 0.32;
 
 const convertToUnits = (lengthM: number) => Math.round(lengthM * PATH_UNITS_PER_M);
 
 function buildLinePath(points: ViewPoint[]): string {
-  const coordinates = points.map(
-    ({ rightM, heightM }) => `${convertToUnits(rightM)} ${convertToUnits(-heightM)}`,
-  );
-  return `M${coordinates.join('L')}`;
+  let path = '';
+  for (const { rightM, heightM } of points) {
+    path += `${path ? 'L' : 'M'}${convertToUnits(rightM)} ${convertToUnits(-heightM)}`;
+  }
+  return path;
 }
 
 /** Heights are never foreshortened, so all dashes of a marking are one stroke of one width. */
@@ -22,10 +23,10 @@ function buildMarkingStroke(marking: ProjectedMarking, timeOfDay: TimeOfDay) {
   for (const { start, end, dashCount } of marking.rows) {
     const pitchM = (end.rightM - start.rightM) / dashCount;
     const firstRightM = start.rightM + (pitchM * (1 - marking.dashFraction)) / 2;
-    const dash = ` ${convertToUnits(-start.heightM)}h${convertToUnits(pitchM * marking.dashFraction)}`;
-    for (let index = 0; index < dashCount; index++) {
-      d += `M${convertToUnits(firstRightM + index * pitchM)}${dash}`;
-    }
+    const dashLength = convertToUnits(pitchM * marking.dashFraction);
+    const nextDash = `m${convertToUnits(pitchM) - dashLength} 0h${dashLength}`;
+    d += `M${convertToUnits(firstRightM)} ${convertToUnits(-start.heightM)}h${dashLength}`;
+    d += nextDash.repeat(dashCount - 1);
   }
   return {
     d,

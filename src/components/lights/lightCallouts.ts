@@ -1,27 +1,27 @@
 import type { TFunction } from 'i18next';
 import { getItemAt, groupItems } from '../../domain/arrays';
-import { projectLights } from '../../domain/lights/getVisibleLights';
-import type { Light } from '../../domain/lights/light';
-import { projectHull } from '../../domain/lights/projectHull';
+import { getExhibitedLights, getVisibleLights } from '../../domain/lights/getVisibleLights';
+import { isBearingInArc, type Light } from '../../domain/lights/light';
+import { listPartExtents, type Extent } from '../../domain/lights/projectHull';
+import { createProjector } from '../../domain/lights/projection';
 import type { VesselView } from '../../domain/lights/vesselView';
-import { CALLOUT_COLORS } from '../../styles/vesselColors';
-import type { DiagramLabel } from '../diagrams/layOutLabels';
 import { formatLightGroup } from './describeLights';
 import { layOutCallouts, type Box } from './layOutCallouts';
-import { SCENE_FRAME, SCENE_SIZE } from './sceneFrame';
+import type { SceneLayout } from './layOutScene';
 import { fitVessel, getCanvasPoint, type VesselPlacement } from './vesselPlacement';
 
 /** In ems. */
-const CHARACTER_WIDTH = 0.5;
-const LINE_HEIGHT = 1.25;
-/** With more callouts than this, each is one line, without the range. */
+const CHARACTER_WIDTH = 0.51;
+export const CALLOUT_LINE_HEIGHT = 1.3;
+/** With more callouts than this, each is one line, without its `detail`. */
 const MAX_TWO_LINE_COUNT = 4;
 
-interface CalloutText {
-  t: TFunction<'lights'>;
-  formatRange(light: Light): string;
-  /** In canvas units. */
-  fontSize: number;
+interface LightName {
+  id: string;
+  /** The highest of the like lights that share the name. */
+  light: Light;
+  name: string;
+  detail?: string;
 }
 
 /** Tells the two masthead lights of a larger vessel apart. */
@@ -33,64 +33,68 @@ function findMast(light: Light, lights: readonly Light[]) {
   return light.forwardM > other.forwardM ? 'forward' : 'after';
 }
 
-/** Returns the bounding box of each part of the hull and of its tow. */
-export function listPartBoxes(
-  { vessel, bearingDeg }: VesselView,
-  placement: VesselPlacement,
-): Box[] {
-  return projectHull(vessel, bearingDeg).parts.map(({ outline }) => {
-    const points = outline.map(point => getCanvasPoint(point, placement));
-    const left = Math.min(...points.map(({ x }) => x));
-    const top = Math.min(...points.map(({ y }) => y));
-    const width = Math.max(...points.map(({ x }) => x)) - left;
-    const height = Math.max(...points.map(({ y }) => y)) - top;
-    return { x: left + width / 2, y: top + height / 2, width, height };
+/** Names a vessel's lights from the top down. Like lights in one vertical line share a name. */
+export function listLightNames(
+  t: TFunction<'lights'>,
+  { vessel, isMakingWay }: Omit<VesselView, 'bearingDeg'>,
+  formatDetail?: (light: Light) => string,
+): LightName[] {
+  const groups = groupItems(
+    getExhibitedLights(vessel, isMakingWay).sort((left, right) => right.heightM - left.heightM),
+    light => `${light.kind}:${light.color}:${light.forwardM}:${light.starboardM}`,
+  );
+  return [...groups].map(([id, members]) => {
+    const light = getItemAt(members, 0);
+    const group = { id, light, lightCount: members.length };
+    const name = formatLightGroup(t, group, findMast(light, vessel.lights));
+    return { id, light, name, detail: formatDetail?.(light) };
   });
 }
 
-/** Names the lights of `view` in a scene. Like lights in one vertical line share a callout. */
-export function buildLightCallouts(view: VesselView, { t, formatRange, fontSize }: CalloutText) {
-  const { vessel, bearingDeg, isMakingWay } = view;
-  const placement = fitVessel(vessel, bearingDeg, SCENE_FRAME);
-  const lamps = projectLights(vessel, bearingDeg, isMakingWay)
-    .map(lamp => ({ light: lamp.light, ...getCanvasPoint(lamp, placement) }))
-    .sort((left, right) => left.y - right.y);
-  const groups = groupItems(
-    lamps,
-    ({ light }) => `${light.kind}:${light.color}:${light.forwardM}:${light.starboardM}`,
-  );
-  const lineCount = groups.size > MAX_TWO_LINE_COUNT ? 1 : 2;
-  const lineHeight = fontSize * LINE_HEIGHT;
-  const callouts = [...groups].map(([id, members]) => {
-    const { light, ...anchor } = getItemAt(members, 0);
-    const name = formatLightGroup(
-      t,
-      { id, light, lightCount: members.length },
-      findMast(light, vessel.lights),
-    );
-    const size = {
-      width: name.length * fontSize * CHARACTER_WIDTH,
-      height: lineCount * lineHeight,
-    };
-    return { anchor, size, lines: [name, formatRange(light)].slice(0, lineCount) };
+/** Returns the bounding box of each mast and of each part of the hull and of its tow. */
+export function listPartBoxes(
+  { vessel, bearingDeg }: VesselView,
+  { x, y, unitsPerM }: VesselPlacement,
+) {
+  const convertToBox = ({ leftM, rightM, topM, bottomM }: Extent): Box => ({
+    left: x + leftM * unitsPerM,
+    right: x + rightM * unitsPerM,
+    top: y - topM * unitsPerM,
+    bottom: y - bottomM * unitsPerM,
   });
+  const { hullExtents, mastExtents } = listPartExtents(vessel, bearingDeg);
+  return { hullBoxes: hullExtents.map(convertToBox), mastBoxes: mastExtents.map(convertToBox) };
+}
 
-  const hullBoxes = listPartBoxes(view, placement);
-  return layOutCallouts(callouts, lamps, hullBoxes, SCENE_SIZE).map(
-    ({ box, leaderPath, lines }) => ({
-      box,
-      leaderPath,
-      labels: lines.map((text, index): DiagramLabel => ({
-        text,
-        fontSize,
-        x: box.x,
-        y: box.y + (index - (lineCount - 1) / 2) * lineHeight,
-        width: SCENE_SIZE.width,
-        color: index === 0 ? CALLOUT_COLORS.name : CALLOUT_COLORS.detail,
-        weight: index === 0 ? 'semibold' : 'regular',
-      })),
-    }),
-  );
+/** Places those of `names` whose lights are in sight. `fontSize` is in points. */
+export function buildLightCallouts(
+  view: VesselView,
+  names: readonly LightName[],
+  { frame, lampRadius, labelBounds }: SceneLayout,
+  fontSize: number,
+) {
+  const { vessel, bearingDeg, isMakingWay } = view;
+  const placement = fitVessel(vessel, bearingDeg, frame);
+  const projectPoint = createProjector(bearingDeg);
+  const locateLamp = (light: Light) => getCanvasPoint(projectPoint(light), placement);
+  const visibleNames = names.filter(({ light }) => isBearingInArc(light, bearingDeg));
+  const requests = visibleNames.map(({ id, light, name, detail: fullDetail }) => {
+    const detail = visibleNames.length > MAX_TWO_LINE_COUNT ? undefined : fullDetail;
+    return {
+      id,
+      name,
+      detail,
+      anchor: locateLamp(light),
+      width: Math.max(name.length, detail?.length ?? 0) * fontSize * CHARACTER_WIDTH,
+      height: (detail ? 2 : 1) * fontSize * CALLOUT_LINE_HEIGHT,
+    };
+  });
+  return layOutCallouts(requests, {
+    bounds: labelBounds,
+    lamps: getVisibleLights(vessel, bearingDeg, isMakingWay).map(locateLamp),
+    lampRadius,
+    ...listPartBoxes(view, placement),
+  });
 }
 
 export type LightCallout = ReturnType<typeof buildLightCallouts>[number];

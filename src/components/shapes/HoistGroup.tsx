@@ -27,15 +27,18 @@ interface HoistGroupProps {
 export function HoistGroup({ forms, top, diameter }: HoistGroupProps) {
   const { shapes, height } = layOutHoist(forms);
   return (
-    <G transform={`translate(${top.x} ${top.y}) scale(${diameter})`} strokeWidth={0.04}>
+    <G transform={[diameter, 0, 0, diameter, top.x, top.y]} strokeWidth={0.04}>
       <Line y2={height} stroke={SCENE_COLORS.day.spar} />
-      {shapes.map(shape => (
-        <G key={shape.top} transform={`translate(0 ${shape.top})`}>
-          {FORM_PATHS[shape.form].map(path => (
-            <Path key={path.d} fill={SHAPE_COLORS.shape} {...path} />
-          ))}
-        </G>
-      ))}
+      {shapes.map(shape =>
+        FORM_PATHS[shape.form].map(path => (
+          <Path
+            key={`${shape.top}${path.d}`}
+            transform={[1, 0, 0, 1, 0, shape.top]}
+            fill={SHAPE_COLORS.shape}
+            {...path}
+          />
+        )),
+      )}
     </G>
   );
 }

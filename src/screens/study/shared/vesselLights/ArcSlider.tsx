@@ -1,117 +1,131 @@
-import { memo, useMemo } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  usePanGesture,
-  type PanGestureConfig,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
-import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
 import { useTextScale } from '../../../../components/common/useTextScale';
+import { getAspect } from '../../../../domain/lights/aspect';
 import { FULL_CIRCLE_DEG, groupLights, type Light } from '../../../../domain/lights/light';
-import { padNumber } from '../../../../domain/text/formatNumbers';
+import { formatBearing, padNumber } from '../../../../domain/text/formatNumbers';
 import { layout } from '../../../../styles/layout';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { ArcRow, convertToTrackPercent } from './ArcRow';
-import { SIDEWAYS_DRAG_CONFIG } from './useBearingGestures';
+import { useBearingDeg, type BearingStore } from './bearingStore';
+import { useImmediateDrag, useSidewaysDrag } from './useDrag';
 
 const MAX_BEARING_DEG = 359;
 const THUMB_SIZE = 26;
+const CURSOR_WIDTH = 2;
 const TICK_LABEL_WIDTH = 72;
-const NAME_WIDTH = 176;
-const MIN_WIDTH_WITH_INLINE_NAMES = 400;
+const NAME_WIDTH = 124;
 /** Right ahead, and the limits of the sidelights. */
 const TICKS_DEG = [0, 112.5, 247.5, 360];
 
-const Ticks = memo(function Ticks() {
-  const styles = useStyles();
-  return TICKS_DEG.map(tickDeg => (
-    <View key={tickDeg} style={[styles.tick, { left: convertToTrackPercent(tickDeg) }]}>
-      <AppText variant="micro" weight="regular" color="muted" isCentered isCompact>
-        {`${padNumber(tickDeg, 3)}°`}
-      </AppText>
-    </View>
-  ));
-});
+interface BearingPartProps {
+  bearingStore: BearingStore;
+  children: ReactNode;
+}
 
-const THUMB_ICON = <Icon name="unfold-more-vertical" size={16} color="onSlate" />;
+function Cursor({ bearingStore, children }: BearingPartProps) {
+  const left = convertToTrackPercent(useBearingDeg(bearingStore));
+  return <View style={[useStyles().cursor, { left }]}>{children}</View>;
+}
+
+function AdjustableBearing({ bearingStore, children }: BearingPartProps) {
+  const { t } = useTranslation('lights');
+  const bearingDeg = useBearingDeg(bearingStore);
+  return (
+    <AdjustableView
+      label={t('bearing')}
+      value={bearingDeg}
+      valueText={`${formatBearing(bearingDeg)}. ${t(`aspect.${getAspect(bearingDeg)}`)}`}
+      min={0}
+      max={MAX_BEARING_DEG}
+      step={1}
+      onValueChange={bearingStore.setBearing}
+    >
+      {children}
+    </AdjustableView>
+  );
+}
 
 interface ArcSliderProps {
   lights: readonly Light[];
-  bearingDeg: number;
-  /** The bearing in words, for screen readers. */
-  valueText: string;
-  /** Must be stable. */
-  onChange(bearingDeg: number): void;
+  bearingStore: BearingStore;
 }
 
 /** Sets the bearing along the arcs of `lights`. It runs left to right in both languages. */
-export function ArcSlider({ lights, bearingDeg, valueText, onChange }: ArcSliderProps) {
+export function ArcSlider({ lights, bearingStore }: ArcSliderProps) {
   const styles = useStyles();
-  const { t } = useTranslation('lights');
-  const { width, onLayout } = useMeasuredWidth();
-  const nameWidth = width >= MIN_WIDTH_WITH_INLINE_NAMES * useTextScale() ? NAME_WIDTH : 0;
-  const groups = useMemo(() => groupLights(lights), [lights]);
-  const configs = useMemo((): Record<'arcs' | 'scale', PanGestureConfig> => {
-    function onUpdate({ x }: { x: number }) {
-      const angleDeg = (FULL_CIRCLE_DEG * (x - nameWidth)) / (width - nameWidth);
-      onChange(Math.min(MAX_BEARING_DEG, Math.max(0, angleDeg)));
-    }
-    // The scale responds to a touch at once. The arcs let a vertical drag move the sheet.
-    return {
-      arcs: { ...SIDEWAYS_DRAG_CONFIG, onUpdate },
-      scale: { disableReanimated: true, minDistance: 0, onBegin: onUpdate, onUpdate },
-    };
-  }, [onChange, width, nameWidth]);
-  const arcsGesture = usePanGesture(configs.arcs);
-  const scaleGesture = usePanGesture(configs.scale);
-  const left = convertToTrackPercent(bearingDeg);
+  const trackWidthRef = useRef(0);
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const nameWidth = lights.length > 0 ? NAME_WIDTH * textScale : THUMB_SIZE / 2;
+
+  function moveCursor({ x }: { x: number }) {
+    const angleDeg = (FULL_CIRCLE_DEG * (x - nameWidth)) / trackWidthRef.current;
+    bearingStore.setBearing(Math.min(MAX_BEARING_DEG, Math.max(0, angleDeg)));
+  }
+
+  const arcsGesture = useSidewaysDrag(moveCursor);
+  const scaleGesture = useImmediateDrag(moveCursor);
 
   return (
-    <LeftToRight onLayout={onLayout} style={styles.slider}>
+    <LeftToRight style={styles.slider}>
       <GestureDetector gesture={arcsGesture}>
         <View collapsable={false} style={styles.rows}>
-          {groups.map(group => (
+          {groupLights(lights).map(group => (
             <ArcRow
               key={group.id}
               group={group}
-              bearingDeg={bearingDeg}
-              nameWidth={nameWidth || undefined}
+              bearingStore={bearingStore}
+              nameWidth={nameWidth}
             />
           ))}
         </View>
       </GestureDetector>
-      <AdjustableView
-        label={t('bearing')}
-        value={bearingDeg}
-        valueText={valueText}
-        min={0}
-        max={MAX_BEARING_DEG}
-        step={1}
-        onValueChange={onChange}
-      >
+      <AdjustableBearing bearingStore={bearingStore}>
         <GestureDetector gesture={scaleGesture}>
           <View collapsable={false} style={{ paddingLeft: nameWidth }}>
-            <View style={styles.scale}>
+            <View
+              onLayout={({ nativeEvent }) => (trackWidthRef.current = nativeEvent.layout.width)}
+              style={styles.scale}
+            >
               <View style={styles.rail} />
-              <Ticks />
-              <View style={[layout.centered, styles.thumb, { left }]}>{THUMB_ICON}</View>
+              {TICKS_DEG.map(tickDeg => (
+                <AppText
+                  key={tickDeg}
+                  variant="micro"
+                  color="muted"
+                  isCentered
+                  isCompact
+                  style={[styles.tick, { left: convertToTrackPercent(tickDeg) }]}
+                >
+                  {`${padNumber(tickDeg, 3)}°`}
+                </AppText>
+              ))}
             </View>
           </View>
         </GestureDetector>
-      </AdjustableView>
+      </AdjustableBearing>
+      <View aria-hidden style={[styles.cursorTrack, { left: nameWidth }]}>
+        <Cursor bearingStore={bearingStore}>
+          <View style={[layout.centered, styles.thumb]}>
+            <Icon name="unfold-more-vertical" size={16} color="onSlate" />
+          </View>
+        </Cursor>
+      </View>
     </LeftToRight>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  slider: { marginHorizontal: THUMB_SIZE / 2 },
-  rows: { gap: 3, paddingBottom: 3 },
+  slider: { marginRight: THUMB_SIZE / 2 },
+  rows: { gap: SPACING.xs },
   scale: { height: MIN_TOUCH_SIZE },
   rail: { top: THUMB_SIZE / 2 - 1, height: 2, backgroundColor: colors.track },
   tick: {
@@ -120,11 +134,24 @@ const useStyles = createThemedStyles(colors => ({
     width: TICK_LABEL_WIDTH,
     marginLeft: -TICK_LABEL_WIDTH / 2,
   },
-  thumb: {
+  cursorTrack: {
     position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: MIN_TOUCH_SIZE - THUMB_SIZE,
+    pointerEvents: 'none',
+  },
+  cursor: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    width: CURSOR_WIDTH,
+    marginLeft: -CURSOR_WIDTH / 2,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
     borderWidth: 2,
     borderColor: colors.onSlate,
     borderRadius: RADIUS.round,

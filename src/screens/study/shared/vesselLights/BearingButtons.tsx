@@ -1,10 +1,10 @@
-import { memo, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Pill } from '../../../../components/common/Pill';
 import { layout } from '../../../../styles/layout';
+import type { BearingStore } from './bearingStore';
 
 const PRESETS = [
   { name: 'ahead', bearingDeg: 0 },
@@ -14,14 +14,11 @@ const PRESETS = [
 ] as const;
 
 interface BearingButtonsProps {
-  setBearingDeg: Dispatch<SetStateAction<number>>;
+  bearingStore: BearingStore;
 }
 
-export const BearingSteppers = memo(function BearingSteppers({
-  setBearingDeg,
-}: BearingButtonsProps) {
+export function BearingSteppers({ bearingStore }: BearingButtonsProps) {
   const { t } = useTranslation('lights');
-  const stepBearing = (stepDeg: number) => setBearingDeg(bearingDeg => bearingDeg + stepDeg);
   return (
     <LeftToRight style={layout.tightRow}>
       <IconButton
@@ -29,26 +26,30 @@ export const BearingSteppers = memo(function BearingSteppers({
         isRepeatable
         background="tint"
         label={t('decreaseBearing')}
-        onPress={() => stepBearing(-1)}
+        onPress={() => bearingStore.changeBearing(-1)}
       />
       <IconButton
         icon="plus"
         isRepeatable
         background="tint"
         label={t('increaseBearing')}
-        onPress={() => stepBearing(1)}
+        onPress={() => bearingStore.changeBearing(1)}
       />
     </LeftToRight>
   );
-});
+}
 
-export const BearingPresets = memo(function BearingPresets({ setBearingDeg }: BearingButtonsProps) {
+export function BearingPresets({ bearingStore }: BearingButtonsProps) {
   const { t } = useTranslation('lights');
   return (
     <View style={layout.wrappedRow}>
       {PRESETS.map(({ name, bearingDeg }) => (
-        <Pill key={name} label={t(`preset.${name}`)} onPress={() => setBearingDeg(bearingDeg)} />
+        <Pill
+          key={name}
+          label={t(`preset.${name}`)}
+          onPress={() => bearingStore.setBearing(bearingDeg)}
+        />
       ))}
     </View>
   );
-});
+}

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
+import { usePane } from '../../../../components/frame/pane';
 import { hasMakingWayLights } from '../../../../domain/lights/getVisibleLights';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import type { SearchMatch } from '../../../../domain/search/searchMatch';
@@ -15,9 +19,16 @@ import { CitationLink } from '../../../shared/CitationLink';
 import { MatchedExcerpt } from '../../../shared/MatchedExcerpt';
 import { SCENE_MODES, type SceneMode } from '../../../shared/VesselScene';
 import { CitationQuizButton } from '../CitationQuizButton';
+import { BearingControls } from './BearingControls';
+import { createBearingStore } from './bearingStore';
 import { LightTable } from './LightTable';
-import { VesselInstrument } from './VesselInstrument';
+import { TurningScene } from './TurningScene';
 import { VesselSignals } from './VesselSignals';
+
+const DEFAULT_BEARING_DEG = 60;
+const RESTING_FRACTION = 0.35;
+const PICTURE_ASPECT_RATIO = 1.42;
+const MIN_WIDE_PANE_WIDTH = 600;
 
 export type VesselLightsParams = {
   vesselId: string;
@@ -32,24 +43,41 @@ export function VesselLightsView({ vesselId, initialView, match }: VesselLightsP
   const [mode, setMode] = useState<SceneMode>('night');
   const [isMakingWay, setIsMakingWay] = useState(initialView?.isMakingWay ?? true);
   const vessel = vesselCatalog.getById(vesselId);
+  const [bearingStore] = useState(() =>
+    createBearingStore(initialView?.bearingDeg ?? DEFAULT_BEARING_DEG),
+  );
+  const scene = { vessel, mode, isMakingWay, bearingStore };
+  const pane = usePane();
+  const textScale = useTextScale();
+  const isWide = pane.role === 'detail' && pane.width >= MIN_WIDE_PANE_WIDTH * textScale;
+  const modeControl = (
+    <Segments
+      label={t('view')}
+      options={SCENE_MODES.map(value => ({ value, label: t(`view.${value}`) }))}
+      value={mode}
+      onChange={setMode}
+    />
+  );
 
   return (
-    <VesselInstrument
+    <InstrumentScreen
       title={getText(vessel, 'name')}
       subtitle={`${t(`status.${vessel.status}`)} · ${localizeCitation(vessel.citation, language)}`}
-      actions={<BookmarkButton item={{ type: 'vessel', id: vessel.id }} />}
-      scene={{ vessel, mode, isMakingWay }}
-      initialBearingDeg={initialView?.bearingDeg}
-      notice={<MatchedExcerpt match={match} />}
-      modeControl={
-        <Segments
-          label={t('view')}
-          options={SCENE_MODES.map(value => ({ value, label: t(`view.${value}`) }))}
-          value={mode}
-          onChange={setMode}
-        />
+      actions={
+        <>
+          {isWide && <View style={styles.headerControl}>{modeControl}</View>}
+          <BookmarkButton item={{ type: 'vessel', id: vessel.id }} />
+        </>
       }
+      picturePalette={mode === 'day' ? 'light' : 'dark'}
+      sheetPalette="dark"
+      restingFraction={RESTING_FRACTION}
+      pictureAspectRatio={PICTURE_ASPECT_RATIO}
+      renderPicture={area => <TurningScene area={area} {...scene} />}
     >
+      <MatchedExcerpt match={match} />
+      {!isWide && modeControl}
+      <BearingControls isWide={isWide} {...scene} />
       {hasMakingWayLights(vessel) && (
         <ListGroup>
           <SwitchRow
@@ -67,6 +95,10 @@ export function VesselLightsView({ vesselId, initialView, match }: VesselLightsP
       </Section>
       <LightTable vessel={vessel} />
       <VesselSignals vessel={vessel} />
-    </VesselInstrument>
+    </InstrumentScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerControl: { width: 300 },
+});

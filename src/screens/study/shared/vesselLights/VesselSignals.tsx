@@ -15,12 +15,14 @@ import { ThumbnailFrame } from '../../../shared/ThumbnailFrame';
 
 function DayShapeRow({ shapeId }: Pick<Vessel, 'shapeId'>) {
   const { t } = useTranslation('shapes');
+  const { getText } = useLanguage();
   const navigation = useAppNavigation();
   if (shapeId === undefined) return <ListRow title={t('noShape')} />;
   const shape = shapeCatalog.getById(shapeId);
   return (
     <ListRow
-      title={describeHoists(t, shape.hoists)}
+      title={getText(shape, 'name')}
+      subtitle={describeHoists(t, shape.hoists)}
       leading={
         <ThumbnailFrame>
           <Thumbnail kind="shape" id={shape.id} />

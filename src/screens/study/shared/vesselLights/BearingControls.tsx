@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
+import { getApparentHeading, getAspect } from '../../../../domain/lights/aspect';
+import { getExhibitedLights } from '../../../../domain/lights/getVisibleLights';
+import type { Vessel } from '../../../../domain/lights/vessel';
+import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { ArcSlider } from './ArcSlider';
+import { BearingPresets, BearingSteppers } from './BearingButtons';
+import { useBearingDeg, useBearingSelector, type BearingStore } from './bearingStore';
+import { SectorView } from './SectorView';
+import type { SceneOptions } from './TurningScene';
+
+function BearingFigure({ bearingStore }: { bearingStore: BearingStore }) {
+  return (
+    <AppText variant="display" isCompact>
+      {formatBearing(useBearingDeg(bearingStore))}
+    </AppText>
+  );
+}
+
+function AspectText({ bearingStore }: { bearingStore: BearingStore }) {
+  const { t } = useTranslation('lights');
+  const aspect = useBearingSelector(bearingStore, getAspect);
+  const heading = useBearingSelector(bearingStore, getApparentHeading);
+  return (
+    <>
+      <AppText variant="label" weight="semibold" isCompact>
+        {t(`aspect.${aspect}`)}
+      </AppText>
+      <AppText variant="caption" color="muted" isCompact>
+        {t(`heading.${heading}`)}
+      </AppText>
+    </>
+  );
+}
+
+function HoistsText({ vessel, bearingStore }: { vessel: Vessel; bearingStore: BearingStore }) {
+  const { t } = useTranslation('shapes');
+  const bearingDeg = useBearingDeg(bearingStore);
+  return <AppText variant="label">{describeVisibleHoists(t, vessel, bearingDeg)}</AppText>;
+}
+
+interface BearingControlsProps extends SceneOptions {
+  bearingStore: BearingStore;
+  /** Puts the slider beside the dial instead of below it. */
+  isWide: boolean;
+}
+
+/** The dial, the readout and the slider, which all show and set one bearing. */
+export function BearingControls(props: BearingControlsProps) {
+  const { vessel, mode, isMakingWay, bearingStore, isWide } = props;
+  const lights = mode === 'day' ? [] : getExhibitedLights(vessel, isMakingWay);
+  const steppers = <BearingSteppers bearingStore={bearingStore} />;
+  const slider = (
+    <View style={layout.tightColumn}>
+      <ArcSlider lights={lights} bearingStore={bearingStore} />
+      <BearingPresets bearingStore={bearingStore} />
+      {mode === 'day' && <HoistsText vessel={vessel} bearingStore={bearingStore} />}
+    </View>
+  );
+  return (
+    <View style={layout.tightColumn}>
+      <View style={layout.row}>
+        <SectorView lights={lights} bearingStore={bearingStore} />
+        <View style={styles.readout}>
+          <View style={isWide && layout.row}>
+            <View style={styles.bearing}>
+              <BearingFigure bearingStore={bearingStore} />
+              {!isWide && steppers}
+            </View>
+            <View style={isWide ? layout.fill : styles.aspect}>
+              <AspectText bearingStore={bearingStore} />
+            </View>
+            {isWide && steppers}
+          </View>
+          {isWide && slider}
+        </View>
+      </View>
+      {!isWide && slider}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Four lines, so that the slider stays under the finger when the text wraps differently.
+  aspect: { minHeight: 84 },
+  readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
+  bearing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
+  },
+});
