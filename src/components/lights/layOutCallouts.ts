@@ -7,7 +7,13 @@ const BOX_MARGIN = 3;
 
 /** In lamp radii, from a lamp to the nearer edge of its callout. The shortest leader is first. */
 const OFFSETS = [6, 13, 22]
-  .flatMap(x => [0, -2, 2, -4.5, 4.5, -7, -9, 9, -13.5, 13.5, -18].map(y => ({ x, y, length: Math.hypot(x, y) })))
+  .flatMap(x =>
+    [0, -2, 2, -4.5, 4.5, -7, -9, 9, -13.5, 13.5, -18].map(y => ({
+      x,
+      y,
+      length: Math.hypot(x, y),
+    })),
+  )
   .sort((left, right) => left.length - right.length);
 
 /** The extra length of leader, in lamp radii, that is accepted to avoid each fault. */

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { getAspect } from '../../domain/lights/aspect';
 import type { VesselView } from '../../domain/lights/vesselView';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';

@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type MorseWord, type MorseSymbol } from '../../domain/morse/morseCode';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -9,10 +10,9 @@ import { Icon } from '../common/Icon';
 import { LeftToRight } from '../common/LeftToRight';
 import { MorseCode } from './MorseCode';
 
-function SymbolCell({ symbol }: { symbol: MorseSymbol }) {
+const SymbolCell = memo(function SymbolCell({ character, code }: MorseSymbol) {
   const { t } = useTranslation('morse');
   const styles = useStyles();
-  const { character, code } = symbol;
   if (character === null || code === null) {
     const input = character ?? code;
     return (
@@ -34,7 +34,7 @@ function SymbolCell({ symbol }: { symbol: MorseSymbol }) {
       <MorseCode code={code} dotSize={6} color="primary" />
     </View>
   );
-}
+});
 
 /** Each character above its code, with a row for each word. */
 export function MorseWords({ words }: { words: readonly MorseWord[] }) {
@@ -44,7 +44,7 @@ export function MorseWords({ words }: { words: readonly MorseWord[] }) {
       {words.map((word, wordIndex) => (
         <View key={wordIndex} style={styles.word}>
           {word.map((symbol, index) => (
-            <SymbolCell key={index} symbol={symbol} />
+            <SymbolCell key={index} {...symbol} />
           ))}
         </View>
       ))}

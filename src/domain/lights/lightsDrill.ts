@@ -1,4 +1,4 @@
-import { groupItems } from '../arrays';
+import { getItemAt, groupItems } from '../arrays';
 import { OPTION_COUNT } from '../quiz/question';
 import { sampleItems, sampleWeightedItems, shuffleItems, type RandomSource } from '../random';
 import type { Light } from './light';
@@ -6,6 +6,7 @@ import type { Vessel } from './vessel';
 import {
   getColorKey,
   getPatternKey,
+  groupViewsBySector,
   isNearSectorLimit,
   listVesselViews,
   listViewLights,
@@ -58,8 +59,8 @@ function listDistantLights(view: VesselView): Light[] {
   return listViewLights(view).filter(light => !NEAR_LIGHT_KINDS.includes(light.kind));
 }
 
-function listDistinctVessels(views: readonly VesselView[]): Vessel[] {
-  return [...new Set(views.map(view => view.vessel))];
+function listDistinctVessels(sectors: readonly VesselView[][]): Vessel[] {
+  return [...new Set(sectors.map(views => getItemAt(views, 0).vessel))];
 }
 
 function drawView(
@@ -102,9 +103,11 @@ export function createLightsDrill(
   vessels: readonly Vessel[],
   isLegible: (view: VesselView) => boolean,
 ): (recentIds: readonly string[], random: RandomSource) => LightsRound {
-  const views = vessels.flatMap(listVesselViews);
-  const viewsByColorKey = groupItems(views, view => getColorKey(listViewLights(view)));
-  const distantViewsByColorKey = groupItems(views, view => getColorKey(listDistantLights(view)));
+  const sectors = vessels.flatMap(groupViewsBySector);
+  const indexSectors = (listLights: (view: VesselView) => Light[]) =>
+    groupItems(sectors, views => getColorKey(listLights(getItemAt(views, 0))));
+  const sectorsByColorKey = indexSectors(listViewLights);
+  const distantSectorsByColorKey = indexSectors(listDistantLights);
 
   return function drawRound(recentIds, random) {
     const view = drawView(
@@ -114,14 +117,14 @@ export function createLightsDrill(
     );
     const patternKey = getPatternKey(view);
     const colorKey = getColorKey(listViewLights(view));
-    const sameColorViews = viewsByColorKey.get(colorKey) ?? [];
+    const sameColorSectors = sectorsByColorKey.get(colorKey) ?? [];
     const sameColorVessels = listDistinctVessels([
-      ...sameColorViews,
-      ...(distantViewsByColorKey.get(colorKey) ?? []),
+      ...sameColorSectors,
+      ...(distantSectorsByColorKey.get(colorKey) ?? []),
     ]);
     const lookAlikes = listDistinctVessels(
-      sameColorViews.filter(
-        other => other.vessel !== view.vessel && getPatternKey(other) === patternKey,
+      sameColorSectors.filter(views =>
+        views.some(other => other.vessel !== view.vessel && getPatternKey(other) === patternKey),
       ),
     );
     const correctOptions = [

@@ -1,5 +1,5 @@
-import { createRange } from '../arrays';
-import { normalizeSignedAngle } from '../geodesy/angles';
+import { createRange, groupItems } from '../arrays';
+import { normalizeBearing, normalizeSignedAngle } from '../geodesy/angles';
 import { getExhibitedLights, getVisibleLights, hasMakingWayLights } from './getVisibleLights';
 import { FULL_CIRCLE_DEG, getArcWidthDeg, type Light } from './light';
 import { getLightPattern } from './lightPattern';
@@ -23,6 +23,21 @@ export function listVesselViews(vessel: Vessel): VesselView[] {
       isMakingWay,
     })),
   );
+}
+
+/** Groups the views of `vessel` between its sector limits, so each group shows one set of lights. */
+export function groupViewsBySector(vessel: Vessel): VesselView[][] {
+  const limitsDeg = [
+    ...new Set(
+      vessel.lights.flatMap(light => [light.arcStartDeg, light.arcEndDeg]).map(normalizeBearing),
+    ),
+  ];
+  const sectors = groupItems(listVesselViews(vessel), ({ bearingDeg, isMakingWay }) => {
+    let sectorIndex = 0;
+    for (const limitDeg of limitsDeg) sectorIndex += Math.sign(bearingDeg - limitDeg);
+    return 2 * sectorIndex + Number(isMakingWay);
+  });
+  return [...sectors.values()];
 }
 
 /** True within 5° of a sector limit, where a real light fades. Dead ahead is well defined. */

@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Thumbnail } from './Thumbnail';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
-interface VesselRowProps {
+export interface VesselRowProps {
   vessel: Vessel;
   isSelected?: boolean;
   /** Replaces navigation to the vessel's screen. */

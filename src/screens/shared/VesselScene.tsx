@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { DayScene } from '../../components/lights/DayScene';
 import { describeVisibleLights } from '../../components/lights/describeLights';
 import { NightScene } from '../../components/lights/NightScene';
 import { describeVisibleHoists } from '../../components/shapes/describeHoists';
 import type { VesselView } from '../../domain/lights/vesselView';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export const SCENE_MODES = ['night', 'lightsOnly', 'day'] as const;
 

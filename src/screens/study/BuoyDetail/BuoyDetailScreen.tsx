@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buoyCatalog } from '../../../catalog/buoys';
 import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
 import { PassingPlan } from '../../../components/buoys/PassingPlan';
@@ -13,6 +12,7 @@ import { getEquivalentBuoy, listSystemBuoys, type BuoyageSystem } from '../../..
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { MatchedExcerpt } from '../../shared/MatchedExcerpt';
 import { PagerFooter } from '../shared/PagerFooter';
@@ -75,7 +75,7 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
         onChangeSystem={selectSystem}
         onChangeView={setView}
       />
-      <Section title={getText(buoy, 'name')}>
+      <Section title={t('meaning')}>
         <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
       </Section>
       <Section title={t('passing')}>

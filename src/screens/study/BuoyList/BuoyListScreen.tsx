@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buoyCatalog } from '../../../catalog/buoys';
 import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
 import { Screen } from '../../../components/common/Screen';
 import { listSystemBuoys } from '../../../domain/buoys/buoy';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { TileList } from '../shared/TileList';
 import { useBuoyageSystem } from '../shared/useBuoyageSystem';
@@ -35,6 +35,8 @@ export function BuoyListScreen() {
           />
         }
         getSectionTitle={buoy => t(`group.${buoy.group}`)}
+        // The mark to leave to port is on the left, as it is seen from seaward.
+        hasFixedSide={({ group }) => group === 'lateral' || group === 'preferredChannel'}
         renderTile={buoy => <BuoyTile key={buoy.id} buoy={buoy} view={view} />}
       />
     </Screen>

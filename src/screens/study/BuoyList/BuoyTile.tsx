@@ -2,11 +2,15 @@ import type { BuoyView } from '../../../components/buoys/BuoyControls';
 import { BuoyLightFigure } from '../../../components/buoys/BuoyLightFigure';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { getItemAt } from '../../../domain/arrays';
-import type { Buoy } from '../../../domain/buoys/buoy';
+import type { Buoy, LightRhythm } from '../../../domain/buoys/buoy';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { Thumbnail } from '../../shared/Thumbnail';
+
+function NightPicture({ rhythm }: { rhythm: LightRhythm }) {
+  return <BuoyLightFigure rhythm={rhythm} isActive={useIsScreenActive()} isThumbnail />;
+}
 
 interface BuoyTileProps {
   buoy: Buoy;
@@ -16,18 +20,13 @@ interface BuoyTileProps {
 export function BuoyTile({ buoy, view }: BuoyTileProps) {
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
-  const isActive = useIsScreenActive();
   const rhythm = getItemAt(buoy.rhythms, 0);
   return (
     <PictureTile
       title={getText(buoy, 'shortName')}
       subtitle={rhythm.notation}
       picture={
-        view === 'day' ? (
-          <Thumbnail kind="buoy" id={buoy.id} />
-        ) : (
-          <BuoyLightFigure rhythm={rhythm} isActive={isActive} isThumbnail />
-        )
+        view === 'day' ? <Thumbnail kind="buoy" id={buoy.id} /> : <NightPicture rhythm={rhythm} />
       }
       onPress={() => navigation.push('BuoyDetail', { buoyId: buoy.id, view })}
     />

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { flagCatalog } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Flag } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { FlagIcon } from '../../shared/FlagIcon';
@@ -46,6 +46,7 @@ export function FlagGrid() {
     <TileList
       items={flags}
       columnCount={3}
+      rowHeight={142}
       getSectionTitle={flag => t(`group.${'character' in flag ? flag.kind : 'other'}`)}
       renderTile={flag => <FlagTile key={flag.id} flag={flag} />}
     />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { FlagGrid } from './FlagGrid';
 import { FlagSignalList } from './FlagSignalList';
@@ -27,7 +27,7 @@ export function FlagListScreen() {
           onChange={setView}
         />
       }
-      isScrollable={view !== 'flags'}
+      isScrollable={view === 'spell'}
     >
       {view === 'flags' && <FlagGrid />}
       {view === 'signals' && <FlagSignalList />}

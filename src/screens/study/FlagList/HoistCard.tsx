@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { flagCatalog, getFlag } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
@@ -8,12 +8,13 @@ import { getHoistText, type Hoist, type HoistedFlag } from '../../../domain/flag
 import { getFlagEntryId } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { FlagEntryRow } from '../shared/FlagEntryRow';
 import { HalyardSegment } from './HalyardSegment';
 
-function HoistedFlagRow({ flagId, character }: HoistedFlag) {
+const HoistedFlagRow = memo(function HoistedFlagRow({ flagId, character }: HoistedFlag) {
   const { t } = useTranslation('flags');
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
@@ -37,7 +38,7 @@ function HoistedFlagRow({ flagId, character }: HoistedFlag) {
       </View>
     </Touchable>
   );
-}
+});
 
 interface HoistCardProps {
   hoist: Hoist;

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { signalCatalog } from '../../../catalog/signals';
-import { Grid } from '../../../components/common/Grid';
 import { Screen } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
 import { Segments } from '../../../components/common/Segments';
 import type { SignalGroup } from '../../../domain/sounds/signal';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
+import { TileList } from '../shared/TileList';
 import { SignalTile } from './SignalTile';
 
 const TOPICS = ['manoeuvres', 'fog', 'distress'] as const;
@@ -28,25 +27,23 @@ export function SoundListScreen() {
       title={t('study:topic.SoundList')}
       subtitle={t('subtitle')}
       actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'sounds' })} />}
+      isScrollable={false}
     >
-      <Segments
-        label={t('topic')}
-        options={TOPICS.map(value => ({ value, label: t(`topic.${value}`) }))}
-        value={topic}
-        onChange={setTopic}
+      <TileList
+        items={GROUPS_BY_TOPIC[topic].flatMap(group =>
+          signalCatalog.listAll().filter(signal => signal.group === group),
+        )}
+        header={
+          <Segments
+            label={t('topic')}
+            options={TOPICS.map(value => ({ value, label: t(`topic.${value}`) }))}
+            value={topic}
+            onChange={setTopic}
+          />
+        }
+        getSectionTitle={signal => t(`group.${signal.group}`)}
+        renderTile={signal => <SignalTile key={signal.id} signal={signal} />}
       />
-      {GROUPS_BY_TOPIC[topic].map(group => (
-        <Section key={group} title={t(`group.${group}`)}>
-          <Grid>
-            {signalCatalog
-              .listAll()
-              .filter(signal => signal.group === group)
-              .map(signal => (
-                <SignalTile key={signal.id} signal={signal} />
-              ))}
-          </Grid>
-        </Section>
-      ))}
     </Screen>
   );
 }

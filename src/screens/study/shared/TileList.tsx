@@ -1,28 +1,47 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Grid, useColumnCount } from '../../../components/common/Grid';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useColumnCount } from '../../../components/common/Grid';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { Section } from '../../../components/common/Section';
 import { createRange, groupItems } from '../../../domain/arrays';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 
-/** Fills a phone's screen. */
-const INITIAL_ROW_COUNT = 4;
+/** The least that the header, the subtitle, the first title and the tab bar take of the window. */
+const FRAME_HEIGHT = 186;
+/** In screen heights. */
+const LIST_WINDOW_SIZE = 3;
 
 interface TileListProps<Item> {
   items: readonly Item[];
   /** The columns on a phone. */
   columnCount?: number;
+  /** An estimate, by which the first screenful is mounted. */
+  rowHeight?: number;
   header?: ReactElement;
   getSectionTitle(item: Item): string;
+  /** True for an item whose row runs left to right in Arabic too. */
+  hasFixedSide?(item: Item): boolean;
   /** Returns an element with a key. */
   renderTile(item: Item): ReactElement;
 }
 
 /** A virtualized grid of pictures in titled sections, for `<Screen isScrollable={false}>`. */
-export function TileList<Item>(props: TileListProps<Item>) {
-  const { items, columnCount, header, getSectionTitle, renderTile } = props;
+export function TileList<Item>({
+  items,
+  columnCount,
+  rowHeight = 220,
+  header,
+  getSectionTitle,
+  hasFixedSide,
+  renderTile,
+}: TileListProps<Item>) {
+  const { isRtl } = useLanguage();
   const rowLength = useColumnCount(columnCount);
+  const visibleRowCount = Math.max(
+    1,
+    Math.ceil((useWindowDimensions().height - FRAME_HEIGHT) / rowHeight),
+  );
   const rows = [...groupItems(items, getSectionTitle)].flatMap(([title, sectionItems]) =>
     createRange(Math.ceil(sectionItems.length / rowLength)).map(rowIndex => ({
       title: rowIndex === 0 ? title : undefined,
@@ -33,17 +52,29 @@ export function TileList<Item>(props: TileListProps<Item>) {
     <ScreenList
       testID="tile-list"
       data={rows}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      maxToRenderPerBatch={INITIAL_ROW_COUNT}
+      initialNumToRender={visibleRowCount}
+      maxToRenderPerBatch={visibleRowCount}
+      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header}
       renderItem={({ item: { title, rowItems } }) => {
-        const grid = (
-          <View style={{ paddingBottom: SPACING.xs }}>
-            <Grid columnCount={columnCount}>{rowItems.map(renderTile)}</Grid>
+        const isReversed = isRtl && rowItems.some(item => hasFixedSide?.(item));
+        const row = (
+          <View style={[styles.row, isReversed && styles.reversed]}>
+            {createRange(rowLength).map(index => (
+              <View key={index} style={styles.cell}>
+                {rowItems[index] && renderTile(rowItems[index])}
+              </View>
+            ))}
           </View>
         );
-        return title ? <Section title={title}>{grid}</Section> : grid;
+        return title ? <Section title={title}>{row}</Section> : row;
       }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingBottom: SPACING.xs },
+  reversed: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
+  cell: { flex: 1 },
+});

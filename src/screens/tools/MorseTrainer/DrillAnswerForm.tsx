@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ValidatedField } from '../../../components/fields/ValidatedField';
 import { parseDrillAnswer } from '../../../domain/morse/morseDrill';
 import { useForm } from '../../../hooks/useForm';
 import { useAppSelector } from '../../../hooks/useStore';
-
-export const DRILL_DRAFT_ID = 'morseDrillAnswer';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { DRAFT_IDS } from './draftIds';
 
 interface DrillAnswerFormProps {
   groupLength: number;
@@ -15,7 +14,7 @@ interface DrillAnswerFormProps {
 export function DrillAnswerForm({ groupLength, onSubmit }: DrillAnswerFormProps) {
   const { t } = useTranslation('morse');
   const output = useAppSelector(state => state.preferences.morse.output);
-  const form = useForm(DRILL_DRAFT_ID, {
+  const form = useForm(DRAFT_IDS.drill, {
     answer: { parse: (text: string) => parseDrillAnswer(text, groupLength) },
   });
 

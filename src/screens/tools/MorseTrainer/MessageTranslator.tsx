@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
@@ -11,9 +10,10 @@ import {
   listUnknownInputs,
   MAX_MESSAGE_LENGTH,
 } from '../../../domain/morse/morseMessage';
-import { CodeTable } from './CodeTable';
+import { useDraftText } from '../../../hooks/useDraft';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { DRAFT_IDS } from './draftIds';
 import { MorseTransmitter } from './MorseTransmitter';
-import { OutputSettings } from './OutputSettings';
 import { TranslatedText } from './TranslatedText';
 
 const TRANSLATORS = {
@@ -21,14 +21,9 @@ const TRANSLATORS = {
   decode: { parseInput: decodeMorse, formatOutput: formatMorseText, placeholder: '... --- ...' },
 };
 
-interface MessageTranslatorProps {
-  mode: keyof typeof TRANSLATORS;
-  input: string;
-  onChangeInput(input: string): void;
-}
-
-export function MessageTranslator({ mode, input, onChangeInput }: MessageTranslatorProps) {
+export function MessageTranslator({ mode }: { mode: keyof typeof TRANSLATORS }) {
   const { t } = useTranslation('morse');
+  const [input, setInput] = useDraftText(DRAFT_IDS[mode]);
   const { parseInput, formatOutput, placeholder } = TRANSLATORS[mode];
   const words = parseInput(input);
   const isTooLong = words.flat().length > MAX_MESSAGE_LENGTH;
@@ -48,7 +43,7 @@ export function MessageTranslator({ mode, input, onChangeInput }: MessageTransla
         error={error}
         placeholder={placeholder}
         value={input}
-        onChangeText={onChangeInput}
+        onChangeText={setInput}
         textDirection="ltr"
         keyboardType="ascii-capable"
         autoCapitalize="characters"
@@ -64,7 +59,7 @@ export function MessageTranslator({ mode, input, onChangeInput }: MessageTransla
               icon="close-circle"
               color="muted"
               label={t('clear')}
-              onPress={() => onChangeInput('')}
+              onPress={() => setInput('')}
             />
           )
         }
@@ -76,8 +71,6 @@ export function MessageTranslator({ mode, input, onChangeInput }: MessageTransla
         </Card>
       )}
       <MorseTransmitter text={error === undefined ? formatMorseText(words) : ''} />
-      <OutputSettings />
-      <CodeTable />
     </>
   );
 }

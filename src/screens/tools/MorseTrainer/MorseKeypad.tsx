@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
@@ -6,9 +5,14 @@ import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import { useServices } from '../../../hooks/useServices';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { updateDraft } from '../../../store/drafts/draftsSlice';
+import type { RootState } from '../../../store/rootReducer';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { DRAFT_IDS } from './draftIds';
 
 const ELEMENT_KEYS = [
   { name: 'dot', element: '.' },
@@ -16,26 +20,32 @@ const ELEMENT_KEYS = [
 ] as const;
 const TRAILING_SEPARATOR = /[ /]+$/;
 
-interface MorseKeypadProps {
-  code: string;
-  onChange(code: string): void;
+const selectCode = (state: RootState) => state.drafts[DRAFT_IDS.decode]?.text ?? '';
+const trimCode = (code: string) => code.replace(TRAILING_SEPARATOR, '');
+
+/** Removes a whole separator, or else one dot or dash. */
+function deleteLastElement(code: string): string {
+  return TRAILING_SEPARATOR.test(code) ? trimCode(code) : code.slice(0, -1);
 }
 
-export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
+/** Edits the draft of the decoder. It reads the draft only on a press, so typing does not render it. */
+export function MorseKeypad() {
   const { t } = useTranslation('morse');
   const styles = useStyles();
   const { haptics } = useServices();
-  const trimmedCode = code.replace(TRAILING_SEPARATOR, '');
+  const store = useAppStore();
+  const isEmpty = useAppSelector(state => trimCode(selectCode(state)) === '');
 
-  function applyKeyPress(nextCode: string) {
+  function applyKeyPress(editCode: (code: string) => string) {
     haptics.playFeedback('selection');
-    onChange(nextCode);
+    const text = editCode(selectCode(store.getState()));
+    store.dispatch(updateDraft({ draftId: DRAFT_IDS.decode, texts: { text } }));
   }
 
   const separatorProps = {
     variant: 'outline',
     isRepeatable: true,
-    isDisabled: trimmedCode === '',
+    isDisabled: isEmpty,
     style: styles.separatorKey,
   } as const;
   return (
@@ -46,7 +56,7 @@ export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
             key={name}
             aria-label={t(name)}
             isRepeatable
-            onPress={() => applyKeyPress(code + element)}
+            onPress={() => applyKeyPress(code => code + element)}
             style={[layout.centered, styles.elementKey]}
           >
             <View aria-hidden>
@@ -58,12 +68,12 @@ export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
       <View style={layout.tightRow}>
         <Button
           label={t('endLetter')}
-          onPress={() => applyKeyPress(`${trimmedCode} `)}
+          onPress={() => applyKeyPress(code => `${trimCode(code)} `)}
           {...separatorProps}
         />
         <Button
           label={t('endWord')}
-          onPress={() => applyKeyPress(`${trimmedCode} / `)}
+          onPress={() => applyKeyPress(code => `${trimCode(code)} / `)}
           {...separatorProps}
         />
         <IconButton
@@ -71,8 +81,8 @@ export function MorseKeypad({ code, onChange }: MorseKeypadProps) {
           isRepeatable
           background="tint"
           label={t('backspace')}
-          isDisabled={code === ''}
-          onPress={() => applyKeyPress(trimmedCode === code ? code.slice(0, -1) : trimmedCode)}
+          isDisabled={isEmpty}
+          onPress={() => applyKeyPress(deleteLastElement)}
         />
       </View>
     </LeftToRight>

@@ -1,40 +1,44 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import { type MorseDrill } from '../../../domain/morse/morseDrill';
-import { useDraftText } from '../../../hooks/useDraft';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { discardDraft } from '../../../store/drafts/draftsSlice';
 import { saveMorseDrill } from '../../../store/morse/morseDrillSlice';
-import { DRILL_DRAFT_ID } from './DrillAnswerForm';
+import { CodeTable } from './CodeTable';
+import { DRAFT_IDS } from './draftIds';
 import { DrillResult } from './DrillResult';
 import { DrillRound } from './DrillRound';
 import { DrillSetup } from './DrillSetup';
 import { DrillVerdict } from './DrillVerdict';
 import { MessageTranslator } from './MessageTranslator';
 import { MorseKeypad } from './MorseKeypad';
+import { OutputSettings } from './OutputSettings';
 
 const MODES = ['encode', 'decode', 'drill'] as const;
 
 export function MorseTrainerScreen() {
   const { t } = useTranslation(['morse', 'tools']);
-  const [text, setText] = useDraftText('morseText');
-  const [code, setCode] = useDraftText('morseCode');
   const dispatch = useAppDispatch();
   const drill = useAppSelector(state => state.morseDrill.drill);
   const [mode, setMode] = useState<(typeof MODES)[number]>(drill ? 'drill' : 'encode');
 
   function setDrill(nextDrill: MorseDrill | null) {
-    dispatch(discardDraft(DRILL_DRAFT_ID));
+    dispatch(discardDraft(DRAFT_IDS.drill));
     dispatch(saveMorseDrill(nextDrill));
   }
 
   function renderMode() {
-    if (mode === 'encode')
-      return <MessageTranslator mode={mode} input={text} onChangeInput={setText} />;
-    if (mode === 'decode')
-      return <MessageTranslator mode={mode} input={code} onChangeInput={setCode} />;
+    if (mode !== 'drill') {
+      return (
+        <>
+          <MessageTranslator mode={mode} />
+          <OutputSettings />
+          <CodeTable />
+        </>
+      );
+    }
     if (!drill) return <DrillSetup onStart={setDrill} />;
     return <DrillRound key={drill.roundIndex} drill={drill} onChange={setDrill} />;
   }
@@ -52,7 +56,7 @@ export function MorseTrainerScreen() {
         isRoundAnswered ? (
           <DrillVerdict drill={drill} onChange={setDrill} />
         ) : (
-          mode === 'decode' && <MorseKeypad code={code} onChange={setCode} />
+          mode === 'decode' && <MorseKeypad />
         )
       }
     >

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -6,6 +6,7 @@ import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Notice } from '../../../components/common/Notice';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 
@@ -13,6 +14,14 @@ interface TranslatedTextProps {
   text: string;
   isCode: boolean;
 }
+
+const TextPart = memo(function TextPart({ text, isCode }: TranslatedTextProps) {
+  return (
+    <AppText selectable={!isCode} variant="heading" style={styles.part}>
+      {text}
+    </AppText>
+  );
+});
 
 /** The translator's output, which wraps and can be shared. */
 export function TranslatedText({ text, isCode }: TranslatedTextProps) {
@@ -27,9 +36,7 @@ export function TranslatedText({ text, isCode }: TranslatedTextProps) {
         <LanguageScope language="en" style={layout.fill}>
           <View accessible aria-label={text} style={styles.parts}>
             {parts.map((part, index) => (
-              <AppText key={index} selectable={!isCode} variant="heading" style={styles.part}>
-                {part}
-              </AppText>
+              <TextPart key={index} text={part} isCode={isCode} />
             ))}
           </View>
         </LanguageScope>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { vesselCatalog } from '../../../catalog/vessels';
 import { AppText } from '../../../components/common/AppText';
 import { hasMergedLamps } from '../../../components/lights/hasMergedLamps';
@@ -8,6 +7,7 @@ import { createLightsDrill } from '../../../domain/lights/lightsDrill';
 import { getVerdict } from '../../../domain/quiz/verdict';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { recordTrainerResult } from '../../../store/progress/recordTrainerResult';
 import { layout } from '../../../styles/layout';
 import { QuestionFrame } from '../../shared/questionFrame/QuestionFrame';
@@ -18,15 +18,19 @@ import { LightsVerdict } from './LightsVerdict';
 /** A vessel does not return within this many rounds. */
 const RECENT_ROUND_COUNT = 10;
 
+let drill: ReturnType<typeof createLightsDrill> | undefined;
+
+function drawRound(recentIds: readonly string[]) {
+  drill ??= createLightsDrill(vesselCatalog.listAll(), view => !hasMergedLamps(view));
+  return drill(recentIds, Math.random);
+}
+
 /** Asks until it is closed. Each answer is recorded at once, so leaving loses none. */
 export function LightsDrillScreen() {
   const { t } = useTranslation(['quiz', 'result']);
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
-  const [drawRound] = useState(() =>
-    createLightsDrill(vesselCatalog.listAll(), view => !hasMergedLamps(view)),
-  );
-  const [round, setRound] = useState(() => drawRound([], Math.random));
+  const [round, setRound] = useState(() => drawRound([]));
   const [choice, setChoice] = useState<number | null>(null);
   const [answers, setAnswers] = useState<DrillAnswer[]>([]);
   const [isResultShown, setIsResultShown] = useState(false);
@@ -52,7 +56,7 @@ export function LightsDrillScreen() {
 
   function startNextRound() {
     const recentIds = answers.slice(-RECENT_ROUND_COUNT).map(({ vessel }) => vessel.id);
-    setRound(drawRound(recentIds, Math.random));
+    setRound(drawRound(recentIds));
     setChoice(null);
   }
 

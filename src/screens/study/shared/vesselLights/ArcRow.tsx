@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { formatLightGroup } from '../../../../components/lights/describeLights';
 import { FULL_CIRCLE_DEG, listArcSpans, type LightGroup } from '../../../../domain/lights/light';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { NAVIGATION_LIGHT_COLORS } from '../../../../styles/vesselColors';

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
@@ -10,6 +9,7 @@ import { useTextScale } from '../../../../components/common/useTextScale';
 import { getAspect } from '../../../../domain/lights/aspect';
 import { FULL_CIRCLE_DEG, groupLights, type Light } from '../../../../domain/lights/light';
 import { formatBearing, padNumber } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Pill } from '../../../../components/common/Pill';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import type { BearingStore } from './bearingStore';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
@@ -6,6 +5,7 @@ import { getApparentHeading, getAspect } from '../../../../domain/lights/aspect'
 import { getExhibitedLights } from '../../../../domain/lights/getVisibleLights';
 import type { Vessel } from '../../../../domain/lights/vessel';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { ArcSlider } from './ArcSlider';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
@@ -14,6 +13,7 @@ import {
 import type { Vessel } from '../../../../domain/lights/vessel';
 import { padNumber } from '../../../../domain/text/formatNumbers';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatLightRange } from './formatLightRange';
 
 const SWATCH_SIZE = 22;

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Circle, G, Path } from 'react-native-svg';
@@ -14,6 +13,7 @@ import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
 import { layOutSectorArcs, type SectorArc } from '../../../../components/lights/sectorArcs';
 import { toDegrees } from '../../../../domain/geodesy/angles';
 import type { Light } from '../../../../domain/lights/light';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
 import { NAVIGATION_LIGHT_COLORS } from '../../../../styles/vesselColors';
 import { useBearingDeg, useIsLightInSight, type BearingStore } from './bearingStore';

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -22,6 +21,7 @@ import { Seascape } from '../../../../components/lights/Seascape';
 import { fitVessel } from '../../../../components/lights/vesselPlacement';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
 import type { TimeOfDay } from '../../../../styles/vesselColors';
 import { useSceneDescription, type VesselSceneProps } from '../../../shared/VesselScene';

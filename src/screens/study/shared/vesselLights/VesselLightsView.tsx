@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
@@ -14,6 +13,7 @@ import { hasMakingWayLights } from '../../../../domain/lights/getVisibleLights';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import type { SearchMatch } from '../../../../domain/search/searchMatch';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BookmarkButton } from '../../../shared/BookmarkButton';
 import { CitationLink } from '../../../shared/CitationLink';
 import { MatchedExcerpt } from '../../../shared/MatchedExcerpt';

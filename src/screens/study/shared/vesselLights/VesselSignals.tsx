@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { shapeCatalog } from '../../../../catalog/shapes';
 import { signalCatalog } from '../../../../catalog/signals';
 import { Badge } from '../../../../components/common/Badge';
@@ -10,6 +9,7 @@ import { usePatternDescription } from '../../../../components/sounds/usePatternD
 import type { Vessel } from '../../../../domain/lights/vessel';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Thumbnail } from '../../../shared/Thumbnail';
 import { ThumbnailFrame } from '../../../shared/ThumbnailFrame';
 

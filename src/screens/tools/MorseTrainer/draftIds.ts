@@ -1,0 +1,1 @@
+export const DRAFT_IDS = { encode: 'morseText', decode: 'morseCode', drill: 'morseDrillAnswer' };
