@@ -1,4 +1,5 @@
 import { createRange, getItemAt } from '../arrays';
+import { countDaysBetween, DAYS_PER_WEEK } from '../time';
 import { addDaysToDate, containsTime, getZoneTimeMs, type TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
@@ -57,6 +58,21 @@ export function predictTideDays(port: Port, firstDate: string, dayCount: number)
       cycle: computeSpringNeapCycle(port, bounds),
     };
   });
+}
+
+/** Returns a function that gives any day from `firstDate`, and predicts each week on first use. */
+export function createTideTable(port: Port, firstDate: string) {
+  const weeksByIndex: Record<number, TideDay[]> = {};
+  return function getTideDay(date: string): TideDay {
+    const dayIndex = countDaysBetween(firstDate, date);
+    const weekIndex = Math.floor(dayIndex / DAYS_PER_WEEK);
+    const week = (weeksByIndex[weekIndex] ??= predictTideDays(
+      port,
+      addDaysToDate(firstDate, weekIndex * DAYS_PER_WEEK),
+      DAYS_PER_WEEK,
+    ));
+    return getItemAt(week, dayIndex % DAYS_PER_WEEK);
+  };
 }
 
 /** Returns the curve of consecutive `days`, with each midnight once. */

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -11,13 +10,7 @@ import { useTheme } from '../../../styles/theme';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
 /** The last and the next of springs and neaps, with a wedge that widens towards springs. */
-export const CycleBar = memo(function CycleBar({
-  port,
-  cycle,
-}: {
-  port: Port;
-  cycle: SpringNeapCycle;
-}) {
+export function CycleBar({ port, cycle }: { port: Port; cycle: SpringNeapCycle }) {
   const { t } = useTranslation('tides');
   const { colors } = useTheme();
   const { formatTime } = useTideFormats(port);
@@ -45,4 +38,4 @@ export const CycleBar = memo(function CycleBar({
       </AppText>
     </LeftToRight>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -8,13 +7,7 @@ import type { TideDay } from '../../../domain/tides/tideDay';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
-export const CycleSection = memo(function CycleSection({
-  port,
-  day,
-}: {
-  port: Port;
-  day: TideDay;
-}) {
+export function CycleSection({ port, day }: { port: Port; day: TideDay }) {
   const { t } = useTranslation('tides');
   const { formatParts } = useUnits('depth');
   const { formatTime } = useTideFormats(port);
@@ -35,4 +28,4 @@ export const CycleSection = memo(function CycleSection({
       )}
     </Section>
   );
-});
+}

@@ -16,18 +16,18 @@ import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { useTideFormats } from '../shared/tides/useTideFormats';
+import { useSelectedTime } from './TideSelection';
 
 interface DateBarProps {
   port: Port;
-  timeMs: number;
   onSelectDate(date: string): void;
-  /** Undefined while `timeMs` is the present. */
-  onShowPresent: (() => void) | undefined;
+  onShowPresent(): void;
 }
 
 /** The selected date and time in the port's zone, with the calendar. */
-export function DateBar({ port, timeMs, onSelectDate, onShowPresent }: DateBarProps) {
+export function DateBar({ port, onSelectDate, onShowPresent }: DateBarProps) {
   const { t } = useTranslation('tides');
+  const { timeMs, nowMs } = useSelectedTime();
   const { DateTimePicker } = useServices();
   const { language } = useLanguage();
   const { formatOffset, formatTime } = useTideFormats(port);
@@ -48,7 +48,7 @@ export function DateBar({ port, timeMs, onSelectDate, onShowPresent }: DateBarPr
         <AppText variant="label" isCompact style={layout.fill}>
           {`${formatDate(date, 'date', language)} · ${formatTime(timeMs)} ${formatOffset(timeMs)}`}
         </AppText>
-        {onShowPresent && <Pill icon="restore" label={t('now')} onPress={onShowPresent} />}
+        {timeMs !== nowMs && <Pill icon="restore" label={t('now')} onPress={onShowPresent} />}
         <IconButton
           icon={isPickerOpen ? 'chevron-up' : 'calendar'}
           label={t('chooseDate')}

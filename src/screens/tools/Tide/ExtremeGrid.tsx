@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -17,11 +16,7 @@ interface ExtremeGridProps {
 }
 
 /** The day's high and low waters, four to a row, in the direction of the curve. */
-export const ExtremeGrid = memo(function ExtremeGrid({
-  port,
-  extremes,
-  onSelect,
-}: ExtremeGridProps) {
+export function ExtremeGrid({ port, extremes, onSelect }: ExtremeGridProps) {
   const { t } = useTranslation('tides');
   const { formatHeight, formatTime, describeExtreme } = useTideFormats(port);
   return (
@@ -55,7 +50,7 @@ export const ExtremeGrid = memo(function ExtremeGrid({
       </AppText>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },

@@ -5,43 +5,66 @@ import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import type { Port } from '../../../domain/tides/port';
-import type { TideDay } from '../../../domain/tides/tideDay';
 import { getZoneTimeMs } from '../../../domain/timeZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { DateTimeRow } from '../../shared/DateTimeRow';
+import { IncrementalColumn } from '../../shared/IncrementalColumn';
 import { useTideFormats } from '../shared/tides/useTideFormats';
+import { CycleBar } from './CycleBar';
+import { CycleSection } from './CycleSection';
+import { DateBar } from './DateBar';
 import { ExtremeGrid } from './ExtremeGrid';
+import { SourceSection } from './SourceSection';
+import { useSelectedDay, useSelectedTime } from './TideSelection';
+import { WeekStrip } from './WeekStrip';
 import { WindowFinder } from './WindowFinder';
 import { WorkingPanel } from './WorkingPanel';
 
-interface TideDetailsProps {
-  port: Port;
-  day: TideDay;
-  timeMs: number;
-  onSelectTime(timeMs: number): void;
+function TimeRow({ port }: { port: Port }) {
+  const { t } = useTranslation('tides');
+  const { day, selectTime } = useSelectedDay();
+  const { timeMs } = useSelectedTime();
+  const { formatOffset, formatTime } = useTideFormats(port);
+  return (
+    <DateTimeRow
+      mode="time"
+      label={t('chosenTime')}
+      value={formatTime(timeMs)}
+      zoneLabel={formatOffset(timeMs)}
+      onChange={time => selectTime(getZoneTimeMs(day.date, time, port.timeZone))}
+    />
+  );
 }
 
-/** The selected time's working, and the selected day's table and windows. */
-export function TideDetails({ port, day, timeMs, onSelectTime }: TideDetailsProps) {
+/** The sheet: the week, the selected time's working, and the selected day's table and windows. */
+export function TideDetails({ port }: { port: Port }) {
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
   const navigation = useAppNavigation();
-  const { formatOffset, formatTime } = useTideFormats(port);
+  const { day, todayDate, weekDays, selectTime } = useSelectedDay();
   const month = dayjs(day.date).format('YYYY-MM');
+
+  function selectDate(date: string) {
+    selectTime(date === todayDate ? undefined : getZoneTimeMs(date, '12:00', port.timeZone));
+  }
+
   return (
-    <>
+    <IncrementalColumn initialCount={5}>
+      <DateBar port={port} onSelectDate={selectDate} onShowPresent={() => selectTime(undefined)} />
+      <WeekStrip days={weekDays} date={day.date} todayDate={todayDate} onSelect={selectDate} />
+      <CycleBar port={port} cycle={day.cycle} />
       <ListGroup>
         <Disclosure
           leading={<Badge icon="sigma" />}
           title={t('working.title')}
           subtitle={t('working.subtitle')}
         >
-          <WorkingPanel port={port} timeMs={timeMs} />
+          <WorkingPanel port={port} />
         </Disclosure>
       </ListGroup>
-      <ExtremeGrid port={port} extremes={day.extremes} onSelect={onSelectTime} />
+      <ExtremeGrid port={port} extremes={day.extremes} onSelect={selectTime} />
       <ListGroup>
         <ListRow
           leading={<Badge icon="calendar-month-outline" />}
@@ -49,15 +72,11 @@ export function TideDetails({ port, day, timeMs, onSelectTime }: TideDetailsProp
           subtitle={formatDate(month, 'monthYear', language)}
           onPress={() => navigation.navigate('TideMonth', { portId: port.id, month })}
         />
-        <DateTimeRow
-          mode="time"
-          label={t('chosenTime')}
-          value={formatTime(timeMs)}
-          zoneLabel={formatOffset(timeMs)}
-          onChange={time => onSelectTime(getZoneTimeMs(day.date, time, port.timeZone))}
-        />
+        <TimeRow port={port} />
         <WindowFinder port={port} day={day} />
       </ListGroup>
-    </>
+      <CycleSection port={port} day={day} />
+      <SourceSection port={port} />
+    </IncrementalColumn>
   );
 }

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -24,12 +24,7 @@ interface WeekStripProps {
 }
 
 /** A button for each of `days`, over their curve. It is a time axis, so it is never mirrored. */
-export const WeekStrip = memo(function WeekStrip({
-  days,
-  date,
-  todayDate,
-  onSelect,
-}: WeekStripProps) {
+export function WeekStrip({ days, date, todayDate, onSelect }: WeekStripProps) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
@@ -71,7 +66,7 @@ export const WeekStrip = memo(function WeekStrip({
       </View>
     </LeftToRight>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   strip: {

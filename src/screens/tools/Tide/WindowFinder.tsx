@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -55,7 +54,7 @@ function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM:
 }
 
 /** A row of a `ListGroup` that finds the day's periods above a typed height. */
-export const WindowFinder = memo(function WindowFinder({ port, day }: WindowFinderProps) {
+export function WindowFinder({ port, day }: WindowFinderProps) {
   const { t } = useTranslation('tides');
   const { unit } = useUnits('depth');
   const form = useForm('tideWindow', { heightM: defineMeasureField('depth', unit) });
@@ -71,4 +70,4 @@ export const WindowFinder = memo(function WindowFinder({ port, day }: WindowFind
       </AppText>
     </Disclosure>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -10,21 +9,17 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { useSelectedTime } from './TideSelection';
 import { WorkingSum } from './WorkingSum';
 
 const FORMULAS = ['h = Z₀ + Σ f·H·cos θ', 'θ = ω·t + (V₀ + u) − g'];
 const STEP_IDS = ['constants', 'astronomy', 'angle', 'sum'] as const;
 
-interface WorkingPanelProps {
-  port: Port;
-  timeMs: number;
-}
-
-export const WorkingPanel = memo(function WorkingPanel({ port, timeMs }: WorkingPanelProps) {
+export function WorkingPanel({ port }: { port: Port }) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
-  const working = computeTideWorking(port, timeMs);
+  const working = computeTideWorking(port, useSelectedTime().timeMs);
   const date = formatDate(getOffsetWallClock(working.epochMs, 0), 'date', language);
   const hours = working.elapsedHours.toFixed(4);
   return (
@@ -49,7 +44,7 @@ export const WorkingPanel = memo(function WorkingPanel({ port, timeMs }: Working
       <WorkingSum port={port} working={working} />
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   formulas: { padding: SPACING.md, borderRadius: RADIUS.sm, backgroundColor: colors.tint },

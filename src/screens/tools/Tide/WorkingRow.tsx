@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText, TextSpan } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -8,6 +9,17 @@ import { createThemedStyles } from '../../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
 
 const MIN_QUANTITY_WIDTH = 108;
+
+/** Memoized, because a change of time alters only θ. */
+const Quantity = memo(function Quantity({ name, text }: { name: string; text: string }) {
+  const styles = useStyles();
+  const minWidth = MIN_QUANTITY_WIDTH * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  return (
+    <AppText variant="micro" color="muted" isCompact style={[styles.quantity, { minWidth }]}>
+      {name} <TextSpan color="text">{text}</TextSpan>
+    </AppText>
+  );
+});
 
 interface WorkingRowProps {
   symbol: string;
@@ -20,7 +32,6 @@ interface WorkingRowProps {
 /** One line of the sum. */
 export function WorkingRow({ symbol, description, value, quantities = {} }: WorkingRowProps) {
   const styles = useStyles();
-  const minWidth = MIN_QUANTITY_WIDTH * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={layout.tightRow}>
@@ -37,15 +48,7 @@ export function WorkingRow({ symbol, description, value, quantities = {} }: Work
       {/* Formulas read left to right in both languages. */}
       <LanguageScope language="en" style={styles.quantities}>
         {Object.entries(quantities).map(([name, text]) => (
-          <AppText
-            key={name}
-            variant="micro"
-            color="muted"
-            isCompact
-            style={[styles.quantity, { minWidth }]}
-          >
-            {name} <TextSpan color="text">{text}</TextSpan>
-          </AppText>
+          <Quantity key={name} name={name} text={text} />
         ))}
       </LanguageScope>
     </View>

@@ -14,11 +14,11 @@ interface ShareMonthButtonProps {
   port: Port;
   /** YYYY-MM. */
   month: string;
-  days: readonly TideDay[];
+  listDays(): TideDay[];
 }
 
 /** Shares a CSV file with a row for each high and low water, and then the datum and the credit. */
-export function ShareMonthButton({ port, month, days }: ShareMonthButtonProps) {
+export function ShareMonthButton({ port, month, listDays }: ShareMonthButtonProps) {
   const { t } = useTranslation(['tides', 'tideSources', 'units']);
   const { getText } = useLanguage();
   const { files } = useServices();
@@ -31,7 +31,7 @@ export function ShareMonthButton({ port, month, days }: ShareMonthButtonProps) {
     const text = formatCsv([
       [getText(port, 'name'), month],
       [t('date'), t('month.time'), t('month.zone'), t('month.tide'), heightHeading],
-      ...days.flatMap(({ date, extremes }) =>
+      ...listDays().flatMap(({ date, extremes }) =>
         extremes.map(({ kind, timeMs, heightM }) => [
           date,
           formatTime(timeMs),

@@ -8,9 +8,11 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
+import { createRange } from '../../../domain/arrays';
 import { isModelEstimate } from '../../../domain/tides/port';
-import { isDatePredictable, predictTideDays } from '../../../domain/tides/tideDay';
-import { getZoneDate } from '../../../domain/timeZones';
+import { createTideTable, isDatePredictable } from '../../../domain/tides/tideDay';
+import { DAYS_PER_WEEK } from '../../../domain/time';
+import { addDaysToDate, getZoneDate } from '../../../domain/timeZones';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
@@ -29,12 +31,15 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
   const { language, getText } = useLanguage();
   const [month, setMonth] = useState(route.params.month);
   const todayDate = getZoneDate(useMinuteMs(), port.timeZone);
-  const days = useMemo(
-    () => predictTideDays(port, `${month}-01`, dayjs(month).daysInMonth()),
-    [port, month],
+  const firstDate = `${month}-01`;
+  const getTideDay = useMemo(() => createTideTable(port, firstDate), [port, firstDate]);
+  const dates = createRange(dayjs(month).daysInMonth()).map(index =>
+    addDaysToDate(firstDate, index),
   );
   const notes = [
-    t('heightsAboveDatum', { datum: port.datum }),
+    t(port.isDatumComputed ? 'heightsAboveComputedDatum' : 'heightsAboveDatum', {
+      datum: port.datum,
+    }),
     isModelEstimate(port) && t('ports:modelEstimate'),
   ];
 
@@ -69,14 +74,16 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
           {renderStepButton(1)}
         </View>
       }
-      footer={<ShareMonthButton port={port} month={month} days={days} />}
+      footer={<ShareMonthButton port={port} month={month} listDays={() => dates.map(getTideDay)} />}
     >
       <ScreenList
-        data={days}
+        data={dates}
+        initialNumToRender={DAYS_PER_WEEK}
+        windowSize={3}
         filterKey={month}
-        keyExtractor={day => day.date}
-        renderItem={({ item }) => (
-          <DayRow port={port} day={item} isToday={item.date === todayDate} />
+        keyExtractor={date => date}
+        renderItem={({ item: date }) => (
+          <DayRow port={port} day={getTideDay(date)} isToday={date === todayDate} />
         )}
       />
     </Screen>

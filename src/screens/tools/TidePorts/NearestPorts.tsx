@@ -5,20 +5,23 @@ import { Button } from '../../../components/common/Button';
 import { Section } from '../../../components/common/Section';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { findNearestPorts } from '../../../domain/tides/findNearestPorts';
-import { useChosenPosition } from '../../../hooks/usePosition';
-import { PositionChooser } from '../../shared/position/PositionChooser';
+import { useChosenPositionSelector } from '../../../hooks/usePosition';
+import { ChosenPositionRows } from '../shared/ChosenPositionRows';
 import { TidePortRow } from '../shared/tides/TidePortRow';
+import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
 
 const NEAREST_PORT_COUNT = 3;
 
 /** Tides need no position, so location is mentioned only once the user asks for the nearest ports. */
 export function NearestPorts({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation('tides');
-  const chosen = useChosenPosition();
+  const position = useCoarseChosenPosition();
+  const isUnavailable = useChosenPositionSelector(({ location }) =>
+    isLocationUnavailable(location.status),
+  );
   const [isRequested, setIsRequested] = useState(false);
-  const { position, location } = chosen;
 
-  if (!position && isLocationUnavailable(location.status) && !isRequested) {
+  if (!position && isUnavailable && !isRequested) {
     return (
       <Button
         variant="outline"
@@ -30,12 +33,12 @@ export function NearestPorts({ nowMs }: { nowMs: number }) {
   }
   return (
     <Section title={t('nearest')}>
-      <PositionChooser {...chosen}>
+      <ChosenPositionRows>
         {position &&
           findNearestPorts(portCatalog.listAll(), position, NEAREST_PORT_COUNT).map(nearPort => (
             <TidePortRow key={nearPort.port.id} {...nearPort} nowMs={nowMs} />
           ))}
-      </PositionChooser>
+      </ChosenPositionRows>
     </Section>
   );
 }

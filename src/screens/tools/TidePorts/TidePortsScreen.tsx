@@ -96,7 +96,8 @@ export function TidePortsScreen() {
       <ScreenList
         data={ports}
         filterKey={query}
-        windowSize={5}
+        initialNumToRender={5}
+        windowSize={3}
         ListHeaderComponent={header}
         ListEmptyComponent={NoMatches}
         renderItem={({ item: port, index }) => (

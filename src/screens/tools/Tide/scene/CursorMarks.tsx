@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { getItemAt } from '../../../../domain/arrays';
@@ -8,6 +7,7 @@ import { joinDayCurves, type TideDay } from '../../../../domain/tides/tideDay';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
+import type { ExtremeLabel } from './layOutExtremeLabels';
 import type { SceneScale } from './sceneScale';
 
 const LINE_WIDTH = 2;
@@ -29,24 +29,35 @@ function interpolateTimeSeries({ startMs, stepMs, values }: TimeSeries, timeMs: 
   return previousValue + (nextValue - previousValue) * (stepCount % 1);
 }
 
+/** The Sun fades out at the horizon, and where a label would cover a part of it. */
+function getSunOpacity(
+  timeMs: number,
+  y: number,
+  labels: readonly ExtremeLabel[],
+  scale: SceneScale,
+) {
+  const { crestY, labelWidth, unitsPerMs } = scale;
+  const opacity = clamp((crestY - y) / (SUN_SIZE / 2), 0, 1);
+  const coversSun = ({ centerMs, top }: ExtremeLabel) =>
+    top < y + SUN_SIZE / 2 &&
+    Math.abs(centerMs - timeMs) * unitsPerMs < (labelWidth + SUN_SIZE) / 2;
+  return opacity > 0 && labels.some(coversSun) ? 0 : opacity;
+}
+
 interface CursorMarksProps {
   days: readonly TideDay[];
   /** One for each of `days`. */
   skies: readonly SkyOutline[];
+  extremeLabels: readonly ExtremeLabel[];
   cursorMs: SharedValue<number>;
   scale: SceneScale;
 }
 
 /** The cursor's line, on which the Sun and the water level move on the UI thread. */
-export const CursorMarks = memo(function CursorMarks({
-  days,
-  skies,
-  cursorMs,
-  scale,
-}: CursorMarksProps) {
+export function CursorMarks({ days, skies, extremeLabels, cursorMs, scale }: CursorMarksProps) {
   const styles = useStyles();
   const sunColor = SKY_COLORS[useTheme().name].sun;
-  const { cursorX: left, top, crestY, axisY, getY, getSkyY } = scale;
+  const { cursorX: left, top, axisY, getY, getSkyY } = scale;
   const { startMs } = getItemAt(days, 0);
   const waterYs = {
     startMs,
@@ -58,16 +69,19 @@ export const CursorMarks = memo(function CursorMarks({
     stepMs: SUN_STEP_MS,
     values: skies.flatMap(sky => sky.sunAltitudesDeg.slice(0, -1)).map(getSkyY),
   };
+  const sunOpacities = {
+    ...sunYs,
+    values: sunYs.values.map((y, index) =>
+      getSunOpacity(startMs + index * SUN_STEP_MS, y, extremeLabels, scale),
+    ),
+  };
   const dotStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: interpolateTimeSeries(waterYs, cursorMs.get()) }],
   }));
-  const sunStyle = useAnimatedStyle(() => {
-    const translateY = interpolateTimeSeries(sunYs, cursorMs.get());
-    return {
-      opacity: clamp((crestY - translateY) / (SUN_SIZE / 2), 0, 1),
-      transform: [{ translateY }],
-    };
-  });
+  const sunStyle = useAnimatedStyle(() => ({
+    opacity: interpolateTimeSeries(sunOpacities, cursorMs.get()),
+    transform: [{ translateY: interpolateTimeSeries(sunYs, cursorMs.get()) }],
+  }));
   return (
     <>
       <Animated.View
@@ -81,7 +95,7 @@ export const CursorMarks = memo(function CursorMarks({
       <Animated.View style={[styles.dot, { left }, dotStyle]} />
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   line: {

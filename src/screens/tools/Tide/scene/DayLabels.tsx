@@ -1,6 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { createContext, memo, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Port } from '../../../../domain/tides/port';
@@ -8,139 +7,105 @@ import type { TideDay } from '../../../../domain/tides/tideDay';
 import { containsTime, getZoneTimeMs } from '../../../../domain/timeZones';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { TIDE_COLORS } from '../../../../styles/tideColors';
 import { useTideFormats } from '../../shared/tides/useTideFormats';
+import { isLabelInView, type ScrollingLabel } from './isLabelInView';
 import type { ExtremeLabel } from './layOutExtremeLabels';
 import { BADGE_HEIGHT, type SceneScale } from './sceneScale';
 
-const FADE_WIDTH = 6;
 const HOUR_LABEL_WIDTH = 18;
 const DAY_LABEL_WIDTH = 52;
 const TICK_HOURS = ['03', '06', '09', '12', '15', '18', '21'];
 const SPARSE_TICK_HOURS = ['06', '12', '18'];
+
+/** The time under the cursor, which changes during a scroll. */
+export const ShownTimeContext = createContext(0);
+
+interface LabelsInViewProps {
+  labels: (ScrollingLabel & { element: ReactNode })[];
+  scale: SceneScale;
+}
+
+/** The only part of a day that a scroll renders. */
+function LabelsInView({ labels, scale }: LabelsInViewProps) {
+  const shownMs = use(ShownTimeContext);
+  return labels.filter(label => isLabelInView(label, shownMs, scale)).map(label => label.element);
+}
 
 interface DayLabelsProps {
   port: Port;
   day: TideDay;
   /** Those of other days are ignored. */
   extremeLabels: readonly ExtremeLabel[];
-  cursorMs: SharedValue<number>;
   scale: SceneScale;
-}
-
-interface FadingLabelProps extends Pick<DayLabelsProps, 'day' | 'cursorMs' | 'scale'> {
-  centerMs: number;
-  width: number;
-  /** The span of a fixed label on the screen. This label fades out before it reaches it. */
-  obstacle: { centerX: number; width: number };
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
-function FadingLabel({
-  day,
-  cursorMs,
-  scale,
-  centerMs,
-  width,
-  obstacle,
-  style,
-  children,
-}: FadingLabelProps) {
-  const { cursorX, unitsPerMs } = scale;
-  const obstacleOffset = obstacle.centerX - cursorX;
-  const minDistance = (width + obstacle.width) / 2;
-  const fadeStyle = useAnimatedStyle(() => {
-    const distance = Math.abs((centerMs - cursorMs.get()) * unitsPerMs - obstacleOffset);
-    return { opacity: clamp((distance - minDistance) / FADE_WIDTH + 1, 0, 1) };
-  });
-  const left = (centerMs - day.startMs) * unitsPerMs - width / 2;
-  return (
-    <Animated.View style={[styles.label, { left, width }, style, fadeStyle]}>
-      {children}
-    </Animated.View>
-  );
 }
 
 /** The time and height of a day's high and low waters, and its part of the time axis. */
 export const DayLabels = memo(function DayLabels({
   port,
+  day,
   extremeLabels,
-  ...labelProps
+  scale,
 }: DayLabelsProps) {
-  const { day, scale } = labelProps;
   const { language } = useLanguage();
   const { formatHeight, formatTime } = useTideFormats(port);
   const backgroundColor = TIDE_COLORS[useTheme().name].labelGround;
   const textScale = useTextScale();
-  const { labelWidth, labelHeight } = scale;
+  const { labelWidth, labelHeight, unitsPerMs, axisY } = scale;
   const lineStyle = { lineHeight: labelHeight / 2 - 2 };
-  const heightAxis = { centerX: scale.left, width: 1.5 * labelWidth };
-  const timeBadge = { centerX: scale.cursorX, width: labelWidth + 2 * FADE_WIDTH };
-  const ticks = [
-    {
-      timeMs: day.startMs,
-      text: formatDate(day.date, 'weekday', language),
-      width: DAY_LABEL_WIDTH,
-    },
-    ...(textScale > 1 ? SPARSE_TICK_HOURS : TICK_HOURS).map(text => ({
-      timeMs: getZoneTimeMs(day.date, `${text}:00`, port.timeZone),
-      text,
-      width: HOUR_LABEL_WIDTH,
-    })),
+
+  const getBoxStyle = (centerMs: number, top: number, width: number) => [
+    layout.centered,
+    styles.label,
+    { left: (centerMs - day.startMs) * unitsPerMs - width / 2, top, width },
   ];
 
-  return (
-    <>
-      {extremeLabels
-        .filter(({ extreme }) => containsTime(day, extreme.timeMs))
-        .map(({ extreme, centerMs, top }) => (
-          <FadingLabel
-            key={extreme.timeMs}
-            {...labelProps}
-            centerMs={centerMs}
-            width={labelWidth}
-            obstacle={heightAxis}
-            style={{ top, height: labelHeight, backgroundColor }}
-          >
-            <AppText variant="label" numberOfLines={1} isCompact style={lineStyle}>
-              {formatTime(extreme.timeMs)}
-            </AppText>
-            <AppText variant="micro" numberOfLines={1} isCompact style={lineStyle}>
-              {formatHeight(extreme.heightM)}
-            </AppText>
-          </FadingLabel>
-        ))}
-      {ticks.map(({ timeMs, text, width }) => (
-        <FadingLabel
-          key={text}
-          {...labelProps}
-          centerMs={timeMs}
-          width={width * textScale}
-          obstacle={timeBadge}
-          style={[styles.tick, { top: scale.axisY }]}
-        >
-          <AppText
-            variant="micro"
-            weight={timeMs === day.startMs ? 'bold' : 'regular'}
-            numberOfLines={1}
-          >
-            {text}
-          </AppText>
-        </FadingLabel>
-      ))}
-    </>
-  );
+  function createExtremeLabel({ extreme, centerMs, top }: ExtremeLabel) {
+    const element = (
+      <View
+        key={extreme.timeMs}
+        style={[getBoxStyle(centerMs, top, labelWidth), { height: labelHeight, backgroundColor }]}
+      >
+        <AppText variant="label" numberOfLines={1} isCompact style={lineStyle}>
+          {formatTime(extreme.timeMs)}
+        </AppText>
+        <AppText variant="micro" numberOfLines={1} isCompact style={lineStyle}>
+          {formatHeight(extreme.heightM)}
+        </AppText>
+      </View>
+    );
+    return { kind: 'extreme', centerMs, width: labelWidth, element } as const;
+  }
+
+  function createTickLabel(centerMs: number, text: string) {
+    const isMidnight = centerMs === day.startMs;
+    const width = (isMidnight ? DAY_LABEL_WIDTH : HOUR_LABEL_WIDTH) * textScale;
+    const element = (
+      <View key={text} style={[getBoxStyle(centerMs, axisY, width), styles.tick]}>
+        <AppText variant="micro" weight={isMidnight ? 'bold' : 'regular'} numberOfLines={1}>
+          {text}
+        </AppText>
+      </View>
+    );
+    return { kind: 'tick', centerMs, width, element } as const;
+  }
+
+  const labels = [
+    ...extremeLabels
+      .filter(({ extreme }) => containsTime(day, extreme.timeMs))
+      .map(createExtremeLabel),
+    createTickLabel(day.startMs, formatDate(day.date, 'weekday', language)),
+    ...(textScale > 1 ? SPARSE_TICK_HOURS : TICK_HOURS).map(hour =>
+      createTickLabel(getZoneTimeMs(day.date, `${hour}:00`, port.timeZone), hour),
+    ),
+  ];
+  return <LabelsInView labels={labels} scale={scale} />;
 });
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.sm,
-  },
+  label: { position: 'absolute', borderRadius: RADIUS.sm },
   tick: { height: BADGE_HEIGHT, marginTop: SPACING.xs },
 });

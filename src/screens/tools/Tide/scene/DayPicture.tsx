@@ -18,7 +18,7 @@ import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import { createSeededRandom } from '../../../../domain/random';
 import { getCurvePoint, type TidePoint } from '../../../../domain/tides/tideCurve';
 import type { TideDay } from '../../../../domain/tides/tideDay';
-import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
+import { HOUR_MS } from '../../../../domain/time';
 import { containsTime } from '../../../../domain/timeZones';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
@@ -36,6 +36,10 @@ const MIN_VISIBLE_ELONGATION_DEG = 20;
 /** Each day runs on beneath the next, so that no seam shows between them. */
 const OVERLAP_WIDTH = 1;
 
+const random = createSeededRandom(STAR_COUNT);
+/** As fractions of a day's sky. */
+const STARS = createRange(STAR_COUNT).map(() => ({ x: random(), y: random() }));
+
 interface DayPictureProps {
   day: TideDay;
   sky: SkyOutline;
@@ -43,7 +47,7 @@ interface DayPictureProps {
   scale: SceneScale;
 }
 
-function SkyGroup({ day, sky: { sunAltitudesDeg }, scale }: DayPictureProps) {
+function SkyGroup({ sky: { sunAltitudesDeg }, scale }: DayPictureProps) {
   const themeName = useTheme().name;
   const colors = SKY_COLORS[themeName];
   const { zenith } = TIDE_COLORS[themeName];
@@ -58,6 +62,15 @@ function SkyGroup({ day, sky: { sunAltitudesDeg }, scale }: DayPictureProps) {
     { value: 0, color: colors.civil },
     { value: 30, color: colors.dayHorizon },
   ];
+  const hourStops = sunAltitudesDeg
+    .map((altitudeDeg, index) => ({
+      offset: index / stepCount,
+      color: getScaleColor(colorsByAltitude, altitudeDeg),
+    }))
+    .filter(
+      ({ color }, index, stops) =>
+        color !== stops[index - 1]?.color || color !== stops[index + 1]?.color,
+    );
   const sunPoints = sunAltitudesDeg.map((altitudeDeg, index) => ({
     x: index * stepWidth,
     y: getSkyY(altitudeDeg),
@@ -68,9 +81,7 @@ function SkyGroup({ day, sky: { sunAltitudesDeg }, scale }: DayPictureProps) {
       ? (index + altitudeDeg / (altitudeDeg - nextDeg)) * stepWidth
       : [];
   });
-  const random = createSeededRandom(day.startMs / MINUTE_MS);
-  const starPath = createRange(STAR_COUNT)
-    .map(() => ({ step: random() * stepCount, y: top + random() * (axisY - top) }))
+  const starPath = STARS.map(({ x, y }) => ({ step: x * stepCount, y: top + y * (axisY - top) }))
     .filter(
       ({ step }) => getItemAt(sunAltitudesDeg, Math.round(step)) < MAX_STARLIT_SUN_ALTITUDE_DEG,
     )
@@ -78,15 +89,11 @@ function SkyGroup({ day, sky: { sunAltitudesDeg }, scale }: DayPictureProps) {
     .join('');
 
   return (
-    <G>
+    <>
       <Defs>
         <LinearGradient id={`${id}hours`} x1={0} y1={0} x2={1} y2={0}>
-          {sunAltitudesDeg.map((altitudeDeg, index) => (
-            <Stop
-              key={index}
-              offset={index / stepCount}
-              stopColor={getScaleColor(colorsByAltitude, altitudeDeg)}
-            />
+          {hourStops.map(({ offset, color }) => (
+            <Stop key={offset} offset={offset} stopColor={color} />
           ))}
         </LinearGradient>
         <LinearGradient id={`${id}zenith`} x1={0} y1={0} x2={0} y2={1}>
@@ -126,7 +133,7 @@ function SkyGroup({ day, sky: { sunAltitudesDeg }, scale }: DayPictureProps) {
         strokeOpacity={0.45}
         strokeDasharray="2 5"
       />
-    </G>
+    </>
   );
 }
 
@@ -148,7 +155,7 @@ function WaterGroup({ day, scale }: DayPictureProps) {
     .map(hourIndex => `M${(hourIndex * HOUR_MS * unitsPerMs).toFixed(1)},${axisY}v4`)
     .join('');
   return (
-    <G>
+    <>
       <Defs>
         <LinearGradient
           id={gradientId}
@@ -173,7 +180,7 @@ function WaterGroup({ day, scale }: DayPictureProps) {
         <Path d={curvePath} strokeWidth={2.5} />
         <Path d={extremePath} strokeWidth={9} />
       </G>
-    </G>
+    </>
   );
 }
 

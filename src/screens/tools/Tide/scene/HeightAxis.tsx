@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { useUnits } from '../../../../hooks/useUnits';
 import { SPACING } from '../../../../styles/metrics';
-import { createThemedStyles } from '../../../../styles/theme';
+import { createThemedStyles, useTheme } from '../../../../styles/theme';
+import { TIDE_COLORS } from '../../../../styles/tideColors';
 import { listHeightTicks, type SceneScale } from './sceneScale';
 
 /** Grid lines, labelled at the left in both languages. */
 export const HeightAxis = memo(function HeightAxis({ scale }: { scale: SceneScale }) {
   const styles = useStyles();
+  const backgroundColor = TIDE_COLORS[useTheme().name].labelGround;
   const { convertToDisplay, formatText } = useUnits('depth');
   const { heightsM, fractionDigitCount } = listHeightTicks(scale, convertToDisplay(1));
   return heightsM.map(heightM => (
@@ -16,10 +18,10 @@ export const HeightAxis = memo(function HeightAxis({ scale }: { scale: SceneScal
       key={heightM}
       style={[
         styles.line,
-        { bottom: scale.height - scale.getY(heightM), paddingLeft: scale.left + SPACING.sm },
+        { bottom: scale.height - scale.getY(heightM), paddingLeft: scale.left + SPACING.xs },
       ]}
     >
-      <AppText variant="micro" isCompact style={styles.label}>
+      <AppText variant="micro" isCompact style={[styles.label, { backgroundColor }]}>
         {formatText(heightM, fractionDigitCount)}
       </AppText>
     </View>
@@ -34,6 +36,5 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: `${colors.text}22`,
   },
-  // The daytime sky behind a label is almost as light as its text.
-  label: { paddingHorizontal: 3, borderRadius: SPACING.xs, backgroundColor: `${colors.page}80` },
+  label: { paddingHorizontal: 3, borderRadius: SPACING.xs },
 }));

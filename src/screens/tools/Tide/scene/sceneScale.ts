@@ -18,7 +18,7 @@ const DAY_WIDTH_FRACTION = 0.9;
 const MAX_CURVE_HEIGHT_FRACTION = 0.5;
 const MIN_CURVE_HEIGHT = 40;
 const TICK_STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10];
-const MIN_TICK_SPACING = 34;
+const MIN_TICK_SPACING = 42;
 
 interface SceneScaleInput {
   area: PictureArea;
@@ -73,6 +73,22 @@ export function createSceneScale({ area, days, headlineHeight, labelScale }: Sce
 }
 
 export type SceneScale = ReturnType<typeof createSceneScale>;
+
+export function getDaysAround(dayIndex: number) {
+  return {
+    firstIndex: dayIndex - SCENE_DAY_COUNTS.before,
+    lastIndex: dayIndex + SCENE_DAY_COUNTS.after,
+  };
+}
+
+/** Returns the first and last of `days` that are on the screen with the cursor at `shownMs`. */
+export function findDaysInView(days: readonly TideDay[], shownMs: number, scale: SceneScale) {
+  const getTimeMs = (x: number) => shownMs + (x - scale.cursorX) / scale.unitsPerMs;
+  return {
+    firstIndex: days.findIndex(day => day.endMs > getTimeMs(0)),
+    lastIndex: days.findIndex(day => day.endMs > getTimeMs(scale.width)),
+  };
+}
 
 /** Returns heights that are round in the user's unit, and the precision that all their labels share. */
 export function listHeightTicks({ minM, maxM, unitsPerM }: SceneScale, displayUnitsPerM: number) {

@@ -47,6 +47,7 @@ export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: Time
   const cursorMs = useSharedValue(timeMs);
   const isScrolling = useSharedValue(false);
   const [scrolledMs, setScrolledMs] = useState<number | null>(null);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const reportedMsRef = useRef<number | null>(null);
   const { touchProps, acceptTouch } = useGestureGuard();
   const isMotionReduced = useIsMotionReduced();
@@ -65,6 +66,7 @@ export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: Time
   const reportTime = useCallback(
     (minuteMs: number) => {
       reportedMsRef.current = minuteMs;
+      setHasScrolled(true);
       onSelectTime(minuteMs);
     },
     [onSelectTime],
@@ -144,5 +146,5 @@ export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: Time
     ],
   );
   const gesture = useCompetingGestures(usePanGesture(configs.pan), useTapGesture(configs.tap));
-  return { cursorMs, shownMs: scrolledMs ?? timeMs, gesture, touchProps };
+  return { cursorMs, shownMs: scrolledMs ?? timeMs, hasScrolled, gesture, touchProps };
 }
