@@ -165,6 +165,6 @@ test("the Tools home's tile gives a close approach", async () => {
   await receiveLines(app, encodeRmc(OWN_SHIP), encodePositionReport(TARGET));
 
   expect(screen.getByRole('button', { name: 'GPS radar' })).toHaveTextContent(
-    /0\.00 NMCPA in [56] min/,
+    /0\.00NMCPA in [56] min/,
   );
 });

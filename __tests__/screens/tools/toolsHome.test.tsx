@@ -41,7 +41,7 @@ test('near a port, the tiles give its high water and the sunset', async () => {
 test("tomorrow's high water says so, and opens on its date", async () => {
   jest.setSystemTime(Date.parse('2027-02-19T18:30+04:00'));
   await openToolsAt({ lat: 24.2, lon: 52.7 });
-  expect(getTileText('Tides')).toMatch(/^Ruwais\. 08:27\. Tomorrow · High 1\.68/);
+  expect(getTileText('Tides')).toMatch(/^Ruwais\. 08:27 tomorrow\. High 1\.68/);
 
   await pressButton('Tides');
 

@@ -31,7 +31,7 @@ export const toolsMessages = defineMessages({
     'purpose.WindMap': 'See the week’s wind',
     windFrom: 'from {{bearing}}',
     waves: 'waves {{height}}',
-    tomorrow: 'Tomorrow',
+    tomorrow: 'tomorrow',
     highWater: 'High {{height}}',
     'sun.rise': 'Sunrise',
     'sun.set': 'Sunset',
@@ -43,7 +43,7 @@ export const toolsMessages = defineMessages({
     gustsHere: 'Gusts here',
     windHere: 'Wind here',
     estimate: 'estimate',
-    underWayTotal: 'whole route, under way',
+    underWayTotal: 'Under way, whole route',
   },
   ar: {
     'tool.Radar': 'رادار GPS',

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
@@ -6,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 
 /** Shown until it is dismissed. About repeats it. */
-export const PurposeNotice = memo(function PurposeNotice() {
+export function PurposeNotice() {
   const { t } = useTranslation('tools');
   const dispatch = useAppDispatch();
   if (useAppSelector(state => state.preferences.hasSeenToolsNotice)) return null;
@@ -19,4 +18,4 @@ export const PurposeNotice = memo(function PurposeNotice() {
       />
     </Notice>
   );
-});
+}

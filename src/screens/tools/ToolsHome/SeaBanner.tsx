@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -19,7 +19,7 @@ import { SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { HORIZON_Y, SCENE_HEIGHT, SCENE_WIDTH } from '../shared/sea/seaGeometry';
 import { SeaScene } from '../shared/sea/SeaScene';
-import type { LocalWeather } from './useLocalWeather';
+import { useLocalWeather, type LocalWeather } from './LocalWeather';
 
 const SEA_HEIGHT = 96;
 const SHORT_SEA_HEIGHT = 52;
@@ -49,7 +49,8 @@ function useWeatherLines(weather: LocalWeather | null): [headline: string, detai
   ];
 }
 
-const WeatherButton = memo(function WeatherButton({ weather }: { weather: LocalWeather | null }) {
+function WeatherButton() {
+  const weather = useLocalWeather();
   const { t } = useTranslation('tools');
   const navigation = useAppNavigation();
   const { colors } = useTheme();
@@ -80,12 +81,9 @@ const WeatherButton = memo(function WeatherButton({ weather }: { weather: LocalW
         <View style={[styles.scenes, { top: textHeight - HORIZON_Y * scale }]}>
           {/* The buoy is on the side opposite the floating control. */}
           {createRange(sceneCount).map(index => (
-            <SeaScene
-              key={index}
-              force={force}
-              hasBuoy={sceneCount === 1 && !isShort}
-              style={[sceneStyle, index % 2 === Number(isRtl) && styles.mirrored]}
-            />
+            <View key={index} style={[sceneStyle, index % 2 === Number(isRtl) && styles.mirrored]}>
+              <SeaScene force={force} hasBuoy={sceneCount === 1 && !isShort} style={styles.scene} />
+            </View>
           ))}
         </View>
       </LeftToRight>
@@ -104,21 +102,20 @@ const WeatherButton = memo(function WeatherButton({ weather }: { weather: LocalW
       </View>
     </Touchable>
   );
-});
+}
 
 interface SeaBannerProps {
-  weather: LocalWeather | null;
   /** A control that floats on the sea. */
   children: ReactNode;
 }
 
 /** The present wind and sea, drawn. Pressing it opens the forecast. */
-export function SeaBanner({ weather, children }: SeaBannerProps) {
+export function SeaBanner({ children }: SeaBannerProps) {
   const { insets } = usePane();
   return (
     <View>
       <PaletteScope palette="light">
-        <WeatherButton weather={weather} />
+        <WeatherButton />
       </PaletteScope>
       <View style={[styles.overlay, getSidePadding(insets)]}>
         <View style={[layout.contentWidth, styles.control]}>{children}</View>
@@ -130,6 +127,7 @@ export function SeaBanner({ weather, children }: SeaBannerProps) {
 const styles = StyleSheet.create({
   button: { overflow: 'hidden' },
   scenes: { position: 'absolute', flexDirection: 'row' },
+  scene: { width: '100%' },
   mirrored: { transform: [{ scaleX: -1 }] },
   text: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   overlay: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'box-none' },

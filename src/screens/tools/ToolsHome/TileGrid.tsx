@@ -1,32 +1,22 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { portCatalog } from '../../../catalog/ports';
 import { Grid } from '../../../components/common/Grid';
-import type { Position } from '../../../domain/geodesy/position';
 import { computeLocalOutlook } from '../../../domain/tides/localOutlook';
+import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
+import { useMinuteMs } from '../shared/useMinuteMs';
 import { AnchorTile } from './tiles/AnchorTile';
 import { PassageTile } from './tiles/PassageTile';
 import { RadarTile } from './tiles/RadarTile';
 import { SunTile } from './tiles/SunTile';
 import { TideTile } from './tiles/TideTile';
 import { WindTile } from './tiles/WindTile';
-import type { LocalWeather } from './useLocalWeather';
 
-interface TileGridProps {
-  position: Position | null;
-  weather: LocalWeather | null;
-  nowMs: number;
-}
-
-/** Memoized, because the screen renders on each fix. */
-export const TileGrid = memo(function TileGrid({ position, weather, nowMs }: TileGridProps) {
-  // The first frame loads no ports, astronomy or coastline.
-  const isPastFirstFrame = useDeferredValue(true, false);
+export function TileGrid() {
+  const position = useCoarseChosenPosition();
+  const nowMs = useMinuteMs();
   const outlook = useMemo(
-    () =>
-      isPastFirstFrame && position
-        ? computeLocalOutlook(portCatalog.listAll(), position, nowMs)
-        : null,
-    [isPastFirstFrame, position, nowMs],
+    () => position && computeLocalOutlook(portCatalog.listAll(), position, nowMs),
+    [position, nowMs],
   );
   return (
     <Grid>
@@ -35,7 +25,7 @@ export const TileGrid = memo(function TileGrid({ position, weather, nowMs }: Til
       <RadarTile />
       <AnchorTile />
       <PassageTile nowMs={nowMs} />
-      <WindTile position={isPastFirstFrame ? position : null} weather={weather} />
+      <WindTile position={position} />
     </Grid>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Grid } from '../../../components/common/Grid';
@@ -20,8 +19,8 @@ const LINKS = [
   { routeName: 'Converter', icon: 'swap-horizontal' },
 ] as const;
 
-/** The tools that have no live value. Memoized, because the screen renders on each fix. */
-export const ToolLinks = memo(function ToolLinks() {
+/** The tools that have no live value. */
+export function ToolLinks() {
   const styles = useStyles();
   const { t } = useTranslation('tools');
   const navigation = useAppNavigation();
@@ -42,7 +41,7 @@ export const ToolLinks = memo(function ToolLinks() {
       ))}
     </Grid>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   link: {

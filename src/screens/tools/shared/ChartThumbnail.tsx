@@ -1,23 +1,31 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { basemap } from '../../../catalog/basemap';
 import { computeLandRings } from '../../../domain/map/landOutline';
 import type { Viewport } from '../../../domain/map/viewport';
 import { MAP_PALETTES } from '../../../styles/mapColors';
-import { RADIUS } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 
 interface ChartThumbnailProps {
   /** Memoize it. Its size is the thumbnail's. */
   viewport: Viewport;
   seaColor: string;
+  /** Defaults to the chart's. */
+  landColor?: string;
+  /** SVG elements between the sea and the land. */
+  underlay?: ReactNode;
   /** SVG elements, in the screen coordinates of `viewport`. */
   children: ReactNode;
 }
 
 /** A small, static chart. It decorates a row or a tile that has the facts. */
-export function ChartThumbnail({ viewport, seaColor, children }: ChartThumbnailProps) {
+export function ChartThumbnail({
+  viewport,
+  seaColor,
+  landColor,
+  underlay,
+  children,
+}: ChartThumbnailProps) {
   const palette = MAP_PALETTES[useTheme().name];
   const landPath = useMemo(
     () =>
@@ -27,15 +35,10 @@ export function ChartThumbnail({ viewport, seaColor, children }: ChartThumbnailP
     [viewport],
   );
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: seaColor }]}>
-      <Svg width={viewport.width} height={viewport.height}>
-        <Path d={landPath} fill={palette.land} fillRule="evenodd" />
-        {children}
-      </Svg>
-    </View>
+    <Svg width={viewport.width} height={viewport.height} style={{ backgroundColor: seaColor }}>
+      {underlay}
+      <Path d={landPath} fill={landColor ?? palette.land} fillRule="evenodd" />
+      {children}
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.md },
-});

@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Circle, G, Polyline } from 'react-native-svg';
 import { Badge } from '../../../components/common/Badge';
 import { getItemAt } from '../../../domain/arrays';
+import type { Position } from '../../../domain/geodesy/position';
 import { projectPolyline } from '../../../domain/map/mercator';
-import { fitViewport, toScreenPoint } from '../../../domain/map/viewport';
+import { fitViewport, toScreenPoint, type Size } from '../../../domain/map/viewport';
 import type { Waypoint } from '../../../domain/passages/passage';
 import { MAP_PALETTES } from '../../../styles/mapColors';
+import { RADIUS } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { ChartThumbnail } from './ChartThumbnail';
 
@@ -14,32 +17,32 @@ const ROUTE_PADDING = 10;
 const END_RADIUS = 3;
 const MAX_POINT_COUNT = 40;
 
-/** Returns null if `waypoints` is empty. */
-function fitRoute(waypoints: readonly Waypoint[], size: number) {
-  if (waypoints.length === 0) return null;
+function fitRoute(waypoints: readonly Position[], size: Size) {
   const stride = Math.ceil(waypoints.length / MAX_POINT_COUNT);
   const positions = waypoints.filter(
     (_, index) => index % stride === 0 || index === waypoints.length - 1,
   );
-  const viewport = fitViewport(positions, { width: size, height: size }, 0, ROUTE_PADDING);
+  const viewport = fitViewport(positions, size, 0, ROUTE_PADDING);
   return {
     viewport,
     points: projectPolyline(positions).map(point => toScreenPoint(viewport, point)),
   };
 }
 
-interface RouteThumbnailProps {
-  waypoints: readonly Waypoint[];
-  size?: number;
+interface RouteChartProps extends Size {
+  /** At least one. */
+  positions: readonly Position[];
+  isDashed?: boolean;
 }
 
 /** The route on its chart, north up, from a ring to a dot. */
-export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) {
+export function RouteChart({ positions, isDashed, width, height }: RouteChartProps) {
   const { name: themeName, colors } = useTheme();
   const { coastTint, water } = MAP_PALETTES[themeName];
-  const route = useMemo(() => fitRoute(waypoints, size), [waypoints, size]);
-  if (!route) return <Badge icon="map-marker-path" size={size} />;
-  const { viewport, points } = route;
+  const { viewport, points } = useMemo(
+    () => fitRoute(positions, { width, height }),
+    [positions, width, height],
+  );
   const start = getItemAt(points, 0);
   const end = getItemAt(points, points.length - 1);
   return (
@@ -48,6 +51,7 @@ export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) 
         <Polyline
           points={points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
           fill="none"
+          strokeDasharray={isDashed ? '3 3' : undefined}
         />
         <Circle cx={start.x} cy={start.y} r={END_RADIUS} fill={colors.page} />
         <Circle cx={end.x} cy={end.y} r={END_RADIUS} fill={colors.primary} />
@@ -55,3 +59,21 @@ export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) 
     </ChartThumbnail>
   );
 }
+
+interface RouteThumbnailProps {
+  waypoints: readonly Waypoint[];
+  size?: number;
+}
+
+export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) {
+  if (waypoints.length === 0) return <Badge icon="map-marker-path" size={size} />;
+  return (
+    <View aria-hidden style={styles.frame}>
+      <RouteChart positions={waypoints} width={size} height={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.md },
+});

@@ -1,20 +1,47 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { AppText, TextSpan } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../components/common/Touchable';
-import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
+import type { Size } from '../../../../domain/map/viewport';
 import type { ColorName } from '../../../../styles/colors';
+import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 
-export const TILE_PICTURE_SIZE = 56;
-export const TILE_STRIP_HEIGHT = 38;
-
 export interface TileReading {
   value: string;
+  /** Follows `value` in small text. */
+  unit?: string;
   detail: string;
   color?: ColorName;
+}
+
+interface MeasuredPictureProps {
+  style: StyleProp<ViewStyle>;
+  renderPicture(size: Size): ReactNode;
+}
+
+function MeasuredPicture({ style, renderPicture }: MeasuredPictureProps) {
+  const [size, setSize] = useState<Size>();
+
+  function measurePicture({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is covered by another can report an empty box.
+    if (width > 0) setSize({ width, height });
+  }
+
+  return (
+    <View aria-hidden style={style} onLayout={measurePicture}>
+      {size && <LeftToRight style={StyleSheet.absoluteFill}>{renderPicture(size)}</LeftToRight>}
+    </View>
+  );
 }
 
 interface LiveTileProps {
@@ -24,67 +51,99 @@ interface LiveTileProps {
   reading: TileReading | null | undefined;
   /** What the tool is for. It is shown without a `reading`. */
   purpose: string;
-  /** A square beside the reading. */
+  /** A small picture beside the reading. */
   picture?: ReactNode;
   /** Draws along the tile's lower edge. */
-  renderStrip?(width: number): ReactNode;
+  renderStrip?(size: Size): ReactNode;
+  /** Fills the tile's trailing side. */
+  renderChart?(size: Size): ReactNode;
   onPress(): void;
 }
 
-export function LiveTile({
-  title,
-  subject,
-  reading,
-  purpose,
-  picture,
-  renderStrip,
-  onPress,
-}: LiveTileProps) {
+export function LiveTile(props: LiveTileProps) {
+  const { title, subject, reading, purpose, picture, renderStrip, renderChart, onPress } = props;
   const styles = useStyles();
-  const { width, onLayout } = useMeasuredWidth();
-  const spokenParts = reading ? [subject, reading.value, reading.detail] : [purpose];
+  const spokenParts = reading
+    ? [subject, `${reading.value} ${reading.unit ?? ''}`.trim(), reading.detail]
+    : [purpose];
   return (
     <Touchable
       aria-label={title}
       aria-valuetext={spokenParts.filter(Boolean).join('. ')}
       onPress={() => onPress()}
-      onLayout={renderStrip && onLayout}
-      style={styles.tile}
+      style={[styles.tile, renderChart && styles.besideChart]}
     >
-      <View style={[styles.body, renderStrip && styles.aboveStrip]}>
-        <AppText variant="label">
+      <View style={[styles.body, renderStrip && styles.aboveStrip, renderChart && styles.narrow]}>
+        <AppText variant="label" style={!renderStrip && styles.growing}>
           {title}
           {subject && <TextSpan color="muted" weight="regular">{` · ${subject}`}</TextSpan>}
         </AppText>
-        <View style={styles.reading}>
-          {reading && (
-            <AppText variant="heading" weight="bold" color={reading.color} style={styles.value}>
-              {reading.value}
+        <View style={[styles.row, reading && styles.wrapped]}>
+          {reading ? (
+            <View style={styles.figure}>
+              <AppText variant="heading" weight="bold" color={reading.color} style={layout.shrink}>
+                {reading.value}
+              </AppText>
+              {reading.unit && (
+                <AppText
+                  variant="micro"
+                  weight="semibold"
+                  color={reading.color}
+                  style={layout.shrink}
+                >
+                  {reading.unit}
+                </AppText>
+              )}
+            </View>
+          ) : (
+            <AppText variant="caption" color="muted" style={layout.fill}>
+              {purpose}
             </AppText>
           )}
           {picture}
         </View>
-        <AppText variant="caption" color="muted">
-          {reading?.detail ?? purpose}
-        </AppText>
+        {reading && (
+          <AppText variant="caption" color="muted" numberOfLines={3}>
+            {reading.detail}
+          </AppText>
+        )}
       </View>
-      {renderStrip && (
-        <LeftToRight style={styles.strip}>{width > 0 && renderStrip(width)}</LeftToRight>
-      )}
+      {renderStrip && <MeasuredPicture style={styles.strip} renderPicture={renderStrip} />}
+      {renderChart && <MeasuredPicture style={styles.chart} renderPicture={renderChart} />}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tile: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.card },
-  body: { flexGrow: 1, gap: 2, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 116,
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  besideChart: { flexDirection: 'row' },
+  body: {
+    flexGrow: 1,
+    gap: 2,
+    paddingStart: SPACING.md,
+    paddingEnd: 10,
+    paddingTop: 10,
+    paddingBottom: 10,
+  },
   aboveStrip: { paddingBottom: 0 },
-  reading: {
+  narrow: { flexBasis: 0, paddingEnd: SPACING.xs },
+  growing: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  wrapped: { flexWrap: 'wrap-reverse' },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    columnGap: 3,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
-  strip: { height: TILE_STRIP_HEIGHT },
+  strip: { height: 38 },
+  chart: { width: '47%' },
 }));

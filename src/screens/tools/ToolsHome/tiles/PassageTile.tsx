@@ -7,8 +7,16 @@ import { useUnits } from '../../../../hooks/useUnits';
 import { formatPassageTitle } from '../../../../i18n/formatPassageTitle';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { selectPassageSummaries } from '../../../../store/passages/passageSelectors';
-import { RouteThumbnail } from '../../shared/RouteThumbnail';
-import { LiveTile, TILE_PICTURE_SIZE } from './LiveTile';
+import { RouteChart } from '../../shared/RouteThumbnail';
+import { LiveTile } from './LiveTile';
+
+/** Decorates the tile while there is no passage: round Musandam. */
+const IDLE_ROUTE = [
+  { lat: 25.5, lon: 55.1 },
+  { lat: 26.55, lon: 56.3 },
+  { lat: 26.4, lon: 56.8 },
+  { lat: 25.1, lon: 56.8 },
+];
 
 /** Shows the passage under way or, without one, the next to depart. */
 export function PassageTile({ nowMs }: { nowMs: number }) {
@@ -30,14 +38,18 @@ export function PassageTile({ nowMs }: { nowMs: number }) {
       title={t('tool.PassageList')}
       reading={
         passage && {
-          value: distanceUnits.formatText(distanceNm, 0),
-          detail: [formatPassageTitle(passage, language), passage.isFollowed && t('underWayTotal')]
-            .filter(Boolean)
-            .join(' · '),
+          ...distanceUnits.formatParts(distanceNm, 0),
+          detail: passage.isFollowed ? t('underWayTotal') : formatPassageTitle(passage, language),
         }
       }
       purpose={t('purpose.PassageList')}
-      picture={<RouteThumbnail waypoints={waypoints ?? []} size={TILE_PICTURE_SIZE} />}
+      renderChart={size => (
+        <RouteChart
+          positions={waypoints?.length ? waypoints : IDLE_ROUTE}
+          isDashed={!waypoints?.length}
+          {...size}
+        />
+      )}
       onPress={() => navigation.navigate('PassageList')}
     />
   );

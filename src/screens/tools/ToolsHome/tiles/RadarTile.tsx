@@ -65,7 +65,7 @@ function ScopeTile() {
     const { approach, rangeNm } = danger;
     if (!approach)
       return {
-        value: distanceUnits.formatText(rangeNm, 1),
+        ...distanceUnits.formatParts(rangeNm, 1),
         detail: t('distressBeacon'),
         color: 'danger',
       };
@@ -73,7 +73,7 @@ function ScopeTile() {
       grammaticalCase: 'genitive',
     });
     return {
-      value: distanceUnits.formatText(approach.cpaNm, 2),
+      ...distanceUnits.formatParts(approach.cpaNm, 2),
       detail: t('cpaIn', { span }),
       color: 'danger',
     };

@@ -15,12 +15,12 @@ import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
 import { MoonDisc } from '../../shared/moon/MoonDisc';
-import { LiveTile, TILE_STRIP_HEIGHT } from './LiveTile';
+import { LiveTile } from './LiveTile';
 import { useEventReading } from './useEventReading';
 
 const SUN_RADIUS = 5;
 const HORIZON_OFFSET = 8;
-const MOON_SIZE = 32;
+const MOON_SIZE = 36;
 /** Decorates the tile without a position: the equator at an equinox. */
 const IDLE_ALTITUDES_DEG = createRange(49).map(index => 90 - 7.5 * Math.abs(index - 24));
 
@@ -29,25 +29,38 @@ interface SunArcProps {
   /** The elapsed part of the day. */
   dayFraction: number | undefined;
   width: number;
+  height: number;
 }
 
-function SunArc({ altitudesDeg, dayFraction, width }: SunArcProps) {
+/** Spans the hours of daylight. At night, the Sun rests at the nearer end. */
+function SunArc({ altitudesDeg, dayFraction, width, height }: SunArcProps) {
   const { name: themeName, colors } = useTheme();
   const { afterglow } = SKY_COLORS[themeName];
-  const horizonY = TILE_STRIP_HEIGHT - HORIZON_OFFSET;
-  const lastIndex = altitudesDeg.length - 1;
+  const horizonY = height - HORIZON_OFFSET;
+  const isDaylight = altitudesDeg.map(altitudeDeg => altitudeDeg > 0);
+  const firstIndex = Math.max(0, isDaylight.indexOf(true) - 1);
+  const endIndex = isDaylight.includes(true) ? isDaylight.lastIndexOf(true) + 2 : undefined;
+  const arcDeg = altitudesDeg.slice(firstIndex, endIndex);
+  const lastIndex = arcDeg.length - 1;
   const peakSine = Math.sin(toRadians(Math.max(1, ...altitudesDeg)));
-  const points = altitudesDeg.map((altitudeDeg, index) => ({
+  const points = arcDeg.map((altitudeDeg, index) => ({
     x: SPACING.md + (index / lastIndex) * (width - 2 * SPACING.md),
     y:
       horizonY -
       (Math.max(0, Math.sin(toRadians(altitudeDeg))) / peakSine) * (horizonY - SUN_RADIUS),
   }));
   const sunPoint =
-    dayFraction === undefined ? undefined : points[Math.round(dayFraction * lastIndex)];
+    dayFraction === undefined
+      ? undefined
+      : points[
+          Math.min(
+            lastIndex,
+            Math.max(0, Math.round(dayFraction * (altitudesDeg.length - 1)) - firstIndex),
+          )
+        ];
   const path = buildLinePath(points);
   return (
-    <Svg width={width} height={TILE_STRIP_HEIGHT}>
+    <Svg width={width} height={height}>
       <Path d={`${path}V${horizonY}H${SPACING.md}Z`} fill={afterglow} fillOpacity={0.22} />
       <Path d={path} fill="none" stroke={afterglow} strokeWidth={1.25} strokeDasharray="3 3" />
       {sunPoint && (
@@ -83,23 +96,14 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
     };
   }, [outlook, position, nowMs, zone]);
 
-  const renderStrip = (width: number) => (
-    <>
-      <SunArc
-        altitudesDeg={sky?.sunAltitudesDeg ?? IDLE_ALTITUDES_DEG}
-        dayFraction={sky?.dayFraction}
-        width={sky ? width - MOON_SIZE - SPACING.xs : width}
+  const moon = sky && position && (
+    <View style={[styles.moon, { backgroundColor }]}>
+      <MoonDisc
+        elongationDeg={sky.moonElongationDeg}
+        isSouthUp={position.lat < 0}
+        size={MOON_SIZE}
       />
-      {sky && position && (
-        <View style={[styles.moon, { backgroundColor }]}>
-          <MoonDisc
-            elongationDeg={sky.moonElongationDeg}
-            isSouthUp={position.lat < 0}
-            size={MOON_SIZE}
-          />
-        </View>
-      )}
-    </>
+    </View>
   );
 
   return (
@@ -110,12 +114,19 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
         formatEventReading(outlook.sunEvent.timeMs, zone, [t(`sun.${outlook.sunEvent.kind}`)])
       }
       purpose={t('purpose.SunAndMoon')}
-      renderStrip={renderStrip}
+      picture={moon}
+      renderStrip={size => (
+        <SunArc
+          altitudesDeg={sky?.sunAltitudesDeg ?? IDLE_ALTITUDES_DEG}
+          dayFraction={sky?.dayFraction}
+          {...size}
+        />
+      )}
       onPress={() => navigation.navigate('SunAndMoon')}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  moon: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, borderRadius: RADIUS.round },
+  moon: { marginTop: -SPACING.md, borderRadius: RADIUS.round },
 });

@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../hooks/useUnits';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { TideSparkline } from '../../shared/tides/TideSparkline';
-import { LiveTile, TILE_STRIP_HEIGHT } from './LiveTile';
+import { LiveTile } from './LiveTile';
 import { useEventReading } from './useEventReading';
 
 const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
@@ -53,13 +53,8 @@ export function TideTile({ outlook, nowMs }: { outlook: LocalOutlook | null; now
         ])
       }
       purpose={t(outlook ? 'noPortNearby' : 'purpose.Tide')}
-      renderStrip={width => (
-        <TideSparkline
-          curve={tide?.curve ?? IDLE_CURVE}
-          marker={tide?.present}
-          width={width}
-          height={TILE_STRIP_HEIGHT}
-        />
+      renderStrip={size => (
+        <TideSparkline curve={tide?.curve ?? IDLE_CURVE} marker={tide?.present} {...size} />
       )}
       onPress={openTide}
     />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G } from 'react-native-svg';
-import { TILE_PICTURE_SIZE } from './LiveTile';
 
-export const DIAL_RADIUS = TILE_PICTURE_SIZE / 2 - 1;
+const DIAL_SIZE = 58;
+export const DIAL_RADIUS = DIAL_SIZE / 2 - 1;
 
 interface TileDialProps {
   fill: string;
@@ -13,9 +13,9 @@ interface TileDialProps {
 
 /** The round picture of a tile, north up. */
 export function TileDial({ fill, stroke, children }: TileDialProps) {
-  const center = TILE_PICTURE_SIZE / 2;
+  const center = DIAL_SIZE / 2;
   return (
-    <Svg width={TILE_PICTURE_SIZE} height={TILE_PICTURE_SIZE}>
+    <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
       <G
         transform={`translate(${center} ${center})`}
         fill="none"

@@ -1,82 +1,104 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
+import { createRange } from '../../../../domain/arrays';
 import type { Position } from '../../../../domain/geodesy/position';
 import { projectPosition } from '../../../../domain/map/mercator';
+import type { Size } from '../../../../domain/map/viewport';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../hooks/useUnits';
 import { useTheme } from '../../../../styles/theme';
-import { getScaleColor, getScaleTextColor, WEATHER_SCALES } from '../../../../styles/weatherColors';
+import { getScaleColor, WEATHER_SCALES } from '../../../../styles/weatherColors';
 import { ChartThumbnail } from '../../shared/ChartThumbnail';
-import type { LocalWeather } from '../useLocalWeather';
-import { LiveTile, TILE_PICTURE_SIZE } from './LiveTile';
-import { DIAL_RADIUS, TileDial } from './TileDial';
+import { useLocalWeather } from '../LocalWeather';
+import { LiveTile } from './LiveTile';
 
-/** A north wind: an arrow down the page, between streaks. */
-const ARROW_PATH = 'M0,-14V14M-6,7L0,14L6,7';
-const STREAK_PATH = 'M-19,-9v8m0,5v6M-11,-19v9m0,5v8M11,-16v7m0,5v9M19,-6v12M-9,15v5M9,16v4';
-const IDLE_WIND_FROM_DEG = 315;
 const CHART_WIDTH_DEG = 6;
-const CHART_ARROW_SCALE = 0.42;
+const MARKER_RADIUS = 10;
+/** These paths show a north wind, around the origin. */
+const ARROW_PATH = 'M0,-5.5V5.5M-4,1.5L0,5.5L4,1.5';
+const STREAK_PATH = createRange(45)
+  .map(index => `M${index * 6 - 132},${((index * 37) % 29) - 160}V160`)
+  .join('');
+/** Decorates the tile while there is no forecast: a shamal off Dubai. */
+const IDLE_WIND = { position: { lat: 25.8, lon: 54.8 }, speedKn: 8, windFromDeg: 315 };
 
-interface WindTileProps {
-  position: Position | null;
-  weather: LocalWeather | null;
+interface WindChartProps extends Size {
+  position: Position;
+  speedKn: number;
+  windFromDeg: number | null;
+  hasMarker: boolean;
 }
 
-export function WindTile({ position, weather }: WindTileProps) {
-  const { t } = useTranslation('tools');
+/** The local coast, with the sea in the colour of the wind at `position`. */
+function WindChart({ position, speedKn, windFromDeg, hasMarker, width, height }: WindChartProps) {
   const { name: themeName, colors } = useTheme();
+  const viewport = useMemo(
+    () => ({
+      ...projectPosition(position),
+      resolution: CHART_WIDTH_DEG / 360 / width,
+      width,
+      height,
+    }),
+    [position, width, height],
+  );
+  const lineProps = {
+    transform: `translate(${width / 2} ${height / 2}) rotate(${windFromDeg})`,
+    fill: 'none',
+    stroke: colors.onSlate,
+    strokeLinecap: 'round',
+  } as const;
+  const hasDirection = windFromDeg !== null;
+  return (
+    <ChartThumbnail
+      viewport={viewport}
+      seaColor={getScaleColor(WEATHER_SCALES[themeName].wind, speedKn)}
+      landColor={colors.slate}
+      underlay={
+        hasDirection && (
+          <Path {...lineProps} d={STREAK_PATH} strokeOpacity={0.6} strokeDasharray="9 6 4 10" />
+        )
+      }
+    >
+      {hasMarker && (
+        <Circle
+          cx={width / 2}
+          cy={height / 2}
+          r={MARKER_RADIUS}
+          fill={colors.slate}
+          stroke={colors.onSlate}
+          strokeWidth={1.5}
+        />
+      )}
+      {hasMarker && hasDirection && <Path {...lineProps} d={ARROW_PATH} strokeWidth={1.75} />}
+    </ChartThumbnail>
+  );
+}
+
+export function WindTile({ position }: { position: Position | null }) {
+  const { t } = useTranslation('tools');
   const navigation = useAppNavigation();
   const speedUnits = useUnits('speed');
-  const speedKn = weather && (weather.gustKn ?? weather.windKn);
-  const fill =
-    speedKn === null ? colors.tint : getScaleColor(WEATHER_SCALES[themeName].wind, speedKn);
-  const stroke = speedKn === null ? colors.primary : getScaleTextColor(themeName, 'wind', speedKn);
-  const viewport = useMemo(
-    () =>
-      position && {
-        ...projectPosition(position),
-        resolution: CHART_WIDTH_DEG / 360 / TILE_PICTURE_SIZE,
-        width: TILE_PICTURE_SIZE,
-        height: TILE_PICTURE_SIZE,
-      },
-    [position],
-  );
-  const arrow = (
-    <G stroke={stroke} transform={`rotate(${weather?.windFromDeg ?? IDLE_WIND_FROM_DEG})`}>
-      <Path d={STREAK_PATH} strokeWidth={1.5} strokeOpacity={0.55} />
-      {weather?.windFromDeg !== null && <Path d={ARROW_PATH} strokeWidth={3} />}
-    </G>
-  );
+  const weather = useLocalWeather();
+  const wind = weather &&
+    position && {
+      position,
+      speedKn: weather.gustKn ?? weather.windKn,
+      windFromDeg: weather.windFromDeg,
+    };
   return (
     <LiveTile
       title={t('tool.WindMap')}
       reading={
-        weather && {
-          value: speedUnits.formatText(speedKn, 0),
+        wind && {
+          ...speedUnits.formatParts(wind.speedKn, 0),
           detail: t(weather.gustKn === null ? 'windHere' : 'gustsHere'),
         }
       }
       purpose={t('purpose.WindMap')}
-      picture={
-        viewport && weather ? (
-          <ChartThumbnail viewport={viewport} seaColor={fill}>
-            <G
-              transform={`translate(${TILE_PICTURE_SIZE / 2} ${TILE_PICTURE_SIZE / 2}) scale(${CHART_ARROW_SCALE})`}
-              fill="none"
-              strokeLinecap="round"
-            >
-              <Circle r={DIAL_RADIUS} fill={fill} stroke={stroke} strokeWidth={2} />
-              {arrow}
-            </G>
-          </ChartThumbnail>
-        ) : (
-          <TileDial fill={fill} stroke={fill}>
-            {arrow}
-          </TileDial>
-        )
-      }
+      renderChart={size => (
+        <WindChart {...(wind ?? IDLE_WIND)} hasMarker={wind !== null} {...size} />
+      )}
       onPress={() => navigation.navigate('WindMap')}
     />
   );

@@ -25,12 +25,12 @@ export function useEventReading(nowMs: number) {
     const date = getClockDate(timeMs, zone);
     const dayCount = countDaysBetween(getClockDate(nowMs, zone), date);
     const offset = formatClockOffset(timeMs, zone);
-    const details = [
-      dayCount === 1 && t('tomorrow'),
-      dayCount > 1 && formatDate(date, 'weekday', language),
-      ...notes,
-      offset !== formatUtcOffset(dayjs(timeMs).utcOffset()) && offset,
-    ];
-    return { value: formatClockTime(timeMs, zone), detail: details.filter(Boolean).join(' · ') };
+    const laterDay = dayCount === 1 ? t('tomorrow') : formatDate(date, 'weekday', language);
+    const details = [...notes, offset !== formatUtcOffset(dayjs(timeMs).utcOffset()) && offset];
+    return {
+      value: formatClockTime(timeMs, zone),
+      unit: dayCount > 0 ? laterDay : undefined,
+      detail: details.filter(Boolean).join(' · '),
+    };
   };
 }
