@@ -34,7 +34,8 @@ export async function addSight(page, [bodyName, ...reading]) {
   await pressButton(page, 'Add a sight');
   await pressButton(page, 'Body');
   const option = page.getByRole('radio', { name: `${bodyName} Altitude` });
-  await option.click();
+  // A click can miss while the sheet slides in and scrolls.
+  await option.dispatchEvent('click');
   await option.waitFor({ state: 'detached' });
   await fillSightForm(page, reading);
   await pressButton(page, 'Plot the sight');

@@ -41,11 +41,14 @@ test('polar day and night', async ({ page }) => {
 });
 
 test('no position', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-28T05:40:00Z');
   await openApp(page);
   await page.evaluate(() => window.preview.services.location.setPermission('blocked'));
   await openTab(page, 'Tools');
   await pressButton(page, 'Sun & Moon');
   await captureScreen(page, 'celestial-no-position');
+  await pressButton(page, 'Star sights');
+  await captureScreen(page, 'celestial-sights-no-position');
 });
 
 test('almanac', async ({ page }) => {
@@ -132,7 +135,7 @@ test('compass error', async ({ page }) => {
   await pressButton(page, 'Compass error');
   await page.getByRole('radio', { name: 'Magnetic' }).click();
   await pressButton(page, 'Now');
-  await page.getByLabel('Compass bearing').fill('110');
+  await page.getByLabel('Compass bearing').fill('121');
   await captureScreen(page, 'celestial-compass-form');
   await pressButton(page, 'Find the error');
   await captureScreen(page, 'celestial-compass-plot');

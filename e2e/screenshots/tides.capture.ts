@@ -70,6 +70,8 @@ test('tide ports', async ({ page }) => {
   await openTools(page);
   await pressButton(page, 'Tide ports');
   await captureScreen(page, 'tide-ports');
+  await page.getByRole('searchbox').fill('Atlantis');
+  await captureScreen(page, 'tide-ports-no-match');
   await pressButton(page, 'Choose on the map');
   await getShownText(page, /^Tap the map/).hover();
   await page.locator('canvas').waitFor();

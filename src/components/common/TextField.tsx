@@ -13,7 +13,7 @@ export interface TextFieldProps extends InputBoxProps {
   error?: string;
 }
 
-export function TextField({ label, unit, hint, error, ...inputProps }: TextFieldProps) {
+export function TextField({ label, unit, hint, error, trailing, ...inputProps }: TextFieldProps) {
   useIosAnnouncement(error);
   const caption = error ?? hint;
   return (
@@ -23,11 +23,12 @@ export function TextField({ label, unit, hint, error, ...inputProps }: TextField
         aria-label={label}
         isInvalid={error !== undefined}
         trailing={
-          unit !== undefined && (
+          trailing ??
+          (unit !== undefined && (
             <AppText color="muted" isCompact>
               {unit}
             </AppText>
-          )
+          ))
         }
         {...inputProps}
       />

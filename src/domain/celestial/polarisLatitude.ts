@@ -1,6 +1,11 @@
 import { toDegrees, toRadians } from '../geodesy/angles';
+import { getBodyId, type CelestialBody } from './body';
 
 export const POLARIS_ID = 'polaris';
+
+export function isPolaris(body: CelestialBody): boolean {
+  return getBodyId(body) === POLARIS_ID;
+}
 
 /**
  * Solves sin Ho = sin L sin D + cos L cos D cos LHA for L, which the almanac's Pole Star tables

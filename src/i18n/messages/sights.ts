@@ -9,7 +9,7 @@ export const sightsMessages = defineMessages({
     bodyBelowHorizon: 'Below the horizon',
     date: 'Date at Greenwich',
     time: 'Time (UT)',
-    timeHint: 'Hours, minutes and seconds, such as 052436. Not ship’s time.',
+    timeHint: 'To the second, such as 052436. Not ship’s time.',
     'time.invalid_format': 'Type hours, minutes and seconds, such as 052436.',
     'time.out_of_range': 'The time must be from 00:00:00 to 23:59:59.',
     now: 'Now',

@@ -9,32 +9,34 @@ import {
 import { TEXTBOOK_COMPASS_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useForm } from '../../../../hooks/useForm';
-import { ObservationForm } from '../shared/ObservationForm';
+import { ObservationFields } from '../shared/ObservationFields';
+import {
+  ObservationButton,
+  ObservationForm,
+  type SubmissionProps,
+} from '../shared/ObservationForm';
 import { useObservationForm } from '../shared/useObservationForm';
 import { useVariationForm, VariationFields } from './VariationFields';
 
-export function CompassFormScreen() {
-  const { t } = useTranslation('sights');
-  const navigation = useAppNavigation();
-  const observationState = useObservationForm('observation');
-  const variation = useVariationForm(observationState);
-  const form = useForm('compassReading', COMPASS_FIELDS);
-  const compassType = form.results.compassType.value;
+const DRAFT_IDS = { observation: 'observation', reading: 'compassReading' };
 
+function BodyFields({ isSubmitted }: { isSubmitted: boolean }) {
   return (
-    <ObservationForm
-      title={t('compass')}
-      submitLabel={t('check')}
-      observationState={observationState}
-      reading={createCompassReading(form.values, variation.form.values)}
-      forms={[form, variation.form]}
-      onSubmit={(observation, reading) =>
-        navigation.navigate('CompassWorking', { observation, reading })
-      }
-      onShowExample={observation =>
-        navigation.navigate('CompassWorking', { observation, reading: TEXTBOOK_COMPASS_READING })
-      }
-    >
+    <ObservationFields {...useObservationForm(DRAFT_IDS.observation)} isSubmitted={isSubmitted} />
+  );
+}
+
+function LocalVariationFields({ isSubmitted }: { isSubmitted: boolean }) {
+  const { coarsePosition, coarseTimeMs } = useObservationForm(DRAFT_IDS.observation);
+  return <VariationFields {...{ coarsePosition, coarseTimeMs, isSubmitted }} />;
+}
+
+function BearingFields({ isSubmitted }: { isSubmitted: boolean }) {
+  const { t } = useTranslation('sights');
+  const form = useForm(DRAFT_IDS.reading, COMPASS_FIELDS);
+  const compassType = form.results.compassType.value;
+  return (
+    <>
       <Segments
         label={t('compassType')}
         options={COMPASS_TYPES.map(value => ({ value, label: t(`compassType.${value}`) }))}
@@ -44,8 +46,48 @@ export function CompassFormScreen() {
         label={t(`bearing.${compassType}`)}
         unit="°"
         {...form.getFieldProps('bearingDeg')}
+        isSubmitted={isSubmitted}
       />
-      {compassType === 'magnetic' && <VariationFields {...variation} />}
-    </ObservationForm>
+      {compassType === 'magnetic' && <LocalVariationFields isSubmitted={isSubmitted} />}
+    </>
+  );
+}
+
+function CheckButton(submission: SubmissionProps) {
+  const { t } = useTranslation('sights');
+  const navigation = useAppNavigation();
+  const observationState = useObservationForm(DRAFT_IDS.observation);
+  const variation = useVariationForm(observationState);
+  const form = useForm(DRAFT_IDS.reading, COMPASS_FIELDS);
+  return (
+    <ObservationButton
+      {...submission}
+      label={t('check')}
+      observationState={observationState}
+      reading={createCompassReading(form.values, variation.form.values)}
+      onSubmit={(observation, reading) =>
+        navigation.navigate('CompassWorking', { observation, reading })
+      }
+    />
+  );
+}
+
+export function CompassFormScreen() {
+  const { t } = useTranslation('sights');
+  const navigation = useAppNavigation();
+  return (
+    <ObservationForm
+      title={t('compass')}
+      renderFields={isSubmitted => (
+        <>
+          <BodyFields isSubmitted={isSubmitted} />
+          <BearingFields isSubmitted={isSubmitted} />
+        </>
+      )}
+      renderButton={submission => <CheckButton {...submission} />}
+      onShowExample={observation =>
+        navigation.navigate('CompassWorking', { observation, reading: TEXTBOOK_COMPASS_READING })
+      }
+    />
   );
 }

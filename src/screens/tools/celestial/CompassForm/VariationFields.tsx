@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
@@ -13,10 +14,14 @@ import {
 import { useForm } from '../../../../hooks/useForm';
 import type { ObservationFormState } from '../shared/useObservationForm';
 
+type ModelInput = Pick<ObservationFormState, 'coarsePosition' | 'coarseTimeMs'>;
+
 /** The variation follows the World Magnetic Model until the user changes it. */
-export function useVariationForm({ chosenPosition, observation, nowMs }: ObservationFormState) {
-  const timeMs = observation?.timeMs ?? nowMs;
-  const modelDeg = chosenPosition.position && computeVariationDeg(chosenPosition.position, timeMs);
+export function useVariationForm({ coarsePosition: position, coarseTimeMs: timeMs }: ModelInput) {
+  const modelDeg = useMemo(
+    () => position && computeVariationDeg(position, timeMs),
+    [position, timeMs],
+  );
   const modelTexts = {
     variationDeg: modelDeg === null ? '' : Math.abs(modelDeg).toFixed(1),
     variationSide: (modelDeg ?? 0) < 0 ? 'west' : 'east',
@@ -28,13 +33,12 @@ export function useVariationForm({ chosenPosition, observation, nowMs }: Observa
   return { form, modelDeg, isEdited, isModelValid: isMagneticModelValid(timeMs) };
 }
 
-export function VariationFields({
-  form,
-  modelDeg,
-  isEdited,
-  isModelValid,
-}: ReturnType<typeof useVariationForm>) {
+export const VariationFields = memo(function VariationFields({
+  isSubmitted,
+  ...modelInput
+}: ModelInput & { isSubmitted: boolean }) {
   const { t } = useTranslation('sights');
+  const { form, modelDeg, isEdited, isModelValid } = useVariationForm(modelInput);
   const hasModel = modelDeg !== null;
 
   /** Also stores the side shown, or it would flip with the model's under the typed `angleText`. */
@@ -62,6 +66,7 @@ export function VariationFields({
           ) : undefined
         }
         {...form.getFieldProps('variationDeg')}
+        isSubmitted={isSubmitted}
         onChangeText={enterAngle}
       />
       <Segments
@@ -71,4 +76,4 @@ export function VariationFields({
       />
     </>
   );
-}
+});

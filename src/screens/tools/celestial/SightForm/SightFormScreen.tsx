@@ -1,47 +1,38 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/common/AppText';
-import { Grid } from '../../../../components/common/Grid';
-import { Section } from '../../../../components/common/Section';
-import { Segments } from '../../../../components/common/Segments';
-import { QuantityField } from '../../../../components/fields/QuantityField';
-import { getBodyId, hasDisc } from '../../../../domain/celestial/body';
-import { LIMBS, type SextantReading } from '../../../../domain/celestial/correctAltitude';
+import { getBodyId } from '../../../../domain/celestial/body';
+import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
 import { getFixMotion } from '../../../../domain/celestial/fix/run';
-import { isSightLogFull } from '../../../../domain/celestial/fix/sightLog';
-import { MERIDIAN_BEARINGS } from '../../../../domain/celestial/meridianAltitude';
+import { isSightLogFull, type StoredSight } from '../../../../domain/celestial/fix/sightLog';
 import type { Observation } from '../../../../domain/celestial/observation';
-import {
-  createSextantReading,
-  INDEX_SIDES,
-  SIGHT_METHODS,
-} from '../../../../domain/celestial/observationFields';
-import { POLARIS_ID } from '../../../../domain/celestial/polarisLatitude';
+import { createSextantReading } from '../../../../domain/celestial/observationFields';
+import { isPolaris } from '../../../../domain/celestial/polarisLatitude';
 import { TEXTBOOK_SEXTANT_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useChosenPosition } from '../../../../hooks/usePosition';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { useLanguage } from '../../../../i18n/useLanguage';
 import { saveSight } from '../../../../store/sights/sightLogSlice';
-import { layout } from '../../../../styles/layout';
-import { SPACING } from '../../../../styles/metrics';
-import { ObservationForm } from '../shared/ObservationForm';
+import {
+  ObservationButton,
+  ObservationForm,
+  type SubmissionProps,
+} from '../shared/ObservationForm';
 import { FullLogPage } from './FullLogPage';
+import { SightFields } from './SightFields';
 import { useSightForms } from './useSightForms';
 
-/** With `sightId`, the form corrects that stored sight. */
-export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string } | undefined>) {
+function PlotButton({
+  editedSight,
+  ...submission
+}: SubmissionProps & { editedSight: StoredSight | undefined }) {
   const { t } = useTranslation('sights');
-  const { isRtl } = useLanguage();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const log = useAppSelector(state => state.sightLog);
-  const editedSight = log.sights.find(({ id }) => id === route.params?.sightId);
+  const chosenPosition = useChosenPosition();
   const { observationState, altitudeForm, conditionsForm, resetForms } = useSightForms(editedSight);
-  const { body, chosenPosition } = observationState;
-  const isPolaris = getBodyId(body) === POLARIS_ID;
-  const isMeridian = !isPolaris && altitudeForm.results.method.value === 'meridian';
+  const { body } = observationState;
+  const isMeridian = !isPolaris(body) && altitudeForm.results.method.value === 'meridian';
 
   function submitSight({ timeMs, position }: Observation, reading: SextantReading) {
     const sight = {
@@ -60,20 +51,37 @@ export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string }
     navigation.goBack();
   }
 
-  if (!editedSight && isSightLogFull(log)) return <FullLogPage sights={log.sights} />;
-
   return (
-    <ObservationForm
-      title={t('sight')}
-      submitLabel={t('plot')}
+    <ObservationButton
+      {...submission}
+      label={t('plot')}
       observationState={observationState}
       reading={
         altitudeForm.values &&
         conditionsForm.values &&
         createSextantReading(altitudeForm.values, conditionsForm.values)
       }
-      forms={[altitudeForm, conditionsForm]}
       onSubmit={submitSight}
+    />
+  );
+}
+
+/** With `sightId`, the form corrects that stored sight. */
+export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string } | undefined>) {
+  const { t } = useTranslation('sights');
+  const navigation = useAppNavigation();
+  const log = useAppSelector(state => state.sightLog);
+  const editedSight = log.sights.find(({ id }) => id === route.params?.sightId);
+
+  if (!editedSight && isSightLogFull(log)) return <FullLogPage sights={log.sights} />;
+
+  return (
+    <ObservationForm
+      title={t('sight')}
+      renderFields={isSubmitted => (
+        <SightFields editedSight={editedSight} isSubmitted={isSubmitted} />
+      )}
+      renderButton={submission => <PlotButton editedSight={editedSight} {...submission} />}
       onShowExample={observation =>
         navigation.navigate('SightWorking', {
           observation,
@@ -81,81 +89,6 @@ export function SightFormScreen({ route }: StaticScreenProps<{ sightId: string }
           meridianBearing: null,
         })
       }
-    >
-      <Section title={t('sextantAltitude')}>
-        {/* An angle reads degrees, then minutes, from left to right in both languages. */}
-        <View style={[styles.angle, isRtl && styles.reversed]}>
-          <View style={layout.fill}>
-            <QuantityField
-              label={t('degrees')}
-              unit="°"
-              {...altitudeForm.getFieldProps('degrees')}
-            />
-          </View>
-          <View style={layout.fill}>
-            <QuantityField
-              label={t('minutes')}
-              unit="′"
-              {...altitudeForm.getFieldProps('minutes')}
-            />
-          </View>
-        </View>
-      </Section>
-      {hasDisc(body) && (
-        <Segments
-          label={t('limb')}
-          options={LIMBS.map(value => ({ value, label: t(`limb.${value}`) }))}
-          {...altitudeForm.getChoiceProps('limb')}
-        />
-      )}
-      {!isPolaris && (
-        <Segments
-          label={t('method')}
-          options={SIGHT_METHODS.map(value => ({ value, label: t(`method.${value}`) }))}
-          {...altitudeForm.getChoiceProps('method')}
-        />
-      )}
-      {isMeridian && (
-        <Segments
-          label={t('meridianBearing')}
-          options={MERIDIAN_BEARINGS.map(value => ({
-            value,
-            label: t(`meridianBearing.${value}`),
-          }))}
-          {...altitudeForm.getChoiceProps('meridianBearing')}
-        />
-      )}
-      <Section title={t('conditions')}>
-        <Grid>
-          <QuantityField
-            label={t('indexError')}
-            unit="′"
-            {...conditionsForm.getFieldProps('indexErrorArcmin')}
-          />
-          <QuantityField label={t('eyeHeight')} {...conditionsForm.getFieldProps('eyeHeightM')} />
-        </Grid>
-      </Section>
-      <Segments
-        label={t('indexSide')}
-        options={INDEX_SIDES.map(value => ({ value, label: t(`indexSide.${value}`) }))}
-        {...conditionsForm.getChoiceProps('indexSide')}
-      />
-      <Grid>
-        <QuantityField
-          label={t('temperature')}
-          unit="°C"
-          {...conditionsForm.getFieldProps('temperatureC')}
-        />
-        <QuantityField label={t('pressure')} {...conditionsForm.getFieldProps('pressureHpa')} />
-      </Grid>
-      <AppText variant="caption" color="muted">
-        {t('atmosphereHint')}
-      </AppText>
-    </ObservationForm>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  angle: { flexDirection: 'row', gap: SPACING.md },
-  reversed: { flexDirection: 'row-reverse' },
-});

@@ -2,7 +2,6 @@ import { computeBodyPosition } from '../../../../domain/celestial/computeBodyPos
 import { STANDARD_ATMOSPHERE } from '../../../../domain/celestial/correctAltitude';
 import type { StoredSight } from '../../../../domain/celestial/fix/sightLog';
 import type { MeridianBearing } from '../../../../domain/celestial/meridianAltitude';
-import type { Observation } from '../../../../domain/celestial/observation';
 import {
   ALTITUDE_FIELDS,
   defineConditionFields,
@@ -12,14 +11,19 @@ import { roundDecimal } from '../../../../domain/text/formatNumbers';
 import { useForm } from '../../../../hooks/useForm';
 import { useUnits } from '../../../../hooks/useUnits';
 import { getSightDraftIds } from '../shared/sightDrafts';
-import { useObservationForm } from '../shared/useObservationForm';
+import { useObservationForm, type ObservationFormState } from '../shared/useObservationForm';
 
 function formatInput(value: number): string {
   return String(roundDecimal(value, 2));
 }
 
-function predictBearing({ body, position, timeMs }: Observation): MeridianBearing {
-  return computeBodyPosition(body, timeMs).decDeg > position.lat ? 'north' : 'south';
+export function predictBearing({
+  body,
+  coarsePosition,
+  coarseTimeMs,
+}: ObservationFormState): MeridianBearing | undefined {
+  if (!coarsePosition) return undefined;
+  return computeBodyPosition(body, coarseTimeMs).decDeg > coarsePosition.lat ? 'north' : 'south';
 }
 
 function formatAltitudeTexts({ reading, meridianBearing }: StoredSight) {
@@ -31,13 +35,19 @@ function formatAltitudeTexts({ reading, meridianBearing }: StoredSight) {
   };
 }
 
-/** The three parts of the sight form, empty or filled from `editedSight`. */
-export function useSightForms(editedSight: StoredSight | undefined) {
+export function useAltitudeForm(
+  editedSight: StoredSight | undefined,
+  predictedBearing: MeridianBearing | undefined,
+) {
+  return useForm(getSightDraftIds(editedSight?.id).altitude, ALTITUDE_FIELDS, {
+    meridianBearing: predictedBearing,
+    ...(editedSight && formatAltitudeTexts(editedSight)),
+  });
+}
+
+export function useConditionsForm(editedSight: StoredSight | undefined) {
   const height = useUnits('depth');
   const pressure = useUnits('pressure');
-  const draftIds = getSightDraftIds(editedSight?.id);
-  const observationState = useObservationForm(draftIds.observation, editedSight);
-  const { observation } = observationState;
 
   function formatConditionTexts({ reading }: StoredSight) {
     const { temperatureC, pressureHpa } = reading.atmosphere ?? STANDARD_ATMOSPHERE;
@@ -50,15 +60,21 @@ export function useSightForms(editedSight: StoredSight | undefined) {
     };
   }
 
-  const altitudeForm = useForm(draftIds.altitude, ALTITUDE_FIELDS, {
-    ...(observation && { meridianBearing: predictBearing(observation) }),
-    ...(editedSight && formatAltitudeTexts(editedSight)),
-  });
-  const conditionsForm = useForm(
-    draftIds.conditions,
+  return useForm(
+    getSightDraftIds(editedSight?.id).conditions,
     defineConditionFields(height.unit, pressure.unit),
     editedSight && formatConditionTexts(editedSight),
   );
+}
+
+/** The three parts of the sight form, empty or filled from `editedSight`. */
+export function useSightForms(editedSight: StoredSight | undefined) {
+  const observationState = useObservationForm(
+    getSightDraftIds(editedSight?.id).observation,
+    editedSight,
+  );
+  const altitudeForm = useAltitudeForm(editedSight, predictBearing(observationState));
+  const conditionsForm = useConditionsForm(editedSight);
 
   /** Keeps what the next sight shares with a new one: the conditions and a picked date. */
   function resetForms() {

@@ -11,6 +11,7 @@ const SQUARE_SIZE = 24;
 const MAX_INTERCEPT_SQUARE_COUNT = 3;
 const RIGHT_ANGLE_SIZE = 9;
 const LABEL_DISTANCE = 21;
+const TERMINAL_LABEL_DISTANCE = 26;
 const SCALE_LABEL_POINT = { x: 56, y: 292 };
 
 /** Returns the smallest of 1, 2, 5, 10, 20… miles a square at which the intercept fits. */
@@ -65,7 +66,7 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
       color: colors.onSlate,
     },
     {
-      ...getPolarPoint(terminalPoint, LABEL_DISTANCE, directionDeg + 45),
+      ...getPolarPoint(terminalPoint, TERMINAL_LABEL_DISTANCE, directionDeg + 45),
       text: 'ITP',
       color: colors.onSlate,
     },

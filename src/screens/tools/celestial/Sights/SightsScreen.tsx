@@ -12,9 +12,9 @@ import { reduceRound } from '../../../../domain/celestial/fix/reduceRound';
 import { STOPPED } from '../../../../domain/celestial/fix/run';
 import { splitCurrentRound, type SightLog } from '../../../../domain/celestial/fix/sightLog';
 import { planSights } from '../../../../domain/celestial/planning/planSights';
-import { useChosenPosition } from '../../../../hooks/usePosition';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { PositionChooser } from '../../../shared/position/PositionChooser';
+import { IncrementalColumn } from '../../../shared/IncrementalColumn';
+import { ChosenPositionRows } from '../../shared/ChosenPositionRows';
 import { useMinuteMs } from '../../shared/useMinuteMs';
 import { useSkyView } from '../shared/useSkyView';
 import { ZoneRow } from '../shared/ZoneRow';
@@ -61,8 +61,7 @@ function useSheetRaisedOnGrowth(sightCount: number) {
 
 export function SightsScreen() {
   const { t } = useTranslation('starFix');
-  const chosenPosition = useChosenPosition();
-  const { position, zone, isPort } = useSkyView(chosenPosition);
+  const { position, zone, isPort } = useSkyView();
   const nowMs = useMinuteMs();
   const summaryFraction = useSummaryFraction();
   const log = useAppSelector(state => state.sightLog);
@@ -88,13 +87,15 @@ export function SightsScreen() {
       )}
       footer={<FixActions round={round} motion={log.motion} zone={zone} nowMs={nowMs} />}
     >
-      <FixSummary round={round} motion={log.motion} zone={zone} />
-      {round && (
-        <RoundReport round={round} motion={log.motion} otherSights={otherSights} {...view} />
-      )}
-      <PositionChooser {...chosenPosition}>
-        <ZoneRow isPort={isPort} />
-      </PositionChooser>
+      <IncrementalColumn initialCount={round ? 1 : 2}>
+        <FixSummary round={round} motion={log.motion} zone={zone} />
+        {round && (
+          <RoundReport round={round} motion={log.motion} otherSights={otherSights} {...view} />
+        )}
+        <ChosenPositionRows>
+          <ZoneRow isPort={isPort} />
+        </ChosenPositionRows>
+      </IncrementalColumn>
     </InstrumentScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
@@ -11,6 +11,7 @@ import type { Position } from '../../../../domain/geodesy/position';
 import { MINUTE_MS } from '../../../../domain/time';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { IncrementalColumn } from '../../../shared/IncrementalColumn';
 import { BodySection } from './BodySection';
 import { DayStepper } from './DayStepper';
 import { MoonPhaseCard } from './MoonPhaseCard';
@@ -32,13 +33,11 @@ export const DayReport = memo(function DayReport({
 }: DayReportProps) {
   const { t } = useTranslation('celestial');
   const skyDay = useMemo(() => computeSkyDay(position, date, zone), [position, date, zone]);
-  // The sections below the fold cost most of the screen, so they follow its first commit.
-  const isComplete = useDeferredValue(true, false);
   const { sunDay, moonDay, range } = skyDay;
   const { language } = useLanguage();
   const daylightMs = Math.round(sunDay.daylightMs / MINUTE_MS) * MINUTE_MS;
   return (
-    <>
+    <IncrementalColumn initialCount={2}>
       <Card style={styles.chartCard}>
         <DayStepper date={date} onChange={onChangeDate} />
         <SkyPanel skyDay={skyDay} zone={zone} />
@@ -48,18 +47,14 @@ export const DayReport = memo(function DayReport({
           <ReadingRow label={t('daylight')} value={formatTimeSpan(daylightMs, language)} />
         </ListGroup>
       </BodySection>
-      {isComplete && (
-        <>
-          <TwilightSection twilights={sunDay.twilights} zone={zone} />
-          <BodySection body="moon" day={moonDay} zone={zone}>
-            <MoonPhaseCard range={range} zone={zone} isSouthUp={position.lat < 0} />
-          </BodySection>
-        </>
-      )}
+      <TwilightSection twilights={sunDay.twilights} zone={zone} />
+      <BodySection body="moon" day={moonDay} zone={zone}>
+        <MoonPhaseCard range={range} zone={zone} isSouthUp={position.lat < 0} />
+      </BodySection>
       <AppText variant="caption" color="muted">
         {t('eventsNote')}
       </AppText>
-    </>
+    </IncrementalColumn>
   );
 });
 

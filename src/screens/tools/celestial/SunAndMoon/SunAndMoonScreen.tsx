@@ -10,10 +10,9 @@ import { getClockDate } from '../../../../domain/clockZone';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../../hooks/useNowMs';
-import { useChosenPosition } from '../../../../hooks/usePosition';
 import { layout } from '../../../../styles/layout';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
-import { PositionChooser } from '../../../shared/position/PositionChooser';
+import { ChosenPositionRows } from '../../shared/ChosenPositionRows';
 import { UnsupportedDateNotice } from '../shared/UnsupportedDateNotice';
 import { useSkyView } from '../shared/useSkyView';
 import { ZoneRow } from '../shared/ZoneRow';
@@ -23,9 +22,8 @@ export function SunAndMoonScreen() {
   const { t } = useTranslation(['celestial', 'sights', 'starFix']);
   const navigation = useAppNavigation();
   const nowMs = useNowMs(MINUTE_MS);
-  const chosenPosition = useChosenPosition();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const { position, zone, isPort } = useSkyView(chosenPosition);
+  const { position, zone, isPort } = useSkyView();
   const date = selectedDate ?? getClockDate(nowMs, zone);
 
   const links = (
@@ -39,9 +37,9 @@ export function SunAndMoonScreen() {
   return (
     <Screen title={t('title')}>
       {links}
-      <PositionChooser {...chosenPosition}>
+      <ChosenPositionRows>
         <DateTimeRow mode="date" label={t('date')} value={date} onChange={setSelectedDate} />
-      </PositionChooser>
+      </ChosenPositionRows>
       {!isDateSupported(date) && <UnsupportedDateNotice />}
       {!position && (
         <EmptyState icon="weather-sunset" title={t('noPosition')} message={t('noPositionHint')} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
@@ -16,14 +17,13 @@ export function buildDotPath({ x, y }: Point, radius: number): string {
   return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} ${-diameter} 0`;
 }
 
-/** A glowing disc or star, as an SVG group. */
-export function BodyMarker({ body, center }: { body: CelestialBody; center: Point }) {
+const BodyShape = memo(function BodyShape({ body }: { body: CelestialBody }) {
   const colors = SKY_COLORS[useTheme().name];
   const haloId = useSvgId();
   const color = body === 'sun' ? colors.sun : colors.moonHighlight;
   const radius = body === 'sun' ? 8.5 : 5.5;
   return (
-    <G transform={`translate(${center.x} ${center.y})`}>
+    <>
       <Defs>
         <RadialGradient id={haloId}>
           <Stop offset={0.3} stopColor={color} stopOpacity={0.55} />
@@ -36,6 +36,15 @@ export function BodyMarker({ body, center }: { body: CelestialBody; center: Poin
       ) : (
         <Path d={STAR_PATH} fill={color} />
       )}
+    </>
+  );
+});
+
+/** A glowing disc or star, as an SVG group. */
+export function BodyMarker({ body, center }: { body: CelestialBody; center: Point }) {
+  return (
+    <G transform={`translate(${center.x.toFixed(1)} ${center.y.toFixed(1)})`}>
+      <BodyShape body={body} />
     </G>
   );
 }

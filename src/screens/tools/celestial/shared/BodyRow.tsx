@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { starCatalog } from '../../../../catalog/stars';
-import { ChoiceRow } from '../../../../components/modals/ChoiceRow';
+import { getCelestialBody, starCatalog } from '../../../../catalog/stars';
+import { ChoiceList, SheetRow } from '../../../../components/modals/ChoiceRow';
 import { getBodyId, SOLAR_SYSTEM_BODIES } from '../../../../domain/celestial/body';
 import {
   computeSkyPosition,
@@ -11,6 +11,7 @@ import type { Position } from '../../../../domain/geodesy/position';
 import { getLocalizedText, getOtherLanguage } from '../../../../domain/language';
 import { formatBearing, formatDecimal } from '../../../../domain/text/formatNumbers';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useBodyName } from './useBodyName';
 
 interface BodyRowProps {
   position: Position | null;
@@ -19,8 +20,8 @@ interface BodyRowProps {
   onChange(bodyId: string): void;
 }
 
-/** Chooses a body. Those above the horizon at `position` and `timeMs` come first. */
-export function BodyRow({ position, timeMs, ...choiceProps }: BodyRowProps) {
+/** The bodies above the horizon at `position` and `timeMs` come first. */
+function BodyList({ position, timeMs, ...choiceProps }: BodyRowProps) {
   const { t } = useTranslation(['sights', 'celestial']);
   const { language } = useLanguage();
   const options = useMemo(() => {
@@ -51,14 +52,33 @@ export function BodyRow({ position, timeMs, ...choiceProps }: BodyRowProps) {
   }, [language, position, t, timeMs]);
 
   return (
-    <ChoiceRow
-      icon="star-four-points"
-      title={t('body')}
+    <ChoiceList
       options={[
         ...options.filter(option => option.isVisible),
         ...options.filter(option => !option.isVisible),
       ]}
       {...choiceProps}
+    />
+  );
+}
+
+export function BodyRow({ onChange, ...listProps }: BodyRowProps) {
+  const { t } = useTranslation('sights');
+  const getBodyName = useBodyName();
+  return (
+    <SheetRow
+      icon="star-four-points"
+      title={t('body')}
+      subtitle={getBodyName(getCelestialBody(listProps.value))}
+      renderSheet={closeSheet => (
+        <BodyList
+          {...listProps}
+          onChange={bodyId => {
+            closeSheet();
+            onChange(bodyId);
+          }}
+        />
+      )}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
@@ -10,31 +11,57 @@ import {
   isDateSupported,
 } from '../../../../domain/celestial/observation';
 import { formatClockTime } from '../../../../domain/clockZone';
+import type { Position } from '../../../../domain/geodesy/position';
+import { useAppDispatch } from '../../../../hooks/useStore';
+import { updateDraft, type Draft } from '../../../../store/drafts/draftsSlice';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
-import { PositionChooser } from '../../../shared/position/PositionChooser';
-import { useCoarsePosition } from '../../shared/useCoarsePosition';
+import { ChosenPositionRows } from '../../shared/ChosenPositionRows';
 import { BodyRow } from './BodyRow';
 import { UnsupportedDateNotice } from './UnsupportedDateNotice';
 import type { ObservationFormState } from './useObservationForm';
 
+interface ObservationRowsProps {
+  draftId: string;
+  bodyId: string;
+  date: string;
+  todayDate: string;
+  position: Position | null;
+  timeMs: number;
+  hasPositionRow: boolean;
+}
+
+/** Memoized, because the time is typed into the same draft. */
+const ObservationRows = memo(function ObservationRows(props: ObservationRowsProps) {
+  const { draftId, bodyId, date, todayDate, position, timeMs, hasPositionRow } = props;
+  const { t } = useTranslation('sights');
+  const dispatch = useAppDispatch();
+  const setTexts = (texts: Draft) => dispatch(updateDraft({ draftId, texts }));
+  const Group = hasPositionRow ? ChosenPositionRows : ListGroup;
+  return (
+    <Group>
+      <BodyRow
+        position={position}
+        timeMs={timeMs}
+        value={bodyId}
+        onChange={newId => setTexts({ bodyId: newId })}
+      />
+      <DateTimeRow
+        mode="date"
+        label={t('date')}
+        value={date}
+        onChange={newDate => setTexts({ date: newDate, datePickedOn: todayDate })}
+      />
+    </Group>
+  );
+});
+
 /** The position, body, date and time of an observation. */
-export function ObservationFields({
-  form,
-  drForm,
-  chosenPosition,
-  observation,
-  nowMs,
-}: ObservationFormState) {
+export function ObservationFields(props: ObservationFormState & { isSubmitted: boolean }) {
+  const { draftId, form, drForm, coarsePosition, coarseTimeMs, nowMs, isSubmitted } = props;
   const { t } = useTranslation(['sights', 'celestial']);
-  const position = useCoarsePosition(drForm?.values?.position ?? chosenPosition.position);
   const todayDate = formatUtDate(nowMs);
   const isDatePicked = form.texts.datePickedOn === todayDate;
   const date = isDatePicked || form.texts.time !== '' ? form.texts.date : todayDate;
-
-  function pickDate(newDate: string) {
-    form.setText('date', newDate);
-    form.setText('datePickedOn', todayDate);
-  }
 
   /** The date is stored with the time, or it would advance unnoticed at 00:00 UT. */
   function enterTime(time: string) {
@@ -49,36 +76,23 @@ export function ObservationFields({
     form.setText('time', formatClockTime(timeMs, 0, 'seconds'));
   }
 
-  const bodyRow = (
-    <BodyRow
-      position={position}
-      timeMs={observation?.timeMs ?? nowMs}
-      {...form.getChoiceProps('bodyId')}
-    />
-  );
-  const dateRow = <DateTimeRow mode="date" label={t('date')} value={date} onChange={pickDate} />;
-
   return (
     <>
-      {drForm ? (
-        <>
-          <PositionField
-            label={t('drPosition')}
-            {...drForm.getFieldProps('position')}
-            isSubmitted={form.isSubmitted}
-          />
-          <ListGroup>
-            {bodyRow}
-            {dateRow}
-          </ListGroup>
-        </>
-      ) : (
-        <PositionChooser {...chosenPosition}>
-          {bodyRow}
-          {dateRow}
-        </PositionChooser>
+      {drForm && (
+        <PositionField
+          label={t('drPosition')}
+          {...drForm.getFieldProps('position')}
+          isSubmitted={isSubmitted}
+        />
       )}
-      {form.isSubmitted && !drForm && !chosenPosition.position && (
+      <ObservationRows
+        {...{ draftId, date, todayDate }}
+        bodyId={form.results.bodyId.value}
+        position={coarsePosition}
+        timeMs={coarseTimeMs}
+        hasPositionRow={!drForm}
+      />
+      {isSubmitted && !drForm && !coarsePosition && (
         <Notice tone="danger" title={t('celestial:noPosition')} />
       )}
       {!isDateSupported(date) && <UnsupportedDateNotice />}
@@ -92,6 +106,7 @@ export function ObservationFields({
         describeError={errorCode => t(`time.${errorCode}`)}
         trailing={<Pill icon="clock-outline" label={t('now')} onPress={enterCurrentTime} />}
         {...form.getFieldProps('time')}
+        isSubmitted={isSubmitted}
         onChangeText={enterTime}
       />
     </>

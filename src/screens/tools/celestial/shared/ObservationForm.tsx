@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
@@ -6,55 +6,71 @@ import { Button } from '../../../../components/common/Button';
 import { Screen } from '../../../../components/common/Screen';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { TEXTBOOK_OBSERVATION } from '../../../../domain/celestial/textbookExample';
-import { ObservationFields } from './ObservationFields';
-import type { ObservationFormState } from './useObservationForm';
+import { useObservation, type ObservationFormState } from './useObservationForm';
 
-interface ObservationFormProps<Reading> {
-  title: string;
-  submitLabel: string;
-  observationState: ObservationFormState;
-  /** Null while a field in `children` is invalid. */
-  reading: Reading | null;
-  /** The forms of the fields in `children`. */
-  forms: { submitForm(): unknown }[];
-  onSubmit(observation: Observation, reading: Reading): void;
-  onShowExample(observation: Observation): void;
-  children: ReactNode;
+export interface SubmissionProps {
+  isSubmitted: boolean;
+  /** With true, every field shows its error. */
+  setIsSubmitted(isSubmitted: boolean): void;
 }
 
-export function ObservationForm<Reading>(props: ObservationFormProps<Reading>) {
-  const { title, submitLabel, observationState, reading, forms, onSubmit, children } = props;
-  const { observation, form } = observationState;
+interface ObservationFormProps {
+  title: string;
+  renderFields(isSubmitted: boolean): ReactNode;
+  renderButton(submission: SubmissionProps): ReactNode;
+  onShowExample(observation: Observation): void;
+}
+
+/** The fields and the button each read the drafts, so that a keystroke does not render the screen. */
+export function ObservationForm({
+  title,
+  renderFields,
+  renderButton,
+  onShowExample,
+}: ObservationFormProps) {
   const { t } = useTranslation('sights');
-  const isValid = observation !== null && reading !== null;
-
-  function submitObservation() {
-    Keyboard.dismiss();
-    for (const { submitForm } of [form, ...forms]) submitForm();
-    if (isValid) onSubmit(observation, reading);
-  }
-
-  const footer = (
-    <>
-      {form.isSubmitted && !isValid && (
-        <AppText aria-live="polite" variant="caption" color="danger" isCentered isCompact>
-          {t('invalidForm')}
-        </AppText>
-      )}
-      <Button label={submitLabel} onPress={submitObservation} />
-    </>
-  );
-
+  const [isSubmitted, setIsSubmitted] = useState(false);
   return (
-    <Screen title={title} footer={footer}>
-      <ObservationFields {...observationState} />
-      {children}
+    <Screen title={title} footer={renderButton({ isSubmitted, setIsSubmitted })}>
+      {renderFields(isSubmitted)}
       <Button
         variant="text"
         icon="book-open-variant"
         label={t('showExample')}
-        onPress={() => props.onShowExample(TEXTBOOK_OBSERVATION)}
+        onPress={() => onShowExample(TEXTBOOK_OBSERVATION)}
       />
     </Screen>
+  );
+}
+
+interface ObservationButtonProps<Reading> extends SubmissionProps {
+  label: string;
+  observationState: ObservationFormState;
+  /** Null while one of its fields is invalid. */
+  reading: Reading | null;
+  onSubmit(observation: Observation, reading: Reading): void;
+}
+
+export function ObservationButton<Reading>(props: ObservationButtonProps<Reading>) {
+  const { label, observationState, reading, isSubmitted, setIsSubmitted, onSubmit } = props;
+  const { t } = useTranslation('sights');
+  const observation = useObservation(observationState);
+  const isValid = observation !== null && reading !== null;
+
+  function submitObservation() {
+    Keyboard.dismiss();
+    setIsSubmitted(!isValid);
+    if (isValid) onSubmit(observation, reading);
+  }
+
+  return (
+    <>
+      {isSubmitted && !isValid && (
+        <AppText aria-live="polite" variant="caption" color="danger" isCentered isCompact>
+          {t('invalidForm')}
+        </AppText>
+      )}
+      <Button label={label} onPress={submitObservation} />
+    </>
   );
 }

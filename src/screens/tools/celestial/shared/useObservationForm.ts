@@ -11,12 +11,13 @@ import { MINUTE_MS } from '../../../../domain/time';
 import { useForm } from '../../../../hooks/useForm';
 import { useNowMs } from '../../../../hooks/useNowMs';
 import { useChosenPosition } from '../../../../hooks/usePosition';
+import { useCoarseChosenPosition } from '../../shared/useCoarsePosition';
 
 export type ObservationFormState = ReturnType<typeof useObservationForm>;
 
-/** The fields that the sight and compass forms share. `observation` is null until it is valid. */
+/** The fields that the sight and compass forms share. Every caller with the same `draftId` sees the same texts. */
 export function useObservationForm(draftId: string, editedSight?: StoredSight) {
-  const chosenPosition = useChosenPosition();
+  const chosenPosition = useCoarseChosenPosition();
   const nowMs = useNowMs(MINUTE_MS);
   const fields = defineObservationFields(starCatalog.listAll().map(star => star.id));
   const initialTexts = editedSight && {
@@ -31,28 +32,31 @@ export function useObservationForm(draftId: string, editedSight?: StoredSight) {
     { position: POSITION_FIELD },
     editedSight && { position: formatPosition(editedSight.position) },
   );
-  const body = getCelestialBody(form.results.bodyId.value);
-
-  function getDrPosition(timeMs: number): Position | null {
-    if (editedSight) return drForm.values?.position ?? null;
-    const { position, source, fix } = chosenPosition;
-    return source === 'gps' && fix ? estimatePositionAt(fix, timeMs) : position;
-  }
-
-  function createObservation(): Observation | null {
-    if (!form.values) return null;
-    const timeMs = form.values.date + form.values.time;
-    const position = getDrPosition(timeMs);
-    return position && { body, timeMs, position: { lat: position.lat, lon: position.lon } };
-  }
-
+  const timeMs = form.values ? form.values.date + form.values.time : nowMs;
   return {
+    draftId,
     form,
-    /** A stored sight has its own DR position, which replaces `chosenPosition`. */
+    /** A stored sight has its own DR position, which replaces the chosen one. */
     drForm: editedSight && drForm,
-    body,
-    chosenPosition,
-    observation: createObservation(),
+    body: getCelestialBody(form.results.bodyId.value),
+    /** This and `coarseTimeMs` change seldom. They serve hints and defaults. */
+    coarsePosition: drForm.values?.position ?? chosenPosition,
+    coarseTimeMs: Math.round(timeMs / MINUTE_MS) * MINUTE_MS,
     nowMs,
   };
+}
+
+/** Returns null until the form is valid. It renders its caller on each fix. */
+export function useObservation({ form, drForm, body }: ObservationFormState): Observation | null {
+  const { position: chosenPosition, source, fix } = useChosenPosition();
+
+  function getDrPosition(timeMs: number): Position | null {
+    if (drForm) return drForm.values?.position ?? null;
+    return source === 'gps' && fix ? estimatePositionAt(fix, timeMs) : chosenPosition;
+  }
+
+  if (!form.values) return null;
+  const timeMs = form.values.date + form.values.time;
+  const position = getDrPosition(timeMs);
+  return position && { body, timeMs, position: { lat: position.lat, lon: position.lon } };
 }

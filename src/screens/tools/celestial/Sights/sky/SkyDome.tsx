@@ -8,7 +8,7 @@ import { getPolarPoint, type Point } from '../../../../../components/diagrams/po
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import type { CelestialBody } from '../../../../../domain/celestial/body';
 import type { SightPlan } from '../../../../../domain/celestial/planning/planSights';
-import { POLARIS_ID } from '../../../../../domain/celestial/polarisLatitude';
+import { isPolaris } from '../../../../../domain/celestial/polarisLatitude';
 import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
@@ -16,12 +16,13 @@ import { buildSegmentPath } from '../../shared/AzimuthRose';
 import { BodyMarker, buildDotPath, STAR_PATH } from '../../shared/BodyMarker';
 import { useBodyName } from '../../shared/useBodyName';
 import { useBodyColor } from '../useBodyColor';
-import { isMarkerCovered, layOutDomeLabels, type DomeLabel } from './layOutDomeLabels';
+import { layOutDomeLabels, type NamedMarker } from './layOutDomeLabels';
 
 const SCALE_MARGIN = 30;
 const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 const CARDINAL_LABEL_OFFSET = 19;
 const RING_ALTITUDES_DEG = [30, 60];
+const RING_LABEL_AZIMUTHS_DEG = [180, 200, 160, 220, 140, 240, 120, 0];
 const BEST_STAR_RADIUS = 12;
 /** Beyond this, the longest names do not fit beside their stars. */
 const MAX_LABEL_SCALE = 1.4;
@@ -37,11 +38,11 @@ function getMagnitude(body: CelestialBody): number {
 
 /** Polaris is faint, but is always worth naming. */
 function getNamingRank(body: CelestialBody): number {
-  return typeof body !== 'string' && body.id === POLARIS_ID ? 0 : getMagnitude(body);
+  return isPolaris(body) ? 0 : getMagnitude(body);
 }
 
 function sampleSpoke(center: Point, end: Point): Point[] {
-  return [0.1, 0.3, 0.5, 0.7].map(fraction => ({
+  return [0.1, 0.25, 0.4, 0.55, 0.7].map(fraction => ({
     x: center.x + fraction * (end.x - center.x),
     y: center.y + fraction * (end.y - center.y),
   }));
@@ -134,7 +135,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
   const moon = otherBodies.find(({ body }) => body === 'moon');
   const nameCount = Math.floor((2 * radius) / DIAMETER_PER_NAME);
   const minorStyle = { fontSize: 11 * textScale, weight: 'regular', isOptional: true } as const;
-  const labels: DomeLabel[] = [
+  const markers: NamedMarker[] = [
     ...bestStars.map(({ body, ...point }) => ({
       ...point,
       text: getBodyName(body),
@@ -151,16 +152,15 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
     ...bestStars
       .flatMap(star => sampleSpoke(center, star))
       .map(point => ({ ...point, ...minorStyle, text: '', color: colors.muted, markerRadius: 1 })),
-    ...RING_ALTITUDES_DEG.map(altitudeDeg => ({
-      ...projectBody({ altitudeDeg, azimuthDeg: 180 }),
-      ...minorStyle,
-      text: `${altitudeDeg}°`,
-      color: colors.muted,
-      markerRadius: 0,
-    })),
   ];
-  const bodyLabels = layOutDomeLabels(labels, size / 2, radius);
-  const dots = otherBodies.filter(marker => !isMarkerCovered(marker, bodyLabels));
+  const ringLabels = RING_ALTITUDES_DEG.map(altitudeDeg => ({
+    ...minorStyle,
+    points: RING_LABEL_AZIMUTHS_DEG.map(azimuthDeg => projectBody({ altitudeDeg, azimuthDeg })),
+    text: `${altitudeDeg}°`,
+    color: colors.muted,
+  }));
+  const { labels, isMarkerCovered } = layOutDomeLabels(markers, ringLabels, size / 2, radius);
+  const dots = otherBodies.filter(marker => !isMarkerCovered(marker));
   const cardinalLabels = CARDINAL_POINTS.map((cardinalPoint, index) => ({
     ...getPolarPoint(center, radius + CARDINAL_LABEL_OFFSET, index * 90),
     text: t(`cardinal.${cardinalPoint}`),
@@ -173,7 +173,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
       width={size}
       height={size}
       description={t('skyDescription', { time: formatClockTime(plan.timeMs, zone) })}
-      labels={[...bodyLabels, ...cardinalLabels]}
+      labels={[...labels, ...cardinalLabels]}
       isTextSizeFixed
       style={[styles.dome, { width: size }]}
     >

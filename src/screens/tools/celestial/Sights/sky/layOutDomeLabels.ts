@@ -1,8 +1,5 @@
-import {
-  areLabelsOverlapping,
-  estimateTextSize,
-  type SizedLabel,
-} from '../../../../../components/diagrams/layOutLabels';
+import { estimateTextSize, type SizedLabel } from '../../../../../components/diagrams/layOutLabels';
+import type { Point } from '../../../../../components/diagrams/polarGeometry';
 
 const LABEL_WRAP_WIDTH = 160;
 /** Right, left, above and below a marker, in order of preference. */
@@ -16,70 +13,109 @@ const SIDES = [
   [0.7, 1],
   [-0.7, 1],
 ] as const;
-const MARKER_GAP = 3;
+const MARKER_GAP = 2;
+/** Allows for the ascenders and descenders of Arabic. */
+const HEIGHT_SCALE = 1.25;
 
-/** A label, centred on its marker. With an empty `text`, it only keeps other labels away. */
-export interface DomeLabel extends Omit<SizedLabel, 'width'> {
+export interface DomeMarker extends Point {
   markerRadius: number;
 }
 
-type DomeMarker = Pick<DomeLabel, 'x' | 'y' | 'markerRadius'>;
+type LabelText = Omit<SizedLabel, 'x' | 'y' | 'width'>;
 
-/** Returns a label whose estimated box covers the marker. */
-function createMarkerObstacle({ x, y, markerRadius }: DomeMarker): SizedLabel {
-  return { x, y, text: '00', color: '', fontSize: 2 * markerRadius, width: LABEL_WRAP_WIDTH };
+/** A marker and its name. With an empty `text`, it only keeps labels away. */
+export type NamedMarker = DomeMarker & LabelText;
+
+/** A label that is centred on the first of `points` that is free. */
+export type ScaleLabel = LabelText & { points: Point[] };
+
+interface CenteredBox extends Point {
+  width: number;
+  height: number;
 }
 
-export function isMarkerCovered(marker: DomeMarker, labels: readonly SizedLabel[]): boolean {
-  return labels.some(label => areLabelsOverlapping(label, createMarkerObstacle(marker)));
+function areOverlapping(first: CenteredBox, second: CenteredBox): boolean {
+  return (
+    Math.abs(first.y - second.y) * 2 < first.height + second.height &&
+    Math.abs(first.x - second.x) * 2 < first.width + second.width
+  );
 }
 
-/** Sums the areas of the overlapped `obstacles`, so that a faint star costs less than a bright one. */
-function computeOverlapCost(label: SizedLabel, obstacles: readonly SizedLabel[]): number {
-  return obstacles
-    .filter(obstacle => areLabelsOverlapping(label, obstacle))
-    .map(estimateTextSize)
-    .reduce((sum, { width, height }) => sum + width * height, 0);
+function getMarkerBox({ x, y, markerRadius }: DomeMarker): CenteredBox {
+  return { x, y, width: 2 * markerRadius, height: 2 * markerRadius };
 }
 
-function listPlacements({ markerRadius, ...label }: DomeLabel): SizedLabel[] {
-  const centered = { ...label, width: LABEL_WRAP_WIDTH };
-  const { width, height } = estimateTextSize(centered);
+function createLabel({ text, color, fontSize, weight }: LabelText, { x, y }: Point): SizedLabel {
+  return { text, color, fontSize, weight, x, y, width: LABEL_WRAP_WIDTH };
+}
+
+function getLabelBox(label: LabelText, { x, y }: Point): CenteredBox {
+  const { width, height } = estimateTextSize(createLabel(label, { x, y }));
+  return { x, y, width, height: height * HEIGHT_SCALE };
+}
+
+function listPlacements(marker: NamedMarker): CenteredBox[] {
+  const { x, y, width, height } = getLabelBox(marker, marker);
+  const distance = marker.markerRadius + MARKER_GAP;
   return SIDES.map(([right, down]) => ({
-    ...centered,
-    x: label.x + right * (markerRadius + MARKER_GAP + width / 2),
-    y: label.y + down * (markerRadius + MARKER_GAP + height / 2),
+    x: x + right * (distance + width / 2),
+    y: y + down * (distance + height / 2),
+    width,
+    height,
   }));
 }
 
+/** Weighs each overlapped obstacle by its area, so that a faint star costs less than a bright one. */
+function findLeastCovering(boxes: readonly CenteredBox[], obstacles: readonly CenteredBox[]) {
+  const costs = boxes.map(box =>
+    obstacles
+      .filter(obstacle => areOverlapping(box, obstacle))
+      .reduce((sum, { width, height }) => sum + width * height, 0),
+  );
+  return boxes[costs.indexOf(Math.min(...costs))];
+}
+
 /**
- * Moves each label in turn beside its marker, inside the horizon and clear of the markers and of
+ * Puts each name in turn beside its marker, inside the horizon and clear of the markers and of
  * earlier labels. Without room, an optional label is dropped and a required one covers the least.
  * The dome's centre is at (`center`, `center`).
  */
 export function layOutDomeLabels(
-  labels: readonly DomeLabel[],
+  markers: readonly NamedMarker[],
+  scaleLabels: readonly ScaleLabel[],
   center: number,
   radius: number,
-): SizedLabel[] {
-  const markers = labels.map(createMarkerObstacle);
-  const positionedLabels: SizedLabel[] = [];
-  const isInside = (label: SizedLabel) =>
-    Math.hypot(
-      Math.abs(label.x - center) + estimateTextSize(label).width / 2,
-      Math.abs(label.y - center) + label.fontSize / 2,
-    ) < radius;
+) {
+  const obstacles = markers.map(getMarkerBox);
+  const labelBoxes: CenteredBox[] = [];
+  const labels: SizedLabel[] = [];
+  const isFree = (box: CenteredBox) => !obstacles.some(obstacle => areOverlapping(box, obstacle));
+  const isInside = ({ x, y, width, height }: CenteredBox) =>
+    Math.hypot(Math.abs(x - center) + width / 2, Math.abs(y - center) + height / 2) < radius;
 
-  labels.forEach((label, index) => {
-    if (label.text === '' || (label.isOptional && isMarkerCovered(label, positionedLabels))) return;
-    const obstacles = [
-      ...positionedLabels,
-      ...markers.filter((_, markerIndex) => markerIndex !== index),
-    ];
-    const candidates = listPlacements(label).filter(isInside);
-    const costs = candidates.map(candidate => computeOverlapCost(candidate, obstacles));
-    const candidate = candidates[costs.indexOf(label.isOptional ? 0 : Math.min(...costs))];
-    if (candidate) positionedLabels.push(candidate);
-  });
-  return positionedLabels;
+  function isMarkerCovered(marker: DomeMarker): boolean {
+    const markerBox = getMarkerBox(marker);
+    return labelBoxes.some(box => areOverlapping(box, markerBox));
+  }
+
+  function addLabel(label: LabelText, box: CenteredBox | undefined) {
+    if (!box) return;
+    obstacles.push(box);
+    labelBoxes.push(box);
+    labels.push(createLabel(label, box));
+  }
+
+  for (const marker of markers) {
+    if (marker.text === '' || (marker.isOptional && isMarkerCovered(marker))) continue;
+    const boxes = listPlacements(marker).filter(isInside);
+    addLabel(marker, marker.isOptional ? boxes.find(isFree) : findLeastCovering(boxes, obstacles));
+  }
+  for (const label of scaleLabels) {
+    // The margin keeps a figure of the scale from reading as the name of a star.
+    const boxes = label.points.map(point =>
+      getMarkerBox({ ...point, markerRadius: 1.5 * label.fontSize }),
+    );
+    addLabel(label, boxes.find(isFree));
+  }
+  return { labels, isMarkerCovered };
 }

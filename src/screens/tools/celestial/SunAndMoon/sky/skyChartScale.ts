@@ -4,12 +4,13 @@ import type { TimeRange } from '../../../../../domain/timeZones';
 
 export const CHART_WIDTH = 358;
 export const PLOT_HEIGHT = 226;
+export const AXIS_HEIGHT = 24;
 const TOP_MARGIN = 36;
-const BOTTOM_MARGIN = 12;
+const BOTTOM_MARGIN = 30;
 /** The least sky and sea that are shown, so that a polar day or night still has a horizon. */
 const MIN_EXTENT_DEG = 20;
 /** Paths run off the bottom of the plot here, which leaves more of it for the sky. */
-const MAX_DEPRESSION_DEG = 36;
+const MAX_DEPRESSION_DEG = 27;
 
 export interface SkyChartScale {
   getX(timeMs: number): number;
@@ -35,5 +36,5 @@ export function buildSkyPath(scale: SkyChartScale, points: SkyPoint[]): string {
     ({ timeMs }) => scale.getX(timeMs),
     ({ altitudeDeg }) => scale.getY(altitudeDeg),
   );
-  return buildLine.curve(curveNatural)(points) ?? '';
+  return buildLine.curve(curveNatural).digits(1)(points) ?? '';
 }

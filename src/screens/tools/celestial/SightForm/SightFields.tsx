@@ -1,0 +1,156 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Grid } from '../../../../components/common/Grid';
+import { Section } from '../../../../components/common/Section';
+import { Segments } from '../../../../components/common/Segments';
+import { QuantityField } from '../../../../components/fields/QuantityField';
+import { hasDisc, type CelestialBody } from '../../../../domain/celestial/body';
+import { LIMBS } from '../../../../domain/celestial/correctAltitude';
+import type { StoredSight } from '../../../../domain/celestial/fix/sightLog';
+import {
+  MERIDIAN_BEARINGS,
+  type MeridianBearing,
+} from '../../../../domain/celestial/meridianAltitude';
+import { INDEX_SIDES, SIGHT_METHODS } from '../../../../domain/celestial/observationFields';
+import { isPolaris } from '../../../../domain/celestial/polarisLatitude';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { ObservationFields } from '../shared/ObservationFields';
+import { getSightDraftIds } from '../shared/sightDrafts';
+import { useObservationForm } from '../shared/useObservationForm';
+import { predictBearing, useAltitudeForm, useConditionsForm } from './useSightForms';
+
+interface SightFieldsProps {
+  editedSight: StoredSight | undefined;
+  isSubmitted: boolean;
+}
+
+interface AltitudeFieldsProps extends SightFieldsProps {
+  body: CelestialBody;
+  predictedBearing: MeridianBearing | undefined;
+}
+
+const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) {
+  const { editedSight, isSubmitted, body, predictedBearing } = props;
+  const { t } = useTranslation('sights');
+  const { isRtl } = useLanguage();
+  const form = useAltitudeForm(editedSight, predictedBearing);
+  const isMeridian = !isPolaris(body) && form.results.method.value === 'meridian';
+  return (
+    <>
+      <Section title={t('sextantAltitude')}>
+        {/* An angle reads degrees, then minutes, from left to right in both languages. */}
+        <View style={[styles.angle, isRtl && styles.reversed]}>
+          <View style={layout.fill}>
+            <QuantityField
+              label={t('degrees')}
+              unit="°"
+              {...form.getFieldProps('degrees')}
+              isSubmitted={isSubmitted}
+            />
+          </View>
+          <View style={layout.fill}>
+            <QuantityField
+              label={t('minutes')}
+              unit="′"
+              {...form.getFieldProps('minutes')}
+              isSubmitted={isSubmitted}
+            />
+          </View>
+        </View>
+      </Section>
+      {hasDisc(body) && (
+        <Segments
+          label={t('limb')}
+          options={LIMBS.map(value => ({ value, label: t(`limb.${value}`) }))}
+          {...form.getChoiceProps('limb')}
+        />
+      )}
+      {!isPolaris(body) && (
+        <Segments
+          label={t('method')}
+          options={SIGHT_METHODS.map(value => ({ value, label: t(`method.${value}`) }))}
+          {...form.getChoiceProps('method')}
+        />
+      )}
+      {isMeridian && (
+        <Segments
+          label={t('meridianBearing')}
+          options={MERIDIAN_BEARINGS.map(value => ({
+            value,
+            label: t(`meridianBearing.${value}`),
+          }))}
+          {...form.getChoiceProps('meridianBearing')}
+        />
+      )}
+    </>
+  );
+});
+
+const ConditionFields = memo(function ConditionFields({
+  editedSight,
+  isSubmitted,
+}: SightFieldsProps) {
+  const { t } = useTranslation('sights');
+  const form = useConditionsForm(editedSight);
+  return (
+    <>
+      <Section title={t('conditions')}>
+        <Grid>
+          <QuantityField
+            label={t('indexError')}
+            unit="′"
+            {...form.getFieldProps('indexErrorArcmin')}
+            isSubmitted={isSubmitted}
+          />
+          <QuantityField
+            label={t('eyeHeight')}
+            {...form.getFieldProps('eyeHeightM')}
+            isSubmitted={isSubmitted}
+          />
+        </Grid>
+      </Section>
+      <Segments
+        label={t('indexSide')}
+        options={INDEX_SIDES.map(value => ({ value, label: t(`indexSide.${value}`) }))}
+        {...form.getChoiceProps('indexSide')}
+      />
+      <Grid>
+        <QuantityField
+          label={t('temperature')}
+          unit="°C"
+          {...form.getFieldProps('temperatureC')}
+          isSubmitted={isSubmitted}
+        />
+        <QuantityField
+          label={t('pressure')}
+          {...form.getFieldProps('pressureHpa')}
+          isSubmitted={isSubmitted}
+        />
+      </Grid>
+      <AppText variant="caption" color="muted">
+        {t('atmosphereHint')}
+      </AppText>
+    </>
+  );
+});
+
+export function SightFields(props: SightFieldsProps) {
+  const { editedSight, isSubmitted } = props;
+  const state = useObservationForm(getSightDraftIds(editedSight?.id).observation, editedSight);
+  return (
+    <>
+      <ObservationFields {...state} isSubmitted={isSubmitted} />
+      <AltitudeFields {...props} body={state.body} predictedBearing={predictBearing(state)} />
+      <ConditionFields {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  angle: { flexDirection: 'row', gap: SPACING.md },
+  reversed: { flexDirection: 'row-reverse' },
+});
