@@ -9,6 +9,10 @@ async function scrollToText(page, text) {
   await getShownText(page, text).evaluate(element => element.scrollIntoView());
 }
 
+async function scrollToBanner(page) {
+  await getShownText(page, /^Force \d/).evaluate(element => element.scrollIntoView(false));
+}
+
 test('tools home', async ({ page }) => {
   await openTools(page);
   await getShownText(page, /^Force \d/).waitFor();
@@ -17,7 +21,7 @@ test('tools home', async ({ page }) => {
   await captureScreen(page, 'tools');
   await scrollToText(page, 'Converter');
   await captureScreen(page, 'tools-links');
-  await scrollToText(page, /^Force \d/);
+  await scrollToBanner(page);
   await page.evaluate(() => window.preview.services.location.setPermission('denied'));
   await captureScreen(page, 'tools-no-position');
   await pressButton(page, 'Choose a port');
@@ -41,6 +45,7 @@ test('live tiles', async ({ page }) => {
   await pressButton(page, 'Back');
   await getShownText(page, /^Force \d/).waitFor();
   await pressButton(page, 'Understood');
+  await scrollToBanner(page);
   await captureScreen(page, 'tools-live');
 });
 

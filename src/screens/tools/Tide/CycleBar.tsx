@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import type { Port } from '../../../domain/tides/port';
 import type { SpringNeapCycle } from '../../../domain/tides/springsAndNeaps';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useTheme } from '../../../styles/theme';
 import { useTideFormats } from '../shared/tides/useTideFormats';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Section } from '../../../components/common/Section';
 import type { Port } from '../../../domain/tides/port';
 import type { TideDay } from '../../../domain/tides/tideDay';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
 export function CycleSection({ port, day }: { port: Port; day: TideDay }) {

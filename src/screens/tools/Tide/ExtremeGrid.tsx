@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -6,6 +5,7 @@ import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Port } from '../../../domain/tides/port';
 import type { TideExtreme } from '../../../domain/tides/tideExtremes';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../styles/metrics';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
+import { BlockList } from '../../../components/common/BlockList';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -9,8 +9,8 @@ import { getZoneTimeMs } from '../../../domain/timeZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { DateTimeRow } from '../../shared/DateTimeRow';
-import { IncrementalColumn } from '../../shared/IncrementalColumn';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 import { CycleBar } from './CycleBar';
 import { CycleSection } from './CycleSection';
@@ -21,6 +21,9 @@ import { useSelectedDay, useSelectedTime } from './TideSelection';
 import { WeekStrip } from './WeekStrip';
 import { WindowFinder } from './WindowFinder';
 import { WorkingPanel } from './WorkingPanel';
+
+/** With its share of the picture above the sheet. */
+const SECTION_HEIGHT = 170;
 
 function TimeRow({ port }: { port: Port }) {
   const { t } = useTranslation('tides');
@@ -51,7 +54,7 @@ export function TideDetails({ port }: { port: Port }) {
   }
 
   return (
-    <IncrementalColumn initialCount={5}>
+    <BlockList blockHeight={SECTION_HEIGHT}>
       <DateBar port={port} onSelectDate={selectDate} onShowPresent={() => selectTime(undefined)} />
       <WeekStrip days={weekDays} date={day.date} todayDate={todayDate} onSelect={selectDate} />
       <CycleBar port={port} cycle={day.cycle} />
@@ -77,6 +80,6 @@ export function TideDetails({ port }: { port: Port }) {
       </ListGroup>
       <CycleSection port={port} day={day} />
       <SourceSection port={port} />
-    </IncrementalColumn>
+    </BlockList>
   );
 }

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { portCatalog } from '../../../catalog/ports';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { toggleFavouritePort } from '../../../store/tides/favouritePortsSlice';
 import { TideScene } from './scene/TideScene';
 import { TideDetails } from './TideDetails';

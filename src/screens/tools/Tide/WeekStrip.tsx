@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
@@ -9,6 +8,7 @@ import { useMeasuredWidth } from '../../../components/common/useMeasuredWidth';
 import { joinDayCurves, type TideDay } from '../../../domain/tides/tideDay';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { TEXT_VARIANTS } from '../../../styles/typography';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -13,6 +12,7 @@ import { useForm } from '../../../hooks/useForm';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 

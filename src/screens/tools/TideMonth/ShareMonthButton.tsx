@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { formatCsv } from '../../../domain/text/formatCsv';
@@ -8,6 +7,7 @@ import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useServices } from '../../../hooks/useServices';
 import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
 interface ShareMonthButtonProps {

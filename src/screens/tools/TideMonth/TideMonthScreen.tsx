@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
@@ -15,6 +14,7 @@ import { DAYS_PER_WEEK } from '../../../domain/time';
 import { addDaysToDate, getZoneDate } from '../../../domain/timeZones';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useMinuteMs } from '../shared/useMinuteMs';
 import { DayRow } from './DayRow';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { portCatalog } from '../../../catalog/ports';
 import { Button } from '../../../components/common/Button';
 import { Section } from '../../../components/common/Section';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { findNearestPorts } from '../../../domain/tides/findNearestPorts';
 import { useChosenPositionSelector } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ChosenPositionRows } from '../shared/ChosenPositionRows';
 import { TidePortRow } from '../shared/tides/TidePortRow';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
@@ -16,6 +15,7 @@ import { PORT_REGIONS, type PortRegion } from '../../../domain/tides/port';
 import { searchPorts } from '../../../domain/tides/searchPorts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { TidePortRow } from '../shared/tides/TidePortRow';
 import { useMinuteMs } from '../shared/useMinuteMs';
@@ -98,7 +98,7 @@ export function TidePortsScreen() {
         filterKey={query}
         initialNumToRender={5}
         windowSize={3}
-        ListHeaderComponent={header}
+        ListHeaderComponent={ports.length > 0 ? header : null}
         ListEmptyComponent={NoMatches}
         renderItem={({ item: port, index }) => (
           <View style={layout.tightColumn}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { HOUR_MS } from '../../../domain/time';
 import { useChosenPosition, useChosenPositionSelector } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { PositionBanner } from '../../shared/position/PositionBanner';

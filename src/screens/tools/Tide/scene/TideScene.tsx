@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
@@ -11,6 +10,7 @@ import type { Port } from '../../../../domain/tides/port';
 import { getPredictableRange } from '../../../../domain/tides/tideDay';
 import { predictTideHeight } from '../../../../domain/tides/tideWorking';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';

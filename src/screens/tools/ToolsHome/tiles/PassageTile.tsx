@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { computeLegs, getTotalDistanceNm } from '../../../../domain/passages/legs';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatPassageTitle } from '../../../../i18n/formatPassageTitle';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectPassageSummaries } from '../../../../store/passages/passageSelectors';
 import { RouteChart } from '../../shared/RouteThumbnail';
 import { LiveTile } from './LiveTile';

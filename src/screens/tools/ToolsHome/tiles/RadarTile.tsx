@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 import { useStore } from 'react-redux';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
@@ -13,6 +12,7 @@ import { useShipData } from '../../../../hooks/useShipData';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { AppStore } from '../../../../store/createAppStore';
 import { type RadarPicture, readRadarPicture } from '../../../../store/radar/readRadarPicture';
 import { useTheme } from '../../../../styles/theme';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
@@ -11,6 +10,7 @@ import type { Position } from '../../../../domain/geodesy/position';
 import type { LocalOutlook } from '../../../../domain/tides/localOutlook';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';

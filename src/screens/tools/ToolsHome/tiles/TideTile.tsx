@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createRange } from '../../../../domain/arrays';
 import type { LocalOutlook } from '../../../../domain/tides/localOutlook';
 import { isModelEstimate } from '../../../../domain/tides/port';
@@ -8,6 +7,7 @@ import { getZoneDate } from '../../../../domain/timeZones';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../hooks/useUnits';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TideSparkline } from '../../shared/tides/TideSparkline';
 import { LiveTile } from './LiveTile';
 import { useEventReading } from './useEventReading';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { createRange } from '../../../../domain/arrays';
 import type { Position } from '../../../../domain/geodesy/position';
@@ -7,6 +6,7 @@ import { projectPosition } from '../../../../domain/map/mercator';
 import type { Size } from '../../../../domain/map/viewport';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useUnits } from '../../../../hooks/useUnits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
 import { getScaleColor, WEATHER_SCALES } from '../../../../styles/weatherColors';
 import { ChartThumbnail } from '../../shared/ChartThumbnail';

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import {
   type ClockZone,
   formatClockOffset,
@@ -10,6 +9,7 @@ import { countDaysBetween } from '../../../../domain/time';
 import { formatUtcOffset } from '../../../../domain/timeZones';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { TileReading } from './LiveTile';
 
 /** Returns a formatter for a coming event. It names a later date, and a zone that is not the phone's. */

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Segments } from '../../../../components/common/Segments';
 import { QuantityField } from '../../../../components/fields/QuantityField';
 import { COMPASS_TYPES } from '../../../../domain/celestial/checkCompass';
@@ -9,6 +8,7 @@ import {
 import { TEXTBOOK_COMPASS_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useForm } from '../../../../hooks/useForm';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ObservationFields } from '../shared/ObservationFields';
 import {
   ObservationButton,

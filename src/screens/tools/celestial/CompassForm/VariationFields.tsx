@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
 import { Segments } from '../../../../components/common/Segments';
@@ -12,6 +11,7 @@ import {
   MAGNETIC_MODEL_YEARS,
 } from '../../../../domain/celestial/variation';
 import { useForm } from '../../../../hooks/useForm';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { ObservationFormState } from '../shared/useObservationForm';
 
 type ModelInput = Pick<ObservationFormState, 'coarsePosition' | 'coarseTimeMs'>;

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Grid } from '../../../../components/common/Grid';
@@ -16,6 +15,7 @@ import {
 import { INDEX_SIDES, SIGHT_METHODS } from '../../../../domain/celestial/observationFields';
 import { isPolaris } from '../../../../domain/celestial/polarisLatitude';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { ObservationFields } from '../shared/ObservationFields';

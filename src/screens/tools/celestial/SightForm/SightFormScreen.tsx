@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { useTranslation } from 'react-i18next';
 import { getBodyId } from '../../../../domain/celestial/body';
 import type { SextantReading } from '../../../../domain/celestial/correctAltitude';
 import { getFixMotion } from '../../../../domain/celestial/fix/run';
@@ -12,6 +11,7 @@ import { TEXTBOOK_SEXTANT_READING } from '../../../../domain/celestial/textbookE
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useChosenPosition } from '../../../../hooks/usePosition';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { saveSight } from '../../../../store/sights/sightLogSlice';
 import {
   ObservationButton,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
 import type { CelestialBody } from '../../../../domain/celestial/body';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
 import { AzimuthRose, buildSegmentPath, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
 

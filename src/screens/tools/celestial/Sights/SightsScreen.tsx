@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { getCelestialBody, starCatalog } from '../../../../catalog/stars';
+import { BlockList } from '../../../../components/common/BlockList';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import {
   InstrumentScreen,
@@ -13,7 +13,7 @@ import { STOPPED } from '../../../../domain/celestial/fix/run';
 import { splitCurrentRound, type SightLog } from '../../../../domain/celestial/fix/sightLog';
 import { planSights } from '../../../../domain/celestial/planning/planSights';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { IncrementalColumn } from '../../../shared/IncrementalColumn';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ChosenPositionRows } from '../../shared/ChosenPositionRows';
 import { useMinuteMs } from '../../shared/useMinuteMs';
 import { useSkyView } from '../shared/useSkyView';
@@ -63,6 +63,7 @@ export function SightsScreen() {
   const { t } = useTranslation('starFix');
   const { position, zone, isPort } = useSkyView();
   const nowMs = useMinuteMs();
+  const windowHeight = useWindowDimensions().height;
   const summaryFraction = useSummaryFraction();
   const log = useAppSelector(state => state.sightLog);
   const sheetRef = useSheetRaisedOnGrowth(log.sights.length);
@@ -87,7 +88,7 @@ export function SightsScreen() {
       )}
       footer={<FixActions round={round} motion={log.motion} zone={zone} nowMs={nowMs} />}
     >
-      <IncrementalColumn initialCount={round ? 1 : 2}>
+      <BlockList blockHeight={round ? windowHeight : SUMMARY_HEIGHT}>
         <FixSummary round={round} motion={log.motion} zone={zone} />
         {round && (
           <RoundReport round={round} motion={log.motion} otherSights={otherSights} {...view} />
@@ -95,7 +96,7 @@ export function SightsScreen() {
         <ChosenPositionRows>
           <ZoneRow isPort={isPort} />
         </ChosenPositionRows>
-      </IncrementalColumn>
+      </BlockList>
     </InstrumentScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Card } from '../../../../components/common/Card';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
@@ -11,12 +11,15 @@ import type { Position } from '../../../../domain/geodesy/position';
 import { MINUTE_MS } from '../../../../domain/time';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { IncrementalColumn } from '../../../shared/IncrementalColumn';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BodySection } from './BodySection';
 import { DayStepper } from './DayStepper';
 import { MoonPhaseCard } from './MoonPhaseCard';
 import { SkyPanel } from './SkyPanel';
 import { TwilightSection } from './TwilightSection';
+
+/** With its share of the rows above the chart. */
+const SECTION_HEIGHT = 430;
 
 interface DayReportProps {
   position: Position;
@@ -37,7 +40,7 @@ export const DayReport = memo(function DayReport({
   const { language } = useLanguage();
   const daylightMs = Math.round(sunDay.daylightMs / MINUTE_MS) * MINUTE_MS;
   return (
-    <IncrementalColumn initialCount={2}>
+    <BlockList blockHeight={SECTION_HEIGHT}>
       <Card style={styles.chartCard}>
         <DayStepper date={date} onChange={onChangeDate} />
         <SkyPanel skyDay={skyDay} zone={zone} />
@@ -54,7 +57,7 @@ export const DayReport = memo(function DayReport({
       <AppText variant="caption" color="muted">
         {t('eventsNote')}
       </AppText>
-    </IncrementalColumn>
+    </BlockList>
   );
 });
 

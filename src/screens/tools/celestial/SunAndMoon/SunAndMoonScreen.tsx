@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -10,6 +9,7 @@ import { getClockDate } from '../../../../domain/clockZone';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../../hooks/useNowMs';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
 import { ChosenPositionRows } from '../../shared/ChosenPositionRows';

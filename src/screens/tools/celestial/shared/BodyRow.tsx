@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getCelestialBody, starCatalog } from '../../../../catalog/stars';
 import { ChoiceList, SheetRow } from '../../../../components/modals/ChoiceRow';
 import { getBodyId, SOLAR_SYSTEM_BODIES } from '../../../../domain/celestial/body';
@@ -11,6 +10,7 @@ import type { Position } from '../../../../domain/geodesy/position';
 import { getLocalizedText, getOtherLanguage } from '../../../../domain/language';
 import { formatBearing, formatDecimal } from '../../../../domain/text/formatNumbers';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useBodyName } from './useBodyName';
 
 interface BodyRowProps {

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
@@ -13,6 +12,7 @@ import {
 import { formatClockTime } from '../../../../domain/clockZone';
 import type { Position } from '../../../../domain/geodesy/position';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { updateDraft, type Draft } from '../../../../store/drafts/draftsSlice';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
 import { ChosenPositionRows } from '../../shared/ChosenPositionRows';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Screen } from '../../../../components/common/Screen';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { TEXTBOOK_OBSERVATION } from '../../../../domain/celestial/textbookExample';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useObservation, type ObservationFormState } from './useObservationForm';
 
 export interface SubmissionProps {

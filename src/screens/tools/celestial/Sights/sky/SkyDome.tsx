@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
@@ -10,6 +9,7 @@ import type { CelestialBody } from '../../../../../domain/celestial/body';
 import type { SightPlan } from '../../../../../domain/celestial/planning/planSights';
 import { isPolaris } from '../../../../../domain/celestial/polarisLatitude';
 import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
 import { buildSegmentPath } from '../../shared/AzimuthRose';
@@ -22,7 +22,7 @@ const SCALE_MARGIN = 30;
 const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 const CARDINAL_LABEL_OFFSET = 19;
 const RING_ALTITUDES_DEG = [30, 60];
-const RING_LABEL_AZIMUTHS_DEG = [180, 200, 160, 220, 140, 240, 120, 0];
+const RING_LABEL_AZIMUTHS_DEG = [180, 200, 160, 220, 140, 240, 120, 300, 330, 0];
 const BEST_STAR_RADIUS = 12;
 /** Beyond this, the longest names do not fit beside their stars. */
 const MAX_LABEL_SCALE = 1.4;
@@ -130,7 +130,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
     .map(skyBody => ({
       body: skyBody.body,
       ...projectBody(skyBody),
-      markerRadius: skyBody.body === 'moon' ? 7 : 2.6 - 0.55 * getMagnitude(skyBody.body),
+      markerRadius: skyBody.body === 'moon' ? 10 : 2.6 - 0.55 * getMagnitude(skyBody.body),
     }));
   const moon = otherBodies.find(({ body }) => body === 'moon');
   const nameCount = Math.floor((2 * radius) / DIAMETER_PER_NAME);
@@ -160,7 +160,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
     color: colors.muted,
   }));
   const { labels, isMarkerCovered } = layOutDomeLabels(markers, ringLabels, size / 2, radius);
-  const dots = otherBodies.filter(marker => !isMarkerCovered(marker));
+  const dots = otherBodies.filter(marker => marker !== moon && !isMarkerCovered(marker));
   const cardinalLabels = CARDINAL_POINTS.map((cardinalPoint, index) => ({
     ...getPolarPoint(center, radius + CARDINAL_LABEL_OFFSET, index * 90),
     text: t(`cardinal.${cardinalPoint}`),

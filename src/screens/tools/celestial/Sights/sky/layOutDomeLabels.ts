@@ -14,6 +14,8 @@ const SIDES = [
   [-0.7, 1],
 ] as const;
 const MARKER_GAP = 2;
+/** Closer names on one line read as one. */
+const LABEL_GAP = 8;
 /** Allows for the ascenders and descenders of Arabic. */
 const HEIGHT_SCALE = 1.25;
 
@@ -100,7 +102,7 @@ export function layOutDomeLabels(
 
   function addLabel(label: LabelText, box: CenteredBox | undefined) {
     if (!box) return;
-    obstacles.push(box);
+    obstacles.push({ ...box, width: box.width + 2 * LABEL_GAP });
     labelBoxes.push(box);
     labels.push(createLabel(label, box));
   }
