@@ -96,6 +96,15 @@ describe('labels', () => {
     expect([left < 100, right < 130]).toEqual([true, true]);
   });
 
+  test.each([
+    ['a waypoint', point => ({ markerPoints: [point] })],
+    ['a leg', point => ({ lines: [{ start: { ...point, y: 0.4 }, end: { ...point, y: 0.5 } }] })],
+  ])('move off %s', (_name, createSpace) => {
+    const point = { x: gulfViewport.x + 25 * gulfViewport.resolution, y: gulfViewport.y };
+    const { left, right } = computeBounds(renderLabels(['Muscat'], createSpace(point)));
+    expect([left < 100, right < 130]).toEqual([true, true]);
+  });
+
   test('are omitted where an earlier one stands', () => {
     const expectedPixels = renderLabels(['مسقط']);
     expect(computeBounds(expectedPixels).right).toBeGreaterThan(145);

@@ -1,4 +1,4 @@
-import { dispatchAction, getShownText, pressButton } from '../app';
+import { dispatchAction, getShownText, pressButton, updatePreferences } from '../app';
 import { test } from '../fixtures';
 import { importRoute, openPlanner } from '../passages';
 import { openPort } from '../tides';
@@ -41,7 +41,6 @@ test('passage sheets', async ({ page }) => {
   await saveHormuzPassage(page);
   await pressButton(page, 'Expand the panel');
   for (const [button, name] of [
-    ['Name, speed and limits', 'passages-details'],
     ['Export', 'passages-export'],
     ['Edit Hormuz West', 'passages-waypoint-sheet'],
   ]) {
@@ -51,8 +50,19 @@ test('passage sheets', async ({ page }) => {
     await pressButton(page, 'Close');
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   }
+  await scrollToText(page, 'Waypoint 4');
   await scrollToText(page, 'Tides at the ports');
   await captureScreen(page, 'passages-tides');
+});
+
+test('passage details in kilometres an hour', async ({ page }) => {
+  await openPlanner(page);
+  const units = await page.evaluate(() => window.preview.store.getState().preferences.units);
+  await updatePreferences(page, { units: { ...units, speed: 'kmh' } });
+  await pressButton(page, 'New passage');
+  await pressButton(page, 'Name, speed and limits');
+  await page.getByLabel('Speed', { exact: true }).fill('25.93');
+  await captureScreen(page, 'passages-details');
 });
 
 test('passage import', async ({ page }) => {

@@ -1,29 +1,32 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
-import type { Viewport } from '../domain/map/viewport';
 import { layout } from '../styles/layout';
 import type { MapPalette } from '../styles/mapColors';
 import { ThemeContext, useTheme } from '../styles/theme';
 import { MapContext } from './MapContext';
+import { useObservable } from './observable';
 import { loadSkia } from './skia';
+import type { MapCamera } from './useMapCamera';
 
 interface MapCanvasProps {
-  viewport: SharedValue<Viewport>;
-  coarseViewport: Viewport;
+  camera: MapCamera;
   palette: MapPalette;
   children: ReactNode;
 }
 
 /** All layers share this canvas, which keeps them aligned during a gesture. */
-export function MapCanvas({ viewport, coarseViewport, palette, children }: MapCanvasProps) {
-  const { Canvas, Fill, Skia: skia } = loadSkia();
+export function MapCanvas({ camera, palette, children }: MapCanvasProps) {
   const theme = useTheme();
   const pixelRatio = useWindowDimensions().scale;
+  const { viewport } = camera;
+  const coarseViewport = useObservable(camera.coarseViewport);
   const context = useMemo(
-    () => ({ skia, pixelRatio, palette, viewport, coarseViewport }),
-    [coarseViewport, palette, pixelRatio, skia, viewport],
+    () =>
+      coarseViewport && { skia: loadSkia().Skia, pixelRatio, palette, viewport, coarseViewport },
+    [coarseViewport, palette, pixelRatio, viewport],
   );
+  if (!context) return null;
+  const { Canvas, Fill } = loadSkia();
   return (
     <Canvas style={layout.fill}>
       <Fill color={palette.water} />

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useId, useRef } from 'react';
+import { useCallback, useEffect, useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage';
 import type { MapCamera } from './useMapCamera';
@@ -7,27 +7,18 @@ interface MapObstacleProps extends Pick<ViewProps, 'style' | 'children'> {
   camera: MapCamera;
 }
 
-/** A view over the map, such as a group of controls, that the map's labels keep clear of. */
-export function MapObstacle({ camera: { obstacles, size }, style, children }: MapObstacleProps) {
+/** A view over the map, such as a group of controls, that labels and a fitted route keep clear of. */
+export function MapObstacle({ camera, style, children }: MapObstacleProps) {
   const id = useId();
-  const viewRef = useRef<View>(null);
   const { isRtl } = useLanguage();
-  const { mapView, setRect } = obstacles;
+  const { attachView, measureViews } = camera.obstacles;
+  const attachObstacle = useCallback((view: View | null) => attachView(id, view), [attachView, id]);
 
-  const measureRect = useCallback(() => {
-    mapView?.measureInWindow((mapX, mapY) =>
-      viewRef.current?.measureInWindow((x, y, width, height) =>
-        setRect(id, { x: x - mapX, y: y - mapY, width, height }),
-      ),
-    );
-  }, [id, mapView, setRect]);
-
-  // The map's size and the direction can move an ancestor, which causes no layout event here.
-  useEffect(measureRect, [measureRect, size, isRtl]);
-  useEffect(() => () => setRect(id, undefined), [id, setRect]);
+  // The direction can move an ancestor, which causes no layout event here.
+  useEffect(measureViews, [measureViews, isRtl]);
 
   return (
-    <View ref={viewRef} onLayout={measureRect} style={[styles.obstacle, style]}>
+    <View ref={attachObstacle} onLayout={measureViews} style={[styles.obstacle, style]}>
       {children}
     </View>
   );

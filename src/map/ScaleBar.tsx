@@ -1,8 +1,10 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { computeNmPerPixel, roundDownToScaleStep, type Viewport } from '../domain/map/viewport';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { computeNmPerPixel, roundDownToScaleStep } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
 import { MapText } from './MapText';
+import type { MapCamera } from './useMapCamera';
 
 const MAX_WIDTH = 96;
 
@@ -12,20 +14,23 @@ export interface DistanceUnit {
 }
 
 interface ScaleBarProps {
-  viewport: SharedValue<Viewport>;
-  coarseViewport: Viewport;
+  camera: MapCamera;
   unit: DistanceUnit;
   palette: MapPalette;
 }
 
-export function ScaleBar({ viewport, coarseViewport, unit, palette }: ScaleBarProps) {
-  const distance = roundDownToScaleStep(
-    (computeNmPerPixel(coarseViewport) * MAX_WIDTH) / unit.lengthNm,
-  );
-  const distanceNm = distance * unit.lengthNm;
+export function ScaleBar({ camera: { viewport, coarseViewport }, unit, palette }: ScaleBarProps) {
+  const distanceNm = useSyncExternalStore(coarseViewport.subscribe, () => {
+    const view = coarseViewport.get();
+    if (!view) return 0;
+    return (
+      unit.lengthNm * roundDownToScaleStep((computeNmPerPixel(view) * MAX_WIDTH) / unit.lengthNm)
+    );
+  });
   const widthStyle = useAnimatedStyle(() => ({
     width: distanceNm / computeNmPerPixel(viewport.get()),
   }));
+  if (distanceNm === 0) return null;
   return (
     <View style={styles.container}>
       <MapText palette={palette} weight="semibold">

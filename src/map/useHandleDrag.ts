@@ -17,16 +17,13 @@ export interface HandleDrag {
   position: Position;
 }
 
-export interface HandleControls {
-  handles: readonly MapHandle[];
+export interface HandleEvents {
   onPress(handle: MapHandle): void;
   /** Called at each move, and with null when the drag ends. */
   onDragChange(drag: HandleDrag | null): void;
   /** Not called for a drag that the system or a second finger cancels. */
   onDrop(drag: HandleDrag): void;
 }
-
-const NO_HANDLES: readonly MapHandle[] = [];
 
 function findHandle(handles: readonly MapHandle[], viewport: Viewport, touch: Point) {
   'worklet';
@@ -46,24 +43,24 @@ function findHandle(handles: readonly MapHandle[], viewport: Viewport, touch: Po
 /** The steps of a handle's gesture. Each that returns true has consumed its event. */
 export function useHandleDrag(
   viewport: SharedValue<Viewport>,
-  controls: HandleControls | undefined,
+  handles: SharedValue<readonly MapHandle[]>,
+  getEvents: () => HandleEvents | undefined,
 ) {
-  const handles = controls?.handles ?? NO_HANDLES;
   const grab = useSharedValue<ReturnType<typeof findHandle>>(null);
   const latestDrag = useSharedValue<HandleDrag | null>(null);
 
   function reportDrag(drag: HandleDrag) {
-    controls?.onDragChange(drag);
+    getEvents()?.onDragChange(drag);
   }
 
   function reportRelease(drag: HandleDrag | null) {
-    if (drag) controls?.onDrop(drag);
-    controls?.onDragChange(null);
+    if (drag) getEvents()?.onDrop(drag);
+    getEvents()?.onDragChange(null);
   }
 
   function grabHandle(touch: Point) {
     'worklet';
-    grab.set(findHandle(handles, viewport.get(), touch));
+    grab.set(findHandle(handles.get(), viewport.get(), touch));
     latestDrag.set(null);
   }
 
@@ -89,8 +86,8 @@ export function useHandleDrag(
   }
 
   function pressHandle(touch: Point): boolean {
-    const match = findHandle(handles, viewport.get(), touch);
-    if (match) controls?.onPress(match.handle);
+    const match = findHandle(handles.get(), viewport.get(), touch);
+    if (match) getEvents()?.onPress(match.handle);
     return match !== null;
   }
 

@@ -1,21 +1,23 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, makeMutable, useAnimatedReaction, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Position } from '../domain/geodesy/position';
+import { fitAroundObstacles, type FitRequest } from '../domain/map/fitAroundObstacles';
 import { projectPosition, unwrapX } from '../domain/map/mercator';
 import {
-  fitViewport,
+  FIT_PADDING,
   panViewport,
   zoomViewport,
   type Size,
   type Viewport,
 } from '../domain/map/viewport';
-import { useMapObstacles } from './useMapObstacles';
+import { createMapObstacles } from './createMapObstacles';
+import { createObservable } from './observable';
 
 export const ZOOM_STEP = 2;
 export const TRANSITION_MS = 300;
-const COARSE_STEP = 48;
+export const COARSE_STEP = 48;
 const COARSE_ZOOM_STEP = 0.2;
 
 /** The Arabian Gulf and the Gulf of Oman. */
@@ -24,7 +26,7 @@ const DEFAULT_AREA: Position[] = [
   { lat: 23.4, lon: 57.8 },
 ];
 
-export type MapCamera = ReturnType<typeof useMapCamera>;
+export type MapCamera = ReturnType<typeof createMapCamera>;
 
 export function animateViewport(target: Viewport, durationMs: number): Viewport {
   'worklet';
@@ -41,27 +43,104 @@ function exceedsCoarseStep(current: Viewport, previous: Viewport): boolean {
   );
 }
 
+function createMapCamera() {
+  const viewport = makeMutable<Viewport>({ x: 0, y: 0, resolution: 1, width: 0, height: 0 });
+  const publishedViewport = makeMutable<Viewport | null>(null);
+  const isUserControlled = makeMutable(false);
+  const coarseViewport = createObservable<Viewport | null>(null);
+  const obstacles = createMapObstacles();
+  let size: Size | null = null;
+  let fit: FitRequest & { avoidsObstacles?: boolean } = {
+    positions: DEFAULT_AREA,
+    topInset: 0,
+    padding: FIT_PADDING,
+  };
+
+  /** Publishes `target` from this thread, so that the layers need not wait for the UI thread. */
+  function jumpTo(target: Viewport): void {
+    const previous = coarseViewport.get();
+    const shouldPublish = !previous || exceedsCoarseStep(target, previous);
+    if (shouldPublish) publishedViewport.set(target);
+    // An animation writes to the object that it starts from.
+    viewport.set({ ...target });
+    if (shouldPublish) coarseViewport.set(target);
+  }
+
+  function applyFit(): void {
+    if (size)
+      jumpTo(fitAroundObstacles(fit, size, fit.avoidsObstacles ? obstacles.rects.get() : []));
+  }
+
+  function setFit(nextFit: typeof fit): void {
+    fit = nextFit;
+    if (!isUserControlled.get()) applyFit();
+  }
+
+  obstacles.rects.subscribe(() => fit.avoidsObstacles && setFit(fit));
+
+  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is covered by another can report a size of 0.
+    if (width === 0 || height === 0) return;
+    const hasViewport = size !== null;
+    size = { width, height };
+    if (hasViewport && isUserControlled.get()) jumpTo({ ...viewport.get(), ...size });
+    else applyFit();
+    obstacles.measureViews();
+  }
+
+  function moveCamera(target: Viewport): void {
+    isUserControlled.set(true);
+    viewport.set(animateViewport(target, TRANSITION_MS));
+  }
+
+  function zoomBy(scale: number): void {
+    const current = viewport.get();
+    const focus = { x: current.width / 2, y: (current.height + fit.topInset) / 2 };
+    moveCamera(zoomViewport(current, scale, focus));
+  }
+
+  /** Also zooms in, if the map is coarser than `maxResolution`. */
+  function centerOn(position: Position, maxResolution = Infinity): void {
+    const current = viewport.get();
+    const point = projectPosition(position);
+    const centered = {
+      ...current,
+      x: unwrapX(point.x, current.x),
+      y: point.y,
+      resolution: Math.min(current.resolution, maxResolution),
+    };
+    moveCamera(panViewport(centered, { x: 0, y: fit.topInset / 2 }));
+  }
+
+  /** Fits the positions again, and keeps them fitted. */
+  function resumeFitting(): void {
+    isUserControlled.set(false);
+    applyFit();
+  }
+
+  return {
+    viewport,
+    publishedViewport,
+    coarseViewport,
+    isUserControlled,
+    obstacles,
+    setFit,
+    onLayout,
+    zoomBy,
+    centerOn,
+    resumeFitting,
+  };
+}
+
 /**
- * Keeps `positions` fitted below `topInset` until the user operates the map. An empty list shows
- * the Gulf. `viewport` changes on the UI thread at every frame. `coarseViewport` is React state that
- * follows it in steps, and is null before layout.
+ * Returns a camera that keeps its identity, and never renders its owner. `viewport` changes on the UI
+ * thread at every frame. `coarseViewport` follows it in steps, and is null before layout.
  */
-export function useMapCamera(positions: readonly Position[], topInset = 0, padding?: number) {
-  const [size, setSize] = useState<Size | null>(null);
-  const [coarseViewport, setCoarseViewport] = useState<Viewport | null>(null);
-  const viewport = useSharedValue<Viewport>({ x: 0, y: 0, resolution: 1, width: 0, height: 0 });
-  const publishedViewport = useSharedValue<Viewport | null>(null);
-  const isUserControlled = useSharedValue(false);
-
-  const obstacles = useMapObstacles();
-
-  const fit =
-    size && fitViewport(positions.length > 0 ? positions : DEFAULT_AREA, size, topInset, padding);
-  const { x = 0, y = 0, resolution = 1 } = fit ?? {};
-  useEffect(() => {
-    if (!size) return;
-    viewport.set({ ...(isUserControlled.get() ? viewport.get() : { x, y, resolution }), ...size });
-  }, [isUserControlled, resolution, size, viewport, x, y]);
+export function useMapCamera(): MapCamera {
+  const [camera] = useState(createMapCamera);
+  const { viewport, publishedViewport } = camera;
+  const setCoarseViewport = camera.coarseViewport.set;
 
   useAnimatedReaction(
     () => viewport.get(),
@@ -73,57 +152,22 @@ export function useMapCamera(positions: readonly Position[], topInset = 0, paddi
     },
   );
 
-  function onLayout({ nativeEvent }: LayoutChangeEvent) {
-    const { width, height } = nativeEvent.layout;
-    // A screen that is covered by another can report a size of 0.
-    if (width > 0 && height > 0) setSize({ width, height });
-  }
+  return camera;
+}
 
-  const moveCamera = useCallback(
-    (target: Viewport) => {
-      isUserControlled.set(true);
-      viewport.set(animateViewport(target, TRANSITION_MS));
-    },
-    [isUserControlled, viewport],
-  );
-
-  function zoomBy(scale: number) {
-    const current = viewport.get();
-    const focus = { x: current.width / 2, y: (current.height + topInset) / 2 };
-    moveCamera(zoomViewport(current, scale, focus));
-  }
-
-  /** Also zooms in, if the map is coarser than `maxResolution`. */
-  const centerOn = useCallback(
-    (position: Position, maxResolution = Infinity) => {
-      const current = viewport.get();
-      const point = projectPosition(position);
-      const centered = {
-        ...current,
-        x: unwrapX(point.x, current.x),
-        y: point.y,
-        resolution: Math.min(current.resolution, maxResolution),
-      };
-      moveCamera(panViewport(centered, { x: 0, y: topInset / 2 }));
-    },
-    [moveCamera, topInset, viewport],
-  );
-
-  /** Fits `positions` again, and keeps them fitted. */
-  function resumeFitting() {
-    isUserControlled.set(false);
-    if (fit) viewport.set(fit);
-  }
-
-  return {
-    viewport,
-    coarseViewport,
-    size,
-    isUserControlled,
-    obstacles,
-    onLayout,
-    zoomBy,
-    centerOn,
-    resumeFitting,
-  };
+/**
+ * Keeps the memoized `positions` fitted below `topInset` until the user operates the map. An empty
+ * list shows the Gulf. With `avoidsObstacles`, they also keep clear of each `MapObstacle`.
+ */
+export function useCameraFit(
+  camera: MapCamera,
+  positions: readonly Position[],
+  topInset: number,
+  { padding = FIT_PADDING, avoidsObstacles = false } = {},
+): void {
+  useEffect(() => {
+    const area =
+      positions.length > 0 ? { positions, avoidsObstacles } : { positions: DEFAULT_AREA };
+    camera.setFit({ ...area, topInset, padding });
+  }, [avoidsObstacles, camera, padding, positions, topInset]);
 }

@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import {
   useCompetingGestures,
   useExclusiveGestures,
@@ -6,7 +7,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation } from 'react-native-reanimated';
+import { cancelAnimation, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useGestureGuard } from '../components/common/tapGuard';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
@@ -14,7 +15,7 @@ import type { Position } from '../domain/geodesy/position';
 import { unprojectPoint, type Point } from '../domain/map/mercator';
 import { fromScreenPoint, panViewport, zoomViewport } from '../domain/map/viewport';
 import { SECOND_MS } from '../domain/time';
-import { useHandleDrag, type HandleControls } from './useHandleDrag';
+import { useHandleDrag, type HandleEvents, type MapHandle } from './useHandleDrag';
 import { animateViewport, TRANSITION_MS, ZOOM_STEP, type MapCamera } from './useMapCamera';
 
 const MOMENTUM_MS = 750;
@@ -24,17 +25,23 @@ const MIN_MOMENTUM_VELOCITY = 120;
 const MAX_TAP_DISTANCE = 24;
 const MAX_DOUBLE_TAP_DELAY_MS = 220;
 
+export interface MapEvents {
+  onPressPosition?(position: Position): void;
+  handleEvents?: HandleEvents;
+}
+
 /** Pan with momentum, pinch, double-tap, tap, and the drag of a handle. All run on the UI thread. */
 export function useMapGestures(
   { viewport, isUserControlled }: MapCamera,
-  onPressPosition: ((position: Position) => void) | undefined,
-  handleControls: HandleControls | undefined,
+  handles: SharedValue<readonly MapHandle[]>,
+  eventsRef: RefObject<MapEvents>,
 ) {
   const isMotionReduced = useIsMotionReduced();
   const { touchProps, acceptTouch } = useGestureGuard();
   const { grabHandle, moveHandle, releaseHandle, pressHandle } = useHandleDrag(
     viewport,
-    handleControls,
+    handles,
+    () => eventsRef.current.handleEvents,
   );
 
   const pan = usePanGesture({
@@ -77,7 +84,7 @@ export function useMapGestures(
   });
 
   function reportTap(screenPoint: Point, position: Position) {
-    if (acceptTouch() && !pressHandle(screenPoint)) onPressPosition?.(position);
+    if (acceptTouch() && !pressHandle(screenPoint)) eventsRef.current.onPressPosition?.(position);
   }
 
   const tap = useTapGesture({

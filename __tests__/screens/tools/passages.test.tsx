@@ -149,6 +149,18 @@ test('the suggested departure brings every leg within limits', async () => {
   expect(screen.queryByText('Wind over 20 kn')).toBeNull();
 });
 
+test('the legs’ waves share the precision that one of them needs beside the limit', async () => {
+  await importCsv(
+    'Name,Lat,Lon\nAlpha,40,-30\nBravo,41,-30\nCharlie,42,-30',
+    createWeatherServices((_timeMs, { lat }) => ({ waveM: lat < 41.5 ? 2.54 : 2.6 })),
+  );
+
+  expect(screen.getAllByText(/^Wind 19 kn/).map(text => text.children.join(''))).toEqual([
+    'Wind 19 kn · waves 2.54 m',
+    'Wind 19 kn · waves 2.60 m',
+  ]);
+});
+
 test('offline, legs are not checked, but land and tides are', async () => {
   const feedServices = createFeedServices();
   feedServices.network.setConnected(false);

@@ -20,7 +20,7 @@ export const EQUATOR_LENGTH_NM = 360 * 60;
 const MIN_RESOLUTION = 2 ** -20;
 /** Shows some coast around a single position. */
 const MIN_FIT_RESOLUTION = 2 ** -18;
-const FIT_PADDING = 36;
+export const FIT_PADDING = 36;
 const PRELOAD_MARGIN = 144;
 
 /** Limits the zoom, so that the world is never smaller than the view. */
@@ -52,6 +52,21 @@ export function zoomViewport(viewport: Viewport, scale: number, focus: Point): V
   );
 }
 
+/** Shows `bounds` in the middle of the view less its `margins`, which are in pixels. */
+export function fitBounds(bounds: Bounds, size: Size, margins: Bounds): Viewport {
+  const { left, top, right, bottom } = bounds;
+  const resolution = Math.max(
+    (right - left) / Math.max(size.width - margins.left - margins.right, FIT_PADDING),
+    (bottom - top) / Math.max(size.height - margins.top - margins.bottom, FIT_PADDING),
+    MIN_FIT_RESOLUTION,
+  );
+  const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
+  return panViewport(
+    { ...size, ...center, resolution: constrainResolution(resolution, size) },
+    { x: (margins.left - margins.right) / 2, y: (margins.top - margins.bottom) / 2 },
+  );
+}
+
 /** Shows the non-empty line `positions` in the part of the view below `topInset`. */
 export function fitViewport(
   positions: readonly Position[],
@@ -59,17 +74,8 @@ export function fitViewport(
   topInset: number,
   padding = FIT_PADDING,
 ): Viewport {
-  const { left, top, right, bottom } = computeBounds(projectPolyline(positions));
-  const resolution = Math.max(
-    (right - left) / Math.max(size.width - 2 * padding, FIT_PADDING),
-    (bottom - top) / Math.max(size.height - topInset - 2 * padding, FIT_PADDING),
-    MIN_FIT_RESOLUTION,
-  );
-  const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
-  return panViewport(
-    { ...size, ...center, resolution: constrainResolution(resolution, size) },
-    { x: 0, y: topInset / 2 },
-  );
+  const margins = { left: padding, top: padding + topInset, right: padding, bottom: padding };
+  return fitBounds(computeBounds(projectPolyline(positions)), size, margins);
 }
 
 /** Returns the screen coordinates of the copy of `point` that is nearest to the view's centre. */
@@ -114,4 +120,10 @@ export function computeNmPerPixel({ y, resolution }: Viewport): number {
 export function roundDownToScaleStep(maxValue: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(maxValue));
   return magnitude * ([5, 2].find(factor => factor * magnitude <= maxValue) ?? 1);
+}
+
+/** Rounds `position` to about a pixel of the largest scale, below which a marker does not move. */
+export function snapPosition({ lat, lon }: Position): Position {
+  const stepDeg = 360 * MIN_RESOLUTION;
+  return { lat: Math.round(lat / stepDeg) * stepDeg, lon: Math.round(lon / stepDeg) * stepDeg };
 }

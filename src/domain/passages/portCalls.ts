@@ -22,6 +22,7 @@ export function findPortWithin(ports: readonly Port[], position: Position, radiu
   // Comparing latitudes first avoids most of the trigonometry on a long route.
   const radiusDeg = radiusNm / NM_PER_LATITUDE_DEG;
   const candidates = ports.filter(port => Math.abs(port.lat - position.lat) <= radiusDeg);
+  if (candidates.length === 0) return undefined;
   return findNearestPorts(candidates, position, 1).find(({ distanceNm }) => distanceNm <= radiusNm);
 }
 

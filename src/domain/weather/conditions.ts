@@ -42,10 +42,13 @@ export function getConditions({ hourly }: Forecast, timeMs: number): Conditions 
   return { ...values, windKn, timeMs: hourly.startMs + hourIndex * HOUR_MS };
 }
 
+function countHours({ startMs, endMs }: TimeRange): number {
+  return Math.ceil(endMs / HOUR_MS) - Math.floor(startMs / HOUR_MS);
+}
+
 /** Returns one item for each hour that overlaps `range`: null if its wind is unknown. */
 export function listHourlyConditions(forecast: Forecast, range: TimeRange): (Conditions | null)[] {
-  const hourCount = Math.ceil(range.endMs / HOUR_MS) - Math.floor(range.startMs / HOUR_MS);
-  return createRange(hourCount).map(hour =>
+  return createRange(countHours(range)).map(hour =>
     getConditions(forecast, range.startMs + hour * HOUR_MS),
   );
 }
@@ -58,24 +61,31 @@ export function getPressureTendencyHpa(forecast: Forecast, timeMs: number): numb
 }
 
 /** An extreme is null unless every hour is known, because a missing hour could be the worst. */
-export function summarizeForecast(forecast: Forecast, range: TimeRange): ForecastSummary | null {
-  const hours = listHourlyConditions(forecast, range);
-  if (hours.length === 0 || !hours.every(hour => hour !== null)) return null;
-  const findExtreme = (field: WeatherField, selectValue: typeof Math.max) => {
-    const values = hours.map(hour => hour[field]);
-    return values.every(value => value !== null) ? selectValue(...values) : null;
-  };
-  const windsKn = hours.map(hour => hour.windKn);
+export function summarizeForecast({ hourly }: Forecast, range: TimeRange): ForecastSummary | null {
+  const startIndex = Math.floor((range.startMs - hourly.startMs) / HOUR_MS);
+  const hourCount = countHours(range);
+  const getValue = (field: WeatherField, hour: number) => hourly[field][startIndex + hour] ?? null;
+  function listKnownValues(field: WeatherField): number[] | null {
+    const values = hourly[field].slice(startIndex, startIndex + hourCount);
+    return values.length === hourCount && values.every(value => value !== null) ? values : null;
+  }
+  function findExtreme(field: WeatherField, selectValue: typeof Math.max): number | null {
+    const values = listKnownValues(field);
+    return values && selectValue(...values);
+  }
+
+  const windsKn = startIndex >= 0 && hourCount > 0 && listKnownValues('windKn');
+  if (!windsKn) return null;
   const maxWindKn = Math.max(...windsKn);
   return {
     minWindKn: Math.min(...windsKn),
     maxWindKn,
-    windFromDeg: hours[windsKn.indexOf(maxWindKn)]?.windFromDeg ?? null,
+    windFromDeg: getValue('windFromDeg', windsKn.indexOf(maxWindKn)),
     maxGustKn: findExtreme('gustKn', Math.max),
     maxWaveM: findExtreme('waveM', Math.max),
     minVisibilityM: findExtreme('visibilityM', Math.min),
-    startPressureHpa: hours.at(0)?.pressureHpa ?? null,
-    endPressureHpa: hours.at(-1)?.pressureHpa ?? null,
+    startPressureHpa: getValue('pressureHpa', 0),
+    endPressureHpa: getValue('pressureHpa', hourCount - 1),
   };
 }
 

@@ -43,7 +43,8 @@ export function useWeather(
   const requestJson = JSON.stringify(latestRequest);
   const request = useMemo((): WeatherRequest => JSON.parse(requestJson), [requestJson]);
   const [refetchCount, setRefetchCount] = useState(0);
-  const [isFetching, setIsFetching] = useState(false);
+  // Only a retry is shown as busy, so a refresh that changes nothing causes no render.
+  const [isRetrying, setIsRetrying] = useState(false);
   const [errorCode, setErrorCode] = useState<FeedErrorCode>();
 
   useEffect(() => {
@@ -53,10 +54,9 @@ export function useWeather(
     let timer: ReturnType<typeof setTimeout>;
 
     async function refreshCache() {
-      setIsFetching(true);
       const nextErrorCode = await dispatch(refreshWeather(request));
       if (!isCurrent) return;
-      setIsFetching(false);
+      setIsRetrying(false);
       setErrorCode(nextErrorCode);
       const shouldRetry = nextErrorCode && nextErrorCode !== 'not_available';
       timer = setTimeout(refreshCache, shouldRetry ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS);
@@ -79,13 +79,16 @@ export function useWeather(
     const weather = readWeather(shards, request, presentHourMs);
     return weather && { ...weather, isCached };
   }, [isCached, presentHourMs, request, shards]);
-  const refetch = useCallback(() => setRefetchCount(count => count + 1), []);
+  const refetch = useCallback(() => {
+    setIsRetrying(true);
+    setRefetchCount(count => count + 1);
+  }, []);
 
   return {
     data,
     error: data ? undefined : errorCode,
     refreshError: errorCode,
-    isFetching: isFetching && !isCacheOnly,
+    isFetching: isRetrying && !isCacheOnly,
     refetch,
   };
 }

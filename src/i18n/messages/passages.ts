@@ -102,7 +102,7 @@ export const passagesMessages = defineMessages({
     crossesLand: 'Crosses land',
     'land.title_one': '{{count}} leg crosses land',
     'land.title_other': '{{count}} legs cross land',
-    'land.message': 'The route meets land at {{position}}, {{distance}} after {{name}}.',
+    'land.message': 'The route meets land {{distance}} after {{name}}, at {{position}}.',
     'land.position': 'Meets land at {{position}}',
     'land.show': 'Show on the chart',
     'land.checking': 'Checking the route for land…',

@@ -1,14 +1,22 @@
 import { useMemo } from 'react';
 import { useTextScale } from '../../components/common/useTextScale';
+import type { Rect } from '../../domain/map/viewport';
 import { FONT_FAMILIES, MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
+import { useObservable, type Observable } from '../observable';
 import { loadSkia } from '../skia';
 import { createLabelScene, drawLabelScene, selectLabels, type LabelSpace } from './labelScene';
 import { createSpriteFactory } from './labelSprite';
 import type { MapLabel } from './mapLabel';
 
-export function LabelLayer({ labels, space }: { labels: readonly MapLabel[]; space: LabelSpace }) {
+interface LabelLayerProps extends Omit<LabelSpace, 'obstacleRects'> {
+  labels: readonly MapLabel[];
+  obstacles: Observable<readonly Rect[]>;
+}
+
+export function LabelLayer({ labels, insets, markerPoints, lines, obstacles }: LabelLayerProps) {
+  const obstacleRects = useObservable(obstacles);
   const { useFonts } = loadSkia();
   const { skia, palette, coarseViewport } = useMapContext();
   const fonts = useFonts({
@@ -26,9 +34,22 @@ export function LabelLayer({ labels, space }: { labels: readonly MapLabel[]; spa
       createLabelScene(skia, selectLabels(labels, coarseViewport), {
         createSprite,
         palette,
-        ...space,
+        insets,
+        obstacleRects,
+        markerPoints,
+        lines,
       }),
-    [coarseViewport, createSprite, labels, palette, skia, space],
+    [
+      coarseViewport,
+      createSprite,
+      insets,
+      labels,
+      lines,
+      markerPoints,
+      obstacleRects,
+      palette,
+      skia,
+    ],
   );
   return scene && <MapLayer scene={scene} drawScene={drawLabelScene} />;
 }

@@ -14,11 +14,18 @@ import type { SkiaApi } from '../skia';
 import type { SpriteFactory } from './labelSprite';
 import type { MapLabel } from './mapLabel';
 
+interface Line {
+  start: Point;
+  end: Point;
+}
+
 /** What labels keep clear of. */
 export interface LabelSpace {
   insets?: EdgeInsets;
   obstacleRects?: readonly Rect[];
   markerPoints?: readonly Point[];
+  /** A route. Only its own labels may cross it, and only where they have no other room. */
+  lines?: readonly Line[];
 }
 
 const DOT_RADIUS = 2.5;
@@ -33,6 +40,9 @@ const SIDES = [
   { x: 0, y: -1 },
 ];
 const MAX_LABEL_COUNT = 100;
+/** A route of more lines is so dense that its markers keep the labels off it. */
+const MAX_LINE_COUNT = 80;
+const LINE_CLEARANCE = 2;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Returns the corner of a box that lies `gap` beyond the line through the origin normal to `direction`. */
@@ -94,6 +104,7 @@ export function createLabelScene(
     insets = NO_INSETS,
     obstacleRects = [],
     markerPoints = [],
+    lines = [],
   }: LabelSceneOptions,
 ) {
   const items = labels.map(label => {
@@ -109,7 +120,14 @@ export function createLabelScene(
     createStrokePaint(skia, palette.halo, DOT_RADIUS),
     createFillPaint(skia, palette.label),
   ];
-  return { items, dotPaints, insets, obstacleRects, markerPoints };
+  return {
+    items,
+    dotPaints,
+    insets,
+    obstacleRects,
+    markerPoints,
+    lines: lines.length > MAX_LINE_COUNT ? [] : lines,
+  };
 }
 
 function hasOverlap(first: Rect, second: Rect): boolean {
@@ -119,6 +137,23 @@ function hasOverlap(first: Rect, second: Rect): boolean {
     second.x < first.x + first.width &&
     first.y < second.y + second.height &&
     second.y < first.y + first.height
+  );
+}
+
+function crossesRect({ start, end }: Line, rect: Rect): boolean {
+  'worklet';
+  // The separating axis test: along each side of the rectangle, and across the line.
+  const halfWidth = rect.width / 2 + LINE_CLEARANCE;
+  const halfHeight = rect.height / 2;
+  const spanX = (end.x - start.x) / 2;
+  const spanY = (end.y - start.y) / 2;
+  const offsetX = start.x + spanX - rect.x - rect.width / 2;
+  const offsetY = start.y + spanY - rect.y - halfHeight;
+  return (
+    Math.abs(offsetX) < halfWidth + Math.abs(spanX) &&
+    Math.abs(offsetY) < halfHeight + Math.abs(spanY) &&
+    Math.abs(spanX * offsetY - spanY * offsetX) <
+      halfWidth * Math.abs(spanY) + halfHeight * Math.abs(spanX)
   );
 }
 
@@ -138,11 +173,17 @@ export function drawLabelScene(
     .map(point => createSquare(toScreenPoint(viewport, point), MARKER_RADIUS))
     .concat(scene.obstacleRects);
   const isFree = (rect: Rect) =>
-    rect.x >= insets.left &&
+    rect.x >= insets.left + EDGE_MARGIN &&
     rect.y >= insets.top &&
-    rect.x + rect.width <= viewport.width - insets.right &&
+    rect.x + rect.width <= viewport.width - insets.right - EDGE_MARGIN &&
     rect.y + rect.height <= viewport.height - insets.bottom &&
     !occupiedRects.some(occupied => hasOverlap(rect, occupied));
+  const screenLines = scene.lines.map(line => {
+    const start = toScreenPoint(viewport, line.start);
+    const x = start.x + (line.end.x - line.start.x) / viewport.resolution;
+    return { start, end: { x, y: toScreenPoint(viewport, line.end).y } };
+  });
+  const isOffRoute = (rect: Rect) => !screenLines.some(line => crossesRect(line, rect));
 
   for (const { kind, point, sprite, offsets } of scene.items) {
     const anchor = toScreenPoint(viewport, point);
@@ -151,9 +192,11 @@ export function drawLabelScene(
     const dotRect = kind === 'port' ? createSquare(anchor, DOT_RADIUS) : null;
     if (dotRect && !isFree(dotRect)) continue;
     const { width, height } = sprite;
-    const rect = offsets
+    const freeRects = offsets
       .map(({ x, y }) => ({ x: anchor.x + x, y: anchor.y + y, width, height }))
-      .find(isFree);
+      .filter(isFree);
+    const isRouteLabel = kind === 'marker' || kind === 'card';
+    const rect = freeRects.find(isOffRoute) ?? (isRouteLabel ? freeRects[0] : undefined);
     if (!rect) continue;
     occupiedRects.push(rect);
     if (dotRect) {

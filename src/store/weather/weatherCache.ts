@@ -163,10 +163,10 @@ export function pruneWeatherCache(): AppThunk {
     // A passage that has not loaded would count as deleted.
     if (selectHasLockedData(getState(), 'passages')) return;
     const { feedCache, passages, passageDrafts } = getState();
-    const usedShardIds = Object.keys({ ...passages, ...passageDrafts }).map(getPointShardId);
+    const hasPassage = (passageId: string) => passageId in passages || passageId in passageDrafts;
     const unusedShardIds = Object.keys(feedCache).filter(shardId =>
       shardId.startsWith(PASSAGE_SHARD_PREFIX)
-        ? !usedShardIds.includes(shardId)
+        ? !hasPassage(shardId.slice(PASSAGE_SHARD_PREFIX.length))
         : OBSOLETE_SHARD_PATTERN.test(shardId),
     );
     if (unusedShardIds.length > 0) dispatch(removeCacheShards(unusedShardIds));

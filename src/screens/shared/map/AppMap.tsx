@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { basemap } from '../../../catalog/basemap';
 import { useUnits } from '../../../hooks/useUnits';
 import { MapView, type MapViewProps } from '../../../map/MapView';
@@ -10,6 +11,9 @@ export type AppMapProps = Omit<MapViewProps, 'basemap' | 'labels' | 'distanceUni
 export function AppMap(mapProps: AppMapProps) {
   const { convertToBase, formatLimitText } = useUnits('distance');
   const labels = usePlaceLabels();
-  const distanceUnit = { lengthNm: convertToBase(1), formatDistance: formatLimitText };
+  const distanceUnit = useMemo(
+    () => ({ lengthNm: convertToBase(1), formatDistance: formatLimitText }),
+    [convertToBase, formatLimitText],
+  );
   return <MapView basemap={basemap} labels={labels} distanceUnit={distanceUnit} {...mapProps} />;
 }

@@ -1,143 +1,134 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { EdgeInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../../components/common/RoundButton';
 import {
   InstrumentScreen,
   type InstrumentScreenProps,
 } from '../../../components/frame/InstrumentScreen';
 import type { Position } from '../../../domain/geodesy/position';
-import { projectPosition } from '../../../domain/map/mercator';
+import { useOwnPosition, useOwnPositionSelector } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MapControls } from '../../../map/MapControls';
 import { MapObstacle } from '../../../map/MapObstacle';
-import { MarkerLayer } from '../../../map/MarkerLayer';
+import type { MapCamera } from '../../../map/useMapCamera';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { LocationNotice } from '../position/LocationNotice';
 import { PositionSourcePill } from '../position/PositionSourcePill';
-import { AppMap, type AppMapProps } from './AppMap';
-import type { LocatedCamera } from './useLocatedCamera';
-import { useRoundedPosition } from './useRoundedPosition';
+import type { AppMapProps } from './AppMap';
+import { useChartedPosition } from './useChartedPosition';
 
 const CREDIT_PANEL_BOTTOM = 68;
 
-interface LocatedMapProps
-  extends
-    LocatedCamera,
-    Pick<InstrumentScreenProps, 'title' | 'picturePalette'>,
-    Pick<
-      AppMapProps,
-      'description' | 'palettes' | 'labels' | 'markerPoints' | 'underlay' | 'overlay' | 'children'
-    > {
-  /** The tapped position. Null means the ship's own. */
-  selection: Position | null;
-  onSelect(selection: Position | null): void;
-  /** Further `RoundButton`s. */
-  buttons: ReactNode;
-  panel: ReactNode;
-  /** One row of controls under the header. */
-  toolbar?: ReactNode;
-  legend?: ReactNode;
-  /** A view in the map's own coordinates. */
-  renderCallout?(insets: EdgeInsets): ReactNode;
+export type FramedMapProps = Pick<AppMapProps, 'camera' | 'insets' | 'onPressPosition'>;
+
+function SourcePill({ camera }: { camera: MapCamera }) {
+  const own = useOwnPosition();
+  return (
+    own.position && (
+      <MapObstacle camera={camera} style={styles.source}>
+        <PositionSourcePill {...own} />
+      </MapObstacle>
+    )
+  );
 }
 
-/** A map screen with the ship's position, a selection, controls, and `panel` in its sheet. */
+function OwnPositionButton({
+  onPress,
+}: {
+  onPress(position: Position | null, hasFix: boolean): void;
+}) {
+  const { t } = useTranslation('map');
+  const position = useChartedPosition();
+  const hasFix = useOwnPositionSelector(({ fix }) => fix !== null);
+  return (
+    <RoundButton
+      icon={hasFix ? 'crosshairs-gps' : 'crosshairs-question'}
+      label={t('myPosition')}
+      onPress={() => onPress(position, hasFix)}
+    />
+  );
+}
+
+function MissingFixNotice({ camera }: { camera: MapCamera }) {
+  const status = useOwnPositionSelector(({ location }) => location.status);
+  return (
+    <MapObstacle camera={camera} style={styles.notice}>
+      <LocationNotice status={status} />
+    </MapObstacle>
+  );
+}
+
+interface LocatedMapProps extends Pick<InstrumentScreenProps, 'title' | 'picturePalette'> {
+  camera: MapCamera;
+  /** Called with a tapped position, or with null for the ship's own. */
+  onSelect(selection: Position | null): void;
+  /** Returns a `PositionMap`. */
+  renderMap(mapProps: FramedMapProps): ReactNode;
+  /** Further `RoundButton`s. */
+  buttons: ReactNode;
+  /** One row of controls under the header, `MIN_TOUCH_SIZE` high. */
+  toolbar?: ReactNode;
+  legend?: ReactNode;
+  /** The content of the sheet. */
+  children: ReactNode;
+}
+
+/** The frame of a map around the ship's position, with its controls. */
 export function LocatedMap({
-  title,
-  picturePalette,
-  own,
   camera,
-  selection,
   onSelect,
+  renderMap,
   buttons,
-  panel,
   toolbar,
   legend,
-  renderCallout,
-  markerPoints,
   children,
-  ...mapProps
+  ...screenProps
 }: LocatedMapProps) {
-  const { t } = useTranslation('map');
   const [isNoticeRequested, setIsNoticeRequested] = useState(false);
   const toolbarHeight = toolbar ? MIN_TOUCH_SIZE : 0;
-  const ownPosition = useRoundedPosition(own.position);
-  const allMarkerPoints = useMemo(() => {
-    const positions = [ownPosition, selection].filter(position => position !== null);
-    return [...(markerPoints ?? []), ...positions.map(projectPosition)];
-  }, [markerPoints, ownPosition, selection]);
 
-  function showOwnPosition() {
-    setIsNoticeRequested(!own.fix && !isNoticeRequested);
-    if (!own.position) return;
+  function showOwnPosition(position: Position | null, hasFix: boolean) {
+    setIsNoticeRequested(!hasFix && !isNoticeRequested);
+    if (!position) return;
     onSelect(null);
-    camera.centerOn(own.position);
+    camera.centerOn(position);
   }
 
-  function selectPosition(position: Position) {
-    setIsNoticeRequested(false);
-    onSelect(position);
-  }
+  const selectPosition = useCallback(
+    (position: Position) => {
+      setIsNoticeRequested(false);
+      onSelect(position);
+    },
+    [onSelect],
+  );
 
   return (
     <InstrumentScreen
-      title={title}
-      picturePalette={picturePalette}
+      {...screenProps}
       sheetPalette="dark"
       hasHeaderScrim
       isSheetFitted
-      renderPicture={area => {
-        const insets = { ...area.insets, top: area.insets.top + toolbarHeight };
-        return (
-          <>
-            <AppMap
-              markerPoints={allMarkerPoints}
-              insets={insets}
-              camera={camera}
-              onPressPosition={selectPosition}
-              {...mapProps}
-            >
-              {children}
-              {own.position && <MarkerLayer kind="ownPosition" position={own.position} />}
-              {selection && <MarkerLayer kind="selection" position={selection} />}
-            </AppMap>
-            {renderCallout?.(insets)}
-          </>
-        );
-      }}
+      renderPicture={({ insets }) => renderMap({ camera, insets, onPressPosition: selectPosition })}
       overlay={
         <>
           {toolbar}
           <View style={[StyleSheet.absoluteFill, styles.controls, { top: toolbarHeight }]}>
-            {own.position && (
-              <MapObstacle camera={camera} style={styles.source}>
-                <PositionSourcePill {...own} />
-              </MapObstacle>
-            )}
+            <SourcePill camera={camera} />
             {legend && (
               <MapObstacle camera={camera} style={styles.legend}>
                 {legend}
               </MapObstacle>
             )}
             <MapControls camera={camera}>
-              <RoundButton
-                icon={own.fix ? 'crosshairs-gps' : 'crosshairs-question'}
-                label={t('myPosition')}
-                onPress={showOwnPosition}
-              />
+              <OwnPositionButton onPress={showOwnPosition} />
               {buttons}
             </MapControls>
-            {isNoticeRequested && (
-              <View style={styles.notice}>
-                <LocationNotice status={own.location.status} />
-              </View>
-            )}
+            {isNoticeRequested && <MissingFixNotice camera={camera} />}
           </View>
         </>
       }
     >
-      <View style={styles.panel}>{panel}</View>
+      <View style={styles.panel}>{children}</View>
     </InstrumentScreen>
   );
 }

@@ -1,21 +1,25 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useHeaderInset } from '../../../components/frame/pane';
 import type { Position } from '../../../domain/geodesy/position';
-import { useOwnPosition } from '../../../hooks/usePosition';
-import { useMapCamera } from '../../../map/useMapCamera';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
+import { useCameraFit, useMapCamera } from '../../../map/useMapCamera';
 
-export type LocatedCamera = ReturnType<typeof useLocatedCamera>;
-
-/** Returns the ship's position, and a camera that opens on `radiusDeg` around its first value. */
+/** Returns a camera that opens on `radiusDeg` around the ship's first position, and that position. */
 export function useLocatedCamera(radiusDeg: number) {
-  const own = useOwnPosition();
-  const [initialArea, setInitialArea] = useState<Position[]>([]);
-  if (own.position && initialArea.length === 0) {
-    const { lat, lon } = own.position;
-    setInitialArea([
-      { lat, lon: lon - radiusDeg },
-      { lat, lon: lon + radiusDeg },
-    ]);
-  }
-  return { own, camera: useMapCamera(initialArea, useHeaderInset()) };
+  const [initialPosition, setInitialPosition] = useState<Position | null>(null);
+  const position = useOwnPositionSelector(own => initialPosition ?? own.position);
+  if (position && !initialPosition) setInitialPosition(position);
+  const area = useMemo(
+    () =>
+      position
+        ? [-radiusDeg, radiusDeg].map(offsetDeg => ({
+            lat: position.lat,
+            lon: position.lon + offsetDeg,
+          }))
+        : [],
+    [position, radiusDeg],
+  );
+  const camera = useMapCamera();
+  useCameraFit(camera, area, useHeaderInset());
+  return { camera, initialPosition: position };
 }

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Pill } from '../../../components/common/Pill';
 import { RoundButton } from '../../../components/common/RoundButton';
@@ -9,10 +8,12 @@ import type { Position } from '../../../domain/geodesy/position';
 import { projectJammingCells } from '../../../domain/jamming/jammingCells';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { JammingLayer } from '../../../map/jamming/JammingLayer';
 import type { ReceivedJammingMap } from '../../../store/feeds/fetchFeeds';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { LocatedMap } from '../../shared/map/LocatedMap';
+import { PositionMap } from '../../shared/map/PositionMap';
 import { SourceRow } from '../../shared/map/SourceRow';
 import { useLocatedCamera } from '../../shared/map/useLocatedCamera';
 import { JammingExplanation } from './JammingExplanation';
@@ -25,7 +26,7 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
   const { t } = useTranslation('jamming');
   const { language } = useLanguage();
   const hasSidePanel = useHasSidePanel();
-  const { own, camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
+  const { camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
   const [selection, setSelection] = useState<Position | null>(null);
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
   const cells = useMemo(() => projectJammingCells(data.cells), [data.cells]);
@@ -37,10 +38,12 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
       <LocatedMap
         title={t('title')}
         picturePalette="inherit"
-        own={own}
         camera={camera}
-        description={t('description')}
-        selection={selection}
+        renderMap={mapProps => (
+          <PositionMap {...mapProps} description={t('description')} selection={selection}>
+            <JammingLayer cells={cells} />
+          </PositionMap>
+        )}
         onSelect={setSelection}
         buttons={
           !hasSidePanel && (
@@ -51,25 +54,20 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
             />
           )
         }
-        panel={
-          <>
-            <JammingReadout cells={cells} position={selection ?? own.position} />
-            {cells.length === 0 && <Pill tone="warning" icon="airplane-off" label={t('empty')} />}
-            <JammingLegend />
-            <AppText variant="caption" isCompact>
-              {t('caution')}
-            </AppText>
-            <AppText variant="caption" color="muted" isCompact>
-              {`${t('subtitle')} · ${t('window', { start, end })}`}
-            </AppText>
-            <SourceRow attribution={data.attribution}>
-              <DataAgeLabel data={data} />
-            </SourceRow>
-            {hasSidePanel && <JammingExplanation />}
-          </>
-        }
       >
-        <JammingLayer cells={cells} />
+        <JammingReadout cells={cells} selection={selection} />
+        {cells.length === 0 && <Pill tone="warning" icon="airplane-off" label={t('empty')} />}
+        <JammingLegend />
+        <AppText variant="caption" isCompact>
+          {t('caution')}
+        </AppText>
+        <AppText variant="caption" color="muted" isCompact>
+          {`${t('subtitle')} · ${t('window', { start, end })}`}
+        </AppText>
+        <SourceRow attribution={data.attribution}>
+          <DataAgeLabel data={data} />
+        </SourceRow>
+        {hasSidePanel && <JammingExplanation />}
       </LocatedMap>
       <BottomSheet
         title={t('explanation')}

@@ -1,19 +1,23 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Position } from '../../../domain/geodesy/position';
 import { findJammingCell, type ProjectedCell } from '../../../domain/jamming/jammingCells';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
 import { ReadoutRow } from '../../shared/map/ReadoutRow';
+import { useChartedPosition } from '../../shared/map/useChartedPosition';
 
 interface JammingReadoutProps {
   cells: readonly ProjectedCell[];
-  position: Position | null;
+  /** Null means the ship's position. */
+  selection: Position | null;
 }
 
-export function JammingReadout({ cells, position }: JammingReadoutProps) {
+export function JammingReadout({ cells, selection }: JammingReadoutProps) {
   const { t } = useTranslation('jamming');
+  const ownPosition = useChartedPosition();
+  const position = selection ?? ownPosition;
   if (!position) {
     return (
       <ReadoutRow

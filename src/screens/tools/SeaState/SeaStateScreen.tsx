@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { roundToWeatherPoint } from '../../../../protocol/feeds/coarsePositions';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
-import { useChosenPosition } from '../../../hooks/usePosition';
+import { useChosenPosition, useChosenPositionSelector } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { PositionChooser } from '../../shared/position/PositionChooser';
 import { BeaufortScale } from './BeaufortScale';
 import { DouglasScale } from './DouglasScale';
@@ -10,12 +11,18 @@ import { ForecastPanel } from './ForecastPanel';
 
 const VIEWS = ['forecast', 'beaufort', 'douglas'] as const;
 
+function ChosenPositionChooser() {
+  return <PositionChooser {...useChosenPosition()} />;
+}
+
 function ChosenPositionForecast() {
-  const chosenPosition = useChosenPosition();
+  const point = useChosenPositionSelector(
+    ({ position }) => position && roundToWeatherPoint(position),
+  );
   return (
     <>
-      <PositionChooser {...chosenPosition} />
-      {chosenPosition.position && <ForecastPanel position={chosenPosition.position} />}
+      <ChosenPositionChooser />
+      {point && <ForecastPanel position={point} />}
     </>
   );
 }

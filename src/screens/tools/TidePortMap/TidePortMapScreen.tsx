@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { portCatalog } from '../../../catalog/ports';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../components/frame/pane';
@@ -8,9 +7,10 @@ import type { Position } from '../../../domain/geodesy/position';
 import { findNearestPorts } from '../../../domain/tides/findNearestPorts';
 import type { Port } from '../../../domain/tides/port';
 import { useChosenPosition } from '../../../hooks/usePosition';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MapControls } from '../../../map/MapControls';
 import { MarkerLayer } from '../../../map/MarkerLayer';
-import { useMapCamera } from '../../../map/useMapCamera';
+import { useCameraFit, useMapCamera } from '../../../map/useMapCamera';
 import { AppMap } from '../../shared/map/AppMap';
 import { TidePortRow } from '../shared/tides/TidePortRow';
 import { useMinuteMs } from '../shared/useMinuteMs';
@@ -32,7 +32,8 @@ export function TidePortMapScreen() {
   const nowMs = useMinuteMs();
   const [initialPorts] = useState(() => listInitialPorts(position));
   const [port, setPort] = useState(getItemAt(initialPorts, 0));
-  const camera = useMapCamera(initialPorts, useHeaderInset());
+  const camera = useMapCamera();
+  useCameraFit(camera, initialPorts, useHeaderInset());
 
   function selectNearestPort(tappedPosition: Position) {
     setPort(getItemAt(findNearestPorts(portCatalog.listAll(), tappedPosition, 1), 0).port);

@@ -5,6 +5,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
+import { useMountedRange } from '../../../components/common/useMountedRange';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -16,11 +17,52 @@ import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
 
 const BYTES_PER_KILOBYTE = 1000;
+const ROW_HEIGHT = 64;
 
 export interface MapOptions {
   hasTrails: boolean;
   /** The saved passage that is drawn on the map. */
   passageId: string | null;
+}
+
+interface PassageSectionProps {
+  selectedId: string | null;
+  onSelect(passageId: string | null): void;
+}
+
+function PassageSection({ selectedId, onSelect }: PassageSectionProps) {
+  const { t } = useTranslation('wind');
+  const { language } = useLanguage();
+  const passages = Object.values(useAppSelector(state => state.passages)).sort(
+    (left, right) => right.departAtMs - left.departAtMs,
+  );
+  const { endIndex } = useMountedRange({
+    blockCount: passages.length,
+    initialIndex: 0,
+    blockHeight: ROW_HEIGHT,
+  });
+  return (
+    <Section title={t('passages')}>
+      <AppText variant="caption" color="muted">
+        {t(passages.length > 0 ? 'passageHint' : 'noPassages')}
+      </AppText>
+      {passages.length > 0 && (
+        <ListGroup>
+          {passages.slice(0, endIndex).map(passage => (
+            <SwitchRow
+              key={passage.id}
+              title={formatPassageTitle(passage, language)}
+              subtitle={t('departs', {
+                time: formatDate(passage.departAtMs, 'dateTime', language),
+              })}
+              isOn={passage.id === selectedId}
+              onChange={isOn => onSelect(isOn ? passage.id : null)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Section>
+  );
 }
 
 interface MapOptionsSheetProps {
@@ -38,11 +80,7 @@ export function MapOptionsSheet({
   ...sheetProps
 }: MapOptionsSheetProps) {
   const { t } = useTranslation('wind');
-  const { language } = useLanguage();
   const isMotionReduced = useIsMotionReduced();
-  const passages = Object.values(useAppSelector(state => state.passages)).sort(
-    (left, right) => right.departAtMs - left.departAtMs,
-  );
 
   function selectPassage(passageId: string | null) {
     onChange({ ...options, passageId });
@@ -64,26 +102,7 @@ export function MapOptionsSheet({
       <AppText variant="caption" color="muted">
         {t('barbKey')}
       </AppText>
-      <Section title={t('passages')}>
-        <AppText variant="caption" color="muted">
-          {t(passages.length > 0 ? 'passageHint' : 'noPassages')}
-        </AppText>
-        {passages.length > 0 && (
-          <ListGroup>
-            {passages.map(passage => (
-              <SwitchRow
-                key={passage.id}
-                title={formatPassageTitle(passage, language)}
-                subtitle={t('departs', {
-                  time: formatDate(passage.departAtMs, 'dateTime', language),
-                })}
-                isOn={passage.id === options.passageId}
-                onChange={isOn => selectPassage(isOn ? passage.id : null)}
-              />
-            ))}
-          </ListGroup>
-        )}
-      </Section>
+      <PassageSection selectedId={options.passageId} onSelect={selectPassage} />
       <Section title={t('downloads')}>
         <Card>
           {weather.grids.map(({ region, byteCount, fetchedAtMs, dLat }) => (

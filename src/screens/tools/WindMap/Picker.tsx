@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useId, useRef, useState } from 'react';
+import { useCallback, useEffect, useId, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -26,8 +26,8 @@ const CREDIT_ROW_HEIGHT = 56;
 const CONTROLS_WIDTH = MIN_TOUCH_SIZE + SPACING.md;
 const SETTLING_MS = 150;
 
-/** Returns a function that reports the flag's rectangle. Labels avoid it once it has stopped moving. */
-function useFlagObstacle({ obstacles: { setRect } }: MapCamera) {
+/** Returns a function that reports a rectangle. Labels avoid it once it has stopped moving. */
+function useMovingObstacle({ obstacles: { setRect } }: MapCamera) {
   const id = useId();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(
@@ -58,7 +58,7 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
   const { direction, isRtl } = useLanguage();
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const point = projectPosition(position);
+  const point = useMemo(() => projectPosition(position), [position]);
   const leftMargin = insets.left + SPACING.sm + (isRtl ? CONTROLS_WIDTH : 0);
   const rightMargin = insets.right + SPACING.sm + (isRtl ? 0 : CONTROLS_WIDTH);
 
@@ -76,11 +76,14 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
       flagY: isAbove ? poleY - height : poleY + POLE_LENGTH,
     };
   });
-  const reportFlagRect = useFlagObstacle(camera);
+  const reportFlagRect = useMovingObstacle(camera);
+  const reportPoleRect = useMovingObstacle(camera);
   useAnimatedReaction(
     () => placement.get(),
-    ({ flagX: x, flagY: y }) => {
-      if (width > 0) scheduleOnRN(reportFlagRect, { x, y, width, height });
+    ({ flagX, flagY, poleX, poleY }) => {
+      if (width === 0) return;
+      scheduleOnRN(reportFlagRect, { x: flagX, y: flagY, width, height });
+      scheduleOnRN(reportPoleRect, { x: poleX, y: poleY, width: POLE_WIDTH, height: POLE_LENGTH });
     },
   );
   const poleStyle = useAnimatedStyle(() => ({

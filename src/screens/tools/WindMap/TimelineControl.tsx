@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -19,6 +19,7 @@ import { containsTime, formatUtcOffset } from '../../../domain/timeZones';
 import type { AxisDay } from '../../../domain/weather/timeline';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -27,6 +28,54 @@ import type { TimelineState } from './useTimeline';
 const DRAG_THRESHOLD = 4;
 /** As a fraction of `labelWidth`. A narrower day shows its date instead of its name. */
 const MIN_WEEKDAY_WIDTHS = { en: 0.58, ar: 0.8 };
+
+interface DayScaleProps {
+  days: AxisDay[];
+  selectedDay: AxisDay | undefined;
+  widthPerMs: number;
+  labelWidth: number;
+  isExpired: boolean;
+}
+
+const DayScale = memo(function DayScale({
+  days,
+  selectedDay,
+  widthPerMs,
+  labelWidth,
+  isExpired,
+}: DayScaleProps) {
+  const { language } = useLanguage();
+  const styles = useStyles();
+
+  function formatDay(day: AxisDay): string {
+    // The name of a half day can reach into the margin of its whole neighbour.
+    const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
+    const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
+    return fitsWeekday && !isExpired
+      ? formatDate(day.startMs, 'weekday', language)
+      : String(dayjs(day.startMs).date());
+  }
+
+  return (
+    <View style={styles.row}>
+      {days.map(day => (
+        <View key={day.startMs} style={[styles.day, { flex: day.periods.length }]}>
+          <AppText
+            variant="micro"
+            weight="semibold"
+            color={day === selectedDay ? 'text' : 'muted'}
+            isCompact
+            isCentered
+            style={styles.dayName}
+          >
+            {formatDay(day)}
+          </AppText>
+          <View style={styles.bar} />
+        </View>
+      ))}
+    </View>
+  );
+});
 
 interface TimelineControlProps {
   timeline: TimelineState;
@@ -61,15 +110,6 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
     useTapGesture({ runOnJS: true, onActivate: event => acceptTouch() && selectPoint(event) }),
   );
 
-  function formatDay(day: AxisDay): string {
-    // The name of a half day can reach into the margin of its whole neighbour.
-    const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
-    const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
-    return fitsWeekday && !timeline.isExpired
-      ? formatDate(day.startMs, 'weekday', language)
-      : String(dayjs(day.startMs).date());
-  }
-
   return (
     <LeftToRight style={styles.row}>
       <View style={[styles.playButton, { width: labelWidth }]}>
@@ -93,23 +133,13 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
         >
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.track}>
-              <View style={styles.row}>
-                {days.map(day => (
-                  <View key={day.startMs} style={[styles.day, { flex: day.periods.length }]}>
-                    <AppText
-                      variant="micro"
-                      weight="semibold"
-                      color={containsTime(day, timeMs) ? 'text' : 'muted'}
-                      isCompact
-                      isCentered
-                      style={styles.dayName}
-                    >
-                      {formatDay(day)}
-                    </AppText>
-                    <View style={styles.bar} />
-                  </View>
-                ))}
-              </View>
+              <DayScale
+                days={days}
+                selectedDay={days.find(day => containsTime(day, timeMs))}
+                widthPerMs={widthPerMs}
+                labelWidth={labelWidth}
+                isExpired={timeline.isExpired}
+              />
               <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
               <View
                 onLayout={thumb.onLayout}

@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -7,45 +6,60 @@ import { Pill } from '../../../components/common/Pill';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { usePane } from '../../../components/frame/pane';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
-import type { Position } from '../../../domain/geodesy/position';
 import type { Forecast } from '../../../domain/weather/conditions';
 import { listAxisDays } from '../../../domain/weather/timeline';
 import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useUnits } from '../../../hooks/useUnits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
 import { GridSpacingLabel } from '../../shared/feeds/GridSpacingLabel';
 import { SourceRow } from '../../shared/map/SourceRow';
+import { OutlookSection } from '../shared/outlook/OutlookSection';
 import { Meteogram } from './Meteogram';
 import { TimelineControl } from './TimelineControl';
-import type { TimelineState } from './useTimeline';
+import { usePicker, type PickerSources } from './usePicker';
+import { usePlayback } from './useTimeline';
 
 /** The column of the play button and the meteogram's row names, at 100% text. */
 const LABEL_WIDTH = 48;
 /** A narrower panel has a column for each day, and not for each half day. */
 const MIN_HALF_DAY_PANE_WIDTH = 375;
 
-interface TimelinePanelProps {
+/** Memoized, because playback renders its parent. */
+const ForecastSource = memo(function ForecastSource({
+  weather,
+  forecast,
+}: {
   weather: Weather;
-  timeline: TimelineState;
-  /** The forecast at the picker. */
   forecast: Forecast | undefined;
-  /** Null closes the meteogram. */
-  position: Position | null;
+}) {
+  const fetchedAtMs =
+    forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(grid => grid.fetchedAtMs));
+  return (
+    <SourceRow attribution={weather.attribution}>
+      <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
+    </SourceRow>
+  );
+});
+
+interface TimelinePanelProps extends PickerSources {
+  hasSidePanel: boolean;
   /** Absent in a wide window, which always has room for the meteogram. */
   onCloseMeteogram?(): void;
 }
 
 /** The timeline, and below it on the same axis the meteogram of the selected position. */
-export function TimelinePanel({
-  weather,
-  timeline,
-  forecast,
-  position,
-  onCloseMeteogram,
-}: TimelinePanelProps) {
+export function TimelinePanel({ hasSidePanel, onCloseMeteogram, ...sources }: TimelinePanelProps) {
+  const { weather, playhead, selection } = sources;
+  const { timeline, plannedShip, position: pickerPosition, forecast } = usePicker(sources);
+  usePlayback(timeline, playhead);
+  const position = onCloseMeteogram ? selection : pickerPosition;
+  // A planned ship moves at each step of playback, which is too often to redraw the outlook.
+  const hasOutlook =
+    hasSidePanel && !timeline.isExpired && pickerPosition !== plannedShip?.position;
   const { t } = useTranslation('wind');
   const textScale = Math.min(Math.max(1, useTextScale()), MAX_COMPACT_TEXT_SCALE);
   const hasHalfDays = usePane().width >= MIN_HALF_DAY_PANE_WIDTH * textScale;
@@ -56,50 +70,52 @@ export function TimelinePanel({
     [endMs, hasHalfDays, startMs],
   );
   const axis = { days, labelWidth: LABEL_WIDTH * textScale };
-  const fetchedAtMs =
-    forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(grid => grid.fetchedAtMs));
 
   return (
-    <View>
-      {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
-      <TimelineControl timeline={timeline} {...axis} />
-      {!position && !forecast && (
-        <AppText variant="caption" isCompact>
-          {t('tapHint')}
-        </AppText>
-      )}
-      {position && (
-        <>
-          <View style={styles.heading}>
-            <View style={[layout.fill, styles.titles]}>
-              <AppText variant="label" isCompact>
-                {formatPosition(position, 0)}
-              </AppText>
-              <AppText variant="micro" color="muted" isCompact>
-                {forecast ? t(hasHalfDays ? 'halfDayPeaks' : 'dayPeaks', units) : t('noForecast')}
-              </AppText>
+    <>
+      <View>
+        {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
+        <TimelineControl timeline={timeline} {...axis} />
+        {!position && !forecast && (
+          <AppText variant="caption" isCompact style={styles.hint}>
+            {t('tapHint')}
+          </AppText>
+        )}
+        {position && (
+          <>
+            <View style={styles.heading}>
+              <View style={[layout.fill, styles.titles]}>
+                <AppText variant="label" isCompact>
+                  {formatPosition(position, 0)}
+                </AppText>
+                <AppText variant="micro" color="muted" isCompact>
+                  {forecast ? t(hasHalfDays ? 'halfDayPeaks' : 'dayPeaks', units) : t('noForecast')}
+                </AppText>
+              </View>
+              {onCloseMeteogram && (
+                <IconButton
+                  icon="close"
+                  color="muted"
+                  label={t('closeMeteogram')}
+                  onPress={onCloseMeteogram}
+                />
+              )}
             </View>
-            {onCloseMeteogram && (
-              <IconButton
-                icon="close"
-                color="muted"
-                label={t('closeMeteogram')}
-                onPress={onCloseMeteogram}
-              />
-            )}
-          </View>
-          {forecast && <Meteogram {...{ forecast, startMs, endMs }} {...axis} />}
-        </>
+            {forecast && <Meteogram {...{ forecast, startMs, endMs }} {...axis} />}
+          </>
+        )}
+        <ForecastSource weather={weather} forecast={forecast} />
+        {position && forecast && <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />}
+      </View>
+      {hasOutlook && forecast && (
+        <OutlookSection forecast={forecast} startMs={weather.presentHourMs} />
       )}
-      <SourceRow attribution={weather.attribution}>
-        <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
-      </SourceRow>
-      {position && forecast && <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { marginTop: SPACING.md },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

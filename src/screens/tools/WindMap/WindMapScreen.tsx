@@ -1,6 +1,6 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, useSyncExternalStore } from 'react';
 import { Screen } from '../../../components/common/Screen';
+import type { Position } from '../../../domain/geodesy/position';
 import { getViewportBounds } from '../../../domain/map/viewport';
 import {
   findRegion,
@@ -9,32 +9,38 @@ import {
   type WeatherRegion,
 } from '../../../domain/weather/weatherRegions';
 import { useWeather } from '../../../hooks/feeds/useWeather';
+import { useTranslation } from '../../../i18n/useTranslation';
+import type { MapCamera } from '../../../map/useMapCamera';
 import { buildRegionRequest } from '../../../store/weather/weatherRequest';
 import { FeedStatus } from '../../shared/feeds/FeedStatus';
-import { useLocatedCamera, type LocatedCamera } from '../../shared/map/useLocatedCamera';
+import { useLocatedCamera } from '../../shared/map/useLocatedCamera';
 import { WindMap } from './WindMap';
 
 const INITIAL_RADIUS_DEG = 3.5;
 
 /** Returns the regions that have been in view. Without a position, the map opens on the Gulf. */
-function useViewedRegions({ own, camera: { coarseViewport } }: LocatedCamera): WeatherRegion[] {
+function useViewedRegions(
+  { coarseViewport }: MapCamera,
+  position: Position | null,
+): WeatherRegion[] {
   const [regions, setRegions] = useState<WeatherRegion[]>(['world']);
-  const regionsInView = coarseViewport
-    ? listRegionsInView(getViewportBounds(coarseViewport))
-    : [own.position ? findRegion(own.position) : 'gulf'];
-  const union = WEATHER_REGIONS.filter(
-    region => regions.includes(region) || regionsInView.includes(region),
-  );
-  if (union.length > regions.length) setRegions(union);
-  return union;
+  const newRegion = useSyncExternalStore(coarseViewport.subscribe, () => {
+    const viewport = coarseViewport.get();
+    const regionsInView: WeatherRegion[] = viewport
+      ? listRegionsInView(getViewportBounds(viewport))
+      : [position ? findRegion(position) : 'gulf'];
+    return regionsInView.find(region => !regions.includes(region));
+  });
+  if (newRegion) setRegions([...regions, newRegion]);
+  return WEATHER_REGIONS.filter(region => regions.includes(region));
 }
 
 export function WindMapScreen() {
   const { t } = useTranslation('tools');
-  const locatedCamera = useLocatedCamera(INITIAL_RADIUS_DEG);
-  const feed = useWeather(buildRegionRequest(useViewedRegions(locatedCamera)));
+  const { camera, initialPosition } = useLocatedCamera(INITIAL_RADIUS_DEG);
+  const feed = useWeather(buildRegionRequest(useViewedRegions(camera, initialPosition)));
   const title = t('tool.WindMap');
-  if (feed.data) return <WindMap title={title} weather={feed.data} {...locatedCamera} />;
+  if (feed.data) return <WindMap title={title} weather={feed.data} camera={camera} />;
   return (
     <Screen title={title}>
       <FeedStatus feed={feed} subject="wind" />

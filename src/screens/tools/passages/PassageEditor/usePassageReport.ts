@@ -9,6 +9,7 @@ import type { PassagePlan, Waypoint } from '../../../../domain/passages/passage'
 import { scheduleLegs } from '../../../../domain/passages/schedule';
 import { SECOND_MS } from '../../../../domain/time';
 import { usePassageWeather } from '../../../../hooks/feeds/usePassageWeather';
+import { useConditionFormats } from '../shared/useConditionFormats';
 import { useLandIntervals } from '../shared/useLandIntervals';
 
 /** A route requests forecasts once it has been unchanged for this long. Until then it reads the cache. */
@@ -45,9 +46,10 @@ export function usePassageReport(
       routeExposures: mergeExposures(legExposures),
     };
   }, [forecasts, legs, plan]);
+  const formats = useConditionFormats(timing.assessments, plan);
   return useMemo(
-    () => ({ waypoints, plan, legs, landIntervals, landProgress, feed, ...timing }),
-    [waypoints, plan, legs, landIntervals, landProgress, feed, timing],
+    () => ({ waypoints, plan, legs, landIntervals, landProgress, feed, formats, ...timing }),
+    [waypoints, plan, legs, landIntervals, landProgress, feed, formats, timing],
   );
 }
 

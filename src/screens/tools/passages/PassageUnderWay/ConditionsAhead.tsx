@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../../components/common/Pill';
 import { getItemAt } from '../../../../domain/arrays';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { usePassageFormats } from '../shared/usePassageFormats';
-import type { PassageProgress } from './usePassageProgress';
+import type { PassageProgress } from './ProgressProvider';
 
 /** Names the first leg ahead that crosses land, and the first that is over a limit. */
 export function ConditionsAhead({ progress }: { progress: PassageProgress }) {

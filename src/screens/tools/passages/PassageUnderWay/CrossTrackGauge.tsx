@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
-import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
 import { createRange } from '../../../../domain/arrays';
 import { useUnits } from '../../../../hooks/useUnits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { ROUTE_PALETTES } from '../../../../styles/routeColors';
 import { useTheme } from '../../../../styles/theme';
@@ -17,9 +17,36 @@ const MAX_RANGE = 50;
 const MIN_SHOWN_ERROR = 0.005;
 const CAUTION_ERROR_NM = 0.1;
 const DIVISION_COUNT = 10;
-const HEIGHT = 24;
-const BAR = { y: 7, height: 10 };
-const HULL_HALF_WIDTH = 5;
+const BAR_HEIGHT = 10;
+const HULL_SIZE = { width: 12, height: 24 };
+const HULL_OVERHANG = (HULL_SIZE.height - BAR_HEIGHT) / 2;
+
+const Divisions = memo(function Divisions() {
+  const { colors } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.divisions]}>
+      {createRange(DIVISION_COUNT - 1).map(index => (
+        <View
+          key={index}
+          style={
+            index + 1 === DIVISION_COUNT / 2
+              ? [styles.trackLine, { backgroundColor: colors.text }]
+              : [styles.division, { backgroundColor: colors.page }]
+          }
+        />
+      ))}
+    </View>
+  );
+});
+
+const Hull = memo(function Hull() {
+  const { colors } = useTheme();
+  return (
+    <Svg {...HULL_SIZE}>
+      <Path d="M6 1q5 5 5 11v10h-10v-10q0-6 5-11z" fill={colors.text} stroke={colors.page} />
+    </Svg>
+  );
+});
 
 /** The ship's distance from the track, with port on the left in both languages. */
 export function CrossTrackGauge({
@@ -32,24 +59,16 @@ export function CrossTrackGauge({
   const { t } = useTranslation('following');
   const { name: themeName, colors } = useTheme();
   const units = useUnits('distance');
-  const { width, onLayout } = useMeasuredWidth();
   const error = units.convertToDisplay(crossTrackNm);
   const range = RANGES.find(candidate => candidate >= Math.abs(error)) ?? MAX_RANGE;
   const color =
     Math.abs(crossTrackNm) >= CAUTION_ERROR_NM
       ? ROUTE_PALETTES[themeName].legs.near_limit
       : colors.success;
-  const centerX = width / 2;
-  const shipX = Math.min(
-    Math.max(centerX * (1 + error / range), HULL_HALF_WIDTH),
-    width - HULL_HALF_WIDTH,
-  );
-  const divisionPath = createRange(DIVISION_COUNT - 1)
-    .map(index => `M${((index + 1) * width) / DIVISION_COUNT} ${BAR.y}v${BAR.height}`)
-    .join('');
+  const shipFraction = Math.min(Math.max((1 + error / range) / 2, 0), 1);
 
   return (
-    <View onLayout={onLayout}>
+    <View>
       <View accessible style={[layout.wrappedRow, styles.spread]}>
         <AppText variant="caption" color="muted">
           {t(isEstimated ? 'crossTrack.estimated' : 'crossTrack')}
@@ -65,22 +84,22 @@ export function CrossTrackGauge({
         </AppText>
       </View>
       <LeftToRight aria-hidden>
-        <Svg width={width} height={HEIGHT}>
-          <Rect {...BAR} width={width} rx={BAR.height / 2} fill={colors.track} />
-          <Rect
-            {...BAR}
-            x={Math.min(centerX, shipX)}
-            width={Math.abs(shipX - centerX)}
-            fill={color}
+        <View style={[styles.bar, { backgroundColor: colors.track }]}>
+          <View
+            style={[
+              styles.error,
+              {
+                left: `${100 * Math.min(shipFraction, 0.5)}%`,
+                width: `${100 * Math.abs(shipFraction - 0.5)}%`,
+                backgroundColor: color,
+              },
+            ]}
           />
-          <Path d={divisionPath} stroke={colors.page} />
-          <Path d={`M${centerX} 1V${HEIGHT - 1}`} stroke={colors.text} strokeWidth={2} />
-          <Path
-            d={`M${shipX} 1q5 5 5 11v10h-10v-10q0-6 5-11z`}
-            fill={colors.text}
-            stroke={colors.page}
-          />
-        </Svg>
+          <Divisions />
+          <View style={[styles.ship, { left: `${100 * shipFraction}%` }]}>
+            <Hull />
+          </View>
+        </View>
         <View style={[layout.tightRow, styles.spread]}>
           <AppText variant="micro" color="muted" isCompact>
             {t('scale.port', { range })}
@@ -96,4 +115,10 @@ export function CrossTrackGauge({
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', rowGap: 0 },
+  bar: { height: BAR_HEIGHT, marginVertical: HULL_OVERHANG, borderRadius: BAR_HEIGHT / 2 },
+  error: { position: 'absolute', height: BAR_HEIGHT },
+  divisions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  division: { width: 1, height: BAR_HEIGHT },
+  trackLine: { width: 2, height: HULL_SIZE.height - 2 },
+  ship: { position: 'absolute', top: -HULL_OVERHANG, marginLeft: -HULL_SIZE.width / 2 },
 });

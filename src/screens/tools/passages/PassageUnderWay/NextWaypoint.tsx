@@ -1,46 +1,51 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { Icon } from '../../../../components/common/Icon';
 import { usePane } from '../../../../components/frame/pane';
 import { getItemAt } from '../../../../domain/arrays';
-import { getTotalDistanceNm, type Leg } from '../../../../domain/passages/legs';
+import { computeSailing, getTotalDistanceNm, type Leg } from '../../../../domain/passages/legs';
 import { computeEtaMs } from '../../../../domain/passages/schedule';
+import { computeTrackOffset } from '../../../../domain/passages/trackOffset';
 import { formatBearing, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
 import { getLocalDate } from '../../../../domain/time';
+import { useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { useUnits } from '../../../../hooks/useUnits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { NumberBadge } from '../shared/NumberBadge';
 import { usePassageFormats } from '../shared/usePassageFormats';
 import { CrossTrackGauge } from './CrossTrackGauge';
-import type { PassageProgress } from './usePassageProgress';
+import type { PassageProgress } from './ProgressProvider';
 
-/** In a narrower sheet, the largest figures would wrap. */
+/** In a narrower sheet, or on a longer leg, the largest figures would wrap. */
 const MIN_LARGE_FIGURE_WIDTH = 375;
+const MAX_LARGE_FIGURE_NM = 500;
 
 interface NextWaypointProps {
   progress: PassageProgress;
   leg: Leg;
-  isEstimated: boolean;
 }
 
-export function NextWaypoint({ progress, leg, isEstimated }: NextWaypointProps) {
+export function NextWaypoint({ progress, leg }: NextWaypointProps) {
   const styles = useStyles();
   const { t } = useTranslation(['following', 'passages']);
   const {
     formatWaypointName,
     formatDistance,
     formatDistanceParts,
-    formatDay,
+    formatShortDay,
     formatTime,
     formatDayTime,
   } = usePassageFormats();
   const speedUnits = useUnits('speed');
-  const fitsLargeFigure = usePane().width >= MIN_LARGE_FIGURE_WIDTH;
-  const { legs, legIndex, sailing, scheduledLegs, departAtMs, presentSpeedKn } = progress;
+  const fitsLargeFigure =
+    usePane().width >= MIN_LARGE_FIGURE_WIDTH && leg.distanceNm < MAX_LARGE_FIGURE_NM;
+  const { legs, legIndex, scheduledLegs, departAtMs, presentSpeedKn } = progress;
+  const fix = useOwnPositionSelector(own => own.fix);
+  const sailing = fix && computeSailing(fix, leg.end);
   const nextLeg = legs[legIndex + 1];
   const etaMs = computeEtaMs(departAtMs, scheduledLegs[legIndex]);
   const finalEtaMs = computeEtaMs(departAtMs, scheduledLegs.at(-1));
@@ -79,13 +84,16 @@ export function NextWaypoint({ progress, leg, isEstimated }: NextWaypointProps) 
           {
             label: isToday(etaMs)
               ? t('passages:eta')
-              : t('passages:etaOn', { day: formatDay(etaMs) }),
+              : t('passages:etaOn', { day: formatShortDay(etaMs) }),
             value: sailing ? formatTime(etaMs) : UNKNOWN_VALUE,
           },
         ]}
       />
-      {progress.crossTrackNm !== null && (
-        <CrossTrackGauge crossTrackNm={progress.crossTrackNm} isEstimated={isEstimated} />
+      {fix && (
+        <CrossTrackGauge
+          crossTrackNm={computeTrackOffset(leg, fix).crossTrackNm}
+          isEstimated={fix.source === 'deadReckoning'}
+        />
       )}
       {sailing && (
         <View style={[layout.wrappedRow, styles.spread, styles.destination]}>

@@ -1,5 +1,4 @@
-import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { RoundButton } from '../../../../components/common/RoundButton';
@@ -8,13 +7,13 @@ import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
-import { useHeaderInset } from '../../../../components/frame/pane';
 import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import type { Passage } from '../../../../domain/passages/passage';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
 import { useOwnPosition } from '../../../../hooks/usePosition';
 import { useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MapControls } from '../../../../map/MapControls';
 import { MapObstacle } from '../../../../map/MapObstacle';
 import { useMapCamera } from '../../../../map/useMapCamera';
@@ -23,30 +22,22 @@ import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
 import { PositionBanner } from '../../../shared/position/PositionBanner';
 import { ManOverboardButton } from '../../shared/ManOverboardButton';
-import { ROUTE_FIT_PADDING } from '../shared/RouteMap';
 import { usePassageFormats } from '../shared/usePassageFormats';
 import { ProgressChart } from './ProgressChart';
 import { ProgressList } from './ProgressList';
-import { usePassageProgress } from './usePassageProgress';
+import { ProgressProvider } from './ProgressProvider';
 
 const RESTING_FRACTION = 0.38;
+
+function OwnPositionBanner() {
+  return <PositionBanner {...useOwnPosition()} />;
+}
 
 function FollowedPassage({ passage }: { passage: Passage }) {
   const { t } = useTranslation('following');
   const { formatTitle } = usePassageFormats();
-  const own = useOwnPosition();
-  const progress = usePassageProgress(passage, own.fix);
-  const { leg } = progress;
   const [bannerHeight = 0, measureBanner] = useMeasuredHeight();
-  const fittedPositions = useMemo(
-    () => (leg ? [own.fix ?? leg.start, leg.end] : passage.waypoints),
-    [leg, own.fix, passage.waypoints],
-  );
-  const camera = useMapCamera(
-    fittedPositions,
-    useHeaderInset() + bannerHeight,
-    ROUTE_FIT_PADDING + SPACING.xl,
-  );
+  const camera = useMapCamera();
   const sheetRef = useRef<SheetController>(null);
   useKeepAwake(useIsScreenActive());
 
@@ -68,18 +59,12 @@ function FollowedPassage({ passage }: { passage: Passage }) {
       restingFraction={RESTING_FRACTION}
       sheetRef={sheetRef}
       renderPicture={({ insets }) => (
-        <ProgressChart
-          camera={camera}
-          insets={insets}
-          bannerHeight={bannerHeight}
-          progress={progress}
-          own={own}
-        />
+        <ProgressChart camera={camera} insets={insets} bannerHeight={bannerHeight} />
       )}
       overlay={
         <>
           <View onLayout={measureBanner}>
-            <PositionBanner {...own} />
+            <OwnPositionBanner />
           </View>
           <View style={[layout.fill, styles.controls]}>
             <MapControls camera={camera}>
@@ -96,7 +81,7 @@ function FollowedPassage({ passage }: { passage: Passage }) {
         </>
       }
     >
-      <ProgressList progress={progress} own={own} />
+      <ProgressList />
     </InstrumentScreen>
   );
 }
@@ -104,7 +89,13 @@ function FollowedPassage({ passage }: { passage: Passage }) {
 export function PassageUnderWayScreen() {
   const { t } = useTranslation(['following', 'passages']);
   const passage = useAppSelector(selectFollowedPassage);
-  if (passage) return <FollowedPassage passage={passage} />;
+  if (passage) {
+    return (
+      <ProgressProvider passage={passage}>
+        <FollowedPassage passage={passage} />
+      </ProgressProvider>
+    );
+  }
   return (
     <Screen title={t('passages:title')}>
       <EmptyState icon="map-marker-path" title={t('idle.title')} message={t('idle.message')} />

@@ -1,70 +1,90 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import type { ResolvedPosition } from '../../../../domain/location/positionChoice';
+import { snapPosition } from '../../../../domain/map/viewport';
+import { useOwnPositionSelector } from '../../../../hooks/usePosition';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
 import { OwnShipLayer } from '../../../../map/route/OwnShipLayer';
-import type { MapCamera } from '../../../../map/useMapCamera';
+import { useCameraFit, type MapCamera } from '../../../../map/useMapCamera';
 import { useTheme } from '../../../../styles/theme';
-import { RouteMap } from '../shared/RouteMap';
+import { ROUTE_FIT_OPTIONS, RouteMap, useRouteDescription } from '../shared/RouteMap';
 import { usePassageFormats } from '../shared/usePassageFormats';
-import type { PassageProgress } from './usePassageProgress';
+import { usePassageProgress } from './ProgressProvider';
+
+const FIT_OPTIONS = { ...ROUTE_FIT_OPTIONS, padding: 92 };
 
 interface ProgressChartProps {
   camera: MapCamera;
   insets: EdgeInsets;
   /** The height of what covers the chart below the header. */
   bannerHeight: number;
-  progress: PassageProgress;
-  own: ResolvedPosition;
 }
 
-export function ProgressChart({
-  camera,
-  insets,
-  bannerHeight,
-  progress,
-  own: { fix, reckoning },
-}: ProgressChartProps) {
+/** Returns the ship as the chart draws it, which most fixes do not change. */
+function useChartedShip() {
+  return useOwnPositionSelector(({ fix, reckoning }) => {
+    if (!fix) return null;
+    const isUncertain = fix.source === 'deadReckoning' || fix.isSuspect;
+    return {
+      ...snapPosition(fix),
+      cogDeg: fix.cogDeg && Math.round(fix.cogDeg),
+      accuracyM: isUncertain ? fix.accuracyM : 0,
+      isUncertain,
+      reckoning,
+      reckonedAtMs: reckoning ? fix.timeMs : 0,
+    };
+  });
+}
+
+export function ProgressChart({ camera, insets, bannerHeight }: ProgressChartProps) {
   const { t } = useTranslation('following');
   const { formatTime } = usePassageFormats();
   const { colors } = useTheme();
+  const progress = usePassageProgress();
+  const { leg } = progress;
+  const { waypoints } = progress.passage;
+  const description = useRouteDescription(waypoints.length, progress.legs);
+  const ship = useChartedShip();
+  const fittedPositions = useMemo(
+    () => (leg ? [ship ?? leg.start, leg.end] : waypoints),
+    [leg, ship, waypoints],
+  );
+  useCameraFit(camera, fittedPositions, insets.top + bannerHeight, FIT_OPTIONS);
   const labelInsets = useMemo(
     () => ({ ...insets, top: insets.top + bannerHeight }),
     [bannerHeight, insets],
   );
   const shipLabels = useMemo((): MapLabel[] | undefined => {
-    if (!fix || !reckoning) return undefined;
+    if (!ship?.reckoning) return undefined;
     const badge = {
-      text: t('reckonedAt', { time: formatTime(fix.timeMs) }),
+      text: t('reckonedAt', { time: formatTime(ship.reckonedAtMs) }),
       color: colors.caution,
       textColor: colors.onCaution,
     };
-    const { lat, lon, timeMs } = reckoning.fix;
+    const { lat, lon, timeMs } = ship.reckoning.fix;
     return [
-      { lat: fix.lat, lon: fix.lon, kind: 'card', text: '', badge },
+      { lat: ship.lat, lon: ship.lon, kind: 'card', text: '', badge },
       { lat, lon, text: t('fixedAt', { time: formatTime(timeMs) }) },
     ];
-  }, [colors, fix, formatTime, reckoning, t]);
+  }, [colors, formatTime, ship, t]);
 
   return (
     <RouteMap
       camera={camera}
       insets={labelInsets}
-      waypoints={progress.passage.waypoints}
+      description={description}
+      waypoints={waypoints}
       legs={progress.legs}
       landIntervals={progress.landIntervals}
       assessments={progress.assessments}
-      limits={progress.passage}
+      formats={progress.formats}
       legStyles={progress.legStyles}
       selectedIndex={progress.legIndex + 1}
       isUnderWay
-      shipPosition={fix}
+      shipPosition={ship}
       shipLabels={shipLabels}
     >
-      {fix && (
-        <OwnShipLayer {...fix} isUncertain={fix.source === 'deadReckoning' || fix.isSuspect} />
-      )}
+      {ship && <OwnShipLayer {...ship} />}
     </RouteMap>
   );
 }

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
 import { getItemAt } from '../../../../domain/arrays';
-import type { ResolvedPosition } from '../../../../domain/location/positionChoice';
 import { computeEtaMs } from '../../../../domain/passages/schedule';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useOwnPosition, useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { stopFollowing } from '../../../../store/passages/followedPassageSlice';
 import { layout } from '../../../../styles/layout';
 import { AttributionLink } from '../../../shared/feeds/AttributionLink';
@@ -20,22 +20,25 @@ import { HarbourNotices } from '../shared/HarbourNotices';
 import { WaypointList } from '../shared/WaypointList';
 import { ConditionsAhead } from './ConditionsAhead';
 import { NextWaypoint } from './NextWaypoint';
+import { usePassageProgress } from './ProgressProvider';
 import { ProgressRow } from './ProgressRow';
-import type { PassageProgress } from './usePassageProgress';
+
+function MissingFixStatus() {
+  return <OwnPositionStatus {...useOwnPosition()} />;
+}
+
+function SourcePill() {
+  return <PositionSourcePill {...useOwnPosition()} />;
+}
 
 /** The readings, and then the legs from the one before the active leg onwards. */
-export function ProgressList({
-  progress,
-  own,
-}: {
-  progress: PassageProgress;
-  own: ResolvedPosition;
-}) {
+export function ProgressList() {
   const { t } = useTranslation('following');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const progress = usePassageProgress();
   const { passage, legs, leg, feed, departAtMs } = progress;
-  const legIndexes = [...legs.keys()].slice(Math.max(progress.legIndex - 1, 0));
+  const hasFix = useOwnPositionSelector(({ fix }) => fix !== null);
 
   function endPassage() {
     navigation.goBack();
@@ -44,13 +47,9 @@ export function ProgressList({
 
   const header = (
     <View style={layout.tightColumn}>
-      {!own.fix && leg && <OwnPositionStatus {...own} />}
+      {!hasFix && leg && <MissingFixStatus />}
       {leg ? (
-        <NextWaypoint
-          progress={progress}
-          leg={leg}
-          isEstimated={own.fix?.source === 'deadReckoning'}
-        />
+        <NextWaypoint progress={progress} leg={leg} />
       ) : (
         <Notice tone="success" icon="flag-checkered" title={t('arrived')}>
           <Button label={t('finish')} onPress={endPassage} />
@@ -58,7 +57,7 @@ export function ProgressList({
       )}
       <View style={layout.wrappedRow}>
         {leg && <ConditionsAhead progress={progress} />}
-        <PositionSourcePill {...own} />
+        <SourcePill />
       </View>
       {feed.data && <DataAgeLabel data={feed.data} />}
       {leg && <HarbourNotices waypoints={passage.waypoints} />}
@@ -87,11 +86,11 @@ export function ProgressList({
 
   return (
     <WaypointList
-      data={legIndexes}
-      keyExtractor={String}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      renderItem={({ item: legIndex }) => {
+      header={header}
+      startIndex={Math.max(progress.legIndex - 1, 0)}
+      endIndex={legs.length}
+      footer={footer}
+      renderRow={legIndex => {
         const scheduledLeg = progress.scheduledLegs[legIndex];
         return (
           <ProgressRow
@@ -100,7 +99,7 @@ export function ProgressList({
             legStyle={getItemAt(progress.legStyles, legIndex)}
             etaMs={scheduledLeg && computeEtaMs(departAtMs, scheduledLeg)}
             nowMs={progress.nowMs}
-            limits={passage}
+            formats={progress.formats}
             assessment={progress.assessments[legIndex]}
             crossesLand={Boolean(progress.landIntervals[legIndex]?.length)}
           />

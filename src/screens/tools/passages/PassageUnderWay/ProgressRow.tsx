@@ -1,19 +1,19 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { Pill } from '../../../../components/common/Pill';
 import type { WeatherAssessment } from '../../../../domain/passages/assessWeather';
 import type { Leg } from '../../../../domain/passages/legs';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { chooseActiveLeg } from '../../../../store/passages/followedPassageSlice';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import type { LegStyle } from '../../../../styles/routeColors';
 import { EtaColumn } from '../shared/EtaColumn';
 import { LegConditions } from '../shared/LegConditions';
+import type { ConditionFormats } from '../shared/useConditionFormats';
 import { usePassageFormats } from '../shared/usePassageFormats';
-import type { WeatherLimits } from '../shared/useRouteLabels';
 import { WaypointSummary } from '../shared/WaypointSummary';
 
 interface ProgressRowProps {
@@ -23,7 +23,7 @@ interface ProgressRowProps {
   /** Undefined, like `assessment`, for a passed leg or without a fix. */
   etaMs: number | undefined;
   nowMs: number;
-  limits: WeatherLimits;
+  formats: ConditionFormats;
   assessment: WeatherAssessment | undefined;
   crossesLand: boolean;
 }
@@ -34,7 +34,7 @@ export const ProgressRow = memo(function ProgressRow({
   legStyle,
   etaMs,
   nowMs,
-  limits,
+  formats,
   assessment,
   crossesLand,
 }: ProgressRowProps) {
@@ -51,7 +51,7 @@ export const ProgressRow = memo(function ProgressRow({
         time={etaMs !== undefined && <EtaColumn kind="eta" timeMs={etaMs} referenceMs={nowMs} />}
       >
         {assessment && (
-          <LegConditions limits={limits} assessment={assessment} crossesLand={crossesLand} />
+          <LegConditions formats={formats} assessment={assessment} crossesLand={crossesLand} />
         )}
         {legStyle !== 'active' && (
           <View style={[layout.wrappedRow, styles.action]}>

@@ -3,6 +3,8 @@ import { Button } from '../../../../components/common/Button';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import { useTranslation } from '../../../../i18n/useTranslation';
 
+const BUTTON_ICONS = { discard: undefined, delete: 'trash-can-outline', stop: 'close' } as const;
+
 interface DestructiveButtonProps {
   action: 'discard' | 'delete' | 'stop';
   onConfirm(): void;
@@ -13,7 +15,12 @@ export function DestructiveButton({ action, onConfirm }: DestructiveButtonProps)
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button label={t(action)} variant="text" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t(action)}
+        icon={BUTTON_ICONS[action]}
+        variant="text"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive

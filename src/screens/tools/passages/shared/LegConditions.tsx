@@ -1,35 +1,27 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Pill } from '../../../../components/common/Pill';
 import { getWeatherLevel, type WeatherAssessment } from '../../../../domain/passages/assessWeather';
-import { useUnits } from '../../../../hooks/useUnits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
-import type { WeatherLimits } from './useRouteLabels';
+import type { ConditionFormats } from './useConditionFormats';
 
 interface LegConditionsProps {
-  limits: WeatherLimits;
+  formats: ConditionFormats;
   assessment: WeatherAssessment;
   crossesLand: boolean;
   /** True if the leg's ETA has passed, which explains a missing forecast. */
   isPast?: boolean;
 }
 
-export function LegConditions({
-  limits: { maxWindKn, maxWaveM },
-  assessment,
-  crossesLand,
-  isPast,
-}: LegConditionsProps) {
+export function LegConditions({ formats, assessment, crossesLand, isPast }: LegConditionsProps) {
   const { t } = useTranslation('passages');
-  const speedUnits = useUnits('speed');
-  const depthUnits = useUnits('depth');
   const { windKn, waveM, isComplete } = assessment;
   const level = getWeatherLevel(assessment);
   const hasValues = windKn !== null || waveM !== null;
-  const wind = speedUnits.formatText(windKn, 0, [{ value: maxWindKn, comparison: '>' }]);
-  const waves = depthUnits.formatText(waveM, 1, [{ value: maxWaveM, comparison: '>' }]);
+  const wind = formats.wind.formatValue(windKn);
+  const waves = formats.waves.formatValue(waveM);
 
   return (
     <>
@@ -56,14 +48,14 @@ export function LegConditions({
           <Pill
             tone="danger"
             icon="alert"
-            label={t('windOver', { limit: speedUnits.formatLimitText(maxWindKn) })}
+            label={t('windOver', { limit: formats.wind.limitText })}
           />
         )}
         {assessment.isWaveOverLimit && (
           <Pill
             tone="danger"
             icon="alert"
-            label={t('wavesOver', { limit: depthUnits.formatLimitText(maxWaveM) })}
+            label={t('wavesOver', { limit: formats.waves.limitText })}
           />
         )}
       </View>

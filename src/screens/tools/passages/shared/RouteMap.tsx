@@ -1,39 +1,49 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Position } from '../../../../domain/geodesy/position';
 import { projectPosition } from '../../../../domain/map/mercator';
 import type { WeatherAssessment } from '../../../../domain/passages/assessWeather';
 import type { LandIntervals } from '../../../../domain/passages/landCrossing';
 import { getTotalDistanceNm, type Leg } from '../../../../domain/passages/legs';
 import type { Waypoint } from '../../../../domain/passages/passage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { GraticuleLayer, listGraticuleLabels } from '../../../../map/basemap/GraticuleLayer';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
+import { useObservable } from '../../../../map/observable';
 import { RouteLayer } from '../../../../map/route/RouteLayer';
 import { layOutRoute, traceRoute } from '../../../../map/route/routeLayout';
 import type { RouteAppearance } from '../../../../map/route/routeScene';
-import type { HandleControls } from '../../../../map/useHandleDrag';
 import { AppMap, type AppMapProps } from '../../../shared/map/AppMap';
 import { usePlaceLabels } from '../../../shared/map/usePlaceLabels';
+import type { ConditionFormats } from './useConditionFormats';
 import { usePassageFormats } from './usePassageFormats';
-import { useRouteLabels, type WeatherLimits } from './useRouteLabels';
+import { useRouteLabels } from './useRouteLabels';
 
-/** Leaves room for the labels and the controls around a fitted route. */
-export const ROUTE_FIT_PADDING = 68;
+/** The padding leaves room for the labels around a fitted route. */
+export const ROUTE_FIT_OPTIONS = { padding: 68, avoidsObstacles: true };
 
 interface RouteMapProps
-  extends RouteAppearance, Pick<AppMapProps, 'camera' | 'insets' | 'onPressPosition' | 'children'> {
+  extends
+    RouteAppearance,
+    Pick<
+      AppMapProps,
+      'camera' | 'description' | 'insets' | 'onPressPosition' | 'handleEvents' | 'children'
+    > {
   waypoints: readonly Waypoint[];
   legs: readonly Leg[];
   /** These two have one entry for each leg, where it is known. */
   landIntervals: readonly (LandIntervals | undefined)[];
   assessments: readonly (WeatherAssessment | undefined)[];
-  limits: WeatherLimits | null;
+  formats: ConditionFormats;
   /** The labels keep clear of it. */
   shipPosition?: Position | null;
   /** They take precedence over all others. Memoize them. */
   shipLabels?: readonly MapLabel[];
-  /** Makes the waypoints and the legs' middles draggable. */
-  handleEvents?: Omit<HandleControls, 'handles'>;
+}
+
+export function useRouteDescription(waypointCount: number, legs: readonly Leg[]): string {
+  const { t } = useTranslation('passages');
+  const summary = usePassageFormats().formatRouteSize(waypointCount, getTotalDistanceNm(legs));
+  return t('map.description', { summary });
 }
 
 /** The chart of a passage: the map with a graticule, the route and its labels. */
@@ -42,19 +52,16 @@ export function RouteMap({
   legs,
   landIntervals,
   assessments,
-  limits,
+  formats,
   legStyles,
   selectedIndex,
   isUnderWay,
   shipPosition,
   shipLabels,
-  handleEvents,
   children,
   ...mapProps
 }: RouteMapProps) {
-  const { t } = useTranslation('passages');
-  const summary = usePassageFormats().formatRouteSize(waypoints.length, getTotalDistanceNm(legs));
-  const viewport = mapProps.camera.coarseViewport;
+  const viewport = useObservable(mapProps.camera.coarseViewport);
   const trace = useMemo(
     () => traceRoute(waypoints, legs, landIntervals),
     [landIntervals, legs, waypoints],
@@ -76,7 +83,7 @@ export function RouteMap({
     [layout, shipPosition],
   );
 
-  const routeLabels = useRouteLabels(layout, { waypoints, legs, assessments, limits });
+  const routeLabels = useRouteLabels(layout, { waypoints, legs, assessments, formats });
   const placeLabels = usePlaceLabels();
   const labels = useMemo(() => {
     const waypointNames = routeLabels
@@ -92,11 +99,11 @@ export function RouteMap({
 
   return (
     <AppMap
-      description={t('map.description', { summary })}
       labels={labels}
       markerPoints={markerPoints}
+      lines={layout?.lines}
       creditEdge="bottom"
-      handleControls={handleEvents && { ...handleEvents, handles }}
+      handles={mapProps.handleEvents && handles}
       {...mapProps}
     >
       <GraticuleLayer />

@@ -1,15 +1,49 @@
-import type { FlatListProps } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { ScreenList } from '../../../../components/common/ScreenList';
+import { useMountedRange } from '../../../../components/common/useMountedRange';
 import { SheetScrollArea } from '../../../../components/frame/SheetScrollArea';
+import { createRange } from '../../../../domain/arrays';
 
 /** Each edit renders every mounted row again, so few are mounted. The window is in list heights. */
-const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 4, windowSize: 3 };
+const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 };
+/** The header and the rows. In a window up to this high, the header fills the resting sheet. */
+const SHEET_BLOCKS = { blockCount: 2, initialIndex: 0, blockHeight: 1050 };
+
+interface WaypointListProps {
+  header: ReactElement;
+  /** The rows run from `startIndex` to before `endIndex`. */
+  startIndex?: number;
+  endIndex: number;
+  renderRow(index: number): ReactElement;
+  /** Virtualized like a row. */
+  footer: ReactElement | null;
+}
 
 /** The virtualized content of a passage's sheet. */
-export function WaypointList<Item>(listProps: FlatListProps<Item>) {
+export function WaypointList({
+  header,
+  startIndex = 0,
+  endIndex,
+  renderRow,
+  footer,
+}: WaypointListProps) {
+  const hasRows = useMountedRange(SHEET_BLOCKS).endIndex > 1;
+  const indexes = useMemo(
+    () => (hasRows ? createRange(endIndex + 1).slice(startIndex) : []),
+    [endIndex, hasRows, startIndex],
+  );
   return (
     <SheetScrollArea>
-      {scrollProps => <ScreenList {...scrollProps} {...VIRTUALIZATION} {...listProps} />}
+      {scrollProps => (
+        <ScreenList
+          {...scrollProps}
+          {...VIRTUALIZATION}
+          data={indexes}
+          keyExtractor={index => (index === endIndex ? 'footer' : String(index))}
+          ListHeaderComponent={header}
+          renderItem={({ item: index }) => (index === endIndex ? footer : renderRow(index))}
+        />
+      )}
     </SheetScrollArea>
   );
 }

@@ -17,7 +17,7 @@ export const landChecker = new LandChecker(
 );
 
 /**
- * Checks `legs` for land after the render, in time slices. A leg's entry is undefined until it is
+ * Checks `legs` for land in time slices, with a frame before each. A leg's entry is undefined until it is
  * checked, and `progress` is null unless the check has outlasted its first slice.
  */
 export function useLandIntervals(legs: readonly Leg[]) {
@@ -31,7 +31,7 @@ export function useLandIntervals(legs: readonly Leg[]) {
   useEffect(() => {
     if (isComplete || !isActive) return undefined;
     const task = landChecker.checkLegs(legs);
-    let timer = setTimeout(runSlice, 0);
+    let frameId = requestAnimationFrame(runSlice);
 
     function runSlice() {
       const step = runTimeSlice(task);
@@ -39,10 +39,10 @@ export function useLandIntervals(legs: readonly Leg[]) {
         step.done ? null : Math.floor(step.value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
       );
       if (step.done) setResult({ legs, intervals: step.value });
-      else timer = setTimeout(runSlice, 0);
+      else frameId = requestAnimationFrame(runSlice);
     }
 
-    return () => clearTimeout(timer);
+    return () => cancelAnimationFrame(frameId);
   }, [isActive, isComplete, legs]);
 
   return { landIntervals: intervals, landProgress: isComplete ? null : progress };

@@ -17,7 +17,7 @@ function countFractionDigits(distanceNm: number): number {
 }
 
 function isInPresentYear(timeMs: number): boolean {
-  return dayjs(timeMs).year() === dayjs().year();
+  return new Date(timeMs).getFullYear() === new Date(Date.now()).getFullYear();
 }
 
 /** Formats in the user's units, and times in the phone's zone, which at sea is ship's time. */
@@ -38,6 +38,10 @@ export function usePassageFormats() {
     /** Includes the year unless it is the present one. */
     function formatDay(timeMs: number): string {
       return formatDate(timeMs, isInPresentYear(timeMs) ? 'weekdayDate' : 'date', language);
+    }
+
+    function formatShortDay(timeMs: number): string {
+      return formatDate(timeMs, isInPresentYear(timeMs) ? 'dayMonth' : 'date', language);
     }
 
     const formatTime = (timeMs: number) => formatDate(timeMs, 'time', language);
@@ -62,6 +66,7 @@ export function usePassageFormats() {
       formatOffset,
       formatWaypointName,
       formatDay,
+      formatShortDay,
       formatTime,
       formatDayTime,
       formatDeparture,

@@ -1,30 +1,29 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getItemAt } from '../../../../domain/arrays';
 import { unprojectPoint, type Point } from '../../../../domain/map/mercator';
 import { getWeatherLevel, type WeatherAssessment } from '../../../../domain/passages/assessWeather';
 import type { Leg } from '../../../../domain/passages/legs';
-import type { PassagePlan, Waypoint } from '../../../../domain/passages/passage';
+import type { Waypoint } from '../../../../domain/passages/passage';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatMeasure } from '../../../../i18n/formatMeasure';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
 import type { LegHandle, RouteLayout } from '../../../../map/route/routeLayout';
 import { ROUTE_PALETTES } from '../../../../styles/routeColors';
 import { useTheme } from '../../../../styles/theme';
+import type { ConditionFormats } from './useConditionFormats';
 
 /** With more markers in view, only the route's ends are named. */
 const MAX_NAMED_MARKER_COUNT = 8;
 const MIN_ROUNDED_DISTANCE_NM = 10;
 
-export type WeatherLimits = Pick<PassagePlan, 'maxWindKn' | 'maxWaveM'>;
-
 interface LabelledRoute {
   waypoints: readonly Waypoint[];
   legs: readonly Leg[];
   assessments: readonly (WeatherAssessment | undefined)[];
-  limits: WeatherLimits | null;
+  formats: ConditionFormats;
 }
 
 /** Returns the normal of a leg that points away from the route's centre, where there is most room. */
@@ -36,13 +35,11 @@ function getOutwardNormal({ point, direction }: LegHandle, center: Point): Point
 /** Returns each visible leg's course, distance and adverse weather, and then the waypoints' names. */
 export function useRouteLabels(
   layout: RouteLayout | null,
-  { waypoints, legs, assessments, limits }: LabelledRoute,
+  { waypoints, legs, assessments, formats }: LabelledRoute,
 ): MapLabel[] {
   const { t } = useTranslation('passages');
   const { language } = useLanguage();
   const distanceUnits = useUnits('distance');
-  const speedUnits = useUnits('speed');
-  const depthUnits = useUnits('depth');
   const palette = ROUTE_PALETTES[useTheme().name];
 
   return useMemo(() => {
@@ -60,18 +57,13 @@ export function useRouteLabels(
 
     function createBadge(assessment: WeatherAssessment | undefined): MapLabel['badge'] {
       const level = getWeatherLevel(assessment);
-      if (!assessment || !limits || (level !== 'over_limit' && level !== 'near_limit'))
-        return undefined;
+      if (!assessment || (level !== 'over_limit' && level !== 'near_limit')) return undefined;
       return {
         icon: assessment.limitingQuantity,
         text:
           assessment.limitingQuantity === 'wind'
-            ? speedUnits.formatText(assessment.windKn, 0, [
-                { value: limits.maxWindKn, comparison: '>' },
-              ])
-            : depthUnits.formatText(assessment.waveM, 1, [
-                { value: limits.maxWaveM, comparison: '>' },
-              ]),
+            ? formats.wind.formatValue(assessment.windKn)
+            : formats.waves.formatValue(assessment.waveM),
         color: palette.legs[level],
         textColor: level === 'near_limit' ? palette.onNearLimit : palette.onMarker,
       };
@@ -96,17 +88,5 @@ export function useRouteLabels(
       .filter(({ name }) => name !== '')
       .map(({ lat, lon, name }): MapLabel => ({ lat, lon, kind: 'marker', text: name }));
     return [...legLabels, ...nameLabels];
-  }, [
-    assessments,
-    depthUnits,
-    distanceUnits,
-    language,
-    layout,
-    legs,
-    limits,
-    palette,
-    speedUnits,
-    t,
-    waypoints,
-  ]);
+  }, [assessments, distanceUnits, language, layout, legs, formats, palette, t, waypoints]);
 }

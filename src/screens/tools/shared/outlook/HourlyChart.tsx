@@ -1,16 +1,17 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
+import { groupItems } from '../../../../domain/arrays';
 import { formatDecimal, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
 import { useTheme } from '../../../../styles/theme';
 
 const CHART_WIDTH = 326;
 const START_PADDING = 10;
 const BAR_GAP = 2.5;
+const BAR_RADIUS = 2.5;
 const MIN_BAR_HEIGHT = 1.5;
 const ROW_HEIGHT = 20;
 const BARS_PER_LABEL = 3;
@@ -67,9 +68,14 @@ export function HourlyChart(props: HourlyChartProps) {
   const formatValue = (value: number | null) =>
     value === null ? UNKNOWN_VALUE : formatDecimal(value, fractionDigitCount);
 
-  function getBarProps(x: number, value: number) {
-    const [width, height] = [pitch - BAR_GAP, getBarHeight(value)];
-    return { x: x - width / 2, y: baselineY - height, width, height, rx: 2.5 };
+  function buildBarPath(x: number, value: number | null): string {
+    if (value === null) return '';
+    const height = getBarHeight(value);
+    const radius = Math.min(BAR_RADIUS, height);
+    const left = (x - (pitch - BAR_GAP) / 2).toFixed(1);
+    const top = (baselineY - height + radius).toFixed(1);
+    const topWidth = (pitch - BAR_GAP - 2 * radius).toFixed(1);
+    return `M${left} ${baselineY}V${top}q0 ${-radius} ${radius} ${-radius}h${topWidth}q${radius} 0 ${radius} ${radius}V${baselineY}Z`;
   }
 
   const labels = labelledBars.flatMap(({ x, value, peakValue, timeText }): DiagramLabel[] => {
@@ -96,11 +102,16 @@ export function HourlyChart(props: HourlyChartProps) {
         description={[title, ...readings].join('. ')}
         labels={labels}
       >
-        {bars.map(({ x, value, peakValue, color }) => (
-          <Fragment key={x}>
-            {peakValue !== null && <Rect {...getBarProps(x, peakValue)} fill={colors.track} />}
-            {value !== null && <Rect {...getBarProps(x, value)} fill={color} />}
-          </Fragment>
+        <Path
+          d={bars.map(bar => buildBarPath(bar.x, bar.peakValue)).join('')}
+          fill={colors.track}
+        />
+        {[...groupItems(bars, bar => bar.color)].map(([color, colorBars]) => (
+          <Path
+            key={color}
+            d={colorBars.map(bar => buildBarPath(bar.x, bar.value)).join('')}
+            fill={color}
+          />
         ))}
         {labelledBars.map(
           ({ x, windFromDeg }) =>

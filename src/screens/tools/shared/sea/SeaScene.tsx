@@ -1,17 +1,17 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
 import type { BeaufortForce } from '../../../../domain/weather/getBeaufortForce';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS } from '../../../../styles/metrics';
 import { getSeaPalette } from '../../../../styles/seaColors';
 import { useTheme } from '../../../../styles/theme';
 import { FlagBuoy } from './FlagBuoy';
 import { SEA_APPEARANCES } from './seaAppearance';
-import { buildWaveRows, HORIZON_Y, SCENE_HEIGHT, SCENE_WIDTH } from './seaGeometry';
+import { buildWaveRows, HORIZON_Y, SCENE_HEIGHT, SCENE_WIDTH, type WaveRow } from './seaGeometry';
 
 const BUOY_ROW_INDEX = 6;
 /** Below this force the waves are translucent, so that the sky's reflection shows. */
@@ -47,6 +47,13 @@ export const SeaScene = memo(function SeaScene({ force, hasBuoy = true, style }:
     wave: [palette.crest, palette.trough],
   };
   const description = t(`weatherScales:forceDescription.${force}`);
+  const getFoamStroke = ({ scale }: WaveRow) =>
+    ({
+      fill: 'none',
+      stroke: palette.foam,
+      strokeLinecap: 'round',
+      strokeWidth: 1.3 * scale,
+    }) as const;
 
   const fittedStyle = useFittedFigureStyle(SCENE_WIDTH / SCENE_HEIGHT);
   return (
@@ -76,7 +83,7 @@ export const SeaScene = memo(function SeaScene({ force, hasBuoy = true, style }:
         />
       ))}
       {buildWaveRows(appearance).map((row, rowIndex) => (
-        <G key={rowIndex} fill="none" strokeLinecap="round" strokeWidth={1.3 * row.scale}>
+        <Fragment key={rowIndex}>
           {hasBuoy && rowIndex === BUOY_ROW_INDEX && (
             <FlagBuoy force={force} row={row} color={palette.buoy} />
           )}
@@ -85,10 +92,12 @@ export const SeaScene = memo(function SeaScene({ force, hasBuoy = true, style }:
             fill={`url(#${id}wave)`}
             fillOpacity={Math.min(1, force / OPAQUE_WATER_FORCE) ** 2}
           />
-          <Path d={row.streakPath} stroke={palette.foam} strokeOpacity={0.6} />
-          <Path d={row.foamPath} fill={palette.foam} />
-          <Path d={row.sprayPath} stroke={palette.foam} />
-        </G>
+          {row.streakPath !== '' && (
+            <Path d={row.streakPath} {...getFoamStroke(row)} strokeOpacity={0.6} />
+          )}
+          {row.foamPath !== '' && <Path d={row.foamPath} fill={palette.foam} />}
+          {row.sprayPath !== '' && <Path d={row.sprayPath} {...getFoamStroke(row)} />}
+        </Fragment>
       ))}
       <Rect
         width={SCENE_WIDTH}

@@ -1,4 +1,3 @@
-import { curveBasis, curveBasisClosed, line } from 'd3-shape';
 import { createRange } from '../../../../domain/arrays';
 import { createSeededRandom, type RandomSource } from '../../../../domain/random';
 import type { SeaAppearance } from './seaAppearance';
@@ -37,8 +36,23 @@ export interface WaveRow {
   surface: Point[];
 }
 
-const buildOpenCurve = line().curve(curveBasis).digits(1);
-const buildClosedCurve = line().curve(curveBasisClosed).digits(1);
+const rowsByAppearance = new WeakMap<SeaAppearance, WaveRow[]>();
+
+function formatPoint(x: number, y: number): string {
+  return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
+}
+
+/** Returns the quadratic B-spline from the first of `points` to the last. */
+function buildSpline(points: Point[]): string {
+  let path = '';
+  points.forEach(([x, y], index) => {
+    const next = points[index + 1];
+    if (index === 0) path += `M${formatPoint(x, y)}`;
+    else if (!next) path += `L${formatPoint(x, y)}`;
+    else path += `Q${formatPoint(x, y)} ${formatPoint((x + next[0]) / 2, (y + next[1]) / 2)}`;
+  });
+  return path;
+}
 
 /** Returns a point of a trochoid that leans downwind. `phase` runs from 0 to 1 between troughs. */
 function getSurfacePoint({ startX, troughY, length, height }: Wave, phase: number): Point {
@@ -56,7 +70,7 @@ function buildWhitecap(wave: Wave, random: RandomSource): string {
     const thickness = Math.sqrt(wave.height) * taper * (0.6 + random());
     return [x - thickness / 2, y + thickness];
   });
-  return buildClosedCurve([...upperEdge, ...lowerEdge.reverse()]) ?? '';
+  return `${buildSpline([...upperEdge, ...lowerEdge.reverse()])}Z`;
 }
 
 function buildStreak(wave: Wave, random: RandomSource): string {
@@ -68,14 +82,14 @@ function buildStreak(wave: Wave, random: RandomSource): string {
     troughY: wave.troughY + wave.height * 0.12 * (1 - heightFraction),
   };
   const points = [0, 0.05, 0.1, 0.15].map(offset => getSurfacePoint(face, startPhase + offset));
-  return buildOpenCurve(points) ?? '';
+  return buildSpline(points);
 }
 
 function buildDrop(wave: Wave, { spray }: SeaAppearance, random: RandomSource): string {
   const [crestX, crestY] = getSurfacePoint(wave, 0.5);
   const distance = wave.length * (0.08 + 0.22 * spray) * random() ** 1.5;
   const [x, y] = [crestX + distance, crestY + distance * (0.25 - 0.55 * random())];
-  return `M${x.toFixed(1)},${y.toFixed(1)}h${(0.2 + 2 * spray * random()).toFixed(1)}`;
+  return `M${formatPoint(x, y)}h${(0.2 + 2 * spray * random()).toFixed(1)}`;
 }
 
 function buildRow(appearance: SeaAppearance, rowIndex: number, random: RandomSource): WaveRow {
@@ -101,7 +115,7 @@ function buildRow(appearance: SeaAppearance, rowIndex: number, random: RandomSou
     scale,
     surface,
     // The water extends below the troughs of the next row.
-    waterPath: `${buildOpenCurve(surface)}v${Math.ceil(40 * scale)}H${-appearance.length}Z`,
+    waterPath: `${buildSpline(surface)}v${Math.ceil(40 * scale)}H${-appearance.length}Z`,
     foamPath: breakingWaves.map(wave => buildWhitecap(wave, random)).join(''),
     streakPath: repeatWaves(waves, MAX_STREAKS_PER_WAVE * appearance.streaks)
       .map(wave => buildStreak(wave, random))
@@ -115,5 +129,9 @@ function buildRow(appearance: SeaAppearance, rowIndex: number, random: RandomSou
 /** Returns rows of waves from the horizon to the viewer. The wind blows towards increasing x. */
 export function buildWaveRows(appearance: SeaAppearance): WaveRow[] {
   const random = createSeededRandom(RANDOM_SEED);
-  return createRange(ROW_COUNT).map(rowIndex => buildRow(appearance, rowIndex, random));
+  const rows =
+    rowsByAppearance.get(appearance) ??
+    createRange(ROW_COUNT).map(rowIndex => buildRow(appearance, rowIndex, random));
+  rowsByAppearance.set(appearance, rows);
+  return rows;
 }

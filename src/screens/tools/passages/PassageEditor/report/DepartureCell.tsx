@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Touchable } from '../../../../../components/common/Touchable';
 import {
   getWeatherLevel,
   type WeatherAssessment,
 } from '../../../../../domain/passages/assessWeather';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { MIN_TOUCH_SIZE } from '../../../../../styles/metrics';
 import { ROUTE_PALETTES } from '../../../../../styles/routeColors';
 import { createThemedStyles, useTheme } from '../../../../../styles/theme';
@@ -12,6 +12,8 @@ import { usePassageFormats } from '../../shared/usePassageFormats';
 
 const MIN_BAR_FRACTION = 0.2;
 const BAR_RADIUS = 4;
+const BAR_MARGIN = 8;
+const BAR_HEIGHT = MIN_TOUCH_SIZE - 2 * BAR_MARGIN;
 
 interface DepartureCellProps {
   departAtMs: number;
@@ -43,19 +45,30 @@ export function DepartureCell({
       onPress={() => !isSelected && onSelect(departAtMs)}
       style={styles.cell}
     >
-      <View style={styles.column}>
-        <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor }]} />
-        <View style={[styles.bar, { height: `${fraction * 100}%`, backgroundColor }]} />
-      </View>
+      <View style={[styles.track, { backgroundColor }]} />
+      <View style={[styles.bar, { height: fraction * BAR_HEIGHT, backgroundColor }]} />
       {isSelected && <View style={styles.outline} />}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  cell: { flex: 1, height: MIN_TOUCH_SIZE, paddingVertical: 8, paddingHorizontal: 1 },
-  column: { flex: 1, justifyContent: 'flex-end' },
-  track: { borderRadius: BAR_RADIUS, opacity: 0.2 },
+  cell: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    height: MIN_TOUCH_SIZE,
+    paddingVertical: BAR_MARGIN,
+    paddingHorizontal: 1,
+  },
+  track: {
+    position: 'absolute',
+    top: BAR_MARGIN,
+    bottom: BAR_MARGIN,
+    left: 1,
+    right: 1,
+    borderRadius: BAR_RADIUS,
+    opacity: 0.2,
+  },
   bar: { borderRadius: BAR_RADIUS },
   outline: {
     position: 'absolute',

@@ -11,8 +11,8 @@ import { useLanguage } from '../../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 
-/** In a narrower sheet, or with Arabic's unabbreviated units, the larger figures would wrap. */
-const MIN_LARGE_FIGURE_WIDTH = 375;
+/** The larger figures wrap in a sheet with less width than this for each of their characters. */
+const LARGE_CHARACTER_WIDTH = 16.5;
 /** Up to this far ahead, a weekday names one date. */
 const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
 
@@ -25,27 +25,29 @@ interface PassageTotalsProps {
 export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const { t } = useTranslation('passages');
   const { language } = useLanguage();
-  const { formatDistanceParts, formatDay, formatTime } = usePassageFormats();
+  const { formatDistanceParts, formatShortDay, formatTime } = usePassageFormats();
   const speed = useUnits('speed').formatLimitText(plan.speedKn);
-  const fitsLargeFigure = usePane().width >= MIN_LARGE_FIGURE_WIDTH && language === 'en';
   const etaMs = computeEtaMs(plan.departAtMs, legs.at(-1));
   const isEtaThisWeek = etaMs >= nowMs && etaMs < nowMs + MAX_WEEKDAY_ONLY_MS;
   const hasOneSpeed = legs.every(leg => leg.speedKn === plan.speedKn);
+  const distance = formatDistanceParts(getTotalDistanceNm(legs));
+  const duration = formatTimeSpan(etaMs - plan.departAtMs, language);
+  const time = formatTime(etaMs);
+  const characterCount = (distance.value + distance.unit + duration + time).length;
+  const fitsLargeFigures =
+    usePane().width >= characterCount * LARGE_CHARACTER_WIDTH && isEtaThisWeek;
   return (
     <FigureRow
       surface="none"
-      size={fitsLargeFigure ? 'medium' : 'small'}
+      size={fitsLargeFigures ? 'medium' : 'small'}
       figures={[
-        { label: t('distance'), ...formatDistanceParts(getTotalDistanceNm(legs)) },
-        {
-          label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'),
-          value: formatTimeSpan(etaMs - plan.departAtMs, language),
-        },
+        { label: t('distance'), ...distance },
+        { label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'), value: duration },
         {
           label: t('etaOn', {
-            day: isEtaThisWeek ? formatDate(etaMs, 'weekday', language) : formatDay(etaMs),
+            day: isEtaThisWeek ? formatDate(etaMs, 'weekday', language) : formatShortDay(etaMs),
           }),
-          value: formatTime(etaMs),
+          value: time,
         },
       ]}
     />

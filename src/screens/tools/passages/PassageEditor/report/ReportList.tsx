@@ -1,13 +1,13 @@
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Section } from '../../../../../components/common/Section';
+import { getItemAt } from '../../../../../domain/arrays';
 import type { Position } from '../../../../../domain/geodesy/position';
 import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
-import type { Waypoint } from '../../../../../domain/passages/passage';
 import { MINUTE_MS } from '../../../../../domain/time';
 import { useNowMs } from '../../../../../hooks/useNowMs';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { AttributionLink } from '../../../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../../../shared/feeds/DataAgeLabel';
@@ -56,7 +56,8 @@ export const ReportList = memo(function ReportList({
     onChange: changeDeparture,
   };
 
-  function reorderWaypoint(waypoint: Waypoint, index: number, newIndex: number) {
+  function reorderWaypoint(index: number, newIndex: number) {
+    const waypoint = getItemAt(waypoints, index);
     onChange({ waypoints: insertWaypoint(removeWaypoint(waypoints, index), newIndex, waypoint) });
   }
 
@@ -101,17 +102,17 @@ export const ReportList = memo(function ReportList({
 
   return (
     <WaypointList
-      data={waypoints}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      renderItem={({ item: waypoint, index }) => (
+      header={header}
+      endIndex={waypoints.length}
+      footer={footer}
+      renderRow={index => (
         <WaypointRow
           report={report}
-          waypoint={waypoint}
+          waypoint={getItemAt(waypoints, index)}
           index={index}
           nowMs={nowMs}
           onEdit={() => onEditWaypoint(index)}
-          onReorder={newIndex => reorderWaypoint(waypoint, index, newIndex)}
+          onReorder={newIndex => reorderWaypoint(index, newIndex)}
           onDelete={() => onChange({ waypoints: removeWaypoint(waypoints, index) })}
         />
       )}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Card } from '../../../../../components/common/Card';
@@ -11,6 +10,7 @@ import { computeEtaMs } from '../../../../../domain/passages/schedule';
 import { useUnits } from '../../../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { SPACING } from '../../../../../styles/metrics';
 import { EtaColumn } from '../../shared/EtaColumn';
 import { LegConditions } from '../../shared/LegConditions';
@@ -82,9 +82,9 @@ export function WaypointRow({
               {t('land.position', { position: formatPosition(landfall.position) })}
             </AppText>
           )}
-          {plan && assessment && (
+          {assessment && (
             <LegConditions
-              limits={plan}
+              formats={report.formats}
               assessment={assessment}
               crossesLand={landfall !== null}
               isPast={etaMs < nowMs}

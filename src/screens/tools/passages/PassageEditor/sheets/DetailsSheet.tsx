@@ -21,8 +21,6 @@ import { DateTimeRow } from '../../../../shared/DateTimeRow';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 import type { DraftProps } from '../usePassageEditor';
 
-const FIELDS: PassageField[] = ['speedKn', 'maxWindKn', 'maxWaveM'];
-
 /** The only component that renders on a keystroke. */
 function TypedFields({ draftId, draft }: { draftId: string; draft: PassageDraft }) {
   const { t } = useTranslation('passages');
@@ -30,6 +28,13 @@ function TypedFields({ draftId, draft }: { draftId: string; draft: PassageDraft 
     name: draft.name,
     ...draft.fieldTexts,
   });
+  const renderQuantity = (field: PassageField) => (
+    <QuantityField
+      label={t(`field.${field}`)}
+      {...form.getFieldProps(field)}
+      isSubmitted={form.texts[field] === draft.fieldTexts[field]}
+    />
+  );
   return (
     <>
       <TextField
@@ -38,15 +43,10 @@ function TypedFields({ draftId, draft }: { draftId: string; draft: PassageDraft 
         maxLength={MAX_NAME_LENGTH}
         {...form.getTextProps('name')}
       />
+      {renderQuantity('speedKn')}
       <Grid>
-        {FIELDS.map(field => (
-          <QuantityField
-            key={field}
-            label={t(`field.${field}`)}
-            {...form.getFieldProps(field)}
-            isSubmitted={form.texts[field] === draft.fieldTexts[field]}
-          />
-        ))}
+        {renderQuantity('maxWindKn')}
+        {renderQuantity('maxWaveM')}
       </Grid>
     </>
   );

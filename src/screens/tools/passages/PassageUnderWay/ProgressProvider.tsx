@@ -1,44 +1,41 @@
-import { useMemo } from 'react';
-import type { Fix } from '../../../../domain/location/fix';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { assessWeather, listLegExposures } from '../../../../domain/passages/assessWeather';
 import { getUnderWaySpeedKn, scheduleRemainingLegs } from '../../../../domain/passages/following';
 import { computeSailing } from '../../../../domain/passages/legs';
 import type { Passage } from '../../../../domain/passages/passage';
 import { roundToMinute } from '../../../../domain/passages/schedule';
-import { computeTrackOffset } from '../../../../domain/passages/trackOffset';
+import { roundDecimal } from '../../../../domain/text/formatNumbers';
 import { SECOND_MS } from '../../../../domain/time';
 import { usePassageWeather } from '../../../../hooks/feeds/usePassageWeather';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useNowMs } from '../../../../hooks/useNowMs';
+import { useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { selectFollowedLegs } from '../../../../store/passages/passageSelectors';
 import type { LegStyle } from '../../../../styles/routeColors';
+import { useConditionFormats } from '../shared/useConditionFormats';
 import { useLandIntervals } from '../shared/useLandIntervals';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
-
-/** Rounded inputs keep most fixes from rescheduling every leg. */
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
 
 function getLegStyle(legIndex: number, activeLegIndex: number): LegStyle {
   if (legIndex === activeLegIndex) return 'active';
   return legIndex < activeLegIndex ? 'passed' : 'ahead';
 }
 
-/** The ship's state on the followed `passage`. Without a fix it has no bearing, ETA or weather. */
-export function usePassageProgress(passage: Passage, fix: Fix | null) {
+function useComputedProgress(passage: Passage) {
   const legs = useActiveSelector(selectFollowedLegs);
   const progress = useActiveSelector(state => state.followedPassage.progress);
   const nowMs = roundToMinute(useNowMs(CLOCK_INTERVAL_MS));
   const { landIntervals } = useLandIntervals(legs);
   const legIndex = progress.legIndex ?? 0;
   const leg = legs[legIndex];
-  const sailing = leg && fix ? computeSailing(fix, leg.end) : null;
-  const distanceNm = sailing && roundToTenth(sailing.distanceNm);
+  // Rounded inputs keep most fixes from rescheduling every leg.
+  const { distanceNm, presentSpeedKn } = useOwnPositionSelector(({ fix }) => ({
+    distanceNm: leg && fix ? roundDecimal(computeSailing(fix, leg.end).distanceNm, 1) : null,
+    presentSpeedKn: getUnderWaySpeedKn(roundDecimal(fix?.sogKn ?? 0, 1)),
+  }));
   const runNm = leg ? leg.endNm - (distanceNm ?? leg.distanceNm) : Infinity;
   const { feed, forecasts } = usePassageWeather(passage.id, legs, { runNm });
-  const presentSpeedKn = getUnderWaySpeedKn(roundToTenth(fix?.sogKn ?? 0));
   const stayEndMs = (progress.reachedAtMs ?? 0) + (leg?.start.stayMs ?? 0);
   const departAtMs = presentSpeedKn ? nowMs : Math.max(nowMs, stayEndMs);
 
@@ -66,6 +63,7 @@ export function usePassageProgress(passage: Passage, fix: Fix | null) {
     () => legs.map((_, index) => getLegStyle(index, legIndex)),
     [legIndex, legs],
   );
+  const formats = useConditionFormats(remainder.assessments, passage);
 
   return {
     passage,
@@ -75,16 +73,28 @@ export function usePassageProgress(passage: Passage, fix: Fix | null) {
     leg,
     legStyles,
     landIntervals,
-    /** From the ship to the next waypoint. */
-    sailing,
-    crossTrackNm: leg && fix ? computeTrackOffset(leg, fix).crossTrackNm : null,
     presentSpeedKn,
     /** The time from which `scheduledLegs` count. */
     departAtMs,
     nowMs,
     feed,
+    formats,
     ...remainder,
   };
 }
 
-export type PassageProgress = ReturnType<typeof usePassageProgress>;
+export type PassageProgress = ReturnType<typeof useComputedProgress>;
+
+const ProgressContext = createContext<PassageProgress | null>(null);
+
+/** Computes the progress once for the chart and the sheet, without rendering the frame between them. */
+export function ProgressProvider({ passage, children }: { passage: Passage; children: ReactNode }) {
+  return <ProgressContext value={useComputedProgress(passage)}>{children}</ProgressContext>;
+}
+
+/** The ship's state on the followed passage. Without a fix it has no ETA or weather. */
+export function usePassageProgress(): PassageProgress {
+  const progress = use(ProgressContext);
+  if (!progress) throw new Error('usePassageProgress was called outside ProgressProvider');
+  return progress;
+}
