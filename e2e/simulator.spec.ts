@@ -29,7 +29,7 @@ test('a turn across her bow fails, and the fault opens Rule 15', async ({ page }
 
   await page.getByRole('link', { name: 'Rule 15' }).first().click();
 
-  await expect(getShownText(page, /^Rule 15 · Crossing situation$/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Crossing situation' })).toBeVisible();
 });
 
 test('dragging the view to the left looks to starboard, also in Arabic', async ({ page }) => {

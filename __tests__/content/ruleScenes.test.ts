@@ -1,7 +1,12 @@
 import { ruleSceneCatalog } from '../../src/catalog/rules';
 import { createRange } from '../../src/domain/arrays';
 import { classifyEncounter } from '../../src/domain/encounters/rules/classifyEncounter';
-import { computeTrack, getPose, LAST_FRAME } from '../../src/domain/rules/ruleScene';
+import {
+  computeTrack,
+  getPose,
+  getPosterFrame,
+  LAST_FRAME,
+} from '../../src/domain/rules/ruleScene';
 import { buildShip } from '../support/encounters';
 
 const SCENES = ruleSceneCatalog.listAll();
@@ -75,6 +80,30 @@ test.each(['rule-7', 'rule-8', 'rule-12', 'rule-15', 'rule-16', 'rule-18'])(
     expect(posesAhead).toEqual([]);
   },
 );
+
+test.each(SCENES)('in the still of $id no label covers a track', scene => {
+  const { ships, collision } = scene;
+  const labels = ships
+    .filter(ship => ship.role !== 'other')
+    .map(ship => ({
+      ...listPoses(ship)[getPosterFrame(scene)],
+      labelOffset: ship.labelOffset,
+      width: ship.role === 'own' ? 44 : 104,
+      height: 26,
+    }))
+    .concat(collision ? { ...collision, width: 76, height: 34 } : []);
+  const poses = ships.flatMap(listPoses);
+
+  const coveringLabels = labels.filter(({ x, y, labelOffset, width, height }) =>
+    poses.some(
+      pose =>
+        Math.abs(x + labelOffset.x - pose.x) < width / 2 &&
+        Math.abs(y + labelOffset.y - pose.y) < height / 2,
+    ),
+  );
+
+  expect(coveringLabels).toEqual([]);
+});
 
 test('every first alteration is at least 30° to starboard', () => {
   const turnsDeg = SCENES.flatMap(scene => scene.ships).flatMap(

@@ -26,7 +26,7 @@ test('Back visits every rule in reverse order, and then Study home', async () =>
   await followRuleLinks();
 
   for (const ruleNumber of RULE_NUMBERS.toReversed()) {
-    const title = new RegExp(`^Rule ${ruleNumber} `);
+    const title = `Rule ${ruleNumber}`;
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     await pressElement(screen.getByLabelText('Back'));
   }

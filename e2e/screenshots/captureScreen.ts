@@ -24,14 +24,18 @@ async function applyVariant(page, { width, height, ...settings }, language) {
   await updatePreferences(page, { ...settings, language });
 }
 
-/** Saves screenshots/<variant>/<name>.<language>.png, and leaves the app in English. */
-export async function captureScreen(page, name) {
+/**
+ * Saves screenshots/<variant>/<name>.<language>.png, and leaves the app in English. `preparePage`
+ * runs before each picture, for a scroll position that a language switch does not keep.
+ */
+export async function captureScreen(page, name, preparePage?) {
   for (const variantName of listVariantNames()) {
     if (!(variantName in VARIANTS)) throw new Error(`Unknown screenshot variant "${variantName}"`);
     for (const language of ['en', 'ar']) {
       await applyVariant(page, VARIANTS[variantName], language);
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.locator('[data-testid=score][aria-busy=true]').waitFor({ state: 'detached' });
+      await preparePage?.();
       await page.screenshot({ path: `screenshots/${variantName}/${name}.${language}.png` });
     }
   }

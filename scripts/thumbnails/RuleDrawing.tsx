@@ -3,13 +3,13 @@ import { ruleSceneCatalog } from '../../src/catalog/rules';
 import { vesselCatalog } from '../../src/catalog/vessels';
 import { DayScene } from '../../src/components/lights/DayScene';
 import { NightScene } from '../../src/components/lights/NightScene';
+import { AuditPicture } from '../../src/components/rules/AuditPicture';
 import {
   SceneStill,
   SectorStill,
   WhistleStill,
   type Blast,
 } from '../../src/components/rules/SceneStill';
-import { GlossaryPicture } from '../../src/components/topics/GlossaryPicture';
 import { LightsPicture } from '../../src/components/topics/LightsPicture';
 import { DistressPicture, SoundsPicture } from '../../src/components/topics/signalPictures';
 import { VesselDrawing } from './VesselDrawing';
@@ -20,6 +20,7 @@ type Subject =
   | { sceneId: string }
   | { blasts: Blast[] }
   | { hasSectors: true }
+  | { tickCount: number }
   | { Picture: ComponentType };
 
 const BEARING_DEG = 65;
@@ -51,9 +52,9 @@ const SUBJECTS: Partial<Record<string, Subject>> = {
   'rule-36': { nightVesselId: 'pair-trawling' },
   'rule-37': { Picture: DistressPicture },
   'rule-38': { dayVesselId: 'trawling-under-50m' },
-  'rule-39': { Picture: GlossaryPicture },
-  'rule-40': { Picture: GlossaryPicture },
-  'rule-41': { Picture: GlossaryPicture },
+  'rule-39': { tickCount: 1 },
+  'rule-40': { tickCount: 2 },
+  'rule-41': { tickCount: 3 },
   'annex-1': { Picture: LightsPicture },
   'annex-2': { nightVesselId: 'trawling-hauling' },
   'annex-3': { Picture: SoundsPicture },
@@ -65,6 +66,7 @@ export function RuleDrawing({ ruleId, isLarge }: { ruleId: string; isLarge: bool
   const subject = SUBJECTS[ruleId] ?? { sceneId: ruleId };
   if ('Picture' in subject) return <subject.Picture />;
   if ('blasts' in subject) return <WhistleStill {...subject} />;
+  if ('tickCount' in subject) return <AuditPicture {...subject} />;
   if ('hasSectors' in subject) return <SectorStill />;
   if ('sceneId' in subject)
     return <SceneStill isDetailed={isLarge} scene={ruleSceneCatalog.getById(subject.sceneId)} />;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
+import { bookCatalog } from '../../src/catalog/books';
 import { buoyCatalog } from '../../src/catalog/buoys';
 import { distressSignalCatalog } from '../../src/catalog/distressSignals';
 import { flagCatalog } from '../../src/catalog/flags';
@@ -18,6 +19,7 @@ import {
   type ThumbnailKind,
   type ThumbnailSize,
 } from '../../src/domain/thumbnail';
+import { CoverPicture } from '../../src/screens/books/shared/covers/CoverPicture';
 import { DistressFigure } from '../../src/screens/shared/DistressFigure';
 import { TRAINER_PICTURES } from '../../src/screens/shared/trainerPictures/trainerPictures';
 import { RuleDrawing } from './RuleDrawing';
@@ -78,6 +80,9 @@ export function listDrawings(): Drawing[] {
     )),
     defineDrawings('lifeSaving', lifeSavingSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
       <DistressFigure signal={signal} isThumbnail />
+    )),
+    defineDrawings('cover', bookCatalog.listAll(), TILE_WIDTH_PX, book => (
+      <CoverPicture bookId={book.id} />
     )),
     ...[ICON_WIDTH_PX, SCREEN_WIDTH_PX].map(widthPx =>
       defineDrawings('rule', rules, widthPx, rule => (

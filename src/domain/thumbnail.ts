@@ -1,5 +1,14 @@
 export type ThumbnailKind =
-  'vessel' | 'shape' | 'buoy' | 'flag' | 'distress' | 'lifeSaving' | 'rule' | 'topic' | 'trainer';
+  | 'vessel'
+  | 'shape'
+  | 'buoy'
+  | 'flag'
+  | 'distress'
+  | 'lifeSaving'
+  | 'cover'
+  | 'rule'
+  | 'topic'
+  | 'trainer';
 
 /** Only a rule, a topic and a trainer have a large image, which can span a screen. */
 export type ThumbnailSize = 'small' | 'large';

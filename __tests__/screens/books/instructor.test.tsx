@@ -67,7 +67,7 @@ test('shows tokens as they arrive, then links to the excerpts used', async () =>
   expect(screen.getByText('Pressure falls.')).toBeOnTheScreen();
   deliverMessage({ type: 'done' });
   await pressButton(/Safe speed/);
-  expect(screen.getByRole('heading', { name: /^Rule 6 / })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Rule 6' })).toBeOnTheScreen();
 });
 
 test.each(['Stop answer', 'Close'])(

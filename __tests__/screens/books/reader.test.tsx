@@ -85,7 +85,7 @@ test('a chapter mounts the blocks in view first, and then the rest', async () =>
 test('a rule reference opens that rule', async () => {
   await openChapter(/Handbook/, /Keeping the watch/);
   await pressElement(screen.getAllByRole('link', { name: 'Rule 5' })[0]);
-  expect(screen.getByRole('heading', { name: /^Rule 5 / })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Rule 5' })).toBeOnTheScreen();
 });
 
 test('the end of a chapter leads to the next one', async () => {

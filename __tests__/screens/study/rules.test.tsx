@@ -20,7 +20,7 @@ test('a cross-reference opens that rule', async () => {
 
   await pressLink('Rule 17');
 
-  expect(screen.getByRole('heading', { name: /^Rule 17 / })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Rule 17' })).toBeOnTheScreen();
 });
 
 test('a glossary term opens its definition', async () => {
@@ -34,8 +34,8 @@ test('a glossary term opens its definition', async () => {
 });
 
 test.each([
-  ['Next rule', /^Rule 16 /],
-  ['Previous rule', /^Rule 14 /],
+  ['Next rule', 'Rule 16'],
+  ['Previous rule', 'Rule 14'],
 ])('"%s" leads to %s', async (buttonName, expectedTitle) => {
   await openCrossingRule();
 

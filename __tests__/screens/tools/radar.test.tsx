@@ -51,7 +51,7 @@ test('a target links to the rules with their conditions', async () => {
   await pressButton('Which rule applies?');
   expect(screen.getByText('In sight, both power-driven: Rule 15')).toBeOnTheScreen();
   await pressButton(/In restricted visibility, not in sight: Rule 19/);
-  expect(screen.getByRole('heading', { name: /^Rule 19 / })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Rule 19' })).toBeOnTheScreen();
 });
 
 test('a target without a speed shows no CPA', async () => {

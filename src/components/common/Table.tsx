@@ -1,19 +1,31 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { layout } from '../../styles/layout';
+import { View, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
+import { listStrings } from './isolateChildren';
 import { useMeasuredWidth } from './useMeasuredWidth';
 import { useTextScale } from './useTextScale';
 
 const MIN_COLUMN_WIDTH = 68;
 /** The column width that each character of a plain header needs, to wrap in about five lines. */
 const WIDTH_PER_HEADER_CHARACTER = 1.6;
+const CHARACTER_WIDTH = 7.5;
 
 interface TableProps {
   /** The first row is the header. */
   rows: readonly (readonly ReactNode[])[];
+}
+
+/** A column is as wide as its longest word, and longer cells take more of the remaining width. */
+function computeColumnStyle(cells: ReactNode[], textScale: number): ViewStyle {
+  const [header = '', ...texts] = cells.map(cell => listStrings(cell).join(''));
+  const wordLengths = [header, ...texts].flatMap(text => text.split(' ')).map(word => word.length);
+  return {
+    flexBasis: Math.max(...wordLengths) * CHARACTER_WIDTH * textScale,
+    flexGrow: Math.max(header.length / 3, ...texts.map(text => text.length)),
+    flexShrink: 1,
+  };
 }
 
 /** Where the columns do not fit, each row becomes a list of headers and values. */
@@ -29,6 +41,12 @@ export function Table({ rows }: TableProps) {
     ),
   );
   const isStacked = width > 0 && width < header.length * minColumnWidth * textScale;
+  const columnStyles = header.map((_, index) =>
+    computeColumnStyle(
+      rows.map(row => row[index]),
+      textScale,
+    ),
+  );
 
   return (
     <View role="table" onLayout={onLayout} style={styles.table}>
@@ -49,7 +67,7 @@ export function Table({ rows }: TableProps) {
               <View
                 key={columnIndex}
                 role={isHeader ? 'columnheader' : 'cell'}
-                style={!isStacked && layout.fill}
+                style={!isStacked && columnStyles[columnIndex]}
               >
                 {isStacked && (
                   <AppText variant="micro" color="muted">

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { isolateLatinRuns } from '../../domain/text/isolateLatinRuns';
 
-function listStrings(children: ReactNode): string[] {
+export function listStrings(children: ReactNode): string[] {
   return Children.toArray(children).flatMap(child =>
     isValidElement<PropsWithChildren>(child) ? listStrings(child.props.children) : String(child),
   );

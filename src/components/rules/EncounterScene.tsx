@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getItemAt } from '../../domain/arrays';
@@ -11,22 +11,21 @@ import {
   type RuleScene,
 } from '../../domain/rules/ruleScene';
 import { useLanguage } from '../../i18n/useLanguage';
+import { layout } from '../../styles/layout';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';
 import { buildLinePath } from '../diagrams/buildLinePath';
-import type { Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
 import { MovingLabel, MovingShip, MovingWakes } from './MovingShip';
-import { formatPoseTransform, WAKE_LAYERS } from './scenePaths';
+import { formatPoseTransform, scaleLabelOffset, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
 import { SceneWater } from './SceneWater';
 
-const WIND_POSITION = { x: 50, y: 70 };
-const NOTE_WIDTH = 96;
-const NOTE_GAP = 16;
+const WIND_ARROW = { x: 50, y: 70, labelOffset: { x: 0, y: -24 } };
+const NOTE_SIZE = { width: 110, height: 50 };
 /** Below this scale, the note of the collision point would overlap a ship's label. */
 const MIN_NOTE_SCALE = 0.9;
 
@@ -75,22 +74,18 @@ export const EncounterScene = memo(function EncounterScene({
     scale,
   }));
 
-  const renderNote = ({ x, y }: Point, text: string) => (
-    <AppText
-      variant="micro"
-      isCentered
-      isCompact
-      style={[
-        styles.note,
-        {
-          left: (x - bounds.x) * scale - NOTE_WIDTH / 2,
-          bottom: area.height - (y - bounds.y - NOTE_GAP) * scale,
-        },
-      ]}
-    >
-      {text}
-    </AppText>
-  );
+  function renderNote({ x, y, labelOffset }: typeof WIND_ARROW, text: string) {
+    const offset = scaleLabelOffset(labelOffset, scale);
+    const left = (x - bounds.x) * scale + offset.x - NOTE_SIZE.width / 2;
+    const top = (y - bounds.y) * scale + offset.y - NOTE_SIZE.height / 2;
+    return (
+      <View style={[layout.centered, styles.note, { left, top }]}>
+        <AppText variant="micro" isCentered isCompact>
+          {text}
+        </AppText>
+      </View>
+    );
+  }
 
   return (
     <LeftToRight
@@ -128,7 +123,7 @@ export const EncounterScene = memo(function EncounterScene({
             <Path
               d="M0 -12V22m-6 -7l6 7l6 -7M-13 -8V10M13 -8V10"
               strokeWidth={2}
-              transform={formatPoseTransform({ ...WIND_POSITION, headingDeg: windFromDeg })}
+              transform={formatPoseTransform({ ...WIND_ARROW, headingDeg: windFromDeg })}
             />
           )}
         </G>
@@ -142,7 +137,7 @@ export const EncounterScene = memo(function EncounterScene({
         </Svg>
       )}
       {collision && scale >= MIN_NOTE_SCALE && renderNote(collision, t('collisionPoint'))}
-      {windFromDeg !== undefined && renderNote(WIND_POSITION, t('wind'))}
+      {windFromDeg !== undefined && renderNote(WIND_ARROW, t('wind'))}
       {ships.map((shipProps, index) => (
         <MovingLabel key={index} {...shipProps} />
       ))}
@@ -151,5 +146,5 @@ export const EncounterScene = memo(function EncounterScene({
 });
 
 const styles = StyleSheet.create({
-  note: { position: 'absolute', width: NOTE_WIDTH },
+  note: { position: 'absolute', ...NOTE_SIZE },
 });

@@ -8,7 +8,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { normalizeSignedAngle } from '../../domain/geodesy/angles';
 import {
   getPose,
   RULE_SCENE_SIZE,
@@ -21,13 +20,13 @@ import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { LightSectors, PlanShip, SECTOR_RADIUS } from './PlanShip';
-import { buildWakeLayerPath, type WakeLayer } from './scenePaths';
+import { buildWakeLayerPath, scaleLabelOffset, type WakeLayer } from './scenePaths';
 import type { SceneBounds } from './SceneWater';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const LABEL_SIZE = { width: 140, height: 48 };
-/** From a ship's centre to the centre of its label, in the scene's units. */
-const LABEL_DISTANCE = 54;
+/** The least distance from the picture's side to the centre of a label. */
+const LABEL_MARGIN = 62;
 
 interface WakeProps {
   tracks: readonly ShipTrack[];
@@ -88,20 +87,17 @@ export function MovingShip({
 export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipProps) {
   const { t } = useTranslation('rules');
   const { name: themeName, colors } = useTheme();
-  const offsetY =
-    Math.abs(normalizeSignedAngle(ship.headingDeg)) < 90 ? LABEL_DISTANCE : -LABEL_DISTANCE;
+  const offset = scaleLabelOffset(ship.labelOffset, scale);
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = getPose(track, frame.get());
-    const centerX = (x - bounds.x) * scale;
-    const centerY = (clamp(y + offsetY, 0, RULE_SCENE_SIZE.height) - bounds.y) * scale;
+    const centerX = (x - bounds.x) * scale + offset.x;
+    const centerY = (clamp(y + offset.y / scale, 0, RULE_SCENE_SIZE.height) - bounds.y) * scale;
     return {
       transform: [
         {
-          translateX: clamp(
-            centerX - LABEL_SIZE.width / 2,
-            0,
-            bounds.width * scale - LABEL_SIZE.width,
-          ),
+          translateX:
+            clamp(centerX, LABEL_MARGIN, bounds.width * scale - LABEL_MARGIN) -
+            LABEL_SIZE.width / 2,
         },
         { translateY: centerY - LABEL_SIZE.height / 2 },
       ],

@@ -1,4 +1,5 @@
 import { getPose, type ShipPose, type ShipTrack } from '../../domain/rules/ruleScene';
+import type { Point } from '../diagrams/polarGeometry';
 
 const WAKE_STEP_COUNT = 8;
 
@@ -40,4 +41,10 @@ export function buildWakeLayerPath(
 ): string {
   'worklet';
   return tracks.map(track => buildWakePath(track, frame, layer)).join('');
+}
+
+/** Converts a `labelOffset` to points. A label keeps its size, so its offset follows `scale` only in part. */
+export function scaleLabelOffset({ x, y } = { x: 0, y: 0 }, scale: number): Point {
+  const factor = (1 + scale) / 2;
+  return { x: x * factor, y: y * factor };
 }

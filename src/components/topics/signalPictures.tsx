@@ -43,7 +43,7 @@ export function BuoysPicture() {
     <SignalScene {...SCENE_PROPS}>
       <BuoySymbol
         {...BUOY_PROPS}
-        x={32}
+        x={43}
         buoy={{ pattern, colors: ['red'], shapes: ['can'], topmark: 'can' }}
       />
       <BuoySymbol
@@ -58,7 +58,7 @@ export function BuoysPicture() {
       />
       <BuoySymbol
         {...BUOY_PROPS}
-        x={128}
+        x={117}
         buoy={{ pattern, colors: ['green'], shapes: ['cone'], topmark: 'cone' }}
       />
     </SignalScene>
@@ -69,7 +69,7 @@ export function FlagsPicture() {
   return (
     <Diagram {...PICTURE_SIZE}>
       <Rect {...PICTURE_SIZE} fill={useTheme().colors.tint} />
-      <G transform="translate(14 22) scale(0.68)">
+      <G transform="translate(27.6 25) scale(0.54)">
         {FLAG_DESIGNS.map((design, index) => (
           <FlagSymbol key={design.pattern} design={design} x={index * 67} y={0} />
         ))}

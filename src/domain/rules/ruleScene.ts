@@ -30,6 +30,8 @@ const shipSchema = pointSchema.extend({
     'alter',
     'contact',
   ]),
+  /** From the ship to the centre of the label that states its role. The role `other` has none. */
+  labelOffset: pointSchema.optional(),
   hull: z.enum(['power', 'sailing']),
   headingDeg: z.number(),
   /** Canvas units per frame. */
@@ -42,7 +44,7 @@ export const ruleSceneSchema = z.strictObject({
   water: z.enum(['channel', 'scheme', 'fog']).optional(),
   windFromDeg: z.number().optional(),
   /** Where the ships would meet without their orders. */
-  collision: pointSchema.optional(),
+  collision: pointSchema.extend({ labelOffset: pointSchema }).optional(),
   /** The frames at which the line of bearing between the first two ships is drawn. */
   bearingFrames: z.array(frameSchema).optional(),
   /** Own ship is first. */

@@ -66,7 +66,7 @@ export const planMessages = defineMessages({
     examSubtitle: 'Date, language and daily reminder',
     examPrompt: 'Which exam are you sitting?',
     examMessage:
-      'Rubban shares the rules, questions and mocks between the days left, and adjusts if you miss one.',
+      'Rubban spreads the rules, questions and mocks over the days left, and adjusts if you miss a day.',
     planExam: 'Plan for your exam',
     chooseExam: 'Choose my exam',
     skipExam: 'I have no exam',

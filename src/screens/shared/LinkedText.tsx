@@ -30,7 +30,9 @@ export function LinkedText({ text, rule, label = '', query = '', ...textProps }:
   const segments = useMemo(
     () =>
       splitTextByRanges(text, [
-        ...findCitations(text),
+        ...findCitations(text).filter(
+          ({ citation }) => citation.ruleId !== rule?.id || citation.label !== '',
+        ),
         ...(rule ? findRelativeCitations(text, rule, label) : []),
         ...findGlossaryTerms(text, language),
       ]),

@@ -1,11 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useStore } from 'react-redux';
 import { CHAPTER_START, type ReadingPosition } from '../../../domain/books/readingPosition';
 import { addReadRange, type ReadRange } from '../../../domain/books/readRanges';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppStore } from '../../../hooks/useStore';
 import { saveChapterProgress } from '../../../store/books/readingProgressSlice';
-import type { RootState } from '../../../store/rootReducer';
 import type { ScrollStep } from './useChapterScroll';
 
 const SAVE_DELAY_MS = 300;
@@ -19,7 +17,7 @@ const LOOKUP_SCREEN_COUNT = 2;
 export function useChapterProgress(chapterId: string, isLookup: boolean) {
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const [storedPosition] = useState(
     () => store.getState().readingProgress[chapterId]?.position ?? CHAPTER_START,
   );

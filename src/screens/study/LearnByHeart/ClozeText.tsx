@@ -14,6 +14,7 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
 const WORD_GAP = 5;
+const LEADING_PUNCTUATION = /^[.,;:)،؛]+/;
 
 interface ClozeTextProps {
   text: string;
@@ -32,37 +33,43 @@ export function ClozeText({ text, blanks, filledCount }: ClozeTextProps) {
   function renderBlank(blank: Blank) {
     const isActive = blank === blanks[filledCount];
     const placeholder = isActive ? t('questionMark') : '\u00a0';
+    const punctuation = LEADING_PUNCTUATION.exec(text.slice(blank.endIndex))?.[0];
     return (
-      <View
-        key={blank.startIndex}
-        style={[
-          styles.blank,
-          isOpen(blank) ? styles.open : styles.filled,
-          isActive && styles.active,
-        ]}
-      >
-        <AppText
-          variant="exercise"
-          weight="semibold"
-          color={isOpen(blank) ? 'primary' : 'success'}
-          isCentered
+      <View key={blank.startIndex} style={styles.blankRow}>
+        <View
+          style={[
+            styles.blank,
+            isOpen(blank) ? styles.open : styles.filled,
+            isActive && styles.active,
+          ]}
         >
-          {isOpen(blank) ? placeholder : blank.answer}
-        </AppText>
+          <AppText
+            variant="exercise"
+            weight="semibold"
+            color={isOpen(blank) ? 'primary' : 'success'}
+            isCentered
+          >
+            {isOpen(blank) ? placeholder : blank.answer}
+          </AppText>
+        </View>
+        {punctuation !== undefined && <AppText variant="exercise">{punctuation}</AppText>}
       </View>
     );
   }
 
   function renderWords(segmentText: string) {
-    return segmentText.match(/\n|\S+/g)?.map((word, index) =>
-      word === '\n' ? (
-        <View key={index} style={styles.lineBreak} />
-      ) : (
-        <AppText key={index} variant="exercise">
-          {word}
-        </AppText>
-      ),
-    );
+    return segmentText
+      .replace(LEADING_PUNCTUATION, '')
+      .match(/\n|\S+/g)
+      ?.map((word, index) =>
+        word === '\n' ? (
+          <View key={index} style={styles.lineBreak} />
+        ) : (
+          <AppText key={index} variant="exercise">
+            {word}
+          </AppText>
+        ),
+      );
   }
 
   return (
@@ -120,8 +127,9 @@ export function ClozeHint({ card, blank, hintLanguage }: ClozeHintProps) {
 const useStyles = createThemedStyles(colors => ({
   paragraph: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.xs },
   lineBreak: { width: '100%' },
+  blankRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 1 },
   blank: {
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: SPACING.sm,
     borderWidth: 1.5,
     borderRadius: RADIUS.md,

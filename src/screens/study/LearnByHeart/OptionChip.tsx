@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   rejected: {
     borderStyle: 'dashed',
+    borderBottomWidth: 1,
     borderColor: colors.danger,
     backgroundColor: colors.dangerTint,
   },

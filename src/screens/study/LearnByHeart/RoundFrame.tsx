@@ -1,23 +1,26 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ruleSceneCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { useTextScale } from '../../../components/common/useTextScale';
+import { useWindowClass } from '../../../components/frame/pane';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import type { RecallCard, RecallRound } from '../../../domain/rules/recall/recallCard';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
+import { ThemeContext, useTheme } from '../../../styles/theme';
 import { RuleFigure } from '../shared/RuleFigure';
 
 /** Only an encounter is cropped to this, because a vessel would lose its upper lights. */
 const ENCOUNTER_ASPECT_RATIO = 2.2;
 const MIN_TALL_HEIGHT = 780;
-/** The picture is omitted where it would push the paragraph out of view. */
-const MAX_ILLUSTRATED_TEXT_LENGTH = 200;
+/** A phone omits the picture where it would push the paragraph out of view. */
+const MAX_ILLUSTRATED_CHARACTER_COUNTS = { cloze: 200, recitation: 280 };
+const TABLET_TEXT_SCALE = 1.25;
 
 export interface RoundPosition {
   card: RecallCard;
@@ -36,40 +39,64 @@ interface RoundFrameProps {
   children: ReactNode;
 }
 
-/** True if the window has room for more than the paragraph, at the user's text size. */
-export function useHasTallWindow(): boolean {
-  return useWindowDimensions().height >= MIN_TALL_HEIGHT * useTextScale();
+/** True on a phone that has room for more than the paragraph, at the user's text size. */
+export function useIsTallPhone(): boolean {
+  const { isWide } = useWindowClass();
+  return useWindowDimensions().height >= MIN_TALL_HEIGHT * useTextScale() && !isWide;
+}
+
+function countShownCharacters({ card, round }: RoundPosition): number {
+  const items = round === 'list' ? card.items : [];
+  return [card.leadIn, card.text, ...items.map(({ text }) => text)].join('').length;
 }
 
 export function RoundFrame({ position, progress, footer, children }: RoundFrameProps) {
   const { card, round, roundNumber, roundCount, cardNumber, cardCount } = position;
   const { t } = useTranslation('recall');
   const { language } = useLanguage();
+  const { width, height } = useWindowDimensions();
+  const { isWide, isShort } = useWindowClass();
+  const isTablet = isWide && !isShort;
+  const appTheme = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...appTheme,
+      textScale: Math.max(appTheme.textScale, isTablet ? TABLET_TEXT_SCALE : 0),
+    }),
+    [appTheme, isTablet],
+  );
+  const maxCharacterCount =
+    MAX_ILLUSTRATED_CHARACTER_COUNTS[round === 'terms' ? 'cloze' : 'recitation'];
   const isIllustrated =
-    useHasTallWindow() &&
-    round !== 'list' &&
-    card.text.length + (card.leadIn?.length ?? 0) <= MAX_ILLUSTRATED_TEXT_LENGTH;
-  const aspectRatio = ruleSceneCatalog.findById(card.ruleId)
-    ? ENCOUNTER_ASPECT_RATIO
-    : SCENE_ASPECT_RATIO;
+    (useIsTallPhone() && countShownCharacters(position) <= maxCharacterCount) || isTablet;
+  // On an upright tablet, a picture above the text is twice as wide as one beside it.
+  const isFigureBeside = isTablet && width > height;
+  const aspectRatio =
+    ruleSceneCatalog.findById(card.ruleId) && !isFigureBeside
+      ? ENCOUNTER_ASPECT_RATIO
+      : SCENE_ASPECT_RATIO;
+  const figure = isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={aspectRatio} />;
   const name = t(`round.${round}`);
   return (
     <Screen
       title={`${t('title')} · ${formatCitation(card, language)}`}
-      figure={isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={aspectRatio} />}
+      figure={isFigureBeside && figure}
       figureAspectRatio={aspectRatio}
       footer={footer}
     >
-      <View style={layout.tightRow}>
-        <AppText variant="label" style={layout.fill}>
-          {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}
-        </AppText>
-        <AppText variant="caption" color="muted" isCompact>
-          {t('cardPosition', { cardNumber, cardCount })}
-        </AppText>
-      </View>
-      <SegmentedProgress {...progress} />
-      {children}
+      {!isFigureBeside && figure}
+      <ThemeContext value={theme}>
+        <View style={layout.tightRow}>
+          <AppText variant="label" style={layout.fill}>
+            {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}
+          </AppText>
+          <AppText variant="caption" color="muted" isCompact>
+            {t('cardPosition', { cardNumber, cardCount })}
+          </AppText>
+        </View>
+        <SegmentedProgress {...progress} />
+        {children}
+      </ThemeContext>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { LANGUAGES } from '../../../domain/language';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
-import { ParagraphBody, type ParagraphProps } from './ParagraphBody';
+import { ParagraphBody, ParagraphTable, type ParagraphProps } from './ParagraphBody';
 
 /** English on the left and Arabic on the right; one above the other where half a screen is too narrow. */
 export function BilingualParagraph(paragraphProps: ParagraphProps) {
@@ -27,8 +27,13 @@ export function BilingualParagraph(paragraphProps: ParagraphProps) {
       )}
       <LeftToRight style={hasColumns ? styles.columns : layout.column}>
         {LANGUAGES.map(language => (
-          <LanguageScope key={language} language={language} style={hasColumns && layout.fill}>
+          <LanguageScope
+            key={language}
+            language={language}
+            style={[layout.tightColumn, hasColumns && layout.fill]}
+          >
             <ParagraphBody {...paragraphProps} variant="label" />
+            <ParagraphTable {...paragraphProps} />
           </LanguageScope>
         ))}
       </LeftToRight>

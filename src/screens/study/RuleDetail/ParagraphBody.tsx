@@ -1,11 +1,9 @@
-import { View } from 'react-native';
 import { getParagraphWording } from '../../../catalog/officialText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Table } from '../../../components/common/Table';
 import type { Rule, RuleParagraph } from '../../../domain/rules/rule';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { layout } from '../../../styles/layout';
 import type { TextVariant } from '../../../styles/typography';
 import { LinkedText } from '../../shared/LinkedText';
 
@@ -18,22 +16,23 @@ export interface ParagraphProps {
   query?: string;
 }
 
-export function ParagraphBody({
-  rule,
-  paragraph,
-  prefersOfficial,
-  query,
-  variant,
-}: ParagraphProps & { variant: TextVariant }) {
-  const { language } = useLanguage();
-  const { heading, text, table } = getParagraphWording(
-    rule.id,
-    paragraph,
-    language,
-    prefersOfficial,
-  );
+/** A bulleted item stays with the line that introduces it. */
+const PASSAGE_BREAK = /\n(?!•)/;
+
+function useWording({ rule, paragraph, prefersOfficial }: ParagraphProps) {
+  return getParagraphWording(rule.id, paragraph, useLanguage().language, prefersOfficial);
+}
+
+export function ParagraphTable(props: ParagraphProps) {
+  const { table } = useWording(props);
+  return table && <Table rows={table} />;
+}
+
+export function ParagraphBody({ variant, ...props }: ParagraphProps & { variant: TextVariant }) {
+  const { rule, paragraph, query } = props;
+  const { heading, text } = useWording(props);
   return (
-    <View style={layout.tightColumn}>
+    <>
       {heading !== undefined && (
         <HighlightedText
           role="heading"
@@ -43,17 +42,20 @@ export function ParagraphBody({
           matches={findQueryMatches(heading, query ?? '')}
         />
       )}
-      {text !== '' && (
-        <LinkedText
-          variant={variant}
-          weight="regular"
-          text={text}
-          query={query}
-          rule={rule}
-          label={paragraph.label}
-        />
-      )}
-      {table && <Table rows={table} />}
-    </View>
+      {text !== '' &&
+        text
+          .split(PASSAGE_BREAK)
+          .map((passage, index) => (
+            <LinkedText
+              key={index}
+              variant={variant}
+              weight="regular"
+              text={passage}
+              query={query}
+              rule={rule}
+              label={paragraph.label}
+            />
+          ))}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasOfficialRule } from '../../../catalog/officialText';
 import { ruleCatalog } from '../../../catalog/rules';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -122,7 +123,7 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
     <RuleFrame
       {...scrollProps}
       ruleId={ruleId}
-      title={`${formatCitation({ ruleId }, language)} · ${getText(rule, 'title')}`}
+      title={formatCitation({ ruleId }, language)}
       actions={<BookmarkButton item={{ type: 'rule', id: ruleId }} />}
       isTextFirst={
         location.blockKey !== undefined || (selectedView ?? 'explanation') !== 'explanation'
@@ -137,6 +138,9 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
       }
       footer={<RuleActions ruleId={ruleId} />}
     >
+      <AppText role="heading" variant="heading">
+        {getText(rule, 'title')}
+      </AppText>
       {view === 'explanation' ? (
         <RuleExplanation key={contentKey} {...contentProps} />
       ) : (

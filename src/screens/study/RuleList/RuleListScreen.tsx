@@ -1,10 +1,11 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
-import { ScreenList } from '../../../components/common/ScreenList';
 import { getMasteryStatus } from '../../../domain/progress/mastery';
 import { createCustomConfig } from '../../../domain/quiz/quiz';
 import type { RuleHeading } from '../../../domain/rules/rule';
@@ -19,8 +20,8 @@ import { PartBar } from './PartBar';
 import { RuleRow } from './RuleRow';
 import { usePartScroll } from './usePartScroll';
 
-/** Fills an upright tablet. */
-const INITIAL_ROW_COUNT = 15;
+/** With a row's share of the headings and of the frame. */
+const ROW_HEIGHT = 85;
 
 function isSameSection(rule: RuleHeading, other: RuleHeading | undefined): boolean {
   return rule.part === other?.part && rule.section === other.section;
@@ -32,7 +33,7 @@ export function RuleListScreen() {
   const navigation = useAppNavigation();
   const readRuleIds = useActiveSelector(state => state.readRuleIds);
   const masteries = useActiveSelector(selectRuleMasteries);
-  const { currentPart, selectPart, listProps } = usePartScroll(masteries);
+  const { scrollRef, scrollProps, currentPart, selectPart, setPartTop } = usePartScroll();
   const rules = ruleHeadingCatalog.listAll();
   return (
     <Screen
@@ -57,44 +58,52 @@ export function RuleListScreen() {
         </>
       }
     >
-      <ScreenList
-        {...listProps}
-        data={masteries}
-        keyExtractor={({ rule }) => rule.id}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={5}
+      <ScrollView
+        {...scrollProps}
+        ref={scrollRef}
         contentContainerStyle={[layout.contentWidth, styles.list]}
-        renderItem={({ item: { rule, ...mastery }, index }) => {
-          const previousRule = rules[index - 1];
-          const isFirst = !isSameSection(rule, previousRule);
-          return (
-            <>
-              {isFirst && (
-                <View style={styles.headings}>
-                  {rule.part !== previousRule?.part && (
-                    <AppText role="heading" variant="subheading">
-                      {t(`part.${rule.part}`)}
-                    </AppText>
-                  )}
-                  {rule.section && (
-                    <AppText variant="caption" color="muted">
-                      {t(`section.${rule.section}`)}
-                    </AppText>
-                  )}
-                </View>
-              )}
-              <RuleRow
-                rule={rule}
-                fraction={mastery.fraction}
-                status={getMasteryStatus(mastery)}
-                isRead={readRuleIds.includes(rule.id)}
-                isFirst={isFirst}
-                isLast={!isSameSection(rule, rules[index + 1])}
-              />
-            </>
-          );
-        }}
-      />
+      >
+        <BlockList initialIndex={0} blockHeight={ROW_HEIGHT}>
+          {masteries.map(({ rule, ...mastery }, index) => {
+            const previousRule = rules[index - 1];
+            const isFirst = !isSameSection(rule, previousRule);
+            const startsPart = rule.part !== previousRule?.part;
+            return (
+              <Fragment key={rule.id}>
+                {isFirst && (
+                  <View
+                    onLayout={
+                      startsPart
+                        ? event => setPartTop(rule.part, event.nativeEvent.layout.y)
+                        : undefined
+                    }
+                    style={styles.headings}
+                  >
+                    {startsPart && (
+                      <AppText role="heading" variant="subheading">
+                        {t(`part.${rule.part}`)}
+                      </AppText>
+                    )}
+                    {rule.section && (
+                      <AppText variant="caption" color="muted">
+                        {t(`section.${rule.section}`)}
+                      </AppText>
+                    )}
+                  </View>
+                )}
+                <RuleRow
+                  rule={rule}
+                  fraction={mastery.fraction}
+                  status={getMasteryStatus(mastery)}
+                  isRead={readRuleIds.includes(rule.id)}
+                  isFirst={isFirst}
+                  isLast={!isSameSection(rule, rules[index + 1])}
+                />
+              </Fragment>
+            );
+          })}
+        </BlockList>
+      </ScrollView>
     </Screen>
   );
 }

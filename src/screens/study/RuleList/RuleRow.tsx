@@ -67,19 +67,27 @@ export const RuleRow = memo(function RuleRow({
           )}
         </View>
       </View>
-      <View role="img" aria-label={t('mastery', { percent })}>
-        {status === 'mastered' ? (
-          <View style={[layout.centered, styles.masteredMark]}>
-            <Icon name="check-bold" size={22} color="page" />
-          </View>
-        ) : (
-          <ProgressRing fraction={fraction} size={RING_SIZE} color={status ? 'accent' : 'primary'}>
-            <AppText variant="label" color={fraction > 0 ? 'text' : 'muted'} isCompact>
-              {fraction > 0 || status ? parseFloat(percent) : '–'}
-            </AppText>
-          </ProgressRing>
-        )}
-      </View>
+      {fraction > 0 || status ? (
+        <View role="img" aria-label={t('mastery', { percent })}>
+          {status === 'mastered' ? (
+            <View style={[layout.centered, styles.masteredMark]}>
+              <Icon name="check-bold" size={22} color="page" />
+            </View>
+          ) : (
+            <ProgressRing
+              fraction={fraction}
+              size={RING_SIZE}
+              color={status ? 'accent' : 'primary'}
+            >
+              <AppText variant="label" isCompact>
+                {parseFloat(percent)}
+              </AppText>
+            </ProgressRing>
+          )}
+        </View>
+      ) : (
+        <Icon name="chevron-right" size={22} color="muted" />
+      )}
     </Touchable>
   );
 });

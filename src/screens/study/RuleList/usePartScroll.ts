@@ -1,54 +1,55 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import type { FlatList, ViewToken } from 'react-native';
+import { useRef, useState } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import type { RuleHeading } from '../../../domain/rules/rule';
 
-const RETRY_DELAY_MS = 100;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+type Part = RuleHeading['part'];
 
-/** Links the part bar to a list of `rows`: it follows the scroll, and scrolls to a selected part. */
-export function usePartScroll<Row extends { rule: RuleHeading }>(rows: readonly Row[]) {
-  const ref = useRef<FlatList<Row>>(null);
-  const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [visibleParts, setVisibleParts] = useState<RuleHeading['part'][]>([]);
-  const [selectedPart, setSelectedPart] = useState<RuleHeading['part']>();
-  useEffect(() => () => clearTimeout(retryTimer.current), []);
+/** A part is current once its top is within this distance of the viewport's top. */
+const READING_LINE_OFFSET = 48;
 
-  const onViewableItemsChanged = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
-      setVisibleParts(viewableItems.map(({ item }) => item.rule.part));
-    },
-    [],
-  );
+/** Links the part bar to the list: it follows the scroll, and scrolls to a selected part. */
+export function usePartScroll() {
+  const scrollRef = useRef<ScrollView>(null);
+  const partTops = useRef(new Map<Part, number>());
+  const selectedPart = useRef<Part>(undefined);
+  const [currentPart, setCurrentPart] = useState<Part>('A');
 
-  function scrollToIndex(index: number) {
-    clearTimeout(retryTimer.current);
-    ref.current?.scrollToIndex({ index, animated: false });
+  function getSelectedTop(): number | undefined {
+    return selectedPart.current && partTops.current.get(selectedPart.current);
   }
 
-  return {
-    // The last parts cannot reach the top, so a selected part stays current while it is in view.
-    currentPart:
-      visibleParts.find(part => part === selectedPart) ?? visibleParts[0] ?? selectedPart ?? 'A',
-    selectPart(part: RuleHeading['part']) {
-      setSelectedPart(part);
-      scrollToIndex(rows.findIndex(({ rule }) => rule.part === part));
+  function scrollToSelectedPart() {
+    const y = getSelectedTop();
+    if (y !== undefined) scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
+  const scrollProps: ScrollViewProps = {
+    scrollEventThrottle: 16,
+    onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+      // The last parts cannot reach the top, so a selected part stays current while its top is in view.
+      const selectedY = (getSelectedTop() ?? Infinity) - contentOffset.y;
+      if (selectedY > -1 && selectedY < layoutMeasurement.height) return;
+      selectedPart.current = undefined;
+      const [entry] = [...partTops.current]
+        .filter(([, y]) => y <= contentOffset.y + READING_LINE_OFFSET)
+        .sort((left, right) => right[1] - left[1]);
+      setCurrentPart(entry?.[0] ?? 'A');
     },
-    listProps: {
-      ref,
-      onViewableItemsChanged,
-      viewabilityConfig: VIEWABILITY_CONFIG,
-      onScrollBeginDrag: () => setSelectedPart(undefined),
-      // A row has no position until the list has scrolled near enough to render it.
-      onScrollToIndexFailed({
-        index,
-        averageItemLength,
-      }: {
-        index: number;
-        averageItemLength: number;
-      }) {
-        ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        retryTimer.current = setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);
-      },
+  };
+
+  return {
+    scrollRef,
+    scrollProps,
+    currentPart,
+    selectPart(part: Part) {
+      selectedPart.current = part;
+      setCurrentPart(part);
+      scrollToSelectedPart();
+    },
+    /** A part can be selected before it has mounted. */
+    setPartTop(part: Part, y: number) {
+      partTops.current.set(part, y);
+      scrollToSelectedPart();
     },
   };
 }

@@ -20,7 +20,7 @@ import type { StepView } from './useStepViews';
 const CHART_HEIGHT = 72;
 const MARK_SIZE = 34;
 /** The y of each mark in a row, which is also the most that a row holds. */
-const MARK_YS = [44, 32, 42, 32, 44];
+const MARK_YS = [41, 32, 40, 32, 41];
 const LARGE_TEXT_COLUMN_COUNT = 2;
 
 function StepButton({ step, y, isNext }: { step: StepView; y: number; isNext: boolean }) {

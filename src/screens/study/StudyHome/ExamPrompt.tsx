@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 
 /** Asks for the exam until it is given or skipped. */
 export function ExamPrompt() {
@@ -19,7 +20,7 @@ export function ExamPrompt() {
   if (isAnswered) return null;
   return (
     <Notice icon="calendar-check" title={t('examPrompt')} message={t('examMessage')}>
-      <View style={layout.wrappedRow}>
+      <View style={[layout.wrappedRow, { marginTop: SPACING.xs }]}>
         <Button label={t('chooseExam')} onPress={() => navigation.navigate('ExamSetup')} />
         <Button
           variant="text"

@@ -95,10 +95,12 @@ const useStyles = createThemedStyles(colors => ({
   picture: { aspectRatio: SCENE_ASPECT_RATIO },
   widePicture: { width: '58%' },
   caption: {
-    marginTop: -SPACING.md,
+    marginTop: -SPACING.sm,
     padding: SPACING.lg,
     paddingTop: 0,
     paddingBottom: SPACING.md,
+    // Covers the picture's last row of pixels, which the fade can miss.
+    backgroundColor: colors.page,
   },
   wideCaption: { flex: 1, marginTop: 0, paddingTop: SPACING.md },
   action: {

@@ -1,56 +1,59 @@
-import type { ComponentType } from 'react';
-import { StyleSheet } from 'react-native';
-import { Rect } from 'react-native-svg';
-import { Diagram } from '../../../../components/diagrams/Diagram';
-import type { Book, BookId } from '../../../../domain/books/book';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
+import type { Book } from '../../../../domain/books/book';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { COVER_PALETTES, NIGHT_COVER_PALETTE } from '../../../../styles/bookCoverColors';
 import { RADIUS } from '../../../../styles/metrics';
-import { useTheme } from '../../../../styles/theme';
-import { COVER_HEIGHT, COVER_WIDTH, type CoverArtProps } from './coverArt';
-import { CompassRoseArt, HelmArt, RadarArt, SextantArt } from './instrumentArt';
-import { DepressionArt, FogChannelArt, LoadLineArt, TurningCircleArt } from './seaArt';
+import { Thumbnail } from '../../../shared/Thumbnail';
+import { COVER_WIDTH, FACE_WIDTH, useCoverPalette } from './coverArt';
 
-const SPINE_WIDTH = 7;
-const TITLE_LABEL = { x: 76, y: 37, width: 122, fontSize: 14, weight: 'bold' } as const;
+const FONT_SIZE_PER_WIDTH = 0.114;
+const LINE_SPACING = 1.4;
 
-const COVER_ART: Record<BookId, ComponentType<CoverArtProps>> = {
-  handbook: HelmArt,
-  charts: CompassRoseArt,
-  celestial: SextantArt,
-  bridge: RadarArt,
-  handling: TurningCircleArt,
-  regulations: LoadLineArt,
-  weather: DepressionArt,
-  pilotage: FogChannelArt,
-};
+/** The lettering is part of the picture, so it follows the cover's width and not the text size. */
+function CoverTitle({ title, color }: { title: string; color: string }) {
+  const { width, onLayout } = useMeasuredWidth();
+  const fontSize = width * FONT_SIZE_PER_WIDTH;
+  return (
+    <View onLayout={onLayout} style={styles.title}>
+      {width > 0 && (
+        <AppText
+          allowFontScaling={false}
+          weight="bold"
+          isCentered
+          style={{ color, fontSize, lineHeight: fontSize * LINE_SPACING }}
+        >
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 /** Fills the width of its parent. It is decorative, so name the book beside it. */
 export function BookCover({ book, hasTitle = true }: { book: Book; hasTitle?: boolean }) {
-  const { getText, isRtl } = useLanguage();
-  const palette = useTheme().name === 'night' ? NIGHT_COVER_PALETTE : COVER_PALETTES[book.id];
-  const CoverArt = COVER_ART[book.id];
-  const titleLabel = { ...TITLE_LABEL, text: getText(book, 'title'), color: palette.paper };
+  const { getText } = useLanguage();
+  const palette = useCoverPalette(book.id);
   return (
-    <Diagram
-      width={COVER_WIDTH}
-      height={COVER_HEIGHT}
-      isTextSizeFixed
-      labels={hasTitle ? [titleLabel] : undefined}
-      style={[styles.cover, { backgroundColor: palette.ground }]}
-    >
-      <CoverArt palette={palette} />
-      {/* An Arabic book is bound on the right. */}
-      <Rect
-        x={isRtl ? COVER_WIDTH - SPINE_WIDTH : 0}
-        width={SPINE_WIDTH}
-        height={COVER_HEIGHT}
-        fill={palette.shade}
-      />
-    </Diagram>
+    <View aria-hidden style={[styles.cover, { backgroundColor: palette.shade }]}>
+      <View style={styles.face}>
+        <Thumbnail kind="cover" id={book.id} />
+        {hasTitle && <CoverTitle title={getText(book, 'title')} color={palette.paper} />}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { borderRadius: RADIUS.sm },
+  // The spine is the background that shows at the start, so an Arabic book is bound on the right.
+  cover: { alignItems: 'flex-end', overflow: 'hidden', borderRadius: RADIUS.sm },
+  face: { width: `${(100 * FACE_WIDTH) / COVER_WIDTH}%` },
+  title: {
+    position: 'absolute',
+    top: 0,
+    left: '7%',
+    right: '7%',
+    height: '37%',
+    justifyContent: 'center',
+  },
 });
