@@ -33,6 +33,13 @@ test('a glossary term opens its definition', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a rule does not link to itself', async () => {
+  await openCrossingRule();
+
+  expect(screen.getAllByText(/\w Rule 15 \w/)).not.toHaveLength(0);
+  expect(screen.queryByRole('link', { name: 'Rule 15' })).toBeNull();
+});
+
 test.each([
   ['Next rule', 'Rule 16'],
   ['Previous rule', 'Rule 14'],

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { splitTextByRanges, type TextRange } from '../../domain/text/textRange';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText, TextSpan, type AppTextProps } from './AppText';
@@ -7,7 +8,11 @@ interface HighlightedTextProps extends AppTextProps {
   matches: readonly TextRange[];
 }
 
-export function HighlightedText({ text, matches, ...textProps }: HighlightedTextProps) {
+export const HighlightedText = memo(function HighlightedText({
+  text,
+  matches,
+  ...textProps
+}: HighlightedTextProps) {
   const styles = useStyles();
   return (
     <AppText {...textProps}>
@@ -22,7 +27,7 @@ export function HighlightedText({ text, matches, ...textProps }: HighlightedText
       )}
     </AppText>
   );
-}
+});
 
 // A change of font inside a word would break the joins between Arabic letters.
 const useStyles = createThemedStyles(colors => ({

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -11,6 +10,7 @@ import {
   type RuleScene,
 } from '../../domain/rules/ruleScene';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useTheme } from '../../styles/theme';
@@ -22,49 +22,57 @@ import { NightThemeScrim } from '../lights/NightThemeScrim';
 import { MovingLabel, MovingShip, MovingWakes } from './MovingShip';
 import { formatPoseTransform, scaleLabelOffset, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
-import { SceneWater } from './SceneWater';
+import { SceneWater, type SceneBounds } from './SceneWater';
 
 const WIND_ARROW = { x: 50, y: 70, labelOffset: { x: 0, y: -24 } };
 const NOTE_SIZE = { width: 110, height: 50 };
 /** Below this scale, the note of the collision point would overlap a ship's label. */
 const MIN_NOTE_SCALE = 0.9;
 
-interface EncounterSceneProps {
-  scene: RuleScene;
-  frame: SharedValue<number>;
-  area: PictureArea;
-  /** The height that controls cover, above the area's bottom inset. */
-  controlsHeight: number;
+/** The picture's size in points, and its top left corner in the scene's units. */
+interface SceneViewport extends SceneBounds {
+  /** Points per unit of the scene. */
+  scale: number;
 }
 
-/** Centres the scene in the uncovered part of `area`, and returns all of `area` in its units. */
-function fitScene({ width, height, insets }: PictureArea, controlsHeight: number) {
+interface EncounterSceneProps extends SceneViewport {
+  scene: RuleScene;
+  frame: SharedValue<number>;
+}
+
+/** Centres the scene in the part of `area` that its insets and `controlsHeight` leave uncovered. */
+export function fitScene(
+  { width, height, insets }: PictureArea,
+  controlsHeight: number,
+): SceneViewport {
   const freeWidth = width - insets.left - insets.right;
   const freeHeight = Math.max(1, height - insets.top - insets.bottom - controlsHeight);
   const scale = Math.min(freeWidth / RULE_SCENE_SIZE.width, freeHeight / RULE_SCENE_SIZE.height);
-  const bounds = {
+  return {
     x: RULE_SCENE_SIZE.width / 2 - (insets.left + freeWidth / 2) / scale,
     y: RULE_SCENE_SIZE.height / 2 - (insets.top + freeHeight / 2) / scale,
-    width: width / scale,
-    height: height / scale,
+    width,
+    height,
+    scale,
   };
-  return { scale, bounds };
 }
 
 /** A rule's encounter at `frame`. Ships, wakes and labels move on the UI thread. */
 export const EncounterScene = memo(function EncounterScene({
   scene,
   frame,
-  area,
-  controlsHeight,
+  width,
+  height,
+  scale,
+  ...origin
 }: EncounterSceneProps) {
   const { t } = useTranslation('rules');
   const { getText } = useLanguage();
   const themeName = useTheme().name;
   const tracks = useMemo(() => scene.ships.map(computeTrack), [scene]);
-  const { scale, bounds } = fitScene(area, controlsHeight);
+  const bounds = { ...origin, width: width / scale, height: height / scale };
   const { collision, windFromDeg, bearingFrames } = scene;
-  const size = { width: area.width, height: area.height };
+  const size = { width, height };
   const ships = scene.ships.map((ship, index) => ({
     ship,
     isOwn: index === 0,

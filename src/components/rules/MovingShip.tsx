@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
   clamp,
@@ -14,6 +13,7 @@ import {
   type SceneShip,
   type ShipTrack,
 } from '../../domain/rules/ruleScene';
+import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';

@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import { getItemAt } from '../../domain/arrays';
 import {
   computeTrack,
@@ -60,7 +60,8 @@ export function SceneStill({ scene, isDetailed }: { scene: RuleScene; isDetailed
 /** One ship inside the arcs of its lights. */
 export function SectorStill() {
   return (
-    <Diagram {...CANVAS_SIZE} style={{ backgroundColor: COLORS.shadow }}>
+    <Diagram {...CANVAS_SIZE}>
+      <Rect {...CANVAS_SIZE} fill={COLORS.shadow} />
       <G transform={`translate(${CANVAS_SIZE.width / 2} ${CANVAS_SIZE.height / 2}) scale(2.5)`}>
         <LightSectors />
         <PlanShip isOwn={false} />

@@ -7,7 +7,7 @@ const EXCERPT_LENGTH = 150;
 
 interface Excerpt {
   text: string;
-  matches: TextRange[];
+  matches: readonly TextRange[];
 }
 
 /** Returns `query` if `text` has it as a phrase, or else its longest word that `text` has. */

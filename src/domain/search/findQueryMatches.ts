@@ -1,9 +1,13 @@
 import type { TextRange } from '../text/textRange';
 import { compileQuery } from './compileQuery';
 
+/** One array, so that a text without matches does not render again for a new query. */
+const NO_MATCHES: readonly TextRange[] = [];
+
 /** Finds each word of `query` in `text`. */
-export function findQueryMatches(text: string, query: string): TextRange[] {
-  return compileQuery(query).words.flatMap(word => word.findRanges(text));
+export function findQueryMatches(text: string, query: string): readonly TextRange[] {
+  const matches = compileQuery(query).words.flatMap(word => word.findRanges(text));
+  return matches.length > 0 ? matches : NO_MATCHES;
 }
 
 /** Returns the first item that has `query` as a phrase, or else the most of its words. */

@@ -26,6 +26,7 @@ export function BookmarksScreen() {
       <ScreenList
         data={items}
         keyExtractor={getStudyItemKey}
+        windowSize={5}
         renderItem={({ item }) => <StudyItemRow item={item} />}
         ListEmptyComponent={
           <EmptyState

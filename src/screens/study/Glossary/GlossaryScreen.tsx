@@ -14,7 +14,7 @@ import { TermSheet } from '../../shared/TermSheet';
 import { SearchList } from '../shared/SearchList';
 import { TermCard } from './TermCard';
 
-const ROW_HEIGHT = 90;
+const ROW_HEIGHT = 102;
 
 /** The screen opens with this term's sheet. */
 type GlossaryParams = { termId: string; match?: SearchMatch } | undefined;

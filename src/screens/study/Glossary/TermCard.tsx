@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/common/Card';
+import { View } from 'react-native';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
@@ -8,7 +7,7 @@ import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { useSearchRowStyles } from '../shared/SearchList';
 
 interface TermCardProps {
   term: GlossaryTerm;
@@ -17,36 +16,31 @@ interface TermCardProps {
 }
 
 export function TermCard({ term, query, onPress }: TermCardProps) {
+  const styles = useSearchRowStyles();
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
   const getTextProps = (text: string) => ({ text, matches: findQueryMatches(text, query) });
   return (
-    <Touchable onPress={onPress}>
-      <Card style={styles.card}>
-        <View style={layout.row}>
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={layout.row}>
+        <HighlightedText
+          variant="subheading"
+          style={layout.fill}
+          {...getTextProps(getText(term, 'term'))}
+        />
+        <LanguageScope language={otherLanguage} style={layout.fill}>
           <HighlightedText
             variant="subheading"
-            style={layout.fill}
-            {...getTextProps(getText(term, 'term'))}
+            color="primary"
+            {...getTextProps(getLocalizedText(term, 'term', otherLanguage))}
           />
-          <LanguageScope language={otherLanguage} style={layout.fill}>
-            <HighlightedText
-              variant="subheading"
-              color="primary"
-              {...getTextProps(getLocalizedText(term, 'term', otherLanguage))}
-            />
-          </LanguageScope>
-        </View>
-        <HighlightedText
-          variant="caption"
-          color="muted"
-          {...getTextProps(getText(term, 'definition'))}
-        />
-      </Card>
+        </LanguageScope>
+      </View>
+      <HighlightedText
+        variant="caption"
+        color="muted"
+        {...getTextProps(getText(term, 'definition'))}
+      />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, padding: SPACING.md },
-});

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keyTermCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
@@ -7,6 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { getOtherLanguage, type Language } from '../../../domain/language';
 import { drawCloze } from '../../../domain/rules/recall/blanks';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ClozeHint, ClozeText } from './ClozeText';
 import { OptionChip } from './OptionChip';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listRecallCards } from '../../../catalog/recallCards';
 import { AppText, TextSpan } from '../../../components/common/AppText';
@@ -9,6 +8,7 @@ import type { Language } from '../../../domain/language';
 import type { Blank } from '../../../domain/rules/recall/blanks';
 import type { RecallCard } from '../../../domain/rules/recall/recallCard';
 import { splitTextByRanges } from '../../../domain/text/textRange';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';

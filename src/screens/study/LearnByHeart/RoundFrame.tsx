@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ruleSceneCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
@@ -11,6 +10,7 @@ import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import type { RecallCard, RecallRound } from '../../../domain/rules/recall/recallCard';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ThemeContext, useTheme } from '../../../styles/theme';
 import { RuleFigure } from '../shared/RuleFigure';

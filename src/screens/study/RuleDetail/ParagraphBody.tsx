@@ -1,9 +1,12 @@
+import { View } from 'react-native';
 import { getParagraphWording } from '../../../catalog/officialText';
+import { AppText } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Table } from '../../../components/common/Table';
 import type { Rule, RuleParagraph } from '../../../domain/rules/rule';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
 import type { TextVariant } from '../../../styles/typography';
 import { LinkedText } from '../../shared/LinkedText';
 
@@ -16,8 +19,7 @@ export interface ParagraphProps {
   query?: string;
 }
 
-/** A bulleted item stays with the line that introduces it. */
-const PASSAGE_BREAK = /\n(?!•)/;
+const BULLET = '• ';
 
 function useWording({ rule, paragraph, prefersOfficial }: ParagraphProps) {
   return getParagraphWording(rule.id, paragraph, useLanguage().language, prefersOfficial);
@@ -31,6 +33,20 @@ export function ParagraphTable(props: ParagraphProps) {
 export function ParagraphBody({ variant, ...props }: ParagraphProps & { variant: TextVariant }) {
   const { rule, paragraph, query } = props;
   const { heading, text } = useWording(props);
+  const textProps = { variant, weight: 'regular', query, rule, label: paragraph.label } as const;
+
+  function renderLine(line: string, index: number) {
+    if (!line.startsWith(BULLET)) return <LinkedText key={index} {...textProps} text={line} />;
+    return (
+      <View key={index} style={[layout.tightRow, { alignItems: 'flex-start' }]}>
+        <AppText aria-hidden variant={variant} color="primary">
+          {BULLET.trim()}
+        </AppText>
+        <LinkedText {...textProps} text={line.slice(BULLET.length)} style={layout.fill} />
+      </View>
+    );
+  }
+
   return (
     <>
       {heading !== undefined && (
@@ -42,20 +58,7 @@ export function ParagraphBody({ variant, ...props }: ParagraphProps & { variant:
           matches={findQueryMatches(heading, query ?? '')}
         />
       )}
-      {text !== '' &&
-        text
-          .split(PASSAGE_BREAK)
-          .map((passage, index) => (
-            <LinkedText
-              key={index}
-              variant={variant}
-              weight="regular"
-              text={passage}
-              query={query}
-              rule={rule}
-              label={paragraph.label}
-            />
-          ))}
+      {text !== '' && text.split('\n').map(renderLine)}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasOfficialRule } from '../../../catalog/officialText';
 import { ruleCatalog } from '../../../catalog/rules';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { markRuleRead } from '../../../store/study/readRulesSlice';
 import { layout } from '../../../styles/layout';
 import { BookmarkButton } from '../../shared/BookmarkButton';

@@ -19,7 +19,7 @@ import { LinkedText } from '../../shared/LinkedText';
 import { listExplanationBlocks } from './ruleLocation';
 
 /** Allows for the picture, which takes part of the window. */
-const ESTIMATED_BLOCK_HEIGHT = 220;
+const ESTIMATED_BLOCK_HEIGHT = 290;
 
 function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
   const styles = useStyles();

@@ -8,7 +8,7 @@ import {
   type SheetController,
 } from '../../../components/frame/InstrumentScreen';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
-import { EncounterScene } from '../../../components/rules/EncounterScene';
+import { EncounterScene, fitScene } from '../../../components/rules/EncounterScene';
 import { getPosterFrame, type RuleScene } from '../../../domain/rules/ruleScene';
 import { RuleFigure } from '../shared/RuleFigure';
 import { PLAYER_HEIGHT, ScenePlayer } from './ScenePlayer';
@@ -41,7 +41,7 @@ function SceneFrame({
       sheetHeader={tabs}
       restingFraction={0.42}
       renderPicture={area => (
-        <EncounterScene scene={scene} frame={frame} area={area} controlsHeight={PLAYER_HEIGHT} />
+        <EncounterScene scene={scene} frame={frame} {...fitScene(area, PLAYER_HEIGHT)} />
       )}
       overlay={<ScenePlayer scene={scene} frame={frame} />}
     />

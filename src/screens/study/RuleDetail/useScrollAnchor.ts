@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 import { SPACING } from '../../../styles/metrics';
 
 /** A block is the one being read once its top is within this distance of the viewport's top. */
-const READING_LINE_OFFSET = 48;
+const READING_LINE_OFFSET = 40;
 
 /**
  * Scrolls to `initialBlockKey`, and back to the block being read whenever `contentKey` changes.

@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ruleHeadingCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
@@ -12,6 +11,7 @@ import type { RuleHeading } from '../../../domain/rules/rule';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectRuleMasteries } from '../../../store/progress/progressSelectors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';

@@ -5,12 +5,13 @@ import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
 import { detectLanguage } from '../../../domain/search/detectLanguage';
 import { searchStudyItems } from '../../../domain/search/searchStudyItems';
+import { getStudyItemKey } from '../../../domain/studyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SearchList } from '../shared/SearchList';
 import { SearchResultRow } from './SearchResultRow';
 
-const ROW_HEIGHT = 95;
+const ROW_HEIGHT = 120;
 
 function SearchResults() {
   const { t } = useTranslation('study');
@@ -31,6 +32,7 @@ function SearchResults() {
       onQueryChange={setQuery}
       summary={query === '' ? t('searchScope') : t('resultCount', { count: results.length })}
       results={results}
+      keyExtractor={result => getStudyItemKey(result.item)}
       rowHeight={ROW_HEIGHT}
       renderItem={({ item: result }) => (
         <SearchResultRow result={result} query={query} language={queryLanguage} />

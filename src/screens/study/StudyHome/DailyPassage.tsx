@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
@@ -10,6 +9,7 @@ import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import { sumMinutes } from '../../../domain/progress/plan/workload';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
@@ -10,6 +9,7 @@ import { usePane } from '../../../components/frame/pane';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { FadeInLayer } from '../../../components/quiz/FadeInLayer';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';

@@ -1,35 +1,23 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
 
 const TYPING_PAUSE_MS = 400;
 /** The header, the field and the summary. */
 const PINNED_HEIGHT = 140;
 
-interface QueryFieldProps {
+interface SearchListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'keyExtractor' | 'renderItem' | 'ListEmptyComponent'
+> {
   label: string;
   autoFocus?: boolean;
   onQueryChange(query: string): void;
-}
-
-/** Shows a keystroke at once. The search is a transition, which the next keystroke interrupts. */
-const QueryField = memo(function QueryField({ onQueryChange, ...fieldProps }: QueryFieldProps) {
-  const [text, setText] = useState('');
-
-  function changeText(nextText: string) {
-    setText(nextText);
-    startTransition(() => onQueryChange(nextText.trim()));
-  }
-
-  return <SearchField {...fieldProps} value={text} onChangeText={changeText} />;
-});
-
-interface SearchListProps<Item>
-  extends QueryFieldProps, Pick<FlatListProps<Item>, 'renderItem' | 'ListEmptyComponent'> {
   query: string;
   results: readonly Item[];
   /** The line below the field. */
@@ -39,13 +27,14 @@ interface SearchListProps<Item>
 }
 
 /**
- * A search field above its results, for `<Screen isScrollable={false}>`. Rows are keyed by index and
- * those out of view mount when typing pauses, so a keystroke only updates the rows in view.
+ * A search field above its results, for `<Screen isScrollable={false}>`. The rows out of view
+ * mount when typing pauses, so a keystroke only updates the rows in view.
  */
 export function SearchList<Item>(props: SearchListProps<Item>) {
   const { label, autoFocus, onQueryChange, query, results, summary, rowHeight, ...listProps } =
     props;
   const viewportRowCount = Math.ceil((useWindowDimensions().height - PINNED_HEIGHT) / rowHeight);
+  const [text, setText] = useState(query);
   const [settledQuery, setSettledQuery] = useState(query);
 
   useEffect(() => {
@@ -53,10 +42,15 @@ export function SearchList<Item>(props: SearchListProps<Item>) {
     return () => clearTimeout(timer);
   }, [query]);
 
+  function changeText(nextText: string) {
+    setText(nextText);
+    onQueryChange(nextText.trim());
+  }
+
   return (
     <>
       <View style={[layout.contentWidth, styles.pinned]}>
-        <QueryField label={label} autoFocus={autoFocus} onQueryChange={onQueryChange} />
+        <SearchField label={label} autoFocus={autoFocus} value={text} onChangeText={changeText} />
         <AppText variant="label" weight="regular" color="muted" isCompact>
           {summary}
         </AppText>
@@ -65,7 +59,6 @@ export function SearchList<Item>(props: SearchListProps<Item>) {
         {...listProps}
         data={query === settledQuery ? results : results.slice(0, viewportRowCount)}
         filterKey={query}
-        keyExtractor={(_item, index) => String(index)}
         initialNumToRender={viewportRowCount}
         windowSize={5}
       />
@@ -76,3 +69,7 @@ export function SearchList<Item>(props: SearchListProps<Item>) {
 const styles = StyleSheet.create({
   pinned: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });
+
+export const useSearchRowStyles = createThemedStyles(colors => ({
+  row: { gap: 6, padding: SPACING.md, borderRadius: RADIUS.md, backgroundColor: colors.card },
+}));

@@ -1,9 +1,7 @@
-import type { ReactNode } from 'react';
 import { Badge } from '../../../components/common/Badge';
 import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
-import type { SearchMatch } from '../../../domain/search/searchMatch';
 import type { StudyItem, StudyItemType } from '../../../domain/studyItem';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -24,15 +22,7 @@ export const STUDY_ITEM_ICONS: Record<StudyItemType, IconName> = {
   tool: 'radar',
 };
 
-interface StudyItemRowProps {
-  item: StudyItem;
-  anchor?: string;
-  match?: SearchMatch;
-  /** Replaces the name of the item's type. */
-  children?: ReactNode;
-}
-
-export function StudyItemRow({ item, anchor, match, children }: StudyItemRowProps) {
+export function StudyItemRow({ item }: { item: StudyItem }) {
   const { t } = useTranslation('study');
   const { getText } = useLanguage();
   const openStudyItem = useOpenStudyItem();
@@ -41,11 +31,9 @@ export function StudyItemRow({ item, anchor, match, children }: StudyItemRowProp
       <ListRow
         leading={<Badge icon={STUDY_ITEM_ICONS[item.type]} />}
         title={getText(item, 'title')}
-        subtitle={children ? undefined : t(`itemType.${item.type}`)}
-        onPress={() => openStudyItem(item, anchor, match)}
-      >
-        {children}
-      </ListRow>
+        subtitle={t(`itemType.${item.type}`)}
+        onPress={() => openStudyItem(item)}
+      />
     </ListGroup>
   );
 }
