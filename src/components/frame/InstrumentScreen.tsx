@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useImperativeHandle,
-  useMemo,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout } from '../../styles/layout';
@@ -73,6 +66,15 @@ function PictureGround({ isCovered, children }: { isCovered: boolean; children: 
   );
 }
 
+type PictureProps = Pick<InstrumentScreenProps, 'renderPicture'> &
+  Omit<PictureArea, 'insets'> &
+  PictureArea['insets'];
+
+/** Takes its area as numbers, so that a new layout of the same size does not draw it again. */
+function Picture({ renderPicture, width, height, top, bottom, left, right }: PictureProps) {
+  return <>{renderPicture({ width, height, insets: { top, bottom, left, right } })}</>;
+}
+
 /**
  * The frame of a screen that a picture dominates. The header floats over the picture, and a
  * draggable sheet rests below it or, in landscape, stands beside it. It has no tab bar.
@@ -102,7 +104,7 @@ export function InstrumentScreen({
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [height = windowHeight, measureScreen] = useMeasuredHeight();
   const [sheetHeaderHeight = 0, measureSheetHeader] = useMeasuredHeight();
-  const [footerHeight = 0, measureFooter] = useMeasuredHeight();
+  const [footerHeight = safeInsets.bottom, measureFooter] = useMeasuredHeight();
   const [contentHeight, setContentHeight] = useState(Infinity);
   const [isTitleTruncated, setIsTitleTruncated] = useState(false);
   const [isRaisedByUser, setIsRaisedByUser] = useState(false);
@@ -115,39 +117,25 @@ export function InstrumentScreen({
   const sheetSide = isSidePanel ? endSide : 'bottom';
   const placement = hasSheet ? sheetSide : 'none';
   const maxContentHeight = isSheetFitted ? sheetHeaderHeight + contentHeight : undefined;
-  const { picture, sheet } = useMemo(
-    () =>
-      computeInstrumentLayout({
-        width,
-        height,
-        safeInsets,
-        placement,
-        restingFraction,
-        pictureAspectRatio,
-        footerHeight,
-        maxContentHeight,
-      }),
-    [
-      width,
-      height,
-      safeInsets,
-      placement,
-      restingFraction,
-      pictureAspectRatio,
-      footerHeight,
-      maxContentHeight,
-    ],
-  );
+  const { picture, sheet } = computeInstrumentLayout({
+    width,
+    height,
+    safeInsets,
+    placement,
+    restingFraction,
+    pictureAspectRatio,
+    footerHeight,
+    maxContentHeight,
+  });
 
-  const setExpanded = useCallback((shouldExpand: boolean) => {
+  function setExpanded(shouldExpand: boolean) {
     if (!shouldExpand) Keyboard.dismiss();
     setIsRaisedByUser(shouldExpand);
-  }, []);
+  }
   useImperativeHandle(sheetRef, () => ({ setExpanded }));
   const isPictureCovered =
     isExpanded && !isSheetFixed && sheet.expandedHeight > sheet.restingHeight;
-  const collapseSheet = useCallback(() => setExpanded(false), [setExpanded]);
-  useBackButton(isPictureCovered, collapseSheet);
+  useBackButton(isPictureCovered, () => setExpanded(false));
 
   return (
     <View onLayout={measureScreen} style={styles.screen}>
@@ -159,7 +147,12 @@ export function InstrumentScreen({
               <ScreenHeader {...headerProps} onTruncationChange={setIsTitleTruncated} />
             </View>
             <PictureGround isCovered={isPictureCovered}>
-              {renderPicture(picture)}
+              <Picture
+                renderPicture={renderPicture}
+                width={picture.width}
+                height={picture.height}
+                {...picture.insets}
+              />
               {Boolean(overlay) && <View style={[styles.overlay, picture.insets]}>{overlay}</View>}
             </PictureGround>
           </View>
