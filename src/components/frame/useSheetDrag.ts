@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useRef } from 'react';
 import { useNativeGesture, usePanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -43,49 +43,45 @@ export function useSheetDrag({
   const expansion = useSharedValue(Number(isExpanded));
   const duration = useIsMotionReduced() ? 0 : SNAP_DURATION_MS;
 
+  const wasExpandedRef = useRef(isExpanded);
   useEffect(() => {
-    expansion.set(animateSnap(isExpanded, duration));
+    if (wasExpandedRef.current !== isExpanded) expansion.set(animateSnap(isExpanded, duration));
+    wasExpandedRef.current = isExpanded;
   }, [duration, expansion, isExpanded]);
 
-  // Stable configurations keep each render of an instrument from reconfiguring the native handlers.
-  const configs = useMemo(() => {
-    const dragCallbacks = {
-      onActivate: () => {
-        'worklet';
-        cancelAnimation(expansion);
-      },
-      onUpdate: ({ changeY }: { changeY: number }) => {
-        'worklet';
-        expansion.set(clamp(expansion.get() - changeY / travelHeight, 0, 1));
-      },
-      onDeactivate: ({ velocityY }: { velocityY: number }) => {
-        'worklet';
-        const shouldExpand = expansion.get() - (velocityY * PROJECTION_S) / travelHeight > 0.5;
-        expansion.set(animateSnap(shouldExpand, duration));
-        scheduleOnRN(onExpandedChange, shouldExpand);
-      },
-    };
+  const dragCallbacks = {
+    onActivate: () => {
+      'worklet';
+      cancelAnimation(expansion);
+    },
+    onUpdate: ({ changeY }: { changeY: number }) => {
+      'worklet';
+      expansion.set(clamp(expansion.get() - changeY / travelHeight, 0, 1));
+    },
+    onDeactivate: ({ velocityY }: { velocityY: number }) => {
+      'worklet';
+      const shouldExpand = expansion.get() - (velocityY * PROJECTION_S) / travelHeight > 0.5;
+      expansion.set(animateSnap(shouldExpand, duration));
+      scheduleOnRN(onExpandedChange, shouldExpand);
+    },
+  };
 
-    return {
-      handle: {
-        enabled: travelHeight > 0,
-        activeOffsetY: BIDIRECTIONAL_OFFSET,
-        ...dragCallbacks,
-      },
-      content: {
-        enabled: isContentDraggable,
-        activeOffsetY: isExpanded ? DOWNWARD_OFFSET : UPWARD_OFFSET,
-        failOffsetY: isExpanded ? UPWARD_OFFSET : DOWNWARD_OFFSET,
-        failOffsetX: BIDIRECTIONAL_OFFSET,
-        ...dragCallbacks,
-      },
-    };
-  }, [duration, expansion, isContentDraggable, isExpanded, onExpandedChange, travelHeight]);
-  const handleGesture = usePanGesture(configs.handle);
-  const contentGesture = usePanGesture(configs.content);
-  const scrollGesture = useNativeGesture(
-    useMemo(() => ({ requireToFail: contentGesture }), [contentGesture]),
-  );
+  const handleGesture = usePanGesture({
+    enabled: travelHeight > 0,
+    activeOffsetY: BIDIRECTIONAL_OFFSET,
+    ...dragCallbacks,
+  });
+  const contentGesture = usePanGesture({
+    enabled: isContentDraggable,
+    activeOffsetY: isExpanded ? DOWNWARD_OFFSET : UPWARD_OFFSET,
+    failOffsetY: isExpanded ? UPWARD_OFFSET : DOWNWARD_OFFSET,
+    failOffsetX: BIDIRECTIONAL_OFFSET,
+    ...dragCallbacks,
+  });
+  const scrollGesture = useNativeGesture({
+    requireToFail: contentGesture,
+    disableReanimated: true,
+  });
 
   return { expansion, handleGesture, contentGesture, scrollGesture };
 }
