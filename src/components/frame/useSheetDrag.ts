@@ -49,34 +49,36 @@ export function useSheetDrag({
     wasExpandedRef.current = isExpanded;
   }, [duration, expansion, isExpanded]);
 
-  const dragCallbacks = {
-    onActivate: () => {
-      'worklet';
-      cancelAnimation(expansion);
-    },
-    onUpdate: ({ changeY }: { changeY: number }) => {
-      'worklet';
-      expansion.set(clamp(expansion.get() - changeY / travelHeight, 0, 1));
-    },
-    onDeactivate: ({ velocityY }: { velocityY: number }) => {
-      'worklet';
-      const shouldExpand = expansion.get() - (velocityY * PROJECTION_S) / travelHeight > 0.5;
-      expansion.set(animateSnap(shouldExpand, duration));
-      scheduleOnRN(onExpandedChange, shouldExpand);
-    },
+  const onActivate = () => {
+    'worklet';
+    cancelAnimation(expansion);
+  };
+  const onUpdate = ({ changeY }: { changeY: number }) => {
+    'worklet';
+    expansion.set(clamp(expansion.get() - changeY / travelHeight, 0, 1));
+  };
+  const onDeactivate = ({ velocityY }: { velocityY: number }) => {
+    'worklet';
+    const shouldExpand = expansion.get() - (velocityY * PROJECTION_S) / travelHeight > 0.5;
+    expansion.set(animateSnap(shouldExpand, duration));
+    scheduleOnRN(onExpandedChange, shouldExpand);
   };
 
   const handleGesture = usePanGesture({
     enabled: travelHeight > 0,
     activeOffsetY: BIDIRECTIONAL_OFFSET,
-    ...dragCallbacks,
+    onActivate,
+    onUpdate,
+    onDeactivate,
   });
   const contentGesture = usePanGesture({
     enabled: isContentDraggable,
     activeOffsetY: isExpanded ? DOWNWARD_OFFSET : UPWARD_OFFSET,
     failOffsetY: isExpanded ? UPWARD_OFFSET : DOWNWARD_OFFSET,
     failOffsetX: BIDIRECTIONAL_OFFSET,
-    ...dragCallbacks,
+    onActivate,
+    onUpdate,
+    onDeactivate,
   });
   const scrollGesture = useNativeGesture({
     requireToFail: contentGesture,
