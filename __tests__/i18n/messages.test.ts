@@ -7,7 +7,9 @@ function listPlaceholders(message) {
   return [...new Set(caselessMessage.match(/{{(?!count}})[\w, ]+}}/g))].sort().join();
 }
 
-describe.each(Object.entries(NAMESPACES))('the namespace %s', (_name, { en, ar }) => {
+describe.each(Object.entries(NAMESPACES))('the namespace %s', (_name, loadMessages) => {
+  const { en, ar } = loadMessages();
+
   test('has the same placeholders in both languages', () => {
     const faultyKeys = Object.keys(ar).filter(key => {
       const englishMessage = en[key] ?? en[key.replace(/_[a-z]+$/, '_other')];

@@ -16,7 +16,7 @@ test('VHF directory', async ({ page }) => {
   await captureScreen(page, 'vhf-empty');
   await page.getByRole('radio', { name: 'Channels' }).click();
   await captureScreen(page, 'vhf-channels');
-  await page.getByRole('radio', { name: 'Mayday cards' }).click();
+  await page.getByRole('radio', { name: 'Radio calls' }).click();
   await captureScreen(page, 'vhf-mayday');
 });
 

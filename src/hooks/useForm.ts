@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import {
   collectValues,
   parseFields,
@@ -5,8 +7,10 @@ import {
   type FieldTexts,
   type FieldValues,
 } from '../domain/forms/fields';
-import type { Draft } from '../store/drafts/draftsSlice';
+import type { AppDispatch } from '../store/createAppStore';
+import { updateDraft, type Draft } from '../store/drafts/draftsSlice';
 import { useDraft } from './useDraft';
+import { useAppDispatch } from './useStore';
 import { useSubmission } from './useSubmission';
 
 function getUnitKey(fieldName: string): string {
@@ -22,6 +26,14 @@ function restoreUnits<FormFields extends Fields>(fields: FormFields, draft: Draf
   return Object.fromEntries(entries) as FormFields;
 }
 
+/** A field's handler keeps its identity, so that a keystroke renders no other field's input. */
+function createTextHandlers(dispatch: AppDispatch, draftId: string) {
+  return weakMapMemoize((name: string, unit: string | undefined) => (text: string) => {
+    const texts = unit ? { [name]: text, [getUnitKey(name)]: unit } : { [name]: text };
+    dispatch(updateDraft({ draftId, texts }));
+  });
+}
+
 /**
  * Parses a form's texts by `declaredFields`, and keeps them as the draft `draftId`. A field shows
  * its entry of `initialTexts` until the user changes it.
@@ -33,6 +45,8 @@ export function useForm<FormFields extends Fields>(
 ) {
   type FieldName = keyof FormFields & string;
   const draft = useDraft(draftId);
+  const dispatch = useAppDispatch();
+  const getTextHandler = useMemo(() => createTextHandlers(dispatch, draftId), [dispatch, draftId]);
   const { isSubmitted, submitCount, recordSubmission, resetSubmissions } = useSubmission(draftId);
   const fields = restoreUnits(declaredFields, draft.texts);
   const texts = Object.fromEntries(
@@ -44,14 +58,9 @@ export function useForm<FormFields extends Fields>(
   const results = parseFields(fields, texts);
   const values = collectValues<FormFields>(results);
 
-  function setText(name: FieldName, text: string) {
-    const unit = fields[name]?.unit;
-    draft.setTexts(unit ? { [name]: text, [getUnitKey(name)]: unit } : { [name]: text });
-  }
-
   /** For a `TextField`. */
   function getTextProps(name: FieldName) {
-    return { value: texts[name], onChangeText: (text: string) => setText(name, text) };
+    return { value: texts[name], onChangeText: getTextHandler(name, fields[name]?.unit) };
   }
 
   return {
@@ -61,7 +70,7 @@ export function useForm<FormFields extends Fields>(
     values,
     isSubmitted,
     submitCount,
-    setText,
+    setText: (name: FieldName, text: string) => getTextProps(name).onChangeText(text),
     getTextProps,
     /** For a control of components/fields. */
     getFieldProps<Name extends FieldName>(name: Name) {

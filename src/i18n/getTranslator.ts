@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules. Without it, i18next picks the wrong Arabic plural form.
 import 'intl-pluralrules';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
 import type { Language } from '../domain/language';
 import { formatMeasure } from './formatMeasure';
 import type { GrammaticalCase } from './messages/units';
@@ -12,7 +12,7 @@ const MESSAGE_UNITS = ['nm', 'mile', 'kn', 'minute'] as const;
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['en'] };
+    resources: { [Name in keyof typeof NAMESPACES]: ReturnType<(typeof NAMESPACES)[Name]>['en'] };
     keySeparator: false;
     interpolationFormatTypeMap: Record<(typeof MESSAGE_UNITS)[number], string | number>;
   }
@@ -20,12 +20,22 @@ declare module 'i18next' {
 
 const translators: Partial<Record<Language, i18n>> = {};
 
+/** Each namespace loads when its first message is read. */
+function createLazyResources(language: Language): ResourceLanguage {
+  const resources = {};
+  for (const [name, loadMessages] of Object.entries(NAMESPACES))
+    Object.defineProperty(resources, name, {
+      enumerable: true,
+      get: () => loadMessages()[language],
+    });
+  return resources;
+}
+
 function createTranslator(language: Language): i18n {
-  const entries = Object.entries(NAMESPACES).map(([name, messages]) => [name, messages[language]]);
   const translator = createInstance();
   void translator.init({
     lng: language,
-    resources: { [language]: Object.fromEntries(entries) },
+    resources: { [language]: createLazyResources(language) },
     defaultNS: 'common',
     keySeparator: false,
     initAsync: false,

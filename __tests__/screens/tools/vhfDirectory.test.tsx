@@ -48,7 +48,7 @@ test('the standard channels say that channel 70 carries no speech', async () => 
 });
 
 test('the call cards open on Mayday', async () => {
-  await pressRadio('Mayday cards');
+  await pressRadio('Radio calls');
   expect(screen.getByText('MAYDAY, MAYDAY, MAYDAY')).toBeOnTheScreen();
 });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
@@ -13,7 +14,15 @@ export interface TextFieldProps extends InputBoxProps {
   error?: string;
 }
 
-export function TextField({ label, unit, hint, error, trailing, ...inputProps }: TextFieldProps) {
+/** Memoized, because a form renders all of its fields on each keystroke. */
+export const TextField = memo(function TextField({
+  label,
+  unit,
+  hint,
+  error,
+  trailing,
+  ...inputProps
+}: TextFieldProps) {
   useIosAnnouncement(error);
   const caption = error ?? hint;
   return (
@@ -43,7 +52,7 @@ export function TextField({ label, unit, hint, error, trailing, ...inputProps }:
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },

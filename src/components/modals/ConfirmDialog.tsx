@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
+import { useWindowClass } from '../frame/pane';
 import { AppModal } from './AppModal';
 
 interface ConfirmDialogProps {
@@ -28,12 +29,20 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { isVisible, icon, title, message, isDestructive, onConfirm, onCancel } = props;
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isShort } = useWindowClass();
   return (
-    <AppModal isVisible={isVisible} placement="center" onClose={onCancel} style={styles.dialog}>
+    <AppModal
+      isVisible={isVisible}
+      placement="center"
+      onClose={onCancel}
+      style={[styles.dialog, isShort && styles.wideDialog]}
+    >
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={layout.centered}>
-          <Badge icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />
-        </View>
+        {!isShort && (
+          <View style={layout.centered}>
+            <Badge icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />
+          </View>
+        )}
         <AppText role="heading" variant="heading" isCentered>
           {title}
         </AppText>
@@ -64,6 +73,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.page,
   },
+  wideDialog: { maxWidth: 520 },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
   buttons: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
 }));

@@ -5,7 +5,7 @@ export const vhfMessages = defineMessages({
     section: 'Section',
     'section.stations': 'Stations',
     'section.channels': 'Channels',
-    'section.calls': 'Mayday cards',
+    'section.calls': 'Radio calls',
     search: 'Name or channel',
     stationCount_one: '{{count}} station',
     stationCount_other: '{{count}} stations',

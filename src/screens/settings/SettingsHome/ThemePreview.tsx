@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import type { THEME_PREFERENCES } from '../../../store/preferences/preferencesSchema';
 import { COLORS_BY_THEME } from '../../../styles/colors';
 import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles } from '../../../styles/theme';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
 
 /** A miniature page in the colours of `preference`. The automatic theme shows two. */
 export function ThemePreview({ preference }: { preference: (typeof THEME_PREFERENCES)[number] }) {
   const styles = useStyles();
+  // White and blue would spoil night vision.
+  if (useTheme().name === 'night') return null;
   const themeNames = preference === 'system' ? (['light', 'dark'] as const) : [preference];
   return (
     <View style={styles.frame}>

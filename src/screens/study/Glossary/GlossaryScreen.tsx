@@ -10,8 +10,8 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
+import { SearchList } from '../../shared/SearchList';
 import { TermSheet } from '../../shared/TermSheet';
-import { SearchList } from '../shared/SearchList';
 import { TermCard } from './TermCard';
 
 const ROW_HEIGHT = 102;

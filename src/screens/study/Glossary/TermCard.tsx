@@ -7,7 +7,7 @@ import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import { useSearchRowStyles } from '../shared/SearchList';
+import { useSearchRowStyles } from '../../shared/SearchList';
 
 interface TermCardProps {
   term: GlossaryTerm;

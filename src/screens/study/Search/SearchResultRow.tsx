@@ -13,7 +13,7 @@ import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { useSearchRowStyles } from '../shared/SearchList';
+import { useSearchRowStyles } from '../../shared/SearchList';
 import { STUDY_ITEM_ICONS } from '../shared/StudyItemRow';
 
 interface SearchResultRowProps {

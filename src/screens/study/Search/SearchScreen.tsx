@@ -8,7 +8,7 @@ import { searchStudyItems } from '../../../domain/search/searchStudyItems';
 import { getStudyItemKey } from '../../../domain/studyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { SearchList } from '../shared/SearchList';
+import { SearchList } from '../../shared/SearchList';
 import { SearchResultRow } from './SearchResultRow';
 
 const ROW_HEIGHT = 120;

@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { vhfCatalog } from '../../../catalog/vhf';
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { IconButton } from '../../../components/common/IconButton';
-import { Pill } from '../../../components/common/Pill';
-import { ScreenList } from '../../../components/common/ScreenList';
-import { SearchField } from '../../../components/common/SearchField';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import {
   listStations,
@@ -16,17 +12,18 @@ import {
   type Station,
 } from '../../../domain/vhf/listStations';
 import { searchStations, type StationFilter } from '../../../domain/vhf/searchStations';
-import { VHF_REGIONS } from '../../../domain/vhf/vhfEntry';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useChosenPosition } from '../../../hooks/usePosition';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
-import { useCoarsePosition } from '../shared/useCoarsePosition';
+import { SearchList } from '../../shared/SearchList';
+import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
+import { RegionFilter } from './RegionFilter';
 import { StationCard } from './StationCard';
 import { StationDetails } from './StationDetails';
+
+const ROW_HEIGHT = 120;
 
 interface StationListProps {
   query: string;
@@ -38,7 +35,7 @@ interface StationListProps {
 /** Returns the listed and the user's stations, nearest first if there is a position. */
 function useStations(): Station[] {
   const ownStations = useAppSelector(state => state.ownStations);
-  const position = useCoarsePosition(useChosenPosition().position);
+  const position = useCoarseChosenPosition();
   return useMemo(() => {
     const stations = listStations(vhfCatalog.listAll(), ownStations, portCatalog.listAll());
     return position ? sortStationsByDistance(stations, position) : stations;
@@ -56,9 +53,6 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
     [allStations, query, filter],
   );
   const hasOwnFilter = filter === 'own' || allStations.some(station => station.ownStation);
-  const filters: StationFilter[] = hasOwnFilter
-    ? ['all', ...VHF_REGIONS, 'own']
-    : ['all', ...VHF_REGIONS];
 
   function openStation(station: Station) {
     Keyboard.dismiss();
@@ -70,36 +64,21 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
     navigation.navigate('VhfStationForm', { stationId: sheet.item?.id });
   }
 
-  const header = (
-    <View style={layout.column}>
-      <SearchField label={t('search')} value={query} onChangeText={onChangeQuery} />
-      <View style={layout.wrappedRow}>
-        {filters.map(option => (
-          <Pill
-            key={option}
-            label={t(`region.${option}`)}
-            isSelected={option === filter}
-            onPress={() => onChangeFilter(option)}
-          />
-        ))}
-      </View>
-      {stations.length > 0 && (
-        <AppText variant="caption" color="muted">
-          {`${t('stationCount', { count: stations.length })}. ${t('caution')}`}
-        </AppText>
-      )}
-    </View>
-  );
-
   return (
     <>
-      <ScreenList
-        data={stations}
-        filterKey={query + filter}
+      <SearchList
+        label={t('search')}
+        query={query}
+        onQueryChange={onChangeQuery}
+        summary={t('stationCount', { count: stations.length })}
+        results={stations}
+        rowHeight={ROW_HEIGHT}
         renderItem={({ item }) => (
           <StationCard station={item} query={query} onPress={() => openStation(item)} />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
+        }
         ListEmptyComponent={
           <EmptyState
             icon="radio-handheld"

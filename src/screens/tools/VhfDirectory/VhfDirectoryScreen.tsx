@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { Screen } from '../../../components/common/Screen';
@@ -7,6 +7,8 @@ import { Segments } from '../../../components/common/Segments';
 import type { StationFilter } from '../../../domain/vhf/searchStations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 import { RadioCallCards } from '../shared/RadioCallCards';
 import { StandardChannels } from './StandardChannels';
 import { StationList } from './StationList';
@@ -15,23 +17,41 @@ const SECTIONS = ['stations', 'channels', 'calls'] as const;
 
 type SectionName = (typeof SECTIONS)[number];
 
+/** Keeps the search while another section is shown. */
+function SectionContent({ section }: { section: SectionName }) {
+  const { t } = useTranslation('vhf');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<StationFilter>('all');
+
+  if (section === 'stations') {
+    return (
+      <StationList
+        query={query}
+        filter={filter}
+        onChangeQuery={setQuery}
+        onChangeFilter={setFilter}
+      />
+    );
+  }
+  return (
+    <ScrollView key={section} contentContainerStyle={[layout.contentWidth, styles.page]}>
+      {section === 'channels' ? <StandardChannels /> : <RadioCallCards />}
+      <AppText variant="caption" color="muted">
+        {t('regulations')}
+      </AppText>
+    </ScrollView>
+  );
+}
+
 export function VhfDirectoryScreen() {
   const { t } = useTranslation(['vhf', 'tools']);
   const [section, setSection] = useState<SectionName>('stations');
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<StationFilter>('all');
   const navigation = useAppNavigation();
-  const scrollRef = useRef<ScrollView>(null);
-
-  function openSection(nextSection: SectionName) {
-    setSection(nextSection);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
 
   return (
     <Screen
       title={t('tools:tool.VhfDirectory')}
-      isScrollable={section !== 'stations'}
+      isScrollable={false}
       actions={
         <RoundButton
           variant="header"
@@ -40,31 +60,20 @@ export function VhfDirectoryScreen() {
           onPress={() => navigation.navigate('VhfStationForm', {})}
         />
       }
-      scrollRef={scrollRef}
       headerContent={
         <Segments
           label={t('section')}
           options={SECTIONS.map(value => ({ value, label: t(`section.${value}`) }))}
           value={section}
-          onChange={openSection}
+          onChange={setSection}
         />
       }
     >
-      {section === 'stations' && (
-        <StationList
-          query={query}
-          filter={filter}
-          onChangeQuery={setQuery}
-          onChangeFilter={setFilter}
-        />
-      )}
-      {section === 'channels' && <StandardChannels />}
-      {section === 'calls' && <RadioCallCards />}
-      {section !== 'stations' && (
-        <AppText variant="caption" color="muted">
-          {t('regulations')}
-        </AppText>
-      )}
+      <SectionContent section={section} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+});

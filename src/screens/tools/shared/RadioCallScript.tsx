@@ -8,14 +8,14 @@ import { MINUTE_MS } from '../../../domain/time';
 import { buildPhraseValues, fillPhrase, type PhrasePart } from '../../../domain/vhf/fillPhrase';
 import type { RadioCall } from '../../../domain/vhf/radioCall';
 import { useNowMs } from '../../../hooks/useNowMs';
-import { useOwnPosition } from '../../../hooks/usePosition';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
-import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
+import { OwnSourcePill } from '../../shared/position/PositionSourcePill';
 import { ShipProfileRow } from '../../shared/ship/ShipProfileRow';
 
 export const CALL_TONES: Record<RadioCall['id'], Tone> = {
@@ -47,14 +47,16 @@ function SpokenPhrase({ parts }: { parts: PhrasePart[] }) {
 export function RadioCallScript({ call }: { call: RadioCall }) {
   const { t } = useTranslation('vhf');
   const { getText } = useLanguage();
-  const ownPosition = useOwnPosition();
   const profile = useAppSelector(state => state.preferences.shipProfile);
   const incident = useAppSelector(state =>
     call.id === 'mayday' ? state.manOverboard.incident : null,
   );
-  const values = buildPhraseValues(profile, ownPosition, incident, useNowMs(MINUTE_MS));
+  const nowMs = useNowMs(MINUTE_MS);
+  const values = useOwnPositionSelector(ownPosition =>
+    buildPhraseValues(profile, ownPosition, incident, nowMs),
+  );
   return (
-    <Section title={t('script')} accessory={<PositionSourcePill {...ownPosition} source="gps" />}>
+    <Section title={t('script')} accessory={<OwnSourcePill source="gps" />}>
       <ListGroup>
         {call.steps.map((step, index) => (
           <View key={step.phrase} accessible style={[layout.row, styles.step]}>

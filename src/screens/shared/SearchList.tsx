@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { ScreenList } from '../../../components/common/ScreenList';
-import { SearchField } from '../../../components/common/SearchField';
-import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles } from '../../../styles/theme';
+import { AppText } from '../../components/common/AppText';
+import { ScreenList } from '../../components/common/ScreenList';
+import { SearchField } from '../../components/common/SearchField';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
 
 const TYPING_PAUSE_MS = 400;
 /** The header, the field and the summary. */
@@ -13,7 +13,7 @@ const PINNED_HEIGHT = 140;
 
 interface SearchListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'keyExtractor' | 'renderItem' | 'ListEmptyComponent'
+  'keyExtractor' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   label: string;
   autoFocus?: boolean;
