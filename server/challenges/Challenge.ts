@@ -113,9 +113,7 @@ export class Challenge {
 
   private publishResults(results: ChallengeResults): void {
     this.cancelHostTimer?.();
-    for (const participant of this.roster.listParticipants()) {
-      participant.connection?.sendMessage(this.roster.createEndEvent(participant, results));
-    }
+    this.roster.broadcastResults(results);
     this.options.onEnd(results);
   }
 

@@ -80,6 +80,15 @@ export class Roster {
     return { type: 'end', ...results, answerSheets };
   }
 
+  broadcastResults(results: ChallengeResults): void {
+    const recipients = this.listParticipants().map(participant => ({
+      connection: participant.connection,
+      value: this.createEndEvent(participant, results).answerSheets,
+    }));
+    const sharedFields = { ...this.createEndEvent(this.host, results), answerSheets: undefined };
+    Connection.broadcastVariants(sharedFields, 'answerSheets', recipients);
+  }
+
   broadcastEvent(event: ChallengeEvent): void {
     const connections = this.listParticipants().map(participant => participant.connection);
     Connection.broadcastMessage(

@@ -20,6 +20,21 @@ export class Connection<Message> {
     for (const connection of connections) connection.sendPayload(payload);
   }
 
+  /**
+   * Sends each recipient the object `{ ...sharedFields, [fieldName]: value }`, but serializes and
+   * encodes `sharedFields` only once. It must not be empty.
+   */
+  static broadcastVariants(
+    sharedFields: object,
+    fieldName: string,
+    recipients: { connection: Connection<unknown> | null; value: object }[],
+  ): void {
+    const unclosedJson = JSON.stringify(sharedFields).slice(0, -1);
+    const prefix = Buffer.from(`${unclosedJson},${JSON.stringify(fieldName)}:`);
+    for (const { connection, value } of recipients)
+      connection?.sendPayload(Buffer.concat([prefix, Buffer.from(`${JSON.stringify(value)}}`)]));
+  }
+
   /** Does nothing once the socket has closed. */
   sendMessage(message: Message): void {
     this.sendPayload(JSON.stringify(message));
