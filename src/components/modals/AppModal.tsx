@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import Modal from 'react-native-modal';
+// Metro defers a named import until its first use, but not a default import.
+import { ReactNativeModal as Modal } from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTheme } from '../../styles/theme';
