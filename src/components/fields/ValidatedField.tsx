@@ -1,5 +1,4 @@
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 import type { Field } from '../../domain/forms/fields';
 import type { ParseResult } from '../../domain/parseResult';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -34,8 +33,6 @@ export function ValidatedField<ErrorCode extends string>({
 }: ValidatedFieldProps<ErrorCode>) {
   const { isRtl } = useLanguage();
   const [phase, setPhase] = useState<'untouched' | 'editing' | 'edited'>('untouched');
-  const startEditing = useCallback(() => setPhase('editing'), []);
-  const endEditing = useCallback(() => setPhase('edited'), []);
   const result = field.parse(inputProps.value);
   const isErrorWithheld =
     !isSubmitted &&
@@ -46,14 +43,10 @@ export function ValidatedField<ErrorCode extends string>({
       autoCorrect={false}
       textDirection="ltr"
       error={error ?? (result.ok || isErrorWithheld ? undefined : describeError(result.errorCode))}
-      onFocus={startEditing}
-      onBlur={endEditing}
-      style={isRtl ? StyleSheet.compose(styles.rightAligned, style) : style}
+      onFocus={() => setPhase('editing')}
+      onBlur={() => setPhase('edited')}
+      style={[isRtl && { textAlign: 'right' }, style]}
       {...inputProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  rightAligned: { textAlign: 'right' },
-});

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
@@ -10,7 +9,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { useSearchRowStyles } from '../../shared/SearchList';
 import { ChannelBadges } from './ChannelBadges';
 import { OwnStationPill } from './OwnStationPill';
 
@@ -21,6 +20,7 @@ interface StationCardProps {
 }
 
 export function StationCard({ station, query, onPress }: StationCardProps) {
+  const styles = useSearchRowStyles();
   const { t } = useTranslation('vhf');
   const { language, getText } = useLanguage();
   const isTextLarge = useIsTextLarge();
@@ -29,44 +29,38 @@ export function StationCard({ station, query, onPress }: StationCardProps) {
   const note = getStationNote(station, language);
   const portName = getText(station, 'portName');
   return (
-    <Touchable onPress={onPress}>
-      <Card style={styles.card}>
-        <View style={isTextLarge ? layout.tightColumn : layout.row}>
-          <View style={!isTextLarge && layout.fill}>
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={isTextLarge ? layout.tightColumn : layout.row}>
+        <View style={!isTextLarge && layout.fill}>
+          <HighlightedText
+            variant="subheading"
+            text={portName}
+            matches={findTextMatches(portName, query)}
+          />
+          {callName !== null && (
             <HighlightedText
-              variant="subheading"
-              text={portName}
-              matches={findTextMatches(portName, query)}
+              variant="label"
+              color="primary"
+              text={callName}
+              matches={findTextMatches(callName, query)}
             />
-            {callName !== null && (
-              <HighlightedText
-                variant="label"
-                color="primary"
-                text={callName}
-                matches={findTextMatches(callName, query)}
-              />
-            )}
-            {distanceNm !== undefined && (
-              <AppText variant="caption" color="muted">
-                {distanceUnits.formatText(distanceNm, 0)}
-              </AppText>
-            )}
-          </View>
-          <ChannelBadges channel={channel} />
+          )}
+          {distanceNm !== undefined && (
+            <AppText variant="caption" color="muted">
+              {distanceUnits.formatText(distanceNm, 0)}
+            </AppText>
+          )}
         </View>
-        {note !== '' && <AppText variant="caption">{note}</AppText>}
-        {ownStation ? (
-          <OwnStationPill station={station} />
-        ) : (
-          <AppText variant="micro" color="muted">
-            {t('sourceLine', { name: entry.source.name, date: entry.source.year ?? t('undated') })}
-          </AppText>
-        )}
-      </Card>
+        <ChannelBadges channel={channel} />
+      </View>
+      {note !== '' && <AppText variant="caption">{note}</AppText>}
+      {ownStation ? (
+        <OwnStationPill station={station} />
+      ) : (
+        <AppText variant="micro" color="muted">
+          {t('sourceLine', { name: entry.source.name, date: entry.source.year ?? t('undated') })}
+        </AppText>
+      )}
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, padding: SPACING.md },
-});
