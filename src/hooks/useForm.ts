@@ -79,7 +79,7 @@ export function useForm<FormFields extends Fields>(
     /** For `Segments`, `ChoiceRow` and the like. `name` must be a field that is never invalid. */
     getChoiceProps<Name extends FieldName>(name: Name) {
       const { value } = results[name] as { value: FieldValues<FormFields>[Name] };
-      return { value, onChange: (text: string) => setText(name, text) };
+      return { value, onChange: getTextProps(name).onChangeText };
     },
     /** Shows every field's error, and returns `values`. */
     submitForm() {

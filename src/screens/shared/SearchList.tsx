@@ -60,6 +60,7 @@ export function SearchList<Item>(props: SearchListProps<Item>) {
         data={query === settledQuery ? results : results.slice(0, viewportRowCount)}
         filterKey={query}
         initialNumToRender={viewportRowCount}
+        maxToRenderPerBatch={Math.ceil(viewportRowCount / 2)}
         windowSize={5}
       />
     </>
