@@ -1,5 +1,5 @@
 import { SOCKET_PATH } from '../../protocol/socket';
-import { questionSummaryCatalog } from '../../src/catalog/questions';
+import { questionCatalog, questionSummaryCatalog } from '../../src/catalog/questions';
 import { getAnswerOptions, getShownText, pressButton, setServerUrl } from '../app';
 import {
   chooseQuestions,
@@ -29,6 +29,8 @@ test('preparing a lesson', async ({ page }) => {
   await captureScreen(page, 'challenge-preview');
   await pressButton(page, 'Save the set');
   await captureScreen(page, 'challenge-setup');
+  await pressButton(page, 'Past classes');
+  await captureScreen(page, 'challenge-no-classes');
 });
 
 test('entering a challenge', async ({ page: hostPage, otherPage: playerPage }) => {
@@ -78,9 +80,11 @@ test('playing a challenge', async ({ page: hostPage, otherPage: playerPage }) =>
   await captureBothScreens('answer');
   await Promise.all([hostPage, playerPage].map(page => pressButton(page, 'Leaderboard')));
   await captureBothScreens('leaderboard');
-  for (let index = 0; index < ruleQuestionIds.length; index++) {
+  for (const { options, correctIndex } of ruleQuestionIds.map(questionCatalog.getById)) {
     await pressButton(hostPage, 'Next question');
-    await getAnswerOptions(playerPage).first().click();
+    await playerPage
+      .getByRole('radio', { name: options[correctIndex].textEn, exact: true })
+      .click();
   }
   await pressButton(hostPage, /^See .*results/);
   await captureBothScreens('results');

@@ -28,6 +28,7 @@ test('timed quiz', async ({ page }) => {
   await getAnswerOptions(page).first().click();
   await captureScreen(page, 'quiz-feedback');
   await pressButton(page, 'Close');
+  await page.getByRole('button', { name: /^Mock exam/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'quiz-resume');
 });
 
@@ -47,6 +48,8 @@ test('mock exam', async ({ page }) => {
   await captureScreen(page, 'exam-result');
   await pressButton(page, 'wrong answers');
   await captureScreen(page, 'exam-review');
+  for (const name of ['Back', 'Close', 'Stats']) await pressButton(page, name);
+  await captureScreen(page, 'quiz-stats');
 });
 
 test('UK-style mock', async ({ page }) => {

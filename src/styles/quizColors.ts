@@ -30,4 +30,4 @@ export const RESULT_COLORS = {
 } as const;
 
 /** Each carries the dark palette's text at 4.5:1 or more. */
-export const VERDICT_GROUNDS = { correct: '#1A6F37', wrong: '#AE2323', unanswered: '#8F4200' };
+export const VERDICT_GROUNDS = { correct: '#1A6F37', wrong: '#AE2323', unanswered: '#44526A' };

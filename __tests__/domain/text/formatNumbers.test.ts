@@ -6,6 +6,7 @@ import {
   formatCountdown,
   formatDecimal,
   formatLimit,
+  formatEnglishOrdinal,
   formatPercent,
 } from '../../../src/domain/text/formatNumbers';
 import { assertProperty } from '../../support/assertProperty';
@@ -75,3 +76,10 @@ test('a score shows a pass mark or the target only if it reaches it', () => {
   );
   assertProperty(property, 2000);
 });
+
+test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th', '21st', '23rd', '30th'])(
+  'formats the ordinal %s',
+  expectedText => {
+    expect(formatEnglishOrdinal(Number.parseInt(expectedText, 10))).toBe(expectedText);
+  },
+);

@@ -70,9 +70,9 @@ function VerdictContent({ verdict, caption, link, children }: VerdictProps) {
   return (
     <PaletteScope palette="dark">
       <View style={layout.wrappedRow}>
-        <View style={[layout.row, styles.heading]}>
+        <View style={[layout.tightRow, styles.heading]}>
           <PaletteScope palette="light">
-            <VerdictMark verdict={verdict} size={42} isInverted={!isNight} />
+            <VerdictMark verdict={verdict} size={38} isInverted={!isNight} />
           </PaletteScope>
           <View style={layout.shrink}>
             <AppText role="heading" variant="heading" weight="bold">
@@ -172,7 +172,7 @@ export function VerdictPanel({ action, ...verdictProps }: VerdictProps & { actio
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, borderRadius: RADIUS.md },
+  card: { padding: SPACING.md, borderRadius: RADIUS.md },
   panel: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
   row: { flexDirection: 'row' },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },

@@ -44,8 +44,21 @@ export function getNarrowestTopic({
   return chapterId ? { kind: 'chapter', id: chapterId } : { kind: 'category', id: category };
 }
 
-export function isInTopic(question: QuestionSummary, { kind, id }: Topic): boolean {
+function isInTopic(question: QuestionSummary, { kind, id }: Topic): boolean {
   return question[TOPIC_FIELDS[kind]] === id;
+}
+
+/** Returns the number of `questions` in each topic of `kind`, by topic id. */
+export function countTopicQuestions(
+  questions: readonly QuestionSummary[],
+  kind: Topic['kind'],
+): Map<string | undefined, number> {
+  const counts = new Map<string | undefined, number>();
+  for (const question of questions) {
+    const topicId = question[TOPIC_FIELDS[kind]];
+    counts.set(topicId, (counts.get(topicId) ?? 0) + 1);
+  }
+  return counts;
 }
 
 export function includesTopic(topics: readonly Topic[], { kind, id }: Topic): boolean {

@@ -100,3 +100,10 @@ export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
   return `${Math.floor(seconds / 60)}:${padNumber(seconds % 60, 2)}`;
 }
+
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+export function formatEnglishOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${isTeen ? 'th' : (ORDINAL_SUFFIXES[value % 10] ?? 'th')}`;
+}

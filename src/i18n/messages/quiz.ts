@@ -99,7 +99,7 @@ export const quizMessages = defineMessages({
     'entrySubtitle.SignalsHome': 'Lamp, key and flags',
     otherExams: 'Other mock exams',
     startMock: 'Start a mock exam',
-    firstExam: 'See where you stand: {{percent}}% passes.',
+    firstExam: 'See where you stand. Pass mark {{percent}}%.',
     lastScore: 'Last score',
     scoreRise: 'up by {{change}}',
     scoreFall: 'down by {{change}}',

@@ -102,9 +102,13 @@ export function ScoreRing({
           strokeLinecap="round"
         >
           <Circle
-            r={RING_RADIUS}
+            r={RING_RADIUS + RING_WIDTH / 2}
             fill={isNight ? colors.page : RESULT_COLORS.ringGround}
             fillOpacity={0.5}
+          />
+          <Circle
+            r={RING_RADIUS}
+            fill="none"
             stroke={colors.text}
             strokeOpacity={0.17}
             strokeWidth={RING_WIDTH}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -7,6 +6,7 @@ import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import type { ChallengeResults } from '../../../domain/challenge/challengeResults';
 import { createClassReport, type ClassReport } from '../../../domain/challenge/classReport';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { keepHostReport } from '../../../store/challenge/applyChallengeEvent';
 import { clearChallenge } from '../../../store/challenge/challengeActions';
 import type { Membership } from '../../../store/challenge/savedChallengeSlice';
@@ -21,6 +21,7 @@ import {
 } from '../shared/report/reportRows';
 import { useShareReport } from '../shared/report/useShareReport';
 import { ShareRow } from '../shared/ShareRow';
+import { useRankFormatter } from '../shared/useRankFormatter';
 import { LateAnswerNotice } from './LateAnswerNotice';
 
 interface PlayerResultsProps {
@@ -32,6 +33,7 @@ interface PlayerResultsProps {
 function OwnStanding({ results, ownNick }: { results: ChallengeResults; ownNick: string }) {
   const { reason, players } = results;
   const { t } = useTranslation('challenge');
+  const formatRank = useRankFormatter();
   const standing = players.find(({ nick }) => nick === ownNick);
   return (
     <View style={layout.column}>
@@ -40,7 +42,7 @@ function OwnStanding({ results, ownNick }: { results: ChallengeResults; ownNick:
           figures={[
             {
               label: t('column.rank'),
-              value: t('rankOf', { rank: standing.rank, playerCount: players.length }),
+              value: formatRank(standing.rank, players.length),
             },
             { label: t('column.points'), value: String(standing.score) },
             { label: t('column.correct'), value: String(standing.correctCount) },
@@ -102,7 +104,11 @@ export function ResultsStage({ membership, results }: ResultsStageProps) {
     return <PlayerResults report={report} ownNick={membership.nick} onClose={closeResults} />;
   return (
     <ClassReportView report={report} backButton="close" onClose={closeResults}>
-      <Notice icon="content-save-check-outline" title={t('reportKept')} />
+      <Notice
+        icon="content-save-check-outline"
+        title={t('reportSaved')}
+        message={t('reportKept')}
+      />
     </ClassReportView>
   );
 }

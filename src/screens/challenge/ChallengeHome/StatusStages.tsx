@@ -43,7 +43,11 @@ export function NoServerStage() {
   const { t } = useTranslation('challenge');
   return (
     <Screen title={t('title')}>
-      <EmptyState icon="server-off" title={t('noServerTitle')} message={t('noServerMessage')} />
+      <EmptyState
+        icon="account-group-outline"
+        title={t('noServerTitle')}
+        message={t('noServerMessage')}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -13,6 +12,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
 
 function ReportRow({ report: { id, heldAtMs, results } }: { report: ClassReport }) {
@@ -21,7 +21,9 @@ function ReportRow({ report: { id, heldAtMs, results } }: { report: ClassReport 
   const navigation = useAppNavigation();
   const getTopicNames = useTopicNames();
   const accuracy = computeAccuracy(sumScores(results.questions));
-  const topicNames = listTopics(results.questions).map(topic => getTopicNames(topic).shortName);
+  const topicNames = listTopics(results.questions).map(topic =>
+    getTopicNames(topic).shortName.replace(/ (?=\d)/, '\u00a0'),
+  );
   return (
     <ListGroup>
       <ListRow

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Pill } from '../../../components/common/Pill';
 import { useEntranceProgress } from '../../../components/quiz/useEntranceProgress';
 import { listRankGains, type Standing } from '../../../domain/challenge/standings';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
@@ -11,7 +11,7 @@ import { RankMedal } from './RankMedal';
 import { StageText } from './StageText';
 import { useStage } from './useStage';
 
-const ROW_HEIGHT = 52;
+const ROW_HEIGHT = 56;
 const REORDER_MS = 900;
 
 interface StandingRowProps {
@@ -33,7 +33,7 @@ export function StandingRow({
   const minHeight = ROW_HEIGHT * useStage().scale;
   return (
     <View style={[layout.row, styles.row, nick === ownNick && styles.ownRow, { minHeight }]}>
-      <RankMedal rank={rank} score={score} />
+      <RankMedal rank={rank} hasScored={score > 0} />
       <View style={layout.fill}>
         <StageText variant="subheading">{nick}</StageText>
         <StageText variant="micro" color="muted">

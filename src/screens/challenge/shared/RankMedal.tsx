@@ -7,11 +7,11 @@ import { useStage } from './useStage';
 const MEDAL_SIZE = 26;
 
 /** A rank in a circle, which is a medal for one of the first three who has scored. */
-export function RankMedal({ rank, score }: { rank: number; score: number }) {
+export function RankMedal({ rank, hasScored }: { rank: number; hasScored: boolean }) {
   const { colors } = useTheme();
   const { scale, stageColors } = useStage();
   const size = MEDAL_SIZE * scale;
-  const medalColor = score > 0 ? stageColors.medals[rank - 1] : undefined;
+  const medalColor = hasScored ? stageColors.medals[rank - 1] : undefined;
   const backgroundColor = medalColor ?? colors.neutralTint;
   return (
     <View

@@ -1,9 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { ReadingRow } from '../../../components/common/ReadingRow';
 import { Screen } from '../../../components/common/Screen';
@@ -24,6 +26,7 @@ import { inflectSymbol } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { selectOpenExam } from '../../../store/quiz/quizSelectors';
+import { CATEGORY_ICONS } from '../../shared/categoryIcons';
 import { ExamConditions } from '../shared/ExamConditions';
 
 function SectionMarks({ format }: { format: ExamFormat }) {
@@ -54,10 +57,11 @@ function CategoryCounts({ format }: { format: ExamFormat }) {
     <Section key={section.id} title={getText(section, 'name')}>
       <ListGroup>
         {CATEGORIES.filter(category => category in section.questionCounts).map(category => (
-          <ReadingRow
+          <ListRow
             key={category}
-            label={t(`category.${category}`)}
-            value={String(section.questionCounts[category])}
+            leading={<Badge icon={CATEGORY_ICONS[category]} size={32} />}
+            title={t(`category.${category}`)}
+            trailing={<AppText color="muted">{section.questionCounts[category]}</AppText>}
           />
         ))}
       </ListGroup>
@@ -101,13 +105,13 @@ export function ExamIntroScreen({ route }: StaticScreenProps<{ formatId: string 
         ]}
       />
       <AppText>{getText(format, 'description')}</AppText>
-      <ExamConditions format={format} />
+      <Notice icon="timer-outline" title={t('clockTitle')} message={t('clockMessage')} />
       {hasSectionMarks(format) ? (
         <SectionMarks format={format} />
       ) : (
         <CategoryCounts format={format} />
       )}
-      <Notice icon="timer-outline" title={t('clockTitle')} message={t('clockMessage')} />
+      <ExamConditions format={format} />
     </Screen>
   );
 }

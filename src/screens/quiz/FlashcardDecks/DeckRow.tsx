@@ -18,9 +18,8 @@ export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
   const { dueCount, startedCount, totalCount } = useActiveSelector(state =>
     selectReviewQueue(state, nowMs, deckId),
   );
-  const duePill = (
-    <Pill tone={dueCount > 0 ? 'warning' : 'neutral'} label={t('dueCount', { dueCount })} />
-  );
+  const duePill =
+    dueCount > 0 ? <Pill tone="warning" label={t('dueCount', { dueCount })} /> : undefined;
   return (
     <ListRow
       leading={
@@ -30,10 +29,10 @@ export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
       }
       title={t(`deck.${deckId}`)}
       subtitle={t('startedCount', { startedCount, totalCount })}
-      trailing={!isTextLarge && duePill}
+      trailing={isTextLarge ? undefined : duePill}
       onPress={() => navigation.navigate('FlashcardReview', { deckId })}
     >
-      {isTextLarge && <View style={layout.wrappedRow}>{duePill}</View>}
+      {isTextLarge && duePill && <View style={layout.wrappedRow}>{duePill}</View>}
     </ListRow>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getCardAnswer, getCardFigures } from '../../../catalog/flashcards';
 import { AppText } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
@@ -8,7 +8,9 @@ import { getOtherLanguage } from '../../../domain/language';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
+import { RADIUS } from '../../../styles/metrics';
 import { CitationLink } from '../../shared/CitationLink';
+import { RulePicture } from '../../shared/RulePicture';
 import { StudyFigure } from '../../shared/StudyFigure';
 
 export function CardBack({ card }: { card: Flashcard }) {
@@ -24,6 +26,11 @@ export function CardBack({ card }: { card: Flashcard }) {
   return (
     <>
       {figure && <StudyFigure figure={figure} />}
+      {deckId === 'rules' && (
+        <View style={styles.picture}>
+          <RulePicture ruleId={id} aspectRatio={2} isLarge />
+        </View>
+      )}
       <View aria-live="polite">
         <AppText role="heading" variant="heading" isCentered>
           {title}
@@ -48,3 +55,13 @@ export function CardBack({ card }: { card: Flashcard }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+  },
+});

@@ -19,9 +19,42 @@ interface AnswerSheetProps {
   onClose(): void;
 }
 
+function QuestionGrid({ quiz, onSelect }: Pick<AnswerSheetProps, 'quiz' | 'onSelect'>) {
+  const styles = useStyles();
+  const { t } = useTranslation('quiz');
+  return (
+    <View style={[layout.wrappedRow, styles.grid]}>
+      {quiz.items.map(({ questionId, answer, isFlagged }, index) => {
+        const label = t(answer ? 'cell.answered' : 'cell.unanswered', { position: index + 1 });
+        return (
+          <Touchable
+            key={questionId}
+            aria-label={isFlagged ? t('cell.flagged', { label }) : label}
+            onPress={() => onSelect(index)}
+            style={[
+              layout.centered,
+              styles.cell,
+              answer && styles.answered,
+              index === quiz.currentIndex && styles.current,
+            ]}
+          >
+            <AppText variant="label" color={answer ? 'onPrimary' : 'muted'} isCompact>
+              {index + 1}
+            </AppText>
+            {isFlagged && (
+              <View style={styles.flag}>
+                <Icon name="flag" size={12} color="warning" />
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
 /** Every question of an exam with its state, and the button that ends the exam. */
 export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: AnswerSheetProps) {
-  const styles = useStyles();
   const { t } = useTranslation('quiz');
   const unansweredCount = quiz.items.length - countAnswers(quiz);
   return (
@@ -46,40 +79,16 @@ export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: An
         </>
       }
     >
-      <View style={[layout.wrappedRow, layout.centered]}>
-        {quiz.items.map(({ questionId, answer, isFlagged }, index) => {
-          const label = t(answer ? 'cell.answered' : 'cell.unanswered', { position: index + 1 });
-          return (
-            <Touchable
-              key={questionId}
-              aria-label={isFlagged ? t('cell.flagged', { label }) : label}
-              onPress={() => onSelect(index)}
-              style={[
-                layout.centered,
-                styles.cell,
-                answer && styles.answered,
-                index === quiz.currentIndex && styles.current,
-              ]}
-            >
-              <AppText variant="label" color={answer ? 'onPrimary' : 'muted'} isCompact>
-                {index + 1}
-              </AppText>
-              {isFlagged && (
-                <View style={styles.flag}>
-                  <Icon name="flag" size={14} color="warning" />
-                </View>
-              )}
-            </Touchable>
-          );
-        })}
-      </View>
+      <QuestionGrid quiz={quiz} onSelect={onSelect} />
     </BottomSheet>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // Five to a row, so that a number is found by its column.
+  grid: { justifyContent: 'space-between', columnGap: 0 },
   cell: {
-    width: MIN_TOUCH_SIZE,
+    width: '18.2%',
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
@@ -88,8 +97,8 @@ const useStyles = createThemedStyles(colors => ({
   current: { borderWidth: 2, borderColor: colors.accent },
   flag: {
     position: 'absolute',
-    top: 0,
-    end: -3,
+    top: 2,
+    end: 2,
     padding: 2,
     borderRadius: RADIUS.round,
     backgroundColor: colors.warningTint,

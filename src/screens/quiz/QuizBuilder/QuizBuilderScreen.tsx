@@ -37,7 +37,9 @@ export function QuizBuilderScreen({ route }: StaticScreenProps<QuestionSelection
             color={matchCount === 0 ? 'warning' : 'muted'}
             isCentered
           >
-            {matchCount === 0 ? t(`noMatch.${selection.history}`) : t('matchCount', { matchCount })}
+            {matchCount === 0
+              ? t(`noMatch.${selection.history}`)
+              : t('matchCount', { questions: t('quiz:questionCount', { count: matchCount }) })}
           </AppText>
           <Button
             label={t('start', { questions })}

@@ -8,6 +8,15 @@ export const SPARKLINE_POINT_COUNT = 5;
 const SIZE = { width: 190, height: 104 };
 const PLOT = { left: 16, right: 174, top: 22, bottom: 76 };
 const MIN_RANGE_PERCENT = 10;
+/** The positions of the pass mark's label, in order of preference. */
+const PASS_LABEL_POSITIONS = [
+  { x: 44, offsetY: -11 },
+  { x: 146, offsetY: 11 },
+  { x: 44, offsetY: 11 },
+  { x: 146, offsetY: -11 },
+] as const;
+/** A point within this distance along the x axis has a line segment that passes the label. */
+const PASS_LABEL_CLEARANCE = 56;
 
 interface ScoreSparklineProps {
   /** Earliest first. */
@@ -34,14 +43,20 @@ export function ScoreSparkline({ percents, passPercent }: ScoreSparklineProps) {
   }));
   const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   const passY = getY(passPercent);
+  const passLabel =
+    PASS_LABEL_POSITIONS.find(({ x, offsetY }) =>
+      points.every(
+        point => Math.abs(point.x - x) > PASS_LABEL_CLEARANCE || (point.y - passY) * offsetY <= 0,
+      ),
+    ) ?? PASS_LABEL_POSITIONS[0];
 
   return (
     <Diagram
       {...SIZE}
       labels={[
         {
-          x: 44,
-          y: passY - 11,
+          x: passLabel.x,
+          y: passY + passLabel.offsetY,
           text: t('mark.exam', { percent: passPercent }),
           color: colors.onHeaderMuted,
         },

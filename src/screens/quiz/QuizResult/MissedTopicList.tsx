@@ -15,7 +15,7 @@ import { TopicThumbnail } from '../../shared/TopicThumbnail';
 const THUMBNAIL_SIZE = { width: 72, aspectRatio: 1.5 };
 const MARK_SIZE = 18;
 const MARK_GAP = 3;
-const MARKS_PER_ROW = 4;
+const MARKS_PER_ROW = 5;
 const MAX_MARK_COUNT = 2 * MARKS_PER_ROW;
 
 function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTopic) {

@@ -6,7 +6,7 @@ import { scoreItems } from '../../../domain/quiz/scoreQuiz';
 import { formatDecimal } from '../../../domain/text/formatNumbers';
 import { MINUTE_MS } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
-import { formatMeasure } from '../../../i18n/formatMeasure';
+import { formatTimeCount } from '../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { selectQuizSessions } from '../../../store/progress/progressSelectors';
@@ -57,7 +57,7 @@ export function useResultFigures({
   if (config.mode === 'exam' && finishedAtMs !== null) {
     const minuteCount = Math.max(1, Math.ceil((finishedAtMs - startedAtMs) / MINUTE_MS));
     figures.push({
-      value: formatMeasure(minuteCount, 'minute', language),
+      value: formatTimeCount(minuteCount, 'minute', language),
       caption: t('timeAllowed', {
         minuteCount: examFormatCatalog.getById(config.formatId).durationMinutes,
       }),

@@ -16,7 +16,7 @@ const GRID_LEFT = 46;
 const GRID_TOP = 20;
 const WIDTH = GRID_LEFT + CALENDAR_WEEK_COUNT * CELL_PITCH;
 const LEGEND_Y = GRID_TOP + 8 * CELL_PITCH;
-const LEGEND_PITCH = 54;
+const LEGEND_PITCH = 3 * CELL_PITCH;
 
 /** The mark of each level above 0. It grows with the level, so colour is not the only cue. */
 const LEVEL_MARKS = [
@@ -78,7 +78,7 @@ export function ActivityCalendar({ days, description }: ActivityCalendarProps) {
       y: getCellCenter(day).y,
       text: formatDate(day.date, 'weekday', language),
     }));
-  const legendLabels = legend.map(({ x, y, text }) => ({ x: x + 24, y, text }));
+  const legendLabels = legend.map(({ x, y, text }) => ({ x: x + 25, y, text }));
   return (
     <Diagram
       width={WIDTH}

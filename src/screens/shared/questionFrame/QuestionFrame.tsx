@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { drawingCatalog } from '../../../catalog/drawings';
 import { Screen } from '../../../components/common/Screen';
+import { useTextScale } from '../../../components/common/useTextScale';
 import {
   MIN_RESTING_CONTENT_HEIGHT,
   SHEET_HANDLE_HEIGHT,
@@ -14,12 +15,13 @@ import { MAX_VERDICT_HEIGHT_FRACTION } from '../../../components/quiz/VerdictPan
 import { DRAWING_WIDTH } from '../../../domain/drawings/drawing';
 import type { StudyFigureReference } from '../../../domain/studyFigure';
 import { layout } from '../../../styles/layout';
-import { HEADER_HEIGHT } from '../../../styles/metrics';
+import { HEADER_HEIGHT, SPACING } from '../../../styles/metrics';
 import { QuestionView, type QuestionViewProps } from '../QuestionView';
 import { QuestionPicture } from './QuestionPicture';
 
 /** Fixed, so that a countdown that appears or disappears moves nothing. */
 const STATUS_HEIGHT = 32;
+const MIN_SPACIOUS_HEIGHT = 780;
 
 interface QuestionFrameProps extends QuestionViewProps, FooterProps {
   title: string;
@@ -57,7 +59,8 @@ export function QuestionFrame({
     isFooterEdgeToEdge,
   } as const;
   const statusRow = <View style={[layout.row, styles.status]}>{status}</View>;
-  const content = <QuestionView question={question} {...optionProps} />;
+  const isSpacious = height / useTextScale() >= MIN_SPACIOUS_HEIGHT && !figure;
+  const content = <QuestionView question={question} isSpacious={isSpacious} {...optionProps} />;
   if (!figure) {
     return (
       <Screen {...frameProps} headerContent={statusRow}>
@@ -80,6 +83,7 @@ export function QuestionFrame({
         <QuestionPicture
           area={{ ...area, insets: { ...area.insets, top: area.insets.top + STATUS_HEIGHT } }}
           figure={figure}
+          margin={SPACING.lg}
           isRevealed={optionProps.correctIndexes !== undefined}
         />
       )}

@@ -15,10 +15,12 @@ interface QuestionPictureProps {
   area: PictureArea;
   figure: StudyFigureReference;
   isRevealed: boolean;
+  /** Beside a centred figure. The space below it is slightly less. */
+  margin?: number;
 }
 
 /** Lights fill `area`. Any other figure is centred in it, and scaled down if it is too tall. */
-export function QuestionPicture({ area, figure, isRevealed }: QuestionPictureProps) {
+export function QuestionPicture({ area, figure, isRevealed, margin = 0 }: QuestionPictureProps) {
   const isActive = useIsScreenActive();
   const { questionLanguage } = useQuestionLanguages();
   const [figureHeight, setFigureHeight] = useState(0);
@@ -33,10 +35,11 @@ export function QuestionPicture({ area, figure, isRevealed }: QuestionPicturePro
       />
     );
   }
-  const freeHeight = area.height - area.insets.top - area.insets.bottom - SPACING.md;
+  const padding = { paddingHorizontal: margin, paddingBottom: Math.min(margin, SPACING.md) };
+  const freeHeight = area.height - area.insets.top - area.insets.bottom - padding.paddingBottom;
   const scale = Math.min(1, freeHeight / figureHeight);
   return (
-    <View style={[styles.uncovered, area.insets]}>
+    <View style={[styles.uncovered, area.insets, padding]}>
       <LanguageScope
         language={questionLanguage}
         onLayout={({ nativeEvent }) => setFigureHeight(nativeEvent.layout.height)}
@@ -49,10 +52,5 @@ export function QuestionPicture({ area, figure, isRevealed }: QuestionPicturePro
 }
 
 const styles = StyleSheet.create({
-  uncovered: {
-    position: 'absolute',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  uncovered: { position: 'absolute', justifyContent: 'center' },
 });

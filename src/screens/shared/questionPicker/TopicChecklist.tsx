@@ -2,7 +2,11 @@ import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import type { QuestionSummary } from '../../../domain/quiz/question';
-import { includesTopic, isInTopic, type Topic } from '../../../domain/quiz/questionSelection';
+import {
+  includesTopic,
+  countTopicQuestions,
+  type Topic,
+} from '../../../domain/quiz/questionSelection';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTopicNames } from './useTopicNames';
 
@@ -14,26 +18,28 @@ export interface TopicChoiceProps {
 }
 
 export function TopicChecklist({
-  topics,
+  kind,
+  topicIds,
   selectedTopics,
   candidates,
   onToggle,
-}: TopicChoiceProps & { topics: readonly Topic[] }) {
+}: TopicChoiceProps & { kind: 'rule' | 'chapter'; topicIds: readonly string[] }) {
   const { t } = useTranslation('quiz');
   const getTopicNames = useTopicNames();
+  const questionCounts = countTopicQuestions(candidates, kind);
   return (
     <ListGroup>
-      {topics.map(topic => {
+      {topicIds.map(id => {
+        const topic = { kind, id };
         const { shortName, title } = getTopicNames(topic);
         const isSelected = includesTopic(selectedTopics, topic);
-        const questionCount = candidates.filter(question => isInTopic(question, topic)).length;
         return (
           <ListRow
-            key={topic.id}
+            key={id}
             role="checkbox"
             aria-checked={isSelected}
-            title={topic.kind === 'rule' ? `${shortName} · ${title}` : title}
-            subtitle={t('questionCount', { count: questionCount })}
+            title={kind === 'rule' ? `${shortName} · ${title}` : title}
+            subtitle={t('questionCount', { count: questionCounts.get(id) ?? 0 })}
             trailing={
               <Icon
                 name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}

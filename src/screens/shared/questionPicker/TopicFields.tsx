@@ -20,7 +20,8 @@ function ChapterChecklists(choiceProps: TopicChoiceProps) {
       {bookCatalog.listAll().map(book => (
         <Disclosure key={book.id} title={getText(book, 'title')}>
           <TopicChecklist
-            topics={listBookChapters(book.id).map(({ id }) => ({ kind: 'chapter', id }))}
+            kind="chapter"
+            topicIds={listBookChapters(book.id).map(({ id }) => id)}
             {...choiceProps}
           />
         </Disclosure>
@@ -53,7 +54,7 @@ export function TopicFields(choiceProps: TopicChoiceProps) {
           placeholder={t('rulesPlaceholder')}
           selectedTopics={ruleTopics.filter(topic => includesTopic(selectedTopics, topic))}
         >
-          <TopicChecklist topics={ruleTopics} {...choiceProps} />
+          <TopicChecklist kind="rule" topicIds={ruleTopics.map(({ id }) => id)} {...choiceProps} />
         </TopicSheetRow>
         <TopicSheetRow
           icon="bookshelf"

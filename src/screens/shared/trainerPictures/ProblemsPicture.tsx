@@ -4,8 +4,8 @@ import { TrainerPicture } from './TrainerPicture';
 
 const COLORS = CHART_COLORS.light;
 const BACKGROUND = [
-  [0, COLORS.sea],
-  [0.7, COLORS.paper],
+  [0, COLORS.paper],
+  [1, COLORS.sea],
 ] as const;
 
 /** A course-to-steer triangle on a chart. */

@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../../../components/common/Button';
-import { Notice } from '../../../../components/common/Notice';
 import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
 import { MAX_PLAYER_COUNT } from '../../../../domain/challenge/challengeSettings';
@@ -10,8 +9,8 @@ import { findGeneralError } from './entryErrors';
 import { EntryFailureNotice } from './EntryFailureNotice';
 import { HostActions } from './HostActions';
 import { HostFields } from './HostFields';
-import { JoinFields } from './JoinFields';
-import { useJoinForm } from './useJoinForm';
+import { JoinFields, type JoinFormHandle } from './JoinFields';
+import { ScoringCard } from './ScoringCard';
 import { useQuestionSet } from './useQuestionSet';
 
 const ROLES = ['join', 'host'] as const;
@@ -21,7 +20,7 @@ export function EntryStage() {
   const { isEntering, failure } = useAppSelector(state => state.liveChallenge);
   const [role, setRole] = useState<(typeof ROLES)[number]>('join');
   const setProps = useQuestionSet();
-  const joinForm = useJoinForm();
+  const joinFormRef = useRef<JoinFormHandle>(null);
   const generalError = findGeneralError(failure);
 
   return (
@@ -32,7 +31,11 @@ export function EntryStage() {
         <>
           {generalError && <EntryFailureNotice error={generalError} />}
           {role === 'join' ? (
-            <Button label={t('join')} isBusy={isEntering} onPress={joinForm.submitForm} />
+            <Button
+              label={t('join')}
+              isBusy={isEntering}
+              onPress={() => joinFormRef.current?.submitForm()}
+            />
           ) : (
             <HostActions {...setProps} />
           )}
@@ -45,8 +48,8 @@ export function EntryStage() {
         value={role}
         onChange={setRole}
       />
-      {role === 'join' ? <JoinFields form={joinForm} /> : <HostFields {...setProps} />}
-      <Notice icon="trophy-outline" title={t('scoringTitle')} message={t('scoringMessage')} />
+      {role === 'join' ? <JoinFields ref={joinFormRef} /> : <HostFields {...setProps} />}
+      <ScoringCard />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useImperativeHandle, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { Icon } from '../../../../components/common/Icon';
@@ -7,10 +8,16 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../../../styles/typography';
-import type { JoinForm } from './useJoinForm';
+import { useJoinForm } from './useJoinForm';
 
-export function JoinFields({ form }: { form: JoinForm }) {
-  const { serverErrors, getFieldProps, submitForm } = form;
+export interface JoinFormHandle {
+  submitForm(): void;
+}
+
+/** It holds the form, so that a keystroke does not render the rest of the screen. */
+export function JoinFields({ ref }: { ref: Ref<JoinFormHandle> }) {
+  const { serverErrors, getFieldProps, submitForm } = useJoinForm();
+  useImperativeHandle(ref, () => ({ submitForm }));
   const { t } = useTranslation('challenge');
   const { direction } = useLanguage();
   const nicknameLimits = { maxLength: MAX_NICKNAME_LENGTH };

@@ -31,5 +31,3 @@ export function useJoinForm() {
     },
   };
 }
-
-export type JoinForm = ReturnType<typeof useJoinForm>;

@@ -18,6 +18,7 @@ import { useStage } from '../../shared/useStage';
 /** The letters of the code flags, which are the same in both languages. */
 const LETTERS = 'ABCD';
 const FLAG_HEIGHT = 34;
+const SQUARE_FLAG_HEIGHT = 42;
 const FLAG_ASPECT_RATIO = 1.3;
 const BAR_GROWTH_MS = 600;
 const STATUS_ICONS = {
@@ -45,10 +46,14 @@ function useTileStyle({ shownIndex }: Pick<TileProps, 'shownIndex'>) {
   };
 }
 
-function HoistedFlag({ shownIndex }: Pick<TileProps, 'shownIndex'>) {
+interface HoistedFlagProps extends Pick<TileProps, 'shownIndex'> {
+  baseHeight?: number;
+}
+
+function HoistedFlag({ shownIndex, baseHeight = FLAG_HEIGHT }: HoistedFlagProps) {
   const { scale, letter } = useTileStyle({ shownIndex });
   const { colors } = useTheme();
-  const height = FLAG_HEIGHT * scale;
+  const height = baseHeight * scale;
   return (
     <LeftToRight style={styles.flag}>
       <View
@@ -99,7 +104,7 @@ export function SquareTile({ shownIndex, text, status, hasFlag }: TileProps) {
     <View style={[styles.tile, styles.edge, { backgroundColor: tileColors.edge }]}>
       <Gradient colors={tileColors.gradient} style={[styles.tile, styles.square]}>
         <View style={[layout.tightRow, styles.squareHeader]}>
-          {hasFlag && <HoistedFlag shownIndex={shownIndex} />}
+          {hasFlag && <HoistedFlag shownIndex={shownIndex} baseHeight={SQUARE_FLAG_HEIGHT} />}
           <View style={layout.tightRow}>
             <StatusMark status={status} />
             <StageText variant="heading" weight="bold" style={textStyle}>
@@ -122,10 +127,10 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
   const { scale, letter, tileColors } = useTileStyle({ shownIndex });
   const isFilled = !spread || status === 'correct';
   const color = isFilled ? tileColors.text : colors.text;
-  const padding = { paddingHorizontal: SPACING.md * scale, paddingVertical: SPACING.xs * scale };
+  const padding = { paddingHorizontal: SPACING.md * scale, paddingVertical: 6 * scale };
   return (
-    <Gradient colors={tileColors.gradient} style={[styles.tile, styles.row]}>
-      <View style={[layout.centered, padding]}>
+    <View style={[styles.tile, styles.row]}>
+      <Gradient colors={tileColors.gradient} style={[layout.centered, padding]}>
         {hasFlag ? (
           <HoistedFlag shownIndex={shownIndex} />
         ) : (
@@ -138,9 +143,10 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
             {letter}
           </StageText>
         )}
-      </View>
-      <View
-        style={[layout.fill, layout.row, padding, !isFilled && { backgroundColor: colors.card }]}
+      </Gradient>
+      <Gradient
+        colors={isFilled ? tileColors.gradient : [colors.card, colors.card]}
+        style={[layout.fill, layout.row, padding]}
       >
         <View style={[layout.fill, { gap: SPACING.xs * scale }]}>
           <View style={[styles.label, { gap: SPACING.sm * scale }]}>
@@ -165,8 +171,8 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
             </StageText>
           )}
         </View>
-      </View>
-    </Gradient>
+      </Gradient>
+    </View>
   );
 }
 

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 import { ExitButton } from '../ExitButton';
 import { AnswerTiles } from './AnswerTiles';
 import { PlayersButton } from './HostRoundControls';
@@ -41,7 +42,11 @@ export function PortraitRound(props: RoundLayoutProps) {
             <SegmentedProgress doneCount={index + 1} totalCount={totalCount} />
           </View>
           {!outcome && <TimerRing lobby={lobby} round={round} />}
-          {isHost && <PlayersButton lobby={lobby} />}
+          {isHost && (
+            <View style={styles.playersButton}>
+              <PlayersButton lobby={lobby} />
+            </View>
+          )}
         </View>
       }
       footer={<RoundControls {...props} />}
@@ -65,5 +70,6 @@ export function PortraitRound(props: RoundLayoutProps) {
 const styles = StyleSheet.create({
   status: { minHeight: TIMER_SIZE },
   tally: { justifyContent: 'space-between', rowGap: 0 },
+  playersButton: { marginHorizontal: -SPACING.xs },
   tiles: { flexGrow: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import {
   selectIsConnected,
   selectIsHost,
@@ -10,6 +10,7 @@ import {
 } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
 import { StageText } from '../../shared/StageText';
+import { useRankFormatter } from '../../shared/useRankFormatter';
 import { ReconnectingLine } from '../ConnectionNotice';
 import { AnswerStatus } from './AnswerStatus';
 import { AnswerCount, HostButton } from './HostRoundControls';
@@ -25,14 +26,14 @@ export interface RoundLayoutProps extends RoundProps {
 export function RoundTally({ lobby, round }: RoundProps) {
   const { t } = useTranslation('challenge');
   const ownNick = useAppSelector(selectOwnNick);
+  const formatRank = useRankFormatter();
   if (ownNick === null) return <AnswerCount lobby={lobby} round={round} />;
   const { players } = lobby;
   const score = players.find(({ nick }) => nick === ownNick)?.score ?? 0;
   const rank = players.filter(player => player.score > score).length + 1;
-  const hasScores = players.some(player => player.score > 0);
   return (
     <StageText variant="label" isCompact>
-      {hasScores ? t('ownStanding', { rank, playerCount: players.length, score }) : ownNick}
+      {score > 0 ? t('ownStanding', { rank: formatRank(rank, players.length), score }) : ownNick}
     </StageText>
   );
 }

@@ -20,15 +20,16 @@ const MAX_TITLE_PROMPT_LENGTH = 150;
 
 export function RoundPrompt({ round: { question, outcome } }: Pick<RoundProps, 'round'>) {
   const { questionLanguage } = useQuestionLanguages();
-  const { isNarrow } = useStage();
+  const { isNarrow, isLandscape } = useStage();
   const prompt = getLocalizedText(question, 'prompt', questionLanguage);
   const isLarge = !outcome && prompt.length <= MAX_TITLE_PROMPT_LENGTH;
   const textOnlyVariant = isLarge ? 'title' : 'heading';
+  const isSmall = question.figure || isNarrow || (outcome && !isLandscape);
   return (
     <LanguageScope language={questionLanguage} style={!question.figure && styles.lonePrompt}>
       <StageText
         role="heading"
-        variant={question.figure || isNarrow ? 'subheading' : textOnlyVariant}
+        variant={isSmall ? 'subheading' : textOnlyVariant}
         weight="semibold"
       >
         {prompt}

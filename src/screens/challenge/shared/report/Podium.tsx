@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../../components/common/Icon';
+import { LanguageScope } from '../../../../components/common/LanguageScope';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import { useEntranceProgress } from '../../../../components/quiz/useEntranceProgress';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Standing } from '../../../../domain/challenge/standings';
+import { containsArabic } from '../../../../domain/text/isolateLatinRuns';
 import { useServices } from '../../../../hooks/useServices';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
@@ -21,6 +23,7 @@ const STANDING_INDEXES = [1, 0, 2];
 
 /** From this free height, the winner has a trophy and each medal stands above its name. */
 const MIN_TALL_HEIGHT = 220;
+const MAX_LARGE_NICK_LENGTH = 9;
 const TROPHY_SIZE = 32;
 const RISE_MS = 700;
 
@@ -48,10 +51,19 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
     >
       <View style={[layout.centered, styles.name, !isTall && styles.inlineName]}>
         {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="text" />}
-        <RankMedal rank={rank} score={score} />
-        <StageText variant="subheading" numberOfLines={1} isCompact style={styles.nick}>
-          {nick}
-        </StageText>
+        <RankMedal rank={rank} hasScored={score > 0} />
+        {/* In the direction of its own script, a long nickname loses its end, not its start. */}
+        <LanguageScope language={containsArabic(nick) ? 'ar' : 'en'} style={styles.nick}>
+          <StageText
+            variant={nick.length > MAX_LARGE_NICK_LENGTH ? 'caption' : 'subheading'}
+            weight="semibold"
+            numberOfLines={2}
+            isCentered={isTall}
+            isCompact
+          >
+            {nick}
+          </StageText>
+        </LanguageScope>
       </View>
       <View style={[styles.step, stepStyle]}>
         <StageText variant={isTall ? 'heading' : 'label'} isCentered isCompact>

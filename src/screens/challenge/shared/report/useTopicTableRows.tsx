@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, type AppTextProps } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
@@ -8,6 +7,7 @@ import type { AnswerSheet } from '../../../../domain/challenge/challengeResults'
 import type { TopicScore } from '../../../../domain/challenge/classReport';
 import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../../domain/progress/score';
 import { formatPercent } from '../../../../domain/text/formatNumbers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CHALLENGE_COLORS } from '../../../../styles/challengeColors';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
@@ -65,7 +65,7 @@ function HeadingRow({ columns }: { columns: readonly Column[] }) {
       </AppText>
       {columns.map(({ topic, isWeakest }) => (
         <Cell key={topic.id} isWeakest={isWeakest} edge="top" variant="micro" weight="bold">
-          {getTopicNames(topic).shortName}
+          {getTopicNames(topic).shortName.replace(/\s/, topic.kind === 'rule' ? '\n' : ' ')}
         </Cell>
       ))}
     </View>
