@@ -32,7 +32,7 @@ const DAY_COLORS = {
   medals: ['#FFC83D', '#D5DEEA', '#F2A874'],
   onMedal: '#16202C',
   podiumGradient: ['#0B2545', '#14427F'],
-  podiumStep: '#2F5892',
+  podiumStepGradient: ['#35619F', '#1D4A87'],
 };
 
 /** `scoreRamp` runs from no right answer to all. `reteachRamp` is the same for the weakest topic. */
@@ -52,7 +52,7 @@ export const CHALLENGE_COLORS = {
     medals: [night.accent, night.text, night.muted],
     onMedal: night.page,
     podiumGradient: [night.page, night.card],
-    podiumStep: night.raised,
+    podiumStepGradient: [night.raised, night.card],
     scoreRamp: [night.page, night.card, night.neutralTint, night.raised],
     reteachRamp: [night.page, night.card, night.neutralTint, night.raised],
   },

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../components/common/Pill';
 import { formatCountdown } from '../../domain/text/formatNumbers';
@@ -16,8 +16,16 @@ interface CountdownProps {
   onExpire?(): void;
 }
 
-export function Countdown({ deadlineMs, warningMs, onExpire }: CountdownProps) {
+const TimeLeft = memo(function TimeLeft({ time, isWarning }: { time: string; isWarning: boolean }) {
   const { t } = useTranslation('quiz');
+  return (
+    <View accessible role="timer" aria-label={t('timeLeft', { time })}>
+      <Pill icon="timer-outline" label={time} tone={isWarning ? 'danger' : 'primary'} />
+    </View>
+  );
+});
+
+export function Countdown({ deadlineMs, warningMs, onExpire }: CountdownProps) {
   const dispatch = useAppDispatch();
   const nowMs = useNowMs(TICK_INTERVAL_MS);
   const remainingMs = deadlineMs - nowMs;
@@ -31,14 +39,5 @@ export function Countdown({ deadlineMs, warningMs, onExpire }: CountdownProps) {
     if (isExpired && Date.now() >= deadlineMs) notifyExpiry();
   }, [deadlineMs, isExpired]);
 
-  const time = formatCountdown(remainingMs);
-  return (
-    <View accessible role="timer" aria-label={t('timeLeft', { time })}>
-      <Pill
-        icon="timer-outline"
-        label={time}
-        tone={remainingMs <= warningMs ? 'danger' : 'primary'}
-      />
-    </View>
-  );
+  return <TimeLeft time={formatCountdown(remainingMs)} isWarning={remainingMs <= warningMs} />;
 }

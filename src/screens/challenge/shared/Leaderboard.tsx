@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { BlockList } from '../../../components/common/BlockList';
 import { Pill } from '../../../components/common/Pill';
 import { useEntranceProgress } from '../../../components/quiz/useEntranceProgress';
 import { listRankGains, type Standing } from '../../../domain/challenge/standings';
@@ -30,7 +31,8 @@ export function StandingRow({
 }: StandingRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('challenge');
-  const minHeight = ROW_HEIGHT * useStage().scale;
+  const { scale, isNarrow } = useStage();
+  const minHeight = ROW_HEIGHT * scale;
   return (
     <View style={[layout.row, styles.row, nick === ownNick && styles.ownRow, { minHeight }]}>
       <RankMedal rank={rank} hasScored={score > 0} />
@@ -40,8 +42,8 @@ export function StandingRow({
           {t('correctCount', { correctCount, totalCount: questionCount })}
         </StageText>
       </View>
-      {nick === ownNick && <Pill label={t('you')} />}
-      {showsLatestPoints && latestPoints > 0 && (
+      {nick === ownNick && !isNarrow && <Pill label={t('you')} />}
+      {showsLatestPoints && !isNarrow && latestPoints > 0 && (
         <StageText variant="caption" color="success" isCompact>{`+${latestPoints}`}</StageText>
       )}
       <StageText variant="heading" isCompact>
@@ -78,15 +80,17 @@ export function Leaderboard({ standings, ...rowProps }: LeaderboardProps) {
   const rankGains = listRankGains(standings);
   return (
     <View style={layout.tightColumn}>
-      {standings.map((standing, index) => (
-        <SlidingRow
-          key={standing.nick}
-          {...rowProps}
-          standing={standing}
-          rankGain={rankGains[index] ?? 0}
-          progress={progress}
-        />
-      ))}
+      <BlockList blockHeight={ROW_HEIGHT + SPACING.sm}>
+        {standings.map((standing, index) => (
+          <SlidingRow
+            key={standing.nick}
+            {...rowProps}
+            standing={standing}
+            rankGain={rankGains[index] ?? 0}
+            progress={progress}
+          />
+        ))}
+      </BlockList>
     </View>
   );
 }

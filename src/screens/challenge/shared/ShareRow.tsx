@@ -5,6 +5,7 @@ import { Notice } from '../../../components/common/Notice';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
+import { useStage } from './useStage';
 
 interface ShareRowProps {
   label: string;
@@ -17,13 +18,14 @@ interface ShareRowProps {
 export function ShareRow({ label, onShare, children }: ShareRowProps) {
   const { t } = useTranslation('challenge');
   const { hasFailed, runAction } = useFallibleAction('challenge.share');
+  const { isNarrow } = useStage();
   return (
     <>
       {hasFailed && <Notice tone="danger" title={t('shareFailed')} />}
       <View style={layout.wrappedRow}>
         <Button
           variant="outline"
-          icon="share-variant-outline"
+          icon={isNarrow ? undefined : 'share-variant-outline'}
           label={label}
           onPress={() => runAction(onShare)}
           style={styles.share}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { examFormatCatalog } from '../../../catalog/questions';
 import { Badge } from '../../../components/common/Badge';
+import { BlockList } from '../../../components/common/BlockList';
 import { Grid } from '../../../components/common/Grid';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
@@ -69,71 +70,73 @@ export function QuizHomeScreen() {
           onPress={() => navigation.navigate('ChallengeHome')}
         />
       </View>
-      <Section title={t('trainers')}>
-        <Grid>
-          {TRAINER_ENTRIES.map(({ routeName, trainer }) => (
-            <PictureTile
-              key={routeName}
-              picture={<Thumbnail kind="trainer" id={trainer} />}
-              title={t(`entry.${routeName}`)}
-              subtitle={t(`entrySubtitle.${routeName}`)}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
-        </Grid>
-      </Section>
-      <Section title={t('practice')}>
-        <Grid columnCount={3}>
-          <IconTile
-            icon="timer-outline"
-            title={t('mode.timed')}
-            subtitle={t('modeSubtitle.timed')}
-            onPress={() => startQuiz({ mode: 'timed' })}
-          />
-          <IconTile
-            icon="target"
-            title={t('mode.weak')}
-            subtitle={t('modeSubtitle.weak')}
-            onPress={() => startQuiz({ mode: 'weak' })}
-          />
-          <IconTile
-            icon="cards-outline"
-            title={t('entry.FlashcardDecks')}
-            subtitle={t('entrySubtitle.FlashcardDecks')}
-            onPress={() => navigation.navigate('FlashcardDecks')}
-          />
-        </Grid>
-        <ListGroup>
-          <BilingualSwitch />
-        </ListGroup>
-      </Section>
-      <CategoryList />
-      <Section title={t('otherExams')}>
-        <ListGroup>
-          {examFormatCatalog
-            .listAll()
-            .filter(format => format.id !== MOCK_FORMAT_ID && !format.successorId)
-            .map(format => (
-              <ListRow
-                key={format.id}
-                leading={
-                  <Badge
-                    icon={format.canGoBack ? 'clipboard-text-outline' : 'clipboard-clock-outline'}
-                  />
-                }
-                title={getText(format, 'name')}
-                subtitle={[
-                  t('questionCount', { count: countExamQuestions(format) }),
-                  formatTimeCount(format.durationMinutes, 'minute', language),
-                  hasSectionMarks(format)
-                    ? t('everySection')
-                    : t('passPercent', { percent: format.passPercent }),
-                ].join(' · ')}
-                onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
+      <BlockList blockHeight={850}>
+        <Section title={t('trainers')}>
+          <Grid>
+            {TRAINER_ENTRIES.map(({ routeName, trainer }) => (
+              <PictureTile
+                key={routeName}
+                picture={<Thumbnail kind="trainer" id={trainer} />}
+                title={t(`entry.${routeName}`)}
+                subtitle={t(`entrySubtitle.${routeName}`)}
+                onPress={() => navigation.navigate(routeName)}
               />
             ))}
-        </ListGroup>
-      </Section>
+          </Grid>
+        </Section>
+        <Section title={t('practice')}>
+          <Grid columnCount={3}>
+            <IconTile
+              icon="timer-outline"
+              title={t('mode.timed')}
+              subtitle={t('modeSubtitle.timed')}
+              onPress={() => startQuiz({ mode: 'timed' })}
+            />
+            <IconTile
+              icon="target"
+              title={t('mode.weak')}
+              subtitle={t('modeSubtitle.weak')}
+              onPress={() => startQuiz({ mode: 'weak' })}
+            />
+            <IconTile
+              icon="cards-outline"
+              title={t('entry.FlashcardDecks')}
+              subtitle={t('entrySubtitle.FlashcardDecks')}
+              onPress={() => navigation.navigate('FlashcardDecks')}
+            />
+          </Grid>
+          <ListGroup>
+            <BilingualSwitch />
+          </ListGroup>
+        </Section>
+        <CategoryList />
+        <Section title={t('otherExams')}>
+          <ListGroup>
+            {examFormatCatalog
+              .listAll()
+              .filter(format => format.id !== MOCK_FORMAT_ID && !format.successorId)
+              .map(format => (
+                <ListRow
+                  key={format.id}
+                  leading={
+                    <Badge
+                      icon={format.canGoBack ? 'clipboard-text-outline' : 'clipboard-clock-outline'}
+                    />
+                  }
+                  title={getText(format, 'name')}
+                  subtitle={[
+                    t('questionCount', { count: countExamQuestions(format) }),
+                    formatTimeCount(format.durationMinutes, 'minute', language),
+                    hasSectionMarks(format)
+                      ? t('everySection')
+                      : t('passPercent', { percent: format.passPercent }),
+                  ].join(' · ')}
+                  onPress={() => navigation.navigate('ExamIntro', { formatId: format.id })}
+                />
+              ))}
+          </ListGroup>
+        </Section>
+      </BlockList>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { examFormatCatalog, questionSummaryCatalog } from '../../../catalog/questions';
+import { BlockList } from '../../../components/common/BlockList';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -64,32 +65,38 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
         )
       }
     >
-      <SectionScores results={examResult?.sections ?? []} />
-      {format && <ExamConditions format={format} />}
-      {weakestTopics.length > 0 && (
-        <MissedTopicList topics={weakestTopics} totalWrongCount={lostCount - unansweredCount} />
-      )}
-      <ListGroup>
-        {lostCount > 0 && (
+      <BlockList blockHeight={430}>
+        {format && (hasSectionMarks(format) || format.omission) && (
+          <>
+            <SectionScores results={examResult?.sections ?? []} />
+            <ExamConditions format={format} />
+          </>
+        )}
+        {weakestTopics.length > 0 && (
+          <MissedTopicList topics={weakestTopics} totalWrongCount={lostCount - unansweredCount} />
+        )}
+        <ListGroup>
+          {lostCount > 0 && (
+            <ListRow
+              title={t('reviewWrong', { count: lostCount })}
+              onPress={() => navigation.push('AnswerReview', { quizId, filter: 'wrong' })}
+            />
+          )}
           <ListRow
-            title={t('reviewWrong', { count: lostCount })}
-            onPress={() => navigation.push('AnswerReview', { quizId, filter: 'wrong' })}
+            title={t('reviewAll', { count: items.length })}
+            onPress={() => navigation.push('AnswerReview', { quizId, filter: 'all' })}
+          />
+        </ListGroup>
+        {unansweredCount > 0 && (
+          <Notice
+            tone="warning"
+            icon="timer-outline"
+            title={t('quiz:unansweredCount', { count: unansweredCount })}
+            message={t('unansweredMessage')}
           />
         )}
-        <ListRow
-          title={t('reviewAll', { count: items.length })}
-          onPress={() => navigation.push('AnswerReview', { quizId, filter: 'all' })}
-        />
-      </ListGroup>
-      {unansweredCount > 0 && (
-        <Notice
-          tone="warning"
-          icon="timer-outline"
-          title={t('quiz:unansweredCount', { count: unansweredCount })}
-          message={t('unansweredMessage')}
-        />
-      )}
-      <CategoryScores scores={scoreCategories(items)} />
+        <CategoryScores scores={scoreCategories(items)} />
+      </BlockList>
     </ResultScreen>
   );
 }

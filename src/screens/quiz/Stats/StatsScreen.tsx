@@ -1,3 +1,4 @@
+import { BlockList } from '../../../components/common/BlockList';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
 import { sumScores } from '../../../domain/progress/score';
@@ -41,12 +42,14 @@ export function StatsScreen() {
           { label: t('answers'), value: String(answerCount) },
         ]}
       />
-      <CategoryAccuracy scores={scores} />
-      <ActivitySection today={getLocalDate(nowMs)} />
-      <ExamTrend />
-      <TrainerScores />
-      <RuleMastery />
-      <QuizHistory />
+      <BlockList blockHeight={430}>
+        <CategoryAccuracy scores={scores} />
+        <ActivitySection today={getLocalDate(nowMs)} />
+        <ExamTrend />
+        <TrainerScores />
+        <RuleMastery />
+        <QuizHistory />
+      </BlockList>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { questionCatalog, questionSummaryCatalog } from '../../../../catalog/questions';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Button } from '../../../../components/common/Button';
 import { Card } from '../../../../components/common/Card';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -86,21 +87,23 @@ export function QuestionSetSheet({ set, onChange, isVisible, onClose }: Question
       }
       footer={<SaveSetForm set={set} onSaved={onClose} />}
     >
-      {questionIds.map((questionId, index) => (
-        <QuestionCard
-          key={questionId}
-          questionId={questionId}
-          position={index + 1}
-          onDrop={() => dropQuestion(questionId)}
+      <BlockList blockHeight={170}>
+        {questionIds.map((questionId, index) => (
+          <QuestionCard
+            key={questionId}
+            questionId={questionId}
+            position={index + 1}
+            onDrop={() => dropQuestion(questionId)}
+          />
+        ))}
+        <Button
+          variant="outline"
+          icon="plus"
+          label={t('addQuestion')}
+          isDisabled={spareQuestions.length === 0 || questionIds.length === MAX_QUESTION_COUNT}
+          onPress={() => onChange(addQuestions(set, 1, spareQuestions, Math.random))}
         />
-      ))}
-      <Button
-        variant="outline"
-        icon="plus"
-        label={t('addQuestion')}
-        isDisabled={spareQuestions.length === 0 || questionIds.length === MAX_QUESTION_COUNT}
-        onPress={() => onChange(addQuestions(set, 1, spareQuestions, Math.random))}
-      />
+      </BlockList>
     </BottomSheet>
   );
 }

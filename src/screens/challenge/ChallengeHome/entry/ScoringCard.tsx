@@ -18,7 +18,7 @@ const STEPS = [
 export function ScoringCard() {
   const { t } = useTranslation('challenge');
   const { Gradient } = useServices();
-  const { podiumGradient, podiumStep, medals } = useStage().stageColors;
+  const { podiumGradient, podiumStepGradient, medals } = useStage().stageColors;
   return (
     <PaletteScope palette="dark">
       <Gradient colors={podiumGradient} style={styles.card}>
@@ -32,11 +32,9 @@ export function ScoringCard() {
           {STEPS.map(({ rank, height }) => (
             <View key={rank} style={[layout.centered, styles.column]}>
               <RankMedal rank={rank} hasScored />
-              <View
-                style={[
-                  styles.step,
-                  { height, backgroundColor: podiumStep, borderTopColor: medals[rank - 1] },
-                ]}
+              <Gradient
+                colors={podiumStepGradient}
+                style={[styles.step, { height, borderTopColor: medals[rank - 1] }]}
               />
             </View>
           ))}

@@ -29,8 +29,7 @@ import { CodeTiles } from './CodeTiles';
 import { LockSwitch } from './LockSwitch';
 import { PlayerList } from './PlayerList';
 
-const CODE_TILE_WIDTH = 60;
-const CODE_PANEL_ASPECT_RATIO = 1.5;
+const MIN_PROJECTOR_SCALE = 1.3;
 
 interface LobbyProps {
   lobby: ChallengeEvent<'lobby'>;
@@ -64,19 +63,27 @@ function useSettingsSummary({ categories, questionCount }: ChallengeSettings): s
   return `${describeCategories()} · ${t('quiz:questionCount', { count: questionCount })}`;
 }
 
+function useCodePanelSize() {
+  const { scale } = useStage();
+  return scale >= MIN_PROJECTOR_SCALE
+    ? { tileWidth: 74 * scale, aspectRatio: 1.1 }
+    : { tileWidth: 60 * scale, aspectRatio: 1.5 };
+}
+
 function CodePanel({ code }: { code: string }) {
   const { t } = useTranslation('challenge');
   const { Gradient } = useServices();
-  const { isLandscape, scale, stageColors } = useStage();
+  const { isLandscape, stageColors } = useStage();
+  const { tileWidth, aspectRatio } = useCodePanelSize();
   return (
     <Gradient
       colors={stageColors.podiumGradient}
-      style={[layout.centered, styles.codePanel, isLandscape && styles.projectedPanel]}
+      style={[layout.centered, styles.codePanel, isLandscape && { aspectRatio }]}
     >
       <StageText variant="heading" isCentered isCompact>
         {t('code')}
       </StageText>
-      <CodeTiles code={code} tileWidth={CODE_TILE_WIDTH * scale} />
+      <CodeTiles code={code} tileWidth={tileWidth} />
       <StageText variant="label" weight="regular" isCentered isCompact>
         {t('joinIn')}
       </StageText>
@@ -95,7 +102,7 @@ export function LobbyStage({ lobby }: LobbyProps) {
         subtitle={useSettingsSummary(settings)}
         actions={<ExitButton />}
         figure={<CodePanel code={code} />}
-        figureAspectRatio={CODE_PANEL_ASPECT_RATIO}
+        figureAspectRatio={useCodePanelSize().aspectRatio}
         footer={
           <>
             <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
@@ -133,5 +140,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.lg,
   },
-  projectedPanel: { aspectRatio: CODE_PANEL_ASPECT_RATIO },
 });

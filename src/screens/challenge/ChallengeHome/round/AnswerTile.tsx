@@ -9,7 +9,7 @@ import { getItemAt } from '../../../../domain/arrays';
 import { useServices } from '../../../../hooks/useServices';
 import { SPREAD_TRACK_COLOR } from '../../../../styles/challengeColors';
 import { layout } from '../../../../styles/layout';
-import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { FlagIcon } from '../../../shared/FlagIcon';
 import { StageText } from '../../shared/StageText';
@@ -125,6 +125,7 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
   const { Gradient } = useServices();
   const { colors } = useTheme();
   const { scale, letter, tileColors } = useTileStyle({ shownIndex });
+  const { isNarrow } = useStage();
   const isFilled = !spread || status === 'correct';
   const color = isFilled ? tileColors.text : colors.text;
   const padding = { paddingHorizontal: SPACING.md * scale, paddingVertical: 6 * scale };
@@ -146,7 +147,7 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
       </Gradient>
       <Gradient
         colors={isFilled ? tileColors.gradient : [colors.card, colors.card]}
-        style={[layout.fill, layout.row, padding]}
+        style={[layout.fill, layout.row, padding, !spread && styles.joined]}
       >
         <View style={[layout.fill, { gap: SPACING.xs * scale }]}>
           <View style={[styles.label, { gap: SPACING.sm * scale }]}>
@@ -163,14 +164,16 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
             <SpreadBar fraction={spread.fraction} color={isFilled ? color : tileColors.bar} />
           )}
         </View>
-        <View style={[layout.centered, { minWidth: SPACING.xxl * scale }]}>
-          <StatusMark status={status} />
-          {spread && (
-            <StageText variant="title" isCompact style={{ color }}>
-              {spread.choiceCount}
-            </StageText>
-          )}
-        </View>
+        {(spread || !isNarrow) && (
+          <View style={[layout.centered, { minWidth: SPACING.xxl * scale }]}>
+            <StatusMark status={status} />
+            {spread && (
+              <StageText variant="title" isCompact style={{ color }}>
+                {spread.choiceCount}
+              </StageText>
+            )}
+          </View>
+        )}
       </Gradient>
     </View>
   );
@@ -181,7 +184,8 @@ const styles = StyleSheet.create({
   edge: { paddingBottom: SPACING.xs },
   square: { minHeight: 120, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
   squareHeader: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  row: { flexDirection: 'row', minHeight: 56 },
+  row: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
+  joined: { paddingStart: 0 },
   label: { flexDirection: 'row' },
   flag: { flexDirection: 'row' },
   mark: { borderRadius: RADIUS.round },

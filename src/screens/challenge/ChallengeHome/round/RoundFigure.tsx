@@ -8,6 +8,7 @@ import { StudyFigure } from '../../../shared/StudyFigure';
 import { useStage } from '../../shared/useStage';
 
 const MIN_HEIGHT = 150;
+const NARROW_MIN_HEIGHT = 124;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface RoundFigureProps {
@@ -17,14 +18,14 @@ interface RoundFigureProps {
 
 /** A picture takes the height that the text and the tiles leave. */
 export function RoundFigure({ figure, isRevealed }: RoundFigureProps) {
-  const { scale } = useStage();
+  const { scale, isNarrow } = useStage();
   const [size, setSize] = useState<LayoutRectangle>();
   if (figure.kind === 'sound' || !resolveStudyFigure(figure))
     return <StudyFigure figure={figure} />;
   return (
     <View
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.frame, { minHeight: MIN_HEIGHT * scale }]}
+      style={[styles.frame, { minHeight: (isNarrow ? NARROW_MIN_HEIGHT : MIN_HEIGHT) * scale }]}
     >
       <View style={StyleSheet.absoluteFill}>
         {size && (

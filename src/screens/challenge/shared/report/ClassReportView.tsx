@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Button } from '../../../../components/common/Button';
 import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../../components/frame/pane';
@@ -19,6 +19,7 @@ import {
   type TopicScore,
 } from '../../../../domain/challenge/classReport';
 import { useSheetItem } from '../../../../hooks/useSheetItem';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useSourceLink } from '../../../shared/QuestionExplanation';
 import { ShareRow } from '../ShareRow';
 import { AnswerCard } from './AnswerCard';
@@ -115,10 +116,12 @@ export function ClassReportView({
         title={openSheet.item?.nick ?? ''}
         onClose={openSheet.close}
       >
-        {openSheet.item &&
-          markAnswers(questions, openSheet.item).map((answer, index) => (
-            <AnswerCard key={index} answer={answer} position={index + 1} />
-          ))}
+        <BlockList blockHeight={170}>
+          {openSheet.item &&
+            markAnswers(questions, openSheet.item).map((answer, index) => (
+              <AnswerCard key={index} answer={answer} position={index + 1} />
+            ))}
+        </BlockList>
       </BottomSheet>
     </>
   );

@@ -30,18 +30,15 @@ const RISE_MS = 700;
 function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: number }) {
   const { rank, nick, score } = standing;
   const { t } = useTranslation('challenge');
-  const { scale, stageColors } = useStage();
+  const { Gradient } = useServices();
+  const { scale, isNarrow, stageColors } = useStage();
   const progress = useEntranceProgress(RISE_MS);
   const height = freeHeight * getItemAt(STEP_FRACTIONS, rank - 1);
   const isTall = freeHeight >= MIN_TALL_HEIGHT;
   const riseStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: height * (1 - progress.get()) }],
   }));
-  const stepStyle = {
-    height,
-    backgroundColor: stageColors.podiumStep,
-    borderTopColor: stageColors.medals[rank - 1],
-  };
+  const stepStyle = { height, borderTopColor: stageColors.medals[rank - 1] };
   return (
     <Animated.View
       accessible
@@ -57,7 +54,7 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
           <StageText
             variant={nick.length > MAX_LARGE_NICK_LENGTH ? 'caption' : 'subheading'}
             weight="semibold"
-            numberOfLines={2}
+            numberOfLines={isNarrow && !isTall ? 1 : 2}
             isCentered={isTall}
             isCompact
           >
@@ -65,11 +62,11 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
           </StageText>
         </LanguageScope>
       </View>
-      <View style={[styles.step, stepStyle]}>
+      <Gradient colors={stageColors.podiumStepGradient} style={[styles.step, stepStyle]}>
         <StageText variant={isTall ? 'heading' : 'label'} isCentered isCompact>
           {score}
         </StageText>
-      </View>
+      </Gradient>
     </Animated.View>
   );
 }

@@ -17,6 +17,7 @@ import type { ReportRow } from './ReportList';
 /** A chapter's title needs a wider column than a rule's number. */
 const MAX_RULE_COLUMN_COUNT = 5;
 const MAX_WIDE_COLUMN_COUNT = 3;
+const MAX_LARGE_NICK_LENGTH = 10;
 
 interface TopicTableOptions {
   sheets: readonly AnswerSheet[];
@@ -84,6 +85,7 @@ function CadetRow({ columns, nick, sheetIndex, onPress }: CadetRowProps) {
   const { t } = useTranslation(['challenge', 'common']);
   const getTopicNames = useTopicNames();
   const { scoreRamp, reteachRamp } = CHALLENGE_COLORS[useTheme().name];
+  const isLongNick = nick.length > MAX_LARGE_NICK_LENGTH;
   const cellTexts = columns.map(
     ({ topic, playerScores }) =>
       `${getTopicNames(topic).shortName}: ${t('correctCount', { ...getItemAt(playerScores, sheetIndex) })}`,
@@ -94,7 +96,12 @@ function CadetRow({ columns, nick, sheetIndex, onPress }: CadetRowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <AppText variant="label" isCompact style={styles.name}>
+      <AppText
+        variant={isLongNick ? 'micro' : 'label'}
+        weight="semibold"
+        isCompact
+        style={styles.name}
+      >
         {nick}
       </AppText>
       {columns.map(({ topic, playerScores, isWeakest }) => {
@@ -177,7 +184,7 @@ const OUTLINE_WIDTH = 1.5;
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 44 },
-  name: { width: '28%' },
+  name: { width: '28%', minWidth: 92 },
   column: { flex: 1 },
   outline: {
     alignSelf: 'stretch',
