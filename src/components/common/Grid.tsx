@@ -10,6 +10,7 @@ const MIN_GRID_WIDTH = 280;
 interface GridProps {
   /** The columns on a phone. A tablet has one more, and large text fewer. */
   columnCount?: number;
+  maxColumnCount?: number;
   children: ReactNode;
 }
 
@@ -27,8 +28,8 @@ export function useColumnCount(columnCount = 2): number {
 }
 
 /** Equal cells in rows. A child with `flexGrow: 1` takes the height of its row. */
-export function Grid({ columnCount, children }: GridProps) {
-  const shownColumnCount = useColumnCount(columnCount);
+export function Grid({ columnCount, maxColumnCount = Infinity, children }: GridProps) {
+  const shownColumnCount = Math.min(useColumnCount(columnCount), maxColumnCount);
   // Rounding down keeps the last cell of a row from wrapping.
   const widthPercent = Math.floor(10_000 / shownColumnCount) / 100;
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, {
   Defs,
@@ -42,7 +42,7 @@ function buildScatterPaths(width: number, horizonY: number) {
 }
 
 /** A sky and a sea that fill their parent. */
-export const HorizonBackdrop = memo(function HorizonBackdrop({
+export function HorizonBackdrop({
   timeOfDay,
   width,
   height,
@@ -102,4 +102,4 @@ export const HorizonBackdrop = memo(function HorizonBackdrop({
       )}
     </Svg>
   );
-});
+}

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { questionCatalog } from '../../../catalog/questions';
 import { Pill } from '../../../components/common/Pill';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import type { Quiz, QuizItem } from '../../../domain/quiz/quiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { QuestionExplanation } from '../../shared/QuestionExplanation';
@@ -15,15 +15,14 @@ import { useQuizTitle } from '../shared/useQuizTitle';
 
 type AnswerFilter = 'wrong' | 'all';
 
-/** One answer nearly fills a phone's screen. The window is in list heights. */
-const VIRTUALIZATION = { initialNumToRender: 2, maxToRenderPerBatch: 1, windowSize: 5 };
+/** An answer has two rows, which nearly fill a phone's screen. The window is in list heights. */
+const VIRTUALIZATION = { initialNumToRender: 3, maxToRenderPerBatch: 1, windowSize: 5 };
 
-function ReviewedAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
+function QuestionRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');
   const question = questionCatalog.getById(item.questionId);
-  const choice = item.answer?.choice ?? null;
   return (
-    <View style={styles.item}>
+    <View style={layout.column}>
       <View style={layout.wrappedRow}>
         <Pill
           label={t('questionPosition', {
@@ -36,24 +35,35 @@ function ReviewedAnswer({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
       <QuestionView
         question={question}
         optionOrder={item.optionOrder}
-        choice={choice}
+        choice={item.answer?.choice ?? null}
         correctIndexes={[question.correctIndex]}
       />
-      <QuestionExplanation question={question} choice={choice} />
+    </View>
+  );
+}
+
+function ExplanationRow({ item: { questionId, answer } }: { item: QuizItem }) {
+  return (
+    <View style={styles.explanation}>
+      <QuestionExplanation
+        question={questionCatalog.getById(questionId)}
+        choice={answer?.choice ?? null}
+      />
     </View>
   );
 }
 
 function AnswerList({ quiz, filter }: { quiz: Quiz; filter: AnswerFilter }) {
   const { t } = useTranslation('quiz');
+  const rows = quiz.items
+    .filter(item => filter === 'all' || !item.answer?.isCorrect)
+    .flatMap(item => [
+      { key: `question-${item.questionId}`, element: <QuestionRow quiz={quiz} item={item} /> },
+      { key: `explanation-${item.questionId}`, element: <ExplanationRow item={item} /> },
+    ]);
   return (
     <Screen title={t(`review.${filter}`)} subtitle={useQuizTitle(quiz.config)} isScrollable={false}>
-      <ScreenList
-        data={quiz.items.filter(item => filter === 'all' || !item.answer?.isCorrect)}
-        keyExtractor={item => item.questionId}
-        renderItem={({ item }) => <ReviewedAnswer quiz={quiz} item={item} />}
-        {...VIRTUALIZATION}
-      />
+      <ScreenList data={rows} renderItem={({ item }) => item.element} {...VIRTUALIZATION} />
     </Screen>
   );
 }
@@ -69,5 +79,5 @@ export function AnswerReviewScreen({
 }
 
 const styles = StyleSheet.create({
-  item: { gap: SPACING.md, paddingBottom: SPACING.xl },
+  explanation: { paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
 });

@@ -1,15 +1,18 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
+import { useWindowClass } from '../../../components/frame/pane';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+
+const MIN_TEN_COLUMN_WIDTH = 600;
 
 interface AnswerSheetProps {
   quiz: Quiz;
@@ -22,6 +25,8 @@ interface AnswerSheetProps {
 function QuestionGrid({ quiz, onSelect }: Pick<AnswerSheetProps, 'quiz' | 'onSelect'>) {
   const styles = useStyles();
   const { t } = useTranslation('quiz');
+  // Five or ten to a row, so that a number is found by its column.
+  const cellWidth = useWindowDimensions().width >= MIN_TEN_COLUMN_WIDTH ? '9%' : '18.2%';
   return (
     <View style={[layout.wrappedRow, styles.grid]}>
       {quiz.items.map(({ questionId, answer, isFlagged }, index) => {
@@ -34,6 +39,7 @@ function QuestionGrid({ quiz, onSelect }: Pick<AnswerSheetProps, 'quiz' | 'onSel
             style={[
               layout.centered,
               styles.cell,
+              { width: cellWidth },
               answer && styles.answered,
               index === quiz.currentIndex && styles.current,
             ]}
@@ -56,6 +62,7 @@ function QuestionGrid({ quiz, onSelect }: Pick<AnswerSheetProps, 'quiz' | 'onSel
 /** Every question of an exam with its state, and the button that ends the exam. */
 export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: AnswerSheetProps) {
   const { t } = useTranslation('quiz');
+  const { isShort } = useWindowClass();
   const unansweredCount = quiz.items.length - countAnswers(quiz);
   return (
     <BottomSheet
@@ -68,7 +75,7 @@ export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: An
             <Notice
               tone="warning"
               title={t('unansweredCount', { count: unansweredCount })}
-              message={t('unansweredWarning')}
+              message={isShort ? undefined : t('unansweredWarning')}
             />
           )}
           <Button
@@ -85,10 +92,8 @@ export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: An
 }
 
 const useStyles = createThemedStyles(colors => ({
-  // Five to a row, so that a number is found by its column.
   grid: { justifyContent: 'space-between', columnGap: 0 },
   cell: {
-    width: '18.2%',
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,

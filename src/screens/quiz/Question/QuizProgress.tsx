@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { ProgressBar } from '../../../components/common/ProgressBar';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
@@ -18,7 +19,12 @@ export function QuizProgress({ quiz }: { quiz: Quiz }) {
         {t('questionPosition', { position: quiz.currentIndex + 1, totalCount: quiz.items.length })}
       </AppText>
       <View style={layout.fill}>
-        <SegmentedProgress doneCount={countAnswers(quiz)} totalCount={quiz.items.length} />
+        {/* Beside a countdown, the segments would be dots. */}
+        {quiz.config.mode === 'timed' ? (
+          <ProgressBar fraction={countAnswers(quiz) / quiz.items.length} />
+        ) : (
+          <SegmentedProgress doneCount={countAnswers(quiz)} totalCount={quiz.items.length} />
+        )}
       </View>
       {quiz.deadlineMs !== null && (
         <Countdown

@@ -85,7 +85,7 @@ export function QuizHomeScreen() {
           </Grid>
         </Section>
         <Section title={t('practice')}>
-          <Grid columnCount={3}>
+          <Grid columnCount={3} maxColumnCount={3}>
             <IconTile
               icon="timer-outline"
               title={t('mode.timed')}

@@ -4,6 +4,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { usePane } from '../../../components/frame/pane';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import { createRange } from '../../../domain/arrays';
 import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
@@ -13,6 +14,7 @@ import { useTopicNames } from '../../shared/questionPicker/useTopicNames';
 import { TopicThumbnail } from '../../shared/TopicThumbnail';
 
 const THUMBNAIL_SIZE = { width: 72, aspectRatio: 1.5 };
+const MIN_PANE_WIDTH_FOR_MARKS = 360;
 const MARK_SIZE = 18;
 const MARK_GAP = 3;
 const MARKS_PER_ROW = 5;
@@ -24,6 +26,8 @@ function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTop
   const isTextLarge = useIsTextLarge();
   const { title, source } = useTopicNames()(topic);
   const totalCount = correctCount + wrongCount;
+  const hasMarks =
+    usePane().width >= MIN_PANE_WIDTH_FOR_MARKS && totalCount <= MAX_MARK_COUNT && !isTextLarge;
   const openTopic = {
     rule: () => navigation.push('RuleDetail', { ruleId: topic.id }),
     chapter: () => navigation.push('ChapterReader', { chapterId: topic.id }),
@@ -40,7 +44,7 @@ function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTop
         !isTextLarge && <TopicThumbnail topic={topic} category={category} {...THUMBNAIL_SIZE} />
       }
       trailing={
-        totalCount <= MAX_MARK_COUNT && !isTextLarge ? (
+        hasMarks ? (
           <View style={styles.marks}>
             {createRange(totalCount).map(index => (
               <VerdictMark

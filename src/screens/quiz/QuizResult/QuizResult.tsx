@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { examFormatCatalog, questionSummaryCatalog } from '../../../catalog/questions';
 import { BlockList } from '../../../components/common/BlockList';
 import { Button } from '../../../components/common/Button';
@@ -12,6 +13,7 @@ import { gradeExam, scoreCategories, scoreItems } from '../../../domain/quiz/sco
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { layout } from '../../../styles/layout';
 import { ExamConditions } from '../shared/ExamConditions';
 import { useQuizTitle } from '../shared/useQuizTitle';
 import { MissedTopicList } from './MissedTopicList';
@@ -75,26 +77,28 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
         {weakestTopics.length > 0 && (
           <MissedTopicList topics={weakestTopics} totalWrongCount={lostCount - unansweredCount} />
         )}
-        <ListGroup>
-          {lostCount > 0 && (
+        <View style={layout.column}>
+          <ListGroup>
+            {lostCount > 0 && (
+              <ListRow
+                title={t('reviewWrong', { count: lostCount })}
+                onPress={() => navigation.push('AnswerReview', { quizId, filter: 'wrong' })}
+              />
+            )}
             <ListRow
-              title={t('reviewWrong', { count: lostCount })}
-              onPress={() => navigation.push('AnswerReview', { quizId, filter: 'wrong' })}
+              title={t('reviewAll', { count: items.length })}
+              onPress={() => navigation.push('AnswerReview', { quizId, filter: 'all' })}
+            />
+          </ListGroup>
+          {unansweredCount > 0 && (
+            <Notice
+              tone="warning"
+              icon="timer-outline"
+              title={t('quiz:unansweredCount', { count: unansweredCount })}
+              message={t('unansweredMessage')}
             />
           )}
-          <ListRow
-            title={t('reviewAll', { count: items.length })}
-            onPress={() => navigation.push('AnswerReview', { quizId, filter: 'all' })}
-          />
-        </ListGroup>
-        {unansweredCount > 0 && (
-          <Notice
-            tone="warning"
-            icon="timer-outline"
-            title={t('quiz:unansweredCount', { count: unansweredCount })}
-            message={t('unansweredMessage')}
-          />
-        )}
+        </View>
         <CategoryScores scores={scoreCategories(items)} />
       </BlockList>
     </ResultScreen>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { questionSummaryCatalog } from '../../../catalog/questions';
 import { Pill } from '../../../components/common/Pill';
 import { Section } from '../../../components/common/Section';
@@ -35,14 +34,10 @@ export function QuestionPicker({
 }: QuestionPickerProps) {
   const { topics, media, history } = selection;
   const { t } = useTranslation('quizBuilder');
-  const candidates = useMemo(
-    () =>
-      filterQuestions(
-        questionSummaryCatalog.listAll(),
-        { ...DEFAULT_SELECTION, media, history },
-        stats ?? {},
-      ),
-    [history, media, stats],
+  const candidates = filterQuestions(
+    questionSummaryCatalog.listAll(),
+    { ...DEFAULT_SELECTION, media, history },
+    stats ?? {},
   );
   return (
     <>

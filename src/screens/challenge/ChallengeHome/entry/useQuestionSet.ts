@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { questionSummaryCatalog } from '../../../../catalog/questions';
 import { DEFAULT_CHALLENGE_SETTINGS } from '../../../../domain/challenge/challengeSettings';
 import { addQuestions, type QuestionSet } from '../../../../domain/challenge/questionSet';
@@ -23,12 +23,11 @@ export function drawQuestionSet(set: Omit<QuestionSet, 'questionIds'>): Question
 export function useQuestionSet(): QuestionSetProps {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.questionSets.draft);
-  const set = useMemo(() => {
-    if (!draft) return drawQuestionSet(DEFAULT_SET);
-    return {
-      ...draft,
-      questionIds: draft.questionIds.filter(id => questionSummaryCatalog.findById(id)),
-    };
-  }, [draft]);
+  const [initialSet] = useState(() => draft ?? drawQuestionSet(DEFAULT_SET));
+  const { questionIds, ...settings } = draft ?? initialSet;
+  const set = {
+    ...settings,
+    questionIds: questionIds.filter(id => questionSummaryCatalog.findById(id)),
+  };
   return { set, onChange: changedSet => dispatch(setDraftQuestionSet(changedSet)) };
 }

@@ -8,7 +8,7 @@ import { StageText } from '../../shared/StageText';
 import { useStage } from '../../shared/useStage';
 import type { RoundProps } from './roundProps';
 
-const TICK_INTERVAL_MS = 250;
+export const TICK_INTERVAL_MS = 250;
 const WARNING_MS = 5 * SECOND_MS;
 export const TIMER_SIZE = 48;
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { BlockList } from '../../../../components/common/BlockList';
@@ -67,7 +67,7 @@ export function ClassReportView({
   const headerInset = useHeaderInset();
   const shareReport = useShareReport(report);
   const openSheet = useSheetItem<AnswerSheet>();
-  const scores = useMemo(() => listTopicScores(results), [results]);
+  const scores = listTopicScores(results);
   const weakestScore = findTopicToReteach(scores);
   const tableRows = useTopicTableRows({
     sheets: answerSheets,

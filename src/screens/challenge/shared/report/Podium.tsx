@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../../../components/common/Icon';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
@@ -27,12 +27,17 @@ const MAX_LARGE_NICK_LENGTH = 9;
 const TROPHY_SIZE = 32;
 const RISE_MS = 700;
 
-function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: number }) {
+interface PodiumStepProps {
+  standing: Standing;
+  freeHeight: number;
+  progress: SharedValue<number>;
+}
+
+function PodiumStep({ standing, freeHeight, progress }: PodiumStepProps) {
   const { rank, nick, score } = standing;
   const { t } = useTranslation('challenge');
   const { Gradient } = useServices();
   const { scale, isNarrow, stageColors } = useStage();
-  const progress = useEntranceProgress(RISE_MS);
   const height = freeHeight * getItemAt(STEP_FRACTIONS, rank - 1);
   const isTall = freeHeight >= MIN_TALL_HEIGHT;
   const riseStyle = useAnimatedStyle(() => ({
@@ -75,6 +80,7 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
 export function Podium({ area, standings }: { area: PictureArea; standings: readonly Standing[] }) {
   const { Gradient } = useServices();
   const { stageColors } = useStage();
+  const progress = useEntranceProgress(RISE_MS);
   const scorers = standings.filter(standing => standing.score > 0);
   const freeHeight = area.height - area.insets.top - area.insets.bottom;
   return (
@@ -85,7 +91,12 @@ export function Podium({ area, standings }: { area: PictureArea; standings: read
       <View style={[styles.podium, scorers.length === 0 && layout.centered, area.insets]}>
         {scorers.length === 0 && <Icon name="flag-checkered" size={freeHeight / 2} color="muted" />}
         {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
-          <PodiumStep key={standing.nick} standing={standing} freeHeight={freeHeight} />
+          <PodiumStep
+            key={standing.nick}
+            standing={standing}
+            freeHeight={freeHeight}
+            progress={progress}
+          />
         ))}
       </View>
     </Gradient>
