@@ -1,6 +1,6 @@
 import { loadChapterBlocks } from '../../../src/catalog/books';
 import { findWorkedExample } from '../../../src/catalog/workedExamples';
-import { buildOverheadProblem } from '../../../src/domain/problems/kinds/clearance';
+import { buildOverheadProblem } from '../../../src/domain/problems/kinds/overheadClearance';
 import { buildTransitProblem } from '../../../src/domain/problems/kinds/compassError';
 import { buildCourseToSteerProblem } from '../../../src/domain/problems/kinds/courseToSteer';
 import { buildDippingProblem } from '../../../src/domain/problems/kinds/dippingRange';

@@ -1,11 +1,7 @@
 import { createSeededRandom } from '../random';
 import { measureDifference } from './gradeProblem';
-import {
-  buildOverheadProblem,
-  buildUnderKeelProblem,
-  drawOverheadInput,
-  drawUnderKeelInput,
-} from './kinds/clearance';
+import { buildOverheadProblem, drawOverheadInput } from './kinds/overheadClearance';
+import { buildUnderKeelProblem, drawUnderKeelInput } from './kinds/underKeelClearance';
 import {
   buildAmplitudeProblem,
   buildAzimuthProblem,
