@@ -15,7 +15,7 @@ test('a drawn plot earns every mark, is explained, and completes the plan’s st
   await submitPlotAnswers(page);
 
   await expect(getShownText(page, '9 of 9')).toBeVisible();
-  await pressButton(page, 'See the construction');
+  await pressButton(page, 'See the solution');
   await page.getByRole('radio', { name: 'Step 6' }).click();
   await expect(getShownText(page, 'an alteration of 39° to starboard')).toBeVisible();
   await pressButton(page, 'Back');

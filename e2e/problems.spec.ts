@@ -35,5 +35,5 @@ test('a paper keeps its answers between problems, and ends in their solutions', 
 
   await expect(getShownText(page, 'Not passed')).toBeVisible();
   await pressButton(page, /^Error by/);
-  await expect(page.getByLabel('Compass error: 40.0° W. Wrong.')).toBeVisible();
+  await expect(page.getByLabel('Compass error: 40.0°W. Wrong.')).toBeVisible();
 });

@@ -42,6 +42,8 @@ test('exam-level statements', async ({ page }) => {
   await setExercise(page, { kind: 'vertical-angle', level: 3, seed: 5, answerTexts: null });
   await pressButton(page, new RegExp(`^${problemsMessages.en['kind.vertical-angle']}`));
   await captureScreen(page, 'problem-hidden-base');
+  await setExercise(page, { kind: 'vertical-angle', level: 1, seed: 5, answerTexts: null });
+  await captureScreen(page, 'problem-visible-base');
   await pressButton(page, 'Back');
   await setExercise(page, { ...STEERING_EXERCISE, level: 3 });
   await pressButton(page, /^Course to steer/);
@@ -61,6 +63,8 @@ test('a timed paper', async ({ page }) => {
   await pressButton(page, 'Hand in');
   await pressButton(page, 'Mark my paper');
   await captureScreen(page, 'problem-paper-result');
+  await pressButton(page, /^Set and drift/);
+  await captureScreen(page, 'problem-paper-solution');
 });
 
 for (const { topic, kinds } of PROBLEM_TOPICS) {

@@ -75,7 +75,7 @@ test('radar plotting', async ({ page }) => {
   await captureScreen(page, 'plotting-triangle');
   await submitPlotAnswers(page, { 'Your new course at 0815': '320' });
   await captureScreen(page, 'plotting-grades');
-  await pressButton(page, 'See the construction');
+  await pressButton(page, 'See the solution');
   await page.getByRole('radio', { name: 'Step 5' }).click();
   await captureScreen(page, 'plotting-tangent');
   await page.getByRole('radio', { name: 'Step 6' }).click();

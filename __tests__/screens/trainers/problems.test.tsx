@@ -11,7 +11,12 @@ import {
 } from '../../support/app';
 import { STEERING_ANSWERS, STEERING_EXERCISE } from '../../support/problems';
 
-const countLayers = () => screen.getAllByTestId('construction-layer').length;
+function countLayers() {
+  // The picture is drawn once the figures above it are measured.
+  const layout = { width: 358, height: 54 };
+  fireEvent(screen.getByTestId('pinned-figures'), 'layout', { nativeEvent: { layout } });
+  return screen.getAllByTestId('construction-layer').length;
+}
 
 async function openProblemList() {
   await openTab('Quiz');

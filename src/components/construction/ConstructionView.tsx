@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { G } from 'react-native-svg';
 import type { Phrase } from '../../domain/problems/phrase';
 import type { Shape } from '../../domain/problems/shapes';
 import type { ConstructionColors } from '../../styles/constructionColors';
@@ -54,29 +55,36 @@ export function ConstructionView({
     [area, fontSize, formatPhrase, layers, projection],
   );
   const drawnLayers = layers.slice(0, drawnCount + 1);
+  const drawnShapes = drawnLayers.flat();
   return (
     <Diagram
       width={area.width}
       height={area.height}
       description={description}
       isTextSizeFixed
-      labels={drawnLayers.flat().flatMap(shape => {
+      labels={drawnShapes.flatMap(shape => {
         const label = labels.get(shape);
         return label ? { ...label, color: colors[shape.color], fontSize, width: area.width } : [];
       })}
     >
       {renderBackdrop(isFree)}
       {drawnLayers.map((shapes, index) => (
-        <ShapeGroup
-          key={index}
-          testID="construction-layer"
-          shapes={shapes}
-          projection={projection}
-          colors={colors}
-          isAnimated={index > 0}
-          isHighlighted={index - 1 === highlightedIndex}
-        />
+        <G key={index} testID="construction-layer">
+          <ShapeGroup
+            shapes={shapes.filter(shape => shape.type !== 'mark')}
+            projection={projection}
+            colors={colors}
+            isAnimated={index > 0}
+            isHighlighted={index - 1 === highlightedIndex}
+          />
+        </G>
       ))}
+      {/* No later line is drawn over a symbol. */}
+      <ShapeGroup
+        shapes={drawnShapes.filter(shape => shape.type === 'mark')}
+        projection={projection}
+        colors={colors}
+      />
     </Diagram>
   );
 }

@@ -9,6 +9,33 @@ export const ARROW_FRACTION = 0.62;
 const BARB_LENGTH = 8;
 const BARB_ANGLE_DEG = 148;
 const ARROW_SPACING = 6;
+const STYLE_KEYS = ['fill', 'fillOpacity', 'stroke', 'strokeOpacity', 'strokeWidth', 'strokeDasharray'] as const;
+
+export interface StyledPath {
+  d: string;
+  fill: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeOpacity?: number;
+  strokeWidth?: number;
+  strokeDasharray?: string;
+}
+
+/** Joins consecutive paths of one style, since each SVG element is a native view. */
+export function mergePaths(paths: readonly StyledPath[]): StyledPath[] {
+  const mergedPaths: StyledPath[] = [];
+  for (const path of paths) {
+    const previous = mergedPaths.at(-1);
+    if (previous && STYLE_KEYS.every(key => previous[key] === path[key])) previous.d += path.d;
+    else mergedPaths.push({ ...path });
+  }
+  return mergedPaths;
+}
+
+export function buildCirclePath({ x, y }: Point, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+}
 
 export function measureDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
@@ -32,7 +59,8 @@ export function locateOnLine(points: readonly Point[], fraction: number) {
   };
 }
 
-export function buildArrowheads(points: readonly Point[], arrowCount: number): string {
+export function buildArrowheads(points: readonly Point[], arrowCount = 0): string {
+  if (arrowCount === 0) return '';
   const { point, directionDeg } = locateOnLine(points, ARROW_FRACTION);
   return createRange(arrowCount)
     .map(index => {

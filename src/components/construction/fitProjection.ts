@@ -29,6 +29,10 @@ export function getUncoveredBox({ width, height, insets }: PictureArea): Box {
   };
 }
 
+export function isInBox({ x, y }: Point, { left, top, right, bottom }: Box, margin = 0): boolean {
+  return x >= left + margin && x <= right - margin && y >= top + margin && y <= bottom - margin;
+}
+
 /** Lists the points that must be in view: those of lines, marks and angles. */
 export function listFramedPoints(shapes: readonly Shape[]): PlaneVector[] {
   return shapes.flatMap(shape => {

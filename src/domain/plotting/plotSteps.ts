@@ -42,11 +42,12 @@ export function createCpaRing({ requiredCpaNm }: PlottingProblem): Shape {
   return createLine('accent', listArcPoints(ZERO_VECTOR, requiredCpaNm), { isDashed: true });
 }
 
-export function listEchoMarks({ observations }: PlottingProblem): Shape[] {
+/** The three echoes, and own ship. */
+export function listScopeMarks({ observations }: PlottingProblem): Shape[] {
   const letters = ['O', undefined, 'A'];
-  return observations.map((echo, index) =>
+  return [...observations.map((echo, index) =>
     createMark('primary', 'dot', getEchoOffsetNm(echo), letters[index]),
-  );
+  ), createMark('ink', 'disc', ZERO_VECTOR)];
 }
 
 export function formatSideLength(startNm: PlaneVector, endNm: PlaneVector): string {

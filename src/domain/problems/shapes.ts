@@ -5,7 +5,7 @@ import type { Phrase } from './phrase';
 export type ShapeColor =
   'ink' | 'guide' | 'primary' | 'secondary' | 'accent' | 'error' | 'land' | 'sea';
 export type MarkSymbol =
-  'none' | 'dot' | 'fix' | 'deadReckoning' | 'estimate' | 'light' | 'sun' | 'cross';
+  'none' | 'dot' | 'disc' | 'fix' | 'deadReckoning' | 'estimate' | 'light' | 'sun' | 'cross';
 
 interface LineOptions {
   label?: Phrase;

@@ -54,7 +54,7 @@ export const plottingMessages = defineMessages({
     'lineVerdict.correct': 'Correct. You drew {{drawn}}.',
     'lineVerdict.wrong': 'Wrong. You drew {{drawn}}. It is {{expected}}.',
     'lineVerdict.unanswered': 'Not drawn. It is {{expected}}.',
-    showConstruction: 'See the construction',
+    showConstruction: 'See the solution',
     echoes:
       'The {{firstTime}} plot is O and the {{lastTime}} plot is A. The three marks are in line and evenly spaced, so neither ship has altered.',
     'stepName.approach': 'OA',

@@ -117,6 +117,7 @@ function buildDifferenceTable(name: TideName, tide: SecondaryTide, portId: TermI
 }
 
 interface Interpolation {
+  titleId: TermId;
   differences: Differences;
   argument: number;
   formatArgument(argument: number): string;
@@ -129,6 +130,7 @@ const GRAPH_WIDTH = 0.36;
 
 /** Interpolates one difference, as an equation and as a small graph. */
 function buildInterpolation({
+  titleId,
   differences,
   argument,
   formatArgument,
@@ -141,8 +143,9 @@ function buildInterpolation({
   const getPoint = (across: number, up: number) =>
     createPoint(box.left + across * GRAPH_WIDTH, box.bottom + up * box.height);
   const getLinePoint = (across: number) =>
-    getPoint(across, 0.25 + 0.6 * (second[1] > first[1] ? across : 1 - across));
+    getPoint(across, 0.2 + 0.4 * (second[1] > first[1] ? across : 1 - across));
   const axes: Shape[] = [
+    createMark('ink', 'none', getPoint(0.5, 1.04), { termId: titleId }),
     createLine('guide', [getLinePoint(0), getPoint(0, 0), getPoint(1, 0), getLinePoint(1)]),
     createLine('primary', [getLinePoint(0), getLinePoint(1)]),
     ...differences.flatMap((entry, index) => [
@@ -177,6 +180,7 @@ function solveTide(name: TideName, tide: SecondaryTide, bottom: number, height: 
   const { timeMinutes, heightM } = tide.standard;
   const [timeName, heightName] = [`${name}Time`, `${name}Height`] as const;
   const time = buildInterpolation({
+    titleId: timeName,
     differences: tide.timeDifferences,
     argument: timeMinutes,
     formatArgument: formatClock,
@@ -184,6 +188,7 @@ function solveTide(name: TideName, tide: SecondaryTide, bottom: number, height: 
     box: { left: 0.05, bottom, height },
   });
   const level = buildInterpolation({
+    titleId: heightName,
     differences: tide.heightDifferences,
     argument: heightM,
     formatArgument: formatTenths,
@@ -239,7 +244,7 @@ export function buildSecondaryPortProblem(input: SecondaryPortInput): Problem {
   const names: TideName[] = input.hasLowWater ? ['highWater', 'lowWater'] : ['highWater'];
   const rowHeight = 1 / names.length;
   const solutions = names.map((name, index) =>
-    solveTide(name, input[name], 1.08 - (index + 1) * rowHeight, rowHeight - 0.14),
+    solveTide(name, input[name], 1.05 - (index + 1) * rowHeight + 0.06 * (names.length - 1 - index), rowHeight - 0.12),
   );
   return {
     taskId: 'secondaryPort',

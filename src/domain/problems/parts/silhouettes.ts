@@ -1,15 +1,17 @@
-import type { PlaneVector } from '../../radar/planeVector';
+import { subtractVectors, type PlaneVector } from '../../radar/planeVector';
 import { createArea, createMark, createPoint, listCurvePoints, type Shape } from '../shapes';
 
 /** A side view is about 10 units wide, and its sea extends this far beyond the centre. */
 export const SEA_EXTENT = 30;
+const SEA_CURVATURE = 0.075;
 
 type Outline = readonly (readonly [east: number, north: number])[];
 
 // prettier-ignore
 const SHIP_PROFILE: Outline = [
-  [-0.6, -0.6], [-0.7, 0.4], [-0.25, 0.4], [-0.25, 0.75], [-0.15, 0.75], [-0.15, 1], [0.15, 1],
-  [0.15, 0.4], [0.7, 0.4], [1, 0.55], [0.6, -0.3],
+  [-0.55, -0.2], [-0.72, 0.3], [-0.52, 0.3], [-0.5, 0.78], [-0.34, 0.78], [-0.32, 0.55],
+  [-0.18, 0.55], [-0.18, 1], [0.2, 1], [0.16, 0.3], [0.3, 0.3], [0.3, 0.46], [1, 0.46], [1, 0.3],
+  [1.15, 0.3], [1.2, 0.38], [1.55, 0.4], [1.15, -0.25],
 ];
 // prettier-ignore
 const SHIP_SECTION: Outline = [
@@ -35,11 +37,17 @@ function scaleOutline(
   );
 }
 
-/** The invisible mark keeps the stern in view. */
-export function buildShipProfile(waterline: PlaneVector, height: number): Shape[] {
+/** The ship is upright along the line from `waterline` to `eye`. The invisible mark keeps the stern in view. */
+export function buildShipProfile(waterline: PlaneVector, eye: PlaneVector): Shape[] {
+  const upward = subtractVectors(eye, waterline);
+  const getPoint = (forward: number, up: number) =>
+    createPoint(
+      waterline.east + forward * upward.north + up * upward.east,
+      waterline.north - forward * upward.east + up * upward.north,
+    );
   return [
-    createArea('guide', scaleOutline(SHIP_PROFILE, waterline, height, height)),
-    createMark('guide', 'none', createPoint(waterline.east - height / 2, waterline.north)),
+    createArea('guide', SHIP_PROFILE.map(([forward, up]) => getPoint(forward, up))),
+    createMark('guide', 'none', getPoint(-0.5, 0.4)),
   ];
 }
 
@@ -59,7 +67,7 @@ export function buildLighthouse(foot: PlaneVector, lantern: PlaneVector): Shape[
 }
 
 function getCurvedSeaPoint(east: number): PlaneVector {
-  return createPoint(east, -0.075 * east ** 2);
+  return createPoint(east, -SEA_CURVATURE * east ** 2);
 }
 
 export function listCurvedSeaPoints(west: number, east: number): PlaneVector[] {
@@ -68,10 +76,13 @@ export function listCurvedSeaPoints(west: number, east: number): PlaneVector[] {
 
 /** A ship and a lighthouse on either side of the horizon, which is at the origin. */
 export function buildHorizonScene(eye: PlaneVector, lantern: PlaneVector): Shape[] {
-  const waterline = getCurvedSeaPoint(eye.east);
+  // One step of Newton's method finds the point of the sea that is nearest to `eye`.
+  const slope = -2 * SEA_CURVATURE * eye.east;
+  const height = eye.north - getCurvedSeaPoint(eye.east).north;
+  const waterline = getCurvedSeaPoint(eye.east + (slope * height) / (1 + slope ** 2));
   return [
     ...buildLighthouse(getCurvedSeaPoint(lantern.east), lantern),
-    ...buildShipProfile(waterline, eye.north - waterline.north),
+    ...buildShipProfile(waterline, eye),
     createArea('sea', listCurvedSeaPoints(-SEA_EXTENT / 2, SEA_EXTENT / 2)),
     createMark('ink', 'dot', eye),
   ];

@@ -16,9 +16,11 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { StudyFigure } from '../../shared/StudyFigure';
+import { Thumbnail } from '../../shared/Thumbnail';
 import { OralCountdown } from '../shared/OralCountdown';
 import { EndOralButton } from './EndOralButton';
 import { ExaminerText } from './ExaminerText';
+import { HiddenPoints } from './HiddenPoints';
 import { KeyPointChecklist } from './KeyPointChecklist';
 
 interface OralPlayerProps {
@@ -27,9 +29,12 @@ interface OralPlayerProps {
 }
 
 function OralProgress({ session, position: { card, cardIndex, followUpIndex } }: OralPlayerProps) {
-  const fraction = (cardIndex + followUpIndex / card.followUps.length) / session.cardIds.length;
+  const { t } = useTranslation('oral');
+  const totalCount = session.cardIds.length;
+  const fraction = (cardIndex + followUpIndex / card.followUps.length) / totalCount;
   return (
     <View style={layout.row}>
+      <AppText variant="caption" color="muted" isCompact>{t('cardPosition', { position: cardIndex + 1, totalCount })}</AppText>
       <View style={layout.fill}>
         <ProgressBar fraction={fraction} />
       </View>
@@ -39,8 +44,8 @@ function OralProgress({ session, position: { card, cardIndex, followUpIndex } }:
 }
 
 export function OralPlayer({ session, position }: OralPlayerProps) {
-  const { card, cardIndex, followUp, followUpIndex } = position;
-  const { mode, cardIds, checkedPointIds } = session;
+  const { card, followUp, followUpIndex } = position;
+  const { mode, checkedPointIds } = session;
   const kind = getOralKind(mode);
   const styles = useStyles();
   const { t } = useTranslation('oral');
@@ -75,13 +80,16 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
   return (
     <Screen
       title={t(`mode.${mode}`)}
-      subtitle={t('cardPosition', { position: cardIndex + 1, totalCount: cardIds.length })}
       actions={<EndOralButton kind={kind} />}
       headerContent={<OralProgress session={session} position={position} />}
       scrollRef={scrollRef}
       footer={footer}
+      figure={
+        card.figure ? <StudyFigure figure={card.figure} /> : (
+          <View style={styles.examiner}><Thumbnail kind="trainer" id="oral" isLarge /></View>
+        )
+      }
     >
-      {card.figure && <StudyFigure figure={card.figure} />}
       <ExaminerText record={card} field="situation" />
       <View
         key={card.id}
@@ -115,15 +123,14 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
           />
         </View>
       ) : (
-        <AppText color="muted" isCentered>
-          {t('answerAloud', { count: followUp.points.length })}
-        </AppText>
+        <HiddenPoints pointCount={followUp.points.length} />
       )}
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  examiner: { overflow: 'hidden', borderRadius: RADIUS.md },
   question: {
     gap: SPACING.xs,
     padding: SPACING.lg,

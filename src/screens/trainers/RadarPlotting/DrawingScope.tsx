@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { shallowEqual } from 'react-redux';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { ConstructionView } from '../../../components/construction/ConstructionView';
 import { ShapeGroup } from '../../../components/construction/ShapeGroup';
@@ -14,10 +15,11 @@ import {
   formatDrawnLine,
   locateDrawnLines,
 } from '../../../domain/plotting/plotDrawing';
-import { listEchoMarks } from '../../../domain/plotting/plotSteps';
+import { listScopeMarks } from '../../../domain/plotting/plotSteps';
 import { readAnswers } from '../../../domain/problems/answerFields';
 import { subtractVectors, ZERO_VECTOR } from '../../../domain/radar/planeVector';
-import { useDraft } from '../../../hooks/useDraft';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { updateDraft } from '../../../store/drafts/draftsSlice';
 import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { SCOPE_COLORS } from '../../../styles/constructionColors';
 import { useTheme } from '../../../styles/theme';
@@ -42,30 +44,33 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
   const { t } = useTranslation('plotting');
   const colors = SCOPE_COLORS[useTheme().name];
   const { formatPhrase } = useProblemText();
-  const draft = useDraft(PLOT_DRAFT_ID);
+  const dispatch = useAppDispatch();
   const projection = useMemo(
     () => fitPlot(plot, stage.id === 'pointW' ? 'aroundO' : 'whole', area),
     [area, plot, stage],
   );
-  const drawnAnswers = listPlotAnswers(solution, DRAWN_NAMES);
-  const { startNm, endNm } = locateDrawnLines(solution, readAnswers(drawnAnswers, draft.texts))[
-    stage.id
-  ];
+  const drawnAnswers = useMemo(() => listPlotAnswers(solution, DRAWN_NAMES), [solution]);
+  const storedValues = useAppSelector(
+    state => readAnswers(drawnAnswers, state.drafts[PLOT_DRAFT_ID] ?? {}),
+    shallowEqual,
+  );
+  const { startNm, endNm } = locateDrawnLines(solution, storedValues)[stage.id];
   const formatLineTo = (pencil: Point) =>
     startNm ? formatDrawnLine(stage, subtractVectors(projection.getVector(pencil), startNm)) : {};
   const { gesture, drag } = usePencilDrag({
     isEnabled: startNm !== undefined,
     handle: endNm && projection.getPoint(endNm),
-    onRelease: pencil => draft.setTexts(formatLineTo(pencil)),
+    onRelease: pencil => dispatch(updateDraft({ draftId: PLOT_DRAFT_ID, texts: formatLineTo(pencil) })),
   });
 
-  const values = readAnswers(drawnAnswers, {
-    ...draft.texts,
-    ...(drag && formatLineTo(drag.pencil)),
-  });
+  const stageAnswers = drawnAnswers.filter(({ name }) => stage.drawnNames.some(drawnName => drawnName === name));
+  const values = {
+    ...storedValues,
+    ...(drag && readAnswers(stageAnswers, formatLineTo(drag.pencil))),
+  };
   const shapes = [
     ...buildDrawingShapes(problem, solution, values, stage),
-    ...listEchoMarks(problem),
+    ...listScopeMarks(problem),
   ];
   const backdrop = <ScopeBackdrop plot={plot} area={area} projection={projection} />;
   return (

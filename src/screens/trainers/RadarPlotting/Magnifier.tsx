@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
 import { measureDistance } from '../../../components/construction/canvasPaths';
 import { getUncoveredBox } from '../../../components/construction/fitProjection';
 import type { Point } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles, useTheme } from '../../../styles/theme';
+import { createThemedStyles } from '../../../styles/theme';
 
 export const MAGNIFICATION = 2.5;
 const LENS_SIZE = 104;
@@ -35,6 +35,16 @@ function chooseCorner(area: PictureArea, avoidedPoints: readonly Point[]): Point
     .reduce((best, center) => (measureClearance(center) > measureClearance(best) ? center : best));
 }
 
+const Crosshair = memo(function Crosshair() {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.hairline, styles.horizontalHairline]} />
+      <View style={[styles.hairline, styles.verticalHairline]} />
+    </>
+  );
+});
+
 export function Magnifier({
   area,
   focus: { x, y },
@@ -43,7 +53,6 @@ export function Magnifier({
   children,
 }: MagnifierProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const center = chooseCorner(area, avoidedPoints);
   const side = LENS_SIZE / MAGNIFICATION;
   return (
@@ -55,12 +64,8 @@ export function Magnifier({
       <View style={styles.lens}>
         <Svg width="100%" height="100%" viewBox={`${x - side / 2} ${y - side / 2} ${side} ${side}`}>
           {children}
-          <Path
-            d={`M${x - side / 2} ${y}h${side}M${x} ${y - side / 2}v${side}`}
-            stroke={colors.accent}
-            strokeWidth={0.5}
-          />
         </Svg>
+        <Crosshair />
       </View>
       <AppText
         variant="micro"
@@ -87,12 +92,17 @@ const useStyles = createThemedStyles(colors => ({
   lens: {
     width: LENS_SIZE,
     height: LENS_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderWidth: 2,
     borderRadius: RADIUS.round,
     borderColor: colors.onSlate,
     backgroundColor: colors.slate,
   },
+  hairline: { position: 'absolute', backgroundColor: colors.accent },
+  horizontalHairline: { width: LENS_SIZE, height: 1 },
+  verticalHairline: { width: 1, height: LENS_SIZE },
   reading: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot } from '../../../domain/plotting/gradePlot';
 import type { AnswerTexts } from '../../../domain/problems/answerFields';
 import { countShortfall, TARGET_PERCENT } from '../../../domain/progress/score';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
+import { ActionPair } from '../shared/problemFrame/ActionPair';
 import { PlotMarks } from './PlotMarks';
 import { PlotSolutionView } from './PlotSolutionView';
 import type { SolvedPlot } from './usePlotText';
@@ -42,14 +42,10 @@ export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTex
         Number(grade.isTurnUnlawful),
       )}
       footer={
-        <>
-          <Button
-            icon="vector-triangle"
-            label={t('showConstruction')}
-            onPress={() => setIsSolutionShown(true)}
-          />
-          <Button variant="text" label={t('problems:nextProblem')} onPress={startNextProblem} />
-        </>
+        <ActionPair
+          secondary={{ icon: 'radar', label: t('problems:nextProblem'), onPress: startNextProblem }}
+          primary={{ label: t('showConstruction'), onPress: () => setIsSolutionShown(true) }}
+        />
       }
     >
       <PlotMarks plot={plot} grade={grade} />

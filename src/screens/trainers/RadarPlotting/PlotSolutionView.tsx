@@ -9,7 +9,7 @@ import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { getItemAt } from '../../../domain/arrays';
 import type { PlotGrade } from '../../../domain/plotting/gradePlot';
 import { buildWrongLineShapes } from '../../../domain/plotting/plotDrawing';
-import { listEchoMarks, listPlotSteps } from '../../../domain/plotting/plotSteps';
+import { listScopeMarks, listPlotSteps } from '../../../domain/plotting/plotSteps';
 import type { Shape } from '../../../domain/problems/shapes';
 import { SCOPE_COLORS } from '../../../styles/constructionColors';
 import { useTheme } from '../../../styles/theme';
@@ -68,7 +68,7 @@ export function PlotSolutionView({ plot, grade, onBack, onNextProblem }: PlotSol
       .filter(({ verdict }) => verdict === 'wrong')
       .map(({ stage }) => stage);
     return [
-      listEchoMarks(problem),
+      listScopeMarks(problem),
       ...steps.map(step => step.shapes ?? []),
       buildWrongLineShapes(solution, grade.values, wrongStages),
     ];

@@ -1,18 +1,25 @@
 import { memo } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
-import type { Projection } from '../../../components/construction/fitProjection';
-import { BearingScale } from '../../../components/diagrams/BearingScale';
+import { Circle, Path, Rect, Text } from 'react-native-svg';
+import { buildCirclePath } from '../../../components/construction/canvasPaths';
+import { getUncoveredBox, isInBox, type Projection } from '../../../components/construction/fitProjection';
 import { buildLinePath } from '../../../components/diagrams/buildLinePath';
-import { getPolarPoint } from '../../../components/diagrams/polarGeometry';
+import { getPolarPoint, listBearingsDeg } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { createRange } from '../../../domain/arrays';
 import { getRangeScaleNm, RING_INTERVAL_NM } from '../../../domain/plotting/generateProblem';
 import { ZERO_VECTOR } from '../../../domain/radar/planeVector';
+import { padNumber } from '../../../domain/text/formatNumbers';
 import { RADAR_COLORS } from '../../../styles/radarColors';
 import { useTheme } from '../../../styles/theme';
+import { FONT_FAMILIES } from '../../../styles/typography';
 import type { SolvedPlot } from './usePlotText';
 
-const SPOKE_STEP_DEG = 30;
+const SPOKE_BEARINGS_DEG = listBearingsDeg(30);
+const LABEL_STEP_DEG = 10;
+const TICK_BEARINGS_DEG = listBearingsDeg(5);
+const TICK_LENGTH = 5;
+const LABEL_OFFSET = 20;
+const LABEL_HALF_WIDTH = 12;
 
 interface ScopeBackdropProps {
   plot: SolvedPlot;
@@ -20,48 +27,58 @@ interface ScopeBackdropProps {
   projection: Projection;
 }
 
-/** The range rings, bearing scale and heading line, as far as they fall within `area`. */
+/** The range rings, the heading line, and as much of the bearing scale as is in view. */
 export const ScopeBackdrop = memo(function ScopeBackdrop({
   plot,
   area,
   projection,
 }: ScopeBackdropProps) {
   const colors = RADAR_COLORS[useTheme().name];
+  const box = getUncoveredBox(area);
   const center = projection.getPoint(ZERO_VECTOR);
   const rangeNm = getRangeScaleNm(plot.solution);
   const radius = rangeNm * projection.scale;
-  const buildSpoke = (bearingDeg: number) =>
-    buildLinePath([center, getPolarPoint(center, radius, bearingDeg)]);
+  const buildRadialPath = (bearingDeg: number, radii = [0, radius]) =>
+    buildLinePath(radii.map(distance => getPolarPoint(center, distance, bearingDeg)));
+  const ticks = TICK_BEARINGS_DEG.map(bearingDeg => ({
+    bearingDeg,
+    labelPoint: getPolarPoint(center, radius + LABEL_OFFSET, bearingDeg),
+  })).filter(({ labelPoint }) => isInBox(labelPoint, box, -LABEL_OFFSET));
+  const scalePaths = [
+    ...createRange(rangeNm / RING_INTERVAL_NM).map(index =>
+      buildCirclePath(center, (index + 1) * RING_INTERVAL_NM * projection.scale),
+    ),
+    ...ticks.map(({ bearingDeg }) => buildRadialPath(bearingDeg, [radius, radius + TICK_LENGTH])),
+  ];
   return (
-    <G>
+    <>
       <Rect width={area.width} height={area.height} fill={colors.backdropBottom} />
       <Circle cx={center.x} cy={center.y} r={radius} fill={colors.scope} fillOpacity={0.55} />
-      <G fill="none" stroke={colors.ring} strokeOpacity={0.5}>
-        {createRange(rangeNm / RING_INTERVAL_NM).map(index => (
-          <Circle
-            key={index}
-            cx={center.x}
-            cy={center.y}
-            r={(index + 1) * RING_INTERVAL_NM * projection.scale}
-          />
-        ))}
-        <Path
-          d={createRange(360 / SPOKE_STEP_DEG)
-            .map(index => buildSpoke(index * SPOKE_STEP_DEG))
-            .join('')}
-          strokeOpacity={0.2}
-        />
-      </G>
-      <BearingScale center={center} radius={radius} color={colors.ring} labelStepDeg={10} />
-      <Path d={buildSpoke(plot.problem.ownCourseDeg)} stroke={colors.ownShip} strokeOpacity={0.5} />
-      <Circle cx={center.x} cy={center.y} r={4} fill={colors.ownShip} />
-      {/* Keeps the scale's numerals out of the header. */}
-      <Rect
-        width={area.width}
-        height={area.insets.top}
-        fill={colors.backdropBottom}
-        fillOpacity={0.85}
+      <Path d={scalePaths.join('')} fill="none" stroke={colors.ring} strokeOpacity={0.6} />
+      <Path
+        d={SPOKE_BEARINGS_DEG.map(bearingDeg => buildRadialPath(bearingDeg)).join('')}
+        stroke={colors.ring}
+        strokeOpacity={0.25}
       />
-    </G>
+      {ticks.map(
+        ({ bearingDeg, labelPoint }) =>
+          bearingDeg % LABEL_STEP_DEG === 0 &&
+          isInBox(labelPoint, box, LABEL_HALF_WIDTH) && (
+            <Text
+              key={bearingDeg}
+              x={labelPoint.x}
+              y={labelPoint.y + 4}
+              fill={colors.ownShip}
+              fillOpacity={0.6}
+              fontFamily={FONT_FAMILIES.regular}
+              fontSize={11}
+              textAnchor="middle"
+            >
+              {padNumber(bearingDeg, 3)}
+            </Text>
+          ),
+      )}
+      <Path d={buildRadialPath(plot.problem.ownCourseDeg)} stroke={colors.ownShip} strokeOpacity={0.5} />
+    </>
   );
 });

@@ -9,6 +9,7 @@ import { AnswerOptions } from '../../../components/quiz/AnswerOptions';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import type { ChoiceItem } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { layout } from '../../../styles/layout';
 import { DistressFigure } from '../../shared/DistressFigure';
 import { RoundFrame, type RoundProps } from './RoundFrame';
 
@@ -36,9 +37,9 @@ export function ChoiceRound({ item, round }: RoundProps<ChoiceItem>) {
         )
       }
     >
-      <View>
+      <View style={layout.tightColumn}>
         {lifeSavingSignal && (
-          <AppText color="muted">{`${t(`group.${lifeSavingSignal.group}`)}: ${getText(lifeSavingSignal, 'name')}.`}</AppText>
+          <AppText color="muted">{`${t(`group.${lifeSavingSignal.group}`)}. ${getText(lifeSavingSignal, 'name')}.`}</AppText>
         )}
         <AppText role="heading" variant="heading">
           {t('prompt.meaning')}

@@ -4,7 +4,6 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
-import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { GroupCard } from './GroupCard';
@@ -34,17 +33,19 @@ export function KeyingRound({ item, round }: RoundProps<GroupItem>) {
         </GroupCard>
       }
       footer={
-        <View style={layout.row}>
-          <MorseKey code={draft} onChange={round.setDraft} />
-          <Button
-            label={t('morse:drill.check')}
-            isDisabled={draft === ''}
-            onPress={() => round.submitAnswer(draft.trim())}
-          />
-        </View>
+        <Button
+          label={t('morse:drill.check')}
+          isDisabled={draft === ''}
+          onPress={() => round.submitAnswer(draft.trim())}
+        />
       }
     >
-      <AppText color="muted">{t('keyHint')}</AppText>
+      {answer === undefined && (
+        <>
+          <MorseKey code={draft} onChange={round.setDraft} />
+          <AppText variant="caption" color="muted">{t('keyHint')}</AppText>
+        </>
+      )}
     </RoundFrame>
   );
 }

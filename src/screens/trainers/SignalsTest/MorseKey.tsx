@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { getUnitDurationMs } from '../../../domain/morse/morseTiming';
 import { TEST_WORDS_PER_MINUTE } from '../../../domain/signalsTest/signalsTest';
 import { useServices } from '../../../hooks/useServices';
 import { layout } from '../../../styles/layout';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { KeyPicture } from './KeyPicture';
 
 /** Between the 1 unit of a dot or an element gap and the 3 units of a dash or a character gap. */
 export const KEY_THRESHOLD_MS = 2 * getUnitDurationMs(TEST_WORDS_PER_MINUTE);
@@ -51,7 +51,7 @@ export function MorseKey({ code, onChange }: MorseKeyProps) {
       onLongPress={() => appendElement('-')}
       style={[layout.centered, styles.key]}
     >
-      <View style={[styles.lamp, isPressed && styles.litLamp]} />
+      <KeyPicture isPressed={isPressed} />
       <AppText variant="label" color="onSlate" isCompact selectable={false}>
         {t('key')}
       </AppText>
@@ -61,21 +61,12 @@ export function MorseKey({ code, onChange }: MorseKeyProps) {
 
 const useStyles = createThemedStyles(colors => ({
   key: {
-    flex: 2,
-    flexDirection: 'row',
-    gap: SPACING.md,
-    minHeight: 1.5 * MIN_TOUCH_SIZE,
+    flexGrow: 1,
+    gap: SPACING.sm,
+    padding: SPACING.md,
     borderWidth: 1,
-    borderColor: colors.onSlateMuted,
-    borderRadius: RADIUS.md,
+    borderColor: colors.border,
+    borderRadius: RADIUS.lg,
     backgroundColor: colors.slate,
   },
-  lamp: {
-    width: 36,
-    height: 36,
-    borderWidth: 3,
-    borderColor: colors.onSlateMuted,
-    borderRadius: RADIUS.round,
-  },
-  litLamp: { backgroundColor: colors.onSlate },
 }));

@@ -1,4 +1,4 @@
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
@@ -11,16 +11,15 @@ export interface GivenText {
 interface GivenFiguresProps {
   givens: readonly GivenText[];
   surface: 'slate' | 'card';
-  onLayout?(event: LayoutChangeEvent): void;
 }
 
 /** A problem's stated figures. Each is as wide as its text, so that a position is never broken. */
-export function GivenFigures({ givens, surface, onLayout }: GivenFiguresProps) {
+export function GivenFigures({ givens, surface }: GivenFiguresProps) {
   const styles = useStyles();
   const isSlate = surface === 'slate';
   if (givens.length === 0) return null;
   return (
-    <View testID={`${surface}-figures`} onLayout={onLayout} style={[styles.panel, styles[surface]]}>
+    <View testID={`${surface}-figures`} style={[styles.panel, styles[surface]]}>
       {givens.map(({ label, value }) => (
         <View key={label} accessible style={[styles.figure, !isSlate && styles.column]}>
           <AppText variant="micro" color={isSlate ? 'onSlateMuted' : 'muted'}>

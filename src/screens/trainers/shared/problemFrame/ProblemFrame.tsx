@@ -12,20 +12,21 @@ import { layout } from '../../../../styles/layout';
 import { GivenFigures, type GivenText } from './GivenFigures';
 
 const MAX_PINNED_COUNT = 3;
-const ESTIMATED_PANEL_HEIGHT = 54;
 
 interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'> {
   area: PictureArea;
   topInset: number;
 }
 
-function InsetPicture({ area, topInset, renderPicture }: InsetPictureProps) {
-  return renderPicture(
-    useMemo(
-      () => ({ ...area, insets: { ...area.insets, top: area.insets.top + topInset } }),
-      [area, topInset],
-    ),
+/** Gives the picture the same `area` object until its size changes. */
+function InsetPicture({ area: { width, height, insets }, topInset, renderPicture }: InsetPictureProps) {
+  const { left, right, bottom } = insets;
+  const top = insets.top + topInset;
+  const area = useMemo(
+    () => ({ width, height, insets: { left, top, right, bottom } }),
+    [width, height, left, top, right, bottom],
   );
+  return renderPicture(area);
 }
 
 export interface ProblemFrameProps extends Omit<InstrumentScreenProps, 'overlay'> {
@@ -47,7 +48,7 @@ export function ProblemFrame({
   children,
   ...screenProps
 }: ProblemFrameProps) {
-  const [panelHeight = ESTIMATED_PANEL_HEIGHT, measurePanel] = useMeasuredHeight();
+  const [panelHeight, measurePanel] = useMeasuredHeight();
   // Four figures are usually two pairs, such as two positions.
   const fittingCount = givens.length === MAX_PINNED_COUNT + 1 ? 2 : MAX_PINNED_COUNT;
   const pinnedCount = useIsTextLarge() ? 0 : fittingCount;
@@ -55,20 +56,14 @@ export function ProblemFrame({
     <InstrumentScreen
       restingFraction={0.52}
       {...screenProps}
-      renderPicture={area => (
-        <InsetPicture
-          area={area}
-          topInset={pinnedCount > 0 ? panelHeight : 0}
-          renderPicture={renderPicture}
-        />
-      )}
+      renderPicture={area =>
+        panelHeight !== undefined && (
+          <InsetPicture area={area} topInset={panelHeight} renderPicture={renderPicture} />
+        )
+      }
       overlay={
-        <View style={layout.contentWidth}>
-          <GivenFigures
-            surface="slate"
-            givens={givens.slice(0, pinnedCount)}
-            onLayout={measurePanel}
-          />
+        <View testID="pinned-figures" onLayout={measurePanel} style={layout.contentWidth}>
+          <GivenFigures surface="slate" givens={givens.slice(0, pinnedCount)} />
         </View>
       }
     >
