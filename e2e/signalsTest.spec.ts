@@ -4,6 +4,7 @@ import { expect, test } from './fixtures';
 import { openSignalsHome, sendCode } from './signalsTest';
 
 test('a group sent with held presses is marked, and reaches Stats', async ({ page }) => {
+  await page.clock.install();
   await openApp(page);
   await openSignalsHome(page, [SIGNALS_ITEMS.key]);
   await pressButton(page, 'Resume at');

@@ -1,4 +1,5 @@
 import { seedSignalsTest } from '../__tests__/support/signalsTest';
+import { MINUTE_MS } from '../src/domain/time';
 import { dispatchAction, openTab, pressButton } from './app';
 
 /** Three units at three words a minute: a dash, or the gap between characters. */
@@ -10,11 +11,14 @@ export async function openSignalsHome(page, items) {
   await pressButton(page, 'Signals test');
 }
 
+/** Needs `page.clock`, which it pauses so that no press or gap depends on the machine's speed. */
 export async function sendCode(page, code) {
   await page.getByRole('button', { name: 'Morse key' }).hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10 * MINUTE_MS);
   for (const element of code) {
     if (element !== ' ') await page.mouse.down();
-    if (element !== '.') await page.waitForTimeout(DASH_MS);
+    if (element !== '.') await page.clock.runFor(DASH_MS);
     if (element !== ' ') await page.mouse.up();
   }
+  await page.clock.resume();
 }

@@ -66,20 +66,24 @@ test('dragging the helm draws the trial before the order is given', async ({ pag
 });
 
 test('a tick of the clock renders only the readings that change', async ({ page }) => {
-  const TICK_COUNT = 24;
+  const SIMULATED_TICK_S = 2.5;
   await installRenderCounter(page);
   await startScenario(page, /^Crossing/, 'Red to starboard');
   await pressButton(page, /^Run$/);
-  const waitForRenderCount = async timeText => {
-    const handle = await page.waitForFunction(
-      text => document.querySelector('[role=timer]').textContent >= text && window.renderCount,
-      timeText,
-    );
+  // A slow machine samples later, so each sample has its own time.
+  const waitForSample = async minTimeS => {
+    const handle = await page.waitForFunction(limitS => {
+      const [minutes, seconds] = document.querySelector('[role=timer]').textContent.split(':');
+      const timeS = 60 * Number(minutes) + Number(seconds);
+      return timeS >= limitS && { timeS, renderCount: window.renderCount };
+    }, minTimeS);
     return handle.jsonValue();
   };
 
-  const initialCount = await waitForRenderCount('0:20');
-  const rendersPerTick = ((await waitForRenderCount('1:20')) - initialCount) / TICK_COUNT;
+  const first = await waitForSample(20);
+  const last = await waitForSample(first.timeS + 60);
+  const tickCount = (last.timeS - first.timeS) / SIMULATED_TICK_S;
+  const rendersPerTick = (last.renderCount - first.renderCount) / tickCount;
 
   // The time, the range and the TCPA change, and each is four components deep.
   expect(rendersPerTick).toBeGreaterThan(0);

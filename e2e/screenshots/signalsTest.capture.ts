@@ -5,7 +5,10 @@ import { test } from '../fixtures';
 import { openSignalsHome, sendCode } from '../signalsTest';
 import { captureScreen } from './captureScreen';
 
-test.beforeEach(({ page }) => openApp(page));
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+});
 
 test('signals test', async ({ page }) => {
   test.slow();

@@ -20,15 +20,18 @@ function layOutLabel(shape, otherShapes = []) {
   return layOutShapeLabels([shape, ...otherShapes], options).labels.get(shape);
 }
 
-test.each([0, 30, 60, 90, 120, 150])('a label clears a line that crosses its own at %i°', angleDeg => {
-  const [line, crossingLine] = [20, 20 + angleDeg].map(directionDeg =>
-    createLine('ink', [createVector(directionDeg, -1), createVector(directionDeg, 1)]),
-  );
+test.each([0, 30, 60, 90, 120, 150])(
+  'a label clears a line that crosses its own at %i°',
+  angleDeg => {
+    const [line, crossingLine] = [20, 20 + angleDeg].map(directionDeg =>
+      createLine('ink', [createVector(directionDeg, -1), createVector(directionDeg, 1)]),
+    );
 
-  const label = layOutLabel({ ...line, label: 'إجابتك 321°' }, [crossingLine]);
+    const label = layOutLabel({ ...line, label: 'إجابتك 321°' }, [crossingLine]);
 
-  expect(sumCoverageCost(label, listShapeObstacles(crossingLine, projection))).toBe(0);
-});
+    expect(sumCoverageCost(label, listShapeObstacles(crossingLine, projection))).toBe(0);
+  },
+);
 
 test('the long label of a mark at the edge stays on the canvas, clear of its line', () => {
   const point = createPoint(1, 0);

@@ -1,6 +1,5 @@
 import { loadChapterBlocks } from '../../../src/catalog/books';
 import { findWorkedExample } from '../../../src/catalog/workedExamples';
-import { buildOverheadProblem } from '../../../src/domain/problems/kinds/overheadClearance';
 import { buildTransitProblem } from '../../../src/domain/problems/kinds/compassError';
 import { buildCourseToSteerProblem } from '../../../src/domain/problems/kinds/courseToSteer';
 import { buildDippingProblem } from '../../../src/domain/problems/kinds/dippingRange';
@@ -9,6 +8,7 @@ import {
   buildGreatCircleProblem,
   buildMercatorProblem,
 } from '../../../src/domain/problems/kinds/oceanSailings';
+import { buildOverheadProblem } from '../../../src/domain/problems/kinds/overheadClearance';
 import {
   buildParallelProblem,
   buildPlaneProblem,

@@ -9,7 +9,14 @@ export const ARROW_FRACTION = 0.62;
 const BARB_LENGTH = 8;
 const BARB_ANGLE_DEG = 148;
 const ARROW_SPACING = 6;
-const STYLE_KEYS = ['fill', 'fillOpacity', 'stroke', 'strokeOpacity', 'strokeWidth', 'strokeDasharray'] as const;
+const STYLE_KEYS = [
+  'fill',
+  'fillOpacity',
+  'stroke',
+  'strokeOpacity',
+  'strokeWidth',
+  'strokeDasharray',
+] as const;
 
 export interface StyledPath {
   d: string;

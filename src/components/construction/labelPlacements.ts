@@ -71,7 +71,8 @@ function* listAnglePlacements(vertex: Point, startDeg: number, sweepDeg: number,
       const directionDeg = startDeg + fraction * sweepDeg;
       const angleRad = toRadians(directionDeg);
       const reach =
-        (Math.abs(Math.sin(angleRad)) * size.width + Math.abs(Math.cos(angleRad)) * size.height) / 2;
+        (Math.abs(Math.sin(angleRad)) * size.width + Math.abs(Math.cos(angleRad)) * size.height) /
+        2;
       const center = getPolarPoint(vertex, ANGLE_RADIUS + gap + reach, directionDeg);
       yield { ...center, ...size, rotationDeg: 0 };
     }
@@ -94,7 +95,8 @@ export function* listLabelPlacements(
   }
   const point = getPoint(shape.point);
   if (!isInBox(point, box)) return;
-  if (shape.type === 'angle') yield* listAnglePlacements(point, shape.startDeg, shape.sweepDeg, size);
+  if (shape.type === 'angle')
+    yield* listAnglePlacements(point, shape.startDeg, shape.sweepDeg, size);
   else if (shape.symbol === 'none') yield { ...point, ...size, rotationDeg: 0 };
   else {
     for (const gap of MARK_GAPS)

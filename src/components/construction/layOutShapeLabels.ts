@@ -7,7 +7,13 @@ import { ANGLE_RADIUS, ARROW_FRACTION, locateOnLine, measureDistance } from './c
 import type { Box, Projection } from './fitProjection';
 import { listLabelPlacements } from './labelPlacements';
 import { MARK_RADII } from './markPaths';
-import { measureReach, sumCoverageCost, type Obstacle, type Rectangle, type Size } from './obstacles';
+import {
+  measureReach,
+  sumCoverageCost,
+  type Obstacle,
+  type Rectangle,
+  type Size,
+} from './obstacles';
 
 /** In ems. */
 const CHARACTER_WIDTHS = { narrow: 0.28, letter: 0.52, figure: 0.62 };

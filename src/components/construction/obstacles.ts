@@ -41,7 +41,10 @@ export function clipSegment(start: Point, end: Point, halfWidth: number, halfHei
 export function measureReach({ width, height, rotationDeg }: Rectangle) {
   const sine = Math.abs(Math.sin(toRadians(rotationDeg)));
   const cosine = Math.abs(Math.cos(toRadians(rotationDeg)));
-  return { reachX: (width * cosine + height * sine) / 2, reachY: (width * sine + height * cosine) / 2 };
+  return {
+    reachX: (width * cosine + height * sine) / 2,
+    reachY: (width * sine + height * cosine) / 2,
+  };
 }
 
 /** Sums the cost of the `obstacles` under `rectangle`, and stops on reaching `maxCost`. */

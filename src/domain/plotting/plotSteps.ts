@@ -45,9 +45,12 @@ export function createCpaRing({ requiredCpaNm }: PlottingProblem): Shape {
 /** The three echoes, and own ship. */
 export function listScopeMarks({ observations }: PlottingProblem): Shape[] {
   const letters = ['O', undefined, 'A'];
-  return [...observations.map((echo, index) =>
-    createMark('primary', 'dot', getEchoOffsetNm(echo), letters[index]),
-  ), createMark('ink', 'disc', ZERO_VECTOR)];
+  return [
+    ...observations.map((echo, index) =>
+      createMark('primary', 'dot', getEchoOffsetNm(echo), letters[index]),
+    ),
+    createMark('ink', 'disc', ZERO_VECTOR),
+  ];
 }
 
 export function formatSideLength(startNm: PlaneVector, endNm: PlaneVector): string {

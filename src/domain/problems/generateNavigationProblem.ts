@@ -1,7 +1,5 @@
 import { createSeededRandom } from '../random';
 import { measureDifference } from './gradeProblem';
-import { buildOverheadProblem, drawOverheadInput } from './kinds/overheadClearance';
-import { buildUnderKeelProblem, drawUnderKeelInput } from './kinds/underKeelClearance';
 import {
   buildAmplitudeProblem,
   buildAzimuthProblem,
@@ -22,6 +20,7 @@ import {
   drawGreatCircleInput,
   drawMercatorInput,
 } from './kinds/oceanSailings';
+import { buildOverheadProblem, drawOverheadInput } from './kinds/overheadClearance';
 import {
   buildParallelProblem,
   buildPlaneProblem,
@@ -37,6 +36,7 @@ import {
   drawTideHeightInput,
   drawTideTimeInput,
 } from './kinds/standardPort';
+import { buildUnderKeelProblem, drawUnderKeelInput } from './kinds/underKeelClearance';
 import { buildVerticalAngleProblem, drawVerticalAngleInput } from './kinds/verticalAngle';
 import { listAnswers, type AnswerValues, type Problem } from './problem';
 import type { Exercise, ProblemKind, ProblemLevel } from './problemKinds';

@@ -1,5 +1,11 @@
 import { roundDecimal } from '../../text/formatNumbers';
-import { buildTidePart, createSection, drawTideInput, getTideHeightM, type TideInput } from '../parts/clearance';
+import {
+  buildTidePart,
+  createSection,
+  drawTideInput,
+  getTideHeightM,
+  type TideInput,
+} from '../parts/clearance';
 import { describeMetres, formatTenths } from '../phrase';
 import { createAnswer, includeIf, type Given, type Problem, type Step } from '../problem';
 import type { ProblemLevel } from '../problemKinds';

@@ -244,7 +244,12 @@ export function buildSecondaryPortProblem(input: SecondaryPortInput): Problem {
   const names: TideName[] = input.hasLowWater ? ['highWater', 'lowWater'] : ['highWater'];
   const rowHeight = 1 / names.length;
   const solutions = names.map((name, index) =>
-    solveTide(name, input[name], 1.05 - (index + 1) * rowHeight + 0.06 * (names.length - 1 - index), rowHeight - 0.12),
+    solveTide(
+      name,
+      input[name],
+      1.05 - (index + 1) * rowHeight + 0.06 * (names.length - 1 - index),
+      rowHeight - 0.12,
+    ),
   );
   return {
     taskId: 'secondaryPort',

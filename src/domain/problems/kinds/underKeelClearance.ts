@@ -1,7 +1,20 @@
 import { roundDecimal } from '../../text/formatNumbers';
-import { buildTidePart, createSection, drawTideInput, getTideHeightM, type TideInput } from '../parts/clearance';
+import {
+  buildTidePart,
+  createSection,
+  drawTideInput,
+  getTideHeightM,
+  type TideInput,
+} from '../parts/clearance';
 import { describeKnots, describeMetres, formatTenths } from '../phrase';
-import { createAnswer, includeIf, type Extract, type Given, type Problem, type Step } from '../problem';
+import {
+  createAnswer,
+  includeIf,
+  type Extract,
+  type Given,
+  type Problem,
+  type Step,
+} from '../problem';
 import type { ProblemLevel } from '../problemKinds';
 import type { Sampler } from '../sampler';
 
@@ -117,4 +130,3 @@ export function buildUnderKeelProblem({
     ],
   };
 }
-

@@ -4,9 +4,26 @@ import { describeMetres, formatClock } from '../phrase';
 import { EMPTY_PART, type ProblemPart } from '../problem';
 import type { ProblemLevel } from '../problemKinds';
 import type { Sampler } from '../sampler';
-import { createArea, createLine, createMark, createPoint, listRectanglePoints, type Shape, type ShapeColor } from '../shapes';
+import {
+  createArea,
+  createLine,
+  createMark,
+  createPoint,
+  listRectanglePoints,
+  type Shape,
+  type ShapeColor,
+} from '../shapes';
 import { createShipSection } from './silhouettes';
-import { buildCurveGraph, buildTideTable, CURVE_TOLERANCE_M, drawCurveTimeMinutes, drawTideDay, getTidePair, listHeightSteps, type TideDay } from './tidalCurve';
+import {
+  buildCurveGraph,
+  buildTideTable,
+  CURVE_TOLERANCE_M,
+  drawCurveTimeMinutes,
+  drawTideDay,
+  getTidePair,
+  listHeightSteps,
+  type TideDay,
+} from './tidalCurve';
 
 /** With a curve, the picture is divided at this fraction of its width. */
 const CURVE_WIDTH = 0.58;
@@ -26,7 +43,9 @@ export function getTideHeightM(tide: TideInput): number {
     : roundDecimal(computeCurveHeight(getTidePair(tide.day), tide.timeMinutes).heightM, 1);
 }
 
-export function buildTidePart(tide: TideInput): ProblemPart & { shapes: Shape[]; toleranceM: number } {
+export function buildTidePart(
+  tide: TideInput,
+): ProblemPart & { shapes: Shape[]; toleranceM: number } {
   if ('heightM' in tide)
     return {
       ...EMPTY_PART,
@@ -73,4 +92,3 @@ export function createSection(tide: TideInput) {
       ),
   };
 }
-

@@ -46,7 +46,10 @@ export function buildShipProfile(waterline: PlaneVector, eye: PlaneVector): Shap
       waterline.north - forward * upward.east + up * upward.north,
     );
   return [
-    createArea('guide', SHIP_PROFILE.map(([forward, up]) => getPoint(forward, up))),
+    createArea(
+      'guide',
+      SHIP_PROFILE.map(([forward, up]) => getPoint(forward, up)),
+    ),
     createMark('guide', 'none', getPoint(-0.5, 0.4)),
   ];
 }

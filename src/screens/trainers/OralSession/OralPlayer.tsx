@@ -34,7 +34,9 @@ function OralProgress({ session, position: { card, cardIndex, followUpIndex } }:
   const fraction = (cardIndex + followUpIndex / card.followUps.length) / totalCount;
   return (
     <View style={layout.row}>
-      <AppText variant="caption" color="muted" isCompact>{t('cardPosition', { position: cardIndex + 1, totalCount })}</AppText>
+      <AppText variant="caption" color="muted" isCompact>
+        {t('cardPosition', { position: cardIndex + 1, totalCount })}
+      </AppText>
       <View style={layout.fill}>
         <ProgressBar fraction={fraction} />
       </View>
@@ -85,8 +87,12 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
       scrollRef={scrollRef}
       footer={footer}
       figure={
-        card.figure ? <StudyFigure figure={card.figure} /> : (
-          <View style={styles.examiner}><Thumbnail kind="trainer" id="oral" isLarge /></View>
+        card.figure ? (
+          <StudyFigure figure={card.figure} />
+        ) : (
+          <View style={styles.examiner}>
+            <Thumbnail kind="trainer" id="oral" isLarge />
+          </View>
         )
       }
     >

@@ -60,10 +60,13 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
   const { gesture, drag } = usePencilDrag({
     isEnabled: startNm !== undefined,
     handle: endNm && projection.getPoint(endNm),
-    onRelease: pencil => dispatch(updateDraft({ draftId: PLOT_DRAFT_ID, texts: formatLineTo(pencil) })),
+    onRelease: pencil =>
+      dispatch(updateDraft({ draftId: PLOT_DRAFT_ID, texts: formatLineTo(pencil) })),
   });
 
-  const stageAnswers = drawnAnswers.filter(({ name }) => stage.drawnNames.some(drawnName => drawnName === name));
+  const stageAnswers = drawnAnswers.filter(({ name }) =>
+    stage.drawnNames.some(drawnName => drawnName === name),
+  );
   const values = {
     ...storedValues,
     ...(drag && readAnswers(stageAnswers, formatLineTo(drag.pencil))),

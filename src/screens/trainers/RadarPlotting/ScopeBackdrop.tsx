@@ -1,7 +1,11 @@
 import { memo } from 'react';
 import { Circle, Path, Rect, Text } from 'react-native-svg';
 import { buildCirclePath } from '../../../components/construction/canvasPaths';
-import { getUncoveredBox, isInBox, type Projection } from '../../../components/construction/fitProjection';
+import {
+  getUncoveredBox,
+  isInBox,
+  type Projection,
+} from '../../../components/construction/fitProjection';
 import { buildLinePath } from '../../../components/diagrams/buildLinePath';
 import { getPolarPoint, listBearingsDeg } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
@@ -78,7 +82,11 @@ export const ScopeBackdrop = memo(function ScopeBackdrop({
             </Text>
           ),
       )}
-      <Path d={buildRadialPath(plot.problem.ownCourseDeg)} stroke={colors.ownShip} strokeOpacity={0.5} />
+      <Path
+        d={buildRadialPath(plot.problem.ownCourseDeg)}
+        stroke={colors.ownShip}
+        strokeOpacity={0.5}
+      />
     </>
   );
 });

@@ -43,7 +43,9 @@ export function KeyingRound({ item, round }: RoundProps<GroupItem>) {
       {answer === undefined && (
         <>
           <MorseKey code={draft} onChange={round.setDraft} />
-          <AppText variant="caption" color="muted">{t('keyHint')}</AppText>
+          <AppText variant="caption" color="muted">
+            {t('keyHint')}
+          </AppText>
         </>
       )}
     </RoundFrame>

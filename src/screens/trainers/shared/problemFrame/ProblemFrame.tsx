@@ -19,7 +19,11 @@ interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'>
 }
 
 /** Gives the picture the same `area` object until its size changes. */
-function InsetPicture({ area: { width, height, insets }, topInset, renderPicture }: InsetPictureProps) {
+function InsetPicture({
+  area: { width, height, insets },
+  topInset,
+  renderPicture,
+}: InsetPictureProps) {
   const { left, right, bottom } = insets;
   const top = insets.top + topInset;
   const area = useMemo(

@@ -65,7 +65,12 @@ export function WorkedSolution({
   const { title, working, equations = [] } = getItemAt(steps, selectedIndex);
   return (
     <View style={styles.card}>
-      <StepRow names={steps.map(step => step.name)} verdicts={stepVerdicts} selectedIndex={selectedIndex} onSelect={selectStep} />
+      <StepRow
+        names={steps.map(step => step.name)}
+        verdicts={stepVerdicts}
+        selectedIndex={selectedIndex}
+        onSelect={selectStep}
+      />
       <View aria-live="polite" style={styles.working}>
         <AppText role="heading" variant="subheading">
           {t('stepTitle', { position: selectedIndex + 1, title })}
