@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   launchApp,
@@ -8,6 +8,7 @@ import {
   pressRadio,
   restartApp,
 } from '../../support/app';
+import { renderAllTiles } from '../../support/tileList';
 
 async function openSimulator() {
   const app = await launchApp();
@@ -19,6 +20,7 @@ async function openSimulator() {
 async function startScenario(topic, title) {
   const app = await openSimulator();
   await pressButton(topic);
+  await renderAllTiles();
   await pressButton(title);
   await pressButton('Take the watch');
   return app;
@@ -102,6 +104,8 @@ test('a vessel without an echo is heard but neither seen nor plotted', async () 
 
 test('the view describes lights without naming the vessel', async () => {
   await startScenario(/^Responsibilities/, /Red over red/);
+  const layout = { width: 390, height: 440 };
+  fireEvent(screen.getByTestId('bridge-view-frame'), 'layout', { nativeEvent: { layout } });
 
   expect(
     screen.getByLabelText('View from the bridge. Right ahead: red over red.'),

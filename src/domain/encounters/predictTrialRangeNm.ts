@@ -22,20 +22,23 @@ export function predictTrialSteps(own: Ship, target: Ship, windFromDeg: number |
   return steps;
 }
 
-/** Returns the least range to any of `targets`, during the trial manoeuvre or after it. */
+export type TrialSteps = ReturnType<typeof predictTrialSteps>;
+
+/** Returns the least range during a trial manoeuvre or after it. */
+export function getTrialRangeNm(steps: TrialSteps): number {
+  const lastStep = getItemAt(steps, steps.length - 1);
+  const { cpaNm, tcpaMinutes } = predictApproach(lastStep.own, lastStep.target);
+  return Math.min(
+    ...steps.map(step => getLeastRangeNm(step.own, step.target)),
+    tcpaMinutes > 0 ? cpaNm : Infinity,
+  );
+}
+
+/** Returns the least range to any of `targets`. */
 export function predictTrialRangeNm(
   own: Ship,
   targets: readonly Ship[],
   windFromDeg: number | undefined,
 ): number {
-  const rangesNm = targets.flatMap(target => {
-    const steps = predictTrialSteps(own, target, windFromDeg);
-    const lastStep = getItemAt(steps, steps.length - 1);
-    const { cpaNm, tcpaMinutes } = predictApproach(lastStep.own, lastStep.target);
-    return [
-      ...steps.map(step => getLeastRangeNm(step.own, step.target)),
-      tcpaMinutes > 0 ? cpaNm : Infinity,
-    ];
-  });
-  return Math.min(...rangesNm);
+  return Math.min(...targets.map(target => getTrialRangeNm(predictTrialSteps(own, target, windFromDeg))));
 }

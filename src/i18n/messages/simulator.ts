@@ -38,8 +38,7 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'Master’s standing orders',
     standingOrdersText:
       'Aim to pass {{passingNm, mile}} off, and never under {{minPassingNm, mile}}. When the action is yours, take it at least {{earlyMinutes, minute}} before the closest approach.',
-    standOnOrder_one: 'When the action is hers, give her at least {{count}} minute to take it.',
-    standOnOrder_other: 'When the action is hers, give her at least {{count}} minutes to take it.',
+    standOnOrder: 'When the action is hers, give her at least {{observationMinutes, minute}} to take it.',
     ownShip: 'Your vessel',
     courseAndSpeed: 'Course and speed',
     courseAtSpeed: '{{course}} at {{speed, kn}}',
@@ -186,12 +185,7 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'أوامر الربان الدائمة',
     standingOrdersText:
       'استهدف المرور على بعد {{passingNm, mile}}، ولا تقترب إلى أقل من {{minPassingNm, mile}}. وإذا وجب عليك التصرف فتصرّف قبل أقرب نقطة اقتراب بما لا يقل عن {{earlyMinutes, minute}}.',
-    standOnOrder_zero: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقيقة على الأقل.',
-    standOnOrder_one: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها دقيقة واحدة على الأقل.',
-    standOnOrder_two: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها دقيقتين على الأقل.',
-    standOnOrder_few: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقائق على الأقل.',
-    standOnOrder_many: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقيقة على الأقل.',
-    standOnOrder_other: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{count}} دقيقة على الأقل.',
+    standOnOrder: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{observationMinutes, minute}} على الأقل.',
     ownShip: 'سفينتك',
     courseAndSpeed: 'خط السير والسرعة',
     courseAtSpeed: '{{course}} بسرعة {{speed, kn}}',

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 import { vesselCatalog } from '../../../../catalog/vessels';
@@ -11,7 +12,6 @@ import type { WhistleSignalId } from '../../../../domain/encounters/order';
 import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { createSession, restoreSession } from '../../../../domain/encounters/session';
 import { createInitialFrame } from '../../../../domain/encounters/simulation';
-import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RootState } from '../../../../store/rootReducer';
 import { useEncounter } from '../shared/useEncounter';
 import { selectSavedRun } from '../shared/useSavedRun';
@@ -32,6 +32,10 @@ function Bridge({ source, title }: { source: EncounterSource; title: string }) {
   useSession(source, openModal !== undefined);
   const isLandscape = width > height;
   const Layout = isLandscape ? LandscapeBridge : PortraitBridge;
+  const whistleButton = useMemo(
+    () => <RoundButton icon="bullhorn" label={t('whistle')} onPress={() => setOpenModal('whistle')} />,
+    [t],
+  );
 
   const closeModal = () => setOpenModal(undefined);
 
@@ -61,19 +65,7 @@ function Bridge({ source, title }: { source: EncounterSource; title: string }) {
             />
           </>
         }
-        renderPicture={area => (
-          <Layout
-            area={area}
-            motion={motion}
-            whistleButton={
-              <RoundButton
-                icon="bullhorn"
-                label={t('whistle')}
-                onPress={() => setOpenModal('whistle')}
-              />
-            }
-          />
-        )}
+        renderPicture={area => <Layout area={area} motion={motion} whistleButton={whistleButton} />}
       />
       <WhistleSheet
         isVisible={openModal === 'whistle'}

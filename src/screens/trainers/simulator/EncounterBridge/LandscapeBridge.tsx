@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
@@ -22,7 +23,7 @@ const MAX_RADAR_SIZE = 260;
 const MIN_PANEL_WIDTH = 184;
 
 /** The view fills the screen, and the instruments stand at its edges. */
-export function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
+export const LandscapeBridge = memo(function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
@@ -68,7 +69,7 @@ export function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutPro
       </LeftToRight>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   instruments: {

@@ -1,3 +1,4 @@
+import { memo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import { layout } from '../../../../styles/layout';
@@ -18,23 +19,28 @@ import { BridgeView } from './view/BridgeView';
 
 const MIN_FULL_READOUT_HEIGHT = 190;
 
+/** Takes the height that the console leaves. The view is drawn once, when that is known. */
+function ViewFrame({ area, motion, children }: PropsWithChildren<Pick<BridgeLayoutProps, 'area' | 'motion'>>) {
+  const styles = useStyles();
+  const [height, measureView] = useMeasuredHeight();
+  return (
+    <View testID="bridge-view-frame" onLayout={measureView} style={styles.view}>
+      {height !== undefined && <BridgeView width={area.width} height={height} topInset={area.insets.top} motion={motion} />}
+      <View style={styles.viewControls}>{children}</View>
+    </View>
+  );
+}
+
 /** The view above a console. */
-export function PortraitBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
+export const PortraitBridge = memo(function PortraitBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
-  const [viewHeight = height / 2, measureView] = useMeasuredHeight();
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
   const radarSize = Math.round(Math.min(width * 0.53, height * 0.245));
 
   return (
     <View style={styles.bridge}>
-      <View onLayout={measureView} style={styles.view}>
-        <BridgeView width={width} height={viewHeight} topInset={insets.top} motion={motion} />
-        <View style={styles.viewControls}>
-          <SignalCaptions />
-          <LookoutButtons motion={motion} />
-        </View>
-      </View>
+<ViewFrame area={area} motion={motion}><SignalCaptions /><LookoutButtons motion={motion} /></ViewFrame>
       <View
         style={[layout.contentWidth, styles.console, { paddingBottom: insets.bottom + SPACING.sm }]}
       >
@@ -60,7 +66,7 @@ export function PortraitBridge({ area, motion, whistleButton }: BridgeLayoutProp
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   bridge: { flex: 1, backgroundColor: colors.slate },

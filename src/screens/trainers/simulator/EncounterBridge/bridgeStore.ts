@@ -1,6 +1,8 @@
-import { configureStore, Tuple } from '@reduxjs/toolkit';
-import { createContext } from 'react';
+import { configureStore, createSelector, lruMemoize, Tuple } from '@reduxjs/toolkit';
+import { createContext, useMemo } from 'react';
 import { createSelectorHook, createStoreHook, type ReactReduxContextValue } from 'react-redux';
+import { predictTrialSteps } from '../../../../domain/encounters/predictTrialRangeNm';
+import { applyCommand } from '../../../../domain/encounters/ship';
 import {
   interpolateFrame,
   updateSession,
@@ -54,7 +56,10 @@ export function createBridgeStore(session: Session) {
   return configureStore({
     reducer(state: BridgeState = initialState, action: BridgeAction): BridgeState {
       if (action.type === 'setLookout') return { ...state, ...action.lookout };
-      return { ...state, ...observeSession(updateSession(state.session, action)) };
+      const nextSession = updateSession(state.session, action);
+      // A trial moves no ship.
+      if (action.type === 'setTrialTurn') return { ...state, session: nextSession };
+      return { ...state, ...observeSession(nextSession) };
     },
     middleware: () => new Tuple(),
     devTools: false,
@@ -66,6 +71,31 @@ export type BridgeStore = ReturnType<typeof createBridgeStore>;
 export const BridgeContext = createContext<ReactReduxContextValue | null>(null);
 export const useBridgeSelector = createSelectorHook(BridgeContext).withTypes<BridgeState>();
 export const useBridgeStore = createStoreHook(BridgeContext).withTypes<BridgeStore>();
+
+function isSameObservation(left: BridgeState, right: BridgeState): boolean {
+  return left.frame === right.frame && left.selectedIndex === right.selectedIndex;
+}
+
+/** For a costly selector that reads only the ships and the selection. The helm does not run it again. */
+export function useObservationText(selectText: (state: BridgeState) => string): string {
+  return useBridgeSelector(useMemo(() => lruMemoize(selectText, isSameObservation), [selectText]));
+}
+
+/** Own ship with the trial turn ordered, and each echo's steps through that manoeuvre. */
+export const selectTrial = createSelector(
+  [
+    (state: BridgeState) => state.frame,
+    (state: BridgeState) => state.session.trialTurnDeg,
+    (state: BridgeState) => state.session.setup.windFromDeg,
+  ],
+  (frame, turnDeg, windFromDeg) => {
+    const own = applyCommand(frame.own, { turnDeg });
+    const stepsByEcho = frame.targets
+      .filter(target => !target.record.isHiddenFromRadar)
+      .map(echo => predictTrialSteps(own, echo, windFromDeg));
+    return { own, stepsByEcho };
+  },
+);
 
 export function selectPassingNm({ session }: BridgeState): number {
   return STANDARDS[session.setup.standard].passingNm;

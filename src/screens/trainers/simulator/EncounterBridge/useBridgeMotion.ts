@@ -57,6 +57,7 @@ export function useBridgeMotion(store: BridgeStore) {
       trackedIndex.set(targetIndex);
       offsetDeg.set(withTiming(0, { duration: TURN_VIEW_DURATION_MS }));
     }
-    return { pose, lookDeg, offsetDeg, trackedIndex, turnView };
-  }, [pose, lookDeg, offsetDeg, trackedIndex]);
+    const initialLookDeg = getReferenceDeg(initial.pose, initial.trackedIndex) + initial.offsetDeg;
+    return { initialPose: initial.pose, initialLookDeg, pose, lookDeg, offsetDeg, trackedIndex, turnView };
+  }, [initial, pose, lookDeg, offsetDeg, trackedIndex]);
 }

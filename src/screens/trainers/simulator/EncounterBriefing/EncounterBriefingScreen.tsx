@@ -40,7 +40,7 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
   const { passingNm, minPassingNm, earlyMinutes, observationMinutes } = STANDARDS[setup.standard];
   const standingOrders = [
     t('standingOrdersText', { passingNm, minPassingNm, earlyMinutes }),
-    ...(setup.visibility === 'fog' ? [] : [t('standOnOrder', { count: observationMinutes })]),
+    ...(setup.visibility === 'fog' ? [] : [t('standOnOrder', { observationMinutes })]),
   ];
 
   function openBridge() {

@@ -1,4 +1,5 @@
-import { useCallback, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { memo, use, useCallback, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -9,7 +10,6 @@ import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeigh
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { STEP_S } from '../../../../domain/encounters/order';
 import type { Run } from '../../../../domain/encounters/simulation';
-import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -17,6 +17,7 @@ import { createThemedStyles, useTheme } from '../../../../styles/theme';
 import { formatRunTime } from '../shared/formatReadings';
 import { useTicker } from '../shared/useTicker';
 import { findClosestFrameIndex } from './projectTracks';
+import { ReplayFrameContext } from './replayFrame';
 import { Timeline } from './Timeline';
 import { TrackPlot } from './TrackPlot';
 
@@ -27,8 +28,7 @@ export interface ReplayController {
   seekTime(timeS: number): void;
 }
 
-interface RunReplayProps {
-  ref: Ref<ReplayController>;
+interface ReplayProps {
   area: PictureArea;
   run: Run;
   modelRun: Run | undefined;
@@ -36,40 +36,25 @@ interface RunReplayProps {
   header: ReactNode;
 }
 
-/** The plot above its timeline. It opens at the closest approach. */
-export function RunReplay({
-  ref,
-  area: { width, insets },
-  run,
-  modelRun,
-  debrief,
-  header,
-}: RunReplayProps) {
+interface ReplayLayoutProps extends ReplayProps {
+  isPlaying: boolean;
+  onToggle(): void;
+  onSeek(timeS: number): void;
+}
+
+function ReplayTime() {
+  return (
+    <AppText role="timer" variant="caption" weight="semibold" isCompact>
+      {formatRunTime(use(ReplayFrameContext) * STEP_S)}
+    </AppText>
+  );
+}
+
+const ReplayLayout = memo(function ReplayLayout({ area: { width, insets }, run, modelRun, debrief, header, isPlaying, onToggle, onSeek }: ReplayLayoutProps) {
   const { t } = useTranslation('simulator');
   const styles = useStyles();
   const backgroundColor = PLAN_VIEW_COLORS[useTheme().name].edge;
   const [plotHeight = 0, measurePlot] = useMeasuredHeight();
-  const [closestIndex] = useState(() => findClosestFrameIndex(run));
-  const [frameIndex, setFrameIndex] = useState(closestIndex);
-  const [isStarted, setIsStarted] = useState(false);
-  const lastIndex = run.frames.length - 1;
-  const isPlaying = useTicker(isStarted && frameIndex < lastIndex, REPLAY_INTERVAL_MS, durationS =>
-    setFrameIndex(index =>
-      Math.min(index + Math.ceil((lastIndex * durationS) / REPLAY_DURATION_S), lastIndex),
-    ),
-  );
-
-  const seekTime = useCallback((timeS: number) => {
-    setIsStarted(false);
-    setFrameIndex(timeS / STEP_S);
-  }, []);
-  useImperativeHandle(ref, () => ({ seekTime }), [seekTime]);
-
-  function togglePlayback() {
-    if (!isPlaying && (frameIndex === closestIndex || frameIndex === lastIndex)) setFrameIndex(0);
-    setIsStarted(!isPlaying);
-  }
-
   return (
     <View
       style={[layout.fill, getSidePadding(insets), { paddingTop: insets.top, backgroundColor }]}
@@ -82,7 +67,7 @@ export function RunReplay({
             height={plotHeight}
             run={run}
             modelRun={modelRun}
-            frameIndex={frameIndex}
+            debrief={debrief}
           />
         )}
       </View>
@@ -93,15 +78,43 @@ export function RunReplay({
             label={t(isPlaying ? 'pause' : 'replay')}
             color="onPrimary"
             background="primary"
-            onPress={togglePlayback}
+            onPress={onToggle}
           />
-          <AppText role="timer" variant="caption" weight="semibold" isCompact>
-            {formatRunTime(frameIndex * STEP_S)}
-          </AppText>
+<ReplayTime />
         </View>
-        <Timeline run={run} debrief={debrief} timeS={frameIndex * STEP_S} onSeek={seekTime} />
+        <Timeline run={run} debrief={debrief} onSeek={onSeek} />
       </LeftToRight>
     </View>
+  );
+});
+
+/** The plot above its timeline. It opens at the closest approach. */
+export function RunReplay({ ref, ...props }: ReplayProps & { ref: Ref<ReplayController> }) {
+  const [closestIndex] = useState(() => findClosestFrameIndex(props.run, props.debrief));
+  const [frameIndex, setFrameIndex] = useState(closestIndex);
+  const [isStarted, setIsStarted] = useState(false);
+  const lastIndex = props.run.frames.length - 1;
+  const isPlaying = useTicker(isStarted && frameIndex < lastIndex, REPLAY_INTERVAL_MS, durationS =>
+    setFrameIndex(index =>
+      Math.min(index + Math.ceil((lastIndex * durationS) / REPLAY_DURATION_S), lastIndex),
+    ),
+  );
+
+  const seekTime = useCallback((timeS: number) => {
+    setIsStarted(false);
+    setFrameIndex(timeS / STEP_S);
+  }, []);
+  useImperativeHandle(ref, () => ({ seekTime }), [seekTime]);
+
+  const togglePlayback = useCallback(() => {
+    if (!isPlaying) setFrameIndex(index => (index === closestIndex || index === lastIndex ? 0 : index));
+    setIsStarted(!isPlaying);
+  }, [isPlaying, closestIndex, lastIndex]);
+
+  return (
+    <ReplayFrameContext value={frameIndex}>
+      <ReplayLayout {...props} isPlaying={isPlaying} onToggle={togglePlayback} onSeek={seekTime} />
+    </ReplayFrameContext>
   );
 }
 
@@ -110,6 +123,7 @@ const useStyles = createThemedStyles(colors => ({
   timeline: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,

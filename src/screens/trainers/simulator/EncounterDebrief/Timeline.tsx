@@ -1,39 +1,25 @@
+import { Fragment, use, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
-import { Icon, type IconName } from '../../../../components/common/Icon';
+import { getItemAt } from '../../../../domain/arrays';
 import type { Debrief, TargetReport } from '../../../../domain/encounters/grading/gradeRun';
-import { STEP_S, type Order } from '../../../../domain/encounters/order';
+import { STEP_S } from '../../../../domain/encounters/order';
 import { NO_RISK_RULING } from '../../../../domain/encounters/rules/ruling';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { useTranslation } from '../../../../i18n/useTranslation';
-import { TONE_COLORS, type ColorName } from '../../../../styles/colors';
+import { TONE_COLORS } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
-import { DragTrack, TRACK_INSET } from '../shared/DragTrack';
+import { DragTrack, TRACK_INSET, type TrackScale } from '../shared/DragTrack';
 import { formatRunTime } from '../shared/formatReadings';
-import { sortBySeverity, VERDICT_STYLES } from './verdictStyles';
+import { getOrderColor, MARKER_SIZE, OrderMarker } from './OrderMarker';
+import { ReplayFrameContext } from './replayFrame';
 
-const MARKER_SIZE = 20;
 const AXIS_Y = 32;
 const THUMB_SIZE = 16;
-
-function getOrderIcon(order: Order): IconName {
-  if ('turnDeg' in order) return 'ship-wheel';
-  return 'speed' in order ? 'speedometer' : 'bullhorn';
-}
-
-/** An order takes the colour of a fault or a remark of its own kind and time. */
-function getOrderColor(order: Order, { findings }: Debrief): ColorName {
-  const isSignal = 'signalId' in order;
-  const finding = sortBySeverity(findings).find(
-    ({ timeS, criterion, verdict }) =>
-      verdict !== 'pass' && timeS === order.timeS && isSignal === (criterion === 'signals'),
-  );
-  return finding ? VERDICT_STYLES[finding.verdict].tone : 'primary';
-}
 
 /** Moves ascending `positions` apart until their markers do not overlap, within `maxX`. */
 function spreadMarkers(positions: readonly number[], maxX: number): number[] {
@@ -79,70 +65,72 @@ function DutyBar({
   );
 }
 
+function TimeCursor({ getX }: { getX(timeS: number): number }) {
+  const styles = useStyles();
+  const x = getX(use(ReplayFrameContext) * STEP_S);
+  return (
+    <>
+      <View style={[styles.axis, styles.elapsedAxis, { width: x - TRACK_INSET }]} />
+      <View style={[styles.cursor, { left: x }]} />
+      <View style={[styles.thumb, { left: x - THUMB_SIZE / 2 }]} />
+    </>
+  );
+}
+
+interface TimeScaleProps extends TrackScale {
+  run: Run;
+  debrief: Debrief;
+}
+
+function TimeScale({ run: { orders }, debrief, width, getX }: TimeScaleProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const engagedReports = debrief.targetReports.filter(report => report.target.engagement);
+  const shownReports =
+    engagedReports.length > 0 ? engagedReports : debrief.targetReports.slice(0, 1);
+  const markerPositions = spreadMarkers(orders.map(order => getX(order.timeS)), width - TRACK_INSET);
+  return (
+    <View style={styles.scale}>
+      <View style={[styles.axis, styles.wholeAxis]} />
+      {orders.map((order, index) => {
+        const backgroundColor = colors[getOrderColor(order, debrief)];
+        const center = { x: getItemAt(markerPositions, index), y: MARKER_SIZE / 2 };
+        return (
+          <Fragment key={index}>
+            <View style={[styles.orderTick, { left: getX(order.timeS) - 1, backgroundColor }]} />
+            <OrderMarker order={order} debrief={debrief} center={center} />
+          </Fragment>
+        );
+      })}
+      {shownReports.map((report, index) => (
+        <DutyBar key={index} report={report} getX={getX} />
+      ))}
+      <TimeCursor getX={getX} />
+    </View>
+  );
+}
+
 interface TimelineProps {
   run: Run;
   debrief: Debrief;
-  timeS: number;
   onSeek(timeS: number): void;
 }
 
 /** Each order above the time axis, and each duty below it. Dragging it moves the replay. */
-export function Timeline({ run: { frames, orders }, debrief, timeS, onSeek }: TimelineProps) {
+export function Timeline({ run, debrief, onSeek }: TimelineProps) {
   const { t } = useTranslation('simulator');
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const endTimeS = (frames.length - 1) * STEP_S;
-  const engagedReports = debrief.targetReports.filter(report => report.target.engagement);
-  const shownReports =
-    engagedReports.length > 0 ? engagedReports : debrief.targetReports.slice(0, 1);
-
-  function renderScale(getX: (atTimeS: number) => number) {
-    const markerPositions = spreadMarkers(
-      orders.map(order => getX(order.timeS)),
-      getX(endTimeS),
-    );
-    return (
-      <View style={styles.scale}>
-        <View style={[styles.axis, { right: TRACK_INSET, backgroundColor: colors.track }]} />
-        <View
-          style={[
-            styles.axis,
-            { width: getX(timeS) - TRACK_INSET, backgroundColor: colors.primary },
-          ]}
-        />
-        {orders.map((order, index) => {
-          const backgroundColor = colors[getOrderColor(order, debrief)];
-          return (
-            <View key={index} style={styles.order}>
-              <View style={[styles.orderTick, { left: getX(order.timeS) - 1, backgroundColor }]} />
-              <View
-                style={[
-                  layout.centered,
-                  styles.marker,
-                  { left: markerPositions[index], backgroundColor },
-                ]}
-              >
-                <Icon name={getOrderIcon(order)} size={14} color="slate" />
-              </View>
-            </View>
-          );
-        })}
-        {shownReports.map((report, index) => (
-          <DutyBar key={index} report={report} getX={getX} />
-        ))}
-        <View style={[styles.cursor, { left: getX(timeS) }]} />
-        <View style={[styles.thumb, { left: getX(timeS) - THUMB_SIZE / 2 }]} />
-      </View>
-    );
-  }
-
+  const timeS = use(ReplayFrameContext) * STEP_S;
+  const renderScale = useCallback(
+    (scale: TrackScale) => <TimeScale run={run} debrief={debrief} {...scale} />,
+    [run, debrief],
+  );
   return (
     <DragTrack
       label={t('time')}
       value={timeS}
       valueText={formatRunTime(timeS)}
       min={0}
-      max={endTimeS}
+      max={(run.frames.length - 1) * STEP_S}
       step={STEP_S}
       onValueChange={onSeek}
       renderScale={renderScale}
@@ -153,14 +141,9 @@ export function Timeline({ run: { frames, orders }, debrief, timeS, onSeek }: Ti
 const useStyles = createThemedStyles(colors => ({
   scale: { gap: 3, paddingTop: AXIS_Y + SPACING.md },
   axis: { position: 'absolute', left: TRACK_INSET, top: AXIS_Y - 2, height: 4, borderRadius: 2 },
-  order: { position: 'absolute', left: 0, top: 0 },
+  wholeAxis: { right: TRACK_INSET, backgroundColor: colors.track },
+  elapsedAxis: { backgroundColor: colors.primary },
   orderTick: { position: 'absolute', top: MARKER_SIZE, width: 2, height: 16 },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: RADIUS.round,
-  },
   duty: {
     alignItems: 'flex-start',
     marginHorizontal: TRACK_INSET,

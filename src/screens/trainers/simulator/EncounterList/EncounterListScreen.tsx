@@ -7,8 +7,6 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { ProgressBar } from '../../../../components/common/ProgressBar';
 import { Screen } from '../../../../components/common/Screen';
-import { Section } from '../../../../components/common/Section';
-import { groupItems } from '../../../../domain/arrays';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -16,7 +14,7 @@ import { layout } from '../../../../styles/layout';
 import { createRandomSource } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 import { SavedRunList } from './SavedRunList';
-import { TopicGroup } from './TopicGroup';
+import { ScenarioList } from './ScenarioList';
 
 export function EncounterListScreen() {
   const { t } = useTranslation('simulator');
@@ -30,6 +28,7 @@ export function EncounterListScreen() {
   return (
     <Screen
       title={t('title')}
+      isScrollable={false}
       footer={
         nextScenario && (
           <Button
@@ -41,6 +40,7 @@ export function EncounterListScreen() {
         )
       }
     >
+<ScenarioList header={<View style={layout.column}>
       <View style={layout.tightColumn}>
         <AppText variant="label">
           {t('progress', { passedCount, totalCount: scenarios.length })}
@@ -56,13 +56,7 @@ export function EncounterListScreen() {
           onPress={() => navigation.navigate('EncounterBriefing', { source: createRandomSource() })}
         />
       </ListGroup>
-      <Section title={t('scenarios')}>
-        <ListGroup>
-          {[...groupItems(scenarios, scenario => scenario.topic)].map(([topic, topicScenarios]) => (
-            <TopicGroup key={topic} topic={topic} scenarios={topicScenarios} />
-          ))}
-        </ListGroup>
-      </Section>
+<AppText role="heading" variant="subheading">{t('scenarios')}</AppText></View>} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { scenarioCatalog } from '../../../../catalog/encounters';
+import { Badge } from '../../../../components/common/Badge';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';
@@ -8,17 +9,16 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatRunTime } from '../shared/formatReadings';
 import { useEncounter } from '../shared/useEncounter';
-import { SceneThumbnail } from './SceneThumbnail';
 
 function SavedRunRow({ run: { source, timeS } }: { run: SavedRun }) {
   const { t } = useTranslation('simulator');
   const navigation = useAppNavigation();
-  const { setup, title } = useEncounter(source);
+  const { title } = useEncounter(source);
   return (
     <ListRow
       title={title}
       subtitle={t('resume', { time: formatRunTime(timeS) })}
-      leading={<SceneThumbnail setup={setup} />}
+      leading={<Badge icon="play" />}
       onPress={() => navigation.navigate('EncounterBriefing', { source })}
     />
   );

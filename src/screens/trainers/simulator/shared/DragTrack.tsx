@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -15,21 +15,21 @@ import { MIN_TOUCH_SIZE } from '../../../../styles/metrics';
 /** The space at each end of the scale, for half of a thumb. */
 export const TRACK_INSET = 14;
 
-interface DragTrackProps {
-  label: string;
-  value: number;
-  valueText: string;
+export interface TrackScale {
+  width: number;
+  getX(value: number): number;
+}
+
+/** Both functions must be stable, or each new value renders the scale and reconfigures the gesture. */
+interface DragSurfaceProps {
   min: number;
   max: number;
   step: number;
-  /** Must be stable, or each render reconfigures the native handler. */
   onValueChange(value: number): void;
-  renderScale(getX: (value: number) => number, width: number): ReactNode;
+  renderScale(scale: TrackScale): ReactNode;
 }
 
-/** A left-to-right slider whose scale and thumb are drawn by the caller. It fills its row. */
-export function DragTrack({ renderScale, ...adjustableProps }: DragTrackProps) {
-  const { min, max, step, onValueChange } = adjustableProps;
+const DragSurface = memo(function DragSurface({ min, max, step, onValueChange, renderScale }: DragSurfaceProps) {
   const { width, onLayout } = useMeasuredWidth();
   const { touchProps, acceptTouch } = useGestureGuard();
   const pointsPerUnit = (width - 2 * TRACK_INSET) / (max - min);
@@ -43,14 +43,30 @@ export function DragTrack({ renderScale, ...adjustableProps }: DragTrackProps) {
   const panGesture = usePanGesture(panConfig);
 
   return (
-    <LeftToRight {...touchProps} style={layout.fill}>
-      <AdjustableView {...adjustableProps}>
-        <GestureDetector gesture={panGesture}>
-          <View collapsable={false} onLayout={onLayout} style={{ minHeight: MIN_TOUCH_SIZE }}>
-            {width > 0 && renderScale(value => TRACK_INSET + (value - min) * pointsPerUnit, width)}
-          </View>
-        </GestureDetector>
-      </AdjustableView>
+    <LeftToRight {...touchProps}>
+      <GestureDetector gesture={panGesture}>
+        <View collapsable={false} onLayout={onLayout} style={{ minHeight: MIN_TOUCH_SIZE }}>
+          {width > 0 && renderScale({ width, getX: value => TRACK_INSET + (value - min) * pointsPerUnit })}
+        </View>
+      </GestureDetector>
     </LeftToRight>
+  );
+});
+
+interface DragTrackProps extends DragSurfaceProps {
+  label: string;
+  value: number;
+  valueText: string;
+}
+
+/** A left-to-right slider whose scale and thumb are drawn by the caller. It fills its row. */
+export function DragTrack({ renderScale, ...adjustableProps }: DragTrackProps) {
+  const { min, max, step, onValueChange } = adjustableProps;
+  return (
+    <View style={layout.fill}>
+      <AdjustableView {...adjustableProps}>
+        <DragSurface min={min} max={max} step={step} onValueChange={onValueChange} renderScale={renderScale} />
+      </AdjustableView>
+    </View>
   );
 }

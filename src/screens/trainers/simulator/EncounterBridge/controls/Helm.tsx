@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { memo, useCallback, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
@@ -6,12 +7,11 @@ import { Icon } from '../../../../../components/common/Icon';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../../components/common/Touchable';
 import { createRange } from '../../../../../domain/arrays';
-import { useTranslation } from '../../../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../../../styles/colors';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
-import { DragTrack } from '../../shared/DragTrack';
+import { DragTrack, type TrackScale } from '../../shared/DragTrack';
 import { useBridgeSelector, useBridgeStore } from '../bridgeStore';
 
 const DRAG_STEP_DEG = 5;
@@ -33,15 +33,22 @@ function limitTurnDeg(turnDeg: number, maxDeg: number): number {
   return Math.max(-maxDeg, Math.min(turnDeg, maxDeg));
 }
 
-function SideButton({ side, onStep }: { side: keyof typeof SIDES; onStep(stepDeg: number): void }) {
+function SideButton({ side }: { side: keyof typeof SIDES }) {
+  const { dispatch, getState } = useBridgeStore();
   const { t } = useTranslation('simulator');
   const { direction, icon, tone, labelKey } = SIDES[side];
   const backgroundColor = useTheme().colors[TONE_COLORS[tone].background];
+
+  function stepTurn() {
+    const turnDeg = getState().session.trialTurnDeg + direction * BUTTON_STEP_DEG;
+    dispatch({ type: 'setTrialTurn', turnDeg: limitTurnDeg(turnDeg, MAX_TURN_DEG) });
+  }
+
   return (
     <Touchable
       isRepeatable
       aria-label={t(labelKey)}
-      onPress={() => onStep(direction * BUTTON_STEP_DEG)}
+      onPress={stepTurn}
       style={[layout.centered, styles.sideButton, { backgroundColor }]}
     >
       <Icon name={icon} color={tone} />
@@ -52,62 +59,66 @@ function SideButton({ side, onStep }: { side: keyof typeof SIDES; onStep(stepDeg
   );
 }
 
-/** Sets the trial turn. `HelmOrderButtons` orders it. */
-export function Helm() {
-  const { t } = useTranslation('simulator');
+function useTrialTurn() {
   const { colors } = useTheme();
-  const { dispatch } = useBridgeStore();
   const turnDeg = useBridgeSelector(({ session }) => session.trialTurnDeg);
+  const side = turnDeg < 0 ? 'port' : 'starboard';
+  return { turnDeg, side, color: colors[turnDeg === 0 ? 'text' : SIDES[side].tone] } as const;
+}
+
+function buildTicksPath(ticksDeg: readonly number[], { getX }: TrackScale): string {
+  const paths = ticksDeg.map(tickDeg => {
+    const height = tickDeg % 30 === 0 ? 14 : 8;
+    return `M${Math.round(getX(tickDeg))} ${SCALE_Y - height / 2}v${height}`;
+  });
+  return paths.join('');
+}
+
+function PassedTicks(scale: TrackScale) {
+  const { turnDeg, color } = useTrialTurn();
+  const ticksDeg = TICKS_DEG.filter(
+    tickDeg => tickDeg >= Math.min(turnDeg, 0) && tickDeg <= Math.max(turnDeg, 0),
+  );
+  return <Path d={buildTicksPath(ticksDeg, scale)} stroke={color} strokeWidth={2} />;
+}
+
+function Thumb({ getX, children }: PropsWithChildren<TrackScale>) {
+  const { turnDeg, color } = useTrialTurn();
+  const left = getX(limitTurnDeg(turnDeg, MAX_SCALE_DEG)) - THUMB_SIZE / 2;
+  return <View style={[layout.centered, styles.thumb, { left, backgroundColor: color }]}>{children}</View>;
+}
+
+function HelmScale(scale: TrackScale) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Svg width={scale.width} height={MIN_TOUCH_SIZE} style={StyleSheet.absoluteFill}>
+        <Path d={buildTicksPath(TICKS_DEG, scale)} stroke={colors.muted} strokeOpacity={0.6} />
+        <PassedTicks {...scale} />
+      </Svg>
+      <Thumb {...scale}>
+        <Icon name="ship-wheel" size={20} color="slate" />
+      </Thumb>
+    </>
+  );
+}
+
+const renderScale = (scale: TrackScale) => <HelmScale {...scale} />;
+
+function HelmTrack() {
+  const { t } = useTranslation('simulator');
+  const { dispatch } = useBridgeStore();
+  const { turnDeg, side } = useTrialTurn();
   const setTurn = useCallback(
     (nextDeg: number) => dispatch({ type: 'setTrialTurn', turnDeg: nextDeg }),
     [dispatch],
   );
-  const stepTurn = (stepDeg: number) => setTurn(limitTurnDeg(turnDeg + stepDeg, MAX_TURN_DEG));
-  const side = turnDeg < 0 ? 'port' : 'starboard';
   const turnText = turnDeg === 0 ? t('helm') : t(`trialTurn.${side}`, { angle: Math.abs(turnDeg) });
-  const turnColor = colors[turnDeg === 0 ? 'text' : SIDES[side].tone];
-  const thumbDeg = limitTurnDeg(turnDeg, MAX_SCALE_DEG);
-  const passedTicksDeg = TICKS_DEG.filter(
-    tickDeg => tickDeg >= Math.min(turnDeg, 0) && tickDeg <= Math.max(turnDeg, 0),
-  );
-
-  function renderScale(getX: (angleDeg: number) => number, width: number) {
-    const buildTickPath = (tickDeg: number) => {
-      const height = tickDeg % 30 === 0 ? 14 : 8;
-      return `M${getX(tickDeg)} ${SCALE_Y - height / 2}v${height}`;
-    };
-    return (
-      <>
-        <Svg width={width} height={MIN_TOUCH_SIZE} style={StyleSheet.absoluteFill}>
-          <Path
-            d={TICKS_DEG.map(buildTickPath).join('')}
-            stroke={colors.muted}
-            strokeOpacity={0.6}
-          />
-          <Path d={passedTicksDeg.map(buildTickPath).join('')} stroke={turnColor} strokeWidth={2} />
-        </Svg>
-        <AppText variant="caption" weight="semibold" isCentered isCompact style={styles.turnText}>
-          {turnText}
-        </AppText>
-        <View
-          style={[
-            layout.centered,
-            styles.thumb,
-            { left: getX(thumbDeg) - THUMB_SIZE / 2, backgroundColor: turnColor },
-          ]}
-        >
-          <Icon name="ship-wheel" size={20} color="slate" />
-        </View>
-      </>
-    );
-  }
-
   return (
-    <LeftToRight style={[styles.helm, { backgroundColor: colors.card }]}>
-      <SideButton side="port" onStep={stepTurn} />
+    <>
       <DragTrack
         label={t('alteration')}
-        value={thumbDeg}
+        value={limitTurnDeg(turnDeg, MAX_SCALE_DEG)}
         valueText={turnText}
         min={-MAX_SCALE_DEG}
         max={MAX_SCALE_DEG}
@@ -115,10 +126,24 @@ export function Helm() {
         onValueChange={setTurn}
         renderScale={renderScale}
       />
-      <SideButton side="starboard" onStep={stepTurn} />
-    </LeftToRight>
+      <AppText aria-hidden variant="caption" weight="semibold" isCentered isCompact style={styles.turnText}>
+        {turnText}
+      </AppText>
+    </>
   );
 }
+
+/** Sets the trial turn. `HelmOrderButtons` orders it. */
+export const Helm = memo(function Helm() {
+  const { colors } = useTheme();
+  return (
+    <LeftToRight style={[styles.helm, { backgroundColor: colors.card }]}>
+      <SideButton side="port" />
+      <HelmTrack />
+      <SideButton side="starboard" />
+    </LeftToRight>
+  );
+});
 
 const styles = StyleSheet.create({
   helm: {
@@ -128,7 +153,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md + SPACING.xs,
   },
   sideButton: { minWidth: 54, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.md },
-  turnText: { lineHeight: 20 },
+  turnText: { position: 'absolute', left: 0, right: 0, top: SPACING.xs, lineHeight: 20, pointerEvents: 'none' },
   thumb: {
     position: 'absolute',
     top: SCALE_Y - THUMB_SIZE / 2,

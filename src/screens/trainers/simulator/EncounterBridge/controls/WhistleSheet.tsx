@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { signalCatalog } from '../../../../../catalog/signals';
 import { AppText } from '../../../../../components/common/AppText';
 import { Grid } from '../../../../../components/common/Grid';
@@ -6,7 +7,7 @@ import { BottomSheet } from '../../../../../components/modals/BottomSheet';
 import { PatternPicture } from '../../../../../components/sounds/PatternPicture';
 import { usePatternDescription } from '../../../../../components/sounds/usePatternDescription';
 import { WHISTLE_SIGNAL_IDS, type WhistleSignalId } from '../../../../../domain/encounters/order';
-import { useTranslation } from '../../../../../i18n/useTranslation';
+import { useBridgeSelector } from '../bridgeStore';
 
 interface WhistleSheetProps {
   isVisible: boolean;
@@ -28,11 +29,12 @@ function PatternTile({ signalId, onPress }: { signalId: string; onPress(): void 
 
 export function WhistleSheet({ isVisible, onSelect, onClose }: WhistleSheetProps) {
   const { t } = useTranslation('simulator');
+  const isFog = useBridgeSelector(({ session }) => session.setup.visibility === 'fog');
   return (
     <BottomSheet isVisible={isVisible} title={t('whistle')} onClose={onClose}>
-      <AppText variant="caption" color="muted">
+      {isFog && <AppText variant="caption" color="muted">
         {t('whistleHint')}
-      </AppText>
+      </AppText>}
       <Grid>
         {WHISTLE_SIGNAL_IDS.map(signalId => (
           <PatternTile key={signalId} signalId={signalId} onPress={() => onSelect(signalId)} />

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop, Text } from 'react-native-svg';
+import { buildCirclePath } from '../../../../../components/construction/canvasPaths';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
@@ -36,24 +37,14 @@ export function ScopeFace({ scale: { size, radius, center, pointsPerNm } }: { sc
           <Stop offset={1} stopColor={colors.edge} />
         </RadialGradient>
       </Defs>
-      <G transform={`translate(${radius} ${radius})`} stroke={colors.grid}>
-        <Circle r={radius - 0.5} fill={`url(#${gradientId})`} />
-        {RING_FRACTIONS.map(fraction => (
-          <Circle
-            key={fraction}
-            r={(radius - RIM_WIDTH) * fraction}
-            fill="none"
-            strokeOpacity={0.35}
-          />
-        ))}
-        <Circle
-          r={passingNm * pointsPerNm}
-          fill={colors.danger}
-          fillOpacity={0.14}
-          stroke={colors.danger}
-          strokeDasharray="3 3"
-        />
-      </G>
+      <Circle cx={radius} cy={radius} r={radius - 0.5} fill={`url(#${gradientId})`} stroke={colors.grid} />
+      <Path
+        d={RING_FRACTIONS.map(fraction => buildCirclePath(center, (radius - RIM_WIDTH) * fraction)).join('')}
+        fill="none"
+        stroke={colors.grid}
+        strokeOpacity={0.35}
+      />
+      <Circle cx={radius} cy={radius} r={passingNm * pointsPerNm} fill={colors.danger} fillOpacity={0.14} stroke={colors.danger} strokeDasharray="3 3" />
       <Path d={tickPaths.join('')} stroke={colors.scale} strokeOpacity={0.6} />
       <Text
         x={radius}

@@ -1,33 +1,30 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
+import { buildCirclePath } from '../../../../../components/construction/canvasPaths';
+import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
 import { getItemAt } from '../../../../../domain/arrays';
 import {
   getOffsetNm,
   getRelativeVelocityKn,
   predictApproach,
 } from '../../../../../domain/encounters/geometry';
-import { predictTrialSteps } from '../../../../../domain/encounters/predictTrialRangeNm';
-import { applyCommand, getOrderedSpeedKn, type Ship } from '../../../../../domain/encounters/ship';
+import type { TrialSteps } from '../../../../../domain/encounters/predictTrialRangeNm';
+import { getOrderedSpeedKn } from '../../../../../domain/encounters/ship';
 import { advanceOffset } from '../../../../../domain/radar/relativeMotion';
 import { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { useTheme } from '../../../../../styles/theme';
 import { useIsExamMode } from '../../shared/useIsExamMode';
-import { useBridgeSelector } from '../bridgeStore';
+import { selectTrial, useBridgeSelector } from '../bridgeStore';
 import { getScopePoint, type ScopeScale } from './scopeScale';
 
 const MIN_VECTOR_LENGTH = 26;
+const ARROWHEAD = [{ radius: 7, angleDeg: 0 }, { radius: 5, angleDeg: -114 }, { radius: 5, angleDeg: 114 }];
 /** A relative track is drawn for this multiple of its TCPA. */
 const TRACK_EXTENSION_FACTOR = 1.4;
 
 /** Returns the target's relative track through the trial, and its closest point after the turn. */
-function projectRelativeTrack(
-  scale: ScopeScale,
-  trialOwn: Ship,
-  echo: Ship,
-  windFromDeg: number | undefined,
-) {
-  const steps = predictTrialSteps(trialOwn, echo, windFromDeg);
+function projectRelativeTrack(scale: ScopeScale, steps: TrialSteps) {
   const { own, target } = getItemAt(steps, steps.length - 1);
   const tcpaMinutes = Math.max(predictApproach(own, target).tcpaMinutes, 0);
   const getPointAfter = (durationMinutes: number) =>
@@ -42,37 +39,29 @@ function projectRelativeTrack(
   };
 }
 
+function TrialPaths({ scale }: { scale: ScopeScale }) {
+  const color = PLAN_VIEW_COLORS[useTheme().name].trial;
+  const { own, stepsByEcho } = useBridgeSelector(selectTrial);
+  const tracks = useIsExamMode() ? [] : stepsByEcho.map(steps => projectRelativeTrack(scale, steps));
+  const length = Math.max(getOrderedSpeedKn(own) * scale.pointsPerKn, MIN_VECTOR_LENGTH);
+  const end = getPolarPoint(scale.center, length, own.orderedHeadingDeg);
+  const arrowheadPoints = ARROWHEAD.map(({ radius, angleDeg }) => getPolarPoint(end, radius, own.orderedHeadingDeg + angleDeg));
+  const dotPaths = tracks.map(({ closestPoint }) => (closestPoint ? buildCirclePath(closestPoint, 3) : ''));
+  return (
+    <>
+      <Path d={tracks.map(track => track.path).join('')} fill="none" stroke={color} strokeWidth={1.3} strokeDasharray="2 3" />
+      <Path d={buildLinePath([scale.center, end])} stroke={color} strokeWidth={2.2} strokeDasharray="6 3" />
+      <Path d={buildLinePath(arrowheadPoints) + dotPaths.join('')} fill={color} />
+    </>
+  );
+}
+
 /** Own ship's vector on the course that the helm previews, and how each echo would then move. */
 export function TrialVectors({ scale }: { scale: ScopeScale }) {
-  const color = PLAN_VIEW_COLORS[useTheme().name].trial;
-  const isExamMode = useIsExamMode();
-  const turnDeg = useBridgeSelector(({ session }) => session.trialTurnDeg);
-  const windFromDeg = useBridgeSelector(({ session }) => session.setup.windFromDeg);
-  const frame = useBridgeSelector(state => (turnDeg === 0 ? undefined : state.frame));
-  if (!frame) return null;
-
-  const own = applyCommand(frame.own, { turnDeg });
-  const length = Math.max(getOrderedSpeedKn(own) * scale.pointsPerKn, MIN_VECTOR_LENGTH);
-  const tracks = frame.targets
-    .filter(target => !isExamMode && !target.record.isHiddenFromRadar)
-    .map(target => projectRelativeTrack(scale, own, target, windFromDeg));
-  return (
-    <Svg
-      testID="trial-vector"
-      width={scale.size}
-      height={scale.size}
-      style={StyleSheet.absoluteFill}
-    >
-      {tracks.map(({ path, closestPoint }, index) => (
-        <G key={index}>
-          <Path d={path} fill="none" stroke={color} strokeWidth={1.3} strokeDasharray="2 3" />
-          {closestPoint && <Circle cx={closestPoint.x} cy={closestPoint.y} r={3} fill={color} />}
-        </G>
-      ))}
-      <G transform={`translate(${scale.radius} ${scale.radius}) rotate(${own.orderedHeadingDeg})`}>
-        <Path d={`M0 0V${-length}`} stroke={color} strokeWidth={2.2} strokeDasharray="6 3" />
-        <Path d={`M0 ${-length - 7}l4.5 9h-9Z`} fill={color} />
-      </G>
+  const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
+  return hasTrial && (
+    <Svg testID="trial-vector" width={scale.size} height={scale.size} style={StyleSheet.absoluteFill}>
+      <TrialPaths scale={scale} />
     </Svg>
   );
 }

@@ -1,5 +1,5 @@
 import { AppText, type AppTextProps } from '../../../../../components/common/AppText';
-import { useBridgeSelector, type BridgeState } from '../bridgeStore';
+import { useObservationText, type BridgeState } from '../bridgeStore';
 
 interface LiveTextProps extends AppTextProps {
   selectText(state: BridgeState): string;
@@ -9,7 +9,7 @@ interface LiveTextProps extends AppTextProps {
 export function LiveText({ selectText, ...textProps }: LiveTextProps) {
   return (
     <AppText isCompact numberOfLines={1} {...textProps}>
-      {useBridgeSelector(selectText)}
+      {useObservationText(selectText)}
     </AppText>
   );
 }

@@ -93,15 +93,16 @@ function BearingCard({ maxCount }: { maxCount: number }) {
           label={t('speed')}
           size="small"
           selectText={state =>
-            t('knots', { value: formatDecimal(selectEcho(state)?.speedKn ?? 0, 0) })
+            t('knots', { value: formatDecimal(selectEcho(state)?.speedKn ?? 0, 1) })
           }
         />
       </ReadoutCard>
     );
   }
+  const hasTitle = isExamMode ? hasEcho : bearings.length > 0 && bearings.length < maxCount;
   return (
     <ReadoutCard>
-      {isExamMode && hasEcho && (
+      {hasTitle && (
         <AppText variant="micro" weight="semibold" isCentered isCompact>
           {t('bearings')}
         </AppText>

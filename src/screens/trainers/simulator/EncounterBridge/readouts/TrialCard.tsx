@@ -1,22 +1,20 @@
 import { AppText } from '../../../../../components/common/AppText';
-import { predictTrialRangeNm } from '../../../../../domain/encounters/predictTrialRangeNm';
-import { applyCommand, completeOrders } from '../../../../../domain/encounters/ship';
+import { getTrialRangeNm } from '../../../../../domain/encounters/predictTrialRangeNm';
+import { completeOrders } from '../../../../../domain/encounters/ship';
 import { isHeadToWind } from '../../../../../domain/encounters/shipMotion';
 import { formatBearing } from '../../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { formatRangeNm } from '../../shared/formatReadings';
-import { selectPassingNm, useBridgeSelector } from '../bridgeStore';
+import { selectPassingNm, selectTrial, useBridgeSelector } from '../bridgeStore';
 import { Reading, ReadoutCard } from './ReadoutCard';
 
 /** The course that the helm previews, and the least range to any echo if it were ordered. */
 export function TrialCard({ hasCpa, isCompact }: { hasCpa: boolean; isCompact: boolean }) {
   const { t } = useTranslation('simulator');
-  const frame = useBridgeSelector(state => state.frame);
-  const { trialTurnDeg, setup } = useBridgeSelector(state => state.session);
+  const { own, stepsByEcho } = useBridgeSelector(selectTrial);
+  const windFromDeg = useBridgeSelector(({ session }) => session.setup.windFromDeg);
   const passingNm = useBridgeSelector(selectPassingNm);
-  const own = applyCommand(frame.own, { turnDeg: trialTurnDeg });
-  const echoes = frame.targets.filter(target => !target.record.isHiddenFromRadar);
-  const rangeNm = predictTrialRangeNm(own, echoes, setup.windFromDeg);
+  const rangeNm = Math.min(...stepsByEcho.map(getTrialRangeNm));
   const rangeTone = rangeNm < passingNm ? 'danger' : 'success';
   const tone = hasCpa ? rangeTone : undefined;
   return (
@@ -32,7 +30,7 @@ export function TrialCard({ hasCpa, isCompact }: { hasCpa: boolean; isCompact: b
           selectText={() => formatRangeNm(rangeNm)}
         />
       )}
-      {isHeadToWind(completeOrders(own), setup.windFromDeg) && (
+      {isHeadToWind(completeOrders(own), windFromDeg) && (
         <AppText variant="micro" color="warning" isCompact>
           {t('headToWind')}
         </AppText>

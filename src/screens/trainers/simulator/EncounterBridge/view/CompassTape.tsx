@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../../../../components/common/AppText';
@@ -14,112 +14,63 @@ import { layout } from '../../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
 import { useBridgeSelector, type BridgeState } from '../bridgeStore';
-import { getReferenceDeg } from '../pose';
+import { getReferenceDeg, wrapValue } from '../pose';
 import { LiveText } from '../readouts/LiveText';
-import { getBearingX, type ViewGeometry } from './viewGeometry';
+import { getLabelStepDeg, getMarkerLabelX, listLabelBearingsDeg, MARKER_SIZE } from './tapeGeometry';
+import { getBearingX } from './viewGeometry';
 import { layerStyles, type ViewLayerProps } from './viewLayer';
 
 const SCALE_HEIGHT = 38;
-const MARKER_SIZE = { width: 56, height: 24 };
-
-/** A label this near to a marker would be partly covered. */
-const MIN_LABEL_DISTANCE = 42;
+const TICK_COUNTS_PER_LABEL = { nakedEye: 5, binoculars: 4 };
 
 interface TapeProps extends ViewLayerProps {
   targetIndex?: number;
 }
 
-/** Keeps a label inside the view, and beside another whose marker is at `avoidedX`. */
-function getMarkerLabelX(
-  { leftInset, width }: ViewGeometry,
-  x: number,
-  avoidedX: number | undefined,
-): number {
-  'worklet';
-  const minX = leftInset + MARKER_SIZE.width / 2;
-  const maxX = width - MARKER_SIZE.width / 2;
-  const labelX = clamp(x, minX, maxX);
-  if (avoidedX === undefined) return labelX;
-  const otherX = clamp(avoidedX, minX, maxX);
-  return x <= avoidedX
-    ? Math.min(labelX, otherX - MARKER_SIZE.width)
-    : Math.max(labelX, otherX + MARKER_SIZE.width);
-}
-
-function ScaleLabel({
-  geometry,
-  motion: { pose, lookDeg },
-  targetIndex,
-  bearingDeg,
-  x,
-}: TapeProps & { bearingDeg: number; x: number }) {
-  const animatedStyle = useAnimatedStyle(() => {
-    const getX = (atDeg: number) => getBearingX(geometry, lookDeg.get(), atDeg);
-    const headingX = getX(pose.get().own.headingDeg);
-    const targetX =
-      targetIndex === undefined ? undefined : getX(getReferenceDeg(pose.get(), targetIndex));
-    const isCovered = [
-      getMarkerLabelX(geometry, headingX, targetX),
-      getMarkerLabelX(geometry, targetX ?? headingX, undefined),
-    ].some(markerX => Math.abs(markerX - getX(bearingDeg)) < MIN_LABEL_DISTANCE);
-    return { opacity: isCovered ? 0 : 1 };
-  });
+/** The pattern repeats at each label, so it is drawn once and moved by less than that period. */
+function ScaleTicks({ geometry, motion: { lookDeg } }: ViewLayerProps) {
+  const { colors } = useTheme();
+  const { width, pointsPerDeg, isMagnified, topInset } = geometry;
+  const period = getLabelStepDeg(geometry) * pointsPerDeg;
+  const tickCount = TICK_COUNTS_PER_LABEL[isMagnified ? 'binoculars' : 'nakedEye'];
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -wrapValue(lookDeg.get() * pointsPerDeg - width / 2, period) }],
+  }));
+  const tickPaths = createRange(Math.ceil(width / period + 1) * tickCount).map(
+    index => `M${((index * period) / tickCount).toFixed(1)} 27v${index % tickCount === 0 ? 10 : 5}`,
+  );
   return (
-    <Animated.View
-      style={[
-        layerStyles.layer,
-        layout.centered,
-        styles.label,
-        { left: x - MARKER_SIZE.width / 2 },
-        animatedStyle,
-      ]}
-    >
-      <AppText variant="caption" isCompact>
-        {padNumber(normalizeBearing(bearingDeg), 3)}
-      </AppText>
+    <Animated.View style={[layerStyles.layer, { top: topInset }, animatedStyle]}>
+      <Svg width={width + period} height={SCALE_HEIGHT}>
+        <Path d={tickPaths.join('')} stroke={colors.text} strokeOpacity={0.6} />
+      </Svg>
     </Animated.View>
   );
 }
 
-/** Draws two fields of the compass, and redraws when the view has turned by half a field. */
-function CompassScale(props: TapeProps) {
-  const { geometry } = props;
-  const { lookDeg } = props.motion;
-  const { colors } = useTheme();
-  const { width, fieldDeg, pointsPerDeg, isMagnified, topInset } = geometry;
-  const [centerDeg, setCenterDeg] = useState(0);
+/** The labels move on the UI thread, and render when one enters or leaves. */
+function ScaleLabels({ geometry, motion, targetIndex }: TapeProps) {
+  const { pose, lookDeg } = motion;
+  const { width, pointsPerDeg, topInset } = geometry;
+  const [bearingsDeg, setBearingsDeg] = useState(() =>
+    listLabelBearingsDeg(geometry, motion.initialPose, motion.initialLookDeg, targetIndex),
+  );
   useAnimatedReaction(
-    () => (Math.round((2 * lookDeg.get()) / fieldDeg) * fieldDeg) / 2,
-    (nextDeg, previousDeg) => {
-      if (nextDeg !== previousDeg) scheduleOnRN(setCenterDeg, nextDeg);
+    () => listLabelBearingsDeg(geometry, pose.get(), lookDeg.get(), targetIndex),
+    (nextBearingsDeg, previousBearingsDeg) => {
+      if (nextBearingsDeg.join() !== previousBearingsDeg?.join()) scheduleOnRN(setBearingsDeg, nextBearingsDeg);
     },
   );
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: getBearingX(geometry, lookDeg.get(), centerDeg) - width }],
+    transform: [{ translateX: (width - MARKER_SIZE.width) / 2 - lookDeg.get() * pointsPerDeg }],
   }));
-
-  const tickStepDeg = isMagnified ? 0.5 : 2;
-  const labelStepDeg = isMagnified ? 2 : 10;
-  const firstTickDeg = Math.ceil((centerDeg - fieldDeg) / tickStepDeg) * tickStepDeg;
-  const ticks = createRange(Math.floor((2 * fieldDeg) / tickStepDeg)).map(index => {
-    const bearingDeg = firstTickDeg + index * tickStepDeg;
-    const x = width + (bearingDeg - centerDeg) * pointsPerDeg;
-    return { bearingDeg, x, isMajor: bearingDeg % labelStepDeg === 0 };
-  });
   return (
     <Animated.View style={[layerStyles.layer, { top: topInset }, animatedStyle]}>
-      <Svg width={2 * width} height={SCALE_HEIGHT}>
-        <Path
-          d={ticks.map(({ x, isMajor }) => `M${x.toFixed(1)} 27v${isMajor ? 10 : 5}`).join('')}
-          stroke={colors.text}
-          strokeOpacity={0.6}
-        />
-      </Svg>
-      {ticks
-        .filter(tick => tick.isMajor)
-        .map(({ bearingDeg, x }) => (
-          <ScaleLabel key={bearingDeg} {...props} bearingDeg={bearingDeg} x={x} />
-        ))}
+      {bearingsDeg.map(bearingDeg => (
+        <AppText key={bearingDeg} variant="caption" isCentered isCompact style={[styles.scaleLabel, { left: bearingDeg * pointsPerDeg }]}>
+          {padNumber(normalizeBearing(bearingDeg), 3)}
+        </AppText>
+      ))}
     </Animated.View>
   );
 }
@@ -178,7 +129,8 @@ export function CompassTape(props: ViewLayerProps) {
   );
   return (
     <>
-      <CompassScale {...props} targetIndex={sightedIndex} />
+      <ScaleTicks {...props} />
+      <ScaleLabels {...props} targetIndex={sightedIndex} />
       {hasSighting && !isMagnified && (
         <View
           style={[
@@ -203,6 +155,7 @@ export function CompassTape(props: ViewLayerProps) {
 
 const styles = StyleSheet.create({
   note: { position: 'absolute', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.round },
+  scaleLabel: { position: 'absolute', width: MARKER_SIZE.width, top: 2, lineHeight: 20 },
   label: { ...MARKER_SIZE, borderRadius: RADIUS.round },
   pointer: { left: -1, width: 2, height: 16 },
 });

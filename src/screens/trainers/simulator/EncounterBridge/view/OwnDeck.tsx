@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 import { DECK_COLORS, SEASCAPE_COLORS } from '../../../../../styles/bridgeColors';
 import { useBridgeSelector } from '../bridgeStore';
-import { wrapValue } from '../pose';
+import { getAngleBetweenDeg, wrapValue } from '../pose';
 import {
   BOAT_BOW,
   BRIDGE_WING,
-  buildBowWavePath,
-  buildWakePath,
+  BOW_WAVE_PATH,
+  WAKE_PATH,
   DECK_CANVAS,
   SHIP_BOW,
   STERN,
@@ -21,6 +22,8 @@ const MIN_SHIP_LENGTH_M = 50;
 const FOAM_CYCLE_MS = 1900;
 const FOAM_PHASES = [0, 0.5];
 const FULL_FOAM_SPEED_KN = 10;
+/** The stern is mounted when the view first turns this far from the bow, well before it is in sight. */
+const STERN_MOUNT_ANGLE_DEG = 45;
 
 interface Foam {
   path: string;
@@ -130,20 +133,28 @@ export function OwnDeck(props: ViewLayerProps) {
   const isShip = useBridgeSelector(
     ({ frame }) => frame.own.vessel.hull.lengthM >= MIN_SHIP_LENGTH_M,
   );
+  const { pose, lookDeg } = props.motion;
+  const [hasStern, setHasStern] = useState(false);
+  useAnimatedReaction(
+    () => Math.abs(getAngleBetweenDeg(pose.get().own.headingDeg, lookDeg.get())) > STERN_MOUNT_ANGLE_DEG,
+    (isTurned, wasTurned) => {
+      if (isTurned && !wasTurned) scheduleOnRN(setHasStern, true);
+    },
+  );
   return (
     <>
       <DeckSection
         {...props}
         relativeBearingDeg={0}
         paths={isShip ? SHIP_BOW : BOAT_BOW}
-        foam={{ path: buildBowWavePath(), travelFraction: 0.08 }}
+        foam={{ path: BOW_WAVE_PATH, travelFraction: 0.08 }}
       />
-      <DeckSection
+      {hasStern && <DeckSection
         {...props}
         relativeBearingDeg={180}
         paths={STERN}
-        foam={{ path: buildWakePath(), travelFraction: -0.08 }}
-      />
+        foam={{ path: WAKE_PATH, travelFraction: -0.08 }}
+      />}
       <DeckSection {...props} relativeBearingDeg={90} paths={BRIDGE_WING} />
       <DeckSection {...props} relativeBearingDeg={270} paths={BRIDGE_WING} />
     </>

@@ -9,6 +9,9 @@ import { layerStyles, type ViewLayerProps } from './viewLayer';
 
 const LAYER_COUNT = 3;
 const WAVELET_COUNT = 90;
+const SEA_CANVAS = { width: 460, height: 180 };
+/** The troughs of each layer, and then the crests. */
+const SEA_PATHS = createRange(2 * LAYER_COUNT).map(index => buildSeaPath(index + 1, SEA_CANVAS.width, SEA_CANVAS.height, WAVELET_COUNT));
 const CYCLE_MS = 4800;
 /** In one cycle, for each knot: a layer's stretch when looking ahead, and its drift when abeam. */
 const STRETCH_PER_KN = 0.035;
@@ -43,14 +46,14 @@ function WaveLayer({
   });
   return (
     <Animated.View style={[layerStyles.layer, animatedStyle]}>
-      <TiledSvg tileWidth={tileWidth} height={seaHeight}>
+      <TiledSvg tileWidth={tileWidth} height={seaHeight} viewBox={`0 0 ${SEA_CANVAS.width} ${SEA_CANVAS.height}`}>
         <Path
-          d={buildSeaPath(index + 1, tileWidth, seaHeight, WAVELET_COUNT)}
+          d={SEA_PATHS[index]}
           fill={trough}
           fillOpacity={0.3}
         />
         <Path
-          d={buildSeaPath(index + 1 + LAYER_COUNT, tileWidth, seaHeight, WAVELET_COUNT)}
+          d={SEA_PATHS[index + LAYER_COUNT]}
           fill={crest}
           fillOpacity={0.42}
         />

@@ -21,6 +21,8 @@ const CLOUD_BANKS = [
 ];
 const FOG_THICKNESS_FACTOR = 3.4;
 const GLARE_RADIUS = 80;
+const GLITTER_HEIGHT = 180;
+const GLITTER_PATH = buildGlitterPath(GLARE_RADIUS, GLITTER_HEIGHT, 170);
 /** The sun or moon stands this far from the initial course. */
 const GLARE_OFFSET_DEG = -14;
 
@@ -134,10 +136,10 @@ export function SkyLayers({
           />
           {isNight && !isNightTheme && <Circle {...center} r={10} fill={glare} />}
           <Path
-            d={buildGlitterPath(GLARE_RADIUS, seaHeight, 170)}
+            d={GLITTER_PATH}
             fill={glare}
             fillOpacity={0.45}
-            transform={`translate(${GLARE_RADIUS} ${horizonY})`}
+            transform={[1, 0, 0, seaHeight / GLITTER_HEIGHT, GLARE_RADIUS, horizonY]}
           />
         </Svg>
       </Animated.View>

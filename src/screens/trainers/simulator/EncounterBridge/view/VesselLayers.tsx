@@ -1,5 +1,5 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { G } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { REFLECTION_HEIGHT, SightedVessel } from '../../shared/scene/SightedVessel';
@@ -54,8 +54,7 @@ function VesselLayer({
   });
   return (
     <Animated.View style={[layerStyles.layer, animatedStyle]}>
-      <Svg width={2 * halfWidth} height={2 * halfHeight}>
-        <G transform={`translate(${halfWidth} ${halfHeight})`}>
+      <Svg width={2 * halfWidth} height={2 * halfHeight} viewBox={`${-halfWidth} ${-halfHeight} ${2 * halfWidth} ${2 * halfHeight}`}>
           <SightedVessel
             sighting={sighting}
             visibility={visibility}
@@ -63,7 +62,6 @@ function VesselLayer({
             scale={scale}
             isAnimated={isAnimated}
           />
-        </G>
       </Svg>
     </Animated.View>
   );

@@ -95,13 +95,9 @@ function buildFoamPath(topY: number, getX: (yFraction: number, spread: number) =
   return wavelets.join('');
 }
 
-export function buildBowWavePath(): string {
-  return buildFoamPath(
-    38,
-    (yFraction, spread) => 10 + 66 * yFraction ** 0.7 + spread * (6 + 30 * yFraction),
-  );
-}
+export const BOW_WAVE_PATH = buildFoamPath(
+  38,
+  (yFraction, spread) => 10 + 66 * yFraction ** 0.7 + spread * (6 + 30 * yFraction),
+);
 
-export function buildWakePath(): string {
-  return buildFoamPath(10, (yFraction, spread) => Math.sqrt(spread) * (6 + 90 * yFraction));
-}
+export const WAKE_PATH = buildFoamPath(10, (yFraction, spread) => Math.sqrt(spread) * (6 + 90 * yFraction));

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { describeVisibleLights } from '../../../../../components/lights/describeLights';
 import { describeVisibleHoists } from '../../../../../components/shapes/describeHoists';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { normalizeSignedAngle } from '../../../../../domain/geodesy/angles';
 import { getAspect } from '../../../../../domain/lights/aspect';
-import { useTranslation } from '../../../../../i18n/useTranslation';
-import { useBridgeSelector } from '../bridgeStore';
+import { useBridgeSelector, useObservationText } from '../bridgeStore';
 
 /** Describes every vessel in sight, all round, without naming its type. */
 export function useViewDescription(): string {
@@ -34,7 +34,7 @@ export function useViewDescription(): string {
     });
   }
 
-  return useBridgeSelector(({ sightings, frame }) => {
+  return useObservationText(({ sightings, frame }) => {
     const sentences = sightings
       .map(sighting => describeSighting(sighting, frame.own.headingDeg))
       .filter(Boolean);

@@ -1,0 +1,104 @@
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Pill } from '../../../../components/common/Pill';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
+import type { Point } from '../../../../components/diagrams/polarGeometry';
+import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
+import { getItemAt } from '../../../../domain/arrays';
+import type { Run } from '../../../../domain/encounters/simulation';
+import { STANDARDS, type Standard } from '../../../../domain/encounters/standards';
+import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
+import type { Tone } from '../../../../styles/colors';
+import { layout } from '../../../../styles/layout';
+import { useTheme } from '../../../../styles/theme';
+import { formatRangeNm } from '../shared/formatReadings';
+import { findNearestTarget, type ProjectedTracks } from './projectTracks';
+import { ReplayFrameContext } from './replayFrame';
+
+const SHIP_LENGTH = 24;
+const RANGE_LABEL_SIZE = { width: 110, height: 36 };
+const WAKE_STYLE = { fill: 'none', strokeWidth: 3, strokeLinecap: 'round' } as const;
+
+interface ReplayShipsProps {
+  width: number;
+  height: number;
+  run: Run;
+  tracks: ProjectedTracks;
+}
+
+function getRangeTone(rangeNm: number, { passingNm, minPassingNm }: Standard): Extract<Tone, 'danger' | 'warning' | 'success'> {
+  if (rangeNm < minPassingNm) return 'danger';
+  return rangeNm < passingNm ? 'warning' : 'success';
+}
+
+/** Centres the label between two ships or, if they are too close for that, above or below them. */
+function getRangeLabelPosition(start: Point, end: Point, plotWidth: number) {
+  const { width, height } = RANGE_LABEL_SIZE;
+  const left = Math.max(0, Math.min((start.x + end.x - width) / 2, plotWidth - width));
+  if (Math.abs(start.x - end.x) > width || Math.abs(start.y - end.y) > height + SHIP_LENGTH)
+    return { left, top: (start.y + end.y - height) / 2 };
+  const upperTop = Math.min(start.y, end.y) - SHIP_LENGTH / 2 - height;
+  return { left, top: upperTop >= 0 ? upperTop : Math.max(start.y, end.y) + SHIP_LENGTH / 2 };
+}
+
+/** Returns the line from own ship to the nearest target. */
+function measureRange({ run, tracks }: ReplayShipsProps, frameIndex: number) {
+  const { rangeNm, targetIndex } = findNearestTarget(getItemAt(run.frames, frameIndex));
+  return {
+    rangeNm,
+    tone: getRangeTone(rangeNm, STANDARDS[run.setup.standard]),
+    start: tracks.ownTrack.getPose(frameIndex),
+    end: getItemAt(tracks.targetTracks, targetIndex).getPose(frameIndex),
+  };
+}
+
+function ShipGroup(props: ReplayShipsProps) {
+  const frameIndex = use(ReplayFrameContext);
+  const theme = useTheme();
+  const colors = PLAN_VIEW_COLORS[theme.name];
+  const { ownTrack, modelTrack, targetTracks } = props.tracks;
+  const { tone, start, end } = measureRange(props, frameIndex);
+  return (
+    <>
+      {modelTrack && (
+        <VesselPlan {...modelTrack.getPose(frameIndex)} color={colors.scale} opacity={0.6} length={SHIP_LENGTH} />
+      )}
+      <Path d={buildLinePath([start, end])} stroke={theme.colors[tone]} strokeWidth={1.5} />
+      <Path d={targetTracks.map(track => track.buildPathTo(frameIndex)).join('')} stroke={colors.danger} {...WAKE_STYLE} />
+      <Path d={ownTrack.buildPathTo(frameIndex)} stroke={colors.ownTrack} {...WAKE_STYLE} />
+      {targetTracks.map((track, index) => (
+        <VesselPlan key={index} {...track.getPose(frameIndex)} color={colors.danger} length={SHIP_LENGTH} />
+      ))}
+      <VesselPlan {...start} color={colors.ownShip} length={SHIP_LENGTH} />
+    </>
+  );
+}
+
+function RangeLabel(props: ReplayShipsProps) {
+  const { t } = useTranslation('debrief');
+  const { rangeNm, tone, start, end } = measureRange(props, use(ReplayFrameContext));
+  return (
+    <View style={[layout.centered, styles.range, getRangeLabelPosition(start, end, props.width)]}>
+      <Pill tone={tone} label={t('distance', { distance: formatRangeNm(rangeNm) })} />
+    </View>
+  );
+}
+
+/** What moves over the plot: the ships, their tracks so far, and the range to the nearest target. */
+export function ReplayShips(props: ReplayShipsProps) {
+  return (
+    <>
+      <Svg width={props.width} height={props.height} style={styles.canvas}>
+        <ShipGroup {...props} />
+      </Svg>
+      <RangeLabel {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', pointerEvents: 'none' },
+  range: { position: 'absolute', ...RANGE_LABEL_SIZE },
+});
