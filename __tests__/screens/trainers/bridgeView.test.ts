@@ -9,6 +9,7 @@ import {
   getReferenceDeg,
   interpolatePose,
 } from '../../../src/screens/trainers/simulator/EncounterBridge/pose';
+import { listLabelBearingsDeg } from '../../../src/screens/trainers/simulator/EncounterBridge/view/tapeGeometry';
 import {
   createViewGeometry,
   getBearingX,
@@ -62,4 +63,18 @@ test('a vessel is hull down only beyond the horizon', () => {
   const observer = { vessel: { hull: { lengthM: 90 } } };
   expect(getHiddenHeightM(observer, 6)).toBe(0);
   expect(getHiddenHeightM(observer, 10.4)).toBeCloseTo(4);
+});
+
+test('the compass tape omits a label that an edge would cut or a marker would cover', () => {
+  const geometry = createViewGeometry({
+    width: 390,
+    height: 440,
+    topInset: 56,
+    leftInset: 0,
+    isMagnified: false,
+    targetCount: 1,
+  });
+  const pose = { timeS: 0, own: { east: 0, north: 0, headingDeg: 215, speedKn: 12 }, targets: [] };
+
+  expect(listLabelBearingsDeg(geometry, pose, 227.5, undefined)).toEqual([200, 230, 240, 250, 260]);
 });

@@ -1,16 +1,16 @@
-import { getItemAt } from '../../domain/arrays';
 import { normalizeBearing, toRadians } from '../../domain/geodesy/angles';
 import type { Shape } from '../../domain/problems/shapes';
 import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
 import { ANGLE_RADIUS, locateOnLine, measureLength } from './canvasPaths';
+import { cropLine } from './cropLine';
 import { isInBox, type Box, type Projection } from './fitProjection';
 import { MARK_RADII } from './markPaths';
-import { clipSegment, type Rectangle, type Size } from './obstacles';
+import type { Rectangle, Size } from './obstacles';
 
 /** Text beside a steeper line is level. */
 const MAX_ROTATION_DEG = 62;
 const LINE_GAP = 8;
-const MARK_GAPS = [5, 14];
+const MARK_GAPS = [6, 15];
 const LINE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 /** As multiples of the distance at which a label clears a point sideways, and vertically. */
 // prettier-ignore
@@ -31,26 +31,8 @@ function* listPlacementsAround({ x, y }: Point, gap: number, { width, height }: 
   }
 }
 
-/** Returns the part of a straight line that is in `box`. A curve is returned whole. */
-function cropLine(points: Point[], { left, top, right, bottom }: Box): Point[] {
-  if (points.length > 2) return points;
-  const getLocalPoint = (index: number) => {
-    const { x, y } = getItemAt(points, index);
-    return { x: x - (left + right) / 2, y: y - (top + bottom) / 2 };
-  };
-  const { minFraction, maxFraction } = clipSegment(
-    getLocalPoint(0),
-    getLocalPoint(1),
-    (right - left) / 2,
-    (bottom - top) / 2,
-  );
-  return minFraction > maxFraction
-    ? []
-    : [minFraction, maxFraction].map(fraction => locateOnLine(points, fraction).point);
-}
-
 function* listLinePlacements(points: Point[], size: Size) {
-  if (measureLength(points) > 0.85 * size.width) {
+  if (measureLength(points) > 1.1 * size.width) {
     for (const fraction of LINE_FRACTIONS) {
       const { point, directionDeg } = locateOnLine(points, fraction);
       const rotationDeg = (normalizeBearing(directionDeg) % 180) - 90;

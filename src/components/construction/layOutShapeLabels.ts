@@ -4,7 +4,7 @@ import type { Shape } from '../../domain/problems/shapes';
 import { LABEL_LINE_SPACING } from '../diagrams/layOutLabels';
 import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
 import { ANGLE_RADIUS, ARROW_FRACTION, locateOnLine, measureDistance } from './canvasPaths';
-import type { Box, Projection } from './fitProjection';
+import { isInBox, type Box, type Projection } from './fitProjection';
 import { listLabelPlacements } from './labelPlacements';
 import { MARK_RADII } from './markPaths';
 import {
@@ -16,8 +16,8 @@ import {
 } from './obstacles';
 
 /** In ems. */
-const CHARACTER_WIDTHS = { narrow: 0.28, letter: 0.52, figure: 0.62 };
-const WEIGHTS = { guide: 0.04, line: 1, label: 3 };
+const CHARACTER_WIDTHS = { narrow: 0.28, letter: 0.54, figure: 0.62 };
+const WEIGHTS = { guide: 0.01, shore: 0.03, line: 1, label: 3 };
 const COSTS = { laterPlacement: 0.1, secondLine: 0.5, shiftedPoint: 0.05 };
 const EDGE_MARGIN = 6;
 const ARROWHEAD_RADIUS = 5;
@@ -36,7 +36,7 @@ interface LabelOptions {
 function listLineObstacles(points: readonly Point[], weight: number): Obstacle[] {
   return points
     .slice(1)
-    .map((end, index) => ({ start: getItemAt(points, index), end, halfWidth: 2, weight }));
+    .map((end, index) => ({ start: getItemAt(points, index), end, halfWidth: 4, weight }));
 }
 
 function createDotObstacle(center: Point, halfWidth: number): Obstacle {
@@ -68,9 +68,9 @@ export function listShapeObstacles(shape: Shape, { getPoint }: Projection): Obst
   }
   const isGuide = shape.color === 'guide';
   if (shape.type === 'area') {
-    // A silhouette is too dark for text.
-    const outline = isGuide ? [...shape.points, ...shape.points.slice(0, 1)] : [];
-    return listLineObstacles(outline.map(getPoint), WEIGHTS.label);
+    const outline = [...shape.points, ...shape.points.slice(0, 1)].map(getPoint);
+    // An area in the guide colour is a silhouette, which is too dark for text.
+    return listLineObstacles(outline, isGuide ? WEIGHTS.label : WEIGHTS.shore);
   }
   const points = shape.points.map(getPoint);
   const obstacles = listLineObstacles(points, isGuide ? WEIGHTS.guide : WEIGHTS.line);
@@ -161,6 +161,7 @@ export function layOutShapeLabels(shapes: readonly Shape[], options: LabelOption
   return {
     labels,
     isFree: ({ x, y }: Point, side: number) =>
+      isInBox({ x, y }, options.box, side / 2) &&
       sumCoverageCost({ x, y, width: side, height: side, rotationDeg: 0 }, obstacles, 0) === 0,
   };
 }

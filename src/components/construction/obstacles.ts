@@ -1,5 +1,6 @@
 import { toRadians } from '../../domain/geodesy/angles';
 import type { Point } from '../diagrams/polarGeometry';
+import { clipSegment } from './cropLine';
 
 /** A label that only touches an obstacle costs as if it covered this length of it. */
 const MIN_COVERED_LENGTH = 6;
@@ -20,21 +21,6 @@ export interface Obstacle {
   end: Point;
   halfWidth: number;
   weight: number;
-}
-
-/**
- * Returns the fractions of the segment between which it lies in a rectangle about the origin
- * (Liang–Barsky). `minFraction` exceeds `maxFraction` if it lies outside.
- */
-export function clipSegment(start: Point, end: Point, halfWidth: number, halfHeight: number) {
-  const runX = end.x - start.x || Number.EPSILON;
-  const runY = end.y - start.y || Number.EPSILON;
-  const reachX = halfWidth / Math.abs(runX);
-  const reachY = halfHeight / Math.abs(runY);
-  return {
-    minFraction: Math.max(0, -start.x / runX - reachX, -start.y / runY - reachY),
-    maxFraction: Math.min(1, -start.x / runX + reachX, -start.y / runY + reachY),
-  };
 }
 
 /** Returns half the width and half the height of the level box that encloses a rectangle. */

@@ -1,4 +1,5 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path, type GProps } from 'react-native-svg';
+import { toRadians } from '../../domain/geodesy/angles';
 
 const HULL_LENGTH = 44;
 const HULL_PATH = 'M0 -22C5 -16 8 -10 8 -3V20Q8 22 6 22H-6Q-8 22 -8 20V-3C-8 -10 -5 -16 0 -22Z';
@@ -14,7 +15,7 @@ interface VesselPlanProps {
   sail?: { side: 'port' | 'starboard'; fill: string; stroke: string };
 }
 
-/** A hull seen from above, as an SVG group. */
+/** A hull seen from above, as an SVG element. */
 export function VesselPlan({
   x,
   y,
@@ -24,15 +25,18 @@ export function VesselPlan({
   opacity,
   sail,
 }: VesselPlanProps) {
+  const sine = (length / HULL_LENGTH) * Math.sin(toRadians(headingDeg));
+  const cosine = (length / HULL_LENGTH) * Math.cos(toRadians(headingDeg));
+  // A matrix, because react-native-svg parses a transform string on each render.
+  const placement: Pick<GProps, 'opacity' | 'transform'> = {
+    opacity,
+    transform: [cosine, sine, -sine, cosine, x, y],
+  };
+  if (!sail) return <Path d={HULL_PATH} fill={color} {...placement} />;
   return (
-    <G
-      opacity={opacity}
-      transform={`translate(${x} ${y}) rotate(${headingDeg}) scale(${length / HULL_LENGTH})`}
-    >
+    <G {...placement}>
       <Path d={HULL_PATH} fill={color} />
-      {sail && (
-        <Path d={SAIL_PATHS[sail.side]} fill={sail.fill} stroke={sail.stroke} strokeWidth={1.2} />
-      )}
+      <Path d={SAIL_PATHS[sail.side]} fill={sail.fill} stroke={sail.stroke} strokeWidth={1.2} />
     </G>
   );
 }

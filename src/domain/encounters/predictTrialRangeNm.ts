@@ -40,5 +40,7 @@ export function predictTrialRangeNm(
   targets: readonly Ship[],
   windFromDeg: number | undefined,
 ): number {
-  return Math.min(...targets.map(target => getTrialRangeNm(predictTrialSteps(own, target, windFromDeg))));
+  return Math.min(
+    ...targets.map(target => getTrialRangeNm(predictTrialSteps(own, target, windFromDeg))),
+  );
 }

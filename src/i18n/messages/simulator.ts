@@ -38,7 +38,8 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'Master’s standing orders',
     standingOrdersText:
       'Aim to pass {{passingNm, mile}} off, and never under {{minPassingNm, mile}}. When the action is yours, take it at least {{earlyMinutes, minute}} before the closest approach.',
-    standOnOrder: 'When the action is hers, give her at least {{observationMinutes, minute}} to take it.',
+    standOnOrder:
+      'When the action is hers, give her at least {{observationMinutes, minute}} to take it.',
     ownShip: 'Your vessel',
     courseAndSpeed: 'Course and speed',
     courseAtSpeed: '{{course}} at {{speed, kn}}',
@@ -185,7 +186,8 @@ export const simulatorMessages = defineMessages({
     standingOrders: 'أوامر الربان الدائمة',
     standingOrdersText:
       'استهدف المرور على بعد {{passingNm, mile}}، ولا تقترب إلى أقل من {{minPassingNm, mile}}. وإذا وجب عليك التصرف فتصرّف قبل أقرب نقطة اقتراب بما لا يقل عن {{earlyMinutes, minute}}.',
-    standOnOrder: 'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{observationMinutes, minute}} على الأقل.',
+    standOnOrder:
+      'وإذا وجب التصرف على السفينة الأخرى فأمهلها {{observationMinutes, minute}} على الأقل.',
     ownShip: 'سفينتك',
     courseAndSpeed: 'خط السير والسرعة',
     courseAtSpeed: '{{course}} بسرعة {{speed, kn}}',

@@ -247,7 +247,7 @@ export function buildSecondaryPortProblem(input: SecondaryPortInput): Problem {
     solveTide(
       name,
       input[name],
-      1.05 - (index + 1) * rowHeight + 0.06 * (names.length - 1 - index),
+      0.05 + (names.length - 1 - index) * (rowHeight + 0.06),
       rowHeight - 0.12,
     ),
   );

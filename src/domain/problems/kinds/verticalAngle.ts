@@ -75,7 +75,7 @@ function buildWaterlineMethod(heightM: number, angleArcmin: number): Method {
     givens: [],
     shapes: [
       ...buildLighthouse(foot, lantern),
-      ...buildShipProfile(createPoint(-1.3, 0), createPoint(-1.3, 1)),
+      ...buildShipProfile(createPoint(-1, 0), createPoint(-1, 1)),
       createArea('sea', listRectanglePoints(-SEA_EXTENT, -SEA_EXTENT, SEA_EXTENT, 0)),
       createLine('ink', [ZERO_VECTOR, lantern], { isDashed: true }),
     ],

@@ -9,9 +9,9 @@ type Outline = readonly (readonly [east: number, north: number])[];
 
 // prettier-ignore
 const SHIP_PROFILE: Outline = [
-  [-0.55, -0.2], [-0.72, 0.3], [-0.52, 0.3], [-0.5, 0.78], [-0.34, 0.78], [-0.32, 0.55],
-  [-0.18, 0.55], [-0.18, 1], [0.2, 1], [0.16, 0.3], [0.3, 0.3], [0.3, 0.46], [1, 0.46], [1, 0.3],
-  [1.15, 0.3], [1.2, 0.38], [1.55, 0.4], [1.15, -0.25],
+  [-0.95, -0.4], [-1.1, 0.22], [-0.75, 0.22], [-0.75, 0.45], [-0.6, 0.45], [-0.62, 0.75],
+  [-0.44, 0.75], [-0.38, 0.45], [-0.2, 0.45], [-0.2, 0.68], [-0.04, 0.68], [-0.03, 1], [0.03, 1],
+  [0.04, 0.68], [0.24, 0.68], [0.2, 0.45], [0.32, 0.45], [0.38, 0.24], [0.95, 0.3], [0.6, -0.2],
 ];
 // prettier-ignore
 const SHIP_SECTION: Outline = [
@@ -50,7 +50,7 @@ export function buildShipProfile(waterline: PlaneVector, eye: PlaneVector): Shap
       'guide',
       SHIP_PROFILE.map(([forward, up]) => getPoint(forward, up)),
     ),
-    createMark('guide', 'none', getPoint(-0.5, 0.4)),
+    createMark('guide', 'none', getPoint(-0.8, 0.2)),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { Card } from '../../../components/common/Card';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Pill } from '../../../components/common/Pill';
@@ -17,6 +18,8 @@ import { layout } from '../../../styles/layout';
 import { CitationLink } from '../../shared/CitationLink';
 import { StudyFigure } from '../../shared/StudyFigure';
 import { ExaminerText } from './ExaminerText';
+
+const CARD_HEIGHT = 450;
 
 function MissedFollowUp({ followUp }: { followUp: FollowUp }) {
   const { answerLanguage } = useQuestionLanguages();
@@ -60,16 +63,18 @@ export function MissedPoints({ session, cards }: { session: OralSession; cards: 
   if (missedCards.length === 0) return null;
   return (
     <Section title={t('missedPoints')}>
-      {missedCards.map(card => (
-        <Card key={card.id}>
-          {card.figure && <StudyFigure figure={card.figure} />}
-          <ExaminerText record={card} field="situation" color="muted" />
-          {card.followUps.map(followUp => (
-            <MissedFollowUp key={followUp.questionEn} followUp={followUp} />
-          ))}
-          {card.chapterId !== undefined && <ChapterLink chapterId={card.chapterId} />}
-        </Card>
-      ))}
+      <BlockList blockHeight={CARD_HEIGHT}>
+        {missedCards.map(card => (
+          <Card key={card.id}>
+            {card.figure && <StudyFigure figure={card.figure} />}
+            <ExaminerText record={card} field="situation" color="muted" />
+            {card.followUps.map(followUp => (
+              <MissedFollowUp key={followUp.questionEn} followUp={followUp} />
+            ))}
+            {card.chapterId !== undefined && <ChapterLink chapterId={card.chapterId} />}
+          </Card>
+        ))}
+      </BlockList>
     </Section>
   );
 }

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -11,6 +10,7 @@ import type { OralPosition } from '../../../domain/oral/oralProgress';
 import { getOralKind, type OralSession } from '../../../domain/oral/oralSession';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { setCheckedPoints, submitFollowUp } from '../../../store/oral/playOral';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';

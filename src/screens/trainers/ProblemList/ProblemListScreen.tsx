@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
+import { BlockList } from '../../../components/common/BlockList';
 import { Button } from '../../../components/common/Button';
 import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -23,6 +24,9 @@ import { setProblemLevel } from '../../../store/problems/problemsSlice';
 import type { Tone } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { PaperPanel } from './PaperPanel';
+
+/** With its share of the controls above the topics. */
+const TOPIC_HEIGHT = 300;
 
 const KIND_ICONS: Record<ProblemKind, IconName> = {
   'compass-transit': 'ray-start-vertex-end',
@@ -82,24 +86,26 @@ export function ProblemListScreen() {
         </AppText>
       </View>
       <PaperPanel />
-      {PROBLEM_TOPICS.map(({ topic, kinds }) => (
-        <Section key={topic} title={t(`topic.${topic}`)}>
-          <ListGroup>
-            {kinds.map(kind => {
-              const score = latestByKind?.[kind];
-              return (
-                <ListRow
-                  key={kind}
-                  leading={<Badge icon={KIND_ICONS[kind]} tone={getScoreTone(score)} />}
-                  title={t(`kind.${kind}`)}
-                  subtitle={score && t('latestScore', score)}
-                  onPress={() => openProblem(kind)}
-                />
-              );
-            })}
-          </ListGroup>
-        </Section>
-      ))}
+      <BlockList blockHeight={TOPIC_HEIGHT}>
+        {PROBLEM_TOPICS.map(({ topic, kinds }) => (
+          <Section key={topic} title={t(`topic.${topic}`)}>
+            <ListGroup>
+              {kinds.map(kind => {
+                const score = latestByKind?.[kind];
+                return (
+                  <ListRow
+                    key={kind}
+                    leading={<Badge icon={KIND_ICONS[kind]} tone={getScoreTone(score)} />}
+                    title={t(`kind.${kind}`)}
+                    subtitle={score && t('latestScore', score)}
+                    onPress={() => openProblem(kind)}
+                  />
+                );
+              })}
+            </ListGroup>
+          </Section>
+        ))}
+      </BlockList>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { shallowEqual } from 'react-redux';
@@ -19,6 +18,7 @@ import { listScopeMarks } from '../../../domain/plotting/plotSteps';
 import { readAnswers } from '../../../domain/problems/answerFields';
 import { subtractVectors, ZERO_VECTOR } from '../../../domain/radar/planeVector';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updateDraft } from '../../../store/drafts/draftsSlice';
 import { PLOT_DRAFT_ID } from '../../../store/plotting/plottingSlice';
 import { SCOPE_COLORS } from '../../../styles/constructionColors';

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot } from '../../../domain/plotting/gradePlot';
 import type { AnswerTexts } from '../../../domain/problems/answerFields';
 import { countShortfall, TARGET_PERCENT } from '../../../domain/progress/score';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
 import { ActionPair } from '../shared/problemFrame/ActionPair';
 import { PlotMarks } from './PlotMarks';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import {
   ConstructionView,
@@ -11,6 +10,7 @@ import type { PlotGrade } from '../../../domain/plotting/gradePlot';
 import { buildWrongLineShapes } from '../../../domain/plotting/plotDrawing';
 import { listScopeMarks, listPlotSteps } from '../../../domain/plotting/plotSteps';
 import type { Shape } from '../../../domain/problems/shapes';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SCOPE_COLORS } from '../../../styles/constructionColors';
 import { useTheme } from '../../../styles/theme';
 import { CitationLink } from '../../shared/CitationLink';

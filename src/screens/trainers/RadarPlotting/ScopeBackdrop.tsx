@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Circle, Path, Rect, Text } from 'react-native-svg';
 import { buildCirclePath } from '../../../components/construction/canvasPaths';
+import { cropLine } from '../../../components/construction/cropLine';
 import {
   getUncoveredBox,
   isInBox,
@@ -44,6 +45,7 @@ export const ScopeBackdrop = memo(function ScopeBackdrop({
   const radius = rangeNm * projection.scale;
   const buildRadialPath = (bearingDeg: number, radii = [0, radius]) =>
     buildLinePath(radii.map(distance => getPolarPoint(center, distance, bearingDeg)));
+  const headingLine = [center, getPolarPoint(center, radius, plot.problem.ownCourseDeg)];
   const ticks = TICK_BEARINGS_DEG.map(bearingDeg => ({
     bearingDeg,
     labelPoint: getPolarPoint(center, radius + LABEL_OFFSET, bearingDeg),
@@ -83,7 +85,7 @@ export const ScopeBackdrop = memo(function ScopeBackdrop({
           ),
       )}
       <Path
-        d={buildRadialPath(plot.problem.ownCourseDeg)}
+        d={buildLinePath([center, cropLine(headingLine, box).at(-1) ?? center])}
         stroke={colors.ownShip}
         strokeOpacity={0.5}
       />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { flagCatalog, listEntryFlags } from '../../../catalog/flags';
 import { lifeSavingSignalCatalog } from '../../../catalog/lifeSavingSignals';
@@ -9,6 +8,7 @@ import { AnswerOptions } from '../../../components/quiz/AnswerOptions';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import type { ChoiceItem } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { DistressFigure } from '../../shared/DistressFigure';
 import { RoundFrame, type RoundProps } from './RoundFrame';

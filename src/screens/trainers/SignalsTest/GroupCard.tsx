@@ -8,7 +8,8 @@ import { LeftToRight } from '../../../components/common/LeftToRight';
 import type { GroupItem } from '../../../domain/signalsTest/signalsTest';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import type { RoundProps } from './RoundFrame';
+import type { Round, RoundProps } from './RoundFrame';
+import { useRoundDraft } from './useRoundDraft';
 
 interface GroupCardProps extends RoundProps<GroupItem> {
   prompt: string;
@@ -16,14 +17,21 @@ interface GroupCardProps extends RoundProps<GroupItem> {
   children: ReactNode;
 }
 
+function BackspaceButton({ round }: { round: Round }) {
+  const { t } = useTranslation('signalsTest');
+  const draft = useRoundDraft(round);
+  return (
+    <IconButton
+      icon="backspace-outline"
+      label={t('removeLast')}
+      isDisabled={draft === ''}
+      onPress={() => round.setDraft(draft.replace(/\S+ ?$/, ''))}
+    />
+  );
+}
+
 /** The group to send, above the cadet's attempt and a button that removes its last character. */
 export function GroupCard({ item, round, prompt, children }: GroupCardProps) {
-  const { t } = useTranslation('signalsTest');
-
-  function removeLastCharacter() {
-    round.setDraft(round.draft.replace(/\S+ ?$/, ''));
-  }
-
   return (
     <Card>
       <AppText color="muted" isCentered>
@@ -38,12 +46,7 @@ export function GroupCard({ item, round, prompt, children }: GroupCardProps) {
         <View aria-live="polite" style={[layout.wrappedRow, layout.fill]}>
           {children}
         </View>
-        <IconButton
-          icon="backspace-outline"
-          label={t('removeLast')}
-          isDisabled={round.draft === ''}
-          onPress={removeLastCharacter}
-        />
+        <BackspaceButton round={round} />
       </LeftToRight>
     </Card>
   );

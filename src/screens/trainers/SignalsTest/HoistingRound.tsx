@@ -13,6 +13,7 @@ import { createThemedStyles } from '../../../styles/theme';
 import { FlagIcon } from '../../shared/FlagIcon';
 import { GroupCard } from './GroupCard';
 import { RoundFrame, type RoundProps } from './RoundFrame';
+import { useRoundDraft } from './useRoundDraft';
 
 /** Sorted by appearance, because alphabetical order would name the flags. */
 function listAvailableFlags(group: string) {
@@ -25,11 +26,11 @@ function listAvailableFlags(group: string) {
 }
 
 export function HoistingRound({ item, round }: RoundProps<GroupItem>) {
-  const { draft, answer } = round;
+  const draft = useRoundDraft(round);
   const { t } = useTranslation(['signalsTest', 'morse']);
   const { getText } = useLanguage();
   const styles = useStyles();
-  const hoistedFlags = splitAnswer(answer ?? draft).map(getFlag);
+  const hoistedFlags = splitAnswer(round.answer ?? draft).map(getFlag);
   const isComplete = hoistedFlags.length >= item.group.length;
   return (
     <RoundFrame

@@ -1,48 +1,59 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { GroupCard } from './GroupCard';
 import { MorseKey } from './MorseKey';
-import { RoundFrame, type RoundProps } from './RoundFrame';
+import { RoundFrame, type Round, type RoundProps } from './RoundFrame';
+import { useRoundDraft } from './useRoundDraft';
+
+function KeyedCharacters({ round }: { round: Round }) {
+  const styles = useStyles();
+  const draft = useRoundDraft(round);
+  const codes = splitAnswer(round.answer ?? draft);
+  const isLastOpen = round.answer === undefined && !draft.endsWith(' ');
+  return codes.map((code, index) => (
+    <View
+      key={index}
+      style={[styles.character, isLastOpen && index === codes.length - 1 && styles.openCharacter]}
+    >
+      <MorseCode code={code} color="primary" />
+    </View>
+  ));
+}
+
+function CheckButton({ round }: { round: Round }) {
+  const { t } = useTranslation('morse');
+  const draft = useRoundDraft(round);
+  return (
+    <Button
+      label={t('drill.check')}
+      isDisabled={draft === ''}
+      onPress={() => round.submitAnswer(draft.trim())}
+    />
+  );
+}
 
 export function KeyingRound({ item, round }: RoundProps<GroupItem>) {
-  const { draft, answer } = round;
-  const { t } = useTranslation(['signalsTest', 'morse']);
-  const styles = useStyles();
-  const codes = splitAnswer(answer ?? draft);
-  const openIndex = answer === undefined && !draft.endsWith(' ') ? codes.length - 1 : undefined;
+  const { t } = useTranslation('signalsTest');
   return (
     <RoundFrame
       item={item}
       round={round}
       figure={
         <GroupCard item={item} round={round} prompt={t('prompt.key')}>
-          {codes.map((code, index) => (
-            <View
-              key={index}
-              style={[styles.character, index === openIndex && styles.openCharacter]}
-            >
-              <MorseCode code={code} color="primary" />
-            </View>
-          ))}
+          <KeyedCharacters round={round} />
         </GroupCard>
       }
-      footer={
-        <Button
-          label={t('morse:drill.check')}
-          isDisabled={draft === ''}
-          onPress={() => round.submitAnswer(draft.trim())}
-        />
-      }
+      footer={<CheckButton round={round} />}
     >
-      {answer === undefined && (
+      {round.answer === undefined && (
         <>
-          <MorseKey code={draft} onChange={round.setDraft} />
+          <MorseKey round={round} />
           <AppText variant="caption" color="muted">
             {t('keyHint')}
           </AppText>

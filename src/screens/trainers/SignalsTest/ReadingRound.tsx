@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { View } from 'react-native';
 import { getFlag } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
@@ -20,15 +21,17 @@ import { RoundFrame, type RoundProps } from './RoundFrame';
 /** Of a `HoistFigure` with four flags. */
 const HOIST_ASPECT_RATIO = 0.95;
 
-/** Shows a group by lamp or as a hoist, to be typed. */
-export function ReadingRound({
-  item,
+interface AnswerController {
+  submitAnswer(): void;
+}
+
+function AnswerField({
+  item: { group, part },
   round,
-  draftId,
-}: RoundProps<GroupItem> & { draftId: string }) {
-  const { group, part } = item;
+  ref,
+}: RoundProps<GroupItem> & { ref: Ref<AnswerController> }) {
   const { t } = useTranslation(['morse', 'signalsTest']);
-  const form = useForm(draftId, {
+  const form = useForm(`signalsAnswer-${round.mode}`, {
     answer: { parse: (text: string) => parseDrillAnswer(text, group.length) },
   });
 
@@ -38,7 +41,27 @@ export function ReadingRound({
     round.submitAnswer(values.answer);
     form.resetForm();
   }
+  useImperativeHandle(ref, () => ({ submitAnswer }));
 
+  return (
+    <ValidatedField
+      label={t(part === 'lamp' ? 'signalsTest:prompt.lamp' : 'signalsTest:prompt.decode')}
+      hint={t('drill.answerHint')}
+      describeError={errorCode => t(`drill.${errorCode}`, { length: group.length })}
+      onSubmitEditing={submitAnswer}
+      autoCapitalize="characters"
+      enterKeyHint="done"
+      keyboardType="ascii-capable"
+      {...form.getFieldProps('answer')}
+    />
+  );
+}
+
+/** Shows a group by lamp or as a hoist, to be typed. */
+export function ReadingRound({ item, round }: RoundProps<GroupItem>) {
+  const { group, part } = item;
+  const { t } = useTranslation(['morse', 'signalsTest']);
+  const fieldRef = useRef<AnswerController>(null);
   const figureProps =
     part === 'lamp'
       ? {
@@ -61,19 +84,10 @@ export function ReadingRound({
       item={item}
       round={round}
       {...figureProps}
-      footer={<Button label={t('drill.check')} onPress={submitAnswer} />}
+      footer={<Button label={t('drill.check')} onPress={() => fieldRef.current?.submitAnswer()} />}
     >
       {round.answer === undefined ? (
-        <ValidatedField
-          label={t(part === 'lamp' ? 'signalsTest:prompt.lamp' : 'signalsTest:prompt.decode')}
-          hint={t('drill.answerHint')}
-          describeError={errorCode => t(`drill.${errorCode}`, { length: group.length })}
-          onSubmitEditing={submitAnswer}
-          autoCapitalize="characters"
-          enterKeyHint="done"
-          keyboardType="ascii-capable"
-          {...form.getFieldProps('answer')}
-        />
+        <AnswerField ref={fieldRef} item={item} round={round} />
       ) : (
         <View style={layout.tightRow}>
           <AppText color="muted">{t('drill.typed')}</AppText>

@@ -4,7 +4,11 @@ import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { VerdictPanel } from '../../../components/quiz/VerdictPanel';
-import { getExpectedAnswer, type SignalsItem } from '../../../domain/signalsTest/signalsTest';
+import {
+  getExpectedAnswer,
+  type SignalsItem,
+  type SignalsMode,
+} from '../../../domain/signalsTest/signalsTest';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ItemSolution } from './ItemSolution';
@@ -14,9 +18,9 @@ const DEFAULT_FIGURE_ASPECT_RATIO = 1.65;
 
 /** The state and the actions of the current item. */
 export interface Round {
+  mode: SignalsMode;
   itemIndex: number;
   itemCount: number;
-  draft: string;
   /** Undefined until the item is answered. */
   answer: string | undefined;
   /** Undefined if the lamp can be played without limit. */

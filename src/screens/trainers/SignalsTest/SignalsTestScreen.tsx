@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import {
@@ -23,7 +24,11 @@ export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMo
   const { t } = useTranslation(['signalsTest', 'oral']);
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
-  const test = useAppSelector(state => state.signalsTests[mode]);
+  // The rounds read the draft through `useRoundDraft`.
+  const test = useAppSelector(
+    state => state.signalsTests[mode],
+    (left, right) => shallowEqual({ ...left, draft: '' }, { ...right, draft: '' }),
+  );
   if (!test) {
     return (
       <Screen title={t(`mode.${mode}`)}>
@@ -31,14 +36,14 @@ export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMo
       </Screen>
     );
   }
-  const { items, itemIndex, answers, draft, playCount } = test;
+  const { items, itemIndex, answers, playCount } = test;
   const item = items[itemIndex];
   if (!item) return <SignalsResult mode={mode} test={test} />;
 
   const round: Round = {
+    mode,
     itemIndex,
     itemCount: items.length,
-    draft,
     answer: answers[itemIndex],
     remainingPlayCount:
       mode === 'full' && answers.length === itemIndex ? MAX_LAMP_PLAY_COUNT - playCount : undefined,
@@ -60,9 +65,7 @@ export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMo
   switch (item.part) {
     case 'lamp':
     case 'decode':
-      return (
-        <ReadingRound key={itemIndex} item={item} round={round} draftId={`signalsAnswer-${mode}`} />
-      );
+      return <ReadingRound key={itemIndex} item={item} round={round} />;
     case 'key':
       return <KeyingRound key={itemIndex} item={item} round={round} />;
     case 'encode':

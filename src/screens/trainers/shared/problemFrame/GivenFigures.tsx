@@ -44,7 +44,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
   },
-  slate: { justifyContent: 'space-around', backgroundColor: colors.slate },
+  slate: {
+    justifyContent: 'space-around',
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.slate,
+  },
   card: { backgroundColor: colors.card },
   figure: { flexShrink: 1 },
   column: { minWidth: '28%' },

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
@@ -6,6 +5,7 @@ import { useTextScale } from '../../../../components/common/useTextScale';
 import { usePane } from '../../../../components/frame/pane';
 import { VerdictMark } from '../../../../components/quiz/VerdictMark';
 import type { ProblemGrade } from '../../../../domain/problems/gradeProblem';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 import { vesselCatalog } from '../../../../catalog/vessels';
@@ -12,6 +11,7 @@ import type { WhistleSignalId } from '../../../../domain/encounters/order';
 import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { createSession, restoreSession } from '../../../../domain/encounters/session';
 import { createInitialFrame } from '../../../../domain/encounters/simulation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RootState } from '../../../../store/rootReducer';
 import { useEncounter } from '../shared/useEncounter';
 import { selectSavedRun } from '../shared/useSavedRun';
@@ -33,7 +33,9 @@ function Bridge({ source, title }: { source: EncounterSource; title: string }) {
   const isLandscape = width > height;
   const Layout = isLandscape ? LandscapeBridge : PortraitBridge;
   const whistleButton = useMemo(
-    () => <RoundButton icon="bullhorn" label={t('whistle')} onPress={() => setOpenModal('whistle')} />,
+    () => (
+      <RoundButton icon="bullhorn" label={t('whistle')} onPress={() => setOpenModal('whistle')} />
+    ),
     [t],
   );
 

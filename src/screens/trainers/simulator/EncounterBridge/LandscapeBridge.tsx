@@ -23,7 +23,11 @@ const MAX_RADAR_SIZE = 260;
 const MIN_PANEL_WIDTH = 184;
 
 /** The view fills the screen, and the instruments stand at its edges. */
-export const LandscapeBridge = memo(function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
+export const LandscapeBridge = memo(function LandscapeBridge({
+  area,
+  motion,
+  whistleButton,
+}: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);

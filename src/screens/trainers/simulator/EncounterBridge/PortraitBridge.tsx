@@ -20,19 +20,29 @@ import { BridgeView } from './view/BridgeView';
 const MIN_FULL_READOUT_HEIGHT = 190;
 
 /** Takes the height that the console leaves. The view is drawn once, when that is known. */
-function ViewFrame({ area, motion, children }: PropsWithChildren<Pick<BridgeLayoutProps, 'area' | 'motion'>>) {
+function ViewFrame({
+  area,
+  motion,
+  children,
+}: PropsWithChildren<Pick<BridgeLayoutProps, 'area' | 'motion'>>) {
   const styles = useStyles();
   const [height, measureView] = useMeasuredHeight();
   return (
     <View testID="bridge-view-frame" onLayout={measureView} style={styles.view}>
-      {height !== undefined && <BridgeView width={area.width} height={height} topInset={area.insets.top} motion={motion} />}
+      {height !== undefined && (
+        <BridgeView width={area.width} height={height} topInset={area.insets.top} motion={motion} />
+      )}
       <View style={styles.viewControls}>{children}</View>
     </View>
   );
 }
 
 /** The view above a console. */
-export const PortraitBridge = memo(function PortraitBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
+export const PortraitBridge = memo(function PortraitBridge({
+  area,
+  motion,
+  whistleButton,
+}: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
@@ -40,7 +50,10 @@ export const PortraitBridge = memo(function PortraitBridge({ area, motion, whist
 
   return (
     <View style={styles.bridge}>
-<ViewFrame area={area} motion={motion}><SignalCaptions /><LookoutButtons motion={motion} /></ViewFrame>
+      <ViewFrame area={area} motion={motion}>
+        <SignalCaptions />
+        <LookoutButtons motion={motion} />
+      </ViewFrame>
       <View
         style={[layout.contentWidth, styles.console, { paddingBottom: insets.bottom + SPACING.sm }]}
       >

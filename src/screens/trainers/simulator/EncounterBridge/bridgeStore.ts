@@ -2,13 +2,13 @@ import { configureStore, createSelector, lruMemoize, Tuple } from '@reduxjs/tool
 import { createContext, useMemo } from 'react';
 import { createSelectorHook, createStoreHook, type ReactReduxContextValue } from 'react-redux';
 import { predictTrialSteps } from '../../../../domain/encounters/predictTrialRangeNm';
-import { applyCommand } from '../../../../domain/encounters/ship';
 import {
   interpolateFrame,
   updateSession,
   type Session,
   type SessionAction,
 } from '../../../../domain/encounters/session';
+import { applyCommand } from '../../../../domain/encounters/ship';
 import { listSightings, type Sighting } from '../../../../domain/encounters/sightings';
 import type { Frame } from '../../../../domain/encounters/simulation';
 import { STANDARDS } from '../../../../domain/encounters/standards';

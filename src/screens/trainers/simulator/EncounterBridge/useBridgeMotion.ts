@@ -58,6 +58,14 @@ export function useBridgeMotion(store: BridgeStore) {
       offsetDeg.set(withTiming(0, { duration: TURN_VIEW_DURATION_MS }));
     }
     const initialLookDeg = getReferenceDeg(initial.pose, initial.trackedIndex) + initial.offsetDeg;
-    return { initialPose: initial.pose, initialLookDeg, pose, lookDeg, offsetDeg, trackedIndex, turnView };
+    return {
+      initialPose: initial.pose,
+      initialLookDeg,
+      pose,
+      lookDeg,
+      offsetDeg,
+      trackedIndex,
+      turnView,
+    };
   }, [initial, pose, lookDeg, offsetDeg, trackedIndex]);
 }

@@ -3,6 +3,7 @@ import { useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
 import { Section } from '../../../../components/common/Section';
@@ -30,6 +31,8 @@ import { TargetSection } from './TargetSection';
 
 /** In a lower window, the summary moves to the sheet to leave room for the plot. */
 const MIN_SUMMARY_WINDOW_HEIGHT = 740;
+/** The resting sheet shows at most the findings, the lesson and the first target. */
+const BLOCK_HEIGHT = 300;
 
 export function EncounterDebriefScreen({
   route,
@@ -50,7 +53,7 @@ export function EncounterDebriefScreen({
   }, [setup, scenario]);
   const debrief = useMemo(() => gradeRun(run), [run]);
   const { isPassed, targetReports } = debrief;
-  const summary = <DebriefSummary debrief={debrief} />;
+  const summary = useMemo(() => <DebriefSummary debrief={debrief} />, [debrief]);
 
   function openNextEncounter() {
     const nextScenario = scenario && findNextScenario(scenario);
@@ -98,20 +101,22 @@ export function EncounterDebriefScreen({
       }
     >
       {!isTall && summary}
-      <FindingList debrief={debrief} onShowMoment={showMoment} />
-      {scenario && <LinkedText variant="reading" text={getText(scenario, 'lesson')} />}
-      {targetReports.map(({ target }, index) => (
-        <TargetSection key={index} target={target} targetIndex={index} />
-      ))}
-      <Section title={t('run.own')}>
-        <OrderLog run={run} />
-      </Section>
-      <Section title={t('run.model')}>
-        {modelRun ? <OrderLog run={modelRun} /> : <Notice title={t('noModel')} />}
-      </Section>
-      <AppText variant="caption" color="muted">
-        {t('limitsNote')}
-      </AppText>
+      <BlockList blockHeight={BLOCK_HEIGHT}>
+        <FindingList debrief={debrief} onShowMoment={showMoment} />
+        {scenario && <LinkedText variant="reading" text={getText(scenario, 'lesson')} />}
+        {targetReports.map(({ target }, index) => (
+          <TargetSection key={index} target={target} targetIndex={index} />
+        ))}
+        <Section title={t('run.own')}>
+          <OrderLog run={run} />
+        </Section>
+        <Section title={t('run.model')}>
+          {modelRun ? <OrderLog run={modelRun} /> : <Notice title={t('noModel')} />}
+        </Section>
+        <AppText variant="caption" color="muted">
+          {t('limitsNote')}
+        </AppText>
+      </BlockList>
     </InstrumentScreen>
   );
 }

@@ -43,5 +43,10 @@ export function OrderMarker({ order, debrief, center: { x, y } }: OrderMarkerPro
 }
 
 const styles = StyleSheet.create({
-  marker: { position: 'absolute', width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: RADIUS.round },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: RADIUS.round,
+  },
 });

@@ -1,5 +1,4 @@
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Pill } from '../../../../components/common/Pill';
@@ -9,6 +8,7 @@ import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { STANDARDS, type Standard } from '../../../../domain/encounters/standards';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
@@ -28,7 +28,10 @@ interface ReplayShipsProps {
   tracks: ProjectedTracks;
 }
 
-function getRangeTone(rangeNm: number, { passingNm, minPassingNm }: Standard): Extract<Tone, 'danger' | 'warning' | 'success'> {
+function getRangeTone(
+  rangeNm: number,
+  { passingNm, minPassingNm }: Standard,
+): Extract<Tone, 'danger' | 'warning' | 'success'> {
   if (rangeNm < minPassingNm) return 'danger';
   return rangeNm < passingNm ? 'warning' : 'success';
 }
@@ -63,13 +66,27 @@ function ShipGroup(props: ReplayShipsProps) {
   return (
     <>
       {modelTrack && (
-        <VesselPlan {...modelTrack.getPose(frameIndex)} color={colors.scale} opacity={0.6} length={SHIP_LENGTH} />
+        <VesselPlan
+          {...modelTrack.getPose(frameIndex)}
+          color={colors.scale}
+          opacity={0.6}
+          length={SHIP_LENGTH}
+        />
       )}
       <Path d={buildLinePath([start, end])} stroke={theme.colors[tone]} strokeWidth={1.5} />
-      <Path d={targetTracks.map(track => track.buildPathTo(frameIndex)).join('')} stroke={colors.danger} {...WAKE_STYLE} />
+      <Path
+        d={targetTracks.map(track => track.buildPathTo(frameIndex)).join('')}
+        stroke={colors.danger}
+        {...WAKE_STYLE}
+      />
       <Path d={ownTrack.buildPathTo(frameIndex)} stroke={colors.ownTrack} {...WAKE_STYLE} />
       {targetTracks.map((track, index) => (
-        <VesselPlan key={index} {...track.getPose(frameIndex)} color={colors.danger} length={SHIP_LENGTH} />
+        <VesselPlan
+          key={index}
+          {...track.getPose(frameIndex)}
+          color={colors.danger}
+          length={SHIP_LENGTH}
+        />
       ))}
       <VesselPlan {...start} color={colors.ownShip} length={SHIP_LENGTH} />
     </>

@@ -1,5 +1,12 @@
-import { memo, use, useCallback, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  memo,
+  use,
+  useCallback,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -10,6 +17,7 @@ import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeigh
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { STEP_S } from '../../../../domain/encounters/order';
 import type { Run } from '../../../../domain/encounters/simulation';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -22,7 +30,7 @@ import { Timeline } from './Timeline';
 import { TrackPlot } from './TrackPlot';
 
 const REPLAY_DURATION_S = 10;
-const REPLAY_INTERVAL_MS = 100;
+export const REPLAY_INTERVAL_MS = 100;
 
 export interface ReplayController {
   seekTime(timeS: number): void;
@@ -50,7 +58,16 @@ function ReplayTime() {
   );
 }
 
-const ReplayLayout = memo(function ReplayLayout({ area: { width, insets }, run, modelRun, debrief, header, isPlaying, onToggle, onSeek }: ReplayLayoutProps) {
+const ReplayLayout = memo(function ReplayLayout({
+  area: { width, insets },
+  run,
+  modelRun,
+  debrief,
+  header,
+  isPlaying,
+  onToggle,
+  onSeek,
+}: ReplayLayoutProps) {
   const { t } = useTranslation('simulator');
   const styles = useStyles();
   const backgroundColor = PLAN_VIEW_COLORS[useTheme().name].edge;
@@ -80,7 +97,7 @@ const ReplayLayout = memo(function ReplayLayout({ area: { width, insets }, run, 
             background="primary"
             onPress={onToggle}
           />
-<ReplayTime />
+          <ReplayTime />
         </View>
         <Timeline run={run} debrief={debrief} onSeek={onSeek} />
       </LeftToRight>
@@ -107,7 +124,8 @@ export function RunReplay({ ref, ...props }: ReplayProps & { ref: Ref<ReplayCont
   useImperativeHandle(ref, () => ({ seekTime }), [seekTime]);
 
   const togglePlayback = useCallback(() => {
-    if (!isPlaying) setFrameIndex(index => (index === closestIndex || index === lastIndex ? 0 : index));
+    if (!isPlaying)
+      setFrameIndex(index => (index === closestIndex || index === lastIndex ? 0 : index));
     setIsStarted(!isPlaying);
   }, [isPlaying, closestIndex, lastIndex]);
 

@@ -1,5 +1,4 @@
 import { Fragment, use, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { getItemAt } from '../../../../domain/arrays';
@@ -9,8 +8,8 @@ import { NO_RISK_RULING } from '../../../../domain/encounters/rules/ruling';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../../styles/colors';
-import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
 import { DragTrack, TRACK_INSET, type TrackScale } from '../shared/DragTrack';
@@ -88,7 +87,10 @@ function TimeScale({ run: { orders }, debrief, width, getX }: TimeScaleProps) {
   const engagedReports = debrief.targetReports.filter(report => report.target.engagement);
   const shownReports =
     engagedReports.length > 0 ? engagedReports : debrief.targetReports.slice(0, 1);
-  const markerPositions = spreadMarkers(orders.map(order => getX(order.timeS)), width - TRACK_INSET);
+  const markerPositions = spreadMarkers(
+    orders.map(order => getX(order.timeS)),
+    width - TRACK_INSET,
+  );
   return (
     <View style={styles.scale}>
       <View style={[styles.axis, styles.wholeAxis]} />

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
@@ -10,6 +9,7 @@ import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { STEP_S } from '../../../../domain/encounters/order';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { toRadians } from '../../../../domain/geodesy/angles';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -63,7 +63,13 @@ interface TrackPlotProps {
 }
 
 /** Every ship's true track, north up, with own ship's manoeuvres and the model answer as a ghost. */
-export const TrackPlot = memo(function TrackPlot({ width, height, run, modelRun, debrief }: TrackPlotProps) {
+export const TrackPlot = memo(function TrackPlot({
+  width,
+  height,
+  run,
+  modelRun,
+  debrief,
+}: TrackPlotProps) {
   const { t } = useTranslation(['debrief', 'simulator']);
   const colors = PLAN_VIEW_COLORS[useTheme().name];
   const tracks = projectTracks(run, modelRun, { width, height: height - LEGEND_HEIGHT });
@@ -102,12 +108,29 @@ export const TrackPlot = memo(function TrackPlot({ width, height, run, modelRun,
         />
         <Path d={buildGridPath(width, height, spacing)} stroke={colors.grid} strokeOpacity={0.16} />
         {waterway && <WaterwayGroup waterway={waterway} color={colors.scale} getPoint={getPoint} />}
-        <Path d={`M${scaleEndX} ${height - 14}v5h${-spacing}v-5`} fill="none" stroke={colors.scale} />
+        <Path
+          d={`M${scaleEndX} ${height - 14}v5h${-spacing}v-5`}
+          fill="none"
+          stroke={colors.scale}
+        />
         <Path d="M22 12l5 13l-5 -3l-5 3Z" fill={colors.scale} />
         {modelTrack && (
           <>
-            <Path d={modelTrack.path} fill="none" stroke={colors.scale} strokeWidth={9} strokeOpacity={0.14} strokeLinecap="round" />
-            <Path d={modelTrack.path} fill="none" stroke={colors.scale} strokeWidth={1.5} strokeDasharray={MODEL_DASHES} />
+            <Path
+              d={modelTrack.path}
+              fill="none"
+              stroke={colors.scale}
+              strokeWidth={9}
+              strokeOpacity={0.14}
+              strokeLinecap="round"
+            />
+            <Path
+              d={modelTrack.path}
+              fill="none"
+              stroke={colors.scale}
+              strokeWidth={1.5}
+              strokeDasharray={MODEL_DASHES}
+            />
           </>
         )}
         {targetTracks.map((track, index) => (
@@ -119,12 +142,22 @@ export const TrackPlot = memo(function TrackPlot({ width, height, run, modelRun,
       {run.orders
         .filter(order => !('signalId' in order))
         .map((order, index) => (
-          <OrderMarker key={index} order={order} debrief={debrief} center={ownTrack.getPose(order.timeS / STEP_S)} />
+          <OrderMarker
+            key={index}
+            order={order}
+            debrief={debrief}
+            center={ownTrack.getPose(order.timeS / STEP_S)}
+          />
         ))}
       {modelTrack && (
         <View style={[layout.tightRow, styles.legend]}>
           <Svg width={15} height={4}>
-            <Path d="M0 2H15" stroke={colors.scale} strokeWidth={2.5} strokeDasharray={MODEL_DASHES} />
+            <Path
+              d="M0 2H15"
+              stroke={colors.scale}
+              strokeWidth={2.5}
+              strokeDasharray={MODEL_DASHES}
+            />
           </Svg>
           <AppText variant="micro" isCompact style={{ color: colors.scale }}>
             {t('run.model')}

@@ -41,7 +41,9 @@ export function projectTracks(
     traceTrack(run.frames.map(frame => getItemAt(frame.targets, index))),
   );
   const projection = fitTracks(
-    [own, model, ...targets].flatMap(track => track?.vertices ?? []).map(vertex => vertex.positionNm),
+    [own, model, ...targets]
+      .flatMap(track => track?.vertices ?? [])
+      .map(vertex => vertex.positionNm),
     size,
   );
 

@@ -40,23 +40,32 @@ export function EncounterListScreen() {
         )
       }
     >
-<ScenarioList header={<View style={layout.column}>
-      <View style={layout.tightColumn}>
-        <AppText variant="label">
-          {t('progress', { passedCount, totalCount: scenarios.length })}
-        </AppText>
-        <ProgressBar fraction={passedCount / scenarios.length} />
-      </View>
-      <SavedRunList />
-      <ListGroup>
-        <ListRow
-          title={t('random')}
-          subtitle={t('randomHint')}
-          leading={<Badge icon="dice-multiple-outline" tone="warning" />}
-          onPress={() => navigation.navigate('EncounterBriefing', { source: createRandomSource() })}
-        />
-      </ListGroup>
-<AppText role="heading" variant="subheading">{t('scenarios')}</AppText></View>} />
+      <ScenarioList
+        header={
+          <View style={layout.column}>
+            <View style={layout.tightColumn}>
+              <AppText variant="label">
+                {t('progress', { passedCount, totalCount: scenarios.length })}
+              </AppText>
+              <ProgressBar fraction={passedCount / scenarios.length} />
+            </View>
+            <SavedRunList />
+            <ListGroup>
+              <ListRow
+                title={t('random')}
+                subtitle={t('randomHint')}
+                leading={<Badge icon="dice-multiple-outline" tone="warning" />}
+                onPress={() =>
+                  navigation.navigate('EncounterBriefing', { source: createRandomSource() })
+                }
+              />
+            </ListGroup>
+            <AppText role="heading" variant="subheading">
+              {t('scenarios')}
+            </AppText>
+          </View>
+        }
+      />
     </Screen>
   );
 }

@@ -13,16 +13,20 @@ const WINDOW_HEIGHT_COUNT = 5;
 /** The topics, each of which expands to rows of tiles. A tile is a drawing, so the rows are virtualized. */
 export function ScenarioList({ header }: { header: ReactElement }) {
   const columnCount = useColumnCount();
-  const [isExpandedByTopic, setIsExpandedByTopic] = useState<Partial<Record<Scenario['topic'], boolean>>>({});
+  const [isExpandedByTopic, setIsExpandedByTopic] = useState<
+    Partial<Record<Scenario['topic'], boolean>>
+  >({});
   const rows = [...groupItems(scenarioCatalog.listAll(), scenario => scenario.topic)].flatMap(
     ([topic, scenarios]) => [
       { key: topic, isTopic: true, topic, scenarios },
-      ...createRange(isExpandedByTopic[topic] ? Math.ceil(scenarios.length / columnCount) : 0).map(index => ({
-        key: `${topic}:${index}`,
-        isTopic: false,
-        topic,
-        scenarios: scenarios.slice(index * columnCount, (index + 1) * columnCount),
-      })),
+      ...createRange(isExpandedByTopic[topic] ? Math.ceil(scenarios.length / columnCount) : 0).map(
+        index => ({
+          key: `${topic}:${index}`,
+          isTopic: false,
+          topic,
+          scenarios: scenarios.slice(index * columnCount, (index + 1) * columnCount),
+        }),
+      ),
     ],
   );
   return (

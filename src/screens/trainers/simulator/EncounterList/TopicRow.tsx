@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../../components/common/Icon';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { Scenario } from '../../../../domain/encounters/scenario';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 import { TopicThumbnail } from './TopicThumbnail';
 

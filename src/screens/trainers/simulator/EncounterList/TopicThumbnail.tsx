@@ -1,16 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { scenarioCatalog } from '../../../../catalog/encounters';
 import type { Scenario } from '../../../../domain/encounters/scenario';
 import { RADIUS } from '../../../../styles/metrics';
-import { Thumbnail } from '../../../shared/Thumbnail';
+import { ScenePicture } from '../shared/scene/ScenePicture';
 
 export function TopicThumbnail({ topic }: { topic: Scenario['topic'] }) {
-  return (
-    <View style={styles.thumbnail}>
-      <Thumbnail kind="encounterTopic" id={topic} />
-    </View>
-  );
+  const setup = scenarioCatalog.listAll().find(scenario => scenario.topic === topic);
+  return setup && <ScenePicture setup={setup} style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 100, overflow: 'hidden', borderRadius: RADIUS.sm },
+  thumbnail: { width: 100, borderRadius: RADIUS.sm },
 });

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -29,8 +29,14 @@ interface DragSurfaceProps {
   renderScale(scale: TrackScale): ReactNode;
 }
 
-const DragSurface = memo(function DragSurface({ min, max, step, onValueChange, renderScale }: DragSurfaceProps) {
-  const { width, onLayout } = useMeasuredWidth();
+const DragSurface = memo(function DragSurface({
+  min,
+  max,
+  step,
+  onValueChange,
+  renderScale,
+  width,
+}: DragSurfaceProps & { width: number }) {
   const { touchProps, acceptTouch } = useGestureGuard();
   const pointsPerUnit = (width - 2 * TRACK_INSET) / (max - min);
   const panConfig = useMemo((): PanGestureConfig => {
@@ -45,8 +51,8 @@ const DragSurface = memo(function DragSurface({ min, max, step, onValueChange, r
   return (
     <LeftToRight {...touchProps}>
       <GestureDetector gesture={panGesture}>
-        <View collapsable={false} onLayout={onLayout} style={{ minHeight: MIN_TOUCH_SIZE }}>
-          {width > 0 && renderScale({ width, getX: value => TRACK_INSET + (value - min) * pointsPerUnit })}
+        <View testID="drag-track" collapsable={false} style={styles.track}>
+          {renderScale({ width, getX: value => TRACK_INSET + (value - min) * pointsPerUnit })}
         </View>
       </GestureDetector>
     </LeftToRight>
@@ -62,11 +68,25 @@ interface DragTrackProps extends DragSurfaceProps {
 /** A left-to-right slider whose scale and thumb are drawn by the caller. It fills its row. */
 export function DragTrack({ renderScale, ...adjustableProps }: DragTrackProps) {
   const { min, max, step, onValueChange } = adjustableProps;
+  const { width, onLayout } = useMeasuredWidth();
   return (
-    <View style={layout.fill}>
+    <View onLayout={onLayout} style={[layout.fill, styles.track]}>
       <AdjustableView {...adjustableProps}>
-        <DragSurface min={min} max={max} step={step} onValueChange={onValueChange} renderScale={renderScale} />
+        {width > 0 && (
+          <DragSurface
+            width={width}
+            min={min}
+            max={max}
+            step={step}
+            onValueChange={onValueChange}
+            renderScale={renderScale}
+          />
+        )}
       </AdjustableView>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { minHeight: MIN_TOUCH_SIZE },
+});

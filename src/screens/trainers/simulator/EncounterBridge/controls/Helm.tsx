@@ -1,5 +1,4 @@
 import { memo, useCallback, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
@@ -7,6 +6,7 @@ import { Icon } from '../../../../../components/common/Icon';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../../components/common/Touchable';
 import { createRange } from '../../../../../domain/arrays';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { TONE_COLORS } from '../../../../../styles/colors';
 import { layout } from '../../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../../styles/metrics';
@@ -85,7 +85,11 @@ function PassedTicks(scale: TrackScale) {
 function Thumb({ getX, children }: PropsWithChildren<TrackScale>) {
   const { turnDeg, color } = useTrialTurn();
   const left = getX(limitTurnDeg(turnDeg, MAX_SCALE_DEG)) - THUMB_SIZE / 2;
-  return <View style={[layout.centered, styles.thumb, { left, backgroundColor: color }]}>{children}</View>;
+  return (
+    <View style={[layout.centered, styles.thumb, { left, backgroundColor: color }]}>
+      {children}
+    </View>
+  );
 }
 
 function HelmScale(scale: TrackScale) {
@@ -126,7 +130,14 @@ function HelmTrack() {
         onValueChange={setTurn}
         renderScale={renderScale}
       />
-      <AppText aria-hidden variant="caption" weight="semibold" isCentered isCompact style={styles.turnText}>
+      <AppText
+        aria-hidden
+        variant="caption"
+        weight="semibold"
+        isCentered
+        isCompact
+        style={styles.turnText}
+      >
         {turnText}
       </AppText>
     </>
@@ -153,7 +164,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md + SPACING.xs,
   },
   sideButton: { minWidth: 54, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.md },
-  turnText: { position: 'absolute', left: 0, right: 0, top: SPACING.xs, lineHeight: 20, pointerEvents: 'none' },
+  turnText: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: SPACING.xs,
+    lineHeight: 20,
+    pointerEvents: 'none',
+  },
   thumb: {
     position: 'absolute',
     top: SCALE_Y - THUMB_SIZE / 2,

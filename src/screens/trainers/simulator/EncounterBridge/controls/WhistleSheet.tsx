@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { signalCatalog } from '../../../../../catalog/signals';
 import { AppText } from '../../../../../components/common/AppText';
 import { Grid } from '../../../../../components/common/Grid';
@@ -7,6 +6,7 @@ import { BottomSheet } from '../../../../../components/modals/BottomSheet';
 import { PatternPicture } from '../../../../../components/sounds/PatternPicture';
 import { usePatternDescription } from '../../../../../components/sounds/usePatternDescription';
 import { WHISTLE_SIGNAL_IDS, type WhistleSignalId } from '../../../../../domain/encounters/order';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { useBridgeSelector } from '../bridgeStore';
 
 interface WhistleSheetProps {
@@ -32,9 +32,11 @@ export function WhistleSheet({ isVisible, onSelect, onClose }: WhistleSheetProps
   const isFog = useBridgeSelector(({ session }) => session.setup.visibility === 'fog');
   return (
     <BottomSheet isVisible={isVisible} title={t('whistle')} onClose={onClose}>
-      {isFog && <AppText variant="caption" color="muted">
-        {t('whistleHint')}
-      </AppText>}
+      {isFog && (
+        <AppText variant="caption" color="muted">
+          {t('whistleHint')}
+        </AppText>
+      )}
       <Grid>
         {WHISTLE_SIGNAL_IDS.map(signalId => (
           <PatternTile key={signalId} signalId={signalId} onPress={() => onSelect(signalId)} />

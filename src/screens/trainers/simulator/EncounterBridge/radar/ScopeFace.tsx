@@ -37,14 +37,30 @@ export function ScopeFace({ scale: { size, radius, center, pointsPerNm } }: { sc
           <Stop offset={1} stopColor={colors.edge} />
         </RadialGradient>
       </Defs>
-      <Circle cx={radius} cy={radius} r={radius - 0.5} fill={`url(#${gradientId})`} stroke={colors.grid} />
+      <Circle
+        cx={radius}
+        cy={radius}
+        r={radius - 0.5}
+        fill={`url(#${gradientId})`}
+        stroke={colors.grid}
+      />
       <Path
-        d={RING_FRACTIONS.map(fraction => buildCirclePath(center, (radius - RIM_WIDTH) * fraction)).join('')}
+        d={RING_FRACTIONS.map(fraction =>
+          buildCirclePath(center, (radius - RIM_WIDTH) * fraction),
+        ).join('')}
         fill="none"
         stroke={colors.grid}
         strokeOpacity={0.35}
       />
-      <Circle cx={radius} cy={radius} r={passingNm * pointsPerNm} fill={colors.danger} fillOpacity={0.14} stroke={colors.danger} strokeDasharray="3 3" />
+      <Circle
+        cx={radius}
+        cy={radius}
+        r={passingNm * pointsPerNm}
+        fill={colors.danger}
+        fillOpacity={0.14}
+        stroke={colors.danger}
+        strokeDasharray="3 3"
+      />
       <Path d={tickPaths.join('')} stroke={colors.scale} strokeOpacity={0.6} />
       <Text
         x={radius}

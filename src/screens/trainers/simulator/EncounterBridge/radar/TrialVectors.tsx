@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { buildCirclePath } from '../../../../../components/construction/canvasPaths';
+import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
 import { getItemAt } from '../../../../../domain/arrays';
 import {
@@ -19,7 +19,11 @@ import { selectTrial, useBridgeSelector } from '../bridgeStore';
 import { getScopePoint, type ScopeScale } from './scopeScale';
 
 const MIN_VECTOR_LENGTH = 26;
-const ARROWHEAD = [{ radius: 7, angleDeg: 0 }, { radius: 5, angleDeg: -114 }, { radius: 5, angleDeg: 114 }];
+const ARROWHEAD = [
+  { radius: 7, angleDeg: 0 },
+  { radius: 5, angleDeg: -114 },
+  { radius: 5, angleDeg: 114 },
+];
 /** A relative track is drawn for this multiple of its TCPA. */
 const TRACK_EXTENSION_FACTOR = 1.4;
 
@@ -42,15 +46,32 @@ function projectRelativeTrack(scale: ScopeScale, steps: TrialSteps) {
 function TrialPaths({ scale }: { scale: ScopeScale }) {
   const color = PLAN_VIEW_COLORS[useTheme().name].trial;
   const { own, stepsByEcho } = useBridgeSelector(selectTrial);
-  const tracks = useIsExamMode() ? [] : stepsByEcho.map(steps => projectRelativeTrack(scale, steps));
+  const tracks = useIsExamMode()
+    ? []
+    : stepsByEcho.map(steps => projectRelativeTrack(scale, steps));
   const length = Math.max(getOrderedSpeedKn(own) * scale.pointsPerKn, MIN_VECTOR_LENGTH);
   const end = getPolarPoint(scale.center, length, own.orderedHeadingDeg);
-  const arrowheadPoints = ARROWHEAD.map(({ radius, angleDeg }) => getPolarPoint(end, radius, own.orderedHeadingDeg + angleDeg));
-  const dotPaths = tracks.map(({ closestPoint }) => (closestPoint ? buildCirclePath(closestPoint, 3) : ''));
+  const arrowheadPoints = ARROWHEAD.map(({ radius, angleDeg }) =>
+    getPolarPoint(end, radius, own.orderedHeadingDeg + angleDeg),
+  );
+  const dotPaths = tracks.map(({ closestPoint }) =>
+    closestPoint ? buildCirclePath(closestPoint, 3) : '',
+  );
   return (
     <>
-      <Path d={tracks.map(track => track.path).join('')} fill="none" stroke={color} strokeWidth={1.3} strokeDasharray="2 3" />
-      <Path d={buildLinePath([scale.center, end])} stroke={color} strokeWidth={2.2} strokeDasharray="6 3" />
+      <Path
+        d={tracks.map(track => track.path).join('')}
+        fill="none"
+        stroke={color}
+        strokeWidth={1.3}
+        strokeDasharray="2 3"
+      />
+      <Path
+        d={buildLinePath([scale.center, end])}
+        stroke={color}
+        strokeWidth={2.2}
+        strokeDasharray="6 3"
+      />
       <Path d={buildLinePath(arrowheadPoints) + dotPaths.join('')} fill={color} />
     </>
   );
@@ -59,9 +80,16 @@ function TrialPaths({ scale }: { scale: ScopeScale }) {
 /** Own ship's vector on the course that the helm previews, and how each echo would then move. */
 export function TrialVectors({ scale }: { scale: ScopeScale }) {
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
-  return hasTrial && (
-    <Svg testID="trial-vector" width={scale.size} height={scale.size} style={StyleSheet.absoluteFill}>
-      <TrialPaths scale={scale} />
-    </Svg>
+  return (
+    hasTrial && (
+      <Svg
+        testID="trial-vector"
+        width={scale.size}
+        height={scale.size}
+        style={StyleSheet.absoluteFill}
+      >
+        <TrialPaths scale={scale} />
+      </Svg>
+    )
   );
 }

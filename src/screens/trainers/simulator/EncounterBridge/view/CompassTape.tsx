@@ -16,7 +16,12 @@ import { useTheme } from '../../../../../styles/theme';
 import { useBridgeSelector, type BridgeState } from '../bridgeStore';
 import { getReferenceDeg, wrapValue } from '../pose';
 import { LiveText } from '../readouts/LiveText';
-import { getLabelStepDeg, getMarkerLabelX, listLabelBearingsDeg, MARKER_SIZE } from './tapeGeometry';
+import {
+  getLabelStepDeg,
+  getMarkerLabelX,
+  listLabelBearingsDeg,
+  MARKER_SIZE,
+} from './tapeGeometry';
 import { getBearingX } from './viewGeometry';
 import { layerStyles, type ViewLayerProps } from './viewLayer';
 
@@ -58,7 +63,8 @@ function ScaleLabels({ geometry, motion, targetIndex }: TapeProps) {
   useAnimatedReaction(
     () => listLabelBearingsDeg(geometry, pose.get(), lookDeg.get(), targetIndex),
     (nextBearingsDeg, previousBearingsDeg) => {
-      if (nextBearingsDeg.join() !== previousBearingsDeg?.join()) scheduleOnRN(setBearingsDeg, nextBearingsDeg);
+      if (nextBearingsDeg.join() !== previousBearingsDeg?.join())
+        scheduleOnRN(setBearingsDeg, nextBearingsDeg);
     },
   );
   const animatedStyle = useAnimatedStyle(() => ({
@@ -67,7 +73,13 @@ function ScaleLabels({ geometry, motion, targetIndex }: TapeProps) {
   return (
     <Animated.View style={[layerStyles.layer, { top: topInset }, animatedStyle]}>
       {bearingsDeg.map(bearingDeg => (
-        <AppText key={bearingDeg} variant="caption" isCentered isCompact style={[styles.scaleLabel, { left: bearingDeg * pointsPerDeg }]}>
+        <AppText
+          key={bearingDeg}
+          variant="caption"
+          isCentered
+          isCompact
+          style={[styles.scaleLabel, { left: bearingDeg * pointsPerDeg }]}
+        >
           {padNumber(normalizeBearing(bearingDeg), 3)}
         </AppText>
       ))}

@@ -136,7 +136,9 @@ export function OwnDeck(props: ViewLayerProps) {
   const { pose, lookDeg } = props.motion;
   const [hasStern, setHasStern] = useState(false);
   useAnimatedReaction(
-    () => Math.abs(getAngleBetweenDeg(pose.get().own.headingDeg, lookDeg.get())) > STERN_MOUNT_ANGLE_DEG,
+    () =>
+      Math.abs(getAngleBetweenDeg(pose.get().own.headingDeg, lookDeg.get())) >
+      STERN_MOUNT_ANGLE_DEG,
     (isTurned, wasTurned) => {
       if (isTurned && !wasTurned) scheduleOnRN(setHasStern, true);
     },
@@ -149,12 +151,14 @@ export function OwnDeck(props: ViewLayerProps) {
         paths={isShip ? SHIP_BOW : BOAT_BOW}
         foam={{ path: BOW_WAVE_PATH, travelFraction: 0.08 }}
       />
-      {hasStern && <DeckSection
-        {...props}
-        relativeBearingDeg={180}
-        paths={STERN}
-        foam={{ path: WAKE_PATH, travelFraction: -0.08 }}
-      />}
+      {hasStern && (
+        <DeckSection
+          {...props}
+          relativeBearingDeg={180}
+          paths={STERN}
+          foam={{ path: WAKE_PATH, travelFraction: -0.08 }}
+        />
+      )}
       <DeckSection {...props} relativeBearingDeg={90} paths={BRIDGE_WING} />
       <DeckSection {...props} relativeBearingDeg={270} paths={BRIDGE_WING} />
     </>

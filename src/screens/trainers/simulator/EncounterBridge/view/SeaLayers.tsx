@@ -11,7 +11,9 @@ const LAYER_COUNT = 3;
 const WAVELET_COUNT = 90;
 const SEA_CANVAS = { width: 460, height: 180 };
 /** The troughs of each layer, and then the crests. */
-const SEA_PATHS = createRange(2 * LAYER_COUNT).map(index => buildSeaPath(index + 1, SEA_CANVAS.width, SEA_CANVAS.height, WAVELET_COUNT));
+const SEA_PATHS = createRange(2 * LAYER_COUNT).map(index =>
+  buildSeaPath(index + 1, SEA_CANVAS.width, SEA_CANVAS.height, WAVELET_COUNT),
+);
 const CYCLE_MS = 4800;
 /** In one cycle, for each knot: a layer's stretch when looking ahead, and its drift when abeam. */
 const STRETCH_PER_KN = 0.035;
@@ -46,17 +48,13 @@ function WaveLayer({
   });
   return (
     <Animated.View style={[layerStyles.layer, animatedStyle]}>
-      <TiledSvg tileWidth={tileWidth} height={seaHeight} viewBox={`0 0 ${SEA_CANVAS.width} ${SEA_CANVAS.height}`}>
-        <Path
-          d={SEA_PATHS[index]}
-          fill={trough}
-          fillOpacity={0.3}
-        />
-        <Path
-          d={SEA_PATHS[index + LAYER_COUNT]}
-          fill={crest}
-          fillOpacity={0.42}
-        />
+      <TiledSvg
+        tileWidth={tileWidth}
+        height={seaHeight}
+        viewBox={`0 0 ${SEA_CANVAS.width} ${SEA_CANVAS.height}`}
+      >
+        <Path d={SEA_PATHS[index]} fill={trough} fillOpacity={0.3} />
+        <Path d={SEA_PATHS[index + LAYER_COUNT]} fill={crest} fillOpacity={0.42} />
       </TiledSvg>
     </Animated.View>
   );

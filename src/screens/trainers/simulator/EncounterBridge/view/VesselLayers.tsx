@@ -54,14 +54,18 @@ function VesselLayer({
   });
   return (
     <Animated.View style={[layerStyles.layer, animatedStyle]}>
-      <Svg width={2 * halfWidth} height={2 * halfHeight} viewBox={`${-halfWidth} ${-halfHeight} ${2 * halfWidth} ${2 * halfHeight}`}>
-          <SightedVessel
-            sighting={sighting}
-            visibility={visibility}
-            maxSize={maxVesselSize}
-            scale={scale}
-            isAnimated={isAnimated}
-          />
+      <Svg
+        width={2 * halfWidth}
+        height={2 * halfHeight}
+        viewBox={`${-halfWidth} ${-halfHeight} ${2 * halfWidth} ${2 * halfHeight}`}
+      >
+        <SightedVessel
+          sighting={sighting}
+          visibility={visibility}
+          maxSize={maxVesselSize}
+          scale={scale}
+          isAnimated={isAnimated}
+        />
       </Svg>
     </Animated.View>
   );

@@ -100,4 +100,7 @@ export const BOW_WAVE_PATH = buildFoamPath(
   (yFraction, spread) => 10 + 66 * yFraction ** 0.7 + spread * (6 + 30 * yFraction),
 );
 
-export const WAKE_PATH = buildFoamPath(10, (yFraction, spread) => Math.sqrt(spread) * (6 + 90 * yFraction));
+export const WAKE_PATH = buildFoamPath(
+  10,
+  (yFraction, spread) => Math.sqrt(spread) * (6 + 90 * yFraction),
+);

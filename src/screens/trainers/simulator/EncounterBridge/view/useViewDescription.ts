@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { describeVisibleLights } from '../../../../../components/lights/describeLights';
 import { describeVisibleHoists } from '../../../../../components/shapes/describeHoists';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { normalizeSignedAngle } from '../../../../../domain/geodesy/angles';
 import { getAspect } from '../../../../../domain/lights/aspect';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { useBridgeSelector, useObservationText } from '../bridgeStore';
 
 /** Describes every vessel in sight, all round, without naming its type. */
