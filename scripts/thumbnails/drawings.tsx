@@ -3,6 +3,7 @@ import Svg from 'react-native-svg';
 import { bookCatalog } from '../../src/catalog/books';
 import { buoyCatalog } from '../../src/catalog/buoys';
 import { distressSignalCatalog } from '../../src/catalog/distressSignals';
+import { scenarioCatalog } from '../../src/catalog/encounters';
 import { flagCatalog } from '../../src/catalog/flags';
 import { lifeSavingSignalCatalog } from '../../src/catalog/lifeSavingSignals';
 import { ruleHeadingCatalog } from '../../src/catalog/rules';
@@ -13,6 +14,7 @@ import { FLAG_OUTLINES } from '../../src/components/flags/flagGeometry';
 import { FlagSymbol } from '../../src/components/flags/FlagSymbol';
 import { ShapeFigure } from '../../src/components/shapes/ShapeFigure';
 import { TOPIC_PICTURES } from '../../src/components/topics/topicPictures';
+import { getItemAt, groupItems } from '../../src/domain/arrays';
 import type { FlagDesign } from '../../src/domain/flags/flag';
 import {
   getThumbnailKey,
@@ -22,6 +24,7 @@ import {
 import { CoverPicture } from '../../src/screens/books/shared/covers/CoverPicture';
 import { DistressFigure } from '../../src/screens/shared/DistressFigure';
 import { TRAINER_PICTURES } from '../../src/screens/shared/trainerPictures/trainerPictures';
+import { ScenePicture } from '../../src/screens/trainers/simulator/shared/scene/ScenePicture';
 import { RuleDrawing } from './RuleDrawing';
 import { VesselDrawing } from './VesselDrawing';
 
@@ -63,6 +66,9 @@ function FlagDrawing({ design }: { design: FlagDesign }) {
 
 export function listDrawings(): Drawing[] {
   const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
+  const encounterTopics = [...groupItems(scenarioCatalog.listAll(), ({ topic }) => topic)].map(
+    ([id, scenarios]) => ({ id, setup: getItemAt(scenarios, 0) }),
+  );
   const rules = ruleHeadingCatalog.listAll();
   return [
     defineDrawings('vessel', vesselCatalog.listAll(), TILE_WIDTH_PX, vessel => (
@@ -77,6 +83,9 @@ export function listDrawings(): Drawing[] {
     defineDrawings('flag', flags, ICON_WIDTH_PX, flag => <FlagDrawing design={flag.design} />),
     defineDrawings('distress', distressSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
       <DistressFigure signal={signal} isThumbnail />
+    )),
+    defineDrawings('encounterTopic', encounterTopics, ICON_WIDTH_PX, ({ setup }) => (
+      <ScenePicture setup={setup} />
     )),
     defineDrawings('lifeSaving', lifeSavingSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
       <DistressFigure signal={signal} isThumbnail />

@@ -6,6 +6,7 @@ export type ThumbnailKind =
   | 'distress'
   | 'lifeSaving'
   | 'cover'
+  | 'encounterTopic'
   | 'rule'
   | 'topic'
   | 'trainer';

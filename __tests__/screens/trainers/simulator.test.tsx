@@ -63,7 +63,7 @@ test('a trial turn shows its CPA beside the present one', async () => {
 
   expect(screen.getByText(/^Trial \d{3}°$/)).toBeOnTheScreen();
   expect(screen.getAllByText('CPA, NM')).toHaveLength(2);
-  expect(screen.getByText('Inside the 1 NM limit')).toBeOnTheScreen();
+  expect(screen.getByText('Inside 1 NM limit')).toBeOnTheScreen();
 });
 
 test('exam mode shows bearings and no CPA, also for a trial', async () => {

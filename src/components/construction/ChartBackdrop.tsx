@@ -27,7 +27,7 @@ function buildContour(width: number, y: number, roughness: number): string {
     const x = (index - 1) * COAST_STEP;
     return {
       x,
-      y: y - (44 * x) / width + 6 * Math.sin(x / 37 + y) + roughness * Math.sin(index * index),
+      y: y - (12 * x) / width + 6 * Math.sin(x / 37 + y) + roughness * Math.sin(index * index),
     };
   });
   return `${buildLinePath(points)}V-9H${-COAST_STEP}Z`;
@@ -97,14 +97,14 @@ export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropP
       {backdrop === 'chart' && (
         <G>
           <Path
-            d={buildContour(width, box.top + 62, 0)}
+            d={buildContour(width, box.top + 54, 0)}
             fill={colors.sea}
             fillOpacity={0.4}
             stroke={colors.grid}
           />
-          <Path d={buildContour(width, box.top + 38, 0)} fill={colors.sea} stroke={colors.grid} />
+          <Path d={buildContour(width, box.top + 32, 0)} fill={colors.sea} stroke={colors.grid} />
           <Path
-            d={buildContour(width, box.top + 14, 2.5)}
+            d={buildContour(width, box.top + 10, 2.5)}
             fill={colors.land}
             stroke={colors.coast}
           />

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -30,10 +29,7 @@ export function PaperResult({
   const { language } = useLanguage();
   const navigation = useAppNavigation();
   const openProblem = useOpenProblem();
-  const scores = useMemo(
-    () => exercises.map(exercise => ({ kind: exercise.kind, ...scoreExercise(exercise) })),
-    [exercises],
-  );
+  const scores = exercises.map(exercise => ({ kind: exercise.kind, ...scoreExercise(exercise) }));
   const weakestKind = findWeakestScore(scores)?.kind;
   const countMinutesUntil = (timeMs: number) =>
     Math.max(1, Math.round((timeMs - startedAtMs) / MINUTE_MS));

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
@@ -35,7 +35,7 @@ function chooseCorner(area: PictureArea, avoidedPoints: readonly Point[]): Point
     .reduce((best, center) => (measureClearance(center) > measureClearance(best) ? center : best));
 }
 
-const Crosshair = memo(function Crosshair() {
+function Crosshair() {
   const styles = useStyles();
   return (
     <>
@@ -43,7 +43,7 @@ const Crosshair = memo(function Crosshair() {
       <View style={[styles.hairline, styles.verticalHairline]} />
     </>
   );
-});
+}
 
 export function Magnifier({
   area,

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot } from '../../../domain/plotting/gradePlot';
 import type { AnswerTexts } from '../../../domain/problems/answerFields';
@@ -17,10 +17,7 @@ export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTex
   const dispatch = useAppDispatch();
   const hasConstruction = useAppSelector(state => state.plotting.hasConstruction);
   const [isSolutionShown, setIsSolutionShown] = useState(false);
-  const grade = useMemo(
-    () => gradePlot(plot.problem, plot.solution, answerTexts, hasConstruction),
-    [answerTexts, hasConstruction, plot],
-  );
+  const grade = gradePlot(plot.problem, plot.solution, answerTexts, hasConstruction);
   const startNextProblem = () => dispatch(startRandomPlot());
 
   if (isSolutionShown)
@@ -37,10 +34,7 @@ export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTex
       title={t('title')}
       score={grade.score}
       // An unlawful turn is never praised, however good the other marks are.
-      shortfallCount={Math.max(
-        countShortfall(grade.score, TARGET_PERCENT),
-        Number(grade.isTurnUnlawful),
-      )}
+      shortfallCount={countShortfall(grade.score, TARGET_PERCENT) || Number(grade.isTurnUnlawful)}
       footer={
         <ActionPair
           secondary={{ icon: 'radar', label: t('problems:nextProblem'), onPress: startNextProblem }}

@@ -36,7 +36,7 @@ interface SolutionScopeProps extends ConstructionProgress {
 function SolutionScope({ plot, view, area, ...viewProps }: SolutionScopeProps) {
   const colors = SCOPE_COLORS[useTheme().name];
   const { formatPhrase } = useProblemText();
-  const projection = useMemo(() => fitPlot(plot, view, area), [area, plot, view]);
+  const projection = fitPlot(plot, view, area);
   return (
     <ConstructionView
       {...viewProps}
@@ -62,7 +62,7 @@ export function PlotSolutionView({ plot, grade, onBack, onNextProblem }: PlotSol
   const { t } = useTranslation(['plotting', 'problems']);
   const { figures, givens } = usePlotText(plot);
   const playback = useSolutionPlayback(grade);
-  const steps = useMemo(() => listPlotSteps(problem, solution), [problem, solution]);
+  const steps = listPlotSteps(problem, solution);
   const layers = useMemo(() => {
     const wrongStages = grade.drawings
       .filter(({ verdict }) => verdict === 'wrong')

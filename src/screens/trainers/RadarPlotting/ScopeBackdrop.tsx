@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Circle, Path, Rect, Text } from 'react-native-svg';
 import { buildCirclePath } from '../../../components/construction/canvasPaths';
 import { cropLine } from '../../../components/construction/cropLine';
@@ -33,11 +32,7 @@ interface ScopeBackdropProps {
 }
 
 /** The range rings, the heading line, and as much of the bearing scale as is in view. */
-export const ScopeBackdrop = memo(function ScopeBackdrop({
-  plot,
-  area,
-  projection,
-}: ScopeBackdropProps) {
+export function ScopeBackdrop({ plot, area, projection }: ScopeBackdropProps) {
   const colors = RADAR_COLORS[useTheme().name];
   const box = getUncoveredBox(area);
   const center = projection.getPoint(ZERO_VECTOR);
@@ -91,4 +86,4 @@ export const ScopeBackdrop = memo(function ScopeBackdrop({
       />
     </>
   );
-});
+}

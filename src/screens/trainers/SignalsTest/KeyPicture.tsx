@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../styles/theme';
 
@@ -6,7 +5,7 @@ const PIVOT = { x: 104, y: 72 };
 const RAISED_ANGLE_DEG = -6;
 
 /** A straight key from the side. Its lamp is lit while the lever is down. */
-export const KeyPicture = memo(function KeyPicture({ isPressed }: { isPressed: boolean }) {
+export function KeyPicture({ isPressed }: { isPressed: boolean }) {
   const { slate, onSlate, onSlateMuted, accent } = useTheme().colors;
   return (
     <Svg width={240} height={124} pointerEvents="none">
@@ -45,4 +44,4 @@ export const KeyPicture = memo(function KeyPicture({ isPressed }: { isPressed: b
       <Circle cx={PIVOT.x} cy={PIVOT.y} r={7} fill={slate} stroke={onSlate} strokeWidth={4} />
     </Svg>
   );
-});
+}

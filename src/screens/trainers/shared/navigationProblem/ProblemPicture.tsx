@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
@@ -79,7 +79,7 @@ interface ProblemPictureProps extends ConstructionProgress {
   attemptShapes?: readonly Shape[];
 }
 
-export const ProblemPicture = memo(function ProblemPicture({
+export function ProblemPicture({
   problem,
   area,
   attemptShapes = NO_SHAPES,
@@ -117,7 +117,7 @@ export const ProblemPicture = memo(function ProblemPicture({
       {hasScale && <ScaleBar pointsPerNm={construction.projection.scale} insets={area.insets} />}
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   legend: { position: 'absolute', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },

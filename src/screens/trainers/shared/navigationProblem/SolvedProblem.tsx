@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { getItemAt } from '../../../../domain/arrays';
 import { buildAttemptShapes } from '../../../../domain/problems/gradeExercise';
 import { gradeProblem } from '../../../../domain/problems/gradeProblem';
@@ -23,11 +22,8 @@ interface SolvedProblemProps {
 export function SolvedProblem({ exercise, action }: SolvedProblemProps) {
   const { t } = useTranslation(['problems', 'problemSteps']);
   const { problem, statement, getLabel } = useProblemStatement(exercise);
-  const grade = useMemo(
-    () => gradeProblem(problem.steps, exercise.answerTexts ?? {}),
-    [exercise.answerTexts, problem],
-  );
-  const attemptShapes = useMemo(() => buildAttemptShapes(problem, grade.values), [grade, problem]);
+  const grade = gradeProblem(problem.steps, exercise.answerTexts ?? {});
+  const attemptShapes = buildAttemptShapes(problem, grade.values);
   const playback = useSolutionPlayback(grade);
   const steps = problem.steps.map(({ id, equations }) => ({
     name: t(`problemSteps:${id}.name`),

@@ -7,11 +7,13 @@ import {
   InstrumentScreen,
   type InstrumentScreenProps,
 } from '../../../../components/frame/InstrumentScreen';
+import { usePane } from '../../../../components/frame/pane';
 import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import { layout } from '../../../../styles/layout';
 import { GivenFigures, type GivenText } from './GivenFigures';
 
 const MAX_PINNED_COUNT = 3;
+const MIN_FULL_PANEL_WIDTH = 360;
 
 interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'> {
   area: PictureArea;
@@ -53,9 +55,11 @@ export function ProblemFrame({
   ...screenProps
 }: ProblemFrameProps) {
   const [panelHeight, measurePanel] = useMeasuredHeight();
+  const isNarrow = usePane().width < MIN_FULL_PANEL_WIDTH;
   // Four figures are usually two pairs, such as two positions.
-  const fittingCount = givens.length === MAX_PINNED_COUNT + 1 ? 2 : MAX_PINNED_COUNT;
-  const pinnedCount = useIsTextLarge() ? 0 : fittingCount;
+  const fittingCount = isNarrow || givens.length === MAX_PINNED_COUNT + 1 ? 2 : MAX_PINNED_COUNT;
+  // On a small phone, a solution needs the whole picture.
+  const pinnedCount = useIsTextLarge() || (isNarrow && isSolved) ? 0 : fittingCount;
   return (
     <InstrumentScreen
       restingFraction={0.52}

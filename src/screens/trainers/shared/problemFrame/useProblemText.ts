@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { formatArcmin } from '../../../../domain/celestial/formatAngles';
 import {
   formatAnswerMagnitude,
@@ -16,19 +15,17 @@ export function useProblemText() {
   const { t } = useTranslation(['problems', 'problemTerms']);
   const { language } = useLanguage();
 
-  const formatPhrase = useCallback(
-    (phrase: Phrase) =>
-      [phrase]
-        .flat()
-        .map(fragment => {
-          if (typeof fragment === 'string') return fragment;
-          return 'termId' in fragment
-            ? t(`problemTerms:${fragment.termId}`)
-            : formatMeasure(fragment.figure, fragment.unit, language);
-        })
-        .join(' '),
-    [language, t],
-  );
+  function formatPhrase(phrase: Phrase): string {
+    return [phrase]
+      .flat()
+      .map(fragment => {
+        if (typeof fragment === 'string') return fragment;
+        return 'termId' in fragment
+          ? t(`problemTerms:${fragment.termId}`)
+          : formatMeasure(fragment.figure, fragment.unit, language);
+      })
+      .join(' ');
+  }
 
   function formatAnswer(answerValue: number, format: AnswerFormat): string {
     const figure = formatAnswerMagnitude(answerValue, format);

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 import { vesselCatalog } from '../../../../catalog/vessels';
@@ -32,11 +32,8 @@ function Bridge({ source, title }: { source: EncounterSource; title: string }) {
   useSession(source, openModal !== undefined);
   const isLandscape = width > height;
   const Layout = isLandscape ? LandscapeBridge : PortraitBridge;
-  const whistleButton = useMemo(
-    () => (
-      <RoundButton icon="bullhorn" label={t('whistle')} onPress={() => setOpenModal('whistle')} />
-    ),
-    [t],
+  const whistleButton = (
+    <RoundButton icon="bullhorn" label={t('whistle')} onPress={() => setOpenModal('whistle')} />
   );
 
   const closeModal = () => setOpenModal(undefined);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
@@ -23,11 +22,7 @@ const MAX_RADAR_SIZE = 260;
 const MIN_PANEL_WIDTH = 184;
 
 /** The view fills the screen, and the instruments stand at its edges. */
-export const LandscapeBridge = memo(function LandscapeBridge({
-  area,
-  motion,
-  whistleButton,
-}: BridgeLayoutProps) {
+export function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
@@ -73,7 +68,7 @@ export const LandscapeBridge = memo(function LandscapeBridge({
       </LeftToRight>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   instruments: {

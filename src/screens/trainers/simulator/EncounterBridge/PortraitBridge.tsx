@@ -1,5 +1,6 @@
-import { memo, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -38,15 +39,12 @@ function ViewFrame({
 }
 
 /** The view above a console. */
-export const PortraitBridge = memo(function PortraitBridge({
-  area,
-  motion,
-  whistleButton,
-}: BridgeLayoutProps) {
+export function PortraitBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
   const styles = useStyles();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
   const radarSize = Math.round(Math.min(width * 0.53, height * 0.245));
+  const isCompact = useIsTextLarge() || radarSize < MIN_FULL_READOUT_HEIGHT;
 
   return (
     <View style={styles.bridge}>
@@ -60,7 +58,7 @@ export const PortraitBridge = memo(function PortraitBridge({
         <View style={layout.tightRow}>
           <BridgeRadar size={radarSize} motion={motion} />
           <View style={[layout.fill, { minHeight: radarSize }]}>
-            <TargetReadout isCompact={radarSize < MIN_FULL_READOUT_HEIGHT} />
+            <TargetReadout isCompact={isCompact} />
           </View>
         </View>
         <Helm />
@@ -79,7 +77,7 @@ export const PortraitBridge = memo(function PortraitBridge({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   bridge: { flex: 1, backgroundColor: colors.slate },

@@ -53,7 +53,7 @@ export function EncounterDebriefScreen({
   }, [setup, scenario]);
   const debrief = useMemo(() => gradeRun(run), [run]);
   const { isPassed, targetReports } = debrief;
-  const summary = useMemo(() => <DebriefSummary debrief={debrief} />, [debrief]);
+  const summary = <DebriefSummary debrief={debrief} />;
 
   function openNextEncounter() {
     const nextScenario = scenario && findNextScenario(scenario);

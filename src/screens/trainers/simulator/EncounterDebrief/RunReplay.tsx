@@ -1,12 +1,4 @@
-import {
-  memo,
-  use,
-  useCallback,
-  useImperativeHandle,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { use, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
@@ -58,7 +50,7 @@ function ReplayTime() {
   );
 }
 
-const ReplayLayout = memo(function ReplayLayout({
+function ReplayLayout({
   area: { width, insets },
   run,
   modelRun,
@@ -103,7 +95,7 @@ const ReplayLayout = memo(function ReplayLayout({
       </LeftToRight>
     </View>
   );
-});
+}
 
 /** The plot above its timeline. It opens at the closest approach. */
 export function RunReplay({ ref, ...props }: ReplayProps & { ref: Ref<ReplayController> }) {
@@ -117,17 +109,17 @@ export function RunReplay({ ref, ...props }: ReplayProps & { ref: Ref<ReplayCont
     ),
   );
 
-  const seekTime = useCallback((timeS: number) => {
+  function seekTime(timeS: number) {
     setIsStarted(false);
     setFrameIndex(timeS / STEP_S);
-  }, []);
-  useImperativeHandle(ref, () => ({ seekTime }), [seekTime]);
+  }
+  useImperativeHandle(ref, () => ({ seekTime }));
 
-  const togglePlayback = useCallback(() => {
+  function togglePlayback() {
     if (!isPlaying)
       setFrameIndex(index => (index === closestIndex || index === lastIndex ? 0 : index));
     setIsStarted(!isPlaying);
-  }, [isPlaying, closestIndex, lastIndex]);
+  }
 
   return (
     <ReplayFrameContext value={frameIndex}>

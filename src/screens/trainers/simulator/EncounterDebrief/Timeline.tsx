@@ -1,4 +1,4 @@
-import { Fragment, use, useCallback } from 'react';
+import { Fragment, use } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { getItemAt } from '../../../../domain/arrays';
@@ -122,10 +122,7 @@ interface TimelineProps {
 export function Timeline({ run, debrief, onSeek }: TimelineProps) {
   const { t } = useTranslation('simulator');
   const timeS = use(ReplayFrameContext) * STEP_S;
-  const renderScale = useCallback(
-    (scale: TrackScale) => <TimeScale run={run} debrief={debrief} {...scale} />,
-    [run, debrief],
-  );
+  const renderScale = (scale: TrackScale) => <TimeScale run={run} debrief={debrief} {...scale} />;
   return (
     <DragTrack
       label={t('time')}

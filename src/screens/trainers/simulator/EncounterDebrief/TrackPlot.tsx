@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram } from '../../../../components/diagrams/Diagram';
 import { createRange } from '../../../../domain/arrays';
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
@@ -14,6 +14,7 @@ import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../../../styles/typography';
 import { GradientBand } from '../shared/scene/gradientShapes';
 import { WaterwayGroup } from '../shared/scene/WaterwayGroup';
 import { OrderMarker } from './OrderMarker';
@@ -23,7 +24,7 @@ import { ReplayShips } from './ReplayShips';
 const GRID_SPACINGS_NM = [5, 2, 1, 0.5, 0.2];
 const MIN_GRID_SPACING_NM = 0.1;
 const MAX_GRID_SPACING = 90;
-const SHIP_LABEL_DISTANCE = 20;
+const SHIP_LABEL_OFFSET = { x: 12, y: 19 };
 /** The tracks and their labels stay above the legend and the scale. */
 const LEGEND_HEIGHT = 16;
 const MODEL_DASHES = '5 5';
@@ -37,11 +38,16 @@ function buildGridPath(width: number, height: number, spacing: number): string {
     .join('');
 }
 
-/** Labels a track above or below its start, on the side away from the track. */
+/** Labels a track astern of its start. */
 function createTrackLabel(track: Track, text: string, color: string) {
   const { x, y, headingDeg } = track.getPose(0);
-  const isNorthbound = Math.cos(toRadians(headingDeg)) > 0;
-  return { x, y: y + (isNorthbound ? SHIP_LABEL_DISTANCE : -SHIP_LABEL_DISTANCE), text, color };
+  const headingRad = toRadians(headingDeg);
+  return {
+    x: x - SHIP_LABEL_OFFSET.x * Math.sin(headingRad),
+    y: y + (Math.cos(headingRad) > 0 ? SHIP_LABEL_OFFSET.y : -SHIP_LABEL_OFFSET.y),
+    text,
+    color,
+  };
 }
 
 function FaintTrack({ track, color }: { track: Track; color: string }) {
@@ -63,15 +69,10 @@ interface TrackPlotProps {
 }
 
 /** Every ship's true track, north up, with own ship's manoeuvres and the model answer as a ghost. */
-export const TrackPlot = memo(function TrackPlot({
-  width,
-  height,
-  run,
-  modelRun,
-  debrief,
-}: TrackPlotProps) {
-  const { t } = useTranslation(['debrief', 'simulator']);
+export function TrackPlot({ width, height, run, modelRun, debrief }: TrackPlotProps) {
+  const { t } = useTranslation('debrief');
   const colors = PLAN_VIEW_COLORS[useTheme().name];
+  const fontSize = TEXT_VARIANTS.micro.fontSize * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const tracks = projectTracks(run, modelRun, { width, height: height - LEGEND_HEIGHT });
   const { ownTrack, modelTrack, targetTracks, unitsPerNm, getPoint } = tracks;
   const { waterway } = run.setup;
@@ -85,7 +86,7 @@ export const TrackPlot = memo(function TrackPlot({
     ...targetTracks.map((track, index) =>
       createTrackLabel(
         track,
-        targetTracks.length > 1 ? String(index + 1) : t('simulator:target', { number: 1 }),
+        targetTracks.length > 1 ? String(index + 1) : t('target'),
         colors.danger,
       ),
     ),
@@ -100,7 +101,13 @@ export const TrackPlot = memo(function TrackPlot({
 
   return (
     <LeftToRight style={StyleSheet.absoluteFill}>
-      <Diagram width={width} height={height} description={t('plotDescription')} labels={labels}>
+      <Diagram
+        width={width}
+        height={height}
+        description={t('plotDescription')}
+        labels={labels.map(label => ({ ...label, fontSize }))}
+        isTextSizeFixed
+      >
         <GradientBand
           width={width}
           height={height}
@@ -166,7 +173,7 @@ export const TrackPlot = memo(function TrackPlot({
       )}
     </LeftToRight>
   );
-});
+}
 
 const styles = StyleSheet.create({
   legend: { position: 'absolute', left: SPACING.lg, bottom: SPACING.xs },

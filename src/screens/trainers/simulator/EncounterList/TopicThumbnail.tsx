@@ -1,14 +1,16 @@
-import { StyleSheet } from 'react-native';
-import { scenarioCatalog } from '../../../../catalog/encounters';
+import { StyleSheet, View } from 'react-native';
 import type { Scenario } from '../../../../domain/encounters/scenario';
 import { RADIUS } from '../../../../styles/metrics';
-import { ScenePicture } from '../shared/scene/ScenePicture';
+import { Thumbnail } from '../../../shared/Thumbnail';
 
 export function TopicThumbnail({ topic }: { topic: Scenario['topic'] }) {
-  const setup = scenarioCatalog.listAll().find(scenario => scenario.topic === topic);
-  return setup && <ScenePicture setup={setup} style={styles.thumbnail} />;
+  return (
+    <View style={styles.thumbnail}>
+      <Thumbnail kind="encounterTopic" id={topic} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 100, borderRadius: RADIUS.sm },
+  thumbnail: { width: 100, overflow: 'hidden', borderRadius: RADIUS.sm },
 });

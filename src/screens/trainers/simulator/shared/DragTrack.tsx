@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -20,7 +20,7 @@ export interface TrackScale {
   getX(value: number): number;
 }
 
-/** Both functions must be stable, or each new value renders the scale and reconfigures the gesture. */
+/** Neither function may depend on the value, or each step renders the scale and reconfigures the gesture. */
 interface DragSurfaceProps {
   min: number;
   max: number;
@@ -29,7 +29,7 @@ interface DragSurfaceProps {
   renderScale(scale: TrackScale): ReactNode;
 }
 
-const DragSurface = memo(function DragSurface({
+function DragSurface({
   min,
   max,
   step,
@@ -57,7 +57,7 @@ const DragSurface = memo(function DragSurface({
       </GestureDetector>
     </LeftToRight>
   );
-});
+}
 
 interface DragTrackProps extends DragSurfaceProps {
   label: string;

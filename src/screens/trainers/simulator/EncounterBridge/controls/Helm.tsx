@@ -1,4 +1,4 @@
-import { memo, useCallback, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
@@ -113,10 +113,7 @@ function HelmTrack() {
   const { t } = useTranslation('simulator');
   const { dispatch } = useBridgeStore();
   const { turnDeg, side } = useTrialTurn();
-  const setTurn = useCallback(
-    (nextDeg: number) => dispatch({ type: 'setTrialTurn', turnDeg: nextDeg }),
-    [dispatch],
-  );
+  const setTurn = (nextDeg: number) => dispatch({ type: 'setTrialTurn', turnDeg: nextDeg });
   const turnText = turnDeg === 0 ? t('helm') : t(`trialTurn.${side}`, { angle: Math.abs(turnDeg) });
   return (
     <>
@@ -145,7 +142,7 @@ function HelmTrack() {
 }
 
 /** Sets the trial turn. `HelmOrderButtons` orders it. */
-export const Helm = memo(function Helm() {
+export function Helm() {
   const { colors } = useTheme();
   return (
     <LeftToRight style={[styles.helm, { backgroundColor: colors.card }]}>
@@ -154,7 +151,7 @@ export const Helm = memo(function Helm() {
       <SideButton side="starboard" />
     </LeftToRight>
   );
-});
+}
 
 const styles = StyleSheet.create({
   helm: {

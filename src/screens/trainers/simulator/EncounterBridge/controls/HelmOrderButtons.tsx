@@ -14,7 +14,8 @@ export function HelmOrderButtons() {
   const { dispatch } = useBridgeStore();
   const turnDeg = useBridgeSelector(({ session }) => session.trialTurnDeg);
   const courseDeg = useBridgeSelector(({ frame }) => frame.own.orderedHeadingDeg) + turnDeg;
-  const isRoundTurn = Math.abs(turnDeg) === ROUND_TURN_DEG;
+  const roundTurnDeg = turnDeg < 0 ? -ROUND_TURN_DEG : ROUND_TURN_DEG;
+  const isRoundTurn = turnDeg === roundTurnDeg;
   return (
     <>
       <RoundButton
@@ -26,9 +27,7 @@ export function HelmOrderButtons() {
         icon={turnDeg < 0 ? 'rotate-left' : 'rotate-right'}
         label={t(turnDeg < 0 ? 'roundTurnToPort' : 'roundTurnToStarboard')}
         isDisabled={isRoundTurn}
-        onPress={() =>
-          dispatch({ type: 'setTrialTurn', turnDeg: Math.sign(turnDeg) * ROUND_TURN_DEG })
-        }
+        onPress={() => dispatch({ type: 'setTrialTurn', turnDeg: roundTurnDeg })}
       />
       <Button
         label={

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../../components/common/Icon';
@@ -42,13 +42,7 @@ function CornerButton({ icon, corner, ...touchableProps }: CornerButtonProps) {
 }
 
 /** A north-up radar. A wedge shows where the view points. */
-export const BridgeRadar = memo(function BridgeRadar({
-  size,
-  motion,
-}: {
-  size: number;
-  motion: BridgeMotion;
-}) {
+export function BridgeRadar({ size, motion }: { size: number; motion: BridgeMotion }) {
   const { t } = useTranslation('simulator');
   const styles = useStyles();
   const isExamMode = useIsExamMode();
@@ -118,7 +112,7 @@ export const BridgeRadar = memo(function BridgeRadar({
       />
     </LeftToRight>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   radar: { alignSelf: 'center' },

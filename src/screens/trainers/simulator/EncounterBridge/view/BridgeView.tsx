@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -41,29 +41,19 @@ function ViewDescription() {
 }
 
 /** The view from the bridge. Dragging it looks around. */
-export const BridgeView = memo(function BridgeView({
-  width,
-  height,
-  topInset,
-  leftInset = 0,
-  motion,
-}: BridgeViewProps) {
+export function BridgeView({ width, height, topInset, leftInset = 0, motion }: BridgeViewProps) {
   const { visibility, waterway, targets, own } = useBridgeSelector(state => state.session.setup);
   const isMagnified = useBridgeSelector(state => state.isMagnified);
   const isActive = useIsScreenActive();
   const elapsedMs = useElapsedMs(!useIsMotionReduced() && isActive);
-  const geometry = useMemo(
-    () =>
-      createViewGeometry({
-        width,
-        height,
-        topInset,
-        leftInset,
-        isMagnified,
-        targetCount: targets.length,
-      }),
-    [width, height, topInset, leftInset, isMagnified, targets],
-  );
+  const geometry = createViewGeometry({
+    width,
+    height,
+    topInset,
+    leftInset,
+    isMagnified,
+    targetCount: targets.length,
+  });
   const { offsetDeg } = motion;
   const { pointsPerDeg } = geometry;
   const panConfig = useMemo(
@@ -99,7 +89,7 @@ export const BridgeView = memo(function BridgeView({
       </View>
     </GestureDetector>
   );
-});
+}
 
 const styles = StyleSheet.create({
   layers: { flex: 1, overflow: 'hidden' },
