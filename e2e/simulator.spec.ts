@@ -65,6 +65,24 @@ test('dragging the helm draws the trial before the order is given', async ({ pag
   await expect(page.getByRole('button', { name: 'Alter to 165°' })).toBeVisible();
 });
 
+test('dragging the debrief’s timeline moves the ships back to their start', async ({ page }) => {
+  await startScenario(page, /^Crossing/, 'Red to starboard');
+  await skipToDebrief(page);
+  await page
+    .getByRole('button', { name: 'Whistle', includeHidden: true })
+    .waitFor({ state: 'detached' });
+  const timeline = page.getByRole('slider');
+  await timeline.hover();
+  const { x, y, height } = await timeline.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(timeline).toHaveAttribute('aria-valuetext', '0:00');
+  await expect(getShownText(page, /^5\.50.NM$/)).toBeVisible();
+});
+
 test('a tick of the clock renders only the readings that change', async ({ page }) => {
   const SIMULATED_TICK_S = 2.5;
   await installRenderCounter(page);

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/domain/time';
-import { saveExercise } from '../../../src/store/problems/problemsSlice';
+import { problemsMessages } from '../../../src/i18n/messages/problems';
+import { saveExercise, setProblemLevel } from '../../../src/store/problems/problemsSlice';
 import {
   advanceTime,
   launchApp,
@@ -9,7 +10,11 @@ import {
   pressRadio,
   restartApp,
 } from '../../support/app';
-import { STEERING_ANSWERS, STEERING_EXERCISE } from '../../support/problems';
+import {
+  createMistakenExercise,
+  STEERING_ANSWERS,
+  STEERING_EXERCISE,
+} from '../../support/problems';
 
 function countLayers() {
   // The picture is drawn once the figures above it are measured.
@@ -69,6 +74,21 @@ test('choosing a step stops the drawing there', async () => {
   await advanceTime(5000);
 
   expect(countLayers()).toBe(3);
+});
+
+test.each([
+  ['course-to-steer', 1, 'Stream'],
+  ['compass-azimuth', 3, '1'],
+])('the first step of %s at level %i is shown as "%s"', async (kind, level, expectedText) => {
+  const { store } = await launchApp();
+  await openProblemList();
+  await pressButton(new RegExp(`^${problemsMessages.en[`kind.${kind}`]}`));
+
+  act(() => store.dispatch(setProblemLevel(level)));
+  act(() => store.dispatch(saveExercise(createMistakenExercise(kind, level, 5))));
+
+  const step = within(screen.getByRole('radio', { name: /^Step 1/ }));
+  expect(step.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a typed answer survives a restart', async () => {

@@ -39,11 +39,6 @@ export function mergePaths(paths: readonly StyledPath[]): StyledPath[] {
   return mergedPaths;
 }
 
-export function buildCirclePath({ x, y }: Point, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
-}
-
 export function measureDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }

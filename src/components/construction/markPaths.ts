@@ -1,7 +1,7 @@
 import type { MarkSymbol } from '../../domain/problems/shapes';
 import type { ConstructionColors } from '../../styles/constructionColors';
-import type { Point } from '../diagrams/polarGeometry';
-import { buildCirclePath, type StyledPath } from './canvasPaths';
+import { buildCirclePath, type Point } from '../diagrams/polarGeometry';
+import type { StyledPath } from './canvasPaths';
 
 /** A symbol has the same size at every scale. */
 export const MARK_RADII: Record<MarkSymbol, number> = {

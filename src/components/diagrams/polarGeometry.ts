@@ -42,3 +42,8 @@ export function buildRingSectorPath(
     `A${innerRadius} ${innerRadius} 0 ${largeArcFlag} 0 ${formatPoint(innerRadius, startDeg)}Z`,
   ].join('');
 }
+
+export function buildCirclePath({ x, y }: Point, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+}

@@ -1,5 +1,4 @@
 import { Circle, Path, Rect, Text } from 'react-native-svg';
-import { buildCirclePath } from '../../../components/construction/canvasPaths';
 import { cropLine } from '../../../components/construction/cropLine';
 import {
   getUncoveredBox,
@@ -7,7 +6,11 @@ import {
   type Projection,
 } from '../../../components/construction/fitProjection';
 import { buildLinePath } from '../../../components/diagrams/buildLinePath';
-import { getPolarPoint, listBearingsDeg } from '../../../components/diagrams/polarGeometry';
+import {
+  buildCirclePath,
+  getPolarPoint,
+  listBearingsDeg,
+} from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { createRange } from '../../../domain/arrays';
 import { getRangeScaleNm, RING_INTERVAL_NM } from '../../../domain/plotting/generateProblem';

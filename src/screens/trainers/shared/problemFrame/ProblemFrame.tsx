@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
@@ -20,19 +20,10 @@ interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'>
   topInset: number;
 }
 
-/** Gives the picture the same `area` object until its size changes. */
-function InsetPicture({
-  area: { width, height, insets },
-  topInset,
-  renderPicture,
-}: InsetPictureProps) {
-  const { left, right, bottom } = insets;
-  const top = insets.top + topInset;
-  const area = useMemo(
-    () => ({ width, height, insets: { left, top, right, bottom } }),
-    [width, height, left, top, right, bottom],
+function InsetPicture({ area, topInset, renderPicture }: InsetPictureProps) {
+  return (
+    <>{renderPicture({ ...area, insets: { ...area.insets, top: area.insets.top + topInset } })}</>
   );
-  return renderPicture(area);
 }
 
 export interface ProblemFrameProps extends Omit<InstrumentScreenProps, 'overlay'> {

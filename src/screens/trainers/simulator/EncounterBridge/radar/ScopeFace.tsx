@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop, Text } from 'react-native-svg';
-import { buildCirclePath } from '../../../../../components/construction/canvasPaths';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
-import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
+import { buildCirclePath, getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import { createRange } from '../../../../../domain/arrays';
 import type { Waterway } from '../../../../../domain/encounters/waterway';

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { buildCirclePath } from '../../../../../components/construction/canvasPaths';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
-import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
+import { buildCirclePath, getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
 import { getItemAt } from '../../../../../domain/arrays';
 import {
   getOffsetNm,
