@@ -172,7 +172,7 @@ describe('an armed watch', () => {
     await launchArmedApp();
     await advanceTime(MINUTE_MS);
     expect(screen.getByRole('heading', { name: 'Position lost' })).toBeOnTheScreen();
-    expect(screen.getByLabelText('Bearing to anchor: —')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Anchor bears: —')).toBeOnTheScreen();
   });
 
   test('offers the remedy when the location permission is revoked', async () => {

@@ -14,6 +14,8 @@ export const anchorReadinessMessages = defineMessages({
       'Rubban cannot check these: keep the phone on charge, and disconnect headphones and Bluetooth speakers.',
     'gap.message':
       'Rubban was interrupted between {{start}} and {{end}}. The watch has resumed. Check your position.',
+    'gap.shortMessage':
+      'Rubban was interrupted on {{start}}. The watch has resumed. Check your position.',
     'gap.title': 'Unmonitored for {{duration}}',
     'gap.unknownTitle': 'Unmonitored for an unknown time',
     'sound.title': 'The alarm sound cannot play',
@@ -89,6 +91,7 @@ export const anchorReadinessMessages = defineMessages({
     advice:
       'ما لا يستطيع ربّان فحصه: أبقِ الهاتف موصولًا بالشاحن، وافصل سماعات الرأس ومكبّرات البلوتوث.',
     'gap.message': 'انقطع عمل ربّان بين {{start}} و{{end}}. استؤنفت المراقبة، فتحقّق من موقعك.',
+    'gap.shortMessage': 'انقطع عمل ربّان يوم {{start}}. استؤنفت المراقبة، فتحقّق من موقعك.',
     'gap.title': 'انقطعت المراقبة مدة {{duration}}',
     'gap.unknownTitle': 'انقطعت المراقبة مدة غير معروفة',
     'sound.title': 'تعذّر تشغيل صوت الإنذار',

@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
 import { getSidePadding } from '../../../components/frame/pane';
 import { ThemedStatusBar } from '../../../components/frame/ThemedStatusBar';
@@ -16,6 +17,9 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { AlarmPosition } from './AlarmPosition';
 import { FaultNotice } from './readiness/FaultNotice';
+
+/** In a lower window, the plot needs the icon's room. */
+const MIN_HEIGHT_FOR_ICON = 700;
 
 const ICONS = {
   dragging: 'anchor',
@@ -33,6 +37,17 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
   const insets = useSafeAreaInsets();
   const isAppVisible = useIsAppVisible();
   const hasSoundFault = useAppSelector(state => state.liveAnchor.faults.sound);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const hasIcon = !useIsTextLarge() && height >= MIN_HEIGHT_FOR_ICON;
+  const position = kind !== 'test' && isAppVisible && (
+    <PaletteScope palette="dark">
+      <AlarmPosition
+        isStale={kind !== 'dragging'}
+        style={isLandscape ? styles.sidePosition : styles.position}
+      />
+    </PaletteScope>
+  );
   return (
     <View
       role="alert"
@@ -43,39 +58,40 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
       ]}
     >
       <ThemedStatusBar />
-      <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
-        <View style={[layout.centered, styles.disc]}>
-          <Icon name={ICONS[kind]} size={40} color="onPrimary" />
+      <View style={layout.fill}>
+        <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
+          {hasIcon && (
+            <View style={[layout.centered, styles.disc]}>
+              <Icon name={ICONS[kind]} size={40} color="onPrimary" />
+            </View>
+          )}
+          <AppText role="heading" variant="display" color="danger" isCentered isCompact>
+            {t(`${kind}.title`)}
+          </AppText>
+          <AppText isCentered>{t(`${kind}.message`)}</AppText>
+          {hasSoundFault && <FaultNotice fault="sound" />}
+          {!isLandscape && position}
+        </ScrollView>
+        <View style={[layout.contentWidth, styles.footer]}>
+          <AppText variant="caption" isCentered isCompact>
+            {t(`${kind}.hint`)}
+          </AppText>
+          <Button
+            variant="danger"
+            icon="bell-off"
+            label={t('silence')}
+            onPress={() => dispatch(silenceAlarm())}
+            style={styles.button}
+          />
         </View>
-        <AppText role="heading" variant="display" color="danger" isCentered isCompact>
-          {t(`${kind}.title`)}
-        </AppText>
-        <AppText isCentered>{t(`${kind}.message`)}</AppText>
-        {hasSoundFault && <FaultNotice fault="sound" />}
-        {kind !== 'test' && isAppVisible && (
-          <PaletteScope palette="dark">
-            <AlarmPosition isStale={kind !== 'dragging'} />
-          </PaletteScope>
-        )}
-      </ScrollView>
-      <View style={[layout.contentWidth, styles.footer]}>
-        <AppText variant="caption" isCentered isCompact>
-          {t(`${kind}.hint`)}
-        </AppText>
-        <Button
-          variant="danger"
-          icon="bell-off"
-          label={t('silence')}
-          onPress={() => dispatch(silenceAlarm())}
-          style={styles.button}
-        />
       </View>
+      {isLandscape && position}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  page: { flex: 1, backgroundColor: colors.dangerTint },
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colors.dangerTint },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
   disc: {
     alignSelf: 'center',
@@ -84,6 +100,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.danger,
   },
+  position: { flexGrow: 1, marginTop: SPACING.sm },
+  sidePosition: { flex: 1, margin: SPACING.lg, marginStart: 0 },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   button: { minHeight: 68 },
 }));

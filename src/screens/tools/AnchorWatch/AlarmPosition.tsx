@@ -1,6 +1,8 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { isOutsideCircle } from '../../../domain/anchor/anchorWatch';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
 import { formatBearing } from '../../../domain/text/formatNumbers';
@@ -10,47 +12,56 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { selectArmedWatch } from '../../../store/anchor/anchorSelectors';
-import { SPACING } from '../../../styles/metrics';
+import { layout } from '../../../styles/layout';
 import { SwingPlot } from './plot/SwingPlot';
 
-const MAX_PLOT_SIZE = 460;
-/** The padding of the page and of the card, on both sides. */
-const SIDE_PADDING = 2 * (SPACING.lg + SPACING.sm);
-const MAX_HEIGHT_FRACTION = 0.6;
+const MIN_PLOT_SIZE = 180;
 
 /** The last trusted fix, which keeps updating while the alarm sounds. */
-export function AlarmPosition({ isStale }: { isStale: boolean }) {
+export function AlarmPosition({ isStale, style }: { isStale: boolean; style: ViewStyle }) {
   const { t } = useTranslation('anchor');
-  const { formatLength } = useLengthUnit();
+  const { formatLengthParts } = useLengthUnit();
   const { language } = useLanguage();
-  const { width, height } = useWindowDimensions();
+  const [plotSize, setPlotSize] = useState(MIN_PLOT_SIZE);
+  const isTextLarge = useIsTextLarge();
   const watch = useAppSelector(selectArmedWatch);
   const { lastTrustedFix: fix, track } = useAppSelector(state => state.liveAnchor.swing);
   if (!watch || !fix) return null;
 
+  function fitPlot({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    setPlotSize(Math.max(MIN_PLOT_SIZE, Math.min(width, height)));
+  }
+
   const distanceM = computeDistanceM(watch, fix);
   const bearingDeg = Math.round(distanceM) > 0 ? computeBearingDeg(fix, watch) : null;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <FigureRow
+        size={isTextLarge ? 'small' : 'medium'}
         figures={[
-          { label: t('distance'), value: formatLength(distanceM, watch.radiusM) },
+          { label: t('shortDistance'), ...formatLengthParts(distanceM, watch.radiusM) },
           { label: t('bearing'), value: formatBearing(bearingDeg) },
           { label: t('lastFix'), value: formatDate(fix.timeMs, 'time', language) },
         ]}
       />
-      <SwingPlot
-        size={Math.min(MAX_PLOT_SIZE, width - SIDE_PADDING, height * MAX_HEIGHT_FRACTION)}
-        circle={watch}
-        fix={fix}
-        track={track}
-        tone={isOutsideCircle(watch, fix) ? 'danger' : 'primary'}
-        isStale={isStale}
-      />
+      <View onLayout={fitPlot} style={styles.plotArea}>
+        <View style={[StyleSheet.absoluteFill, layout.centered]}>
+          <SwingPlot
+            size={plotSize}
+            circle={watch}
+            fix={fix}
+            track={track}
+            tone={isOutsideCircle(watch, fix) ? 'danger' : 'primary'}
+            isStale={isStale}
+          />
+        </View>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, marginTop: SPACING.sm, padding: SPACING.sm },
+  card: { gap: 0, padding: 0 },
+  plotArea: { flexGrow: 1, minHeight: MIN_PLOT_SIZE },
 });

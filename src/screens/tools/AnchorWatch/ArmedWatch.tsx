@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
@@ -39,6 +40,7 @@ import { WatchScene, type SceneFrameProps } from './WatchScene';
 
 /** The handle, the trace, the readiness strip and the buttons. */
 const RESTING_SHEET_HEIGHT = 260;
+const PANEL_BLOCK_HEIGHT = 80;
 
 function getStatus(watch: AnchorWatch, fix: Fix | null, isJumped: boolean): WatchStatus {
   const fixClass = fix ? classifyFix(watch, fix) : 'missing';
@@ -69,9 +71,11 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const isJumped = useActiveSelector(state => state.liveAnchor.swing.isJumped);
   const placementSheet = useSheetItem<true>();
   const sheetRef = useRef<SheetController>(null);
-  const restingFraction =
-    (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / useWindowDimensions().height;
+  const windowHeight = useWindowDimensions().height;
+  const restingFraction = (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / windowHeight;
   const hasSidePanel = useHasTwoColumns();
+  // The resting sheet shows only its first block.
+  const blockHeight = hasSidePanel ? PANEL_BLOCK_HEIGHT : windowHeight;
   useKeepAwake(useAppSelector(state => state.liveAnchor.faults.service));
 
   /** Refuses a circle without the vessel, which is a mistyped one and would only sound the alarm. */
@@ -124,15 +128,17 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
           <ArmedScene area={area} watch={watch} onEditAnchor={openPlacementSheet} />
         )}
       >
-        <DistanceTrace lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
-        <RadiusControl />
-        <ListGroup>
-          <PlacementRow anchor={watch} onPress={openPlacementSheet} />
-          <CableRow hasAnchorPosition onApply={applyCable} />
-        </ListGroup>
-        <AppText variant="caption" color="muted">
-          {t('armedSince', { time: formatDate(watch.startedAtMs, 'dateTime', language) })}
-        </AppText>
+        <BlockList blockHeight={blockHeight}>
+          <DistanceTrace lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
+          <RadiusControl />
+          <ListGroup>
+            <PlacementRow anchor={watch} onPress={openPlacementSheet} />
+            <CableRow hasAnchorPosition onApply={applyCable} />
+          </ListGroup>
+          <AppText variant="caption" color="muted">
+            {t('armedSince', { time: formatDate(watch.startedAtMs, 'dateTime', language) })}
+          </AppText>
+        </BlockList>
         {placementSheet.item && (
           <PlacementSheet
             isVisible={placementSheet.isVisible}

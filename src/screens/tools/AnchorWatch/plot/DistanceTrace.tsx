@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
@@ -8,8 +8,9 @@ import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import { computeAnchorOffset } from '../../../../domain/anchor/swingTrack';
+import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { createRange, getItemAt } from '../../../../domain/arrays';
+import type { Position } from '../../../../domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
@@ -22,7 +23,7 @@ import { useTheme } from '../../../../styles/theme';
 
 const HEIGHT = 66;
 const TOP = 9;
-const BASELINE = 46;
+const BASELINE = 43;
 const VALUE_COLUMN_WIDTH = 58;
 const LABEL_HEIGHT = 15;
 const TIME_LABEL_HALF_WIDTH = 18;
@@ -36,6 +37,16 @@ interface Sample {
   distanceM: number;
 }
 
+function listSamples(track: TrackPoint[], anchor: Position): Sample[] {
+  const endMs = track[track.length - 1]?.timeMs ?? 0;
+  return track
+    .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
+    .map(point => {
+      const { eastM, northM } = computeAnchorOffset(anchor, point);
+      return { timeMs: point.timeMs, distanceM: Math.hypot(eastM, northM) };
+    });
+}
+
 function splitAtGaps(samples: Sample[]): Sample[][] {
   const runs: Sample[][] = [];
   samples.forEach((sample, index) => {
@@ -46,7 +57,7 @@ function splitAtGaps(samples: Sample[]): Sample[][] {
 }
 
 /** The distance from the anchor over the last hours, below the alarm radius. */
-export const DistanceTrace = memo(function DistanceTrace({ radiusM, ...anchor }: AnchorCircle) {
+export const DistanceTrace = memo(function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const track = useActiveSelector(state => state.liveAnchor.swing.track);
   const { t } = useTranslation('anchor');
   const { colors } = useTheme();
@@ -55,21 +66,16 @@ export const DistanceTrace = memo(function DistanceTrace({ radiusM, ...anchor }:
   const { width, onLayout } = useMeasuredWidth();
   const fillId = useSvgId();
 
-  const endMs = track[track.length - 1]?.timeMs ?? 0;
-  const samples = track
-    .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
-    .map(point => {
-      const { eastM, northM } = computeAnchorOffset(anchor, point);
-      return { timeMs: point.timeMs, distanceM: Math.hypot(eastM, northM) };
-    });
+  const samples = useMemo(() => listSamples(track, { lat, lon }), [lat, lon, track]);
   const lastSample = samples[samples.length - 1];
+  const endMs = lastSample?.timeMs ?? 0;
   const spanMs = Math.max(MIN_SPAN_MS, endMs - (samples[0]?.timeMs ?? endMs));
   const maxDistanceM = Math.max(0, ...samples.map(sample => sample.distanceM));
   const right = width - VALUE_COLUMN_WIDTH;
   const getX = (timeMs: number) => right * (1 - (endMs - timeMs) / spanMs);
   const getY = (distanceM: number) =>
     BASELINE - ((BASELINE - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
-  const lines = splitAtGaps(samples).map(run => {
+  const lines = splitAtGaps(width > 0 ? samples : []).map(run => {
     const points = run.map(({ timeMs, distanceM }) => ({ x: getX(timeMs), y: getY(distanceM) }));
     return { path: buildLinePath(points), startX: getItemAt(points, 0).x };
   });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
@@ -14,7 +15,8 @@ import { findRingInterval, type Projection } from './plotGeometry';
 import { TrackPaths } from './TrackPaths';
 
 /** A range ring any closer to the anchor or the alarm circle has no room for its label. */
-const MIN_RING_CLEARANCE = 26;
+const MIN_RING_CLEARANCE = 30;
+const RING_LABEL_OFFSET = 10;
 const AGE_FORMAT = { maxUnitCount: 1, grammaticalCase: 'genitive' } as const;
 
 interface PlotGroundProps extends Projection {
@@ -32,26 +34,30 @@ export const PlotGround = memo(function PlotGround({ track, nowMs, ...circle }: 
   const { language } = useLanguage();
   const { colors } = useTheme();
   const { unit, formatLength } = useLengthUnit();
+  const textScale = useTextScale();
   const center = { x: size / 2, y: size / 2 };
 
   const unitLengthM = UNIT_FACTORS.depth[unit];
   const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
   const ringRadiiM = [intervalM, 2 * intervalM].filter(
-    ringRadiusM => Math.min(ringRadiusM, radiusM - ringRadiusM) * pointsPerM >= MIN_RING_CLEARANCE,
+    ringRadiusM =>
+      Math.min(ringRadiusM, radiusM - ringRadiusM) * pointsPerM >= MIN_RING_CLEARANCE * textScale,
   );
   const labels = ringRadiiM.map((ringRadiusM): DiagramLabel => ({
     x: center.x,
-    y: center.y - ringRadiusM * pointsPerM - 8,
+    y: center.y - ringRadiusM * pointsPerM - RING_LABEL_OFFSET * textScale,
     text: formatLength(ringRadiusM),
     color: colors.muted,
     isOptional: true,
   }));
 
-  const badgeCenter = { x: center.x, y: center.y - radiusM * pointsPerM };
-  const handleCenter = { x: center.x + radiusM * pointsPerM, y: center.y };
+  const radius = radiusM * pointsPerM;
+  const badgeCenter = { x: center.x, y: center.y - radius };
+  const handleCenter = { x: center.x + radius, y: center.y };
   const vesselPoint = track?.[track.length - 1] ?? center;
   const obstacles = [center, vesselPoint, badgeCenter, handleCenter, ...labels];
-  const ageMark = track && nowMs ? findAgeMark(track, nowMs, obstacles) : null;
+  const ageMark =
+    track && nowMs ? findAgeMark(track, nowMs, { obstacles, center, radius, textScale }) : null;
   if (ageMark) {
     const text = t('plot.age', { age: formatTimeSpan(ageMark.ageMs, language, AGE_FORMAT) });
     labels.push({ ...ageMark.labelCenter, text, color: colors.headerHighlight, isOptional: true });

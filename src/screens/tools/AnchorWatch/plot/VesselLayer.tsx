@@ -70,7 +70,7 @@ function VesselMark({ projection, anchor, fix, isStale }: VesselLayerProps & { f
   const { size, pointsPerM } = projection;
   const { x, y } = projectOffset(projection, computeAnchorOffset(anchor, fix));
   const hullScale = Math.min(1, size / FULL_SCALE_SIZE);
-  const anchorOffset = Math.hypot(x - size / 2, y - size / 2) / hullScale;
+  const anchorOffset = (Math.hypot(x - size / 2, y - size / 2) - ANCHOR_DISC_RADIUS) / hullScale;
   return (
     <>
       <Circle
@@ -100,8 +100,8 @@ export function VesselLayer({ fix, ...props }: VesselLayerProps) {
   const { size } = props.projection;
   return (
     <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
-      {fix && <VesselMark {...props} fix={fix} />}
       <AnchorMark center={size / 2} />
+      {fix && <VesselMark {...props} fix={fix} />}
     </Svg>
   );
 }

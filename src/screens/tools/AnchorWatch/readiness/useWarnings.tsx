@@ -73,15 +73,14 @@ function useGapWarning(): Warning | null {
   if (!gap) return null;
 
   const options = { smallestUnit: 'second', grammaticalCase: 'genitive' } as const;
+  const start = formatDate(gap.startMs, 'weekdayTime', language);
+  const end = formatDate(gap.endMs, 'weekdayTime', language);
   return createWarning(
     'clock-alert-outline',
     gap.durationMs === null
       ? t('gap.unknownTitle')
       : t('gap.title', { duration: formatTimeSpan(gap.durationMs, language, options) }),
-    t('gap.message', {
-      start: formatDate(gap.startMs, 'weekdayTime', language),
-      end: formatDate(gap.endMs, 'weekdayTime', language),
-    }),
+    start === end ? t('gap.shortMessage', { start }) : t('gap.message', { start, end }),
     <Button
       variant="outline"
       label={t('common:dismiss')}
