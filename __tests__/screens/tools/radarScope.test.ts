@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { createVector, ZERO_VECTOR } from '../../../src/domain/radar/planeVector';
 import { buildTargetLayers } from '../../../src/screens/tools/Radar/scope/buildTargetLayers';
-import { layOutCallouts } from '../../../src/screens/tools/Radar/scope/layOutCallouts';
+import {
+  createSymbolBox,
+  layOutCallouts,
+} from '../../../src/screens/tools/Radar/scope/layOutCallouts';
+import {
+  listBearingLabels,
+  selectRangeLabelAngleDeg,
+} from '../../../src/screens/tools/Radar/scope/layOutScaleLabels';
 import {
   computeApproachOffsets,
   createCenteredView,
@@ -88,4 +95,33 @@ test('two dangerous targets are both labelled, and no label covers one of them o
       expect(coveredPoints).toEqual([[], []]);
     }),
   );
+});
+
+test.each([
+  ['closing', 0],
+  ['close', 1],
+])('under the readings, a target whose risk is %s has %i layers', (risk, expectedCount) => {
+  const target = { ...TARGET, risk, offsetNm: createVector(0, 8) };
+  expect(buildTargetLayers([target], createCenteredView(AREA, 6, 0), SETTINGS)).toHaveLength(
+    expectedCount,
+  );
+});
+
+test.each([1, 1.4, 2])('at text scale %f, a target on the outer ring is drawn', textScale => {
+  const target = { ...TARGET, offsetNm: createVector(0, 6) };
+  expect(
+    buildTargetLayers([target], createCenteredView(AREA, 6, 0, textScale), SETTINGS),
+  ).toHaveLength(1);
+});
+
+test("the rings' labels avoid own course and a target", () => {
+  const view = createCenteredView(AREA, 6, 0);
+  const targetBox = createSymbolBox(createViewProjection(view).getPoint(createVector(30, 4)));
+  expect(selectRangeLabelAngleDeg(view, 0, [targetBox], 1)).toBe(-30);
+});
+
+test('a covered bearing label is left out', () => {
+  const view = createCenteredView(AREA, 6, 0);
+  const [northLabel, ...otherLabels] = listBearingLabels(view, []);
+  expect(listBearingLabels(view, [createSymbolBox(northLabel.point)])).toEqual(otherLabels);
 });

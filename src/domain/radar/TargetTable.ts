@@ -71,14 +71,14 @@ export class TargetTable {
   removeExpired(nowMs: number): void {
     // After the clock is set back, a time in the future would not age.
     this.shipMessageMs = Math.min(this.shipMessageMs, nowMs);
-    for (const [mmsi, entry] of this.entries) {
+    const isExpired = ({ report, reportedAtMs }: AisTrack) =>
+      nowMs - reportedAtMs > getAgeLimitsMs(report).expired;
+    for (const entry of this.entries.values()) {
       const { station } = entry;
       entry.heardAtMs = Math.min(entry.heardAtMs, nowMs);
-      if (nowMs - entry.heardAtMs > MAX_SILENCE_MS) this.entries.delete(mmsi);
+      if (nowMs - entry.heardAtMs > MAX_SILENCE_MS) this.entries.delete(station.mmsi);
       for (const track of station.tracks) track.reportedAtMs = Math.min(track.reportedAtMs, nowMs);
-      station.removeTracks(
-        ({ report, reportedAtMs }) => nowMs - reportedAtMs > getAgeLimitsMs(report).expired,
-      );
+      station.removeTracks(isExpired);
     }
   }
 
@@ -98,10 +98,10 @@ export class TargetTable {
 
   listDistressSignals(): DistressSignal[] {
     const signals: DistressSignal[] = [];
-    for (const [mmsi, { station }] of this.entries) {
-      const kind = identifyDistressBeacon({ mmsi })?.kind;
+    for (const { station } of this.entries.values()) {
+      const kind = identifyDistressBeacon(station)?.kind;
       if (!kind) continue;
-      const { tracks, particulars } = station;
+      const { mmsi, tracks, particulars } = station;
       const activeTrack = tracks.find(track => !identifyDistressBeacon(track.report)?.isTest);
       // A station can outlive its last track, and with it the status that declared a test.
       const hasReportWithoutFix = Object.keys(particulars).length > 0;

@@ -72,7 +72,6 @@ export const radarMessages = defineMessages({
     'empty.covered.title': 'No AIS reports within this range',
     'empty.covered.message':
       'The feed covers this area, but it does not hear every vessel. Try a longer range.',
-    reading: '{{value}}\u00a0{{unit}}',
     cpaValue: 'CPA {{cpa}}',
     inTime: 'in {{time}}',
     atTime: 'at {{time}}',
@@ -201,7 +200,6 @@ export const radarMessages = defineMessages({
     'empty.no_coverage.message': 'لا يلتقط المصدر شيئًا في هذه المنطقة. قد تكون حولك سفن.',
     'empty.covered.title': 'لا تقارير AIS ضمن هذا المدى',
     'empty.covered.message': 'يغطي المصدر هذه المنطقة، لكنه لا يلتقط كل السفن. جرّب مدى أطول.',
-    reading: '{{value}}\u00a0{{unit}}',
     cpaValue: 'CPA على {{cpa}}',
     inTime: 'بعد {{time}}',
     atTime: 'عند {{time}}',

@@ -1,8 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
+import { isOtherVessel } from '../../../domain/radar/target';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
@@ -17,7 +18,9 @@ import { RadarSheetContent } from './RadarSheetContent';
 import { RadarOverlay } from './scope/RadarOverlay';
 import { RadarScope } from './scope/RadarScope';
 import { MIN_REGULAR_WIDTH } from './scope/scopeView';
+import { RuleLinks } from './target/RuleLinks';
 import { TargetHeader } from './target/TargetHeader';
+import { findTarget } from './target/useTarget';
 import { RadarContext, useRadarSession } from './useRadar';
 
 const LIST_RESTING_FRACTION = 0.32;
@@ -32,6 +35,10 @@ export function RadarScreen() {
   const [isSearching, setIsSearching] = useState(false);
   const settingsSheet = useSheetItem<true>();
   const sheetRef = useRef<SheetController>(null);
+  const isVesselSelected = useSyncExternalStore(monitor.subscribe, () => {
+    const target = findTarget(monitor.getSnapshot(), selectedId);
+    return target !== undefined && isOtherVessel(target);
+  });
   useKeepAwake(useIsScreenActive());
 
   const selectTarget = useCallback((targetId: string | null) => {
@@ -67,6 +74,7 @@ export function RadarScreen() {
               />
             </>
           }
+          footer={isVesselSelected && <RuleLinks />}
           sheetPalette="dark"
           sheetRef={sheetRef}
           isScrollable={false}

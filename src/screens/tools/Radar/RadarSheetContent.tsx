@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SheetScrollArea } from '../../../components/frame/SheetScrollArea';
@@ -15,7 +15,10 @@ import { useRadarSelector, type VesselFeed } from './useRadar';
 
 /** In viewport heights. Each mounted row is formatted every second. */
 const LIST_WINDOW_SIZE = 3;
-const INITIAL_ROW_COUNT = 4;
+/** The rows of the resting sheet. */
+const BATCH_ROW_COUNT = 4;
+/** The list grows by pages, so that a change of order far below the viewport does not render it. */
+const PAGE_ROW_COUNT = 20;
 /** The footer is the list's last item, so that it mounts only when it is about to be seen. */
 const FOOTER_ID = 'footer';
 
@@ -44,10 +47,16 @@ interface RadarSheetContentProps {
 function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewProps }) {
   const { feed, selectedId, scrollProps, onSelect } = props;
   const { query } = useSearchQuery();
+  const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
   const targetIds = useRadarSelector(snapshot =>
-    selectedId === null ? filterTargets(snapshot, query).map(target => target.id) : [],
+    selectedId === null
+      ? filterTargets(snapshot, query)
+          .slice(0, maxRowCount)
+          .map(target => target.id)
+      : [],
   );
-  const isOverview = selectedId === null && query === null;
+  const isComplete = targetIds.length < maxRowCount;
+  const hasFooter = selectedId === null && query === null && isComplete;
   const renderItem = useCallback(
     ({ item }: { item: string }) =>
       item === FOOTER_ID ? (
@@ -74,11 +83,13 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
     <ScreenList
       {...scrollProps}
       testID="radar-list"
-      data={isOverview ? [...targetIds, FOOTER_ID] : targetIds}
+      data={hasFooter ? [...targetIds, FOOTER_ID] : targetIds}
       filterKey={JSON.stringify([selectedId, query])}
       keyExtractor={getItemKey}
       renderItem={renderItem}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={BATCH_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
+      onEndReached={isComplete ? undefined : () => setMaxRowCount(maxRowCount + PAGE_ROW_COUNT)}
       windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={[scrollProps.contentContainerStyle, styles.rows]}
       ListHeaderComponent={renderHeader()}

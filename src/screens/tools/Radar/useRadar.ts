@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { useVessels } from '../../../hooks/feeds/useVessels';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -23,8 +24,10 @@ export function useRadarMonitor(): RadarMonitor {
 export function useRadarSelector<Value>(selector: (snapshot: RadarSnapshot) => Value): Value {
   const monitor = useRadarMonitor();
   const [stabilizeValue] = useState(createStabilizer);
+  // React reads a snapshot several times.
+  const selectValue = lruMemoize(selector);
   return useSyncExternalStore(monitor.subscribe, () =>
-    stabilizeValue(selector(monitor.getSnapshot())),
+    stabilizeValue(selectValue(monitor.getSnapshot())),
   );
 }
 

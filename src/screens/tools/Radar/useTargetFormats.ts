@@ -24,6 +24,10 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(' · ');
 }
 
+export function joinReading({ value, unit }: { value: string; unit: string }): string {
+  return `${value}\u00a0${unit}`;
+}
+
 export function useTargetFormats() {
   const { t } = useTranslation('radar');
   const speedUnits = useUnits('speed');
@@ -40,7 +44,7 @@ export function useTargetFormats() {
   }
 
   function formatRange(rangeNm: number, limits?: Limit[]): string {
-    return t('reading', formatRangeParts(rangeNm, limits));
+    return joinReading(formatRangeParts(rangeNm, limits));
   }
 
   function formatTcpaParts({ tcpaMinutes }: ClosestApproach) {
@@ -89,7 +93,7 @@ export function useTargetFormats() {
     formatCpaParts: ({ cpaNm }: ClosestApproach) => formatRangeParts(cpaNm, cpaLimits),
     formatCpa: ({ cpaNm }: ClosestApproach) =>
       t('cpaValue', { cpa: formatRange(cpaNm, cpaLimits) }),
-    formatTcpa: (approach: ClosestApproach): string => t('reading', formatTcpaParts(approach)),
+    formatTcpa: (approach: ClosestApproach): string => joinReading(formatTcpaParts(approach)),
     formatMotion: ({ sogKn, cogDeg }: Pick<MotionReport, 'sogKn' | 'cogDeg'>) =>
       joinDetails(
         sogKn !== null && speedUnits.formatText(sogKn, 1),

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { ListGroup } from '../../../../components/common/ListGroup';
@@ -65,7 +65,7 @@ const Legend = memo(function Legend() {
   return (
     <View style={layout.wrappedRow}>
       {TYPE_GROUPS.map(group => (
-        <View key={group} style={[layout.tightRow, layout.shrink]}>
+        <View key={group} style={[layout.tightRow, styles.legendItem]}>
           <TargetSilhouette name={LEGEND_SILHOUETTES[group]} colorName={group} width={30} />
           <AppText variant="caption" color="muted" style={layout.shrink}>
             {t(`group.${group}`)}
@@ -94,4 +94,8 @@ export const ListFooter = memo(function ListFooter({ feed }: { feed: VesselFeed 
       {feed.data && <AttributionLink attribution={feed.data.attribution} />}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  legendItem: { minWidth: '48%', flexShrink: 1 },
 });

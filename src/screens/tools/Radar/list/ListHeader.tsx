@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, TextSpan } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
 import { SearchField } from '../../../../components/common/SearchField';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -15,6 +16,7 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   const source = useRadarSelector(({ liveSources }) =>
     liveSources.length > 1 ? 'both' : liveSources[0],
   );
+  const hasColumnTitle = !useIsTextLarge() && targetCount > 0;
 
   if (query !== null) {
     return (
@@ -28,13 +30,16 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   }
   return (
     <View style={[layout.tightRow, styles.row]}>
-      <AppText role="heading" variant="subheading" isCompact style={styles.title}>
+      <AppText role="heading" variant="subheading" isCompact style={layout.shrink}>
         {t('listTitle')}
         {source && <TextSpan color="muted">{`  ${targetCount}`}</TextSpan>}
       </AppText>
-      {source && (
-        <AppText variant="caption" color="success" isCompact style={layout.shrink}>
-          {t(`source.${source}`)}
+      <AppText variant="caption" color="success" isCompact style={layout.grow}>
+        {source && t(`source.${source}`)}
+      </AppText>
+      {hasColumnTitle && (
+        <AppText aria-hidden variant="caption" color="muted">
+          {t('cpa')}
         </AppText>
       )}
       <IconButton icon="magnify" color="text" label={t('search')} onPress={onToggleSearch} />
@@ -44,5 +49,4 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
 
 const styles = StyleSheet.create({
   row: { marginVertical: -SPACING.sm, marginEnd: -SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

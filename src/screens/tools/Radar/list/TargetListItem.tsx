@@ -22,8 +22,7 @@ function useRowFormatter(): (target: TrackedTarget) => Omit<TargetRowProps, 'onS
     const name = formats.getName(target);
     const details = joinDetails(
       risk === 'closing' || risk === 'aid' ? formats.getTypeName(target) : t(`risk.${risk}`),
-      formatBearing(getDirectionDeg(offsetNm)),
-      formats.formatRange(rangeNm),
+      `${formatBearing(getDirectionDeg(offsetNm))}\u00a0·\u00a0${formats.formatRange(rangeNm)}`,
     );
     const warnings = joinDetails(
       isStale && t('stale'),

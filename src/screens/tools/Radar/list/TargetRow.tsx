@@ -60,7 +60,7 @@ export function TargetRow(props: TargetRowProps) {
         )}
       </View>
       {cpaValue !== undefined && (
-        <View style={!isStacked && styles.approach}>
+        <View style={isStacked ? styles.stackedApproach : styles.approach}>
           <View style={styles.reading}>
             <AppText variant="heading" color={isDangerous && !isStale ? 'accent' : textColor}>
               {cpaValue}
@@ -92,5 +92,11 @@ const useStyles = createThemedStyles(colors => ({
   dangerFill: { backgroundColor: colors.dangerTint },
   stale: { opacity: 0.45 },
   approach: { alignItems: 'flex-end' },
+  stackedApproach: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
   reading: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 }));

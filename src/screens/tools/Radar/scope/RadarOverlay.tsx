@@ -8,6 +8,7 @@ import { RoundButton } from '../../../../components/common/RoundButton';
 import { Segments } from '../../../../components/common/Segments';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
+import { useWindowClass } from '../../../../components/frame/pane';
 import { RANGE_SCALES_NM } from '../../../../domain/radar/radarSettings';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -33,9 +34,9 @@ function PositionSource() {
   return <PositionSourcePill {...useRadarSelector(snapshot => snapshot.ownPosition)} />;
 }
 
-function Caption({ text }: { text: string }) {
+function Caption({ text, isCompact }: { text: string; isCompact: boolean }) {
   return (
-    <AppText variant="micro" color="muted" isCompact style={layout.shrink}>
+    <AppText variant="micro" color="muted" isCompact={isCompact} style={layout.shrink}>
       {text}
     </AppText>
   );
@@ -137,18 +138,26 @@ export const RadarOverlay = memo(function RadarOverlay({
   const { formatRange } = useTargetFormats();
   const isTextLarge = useIsTextLarge();
   const isWide = isAreaWide(area);
+  const { isShort } = useWindowClass();
+  // Large readings fill their row, so the source moves down a row and the credit to the bottom.
+  const isStacked = isTextLarge && !isWide;
   const uprightSize = area.width >= MIN_REGULAR_WIDTH ? 'large' : 'medium';
   const manOverboardButton = hasManOverboardButton && <ManOverboardButton shape="pill" />;
+  const settingsCaption = (
+    <Caption
+      isCompact={isShort}
+      text={
+        hasSelection
+          ? t('limitCaption', { limit: formatRange(cpaLimitNm) })
+          : joinDetails(t(`vectors.${vectorMode}`), t('minutes', { value: vectorMinutes }))
+      }
+    />
+  );
+  const credit = <Caption isCompact text={t('map:credit')} />;
   const captions = (
-    <View style={[styles.spreadRow, styles.inert]}>
-      <Caption
-        text={
-          hasSelection
-            ? t('limitCaption', { limit: formatRange(cpaLimitNm) })
-            : joinDetails(t(`vectors.${vectorMode}`), t('minutes', { value: vectorMinutes }))
-        }
-      />
-      <Caption text={t('map:credit')} />
+    <View style={[styles.spreadRow, styles.alignedEnd, styles.inert]}>
+      {settingsCaption}
+      {credit}
     </View>
   );
 
@@ -163,18 +172,27 @@ export const RadarOverlay = memo(function RadarOverlay({
   return (
     <View style={[styles.overlay, area.insets]}>
       <View style={styles.group}>
-        <View style={[styles.spreadRow, isWide ? styles.alignedTop : styles.alignedBottom]}>
+        <View style={[styles.spreadRow, isWide ? styles.alignedStart : styles.alignedEnd]}>
           <View style={[isWide ? layout.tightColumn : layout.row, styles.inert]}>
             <OwnMotion size={isWide || isTextLarge ? 'small' : uprightSize} />
           </View>
-          <PositionSource />
+          {!isStacked && <PositionSource />}
         </View>
-        {!isWide && captions}
+        {isStacked && (
+          <View style={styles.spreadRow}>
+            {settingsCaption}
+            <View style={styles.source}>
+              <PositionSource />
+            </View>
+          </View>
+        )}
+        {!isWide && !isStacked && captions}
         {hasManOverboardButton && <ScopeWarning />}
       </View>
       <View style={[styles.group, styles.controls]}>
         <ScopeControls>{manOverboardButton || <ScopeWarning />}</ScopeControls>
         {isWide && captions}
+        {isStacked && <View style={[styles.alignedEnd, styles.inert]}>{credit}</View>}
       </View>
     </View>
   );
@@ -197,8 +215,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  alignedTop: { alignItems: 'flex-start' },
-  alignedBottom: { alignItems: 'flex-end' },
+  alignedStart: { alignItems: 'flex-start' },
+  alignedEnd: { alignItems: 'flex-end' },
+  source: { maxWidth: '50%' },
   inert: { pointerEvents: 'none' },
   rangeValue: { marginBottom: -SPACING.xs },
 });

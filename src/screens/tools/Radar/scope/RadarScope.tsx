@@ -4,9 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { guardPress } from '../../../../components/common/tapGuard';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
-import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import type { TrackedTarget } from '../../../../domain/radar/target';
 import { useServices } from '../../../../hooks/useServices';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -20,27 +20,32 @@ import { joinDetails } from '../useTargetFormats';
 import { CalloutLabel } from './CalloutLabel';
 import { ChartLayer } from './ChartLayer';
 import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
+import { selectRangeLabelAngleDeg } from './layOutScaleLabels';
 import { RadarSweep } from './RadarSweep';
-import { RingLayer } from './RingLayer';
+import { BearingLabels, RingLayer } from './RingLayer';
 import { LeaderLines, OwnShipMark, SelectionMarks, TargetMarks } from './scopeMarks';
 import {
   computeApproachOffsets,
   createCenteredView,
   createFramedView,
   createViewProjection,
-  isAreaWide,
-  READOUT_HEIGHT,
-  selectRingLabelAngleDeg,
+  isTargetDrawn,
   type ScopeView,
 } from './scopeView';
 import { useCallouts, type Selection } from './useCallouts';
 import { useRangePinch } from './useRangePinch';
 
 const MAX_TAP_DISTANCE = MIN_TOUCH_SIZE / 2;
+const SCRIM_ALPHAS = ['FF', 'F7', 'F0', 'E6', 'D9', 'B3', '00'];
 
-function createView(picture: RadarPicture, selection: Selection | undefined, area: PictureArea) {
+function createView(
+  picture: RadarPicture,
+  selection: Selection | undefined,
+  area: PictureArea,
+  textScale: number,
+) {
   const { settings, upBearingDeg } = picture;
-  if (!selection) return createCenteredView(area, settings.rangeNm, upBearingDeg);
+  if (!selection) return createCenteredView(area, settings.rangeNm, upBearingDeg, textScale);
   const { target, approachOffsets } = selection;
   const cpaOffsetsNm = approachOffsets ? [approachOffsets.ownNm, approachOffsets.targetNm] : [];
   return createFramedView(area, [target.offsetNm, ...cpaOffsetsNm], upBearingDeg);
@@ -66,7 +71,10 @@ function findTappedTargetId(
       id: targetId,
       point: findNearestBoxPoint(box, tapPoint),
     })),
-    ...targets.map(({ id, offsetNm }) => ({ id, point: projection.getPoint(offsetNm) })),
+    ...targets.flatMap(target => {
+      const point = projection.getPoint(target.offsetNm);
+      return isTargetDrawn(target, point, view) ? { id: target.id, point } : [];
+    }),
   ]
     .map(({ id, point }) => ({ id, distance: computeDistance(point, tapPoint) }))
     .filter(({ id, distance }) => id !== undefined && distance <= MAX_TAP_DISTANCE)
@@ -79,7 +87,7 @@ const TopScrim = memo(function TopScrim({ height }: { height: number }) {
   const { deepSea } = RADAR_COLORS[useTheme().name];
   return (
     <Gradient
-      colors={[deepSea, `${deepSea}E6`, `${deepSea}B3`, `${deepSea}00`]}
+      colors={SCRIM_ALPHAS.map(alpha => deepSea + alpha)}
       style={[styles.scrim, { height }]}
     />
   );
@@ -101,14 +109,22 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
     target,
     approachOffsets: computeApproachOffsets(target, ownVelocityKn),
   };
-  const view = createView(picture, selection, area);
-  const { callouts, textScale } = useCallouts(picture, selection, area, view);
+  const textScale = useTextScale();
+  const view = createView(picture, selection, area, textScale);
+  const {
+    callouts,
+    coveredBoxes,
+    symbolBoxes,
+    textScale: calloutTextScale,
+  } = useCallouts(picture, selection, area, view);
   const touchStartRef = useRef<Point>({ x: 0, y: 0 });
   const isLive = picture.liveSources.length > 0 && ownPosition.position !== null;
-  const hasReadoutAbove = selectedId === null && !isAreaWide(area);
-  const busyAnglesDeg = [ownPosition.fix?.cogDeg, target && getDirectionDeg(target.offsetNm)]
-    .filter(bearingDeg => typeof bearingDeg === 'number')
-    .map(bearingDeg => bearingDeg - view.upBearingDeg);
+  const labelAngleDeg = selectRangeLabelAngleDeg(
+    view,
+    ownPosition.fix?.cogDeg ?? null,
+    [...coveredBoxes, ...symbolBoxes],
+    textScale,
+  );
   const summary = joinDetails(
     t(`orientation.${picture.orientation}`),
     t('miles', { value: settings.rangeNm }),
@@ -138,14 +154,15 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
       <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
         <ChartLayer view={view} position={ownPosition.position} />
         {isLive && <RadarSweep {...view} />}
-        <RingLayer {...view} labelAngleDeg={selectRingLabelAngleDeg(view, busyAnglesDeg)} />
+        <RingLayer {...view} labelAngleDeg={labelAngleDeg} />
+        {!view.isFramed && <BearingLabels view={view} coveredBoxes={coveredBoxes} />}
         <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
           <LeaderLines callouts={callouts} />
           {selection && <SelectionMarks picture={picture} view={view} selection={selection} />}
           {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
           <TargetMarks picture={picture} view={view} />
         </Svg>
-        <TopScrim height={area.insets.top + (hasReadoutAbove ? READOUT_HEIGHT : 0) + SPACING.lg} />
+        <TopScrim height={view.top + SPACING.lg} />
         {callouts.map(({ id, box, title, detail, color }) => (
           <CalloutLabel
             key={id}
@@ -153,7 +170,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
             title={title}
             detail={detail}
             color={color}
-            textScale={textScale}
+            textScale={calloutTextScale}
           />
         ))}
       </LeftToRight>

@@ -8,7 +8,7 @@ import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
-import { getOuterRadius, type ScopeView } from './scopeView';
+import type { ScopeView } from './scopeView';
 
 const WEDGE_ANGLE_DEG = 48;
 /** Of the radius: the distance from the trailing edge at which the wedge is brightest. */
@@ -32,7 +32,9 @@ export const RadarSweep = memo(function RadarSweep(view: ScopeView) {
   const isMotionReduced = useIsMotionReduced();
   const isActive = useIsScreenActive();
   const gradientId = useSvgId();
-  const radius = Math.min(getOuterRadius(view), view.width * MAX_RADIUS_FRACTION);
+  const ringSpacing = view.ringStepNm * view.unitsPerNm;
+  const maxRingCount = Math.round((view.width * MAX_RADIUS_FRACTION) / ringSpacing);
+  const radius = ringSpacing * Math.min(view.ringCount, maxRingCount);
   const center = { x: radius, y: radius };
   // SVG has no conic gradient, so a linear one runs at right angles to the trailing edge.
   const fadeEnd = getPolarPoint(center, radius * FADE_LENGTH_FRACTION, 90 - WEDGE_ANGLE_DEG);

@@ -1,85 +1,152 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Path } from 'react-native-svg';
-import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
-import { getPolarPoint, listBearingsDeg } from '../../../../components/diagrams/polarGeometry';
-import { createRange } from '../../../../domain/arrays';
-import { padNumber, roundDecimal } from '../../../../domain/text/formatNumbers';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../../../components/common/AppText';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import {
+  getPolarPoint,
+  listBearingsDeg,
+  type Point,
+} from '../../../../components/diagrams/polarGeometry';
+import { toDegrees } from '../../../../domain/geodesy/angles';
+import type { Bounds } from '../../../../domain/map/mercator';
+import { padNumber } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
+import { joinReading } from '../useTargetFormats';
 import { buildCirclePath, formatPoint } from './buildTargetLayers';
-import { getOuterRadius, isInsideCanvas, type ScopeView } from './scopeView';
+import {
+  BEARING_LABEL_STEP_DEG,
+  listBearingLabels,
+  listRangeRings,
+  RANGE_LABEL_EXTENT,
+} from './layOutScaleLabels';
+import { getOuterRadius, type ScopeView } from './scopeView';
 
 const TICK_STEP_DEG = 5;
-const LABEL_STEP_DEG = 30;
 const TICK_LENGTHS = { minor: 4, major: 9 };
-const LABEL_OFFSET = 13;
-/** A label whose centre is nearer than this to the canvas's edge would be cut. */
-const LABEL_MARGIN = 12;
-/** At the bottom of a framed view, with the part that the sheet covers. */
-const CAPTION_HEIGHT = 56;
+const FONT_SIZE = 11;
+const LABEL_BOX = { width: 100, height: 36 };
+const MAX_HALF_GAP_DEG = 80;
+
+interface ScaleLabelProps extends Point {
+  text: string;
+  textScale: number;
+}
+
+const ScaleLabel = memo(function ScaleLabel({ x, y, text, textScale }: ScaleLabelProps) {
+  const { scale: color } = RADAR_COLORS[useTheme().name];
+  const origin = { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height / 2 };
+  return (
+    <AppText
+      allowFontScaling={false}
+      weight="semibold"
+      isCentered
+      style={[styles.label, { ...origin, color, fontSize: FONT_SIZE * textScale }]}
+    >
+      {text}
+    </AppText>
+  );
+});
+
+/** The ring is broken where it would strike through its label. */
+function buildBrokenRingPath(
+  center: Point,
+  radius: number,
+  labelAngleDeg: number,
+  textScale: number,
+): string {
+  const direction = getPolarPoint({ x: 0, y: 0 }, textScale, labelAngleDeg);
+  const halfGap = Math.hypot(
+    direction.y * RANGE_LABEL_EXTENT.x,
+    direction.x * RANGE_LABEL_EXTENT.y,
+  );
+  const halfGapDeg = Math.min(MAX_HALF_GAP_DEG, toDegrees(halfGap / radius));
+  const start = getPolarPoint(center, radius, labelAngleDeg + halfGapDeg);
+  const end = getPolarPoint(center, radius, labelAngleDeg - halfGapDeg);
+  // Rounding the close ends of so long an arc would move its centre.
+  return `M${start.x} ${start.y}A${radius} ${radius} 0 1 1 ${end.x} ${end.y}`;
+}
+
+interface OuterRingProps extends Point {
+  radius: number;
+  upBearingDeg: number;
+}
+
+const OuterRing = memo(function OuterRing({ radius, upBearingDeg, ...center }: OuterRingProps) {
+  const colors = RADAR_COLORS[useTheme().name];
+  const tickPaths = listBearingsDeg(TICK_STEP_DEG).map(bearingDeg => {
+    const length = TICK_LENGTHS[bearingDeg % BEARING_LABEL_STEP_DEG === 0 ? 'major' : 'minor'];
+    const formatEnd = (endRadius: number) =>
+      formatPoint(getPolarPoint(center, endRadius, bearingDeg - upBearingDeg));
+    return `M${formatEnd(radius)}L${formatEnd(radius - length)}`;
+  });
+  return (
+    <Path
+      d={`M${formatPoint(center)}${buildCirclePath(radius)}${tickPaths.join('')}`}
+      fill="none"
+      stroke={colors.scale}
+      strokeOpacity={0.55}
+    />
+  );
+});
 
 interface RingLayerProps extends ScopeView {
   /** The direction on the canvas in which the rings are labelled. */
   labelAngleDeg: number;
 }
 
-/** The range rings and, unless the view is framed, the bearing scale on the outer one. */
+/** The range rings and, unless the view is framed, the bearing ticks on the outer one. */
 export const RingLayer = memo(function RingLayer({ labelAngleDeg, ...view }: RingLayerProps) {
   const { t } = useTranslation('radar');
   const colors = RADAR_COLORS[useTheme().name];
-  const { width, height, unitsPerNm, upBearingDeg, ringStepNm, ringCount, isFramed } = view;
+  const textScale = useTextScale();
   const center = { x: view.centerX, y: view.centerY };
-  const outerRadius = getOuterRadius(view);
-  const rangesNm = createRange(isFramed ? ringCount : ringCount - 1).map(index =>
-    roundDecimal((index + 1) * ringStepNm, 3),
-  );
-  const getScalePoint = (offset: number, bearingDeg: number) =>
-    getPolarPoint(center, outerRadius + offset, bearingDeg - upBearingDeg);
-  const buildRingPath = (radius: number) => `M${formatPoint(center)}${buildCirclePath(radius)}`;
-
-  const tickPaths = listBearingsDeg(TICK_STEP_DEG).map(bearingDeg => {
-    const length = TICK_LENGTHS[bearingDeg % LABEL_STEP_DEG === 0 ? 'major' : 'minor'];
-    return `M${formatPoint(getScalePoint(0, bearingDeg))}L${formatPoint(getScalePoint(-length, bearingDeg))}`;
+  const rings = listRangeRings(view, labelAngleDeg);
+  const ringPaths = rings.map(({ rangeNm, labelPoint }) => {
+    const radius = rangeNm * view.unitsPerNm;
+    return labelPoint
+      ? buildBrokenRingPath(center, radius, labelAngleDeg, textScale)
+      : `M${formatPoint(center)}${buildCirclePath(radius)}`;
   });
-  const rangeLabels = rangesNm.map(value => ({
-    ...getPolarPoint(center, value * unitsPerNm, labelAngleDeg),
-    text: t('reading', { value, unit: t('mileSymbol') }),
-  }));
-  const bearingLabels = listBearingsDeg(LABEL_STEP_DEG).map(bearingDeg => ({
-    ...getScalePoint(LABEL_OFFSET, bearingDeg),
-    text: bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3),
-  }));
-  const candidateLabels = isFramed
-    ? rangeLabels.filter(label => label.y < height - CAPTION_HEIGHT)
-    : [...rangeLabels, ...bearingLabels];
-  const labels = candidateLabels
-    .filter(label => isInsideCanvas(label, view, LABEL_MARGIN))
-    .map((label): DiagramLabel => ({ ...label, color: colors.scale, fontSize: 11 }));
 
   return (
-    <Diagram
-      width={width}
-      height={height}
-      labels={labels}
-      isTextSizeFixed
-      style={StyleSheet.absoluteFill}
-    >
-      <Path
-        d={rangesNm.map(rangeNm => buildRingPath(rangeNm * unitsPerNm)).join('')}
-        fill="none"
-        stroke={colors.ring}
-        strokeOpacity={0.45}
-      />
-      {!isFramed && (
-        <Path
-          d={buildRingPath(outerRadius) + tickPaths.join('')}
-          fill="none"
-          stroke={colors.scale}
-          strokeOpacity={0.55}
-        />
+    <>
+      <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+        <Path d={ringPaths.join('')} fill="none" stroke={colors.ring} strokeOpacity={0.45} />
+        {!view.isFramed && (
+          <OuterRing {...center} radius={getOuterRadius(view)} upBearingDeg={view.upBearingDeg} />
+        )}
+      </Svg>
+      {rings.map(
+        ({ rangeNm, labelPoint }, index) =>
+          labelPoint && (
+            <ScaleLabel
+              key={index}
+              {...labelPoint}
+              text={joinReading({ value: String(rangeNm), unit: t('mileSymbol') })}
+              textScale={textScale}
+            />
+          ),
       )}
-    </Diagram>
+    </>
   );
+});
+
+export function BearingLabels({ view, coveredBoxes }: { view: ScopeView; coveredBoxes: Bounds[] }) {
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  return listBearingLabels(view, coveredBoxes).map(({ bearingDeg, point }) => (
+    <ScaleLabel
+      key={bearingDeg}
+      {...point}
+      text={bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3)}
+      textScale={textScale}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', width: LABEL_BOX.width, lineHeight: LABEL_BOX.height },
 });

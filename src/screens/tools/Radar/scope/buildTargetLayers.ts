@@ -10,7 +10,7 @@ import {
   type TrackedTarget,
 } from '../../../../domain/radar/target';
 import { getTargetColorName, type TargetColorName } from '../targetStyles';
-import { createViewProjection, isInsideCanvas, type ScopeView } from './scopeView';
+import { createViewProjection, isTargetDrawn, type ScopeView } from './scopeView';
 
 export const DANGER_RING_RADIUS = 17;
 const BOW_DISTANCE = 8.5;
@@ -81,7 +81,7 @@ export function buildTargetLayers(
   for (const target of targets) {
     const { offsetNm, isStale, risk, report } = target;
     const point = projection.getPoint(offsetNm);
-    if (risk === 'ownShip' || !isInsideCanvas(point, view)) continue;
+    if (risk === 'ownShip' || !isTargetDrawn(target, point, view)) continue;
     const colorName = getTargetColorName(target);
     const id = isStale ? `${colorName}-stale` : colorName;
     const layer = layers.get(id) ?? { id, colorName, isStale, vessels: '', outlines: '' };

@@ -6,6 +6,7 @@ export const CALLOUT_LINE_HEIGHT = 17;
 /** In ems. Native text cannot be measured before it is drawn, so its width is estimated. */
 const CHARACTER_WIDTHS = { capital: 0.7, other: 0.5 };
 const BOX_PADDING = { x: 9, y: 4 };
+const CALLOUT_MARGIN = 4;
 /** Half the side of the square around a symbol that callouts keep clear. */
 const SYMBOL_CLEARANCE = 17;
 /** A callout tries these directions from its anchor, at each of these distances beyond its gap. */
@@ -13,7 +14,7 @@ const ANGLES_DEG = [180, 0, 90, 270, 150, 210, 30, 330, 120, 240, 60, 300];
 const EXTRA_GAPS = [0, 24, 56];
 const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
-const COVERED_SYMBOL_COST = 60;
+const COVERED_SYMBOL_COST = 100;
 /** Prefers the side that is away from own ship, where the picture matters less. */
 const OWN_SHIP_DISTANCE_WEIGHT = 0.2;
 
@@ -40,7 +41,7 @@ function estimateTextWidth(text: string): number {
   return widthEm * CALLOUT_FONT_SIZE;
 }
 
-function createBox({ x, y }: Point, halfWidth: number, halfHeight: number): Bounds {
+export function createBox({ x, y }: Point, halfWidth: number, halfHeight: number): Bounds {
   return {
     left: Math.round(x - halfWidth),
     top: Math.round(y - halfHeight),
@@ -49,7 +50,7 @@ function createBox({ x, y }: Point, halfWidth: number, halfHeight: number): Boun
   };
 }
 
-function areOverlapping(first: Bounds, second: Bounds): boolean {
+export function areOverlapping(first: Bounds, second: Bounds): boolean {
   return (
     first.left < second.right &&
     second.left < first.right &&
@@ -132,7 +133,11 @@ export function layOutCallouts(
   return callouts.flatMap(callout => {
     const box = findBestBox(callout);
     if (!box) return [];
-    occupiedBoxes.push(box);
+    occupiedBoxes.push({
+      ...box,
+      top: box.top - CALLOUT_MARGIN,
+      bottom: box.bottom + CALLOUT_MARGIN,
+    });
     return { ...callout, box };
   });
 }

@@ -4,16 +4,15 @@ import {
   createRadarProjection,
   type RadarProjection,
 } from '../../../../components/radar/radarProjection';
-import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import { computeBounds, type Bounds } from '../../../../domain/map/mercator';
 import { roundDownToScaleStep } from '../../../../domain/map/viewport';
 import { ZERO_VECTOR, type PlaneVector } from '../../../../domain/radar/planeVector';
 import { RANGE_SCALES_NM } from '../../../../domain/radar/radarSettings';
 import { advanceOffset } from '../../../../domain/radar/relativeMotion';
-import type { TrackedTarget } from '../../../../domain/radar/target';
+import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 
 /** Of own speed and course, above the scope. In a wide picture they stand beside it. */
-export const READOUT_HEIGHT = 84;
+const READOUT_HEIGHT = 84;
 /** A narrower pane has smaller figures, and no room for the MOB button in its header. */
 export const MIN_REGULAR_WIDTH = 375;
 const SIDE_MARGIN = 14;
@@ -26,14 +25,13 @@ const MAX_FRAMED_TCPA_MINUTES = 60;
 const FRAME_SCALE_STEPS_PER_OCTAVE = 4;
 const FRAME_CENTER_STEP = 12;
 const MAX_RING_SPACING = 120;
-/** In order of preference. */
-const RING_LABEL_ANGLES_DEG = [0, 30, -30, 60, -60];
-const RING_LABEL_CLEARANCE_DEG = 25;
 
 /** The geometry of the scope, in points. It holds only primitives, so it can be spread as props. */
 export interface ScopeView {
   width: number;
   height: number;
+  /** Above this lie the header and the readings. */
+  top: number;
   /** Own ship's position. */
   centerX: number;
   centerY: number;
@@ -69,8 +67,17 @@ export function isAreaWide(area: PictureArea): boolean {
   return right - left > bottom - top;
 }
 
-export function isInsideCanvas({ x, y }: Point, { width, height }: ScopeView, margin = 0): boolean {
-  return x >= margin && x <= width - margin && y >= margin && y <= height - margin;
+export function isInsideCanvas({ x, y }: Point, view: ScopeView, margin = 0): boolean {
+  const { width, height, top } = view;
+  return x >= margin && x <= width - margin && y >= top && y <= height - margin;
+}
+
+/** A target under the readings would obscure them, so it is drawn only if it is dangerous. */
+export function isTargetDrawn(target: TrackedTarget, point: Point, view: ScopeView): boolean {
+  return (
+    isInsideCanvas(point, view) ||
+    (isDangerous(target) && isInsideCanvas(point, { ...view, top: 0 }))
+  );
 }
 
 export function computeApproachOffsets(
@@ -91,9 +98,10 @@ export function createCenteredView(
   area: PictureArea,
   rangeNm: number,
   upBearingDeg: number,
+  textScale = 1,
 ): ScopeView {
   const { left, top, right, bottom } = getUncoveredBounds(area);
-  const scopeTop = top + (isAreaWide(area) ? 0 : READOUT_HEIGHT);
+  const scopeTop = top + (isAreaWide(area) ? 0 : READOUT_HEIGHT * textScale);
   const radius = Math.min(
     (right - left) / 2 - SIDE_MARGIN,
     (bottom - scopeTop) / 2 - BEARING_LABEL_MARGIN,
@@ -103,6 +111,7 @@ export function createCenteredView(
   return {
     width: area.width,
     height: area.height,
+    top: scopeTop,
     centerX: (left + right) / 2,
     centerY: (scopeTop + bottom) / 2,
     unitsPerNm: Math.max(BEARING_LABEL_MARGIN, radius) / rangeNm,
@@ -138,6 +147,7 @@ export function createFramedView(
   return {
     width: area.width,
     height: area.height,
+    top,
     centerX: computeCenter((left + right) / 2, (boundsNm.left + boundsNm.right) / 2),
     centerY: computeCenter((top + bottom) / 2, (boundsNm.top + boundsNm.bottom) / 2),
     unitsPerNm,
@@ -146,15 +156,4 @@ export function createFramedView(
     ringCount: Math.floor(Math.max(area.width, area.height) / (ringStepNm * unitsPerNm)),
     isFramed: true,
   };
-}
-
-/** Returns the direction in which to label the rings: clear of `busyAnglesDeg`. */
-export function selectRingLabelAngleDeg(view: ScopeView, busyAnglesDeg: readonly number[]): number {
-  const isUpperHalf = view.isFramed && view.centerY < view.height / 2;
-  const anglesDeg = RING_LABEL_ANGLES_DEG.map(angleDeg => angleDeg + (isUpperHalf ? 180 : 0));
-  const isClear = (angleDeg: number) =>
-    busyAnglesDeg.every(
-      busyDeg => Math.abs(normalizeSignedAngle(angleDeg - busyDeg)) >= RING_LABEL_CLEARANCE_DEG,
-    );
-  return anglesDeg.find(isClear) ?? 0;
 }

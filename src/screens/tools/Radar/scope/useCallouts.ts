@@ -23,9 +23,8 @@ import {
   createViewProjection,
   getUncoveredBounds,
   isAreaWide,
-  isInsideCanvas,
+  isTargetDrawn,
   MIN_REGULAR_WIDTH,
-  READOUT_HEIGHT,
   type ApproachOffsets,
   type ScopeView,
 } from './scopeView';
@@ -37,7 +36,8 @@ const MAX_AVOIDED_TARGET_COUNT = 40;
 const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
 /** Less than a symbol's width, so that no callout fits between two samples of a track. */
 const TRACK_SAMPLE_SPACING = 24;
-const CORNER_READOUT_SIZE = 104;
+const CORNER_BUTTON_SIZE = MIN_TOUCH_SIZE + SPACING.md;
+const CORNER_READOUT_SIZE = 116;
 
 export interface Selection {
   target: TrackedTarget;
@@ -62,7 +62,7 @@ function getManOverboardBox({ left, top, right }: Bounds, isRtl: boolean): Bound
 
 /** The corners of `bounds` that hold the round buttons and, in a wide picture, the readings. */
 function listControlBoxes({ left, top, right, bottom }: Bounds, isWide: boolean): Bounds[] {
-  const buttonRow = { top: bottom - MIN_TOUCH_SIZE, bottom, width: MIN_TOUCH_SIZE + SPACING.md };
+  const buttonRow = { top: bottom - CORNER_BUTTON_SIZE, bottom, width: CORNER_BUTTON_SIZE };
   const readoutRow = { top, bottom: top + CORNER_READOUT_SIZE, width: CORNER_READOUT_SIZE };
   return (isWide ? [buttonRow, readoutRow] : [buttonRow]).flatMap(({ width, ...row }) => [
     { ...row, left, right: left + width },
@@ -136,17 +136,17 @@ export function useCallouts(
 
   const shownTargets: TrackedTarget[] = [];
   for (const target of picture.targets) {
-    if (isInsideCanvas(getTargetPoint(target), view)) shownTargets.push(target);
+    if (isTargetDrawn(target, getTargetPoint(target), view)) shownTargets.push(target);
     if (shownTargets.length === MAX_AVOIDED_TARGET_COUNT) break;
   }
   const dangerousTargets = shownTargets.filter(isDangerous);
   const callouts = selection
     ? listSelectionCallouts(selection)
     : dangerousTargets.slice(0, MAX_DANGER_CALLOUT_COUNT).map(createDangerCallout);
-  const { left, top, right, bottom } = getUncoveredBounds(area);
+  const { left, right, bottom } = getUncoveredBounds(area);
   const bounds = {
     left: left + SPACING.sm,
-    top: top + (selection || isAreaWide(area) ? 0 : READOUT_HEIGHT),
+    top: view.top,
     right: right - SPACING.sm,
     bottom: bottom - SPACING.xl,
   };
@@ -172,5 +172,12 @@ export function useCallouts(
     avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), targetCpaPoint));
   }
   const space = { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale };
-  return { textScale, callouts: layOutCallouts(callouts, space) };
+  const positionedCallouts = layOutCallouts(callouts, space);
+  return {
+    textScale,
+    callouts: positionedCallouts,
+    /** What the callouts and the controls cover. */
+    coveredBoxes: [...reservedBoxes, ...positionedCallouts.map(callout => callout.box)],
+    symbolBoxes: avoidedPoints.map(createSymbolBox),
+  };
 }

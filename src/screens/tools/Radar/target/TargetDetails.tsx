@@ -19,7 +19,6 @@ import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { useRadarSelector } from '../useRadar';
 import { useTargetFormats } from '../useTargetFormats';
-import { RuleLinks } from './RuleLinks';
 import { TargetLights } from './TargetLights';
 import { TargetParticulars } from './TargetParticulars';
 import { useTarget } from './useTarget';
@@ -105,12 +104,7 @@ export function TargetDetails({ targetId }: { targetId: string }) {
         figures={listFigures(target)}
       />
       <TargetNotices target={target} />
-      {isOtherVessel(target) && (
-        <>
-          <TargetLights target={target} />
-          <RuleLinks />
-        </>
-      )}
+      {isOtherVessel(target) && <TargetLights target={target} />}
       <TargetParticulars target={target} />
     </>
   );

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { vesselCatalog } from '../../../../catalog/vessels';
@@ -33,14 +33,12 @@ const BEAM_BEARING_DEG = 90;
 
 interface LightsOptionProps extends Pick<LightsPrediction, 'aspectDeg' | 'isMakingWay'> {
   vessel: Vessel;
-  /** For one of several alternatives. */
-  isNamed: boolean;
 }
 
-function LightsOption({ vessel, aspectDeg, isMakingWay, isNamed }: LightsOptionProps) {
+function LightsOption({ vessel, aspectDeg, isMakingWay }: LightsOptionProps) {
   const styles = useStyles();
   const { t } = useTranslation('lights');
-  const { language, getText } = useLanguage();
+  const { language } = useLanguage();
   const navigation = useAppNavigation();
   const isStacked = useIsTextLarge();
   const bearingDeg = aspectDeg ?? BEAM_BEARING_DEG;
@@ -65,11 +63,6 @@ function LightsOption({ vessel, aspectDeg, isMakingWay, isNamed }: LightsOptionP
         />
       </View>
       <View style={[styles.lightList, !isStacked && layout.fill]}>
-        {isNamed && (
-          <AppText variant="caption" color="muted">
-            {getText(vessel, 'name')}
-          </AppText>
-        )}
         {groupLights(getVisibleLights(vessel, bearingDeg, isMakingWay)).map(group => (
           <View key={group.id} style={styles.lightRow}>
             <LightSwatch color={group.light.color} size={12} />
@@ -103,6 +96,7 @@ const LightsCard = memo(
   function LightsCard({ report, aspectDeg }: LightsCardProps) {
     const styles = useStyles();
     const { t } = useTranslation(['radar', 'lights']);
+    const { getText } = useLanguage();
     const { vessels, notes, ...view } = predictLights(report, aspectDeg, vesselCatalog.getById);
     const noteTexts = notes.map(note => t(`note.${note}`));
     return (
@@ -118,7 +112,10 @@ const LightsCard = memo(
           )}
         </View>
         {vessels.map(vessel => (
-          <LightsOption key={vessel.id} vessel={vessel} isNamed={vessels.length > 1} {...view} />
+          <Fragment key={vessel.id}>
+            {vessels.length > 1 && <AppText variant="caption">{getText(vessel, 'name')}</AppText>}
+            <LightsOption vessel={vessel} {...view} />
+          </Fragment>
         ))}
         <AppText variant="caption" color="muted">
           {[...noteTexts, ...(vessels.length > 0 ? [t('lightsBasis')] : [])].join(' ')}
