@@ -102,7 +102,7 @@ test('the Mayday call has the profile, the position and the mark', async () => {
   act(() => location.emitFix());
   for (const expectedText of [
     'MAYDAY AL DANA CALL SIGN A6E2345 MMSI 470123000',
-    'MY POSITION IS 25°21.0′N 055°06.0′E',
+    'MY POSITION IS 25°21.00′N 055°06.00′E',
     /PERSON LOST OVERBOARD IN POSITION 25°21.00′N 055°06.00′E AT \d{4} UTC$/,
     '18 PERSONS ON BOARD',
   ]) {

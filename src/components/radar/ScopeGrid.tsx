@@ -12,11 +12,11 @@ const AXES_PATH = `M${x - SCOPE_RADIUS} ${y}h${DIAMETER}M${x} ${y - SCOPE_RADIUS
 
 interface ScopeGridProps {
   ringCount: number;
-  upBearingDeg?: number;
+  minFontSize: number;
 }
 
 /** A translucent disc with equally spaced rings and a bearing scale, as an SVG group. */
-export const ScopeGrid = memo(function ScopeGrid({ ringCount, upBearingDeg }: ScopeGridProps) {
+export const ScopeGrid = memo(function ScopeGrid({ ringCount, minFontSize }: ScopeGridProps) {
   const colors = RADAR_COLORS[useTheme().name];
   return (
     <G>
@@ -45,7 +45,7 @@ export const ScopeGrid = memo(function ScopeGrid({ ringCount, upBearingDeg }: Sc
         radius={SCOPE_RADIUS}
         color={colors.scale}
         labelStepDeg={30}
-        upBearingDeg={upBearingDeg}
+        minFontSize={minFontSize}
       />
     </G>
   );

@@ -50,14 +50,6 @@ export function createObservedFix(fix: OwnFix<Receiver>): ObservedFix {
   return { lat, lon, timeMs, accuracyM, sogKn, cogDeg, origin: source };
 }
 
-/** Prefers a trusted `receiverFix` to `storedFix`, which can be a minute older. */
-export function resolveLatestGoodFix(
-  receiverFix: OwnFix<Receiver> | null,
-  storedFix: ObservedFix | null,
-): ObservedFix | null {
-  return receiverFix && !receiverFix.isSuspect ? createObservedFix(receiverFix) : storedFix;
-}
-
 export function resolveReckonedFix(reckoning: Reckoning, nowMs: number): OwnFix {
   const { lat, lon, timeMs } = reckoning.fix;
   return {

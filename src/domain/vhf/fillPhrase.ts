@@ -10,6 +10,8 @@ import type { ShipProfile } from './shipProfile';
 const BRACKETED_PART = /(\[.+?\])/;
 /** An older fix would mislead a search more than the speaker's own estimate. */
 const MAX_FIX_AGE_MS = 6 * HOUR_MS;
+/** A tenth of a minute is 185 m, which is too coarse for a person in the water. */
+const INCIDENT_FRACTION_DIGIT_COUNT = 2;
 
 /** The words for each placeholder, such as `[name]`. */
 type PhraseValues = Record<string, string | null>;
@@ -26,10 +28,11 @@ function formatSpokenTime(timeMs: number): string {
 /** Never a position that is in doubt, nor a port that was chosen for the weather. */
 function describeOwnPosition(
   { fix, lastGoodFix }: Pick<OwnPositionState, 'fix' | 'lastGoodFix'>,
+  fractionDigitCount: number,
   nowMs: number,
 ): string | null {
   if (fix?.source === 'deadReckoning') return `${formatPosition(fix)} BY DEAD RECKONING`;
-  if (fix && !fix.isSuspect) return formatPosition(fix);
+  if (fix && !fix.isSuspect) return formatPosition(fix, fractionDigitCount);
   if (!lastGoodFix || nowMs - lastGoodFix.timeMs > MAX_FIX_AGE_MS) return null;
   const time = formatSpokenTime(lastGoodFix.timeMs);
   return `UNCERTAIN. LAST KNOWN POSITION ${formatPosition(lastGoodFix)} AT ${time}`;
@@ -38,7 +41,9 @@ function describeOwnPosition(
 function describeIncident({ timeMs, mark }: Incident): string {
   const isDoubtful = mark?.isSuspect || mark?.source === 'deadReckoning';
   const qualifier = isDoubtful ? 'UNCONFIRMED ' : '';
-  const positionText = mark ? ` IN ${qualifier}POSITION ${formatPosition(mark, 2)}` : '';
+  const positionText = mark
+    ? ` IN ${qualifier}POSITION ${formatPosition(mark, INCIDENT_FRACTION_DIGIT_COUNT)}`
+    : '';
   return `SEARCHING FOR A PERSON LOST OVERBOARD${positionText} AT ${formatSpokenTime(timeMs)}`;
 }
 
@@ -53,7 +58,11 @@ export function buildPhraseValues(
     '[call sign]': profile.callSign && `CALL\u00a0SIGN\u00a0${profile.callSign}`,
     '[MMSI]': profile.mmsi && `MMSI\u00a0${profile.mmsi}`,
     '[number]': profile.personCount?.toString() ?? null,
-    '[position]': describeOwnPosition(ownPosition, nowMs),
+    '[position]': describeOwnPosition(
+      ownPosition,
+      incident ? INCIDENT_FRACTION_DIGIT_COUNT : 1,
+      nowMs,
+    ),
     '[nature of distress]': incident && describeIncident(incident),
     '[assistance]': incident && 'SEARCH AND RESCUE ASSISTANCE',
   };

@@ -16,7 +16,7 @@ export const interferenceMessages = defineMessages({
     'evidence.disagreement': 'The phone and the ship’s GPS differ by {{distance}}.',
     'log.title': 'Interference log',
     'log.hint':
-      'Signs of jamming and spoofing, recorded while a tool uses GPS. The log stays on this phone until you share it.',
+      'Signs of jamming and spoofing are recorded here while a tool uses GPS. The log stays on this phone until you share it.',
     'log.none': 'Nothing recorded',
     'log.latest': 'Latest: {{time}}',
     'log.ongoing': 'Ongoing',
@@ -45,7 +45,7 @@ export const interferenceMessages = defineMessages({
     'evidence.disagreement': 'الفرق بين موقع الهاتف وموقع GPS السفينة {{distance}}.',
     'log.title': 'سجل التداخل',
     'log.hint':
-      'دلائل التشويش وتزييف الإشارة، تُسجَّل ما دامت إحدى الأدوات تستخدم GPS. يبقى السجل في هذا الهاتف حتى تشاركه.',
+      'تُسجَّل هنا دلائل التشويش وتزييف الإشارة ما دامت إحدى الأدوات تستخدم GPS. يبقى السجل في هذا الهاتف حتى تشاركه.',
     'log.none': 'لم يُسجَّل شيء',
     'log.latest': 'الأحدث: {{time}}',
     'log.ongoing': 'مستمر',

@@ -13,7 +13,7 @@ export const manOverboardMessages = defineMessages({
     'side.port': 'Port side, {{angle}}',
     'side.starboard': 'Starboard side, {{angle}}',
     plotDescription: 'Own ship and the mark, north up.',
-    markTime: 'Marked at {{time}} ({{utcTime}} UTC)',
+    markTime: 'Alarm at {{time}} ({{utcTime}} UTC)',
     noMark: 'No position was marked',
     noMarkHint:
       'Mark it on the ship’s GPS or chart now. A fix within two minutes is run back to this time.',
@@ -51,7 +51,7 @@ export const manOverboardMessages = defineMessages({
     'side.port': 'جهة الميسرة، {{angle}}',
     'side.starboard': 'جهة الميمنة، {{angle}}',
     plotDescription: 'سفينتك وموقع السقوط، والشمال لأعلى.',
-    markTime: 'سُجّل عند {{time}}، أي {{utcTime}} بالتوقيت العالمي',
+    markTime: 'الإنذار عند {{time}}، أي {{utcTime}} بالتوقيت العالمي',
     noMark: 'لم يُسجَّل موقع',
     noMarkHint:
       'سجّله الآن على GPS السفينة أو على الخريطة. وإن ورد رصد خلال دقيقتين حُسب منه موقع السقوط.',

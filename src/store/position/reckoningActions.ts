@@ -5,7 +5,7 @@ import {
   type Motion,
   type ReckoningFix,
 } from '../../domain/location/deadReckoning';
-import { resolveLatestGoodFix, resolveReceiverFix } from '../../domain/location/ownFix';
+import { createObservedFix, resolveReceiverFix } from '../../domain/location/ownFix';
 import { checkClock } from '../clock/checkClock';
 import type { AppThunk } from '../createAppStore';
 import { setReckoning, setReckoningError } from './ownPositionSlice';
@@ -26,10 +26,14 @@ export function startReckoning(fix: ReckoningFix, motion: Motion): AppThunk {
   };
 }
 
+/** Prefers a receiver's trusted fix to the stored one, which can be a minute older. */
 export function startReckoningFromLastFix(motion: Motion): AppThunk {
   return (dispatch, getState, services) => {
     const receiverFix = resolveReceiverFix(readOwnFixInputs(getState(), services));
-    const fix = resolveLatestGoodFix(receiverFix, getState().ownPosition.lastGoodFix);
+    const fix =
+      receiverFix && !receiverFix.isSuspect
+        ? createObservedFix(receiverFix)
+        : getState().ownPosition.lastGoodFix;
     if (fix) dispatch(startReckoning(fix, motion));
   };
 }

@@ -16,6 +16,10 @@ import { clearEndedEntries } from '../../../store/position/interferenceLogSlice'
 import { InterferenceCard } from './InterferenceCard';
 import { useLogText } from './useLogText';
 
+const INITIAL_ENTRY_COUNT = 7;
+/** In viewport heights. */
+const LIST_WINDOW_SIZE = 5;
+
 export function InterferenceLogScreen() {
   const { t } = useTranslation('interference');
   const dispatch = useAppDispatch();
@@ -65,6 +69,8 @@ export function InterferenceLogScreen() {
       {hasEntries ? (
         <ScreenList
           data={log}
+          initialNumToRender={INITIAL_ENTRY_COUNT}
+          windowSize={LIST_WINDOW_SIZE}
           keyExtractor={entry => `${getEvidenceKey(entry.evidence)}:${entry.startMs}`}
           renderItem={({ item }) => <InterferenceCard {...item} />}
         />

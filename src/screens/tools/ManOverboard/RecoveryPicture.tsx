@@ -93,8 +93,14 @@ function SourceWarning({ mark }: MarkProps) {
   );
 }
 
-function LivePlot({ mark }: MarkProps) {
-  return <RecoveryPlot line={useLineToMark(mark)} headingDeg={useHeadingDeg()} />;
+function LivePlot({ mark, minFontSize }: MarkProps & { minFontSize: number }) {
+  return (
+    <RecoveryPlot
+      line={useLineToMark(mark)}
+      headingDeg={useHeadingDeg()}
+      minFontSize={minFontSize}
+    />
+  );
 }
 
 /** The way back to the mark, advanced every second. */
@@ -113,8 +119,7 @@ export function RecoveryPicture({ area, incident }: RecoveryPictureProps) {
           <SourceWarning mark={mark} />
         </>
       }
-    >
-      <LivePlot mark={mark} />
-    </ScopePicture>
+      renderPlot={minFontSize => <LivePlot mark={mark} minFontSize={minFontSize} />}
+    />
   );
 }

@@ -22,6 +22,7 @@ interface RecoveryPlotProps {
   /** From own ship to the mark. Null if either is unknown. */
   line: RhumbLine | null;
   headingDeg: number | null;
+  minFontSize: number;
 }
 
 function buildRotation(angleDeg: number): string {
@@ -85,11 +86,11 @@ function MarkSymbol(line: RhumbLine) {
 }
 
 /** Own ship at the centre and the mark as a lifebuoy, north up. */
-export function RecoveryPlot({ line, headingDeg }: RecoveryPlotProps) {
+export function RecoveryPlot({ line, headingDeg, minFontSize }: RecoveryPlotProps) {
   const { t } = useTranslation('manOverboard');
   return (
     <Diagram width={SCOPE_SIZE} height={SCOPE_SIZE} description={t('plotDescription')}>
-      <ScopeGrid ringCount={3} />
+      <ScopeGrid ringCount={3} minFontSize={minFontSize} />
       {line && <MarkSymbol {...line} />}
       <OwnShipSymbol headingDeg={headingDeg} />
     </Diagram>

@@ -53,9 +53,6 @@ export function OwnPositionScreen() {
   return (
     <Screen title={t('title')} scrollRef={scrollRef}>
       <LivePosition />
-      <Section title={t('otherTools')}>
-        <ToolsPosition />
-      </Section>
       <Section title={t('reckoning.title')}>
         <AppText variant="caption" color="muted">
           {t('reckoning.hint')}
@@ -68,6 +65,9 @@ export function OwnPositionScreen() {
             onPress={() => dispatch(endReckoning())}
           />
         )}
+      </Section>
+      <Section title={t('otherTools')}>
+        <ToolsPosition />
       </Section>
       <Section title={t('sources')}>
         <ListGroup>

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { FigureRow } from '../../../components/common/FigureRow';
+import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Pill } from '../../../components/common/Pill';
 import { formatCoordinate } from '../../../domain/geodesy/formatPosition';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
@@ -57,11 +58,13 @@ export function PositionReadout(ownPosition: ResolvedPosition) {
       </View>
       <View accessible>
         {position ? (
-          AXES.map(axis => (
-            <AppText key={axis} variant="display" color={fix ? 'text' : 'muted'} isCompact>
-              {formatCoordinate(position[axis], axis, reckoning ? 1 : 3)}
-            </AppText>
-          ))
+          <LeftToRight style={styles.coordinates}>
+            {AXES.map(axis => (
+              <AppText key={axis} variant="display" color={fix ? 'text' : 'muted'} isCompact>
+                {formatCoordinate(position[axis], axis, reckoning ? 1 : 3)}
+              </AppText>
+            ))}
+          </LeftToRight>
         ) : (
           <AppText variant="title" color="muted">
             {t('location:noPosition')}
@@ -87,3 +90,8 @@ export function PositionReadout(ownPosition: ResolvedPosition) {
     </ReadoutPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  // The longitude has one more digit, so aligning the ends aligns the minutes.
+  coordinates: { alignSelf: 'flex-start', alignItems: 'flex-end' },
+});

@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Segments } from '../../../components/common/Segments';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { PositionField } from '../../../components/fields/PositionField';
 import { QuantityField } from '../../../components/fields/QuantityField';
 import {
@@ -11,7 +13,7 @@ import {
 } from '../../../domain/forms/fields';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { TYPED_FIX_ACCURACY_M } from '../../../domain/location/deadReckoning';
-import { resolveLatestGoodFix } from '../../../domain/location/ownFix';
+import type { ObservedFix } from '../../../domain/location/observedFix';
 import { roundDecimal } from '../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useForm } from '../../../hooks/useForm';
@@ -24,6 +26,8 @@ import {
   startReckoning,
   startReckoningFromLastFix,
 } from '../../../store/position/reckoningActions';
+import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 import { useAgeText } from '../../shared/position/useAgeText';
 
 const MAX_SPEED_KN = 60;
@@ -32,12 +36,9 @@ function formatInitialText(value: number | null): string {
   return value === null ? '' : String(roundDecimal(value, 1));
 }
 
-function LastGoodFixText() {
+function LastGoodFixText(fix: ObservedFix) {
   const { t } = useTranslation('ownPosition');
-  const { formatAge } = useAgeText(true);
-  const fix = useOwnPositionSelector(own => resolveLatestGoodFix(own.receiverFix, own.lastGoodFix));
-  if (!fix) return null;
-  const age = formatAge(fix.timeMs);
+  const age = useAgeText(true).formatAge(fix.timeMs);
   return (
     <AppText variant="caption" color="muted">
       {`${t('lastGoodFix', { age })}\n${formatPosition(fix, 3)}`}
@@ -50,8 +51,10 @@ export function ReckoningForm({ onSubmit }: { onSubmit(): void }) {
   const { t } = useTranslation('ownPosition');
   const dispatch = useAppDispatch();
   const speed = useUnits('speed');
+  const isTextLarge = useIsTextLarge();
   // The stored fix can be a minute older, but keeps the initial texts from changing every second.
   const { lastGoodFix, reckoning } = useActiveSelector(state => state.ownPosition);
+  const hasGoodFix = useOwnPositionSelector(own => own.receiverFix?.isSuspect === false);
   const knownStart = reckoning ? 'current' : lastGoodFix && 'lastGood';
   const starts = knownStart ? ([knownStart, 'typed'] as const) : (['typed'] as const);
   const speedKn = reckoning?.motion.speedKn ?? lastGoodFix?.sogKn ?? null;
@@ -99,13 +102,29 @@ export function ReckoningForm({ onSubmit }: { onSubmit(): void }) {
           {...startProps}
         />
       )}
-      {startProps.value === 'lastGood' && <LastGoodFixText />}
+      {startProps.value === 'lastGood' && lastGoodFix && !hasGoodFix && (
+        <LastGoodFixText {...lastGoodFix} />
+      )}
       {isTyped && (
         <PositionField label={t('reckoning.position')} {...fixForm.getFieldProps('position')} />
       )}
-      <QuantityField label={t('reckoning.course')} unit="°" {...form.getFieldProps('courseDeg')} />
-      <QuantityField label={t('reckoning.speed')} {...form.getFieldProps('speedKn')} />
+      <View style={isTextLarge ? layout.tightColumn : styles.fieldRow}>
+        <View style={!isTextLarge && layout.fill}>
+          <QuantityField
+            label={t('reckoning.course')}
+            unit="°"
+            {...form.getFieldProps('courseDeg')}
+          />
+        </View>
+        <View style={!isTextLarge && layout.fill}>
+          <QuantityField label={t('reckoning.speed')} {...form.getFieldProps('speedKn')} />
+        </View>
+      </View>
       <Button label={reckoning ? runningLabel : t('reckoning.start')} onPress={submitReckoning} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fieldRow: { flexDirection: 'row', gap: SPACING.md },
+});

@@ -16,7 +16,7 @@ export function PredictedSky({ feed, satellites }: PredictedSkyProps) {
   const { t } = useTranslation('satellites');
   return (
     <>
-      <FeedStatus feed={feed} subject="orbitalElements" />
+      <FeedStatus feed={feed} subject="orbitalElements" isInline />
       {satellites?.length === 0 && (
         <Notice tone="warning" title={t('outdated.title')} message={t('outdated.message')} />
       )}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
@@ -15,7 +15,7 @@ const LEGEND_STATUSES = ['used', 'heard', 'silent'] as const;
 const StatusLegend = memo(function StatusLegend() {
   const { t } = useTranslation('satellites');
   return (
-    <View style={[layout.wrappedRow, layout.centered]}>
+    <View style={[layout.wrappedRow, styles.legend]}>
       {LEGEND_STATUSES.map(status => (
         <View key={status} style={layout.tightRow}>
           <SatelliteIcon constellation="gps" status={status} size={20} />
@@ -53,3 +53,7 @@ export function ReceivedSky() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { justifyContent: 'space-between' },
+});

@@ -55,8 +55,8 @@ function ScanFigures(props: SkyProps) {
   );
 }
 
-function ScanPlot(props: SkyProps) {
-  return <SkyPlot satellites={useShownSatellites(props)} />;
+function ScanPlot(props: SkyProps & { minFontSize: number }) {
+  return <SkyPlot satellites={useShownSatellites(props)} minFontSize={props.minFontSize} />;
 }
 
 function PositionText() {
@@ -84,8 +84,7 @@ export function ScanPicture({ area, ...skyProps }: SkyProps & { area: PictureAre
           </ScopeCaption>
         </>
       }
-    >
-      <ScanPlot {...skyProps} />
-    </ScopePicture>
+      renderPlot={minFontSize => <ScanPlot {...skyProps} minFontSize={minFontSize} />}
+    />
   );
 }

@@ -10,6 +10,7 @@ import { getItemAt, groupItems } from '../../../domain/arrays';
 import { isSameSky, type Satellite } from '../../../domain/satellites/satellite';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { getConstellationColor } from '../../../styles/constellationColors';
+import { RADAR_COLORS } from '../../../styles/radarColors';
 import { useTheme } from '../../../styles/theme';
 import { SatelliteMarkers } from './SatelliteMarker';
 import { getSkyPoint, HALO_DIAMETER, layOutSkyLabels, RING_ELEVATIONS_DEG } from './skyGeometry';
@@ -60,12 +61,17 @@ function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {
   );
 }
 
+interface SkyPlotProps {
+  satellites: readonly Satellite[];
+  minFontSize: number;
+}
+
 /** The sky as on a chart: north up, east to the right, and the horizon at the rim. */
 export const SkyPlot = memo(
-  function SkyPlot({ satellites }: { satellites: readonly Satellite[] }) {
+  function SkyPlot({ satellites, minFontSize }: SkyPlotProps) {
     const { t } = useTranslation('satellites');
-    const { colors } = useTheme();
-    const fontSize = FONT_SIZE * useTextScale();
+    const { colors, name: themeName } = useTheme();
+    const fontSize = Math.max(minFontSize, FONT_SIZE * useTextScale());
     const plottedSatellites = satellites.flatMap(satellite =>
       satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
     );
@@ -93,12 +99,19 @@ export const SkyPlot = memo(
         isTextSizeFixed
       >
         <SkyDome />
-        <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} />
+        <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} minFontSize={minFontSize} />
+        <Path
+          d={ringLabels.map(({ x, y }) => `M${x - fontSize / 2} ${y}h${fontSize}`).join('')}
+          stroke={RADAR_COLORS[themeName].scope}
+          strokeWidth={fontSize + 2}
+          strokeLinecap="round"
+        />
         {Array.from(groups, ([key, group]) => (
           <SatelliteGroup key={key} satellites={group} />
         ))}
       </Diagram>
     );
   },
-  (previous, next) => isSameSky(previous.satellites, next.satellites),
+  (previous, next) =>
+    previous.minFontSize === next.minFontSize && isSameSky(previous.satellites, next.satellites),
 );

@@ -9,6 +9,8 @@ import type { LookAngles } from '../../../domain/satellites/satellite';
 export const RING_ELEVATIONS_DEG = [30, 60];
 export const HALO_DIAMETER = 22;
 const MARKER_SIZE = 15;
+/** Squares around each satellite, largest first: an elevation beside one could be read as its name. */
+const RING_LABEL_CLEARANCES = [48, 40, 32, 24, MARKER_SIZE];
 const RING_LABEL_AZIMUTHS_DEG = listBearingsDeg(5);
 /** In ems, for three characters with a margin. */
 const LABEL_SIZE = { width: 2.1, height: 1.1 };
@@ -72,15 +74,16 @@ export function layOutSkyLabels(
     return label;
   }
 
-  // An elevation beside a satellite could be read as its name, so it first tries a wider margin.
-  const wideBoxes = listBoxes(HALO_DIAMETER + 2 * height);
   const markerBoxes = listBoxes(MARKER_SIZE);
   const ringLabels = RING_ELEVATIONS_DEG.flatMap(elevationDeg => {
-    const text = `${elevationDeg}°`;
     const points = RING_LABEL_AZIMUTHS_DEG.map(azimuthDeg =>
       getSkyPoint({ azimuthDeg, elevationDeg }),
     );
-    return addLabel(text, points, wideBoxes) ?? addLabel(text, points, markerBoxes) ?? [];
+    for (const size of RING_LABEL_CLEARANCES) {
+      const label = addLabel(`${elevationDeg}°`, points, listBoxes(size));
+      if (label) return label;
+    }
+    return [];
   });
   const nameLabels = satellites.flatMap(({ x, y, name }) => {
     if (name === null) return [];

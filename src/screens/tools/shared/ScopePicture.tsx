@@ -12,7 +12,10 @@ import { ScopeBackdrop } from './ScopeBackdrop';
 
 /** In a narrower pane, three large figures do not fit side by side. */
 const MIN_WIDTH_FOR_LARGE_FIGURES = 380;
-const SIDE_READINGS_WIDTH = 190;
+const SIDE_READINGS_WIDTH = 164;
+const MIN_REGULAR_PLOT_SIZE = 290;
+/** In canvas units, which shrink with the plot. */
+const LABEL_FONT_SIZES = { regularPlot: 11, smallPlot: 15 };
 
 /** The main readings of a plot, as large as leaves room for it. */
 export function ScopeFigures({ figures }: { figures: Figure[] }) {
@@ -28,8 +31,8 @@ export function ScopeFigures({ figures }: { figures: Figure[] }) {
 interface ScopePictureProps {
   area: PictureArea;
   readings: ReactNode;
-  /** A square plot. */
-  children: ReactNode;
+  /** Returns a square plot, whose labels are at least `minFontSize` canvas units high. */
+  renderPlot(minFontSize: number): ReactNode;
 }
 
 /** A line of text and the source of the position, which wraps below it if they do not fit. */
@@ -38,11 +41,14 @@ export function ScopeCaption({ children }: { children: ReactNode }) {
 }
 
 /** The picture of an `InstrumentScreen`: readings, and a plot as large as fits below or beside them. */
-export function ScopePicture({ area, readings, children }: ScopePictureProps) {
+export function ScopePicture({ area, readings, renderPlot }: ScopePictureProps) {
   const { isShort } = useWindowClass();
   const { left, right } = area.insets;
   const maxSize = area.width - left - right - (isShort ? SIDE_READINGS_WIDTH : 0);
   const [plotHeight = maxSize, measurePlot] = useMeasuredHeight();
+  const plotSize = Math.min(maxSize, plotHeight);
+  const minFontSize =
+    LABEL_FONT_SIZES[plotSize < MIN_REGULAR_PLOT_SIZE ? 'smallPlot' : 'regularPlot'];
   return (
     <>
       <ScopeBackdrop />
@@ -51,7 +57,7 @@ export function ScopePicture({ area, readings, children }: ScopePictureProps) {
           {readings}
         </View>
         <View onLayout={measurePlot} style={[layout.fill, layout.centered]}>
-          <View style={[styles.plot, { width: Math.min(maxSize, plotHeight) }]}>{children}</View>
+          <View style={[styles.plot, { width: plotSize }]}>{renderPlot(minFontSize)}</View>
         </View>
       </View>
     </>
