@@ -17,9 +17,20 @@ const ANCHORED_OFFSET_NM = { east: -1.44, north: -3.95 };
 const OWN_POSITION = { lat: 25.35, lon: 55.1 };
 const MAX_RENDERS_PER_UPDATE = 400;
 
+/** The other vessels move with the time of day, and one of them or its callout could take the tap. */
+function serveOnlyAnchoredVessel(page) {
+  return page.route('**/vessels', async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const vessels = json.vessels.filter(vessel => vessel.name === 'CORAL BAY');
+    await route.fulfill({ response, json: { ...json, vessels } });
+  });
+}
+
 test('a tap on the scope opens that target, also in the right-to-left layout', async ({ page }) => {
+  await serveOnlyAnchoredVessel(page);
   await openRadar(page);
-  await expect(getScope(page, /6 NM · \d+ targets/)).toBeVisible();
+  await expect(getScope(page, /6 NM · 1 target/)).toBeVisible();
   await updatePreferences(page, { language: 'ar' });
 
   const scope = getScope(page, /صورة الرادار/);
@@ -79,7 +90,8 @@ test('an update of 500 targets renders few components', async ({ page }) => {
   await page.clock.install();
   await openRadarAboard(page);
   await sendDenseTraffic(page);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  // The margin exceeds any delay between the two calls, and is below the gateway's idle timeout.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 20_000);
   await page.clock.runFor(2000);
 
   const updateCount = 10;

@@ -168,6 +168,12 @@ describe('an armed watch', () => {
     expect(app.services.alarm.state.isSounding).toBe(false);
   });
 
+  test('shows the age of a fix from its sixth second', async () => {
+    await receiveFixes(await launchArmedApp(), 20);
+    await advanceTime(6 * SECOND_MS);
+    expect(screen.getByText(/^Last fix [56] s ago/)).toBeOnTheScreen();
+  });
+
   test('shows "Position lost" after a minute without a fix', async () => {
     await launchArmedApp();
     await advanceTime(MINUTE_MS);
@@ -248,7 +254,7 @@ describe('an armed watch', () => {
     await receiveFixes(app, 55_560, { fixCount: 3 });
     expect(screen.getByRole('heading', { name: 'Position jumped' })).toBeOnTheScreen();
     expect(screen.getByText(/and may be spoofed/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Distance to anchor: 20 m')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance: 20 m')).toBeOnTheScreen();
   });
 
   test('disarms after a tap only with a confirmation', async () => {

@@ -37,6 +37,13 @@ test('the visible watch renders each fix', async () => {
   expect(await countCommits(await renderArmedApp(), 20)).toBeGreaterThanOrEqual(40);
 });
 
+test('while its fix is current, the visible watch makes no commit between fixes', async () => {
+  const { onCommit } = await renderArmedApp();
+  onCommit.mockClear();
+  await advanceTime(4 * SECOND_MS);
+  expect(onCommit).not.toHaveBeenCalled();
+});
+
 test('behind another tab, a fix renders nothing', async () => {
   const app = await renderArmedApp();
   await openTabFromRail('Settings');

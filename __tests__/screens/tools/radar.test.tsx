@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
+import { createRange } from '../../../src/domain/arrays';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
@@ -175,6 +176,21 @@ test.each(['al dana', '٤٧٠٩٩٩'])('the search "%s" finds a target beyond th
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   expect(screen.getByRole('button', { name: /AL DANA/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /EXAMPLE/ })).toBeNull();
+});
+
+test('the list grows by a page at its end, and the last page ends with the footer', async () => {
+  await openRadar(serveVessels(createRange(25).map(index => createReport({ mmsi: String(470_000_100 + index) }))));
+  const getList = () => screen.getByTestId('radar-list');
+  expect(getList().props.data).toHaveLength(20);
+  fireEvent(getList(), 'endReached');
+  expect(getList().props.data.slice(25)).toEqual(['footer']);
+});
+
+test('an open target shows a doubt about own position once', async () => {
+  const { services } = await openRadar(serveVessels([createReport()]));
+  await pressButton(/EXAMPLE/);
+  await emitFix(services, { lat: 25.45 });
+  expect(screen.getAllByText(/position unreliable/)).toHaveLength(1);
 });
 
 test('a pinch to twice the size halves the range', async () => {

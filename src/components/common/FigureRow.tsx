@@ -26,6 +26,13 @@ export function FigureRow({ figures, surface = 'card', size = 'small' }: FigureR
   const isWrapped = useIsTextLarge();
   const textColors = SURFACE_COLORS[surface];
   const hasPanel = surface !== 'none';
+
+  function getFigureStyle(index: number) {
+    if (isWrapped) return styles.figure;
+    if (hasPanel) return styles.equalWidth;
+    return index > 0 ? styles.divided : styles.figure;
+  }
+
   return (
     <View
       style={[
@@ -42,22 +49,20 @@ export function FigureRow({ figures, surface = 'card', size = 'small' }: FigureR
           color={figure.color ?? textColors.value}
           labelColor={textColors.label}
           isCentered={hasPanel}
-          style={[
-            styles.figure,
-            hasPanel && !isWrapped && styles.equalWidth,
-            !hasPanel && !isWrapped && index > 0 && styles.divided,
-          ]}
+          style={getFigureStyle(index)}
         />
       ))}
     </View>
   );
 }
 
+const FIGURE_STYLE = { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' } as const;
+
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', gap: SPACING.sm },
   wrappedRow: { flexWrap: 'wrap', columnGap: SPACING.lg },
   panel: { padding: SPACING.md, borderRadius: RADIUS.md },
-  figure: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
-  equalWidth: { flexBasis: 0 },
-  divided: { paddingStart: SPACING.md, borderStartWidth: 1, borderColor: colors.border },
+  figure: FIGURE_STYLE,
+  equalWidth: { ...FIGURE_STYLE, flexBasis: 0 },
+  divided: { ...FIGURE_STYLE, paddingStart: SPACING.md, borderStartWidth: 1, borderColor: colors.border },
 }));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import type { TextVariant } from '../../styles/typography';
@@ -34,7 +35,7 @@ export function describeFigure({ label, value, unit = '' }: Figure): string {
 }
 
 /** One reading: a label above a large value with a small unit. */
-export function LargeFigure({
+export const LargeFigure = memo(function LargeFigure({
   label,
   value,
   unit = '',
@@ -74,7 +75,7 @@ export function LargeFigure({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },

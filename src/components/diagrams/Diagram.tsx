@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { layout } from '../../styles/layout';
@@ -31,8 +31,8 @@ interface DiagramProps {
   children: ReactNode;
 }
 
-function Label({ label, scale }: { label: SizedLabel; scale: number }) {
-  const { x, y, text, color, width, weight = 'semibold', rotationDeg } = label;
+const Label = memo(function Label(label: SizedLabel & { scale: number }) {
+  const { x, y, scale, text, color, width, weight = 'semibold', rotationDeg } = label;
   const fontSize = label.fontSize * scale;
   const box = {
     left: (x - width / 2) * scale,
@@ -53,7 +53,7 @@ function Label({ label, scale }: { label: SizedLabel; scale: number }) {
       </AppText>
     </View>
   );
-}
+});
 
 interface LabelsProps extends Required<
   Pick<DiagramProps, 'width' | 'height' | 'labels' | 'isTextSizeFixed'>
@@ -64,7 +64,7 @@ interface LabelsProps extends Required<
 function Labels({ labels, scale, isTextSizeFixed, ...canvas }: LabelsProps) {
   const textScale = useTextScale();
   return layOutLabels(labels, canvas, isTextSizeFixed ? 1 : textScale).map((label, index) => (
-    <Label key={index} label={label} scale={scale} />
+    <Label key={index} {...label} scale={scale} />
   ));
 }
 

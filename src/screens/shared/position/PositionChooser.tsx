@@ -19,7 +19,7 @@ import { chooseGpsPosition } from '../../../store/position/positionChoiceSlice';
 import { layout } from '../../../styles/layout';
 import { LocationNotice } from './LocationNotice';
 import { PositionSheet, type PositionSheetSource } from './PositionSheet';
-import { useSourceLabel, type SourceLabel } from './useSourceLabel';
+import { summarizeSource, useSourceLabel, type SourceLabel } from './useSourceLabel';
 
 interface PositionChooserProps extends ResolvedPosition {
   /** Further rows of the same `ListGroup`. */
@@ -90,7 +90,7 @@ export function PositionChooser({ children, ...resolvedPosition }: PositionChoos
   const isSearchExplained = location.status === 'searching' && evidence.length > 0;
   return (
     <ChooserView
-      {...useSourceLabel(resolvedPosition)}
+      {...useSourceLabel(summarizeSource(resolvedPosition))}
       positionText={position && formatPosition(position)}
       manualPosition={manualPosition}
       noticeStatus={source === 'gps' && !fix && !isSearchExplained ? location.status : null}

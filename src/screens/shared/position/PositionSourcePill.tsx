@@ -4,15 +4,17 @@ import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useOwnPosition } from '../../../hooks/usePosition';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { TONE_COLORS, type Tone } from '../../../styles/colors';
+import { TONE_COLORS } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
-import { useSourceLabel } from './useSourceLabel';
+import { summarizeSource, useSourceLabel, type SourceSummary } from './useSourceLabel';
 
-const SourceButton = memo(function SourceButton({ text, tone }: { text: string; tone: Tone }) {
+/** Names the source of a position, and opens the screen on which it is changed. */
+export const SourcePill = memo(function SourcePill(summary: SourceSummary) {
+  const { text, tone } = useSourceLabel(summary);
   const styles = useStyles();
   const { t } = useTranslation('ownPosition');
   const navigation = useAppNavigation();
@@ -33,15 +35,13 @@ const SourceButton = memo(function SourceButton({ text, tone }: { text: string; 
   );
 });
 
-/** Names the source of a position, and opens the screen on which it is changed. */
 export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
-  const { text, tone } = useSourceLabel(resolvedPosition);
-  return <SourceButton text={text} tone={tone} />;
+  return <SourcePill {...summarizeSource(resolvedPosition)} />;
 }
 
-/** A `PositionSourcePill` for own position, whose fixes render no parent. */
+/** Subscribes to own position itself, and renders only when the source changes. */
 export function OwnSourcePill(overrides: Partial<Pick<ResolvedPosition, 'source'>>) {
-  return <PositionSourcePill {...useOwnPosition()} {...overrides} />;
+  return <SourcePill {...useOwnPositionSelector(own => summarizeSource({ ...own, ...overrides }))} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

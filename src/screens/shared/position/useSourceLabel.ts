@@ -14,33 +14,44 @@ export interface SourceLabel {
   tone: Tone;
 }
 
+export type SourceSummary = ReturnType<typeof summarizeSource>;
+
+/** Returns the values that a label needs. A further fix of the same receiver changes none. */
+export function summarizeSource({ source, manualPosition, fix, lastGoodFix }: ResolvedPosition) {
+  return {
+    origin: source === 'manual' ? source : fix?.source,
+    portId: manualPosition?.portId,
+    isSuspect: fix?.isSuspect,
+    uncertaintyM: fix?.source === 'deadReckoning' ? fix.accuracyM : 0,
+    lastFixMs: fix ? undefined : lastGoodFix?.timeMs,
+  } as const;
+}
+
 /** Names where a position comes from, with its age if it is not current. */
-export function useSourceLabel(resolvedPosition: ResolvedPosition): SourceLabel {
-  const { source, manualPosition, fix, lastGoodFix } = resolvedPosition;
+export function useSourceLabel(summary: SourceSummary): SourceLabel {
+  const { origin, portId, isSuspect, uncertaintyM, lastFixMs } = summary;
   const { t } = useTranslation(['ownPosition', 'location']);
   const { getText } = useLanguage();
   const distance = useUnits('distance');
-  const { formatAge } = useAgeText(source === 'gps' && !fix && lastGoodFix !== null);
+  const { formatAge } = useAgeText(!origin && lastFixMs !== undefined);
 
-  if (source === 'manual') {
-    const port = manualPosition?.portId && portCatalog.findById(manualPosition.portId);
+  if (origin === 'manual') {
+    const port = portId && portCatalog.findById(portId);
     return port
       ? { text: getText(port, 'name'), icon: 'lighthouse', tone: 'primary' }
       : { text: t('location:typedPosition'), icon: 'map-marker', tone: 'primary' };
   }
-  if (!fix) {
-    const text = lastGoodFix
-      ? t('label.lastFix', { age: formatAge(lastGoodFix.timeMs) })
-      : t('label.none');
+  if (!origin) {
+    const text = lastFixMs === undefined ? t('label.none') : t('label.lastFix', { age: formatAge(lastFixMs) });
     return { text, icon: 'crosshairs-question', tone: 'neutral' };
   }
-  if (fix.source === 'deadReckoning') {
-    const uncertainty = distance.formatText(Math.max(0.1, fix.accuracyM / NAUTICAL_MILE_M), 1);
+  if (origin === 'deadReckoning') {
+    const uncertainty = distance.formatText(Math.max(0.1, uncertaintyM / NAUTICAL_MILE_M), 1);
     return { text: t('label.reckoned', { uncertainty }), icon: 'math-compass', tone: 'warning' };
   }
-  const text = t(`source.${fix.source}`);
-  if (fix.isSuspect) {
+  const text = t(`source.${origin}`);
+  if (isSuspect) {
     return { text: t('label.suspect', { source: text }), icon: 'alert', tone: 'danger' };
   }
-  return { text, icon: fix.source === 'ship' ? 'ferry' : 'crosshairs-gps', tone: 'success' };
+  return { text, icon: origin === 'ship' ? 'ferry' : 'crosshairs-gps', tone: 'success' };
 }

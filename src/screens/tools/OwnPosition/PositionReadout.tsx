@@ -13,11 +13,20 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useAgeText } from '../../shared/position/useAgeText';
-import { useSourceLabel } from '../../shared/position/useSourceLabel';
+import { summarizeSource, useSourceLabel, type SourceSummary } from '../../shared/position/useSourceLabel';
 import { ReadoutPanel } from '../../shared/ReadoutPanel';
 import { useAccuracyFigure } from '../shared/useAccuracyFigure';
 
 const AXES = ['lat', 'lon'] as const;
+
+const SourceRow = memo(function SourceRow(summary: SourceSummary) {
+  const { text, icon, tone } = useSourceLabel(summary);
+  return (
+    <View style={layout.wrappedRow}>
+      <Pill label={text} icon={icon} tone={tone} />
+    </View>
+  );
+});
 
 interface MotionFiguresProps {
   sogKn: number | null;
@@ -47,15 +56,12 @@ export function PositionReadout(ownPosition: ResolvedPosition) {
   const { fix, lastGoodFix, reckoning } = ownPosition;
   const { t } = useTranslation(['ownPosition', 'location']);
   const { language } = useLanguage();
-  const { text, icon, tone } = useSourceLabel(ownPosition);
   const { formatAge } = useAgeText(reckoning !== null);
   const position = ownPosition.position ?? lastGoodFix;
 
   return (
     <ReadoutPanel>
-      <View style={layout.wrappedRow}>
-        <Pill label={text} icon={icon} tone={tone} />
-      </View>
+      <SourceRow {...summarizeSource(ownPosition)} />
       <View accessible>
         {position ? (
           <LeftToRight style={styles.coordinates}>

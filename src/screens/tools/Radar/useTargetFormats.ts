@@ -48,7 +48,8 @@ export function useTargetFormats() {
   }
 
   function formatTcpaParts({ tcpaMinutes }: ClosestApproach) {
-    return { value: formatReading(tcpaMinutes, 0, TCPA_LIMITS), unit: t('minuteSymbol') };
+    const digitCount = Math.abs(tcpaMinutes) < 1 ? 1 : 0;
+    return { value: formatReading(tcpaMinutes, digitCount, TCPA_LIMITS), unit: t('minuteSymbol') };
   }
 
   function getName({ report }: TrackedTarget): string {

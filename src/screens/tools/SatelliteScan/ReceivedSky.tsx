@@ -55,5 +55,5 @@ export function ReceivedSky() {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'space-between' },
+  legend: { justifyContent: 'center', columnGap: SPACING.lg },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Diagram } from '../../../components/diagrams/Diagram';
@@ -41,7 +42,7 @@ export function SatelliteMarkers({
   );
 }
 
-export function SatelliteIcon({ size, ...kind }: MarkerKind & { size: number }) {
+export const SatelliteIcon = memo(function SatelliteIcon({ size, ...kind }: MarkerKind & { size: number }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.icon, { width: size, backgroundColor: colors.slate }]}>
@@ -50,7 +51,7 @@ export function SatelliteIcon({ size, ...kind }: MarkerKind & { size: number }) 
       </Diagram>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: { borderRadius: RADIUS.sm },

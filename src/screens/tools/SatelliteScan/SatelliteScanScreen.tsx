@@ -5,7 +5,7 @@ import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { useOrbitalElements } from '../../../hooks/feeds/useOrbitalElements';
 import { useLocationSelector } from '../../../hooks/useLocation';
-import { useOwnPosition } from '../../../hooks/usePosition';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useServices } from '../../../hooks/useServices';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OwnPositionStatus } from '../shared/OwnPositionStatus';
@@ -19,7 +19,8 @@ import { usePredictedSatellites } from './usePredictedSatellites';
 const SOURCES = ['received', 'predicted'] as const;
 
 function PositionStatus() {
-  return <OwnPositionStatus {...useOwnPosition()} />;
+  const ownPosition = useOwnPositionSelector(own => (own.fix && own.evidence.length === 0 ? null : own));
+  return ownPosition && <OwnPositionStatus {...ownPosition} />;
 }
 
 export function SatelliteScanScreen() {

@@ -15,10 +15,11 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
-import { PositionSourcePill } from '../../../shared/position/PositionSourcePill';
+import { SourcePill } from '../../../shared/position/PositionSourcePill';
+import { summarizeSource } from '../../../shared/position/useSourceLabel';
 import { ManOverboardButton } from '../../shared/ManOverboardButton';
 import { useRadarSelector } from '../useRadar';
-import { joinDetails, useTargetFormats } from '../useTargetFormats';
+import { useTargetFormats } from '../useTargetFormats';
 import { isAreaWide, MIN_REGULAR_WIDTH } from './scopeView';
 
 function OwnMotion({ size }: { size: FigureSize }) {
@@ -31,7 +32,7 @@ function OwnMotion({ size }: { size: FigureSize }) {
 }
 
 function PositionSource() {
-  return <PositionSourcePill {...useRadarSelector(snapshot => snapshot.ownPosition)} />;
+  return <SourcePill {...useRadarSelector(snapshot => summarizeSource(snapshot.ownPosition))} />;
 }
 
 function Caption({ text, isCompact }: { text: string; isCompact: boolean }) {
@@ -149,7 +150,7 @@ export const RadarOverlay = memo(function RadarOverlay({
       text={
         hasSelection
           ? t('limitCaption', { limit: formatRange(cpaLimitNm) })
-          : joinDetails(t(`vectors.${vectorMode}`), t('minutes', { value: vectorMinutes }))
+          : [t(`vectors.${vectorMode}`), t('minutes', { value: vectorMinutes })].join(isStacked ? '\n' : ' · ')
       }
     />
   );

@@ -29,6 +29,7 @@ import {
   createCenteredView,
   createFramedView,
   createViewProjection,
+  isAreaWide,
   isTargetDrawn,
   type ScopeView,
 } from './scopeView';
@@ -122,7 +123,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
   const labelAngleDeg = selectRangeLabelAngleDeg(
     view,
     ownPosition.fix?.cogDeg ?? null,
-    [...coveredBoxes, ...symbolBoxes],
+    { coveredBoxes, symbolBoxes },
     textScale,
   );
   const summary = joinDetails(
@@ -162,7 +163,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
           {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
           <TargetMarks picture={picture} view={view} />
         </Svg>
-        <TopScrim height={view.top + SPACING.lg} />
+        <TopScrim height={view.top + (isAreaWide(area) ? 0 : SPACING.lg)} />
         {callouts.map(({ id, box, title, detail, color }) => (
           <CalloutLabel
             key={id}

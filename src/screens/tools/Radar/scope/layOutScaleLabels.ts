@@ -3,7 +3,7 @@ import {
   listBearingsDeg,
   type Point,
 } from '../../../../components/diagrams/polarGeometry';
-import { createRange } from '../../../../domain/arrays';
+import { createRange, getItemAt } from '../../../../domain/arrays';
 import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import type { Bounds } from '../../../../domain/map/mercator';
 import { roundDecimal } from '../../../../domain/text/formatNumbers';
@@ -40,11 +40,11 @@ export function listRangeRings(view: ScopeView, labelAngleDeg: number): RangeRin
   });
 }
 
-/** Returns a direction for the rings' labels: off own course and, if possible, `obstacles`. */
+/** Returns a direction for the rings' labels: off own course and, if possible, off the boxes. */
 export function selectRangeLabelAngleDeg(
   view: ScopeView,
   courseDeg: number | null,
-  obstacles: readonly Bounds[],
+  { coveredBoxes, symbolBoxes }: Record<'coveredBoxes' | 'symbolBoxes', readonly Bounds[]>,
   textScale: number,
 ): number {
   const isUpperHalf = view.isFramed && view.centerY < view.height / 2;
@@ -57,17 +57,18 @@ export function selectRangeLabelAngleDeg(
         COURSE_CLEARANCE_DEG,
   );
 
-  function isClear(angleDeg: number): boolean {
-    const { x, y } = RANGE_LABEL_EXTENT;
+  const { x, y } = RANGE_LABEL_EXTENT;
+  let uncoveredAngleDeg;
+  for (const angleDeg of anglesDeg) {
     const boxes = listRangeRings(view, angleDeg).flatMap(({ labelPoint }) =>
       labelPoint ? createBox(labelPoint, x * textScale, y * textScale) : [],
     );
-    return (
-      boxes.length > 0 && !boxes.some(box => obstacles.some(other => areOverlapping(box, other)))
-    );
+    const isOnLabel = (other: Bounds) => boxes.some(box => areOverlapping(box, other));
+    if (boxes.length === 0 || coveredBoxes.some(isOnLabel)) continue;
+    if (!symbolBoxes.some(isOnLabel)) return angleDeg;
+    uncoveredAngleDeg ??= angleDeg;
   }
-
-  return anglesDeg.find(isClear) ?? anglesDeg[0] ?? 0;
+  return uncoveredAngleDeg ?? getItemAt(anglesDeg, 0);
 }
 
 /** Lists the bearing scale's labels that are on the canvas and outside `coveredBoxes`. */

@@ -36,6 +36,8 @@ const MAX_AVOIDED_TARGET_COUNT = 40;
 const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
 /** Less than a symbol's width, so that no callout fits between two samples of a track. */
 const TRACK_SAMPLE_SPACING = 24;
+/** Further samples lie outside the canvas. */
+const MAX_TRACK_SAMPLE_COUNT = 30;
 const CORNER_BUTTON_SIZE = MIN_TOUCH_SIZE + SPACING.md;
 const CORNER_READOUT_SIZE = 116;
 
@@ -48,7 +50,7 @@ function sampleSegment(start: Point, end: Point): Point[] {
   const sampleCount = Math.ceil(
     Math.hypot(end.x - start.x, end.y - start.y) / TRACK_SAMPLE_SPACING,
   );
-  return createRange(sampleCount).map(index => ({
+  return createRange(Math.min(sampleCount, MAX_TRACK_SAMPLE_COUNT)).map(index => ({
     x: start.x + ((end.x - start.x) * index) / sampleCount,
     y: start.y + ((end.y - start.y) * index) / sampleCount,
   }));
@@ -164,12 +166,16 @@ export function useCallouts(
   const hasCenterControl = picture.liveSources.length === 0 || isNarrow;
   if (selection && isNarrow) reservedBoxes.push(getManOverboardBox(bounds, isRtl));
   if (!selection && hasCenterControl) {
-    reservedBoxes.push({ ...bounds, top: bottom - MIN_TOUCH_SIZE - SPACING.xs });
+    reservedBoxes.push({ ...bounds, top: bottom - MIN_TOUCH_SIZE - SPACING.xs, bottom });
   }
   if (selection && approachOffsets) {
     const targetCpaPoint = projection.getPoint(approachOffsets.targetNm);
     reservedBoxes.push(createSymbolBox(targetCpaPoint));
     avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), targetCpaPoint));
+  } else if (selection?.target.velocityKn) {
+    const { offsetNm, velocityKn } = selection.target;
+    const vectorEnd = projection.getPoint(advanceOffset(offsetNm, velocityKn, settings.vectorMinutes));
+    avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), vectorEnd));
   }
   const space = { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale };
   const positionedCallouts = layOutCallouts(callouts, space);
