@@ -179,7 +179,9 @@ test.each(['al dana', '٤٧٠٩٩٩'])('the search "%s" finds a target beyond th
 });
 
 test('the list grows by a page at its end, and the last page ends with the footer', async () => {
-  await openRadar(serveVessels(createRange(25).map(index => createReport({ mmsi: String(470_000_100 + index) }))));
+  await openRadar(
+    serveVessels(createRange(25).map(index => createReport({ mmsi: String(470_000_100 + index) }))),
+  );
   const getList = () => screen.getByTestId('radar-list');
   expect(getList().props.data).toHaveLength(20);
   fireEvent(getList(), 'endReached');

@@ -117,7 +117,9 @@ test.each([1, 1.4, 2])('at text scale %f, a target on the outer ring is drawn', 
 test("the rings' labels avoid own course and a target", () => {
   const view = createCenteredView(AREA, 6, 0);
   const targetBox = createSymbolBox(createViewProjection(view).getPoint(createVector(30, 4)));
-  expect(selectRangeLabelAngleDeg(view, 0, { coveredBoxes: [], symbolBoxes: [targetBox] }, 1)).toBe(-30);
+  expect(selectRangeLabelAngleDeg(view, 0, { coveredBoxes: [], symbolBoxes: [targetBox] }, 1)).toBe(
+    -30,
+  );
 });
 
 test('a covered bearing label is left out', () => {

@@ -64,5 +64,10 @@ const useStyles = createThemedStyles(colors => ({
   panel: { padding: SPACING.md, borderRadius: RADIUS.md },
   figure: FIGURE_STYLE,
   equalWidth: { ...FIGURE_STYLE, flexBasis: 0 },
-  divided: { ...FIGURE_STYLE, paddingStart: SPACING.md, borderStartWidth: 1, borderColor: colors.border },
+  divided: {
+    ...FIGURE_STYLE,
+    paddingStart: SPACING.md,
+    borderStartWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import { RADAR_COLORS } from '../../styles/radarColors';
@@ -16,7 +15,7 @@ interface ScopeGridProps {
 }
 
 /** A translucent disc with equally spaced rings and a bearing scale, as an SVG group. */
-export const ScopeGrid = memo(function ScopeGrid({ ringCount, minFontSize }: ScopeGridProps) {
+export function ScopeGrid({ ringCount, minFontSize }: ScopeGridProps) {
   const colors = RADAR_COLORS[useTheme().name];
   return (
     <G>
@@ -49,4 +48,4 @@ export const ScopeGrid = memo(function ScopeGrid({ ringCount, minFontSize }: Sco
       />
     </G>
   );
-});
+}

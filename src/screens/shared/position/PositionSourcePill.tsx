@@ -41,7 +41,9 @@ export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
 
 /** Subscribes to own position itself, and renders only when the source changes. */
 export function OwnSourcePill(overrides: Partial<Pick<ResolvedPosition, 'source'>>) {
-  return <SourcePill {...useOwnPositionSelector(own => summarizeSource({ ...own, ...overrides }))} />;
+  return (
+    <SourcePill {...useOwnPositionSelector(own => summarizeSource({ ...own, ...overrides }))} />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -42,7 +42,8 @@ export function useSourceLabel(summary: SourceSummary): SourceLabel {
       : { text: t('location:typedPosition'), icon: 'map-marker', tone: 'primary' };
   }
   if (!origin) {
-    const text = lastFixMs === undefined ? t('label.none') : t('label.lastFix', { age: formatAge(lastFixMs) });
+    const text =
+      lastFixMs === undefined ? t('label.none') : t('label.lastFix', { age: formatAge(lastFixMs) });
     return { text, icon: 'crosshairs-question', tone: 'neutral' };
   }
   if (origin === 'deadReckoning') {

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 
 interface Editor {
@@ -21,19 +21,14 @@ export function RadiusEditor({ radiusM, onChange, children }: RadiusEditorProps)
   const [draftRadiusM, setDraftRadiusM] = useState<number | null>(null);
   // A touch that the lock button interrupts reports no release, and its radius was never in force.
   if (!useIsScreenActive() && draftRadiusM !== null) setDraftRadiusM(null);
-  const editor = useMemo(
-    (): Editor => ({
-      radiusM,
-      setDraftRadiusM,
-      commitRadius(nextRadiusM) {
-        setDraftRadiusM(null);
-        onChange(nextRadiusM);
-      },
-    }),
-    [onChange, radiusM],
-  );
+
+  function commitRadius(nextRadiusM: number) {
+    setDraftRadiusM(null);
+    onChange(nextRadiusM);
+  }
+
   return (
-    <EditorContext value={editor}>
+    <EditorContext value={{ radiusM, setDraftRadiusM, commitRadius }}>
       <DraftContext value={draftRadiusM}>{children}</DraftContext>
     </EditorContext>
   );

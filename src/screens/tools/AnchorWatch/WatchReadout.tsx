@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -37,7 +36,7 @@ export function hasKnownPosition(status: WatchStatus): boolean {
   return ['ready', 'tooSmall', 'inside', 'outside'].includes(status);
 }
 
-const StatusLine = memo(function StatusLine({ status }: { status: WatchStatus }) {
+function StatusLine({ status }: { status: WatchStatus }) {
   const { t } = useTranslation('anchor');
   const { icon, tone } = STATUS_APPEARANCES[status];
   const { foreground } = TONE_COLORS[tone];
@@ -55,7 +54,7 @@ const StatusLine = memo(function StatusLine({ status }: { status: WatchStatus })
       </AppText>
     </View>
   );
-});
+}
 
 interface WatchReadoutProps extends TimedFix {
   status: WatchStatus;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
@@ -43,7 +42,7 @@ interface WatchSceneProps extends SceneFrameProps, TimedFix {
   track?: TrackPoint[];
 }
 
-const SeaGround = memo(function SeaGround() {
+function SeaGround() {
   const { colors } = useTheme();
   const gradientId = useSvgId();
   return (
@@ -57,11 +56,9 @@ const SeaGround = memo(function SeaGround() {
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
-});
+}
 
-const CornerControls = memo(function CornerControls({
-  onEditAnchor,
-}: Pick<SceneFrameProps, 'onEditAnchor'>) {
+function CornerControls({ onEditAnchor }: Pick<SceneFrameProps, 'onEditAnchor'>) {
   const { t } = useTranslation('anchor');
   return (
     <LeftToRight style={styles.corners}>
@@ -74,7 +71,7 @@ const CornerControls = memo(function CornerControls({
       <RoundButton icon="crosshairs-gps" label={t('offset.move')} onPress={onEditAnchor} />
     </LeftToRight>
   );
-});
+}
 
 /** The picture of the watch screen: the readout, the plot and their controls. */
 export function WatchScene({

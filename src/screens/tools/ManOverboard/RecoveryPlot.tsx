@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../components/diagrams/polarGeometry';
@@ -36,7 +35,7 @@ function computeMarkPoint({ courseDeg, distanceNm }: RhumbLine): Point {
   return getPolarPoint(SCOPE_CENTER, radius, courseDeg ?? 0);
 }
 
-const Lifebuoy = memo(function Lifebuoy() {
+function Lifebuoy() {
   const { accent, text } = useTheme().colors;
   const ringProps = { r: BUOY_RADIUS, fill: 'none', strokeWidth: 7 };
   return (
@@ -47,11 +46,9 @@ const Lifebuoy = memo(function Lifebuoy() {
       <Circle {...ringProps} stroke={accent} strokeDasharray={BUOY_BAND_LENGTH} />
     </>
   );
-});
+}
 
-const OwnShipSymbol = memo(function OwnShipSymbol({
-  headingDeg,
-}: Pick<RecoveryPlotProps, 'headingDeg'>) {
+function OwnShipSymbol({ headingDeg }: Pick<RecoveryPlotProps, 'headingDeg'>) {
   const { text, page } = useTheme().colors;
   if (headingDeg === null)
     return <Circle cx={centerX} cy={centerY} r={5} fill={text} stroke={page} />;
@@ -61,7 +58,7 @@ const OwnShipSymbol = memo(function OwnShipSymbol({
       <Path d={HULL_PATH} fill={text} stroke={page} />
     </G>
   );
-});
+}
 
 function MarkSymbol(line: RhumbLine) {
   const { accent } = useTheme().colors;

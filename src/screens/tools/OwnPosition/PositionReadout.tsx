@@ -13,7 +13,11 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useAgeText } from '../../shared/position/useAgeText';
-import { summarizeSource, useSourceLabel, type SourceSummary } from '../../shared/position/useSourceLabel';
+import {
+  summarizeSource,
+  useSourceLabel,
+  type SourceSummary,
+} from '../../shared/position/useSourceLabel';
 import { ReadoutPanel } from '../../shared/ReadoutPanel';
 import { useAccuracyFigure } from '../shared/useAccuracyFigure';
 
@@ -35,11 +39,7 @@ interface MotionFiguresProps {
   accuracyM: number | undefined;
 }
 
-const MotionFigures = memo(function MotionFigures({
-  sogKn,
-  cogDeg,
-  accuracyM,
-}: MotionFiguresProps) {
+function MotionFigures({ sogKn, cogDeg, accuracyM }: MotionFiguresProps) {
   const { t } = useTranslation('ownPosition');
   const speed = useUnits('speed');
   const accuracyFigure = useAccuracyFigure(accuracyM);
@@ -49,7 +49,7 @@ const MotionFigures = memo(function MotionFigures({
     ...(accuracyM === undefined ? [] : [accuracyFigure]),
   ];
   return <FigureRow surface="none" size="medium" figures={figures} />;
-});
+}
 
 /** The position in large figures, with its source and motion. Without a fix, the last good one. */
 export function PositionReadout(ownPosition: ResolvedPosition) {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Badge } from '../../../components/common/Badge';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -8,7 +7,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 
-export const InterferenceLinks = memo(function InterferenceLinks() {
+export function InterferenceLinks() {
   const { t } = useTranslation(['interference', 'satellites']);
   const { language } = useLanguage();
   const navigation = useAppNavigation();
@@ -33,4 +32,4 @@ export const InterferenceLinks = memo(function InterferenceLinks() {
       />
     </ListGroup>
   );
-});
+}

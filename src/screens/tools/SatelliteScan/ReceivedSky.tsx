@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
+import { SPACING } from '../../../styles/metrics';
 import { ConstellationList } from './ConstellationList';
 import { useReceivedSatellites } from './ReceivedSatellitesProvider';
 import { SatelliteIcon } from './SatelliteMarker';
@@ -12,7 +12,7 @@ import { SignalBars } from './SignalBars';
 
 const LEGEND_STATUSES = ['used', 'heard', 'silent'] as const;
 
-const StatusLegend = memo(function StatusLegend() {
+function StatusLegend() {
   const { t } = useTranslation('satellites');
   return (
     <View style={[layout.wrappedRow, styles.legend]}>
@@ -26,7 +26,7 @@ const StatusLegend = memo(function StatusLegend() {
       ))}
     </View>
   );
-});
+}
 
 export function ReceivedSky() {
   const { t } = useTranslation('satellites');

@@ -42,7 +42,10 @@ export function SatelliteMarkers({
   );
 }
 
-export const SatelliteIcon = memo(function SatelliteIcon({ size, ...kind }: MarkerKind & { size: number }) {
+export const SatelliteIcon = memo(function SatelliteIcon({
+  size,
+  ...kind
+}: MarkerKind & { size: number }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.icon, { width: size, backgroundColor: colors.slate }]}>

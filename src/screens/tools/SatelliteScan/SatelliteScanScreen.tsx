@@ -19,7 +19,9 @@ import { usePredictedSatellites } from './usePredictedSatellites';
 const SOURCES = ['received', 'predicted'] as const;
 
 function PositionStatus() {
-  const ownPosition = useOwnPositionSelector(own => (own.fix && own.evidence.length === 0 ? null : own));
+  const ownPosition = useOwnPositionSelector(own =>
+    own.fix && own.evidence.length === 0 ? null : own,
+  );
   return ownPosition && <OwnPositionStatus {...ownPosition} />;
 }
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { AppText } from '../../../components/common/AppText';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
@@ -25,7 +24,7 @@ interface CountFiguresProps {
 }
 
 /** The counts and the accuracy are the phone's, whichever source gives the position. */
-const CountFigures = memo(function CountFigures(props: CountFiguresProps) {
+function CountFigures(props: CountFiguresProps) {
   const { isPredicted, inViewCount, usedCount } = props;
   const { t } = useTranslation('satellites');
   const accuracyFigure = useAccuracyFigure(useLocationSelector(({ fix }) => fix?.accuracyM));
@@ -37,7 +36,7 @@ const CountFigures = memo(function CountFigures(props: CountFiguresProps) {
         { label: t('usedInFix'), value: formatCount(usedCount) },
       ];
   return <ScopeFigures figures={[...countFigures, accuracyFigure]} />;
-});
+}
 
 function useShownSatellites({ predictedSatellites }: SkyProps): Satellite[] {
   const receivedSatellites = useReceivedSatellites();

@@ -20,7 +20,7 @@ const FONT_SIZE = 10;
 type PlottedSatellite = Satellite & Point;
 
 /** A glow that is brightest at the zenith. */
-const SkyDome = memo(function SkyDome() {
+function SkyDome() {
   const gradientId = useSvgId();
   const { primary } = useTheme().colors;
   return (
@@ -39,7 +39,7 @@ const SkyDome = memo(function SkyDome() {
       />
     </>
   );
-});
+}
 
 /** `satellites` share a constellation and a status. Those used in the fix have a halo. */
 function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {

@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
@@ -57,7 +56,7 @@ function splitAtGaps(samples: Sample[]): Sample[][] {
 }
 
 /** The distance from the anchor over the last hours, below the alarm radius. */
-export const DistanceTrace = memo(function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
+export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const track = useActiveSelector(state => state.liveAnchor.swing.track);
   const { t } = useTranslation('anchor');
   const { colors } = useTheme();
@@ -66,7 +65,7 @@ export const DistanceTrace = memo(function DistanceTrace({ lat, lon, radiusM }: 
   const { width, onLayout } = useMeasuredWidth();
   const fillId = useSvgId();
 
-  const samples = useMemo(() => listSamples(track, { lat, lon }), [lat, lon, track]);
+  const samples = listSamples(track, { lat, lon });
   const lastSample = samples[samples.length - 1];
   const endMs = lastSample?.timeMs ?? 0;
   const spanMs = Math.max(MIN_SPAN_MS, endMs - (samples[0]?.timeMs ?? endMs));
@@ -150,7 +149,7 @@ export const DistanceTrace = memo(function DistanceTrace({ lat, lon, radiusM }: 
       </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },

@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { Circle } from 'react-native-svg';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
+import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
@@ -10,8 +12,8 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { useTheme } from '../../../../styles/theme';
 import { AlarmCircle } from './AlarmCircle';
-import { findAgeMark, type TimedPoint } from './findAgeMark';
-import { findRingInterval, type Projection } from './plotGeometry';
+import { findAgeMark } from './findAgeMark';
+import { findRingInterval, projectOffset, type Projection } from './plotGeometry';
 import { TrackPaths } from './TrackPaths';
 
 /** A range ring any closer to the anchor or the alarm circle has no room for its label. */
@@ -19,23 +21,26 @@ const MIN_RING_CLEARANCE = 30;
 const RING_LABEL_OFFSET = 10;
 const AGE_FORMAT = { maxUnitCount: 1, grammaticalCase: 'genitive' } as const;
 
-interface PlotGroundProps extends Projection {
-  radiusM: number;
+interface PlotGroundProps extends Projection, AnchorCircle {
   tone: Tone;
-  track: TimedPoint[] | undefined;
+  track: TrackPoint[] | undefined;
   /** With it, the track is labelled with its age. */
   nowMs: number | undefined;
 }
 
 /** The part of the plot that most fixes leave unchanged: the circle, the rings and the track. */
-export const PlotGround = memo(function PlotGround({ track, nowMs, ...circle }: PlotGroundProps) {
-  const { size, pointsPerM, radiusM } = circle;
+export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
+  const { size, pointsPerM, lat, lon, radiusM, tone, track, nowMs } = props;
   const { t } = useTranslation('anchor');
   const { language } = useLanguage();
   const { colors } = useTheme();
   const { unit, formatLength } = useLengthUnit();
   const textScale = useTextScale();
   const center = { x: size / 2, y: size / 2 };
+  const points = track?.map(point => {
+    const { x, y } = projectOffset({ size, pointsPerM }, computeAnchorOffset({ lat, lon }, point));
+    return { x, y, timeMs: point.timeMs };
+  });
 
   const unitLengthM = UNIT_FACTORS.depth[unit];
   const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
@@ -54,10 +59,10 @@ export const PlotGround = memo(function PlotGround({ track, nowMs, ...circle }: 
   const radius = radiusM * pointsPerM;
   const badgeCenter = { x: center.x, y: center.y - radius };
   const handleCenter = { x: center.x + radius, y: center.y };
-  const vesselPoint = track?.[track.length - 1] ?? center;
+  const vesselPoint = points?.[points.length - 1] ?? center;
   const obstacles = [center, vesselPoint, badgeCenter, handleCenter, ...labels];
   const ageMark =
-    track && nowMs ? findAgeMark(track, nowMs, { obstacles, center, radius, textScale }) : null;
+    points && nowMs ? findAgeMark(points, nowMs, { obstacles, center, radius, textScale }) : null;
   if (ageMark) {
     const text = t('plot.age', { age: formatTimeSpan(ageMark.ageMs, language, AGE_FORMAT) });
     labels.push({ ...ageMark.labelCenter, text, color: colors.headerHighlight, isOptional: true });
@@ -65,7 +70,7 @@ export const PlotGround = memo(function PlotGround({ track, nowMs, ...circle }: 
 
   return (
     <Diagram width={size} height={size} labels={labels}>
-      <AlarmCircle {...circle} />
+      <AlarmCircle size={size} pointsPerM={pointsPerM} radiusM={radiusM} tone={tone} />
       {ringRadiiM.map(ringRadiusM => (
         <Circle
           key={ringRadiusM}
@@ -77,7 +82,7 @@ export const PlotGround = memo(function PlotGround({ track, nowMs, ...circle }: 
           strokeOpacity={0.3}
         />
       ))}
-      {track && <TrackPaths points={track} />}
+      {points && <TrackPaths points={points} />}
       {ageMark && (
         <Circle cx={ageMark.point.x} cy={ageMark.point.y} r={2} fill={colors.headerHighlight} />
       )}

@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
+import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { computeBearingDeg, computeDistanceM } from '../../../../domain/geodesy/greatCircle';
-import type { Position } from '../../../../domain/geodesy/position';
 import type { Fix } from '../../../../domain/location/fix';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { MINUTE_MS } from '../../../../domain/time';
@@ -11,7 +9,7 @@ import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { RadiusBadge } from './AlarmCircle';
-import { createProjection, projectOffset, type Projection } from './plotGeometry';
+import { createProjection } from './plotGeometry';
 import { PlotGround } from './PlotGround';
 import { VesselLayer } from './VesselLayer';
 
@@ -27,13 +25,6 @@ interface SwingPlotProps {
   isStale?: boolean;
 }
 
-function projectTrack(track: TrackPoint[], anchor: Position, projection: Projection) {
-  return track.map(point => {
-    const { x, y } = projectOffset(projection, computeAnchorOffset(anchor, point));
-    return { x, y, timeMs: point.timeMs };
-  });
-}
-
 /** The alarm circle around the anchor, north up, with range rings, the vessel and its track. */
 export function SwingPlot({ size, circle, fix, track, nowMs, tone, isStale }: SwingPlotProps) {
   const { lat, lon, radiusM } = circle;
@@ -41,11 +32,6 @@ export function SwingPlot({ size, circle, fix, track, nowMs, tone, isStale }: Sw
   const { formatLength } = useLengthUnit();
   const distanceM = fix ? computeDistanceM(circle, fix) : 0;
   const projection = createProjection(size, radiusM, distanceM);
-  const { pointsPerM } = projection;
-  const projectedTrack = useMemo(
-    () => track && projectTrack(track, { lat, lon }, { size, pointsPerM }),
-    [lat, lon, pointsPerM, size, track],
-  );
 
   const sentences: string[] = [t('plot', { radius: formatLength(radiusM) })];
   if (fix) {
@@ -64,7 +50,9 @@ export function SwingPlot({ size, circle, fix, track, nowMs, tone, isStale }: Sw
         {...projection}
         radiusM={radiusM}
         tone={tone}
-        track={projectedTrack}
+        lat={lat}
+        lon={lon}
+        track={track}
         nowMs={nowMs && Math.ceil(nowMs / MINUTE_MS) * MINUTE_MS}
       />
       <VesselLayer projection={projection} anchor={circle} fix={fix} isStale={isStale} />

@@ -1,5 +1,4 @@
 import { curveCatmullRom, line } from 'd3-shape';
-import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
@@ -14,7 +13,7 @@ const buildCurve = line<Point>(
   .digits(1);
 
 /** The swing track through `points`, oldest first. It fades with age. */
-export const TrackPaths = memo(function TrackPaths({ points }: { points: Point[] }) {
+export function TrackPaths({ points }: { points: Point[] }) {
   const { colors } = useTheme();
   const segmentLength = Math.ceil(points.length / SEGMENT_COUNT);
   return (
@@ -35,4 +34,4 @@ export const TrackPaths = memo(function TrackPaths({ points }: { points: Point[]
       })}
     </G>
   );
-});
+}

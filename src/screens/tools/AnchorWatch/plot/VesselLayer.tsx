@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 import { computeAnchorOffset } from '../../../../domain/anchor/swingTrack';
@@ -26,7 +25,7 @@ interface VesselLayerProps {
   isStale?: boolean;
 }
 
-const Hull = memo(function Hull({ isStale }: Pick<VesselLayerProps, 'isStale'>) {
+function Hull({ isStale }: Pick<VesselLayerProps, 'isStale'>) {
   const { colors } = useTheme();
   return (
     <>
@@ -40,9 +39,9 @@ const Hull = memo(function Hull({ isStale }: Pick<VesselLayerProps, 'isStale'>) 
       <Circle r={4.5} fill={isStale ? colors.page : colors.accent} strokeWidth={1.5} />
     </>
   );
-});
+}
 
-const AnchorMark = memo(function AnchorMark({ center }: { center: number }) {
+function AnchorMark({ center }: { center: number }) {
   const { colors } = useTheme();
   return (
     <>
@@ -62,7 +61,7 @@ const AnchorMark = memo(function AnchorMark({ center }: { center: number }) {
       />
     </>
   );
-});
+}
 
 /** A phone has no heading, so the bow points at the anchor. */
 function VesselMark({ projection, anchor, fix, isStale }: VesselLayerProps & { fix: Fix }) {

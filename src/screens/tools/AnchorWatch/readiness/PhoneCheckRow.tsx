@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
@@ -30,7 +30,7 @@ function SettingNotices() {
 }
 
 /** A row whose sheet explains and runs "Check this phone", and shows its report. */
-export const PhoneCheckRow = memo(function PhoneCheckRow() {
+export function PhoneCheckRow() {
   const { t } = useTranslation(['anchorReadiness', 'common']);
   const { language } = useLanguage();
   const dispatch = useAppDispatch();
@@ -116,4 +116,4 @@ export const PhoneCheckRow = memo(function PhoneCheckRow() {
       </BottomSheet>
     </>
   );
-});
+}

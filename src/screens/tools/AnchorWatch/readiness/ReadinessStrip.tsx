@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
@@ -29,10 +29,7 @@ interface ReadinessStripProps {
 }
 
 /** One line that names the most urgent warning. It opens all of them, with their remedies. */
-export const ReadinessStrip = memo(function ReadinessStrip({
-  locationStatus,
-  isArmed,
-}: ReadinessStripProps) {
+export function ReadinessStrip({ locationStatus, isArmed }: ReadinessStripProps) {
   const { t } = useTranslation('anchorReadiness');
   const { colors } = useTheme();
   const checkProblems = useActiveSelector(state => state.anchor.checkReport?.problems);
@@ -97,7 +94,7 @@ export const ReadinessStrip = memo(function ReadinessStrip({
       </BottomSheet>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   strip: {

@@ -46,7 +46,7 @@ function OwnCoordinates() {
   return <ReadingRow label={t('position')} value={text} />;
 }
 
-const OwnShipSection = memo(function OwnShipSection() {
+function OwnShipSection() {
   const { t } = useTranslation('radar');
   const hasFix = useRadarSelector(snapshot => snapshot.ownPosition.fix !== null);
   if (!hasFix) return null;
@@ -58,9 +58,9 @@ const OwnShipSection = memo(function OwnShipSection() {
       </ListGroup>
     </Section>
   );
-});
+}
 
-const Legend = memo(function Legend() {
+function Legend() {
   const { t } = useTranslation('radar');
   return (
     <View style={layout.wrappedRow}>
@@ -74,7 +74,7 @@ const Legend = memo(function Legend() {
       ))}
     </View>
   );
-});
+}
 
 /** Below the targets: the state of their sources, own ship and the legend. */
 export const ListFooter = memo(function ListFooter({ feed }: { feed: VesselFeed }) {

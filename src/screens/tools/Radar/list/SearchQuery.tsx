@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 
 interface SearchQuery {
   /** Null while the search is closed. */
@@ -18,8 +18,11 @@ export function SearchQueryProvider({
 }) {
   const [text, setText] = useState('');
   if (!isOpen && text !== '') setText('');
-  const value = useMemo(() => ({ query: isOpen ? text : null, setQuery: setText }), [isOpen, text]);
-  return <SearchQueryContext value={value}>{children}</SearchQueryContext>;
+  return (
+    <SearchQueryContext value={{ query: isOpen ? text : null, setQuery: setText }}>
+      {children}
+    </SearchQueryContext>
+  );
 }
 
 export function useSearchQuery(): SearchQuery {

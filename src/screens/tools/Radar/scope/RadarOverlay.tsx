@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -129,11 +129,7 @@ interface RadarOverlayProps {
 }
 
 /** Own speed and course, the position's source and the controls, around the scope. */
-export const RadarOverlay = memo(function RadarOverlay({
-  area,
-  hasSelection,
-  hasManOverboardButton,
-}: RadarOverlayProps) {
+export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: RadarOverlayProps) {
   const { t } = useTranslation(['radar', 'map']);
   const { vectorMode, vectorMinutes, cpaLimitNm } = useRadarSelector(snapshot => snapshot.settings);
   const { formatRange } = useTargetFormats();
@@ -150,7 +146,9 @@ export const RadarOverlay = memo(function RadarOverlay({
       text={
         hasSelection
           ? t('limitCaption', { limit: formatRange(cpaLimitNm) })
-          : [t(`vectors.${vectorMode}`), t('minutes', { value: vectorMinutes })].join(isStacked ? '\n' : ' · ')
+          : [t(`vectors.${vectorMode}`), t('minutes', { value: vectorMinutes })].join(
+              isStacked ? '\n' : ' · ',
+            )
       }
     />
   );
@@ -197,7 +195,7 @@ export const RadarOverlay = memo(function RadarOverlay({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   overlay: {

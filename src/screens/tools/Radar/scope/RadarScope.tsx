@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -83,7 +83,7 @@ function findTappedTargetId(
 }
 
 /** Darkens the chart under the header and the readings. */
-const TopScrim = memo(function TopScrim({ height }: { height: number }) {
+function TopScrim({ height }: { height: number }) {
   const { Gradient } = useServices();
   const { deepSea } = RADAR_COLORS[useTheme().name];
   return (
@@ -92,7 +92,7 @@ const TopScrim = memo(function TopScrim({ height }: { height: number }) {
       style={[styles.scrim, { height }]}
     />
   );
-});
+}
 
 interface RadarScopeProps {
   area: PictureArea;
@@ -179,7 +179,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
   );
 }
 
-export const RadarScope = memo(function RadarScope(props: RadarScopeProps) {
+export function RadarScope(props: RadarScopeProps) {
   const isFramed = useRadarSelector(snapshot => Boolean(findTarget(snapshot, props.selectedId)));
   const pinchGesture = useRangePinch(!isFramed);
   return (
@@ -187,7 +187,7 @@ export const RadarScope = memo(function RadarScope(props: RadarScopeProps) {
       <ScopeLayers {...props} />
     </GestureDetector>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // With `box-only`, the location of a touch is relative to the scope and never to a child.

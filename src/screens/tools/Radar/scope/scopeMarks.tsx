@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
 import { groupItems } from '../../../../domain/arrays';
@@ -18,8 +17,6 @@ const OWN_HULL_PATH = 'M0-12C4-7 5-3 5 2V9H-5V2C-5-3-4-7 0-12Z';
 const OWN_DOT_PATH = `M0 0${buildCirclePath(5)}`;
 /** The four corners of a square around the current point. */
 const SELECTION_PATH = 'm-19-10v-9h9m20 0h9v9m0 20v9h-9m-20 0h-9v-9';
-
-const MemoizedPath = memo(Path);
 
 interface MarkProps {
   picture: RadarPicture;
@@ -106,7 +103,7 @@ export function OwnShipMark(props: MarkProps) {
   return (
     <>
       {cogDeg !== null && !view.isFramed && (
-        <MemoizedPath
+        <Path
           d={buildLinePath(
             center,
             getPolarPoint(center, getOuterRadius(view), cogDeg - view.upBearingDeg),
@@ -116,17 +113,13 @@ export function OwnShipMark(props: MarkProps) {
         />
       )}
       {vectorMode === 'true' && (
-        <MemoizedPath
+        <Path
           d={buildLinePath(center, createViewProjection(view).getPoint(runNm))}
           stroke={colors.ownShip}
           strokeWidth={2}
         />
       )}
-      <MemoizedPath
-        {...getOwnSymbol(props, center)}
-        fill={colors.ownShip}
-        stroke={colors.deepSea}
-      />
+      <Path {...getOwnSymbol(props, center)} fill={colors.ownShip} stroke={colors.deepSea} />
     </>
   );
 }

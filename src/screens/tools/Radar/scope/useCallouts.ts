@@ -174,7 +174,9 @@ export function useCallouts(
     avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), targetCpaPoint));
   } else if (selection?.target.velocityKn) {
     const { offsetNm, velocityKn } = selection.target;
-    const vectorEnd = projection.getPoint(advanceOffset(offsetNm, velocityKn, settings.vectorMinutes));
+    const vectorEnd = projection.getPoint(
+      advanceOffset(offsetNm, velocityKn, settings.vectorMinutes),
+    );
     avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), vectorEnd));
   }
   const space = { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale };

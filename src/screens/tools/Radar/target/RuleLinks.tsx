@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
 import { Button } from '../../../../components/common/Button';
@@ -11,7 +11,7 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 /** The same for every target: a report does not give the visibility, and its status can be wrong. */
 const RULE_NUMBERS = [13, 14, 15, 18, 19] as const;
 
-export const RuleLinks = memo(function RuleLinks() {
+export function RuleLinks() {
   const { t } = useTranslation('radar');
   const openStudyItem = useOpenStudyItem();
   const [isVisible, setIsVisible] = useState(false);
@@ -43,4 +43,4 @@ export const RuleLinks = memo(function RuleLinks() {
       </BottomSheet>
     </>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
@@ -40,7 +39,7 @@ interface StatusPillsProps extends Pick<TrackedTarget, 'risk' | 'isStale'> {
   isOffPosition: boolean | undefined;
 }
 
-const StatusPills = memo(function StatusPills(props: StatusPillsProps) {
+function StatusPills(props: StatusPillsProps) {
   const { risk, isStale, status, isOffPosition } = props;
   const { t } = useTranslation('radar');
   return (
@@ -56,7 +55,7 @@ const StatusPills = memo(function StatusPills(props: StatusPillsProps) {
       {isOffPosition && <Pill label={t('offPosition')} icon="alert" tone="warning" />}
     </View>
   );
-});
+}
 
 function TargetNotices({ target: { risk, report, velocityKn } }: { target: TrackedTarget }) {
   const { t } = useTranslation('radar');
