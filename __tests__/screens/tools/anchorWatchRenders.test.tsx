@@ -38,7 +38,9 @@ test('the visible watch renders each fix', async () => {
 });
 
 test('while its fix is current, the visible watch makes no commit between fixes', async () => {
-  const { onCommit } = await renderArmedApp();
+  const { services, onCommit } = await renderArmedApp();
+  await advanceTime(2 * SECOND_MS);
+  await receiveFixes({ services }, 20);
   onCommit.mockClear();
   await advanceTime(4 * SECOND_MS);
   expect(onCommit).not.toHaveBeenCalled();

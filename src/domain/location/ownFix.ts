@@ -36,13 +36,13 @@ export interface OwnFixInputs {
 export function resolveReceiverFix(inputs: OwnFixInputs): OwnFix<Receiver> | null {
   const { receiverFixes, preferredReceiver, interferenceLog } = inputs;
   const evidence = listCurrentEvidence(interferenceLog);
-  const candidates = [...new Set([preferredReceiver, ...RECEIVERS])].flatMap(source => {
-    const fix = receiverFixes[source];
-    if (!fix) return [];
-    const trackId = `${source}:${findLatestJumpMs(interferenceLog, source) ?? 0}`;
-    return { ...fix, source, trackId, isSuspect: isReceiverSuspect(evidence, source) };
-  });
-  return candidates.find(fix => !fix.isSuspect) ?? candidates[0] ?? null;
+  const sources = [preferredReceiver, ...RECEIVERS].filter(receiver => receiverFixes[receiver]);
+  const trustedSource = sources.find(receiver => !isReceiverSuspect(evidence, receiver));
+  const source = trustedSource ?? sources[0];
+  const fix = source && receiverFixes[source];
+  if (!fix) return null;
+  const trackId = `${source}:${findLatestJumpMs(interferenceLog, source) ?? 0}`;
+  return { ...fix, source, trackId, isSuspect: trustedSource === undefined };
 }
 
 export function createObservedFix(fix: OwnFix<Receiver>): ObservedFix {
