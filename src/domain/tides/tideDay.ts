@@ -1,5 +1,5 @@
 import { createRange, getItemAt } from '../arrays';
-import { countDaysBetween, DAYS_PER_WEEK } from '../time';
+import { countDaysBetween } from '../time';
 import { addDaysToDate, containsTime, getZoneTimeMs, type TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
@@ -8,6 +8,7 @@ import { EXTREME_PADDING_MS, findTideExtremes, type TideExtreme } from './tideEx
 
 /** Sea level and harbours change, so the constants do not hold far from their observations. */
 export const TIDE_YEAR_LIMITS = { min: 1980, max: 2060 };
+const TABLE_BATCH_DAY_COUNT = 8;
 
 export interface TideDay extends TimeRange {
   date: string;
@@ -60,18 +61,18 @@ export function predictTideDays(port: Port, firstDate: string, dayCount: number)
   });
 }
 
-/** Returns a function that gives any day from `firstDate`, and predicts each week on first use. */
+/** Returns a function that gives any day from `firstDate`, and predicts it in a batch on first use. */
 export function createTideTable(port: Port, firstDate: string) {
-  const weeksByIndex: Record<number, TideDay[]> = {};
+  const batchesByIndex: Record<number, TideDay[]> = {};
   return function getTideDay(date: string): TideDay {
     const dayIndex = countDaysBetween(firstDate, date);
-    const weekIndex = Math.floor(dayIndex / DAYS_PER_WEEK);
-    const week = (weeksByIndex[weekIndex] ??= predictTideDays(
+    const batchIndex = Math.floor(dayIndex / TABLE_BATCH_DAY_COUNT);
+    const batch = (batchesByIndex[batchIndex] ??= predictTideDays(
       port,
-      addDaysToDate(firstDate, weekIndex * DAYS_PER_WEEK),
-      DAYS_PER_WEEK,
+      addDaysToDate(firstDate, batchIndex * TABLE_BATCH_DAY_COUNT),
+      TABLE_BATCH_DAY_COUNT,
     ));
-    return getItemAt(week, dayIndex % DAYS_PER_WEEK);
+    return getItemAt(batch, dayIndex % TABLE_BATCH_DAY_COUNT);
   };
 }
 

@@ -79,7 +79,8 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
       <ScreenList
         data={dates}
         initialNumToRender={DAYS_PER_WEEK}
-        windowSize={3}
+        maxToRenderPerBatch={1}
+        windowSize={5}
         filterKey={month}
         keyExtractor={date => date}
         renderItem={({ item: date }) => (

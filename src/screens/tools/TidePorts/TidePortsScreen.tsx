@@ -97,6 +97,7 @@ export function TidePortsScreen() {
         data={ports}
         filterKey={query}
         initialNumToRender={5}
+        maxToRenderPerBatch={2}
         windowSize={3}
         ListHeaderComponent={ports.length > 0 ? header : null}
         ListEmptyComponent={NoMatches}

@@ -43,10 +43,12 @@ export function RouteChart({ positions, isDashed, width, height }: RouteChartPro
     () => fitRoute(positions, { width, height }),
     [positions, width, height],
   );
+  // Without a coastline, the night chart's land is too dark to tell from its sea.
+  const landColor = themeName === 'night' ? colors.track : undefined;
   const start = getItemAt(points, 0);
   const end = getItemAt(points, points.length - 1);
   return (
-    <ChartThumbnail viewport={viewport} seaColor={coastTint ?? water}>
+    <ChartThumbnail viewport={viewport} seaColor={coastTint ?? water} landColor={landColor}>
       <G stroke={colors.primary} strokeWidth={2} strokeLinejoin="round">
         <Polyline
           points={points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}

@@ -5,6 +5,7 @@ import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Port } from '../../../../domain/tides/port';
 import type { TideDay } from '../../../../domain/tides/tideDay';
 import { containsTime, getZoneTimeMs } from '../../../../domain/timeZones';
+import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
@@ -14,7 +15,7 @@ import { TIDE_COLORS } from '../../../../styles/tideColors';
 import { useTideFormats } from '../../shared/tides/useTideFormats';
 import { isLabelInView, type ScrollingLabel } from './isLabelInView';
 import type { ExtremeLabel } from './layOutExtremeLabels';
-import { BADGE_HEIGHT, type SceneScale } from './sceneScale';
+import { BADGE_HEIGHT, listHeightTicks, type SceneScale } from './sceneScale';
 
 const HOUR_LABEL_WIDTH = 18;
 const DAY_LABEL_WIDTH = 52;
@@ -55,6 +56,8 @@ export const DayLabels = memo(function DayLabels({
   const backgroundColor = TIDE_COLORS[useTheme().name].labelGround;
   const textScale = useTextScale();
   const { labelWidth, labelHeight, unitsPerMs, axisY } = scale;
+  const { convertToDisplay } = useUnits('depth');
+  const gridYs = listHeightTicks(scale, convertToDisplay(1)).heightsM.map(scale.getY);
   const lineStyle = { lineHeight: labelHeight / 2 - 2 };
 
   const getBoxStyle = (centerMs: number, top: number, width: number) => [
@@ -77,7 +80,14 @@ export const DayLabels = memo(function DayLabels({
         </AppText>
       </View>
     );
-    return { kind: 'extreme', centerMs, width: labelWidth, element } as const;
+    // A height's label stands on its grid line, and is half as high as this one.
+    const isLevelWithAxisLabel = gridYs.some(y => y > top && y < top + 1.5 * labelHeight);
+    return {
+      obstacle: isLevelWithAxisLabel ? 'heightAxis' : null,
+      centerMs,
+      width: labelWidth,
+      element,
+    } as const;
   }
 
   function createTickLabel(centerMs: number, text: string) {
@@ -90,7 +100,7 @@ export const DayLabels = memo(function DayLabels({
         </AppText>
       </View>
     );
-    return { kind: 'tick', centerMs, width, element } as const;
+    return { obstacle: 'timeBadge', centerMs, width, element } as const;
   }
 
   const labels = [

@@ -5,17 +5,19 @@ import type { SceneScale } from './sceneScale';
 const HEIGHT_AXIS_FRACTION = 0.75;
 
 export interface ScrollingLabel {
-  kind: 'extreme' | 'tick';
   centerMs: number;
   width: number;
+  /** The fixed label that is level with this one. */
+  obstacle: 'heightAxis' | 'timeBadge' | null;
 }
 
-/** Tells whether all of `label` is on the screen, clear of the height axis and the time's badge. */
+/** Tells whether all of `label` is on the screen and clear of its obstacle. */
 export function isLabelInView(label: ScrollingLabel, shownMs: number, scale: SceneScale): boolean {
   const { cursorX, unitsPerMs, labelWidth } = scale;
-  const offset = (label.centerMs - shownMs) * unitsPerMs;
-  const left = cursorX + offset - label.width / 2;
-  if (left + label.width > scale.width) return false;
-  if (label.kind === 'extreme') return left >= scale.left + labelWidth * HEIGHT_AXIS_FRACTION;
-  return left >= 0 && Math.abs(offset) >= (label.width + labelWidth) / 2 + SPACING.xs;
+  const { centerMs, width, obstacle } = label;
+  const offset = (centerMs - shownMs) * unitsPerMs;
+  const left = cursorX + offset - width / 2;
+  const minLeft = scale.left + (obstacle === 'heightAxis' ? labelWidth * HEIGHT_AXIS_FRACTION : 0);
+  const minDistance = obstacle === 'timeBadge' ? (width + labelWidth) / 2 + SPACING.xs : 0;
+  return left >= minLeft && left + width <= scale.width && Math.abs(offset) >= minDistance;
 }

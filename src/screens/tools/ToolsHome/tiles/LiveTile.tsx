@@ -96,7 +96,11 @@ export function LiveTile(props: LiveTileProps) {
               )}
             </View>
           ) : (
-            <AppText variant="caption" color="muted" style={layout.fill}>
+            <AppText
+              variant="caption"
+              color="muted"
+              style={[layout.fill, Boolean(picture) && styles.besidePicture]}
+            >
               {purpose}
             </AppText>
           )}
@@ -135,6 +139,7 @@ const useStyles = createThemedStyles(colors => ({
   narrow: { flexBasis: 0, paddingEnd: SPACING.xs },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  besidePicture: { paddingEnd: 2 },
   wrapped: { flexWrap: 'wrap-reverse' },
   figure: {
     flexGrow: 1,

@@ -20,7 +20,7 @@ import { useEventReading } from './useEventReading';
 
 const SUN_RADIUS = 5;
 const HORIZON_OFFSET = 8;
-const MOON_SIZE = 36;
+const MOON_SIZE = 34;
 /** Decorates the tile without a position: the equator at an equinox. */
 const IDLE_ALTITUDES_DEG = createRange(49).map(index => 90 - 7.5 * Math.abs(index - 24));
 
@@ -84,7 +84,8 @@ interface SunTileProps {
 export function SunTile({ outlook, position, nowMs }: SunTileProps) {
   const { t } = useTranslation('tools');
   const navigation = useAppNavigation();
-  const backgroundColor = SKY_COLORS[useTheme().name].astronomical;
+  const { name: themeName, colors } = useTheme();
+  const moonColors = { backgroundColor: SKY_COLORS[themeName].night, borderColor: colors.track };
   const formatEventReading = useEventReading(nowMs);
   const zone = useAppSelector(state => state.preferences.skyOffsetMinutes) ?? outlook?.zone ?? 0;
   const sky = useMemo(() => {
@@ -97,7 +98,7 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
   }, [outlook, position, nowMs, zone]);
 
   const moon = sky && position && (
-    <View style={[styles.moon, { backgroundColor }]}>
+    <View style={[styles.moon, moonColors]}>
       <MoonDisc
         elongationDeg={sky.moonElongationDeg}
         isSouthUp={position.lat < 0}
@@ -128,5 +129,5 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
 }
 
 const styles = StyleSheet.create({
-  moon: { marginTop: -SPACING.md, borderRadius: RADIUS.round },
+  moon: { marginTop: -SPACING.md, borderWidth: 1, borderRadius: RADIUS.round },
 });

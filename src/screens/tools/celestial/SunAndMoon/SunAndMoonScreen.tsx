@@ -1,14 +1,21 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
+import { Card } from '../../../../components/common/Card';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Pill } from '../../../../components/common/Pill';
+import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Screen } from '../../../../components/common/Screen';
+import { computeSkyDay } from '../../../../domain/celestial/computeSkyDay';
 import { isDateSupported } from '../../../../domain/celestial/observation';
 import { getClockDate } from '../../../../domain/clockZone';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../../hooks/useNowMs';
+import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { DateTimeRow } from '../../../shared/DateTimeRow';
@@ -16,7 +23,27 @@ import { ChosenPositionRows } from '../../shared/ChosenPositionRows';
 import { UnsupportedDateNotice } from '../shared/UnsupportedDateNotice';
 import { useSkyView } from '../shared/useSkyView';
 import { ZoneRow } from '../shared/ZoneRow';
-import { DayReport } from './DayReport';
+import { BodySection } from './BodySection';
+import { DayStepper } from './DayStepper';
+import { MoonPhaseCard } from './MoonPhaseCard';
+import { SkyPanel } from './SkyPanel';
+import { TwilightSection } from './TwilightSection';
+
+/** With its share of the chart above it. */
+const SECTION_HEIGHT = 285;
+/** That of the chart alone. In a low window, its controls scroll. */
+const FIGURE_ASPECT_RATIO = 1.4;
+
+function DaylightRow({ daylightMs }: { daylightMs: number }) {
+  const { t } = useTranslation('celestial');
+  const { language } = useLanguage();
+  const roundedMs = Math.round(daylightMs / MINUTE_MS) * MINUTE_MS;
+  return (
+    <ListGroup>
+      <ReadingRow label={t('daylight')} value={formatTimeSpan(roundedMs, language)} />
+    </ListGroup>
+  );
+}
 
 export function SunAndMoonScreen() {
   const { t } = useTranslation(['celestial', 'sights', 'starFix']);
@@ -25,33 +52,57 @@ export function SunAndMoonScreen() {
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const { position, zone, isPort } = useSkyView();
   const date = selectedDate ?? getClockDate(nowMs, zone);
+  const skyDay = useMemo(
+    () => (position && isDateSupported(date) ? computeSkyDay(position, date, zone) : null),
+    [position, date, zone],
+  );
 
-  const links = (
-    <View style={layout.wrappedRow}>
-      <Pill label={t('almanac')} onPress={() => navigation.navigate('Almanac', { date })} />
-      <Pill label={t('starFix:title')} onPress={() => navigation.navigate('Sights')} />
-      <Pill label={t('sights:compass')} onPress={() => navigation.navigate('CompassForm')} />
-    </View>
+  const chart = skyDay && (
+    <Card style={styles.chartCard}>
+      <DayStepper date={date} onChange={setSelectedDate} />
+      <SkyPanel skyDay={skyDay} zone={zone} />
+    </Card>
   );
 
   return (
-    <Screen title={t('title')}>
-      {links}
-      <ChosenPositionRows>
-        <DateTimeRow mode="date" label={t('date')} value={date} onChange={setSelectedDate} />
-      </ChosenPositionRows>
-      {!isDateSupported(date) && <UnsupportedDateNotice />}
-      {!position && (
-        <EmptyState icon="weather-sunset" title={t('noPosition')} message={t('noPositionHint')} />
-      )}
-      {position && isDateSupported(date) && (
-        <>
-          <DayReport position={position} date={date} zone={zone} onChangeDate={setSelectedDate} />
-          <ListGroup>
-            <ZoneRow isPort={isPort} />
-          </ListGroup>
-        </>
-      )}
+    <Screen title={t('title')} figure={chart} figureAspectRatio={FIGURE_ASPECT_RATIO}>
+      <BlockList blockHeight={SECTION_HEIGHT}>
+        <ChosenPositionRows>
+          <DateTimeRow mode="date" label={t('date')} value={date} onChange={setSelectedDate} />
+        </ChosenPositionRows>
+        {!isDateSupported(date) && <UnsupportedDateNotice />}
+        <View style={layout.wrappedRow}>
+          <Pill label={t('almanac')} onPress={() => navigation.navigate('Almanac', { date })} />
+          <Pill label={t('starFix:title')} onPress={() => navigation.navigate('Sights')} />
+          <Pill label={t('sights:compass')} onPress={() => navigation.navigate('CompassForm')} />
+        </View>
+        {skyDay && (
+          <BodySection body="sun" day={skyDay.sunDay} zone={zone}>
+            <DaylightRow daylightMs={skyDay.sunDay.daylightMs} />
+          </BodySection>
+        )}
+        {!position && (
+          <EmptyState icon="weather-sunset" title={t('noPosition')} message={t('noPositionHint')} />
+        )}
+        {skyDay && (
+          <>
+            <TwilightSection twilights={skyDay.sunDay.twilights} zone={zone} />
+            <BodySection body="moon" day={skyDay.moonDay} zone={zone}>
+              <MoonPhaseCard range={skyDay.range} zone={zone} isSouthUp={skyDay.position.lat < 0} />
+            </BodySection>
+            <AppText variant="caption" color="muted">
+              {t('eventsNote')}
+            </AppText>
+            <ListGroup>
+              <ZoneRow isPort={isPort} />
+            </ListGroup>
+          </>
+        )}
+      </BlockList>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chartCard: { overflow: 'hidden', gap: 0, padding: 0 },
+});

@@ -141,7 +141,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
       text: getBodyName(body),
       color: getBodyColor(body),
       fontSize: 13 * textScale,
-      markerRadius: BEST_STAR_RADIUS,
+      markerRadius: BEST_STAR_RADIUS + 2,
     })),
     ...otherBodies.map(({ body, ...marker }, index) => ({
       ...marker,

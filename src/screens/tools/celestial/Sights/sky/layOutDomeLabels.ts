@@ -13,7 +13,7 @@ const SIDES = [
   [0.7, 1],
   [-0.7, 1],
 ] as const;
-const MARKER_GAP = 2;
+const MARKER_GAP = 3;
 /** Closer names on one line read as one. */
 const LABEL_GAP = 8;
 /** Allows for the ascenders and descenders of Arabic. */

@@ -1,14 +1,14 @@
 import { memo, useMemo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
+import { useTextScale } from '../../../../../components/common/useTextScale';
 import { Diagram } from '../../../../../components/diagrams/Diagram';
-import { useFittedFigureStyle } from '../../../../../components/frame/useFittedFigureStyle';
 import type { SkyDay } from '../../../../../domain/celestial/computeSkyDay';
 import type { ClockZone } from '../../../../../domain/clockZone';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
 import { BodyMarker } from '../../shared/BodyMarker';
 import { SkyBackdrop } from './SkyBackdrop';
-import { buildAxisLabels, buildEventLabels } from './skyChartLabels';
+import { buildAxisLabels, buildCursorPath, buildEventLabels } from './skyChartLabels';
 import {
   AXIS_HEIGHT,
   buildSkyPath,
@@ -72,6 +72,7 @@ const DayPaths = memo(function DayPaths({
 export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
   const { name: themeName, colors } = useTheme();
   const skyColors = SKY_COLORS[themeName];
+  const textScale = useTextScale();
   const { range, sunDay, moonDay } = skyDay;
   const scale = useMemo(
     () => createSkyChartScale(range, [...sunDay.path, ...moonDay.path]),
@@ -80,11 +81,10 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
   const labels = useMemo(
     () => [
       ...buildAxisLabels(skyDay, zone, scale, colors.onSlateMuted),
-      ...buildEventLabels(skyDay, zone, scale, skyColors.label),
+      ...buildEventLabels(skyDay, zone, scale, skyColors.label, textScale),
     ],
-    [skyDay, zone, scale, colors, skyColors],
+    [skyDay, zone, scale, colors, skyColors, textScale],
   );
-  const fittedStyle = useFittedFigureStyle(CHART_WIDTH / (PLOT_HEIGHT + AXIS_HEIGHT));
   const cursorX = scale.getX(cursor.timeMs);
 
   return (
@@ -93,10 +93,13 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
       height={PLOT_HEIGHT + AXIS_HEIGHT}
       description={description}
       labels={labels}
-      style={fittedStyle}
     >
       <DayPaths skyDay={skyDay} scale={scale} />
-      <Path d={`M${cursorX} 0V${PLOT_HEIGHT}`} stroke={colors.accent} strokeWidth={1.25} />
+      <Path
+        d={buildCursorPath(cursorX, labels, textScale)}
+        stroke={colors.accent}
+        strokeWidth={1.25}
+      />
       <BodyMarker body="moon" center={{ x: cursorX, y: scale.getY(cursor.moonAltitudeDeg) }} />
       <BodyMarker body="sun" center={{ x: cursorX, y: scale.getY(cursor.sunAltitudeDeg) }} />
       <Rect y={PLOT_HEIGHT} width={CHART_WIDTH} height={AXIS_HEIGHT + 1} fill={colors.slate} />

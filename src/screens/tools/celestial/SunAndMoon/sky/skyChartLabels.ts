@@ -6,8 +6,10 @@ import { AXIS_HEIGHT, CHART_WIDTH, PLOT_HEIGHT, type SkyChartScale } from './sky
 
 const AXIS_HOURS = [3, 6, 9, 12, 15, 18, 21];
 const LABEL_MARGIN = 22;
-const PASSAGE_LABEL_OFFSET = 20;
-const CROSSING_LABEL_OFFSET = { x: 19, y: 14 };
+/** Half the size of an event's label at 100% text. */
+const LABEL_EXTENT = { x: 18, y: 7 };
+const PASSAGE_LABEL_GAP = 10;
+const CROSSING_LABEL_GAP = 6;
 
 export function buildAxisLabels(
   { range }: SkyDay,
@@ -26,29 +28,48 @@ export function buildAxisLabels(
   }));
 }
 
-/** Labels the Sun's events. The passage's label is on the side of the path away from the horizon. */
+/** Labels the Sun's events, clear of its path and of the horizon at `textScale`. */
 export function buildEventLabels(
   { range, sunDay }: SkyDay,
   zone: ClockZone,
   scale: SkyChartScale,
   color: string,
+  textScale: number,
 ): DiagramLabel[] {
-  // On a short day there is no room between sunrise and sunset, so their labels go outside.
-  const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 4 * LABEL_MARGIN;
-  const riseOffsetX = isDayShort ? -CROSSING_LABEL_OFFSET.x : CROSSING_LABEL_OFFSET.x;
-  const isPolarNight = sunDay.horizonStatus === 'alwaysBelow';
-  const offsets = {
-    rise: { x: riseOffsetX, y: CROSSING_LABEL_OFFSET.y },
-    meridianPassage: { x: 0, y: isPolarNight ? PASSAGE_LABEL_OFFSET : -PASSAGE_LABEL_OFFSET },
-    set: { x: -riseOffsetX, y: CROSSING_LABEL_OFFSET.y },
-  };
+  const extentX = LABEL_EXTENT.x * textScale;
+  const extentY = LABEL_EXTENT.y * textScale;
+  // The path passes above the horizon between sunrise and sunset, and below it outside them.
+  const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 5 * extentX;
+  const side = isDayShort ? -1 : 1;
+  const crossingOffset = { x: side * (extentX + 1), y: side * (extentY + CROSSING_LABEL_GAP) };
+  // Without room above the path, the passage's label goes below both it and the horizon.
+  const getPassageY = (pathY: number) =>
+    isDayShort
+      ? Math.max(pathY, scale.getY(0)) + extentY + PASSAGE_LABEL_GAP
+      : Math.min(pathY, scale.getY(0)) - extentY - PASSAGE_LABEL_GAP;
   return sunDay.events.map(({ kind, timeMs, altitudeDeg }) => {
-    const x = scale.getX(timeMs) + offsets[kind].x;
+    const pathY = scale.getY(altitudeDeg);
+    const x =
+      scale.getX(timeMs) + { rise: 1, meridianPassage: 0, set: -1 }[kind] * crossingOffset.x;
     return {
       x: Math.min(Math.max(x, LABEL_MARGIN), CHART_WIDTH - LABEL_MARGIN),
-      y: scale.getY(altitudeDeg) + offsets[kind].y,
+      y: kind === 'meridianPassage' ? getPassageY(pathY) : scale.getY(0) + crossingOffset.y,
       text: formatClockTime(timeMs, zone),
       color,
     };
   });
+}
+
+/** Returns the cursor's line at `x`, with a gap where it would cross one of `labels`. */
+export function buildCursorPath(
+  x: number,
+  labels: readonly DiagramLabel[],
+  textScale: number,
+): string {
+  const extentY = (LABEL_EXTENT.y + 1) * textScale;
+  const gaps = labels
+    .filter(label => label.y < PLOT_HEIGHT && Math.abs(label.x - x) < LABEL_EXTENT.x * textScale)
+    .sort((left, right) => left.y - right.y)
+    .map(({ y }) => `V${y - extentY}M${x} ${y + extentY}`);
+  return `M${x} 0${gaps.join('')}V${PLOT_HEIGHT}`;
 }
