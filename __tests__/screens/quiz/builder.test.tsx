@@ -63,3 +63,15 @@ test('a built quiz survives a restart', async () => {
 
   expect(store.getState().quizzes).toEqual(app.store.getState().quizzes);
 });
+
+test('a rule shows how many questions it has', async () => {
+  const expectedCount = questionSummaryCatalog
+    .listAll()
+    .filter(({ ruleId }) => ruleId === 'rule-13').length;
+
+  await pressButton(/^Rules/);
+
+  expect(screen.getByRole('checkbox', { name: /^Rule 13 / })).toHaveTextContent(
+    new RegExp(`\\D${expectedCount} questions`),
+  );
+});

@@ -76,3 +76,16 @@ test('a card graded with the clock a year ahead is due once the clock is correct
 
   expect(screen.getByText(/1 .*, 10 new/)).toBeOnTheScreen();
 });
+
+test('only a deck with cards to review shows their count', async () => {
+  await launchApp();
+  await openTab('Quiz');
+  await pressButton(/^Flashcards/);
+  await pressButton(/^Rules/);
+  await pressButton('Show answer');
+  await pressButton(/^Again/);
+
+  await pressButton('Back');
+
+  expect(screen.getByText(/^\d+ to review$/)).toHaveTextContent('1 to review');
+});

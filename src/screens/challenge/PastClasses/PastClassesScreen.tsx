@@ -55,7 +55,8 @@ export function PastClassesScreen() {
         data={Object.values(reportsById).sort((left, right) => right.heldAtMs - left.heldAtMs)}
         keyExtractor={report => report.id}
         renderItem={({ item }) => <ReportRow report={item} />}
-        initialNumToRender={8}
+        initialNumToRender={9}
+        maxToRenderPerBatch={4}
         windowSize={5}
         ListEmptyComponent={
           <EmptyState

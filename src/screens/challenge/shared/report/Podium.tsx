@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../../components/common/Icon';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
@@ -27,29 +27,20 @@ const MAX_LARGE_NICK_LENGTH = 9;
 const TROPHY_SIZE = 32;
 const RISE_MS = 700;
 
-interface PodiumStepProps {
-  standing: Standing;
-  freeHeight: number;
-  progress: SharedValue<number>;
-}
-
-function PodiumStep({ standing, freeHeight, progress }: PodiumStepProps) {
+function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: number }) {
   const { rank, nick, score } = standing;
   const { t } = useTranslation('challenge');
   const { Gradient } = useServices();
   const { scale, isNarrow, stageColors } = useStage();
   const height = freeHeight * getItemAt(STEP_FRACTIONS, rank - 1);
   const isTall = freeHeight >= MIN_TALL_HEIGHT;
-  const riseStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: height * (1 - progress.get()) }],
-  }));
   const stepStyle = { height, borderTopColor: stageColors.medals[rank - 1] };
   return (
-    <Animated.View
+    <View
       accessible
       role="img"
       aria-label={t('podiumStep', { rank, nick, score })}
-      style={[styles.column, riseStyle]}
+      style={styles.column}
     >
       <View style={[layout.centered, styles.name, !isTall && styles.inlineName]}>
         {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="text" />}
@@ -72,7 +63,7 @@ function PodiumStep({ standing, freeHeight, progress }: PodiumStepProps) {
           {score}
         </StageText>
       </Gradient>
-    </Animated.View>
+    </View>
   );
 }
 
@@ -83,22 +74,22 @@ export function Podium({ area, standings }: { area: PictureArea; standings: read
   const progress = useEntranceProgress(RISE_MS);
   const scorers = standings.filter(standing => standing.score > 0);
   const freeHeight = area.height - area.insets.top - area.insets.bottom;
+  const riseStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: freeHeight * (1 - progress.get()) }],
+  }));
   return (
     <Gradient
       colors={stageColors.podiumGradient}
       style={{ width: area.width, height: area.height }}
     >
-      <View style={[styles.podium, scorers.length === 0 && layout.centered, area.insets]}>
+      <Animated.View
+        style={[styles.podium, scorers.length === 0 && layout.centered, area.insets, riseStyle]}
+      >
         {scorers.length === 0 && <Icon name="flag-checkered" size={freeHeight / 2} color="muted" />}
         {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
-          <PodiumStep
-            key={standing.nick}
-            standing={standing}
-            freeHeight={freeHeight}
-            progress={progress}
-          />
+          <PodiumStep key={standing.nick} standing={standing} freeHeight={freeHeight} />
         ))}
-      </View>
+      </Animated.View>
     </Gradient>
   );
 }
@@ -111,7 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    overflow: 'hidden',
   },
   column: { flex: 1, maxWidth: '40%', gap: SPACING.xs },
   name: { gap: SPACING.xs },

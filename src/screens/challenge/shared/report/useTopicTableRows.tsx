@@ -35,6 +35,7 @@ function formatScore({ correctCount, totalCount }: Score): string {
 }
 
 interface Column extends TopicScore {
+  name: string;
   isWeakest: boolean;
 }
 
@@ -58,15 +59,14 @@ function Cell({ isWeakest, edge, style, ...textProps }: CellProps) {
 function HeadingRow({ columns }: { columns: readonly Column[] }) {
   const styles = useStyles();
   const { t } = useTranslation('challenge');
-  const getTopicNames = useTopicNames();
   return (
     <View style={styles.row}>
       <AppText variant="micro" color="muted" isCompact style={styles.name}>
         {t('rightAnswers')}
       </AppText>
-      {columns.map(({ topic, isWeakest }) => (
+      {columns.map(({ topic, name, isWeakest }) => (
         <Cell key={topic.id} isWeakest={isWeakest} edge="top" variant="micro" weight="bold">
-          {getTopicNames(topic).shortName.replace(/\s/, topic.kind === 'rule' ? '\n' : ' ')}
+          {name.replace(/\s/, topic.kind === 'rule' ? '\n' : ' ')}
         </Cell>
       ))}
     </View>
@@ -83,12 +83,11 @@ interface CadetRowProps {
 function CadetRow({ columns, nick, sheetIndex, onPress }: CadetRowProps) {
   const styles = useStyles();
   const { t } = useTranslation(['challenge', 'common']);
-  const getTopicNames = useTopicNames();
   const { scoreRamp, reteachRamp } = CHALLENGE_COLORS[useTheme().name];
   const isLongNick = nick.length > MAX_LARGE_NICK_LENGTH;
   const cellTexts = columns.map(
-    ({ topic, playerScores }) =>
-      `${getTopicNames(topic).shortName}: ${t('correctCount', { ...getItemAt(playerScores, sheetIndex) })}`,
+    ({ name, playerScores }) =>
+      `${name}: ${t('correctCount', { ...getItemAt(playerScores, sheetIndex) })}`,
   );
   return (
     <Touchable
@@ -156,10 +155,15 @@ export function useTopicTableRows({
   weakestScore,
   onOpenSheet,
 }: TopicTableOptions): ReportRow[] {
+  const getTopicNames = useTopicNames();
   const maxRuleColumnCount = useIsTextLarge() ? MAX_WIDE_COLUMN_COUNT : MAX_RULE_COLUMN_COUNT;
   const hasOnlyRules = scores.every(({ topic }) => topic.kind === 'rule');
   const blocks = splitColumns(
-    scores.map(score => ({ ...score, isWeakest: score === weakestScore })),
+    scores.map(score => ({
+      ...score,
+      name: getTopicNames(score.topic).shortName,
+      isWeakest: score === weakestScore,
+    })),
     hasOnlyRules ? maxRuleColumnCount : MAX_WIDE_COLUMN_COUNT,
   );
   return blocks.flatMap((columns, blockIndex) => [
