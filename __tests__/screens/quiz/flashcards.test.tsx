@@ -78,12 +78,8 @@ test('a card graded with the clock a year ahead is due once the clock is correct
 });
 
 test('only a deck with cards to review shows their count', async () => {
-  await launchApp();
-  await openTab('Quiz');
-  await pressButton(/^Flashcards/);
-  await pressButton(/^Rules/);
-  await pressButton('Show answer');
-  await pressButton(/^Again/);
+  await openDeck(/^Rules/);
+  await gradeCard(/^Again/);
 
   await pressButton('Back');
 

@@ -1,8 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
@@ -14,10 +12,10 @@ import { LanguageScope } from '../../common/LanguageScope';
 import { LeftToRight } from '../../common/LeftToRight';
 import { useIsMotionReduced } from '../../common/useIsMotionReduced';
 import { useSvgId } from '../../diagrams/useSvgId';
-import { useEntranceProgress } from '../useEntranceProgress';
 
 export const COUNT_UP_DURATION_MS = 900;
-const COUNT_UP_STEP_COUNT = 30;
+export const COUNT_UP_STEP_MS = 30;
+const COUNT_UP_STEP_COUNT = COUNT_UP_DURATION_MS / COUNT_UP_STEP_MS;
 /** These are in canvas units, with the origin at the ring's centre. */
 const CANVAS_SIZE = 220;
 const RING_RADIUS = 92;
@@ -37,17 +35,16 @@ interface ScoreRingProps {
   passMark: { fraction: number; label: string } | undefined;
 }
 
-/** Returns a value that steps from 0 to 1, with one render for each step. */
+/** Returns a value that eases from 0 to 1, with one render for each step. */
 function useCountUpProgress(): number {
-  const progress = useEntranceProgress(COUNT_UP_DURATION_MS);
   const [stepIndex, setStepIndex] = useState(useIsMotionReduced() ? COUNT_UP_STEP_COUNT : 0);
-  useAnimatedReaction(
-    () => Math.round(progress.get() * COUNT_UP_STEP_COUNT),
-    (index, previousIndex) => {
-      if (index !== (previousIndex ?? 0)) scheduleOnRN(setStepIndex, index);
-    },
-  );
-  return stepIndex / COUNT_UP_STEP_COUNT;
+  const isFinished = stepIndex >= COUNT_UP_STEP_COUNT;
+  useEffect(() => {
+    if (isFinished) return undefined;
+    const timer = setInterval(() => setStepIndex(index => index + 1), COUNT_UP_STEP_MS);
+    return () => clearInterval(timer);
+  }, [isFinished]);
+  return isFinished ? 1 : 1 - (1 - stepIndex / COUNT_UP_STEP_COUNT) ** 2;
 }
 
 /** A gauge that counts up to a score. Its text scales with `size`, not with the text setting. */
