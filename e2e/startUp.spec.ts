@@ -10,7 +10,7 @@ function listLoadedModules(page) {
   );
 }
 
-test('start-up loads only the content indexes and the next step’s picture', async ({ page }) => {
+test('start-up loads only the content indexes', async ({ page }) => {
   await openApp(page);
 
   const modules = await listLoadedModules(page);
@@ -19,10 +19,8 @@ test('start-up loads only the content indexes and the next step’s picture', as
     'generated/chapters.json',
     'generated/exam-formats.json',
     'generated/flashcard-decks.json',
-    'generated/hulls.json',
     'generated/question-summaries.json',
     'generated/rule-headings.json',
-    'generated/vessels.json',
   ]);
 });
 
@@ -34,4 +32,16 @@ test('start-up loads no Skia, astronomy or tide code', async ({ page }) => {
   // The preview's entry, not the app, loads CanvasKit through Skia's web/ directory.
   const pattern = /react-native-skia(?!.*\/web\/)|astronomy-engine|satellite\.js|@neaps/;
   expect(modules.filter(name => pattern.test(name))).toEqual([]);
+});
+
+test('start-up loads no messages of the tools and no schema of a value that is not stored', async ({
+  page,
+}) => {
+  await openApp(page);
+
+  const modules = await listLoadedModules(page);
+
+  expect(modules).toContain('src/i18n/messages/study.ts');
+  expect(modules).not.toContain('src/i18n/messages/radar.ts');
+  expect(modules).not.toContain('src/domain/challenge/classReport.ts');
 });

@@ -5,7 +5,7 @@ import { AppText } from '../../src/components/common/AppText';
 import { PaletteScope } from '../../src/components/frame/PaletteScope';
 import { COLORS_BY_THEME } from '../../src/styles/colors';
 import { ThemeContext } from '../../src/styles/theme';
-import { launchApp, pressButton, pressRadio } from '../support/app';
+import { launchApp, openTab, pressButton, pressRadio } from '../support/app';
 import { LANDSCAPE_PHONE, LANDSCAPE_TABLET, setWindow } from '../support/window';
 
 const VESSEL_NAME = 'Power-driven, 50 m or more';
@@ -182,8 +182,10 @@ describe('in landscape', () => {
   });
 
   test('a modal does not turn an iPhone back to portrait', async () => {
-    await openRule();
-    expect(screen.UNSAFE_getAllByType(Modal)[0].props.supportedOrientations).toContain('landscape');
+    await launchApp();
+    await openTab('Settings');
+    await pressButton(/^Theme/);
+    expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
   });
 });
 

@@ -17,7 +17,8 @@ export const questionSchema = z.strictObject({
   /** The book chapter that teaches the answer. */
   chapterId: z.string().min(1).optional(),
   ...defineBilingualFields('prompt', 'explain'),
-  figure: studyFigureSchema.optional(),
+  // Lazy, because start-up loads this module and validates no figure.
+  figure: z.lazy(() => studyFigureSchema).optional(),
   options: z.array(z.strictObject(defineBilingualFields('text'))).length(OPTION_COUNT),
   correctIndex: optionIndexSchema,
 });

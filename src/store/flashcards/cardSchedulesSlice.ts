@@ -26,5 +26,5 @@ export const cardSchedulesFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  getSchema: () => z.record(z.string(), cardScheduleSchema),
+  getSchema: () => z.compile(z.record(z.string(), cardScheduleSchema)),
 };

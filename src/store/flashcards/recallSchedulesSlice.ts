@@ -27,5 +27,5 @@ export const recallSchedulesFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  getSchema: () => z.record(z.string(), cardScheduleSchema),
+  getSchema: () => z.compile(z.record(z.string(), cardScheduleSchema)),
 };

@@ -60,5 +60,5 @@ export const questionStatsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 1,
-  getSchema: () => z.record(z.string(), questionStatSchema),
+  getSchema: () => z.compile(z.record(z.string(), questionStatSchema)),
 };

@@ -19,9 +19,11 @@ export function ChannelBadges({ channel, isLarge }: ChannelBadgesProps) {
   const styles = useStyles();
   const { t } = useTranslation('vhf');
   const isTextLarge = useIsTextLarge();
+  const numbers = listChannelNumbers(channel);
+  const trailingStyle = [styles.trailing, numbers.length === 4 && styles.twoColumns];
   return (
-    <View style={[styles.badges, isLarge ? styles.centered : !isTextLarge && styles.trailing]}>
-      {listChannelNumbers(channel).map(number => (
+    <View style={[styles.badges, isLarge ? styles.centered : !isTextLarge && trailingStyle]}>
+      {numbers.map(number => (
         <View
           key={number}
           role="img"
@@ -46,8 +48,8 @@ export function ChannelBadges({ channel, isLarge }: ChannelBadgesProps) {
 const useStyles = createThemedStyles(colors => ({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   centered: { justifyContent: 'center' },
-  // Two badges to a row, also at 125% text.
-  trailing: { maxWidth: 2.5 * BADGE_SIZE, justifyContent: 'flex-end' },
+  trailing: { maxWidth: '46%', justifyContent: 'flex-end' },
+  twoColumns: { maxWidth: 2.5 * BADGE_SIZE },
   badge: {
     minWidth: BADGE_SIZE,
     minHeight: 40,

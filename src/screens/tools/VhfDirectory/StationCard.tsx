@@ -3,7 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
-import { findTextMatches } from '../../../domain/text/findTextMatches';
+import type { TextRange } from '../../../domain/text/textRange';
 import { getStationNote, type Station } from '../../../domain/vhf/listStations';
 import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -15,11 +15,11 @@ import { OwnStationPill } from './OwnStationPill';
 
 interface StationCardProps {
   station: Station;
-  query: string;
+  findMatches(text: string): TextRange[];
   onPress(): void;
 }
 
-export function StationCard({ station, query, onPress }: StationCardProps) {
+export function StationCard({ station, findMatches, onPress }: StationCardProps) {
   const styles = useSearchRowStyles();
   const { t } = useTranslation('vhf');
   const { language, getText } = useLanguage();
@@ -32,17 +32,13 @@ export function StationCard({ station, query, onPress }: StationCardProps) {
     <Touchable onPress={onPress} style={styles.row}>
       <View style={isTextLarge ? layout.tightColumn : layout.row}>
         <View style={!isTextLarge && layout.fill}>
-          <HighlightedText
-            variant="subheading"
-            text={portName}
-            matches={findTextMatches(portName, query)}
-          />
+          <HighlightedText variant="subheading" text={portName} matches={findMatches(portName)} />
           {callName !== null && (
             <HighlightedText
               variant="label"
               color="primary"
               text={callName}
-              matches={findTextMatches(callName, query)}
+              matches={findMatches(callName)}
             />
           )}
           {distanceNm !== undefined && (

@@ -6,6 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { IconButton } from '../../../components/common/IconButton';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { createTextMatcher } from '../../../domain/text/findTextMatches';
 import {
   listStations,
   sortStationsByDistance,
@@ -52,6 +53,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
     () => searchStations(allStations, query, filter),
     [allStations, query, filter],
   );
+  const findMatches = createTextMatcher(query);
   const hasOwnFilter = filter === 'own' || allStations.some(station => station.ownStation);
 
   function openStation(station: Station) {
@@ -74,7 +76,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
         results={stations}
         rowHeight={ROW_HEIGHT}
         renderItem={({ item }) => (
-          <StationCard station={item} query={query} onPress={() => openStation(item)} />
+          <StationCard station={item} findMatches={findMatches} onPress={() => openStation(item)} />
         )}
         ListHeaderComponent={
           <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
