@@ -45,6 +45,8 @@ test('My position returns the picker to own ship', async ({ page }) => {
 });
 
 test('a tap and a drag on the timeline choose the hour', async ({ page }) => {
+  // The timeline starts at the present hour, which must not end during the test.
+  await page.clock.setSystemTime(new Date().setUTCMinutes(0));
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   const timeline = getTimeline(page);

@@ -2,17 +2,23 @@ import { readFile } from 'node:fs/promises';
 import { zipSync } from 'fflate';
 import { getShownText, pressButton } from './app';
 import { expect, test } from './fixtures';
-import { dragOnChart, getChartCenter, importRoute, openPlanner, tapMap } from './passages';
+import {
+  dragOnChart,
+  getChartCenter,
+  importRoute,
+  openPlanner,
+  tapMap,
+  waitForChart,
+} from './passages';
 import { openPort } from './tides';
 
-const TRANSITION_MS = 1000;
 const SHIP_POSITION = { lat: 26.2, lon: 52.995 };
 
 async function openRoute(page, ...rows) {
   await openPlanner(page, SHIP_POSITION);
   await importRoute(page, 'route.csv', ['Name,Lat,Lon', ...rows].join('\n'));
   await getShownText(page, /^Updated/).waitFor();
-  await page.waitForTimeout(TRANSITION_MS);
+  await waitForChart(page);
 }
 
 function getDraftWaypoints(page) {
@@ -28,6 +34,7 @@ test('a passage made from a port and the chart is exported as RTZ and imported a
   await pressButton(page, 'New passage');
   await pressButton(page, 'Pick a port');
   await openPort(page, 'Muscat');
+  await waitForChart(page);
   await tapMap(page, { x: 220, y: 180 }, 2);
   await tapMap(page, { x: 60, y: 130 }, 3);
   await pressButton(page, 'Save passage');

@@ -1,4 +1,5 @@
 import { openApp, openTab, pressButton } from './app';
+import { expect } from './fixtures';
 
 /** `shipReading` is set before the first fix, because a later jump would be taken for spoofing. */
 export async function openPlanner(page, shipReading = {}) {
@@ -15,6 +16,14 @@ export async function importRoute(page, name, text) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Import a route file');
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+/** Waits until the chart is drawn, and its screen's transition has ended. */
+export async function waitForChart(page) {
+  const chart = page.getByRole('img', { name: /^Map of the route/ });
+  await page.locator('canvas').waitFor();
+  await expect.poll(() => chart.boundingBox()).toMatchObject({ x: 0, y: 0 });
+  await chart.hover();
 }
 
 export async function tapMap(page, position, expectedWaypointCount) {

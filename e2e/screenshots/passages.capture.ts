@@ -12,7 +12,7 @@ Hormuz West,26.6,56.55
 Fujairah,25.161,56.42`;
 const TWO_ROUTES_CSV = `Route name,Name,Lat,Lon,Sailing,Speed,Stay (h)
 Pacific crossing,Tokyo,35,141,,,
-Pacific crossing,San Francisco,37.7,(123),GC,18,30
+Pacific crossing,San Francisco,37.5,(123),GC,18,30
 Pacific crossing,Honolulu,21.1,(157.8),RL,14,
 Muscat to Sohar,Muscat,23.65,58.58,,,
 Muscat to Sohar,Sohar,24.53,56.64,RL,12,`;

@@ -35,7 +35,7 @@ function createOfflineServices() {
 async function openWindMap({ services }) {
   await openTab('Tools');
   await pressButton(/Wind map/);
-  act(() => services.location.emitFix());
+  await act(async () => services.location.emitFix());
 }
 
 /** One step of a screen reader is five hours. */

@@ -6,6 +6,11 @@ export interface Point {
   y: number;
 }
 
+export interface Line {
+  start: Point;
+  end: Point;
+}
+
 /** Across the 180th meridian, `left` is below 0 or `right` is above 1. */
 export interface Bounds {
   left: number;
@@ -57,4 +62,22 @@ export function computeBounds(points: readonly Point[]): Bounds {
     if (y > bounds.bottom) bounds.bottom = y;
   }
   return bounds;
+}
+
+/** Returns x and y of each start and end. A typed array reaches the UI thread in one copy. */
+export function packLines(lines: readonly Line[]): Float64Array {
+  return Float64Array.from(lines.flatMap(({ start, end }) => [start.x, start.y, end.x, end.y]));
+}
+
+export function unpackLines(coordinates: Float64Array): Line[] {
+  'worklet';
+  const getPoint = (index: number) => ({
+    x: coordinates[index] ?? 0,
+    y: coordinates[index + 1] ?? 0,
+  });
+  const lines = [];
+  for (let index = 0; index < coordinates.length; index += 4) {
+    lines.push({ start: getPoint(index), end: getPoint(index + 2) });
+  }
+  return lines;
 }

@@ -30,15 +30,22 @@ export function computeSailing(start: Position, end: Waypoint): Sailing {
   return { courseDeg: distanceNm === 0 ? null : initialCourseDeg, distanceNm };
 }
 
-export function computeLegs(waypoints: readonly Waypoint[]): Leg[] {
+const legsByWaypoints = new WeakMap<readonly Waypoint[], readonly Leg[]>();
+
+/** Computes the legs of each array once, so `waypoints` must not be mutated. */
+export function computeLegs(waypoints: readonly Waypoint[]): readonly Leg[] {
+  const cachedLegs = legsByWaypoints.get(waypoints);
+  if (cachedLegs) return cachedLegs;
   let endNm = 0;
-  return waypoints.slice(1).map((end, index) => {
+  const legs = waypoints.slice(1).map((end, index) => {
     const start = getItemAt(waypoints, index);
     const { courseDeg, distanceNm } = computeSailing(start, end);
     const startNm = endNm;
     endNm += distanceNm;
     return { start, end, courseDeg, distanceNm, startNm, endNm };
   });
+  legsByWaypoints.set(waypoints, legs);
+  return legs;
 }
 
 export function getTotalDistanceNm(intervals: readonly RouteInterval[]): number {

@@ -18,10 +18,25 @@ interface PortCall {
   distanceNm: number;
 }
 
+const portsByLatitudeBand = new WeakMap<readonly Port[], Map<number, Port[]>>();
+
+/** Returns those of `ports` that can be within 30 NM of `lat`. A long route reuses each list. */
+function listPortsNearLatitude(ports: readonly Port[], lat: number): Port[] {
+  const bands = portsByLatitudeBand.get(ports) ?? new Map<number, Port[]>();
+  portsByLatitudeBand.set(ports, bands);
+  const bandLat = Math.round(lat);
+  const band = bands.get(bandLat) ?? ports.filter(port => Math.abs(port.lat - bandLat) <= 1);
+  bands.set(bandLat, band);
+  return band;
+}
+
+/** `radiusNm` is at most 30. */
 export function findPortWithin(ports: readonly Port[], position: Position, radiusNm: number) {
   // Comparing latitudes first avoids most of the trigonometry on a long route.
   const radiusDeg = radiusNm / NM_PER_LATITUDE_DEG;
-  const candidates = ports.filter(port => Math.abs(port.lat - position.lat) <= radiusDeg);
+  const candidates = listPortsNearLatitude(ports, position.lat).filter(
+    port => Math.abs(port.lat - position.lat) <= radiusDeg,
+  );
   if (candidates.length === 0) return undefined;
   return findNearestPorts(candidates, position, 1).find(({ distanceNm }) => distanceNm <= radiusNm);
 }

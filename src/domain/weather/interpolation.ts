@@ -84,7 +84,8 @@ export function averageMagnitudes(
 ): number {
   let sum = 0;
   let totalWeight = 0;
-  for (const { index, weight } of weights) {
+  for (let term = 0; term < weights.length; term++) {
+    const { index, weight } = weights[term] as Weight;
     const value = values[offset + index] ?? NaN;
     if (Number.isNaN(value)) continue;
     sum += weight * value;
@@ -101,7 +102,8 @@ export function averageDirections(
 ): number {
   let east = 0;
   let north = 0;
-  for (const { index, weight } of weights) {
+  for (let term = 0; term < weights.length; term++) {
+    const { index, weight } = weights[term] as Weight;
     const angleRad = toRadians(values[offset + index] ?? NaN);
     if (Number.isNaN(angleRad)) continue;
     east += weight * Math.sin(angleRad);

@@ -16,11 +16,13 @@ export interface RasterGeometry extends Bounds {
 }
 
 /** Parallel arrays: each raster node takes a weight of each grid node. */
-interface GridTerms {
+export interface GridTerms {
   grid: WeatherGrid;
   rasterIndices: number[];
   nodeIndices: number[];
   weights: number[];
+  /** The distinct `nodeIndices`. */
+  usedNodes: Set<number>;
 }
 
 /** How the grids make up a raster. It holds for every hour, so playback does not recompute it. */
@@ -54,7 +56,13 @@ function createEmptyStencil(
   return {
     geometry: computeGeometry(bounds),
     isSeaOnly,
-    terms: grids.map(grid => ({ grid, rasterIndices: [], nodeIndices: [], weights: [] })),
+    terms: grids.map(grid => ({
+      grid,
+      rasterIndices: [],
+      nodeIndices: [],
+      weights: [],
+      usedNodes: new Set(),
+    })),
     landIndices: [],
   };
 }
@@ -90,6 +98,7 @@ function weighNodes(stencil: RasterStencil, skippedBounds?: Bounds): void {
       weighNode(stencil, row * columnCount + column, { lat, lon: lon + column * cellSize * 360 });
     }
   }
+  for (const terms of stencil.terms) terms.usedNodes = new Set(terms.nodeIndices);
 }
 
 /** Returns the index in `target` of each node of `source`, or -1. Both have the same `cellSize`. */
@@ -137,6 +146,7 @@ export function createRasterStencil(
 export function moveRasterStencil(source: RasterStencil, bounds: Bounds): RasterStencil {
   const grids = source.terms.map(({ grid }) => grid);
   const stencil = createEmptyStencil(grids, bounds, source.isSeaOnly);
+  if (JSON.stringify(stencil.geometry) === JSON.stringify(source.geometry)) return source;
   const hasSameCells = stencil.geometry.cellSize === source.geometry.cellSize;
   if (hasSameCells) copyCommonNodes(source, stencil);
   weighNodes(stencil, hasSameCells ? source.geometry : undefined);

@@ -67,8 +67,10 @@ export function sampleGrid(
     const values = validTimesMs.map((_timeMs, timeIndex) =>
       averageValues(grid.fields[field], weights, timeIndex * grid.rowCount * grid.columnCount),
     );
+    const isUnknown = ({ index }: Weight) => Number.isNaN(values[index]);
+    const hasUnknown = values.includes(NaN);
     return weightsByHour.map(timeWeights =>
-      timeWeights.some(({ index }) => Number.isNaN(values[index]))
+      hasUnknown && timeWeights.some(isUnknown)
         ? null
         : roundToHundredth(averageValues(values, timeWeights)),
     );

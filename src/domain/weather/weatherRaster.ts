@@ -1,7 +1,7 @@
 import { toRadians } from '../geodesy/angles';
 import { listTimeWeights } from './interpolation';
-import type { RasterGeometry, RasterStencil } from './rasterStencil';
-import type { WeatherField, WeatherGrid } from './weatherGrid';
+import type { GridTerms, RasterGeometry, RasterStencil } from './rasterStencil';
+import type { WeatherField } from './weatherGrid';
 
 export const WEATHER_LAYERS = ['wind', 'gusts', 'waves', 'pressure'] as const;
 
@@ -25,25 +25,26 @@ export interface WeatherRaster extends RasterGeometry {
   v: Float32Array;
 }
 
-function createChannels(length: number) {
+function createChannels(length: number, initialValue: number) {
   return {
-    values: new Float32Array(length),
-    u: new Float32Array(length),
-    v: new Float32Array(length),
+    values: new Float32Array(length).fill(initialValue),
+    u: new Float32Array(length).fill(initialValue),
+    v: new Float32Array(length).fill(initialValue),
   };
 }
 
-/** Returns the channels at every node of `grid`. `timeMs` is within its valid times. */
-function interpolateTime(grid: WeatherGrid, layer: WeatherLayer, timeMs: number) {
+/** Returns the channels at the `usedNodes` of `grid`. `timeMs` is within its valid times. */
+function interpolateTime({ grid, usedNodes }: GridTerms, layer: WeatherLayer, timeMs: number) {
   const { value, speed, direction, speedFactor } = LAYER_FIELDS[layer];
+  const { [value]: gridValues, [speed]: gridSpeeds, [direction]: gridDirections } = grid.fields;
   const nodeCount = grid.rowCount * grid.columnCount;
-  const { values, u, v } = createChannels(nodeCount);
+  const { values, u, v } = createChannels(nodeCount, 0);
   for (const { index: timeIndex, weight } of listTimeWeights(grid.validTimesMs, timeMs)) {
-    for (let node = 0; node < nodeCount; node++) {
+    for (const node of usedNodes) {
       const index = timeIndex * nodeCount + node;
-      const speedKn = weight * speedFactor * (grid.fields[speed][index] ?? NaN);
-      const fromRad = toRadians(grid.fields[direction][index] ?? NaN);
-      values[node] = (values[node] ?? 0) + weight * (grid.fields[value][index] ?? NaN);
+      const speedKn = weight * speedFactor * (gridSpeeds[index] ?? NaN);
+      const fromRad = toRadians(gridDirections[index] ?? NaN);
+      values[node] = (values[node] ?? 0) + weight * (gridValues[index] ?? NaN);
       u[node] = (u[node] ?? 0) - speedKn * Math.sin(fromRad);
       v[node] = (v[node] ?? 0) - speedKn * Math.cos(fromRad);
     }
@@ -71,24 +72,35 @@ export function createWeatherRaster(
 ): WeatherRaster {
   const { geometry, terms } = stencil;
   const totalWeights = new Float32Array(geometry.rowCount * geometry.columnCount);
-  const { values, u, v } = createChannels(totalWeights.length);
-  for (const { grid, rasterIndices, nodeIndices, weights } of terms) {
+  const { values, u, v } = createChannels(totalWeights.length, NaN);
+  for (const gridTerms of terms) {
+    const { rasterIndices, nodeIndices, weights } = gridTerms;
     if (weights.length === 0) continue;
-    const nodes = interpolateTime(grid, layer, timeMs);
-    for (let term = 0; term < weights.length; term++) {
-      const node = nodeIndices[term] ?? 0;
-      const value = nodes.values[node] ?? NaN;
-      if (Number.isNaN(value)) continue;
+    const { values: nodeValues, u: nodeU, v: nodeV } = interpolateTime(gridTerms, layer, timeMs);
+    // The terms of one raster node are adjacent. They update its mean over the finer grids.
+    for (let term = 0; term < weights.length;) {
       const index = rasterIndices[term] ?? 0;
-      const weight = weights[term] ?? 0;
-      totalWeights[index] = (totalWeights[index] ?? 0) + weight;
-      values[index] = (values[index] ?? 0) + weight * value;
-      u[index] = (u[index] ?? 0) + weight * (nodes.u[node] ?? NaN);
-      v[index] = (v[index] ?? 0) + weight * (nodes.v[node] ?? NaN);
+      let totalWeight = totalWeights[index] ?? 0;
+      let valueSum = totalWeight && totalWeight * (values[index] ?? 0);
+      let uSum = totalWeight && totalWeight * (u[index] ?? 0);
+      let vSum = totalWeight && totalWeight * (v[index] ?? 0);
+      for (; rasterIndices[term] === index; term++) {
+        const node = nodeIndices[term] ?? 0;
+        const value = nodeValues[node] ?? NaN;
+        // Every quantity is non-negative, so this skips NaN without a call.
+        if (!(value >= 0)) continue;
+        const weight = weights[term] ?? 0;
+        totalWeight += weight;
+        valueSum += weight * value;
+        uSum += weight * (nodeU[node] ?? NaN);
+        vSum += weight * (nodeV[node] ?? NaN);
+      }
+      totalWeights[index] = totalWeight;
+      values[index] = valueSum / totalWeight;
+      u[index] = uSum / totalWeight;
+      v[index] = vSum / totalWeight;
     }
   }
-  const normalizeSum = (sum: number, index: number) => sum / (totalWeights[index] ?? 0);
-  const means = values.map(normalizeSum);
-  fillShore(means, stencil);
-  return { ...geometry, timeMs, values: means, u: u.map(normalizeSum), v: v.map(normalizeSum) };
+  fillShore(values, stencil);
+  return { ...geometry, timeMs, values, u, v };
 }

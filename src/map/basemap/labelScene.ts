@@ -1,5 +1,12 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { projectPosition, unwrapX, type Point } from '../../domain/map/mercator';
+import {
+  packLines,
+  projectPosition,
+  unpackLines,
+  unwrapX,
+  type Line,
+  type Point,
+} from '../../domain/map/mercator';
 import {
   computeNmPerPixel,
   getPreloadBounds,
@@ -13,11 +20,6 @@ import { createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
 import type { SkiaApi } from '../skia';
 import type { SpriteFactory } from './labelSprite';
 import type { MapLabel } from './mapLabel';
-
-interface Line {
-  start: Point;
-  end: Point;
-}
 
 /** What labels keep clear of. */
 export interface LabelSpace {
@@ -55,7 +57,7 @@ function computeOffset({ width, height }: Size, direction: Point, gap: number): 
 function listOffsets({ kind = 'port', direction }: MapLabel, size: Size): Point[] {
   switch (kind) {
     case 'port':
-      return SIDES.slice(0, 2).map(side => computeOffset(size, side, GAPS.dot));
+      return SIDES.map(side => computeOffset(size, side, GAPS.dot));
     case 'island':
       return SIDES.map(side => computeOffset(size, side, GAPS.island));
     case 'marker':
@@ -126,7 +128,7 @@ export function createLabelScene(
     insets,
     obstacleRects,
     markerPoints,
-    lines: lines.length > MAX_LINE_COUNT ? [] : lines,
+    lines: packLines(lines.length > MAX_LINE_COUNT ? [] : lines),
   };
 }
 
@@ -178,7 +180,7 @@ export function drawLabelScene(
     rect.x + rect.width <= viewport.width - insets.right - EDGE_MARGIN &&
     rect.y + rect.height <= viewport.height - insets.bottom &&
     !occupiedRects.some(occupied => hasOverlap(rect, occupied));
-  const screenLines = scene.lines.map(line => {
+  const screenLines = unpackLines(scene.lines).map(line => {
     const start = toScreenPoint(viewport, line.start);
     const x = start.x + (line.end.x - line.start.x) / viewport.resolution;
     return { start, end: { x, y: toScreenPoint(viewport, line.end).y } };

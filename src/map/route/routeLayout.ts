@@ -7,6 +7,7 @@ import {
   projectPosition,
   unwrapX,
   type Bounds,
+  type Line,
   type Point,
 } from '../../domain/map/mercator';
 import { getPreloadBounds, getViewportBounds, type Viewport } from '../../domain/map/viewport';
@@ -32,10 +33,8 @@ const MIN_CHORD_LENGTH = 25;
 const MIN_HANDLED_LEG_LENGTH = 56;
 const MAX_HANDLE_COUNT = 80;
 
-interface RouteLine {
+interface RouteLine extends Line {
   legIndex: number;
-  start: Point;
-  end: Point;
 }
 
 export interface LegHandle extends MapHandle {
@@ -196,18 +195,15 @@ export function layOutRoute(
     return lines;
   }
 
-  const markerIndexes = [
-    selectedIndex ?? 0,
-    0,
-    waypointPoints.length - 1,
-    ...waypointPoints.keys(),
-  ];
-  const waypointHandles = thinHandles(
-    markerIndexes.flatMap<MapHandle>(index => {
-      const point = waypointPoints[index];
-      return point ? { kind: 'waypoint', index, point } : [];
-    }),
+  const allHandles = waypointPoints.map((point, index): MapHandle => ({
+    kind: 'waypoint',
+    index,
+    point,
+  }));
+  const keptHandles = [selectedIndex ?? 0, 0, allHandles.length - 1].flatMap(
+    index => allHandles[index] ?? [],
   );
+  const waypointHandles = thinHandles(keptHandles.concat(allHandles));
   const legHandles = thinHandles(
     trace.legLines.flatMap((points, index) => {
       const length = measurePixels(

@@ -1,6 +1,7 @@
-import type { SkFont } from '@shopify/react-native-skia';
+import type { SkFont, SkPaint } from '@shopify/react-native-skia';
+import { groupItems } from '../../domain/arrays';
 import { toDegrees } from '../../domain/geodesy/angles';
-import type { Point } from '../../domain/map/mercator';
+import { packLines, unpackLines, type Point } from '../../domain/map/mercator';
 import { toScreenPoint } from '../../domain/map/viewport';
 import type { LegStyle, RoutePalette } from '../../styles/routeColors';
 import {
@@ -82,8 +83,8 @@ function getMarkerColor(
 export function createRouteScene(skia: SkiaApi, layout: RouteLayout, options: RouteSceneOptions) {
   const { legStyles, selectedIndex, isUnderWay, palette, font } = options;
   const paintsByStyle: Partial<Record<LegStyle, ReturnType<typeof createLegPaints>>> = {};
-  function getLegPaints(legIndex: number) {
-    const style = legStyles[legIndex] ?? 'not_checked';
+  const getLegStyle = (legIndex: number) => legStyles[legIndex] ?? 'not_checked';
+  function getLegPaints(style: LegStyle) {
     return (paintsByStyle[style] ??= createLegPaints(skia, style, palette));
   }
 
@@ -96,26 +97,30 @@ export function createRouteScene(skia: SkiaApi, layout: RouteLayout, options: Ro
   landDashPaint.setPathEffect(skia.PathEffect.MakeDash(LAND_DASHES));
   const glowPaint = createFillPaint(skia, palette.legs[isUnderWay ? 'active' : 'ahead']);
   glowPaint.setAlphaf(GLOW_OPACITY);
+  const legGroups = [...groupItems(layout.lines, line => getLegStyle(line.legIndex))].map(
+    ([style, lines]) => ({ lines: packLines(lines), paints: getLegPaints(style) }),
+  );
+  const landLines = packLines(layout.landLines);
+  const markerPaints: Record<string, SkPaint> = {};
+  const getMarkerPaint = (color: string) => (markerPaints[color] ??= createFillPaint(skia, color));
 
   return {
     center: layout.center,
     strokes: [
-      ...layout.lines.map(line => ({ line, paint: getLegPaints(line.legIndex).casing })),
-      ...layout.lines.map(line => ({ line, paint: getLegPaints(line.legIndex).line })),
-      ...[landPaint, landDashPaint].flatMap(paint =>
-        layout.landLines.map(line => ({ line, paint })),
-      ),
+      ...legGroups.map(({ lines, paints }) => ({ lines, paint: paints.casing })),
+      ...legGroups.map(({ lines, paints }) => ({ lines, paint: paints.line })),
+      ...[landPaint, landDashPaint].map(paint => ({ lines: landLines, paint })),
     ],
     arrows: (isUnderWay ? [] : layout.legHandles).map(({ index, point, direction }) => ({
       point,
       angleDeg: toDegrees(Math.atan2(direction.y, direction.x)),
-      paint: getLegPaints(index).fill,
+      paint: getLegPaints(getLegStyle(index)).fill,
     })),
     markers: layout.waypointHandles.map(({ index, point }) => ({
       point,
       text: String(index + 1),
       isSelected: index === selectedIndex,
-      paint: createFillPaint(skia, getMarkerColor(index, options)),
+      paint: getMarkerPaint(getMarkerColor(index, options)),
     })),
     landfallPoints: layout.landfallPoints,
     arrowPath: buildPolygonPath(skia, [ARROW_POINTS]),
@@ -148,9 +153,16 @@ export function drawRouteScene(
     canvas.restore();
   }
 
-  for (const { line, paint } of scene.strokes) {
-    const { start, end } = line;
-    canvas.drawLine(getScreenX(start), getScreenY(start), getScreenX(end), getScreenY(end), paint);
+  for (const { lines, paint } of scene.strokes) {
+    for (const { start, end } of unpackLines(lines)) {
+      canvas.drawLine(
+        getScreenX(start),
+        getScreenY(start),
+        getScreenX(end),
+        getScreenY(end),
+        paint,
+      );
+    }
   }
   for (const { point, angleDeg, paint } of scene.arrows) {
     drawAtPoint(point, () => {

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import type { WeatherLayer, WeatherRaster } from '../../domain/weather/weatherRaster';
@@ -7,6 +8,8 @@ import type { MapFrame } from '../drawing';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
 import { createColorTable, createFieldScene, drawFieldBlend, type FieldScene } from './fieldScene';
+
+const getColorTable = lruMemoize(createColorTable);
 
 interface Transition {
   previous: FieldScene;
@@ -29,7 +32,7 @@ interface FieldLayerProps {
 export function FieldLayer({ raster, layer, fadeMs }: FieldLayerProps) {
   const { skia } = useMapContext();
   const scale = WEATHER_SCALES[useTheme().name][layer];
-  const table = useMemo(() => createColorTable(scale), [scale]);
+  const table = getColorTable(scale);
   const current = useMemo(() => createFieldScene(skia, raster, table), [raster, skia, table]);
   const shownTimeMs = useSharedValue(raster.timeMs);
   const [transition, setTransition] = useState({ previous: current, current, shownTimeMs });

@@ -4,7 +4,7 @@ import type { Position } from '../../../domain/geodesy/position';
 import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useCameraFit, useMapCamera } from '../../../map/useMapCamera';
 
-/** Returns a camera that opens on `radiusDeg` around the ship's first position, and that position. */
+/** Returns a camera that opens on `radiusDeg` around the ship's first position, and the ends of that area. */
 export function useLocatedCamera(radiusDeg: number) {
   const [initialPosition, setInitialPosition] = useState<Position | null>(null);
   const position = useOwnPositionSelector(own => initialPosition ?? own.position);
@@ -21,5 +21,5 @@ export function useLocatedCamera(radiusDeg: number) {
   );
   const camera = useMapCamera();
   useCameraFit(camera, area, useHeaderInset());
-  return { camera, initialPosition: position };
+  return { camera, initialArea: area };
 }

@@ -2,18 +2,14 @@ import { useState } from 'react';
 import { roundToWeatherPoint } from '../../../../protocol/feeds/coarsePositions';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
-import { useChosenPosition, useChosenPositionSelector } from '../../../hooks/usePosition';
+import { useChosenPositionSelector } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { PositionChooser } from '../../shared/position/PositionChooser';
+import { ChosenPositionRows } from '../shared/ChosenPositionRows';
 import { BeaufortScale } from './BeaufortScale';
 import { DouglasScale } from './DouglasScale';
 import { ForecastPanel } from './ForecastPanel';
 
 const VIEWS = ['forecast', 'beaufort', 'douglas'] as const;
-
-function ChosenPositionChooser() {
-  return <PositionChooser {...useChosenPosition()} />;
-}
 
 function ChosenPositionForecast() {
   const point = useChosenPositionSelector(
@@ -21,7 +17,7 @@ function ChosenPositionForecast() {
   );
   return (
     <>
-      <ChosenPositionChooser />
+      <ChosenPositionRows />
       {point && <ForecastPanel position={point} />}
     </>
   );

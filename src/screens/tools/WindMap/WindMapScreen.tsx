@@ -1,9 +1,9 @@
 import { useState, useSyncExternalStore } from 'react';
 import { Screen } from '../../../components/common/Screen';
 import type { Position } from '../../../domain/geodesy/position';
+import { computeBounds, projectPolyline } from '../../../domain/map/mercator';
 import { getViewportBounds } from '../../../domain/map/viewport';
 import {
-  findRegion,
   listRegionsInView,
   WEATHER_REGIONS,
   type WeatherRegion,
@@ -18,17 +18,22 @@ import { WindMap } from './WindMap';
 
 const INITIAL_RADIUS_DEG = 3.5;
 
-/** Returns the regions that have been in view. Without a position, the map opens on the Gulf. */
+/** Without a position, the map opens on the Gulf. */
+function listInitialRegions(area: readonly Position[]): WeatherRegion[] {
+  return area.length > 0 ? listRegionsInView(computeBounds(projectPolyline(area))) : ['gulf'];
+}
+
+/** Returns the regions that have been in view. */
 function useViewedRegions(
   { coarseViewport }: MapCamera,
-  position: Position | null,
+  initialArea: readonly Position[],
 ): WeatherRegion[] {
   const [regions, setRegions] = useState<WeatherRegion[]>(['world']);
   const newRegion = useSyncExternalStore(coarseViewport.subscribe, () => {
     const viewport = coarseViewport.get();
-    const regionsInView: WeatherRegion[] = viewport
+    const regionsInView = viewport
       ? listRegionsInView(getViewportBounds(viewport))
-      : [position ? findRegion(position) : 'gulf'];
+      : listInitialRegions(initialArea);
     return regionsInView.find(region => !regions.includes(region));
   });
   if (newRegion) setRegions([...regions, newRegion]);
@@ -37,8 +42,8 @@ function useViewedRegions(
 
 export function WindMapScreen() {
   const { t } = useTranslation('tools');
-  const { camera, initialPosition } = useLocatedCamera(INITIAL_RADIUS_DEG);
-  const feed = useWeather(buildRegionRequest(useViewedRegions(camera, initialPosition)));
+  const { camera, initialArea } = useLocatedCamera(INITIAL_RADIUS_DEG);
+  const feed = useWeather(buildRegionRequest(useViewedRegions(camera, initialArea)));
   const title = t('tool.WindMap');
   if (feed.data) return <WindMap title={title} weather={feed.data} camera={camera} />;
   return (

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { getPreloadBounds, type Viewport } from '../../../domain/map/viewport';
 import {
@@ -10,21 +10,17 @@ import { coversTime } from '../../../domain/weather/timeline';
 import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
 import { createWeatherRaster, type WeatherLayer } from '../../../domain/weather/weatherRaster';
 
-/** The stencil keeps its identity from hour to hour. A camera move derives it from the last one. */
-function useRasterStencil(grids: WeatherGrid[], viewport: Viewport | null, isSeaOnly: boolean) {
-  const [previous, setPrevious] = useState<{ viewport: Viewport; stencil: RasterStencil }>();
-  if (!viewport) return null;
-  const previousGrids = previous?.stencil.terms.map(({ grid }) => grid);
-  const isReusable =
-    previous?.stencil.isSeaOnly === isSeaOnly && shallowEqual(previousGrids, grids);
-  if (isReusable && previous.viewport === viewport) return previous.stencil;
+let latestStencil: RasterStencil | undefined;
 
+/** The stencil keeps its identity from hour to hour. A camera move or a reopening derives it from the last. */
+function getRasterStencil(grids: WeatherGrid[], viewport: Viewport, isSeaOnly: boolean) {
   const bounds = getPreloadBounds(viewport);
-  const stencil = isReusable
-    ? moveRasterStencil(previous.stencil, bounds)
-    : createRasterStencil(grids, bounds, isSeaOnly);
-  setPrevious({ viewport, stencil });
-  return stencil;
+  const latestGrids = latestStencil?.terms.map(({ grid }) => grid);
+  latestStencil =
+    latestStencil?.isSeaOnly === isSeaOnly && shallowEqual(latestGrids, grids)
+      ? moveRasterStencil(latestStencil, bounds)
+      : createRasterStencil(grids, bounds, isSeaOnly);
+  return latestStencil;
 }
 
 /** Returns null until the map has a `viewport`. */
@@ -35,7 +31,7 @@ export function useWeatherRaster(
   timeMs: number,
 ) {
   const validGrids = grids.filter(grid => coversTime(grid, timeMs));
-  const stencil = useRasterStencil(validGrids, viewport, layer === 'waves');
+  const stencil = viewport && getRasterStencil(validGrids, viewport, layer === 'waves');
   return useMemo(
     () => stencil && createWeatherRaster(stencil, layer, timeMs),
     [layer, stencil, timeMs],

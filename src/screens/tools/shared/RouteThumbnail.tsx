@@ -1,12 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, G, Polyline } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { Badge } from '../../../components/common/Badge';
+import { buildLinePath } from '../../../components/diagrams/buildLinePath';
 import { getItemAt } from '../../../domain/arrays';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectPolyline } from '../../../domain/map/mercator';
 import { fitViewport, toScreenPoint, type Size } from '../../../domain/map/viewport';
+import { computeLegs } from '../../../domain/passages/legs';
 import type { Waypoint } from '../../../domain/passages/passage';
+import { listTrackPositions } from '../../../map/route/routeLayout';
 import { MAP_PALETTES } from '../../../styles/mapColors';
 import { RADIUS } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
@@ -16,6 +19,7 @@ const SIZE = 64;
 const ROUTE_PADDING = 10;
 const END_RADIUS = 3;
 const MAX_POINT_COUNT = 40;
+const CHORD_COUNT = 12;
 
 function fitRoute(waypoints: readonly Position[], size: Size) {
   const stride = Math.ceil(waypoints.length / MAX_POINT_COUNT);
@@ -45,19 +49,19 @@ export function RouteChart({ positions, isDashed, width, height }: RouteChartPro
   );
   // Without a coastline, the night chart's land is too dark to tell from its sea.
   const landColor = themeName === 'night' ? colors.track : undefined;
+  const strokeProps = { stroke: colors.primary, strokeWidth: 2, strokeLinejoin: 'round' } as const;
   const start = getItemAt(points, 0);
   const end = getItemAt(points, points.length - 1);
   return (
     <ChartThumbnail viewport={viewport} seaColor={coastTint ?? water} landColor={landColor}>
-      <G stroke={colors.primary} strokeWidth={2} strokeLinejoin="round">
-        <Polyline
-          points={points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
-          fill="none"
-          strokeDasharray={isDashed ? '3 3' : undefined}
-        />
-        <Circle cx={start.x} cy={start.y} r={END_RADIUS} fill={colors.page} />
-        <Circle cx={end.x} cy={end.y} r={END_RADIUS} fill={colors.primary} />
-      </G>
+      <Path
+        d={buildLinePath(points)}
+        {...strokeProps}
+        fill="none"
+        strokeDasharray={isDashed ? '3 3' : undefined}
+      />
+      <Circle cx={start.x} cy={start.y} r={END_RADIUS} {...strokeProps} fill={colors.page} />
+      <Circle cx={end.x} cy={end.y} r={END_RADIUS} {...strokeProps} fill={colors.primary} />
     </ChartThumbnail>
   );
 }
@@ -68,10 +72,17 @@ interface RouteThumbnailProps {
 }
 
 export function RouteThumbnail({ waypoints, size = SIZE }: RouteThumbnailProps) {
+  const positions = useMemo(
+    () =>
+      waypoints.slice(1).some(({ isGreatCircle }) => isGreatCircle)
+        ? listTrackPositions(computeLegs(waypoints), CHORD_COUNT)
+        : waypoints,
+    [waypoints],
+  );
   if (waypoints.length === 0) return <Badge icon="map-marker-path" size={size} />;
   return (
     <View aria-hidden style={styles.frame}>
-      <RouteChart positions={waypoints} width={size} height={size} />
+      <RouteChart positions={positions} width={size} height={size} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import {
   type PassageDraft,
 } from '../../../../domain/passages/passageDraft';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../../../hooks/useStore';
 import { discardDraft } from '../../../../store/drafts/draftsSlice';
 import {
   discardPassageDraft,
@@ -24,6 +24,7 @@ export interface DraftProps {
 /** `draft` is the unsaved edit, or else the saved or an empty passage. Each change can be undone. */
 export function usePassageEditor(passageId: string) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const passage = useActiveSelector(state => state.passages[passageId]);
   const storedDraft = useActiveSelector(state => state.passageDrafts[passageId]);
   const units = useAppSelector(state => state.preferences.units);
@@ -37,10 +38,11 @@ export function usePassageEditor(passageId: string) {
 
   const updateDraft = useCallback(
     (changes: Partial<PassageDraft>) => {
-      setUndoStack(stack => [...stack, storedDraft]);
+      const previousDraft = store.getState().passageDrafts[passageId];
+      setUndoStack(stack => [...stack, previousDraft]);
       dispatch(setPassageDraft({ passageId, draft: { ...draft, ...changes } }));
     },
-    [dispatch, draft, passageId, storedDraft],
+    [dispatch, draft, passageId, store],
   );
 
   // The first keystroke stores the passage too, which lists it as unsaved and fixes its units.

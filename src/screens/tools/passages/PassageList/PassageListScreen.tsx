@@ -25,7 +25,7 @@ import { ImportFailureNotice } from './ImportFailureNotice';
 import { PassageRow } from './PassageRow';
 import { RouteChoiceSheet } from './RouteChoiceSheet';
 
-const VIRTUALIZATION = { initialNumToRender: 7, maxToRenderPerBatch: 5, windowSize: 5 };
+const VIRTUALIZATION = { initialNumToRender: 7, maxToRenderPerBatch: 2, windowSize: 3 };
 
 /** Holds the progress, so that only this component renders while a file is parsed. */
 function ImportButton({ onPick }: { onPick(file: PickedRouteFile): void }) {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { RoundButton } from '../../../../components/common/RoundButton';
@@ -7,7 +7,6 @@ import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
-import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import type { Passage } from '../../../../domain/passages/passage';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
@@ -16,6 +15,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { MapControls } from '../../../../map/MapControls';
 import { MapObstacle } from '../../../../map/MapObstacle';
+import { createObservable } from '../../../../map/observable';
 import { useMapCamera } from '../../../../map/useMapCamera';
 import { selectFollowedPassage } from '../../../../store/passages/passageSelectors';
 import { layout } from '../../../../styles/layout';
@@ -36,7 +36,7 @@ function OwnPositionBanner() {
 function FollowedPassage({ passage }: { passage: Passage }) {
   const { t } = useTranslation('following');
   const { formatTitle } = usePassageFormats();
-  const [bannerHeight = 0, measureBanner] = useMeasuredHeight();
+  const [bannerHeight] = useState(() => createObservable(0));
   const camera = useMapCamera();
   const sheetRef = useRef<SheetController>(null);
   useKeepAwake(useIsScreenActive());
@@ -63,7 +63,7 @@ function FollowedPassage({ passage }: { passage: Passage }) {
       )}
       overlay={
         <>
-          <View onLayout={measureBanner}>
+          <View onLayout={({ nativeEvent }) => bannerHeight.set(nativeEvent.layout.height)}>
             <OwnPositionBanner />
           </View>
           <View style={[layout.fill, styles.controls]}>

@@ -4,6 +4,7 @@ import { snapPosition } from '../../../../domain/map/viewport';
 import { useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
+import { useObservable, type Observable } from '../../../../map/observable';
 import { OwnShipLayer } from '../../../../map/route/OwnShipLayer';
 import { useCameraFit, type MapCamera } from '../../../../map/useMapCamera';
 import { useTheme } from '../../../../styles/theme';
@@ -17,7 +18,7 @@ interface ProgressChartProps {
   camera: MapCamera;
   insets: EdgeInsets;
   /** The height of what covers the chart below the header. */
-  bannerHeight: number;
+  bannerHeight: Observable<number>;
 }
 
 /** Returns the ship as the chart draws it, which most fixes do not change. */
@@ -36,7 +37,8 @@ function useChartedShip() {
   });
 }
 
-export function ProgressChart({ camera, insets, bannerHeight }: ProgressChartProps) {
+export function ProgressChart({ camera, insets, ...props }: ProgressChartProps) {
+  const bannerHeight = useObservable(props.bannerHeight);
   const { t } = useTranslation('following');
   const { formatTime } = usePassageFormats();
   const { colors } = useTheme();

@@ -55,11 +55,15 @@ export function ProgressList() {
           <Button label={t('finish')} onPress={endPassage} />
         </Notice>
       )}
-      <View style={layout.wrappedRow}>
-        {leg && <ConditionsAhead progress={progress} />}
+      {leg && (
+        <View style={layout.wrappedRow}>
+          <ConditionsAhead progress={progress} />
+        </View>
+      )}
+      <View style={[layout.wrappedRow, styles.sources]}>
         <SourcePill />
+        {feed.data && <DataAgeLabel data={feed.data} />}
       </View>
-      {feed.data && <DataAgeLabel data={feed.data} />}
       {leg && <HarbourNotices waypoints={passage.waypoints} />}
       <View style={[layout.wrappedRow, styles.buttons]}>
         <Button
@@ -110,5 +114,6 @@ export function ProgressList() {
 }
 
 const styles = StyleSheet.create({
+  sources: { justifyContent: 'space-between', rowGap: 0 },
   buttons: { justifyContent: 'space-around' },
 });

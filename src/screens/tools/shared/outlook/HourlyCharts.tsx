@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasTwoColumns } from '../../../../components/frame/pane';
 import { DAY_MS, HOUR_MS } from '../../../../domain/time';
 import { listHourlyConditions, type Forecast } from '../../../../domain/weather/conditions';
 import { useUnits } from '../../../../hooks/useUnits';
@@ -10,6 +11,8 @@ import { useTheme } from '../../../../styles/theme';
 import { getScaleColor, WEATHER_SCALES } from '../../../../styles/weatherColors';
 import { HourlyChart } from './HourlyChart';
 
+const WIND_PLOT_HEIGHT = 84;
+const WAVE_PLOT_HEIGHT = 44;
 const MIN_WIND_AXIS_KN = 20;
 const MIN_WAVE_AXIS_M = 1.5;
 
@@ -29,6 +32,7 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
   const { name: themeName, colors } = useTheme();
   const speedUnits = useUnits('speed');
   const heightUnits = useUnits('depth');
+  const isSideBySide = useHasTwoColumns();
   const hours = listHourlyConditions(forecast, { startMs, endMs: startMs + DAY_MS });
   const formatHour = (index: number) => formatDate(startMs + index * HOUR_MS, 'time', language);
 
@@ -43,7 +47,7 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
     <View style={styles.charts}>
       <HourlyChart
         title={t('windChart', { unit: speedUnits.symbol })}
-        plotHeight={84}
+        plotHeight={WIND_PLOT_HEIGHT}
         minAxisValue={speedUnits.convertToDisplay(MIN_WIND_AXIS_KN)}
         fractionDigitCount={0}
         bars={hours.map((hour, index) => ({
@@ -57,7 +61,7 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
       {hours.some(hour => hour && hour.waveM !== null) && (
         <HourlyChart
           title={t('waveChart', { unit: heightUnits.symbol })}
-          plotHeight={44}
+          plotHeight={isSideBySide ? WIND_PLOT_HEIGHT : WAVE_PLOT_HEIGHT}
           minAxisValue={heightUnits.convertToDisplay(MIN_WAVE_AXIS_M)}
           fractionDigitCount={1}
           bars={hours.map((hour, index) => ({

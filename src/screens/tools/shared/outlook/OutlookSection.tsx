@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { memo } from 'react';
 import { FORECAST_DAY_COUNT } from '../../../../../protocol/feeds/weather';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Card } from '../../../../components/common/Card';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Pill } from '../../../../components/common/Pill';
@@ -19,6 +20,9 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { DayRow } from './DayRow';
 import { HourlyCharts } from './HourlyCharts';
+
+/** From the top of the page to the end of the hours. On a phone, the days are below the fold. */
+const BLOCK_HEIGHT = 950;
 
 interface OutlookSectionProps {
   forecast: Forecast;
@@ -38,7 +42,7 @@ export const OutlookSection = memo(function OutlookSection({
   const days = listDaySummaries(forecast, startMs, FORECAST_DAY_COUNT);
 
   return (
-    <>
+    <BlockList blockHeight={BLOCK_HEIGHT}>
       <Section
         title={t('outlook')}
         accessory={<Pill tone="neutral" label={formatUtcOffset(dayjs(startMs).utcOffset())} />}
@@ -62,6 +66,6 @@ export const OutlookSection = memo(function OutlookSection({
           </AppText>
         </Section>
       )}
-    </>
+    </BlockList>
   );
 });

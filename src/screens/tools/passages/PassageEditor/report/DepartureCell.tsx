@@ -4,11 +4,9 @@ import {
   getWeatherLevel,
   type WeatherAssessment,
 } from '../../../../../domain/passages/assessWeather';
-import { useTranslation } from '../../../../../i18n/useTranslation';
 import { MIN_TOUCH_SIZE } from '../../../../../styles/metrics';
 import { ROUTE_PALETTES } from '../../../../../styles/routeColors';
 import { createThemedStyles, useTheme } from '../../../../../styles/theme';
-import { usePassageFormats } from '../../shared/usePassageFormats';
 
 const MIN_BAR_FRACTION = 0.2;
 const BAR_RADIUS = 4;
@@ -16,6 +14,7 @@ const BAR_MARGIN = 8;
 const BAR_HEIGHT = MIN_TOUCH_SIZE - 2 * BAR_MARGIN;
 
 interface DepartureCellProps {
+  label: string;
   departAtMs: number;
   assessment: WeatherAssessment;
   isSelected: boolean;
@@ -24,14 +23,13 @@ interface DepartureCellProps {
 
 /** A bar that is full at the limit, and empty where the weather is not checked. */
 export function DepartureCell({
+  label,
   departAtMs,
   assessment,
   isSelected,
   onSelect,
 }: DepartureCellProps) {
   const styles = useStyles();
-  const { t } = useTranslation('passages');
-  const { formatDayTime } = usePassageFormats();
   const level = getWeatherLevel(assessment);
   const backgroundColor = ROUTE_PALETTES[useTheme().name].legs[level];
   const fraction =
@@ -40,7 +38,7 @@ export function DepartureCell({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatDayTime(departAtMs)}: ${t(`level.${level}`)}`}
+      aria-label={label}
       isRepeatable
       onPress={() => !isSelected && onSelect(departAtMs)}
       style={styles.cell}

@@ -49,7 +49,7 @@ export const DepartureStrip = memo(function DepartureStrip({
   const styles = useStyles();
   const { t } = useTranslation('passages');
   const { language } = useLanguage();
-  const { formatDay } = usePassageFormats();
+  const { formatDay, formatDayTime } = usePassageFormats();
   const palette = ROUTE_PALETTES[useTheme().name];
   const earliestMs = Math.ceil(nowMs / HOUR_MS) * HOUR_MS;
   const slotIndex =
@@ -132,6 +132,7 @@ export const DepartureStrip = memo(function DepartureStrip({
               <DepartureCell
                 key={index}
                 {...cell}
+                label={`${formatDayTime(cell.departAtMs)}: ${t(`level.${getWeatherLevel(cell.assessment)}`)}`}
                 isSelected={index === selectedIndex}
                 onSelect={onChange}
               />

@@ -1,18 +1,21 @@
 import { FigureRow } from '../../../../../components/common/FigureRow';
+import { useTextScale } from '../../../../../components/common/useTextScale';
 import { usePane } from '../../../../../components/frame/pane';
 import { getTotalDistanceNm } from '../../../../../domain/passages/legs';
 import type { PassagePlan } from '../../../../../domain/passages/passage';
 import { computeEtaMs, type ScheduledLeg } from '../../../../../domain/passages/schedule';
-import { DAY_MS } from '../../../../../domain/time';
+import { formatDecimal } from '../../../../../domain/text/formatNumbers';
+import { DAY_MS, HOUR_MS } from '../../../../../domain/time';
 import { useUnits } from '../../../../../hooks/useUnits';
 import { formatDate } from '../../../../../i18n/formatDate';
+import { formatMeasure } from '../../../../../i18n/formatMeasure';
 import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 
-/** The larger figures wrap in a sheet with less width than this for each of their characters. */
-const LARGE_CHARACTER_WIDTH = 16.5;
+/** The figures wrap in a sheet with less width than this for each of their characters. */
+const CHARACTER_WIDTHS = { medium: 16.5, small: 10.5 };
 /** Up to this far ahead, a weekday names one date. */
 const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
 
@@ -34,15 +37,27 @@ export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const duration = formatTimeSpan(etaMs - plan.departAtMs, language);
   const time = formatTime(etaMs);
   const characterCount = (distance.value + distance.unit + duration + time).length;
+  const characterWidth = usePane().width / characterCount;
   const fitsLargeFigures =
-    usePane().width >= characterCount * LARGE_CHARACTER_WIDTH && isEtaThisWeek;
+    characterWidth >= CHARACTER_WIDTHS.medium * useTextScale() && isEtaThisWeek;
+  const durationFigure =
+    characterWidth >= CHARACTER_WIDTHS.small
+      ? { label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'), value: duration }
+      : {
+          label: t('duration'),
+          value: formatMeasure(
+            formatDecimal((etaMs - plan.departAtMs) / HOUR_MS, 1),
+            'hour',
+            language,
+          ),
+        };
   return (
     <FigureRow
       surface="none"
       size={fitsLargeFigures ? 'medium' : 'small'}
       figures={[
         { label: t('distance'), ...distance },
-        { label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'), value: duration },
+        durationFigure,
         {
           label: t('etaOn', {
             day: isEtaThisWeek ? formatDate(etaMs, 'weekday', language) : formatShortDay(etaMs),

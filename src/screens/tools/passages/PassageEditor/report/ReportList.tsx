@@ -2,9 +2,7 @@ import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Section } from '../../../../../components/common/Section';
-import { getItemAt } from '../../../../../domain/arrays';
 import type { Position } from '../../../../../domain/geodesy/position';
-import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
 import { MINUTE_MS } from '../../../../../domain/time';
 import { useNowMs } from '../../../../../hooks/useNowMs';
 import { useTranslation } from '../../../../../i18n/useTranslation';
@@ -56,11 +54,6 @@ export const ReportList = memo(function ReportList({
     onChange: changeDeparture,
   };
 
-  function reorderWaypoint(index: number, newIndex: number) {
-    const waypoint = getItemAt(waypoints, index);
-    onChange({ waypoints: insertWaypoint(removeWaypoint(waypoints, index), newIndex, waypoint) });
-  }
-
   const header = (
     <View style={layout.tightColumn}>
       {plan && <PassageTotals plan={plan} legs={scheduledLegs} nowMs={nowMs} />}
@@ -108,12 +101,10 @@ export const ReportList = memo(function ReportList({
       renderRow={index => (
         <WaypointRow
           report={report}
-          waypoint={getItemAt(waypoints, index)}
           index={index}
           nowMs={nowMs}
-          onEdit={() => onEditWaypoint(index)}
-          onReorder={newIndex => reorderWaypoint(index, newIndex)}
-          onDelete={() => onChange({ waypoints: removeWaypoint(waypoints, index) })}
+          onEdit={onEditWaypoint}
+          onChange={onChange}
         />
       )}
     />

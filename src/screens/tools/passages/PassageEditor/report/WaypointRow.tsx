@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { Card } from '../../../../../components/common/Card';
 import { IconButton } from '../../../../../components/common/IconButton';
 import { Touchable } from '../../../../../components/common/Touchable';
+import { getItemAt } from '../../../../../domain/arrays';
 import { formatPosition } from '../../../../../domain/geodesy/formatPosition';
+import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
 import { findLandfall } from '../../../../../domain/passages/landCrossing';
-import type { Waypoint } from '../../../../../domain/passages/passage';
 import { computeEtaMs } from '../../../../../domain/passages/schedule';
 import { useUnits } from '../../../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
@@ -16,44 +18,46 @@ import { EtaColumn } from '../../shared/EtaColumn';
 import { LegConditions } from '../../shared/LegConditions';
 import { usePassageFormats } from '../../shared/usePassageFormats';
 import { WaypointSummary } from '../../shared/WaypointSummary';
+import type { DraftProps } from '../usePassageEditor';
 import type { PassageReport } from '../usePassageReport';
 
 interface WaypointRowProps {
   report: PassageReport;
-  waypoint: Waypoint;
   index: number;
   nowMs: number;
-  onEdit(): void;
-  onReorder(newIndex: number): void;
-  onDelete(): void;
+  onEdit(index: number): void;
+  onChange: DraftProps['onChange'];
 }
 
 /** A waypoint, with the leg that ends at it. */
-export function WaypointRow({
+export const WaypointRow = memo(function WaypointRow({
   report,
-  waypoint,
   index,
   nowMs,
   onEdit,
-  onReorder,
-  onDelete,
+  onChange,
 }: WaypointRowProps) {
   const { t } = useTranslation('passages');
   const { language } = useLanguage();
   const { formatWaypointName, formatDayTime } = usePassageFormats();
   const speedUnits = useUnits('speed');
-  const { plan } = report;
+  const { plan, waypoints } = report;
+  const waypoint = getItemAt(waypoints, index);
   const name = formatWaypointName(waypoint, index);
   const leg = report.legs[index - 1];
   const assessment = report.assessments[index - 1];
   const landfall = findLandfall(leg, report.landIntervals[index - 1]);
   const etaMs = computeEtaMs(plan?.departAtMs ?? nowMs, report.scheduledLegs[index - 1]);
-  const isLast = index === report.waypoints.length - 1;
+  const isLast = index === waypoints.length - 1;
   const stayMs = plan && leg && !isLast ? waypoint.stayMs : undefined;
+
+  function moveToIndex(newIndex: number) {
+    onChange({ waypoints: insertWaypoint(removeWaypoint(waypoints, index), newIndex, waypoint) });
+  }
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => onEdit()} style={styles.summary}>
+      <Touchable onPress={() => onEdit(index)} style={styles.summary}>
         <WaypointSummary
           waypoint={waypoint}
           index={index}
@@ -97,25 +101,29 @@ export function WaypointRow({
           icon="arrow-up"
           label={t('moveUp', { name })}
           isDisabled={index === 0}
-          onPress={() => onReorder(index - 1)}
+          onPress={() => moveToIndex(index - 1)}
         />
         <IconButton
           icon="arrow-down"
           label={t('moveDown', { name })}
           isDisabled={isLast}
-          onPress={() => onReorder(index + 1)}
+          onPress={() => moveToIndex(index + 1)}
         />
-        <IconButton icon="pencil-outline" label={t('editWaypoint', { name })} onPress={onEdit} />
+        <IconButton
+          icon="pencil-outline"
+          label={t('editWaypoint', { name })}
+          onPress={() => onEdit(index)}
+        />
         <IconButton
           icon="trash-can-outline"
           color="muted"
           label={t('deleteWaypoint', { name })}
-          onPress={onDelete}
+          onPress={() => onChange({ waypoints: removeWaypoint(waypoints, index) })}
         />
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
