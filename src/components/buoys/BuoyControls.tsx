@@ -4,6 +4,8 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
 import { Segments } from '../common/Segments';
 
+/** The regions' names are longer than "Day" and "Night". */
+const SYSTEM_FLEX = 1.3;
 const BUOY_VIEWS = ['day', 'night'] as const;
 export type BuoyView = (typeof BUOY_VIEWS)[number];
 
@@ -18,7 +20,7 @@ export function BuoyControls({ system, view, onChangeSystem, onChangeView }: Buo
   const { t } = useTranslation('buoys');
   return (
     <View style={layout.row}>
-      <View style={layout.fill}>
+      <View style={{ flex: SYSTEM_FLEX }}>
         <Segments
           label={t('system')}
           options={BUOYAGE_SYSTEMS.map(value => ({

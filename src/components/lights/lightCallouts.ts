@@ -45,13 +45,14 @@ export function listLightNames(
   );
   return [...groups].map(([id, members]) => {
     const light = getItemAt(members, 0);
-    const group = { id, light, lightCount: members.length };
+    // The leader shows which hull carries the light, so the name omits "of the tow".
+    const group = { id, light: { ...light, isOnTow: false }, lightCount: members.length };
     const name = formatLightGroup(t, group, findMast(light, vessel.lights));
     return { id, light, name, detail: formatDetail?.(light) };
   });
 }
 
-/** Returns the bounding box of each mast and of each part of the hull and of its tow. */
+/** Returns the bounding box of each spar and of each part of the hull and of its tow. */
 export function listPartBoxes(
   { vessel, bearingDeg }: VesselView,
   { x, y, unitsPerM }: VesselPlacement,

@@ -157,7 +157,7 @@ function computeExtent(points: VesselPoint[], projectPoint: Projector): Extent {
   return extent;
 }
 
-/** Returns the projected bounds of each mast and of each part of the hull and of its tow. */
+/** Returns the projected bounds of each spar and of each part of the hull and of its tow. */
 export function listPartExtents({ hull, tow, masts }: Vessel, bearingDeg: number) {
   const projectPoint = createProjector(bearingDeg);
   const listExtents = ({ parts }: Hull, projectPartPoint: Projector) =>
@@ -165,6 +165,6 @@ export function listPartExtents({ hull, tow, masts }: Vessel, bearingDeg: number
   const towExtents = tow ? listExtents(tow.hull, createTowProjector(tow.origin, projectPoint)) : [];
   return {
     hullExtents: listExtents(hull, projectPoint).concat(towExtents),
-    mastExtents: masts.map(mast => computeExtent(mast, projectPoint)),
+    mastExtents: masts.concat(hull.spars).map(spar => computeExtent(spar, projectPoint)),
   };
 }

@@ -6,6 +6,8 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Thumbnail } from './Thumbnail';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
+const SPACE_BEFORE_UNIT = /(\d) /g;
+
 export interface VesselRowProps {
   vessel: Vessel;
   isSelected?: boolean;
@@ -18,7 +20,7 @@ export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
   const navigation = useAppNavigation();
   return (
     <ListRow
-      title={getText(vessel, 'name')}
+      title={getText(vessel, 'name').replace(SPACE_BEFORE_UNIT, '$1\u00a0')}
       subtitle={localizeCitation(vessel.citation, language)}
       leading={
         <ThumbnailFrame>

@@ -4,6 +4,7 @@ import { buoyCatalog } from '../../../catalog/buoys';
 import { BuoyControls, type BuoyView } from '../../../components/buoys/BuoyControls';
 import { PassingPlan } from '../../../components/buoys/PassingPlan';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
@@ -22,6 +23,8 @@ import { BuoyViewer } from './BuoyViewer';
 
 /** The scene with the row of choices below it. */
 const VIEWER_ASPECT_RATIO = 1.25;
+/** From the top of the window to the foot of the passing plan. */
+const FIRST_BLOCK_BOTTOM = 850;
 
 type BuoyDetailScreenProps = StaticScreenProps<{
   buoyId: string;
@@ -78,14 +81,16 @@ export function BuoyDetailScreen({ route: { params } }: BuoyDetailScreenProps) {
       <Section title={t('meaning')}>
         <AppText variant="reading">{getText(buoy, 'meaning')}</AppText>
       </Section>
-      <Section title={t('passing')}>
-        <PassingPlan buoy={buoy} />
-        <AppText color="muted">{t(`passing.${buoy.passing}`)}</AppText>
-      </Section>
-      <Section title={t('recognition')}>
-        <BuoyFeatures buoy={buoy} />
-      </Section>
-      <Notice title={t('note')} message={getText(buoy, 'note')} />
+      <BlockList blockHeight={FIRST_BLOCK_BOTTOM}>
+        <Section title={t('passing')}>
+          <PassingPlan buoy={buoy} />
+          <AppText color="muted">{t(`passing.${buoy.passing}`)}</AppText>
+        </Section>
+        <Section title={t('recognition')}>
+          <BuoyFeatures buoy={buoy} />
+        </Section>
+        <Notice title={t('note')} message={getText(buoy, 'note')} />
+      </BlockList>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { SPACING } from '../../../styles/metrics';
 import { VesselRow, type VesselRowProps } from '../../shared/VesselRow';
 
 /** A row's height with its share of the header, the search field and the titles. */
-const WINDOW_HEIGHT_PER_ROW = 142;
+const WINDOW_HEIGHT_PER_ROW = 130;
 /** In screen heights. */
 const LIST_WINDOW_SIZE = 3;
 

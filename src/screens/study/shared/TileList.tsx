@@ -58,11 +58,12 @@ export function TileList<Item>({
       ListHeaderComponent={header}
       renderItem={({ item: { title, rowItems } }) => {
         const isReversed = isRtl && rowItems.some(item => hasFixedSide?.(item));
+        const cells = isReversed ? [...rowItems].reverse() : rowItems;
         const row = (
-          <View style={[styles.row, isReversed && styles.reversed]}>
+          <View style={styles.row}>
             {createRange(rowLength).map(index => (
               <View key={index} style={styles.cell}>
-                {rowItems[index] && renderTile(rowItems[index])}
+                {cells[index] && renderTile(cells[index])}
               </View>
             ))}
           </View>
@@ -75,6 +76,5 @@ export function TileList<Item>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingBottom: SPACING.xs },
-  reversed: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   cell: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { SPACING } from '../../../../styles/metrics';
 import { View } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
@@ -20,7 +21,7 @@ interface BearingButtonsProps {
 export function BearingSteppers({ bearingStore }: BearingButtonsProps) {
   const { t } = useTranslation('lights');
   return (
-    <LeftToRight style={layout.tightRow}>
+    <LeftToRight style={[layout.tightRow, { gap: SPACING.xs }]}>
       <IconButton
         icon="minus"
         isRepeatable

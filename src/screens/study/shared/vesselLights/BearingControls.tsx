@@ -1,3 +1,5 @@
+import { usePane } from '../../../../components/frame/pane';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
@@ -14,9 +16,13 @@ import { useBearingDeg, useBearingSelector, type BearingStore } from './bearingS
 import { SectorView } from './SectorView';
 import type { SceneOptions } from './TurningScene';
 
+/** In a narrower sheet, a large figure leaves no room for the steppers beside it. */
+const MIN_WIDTH_WITH_LARGE_FIGURE = 370;
+
 function BearingFigure({ bearingStore }: { bearingStore: BearingStore }) {
+  const isLarge = usePane().width >= MIN_WIDTH_WITH_LARGE_FIGURE * useTextScale();
   return (
-    <AppText variant="display" isCompact>
+    <AppText variant={isLarge ? 'display' : 'title'} isCompact>
       {formatBearing(useBearingDeg(bearingStore))}
     </AppText>
   );
@@ -86,8 +92,8 @@ export function BearingControls(props: BearingControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  // Four lines, so that the slider stays under the finger when the text wraps differently.
-  aspect: { minHeight: 84 },
+  // Three lines, so that the slider stays under the finger when the text wraps differently.
+  aspect: { minHeight: 68 },
   readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
   bearing: {
     flexDirection: 'row',

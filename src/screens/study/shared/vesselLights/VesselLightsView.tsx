@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
@@ -26,8 +27,10 @@ import { TurningScene } from './TurningScene';
 import { VesselSignals } from './VesselSignals';
 
 const DEFAULT_BEARING_DEG = 60;
-const RESTING_FRACTION = 0.35;
+const RESTING_FRACTION = 0.37;
 const PICTURE_ASPECT_RATIO = 1.42;
+/** The picture, the controls and the first section of the details together. */
+const DETAILS_BLOCK_HEIGHT = 950;
 const MIN_WIDE_PANE_WIDTH = 600;
 
 export type VesselLightsParams = {
@@ -88,13 +91,15 @@ export function VesselLightsView({ vesselId, initialView, match }: VesselLightsP
           />
         </ListGroup>
       )}
-      <Section title={t('recognition')}>
-        <AppText>{getText(vessel, 'description')}</AppText>
-        <CitationLink citation={vessel.citation} />
-        <CitationQuizButton citation={vessel.citation} category="lights" />
-      </Section>
-      <LightTable vessel={vessel} />
-      <VesselSignals vessel={vessel} />
+      <BlockList blockHeight={DETAILS_BLOCK_HEIGHT}>
+        <Section title={t('recognition')}>
+          <AppText>{getText(vessel, 'description')}</AppText>
+          <CitationLink citation={vessel.citation} />
+          <CitationQuizButton citation={vessel.citation} category="lights" />
+        </Section>
+        <LightTable vessel={vessel} />
+        <VesselSignals vessel={vessel} />
+      </BlockList>
     </InstrumentScreen>
   );
 }
