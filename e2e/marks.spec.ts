@@ -1,4 +1,4 @@
-import { getShownText, openApp, pressButton } from './app';
+import { getShownText, openApp, pressButton, updatePreferences } from './app';
 import { expect, test } from './fixtures';
 
 test.beforeEach(({ page }) => openApp(page));
@@ -12,6 +12,17 @@ test('the wreck buoy alternates blue and yellow at night', async ({ page }) => {
     page.getByTestId(/^flash-/).evaluateAll(lights => lights.map(light => light.style.opacity));
   await expect.poll(readOpacities, { intervals: [100] }).toEqual(['0', '1']);
   await expect.poll(readOpacities, { intervals: [100] }).toEqual(['1', '0']);
+});
+
+test('in Arabic the port-hand mark stays on the left', async ({ page }) => {
+  await pressButton(page, 'IALA A and B');
+
+  await updatePreferences(page, { language: 'ar' });
+
+  const getTileX = async name => (await page.getByRole('button', { name }).boundingBox()).x;
+  await expect
+    .poll(async () => (await getTileX('علامة الميمنة')) - (await getTileX('علامة الميسرة')))
+    .toBeGreaterThan(0);
 });
 
 test('a typed hoist leads to its substitute and keeps the text', async ({ page }) => {

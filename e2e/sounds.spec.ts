@@ -1,12 +1,21 @@
 import { openApp, openTab, pressButton } from './app';
 import { expect, test } from './fixtures';
 
-async function expectPlaybackToFinish(page) {
-  await expect(page.getByRole('button', { name: 'Stop', exact: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible({
-    timeout: 15_000,
+/** The page records what it shows, because a short clip can end between two reads by the test. */
+async function playToEnd(page) {
+  const record = await page.evaluateHandle(() => {
+    const shown = { hasStarted: false, playheadTransforms: new Set() };
+    new MutationObserver(() => {
+      shown.hasStarted ||= document.querySelector('[aria-label=Stop]') !== null;
+      const playhead = document.querySelector('[data-testid=playhead]');
+      if (playhead) shown.playheadTransforms.add(playhead.style.transform);
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    return shown;
   });
-  await expect(page.getByText('could not be played')).toHaveCount(0);
+  await pressButton(page, /^Play$/);
+  await page.waitForFunction(shown => shown.hasStarted, record);
+  await page.getByRole('button', { name: 'Play', exact: true }).waitFor();
+  return record;
 }
 
 test.beforeEach(({ page }) => openApp(page));
@@ -14,11 +23,11 @@ test.beforeEach(({ page }) => openApp(page));
 test('a bundled signal plays to its end under a moving playhead', async ({ page }) => {
   await pressButton(page, 'Sound signals');
   await pressButton(page, /^Altering to port/);
-  await pressButton(page, /^Play$/);
-  const getPlayheadX = async () => (await page.getByTestId('playhead').boundingBox()).x;
-  const initialX = await getPlayheadX();
-  await expect.poll(getPlayheadX).toBeGreaterThan(initialX + 10);
-  await expectPlaybackToFinish(page);
+
+  const record = await playToEnd(page);
+
+  expect(await record.evaluate(shown => shown.playheadTransforms.size)).toBeGreaterThan(1);
+  await expect(page.getByText('could not be played')).toHaveCount(0);
 });
 
 test('a typed Morse message plays offline', async ({ page, context }) => {
@@ -26,6 +35,8 @@ test('a typed Morse message plays offline', async ({ page, context }) => {
   await openTab(page, 'Tools');
   await pressButton(page, 'Morse trainer');
   await page.getByRole('textbox', { name: 'Message' }).fill('ok');
-  await pressButton(page, /^Play$/);
-  await expectPlaybackToFinish(page);
+
+  await playToEnd(page);
+
+  await expect(page.getByText('could not be played')).toHaveCount(0);
 });

@@ -9,8 +9,6 @@ import { SPACING } from '../../../styles/metrics';
 
 /** The least that the header, the subtitle, the first title and the tab bar take of the window. */
 const FRAME_HEIGHT = 186;
-/** In screen heights. */
-const LIST_WINDOW_SIZE = 3;
 
 interface TileListProps<Item> {
   items: readonly Item[];
@@ -54,7 +52,6 @@ export function TileList<Item>({
       data={rows}
       initialNumToRender={visibleRowCount}
       maxToRenderPerBatch={visibleRowCount}
-      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header}
       renderItem={({ item: { title, rowItems } }) => {
         const isReversed = isRtl && rowItems.some(item => hasFixedSide?.(item));

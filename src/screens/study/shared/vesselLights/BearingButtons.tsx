@@ -1,10 +1,10 @@
-import { SPACING } from '../../../../styles/metrics';
 import { View } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Pill } from '../../../../components/common/Pill';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 import type { BearingStore } from './bearingStore';
 
 const PRESETS = [

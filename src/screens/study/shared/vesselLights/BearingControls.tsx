@@ -1,7 +1,7 @@
-import { usePane } from '../../../../components/frame/pane';
-import { useTextScale } from '../../../../components/common/useTextScale';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { usePane } from '../../../../components/frame/pane';
 import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
 import { getApparentHeading, getAspect } from '../../../../domain/lights/aspect';
 import { getExhibitedLights } from '../../../../domain/lights/getVisibleLights';
