@@ -66,13 +66,13 @@ export function ArcSlider({ lights, bearingStore }: ArcSliderProps) {
   const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const nameWidth = lights.length > 0 ? NAME_WIDTH * textScale : THUMB_SIZE / 2;
 
-  function moveCursor({ x }: { x: number }) {
-    const angleDeg = (FULL_CIRCLE_DEG * (x - nameWidth)) / trackWidthRef.current;
+  function moveCursor(trackX: number) {
+    const angleDeg = (FULL_CIRCLE_DEG * trackX) / trackWidthRef.current;
     bearingStore.setBearing(Math.min(MAX_BEARING_DEG, Math.max(0, angleDeg)));
   }
 
-  const arcsGesture = useSidewaysDrag(moveCursor);
-  const scaleGesture = useImmediateDrag(moveCursor);
+  const arcsGesture = useSidewaysDrag(({ x }) => moveCursor(x - nameWidth));
+  const scaleGesture = useImmediateDrag(({ x }) => moveCursor(x));
 
   return (
     <LeftToRight style={styles.slider}>
@@ -88,10 +88,11 @@ export function ArcSlider({ lights, bearingStore }: ArcSliderProps) {
           ))}
         </View>
       </GestureDetector>
-      <AdjustableBearing bearingStore={bearingStore}>
-        <GestureDetector gesture={scaleGesture}>
-          <View collapsable={false} style={{ paddingLeft: nameWidth }}>
+      <View style={{ paddingLeft: nameWidth }}>
+        <AdjustableBearing bearingStore={bearingStore}>
+          <GestureDetector gesture={scaleGesture}>
             <View
+              collapsable={false}
               onLayout={({ nativeEvent }) => (trackWidthRef.current = nativeEvent.layout.width)}
               style={styles.scale}
             >
@@ -109,9 +110,9 @@ export function ArcSlider({ lights, bearingStore }: ArcSliderProps) {
                 </AppText>
               ))}
             </View>
-          </View>
-        </GestureDetector>
-      </AdjustableBearing>
+          </GestureDetector>
+        </AdjustableBearing>
+      </View>
       <View aria-hidden style={[styles.cursorTrack, { left: nameWidth }]}>
         <Cursor bearingStore={bearingStore}>
           <View style={[layout.centered, styles.thumb]}>
