@@ -15,7 +15,7 @@ export const vhfMessages = defineMessages({
     'region.united-kingdom': 'UK',
     'region.denmark': 'Denmark',
     'region.international': 'International',
-    caution: 'Channels change. Confirm them in a current list of radio signals.',
+    caution: 'Channels change. Check a current list of radio signals.',
     noMatches: 'No station found',
     noMatchesInRegion: 'It may be listed under another region.',
     searchAllRegions: 'Search all regions',
