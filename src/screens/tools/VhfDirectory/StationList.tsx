@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { vhfCatalog } from '../../../catalog/vhf';
@@ -37,10 +36,8 @@ interface StationListProps {
 function useStations(): Station[] {
   const ownStations = useAppSelector(state => state.ownStations);
   const position = useCoarseChosenPosition();
-  return useMemo(() => {
-    const stations = listStations(vhfCatalog.listAll(), ownStations, portCatalog.listAll());
-    return position ? sortStationsByDistance(stations, position) : stations;
-  }, [ownStations, position]);
+  const stations = listStations(vhfCatalog.listAll(), ownStations, portCatalog.listAll());
+  return position ? sortStationsByDistance(stations, position) : stations;
 }
 
 export function StationList({ query, filter, onChangeQuery, onChangeFilter }: StationListProps) {
@@ -49,10 +46,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
   const navigation = useAppNavigation();
   const sheet = useSheetItem<Station>();
   const allStations = useStations();
-  const stations = useMemo(
-    () => searchStations(allStations, query, filter),
-    [allStations, query, filter],
-  );
+  const stations = searchStations(allStations, query, filter);
   const findMatches = createTextMatcher(query);
   const hasOwnFilter = filter === 'own' || allStations.some(station => station.ownStation);
 
