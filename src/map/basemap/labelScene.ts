@@ -113,6 +113,7 @@ export function createLabelScene(
     const sprite = createSprite(label);
     return {
       kind: label.kind ?? 'port',
+      isOnRoute: label.isOnRoute ?? (label.kind === 'marker' || label.kind === 'card'),
       point: projectPosition(label),
       sprite,
       offsets: listOffsets(label, sprite),
@@ -187,7 +188,7 @@ export function drawLabelScene(
   });
   const isOffRoute = (rect: Rect) => !screenLines.some(line => crossesRect(line, rect));
 
-  for (const { kind, point, sprite, offsets } of scene.items) {
+  for (const { kind, isOnRoute, point, sprite, offsets } of scene.items) {
     const anchor = toScreenPoint(viewport, point);
     if (kind === 'parallel') anchor.x = insets.left;
     if (kind === 'meridian') anchor.y = insets.top;
@@ -197,8 +198,7 @@ export function drawLabelScene(
     const freeRects = offsets
       .map(({ x, y }) => ({ x: anchor.x + x, y: anchor.y + y, width, height }))
       .filter(isFree);
-    const isRouteLabel = kind === 'marker' || kind === 'card';
-    const rect = freeRects.find(isOffRoute) ?? (isRouteLabel ? freeRects[0] : undefined);
+    const rect = freeRects.find(isOffRoute) ?? (isOnRoute ? freeRects[0] : undefined);
     if (!rect) continue;
     occupiedRects.push(rect);
     if (dotRect) {

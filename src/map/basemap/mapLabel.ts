@@ -17,6 +17,8 @@ export interface MapLabel extends Position {
   kind?: LabelKind;
   /** At a smaller scale the label is omitted. */
   maxNmPerPixel?: number;
+  /** Like a `marker` or a `card`, it crosses the route if it has no other room. */
+  isOnRoute?: boolean;
   detail?: string;
   badge?: { text: string; icon?: 'wind' | 'waves'; color: string; textColor: string };
   /** A unit vector on the screen. A card stands on that side of its position, or else opposite. */

@@ -66,7 +66,7 @@ export function ProgressChart({ camera, insets, ...props }: ProgressChartProps) 
     const { lat, lon, timeMs } = ship.reckoning.fix;
     return [
       { lat: ship.lat, lon: ship.lon, kind: 'card', text: '', badge },
-      { lat, lon, text: t('fixedAt', { time: formatTime(timeMs) }) },
+      { lat, lon, text: t('fixedAt', { time: formatTime(timeMs) }), isOnRoute: true },
     ];
   }, [colors, formatTime, ship, t]);
 

@@ -55,15 +55,11 @@ export function ProgressList() {
           <Button label={t('finish')} onPress={endPassage} />
         </Notice>
       )}
-      {leg && (
-        <View style={layout.wrappedRow}>
-          <ConditionsAhead progress={progress} />
-        </View>
-      )}
-      <View style={[layout.wrappedRow, styles.sources]}>
-        <SourcePill />
+      <View style={layout.wrappedRow}>
+        {leg && <ConditionsAhead progress={progress} />}
         {feed.data && <DataAgeLabel data={feed.data} />}
       </View>
+      <SourcePill />
       {leg && <HarbourNotices waypoints={passage.waypoints} />}
       <View style={[layout.wrappedRow, styles.buttons]}>
         <Button
@@ -114,6 +110,5 @@ export function ProgressList() {
 }
 
 const styles = StyleSheet.create({
-  sources: { justifyContent: 'space-between', rowGap: 0 },
   buttons: { justifyContent: 'space-around' },
 });

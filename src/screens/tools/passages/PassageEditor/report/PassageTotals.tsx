@@ -1,6 +1,7 @@
 import { FigureRow } from '../../../../../components/common/FigureRow';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { usePane } from '../../../../../components/frame/pane';
+import type { Language } from '../../../../../domain/language';
 import { getTotalDistanceNm } from '../../../../../domain/passages/legs';
 import type { PassagePlan } from '../../../../../domain/passages/passage';
 import { computeEtaMs, type ScheduledLeg } from '../../../../../domain/passages/schedule';
@@ -18,6 +19,14 @@ import { usePassageFormats } from '../../shared/usePassageFormats';
 const CHARACTER_WIDTHS = { medium: 16.5, small: 10.5 };
 /** Up to this far ahead, a weekday names one date. */
 const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
+const MAX_DECIMAL_HOURS_MS = 4 * DAY_MS;
+
+/** In one unit: "18.6 h" or "17 days". */
+function formatShortDuration(durationMs: number, language: Language): string {
+  return durationMs < MAX_DECIMAL_HOURS_MS
+    ? formatMeasure(formatDecimal(durationMs / HOUR_MS, 1), 'hour', language)
+    : formatTimeSpan(durationMs, language, { maxUnitCount: 1 });
+}
 
 interface PassageTotalsProps {
   plan: PassagePlan;
@@ -34,7 +43,8 @@ export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const isEtaThisWeek = etaMs >= nowMs && etaMs < nowMs + MAX_WEEKDAY_ONLY_MS;
   const hasOneSpeed = legs.every(leg => leg.speedKn === plan.speedKn);
   const distance = formatDistanceParts(getTotalDistanceNm(legs));
-  const duration = formatTimeSpan(etaMs - plan.departAtMs, language);
+  const durationMs = etaMs - plan.departAtMs;
+  const duration = formatTimeSpan(durationMs, language);
   const time = formatTime(etaMs);
   const characterCount = (distance.value + distance.unit + duration + time).length;
   const characterWidth = usePane().width / characterCount;
@@ -43,14 +53,7 @@ export function PassageTotals({ plan, legs, nowMs }: PassageTotalsProps) {
   const durationFigure =
     characterWidth >= CHARACTER_WIDTHS.small
       ? { label: hasOneSpeed ? t('durationAt', { speed }) : t('duration'), value: duration }
-      : {
-          label: t('duration'),
-          value: formatMeasure(
-            formatDecimal((etaMs - plan.departAtMs) / HOUR_MS, 1),
-            'hour',
-            language,
-          ),
-        };
+      : { label: t('duration'), value: formatShortDuration(durationMs, language) };
   return (
     <FigureRow
       surface="none"
