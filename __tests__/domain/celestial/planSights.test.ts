@@ -1,4 +1,5 @@
 import { starCatalog } from '../../../src/catalog/stars';
+import { computeSkyPosition } from '../../../src/domain/celestial/computeSkyPosition';
 import { planSights } from '../../../src/domain/celestial/planning/planSights';
 import { formatClockTime } from '../../../src/domain/clockZone';
 
@@ -38,3 +39,16 @@ test('suggests no stars in polar day', () => {
     bestStars: [],
   });
 });
+
+test.each(['1950-03-01', '2027-01-19', '2050-09-01'])(
+  'lists every star above the horizon on %s',
+  date => {
+    const position = { lat: 24.5, lon: 58.5 };
+    const { bodies, timeMs } = planAt(date, position);
+    const expectedStars = starCatalog
+      .listAll()
+      .filter(star => computeSkyPosition(star, position, timeMs).altitudeDeg > 0);
+
+    expect(bodies.map(({ body }) => body).filter(body => body.id)).toEqual(expectedStars);
+  },
+);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { portCatalog } from '../../../catalog/ports';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../components/frame/pane';
@@ -13,6 +13,7 @@ import { MarkerLayer } from '../../../map/MarkerLayer';
 import { useCameraFit, useMapCamera } from '../../../map/useMapCamera';
 import { AppMap } from '../../shared/map/AppMap';
 import { TidePortRow } from '../shared/tides/TidePortRow';
+import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
 import { useMinuteMs } from '../shared/useMinuteMs';
 
 const FITTED_PORT_COUNT = 8;
@@ -25,10 +26,23 @@ function listInitialPorts(position: Position | null): Port[] {
     : ports.filter(port => port.region === 'arabian-gulf');
 }
 
+type PortMapProps = Omit<ComponentProps<typeof AppMap>, 'children'> & { port: Port };
+
+/** Follows the position itself, so that a fix does not render the screen. */
+function PortMap({ port, ...mapProps }: PortMapProps) {
+  const { position } = useChosenPosition();
+  return (
+    <AppMap {...mapProps}>
+      {position && <MarkerLayer kind="ownPosition" position={position} />}
+      <MarkerLayer kind="selection" position={port} />
+    </AppMap>
+  );
+}
+
 /** A tap selects the nearest port. */
 export function TidePortMapScreen() {
   const { t } = useTranslation(['tides', 'ports']);
-  const { position } = useChosenPosition();
+  const position = useCoarseChosenPosition();
   const nowMs = useMinuteMs();
   const [initialPorts] = useState(() => listInitialPorts(position));
   const [port, setPort] = useState(getItemAt(initialPorts, 0));
@@ -47,15 +61,13 @@ export function TidePortMapScreen() {
       hasHeaderScrim
       isSheetFitted
       renderPicture={({ insets }) => (
-        <AppMap
+        <PortMap
+          port={port}
           camera={camera}
           insets={insets}
           description={t('map.description')}
           onPressPosition={selectNearestPort}
-        >
-          {position && <MarkerLayer kind="ownPosition" position={position} />}
-          <MarkerLayer kind="selection" position={port} />
-        </AppMap>
+        />
       )}
       overlay={<MapControls camera={camera} />}
     >

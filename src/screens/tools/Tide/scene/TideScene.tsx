@@ -1,18 +1,16 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
-import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import type { Port } from '../../../../domain/tides/port';
-import { getPredictableRange } from '../../../../domain/tides/tideDay';
+import { getPredictableRange, type TideDay } from '../../../../domain/tides/tideDay';
 import { predictTideHeight } from '../../../../domain/tides/tideWorking';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
-import { useTheme } from '../../../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { useTideFormats } from '../../shared/tides/useTideFormats';
 import { useSelectedDay, useSelectedTime } from '../TideSelection';
@@ -21,15 +19,20 @@ import { ShownTimeContext } from './DayLabels';
 import { createSceneScale, findDaysInView, getDaysAround } from './sceneScale';
 import { ScrollingDays } from './ScrollingDays';
 import { TideHeadline } from './TideHeadline';
-import { useTimeScroll } from './useTimeScroll';
+import { TimeScrollView } from './TimeScrollView';
+
+function useCurveDescription(port: Port, day: TideDay): string {
+  const { t } = useTranslation('tides');
+  const { describeExtreme } = useTideFormats(port);
+  return [t('curve'), ...day.extremes.map(describeExtreme)].join('. ');
+}
 
 /** The curve under its sky. The days slide beneath a fixed cursor. */
 export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
   const { day, sceneDays: days, selectTime } = useSelectedDay();
   const { timeMs, nowMs } = useSelectedTime();
-  const { t } = useTranslation('tides');
-  const { formatHeight, formatTime, describeExtreme } = useTideFormats(port);
-  const backgroundColor = useTheme().colors.page;
+  const description = useCurveDescription(port, day);
+  const { formatHeight, formatTime } = useTideFormats(port);
   const [headlineHeight, measureHeadline] = useMeasuredHeight();
   const labelScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const scale = useMemo(
@@ -37,13 +40,11 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
     [area, days, headlineHeight, labelScale],
   );
   const limits = useMemo(() => getPredictableRange(port), [port]);
-  const { cursorMs, shownMs, hasScrolled, gesture, touchProps } = useTimeScroll({
-    timeMs,
-    day,
-    limits,
-    scale,
-    onSelectTime: selectTime,
-  });
+  const cursorMs = useSharedValue(timeMs);
+  // Undefined until the first scroll, and null between scrolls.
+  const [scrolledMs, setScrolledMs] = useState<number | null>();
+  const shownMs = scrolledMs ?? timeMs;
+  const hasScrolled = scrolledMs !== undefined;
   // A scroll runs ahead of rendering, so it needs the days beyond the screen's edges.
   const drawnIndexes = hasScrolled
     ? getDaysAround(days.indexOf(day))
@@ -54,7 +55,7 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
     .find(extreme => extreme.timeMs >= shownMs);
   const timeText = formatTime(shownMs);
   const heightText = formatHeight(point.heightM);
-  const { width, height, insets } = area;
+  const { insets } = area;
 
   return (
     <>
@@ -72,7 +73,7 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
         )}
       </View>
       <AdjustableView
-        label={[t('curve'), ...day.extremes.map(describeExtreme)].join('. ')}
+        label={description}
         value={shownMs}
         valueText={`${timeText}, ${heightText}`}
         min={Math.max(day.startMs - HOUR_MS, limits.startMs)}
@@ -80,40 +81,35 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
         step={HOUR_MS}
         onValueChange={selectTime}
       >
-        <GestureDetector gesture={gesture}>
-          {/* On Android, Gesture Handler ignores touches on a view that has no background. */}
-          <LeftToRight
-            collapsable={false}
-            style={[styles.canvas, { width, height, backgroundColor }]}
-            {...touchProps}
-          >
-            {headlineHeight !== undefined && (
-              <ShownTimeContext value={shownMs}>
-                <ScrollingDays {...{ port, days, cursorMs, scale }} {...drawnIndexes} />
-                <CursorBadge
-                  text={heightText}
-                  variant="heading"
-                  centerX={scale.cursorX}
-                  top={scale.top}
-                />
-                <CursorBadge
-                  text={timeText}
-                  variant="label"
-                  centerX={scale.cursorX}
-                  top={scale.axisY + SPACING.xs}
-                />
-              </ShownTimeContext>
-            )}
-          </LeftToRight>
-        </GestureDetector>
+        <TimeScrollView
+          {...{ timeMs, cursorMs, day, limits, scale }}
+          onScrollTime={setScrolledMs}
+          onSelectTime={selectTime}
+        >
+          {headlineHeight !== undefined && (
+            <ShownTimeContext value={shownMs}>
+              <ScrollingDays {...{ port, days, cursorMs, scale }} {...drawnIndexes} />
+              <CursorBadge
+                text={heightText}
+                variant="heading"
+                centerX={scale.cursorX}
+                top={scale.top}
+              />
+              <CursorBadge
+                text={timeText}
+                variant="label"
+                centerX={scale.cursorX}
+                top={scale.axisY + SPACING.xs}
+              />
+            </ShownTimeContext>
+          )}
+        </TimeScrollView>
       </AdjustableView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { overflow: 'hidden' },
-  layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   headline: {
     position: 'absolute',
     zIndex: 1,

@@ -1,6 +1,6 @@
 import type { DiagramLabel } from '../../../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../../../components/diagrams/polarGeometry';
-import { createRange } from '../../../../../domain/arrays';
+import { createRange, getItemAt } from '../../../../../domain/arrays';
 import { normalizeBearing, toRadians } from '../../../../../domain/geodesy/angles';
 import { SHEET_HEIGHT, SHEET_WIDTH } from './plottingSheet';
 
@@ -63,8 +63,15 @@ export function layOutPlotLabels(
     })),
   );
 
-  /** Covering a mark or leaving the sheet counts for more than covering one of `avoidedLines`. */
-  function scorePoints(points: Point[], avoidedLines: readonly PlottedLine[]): number {
+  /**
+   * Covering a mark or leaving the sheet counts for more than covering one of `avoidedLines`. The
+   * marks, which cost most to measure, are skipped if the score cannot exceed `bestScore`.
+   */
+  function scorePoints(
+    points: Point[],
+    avoidedLines: readonly PlottedLine[],
+    bestScore: number,
+  ): number {
     const { left, right, top, bottom } = FREE_BOX;
     const measureClearance = (listDistances: (point: Point) => number[]) =>
       Math.min(AMPLE_CLEARANCE, ...points.map(point => Math.min(...listDistances(point))));
@@ -74,13 +81,15 @@ export function layOutPlotLabels(
       y - top,
       bottom - y,
     ]);
-    const markClearance = measureClearance(({ x, y }) =>
-      occupiedPoints.map(other => Math.hypot(x - other.x, y - other.y)),
-    );
     const lineClearance = measureClearance(point =>
       avoidedLines.map(line => measureLineDistance(point, line)),
     );
-    return 10 * Math.min(MIN_EDGE_CLEARANCE, edgeClearance) + 2 * markClearance + lineClearance;
+    const partialScore = 10 * Math.min(MIN_EDGE_CLEARANCE, edgeClearance) + lineClearance;
+    if (partialScore + 2 * AMPLE_CLEARANCE <= bestScore) return partialScore;
+    const markClearance = measureClearance(({ x, y }) =>
+      occupiedPoints.map(other => Math.hypot(x - other.x, y - other.y)),
+    );
+    return partialScore + 2 * markClearance;
   }
 
   function claimBestCenter(
@@ -88,9 +97,11 @@ export function layOutPlotLabels(
     samplePoints: (center: Point) => Point[],
     avoidedLines = lines,
   ): Point {
-    const best = centers
-      .map(center => ({ center, score: scorePoints(samplePoints(center), avoidedLines) }))
-      .reduce((left, right) => (right.score > left.score ? right : left));
+    let best = { center: getItemAt(centers, 0), score: -Infinity };
+    for (const center of centers) {
+      const score = scorePoints(samplePoints(center), avoidedLines, best.score);
+      if (score > best.score) best = { center, score };
+    }
     occupiedPoints.push(...samplePoints(best.center));
     return best.center;
   }

@@ -1,5 +1,7 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
+  GestureDetector,
   type PanGestureConfig,
   type TapGestureConfig,
   useCompetingGestures,
@@ -9,15 +11,18 @@ import {
 import {
   cancelAnimation,
   clamp,
+  type SharedValue,
   useAnimatedReaction,
   useSharedValue,
   withDecay,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useGestureGuard } from '../../../../components/common/tapGuard';
 import { useIsMotionReduced } from '../../../../components/common/useIsMotionReduced';
 import { MINUTE_MS } from '../../../../domain/time';
 import { containsTime, type TimeRange } from '../../../../domain/timeZones';
+import { useTheme } from '../../../../styles/theme';
 import type { SceneScale } from './sceneScale';
 
 const DRAG_THRESHOLD = 4;
@@ -25,13 +30,20 @@ const TAP_TOLERANCE = 8;
 /** A hard fling travels about two days. */
 const DECELERATION = 0.995;
 
-interface TimeScrollOptions {
+interface TimeScrollViewProps {
+  /** The selected time. */
   timeMs: number;
+  /** The time under the cursor, which a scroll moves on the UI thread. */
+  cursorMs: SharedValue<number>;
   /** The day of `timeMs`. A scroll that leaves it selects a time without waiting for its end. */
   day: TimeRange;
   limits: TimeRange;
   scale: SceneScale;
+  /** Follows `cursorMs` by the minute during a scroll, and then receives null. */
+  onScrollTime(timeMs: number | null): void;
+  /** Called on a tap, and at the start and the end of a scroll. */
   onSelectTime(timeMs: number): void;
+  children: ReactNode;
 }
 
 function roundToMinute(timeMs: number): number {
@@ -39,19 +51,15 @@ function roundToMinute(timeMs: number): number {
   return Math.round(timeMs / MINUTE_MS) * MINUTE_MS;
 }
 
-/**
- * Scrolls time under the cursor. `cursorMs` moves on the UI thread, and `shownMs` follows it by the
- * minute. Only the caller renders during a scroll: `onSelectTime` is called at its end.
- */
-export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: TimeScrollOptions) {
-  const cursorMs = useSharedValue(timeMs);
+/** The scene's canvas. A drag on it scrolls time under the cursor. */
+export function TimeScrollView(props: TimeScrollViewProps) {
+  const { timeMs, cursorMs, day, limits, scale, onScrollTime, onSelectTime, children } = props;
   const isScrolling = useSharedValue(false);
-  const [scrolledMs, setScrolledMs] = useState<number | null>(null);
-  const [hasScrolled, setHasScrolled] = useState(false);
   const reportedMsRef = useRef<number | null>(null);
   const { touchProps, acceptTouch } = useGestureGuard();
   const isMotionReduced = useIsMotionReduced();
-  const { unitsPerMs, cursorX } = scale;
+  const backgroundColor = useTheme().colors.page;
+  const { width, height, unitsPerMs, cursorX } = scale;
   const minMs = limits.startMs;
   const maxMs = limits.endMs - MINUTE_MS;
 
@@ -66,7 +74,6 @@ export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: Time
   const reportTime = useCallback(
     (minuteMs: number) => {
       reportedMsRef.current = minuteMs;
-      setHasScrolled(true);
       onSelectTime(minuteMs);
     },
     [onSelectTime],
@@ -74,10 +81,10 @@ export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: Time
 
   const followScroll = useCallback(
     (minuteMs: number | null) => {
-      setScrolledMs(minuteMs);
+      onScrollTime(minuteMs);
       if (minuteMs !== null && !containsTime(day, minuteMs)) reportTime(minuteMs);
     },
-    [day, reportTime],
+    [day, onScrollTime, reportTime],
   );
 
   useAnimatedReaction(
@@ -146,5 +153,20 @@ export function useTimeScroll({ timeMs, day, limits, scale, onSelectTime }: Time
     ],
   );
   const gesture = useCompetingGestures(usePanGesture(configs.pan), useTapGesture(configs.tap));
-  return { cursorMs, shownMs: scrolledMs ?? timeMs, hasScrolled, gesture, touchProps };
+  return (
+    <GestureDetector gesture={gesture}>
+      {/* On Android, Gesture Handler ignores touches on a view that has no background. */}
+      <LeftToRight
+        collapsable={false}
+        style={[styles.canvas, { width, height, backgroundColor }]}
+        {...touchProps}
+      >
+        {children}
+      </LeftToRight>
+    </GestureDetector>
+  );
 }
+
+const styles = StyleSheet.create({
+  canvas: { overflow: 'hidden' },
+});
