@@ -8,7 +8,7 @@ test('an officer finds the gyro error offline from a typed position', async ({ p
   await context.setOffline(true);
   await openTab(page, 'Tools');
   await pressButton(page, 'Sun & Moon');
-  await pressButton(page, /Change$/);
+  await pressButton(page, 'Phone GPS');
   await page.getByRole('radio', { name: /^Type/ }).click();
   await page.getByRole('textbox').fill('24 40 N 58 20 E');
   await page.keyboard.press('Enter');

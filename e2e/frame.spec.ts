@@ -114,7 +114,7 @@ test('chart text doubles at 200% text', async ({ page }) => {
 
   await updatePreferences(page, { textScale: 2 });
 
-  await expect(getTideCurve(page).getByText('12', { exact: true }).first()).toHaveCSS(
+  await expect(getTideCurve(page).getByText('18', { exact: true }).first()).toHaveCSS(
     'font-size',
     '24px',
   );

@@ -43,7 +43,12 @@ function Line({ symbol, label, value, isResult }: WorkingLine) {
         {label}
       </AppText>
       <LeftToRight style={styles.value}>
-        <AppText weight={isResult ? 'bold' : 'regular'} color={color} isCompact>
+        <AppText
+          weight={isResult ? 'bold' : 'regular'}
+          color={color}
+          isCompact
+          style={styles.figure}
+        >
           {value}
         </AppText>
       </LeftToRight>
@@ -92,4 +97,5 @@ const useStyles = createThemedStyles(colors => ({
   symbol: { minWidth: 42 },
   // The figures of a sum line up on their last digit in both languages.
   value: { minWidth: 92, alignItems: 'flex-end' },
+  figure: { textAlign: 'right' },
 }));

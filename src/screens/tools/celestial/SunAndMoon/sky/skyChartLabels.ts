@@ -42,9 +42,9 @@ export function buildEventLabels(
   const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 5 * extentX;
   const side = isDayShort ? -1 : 1;
   const crossingOffset = { x: side * (extentX + 1), y: side * (extentY + CROSSING_LABEL_GAP) };
-  // Without room above the path, the passage's label goes below both it and the horizon.
+  // A low passage's label would meet the other two, so it goes below the path and the horizon.
   const getPassageY = (pathY: number) =>
-    isDayShort
+    isDayShort && pathY > scale.getY(0) - 2 * extentY
       ? Math.max(pathY, scale.getY(0)) + extentY + PASSAGE_LABEL_GAP
       : Math.min(pathY, scale.getY(0)) - extentY - PASSAGE_LABEL_GAP;
   return sunDay.events.map(({ kind, timeMs, altitudeDeg }) => {
