@@ -22,8 +22,8 @@ function serveOnlyAnchoredVessel(page) {
   return page.route('**/vessels', async route => {
     const response = await route.fetch();
     const json = await response.json();
-    const vessels = json.vessels.filter(vessel => vessel.name === 'CORAL BAY');
-    await route.fulfill({ response, json: { ...json, vessels } });
+    json.payload.vessels = json.payload.vessels.filter(vessel => vessel.name === 'CORAL BAY');
+    await route.fulfill({ response, json });
   });
 }
 
@@ -38,6 +38,7 @@ test('a tap on the scope opens that target, also in the right-to-left layout', a
   const view = createCenteredView({ ...(await scope.boundingBox()), insets }, 6, 0);
   await scope.click({ position: createViewProjection(view).getPoint(ANCHORED_OFFSET_NM) });
   await expect(page.getByRole('heading', { name: /CORAL BAY/ })).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('two fingers that move apart shorten the range', async ({ page }) => {

@@ -16,7 +16,8 @@ import { clearEndedEntries } from '../../../store/position/interferenceLogSlice'
 import { InterferenceCard } from './InterferenceCard';
 import { useLogText } from './useLogText';
 
-const INITIAL_ENTRY_COUNT = 7;
+const INITIAL_ENTRY_COUNT = 6;
+const BATCH_ENTRY_COUNT = 3;
 /** In viewport heights. */
 const LIST_WINDOW_SIZE = 5;
 
@@ -70,6 +71,7 @@ export function InterferenceLogScreen() {
         <ScreenList
           data={log}
           initialNumToRender={INITIAL_ENTRY_COUNT}
+          maxToRenderPerBatch={BATCH_ENTRY_COUNT}
           windowSize={LIST_WINDOW_SIZE}
           keyExtractor={entry => `${getEvidenceKey(entry.evidence)}:${entry.startMs}`}
           renderItem={({ item }) => <InterferenceCard {...item} />}

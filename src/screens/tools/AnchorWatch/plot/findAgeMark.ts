@@ -7,7 +7,7 @@ const LABEL_OFFSET = 12;
 const LABEL_EXTENT = { x: 34, y: 8 };
 const OBSTACLE_EXTENT = { x: 24, y: 20 };
 
-export interface TimedPoint extends Point {
+interface TimedPoint extends Point {
   timeMs: number;
 }
 
