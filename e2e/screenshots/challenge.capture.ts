@@ -6,9 +6,10 @@ import {
   hostChallenge,
   joinChallenge,
   openChallengeScreen,
+  openLargeClassReport,
   setConnected,
 } from '../challenge';
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
 async function addSamplePlayers(page, code) {
@@ -136,4 +137,16 @@ test('a build without a server', async ({ page }) => {
   await setServerUrl(page, null);
   await openChallengeScreen(page);
   await captureScreen(page, 'challenge-no-server');
+});
+
+test('the report of a full class', async ({ page }) => {
+  await openLargeClassReport(page);
+  await captureScreen(page, 'challenge-report');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(getShownText(page, 'Missed most by the class')).toBeAttached({ timeout: 500 });
+  }).toPass();
+  await getShownText(page, 'Missed most by the class').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'challenge-report-missed');
 });

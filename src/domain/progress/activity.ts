@@ -1,6 +1,5 @@
 import { createRange } from '../arrays';
-import { DAYS_PER_WEEK } from '../time';
-import { addDaysToDate } from '../timeZones';
+import { DAY_MS, DAYS_PER_WEEK } from '../time';
 
 export const CALENDAR_WEEK_COUNT = 14;
 
@@ -26,8 +25,9 @@ export function getDateMonth(date: string): string {
 /** Returns the days of the calendar's weeks, from a Sunday up to and including `today`. */
 export function listCalendarDays(activity: Activity, today: string): CalendarDay[] {
   const dayCount = (CALENDAR_WEEK_COUNT - 1) * DAYS_PER_WEEK + new Date(today).getUTCDay() + 1;
+  const firstDayMs = Date.parse(today) - (dayCount - 1) * DAY_MS;
   return createRange(dayCount).map(index => {
-    const date = addDaysToDate(today, index + 1 - dayCount);
+    const date = new Date(firstDayMs + index * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
     const answerCount = activity[getDateMonth(date)]?.[date] ?? 0;
     return {
       date,

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
-import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { useTextScale } from '../../../components/common/useTextScale';
+import { usePane } from '../../../components/frame/pane';
 import type { DeckId } from '../../../domain/flashcards/deck';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -11,10 +12,12 @@ import { layout } from '../../../styles/layout';
 import { RADIUS } from '../../../styles/metrics';
 import { Thumbnail } from '../../shared/Thumbnail';
 
+const MIN_INLINE_PILL_WIDTH = 360;
+
 export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
   const { t } = useTranslation('flashcards');
   const navigation = useAppNavigation();
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = usePane().width / useTextScale() < MIN_INLINE_PILL_WIDTH;
   const { dueCount, startedCount, totalCount } = useActiveSelector(state =>
     selectReviewQueue(state, nowMs, deckId),
   );
@@ -29,10 +32,10 @@ export function DeckRow({ deckId, nowMs }: { deckId: DeckId; nowMs: number }) {
       }
       title={t(`deck.${deckId}`)}
       subtitle={t('startedCount', { startedCount, totalCount })}
-      trailing={isTextLarge ? undefined : duePill}
+      trailing={isNarrow ? undefined : duePill}
       onPress={() => navigation.navigate('FlashcardReview', { deckId })}
     >
-      {isTextLarge && duePill && <View style={layout.wrappedRow}>{duePill}</View>}
+      {isNarrow && duePill && <View style={layout.wrappedRow}>{duePill}</View>}
     </ListRow>
   );
 }

@@ -67,7 +67,7 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
         )
       }
     >
-      <BlockList blockHeight={430}>
+      <BlockList blockHeight={weakestTopics.length > 1 ? 430 : 290}>
         {format && (hasSectionMarks(format) || format.omission) && (
           <>
             <SectionScores results={examResult?.sections ?? []} />

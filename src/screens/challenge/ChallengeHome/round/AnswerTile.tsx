@@ -128,7 +128,11 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
   const { isNarrow } = useStage();
   const isFilled = !spread || status === 'correct';
   const color = isFilled ? tileColors.text : colors.text;
-  const padding = { paddingHorizontal: SPACING.md * scale, paddingVertical: 6 * scale };
+  const padding = {
+    paddingStart: SPACING.md * scale,
+    paddingEnd: SPACING.md * scale,
+    paddingVertical: 6 * scale,
+  };
   return (
     <View style={[styles.tile, styles.row]}>
       <Gradient colors={tileColors.gradient} style={[layout.centered, padding]}>
@@ -147,7 +151,7 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
       </Gradient>
       <Gradient
         colors={isFilled ? tileColors.gradient : [colors.card, colors.card]}
-        style={[layout.fill, layout.row, padding, !spread && styles.joined]}
+        style={[layout.fill, layout.row, padding, !spread && { paddingStart: 0 }]}
       >
         <View style={[layout.fill, { gap: SPACING.xs * scale }]}>
           <View style={[styles.label, { gap: SPACING.sm * scale }]}>
@@ -185,7 +189,6 @@ const styles = StyleSheet.create({
   square: { minHeight: 120, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
   squareHeader: { alignItems: 'flex-start', justifyContent: 'space-between' },
   row: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
-  joined: { paddingStart: 0 },
   label: { flexDirection: 'row' },
   flag: { flexDirection: 'row' },
   mark: { borderRadius: RADIUS.round },

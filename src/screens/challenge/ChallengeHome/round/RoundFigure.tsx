@@ -25,7 +25,10 @@ export function RoundFigure({ figure, isRevealed }: RoundFigureProps) {
   return (
     <View
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.frame, { minHeight: (isNarrow ? NARROW_MIN_HEIGHT : MIN_HEIGHT) * scale }]}
+      style={[
+        styles.frame,
+        { minHeight: (isNarrow && !isRevealed ? NARROW_MIN_HEIGHT : MIN_HEIGHT) * scale },
+      ]}
     >
       <View style={StyleSheet.absoluteFill}>
         {size && (

@@ -22,6 +22,7 @@ import { useSheetItem } from '../../../../hooks/useSheetItem';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { useSourceLink } from '../../../shared/QuestionExplanation';
 import { ShareRow } from '../ShareRow';
+import { useStage } from '../useStage';
 import { AnswerCard } from './AnswerCard';
 import { Podium } from './Podium';
 import { ReportList, type ReportRow } from './ReportList';
@@ -64,6 +65,7 @@ export function ClassReportView({
   const { players, questions, answerSheets } = results;
   const { t } = useTranslation('challenge');
   const { height } = useWindowDimensions();
+  const { isNarrow } = useStage();
   const headerInset = useHeaderInset();
   const shareReport = useShareReport(report);
   const openSheet = useSheetItem<AnswerSheet>();
@@ -98,7 +100,9 @@ export function ClassReportView({
     <>
       <InstrumentScreen
         {...headerProps}
-        title={`${t('report')} · ${t('cadetCount', { count: players.length })}`}
+        title={
+          isNarrow ? t('report') : `${t('report')} · ${t('cadetCount', { count: players.length })}`
+        }
         onBack={onClose}
         isScrollable={false}
         restingFraction={1 - (headerInset + PODIUM_HEIGHT) / height}

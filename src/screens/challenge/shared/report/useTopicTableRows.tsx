@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { AppText, type AppTextProps } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
-import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { createRange, getItemAt } from '../../../../domain/arrays';
 import type { AnswerSheet } from '../../../../domain/challenge/challengeResults';
 import type { TopicScore } from '../../../../domain/challenge/classReport';
@@ -12,11 +11,14 @@ import { CHALLENGE_COLORS } from '../../../../styles/challengeColors';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
 import { useTopicNames } from '../../../shared/questionPicker/useTopicNames';
+import { useStage } from '../useStage';
 import type { ReportRow } from './ReportList';
 
 /** A chapter's title needs a wider column than a rule's number. */
 const MAX_RULE_COLUMN_COUNT = 5;
 const MAX_WIDE_COLUMN_COUNT = 3;
+/** The headings repeat, so that a phone always has one row of them in view. */
+const CADETS_PER_HEADING = 12;
 const MAX_LARGE_NICK_LENGTH = 10;
 
 interface TopicTableOptions {
@@ -56,7 +58,7 @@ function Cell({ isWeakest, edge, style, ...textProps }: CellProps) {
   );
 }
 
-function HeadingRow({ columns }: { columns: readonly Column[] }) {
+function HeadingRow({ columns, isFirst }: { columns: readonly Column[]; isFirst: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation('challenge');
   return (
@@ -65,7 +67,13 @@ function HeadingRow({ columns }: { columns: readonly Column[] }) {
         {t('rightAnswers')}
       </AppText>
       {columns.map(({ topic, name, isWeakest }) => (
-        <Cell key={topic.id} isWeakest={isWeakest} edge="top" variant="micro" weight="bold">
+        <Cell
+          key={topic.id}
+          isWeakest={isWeakest}
+          edge={isFirst ? 'top' : undefined}
+          variant="micro"
+          weight="bold"
+        >
           {name.replace(/\s/, topic.kind === 'rule' ? '\n' : ' ')}
         </Cell>
       ))}
@@ -156,7 +164,7 @@ export function useTopicTableRows({
   onOpenSheet,
 }: TopicTableOptions): ReportRow[] {
   const getTopicNames = useTopicNames();
-  const maxRuleColumnCount = useIsTextLarge() ? MAX_WIDE_COLUMN_COUNT : MAX_RULE_COLUMN_COUNT;
+  const maxRuleColumnCount = useStage().isNarrow ? MAX_WIDE_COLUMN_COUNT : MAX_RULE_COLUMN_COUNT;
   const hasOnlyRules = scores.every(({ topic }) => topic.kind === 'rule');
   const blocks = splitColumns(
     scores.map(score => ({
@@ -167,16 +175,20 @@ export function useTopicTableRows({
     hasOnlyRules ? maxRuleColumnCount : MAX_WIDE_COLUMN_COUNT,
   );
   return blocks.flatMap((columns, blockIndex) => [
-    { key: `heading-${blockIndex}`, element: <HeadingRow columns={columns} />, marginBottom: 0 },
     ...sheets.map((sheet, sheetIndex) => ({
       key: `cadet-${blockIndex}-${sheet.nick}`,
       element: (
-        <CadetRow
-          columns={columns}
-          nick={sheet.nick}
-          sheetIndex={sheetIndex}
-          onPress={() => onOpenSheet(sheet)}
-        />
+        <>
+          {sheetIndex % CADETS_PER_HEADING === 0 && (
+            <HeadingRow columns={columns} isFirst={sheetIndex === 0} />
+          )}
+          <CadetRow
+            columns={columns}
+            nick={sheet.nick}
+            sheetIndex={sheetIndex}
+            onPress={() => onOpenSheet(sheet)}
+          />
+        </>
       ),
       marginBottom: 0,
     })),
