@@ -7,27 +7,18 @@ interface FittedPictureProps {
   area: PictureArea;
   /** The width of the children over their height. */
   aspectRatio: number;
-  /** The colours of a scene's top and bottom edges, which continue to the edges of `area`. */
-  edgeColors?: { top: string; bottom: string };
   children: ReactNode;
 }
 
 /** Centres a picture of fixed proportions in the uncovered part of `area`, as large as fits. */
-export function FittedPicture({ area, aspectRatio, edgeColors, children }: FittedPictureProps) {
+export function FittedPicture({ area, aspectRatio, children }: FittedPictureProps) {
   const { top, bottom, left, right } = area.insets;
   const uncoveredHeight = area.height - top - bottom;
   const width = Math.min(area.width - left - right, uncoveredHeight * aspectRatio);
   return (
-    <>
-      {edgeColors && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: edgeColors.bottom }]}>
-          <View style={{ height: top + uncoveredHeight / 2, backgroundColor: edgeColors.top }} />
-        </View>
-      )}
-      <View style={[layout.centered, styles.uncovered, area.insets]}>
-        <View style={{ width }}>{children}</View>
-      </View>
-    </>
+    <View style={[layout.centered, styles.uncovered, area.insets]}>
+      <View style={{ width }}>{children}</View>
+    </View>
   );
 }
 

@@ -29,18 +29,22 @@ export function LifeSavingSignalsScreen({
   return (
     <Screen
       title={t('mode.lifeSaving')}
-      subtitle={t('lifeSavingSubtitle')}
       footer={<Button label={t('quizMe')} onPress={() => openTest('lifeSaving')} />}
       isScrollable={false}
     >
       <TileList
         items={lifeSavingSignalCatalog.listAll()}
+        header={
+          <AppText variant="label" weight="regular" color="muted">
+            {t('lifeSavingSubtitle')}
+          </AppText>
+        }
         getSectionTitle={signal => t(`group.${signal.group}`)}
         renderTile={signal => (
           <PictureTile
             key={signal.id}
-            title={getText(signal, 'meaning')}
-            subtitle={getText(signal, 'name')}
+            title={getText(signal, 'name')}
+            subtitle={getText(signal, 'meaning')}
             picture={<Thumbnail kind="lifeSaving" id={signal.id} />}
             onPress={() => sheet.open(signal)}
           />
