@@ -15,6 +15,8 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTranslation } from '../../../i18n/useTranslation';
 
+/** In the unit shown. A smaller value has two decimals, and any other has one. */
+const MAX_PRECISE_VALUES = { range: 1, cpa: 10 };
 const TCPA_LIMITS: Limit[] = [
   { value: 0, comparison: '>=' },
   { value: TCPA_LIMIT_MINUTES, comparison: '>' },
@@ -35,16 +37,20 @@ export function useTargetFormats() {
   const cpaLimitNm = useAppSelector(state => state.preferences.radar.cpaLimitNm);
   const isInNauticalMiles = useAppSelector(state => state.preferences.units.distance === 'nm');
   const cpaLimits: Limit[] = [{ value: cpaLimitNm, comparison: '>=' }];
-  const getDigitCount = (rangeNm: number) => (distanceUnits.convertToDisplay(rangeNm) < 1 ? 2 : 1);
 
-  function formatRangeParts(rangeNm: number, limits?: Limit[]) {
-    const parts = distanceUnits.formatParts(rangeNm, getDigitCount(rangeNm), limits);
+  function formatDistanceParts(distanceNm: number, maxPreciseValue: number, limits?: Limit[]) {
+    const digitCount = distanceUnits.convertToDisplay(distanceNm) < maxPreciseValue ? 2 : 1;
+    const parts = distanceUnits.formatParts(distanceNm, digitCount, limits);
     // The usual Arabic symbol for NM is two words, which wrap in a row of four figures.
     return isInNauticalMiles ? { ...parts, unit: t('mileSymbol') } : parts;
   }
 
-  function formatRange(rangeNm: number, limits?: Limit[]): string {
-    return joinReading(formatRangeParts(rangeNm, limits));
+  function formatRangeParts(rangeNm: number) {
+    return formatDistanceParts(rangeNm, MAX_PRECISE_VALUES.range);
+  }
+
+  function formatCpaParts({ cpaNm }: ClosestApproach) {
+    return formatDistanceParts(cpaNm, MAX_PRECISE_VALUES.cpa, cpaLimits);
   }
 
   function formatTcpaParts({ tcpaMinutes }: ClosestApproach) {
@@ -80,7 +86,7 @@ export function useTargetFormats() {
       {
         label: t('cpa'),
         color,
-        ...(approach ? formatRangeParts(approach.cpaNm, cpaLimits) : unknownParts),
+        ...(approach ? formatCpaParts(approach) : unknownParts),
       },
       { label: t('tcpa'), color, ...(approach ? formatTcpaParts(approach) : unknownParts) },
     ];
@@ -90,10 +96,10 @@ export function useTargetFormats() {
     getName,
     getTypeName,
     listFigures,
-    formatRange,
-    formatCpaParts: ({ cpaNm }: ClosestApproach) => formatRangeParts(cpaNm, cpaLimits),
-    formatCpa: ({ cpaNm }: ClosestApproach) =>
-      t('cpaValue', { cpa: formatRange(cpaNm, cpaLimits) }),
+    formatRange: (rangeNm: number) => joinReading(formatRangeParts(rangeNm)),
+    formatCpaParts,
+    formatCpa: (approach: ClosestApproach) =>
+      t('cpaValue', { cpa: joinReading(formatCpaParts(approach)) }),
     formatTcpa: (approach: ClosestApproach): string => joinReading(formatTcpaParts(approach)),
     formatMotion: ({ sogKn, cogDeg }: Pick<MotionReport, 'sogKn' | 'cogDeg'>) =>
       joinDetails(
