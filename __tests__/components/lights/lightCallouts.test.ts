@@ -22,10 +22,10 @@ const vessels = fc
   .map(vesselCatalog.getById);
 const bearings = fc.integer({ min: 1, max: 359 });
 
-function buildCallouts(vessel, bearingDeg) {
+function buildCallouts(vessel, bearingDeg, layout = PHONE_LAYOUT, fontSize = 12) {
   const view = { vessel, bearingDeg, isMakingWay: true };
   const names = listLightNames(t, view, light => `${light.rangeNm} NM`);
-  return buildLightCallouts(view, names, PHONE_LAYOUT, 12);
+  return buildLightCallouts(view, names, layout, fontSize);
 }
 
 test("on a large ship's starboard bow, the callouts name three lights and their ranges", () => {
@@ -37,17 +37,26 @@ test("on a large ship's starboard bow, the callouts name three lights and their 
   ]);
 });
 
-test("on a large ship's starboard bow, no callout touches the deckhouse or the cargo", () => {
-  const vessel = vesselCatalog.getById('power-driven-50m-or-more');
-  const { hullBoxes } = listPartBoxes(
-    { vessel, bearingDeg: 60 },
-    fitVessel(vessel, 60, PHONE_LAYOUT.frame),
-  );
+test.each([
+  { width: 390, height: 347, fontSize: 12 },
+  { width: 320, height: 297, fontSize: 11 },
+])(
+  "at $width points, no callout touches a large ship's deckhouse or cargo",
+  ({ fontSize, ...size }) => {
+    const layout = layOutScene({ ...size, insets: INSETS });
+    const vessel = vesselCatalog.getById('power-driven-50m-or-more');
+    const { hullBoxes } = listPartBoxes(
+      { vessel, bearingDeg: 60 },
+      fitVessel(vessel, 60, layout.frame),
+    );
 
-  const overlaps = buildCallouts(vessel, 60).filter(({ box }) => !isBoxClear(box, hullBoxes));
+    const overlaps = buildCallouts(vessel, 60, layout, fontSize).filter(
+      ({ box }) => !isBoxClear(box, hullBoxes),
+    );
 
-  expect(overlaps).toEqual([]);
-});
+    expect(overlaps).toEqual([]);
+  },
+);
 
 test("each of a dredger's seven callouts is within 30 points of its lamp's height", () => {
   const callouts = buildCallouts(vesselCatalog.getById('dredging'), 60);

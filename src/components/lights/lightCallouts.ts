@@ -13,8 +13,9 @@ import { fitVessel, getCanvasPoint, type VesselPlacement } from './vesselPlaceme
 /** In ems. */
 const CHARACTER_WIDTH = 0.51;
 export const CALLOUT_LINE_HEIGHT = 1.3;
-/** With more callouts than this, each is one line, without its `detail`. */
+/** Beyond either limit, each callout is one line, without its `detail`. */
 const MAX_TWO_LINE_COUNT = 4;
+const MAX_TWO_LINE_FONT_SIZE_IN_LAMP_RADII = 3.4;
 
 interface LightName {
   id: string;
@@ -79,8 +80,11 @@ export function buildLightCallouts(
   const projectPoint = createProjector(bearingDeg);
   const locateLamp = (light: Light) => getCanvasPoint(projectPoint(light), placement);
   const visibleNames = names.filter(({ light }) => isBearingInArc(light, bearingDeg));
+  const hasDetails =
+    visibleNames.length <= MAX_TWO_LINE_COUNT &&
+    fontSize <= MAX_TWO_LINE_FONT_SIZE_IN_LAMP_RADII * lampRadius;
   const requests = visibleNames.map(({ id, light, name, detail: fullDetail }) => {
-    const detail = visibleNames.length > MAX_TWO_LINE_COUNT ? undefined : fullDetail;
+    const detail = hasDetails ? fullDetail : undefined;
     return {
       id,
       name,
