@@ -13,6 +13,8 @@ const GRID_SPACING = 150;
 const COAST_STEP = 12;
 const ROSE_RADIUS = 32;
 const SOUNDING_SPACING = 84;
+const SOUNDING_FONT_SIZE = 11;
+const DIGIT_WIDTH = 0.6 * SOUNDING_FONT_SIZE;
 
 interface ChartBackdropProps {
   backdrop: Backdrop;
@@ -89,13 +91,21 @@ export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropP
     .filter(
       point => isFree(point, 36) && (!roseCenter || measureDistance(point, roseCenter) > roseInset),
     );
+  // One element draws every sounding, with a position for each digit.
+  const digits = soundingPoints.flatMap(({ x, y }) =>
+    [...String(Math.round(5 + (y - box.top) / 9 + (8 * x) / width))].map((character, index) => ({
+      character,
+      x: x + (index - 1) * DIGIT_WIDTH,
+      y,
+    })),
+  );
 
   return (
-    <G>
+    <>
       {paper}
       <Path d={gridPath} stroke={colors.grid} strokeWidth={0.8} />
       {backdrop === 'chart' && (
-        <G>
+        <>
           <Path
             d={buildContour(width, box.top + 54, 0)}
             fill={colors.sea}
@@ -108,23 +118,19 @@ export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropP
             fill={colors.land}
             stroke={colors.coast}
           />
-          {soundingPoints.map(({ x, y }, index) => (
-            <Text
-              key={index}
-              x={x}
-              y={y}
-              fill={colors.guide}
-              fillOpacity={0.75}
-              fontFamily={FONT_FAMILIES.regular}
-              fontSize={11}
-              textAnchor="middle"
-            >
-              {Math.round(5 + (y - box.top) / 9 + (8 * x) / width)}
-            </Text>
-          ))}
-        </G>
+          <Text
+            x={digits.map(digit => digit.x.toFixed(1)).join(' ')}
+            y={digits.map(digit => digit.y.toFixed(1)).join(' ')}
+            fill={colors.guide}
+            fillOpacity={0.75}
+            fontFamily={FONT_FAMILIES.regular}
+            fontSize={SOUNDING_FONT_SIZE}
+          >
+            {digits.map(digit => digit.character).join('')}
+          </Text>
+        </>
       )}
       {roseCenter && <CompassRose center={roseCenter} color={colors.magenta} />}
-    </G>
+    </>
   );
 }
