@@ -19,10 +19,15 @@ const OFFSETS_AROUND = [
   { x: 0.9, y: -0.85 }, { x: -0.9, y: -0.85 }, { x: 0.9, y: 0.85 }, { x: -0.9, y: 0.85 },
 ];
 
-function* listPlacementsAround({ x, y }: Point, gap: number, { width, height }: Size) {
+function* listPlacementsAround(
+  { x, y }: Point,
+  gap: number,
+  { width, height }: Size,
+  firstSide = 1,
+) {
   for (const offset of OFFSETS_AROUND) {
     yield {
-      x: x + offset.x * (width / 2 + gap),
+      x: x + firstSide * offset.x * (width / 2 + gap),
       y: y + offset.y * (height / 2 + gap),
       width,
       height,
@@ -81,7 +86,9 @@ export function* listLabelPlacements(
     yield* listAnglePlacements(point, shape.startDeg, shape.sweepDeg, size);
   else if (shape.symbol === 'none') yield { ...point, ...size, rotationDeg: 0 };
   else {
+    // The outer side has fewer lines that could come between the mark and its label.
+    const outerSide = point.x < (box.left + box.right) / 2 ? -1 : 1;
     for (const gap of MARK_GAPS)
-      yield* listPlacementsAround(point, MARK_RADII[shape.symbol] + gap, size);
+      yield* listPlacementsAround(point, MARK_RADII[shape.symbol] + gap, size, outerSide);
   }
 }

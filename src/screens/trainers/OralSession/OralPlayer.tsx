@@ -6,6 +6,7 @@ import { Icon } from '../../../components/common/Icon';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Screen } from '../../../components/common/Screen';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
+import { useHasTwoColumns } from '../../../components/frame/pane';
 import type { OralPosition } from '../../../domain/oral/oralProgress';
 import { getOralKind, type OralSession } from '../../../domain/oral/oralSession';
 import { useScrollReset } from '../../../hooks/useScrollReset';
@@ -13,7 +14,7 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { setCheckedPoints, submitFollowUp } from '../../../store/oral/playOral';
 import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { StudyFigure } from '../../shared/StudyFigure';
 import { Thumbnail } from '../../shared/Thumbnail';
@@ -22,6 +23,9 @@ import { EndOralButton } from './EndOralButton';
 import { ExaminerText } from './ExaminerText';
 import { HiddenPoints } from './HiddenPoints';
 import { KeyPointChecklist } from './KeyPointChecklist';
+
+/** Between those of the cards' figures. A taller one scrolls in its column. */
+const FIGURE_ASPECT_RATIO = 1.5;
 
 interface OralPlayerProps {
   session: OralSession;
@@ -53,6 +57,7 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
   const { t } = useTranslation('oral');
   const dispatch = useAppDispatch();
   const isMotionReduced = useIsMotionReduced();
+  const maxFigureWidth = useHasTwoColumns() ? MAX_CONTENT_WIDTH : undefined;
   const scrollRef = useScrollReset(card.id);
   const questionTopRef = useRef(0);
 
@@ -86,9 +91,10 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
       headerContent={<OralProgress session={session} position={position} />}
       scrollRef={scrollRef}
       footer={footer}
+      figureAspectRatio={FIGURE_ASPECT_RATIO}
       figure={
         card.figure ? (
-          <StudyFigure figure={card.figure} />
+          <StudyFigure figure={card.figure} maxWidth={maxFigureWidth} />
         ) : (
           <View style={styles.examiner}>
             <Thumbnail kind="trainer" id="oral" isLarge />

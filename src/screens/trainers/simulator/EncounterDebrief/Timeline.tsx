@@ -35,9 +35,12 @@ function spreadMarkers(positions: readonly number[], maxX: number): number[] {
 
 function DutyBar({
   report: { target, findings, closestTimeS },
+  targetNumber,
   getX,
 }: {
   report: TargetReport;
+  /** Undefined for the only target. */
+  targetNumber: number | undefined;
   getX(timeS: number): number;
 }) {
   const { t } = useTranslation('debrief');
@@ -47,6 +50,7 @@ function DutyBar({
   const { duty, citation } = target.engagement?.ruling ?? NO_RISK_RULING;
   const tone = findings.some(finding => finding.verdict === 'fail') ? 'danger' : 'success';
   const startX = getX(target.engagement?.startTimeS ?? 0);
+  const title = `${t(`shortDuty.${duty}`)} · ${localizeCitation(citation, language)}`;
   const span = { left: startX - TRACK_INSET, width: getX(closestTimeS) - startX };
   return (
     <View style={styles.duty}>
@@ -58,7 +62,7 @@ function DutyBar({
         ]}
       />
       <AppText variant="micro" weight="semibold" color={tone} isCompact numberOfLines={1}>
-        {`${t(`shortDuty.${duty}`)} · ${localizeCitation(citation, language)}`}
+        {targetNumber ? t('targetFinding', { number: targetNumber, title }) : title}
       </AppText>
     </View>
   );
@@ -84,9 +88,9 @@ interface TimeScaleProps extends TrackScale {
 function TimeScale({ run: { orders }, debrief, width, getX }: TimeScaleProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const engagedReports = debrief.targetReports.filter(report => report.target.engagement);
-  const shownReports =
-    engagedReports.length > 0 ? engagedReports : debrief.targetReports.slice(0, 1);
+  const { targetReports } = debrief;
+  const engagedReports = targetReports.filter(report => report.target.engagement);
+  const shownReports = engagedReports.length > 0 ? engagedReports : targetReports.slice(0, 1);
   const markerPositions = spreadMarkers(
     orders.map(order => getX(order.timeS)),
     width - TRACK_INSET,
@@ -105,7 +109,12 @@ function TimeScale({ run: { orders }, debrief, width, getX }: TimeScaleProps) {
         );
       })}
       {shownReports.map((report, index) => (
-        <DutyBar key={index} report={report} getX={getX} />
+        <DutyBar
+          key={index}
+          report={report}
+          targetNumber={targetReports.length > 1 ? targetReports.indexOf(report) + 1 : undefined}
+          getX={getX}
+        />
       ))}
       <TimeCursor getX={getX} />
     </View>
