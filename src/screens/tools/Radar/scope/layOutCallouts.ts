@@ -11,7 +11,7 @@ const CALLOUT_MARGIN = 4;
 const SYMBOL_CLEARANCE = 17;
 /** A callout tries these directions from its anchor, at each of these distances beyond its gap. */
 const ANGLES_DEG = [180, 0, 90, 270, 150, 210, 30, 330, 120, 240, 60, 300];
-const EXTRA_GAPS = [0, 24, 56];
+const EXTRA_GAPS = [0, 24, 56, 104];
 const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
 const COVERED_SYMBOL_COST = 100;
