@@ -80,7 +80,7 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
         data={dates}
         initialNumToRender={DAYS_PER_WEEK}
         maxToRenderPerBatch={1}
-        windowSize={5}
+        windowSize={3}
         filterKey={month}
         keyExtractor={date => date}
         renderItem={({ item: date }) => (
