@@ -7,6 +7,7 @@ import { layout } from '../styles/layout';
 import { createBoundedRouter } from './createBoundedRouter';
 import { RoutePane } from './RoutePane';
 import type { ScreenTable } from './screenTable';
+import { SliceGate } from './SliceGate';
 import { SwipeLanguageContext } from './useRouteLanguage';
 
 const Stack = createStackNavigator();
@@ -22,14 +23,24 @@ export function TabStack({ screens }: { screens: ScreenTable }) {
         screenListeners={{ gestureStart: () => setSwipeLanguage(language) }}
         UNSTABLE_router={createBoundedRouter}
       >
-        {Object.entries(screens).map(([name, { getComponent, isFullScreen = false }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            getComponent={getComponent as () => ComponentType}
-            layout={({ children }) => <RoutePane isFullScreen={isFullScreen}>{children}</RoutePane>}
-          />
-        ))}
+        {Object.entries(screens).map(
+          ([name, { getComponent, isFullScreen = false, awaitedSlice }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={getComponent as () => ComponentType}
+              layout={({ children }) => (
+                <RoutePane isFullScreen={isFullScreen}>
+                  {awaitedSlice ? (
+                    <SliceGate sliceName={awaitedSlice}>{children}</SliceGate>
+                  ) : (
+                    children
+                  )}
+                </RoutePane>
+              )}
+            />
+          ),
+        )}
       </Stack.Navigator>
     </SwipeLanguageContext>
   );

@@ -1,13 +1,19 @@
 import { createRange } from '../../../src/domain/arrays';
+import { createDraft } from '../../../src/domain/passages/passageDraft';
+import { selectIsWatchArmed } from '../../../src/store/anchor/anchorSelectors';
+import { armWatch } from '../../../src/store/anchor/anchorSlice';
 import { requestRestore } from '../../../src/store/backup/backupStatusSlice';
 import { exportBackup } from '../../../src/store/backup/exportBackup';
 import { openAppStore } from '../../../src/store/openAppStore';
+import { setPassageDraft } from '../../../src/store/passages/passageDraftsSlice';
 import { selectFollowedPassage } from '../../../src/store/passages/passageSelectors';
+import { deletePassage, savePassage } from '../../../src/store/passages/passagesSlice';
 import { READ_RETRY_DELAY_MS } from '../../../src/store/persistence/startLoading';
 import { addQuizSession } from '../../../src/store/progress/quizHistorySlice';
 import { resetProgress } from '../../../src/store/rootReducer';
 import { pruneWeatherCache } from '../../../src/store/weather/weatherCache';
 import { createTestServices } from '../../support/createTestServices';
+import { openTestStore } from '../../support/openTestStore';
 import { createStorage, parseStoredValues, readFixture } from '../../support/storage';
 
 const READ_DELAY_MS = 100;
@@ -59,6 +65,16 @@ test('the other months follow without a warning or a write', async () => {
   expect(Object.keys(store.getState().quizHistory)).toHaveLength(MONTHS.length);
   expect(store.getState().storageStatus).toMatchObject({ deferredKeys: [], readFailures: [] });
   expect(writeSpy.mock.calls.flatMap(([values]) => listHistoryKeys(values))).toEqual([]);
+});
+
+test('an armed watch is saved without waiting for the deferred values', async () => {
+  const { store, storage } = await openDevice();
+
+  store.dispatch(armWatch({ lat: 25, lon: 55, radiusM: 50 }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  const restartedStore = await openTestStore(createStorage(parseStoredValues(storage)));
+  expect(selectIsWatchArmed(restartedStore.getState())).toBe(true);
 });
 
 test('a change to a deferred value is added to the stored one', async () => {
@@ -141,6 +157,32 @@ describe('a deferred passage', () => {
     store.dispatch(pruneWeatherCache());
 
     expect(Object.keys(store.getState().feedCache)).toEqual(['passageWeather/0']);
+  });
+
+  test('keeps its stored draft until its new version can be written', async () => {
+    const { store, storage } = await openPassages();
+    const passage = { ...store.getState().passages[8], id: '0', name: 'Renamed' };
+    const draft = createDraft(passage, store.getState().preferences.units);
+    store.dispatch(setPassageDraft({ passageId: '0', draft }));
+    await jest.advanceTimersByTimeAsync(0);
+
+    store.dispatch(savePassage(passage));
+    await jest.advanceTimersByTimeAsync(0);
+    expect(storage.values).toHaveProperty(['passageDrafts/0']);
+
+    await jest.advanceTimersByTimeAsync(READ_DELAY_MS);
+    expect(storage.values).not.toHaveProperty(['passageDrafts/0']);
+    expect(parseStoredValues(storage)['passages/0'].data.name).toBe('Renamed');
+  });
+
+  test('does not restore another passage that was deleted before it loaded', async () => {
+    const { store, storage } = await openPassages();
+
+    store.dispatch(deletePassage('8'));
+    await jest.advanceTimersByTimeAsync(READ_DELAY_MS);
+
+    expect(store.getState().passages).not.toHaveProperty('8');
+    expect(storage.values).not.toHaveProperty(['passages/8']);
   });
 
   test('is still followed once it has loaded', async () => {

@@ -29,8 +29,12 @@ import type { ScreenTable } from '../screenTable';
 export const quizScreens = {
   QuizHome: { getComponent: () => QuizHomeScreen },
   ChallengeHome: { getComponent: () => ChallengeHomeScreen, isFullScreen: true },
-  PastClasses: { getComponent: () => PastClassesScreen },
-  ClassReport: { getComponent: () => ClassReportScreen, isFullScreen: true },
+  PastClasses: { getComponent: () => PastClassesScreen, awaitedSlice: 'classReports' },
+  ClassReport: {
+    getComponent: () => ClassReportScreen,
+    isFullScreen: true,
+    awaitedSlice: 'classReports',
+  },
 } satisfies ScreenTable;
 
 export const linkedQuizScreens = {
@@ -39,7 +43,7 @@ export const linkedQuizScreens = {
   Question: { getComponent: () => QuestionScreen, isFullScreen: true },
   QuizResult: { getComponent: () => QuizResultScreen, isFullScreen: true },
   AnswerReview: { getComponent: () => AnswerReviewScreen },
-  Stats: { getComponent: () => StatsScreen },
+  Stats: { getComponent: () => StatsScreen, awaitedSlice: 'quizHistory' },
   FlashcardDecks: { getComponent: () => FlashcardDecksScreen },
   FlashcardReview: { getComponent: () => FlashcardReviewScreen, isFullScreen: true },
   LightsDrill: { getComponent: () => LightsDrillScreen, isFullScreen: true },

@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { isBackupKey } from '../backup/backupFormats';
 import { restoreSlices } from '../backup/backupStatusSlice';
 import type { AppStore } from '../createAppStore';
-import type { RootState } from '../rootReducer';
+import { resetProgress, type RootState } from '../rootReducer';
 import { STORAGE_FORMATS } from '../storageFormats';
 import { createWriteQueue } from './createWriteQueue';
 import { listChanges } from './listChanges';
@@ -21,6 +21,7 @@ import {
   selectIsKeyLocked,
   setWriteFailure,
 } from './storageStatusSlice';
+import { waitForDeferredKeys } from './waitForDeferredKeys';
 import { replaceStoredValues } from './writeTransaction';
 
 /** Returns the changes that `action` made, except those that came from storage. */
@@ -48,13 +49,20 @@ export function createStateWriter(store: AppStore, services: StorageServices) {
   store.startListening({
     predicate: (action, state, previousState) =>
       listUnsavedChanges(action, state, previousState).length > 0,
-    effect: (action, { getState, getOriginalState }) =>
-      enqueueChanges(listUnsavedChanges(action, getState(), getOriginalState())),
+    effect(action, { getState, getOriginalState }) {
+      const changes = listUnsavedChanges(action, getState(), getOriginalState());
+      const { deferredKeys } = getState().storageStatus;
+      // The transaction is complete only after `action` has been replayed on the deferred values.
+      if (resetProgress.match(action) || changes.some(({ key }) => deferredKeys.includes(key)))
+        queue.blockWrites(store.dispatch(waitForDeferredKeys()));
+      enqueueChanges(changes);
+    },
   });
 
   /** Replaces all the data that a backup covers with `entries`. */
   function restoreEntries(entries: StorageEntry[]): Promise<void> {
     return queue.runExclusiveTask(async () => {
+      await store.dispatch(waitForDeferredKeys());
       await replaceStoredValues(services, entries, isBackupKey);
       queue.discardChanges(isBackupKey);
       const restoredKeys = selectFailedKeys(store.getState(), ({ key }) => isBackupKey(key));

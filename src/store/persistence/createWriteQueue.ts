@@ -19,6 +19,7 @@ export function createWriteQueue(
   const oversizedKeys = new Set<string>();
   let isFlushScheduled = false;
   let lastTask: Promise<unknown> = Promise.resolve();
+  let writeBarrier: Promise<void> | undefined;
 
   /** Runs `task` after the write in progress, and delays later writes until it settles. */
   function runExclusiveTask(task: () => Promise<void>): Promise<void> {
@@ -47,6 +48,7 @@ export function createWriteQueue(
   async function flushChanges(): Promise<void> {
     try {
       while (pendingChanges.size > 0) {
+        if (writeBarrier) await writeBarrier;
         const changes = [...pendingChanges.values()];
         await writeChanges(changes);
         for (const change of changes) {
@@ -78,5 +80,10 @@ export function createWriteQueue(
     }
   }
 
-  return { enqueueChange, discardChanges, runExclusiveTask };
+  /** Starts no further batch until `barrier` resolves. */
+  function blockWrites(barrier: Promise<void>): void {
+    writeBarrier = barrier;
+  }
+
+  return { enqueueChange, discardChanges, blockWrites, runExclusiveTask };
 }

@@ -112,7 +112,8 @@ export async function startLoading(
   async function loadDeferredKeys(): Promise<void> {
     const { deferredKeys } = store.getState().storageStatus;
     if (deferredKeys.length > 0) {
-      await runPass(() => loadDeferredState(services, READABLE_FORMATS, deferredKeys));
+      // Not an exclusive task: `deferredKeys` are locked, and changes to other keys must be saved.
+      applyStoredState(await loadDeferredState(services, READABLE_FORMATS, deferredKeys));
       await store.dispatch(rebuildProgress());
     }
     scheduleRetry();
