@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { use, useCallback } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
+import { useTransitionValue } from '../components/common/useTransitionValue';
 import { getPhysicalSide, getSidePadding, useWindowClass } from '../components/frame/pane';
 import { getItemAt } from '../domain/arrays';
 import { useLanguage } from '../i18n/useLanguage';
@@ -30,9 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const routeName = getFocusedRouteNameFromRoute(getItemAt(state.routes, state.index));
   const isFullScreen = routeName !== undefined && screens[routeName]?.isFullScreen;
   const isVisible = isRail ? !isFullScreen : hasSlot;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(Number(isVisible), { duration: FADE_DURATION_MS }),
-  }));
+  const opacity = useTransitionValue(Number(isVisible), FADE_DURATION_MS);
 
   const selectTab = useCallback(
     (tabName: string) => {
@@ -58,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         getSidePadding(isRail ? railInsets : insets),
         { paddingBottom: insets.bottom },
         !isVisible && styles.hidden,
-        fadeStyle,
+        { opacity },
       ]}
     >
       <View

@@ -1,15 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, use } from 'react';
 
-/** Follows the system's Reduce Motion setting, which Reanimated reads only at launch. */
+export const IsMotionReducedContext = createContext(false);
+
+/** Follows the system's Reduce Motion setting, which Reanimated reads only when it loads. */
 export function useIsMotionReduced(): boolean {
-  const [isReduced, setIsReduced] = useState(useReducedMotion());
-
-  useEffect(() => {
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription.remove();
-  }, []);
-
-  return isReduced;
+  return use(IsMotionReducedContext);
 }

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useEntranceProgress } from './useEntranceProgress';
+import { Animated, StyleSheet } from 'react-native';
+import { useTransitionValue } from '../common/useTransitionValue';
 
 /** Fills its parent, and fades in when mounted. */
 export function FadeInLayer({ durationMs, children }: { durationMs: number; children: ReactNode }) {
-  const progress = useEntranceProgress(durationMs);
-  const opacityStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  return <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>{children}</Animated.View>;
+  const opacity = useTransitionValue(1, durationMs, 0);
+  return <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>{children}</Animated.View>;
 }
