@@ -23,7 +23,7 @@ const sharedOptions = {
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   transform: {
     '\\.(m?js|tsx?)$': 'babel-jest',
-    '\\.(png|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    '\\.(png|wav|webp)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
 };

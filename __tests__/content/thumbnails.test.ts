@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import initializeCanvasKit from 'canvaskit-wasm';
 import { getThumbnail } from '../../src/catalog/thumbnails';
@@ -11,8 +11,9 @@ import { TRAINER_ENTRIES } from '../../src/screens/shared/trainerEntries';
 import { NAVIGATION_LIGHT_COLORS } from '../../src/styles/vesselColors';
 
 const BEARING_DEG = 50;
-/** Out of 255. The halo of a neighbouring lamp tints a lamp slightly. */
-const CHANNEL_TOLERANCE = 60;
+/** Out of 255. The WebP compression is lossy. */
+const CHANNEL_TOLERANCE = 16;
+const MAX_TOTAL_BYTES = 5e6;
 
 function findLightColor(pixel) {
   return Object.keys(NAVIGATION_LIGHT_COLORS).find(color =>
@@ -50,4 +51,13 @@ test.each([
   ...TRAINER_ENTRIES.map(({ trainer }) => ['trainer', trainer]),
 ])('the %s %s has an image', (kind, id) => {
   expect(getThumbnail(kind, id, 'large').aspectRatio).toBeGreaterThan(1);
+});
+
+test('the images total less than 5 MB', () => {
+  const totalBytes = readdirSync('generated/thumbnails').reduce(
+    (sumBytes, fileName) => sumBytes + statSync(`generated/thumbnails/${fileName}`).size,
+    0,
+  );
+
+  expect(totalBytes).toBeLessThan(MAX_TOTAL_BYTES);
 });

@@ -38,15 +38,15 @@ const GlowGradients = memo(function GlowGradients({
   );
 });
 
-interface LampProps {
+interface GlowProps {
   light: Light;
   idPrefix: string;
   /** The distance down to the waterline, in lamp radii. */
   waterlineY: number;
 }
 
-/** A light of radius 1 at the origin, with its halo and its reflection. */
-const Lamp = memo(function Lamp({ light, idPrefix, waterlineY }: LampProps) {
+/** The halo, the rays and the reflection of a lamp of radius 1 at the origin. */
+const Glow = memo(function Glow({ light, idPrefix, waterlineY }: GlowProps) {
   const color = NAVIGATION_LIGHT_COLORS[light.color];
   const glow = `url(#${idPrefix}${light.color})`;
   return (
@@ -59,7 +59,6 @@ const Lamp = memo(function Lamp({ light, idPrefix, waterlineY }: LampProps) {
         strokeLinecap="round"
       />
       <Circle r={4.6} fill={glow} />
-      <Circle testID={`lamp-${light.kind}`} r={1} fill={color} />
       {light.flash && <Path d={RAYS_PATH} stroke={color} strokeWidth={0.3} strokeLinecap="round" />}
     </>
   );
@@ -83,21 +82,32 @@ interface LampsProps extends LightsGroupProps {
 function Lamps(props: LampsProps) {
   const { vessel, bearingDeg, placement, isMakingWay, lampRadius = LAMP_RADIUS, phaseMs } = props;
   const idPrefix = useSvgId();
-  const litLights = projectLights(vessel, bearingDeg, isMakingWay).filter(
-    ({ light }) => phaseMs === undefined || isLightOn(light, phaseMs),
-  );
+  const lamps = projectLights(vessel, bearingDeg, isMakingWay)
+    .filter(({ light }) => phaseMs === undefined || isLightOn(light, phaseMs))
+    .map(lamp => ({
+      key: vessel.lights.indexOf(lamp.light),
+      light: lamp.light,
+      center: getCanvasPoint(lamp, placement),
+    }));
   return (
     <>
       <GlowGradients idPrefix={idPrefix} lights={vessel.lights} />
-      {litLights.map(projectedLight => {
-        const { light } = projectedLight;
-        const { x, y } = getCanvasPoint(projectedLight, placement);
-        return (
-          <G key={vessel.lights.indexOf(light)} transform={[lampRadius, 0, 0, lampRadius, x, y]}>
-            <Lamp light={light} idPrefix={idPrefix} waterlineY={(placement.y - y) / lampRadius} />
-          </G>
-        );
-      })}
+      {lamps.map(({ key, light, center: { x, y } }) => (
+        <G key={key} transform={[lampRadius, 0, 0, lampRadius, x, y]}>
+          <Glow light={light} idPrefix={idPrefix} waterlineY={(placement.y - y) / lampRadius} />
+        </G>
+      ))}
+      {/* Above every halo, because a red halo would tint an adjacent white lamp. */}
+      {lamps.map(({ key, light, center }) => (
+        <Circle
+          key={key}
+          testID={`lamp-${light.kind}`}
+          cx={center.x}
+          cy={center.y}
+          r={lampRadius}
+          fill={NAVIGATION_LIGHT_COLORS[light.color]}
+        />
+      ))}
     </>
   );
 }
