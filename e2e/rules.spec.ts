@@ -1,7 +1,18 @@
+import { HOUR_MS } from '../src/domain/time';
 import { getShownText, openApp, pressButton } from './app';
 import { expect, test } from './fixtures';
 
+const START_TIME_MS = Date.UTC(2027, 0, 8, 8);
+
+/** Skips `durationMs` of an animation, with a few frames before and after it. */
+async function skipTime(page, durationMs) {
+  await page.clock.runFor(100);
+  await page.clock.fastForward(durationMs);
+  await page.clock.runFor(200);
+}
+
 test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: START_TIME_MS });
   await openApp(page);
   await pressButton(page, '41 rules');
 });
@@ -14,11 +25,15 @@ test('the part bar scrolls to a part that is not yet rendered', async ({ page })
 
 test('an encounter plays to its end and starts again', async ({ page }) => {
   await pressButton(page, 'Crossing situation');
+  await page.clock.pauseAt(START_TIME_MS + HOUR_MS);
 
   await pressButton(page, 'Play the encounter');
 
-  await expect(getShownText(page, /^Past and clear$/)).toBeVisible({ timeout: 20_000 });
-  await expect(getShownText(page, /^Turn boldly/)).toBeVisible({ timeout: 20_000 });
+  await skipTime(page, 9000);
+  await expect(getShownText(page, /^Past and clear$/)).toBeVisible();
+  await skipTime(page, 1500);
+  await skipTime(page, 2700);
+  await expect(getShownText(page, /^Turn boldly/)).toBeVisible();
 });
 
 test('a language switch keeps the paragraph', async ({ page }) => {

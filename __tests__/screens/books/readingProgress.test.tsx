@@ -14,12 +14,12 @@ beforeEach(async () => {
   await openTab('Books');
 });
 
-async function openListedChapter() {
+async function openListedChapter(measuredBlockCount = Infinity) {
   await pressButton(/Altitude corrections/);
   const setHeight = (view, height) =>
     fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
   setHeight(screen.getByTestId('chapter'), VIEWPORT_HEIGHT);
-  for (const block of screen.getAllByTestId('chapter-block')) setHeight(block, BLOCK_HEIGHT);
+  for (const block of screen.getAllByTestId('chapter-block').slice(0, measuredBlockCount)) setHeight(block, BLOCK_HEIGHT);
   fireEvent(screen.getByTestId('chapter'), 'contentSizeChange', 390, getContentHeight());
   await advanceTime(500);
 }
@@ -51,6 +51,13 @@ test('a jump to the last section moves the position and reads nothing', async ()
   await pressButton('Sources');
   await advanceTime(500);
   expect(getProgress().position.blockIndex).toBeGreaterThan(30);
+  expect(getProgress().readFraction).toBe(0);
+});
+
+test('scrolling past the blocks that are laid out so far does not finish the chapter', async () => {
+  await pressButton(/Celestial Navigation/);
+  await openListedChapter(5);
+  await scrollToOffset(3 * BLOCK_HEIGHT);
   expect(getProgress().readFraction).toBe(0);
 });
 

@@ -73,6 +73,8 @@ export function useChapterScroll(options: ChapterScrollOptions) {
     const heights = blockHeights.current;
     const position = convertOffsetToPosition(heights, offset);
     target.current = { position, topInset: 0 };
+    // A percentage needs every height. The next step that is reported includes this one.
+    if (heights.includes(0)) return;
     onScrollStep({
       position,
       range: {
@@ -87,8 +89,10 @@ export function useChapterScroll(options: ChapterScrollOptions) {
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
     onContentSizeChange(_width, height) {
+      const wasOffsetClamped = lastOffset.current + viewportHeight.current > contentHeight.current;
       contentHeight.current = height;
-      restorePosition();
+      // Blocks that mount below the viewport must not interrupt the user's scrolling.
+      if (wasOffsetClamped) restorePosition();
     },
     onLayout({ nativeEvent }) {
       viewportHeight.current = nativeEvent.layout.height;
