@@ -19,7 +19,8 @@ async function openListedChapter(measuredBlockCount = Infinity) {
   const setHeight = (view, height) =>
     fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
   setHeight(screen.getByTestId('chapter'), VIEWPORT_HEIGHT);
-  for (const block of screen.getAllByTestId('chapter-block').slice(0, measuredBlockCount)) setHeight(block, BLOCK_HEIGHT);
+  for (const block of screen.getAllByTestId('chapter-block').slice(0, measuredBlockCount))
+    setHeight(block, BLOCK_HEIGHT);
   fireEvent(screen.getByTestId('chapter'), 'contentSizeChange', 390, getContentHeight());
   await advanceTime(500);
 }
@@ -59,6 +60,15 @@ test('scrolling past the blocks that are laid out so far does not finish the cha
   await openListedChapter(5);
   await scrollToOffset(3 * BLOCK_HEIGHT);
   expect(getProgress().readFraction).toBe(0);
+});
+
+test('Contents marks the section to which the reader has scrolled', async () => {
+  await openFromBook();
+  await scrollToFraction(1);
+  await pressButton('Contents');
+  expect(screen.getByRole('button', { name: /You are here/ })).toHaveTextContent(
+    /^Review questions/,
+  );
 });
 
 test('scrolling back to the top keeps what was read', async () => {

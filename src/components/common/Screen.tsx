@@ -7,10 +7,12 @@ import { FigureColumn } from '../frame/FigureColumn';
 import { BandExtension, HeaderBand } from '../frame/HeaderBand';
 import { KeyboardAvoidingScreen } from '../frame/KeyboardAvoidingScreen';
 import { PageIntro } from '../frame/PageIntro';
-import { getSidePadding, useHasTwoColumns, usePane } from '../frame/pane';
+import { getSidePadding, useHasSidePanel, useHasTwoColumns, usePane } from '../frame/pane';
 import { ScreenFooter, type FooterProps } from '../frame/ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from '../frame/ScreenHeader';
 import { TabBarSlot } from '../frame/TabBarSlot';
+
+const MIN_WIDE_FIGURE_ASPECT_RATIO = 1.7;
 
 interface ScreenProps extends ScreenHeaderProps, FooterProps {
   /** A tab's first screen has the blue band. Its `actions` are `IconButton`s in `onHeader`. */
@@ -54,7 +56,11 @@ export function Screen({
   const styles = useStyles();
   const { insets, canShowTabBar } = usePane();
   const [isTitleTruncated, setIsTitleTruncated] = useState(false);
-  const hasFigureColumn = useHasTwoColumns() && Boolean(figure);
+  const hasTwoColumns = useHasTwoColumns();
+  // On an upright tablet, a wide figure is twice as large above the text as beside it.
+  const hasFigureColumn =
+    (useHasSidePanel() || (hasTwoColumns && figureAspectRatio < MIN_WIDE_FIGURE_ASPECT_RATIO)) &&
+    Boolean(figure);
   const { title, actions } = headerProps;
   const sidePadding = getSidePadding(insets);
   const intro = !isTabHome && (

@@ -20,7 +20,9 @@ interface TableProps {
 /** A column is as wide as its longest word, and longer cells take more of the remaining width. */
 function computeColumnStyle(cells: ReactNode[], textScale: number): ViewStyle {
   const [header = '', ...texts] = cells.map(cell => listStrings(cell).join(''));
-  const wordLengths = [header, ...texts].flatMap(text => text.split(' ')).map(word => word.length);
+  const wordLengths = [header, ...texts]
+    .flatMap(text => text.split(/[ -]/))
+    .map(word => word.length);
   return {
     flexBasis: Math.max(...wordLengths) * CHARACTER_WIDTH * textScale,
     flexGrow: Math.max(header.length / 3, ...texts.map(text => text.length)),
@@ -34,13 +36,10 @@ export function Table({ rows }: TableProps) {
   const { width, onLayout } = useMeasuredWidth();
   const textScale = useTextScale();
   const [header = [], ...bodyRows] = rows;
-  const minColumnWidth = Math.max(
-    MIN_COLUMN_WIDTH,
-    ...header.map(cell =>
-      typeof cell === 'string' ? cell.length * WIDTH_PER_HEADER_CHARACTER : 0,
-    ),
-  );
-  const isStacked = width > 0 && width < header.length * minColumnWidth * textScale;
+  const minWidth = header
+    .map(cell => (typeof cell === 'string' ? cell.length * WIDTH_PER_HEADER_CHARACTER : 0))
+    .reduce((total, headerWidth) => total + Math.max(MIN_COLUMN_WIDTH, headerWidth), 0);
+  const isStacked = width > 0 && width < minWidth * textScale;
   const columnStyles = header.map((_, index) =>
     computeColumnStyle(
       rows.map(row => row[index]),
@@ -96,6 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.md,
+    backgroundColor: colors.page,
   },
   row: { gap: SPACING.sm, paddingHorizontal: 10, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row' },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   clamp,
@@ -24,7 +23,7 @@ import { buildWakeLayerPath, scaleLabelOffset, type WakeLayer } from './scenePat
 import type { SceneBounds } from './SceneWater';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const LABEL_SIZE = { width: 140, height: 48 };
+const LABEL_SIZE = { width: 180, height: 48 };
 /** The least distance from the picture's side to the centre of a label. */
 const LABEL_MARGIN = 62;
 
@@ -44,12 +43,12 @@ interface ShipProps {
   scale: number;
 }
 
-export const MovingWakes = memo(function MovingWakes({ tracks, frame, layer }: WakeProps) {
+export function MovingWakes({ tracks, frame, layer }: WakeProps) {
   const animatedProps = useAnimatedProps(() => ({
     d: buildWakeLayerPath(tracks, frame.get(), layer),
   }));
   return <AnimatedPath animatedProps={animatedProps} fill={COLORS.foam} opacity={layer.opacity} />;
-});
+}
 
 export function MovingShip({
   track,

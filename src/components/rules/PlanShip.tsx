@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { normalizeSignedAngle } from '../../domain/geodesy/angles';
 import type { SceneShip } from '../../domain/rules/ruleScene';
@@ -22,7 +21,7 @@ const SECTORS = [
 ] as const;
 
 /** The arcs of the sidelights and the sternlight of a ship at the origin that heads up. */
-export const LightSectors = memo(function LightSectors() {
+export function LightSectors() {
   const id = useSvgId();
   return (
     <>
@@ -54,7 +53,7 @@ export const LightSectors = memo(function LightSectors() {
       ))}
     </>
   );
-});
+}
 
 interface PlanShipProps {
   ship?: Pick<SceneShip, 'hull' | 'headingDeg'>;
@@ -63,7 +62,7 @@ interface PlanShipProps {
 }
 
 /** A ship from above, at the origin and heading up. Sails are set to leeward. */
-export const PlanShip = memo(function PlanShip({
+export function PlanShip({
   ship = { hull: 'power', headingDeg: 0 },
   isOwn,
   windFromDeg = 0,
@@ -113,4 +112,4 @@ export const PlanShip = memo(function PlanShip({
       )}
     </>
   );
-});
+}

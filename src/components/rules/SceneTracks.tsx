@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import { getPose, LAST_FRAME, type ShipTrack } from '../../domain/rules/ruleScene';
@@ -15,7 +14,7 @@ interface SceneTracksProps {
   strokeWidth: number;
 }
 
-export const SceneTracks = memo(function SceneTracks({ tracks, strokeWidth }: SceneTracksProps) {
+export function SceneTracks({ tracks, strokeWidth }: SceneTracksProps) {
   const size = 3 * strokeWidth;
   return tracks.map((track, index) => (
     <G
@@ -36,4 +35,4 @@ export const SceneTracks = memo(function SceneTracks({ tracks, strokeWidth }: Sc
       />
     </G>
   ));
-});
+}

@@ -2,6 +2,7 @@ import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { Grid } from '../../../components/common/Grid';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
+import { useWindowClass } from '../../../components/frame/pane';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { BookTile } from './BookTile';
@@ -10,6 +11,7 @@ import { ContinueCard } from './ContinueCard';
 export function BookShelfScreen() {
   const { t } = useTranslation(['books', 'shell', 'study']);
   const navigation = useAppNavigation();
+  const { isWide } = useWindowClass();
   const books = bookCatalog.listAll();
   return (
     <Screen
@@ -29,7 +31,7 @@ export function BookShelfScreen() {
       }
       headerContent={<ContinueCard />}
     >
-      <Grid>
+      <Grid columnCount={isWide ? 3 : 2}>
         {books.map(book => (
           <BookTile key={book.id} book={book} />
         ))}

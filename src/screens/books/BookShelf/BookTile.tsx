@@ -27,6 +27,7 @@ export function BookTile({ book }: { book: Book }) {
         t('percentRead', { percent: formatPercent(readFraction) }),
       ].join(t('common:listSeparator'))}
       onPress={() => navigation.navigate('BookChapters', { bookId: book.id })}
+      style={styles.tile}
     >
       <BookCover book={book} />
       <View style={styles.caption}>
@@ -38,5 +39,7 @@ export function BookTile({ book }: { book: Book }) {
 }
 
 const styles = StyleSheet.create({
+  // Large text leaves one column, in which a cover would fill the screen.
+  tile: { width: '100%', maxWidth: 250, alignSelf: 'center' },
   caption: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

@@ -25,7 +25,13 @@ export function ReaderFooter(props: ReaderFooterProps) {
   const readFraction = useAppSelector(
     state => state.readingProgress[chapter.id]?.readFraction ?? 0,
   );
+  const [blockIndex, setBlockIndex] = useState(0);
   const closeTool = () => setOpenTool(null);
+
+  function selectTool(tool: ReaderTool) {
+    setBlockIndex(getBlockIndex());
+    setOpenTool(tool);
+  }
 
   function closeSearch() {
     props.onCloseSearch();
@@ -37,7 +43,7 @@ export function ReaderFooter(props: ReaderFooterProps) {
     if (openTool === 'search') {
       return <ChapterSearchBar getBlockIndex={getBlockIndex} onClose={closeSearch} />;
     }
-    return <ReaderToolbar chapter={chapter} readFraction={readFraction} onOpenTool={setOpenTool} />;
+    return <ReaderToolbar chapter={chapter} readFraction={readFraction} onOpenTool={selectTool} />;
   }
 
   return (
@@ -48,7 +54,7 @@ export function ReaderFooter(props: ReaderFooterProps) {
         chapter={chapter}
         isFinished={readFraction === 1}
         blocks={blocks}
-        currentBlockIndex={getBlockIndex()}
+        currentBlockIndex={blockIndex}
         onSelectBlock={onSelectBlock}
         onClose={closeTool}
       />

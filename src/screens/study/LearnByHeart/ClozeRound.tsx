@@ -10,7 +10,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ClozeHint, ClozeText } from './ClozeText';
 import { OptionChip } from './OptionChip';
-import { RoundFrame, useIsTallPhone, type RoundPosition } from './RoundFrame';
+import { RoundFrame, useHasTallWindow, type RoundPosition } from './RoundFrame';
 
 /** A revealed answer was not recalled, so it weighs enough to fail the paragraph. */
 const REVEAL_MISTAKE_COUNT = 2;
@@ -27,7 +27,7 @@ interface ClozeRoundProps {
 export function ClozeRound({ position, language, onAnswer, finishedFooter }: ClozeRoundProps) {
   const { card } = position;
   const { t } = useTranslation('recall');
-  const isTallPhone = useIsTallPhone();
+  const hasTallWindow = useHasTallWindow();
   const [{ blanks, answers, options }] = useState(() =>
     drawCloze(card, keyTermCatalog.listAll(), language, Math.random),
   );
@@ -73,7 +73,7 @@ export function ClozeRound({ position, language, onAnswer, finishedFooter }: Clo
   );
   const openFooter = (
     <>
-      {isTallPhone && chips}
+      {hasTallWindow && chips}
       <Button variant="tonal" icon="eye-outline" label={t('showWord')} onPress={revealBlank} />
     </>
   );
@@ -88,7 +88,7 @@ export function ClozeRound({ position, language, onAnswer, finishedFooter }: Clo
         {card.leadIn !== undefined && <AppText color="muted">{card.leadIn}</AppText>}
         <ClozeText text={card.text} blanks={blanks} filledCount={filledCount} />
       </LanguageScope>
-      {!isTallPhone && chips}
+      {!hasTallWindow && chips}
       <ClozeHint
         card={card}
         blank={blanks[filledCount]}

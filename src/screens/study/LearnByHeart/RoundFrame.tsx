@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ruleSceneCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
@@ -20,7 +20,7 @@ const ENCOUNTER_ASPECT_RATIO = 2.2;
 const MIN_TALL_HEIGHT = 780;
 /** A phone omits the picture where it would push the paragraph out of view. */
 const MAX_ILLUSTRATED_CHARACTER_COUNTS = { cloze: 200, recitation: 280 };
-const TABLET_TEXT_SCALE = 1.25;
+const TABLET_TEXT_SCALE = 1.5;
 
 export interface RoundPosition {
   card: RecallCard;
@@ -39,10 +39,9 @@ interface RoundFrameProps {
   children: ReactNode;
 }
 
-/** True on a phone that has room for more than the paragraph, at the user's text size. */
-export function useIsTallPhone(): boolean {
-  const { isWide } = useWindowClass();
-  return useWindowDimensions().height >= MIN_TALL_HEIGHT * useTextScale() && !isWide;
+/** True if the window has room for more than the paragraph, at the user's text size. */
+export function useHasTallWindow(): boolean {
+  return useWindowDimensions().height >= MIN_TALL_HEIGHT * useTextScale();
 }
 
 function countShownCharacters({ card, round }: RoundPosition): number {
@@ -54,38 +53,27 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
   const { card, round, roundNumber, roundCount, cardNumber, cardCount } = position;
   const { t } = useTranslation('recall');
   const { language } = useLanguage();
-  const { width, height } = useWindowDimensions();
   const { isWide, isShort } = useWindowClass();
   const isTablet = isWide && !isShort;
-  const appTheme = useTheme();
-  const theme = useMemo(
-    () => ({
-      ...appTheme,
-      textScale: Math.max(appTheme.textScale, isTablet ? TABLET_TEXT_SCALE : 0),
-    }),
-    [appTheme, isTablet],
-  );
+  const theme = useTheme();
+  const textScale = isTablet ? Math.max(theme.textScale, TABLET_TEXT_SCALE) : theme.textScale;
   const maxCharacterCount =
     MAX_ILLUSTRATED_CHARACTER_COUNTS[round === 'terms' ? 'cloze' : 'recitation'];
   const isIllustrated =
-    (useIsTallPhone() && countShownCharacters(position) <= maxCharacterCount) || isTablet;
-  // On an upright tablet, a picture above the text is twice as wide as one beside it.
-  const isFigureBeside = isTablet && width > height;
+    (useHasTallWindow() && countShownCharacters(position) <= maxCharacterCount) || isTablet;
   const aspectRatio =
-    ruleSceneCatalog.findById(card.ruleId) && !isFigureBeside
+    ruleSceneCatalog.findById(card.ruleId) && !isTablet
       ? ENCOUNTER_ASPECT_RATIO
       : SCENE_ASPECT_RATIO;
-  const figure = isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={aspectRatio} />;
   const name = t(`round.${round}`);
   return (
     <Screen
       title={`${t('title')} · ${formatCitation(card, language)}`}
-      figure={isFigureBeside && figure}
+      figure={isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={aspectRatio} />}
       figureAspectRatio={aspectRatio}
       footer={footer}
     >
-      {!isFigureBeside && figure}
-      <ThemeContext value={theme}>
+      <ThemeContext value={{ ...theme, textScale }}>
         <View style={layout.tightRow}>
           <AppText variant="label" style={layout.fill}>
             {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}

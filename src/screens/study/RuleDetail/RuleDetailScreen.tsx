@@ -76,7 +76,7 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
   // A build can have the official text in one language only.
   const view = views.find(candidate => candidate === (selectedView ?? location.view)) ?? 'study';
   const contentKey = `${view} ${language}`;
-  const { getCurrentBlockKey, onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(
+  const { findCurrentBlockKey, onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(
     location.blockKey,
     contentKey,
   );
@@ -110,7 +110,7 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
   const contentProps = {
     rule,
     query: search?.query,
-    initialBlockKey: getCurrentBlockKey(),
+    findInitialBlockKey: findCurrentBlockKey,
     renderBlock,
     footer: (
       <>

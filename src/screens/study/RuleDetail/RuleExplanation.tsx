@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { listRuleDrawings } from '../../../catalog/drawings';
 import { AppText } from '../../../components/common/AppText';
@@ -43,7 +43,8 @@ function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
 interface RuleExplanationProps {
   rule: Rule;
   query?: string;
-  initialBlockKey: string | undefined;
+  /** Returns the key of the block to which the page will scroll. */
+  findInitialBlockKey(): string | undefined;
   /** Wraps each block of text. */
   renderBlock(blockKey: string, content: ReactNode): ReactNode;
   footer: ReactNode;
@@ -52,12 +53,13 @@ interface RuleExplanationProps {
 export function RuleExplanation({
   rule,
   query,
-  initialBlockKey,
+  findInitialBlockKey,
   renderBlock,
   footer,
 }: RuleExplanationProps) {
   const { t } = useTranslation('rules');
   const { language, getText } = useLanguage();
+  const [initialBlockKey] = useState(findInitialBlockKey);
   const blocks = listExplanationBlocks(rule, language);
   const initialIndex = blocks.findIndex(({ blockKey }) => blockKey === initialBlockKey);
   return (

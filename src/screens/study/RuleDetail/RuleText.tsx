@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasOfficialRule } from '../../../catalog/officialText';
 import { BlockList } from '../../../components/common/BlockList';
@@ -23,7 +23,8 @@ interface RuleTextProps {
   /** This paragraph and its sub-paragraphs are highlighted. */
   citedLabel?: string;
   query?: string;
-  initialBlockKey: string | undefined;
+  /** Returns the key of the block to which the page will scroll. */
+  findInitialBlockKey(): string | undefined;
   /** Wraps each paragraph. */
   renderBlock(label: string, content: ReactNode): ReactNode;
   footer: ReactNode;
@@ -34,7 +35,7 @@ export function RuleText({
   view,
   citedLabel,
   query,
-  initialBlockKey,
+  findInitialBlockKey,
   renderBlock,
   footer,
 }: RuleTextProps) {
@@ -44,6 +45,7 @@ export function RuleText({
   const citedParagraphs = rule.paragraphs.filter(
     ({ label }) => citedLabel && isWithinLabel(label, citedLabel),
   );
+  const [initialBlockKey] = useState(findInitialBlockKey);
   // The credit is the first block.
   const initialIndex = 1 + rule.paragraphs.findIndex(({ label }) => label === initialBlockKey);
 

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { SPACING } from '../../../styles/metrics';
 
@@ -12,34 +12,38 @@ const READING_LINE_OFFSET = 40;
 export function useScrollAnchor(initialBlockKey: string | undefined, contentKey: string) {
   const scrollRef = useRef<ScrollView>(null);
   const blockTops = useRef(new Map<string, number>());
-  const currentBlockKey = useRef(initialBlockKey);
+  const scrollOffset = useRef(0);
   const pendingBlockKey = useRef(initialBlockKey);
 
+  const findCurrentBlockKey = useCallback((): string | undefined => {
+    const offsetY = scrollOffset.current;
+    const [currentBlock] = [...blockTops.current]
+      .filter(([, y]) => offsetY > 0 && y <= offsetY + READING_LINE_OFFSET)
+      .sort((left, right) => right[1] - left[1]);
+    return pendingBlockKey.current ?? currentBlock?.[0];
+  }, []);
+
   useLayoutEffect(() => {
+    pendingBlockKey.current = findCurrentBlockKey();
     blockTops.current.clear();
-    pendingBlockKey.current = currentBlockKey.current;
-  }, [contentKey]);
+  }, [contentKey, findCurrentBlockKey]);
+
+  function scrollToOffset(y: number) {
+    pendingBlockKey.current = undefined;
+    scrollOffset.current = y;
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
 
   return {
     scrollRef,
-    getCurrentBlockKey: () => currentBlockKey.current,
+    findCurrentBlockKey,
     onBlockLayout(blockKey: string, y: number) {
       blockTops.current.set(blockKey, y);
-      if (blockKey !== pendingBlockKey.current) return;
-      pendingBlockKey.current = undefined;
-      scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACING.sm), animated: false });
+      if (blockKey === pendingBlockKey.current) scrollToOffset(Math.max(0, y - SPACING.sm));
     },
     onScrollOffsetChange(offsetY: number) {
-      if (pendingBlockKey.current !== undefined) return;
-      const [currentBlock] = [...blockTops.current]
-        .filter(([, y]) => offsetY > 0 && y <= offsetY + READING_LINE_OFFSET)
-        .sort((left, right) => right[1] - left[1]);
-      currentBlockKey.current = currentBlock?.[0];
+      scrollOffset.current = offsetY;
     },
-    scrollToTop() {
-      currentBlockKey.current = undefined;
-      pendingBlockKey.current = undefined;
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-    },
+    scrollToTop: () => scrollToOffset(0),
   };
 }

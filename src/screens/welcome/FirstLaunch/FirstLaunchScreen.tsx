@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -18,50 +18,69 @@ const HIGHLIGHTS = [
   { id: 'offline', icon: 'shield-lock-outline' },
 ] as const;
 
-export function FirstLaunchScreen() {
+/** A lower window omits the rings around the logo. */
+const MIN_RINGED_WINDOW_HEIGHT = 740;
+const MAX_COLUMN_WIDTH = 420;
+
+function Hero() {
   const styles = useStyles();
   const { t } = useTranslation(['shell', 'common']);
+  const hasRings = useWindowDimensions().height >= MIN_RINGED_WINDOW_HEIGHT;
+  return (
+    <View style={[layout.centered, styles.column, styles.hero]}>
+      <View style={hasRings && [styles.ring, styles.outerRing]}>
+        <View style={hasRings && [styles.ring, styles.innerRing]}>
+          <AppLogo size={96} />
+        </View>
+      </View>
+      <AppText role="heading" variant="display" color="onHeader" isCentered isCompact>
+        {t('common:appName')}
+      </AppText>
+      <AppText variant="reading" color="onHeaderMuted" isCentered>
+        {t('welcome.tagline')}
+      </AppText>
+    </View>
+  );
+}
+
+export function FirstLaunchScreen() {
+  const styles = useStyles();
+  const { t } = useTranslation('shell');
   const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={[layout.contentWidth, styles.content]}>
+      <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.chip}>
           <LanguageChip />
         </View>
-        <View style={[layout.centered, styles.hero]}>
-          <View style={[styles.ring, styles.outerRing]}>
-            <View style={[styles.ring, styles.innerRing]}>
-              <AppLogo size={96} />
-            </View>
+        <View style={[layout.centered, styles.columns, width > height && styles.sideBySide]}>
+          <Hero />
+          <View style={[styles.column, styles.highlights]}>
+            {HIGHLIGHTS.map(({ id, icon }) => (
+              <View key={id} style={layout.row}>
+                <View style={styles.iconCircle}>
+                  <Icon name={icon} color="headerHighlight" />
+                </View>
+                <View style={layout.fill}>
+                  <AppText variant="subheading" color="onHeader">
+                    {t(`welcome.${id}.title`)}
+                  </AppText>
+                  <AppText variant="label" weight="regular" color="onHeaderMuted">
+                    {t(`welcome.${id}.text`)}
+                  </AppText>
+                </View>
+              </View>
+            ))}
           </View>
-          <AppText role="heading" variant="display" color="onHeader" isCentered isCompact>
-            {t('common:appName')}
-          </AppText>
-          <AppText variant="reading" color="onHeaderMuted" isCentered>
-            {t('welcome.tagline')}
-          </AppText>
         </View>
-        {HIGHLIGHTS.map(({ id, icon }) => (
-          <View key={id} style={layout.row}>
-            <View style={styles.iconCircle}>
-              <Icon name={icon} color="headerHighlight" />
-            </View>
-            <View style={layout.fill}>
-              <AppText variant="subheading" color="onHeader">
-                {t(`welcome.${id}.title`)}
-              </AppText>
-              <AppText variant="label" weight="regular" color="onHeaderMuted">
-                {t(`welcome.${id}.text`)}
-              </AppText>
-            </View>
-          </View>
-        ))}
       </ScrollView>
-      <View style={[layout.contentWidth, styles.footer]}>
+      <View style={styles.footer}>
         <Button
           variant="onHeader"
           label={t('welcome.start')}
           onPress={() => dispatch(updatePreferences({ hasSeenWelcome: true }))}
+          style={styles.column}
         />
       </View>
     </SafeAreaView>
@@ -70,14 +89,13 @@ export function FirstLaunchScreen() {
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.header },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.md,
-  },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   chip: { alignItems: 'flex-end' },
+  columns: { flexGrow: 1, rowGap: SPACING.lg, columnGap: SPACING.xxl },
+  sideBySide: { flexDirection: 'row' },
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, flexShrink: 1 },
   hero: { flexGrow: 1, gap: SPACING.xs },
+  highlights: { gap: SPACING.lg, paddingBottom: SPACING.md },
   ring: { borderWidth: 1, borderRadius: RADIUS.round },
   outerRing: { padding: SPACING.xl, borderColor: `${colors.onHeader}22` },
   innerRing: { padding: SPACING.xxl, borderColor: `${colors.onHeader}44` },
@@ -86,5 +104,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.headerPanel,
   },
-  footer: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
+  footer: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
 }));
