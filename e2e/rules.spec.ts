@@ -11,19 +11,22 @@ async function skipTime(page, durationMs) {
   await page.clock.runFor(200);
 }
 
-test.beforeEach(async ({ page }) => {
-  await page.clock.install({ time: START_TIME_MS });
+async function openRuleList(page) {
   await openApp(page);
   await pressButton(page, '41 rules');
-});
+}
 
-test('the part bar scrolls to a part that is not yet rendered', async ({ page }) => {
+test('the part bar scrolls to a part that is out of view', async ({ page }) => {
+  await openRuleList(page);
+
   await page.getByRole('radio', { name: 'Part D' }).click();
 
   await expect(getShownText(page, 'Rule 32')).toBeInViewport();
 });
 
 test('an encounter plays to its end and starts again', async ({ page }) => {
+  await page.clock.install({ time: START_TIME_MS });
+  await openRuleList(page);
   await pressButton(page, 'Crossing situation');
   await page.clock.pauseAt(START_TIME_MS + HOUR_MS);
 
@@ -37,8 +40,11 @@ test('an encounter plays to its end and starts again', async ({ page }) => {
 });
 
 test('a language switch keeps the paragraph', async ({ page }) => {
+  await openRuleList(page);
   await pressButton(page, 'Traffic separation schemes');
   await page.getByRole('radio', { name: 'Full text' }).click();
+  // The last paragraph mounts in a later batch than the one that is scrolled to.
+  await getShownText(page, /^\(l\)$/).scrollIntoViewIfNeeded();
   await getShownText(page, /^\(d\)\(i\)$/).evaluate(node => node.scrollIntoView());
 
   await pressButton(page, 'Switch to Arabic');

@@ -6,16 +6,18 @@ import { distressSignalCatalog } from '../../src/catalog/distressSignals';
 import { scenarioCatalog } from '../../src/catalog/encounters';
 import { flagCatalog } from '../../src/catalog/flags';
 import { lifeSavingSignalCatalog } from '../../src/catalog/lifeSavingSignals';
-import { ruleHeadingCatalog } from '../../src/catalog/rules';
+import { ruleHeadingCatalog, ruleSceneCatalog } from '../../src/catalog/rules';
 import { shapeCatalog } from '../../src/catalog/shapes';
 import { vesselCatalog } from '../../src/catalog/vessels';
 import { BuoyDayFigure } from '../../src/components/buoys/BuoyDayFigure';
 import { FLAG_OUTLINES } from '../../src/components/flags/flagGeometry';
 import { FlagSymbol } from '../../src/components/flags/FlagSymbol';
+import { ShipStill } from '../../src/components/rules/SceneStill';
 import { ShapeFigure } from '../../src/components/shapes/ShapeFigure';
 import { TOPIC_PICTURES } from '../../src/components/topics/topicPictures';
 import { getItemAt, groupItems } from '../../src/domain/arrays';
 import type { FlagDesign } from '../../src/domain/flags/flag';
+import { getSceneShipId } from '../../src/domain/rules/ruleScene';
 import {
   getThumbnailKey,
   type ThumbnailKind,
@@ -70,6 +72,13 @@ export function listDrawings(): Drawing[] {
     ([id, scenarios]) => ({ id, setup: getItemAt(scenarios, 0) }),
   );
   const rules = ruleHeadingCatalog.listAll();
+  const sceneShips = ruleSceneCatalog.listAll().flatMap(scene =>
+    scene.ships.map((_, shipIndex) => ({
+      id: getSceneShipId(scene, shipIndex),
+      scene,
+      shipIndex,
+    })),
+  );
   return [
     defineDrawings('vessel', vesselCatalog.listAll(), TILE_WIDTH_PX, vessel => (
       <VesselDrawing vessel={vessel} />
@@ -93,6 +102,7 @@ export function listDrawings(): Drawing[] {
     defineDrawings('cover', bookCatalog.listAll(), TILE_WIDTH_PX, book => (
       <CoverPicture bookId={book.id} />
     )),
+    defineDrawings('sceneShip', sceneShips, TILE_WIDTH_PX, ship => <ShipStill {...ship} />),
     ...[ICON_WIDTH_PX, SCREEN_WIDTH_PX].map(widthPx =>
       defineDrawings('rule', rules, widthPx, rule => (
         <RuleDrawing ruleId={rule.id} isLarge={widthPx === SCREEN_WIDTH_PX} />

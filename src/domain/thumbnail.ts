@@ -8,6 +8,7 @@ export type ThumbnailKind =
   | 'cover'
   | 'encounterTopic'
   | 'rule'
+  | 'sceneShip'
   | 'topic'
   | 'trainer';
 

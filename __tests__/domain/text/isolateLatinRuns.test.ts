@@ -12,6 +12,7 @@ function markIsolates(pieces) {
 test.each([
   ['a bearing', 'الاتجاه 045° الآن', 'الاتجاه <045°> الآن'],
   ['a paragraph label', '(القاعدة 17(a)(ii))', '(القاعدة <17(a)(ii)>)'],
+  ['an annex apart from its section', 'الملحق III 1(c)', 'الملحق <III> <1(c)>'],
   ['a position', 'عند 26°34.5′N 056°15.0′E.', 'عند <26°34.5′N 056°15.0′E>.'],
   ['a light characteristic', 'ضوء VQ(6) + LFl 10s', 'ضوء <VQ(6) + LFl 10s>'],
   ['a negative number', 'ارتفاع −0.4 م', 'ارتفاع <−0.4> م'],

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -38,6 +38,8 @@ interface SceneViewport extends SceneBounds {
 interface EncounterSceneProps extends SceneViewport {
   scene: RuleScene;
   frame: SharedValue<number>;
+  /** Returns the image of a `ShipStill`. */
+  renderShip(shipIndex: number): ReactNode;
 }
 
 /** Centres the scene in the part of `area` that its insets and `controlsHeight` leave uncovered. */
@@ -58,9 +60,10 @@ export function fitScene(
 }
 
 /** A rule's encounter at `frame`. Ships, wakes and labels move on the UI thread. */
-export const EncounterScene = memo(function EncounterScene({
+export function EncounterScene({
   scene,
   frame,
+  renderShip,
   width,
   height,
   scale,
@@ -69,7 +72,7 @@ export const EncounterScene = memo(function EncounterScene({
   const { t } = useTranslation('rules');
   const { getText } = useLanguage();
   const themeName = useTheme().name;
-  const tracks = useMemo(() => scene.ships.map(computeTrack), [scene]);
+  const tracks = scene.ships.map(computeTrack);
   const bounds = { ...origin, width: width / scale, height: height / scale };
   const { collision, windFromDeg, bearingFrames } = scene;
   const size = { width, height };
@@ -137,7 +140,9 @@ export const EncounterScene = memo(function EncounterScene({
         </G>
       </Svg>
       {ships.map((shipProps, index) => (
-        <MovingShip key={index} {...shipProps} windFromDeg={windFromDeg} />
+        <MovingShip key={index} {...shipProps}>
+          {renderShip(index)}
+        </MovingShip>
       ))}
       {themeName === 'night' && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
@@ -151,7 +156,7 @@ export const EncounterScene = memo(function EncounterScene({
       ))}
     </LeftToRight>
   );
-});
+}
 
 const styles = StyleSheet.create({
   note: { position: 'absolute', ...NOTE_SIZE },

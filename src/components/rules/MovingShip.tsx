@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   clamp,
@@ -5,7 +6,7 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import {
   getPose,
   RULE_SCENE_SIZE,
@@ -18,7 +19,7 @@ import { RADIUS, SPACING } from '../../styles/metrics';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { LightSectors, PlanShip, SECTOR_RADIUS } from './PlanShip';
+import { SECTOR_RADIUS } from './PlanShip';
 import { buildWakeLayerPath, scaleLabelOffset, type WakeLayer } from './scenePaths';
 import type { SceneBounds } from './SceneWater';
 
@@ -55,9 +56,8 @@ export function MovingShip({
   frame,
   bounds,
   scale,
-  ...shipProps
-}: ShipProps & { windFromDeg?: number }) {
-  const size = 2 * SECTOR_RADIUS;
+  children,
+}: PropsWithChildren<ShipProps>) {
   const poseStyle = useAnimatedStyle(() => {
     const { x, y, headingDeg } = getPose(track, frame.get());
     return {
@@ -69,20 +69,13 @@ export function MovingShip({
     };
   });
   return (
-    <Animated.View style={[styles.atOrigin, poseStyle]}>
-      <Svg
-        width={size * scale}
-        height={size * scale}
-        viewBox={`${-SECTOR_RADIUS} ${-SECTOR_RADIUS} ${size} ${size}`}
-      >
-        <LightSectors />
-        <PlanShip {...shipProps} />
-      </Svg>
+    <Animated.View style={[styles.atOrigin, { width: 2 * SECTOR_RADIUS * scale }, poseStyle]}>
+      {children}
     </Animated.View>
   );
 }
 
-/** States the ship's duty, below a ship that starts up the canvas and above any other. */
+/** States the ship's duty, at its `labelOffset`. */
 export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipProps) {
   const { t } = useTranslation('rules');
   const { name: themeName, colors } = useTheme();

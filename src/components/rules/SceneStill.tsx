@@ -11,7 +11,7 @@ import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { Diagram } from '../diagrams/Diagram';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
 import { SCENE_ASPECT_RATIO } from '../lights/Seascape';
-import { LightSectors, PlanShip } from './PlanShip';
+import { LightSectors, PlanShip, SECTOR_RADIUS } from './PlanShip';
 import { buildWakeLayerPath, formatPoseTransform, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
 import { SceneWater } from './SceneWater';
@@ -53,6 +53,22 @@ export function SceneStill({ scene, isDetailed }: { scene: RuleScene; isDetailed
         ))}
       </G>
       <NightThemeScrim {...CANVAS_SIZE} />
+    </Diagram>
+  );
+}
+
+/** A ship of `scene` with its light sectors, heading up on a transparent square. */
+export function ShipStill({ scene, shipIndex }: { scene: RuleScene; shipIndex: number }) {
+  return (
+    <Diagram width={2 * SECTOR_RADIUS} height={2 * SECTOR_RADIUS}>
+      <G transform={`translate(${SECTOR_RADIUS} ${SECTOR_RADIUS})`}>
+        <LightSectors />
+        <PlanShip
+          ship={scene.ships[shipIndex]}
+          isOwn={shipIndex === 0}
+          windFromDeg={scene.windFromDeg}
+        />
+      </G>
     </Diagram>
   );
 }

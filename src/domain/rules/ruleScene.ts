@@ -106,3 +106,7 @@ export function findStopIndex({ stops }: RuleScene, frame: number): number {
   const distances = stops.map(stop => Math.abs(stop.frame - frame));
   return distances.indexOf(Math.min(...distances));
 }
+
+export function getSceneShipId(scene: RuleScene, shipIndex: number): string {
+  return `${scene.id}-${shipIndex}`;
+}

@@ -8,8 +8,10 @@ const ARABIC_LETTER = /[\u0621-\u064a]/;
 const CHARACTER = '[A-Za-z0-9À-ÖØ-öø-ÿΑ-ω²³¹⁰-⁻ᴰ₀-₉°′″%½¼¾√]';
 const PARENTHESIZED = `\\((?:${CHARACTER}|[+−×÷.,/ -])+\\)`;
 const TOKEN = `[+−±-]?(?:${CHARACTER}|${PARENTHESIZED})+`;
+/** An annex's numeral ends a run, so that it is read before the section: الملحق I 6. */
+const SPACE = '[ \\u00a0](?<!ملحق [IV]+.)';
 /** A full stop or colon before a space ends a run, unless an English sentence follows. */
-const JOINER = "(?:[.,:/'’–×=·^&_]|\\s[=+−×÷/<>≈&]\\s|, |\\. (?=[A-Z][a-z])|[ \\u00a0])?";
+const JOINER = `(?:[.,:/'’–×=·^&_]|\\s[=+−×÷/<>≈&]\\s|, |\\. (?=[A-Z][a-z])|${SPACE})?`;
 const LATIN_RUN = new RegExp(`${TOKEN}(?:${JOINER}${TOKEN})*`, 'g');
 const WHOLE_TEXT = /[^]+/g;
 

@@ -9,7 +9,8 @@ import {
 } from '../../../components/frame/InstrumentScreen';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { EncounterScene, fitScene } from '../../../components/rules/EncounterScene';
-import { getPosterFrame, type RuleScene } from '../../../domain/rules/ruleScene';
+import { getPosterFrame, getSceneShipId, type RuleScene } from '../../../domain/rules/ruleScene';
+import { Thumbnail } from '../../shared/Thumbnail';
 import { RuleFigure } from '../shared/RuleFigure';
 import { PLAYER_HEIGHT, ScenePlayer } from './ScenePlayer';
 
@@ -41,7 +42,14 @@ function SceneFrame({
       sheetHeader={tabs}
       restingFraction={0.42}
       renderPicture={area => (
-        <EncounterScene scene={scene} frame={frame} {...fitScene(area, PLAYER_HEIGHT)} />
+        <EncounterScene
+          scene={scene}
+          frame={frame}
+          renderShip={shipIndex => (
+            <Thumbnail kind="sceneShip" id={getSceneShipId(scene, shipIndex)} />
+          )}
+          {...fitScene(area, PLAYER_HEIGHT)}
+        />
       )}
       overlay={<ScenePlayer scene={scene} frame={frame} />}
     />
