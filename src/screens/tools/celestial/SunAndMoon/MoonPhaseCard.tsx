@@ -9,7 +9,7 @@ import {
   getClockDate,
   type ClockZone,
 } from '../../../../domain/clockZone';
-import { formatDecimal, formatPercent } from '../../../../domain/text/formatNumbers';
+import { formatDecimal } from '../../../../domain/text/formatNumbers';
 import type { TimeRange } from '../../../../domain/timeZones';
 import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
@@ -75,7 +75,8 @@ export function MoonPhaseCard({ range, ...viewProps }: PhaseViewProps & { range:
         </AppText>
         <AppText variant="caption" color="onSlateMuted" isCentered>
           {t('phaseDetail', {
-            percent: formatPercent(phase.illuminatedFraction),
+            // A whole percentage would give 0% for a young crescent, and 99% for a full Moon.
+            percent: `${formatDecimal(phase.illuminatedFraction * 100, 1)}%`,
             days: formatDecimal(phase.ageDays, 1),
           })}
         </AppText>
