@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { LanguageScope } from '../../components/common/LanguageScope';
 import { AnswerOptions, type AnswerOptionsProps } from '../../components/quiz/AnswerOptions';
-import { getLocalizedText } from '../../domain/language';
 import type { Question } from '../../domain/quiz/question';
 import { useQuestionLanguages } from '../../hooks/useQuestionLanguages';
+import { useLanguage } from '../../i18n/useLanguage';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { StudyFigure } from './StudyFigure';
@@ -19,14 +19,17 @@ export interface QuestionViewProps extends Omit<AnswerOptionsProps, 'options'> {
   isSpacious?: boolean;
 }
 
-export function QuestionView({ question, isSpacious, ...optionProps }: QuestionViewProps) {
-  const { questionLanguage } = useQuestionLanguages();
-  const prompt = getLocalizedText(question, 'prompt', questionLanguage);
+/** The figure and the prompt, in the language of the enclosing `LanguageScope`. */
+export function QuestionPrompt({
+  question,
+  isSpacious,
+}: Pick<QuestionViewProps, 'question' | 'isSpacious'>) {
+  const prompt = useLanguage().getText(question, 'prompt');
   const maxHeadingLength = isSpacious
     ? MAX_SPACIOUS_HEADING_PROMPT_LENGTH
     : MAX_HEADING_PROMPT_LENGTH;
   return (
-    <LanguageScope language={questionLanguage} style={layout.column}>
+    <>
       {question.figure && <StudyFigure figure={question.figure} />}
       <AppText
         role="heading"
@@ -35,6 +38,15 @@ export function QuestionView({ question, isSpacious, ...optionProps }: QuestionV
       >
         {prompt}
       </AppText>
+    </>
+  );
+}
+
+export function QuestionView({ question, isSpacious, ...optionProps }: QuestionViewProps) {
+  const { questionLanguage } = useQuestionLanguages();
+  return (
+    <LanguageScope language={questionLanguage} style={layout.column}>
+      <QuestionPrompt question={question} isSpacious={isSpacious} />
       <AnswerOptions options={question.options} {...optionProps} />
     </LanguageScope>
   );

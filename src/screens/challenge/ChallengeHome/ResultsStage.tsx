@@ -72,7 +72,7 @@ function PlayerResults({ report, ownNick, onClose }: PlayerResultsProps) {
       onBack={onClose}
       restingFraction={0.6}
       isScrollable={false}
-      renderPicture={area => <Podium area={area} standings={results.players} />}
+      renderPicture={area => <Podium area={area} standings={results.players} isLive />}
       footer={
         <ShareRow label={t('share')} onShare={shareReport}>
           <Button label={t('common:done')} onPress={onClose} />
@@ -90,7 +90,6 @@ interface ResultsStageProps {
 }
 
 export function ResultsStage({ membership, results }: ResultsStageProps) {
-  const { t } = useTranslation('challenge');
   const dispatch = useAppDispatch();
   const report = createClassReport(membership, results);
 
@@ -102,13 +101,5 @@ export function ResultsStage({ membership, results }: ResultsStageProps) {
 
   if (membership.nick !== null)
     return <PlayerResults report={report} ownNick={membership.nick} onClose={closeResults} />;
-  return (
-    <ClassReportView report={report} backButton="close" onClose={closeResults}>
-      <Notice
-        icon="content-save-check-outline"
-        title={t('reportSaved')}
-        message={t('reportKept')}
-      />
-    </ClassReportView>
-  );
+  return <ClassReportView report={report} isLive onClose={closeResults} />;
 }

@@ -1,26 +1,29 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { questionCatalog } from '../../../catalog/questions';
+import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Pill } from '../../../components/common/Pill';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
+import { AnswerOptions } from '../../../components/quiz/AnswerOptions';
 import type { Quiz, QuizItem } from '../../../domain/quiz/quiz';
+import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { QuestionExplanation } from '../../shared/QuestionExplanation';
-import { QuestionView } from '../../shared/QuestionView';
+import { QuestionPrompt } from '../../shared/QuestionView';
 import { QuizLoader } from '../shared/QuizLoader';
 import { useQuizTitle } from '../shared/useQuizTitle';
 
 type AnswerFilter = 'wrong' | 'all';
 
-/** An answer has two rows, which nearly fill a phone's screen. The window is in list heights. */
-const VIRTUALIZATION = { initialNumToRender: 3, maxToRenderPerBatch: 1, windowSize: 5 };
+/** An answer has three rows, which nearly fill a phone's screen. The window is in list heights. */
+const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 3, windowSize: 5 };
 
-function QuestionRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
+function PromptRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');
-  const question = questionCatalog.getById(item.questionId);
+  const { questionLanguage } = useQuestionLanguages();
   return (
     <View style={layout.column}>
       <View style={layout.wrappedRow}>
@@ -32,13 +35,25 @@ function QuestionRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
         />
         <Pill tone="neutral" label={t(`category.${item.category}`)} />
       </View>
-      <QuestionView
-        question={question}
-        optionOrder={item.optionOrder}
-        choice={item.answer?.choice ?? null}
-        correctIndexes={[question.correctIndex]}
-      />
+      <LanguageScope language={questionLanguage} style={[layout.column, styles.prompt]}>
+        <QuestionPrompt question={questionCatalog.getById(item.questionId)} />
+      </LanguageScope>
     </View>
+  );
+}
+
+function OptionsRow({ item: { questionId, optionOrder, answer } }: { item: QuizItem }) {
+  const { questionLanguage } = useQuestionLanguages();
+  const { options, correctIndex } = questionCatalog.getById(questionId);
+  return (
+    <LanguageScope language={questionLanguage}>
+      <AnswerOptions
+        options={options}
+        optionOrder={optionOrder}
+        choice={answer?.choice ?? null}
+        correctIndexes={[correctIndex]}
+      />
+    </LanguageScope>
   );
 }
 
@@ -55,14 +70,16 @@ function ExplanationRow({ item: { questionId, answer } }: { item: QuizItem }) {
 
 function AnswerList({ quiz, filter }: { quiz: Quiz; filter: AnswerFilter }) {
   const { t } = useTranslation('quiz');
+  const subtitle = useQuizTitle(quiz.config);
   const rows = quiz.items
     .filter(item => filter === 'all' || !item.answer?.isCorrect)
     .flatMap(item => [
-      { key: `question-${item.questionId}`, element: <QuestionRow quiz={quiz} item={item} /> },
+      { key: `prompt-${item.questionId}`, element: <PromptRow quiz={quiz} item={item} /> },
+      { key: `options-${item.questionId}`, element: <OptionsRow item={item} /> },
       { key: `explanation-${item.questionId}`, element: <ExplanationRow item={item} /> },
     ]);
   return (
-    <Screen title={t(`review.${filter}`)} subtitle={useQuizTitle(quiz.config)} isScrollable={false}>
+    <Screen title={t(`review.${filter}`)} subtitle={subtitle} isScrollable={false}>
       <ScreenList data={rows} renderItem={({ item }) => item.element} {...VIRTUALIZATION} />
     </Screen>
   );
@@ -79,5 +96,6 @@ export function AnswerReviewScreen({
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingBottom: SPACING.xs },
   explanation: { paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
 });

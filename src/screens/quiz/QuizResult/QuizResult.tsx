@@ -28,6 +28,8 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
   const { t } = useTranslation(['result', 'quiz']);
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz('replace');
+  const title = useQuizTitle(config);
+  const figures = useResultFigures(quiz);
 
   const score = scoreItems(items);
   const lostCount = score.totalCount - score.correctCount;
@@ -45,11 +47,11 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
 
   return (
     <ResultScreen
-      title={useQuizTitle(config)}
+      title={title}
       score={score}
       passPercent={format?.passPercent}
       shortfallCount={format && hasSectionMarks(format) ? examResult?.shortfallCount : undefined}
-      figures={useResultFigures(quiz)}
+      figures={figures}
       footer={
         weakestTopics.length > 0 ? (
           <Button

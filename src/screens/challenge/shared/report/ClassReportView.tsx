@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { BlockList } from '../../../../components/common/BlockList';
 import { Button } from '../../../../components/common/Button';
+import { Notice } from '../../../../components/common/Notice';
 import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../../components/frame/pane';
 import type { ScreenHeaderProps } from '../../../../components/frame/ScreenHeader';
@@ -34,11 +34,11 @@ import { useTopicTableRows } from './useTopicTableRows';
 const PODIUM_HEIGHT = 112;
 const INITIAL_ROW_COUNT = 11;
 
-interface ClassReportViewProps extends Pick<ScreenHeaderProps, 'actions' | 'backButton'> {
+interface ClassReportViewProps extends Pick<ScreenHeaderProps, 'actions'> {
   report: ClassReport;
   onClose(): void;
-  /** Shown below the table. */
-  children?: ReactElement;
+  /** The challenge has just ended, and its report has been saved. */
+  isLive?: boolean;
 }
 
 /** Opens the source of the most missed question in `weakestScore`, or else closes the report. */
@@ -55,12 +55,7 @@ function MainButton({ weakestScore, onClose }: { weakestScore?: TopicScore; onCl
   return <Button icon="presentation" label={label} onPress={link.onPress} />;
 }
 
-export function ClassReportView({
-  report,
-  onClose,
-  children,
-  ...headerProps
-}: ClassReportViewProps) {
+export function ClassReportView({ report, onClose, isLive, actions }: ClassReportViewProps) {
   const { results } = report;
   const { players, questions, answerSheets } = results;
   const { t } = useTranslation('challenge');
@@ -89,9 +84,12 @@ export function ClassReportView({
       ),
     },
   ];
+  const savedNotice = (
+    <Notice icon="content-save-check-outline" title={t('reportSaved')} message={t('reportKept')} />
+  );
   const rows = [
     ...(scores.length > 0 ? topicRows : []),
-    ...(children ? [{ key: 'children', element: children }] : []),
+    ...(isLive ? [{ key: 'saved', element: savedNotice }] : []),
     ...listMissedQuestionRows(results, t),
     ...listStandingRows(results, t),
   ];
@@ -99,14 +97,15 @@ export function ClassReportView({
   return (
     <>
       <InstrumentScreen
-        {...headerProps}
+        actions={actions}
+        backButton={isLive ? 'close' : undefined}
         title={
           isNarrow ? t('report') : `${t('report')} · ${t('cadetCount', { count: players.length })}`
         }
         onBack={onClose}
         isScrollable={false}
         restingFraction={1 - (headerInset + PODIUM_HEIGHT) / height}
-        renderPicture={area => <Podium area={area} standings={players} />}
+        renderPicture={area => <Podium area={area} standings={players} isLive={isLive} />}
         footer={
           <ShareRow label={t('share')} onShare={shareReport}>
             <MainButton weakestScore={weakestScore} onClose={onClose} />

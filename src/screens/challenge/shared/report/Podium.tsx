@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../../components/common/Icon';
@@ -67,29 +68,41 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
   );
 }
 
+function RisingLayer({ riseHeight, children }: { riseHeight: number; children: ReactNode }) {
+  const progress = useEntranceProgress(RISE_MS);
+  const riseStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: riseHeight * (1 - progress.get()) }],
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, riseStyle]}>{children}</Animated.View>;
+}
+
+interface PodiumProps {
+  area: PictureArea;
+  standings: readonly Standing[];
+  /** The challenge has just ended, so the steps rise into view. */
+  isLive?: boolean;
+}
+
 /** The picture of a results screen. */
-export function Podium({ area, standings }: { area: PictureArea; standings: readonly Standing[] }) {
+export function Podium({ area, standings, isLive }: PodiumProps) {
   const { Gradient } = useServices();
   const { stageColors } = useStage();
-  const progress = useEntranceProgress(RISE_MS);
   const scorers = standings.filter(standing => standing.score > 0);
   const freeHeight = area.height - area.insets.top - area.insets.bottom;
-  const riseStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: freeHeight * (1 - progress.get()) }],
-  }));
+  const steps = (
+    <View style={[styles.podium, scorers.length === 0 && layout.centered, area.insets]}>
+      {scorers.length === 0 && <Icon name="flag-checkered" size={freeHeight / 2} color="muted" />}
+      {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
+        <PodiumStep key={standing.nick} standing={standing} freeHeight={freeHeight} />
+      ))}
+    </View>
+  );
   return (
     <Gradient
       colors={stageColors.podiumGradient}
       style={{ width: area.width, height: area.height }}
     >
-      <Animated.View
-        style={[styles.podium, scorers.length === 0 && layout.centered, area.insets, riseStyle]}
-      >
-        {scorers.length === 0 && <Icon name="flag-checkered" size={freeHeight / 2} color="muted" />}
-        {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
-          <PodiumStep key={standing.nick} standing={standing} freeHeight={freeHeight} />
-        ))}
-      </Animated.View>
+      {isLive ? <RisingLayer riseHeight={freeHeight}>{steps}</RisingLayer> : steps}
     </Gradient>
   );
 }

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { TFunction } from 'i18next';
 import { View } from 'react-native';
 import { AppText, type AppTextProps } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
@@ -35,6 +37,12 @@ function getRampIndex(accuracy: number): number {
 function formatScore({ correctCount, totalCount }: Score): string {
   return totalCount === 0 ? '–' : `${correctCount}/${totalCount}`;
 }
+
+/** Memoized, because a table repeats a few scores in hundreds of cells. */
+const describeScore = weakMapMemoize(
+  (t: TFunction<'challenge'>, correctCount: number, totalCount: number) =>
+    t('correctCount', { correctCount, totalCount }),
+);
 
 interface Column extends TopicScore {
   name: string;
@@ -93,10 +101,10 @@ function CadetRow({ columns, nick, sheetIndex, onPress }: CadetRowProps) {
   const { t } = useTranslation(['challenge', 'common']);
   const { scoreRamp, reteachRamp } = CHALLENGE_COLORS[useTheme().name];
   const isLongNick = nick.length > MAX_LARGE_NICK_LENGTH;
-  const cellTexts = columns.map(
-    ({ name, playerScores }) =>
-      `${name}: ${t('correctCount', { ...getItemAt(playerScores, sheetIndex) })}`,
-  );
+  const cellTexts = columns.map(({ name, playerScores }) => {
+    const { correctCount, totalCount } = getItemAt(playerScores, sheetIndex);
+    return `${name}: ${describeScore(t, correctCount, totalCount)}`;
+  });
   return (
     <Touchable
       aria-label={[nick, ...cellTexts].join(t('common:listSeparator'))}
