@@ -236,6 +236,24 @@ test('the next question closes a rule that the player opened', async () => {
   expect(await screen.findByRole('heading', { name: 'Question 5 of 10' })).toBeOnTheScreen();
 });
 
+test('a question that arrives in the background is shown only on return', async () => {
+  const { services, deliverEvents } = await submitJoinForm();
+  await deliverEvents(LOBBY_EVENT, QUESTION_EVENT);
+  await act(async () => services.lifecycle.setInForeground(false));
+  await deliverEvents(LEADERBOARD_EVENT, { ...QUESTION_EVENT, index: 4 });
+  expect(screen.getByRole('heading', { name: 'Question 4 of 10' })).toBeOnTheScreen();
+  await act(async () => services.lifecycle.setInForeground(true));
+  expect(screen.getByRole('heading', { name: 'Question 5 of 10' })).toBeOnTheScreen();
+});
+
+test('a typed join code survives a look at the host’s form', async () => {
+  await openChallengeScreen();
+  fireEvent.changeText(screen.getByLabelText('Join code'), 'K7RM');
+  await pressRadio('Host');
+  await pressRadio('Join');
+  expect(screen.getByLabelText('Join code')).toHaveDisplayValue('K7RM');
+});
+
 test('the screen stays awake only during a challenge', async () => {
   const { services, deliverEvents } = await submitJoinForm();
   await deliverEvents(LOBBY_EVENT);

@@ -1,7 +1,5 @@
-import { I18nextProvider } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { getDirection, type Language } from '../../domain/language';
-import { getTranslator } from '../../i18n/getTranslator';
 import { LanguageContext } from '../../i18n/useLanguage';
 
 interface LanguageScopeProps extends ViewProps {
@@ -12,9 +10,7 @@ interface LanguageScopeProps extends ViewProps {
 export function LanguageScope({ language, style, ...viewProps }: LanguageScopeProps) {
   return (
     <LanguageContext value={language}>
-      <I18nextProvider i18n={getTranslator(language)}>
-        <View style={[style, { direction: getDirection(language) }]} {...viewProps} />
-      </I18nextProvider>
+      <View style={[style, { direction: getDirection(language) }]} {...viewProps} />
     </LanguageContext>
   );
 }

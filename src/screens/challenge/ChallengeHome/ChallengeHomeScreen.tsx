@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useServices } from '../../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { resyncChallenge } from '../../../store/challenge/challengeActions';
 import { selectIsInChallenge } from '../../../store/challenge/challengeSelectors';
 import { EntryStage } from './entry/EntryStage';
@@ -10,15 +11,16 @@ import { LobbyStage } from './lobby/LobbyStage';
 import { ResultsStage } from './ResultsStage';
 import { RoundStage } from './round/RoundStage';
 import { InterruptedStage, isInterruption, NoServerStage, ResumingStage } from './StatusStages';
+import { useReturnOnQuestion } from './useReturnOnQuestion';
 
 /** Shows whichever stage the challenge is at. Going back leaves the challenge running. */
 export function ChallengeHomeScreen() {
   const { server } = useServices();
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
-  const isInChallenge = useAppSelector(selectIsInChallenge);
-  const { membership, results } = useAppSelector(state => state.savedChallenge);
-  const { lobby, round, failure } = useAppSelector(state => state.liveChallenge);
+  const isInChallenge = useActiveSelector(selectIsInChallenge);
+  const { membership, results } = useActiveSelector(state => state.savedChallenge);
+  const { lobby, round, failure } = useActiveSelector(state => state.liveChallenge);
 
   // A question that was queued while the phone was locked states too much time left.
   useEffect(() => {
@@ -26,6 +28,7 @@ export function ChallengeHomeScreen() {
   }, [dispatch, isActive]);
 
   useKeepAwake(isActive && isInChallenge);
+  useReturnOnQuestion();
 
   if (server.baseUrl === null) return <NoServerStage />;
   if (isInterruption(failure)) return <InterruptedStage interruption={failure} />;

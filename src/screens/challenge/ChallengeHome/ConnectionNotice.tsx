@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectIsConnected, selectIsHost } from '../../../store/challenge/challengeSelectors';
 import { CALL_FAILURE_ICONS } from '../../shared/callFailureIcons';
 import { StatusLine } from './StatusLine';
@@ -25,8 +25,8 @@ export function ReconnectingLine() {
 /** Reports that this phone, or the host's, has lost its connection. */
 export function ConnectionNotice({ isHostDisconnected }: { isHostDisconnected: boolean }) {
   const { t } = useTranslation('challenge');
-  const isHost = useAppSelector(selectIsHost);
-  const isConnected = useAppSelector(selectIsConnected);
+  const isHost = useActiveSelector(selectIsHost);
+  const isConnected = useActiveSelector(selectIsConnected);
   const { icon, title, cause } = useDisconnection();
   if (!isConnected) {
     const message = `${cause} ${t(isHost ? 'reconnectingHost' : 'reconnectingPlayer')}`;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../store/challenge/challengeActions';
 import { selectIsConnected, selectIsHost } from '../../../store/challenge/challengeSelectors';
@@ -11,9 +12,9 @@ import { leaveChallenge } from '../../../store/challenge/playChallenge';
 export function ExitButton() {
   const { t } = useTranslation('challenge');
   const dispatch = useAppDispatch();
-  const role = useAppSelector(selectIsHost) ? 'host' : 'player';
-  const isConnected = useAppSelector(selectIsConnected);
-  const isStarted = useAppSelector(state => state.liveChallenge.round !== null);
+  const role = useActiveSelector(selectIsHost) ? 'host' : 'player';
+  const isConnected = useActiveSelector(selectIsConnected);
+  const isStarted = useActiveSelector(state => state.liveChallenge.round !== null);
   const [isConfirming, setIsConfirming] = useState(false);
   const icon = role === 'host' ? 'stop-circle-outline' : 'exit-to-app';
 

@@ -2,7 +2,8 @@ import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import type { IconName } from '../../../components/common/Icon';
 import { Screen } from '../../../components/common/Screen';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { clearChallenge, type ChallengeFailure } from '../../../store/challenge/challengeActions';
 import { selectIsHost } from '../../../store/challenge/challengeSelectors';
@@ -55,7 +56,7 @@ export function NoServerStage() {
 /** Shown after a restart of the app, until the server has sent the state of the challenge. */
 export function ResumingStage() {
   const { t } = useTranslation('challenge');
-  const isHost = useAppSelector(selectIsHost);
+  const isHost = useActiveSelector(selectIsHost);
   return (
     <Screen title={t('title')} actions={<ExitButton />}>
       <EmptyState

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   cancelAnimation,
@@ -24,6 +23,7 @@ import {
 } from '../../../domain/rules/ruleScene';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';

@@ -12,8 +12,9 @@ import {
   MAX_PLAYER_COUNT,
   type ChallengeSettings,
 } from '../../../../domain/challenge/challengeSettings';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useServices } from '../../../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useAppDispatch } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import { selectIsConnected, selectIsHost } from '../../../../store/challenge/challengeSelectors';
@@ -39,7 +40,7 @@ function HostActions({ lobby: { code, players } }: LobbyProps) {
   const { t } = useTranslation('challenge');
   const { files } = useServices();
   const dispatch = useAppDispatch();
-  const isConnected = useAppSelector(selectIsConnected);
+  const isConnected = useActiveSelector(selectIsConnected);
   return (
     <ShareRow label={t('share')} onShare={() => files.shareText(t('invitation', { code }))}>
       <Button
@@ -94,7 +95,7 @@ function CodePanel({ code }: { code: string }) {
 export function LobbyStage({ lobby }: LobbyProps) {
   const { code, settings, players, isLocked } = lobby;
   const { t } = useTranslation('challenge');
-  const isHost = useAppSelector(selectIsHost);
+  const isHost = useActiveSelector(selectIsHost);
   return (
     <PaletteScope palette="dark">
       <Screen

@@ -5,8 +5,9 @@ import { IconButton } from '../../../../components/common/IconButton';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Pill } from '../../../../components/common/Pill';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useSheetItem } from '../../../../hooks/useSheetItem';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useAppDispatch } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import {
@@ -35,9 +36,9 @@ function PlayerStatus({ status }: Pick<LobbyPlayer, 'status'>) {
 export function PlayerList({ players }: { players: readonly LobbyPlayer[] }) {
   const { t } = useTranslation('challenge');
   const dispatch = useAppDispatch();
-  const isHost = useAppSelector(selectIsHost);
-  const isConnected = useAppSelector(selectIsConnected);
-  const ownNick = useAppSelector(selectOwnNick);
+  const isHost = useActiveSelector(selectIsHost);
+  const isConnected = useActiveSelector(selectIsConnected);
+  const ownNick = useActiveSelector(selectOwnNick);
   const removal = useSheetItem<string>();
 
   function removePlayer() {

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../../../hooks/useStore';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StatusLine } from '../StatusLine';
 import type { RoundProps } from './roundProps';
 
 export function AnswerStatus({ lobby, round }: RoundProps) {
   const { t } = useTranslation('challenge');
-  const lateQuestionIndex = useAppSelector(state => state.liveChallenge.lateQuestionIndex);
+  const lateQuestionIndex = useActiveSelector(state => state.liveChallenge.lateQuestionIndex);
   // An open question runs without the host.
   if (round.outcome && !lobby.isHostConnected)
     return <StatusLine icon="account-clock-outline" color="warning" text={t('hostAwayStatus')} />;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { sendChallengeRequest } from '../../../../store/challenge/challengeActions';
 import { StageText } from '../../shared/StageText';
 import { LockSwitch } from '../lobby/LockSwitch';

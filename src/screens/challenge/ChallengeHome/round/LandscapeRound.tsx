@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../../../components/common/IconButton';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
@@ -6,9 +5,10 @@ import { LanguageButton } from '../../../../components/frame/LanguageButton';
 import { getSidePadding, usePane } from '../../../../components/frame/pane';
 import { ScreenStatusBar } from '../../../../components/frame/ThemedStatusBar';
 import { SegmentedProgress } from '../../../../components/quiz/SegmentedProgress';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useQuestionLanguages } from '../../../../hooks/useQuestionLanguages';
-import { useAppSelector } from '../../../../hooks/useStore';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -36,7 +36,7 @@ export function LandscapeRound(props: RoundLayoutProps) {
   const { scale } = useStage();
   const { questionLanguage } = useQuestionLanguages();
   const navigation = useAppNavigation();
-  const isHost = useAppSelector(selectIsHost);
+  const isHost = useActiveSelector(selectIsHost);
   const totalCount = lobby.settings.questionCount;
   const gap = SPACING.sm * scale;
   const gutter = { paddingHorizontal: gap };

@@ -3,8 +3,8 @@ import { AppText } from '../../../../components/common/AppText';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
 import { Screen } from '../../../../components/common/Screen';
 import { SegmentedProgress } from '../../../../components/quiz/SegmentedProgress';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useQuestionLanguages } from '../../../../hooks/useQuestionLanguages';
-import { useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import { layout } from '../../../../styles/layout';
@@ -22,7 +22,7 @@ export function PortraitRound(props: RoundLayoutProps) {
   const { index, question, outcome } = round;
   const { t } = useTranslation(['challenge', 'quiz']);
   const { questionLanguage } = useQuestionLanguages();
-  const isHost = useAppSelector(selectIsHost);
+  const isHost = useActiveSelector(selectIsHost);
   const totalCount = lobby.settings.questionCount;
   return (
     <Screen

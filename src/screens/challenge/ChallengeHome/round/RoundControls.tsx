@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
-import { useAppSelector } from '../../../../hooks/useStore';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import {
   selectIsConnected,
@@ -25,7 +25,7 @@ export interface RoundLayoutProps extends RoundProps {
 /** The host's count of answers, or a player's rank and points. */
 export function RoundTally({ lobby, round }: RoundProps) {
   const { t } = useTranslation('challenge');
-  const ownNick = useAppSelector(selectOwnNick);
+  const ownNick = useActiveSelector(selectOwnNick);
   const formatRank = useRankFormatter();
   if (ownNick === null) return <AnswerCount lobby={lobby} round={round} />;
   const { players } = lobby;
@@ -45,8 +45,8 @@ export function RoundControls({
   onToggleLeaderboard,
 }: RoundLayoutProps) {
   const { t } = useTranslation('challenge');
-  const isHost = useAppSelector(selectIsHost);
-  const isConnected = useAppSelector(selectIsConnected);
+  const isHost = useActiveSelector(selectIsHost);
+  const isConnected = useActiveSelector(selectIsConnected);
   const MainControl = isHost ? HostButton : AnswerStatus;
   return (
     <View style={layout.tightRow}>

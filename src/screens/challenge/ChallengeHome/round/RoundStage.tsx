@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { PaletteScope } from '../../../../components/frame/PaletteScope';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { useAppSelector } from '../../../../hooks/useStore';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { selectOwnNick } from '../../../../store/challenge/challengeSelectors';
 import { Leaderboard } from '../../shared/Leaderboard';
 import { useStage } from '../../shared/useStage';
@@ -11,15 +10,9 @@ import type { RoundProps } from './roundProps';
 
 export function RoundStage({ lobby, round }: RoundProps) {
   const { index, outcome } = round;
-  const navigation = useAppNavigation();
-  const ownNick = useAppSelector(selectOwnNick);
+  const ownNick = useActiveSelector(selectOwnNick);
   const [isLeaderboardShown, setIsLeaderboardShown] = useState(false);
   const Layout = useStage().isLandscape ? LandscapeRound : PortraitRound;
-
-  // A player who is still reading the previous question's rule would otherwise miss this question.
-  useEffect(() => {
-    if (!navigation.isFocused()) navigation.popTo('ChallengeHome');
-  }, [index, navigation]);
 
   return (
     <PaletteScope palette="dark">

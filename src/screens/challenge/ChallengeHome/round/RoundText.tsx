@@ -3,8 +3,8 @@ import { TextSpan } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { LanguageScope } from '../../../../components/common/LanguageScope';
 import { getLocalizedText } from '../../../../domain/language';
+import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useQuestionLanguages } from '../../../../hooks/useQuestionLanguages';
-import { useAppSelector } from '../../../../hooks/useStore';
 import { selectIsHost } from '../../../../store/challenge/challengeSelectors';
 import {
   QuestionExplanation,
@@ -65,7 +65,7 @@ function ProjectedExplanation({ explanation }: { explanation: Explanation }) {
 
 /** The explanation of a closed question: for a player, under their verdict. */
 export function RoundExplanation({ round }: Pick<RoundProps, 'round'>) {
-  const isHost = useAppSelector(selectIsHost);
+  const isHost = useActiveSelector(selectIsHost);
   if (!round.outcome) return null;
   if (isHost) return <ProjectedExplanation explanation={round.outcome} />;
   return <QuestionExplanation question={round.outcome} choice={getCountedChoice(round)} />;
