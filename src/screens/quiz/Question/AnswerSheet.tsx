@@ -26,7 +26,7 @@ function QuestionGrid({ quiz, onSelect }: Pick<AnswerSheetProps, 'quiz' | 'onSel
   const styles = useStyles();
   const { t } = useTranslation('quiz');
   // Five or ten to a row, so that a number is found by its column.
-  const cellWidth = useWindowDimensions().width >= MIN_TEN_COLUMN_WIDTH ? '9%' : '18.2%';
+  const cellWidth = useWindowDimensions().width >= MIN_TEN_COLUMN_WIDTH ? '9.2%' : '18.2%';
   return (
     <View style={[layout.wrappedRow, styles.grid]}>
       {quiz.items.map(({ questionId, answer, isFlagged }, index) => {

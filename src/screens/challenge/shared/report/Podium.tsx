@@ -11,7 +11,7 @@ import { containsArabic } from '../../../../domain/text/isolateLatinRuns';
 import { useServices } from '../../../../hooks/useServices';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
-import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../../styles/metrics';
 import { RankMedal } from '../RankMedal';
 import { StageText } from '../StageText';
 import { useStage } from '../useStage';
@@ -89,8 +89,16 @@ export function Podium({ area, standings, isLive }: PodiumProps) {
   const { stageColors } = useStage();
   const scorers = standings.filter(standing => standing.score > 0);
   const freeHeight = area.height - area.insets.top - area.insets.bottom;
+  const marginHorizontal = Math.max(0, (area.width - MAX_CONTENT_WIDTH) / 2);
   const steps = (
-    <View style={[styles.podium, scorers.length === 0 && layout.centered, area.insets]}>
+    <View
+      style={[
+        styles.podium,
+        scorers.length === 0 && layout.centered,
+        area.insets,
+        { marginHorizontal },
+      ]}
+    >
       {scorers.length === 0 && <Icon name="flag-checkered" size={freeHeight / 2} color="muted" />}
       {STANDING_INDEXES.flatMap(index => scorers[index] ?? []).map(standing => (
         <PodiumStep key={standing.nick} standing={standing} freeHeight={freeHeight} />
