@@ -9,7 +9,7 @@ import {
   encodeVoyageData,
 } from '../../../dev/nmea/encodeSentences';
 import { createRange } from '../../../src/domain/arrays';
-import { SECOND_MS } from '../../../src/domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { openAppStore } from '../../../src/store/openAppStore';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { enableGateway } from '../../../src/store/shipData/gatewaySlice';
@@ -158,6 +158,20 @@ describe('500 targets that report every second', () => {
   });
 });
 
+test("a silent target's row advances, and is marked as old after 3 minutes", async () => {
+  const app = await openRadarAboard(await launchAboard());
+  await receiveLines(app, encodePositionReport(TARGET));
+
+  for (let index = 0; index < 36; index++) {
+    await advanceTime(4 * SECOND_MS);
+    await receiveLines(app, encodeRmc(OWN_SHIP));
+  }
+
+  expect(
+    screen.getByRole('button', { name: /0\.60 NM · CPA 0\.00 NM · in 3 min · Old report$/ }),
+  ).toBeOnTheScreen();
+});
+
 test("the Tools home's tile gives a close approach", async () => {
   const app = await launchAboard();
   await openTab('Tools');
@@ -167,4 +181,17 @@ test("the Tools home's tile gives a close approach", async () => {
   expect(screen.getByRole('button', { name: 'GPS radar' })).toHaveTextContent(
     /0\.00NMCPA in [56] min/,
   );
+});
+
+test('reports that begin minutes after the Tools home opened keep their time of receipt', async () => {
+  const app = await launchAboard();
+  await openTab('Tools');
+  await advanceTime(4 * MINUTE_MS);
+  await act(async () => app.store.dispatch(enableGateway({ host: 'other.invalid', port: 10110 })));
+  await advanceTime(SECOND_MS);
+  await receiveLines(app, encodeRmc(OWN_SHIP), encodePositionReport(TARGET));
+
+  await pressButton(/GPS radar/);
+
+  expect(screen.getByRole('button', { name: /^MMSI 470123000.* in 6\smin$/ })).toBeOnTheScreen();
 });

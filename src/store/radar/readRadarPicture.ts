@@ -57,7 +57,8 @@ export function readRadarPicture(
   // The feed's copy of the connected transponder is own ship however far it lags. Another vessel
   // with that MMSI is heard by the ship's receiver, and stays a target.
   const transponderMmsi = isShipLive ? shipData.ownMmsi : null;
-  targetTable.removeExpired(nowMs);
+  // A render's `nowMs` can be minutes old, and the table would backdate every later report to it.
+  targetTable.removeExpired(Date.now());
   const reports = targetTable
     .listReports(liveSources)
     .filter(({ mmsi, source }) => mmsi !== transponderMmsi || source === 'ship');

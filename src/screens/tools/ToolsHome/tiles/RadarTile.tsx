@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { useStore } from 'react-redux';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { PaletteScope } from '../../../../components/frame/PaletteScope';
 import { isDangerous, isOtherVessel, type TrackedTarget } from '../../../../domain/radar/target';
@@ -9,19 +8,17 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useNowMs } from '../../../../hooks/useNowMs';
 import { useServices } from '../../../../hooks/useServices';
 import { useShipData } from '../../../../hooks/useShipData';
+import { useAppStore } from '../../../../hooks/useStore';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import type { AppStore } from '../../../../store/createAppStore';
 import { type RadarPicture, readRadarPicture } from '../../../../store/radar/readRadarPicture';
 import { useTheme } from '../../../../styles/theme';
 import { LiveTile, type TileReading } from './LiveTile';
 import { DIAL_RADIUS, TileDial } from './TileDial';
 
 const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
-
-const useAppStore = useStore.withTypes<AppStore>();
 
 /** Returns the picture while the ship's own AIS is live. The home never asks the server for vessels. */
 function useLivePicture(): RadarPicture | null {
