@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SheetScrollArea } from '../../../components/frame/SheetScrollArea';
@@ -57,17 +57,15 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   );
   const isComplete = targetIds.length < maxRowCount;
   const hasFooter = selectedId === null && query === null && isComplete;
-  const renderItem = useCallback(
-    ({ item }: { item: string }) =>
-      item === FOOTER_ID ? (
-        <View style={styles.footer}>
-          <ListFooter feed={feed} />
-        </View>
-      ) : (
-        <TargetListItem targetId={item} onSelect={onSelect} />
-      ),
-    [feed, onSelect],
-  );
+
+  function renderItem({ item }: { item: string }) {
+    if (item !== FOOTER_ID) return <TargetListItem targetId={item} onSelect={onSelect} />;
+    return (
+      <View style={styles.footer}>
+        <ListFooter feed={feed} />
+      </View>
+    );
+  }
 
   function renderHeader() {
     if (query !== null) return targetIds.length === 0 ? <NoMatchNotice /> : undefined;
@@ -90,6 +88,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
       initialNumToRender={BATCH_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       onEndReached={isComplete ? undefined : () => setMaxRowCount(maxRowCount + PAGE_ROW_COUNT)}
+      onEndReachedThreshold={1}
       windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={[scrollProps.contentContainerStyle, styles.rows]}
       ListHeaderComponent={renderHeader()}

@@ -15,8 +15,8 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTranslation } from '../../../i18n/useTranslation';
 
-/** In the unit shown. A smaller value has two decimals, and any other has one. */
-const MAX_PRECISE_VALUES = { range: 1, cpa: 10 };
+/** Ranges and CPAs share it, so that rounding never makes a CPA exceed its range. */
+const DISTANCE_DIGIT_COUNT = 2;
 const TCPA_LIMITS: Limit[] = [
   { value: 0, comparison: '>=' },
   { value: TCPA_LIMIT_MINUTES, comparison: '>' },
@@ -38,19 +38,14 @@ export function useTargetFormats() {
   const isInNauticalMiles = useAppSelector(state => state.preferences.units.distance === 'nm');
   const cpaLimits: Limit[] = [{ value: cpaLimitNm, comparison: '>=' }];
 
-  function formatDistanceParts(distanceNm: number, maxPreciseValue: number, limits?: Limit[]) {
-    const digitCount = distanceUnits.convertToDisplay(distanceNm) < maxPreciseValue ? 2 : 1;
-    const parts = distanceUnits.formatParts(distanceNm, digitCount, limits);
+  function formatRangeParts(rangeNm: number, limits?: Limit[]) {
+    const parts = distanceUnits.formatParts(rangeNm, DISTANCE_DIGIT_COUNT, limits);
     // The usual Arabic symbol for NM is two words, which wrap in a row of four figures.
     return isInNauticalMiles ? { ...parts, unit: t('mileSymbol') } : parts;
   }
 
-  function formatRangeParts(rangeNm: number) {
-    return formatDistanceParts(rangeNm, MAX_PRECISE_VALUES.range);
-  }
-
   function formatCpaParts({ cpaNm }: ClosestApproach) {
-    return formatDistanceParts(cpaNm, MAX_PRECISE_VALUES.cpa, cpaLimits);
+    return formatRangeParts(cpaNm, cpaLimits);
   }
 
   function formatTcpaParts({ tcpaMinutes }: ClosestApproach) {

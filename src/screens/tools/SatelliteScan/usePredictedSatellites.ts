@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { predictSatellites, type Orbit } from '../../../domain/satellites/predictSatellites';
 import { SECOND_MS } from '../../../domain/time';
 import { useNowMs } from '../../../hooks/useNowMs';
@@ -15,8 +14,5 @@ export function usePredictedSatellites(orbits: Orbit[] | undefined) {
     ({ position }) =>
       position && { lat: Number(position.lat.toFixed(1)), lon: Number(position.lon.toFixed(1)) },
   );
-  return useMemo(
-    () => (orbits && observer ? predictSatellites(orbits, observer, nowMs) : null),
-    [orbits, observer, nowMs],
-  );
+  return orbits && observer ? predictSatellites(orbits, observer, nowMs) : null;
 }

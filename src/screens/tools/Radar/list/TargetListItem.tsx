@@ -19,33 +19,22 @@ function useRowFormatter(): (target: TrackedTarget) => Omit<TargetRowProps, 'onS
   return target => {
     const { id, report, risk, offsetNm, rangeNm, isStale } = target;
     const approach = risk === 'opening' ? null : target.approach;
-    const name = formats.getName(target);
-    const details = joinDetails(
-      risk === 'closing' || risk === 'aid' ? formats.getTypeName(target) : t(`risk.${risk}`),
-      `${formatBearing(getDirectionDeg(offsetNm))}\u00a0·\u00a0${formats.formatRange(rangeNm)}`,
-    );
-    const warnings = joinDetails(
-      isStale && t('stale'),
-      report.isMmsiShared && t('sharedMmsi'),
-      report.isOffPosition && t('offPosition'),
-    );
     const cpaParts = approach && formats.formatCpaParts(approach);
-    const cpaCaption = approach ? t('inTime', { time: formats.formatTcpa(approach) }) : undefined;
     return {
       targetId: id,
-      name,
-      details,
-      warnings,
+      name: formats.getName(target),
+      details: joinDetails(
+        risk === 'closing' || risk === 'aid' ? formats.getTypeName(target) : t(`risk.${risk}`),
+        `${formatBearing(getDirectionDeg(offsetNm))}\u00a0·\u00a0${formats.formatRange(rangeNm)}`,
+      ),
+      warnings: joinDetails(
+        isStale && t('stale'),
+        report.isMmsiShared && t('sharedMmsi'),
+        report.isOffPosition && t('offPosition'),
+      ),
       cpaValue: cpaParts?.value,
       cpaUnit: cpaParts?.unit,
-      cpaCaption,
-      description: joinDetails(
-        name,
-        details,
-        approach && formats.formatCpa(approach),
-        cpaCaption,
-        warnings,
-      ),
+      tcpaText: approach ? formats.formatTcpa(approach) : undefined,
       silhouetteName: getSilhouetteName(target),
       colorName: getTargetColorName(target),
       isDangerous: isDangerous(target),

@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { TargetSilhouette, type SilhouetteName } from '../TargetSilhouette';
 import type { TargetColorName } from '../targetStyles';
+import { joinDetails, joinReading } from '../useTargetFormats';
 
 /** The values are primitives, so that a shallow comparison finds any change. */
 export interface TargetRowProps {
@@ -17,9 +19,7 @@ export interface TargetRowProps {
   warnings: string;
   cpaValue?: string;
   cpaUnit?: string;
-  cpaCaption?: string;
-  /** For screen readers. */
-  description: string;
+  tcpaText?: string;
   silhouetteName: SilhouetteName;
   colorName: TargetColorName;
   isDangerous: boolean;
@@ -28,13 +28,18 @@ export interface TargetRowProps {
 }
 
 export function TargetRow(props: TargetRowProps) {
-  const { targetId, name, details, warnings, cpaValue, isDangerous, isStale, onSelect } = props;
+  const { targetId, name, details, warnings, isDangerous, isStale, onSelect } = props;
+  const { cpaValue, cpaUnit = '', tcpaText } = props;
+  const { t } = useTranslation('radar');
   const styles = useStyles();
   const isStacked = useIsTextLarge();
   const textColor = isStale ? 'muted' : 'text';
+  const cpaText =
+    cpaValue && t('cpaValue', { cpa: joinReading({ value: cpaValue, unit: cpaUnit }) });
+  const cpaCaption = tcpaText && t('inTime', { time: tcpaText });
   return (
     <Touchable
-      aria-label={props.description}
+      aria-label={joinDetails(name, details, cpaText, cpaCaption, warnings)}
       onPress={() => onSelect(targetId)}
       style={[
         !isStacked && layout.row,
@@ -66,11 +71,11 @@ export function TargetRow(props: TargetRowProps) {
               {cpaValue}
             </AppText>
             <AppText variant="micro" color="muted">
-              {props.cpaUnit}
+              {cpaUnit}
             </AppText>
           </View>
           <AppText variant="caption" color="muted">
-            {props.cpaCaption}
+            {cpaCaption}
           </AppText>
         </View>
       )}

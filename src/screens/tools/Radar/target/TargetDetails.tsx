@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import type { IconName } from '../../../../components/common/Icon';
+import type { Figure } from '../../../../components/common/LargeFigure';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
 import { usePane } from '../../../../components/frame/pane';
@@ -22,6 +23,9 @@ import { TargetLights } from './TargetLights';
 import { TargetParticulars } from './TargetParticulars';
 import { useTarget } from './useTarget';
 
+/** Of all the values in the row of figures. More leave no room for a unit beside each. */
+const MAX_VALUE_CHARACTER_COUNT = 14;
+
 const RISK_STYLES: Record<TargetRisk, { icon: IconName; tone: Tone }> = {
   distress: { icon: 'alarm-light', tone: 'danger' },
   close: { icon: 'alert', tone: 'danger' },
@@ -33,6 +37,15 @@ const RISK_STYLES: Record<TargetRisk, { icon: IconName; tone: Tone }> = {
   aid: { icon: 'lighthouse', tone: 'neutral' },
   ownShip: { icon: 'ferry', tone: 'neutral' },
 };
+
+/** Moves the units into the labels if the values are long, so that the row does not wrap. */
+function fitFigures(figures: Figure[]): Figure[] {
+  const characterCount = figures.map(figure => figure.value).join('').length;
+  if (characterCount <= MAX_VALUE_CHARACTER_COUNT) return figures;
+  return figures.map(({ unit, ...figure }) =>
+    unit ? { ...figure, label: `${figure.label} ${unit}` } : figure,
+  );
+}
 
 interface StatusPillsProps extends Pick<TrackedTarget, 'risk' | 'isStale'> {
   status: NavigationStatus | null;
@@ -100,7 +113,7 @@ export function TargetDetails({ targetId }: { targetId: string }) {
       <FigureRow
         surface="none"
         size={width >= MIN_REGULAR_WIDTH ? 'medium' : 'small'}
-        figures={listFigures(target)}
+        figures={fitFigures(listFigures(target))}
       />
       <TargetNotices target={target} />
       {isOtherVessel(target) && <TargetLights target={target} />}
