@@ -1,11 +1,11 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../../App';
 import { SECOND_MS } from '../../../src/domain/time';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { openArmedStore } from '../../support/anchor';
 import { receiveFixes } from '../../support/anchorScreen';
-import { advanceTime } from '../../support/app';
+import { advanceTime, openTab } from '../../support/app';
 import { openTabFromRail } from '../../support/rail';
 
 async function renderArmedApp() {
@@ -50,6 +50,14 @@ test('behind another tab, a fix renders nothing', async () => {
   const app = await renderArmedApp();
   await openTabFromRail('Settings');
   expect(await countCommits(app, 20)).toBe(0);
+});
+
+test('a watch that returns from behind another tab shows the latest fix at once', async () => {
+  const app = await renderArmedApp();
+  await openTabFromRail('Settings');
+  await receiveFixes(app, 35);
+  await openTab('Tools');
+  expect(screen.getByLabelText('Distance to anchor: 35 m')).toBeOnTheScreen();
 });
 
 test.each([

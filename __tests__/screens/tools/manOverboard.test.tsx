@@ -41,6 +41,29 @@ test('one press gives the bearing, range and time back to the position', async (
   expect(screen.getByText('Starboard side, 120°')).toBeOnTheScreen();
 });
 
+describe('after 90 s in the background', () => {
+  async function resumeIncident() {
+    const { services } = await raiseAlarm();
+    await act(async () => services.lifecycle.setInForeground(false));
+    await advanceTime(90 * SECOND_MS);
+    await act(async () => services.lifecycle.setInForeground(true));
+    return services;
+  }
+
+  test('the elapsed time is current, and the old range is not shown', async () => {
+    await resumeIncident();
+    expect(screen.getByLabelText(/^Elapsed: 1:3[01]$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Range: —/)).toBeOnTheScreen();
+  });
+
+  test('the range follows the next fix', async () => {
+    const { location } = await resumeIncident();
+    location.movePosition(90, 550);
+    act(() => location.emitFix());
+    expect(screen.getByLabelText('Range: 550 m')).toBeOnTheScreen();
+  });
+});
+
 test('a restarted app opens on the mark', async () => {
   const app = await raiseAlarm();
   await restartApp(app);
