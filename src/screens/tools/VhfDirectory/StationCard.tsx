@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
-import type { TextRange } from '../../../domain/text/textRange';
 import { getStationNote, type Station } from '../../../domain/vhf/listStations';
 import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -11,15 +9,15 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useSearchRowStyles } from '../../shared/SearchList';
 import { ChannelBadges } from './ChannelBadges';
+import { MatchedText } from './MatchedText';
 import { OwnStationPill } from './OwnStationPill';
 
 interface StationCardProps {
   station: Station;
-  findMatches(text: string): TextRange[];
   onPress(): void;
 }
 
-export function StationCard({ station, findMatches, onPress }: StationCardProps) {
+export function StationCard({ station, onPress }: StationCardProps) {
   const styles = useSearchRowStyles();
   const { t } = useTranslation('vhf');
   const { language, getText } = useLanguage();
@@ -32,13 +30,12 @@ export function StationCard({ station, findMatches, onPress }: StationCardProps)
     <Touchable onPress={onPress} style={styles.row}>
       <View style={isTextLarge ? layout.tightColumn : layout.row}>
         <View style={!isTextLarge && layout.fill}>
-          <HighlightedText variant="subheading" text={portName} matches={findMatches(portName)} />
+          <MatchedText variant="subheading" text={portName} />
           {callName !== null && (
-            <HighlightedText
+            <MatchedText
               variant="label"
               color="primary"
               text={callName}
-              matches={findMatches(callName)}
             />
           )}
           {distanceNm !== undefined && (

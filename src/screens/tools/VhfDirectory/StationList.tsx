@@ -19,6 +19,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SearchList } from '../../shared/SearchList';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
+import { TextMatcherContext } from './MatchedText';
 import { RegionFilter } from './RegionFilter';
 import { StationCard } from './StationCard';
 import { StationDetails } from './StationDetails';
@@ -47,7 +48,6 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
   const sheet = useSheetItem<Station>();
   const allStations = useStations();
   const stations = searchStations(allStations, query, filter);
-  const findMatches = createTextMatcher(query);
   const hasOwnFilter = filter === 'own' || allStations.some(station => station.ownStation);
 
   function openStation(station: Station) {
@@ -61,7 +61,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
   }
 
   return (
-    <>
+    <TextMatcherContext value={createTextMatcher(query)}>
       <SearchList
         label={t('search')}
         query={query}
@@ -70,7 +70,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
         results={stations}
         rowHeight={ROW_HEIGHT}
         renderItem={({ item }) => (
-          <StationCard station={item} findMatches={findMatches} onPress={() => openStation(item)} />
+          <StationCard station={item} onPress={() => openStation(item)} />
         )}
         ListHeaderComponent={
           <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
@@ -103,6 +103,6 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
           <StationDetails station={sheet.item} />
         </BottomSheet>
       )}
-    </>
+    </TextMatcherContext>
   );
 }
