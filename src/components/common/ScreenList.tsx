@@ -20,6 +20,8 @@ export function ScreenList<Item>({ filterKey, ref, ...props }: ScreenListProps<I
   return (
     <FlatList
       ref={listRef}
+      // Without it, a change of `data` renders every mounted row again.
+      strictMode
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[layout.contentWidth, styles.content]}

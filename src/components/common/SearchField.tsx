@@ -14,26 +14,29 @@ interface SearchFieldProps extends Pick<InputBoxProps, 'autoFocus' | 'onSubmitEd
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
+  const hasText = value !== '';
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
       placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
       leading={<Icon name="magnify" color="muted" />}
       trailing={
-        inputProps.value !== '' && (
+        hasText && (
           <View style={styles.clearButton}>
             <IconButton
               icon="close-circle"
               color="muted"
               label={t('clearSearch')}
-              onPress={() => inputProps.onChangeText('')}
+              onPress={() => onChangeText('')}
             />
           </View>
         )
