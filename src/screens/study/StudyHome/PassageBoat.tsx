@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { useTransitionValue } from '../../../components/common/useTransitionValue';
 import type { Point } from '../../../components/diagrams/polarGeometry';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
@@ -15,15 +15,12 @@ export function PassageBoat({ x, y }: Point) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isRtl } = useLanguage();
-  const position = useSharedValue({ x, y });
-  useEffect(() => {
-    position.set(withTiming({ x, y }, { duration: MOVE_DURATION_MS }));
-  }, [position, x, y]);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
-  }));
+  const translateX = useTransitionValue(x, MOVE_DURATION_MS);
+  const translateY = useTransitionValue(y, MOVE_DURATION_MS);
   return (
-    <Animated.View style={[layout.centered, styles.boat, positionStyle]}>
+    <Animated.View
+      style={[layout.centered, styles.boat, { transform: [{ translateX }, { translateY }] }]}
+    >
       <Svg width={40} height={40} viewBox="-20 -21 40 40">
         <G transform={`scale(${isRtl ? -1 : 1} 1)`}>
           <Path d="M-10 2V-4H-7V-10H-3V-7H0V-16H1.5V-7H6L9 2Z" fill={colors.text} />

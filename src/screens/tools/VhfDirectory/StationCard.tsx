@@ -31,13 +31,7 @@ export function StationCard({ station, onPress }: StationCardProps) {
       <View style={isTextLarge ? layout.tightColumn : layout.row}>
         <View style={!isTextLarge && layout.fill}>
           <MatchedText variant="subheading" text={portName} />
-          {callName !== null && (
-            <MatchedText
-              variant="label"
-              color="primary"
-              text={callName}
-            />
-          )}
+          {callName !== null && <MatchedText variant="label" color="primary" text={callName} />}
           {distanceNm !== undefined && (
             <AppText variant="caption" color="muted">
               {distanceUnits.formatText(distanceNm, 0)}

@@ -69,9 +69,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
         summary={t('stationCount', { count: stations.length })}
         results={stations}
         rowHeight={ROW_HEIGHT}
-        renderItem={({ item }) => (
-          <StationCard station={item} onPress={() => openStation(item)} />
-        )}
+        renderItem={({ item }) => <StationCard station={item} onPress={() => openStation(item)} />}
         ListHeaderComponent={
           <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
         }
