@@ -3,6 +3,9 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 
+/** Without this prop, which `FlatListProps` omits, a change of `data` renders every mounted row. */
+const ROW_MEMOIZATION = { strictMode: true };
+
 interface ScreenListProps<Item> extends FlatListProps<Item> {
   /** Identifies the query or filter behind `data`. The list returns to its top when it changes. */
   filterKey?: string;
@@ -20,8 +23,7 @@ export function ScreenList<Item>({ filterKey, ref, ...props }: ScreenListProps<I
   return (
     <FlatList
       ref={listRef}
-      // Without it, a change of `data` renders every mounted row again.
-      strictMode
+      {...ROW_MEMOIZATION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[layout.contentWidth, styles.content]}
