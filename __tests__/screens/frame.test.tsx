@@ -60,18 +60,18 @@ describe('the header', () => {
     expect(screen.getByRole('button', { name: 'Switch to Arabic' })).toHaveTextContent('ع');
   });
 
-  test('repeats a truncated title in the page', async () => {
+  test.each([
+    { name: 'repeats a truncated title in the page', height: 52, addedCount: 1 },
+    { name: 'does not repeat a title that exactly fits', height: 26, addedCount: 0 },
+  ])('$name', async ({ height, addedCount }) => {
     await openVessel();
-    const title = screen.getByRole('heading', { name: VESSEL_NAME });
     const countTitles = () =>
       screen.getAllByText(VESSEL_NAME, { includeHiddenElements: true }).length;
-    const expectedCount = countTitles() + 1;
-    let container = title.parent;
-    while (container.type !== 'View') container = container.parent;
+    const expectedCount = countTitles() + addedCount;
 
-    for (const element of [title, container]) {
-      fireEvent(element, 'layout', { nativeEvent: { layout: { width: 160 } } });
-    }
+    fireEvent(screen.getByRole('heading', { name: VESSEL_NAME }), 'layout', {
+      nativeEvent: { layout: { width: 222, height } },
+    });
 
     expect(countTitles()).toBe(expectedCount);
   });

@@ -40,6 +40,7 @@ test("on a large ship's starboard bow, the callouts name three lights and their 
 test.each([
   { width: 390, height: 347, fontSize: 12 },
   { width: 320, height: 297, fontSize: 11 },
+  { width: 288, height: 196, fontSize: 11 },
 ])(
   "at $width points, no callout touches a large ship's deckhouse or cargo",
   ({ fontSize, ...size }) => {

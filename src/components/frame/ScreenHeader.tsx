@@ -1,19 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/useTranslation';
-import { layout } from '../../styles/layout';
 import { HEADER_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
-import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
+import { HeaderTitle, type HeaderTitleProps } from './HeaderTitle';
 import { LanguageButton } from './LanguageButton';
 import { getSidePadding, usePane } from './pane';
 import { ScreenStatusBar } from './ThemedStatusBar';
-
-/** A truncated line can end up to one character short of its container. */
-const TRUNCATION_TOLERANCE = 10;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,10 +23,6 @@ export interface ScreenHeaderProps {
   onPressTitle?(): void;
 }
 
-interface TruncationProps {
-  onTruncationChange?(isTitleTruncated: boolean): void;
-}
-
 /** An inner screen's header. It has no background, and takes its colours from the palette. */
 export const ScreenHeader = memo(function ScreenHeader({
   title,
@@ -39,30 +31,11 @@ export const ScreenHeader = memo(function ScreenHeader({
   onBack,
   onPressTitle,
   onTruncationChange,
-}: ScreenHeaderProps & TruncationProps) {
+}: ScreenHeaderProps & HeaderTitleProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, insets } = usePane();
-  const widths = useRef({ container: 0, text: 0 });
-
-  function recordWidth(part: 'container' | 'text', { nativeEvent }: LayoutChangeEvent) {
-    widths.current[part] = nativeEvent.layout.width;
-    const { container, text } = widths.current;
-    if (container > 0 && text > 0) onTruncationChange?.(text > container - TRUNCATION_TOLERANCE);
-  }
-
-  const titleText = (
-    <AppText
-      role="heading"
-      variant="heading"
-      numberOfLines={1}
-      isCompact
-      onLayout={event => recordWidth('text', event)}
-      style={layout.shrink}
-    >
-      {title}
-    </AppText>
-  );
+  const titleText = <HeaderTitle title={title} onTruncationChange={onTruncationChange} />;
   return (
     <View style={[styles.header, getSidePadding(insets), { paddingTop: insets.top }]}>
       <ScreenStatusBar />
@@ -76,7 +49,6 @@ export const ScreenHeader = memo(function ScreenHeader({
           />
         )}
         <View
-          onLayout={event => recordWidth('container', event)}
           style={[styles.title, role === 'detail' && styles.leadingTitle]}
         >
           {onPressTitle ? (

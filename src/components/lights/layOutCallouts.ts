@@ -6,9 +6,9 @@ const LAMP_CLEARANCE = 2.4;
 const BOX_MARGIN = 3;
 
 /** In lamp radii, from a lamp to the nearer edge of its callout. The shortest leader is first. */
-const OFFSETS = [6, 13, 22]
+const OFFSETS = [6, 13, 22, 34]
   .flatMap(x =>
-    [0, -2, 2, -4.5, 4.5, -7, -9, 9, -13.5, 13.5, -18].map(y => ({
+    [0, -2, 2, -4.5, 4.5, -7, -9, 9, -13.5, 13.5, -18, -24, -30].map(y => ({
       x,
       y,
       length: Math.hypot(x, y),
@@ -17,7 +17,7 @@ const OFFSETS = [6, 13, 22]
   .sort((left, right) => left.length - right.length);
 
 /** The extra length of leader, in lamp radii, that is accepted to avoid each fault. */
-const PENALTIES = { coversMast: 4, coversHull: 14, leaderCrosses: 40 };
+const PENALTIES = { coversMast: 4, coversHull: 30, leaderCrosses: 40 };
 
 export type Box = Record<'left' | 'right' | 'top' | 'bottom', number>;
 

@@ -40,7 +40,7 @@ function RevealedVessel({ area, view }: { area: PictureArea; view: VesselView })
       <View
         style={[
           styles.caption,
-          { right: insets.right + SPACING.lg, bottom: insets.bottom + SPACING.sm },
+          { right: insets.right + SPACING.lg, bottom: insets.bottom + SPACING.xs },
         ]}
       >
         <AppText variant="micro" color="muted" isCompact>
