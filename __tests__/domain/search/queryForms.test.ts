@@ -3,7 +3,7 @@ import { glossaryCatalog } from '../../../src/catalog/glossary';
 import { loadSearchDocuments } from '../../../src/catalog/search';
 import { vesselCatalog } from '../../../src/catalog/vessels';
 import { searchGlossary } from '../../../src/domain/glossary/searchGlossary';
-import { searchVessels } from '../../../src/domain/lights/searchVessels';
+import { createVesselSearch } from '../../../src/domain/lights/createVesselSearch';
 import { detectLanguage } from '../../../src/domain/search/detectLanguage';
 import { searchStudyItems } from '../../../src/domain/search/searchStudyItems';
 import { getStudyItemKey } from '../../../src/domain/studyItem';
@@ -48,7 +48,8 @@ test.each([
 });
 
 test.each(['القاعدة 26', 'قاعده ٢٦', 'rule 26'])('"%s" finds the vessels of Rule 26', query => {
-  const citations = searchVessels(vesselCatalog.listAll(), query).map(vessel => vessel.citation);
+  const searchVessels = createVesselSearch(vesselCatalog.listAll());
+  const citations = searchVessels(query).map(vessel => vessel.citation);
   expect(citations).toEqual(Array(4).fill(expect.stringMatching(/^Rule 26/)));
 });
 

@@ -48,9 +48,7 @@ export const ScreenHeader = memo(function ScreenHeader({
             onPress={onBack ?? navigation.goBack}
           />
         )}
-        <View
-          style={[styles.title, role === 'detail' && styles.leadingTitle]}
-        >
+        <View style={[styles.title, role === 'detail' && styles.leadingTitle]}>
           {onPressTitle ? (
             <Touchable aria-label={title} onPress={() => onPressTitle()} style={styles.titleButton}>
               {titleText}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
+import { SCENE_COLORS } from '../../styles/vesselColors';
 import { AppText } from '../common/AppText';
 import { useTextScale } from '../common/useTextScale';
 import type { SceneLayout } from './layOutScene';
@@ -37,10 +38,19 @@ interface CalloutTextProps {
   name: string;
   detail: string | undefined;
   fontSize: number;
+  isOnWater: boolean;
 }
 
-const CalloutText = memo(function CalloutText({ name, detail, fontSize }: CalloutTextProps) {
-  const style = { fontSize, lineHeight: fontSize * CALLOUT_LINE_HEIGHT };
+const CalloutText = memo(function CalloutText({
+  name,
+  detail,
+  fontSize,
+  isOnWater,
+}: CalloutTextProps) {
+  const style = [
+    { fontSize, lineHeight: fontSize * CALLOUT_LINE_HEIGHT },
+    isOnWater && styles.onWater,
+  ];
   return (
     <>
       <AppText allowFontScaling={false} weight="semibold" style={style}>
@@ -58,10 +68,11 @@ const CalloutText = memo(function CalloutText({ name, detail, fontSize }: Callou
 interface CalloutLabelsProps {
   callouts: readonly LightCallout[];
   fontSize: number;
+  waterlineY: number;
 }
 
 /** Native text over a scene. The parent must be `LeftToRight`. */
-export function CalloutLabels({ callouts, fontSize }: CalloutLabelsProps) {
+export function CalloutLabels({ callouts, fontSize, waterlineY }: CalloutLabelsProps) {
   return callouts.map(({ request: { id, name, detail }, box, isLeftOfLamp }) => (
     <View
       key={id}
@@ -70,7 +81,12 @@ export function CalloutLabels({ callouts, fontSize }: CalloutLabelsProps) {
         { top: box.top, left: isLeftOfLamp ? box.right - LABEL_WIDTH : box.left },
       ]}
     >
-      <CalloutText name={name} detail={detail} fontSize={fontSize} />
+      <CalloutText
+        name={name}
+        detail={detail}
+        fontSize={fontSize}
+        isOnWater={box.top >= waterlineY}
+      />
     </View>
   ));
 }
@@ -80,4 +96,6 @@ const LABEL_STYLE = { position: 'absolute', width: LABEL_WIDTH, pointerEvents: '
 const styles = StyleSheet.create({
   leftLabel: { ...LABEL_STYLE, alignItems: 'flex-end' },
   rightLabel: { ...LABEL_STYLE, alignItems: 'flex-start' },
+  // Hides the reflections of the lights.
+  onWater: { backgroundColor: SCENE_COLORS.night.nearSea },
 });

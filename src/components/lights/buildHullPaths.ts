@@ -37,7 +37,7 @@ function buildMarkingStroke(marking: ProjectedMarking, timeOfDay: TimeOfDay) {
   };
 }
 
-/** `isDetailed` adds the markings, which a thumbnail or a distant vessel is too small to show. */
+/** `isDetailed` adds the markings, which a distant vessel is too small to show. */
 export function buildHullPaths(
   vessel: Vessel,
   bearingDeg: number,

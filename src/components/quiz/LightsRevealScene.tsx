@@ -3,7 +3,8 @@ import Svg from 'react-native-svg';
 import { getAspect } from '../../domain/lights/aspect';
 import type { VesselView } from '../../domain/lights/vesselView';
 import { useTranslation } from '../../i18n/useTranslation';
-import { SPACING } from '../../styles/metrics';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { SCENE_COLORS } from '../../styles/vesselColors';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';
 import type { PictureArea } from '../frame/instrumentLayout';
@@ -22,7 +23,7 @@ const REVEAL_DURATION_MS = 600;
 
 function RevealedVessel({ area, view }: { area: PictureArea; view: VesselView }) {
   const { t } = useTranslation('lights');
-  const { width, height, insets } = area;
+  const { width, height } = area;
   const sceneLayout = layOutScene(area);
   const fontSize = useCalloutFontSize(sceneLayout);
   const placement = fitVessel(view.vessel, view.bearingDeg, sceneLayout.frame);
@@ -36,15 +37,30 @@ function RevealedVessel({ area, view }: { area: PictureArea; view: VesselView })
         <HullGroup {...view} placement={placement} timeOfDay="night" isDetailed />
         <CalloutLeaders callouts={callouts} />
       </Svg>
-      <CalloutLabels callouts={callouts} fontSize={fontSize} />
+      <CalloutLabels callouts={callouts} fontSize={fontSize} waterlineY={placement.y} />
+    </FadeInLayer>
+  );
+}
+
+/** Its background hides the reflections of the lights. */
+function AspectCaption({
+  area: { insets },
+  bearingDeg,
+}: {
+  area: PictureArea;
+  bearingDeg: number;
+}) {
+  const { t } = useTranslation('lights');
+  return (
+    <FadeInLayer durationMs={REVEAL_DURATION_MS}>
       <View
         style={[
           styles.caption,
-          { right: insets.right + SPACING.lg, bottom: insets.bottom + SPACING.xs },
+          { right: insets.right + SPACING.sm, bottom: insets.bottom + SPACING.xs },
         ]}
       >
         <AppText variant="micro" color="muted" isCompact>
-          {t(`aspect.${getAspect(view.bearingDeg)}`)}
+          {t(`aspect.${getAspect(bearingDeg)}`)}
         </AppText>
       </View>
     </FadeInLayer>
@@ -88,10 +104,16 @@ export function LightsRevealScene({
         )}
         <LightsGroup {...placedView} isAnimated={isAnimated} lampRadius={lampRadius} />
       </Svg>
+      {isRevealed && <AspectCaption area={area} bearingDeg={bearingDeg} />}
     </LeftToRight>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { position: 'absolute' },
+  caption: {
+    position: 'absolute',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: SCENE_COLORS.night.nearSea,
+  },
 });

@@ -1,12 +1,11 @@
 import { ListRow } from '../../components/common/ListRow';
 import type { Vessel } from '../../domain/lights/vessel';
 import { localizeCitation } from '../../domain/rules/localizeCitation';
+import { bindNumbers } from '../../domain/text/bindNumbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Thumbnail } from './Thumbnail';
 import { ThumbnailFrame } from './ThumbnailFrame';
-
-const SPACE_BEFORE_UNIT = /(\d) /g;
 
 export interface VesselRowProps {
   vessel: Vessel;
@@ -20,7 +19,7 @@ export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
   const navigation = useAppNavigation();
   return (
     <ListRow
-      title={getText(vessel, 'name').replace(SPACE_BEFORE_UNIT, '$1\u00a0')}
+      title={bindNumbers(getText(vessel, 'name'))}
       subtitle={localizeCitation(vessel.citation, language)}
       leading={
         <ThumbnailFrame>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { drawingCatalog } from '../../../catalog/drawings';
 import { Screen } from '../../../components/common/Screen';
 import { useTextScale } from '../../../components/common/useTextScale';
 import {
@@ -10,14 +9,11 @@ import {
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
 import type { FooterProps } from '../../../components/frame/ScreenFooter';
-import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { MAX_VERDICT_HEIGHT_FRACTION } from '../../../components/quiz/VerdictPanel';
-import { DRAWING_WIDTH } from '../../../domain/drawings/drawing';
-import type { StudyFigureReference } from '../../../domain/studyFigure';
 import { layout } from '../../../styles/layout';
 import { HEADER_HEIGHT, SPACING } from '../../../styles/metrics';
 import { QuestionView, type QuestionViewProps } from '../QuestionView';
-import { QuestionPicture } from './QuestionPicture';
+import { getAspectRatio, QuestionPicture } from './QuestionPicture';
 
 /** Fixed, so that a countdown that appears or disappears moves nothing. */
 const STATUS_HEIGHT = 32;
@@ -29,11 +25,6 @@ interface QuestionFrameProps extends QuestionViewProps, FooterProps {
   status: ReactNode;
   /** Replaces going back. */
   onClose?(): void;
-}
-
-function getAspectRatio(figure: StudyFigureReference): number {
-  const drawing = figure.kind === 'drawing' && drawingCatalog.findById(figure.drawingId);
-  return drawing ? DRAWING_WIDTH / drawing.height : SCENE_ASPECT_RATIO;
 }
 
 /**

@@ -1,15 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { drawingCatalog } from '../../../catalog/drawings';
 import { resolveStudyFigure } from '../../../catalog/studyFigures';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { LightsRevealScene } from '../../../components/quiz/LightsRevealScene';
+import { DRAWING_WIDTH } from '../../../domain/drawings/drawing';
 import type { StudyFigureReference } from '../../../domain/studyFigure';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
 import { SPACING } from '../../../styles/metrics';
 import { StudyFigure } from '../StudyFigure';
+
+export function getAspectRatio(figure: StudyFigureReference): number {
+  const drawing = figure.kind === 'drawing' && drawingCatalog.findById(figure.drawingId);
+  return drawing ? DRAWING_WIDTH / drawing.height : SCENE_ASPECT_RATIO;
+}
 
 interface QuestionPictureProps {
   area: PictureArea;
@@ -37,6 +44,7 @@ export function QuestionPicture({ area, figure, isRevealed, margin = 0 }: Questi
   }
   const padding = { paddingHorizontal: margin, paddingBottom: Math.min(margin, SPACING.md) };
   const freeHeight = area.height - area.insets.top - area.insets.bottom - padding.paddingBottom;
+  const maxWidth = freeHeight * Math.max(SCENE_ASPECT_RATIO, getAspectRatio(figure));
   const scale = Math.min(1, freeHeight / figureHeight);
   return (
     <View style={[styles.uncovered, area.insets, padding]}>
@@ -45,7 +53,7 @@ export function QuestionPicture({ area, figure, isRevealed, margin = 0 }: Questi
         onLayout={({ nativeEvent }) => setFigureHeight(nativeEvent.layout.height)}
         style={{ transform: [{ scale }] }}
       >
-        <StudyFigure figure={figure} maxWidth={freeHeight * SCENE_ASPECT_RATIO} />
+        <StudyFigure figure={figure} maxWidth={maxWidth} />
       </LanguageScope>
     </View>
   );

@@ -7,7 +7,7 @@ import { NoMatches } from '../../../components/common/NoMatches';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { Section } from '../../../components/common/Section';
-import { searchVessels } from '../../../domain/lights/searchVessels';
+import { createVesselSearch } from '../../../domain/lights/createVesselSearch';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
@@ -41,7 +41,8 @@ export function VesselSearch({ selectedId, onSelect }: VesselSearchProps) {
   const { t } = useTranslation('lights');
   const [query, setQuery] = useState('');
   const visibleRowCount = Math.ceil(useWindowDimensions().height / WINDOW_HEIGHT_PER_ROW);
-  const vessels = searchVessels(vesselCatalog.listAll(), query);
+  const [searchVessels] = useState(() => createVesselSearch(vesselCatalog.listAll()));
+  const vessels = searchVessels(query);
   return (
     <>
       <View style={[layout.contentWidth, styles.search]}>

@@ -6,6 +6,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { PatternPicture } from '../../../components/sounds/PatternPicture';
 import { usePatternDescription } from '../../../components/sounds/usePatternDescription';
 import type { Signal } from '../../../domain/sounds/signal';
+import { bindNumbers } from '../../../domain/text/bindNumbers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSignalPlayback } from '../../../hooks/useSignalPlayback';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -28,7 +29,7 @@ export function SignalTile({ signal }: { signal: Signal }) {
     <View style={styles.tile}>
       <PictureTile
         title={name}
-        subtitle={signal.isExample ? t('example') : description}
+        subtitle={signal.isExample ? t('example') : bindNumbers(description)}
         picture={<PatternPicture pattern={signal.pattern} height={64} />}
         onPress={() => navigation.navigate('SoundDetail', { signalId: signal.id })}
       />

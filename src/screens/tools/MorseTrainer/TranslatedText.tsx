@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { LanguageScope } from '../../../components/common/LanguageScope';
+import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Notice } from '../../../components/common/Notice';
 import { useFallibleAction } from '../../../hooks/useFallibleAction';
 import { useServices } from '../../../hooks/useServices';
@@ -32,7 +33,7 @@ export function TranslatedText({ text, isCode }: TranslatedTextProps) {
   const parts = isCode ? text.split(' ') : [text];
   return (
     <>
-      <View style={styles.row}>
+      <LeftToRight style={styles.row}>
         <LanguageScope language="en" style={layout.fill}>
           <View accessible aria-label={text} style={styles.parts}>
             {parts.map((part, index) => (
@@ -45,7 +46,7 @@ export function TranslatedText({ text, isCode }: TranslatedTextProps) {
           label={t('share')}
           onPress={() => runAction(() => files.shareText(text))}
         />
-      </View>
+      </LeftToRight>
       {hasFailed && <Notice tone="danger" title={t('shareFailed')} />}
     </>
   );

@@ -83,7 +83,7 @@ function VesselLayer(props: TurningSceneProps & { isAnimated: boolean }) {
           <LightsGroup {...view} isAnimated={isAnimated} lampRadius={sceneLayout.lampRadius} />
         </Svg>
       )}
-      <CalloutLabels callouts={callouts} fontSize={fontSize} />
+      <CalloutLabels callouts={callouts} fontSize={fontSize} waterlineY={placement.y} />
     </LeftToRight>
   );
 }
