@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { advanceTime, launchApp, openTab, pressButton } from '../../support/app';
 
 const CHAPTER_ID = 'celestial-altitude-corrections';
@@ -60,6 +61,15 @@ test('scrolling past the blocks that are laid out so far does not finish the cha
   await openListedChapter(5);
   await scrollToOffset(3 * BLOCK_HEIGHT);
   expect(getProgress().readFraction).toBe(0);
+});
+
+test('a resumed chapter scrolls once, after the heights of a frame are reported', async () => {
+  await openFromBook();
+  await scrollToOffset(20.5 * BLOCK_HEIGHT);
+  await pressButton('Back');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  await openListedChapter();
+  expect(scrollTo.mock.calls).toEqual([[{ y: 20.5 * BLOCK_HEIGHT, animated: false }]]);
 });
 
 test('Contents marks the section to which the reader has scrolled', async () => {

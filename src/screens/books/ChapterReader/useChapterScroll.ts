@@ -38,17 +38,29 @@ export function useChapterScroll(options: ChapterScrollOptions) {
   const target = useRef({ position: initialPosition, topInset: 0 });
   const lastOffset = useRef(0);
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const scrollFrame = useRef(0);
+  const isSettling = useRef(false);
+
+  const cancelRestore = useCallback(() => {
+    cancelAnimationFrame(scrollFrame.current);
+    clearTimeout(settleTimer.current);
+  }, []);
 
   const restorePosition = useCallback(() => {
-    clearTimeout(settleTimer.current);
-    settleTimer.current = setTimeout(() => (settleTimer.current = undefined), SETTLE_DURATION_MS);
+    cancelRestore();
+    isSettling.current = true;
     const { position, topInset } = target.current;
     const offset = convertPositionToOffset(blockHeights.current, position) - topInset;
     lastOffset.current = Math.max(0, Math.ceil(offset));
-    scrollRef.current?.scrollTo({ y: lastOffset.current, animated: false });
-  }, []);
+    // Android runs a frame's `scrollTo` before it mounts that frame's blocks, and
+    // `maintainVisibleContentPosition` would then add their heights to the offset a second time.
+    scrollFrame.current = requestAnimationFrame(() => {
+      scrollRef.current?.scrollTo({ y: lastOffset.current, animated: false });
+      settleTimer.current = setTimeout(() => (isSettling.current = false), SETTLE_DURATION_MS);
+    });
+  }, [cancelRestore]);
 
-  useEffect(() => () => clearTimeout(settleTimer.current), []);
+  useEffect(() => cancelRestore, [cancelRestore]);
 
   const setBlockHeight = useCallback(
     (blockIndex: number, height: number) => {
@@ -100,7 +112,7 @@ export function useChapterScroll(options: ChapterScrollOptions) {
     onScroll({ nativeEvent: { contentOffset, contentSize } }) {
       // A reflow can move the offset before its new heights have been reported.
       const isReflowing = Math.abs(contentSize.height - contentHeight.current) > 1;
-      if (!isReflowing && settleTimer.current === undefined) reportOffset(contentOffset.y);
+      if (!isReflowing && !isSettling.current) reportOffset(contentOffset.y);
     },
   };
 
