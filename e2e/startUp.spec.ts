@@ -30,7 +30,8 @@ test('start-up loads no Reanimated, Skia, astronomy or tide code', async ({ page
   const modules = await listLoadedModules(page);
 
   // The preview's entry, not the app, loads CanvasKit through Skia's web/ directory.
-  const pattern = /react-native-reanimated|react-native-skia(?!.*\/web\/)|astronomy-engine|satellite\.js|@neaps/;
+  const pattern =
+    /react-native-reanimated|react-native-skia(?!.*\/web\/)|astronomy-engine|satellite\.js|@neaps/;
   expect(modules.filter(name => pattern.test(name))).toEqual([]);
 });
 

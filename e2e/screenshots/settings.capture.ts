@@ -1,4 +1,4 @@
-import { openApp, openTab, pressButton } from '../app';
+import { dispatchAction, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -30,4 +30,16 @@ test('damaged storage', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('bookmarks', '{'));
   await openApp(page);
   await captureScreen(page, 'storage-damaged');
+});
+
+test('deferred slice', async ({ page }) => {
+  await openApp(page);
+  const emptyResult = { settledKeys: [], storedSlices: {}, slices: {}, readFailures: [] };
+  await dispatchAction(page, {
+    type: 'storageStatus/applyLoadResult',
+    payload: { ...emptyResult, deferredKeys: ['quizHistory/2026-01'] },
+  });
+  await openTab(page, 'Quiz');
+  await pressButton(page, 'Stats');
+  await captureScreen(page, 'storage-loading');
 });
