@@ -16,10 +16,14 @@ export const signalsTestsSlice = createSlice({
     saveSignalsTest(state, { payload }: PayloadAction<{ mode: SignalsMode; test: SignalsTest }>) {
       state[payload.mode] = payload.test;
     },
+    appendSignalsDraft(state, { payload }: PayloadAction<{ mode: SignalsMode; text: string }>) {
+      const test = state[payload.mode];
+      if (test) test.draft += payload.text;
+    },
   },
 });
 
-export const { saveSignalsTest } = signalsTestsSlice.actions;
+export const { saveSignalsTest, appendSignalsDraft } = signalsTestsSlice.actions;
 
 export const signalsTestsFormat: StorageFormat = {
   sliceName: signalsTestsSlice.name,

@@ -19,7 +19,8 @@ import { CitationLink } from '../../shared/CitationLink';
 import { StudyFigure } from '../../shared/StudyFigure';
 import { ExaminerText } from './ExaminerText';
 
-const CARD_HEIGHT = 450;
+/** Twice that of a card, since the resting sheet is half of the window. */
+const BLOCK_HEIGHT = 900;
 
 function MissedFollowUp({ followUp }: { followUp: FollowUp }) {
   const { answerLanguage } = useQuestionLanguages();
@@ -63,7 +64,7 @@ export function MissedPoints({ session, cards }: { session: OralSession; cards: 
   if (missedCards.length === 0) return null;
   return (
     <Section title={t('missedPoints')}>
-      <BlockList blockHeight={CARD_HEIGHT}>
+      <BlockList blockHeight={BLOCK_HEIGHT}>
         {missedCards.map(card => (
           <Card key={card.id}>
             {card.figure && <StudyFigure figure={card.figure} />}

@@ -1,19 +1,21 @@
 import { View } from 'react-native';
 import { flagCatalog, getFlag } from '../../../catalog/flags';
-import { Button } from '../../../components/common/Button';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
-import { getCharacterKind } from '../../../domain/flags/flag';
+import { getCharacterKind, type Flag } from '../../../domain/flags/flag';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
+import type { RootState } from '../../../store/rootReducer';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { FlagIcon } from '../../shared/FlagIcon';
+import { CheckButton } from './CheckButton';
 import { GroupCard } from './GroupCard';
-import { RoundFrame, type RoundProps } from './RoundFrame';
-import { useRoundDraft } from './useRoundDraft';
+import { RoundFrame, type Round, type RoundProps } from './RoundFrame';
+import { selectDraft, useRoundDraft } from './useRoundDraft';
 
 /** Sorted by appearance, because alphabetical order would name the flags. */
 function listAvailableFlags(group: string) {
@@ -25,45 +27,58 @@ function listAvailableFlags(group: string) {
   );
 }
 
-export function HoistingRound({ item, round }: RoundProps<GroupItem>) {
+function HoistedFlags({ round }: { round: Round }) {
+  const { getText } = useLanguage();
   const draft = useRoundDraft(round);
-  const { t } = useTranslation(['signalsTest', 'morse']);
+  return splitAnswer(round.answer ?? draft)
+    .map(getFlag)
+    .map(flag => (
+      <View key={flag.id} accessible role="img" aria-label={getText(flag, 'appearance')}>
+        <FlagIcon flag={flag} width={44} height={34} />
+      </View>
+    ));
+}
+
+function listHoistedIds(state: RootState, { answer, mode }: Round): string[] {
+  return splitAnswer(answer ?? selectDraft(state, mode));
+}
+
+function FlagButton({ item, round, flag }: RoundProps<GroupItem> & { flag: Flag }) {
   const { getText } = useLanguage();
   const styles = useStyles();
-  const hoistedFlags = splitAnswer(round.answer ?? draft).map(getFlag);
-  const isComplete = hoistedFlags.length >= item.group.length;
+  const isDisabled = useAppSelector(state => {
+    const flagIds = listHoistedIds(state, round);
+    return flagIds.length >= item.group.length || flagIds.includes(flag.id);
+  });
+  return (
+    <Touchable
+      testID="flag-button"
+      aria-label={getText(flag, 'appearance')}
+      disabled={isDisabled}
+      onPress={() => round.appendDraft(`${flag.id} `)}
+      style={styles.flagButton}
+    >
+      <FlagIcon flag={flag} width={48} height={36} />
+    </Touchable>
+  );
+}
+
+export function HoistingRound({ item, round }: RoundProps<GroupItem>) {
+  const { t } = useTranslation('signalsTest');
   return (
     <RoundFrame
       item={item}
       round={round}
       figure={
         <GroupCard item={item} round={round} prompt={t('prompt.encode')}>
-          {hoistedFlags.map(flag => (
-            <View key={flag.id} accessible role="img" aria-label={getText(flag, 'appearance')}>
-              <FlagIcon flag={flag} width={44} height={34} />
-            </View>
-          ))}
+          <HoistedFlags round={round} />
         </GroupCard>
       }
-      footer={
-        <Button
-          label={t('morse:drill.check')}
-          isDisabled={!isComplete}
-          onPress={() => round.submitAnswer(draft.trim())}
-        />
-      }
+      footer={<CheckButton round={round} minCharacterCount={item.group.length} />}
     >
       <LeftToRight style={[layout.wrappedRow, layout.centered]}>
         {listAvailableFlags(item.group).map(flag => (
-          <Touchable
-            key={flag.id}
-            aria-label={getText(flag, 'appearance')}
-            disabled={isComplete || hoistedFlags.includes(flag)}
-            onPress={() => round.setDraft(`${draft}${flag.id} `)}
-            style={styles.flagButton}
-          >
-            <FlagIcon flag={flag} width={48} height={36} />
-          </Touchable>
+          <FlagButton key={flag.id} item={item} round={round} flag={flag} />
         ))}
       </LeftToRight>
     </RoundFrame>

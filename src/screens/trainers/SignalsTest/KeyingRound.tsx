@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { CheckButton } from './CheckButton';
 import { GroupCard } from './GroupCard';
 import { MorseKey } from './MorseKey';
 import { RoundFrame, type Round, type RoundProps } from './RoundFrame';
@@ -26,18 +26,6 @@ function KeyedCharacters({ round }: { round: Round }) {
   ));
 }
 
-function CheckButton({ round }: { round: Round }) {
-  const { t } = useTranslation('morse');
-  const draft = useRoundDraft(round);
-  return (
-    <Button
-      label={t('drill.check')}
-      isDisabled={draft === ''}
-      onPress={() => round.submitAnswer(draft.trim())}
-    />
-  );
-}
-
 export function KeyingRound({ item, round }: RoundProps<GroupItem>) {
   const { t } = useTranslation('signalsTest');
   return (
@@ -49,7 +37,7 @@ export function KeyingRound({ item, round }: RoundProps<GroupItem>) {
           <KeyedCharacters round={round} />
         </GroupCard>
       }
-      footer={<CheckButton round={round} />}
+      footer={<CheckButton round={round} minCharacterCount={1} />}
     >
       {round.answer === undefined && (
         <>

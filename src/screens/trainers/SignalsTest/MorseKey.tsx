@@ -26,7 +26,7 @@ export function MorseKey({ round }: { round: Round }) {
   const [isPressed, setIsPressed] = useState(false);
   const gapTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const endCharacter = useEffectEvent(() => round.setDraft(`${code} `));
+  const endCharacter = useEffectEvent(() => round.appendDraft(' '));
   useEffect(() => {
     if (isPressed || !/[.-]$/.test(code)) return undefined;
     gapTimerRef.current = setTimeout(endCharacter, KEY_THRESHOLD_MS);
@@ -42,7 +42,7 @@ export function MorseKey({ round }: { round: Round }) {
   function appendElement(element: '.' | '-') {
     if (code.length >= MAX_CODE_LENGTH) return;
     haptics.playFeedback('selection');
-    round.setDraft(code + element);
+    round.appendDraft(element);
   }
 
   return (

@@ -27,6 +27,7 @@ export interface Round {
   remainingPlayCount: number | undefined;
   recordPlay(): void;
   setDraft(draft: string): void;
+  appendDraft(text: string): void;
   submitAnswer(answer: string): void;
   showNextItem(): void;
 }

@@ -1,4 +1,5 @@
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { ScoreBar } from '../../../components/common/ScoreBar';
@@ -16,6 +17,9 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { startSignalsTest } from '../../../store/signalsTest/playSignalsTest';
 import { ItemSolution } from './ItemSolution';
+
+/** On a phone, the resting sheet shows the scores and at most two cards. */
+const BLOCK_HEIGHT = 450;
 
 export function SignalsResult({ mode, test }: { mode: SignalsMode; test: SignalsTest }) {
   const { t } = useTranslation(['signalsTest', 'result', 'oral']);
@@ -46,14 +50,16 @@ export function SignalsResult({ mode, test }: { mode: SignalsMode; test: Signals
       </Card>
       {missedItems.length > 0 && (
         <Section title={t('oral:missedPoints')}>
-          {missedItems.map((item, index) => (
-            <Card key={index}>
-              <AppText variant="caption" color="muted">
-                {t(`mode.${item.part}`)}
-              </AppText>
-              <ItemSolution item={item} />
-            </Card>
-          ))}
+          <BlockList blockHeight={BLOCK_HEIGHT}>
+            {missedItems.map((item, index) => (
+              <Card key={index}>
+                <AppText variant="caption" color="muted">
+                  {t(`mode.${item.part}`)}
+                </AppText>
+                <ItemSolution item={item} />
+              </Card>
+            ))}
+          </BlockList>
         </Section>
       )}
     </ResultScreen>

@@ -11,7 +11,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { answerSignalsItem } from '../../../store/signalsTest/playSignalsTest';
-import { saveSignalsTest } from '../../../store/signalsTest/signalsTestsSlice';
+import { appendSignalsDraft, saveSignalsTest } from '../../../store/signalsTest/signalsTestsSlice';
 import { ChoiceRound } from './ChoiceRound';
 import { HoistingRound } from './HoistingRound';
 import { KeyingRound } from './KeyingRound';
@@ -50,6 +50,7 @@ export function SignalsTestScreen({ route }: StaticScreenProps<{ mode: SignalsMo
     recordPlay: () =>
       dispatch(saveSignalsTest({ mode, test: { ...test, playCount: playCount + 1 } })),
     setDraft: text => dispatch(saveSignalsTest({ mode, test: { ...test, draft: text } })),
+    appendDraft: text => dispatch(appendSignalsDraft({ mode, text })),
     submitAnswer: answer => {
       haptics.playFeedback(answer === getExpectedAnswer(item) ? 'success' : 'error');
       dispatch(answerSignalsItem(mode, answer));
