@@ -37,7 +37,11 @@ export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTex
       shortfallCount={countShortfall(grade.score, TARGET_PERCENT) || Number(grade.isTurnUnlawful)}
       footer={
         <ActionPair
-          secondary={{ icon: 'radar', label: t('problems:nextProblem'), onPress: startNextProblem }}
+          secondary={{
+            icon: 'arrow-right',
+            label: t('problems:nextProblem'),
+            onPress: startNextProblem,
+          }}
           primary={{ label: t('showConstruction'), onPress: () => setIsSolutionShown(true) }}
         />
       }

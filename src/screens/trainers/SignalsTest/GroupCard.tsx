@@ -11,6 +11,9 @@ import { layout } from '../../../styles/layout';
 import type { Round, RoundProps } from './RoundFrame';
 import { useRoundDraft } from './useRoundDraft';
 
+/** High enough to keep the column's width, since a narrower card wraps and gets taller. */
+export const GROUP_CARD_ASPECT_RATIO = 4;
+
 interface GroupCardProps extends RoundProps<GroupItem> {
   prompt: string;
   /** What has been keyed or hoisted. */

@@ -13,7 +13,7 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { FlagIcon } from '../../shared/FlagIcon';
 import { CheckButton } from './CheckButton';
-import { GroupCard } from './GroupCard';
+import { GROUP_CARD_ASPECT_RATIO, GroupCard } from './GroupCard';
 import { RoundFrame, type Round, type RoundProps } from './RoundFrame';
 import { selectDraft, useRoundDraft } from './useRoundDraft';
 
@@ -69,6 +69,7 @@ export function HoistingRound({ item, round }: RoundProps<GroupItem>) {
     <RoundFrame
       item={item}
       round={round}
+      figureAspectRatio={GROUP_CARD_ASPECT_RATIO}
       figure={
         <GroupCard item={item} round={round} prompt={t('prompt.encode')}>
           <HoistedFlags round={round} />

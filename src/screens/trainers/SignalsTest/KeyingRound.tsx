@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { CheckButton } from './CheckButton';
-import { GroupCard } from './GroupCard';
+import { GROUP_CARD_ASPECT_RATIO, GroupCard } from './GroupCard';
 import { MorseKey } from './MorseKey';
 import { RoundFrame, type Round, type RoundProps } from './RoundFrame';
 import { useRoundDraft } from './useRoundDraft';
@@ -32,6 +32,7 @@ export function KeyingRound({ item, round }: RoundProps<GroupItem>) {
     <RoundFrame
       item={item}
       round={round}
+      figureAspectRatio={GROUP_CARD_ASPECT_RATIO}
       figure={
         <GroupCard item={item} round={round} prompt={t('prompt.key')}>
           <KeyedCharacters round={round} />

@@ -14,6 +14,17 @@ import { GivenFigures, type GivenText } from './GivenFigures';
 
 const MAX_PINNED_COUNT = 3;
 const MIN_FULL_PANEL_WIDTH = 360;
+/** What one row of the panel holds below that width. */
+const MAX_NARROW_CHARACTER_COUNT = 34;
+
+function countPinnedGivens(givens: readonly GivenText[], isNarrow: boolean): number {
+  const characterCount = givens
+    .slice(0, MAX_PINNED_COUNT)
+    .reduce((sum, { label, value }) => sum + Math.max(label.length, value.length), 0);
+  const isTooLong = isNarrow && characterCount > MAX_NARROW_CHARACTER_COUNT;
+  // Four figures are usually two pairs, such as two positions.
+  return isTooLong || givens.length === MAX_PINNED_COUNT + 1 ? 2 : MAX_PINNED_COUNT;
+}
 
 interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'> {
   area: PictureArea;
@@ -47,10 +58,9 @@ export function ProblemFrame({
 }: ProblemFrameProps) {
   const [panelHeight, measurePanel] = useMeasuredHeight();
   const isNarrow = usePane().width < MIN_FULL_PANEL_WIDTH;
-  // Four figures are usually two pairs, such as two positions.
-  const fittingCount = isNarrow || givens.length === MAX_PINNED_COUNT + 1 ? 2 : MAX_PINNED_COUNT;
   // On a small phone, a solution needs the whole picture.
-  const pinnedCount = useIsTextLarge() || (isNarrow && isSolved) ? 0 : fittingCount;
+  const pinnedCount =
+    useIsTextLarge() || (isNarrow && isSolved) ? 0 : countPinnedGivens(givens, isNarrow);
   return (
     <InstrumentScreen
       restingFraction={0.52}
