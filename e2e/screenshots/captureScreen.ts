@@ -1,6 +1,7 @@
 import { updatePreferences } from '../app';
 
 const SETTLE_DELAY_MS = 450;
+const REDRAW_FRAME_COUNT = 6;
 const PHONE = { width: 390, height: 844, theme: 'light', textScale: 1 };
 const VARIANTS = {
   phone: PHONE,
@@ -24,6 +25,14 @@ async function applyVariant(page, { width, height, ...settings }, language) {
   await updatePreferences(page, { ...settings, language });
 }
 
+/** A map's canvas is redrawn several frames after a commit, however long those frames take. */
+async function waitForMapRedraw(page) {
+  if ((await page.locator('canvas').count()) === 0) return;
+  for (let frameIndex = 0; frameIndex < REDRAW_FRAME_COUNT; frameIndex++) {
+    await page.evaluate(() => new Promise(resolve => requestAnimationFrame(resolve)));
+  }
+}
+
 /**
  * Saves screenshots/<variant>/<name>.<language>.png, and leaves the app in English. `preparePage`
  * runs before each picture, for a scroll position that a language switch does not keep.
@@ -33,6 +42,7 @@ export async function captureScreen(page, name, preparePage?) {
     if (!(variantName in VARIANTS)) throw new Error(`Unknown screenshot variant "${variantName}"`);
     for (const language of ['en', 'ar']) {
       await applyVariant(page, VARIANTS[variantName], language);
+      await waitForMapRedraw(page);
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.locator('[data-testid=score][aria-busy=true]').waitFor({ state: 'detached' });
       await preparePage?.();

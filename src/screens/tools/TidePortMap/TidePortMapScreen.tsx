@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { portCatalog } from '../../../catalog/ports';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../components/frame/pane';
@@ -6,12 +6,12 @@ import { getItemAt } from '../../../domain/arrays';
 import type { Position } from '../../../domain/geodesy/position';
 import { findNearestPorts } from '../../../domain/tides/findNearestPorts';
 import type { Port } from '../../../domain/tides/port';
-import { useChosenPosition } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
+import type { MapLabel } from '../../../map/basemap/mapLabel';
 import { MapControls } from '../../../map/MapControls';
-import { MarkerLayer } from '../../../map/MarkerLayer';
 import { useCameraFit, useMapCamera } from '../../../map/useMapCamera';
-import { AppMap } from '../../shared/map/AppMap';
+import { PositionMap } from '../../shared/map/PositionMap';
+import { usePlaceLabels } from '../../shared/map/usePlaceLabels';
 import { TidePortRow } from '../shared/tides/TidePortRow';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
 import { useMinuteMs } from '../shared/useMinuteMs';
@@ -26,17 +26,11 @@ function listInitialPorts(position: Position | null): Port[] {
     : ports.filter(port => port.region === 'arabian-gulf');
 }
 
-type PortMapProps = Omit<ComponentProps<typeof AppMap>, 'children'> & { port: Port };
-
-/** Follows the position itself, so that a fix does not render the screen. */
-function PortMap({ port, ...mapProps }: PortMapProps) {
-  const { position } = useChosenPosition();
-  return (
-    <AppMap {...mapProps}>
-      {position && <MarkerLayer kind="ownPosition" position={position} />}
-      <MarkerLayer kind="selection" position={port} />
-    </AppMap>
-  );
+/** Gives the label of `port` the highest priority, and moves it clear of the selection marker. */
+function prioritizePortLabel(labels: readonly MapLabel[], port: Port): readonly MapLabel[] {
+  const portLabel = labels.find(({ lat, lon }) => lat === port.lat && lon === port.lon);
+  if (!portLabel) return labels;
+  return [{ ...portLabel, kind: 'marker' }, ...labels.filter(label => label !== portLabel)];
 }
 
 /** A tap selects the nearest port. */
@@ -46,6 +40,7 @@ export function TidePortMapScreen() {
   const nowMs = useMinuteMs();
   const [initialPorts] = useState(() => listInitialPorts(position));
   const [port, setPort] = useState(getItemAt(initialPorts, 0));
+  const labels = prioritizePortLabel(usePlaceLabels(), port);
   const camera = useMapCamera();
   useCameraFit(camera, initialPorts, useHeaderInset());
 
@@ -61,8 +56,9 @@ export function TidePortMapScreen() {
       hasHeaderScrim
       isSheetFitted
       renderPicture={({ insets }) => (
-        <PortMap
-          port={port}
+        <PositionMap
+          selection={port}
+          labels={labels}
           camera={camera}
           insets={insets}
           description={t('map.description')}
