@@ -126,7 +126,7 @@ test('meridian altitude', async ({ page }) => {
   await captureScreen(page, 'celestial-meridian');
   await scrollToText(page, 'Zenith distance');
   await captureScreen(page, 'celestial-meridian-working');
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Edit sight');
   await captureScreen(page, 'celestial-correction');
 });
 

@@ -214,7 +214,7 @@ describe('sight reduction', () => {
     fillFields(SUN_SIGHT);
     await plotAndOpenWorking();
 
-    await pressButton('Correct');
+    await pressButton('Edit sight');
     fillFields({ Minutes: '50.8' });
     await pressButton('Plot the sight');
 
@@ -233,7 +233,7 @@ describe('sight reduction', () => {
     await plotAndOpenWorking();
     act(() => store.dispatch(chooseManualPosition(getPortPosition('dover'))));
 
-    await pressButton('Correct');
+    await pressButton('Edit sight');
     fillFields(changes);
     await pressButton('Plot the sight');
 

@@ -72,7 +72,7 @@ export const starFixMessages = defineMessages({
       'It holds {{maxCount}} sights. Delete some to add another. To keep a copy, first export a backup in Settings.',
     'delete.oldest': 'Delete the oldest {{sightCount}} sights',
     include: 'Use in the fix',
-    edit: 'Correct',
+    edit: 'Edit sight',
     delete: 'Delete',
     'delete.single': 'Delete sight',
     'delete.all': 'Delete all sights',

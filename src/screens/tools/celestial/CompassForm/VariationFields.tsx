@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
 import { Segments } from '../../../../components/common/Segments';
@@ -18,10 +18,7 @@ type ModelInput = Pick<ObservationFormState, 'coarsePosition' | 'coarseTimeMs'>;
 
 /** The variation follows the World Magnetic Model until the user changes it. */
 export function useVariationForm({ coarsePosition: position, coarseTimeMs: timeMs }: ModelInput) {
-  const modelDeg = useMemo(
-    () => position && computeVariationDeg(position, timeMs),
-    [position, timeMs],
-  );
+  const modelDeg = position && computeVariationDeg(position, timeMs);
   const modelTexts = {
     variationDeg: modelDeg === null ? '' : Math.abs(modelDeg).toFixed(1),
     variationSide: (modelDeg ?? 0) < 0 ? 'west' : 'east',

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Grid } from '../../../../components/common/Grid';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
 import { QuantityField } from '../../../../components/fields/QuantityField';
@@ -14,7 +15,6 @@ import {
 } from '../../../../domain/celestial/meridianAltitude';
 import { INDEX_SIDES, SIGHT_METHODS } from '../../../../domain/celestial/observationFields';
 import { isPolaris } from '../../../../domain/celestial/polarisLatitude';
-import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -36,18 +36,18 @@ interface AltitudeFieldsProps extends SightFieldsProps {
 const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) {
   const { editedSight, isSubmitted, body, predictedBearing } = props;
   const { t } = useTranslation('sights');
-  const { isRtl } = useLanguage();
   const form = useAltitudeForm(editedSight, predictedBearing);
   const isMeridian = !isPolaris(body) && form.results.method.value === 'meridian';
   return (
     <>
       <Section title={t('sextantAltitude')}>
         {/* An angle reads degrees, then minutes, from left to right in both languages. */}
-        <View style={[styles.angle, isRtl && styles.reversed]}>
+        <LeftToRight style={styles.angle}>
           <View style={layout.fill}>
             <QuantityField
               label={t('degrees')}
               unit="°"
+              style={styles.angleInput}
               {...form.getFieldProps('degrees')}
               isSubmitted={isSubmitted}
             />
@@ -56,11 +56,12 @@ const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) 
             <QuantityField
               label={t('minutes')}
               unit="′"
+              style={styles.angleInput}
               {...form.getFieldProps('minutes')}
               isSubmitted={isSubmitted}
             />
           </View>
-        </View>
+        </LeftToRight>
       </Section>
       {hasDisc(body) && (
         <Segments
@@ -152,5 +153,5 @@ export function SightFields(props: SightFieldsProps) {
 
 const styles = StyleSheet.create({
   angle: { flexDirection: 'row', gap: SPACING.md },
-  reversed: { flexDirection: 'row-reverse' },
+  angleInput: { textAlign: 'right' },
 });

@@ -8,9 +8,12 @@ export const CALLOUT_SIZE = { width: 112, height: 42 };
 /** The part of the sheet that the labels of latitude and longitude leave free. */
 const FREE_BOX = { left: 52, right: SHEET_WIDTH, top: 0, bottom: SHEET_HEIGHT - 20 };
 const CHARACTER_WIDTH = 6;
-const LINE_LABEL_GAP = 10;
+/** Above and below a line. The first allows for the descenders of Arabic. */
+const LINE_LABEL_GAPS = [13, -10];
 /** More clearance than this is no better, so that an earlier candidate wins. */
 const AMPLE_CLEARANCE = 12;
+/** The weight of clearance from a mark, relative to clearance from a line. */
+const MARK_WEIGHT = 4;
 const DR_LABEL_DISTANCE = 20;
 const MIN_EDGE_CLEARANCE = 5;
 const BEARINGS_DEG = [90, 270, 45, 315, 135, 225, 0, 180];
@@ -29,6 +32,13 @@ function measureLineDistance({ x, y }: Point, { terminalPoint, azimuthDeg }: Plo
   return Math.abs(
     (x - terminalPoint.x) * Math.sin(azimuthRad) - (y - terminalPoint.y) * Math.cos(azimuthRad),
   );
+}
+
+function sampleSegment(start: Point, end: Point): Point[] {
+  return SAMPLE_FRACTIONS.map(fraction => ({
+    x: start.x + fraction * (end.x - start.x),
+    y: start.y + fraction * (end.y - start.y),
+  }));
 }
 
 function sampleCallout({ x, y }: Point): Point[] {
@@ -56,12 +66,7 @@ export function layOutPlotLabels(
   fixPoint: Point | null,
 ) {
   const endPoints = [fixPoint ?? drPoint, ...lines.map(line => line.terminalPoint)];
-  const occupiedPoints = endPoints.flatMap(({ x, y }) =>
-    SAMPLE_FRACTIONS.map(fraction => ({
-      x: drPoint.x + fraction * (x - drPoint.x),
-      y: drPoint.y + fraction * (y - drPoint.y),
-    })),
-  );
+  const occupiedPoints = endPoints.flatMap(endPoint => sampleSegment(drPoint, endPoint));
 
   /**
    * Covering a mark or leaving the sheet counts for more than covering one of `avoidedLines`. The
@@ -85,11 +90,11 @@ export function layOutPlotLabels(
       avoidedLines.map(line => measureLineDistance(point, line)),
     );
     const partialScore = 10 * Math.min(MIN_EDGE_CLEARANCE, edgeClearance) + lineClearance;
-    if (partialScore + 2 * AMPLE_CLEARANCE <= bestScore) return partialScore;
+    if (partialScore + MARK_WEIGHT * AMPLE_CLEARANCE <= bestScore) return partialScore;
     const markClearance = measureClearance(({ x, y }) =>
       occupiedPoints.map(other => Math.hypot(x - other.x, y - other.y)),
     );
-    return partialScore + 2 * markClearance;
+    return partialScore + MARK_WEIGHT * markClearance;
   }
 
   function claimBestCenter(
@@ -106,12 +111,19 @@ export function layOutPlotLabels(
     return best.center;
   }
 
+  /** Also claims the leader line from `anchor`. */
+  function claimCalloutCenter(anchor: Point): Point {
+    const center = claimBestCenter(listCalloutCenters(anchor), sampleCallout);
+    occupiedPoints.push(...sampleSegment(anchor, center));
+    return center;
+  }
+
   function layOutLineLabel(line: PlottedLine): DiagramLabel {
     const { terminalPoint, azimuthDeg, text, color } = line;
     const rotationDeg = (normalizeBearing(azimuthDeg + 90) % 180) - 90;
     const moveAlongLine = (point: Point, distance: number) =>
       getPolarPoint(point, distance, rotationDeg + 90);
-    const centers = [LINE_LABEL_GAP, -LINE_LABEL_GAP].flatMap(gap =>
+    const centers = LINE_LABEL_GAPS.flatMap(gap =>
       LINE_OFFSETS.map(offset =>
         moveAlongLine(getPolarPoint(terminalPoint, gap, rotationDeg), offset),
       ),
@@ -131,7 +143,7 @@ export function layOutPlotLabels(
   }
 
   return {
-    calloutCenter: fixPoint && claimBestCenter(listCalloutCenters(fixPoint), sampleCallout),
+    calloutCenter: fixPoint && claimCalloutCenter(fixPoint),
     drLabelCenter: claimBestCenter(
       BEARINGS_DEG.map(bearingDeg => getPolarPoint(drPoint, DR_LABEL_DISTANCE, bearingDeg)),
       center => [center],

@@ -55,12 +55,14 @@ function StarTile({ star, color, isTaken }: StarTileProps) {
       onPress={startSight}
       style={[styles.tile, colorStyle]}
     >
-      <View style={styles.spread}>
-        <AppText variant="label" style={[layout.shrink, { color }]}>
-          {name}
-        </AppText>
-        {isTaken && <Icon name="check-circle" size={15} />}
-      </View>
+      <AppText variant="label" style={{ color }}>
+        {name}
+      </AppText>
+      {isTaken && (
+        <View style={styles.cornerBadge}>
+          <Icon name="check-circle" size={18} />
+        </View>
+      )}
       <View style={styles.spread}>
         <LanguageScope language="en" style={styles.angles}>
           {Object.entries({ Alt: altitude, Zn: azimuth }).map(([symbol, angle]) => (
@@ -123,6 +125,7 @@ const styles = StyleSheet.create({
   spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   wrapped: { flexWrap: 'wrap', columnGap: SPACING.sm },
   angles: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  cornerBadge: { position: 'absolute', top: -SPACING.xs, end: -SPACING.xs },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
