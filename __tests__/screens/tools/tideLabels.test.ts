@@ -65,6 +65,7 @@ describe('on a phone', () => {
 
   test.each([
     [200, 'heightAxis', true],
+    [365, null, true],
     [370, null, false],
     [50, 'heightAxis', false],
     [50, null, true],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { positionSchema } from '../geodesy/position';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields, getLocalizedText, type Language } from '../language';
 
 /** In display order. */
 export const PORT_REGIONS = [
@@ -50,6 +50,11 @@ export const portSchema = positionSchema.extend({
 export type Port = z.infer<typeof portSchema>;
 export type PortRegion = Port['region'];
 export type Constituent = z.infer<typeof constituentSchema>;
+
+/** Omits the alternative name in parentheses, as in "Dubai (Port Rashid)". */
+export function getShortPortName(port: Port, language: Language): string {
+  return getLocalizedText(port, 'name', language).replace(/ \(.*\)/, '');
+}
 
 /** Tells whether the constants come from an ocean model, and not from a gauge at the port. */
 export function isModelEstimate(port: Port): boolean {

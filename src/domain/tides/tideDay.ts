@@ -8,7 +8,7 @@ import { EXTREME_PADDING_MS, findTideExtremes, type TideExtreme } from './tideEx
 
 /** Sea level and harbours change, so the constants do not hold far from their observations. */
 export const TIDE_YEAR_LIMITS = { min: 1980, max: 2060 };
-const TABLE_BATCH_DAY_COUNT = 11;
+const TABLE_BATCH_DAY_COUNT = 8;
 
 export interface TideDay extends TimeRange {
   date: string;

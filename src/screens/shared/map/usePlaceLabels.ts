@@ -2,10 +2,10 @@ import { placeCatalog } from '../../../catalog/chart';
 import { portCatalog } from '../../../catalog/ports';
 import { getLocalizedText, type Language } from '../../../domain/language';
 import type { Place } from '../../../domain/map/place';
+import { getShortPortName } from '../../../domain/tides/port';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { MapLabel } from '../../../map/basemap/mapLabel';
 
-const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
 /** A place is named once it is this many pixels long. */
 const MIN_NAMED_LENGTHS: Record<Place['kind'], number> = { island: 12, land: 55, water: 55 };
 /** A smaller island is named at the same scale as one of this size. */
@@ -18,7 +18,7 @@ function listPlaceLabels(language: Language): MapLabel[] {
     ...portCatalog.listAll().map(port => ({
       lat: port.lat,
       lon: port.lon,
-      text: getLocalizedText(port, 'name', language).replace(ALTERNATIVE_NAME_PATTERN, ''),
+      text: getShortPortName(port, language),
     })),
     ...[...placeCatalog.listAll()]
       .sort((left, right) => right.sizeNm - left.sizeNm)

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { portCatalog } from '../../../catalog/ports';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
+import { getShortPortName } from '../../../domain/tides/port';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -29,12 +30,12 @@ function FavouriteButton({ portId }: { portId: string }) {
 export function TideScreen({ route }: StaticScreenProps<{ portId: string; timeMs?: number }>) {
   const { portId, timeMs } = route.params;
   const port = portCatalog.getById(portId);
-  const { getText } = useLanguage();
+  const { language } = useLanguage();
   const navigation = useAppNavigation();
   return (
     <TideSelection key={`${portId} ${timeMs}`} port={port} initialTimeMs={timeMs}>
       <InstrumentScreen
-        title={getText(port, 'name')}
+        title={getShortPortName(port, language)}
         onPressTitle={() => navigation.popTo('TidePorts')}
         actions={<FavouriteButton portId={portId} />}
         restingFraction={0.36}

@@ -49,14 +49,11 @@ export function TideSelection({ port, initialTimeMs, children }: TideSelectionPr
   const date = getZoneDate(timeMs, port.timeZone);
   const todayDate = getZoneDate(nowMs, port.timeZone);
   const week = useTideWeek(port, date, todayDate);
-  const selectedDay = useMemo(() => {
-    const dayIndex = week.weekDays.findIndex(day => day.date === date);
-    return { ...week, day: getItemAt(week.weekDays, dayIndex), todayDate, selectTime };
-  }, [week, date, todayDate]);
-  const selectedTime = useMemo(() => ({ timeMs, nowMs }), [timeMs, nowMs]);
+  const dayIndex = week.weekDays.findIndex(day => day.date === date);
+  const selectedDay = { ...week, day: getItemAt(week.weekDays, dayIndex), todayDate, selectTime };
   return (
     <DayContext value={selectedDay}>
-      <TimeContext value={selectedTime}>{children}</TimeContext>
+      <TimeContext value={{ timeMs, nowMs }}>{children}</TimeContext>
     </DayContext>
   );
 }

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { createRange } from '../../../domain/arrays';
-import { isModelEstimate } from '../../../domain/tides/port';
+import { getShortPortName, isModelEstimate } from '../../../domain/tides/port';
 import { createTideTable, isDatePredictable } from '../../../domain/tides/tideDay';
 import { DAYS_PER_WEEK } from '../../../domain/time';
 import { addDaysToDate, getZoneDate } from '../../../domain/timeZones';
@@ -28,7 +28,7 @@ function addMonths(month: string, monthCount: number): string {
 export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; month: string }>) {
   const port = portCatalog.getById(route.params.portId);
   const { t } = useTranslation(['tides', 'ports']);
-  const { language, getText } = useLanguage();
+  const { language } = useLanguage();
   const [month, setMonth] = useState(route.params.month);
   const todayDate = getZoneDate(useMinuteMs(), port.timeZone);
   const firstDate = `${month}-01`;
@@ -58,7 +58,7 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
 
   return (
     <Screen
-      title={getText(port, 'name')}
+      title={getShortPortName(port, language)}
       isScrollable={false}
       headerContent={
         <View style={layout.tightRow}>

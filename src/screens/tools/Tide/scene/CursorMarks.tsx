@@ -18,7 +18,8 @@ const SUN_SIZE = 26;
 interface TimeSeries {
   startMs: number;
   stepMs: number;
-  values: number[];
+  /** A typed array reaches the UI thread in one copy. */
+  values: Float32Array;
 }
 
 function interpolateTimeSeries({ startMs, stepMs, values }: TimeSeries, timeMs: number): number {
@@ -62,12 +63,12 @@ export function CursorMarks({ days, skies, extremeLabels, cursorMs, scale }: Cur
   const waterYs = {
     startMs,
     stepMs: TIDE_STEP_MS,
-    values: joinDayCurves(days).heightsM.map(getY),
+    values: new Float32Array(joinDayCurves(days).heightsM.map(getY)),
   };
   const sunYs = {
     startMs,
     stepMs: SUN_STEP_MS,
-    values: skies.flatMap(sky => sky.sunAltitudesDeg.slice(0, -1)).map(getSkyY),
+    values: new Float32Array(skies.flatMap(sky => sky.sunAltitudesDeg.slice(0, -1)).map(getSkyY)),
   };
   const sunOpacities = {
     ...sunYs,

@@ -30,7 +30,8 @@ import type { SceneScale } from './sceneScale';
 const STAR_COUNT = 110;
 const MAX_STARLIT_SUN_ALTITUDE_DEG = -10;
 const AFTERGLOW_RADIUS_MS = 3 * HOUR_MS;
-const MOON_SIZE = 36;
+/** At most the height of the cursor's badge, so that no sliver shows as it passes behind. */
+const MOON_SIZE = 30;
 /** Nearer to the Sun, the Moon is not seen. */
 const MIN_VISIBLE_ELONGATION_DEG = 20;
 /** Each day runs on beneath the next, so that no seam shows between them. */

@@ -1,5 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { memo, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { computeSkyOutline } from '../../../../domain/celestial/skyOutline';
 import type { Port } from '../../../../domain/tides/port';
@@ -24,16 +23,11 @@ interface ScrollingDaysProps {
   scale: SceneScale;
 }
 
-/** Memoized, so that a scroll renders it only at midnight. The labels pass over the cursor's line. */
-export const ScrollingDays = memo(function ScrollingDays({
-  port,
-  days,
-  firstIndex,
-  lastIndex,
-  ...layerProps
-}: ScrollingDaysProps) {
-  const { scale } = layerProps;
-  const extremeLabels = useMemo(() => layOutExtremeLabels(days, scale), [days, scale]);
+/** A scroll renders it only at midnight. The labels pass over the cursor's line. */
+export function ScrollingDays(props: ScrollingDaysProps) {
+  const { port, days, firstIndex, lastIndex, cursorMs, scale } = props;
+  const layerProps = { cursorMs, scale };
+  const extremeLabels = layOutExtremeLabels(days, scale);
   const drawnDays = days.slice(firstIndex, lastIndex + 1);
   return (
     <>
@@ -61,4 +55,4 @@ export const ScrollingDays = memo(function ScrollingDays({
       ))}
     </>
   );
-});
+}

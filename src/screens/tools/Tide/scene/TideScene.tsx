@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { AdjustableView } from '../../../../components/common/AdjustableView';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
@@ -46,7 +47,7 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
   const shownMs = scrolledMs ?? timeMs;
   const hasScrolled = scrolledMs !== undefined;
   // A scroll runs ahead of rendering, so it needs the days beyond the screen's edges.
-  const drawnIndexes = hasScrolled
+  const { firstIndex, lastIndex } = hasScrolled
     ? getDaysAround(days.indexOf(day))
     : findDaysInView(days, shownMs, scale);
   const point = { timeMs: shownMs, heightM: predictTideHeight(port, shownMs) };
@@ -55,6 +56,7 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
     .find(extreme => extreme.timeMs >= shownMs);
   const timeText = formatTime(shownMs);
   const heightText = formatHeight(point.heightM);
+  const isMeasured = headlineHeight !== undefined;
   const { insets } = area;
 
   return (
@@ -81,29 +83,34 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
         step={HOUR_MS}
         onValueChange={selectTime}
       >
-        <TimeScrollView
-          {...{ timeMs, cursorMs, day, limits, scale }}
-          onScrollTime={setScrolledMs}
-          onSelectTime={selectTime}
-        >
-          {headlineHeight !== undefined && (
-            <ShownTimeContext value={shownMs}>
-              <ScrollingDays {...{ port, days, cursorMs, scale }} {...drawnIndexes} />
-              <CursorBadge
-                text={heightText}
-                variant="heading"
-                centerX={scale.cursorX}
-                top={scale.top}
-              />
-              <CursorBadge
-                text={timeText}
-                variant="label"
-                centerX={scale.cursorX}
-                top={scale.axisY + SPACING.xs}
-              />
-            </ShownTimeContext>
-          )}
-        </TimeScrollView>
+        <ShownTimeContext value={shownMs}>
+          <TimeScrollView
+            {...{ timeMs, cursorMs, day, limits, scale }}
+            onScrollTime={setScrolledMs}
+            onSelectTime={selectTime}
+          >
+            {isMeasured && (
+              <ScrollingDays {...{ port, days, firstIndex, lastIndex, cursorMs, scale }} />
+            )}
+          </TimeScrollView>
+        </ShownTimeContext>
+        {/* Outside `TimeScrollView`, so that a scroll does not render its gesture detector. */}
+        {isMeasured && (
+          <LeftToRight style={[StyleSheet.absoluteFill, styles.badges]}>
+            <CursorBadge
+              text={heightText}
+              variant="heading"
+              centerX={scale.cursorX}
+              top={scale.top}
+            />
+            <CursorBadge
+              text={timeText}
+              variant="label"
+              centerX={scale.cursorX}
+              top={scale.axisY + SPACING.xs}
+            />
+          </LeftToRight>
+        )}
       </AdjustableView>
     </>
   );
@@ -117,4 +124,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     pointerEvents: 'none',
   },
+  badges: { pointerEvents: 'none' },
 });

@@ -3,6 +3,8 @@ import type { SceneScale } from './sceneScale';
 
 /** The height axis's labels take this share of `labelWidth`, with their margin. */
 const HEIGHT_AXIS_FRACTION = 0.75;
+/** The padding beside a label's text, as a share of its width. It may leave the screen. */
+const PADDING_FRACTION = 0.1;
 
 export interface ScrollingLabel {
   centerMs: number;
@@ -11,7 +13,7 @@ export interface ScrollingLabel {
   obstacle: 'heightAxis' | 'timeBadge' | null;
 }
 
-/** Tells whether all of `label` is on the screen and clear of its obstacle. */
+/** Tells whether all the text of `label` is on the screen and clear of its obstacle. */
 export function isLabelInView(label: ScrollingLabel, shownMs: number, scale: SceneScale): boolean {
   const { cursorX, unitsPerMs, labelWidth } = scale;
   const { centerMs, width, obstacle } = label;
@@ -19,5 +21,6 @@ export function isLabelInView(label: ScrollingLabel, shownMs: number, scale: Sce
   const left = cursorX + offset - width / 2;
   const minLeft = scale.left + (obstacle === 'heightAxis' ? labelWidth * HEIGHT_AXIS_FRACTION : 0);
   const minDistance = obstacle === 'timeBadge' ? (width + labelWidth) / 2 + SPACING.xs : 0;
-  return left >= minLeft && left + width <= scale.width && Math.abs(offset) >= minDistance;
+  const textRight = left + width * (1 - PADDING_FRACTION);
+  return left >= minLeft && textRight <= scale.width && Math.abs(offset) >= minDistance;
 }

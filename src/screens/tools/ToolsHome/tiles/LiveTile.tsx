@@ -135,7 +135,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: 10,
     paddingBottom: 10,
   },
-  aboveStrip: { paddingBottom: 0 },
+  aboveStrip: { paddingBottom: 2 },
   narrow: { flexBasis: 0, paddingEnd: SPACING.xs },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { computeLegs, getTotalDistanceNm } from '../../../../domain/passages/legs';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
@@ -31,7 +30,7 @@ export function PassageTile({ nowMs }: { nowMs: number }) {
       .filter(({ departAtMs, waypoints }) => departAtMs >= nowMs && waypoints.length > 1)
       .at(-1);
   const waypoints = passage?.waypoints;
-  const distanceNm = useMemo(() => getTotalDistanceNm(computeLegs(waypoints ?? [])), [waypoints]);
+  const distanceNm = getTotalDistanceNm(computeLegs(waypoints ?? []));
 
   return (
     <LiveTile

@@ -129,5 +129,5 @@ export function SunTile({ outlook, position, nowMs }: SunTileProps) {
 }
 
 const styles = StyleSheet.create({
-  moon: { marginTop: -SPACING.md, borderWidth: 1, borderRadius: RADIUS.round },
+  moon: { marginVertical: -SPACING.md / 2, borderWidth: 1, borderRadius: RADIUS.round },
 });

@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
 import { createRange } from '../../../../domain/arrays';
 import type { LocalOutlook } from '../../../../domain/tides/localOutlook';
-import { isModelEstimate } from '../../../../domain/tides/port';
+import { getShortPortName, isModelEstimate } from '../../../../domain/tides/port';
 import { predictPresentTide } from '../../../../domain/tides/tideCurve';
 import { getZoneDate } from '../../../../domain/timeZones';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
@@ -12,7 +11,6 @@ import { TideSparkline } from '../../shared/tides/TideSparkline';
 import { LiveTile } from './LiveTile';
 import { useEventReading } from './useEventReading';
 
-const ALTERNATIVE_NAME_PATTERN = / \(.*\)/;
 /** Decorates the tile while no port is near. */
 const IDLE_CURVE = {
   startMs: 0,
@@ -22,12 +20,12 @@ const IDLE_CURVE = {
 
 export function TideTile({ outlook, nowMs }: { outlook: LocalOutlook | null; nowMs: number }) {
   const { t } = useTranslation('tools');
-  const { getText } = useLanguage();
+  const { language } = useLanguage();
   const navigation = useAppNavigation();
   const depthUnits = useUnits('depth');
   const formatEventReading = useEventReading(nowMs);
   const { port, highWater } = outlook ?? {};
-  const tide = useMemo(() => port && predictPresentTide(port, nowMs), [port, nowMs]);
+  const tide = port && predictPresentTide(port, nowMs);
 
   /** A high water on a later date opens on that date. */
   function openTide() {
@@ -43,7 +41,7 @@ export function TideTile({ outlook, nowMs }: { outlook: LocalOutlook | null; now
   return (
     <LiveTile
       title={t('tool.Tide')}
-      subject={port && getText(port, 'name').replace(ALTERNATIVE_NAME_PATTERN, '')}
+      subject={port && getShortPortName(port, language)}
       reading={
         port &&
         highWater &&
