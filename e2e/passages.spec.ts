@@ -52,7 +52,7 @@ test('a passage made from a port and the chart is exported as RTZ and imported a
   await expect(getShownText(page, 'Waypoint 3')).toBeVisible();
 });
 
-test('dragging a waypoint changes the distance at once, and undo puts it back', async ({
+test('dragging a waypoint changes the distance before the drop, and undo restores it', async ({
   page,
 }) => {
   await openRoute(page, 'A,25.5,53', 'B,26,53', 'C,26.5,53');

@@ -49,6 +49,7 @@ const encodedFieldSchema = z.object({
 
 export const encodedWeatherGridSchema = gridGeometrySchema.extend({
   fetchedAtMs: z.number(),
+  /** How much older than `fetchedAtMs` the waves are. Absent unless they were retained. */
   waveLagMs: z.number().optional(),
   validTimesMs: z.array(z.number()).min(2),
   fields: z.record(z.enum(WEATHER_FIELDS), encodedFieldSchema),

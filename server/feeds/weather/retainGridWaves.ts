@@ -18,11 +18,14 @@ export function retainGridWaves(
       index: index * nodeCount,
       weight,
     }));
+    if (weights.length === 0) return;
     for (const field of WAVE_FIELDS) {
       const averageValues = field === 'waveFromDeg' ? averageDirections : averageMagnitudes;
+      const values = previousGrid.fields[field];
       for (const nodeIndex of nodeIndices) {
-        const value = averageValues(previousGrid.fields[field], weights, nodeIndex);
-        if (Number.isNaN(value)) continue;
+        // An average would skip the unknown value, and so extend the waves past their end.
+        if (weights.some(({ index }) => Number.isNaN(values[index + nodeIndex]))) continue;
+        const value = averageValues(values, weights, nodeIndex);
         grid.fields[field][timeIndex * nodeCount + nodeIndex] = value;
         grid.waveLagMs = waveLagMs;
       }

@@ -11,6 +11,7 @@ import {
   type Weight,
 } from './interpolation';
 import {
+  getOldestFetchMs,
   mapFields,
   toGridPoint,
   WAVE_FIELDS,
@@ -50,7 +51,7 @@ export function sampleGrid(
   position: Position,
   fields: readonly WeatherField[] = WEATHER_FIELDS,
 ): Forecast {
-  const { validTimesMs, fetchedAtMs, waveLagMs = 0 } = grid;
+  const { validTimesMs } = grid;
   const point = toGridPoint(grid, position);
   const nodeWeights = listNodeWeights(grid, point);
   const seaWeights = listSeaWeights(grid, point);
@@ -79,7 +80,7 @@ export function sampleGrid(
   return {
     lat: position.lat,
     lon: position.lon,
-    fetchedAtMs: fetchedAtMs - waveLagMs,
+    fetchedAtMs: getOldestFetchMs(grid),
     gridSpacingDeg: grid.dLat,
     hourly: { startMs, ...mapFields(sampleField) },
   };

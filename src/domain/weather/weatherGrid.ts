@@ -45,6 +45,11 @@ export interface WeatherGrid extends GridGeometry {
   seaMask: Uint8Array;
 }
 
+/** Returns when the oldest field of `grid` was downloaded. */
+export function getOldestFetchMs({ fetchedAtMs, waveLagMs = 0 }: WeatherGrid): number {
+  return fetchedAtMs - waveLagMs;
+}
+
 export function mapFields<Value>(
   getValue: (field: WeatherField) => Value,
 ): Record<WeatherField, Value> {

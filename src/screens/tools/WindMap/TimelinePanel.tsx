@@ -8,6 +8,7 @@ import { usePane } from '../../../components/frame/pane';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Forecast } from '../../../domain/weather/conditions';
 import { listAxisDays } from '../../../domain/weather/timeline';
+import { getOldestFetchMs } from '../../../domain/weather/weatherGrid';
 import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -37,7 +38,7 @@ const ForecastSource = memo(function ForecastSource({
   forecast: Forecast | undefined;
 }) {
   const fetchedAtMs =
-    forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(grid => grid.fetchedAtMs));
+    forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(getOldestFetchMs));
   return (
     <SourceRow attribution={weather.attribution}>
       <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />

@@ -42,21 +42,18 @@ function applyDrag(waypoints: Waypoint[], { handle, position }: HandleDrag): Way
     : waypoints;
 }
 
-/** Returns the route through `waypoints`, with the weather of `report` and the land checked so far. */
+/** Returns the route through `waypoints`. Only the legs before the dragged ones keep their weather. */
 function estimateRoute(
   report: PassageReport,
   waypoints: readonly Waypoint[],
   draggedIndex: number,
 ) {
   const legs = computeLegs(waypoints);
-  const insertedCount = legs.length - report.legs.length;
   return {
     waypoints,
     legs,
     landIntervals: legs.map(leg => landChecker.findResult(leg)),
-    assessments: legs.map(
-      (_, index) => report.assessments[index < draggedIndex ? index : index - insertedCount],
-    ),
+    assessments: report.assessments.slice(0, Math.max(draggedIndex - 1, 0)),
   };
 }
 
@@ -68,6 +65,8 @@ interface EditorChartProps extends DraftProps {
   editedIndex: number | undefined;
   onAdd(waypoint: Waypoint): void;
   onEditWaypoint(index: number): void;
+  /** Called at each step of a drag, which outdates `report`. */
+  onDragStep(): void;
   /** Called with the waypoints to report on when a drag pauses, and with null when it ends. */
   onPreview(waypoints: Waypoint[] | null): void;
 }
@@ -82,6 +81,7 @@ export const EditorChart = memo(function EditorChart({
   editedIndex,
   onAdd,
   onEditWaypoint,
+  onDragStep,
   onPreview,
 }: EditorChartProps) {
   const [drag, setDrag] = useState<{ index: number; waypoints: Waypoint[] } | null>(null);
@@ -116,7 +116,8 @@ export const EditorChart = memo(function EditorChart({
         waypoints: applyDrag(draft.waypoints, nextDrag),
       },
     );
-    if (!nextDrag) onPreview(null);
+    if (nextDrag) onDragStep();
+    else onPreview(null);
   }
 
   return (

@@ -18,7 +18,7 @@ import { ReportList } from './report/ReportList';
 import { DetailsSheet } from './sheets/DetailsSheet';
 import { WaypointSheet } from './sheets/WaypointSheet';
 import { usePassageEditor } from './usePassageEditor';
-import { usePassageReport } from './usePassageReport';
+import { omitWeather, usePassageReport } from './usePassageReport';
 
 const RESTING_FRACTION = 0.415;
 /** About 25 NM across a phone. */
@@ -31,6 +31,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
   const editor = usePassageEditor(passageId);
   const { passage, draft, updateDraft } = editor;
   const [previewWaypoints, setPreviewWaypoints] = useState<Waypoint[] | null>(null);
+  const [isReportStale, setIsReportStale] = useState(false);
   const waypoints = previewWaypoints ?? draft.waypoints;
   const plan = useMemo(
     () => parseDraft({ ...draft, waypoints }, passage),
@@ -73,6 +74,11 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
     [draft.waypoints, updateDraft],
   );
 
+  function previewRoute(draggedWaypoints: Waypoint[] | null) {
+    setPreviewWaypoints(draggedWaypoints);
+    setIsReportStale(false);
+  }
+
   return (
     <>
       <InstrumentScreen
@@ -93,7 +99,8 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
             editedIndex={editedIndex}
             onAdd={appendWaypoint}
             onEditWaypoint={openWaypoint}
-            onPreview={setPreviewWaypoints}
+            onDragStep={() => setIsReportStale(true)}
+            onPreview={previewRoute}
           />
         )}
         overlay={
@@ -108,7 +115,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
         footer={<EditorFooter editor={editor} onEditDetails={openDetails} />}
       >
         <ReportList
-          report={report}
+          report={isReportStale ? omitWeather(report) : report}
           draft={draft}
           onChange={updateDraft}
           onEditDetails={openDetails}

@@ -54,3 +54,7 @@ export function usePassageReport(
 }
 
 export type PassageReport = ReturnType<typeof usePassageReport>;
+
+export function omitWeather(report: PassageReport): PassageReport {
+  return { ...report, assessments: [], routeExposures: [] };
+}

@@ -101,7 +101,7 @@ export function ProgressList() {
             nowMs={progress.nowMs}
             formats={progress.formats}
             assessment={progress.assessments[legIndex]}
-            crossesLand={Boolean(progress.landIntervals[legIndex]?.length)}
+            landIntervals={progress.landIntervals[legIndex]}
           />
         );
       }}

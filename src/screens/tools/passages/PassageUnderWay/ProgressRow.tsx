@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { Pill } from '../../../../components/common/Pill';
 import type { WeatherAssessment } from '../../../../domain/passages/assessWeather';
+import type { LandIntervals } from '../../../../domain/passages/landCrossing';
 import type { Leg } from '../../../../domain/passages/legs';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -25,7 +26,7 @@ interface ProgressRowProps {
   nowMs: number;
   formats: ConditionFormats;
   assessment: WeatherAssessment | undefined;
-  crossesLand: boolean;
+  landIntervals: LandIntervals | undefined;
 }
 
 export const ProgressRow = memo(function ProgressRow({
@@ -36,7 +37,7 @@ export const ProgressRow = memo(function ProgressRow({
   nowMs,
   formats,
   assessment,
-  crossesLand,
+  landIntervals,
 }: ProgressRowProps) {
   const { t } = useTranslation('following');
   const dispatch = useAppDispatch();
@@ -51,7 +52,7 @@ export const ProgressRow = memo(function ProgressRow({
         time={etaMs !== undefined && <EtaColumn kind="eta" timeMs={etaMs} referenceMs={nowMs} />}
       >
         {assessment && (
-          <LegConditions formats={formats} assessment={assessment} crossesLand={crossesLand} />
+          <LegConditions formats={formats} assessment={assessment} landIntervals={landIntervals} />
         )}
         {legStyle !== 'active' && (
           <View style={[layout.wrappedRow, styles.action]}>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Pill } from '../../../../components/common/Pill';
 import { getWeatherLevel, type WeatherAssessment } from '../../../../domain/passages/assessWeather';
+import type { LandIntervals } from '../../../../domain/passages/landCrossing';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
@@ -10,15 +11,17 @@ import type { ConditionFormats } from './useConditionFormats';
 interface LegConditionsProps {
   formats: ConditionFormats;
   assessment: WeatherAssessment;
-  crossesLand: boolean;
+  /** Undefined until the leg is checked for land. */
+  landIntervals: LandIntervals | undefined;
   /** True if the leg's ETA has passed, which explains a missing forecast. */
   isPast?: boolean;
 }
 
-export function LegConditions({ formats, assessment, crossesLand, isPast }: LegConditionsProps) {
+export function LegConditions({ formats, assessment, landIntervals, isPast }: LegConditionsProps) {
   const { t } = useTranslation('passages');
   const { windKn, waveM, isComplete } = assessment;
   const level = getWeatherLevel(assessment);
+  const crossesLand = Boolean(landIntervals?.length);
   const hasValues = windKn !== null || waveM !== null;
   const wind = formats.wind.formatValue(windKn);
   const waves = formats.waves.formatValue(waveM);
@@ -35,7 +38,7 @@ export function LegConditions({ formats, assessment, crossesLand, isPast }: LegC
       )}
       <View style={[layout.wrappedRow, styles.flags]}>
         {crossesLand && <Pill tone="danger" icon="terrain" label={t('crossesLand')} />}
-        {level === 'within_limits' && !crossesLand && (
+        {level === 'within_limits' && landIntervals?.length === 0 && (
           <Pill tone="success" icon="check" label={t('level.within_limits')} />
         )}
         {level === 'near_limit' && (

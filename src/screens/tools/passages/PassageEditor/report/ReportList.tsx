@@ -46,6 +46,7 @@ export const ReportList = memo(function ReportList({
   const { formatOffset } = usePassageFormats();
   const nowMs = useNowMs(MINUTE_MS);
   const { plan, waypoints, scheduledLegs, feed } = report;
+  const hasWeather = feed.data !== undefined && report.routeExposures.length > 0;
   const changeDeparture = useCallback((departAtMs: number) => onChange({ departAtMs }), [onChange]);
   const departureProps = plan && {
     plan,
@@ -65,7 +66,7 @@ export const ReportList = memo(function ReportList({
         onShowPosition={onShowPosition}
       />
       {departureProps && <DepartureStrip {...departureProps} />}
-      {departureProps && feed.data && <DepartureAdvice {...departureProps} />}
+      {departureProps && hasWeather && <DepartureAdvice {...departureProps} />}
       <PassageActions draft={draft} plan={plan} onEditDetails={onEditDetails} onDelete={onDelete} />
       {plan && <FeedStatus feed={feed} subject="weather" isInline />}
       {waypoints.length > 0 && (

@@ -46,7 +46,8 @@ export const WaypointRow = memo(function WaypointRow({
   const name = formatWaypointName(waypoint, index);
   const leg = report.legs[index - 1];
   const assessment = report.assessments[index - 1];
-  const landfall = findLandfall(leg, report.landIntervals[index - 1]);
+  const landIntervals = report.landIntervals[index - 1];
+  const landfall = findLandfall(leg, landIntervals);
   const etaMs = computeEtaMs(plan?.departAtMs ?? nowMs, report.scheduledLegs[index - 1]);
   const isLast = index === waypoints.length - 1;
   const stayMs = plan && leg && !isLast ? waypoint.stayMs : undefined;
@@ -90,7 +91,7 @@ export const WaypointRow = memo(function WaypointRow({
             <LegConditions
               formats={report.formats}
               assessment={assessment}
-              crossesLand={landfall !== null}
+              landIntervals={landIntervals}
               isPast={etaMs < nowMs}
             />
           )}
