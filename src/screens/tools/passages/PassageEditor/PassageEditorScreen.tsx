@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import {
   InstrumentScreen,
   type SheetController,
@@ -23,6 +23,8 @@ import { omitWeather, usePassageReport } from './usePassageReport';
 const RESTING_FRACTION = 0.415;
 /** About 25 NM across a phone. */
 const LANDFALL_RESOLUTION = 2 ** -18;
+/** The report of a longer route mounts after the frame, in a render that input can interrupt. */
+const MAX_EAGER_WAYPOINT_COUNT = 300;
 
 /** An unused `passageId` starts a new passage. */
 export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: string }>) {
@@ -37,7 +39,8 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
     () => parseDraft({ ...draft, waypoints }, passage),
     [draft, passage, waypoints],
   );
-  const report = usePassageReport(passageId, waypoints, plan);
+  const hasReport = useDeferredValue(true, waypoints.length <= MAX_EAGER_WAYPOINT_COUNT);
+  const report = usePassageReport(passageId, waypoints, hasReport ? plan : null);
   const camera = useMapCamera();
   const store = useAppStore();
   const sheetRef = useRef<SheetController>(null);
@@ -114,15 +117,17 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
         }
         footer={<EditorFooter editor={editor} onEditDetails={openDetails} />}
       >
-        <ReportList
-          report={isReportStale ? omitWeather(report) : report}
-          draft={draft}
-          onChange={updateDraft}
-          onEditDetails={openDetails}
-          onEditWaypoint={openWaypoint}
-          onShowPosition={showPosition}
-          onDelete={passage && editor.removePassage}
-        />
+        {hasReport && (
+          <ReportList
+            report={isReportStale ? omitWeather(report) : report}
+            draft={draft}
+            onChange={updateDraft}
+            onEditDetails={openDetails}
+            onEditWaypoint={openWaypoint}
+            onShowPosition={showPosition}
+            onDelete={passage && editor.removePassage}
+          />
+        )}
       </InstrumentScreen>
       <DetailsSheet
         passageId={passageId}

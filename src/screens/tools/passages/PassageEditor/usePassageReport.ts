@@ -4,7 +4,7 @@ import {
   listLegExposures,
   mergeExposures,
 } from '../../../../domain/passages/assessWeather';
-import { computeLegs } from '../../../../domain/passages/legs';
+import { computeLegs, type Leg } from '../../../../domain/passages/legs';
 import type { PassagePlan, Waypoint } from '../../../../domain/passages/passage';
 import { scheduleLegs } from '../../../../domain/passages/schedule';
 import { SECOND_MS } from '../../../../domain/time';
@@ -14,6 +14,7 @@ import { useLandIntervals } from '../shared/useLandIntervals';
 
 /** A route requests forecasts once it has been unchanged for this long. Until then it reads the cache. */
 const REQUEST_DELAY_MS = 2 * SECOND_MS;
+const NO_LEGS: readonly Leg[] = [];
 
 function useIsBeingEdited(waypoints: readonly Waypoint[]): boolean {
   const [stableWaypoints, setStableWaypoints] = useState(waypoints);
@@ -33,7 +34,7 @@ export function usePassageReport(
 ) {
   const legs = useMemo(() => computeLegs(waypoints), [waypoints]);
   const { landIntervals, landProgress } = useLandIntervals(legs);
-  const { feed, forecasts } = usePassageWeather(passageId, legs, {
+  const { feed, forecasts } = usePassageWeather(passageId, plan ? legs : NO_LEGS, {
     isCacheOnly: useIsBeingEdited(waypoints),
   });
   const timing = useMemo(() => {

@@ -35,7 +35,7 @@ export function NextWaypoint({ progress, leg }: NextWaypointProps) {
   const {
     formatWaypointName,
     formatDistance,
-    formatDistanceParts,
+    formatShortDistanceParts,
     formatShortDay,
     formatTime,
     formatDayTime,
@@ -79,7 +79,7 @@ export function NextWaypoint({ progress, leg }: NextWaypointProps) {
           { label: t('bearing'), value: formatBearing(sailing?.courseDeg ?? null) },
           {
             label: t('passages:distance'),
-            ...(sailing ? formatDistanceParts(sailing.distanceNm) : { value: UNKNOWN_VALUE }),
+            ...(sailing ? formatShortDistanceParts(sailing.distanceNm) : { value: UNKNOWN_VALUE }),
           },
           {
             label: isToday(etaMs)

@@ -6,6 +6,7 @@ import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { formatUtcOffset } from '../../../../domain/timeZones';
 import { useUnits } from '../../../../hooks/useUnits';
 import { formatDate } from '../../../../i18n/formatDate';
+import { inflectSymbol } from '../../../../i18n/formatMeasure';
 import { formatPassageTitle } from '../../../../i18n/formatPassageTitle';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -35,6 +36,16 @@ export function usePassageFormats() {
     const formatWaypointName = ({ name }: Waypoint, index: number) =>
       name || t('waypointNumber', { number: index + 1 });
 
+    /** For a chart or a large figure, where Arabic shortens the nautical mile to "mile". */
+    function formatShortDistanceParts(distanceNm: number, fractionDigitCount?: number) {
+      const { value, unit } = distanceUnits.formatParts(
+        distanceNm,
+        fractionDigitCount ?? countFractionDigits(distanceNm),
+      );
+      const isShortened = language === 'ar' && distanceUnits.unit === 'nm';
+      return { value, unit: isShortened ? inflectSymbol(value, 'mile', language) : unit };
+    }
+
     /** Includes the year unless it is the present one. */
     function formatDay(timeMs: number): string {
       return formatDate(timeMs, isInPresentYear(timeMs) ? 'weekdayDate' : 'date', language);
@@ -63,6 +74,7 @@ export function usePassageFormats() {
     return {
       formatDistance,
       formatDistanceParts,
+      formatShortDistanceParts,
       formatOffset,
       formatWaypointName,
       formatDay,

@@ -5,15 +5,13 @@ import { getWeatherLevel, type WeatherAssessment } from '../../../../domain/pass
 import type { Leg } from '../../../../domain/passages/legs';
 import type { Waypoint } from '../../../../domain/passages/passage';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
-import { useUnits } from '../../../../hooks/useUnits';
-import { formatMeasure } from '../../../../i18n/formatMeasure';
-import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
 import type { LegHandle, RouteLayout } from '../../../../map/route/routeLayout';
 import { ROUTE_PALETTES } from '../../../../styles/routeColors';
 import { useTheme } from '../../../../styles/theme';
 import type { ConditionFormats } from './useConditionFormats';
+import { usePassageFormats } from './usePassageFormats';
 
 /** With more markers in view, only the route's ends are named. */
 const MAX_NAMED_MARKER_COUNT = 8;
@@ -38,21 +36,18 @@ export function useRouteLabels(
   { waypoints, legs, assessments, formats }: LabelledRoute,
 ): MapLabel[] {
   const { t } = useTranslation('passages');
-  const { language } = useLanguage();
-  const distanceUnits = useUnits('distance');
+  const { formatShortDistanceParts } = usePassageFormats();
   const palette = ROUTE_PALETTES[useTheme().name];
 
   return useMemo(() => {
     if (!layout) return [];
 
-    /** On a chart, Arabic shortens the nautical mile to "mile". */
     function formatDistance(distanceNm: number): string {
-      const { value } = distanceUnits.formatParts(
+      const { value, unit } = formatShortDistanceParts(
         distanceNm,
         distanceNm < MIN_ROUNDED_DISTANCE_NM ? 1 : 0,
       );
-      const isShortened = language === 'ar' && distanceUnits.unit === 'nm';
-      return formatMeasure(value, isShortened ? 'mile' : distanceUnits.unit, language);
+      return `${value} ${unit}`;
     }
 
     function createBadge(assessment: WeatherAssessment | undefined): MapLabel['badge'] {
@@ -88,5 +83,5 @@ export function useRouteLabels(
       .filter(({ name }) => name !== '')
       .map(({ lat, lon, name }): MapLabel => ({ lat, lon, kind: 'marker', text: name }));
     return [...legLabels, ...nameLabels];
-  }, [assessments, distanceUnits, language, layout, legs, formats, palette, t, waypoints]);
+  }, [assessments, formatShortDistanceParts, layout, legs, formats, palette, t, waypoints]);
 }
