@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useId } from 'react';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage';
 import type { MapCamera } from './useMapCamera';
@@ -12,7 +12,7 @@ export function MapObstacle({ camera, style, children }: MapObstacleProps) {
   const id = useId();
   const { isRtl } = useLanguage();
   const { attachView, measureViews } = camera.obstacles;
-  const attachObstacle = useCallback((view: View | null) => attachView(id, view), [attachView, id]);
+  const attachObstacle = (view: View | null) => attachView(id, view);
 
   // The direction can move an ancestor, which causes no layout event here.
   useEffect(measureViews, [measureViews, isRtl]);

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import type { Position } from '../../../domain/geodesy/position';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
@@ -40,14 +40,11 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
   const route = usePassageLayout(passage, viewport);
   const raster = useWeatherRaster(weather.grids, viewport, layer, timeMs);
   const { segments, centers, labels } = usePressureChart(layer === 'pressure' ? raster : null);
-  const markerPoints = useMemo(
-    () => [...(centers ?? []), ...(route?.layout.waypointHandles.map(({ point }) => point) ?? [])],
-    [centers, route],
-  );
-  const insets = useMemo(
-    () => ({ ...frameInsets, top: frameInsets.top + MIN_TOUCH_SIZE }),
-    [frameInsets],
-  );
+  const markerPoints = [
+    ...(centers ?? []),
+    ...(route?.layout.waypointHandles.map(({ point }) => point) ?? []),
+  ];
+  const insets = { ...frameInsets, top: frameInsets.top + MIN_TOUCH_SIZE };
   const hasTrails = props.prefersTrails && !isMotionReduced;
   const symbol = layer === 'waves' ? 'arrow' : 'barb';
   const hasSymbols = !hasTrails && layer !== 'pressure';

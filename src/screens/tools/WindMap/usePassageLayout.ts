@@ -7,10 +7,7 @@ import type { LegStyle } from '../../../styles/routeColors';
 
 /** Returns the props of a `RouteLayer` of `passage`, without handles or a land check. */
 export function usePassageLayout(passage: Passage | undefined, viewport: Viewport | null) {
-  const trace = useMemo(
-    () => passage && traceRoute(passage.waypoints, computeLegs(passage.waypoints), []),
-    [passage],
-  );
+  const trace = passage && traceRoute(passage.waypoints, computeLegs(passage.waypoints), []);
   return useMemo(() => {
     if (!trace || !viewport) return undefined;
     return {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { HOUR_MS } from '../../../domain/time';
 import type { ForecastSources } from '../../../domain/weather/sampleForecast';
 import { computeTimeline } from '../../../domain/weather/timeline';
@@ -19,7 +19,7 @@ export function createPlayhead() {
 
 /** `timeMs` is the current hour, or the last one of an expired forecast, until the user selects another. */
 export function useTimeline({ grids, presentHourMs }: ForecastSources, playhead: Playhead) {
-  const timeline = useMemo(() => computeTimeline(grids, presentHourMs), [grids, presentHourMs]);
+  const timeline = computeTimeline(grids, presentHourMs);
   const { startMs, endMs, isExpired } = timeline;
   const selection = useObservable(playhead);
   const requestedMs = selection?.timeMs ?? (isExpired ? endMs : startMs);

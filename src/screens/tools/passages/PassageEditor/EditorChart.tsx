@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { Position } from '../../../../domain/geodesy/position';
 import { getWeatherLevel } from '../../../../domain/passages/assessWeather';
@@ -85,22 +85,13 @@ export const EditorChart = memo(function EditorChart({
   onPreview,
 }: EditorChartProps) {
   const [drag, setDrag] = useState<{ index: number; waypoints: Waypoint[] } | null>(null);
-  const { waypoints, legs, landIntervals, assessments } = useMemo(
-    () =>
-      drag && drag.waypoints !== report.waypoints
-        ? estimateRoute(report, drag.waypoints, drag.index)
-        : report,
-    [drag, report],
-  );
-  const legStyles = useMemo(
-    () => legs.map((_, index) => getWeatherLevel(assessments[index])),
-    [assessments, legs],
-  );
+  const { waypoints, legs, landIntervals, assessments } =
+    drag && drag.waypoints !== report.waypoints
+      ? estimateRoute(report, drag.waypoints, drag.index)
+      : report;
+  const legStyles = legs.map((_, index) => getWeatherLevel(assessments[index]));
   const description = useRouteDescription(report.waypoints.length, report.legs);
-  const fittedPositions = useMemo(
-    () => listFittedPositions(report.waypoints, report.legs),
-    [report.legs, report.waypoints],
-  );
+  const fittedPositions = listFittedPositions(report.waypoints, report.legs);
   useCameraFit(camera, fittedPositions, insets.top, ROUTE_FIT_OPTIONS);
 
   useEffect(() => {

@@ -69,13 +69,10 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
     [camera],
   );
 
-  const appendWaypoint = useCallback(
-    (waypoint: Waypoint) => {
-      if (draft.waypoints.length < MAX_WAYPOINT_COUNT)
-        updateDraft({ waypoints: [...draft.waypoints, waypoint] });
-    },
-    [draft.waypoints, updateDraft],
-  );
+  function appendWaypoint(waypoint: Waypoint) {
+    if (draft.waypoints.length < MAX_WAYPOINT_COUNT)
+      updateDraft({ waypoints: [...draft.waypoints, waypoint] });
+  }
 
   function previewRoute(draggedWaypoints: Waypoint[] | null) {
     setPreviewWaypoints(draggedWaypoints);

@@ -47,10 +47,7 @@ export function ProgressChart({ camera, insets, ...props }: ProgressChartProps) 
   const { waypoints } = progress.passage;
   const description = useRouteDescription(waypoints.length, progress.legs);
   const ship = useChartedShip();
-  const fittedPositions = useMemo(
-    () => (leg ? [ship ?? leg.start, leg.end] : waypoints),
-    [leg, ship, waypoints],
-  );
+  const fittedPositions = leg ? [ship ?? leg.start, leg.end] : waypoints;
   useCameraFit(camera, fittedPositions, insets.top + bannerHeight, FIT_OPTIONS);
   const labelInsets = useMemo(
     () => ({ ...insets, top: insets.top + bannerHeight }),

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ScreenList } from '../../../../components/common/ScreenList';
 import { useMountedRange } from '../../../../components/common/useMountedRange';
 import { SheetScrollArea } from '../../../../components/frame/SheetScrollArea';
@@ -28,10 +28,7 @@ export function WaypointList({
   footer,
 }: WaypointListProps) {
   const hasRows = useMountedRange(SHEET_BLOCKS).endIndex > 1;
-  const indexes = useMemo(
-    () => (hasRows ? createRange(endIndex + 1).slice(startIndex) : []),
-    [endIndex, hasRows, startIndex],
-  );
+  const indexes = hasRows ? createRange(endIndex + 1).slice(startIndex) : [];
   return (
     <SheetScrollArea>
       {scrollProps => (

@@ -24,7 +24,7 @@ function needsExtraDigit(units: Units, value: number | null, digitCount: number,
 function useQuantityFormat(field: keyof typeof QUANTITIES, assessments: Assessments, max: number) {
   const { quantity, fractionDigitCount } = QUANTITIES[field];
   const units = useUnits(quantity);
-  const limit = useMemo((): Limit => ({ value: max, comparison: '>' }), [max]);
+  const limit: Limit = { value: max, comparison: '>' };
   const hasExtraDigit = useMemo(() => {
     const values = new Set(assessments.map(assessment => assessment?.[field] ?? null));
     return [...values].some(value => needsExtraDigit(units, value, fractionDigitCount, limit));
@@ -46,7 +46,7 @@ export function useConditionFormats(
 ) {
   const wind = useQuantityFormat('windKn', assessments, limits?.maxWindKn ?? 0);
   const waves = useQuantityFormat('waveM', assessments, limits?.maxWaveM ?? 0);
-  return useMemo(() => ({ wind, waves }), [waves, wind]);
+  return { wind, waves };
 }
 
 export type ConditionFormats = ReturnType<typeof useConditionFormats>;
