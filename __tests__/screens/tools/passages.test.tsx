@@ -325,3 +325,11 @@ describe('a waypoint at a port’s own position', () => {
     expect(screen.queryByText(/^Land is not checked/)).toBeNull();
   });
 });
+
+test('a passage of 400 waypoints shows its totals and weather', async () => {
+  const rows = createRange(400).map(index => `${26 + index / 399},52.5`);
+  await importCsv(['Lat,Lon', ...rows].join('\n'), createWeatherServices());
+
+  expect(screen.getByLabelText('Distance: 60.0 NM')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/Within limits/);
+});

@@ -37,8 +37,7 @@ const ForecastSource = memo(function ForecastSource({
   weather: Weather;
   forecast: Forecast | undefined;
 }) {
-  const fetchedAtMs =
-    forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(getOldestFetchMs));
+  const fetchedAtMs = forecast?.fetchedAtMs ?? Math.min(...weather.grids.map(getOldestFetchMs));
   return (
     <SourceRow attribution={weather.attribution}>
       <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />

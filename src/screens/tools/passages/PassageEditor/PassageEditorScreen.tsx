@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   InstrumentScreen,
   type SheetController,
@@ -23,8 +23,18 @@ import { omitWeather, usePassageReport } from './usePassageReport';
 const RESTING_FRACTION = 0.415;
 /** About 25 NM across a phone. */
 const LANDFALL_RESOLUTION = 2 ** -18;
-/** The report of a longer route mounts after the frame, in a render that input can interrupt. */
 const MAX_EAGER_WAYPOINT_COUNT = 300;
+
+/** A long route's report mounts in a later task than the frame, so that neither blocks input long. */
+function useHasReport(waypointCount: number): boolean {
+  const [hasReport, setHasReport] = useState(waypointCount <= MAX_EAGER_WAYPOINT_COUNT);
+  useEffect(() => {
+    if (hasReport) return undefined;
+    const timer = setTimeout(() => setHasReport(true), 0);
+    return () => clearTimeout(timer);
+  }, [hasReport]);
+  return hasReport;
+}
 
 /** An unused `passageId` starts a new passage. */
 export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: string }>) {
@@ -39,7 +49,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
     () => parseDraft({ ...draft, waypoints }, passage),
     [draft, passage, waypoints],
   );
-  const hasReport = useDeferredValue(true, waypoints.length <= MAX_EAGER_WAYPOINT_COUNT);
+  const hasReport = useHasReport(waypoints.length);
   const report = usePassageReport(passageId, waypoints, hasReport ? plan : null);
   const camera = useMapCamera();
   const store = useAppStore();

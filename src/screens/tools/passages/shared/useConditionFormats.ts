@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { WeatherAssessment } from '../../../../domain/passages/assessWeather';
 import type { PassagePlan } from '../../../../domain/passages/passage';
 import type { Limit } from '../../../../domain/text/formatNumbers';
@@ -25,18 +24,17 @@ function useQuantityFormat(field: keyof typeof QUANTITIES, assessments: Assessme
   const { quantity, fractionDigitCount } = QUANTITIES[field];
   const units = useUnits(quantity);
   const limit: Limit = { value: max, comparison: '>' };
-  const hasExtraDigit = useMemo(() => {
-    const values = new Set(assessments.map(assessment => assessment?.[field] ?? null));
-    return [...values].some(value => needsExtraDigit(units, value, fractionDigitCount, limit));
-  }, [assessments, field, fractionDigitCount, limit, units]);
+  const values = new Set(assessments.map(assessment => assessment?.[field] ?? null));
+  const hasExtraDigit = [...values].some(value =>
+    needsExtraDigit(units, value, fractionDigitCount, limit),
+  );
 
-  return useMemo(() => {
-    function formatValue(value: number | null): string {
-      const isPadded = hasExtraDigit && !needsExtraDigit(units, value, fractionDigitCount, limit);
-      return units.formatText(value, fractionDigitCount + Number(isPadded), [limit]);
-    }
-    return { formatValue, limitText: units.formatLimitText(limit.value) };
-  }, [fractionDigitCount, hasExtraDigit, limit, units]);
+  function formatValue(value: number | null): string {
+    const isPadded = hasExtraDigit && !needsExtraDigit(units, value, fractionDigitCount, limit);
+    return units.formatText(value, fractionDigitCount + Number(isPadded), [limit]);
+  }
+
+  return { formatValue, limitText: units.formatLimitText(limit.value) };
 }
 
 /** Formats a route's winds, and its waves, to one precision: the least that agrees with each verdict. */

@@ -21,11 +21,11 @@ const CHARACTER_WIDTHS = { medium: 16.5, small: 10.5 };
 const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
 const MAX_DECIMAL_HOURS_MS = 4 * DAY_MS;
 
-/** In one unit: "18.6 h" or "17 days". */
+/** In one unit: "18.6 h" or "17.6 days". */
 function formatShortDuration(durationMs: number, language: Language): string {
   return durationMs < MAX_DECIMAL_HOURS_MS
     ? formatMeasure(formatDecimal(durationMs / HOUR_MS, 1), 'hour', language)
-    : formatTimeSpan(durationMs, language, { maxUnitCount: 1 });
+    : formatMeasure(formatDecimal(durationMs / DAY_MS, 1), 'day', language);
 }
 
 interface PassageTotalsProps {
