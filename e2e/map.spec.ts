@@ -54,6 +54,7 @@ test('a tap and a drag on the timeline choose the hour', async ({ page }) => {
   await timeline.click();
   await expect.poll(() => readTime(page)).not.toBe(startTime);
 
+  await timeline.hover();
   const { x, y, height } = await timeline.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x, y + height / 2, { steps: 4 });

@@ -1,11 +1,14 @@
-import { getShownText, openApp, openTab, pressButton } from './app';
+import { openApp, openTab, pressButton } from './app';
+import { expect } from './fixtures';
 
 export async function openWindMap(page) {
   await openApp(page);
   await openTab(page, 'Tools');
   await pressButton(page, 'Wind map');
-  await getShownText(page, /Force \d/).waitFor();
   await page.locator('canvas').waitFor();
+  // The picker appears with the first fix, which moves the camera and resizes the sheet.
+  await page.getByRole('button', { name: /Force \d/ }).waitFor();
+  await expect(page.locator('canvas')).toBeInViewport({ ratio: 0.99 });
 }
 
 export async function openJammingMap(page) {
