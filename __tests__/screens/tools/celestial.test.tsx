@@ -60,6 +60,12 @@ function setHeightUnit(store, depth) {
 }
 
 describe('Sun & Moon', () => {
+  test('gives the lit fraction of a young crescent to one decimal', async () => {
+    await openSunAndMoon(getPortPosition('dubai'), '2027-01-08');
+
+    expect(screen.getByText(/^0\.3% lit/)).toBeOnTheScreen();
+  });
+
   test('states that Dubai has no moonrise on 28 January 2027', async () => {
     await openSunAndMoon(getPortPosition('dubai'), '2027-01-27');
 
