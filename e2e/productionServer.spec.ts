@@ -56,7 +56,10 @@ test('the instructor shows the endpoint’s answer', async ({ page }) => {
   await pressButton(page, 'Start reading');
   await pressButton(page, 'Ask instructor');
   await page.getByLabel('Your question').fill('When must I call the master?');
-  await pressButton(page, 'Send question');
+  const sendButton = page.getByRole('button', { name: 'Send question' });
+  await expect(sendButton).toBeEnabled();
+  // A click can miss the button while its sheet slides in.
+  await sendButton.press('Enter');
   await expect(getShownText(page, LOOPBACK_ANSWER)).toBeVisible();
   await expect(getShownText(page, 'Passages used')).toBeVisible();
 });
