@@ -60,6 +60,7 @@ export function ConstructionView({
     <Diagram
       width={area.width}
       height={area.height}
+      displayWidth={area.width}
       description={description}
       isTextSizeFixed
       labels={drawnShapes.flatMap(shape => {

@@ -7,6 +7,7 @@ import { LeftToRight } from '../common/LeftToRight';
 import { useMeasuredWidth } from '../common/useMeasuredWidth';
 import { useTextScale } from '../common/useTextScale';
 import {
+  estimateLineCount,
   LABEL_LINE_SPACING,
   layOutLabels,
   type DiagramLabel,
@@ -21,6 +22,8 @@ interface DiagramProps {
   /** The size of the canvas. It is scaled to the width of the parent. */
   width: number;
   height: number;
+  /** The width on screen, in points. Without it, labels wait for a layout and a second commit. */
+  displayWidth?: number;
   /** For screen readers. Without one, the diagram is decorative. */
   description?: string;
   labels?: readonly DiagramLabel[];
@@ -34,25 +37,30 @@ interface DiagramProps {
 const Label = memo(function Label(label: SizedLabel & { scale: number }) {
   const { x, y, scale, text, color, width, weight = 'semibold', rotationDeg } = label;
   const fontSize = label.fontSize * scale;
+  const lineHeight = fontSize * LABEL_LINE_SPACING;
+  const lineCount = text.split('\n').length;
+  // The height of wrapped text is unknown, so only that text needs a view to centre it.
+  const canWrap = estimateLineCount(label) > lineCount;
+  const height = canWrap ? LABEL_BOX_HEIGHT * scale : lineCount * lineHeight;
   const box = {
+    position: 'absolute',
     left: (x - width / 2) * scale,
-    top: (y - LABEL_BOX_HEIGHT / 2) * scale,
+    top: y * scale - height / 2,
     width: width * scale,
-    height: LABEL_BOX_HEIGHT * scale,
     ...(rotationDeg ? { transform: [{ rotate: `${rotationDeg}deg` }] } : {}),
-  };
-  return (
-    <View style={[layout.centered, styles.label, box]}>
-      <AppText
-        allowFontScaling={false}
-        weight={weight}
-        isCentered
-        style={{ color, fontSize, lineHeight: fontSize * LABEL_LINE_SPACING }}
-      >
-        {text}
-      </AppText>
-    </View>
+  } as const;
+  const textElement = (
+    <AppText
+      allowFontScaling={false}
+      weight={weight}
+      isCentered
+      style={{ ...(!canWrap && box), color, fontSize, lineHeight }}
+    >
+      {text}
+    </AppText>
   );
+  if (!canWrap) return textElement;
+  return <View style={[layout.centered, box, { height }]}>{textElement}</View>;
 });
 
 interface LabelsProps extends Required<
@@ -63,9 +71,13 @@ interface LabelsProps extends Required<
 
 function Labels({ labels, scale, isTextSizeFixed, ...canvas }: LabelsProps) {
   const textScale = useTextScale();
-  return layOutLabels(labels, canvas, isTextSizeFixed ? 1 : textScale).map((label, index) => (
-    <Label key={index} {...label} scale={scale} />
-  ));
+  return (
+    <View style={styles.labels}>
+      {layOutLabels(labels, canvas, isTextSizeFixed ? 1 : textScale).map((label, index) => (
+        <Label key={index} {...label} scale={scale} />
+      ))}
+    </View>
+  );
 }
 
 /**
@@ -75,6 +87,7 @@ function Labels({ labels, scale, isTextSizeFixed, ...canvas }: LabelsProps) {
 export function Diagram({
   width,
   height,
+  displayWidth,
   description,
   labels,
   isTextSizeFixed = false,
@@ -82,6 +95,7 @@ export function Diagram({
   children,
 }: DiagramProps) {
   const { width: measuredWidth, onLayout } = useMeasuredWidth();
+  const scale = (displayWidth ?? measuredWidth) / width;
   const isDecorative = description === undefined;
   return (
     <LeftToRight
@@ -89,8 +103,12 @@ export function Diagram({
       accessible={!isDecorative}
       aria-hidden={isDecorative}
       aria-label={description}
-      onLayout={labels && onLayout}
-      style={[styles.diagram, { aspectRatio: width / height }, style]}
+      onLayout={labels && displayWidth === undefined ? onLayout : undefined}
+      style={[
+        styles.diagram,
+        { width: displayWidth ?? '100%', aspectRatio: width / height },
+        style,
+      ]}
     >
       <Svg
         width="100%"
@@ -100,12 +118,12 @@ export function Diagram({
       >
         {children}
       </Svg>
-      {measuredWidth > 0 && labels && (
+      {scale > 0 && labels && (
         <Labels
           labels={labels}
           width={width}
           height={height}
-          scale={measuredWidth / width}
+          scale={scale}
           isTextSizeFixed={isTextSizeFixed}
         />
       )}
@@ -114,6 +132,6 @@ export function Diagram({
 }
 
 const styles = StyleSheet.create({
-  diagram: { width: '100%', overflow: 'hidden' },
-  label: { position: 'absolute', pointerEvents: 'none' },
+  diagram: { overflow: 'hidden' },
+  labels: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

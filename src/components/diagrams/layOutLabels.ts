@@ -34,13 +34,19 @@ function scaleLabel(label: DiagramLabel, scale: number): SizedLabel {
   return { ...label, width: width * scale, fontSize: fontSize * scale };
 }
 
+function estimateLineWidths({ text, fontSize }: SizedLabel): number[] {
+  return text.split('\n').map(line => line.length * fontSize * CHARACTER_WIDTH);
+}
+
+export function estimateLineCount(label: SizedLabel): number {
+  return estimateLineWidths(label).reduce((sum, width) => sum + Math.ceil(width / label.width), 0);
+}
+
 /** Estimates the box of the glyphs, because native text cannot be measured before it is drawn. */
-export function estimateTextSize({ text, width, fontSize }: SizedLabel): Size {
-  const lineWidths = text.split('\n').map(line => line.length * fontSize * CHARACTER_WIDTH);
-  const lineCount = lineWidths.reduce((sum, lineWidth) => sum + Math.ceil(lineWidth / width), 0);
+export function estimateTextSize(label: SizedLabel): Size {
   return {
-    width: Math.min(width, Math.max(...lineWidths)),
-    height: fontSize * (1 + (Math.max(1, lineCount) - 1) * LABEL_LINE_SPACING),
+    width: Math.min(label.width, Math.max(...estimateLineWidths(label))),
+    height: label.fontSize * (1 + (Math.max(1, estimateLineCount(label)) - 1) * LABEL_LINE_SPACING),
   };
 }
 
