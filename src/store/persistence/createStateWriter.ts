@@ -27,8 +27,10 @@ import { replaceStoredValues } from './writeTransaction';
 /** Returns the changes that `action` made, except those that came from storage. */
 function listUnsavedChanges(action: UnknownAction, state: RootState, previousState: RootState) {
   if (restoreSlices.match(action)) return [];
-  const storedSlices = applyLoadResult.match(action) ? action.payload.storedSlices : {};
-  return listChanges(STORAGE_FORMATS, { ...previousState, ...storedSlices }, state);
+  const savedState = applyLoadResult.match(action)
+    ? { ...previousState, ...action.payload.storedSlices }
+    : previousState;
+  return listChanges(STORAGE_FORMATS, savedState, state);
 }
 
 /** Writes each later change of `store` to storage, except to a locked key. */
