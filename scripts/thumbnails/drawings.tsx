@@ -15,7 +15,6 @@ import { FlagSymbol } from '../../src/components/flags/FlagSymbol';
 import { ShipStill } from '../../src/components/rules/SceneStill';
 import { ShapeFigure } from '../../src/components/shapes/ShapeFigure';
 import { TOPIC_PICTURES } from '../../src/components/topics/topicPictures';
-import { getItemAt, groupItems } from '../../src/domain/arrays';
 import type { FlagDesign } from '../../src/domain/flags/flag';
 import { getSceneShipId } from '../../src/domain/rules/ruleScene';
 import {
@@ -68,9 +67,6 @@ function FlagDrawing({ design }: { design: FlagDesign }) {
 
 export function listDrawings(): Drawing[] {
   const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
-  const encounterTopics = [...groupItems(scenarioCatalog.listAll(), ({ topic }) => topic)].map(
-    ([id, scenarios]) => ({ id, setup: getItemAt(scenarios, 0) }),
-  );
   const rules = ruleHeadingCatalog.listAll();
   const sceneShips = ruleSceneCatalog.listAll().flatMap(scene =>
     scene.ships.map((_, shipIndex) => ({
@@ -93,8 +89,8 @@ export function listDrawings(): Drawing[] {
     defineDrawings('distress', distressSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
       <DistressFigure signal={signal} isThumbnail />
     )),
-    defineDrawings('encounterTopic', encounterTopics, ICON_WIDTH_PX, ({ setup }) => (
-      <ScenePicture setup={setup} />
+    defineDrawings('scenario', scenarioCatalog.listAll(), TILE_WIDTH_PX, scenario => (
+      <ScenePicture setup={scenario} />
     )),
     defineDrawings('lifeSaving', lifeSavingSignalCatalog.listAll(), TILE_WIDTH_PX, signal => (
       <DistressFigure signal={signal} isThumbnail />

@@ -6,7 +6,7 @@ export type ThumbnailKind =
   | 'distress'
   | 'lifeSaving'
   | 'cover'
-  | 'encounterTopic'
+  | 'scenario'
   | 'rule'
   | 'sceneShip'
   | 'topic'

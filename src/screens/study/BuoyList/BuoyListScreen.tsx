@@ -22,18 +22,10 @@ export function BuoyListScreen() {
       actions={
         <QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'buoyage' })} />
       }
-      isScrollable={false}
     >
+      <BuoyControls system={system} view={view} onChangeSystem={setSystem} onChangeView={setView} />
       <TileList
         items={listSystemBuoys(buoyCatalog.listAll(), system)}
-        header={
-          <BuoyControls
-            system={system}
-            view={view}
-            onChangeSystem={setSystem}
-            onChangeView={setView}
-          />
-        }
         getSectionTitle={buoy => t(`group.${buoy.group}`)}
         // The mark to leave to port is on the left, as it is seen from seaward.
         hasFixedSide={({ group }) => group === 'lateral' || group === 'preferredChannel'}

@@ -27,11 +27,10 @@ export function DistressSignalsScreen({
           onPress={() => startQuiz({ mode: 'category', category: 'distress' })}
         />
       }
-      isScrollable={false}
     >
+      <Notice tone="warning" title={t('warningTitle')} message={t('warningMessage')} />
       <TileList
         items={distressSignalCatalog.listAll()}
-        header={<Notice tone="warning" title={t('warningTitle')} message={t('warningMessage')} />}
         getSectionTitle={signal => t(`group.${signal.group}`)}
         renderTile={signal => (
           <DistressTile key={signal.id} signal={signal} onPress={() => sheet.open(signal)} />

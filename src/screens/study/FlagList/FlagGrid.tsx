@@ -46,7 +46,7 @@ export function FlagGrid() {
     <TileList
       items={flags}
       columnCount={3}
-      rowHeight={142}
+      rowHeight={170}
       getSectionTitle={flag => t(`group.${'character' in flag ? flag.kind : 'other'}`)}
       renderTile={flag => <FlagTile key={flag.id} flag={flag} />}
     />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
@@ -14,6 +15,7 @@ export function FlagListScreen() {
   const { t } = useTranslation('flags');
   const startQuiz = useStartQuiz();
   const [view, setView] = useState<(typeof VIEWS)[number]>('flags');
+  const scrollRef = useScrollReset(view);
   return (
     <Screen
       title={t('title')}
@@ -27,7 +29,8 @@ export function FlagListScreen() {
           onChange={setView}
         />
       }
-      isScrollable={view === 'spell'}
+      isScrollable={view !== 'signals'}
+      scrollRef={scrollRef}
     >
       {view === 'flags' && <FlagGrid />}
       {view === 'signals' && <FlagSignalList />}

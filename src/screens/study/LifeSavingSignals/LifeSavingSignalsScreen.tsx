@@ -29,16 +29,11 @@ export function LifeSavingSignalsScreen({
   return (
     <Screen
       title={t('mode.lifeSaving')}
+      subtitle={t('lifeSavingSubtitle')}
       footer={<Button label={t('quizMe')} onPress={() => openTest('lifeSaving')} />}
-      isScrollable={false}
     >
       <TileList
         items={lifeSavingSignalCatalog.listAll()}
-        header={
-          <AppText variant="label" weight="regular" color="muted">
-            {t('lifeSavingSubtitle')}
-          </AppText>
-        }
         getSectionTitle={signal => t(`group.${signal.group}`)}
         renderTile={signal => (
           <PictureTile

@@ -21,7 +21,6 @@ export function ShapeListScreen() {
       title={t('title')}
       subtitle={t('subtitle')}
       actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'lights' })} />}
-      isScrollable={false}
     >
       <TileList
         items={shapeCatalog.listAll()}

@@ -27,20 +27,17 @@ export function SoundListScreen() {
       title={t('study:topic.SoundList')}
       subtitle={t('subtitle')}
       actions={<QuizMeButton onPress={() => startQuiz({ mode: 'category', category: 'sounds' })} />}
-      isScrollable={false}
     >
+      <Segments
+        label={t('topic')}
+        options={TOPICS.map(value => ({ value, label: t(`topic.${value}`) }))}
+        value={topic}
+        onChange={setTopic}
+      />
       <TileList
         items={GROUPS_BY_TOPIC[topic].flatMap(group =>
           signalCatalog.listAll().filter(signal => signal.group === group),
         )}
-        header={
-          <Segments
-            label={t('topic')}
-            options={TOPICS.map(value => ({ value, label: t(`topic.${value}`) }))}
-            value={topic}
-            onChange={setTopic}
-          />
-        }
         getSectionTitle={signal => t(`group.${signal.group}`)}
         renderTile={signal => <SignalTile key={signal.id} signal={signal} />}
       />

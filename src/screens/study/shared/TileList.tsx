@@ -1,77 +1,46 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useColumnCount } from '../../../components/common/Grid';
-import { ScreenList } from '../../../components/common/ScreenList';
+import { Grid, useColumnCount } from '../../../components/common/Grid';
 import { Section } from '../../../components/common/Section';
-import { createRange, groupItems } from '../../../domain/arrays';
+import { useMountedRange } from '../../../components/common/useMountedRange';
+import { groupItems } from '../../../domain/arrays';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { SPACING } from '../../../styles/metrics';
-
-/** The least that the header, the subtitle, the first title and the tab bar take of the window. */
-const FRAME_HEIGHT = 186;
 
 interface TileListProps<Item> {
   items: readonly Item[];
   /** The columns on a phone. */
   columnCount?: number;
-  /** An estimate, by which the first screenful is mounted. */
+  /** A row's height with its share of the header and the titles. It sizes the first batch. */
   rowHeight?: number;
-  header?: ReactElement;
   getSectionTitle(item: Item): string;
-  /** True for an item whose row runs left to right in Arabic too. */
+  /** True for the items of a pair that runs left to right in Arabic too. */
   hasFixedSide?(item: Item): boolean;
   /** Returns an element with a key. */
   renderTile(item: Item): ReactElement;
 }
 
-/** A virtualized grid of pictures in titled sections, for `<Screen isScrollable={false}>`. */
+/** Grids of pictures in titled sections. The tiles in view are mounted first. */
 export function TileList<Item>({
   items,
-  columnCount,
-  rowHeight = 220,
-  header,
+  columnCount = 2,
+  rowHeight = 285,
   getSectionTitle,
   hasFixedSide,
   renderTile,
 }: TileListProps<Item>) {
   const { isRtl } = useLanguage();
-  const rowLength = useColumnCount(columnCount);
-  const visibleRowCount = Math.max(
-    1,
-    Math.ceil((useWindowDimensions().height - FRAME_HEIGHT) / rowHeight),
-  );
-  const rows = [...groupItems(items, getSectionTitle)].flatMap(([title, sectionItems]) =>
-    createRange(Math.ceil(sectionItems.length / rowLength)).map(rowIndex => ({
-      title: rowIndex === 0 ? title : undefined,
-      rowItems: sectionItems.slice(rowIndex * rowLength, (rowIndex + 1) * rowLength),
-    })),
-  );
-  return (
-    <ScreenList
-      testID="tile-list"
-      data={rows}
-      initialNumToRender={visibleRowCount}
-      maxToRenderPerBatch={visibleRowCount}
-      ListHeaderComponent={header}
-      renderItem={({ item: { title, rowItems } }) => {
-        const isReversed = isRtl && rowItems.some(item => hasFixedSide?.(item));
-        const cells = isReversed ? [...rowItems].reverse() : rowItems;
-        const row = (
-          <View style={styles.row}>
-            {createRange(rowLength).map(index => (
-              <View key={index} style={styles.cell}>
-                {cells[index] && renderTile(cells[index])}
-              </View>
-            ))}
-          </View>
-        );
-        return title ? <Section title={title}>{row}</Section> : row;
-      }}
-    />
-  );
+  const isRowMirrored = useColumnCount(columnCount) > 1 && isRtl;
+  const { endIndex } = useMountedRange({
+    blockCount: items.length,
+    initialIndex: 0,
+    blockHeight: rowHeight / columnCount,
+  });
+  return [...groupItems(items.slice(0, endIndex), getSectionTitle)].map(([title, sectionItems]) => {
+    const tiles = sectionItems.map(renderTile);
+    const isReversed = isRowMirrored && sectionItems.some(item => hasFixedSide?.(item));
+    return (
+      <Section key={title} title={title}>
+        <Grid columnCount={columnCount}>{isReversed ? tiles.reverse() : tiles}</Grid>
+      </Section>
+    );
+  });
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, paddingBottom: SPACING.xs },
-  cell: { flex: 1 },
-});

@@ -2,11 +2,14 @@ import { View } from 'react-native';
 import { scenarioCatalog } from '../../../../catalog/encounters';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Button } from '../../../../components/common/Button';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { ProgressBar } from '../../../../components/common/ProgressBar';
 import { Screen } from '../../../../components/common/Screen';
+import { Section } from '../../../../components/common/Section';
+import { groupItems } from '../../../../domain/arrays';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -14,7 +17,10 @@ import { layout } from '../../../../styles/layout';
 import { createRandomSource } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 import { SavedRunList } from './SavedRunList';
-import { ScenarioList } from './ScenarioList';
+import { TopicSection } from './TopicSection';
+
+/** A topic's row with its share of what is above the topics. */
+const TOPIC_BLOCK_HEIGHT = 125;
 
 export function EncounterListScreen() {
   const { t } = useTranslation('simulator');
@@ -28,7 +34,6 @@ export function EncounterListScreen() {
   return (
     <Screen
       title={t('title')}
-      isScrollable={false}
       footer={
         nextScenario && (
           <Button
@@ -40,32 +45,28 @@ export function EncounterListScreen() {
         )
       }
     >
-      <ScenarioList
-        header={
-          <View style={layout.column}>
-            <View style={layout.tightColumn}>
-              <AppText variant="label">
-                {t('progress', { passedCount, totalCount: scenarios.length })}
-              </AppText>
-              <ProgressBar fraction={passedCount / scenarios.length} />
-            </View>
-            <SavedRunList />
-            <ListGroup>
-              <ListRow
-                title={t('random')}
-                subtitle={t('randomHint')}
-                leading={<Badge icon="dice-multiple-outline" tone="warning" />}
-                onPress={() =>
-                  navigation.navigate('EncounterBriefing', { source: createRandomSource() })
-                }
-              />
-            </ListGroup>
-            <AppText role="heading" variant="subheading">
-              {t('scenarios')}
-            </AppText>
-          </View>
-        }
-      />
+      <View style={layout.tightColumn}>
+        <AppText variant="label">
+          {t('progress', { passedCount, totalCount: scenarios.length })}
+        </AppText>
+        <ProgressBar fraction={passedCount / scenarios.length} />
+      </View>
+      <SavedRunList />
+      <ListGroup>
+        <ListRow
+          title={t('random')}
+          subtitle={t('randomHint')}
+          leading={<Badge icon="dice-multiple-outline" tone="warning" />}
+          onPress={() => navigation.navigate('EncounterBriefing', { source: createRandomSource() })}
+        />
+      </ListGroup>
+      <Section title={t('scenarios')}>
+        <BlockList blockHeight={TOPIC_BLOCK_HEIGHT}>
+          {[...groupItems(scenarios, scenario => scenario.topic)].map(([topic, members]) => (
+            <TopicSection key={topic} topic={topic} scenarios={members} />
+          ))}
+        </BlockList>
+      </Section>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { SPACING } from '../../../../styles/metrics';
-import { ScenePicture } from '../shared/scene/ScenePicture';
+import { Thumbnail } from '../../../shared/Thumbnail';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 
 const RESULT_BADGES = {
@@ -27,7 +27,7 @@ export function ScenarioTile({ scenario }: { scenario: Scenario }) {
       subtitle={details.join(' · ')}
       picture={
         <>
-          <ScenePicture setup={scenario} />
+          <Thumbnail kind="scenario" id={scenario.id} />
           {status !== 'new' && (
             <View style={styles.badge}>
               <Badge size={26} {...RESULT_BADGES[status]} />
