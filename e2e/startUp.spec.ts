@@ -45,4 +45,6 @@ test('start-up loads no messages of the tools and no schema of a value that is n
   expect(modules).toContain('src/i18n/messages/study.ts');
   expect(modules).not.toContain('src/i18n/messages/radar.ts');
   expect(modules).not.toContain('src/domain/challenge/classReport.ts');
+  expect(modules).not.toContain('src/domain/anchor/anchorWatch.ts');
+  expect(modules).not.toContain('src/domain/rules/ruleSchema.ts');
 });

@@ -12,7 +12,7 @@ import {
   officialTextSchema,
   type OfficialText,
 } from '../src/domain/rules/officialText';
-import { ruleSchema } from '../src/domain/rules/rule';
+import { ruleSchema } from '../src/domain/rules/ruleSchema';
 import { readContentRecords, readJsonFile, writeGeneratedJson } from './projectFiles';
 
 const USAGE =

@@ -5,7 +5,7 @@ import {
   questionSummaryCatalog,
 } from '../../src/catalog/questions';
 import { ruleCatalog } from '../../src/catalog/rules';
-import { questionSchema } from '../../src/domain/quiz/question';
+import { questionSchema } from '../../src/domain/quiz/questionSchema';
 import { parseCitation } from '../../src/domain/rules/citations';
 import { containsArabic } from '../../src/domain/text/isolateLatinRuns';
 

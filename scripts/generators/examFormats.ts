@@ -1,4 +1,4 @@
-import { examFormatSchema } from '../../src/domain/quiz/examFormat';
+import { examFormatSchema } from '../../src/domain/quiz/examFormatSchema';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 
 export function generateFiles(): void {

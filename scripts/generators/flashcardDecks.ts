@@ -4,7 +4,7 @@ import { buildDeck, CARD_BEARING_DEG } from '../../src/domain/flashcards/deck';
 import { GLOSSARY_TOPICS, glossaryTermSchema } from '../../src/domain/glossary/glossaryTerm';
 import { getLightPattern } from '../../src/domain/lights/lightPattern';
 import { vesselRecordSchema } from '../../src/domain/lights/vessel';
-import { ruleSchema } from '../../src/domain/rules/rule';
+import { ruleSchema } from '../../src/domain/rules/ruleSchema';
 import { shapeRecordSchema } from '../../src/domain/shapes/shape';
 import { signalSchema } from '../../src/domain/sounds/signal';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';

@@ -1,4 +1,5 @@
-import { questionSchema, type QuestionSummary } from '../../src/domain/quiz/question';
+import type { QuestionSummary } from '../../src/domain/quiz/question';
+import { questionSchema } from '../../src/domain/quiz/questionSchema';
 import { compressChunks } from '../../src/domain/recordChunks';
 import { parseCitation } from '../../src/domain/rules/citations';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';

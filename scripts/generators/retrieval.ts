@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../../src/domain/language';
 import { buildExcerptIndex } from '../../src/domain/retrieval/excerptIndex';
-import { ruleSchema } from '../../src/domain/rules/rule';
+import { ruleSchema } from '../../src/domain/rules/ruleSchema';
 import { readChapters } from '../books/readBooks';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 import { buildChapterExcerpts, buildRuleExcerpts } from '../retrieval/buildExcerpts';

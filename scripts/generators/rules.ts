@@ -1,6 +1,7 @@
 import { keyTermSchema } from '../../src/domain/rules/recall/keyTerm';
-import { ruleSchema, type RuleHeading } from '../../src/domain/rules/rule';
+import type { RuleHeading } from '../../src/domain/rules/rule';
 import { ruleSceneSchema } from '../../src/domain/rules/ruleScene';
+import { ruleSchema } from '../../src/domain/rules/ruleSchema';
 import { formatExponents } from '../books/applyTypography';
 import { readContentRecords, writeGeneratedFile, writeGeneratedJson } from '../projectFiles';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineBilingualFields } from '../language';
-import { optionIndexSchema, questionSchema } from '../quiz/question';
+import { optionIndexSchema } from '../quiz/question';
+import { questionSchema } from '../quiz/questionSchema';
 import { topicSchema } from '../quiz/questionSelection';
 import { studyFigureSchema } from '../studyFigure';
 import { standingSchema } from './standings';

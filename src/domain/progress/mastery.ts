@@ -12,6 +12,11 @@ export interface Mastery {
   fraction: number;
 }
 
+function createMastery(counts: Omit<Mastery, 'questionCount' | 'fraction'>): Mastery {
+  const questionCount = counts.knownCount + counts.missedCount + counts.unseenCount;
+  return { ...counts, questionCount, fraction: counts.knownCount / Math.max(1, questionCount) };
+}
+
 export function computeMastery(
   questions: readonly QuestionSummary[],
   stats: QuestionStats,
@@ -23,8 +28,18 @@ export function computeMastery(
     else if (consecutiveCorrectCount === 0) counts.missedCount++;
     else counts.knownCount++;
   }
-  const questionCount = questions.length;
-  return { ...counts, questionCount, fraction: counts.knownCount / Math.max(1, questionCount) };
+  return createMastery(counts);
+}
+
+/** `masteries` must be of disjoint sets of questions. */
+export function sumMasteries(masteries: readonly Mastery[]): Mastery {
+  const counts = { knownCount: 0, missedCount: 0, unseenCount: 0 };
+  for (const { knownCount, missedCount, unseenCount } of masteries) {
+    counts.knownCount += knownCount;
+    counts.missedCount += missedCount;
+    counts.unseenCount += unseenCount;
+  }
+  return createMastery(counts);
 }
 
 export type MasteryStatus = 'mastered' | 'needsReview';

@@ -2,7 +2,7 @@ import { groupItems } from '../arrays';
 import { CATEGORIES, type Category } from '../category';
 import { countExamQuestions, type ExamFormat } from '../quiz/examFormat';
 import type { QuestionSummary } from '../quiz/question';
-import { computeMastery, type Mastery } from './mastery';
+import { computeMastery, sumMasteries, type Mastery } from './mastery';
 import type { QuestionStats } from './questionStats';
 
 interface CategoryReadiness extends Mastery {
@@ -39,7 +39,7 @@ export function computeReadiness(
   }));
   return {
     fraction: categories.reduce((total, { weight, fraction }) => total + weight * fraction, 0),
-    bankMastery: computeMastery(bank, stats),
+    bankMastery: sumMasteries(categories),
     categories,
   };
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { categorySchema } from '../category';
-import { defineBilingualFields } from '../language';
-import { studyFigureSchema, type StudyFigureReference } from '../studyFigure';
+import type { StudyFigureReference } from '../studyFigure';
+import type { questionSchema } from './questionSchema';
 
 export const OPTION_COUNT = 4;
 
@@ -9,19 +8,6 @@ export const optionIndexSchema = z
   .int()
   .min(0)
   .max(OPTION_COUNT - 1);
-
-export const questionSchema = z.strictObject({
-  id: z.string().regex(/^[a-z0-9-]+-\d{3}$/),
-  category: categorySchema,
-  citation: z.string().min(1),
-  /** The book chapter that teaches the answer. */
-  chapterId: z.string().min(1).optional(),
-  ...defineBilingualFields('prompt', 'explain'),
-  // Lazy, because start-up loads this module and validates no figure.
-  figure: z.lazy(() => studyFigureSchema).optional(),
-  options: z.array(z.strictObject(defineBilingualFields('text'))).length(OPTION_COUNT),
-  correctIndex: optionIndexSchema,
-});
 
 export type Question = z.infer<typeof questionSchema>;
 

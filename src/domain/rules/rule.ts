@@ -1,35 +1,13 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { getItemAt } from '../arrays';
-import { categorySchema } from '../category';
-import { defineBilingualFields } from '../language';
+import type { ruleSchema } from './ruleSchema';
 
+export const RULE_PARTS = ['A', 'B', 'C', 'D', 'E', 'F', 'annexes'] as const;
 export const ANNEX_NUMERALS = ['I', 'II', 'III', 'IV'];
-
-const tableSchema = z.array(z.array(z.string()));
-
-const paragraphSchema = z.strictObject({
-  label: z.string().regex(/^\d*(\([a-z]+\))*$/),
-  headingEn: z.string().optional(),
-  headingAr: z.string().optional(),
-  textEn: z.string(),
-  textAr: z.string(),
-  tableEn: tableSchema.optional(),
-  tableAr: tableSchema.optional(),
-});
-
-export const ruleSchema = z.strictObject({
-  id: z.string().regex(/^(rule|annex)-\d+$/),
-  number: z.int().positive(),
-  part: z.enum(['A', 'B', 'C', 'D', 'E', 'F', 'annexes']),
-  section: z.enum(['I', 'II', 'III']).optional(),
-  category: categorySchema,
-  ...defineBilingualFields('title', 'summary', 'plain', 'example', 'mistake'),
-  paragraphs: z.array(paragraphSchema).min(1),
-});
 
 /** A rule or an annex. */
 export type Rule = z.infer<typeof ruleSchema>;
-export type RuleParagraph = z.infer<typeof paragraphSchema>;
+export type RuleParagraph = Rule['paragraphs'][number];
 
 /** What a list of rules needs, without loading their text. */
 export type RuleHeading = Pick<

@@ -17,18 +17,20 @@ import type { Position } from '../../domain/geodesy/position';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 /** Each field but `watch` has a default, so that a damaged one cannot disarm the watch. */
-const anchorSchema = z.object({
-  /** A disarmed watch is kept, and its radius is the next one's default. */
-  watch: anchorWatchSchema.nullable(),
-  /** The swing track at the last heartbeat. */
-  track: z.array(trackPointSchema).catch([]),
-  /** Kept until the user dismisses it. */
-  gap: monitoringGapSchema.nullable().catch(null),
-  /** The result of the latest "Check this phone". */
-  checkReport: checkReportSchema.nullable().catch(null),
-});
+function createStateSchema() {
+  return z.object({
+    /** A disarmed watch is kept, and its radius is the next one's default. */
+    watch: anchorWatchSchema.nullable(),
+    /** The swing track at the last heartbeat. */
+    track: z.array(trackPointSchema).catch([]),
+    /** Kept until the user dismisses it. */
+    gap: monitoringGapSchema.nullable().catch(null),
+    /** The result of the latest "Check this phone". */
+    checkReport: checkReportSchema.nullable().catch(null),
+  });
+}
 
-const initialState: z.infer<typeof anchorSchema> = {
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
   watch: null,
   track: [],
   gap: null,
@@ -123,11 +125,10 @@ export const {
   addCheckProblem,
 } = anchorSlice.actions;
 
-const version1Schema = z.object({
-  watch: z.looseObject({ startedAt: z.number(), lastHeartbeatAt: z.number() }).nullable(),
-});
-
 function migrateVersion1(data: unknown): unknown {
+  const version1Schema = z.object({
+    watch: z.looseObject({ startedAt: z.number(), lastHeartbeatAt: z.number() }).nullable(),
+  });
   const { watch } = version1Schema.parse(data);
   if (!watch) return data;
   const { startedAt, lastHeartbeatAt, ...otherFields } = watch;
@@ -139,6 +140,6 @@ export const anchorFormat: StorageFormat = {
   dataKind: 'anchorWatch',
   layout: 'single',
   version: 2,
-  getSchema: () => anchorSchema,
+  getSchema: createStateSchema,
   migrations: { 1: migrateVersion1 },
 };

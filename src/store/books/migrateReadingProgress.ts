@@ -7,11 +7,6 @@ import { createReadRanges } from '../../domain/books/readRanges';
  */
 type BlockShifts = Record<string, Record<string, number>>;
 
-const progressV1Schema = z.record(
-  z.string(),
-  z.looseObject({ position: z.looseObject({ blockIndex: z.int() }), readFraction: z.number() }),
-);
-
 function shiftBlockIndex(chapterId: string, blockIndex: number): number {
   const blockShifts: BlockShifts = require('./blockShiftsV1.json');
   return Object.entries(blockShifts[chapterId] ?? {})
@@ -24,6 +19,10 @@ function shiftBlockIndex(chapterId: string, blockIndex: number): number {
  * takes `readFraction` as read from the chapter's start.
  */
 export function migrateReadingProgressV1(data: unknown): unknown {
+  const progressV1Schema = z.record(
+    z.string(),
+    z.looseObject({ position: z.looseObject({ blockIndex: z.int() }), readFraction: z.number() }),
+  );
   const progress = progressV1Schema.parse(data);
   for (const [chapterId, chapter] of Object.entries(progress)) {
     const { position, readFraction } = chapter;

@@ -7,34 +7,38 @@ import {
 import type { StorageFormat } from '../persistence/storageFormat';
 import { clearChallenge, failChallenge } from './challengeActions';
 
-const membershipSchema = z.object({
-  playerId: z.string(),
-  code: z.string(),
-  serverId: z.string(),
-  /** Null for the host. */
-  nick: z.string().nullable(),
-  enteredAtMs: z.number(),
-  /** The questions that are already in the user's statistics. */
-  recordedQuestionIds: z.array(z.string()),
-});
+function createMembershipSchema() {
+  return z.object({
+    playerId: z.string(),
+    code: z.string(),
+    serverId: z.string(),
+    /** Null for the host. */
+    nick: z.string().nullable(),
+    enteredAtMs: z.number(),
+    /** The questions that are already in the user's statistics. */
+    recordedQuestionIds: z.array(z.string()),
+  });
+}
 
-export type Membership = z.infer<typeof membershipSchema>;
+export type Membership = z.infer<ReturnType<typeof createMembershipSchema>>;
 
-const pendingAnswerSchema = z.object({
-  questionId: z.string(),
-  questionIndex: z.int(),
-  choice: z.int(),
-});
+function createPendingAnswerSchema() {
+  return z.object({
+    questionId: z.string(),
+    questionIndex: z.int(),
+    choice: z.int(),
+  });
+}
 
 function createStateSchema() {
   return z.object({
     lastNick: z.string(),
-    membership: membershipSchema.nullable(),
+    membership: createMembershipSchema().nullable(),
     results: challengeResultsSchema.nullable(),
     /** An answer that the server has not acknowledged. */
-    pendingAnswer: pendingAnswerSchema.nullable(),
+    pendingAnswer: createPendingAnswerSchema().nullable(),
     /** A challenge that the user has left, until the server acknowledges it. */
-    withdrawal: membershipSchema.nullable(),
+    withdrawal: createMembershipSchema().nullable(),
   });
 }
 
@@ -61,7 +65,10 @@ export const savedChallengeSlice = createSlice({
     saveResults(state, { payload: results }: PayloadAction<ChallengeResults>) {
       state.results = results;
     },
-    setPendingAnswer(state, action: PayloadAction<z.infer<typeof pendingAnswerSchema> | null>) {
+    setPendingAnswer(
+      state,
+      action: PayloadAction<z.infer<ReturnType<typeof createPendingAnswerSchema>> | null>,
+    ) {
       state.pendingAnswer = action.payload;
     },
     beginWithdrawal(state) {

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { clockReadingSchema, type ClockReading } from '../../domain/clockReading';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-const clockSchema = z.object({ reading: clockReadingSchema.nullable() });
+function createStateSchema() {
+  return z.object({ reading: clockReadingSchema.nullable() });
+}
 
-const initialState: z.infer<typeof clockSchema> = { reading: null };
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = { reading: null };
 
 /** The latest reading of both clocks, stored so that a rollback is detected across a restart. */
 export const clockSlice = createSlice({
@@ -31,5 +33,5 @@ export const clockFormat: StorageFormat = {
   dataKind: 'cache',
   layout: 'single',
   version: 1,
-  getSchema: () => clockSchema,
+  getSchema: createStateSchema,
 };

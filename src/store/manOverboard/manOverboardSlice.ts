@@ -9,9 +9,11 @@ import { applyClockShift } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { setReckoning } from '../position/ownPositionSlice';
 
-const manOverboardSchema = z.object({ incident: incidentSchema.nullable() });
+function createStateSchema() {
+  return z.object({ incident: incidentSchema.nullable() });
+}
 
-const initialState: z.infer<typeof manOverboardSchema> = { incident: null };
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = { incident: null };
 
 export const manOverboardSlice = createSlice({
   name: 'manOverboard',
@@ -38,5 +40,5 @@ export const manOverboardFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  getSchema: () => manOverboardSchema,
+  getSchema: createStateSchema,
 };

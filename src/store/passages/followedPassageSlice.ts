@@ -8,12 +8,14 @@ import {
 import type { StorageFormat } from '../persistence/storageFormat';
 import { deletePassage } from './passagesSlice';
 
-const followedPassageSchema = z.object({
-  passageId: z.string().nullable(),
-  progress: legProgressSchema,
-});
+function createStateSchema() {
+  return z.object({
+    passageId: z.string().nullable(),
+    progress: legProgressSchema,
+  });
+}
 
-const INITIAL_STATE: z.infer<typeof followedPassageSchema> = {
+const INITIAL_STATE: z.infer<ReturnType<typeof createStateSchema>> = {
   passageId: null,
   progress: INITIAL_PROGRESS,
 };
@@ -49,5 +51,5 @@ export const followedPassageFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  getSchema: () => followedPassageSchema,
+  getSchema: createStateSchema,
 };

@@ -6,6 +6,9 @@ import type { Services } from '../../services/Services';
 /** Android fails to read values of about 1 MB and above, although it writes them. */
 export const MAX_VALUE_BYTES = 500_000;
 
+/** For a shorter value, generating zod's object parsers takes longer than they save. */
+const MIN_JIT_TEXT_LENGTH = 10_000;
+
 /** A stored text that stands for an absent key. */
 export const TOMBSTONE = 'removed';
 
@@ -155,7 +158,7 @@ export function decodeStoredValue(
     if (envelope.version > format.version) return { ok: false, errorCode: 'newer_version' };
     const data = migrateData(format, envelope.version, envelope.data);
     const schema = getFormatSchema(format);
-    const result = schema.safeParse(data);
+    const result = schema.safeParse(data, { jitless: text.length < MIN_JIT_TEXT_LENGTH });
     if (result.success) return { ok: true, value: result.data };
     const validItems = schema.safeParse(omitInvalidItems(data, result.error)).data;
     return { ok: false, errorCode: 'corrupt', cause: result.error, validItems };

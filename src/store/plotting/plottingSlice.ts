@@ -41,11 +41,10 @@ export const plottingSlice = createSlice({
 
 export const { startPlot, markPlotGraded } = plottingSlice.actions;
 
-const version1Schema = z.looseObject({
-  draft: z.object({ texts: z.record(z.string(), z.string()), aspectSide: z.string().nullable() }),
-});
-
 function flattenDraft(data: unknown) {
+  const version1Schema = z.looseObject({
+    draft: z.object({ texts: z.record(z.string(), z.string()), aspectSide: z.string().nullable() }),
+  });
   const { draft, ...exercise } = version1Schema.parse(data);
   return {
     ...exercise,

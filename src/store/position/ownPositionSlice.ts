@@ -10,17 +10,25 @@ import { observedFixSchema, type ObservedFix } from '../../domain/location/obser
 import { applyClockShift } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-const ownPositionSchema = z.object({
-  lastGoodFix: observedFixSchema.nullable().default(null),
-  /** Null unless dead reckoning is running. */
-  reckoning: reckoningSchema.nullable().default(null),
-  /** Of the latest dead reckoning that a fix ended. */
-  reckoningError: reckoningErrorSchema.nullable().default(null),
-});
+function createStateSchema() {
+  return z.object({
+    lastGoodFix: observedFixSchema.nullable().default(null),
+    /** Null unless dead reckoning is running. */
+    reckoning: reckoningSchema.nullable().default(null),
+    /** Of the latest dead reckoning that a fix ended. */
+    reckoningError: reckoningErrorSchema.nullable().default(null),
+  });
+}
+
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
+  lastGoodFix: null,
+  reckoning: null,
+  reckoningError: null,
+};
 
 export const ownPositionSlice = createSlice({
   name: 'ownPosition',
-  initialState: ownPositionSchema.parse({}),
+  initialState,
   reducers: {
     saveGoodFix(state, action: PayloadAction<ObservedFix>) {
       state.lastGoodFix = action.payload;
@@ -48,5 +56,5 @@ export const ownPositionFormat: StorageFormat = {
   dataKind: 'navigation',
   layout: 'single',
   version: 1,
-  getSchema: () => ownPositionSchema,
+  getSchema: createStateSchema,
 };

@@ -26,15 +26,21 @@ export function getPaperDraftId(exerciseIndex: number): string {
   return `${PAPER_DRAFT_ID}/${exerciseIndex}`;
 }
 
-const problemsSchema = z.object({
-  level: problemLevelSchema,
-  /** The latest practice problem of each kind and level, by `getExerciseKey`. */
-  exercises: z.record(z.string(), exerciseSchema),
-  /** The open paper, or else the last finished one. */
-  paper: paperSchema.nullable(),
-});
+function createStateSchema() {
+  return z.object({
+    level: problemLevelSchema,
+    /** The latest practice problem of each kind and level, by `getExerciseKey`. */
+    exercises: z.record(z.string(), exerciseSchema),
+    /** The open paper, or else the last finished one. */
+    paper: paperSchema.nullable(),
+  });
+}
 
-const initialState: z.infer<typeof problemsSchema> = { level: 1, exercises: {}, paper: null };
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
+  level: 1,
+  exercises: {},
+  paper: null,
+};
 
 export const problemsSlice = createSlice({
   name: 'problems',
@@ -76,5 +82,5 @@ export const problemsFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'single',
   version: 1,
-  getSchema: () => problemsSchema,
+  getSchema: createStateSchema,
 };

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 import { quizSchema, type Quiz } from '../../domain/quiz/quiz';
 import { applyClockRollback } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
@@ -36,6 +37,6 @@ export const quizzesFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   version: 2,
-  getSchema: () => quizSchema,
+  getSchema: () => z.compile(quizSchema),
   migrations: { 1: quiz => Object.assign({ isResultPending: false }, quiz) },
 };

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { getStudyItemKey, studyItemRefSchema, type StudyItemRef } from '../../domain/studyItem';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-const bookmarkSchema = studyItemRefSchema.extend({ createdAtMs: z.number() });
+function createBookmarkSchema() {
+  return studyItemRefSchema.extend({ createdAtMs: z.number() });
+}
 
-type Bookmark = z.infer<typeof bookmarkSchema>;
+type Bookmark = z.infer<ReturnType<typeof createBookmarkSchema>>;
 
 /** Bookmarks by `getStudyItemKey`. */
 export const bookmarksSlice = createSlice({
@@ -36,5 +38,5 @@ export const bookmarksFormat: StorageFormat = {
   dataKind: 'bookmarks',
   layout: 'single',
   version: 1,
-  getSchema: () => z.record(z.string(), bookmarkSchema),
+  getSchema: () => z.record(z.string(), createBookmarkSchema()),
 };

@@ -2,13 +2,18 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { StorageFormat } from '../persistence/storageFormat';
 
-const statusSchema = z.object({
-  hasSchedulingFailed: z.boolean(),
-  /** The time of the scheduled delivery. Null once it has been reported. */
-  dueAtMs: z.number().nullable(),
-});
+function createStateSchema() {
+  return z.object({
+    hasSchedulingFailed: z.boolean(),
+    /** The time of the scheduled delivery. Null once it has been reported. */
+    dueAtMs: z.number().nullable(),
+  });
+}
 
-const initialState: z.infer<typeof statusSchema> = { hasSchedulingFailed: false, dueAtMs: null };
+const initialState: z.infer<ReturnType<typeof createStateSchema>> = {
+  hasSchedulingFailed: false,
+  dueAtMs: null,
+};
 
 export const dailyForecastStatusSlice = createSlice({
   name: 'dailyForecastStatus',
@@ -34,5 +39,5 @@ export const dailyForecastStatusFormat: StorageFormat = {
   dataKind: 'cache',
   layout: 'single',
   version: 1,
-  getSchema: () => statusSchema,
+  getSchema: createStateSchema,
 };

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
-import { ruleSchema, type Rule } from '../../../domain/rules/rule';
+import { RULE_PARTS, type Rule } from '../../../domain/rules/rule';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
@@ -17,7 +17,7 @@ export function PartBar({ currentPart, onSelect }: PartBarProps) {
   const { t } = useTranslation('rules');
   return (
     <View role="radiogroup" aria-label={t('parts')} style={styles.bar}>
-      {ruleSchema.shape.part.options.map(part => (
+      {RULE_PARTS.map(part => (
         <Touchable
           key={part}
           role="radio"

@@ -4,14 +4,14 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
-import { useMeasuredWidth } from '../../../components/common/useMeasuredWidth';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { usePane } from '../../../components/frame/pane';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import { sumMinutes } from '../../../domain/progress/plan/workload';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { PassageBoat } from './PassageBoat';
 import { useFormatMinutes } from './useFormatMinutes';
@@ -73,14 +73,16 @@ function PassageRow({ steps, nextStep }: PassageProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isRtl } = useLanguage();
-  const { width, onLayout } = useMeasuredWidth();
+  const { width: paneWidth, insets } = usePane();
+  const width =
+    Math.min(paneWidth - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
   const points = steps.map((_, index) => {
     const fraction = (index + 0.5) / steps.length;
     return { x: width * (isRtl ? 1 - fraction : fraction), y: getItemAt(MARK_YS, index) };
   });
   const boatPoint = nextStep && points[steps.indexOf(nextStep)];
   return (
-    <View onLayout={onLayout} style={styles.row}>
+    <View style={styles.row}>
       <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
         <Path
           d={[10, 20]
@@ -116,7 +118,7 @@ function PassageRow({ steps, nextStep }: PassageProps) {
           isNext={step === nextStep}
         />
       ))}
-      {boatPoint && width > 0 && (
+      {boatPoint && (
         <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.boatLayer]}>
           <PassageBoat key={`${isRtl} ${width} ${steps.length}`} {...boatPoint} />
         </LeftToRight>

@@ -1,14 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
-import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { usePane } from '../../../components/frame/pane';
-import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
+import { SCENE_SIZE } from '../../../components/lights/sceneFrame';
 import { FadeInLayer } from '../../../components/quiz/FadeInLayer';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useServices } from '../../../hooks/useServices';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
@@ -18,22 +17,14 @@ import { useFormatMinutes } from './useFormatMinutes';
 import type { StepView } from './useStepViews';
 
 const FADE_DURATION_MS = 400;
+const PICTURE_ASPECT_RATIO = SCENE_SIZE.width / SCENE_SIZE.height;
 
 /** Blends the foot of the picture into the card. */
 function PictureFade() {
-  const id = useSvgId();
+  const styles = useStyles();
+  const { Gradient } = useServices();
   const color = useTheme().colors.page;
-  return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={id} x2={0} y2={1}>
-          <Stop offset={0.8} stopColor={color} stopOpacity={0} />
-          <Stop offset={0.95} stopColor={color} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
-  );
+  return <Gradient colors={[`${color}00`, color]} style={styles.fade} />;
 }
 
 /** Without a `step`, the day's plan is finished. Render it in the dark palette. */
@@ -55,8 +46,8 @@ export function NextStepCard({ step }: { step: StepView | undefined }) {
     >
       <View style={[styles.picture, isWide && styles.widePicture]}>
         <FadeInLayer key={title} durationMs={FADE_DURATION_MS}>
-          {step?.renderPicture(SCENE_ASPECT_RATIO) ?? (
-            <RulePicture ruleId="rule-30" aspectRatio={SCENE_ASPECT_RATIO} isLarge />
+          {step?.renderPicture(PICTURE_ASPECT_RATIO) ?? (
+            <RulePicture ruleId="rule-30" aspectRatio={PICTURE_ASPECT_RATIO} isLarge />
           )}
         </FadeInLayer>
         {!isWide && <PictureFade />}
@@ -92,8 +83,10 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
     boxShadow: `0 0 0 1px ${colors.border}, 0 6px 16px rgba(0, 0, 0, 0.22)`,
   },
-  picture: { aspectRatio: SCENE_ASPECT_RATIO },
+  picture: { aspectRatio: PICTURE_ASPECT_RATIO },
   widePicture: { width: '58%' },
+  // Ends where `caption` overlaps the picture.
+  fade: { position: 'absolute', top: '80%', bottom: SPACING.sm - 1, width: '100%' },
   caption: {
     marginTop: -SPACING.sm,
     padding: SPACING.lg,
