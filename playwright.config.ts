@@ -30,7 +30,14 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testMatch: '*.spec.ts',
+      // The preview animates through React, so a sliding sheet or screen can stall for several frames.
+      // Playwright then takes a button for stable, and it moves between the press and the release.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -34,7 +34,6 @@ function countRedraws(page) {
 }
 
 test('a tap opens the meteogram of that point', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   await page.touchscreen.tap(70, 330);
   await expect(getShownText(page, /26°\d\d′N 052°\d\d′E/)).toBeVisible();
@@ -42,7 +41,6 @@ test('a tap opens the meteogram of that point', async ({ page }) => {
 });
 
 test('My position returns the picker to own ship', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   await page.touchscreen.tap(70, 330);
   await getShownText(page, METEOGRAM_CAPTION).waitFor();
@@ -54,7 +52,6 @@ test('My position returns the picker to own ship', async ({ page }) => {
 test('a tap and a drag on the timeline choose the hour', async ({ page }) => {
   // The timeline starts at the present hour, which must not end during the test.
   await page.clock.setSystemTime(new Date().setUTCMinutes(0));
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   // The sheet takes its fitted height two frames after the map, which is seconds without a GPU.
   await expect.poll(() => measureTimelineOverlap(page), { timeout: 60_000 }).toBeCloseTo(0, -1);
@@ -82,7 +79,6 @@ test('a tap on a jamming cell reads its level and counts', async ({ page }) => {
 });
 
 test('a double tap zooms in', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   await expect(getShownText(page, '100 NM')).toBeVisible();
   await expect.poll(() => countRedraws(page)).toBe(0);
@@ -104,6 +100,7 @@ test('the map stops drawing out of focus', async ({ page }) => {
   // Only the rail leads to another tab without closing the map.
   await page.setViewportSize({ width: 844, height: 390 });
   await openWindMap(page);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await expect.poll(() => countRedraws(page)).toBeGreaterThan(0);
   await openTab(page, 'Study');
   await expect.poll(() => countRedraws(page)).toBe(0);

@@ -33,7 +33,6 @@ test('the wind map shows the downloaded grid', async ({ page, request, serverUrl
     const data = { region: 'gulf' };
     await expect(await request.post(serverUrl + WEATHER_GRID_FEED.path, { data })).toBeOK();
   }).toPass();
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWindMap(page);
   await expect(page.getByRole('button', { name: /Force 6/ }).first()).toBeVisible();
 });
@@ -56,10 +55,7 @@ test('the instructor shows the endpoint’s answer', async ({ page }) => {
   await pressButton(page, 'Start reading');
   await pressButton(page, 'Ask instructor');
   await page.getByLabel('Your question').fill('When must I call the master?');
-  const sendButton = page.getByRole('button', { name: 'Send question' });
-  await expect(sendButton).toBeEnabled();
-  // A click can miss the button while its sheet slides in.
-  await sendButton.press('Enter');
+  await pressButton(page, 'Send question');
   await expect(getShownText(page, LOOPBACK_ANSWER)).toBeVisible();
   await expect(getShownText(page, 'Passages used')).toBeVisible();
 });
