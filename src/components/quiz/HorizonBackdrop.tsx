@@ -16,8 +16,17 @@ import { useTheme } from '../../styles/theme';
 import { SKY_DETAIL_COLOR } from '../../styles/vesselColors';
 import { useSvgId } from '../diagrams/useSvgId';
 
-const SCATTER_SEED = 7;
 const NIGHT_THEME_SCRIM_OPACITY = 0.82;
+const random = createSeededRandom(7);
+/** As fractions of the sky's size. */
+const STARS = createRange(48).map(() => ({ x: random(), y: random() * 0.8 }));
+const RIPPLES = createRange(40).map(() => {
+  const depth = random() ** 2;
+  return {
+    xFraction: 0.5 + (random() - 0.5) * 0.6 * (1 - 0.7 * depth),
+    relativePath: `m-8 ${Math.round(2 + depth * 18)}h${Math.round(5 + random() * 18)}`,
+  };
+});
 
 interface HorizonBackdropProps {
   timeOfDay: keyof typeof HORIZON_COLORS;
@@ -28,17 +37,16 @@ interface HorizonBackdropProps {
   children?: ReactNode;
 }
 
-function buildScatterPaths(width: number, horizonY: number) {
-  const random = createSeededRandom(SCATTER_SEED);
-  const stars = createRange(48).map(
-    () => `M${Math.round(random() * width)} ${Math.round(random() * horizonY * 0.8)}h.1`,
+function buildStarPath(width: number, horizonY: number): string {
+  return STARS.map(({ x, y }) => `M${Math.round(x * width)} ${Math.round(y * horizonY)}h.1`).join(
+    '',
   );
-  const ripples = createRange(40).map(() => {
-    const depth = random() ** 2;
-    const x = width * (0.5 + (random() - 0.5) * 0.6 * (1 - 0.7 * depth));
-    return `M${Math.round(x - 8)} ${Math.round(horizonY + 2 + depth * 18)}h${Math.round(5 + random() * 18)}`;
-  });
-  return { starPath: stars.join(''), ripplePath: ripples.join('') };
+}
+
+function buildRipplePath(width: number, horizonY: number): string {
+  return RIPPLES.map(
+    ({ xFraction, relativePath }) => `M${Math.round(xFraction * width)} ${horizonY}${relativePath}`,
+  ).join('');
 }
 
 /** A sky and a sea that fill their parent. */
@@ -52,7 +60,6 @@ export function HorizonBackdrop({
   const id = useSvgId();
   const { name: themeName, colors } = useTheme();
   const { sky, sea, glow, ripple } = HORIZON_COLORS[timeOfDay];
-  const { starPath, ripplePath } = buildScatterPaths(width, horizonY);
   return (
     <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
@@ -74,7 +81,12 @@ export function HorizonBackdrop({
       <Rect width={width} height={horizonY + 1} fill={`url(#${id}sky)`} />
       {/* Stars stay small and dim, so that none can be taken for a white light. */}
       {timeOfDay !== 'dawn' && (
-        <Path d={starPath} stroke={SKY_DETAIL_COLOR} strokeOpacity={0.3} strokeLinecap="round" />
+        <Path
+          d={buildStarPath(width, horizonY)}
+          stroke={SKY_DETAIL_COLOR}
+          strokeOpacity={0.3}
+          strokeLinecap="round"
+        />
       )}
       <Ellipse
         cx={width / 2}
@@ -85,7 +97,7 @@ export function HorizonBackdrop({
       />
       <Rect y={horizonY} width={width} height={height - horizonY} fill={`url(#${id}sea)`} />
       <Path
-        d={ripplePath}
+        d={buildRipplePath(width, horizonY)}
         stroke={ripple}
         strokeOpacity={0.35}
         strokeWidth={1.3}

@@ -1,14 +1,28 @@
 import { View } from 'react-native';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../../styles/typography';
 import { AppText } from '../../common/AppText';
-import { useIsTextLarge } from '../../common/useTextScale';
+import { useIsTextLarge, useTextScale } from '../../common/useTextScale';
+
+/** In a narrower cell, a caption can take two lines. */
+const MIN_ONE_LINE_CELL_WIDTH = 120;
 
 /** A value and the words that continue it, such as "43 min" and "of 60 allowed". */
 export interface ResultFigure {
   value: string;
   caption: string;
   isImprovement?: boolean;
+}
+
+/** Estimates the height of the row of `figures`, so that the scene is drawn before any layout. */
+export function useFiguresHeight(figures: readonly ResultFigure[], width: number): number {
+  const { language } = useLanguage();
+  const scale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const captionLineCount = width < figures.length * MIN_ONE_LINE_CELL_WIDTH * scale ? 2 : 1;
+  const { heading, caption } = TEXT_VARIANTS;
+  return (heading.lineHeights[language] + captionLineCount * caption.lineHeights[language]) * scale;
 }
 
 export function ResultFigures({ figures }: { figures: readonly ResultFigure[] }) {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { RADIUS, SPACING } from '../../../styles/metrics';
 import { RESULT_COLORS } from '../../../styles/quizColors';
 import { useTheme } from '../../../styles/theme';
 import { TEXT_VARIANTS } from '../../../styles/typography';
@@ -11,6 +11,8 @@ import { AppText, TextSpan } from '../../common/AppText';
 import { LanguageScope } from '../../common/LanguageScope';
 import { LeftToRight } from '../../common/LeftToRight';
 import { useIsMotionReduced } from '../../common/useIsMotionReduced';
+import { buildLinePath } from '../../diagrams/buildLinePath';
+import { getPolarPoint } from '../../diagrams/polarGeometry';
 import { useSvgId } from '../../diagrams/useSvgId';
 
 export const COUNT_UP_DURATION_MS = 900;
@@ -22,6 +24,10 @@ const RING_RADIUS = 92;
 const RING_WIDTH = 14;
 const MARK_LABEL_RADIUS = 114;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const VIEW_BOX = `${-CANVAS_SIZE / 2} ${-CANVAS_SIZE / 2} ${CANVAS_SIZE} ${CANVAS_SIZE}`;
+const HALF_RING = `A${RING_RADIUS} ${RING_RADIUS} 0 0 1 0`;
+/** Clockwise from the top. */
+const RING_PATH = `M0 ${-RING_RADIUS}${HALF_RING} ${RING_RADIUS}${HALF_RING} ${-RING_RADIUS}`;
 
 interface ScoreRingProps {
   size: number;
@@ -47,6 +53,10 @@ function useCountUpProgress(): number {
   return isFinished ? 1 : 1 - (1 - stepIndex / COUNT_UP_STEP_COUNT) ** 2;
 }
 
+function buildMarkPath(fraction: number, radii: [number, number]): string {
+  return buildLinePath(radii.map(radius => getPolarPoint({ x: 0, y: 0 }, radius, fraction * 360)));
+}
+
 /** A gauge that counts up to a score. Its text scales with `size`, not with the text setting. */
 export function ScoreRing({
   size,
@@ -68,6 +78,12 @@ export function ScoreRing({
     ? [colors.text, colors.text]
     : RESULT_COLORS[isPassed ? 'passed' : 'failed'];
   const scale = size / CANVAS_SIZE;
+  const trackStyle = {
+    width: (2 * RING_RADIUS + RING_WIDTH) * scale,
+    borderWidth: RING_WIDTH * scale,
+    borderColor: `${colors.text}2B`,
+    backgroundColor: `${isNight ? colors.page : RESULT_COLORS.ringGround}80`,
+  };
 
   function getFont(canvasFontSize: number, lineSpacing = 1.45) {
     const fontSize = Math.max(TEXT_VARIANTS.micro.fontSize, canvasFontSize * scale);
@@ -87,50 +103,45 @@ export function ScoreRing({
 
   return (
     <LeftToRight style={[layout.centered, { width: size, height: size }]}>
-      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+      <View style={[styles.track, trackStyle]} />
+      <Svg
+        aria-hidden
+        width={size}
+        height={size}
+        viewBox={VIEW_BOX}
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
-          <LinearGradient id={id} x2={0} y2={1}>
+          <LinearGradient id={id}>
             <Stop offset={0} stopColor={startColor} />
             <Stop offset={1} stopColor={endColor} />
           </LinearGradient>
         </Defs>
-        <G
-          transform={`translate(${size / 2} ${size / 2}) scale(${scale}) rotate(-90)`}
-          strokeLinecap="round"
-        >
-          <Circle
-            r={RING_RADIUS + RING_WIDTH / 2}
-            fill={isNight ? colors.page : RESULT_COLORS.ringGround}
-            fillOpacity={0.5}
-          />
-          <Circle
-            r={RING_RADIUS}
+        {shownFraction !== null && shownFraction > 0 && (
+          <Path
+            d={RING_PATH}
             fill="none"
-            stroke={colors.text}
-            strokeOpacity={0.17}
-            strokeWidth={RING_WIDTH}
+            stroke={`url(#${id})`}
+            strokeWidth={isNight && !isPassed ? RING_WIDTH / 3 : RING_WIDTH}
+            strokeLinecap="round"
+            strokeDasharray={[shownFraction * CIRCUMFERENCE, CIRCUMFERENCE]}
           />
-          {shownFraction !== null && shownFraction > 0 && (
-            <Circle
-              r={RING_RADIUS}
-              fill="none"
-              stroke={`url(#${id})`}
-              strokeWidth={isNight && !isPassed ? RING_WIDTH / 3 : RING_WIDTH}
-              strokeDasharray={[shownFraction * CIRCUMFERENCE, CIRCUMFERENCE]}
+        )}
+        {passMark && (
+          <>
+            <Path
+              d={buildMarkPath(passMark.fraction, [84, 100])}
+              stroke={RESULT_COLORS.ringGround}
+              strokeWidth={8}
             />
-          )}
-          {passMark && (
-            <G transform={`rotate(${passMark.fraction * 360})`}>
-              <Path
-                d="M84 0H100"
-                stroke={RESULT_COLORS.ringGround}
-                strokeWidth={8}
-                strokeLinecap="butt"
-              />
-              <Path d="M81 0H106" stroke={colors.text} strokeWidth={3} />
-            </G>
-          )}
-        </G>
+            <Path
+              d={buildMarkPath(passMark.fraction, [81, 106])}
+              stroke={colors.text}
+              strokeWidth={3}
+              strokeLinecap="round"
+            />
+          </>
+        )}
       </Svg>
       <AppText
         role="heading"
@@ -171,6 +182,7 @@ export function ScoreRing({
 }
 
 const styles = StyleSheet.create({
+  track: { position: 'absolute', aspectRatio: 1, borderRadius: RADIUS.round },
   markLabel: {
     position: 'absolute',
     alignItems: 'flex-end',

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
@@ -14,6 +15,9 @@ import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../domain/pr
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { MissedPoints } from './MissedPoints';
+
+/** Twice that of a bar, since the resting sheet is half of the window. */
+const TOPIC_BLOCK_HEIGHT = 100;
 
 function getVerdict(score: Score) {
   const accuracy = computeAccuracy(score);
@@ -48,22 +52,26 @@ export function OralReport({ session, cards }: { session: OralSession; cards: Or
           message={t('unreachedMessage')}
         />
       )}
-      {topicScores.length > 1 && (
-        <Section title={t('scoreByTopic')}>
-          <Card>
-            {topicScores.map(({ topic, correctCount, totalCount }) => (
-              <ScoreBar
-                key={topic}
-                label={t(`mode.${topic}`)}
-                valueText={`${correctCount}/${totalCount}`}
-                fraction={correctCount / totalCount}
-                meetsTarget={correctCount / totalCount >= TARGET_ACCURACY}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
-      <MissedPoints session={session} cards={cards} />
+      <BlockList blockHeight={Math.max(1, topicScores.length) * TOPIC_BLOCK_HEIGHT}>
+        {topicScores.length > 1 && (
+          <Section title={t('scoreByTopic')}>
+            <Card>
+              <BlockList blockHeight={TOPIC_BLOCK_HEIGHT}>
+                {topicScores.map(({ topic, correctCount, totalCount }) => (
+                  <ScoreBar
+                    key={topic}
+                    label={t(`mode.${topic}`)}
+                    valueText={`${correctCount}/${totalCount}`}
+                    fraction={correctCount / totalCount}
+                    meetsTarget={correctCount / totalCount >= TARGET_ACCURACY}
+                  />
+                ))}
+              </BlockList>
+            </Card>
+          </Section>
+        )}
+        <MissedPoints session={session} cards={cards} />
+      </BlockList>
     </ResultScreen>
   );
 }
