@@ -1,6 +1,6 @@
 import { getBlockPlainText } from '../domain/books/blocks';
 import { getLocalizedText, type Language } from '../domain/language';
-import type { SearchDocument, SearchExcerpt } from '../domain/search/searchStudyItems';
+import type { SearchDocument, SearchExcerpt } from '../domain/search/createStudySearch';
 import type { StudyItem } from '../domain/studyItem';
 import { loadChapterBlocks } from './books';
 import { listStudyItems } from './studyItems';

@@ -4,13 +4,13 @@ import { loadSearchDocuments } from '../../../src/catalog/search';
 import { vesselCatalog } from '../../../src/catalog/vessels';
 import { searchGlossary } from '../../../src/domain/glossary/searchGlossary';
 import { createVesselSearch } from '../../../src/domain/lights/createVesselSearch';
+import { createStudySearch } from '../../../src/domain/search/createStudySearch';
 import { detectLanguage } from '../../../src/domain/search/detectLanguage';
-import { searchStudyItems } from '../../../src/domain/search/searchStudyItems';
 import { getStudyItemKey } from '../../../src/domain/studyItem';
 import { assertProperty } from '../../support/assertProperty';
 
 const findKeys = query =>
-  searchStudyItems(loadSearchDocuments(detectLanguage(query, 'en')), query).map(({ item }) =>
+  createStudySearch(loadSearchDocuments(detectLanguage(query, 'en')))(query).map(({ item }) =>
     getStudyItemKey(item),
   );
 

@@ -86,12 +86,28 @@ function buildSpellingPattern(word: string): string {
     .join('');
 }
 
-function buildWordPattern(word: string): string {
+function listWordPatterns(word: string): string[] {
   const stem = removeArticle(word);
-  const patterns = [...listEquivalentPhrases(stem), stem].map(phrase =>
+  return [...listEquivalentPhrases(stem), stem].map(phrase =>
     phrase.split(' ').map(buildSpellingPattern).join(WORD_SEPARATOR),
   );
-  return `(?:${patterns.join('|')})`;
+}
+
+function buildWordPattern(word: string): string {
+  return `(?:${listWordPatterns(word).join('|')})`;
+}
+
+/**
+ * True if the normalized `word` matches only where `prefix` does. One more letter can match more:
+ * "ram" has a synonym, and "ra" has none.
+ */
+export function isNarrowerWord(word: string, prefix: string): boolean {
+  if (word === prefix) return true;
+  if (!word.startsWith(prefix)) return false;
+  const prefixPatterns = listWordPatterns(prefix);
+  return listWordPatterns(word).every(pattern =>
+    prefixPatterns.some(prefixPattern => pattern.startsWith(prefixPattern)),
+  );
 }
 
 /**

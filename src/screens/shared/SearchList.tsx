@@ -1,5 +1,12 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { createContext, memo, use, useEffect, useRef, useState, type Ref } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlatList,
+  type FlatListProps,
+} from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { ScreenList } from '../../components/common/ScreenList';
 import { SearchField } from '../../components/common/SearchField';
@@ -11,10 +18,45 @@ const TYPING_PAUSE_MS = 400;
 /** The header, the field and the summary. */
 const PINNED_HEIGHT = 140;
 
-interface SearchListProps<Item> extends Pick<
+const QueryContext = createContext('');
+
+/** Returns the query of the enclosing `SearchList`, for a row's highlights. */
+export function useSearchQuery(): string {
+  return use(QueryContext);
+}
+
+type RowProps<Item> = Pick<
   FlatListProps<Item>,
   'keyExtractor' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
-> {
+>;
+
+interface ResultListProps<Item> extends RowProps<Item> {
+  data: readonly Item[];
+  viewportRowCount: number;
+  ref: Ref<FlatList<Item> | null>;
+}
+
+function ResultList<Item>({ viewportRowCount, ...listProps }: ResultListProps<Item>) {
+  return (
+    <ScreenList
+      {...listProps}
+      initialNumToRender={viewportRowCount}
+      maxToRenderPerBatch={Math.ceil(viewportRowCount / 2)}
+      windowSize={5}
+    />
+  );
+}
+
+/** Most keystrokes leave the same rows in view, in a new array. */
+const MemoizedResultList = memo(
+  ResultList,
+  ({ data, ...props }, { data: nextData, ...nextProps }) =>
+    shallowEqual(props, nextProps) &&
+    data.length === nextData.length &&
+    data.every((item, index) => shallowEqual(item, nextData[index])),
+) as typeof ResultList;
+
+interface SearchListProps<Item> extends RowProps<Item> {
   label: string;
   autoFocus?: boolean;
   onQueryChange(query: string): void;
@@ -28,7 +70,8 @@ interface SearchListProps<Item> extends Pick<
 
 /**
  * A search field above its results, for `<Screen isScrollable={false}>`. The rows out of view
- * mount when typing pauses, so a keystroke only updates the rows in view.
+ * mount when typing pauses, so a keystroke only updates the rows in view. A row reads the query with
+ * `useSearchQuery`: a `renderItem` that depends on it would render every row again.
  */
 export function SearchList<Item>(props: SearchListProps<Item>) {
   const { label, autoFocus, onQueryChange, query, results, summary, rowHeight, ...listProps } =
@@ -36,8 +79,10 @@ export function SearchList<Item>(props: SearchListProps<Item>) {
   const viewportRowCount = Math.ceil((useWindowDimensions().height - PINNED_HEIGHT) / rowHeight);
   const [text, setText] = useState(query);
   const [settledQuery, setSettledQuery] = useState(query);
+  const listRef = useRef<FlatList<Item>>(null);
 
   useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     const timer = setTimeout(() => setSettledQuery(query), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [query]);
@@ -55,14 +100,14 @@ export function SearchList<Item>(props: SearchListProps<Item>) {
           {summary}
         </AppText>
       </View>
-      <ScreenList
-        {...listProps}
-        data={query === settledQuery ? results : results.slice(0, viewportRowCount)}
-        filterKey={query}
-        initialNumToRender={viewportRowCount}
-        maxToRenderPerBatch={Math.ceil(viewportRowCount / 2)}
-        windowSize={5}
-      />
+      <QueryContext value={query}>
+        <MemoizedResultList
+          {...listProps}
+          ref={listRef}
+          data={query === settledQuery ? results : results.slice(0, viewportRowCount)}
+          viewportRowCount={viewportRowCount}
+        />
+      </QueryContext>
     </>
   );
 }

@@ -23,7 +23,9 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
   const { t } = useTranslation('study');
   const { language } = useLanguage();
   const [query, setQuery] = useState('');
-  const termSheet = useSheetItem(params && glossaryCatalog.getById(params.termId));
+  const { open: openTerm, ...termSheet } = useSheetItem(
+    params && glossaryCatalog.getById(params.termId),
+  );
   const allTerms = useMemo(() => sortGlossary(glossaryCatalog.listAll(), language), [language]);
   const terms = useMemo(() => searchGlossary(allTerms, query), [allTerms, query]);
 
@@ -36,9 +38,7 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
         summary={t('termCount', { count: terms.length })}
         results={terms}
         rowHeight={ROW_HEIGHT}
-        renderItem={({ item }) => (
-          <TermCard term={item} query={query} onPress={() => termSheet.open(item)} />
-        )}
+        renderItem={({ item }) => <TermCard term={item} onOpen={openTerm} />}
         ListEmptyComponent={NoMatches}
       />
       {termSheet.item && (

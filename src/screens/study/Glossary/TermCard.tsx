@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { AppTextProps } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
@@ -7,40 +8,34 @@ import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import { useSearchRowStyles } from '../../shared/SearchList';
+import { useSearchQuery, useSearchRowStyles } from '../../shared/SearchList';
+
+function MatchedText(props: AppTextProps & { text: string }) {
+  return <HighlightedText {...props} matches={findQueryMatches(props.text, useSearchQuery())} />;
+}
 
 interface TermCardProps {
   term: GlossaryTerm;
-  query: string;
-  onPress(): void;
+  onOpen(term: GlossaryTerm): void;
 }
 
-export function TermCard({ term, query, onPress }: TermCardProps) {
+export function TermCard({ term, onOpen }: TermCardProps) {
   const styles = useSearchRowStyles();
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
-  const getTextProps = (text: string) => ({ text, matches: findQueryMatches(text, query) });
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onOpen(term)} style={styles.row}>
       <View style={layout.row}>
-        <HighlightedText
-          variant="subheading"
-          style={layout.fill}
-          {...getTextProps(getText(term, 'term'))}
-        />
+        <MatchedText variant="subheading" style={layout.fill} text={getText(term, 'term')} />
         <LanguageScope language={otherLanguage} style={layout.fill}>
-          <HighlightedText
+          <MatchedText
             variant="subheading"
             color="primary"
-            {...getTextProps(getLocalizedText(term, 'term', otherLanguage))}
+            text={getLocalizedText(term, 'term', otherLanguage)}
           />
         </LanguageScope>
       </View>
-      <HighlightedText
-        variant="caption"
-        color="muted"
-        {...getTextProps(getText(term, 'definition'))}
-      />
+      <MatchedText variant="caption" color="muted" text={getText(term, 'definition')} />
     </Touchable>
   );
 }

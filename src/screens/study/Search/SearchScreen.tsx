@@ -1,11 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { loadSearchDocuments } from '../../../catalog/search';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
+import { createStudySearch, type SearchResult } from '../../../domain/search/createStudySearch';
 import { detectLanguage } from '../../../domain/search/detectLanguage';
-import { searchStudyItems } from '../../../domain/search/searchStudyItems';
 import { getStudyItemKey } from '../../../domain/studyItem';
+import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SearchList } from '../../shared/SearchList';
@@ -17,25 +18,38 @@ function SearchResults() {
   const { t } = useTranslation('study');
   const { language } = useLanguage();
   const [query, setQuery] = useState('');
+  // Keeps `openResult` stable, so that a keystroke renders only the rows' excerpts.
+  const queryRef = useRef(query);
   const queryLanguage = detectLanguage(query, language);
-  // The empty query of the first render loads the text, so that no keystroke has to.
-  const results = useMemo(
-    () => searchStudyItems(loadSearchDocuments(queryLanguage), query),
-    [query, queryLanguage],
+  const openStudyItem = useOpenStudyItem();
+  // The first render loads the text, so that no keystroke has to.
+  const searchItems = useMemo(
+    () => createStudySearch(loadSearchDocuments(queryLanguage)),
+    [queryLanguage],
   );
+  const results = searchItems(query);
+
+  function changeQuery(nextQuery: string) {
+    queryRef.current = nextQuery;
+    setQuery(nextQuery);
+  }
+
+  function openResult({ item, anchor, ...match }: SearchResult) {
+    openStudyItem(item, anchor, { ...match, query: queryRef.current, language: queryLanguage });
+  }
 
   return (
     <SearchList
       autoFocus
       label={t('searchPlaceholder')}
       query={query}
-      onQueryChange={setQuery}
+      onQueryChange={changeQuery}
       summary={query === '' ? t('searchScope') : t('resultCount', { count: results.length })}
       results={results}
       keyExtractor={result => getStudyItemKey(result.item)}
       rowHeight={ROW_HEIGHT}
       renderItem={({ item: result }) => (
-        <SearchResultRow result={result} query={query} language={queryLanguage} />
+        <SearchResultRow {...result} language={queryLanguage} onOpen={openResult} />
       )}
       ListEmptyComponent={
         query === '' ? (

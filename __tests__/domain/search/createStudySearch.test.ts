@@ -3,14 +3,14 @@ import { loadChapterBlocks } from '../../../src/catalog/books';
 import { loadSearchDocuments } from '../../../src/catalog/search';
 import { getBlockPlainText } from '../../../src/domain/books/blocks';
 import { createExcerpt } from '../../../src/domain/search/createExcerpt';
+import { createStudySearch } from '../../../src/domain/search/createStudySearch';
 import { detectLanguage } from '../../../src/domain/search/detectLanguage';
 import { parseRuleQuery } from '../../../src/domain/search/parseRuleQuery';
-import { searchStudyItems } from '../../../src/domain/search/searchStudyItems';
 import { getStudyItemKey } from '../../../src/domain/studyItem';
 import { assertProperty } from '../../support/assertProperty';
 
 const findResults = query =>
-  searchStudyItems(loadSearchDocuments(detectLanguage(query, 'en')), query);
+  createStudySearch(loadSearchDocuments(detectLanguage(query, 'en')))(query);
 const findKeys = query => findResults(query).map(({ item }) => getStudyItemKey(item));
 
 test.each([
@@ -88,3 +88,24 @@ test('any query lists an item at most once', () => {
     100,
   );
 });
+
+test.each([
+  ['en', 'vessel aground'],
+  ['en', 'a ramp or a mobile rig'],
+  ['en', 'maneuvering draft in meters'],
+  ['en', 'rule 17a ii'],
+  ['en', 'n.u.c. stern-light'],
+  ['ar', 'الأنوار والألوان'],
+  ['ar', 'مسؤولية القبطان'],
+  ['ar', 'القاعدة 15'],
+] as const)(
+  'typing and deleting in %s gives the results of a new search: "%s"',
+  (language, text) => {
+    const documents = loadSearchDocuments(language);
+    const searchItems = createStudySearch(documents);
+    const queries = [...text].map((_, index) => text.slice(0, index + 1));
+    for (const query of [...queries, ...[...queries].reverse()]) {
+      expect(searchItems(query)).toEqual(createStudySearch(documents)(query));
+    }
+  },
+);
