@@ -6,6 +6,7 @@ import { createCatalog, type Catalog } from './createCatalog';
 export function createChunkedCatalog<Item extends { id: string }>(
   kind: string,
   loadChunks: () => Record<string, string>,
+  getRecordChunkId = getChunkId,
 ): Catalog<Item> {
   const chunkCatalog = createCatalog(`${kind} chunk`, () =>
     Object.entries(loadChunks()).map(([id, compressedText]) => ({
@@ -15,7 +16,7 @@ export function createChunkedCatalog<Item extends { id: string }>(
   );
   return {
     listAll: () => chunkCatalog.listAll().flatMap(chunk => chunk.records.listAll()),
-    findById: id => chunkCatalog.findById(getChunkId(id))?.records.findById(id),
-    getById: id => chunkCatalog.getById(getChunkId(id)).records.getById(id),
+    findById: id => chunkCatalog.findById(getRecordChunkId(id))?.records.findById(id),
+    getById: id => chunkCatalog.getById(getRecordChunkId(id)).records.getById(id),
   };
 }

@@ -1,11 +1,15 @@
 import type { Drawing } from '../domain/drawings/drawing';
-import { createCatalog } from './createCatalog';
+import { createChunkedCatalog } from './createChunkedCatalog';
 
-export const drawingCatalog = createCatalog<Drawing>('drawing', () =>
-  require('../../generated/drawings.json'),
-);
+function loadChunks(): Record<string, string> {
+  return require('../../generated/drawing-chunks.json');
+}
+
+export const drawingCatalog = createChunkedCatalog<Drawing>('drawing', loadChunks, id => id);
 
 /** A rule's drawings have the ids `rule-12`, `rule-12-2` and so on. */
 export function listRuleDrawings(ruleId: string): Drawing[] {
-  return drawingCatalog.listAll().filter(({ id }) => id === ruleId || id.startsWith(`${ruleId}-`));
+  return Object.keys(loadChunks())
+    .filter(id => id === ruleId || id.startsWith(`${ruleId}-`))
+    .map(drawingCatalog.getById);
 }

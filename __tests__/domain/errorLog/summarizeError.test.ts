@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { XMLParser } from 'fast-xml-parser';
+import { SaxesParser } from 'saxes';
 import { z } from 'zod';
 import { summarizeError } from '../../../src/domain/errorLog/summarizeError';
 import { assertProperty } from '../../support/assertProperty';
@@ -17,7 +17,7 @@ function captureError(operation) {
 test.each([
   ['JSON.parse', captureError(() => JSON.parse('Layla 25.37'))],
   ['zod', captureError(() => z.strictObject({}).parse({ 'Layla 25.37': 1 }))],
-  ['the XML parser', captureError(() => new XMLParser().parse('<gpx><Layla25.37></gpx>', true))],
+  ['the XML parser', captureError(() => new SaxesParser().write('<gpx><Layla25.37>').close())],
   ['the file system', captureError(() => readFileSync('missing/Layla 25.37.gpx'))],
   ['a URL', new Error('Could not open URL geo:25.37,55.12?q=Layla')],
   ['an unquoted file name', new Error('Cannot copy Layla 25.37 ليلى.gpx')],

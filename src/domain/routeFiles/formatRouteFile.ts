@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 import { unparse } from 'papaparse';
 import { computeLegs } from '../passages/legs';
 import type { PassagePlan, Waypoint } from '../passages/passage';
