@@ -3,7 +3,7 @@ import { expect, test } from './fixtures';
 import { createTouchSender, openJammingMap, openWindMap } from './map';
 
 const OWN_POSITION = /25°21′N 055°06′E/;
-const METEOGRAM_CAPTION = /^Peak in each 12 h/;
+const METEOGRAM_CAPTION = 'Peak in each 12 h';
 
 test.use({ hasTouch: true });
 

@@ -38,7 +38,7 @@ test('a passage made from a port and the chart is exported as RTZ and imported a
   await tapMap(page, { x: 220, y: 180 }, 2);
   await tapMap(page, { x: 60, y: 130 }, 3);
   await pressButton(page, 'Save passage');
-  await expect(getShownText(page, /^Wind [\d.]+ kn · waves [\d.]+ m$/)).toBeVisible();
+  await expect(getShownText(page, /^Wind [\d.]+\skn · waves [\d.]+\sm$/)).toBeVisible();
 
   const download = page.waitForEvent('download');
   await pressButton(page, 'Export');

@@ -56,5 +56,6 @@ export function openTab(name) {
 
 /** Finds text while ignoring the direction marks that the app adds in Arabic. */
 export function getByArabicText(text) {
-  return screen.getByText(text, { normalizer: removeDirectionalControls });
+  const normalizer = shownText => removeDirectionalControls(shownText).replaceAll('\u00a0', ' ');
+  return screen.getByText(text, { normalizer });
 }

@@ -7,11 +7,13 @@ export function getChunkId(recordId: string): string {
 }
 
 /** Returns the compressed JSON of each chunk of `records`, by chunk id. */
-export function compressChunks(records: readonly { id: string }[], getRecordChunkId = getChunkId): Record<string, string> {
+export function compressChunks(
+  records: readonly { id: string }[],
+  getRecordChunkId = getChunkId,
+): Record<string, string> {
   return Object.fromEntries(
-    [...groupItems(records, record => getRecordChunkId(record.id))].map(([chunkId, chunkRecords]) => [
-      chunkId,
-      compressText(JSON.stringify(chunkRecords)),
-    ]),
+    [...groupItems(records, record => getRecordChunkId(record.id))].map(
+      ([chunkId, chunkRecords]) => [chunkId, compressText(JSON.stringify(chunkRecords))],
+    ),
   );
 }

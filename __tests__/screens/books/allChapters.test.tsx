@@ -10,6 +10,10 @@ function collectText(node) {
   return typeof node === 'string' ? node : (node.children ?? []).map(collectText).join('');
 }
 
+function normalizeText(text) {
+  return removeDirectionalControls(text).replaceAll('\u00a0', ' ');
+}
+
 describe.each(['en', 'ar'])('in language %s', language => {
   test.each(chapterCatalog.listAll())('$id renders all its text', ({ id }) => {
     const blocks = loadChapterBlocks(id, language);
@@ -20,8 +24,10 @@ describe.each(['en', 'ar'])('in language %s', language => {
         ))}
       </LanguageScope>,
     );
-    const shownText = removeDirectionalControls(collectText(screen.toJSON()));
+    const shownText = normalizeText(collectText(screen.toJSON()));
     const expectedTexts = blocks.flatMap(block => block.question ?? listBlockTexts(block));
-    expect(expectedTexts.filter(({ text }) => !shownText.includes(text))).toEqual([]);
+    expect(expectedTexts.filter(({ text }) => !shownText.includes(normalizeText(text)))).toEqual(
+      [],
+    );
   });
 });

@@ -156,8 +156,8 @@ test('the legs’ waves share the precision that one of them needs beside the li
   );
 
   expect(screen.getAllByText(/^Wind 19 kn/).map(text => text.children.join(''))).toEqual([
-    'Wind 19 kn · waves 2.54 m',
-    'Wind 19 kn · waves 2.60 m',
+    'Wind 19\u00a0kn · waves 2.54\u00a0m',
+    'Wind 19\u00a0kn · waves 2.60\u00a0m',
   ]);
 });
 

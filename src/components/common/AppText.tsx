@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { RIGHT_TO_LEFT_MARK } from '../../domain/text/isolateLatinRuns';
+import { attachUnits } from '../../i18n/attachUnits';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -23,6 +25,11 @@ export interface AppTextProps extends Omit<TextProps, 'onPress'> {
   isCompact?: boolean;
 }
 
+function attachChildUnits(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return attachUnits(children);
+  return Array.isArray(children) ? children.map(attachChildUnits) : children;
+}
+
 /** All of the app's text. In Arabic it keeps numbers and Latin phrases left to right. */
 export function AppText({
   variant = 'body',
@@ -39,6 +46,7 @@ export function AppText({
   const metrics = TEXT_VARIANTS[variant];
   const maxScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
   const scale = Math.min(textScale, maxScale);
+  const content = attachChildUnits(children);
   const textStyle: TextStyle = {
     color: colors[color],
     fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
@@ -52,7 +60,7 @@ export function AppText({
     <Text maxFontSizeMultiplier={maxScale / scale} style={[textStyle, style]} {...textProps}>
       {/* Android ignores writingDirection and takes the direction from the first character. */}
       {isRtl && RIGHT_TO_LEFT_MARK}
-      {isRtl ? isolateChildren(children) : children}
+      {isRtl ? isolateChildren(content) : content}
     </Text>
   );
 }
