@@ -1,3 +1,4 @@
+import { padNumber } from './text/formatNumbers';
 import { DAY_MS, MINUTE_MS } from './time';
 import {
   formatUtcOffset,
@@ -41,12 +42,14 @@ export function formatClockTime(
   zone: ClockZone,
   style: keyof typeof CLOCK_PATTERNS | 'almanac' = 'almanac',
 ): string {
-  const wallClock = getOffsetWallClock(timeMs, getClockOffsetMinutes(timeMs, zone));
-  if (style !== 'almanac') return wallClock.format(CLOCK_PATTERNS[style]);
-  const roundedClock = wallClock.add(30, 'second');
-  return roundedClock.date() === wallClock.date()
-    ? roundedClock.format(CLOCK_PATTERNS.minutes)
-    : '24:00';
+  const offsetMinutes = getClockOffsetMinutes(timeMs, zone);
+  if (style !== 'almanac' && style !== 'minutes')
+    return getOffsetWallClock(timeMs, offsetMinutes).format(CLOCK_PATTERNS[style]);
+  // Tables and drags format many of these, so they avoid dayjs.
+  const wallClockMs = timeMs + offsetMinutes * MINUTE_MS;
+  const exactMinutes = (wallClockMs - Math.floor(wallClockMs / DAY_MS) * DAY_MS) / MINUTE_MS;
+  const minutes = style === 'almanac' ? Math.round(exactMinutes) : Math.floor(exactMinutes);
+  return `${padNumber(Math.floor(minutes / 60), 2)}:${padNumber(minutes % 60, 2)}`;
 }
 
 export function formatClockOffset(timeMs: number, zone: ClockZone): string {

@@ -18,6 +18,7 @@ export function containsTime({ startMs, endMs }: TimeRange, timeMs: number): boo
 }
 
 const formattersByZone: Record<string, Intl.DateTimeFormat> = {};
+const midnightOffsetsByZone: Record<string, Record<number, number>> = {};
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return (formattersByZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
@@ -31,8 +32,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   }));
 }
 
-/** Returns the offset of `timeZone` from UTC at `timeMs`. East is positive. */
-export function getZoneOffsetMinutes(timeMs: number, timeZone: string): number {
+function readZoneOffsetMinutes(timeMs: number, timeZone: string): number {
   const parts = getFormatter(timeZone).formatToParts(timeMs);
   const getPart = (type: string) => Number(parts.find(part => part.type === type)?.value);
   const wallClockMs = Date.UTC(
@@ -44,6 +44,20 @@ export function getZoneOffsetMinutes(timeMs: number, timeZone: string): number {
     getPart('minute'),
   );
   return wallClockMs / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+}
+
+/** `Intl` is slow on phones, so each UTC midnight is read once. */
+function getMidnightOffsetMinutes(dayIndex: number, timeZone: string): number {
+  const offsetsByDay = (midnightOffsetsByZone[timeZone] ??= {});
+  return (offsetsByDay[dayIndex] ??= readZoneOffsetMinutes(dayIndex * DAY_MS, timeZone));
+}
+
+/** Returns the offset of `timeZone` from UTC at `timeMs`. East is positive. */
+export function getZoneOffsetMinutes(timeMs: number, timeZone: string): number {
+  const dayIndex = Math.floor(timeMs / DAY_MS);
+  const offsetMinutes = getMidnightOffsetMinutes(dayIndex, timeZone);
+  const hasClockChange = offsetMinutes !== getMidnightOffsetMinutes(dayIndex + 1, timeZone);
+  return hasClockChange ? readZoneOffsetMinutes(timeMs, timeZone) : offsetMinutes;
 }
 
 /**
@@ -59,13 +73,17 @@ export function getZoneWallClock(timeMs: number, timeZone: string): Dayjs {
   return getOffsetWallClock(timeMs, getZoneOffsetMinutes(timeMs, timeZone));
 }
 
+function getUtcDate(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 /** Returns the calendar date of `timeMs` in `timeZone`. */
 export function getZoneDate(timeMs: number, timeZone: string): string {
-  return getZoneWallClock(timeMs, timeZone).format('YYYY-MM-DD');
+  return getUtcDate(timeMs + getZoneOffsetMinutes(timeMs, timeZone) * MINUTE_MS);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /**

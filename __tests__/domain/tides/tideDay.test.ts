@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
 import { createRange } from '../../../src/domain/arrays';
 import { getCurvePoint, predictTideCurve } from '../../../src/domain/tides/tideCurve';
-import { createTideTable, predictTideDays } from '../../../src/domain/tides/tideDay';
+import { getMonthTideDay, predictTideDays } from '../../../src/domain/tides/tideDay';
 import { findNextHighWater, findTideExtremes } from '../../../src/domain/tides/tideExtremes';
 import { findWindowsAbove } from '../../../src/domain/tides/tideWindows';
 import { predictTideHeight } from '../../../src/domain/tides/tideWorking';
@@ -86,13 +86,12 @@ test('a day has the same tides alone as within a longer table', () => {
 });
 
 test('a table that is predicted in batches has the same tides', () => {
-  const getTideDay = createTideTable(dover, '2027-03-01');
   const expectedDays = predictTideDays(dover, '2027-03-01', 31);
   const listTimesMs = day => day.extremes.map(({ timeMs }) => timeMs);
 
-  expect(expectedDays.map(({ date }) => listTimesMs(getTideDay(date)))).toEqual(
-    expectedDays.map(listTimesMs),
-  );
+  expect(
+    expectedDays.map((_, index) => listTimesMs(getMonthTideDay(dover, '2027-03', index))),
+  ).toEqual(expectedDays.map(listTimesMs));
 });
 
 test("the next high water is the first one in the week's table", () => {

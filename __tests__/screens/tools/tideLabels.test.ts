@@ -2,10 +2,14 @@ import fc from 'fast-check';
 import { portCatalog } from '../../../src/catalog/ports';
 import { getCurvePoint } from '../../../src/domain/tides/tideCurve';
 import { joinDayCurves, predictTideDays } from '../../../src/domain/tides/tideDay';
+import { MINUTE_MS } from '../../../src/domain/time';
 import { addDaysToDate } from '../../../src/domain/timeZones';
-import { isLabelInView } from '../../../src/screens/tools/Tide/scene/isLabelInView';
 import { layOutExtremeLabels } from '../../../src/screens/tools/Tide/scene/layOutExtremeLabels';
-import { createSceneScale, findDaysInView } from '../../../src/screens/tools/Tide/scene/sceneScale';
+import {
+  createSceneScale,
+  findTilesInView,
+  isTickClear,
+} from '../../../src/screens/tools/Tide/scene/sceneScale';
 import { assertProperty } from '../../support/assertProperty';
 
 const INSETS = { top: 56, bottom: 20, left: 0, right: 0 };
@@ -21,7 +25,8 @@ test('a label meets neither the curve, another label nor the time axis', () => {
       fc.constantFrom(...portCatalog.listAll()),
       fc.nat(365),
       anySize,
-      (port, dayIndex, size) => {
+      fc.option(fc.nat(1380), { freq: 3 }),
+      (port, dayIndex, size, restingMinute) => {
         const days = predictTideDays(port, addDaysToDate('2027-01-01', dayIndex), 3);
         const scale = createSceneScale({
           area: { ...size, insets: INSETS },
@@ -30,7 +35,9 @@ test('a label meets neither the curve, another label nor the time axis', () => {
           labelScale: 1,
         });
         const { labelWidth, labelHeight, unitsPerMs, axisY, getY } = scale;
-        const labels = layOutExtremeLabels(days, scale);
+        const restingMs =
+          restingMinute === null ? null : days[1].startMs + restingMinute * MINUTE_MS;
+        const labels = layOutExtremeLabels(days, scale, restingMs);
         const curve = joinDayCurves(days);
         const points = curve.heightsM.map((_, index) => getCurvePoint(curve, index));
 
@@ -63,26 +70,39 @@ describe('on a phone', () => {
   const area = { width: 390, height: 560, insets: INSETS };
   const scale = createSceneScale({ area, days, headlineHeight: 90, labelScale: 1 });
 
-  test.each([
-    [200, 'heightAxis', true],
-    [365, null, true],
-    [370, null, false],
-    [50, 'heightAxis', false],
-    [50, null, true],
-    [150, 'timeBadge', false],
-  ])('a label at x = %d with the obstacle %s is in view: %s', (x, obstacle, expected) => {
-    const centerMs = (x - scale.cursorX) / scale.unitsPerMs;
+  const restingMs = Date.parse('2027-01-08T11:30+04:00');
+  const getX = timeMs => scale.cursorX + (timeMs - restingMs) * scale.unitsPerMs;
 
-    expect(isLabelInView({ centerMs, width: 58, obstacle }, 0, scale)).toBe(expected);
+  test('the turns at both edges are labelled inside the screen', () => {
+    const lowLabels = layOutExtremeLabels(days, scale, restingMs).filter(
+      ({ extreme }) => extreme.kind === 'low',
+    );
+
+    expect(lowLabels.map(({ extreme }) => Math.round(getX(extreme.timeMs)))).toEqual([7, 173, 364]);
+    expect(lowLabels.map(({ centerMs }) => Math.round(getX(centerMs)))).toEqual([31, 173, 359]);
   });
 
   test.each([
-    ['02:00', 0, 1],
-    ['06:00', 0, 2],
-    ['12:00', 1, 2],
-  ])('at %s on the second day, days %d to %d are in view', (time, firstIndex, lastIndex) => {
-    const shownMs = Date.parse(`2027-01-08T${time}+04:00`);
+    [5, false],
+    [140, false],
+    [200, true],
+    [385, false],
+  ])('a tick at x = %d is clear of the edges and the badge: %s', (x, expected) => {
+    const centerMs = (x - scale.cursorX) / scale.unitsPerMs;
 
-    expect(findDaysInView(days, shownMs, scale)).toEqual({ firstIndex, lastIndex });
+    expect(isTickClear({ centerMs, width: 18 }, 0, scale)).toBe(expected);
+  });
+
+  test.each([
+    [0, 0, 0],
+    [1, 0, 1],
+    [-2000, -2, -1],
+  ])('%d minutes from the anchor, tiles %d to %d are in view', (minutes, firstIndex, lastIndex) => {
+    const cursorMs = restingMs + minutes * MINUTE_MS;
+
+    expect(findTilesInView({ startMs: cursorMs, endMs: cursorMs }, restingMs, scale)).toEqual({
+      firstIndex,
+      lastIndex,
+    });
   });
 });

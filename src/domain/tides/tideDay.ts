@@ -1,5 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { createRange, getItemAt } from '../arrays';
-import { countDaysBetween } from '../time';
 import { addDaysToDate, containsTime, getZoneTimeMs, type TimeRange } from '../timeZones';
 import type { Port } from './port';
 import { computeSpringNeapCycle, type SpringNeapCycle } from './springsAndNeaps';
@@ -8,7 +8,9 @@ import { EXTREME_PADDING_MS, findTideExtremes, type TideExtreme } from './tideEx
 
 /** Sea level and harbours change, so the constants do not hold far from their observations. */
 export const TIDE_YEAR_LIMITS = { min: 1980, max: 2060 };
-const TABLE_BATCH_DAY_COUNT = 8;
+/** Three batches cover a month. */
+const TABLE_BATCH_DAY_COUNT = 11;
+const CACHED_PREDICTION_COUNT = 8;
 
 export interface TideDay extends TimeRange {
   date: string;
@@ -61,19 +63,14 @@ export function predictTideDays(port: Port, firstDate: string, dayCount: number)
   });
 }
 
-/** Returns a function that gives any day from `firstDate`, and predicts it in a batch on first use. */
-export function createTideTable(port: Port, firstDate: string) {
-  const batchesByIndex: Record<number, TideDay[]> = {};
-  return function getTideDay(date: string): TideDay {
-    const dayIndex = countDaysBetween(firstDate, date);
-    const batchIndex = Math.floor(dayIndex / TABLE_BATCH_DAY_COUNT);
-    const batch = (batchesByIndex[batchIndex] ??= predictTideDays(
-      port,
-      addDaysToDate(firstDate, batchIndex * TABLE_BATCH_DAY_COUNT),
-      TABLE_BATCH_DAY_COUNT,
-    ));
-    return getItemAt(batch, dayIndex % TABLE_BATCH_DAY_COUNT);
-  };
+/** `predictTideDays` with its latest results kept, for moves between the curve and the table. */
+export const getTideDays = lruMemoize(predictTideDays, { maxSize: CACHED_PREDICTION_COUNT });
+
+/** Returns a day of `month` (YYYY-MM), which is predicted in a batch on first use. */
+export function getMonthTideDay(port: Port, month: string, dayIndex: number): TideDay {
+  const indexInBatch = dayIndex % TABLE_BATCH_DAY_COUNT;
+  const firstDate = addDaysToDate(`${month}-01`, dayIndex - indexInBatch);
+  return getItemAt(getTideDays(port, firstDate, TABLE_BATCH_DAY_COUNT), indexInBatch);
 }
 
 /** Returns the curve of consecutive `days`, with each midnight once. */

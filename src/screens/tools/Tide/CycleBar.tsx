@@ -13,13 +13,13 @@ import { useTideFormats } from '../shared/tides/useTideFormats';
 export function CycleBar({ port, cycle }: { port: Port; cycle: SpringNeapCycle }) {
   const { t } = useTranslation('tides');
   const { colors } = useTheme();
-  const { formatTime } = useTideFormats(port);
+  const { formatPortDate } = useTideFormats(port);
   const { nextSpringsMs, nextNeapsMs } = cycle;
   const isRangeGrowing = nextSpringsMs < nextNeapsMs;
   const nextMs = Math.min(nextSpringsMs, nextNeapsMs);
   const previousMs = nextMs - Math.abs(nextSpringsMs - nextNeapsMs);
   const describeStage = (isSprings: boolean, timeMs: number) =>
-    `${t(isSprings ? 'stage.springs' : 'stage.neaps')} ${formatTime(timeMs, 'dayMonth')}`;
+    `${t(isSprings ? 'stage.springs' : 'stage.neaps')} ${formatPortDate(timeMs, 'dayMonth')}`;
   return (
     <LeftToRight style={layout.tightRow}>
       <AppText variant="caption" color="muted" isCompact style={layout.shrink}>

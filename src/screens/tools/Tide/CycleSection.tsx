@@ -10,15 +10,15 @@ import { useTideFormats } from '../shared/tides/useTideFormats';
 export function CycleSection({ port, day }: { port: Port; day: TideDay }) {
   const { t } = useTranslation('tides');
   const { formatParts } = useUnits('depth');
-  const { formatTime } = useTideFormats(port);
+  const { formatPortDate } = useTideFormats(port);
   const { nextSpringsMs, nextNeapsMs, isDeclinational } = day.cycle;
   return (
     <Section title={t('cycle.title')}>
       <FigureRow
         figures={[
           { label: t('cycle.range'), ...formatParts(day.maxHeightM - day.minHeightM, 2) },
-          { label: t('cycle.nextSprings'), value: formatTime(nextSpringsMs, 'dayMonth') },
-          { label: t('cycle.nextNeaps'), value: formatTime(nextNeapsMs, 'dayMonth') },
+          { label: t('cycle.nextSprings'), value: formatPortDate(nextSpringsMs, 'dayMonth') },
+          { label: t('cycle.nextNeaps'), value: formatPortDate(nextNeapsMs, 'dayMonth') },
         ]}
       />
       {isDeclinational && (

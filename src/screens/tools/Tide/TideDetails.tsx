@@ -76,7 +76,9 @@ export function TideDetails({ port }: { port: Port }) {
           onPress={() => navigation.navigate('TideMonth', { portId: port.id, month })}
         />
         <TimeRow port={port} />
-        <WindowFinder port={port} day={day} />
+        <Disclosure leading={<Badge icon="waves-arrow-up" />} title={t('windows.title')}>
+          <WindowFinder port={port} day={day} />
+        </Disclosure>
       </ListGroup>
       <CycleSection port={port} day={day} />
       <SourceSection port={port} />

@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import { getItemAt } from '../../../domain/arrays';
 import type { Port } from '../../../domain/tides/port';
-import { predictTideDays, type TideDay } from '../../../domain/tides/tideDay';
+import { getTideDays, type TideDay } from '../../../domain/tides/tideDay';
 import { countDaysBetween, DAYS_PER_WEEK } from '../../../domain/time';
 import { addDaysToDate, getZoneDate } from '../../../domain/timeZones';
 import { useMinuteMs } from '../shared/useMinuteMs';
@@ -25,15 +25,13 @@ const TimeContext = createContext({ timeMs: 0, nowMs: 0 });
 function useTideWeek(port: Port, date: string, todayDate: string) {
   const weekIndex = Math.floor((countDaysBetween(todayDate, date) + 1) / DAYS_PER_WEEK);
   const firstDate = addDaysToDate(todayDate, weekIndex * DAYS_PER_WEEK - 1);
-  return useMemo(() => {
-    const { before, after } = SCENE_DAY_COUNTS;
-    const sceneDays = predictTideDays(
-      port,
-      addDaysToDate(firstDate, -before),
-      before + DAYS_PER_WEEK + after,
-    );
-    return { sceneDays, weekDays: sceneDays.slice(before, -after) };
-  }, [port, firstDate]);
+  const { before, after } = SCENE_DAY_COUNTS;
+  const dayCount = before + DAYS_PER_WEEK + after;
+  const sceneDays = getTideDays(port, addDaysToDate(firstDate, -before), dayCount);
+  return useMemo(
+    () => ({ sceneDays, weekDays: sceneDays.slice(before, -after) }),
+    [after, before, sceneDays],
+  );
 }
 
 interface TideSelectionProps {

@@ -1,10 +1,8 @@
-import dayjs from 'dayjs';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
-import { useMeasuredWidth } from '../../../components/common/useMeasuredWidth';
+import { useContentWidth } from '../../../components/diagrams/useContentWidth';
 import { joinDayCurves, type TideDay } from '../../../domain/tides/tideDay';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -15,6 +13,8 @@ import { TEXT_VARIANTS } from '../../../styles/typography';
 import { TideSparkline } from '../shared/tides/TideSparkline';
 
 const CURVE_HEIGHT = 42;
+/** The strip extends this far into the sheet's padding. */
+const OVERHANG = 6;
 
 interface WeekStripProps {
   days: readonly TideDay[];
@@ -28,10 +28,9 @@ export function WeekStrip({ days, date, todayDate, onSelect }: WeekStripProps) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
-  const { width, onLayout } = useMeasuredWidth();
-  const curve = useMemo(() => joinDayCurves(days), [days]);
+  const width = useContentWidth() + 2 * OVERHANG;
   return (
-    <LeftToRight role="radiogroup" aria-label={t('day')} onLayout={onLayout} style={styles.strip}>
+    <LeftToRight role="radiogroup" aria-label={t('day')} style={styles.strip}>
       {days.map(day => {
         const isSelected = day.date === date;
         return (
@@ -55,14 +54,14 @@ export function WeekStrip({ days, date, todayDate, onSelect }: WeekStripProps) {
                 {day.date === todayDate ? t('today') : formatDate(day.date, 'weekday', language)}
               </AppText>
               <AppText variant="subheading" color={isSelected ? 'onPrimary' : 'text'} isCompact>
-                {dayjs(day.date).format('D')}
+                {Number(day.date.slice(-2))}
               </AppText>
             </View>
           </Touchable>
         );
       })}
       <View style={styles.curve}>
-        {width > 0 && <TideSparkline curve={curve} width={width} height={CURVE_HEIGHT} />}
+        <TideSparkline curve={joinDayCurves(days)} width={width} height={CURVE_HEIGHT} />
       </View>
     </LeftToRight>
   );
@@ -72,7 +71,7 @@ const useStyles = createThemedStyles(colors => ({
   strip: {
     flexDirection: 'row',
     overflow: 'hidden',
-    marginHorizontal: -6,
+    marginHorizontal: -OVERHANG,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },

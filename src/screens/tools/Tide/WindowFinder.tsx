@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
-import { Disclosure } from '../../../components/common/Disclosure';
 import { Notice } from '../../../components/common/Notice';
 import { QuantityField } from '../../../components/fields/QuantityField';
 import { defineMeasureField } from '../../../domain/forms/fields';
@@ -38,9 +36,9 @@ function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM:
     return <Notice icon="waves" title={t('windows.allDay')} message={limits} />;
   return (
     <View style={layout.tightColumn}>
-      {windows.map(({ startMs, endMs }) => (
+      {windows.map(({ startMs, endMs }, index) => (
         <Notice
-          key={startMs}
+          key={index}
           icon="clock-outline"
           title={t('windows.period', {
             start: formatTime(startMs),
@@ -53,13 +51,13 @@ function WindowList({ port, day, thresholdM }: WindowFinderProps & { thresholdM:
   );
 }
 
-/** A row of a `ListGroup` that finds the day's periods above a typed height. */
+/** Finds the day's periods above a typed height. */
 export function WindowFinder({ port, day }: WindowFinderProps) {
   const { t } = useTranslation('tides');
   const { unit } = useUnits('depth');
   const form = useForm('tideWindow', { heightM: defineMeasureField('depth', unit) });
   return (
-    <Disclosure leading={<Badge icon="waves-arrow-up" />} title={t('windows.title')}>
+    <>
       <QuantityField
         label={t('heightAboveDatum', { datum: port.datum })}
         {...form.getFieldProps('heightM')}
@@ -68,6 +66,6 @@ export function WindowFinder({ port, day }: WindowFinderProps) {
       <AppText variant="caption" color="muted">
         {t('windows.caution')}
       </AppText>
-    </Disclosure>
+    </>
   );
 }

@@ -1,7 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
+import { AppText, TextSpan } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Pill } from '../../../components/common/Pill';
 import { Touchable } from '../../../components/common/Touchable';
@@ -11,19 +9,20 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { useTideFormats } from '../shared/tides/useTideFormats';
 
+const ARROWS = { high: '↑', low: '↓' };
+
 interface DayRowProps {
   port: Port;
   day: TideDay;
-  isToday: boolean;
+  todayDate: string;
 }
 
 /** Pressing it opens the curve at the day's first high or low water. */
-export const DayRow = memo(function DayRow({ port, day, isToday }: DayRowProps) {
+export const DayRow = memo(function DayRow({ port, day, todayDate }: DayRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
@@ -36,36 +35,30 @@ export const DayRow = memo(function DayRow({ port, day, isToday }: DayRowProps) 
     <Touchable
       aria-label={[dateText, t(`stage.${stage}`), ...day.extremes.map(describeExtreme)].join('. ')}
       onPress={() => navigation.popTo('Tide', { portId: port.id, timeMs: firstTimeMs })}
-      style={[styles.day, isToday && styles.today]}
+      style={[styles.day, day.date === todayDate && styles.today]}
     >
-      <View style={layout.tightRow}>
-        <View style={[layout.fill, layout.wrappedRow]}>
-          <AppText variant="subheading" isCompact>
-            {dateText}
-          </AppText>
-          {(stage === 'springs' || stage === 'neaps') && <Pill label={t(`stage.${stage}`)} />}
-        </View>
-        <AppText variant="micro" color="muted" isCompact>
-          {formatDayOffsets(day)}
-        </AppText>
-      </View>
+      <AppText variant="subheading" isCompact>
+        {dateText}
+      </AppText>
+      {(stage === 'springs' || stage === 'neaps') && <Pill label={t(`stage.${stage}`)} />}
+      <AppText variant="micro" color="muted" isCompact style={styles.offset}>
+        {formatDayOffsets(day)}
+      </AppText>
       <LeftToRight style={styles.extremes}>
-        {day.extremes.map(({ kind, timeMs, heightM }) => (
-          <View key={timeMs} style={styles.extreme}>
-            <Icon
-              name={kind === 'high' ? 'arrow-collapse-up' : 'arrow-collapse-down'}
-              size={14}
-              color={kind === 'high' ? 'primary' : 'muted'}
-            />
-            <View style={[layout.shrink, layout.centered]}>
-              <AppText variant="label" isCompact>
-                {formatTime(timeMs)}
-              </AppText>
-              <AppText variant="micro" color="muted" isCompact>
-                {formatHeight(heightM)}
-              </AppText>
-            </View>
-          </View>
+        {day.extremes.map(({ kind, timeMs, heightM }, index) => (
+          <AppText
+            key={index}
+            variant="label"
+            color={kind === 'high' ? 'primary' : 'text'}
+            isCentered
+            isCompact
+            style={styles.extreme}
+          >
+            {`${ARROWS[kind]}\u00A0${formatTime(timeMs)}\n`}
+            <TextSpan color="muted" weight="regular">
+              {formatHeight(heightM)}
+            </TextSpan>
+          </AppText>
         ))}
       </LeftToRight>
     </Touchable>
@@ -74,12 +67,17 @@ export const DayRow = memo(function DayRow({ port, day, isToday }: DayRowProps) 
 
 const useStyles = createThemedStyles(colors => ({
   day: {
-    gap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
     padding: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
   today: { backgroundColor: colors.tint },
-  extremes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  extreme: { width: '25%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  offset: { marginStart: 'auto' },
+  extremes: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  extreme: { minWidth: '25%' },
 }));

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
@@ -9,9 +9,9 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { createRange } from '../../../domain/arrays';
 import { getShortPortName, isModelEstimate } from '../../../domain/tides/port';
-import { createTideTable, isDatePredictable } from '../../../domain/tides/tideDay';
+import { getMonthTideDay, isDatePredictable } from '../../../domain/tides/tideDay';
 import { DAYS_PER_WEEK } from '../../../domain/time';
-import { addDaysToDate, getZoneDate } from '../../../domain/timeZones';
+import { getZoneDate } from '../../../domain/timeZones';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -31,11 +31,8 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
   const { language } = useLanguage();
   const [month, setMonth] = useState(route.params.month);
   const todayDate = getZoneDate(useMinuteMs(), port.timeZone);
-  const firstDate = `${month}-01`;
-  const getTideDay = useMemo(() => createTideTable(port, firstDate), [port, firstDate]);
-  const dates = createRange(dayjs(month).daysInMonth()).map(index =>
-    addDaysToDate(firstDate, index),
-  );
+  const getTideDay = (dayIndex: number) => getMonthTideDay(port, month, dayIndex);
+  const dayIndexes = createRange(dayjs(month).daysInMonth());
   const notes = [
     t(port.isDatumComputed ? 'heightsAboveComputedDatum' : 'heightsAboveDatum', {
       datum: port.datum,
@@ -74,17 +71,19 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
           {renderStepButton(1)}
         </View>
       }
-      footer={<ShareMonthButton port={port} month={month} listDays={() => dates.map(getTideDay)} />}
+      footer={
+        <ShareMonthButton port={port} month={month} listDays={() => dayIndexes.map(getTideDay)} />
+      }
     >
       <ScreenList
-        data={dates}
+        data={dayIndexes}
         initialNumToRender={DAYS_PER_WEEK}
         maxToRenderPerBatch={1}
         windowSize={3}
         filterKey={month}
-        keyExtractor={date => date}
-        renderItem={({ item: date }) => (
-          <DayRow port={port} day={getTideDay(date)} isToday={date === todayDate} />
+        keyExtractor={String}
+        renderItem={({ item: dayIndex }) => (
+          <DayRow port={port} day={getTideDay(dayIndex)} todayDate={todayDate} />
         )}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -14,12 +14,23 @@ import { groupItems } from '../../../domain/arrays';
 import { PORT_REGIONS, type PortRegion } from '../../../domain/tides/port';
 import { searchPorts } from '../../../domain/tides/searchPorts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useChosenPositionSelector } from '../../../hooks/usePosition';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { TidePortRow } from '../shared/tides/TidePortRow';
 import { useMinuteMs } from '../shared/useMinuteMs';
 import { NearestPorts } from './NearestPorts';
+
+const ROW_HEIGHT = 84;
+/** The least height above the list's first port. */
+const LIST_TOPS = { withNearestPorts: 595, withoutPosition: 300 };
+
+function useFirstViewRowCount(): number {
+  const hasPosition = useChosenPositionSelector(({ position }) => position !== null);
+  const listTop = hasPosition ? LIST_TOPS.withNearestPorts : LIST_TOPS.withoutPosition;
+  return Math.max(1, Math.ceil((useWindowDimensions().height - listTop) / ROW_HEIGHT));
+}
 
 function FavouritePorts({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation('tides');
@@ -40,6 +51,7 @@ export function TidePortsScreen() {
   const { t } = useTranslation(['tides', 'ports', 'tools']);
   const navigation = useAppNavigation();
   const nowMs = useMinuteMs();
+  const firstViewRowCount = useFirstViewRowCount();
   const [query, setQuery] = useState('');
   const [region, setRegion] = useState<PortRegion | 'all'>('all');
   // A search covers every region.
@@ -96,8 +108,8 @@ export function TidePortsScreen() {
       <ScreenList
         data={ports}
         filterKey={query}
-        initialNumToRender={5}
-        maxToRenderPerBatch={2}
+        initialNumToRender={firstViewRowCount}
+        maxToRenderPerBatch={1}
         windowSize={3}
         ListHeaderComponent={ports.length > 0 ? header : null}
         ListEmptyComponent={NoMatches}

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { getItemAt } from '../../../../domain/arrays';
-import { type SkyOutline, SUN_STEP_MS } from '../../../../domain/celestial/skyOutline';
+import { SUN_STEP_MS } from '../../../../domain/celestial/skyOutline';
+import type { Port } from '../../../../domain/tides/port';
 import { TIDE_STEP_MS } from '../../../../domain/tides/tideCurve';
 import { joinDayCurves, type TideDay } from '../../../../domain/tides/tideDay';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
@@ -9,6 +10,7 @@ import { SKY_COLORS } from '../../../../styles/skyColors';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
 import type { ExtremeLabel } from './layOutExtremeLabels';
 import type { SceneScale } from './sceneScale';
+import { getSkyOutline } from './tile';
 
 const LINE_WIDTH = 2;
 const DOT_SIZE = 20;
@@ -46,16 +48,15 @@ function getSunOpacity(
 }
 
 interface CursorMarksProps {
+  port: Port;
   days: readonly TideDay[];
-  /** One for each of `days`. */
-  skies: readonly SkyOutline[];
   extremeLabels: readonly ExtremeLabel[];
   cursorMs: SharedValue<number>;
   scale: SceneScale;
 }
 
 /** The cursor's line, on which the Sun and the water level move on the UI thread. */
-export function CursorMarks({ days, skies, extremeLabels, cursorMs, scale }: CursorMarksProps) {
+export function CursorMarks({ port, days, extremeLabels, cursorMs, scale }: CursorMarksProps) {
   const styles = useStyles();
   const sunColor = SKY_COLORS[useTheme().name].sun;
   const { cursorX: left, top, axisY, getY, getSkyY } = scale;
@@ -65,10 +66,13 @@ export function CursorMarks({ days, skies, extremeLabels, cursorMs, scale }: Cur
     stepMs: TIDE_STEP_MS,
     values: new Float32Array(joinDayCurves(days).heightsM.map(getY)),
   };
+  const sunAltitudesDeg = days.flatMap(day =>
+    getSkyOutline(port, day).sunAltitudesDeg.slice(0, -1),
+  );
   const sunYs = {
     startMs,
     stepMs: SUN_STEP_MS,
-    values: new Float32Array(skies.flatMap(sky => sky.sunAltitudesDeg.slice(0, -1)).map(getSkyY)),
+    values: new Float32Array(sunAltitudesDeg.map(getSkyY)),
   };
   const sunOpacities = {
     ...sunYs,

@@ -1,14 +1,36 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { useUnits } from '../../../../hooks/useUnits';
 import { SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
 import { TIDE_COLORS } from '../../../../styles/tideColors';
-import { listHeightTicks, type SceneScale } from './sceneScale';
+import type { ExtremeLabel } from './layOutExtremeLabels';
+import { getViewRange, listHeightTicks, type SceneScale } from './sceneScale';
+
+/** The axis's labels take this share of `labelWidth`, with their margin. */
+const AXIS_WIDTH_FRACTION = 0.75;
+
+interface HeightAxisProps {
+  scale: SceneScale;
+  extremeLabels: readonly ExtremeLabel[];
+  /** Null during a scroll. */
+  restingMs: number | null;
+}
+
+/** Tells whether a turn's label rests on the label that stands on the grid line at `y`. */
+function isLabelCovered(y: number, { scale, extremeLabels, restingMs }: HeightAxisProps): boolean {
+  if (restingMs === null) return false;
+  const { left, labelWidth, labelHeight, unitsPerMs } = scale;
+  const minClearX = left + labelWidth * (AXIS_WIDTH_FRACTION + 0.5);
+  const minClearMs = getViewRange(restingMs, scale).startMs + minClearX / unitsPerMs;
+  return extremeLabels.some(
+    ({ centerMs, top }) => centerMs < minClearMs && y > top && y < top + 1.5 * labelHeight,
+  );
+}
 
 /** Grid lines, labelled at the left in both languages. */
-export const HeightAxis = memo(function HeightAxis({ scale }: { scale: SceneScale }) {
+export function HeightAxis(props: HeightAxisProps) {
+  const { scale } = props;
   const styles = useStyles();
   const backgroundColor = TIDE_COLORS[useTheme().name].labelGround;
   const { convertToDisplay, formatText } = useUnits('depth');
@@ -21,12 +43,14 @@ export const HeightAxis = memo(function HeightAxis({ scale }: { scale: SceneScal
         { bottom: scale.height - scale.getY(heightM), paddingLeft: scale.left + SPACING.xs },
       ]}
     >
-      <AppText variant="micro" isCompact style={[styles.label, { backgroundColor }]}>
-        {formatText(heightM, fractionDigitCount)}
-      </AppText>
+      {!isLabelCovered(scale.getY(heightM), props) && (
+        <AppText variant="micro" isCompact style={[styles.label, { backgroundColor }]}>
+          {formatText(heightM, fractionDigitCount)}
+        </AppText>
+      )}
     </View>
   ));
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   line: {

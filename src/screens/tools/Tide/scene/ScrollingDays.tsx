@@ -1,58 +1,73 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { memo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import { computeSkyOutline } from '../../../../domain/celestial/skyOutline';
+import { createRange } from '../../../../domain/arrays';
 import type { Port } from '../../../../domain/tides/port';
 import type { TideDay } from '../../../../domain/tides/tideDay';
 import { CursorMarks } from './CursorMarks';
-import { DayLabels } from './DayLabels';
-import { DayLayer } from './DayLayer';
-import { DayPicture } from './DayPicture';
 import { HeightAxis } from './HeightAxis';
-import { layOutExtremeLabels } from './layOutExtremeLabels';
-import type { SceneScale } from './sceneScale';
+import { layOutExtremeLabels, type ExtremeLabel } from './layOutExtremeLabels';
+import { getTileRange, listDaysInRange, type SceneScale } from './sceneScale';
+import { SlidingTile } from './SlidingTile';
+import { TileLabels } from './TileLabels';
+import { TileMoon } from './TileMoon';
+import { TilePicture } from './TilePicture';
 
-const getSkyOutline = weakMapMemoize(computeSkyOutline);
-
-interface ScrollingDaysProps {
+interface SceneProps {
   port: Port;
   days: readonly TideDay[];
-  /** The first and last of `days` to draw. */
-  firstIndex: number;
-  lastIndex: number;
+  anchorMs: number;
   cursorMs: SharedValue<number>;
+  /** The time under the cursor, or null during a scroll. */
+  restingMs: number | null;
   scale: SceneScale;
 }
 
-/** A scroll renders it only at midnight. The labels pass over the cursor's line. */
-export function ScrollingDays(props: ScrollingDaysProps) {
-  const { port, days, firstIndex, lastIndex, cursorMs, scale } = props;
-  const layerProps = { cursorMs, scale };
-  const extremeLabels = layOutExtremeLabels(days, scale);
-  const drawnDays = days.slice(firstIndex, lastIndex + 1);
+interface TileProps extends SceneProps {
+  tileIndex: number;
+  extremeLabels: readonly ExtremeLabel[];
+}
+
+function Tile(props: TileProps) {
+  const { port, days, tileIndex, anchorMs, cursorMs, restingMs, extremeLabels, scale } = props;
+  const range = getTileRange(tileIndex, anchorMs, scale);
+  if (listDaysInRange(days, range).length === 0) return null;
+  const tile = { port, days, range, scale };
   return (
-    <>
-      {drawnDays.map(day => (
-        <DayLayer key={day.date} day={day} {...layerProps}>
-          <DayPicture
-            day={day}
-            sky={getSkyOutline(port, day)}
-            isSouthUp={port.lat < 0}
-            scale={scale}
-          />
-        </DayLayer>
-      ))}
-      <HeightAxis scale={scale} />
-      <CursorMarks
-        days={drawnDays}
-        skies={drawnDays.map(day => getSkyOutline(port, day))}
-        extremeLabels={extremeLabels}
-        {...layerProps}
-      />
-      {drawnDays.map(day => (
-        <DayLayer key={day.date} day={day} {...layerProps}>
-          <DayLabels port={port} day={day} extremeLabels={extremeLabels} scale={scale} />
-        </DayLayer>
-      ))}
-    </>
+    <SlidingTile
+      startMs={range.startMs}
+      cursorMs={cursorMs}
+      scale={scale}
+      picture={<TilePicture {...tile} />}
+      overlay={
+        <>
+          <TileMoon {...tile} />
+          <TileLabels {...tile} extremeLabels={extremeLabels} restingMs={restingMs} />
+        </>
+      }
+    />
   );
 }
+
+/** Draws the tiles from `firstIndex` to `lastIndex`. A scroll renders it at its ends and at midnight. */
+export const ScrollingDays = memo(function ScrollingDays({
+  firstIndex,
+  lastIndex,
+  ...scene
+}: SceneProps & { firstIndex: number; lastIndex: number }) {
+  const { port, days, anchorMs, cursorMs, restingMs, scale } = scene;
+  const drawnDays = listDaysInRange(days, {
+    startMs: getTileRange(firstIndex, anchorMs, scale).startMs,
+    endMs: getTileRange(lastIndex, anchorMs, scale).endMs,
+  });
+  const extremeLabels = layOutExtremeLabels(drawnDays, scale, restingMs);
+  const tileIndexes = createRange(lastIndex - firstIndex + 1).map(index => firstIndex + index);
+  return (
+    <>
+      {tileIndexes.map(tileIndex => (
+        <Tile key={tileIndex} {...scene} tileIndex={tileIndex} extremeLabels={extremeLabels} />
+      ))}
+      <HeightAxis {...{ scale, extremeLabels, restingMs }} />
+      <CursorMarks days={drawnDays} {...{ port, extremeLabels, cursorMs, scale }} />
+    </>
+  );
+});

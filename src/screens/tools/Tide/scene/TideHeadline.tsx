@@ -11,11 +11,35 @@ import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
-import { TEXT_VARIANTS } from '../../../../styles/typography';
+import { TEXT_VARIANTS, type TextVariant } from '../../../../styles/typography';
 import { useTideFormats } from '../../shared/tides/useTideFormats';
 
 /** The English headline fits on one line of the display size from this width. */
 const MIN_DISPLAY_WIDTH = 380;
+/** The datum's note and "Model estimate" fit on one line from this width, at 100% text. */
+const MIN_SINGLE_NOTE_WIDTH = 310;
+
+function useHeadlineVariant(): 'display' | 'title' {
+  const { isRtl } = useLanguage();
+  const { isShort } = useWindowClass();
+  const isWideEnough = usePane().width / useTextScale() >= MIN_DISPLAY_WIDTH;
+  return isWideEnough && !isShort && !isRtl ? 'display' : 'title';
+}
+
+/** Returns the height of `TideHeadline`, so that the scene below it waits for no layout. */
+export function useHeadlineHeight(port: Port, textScale: number): number {
+  const { language } = useLanguage();
+  const isNarrow = usePane().width / textScale < MIN_SINGLE_NOTE_WIDTH;
+  const noteLineCount = isNarrow && isModelEstimate(port) ? 2 : 1;
+  const headlineVariant = useHeadlineVariant();
+  const getLineHeight = (variant: TextVariant) =>
+    TEXT_VARIANTS[variant].lineHeights[language] * textScale;
+  return (
+    getLineHeight(headlineVariant) +
+    getLineHeight('body') +
+    noteLineCount * getLineHeight('caption')
+  );
+}
 
 interface TideHeadlineProps {
   port: Port;
@@ -29,10 +53,8 @@ interface TideHeadlineProps {
 export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadlineProps) {
   const { t } = useTranslation(['tides', 'ports']);
   const { language, isRtl } = useLanguage();
-  const { formatHeight, formatTime } = useTideFormats(port);
-  const { isShort } = useWindowClass();
-  const fitsDisplayText =
-    usePane().width / useTextScale() >= MIN_DISPLAY_WIDTH && !isShort && !isRtl;
+  const { formatHeight, formatTime, formatPortDate } = useTideFormats(port);
+  const variant = useHeadlineVariant();
   const { kind, timeMs, heightM } = nextExtreme;
   const remainingMs = timeMs - point.timeMs;
   const notes = [
@@ -51,20 +73,19 @@ export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadli
     const isSameDate =
       getZoneDate(timeMs, port.timeZone) === getZoneDate(point.timeMs, port.timeZone);
     return t(`headline.${kind}At`, {
-      time: formatTime(timeMs, isSameDate ? 'time' : 'weekdayTime'),
+      time: isSameDate ? formatTime(timeMs) : formatPortDate(timeMs, 'weekdayTime'),
     });
   }
 
-  // Each line keeps its height during a scroll, or the scene below would be redrawn.
   return (
     <>
       <AppText
-        variant={fitsDisplayText ? 'display' : 'title'}
+        variant={variant}
         numberOfLines={1}
         adjustsFontSizeToFit
         allowFontScaling={false}
         isCompact
-        style={!fitsDisplayText && (isRtl ? styles.arabicTitle : styles.title)}
+        style={variant === 'title' && (isRtl ? styles.arabicTitle : styles.title)}
       >
         {formatHeadline()}
       </AppText>

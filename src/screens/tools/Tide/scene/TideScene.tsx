@@ -5,7 +5,6 @@ import { AdjustableView } from '../../../../components/common/AdjustableView';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
-import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
 import type { Port } from '../../../../domain/tides/port';
 import { getPredictableRange, type TideDay } from '../../../../domain/tides/tideDay';
 import { predictTideHeight } from '../../../../domain/tides/tideWorking';
@@ -16,11 +15,13 @@ import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { useTideFormats } from '../../shared/tides/useTideFormats';
 import { useSelectedDay, useSelectedTime } from '../TideSelection';
 import { CursorBadge } from './CursorBadge';
-import { ShownTimeContext } from './DayLabels';
-import { createSceneScale, findDaysInView, getDaysAround } from './sceneScale';
+import { createSceneScale, findTilesInView } from './sceneScale';
 import { ScrollingDays } from './ScrollingDays';
-import { TideHeadline } from './TideHeadline';
+import { TideHeadline, useHeadlineHeight } from './TideHeadline';
 import { TimeScrollView } from './TimeScrollView';
+
+/** A scroll runs ahead of rendering, so tiles are drawn for a cursor this far outside its day. */
+const SCROLL_MARGIN_MS = 12 * HOUR_MS;
 
 function useCurveDescription(port: Port, day: TideDay): string {
   const { t } = useTranslation('tides');
@@ -34,37 +35,35 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
   const { timeMs, nowMs } = useSelectedTime();
   const description = useCurveDescription(port, day);
   const { formatHeight, formatTime } = useTideFormats(port);
-  const [headlineHeight, measureHeadline] = useMeasuredHeight();
   const labelScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const headlineHeight = useHeadlineHeight(port, labelScale) + SPACING.sm;
   const scale = useMemo(
-    () => createSceneScale({ area, days, headlineHeight: headlineHeight ?? 0, labelScale }),
+    () => createSceneScale({ area, days, headlineHeight, labelScale }),
     [area, days, headlineHeight, labelScale],
   );
   const limits = useMemo(() => getPredictableRange(port), [port]);
   const cursorMs = useSharedValue(timeMs);
+  const [anchorMs] = useState(timeMs);
   // Undefined until the first scroll, and null between scrolls.
   const [scrolledMs, setScrolledMs] = useState<number | null>();
   const shownMs = scrolledMs ?? timeMs;
-  const hasScrolled = scrolledMs !== undefined;
-  // A scroll runs ahead of rendering, so it needs the days beyond the screen's edges.
-  const { firstIndex, lastIndex } = hasScrolled
-    ? getDaysAround(days.indexOf(day))
-    : findDaysInView(days, shownMs, scale);
+  const restingMs = typeof scrolledMs === 'number' ? null : timeMs;
+  const cursorRange =
+    scrolledMs === undefined
+      ? { startMs: timeMs, endMs: timeMs }
+      : { startMs: day.startMs - SCROLL_MARGIN_MS, endMs: day.endMs + SCROLL_MARGIN_MS };
+  const { firstIndex, lastIndex } = findTilesInView(cursorRange, anchorMs, scale);
   const point = { timeMs: shownMs, heightM: predictTideHeight(port, shownMs) };
   const nextExtreme = days
     .flatMap(({ extremes }) => extremes)
     .find(extreme => extreme.timeMs >= shownMs);
   const timeText = formatTime(shownMs);
   const heightText = formatHeight(point.heightM);
-  const isMeasured = headlineHeight !== undefined;
   const { insets } = area;
 
   return (
     <>
-      <View
-        onLayout={measureHeadline}
-        style={[styles.headline, { top: insets.top, left: insets.left, right: insets.right }]}
-      >
+      <View style={[styles.headline, { top: insets.top, left: insets.left, right: insets.right }]}>
         {nextExtreme && (
           <TideHeadline
             port={port}
@@ -83,34 +82,30 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
         step={HOUR_MS}
         onValueChange={selectTime}
       >
-        <ShownTimeContext value={shownMs}>
-          <TimeScrollView
-            {...{ timeMs, cursorMs, day, limits, scale }}
-            onScrollTime={setScrolledMs}
-            onSelectTime={selectTime}
-          >
-            {isMeasured && (
-              <ScrollingDays {...{ port, days, firstIndex, lastIndex, cursorMs, scale }} />
-            )}
-          </TimeScrollView>
-        </ShownTimeContext>
+        <TimeScrollView
+          {...{ timeMs, cursorMs, day, limits, scale }}
+          onScrollTime={setScrolledMs}
+          onSelectTime={selectTime}
+        >
+          <ScrollingDays
+            {...{ port, days, anchorMs, firstIndex, lastIndex, cursorMs, restingMs, scale }}
+          />
+        </TimeScrollView>
         {/* Outside `TimeScrollView`, so that a scroll does not render its gesture detector. */}
-        {isMeasured && (
-          <LeftToRight style={[StyleSheet.absoluteFill, styles.badges]}>
-            <CursorBadge
-              text={heightText}
-              variant="heading"
-              centerX={scale.cursorX}
-              top={scale.top}
-            />
-            <CursorBadge
-              text={timeText}
-              variant="label"
-              centerX={scale.cursorX}
-              top={scale.axisY + SPACING.xs}
-            />
-          </LeftToRight>
-        )}
+        <LeftToRight style={[StyleSheet.absoluteFill, styles.badges]}>
+          <CursorBadge
+            text={heightText}
+            variant="heading"
+            centerX={scale.cursorX}
+            top={scale.top}
+          />
+          <CursorBadge
+            text={timeText}
+            variant="label"
+            centerX={scale.cursorX}
+            top={scale.axisY + SPACING.xs}
+          />
+        </LeftToRight>
       </AdjustableView>
     </>
   );
@@ -121,7 +116,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     zIndex: 1,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
     pointerEvents: 'none',
   },
   badges: { pointerEvents: 'none' },

@@ -3,9 +3,10 @@ import { createRange } from '../../../../domain/arrays';
 import { toRadians } from '../../../../domain/geodesy/angles';
 import type { TideDay } from '../../../../domain/tides/tideDay';
 import { DAY_MS } from '../../../../domain/time';
+import type { TimeRange } from '../../../../domain/timeZones';
 import { SPACING } from '../../../../styles/metrics';
 
-/** The days drawn on each side of the cursor's. */
+/** The days predicted on each side of the week. */
 export const SCENE_DAY_COUNTS = { before: 1, after: 2 };
 export const LABEL_GAP = 9;
 export const BADGE_HEIGHT = 32;
@@ -57,6 +58,7 @@ export function createSceneScale({ area, days, headlineHeight, labelScale }: Sce
     height,
     top,
     left: insets.left,
+    right: width - insets.right,
     crestY,
     axisY,
     labelWidth,
@@ -74,20 +76,39 @@ export function createSceneScale({ area, days, headlineHeight, labelScale }: Sce
 
 export type SceneScale = ReturnType<typeof createSceneScale>;
 
-export function getDaysAround(dayIndex: number) {
+/** Returns the times across the screen with the cursor at `cursorMs`. */
+export function getViewRange(cursorMs: number, scale: SceneScale): TimeRange {
+  const startMs = cursorMs - scale.cursorX / scale.unitsPerMs;
+  return { startMs, endMs: startMs + scale.width / scale.unitsPerMs };
+}
+
+/** The scene is drawn in tiles as wide as the screen. Tile 0 fills it with the cursor at `anchorMs`. */
+export function getTileRange(tileIndex: number, anchorMs: number, scale: SceneScale): TimeRange {
+  return getViewRange(anchorMs + (tileIndex * scale.width) / scale.unitsPerMs, scale);
+}
+
+/** Returns the first and last tile that can be in view while the cursor is within `cursorRange`. */
+export function findTilesInView(cursorRange: TimeRange, anchorMs: number, scale: SceneScale) {
+  const countTiles = (timeMs: number) => ((timeMs - anchorMs) * scale.unitsPerMs) / scale.width;
   return {
-    firstIndex: dayIndex - SCENE_DAY_COUNTS.before,
-    lastIndex: dayIndex + SCENE_DAY_COUNTS.after,
+    firstIndex: Math.floor(countTiles(cursorRange.startMs)),
+    lastIndex: Math.ceil(countTiles(cursorRange.endMs)),
   };
 }
 
-/** Returns the first and last of `days` that are on the screen with the cursor at `shownMs`. */
-export function findDaysInView(days: readonly TideDay[], shownMs: number, scale: SceneScale) {
-  const getTimeMs = (x: number) => shownMs + (x - scale.cursorX) / scale.unitsPerMs;
-  return {
-    firstIndex: days.findIndex(day => day.endMs > getTimeMs(0)),
-    lastIndex: days.findIndex(day => day.endMs > getTimeMs(scale.width)),
-  };
+export function listDaysInRange(days: readonly TideDay[], range: TimeRange): TideDay[] {
+  return days.filter(day => day.endMs > range.startMs && day.startMs < range.endMs);
+}
+
+/** Tells whether a label of the time axis is all on the screen, and clear of the cursor's badge. */
+export function isTickClear(
+  { centerMs, width }: { centerMs: number; width: number },
+  cursorMs: number,
+  { cursorX, unitsPerMs, labelWidth, left, right }: SceneScale,
+): boolean {
+  const x = cursorX + (centerMs - cursorMs) * unitsPerMs;
+  const isClearOfBadge = Math.abs(x - cursorX) >= (width + labelWidth) / 2 + SPACING.xs;
+  return isClearOfBadge && x - width / 2 >= left && x + width / 2 <= right;
 }
 
 /** Returns heights that are round in the user's unit, and the precision that all their labels share. */

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { createRange } from '../../../../domain/arrays';
@@ -18,12 +17,7 @@ interface TideSparklineProps {
 }
 
 /** A small curve without axes, fitted to its own range. Time runs left to right in both languages. */
-export const TideSparkline = memo(function TideSparkline({
-  curve,
-  width,
-  height,
-  marker,
-}: TideSparklineProps) {
+export function TideSparkline({ curve, width, height, marker }: TideSparklineProps) {
   const { colors } = useTheme();
   const { startMs, stepMs, heightsM } = curve;
   const lastIndex = heightsM.length - 1;
@@ -40,11 +34,18 @@ export const TideSparkline = memo(function TideSparkline({
       projectTidePoint(getCurvePoint(curve, Math.min(index * stride, lastIndex))),
     ),
   );
+  const firstPoint = projectTidePoint(getCurvePoint(curve, 0));
   const markerPoint = marker && projectTidePoint(marker);
   return (
     <Svg aria-hidden width={width} height={height}>
-      <Path d={`${path}V${height}H0Z`} fill={colors.primary} fillOpacity={0.18} />
-      <Path d={path} fill="none" stroke={colors.primary} strokeWidth={1.75} />
+      {/* The outline closes outside the canvas, so only the curve is stroked. */}
+      <Path
+        d={`${path}h${PADDING}V${height + PADDING}H${-PADDING}V${firstPoint.y}Z`}
+        fill={colors.primary}
+        fillOpacity={0.18}
+        stroke={colors.primary}
+        strokeWidth={1.75}
+      />
       {markerPoint && (
         <Circle
           cx={markerPoint.x}
@@ -57,4 +58,4 @@ export const TideSparkline = memo(function TideSparkline({
       )}
     </Svg>
   );
-});
+}

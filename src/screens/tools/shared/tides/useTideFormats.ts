@@ -1,3 +1,4 @@
+import { formatClockTime } from '../../../../domain/clockZone';
 import type { Port } from '../../../../domain/tides/port';
 import type { TideExtreme } from '../../../../domain/tides/tideExtremes';
 import {
@@ -19,7 +20,8 @@ export function useTideFormats({ timeZone, datum }: Port) {
 
   const formatHeight = (heightM: number) => depthUnits.formatText(heightM, 2);
   const formatOffset = (timeMs: number) => formatUtcOffset(getZoneOffsetMinutes(timeMs, timeZone));
-  const formatTime = (timeMs: number, style: 'time' | 'dayMonth' | 'weekdayTime' = 'time') =>
+  const formatTime = (timeMs: number) => formatClockTime(timeMs, timeZone, 'minutes');
+  const formatPortDate = (timeMs: number, style: 'dayMonth' | 'weekdayTime') =>
     formatDate(getZoneWallClock(timeMs, timeZone), style, language);
 
   /** Names both offsets of a day on which the clocks change. */
@@ -37,5 +39,12 @@ export function useTideFormats({ timeZone, datum }: Port) {
     });
   }
 
-  return { formatHeight, formatOffset, formatTime, formatDayOffsets, describeExtreme };
+  return {
+    formatHeight,
+    formatOffset,
+    formatTime,
+    formatPortDate,
+    formatDayOffsets,
+    describeExtreme,
+  };
 }
