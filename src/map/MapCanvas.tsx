@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useObservable } from '../components/common/observable';
 import { layout } from '../styles/layout';
 import type { MapPalette } from '../styles/mapColors';
 import { ThemeContext, useTheme } from '../styles/theme';
 import { MapContext } from './MapContext';
-import { useObservable } from './observable';
 import { loadSkia } from './skia';
 import type { MapCamera } from './useMapCamera';
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Easing, makeMutable, useAnimatedReaction, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createObservable } from '../components/common/observable';
 import type { Position } from '../domain/geodesy/position';
 import { fitAroundObstacles, type FitRequest } from '../domain/map/fitAroundObstacles';
 import { projectPosition, unwrapX } from '../domain/map/mercator';
@@ -13,7 +14,6 @@ import {
   type Viewport,
 } from '../domain/map/viewport';
 import { createMapObstacles } from './createMapObstacles';
-import { createObservable } from './observable';
 
 export const ZOOM_STEP = 2;
 export const TRANSITION_MS = 300;

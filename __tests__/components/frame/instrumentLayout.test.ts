@@ -29,9 +29,18 @@ test('the sheet takes the height that a picture of fixed proportions leaves', ()
   expect(sheet.restingHeight).toBe(844 - 47 - 56 - 195);
 });
 
-test('a sheet fitted to short content cannot be raised', () => {
-  const { sheet } = computeInstrumentLayout({ ...PORTRAIT, maxContentHeight: 100 });
-  expect(sheet).toMatchObject({ restingHeight: 154, expandedHeight: 154 });
+test.each([
+  [100, 422],
+  [500, 20 + 500 + 34],
+  [2000, 844 - 47 - 56],
+])('a sheet fitted to a contentHeight of %i expands to %i', (contentHeight, expandedHeight) => {
+  const { sheet } = computeInstrumentLayout({ ...PORTRAIT, isSheetFitted: true, contentHeight });
+  expect(sheet).toMatchObject({ restingHeight: 422, expandedHeight });
+});
+
+test('a fixed sheet cannot be raised', () => {
+  const { sheet } = computeInstrumentLayout({ ...PORTRAIT, isSheetFixed: true });
+  expect(sheet).toMatchObject({ restingHeight: 422, expandedHeight: 422 });
 });
 
 test('a tall footer leaves some content in view', () => {

@@ -1,21 +1,23 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { computeInstrumentLayout, type PictureArea } from './instrumentLayout';
-import { InstrumentSheet } from './InstrumentSheet';
+import { DraggableSheet } from './DraggableSheet';
+import { FixedSheet } from './FixedSheet';
+import type { PictureArea } from './instrumentLayout';
+import { InstrumentPicture } from './InstrumentPicture';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { PageIntro } from './PageIntro';
 import { PaletteScope, type Palette } from './PaletteScope';
-import { getPhysicalSide, useHasTwoColumns, usePane } from './pane';
+import { getPhysicalSide, useHasSidePanel } from './pane';
 import { ScreenFooter, type FooterProps } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SubPane } from './SubPane';
 import { useBackButton } from './useBackButton';
+import { useInstrumentLayout } from './useInstrumentLayout';
 import { useIsKeyboardShown } from './useIsKeyboardShown';
-import { useMeasuredHeight } from './useMeasuredHeight';
 
 export interface SheetController {
   setExpanded(isExpanded: boolean): void;
@@ -37,7 +39,7 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   hasHeaderScrim?: boolean;
   /** Keeps the sheet no taller than its children, so the picture resizes when they do. */
   isSheetFitted?: boolean;
-  /** Keeps the sheet at rest, so that it never covers the picture. */
+  /** Keeps the sheet at rest, so that it never covers the picture. It must not change. */
   isSheetFixed?: boolean;
   sheetRef?: Ref<SheetController>;
   /** The first line of the sheet. */
@@ -57,24 +59,6 @@ function HeaderScrim() {
   return <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor }]} />;
 }
 
-function PictureGround({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
-  const backgroundColor = useTheme().colors.page;
-  return (
-    <View aria-hidden={isCovered} style={[StyleSheet.absoluteFill, { backgroundColor }]}>
-      {children}
-    </View>
-  );
-}
-
-type PictureProps = Pick<InstrumentScreenProps, 'renderPicture'> &
-  Omit<PictureArea, 'insets'> &
-  PictureArea['insets'];
-
-/** Takes its area as numbers, so that a new layout of the same size does not draw it again. */
-function Picture({ renderPicture, width, height, top, bottom, left, right }: PictureProps) {
-  return <>{renderPicture({ width, height, insets: { top, bottom, left, right } })}</>;
-}
-
 /**
  * The frame of a screen that a picture dominates. The header floats over the picture, and a
  * draggable sheet rests below it or, in landscape, stands beside it. It has no tab bar.
@@ -87,8 +71,8 @@ export function InstrumentScreen({
   restingFraction = 0.4,
   pictureAspectRatio,
   hasHeaderScrim,
-  isSheetFitted,
-  isSheetFixed,
+  isSheetFitted = false,
+  isSheetFixed = false,
   sheetRef,
   subtitle,
   sheetHeader,
@@ -100,126 +84,109 @@ export function InstrumentScreen({
   children,
   ...headerProps
 }: InstrumentScreenProps) {
-  const { width, insets: safeInsets } = usePane();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const [height = windowHeight, measureScreen] = useMeasuredHeight();
-  const [sheetHeaderHeight = 0, measureSheetHeader] = useMeasuredHeight();
-  const [footerHeight = safeInsets.bottom, measureFooter] = useMeasuredHeight();
-  const [contentHeight, setContentHeight] = useState(Infinity);
   const [isTitleTruncated, setIsTitleTruncated] = useState(false);
   const [isRaisedByUser, setIsRaisedByUser] = useState(false);
   const isExpanded = useIsKeyboardShown() || isRaisedByUser;
 
   const hasSheet = Boolean(children || footer);
   // On an upright tablet, a picture above the sheet is twice as wide as one beside a panel.
-  const isSidePanel = useHasTwoColumns() && hasSheet && windowWidth > windowHeight;
+  const isSidePanel = useHasSidePanel() && hasSheet;
   const endSide = getPhysicalSide('end', useLanguage().isRtl);
   const sheetSide = isSidePanel ? endSide : 'bottom';
   const placement = hasSheet ? sheetSide : 'none';
-  const maxContentHeight = isSheetFitted ? sheetHeaderHeight + contentHeight : undefined;
-  const { picture, sheet } = computeInstrumentLayout({
-    width,
-    height,
-    safeInsets,
+  const { picture, sheet, recordSize } = useInstrumentLayout({
     placement,
     restingFraction,
     pictureAspectRatio,
-    footerHeight,
-    maxContentHeight,
+    isSheetFitted,
+    isSheetFixed,
   });
+  const Sheet = isSheetFixed ? FixedSheet : DraggableSheet;
 
   function setExpanded(shouldExpand: boolean) {
     if (!shouldExpand) Keyboard.dismiss();
     setIsRaisedByUser(shouldExpand);
   }
   useImperativeHandle(sheetRef, () => ({ setExpanded }));
-  const isPictureCovered =
-    isExpanded && !isSheetFixed && sheet.expandedHeight > sheet.restingHeight;
+  const isPictureCovered = isExpanded && sheet.expandedHeight > sheet.restingHeight;
   useBackButton(isPictureCovered, () => setExpanded(false));
 
   return (
-    <View onLayout={measureScreen} style={styles.screen}>
+    <KeyboardAvoidingScreen
+      onLayout={event => recordSize('height', event.nativeEvent.layout)}
+      style={[styles.screen, isSidePanel && styles.columns]}
+    >
       <PaletteScope palette={picturePalette}>
         <SubPane width={picture.width} side={isSidePanel ? 'start' : undefined}>
-          <View style={[styles.picture, { width: picture.width, height: picture.height }]}>
+          <View collapsable={false} style={[styles.picture, { width: picture.width }]}>
             <View style={styles.header}>
               {hasHeaderScrim && <HeaderScrim />}
               <ScreenHeader {...headerProps} onTruncationChange={setIsTitleTruncated} />
             </View>
-            <PictureGround isCovered={isPictureCovered}>
-              <Picture
-                renderPicture={renderPicture}
-                width={picture.width}
-                height={picture.height}
-                {...picture.insets}
-              />
-              {Boolean(overlay) && <View style={[styles.overlay, picture.insets]}>{overlay}</View>}
-            </PictureGround>
+            <InstrumentPicture
+              renderPicture={renderPicture}
+              overlay={overlay}
+              width={picture.width}
+              minHeight={picture.height}
+              {...picture.insets}
+              isAboveFittedSheet={isSheetFitted && placement === 'bottom'}
+              isCovered={isPictureCovered}
+            />
           </View>
         </SubPane>
       </PaletteScope>
       {hasSheet && (
         <PaletteScope palette={sheetPalette}>
           <SubPane width={sheet.width} side={isSidePanel ? 'end' : undefined}>
-            <KeyboardAvoidingScreen
-              style={[
-                StyleSheet.absoluteFill,
-                styles.sheetArea,
-                !isSidePanel && { paddingTop: picture.insets.top },
-              ]}
-            >
-              <InstrumentSheet
-                size={isSheetFixed ? { ...sheet, expandedHeight: sheet.restingHeight } : sheet}
-                isSidePanel={isSidePanel}
-                isExpanded={isExpanded}
-                onExpandedChange={setExpanded}
-                isScrollable={isScrollable}
-                scrollRef={scrollRef}
-                onScrollOffsetChange={onScrollOffsetChange}
-                onContentHeightChange={isSheetFitted ? setContentHeight : undefined}
-                header={
+            <Sheet
+              {...sheet}
+              isSidePanel={isSidePanel}
+              isFitted={isSheetFitted}
+              isExpanded={isExpanded}
+              onExpandedChange={setExpanded}
+              isScrollable={isScrollable}
+              scrollRef={scrollRef}
+              onScrollOffsetChange={onScrollOffsetChange}
+              onContentSizeChange={(width, height) =>
+                recordSize('contentHeight', { width, height })
+              }
+              header={
+                Boolean(sheetHeader) && (
                   <View
-                    onLayout={measureSheetHeader}
-                    style={Boolean(sheetHeader) && [layout.contentWidth, styles.pinned]}
+                    onLayout={event => recordSize('sheetHeaderHeight', event.nativeEvent.layout)}
+                    style={[layout.contentWidth, styles.pinned]}
                   >
                     {sheetHeader}
                   </View>
-                }
-                footer={
-                  <View onLayout={measureFooter}>
-                    <ScreenFooter footer={footer} isFooterEdgeToEdge={isFooterEdgeToEdge} />
-                  </View>
-                }
-              >
-                <PageIntro
-                  title={isTitleTruncated ? headerProps.title : undefined}
-                  subtitle={subtitle}
-                  isPinned={!isScrollable}
-                />
-                {children}
-              </InstrumentSheet>
-            </KeyboardAvoidingScreen>
+                )
+              }
+              footer={
+                <View onLayout={event => recordSize('footerHeight', event.nativeEvent.layout)}>
+                  <ScreenFooter footer={footer} isFooterEdgeToEdge={isFooterEdgeToEdge} />
+                </View>
+              }
+            >
+              <PageIntro
+                title={isTitleTruncated ? headerProps.title : undefined}
+                subtitle={subtitle}
+                isPinned={!isScrollable}
+              />
+              {children}
+            </Sheet>
           </SubPane>
         </PaletteScope>
       )}
-    </View>
+    </KeyboardAvoidingScreen>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  picture: { overflow: 'hidden' },
+  columns: { flexDirection: 'row' },
+  // Takes the height that the sheet leaves, and at least that of the header.
+  picture: { flexGrow: 1 },
   // The header comes first for screen readers, and is drawn above the picture.
   header: { zIndex: 1, pointerEvents: 'box-none' },
   scrim: { opacity: 0.85 },
-  overlay: {
-    position: 'absolute',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-    pointerEvents: 'box-none',
-  },
-  sheetArea: { alignItems: 'flex-end', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   pinned: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,8 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { layout } from '../../styles/layout';
-import { SPACING } from '../../styles/metrics';
+import { FLEXIBLE_STYLE, getSheetScrollProps } from './sheet';
 import type { useSheetDrag } from './useSheetDrag';
 
 type SheetGestures = Pick<ReturnType<typeof useSheetDrag>, 'contentGesture' | 'scrollGesture'>;
@@ -18,26 +17,17 @@ interface SheetScrollAreaProps {
   children(scrollProps: ScrollViewProps): ReactNode;
 }
 
-/** The scrolling part of an `InstrumentSheet`. A drag raises the sheet before the content scrolls. */
+/** The scrolling part of a `DraggableSheet`. A drag raises the sheet before the content scrolls. */
 export function SheetScrollArea({ children: renderScrollView }: SheetScrollAreaProps) {
   const sheet = use(SheetScrollContext);
-  if (!sheet) throw new Error('SheetScrollArea must be rendered inside an InstrumentSheet');
+  if (!sheet) throw new Error('SheetScrollArea must be rendered inside a DraggableSheet');
   return (
     <GestureDetector gesture={sheet.contentGesture}>
-      <View collapsable={false} style={layout.fill}>
+      <View collapsable={false} style={FLEXIBLE_STYLE}>
         <GestureDetector gesture={sheet.scrollGesture}>
-          {renderScrollView({
-            keyboardShouldPersistTaps: 'handled',
-            scrollEventThrottle: 16,
-            onScroll: ({ nativeEvent }) => sheet.onOffsetChange(nativeEvent.contentOffset.y),
-            contentContainerStyle: [layout.contentWidth, styles.content],
-          })}
+          {renderScrollView(getSheetScrollProps(sheet.onOffsetChange))}
         </GestureDetector>
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-});

@@ -18,18 +18,22 @@ export interface PictureArea {
 
 type SheetPlacement = 'bottom' | 'left' | 'right' | 'none';
 
-interface InstrumentLayoutInput {
+export interface InstrumentLayoutInput {
   width: number;
   height: number;
   safeInsets: EdgeInsets;
   placement: SheetPlacement;
   restingFraction: number;
   pictureAspectRatio?: number;
+  isSheetFitted?: boolean;
+  isSheetFixed?: boolean;
   footerHeight: number;
-  /** For a fitted sheet: the height beyond which its content would leave empty space. */
-  maxContentHeight?: number;
+  /** These two limit how far a fitted sheet expands. */
+  sheetHeaderHeight?: number;
+  contentHeight?: number;
 }
 
+/** A fitted sheet takes its heights as maximums, and the picture grows by what it leaves. */
 export interface SheetSize {
   width: number;
   restingHeight: number;
@@ -44,8 +48,11 @@ export function computeInstrumentLayout({
   placement,
   restingFraction,
   pictureAspectRatio,
+  isSheetFitted,
+  isSheetFixed,
   footerHeight,
-  maxContentHeight,
+  sheetHeaderHeight = 0,
+  contentHeight = Infinity,
 }: InstrumentLayoutInput): { picture: PictureArea; sheet: SheetSize } {
   const insets = { ...safeInsets, top: safeInsets.top + HEADER_HEIGHT };
   if (placement === 'none') {
@@ -57,8 +64,9 @@ export function computeInstrumentLayout({
 
   if (placement !== 'bottom') {
     // A sheet that is fitted to its content has little of it, so its panel is the narrowest.
-    const preferredWidth =
-      maxContentHeight === undefined ? Math.min(MAX_PANEL_WIDTH, width * PANEL_WIDTH_FRACTION) : 0;
+    const preferredWidth = isSheetFitted
+      ? 0
+      : Math.min(MAX_PANEL_WIDTH, width * PANEL_WIDTH_FRACTION);
     const panelWidth = Math.round(
       Math.max(MIN_PANEL_WIDTH + safeInsets[placement], preferredWidth),
     );
@@ -69,15 +77,12 @@ export function computeInstrumentLayout({
   }
 
   const fixedHeight = SHEET_HANDLE_HEIGHT + footerHeight;
-  const expandedHeight = Math.min(
-    height - insets.top,
-    Math.ceil(fixedHeight + (maxContentHeight ?? Infinity)),
-  );
+  const maxHeight = height - insets.top;
   const heightBelowPicture = pictureAspectRatio
     ? Math.floor(height - insets.top - width / pictureAspectRatio)
     : 0;
   const restingHeight = Math.min(
-    expandedHeight,
+    maxHeight,
     Math.round(
       Math.max(
         height * restingFraction,
@@ -86,6 +91,12 @@ export function computeInstrumentLayout({
       ),
     ),
   );
+  const fullHeight = isSheetFitted
+    ? Math.ceil(fixedHeight + sheetHeaderHeight + contentHeight)
+    : maxHeight;
+  const expandedHeight = isSheetFixed
+    ? restingHeight
+    : Math.max(restingHeight, Math.min(maxHeight, fullHeight));
   return {
     // The picture continues behind the sheet's rounded corners.
     picture: {

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useNativeGesture, usePanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -28,9 +28,13 @@ interface SheetDragOptions {
   onExpandedChange(isExpanded: boolean): void;
 }
 
-function animateSnap(isExpanded: boolean, duration: number): number {
+function animateSnap(isExpanded: boolean, duration: number, setIsLifted: (value: boolean) => void) {
   'worklet';
-  return withTiming(Number(isExpanded), { duration, easing: Easing.out(Easing.cubic) });
+  const easing = Easing.out(Easing.cubic);
+  return withTiming<number>(Number(isExpanded), { duration, easing }, isFinished => {
+    'worklet';
+    if (isFinished && !isExpanded) scheduleOnRN(setIsLifted, false);
+  });
 }
 
 /** Returns a sheet's gestures and its `expansion`, from 0 at rest to 1. All run on the UI thread. */
@@ -41,17 +45,22 @@ export function useSheetDrag({
   onExpandedChange,
 }: SheetDragOptions) {
   const expansion = useSharedValue(Number(isExpanded));
+  // From the start of a drag or an expansion until the sheet has come back to rest.
+  const [isLifted, setIsLifted] = useState(isExpanded);
+  if (isExpanded && !isLifted) setIsLifted(true);
   const duration = useIsMotionReduced() ? 0 : SNAP_DURATION_MS;
 
   const wasExpandedRef = useRef(isExpanded);
   useEffect(() => {
-    if (wasExpandedRef.current !== isExpanded) expansion.set(animateSnap(isExpanded, duration));
+    if (wasExpandedRef.current !== isExpanded)
+      expansion.set(animateSnap(isExpanded, duration, setIsLifted));
     wasExpandedRef.current = isExpanded;
   }, [duration, expansion, isExpanded]);
 
   const onActivate = () => {
     'worklet';
     cancelAnimation(expansion);
+    scheduleOnRN(setIsLifted, true);
   };
   const onUpdate = ({ changeY }: { changeY: number }) => {
     'worklet';
@@ -60,7 +69,7 @@ export function useSheetDrag({
   const onDeactivate = ({ velocityY }: { velocityY: number }) => {
     'worklet';
     const shouldExpand = expansion.get() - (velocityY * PROJECTION_S) / travelHeight > 0.5;
-    expansion.set(animateSnap(shouldExpand, duration));
+    expansion.set(animateSnap(shouldExpand, duration, setIsLifted));
     scheduleOnRN(onExpandedChange, shouldExpand);
   };
 
@@ -85,5 +94,5 @@ export function useSheetDrag({
     disableReanimated: true,
   });
 
-  return { expansion, handleGesture, contentGesture, scrollGesture };
+  return { expansion, isLifted, handleGesture, contentGesture, scrollGesture };
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
+import { useObservable, type Observable } from '../../components/common/observable';
 import { useTextScale } from '../../components/common/useTextScale';
 import type { Rect } from '../../domain/map/viewport';
 import { FONT_FAMILIES, MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
 import { useMapContext } from '../MapContext';
 import { MapLayer } from '../MapLayer';
-import { useObservable, type Observable } from '../observable';
 import { loadSkia } from '../skia';
 import { createLabelScene, drawLabelScene, selectLabels, type LabelSpace } from './labelScene';
 import { createSpriteFactory } from './labelSprite';

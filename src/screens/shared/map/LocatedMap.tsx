@@ -18,6 +18,7 @@ import type { AppMapProps } from './AppMap';
 import { useChartedPosition } from './useChartedPosition';
 
 const CREDIT_PANEL_BOTTOM = 68;
+const MAX_SHEET_FRACTION = 0.48;
 
 export type FramedMapProps = Pick<AppMapProps, 'camera' | 'insets' | 'onPressPosition'>;
 
@@ -108,6 +109,8 @@ export function LocatedMap({
       sheetPalette="dark"
       hasHeaderScrim
       isSheetFitted
+      isSheetFixed
+      restingFraction={MAX_SHEET_FRACTION}
       renderPicture={({ insets }) => renderMap({ camera, insets, onPressPosition: selectPosition })}
       overlay={
         <>

@@ -55,6 +55,7 @@ export function TidePortMapScreen() {
       picturePalette="inherit"
       hasHeaderScrim
       isSheetFitted
+      isSheetFixed
       renderPicture={({ insets }) => (
         <PositionMap
           selection={port}

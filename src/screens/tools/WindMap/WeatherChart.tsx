@@ -1,10 +1,10 @@
 import { memo } from 'react';
+import { useObservable } from '../../../components/common/observable';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
 import type { Position } from '../../../domain/geodesy/position';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useObservable } from '../../../map/observable';
 import { OwnShipLayer } from '../../../map/route/OwnShipLayer';
 import { RouteLayer } from '../../../map/route/RouteLayer';
 import { BarbLayer } from '../../../map/wind/BarbLayer';

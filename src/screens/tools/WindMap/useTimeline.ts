@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
+import { createObservable, useObservable } from '../../../components/common/observable';
 import { HOUR_MS } from '../../../domain/time';
 import type { ForecastSources } from '../../../domain/weather/sampleForecast';
 import { computeTimeline } from '../../../domain/weather/timeline';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { createObservable, useObservable } from '../../../map/observable';
 
 /** Playback advances by one forecast hour in this time. */
 export const PLAYBACK_STEP_MS = 160;

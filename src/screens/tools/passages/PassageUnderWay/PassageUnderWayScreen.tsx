@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../../components/common/EmptyState';
+import { createObservable } from '../../../../components/common/observable';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { Screen } from '../../../../components/common/Screen';
 import {
@@ -15,7 +16,6 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { MapControls } from '../../../../map/MapControls';
 import { MapObstacle } from '../../../../map/MapObstacle';
-import { createObservable } from '../../../../map/observable';
 import { useMapCamera } from '../../../../map/useMapCamera';
 import { selectFollowedPassage } from '../../../../store/passages/passageSelectors';
 import { layout } from '../../../../styles/layout';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { useObservable, type Observable } from '../../../../components/common/observable';
 import { snapPosition } from '../../../../domain/map/viewport';
 import { useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
-import { useObservable, type Observable } from '../../../../map/observable';
 import { OwnShipLayer } from '../../../../map/route/OwnShipLayer';
 import { useCameraFit, type MapCamera } from '../../../../map/useMapCamera';
 import { useTheme } from '../../../../styles/theme';

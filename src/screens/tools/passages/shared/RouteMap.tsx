@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useObservable } from '../../../../components/common/observable';
 import type { Position } from '../../../../domain/geodesy/position';
 import { projectPosition } from '../../../../domain/map/mercator';
 import type { WeatherAssessment } from '../../../../domain/passages/assessWeather';
@@ -8,7 +9,6 @@ import type { Waypoint } from '../../../../domain/passages/passage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { GraticuleLayer, listGraticuleLabels } from '../../../../map/basemap/GraticuleLayer';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
-import { useObservable } from '../../../../map/observable';
 import { RouteLayer } from '../../../../map/route/RouteLayer';
 import { layOutRoute, traceRoute } from '../../../../map/route/routeLayout';
 import type { RouteAppearance } from '../../../../map/route/routeScene';

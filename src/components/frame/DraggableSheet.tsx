@@ -1,14 +1,15 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Touchable } from '../common/Touchable';
-import { SHEET_HANDLE_HEIGHT, type SheetSize } from './instrumentLayout';
+import { SHEET_HANDLE_HEIGHT } from './instrumentLayout';
 import { getSidePadding, usePane } from './pane';
+import { FLEXIBLE_STYLE, IsSheetAtRestContext, useSheetSurface, type SheetProps } from './sheet';
 import { SheetScrollArea, SheetScrollContext } from './SheetScrollArea';
 import { useSheetDrag } from './useSheetDrag';
 
@@ -17,50 +18,47 @@ const HANDLE_OVERHANG = MIN_TOUCH_SIZE - SHEET_HANDLE_HEIGHT;
 /** A mouse pan activates only inside its view, which a fast drag would leave in its first move. */
 const DRAG_MARGIN = 120;
 
-interface InstrumentSheetProps {
-  size: SheetSize;
-  /** A side panel has the same elements as a sheet, so rotation keeps the state of `children`. */
-  isSidePanel: boolean;
+interface DraggableSheetProps extends SheetProps {
   isExpanded: boolean;
   onExpandedChange(isExpanded: boolean): void;
-  isScrollable: boolean;
-  scrollRef: Ref<ScrollView> | undefined;
-  onScrollOffsetChange: ((offsetY: number) => void) | undefined;
-  onContentHeightChange: ((height: number) => void) | undefined;
-  header: ReactNode;
-  footer: ReactNode;
-  children: ReactNode;
+  onContentSizeChange(width: number, height: number): void;
 }
 
 /** The sheet of an `InstrumentScreen`. */
-export function InstrumentSheet({
-  size: { width, restingHeight, expandedHeight },
+export function DraggableSheet({
+  width,
+  restingHeight,
+  expandedHeight,
   isSidePanel,
+  isFitted,
   isExpanded,
   onExpandedChange,
   isScrollable,
   scrollRef,
   onScrollOffsetChange,
-  onContentHeightChange,
+  onContentSizeChange,
   header,
   footer,
   children,
-}: InstrumentSheetProps) {
+}: DraggableSheetProps) {
+  const surfaceStyle = useSheetSurface(isSidePanel);
   const styles = useStyles();
   const { t } = useTranslation();
   const { insets } = usePane();
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
   const travelHeight = expandedHeight - restingHeight;
   const isContentDraggable = travelHeight > 0 && (!isExpanded || isScrolledToTop);
-  const { expansion, handleGesture, contentGesture, scrollGesture } = useSheetDrag({
+  const { expansion, isLifted, handleGesture, contentGesture, scrollGesture } = useSheetDrag({
     travelHeight,
     isExpanded,
     isContentDraggable,
     onExpandedChange,
   });
-  const heightStyle = useAnimatedStyle(() => ({
-    height: restingHeight + expansion.get() * travelHeight,
-  }));
+  const hasAutoHeight = isFitted || isSidePanel;
+  const heightStyle = useAnimatedStyle(() => {
+    const maxHeight = restingHeight + expansion.get() * travelHeight;
+    return { height: hasAutoHeight ? 'auto' : maxHeight, maxHeight };
+  });
 
   function handleScroll(offsetY: number) {
     setIsScrolledToTop(offsetY <= 0);
@@ -73,14 +71,7 @@ export function InstrumentSheet({
   }
 
   return (
-    <Animated.View
-      style={[
-        styles.sheet,
-        isSidePanel ? [styles.sidePanel, { paddingTop: insets.top + SPACING.md }] : styles.rounded,
-        { width },
-        heightStyle,
-      ]}
-    >
+    <Animated.View style={[surfaceStyle, { width }, heightStyle]}>
       <GestureDetector gesture={handleGesture}>
         <View collapsable={false} style={styles.dragBounds}>
           <View style={[styles.dragSurface, getSidePadding(insets)]}>
@@ -102,23 +93,25 @@ export function InstrumentSheet({
           </View>
         </View>
       </GestureDetector>
-      <View style={[layout.fill, getSidePadding(insets)]}>
+      <View style={[FLEXIBLE_STYLE, getSidePadding(insets)]}>
         <SheetScrollContext value={{ contentGesture, scrollGesture, onOffsetChange: handleScroll }}>
-          {isScrollable ? (
-            <SheetScrollArea>
-              {scrollProps => (
-                <ScrollView
-                  {...scrollProps}
-                  ref={scrollRef}
-                  onContentSizeChange={(_width, height) => onContentHeightChange?.(height)}
-                >
-                  {children}
-                </ScrollView>
-              )}
-            </SheetScrollArea>
-          ) : (
-            children
-          )}
+          <IsSheetAtRestContext value={!isSidePanel && !isLifted && isScrolledToTop}>
+            {isScrollable ? (
+              <SheetScrollArea>
+                {scrollProps => (
+                  <ScrollView
+                    {...scrollProps}
+                    ref={scrollRef}
+                    onContentSizeChange={onContentSizeChange}
+                  >
+                    {children}
+                  </ScrollView>
+                )}
+              </SheetScrollArea>
+            ) : (
+              children
+            )}
+          </IsSheetAtRestContext>
         </SheetScrollContext>
       </View>
       {footer}
@@ -127,14 +120,6 @@ export function InstrumentSheet({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  // The sheet shrinks to the space that the keyboard leaves.
-  sheet: { flexShrink: 1, backgroundColor: colors.page },
-  rounded: {
-    borderTopLeftRadius: RADIUS.lg,
-    borderTopRightRadius: RADIUS.lg,
-    boxShadow: `0 -1px 0 ${colors.border}, 0 -4px 16px rgba(0, 0, 0, 0.12)`,
-  },
-  sidePanel: { borderStartWidth: 1, borderColor: colors.border },
   dragBounds: {
     marginVertical: -DRAG_MARGIN,
     paddingVertical: DRAG_MARGIN,

@@ -22,3 +22,11 @@ export function createObservable<Value>(initialValue: Value) {
 export function useObservable<Value>(observable: Observable<Value>): Value {
   return useSyncExternalStore(observable.subscribe, observable.get);
 }
+
+/** Renders its caller only when the result of `select` changes. That result must be a primitive. */
+export function useObservedValue<Value, Result>(
+  observable: Observable<Value>,
+  select: (value: Value) => Result,
+): Result {
+  return useSyncExternalStore(observable.subscribe, () => select(observable.get()));
+}
