@@ -6,6 +6,7 @@ import { AisStation, SLOWEST_REPORT_INTERVAL_MS, type AisTrack } from './AisStat
 import {
   BEACON_AGE_LIMITS_MS,
   getAgeLimitsMs,
+  type AisReport,
   type TargetReport,
   type TargetSource,
 } from './target';
@@ -39,6 +40,7 @@ export class TargetTable {
   private readonly entries = new Map<string, StationEntry>();
   /** The tracks whose latest report came from the ship's receiver. */
   private readonly shipTracks = new WeakSet<AisTrack>();
+  private readonly listedReports = new WeakMap<AisReport, TargetReport>();
   private shipMessageMs = -Infinity;
 
   constructor(private readonly maxStationCount = MAX_STATION_COUNT) {}
@@ -82,6 +84,7 @@ export class TargetTable {
     }
   }
 
+  /** A report keeps its identity until one of its fields changes. */
   listReports(liveSources: readonly TargetSource[]): TargetReport[] {
     const reports: TargetReport[] = [];
     for (const { station } of this.entries.values()) {
@@ -90,7 +93,17 @@ export class TargetTable {
         const source = this.shipTracks.has(track) ? 'ship' : 'feed';
         const isSourceLost = !liveSources.includes(source);
         const isMmsiShared = report.isMmsiShared || station.tracks.length > 1;
-        reports.push({ reportedAtMs, trackNumber, source, isSourceLost, ...report, isMmsiShared });
+        let listed = this.listedReports.get(report);
+        if (
+          listed?.reportedAtMs !== reportedAtMs ||
+          listed.source !== source ||
+          listed.isSourceLost !== isSourceLost ||
+          listed.isMmsiShared !== isMmsiShared
+        ) {
+          listed = { reportedAtMs, trackNumber, source, isSourceLost, ...report, isMmsiShared };
+          this.listedReports.set(report, listed);
+        }
+        reports.push(listed);
       }
     }
     return reports;

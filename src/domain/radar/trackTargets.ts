@@ -1,5 +1,6 @@
 import { groupItems } from '../arrays';
 import type { Position } from '../geodesy/position';
+import { memoizeByObject } from '../memoizeByObject';
 import { identifyDistressBeacon } from '../nmea/aisCodes';
 import { MINUTE_MS } from '../time';
 import { computeOffsetNm } from './computeOffsetNm';
@@ -33,6 +34,18 @@ function classifyApproach({ cpaNm, tcpaMinutes }: ClosestApproach, cpaLimitNm: n
   return cpaNm < cpaLimitNm && tcpaMinutes <= TCPA_LIMIT_MINUTES ? 'close' : 'closing';
 }
 
+/** What depends on the report alone. A report is tracked many times before the next one arrives. */
+const analyzeReport = memoizeByObject((report: TargetReport) => {
+  const stationRisk = classifyStation(report);
+  return {
+    id: report.trackNumber ? `${report.mmsi}:${report.trackNumber}` : report.mmsi,
+    ageLimitsMs: getAgeLimitsMs(report),
+    stationRisk,
+    // A floating beacon's velocity is mostly wave motion, so it stays at its reported position.
+    velocityKn: stationRisk ? null : getVelocityKn(report),
+  };
+});
+
 interface TrackingContext {
   ownPosition: Position;
   ownVelocityKn: PlaneVector | null;
@@ -46,12 +59,9 @@ interface TrackingContext {
 function trackTarget(report: TargetReport, context: TrackingContext): TrackedTarget | null {
   const { ownPosition, ownVelocityKn, ownRunNm, cpaLimitNm, nowMs } = context;
   const ageMs = Math.max(0, nowMs - report.reportedAtMs);
-  const ageLimitsMs = getAgeLimitsMs(report);
+  const { id, ageLimitsMs, stationRisk, velocityKn } = analyzeReport(report);
   if (ageMs > ageLimitsMs.expired) return null;
 
-  const stationRisk = classifyStation(report);
-  // A floating beacon's velocity is mostly wave motion, so it stays at its reported position.
-  const velocityKn = stationRisk ? null : getVelocityKn(report);
   const reportedOffsetNm = subtractVectors(computeOffsetNm(ownPosition, report), ownRunNm);
   const offsetNm = advanceOffset(reportedOffsetNm, velocityKn ?? ZERO_VECTOR, ageMs / MINUTE_MS);
   const rangeNm = getMagnitude(offsetNm);
@@ -67,7 +77,7 @@ function trackTarget(report: TargetReport, context: TrackingContext): TrackedTar
   const risk = approach ? classifyApproach(approach, cpaLimitNm) : riskWithoutApproach;
   const isStale = ageMs > ageLimitsMs.stale || Boolean(report.isSourceLost);
   return {
-    id: report.trackNumber ? `${report.mmsi}:${report.trackNumber}` : report.mmsi,
+    id,
     report,
     ageMs,
     isStale,

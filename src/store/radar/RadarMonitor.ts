@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { encodeMorse } from '../../domain/morse/morseCode';
 import { renderMorseWav } from '../../domain/morse/renderMorseWav';
@@ -8,6 +9,7 @@ import { SECOND_MS } from '../../domain/time';
 import { startExclusivePlayback } from '../../services/audio/startExclusivePlayback';
 import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
+import { createStabilizer } from '../createStabilizer';
 import { createOwnPositionReader } from '../position/createOwnPositionReader';
 import { readRadarPicture, type RadarPicture } from './readRadarPicture';
 
@@ -15,6 +17,10 @@ const UPDATE_INTERVAL_MS = SECOND_MS;
 /** In the International Code of Signals, U means "You are running into danger". */
 const ALERT_MORSE_TEXTS = { approach: 'U U', distress: 'SOS' };
 const ALERT_WORDS_PER_MINUTE = 15;
+
+const getAlertWav = weakMapMemoize((kind: keyof typeof ALERT_MORSE_TEXTS) =>
+  renderMorseWav(encodeMorse(ALERT_MORSE_TEXTS[kind]), ALERT_WORDS_PER_MINUTE),
+);
 
 export interface RadarSnapshot extends RadarPicture {
   unacknowledgedSignals: DistressSignal[];
@@ -29,8 +35,12 @@ export class RadarMonitor {
   private readonly listeners = new Set<() => void>();
   private readonly alerts = new RadarAlerts();
   private readonly rejectedOwnMmsis = new Set<string>();
+  private readonly stabilizeSignals = createStabilizer();
   private readonly readOwnPosition: ReturnType<typeof createOwnPositionReader>;
   private snapshot: RadarSnapshot;
+  /** The immediate inputs of the latest picture. */
+  private pictureInputs: unknown[] = [];
+  private hasStarted = false;
   private isRunning = false;
   private isFeedLive = false;
   private hasSoundFailed = false;
@@ -41,7 +51,7 @@ export class RadarMonitor {
     private readonly services: Services,
   ) {
     this.readOwnPosition = createOwnPositionReader(services);
-    this.snapshot = { ...this.readPicture(), unacknowledgedSignals: [], hasSoundFailed: false };
+    this.snapshot = this.createSnapshot(this.readPicture(), []);
   }
 
   getSnapshot(): RadarSnapshot {
@@ -57,12 +67,9 @@ export class RadarMonitor {
   /** Runs the phone's receiver and the updates, until the returned function is called. */
   startUpdates(): () => void {
     const { locationTracker, shipData } = this.services;
-    let previousInputs = this.listImmediateInputs();
+    const haveInputsChanged = () => !shallowEqual(this.listImmediateInputs(), this.pictureInputs);
     const onChange = () => {
-      const inputs = this.listImmediateInputs();
-      if (shallowEqual(inputs, previousInputs)) return;
-      previousInputs = inputs;
-      this.publishSnapshot();
+      if (haveInputsChanged()) this.publishSnapshot();
     };
     const unsubscribeFunctions = [
       this.store.subscribe(onChange),
@@ -71,7 +78,11 @@ export class RadarMonitor {
     ];
     const timer = setInterval(() => this.publishSnapshot(), UPDATE_INTERVAL_MS);
     this.isRunning = true;
-    this.publishSnapshot();
+    // The constructor's picture has just been rendered, so it needs only its alerts.
+    const isRecent = Math.abs(Date.now() - this.snapshot.timeMs) < UPDATE_INTERVAL_MS;
+    if (!this.hasStarted && isRecent && !haveInputsChanged()) this.publishPicture(this.snapshot);
+    else this.publishSnapshot();
+    this.hasStarted = true;
 
     return () => {
       this.isRunning = false;
@@ -107,6 +118,7 @@ export class RadarMonitor {
     return [
       preferences,
       positionChoice,
+      this.isFeedLive,
       locationTracker.getSnapshot().status,
       shipData.getSnapshot().status,
     ];
@@ -114,15 +126,23 @@ export class RadarMonitor {
 
   private readPicture(): RadarPicture {
     const { store, services, isFeedLive, readOwnPosition } = this;
+    this.pictureInputs = this.listImmediateInputs();
     const picture = readRadarPicture(store, services, isFeedLive, Date.now(), readOwnPosition);
     const candidateMmsi = picture.ownEchoCandidate?.report.mmsi;
     const isRejected = candidateMmsi !== undefined && this.rejectedOwnMmsis.has(candidateMmsi);
     return isRejected ? { ...picture, ownEchoCandidate: undefined } : picture;
   }
 
+  private createSnapshot(picture: RadarPicture, signals: DistressSignal[]): RadarSnapshot {
+    const unacknowledgedSignals = this.stabilizeSignals(signals);
+    return { ...picture, unacknowledgedSignals, hasSoundFailed: this.hasSoundFailed };
+  }
+
   private publishSnapshot(): void {
-    if (!this.isRunning) return;
-    const picture = this.readPicture();
+    if (this.isRunning) this.publishPicture(this.readPicture());
+  }
+
+  private publishPicture(picture: RadarPicture): void {
     const { targets, distressSignals, settings, timeMs } = picture;
     const hasNewApproach = this.alerts.recordApproaches(targets, timeMs).length > 0;
     const { unacknowledgedSignals, isAlertDue } = this.alerts.recordDistressSignals(
@@ -132,16 +152,15 @@ export class RadarMonitor {
     if (isAlertDue) this.soundAlert('distress');
     else if (hasNewApproach && settings.isApproachAlertEnabled) this.soundAlert('approach');
 
-    this.snapshot = { ...picture, unacknowledgedSignals, hasSoundFailed: this.hasSoundFailed };
+    this.snapshot = this.createSnapshot(picture, unacknowledgedSignals);
     for (const listener of this.listeners) listener();
   }
 
   private soundAlert(kind: keyof typeof ALERT_MORSE_TEXTS): void {
     const { audio, haptics, logger } = this.services;
-    const words = encodeMorse(ALERT_MORSE_TEXTS[kind]);
     haptics.playFeedback('error');
     this.stopSound = startExclusivePlayback(
-      () => audio.loadWav(renderMorseWav(words, ALERT_WORDS_PER_MINUTE)),
+      () => audio.loadWav(getAlertWav(kind)),
       status => {
         if (status !== 'loading') this.hasSoundFailed = status === 'failed';
       },

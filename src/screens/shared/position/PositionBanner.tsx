@@ -19,8 +19,20 @@ const MIN_LOSS_MS = 10 * SECOND_MS;
 const MAX_LOSS_MS = 6 * HOUR_MS;
 const RECKONING_ERROR_DURATION_MS = 5 * MINUTE_MS;
 
+/** A selector that returns null while there is nothing to warn of, so that a fix renders nothing. */
+export function selectDoubtfulPosition(position: ResolvedPosition): ResolvedPosition | null {
+  const { source, fix, reckoning, evidence } = position;
+  const isSound = fix && !fix.isSuspect && !reckoning && evidence.length === 0;
+  return source === 'manual' || (isSound && !findRecentReckoningError(position)) ? null : position;
+}
+
+function findRecentReckoningError({ fix, reckoningError }: ResolvedPosition) {
+  const ageMs = fix && reckoningError ? fix.timeMs - reckoningError.timeMs : Infinity;
+  return ageMs <= RECKONING_ERROR_DURATION_MS ? reckoningError : null;
+}
+
 function useBannerText(resolvedPosition: ResolvedPosition): string | null {
-  const { source, fix, receiverFix, lastGoodFix, reckoning, reckoningError } = resolvedPosition;
+  const { source, fix, receiverFix, lastGoodFix, reckoning } = resolvedPosition;
   const { t } = useTranslation('ownPosition');
   const { formatText } = useUnits('distance');
   const isAgeShown = source === 'gps' && (reckoning !== null || (!fix && lastGoodFix !== null));
@@ -41,10 +53,8 @@ function useBannerText(resolvedPosition: ResolvedPosition): string | null {
     return t(interference === 'jamming' ? 'banner.jammed' : 'banner.lost', { age });
   }
   if (interference) return t(`banner.${interference}`);
-  if (fix && reckoningError && fix.timeMs - reckoningError.timeMs <= RECKONING_ERROR_DURATION_MS) {
-    return t('banner.returned', { distance: formatText(reckoningError.distanceNm, 2) });
-  }
-  return null;
+  const error = findRecentReckoningError(resolvedPosition);
+  return error && t('banner.returned', { distance: formatText(error.distanceNm, 2) });
 }
 
 /** The warning that a position is reckoned, lost or in doubt. With a sound fix it renders nothing. */

@@ -9,7 +9,7 @@ import { SPACING } from '../../../styles/metrics';
 import { ListFooter } from './list/ListFooter';
 import { NoMatchNotice, PositionNotices } from './list/listNotices';
 import { useSearchQuery } from './list/SearchQuery';
-import { TargetListItem } from './list/TargetListItem';
+import { TargetListItem, useRowFormatter } from './list/TargetListItem';
 import { TargetDetails } from './target/TargetDetails';
 import { useRadarSelector, type VesselFeed } from './useRadar';
 
@@ -47,6 +47,7 @@ interface RadarSheetContentProps {
 function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewProps }) {
   const { feed, selectedId, scrollProps, onSelect } = props;
   const { query } = useSearchQuery();
+  const formatRow = useRowFormatter();
   const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
   const targetIds = useRadarSelector(snapshot =>
     selectedId === null
@@ -59,7 +60,8 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   const hasFooter = selectedId === null && query === null && isComplete;
 
   function renderItem({ item }: { item: string }) {
-    if (item !== FOOTER_ID) return <TargetListItem targetId={item} onSelect={onSelect} />;
+    if (item !== FOOTER_ID)
+      return <TargetListItem targetId={item} formatRow={formatRow} onSelect={onSelect} />;
     return (
       <View style={styles.footer}>
         <ListFooter feed={feed} />

@@ -4,7 +4,7 @@ import { getShipType, type ShipType } from '../../../domain/nmea/aisCodes';
 import { isBeacon, type TrackedTarget } from '../../../domain/radar/target';
 import { RADAR_COLORS } from '../../../styles/radarColors';
 import { useTheme } from '../../../styles/theme';
-import type { TargetColorName } from './targetStyles';
+import { STALE_OPACITY, type TargetColorName } from './targetStyles';
 
 const CANVAS = { width: 44, height: 28 };
 
@@ -46,18 +46,25 @@ interface TargetSilhouetteProps {
   name: SilhouetteName;
   colorName: TargetColorName;
   width?: number;
+  isStale?: boolean;
 }
 
 export const TargetSilhouette = memo(function TargetSilhouette({
   name,
   colorName,
   width = CANVAS.width,
+  isStale,
 }: TargetSilhouetteProps) {
   const color = RADAR_COLORS[useTheme().name][colorName];
   const height = (width * CANVAS.height) / CANVAS.width;
   return (
     <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
-      <Path d={SILHOUETTE_PATHS[name]} fill={color} fillRule="evenodd" />
+      <Path
+        d={SILHOUETTE_PATHS[name]}
+        fill={color}
+        fillOpacity={isStale ? STALE_OPACITY : 1}
+        fillRule="evenodd"
+      />
     </Svg>
   );
 });

@@ -1,5 +1,8 @@
+import { memoizeByObject } from '../../../domain/memoizeByObject';
 import { getShipType, type ShipType } from '../../../domain/nmea/aisCodes';
-import type { TargetRisk, TrackedTarget } from '../../../domain/radar/target';
+import type { AisReport, TargetRisk, TrackedTarget } from '../../../domain/radar/target';
+
+export const STALE_OPACITY = 0.45;
 
 export const TYPE_GROUPS = [
   'cargo',
@@ -38,6 +41,10 @@ const COLOR_NAMES_BY_RISK: Partial<Record<TargetRisk, TargetColorName>> = {
   aid: 'aid',
 };
 
+const getTypeGroup = memoizeByObject(
+  (report: AisReport) => GROUPS_BY_SHIP_TYPE[getShipType(report) ?? 'other'],
+);
+
 export function getTargetColorName({ risk, report }: TrackedTarget): TargetColorName {
-  return COLOR_NAMES_BY_RISK[risk] ?? GROUPS_BY_SHIP_TYPE[getShipType(report) ?? 'other'];
+  return COLOR_NAMES_BY_RISK[risk] ?? getTypeGroup(report);
 }

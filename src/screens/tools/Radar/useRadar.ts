@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppStore } from '../../../hooks/useStore';
 import { createStabilizer } from '../../../store/createStabilizer';
 import { RadarMonitor, type RadarSnapshot } from '../../../store/radar/RadarMonitor';
+import type { RadarPicture } from '../../../store/radar/readRadarPicture';
 
 /** The feed's tiles are chosen from a position this coarse, so that a fix renders nothing. */
 const FEED_STEPS_PER_DEG = 100;
@@ -32,7 +33,7 @@ export function useRadarSelector<Value>(selector: (snapshot: RadarSnapshot) => V
 }
 
 /** Renders at every update. */
-export function useRadarSnapshot(): RadarSnapshot {
+export function useRadarPicture(): RadarPicture {
   return useRadarSelector(snapshot => snapshot);
 }
 

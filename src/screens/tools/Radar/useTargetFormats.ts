@@ -11,8 +11,11 @@ import {
   UNKNOWN_VALUE,
   type Limit,
 } from '../../../domain/text/formatNumbers';
+import { MINUTE_MS } from '../../../domain/time';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useUnits } from '../../../hooks/useUnits';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Ranges and CPAs share it, so that rounding never makes a CPA exceed its range. */
@@ -32,6 +35,7 @@ export function joinReading({ value, unit }: { value: string; unit: string }): s
 
 export function useTargetFormats() {
   const { t } = useTranslation('radar');
+  const { language } = useLanguage();
   const speedUnits = useUnits('speed');
   const distanceUnits = useUnits('distance');
   const cpaLimitNm = useAppSelector(state => state.preferences.radar.cpaLimitNm);
@@ -96,6 +100,8 @@ export function useTargetFormats() {
     formatCpa: (approach: ClosestApproach) =>
       t('cpaValue', { cpa: joinReading(formatCpaParts(approach)) }),
     formatTcpa: (approach: ClosestApproach): string => joinReading(formatTcpaParts(approach)),
+    formatCpaTime: ({ tcpaMinutes }: ClosestApproach, nowMs: number) =>
+      formatDate(nowMs + tcpaMinutes * MINUTE_MS, 'time', language),
     formatMotion: ({ sogKn, cogDeg }: Pick<MotionReport, 'sogKn' | 'cogDeg'>) =>
       joinDetails(
         sogKn !== null && speedUnits.formatText(sogKn, 1),

@@ -1,10 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { usePane } from '../../../../components/frame/pane';
 import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
+import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { findTarget } from '../target/useTarget';
 import { getSilhouetteName } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
@@ -13,9 +16,12 @@ import { joinDetails, useTargetFormats } from '../useTargetFormats';
 import { OwnEchoQuestion } from './OwnEchoQuestion';
 import { TargetRow, type TargetRowProps } from './TargetRow';
 
-function useRowFormatter(): (target: TrackedTarget) => Omit<TargetRowProps, 'onSelect'> {
+type RowFormatter = (target: TrackedTarget) => Omit<TargetRowProps, 'onSelect'>;
+
+export function useRowFormatter(): RowFormatter {
   const { t } = useTranslation('radar');
   const formats = useTargetFormats();
+  const isNarrow = usePane().width / useTextScale() < MIN_REGULAR_WIDTH;
   return target => {
     const { id, report, risk, offsetNm, rangeNm, isStale } = target;
     const approach = risk === 'opening' ? null : target.approach;
@@ -23,10 +29,10 @@ function useRowFormatter(): (target: TrackedTarget) => Omit<TargetRowProps, 'onS
     return {
       targetId: id,
       name: formats.getName(target),
-      details: joinDetails(
+      details: [
         risk === 'closing' || risk === 'aid' ? formats.getTypeName(target) : t(`risk.${risk}`),
         `${formatBearing(getDirectionDeg(offsetNm))}\u00a0·\u00a0${formats.formatRange(rangeNm)}`,
-      ),
+      ].join(isNarrow ? '\n' : ' · '),
       warnings: joinDetails(
         isStale && t('stale'),
         report.isMmsiShared && t('sharedMmsi'),
@@ -46,9 +52,9 @@ function useRowFormatter(): (target: TrackedTarget) => Omit<TargetRowProps, 'onS
 /** Subscribes to its own target, and renders only when a text of its row changes. */
 export const TargetListItem = memo(function TargetListItem({
   targetId,
+  formatRow,
   onSelect,
-}: Pick<TargetRowProps, 'targetId' | 'onSelect'>) {
-  const formatRow = useRowFormatter();
+}: Pick<TargetRowProps, 'targetId' | 'onSelect'> & { formatRow: RowFormatter }) {
   const rowProps = useRadarSelector(snapshot => {
     const target = findTarget(snapshot, targetId);
     return target && formatRow(target);

@@ -48,9 +48,7 @@ export function TargetRow(props: TargetRowProps) {
         isDangerous && !isStale && styles.dangerFill,
       ]}
     >
-      <View style={isStale && styles.stale}>
-        <TargetSilhouette name={props.silhouetteName} colorName={props.colorName} />
-      </View>
+      <TargetSilhouette name={props.silhouetteName} colorName={props.colorName} isStale={isStale} />
       <View style={!isStacked && layout.fill}>
         <AppText variant="label" color={textColor}>
           {name}
@@ -95,7 +93,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   dangerBorder: { borderColor: colors.accent },
   dangerFill: { backgroundColor: colors.dangerTint },
-  stale: { opacity: 0.45 },
   approach: { alignItems: 'flex-end' },
   stackedApproach: {
     flexDirection: 'row',

@@ -2,14 +2,14 @@ import { Notice } from '../../../../components/common/Notice';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import { MAX_TRACKING_RANGE_NM } from '../../../../domain/radar/trackTargets';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { PositionBanner } from '../../../shared/position/PositionBanner';
+import { PositionBanner, selectDoubtfulPosition } from '../../../shared/position/PositionBanner';
 import { useRadarSelector } from '../useRadar';
 import { joinDetails } from '../useTargetFormats';
 
 /** The distress signals that cannot be plotted, and any doubt about own position. */
 export function PositionNotices() {
   const { t } = useTranslation('radar');
-  const ownPosition = useRadarSelector(snapshot => snapshot.ownPosition);
+  const ownPosition = useRadarSelector(snapshot => selectDoubtfulPosition(snapshot.ownPosition));
   const unplottedSignals = useRadarSelector(snapshot =>
     snapshot.distressSignals.filter(signal => !signal.position || !snapshot.ownPosition.position),
   );
@@ -26,7 +26,7 @@ export function PositionNotices() {
           )}
         />
       ))}
-      <PositionBanner {...ownPosition} />
+      {ownPosition && <PositionBanner {...ownPosition} />}
     </>
   );
 }

@@ -136,13 +136,13 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
   const isTextLarge = useIsTextLarge();
   const isWide = isAreaWide(area);
   const { isShort } = useWindowClass();
-  // Large readings fill their row, so the source moves down a row and the credit to the bottom.
+  // Large readings fill their row, so the source and the credit move down a row.
   const isStacked = isTextLarge && !isWide;
   const uprightSize = area.width >= MIN_REGULAR_WIDTH ? 'large' : 'medium';
   const manOverboardButton = hasManOverboardButton && <ManOverboardButton shape="pill" />;
   const settingsCaption = (
     <Caption
-      isCompact={isShort}
+      isCompact={isShort || hasSelection}
       text={
         hasSelection
           ? t('limitCaption', { limit: formatRange(cpaLimitNm) })
@@ -163,8 +163,8 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
   if (hasSelection) {
     return (
       <View style={[styles.overlay, area.insets]}>
-        <View style={styles.spreadRow}>{manOverboardButton}</View>
         {captions}
+        <View style={[styles.group, styles.alignedEnd]}>{manOverboardButton}</View>
       </View>
     );
   }
@@ -182,6 +182,7 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
             {settingsCaption}
             <View style={styles.source}>
               <PositionSource />
+              {credit}
             </View>
           </View>
         )}
@@ -191,7 +192,6 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
       <View style={[styles.group, styles.controls]}>
         <ScopeControls>{manOverboardButton || <ScopeWarning />}</ScopeControls>
         {isWide && captions}
-        {isStacked && <View style={[styles.alignedEnd, styles.inert]}>{credit}</View>}
       </View>
     </View>
   );
@@ -216,7 +216,7 @@ const styles = StyleSheet.create({
   },
   alignedStart: { alignItems: 'flex-start' },
   alignedEnd: { alignItems: 'flex-end' },
-  source: { maxWidth: '50%' },
+  source: { maxWidth: '50%', alignItems: 'flex-end' },
   inert: { pointerEvents: 'none' },
   rangeValue: { marginBottom: -SPACING.xs },
 });

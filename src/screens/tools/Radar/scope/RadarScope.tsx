@@ -15,14 +15,14 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
 import { findTarget } from '../target/useTarget';
-import { useRadarSelector, useRadarSnapshot } from '../useRadar';
+import { useRadarPicture, useRadarSelector } from '../useRadar';
 import { joinDetails } from '../useTargetFormats';
 import { CalloutLabel } from './CalloutLabel';
 import { ChartLayer } from './ChartLayer';
 import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
 import { selectRangeLabelAngleDeg } from './layOutScaleLabels';
 import { RadarSweep } from './RadarSweep';
-import { BearingLabels, RingLayer } from './RingLayer';
+import { BearingLabels, RangeLabels, RangeRings } from './RingLayer';
 import { LeaderLines, OwnShipMark, SelectionMarks, TargetMarks } from './scopeMarks';
 import {
   computeApproachOffsets,
@@ -38,6 +38,13 @@ import { useRangePinch } from './useRangePinch';
 
 const MAX_TAP_DISTANCE = MIN_TOUCH_SIZE / 2;
 const SCRIM_ALPHAS = ['FF', 'F7', 'F0', 'E6', 'D9', 'B3', '00'];
+
+function findSelection(picture: RadarPicture, selectedId: string | null): Selection | undefined {
+  const target = findTarget(picture, selectedId);
+  return (
+    target && { target, approachOffsets: computeApproachOffsets(target, picture.ownVelocityKn) }
+  );
+}
 
 function createView(
   picture: RadarPicture,
@@ -100,22 +107,20 @@ interface RadarScopeProps {
   onSelect(targetId: string): void;
 }
 
-/** The chart, the rings and the targets. Each is its own canvas, so an update repaints only the last. */
+/** The chart is its own canvas, so that an update does not repaint it. */
 function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
   const { t } = useTranslation('radar');
-  const picture = useRadarSnapshot();
-  const { targets, settings, ownPosition, ownVelocityKn } = picture;
-  const target = findTarget(picture, selectedId);
-  const selection = target && {
-    target,
-    approachOffsets: computeApproachOffsets(target, ownVelocityKn),
-  };
+  const picture = useRadarPicture();
+  const { targets, settings, ownPosition } = picture;
+  const selection = findSelection(picture, selectedId);
   const textScale = useTextScale();
-  const view = createView(picture, selection, area, textScale);
+  const view = useRadarSelector(snapshot =>
+    createView(snapshot, findSelection(snapshot, selectedId), area, textScale),
+  );
   const {
     callouts,
     coveredBoxes,
-    symbolBoxes,
+    symbolPoints,
     textScale: calloutTextScale,
   } = useCallouts(picture, selection, area, view);
   const touchStartRef = useRef<Point>({ x: 0, y: 0 });
@@ -123,7 +128,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
   const labelAngleDeg = selectRangeLabelAngleDeg(
     view,
     ownPosition.fix?.cogDeg ?? null,
-    { coveredBoxes, symbolBoxes },
+    { coveredBoxes, symbolPoints },
     textScale,
   );
   const summary = joinDetails(
@@ -153,17 +158,18 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
       style={[StyleSheet.absoluteFill, styles.scope]}
     >
       <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
-        <ChartLayer view={view} position={ownPosition.position} />
-        {isLive && <RadarSweep {...view} />}
-        <RingLayer {...view} labelAngleDeg={labelAngleDeg} />
+        <ChartLayer view={view} />
+        {isLive && <RadarSweep view={view} />}
+        <RangeLabels view={view} labelAngleDeg={labelAngleDeg} />
         {!view.isFramed && <BearingLabels view={view} coveredBoxes={coveredBoxes} />}
         <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+          <RangeRings view={view} labelAngleDeg={labelAngleDeg} />
           <LeaderLines callouts={callouts} />
           {selection && <SelectionMarks picture={picture} view={view} selection={selection} />}
           {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
           <TargetMarks picture={picture} view={view} />
         </Svg>
-        <TopScrim height={view.top + (isAreaWide(area) ? 0 : SPACING.lg)} />
+        <TopScrim height={view.top + (isAreaWide(area) && !view.isFramed ? 0 : SPACING.lg)} />
         {callouts.map(({ id, box, title, detail, color }) => (
           <CalloutLabel
             key={id}

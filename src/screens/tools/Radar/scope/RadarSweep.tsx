@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
@@ -27,14 +26,14 @@ const ROTATION: CSSAnimationProperties = {
 };
 
 /** A wedge that turns about own ship, as a sign that the data is live. */
-export const RadarSweep = memo(function RadarSweep(view: ScopeView) {
+export function RadarSweep({ view }: { view: ScopeView }) {
   const { sweep } = RADAR_COLORS[useTheme().name];
   const isMotionReduced = useIsMotionReduced();
   const isActive = useIsScreenActive();
   const gradientId = useSvgId();
   const ringSpacing = view.ringStepNm * view.unitsPerNm;
   const maxRingCount = Math.round((view.width * MAX_RADIUS_FRACTION) / ringSpacing);
-  const radius = ringSpacing * Math.min(view.ringCount, maxRingCount);
+  const radius = Math.round(ringSpacing * Math.min(view.ringCount, maxRingCount));
   const center = { x: radius, y: radius };
   // SVG has no conic gradient, so a linear one runs at right angles to the trailing edge.
   const fadeEnd = getPolarPoint(center, radius * FADE_LENGTH_FRACTION, 90 - WEDGE_ANGLE_DEG);
@@ -62,7 +61,7 @@ export const RadarSweep = memo(function RadarSweep(view: ScopeView) {
       </Svg>
     </Animated.View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   sweep: { position: 'absolute' },

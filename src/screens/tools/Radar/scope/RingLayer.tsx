@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import {
@@ -14,9 +15,9 @@ import { padNumber } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
-import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { joinReading } from '../useTargetFormats';
 import { buildCirclePath, formatPoint } from './buildTargetLayers';
+import { areOverlapping } from './layOutCallouts';
 import {
   BEARING_LABEL_STEP_DEG,
   listBearingLabels,
@@ -31,12 +32,8 @@ const FONT_SIZE = 11;
 const LABEL_BOX = { width: 100, height: 36 };
 const MAX_HALF_GAP_DEG = 80;
 
-interface ScaleLabelProps extends Point {
-  text: string;
-  textScale: number;
-}
-
-const ScaleLabel = memo(function ScaleLabel({ x, y, text, textScale }: ScaleLabelProps) {
+const ScaleLabel = memo(function ScaleLabel({ x, y, text }: Point & { text: string }) {
+  const textScale = useTextScale();
   const { scale: color } = RADAR_COLORS[useTheme().name];
   const origin = { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height / 2 };
   return (
@@ -70,81 +67,82 @@ function buildBrokenRingPath(
   return `M${start.x} ${start.y}A${radius} ${radius} 0 1 1 ${end.x} ${end.y}`;
 }
 
-interface OuterRingProps extends Point {
-  radius: number;
-  upBearingDeg: number;
-}
-
-const OuterRing = memo(function OuterRing({ radius, upBearingDeg, ...center }: OuterRingProps) {
-  const colors = RADAR_COLORS[useTheme().name];
+/** The ring and its bearing ticks, around the origin. */
+const getOuterRingPath = lruMemoize((radius: number) => {
   const tickPaths = listBearingsDeg(TICK_STEP_DEG).map(bearingDeg => {
     const length = TICK_LENGTHS[bearingDeg % BEARING_LABEL_STEP_DEG === 0 ? 'major' : 'minor'];
     const formatEnd = (endRadius: number) =>
-      formatPoint(getPolarPoint(center, endRadius, bearingDeg - upBearingDeg));
+      formatPoint(getPolarPoint({ x: 0, y: 0 }, endRadius, bearingDeg));
     return `M${formatEnd(radius)}L${formatEnd(radius - length)}`;
   });
+  return `M0 0${buildCirclePath(radius)}${tickPaths.join('')}`;
+});
+
+function OuterRing({ view }: { view: ScopeView }) {
+  const colors = RADAR_COLORS[useTheme().name];
+  const radius = Math.round(getOuterRadius(view) * 10) / 10;
   return (
     <Path
-      d={`M${formatPoint(center)}${buildCirclePath(radius)}${tickPaths.join('')}`}
+      d={getOuterRingPath(radius)}
+      transform={`translate(${view.centerX} ${view.centerY}) rotate(${-view.upBearingDeg})`}
       fill="none"
       stroke={colors.scale}
       strokeOpacity={0.55}
     />
   );
-});
+}
 
-interface RingLayerProps extends ScopeView {
+interface RingProps {
+  view: ScopeView;
   /** The direction on the canvas in which the rings are labelled. */
   labelAngleDeg: number;
 }
 
-/** The range rings and, unless the view is framed, the bearing ticks on the outer one. */
-export const RingLayer = memo(function RingLayer({ labelAngleDeg, ...view }: RingLayerProps) {
-  const { t } = useTranslation('radar');
+/** The range rings and, unless the view is framed, the bearing ticks, as SVG elements. */
+export function RangeRings({ view, labelAngleDeg }: RingProps) {
   const colors = RADAR_COLORS[useTheme().name];
   const textScale = useTextScale();
   const center = { x: view.centerX, y: view.centerY };
-  const rings = listRangeRings(view, labelAngleDeg);
-  const ringPaths = rings.map(({ rangeNm, labelPoint }) => {
+  const ringPaths = listRangeRings(view, labelAngleDeg).map(({ rangeNm, labelPoint }) => {
     const radius = rangeNm * view.unitsPerNm;
     return labelPoint
       ? buildBrokenRingPath(center, radius, labelAngleDeg, textScale)
       : `M${formatPoint(center)}${buildCirclePath(radius)}`;
   });
-
   return (
     <>
-      <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
-        <Path d={ringPaths.join('')} fill="none" stroke={colors.ring} strokeOpacity={0.45} />
-        {!view.isFramed && (
-          <OuterRing {...center} radius={getOuterRadius(view)} upBearingDeg={view.upBearingDeg} />
-        )}
-      </Svg>
-      {rings.map(
-        ({ rangeNm, labelPoint }, index) =>
-          labelPoint && (
-            <ScaleLabel
-              key={index}
-              {...labelPoint}
-              text={joinReading({ value: String(rangeNm), unit: t('mileSymbol') })}
-              textScale={textScale}
-            />
-          ),
-      )}
+      <Path d={ringPaths.join('')} fill="none" stroke={colors.ring} strokeOpacity={0.45} />
+      {!view.isFramed && <OuterRing view={view} />}
     </>
   );
-});
+}
+
+export function RangeLabels({ view, labelAngleDeg }: RingProps) {
+  const { t } = useTranslation('radar');
+  return listRangeRings(view, labelAngleDeg).map(
+    ({ rangeNm, labelPoint }, index) =>
+      labelPoint && (
+        <ScaleLabel
+          key={index}
+          {...labelPoint}
+          text={joinReading({ value: String(rangeNm), unit: t('mileSymbol') })}
+        />
+      ),
+  );
+}
 
 export function BearingLabels({ view, coveredBoxes }: { view: ScopeView; coveredBoxes: Bounds[] }) {
-  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
-  return listBearingLabels(view, coveredBoxes).map(({ bearingDeg, point }) => (
-    <ScaleLabel
-      key={bearingDeg}
-      {...point}
-      text={bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3)}
-      textScale={textScale}
-    />
-  ));
+  const textScale = useTextScale();
+  const labels = useMemo(() => listBearingLabels(view, textScale), [view, textScale]);
+  return labels
+    .filter(({ box }) => !coveredBoxes.some(other => areOverlapping(box, other)))
+    .map(({ bearingDeg, point }) => (
+      <ScaleLabel
+        key={bearingDeg}
+        {...point}
+        text={bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3)}
+      />
+    ));
 }
 
 const styles = StyleSheet.create({

@@ -84,8 +84,11 @@ export function buildTargetLayers(
     if (risk === 'ownShip' || !isTargetDrawn(target, point, view)) continue;
     const colorName = getTargetColorName(target);
     const id = isStale ? `${colorName}-stale` : colorName;
-    const layer = layers.get(id) ?? { id, colorName, isStale, vessels: '', outlines: '' };
-    layers.set(id, layer);
+    let layer = layers.get(id);
+    if (!layer) {
+      layer = { id, colorName, isStale, vessels: '', outlines: '' };
+      layers.set(id, layer);
+    }
 
     const moveCommand = `M${formatPoint(point)}`;
     if (isBeacon(target)) layer.outlines += moveCommand + BEACON_PATH;

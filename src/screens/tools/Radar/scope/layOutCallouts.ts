@@ -15,6 +15,8 @@ const EXTRA_GAPS = [0, 24, 56, 104];
 const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
 const COVERED_SYMBOL_COST = 100;
+/** The least distance of a leader line from own ship. */
+const LEADER_CLEARANCE = 20;
 /** Prefers the side that is away from own ship, where the picture matters less. */
 const OWN_SHIP_DISTANCE_WEIGHT = 0.2;
 
@@ -25,6 +27,8 @@ export interface Callout {
   gap: number;
   title: string;
   detail?: string;
+  /** Replaces `detail` where that has no room beside the anchor. */
+  shortDetail?: string;
   color: string;
   /** The target that a tap on the callout selects. */
   targetId?: string;
@@ -63,31 +67,31 @@ export function findNearestBoxPoint({ left, top, right, bottom }: Bounds, { x, y
   return { x: Math.max(left, Math.min(right, x)), y: Math.max(top, Math.min(bottom, y)) };
 }
 
-function listCandidateBoxes(callout: Callout, bounds: Bounds, textScale: number): Bounds[] {
-  const { anchor, gap, title, detail } = callout;
-  const lines = detail ? [title, detail] : [title];
-  const halfWidth = (Math.max(...lines.map(estimateTextWidth)) * textScale) / 2 + BOX_PADDING.x;
-  const halfHeight = (lines.length * CALLOUT_LINE_HEIGHT * textScale) / 2 + BOX_PADDING.y;
-  const centerBounds = {
-    left: bounds.left + halfWidth,
-    top: bounds.top + halfHeight,
-    right: bounds.right - halfWidth,
-    bottom: bounds.bottom - halfHeight,
-  };
-  return EXTRA_GAPS.flatMap(extraGap =>
-    DIRECTIONS.map(({ x, y }) => {
-      const center = {
-        x: anchor.x + x * (gap + extraGap + halfWidth),
-        y: anchor.y + y * (gap + extraGap + halfHeight),
-      };
-      return createBox(findNearestBoxPoint(centerBounds, center), halfWidth, halfHeight);
-    }),
-  );
+function computeBoxDistance({ left, top, right, bottom }: Bounds, { x, y }: Point): number {
+  return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
 }
 
-function computeBoxDistance(box: Bounds, point: Point): number {
-  const { x, y } = findNearestBoxPoint(box, point);
-  return Math.hypot(x - point.x, y - point.y);
+/** True if the line from `anchor` to `end` approaches `point` and passes close to it. */
+function isLeaderNear(anchor: Point, end: Point, point: Point): boolean {
+  const runX = end.x - anchor.x;
+  const runY = end.y - anchor.y;
+  const dotProduct = (point.x - anchor.x) * runX + (point.y - anchor.y) * runY;
+  if (dotProduct <= 0) return false;
+  const fraction = Math.min(1, dotProduct / (runX ** 2 + runY ** 2));
+  const distance = Math.hypot(
+    anchor.x + fraction * runX - point.x,
+    anchor.y + fraction * runY - point.y,
+  );
+  return distance < LEADER_CLEARANCE;
+}
+
+/** Counts the symbols at `points` that `box` covers, wholly or in part. */
+export function countCoveredSymbols(box: Bounds, points: readonly Point[]): number {
+  const left = box.left - SYMBOL_CLEARANCE;
+  const top = box.top - SYMBOL_CLEARANCE;
+  const right = box.right + SYMBOL_CLEARANCE;
+  const bottom = box.bottom + SYMBOL_CLEARANCE;
+  return points.filter(({ x, y }) => y > top && y < bottom && x > left && x < right).length;
 }
 
 interface CalloutSpace {
@@ -104,40 +108,75 @@ export function createSymbolBox(point: Point): Bounds {
   return createBox(point, SYMBOL_CLEARANCE, SYMBOL_CLEARANCE);
 }
 
-/** Positions `callouts` in order, each near its anchor. One that finds no room is left out. */
+/** Tries longer leader lines only while every position covers a symbol. */
+function findBestBox(
+  { anchor, gap, title, detail }: Callout,
+  { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale }: CalloutSpace,
+): Bounds | null {
+  const lines = detail ? [title, detail] : [title];
+  const halfWidth = (Math.max(...lines.map(estimateTextWidth)) * textScale) / 2 + BOX_PADDING.x;
+  const halfHeight = (lines.length * CALLOUT_LINE_HEIGHT * textScale) / 2 + BOX_PADDING.y;
+  const centerBounds = {
+    left: bounds.left + halfWidth,
+    top: bounds.top + halfHeight,
+    right: bounds.right - halfWidth,
+    bottom: bounds.bottom - halfHeight,
+  };
+  let best: { box: Bounds; cost: number; coveredCount: number } | undefined;
+  for (const extraGap of EXTRA_GAPS) {
+    for (const { x, y } of DIRECTIONS) {
+      const center = {
+        x: anchor.x + x * (gap + extraGap + halfWidth),
+        y: anchor.y + y * (gap + extraGap + halfHeight),
+      };
+      const box = createBox(findNearestBoxPoint(centerBounds, center), halfWidth, halfHeight);
+      const distanceCost =
+        computeBoxDistance(box, anchor) -
+        computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
+      if (
+        (best && distanceCost >= best.cost) ||
+        reservedBoxes.some(other => areOverlapping(box, other)) ||
+        isLeaderNear(anchor, findNearestBoxPoint(box, anchor), ownPoint)
+      ) {
+        continue;
+      }
+      const coveredCount = countCoveredSymbols(box, avoidedPoints);
+      const cost = distanceCost + coveredCount * COVERED_SYMBOL_COST;
+      if (!best || cost < best.cost) best = { box, cost, coveredCount };
+    }
+    if (best?.coveredCount === 0) break;
+  }
+  return best?.box ?? null;
+}
+
+function positionCallout(callout: Callout, space: CalloutSpace): PositionedCallout | null {
+  const { shortDetail } = callout;
+  const box = findBestBox(callout, space);
+  if (box) return { ...callout, box };
+  return shortDetail
+    ? positionCallout({ ...callout, detail: shortDetail, shortDetail: undefined }, space)
+    : null;
+}
+
+/**
+ * Positions `callouts` in order, each near its anchor and with its leader line clear of own ship.
+ * One that finds no room is left out.
+ */
 export function layOutCallouts(
   callouts: readonly Callout[],
-  { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale }: CalloutSpace,
+  space: CalloutSpace,
 ): PositionedCallout[] {
-  const anchors = callouts.map(callout => callout.anchor);
-  const occupiedBoxes = [...reservedBoxes, ...[ownPoint, ...anchors].map(createSymbolBox)];
-  const avoidedBoxes = avoidedPoints.map(createSymbolBox);
-
-  function findBestBox(callout: Callout): Bounds | null {
-    let bestBox = null;
-    let bestCost = Infinity;
-    for (const box of listCandidateBoxes(callout, bounds, textScale)) {
-      const isCovered = (other: Bounds) => areOverlapping(box, other);
-      const distanceCost =
-        computeBoxDistance(box, callout.anchor) -
-        computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
-      if (distanceCost >= bestCost || occupiedBoxes.some(isCovered)) continue;
-      const cost = distanceCost + avoidedBoxes.filter(isCovered).length * COVERED_SYMBOL_COST;
-      if (cost >= bestCost) continue;
-      bestBox = box;
-      bestCost = cost;
-    }
-    return bestBox;
-  }
-
+  const symbolPoints = [space.ownPoint, ...callouts.map(callout => callout.anchor)];
+  const reservedBoxes = [...symbolPoints.map(createSymbolBox), ...space.reservedBoxes];
   return callouts.flatMap(callout => {
-    const box = findBestBox(callout);
-    if (!box) return [];
-    occupiedBoxes.push({
+    const positioned = positionCallout(callout, { ...space, reservedBoxes });
+    if (!positioned) return [];
+    const { box } = positioned;
+    reservedBoxes.push({
       ...box,
       top: box.top - CALLOUT_MARGIN,
       bottom: box.bottom + CALLOUT_MARGIN,
     });
-    return { ...callout, box };
+    return positioned;
   });
 }

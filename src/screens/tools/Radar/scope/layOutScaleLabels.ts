@@ -7,20 +7,20 @@ import { createRange, getItemAt } from '../../../../domain/arrays';
 import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import type { Bounds } from '../../../../domain/map/mercator';
 import { roundDecimal } from '../../../../domain/text/formatNumbers';
-import { areOverlapping, createBox } from './layOutCallouts';
+import { areOverlapping, countCoveredSymbols, createBox } from './layOutCallouts';
 import { getOuterRadius, isInsideCanvas, type ScopeView } from './scopeView';
 
 export const BEARING_LABEL_STEP_DEG = 30;
 /** Half the size of a range ring's label, at the default text size. */
 export const RANGE_LABEL_EXTENT = { x: 22, y: 9 };
-const BEARING_LABEL_EXTENT = { x: 12, y: 6 };
-const BEARING_LABEL_OFFSET = 13;
+const BEARING_LABEL_EXTENT = { x: 11, y: 6 };
+const BEARING_LABEL_GAP = 4;
 const LABEL_BEARINGS_DEG = listBearingsDeg(BEARING_LABEL_STEP_DEG);
 /** In order of preference. */
 const RANGE_LABEL_ANGLES_DEG = [0, 30, -30, 60, -60, 120, -120, 150, -150, 180];
 const COURSE_CLEARANCE_DEG = 25;
-/** At the bottom of a framed view, with the part that the sheet covers. */
-const CAPTION_HEIGHT = 56;
+/** Includes the part of the canvas that the sheet covers. */
+const BOTTOM_MARGIN = 44;
 
 interface RangeRing {
   rangeNm: number;
@@ -35,7 +35,7 @@ export function listRangeRings(view: ScopeView, labelAngleDeg: number): RangeRin
     const rangeNm = roundDecimal((index + 1) * view.ringStepNm, 3);
     const point = getPolarPoint(center, rangeNm * view.unitsPerNm, labelAngleDeg);
     const hasRoom =
-      isInsideCanvas(point, view, RANGE_LABEL_EXTENT.x) && point.y < view.height - CAPTION_HEIGHT;
+      isInsideCanvas(point, view, RANGE_LABEL_EXTENT.x) && point.y < view.height - BOTTOM_MARGIN;
     return { rangeNm, labelPoint: hasRoom ? point : null };
   });
 }
@@ -44,7 +44,7 @@ export function listRangeRings(view: ScopeView, labelAngleDeg: number): RangeRin
 export function selectRangeLabelAngleDeg(
   view: ScopeView,
   courseDeg: number | null,
-  { coveredBoxes, symbolBoxes }: Record<'coveredBoxes' | 'symbolBoxes', readonly Bounds[]>,
+  { coveredBoxes, symbolPoints }: { coveredBoxes: Bounds[]; symbolPoints: Point[] },
   textScale: number,
 ): number {
   const isUpperHalf = view.isFramed && view.centerY < view.height / 2;
@@ -65,22 +65,25 @@ export function selectRangeLabelAngleDeg(
     );
     const isOnLabel = (other: Bounds) => boxes.some(box => areOverlapping(box, other));
     if (boxes.length === 0 || coveredBoxes.some(isOnLabel)) continue;
-    if (!symbolBoxes.some(isOnLabel)) return angleDeg;
+    if (boxes.every(box => countCoveredSymbols(box, symbolPoints) === 0)) return angleDeg;
     uncoveredAngleDeg ??= angleDeg;
   }
   return uncoveredAngleDeg ?? getItemAt(anglesDeg, 0);
 }
 
-/** Lists the bearing scale's labels that are on the canvas and outside `coveredBoxes`. */
-export function listBearingLabels(view: ScopeView, coveredBoxes: readonly Bounds[]) {
-  const center = { x: view.centerX, y: view.centerY };
-  const radius = getOuterRadius(view) + BEARING_LABEL_OFFSET;
+/** Lists the bearing scale's labels that are on the canvas. */
+export function listBearingLabels(view: ScopeView, textScale: number) {
+  const radius = getOuterRadius(view) + BEARING_LABEL_GAP;
+  const extentX = BEARING_LABEL_EXTENT.x * textScale;
+  const extentY = BEARING_LABEL_EXTENT.y * textScale;
   return LABEL_BEARINGS_DEG.flatMap(bearingDeg => {
-    const point = getPolarPoint(center, radius, bearingDeg - view.upBearingDeg);
-    const box = createBox(point, BEARING_LABEL_EXTENT.x, BEARING_LABEL_EXTENT.y);
-    const isShown =
-      isInsideCanvas(point, view, BEARING_LABEL_EXTENT.x) &&
-      !coveredBoxes.some(other => areOverlapping(box, other));
-    return isShown ? { bearingDeg, point } : [];
+    const direction = getPolarPoint({ x: 0, y: 0 }, 1, bearingDeg - view.upBearingDeg);
+    const distance = radius + Math.abs(direction.x) * extentX + Math.abs(direction.y) * extentY;
+    const point = {
+      x: view.centerX + direction.x * distance,
+      y: view.centerY + direction.y * distance,
+    };
+    const box = createBox(point, extentX, extentY);
+    return box.left >= 0 && box.right <= view.width ? { bearingDeg, point, box } : [];
   });
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
 import { groupItems } from '../../../../domain/arrays';
@@ -6,13 +7,18 @@ import { advanceOffset } from '../../../../domain/radar/relativeMotion';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
-import { getTargetColorName } from '../targetStyles';
-import { buildCirclePath, buildTargetLayers, formatPoint, getHullPath } from './buildTargetLayers';
+import { getTargetColorName, STALE_OPACITY } from '../targetStyles';
+import {
+  buildCirclePath,
+  buildTargetLayers,
+  formatPoint,
+  getHullPath,
+  type TargetLayer,
+} from './buildTargetLayers';
 import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
 import { createViewProjection, getOuterRadius, type ScopeView } from './scopeView';
 import type { Selection } from './useCallouts';
 
-const STALE_OPACITY = 0.45;
 const OWN_HULL_PATH = 'M0-12C4-7 5-3 5 2V9H-5V2C-5-3-4-7 0-12Z';
 const OWN_DOT_PATH = `M0 0${buildCirclePath(5)}`;
 /** The four corners of a square around the current point. */
@@ -40,38 +46,35 @@ function getOwnSymbol({ picture, view }: MarkProps, { x, y }: Point) {
   };
 }
 
-export function TargetMarks(props: MarkProps) {
-  const colors = RADAR_COLORS[useTheme().name];
-  const layers = buildTargetLayers(props.picture.targets, props.view, getVectorSettings(props));
-  return layers.flatMap(({ id, colorName, isStale, vessels, outlines }) => {
-    const color = colors[colorName];
-    const strokeProps = {
-      stroke: color,
-      strokeOpacity: isStale ? STALE_OPACITY : 1,
-      strokeWidth: 1.4,
-      strokeLinejoin: 'round',
-    } as const;
-    return [
-      outlines !== '' && (
+const LayerPaths = memo(function LayerPaths(layer: TargetLayer) {
+  const { id, colorName, isStale, vessels, outlines } = layer;
+  const color = RADAR_COLORS[useTheme().name][colorName];
+  const strokeProps = {
+    stroke: color,
+    strokeOpacity: isStale ? STALE_OPACITY : 1,
+    strokeWidth: 1.4,
+    strokeLinejoin: 'round',
+  } as const;
+  return (
+    <>
+      {outlines !== '' && (
+        <Path testID={`outlines-${id}`} d={outlines} fill="none" {...strokeProps} />
+      )}
+      {vessels !== '' && (
         <Path
-          key={`${id}-outlines`}
-          testID={`outlines-${id}`}
-          d={outlines}
-          fill="none"
-          {...strokeProps}
-        />
-      ),
-      vessels !== '' && (
-        <Path
-          key={id}
           testID={`targets-${id}`}
           d={vessels}
           fill={isStale ? 'none' : color}
           {...strokeProps}
         />
-      ),
-    ];
-  });
+      )}
+    </>
+  );
+});
+
+export function TargetMarks(props: MarkProps) {
+  const layers = buildTargetLayers(props.picture.targets, props.view, getVectorSettings(props));
+  return layers.map(layer => <LayerPaths key={layer.id} {...layer} />);
 }
 
 /** Joins each framed callout to its anchor. */
@@ -99,6 +102,7 @@ export function OwnShipMark(props: MarkProps) {
   const { vectorMode, vectorMinutes } = getVectorSettings(props);
   const center = { x: view.centerX, y: view.centerY };
   const cogDeg = picture.ownPosition.fix?.cogDeg ?? null;
+  const { d, transform } = getOwnSymbol(props, center);
   const runNm = advanceOffset(ZERO_VECTOR, picture.ownVelocityKn ?? ZERO_VECTOR, vectorMinutes);
   return (
     <>
@@ -119,7 +123,7 @@ export function OwnShipMark(props: MarkProps) {
           strokeWidth={2}
         />
       )}
-      <Path {...getOwnSymbol(props, center)} fill={colors.ownShip} stroke={colors.deepSea} />
+      <Path d={d} transform={transform} fill={colors.ownShip} stroke={colors.deepSea} />
     </>
   );
 }

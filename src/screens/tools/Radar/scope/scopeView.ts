@@ -17,7 +17,9 @@ const READOUT_HEIGHT = 84;
 export const MIN_REGULAR_WIDTH = 375;
 const SIDE_MARGIN = 14;
 const BEARING_LABEL_MARGIN = 22;
-const FRAME_PADDING = { x: 72, y: 44 };
+/** Of the line of captions: at the top of a framed view, and at the bottom of a wide one. */
+const CAPTION_HEIGHT = 22;
+const FRAME_PADDING = { x: 72, y: 38 };
 const MIN_FRAMED_SPAN_NM = 0.25;
 /** A CPA that is further ahead is not drawn, because framing it would make both ships one point. */
 const MAX_FRAMED_TCPA_MINUTES = 60;
@@ -26,12 +28,14 @@ const FRAME_SCALE_STEPS_PER_OCTAVE = 4;
 const FRAME_CENTER_STEP = 12;
 const MAX_RING_SPACING = 120;
 
-/** The geometry of the scope, in points. It holds only primitives, so it can be spread as props. */
+/** The geometry of the scope, in points. It holds only primitives, for a shallow comparison. */
 export interface ScopeView {
   width: number;
   height: number;
   /** Above this lie the header and the readings. */
   top: number;
+  /** Below this lie the captions of a wide picture. */
+  bottom: number;
   /** Own ship's position. */
   centerX: number;
   centerY: number;
@@ -72,10 +76,10 @@ export function isInsideCanvas({ x, y }: Point, view: ScopeView, margin = 0): bo
   return x >= margin && x <= width - margin && y >= top && y <= height - margin;
 }
 
-/** A target under the readings would obscure them, so it is drawn only if it is dangerous. */
+/** A target under a reading or a caption would obscure it, so it is drawn only if it is dangerous. */
 export function isTargetDrawn(target: TrackedTarget, point: Point, view: ScopeView): boolean {
   return (
-    isInsideCanvas(point, view) ||
+    (isInsideCanvas(point, view) && point.y <= view.bottom) ||
     (isDangerous(target) && isInsideCanvas(point, { ...view, top: 0 }))
   );
 }
@@ -104,7 +108,7 @@ export function createCenteredView(
   const scopeTop = top + (isAreaWide(area) ? 0 : READOUT_HEIGHT * textScale);
   const radius = Math.min(
     (right - left) / 2 - SIDE_MARGIN,
-    (bottom - scopeTop) / 2 - BEARING_LABEL_MARGIN,
+    (bottom - scopeTop) / 2 - (BEARING_LABEL_MARGIN * (1 + textScale)) / 2,
   );
   // The shortest range scale is the only one that does not divide by three.
   const ringCount = rangeNm === RANGE_SCALES_NM[0] ? 2 : 3;
@@ -112,6 +116,7 @@ export function createCenteredView(
     width: area.width,
     height: area.height,
     top: scopeTop,
+    bottom: isAreaWide(area) ? bottom - CAPTION_HEIGHT : area.height,
     centerX: (left + right) / 2,
     centerY: (scopeTop + bottom) / 2,
     unitsPerNm: Math.max(BEARING_LABEL_MARGIN, radius) / rangeNm,
@@ -128,7 +133,8 @@ export function createFramedView(
   offsetsNm: readonly PlaneVector[],
   upBearingDeg: number,
 ): ScopeView {
-  const { left, top, right, bottom } = getUncoveredBounds(area);
+  const { left, right, bottom } = getUncoveredBounds(area);
+  const top = area.insets.top + CAPTION_HEIGHT;
   const rotation = createRadarProjection(1, upBearingDeg, { x: 0, y: 0 }, 1);
   const boundsNm = computeBounds(
     [ZERO_VECTOR, ...offsetsNm].map(offsetNm => rotation.getPoint(offsetNm)),
@@ -148,6 +154,7 @@ export function createFramedView(
     width: area.width,
     height: area.height,
     top,
+    bottom: area.height,
     centerX: computeCenter((left + right) / 2, (boundsNm.left + boundsNm.right) / 2),
     centerY: computeCenter((top + bottom) / 2, (boundsNm.top + boundsNm.bottom) / 2),
     unitsPerNm,

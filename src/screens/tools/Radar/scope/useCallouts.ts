@@ -6,8 +6,6 @@ import type { Bounds } from '../../../../domain/map/mercator';
 import { ZERO_VECTOR } from '../../../../domain/radar/planeVector';
 import { advanceOffset } from '../../../../domain/radar/relativeMotion';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
-import { MINUTE_MS } from '../../../../domain/time';
-import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
@@ -57,9 +55,10 @@ function sampleSegment(start: Point, end: Point): Point[] {
 }
 
 /** The corner of a narrow picture that holds the man-overboard button while a target is selected. */
-function getManOverboardBox({ left, top, right }: Bounds, isRtl: boolean): Bounds {
-  const boxLeft = isRtl ? right - CORNER_READOUT_SIZE : left;
-  return { left: boxLeft, top, right: boxLeft + CORNER_READOUT_SIZE, bottom: top + MIN_TOUCH_SIZE };
+function getManOverboardBox({ left, right, bottom }: Bounds, isRtl: boolean): Bounds {
+  const boxLeft = isRtl ? left : right - CORNER_READOUT_SIZE;
+  const top = bottom - MIN_TOUCH_SIZE;
+  return { left: boxLeft, top, right: boxLeft + CORNER_READOUT_SIZE, bottom };
 }
 
 /** The corners of `bounds` that hold the round buttons and, in a wide picture, the readings. */
@@ -80,8 +79,9 @@ export function useCallouts(
   view: ScopeView,
 ) {
   const { t } = useTranslation('radar');
-  const { language, isRtl } = useLanguage();
-  const { getName, formatCpa, formatTcpa, formatMotion, formatRange } = useTargetFormats();
+  const { isRtl } = useLanguage();
+  const { getName, formatCpa, formatCpaTime, formatTcpa, formatMotion, formatRange } =
+    useTargetFormats();
   const colors = RADAR_COLORS[useTheme().name];
   const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const projection = createViewProjection(view);
@@ -99,6 +99,7 @@ export function useCallouts(
       detail: approach
         ? joinDetails(formatCpa(approach), formatTcpa(approach))
         : joinDetails(t(`risk.${risk}`), formatRange(rangeNm)),
+      shortDetail: approach ? formatCpa(approach) : formatRange(rangeNm),
       color: target.isStale ? colors.stale : colors[getTargetColorName(target)],
     };
   }
@@ -124,13 +125,12 @@ export function useCallouts(
       },
     ].filter(callout => callout.title !== '');
     if (!target.approach || !approachOffsets) return motionCallouts;
-    const cpaTimeMs = picture.timeMs + target.approach.tcpaMinutes * MINUTE_MS;
     const cpaCallout = {
       id: 'cpa',
       anchor: projection.getPoint(approachOffsets.ownNm),
       gap: LEADER_GAP + SPACING.md,
       title: formatCpa(target.approach),
-      detail: t('atTime', { time: formatDate(cpaTimeMs, 'time', language) }),
+      detail: t('atTime', { time: formatCpaTime(target.approach, picture.timeMs) }),
       color,
     };
     return [cpaCallout, ...motionCallouts];
@@ -150,7 +150,7 @@ export function useCallouts(
     left: left + SPACING.sm,
     top: view.top,
     right: right - SPACING.sm,
-    bottom: bottom - SPACING.xl,
+    bottom: bottom - (selection ? SPACING.sm : SPACING.xl),
   };
   const { settings, ownVelocityKn } = picture;
   const approachOffsets = selection?.approachOffsets;
@@ -186,6 +186,6 @@ export function useCallouts(
     callouts: positionedCallouts,
     /** What the callouts and the controls cover. */
     coveredBoxes: [...reservedBoxes, ...positionedCallouts.map(callout => callout.box)],
-    symbolBoxes: avoidedPoints.map(createSymbolBox),
+    symbolPoints: avoidedPoints,
   };
 }

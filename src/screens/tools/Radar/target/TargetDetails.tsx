@@ -5,8 +5,10 @@ import type { IconName } from '../../../../components/common/Icon';
 import type { Figure } from '../../../../components/common/LargeFigure';
 import { Notice } from '../../../../components/common/Notice';
 import { Pill } from '../../../../components/common/Pill';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { usePane } from '../../../../components/frame/pane';
 import { getNavigationStatus, type NavigationStatus } from '../../../../domain/nmea/aisCodes';
+import { MAX_OWN_ECHO_RANGE_NM } from '../../../../domain/radar/ownEcho';
 import {
   isOtherVessel,
   type TargetRisk,
@@ -15,10 +17,12 @@ import {
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { useRadarSelector } from '../useRadar';
 import { useTargetFormats } from '../useTargetFormats';
+import { ScopeReadings } from './ScopeReadings';
 import { TargetLights } from './TargetLights';
 import { TargetParticulars } from './TargetParticulars';
 import { useTarget } from './useTarget';
@@ -97,6 +101,7 @@ export function TargetDetails({ targetId }: { targetId: string }) {
   const { t } = useTranslation('radar');
   const { listFigures } = useTargetFormats();
   const { width } = usePane();
+  const textScale = useTextScale();
   const ownPosition = useRadarSelector(snapshot => snapshot.ownPosition);
   const target = useTarget(targetId);
   if (!ownPosition.position) return <OwnPositionStatus {...ownPosition} />;
@@ -116,8 +121,14 @@ export function TargetDetails({ targetId }: { targetId: string }) {
         figures={fitFigures(listFigures(target))}
       />
       <TargetNotices target={target} />
+      {textScale > MAX_COMPACT_TEXT_SCALE && <ScopeReadings targetId={targetId} />}
       {isOtherVessel(target) && <TargetLights target={target} />}
-      <TargetParticulars target={target} />
+      <TargetParticulars
+        targetId={targetId}
+        report={target.report}
+        hasMotion={target.risk !== 'aid'}
+        canBeOwnShip={isOtherVessel(target) && target.rangeNm <= MAX_OWN_ECHO_RANGE_NM}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
-import { Fragment, memo } from 'react';
+import { Fragment } from 'react';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -92,40 +91,36 @@ interface LightsCardProps {
   aspectDeg: number | null;
 }
 
-const LightsCard = memo(
-  function LightsCard({ report, aspectDeg }: LightsCardProps) {
-    const styles = useStyles();
-    const { t } = useTranslation(['radar', 'lights']);
-    const { getText } = useLanguage();
-    const { vessels, notes, ...view } = predictLights(report, aspectDeg, vesselCatalog.getById);
-    const noteTexts = notes.map(note => t(`note.${note}`));
-    return (
-      <View style={styles.card}>
-        <View>
-          <AppText role="heading" variant="label">
-            {t(vessels.length > 0 ? 'lightsTitle' : 'lightsUnknown')}
-          </AppText>
-          {aspectDeg !== null && (
-            <AppText variant="caption" color="muted">
-              {t(`lights:aspect.${getAspect(aspectDeg)}`)}
-            </AppText>
-          )}
-        </View>
-        {vessels.map(vessel => (
-          <Fragment key={vessel.id}>
-            {vessels.length > 1 && <AppText variant="caption">{getText(vessel, 'name')}</AppText>}
-            <LightsOption vessel={vessel} {...view} />
-          </Fragment>
-        ))}
-        <AppText variant="caption" color="muted">
-          {[...noteTexts, ...(vessels.length > 0 ? [t('lightsBasis')] : [])].join(' ')}
+function LightsCard({ report, aspectDeg }: LightsCardProps) {
+  const styles = useStyles();
+  const { t } = useTranslation(['radar', 'lights']);
+  const { getText } = useLanguage();
+  const { vessels, notes, ...view } = predictLights(report, aspectDeg, vesselCatalog.getById);
+  const noteTexts = notes.map(note => t(`note.${note}`));
+  return (
+    <View style={styles.card}>
+      <View>
+        <AppText role="heading" variant="label">
+          {t(vessels.length > 0 ? 'lightsTitle' : 'lightsUnknown')}
         </AppText>
+        {aspectDeg !== null && (
+          <AppText variant="caption" color="muted">
+            {t(`lights:aspect.${getAspect(aspectDeg)}`)}
+          </AppText>
+        )}
       </View>
-    );
-  },
-  (previous, next) =>
-    previous.aspectDeg === next.aspectDeg && shallowEqual(previous.report, next.report),
-);
+      {vessels.map(vessel => (
+        <Fragment key={vessel.id}>
+          {vessels.length > 1 && <AppText variant="caption">{getText(vessel, 'name')}</AppText>}
+          <LightsOption vessel={vessel} {...view} />
+        </Fragment>
+      ))}
+      <AppText variant="caption" color="muted">
+        {[...noteTexts, ...(vessels.length > 0 ? [t('lightsBasis')] : [])].join(' ')}
+      </AppText>
+    </View>
+  );
+}
 
 /** The lights that `target` should show towards own ship. Each picture opens its Study page. */
 export function TargetLights({ target: { report, offsetNm } }: { target: TrackedTarget }) {

@@ -1,11 +1,9 @@
-import { memo } from 'react';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
-import { MAX_OWN_ECHO_RANGE_NM } from '../../../../domain/radar/ownEcho';
-import { isOtherVessel, type TrackedTarget } from '../../../../domain/radar/target';
+import type { TargetReport } from '../../../../domain/radar/target';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
@@ -14,22 +12,38 @@ import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
+import { useRadarSelector } from '../useRadar';
 import { useTargetFormats } from '../useTargetFormats';
+import { findTarget } from './useTarget';
 
-const MemoizedReadingRow = memo(ReadingRow);
-
-/** All that the target reports. A field that it has not sent is left out. */
-export function TargetParticulars({ target }: { target: TrackedTarget }) {
+function ReportAgeRow({ targetId }: { targetId: string }) {
   const { t } = useTranslation('radar');
   const { language } = useLanguage();
+  const ageText = useRadarSelector(snapshot =>
+    formatTimeSpan(findTarget(snapshot, targetId)?.ageMs ?? 0, language, {
+      smallestUnit: 'second',
+    }),
+  );
+  return <ReadingRow label={t('field.reportAge')} value={ageText} />;
+}
+
+interface TargetParticularsProps {
+  targetId: string;
+  report: TargetReport;
+  hasMotion: boolean;
+  canBeOwnShip: boolean;
+}
+
+/** All that the target reports. A field that it has not sent is left out. */
+export function TargetParticulars(props: TargetParticularsProps) {
+  const { targetId, report, hasMotion, canBeOwnShip } = props;
+  const { t } = useTranslation('radar');
   const dispatch = useAppDispatch();
   const { listMotionFigures } = useTargetFormats();
   const { formatLength } = useLengthUnit();
   const depthUnits = useUnits('depth');
-  const { report } = target;
   const { mmsi, lengthM, beamM, draughtM } = report;
   const isMarked = useAppSelector(state => state.preferences.shipProfile.mmsi === mmsi);
-  const canMark = isOtherVessel(target) && target.rangeNm <= MAX_OWN_ECHO_RANGE_NM;
   const fields = [
     ['mmsi', mmsi],
     ['callSign', report.callSign],
@@ -41,12 +55,11 @@ export function TargetParticulars({ target }: { target: TrackedTarget }) {
     ['safetyText', report.safetyText],
     ['position', formatPosition(report, 3)],
     ['source', report.source && t(`source.${report.source}`)],
-    ['reportAge', formatTimeSpan(target.ageMs, language, { smallestUnit: 'second' })],
   ] as const;
 
   return (
     <ListGroup>
-      {target.risk !== 'aid' && (
+      {hasMotion && (
         <FigureRow
           figures={[
             ...listMotionFigures(report.sogKn, report.cogDeg),
@@ -57,9 +70,10 @@ export function TargetParticulars({ target }: { target: TrackedTarget }) {
       {fields
         .filter(([, value]) => value)
         .map(([name, value]) => (
-          <MemoizedReadingRow key={name} label={t(`field.${name}`)} value={String(value)} />
+          <ReadingRow key={name} label={t(`field.${name}`)} value={String(value)} />
         ))}
-      {(isMarked || canMark) && (
+      <ReportAgeRow targetId={targetId} />
+      {(isMarked || canBeOwnShip) && (
         <SwitchRow
           title={t('markOwnShip')}
           subtitle={t('markOwnShipHint')}
