@@ -3,6 +3,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Skia has no native bindings here. Its drawing functions are tested through CanvasKit.
+jest.mock('@shopify/react-native-skia', () => ({ Canvas: () => null }));
+
 // The stack navigator and react-native-modal read this deprecated export, which warns once.
 const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
 void require('react-native').InteractionManager;

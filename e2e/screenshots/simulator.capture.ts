@@ -9,6 +9,9 @@ import {
 } from '../simulator';
 import { captureScreen } from './captureScreen';
 
+// Without a GPU, the moving sea takes most of a capture's time.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 function toggleBinoculars(page) {
   return page.getByRole('switch', { name: 'Binoculars' }).click();
 }

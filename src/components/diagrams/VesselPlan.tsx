@@ -1,8 +1,7 @@
 import { G, Path, type GProps } from 'react-native-svg';
 import { toRadians } from '../../domain/geodesy/angles';
+import { HULL_LENGTH, HULL_PATH } from './hullPlan';
 
-const HULL_LENGTH = 44;
-const HULL_PATH = 'M0 -22C5 -16 8 -10 8 -3V20Q8 22 6 22H-6Q-8 22 -8 20V-3C-8 -10 -5 -16 0 -22Z';
 const SAIL_PATHS = { port: 'M0 -9Q-19 -2 -17 17Z', starboard: 'M0 -9Q19 -2 17 17Z' };
 
 interface VesselPlanProps {

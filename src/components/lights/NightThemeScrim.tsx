@@ -1,12 +1,13 @@
 import { Rect } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
-
-const SCRIM_OPACITY = 0.55;
+import { NIGHT_SCRIM_OPACITY } from '../../styles/vesselColors';
 
 /** Dims a daylight scene in the night theme, to keep night vision. */
 export function NightThemeScrim(size: { width: number; height: number }) {
   const { name: themeName, colors } = useTheme();
   return (
-    themeName === 'night' && <Rect {...size} fill={colors.scrim} fillOpacity={SCRIM_OPACITY} />
+    themeName === 'night' && (
+      <Rect {...size} fill={colors.scrim} fillOpacity={NIGHT_SCRIM_OPACITY} />
+    )
   );
 }

@@ -1,8 +1,21 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import { getRelativeBearingDeg } from '../../../../domain/encounters/geometry';
 import type { BridgeState, BridgeStore } from './bridgeStore';
-import { createPose, getAngleBetweenDeg, getReferenceDeg, interpolatePose } from './pose';
+import {
+  createPose,
+  getAngleBetweenDeg,
+  getReferenceDeg,
+  interpolatePose,
+  type Pose,
+} from './pose';
 
 export const TICK_INTERVAL_MS = 250;
 const TURN_VIEW_DURATION_MS = 350;
@@ -19,6 +32,16 @@ function getInitialDirection({ frame, sightings, selectedIndex }: BridgeState) {
     trackedIndex: selectedIndex,
     offsetDeg: -Math.sign(bearingDeg) * Math.min(Math.abs(bearingDeg) / 2, MAX_INITIAL_OFFSET_DEG),
   };
+}
+
+function moveToPose(
+  keyframes: SharedValue<{ start: Pose; end: Pose }>,
+  timeS: SharedValue<number>,
+  end: Pose,
+): void {
+  'worklet';
+  keyframes.set({ start: keyframes.get().end, end });
+  timeS.set(withTiming(end.timeS, { duration: TICK_INTERVAL_MS, easing: Easing.linear }));
 }
 
 /** Moves the ships from each tick to the next, and turns the view, on the UI thread. */
@@ -40,13 +63,11 @@ export function useBridgeMotion(store: BridgeStore) {
   );
 
   useEffect(() => {
-    let start = createPose(store.getState().frame);
+    let shownTimeS = store.getState().frame.timeS;
     return store.subscribe(() => {
-      const end = createPose(store.getState().frame);
-      if (end.timeS === start.timeS) return;
-      keyframes.set({ start, end });
-      timeS.set(withTiming(end.timeS, { duration: TICK_INTERVAL_MS, easing: Easing.linear }));
-      start = end;
+      const { frame } = store.getState();
+      if (frame.timeS !== shownTimeS) scheduleOnUI(moveToPose, keyframes, timeS, createPose(frame));
+      shownTimeS = frame.timeS;
     });
   }, [store, keyframes, timeS]);
 
@@ -57,15 +78,6 @@ export function useBridgeMotion(store: BridgeStore) {
       trackedIndex.set(targetIndex);
       offsetDeg.set(withTiming(0, { duration: TURN_VIEW_DURATION_MS }));
     }
-    const initialLookDeg = getReferenceDeg(initial.pose, initial.trackedIndex) + initial.offsetDeg;
-    return {
-      initialPose: initial.pose,
-      initialLookDeg,
-      pose,
-      lookDeg,
-      offsetDeg,
-      trackedIndex,
-      turnView,
-    };
-  }, [initial, pose, lookDeg, offsetDeg, trackedIndex]);
+    return { pose, lookDeg, offsetDeg, trackedIndex, turnView };
+  }, [pose, lookDeg, offsetDeg, trackedIndex]);
 }

@@ -4,6 +4,8 @@ import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram } from '../../../../components/diagrams/Diagram';
+import { buildGradientBand } from '../../../../components/diagrams/vectorShape';
+import { VectorShapes } from '../../../../components/diagrams/VectorShapes';
 import { createRange } from '../../../../domain/arrays';
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { STEP_S } from '../../../../domain/encounters/order';
@@ -15,8 +17,7 @@ import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../../../styles/typography';
-import { GradientBand } from '../shared/scene/gradientShapes';
-import { WaterwayGroup } from '../shared/scene/WaterwayGroup';
+import { listWaterwayShapes } from '../shared/scene/listWaterwayShapes';
 import { OrderMarker } from './OrderMarker';
 import { projectTracks, type Track } from './projectTracks';
 import { ReplayShips } from './ReplayShips';
@@ -108,13 +109,17 @@ export function TrackPlot({ width, height, run, modelRun, debrief }: TrackPlotPr
         labels={labels.map(label => ({ ...label, fontSize }))}
         isTextSizeFixed
       >
-        <GradientBand
-          width={width}
-          height={height}
-          stops={[0, 0.7, 0.4].map(opacity => ({ color: colors.center, opacity }))}
+        <VectorShapes
+          shapes={[
+            buildGradientBand(
+              'sea',
+              { y: 0, width, height },
+              [0, 0.7, 0.4].map(opacity => ({ color: colors.center, opacity })),
+            ),
+          ]}
         />
         <Path d={buildGridPath(width, height, spacing)} stroke={colors.grid} strokeOpacity={0.16} />
-        {waterway && <WaterwayGroup waterway={waterway} color={colors.scale} getPoint={getPoint} />}
+        {waterway && <VectorShapes shapes={listWaterwayShapes(waterway, colors.scale, getPoint)} />}
         <Path
           d={`M${scaleEndX} ${height - 14}v5h${-spacing}v-5`}
           fill="none"

@@ -12,8 +12,8 @@ import { createThemedStyles } from '../../../../../styles/theme';
 import { useIsExamMode } from '../../shared/useIsExamMode';
 import { useBridgeSelector } from '../bridgeStore';
 import type { BridgeMotion } from '../useBridgeMotion';
-import { ScopeFace, ScopeWaterway } from './ScopeFace';
-import { Echo, OwnShipMark, ViewSector } from './scopeMarks';
+import { EchoButton } from './EchoButton';
+import { ScopeCanvas } from './ScopeCanvas';
 import { createScopeScale, RANGE_SCALES_NM } from './scopeScale';
 import { TrialVectors } from './TrialVectors';
 
@@ -46,7 +46,7 @@ export function BridgeRadar({ size, motion }: { size: number; motion: BridgeMoti
   const { t } = useTranslation('simulator');
   const styles = useStyles();
   const isExamMode = useIsExamMode();
-  const { targets, waterway } = useBridgeSelector(state => state.session.setup);
+  const { targets } = useBridgeSelector(state => state.session.setup);
   const [scaleIndex, setScaleIndex] = useState(() =>
     RANGE_SCALES_NM.findIndex(scaleNm => targets.every(target => target.rangeNm < scaleNm)),
   );
@@ -64,25 +64,20 @@ export function BridgeRadar({ size, motion }: { size: number; motion: BridgeMoti
           aria-label={t('radarDescription', { range: rangeNm })}
           style={StyleSheet.absoluteFill}
         >
-          <ScopeFace scale={scale} />
-          {waterway && <ScopeWaterway scale={scale} waterway={waterway} />}
-          <ViewSector scale={scale} motion={motion} />
+          <ScopeCanvas
+            scale={scale}
+            motion={motion}
+            vectorMode={isExamMode ? 'none' : vectorMode}
+          />
           <AppText variant="micro" color="muted" isCentered isCompact style={styles.range}>
             {t('miles', { value: rangeNm })}
           </AppText>
           <TrialVectors scale={scale} />
-          <OwnShipMark scale={scale} motion={motion} hasVector={!isRelative} />
         </View>
         {targets.map(
           (target, index) =>
             !target.isHiddenFromRadar && (
-              <Echo
-                key={index}
-                scale={scale}
-                motion={motion}
-                targetIndex={index}
-                vectorMode={isExamMode ? 'none' : vectorMode}
-              />
+              <EchoButton key={index} scale={scale} motion={motion} targetIndex={index} />
             ),
         )}
       </View>

@@ -18,6 +18,7 @@ import { selectTrial, useBridgeSelector } from '../bridgeStore';
 import { getScopePoint, type ScopeScale } from './scopeScale';
 
 const MIN_VECTOR_LENGTH = 26;
+const OWN_SHIP_CLEARANCE = 6;
 const ARROWHEAD = [
   { radius: 7, angleDeg: 0 },
   { radius: 5, angleDeg: -114 },
@@ -66,7 +67,10 @@ function TrialPaths({ scale }: { scale: ScopeScale }) {
         strokeDasharray="2 3"
       />
       <Path
-        d={buildLinePath([scale.center, end])}
+        d={buildLinePath([
+          getPolarPoint(scale.center, OWN_SHIP_CLEARANCE, own.orderedHeadingDeg),
+          end,
+        ])}
         stroke={color}
         strokeWidth={2.2}
         strokeDasharray="6 3"

@@ -23,5 +23,6 @@ export function createScopeScale(size: number, rangeNm: number) {
 }
 
 export function getScopePoint({ radius, pointsPerNm }: ScopeScale, offsetNm: PlaneVector): Point {
+  'worklet';
   return { x: radius + offsetNm.east * pointsPerNm, y: radius - offsetNm.north * pointsPerNm };
 }

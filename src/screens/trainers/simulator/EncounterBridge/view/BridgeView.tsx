@@ -1,3 +1,4 @@
+import { Canvas } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -5,23 +6,23 @@ import {
   usePanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
+import { AppText } from '../../../../../components/common/AppText';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
-import { useElapsedMs } from '../../../../../components/common/useElapsedMs';
 import { useIsMotionReduced } from '../../../../../components/common/useIsMotionReduced';
+import { useTextScale } from '../../../../../components/common/useTextScale';
+import { usePane } from '../../../../../components/frame/pane';
 import { useIsScreenActive } from '../../../../../hooks/useIsScreenActive';
-import { SkyAndSea } from '../../shared/scene/SkyAndSea';
-import { useBridgeSelector } from '../bridgeStore';
+import { useTranslation } from '../../../../../i18n/useTranslation';
+import { layout } from '../../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../../styles/metrics';
+import { useTheme } from '../../../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../../../styles/typography';
+import { useBridgeSelector, useBridgeStore } from '../bridgeStore';
 import type { BridgeMotion } from '../useBridgeMotion';
-import { ChannelMarks } from './ChannelMarks';
-import { CompassTape } from './CompassTape';
-import { OwnDeck } from './OwnDeck';
-import { SeaLayers } from './SeaLayers';
-import { HazeLayer, SkyLayers } from './SkyLayers';
+import { SCALE_HEIGHT } from './tapeGeometry';
 import { useViewDescription } from './useViewDescription';
-import { VesselLayers } from './VesselLayers';
-import { createViewGeometry } from './viewGeometry';
-import { ViewShading } from './ViewShading';
+import { createViewGeometry, type ViewGeometry } from './viewGeometry';
+import { ViewPicture } from './ViewPicture';
 
 /** A drag turns the view if it first moves this far sideways. */
 const DRAG_THRESHOLD = 8;
@@ -40,19 +41,59 @@ function ViewDescription() {
   );
 }
 
+function ViewCanvas({ geometry, motion }: { geometry: ViewGeometry; motion: BridgeMotion }) {
+  const store = useBridgeStore();
+  const theme = useTheme();
+  const setup = useBridgeSelector(state => state.session.setup);
+  const ownLengthM = useBridgeSelector(state => state.frame.own.vessel.hull.lengthM);
+  const markedIndex = useBridgeSelector(
+    ({ sightings, selectedIndex }) =>
+      sightings.find(sighting => sighting.targetIndex === selectedIndex)?.targetIndex,
+  );
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const isActive = useIsScreenActive();
+  const isMotionReduced = useIsMotionReduced();
+  return (
+    <Canvas style={layout.fill}>
+      <ViewPicture
+        options={{ geometry, setup, ownLengthM, theme }}
+        store={store}
+        motion={motion}
+        markedIndex={markedIndex}
+        textScale={textScale}
+        isActive={isActive}
+        isMotionReduced={isMotionReduced}
+      />
+    </Canvas>
+  );
+}
+
+function EnlargementNote({ topInset }: { topInset: number }) {
+  const { t } = useTranslation('simulator');
+  const backgroundColor = useTheme().colors.slate;
+  const right = usePane().insets.right + SPACING.sm;
+  const top = topInset + SCALE_HEIGHT + SPACING.xs;
+  return (
+    <View aria-hidden style={[styles.note, { top, right, backgroundColor }]}>
+      <AppText variant="micro" isCompact>
+        {t('view.enlarged')}
+      </AppText>
+    </View>
+  );
+}
+
 /** The view from the bridge. Dragging it looks around. */
 export function BridgeView({ width, height, topInset, leftInset = 0, motion }: BridgeViewProps) {
-  const { visibility, waterway, targets, own } = useBridgeSelector(state => state.session.setup);
+  const targetCount = useBridgeSelector(state => state.frame.targets.length);
   const isMagnified = useBridgeSelector(state => state.isMagnified);
-  const isActive = useIsScreenActive();
-  const elapsedMs = useElapsedMs(!useIsMotionReduced() && isActive);
+  const hasSighting = useBridgeSelector(state => state.sightings.length > 0);
   const geometry = createViewGeometry({
     width,
     height,
     topInset,
     leftInset,
     isMagnified,
-    targetCount: targets.length,
+    targetCount,
   });
   const { offsetDeg } = motion;
   const { pointsPerDeg } = geometry;
@@ -67,30 +108,18 @@ export function BridgeView({ width, height, topInset, leftInset = 0, motion }: B
     [offsetDeg, pointsPerDeg],
   );
   const panGesture = usePanGesture(panConfig);
-  const layerProps = { geometry, motion, visibility, elapsedMs };
 
   return (
     <GestureDetector gesture={panGesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <LeftToRight aria-hidden style={styles.layers}>
-          <Svg width={width} height={height}>
-            <SkyAndSea {...geometry} visibility={visibility} />
-          </Svg>
-          <SeaLayers {...layerProps} />
-          {visibility !== 'fog' && <SkyLayers {...layerProps} initialCourseDeg={own.courseDeg} />}
-          <HazeLayer {...layerProps} />
-          {waterway?.kind === 'channel' && <ChannelMarks {...layerProps} channel={waterway} />}
-          <VesselLayers {...layerProps} isAnimated={isActive} />
-          {!isMagnified && <OwnDeck {...layerProps} />}
-          <ViewShading {...layerProps} />
-          <CompassTape {...layerProps} />
-        </LeftToRight>
+      <LeftToRight collapsable={false} style={StyleSheet.absoluteFill}>
+        <ViewCanvas geometry={geometry} motion={motion} />
+        {hasSighting && !isMagnified && <EnlargementNote topInset={topInset} />}
         <ViewDescription />
-      </View>
+      </LeftToRight>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  layers: { flex: 1, overflow: 'hidden' },
+  note: { position: 'absolute', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.round },
 });

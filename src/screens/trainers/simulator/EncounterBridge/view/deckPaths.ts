@@ -13,8 +13,8 @@ export interface DeckPath {
   fill?: DeckColor;
   stroke?: DeckColor;
   strokeWidth?: number;
-  strokeDasharray?: string;
-  opacity?: number;
+  strokeDasharray?: number[];
+  strokeOpacity?: number;
 }
 
 export const SHIP_BOW: DeckPath[] = [
@@ -28,15 +28,15 @@ export const SHIP_BOW: DeckPath[] = [
     d: 'M0 35.5C-21 39 -48 65 -72 107M0 35.5C21 39 48 65 72 107',
     stroke: 'hatchSide',
     strokeWidth: 7,
-    strokeDasharray: '0.6 7',
-    opacity: 0.55,
+    strokeDasharray: [0.6, 7],
+    strokeOpacity: 0.55,
   },
   { d: 'M0 39C-19 43 -44 68 -66 107H66C44 68 19 43 0 39Z', fill: 'deck' },
   {
     d: 'M-5 43L-10 53M5 43L10 53',
     stroke: 'hatchSide',
     strokeWidth: 1.2,
-    strokeDasharray: '1.4 0.7',
+    strokeDasharray: [1.4, 0.7],
   },
   { d: 'M-16 53h11v5h-11ZM5 53h11v5h-11ZM-28 71H28V75H-28ZM-39 88H39V93H-39Z', fill: 'hatchSide' },
   {
@@ -47,7 +47,7 @@ export const SHIP_BOW: DeckPath[] = [
     d: 'M0 62V71M0 77V88M0 95V106M-11 62L-14 71M11 62L14 71M-16 77L-20 88M16 77L20 88M-22 95L-25 106M22 95L25 106M-22 62H22M-31 77H31M-43 95H43',
     stroke: 'rail',
     strokeWidth: 0.5,
-    opacity: 0.4,
+    strokeOpacity: 0.4,
   },
   { d: 'M-1.2 50L-0.5 14H0.5L1.2 50ZM-5 20H5V21H-5ZM-2.5 28H2.5V29.5H-2.5Z', fill: 'rail' },
 ];
@@ -58,7 +58,7 @@ export const BOAT_BOW: DeckPath[] = [
     d: 'M0 43V104M-6 45Q-19 70 -24 104M6 45Q19 70 24 104M-16 49Q-38 72 -49 104M16 49Q38 72 49 104',
     stroke: 'deck',
     strokeWidth: 0.5,
-    opacity: 0.6,
+    strokeOpacity: 0.6,
   },
   { d: 'M-14 78H14L18 96H-18Z', fill: 'hatchSide', stroke: 'rail', strokeWidth: 1.6 },
   {

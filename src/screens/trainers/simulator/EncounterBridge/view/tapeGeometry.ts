@@ -1,7 +1,8 @@
-import { getReferenceDeg, type Pose } from '../pose';
+import { getReferenceDeg, wrapValue, type Pose } from '../pose';
 import { getBearingX, type ViewGeometry } from './viewGeometry';
 
 export const MARKER_SIZE = { width: 56, height: 24 };
+export const SCALE_HEIGHT = 40;
 const MARKER_GAP = 4;
 /** A label this near to a marker would be partly covered. */
 const MIN_MARKER_DISTANCE = 44;
@@ -11,6 +12,12 @@ const MIN_EDGE_DISTANCE = 18;
 export function getLabelStepDeg({ isMagnified }: ViewGeometry): number {
   'worklet';
   return isMagnified ? 2 : 10;
+}
+
+/** The digits of `formatBearing`, which is not a worklet. */
+export function formatTapeFigure(bearingDeg: number): string {
+  'worklet';
+  return String(wrapValue(Math.round(bearingDeg), 360)).padStart(3, '0');
 }
 
 /** Keeps a label inside the view, and beside another whose marker is at `avoidedX`. */

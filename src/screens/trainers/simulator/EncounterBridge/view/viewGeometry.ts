@@ -20,7 +20,7 @@ const MIN_RANGE_NM = 0.02;
 /** A waterline is this fraction of the sea below the horizon at zero range, and half at the next. */
 const MAX_DROP_FRACTION = 0.28;
 const HALF_DROP_RANGE_NM = 0.4;
-/** A vessel is redrawn when its size changes by this ratio. In between, its layer is scaled. */
+/** A vessel is redrawn when its size changes by this ratio. In between, its picture is scaled. */
 const SCALE_STEP_RATIO = 1.08;
 
 export type ViewGeometry = ReturnType<typeof createViewGeometry>;
@@ -115,7 +115,6 @@ function getDrawingKey({ vessel, aspectDeg, rangeNm, isMakingWay }: Sighting): s
 }
 
 /** Tells whether one drawing serves for both sightings. It never does if their lights differ. */
-export function isSameDrawing(left: Sighting | undefined, right: Sighting | undefined): boolean {
-  if (!left || !right) return left === right;
+export function isSameDrawing(left: Sighting, right: Sighting): boolean {
   return left.vessel.hull === right.vessel.hull && getDrawingKey(left) === getDrawingKey(right);
 }

@@ -1,6 +1,6 @@
-import { G, Path } from 'react-native-svg';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import type { Point } from '../../../../../components/diagrams/polarGeometry';
+import type { PathShape } from '../../../../../components/diagrams/vectorShape';
 import { createRange } from '../../../../../domain/arrays';
 import {
   getWaterwayPosition,
@@ -20,14 +20,12 @@ const ARROW_OUTLINE = [
   [0.2, -0.2],
 ] as const;
 
-interface WaterwayGroupProps {
-  waterway: Waterway;
-  color: string;
-  getPoint(positionNm: PlaneVector): Point;
-}
-
-/** The limits of a channel, or the lanes, zone and flow arrows of a scheme, seen from above. */
-export function WaterwayGroup({ waterway, color, getPoint }: WaterwayGroupProps) {
+/** Returns the limits of a channel, or the lanes, zone and flow arrows of a scheme, from above. */
+export function listWaterwayShapes(
+  waterway: Waterway,
+  color: string,
+  getPoint: (positionNm: PlaneVector) => Point,
+): PathShape[] {
   const getLocalPoint = (alongNm: number, offsetNm: number) =>
     getPoint(getWaterwayPosition(waterway, alongNm, offsetNm));
   const buildBandPath = (halfWidthNm: number) =>
@@ -51,20 +49,18 @@ export function WaterwayGroup({ waterway, color, getPoint }: WaterwayGroupProps)
     return arrowPaths.join('');
   }
 
-  return (
-    <G fill={color} stroke={color}>
-      <Path d={buildBandPath(waterway.halfWidthNm)} fillOpacity={0.08} strokeDasharray="6 4" />
-      {waterway.kind === 'scheme' && (
-        <>
-          <Path d={buildBandPath(SEPARATION_ZONE_HALF_WIDTH_NM)} fillOpacity={0.3} stroke="none" />
-          <Path
-            d={buildArrowsPath(1) + buildArrowsPath(-1)}
-            fill="none"
-            strokeOpacity={0.6}
-            strokeLinejoin="round"
-          />
-        </>
-      )}
-    </G>
-  );
+  const limits = {
+    d: buildBandPath(waterway.halfWidthNm),
+    fill: color,
+    fillOpacity: 0.08,
+    stroke: color,
+    strokeDasharray: [6, 4],
+  };
+  if (waterway.kind !== 'scheme') return [limits];
+  const arrowsPath = buildArrowsPath(1) + buildArrowsPath(-1);
+  return [
+    limits,
+    { d: buildBandPath(SEPARATION_ZONE_HALF_WIDTH_NM), fill: color, fillOpacity: 0.3 },
+    { d: arrowsPath, stroke: color, strokeOpacity: 0.6, strokeLinejoin: 'round' },
+  ];
 }

@@ -1,0 +1,69 @@
+import type { Rect } from '../../domain/map/viewport';
+import { buildCirclePath, type Point } from './polarGeometry';
+
+/** As in SVG's `matrix(a b c d e f)`. */
+export type Matrix = [number, number, number, number, number, number];
+
+export interface GradientStop {
+  color: string;
+  opacity?: number;
+  /** By default, the stops are evenly spaced. */
+  offset?: number;
+}
+
+/** In the coordinates of the path that it fills. A radial one is centred on their origin. */
+export type Gradient = { id: string; stops: readonly GradientStop[] } & (
+  { start: Point; end: Point } | { radius: number }
+);
+
+/** The attributes of an SVG path, except that one without `fill` is not filled. */
+export interface PathShape {
+  d: string;
+  transform?: Matrix;
+  fill?: string | Gradient;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeOpacity?: number;
+  strokeWidth?: number;
+  strokeDasharray?: number[];
+  strokeLinecap?: 'round';
+  strokeLinejoin?: 'round';
+  testID?: string;
+}
+
+export interface GroupShape {
+  shapes: readonly VectorShape[];
+  transform?: Matrix;
+  opacity?: number;
+  clipRect?: Rect;
+}
+
+/** A drawing as data, which `VectorShapes` renders as SVG and the simulator's bridge with Skia. */
+export type VectorShape = PathShape | GroupShape;
+
+export const ORIGIN: Point = { x: 0, y: 0 };
+export const UNIT_CIRCLE_PATH = buildCirclePath(ORIGIN, 1);
+
+export function createScaleMatrix(scale: number, { x, y }: Point): Matrix {
+  return [scale, 0, 0, scale, x, y];
+}
+
+export function listStopOffsets({ stops }: Gradient): number[] {
+  return stops.map((stop, index) => stop.offset ?? index / (stops.length - 1));
+}
+
+export function buildRectPath({ x, y, width, height }: Rect): string {
+  return `M${x} ${y}h${width}v${height}h${-width}Z`;
+}
+
+/** Returns a band from x = 0, whose `stops` run from top to bottom. */
+export function buildGradientBand(
+  id: string,
+  { y, width, height }: Omit<Rect, 'x'>,
+  stops: readonly GradientStop[],
+): PathShape {
+  return {
+    d: buildRectPath({ x: 0, y, width, height }),
+    fill: { id, stops, start: { x: 0, y }, end: { x: 0, y: y + height } },
+  };
+}

@@ -1,0 +1,107 @@
+import { Picture, Skia, useTypeface } from '@shopify/react-native-skia';
+import { useEffect } from 'react';
+import { PixelRatio } from 'react-native';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import { shallowEqual } from 'react-redux';
+import { useElapsedMs } from '../../../../../components/common/useElapsedMs';
+import type { BridgeStore } from '../bridgeStore';
+import { recordPicture } from '../canvas/recordShapes';
+import { rasterizeTextures, type RecordedTexture, type Textures } from '../canvas/textures';
+import type { BridgeMotion } from '../useBridgeMotion';
+import { drawCompassTape, recordCompassTape } from './compassTape';
+import { drawScenery, recordScenery, recordViewTextures, type SceneryOptions } from './scenery';
+import { createVesselRecorder, type RecordedVessel } from './vessels';
+import type { TextureName } from './viewFrame';
+
+interface ViewPictureProps {
+  options: SceneryOptions;
+  store: BridgeStore;
+  motion: BridgeMotion;
+  /** The target that the compass tape marks. */
+  markedIndex: number | undefined;
+  textScale: number;
+  isActive: boolean;
+  isMotionReduced: boolean;
+}
+
+function replaceTextures(
+  textures: SharedValue<Textures<TextureName>>,
+  recordings: readonly RecordedTexture<TextureName>[],
+  pixelRatio: number,
+): void {
+  'worklet';
+  for (const texture of Object.values(textures.get())) texture?.image.dispose();
+  textures.set(rasterizeTextures(Skia, recordings, pixelRatio));
+}
+
+/** The UI thread rasterizes the textures, as it does a native SVG view. */
+function useTextures(options: SceneryOptions) {
+  const textures = useSharedValue<Textures<TextureName>>({});
+  useEffect(() => {
+    const pixelRatio = PixelRatio.get();
+    scheduleOnUI(replaceTextures, textures, recordViewTextures(Skia, options), pixelRatio);
+    return () => scheduleOnUI(replaceTextures, textures, [], pixelRatio);
+  }, [options, textures]);
+  return textures;
+}
+
+/** Follows the store without rendering. */
+function useVessels({ options, store, isMotionReduced }: ViewPictureProps) {
+  const vessels = useSharedValue<RecordedVessel[]>([]);
+  useEffect(() => {
+    const recordSighting = createVesselRecorder(Skia, {
+      geometry: options.geometry,
+      visibility: options.setup.visibility,
+      isFlashing: !isMotionReduced,
+    });
+    let shownVessels: RecordedVessel[] | undefined;
+    function updateVessels() {
+      const nextVessels = store.getState().sightings.map(recordSighting);
+      if (!shallowEqual(nextVessels, shownVessels)) vessels.set(nextVessels);
+      shownVessels = nextVessels;
+    }
+    updateVessels();
+    return store.subscribe(updateVessels);
+  }, [options, store, isMotionReduced, vessels]);
+  return vessels;
+}
+
+function useTapeTypefaces() {
+  const label = useTypeface(
+    require('../../../../../../generated/fonts/IBMPlexSansArabic-Regular.ttf'),
+  );
+  const marker = useTypeface(
+    require('../../../../../../generated/fonts/IBMPlexSansArabic-Bold.ttf'),
+  );
+  return label && marker && { label, marker };
+}
+
+/** Redraws the view on the UI thread. As a child of a Skia `Canvas`, it has none of the app's contexts. */
+export function ViewPicture(props: ViewPictureProps) {
+  const { options, motion, markedIndex, textScale, isActive, isMotionReduced } = props;
+  const { geometry, theme } = options;
+  const { pose, lookDeg } = motion;
+  const elapsedMs = useElapsedMs(isActive && !isMotionReduced);
+  const textures = useTextures(options);
+  const vessels = useVessels(props);
+  const typefaces = useTapeTypefaces();
+  const scenery = recordScenery(Skia, options);
+  const tape =
+    typefaces && recordCompassTape(Skia, geometry, { colors: theme.colors, typefaces, textScale });
+  const picture = useDerivedValue(() =>
+    recordPicture(Skia, canvas => {
+      const frame = {
+        canvas,
+        geometry,
+        textures: textures.get(),
+        pose: pose.get(),
+        lookDeg: lookDeg.get(),
+        elapsedMs: elapsedMs.get(),
+      };
+      drawScenery(frame, scenery, vessels.get());
+      if (tape) drawCompassTape(frame, tape, markedIndex);
+    }),
+  );
+  return <Picture picture={picture} />;
+}

@@ -1,0 +1,121 @@
+import type { SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import { createRange } from '../../../../../domain/arrays';
+import type { SkiaApi } from '../../../../../map/skia';
+import type { Colors } from '../../../../../styles/colors';
+import { TEXT_VARIANTS } from '../../../../../styles/typography';
+import { drawPicture } from '../canvas/drawPicture';
+import { createPaint, recordShapes } from '../canvas/recordShapes';
+import { getReferenceDeg, wrapValue } from '../pose';
+import {
+  formatTapeFigure,
+  getLabelStepDeg,
+  getMarkerLabelX,
+  listLabelBearingsDeg,
+  MARKER_SIZE,
+  SCALE_HEIGHT,
+} from './tapeGeometry';
+import type { ViewFrame } from './viewFrame';
+import { getBearingX, type ViewGeometry } from './viewGeometry';
+
+const TICK_COUNTS_PER_LABEL = { nakedEye: 5, binoculars: 4 };
+const POINTER_WIDTH = 2;
+/** Half the height of a digit, in ems. */
+const BASELINE_SHIFT = 0.35;
+
+interface TapeStyle {
+  colors: Colors;
+  typefaces: Record<'label' | 'marker', SkTypeface>;
+  textScale: number;
+}
+
+/** The ticks repeat at each label, so they are recorded once and moved by less than that period. */
+export function recordCompassTape(skia: SkiaApi, geometry: ViewGeometry, style: TapeStyle) {
+  const { colors, typefaces, textScale } = style;
+  const period = getLabelStepDeg(geometry) * geometry.pointsPerDeg;
+  const tickCount = TICK_COUNTS_PER_LABEL[geometry.isMagnified ? 'binoculars' : 'nakedEye'];
+  const tickPaths = createRange(Math.ceil(geometry.width / period + 1) * tickCount).map(
+    index => `M${((index * period) / tickCount).toFixed(1)} 27v${index % tickCount === 0 ? 10 : 5}`,
+  );
+  return {
+    period,
+    ticks: recordShapes(skia, [{ d: tickPaths.join(''), stroke: colors.text, strokeOpacity: 0.6 }]),
+    labelFont: skia.Font(typefaces.label, TEXT_VARIANTS.caption.fontSize * textScale),
+    markerFont: skia.Font(typefaces.marker, TEXT_VARIANTS.label.fontSize * textScale),
+    textPaint: createPaint(skia, colors.text),
+    accentPaint: createPaint(skia, colors.accent),
+    slatePaint: createPaint(skia, colors.slate),
+  };
+}
+
+export type CompassTape = ReturnType<typeof recordCompassTape>;
+
+function drawFigure(
+  frame: ViewFrame,
+  text: string,
+  centerX: number,
+  font: SkFont,
+  paint: SkPaint,
+): void {
+  'worklet';
+  const width = font
+    .getGlyphWidths(font.getGlyphIDs(text))
+    .reduce((sum, advance) => sum + advance, 0);
+  const y = frame.geometry.topInset + MARKER_SIZE.height / 2 + BASELINE_SHIFT * font.getSize();
+  frame.canvas.drawText(text, centerX - width / 2, y, paint, font);
+}
+
+/** Marks `bearingDeg`, with its figure clear of a marker at `avoidedX`. */
+function drawMarker(
+  frame: ViewFrame,
+  tape: CompassTape,
+  bearingDeg: number,
+  paint: SkPaint,
+  avoidedX?: number,
+): void {
+  'worklet';
+  const { canvas, geometry, lookDeg } = frame;
+  const { width, height } = MARKER_SIZE;
+  const y = geometry.topInset;
+  const x = getBearingX(geometry, lookDeg, bearingDeg);
+  const labelX = getMarkerLabelX(geometry, x, avoidedX);
+  const rect = { x: labelX - width / 2, y, width, height };
+  canvas.drawRRect({ rect, rx: height / 2, ry: height / 2 }, paint);
+  canvas.drawRect(
+    {
+      x: x - POINTER_WIDTH / 2,
+      y: y + height,
+      width: POINTER_WIDTH,
+      height: SCALE_HEIGHT - height,
+    },
+    paint,
+  );
+  drawFigure(frame, `${formatTapeFigure(bearingDeg)}°`, labelX, tape.markerFont, tape.slatePaint);
+}
+
+/** Draws true bearings across the top of the view, and marks the heading and the target in sight. */
+export function drawCompassTape(
+  frame: ViewFrame,
+  tape: CompassTape,
+  targetIndex: number | undefined,
+): void {
+  'worklet';
+  const { canvas, geometry, pose, lookDeg } = frame;
+  const getX = (bearingDeg: number) => getBearingX(geometry, lookDeg, bearingDeg);
+  const scrollX = lookDeg * geometry.pointsPerDeg - geometry.width / 2;
+  drawPicture(canvas, tape.ticks, { x: -wrapValue(scrollX, tape.period), y: geometry.topInset });
+  for (const bearingDeg of listLabelBearingsDeg(geometry, pose, lookDeg, targetIndex))
+    drawFigure(
+      frame,
+      formatTapeFigure(bearingDeg),
+      getX(bearingDeg),
+      tape.labelFont,
+      tape.textPaint,
+    );
+  if (targetIndex === undefined) {
+    drawMarker(frame, tape, pose.own.headingDeg, tape.textPaint);
+    return;
+  }
+  const targetDeg = getReferenceDeg(pose, targetIndex);
+  drawMarker(frame, tape, pose.own.headingDeg, tape.textPaint, getX(targetDeg));
+  drawMarker(frame, tape, targetDeg, tape.accentPaint);
+}
