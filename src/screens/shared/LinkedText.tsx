@@ -5,6 +5,7 @@ import type { GlossaryTerm } from '../../domain/glossary/glossaryTerm';
 import { findCitations, findRelativeCitations, type Citation } from '../../domain/rules/citations';
 import type { Rule } from '../../domain/rules/rule';
 import { findQueryMatches } from '../../domain/search/findQueryMatches';
+import { bindCitation } from '../../domain/text/bindNumbers';
 import { splitTextByRanges } from '../../domain/text/textRange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheetItem } from '../../hooks/useSheetItem';
@@ -70,7 +71,10 @@ export function LinkedText({ text, rule, label = '', query = '', ...textProps }:
     <>
       <AppText {...textProps}>
         {segments.map(({ text: segmentText, range }, index) => {
-          const content = renderSegment(segmentText, index);
+          const content = renderSegment(
+            range && 'citation' in range ? bindCitation(segmentText) : segmentText,
+            index,
+          );
           if (!range) return content;
           return 'citation' in range ? (
             <TextSpan

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { listWorkedExamples } from '../../../catalog/workedExamples';
 import { useMountedRange } from '../../../components/common/useMountedRange';
@@ -12,7 +12,7 @@ import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { ThemeContext, useTheme } from '../../../styles/theme';
 import { ChapterBlock } from './ChapterBlock';
-import { useChapterSearch } from './ChapterSearchProvider';
+import { useChapterMatches, type ChapterSearch } from './chapterSearch';
 import type { useChapterScroll } from './useChapterScroll';
 
 /** Keeps a few lines in view above the current match. */
@@ -24,19 +24,17 @@ const ESTIMATED_BLOCK_HEIGHT = 100;
 interface ChapterPageProps {
   chapterId: string;
   blocks: readonly Block[];
+  search: ChapterSearch;
   scroll: ReturnType<typeof useChapterScroll>;
   /** Follows the last block. */
   children: ReactNode;
 }
 
-/** The scrolling text of a chapter, with the matches of its search. */
-export function ChapterPage({ chapterId, blocks, scroll, children }: ChapterPageProps) {
-  const { scrollRef, scrollProps, setBlockHeight, scrollToPosition, getBlockIndex } = scroll;
+function ChapterText({ chapterId, blocks, search, scroll, children }: ChapterPageProps) {
+  const { setBlockHeight, scrollToPosition } = scroll;
   const navigation = useAppNavigation();
-  const appTheme = useTheme();
-  const textScale = useAppSelector(selectReaderTextScale);
-  const theme = useMemo(() => ({ ...appTheme, textScale }), [appTheme, textScale]);
-  const { highlightedMatches, currentMatch, setViewedBlock } = useChapterSearch();
+  const theme = { ...useTheme(), textScale: useAppSelector(selectReaderTextScale) };
+  const { highlightedMatches, currentMatch } = useChapterMatches(search, blocks);
   const matchesByBlock = useMemo(
     () => groupItems(highlightedMatches, match => match.position.blockIndex),
     [highlightedMatches],
@@ -47,31 +45,15 @@ export function ChapterPage({ chapterId, blocks, scroll, children }: ChapterPage
     initialIndex: scroll.initialBlockIndex,
     blockHeight: ESTIMATED_BLOCK_HEIGHT,
   });
-  const openCitation = useCallback(
-    ({ ruleId, label }: Citation) =>
-      navigation.push('RuleDetail', { ruleId, label: label || undefined }),
-    [navigation],
-  );
+  const openCitation = ({ ruleId, label }: Citation) =>
+    navigation.push('RuleDetail', { ruleId, label: label || undefined });
 
   useEffect(() => {
     if (currentMatch) scrollToPosition(currentMatch.position, MATCH_TOP_INSET);
   }, [currentMatch, scrollToPosition]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      testID="chapter"
-      onScrollBeginDrag={Keyboard.dismiss}
-      keyboardShouldPersistTaps="handled"
-      // Holds the text still while the blocks above it mount.
-      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
-      contentContainerStyle={[layout.contentWidth, styles.page]}
-      {...scrollProps}
-      onScroll={event => {
-        scrollProps.onScroll?.(event);
-        setViewedBlock(getBlockIndex());
-      }}
-    >
+    <>
       <ThemeContext value={theme}>
         {blocks.slice(startIndex, endIndex).map((block, offset) => {
           const index = startIndex + offset;
@@ -90,6 +72,30 @@ export function ChapterPage({ chapterId, blocks, scroll, children }: ChapterPage
         })}
       </ThemeContext>
       {endIndex >= blocks.length && children}
+    </>
+  );
+}
+
+/** The scrolling text of a chapter, with the matches of its search. */
+export function ChapterPage(props: ChapterPageProps) {
+  const { blocks, search } = props;
+  const { scrollRef, scrollProps, getBlockIndex } = props.scroll;
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="chapter"
+      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardShouldPersistTaps="handled"
+      // Holds the text still while the blocks above it mount.
+      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+      contentContainerStyle={[layout.contentWidth, styles.page]}
+      {...scrollProps}
+      onScroll={event => {
+        scrollProps.onScroll?.(event);
+        search.setViewedBlock(blocks, getBlockIndex());
+      }}
+    >
+      <ChapterText {...props} />
     </ScrollView>
   );
 }

@@ -16,7 +16,7 @@ import { SPACING } from '../../../styles/metrics';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { QuizMeButton } from '../../shared/QuizMeButton';
 import { ChapterPage } from './ChapterPage';
-import { ChapterSearchProvider } from './ChapterSearchProvider';
+import { createChapterSearch } from './chapterSearch';
 import { NextChapterLink } from './NextChapterLink';
 import { ReaderFooter } from './ReaderFooter';
 import { useChapterProgress } from './useChapterProgress';
@@ -42,6 +42,7 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
   const chapter = chapterCatalog.getById(route.params.chapterId);
   const blocks = loadChapterBlocks(chapter.id, languages.text);
   const anchor = parseChapterAnchor(route.params.anchor);
+  const [search] = useState(() => createChapterSearch(anchor));
 
   const { storedPosition, recordPosition, recordScrollStep } = useChapterProgress(
     chapter.id,
@@ -64,41 +65,40 @@ export function ChapterReaderScreen({ route }: ChapterReaderScreenProps) {
     startQuiz(createCustomConfig({ topics: [{ kind: 'chapter', id: chapter.id }] }));
 
   return (
-    <ChapterSearchProvider blocks={blocks} initialOrigin={anchor}>
-      <Screen
-        title={t('chapterNumber', { order: chapter.order })}
-        actions={
-          <>
-            <QuizMeButton onPress={startChapterQuiz} />
-            <BookmarkButton item={{ type: 'chapter', id: chapter.id }} />
-          </>
-        }
-        isScrollable={false}
-        footer={
-          <ReaderFooter
-            chapter={chapter}
-            blocks={blocks}
-            initialTool={anchor?.query ? 'search' : null}
-            getBlockIndex={scroll.getBlockIndex}
-            onSelectBlock={jumpToBlock}
-            onCloseSearch={() => recordPosition(scroll.getTopPosition())}
-          />
-        }
-      >
-        <LanguageScope language={languages.text} style={layout.fill}>
-          <ChapterPage chapterId={chapter.id} blocks={blocks} scroll={scroll}>
-            <LanguageScope language={appLanguage}>
-              <Button
-                label={t('quiz:quizMeOnChapter')}
-                onPress={startChapterQuiz}
-                style={styles.quizButton}
-              />
-              <NextChapterLink chapter={chapter} />
-            </LanguageScope>
-          </ChapterPage>
-        </LanguageScope>
-      </Screen>
-    </ChapterSearchProvider>
+    <Screen
+      title={t('chapterNumber', { order: chapter.order })}
+      actions={
+        <>
+          <QuizMeButton onPress={startChapterQuiz} />
+          <BookmarkButton item={{ type: 'chapter', id: chapter.id }} />
+        </>
+      }
+      isScrollable={false}
+      footer={
+        <ReaderFooter
+          chapter={chapter}
+          blocks={blocks}
+          search={search}
+          initialTool={anchor?.query ? 'search' : null}
+          getBlockIndex={scroll.getBlockIndex}
+          onSelectBlock={jumpToBlock}
+          onCloseSearch={() => recordPosition(scroll.getTopPosition())}
+        />
+      }
+    >
+      <LanguageScope language={languages.text} style={layout.fill}>
+        <ChapterPage chapterId={chapter.id} blocks={blocks} search={search} scroll={scroll}>
+          <LanguageScope language={appLanguage}>
+            <Button
+              label={t('quiz:quizMeOnChapter')}
+              onPress={startChapterQuiz}
+              style={styles.quizButton}
+            />
+            <NextChapterLink chapter={chapter} />
+          </LanguageScope>
+        </ChapterPage>
+      </LanguageScope>
+    </Screen>
   );
 }
 

@@ -3,20 +3,28 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { SearchField } from '../../../components/common/SearchField';
+import type { Block } from '../../../domain/books/blocks';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { useChapterSearch } from './ChapterSearchProvider';
+import { useChapterMatches, type ChapterSearch } from './chapterSearch';
 
 interface ChapterSearchBarProps {
+  search: ChapterSearch;
+  blocks: readonly Block[];
   /** Returns the index of the block from which a new query is searched. */
   getBlockIndex(): number;
   onClose(): void;
 }
 
-export function ChapterSearchBar({ getBlockIndex, onClose }: ChapterSearchBarProps) {
+export function ChapterSearchBar({
+  search,
+  blocks,
+  getBlockIndex,
+  onClose,
+}: ChapterSearchBarProps) {
   const { t } = useTranslation(['books', 'common']);
-  const { query, isQueryComplete, matches, currentIndex, startSearch, stepMatch } =
-    useChapterSearch();
+  const { query, isQueryComplete, matches, currentIndex } = useChapterMatches(search, blocks);
+  const { startSearch, stepMatch } = search;
   const hasMatches = matches.length > 0;
   const setQuery = (text: string) => startSearch({ query: text, blockIndex: getBlockIndex() });
 

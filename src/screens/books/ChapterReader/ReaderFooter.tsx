@@ -3,6 +3,7 @@ import type { Block } from '../../../domain/books/blocks';
 import type { Chapter } from '../../../domain/books/book';
 import { useAppSelector } from '../../../hooks/useStore';
 import { InstructorSheet } from '../shared/instructor/InstructorSheet';
+import type { ChapterSearch } from './chapterSearch';
 import { ChapterSearchBar } from './ChapterSearchBar';
 import { ContentsSheet } from './ContentsSheet';
 import { ReaderToolbar, type ReaderTool } from './ReaderToolbar';
@@ -11,6 +12,7 @@ import { TextSizeBar } from './TextSizeBar';
 interface ReaderFooterProps {
   chapter: Chapter;
   blocks: readonly Block[];
+  search: ChapterSearch;
   initialTool: ReaderTool | null;
   /** Returns the index of the block at the top of the screen. */
   getBlockIndex(): number;
@@ -20,7 +22,7 @@ interface ReaderFooterProps {
 
 /** The reader's controls. Search and text size replace the toolbar, so the text stays in view. */
 export function ReaderFooter(props: ReaderFooterProps) {
-  const { chapter, blocks, initialTool, getBlockIndex, onSelectBlock } = props;
+  const { chapter, blocks, search, initialTool, getBlockIndex, onSelectBlock } = props;
   const [openTool, setOpenTool] = useState(initialTool);
   const readFraction = useAppSelector(
     state => state.readingProgress[chapter.id]?.readFraction ?? 0,
@@ -41,7 +43,7 @@ export function ReaderFooter(props: ReaderFooterProps) {
   function renderBar() {
     if (openTool === 'textSize') return <TextSizeBar onClose={closeTool} />;
     if (openTool === 'search') {
-      return <ChapterSearchBar getBlockIndex={getBlockIndex} onClose={closeSearch} />;
+      return <ChapterSearchBar {...{ search, blocks, getBlockIndex }} onClose={closeSearch} />;
     }
     return <ReaderToolbar chapter={chapter} readFraction={readFraction} onOpenTool={selectTool} />;
   }

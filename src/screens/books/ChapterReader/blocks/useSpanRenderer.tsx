@@ -4,6 +4,7 @@ import type { RichText } from '../../../../domain/books/blocks';
 import type { ChapterMatch } from '../../../../domain/books/findChapterMatches';
 import { splitRichText } from '../../../../domain/books/splitRichText';
 import type { Citation } from '../../../../domain/rules/citations';
+import { bindCitation } from '../../../../domain/text/bindNumbers';
 import { createThemedStyles } from '../../../../styles/theme';
 
 export interface SpanOptions {
@@ -38,7 +39,7 @@ export function useSpanRenderer(options: SpanOptions): RenderSpans {
             match && (match === currentMatch ? styles.currentMatch : styles.match),
           ]}
         >
-          {text}
+          {citation ? bindCitation(text) : text}
         </TextSpan>
       );
     });
