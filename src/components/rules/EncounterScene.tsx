@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getItemAt } from '../../domain/arrays';
 import {
@@ -19,6 +18,7 @@ import { LeftToRight } from '../common/LeftToRight';
 import { buildLinePath } from '../diagrams/buildLinePath';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
+import type { SceneFrame } from './FrameView';
 import { MovingLabel, MovingShip, MovingWakes } from './MovingShip';
 import { formatPoseTransform, scaleLabelOffset, WAKE_LAYERS } from './scenePaths';
 import { SceneTracks } from './SceneTracks';
@@ -37,7 +37,7 @@ interface SceneViewport extends SceneBounds {
 
 interface EncounterSceneProps extends SceneViewport {
   scene: RuleScene;
-  frame: SharedValue<number>;
+  frame: SceneFrame;
   /** Returns the image of a `ShipStill`. */
   renderShip(shipIndex: number): ReactNode;
 }

@@ -1,12 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  clamp,
-  useAnimatedProps,
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { clamp } from 'react-native-reanimated';
 import {
   getPose,
   RULE_SCENE_SIZE,
@@ -19,24 +13,24 @@ import { RADIUS, SPACING } from '../../styles/metrics';
 import { RULE_SCENE_COLORS as COLORS } from '../../styles/ruleSceneColors';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { FramePath, FrameView, type SceneFrame } from './FrameView';
 import { SECTOR_RADIUS } from './PlanShip';
 import { buildWakeLayerPath, scaleLabelOffset, type WakeLayer } from './scenePaths';
 import type { SceneBounds } from './SceneWater';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 const LABEL_SIZE = { width: 180, height: 48 };
 /** The least distance from the picture's side to the centre of a label. */
 const LABEL_MARGIN = 62;
 
 interface WakeProps {
   tracks: readonly ShipTrack[];
-  frame: SharedValue<number>;
+  frame: SceneFrame;
   layer: WakeLayer;
 }
 
 interface ShipProps {
   track: ShipTrack;
-  frame: SharedValue<number>;
+  frame: SceneFrame;
   ship: SceneShip;
   isOwn: boolean;
   bounds: SceneBounds;
@@ -45,10 +39,11 @@ interface ShipProps {
 }
 
 export function MovingWakes({ tracks, frame, layer }: WakeProps) {
-  const animatedProps = useAnimatedProps(() => ({
-    d: buildWakeLayerPath(tracks, frame.get(), layer),
-  }));
-  return <AnimatedPath animatedProps={animatedProps} fill={COLORS.foam} opacity={layer.opacity} />;
+  const buildPath = (shownFrame: number) => {
+    'worklet';
+    return buildWakeLayerPath(tracks, shownFrame, layer);
+  };
+  return <FramePath {...{ frame, buildPath }} fill={COLORS.foam} opacity={layer.opacity} />;
 }
 
 export function MovingShip({
@@ -58,8 +53,9 @@ export function MovingShip({
   scale,
   children,
 }: PropsWithChildren<ShipProps>) {
-  const poseStyle = useAnimatedStyle(() => {
-    const { x, y, headingDeg } = getPose(track, frame.get());
+  const getStyle = (shownFrame: number) => {
+    'worklet';
+    const { x, y, headingDeg } = getPose(track, shownFrame);
     return {
       transform: [
         { translateX: (x - bounds.x - SECTOR_RADIUS) * scale },
@@ -67,11 +63,14 @@ export function MovingShip({
         { rotate: `${headingDeg}deg` },
       ],
     };
-  });
+  };
   return (
-    <Animated.View style={[styles.atOrigin, { width: 2 * SECTOR_RADIUS * scale }, poseStyle]}>
+    <FrameView
+      {...{ frame, getStyle }}
+      style={[styles.atOrigin, { width: 2 * SECTOR_RADIUS * scale }]}
+    >
       {children}
-    </Animated.View>
+    </FrameView>
   );
 }
 
@@ -80,8 +79,9 @@ export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipPr
   const { t } = useTranslation('rules');
   const { name: themeName, colors } = useTheme();
   const offset = scaleLabelOffset(ship.labelOffset, scale);
-  const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = getPose(track, frame.get());
+  const getStyle = (shownFrame: number) => {
+    'worklet';
+    const { x, y } = getPose(track, shownFrame);
     const centerX = (x - bounds.x) * scale + offset.x;
     const centerY = (clamp(y + offset.y / scale, 0, RULE_SCENE_SIZE.height) - bounds.y) * scale;
     return {
@@ -94,10 +94,10 @@ export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipPr
         { translateY: centerY - LABEL_SIZE.height / 2 },
       ],
     };
-  });
+  };
   if (ship.role === 'other') return null;
   return (
-    <Animated.View style={[styles.atOrigin, layout.centered, LABEL_SIZE, positionStyle]}>
+    <FrameView {...{ frame, getStyle }} style={[styles.atOrigin, layout.centered, LABEL_SIZE]}>
       <AppText
         variant="micro"
         weight="semibold"
@@ -111,7 +111,7 @@ export function MovingLabel({ ship, isOwn, track, frame, bounds, scale }: ShipPr
       >
         {t(`role.${ship.role}`)}
       </AppText>
-    </Animated.View>
+    </FrameView>
   );
 }
 

@@ -18,6 +18,7 @@ import { markRuleRead } from '../../../store/study/readRulesSlice';
 import { layout } from '../../../styles/layout';
 import { BookmarkButton } from '../../shared/BookmarkButton';
 import { LinkedText } from '../../shared/LinkedText';
+import { useIsNarrow } from '../shared/useIsNarrow';
 import { RelatedTopics } from './RelatedTopics';
 import { RuleExplanation } from './RuleExplanation';
 import { RuleFrame } from './RuleFrame';
@@ -37,17 +38,18 @@ function RuleActions({ ruleId }: { ruleId: string }) {
   const { t } = useTranslation(['rules', 'recall']);
   const navigation = useAppNavigation();
   const startQuiz = useStartQuiz();
+  const isNarrow = useIsNarrow();
   return (
     <View style={layout.tightRow}>
       <Button
         variant="tonal"
-        icon="head-heart-outline"
+        icon={isNarrow ? undefined : 'head-heart-outline'}
         label={t('recall:title')}
         onPress={() => navigation.push('LearnByHeart', { ruleId })}
         style={layout.grow}
       />
       <Button
-        icon="check-circle-outline"
+        icon={isNarrow ? undefined : 'check-circle-outline'}
         label={t('quizMe')}
         onPress={() => startQuiz({ mode: 'rule', ruleId })}
         style={layout.grow}
@@ -66,6 +68,7 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
   const { ruleId, label, search } = params;
   const { t } = useTranslation('rules');
   const { language, getText } = useLanguage();
+  const isNarrow = useIsNarrow();
   const rule = ruleCatalog.getById(ruleId);
   const match = useMemo(() => findSearchedBlock(rule, params), [rule, params]);
   const [location] = useState(() => match ?? findCitedLocation(rule, label, language));
@@ -131,7 +134,10 @@ function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
       tabs={
         <Segments
           label={t('view')}
-          options={views.map(value => ({ value, label: t(`view.${value}`) }))}
+          options={views.map(value => ({
+            value,
+            label: t(isNarrow && value === 'bilingual' ? 'view.bilingualShort' : `view.${value}`),
+          }))}
           value={view}
           onChange={selectView}
         />

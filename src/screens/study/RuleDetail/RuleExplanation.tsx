@@ -6,7 +6,6 @@ import { BlockList } from '../../../components/common/BlockList';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
-import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { DrawingView } from '../../../components/diagrams/DrawingView';
 import type { Rule } from '../../../domain/rules/rule';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
@@ -16,6 +15,7 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { LinkedText } from '../../shared/LinkedText';
+import { useIsNarrow } from '../shared/useIsNarrow';
 import { listExplanationBlocks } from './ruleLocation';
 
 /** Allows for the picture, which takes part of the window. */
@@ -25,7 +25,7 @@ function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
   const styles = useStyles();
   return (
     <View style={[layout.row, styles.keyPoint]}>
-      {!useIsTextLarge() && (
+      {!useIsNarrow() && (
         <View style={[layout.centered, styles.keyIcon]}>
           <Icon name="key-variant" size={20} color="onPrimary" />
         </View>

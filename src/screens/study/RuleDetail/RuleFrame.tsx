@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { ruleSceneCatalog } from '../../../catalog/rules';
 import { Screen } from '../../../components/common/Screen';
@@ -8,10 +8,9 @@ import {
   type SheetController,
 } from '../../../components/frame/InstrumentScreen';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
-import { EncounterScene, fitScene } from '../../../components/rules/EncounterScene';
-import { getPosterFrame, getSceneShipId, type RuleScene } from '../../../domain/rules/ruleScene';
-import { Thumbnail } from '../../shared/Thumbnail';
+import { getPosterFrame, type RuleScene } from '../../../domain/rules/ruleScene';
 import { RuleFigure } from '../shared/RuleFigure';
+import { RuleScenePicture } from '../shared/RuleScenePicture';
 import { PLAYER_HEIGHT, ScenePlayer } from './ScenePlayer';
 
 interface FrameProps extends Pick<
@@ -24,13 +23,14 @@ interface FrameProps extends Pick<
   children: ReactNode;
 }
 
-function SceneFrame({
+function EncounterFrame({
   scene,
   tabs,
   isTextFirst,
   ...screenProps
 }: FrameProps & { scene: RuleScene }) {
   const frame = useSharedValue(getPosterFrame(scene));
+  const [hasMoved, setHasMoved] = useState(false);
   const sheetRef = useRef<SheetController>(null);
   useEffect(() => {
     if (isTextFirst) sheetRef.current?.setExpanded(true);
@@ -42,16 +42,14 @@ function SceneFrame({
       sheetHeader={tabs}
       restingFraction={0.42}
       renderPicture={area => (
-        <EncounterScene
+        <RuleScenePicture
           scene={scene}
-          frame={frame}
-          renderShip={shipIndex => (
-            <Thumbnail kind="sceneShip" id={getSceneShipId(scene, shipIndex)} />
-          )}
-          {...fitScene(area, PLAYER_HEIGHT)}
+          area={area}
+          controlsHeight={PLAYER_HEIGHT}
+          frame={hasMoved ? frame : undefined}
         />
       )}
-      overlay={<ScenePlayer scene={scene} frame={frame} />}
+      overlay={<ScenePlayer scene={scene} frame={frame} onMove={() => setHasMoved(true)} />}
     />
   );
 }
@@ -64,7 +62,7 @@ export function RuleFrame({
   ...screenProps
 }: FrameProps & { ruleId: string }) {
   const scene = ruleSceneCatalog.findById(ruleId);
-  if (scene) return <SceneFrame {...screenProps} {...{ scene, tabs, isTextFirst }} />;
+  if (scene) return <EncounterFrame {...screenProps} {...{ scene, tabs, isTextFirst }} />;
   return (
     <Screen
       {...screenProps}

@@ -54,8 +54,15 @@ function createLoop(startFrame: number) {
   );
 }
 
+interface ScenePlayerProps {
+  scene: RuleScene;
+  frame: SharedValue<number>;
+  /** Called when the user plays or scrubs. */
+  onMove(): void;
+}
+
 /** Plays and scrubs `frame`, and captions the nearest stop. */
-export function ScenePlayer({ scene, frame }: { scene: RuleScene; frame: SharedValue<number> }) {
+export function ScenePlayer({ scene, frame, onMove }: ScenePlayerProps) {
   const { t } = useTranslation('rules');
   const { getText } = useLanguage();
   const backgroundColor = useTheme().colors.text;
@@ -75,7 +82,13 @@ export function ScenePlayer({ scene, frame }: { scene: RuleScene; frame: SharedV
     };
   }, [frame, isRunning]);
 
+  function togglePlayback() {
+    onMove();
+    setIsPlaying(!isPlaying);
+  }
+
   function seekFrame(nextFrame: number) {
+    onMove();
     setIsPlaying(false);
     setShownFrame(nextFrame);
     frame.set(nextFrame);
@@ -85,7 +98,7 @@ export function ScenePlayer({ scene, frame }: { scene: RuleScene; frame: SharedV
     <View style={[layout.row, styles.player]}>
       <Touchable
         aria-label={t(isPlaying ? 'pause' : 'play')}
-        onPress={() => setIsPlaying(!isPlaying)}
+        onPress={togglePlayback}
         style={[layout.centered, styles.button, { backgroundColor }]}
       >
         <Icon name={isPlaying ? 'pause' : 'play'} size={30} color="page" />
