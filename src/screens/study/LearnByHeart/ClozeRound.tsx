@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { keyTermCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -56,19 +55,16 @@ export function ClozeRound({ position, language, onAnswer, finishedFooter }: Clo
   }
 
   const chips = expectedOption !== undefined && (
-    <LanguageScope language={language}>
-      <View style={layout.wrappedRow}>
-        {options.map(option => (
-          <OptionChip
-            key={option}
-            label={option}
-            isCorrect={option === expectedOption}
-            isRejected={rejectedOptions.includes(option)}
-            isPlaced={answers.includes(option) && !answers.includes(option, filledCount)}
-            onPress={() => chooseOption(option)}
-          />
-        ))}
-      </View>
+    <LanguageScope language={language} style={layout.wrappedRow}>
+      {options.map(option => (
+        <OptionChip
+          key={option}
+          label={option}
+          isRejected={rejectedOptions.includes(option)}
+          isPlaced={answers.includes(option) && !answers.includes(option, filledCount)}
+          onPress={() => chooseOption(option)}
+        />
+      ))}
     </LanguageScope>
   );
   const openFooter = (

@@ -1,47 +1,40 @@
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, View, type ViewProps } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
+import { useTransitionValue } from '../../../components/common/useTransitionValue';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
-const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
-const SHAKE_STEP_MS = 55;
+const SHAKE = { inputRange: [0, 0.3, 0.6, 0.8, 0.95, 1], outputRange: [0, -8, 8, -5, 5, 0] };
+const SHAKE_DURATION_MS = 275;
+
+/** Shakes once, when mounted. */
+function ShakingView({ style, children }: ViewProps) {
+  const translateX = useTransitionValue(1, SHAKE_DURATION_MS, 0).interpolate(SHAKE);
+  return <Animated.View style={[style, { transform: [{ translateX }] }]}>{children}</Animated.View>;
+}
 
 interface OptionChipProps {
   label: string;
-  isCorrect: boolean;
   isRejected: boolean;
   /** A placed chip leaves an empty slot, so that the others do not move. */
   isPlaced: boolean;
   onPress(): void;
 }
 
-export function OptionChip({ label, isCorrect, isRejected, isPlaced, onPress }: OptionChipProps) {
+export function OptionChip({ label, isRejected, isPlaced, onPress }: OptionChipProps) {
   const styles = useStyles();
-  const offsetX = useSharedValue(0);
-  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-
-  function pressChip() {
-    if (!isCorrect) {
-      offsetX.set(
-        withSequence(...SHAKE_OFFSETS.map(x => withTiming(x, { duration: SHAKE_STEP_MS }))),
-      );
-    }
-    onPress();
-  }
-
+  const Face = isRejected ? ShakingView : View;
   return (
-    <Animated.View aria-hidden={isPlaced} style={[layout.grow, shakeStyle]}>
-      <Touchable
-        aria-label={label}
-        disabled={isPlaced}
-        onPress={pressChip}
+    <Touchable
+      aria-label={label}
+      aria-hidden={isPlaced}
+      disabled={isPlaced}
+      onPress={onPress}
+      style={layout.grow}
+    >
+      <Face
         style={[
           layout.centered,
           styles.chip,
@@ -58,8 +51,8 @@ export function OptionChip({ label, isCorrect, isRejected, isPlaced, onPress }: 
         >
           {label}
         </AppText>
-      </Touchable>
-    </Animated.View>
+      </Face>
+    </Touchable>
   );
 }
 

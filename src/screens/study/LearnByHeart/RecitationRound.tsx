@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { LanguageScope } from '../../../components/common/LanguageScope';
+import { useTextScale } from '../../../components/common/useTextScale';
 import type { Language } from '../../../domain/language';
 import { maskWords } from '../../../domain/rules/recall/recallCard';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -10,6 +11,8 @@ import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { RoundFrame, type RoundPosition } from './RoundFrame';
+
+const LABEL_WIDTH = 28;
 
 interface RecitationRoundProps {
   position: RoundPosition;
@@ -29,6 +32,7 @@ export function RecitationRound({
   const { card, round } = position;
   const styles = useStyles();
   const { t } = useTranslation('recall');
+  const labelWidth = LABEL_WIDTH * useTextScale();
   const [revealedCount, setRevealedCount] = useState(0);
   const items = round === 'list' ? card.items : [];
   const totalCount = Math.max(1, items.length);
@@ -66,7 +70,7 @@ export function RecitationRound({
               index === revealedCount && styles.active,
             ]}
           >
-            <AppText variant="label" color="primary" style={styles.label}>
+            <AppText variant="label" color="primary" style={{ minWidth: labelWidth }}>
               {label.slice(card.label.length)}
             </AppText>
             <AppText style={layout.fill}>{index < revealedCount ? text : '…'}</AppText>
@@ -88,5 +92,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   revealed: { borderStyle: 'solid', borderColor: colors.card, backgroundColor: colors.card },
   active: { borderStyle: 'solid', borderColor: colors.primary, backgroundColor: colors.tint },
-  label: { minWidth: 28 },
 }));

@@ -4,7 +4,8 @@ import { ruleSceneCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { useTextScale } from '../../../components/common/useTextScale';
-import { useWindowClass } from '../../../components/frame/pane';
+import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
+import { useHasSidePanel, useWindowClass } from '../../../components/frame/pane';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { formatCitation } from '../../../domain/rules/formatCitation';
@@ -14,13 +15,15 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { ThemeContext, useTheme } from '../../../styles/theme';
 import { RuleFigure } from '../shared/RuleFigure';
+import { useIsNarrow } from '../shared/useIsNarrow';
+import { RulePoster } from './RulePoster';
 
 /** Only an encounter is cropped to this, because a vessel would lose its upper lights. */
 const ENCOUNTER_ASPECT_RATIO = 2.2;
 const MIN_TALL_HEIGHT = 780;
 /** A phone omits the picture where it would push the paragraph out of view. */
 const MAX_ILLUSTRATED_CHARACTER_COUNTS = { cloze: 200, recitation: 280 };
-const TABLET_TEXT_SCALE = 1.5;
+const TABLET_TEXT_SCALES = { page: 1.5, sidePanel: 1.25 };
 
 export interface RoundPosition {
   card: RecallCard;
@@ -55,8 +58,10 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
   const { language } = useLanguage();
   const { isWide, isShort } = useWindowClass();
   const isTablet = isWide && !isShort;
+  const hasPoster = useHasSidePanel() && isTablet;
   const theme = useTheme();
-  const textScale = isTablet ? Math.max(theme.textScale, TABLET_TEXT_SCALE) : theme.textScale;
+  const minTextScale = isTablet ? TABLET_TEXT_SCALES[hasPoster ? 'sidePanel' : 'page'] : 0;
+  const textScale = Math.max(theme.textScale, minTextScale);
   const maxCharacterCount =
     MAX_ILLUSTRATED_CHARACTER_COUNTS[round === 'terms' ? 'cloze' : 'recitation'];
   const isIllustrated =
@@ -66,25 +71,42 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
       ? ENCOUNTER_ASPECT_RATIO
       : SCENE_ASPECT_RATIO;
   const name = t(`round.${round}`);
+  const citation = formatCitation(card, language);
+  const title = useIsNarrow() ? citation : `${t('title')} · ${citation}`;
+  const content = (
+    <ThemeContext value={{ ...theme, textScale }}>
+      <View style={layout.tightRow}>
+        <AppText variant="label" style={layout.fill}>
+          {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}
+        </AppText>
+        <AppText variant="caption" color="muted" isCompact>
+          {t('cardPosition', { cardNumber, cardCount })}
+        </AppText>
+      </View>
+      <SegmentedProgress {...progress} />
+      {children}
+    </ThemeContext>
+  );
+  if (hasPoster) {
+    return (
+      <InstrumentScreen
+        title={title}
+        isSheetFixed
+        renderPicture={area => <RulePoster ruleId={card.ruleId} area={area} />}
+        footer={footer}
+      >
+        {content}
+      </InstrumentScreen>
+    );
+  }
   return (
     <Screen
-      title={`${t('title')} · ${formatCitation(card, language)}`}
+      title={title}
       figure={isIllustrated && <RuleFigure ruleId={card.ruleId} aspectRatio={aspectRatio} />}
       figureAspectRatio={aspectRatio}
       footer={footer}
     >
-      <ThemeContext value={{ ...theme, textScale }}>
-        <View style={layout.tightRow}>
-          <AppText variant="label" style={layout.fill}>
-            {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}
-          </AppText>
-          <AppText variant="caption" color="muted" isCompact>
-            {t('cardPosition', { cardNumber, cardCount })}
-          </AppText>
-        </View>
-        <SegmentedProgress {...progress} />
-        {children}
-      </ThemeContext>
+      {content}
     </Screen>
   );
 }
