@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import {
+  Animated,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { Verdict } from '../../domain/quiz/verdict';
 import { useTranslation } from '../../i18n/useTranslation';
 import { layout } from '../../styles/layout';
@@ -12,9 +18,9 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { useIosAnnouncement } from '../common/useIosAnnouncement';
 import { useTextScale } from '../common/useTextScale';
+import { useTransitionValue } from '../common/useTransitionValue';
 import { PaletteScope } from '../frame/PaletteScope';
 import { getSidePadding, usePane, useWindowClass } from '../frame/pane';
-import { useEntranceProgress } from './useEntranceProgress';
 import { VerdictMark } from './VerdictMark';
 
 const RISE_DURATION_MS = 200;
@@ -138,10 +144,7 @@ export function VerdictPanel({ action, ...verdictProps }: VerdictProps & { actio
       (isShort && !isRow ? MAX_SIDE_PANEL_HEIGHT_FRACTION : MAX_VERDICT_HEIGHT_FRACTION) -
     insets.bottom;
   const groundStyle = useGroundStyle(verdict);
-  const progress = useEntranceProgress(RISE_DURATION_MS);
-  const riseStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * RISE_DISTANCE }],
-  }));
+  const translateY = useTransitionValue(0, RISE_DURATION_MS, RISE_DISTANCE);
   useIosAnnouncement(t(`verdict.${verdict}`));
 
   return (
@@ -151,8 +154,7 @@ export function VerdictPanel({ action, ...verdictProps }: VerdictProps & { actio
         styles.panel,
         groundStyle,
         getSidePadding(insets),
-        { paddingBottom: insets.bottom },
-        riseStyle,
+        { paddingBottom: insets.bottom, transform: [{ translateY }] },
       ]}
     >
       <View style={[layout.contentWidth, isRow && styles.row, { maxHeight }]}>

@@ -1,10 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { questionCatalog } from '../../../catalog/questions';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Pill } from '../../../components/common/Pill';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenList } from '../../../components/common/ScreenList';
+import { useMountedRange } from '../../../components/common/useMountedRange';
 import { AnswerOptions } from '../../../components/quiz/AnswerOptions';
 import type { Quiz, QuizItem } from '../../../domain/quiz/quiz';
 import { useQuestionLanguages } from '../../../hooks/useQuestionLanguages';
@@ -18,8 +20,12 @@ import { useQuizTitle } from '../shared/useQuizTitle';
 
 type AnswerFilter = 'wrong' | 'all';
 
-/** An answer has three rows, which nearly fill a phone's screen. The window is in list heights. */
-const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 3, windowSize: 5 };
+/** A third of a short answer, with its share of the frame. */
+const ROW_HEIGHT = 170;
+/** These are added a window at a time, or the list would mount a second batch before its first frame. */
+const OPENING_ROW_COUNT = 10;
+/** The window is in list heights. */
+const VIRTUALIZATION = { maxToRenderPerBatch: 3, windowSize: 5 };
 
 function PromptRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');
@@ -68,6 +74,22 @@ function ExplanationRow({ item: { questionId, answer } }: { item: QuizItem }) {
   );
 }
 
+function RowList({ rows }: { rows: readonly { key: string; element: ReactElement }[] }) {
+  const { endIndex } = useMountedRange({
+    blockCount: OPENING_ROW_COUNT,
+    initialIndex: 0,
+    blockHeight: ROW_HEIGHT,
+  });
+  return (
+    <ScreenList
+      data={endIndex < OPENING_ROW_COUNT ? rows.slice(0, endIndex) : rows}
+      renderItem={({ item }) => item.element}
+      initialNumToRender={endIndex}
+      {...VIRTUALIZATION}
+    />
+  );
+}
+
 function AnswerList({ quiz, filter }: { quiz: Quiz; filter: AnswerFilter }) {
   const { t } = useTranslation('quiz');
   const subtitle = useQuizTitle(quiz.config);
@@ -80,7 +102,7 @@ function AnswerList({ quiz, filter }: { quiz: Quiz; filter: AnswerFilter }) {
     ]);
   return (
     <Screen title={t(`review.${filter}`)} subtitle={subtitle} isScrollable={false}>
-      <ScreenList data={rows} renderItem={({ item }) => item.element} {...VIRTUALIZATION} />
+      <RowList rows={rows} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { AppTextProps } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import type { GlossaryTerm } from '../../../domain/glossary/glossaryTerm';
 import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
@@ -23,11 +24,16 @@ export function TermCard({ term, onOpen }: TermCardProps) {
   const styles = useSearchRowStyles();
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
+  const hasColumns = !useIsTextLarge();
   return (
     <Touchable onPress={() => onOpen(term)} style={styles.row}>
-      <View style={layout.row}>
-        <MatchedText variant="subheading" style={layout.fill} text={getText(term, 'term')} />
-        <LanguageScope language={otherLanguage} style={layout.fill}>
+      <View style={hasColumns && layout.row}>
+        <MatchedText
+          variant="subheading"
+          style={hasColumns && layout.fill}
+          text={getText(term, 'term')}
+        />
+        <LanguageScope language={otherLanguage} style={hasColumns && layout.fill}>
           <MatchedText
             variant="subheading"
             color="primary"

@@ -47,7 +47,13 @@ export const RuleRow = memo(function RuleRow({
   return (
     <Touchable
       onPress={() => navigation.navigate('RuleDetail', { ruleId: rule.id })}
-      style={[layout.row, styles.row, isFirst && styles.first, isLast && styles.last]}
+      style={[
+        layout.row,
+        styles.row,
+        isTextLarge && styles.textOnly,
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
     >
       {!isTextLarge && (
         <View style={styles.thumbnail}>
@@ -99,6 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingEnd: SPACING.md,
     backgroundColor: colors.card,
   },
+  textOnly: { paddingStart: SPACING.md },
   first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
   thumbnail: { width: 76, overflow: 'hidden', borderRadius: RADIUS.sm },
