@@ -1,38 +1,66 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useObservable } from '../components/common/observable';
+import type { Viewport } from '../domain/map/viewport';
 import { layout } from '../styles/layout';
 import type { MapPalette } from '../styles/mapColors';
-import { ThemeContext, useTheme } from '../styles/theme';
+import { recordPicture } from './drawing';
+import { drawLayers, type LayerStack } from './layerStack';
 import { MapContext } from './MapContext';
 import { loadSkia } from './skia';
 import type { MapCamera } from './useMapCamera';
+import { useMapFonts } from './useMapFonts';
+
+interface StackCanvasProps {
+  stack: SharedValue<LayerStack>;
+  viewport: SharedValue<Viewport>;
+}
+
+/** Renders once. All layers are in one picture, which keeps them aligned during a gesture. */
+function StackCanvas({ stack, viewport }: StackCanvasProps) {
+  const { Canvas, Picture, Skia: skia } = loadSkia();
+  const pixelRatio = useWindowDimensions().scale;
+  const picture = useDerivedValue(() =>
+    recordPicture({ skia, pixelRatio, viewport: viewport.get() }, frame =>
+      drawLayers(frame, stack.get()),
+    ),
+  );
+  return (
+    <Canvas style={layout.fill}>
+      <Picture picture={picture} />
+    </Canvas>
+  );
+}
 
 interface MapCanvasProps {
   camera: MapCamera;
   palette: MapPalette;
+  /** Components that call `useMapLayer`. */
   children: ReactNode;
 }
 
-/** All layers share this canvas, which keeps them aligned during a gesture. */
-export function MapCanvas({ camera, palette, children }: MapCanvasProps) {
-  const theme = useTheme();
-  const pixelRatio = useWindowDimensions().scale;
-  const { viewport } = camera;
-  const coarseViewport = useObservable(camera.coarseViewport);
-  const context = useMemo(
-    () =>
-      coarseViewport && { skia: loadSkia().Skia, pixelRatio, palette, viewport, coarseViewport },
-    [coarseViewport, palette, pixelRatio, viewport],
-  );
-  if (!context) return null;
-  const { Canvas, Fill } = loadSkia();
+function LaidOutCanvas({
+  camera: { viewport },
+  coarseViewport,
+  palette,
+  children,
+}: MapCanvasProps & { coarseViewport: Viewport }) {
+  const stack = useSharedValue<LayerStack>({});
+  const fonts = useMapFonts();
   return (
-    <Canvas style={layout.fill}>
-      <Fill color={palette.water} />
-      <ThemeContext value={theme}>
-        <MapContext value={context}>{children}</MapContext>
-      </ThemeContext>
-    </Canvas>
+    <>
+      <StackCanvas stack={stack} viewport={viewport} />
+      <MapContext
+        value={{ skia: loadSkia().Skia, palette, fonts, stack, viewport, coarseViewport }}
+      >
+        {children}
+      </MapContext>
+    </>
   );
+}
+
+export function MapCanvas(props: MapCanvasProps) {
+  const coarseViewport = useObservable(props.camera.coarseViewport);
+  return coarseViewport && <LaidOutCanvas {...props} coarseViewport={coarseViewport} />;
 }

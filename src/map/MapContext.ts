@@ -2,12 +2,16 @@ import { createContext, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Viewport } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
+import type { LayerStack } from './layerStack';
 import type { SkiaApi } from './skia';
+import type { MapFonts } from './useMapFonts';
 
 interface MapContextValue {
   skia: SkiaApi;
-  pixelRatio: number;
   palette: MapPalette;
+  /** Null while they load. */
+  fonts: MapFonts | null;
+  stack: SharedValue<LayerStack>;
   viewport: SharedValue<Viewport>;
   /** See `useMapCamera`. */
   coarseViewport: Viewport;
@@ -15,7 +19,6 @@ interface MapContextValue {
 
 export const MapContext = createContext<MapContextValue | null>(null);
 
-/** Skia's canvas has its own React renderer. Only this context and the theme reach a layer. */
 export function useMapContext(): MapContextValue {
   const value = use(MapContext);
   if (!value) throw new Error('useMapContext was called outside MapView');

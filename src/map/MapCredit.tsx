@@ -1,13 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/common/AppText';
+import { useTextScale } from '../components/common/useTextScale';
 import { useTranslation } from '../i18n/useTranslation';
 import type { MapPalette } from '../styles/mapColors';
-import { RADIUS, SPACING } from '../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../styles/metrics';
+import { TEXT_VARIANTS } from '../styles/typography';
 import { MapObstacle } from './MapObstacle';
-import { MapText } from './MapText';
 import { ScaleBar, type DistanceUnit } from './ScaleBar';
 import type { MapCamera } from './useMapCamera';
+
+const BAR_AND_PADDING_HEIGHT = 16;
+/** Two columns of round buttons. */
+const CONTROLS_WIDTH = 2 * (MIN_TOUCH_SIZE + SPACING.sm);
+
+/** Returns the distance from the map's edge to the far side of the credit. */
+export function useCreditInset(): number {
+  const textHeight = 2 * TEXT_VARIANTS.micro.lineHeights.ar * useTextScale();
+  return SPACING.md + BAR_AND_PADDING_HEIGHT + textHeight;
+}
 
 interface MapCreditProps {
   camera: MapCamera;
@@ -27,10 +39,14 @@ export const MapCredit = memo(function MapCredit({
 }: MapCreditProps) {
   const { t } = useTranslation('map');
   return (
-    <View style={[StyleSheet.absoluteFill, insets, styles.inert]}>
-      <MapObstacle camera={camera} style={[styles.corner, { [edge]: SPACING.md }]}>
+    <View
+      style={[StyleSheet.absoluteFill, insets, styles.area, edge === 'bottom' && styles.bottom]}
+    >
+      <MapObstacle camera={camera} style={styles.panel}>
         <View style={[styles.backdrop, { backgroundColor: palette.halo }]} />
-        <MapText palette={palette}>{t('credit')}</MapText>
+        <AppText variant="micro" style={{ color: palette.label }}>
+          {t('credit')}
+        </AppText>
         <ScaleBar camera={camera} palette={palette} unit={distanceUnit} />
       </MapObstacle>
     </View>
@@ -38,10 +54,10 @@ export const MapCredit = memo(function MapCredit({
 });
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
-  corner: {
-    position: 'absolute',
-    start: SPACING.md,
+  area: { alignItems: 'flex-start', padding: SPACING.md, pointerEvents: 'none' },
+  bottom: { justifyContent: 'flex-end' },
+  panel: {
+    marginEnd: CONTROLS_WIDTH,
     alignItems: 'flex-start',
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.sm,

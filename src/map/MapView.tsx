@@ -24,12 +24,8 @@ export interface MapViewProps
   /** The margins that the frame covers. The labels, the credit and the scale bar keep clear of them. */
   insets: EdgeInsets;
   creditEdge?: 'top' | 'bottom';
-  /** Layers between the water and the land. */
-  underlay?: ReactNode;
-  /** Layers between the land and the labels. */
+  /** Further layers. `layerStack.ts` sets their order. */
   children?: ReactNode;
-  /** Layers above the labels. */
-  overlay?: ReactNode;
 }
 
 /** Fills its parent. The canvas mounts after the first layout. */
@@ -42,9 +38,7 @@ export function MapView({
   palettes = MAP_PALETTES,
   insets,
   creditEdge = 'top',
-  underlay,
   children,
-  overlay,
   ...touchProps
 }: MapViewProps) {
   const palette = palettes[useTheme().name];
@@ -56,7 +50,6 @@ export function MapView({
       style={[styles.map, { backgroundColor: palette.water }]}
     >
       <MapCanvas camera={camera} palette={palette}>
-        {underlay}
         <LandLayer basemap={basemap} />
         {children}
         <LabelLayer
@@ -66,7 +59,6 @@ export function MapView({
           lines={lines}
           obstacles={camera.obstacles.rects}
         />
-        {overlay}
       </MapCanvas>
       <MapTouchArea {...touchProps} />
       <MapCredit

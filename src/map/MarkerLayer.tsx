@@ -5,8 +5,8 @@ import { toScreenPoint } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
 import { createFillPaint, createStrokePaint, type MapFrame } from './drawing';
 import { useMapContext } from './MapContext';
-import { MapLayer } from './MapLayer';
 import type { SkiaApi } from './skia';
+import { useMapLayer } from './useMapLayer';
 
 /** A dot for the user's position, or a ring around a selected one. */
 type MarkerKind = 'ownPosition' | 'selection';
@@ -56,5 +56,6 @@ export function MarkerLayer({ kind, position: { lat, lon } }: MarkerLayerProps) 
     () => createMarkerScene(skia, { lat, lon }, kind, palette),
     [kind, lat, lon, palette, skia],
   );
-  return <MapLayer scene={scene} drawScene={drawMarkerScene} />;
+  useMapLayer(kind, scene, drawMarkerScene);
+  return null;
 }

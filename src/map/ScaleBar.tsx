@@ -1,9 +1,9 @@
-import { useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { AppText } from '../components/common/AppText';
+import { useObservedValue } from '../components/common/observable';
 import { computeNmPerPixel, roundDownToScaleStep } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
-import { MapText } from './MapText';
 import type { MapCamera } from './useMapCamera';
 
 const MAX_WIDTH = 96;
@@ -19,29 +19,37 @@ interface ScaleBarProps {
   palette: MapPalette;
 }
 
-export function ScaleBar({ camera: { viewport, coarseViewport }, unit, palette }: ScaleBarProps) {
-  const distanceNm = useSyncExternalStore(coarseViewport.subscribe, () => {
-    const view = coarseViewport.get();
-    if (!view) return 0;
-    return (
-      unit.lengthNm * roundDownToScaleStep((computeNmPerPixel(view) * MAX_WIDTH) / unit.lengthNm)
-    );
-  });
+interface BarProps {
+  viewport: MapCamera['viewport'];
+  distanceNm: number;
+  color: string;
+}
+
+function Bar({ viewport, distanceNm, color }: BarProps) {
   const widthStyle = useAnimatedStyle(() => ({
     width: distanceNm / computeNmPerPixel(viewport.get()),
   }));
-  if (distanceNm === 0) return null;
+  return <Animated.View style={[styles.bar, { borderColor: color }, widthStyle]} />;
+}
+
+export function ScaleBar({ camera: { viewport, coarseViewport }, unit, palette }: ScaleBarProps) {
+  const distanceNm = useObservedValue(
+    coarseViewport,
+    view =>
+      view &&
+      unit.lengthNm * roundDownToScaleStep((computeNmPerPixel(view) * MAX_WIDTH) / unit.lengthNm),
+  );
+  if (distanceNm === null) return null;
   return (
-    <View style={styles.container}>
-      <MapText palette={palette} weight="semibold">
+    <>
+      <AppText variant="micro" weight="semibold" style={{ color: palette.label }}>
         {unit.formatDistance(distanceNm)}
-      </MapText>
-      <Animated.View style={[styles.bar, { borderColor: palette.label }, widthStyle]} />
-    </View>
+      </AppText>
+      <Bar viewport={viewport} distanceNm={distanceNm} color={palette.label} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'flex-start', paddingBottom: 2 },
-  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+  bar: { height: 5, marginBottom: 2, borderWidth: 1.5, borderTopWidth: 0 },
 });

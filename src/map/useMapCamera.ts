@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createObservable } from '../components/common/observable';
 import type { Position } from '../domain/geodesy/position';
 import { fitAroundObstacles, type FitRequest } from '../domain/map/fitAroundObstacles';
-import { projectPosition, unwrapX } from '../domain/map/mercator';
+import { projectPosition, unwrapX, type Point } from '../domain/map/mercator';
 import {
   FIT_PADDING,
   panViewport,
@@ -94,10 +94,10 @@ function createMapCamera() {
     viewport.set(animateViewport(target, TRANSITION_MS));
   }
 
-  function zoomBy(scale: number): void {
+  function zoomBy(scale: number, focus?: Point): void {
     const current = viewport.get();
-    const focus = { x: current.width / 2, y: (current.height + fit.topInset) / 2 };
-    moveCamera(zoomViewport(current, scale, focus));
+    const center = { x: current.width / 2, y: (current.height + fit.topInset) / 2 };
+    moveCamera(zoomViewport(current, scale, focus ?? center));
   }
 
   /** Also zooms in, if the map is coarser than `maxResolution`. */

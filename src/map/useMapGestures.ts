@@ -8,7 +8,6 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { cancelAnimation, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { useGestureGuard } from '../components/common/tapGuard';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Position } from '../domain/geodesy/position';
@@ -16,7 +15,7 @@ import { unprojectPoint, type Point } from '../domain/map/mercator';
 import { fromScreenPoint, panViewport, zoomViewport } from '../domain/map/viewport';
 import { SECOND_MS } from '../domain/time';
 import { useHandleDrag, type HandleEvents, type MapHandle } from './useHandleDrag';
-import { animateViewport, TRANSITION_MS, ZOOM_STEP, type MapCamera } from './useMapCamera';
+import { animateViewport, ZOOM_STEP, type MapCamera } from './useMapCamera';
 
 const MOMENTUM_MS = 750;
 /** A cubic ease-out starts at three times its mean speed, so this continues the finger's speed. */
@@ -30,9 +29,9 @@ export interface MapEvents {
   handleEvents?: HandleEvents;
 }
 
-/** Pan with momentum, pinch, double-tap, tap, and the drag of a handle. All run on the UI thread. */
+/** Pan with momentum, pinch and the drag of a handle, which run on the UI thread, and the taps. */
 export function useMapGestures(
-  { viewport, isUserControlled }: MapCamera,
+  { viewport, isUserControlled, zoomBy }: MapCamera,
   handles: SharedValue<readonly MapHandle[]>,
   eventsRef: RefObject<MapEvents>,
 ) {
@@ -73,30 +72,26 @@ export function useMapGestures(
     },
   });
 
-  const doubleTap = useTapGesture({
-    numberOfTaps: 2,
-    maxDelay: MAX_DOUBLE_TAP_DELAY_MS,
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: event => {
-      'worklet';
-      viewport.set(animateViewport(zoomViewport(viewport.get(), ZOOM_STEP, event), TRANSITION_MS));
-    },
-  });
-
-  function reportTap(screenPoint: Point, position: Position) {
-    if (acceptTouch() && !pressHandle(screenPoint)) eventsRef.current.onPressPosition?.(position);
+  function zoomIn(focus: Point) {
+    zoomBy(ZOOM_STEP, focus);
   }
 
-  const tap = useTapGesture({
+  function reportTap(touch: Point) {
+    if (!acceptTouch() || pressHandle(touch)) return;
+    eventsRef.current.onPressPosition?.(unprojectPoint(fromScreenPoint(viewport.get(), touch)));
+  }
+
+  const doubleTap = useTapGesture({
+    disableReanimated: true,
     maxDistance: MAX_TAP_DISTANCE,
-    onActivate: event => {
-      'worklet';
-      scheduleOnRN(
-        reportTap,
-        { x: event.x, y: event.y },
-        unprojectPoint(fromScreenPoint(viewport.get(), event)),
-      );
-    },
+    numberOfTaps: 2,
+    maxDelay: MAX_DOUBLE_TAP_DELAY_MS,
+    onActivate: zoomIn,
+  });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: reportTap,
   });
 
   const gesture = useCompetingGestures(

@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { Touchable } from '../common/Touchable';
 import { SHEET_HANDLE_HEIGHT } from './instrumentLayout';
 import { getSidePadding, usePane } from './pane';
-import { FLEXIBLE_STYLE, IsSheetAtRestContext, useSheetSurface, type SheetProps } from './sheet';
+import { IsSheetAtRestContext, useSheetSurface, type SheetProps } from './sheet';
 import { SheetScrollArea, SheetScrollContext } from './SheetScrollArea';
 import { useSheetDrag } from './useSheetDrag';
 
@@ -93,7 +93,7 @@ export function DraggableSheet({
           </View>
         </View>
       </GestureDetector>
-      <View style={[FLEXIBLE_STYLE, getSidePadding(insets)]}>
+      <View style={[layout.grow, getSidePadding(insets)]}>
         <SheetScrollContext value={{ contentGesture, scrollGesture, onOffsetChange: handleScroll }}>
           <IsSheetAtRestContext value={!isSidePanel && !isLifted && isScrolledToTop}>
             {isScrollable ? (

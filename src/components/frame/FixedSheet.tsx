@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
 import { SHEET_HANDLE_HEIGHT } from './instrumentLayout';
 import { getSidePadding, usePane } from './pane';
-import { FLEXIBLE_STYLE, getSheetScrollProps, useSheetSurface, type SheetProps } from './sheet';
+import { getSheetScrollProps, useSheetSurface, type SheetProps } from './sheet';
 
 /** The sheet of an `InstrumentScreen` with `isSheetFixed`. It has no gesture or animation. */
 export function FixedSheet({
@@ -20,7 +21,7 @@ export function FixedSheet({
   const height = isFitted || isSidePanel ? 'auto' : restingHeight;
   return (
     <View style={[useSheetSurface(isSidePanel), { width, height, maxHeight: restingHeight }]}>
-      <View style={[FLEXIBLE_STYLE, getSidePadding(insets), !isSidePanel && styles.belowEdge]}>
+      <View style={[layout.grow, getSidePadding(insets), !isSidePanel && styles.belowEdge]}>
         {header}
         {isScrollable ? (
           <ScrollView {...getSheetScrollProps(onScrollOffsetChange)} ref={scrollRef}>

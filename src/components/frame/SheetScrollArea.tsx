@@ -1,7 +1,8 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { FLEXIBLE_STYLE, getSheetScrollProps } from './sheet';
+import { layout } from '../../styles/layout';
+import { getSheetScrollProps } from './sheet';
 import type { useSheetDrag } from './useSheetDrag';
 
 type SheetGestures = Pick<ReturnType<typeof useSheetDrag>, 'contentGesture' | 'scrollGesture'>;
@@ -23,7 +24,7 @@ export function SheetScrollArea({ children: renderScrollView }: SheetScrollAreaP
   if (!sheet) throw new Error('SheetScrollArea must be rendered inside a DraggableSheet');
   return (
     <GestureDetector gesture={sheet.contentGesture}>
-      <View collapsable={false} style={FLEXIBLE_STYLE}>
+      <View collapsable={false} style={layout.grow}>
         <GestureDetector gesture={sheet.scrollGesture}>
           {renderScrollView(getSheetScrollProps(sheet.onOffsetChange))}
         </GestureDetector>

@@ -1,13 +1,10 @@
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
 import { layout } from '../../styles/layout';
-import { RADIUS, SPACING } from '../../styles/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { SheetSize } from './instrumentLayout';
 import { usePane } from './pane';
-
-/** Unlike `flex: 1`, it gives a fitted sheet the height of its content. */
-export const FLEXIBLE_STYLE = { flexGrow: 1, flexShrink: 1 };
 
 export interface SheetProps extends SheetSize {
   /** A side panel has the same elements as a sheet, so rotation keeps the state of `children`. */
@@ -35,6 +32,11 @@ export function getSheetScrollProps(onOffsetChange?: (offsetY: number) => void):
     onScroll: ({ nativeEvent }) => onOffsetChange?.(nativeEvent.contentOffset.y),
     contentContainerStyle: [layout.contentWidth, scrollStyles.content],
   };
+}
+
+export function useSheetContentWidth(): number {
+  const { width, insets } = usePane();
+  return Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
 }
 
 /** Returns the style of a sheet's outermost view, without its size. */

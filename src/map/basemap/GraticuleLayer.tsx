@@ -5,8 +5,8 @@ import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { MapPalette } from '../../styles/mapColors';
 import { createStrokePaint, type MapFrame } from '../drawing';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
 import type { SkiaApi } from '../skia';
+import { useMapLayer } from '../useMapLayer';
 import type { MapLabel } from './mapLabel';
 
 const LINE_WIDTH = 0.75;
@@ -60,5 +60,6 @@ export function GraticuleLayer() {
     () => createGraticuleScene(skia, coarseViewport, palette),
     [coarseViewport, palette, skia],
   );
-  return <MapLayer scene={scene} drawScene={drawGraticuleScene} />;
+  useMapLayer('graticule', scene, drawGraticuleScene);
+  return null;
 }

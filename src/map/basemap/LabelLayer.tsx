@@ -1,14 +1,21 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useObservable, type Observable } from '../../components/common/observable';
 import { useTextScale } from '../../components/common/useTextScale';
 import type { Rect } from '../../domain/map/viewport';
-import { FONT_FAMILIES, MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
+import { TEXT_VARIANTS } from '../../styles/typography';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
-import { loadSkia } from '../skia';
+import { useMapLayer } from '../useMapLayer';
 import { createLabelScene, drawLabelScene, selectLabels, type LabelSpace } from './labelScene';
 import { createSpriteFactory } from './labelSprite';
 import type { MapLabel } from './mapLabel';
+
+/** Larger labels would leave no room for each other, and most would be omitted. */
+const MAX_LABEL_SCALE = 1.5;
+
+/** The next map of the same style reuses the sprites. */
+const getSpriteFactory = lruMemoize(createSpriteFactory, { equalityCheck: shallowEqual });
 
 interface LabelLayerProps extends Omit<LabelSpace, 'obstacleRects'> {
   labels: readonly MapLabel[];
@@ -17,39 +24,22 @@ interface LabelLayerProps extends Omit<LabelSpace, 'obstacleRects'> {
 
 export function LabelLayer({ labels, insets, markerPoints, lines, obstacles }: LabelLayerProps) {
   const obstacleRects = useObservable(obstacles);
-  const { useFonts } = loadSkia();
-  const { skia, palette, coarseViewport } = useMapContext();
-  const fonts = useFonts({
-    [FONT_FAMILIES.regular]: [require('../../../generated/fonts/IBMPlexSansArabic-Regular.ttf')],
-    [FONT_FAMILIES.semibold]: [require('../../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf')],
-  });
-  const fontSize = TEXT_VARIANTS.micro.fontSize * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
-  const createSprite = useMemo(
-    () => fonts && createSpriteFactory(skia, { fonts, fontSize, palette }),
-    [fonts, fontSize, palette, skia],
+  const { skia, palette, fonts, coarseViewport } = useMapContext();
+  const fontSize = TEXT_VARIANTS.micro.fontSize * Math.min(useTextScale(), MAX_LABEL_SCALE);
+  const nearbyLabels = useMemo(
+    () => selectLabels(labels, coarseViewport),
+    [coarseViewport, labels],
   );
-  const scene = useMemo(
-    () =>
-      createSprite &&
-      createLabelScene(skia, selectLabels(labels, coarseViewport), {
-        createSprite,
-        palette,
-        insets,
-        obstacleRects,
-        markerPoints,
-        lines,
-      }),
-    [
-      coarseViewport,
-      createSprite,
-      insets,
-      labels,
-      lines,
-      markerPoints,
-      obstacleRects,
+  const scene =
+    fonts &&
+    createLabelScene(skia, nearbyLabels, {
+      createSprite: getSpriteFactory(skia, { fonts: fonts.provider, fontSize, palette }),
       palette,
-      skia,
-    ],
-  );
-  return scene && <MapLayer scene={scene} drawScene={drawLabelScene} />;
+      insets,
+      obstacleRects,
+      markerPoints,
+      lines,
+    });
+  useMapLayer('labels', scene, drawLabelScene);
+  return null;
 }

@@ -3,7 +3,7 @@ import { computeMinZoom, selectTiles } from '../../domain/map/selectTiles';
 import type { Basemap } from '../../domain/map/tile';
 import { getPreloadBounds } from '../../domain/map/viewport';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
+import { useMapLayer } from '../useMapLayer';
 import { createLandScene, drawLandScene } from './landScene';
 
 export function LandLayer({ basemap }: { basemap: Basemap }) {
@@ -13,5 +13,6 @@ export function LandLayer({ basemap }: { basemap: Basemap }) {
     const tiles = selectTiles(basemap, getPreloadBounds(coarseViewport), minZoom);
     return createLandScene(skia, tiles, palette);
   }, [basemap, coarseViewport, palette, skia]);
-  return <MapLayer scene={scene} drawScene={drawLandScene} />;
+  useMapLayer('land', scene, drawLandScene);
+  return null;
 }

@@ -1,8 +1,10 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import {
   packLines,
   projectPosition,
   unpackLines,
+  unprojectPoint,
   unwrapX,
   type Line,
   type Point,
@@ -82,15 +84,31 @@ function listOffsets({ kind = 'port', direction }: MapLabel, size: Size): Point[
 export function selectLabels(labels: readonly MapLabel[], viewport: Viewport): MapLabel[] {
   const { left, top, right, bottom } = getPreloadBounds(viewport);
   const nmPerPixel = computeNmPerPixel(viewport);
+  const northDeg = unprojectPoint({ x: left, y: top }).lat;
+  const southDeg = unprojectPoint({ x: left, y: bottom }).lat;
   return labels
     .filter(label => {
-      if (nmPerPixel > (label.maxNmPerPixel ?? Infinity)) return false;
-      const point = projectPosition(label);
-      const x = unwrapX(point.x, viewport.x);
-      return x >= left && x <= right && point.y >= top && point.y <= bottom;
+      const { lat, maxNmPerPixel = Infinity } = label;
+      if (lat > northDeg || lat < southDeg || nmPerPixel > maxNmPerPixel) return false;
+      const x = unwrapX(projectPosition(label).x, viewport.x);
+      return x >= left && x <= right;
     })
     .slice(0, MAX_LABEL_COUNT);
 }
+
+function createLabelItem(label: MapLabel, createSprite: SpriteFactory) {
+  const sprite = createSprite(label);
+  return {
+    kind: label.kind ?? 'port',
+    isOnRoute: label.isOnRoute ?? (label.kind === 'marker' || label.kind === 'card'),
+    point: projectPosition(label),
+    sprite,
+    offsets: listOffsets(label, sprite),
+  };
+}
+
+/** An item that keeps its identity is serialized for the UI thread only once. */
+const getLabelItem = weakMapMemoize(createLabelItem);
 
 interface LabelSceneOptions extends LabelSpace {
   createSprite: SpriteFactory;
@@ -109,16 +127,7 @@ export function createLabelScene(
     lines = [],
   }: LabelSceneOptions,
 ) {
-  const items = labels.map(label => {
-    const sprite = createSprite(label);
-    return {
-      kind: label.kind ?? 'port',
-      isOnRoute: label.isOnRoute ?? (label.kind === 'marker' || label.kind === 'card'),
-      point: projectPosition(label),
-      sprite,
-      offsets: listOffsets(label, sprite),
-    };
-  });
+  const items = labels.map(label => getLabelItem(label, createSprite));
   const dotPaints = [
     createStrokePaint(skia, palette.halo, DOT_RADIUS),
     createFillPaint(skia, palette.label),

@@ -3,8 +3,8 @@ import type { ProjectedCell } from '../../domain/jamming/jammingCells';
 import { JAMMING_COLORS } from '../../styles/jammingColors';
 import { useTheme } from '../../styles/theme';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
 import { drawPathScene } from '../pathScene';
+import { useMapLayer } from '../useMapLayer';
 import { createJammingScene } from './jammingScene';
 
 export function JammingLayer({ cells }: { cells: readonly ProjectedCell[] }) {
@@ -14,5 +14,6 @@ export function JammingLayer({ cells }: { cells: readonly ProjectedCell[] }) {
     () => createJammingScene(skia, cells, coarseViewport, colors),
     [cells, coarseViewport, colors, skia],
   );
-  return <MapLayer scene={scene} drawScene={drawPathScene} />;
+  useMapLayer('jamming', scene, drawPathScene);
+  return null;
 }

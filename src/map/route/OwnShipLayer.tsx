@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ROUTE_PALETTES } from '../../styles/routeColors';
 import { useTheme } from '../../styles/theme';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
+import { useMapLayer } from '../useMapLayer';
 import { createOwnShipScene, drawOwnShipScene, type OwnShip } from './ownShipScene';
 
 export function OwnShipLayer({ lat, lon, cogDeg, accuracyM, isUncertain }: OwnShip) {
@@ -12,5 +12,6 @@ export function OwnShipLayer({ lat, lon, cogDeg, accuracyM, isUncertain }: OwnSh
     () => createOwnShipScene(skia, { lat, lon, cogDeg, accuracyM, isUncertain }, palette),
     [accuracyM, cogDeg, isUncertain, lat, lon, palette, skia],
   );
-  return <MapLayer scene={scene} drawScene={drawOwnShipScene} />;
+  useMapLayer('ship', scene, drawOwnShipScene);
+  return null;
 }

@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { ROUTE_PALETTES } from '../../styles/routeColors';
 import { useTheme } from '../../styles/theme';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
-import { loadSkia } from '../skia';
+import { useMapLayer } from '../useMapLayer';
 import type { RouteLayout } from './routeLayout';
 import {
   createRouteScene,
@@ -19,16 +18,13 @@ export function RouteLayer({
   selectedIndex,
   isUnderWay,
 }: RouteAppearance & { layout: RouteLayout }) {
-  const { useFont } = loadSkia();
-  const { skia } = useMapContext();
+  const { skia, fonts } = useMapContext();
   const palette = ROUTE_PALETTES[useTheme().name];
-  const font = useFont(
-    require('../../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf'),
-    MARKER_FONT_SIZE,
-  );
+  const font = useMemo(() => fonts && skia.Font(fonts.semibold, MARKER_FONT_SIZE), [fonts, skia]);
   const scene = useMemo(
     () => createRouteScene(skia, layout, { legStyles, selectedIndex, isUnderWay, palette, font }),
     [font, isUnderWay, layout, legStyles, palette, selectedIndex, skia],
   );
-  return <MapLayer scene={scene} drawScene={drawRouteScene} />;
+  useMapLayer('route', scene, drawRouteScene);
+  return null;
 }

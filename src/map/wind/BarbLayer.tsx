@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
 import { drawPathScene } from '../pathScene';
+import { useMapLayer } from '../useMapLayer';
 import { createBarbScene, type FlowSymbol } from './barbScene';
 
 export function BarbLayer({ raster, symbol }: { raster: WeatherRaster; symbol: FlowSymbol }) {
@@ -11,5 +11,6 @@ export function BarbLayer({ raster, symbol }: { raster: WeatherRaster; symbol: F
     () => createBarbScene(skia, raster, coarseViewport, palette.label, symbol),
     [coarseViewport, palette, raster, skia, symbol],
   );
-  return <MapLayer scene={scene} drawScene={drawPathScene} />;
+  useMapLayer('barbs', scene, drawPathScene);
+  return null;
 }

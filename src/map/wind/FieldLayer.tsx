@@ -1,12 +1,20 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useState } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import type { WeatherLayer, WeatherRaster } from '../../domain/weather/weatherRaster';
 import { useTheme } from '../../styles/theme';
 import { WEATHER_SCALES } from '../../styles/weatherColors';
 import type { MapFrame } from '../drawing';
+import { redrawLayer } from '../layerStack';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
+import { useMapLayer } from '../useMapLayer';
 import { createColorTable, createFieldScene, drawFieldBlend, type FieldScene } from './fieldScene';
 
 const getColorTable = lruMemoize(createColorTable);
@@ -22,6 +30,11 @@ function drawTransition(frame: MapFrame, { previous, current, shownTimeMs }: Tra
   drawFieldBlend(frame, previous, current, shownTimeMs.get());
 }
 
+function startFade(shownTimeMs: SharedValue<number>, timeMs: number, durationMs: number): void {
+  'worklet';
+  shownTimeMs.set(withTiming(timeMs, { duration: durationMs, easing: Easing.linear }));
+}
+
 interface FieldLayerProps {
   raster: WeatherRaster;
   layer: WeatherLayer;
@@ -30,7 +43,7 @@ interface FieldLayerProps {
 }
 
 export function FieldLayer({ raster, layer, fadeMs }: FieldLayerProps) {
-  const { skia } = useMapContext();
+  const { skia, stack } = useMapContext();
   const scale = WEATHER_SCALES[useTheme().name][layer];
   const table = getColorTable(scale);
   const current = useMemo(() => createFieldScene(skia, raster, table), [raster, skia, table]);
@@ -40,8 +53,13 @@ export function FieldLayer({ raster, layer, fadeMs }: FieldLayerProps) {
     setTransition({ previous: transition.current, current, shownTimeMs });
 
   useEffect(() => {
-    shownTimeMs.set(withTiming(raster.timeMs, { duration: fadeMs, easing: Easing.linear }));
+    scheduleOnUI(startFade, shownTimeMs, raster.timeMs, fadeMs);
   }, [fadeMs, raster.timeMs, shownTimeMs]);
+  useAnimatedReaction(
+    () => shownTimeMs.get(),
+    () => redrawLayer(stack, 'field'),
+  );
 
-  return <MapLayer scene={transition} drawScene={drawTransition} />;
+  useMapLayer('field', transition, drawTransition);
+  return null;
 }

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
-import { loadSkia } from '../skia';
+import { useMapLayer } from '../useMapLayer';
 import {
   createIsobarScene,
   drawIsobarScene,
@@ -11,15 +10,12 @@ import {
 
 /** Isobars, highs and lows. The isobars' values are among the map's labels. */
 export function IsobarLayer({ segments, centers }: PressureChart) {
-  const { useFont } = loadSkia();
-  const { skia, palette, coarseViewport } = useMapContext();
-  const font = useFont(
-    require('../../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf'),
-    ISOBAR_FONT_SIZE,
-  );
+  const { skia, fonts, palette, coarseViewport } = useMapContext();
+  const font = useMemo(() => fonts && skia.Font(fonts.semibold, ISOBAR_FONT_SIZE), [fonts, skia]);
   const scene = useMemo(
     () => font && createIsobarScene(skia, { segments, centers }, coarseViewport, { font, palette }),
     [centers, coarseViewport, font, palette, segments, skia],
   );
-  return scene && <MapLayer scene={scene} drawScene={drawIsobarScene} />;
+  useMapLayer('isobars', scene, drawIsobarScene);
+  return null;
 }

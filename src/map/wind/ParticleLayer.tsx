@@ -1,7 +1,6 @@
 import type { SkPaint } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useMemo } from 'react';
 import {
-  useDerivedValue,
   useFrameCallback,
   useSharedValue,
   type FrameInfo,
@@ -11,8 +10,9 @@ import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { useTheme } from '../../styles/theme';
 import { TRAIL_COLORS } from '../../styles/weatherColors';
 import { createStrokePaint, type MapFrame } from '../drawing';
+import { redrawLayer } from '../layerStack';
 import { useMapContext } from '../MapContext';
-import { MapLayer } from '../MapLayer';
+import { useMapLayer } from '../useMapLayer';
 import { advanceTrails, createTrails, drawTrails, type Trails } from './trails';
 
 interface ParticleScene {
@@ -33,9 +33,10 @@ interface ParticleLayerProps {
 
 /** Animates on the UI thread. The JavaScript thread only supplies each new `raster`. */
 export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
-  const { skia, viewport } = useMapContext();
+  const { skia, stack, viewport } = useMapContext();
   const color = TRAIL_COLORS[useTheme().name];
-  const sharedRaster = useDerivedValue(() => raster);
+  const sharedRaster = useSharedValue(raster);
+  useEffect(() => sharedRaster.set(raster), [raster, sharedRaster]);
   const sharedTrails = useSharedValue<Trails | null>(null);
 
   const advanceFrame = useCallback(
@@ -49,9 +50,10 @@ export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
         frameMs: timeSincePreviousFrame ?? 0,
         random: Math.random,
       });
-      sharedTrails.set({ ...trails });
+      sharedTrails.set(trails);
+      redrawLayer(stack, 'trails');
     },
-    [sharedRaster, sharedTrails, skia, viewport],
+    [sharedRaster, sharedTrails, skia, stack, viewport],
   );
   const frameCallback = useFrameCallback(advanceFrame, false);
   useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
@@ -60,5 +62,6 @@ export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
     () => ({ sharedTrails, paint: createStrokePaint(skia, color, 0) }),
     [color, sharedTrails, skia],
   );
-  return <MapLayer scene={scene} drawScene={drawParticleScene} />;
+  useMapLayer('trails', scene, drawParticleScene);
+  return null;
 }

@@ -13,7 +13,6 @@ import {
 } from '../skia';
 
 const TABLE_STEP_COUNT = 640;
-const TRANSPARENT_PIXEL = 0;
 const OPAQUE_ALPHA = 255;
 
 /** Returns RGBA pixels for evenly spaced values from one end of `scale` to the other. */
@@ -27,17 +26,25 @@ export function createColorTable(scale: ColorScale) {
   return { min, step, pixels: new Uint32Array(Uint8Array.from(channels).buffer) };
 }
 
+type ColorTable = ReturnType<typeof createColorTable>;
+
+/** NaN fails every comparison, so an unknown value stays transparent. */
+function lookUpColors(values: Float32Array, { min, step, pixels: colors }: ColorTable) {
+  const { length } = values;
+  const pixels = new Uint32Array(length);
+  for (let index = 0; index < length; index++) {
+    const entry = ((values[index] as number) - min) / step + 0.5;
+    if (entry > TABLE_STEP_COUNT) pixels[index] = colors[TABLE_STEP_COUNT] as number;
+    else if (entry >= 0) pixels[index] = colors[entry | 0] as number;
+    else if (entry < 0) pixels[index] = colors[0] as number;
+  }
+  return pixels;
+}
+
 /** Colours one pixel for each node of `raster`. The GPU interpolates between them. */
-export function createFieldScene(
-  skia: SkiaApi,
-  raster: WeatherRaster,
-  table: ReturnType<typeof createColorTable>,
-) {
+export function createFieldScene(skia: SkiaApi, raster: WeatherRaster, table: ColorTable) {
   const { values, timeMs, left, top, cellSize, columnCount, rowCount } = raster;
-  const pixels = new Uint32Array(values.length).map((_pixel, index) => {
-    const entry = Math.round(((values[index] ?? NaN) - table.min) / table.step);
-    return table.pixels[Math.min(Math.max(entry, 0), TABLE_STEP_COUNT)] ?? TRANSPARENT_PIXEL;
-  });
+  const pixels = lookUpColors(values, table);
   const image = skia.Image.MakeImage(
     {
       width: columnCount,

@@ -1,33 +1,36 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import {
   InstrumentScreen,
   type InstrumentScreenProps,
 } from '../../../components/frame/InstrumentScreen';
 import type { Position } from '../../../domain/geodesy/position';
-import { useOwnPosition, useOwnPositionSelector } from '../../../hooks/usePosition';
+import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { MapControls } from '../../../map/MapControls';
+import { useCreditInset } from '../../../map/MapCredit';
 import { MapObstacle } from '../../../map/MapObstacle';
 import type { MapCamera } from '../../../map/useMapCamera';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { LocationNotice } from '../position/LocationNotice';
-import { PositionSourcePill } from '../position/PositionSourcePill';
+import { OwnSourcePill } from '../position/PositionSourcePill';
 import type { AppMapProps } from './AppMap';
 import { useChartedPosition } from './useChartedPosition';
 
-const CREDIT_PANEL_BOTTOM = 68;
 const MAX_SHEET_FRACTION = 0.48;
 
 export type FramedMapProps = Pick<AppMapProps, 'camera' | 'insets' | 'onPressPosition'>;
 
 function SourcePill({ camera }: { camera: MapCamera }) {
-  const own = useOwnPosition();
+  const hasPosition = useOwnPositionSelector(({ position }) => position !== null);
+  // With large text, the credit takes more than half of their row.
+  const maxWidth = useIsTextLarge() ? '38%' : '50%';
   return (
-    own.position && (
-      <MapObstacle camera={camera} style={styles.source}>
-        <PositionSourcePill {...own} />
+    hasPosition && (
+      <MapObstacle camera={camera} style={[styles.source, { maxWidth }]}>
+        <OwnSourcePill />
       </MapObstacle>
     )
   );
@@ -52,8 +55,9 @@ function OwnPositionButton({
 
 function MissingFixNotice({ camera }: { camera: MapCamera }) {
   const status = useOwnPositionSelector(({ location }) => location.status);
+  const top = useCreditInset() + SPACING.sm;
   return (
-    <MapObstacle camera={camera} style={styles.notice}>
+    <MapObstacle camera={camera} style={[styles.notice, { top }]}>
       <LocationNotice status={status} />
     </MapObstacle>
   );
@@ -146,10 +150,9 @@ const styles = StyleSheet.create({
     end: MIN_TOUCH_SIZE + 2 * SPACING.md,
     pointerEvents: 'none',
   },
-  source: { position: 'absolute', top: 0, end: SPACING.md, maxWidth: '50%' },
+  source: { position: 'absolute', top: 0, end: SPACING.md },
   notice: {
     position: 'absolute',
-    top: CREDIT_PANEL_BOTTOM + SPACING.sm,
     start: SPACING.md,
     end: MIN_TOUCH_SIZE + 2 * SPACING.md,
   },

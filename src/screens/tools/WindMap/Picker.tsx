@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useId, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
+  useSharedValue,
 } from 'react-native-reanimated';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,6 +14,7 @@ import type { Position } from '../../../domain/geodesy/position';
 import { projectPosition } from '../../../domain/map/mercator';
 import { toScreenPoint, type Rect } from '../../../domain/map/viewport';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useCreditInset } from '../../../map/MapCredit';
 import type { MapCamera } from '../../../map/useMapCamera';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
@@ -22,28 +24,32 @@ const POLE_LENGTH = 44;
 const POLE_WIDTH = 2;
 /** The pole starts at the edge of the position's marker. */
 const MARKER_RADIUS = 9;
-const CREDIT_ROW_HEIGHT = 56;
 const CONTROLS_WIDTH = MIN_TOUCH_SIZE + SPACING.md;
 const SETTLING_MS = 150;
 
-/** Returns a function that reports a rectangle. Labels avoid it once it has stopped moving. */
-function useMovingObstacle({ obstacles: { setRect } }: MapCamera) {
-  const id = useId();
+function getTranslation({ x, y }: Rect) {
+  'worklet';
+  return { transform: [{ translateX: x }, { translateY: y }] };
+}
+
+/** Returns a function that reports the flag and its pole. Labels avoid them once they have stopped. */
+function useMovingObstacles({ obstacles: { setRect } }: MapCamera) {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(
     () => () => {
       clearTimeout(timer.current);
-      setRect(id, undefined);
+      setRect('flag', undefined);
+      setRect('pole', undefined);
     },
-    [id, setRect],
+    [setRect],
   );
-  return useCallback(
-    (rect: Rect) => {
-      clearTimeout(timer.current);
-      timer.current = setTimeout(() => setRect(id, rect), SETTLING_MS);
-    },
-    [id, setRect],
-  );
+  return ({ flag, pole }: Record<'flag' | 'pole', Rect>) => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => {
+      setRect('flag', flag);
+      setRect('pole', pole);
+    }, SETTLING_MS);
+  };
 }
 
 interface PickerProps extends PickerReadingProps {
@@ -57,47 +63,48 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
   const { viewport } = camera;
   const { direction, isRtl } = useLanguage();
   const { colors } = useTheme();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const point = useMemo(() => projectPosition(position), [position]);
+  const flagSize = useSharedValue({ width: 0, height: 0 });
+  const point = projectPosition(position);
+  const topMargin = insets.top + useCreditInset();
   const leftMargin = insets.left + SPACING.sm + (isRtl ? CONTROLS_WIDTH : 0);
   const rightMargin = insets.right + SPACING.sm + (isRtl ? 0 : CONTROLS_WIDTH);
 
-  const placement = useDerivedValue(() => {
+  const rects = useDerivedValue(() => {
     const view = viewport.get();
+    const { width, height } = flagSize.get();
     const { x, y } = toScreenPoint(view, point);
-    const isAbove = y - MARKER_RADIUS - POLE_LENGTH - height >= insets.top + CREDIT_ROW_HEIGHT;
+    const isAbove = y - MARKER_RADIUS - POLE_LENGTH - height >= topMargin;
     const poleY = isAbove ? y - MARKER_RADIUS - POLE_LENGTH : y + MARKER_RADIUS;
     const flagX = Math.max(leftMargin, Math.min(x - RADIUS.md, view.width - rightMargin - width));
     return {
-      poleX: x - POLE_WIDTH / 2,
-      poleY,
-      // The flag stays on its pole, so it leaves the view with its position.
-      flagX: Math.max(x + RADIUS.md - width, Math.min(flagX, x - RADIUS.md)),
-      flagY: isAbove ? poleY - height : poleY + POLE_LENGTH,
+      pole: { x: x - POLE_WIDTH / 2, y: poleY, width: POLE_WIDTH, height: POLE_LENGTH },
+      flag: {
+        // The flag stays on its pole, so it leaves the view with its position.
+        x: Math.max(x + RADIUS.md - width, Math.min(flagX, x - RADIUS.md)),
+        y: isAbove ? poleY - height : poleY + POLE_LENGTH,
+        width,
+        height,
+      },
     };
   });
-  const reportFlagRect = useMovingObstacle(camera);
-  const reportPoleRect = useMovingObstacle(camera);
+  const reportRects = useMovingObstacles(camera);
   useAnimatedReaction(
-    () => placement.get(),
-    ({ flagX, flagY, poleX, poleY }) => {
-      if (width === 0) return;
-      scheduleOnRN(reportFlagRect, { x: flagX, y: flagY, width, height });
-      scheduleOnRN(reportPoleRect, { x: poleX, y: poleY, width: POLE_WIDTH, height: POLE_LENGTH });
+    () => rects.get(),
+    current => {
+      if (current.flag.width > 0) scheduleOnRN(reportRects, current);
     },
   );
-  const poleStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: placement.get().poleX }, { translateY: placement.get().poleY }],
-  }));
-  const flagStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: placement.get().flagX }, { translateY: placement.get().flagY }],
-  }));
+  const poleStyle = useAnimatedStyle(() => getTranslation(rects.get().pole));
+  const flagStyle = useAnimatedStyle(() => getTranslation(rects.get().flag));
 
   return (
     <LeftToRight style={[StyleSheet.absoluteFill, styles.area]}>
       <Animated.View style={[styles.pole, { backgroundColor: colors.text }, poleStyle]} />
       <Animated.View style={[styles.flag, flagStyle]}>
-        <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={{ direction }}>
+        <View
+          onLayout={({ nativeEvent }) => flagSize.set(nativeEvent.layout)}
+          style={{ direction }}
+        >
           <PaletteScope palette="light">
             <PickerReading {...readingProps} />
           </PaletteScope>

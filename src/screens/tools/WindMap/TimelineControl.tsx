@@ -12,7 +12,7 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { useGestureGuard } from '../../../components/common/tapGuard';
-import { useMeasuredWidth } from '../../../components/common/useMeasuredWidth';
+import { useSheetContentWidth } from '../../../components/frame/sheet';
 import { getItemAt } from '../../../domain/arrays';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { containsTime, formatUtcOffset } from '../../../domain/timeZones';
@@ -87,27 +87,31 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
   const { t } = useTranslation('wind');
   const { language } = useLanguage();
   const styles = useStyles();
-  const track = useMeasuredWidth();
-  const thumb = useMeasuredWidth();
+  const trackWidth = useSheetContentWidth() - labelWidth;
   const { touchProps, acceptTouch } = useGestureGuard();
-  const { startMs, endMs, timeMs, isPlaying } = timeline;
+  const { startMs, endMs, timeMs, isPlaying, selectTime } = timeline;
   const axisStartMs = getItemAt(days, 0).startMs;
-  const widthPerMs = track.width / (getItemAt(days, days.length - 1).endMs - axisStartMs);
+  const widthPerMs = trackWidth / (getItemAt(days, days.length - 1).endMs - axisStartMs);
   const cursorX = (timeMs - axisStartMs) * widthPerMs;
-  const thumbX = Math.max(0, Math.min(cursorX - thumb.width / 2, track.width - thumb.width));
+  // The thumb slides from one side of the cursor to the other, so that it stays on the track.
+  const thumbShift = `${(-100 * cursorX) / trackWidth}%` as const;
   const zone = formatUtcOffset(dayjs(timeMs).utcOffset());
 
   function selectPoint({ x }: { x: number }) {
-    timeline.selectTime(Math.round((axisStartMs + x / widthPerMs) / HOUR_MS) * HOUR_MS);
+    selectTime(Math.round((axisStartMs + x / widthPerMs) / HOUR_MS) * HOUR_MS);
+  }
+
+  function selectTappedPoint(point: { x: number }) {
+    if (acceptTouch()) selectPoint(point);
   }
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      runOnJS: true,
+      disableReanimated: true,
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
       onUpdate: selectPoint,
     }),
-    useTapGesture({ runOnJS: true, onActivate: event => acceptTouch() && selectPoint(event) }),
+    useTapGesture({ disableReanimated: true, onActivate: selectTappedPoint }),
   );
 
   return (
@@ -121,7 +125,7 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
           onPress={timeline.togglePlayback}
         />
       </View>
-      <View style={layout.fill} onLayout={track.onLayout} {...touchProps}>
+      <View style={layout.fill} {...touchProps}>
         <AdjustableView
           label={t('forecastTime')}
           value={timeMs}
@@ -129,7 +133,7 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
           min={startMs}
           max={endMs}
           step={HOUR_MS}
-          onValueChange={timeline.selectTime}
+          onValueChange={selectTime}
         >
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.track}>
@@ -142,8 +146,7 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
               />
               <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
               <View
-                onLayout={thumb.onLayout}
-                style={[styles.thumb, { transform: [{ translateX: thumbX }] }]}
+                style={[styles.thumb, { left: cursorX, transform: [{ translateX: thumbShift }] }]}
               >
                 <AppText variant="micro" weight="bold" color="page" isCompact>
                   {`${formatDate(timeMs, 'time', language)} ${zone}`}

@@ -64,30 +64,21 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
         labels={labels}
         markerPoints={markerPoints}
         lines={route?.layout.lines}
-        underlay={
-          raster && (
-            <>
-              <FieldLayer raster={raster} layer={layer} fadeMs={PLAYBACK_STEP_MS} />
-              {hasTrails && <ParticleLayer raster={raster} isRunning={isActive} />}
-              {hasSymbols && <BarbLayer raster={raster} symbol={symbol} />}
-            </>
-          )
-        }
-        overlay={
-          route &&
-          plannedShip && (
-            <>
-              <RouteLayer {...route} />
-              <OwnShipLayer
-                {...plannedShip.position}
-                cogDeg={plannedShip.courseDeg}
-                accuracyM={0}
-                isUncertain={false}
-              />
-            </>
-          )
-        }
       >
+        {raster && <FieldLayer raster={raster} layer={layer} fadeMs={PLAYBACK_STEP_MS} />}
+        {raster && hasTrails && <ParticleLayer raster={raster} isRunning={isActive} />}
+        {raster && hasSymbols && <BarbLayer raster={raster} symbol={symbol} />}
+        {route && plannedShip && (
+          <>
+            <RouteLayer {...route} />
+            <OwnShipLayer
+              {...plannedShip.position}
+              cogDeg={plannedShip.courseDeg}
+              accuracyM={0}
+              isUncertain={false}
+            />
+          </>
+        )}
         {segments && <IsobarLayer segments={segments} centers={centers} />}
       </PositionMap>
       {position && (

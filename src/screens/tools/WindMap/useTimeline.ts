@@ -27,7 +27,8 @@ export function useTimeline({ grids, presentHourMs }: ForecastSources, playhead:
   const isPlaying = selection?.isPlaying ?? false;
 
   function selectTime(selectedMs: number) {
-    if (isPlaying || selectedMs !== selection?.timeMs)
+    const current = playhead.get();
+    if (current?.isPlaying || selectedMs !== current?.timeMs)
       playhead.set({ timeMs: selectedMs, isPlaying: false });
   }
 

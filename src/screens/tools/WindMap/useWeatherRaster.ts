@@ -10,11 +10,17 @@ import { coversTime } from '../../../domain/weather/timeline';
 import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
 import { createWeatherRaster, type WeatherLayer } from '../../../domain/weather/weatherRaster';
 
+/** In pixels. The raster follows a pan in these steps, which its margin absorbs. */
+const PAN_STEP = 96;
+
 let latestStencil: RasterStencil | undefined;
 
 /** The stencil keeps its identity from hour to hour. A camera move or a reopening derives it from the last. */
 function getRasterStencil(grids: WeatherGrid[], viewport: Viewport, isSeaOnly: boolean) {
-  const bounds = getPreloadBounds(viewport);
+  const step = PAN_STEP * viewport.resolution;
+  const snapCoordinate = (value: number) => Math.round(value / step) * step;
+  const center = { x: snapCoordinate(viewport.x), y: snapCoordinate(viewport.y) };
+  const bounds = getPreloadBounds({ ...viewport, ...center });
   const latestGrids = latestStencil?.terms.map(({ grid }) => grid);
   latestStencil =
     latestStencil?.isSeaOnly === isSeaOnly && shallowEqual(latestGrids, grids)

@@ -13,7 +13,7 @@ import { layout } from '../../../../styles/layout';
 import { AttributionLink } from '../../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../../shared/feeds/DataAgeLabel';
 import { GridSpacingLabel } from '../../../shared/feeds/GridSpacingLabel';
-import { PositionSourcePill } from '../../../shared/position/PositionSourcePill';
+import { OwnSourcePill } from '../../../shared/position/PositionSourcePill';
 import { OwnPositionStatus } from '../../shared/OwnPositionStatus';
 import { DestructiveButton } from '../shared/DestructiveButton';
 import { HarbourNotices } from '../shared/HarbourNotices';
@@ -25,10 +25,6 @@ import { ProgressRow } from './ProgressRow';
 
 function MissingFixStatus() {
   return <OwnPositionStatus {...useOwnPosition()} />;
-}
-
-function SourcePill() {
-  return <PositionSourcePill {...useOwnPosition()} />;
 }
 
 /** The readings, and then the legs from the one before the active leg onwards. */
@@ -59,7 +55,7 @@ export function ProgressList() {
         {leg && <ConditionsAhead progress={progress} />}
         {feed.data && <DataAgeLabel data={feed.data} />}
       </View>
-      <SourcePill />
+      <OwnSourcePill />
       {leg && <HarbourNotices waypoints={passage.waypoints} />}
       <View style={[layout.wrappedRow, styles.buttons]}>
         <Button
