@@ -5,6 +5,7 @@ import {
   formatBearing,
   formatCountdown,
   formatDecimal,
+  formatInteger,
   formatLimit,
   formatEnglishOrdinal,
   formatPercent,
@@ -83,3 +84,7 @@ test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th', '21st', '23rd', '
     expect(formatEnglishOrdinal(Number.parseInt(expectedText, 10))).toBe(expectedText);
   },
 );
+
+test('separates the thousands of an integer', () => {
+  expect([0, 999, 1142, 1234567].map(formatInteger)).toEqual(['0', '999', '1,142', '1,234,567']);
+});

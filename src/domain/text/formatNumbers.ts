@@ -22,6 +22,11 @@ export function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');
 }
 
+/** Separates the thousands of an integer: "16,920". */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function roundDecimal(value: number, fractionDigitCount: number): number {
   return Number(value.toFixed(fractionDigitCount));
 }

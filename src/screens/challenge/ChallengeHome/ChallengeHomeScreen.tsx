@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { resyncChallenge } from '../../../store/challenge/challengeActions';
 import { selectIsInChallenge } from '../../../store/challenge/challengeSelectors';
+import { StageProvider } from '../shared/StageProvider';
 import { EntryStage } from './entry/EntryStage';
 import { LobbyStage } from './lobby/LobbyStage';
 import { ResultsStage } from './ResultsStage';
@@ -14,7 +15,7 @@ import { InterruptedStage, isInterruption, NoServerStage, ResumingStage } from '
 import { useReturnOnQuestion } from './useReturnOnQuestion';
 
 /** Shows whichever stage the challenge is at. Going back leaves the challenge running. */
-export function ChallengeHomeScreen() {
+function CurrentStage() {
   const { server } = useServices();
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
@@ -37,4 +38,12 @@ export function ChallengeHomeScreen() {
   if (!lobby) return <ResumingStage />;
   if (!round) return <LobbyStage lobby={lobby} />;
   return <RoundStage key={round.index} lobby={lobby} round={round} />;
+}
+
+export function ChallengeHomeScreen() {
+  return (
+    <StageProvider>
+      <CurrentStage />
+    </StageProvider>
+  );
 }

@@ -5,6 +5,7 @@ import { Notice } from '../../../components/common/Notice';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import type { ChallengeResults } from '../../../domain/challenge/challengeResults';
 import { createClassReport, type ClassReport } from '../../../domain/challenge/classReport';
+import { formatInteger } from '../../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { keepHostReport } from '../../../store/challenge/applyChallengeEvent';
@@ -44,7 +45,7 @@ function OwnStanding({ results, ownNick }: { results: ChallengeResults; ownNick:
               label: t('column.rank'),
               value: formatRank(standing.rank, players.length),
             },
-            { label: t('column.points'), value: String(standing.score) },
+            { label: t('column.points'), value: formatInteger(standing.score) },
             { label: t('column.correct'), value: String(standing.correctCount) },
           ]}
         />

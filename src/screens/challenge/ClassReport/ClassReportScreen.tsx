@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { deleteClassReport } from '../../../store/challenge/classReportsSlice';
 import { ClassReportView } from '../shared/report/ClassReportView';
+import { StageProvider } from '../shared/StageProvider';
 
 export function ClassReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {
   const { reportId } = route.params;
@@ -25,7 +26,7 @@ export function ClassReportScreen({ route }: StaticScreenProps<{ reportId: strin
   }
 
   return (
-    <>
+    <StageProvider>
       <ClassReportView
         report={report}
         onClose={() => navigation.goBack()}
@@ -48,6 +49,6 @@ export function ClassReportScreen({ route }: StaticScreenProps<{ reportId: strin
         onConfirm={deleteReport}
         onCancel={() => setIsConfirming(false)}
       />
-    </>
+    </StageProvider>
   );
 }

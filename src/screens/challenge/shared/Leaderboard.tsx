@@ -4,6 +4,7 @@ import { BlockList } from '../../../components/common/BlockList';
 import { Pill } from '../../../components/common/Pill';
 import { useEntranceProgress } from '../../../components/quiz/useEntranceProgress';
 import { listRankGains, type Standing } from '../../../domain/challenge/standings';
+import { formatInteger } from '../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
@@ -44,10 +45,14 @@ export function StandingRow({
       </View>
       {nick === ownNick && !isNarrow && <Pill label={t('you')} />}
       {showsLatestPoints && !isNarrow && latestPoints > 0 && (
-        <StageText variant="caption" color="success" isCompact>{`+${latestPoints}`}</StageText>
+        <StageText
+          variant="caption"
+          color="success"
+          isCompact
+        >{`+${formatInteger(latestPoints)}`}</StageText>
       )}
       <StageText variant="heading" isCompact>
-        {score}
+        {formatInteger(score)}
       </StageText>
     </View>
   );

@@ -31,16 +31,16 @@ export function LandscapeRound(props: RoundLayoutProps) {
   const { lobby, round, leaderboard } = props;
   const { index, question, outcome } = round;
   const styles = useStyles();
-  const { t } = useTranslation(['quiz', 'common']);
+  const { t } = useTranslation(['quiz', 'challenge', 'common']);
   const { insets } = usePane();
-  const { scale } = useStage();
+  const { scale, isNarrow } = useStage();
   const { questionLanguage } = useQuestionLanguages();
   const navigation = useAppNavigation();
   const isHost = useActiveSelector(selectIsHost);
   const totalCount = lobby.settings.questionCount;
   const gap = SPACING.sm * scale;
   const gutter = { paddingHorizontal: gap };
-  const headerStyle = [layout.tightRow, gutter, { minHeight: TIMER_SIZE * scale }];
+  const headerStyle = [layout.tightRow, gutter, { gap, minHeight: TIMER_SIZE * scale }];
   const contentStyle = [styles.growing, gutter, { gap }];
 
   return (
@@ -86,6 +86,11 @@ export function LandscapeRound(props: RoundLayoutProps) {
         </View>
         <View style={[layout.fill, { gap: gap / 2 }]}>
           <View style={headerStyle}>
+            {isHost && !isNarrow && (
+              <StageText variant="micro" color="muted" isCompact>
+                {t('challenge:code').replace(' ', '\n')}
+              </StageText>
+            )}
             {isHost && <CodeTiles code={lobby.code} tileWidth={CODE_TILE_WIDTH * scale} />}
             <View style={styles.tally}>
               <RoundTally lobby={lobby} round={round} />

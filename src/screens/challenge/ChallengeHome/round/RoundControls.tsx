@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
+import { formatInteger } from '../../../../domain/text/formatNumbers';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import {
@@ -33,7 +34,9 @@ export function RoundTally({ lobby, round }: RoundProps) {
   const rank = players.filter(player => player.score > score).length + 1;
   return (
     <StageText variant="label" isCompact>
-      {score > 0 ? t('ownStanding', { rank: formatRank(rank, players.length), score }) : ownNick}
+      {score > 0
+        ? t('ownStanding', { rank: formatRank(rank, players.length), score: formatInteger(score) })
+        : ownNick}
     </StageText>
   );
 }

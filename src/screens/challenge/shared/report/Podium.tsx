@@ -7,6 +7,7 @@ import type { PictureArea } from '../../../../components/frame/instrumentLayout'
 import { useEntranceProgress } from '../../../../components/quiz/useEntranceProgress';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Standing } from '../../../../domain/challenge/standings';
+import { formatInteger } from '../../../../domain/text/formatNumbers';
 import { containsArabic } from '../../../../domain/text/isolateLatinRuns';
 import { useServices } from '../../../../hooks/useServices';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -44,12 +45,12 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
       style={styles.column}
     >
       <View style={[layout.centered, styles.name, !isTall && styles.inlineName]}>
-        {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="text" />}
+        {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="warning" />}
         <RankMedal rank={rank} hasScored={score > 0} />
         {/* In the direction of its own script, a long nickname loses its end, not its start. */}
         <LanguageScope language={containsArabic(nick) ? 'ar' : 'en'} style={styles.nick}>
           <StageText
-            variant={nick.length > MAX_LARGE_NICK_LENGTH ? 'caption' : 'subheading'}
+            variant={scale === 1 && nick.length > MAX_LARGE_NICK_LENGTH ? 'caption' : 'subheading'}
             weight="semibold"
             numberOfLines={isNarrow && !isTall ? 1 : 2}
             isCentered={isTall}
@@ -61,7 +62,7 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
       </View>
       <Gradient colors={stageColors.podiumStepGradient} style={[styles.step, stepStyle]}>
         <StageText variant={isTall ? 'heading' : 'label'} isCentered isCompact>
-          {score}
+          {formatInteger(score)}
         </StageText>
       </Gradient>
     </View>

@@ -50,7 +50,7 @@ export function ReteachCard({ results, score }: ReteachCardProps) {
         <AppText variant="caption">
           <TextSpan weight="bold">{t('classScore', { percent: formatPercent(accuracy) })}</TextSpan>
           {mistake &&
-            ` ${t('commonMistake', { playerCount: mistake.playerCount, text: getText(mistake.option, 'text') })}`}
+            ` ${t('commonMistake', { cadets: t('cadetCount', { count: mistake.playerCount }), text: getText(mistake.option, 'text') })}`}
         </AppText>
       </View>
     </View>
