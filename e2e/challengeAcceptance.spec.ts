@@ -59,6 +59,8 @@ test('a player who drops in question 3 returns in question 4 with their score', 
   await openLobby(hostPage, playerPage);
   for (const position of [1, 2, 3]) {
     await pressButton(hostPage, position === 1 ? 'Start the challenge' : 'Next question');
+    // Otherwise a slow host can still be showing the previous question's button.
+    await waitForQuestion(hostPage, position);
     await answerCorrectly(playerPage, position);
   }
   await pressButton(hostPage, 'Leaderboard');

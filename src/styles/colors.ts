@@ -24,6 +24,8 @@ const lightColors = {
   /** A banner that must be seen over a chart or a scope. */
   caution: '#FFC247',
   onCaution: '#16202C',
+  /** The streak's flame and the winner's trophy, on a dark ground. */
+  award: '#FFC247',
   /** The ground of the man-overboard button. */
   emergency: '#D32F2F',
   onEmergency: '#FFFFFF',
@@ -68,6 +70,7 @@ const darkColors: Colors = {
   neutralTint: '#2B3A55',
   caution: '#FFC247',
   onCaution: '#16202C',
+  award: '#FFC247',
   emergency: '#D32F2F',
   onEmergency: '#FFFFFF',
   header: '#13203A',
@@ -106,6 +109,7 @@ const nightColors: Colors = {
   neutralTint: '#240705',
   caution: '#45100C',
   onCaution: '#FF7A6B',
+  award: '#FF5A4D',
   emergency: '#E5483B',
   onEmergency: '#000000',
   header: '#160504',

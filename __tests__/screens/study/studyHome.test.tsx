@@ -150,5 +150,5 @@ test('a pressed reminder opens the plan', async () => {
 
   await act(() => notifications.pressNotification('study-reminder'));
 
-  expect(screen.getByRole('heading', { name: "Today's passage" })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Today’s passage' })).toBeOnTheScreen();
 });

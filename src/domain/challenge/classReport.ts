@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { groupItems } from '../arrays';
+import { createRange, groupItems } from '../arrays';
 import { findWeakestScore, sumScores, TARGET_ACCURACY, type Score } from '../progress/score';
 import type { Topic } from '../quiz/questionSelection';
 import {
@@ -95,6 +95,33 @@ export function findTopicToReteach(scores: readonly TopicScore[]): TopicScore | 
   return findWeakestScore(
     scores.filter(score => score.correctCount / score.totalCount < TARGET_ACCURACY),
   );
+}
+
+/** Splits `items` into the fewest blocks of about equal length. */
+function splitEvenly<Item>(items: readonly Item[], maxLength: number): Item[][] {
+  const blockCount = Math.ceil(items.length / maxLength);
+  const length = Math.ceil(items.length / blockCount);
+  return createRange(blockCount).map(index => items.slice(index * length, (index + 1) * length));
+}
+
+/** Splits the table's columns into blocks that fit. The block of the topic to re-teach is first. */
+export function splitTopicColumns<Column extends { topic: Topic; isWeakest: boolean }>(
+  columns: readonly Column[],
+  { maxRuleCount, maxMixedCount }: { maxRuleCount: number; maxMixedCount: number },
+): Column[][] {
+  const isRule = (column: Column) => column.topic.kind === 'rule';
+  const blocks =
+    columns.length <= maxMixedCount
+      ? splitEvenly(columns, maxMixedCount)
+      : [
+          ...splitEvenly(columns.filter(isRule), maxRuleCount),
+          ...splitEvenly(
+            columns.filter(column => !isRule(column)),
+            maxMixedCount,
+          ),
+        ];
+  const hasWeakest = (block: Column[]) => block.some(column => column.isWeakest);
+  return [...blocks.filter(hasWeakest), ...blocks.filter(block => !hasWeakest(block))];
 }
 
 /** Returns the wrong option of `questions` that most players chose. */

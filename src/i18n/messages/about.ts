@@ -33,7 +33,7 @@ export const aboutMessages = defineMessages({
       'The study wording follows the International Regulations for Preventing Collisions at Sea, 1972, as amended (International Maritime Organization). The UK publishes the official text in Merchant Shipping Notice 1781.',
     'credit.arabic.title': 'Arabic terms',
     'credit.arabic.text':
-      "Core terms draw on the Arabic texts of Qatar's Al Meezan legal portal and the Saudi Transport General Authority. The other terms are model-chosen.",
+      'Core terms draw on the Arabic texts of Qatar’s Al Meezan legal portal and the Saudi Transport General Authority. The other terms are model-chosen.',
     'credit.signals.title': 'Flags and buoyage',
     'credit.signals.text':
       'Flags follow the International Code of Signals (US National Geospatial-Intelligence Agency, Pub. 102). Marks follow the IALA Maritime Buoyage System, as described by the Open Seamanship project and the British Sub-Aqua Club.',

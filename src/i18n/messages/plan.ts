@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const planMessages = defineMessages({
   en: {
-    title: "Today's passage",
+    title: 'Today’s passage',
     continue: 'Continue: {{citation}}',
     studyCards_one: 'Study {{count}} card',
     studyCards_other: 'Study {{count}} cards',
@@ -86,7 +86,7 @@ export const planMessages = defineMessages({
     reminderPurpose: 'One notification a day, at the time you choose',
     reminderTime: 'Reminder time',
     reminderTitle: 'Time to study',
-    reminderBody: "Open today's passage and take the next step.",
+    reminderBody: 'Open today’s passage and take the next step.',
   },
   ar: {
     title: 'رحلة اليوم',

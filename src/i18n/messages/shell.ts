@@ -7,7 +7,7 @@ export const shellMessages = defineMessages({
     'tab.QuizTab': 'Quiz',
     'tab.ToolsTab': 'Tools',
     'tab.SettingsTab': 'Settings',
-    'welcome.tagline': 'Pass your collision-rules exam, then take it to the bridge.',
+    'welcome.tagline': 'Pass your collision-rules exam,\nthen take it to the bridge.',
     'welcome.learn.title': 'Learn every rule',
     'welcome.learn.text': 'Explained, drawn, and set side by side in English and Arabic.',
     'welcome.practise.title': 'Practise for the exam',
@@ -40,7 +40,7 @@ export const shellMessages = defineMessages({
     'readFailure.newer_version':
       'A newer version of Rubban saved it. It is untouched: update the app to open it. Until then, changes to that part are not saved.',
     'readFailure.unreadable':
-      "The phone's storage could not be read. The data is untouched. Keep Rubban open: it keeps trying, and saves your changes to that part once it opens.",
+      'The phone’s storage could not be read. The data is untouched. Keep Rubban open: it keeps trying, and saves your changes to that part once it opens.',
     'readFailure.erase': 'Erase that part',
     'readFailure.eraseTitle': 'Erase that part?',
     'readFailure.eraseMessage':
@@ -58,7 +58,7 @@ export const shellMessages = defineMessages({
     'tab.QuizTab': 'الاختبارات',
     'tab.ToolsTab': 'الأدوات',
     'tab.SettingsTab': 'الإعدادات',
-    'welcome.tagline': 'اجتز امتحان قواعد منع التصادم، ثم طبّق ما تعلّمته في غرفة القيادة.',
+    'welcome.tagline': 'اجتز امتحان قواعد منع التصادم،\nثم طبّق ما تعلّمته في غرفة القيادة.',
     'welcome.learn.title': 'تعلّم كل قاعدة',
     'welcome.learn.text': 'مشروحة ومرسومة، بالعربية والإنجليزية جنبًا إلى جنب.',
     'welcome.practise.title': 'تدرّب على الامتحان',

@@ -19,9 +19,12 @@ import type { StepView } from './useStepViews';
 
 const CHART_HEIGHT = 72;
 const MARK_SIZE = 34;
-/** The y of each mark in a row, which is also the most that a row holds. */
-const MARK_YS = [41, 32, 40, 32, 41];
-const LARGE_TEXT_COLUMN_COUNT = 2;
+const MIN_STEP_WIDTH = 64;
+const LARGE_TEXT_STEP_WIDTH = 140;
+
+function getMarkY(columnIndex: number): number {
+  return columnIndex % 2 === 0 ? 41 : 32;
+}
 
 function StepButton({ step, y, isNext }: { step: StepView; y: number; isNext: boolean }) {
   const styles = useStyles();
@@ -69,16 +72,13 @@ interface PassageProps {
   nextStep: StepView | undefined;
 }
 
-function PassageRow({ steps, nextStep }: PassageProps) {
+function PassageRow({ steps, nextStep, width }: PassageProps & { width: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isRtl } = useLanguage();
-  const { width: paneWidth, insets } = usePane();
-  const width =
-    Math.min(paneWidth - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
   const points = steps.map((_, index) => {
     const fraction = (index + 0.5) / steps.length;
-    return { x: width * (isRtl ? 1 - fraction : fraction), y: getItemAt(MARK_YS, index) };
+    return { x: width * (isRtl ? 1 - fraction : fraction), y: getMarkY(index) };
   });
   const boatPoint = nextStep && points[steps.indexOf(nextStep)];
   return (
@@ -111,12 +111,7 @@ function PassageRow({ steps, nextStep }: PassageProps) {
         })}
       </Svg>
       {steps.map((step, index) => (
-        <StepButton
-          key={index}
-          step={step}
-          y={getItemAt(MARK_YS, index)}
-          isNext={step === nextStep}
-        />
+        <StepButton key={index} step={step} y={getMarkY(index)} isNext={step === nextStep} />
       ))}
       {boatPoint && (
         <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.boatLayer]}>
@@ -133,9 +128,11 @@ export function DailyPassage({ steps, nextStep }: PassageProps) {
   const { t } = useTranslation('plan');
   const formatMinutes = useFormatMinutes();
   const isTextLarge = useIsTextLarge();
-  const rowCount = Math.ceil(
-    steps.length / (isTextLarge ? LARGE_TEXT_COLUMN_COUNT : MARK_YS.length),
-  );
+  const { width: paneWidth, insets } = usePane();
+  const width =
+    Math.min(paneWidth - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
+  const minStepWidth = isTextLarge ? LARGE_TEXT_STEP_WIDTH : MIN_STEP_WIDTH;
+  const rowCount = Math.ceil(steps.length / Math.max(1, Math.floor(width / minStepWidth)));
   const columnCount = Math.ceil(steps.length / rowCount);
   const openSteps = steps.filter(step => !step.isDone);
   const doneCount = steps.length - openSteps.length;
@@ -163,6 +160,7 @@ export function DailyPassage({ steps, nextStep }: PassageProps) {
             key={rowIndex}
             steps={steps.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
             nextStep={nextStep}
+            width={width}
           />
         ))}
       </View>

@@ -42,7 +42,7 @@ export function NextStepCard({ step }: { step: StepView | undefined }) {
   return (
     <Touchable
       onPress={step ? step.openTask : () => navigation.navigate('Stats')}
-      style={[styles.card, isWide && layout.tightRow]}
+      style={[styles.card, isWide && styles.wideCard]}
     >
       <View style={[styles.picture, isWide && styles.widePicture]}>
         <FadeInLayer key={title} durationMs={FADE_DURATION_MS}>
@@ -83,6 +83,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
     boxShadow: `0 0 0 1px ${colors.border}, 0 6px 16px rgba(0, 0, 0, 0.22)`,
   },
+  wideCard: { flexDirection: 'row', alignItems: 'center' },
   picture: { aspectRatio: PICTURE_ASPECT_RATIO },
   widePicture: { width: '58%' },
   // Ends where `caption` overlaps the picture.

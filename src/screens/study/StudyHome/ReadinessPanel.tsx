@@ -4,6 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Touchable } from '../../../components/common/Touchable';
+import { usePane } from '../../../components/frame/pane';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { formatPercent } from '../../../domain/text/formatNumbers';
 import { countDaysBetween, getLocalDate } from '../../../domain/time';
@@ -16,6 +17,9 @@ import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { ReadinessExplanation } from './ReadinessExplanation';
+
+/** A narrower screen needs the caption's room for the countdown. */
+const MIN_STREAK_CAPTION_WIDTH = 360;
 
 function useExamCountdown(today: string): string {
   const { t } = useTranslation('plan');
@@ -32,6 +36,7 @@ function StreakButton({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation('plan');
   const navigation = useAppNavigation();
   const dayCount = useActiveSelector(state => selectStreakDayCount(state, nowMs));
+  const hasCaption = usePane().width >= MIN_STREAK_CAPTION_WIDTH;
   if (dayCount === 0) return null;
   return (
     <Touchable
@@ -39,14 +44,16 @@ function StreakButton({ nowMs }: { nowMs: number }) {
       onPress={() => navigation.navigate('Stats')}
       style={styles.streak}
     >
-      <Icon name="fire" size={26} color="caution" />
+      <Icon name="fire" size={26} color="award" />
       <View>
         <AppText variant="subheading" weight="bold" color="onHeader" isCompact>
           {dayCount}
         </AppText>
-        <AppText variant="micro" color="onHeaderMuted" isCompact>
-          {t('streakCaption')}
-        </AppText>
+        {hasCaption && (
+          <AppText variant="micro" color="onHeaderMuted" isCompact>
+            {t('streakCaption')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -109,6 +116,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 2,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 2,
     paddingStart: SPACING.sm,
     paddingEnd: SPACING.md,
     borderRadius: RADIUS.md,

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { LanguageChip } from '../../../components/common/LanguageChip';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { AppLogo } from '../../../components/diagrams/AppLogo';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -25,7 +26,8 @@ const MAX_COLUMN_WIDTH = 420;
 function Hero() {
   const styles = useStyles();
   const { t } = useTranslation(['shell', 'common']);
-  const hasRings = useWindowDimensions().height >= MIN_RINGED_WINDOW_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const hasRings = useWindowDimensions().height >= MIN_RINGED_WINDOW_HEIGHT && !isTextLarge;
   return (
     <View style={[layout.centered, styles.column, styles.hero]}>
       <View style={hasRings && [styles.ring, styles.outerRing]}>
@@ -97,7 +99,7 @@ const useStyles = createThemedStyles(colors => ({
   hero: { flexGrow: 1, gap: SPACING.xs },
   highlights: { gap: SPACING.lg, paddingBottom: SPACING.md },
   ring: { borderWidth: 1, borderRadius: RADIUS.round },
-  outerRing: { padding: SPACING.xl, borderColor: `${colors.onHeader}22` },
+  outerRing: { marginBottom: SPACING.md, padding: SPACING.xl, borderColor: `${colors.onHeader}22` },
   innerRing: { padding: SPACING.xxl, borderColor: `${colors.onHeader}44` },
   iconCircle: {
     padding: SPACING.md,

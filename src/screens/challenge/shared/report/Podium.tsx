@@ -45,7 +45,7 @@ function PodiumStep({ standing, freeHeight }: { standing: Standing; freeHeight: 
       style={styles.column}
     >
       <View style={[layout.centered, styles.name, !isTall && styles.inlineName]}>
-        {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="warning" />}
+        {isTall && rank === 1 && <Icon name="trophy" size={TROPHY_SIZE * scale} color="award" />}
         <RankMedal rank={rank} hasScored={score > 0} />
         {/* In the direction of its own script, a long nickname loses its end, not its start. */}
         <LanguageScope language={containsArabic(nick) ? 'ar' : 'en'} style={styles.nick}>

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import { View } from 'react-native';
 import { AppText, type AppTextProps } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
-import { createRange, getItemAt } from '../../../../domain/arrays';
+import { getItemAt } from '../../../../domain/arrays';
 import type { AnswerSheet } from '../../../../domain/challenge/challengeResults';
-import type { TopicScore } from '../../../../domain/challenge/classReport';
+import { splitTopicColumns, type TopicScore } from '../../../../domain/challenge/classReport';
 import { computeAccuracy, TARGET_ACCURACY, type Score } from '../../../../domain/progress/score';
 import { formatPercent } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -155,15 +155,6 @@ function ClassRow({ columns }: { columns: readonly Column[] }) {
   );
 }
 
-/** Splits `columns` into the fewest blocks of about equal length. */
-function splitColumns(columns: readonly Column[], maxColumnCount: number): Column[][] {
-  const blockCount = Math.ceil(columns.length / maxColumnCount);
-  const columnCount = Math.ceil(columns.length / blockCount);
-  return createRange(blockCount).map(index =>
-    columns.slice(index * columnCount, (index + 1) * columnCount),
-  );
-}
-
 /** Each cadet's score in each topic. Columns that do not fit continue in a further block. */
 export function useTopicTableRows({
   sheets,
@@ -172,15 +163,14 @@ export function useTopicTableRows({
   onOpenSheet,
 }: TopicTableOptions): ReportRow[] {
   const getTopicNames = useTopicNames();
-  const maxRuleColumnCount = useStage().isNarrow ? MAX_WIDE_COLUMN_COUNT : MAX_RULE_COLUMN_COUNT;
-  const hasOnlyRules = scores.every(({ topic }) => topic.kind === 'rule');
-  const blocks = splitColumns(
+  const maxRuleCount = useStage().isNarrow ? MAX_WIDE_COLUMN_COUNT : MAX_RULE_COLUMN_COUNT;
+  const blocks = splitTopicColumns(
     scores.map(score => ({
       ...score,
       name: getTopicNames(score.topic).shortName,
       isWeakest: score === weakestScore,
     })),
-    hasOnlyRules ? maxRuleColumnCount : MAX_WIDE_COLUMN_COUNT,
+    { maxRuleCount, maxMixedCount: MAX_WIDE_COLUMN_COUNT },
   );
   return blocks.flatMap((columns, blockIndex) => [
     ...sheets.map((sheet, sheetIndex) => ({
@@ -213,7 +203,7 @@ const useStyles = createThemedStyles(colors => ({
   outline: {
     alignSelf: 'stretch',
     justifyContent: 'center',
-    padding: 2,
+    paddingHorizontal: 2,
     borderLeftWidth: OUTLINE_WIDTH,
     borderRightWidth: OUTLINE_WIDTH,
     borderColor: colors.accent,
@@ -228,5 +218,10 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomLeftRadius: RADIUS.sm,
     borderBottomRightRadius: RADIUS.sm,
   },
-  score: { overflow: 'hidden', paddingVertical: 9, borderRadius: RADIUS.sm },
+  score: {
+    overflow: 'hidden',
+    marginVertical: 2,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sm,
+  },
 }));
