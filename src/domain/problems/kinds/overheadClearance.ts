@@ -1,9 +1,8 @@
 import { roundDecimal } from '../../text/formatNumbers';
 import {
-  buildTidePart,
-  createSection,
+  createHeightEquation,
   drawTideInput,
-  getTideHeightM,
+  prepareClearance,
   type TideInput,
 } from '../parts/clearance';
 import { describeMetres, formatTenths } from '../phrase';
@@ -40,15 +39,13 @@ export function buildOverheadProblem({
   airDraughtM,
   draughtM,
 }: OverheadInput): Problem {
-  const { givens, extracts, steps, shapes, toleranceM } = buildTidePart(tide);
-  const tideHeightM = getTideHeightM(tide);
+  const { tideGivens, tideHeightM, toleranceM, section, completeProblem } = prepareClearance(tide);
   const headroomM = chartedClearanceM + highestTideM - tideHeightM;
   const clearanceM = headroomM - airDraughtM;
   const solveAnswers = (addedM: number) => ({
     tideHeight: tideHeightM,
     overheadClearance: chartedClearanceM + addedM - airDraughtM,
   });
-  const section = createSection(tide);
   const levels = { keel: 0.02, surface: 0.2, highestTide: 0.34, masthead: 0.72, bridge: 0.93 };
   const shipGivens: Given[] =
     draughtM > 0
@@ -57,25 +54,21 @@ export function buildOverheadProblem({
           ['draught', describeMetres(draughtM)],
         ]
       : [['airDraught', describeMetres(airDraughtM)]];
-  return {
+  return completeProblem({
     taskId: 'overhead',
-    backdrop: 'graph',
     givens: [
       ['chartedClearance', describeMetres(chartedClearanceM)],
       ['highestTide', describeMetres(highestTideM)],
-      ...givens,
+      ...tideGivens,
       ...shipGivens,
     ],
-    extracts,
     shapes: [
-      ...shapes,
       section.createBand('sea', -0.02, levels.surface),
       section.createBand('land', levels.bridge, 1),
       section.createShip(levels.keel, levels.masthead),
       ...section.buildDatum(levels.highestTide, 'HAT'),
     ],
     steps: [
-      ...steps,
       {
         id: 'headroom',
         equations: [
@@ -95,24 +88,16 @@ export function buildOverheadProblem({
       },
       ...includeIf<Step>(draughtM > 0, {
         id: 'airDraught',
-        equations: [
-          [
-            formatTenths(airDraughtM + draughtM),
-            `− ${formatTenths(draughtM)}`,
-            describeMetres(airDraughtM),
-          ],
-        ],
+        equations: [createHeightEquation(airDraughtM + draughtM, '−', draughtM)],
       }),
       {
         id: 'overhead',
-        equations: [
-          [formatTenths(headroomM), `− ${formatTenths(airDraughtM)}`, describeMetres(clearanceM)],
-        ],
+        equations: [createHeightEquation(headroomM, '−', airDraughtM)],
         shapes: [
           section.createDimension('accent', 0.27, [levels.masthead, levels.bridge], clearanceM),
         ],
         answers: [createAnswer('overheadClearance', 'height', clearanceM, toleranceM)],
       },
     ],
-  };
+  });
 }

@@ -1,9 +1,8 @@
 import { roundDecimal } from '../../text/formatNumbers';
 import {
-  buildTidePart,
-  createSection,
+  createHeightEquation,
   drawTideInput,
-  getTideHeightM,
+  prepareClearance,
   type TideInput,
 } from '../parts/clearance';
 import { describeKnots, describeMetres, formatTenths } from '../phrase';
@@ -54,47 +53,37 @@ export function buildUnderKeelProblem({
   draughtM,
   speedKn,
 }: UnderKeelInput): Problem {
-  const { givens, extracts, steps, shapes, toleranceM } = buildTidePart(tide);
-  const tideHeightM = getTideHeightM(tide);
+  const { tideGivens, tideHeightM, toleranceM, section, completeProblem } = prepareClearance(tide);
   const depthM = chartedDepthM + tideHeightM;
   const squatM = computeSquatM(speedKn);
   const clearanceM = depthM - draughtM - squatM;
-  const section = createSection(tide);
   const levels = { seabed: 0.06, keel: 0.32, datum: 0.4, surface: 0.6 };
-  return {
+  return completeProblem({
     taskId: 'underKeel',
-    backdrop: 'graph',
     givens: [
       ['chartedDepth', describeMetres(chartedDepthM)],
       ['draught', describeMetres(draughtM)],
-      ...givens,
+      ...tideGivens,
       ...includeIf<Given>(speedKn > 0, ['shipSpeed', describeKnots(speedKn)]),
     ],
-    extracts: [
-      ...extracts,
-      ...includeIf<Extract>(speedKn > 0, {
-        title: { termId: 'squatTable' },
-        columns: ['shipSpeed', 'squat'],
-        rows: [8, 10, 12].map(rowSpeedKn => [
-          describeKnots(rowSpeedKn),
-          describeMetres(computeSquatM(rowSpeedKn)),
-        ]),
-      }),
-    ],
+    extracts: includeIf<Extract>(speedKn > 0, {
+      title: { termId: 'squatTable' },
+      columns: ['shipSpeed', 'squat'],
+      rows: [8, 10, 12].map(rowSpeedKn => [
+        describeKnots(rowSpeedKn),
+        describeMetres(computeSquatM(rowSpeedKn)),
+      ]),
+    }),
     shapes: [
-      ...shapes,
       section.createBand('sea', levels.seabed, levels.surface),
       section.createBand('land', -0.02, levels.seabed),
       section.createShip(levels.keel, 1),
       ...section.buildDatum(levels.datum, 'CD'),
     ],
     steps: [
-      ...steps,
       {
         id: 'depth',
-        equations: [
-          [formatTenths(chartedDepthM), `+ ${formatTenths(tideHeightM)}`, describeMetres(depthM)],
-        ],
+        equations: [createHeightEquation(chartedDepthM, '+', tideHeightM)],
         shapes: [section.createDimension('primary', 0.6, [levels.seabed, levels.surface], depthM)],
         mistakes: [
           {
@@ -105,9 +94,7 @@ export function buildUnderKeelProblem({
       },
       ...includeIf<Step>(speedKn > 0, {
         id: 'squat',
-        equations: [
-          [formatTenths(draughtM), `+ ${formatTenths(squatM)}`, describeMetres(draughtM + squatM)],
-        ],
+        equations: [createHeightEquation(draughtM, '+', squatM)],
         mistakes: [
           {
             id: 'squatOmitted',
@@ -117,16 +104,10 @@ export function buildUnderKeelProblem({
       }),
       {
         id: 'underKeel',
-        equations: [
-          [
-            formatTenths(depthM),
-            `− ${formatTenths(draughtM + squatM)}`,
-            describeMetres(clearanceM),
-          ],
-        ],
+        equations: [createHeightEquation(depthM, '−', draughtM + squatM)],
         shapes: [section.createDimension('accent', 0.15, [levels.seabed, levels.keel], clearanceM)],
         answers: [createAnswer('underKeelClearance', 'height', clearanceM, toleranceM)],
       },
     ],
-  };
+  });
 }

@@ -1,7 +1,7 @@
 import { roundDecimal } from '../../text/formatNumbers';
 import { computeCurveHeight } from '../../tides/tideTable';
-import { describeMetres, formatClock } from '../phrase';
-import { EMPTY_PART, type ProblemPart } from '../problem';
+import { describeMetres, formatClock, formatTenths } from '../phrase';
+import { EMPTY_PART, type Equation, type Problem, type ProblemPart } from '../problem';
 import type { ProblemLevel } from '../problemKinds';
 import type { Sampler } from '../sampler';
 import {
@@ -37,15 +37,13 @@ export function drawTideInput(level: ProblemLevel, sampler: Sampler): TideInput 
   return { day, timeMinutes: drawCurveTimeMinutes(day, 30, sampler) };
 }
 
-export function getTideHeightM(tide: TideInput): number {
+function getTideHeightM(tide: TideInput): number {
   return 'heightM' in tide
     ? tide.heightM
     : roundDecimal(computeCurveHeight(getTidePair(tide.day), tide.timeMinutes).heightM, 1);
 }
 
-export function buildTidePart(
-  tide: TideInput,
-): ProblemPart & { shapes: Shape[]; toleranceM: number } {
+function buildTidePart(tide: TideInput): ProblemPart & { shapes: Shape[]; toleranceM: number } {
   if ('heightM' in tide)
     return {
       ...EMPTY_PART,
@@ -65,7 +63,7 @@ export function buildTidePart(
 }
 
 /** Draws a cross-section, not to scale, in the part of the unit square that the curve leaves. */
-export function createSection(tide: TideInput) {
+function createSection(tide: TideInput) {
   const left = 'heightM' in tide ? 0 : CURVE_WIDTH + 0.06;
   const getEast = (fraction: number) => left + fraction * (1 - left);
   return {
@@ -90,5 +88,33 @@ export function createSection(tide: TideInput) {
         [createPoint(getEast(fraction), bottom), createPoint(getEast(fraction), top)],
         { label: describeMetres(heightM) },
       ),
+  };
+}
+
+export function createHeightEquation(
+  firstM: number,
+  operator: '+' | '−',
+  secondM: number,
+): Equation {
+  const resultM = operator === '+' ? firstM + secondM : firstM - secondM;
+  return [formatTenths(firstM), `${operator} ${formatTenths(secondM)}`, describeMetres(resultM)];
+}
+
+/** Returns what a clearance problem takes from its tide. */
+export function prepareClearance(tide: TideInput) {
+  const { givens, extracts, steps, shapes, toleranceM } = buildTidePart(tide);
+  return {
+    tideGivens: givens,
+    tideHeightM: getTideHeightM(tide),
+    toleranceM,
+    section: createSection(tide),
+    /** Puts the tide's table, curve and steps before those of `clearance`. */
+    completeProblem: (clearance: Omit<Problem, 'backdrop'>): Problem => ({
+      ...clearance,
+      backdrop: 'graph',
+      extracts: [...extracts, ...(clearance.extracts ?? [])],
+      shapes: [...shapes, ...clearance.shapes],
+      steps: [...steps, ...clearance.steps],
+    }),
   };
 }
