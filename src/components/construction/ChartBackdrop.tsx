@@ -1,10 +1,10 @@
-import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import type { Backdrop } from '../../domain/problems/problem';
 import type { ConstructionColors } from '../../styles/constructionColors';
-import { FONT_FAMILIES } from '../../styles/typography';
 import { buildLinePath } from '../diagrams/buildLinePath';
-import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
+import { Numerals } from '../diagrams/Numerals';
+import { buildCirclePath, getPolarPoint, type Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { measureDistance } from './canvasPaths';
 import { getUncoveredBox } from './fitProjection';
@@ -14,7 +14,6 @@ const COAST_STEP = 12;
 const ROSE_RADIUS = 32;
 const SOUNDING_SPACING = 84;
 const SOUNDING_FONT_SIZE = 11;
-const DIGIT_WIDTH = 0.6 * SOUNDING_FONT_SIZE;
 
 interface ChartBackdropProps {
   backdrop: Backdrop;
@@ -47,28 +46,23 @@ function CompassRose({ center, color }: { center: Point; color: string }) {
     ),
   );
   return (
-    <G opacity={0.7}>
-      <Circle
-        cx={center.x}
-        cy={center.y}
-        r={ROSE_RADIUS}
+    <>
+      <Path
+        d={buildCirclePath(center, ROSE_RADIUS) + ticks.join('')}
         fill="none"
         stroke={color}
+        strokeOpacity={0.7}
         strokeWidth={0.8}
       />
-      <Path d={ticks.join('')} stroke={color} strokeWidth={0.8} />
-      <Path d={`${buildLinePath(starPoints)}Z`} fill={color} />
-    </G>
+      <Path d={`${buildLinePath(starPoints)}Z`} fill={color} fillOpacity={0.7} />
+    </>
   );
 }
 
 /** The ground of a problem's picture. A chart's coast, rose and soundings are invented decoration. */
 export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropProps) {
   const { width, height } = area;
-  const paper = (
-    <Rect width={width} height={height} fill={backdrop === 'sky' ? colors.sky : colors.paper} />
-  );
-  if (backdrop === 'sky' || backdrop === 'graph') return paper;
+  if (backdrop === 'sky' || backdrop === 'graph') return null;
 
   const box = getUncoveredBox(area);
   const listOffsets = (length: number, spacing: number) =>
@@ -91,18 +85,14 @@ export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropP
     .filter(
       point => isFree(point, 36) && (!roseCenter || measureDistance(point, roseCenter) > roseInset),
     );
-  // One element draws every sounding, with a position for each digit.
-  const digits = soundingPoints.flatMap(({ x, y }) =>
-    [...String(Math.round(5 + (y - box.top) / 9 + (8 * x) / width))].map((character, index) => ({
-      character,
-      x: x + (index - 1) * DIGIT_WIDTH,
-      y,
-    })),
-  );
+  const soundings = soundingPoints.map(({ x, y }) => ({
+    x,
+    y,
+    text: String(Math.round(5 + (y - box.top) / 9 + (8 * x) / width)),
+  }));
 
   return (
     <>
-      {paper}
       <Path d={gridPath} stroke={colors.grid} strokeWidth={0.8} />
       {backdrop === 'chart' && (
         <>
@@ -118,16 +108,12 @@ export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropP
             fill={colors.land}
             stroke={colors.coast}
           />
-          <Text
-            x={digits.map(digit => digit.x.toFixed(1)).join(' ')}
-            y={digits.map(digit => digit.y.toFixed(1)).join(' ')}
-            fill={colors.guide}
-            fillOpacity={0.75}
-            fontFamily={FONT_FAMILIES.regular}
+          <Numerals
+            numerals={soundings}
             fontSize={SOUNDING_FONT_SIZE}
-          >
-            {digits.map(digit => digit.character).join('')}
-          </Text>
+            color={colors.guide}
+            opacity={0.75}
+          />
         </>
       )}
       {roseCenter && <CompassRose center={roseCenter} color={colors.magenta} />}

@@ -25,6 +25,7 @@ interface ConstructionViewProps extends ConstructionProgress {
   /** The given shapes, then those of each step. Labels keep clear of layers yet to be drawn. */
   layers: readonly (readonly Shape[])[];
   colors: ConstructionColors;
+  backgroundColor: string;
   description: string;
   formatPhrase(phrase: Phrase): string;
   /** Returns SVG elements. `isFree` tells whether a square is clear of every line and label. */
@@ -39,6 +40,7 @@ export function ConstructionView({
   drawnCount,
   highlightedIndex,
   colors,
+  backgroundColor,
   description,
   formatPhrase,
   renderBackdrop,
@@ -63,6 +65,7 @@ export function ConstructionView({
       displayWidth={area.width}
       description={description}
       isTextSizeFixed
+      style={{ backgroundColor }}
       labels={drawnShapes.flatMap(shape => {
         const label = labels.get(shape);
         return label ? { ...label, color: colors[shape.color], fontSize, width: area.width } : [];

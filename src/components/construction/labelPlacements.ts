@@ -19,7 +19,7 @@ const OFFSETS_AROUND = [
   { x: 0.9, y: -0.85 }, { x: -0.9, y: -0.85 }, { x: 0.9, y: 0.85 }, { x: -0.9, y: 0.85 },
 ];
 
-function* listPlacementsAround(
+export function* listPlacementsAround(
   { x, y }: Point,
   gap: number,
   { width, height }: Size,
@@ -36,7 +36,7 @@ function* listPlacementsAround(
   }
 }
 
-function* listLinePlacements(points: Point[], size: Size) {
+export function* listLinePlacements(points: Point[], size: Size) {
   if (measureLength(points) > 1.1 * size.width) {
     for (const fraction of LINE_FRACTIONS) {
       const { point, directionDeg } = locateOnLine(points, fraction);

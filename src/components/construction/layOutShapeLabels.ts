@@ -1,25 +1,23 @@
-import { createRange, getItemAt } from '../../domain/arrays';
+import { createRange } from '../../domain/arrays';
 import type { Phrase } from '../../domain/problems/phrase';
 import type { Shape } from '../../domain/problems/shapes';
-import { LABEL_LINE_SPACING } from '../diagrams/layOutLabels';
 import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
-import { ANGLE_RADIUS, ARROW_FRACTION, locateOnLine, measureDistance } from './canvasPaths';
+import { ANGLE_RADIUS, ARROW_FRACTION, locateOnLine } from './canvasPaths';
+import { estimateLabelSize, findCheapestPlacement } from './findCheapestPlacement';
 import { isInBox, type Box, type Projection } from './fitProjection';
 import { listLabelPlacements } from './labelPlacements';
 import { MARK_RADII } from './markPaths';
 import {
-  measureReach,
+  createDotObstacle,
+  createLabelObstacle,
+  listLineObstacles,
   sumCoverageCost,
+  WEIGHTS,
   type Obstacle,
   type Rectangle,
-  type Size,
 } from './obstacles';
 
-/** In ems. */
-const CHARACTER_WIDTHS = { narrow: 0.28, letter: 0.54, figure: 0.62 };
-const WEIGHTS = { guide: 0.01, shore: 0.03, line: 1, label: 3 };
-const COSTS = { laterPlacement: 0.1, secondLine: 0.5, shiftedPoint: 0.05 };
-const EDGE_MARGIN = 6;
+const SECOND_LINE_COST = 0.5;
 const ARROWHEAD_RADIUS = 5;
 
 interface PositionedLabel extends Rectangle {
@@ -31,26 +29,6 @@ interface LabelOptions {
   box: Box;
   fontSize: number;
   formatPhrase(phrase: Phrase): string;
-}
-
-function listLineObstacles(points: readonly Point[], weight: number): Obstacle[] {
-  return points
-    .slice(1)
-    .map((end, index) => ({ start: getItemAt(points, index), end, halfWidth: 4, weight }));
-}
-
-function createDotObstacle(center: Point, halfWidth: number): Obstacle {
-  return { start: center, end: center, halfWidth, weight: WEIGHTS.label };
-}
-
-function createLabelObstacle(label: Rectangle): Obstacle {
-  const reach = Math.max(label.width - label.height, 0) / 2;
-  return {
-    start: getPolarPoint(label, reach, label.rotationDeg - 90),
-    end: getPolarPoint(label, reach, label.rotationDeg + 90),
-    halfWidth: label.height / 2 + 3,
-    weight: WEIGHTS.label,
-  };
 }
 
 export function listShapeObstacles(shape: Shape, { getPoint }: Projection): Obstacle[] {
@@ -79,63 +57,23 @@ export function listShapeObstacles(shape: Shape, { getPoint }: Projection): Obst
   return obstacles;
 }
 
-function estimateLineWidthEm(line: string): number {
-  const narrowCount = line.match(/[ .:·′()]/g)?.length ?? 0;
-  const figureCount = line.match(/[\dA-Z+−]/g)?.length ?? 0;
-  return (
-    narrowCount * CHARACTER_WIDTHS.narrow +
-    figureCount * CHARACTER_WIDTHS.figure +
-    (line.length - narrowCount - figureCount) * CHARACTER_WIDTHS.letter
-  );
-}
-
-function estimateLabelSize(text: string, fontSize: number): Size {
-  const lines = text.split('\n');
-  return {
-    width: Math.max(...lines.map(estimateLineWidthEm)) * fontSize,
-    height: fontSize * (1 + (lines.length - 1) * LABEL_LINE_SPACING),
-  };
-}
-
-function moveIntoBox(rectangle: Rectangle, box: Box): Rectangle {
-  const { reachX, reachY } = measureReach(rectangle);
-  const minX = box.left + EDGE_MARGIN + reachX;
-  const maxX = box.right - EDGE_MARGIN - reachX;
-  return {
-    ...rectangle,
-    x: Math.max(minX, Math.min(rectangle.x, maxX)),
-    y: Math.max(box.top + reachY + 2, Math.min(rectangle.y, box.bottom - reachY - 2)),
-  };
-}
-
-/** Runs on each move of a drag, so it skips every placement that cannot be the cheapest. */
 function placeLabel(
   shape: Shape,
   text: string,
   obstacles: readonly Obstacle[],
   { projection, box, fontSize }: LabelOptions,
 ): PositionedLabel | undefined {
-  let bestLabel: PositionedLabel | undefined;
-  let minCost = Infinity;
-  // Figures that follow a name can move to a second line.
-  for (const layoutText of new Set([text, text.replace(/^(\D{4,}) (?=\d)/, '$1\n')])) {
-    let baseCost = layoutText === text ? 0 : COSTS.secondLine;
+  function placeText(layoutText: string, maxCost?: number) {
     const size = estimateLabelSize(layoutText, fontSize);
-    for (const placement of listLabelPlacements(shape, projection, box, size)) {
-      if (baseCost >= minCost) break;
-      const rectangle = moveIntoBox(placement, box);
-      const cost =
-        baseCost +
-        COSTS.shiftedPoint * measureDistance(placement, rectangle) +
-        sumCoverageCost(rectangle, obstacles, minCost);
-      if (cost < minCost) {
-        bestLabel = { ...rectangle, text: layoutText };
-        minCost = cost;
-      }
-      baseCost += COSTS.laterPlacement;
-    }
+    const placements = listLabelPlacements(shape, projection, box, size);
+    return findCheapestPlacement(placements, obstacles, box, maxCost);
   }
-  return bestLabel;
+  const unwrapped = placeText(text);
+  if (!unwrapped) return undefined;
+  // Figures that follow a name can move to a second line.
+  const wrappedText = text.replace(/^(\D{4,}) (?=\d)/, '$1\n');
+  const wrapped = wrappedText !== text && placeText(wrappedText, unwrapped.cost - SECOND_LINE_COST);
+  return wrapped ? { ...wrapped.rectangle, text: wrappedText } : { ...unwrapped.rectangle, text };
 }
 
 /** A label with more room to move is placed later. */

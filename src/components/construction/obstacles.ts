@@ -1,7 +1,9 @@
+import { getItemAt } from '../../domain/arrays';
 import { toRadians } from '../../domain/geodesy/angles';
-import type { Point } from '../diagrams/polarGeometry';
+import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
 import { clipSegment } from './cropLine';
 
+export const WEIGHTS = { guide: 0.01, shore: 0.03, line: 1, label: 3 };
 /** A label that only touches an obstacle costs as if it covered this length of it. */
 const MIN_COVERED_LENGTH = 6;
 
@@ -21,6 +23,26 @@ export interface Obstacle {
   end: Point;
   halfWidth: number;
   weight: number;
+}
+
+export function listLineObstacles(points: readonly Point[], weight: number): Obstacle[] {
+  return points
+    .slice(1)
+    .map((end, index) => ({ start: getItemAt(points, index), end, halfWidth: 4, weight }));
+}
+
+export function createDotObstacle(center: Point, halfWidth: number): Obstacle {
+  return { start: center, end: center, halfWidth, weight: WEIGHTS.label };
+}
+
+export function createLabelObstacle(label: Rectangle): Obstacle {
+  const reach = Math.max(label.width - label.height, 0) / 2;
+  return {
+    start: getPolarPoint(label, reach, label.rotationDeg - 90),
+    end: getPolarPoint(label, reach, label.rotationDeg + 90),
+    halfWidth: label.height / 2 + 3,
+    weight: WEIGHTS.label,
+  };
 }
 
 /** Returns half the width and half the height of the level box that encloses a rectangle. */

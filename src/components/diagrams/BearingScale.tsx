@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { padNumber } from '../../domain/text/formatNumbers';
-import { FONT_FAMILIES } from '../../styles/typography';
 import { useTextScale } from '../common/useTextScale';
+import { Numerals } from './Numerals';
 import { getPolarPoint, listBearingsDeg, type Point } from './polarGeometry';
 
 const TICK_STEP_DEG = 5;
@@ -11,8 +11,6 @@ const MINOR_TICK_LENGTH = 3;
 const MAJOR_TICK_LENGTH = 7;
 const LABEL_OFFSET = 19;
 const LABEL_FONT_SIZE = 10;
-/** Half the height of a digit, in ems: centres a label on its point. */
-const LABEL_BASELINE_SHIFT = 0.35;
 /** Larger labels fit the scale's margin only when they lie along the circle. */
 const MAX_UPRIGHT_FONT_SIZE = 12;
 
@@ -35,7 +33,7 @@ function getTangentAngleDeg(angleDeg: number): number {
   return angleDeg - 180 * Math.round(angleDeg / 180);
 }
 
-/** Ticks and three-figure labels around a circle, as an SVG group. */
+/** Ticks and three-figure labels around a circle, as SVG elements. */
 export const BearingScale = memo(function BearingScale({
   center,
   radius,
@@ -54,33 +52,18 @@ export const BearingScale = memo(function BearingScale({
     const end = getPoint(length, bearingDeg);
     return `M${start.x.toFixed(1)} ${start.y.toFixed(1)}L${end.x.toFixed(1)} ${end.y.toFixed(1)}`;
   });
-  const labelBearingsDeg = listBearingsDeg(labelStepDeg).filter(
-    bearingDeg => hasCardinalLabels || bearingDeg % 90 !== 0,
-  );
+  const isUpright = fontSize <= MAX_UPRIGHT_FONT_SIZE;
+  const numerals = listBearingsDeg(labelStepDeg)
+    .filter(bearingDeg => hasCardinalLabels || bearingDeg % 90 !== 0)
+    .map(bearingDeg => ({
+      ...getPoint(LABEL_OFFSET, bearingDeg),
+      text: padNumber(bearingDeg, 3),
+      rotationDeg: isUpright ? 0 : getTangentAngleDeg(bearingDeg - upBearingDeg),
+    }));
   return (
-    <G>
+    <>
       <Path d={tickPaths.join('')} stroke={color} strokeOpacity={0.7} />
-      {labelBearingsDeg.map(bearingDeg => {
-        const { x, y } = getPoint(LABEL_OFFSET, bearingDeg);
-        return (
-          <Text
-            key={bearingDeg}
-            x={x}
-            y={y + LABEL_BASELINE_SHIFT * fontSize}
-            transform={
-              fontSize > MAX_UPRIGHT_FONT_SIZE
-                ? `rotate(${getTangentAngleDeg(bearingDeg - upBearingDeg)} ${x} ${y})`
-                : undefined
-            }
-            fill={color}
-            fontFamily={FONT_FAMILIES.regular}
-            fontSize={fontSize}
-            textAnchor="middle"
-          >
-            {padNumber(bearingDeg, 3)}
-          </Text>
-        );
-      })}
-    </G>
+      <Numerals numerals={numerals} fontSize={fontSize} color={color} />
+    </>
   );
 });

@@ -5,7 +5,7 @@ import {
   prepareClearance,
   type TideInput,
 } from '../parts/clearance';
-import { describeKnots, describeMetres, formatTenths } from '../phrase';
+import { describeKnots, describeMetres } from '../phrase';
 import {
   createAnswer,
   includeIf,

@@ -87,6 +87,7 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
             layers={[shapes]}
             drawnCount={0}
             colors={colors}
+            backgroundColor={colors.paper}
             description={t('scopeDescription')}
             formatPhrase={formatPhrase}
             renderBackdrop={() => backdrop}
@@ -96,6 +97,7 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
       {drag && startNm && (
         <Magnifier
           area={area}
+          backgroundColor={colors.paper}
           focus={drag.pencil}
           avoidedPoints={[
             drag.finger,

@@ -15,6 +15,7 @@ const WIDTH = 132;
 
 interface MagnifierProps {
   area: PictureArea;
+  backgroundColor: string;
   /** The canvas point under the crosshair. */
   focus: Point;
   /** The finger, and whatever else the lens must not cover. */
@@ -47,6 +48,7 @@ function Crosshair() {
 
 export function Magnifier({
   area,
+  backgroundColor,
   focus: { x, y },
   avoidedPoints,
   reading,
@@ -61,7 +63,7 @@ export function Magnifier({
       aria-hidden
       style={[styles.magnifier, { left: center.x - WIDTH / 2, top: center.y - WIDTH / 2 }]}
     >
-      <View style={styles.lens}>
+      <View style={[styles.lens, { backgroundColor }]}>
         <Svg width="100%" height="100%" viewBox={`${x - side / 2} ${y - side / 2} ${side} ${side}`}>
           {children}
         </Svg>
@@ -98,7 +100,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 2,
     borderRadius: RADIUS.round,
     borderColor: colors.onSlate,
-    backgroundColor: colors.slate,
   },
   hairline: { position: 'absolute', backgroundColor: colors.accent },
   horizontalHairline: { width: LENS_SIZE, height: 1 },

@@ -43,6 +43,7 @@ function SolutionScope({ plot, view, area, ...viewProps }: SolutionScopeProps) {
       area={area}
       projection={projection}
       colors={colors}
+      backgroundColor={colors.paper}
       formatPhrase={formatPhrase}
       renderBackdrop={() => <ScopeBackdrop plot={plot} area={area} projection={projection} />}
     />

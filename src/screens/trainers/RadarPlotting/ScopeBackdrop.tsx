@@ -1,4 +1,4 @@
-import { Circle, Path, Rect, Text } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { cropLine } from '../../../components/construction/cropLine';
 import {
   getUncoveredBox,
@@ -6,6 +6,7 @@ import {
   type Projection,
 } from '../../../components/construction/fitProjection';
 import { buildLinePath } from '../../../components/diagrams/buildLinePath';
+import { Numerals } from '../../../components/diagrams/Numerals';
 import {
   buildCirclePath,
   getPolarPoint,
@@ -18,7 +19,6 @@ import { ZERO_VECTOR } from '../../../domain/radar/planeVector';
 import { padNumber } from '../../../domain/text/formatNumbers';
 import { RADAR_COLORS } from '../../../styles/radarColors';
 import { useTheme } from '../../../styles/theme';
-import { FONT_FAMILIES } from '../../../styles/typography';
 import type { SolvedPlot } from './usePlotText';
 
 const SPOKE_BEARINGS_DEG = listBearingsDeg(30);
@@ -54,9 +54,12 @@ export function ScopeBackdrop({ plot, area, projection }: ScopeBackdropProps) {
     ),
     ...ticks.map(({ bearingDeg }) => buildRadialPath(bearingDeg, [radius, radius + TICK_LENGTH])),
   ];
+  const numerals = ticks
+    .filter(tick => tick.bearingDeg % LABEL_STEP_DEG === 0)
+    .filter(tick => isInBox(tick.labelPoint, box, LABEL_HALF_WIDTH))
+    .map(({ bearingDeg, labelPoint }) => ({ ...labelPoint, text: padNumber(bearingDeg, 3) }));
   return (
     <>
-      <Rect width={area.width} height={area.height} fill={colors.backdropBottom} />
       <Circle cx={center.x} cy={center.y} r={radius} fill={colors.scope} fillOpacity={0.55} />
       <Path d={scalePaths.join('')} fill="none" stroke={colors.ring} strokeOpacity={0.6} />
       <Path
@@ -64,24 +67,7 @@ export function ScopeBackdrop({ plot, area, projection }: ScopeBackdropProps) {
         stroke={colors.ring}
         strokeOpacity={0.25}
       />
-      {ticks.map(
-        ({ bearingDeg, labelPoint }) =>
-          bearingDeg % LABEL_STEP_DEG === 0 &&
-          isInBox(labelPoint, box, LABEL_HALF_WIDTH) && (
-            <Text
-              key={bearingDeg}
-              x={labelPoint.x}
-              y={labelPoint.y + 4}
-              fill={colors.ownShip}
-              fillOpacity={0.6}
-              fontFamily={FONT_FAMILIES.regular}
-              fontSize={11}
-              textAnchor="middle"
-            >
-              {padNumber(bearingDeg, 3)}
-            </Text>
-          ),
-      )}
+      <Numerals numerals={numerals} fontSize={11} color={colors.ownShip} opacity={0.6} />
       <Path
         d={buildLinePath([center, cropLine(headingLine, box).at(-1) ?? center])}
         stroke={colors.ownShip}

@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { getItemAt } from '../../../../domain/arrays';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 
 const MAX_FULL_SIZE_COLUMN_COUNT = 5;
+/** With its share of the controls above the table. */
+const ROW_HEIGHT = 58;
 
 export interface AlmanacColumn {
   title: string;
@@ -24,15 +27,55 @@ interface AlmanacTableProps {
   highlightedRowIndex?: number;
 }
 
+interface TableRowProps {
+  row: AlmanacRow;
+  columns: AlmanacColumn[];
+  isStriped: boolean;
+  isHighlighted: boolean;
+}
+
+function TableRow({ row, columns, isStriped, isHighlighted }: TableRowProps) {
+  const styles = useStyles();
+  const { heading, subheading, values } = row;
+  const valueVariant = columns.length > MAX_FULL_SIZE_COLUMN_COUNT ? 'micro' : 'label';
+  const cellLabels = [heading, ...values].map(
+    (text, index) => `${getItemAt(columns, index).title} ${text}`,
+  );
+  return (
+    <View
+      accessible
+      aria-label={cellLabels.join(', ')}
+      style={[styles.row, isStriped && styles.striped, isHighlighted && styles.highlighted]}
+    >
+      <View style={{ flex: getItemAt(columns, 0).flex }}>
+        <AppText variant="label" color="primary" isCompact>
+          {heading}
+        </AppText>
+        {subheading !== undefined && (
+          <AppText variant="micro" color="muted" isCompact>
+            {subheading}
+          </AppText>
+        )}
+      </View>
+      {values.map((value, index) => (
+        <AppText
+          key={index}
+          variant={valueVariant}
+          weight={isHighlighted ? 'bold' : 'regular'}
+          isCentered
+          isCompact
+          style={{ flex: getItemAt(columns, index + 1).flex }}
+        >
+          {value}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 /** A dense table of figures. Unlike `Table`, it keeps its columns at every width. */
 export function AlmanacTable({ columns, rows, highlightedRowIndex }: AlmanacTableProps) {
   const styles = useStyles();
-  const valueVariant = columns.length > MAX_FULL_SIZE_COLUMN_COUNT ? 'micro' : 'label';
-  const describeRow = ({ heading, values }: AlmanacRow) =>
-    [heading, ...values]
-      .map((text, index) => `${getItemAt(columns, index).title} ${text}`)
-      .join(', ');
-
   return (
     <View style={styles.table}>
       <View aria-hidden style={[styles.row, styles.header]}>
@@ -49,44 +92,17 @@ export function AlmanacTable({ columns, rows, highlightedRowIndex }: AlmanacTabl
           </AppText>
         ))}
       </View>
-      {rows.map((row, rowIndex) => {
-        const isHighlighted = rowIndex === highlightedRowIndex;
-        return (
-          <View
+      <BlockList blockHeight={ROW_HEIGHT}>
+        {rows.map((row, rowIndex) => (
+          <TableRow
             key={row.heading}
-            accessible
-            aria-label={describeRow(row)}
-            style={[
-              styles.row,
-              rowIndex % 2 === 1 && styles.striped,
-              isHighlighted && styles.highlighted,
-            ]}
-          >
-            <View style={{ flex: getItemAt(columns, 0).flex }}>
-              <AppText variant="label" color="primary" isCompact>
-                {row.heading}
-              </AppText>
-              {row.subheading !== undefined && (
-                <AppText variant="micro" color="muted" isCompact>
-                  {row.subheading}
-                </AppText>
-              )}
-            </View>
-            {row.values.map((value, index) => (
-              <AppText
-                key={index}
-                variant={valueVariant}
-                weight={isHighlighted ? 'bold' : 'regular'}
-                isCentered
-                isCompact
-                style={{ flex: getItemAt(columns, index + 1).flex }}
-              >
-                {value}
-              </AppText>
-            ))}
-          </View>
-        );
-      })}
+            row={row}
+            columns={columns}
+            isStriped={rowIndex % 2 === 1}
+            isHighlighted={rowIndex === highlightedRowIndex}
+          />
+        ))}
+      </BlockList>
     </View>
   );
 }

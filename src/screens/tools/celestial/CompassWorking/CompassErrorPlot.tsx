@@ -1,10 +1,11 @@
 import { G, Path } from 'react-native-svg';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { buildRingSectorPath, getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
-import { AzimuthRose, buildSegmentPath, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
+import { AzimuthRose, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
 
 const TRUE_ARC_RADIUS = 78;
 const COMPASS_ARC_RADIUS = 54;
@@ -49,7 +50,7 @@ export function CompassErrorPlot({ errorDeg, ...roseProps }: CompassErrorPlotPro
       <Path d={buildArcPath(COMPASS_ARC_RADIUS, errorDeg)} fill={colors.accent} />
       <Path d={buildArcPath(TRUE_ARC_RADIUS, 0)} fill={colors.headerHighlight} />
       <Path
-        d={buildSegmentPath(ROSE_CENTER, getPolarPoint(ROSE_CENTER, ROSE_RADIUS, 0))}
+        d={buildLinePath([ROSE_CENTER, getPolarPoint(ROSE_CENTER, ROSE_RADIUS, 0)])}
         stroke={colors.headerHighlight}
         strokeWidth={1.5}
       />

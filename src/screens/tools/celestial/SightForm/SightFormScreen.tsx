@@ -9,9 +9,9 @@ import { createSextantReading } from '../../../../domain/celestial/observationFi
 import { isPolaris } from '../../../../domain/celestial/polarisLatitude';
 import { TEXTBOOK_SEXTANT_READING } from '../../../../domain/celestial/textbookExample';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { useChosenPosition } from '../../../../hooks/usePosition';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { readChosenPosition } from '../../../../store/position/readChosenPosition';
 import { saveSight } from '../../../../store/sights/sightLogSlice';
 import {
   ObservationButton,
@@ -29,7 +29,6 @@ function PlotButton({
   const { t } = useTranslation('sights');
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const chosenPosition = useChosenPosition();
   const { observationState, altitudeForm, conditionsForm, resetForms } = useSightForms(editedSight);
   const { body } = observationState;
   const isMeridian = !isPolaris(body) && altitudeForm.results.method.value === 'meridian';
@@ -44,8 +43,8 @@ function PlotButton({
       meridianBearing: isMeridian ? altitudeForm.results.meridianBearing.value : null,
       isExcluded: false,
     };
-    const ownMotion =
-      chosenPosition.source === 'gps' ? getFixMotion(chosenPosition.fix, timeMs) : null;
+    const { source, fix } = dispatch(readChosenPosition());
+    const ownMotion = source === 'gps' ? getFixMotion(fix, timeMs) : null;
     dispatch(saveSight({ sight, ownMotion }));
     resetForms();
     navigation.goBack();

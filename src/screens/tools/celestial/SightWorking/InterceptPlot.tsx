@@ -1,10 +1,11 @@
 import { Circle, Path } from 'react-native-svg';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../styles/theme';
-import { AzimuthRose, buildSegmentPath, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
+import { AzimuthRose, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
 
 const SQUARE_SIZE = 24;
 /** The longest intercept that keeps its terminal point clear of the body's marker. */
@@ -25,10 +26,10 @@ function chooseSquareNm(interceptNm: number): number {
 function buildChordPath(distance: number, bearingDeg: number): string {
   const midpoint = getPolarPoint(ROSE_CENTER, distance, bearingDeg);
   const halfLength = Math.sqrt(ROSE_RADIUS ** 2 - distance ** 2);
-  return buildSegmentPath(
+  return buildLinePath([
     getPolarPoint(midpoint, halfLength, bearingDeg - 90),
     getPolarPoint(midpoint, halfLength, bearingDeg + 90),
-  );
+  ]);
 }
 
 const GRID_PATH = createRange((2 * ROSE_RADIUS) / SQUARE_SIZE)
@@ -56,7 +57,7 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
   const corner = getPolarPoint(terminalPoint, RIGHT_ANGLE_SIZE * Math.SQRT2, directionDeg - 45);
   const rightAnglePath = [directionDeg, directionDeg - 90]
     .map(bearingDeg =>
-      buildSegmentPath(corner, getPolarPoint(terminalPoint, RIGHT_ANGLE_SIZE, bearingDeg)),
+      buildLinePath([corner, getPolarPoint(terminalPoint, RIGHT_ANGLE_SIZE, bearingDeg)]),
     )
     .join('');
   const labels = [
@@ -88,7 +89,7 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
         strokeWidth={2.5}
       />
       <Path
-        d={buildSegmentPath(ROSE_CENTER, terminalPoint)}
+        d={buildLinePath([ROSE_CENTER, terminalPoint])}
         stroke={colors.accent}
         strokeWidth={4}
       />

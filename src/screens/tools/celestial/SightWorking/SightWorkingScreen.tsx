@@ -80,6 +80,7 @@ export function SightWorkingScreen({ route }: SightWorkingProps) {
   const { azimuthDeg, decDeg, horizontalParallaxDeg } = skyPosition;
   const latitudeProps =
     latDeg === null ? null : { latDeg, decDeg, trueAltitudeDeg: corrections.trueAltitudeDeg };
+  const isMeridian = meridianBearing !== null;
   const directionKey = interceptNm < 0 ? 'intercept.away' : 'intercept.towards';
   const result =
     latDeg === null
@@ -111,16 +112,11 @@ export function SightWorkingScreen({ route }: SightWorkingProps) {
         corrections={corrections}
         horizontalParallaxDeg={horizontalParallaxDeg}
       />
-      {meridianBearing ? (
-        latitudeProps && <MeridianStep stepNumber={2} {...latitudeProps} />
-      ) : (
-        <>
-          <HourAngleStep stepNumber={2} observation={observation} skyPosition={skyPosition} />
-          <TriangleStep stepNumber={3} observation={observation} skyPosition={skyPosition} />
-          <InterceptStep stepNumber={4} reduction={reduction} />
-          {latitudeProps && <PolarisStep stepNumber={5} {...latitudeProps} />}
-        </>
-      )}
+      {isMeridian && latitudeProps && <MeridianStep stepNumber={2} {...latitudeProps} />}
+      {!isMeridian && <HourAngleStep stepNumber={2} {...{ observation, skyPosition }} />}
+      {!isMeridian && <TriangleStep stepNumber={3} {...{ observation, skyPosition }} />}
+      {!isMeridian && <InterceptStep stepNumber={4} reduction={reduction} />}
+      {!isMeridian && latitudeProps && <PolarisStep stepNumber={5} {...latitudeProps} />}
     </ObservationWorking>
   );
 }

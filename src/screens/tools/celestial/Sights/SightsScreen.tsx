@@ -7,7 +7,7 @@ import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
-import { usePane } from '../../../../components/frame/pane';
+import { useHasSidePanel, usePane } from '../../../../components/frame/pane';
 import { reduceRound } from '../../../../domain/celestial/fix/reduceRound';
 import { STOPPED } from '../../../../domain/celestial/fix/run';
 import { splitCurrentRound, type SightLog } from '../../../../domain/celestial/fix/sightLog';
@@ -20,7 +20,9 @@ import { useSkyView } from '../shared/useSkyView';
 import { ZoneRow } from '../shared/ZoneRow';
 import { FixActions } from './log/FixActions';
 import { FixSummary } from './log/FixSummary';
+import { RoundPlot } from './log/RoundPlot';
 import { RoundReport } from './log/RoundReport';
+import { SHEET_HEIGHT } from './plot/plottingSheet';
 import { TwilightSky } from './sky/TwilightSky';
 
 /** The sheet's handle and footer. */
@@ -64,6 +66,7 @@ export function SightsScreen() {
   const { position, zone, isPort } = useSkyView();
   const nowMs = useMinuteMs();
   const windowHeight = useWindowDimensions().height;
+  const hasSidePanel = useHasSidePanel();
   const summaryFraction = useSummaryFraction();
   const log = useAppSelector(state => state.sightLog);
   const sheetRef = useSheetRaisedOnGrowth(log.sights.length);
@@ -88,8 +91,11 @@ export function SightsScreen() {
       )}
       footer={<FixActions round={round} motion={log.motion} zone={zone} nowMs={nowMs} />}
     >
-      <BlockList blockHeight={round ? windowHeight : SUMMARY_HEIGHT}>
-        <FixSummary round={round} motion={log.motion} zone={zone} />
+      <FixSummary round={round} motion={log.motion} zone={zone} />
+      <BlockList blockHeight={hasSidePanel ? SHEET_HEIGHT : windowHeight}>
+        {round && (
+          <RoundPlot {...{ round, zone, coloredBodyIds }} hasMotion={log.motion !== null} />
+        )}
         {round && (
           <RoundReport round={round} motion={log.motion} otherSights={otherSights} {...view} />
         )}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { BearingScale } from '../../../../components/diagrams/BearingScale';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
-import { getPolarPoint, type Point } from '../../../../components/diagrams/polarGeometry';
+import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
+import { useContentWidth } from '../../../../components/diagrams/useContentWidth';
 import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTheme } from '../../../../styles/theme';
@@ -14,10 +16,6 @@ const MAX_DRAWN_WIDTH = 440;
 export const ROSE_CENTER = { x: WIDTH / 2, y: HEIGHT / 2 };
 export const ROSE_RADIUS = 120;
 const BODY_DISTANCE = ROSE_RADIUS - 14;
-
-export function buildSegmentPath(start: Point, end: Point): string {
-  return `M${start.x} ${start.y}L${end.x} ${end.y}`;
-}
 
 interface AzimuthRoseProps {
   body: CelestialBody;
@@ -32,8 +30,15 @@ export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: Azi
   const { colors } = useTheme();
   const bodyPoint = getPolarPoint(ROSE_CENTER, BODY_DISTANCE, azimuthDeg);
   const fittedStyle = useFittedFigureStyle(WIDTH / HEIGHT, MAX_DRAWN_WIDTH);
+  const displayWidth = Math.min(useContentWidth(), Number(fittedStyle.maxWidth));
   return (
-    <Diagram width={WIDTH} height={HEIGHT} style={fittedStyle} {...diagramProps}>
+    <Diagram
+      width={WIDTH}
+      height={HEIGHT}
+      displayWidth={displayWidth}
+      style={fittedStyle}
+      {...diagramProps}
+    >
       <Circle
         cx={ROSE_CENTER.x}
         cy={ROSE_CENTER.y}
@@ -50,7 +55,7 @@ export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: Azi
         labelStepDeg={30}
       />
       <Path
-        d={buildSegmentPath(ROSE_CENTER, bodyPoint)}
+        d={buildLinePath([ROSE_CENTER, bodyPoint])}
         stroke={colors.onSlate}
         strokeDasharray="4 4"
       />

@@ -6,8 +6,12 @@ import { hasDisc, type CelestialBody } from '../../../../domain/celestial/body';
 import { SKY_COLORS } from '../../../../styles/skyColors';
 import { useTheme } from '../../../../styles/theme';
 
-export const STAR_PATH = 'M0 -9L2.2 -2.2L9 0L2.2 2.2L0 9L-2.2 2.2L-9 0L-2.2 -2.2Z';
+export const STAR_PATH = buildStarPath({ x: 0, y: 0 });
 const HALO_SCALE = 2.6;
+
+export function buildStarPath({ x, y }: Point): string {
+  return `M${x} ${y - 9}l2.2 6.8l6.8 2.2l-6.8 2.2l-2.2 6.8l-2.2 -6.8l-6.8 -2.2l6.8 -2.2Z`;
+}
 
 /** Returns a circle as a subpath, so that many share one `Path`. */
 export function buildDotPath({ x, y }: Point, radius: number): string {

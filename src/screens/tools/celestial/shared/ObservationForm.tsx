@@ -5,8 +5,10 @@ import { Button } from '../../../../components/common/Button';
 import { Screen } from '../../../../components/common/Screen';
 import type { Observation } from '../../../../domain/celestial/observation';
 import { TEXTBOOK_OBSERVATION } from '../../../../domain/celestial/textbookExample';
+import { useAppDispatch } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { useObservation, type ObservationFormState } from './useObservationForm';
+import { readChosenPosition } from '../../../../store/position/readChosenPosition';
+import { createObservation, type ObservationFormState } from './useObservationForm';
 
 export interface SubmissionProps {
   isSubmitted: boolean;
@@ -54,13 +56,16 @@ interface ObservationButtonProps<Reading> extends SubmissionProps {
 export function ObservationButton<Reading>(props: ObservationButtonProps<Reading>) {
   const { label, observationState, reading, isSubmitted, setIsSubmitted, onSubmit } = props;
   const { t } = useTranslation('sights');
-  const observation = useObservation(observationState);
-  const isValid = observation !== null && reading !== null;
+  const dispatch = useAppDispatch();
+  const { form, drForm, coarsePosition } = observationState;
+  const hasPosition = (drForm ? drForm.values : coarsePosition) !== null;
+  const isValid = form.values !== null && hasPosition && reading !== null;
 
   function submitObservation() {
+    const observation = createObservation(observationState, dispatch(readChosenPosition()));
     Keyboard.dismiss();
     setIsSubmitted(!isValid);
-    if (isValid) onSubmit(observation, reading);
+    if (observation && reading !== null) onSubmit(observation, reading);
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { BlockList } from '../../../../components/common/BlockList';
 import { Notice } from '../../../../components/common/Notice';
 import { Screen } from '../../../../components/common/Screen';
 import {
@@ -19,6 +20,8 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 
+/** With its share of the plot above the steps. */
+const STEP_HEIGHT = 500;
 const WARNING_LIMITS = {
   ...RELIABLE_SIGHT_LIMITS,
   maxBearingAltitudeDeg: MAX_RELIABLE_BEARING_ALTITUDE_DEG,
@@ -74,10 +77,12 @@ export function ObservationWorking({
         </View>
         {plot}
       </View>
-      {children}
-      <AppText variant="caption" color="muted">
-        {t('roundingNote')}
-      </AppText>
+      <BlockList blockHeight={STEP_HEIGHT}>
+        {children}
+        <AppText variant="caption" color="muted">
+          {t('roundingNote')}
+        </AppText>
+      </BlockList>
     </Screen>
   );
 }

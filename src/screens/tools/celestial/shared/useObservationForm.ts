@@ -7,10 +7,10 @@ import { formatClockTime } from '../../../../domain/clockZone';
 import { POSITION_FIELD } from '../../../../domain/forms/fields';
 import { formatPosition } from '../../../../domain/geodesy/formatPosition';
 import type { Position } from '../../../../domain/geodesy/position';
+import type { ResolvedPosition } from '../../../../domain/location/positionChoice';
 import { MINUTE_MS } from '../../../../domain/time';
 import { useForm } from '../../../../hooks/useForm';
 import { useNowMs } from '../../../../hooks/useNowMs';
-import { useChosenPosition } from '../../../../hooks/usePosition';
 import { useCoarseChosenPosition } from '../../shared/useCoarsePosition';
 
 export type ObservationFormState = ReturnType<typeof useObservationForm>;
@@ -46,10 +46,11 @@ export function useObservationForm(draftId: string, editedSight?: StoredSight) {
   };
 }
 
-/** Returns null until the form is valid. It renders its caller on each fix. */
-export function useObservation({ form, drForm, body }: ObservationFormState): Observation | null {
-  const { position: chosenPosition, source, fix } = useChosenPosition();
-
+/** Returns null while the form is invalid. */
+export function createObservation(
+  { form, drForm, body }: ObservationFormState,
+  { position: chosenPosition, source, fix }: ResolvedPosition,
+): Observation | null {
   function getDrPosition(timeMs: number): Position | null {
     if (drForm) return drForm.values?.position ?? null;
     return source === 'gps' && fix ? estimatePositionAt(fix, timeMs) : chosenPosition;

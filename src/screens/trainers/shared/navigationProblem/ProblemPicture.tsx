@@ -109,6 +109,7 @@ export function ProblemPicture({
         {...construction}
         {...viewProps}
         colors={colors}
+        backgroundColor={problem.backdrop === 'sky' ? colors.sky : colors.paper}
         formatPhrase={formatPhrase}
         renderBackdrop={isFree => (
           <ChartBackdrop backdrop={problem.backdrop} area={area} colors={colors} isFree={isFree} />

@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Table } from '../../../../components/common/Table';
-import { generateNavigationProblem } from '../../../../domain/problems/generateNavigationProblem';
+import { getExerciseProblem } from '../../../../domain/problems/gradeExercise';
 import type { TermId } from '../../../../domain/problems/messageIds';
 import type { Exercise } from '../../../../domain/problems/problemKinds';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -10,16 +9,13 @@ import { layout } from '../../../../styles/layout';
 import { useProblemText } from '../problemFrame/useProblemText';
 
 /** Rebuilds the problem of an exercise. `statement` holds its props for `ProblemFrame`. */
-export function useProblemStatement({ kind, level, seed }: Exercise) {
+export function useProblemStatement(exercise: Exercise) {
   const { t } = useTranslation(['problems', 'problemTasks']);
   const { formatPhrase } = useProblemText();
-  const problem = useMemo(
-    () => generateNavigationProblem({ kind, level, seed }),
-    [kind, level, seed],
-  );
+  const problem = getExerciseProblem(exercise);
   const getLabel = (termId: TermId) => formatPhrase({ termId });
   const statement = {
-    title: t(`kind.${kind}`),
+    title: t(`kind.${exercise.kind}`),
     task: t(`problemTasks:${problem.taskId}`),
     picturePalette: 'inherit' as const,
     givens: problem.givens.map(([termId, value]) => ({

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../../components/common/AppText';
 import { Segments } from '../../../../components/common/Segments';
 import { useTextScale } from '../../../../components/common/useTextScale';
@@ -13,8 +14,9 @@ import {
   type AnswerTexts,
 } from '../../../../domain/problems/answerFields';
 import type { Answer } from '../../../../domain/problems/problem';
-import { useDraft } from '../../../../hooks/useDraft';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { updateDraft } from '../../../../store/drafts/draftsSlice';
 import { SPACING } from '../../../../styles/metrics';
 
 const MAX_ANSWER_LENGTH = 12;
@@ -36,13 +38,19 @@ function AnswerInput({
 }: FormProps & { answer: Answer<string>; label: string }) {
   const { t } = useTranslation(['problems', 'units']);
   const cellStyle = [styles.cell, { flexBasis: MIN_CELL_WIDTH * useTextScale() }];
-  const draft = useDraft(draftId);
-  const texts = { ...initialTexts, ...draft.texts };
+  const dispatch = useAppDispatch();
   const names = getFieldNames(answer);
+  // Selects this answer's texts alone, so that a keystroke renders no other input.
+  const texts = useAppSelector(state => {
+    const getText = (name: string) => state.drafts[draftId]?.[name] ?? initialTexts?.[name] ?? '';
+    return Object.fromEntries(Object.values(names).map(name => [name, getText(name)]));
+  }, shallowEqual);
+  const setText = (name: string, text: string) =>
+    dispatch(updateDraft({ draftId, texts: { [name]: text } }));
   const { notation, unit, reference = '', sides } = answer.format;
   const getInputProps = (name: string) => ({
     value: texts[name] ?? '',
-    onChangeText: (text: string) => draft.setTexts({ [name]: text }),
+    onChangeText: (text: string) => setText(name, text),
     maxLength: MAX_ANSWER_LENGTH,
     isSubmitted,
   });
@@ -94,7 +102,7 @@ function AnswerInput({
             label={t('sideOf', { label })}
             options={sides.map(side => ({ value: side, label: t(`side.${side}`) }))}
             value={texts[names.side] ?? ''}
-            onChange={side => draft.setTexts({ [names.side]: side })}
+            onChange={side => setText(names.side, side)}
           />
         </View>
       )}

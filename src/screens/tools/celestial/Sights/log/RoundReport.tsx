@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { getCelestialBody } from '../../../../../catalog/stars';
 import { AppText } from '../../../../../components/common/AppText';
-import { Button } from '../../../../../components/common/Button';
 import { Notice } from '../../../../../components/common/Notice';
 import { isFixRecent, type ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
 import { MAX_RUN_MS, type StoredSight } from '../../../../../domain/celestial/fix/sightLog';
@@ -12,16 +11,12 @@ import type { Position } from '../../../../../domain/geodesy/position';
 import type { Motion } from '../../../../../domain/location/deadReckoning';
 import { HOUR_MS } from '../../../../../domain/time';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../../../../hooks/useStore';
 import { useTranslation } from '../../../../../i18n/useTranslation';
-import { setSightExcluded } from '../../../../../store/sights/sightLogSlice';
 import { DeleteSightsButton } from '../../shared/DeleteSightsButton';
-import { FixPlot } from '../plot/FixPlot';
 import { useBodyColor } from '../useBodyColor';
 import { MotionRow } from './MotionRow';
 import { OtherSights } from './OtherSights';
 import { SightRow } from './SightRow';
-import { useRoundWarning } from './useRoundWarning';
 
 interface RoundReportProps {
   round: ReducedRound;
@@ -32,14 +27,12 @@ interface RoundReportProps {
   coloredBodyIds: readonly string[];
 }
 
+/** The sights of a round, and the rest of the log. */
 export const RoundReport = memo(function RoundReport(props: RoundReportProps) {
   const { round, motion, otherSights, zone, nowMs, coloredBodyIds } = props;
   const { t } = useTranslation('starFix');
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const getBodyColor = useBodyColor(coloredBodyIds);
-  const warning = useRoundWarning(round, zone);
-  const suspectId = warning?.suspectId;
   const allSights = [...round.sights.map(({ sight }) => sight), ...otherSights];
 
   function openWorking(sight: StoredSight, position: Position) {
@@ -50,19 +43,6 @@ export const RoundReport = memo(function RoundReport(props: RoundReportProps) {
 
   return (
     <>
-      {warning && (
-        <Notice tone="warning" title={warning.title} message={warning.message}>
-          {suspectId && (
-            <Button
-              variant="outline"
-              label={t('suspect.exclude')}
-              onPress={() => dispatch(setSightExcluded({ id: suspectId, isExcluded: true }))}
-            />
-          )}
-        </Notice>
-      )}
-      {!motion && <MotionRow motion={null} />}
-      <FixPlot round={round} coloredBodyIds={coloredBodyIds} />
       <AppText variant="caption" color="muted">
         {t('interceptsFrom', { position: formatPosition(round.drPosition) })}
       </AppText>

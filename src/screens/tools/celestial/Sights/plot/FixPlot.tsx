@@ -1,7 +1,10 @@
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
+import { useContentWidth } from '../../../../../components/diagrams/useContentWidth';
 import type { ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
 import { formatCoordinate } from '../../../../../domain/geodesy/formatPosition';
 import { computeBearingDeg, computeDistanceNm } from '../../../../../domain/geodesy/greatCircle';
@@ -10,7 +13,6 @@ import { useUnits } from '../../../../../hooks/useUnits';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { RADIUS } from '../../../../../styles/metrics';
 import { useTheme } from '../../../../../styles/theme';
-import { buildSegmentPath } from '../../shared/AzimuthRose';
 import { useBodyName } from '../../shared/useBodyName';
 import { useBodyColor } from '../useBodyColor';
 import { CALLOUT_SIZE, layOutPlotLabels } from './layOutPlotLabels';
@@ -22,6 +24,7 @@ import {
 } from './plottingSheet';
 
 const HALF_LINE_LENGTH = SHEET_WIDTH + SHEET_HEIGHT;
+const MAX_DISPLAY_WIDTH = 520;
 
 function buildGridPath({ parallels, meridians }: PlottingSheet): string {
   return [
@@ -58,17 +61,23 @@ export function FixPlot({ round, coloredBodyIds }: FixPlotProps) {
   const distanceUnits = useUnits('distance');
   const getBodyName = useBodyName();
   const getBodyColor = useBodyColor(coloredBodyIds);
+  const displayWidth = Math.min(useContentWidth(), MAX_DISPLAY_WIDTH);
   const sheet = createPlottingSheet(round);
   const { drPoint, fixPoint, cockedHat } = sheet;
   const lines = round.sights
     .filter(({ sight }) => !sight.isExcluded)
-    .map(({ line, observation }) => ({
-      terminalPoint: sheet.getTerminalPoint(line),
-      azimuthDeg: line.azimuthDeg,
-      text: getBodyName(observation.body),
-      color: getBodyColor(observation.body),
-    }));
-  const { calloutCenter, drLabelCenter, lineLabels } = layOutPlotLabels(lines, drPoint, fixPoint);
+    .map(({ line, observation }) => {
+      const terminalPoint = sheet.getTerminalPoint(line);
+      return {
+        terminalPoint,
+        points: [-90, 90].map(turnDeg =>
+          getPolarPoint(terminalPoint, HALF_LINE_LENGTH, line.azimuthDeg + turnDeg),
+        ),
+        text: getBodyName(observation.body),
+        color: getBodyColor(observation.body),
+      };
+    });
+  const { callout, drLabel, lineLabels } = layOutPlotLabels(lines, drPoint, fixPoint);
   const offsetTexts = round.fix && {
     distance: distanceUnits.formatText(computeDistanceNm(round.drPosition, round.fix.position), 1),
     bearing: formatBearing(computeBearingDeg(round.drPosition, round.fix.position)),
@@ -76,11 +85,11 @@ export function FixPlot({ round, coloredBodyIds }: FixPlotProps) {
   const gridLabels = buildGridLabels(sheet, colors.muted);
   const labels: DiagramLabel[] = [
     ...gridLabels,
-    ...lineLabels,
-    { ...drLabelCenter, text: 'DR', color: colors.text },
+    ...lineLabels.map(label => ({ ...label, width: SHEET_WIDTH })),
   ];
-  if (calloutCenter && offsetTexts) {
-    const { x, y } = calloutCenter;
+  if (drLabel) labels.push({ x: drLabel.x, y: drLabel.y, text: 'DR', color: colors.text });
+  if (callout && offsetTexts) {
+    const { x, y } = callout;
     const style = { x, color: colors.onSlate, width: SHEET_WIDTH };
     labels.push(
       { ...style, y: y - 8, text: t('fix', offsetTexts), fontSize: 13, weight: 'bold' },
@@ -92,6 +101,7 @@ export function FixPlot({ round, coloredBodyIds }: FixPlotProps) {
     <Diagram
       width={SHEET_WIDTH}
       height={SHEET_HEIGHT}
+      displayWidth={displayWidth}
       description={offsetTexts ? t('plotFixDescription', offsetTexts) : t('plotDescription')}
       labels={labels}
       isTextSizeFixed
@@ -99,38 +109,28 @@ export function FixPlot({ round, coloredBodyIds }: FixPlotProps) {
     >
       <Path d={buildGridPath(sheet)} stroke={colors.border} />
       {cockedHat.length === 3 && (
-        <Path
-          d={`M${cockedHat.map(({ x, y }) => `${x} ${y}`).join('L')}Z`}
-          fill={colors.accent}
-          fillOpacity={0.16}
-        />
+        <Path d={`${buildLinePath(cockedHat)}Z`} fill={colors.accent} fillOpacity={0.16} />
       )}
-      {lines.map(({ terminalPoint, azimuthDeg, color }, index) => (
-        <G key={index} stroke={color}>
-          <Path d={buildSegmentPath(drPoint, terminalPoint)} strokeDasharray="3 3" />
-          <Path
-            d={buildSegmentPath(
-              getPolarPoint(terminalPoint, HALF_LINE_LENGTH, azimuthDeg - 90),
-              getPolarPoint(terminalPoint, HALF_LINE_LENGTH, azimuthDeg + 90),
-            )}
-            strokeWidth={2}
-          />
-        </G>
+      {lines.map(({ terminalPoint, points, color }, index) => (
+        <Fragment key={index}>
+          <Path d={buildLinePath([drPoint, terminalPoint])} stroke={color} strokeDasharray="3 3" />
+          <Path d={buildLinePath(points)} stroke={color} strokeWidth={2} />
+        </Fragment>
       ))}
       <Path d={gridLabels.map(buildLabelGroundPath).join('')} fill={colors.card} />
-      {fixPoint && calloutCenter && (
-        <G>
-          <Path d={buildSegmentPath(drPoint, fixPoint)} stroke={colors.text} strokeWidth={1.5} />
-          <Path d={buildSegmentPath(fixPoint, calloutCenter)} stroke={colors.muted} />
+      {fixPoint && callout && (
+        <>
+          <Path d={buildLinePath([drPoint, fixPoint])} stroke={colors.text} strokeWidth={1.5} />
+          <Path d={buildLinePath([fixPoint, callout])} stroke={colors.muted} />
           <Rect
-            x={calloutCenter.x - CALLOUT_SIZE.width / 2}
-            y={calloutCenter.y - CALLOUT_SIZE.height / 2}
+            x={callout.x - CALLOUT_SIZE.width / 2}
+            y={callout.y - CALLOUT_SIZE.height / 2}
             {...CALLOUT_SIZE}
             rx={RADIUS.sm}
             fill={colors.slate}
             stroke={colors.border}
           />
-        </G>
+        </>
       )}
       <Circle
         cx={drPoint.x}
@@ -156,5 +156,5 @@ export function FixPlot({ round, coloredBodyIds }: FixPlotProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { maxWidth: 520, alignSelf: 'center', borderRadius: RADIUS.md },
+  sheet: { alignSelf: 'center', borderRadius: RADIUS.md },
 });

@@ -63,18 +63,16 @@ function StarTile({ star, color, isTaken }: StarTileProps) {
           <Icon name="check-circle" size={18} />
         </View>
       )}
-      <View style={styles.spread}>
-        <LanguageScope language="en" style={styles.angles}>
-          {Object.entries({ Alt: altitude, Zn: azimuth }).map(([symbol, angle]) => (
-            <AppText key={symbol} variant="micro" color="muted">
-              {`${symbol} `}
-              <TextSpan color="text" weight="bold">
-                {angle}
-              </TextSpan>
-            </AppText>
-          ))}
-        </LanguageScope>
-      </View>
+      <LanguageScope language="en" style={styles.angles}>
+        {Object.entries({ Alt: altitude, Zn: azimuth }).map(([symbol, angle]) => (
+          <AppText key={symbol} variant="micro" color="muted">
+            {`${symbol} `}
+            <TextSpan color="text" weight="bold">
+              {angle}
+            </TextSpan>
+          </AppText>
+        ))}
+      </LanguageScope>
     </Touchable>
   );
 }
@@ -98,7 +96,7 @@ export function BestStars({ plan, sights, zone, coloredBodyIds }: BestStarsProps
 
   return (
     <View style={layout.tightColumn}>
-      <View style={[styles.spread, styles.wrapped]}>
+      <View style={styles.heading}>
         <AppText role="heading" variant="label">
           {t('bestThree', { time: formatClockTime(timeMs, zone) })}
         </AppText>
@@ -122,13 +120,19 @@ export function BestStars({ plan, sights, zone, coloredBodyIds }: BestStarsProps
 }
 
 const styles = StyleSheet.create({
-  spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  wrapped: { flexWrap: 'wrap', columnGap: SPACING.sm },
-  angles: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  angles: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   cornerBadge: { position: 'absolute', top: -SPACING.xs, end: -SPACING.xs },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     borderWidth: StyleSheet.hairlineWidth,
     padding: SPACING.sm,

@@ -1,7 +1,9 @@
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { BearingScale } from '../../../../../components/diagrams/BearingScale';
+import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { Diagram } from '../../../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
@@ -12,8 +14,7 @@ import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
-import { buildSegmentPath } from '../../shared/AzimuthRose';
-import { BodyMarker, buildDotPath, STAR_PATH } from '../../shared/BodyMarker';
+import { BodyMarker, buildDotPath, buildStarPath } from '../../shared/BodyMarker';
 import { useBodyName } from '../../shared/useBodyName';
 import { useBodyColor } from '../useBodyColor';
 import { layOutDomeLabels, type NamedMarker } from './layOutDomeLabels';
@@ -62,7 +63,7 @@ function DomeGround({ center, radius, sun }: DomeGroundProps) {
   const glowCenter = getPolarPoint(center, 1.3 * radius, sun.azimuthDeg);
   const circleProps = { cx: center.x, cy: center.y, r: radius };
   return (
-    <G>
+    <>
       <Defs>
         <RadialGradient id={skyId}>
           <Stop offset={0.1} stopColor={skyColors.zenith} />
@@ -100,7 +101,7 @@ function DomeGround({ center, radius, sun }: DomeGroundProps) {
         labelStepDeg={30}
         hasCardinalLabels={false}
       />
-    </G>
+    </>
   );
 }
 
@@ -172,10 +173,11 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
     <Diagram
       width={size}
       height={size}
+      displayWidth={size}
       description={t('skyDescription', { time: formatClockTime(plan.timeMs, zone) })}
       labels={[...labels, ...cardinalLabels]}
       isTextSizeFixed
-      style={[styles.dome, { width: size }]}
+      style={styles.dome}
     >
       <DomeGround center={center} radius={radius} sun={plan.sun} />
       <Path
@@ -188,21 +190,23 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
         fill={skyColors.label}
       />
       {moon && <BodyMarker body="moon" center={moon} />}
-      {bestStars.map(star => (
-        <G key={star.body.id} stroke={getBodyColor(star.body)} strokeWidth={1.5}>
-          <Path d={buildSegmentPath(center, star)} strokeDasharray="2 4" />
-          <G transform={`translate(${star.x} ${star.y})`}>
-            <Circle
-              r={BEST_STAR_RADIUS}
-              fill={skyColors.dome}
-              strokeWidth={9}
-              strokeOpacity={0.14}
+      {bestStars.map(({ body, x, y }) => {
+        const color = getBodyColor(body);
+        const ring = { cx: x, cy: y, r: BEST_STAR_RADIUS, stroke: color };
+        return (
+          <Fragment key={body.id}>
+            <Path
+              d={buildLinePath([center, { x, y }])}
+              stroke={color}
+              strokeWidth={1.5}
+              strokeDasharray="2 4"
             />
-            <Circle r={BEST_STAR_RADIUS} fill={getBodyColor(star.body)} fillOpacity={0.2} />
-            <Path d={STAR_PATH} fill={skyColors.label} stroke="none" />
-          </G>
-        </G>
-      ))}
+            <Circle {...ring} fill={skyColors.dome} strokeWidth={9} strokeOpacity={0.14} />
+            <Circle {...ring} fill={color} fillOpacity={0.2} strokeWidth={1.5} />
+          </Fragment>
+        );
+      })}
+      <Path d={bestStars.map(buildStarPath).join('')} fill={skyColors.label} />
     </Diagram>
   );
 }

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { EmptyState } from '../../../../../components/common/EmptyState';
 import { useIsTextLarge } from '../../../../../components/common/useTextScale';
-import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import type { PictureArea } from '../../../../../components/frame/instrumentLayout';
 import type { StoredSight } from '../../../../../domain/celestial/fix/sightLog';
 import type { SightPlan } from '../../../../../domain/celestial/planning/planSights';
 import type { ClockZone } from '../../../../../domain/clockZone';
+import { useServices } from '../../../../../hooks/useServices';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { SPACING } from '../../../../../styles/metrics';
@@ -33,20 +32,9 @@ interface TwilightSkyProps {
 }
 
 function DuskBackdrop() {
-  const colors = SKY_COLORS[useTheme().name];
-  const gradientId = useSvgId();
-  return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.night} />
-          <Stop offset={0.6} stopColor={colors.zenith} />
-          <Stop offset={1} stopColor={colors.dusk} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
-  );
+  const { Gradient } = useServices();
+  const { night, zenith, dusk } = SKY_COLORS[useTheme().name];
+  return <Gradient colors={[night, zenith, dusk]} style={StyleSheet.absoluteFill} />;
 }
 
 export const TwilightSky = memo(function TwilightSky({

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { Defs, G, Line, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, Line, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useSvgId } from '../../../../../components/diagrams/useSvgId';
-import { createRange } from '../../../../../domain/arrays';
+import { createRange, groupItems } from '../../../../../domain/arrays';
 import type { SunDay } from '../../../../../domain/celestial/computeSunDay';
 import { createSeededRandom } from '../../../../../domain/random';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
@@ -9,6 +9,8 @@ import { useTheme } from '../../../../../styles/theme';
 import { buildDotPath } from '../../shared/BodyMarker';
 import { CHART_WIDTH, PLOT_HEIGHT, type SkyChartScale } from './skyChartScale';
 
+/** Keeps a seam from showing between two bands. */
+const BAND_OVERLAP = 0.5;
 const STAR_COUNT = 90;
 const AFTERGLOW_WIDTH = 110;
 const AFTERGLOW_HEIGHT = 56;
@@ -20,7 +22,11 @@ const STARS = createRange(STAR_COUNT).map(() => ({
   radius: 0.35 + 0.6 * random(),
 }));
 
-/** The bands of day, twilight and night, with the sea below the horizon, as an SVG group. */
+function buildBandPath({ startX, endX }: { startX: number; endX: number }): string {
+  return `M${startX - BAND_OVERLAP} 0V${PLOT_HEIGHT}H${endX + BAND_OVERLAP}V0Z`;
+}
+
+/** The bands of day, twilight and night, with the sea below the horizon, as SVG elements. */
 export const SkyBackdrop = memo(function SkyBackdrop({
   sunDay,
   scale,
@@ -44,7 +50,7 @@ export const SkyBackdrop = memo(function SkyBackdrop({
   const crossings = sunDay.events.filter(({ kind }) => kind !== 'meridianPassage');
 
   return (
-    <G>
+    <>
       <Defs>
         <LinearGradient id={daylightId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.15} stopColor={colors.day} />
@@ -57,13 +63,10 @@ export const SkyBackdrop = memo(function SkyBackdrop({
           <Stop offset={1} stopColor={colors.afterglow} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      {/* Each band runs on beneath the next, so that no seam shows between them. */}
-      {bands.map(({ level, startX }) => (
-        <Rect
-          key={startX}
-          x={startX}
-          width={CHART_WIDTH - startX}
-          height={PLOT_HEIGHT}
+      {[...groupItems(bands, band => band.level)].map(([level, levelBands]) => (
+        <Path
+          key={level}
+          d={levelBands.map(buildBandPath).join('')}
           fill={level === 'day' ? `url(#${daylightId})` : colors[level]}
         />
       ))}
@@ -100,6 +103,6 @@ export const SkyBackdrop = memo(function SkyBackdrop({
         stroke={colors.label}
         strokeOpacity={0.5}
       />
-    </G>
+    </>
   );
 });

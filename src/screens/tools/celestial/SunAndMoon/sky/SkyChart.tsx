@@ -1,12 +1,13 @@
 import { memo, useMemo } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { Diagram } from '../../../../../components/diagrams/Diagram';
+import { useFigureWidth } from '../../../../../components/diagrams/useContentWidth';
 import type { SkyDay } from '../../../../../domain/celestial/computeSkyDay';
 import type { ClockZone } from '../../../../../domain/clockZone';
 import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
-import { BodyMarker } from '../../shared/BodyMarker';
+import { BodyMarker, buildDotPath } from '../../shared/BodyMarker';
 import { SkyBackdrop } from './SkyBackdrop';
 import { buildAxisLabels, buildCursorPath, buildEventLabels } from './skyChartLabels';
 import {
@@ -35,6 +36,11 @@ const DayPaths = memo(function DayPaths({
 }) {
   const skyColors = SKY_COLORS[useTheme().name];
   const { sunDay, moonDay } = skyDay;
+  const eventPath = sunDay.events
+    .map(({ timeMs, altitudeDeg }) =>
+      buildDotPath({ x: scale.getX(timeMs), y: scale.getY(altitudeDeg) }, 3.5),
+    )
+    .join('');
   return (
     <>
       <SkyBackdrop sunDay={sunDay} scale={scale} />
@@ -53,17 +59,7 @@ const DayPaths = memo(function DayPaths({
         stroke={skyColors.sun}
         strokeWidth={2.5}
       />
-      {sunDay.events.map(({ timeMs, altitudeDeg }) => (
-        <Circle
-          key={timeMs}
-          cx={scale.getX(timeMs)}
-          cy={scale.getY(altitudeDeg)}
-          r={3.5}
-          fill={skyColors.night}
-          stroke={skyColors.sun}
-          strokeWidth={2}
-        />
-      ))}
+      <Path d={eventPath} fill={skyColors.night} stroke={skyColors.sun} strokeWidth={2} />
     </>
   );
 });
@@ -72,6 +68,7 @@ const DayPaths = memo(function DayPaths({
 export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
   const { name: themeName, colors } = useTheme();
   const skyColors = SKY_COLORS[themeName];
+  const displayWidth = useFigureWidth();
   const textScale = useTextScale();
   const { range, sunDay, moonDay } = skyDay;
   const scale = useMemo(
@@ -91,6 +88,7 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
     <Diagram
       width={CHART_WIDTH}
       height={PLOT_HEIGHT + AXIS_HEIGHT}
+      displayWidth={displayWidth}
       description={description}
       labels={labels}
     >
