@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ShapeCanvas } from '../../src/components/diagrams/ShapeCanvas';
 import { launchApp, pressButton } from './app';
 
 const LAMP_TEST_ID_PREFIX = /^lamp-/;
@@ -20,10 +21,12 @@ export function setBearing(bearingDeg) {
   fireEvent(screen.getByLabelText('Your bearing from her bow'), 'valueChange', bearingDeg);
 }
 
-/** Returns the kind of each light that the scene draws, in alphabetical order. */
+/** Returns the kind of each light that the canvases draw, in alphabetical order. */
 export function listDrawnLights() {
   return screen
-    .queryAllByTestId(LAMP_TEST_ID_PREFIX)
-    .map(lamp => lamp.props.testID.replace(LAMP_TEST_ID_PREFIX, ''))
+    .UNSAFE_getAllByType(ShapeCanvas)
+    .flatMap(canvas => canvas.props.shapes)
+    .filter(shape => LAMP_TEST_ID_PREFIX.test(shape.testID))
+    .map(lamp => lamp.testID.replace(LAMP_TEST_ID_PREFIX, ''))
     .sort();
 }

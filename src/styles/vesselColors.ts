@@ -52,6 +52,3 @@ export const SHAPE_COLORS = {
   flagBlue: '#1247A5',
   inset: '#F4F9FE',
 };
-
-/** The night theme dims a daylight scene with its scrim colour at this opacity. */
-export const NIGHT_SCRIM_OPACITY = 0.55;

@@ -70,7 +70,7 @@ test('a flashing light is steady while its screen is out of focus', async () => 
   await openTabFromRail('Settings');
 
   for (let index = 0; index < 2; index++) {
-    expect(screen.getByTestId('lamp-flashing', { includeHiddenElements: true })).toBeTruthy();
+    expect(listDrawnLights()).toContain('flashing');
     await advanceTime(250);
   }
 });

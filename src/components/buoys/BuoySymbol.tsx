@@ -2,11 +2,13 @@ import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { getItemAt } from '../../domain/arrays';
 import type { Buoy, BuoyShape } from '../../domain/buoys/buoy';
 import { PAINT_COLORS } from '../../styles/markColors';
-import { Shading } from '../diagrams/Shading';
+import { ShadingGradient } from '../diagrams/Shading';
 import { useSvgId } from '../diagrams/useSvgId';
 import { BODY_SHAPES, buildBandPath, TOPMARK_SHAPES } from './buoyShapes';
 
 const TOPMARK_GAP = 6;
+/** A smaller mark is a chart symbol, in flat colours. */
+const MIN_SHADED_SCALE = 0.45;
 const OUTLINE_PROPS = { stroke: PAINT_COLORS.black, strokeWidth: 0.5, strokeOpacity: 0.4 };
 
 interface BuoySymbolProps {
@@ -27,16 +29,19 @@ export function BuoySymbol({
   scale = 1,
 }: BuoySymbolProps) {
   const clipId = useSvgId();
+  const shadingId = useSvgId();
+  const isShaded = scale >= MIN_SHADED_SCALE;
   const body = BODY_SHAPES[shape];
   const topmark = TOPMARK_SHAPES[buoy.topmark];
   return (
-    <G transform={`translate(${x} ${y}) scale(${scale})`}>
+    <G transform={[scale, 0, 0, scale, x, y]}>
       <Defs>
         <ClipPath id={clipId}>
           <Path d={body.d} />
         </ClipPath>
+        {isShaded && <ShadingGradient id={shadingId} profile="round" />}
       </Defs>
-      <G transform={`translate(0 ${-body.height - TOPMARK_GAP})`}>
+      <G transform={[1, 0, 0, 1, 0, -body.height - TOPMARK_GAP]}>
         <Path
           d={`M0 ${TOPMARK_GAP + 1}V${-topmark.staffHeight}`}
           stroke={PAINT_COLORS.hull}
@@ -47,7 +52,7 @@ export function BuoySymbol({
           fill={PAINT_COLORS[topmark.color ?? getItemAt(buoy.colors, 0)]}
           {...OUTLINE_PROPS}
         />
-        <Shading d={topmark.d} profile="round" />
+        {isShaded && <Path d={topmark.d} fill={`url(#${shadingId})`} />}
       </G>
       <G clipPath={`url(#${clipId})`}>
         {buoy.colors.map((color, index) => (
@@ -58,7 +63,7 @@ export function BuoySymbol({
           />
         ))}
       </G>
-      <Shading d={body.d} profile="round" />
+      {isShaded && <Path d={body.d} fill={`url(#${shadingId})`} />}
       <Path d={body.d + body.seamPath} fill="none" {...OUTLINE_PROPS} />
     </G>
   );

@@ -32,7 +32,7 @@ export function PassingPlan({ buoy }: { buoy: Buoy }) {
       }))}
       style={{ borderRadius: RADIUS.md, backgroundColor: palette.water }}
     >
-      <G transform={`translate(${getShownX(0)} 0) scale(${isMirrored ? -1 : 1} 1)`}>
+      <G transform={[isMirrored ? -1 : 1, 0, 0, 1, getShownX(0), 0]}>
         {shapes.map((shape, index) => (
           <DrawingShapeView key={index} shape={shape} palette={palette} />
         ))}

@@ -14,22 +14,29 @@ interface ShadingProps {
   profile: keyof typeof PROFILES;
 }
 
+/** The fill of a `Shading`, for the `Defs` of a drawing that shades several shapes. */
+export function ShadingGradient({ id, profile }: { id: string; profile: ShadingProps['profile'] }) {
+  return (
+    <LinearGradient id={id}>
+      {PROFILES[profile].map((opacity, index, { length }) => (
+        <Stop
+          key={index}
+          offset={index / (length - 1)}
+          stopColor={opacity > 0 ? PAINT_COLORS.white : SCENE_COLORS.day.shade}
+          stopOpacity={Math.abs(opacity)}
+        />
+      ))}
+    </LinearGradient>
+  );
+}
+
 /** Lights the painted shape `d` from the left, as the hulls are lit. It changes no hue. */
 export function Shading({ d, profile }: ShadingProps) {
   const id = useSvgId();
   return (
     <>
       <Defs>
-        <LinearGradient id={id}>
-          {PROFILES[profile].map((opacity, index, { length }) => (
-            <Stop
-              key={index}
-              offset={index / (length - 1)}
-              stopColor={opacity > 0 ? PAINT_COLORS.white : SCENE_COLORS.day.shade}
-              stopOpacity={Math.abs(opacity)}
-            />
-          ))}
-        </LinearGradient>
+        <ShadingGradient id={id} profile={profile} />
       </Defs>
       <Path d={d} fill={`url(#${id})`} />
     </>

@@ -93,17 +93,17 @@ export function SignalScene({
         strokeLinecap="round"
       />
       <Rect y={horizonY} width={width} height={height - horizonY} fill={`url(#${id}sea)`} />
-      <G transform={`translate(${offsetX} 0)`}>{children}</G>
+      <G transform={[1, 0, 0, 1, offsetX, 0]}>{children}</G>
       <Path d={`M0 ${waterlineY}${WAVES_PATH}V${height}H0Z`} fill={`url(#${id}sea)`} />
       <Path
         d={RIPPLE_PATH}
-        transform={`translate(0 ${waterlineY})`}
+        transform={[1, 0, 0, 1, 0, waterlineY]}
         stroke={colors.ripple}
         strokeOpacity={0.6}
         strokeWidth={0.6}
         strokeLinecap="round"
       />
-      <G transform={`translate(${offsetX} 0)`}>{foreground}</G>
+      <G transform={[1, 0, 0, 1, offsetX, 0]}>{foreground}</G>
     </Diagram>
   );
 }

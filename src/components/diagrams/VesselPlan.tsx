@@ -1,6 +1,5 @@
-import { G, Path, type GProps } from 'react-native-svg';
-import { toRadians } from '../../domain/geodesy/angles';
-import { HULL_LENGTH, HULL_PATH } from './hullPlan';
+import { G, Path } from 'react-native-svg';
+import { buildHullPlanShape, HULL_LENGTH } from './hullPlan';
 
 const SAIL_PATHS = { port: 'M0 -9Q-19 -2 -17 17Z', starboard: 'M0 -9Q19 -2 17 17Z' };
 
@@ -24,17 +23,12 @@ export function VesselPlan({
   opacity,
   sail,
 }: VesselPlanProps) {
-  const sine = (length / HULL_LENGTH) * Math.sin(toRadians(headingDeg));
-  const cosine = (length / HULL_LENGTH) * Math.cos(toRadians(headingDeg));
-  // A matrix, because react-native-svg parses a transform string on each render.
-  const placement: Pick<GProps, 'opacity' | 'transform'> = {
-    opacity,
-    transform: [cosine, sine, -sine, cosine, x, y],
-  };
-  if (!sail) return <Path d={HULL_PATH} fill={color} {...placement} />;
+  const { d, transform } = buildHullPlanShape({ x, y, headingDeg }, length, color);
+  const placement = { opacity, transform };
+  if (!sail) return <Path d={d} fill={color} {...placement} />;
   return (
     <G {...placement}>
-      <Path d={HULL_PATH} fill={color} />
+      <Path d={d} fill={color} />
       <Path d={SAIL_PATHS[sail.side]} fill={sail.fill} stroke={sail.stroke} strokeWidth={1.2} />
     </G>
   );

@@ -38,7 +38,7 @@ export interface GroupShape {
   clipRect?: Rect;
 }
 
-/** A drawing as data, which `VectorShapes` renders as SVG and the simulator's bridge with Skia. */
+/** A drawing as data, which `VectorShapes` renders as SVG and `recordShapes` with Skia. */
 export type VectorShape = PathShape | GroupShape;
 
 export const ORIGIN: Point = { x: 0, y: 0 };

@@ -46,7 +46,7 @@ export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
       foreground={
         <>
           <SignalMast sceneHeight={height} halyardX={left} />
-          <G transform={`translate(${left} ${top}) scale(${scale})`}>
+          <G transform={[scale, 0, 0, scale, left, top]}>
             {flags.map(({ design }, index) => (
               <FlagSymbol
                 key={index}

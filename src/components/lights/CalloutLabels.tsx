@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
 import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
 import { SCENE_COLORS } from '../../styles/vesselColors';
 import { AppText } from '../common/AppText';
 import { useTextScale } from '../common/useTextScale';
+import type { PathShape } from '../diagrams/vectorShape';
+import { VectorShapes } from '../diagrams/VectorShapes';
 import type { SceneLayout } from './layOutScene';
 import { CALLOUT_LINE_HEIGHT, type LightCallout } from './lightCallouts';
 
@@ -23,15 +24,13 @@ export function useCalloutFontSize({ lampRadius }: SceneLayout): number {
   );
 }
 
-/** The lines from the lamps to their labels, as an SVG element. */
+/** Returns the lines from the lamps to their labels. */
+export function buildLeaderShape(callouts: readonly LightCallout[], stroke: string): PathShape {
+  return { d: callouts.map(callout => callout.leaderPath).join(''), stroke, strokeWidth: 0.7 };
+}
+
 export function CalloutLeaders({ callouts }: { callouts: readonly LightCallout[] }) {
-  return (
-    <Path
-      d={callouts.map(callout => callout.leaderPath).join('')}
-      stroke={useTheme().colors.muted}
-      strokeWidth={0.7}
-    />
-  );
+  return <VectorShapes shapes={[buildLeaderShape(callouts, useTheme().colors.muted)]} />;
 }
 
 interface CalloutTextProps {

@@ -1,13 +1,8 @@
-import { Rect } from 'react-native-svg';
+import type { Size } from '../../domain/map/viewport';
 import { useTheme } from '../../styles/theme';
-import { NIGHT_SCRIM_OPACITY } from '../../styles/vesselColors';
+import { VectorShapes } from '../diagrams/VectorShapes';
+import { listNightScrimShapes } from './listNightScrimShapes';
 
-/** Dims a daylight scene in the night theme, to keep night vision. */
-export function NightThemeScrim(size: { width: number; height: number }) {
-  const { name: themeName, colors } = useTheme();
-  return (
-    themeName === 'night' && (
-      <Rect {...size} fill={colors.scrim} fillOpacity={NIGHT_SCRIM_OPACITY} />
-    )
-  );
+export function NightThemeScrim(size: Size) {
+  return <VectorShapes shapes={listNightScrimShapes(size, useTheme())} />;
 }

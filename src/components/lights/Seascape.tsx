@@ -1,8 +1,7 @@
-import { memo } from 'react';
-import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { SCENE_COLORS, SKY_DETAIL_COLOR, type TimeOfDay } from '../../styles/vesselColors';
 import { buildScatterPath } from '../diagrams/buildScatterPath';
-import { useSvgId } from '../diagrams/useSvgId';
+import { buildRectPath, type Gradient, type PathShape } from '../diagrams/vectorShape';
+import { VectorShapes } from '../diagrams/VectorShapes';
 import { HORIZON_Y, SCENE_SIZE } from './sceneFrame';
 
 export const SCENE_ASPECT_RATIO = SCENE_SIZE.width / SCENE_SIZE.height;
@@ -23,40 +22,32 @@ const SKY_DETAILS = {
   day: { d: 'M26 46h50M42 38h20M218 66h58M238 58h22', strokeWidth: 12, strokeOpacity: 0.45 },
 };
 
-const VERTICAL_GRADIENT_PROPS = { gradientUnits: 'userSpaceOnUse', x2: 0 } as const;
+function createGradient(id: string, startY: number, endY: number, colors: string[]): Gradient {
+  const stops = colors.map(color => ({ color }));
+  return { id, stops, start: { x: 0, y: startY }, end: { x: 0, y: endY } };
+}
 
-interface SeascapeProps {
-  timeOfDay: TimeOfDay;
-  /** The sky and the sea continue in their edge colours as far as these. */
-  topY?: number;
-  bottomY?: number;
+/** The sky and the sea continue in their edge colours as far as `topY` and `bottomY`. */
+export function listSeascapeShapes(
+  timeOfDay: TimeOfDay,
+  topY = 0,
+  bottomY = SCENE_SIZE.height,
+): PathShape[] {
+  const { zenith, horizon, farSea, nearSea, ripple } = SCENE_COLORS[timeOfDay];
+  const { width, height } = SCENE_SIZE;
+  const buildPathBelow = (y: number) => buildRectPath({ x: 0, y, width, height: bottomY - y });
+  return [
+    { d: buildPathBelow(topY), fill: createGradient('sky', 0, HORIZON_Y, [zenith, horizon]) },
+    {
+      d: buildPathBelow(HORIZON_Y),
+      fill: createGradient('sea', HORIZON_Y, height, [farSea, nearSea]),
+    },
+    { ...SKY_DETAILS[timeOfDay], stroke: SKY_DETAIL_COLOR, strokeLinecap: 'round' },
+    { d: RIPPLE_PATH, stroke: ripple, strokeOpacity: 0.6, strokeLinecap: 'round' },
+  ];
 }
 
 /** The sky and sea of a scene of `SCENE_SIZE`, as SVG elements. */
-export const Seascape = memo(function Seascape({
-  timeOfDay,
-  topY = 0,
-  bottomY = SCENE_SIZE.height,
-}: SeascapeProps) {
-  const id = useSvgId();
-  const palette = SCENE_COLORS[timeOfDay];
-  const { width, height } = SCENE_SIZE;
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={`${id}sky`} y2={HORIZON_Y} {...VERTICAL_GRADIENT_PROPS}>
-          <Stop offset={0} stopColor={palette.zenith} />
-          <Stop offset={1} stopColor={palette.horizon} />
-        </LinearGradient>
-        <LinearGradient id={`${id}sea`} y1={HORIZON_Y} y2={height} {...VERTICAL_GRADIENT_PROPS}>
-          <Stop offset={0} stopColor={palette.farSea} />
-          <Stop offset={1} stopColor={palette.nearSea} />
-        </LinearGradient>
-      </Defs>
-      <Rect y={topY} width={width} height={bottomY - topY} fill={`url(#${id}sky)`} />
-      <Rect y={HORIZON_Y} width={width} height={bottomY - HORIZON_Y} fill={`url(#${id}sea)`} />
-      <Path {...SKY_DETAILS[timeOfDay]} stroke={SKY_DETAIL_COLOR} strokeLinecap="round" />
-      <Path d={RIPPLE_PATH} stroke={palette.ripple} strokeOpacity={0.6} strokeLinecap="round" />
-    </>
-  );
-});
+export function Seascape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+  return <VectorShapes shapes={listSeascapeShapes(timeOfDay)} />;
+}

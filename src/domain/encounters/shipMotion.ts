@@ -29,6 +29,7 @@ export function isHeadToWind(ship: Ship, windFromDeg: number | undefined): boole
 
 function computeTurnRateDegPerS(ship: Ship, durationS: number): number {
   const remainingDeg = ship.orderedHeadingDeg - ship.headingDeg;
+  if (remainingDeg === 0) return 0;
   const direction = Math.sign(remainingDeg);
   const speedMPerS = Math.max(ship.speedKn, MIN_STEERING_SPEED_KN) * KNOT_M_PER_S;
   const radiusM = TURN_RADIUS_LENGTHS * ship.vessel.hull.lengthM;
@@ -39,6 +40,7 @@ function computeTurnRateDegPerS(ship: Ship, durationS: number): number {
 
 function computeSpeedKn(ship: Ship, durationS: number, windFromDeg: number | undefined): number {
   const finalSpeedKn = isHeadToWind(ship, windFromDeg) ? 0 : getOrderedSpeedKn(ship);
+  if (ship.speedKn === finalSpeedKn) return finalSpeedKn;
   const lagFactor = ship.speedSetting === 'astern' ? ASTERN_LAG_FACTOR : 1;
   const lagS = (SPEED_LAG_BASE_S + SPEED_LAG_S_PER_M * ship.vessel.hull.lengthM) * lagFactor;
   const excessKn = (ship.speedKn - finalSpeedKn) * Math.exp(-durationS / lagS);

@@ -11,6 +11,7 @@ import { moveShip } from './shipMotion';
 import { STANDARDS } from './standards';
 import { findDueFogSignalId, listTargetCommands, type Target } from './targetBehaviour';
 
+const HOUR_S = 60 * MINUTE_S;
 const MAX_DURATION_S = 90 * MINUTE_S;
 const MAX_PLANNED_MINUTES = 30;
 /** A run continues for a target that will pass clear within this time. */
@@ -81,6 +82,7 @@ export function stepSimulation(setup: Setup, frame: Frame, orders: readonly Orde
     if (signalId && isAudible(own, target)) {
       heardSignal = { timeS, signalId, relativeBearingDeg: getRelativeBearingDeg(own, target) };
     }
+    if (commands.length === 0) return target;
     const ship = commands.reduce<Ship>(applyCommand, target);
     // A risk created by own ship's manoeuvre confers no right to stand on: Rule 8(c) grades it.
     const isAltering = commands.some(command => 'turnDeg' in command);
@@ -99,6 +101,9 @@ export function getLeastRangeNm(own: Ship, target: Ship): number {
 
 export function hasCollided(own: Ship, target: Ship): boolean {
   const contactRangeM = (own.vessel.hull.lengthM + target.vessel.hull.lengthM) / 2;
+  // Most steps are at a range that one step cannot close, and need no prediction.
+  const maxClosingNm = ((own.speedKn + target.speedKn) * STEP_S) / HOUR_S;
+  if ((getRangeNm(own, target) - maxClosingNm) * NAUTICAL_MILE_M > contactRangeM) return false;
   return getLeastRangeNm(own, target) * NAUTICAL_MILE_M < contactRangeM;
 }
 

@@ -18,8 +18,8 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { startSignalsTest } from '../../../store/signalsTest/playSignalsTest';
 import { ItemSolution } from './ItemSolution';
 
-/** On a phone, the resting sheet shows the scores and at most two cards. */
-const BLOCK_HEIGHT = 450;
+/** On a phone, the resting sheet shows a whole test's scores, or one part's score and two cards. */
+const BLOCK_HEIGHTS = { full: 450, part: 220 };
 
 export function SignalsResult({ mode, test }: { mode: SignalsMode; test: SignalsTest }) {
   const { t } = useTranslation(['signalsTest', 'result', 'oral']);
@@ -37,31 +37,28 @@ export function SignalsResult({ mode, test }: { mode: SignalsMode; test: Signals
         <Button label={t('result:tryAnother')} onPress={() => dispatch(startSignalsTest(mode))} />
       }
     >
-      <Card>
-        {partScores.map(({ part, correctCount, totalCount }) => (
-          <ScoreBar
-            key={part}
-            label={t(`mode.${part}`)}
-            valueText={`${correctCount}/${totalCount}`}
-            fraction={correctCount / totalCount}
-            meetsTarget={correctCount / totalCount >= TARGET_ACCURACY}
-          />
+      <BlockList blockHeight={BLOCK_HEIGHTS[mode === 'full' ? 'full' : 'part']}>
+        <Card>
+          {partScores.map(({ part, correctCount, totalCount }) => (
+            <ScoreBar
+              key={part}
+              label={t(`mode.${part}`)}
+              valueText={`${correctCount}/${totalCount}`}
+              fraction={correctCount / totalCount}
+              meetsTarget={correctCount / totalCount >= TARGET_ACCURACY}
+            />
+          ))}
+        </Card>
+        {missedItems.length > 0 && <Section title={t('oral:missedPoints')} />}
+        {missedItems.map((item, index) => (
+          <Card key={index}>
+            <AppText variant="caption" color="muted">
+              {t(`mode.${item.part}`)}
+            </AppText>
+            <ItemSolution item={item} />
+          </Card>
         ))}
-      </Card>
-      {missedItems.length > 0 && (
-        <Section title={t('oral:missedPoints')}>
-          <BlockList blockHeight={BLOCK_HEIGHT}>
-            {missedItems.map((item, index) => (
-              <Card key={index}>
-                <AppText variant="caption" color="muted">
-                  {t(`mode.${item.part}`)}
-                </AppText>
-                <ItemSolution item={item} />
-              </Card>
-            ))}
-          </BlockList>
-        </Section>
-      )}
+      </BlockList>
     </ResultScreen>
   );
 }

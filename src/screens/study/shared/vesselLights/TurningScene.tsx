@@ -1,23 +1,23 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { ShapeCanvas } from '../../../../components/diagrams/ShapeCanvas';
+import { createScaleMatrix, type VectorShape } from '../../../../components/diagrams/vectorShape';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import {
+  buildLeaderShape,
   CalloutLabels,
-  CalloutLeaders,
   useCalloutFontSize,
 } from '../../../../components/lights/CalloutLabels';
-import { DayVesselGroup } from '../../../../components/lights/DayVesselGroup';
-import { HullGroup } from '../../../../components/lights/HullGroup';
-import { IlluminationGroup } from '../../../../components/lights/IlluminationGroup';
+import { FlashClock } from '../../../../components/lights/FlashClock';
+import { buildHullShape, listDayVesselShapes } from '../../../../components/lights/hullShapes';
 import { layOutScene } from '../../../../components/lights/layOutScene';
 import { buildLightCallouts, listLightNames } from '../../../../components/lights/lightCallouts';
-import { LightsGroup } from '../../../../components/lights/LightsGroup';
-import { NightThemeScrim } from '../../../../components/lights/NightThemeScrim';
+import { listBeamShapes, listLampShapes } from '../../../../components/lights/lightShapes';
+import { listNightScrimShapes } from '../../../../components/lights/listNightScrimShapes';
 import { HORIZON_Y, SCENE_SIZE } from '../../../../components/lights/sceneFrame';
-import { Seascape } from '../../../../components/lights/Seascape';
+import { listSeascapeShapes } from '../../../../components/lights/Seascape';
 import { fitVessel } from '../../../../components/lights/vesselPlacement';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { useLanguage } from '../../../../i18n/useLanguage';
@@ -38,51 +38,56 @@ interface TurningSceneProps extends SceneOptions {
   bearingStore: BearingStore;
 }
 
-/** It has its own `Svg`, so that a phone does not paint it again for each bearing. */
-function Backdrop({ area, timeOfDay }: { area: PictureArea; timeOfDay: TimeOfDay }) {
-  const unitsPerPoint = SCENE_SIZE.width / area.width;
-  const topY = HORIZON_Y - layOutScene(area).horizonY * unitsPerPoint;
-  const height = area.height * unitsPerPoint;
-  return (
-    <Svg width="100%" height="100%" viewBox={`0 ${topY} ${SCENE_SIZE.width} ${height}`}>
-      <Seascape timeOfDay={timeOfDay} topY={topY} bottomY={topY + height} />
-    </Svg>
-  );
+function listBackdropShapes(area: PictureArea, timeOfDay: TimeOfDay): VectorShape[] {
+  const scale = area.width / SCENE_SIZE.width;
+  const topY = HORIZON_Y - layOutScene(area).horizonY / scale;
+  const shapes = listSeascapeShapes(timeOfDay, topY, topY + area.height / scale);
+  return [{ transform: createScaleMatrix(scale, { x: 0, y: -topY * scale }), shapes }];
 }
 
-function VesselLayer(props: TurningSceneProps & { isAnimated: boolean }) {
-  const { area, bearingStore, vessel, mode, isMakingWay, isAnimated } = props;
+interface VesselLayerProps extends TurningSceneProps {
+  backdropShapes: VectorShape[];
+  isAnimated: boolean;
+}
+
+function VesselLayer(props: VesselLayerProps) {
+  const { area, bearingStore, vessel, mode, isMakingWay, backdropShapes, isAnimated } = props;
+  const theme = useTheme();
   const { t } = useTranslation('lights');
   const { language } = useLanguage();
   const bearingDeg = useBearingDeg(bearingStore);
   const description = useSceneDescription({ vessel, mode, isMakingWay, bearingDeg });
   const sceneLayout = layOutScene(area);
+  const { lampRadius } = sceneLayout;
   const fontSize = useCalloutFontSize(sceneLayout);
   const names = useMemo(
     () => listLightNames(t, { vessel, isMakingWay }, light => formatLightRange(light, language)),
     [t, vessel, isMakingWay, language],
   );
   const placement = fitVessel(vessel, bearingDeg, sceneLayout.frame);
-  const view = { vessel, bearingDeg, isMakingWay, placement };
+  const view = { vessel, bearingDeg, isMakingWay, placement, lampRadius, isDetailed: true };
   const callouts = mode === 'night' ? buildLightCallouts(view, names, sceneLayout, fontSize) : [];
-  const size = { width: area.width, height: area.height };
+
+  function listShapes(phaseMs?: number): VectorShape[] {
+    if (mode === 'day') return [...listDayVesselShapes(view), ...listNightScrimShapes(area, theme)];
+    const { illumination } = vessel;
+    return [
+      ...(mode === 'night' ? [buildHullShape(view, 'night')] : []),
+      ...(illumination ? listBeamShapes({ ...view, illumination }) : []),
+      buildLeaderShape(callouts, theme.colors.muted),
+      ...listLampShapes(view, phaseMs),
+    ];
+  }
+
   return (
     <LeftToRight accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
-      {mode === 'day' ? (
-        <Svg {...size}>
-          <DayVesselGroup {...view} isDetailed />
-          <NightThemeScrim {...size} />
-        </Svg>
-      ) : (
-        <Svg {...size}>
-          {mode === 'night' && <HullGroup {...view} timeOfDay="night" isDetailed />}
-          {vessel.illumination && (
-            <IlluminationGroup {...view} illumination={vessel.illumination} />
-          )}
-          {mode === 'night' && <CalloutLeaders callouts={callouts} />}
-          <LightsGroup {...view} isAnimated={isAnimated} lampRadius={sceneLayout.lampRadius} />
-        </Svg>
-      )}
+      <FlashClock
+        vessel={vessel}
+        isAnimated={isAnimated}
+        renderPhase={phaseMs => (
+          <ShapeCanvas backdropShapes={backdropShapes} shapes={listShapes(phaseMs)} />
+        )}
+      />
       <CalloutLabels callouts={callouts} fontSize={fontSize} waterlineY={placement.y} />
     </LeftToRight>
   );
@@ -93,14 +98,18 @@ export const TurningScene = memo(function TurningScene(props: TurningSceneProps)
   const { area, bearingStore, mode } = props;
   const { name: themeName, colors } = useTheme();
   const isScreenActive = useIsScreenActive();
+  const backdropShapes = listBackdropShapes(area, mode === 'day' ? 'day' : 'night');
   const gesture = useSidewaysDrag(({ changeX }) =>
     bearingStore.changeBearing(changeX * DRAG_DEG_PER_POINT),
   );
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Backdrop area={area} timeOfDay={mode === 'day' ? 'day' : 'night'} />
-        <VesselLayer {...props} isAnimated={isScreenActive} />
+        <VesselLayer
+          {...props}
+          backdropShapes={backdropShapes}
+          isAnimated={isScreenActive && mode !== 'day'}
+        />
         {/* The night theme's red header needs black behind it. */}
         {themeName === 'night' && mode === 'day' && (
           <View

@@ -24,15 +24,16 @@ import { LinkedText } from '../../../shared/LinkedText';
 import { createRandomSource, useEncounter } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 import { DebriefSummary } from './DebriefSummary';
-import { FindingList } from './FindingList';
+import { FindingCard } from './FindingCard';
 import { OrderLog } from './OrderLog';
 import { RunReplay, type ReplayController } from './RunReplay';
 import { TargetSection } from './TargetSection';
+import { sortBySeverity } from './verdictStyles';
 
 /** In a lower window, the summary moves to the sheet to leave room for the plot. */
 const MIN_SUMMARY_WINDOW_HEIGHT = 740;
-/** The resting sheet shows at most the findings, the lesson and the first target. */
-const BLOCK_HEIGHT = 300;
+/** On a phone, the resting sheet shows at most four blocks. */
+const BLOCK_HEIGHT = 215;
 
 export function EncounterDebriefScreen({
   route,
@@ -102,7 +103,9 @@ export function EncounterDebriefScreen({
     >
       {!isTall && summary}
       <BlockList blockHeight={BLOCK_HEIGHT}>
-        <FindingList debrief={debrief} onShowMoment={showMoment} />
+        {sortBySeverity(debrief.findings).map((finding, index) => (
+          <FindingCard key={index} finding={finding} debrief={debrief} onShowMoment={showMoment} />
+        ))}
         {scenario && <LinkedText variant="reading" text={getText(scenario, 'lesson')} />}
         {targetReports.map(({ target }, index) => (
           <TargetSection key={index} target={target} targetIndex={index} />

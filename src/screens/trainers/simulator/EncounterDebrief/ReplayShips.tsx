@@ -1,10 +1,11 @@
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { Pill } from '../../../../components/common/Pill';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
+import { buildHullPlanShape } from '../../../../components/diagrams/hullPlan';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
-import { VesselPlan } from '../../../../components/diagrams/VesselPlan';
+import { ShapeCanvas } from '../../../../components/diagrams/ShapeCanvas';
+import type { PathShape } from '../../../../components/diagrams/vectorShape';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { STANDARDS, type Standard } from '../../../../domain/encounters/standards';
@@ -14,16 +15,14 @@ import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { useTheme } from '../../../../styles/theme';
 import { formatRangeNm } from '../shared/formatReadings';
-import { findNearestTarget, type ProjectedTracks } from './projectTracks';
+import { findNearestTarget, type ProjectedTracks, type Track } from './projectTracks';
 import { ReplayFrameContext } from './replayFrame';
 
 const SHIP_LENGTH = 24;
 const RANGE_LABEL_SIZE = { width: 110, height: 36 };
-const WAKE_STYLE = { fill: 'none', strokeWidth: 3, strokeLinecap: 'round' } as const;
+const WAKE_STYLE = { strokeWidth: 3, strokeLinecap: 'round' } as const;
 
 interface ReplayShipsProps {
-  width: number;
-  height: number;
   run: Run;
   tracks: ProjectedTracks;
 }
@@ -57,65 +56,40 @@ function measureRange({ run, tracks }: ReplayShipsProps, frameIndex: number) {
   };
 }
 
-function ShipGroup(props: ReplayShipsProps) {
+/** The plot with the ships, and their tracks so far. */
+export function ReplayCanvas(props: ReplayShipsProps & { backdropShapes: PathShape[] }) {
   const frameIndex = use(ReplayFrameContext);
   const theme = useTheme();
   const colors = PLAN_VIEW_COLORS[theme.name];
   const { ownTrack, modelTrack, targetTracks } = props.tracks;
   const { tone, start, end } = measureRange(props, frameIndex);
-  return (
-    <>
-      {modelTrack && (
-        <VesselPlan
-          {...modelTrack.getPose(frameIndex)}
-          color={colors.scale}
-          opacity={0.6}
-          length={SHIP_LENGTH}
-        />
-      )}
-      <Path d={buildLinePath([start, end])} stroke={theme.colors[tone]} strokeWidth={1.5} />
-      <Path
-        d={targetTracks.map(track => track.buildPathTo(frameIndex)).join('')}
-        stroke={colors.danger}
-        {...WAKE_STYLE}
-      />
-      <Path d={ownTrack.buildPathTo(frameIndex)} stroke={colors.ownTrack} {...WAKE_STYLE} />
-      {targetTracks.map((track, index) => (
-        <VesselPlan
-          key={index}
-          {...track.getPose(frameIndex)}
-          color={colors.danger}
-          length={SHIP_LENGTH}
-        />
-      ))}
-      <VesselPlan {...start} color={colors.ownShip} length={SHIP_LENGTH} />
-    </>
-  );
+  const buildShip = (track: Track, color: string) =>
+    buildHullPlanShape(track.getPose(frameIndex), SHIP_LENGTH, color);
+  const targetsPath = targetTracks.map(track => track.buildPathTo(frameIndex)).join('');
+  const shapes = [
+    ...(modelTrack ? [{ ...buildShip(modelTrack, colors.scale), fillOpacity: 0.6 }] : []),
+    { d: buildLinePath([start, end]), stroke: theme.colors[tone], strokeWidth: 1.5 },
+    { d: targetsPath, stroke: colors.danger, ...WAKE_STYLE },
+    { d: ownTrack.buildPathTo(frameIndex), stroke: colors.ownTrack, ...WAKE_STYLE },
+    ...targetTracks.map(track => buildShip(track, colors.danger)),
+    buildShip(ownTrack, colors.ownShip),
+  ];
+  return <ShapeCanvas backdropShapes={props.backdropShapes} shapes={shapes} />;
 }
 
-function RangeLabel(props: ReplayShipsProps) {
+/** The range to the nearest target. */
+export function RangeLabel(props: ReplayShipsProps & { plotWidth: number }) {
   const { t } = useTranslation('debrief');
   const { rangeNm, tone, start, end } = measureRange(props, use(ReplayFrameContext));
   return (
-    <View style={[layout.centered, styles.range, getRangeLabelPosition(start, end, props.width)]}>
+    <View
+      style={[layout.centered, styles.range, getRangeLabelPosition(start, end, props.plotWidth)]}
+    >
       <Pill tone={tone} label={t('distance', { distance: formatRangeNm(rangeNm) })} />
     </View>
   );
 }
 
-/** What moves over the plot: the ships, their tracks so far, and the range to the nearest target. */
-export function ReplayShips(props: ReplayShipsProps) {
-  return (
-    <>
-      <Svg width={props.width} height={props.height} style={styles.canvas}>
-        <ShipGroup {...props} />
-      </Svg>
-      <RangeLabel {...props} />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', pointerEvents: 'none' },
   range: { position: 'absolute', ...RANGE_LABEL_SIZE },
 });

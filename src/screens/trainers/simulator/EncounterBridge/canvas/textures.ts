@@ -1,9 +1,9 @@
 import type { SkCanvas, SkImage, SkPaint, SkPicture } from '@shopify/react-native-skia';
+import { recordShapes } from '../../../../../components/diagrams/recordShapes';
 import type { VectorShape } from '../../../../../components/diagrams/vectorShape';
 import type { Rect } from '../../../../../domain/map/viewport';
 import { FILTER_MODE_LINEAR, MIPMAP_MODE_NONE, type SkiaApi } from '../../../../../map/skia';
 import { pushPlacement, type Placement } from './drawPicture';
-import { recordShapes } from './recordShapes';
 
 /** A layer that is rasterized once, because Skia fills a large concave path on the CPU in each frame. */
 export interface TextureSource<Name extends string> {

@@ -1,12 +1,12 @@
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
+import { recordPicture } from '../../../../../components/diagrams/recordShapes';
 import { isClosingWithin } from '../../../../../domain/encounters/geometry';
 import { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { layout } from '../../../../../styles/layout';
 import { useTheme } from '../../../../../styles/theme';
 import { selectPassingNm, useBridgeSelector, type BridgeState } from '../bridgeStore';
-import { recordPicture } from '../canvas/recordShapes';
 import type { BridgeMotion } from '../useBridgeMotion';
 import type { ScopeScale } from './scopeScale';
 import { drawScope, recordScope, type ScopeMarks, type ScopeOptions } from './scopeScene';

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
-import { HULL_LENGTH, HULL_PATH } from '../../../../../components/diagrams/hullPlan';
+import { buildHullPlanShape } from '../../../../../components/diagrams/hullPlan';
 import {
   buildCirclePath,
   buildRingSectorPath,
@@ -8,11 +8,8 @@ import {
   listBearingsDeg,
   type Point,
 } from '../../../../../components/diagrams/polarGeometry';
-import {
-  createScaleMatrix,
-  ORIGIN,
-  type PathShape,
-} from '../../../../../components/diagrams/vectorShape';
+import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import { ORIGIN, type PathShape } from '../../../../../components/diagrams/vectorShape';
 import type { Setup } from '../../../../../domain/encounters/scenario';
 import { STANDARDS } from '../../../../../domain/encounters/standards';
 import type { PlaneVector } from '../../../../../domain/radar/planeVector';
@@ -20,7 +17,6 @@ import type { SkiaApi } from '../../../../../map/skia';
 import type { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { listWaterwayShapes } from '../../shared/scene/listWaterwayShapes';
 import { drawPicture } from '../canvas/drawPicture';
-import { recordShapes } from '../canvas/recordShapes';
 import { measureOffset, type Pose, type ShipPose } from '../pose';
 import { getScopePoint, RIM_WIDTH, type ScopeScale } from './scopeScale';
 
@@ -101,7 +97,6 @@ export function recordScope(skia: SkiaApi, options: ScopeOptions) {
   const { scale, colors, setup, isMagnified } = options;
   const halfAngleDeg = SECTOR_HALF_ANGLES_DEG[isMagnified ? 'binoculars' : 'nakedEye'];
   const sectorPath = buildRingSectorPath(ORIGIN, 0, scale.radius, -halfAngleDeg, halfAngleDeg);
-  const transform = createScaleMatrix(OWN_SHIP_LENGTH / HULL_LENGTH, ORIGIN);
   const getPoint = (positionNm: PlaneVector) => getScopePoint(scale, positionNm);
   return {
     scale,
@@ -110,7 +105,7 @@ export function recordScope(skia: SkiaApi, options: ScopeOptions) {
       setup.waterway &&
       recordShapes(skia, listWaterwayShapes(setup.waterway, colors.scale, getPoint)),
     sector: recordShapes(skia, [{ d: sectorPath, fill: colors.echo, fillOpacity: 0.11 }]),
-    ownShip: recordShapes(skia, [{ d: HULL_PATH, transform, fill: colors.ownShip }]),
+    ownShip: recordShapes(skia, [buildHullPlanShape(ORIGIN, OWN_SHIP_LENGTH, colors.ownShip)]),
     ownVector: recordShapes(skia, [{ d: VECTOR_PATH, fill: colors.ownShip }]),
     selection: recordShapes(skia, [
       { d: buildCirclePath(ORIGIN, SELECTION_RADIUS), stroke: colors.ownShip, strokeWidth: 1.5 },

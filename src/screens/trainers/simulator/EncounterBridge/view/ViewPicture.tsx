@@ -5,8 +5,8 @@ import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-
 import { scheduleOnUI } from 'react-native-worklets';
 import { shallowEqual } from 'react-redux';
 import { useElapsedMs } from '../../../../../components/common/useElapsedMs';
+import { recordPicture } from '../../../../../components/diagrams/recordShapes';
 import type { BridgeStore } from '../bridgeStore';
-import { recordPicture } from '../canvas/recordShapes';
 import { rasterizeTextures, type RecordedTexture, type Textures } from '../canvas/textures';
 import type { BridgeMotion } from '../useBridgeMotion';
 import { drawCompassTape, recordCompassTape } from './compassTape';

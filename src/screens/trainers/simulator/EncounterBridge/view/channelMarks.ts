@@ -1,9 +1,9 @@
+import { recordShapes } from '../../../../../components/diagrams/recordShapes';
 import { getWaterwayPosition, type Waterway } from '../../../../../domain/encounters/waterway';
 import { createVector } from '../../../../../domain/radar/planeVector';
 import type { SkiaApi } from '../../../../../map/skia';
 import { PAINT_COLORS } from '../../../../../styles/markColors';
 import { drawPicture } from '../canvas/drawPicture';
-import { recordShapes } from '../canvas/recordShapes';
 import { measureOffset } from '../pose';
 import type { ViewFrame } from './viewFrame';
 import { getBearingX, getDrawnLength, getWaterlineY } from './viewGeometry';

@@ -1,10 +1,10 @@
 import type { SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import { createPaint, recordShapes } from '../../../../../components/diagrams/recordShapes';
 import { createRange } from '../../../../../domain/arrays';
 import type { SkiaApi } from '../../../../../map/skia';
 import type { Colors } from '../../../../../styles/colors';
 import { TEXT_VARIANTS } from '../../../../../styles/typography';
 import { drawPicture } from '../canvas/drawPicture';
-import { createPaint, recordShapes } from '../canvas/recordShapes';
 import { getReferenceDeg, wrapValue } from '../pose';
 import {
   formatTapeFigure,

@@ -3,11 +3,11 @@ import {
   buildRectPath,
   type PathShape,
 } from '../../../../../components/diagrams/vectorShape';
+import { listNightScrimShapes } from '../../../../../components/lights/listNightScrimShapes';
 import { createRange } from '../../../../../domain/arrays';
 import type { Visibility } from '../../../../../domain/encounters/scenario';
 import { VIEW_SHADE_COLOR } from '../../../../../styles/bridgeColors';
 import type { Theme } from '../../../../../styles/theme';
-import { NIGHT_SCRIM_OPACITY } from '../../../../../styles/vesselColors';
 import type { ViewGeometry } from './viewGeometry';
 
 const HEADER_SHADE_OVERHANG = 70;
@@ -42,17 +42,17 @@ function listBinocularShapes(geometry: ViewGeometry, reticleColor: string): Path
 export function listShadingShapes(
   geometry: ViewGeometry,
   visibility: Visibility,
-  { name: themeName, colors }: Theme,
+  theme: Theme,
 ): PathShape[] {
   const { width, height, topInset } = geometry;
+  const { colors } = theme;
   const shapes: PathShape[] = [];
   if (visibility !== 'night') {
     const band = { y: 0, width, height: topInset + HEADER_SHADE_OVERHANG };
-    shapes.push(buildGradientBand('headerShade', band, HEADER_SHADE_STOPS));
-  }
-  if (visibility !== 'night' && themeName === 'night') {
-    const d = buildRectPath({ x: 0, y: 0, width, height });
-    shapes.push({ d, fill: colors.scrim, fillOpacity: NIGHT_SCRIM_OPACITY });
+    shapes.push(
+      buildGradientBand('headerShade', band, HEADER_SHADE_STOPS),
+      ...listNightScrimShapes(geometry, theme),
+    );
   }
   if (geometry.isMagnified) shapes.push(...listBinocularShapes(geometry, colors.text));
   const fadeBand = { y: height - BOTTOM_FADE_HEIGHT, width, height: BOTTOM_FADE_HEIGHT };

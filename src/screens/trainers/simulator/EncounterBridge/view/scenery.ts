@@ -1,8 +1,8 @@
+import { recordShapes } from '../../../../../components/diagrams/recordShapes';
 import type { Setup } from '../../../../../domain/encounters/scenario';
 import type { SkiaApi } from '../../../../../map/skia';
 import type { Theme } from '../../../../../styles/theme';
 import { listSkyAndSeaShapes } from '../../shared/scene/listSkyAndSeaShapes';
-import { recordShapes } from '../canvas/recordShapes';
 import { recordTextures } from '../canvas/textures';
 import { drawChannelMarks, recordChannelMarks } from './channelMarks';
 import { listShadingShapes } from './listShadingShapes';

@@ -1,11 +1,11 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { recordShapes } from '../../../../../components/diagrams/recordShapes';
 import { findFlashPeriodMs } from '../../../../../components/lights/lightShapes';
 import type { Visibility } from '../../../../../domain/encounters/scenario';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
 import type { SkiaApi } from '../../../../../map/skia';
 import { buildSightedVesselShape } from '../../shared/scene/buildSightedVesselShape';
 import { drawPicture } from '../canvas/drawPicture';
-import { recordShapes } from '../canvas/recordShapes';
 import { measureOffset } from '../pose';
 import type { ViewFrame } from './viewFrame';
 import {

@@ -15,18 +15,20 @@ import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { formatRangeNm } from '../shared/formatReadings';
-import { sortBySeverity, VERDICT_STYLES } from './verdictStyles';
+import { VERDICT_STYLES } from './verdictStyles';
 
-interface FindingListProps {
+interface FindingCardProps {
+  finding: Finding;
   debrief: Debrief;
   onShowMoment(timeS: number): void;
 }
 
-function FindingCard({
+/** A finding moves the replay to its moment, and its citation opens the Rule. */
+export function FindingCard({
   finding,
   debrief: { targetReports },
   onShowMoment,
-}: FindingListProps & { finding: Finding }) {
+}: FindingCardProps) {
   const { t } = useTranslation('debrief');
   const { colors } = useTheme();
   const { language } = useLanguage();
@@ -75,19 +77,14 @@ function FindingCard({
   );
 }
 
-/** The worst first. A finding moves the replay to its moment, and its citation opens the Rule. */
-export function FindingList(props: FindingListProps) {
-  return (
-    <View style={layout.tightColumn}>
-      {sortBySeverity(props.debrief.findings).map((finding, index) => (
-        <FindingCard key={index} {...props} finding={finding} />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, borderRadius: RADIUS.md },
+  card: {
+    // The cards are closer together than the sheet's other children.
+    marginBottom: SPACING.sm - SPACING.md,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.xs,
+    borderRadius: RADIUS.md,
+  },
   body: { paddingVertical: SPACING.sm },
   mark: { width: 28, height: 28, borderRadius: RADIUS.round },
   link: {

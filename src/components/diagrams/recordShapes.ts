@@ -1,4 +1,15 @@
-import type { SkCanvas, SkPaint, SkPicture, SkShader, StrokeCap } from '@shopify/react-native-skia';
+import type {
+  ClipOp,
+  PaintStyle,
+  SkCanvas,
+  Skia,
+  SkPaint,
+  SkPicture,
+  SkShader,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+} from '@shopify/react-native-skia';
 import {
   listStopOffsets,
   ORIGIN,
@@ -6,16 +17,17 @@ import {
   type GroupShape,
   type PathShape,
   type VectorShape,
-} from '../../../../../components/diagrams/vectorShape';
-import {
-  CLIP_OP_INTERSECT,
-  PAINT_STYLE_STROKE,
-  STROKE_JOIN_ROUND,
-  TILE_MODE_CLAMP,
-  type SkiaApi,
-} from '../../../../../map/skia';
+} from './vectorShape';
 
+type SkiaApi = typeof Skia;
+
+// Importing Skia's enums would load its native bindings. The type checker verifies each value.
+const CLIP_OP_INTERSECT: ClipOp.Intersect = 1;
+const PAINT_STYLE_STROKE: PaintStyle.Stroke = 1;
 const STROKE_CAP_ROUND: StrokeCap.Round = 1;
+const STROKE_JOIN_ROUND: StrokeJoin.Round = 1;
+const TILE_MODE_CLAMP: TileMode.Clamp = 0;
+
 /** Skia's default bounds cull negative coordinates. */
 const PICTURE_BOUNDS = { x: -100_000, y: -100_000, width: 200_000, height: 200_000 };
 
@@ -62,7 +74,7 @@ function drawPathShape(skia: SkiaApi, canvas: SkCanvas, shape: PathShape): void 
   path.dispose();
 }
 
-function drawGroupShape(skia: SkiaApi, canvas: SkCanvas, group: GroupShape): void {
+export function drawGroupShape(skia: SkiaApi, canvas: SkCanvas, group: GroupShape): void {
   const { clipRect, opacity = 1 } = group;
   if (clipRect) canvas.clipRect(clipRect, CLIP_OP_INTERSECT, true);
   if (opacity < 1) canvas.saveLayer(createPaint(skia, 'black', opacity));

@@ -1,0 +1,24 @@
+import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { drawGroupShape, recordPicture, recordShapes } from './recordShapes';
+import type { VectorShape } from './vectorShape';
+
+interface ShapeCanvasProps {
+  /** These are recorded again only when they change. */
+  backdropShapes: readonly VectorShape[];
+  shapes: readonly VectorShape[];
+  /** Points for each unit of the shapes. */
+  scale?: number;
+}
+
+/** Fills its parent with one Skia picture, for a drawing that changes at each step of a drag. */
+export function ShapeCanvas({ backdropShapes, shapes, scale = 1 }: ShapeCanvasProps) {
+  const backdrop = useMemo(() => recordShapes(Skia, backdropShapes), [backdropShapes]);
+  const picture = recordPicture(Skia, canvas => {
+    canvas.scale(scale, scale);
+    canvas.drawPicture(backdrop);
+    drawGroupShape(Skia, canvas, { shapes });
+  });
+  return <SkiaPictureView picture={picture} style={StyleSheet.absoluteFill} />;
+}
