@@ -3,6 +3,7 @@ import { Button } from '../../../components/common/Button';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Notice } from '../../../components/common/Notice';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
+import { SheetScrollArea } from '../../../components/frame/SheetScrollArea';
 import type { ChallengeResults } from '../../../domain/challenge/challengeResults';
 import { createClassReport, type ClassReport } from '../../../domain/challenge/classReport';
 import { formatInteger } from '../../../domain/text/formatNumbers';
@@ -80,7 +81,9 @@ function PlayerResults({ report, ownNick, onClose }: PlayerResultsProps) {
         </ShareRow>
       }
     >
-      <ReportList rows={rows} initialRowCount={7} />
+      <SheetScrollArea>
+        {scrollProps => <ReportList rows={rows} initialRowCount={7} scrollProps={scrollProps} />}
+      </SheetScrollArea>
     </InstrumentScreen>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { BlockList } from '../../../components/common/BlockList';
@@ -58,21 +59,18 @@ export function StandingRow({
   );
 }
 
-interface SlidingRowProps extends StandingRowProps {
+interface SlidingRowProps {
   rankGain: number;
   progress: SharedValue<number>;
+  children: ReactNode;
 }
 
-function SlidingRow({ rankGain, progress, ...rowProps }: SlidingRowProps) {
+function SlidingRow({ rankGain, progress, children }: SlidingRowProps) {
   const startOffset = rankGain * (ROW_HEIGHT * useStage().scale + SPACING.sm);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: startOffset * (1 - progress.get()) }],
   }));
-  return (
-    <Animated.View style={slideStyle}>
-      <StandingRow {...rowProps} showsLatestPoints />
-    </Animated.View>
-  );
+  return <Animated.View style={slideStyle}>{children}</Animated.View>;
 }
 
 interface LeaderboardProps extends Pick<StandingRowProps, 'questionCount' | 'ownNick'> {
@@ -86,15 +84,18 @@ export function Leaderboard({ standings, ...rowProps }: LeaderboardProps) {
   return (
     <View style={layout.tightColumn}>
       <BlockList blockHeight={ROW_HEIGHT + SPACING.sm}>
-        {standings.map((standing, index) => (
-          <SlidingRow
-            key={standing.nick}
-            {...rowProps}
-            standing={standing}
-            rankGain={rankGains[index] ?? 0}
-            progress={progress}
-          />
-        ))}
+        {standings.map((standing, index) => {
+          const rankGain = rankGains[index] ?? 0;
+          const row = (
+            <StandingRow key={standing.nick} {...rowProps} standing={standing} showsLatestPoints />
+          );
+          if (rankGain === 0) return row;
+          return (
+            <SlidingRow key={standing.nick} rankGain={rankGain} progress={progress}>
+              {row}
+            </SlidingRow>
+          );
+        })}
       </BlockList>
     </View>
   );

@@ -6,6 +6,7 @@ import { Notice } from '../../../../components/common/Notice';
 import { InstrumentScreen } from '../../../../components/frame/InstrumentScreen';
 import { useHeaderInset } from '../../../../components/frame/pane';
 import type { ScreenHeaderProps } from '../../../../components/frame/ScreenHeader';
+import { getSheetScrollProps } from '../../../../components/frame/sheet';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import {
   listMissedQuestions,
@@ -103,6 +104,7 @@ export function ClassReportView({ report, onClose, isLive, actions }: ClassRepor
           isNarrow ? t('report') : `${t('report')} · ${t('cadetCount', { count: players.length })}`
         }
         onBack={onClose}
+        isSheetFixed
         isScrollable={false}
         restingFraction={1 - (headerInset + PODIUM_HEIGHT) / height}
         renderPicture={area => <Podium area={area} standings={players} isLive={isLive} />}
@@ -112,7 +114,11 @@ export function ClassReportView({ report, onClose, isLive, actions }: ClassRepor
           </ShareRow>
         }
       >
-        <ReportList rows={rows} initialRowCount={INITIAL_ROW_COUNT} />
+        <ReportList
+          rows={rows}
+          initialRowCount={INITIAL_ROW_COUNT}
+          scrollProps={getSheetScrollProps()}
+        />
       </InstrumentScreen>
       <BottomSheet
         isVisible={openSheet.isVisible}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { SheetScrollArea } from '../../../../components/frame/SheetScrollArea';
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { SPACING } from '../../../../styles/metrics';
 
 export interface ReportRow {
@@ -13,6 +12,7 @@ interface ReportListProps {
   rows: readonly ReportRow[];
   /** The rows that fill the resting sheet of a phone. */
   initialRowCount: number;
+  scrollProps: ScrollViewProps;
 }
 
 function renderRow({ item: { element, marginBottom = SPACING.sm } }: { item: ReportRow }) {
@@ -20,21 +20,17 @@ function renderRow({ item: { element, marginBottom = SPACING.sm } }: { item: Rep
 }
 
 /** The virtualized content of a results sheet. */
-export function ReportList({ rows, initialRowCount }: ReportListProps) {
+export function ReportList({ rows, initialRowCount, scrollProps }: ReportListProps) {
   return (
-    <SheetScrollArea>
-      {scrollProps => (
-        <FlatList
-          {...scrollProps}
-          contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
-          data={rows}
-          renderItem={renderRow}
-          initialNumToRender={initialRowCount}
-          maxToRenderPerBatch={4}
-          windowSize={5}
-        />
-      )}
-    </SheetScrollArea>
+    <FlatList
+      {...scrollProps}
+      contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+    />
   );
 }
 
