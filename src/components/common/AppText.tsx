@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { RIGHT_TO_LEFT_MARK } from '../../domain/text/isolateLatinRuns';
-import { attachUnits } from '../../i18n/attachUnits';
+import { bindUnits } from '../../i18n/noBreakSpaces';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -25,9 +25,9 @@ export interface AppTextProps extends Omit<TextProps, 'onPress'> {
   isCompact?: boolean;
 }
 
-function attachChildUnits(children: ReactNode): ReactNode {
-  if (typeof children === 'string') return attachUnits(children);
-  return Array.isArray(children) ? children.map(attachChildUnits) : children;
+function bindChildUnits(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return bindUnits(children);
+  return Array.isArray(children) ? children.map(bindChildUnits) : children;
 }
 
 /** All of the app's text. In Arabic it keeps numbers and Latin phrases left to right. */
@@ -46,7 +46,7 @@ export function AppText({
   const metrics = TEXT_VARIANTS[variant];
   const maxScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
   const scale = Math.min(textScale, maxScale);
-  const content = attachChildUnits(children);
+  const content = bindChildUnits(children);
   const textStyle: TextStyle = {
     color: colors[color],
     fontFamily: FONT_FAMILIES[weight ?? metrics.weight],

@@ -1,7 +1,6 @@
 import { ListRow } from '../../components/common/ListRow';
 import type { Vessel } from '../../domain/lights/vessel';
 import { localizeCitation } from '../../domain/rules/localizeCitation';
-import { bindNumbers } from '../../domain/text/bindNumbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Thumbnail } from './Thumbnail';
@@ -19,7 +18,7 @@ export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
   const navigation = useAppNavigation();
   return (
     <ListRow
-      title={bindNumbers(getText(vessel, 'name'))}
+      title={getText(vessel, 'name')}
       subtitle={localizeCitation(vessel.citation, language)}
       leading={
         <ThumbnailFrame>

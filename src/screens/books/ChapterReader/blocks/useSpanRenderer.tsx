@@ -4,7 +4,7 @@ import type { RichText } from '../../../../domain/books/blocks';
 import type { ChapterMatch } from '../../../../domain/books/findChapterMatches';
 import { splitRichText } from '../../../../domain/books/splitRichText';
 import type { Citation } from '../../../../domain/rules/citations';
-import { bindCitation } from '../../../../domain/text/bindNumbers';
+import { bindCitation } from '../../../../i18n/noBreakSpaces';
 import { createThemedStyles } from '../../../../styles/theme';
 
 export interface SpanOptions {

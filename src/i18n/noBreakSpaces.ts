@@ -13,6 +13,16 @@ const SPACE_BEFORE_UNIT = new RegExp(`(\\d) (?=(?:${SYMBOLS.join('|')})(?![a-zء
  * Makes the space between each number and its unit a no-break space. `AppText` applies it, so that
  * exported and shared text keeps its plain spaces.
  */
-export function attachUnits(text: string): string {
+export function bindUnits(text: string): string {
   return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
+}
+
+/** Joins each number to whatever word follows it. For a short label, such as "2 short blasts". */
+export function bindNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
+/** Joins the first word of `citation`, such as "Rule", to its number with a no-break space. */
+export function bindCitation(citation: string): string {
+  return citation.replace(' ', '\u00a0');
 }

@@ -1,4 +1,4 @@
-import { attachUnits } from '../../src/i18n/attachUnits';
+import { bindUnits } from '../../src/i18n/noBreakSpaces';
 
 test.each([
   ['Wind 19 kn · waves 2.54 m', 'Wind 19_kn · waves 2.54_m'],
@@ -6,9 +6,9 @@ test.each([
   ['على بعد 12 ميلًا بحريًا', 'على بعد 12_ميلًا بحريًا'],
   ['الموج 2.5 م، والرياح 4 عُقد', 'الموج 2.5_م، والرياح 4_عُقد'],
 ])('no line can break before a unit in "%s"', (text, expectedText) => {
-  expect(attachUnits(text).replaceAll('\u00a0', '_')).toBe(expectedText);
+  expect(bindUnits(text).replaceAll('\u00a0', '_')).toBe(expectedText);
 });
 
-test.each(['Rule 12 means', '3 of 5 missed', '3 من 5'])('"%s" has no unit to attach', text => {
-  expect(attachUnits(text)).toBe(text);
+test.each(['Rule 12 means', '3 of 5 missed', '3 من 5'])('"%s" has no unit to bind', text => {
+  expect(bindUnits(text)).toBe(text);
 });
