@@ -1,14 +1,18 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 import {
   resolveChosenPosition,
   resolveOwnPosition,
+  type OwnPositionState,
   type ResolvedPosition,
 } from '../domain/location/positionChoice';
+import { memoizeByObject } from '../domain/memoizeByObject';
 import type { Services } from '../services/Services';
 import type { AppStore } from '../store/createAppStore';
 import { createStabilizer } from '../store/createStabilizer';
 import { createOwnPositionReader } from '../store/position/createOwnPositionReader';
 import { RECKONING_INTERVAL_MS } from '../store/position/readOwnFix';
+import type { RootState } from '../store/rootReducer';
 import { useActiveSelector } from './useActiveSelector';
 import { useActiveSubscription } from './useActiveSubscription';
 import { useServices } from './useServices';
@@ -17,6 +21,20 @@ import { useAppStore } from './useStore';
 type PositionResolver = typeof resolveOwnPosition;
 type PositionSelector<Value> = (position: ResolvedPosition) => Value;
 
+/** Without dead reckoning the time is no input, so all hooks share one result per change. */
+const getSharedReader = memoizeByObject((services: Services) => {
+  const readOwnPosition = createOwnPositionReader(services);
+  // The receivers' snapshots are arguments only to invalidate the cache.
+  const readCachedPosition: (state: RootState, ...snapshots: object[]) => OwnPositionState =
+    lruMemoize((state: RootState) => readOwnPosition(state, 0));
+  return (state: RootState) =>
+    readCachedPosition(
+      state,
+      services.locationTracker.getSnapshot(),
+      services.shipData.getSnapshot(),
+    );
+});
+
 /** Without `needsReceivers`, the phone's receiver stays off and only the store notifies. */
 function createPositionSource(
   store: AppStore,
@@ -24,7 +42,9 @@ function createPositionSource(
   resolvePosition: PositionResolver,
   needsReceivers: boolean,
 ) {
-  const readOwnPosition = createOwnPositionReader(services);
+  const readReceivedPosition = getSharedReader(services);
+  const readReckonedPosition = createOwnPositionReader(services);
+  const getResolvedPosition = lruMemoize(resolvePosition);
   let nowMs = Date.now();
 
   function subscribe(onChange: () => void): () => void {
@@ -47,7 +67,10 @@ function createPositionSource(
 
   function readPosition(): ResolvedPosition {
     const state = store.getState();
-    return resolvePosition(state.positionChoice, readOwnPosition(state, nowMs));
+    const own = state.ownPosition.reckoning
+      ? readReckonedPosition(state, nowMs)
+      : readReceivedPosition(state);
+    return getResolvedPosition(state.positionChoice, own);
   }
 
   return { subscribe, readPosition };

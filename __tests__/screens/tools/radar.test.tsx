@@ -191,11 +191,13 @@ test.each(['al dana', '٤٧٠٩٩٩'])('the search "%s" finds a target beyond th
   expect(screen.queryByRole('button', { name: /EXAMPLE/ })).toBeNull();
 });
 
-test('the list grows by a page at its end, and the last page ends with the footer', async () => {
+test('the raised list grows by a page at its end, and the last page ends with the footer', async () => {
   await openRadar(
     serveVessels(createRange(25).map(index => createReport({ mmsi: String(470_000_100 + index) }))),
   );
   const getList = () => screen.getByTestId('radar-list');
+  expect(getList().props.data).toHaveLength(4);
+  await pressButton('Expand the panel');
   expect(getList().props.data).toHaveLength(20);
   fireEvent(getList(), 'endReached');
   expect(getList().props.data.slice(25)).toEqual(['footer']);

@@ -47,8 +47,9 @@ function createSatellite(id: string, signals: ReceiverSignal[]): Satellite {
 }
 
 function compareSignals(left: ReceiverSignal, right: ReceiverSignal): number {
-  const getIndex = (signal: ReceiverSignal) => CONSTELLATIONS.indexOf(signal.constellation);
-  return getIndex(left) - getIndex(right) || left.svid - right.svid;
+  return left.constellation === right.constellation
+    ? left.svid - right.svid
+    : CONSTELLATIONS.indexOf(left.constellation) - CONSTELLATIONS.indexOf(right.constellation);
 }
 
 /** Returns each satellite once, with its strongest signal, by constellation and number. */

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { BlockList } from '../../../components/common/BlockList';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { RoundButton } from '../../../components/common/RoundButton';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
 import { useHasTwoColumns, usePane } from '../../../components/frame/pane';
 import {
@@ -17,7 +18,6 @@ import {
 import type { Fix } from '../../../domain/location/fix';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useLocationSelector } from '../../../hooks/useLocation';
 import { useServices } from '../../../hooks/useServices';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -25,6 +25,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { setAnchorPosition, setWatchRadius } from '../../../store/anchor/anchorSlice';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
 import { CableRow } from './CableRow';
 import { DisarmButton } from './DisarmButton';
 import { PlacementRow } from './PlacementRow';
@@ -35,7 +36,7 @@ import { RadiusEditor } from './RadiusEditor';
 import { ReadinessStrip } from './readiness/ReadinessStrip';
 import { readTimedFix, useTimedFix } from './useTimedFix';
 import { WatchFooter } from './WatchFooter';
-import { hasKnownPosition, type WatchStatus } from './WatchReadout';
+import { EnlargedReadout, hasKnownPosition, type WatchStatus } from './WatchReadout';
 import { WatchScene, type SceneFrameProps } from './WatchScene';
 
 /** The handle, the trace, the readiness strip and the buttons. */
@@ -62,17 +63,24 @@ function ArmedScene({ watch, ...frameProps }: SceneFrameProps & { watch: AnchorW
   );
 }
 
+function ArmedReadout({ watch }: { watch: AnchorWatch }) {
+  const timedFix = useTimedFix();
+  const isJumped = useActiveSelector(state => state.liveAnchor.swing.isJumped);
+  const status = getStatus(watch, timedFix.fix, isJumped);
+  return <EnlargedReadout {...timedFix} status={status} circle={watch} />;
+}
+
 export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const { t } = useTranslation('anchor');
   const { language } = useLanguage();
   const dispatch = useAppDispatch();
   const { locationTracker } = useServices();
-  const locationStatus = useLocationSelector(location => location.status);
   const isJumped = useActiveSelector(state => state.liveAnchor.swing.isJumped);
   const placementSheet = useSheetItem<true>();
   const sheetRef = useRef<SheetController>(null);
   const windowHeight = useWindowDimensions().height;
   const restingFraction = (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / windowHeight;
+  const hasLargeText = useTextScale() > MAX_COMPACT_TEXT_SCALE;
   const hasSidePanel = useHasTwoColumns();
   // The resting sheet shows only its first block.
   const blockHeight = hasSidePanel ? PANEL_BLOCK_HEIGHT : windowHeight;
@@ -115,7 +123,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
         }
         footer={
           <>
-            <ReadinessStrip locationStatus={locationStatus} isArmed />
+            <ReadinessStrip isArmed />
             <WatchFooter>
               <DisarmButton />
             </WatchFooter>
@@ -128,6 +136,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
           <ArmedScene area={area} watch={watch} onEditAnchor={openPlacementSheet} />
         )}
       >
+        {hasLargeText && <ArmedReadout watch={watch} />}
         <BlockList blockHeight={blockHeight}>
           <DistanceTrace lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
           <RadiusControl />

@@ -56,43 +56,52 @@ function StatusLine({ status }: { status: WatchStatus }) {
   );
 }
 
-interface WatchReadoutProps extends TimedFix {
+export interface WatchReading extends TimedFix {
   status: WatchStatus;
   circle: AnchorCircle | null;
 }
 
-/** The state of the watch and the large distance to the anchor. */
-export function WatchReadout({ status, circle, fix, nowMs }: WatchReadoutProps) {
+function getDistanceM({ status, circle, fix }: WatchReading): number | null {
+  return circle && fix && hasKnownPosition(status) ? computeDistanceM(circle, fix) : null;
+}
+
+function useFixDescription(reading: WatchReading): string {
+  const { status, circle, fix, nowMs } = reading;
   const { t } = useTranslation('anchor');
-  const { formatLength, formatLengthParts, formatAccuracyParts } = useLengthUnit();
+  const { formatLength, formatAccuracyParts } = useLengthUnit();
   const { language } = useLanguage();
-  const distanceM =
-    circle && fix && hasKnownPosition(status) ? computeDistanceM(circle, fix) : null;
-  const { value, unit } = formatLengthParts(distanceM, circle?.radiusM);
-
-  function describeFix(): string {
-    if (!fix || !circle || status === 'stale') return t('hint.missing');
-    if (status === 'tooSmall') return t('hint.radiusTooSmall');
-    if (status === 'jumped') return t('hint.jumped');
-    const accuracyParts = formatAccuracyParts(fix.accuracyM);
-    const accuracy = `${accuracyParts.value} ${accuracyParts.unit}`;
-    if (status === 'weak')
-      return t('hint.weak', { accuracy, limit: formatLength(MAX_USABLE_ACCURACY_M) });
-    if (!isCurrentFix(fix, nowMs)) {
-      const options = {
-        smallestUnit: 'second',
-        maxUnitCount: 1,
-        grammaticalCase: 'genitive',
-      } as const;
-      return t('fixAge', { accuracy, age: formatTimeSpan(nowMs - fix.timeMs, language, options) });
-    }
-    if (Math.round(distanceM ?? 0) === 0) return t('accuracy', { accuracy });
-    return t('bearingAndAccuracy', {
-      accuracy,
-      bearing: formatBearing(computeBearingDeg(fix, circle)),
-    });
+  if (!fix || !circle || status === 'stale') return t('hint.missing');
+  if (status === 'tooSmall') return t('hint.radiusTooSmall');
+  if (status === 'jumped') return t('hint.jumped');
+  const accuracyParts = formatAccuracyParts(fix.accuracyM);
+  const accuracy = `${accuracyParts.value} ${accuracyParts.unit}`;
+  if (status === 'weak')
+    return t('hint.weak', { accuracy, limit: formatLength(MAX_USABLE_ACCURACY_M) });
+  if (!isCurrentFix(fix, nowMs)) {
+    const options = {
+      smallestUnit: 'second',
+      maxUnitCount: 1,
+      grammaticalCase: 'genitive',
+    } as const;
+    return t('fixAge', { accuracy, age: formatTimeSpan(nowMs - fix.timeMs, language, options) });
   }
+  if (Math.round(getDistanceM(reading) ?? 0) === 0) return t('accuracy', { accuracy });
+  return t('bearingAndAccuracy', {
+    accuracy,
+    bearing: formatBearing(computeBearingDeg(fix, circle)),
+  });
+}
 
+function stackDetails(text: string): string {
+  return text.replace(' · ', '\n');
+}
+
+/** The state of the watch and the large distance to the anchor. */
+export function WatchReadout({ isNarrow, ...reading }: WatchReading & { isNarrow: boolean }) {
+  const { status, circle } = reading;
+  const { t } = useTranslation('anchor');
+  const { value, unit } = useLengthUnit().formatLengthParts(getDistanceM(reading), circle?.radiusM);
+  const description = useFixDescription(reading);
   return (
     <View>
       <StatusLine status={status} />
@@ -109,7 +118,24 @@ export function WatchReadout({ status, circle, fix, nowMs }: WatchReadoutProps) 
         </AppText>
       </View>
       <AppText variant="caption" color="muted" isCompact>
-        {describeFix()}
+        {isNarrow ? stackDetails(description) : description}
+      </AppText>
+    </View>
+  );
+}
+
+/** Repeats the readout's text in the sheet, which has room for it at any size. */
+export function EnlargedReadout(reading: WatchReading) {
+  const { t } = useTranslation('anchor');
+  const { foreground } = TONE_COLORS[STATUS_APPEARANCES[reading.status].tone];
+  const description = useFixDescription(reading);
+  return (
+    <View aria-hidden>
+      <AppText variant="subheading" color={foreground}>
+        {t(`status.${reading.status}`)}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {stackDetails(description)}
       </AppText>
     </View>
   );

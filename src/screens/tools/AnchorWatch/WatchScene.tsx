@@ -97,7 +97,13 @@ export function WatchScene({
       <SeaGround />
       <View style={[styles.scene, insets]}>
         <View style={[styles.readout, isBeside && styles.narrowReadout]}>
-          <WatchReadout status={status} circle={circle} fix={fix} nowMs={nowMs} />
+          <WatchReadout
+            status={status}
+            circle={circle}
+            fix={fix}
+            nowMs={nowMs}
+            isNarrow={isBeside}
+          />
         </View>
         <View
           style={[

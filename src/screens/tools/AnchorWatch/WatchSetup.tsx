@@ -5,6 +5,7 @@ import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { DEFAULT_RADIUS_M } from '../../../domain/anchor/alarmRadius';
 import {
@@ -21,6 +22,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
 import { LocationNotice } from '../../shared/position/LocationNotice';
 import { CableRow } from './CableRow';
 import { PlacementRow } from './PlacementRow';
@@ -31,7 +33,7 @@ import { PhoneCheckRow } from './readiness/PhoneCheckRow';
 import { ReadinessStrip } from './readiness/ReadinessStrip';
 import { readTimedFix, useTimedFix, type TimedFix } from './useTimedFix';
 import { WatchFooter } from './WatchFooter';
-import { hasKnownPosition, type WatchStatus } from './WatchReadout';
+import { EnlargedReadout, hasKnownPosition, type WatchStatus } from './WatchReadout';
 import { WatchScene, type SceneFrameProps } from './WatchScene';
 
 /** The handle, the offer of a check, the radius, the readiness strip and the buttons. */
@@ -72,6 +74,11 @@ function SetupScene({ plan, ...frameProps }: SceneFrameProps & { plan: PlannedCi
   );
 }
 
+function SetupReadout({ plan }: { plan: PlannedCircle }) {
+  const timedFix = useTimedFix();
+  return <EnlargedReadout {...timedFix} {...resolveCircle(plan, timedFix)} />;
+}
+
 function ArmButton({ plan, onArm }: WatchSetupProps & { plan: PlannedCircle }) {
   const { t } = useTranslation('anchor');
   const { locationTracker } = useServices();
@@ -95,6 +102,7 @@ export function WatchSetup({ onArm }: WatchSetupProps) {
   const [anchor, setAnchor] = useState<Position | null>(null);
   const placementSheet = useSheetItem<true>();
   const windowHeight = useWindowDimensions().height;
+  const hasLargeText = useTextScale() > MAX_COMPACT_TEXT_SCALE;
   const plan = { anchor, radiusM };
 
   /** A heading holds only at this moment, so the anchor stays there while the vessel falls back. */
@@ -134,7 +142,7 @@ export function WatchSetup({ onArm }: WatchSetupProps) {
         title={t('title')}
         footer={
           <>
-            <ReadinessStrip locationStatus={locationStatus} isArmed={false} />
+            <ReadinessStrip isArmed={false} />
             {buttons}
           </>
         }
@@ -144,6 +152,7 @@ export function WatchSetup({ onArm }: WatchSetupProps) {
           <SetupScene area={area} plan={plan} onEditAnchor={openPlacementSheet} />
         )}
       >
+        {hasLargeText && <SetupReadout plan={plan} />}
         <PhoneCheckRow />
         <RadiusControl />
         <ListGroup>

@@ -119,7 +119,7 @@ export function RecoveryPicture({ area, incident }: RecoveryPictureProps) {
           <SourceWarning mark={mark} />
         </>
       }
-      renderPlot={minFontSize => <LivePlot mark={mark} minFontSize={minFontSize} />}
+      renderPlot={({ minFontSize }) => <LivePlot mark={mark} minFontSize={minFontSize} />}
     />
   );
 }

@@ -14,7 +14,7 @@ import { AlertBanners } from './AlertBanners';
 import { ListHeader } from './list/ListHeader';
 import { SearchQueryProvider } from './list/SearchQuery';
 import { RadarSettingsSheet } from './RadarSettingsSheet';
-import { RadarSheetContent } from './RadarSheetContent';
+import { LIST_RESTING_FRACTION, RadarSheetContent } from './RadarSheetContent';
 import { RadarOverlay } from './scope/RadarOverlay';
 import { RadarScope } from './scope/RadarScope';
 import { MIN_REGULAR_WIDTH } from './scope/scopeView';
@@ -23,7 +23,6 @@ import { TargetHeader } from './target/TargetHeader';
 import { findTarget } from './target/useTarget';
 import { RadarContext, useRadarSession } from './useRadar';
 
-const LIST_RESTING_FRACTION = 0.32;
 const TARGET_RESTING_FRACTION = 0.53;
 
 export function RadarScreen() {

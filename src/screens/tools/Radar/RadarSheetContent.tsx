@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { ScreenList } from '../../../components/common/ScreenList';
+import { useIsSheetAtRest } from '../../../components/frame/sheet';
 import { SheetScrollArea } from '../../../components/frame/SheetScrollArea';
 import { isDangerous } from '../../../domain/radar/target';
 import { filterItemsByQuery } from '../../../domain/text/findTextMatches';
@@ -15,8 +16,10 @@ import { useRadarSelector, type VesselFeed } from './useRadar';
 
 /** In viewport heights. Each mounted row is formatted every second. */
 const LIST_WINDOW_SIZE = 3;
-/** The rows of the resting sheet. */
-const BATCH_ROW_COUNT = 4;
+export const LIST_RESTING_FRACTION = 0.32;
+/** With its gap. The sheet's handle and header are as high. */
+const MIN_ROW_HEIGHT = 64;
+const BATCH_ROW_COUNT = 6;
 /** The list grows by pages, so that a change of order far below the viewport does not render it. */
 const PAGE_ROW_COUNT = 20;
 /** The footer is the list's last item, so that it mounts only when it is about to be seen. */
@@ -48,7 +51,11 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   const { feed, selectedId, scrollProps, onSelect } = props;
   const { query } = useSearchQuery();
   const formatRow = useRowFormatter();
-  const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
+  const restingHeight = useWindowDimensions().height * LIST_RESTING_FRACTION;
+  const restingRowCount = Math.ceil(restingHeight / MIN_ROW_HEIGHT) - 1;
+  const [pageCount, setPageCount] = useState(1);
+  const isAtRest = useIsSheetAtRest();
+  const maxRowCount = isAtRest ? restingRowCount : pageCount * PAGE_ROW_COUNT;
   const targetIds = useRadarSelector(snapshot =>
     selectedId === null
       ? filterTargets(snapshot, query)
@@ -89,7 +96,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
       renderItem={renderItem}
       initialNumToRender={BATCH_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
-      onEndReached={isComplete ? undefined : () => setMaxRowCount(maxRowCount + PAGE_ROW_COUNT)}
+      onEndReached={isComplete || isAtRest ? undefined : () => setPageCount(pageCount + 1)}
       onEndReachedThreshold={1}
       windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={[scrollProps.contentContainerStyle, styles.rows]}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Disclosure } from '../../../components/common/Disclosure';
@@ -8,7 +7,6 @@ import { groupItems } from '../../../domain/arrays';
 import {
   CONSTELLATIONS,
   countUsedSatellites,
-  isSameSky,
   type Satellite,
 } from '../../../domain/satellites/satellite';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
@@ -38,40 +36,36 @@ interface ConstellationListProps {
   satellites: Satellite[];
 }
 
-export const ConstellationList = memo(
-  function ConstellationList({ source, satellites }: ConstellationListProps) {
-    const { t } = useTranslation('satellites');
-    const groups = groupItems(satellites, satellite => satellite.constellation);
-    const iconStatus = source === 'received' ? 'used' : 'predicted';
-    return (
-      <Section title={t('constellationsTitle')}>
-        <ListGroup>
-          {CONSTELLATIONS.map(constellation => {
-            const group = groups.get(constellation);
-            if (!group) return null;
-            const counts = { inViewCount: group.length, usedCount: countUsedSatellites(group) };
-            return (
-              <Disclosure
-                key={constellation}
-                leading={
-                  <SatelliteIcon constellation={constellation} status={iconStatus} size={36} />
-                }
-                title={t(`constellation.${constellation}`)}
-                subtitle={t(`counts.${source}`, counts)}
-              >
-                {group.map(satellite => (
-                  <SatelliteRow key={satellite.id} {...satellite} />
-                ))}
-              </Disclosure>
-            );
-          })}
-        </ListGroup>
-      </Section>
-    );
-  },
-  (previous, next) =>
-    previous.source === next.source && isSameSky(previous.satellites, next.satellites),
-);
+export function ConstellationList({ source, satellites }: ConstellationListProps) {
+  const { t } = useTranslation('satellites');
+  const groups = groupItems(satellites, satellite => satellite.constellation);
+  const iconStatus = source === 'received' ? 'used' : 'predicted';
+  return (
+    <Section title={t('constellationsTitle')}>
+      <ListGroup>
+        {CONSTELLATIONS.map(constellation => {
+          const group = groups.get(constellation);
+          if (!group) return null;
+          const counts = { inViewCount: group.length, usedCount: countUsedSatellites(group) };
+          return (
+            <Disclosure
+              key={constellation}
+              leading={
+                <SatelliteIcon constellation={constellation} status={iconStatus} size={36} />
+              }
+              title={t(`constellation.${constellation}`)}
+              subtitle={t(`counts.${source}`, counts)}
+            >
+              {group.map(satellite => (
+                <SatelliteRow key={satellite.id} {...satellite} />
+              ))}
+            </Disclosure>
+          );
+        })}
+      </ListGroup>
+    </Section>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between', rowGap: 0 },

@@ -1,12 +1,19 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createObservable, useObservedValue } from '../../../components/common/observable';
 import { REPORT_TIMEOUT_MS } from '../../../domain/interference/SignalMonitor';
 import { mergeSignals } from '../../../domain/satellites/mergeSignals';
-import type { Satellite } from '../../../domain/satellites/satellite';
+import { isSameSky, type Satellite } from '../../../domain/satellites/satellite';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 
-const NO_SATELLITES: Satellite[] = [];
-const SatellitesContext = createContext(NO_SATELLITES);
+interface Reception {
+  satellites: Satellite[];
+  /** The latest `satellites` that differed in more than signal strength. */
+  sky: Satellite[];
+}
+
+const NO_RECEPTION: Reception = { satellites: [], sky: [] };
+const ReceptionContext = createContext(createObservable(NO_RECEPTION));
 
 interface ReceivedSatellitesProviderProps {
   isEnabled: boolean;
@@ -20,26 +27,34 @@ export function ReceivedSatellitesProvider({
 }: ReceivedSatellitesProviderProps) {
   const receiver = useServices().satellites;
   const isWatching = useIsScreenActive() && isEnabled;
-  const [satellites, setSatellites] = useState(NO_SATELLITES);
+  const [reception] = useState(() => createObservable(NO_RECEPTION));
 
   useEffect(() => {
     if (!isWatching) return undefined;
     let expiryTimer: ReturnType<typeof setTimeout> | undefined;
     const stopWatch = receiver.watchSignals(signals => {
-      setSatellites(mergeSignals(signals));
+      const satellites = mergeSignals(signals);
+      const { sky } = reception.get();
+      reception.set({ satellites, sky: isSameSky(sky, satellites) ? sky : satellites });
       clearTimeout(expiryTimer);
-      expiryTimer = setTimeout(() => setSatellites(NO_SATELLITES), REPORT_TIMEOUT_MS);
+      expiryTimer = setTimeout(() => reception.set(NO_RECEPTION), REPORT_TIMEOUT_MS);
     });
     return () => {
       stopWatch();
       clearTimeout(expiryTimer);
-      setSatellites(NO_SATELLITES);
+      reception.set(NO_RECEPTION);
     };
-  }, [isWatching, receiver]);
+  }, [isWatching, receiver, reception]);
 
-  return <SatellitesContext value={satellites}>{children}</SatellitesContext>;
+  return <ReceptionContext value={reception}>{children}</ReceptionContext>;
 }
 
+/** Renders at every report. */
 export function useReceivedSatellites(): Satellite[] {
-  return use(SatellitesContext);
+  return useObservedValue(use(ReceptionContext), reception => reception.satellites);
+}
+
+/** Does not render for a change of signal strength, so its `cn0DbHz` values are out of date. */
+export function useReceivedSky(): Satellite[] {
+  return useObservedValue(use(ReceptionContext), reception => reception.sky);
 }

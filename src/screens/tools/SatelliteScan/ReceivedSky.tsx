@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { ConstellationList } from './ConstellationList';
-import { useReceivedSatellites } from './ReceivedSatellitesProvider';
+import { useReceivedSky } from './ReceivedSatellitesProvider';
 import { SatelliteIcon } from './SatelliteMarker';
 import { SignalBars } from './SignalBars';
 
@@ -30,7 +30,7 @@ function StatusLegend() {
 
 export function ReceivedSky() {
   const { t } = useTranslation('satellites');
-  const satellites = useReceivedSatellites();
+  const satellites = useReceivedSky();
   if (satellites.length === 0) {
     return (
       <Notice
@@ -44,7 +44,7 @@ export function ReceivedSky() {
     <>
       <StatusLegend />
       <Section title={t('signalTitle')}>
-        <SignalBars satellites={satellites} />
+        <SignalBars />
         <AppText variant="caption" color="muted">
           {t('signalHint')}
         </AppText>

@@ -7,9 +7,9 @@ import { useLocationSelector } from '../../../hooks/useLocation';
 import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OwnSourcePill } from '../../shared/position/PositionSourcePill';
-import { ScopeCaption, ScopeFigures, ScopePicture } from '../shared/ScopePicture';
+import { ScopeCaption, ScopeFigures, ScopePicture, type PlotFrame } from '../shared/ScopePicture';
 import { useAccuracyFigure } from '../shared/useAccuracyFigure';
-import { useReceivedSatellites } from './ReceivedSatellitesProvider';
+import { useReceivedSky } from './ReceivedSatellitesProvider';
 import { SkyPlot } from './SkyPlot';
 
 interface SkyProps {
@@ -39,7 +39,7 @@ function CountFigures(props: CountFiguresProps) {
 }
 
 function useShownSatellites({ predictedSatellites }: SkyProps): Satellite[] {
-  const receivedSatellites = useReceivedSatellites();
+  const receivedSatellites = useReceivedSky();
   return predictedSatellites ?? receivedSatellites;
 }
 
@@ -54,8 +54,14 @@ function ScanFigures(props: SkyProps) {
   );
 }
 
-function ScanPlot(props: SkyProps & { minFontSize: number }) {
-  return <SkyPlot satellites={useShownSatellites(props)} minFontSize={props.minFontSize} />;
+function ScanPlot(props: SkyProps & PlotFrame) {
+  return (
+    <SkyPlot
+      satellites={useShownSatellites(props)}
+      size={props.size}
+      minFontSize={props.minFontSize}
+    />
+  );
 }
 
 function PositionText() {
@@ -83,7 +89,7 @@ export function ScanPicture({ area, ...skyProps }: SkyProps & { area: PictureAre
           </ScopeCaption>
         </>
       }
-      renderPlot={minFontSize => <ScanPlot {...skyProps} minFontSize={minFontSize} />}
+      renderPlot={frame => <ScanPlot {...skyProps} {...frame} />}
     />
   );
 }

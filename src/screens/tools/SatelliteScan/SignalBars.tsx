@@ -7,6 +7,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { getConstellationColor } from '../../../styles/constellationColors';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
+import { useReceivedSatellites } from './ReceivedSatellitesProvider';
 
 /** A phone's antenna rarely exceeds this. */
 const FULL_SCALE_DB_HZ = 50;
@@ -49,8 +50,9 @@ const SignalBar = memo(function SignalBar({
   );
 });
 
-export function SignalBars({ satellites }: { satellites: readonly Satellite[] }) {
+export function SignalBars() {
   const styles = useStyles();
+  const satellites = useReceivedSatellites();
   return (
     <View style={styles.panel}>
       {satellites.map(({ id, name, constellation, status, cn0DbHz }) => (

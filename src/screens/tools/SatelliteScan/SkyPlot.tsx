@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
@@ -7,11 +6,12 @@ import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { SCOPE_CENTER, SCOPE_RADIUS, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { ScopeGrid } from '../../../components/radar/ScopeGrid';
 import { getItemAt, groupItems } from '../../../domain/arrays';
-import { isSameSky, type Satellite } from '../../../domain/satellites/satellite';
+import type { Satellite } from '../../../domain/satellites/satellite';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { getConstellationColor } from '../../../styles/constellationColors';
 import { RADAR_COLORS } from '../../../styles/radarColors';
 import { useTheme } from '../../../styles/theme';
+import type { PlotFrame } from '../shared/ScopePicture';
 import { SatelliteMarkers } from './SatelliteMarker';
 import { getSkyPoint, HALO_DIAMETER, layOutSkyLabels, RING_ELEVATIONS_DEG } from './skyGeometry';
 
@@ -61,57 +61,50 @@ function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {
   );
 }
 
-interface SkyPlotProps {
+interface SkyPlotProps extends PlotFrame {
   satellites: readonly Satellite[];
-  minFontSize: number;
 }
 
 /** The sky as on a chart: north up, east to the right, and the horizon at the rim. */
-export const SkyPlot = memo(
-  function SkyPlot({ satellites, minFontSize }: SkyPlotProps) {
-    const { t } = useTranslation('satellites');
-    const { colors, name: themeName } = useTheme();
-    const fontSize = Math.max(minFontSize, FONT_SIZE * useTextScale());
-    const plottedSatellites = satellites.flatMap(satellite =>
-      satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
-    );
-    const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
-    const { ringLabels, nameLabels } = layOutSkyLabels(
-      // A predicted satellite has only its catalogue name, which is too long.
-      plottedSatellites.map(({ x, y, name, status }) => ({
-        x,
-        y,
-        name: status === 'predicted' ? null : name,
-      })),
-      fontSize,
-    );
-    const createLabels = (labels: typeof ringLabels, color: string) =>
-      labels.map(({ x, y, text }) => ({ x, y, text, color, fontSize, weight: 'regular' }) as const);
-    return (
-      <Diagram
-        width={SCOPE_SIZE}
-        height={SCOPE_SIZE}
-        description={t('skyDescription', { satelliteCount: satellites.length })}
-        labels={[
-          ...createLabels(ringLabels, colors.muted),
-          ...createLabels(nameLabels, colors.text),
-        ]}
-        isTextSizeFixed
-      >
-        <SkyDome />
-        <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} minFontSize={minFontSize} />
-        <Path
-          d={ringLabels.map(({ x, y }) => `M${x - fontSize / 2} ${y}h${fontSize}`).join('')}
-          stroke={RADAR_COLORS[themeName].scope}
-          strokeWidth={fontSize + 2}
-          strokeLinecap="round"
-        />
-        {Array.from(groups, ([key, group]) => (
-          <SatelliteGroup key={key} satellites={group} />
-        ))}
-      </Diagram>
-    );
-  },
-  (previous, next) =>
-    previous.minFontSize === next.minFontSize && isSameSky(previous.satellites, next.satellites),
-);
+export function SkyPlot({ satellites, size, minFontSize }: SkyPlotProps) {
+  const { t } = useTranslation('satellites');
+  const { colors, name: themeName } = useTheme();
+  const fontSize = Math.max(minFontSize, FONT_SIZE * useTextScale());
+  const plottedSatellites = satellites.flatMap(satellite =>
+    satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
+  );
+  const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
+  const { ringLabels, nameLabels } = layOutSkyLabels(
+    // A predicted satellite has only its catalogue name, which is too long.
+    plottedSatellites.map(({ x, y, name, status }) => ({
+      x,
+      y,
+      name: status === 'predicted' ? null : name,
+    })),
+    fontSize,
+  );
+  const createLabels = (labels: typeof ringLabels, color: string) =>
+    labels.map(({ x, y, text }) => ({ x, y, text, color, fontSize, weight: 'regular' }) as const);
+  return (
+    <Diagram
+      width={SCOPE_SIZE}
+      height={SCOPE_SIZE}
+      displayWidth={size}
+      description={t('skyDescription', { satelliteCount: satellites.length })}
+      labels={[...createLabels(ringLabels, colors.muted), ...createLabels(nameLabels, colors.text)]}
+      isTextSizeFixed
+    >
+      <SkyDome />
+      <ScopeGrid ringCount={RING_ELEVATIONS_DEG.length + 1} minFontSize={minFontSize} />
+      <Path
+        d={ringLabels.map(({ x, y }) => `M${x - fontSize / 2} ${y}h${fontSize}`).join('')}
+        stroke={RADAR_COLORS[themeName].scope}
+        strokeWidth={fontSize + 2}
+        strokeLinecap="round"
+      />
+      {Array.from(groups, ([key, group]) => (
+        <SatelliteGroup key={key} satellites={group} />
+      ))}
+    </Diagram>
+  );
+}

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../../components/common/Screen';
 import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import { HOUR_MS } from '../../../domain/time';
-import { useChosenPosition, useChosenPositionSelector } from '../../../hooks/usePosition';
+import { useChosenPositionSelector } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { AttributionLink } from '../../shared/feeds/AttributionLink';
 import { DataAgeLabel } from '../../shared/feeds/DataAgeLabel';
-import { PositionBanner } from '../../shared/position/PositionBanner';
-import { PositionSourcePill } from '../../shared/position/PositionSourcePill';
+import { PositionBanner, selectDoubtfulPosition } from '../../shared/position/PositionBanner';
+import { SourcePill } from '../../shared/position/PositionSourcePill';
+import { summarizeSource } from '../../shared/position/useSourceLabel';
 import { ManOverboardButton } from '../shared/ManOverboardButton';
 import { useMinuteMs } from '../shared/useMinuteMs';
 import { ChoosePortButton } from './ChoosePortButton';
@@ -21,16 +22,13 @@ import { ToolLinks } from './ToolLinks';
 const MAX_FRESH_AGE_MS = 12 * HOUR_MS;
 
 function PositionControl() {
-  const chosenPosition = useChosenPosition();
-  return chosenPosition.position ? (
-    <PositionSourcePill {...chosenPosition} />
-  ) : (
-    <ChoosePortButton />
-  );
+  const summary = useChosenPositionSelector(chosen => chosen.position && summarizeSource(chosen));
+  return summary ? <SourcePill {...summary} /> : <ChoosePortButton />;
 }
 
 function PositionWarning() {
-  return <PositionBanner {...useChosenPosition()} />;
+  const position = useChosenPositionSelector(selectDoubtfulPosition);
+  return position && <PositionBanner {...position} />;
 }
 
 function ForecastAge() {

@@ -17,7 +17,7 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { SearchList } from '../../shared/SearchList';
+import { SearchList, useSearchQuery } from '../../shared/SearchList';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
 import { TextMatcherContext } from './MatchedText';
 import { RegionFilter } from './RegionFilter';
@@ -39,6 +39,32 @@ function useStations(): Station[] {
   const position = useCoarseChosenPosition();
   const stations = listStations(vhfCatalog.listAll(), ownStations, portCatalog.listAll());
   return position ? sortStationsByDistance(stations, position) : stations;
+}
+
+function NoStations({
+  filter,
+  onChangeFilter,
+}: Pick<StationListProps, 'filter' | 'onChangeFilter'>) {
+  const { t } = useTranslation('vhf');
+  const navigation = useAppNavigation();
+  const query = useSearchQuery();
+  return (
+    <EmptyState
+      icon="radio-handheld"
+      title={t('noMatches')}
+      message={t(filter === 'all' ? 'noMatchesHint' : 'noMatchesInRegion')}
+    >
+      {filter === 'all' ? (
+        <Button
+          icon="plus"
+          label={t('addMissing')}
+          onPress={() => navigation.navigate('VhfStationForm', { initialName: query })}
+        />
+      ) : (
+        <Button label={t('searchAllRegions')} onPress={() => onChangeFilter('all')} />
+      )}
+    </EmptyState>
+  );
 }
 
 export function StationList({ query, filter, onChangeQuery, onChangeFilter }: StationListProps) {
@@ -73,23 +99,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
         ListHeaderComponent={
           <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="radio-handheld"
-            title={t('noMatches')}
-            message={t(filter === 'all' ? 'noMatchesHint' : 'noMatchesInRegion')}
-          >
-            {filter === 'all' ? (
-              <Button
-                icon="plus"
-                label={t('addMissing')}
-                onPress={() => navigation.navigate('VhfStationForm', { initialName: query })}
-              />
-            ) : (
-              <Button label={t('searchAllRegions')} onPress={() => onChangeFilter('all')} />
-            )}
-          </EmptyState>
-        }
+        ListEmptyComponent={<NoStations filter={filter} onChangeFilter={onChangeFilter} />}
       />
       {sheet.item && (
         <BottomSheet

@@ -28,11 +28,17 @@ export function ScopeFigures({ figures }: { figures: Figure[] }) {
   return figures.map(figure => <LargeFigure key={figure.label} {...figure} size={size} />);
 }
 
+export interface PlotFrame {
+  /** The side of the square plot, in points. */
+  size: number;
+  /** The least height of its labels, in canvas units. */
+  minFontSize: number;
+}
+
 interface ScopePictureProps {
   area: PictureArea;
   readings: ReactNode;
-  /** Returns a square plot, whose labels are at least `minFontSize` canvas units high. */
-  renderPlot(minFontSize: number): ReactNode;
+  renderPlot(frame: PlotFrame): ReactNode;
 }
 
 /** A line of text and the source of the position, which wraps below it if they do not fit. */
@@ -57,7 +63,9 @@ export function ScopePicture({ area, readings, renderPlot }: ScopePictureProps) 
           {readings}
         </View>
         <View onLayout={measurePlot} style={[layout.fill, layout.centered]}>
-          <View style={[styles.plot, { width: plotSize }]}>{renderPlot(minFontSize)}</View>
+          <View style={[styles.plot, { width: plotSize }]}>
+            {renderPlot({ size: plotSize, minFontSize })}
+          </View>
         </View>
       </View>
     </>

@@ -2,14 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
-import { useMeasuredWidth } from '../../../../components/common/useMeasuredWidth';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { usePane } from '../../../../components/frame/pane';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { createRange, getItemAt } from '../../../../domain/arrays';
-import type { Position } from '../../../../domain/geodesy/position';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
@@ -17,8 +15,9 @@ import { formatDate } from '../../../../i18n/formatDate';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
-import { SPACING } from '../../../../styles/metrics';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
+import { getTrackSampler, listTraceRuns, type DistanceSample } from './trackSamples';
 
 const HEIGHT = 66;
 const TOP = 9;
@@ -30,30 +29,8 @@ const MIN_SPAN_MS = 9 * MINUTE_MS;
 const MAX_SPAN_MS = 3 * HOUR_MS;
 /** The line breaks where no fix arrived for this long. */
 const MAX_POINT_GAP_MS = 5 * MINUTE_MS;
-
-interface Sample {
-  timeMs: number;
-  distanceM: number;
-}
-
-function listSamples(track: TrackPoint[], anchor: Position): Sample[] {
-  const endMs = track[track.length - 1]?.timeMs ?? 0;
-  return track
-    .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
-    .map(point => {
-      const { eastM, northM } = computeAnchorOffset(anchor, point);
-      return { timeMs: point.timeMs, distanceM: Math.hypot(eastM, northM) };
-    });
-}
-
-function splitAtGaps(samples: Sample[]): Sample[][] {
-  const runs: Sample[][] = [];
-  samples.forEach((sample, index) => {
-    if (sample.timeMs - (samples[index - 1]?.timeMs ?? -Infinity) > MAX_POINT_GAP_MS) runs.push([]);
-    getItemAt(runs, runs.length - 1).push(sample);
-  });
-  return runs;
-}
+/** The line has about one point in this width. */
+const POINT_SPACING = 2;
 
 /** The distance from the anchor over the last hours, below the alarm radius. */
 export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
@@ -62,24 +39,29 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const { colors } = useTheme();
   const { language } = useLanguage();
   const { formatLength } = useLengthUnit();
-  const { width, onLayout } = useMeasuredWidth();
+  const { width: paneWidth, insets } = usePane();
+  const contentWidth = Math.min(MAX_CONTENT_WIDTH, paneWidth - insets.left - insets.right);
+  const width = contentWidth - 2 * (SPACING.lg + SPACING.md);
   const fillId = useSvgId();
 
-  const samples = listSamples(track, { lat, lon });
+  const endMs = track[track.length - 1]?.timeMs ?? 0;
+  const samples = track
+    .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
+    .map(getTrackSampler(lat, lon));
   const lastSample = samples[samples.length - 1];
-  const endMs = lastSample?.timeMs ?? 0;
   const spanMs = Math.max(MIN_SPAN_MS, endMs - (samples[0]?.timeMs ?? endMs));
   const maxDistanceM = Math.max(0, ...samples.map(sample => sample.distanceM));
   const right = width - VALUE_COLUMN_WIDTH;
   const getX = (timeMs: number) => right * (1 - (endMs - timeMs) / spanMs);
   const getY = (distanceM: number) =>
     BASELINE - ((BASELINE - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
-  const lines = splitAtGaps(width > 0 ? samples : []).map(run => {
+  const intervalMs = (spanMs * POINT_SPACING) / right;
+  const lines = listTraceRuns(samples, intervalMs, MAX_POINT_GAP_MS).map(run => {
     const points = run.map(({ timeMs, distanceM }) => ({ x: getX(timeMs), y: getY(distanceM) }));
     return { path: buildLinePath(points), startX: getItemAt(points, 0).x };
   });
 
-  function listLabels({ distanceM }: Sample): DiagramLabel[] {
+  function listLabels({ distanceM }: DistanceSample): DiagramLabel[] {
     const x = right + VALUE_COLUMN_WIDTH / 2 + 4;
     const labels = createRange(4).map((index): DiagramLabel => ({
       x: Math.max(TIME_LABEL_HALF_WIDTH, (right * index) / 3),
@@ -111,9 +93,14 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
           {furthestText ?? t('status.missing')}
         </AppText>
       </View>
-      <View onLayout={onLayout} style={styles.chart}>
-        {lastSample && width > 0 && (
-          <Diagram width={width} height={HEIGHT} labels={listLabels(lastSample)}>
+      <View style={styles.chart}>
+        {lastSample && (
+          <Diagram
+            width={width}
+            displayWidth={width}
+            height={HEIGHT}
+            labels={listLabels(lastSample)}
+          >
             <Defs>
               <LinearGradient id={fillId} x1={0} y1={0} x2={0} y2={1}>
                 <Stop offset={0} stopColor={colors.headerHighlight} stopOpacity={0.3} />

@@ -3,7 +3,7 @@ import { Circle } from 'react-native-svg';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
+import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { formatTimeSpan } from '../../../../i18n/formatTimeSpan';
@@ -13,8 +13,9 @@ import type { Tone } from '../../../../styles/colors';
 import { useTheme } from '../../../../styles/theme';
 import { AlarmCircle } from './AlarmCircle';
 import { findAgeMark } from './findAgeMark';
-import { findRingInterval, projectOffset, type Projection } from './plotGeometry';
+import { findRingInterval, type Projection } from './plotGeometry';
 import { TrackPaths } from './TrackPaths';
+import { getTrackProjector } from './trackSamples';
 
 /** A range ring any closer to the anchor or the alarm circle has no room for its label. */
 const MIN_RING_CLEARANCE = 30;
@@ -37,10 +38,7 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
   const { unit, formatLength } = useLengthUnit();
   const textScale = useTextScale();
   const center = { x: size / 2, y: size / 2 };
-  const points = track?.map(point => {
-    const { x, y } = projectOffset({ size, pointsPerM }, computeAnchorOffset({ lat, lon }, point));
-    return { x, y, timeMs: point.timeMs };
-  });
+  const points = track?.map(getTrackProjector(lat, lon, size, pointsPerM));
 
   const unitLengthM = UNIT_FACTORS.depth[unit];
   const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
@@ -69,7 +67,7 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
   }
 
   return (
-    <Diagram width={size} height={size} labels={labels}>
+    <Diagram width={size} height={size} displayWidth={size} labels={labels}>
       <AlarmCircle size={size} pointsPerM={pointsPerM} radiusM={radiusM} tone={tone} />
       {ringRadiiM.map(ringRadiusM => (
         <Circle

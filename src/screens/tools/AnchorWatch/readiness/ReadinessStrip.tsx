@@ -6,8 +6,8 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Touchable } from '../../../../components/common/Touchable';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
-import type { LocationStatus } from '../../../../domain/location/locationStatus';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
+import { useLocationSelector } from '../../../../hooks/useLocation';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS, type Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
@@ -23,16 +23,12 @@ const CHECKED_ITEMS = [
   { name: 'location', icon: 'crosshairs-gps' },
 ] as const;
 
-interface ReadinessStripProps {
-  locationStatus: LocationStatus;
-  isArmed: boolean;
-}
-
 /** One line that names the most urgent warning. It opens all of them, with their remedies. */
-export function ReadinessStrip({ locationStatus, isArmed }: ReadinessStripProps) {
+export function ReadinessStrip({ isArmed }: { isArmed: boolean }) {
   const { t } = useTranslation('anchorReadiness');
   const { colors } = useTheme();
   const checkProblems = useActiveSelector(state => state.anchor.checkReport?.problems);
+  const locationStatus = useLocationSelector(location => location.status);
   const warnings = useWarnings(locationStatus, checkProblems);
   const [isOpen, setIsOpen] = useState(false);
   const isReady = warnings?.length === 0;

@@ -11,7 +11,7 @@ const CALLOUT_MARGIN = 4;
 const SYMBOL_CLEARANCE = 17;
 /** A callout tries these directions from its anchor, at each of these distances beyond its gap. */
 const ANGLES_DEG = [180, 0, 90, 270, 150, 210, 30, 330, 120, 240, 60, 300];
-const EXTRA_GAPS = [0, 24, 56, 104];
+const EXTRA_GAPS = [0, 24, 56];
 const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
 const COVERED_SYMBOL_COST = 100;
@@ -108,11 +108,12 @@ export function createSymbolBox(point: Point): Bounds {
   return createBox(point, SYMBOL_CLEARANCE, SYMBOL_CLEARANCE);
 }
 
-/** Tries longer leader lines only while every position covers a symbol. */
+/** Tries longer leader lines only while every position covers a symbol, or leads across one of `anchors`. */
 function findBestBox(
   { anchor, gap, title, detail }: Callout,
   { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale }: CalloutSpace,
-): Bounds | null {
+  anchors: Point[],
+) {
   const lines = detail ? [title, detail] : [title];
   const halfWidth = (Math.max(...lines.map(estimateTextWidth)) * textScale) / 2 + BOX_PADDING.x;
   const halfHeight = (lines.length * CALLOUT_LINE_HEIGHT * textScale) / 2 + BOX_PADDING.y;
@@ -133,28 +134,35 @@ function findBestBox(
       const distanceCost =
         computeBoxDistance(box, anchor) -
         computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
+      if (best && distanceCost >= best.cost) continue;
+      const leaderEnd = findNearestBoxPoint(box, anchor);
       if (
-        (best && distanceCost >= best.cost) ||
         reservedBoxes.some(other => areOverlapping(box, other)) ||
-        isLeaderNear(anchor, findNearestBoxPoint(box, anchor), ownPoint)
+        isLeaderNear(anchor, leaderEnd, ownPoint)
       ) {
         continue;
       }
-      const coveredCount = countCoveredSymbols(box, avoidedPoints);
+      const coveredCount =
+        countCoveredSymbols(box, avoidedPoints) +
+        anchors.filter(point => isLeaderNear(anchor, leaderEnd, point)).length;
       const cost = distanceCost + coveredCount * COVERED_SYMBOL_COST;
       if (!best || cost < best.cost) best = { box, cost, coveredCount };
     }
     if (best?.coveredCount === 0) break;
   }
-  return best?.box ?? null;
+  return best?.box;
 }
 
-function positionCallout(callout: Callout, space: CalloutSpace): PositionedCallout | null {
+function positionCallout(
+  callout: Callout,
+  space: CalloutSpace,
+  anchors: Point[],
+): PositionedCallout | null {
   const { shortDetail } = callout;
-  const box = findBestBox(callout, space);
+  const box = findBestBox(callout, space, anchors);
   if (box) return { ...callout, box };
   return shortDetail
-    ? positionCallout({ ...callout, detail: shortDetail, shortDetail: undefined }, space)
+    ? positionCallout({ ...callout, detail: shortDetail, shortDetail: undefined }, space, anchors)
     : null;
 }
 
@@ -166,10 +174,11 @@ export function layOutCallouts(
   callouts: readonly Callout[],
   space: CalloutSpace,
 ): PositionedCallout[] {
-  const symbolPoints = [space.ownPoint, ...callouts.map(callout => callout.anchor)];
+  const anchors = callouts.map(callout => callout.anchor);
+  const symbolPoints = [space.ownPoint, ...anchors];
   const reservedBoxes = [...symbolPoints.map(createSymbolBox), ...space.reservedBoxes];
   return callouts.flatMap(callout => {
-    const positioned = positionCallout(callout, { ...space, reservedBoxes });
+    const positioned = positionCallout(callout, { ...space, reservedBoxes }, anchors);
     if (!positioned) return [];
     const { box } = positioned;
     reservedBoxes.push({

@@ -17,7 +17,8 @@ const READOUT_HEIGHT = 84;
 export const MIN_REGULAR_WIDTH = 375;
 const SIDE_MARGIN = 14;
 const BEARING_LABEL_MARGIN = 22;
-/** Of the line of captions: at the top of a framed view, and at the bottom of a wide one. */
+export const CORNER_READOUT_SIZE = 116;
+/** Of the line of captions at the top of a framed view. */
 const CAPTION_HEIGHT = 22;
 const FRAME_PADDING = { x: 72, y: 38 };
 const MIN_FRAMED_SPAN_NM = 0.25;
@@ -34,8 +35,8 @@ export interface ScopeView {
   height: number;
   /** Above this lie the header and the readings. */
   top: number;
-  /** Below this lie the captions of a wide picture. */
-  bottom: number;
+  /** True for a wide picture, whose readings and captions lie in its corners. */
+  hasCornerText: boolean;
   /** Own ship's position. */
   centerX: number;
   centerY: number;
@@ -76,10 +77,18 @@ export function isInsideCanvas({ x, y }: Point, view: ScopeView, margin = 0): bo
   return x >= margin && x <= width - margin && y >= top && y <= height - margin;
 }
 
+function isInOuterCorner({ x, y }: Point, view: ScopeView): boolean {
+  const { width, height, top, centerX, centerY } = view;
+  return (
+    Math.max(Math.min(x, width - x), Math.min(y - top, height - y)) < CORNER_READOUT_SIZE &&
+    Math.hypot(x - centerX, y - centerY) > getOuterRadius(view) + 1
+  );
+}
+
 /** A target under a reading or a caption would obscure it, so it is drawn only if it is dangerous. */
 export function isTargetDrawn(target: TrackedTarget, point: Point, view: ScopeView): boolean {
   return (
-    (isInsideCanvas(point, view) && point.y <= view.bottom) ||
+    (isInsideCanvas(point, view) && !(view.hasCornerText && isInOuterCorner(point, view))) ||
     (isDangerous(target) && isInsideCanvas(point, { ...view, top: 0 }))
   );
 }
@@ -116,7 +125,7 @@ export function createCenteredView(
     width: area.width,
     height: area.height,
     top: scopeTop,
-    bottom: isAreaWide(area) ? bottom - CAPTION_HEIGHT : area.height,
+    hasCornerText: isAreaWide(area),
     centerX: (left + right) / 2,
     centerY: (scopeTop + bottom) / 2,
     unitsPerNm: Math.max(BEARING_LABEL_MARGIN, radius) / rangeNm,
@@ -154,7 +163,7 @@ export function createFramedView(
     width: area.width,
     height: area.height,
     top,
-    bottom: area.height,
+    hasCornerText: false,
     centerX: computeCenter((left + right) / 2, (boundsNm.left + boundsNm.right) / 2),
     centerY: computeCenter((top + bottom) / 2, (boundsNm.top + boundsNm.bottom) / 2),
     unitsPerNm,

@@ -18,6 +18,7 @@ import { joinDetails, useTargetFormats } from '../useTargetFormats';
 import { DANGER_RING_RADIUS } from './buildTargetLayers';
 import { createSymbolBox, layOutCallouts, type Callout } from './layOutCallouts';
 import {
+  CORNER_READOUT_SIZE,
   createViewProjection,
   getUncoveredBounds,
   isAreaWide,
@@ -37,7 +38,6 @@ const TRACK_SAMPLE_SPACING = 24;
 /** Further samples lie outside the canvas. */
 const MAX_TRACK_SAMPLE_COUNT = 30;
 const CORNER_BUTTON_SIZE = MIN_TOUCH_SIZE + SPACING.md;
-const CORNER_READOUT_SIZE = 116;
 
 export interface Selection {
   target: TrackedTarget;
