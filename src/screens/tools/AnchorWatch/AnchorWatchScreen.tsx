@@ -10,27 +10,36 @@ import { NotificationPrompt } from '../../shared/notifications/NotificationPromp
 import { ArmedWatch } from './ArmedWatch';
 import { WatchSetup } from './WatchSetup';
 
-export function AnchorWatchScreen() {
+/** Asks for notifications once, if the system can still be asked. */
+function PermissionPrompt() {
   const { t } = useTranslation('anchorReadiness');
+  const permission = useNotificationPermission('alarm');
+  const [isClosed, setIsClosed] = useState(false);
+  if (!isClosed && permission !== undefined && permission !== 'denied') setIsClosed(true);
+  return (
+    <NotificationPrompt
+      isVisible={permission === 'denied' && !isClosed}
+      purpose={t('notificationPurpose')}
+      onClose={() => setIsClosed(true)}
+    />
+  );
+}
+
+export function AnchorWatchScreen() {
   const dispatch = useAppDispatch();
   const watch = useActiveSelector(selectArmedWatch);
-  const permission = useNotificationPermission('alarm');
-  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const [armCount, setArmCount] = useState(0);
 
   /** Arms before prompting, so that the anchor is set at the moment of the press. */
   function handleArm(circle: AnchorCircle) {
     dispatch(armWatch(circle));
-    setIsPromptVisible(permission === 'denied');
+    setArmCount(armCount + 1);
   }
 
   return (
     <>
       {watch ? <ArmedWatch watch={watch} /> : <WatchSetup onArm={handleArm} />}
-      <NotificationPrompt
-        isVisible={isPromptVisible}
-        purpose={t('notificationPurpose')}
-        onClose={() => setIsPromptVisible(false)}
-      />
+      {armCount > 0 && <PermissionPrompt key={armCount} />}
     </>
   );
 }

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
@@ -19,6 +14,11 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
 const HOLD_DURATION_MS = 1500;
+const PROGRESS: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ scaleX: 0 }] }, to: { transform: [{ scaleX: 1 }] } },
+  animationDuration: HOLD_DURATION_MS,
+  animationTimingFunction: 'linear',
+};
 
 /** A long press disarms. A tap, as from a screen reader, asks first. */
 export function DisarmButton() {
@@ -27,8 +27,7 @@ export function DisarmButton() {
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const progress = useSharedValue(0);
-  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  const [isHeld, setIsHeld] = useState(false);
 
   function handleDisarm() {
     haptics.playFeedback('success');
@@ -40,15 +39,13 @@ export function DisarmButton() {
       <Touchable
         aria-label={t('disarm')}
         delayLongPress={HOLD_DURATION_MS}
-        onPressIn={() =>
-          progress.set(withTiming(1, { duration: HOLD_DURATION_MS, easing: Easing.linear }))
-        }
-        onPressOut={() => progress.set(0)}
+        onPressIn={() => setIsHeld(true)}
+        onPressOut={() => setIsHeld(false)}
         onLongPress={handleDisarm}
         onPress={() => setIsConfirming(true)}
         style={[layout.tightRow, styles.button]}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, styles.progress, progressStyle]} />
+        {isHeld && <Animated.View style={[StyleSheet.absoluteFill, styles.progress, PROGRESS]} />}
         <Icon name="lock-outline" size={20} />
         <AppText variant="subheading" isCentered isCompact style={layout.shrink}>
           {t('disarm')}

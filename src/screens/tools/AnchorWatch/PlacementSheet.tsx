@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -32,50 +32,36 @@ interface PlacementSheetProps {
   onClose(): void;
 }
 
-/** Positions the anchor by heading and distance from the phone, or by its coordinates. */
-export function PlacementSheet({ isVisible, onApply, onClose }: PlacementSheetProps) {
+interface PlacementForm {
+  /** Returns null while a field is invalid. */
+  submitForm(): AnchorPlacement | null;
+  resetForm(): void;
+}
+
+/** Holds the typed texts, so that a keystroke does not render the sheet. */
+function PlacementFields({ ref }: { ref: Ref<PlacementForm> }) {
   const { t } = useTranslation('anchor');
   const { unit } = useLengthUnit();
   const [mode, setMode] = useState<(typeof MODES)[number]>('offset');
-  const [errorKey, setErrorKey] = useState<PlacementError | null>(null);
   const offsetForm = useForm('anchorPlacement', {
     headingDeg: defineNumberField({ min: 0, max: 360 }),
     distanceM: defineMeasureField('depth', unit, { min: 0, max: MAX_DISTANCE_M }),
   });
   const coordinatesForm = useForm('anchorCoordinates', { position: POSITION_FIELD });
 
-  function closeSheet() {
-    setErrorKey(null);
-    onClose();
-  }
-
-  function applyPlacement(placement: AnchorPlacement | null) {
-    const error = onApply(placement);
-    if (error) return setErrorKey(error);
-    // These values would be wrong after the next swing, or at the next anchorage.
-    offsetForm.resetForm();
-    coordinatesForm.resetForm();
-    closeSheet();
-  }
-
-  function submitPlacement() {
-    const placement =
-      mode === 'offset' ? offsetForm.submitForm() : coordinatesForm.submitForm()?.position;
-    if (placement) applyPlacement(placement);
-  }
+  useImperativeHandle(ref, () => ({
+    submitForm: () =>
+      mode === 'offset'
+        ? offsetForm.submitForm()
+        : (coordinatesForm.submitForm()?.position ?? null),
+    resetForm() {
+      offsetForm.resetForm();
+      coordinatesForm.resetForm();
+    },
+  }));
 
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={t('position')}
-      onClose={closeSheet}
-      footer={
-        <View style={layout.tightColumn}>
-          {errorKey && <Notice tone="warning" title={t(errorKey)} />}
-          <Button label={t('offset.apply')} onPress={submitPlacement} />
-        </View>
-      }
-    >
+    <>
       <Segments
         label={t('position')}
         options={MODES.map(value => ({ value, label: t(`offset.mode.${value}`) }))}
@@ -102,6 +88,47 @@ export function PlacementSheet({ isVisible, onApply, onClose }: PlacementSheetPr
           {...coordinatesForm.getFieldProps('position')}
         />
       )}
+    </>
+  );
+}
+
+/** Positions the anchor by heading and distance from the phone, or by its coordinates. */
+export function PlacementSheet({ isVisible, onApply, onClose }: PlacementSheetProps) {
+  const { t } = useTranslation('anchor');
+  const formRef = useRef<PlacementForm>(null);
+  const [errorKey, setErrorKey] = useState<PlacementError | null>(null);
+
+  function closeSheet() {
+    setErrorKey(null);
+    onClose();
+  }
+
+  function applyPlacement(placement: AnchorPlacement | null) {
+    const error = onApply(placement);
+    if (error) return setErrorKey(error);
+    // These values would be wrong after the next swing, or at the next anchorage.
+    formRef.current?.resetForm();
+    closeSheet();
+  }
+
+  function submitPlacement() {
+    const placement = formRef.current?.submitForm();
+    if (placement) applyPlacement(placement);
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('position')}
+      onClose={closeSheet}
+      footer={
+        <View style={layout.tightColumn}>
+          {errorKey && <Notice tone="warning" title={t(errorKey)} />}
+          <Button label={t('offset.apply')} onPress={submitPlacement} />
+        </View>
+      }
+    >
+      <PlacementFields ref={formRef} />
       <Button variant="text" label={t('offset.clear')} onPress={() => applyPlacement(null)} />
     </BottomSheet>
   );

@@ -1,12 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
-import { groupItems } from '../../../domain/arrays';
+import { getItemAt, groupItems } from '../../../domain/arrays';
 import {
   CONSTELLATIONS,
   countUsedSatellites,
+  isSameSky,
   type Satellite,
 } from '../../../domain/satellites/satellite';
 import { formatBearing, formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
@@ -36,30 +38,39 @@ interface ConstellationListProps {
   satellites: Satellite[];
 }
 
+/** `satellites` are those of one constellation. */
+const ConstellationRow = memo(
+  function ConstellationRow({ source, satellites }: ConstellationListProps) {
+    const { t } = useTranslation('satellites');
+    const { constellation } = getItemAt(satellites, 0);
+    const iconStatus = source === 'received' ? 'used' : 'predicted';
+    const counts = { inViewCount: satellites.length, usedCount: countUsedSatellites(satellites) };
+    return (
+      <Disclosure
+        leading={<SatelliteIcon constellation={constellation} status={iconStatus} size={36} />}
+        title={t(`constellation.${constellation}`)}
+        subtitle={t(`counts.${source}`, counts)}
+      >
+        {satellites.map(satellite => (
+          <SatelliteRow key={satellite.id} {...satellite} />
+        ))}
+      </Disclosure>
+    );
+  },
+  (previous, next) =>
+    previous.source === next.source && isSameSky(previous.satellites, next.satellites),
+);
+
 export function ConstellationList({ source, satellites }: ConstellationListProps) {
   const { t } = useTranslation('satellites');
   const groups = groupItems(satellites, satellite => satellite.constellation);
-  const iconStatus = source === 'received' ? 'used' : 'predicted';
   return (
     <Section title={t('constellationsTitle')}>
       <ListGroup>
         {CONSTELLATIONS.map(constellation => {
           const group = groups.get(constellation);
-          if (!group) return null;
-          const counts = { inViewCount: group.length, usedCount: countUsedSatellites(group) };
           return (
-            <Disclosure
-              key={constellation}
-              leading={
-                <SatelliteIcon constellation={constellation} status={iconStatus} size={36} />
-              }
-              title={t(`constellation.${constellation}`)}
-              subtitle={t(`counts.${source}`, counts)}
-            >
-              {group.map(satellite => (
-                <SatelliteRow key={satellite.id} {...satellite} />
-              ))}
-            </Disclosure>
+            group && <ConstellationRow key={constellation} source={source} satellites={group} />
           );
         })}
       </ListGroup>

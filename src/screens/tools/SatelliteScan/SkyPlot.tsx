@@ -1,4 +1,7 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { memo } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import type { Point } from '../../../components/diagrams/polarGeometry';
@@ -6,7 +9,7 @@ import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { SCOPE_CENTER, SCOPE_RADIUS, SCOPE_SIZE } from '../../../components/radar/radarProjection';
 import { ScopeGrid } from '../../../components/radar/ScopeGrid';
 import { getItemAt, groupItems } from '../../../domain/arrays';
-import type { Satellite } from '../../../domain/satellites/satellite';
+import { isSameSky, type Satellite } from '../../../domain/satellites/satellite';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { getConstellationColor } from '../../../styles/constellationColors';
 import { RADAR_COLORS } from '../../../styles/radarColors';
@@ -18,6 +21,21 @@ import { getSkyPoint, HALO_DIAMETER, layOutSkyLabels, RING_ELEVATIONS_DEG } from
 const FONT_SIZE = 10;
 
 type PlottedSatellite = Satellite & Point;
+
+type SkyMarks = Parameters<typeof layOutSkyLabels>[0];
+
+function areMarksEqual(first: SkyMarks, second: SkyMarks): boolean {
+  return (
+    first.length === second.length &&
+    first.every((mark, index) => shallowEqual(mark, second[index]))
+  );
+}
+
+/** A change of status moves no label. */
+const getLabelLayout = lruMemoize(
+  ({ marks, fontSize }: { marks: SkyMarks; fontSize: number }) => layOutSkyLabels(marks, fontSize),
+  (first, second) => first.fontSize === second.fontSize && areMarksEqual(first.marks, second.marks),
+);
 
 /** A glow that is brightest at the zenith. */
 function SkyDome() {
@@ -42,24 +60,27 @@ function SkyDome() {
 }
 
 /** `satellites` share a constellation and a status. Those used in the fix have a halo. */
-function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {
-  const { constellation, status } = getItemAt(satellites, 0);
-  const color = getConstellationColor(constellation, useTheme().name);
-  return (
-    <>
-      {status === 'used' && (
-        <Path
-          d={satellites.map(({ x, y }) => `M${x} ${y}h0.01`).join('')}
-          stroke={color}
-          strokeOpacity={0.16}
-          strokeWidth={HALO_DIAMETER}
-          strokeLinecap="round"
-        />
-      )}
-      <SatelliteMarkers constellation={constellation} status={status} points={satellites} />
-    </>
-  );
-}
+const SatelliteGroup = memo(
+  function SatelliteGroup({ satellites }: { satellites: PlottedSatellite[] }) {
+    const { constellation, status } = getItemAt(satellites, 0);
+    const color = getConstellationColor(constellation, useTheme().name);
+    return (
+      <>
+        {status === 'used' && (
+          <Path
+            d={satellites.map(({ x, y }) => `M${x} ${y}h0.01`).join('')}
+            stroke={color}
+            strokeOpacity={0.16}
+            strokeWidth={HALO_DIAMETER}
+            strokeLinecap="round"
+          />
+        )}
+        <SatelliteMarkers constellation={constellation} status={status} points={satellites} />
+      </>
+    );
+  },
+  (previous, next) => isSameSky(previous.satellites, next.satellites),
+);
 
 interface SkyPlotProps extends PlotFrame {
   satellites: readonly Satellite[];
@@ -74,15 +95,15 @@ export function SkyPlot({ satellites, size, minFontSize }: SkyPlotProps) {
     satellite.lookAngles ? { ...satellite, ...getSkyPoint(satellite.lookAngles) } : [],
   );
   const groups = groupItems(plottedSatellites, item => `${item.constellation}:${item.status}`);
-  const { ringLabels, nameLabels } = layOutSkyLabels(
+  const { ringLabels, nameLabels } = getLabelLayout({
     // A predicted satellite has only its catalogue name, which is too long.
-    plottedSatellites.map(({ x, y, name, status }) => ({
+    marks: plottedSatellites.map(({ x, y, name, status }) => ({
       x,
       y,
       name: status === 'predicted' ? null : name,
     })),
     fontSize,
-  );
+  });
   const createLabels = (labels: typeof ringLabels, color: string) =>
     labels.map(({ x, y, text }) => ({ x, y, text, color, fontSize, weight: 'regular' }) as const);
   return (
