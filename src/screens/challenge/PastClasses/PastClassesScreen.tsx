@@ -55,7 +55,7 @@ export function PastClassesScreen() {
         data={Object.values(reportsById).sort((left, right) => right.heldAtMs - left.heldAtMs)}
         keyExtractor={report => report.id}
         renderItem={({ item }) => <ReportRow report={item} />}
-        initialNumToRender={9}
+        initialNumToRender={8}
         maxToRenderPerBatch={4}
         windowSize={5}
         ListEmptyComponent={

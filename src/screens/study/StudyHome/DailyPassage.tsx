@@ -19,7 +19,7 @@ import type { StepView } from './useStepViews';
 
 const CHART_HEIGHT = 72;
 const MARK_SIZE = 34;
-const MIN_STEP_WIDTH = 64;
+const MIN_STEP_WIDTH = 68;
 const LARGE_TEXT_STEP_WIDTH = 140;
 
 function getMarkY(columnIndex: number): number {
