@@ -25,6 +25,8 @@ test('a wrong course is named, drawn on the plot and counted in Stats', async ({
 test('a paper keeps its answers between problems, and ends in their solutions', async ({
   page,
 }) => {
+  // Fixes the paper's kinds and seeds.
+  await page.evaluate(() => void (Math.random = () => 0.5));
   await pressButton(page, 'Start a paper');
   await page.getByRole('textbox', { name: 'Compass error' }).fill('40');
   await page.getByRole('radio', { name: 'West' }).click();

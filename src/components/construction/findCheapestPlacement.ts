@@ -10,17 +10,19 @@ import {
 } from './obstacles';
 
 /** In ems. */
-const CHARACTER_WIDTHS = { narrow: 0.28, letter: 0.54, figure: 0.62 };
+const CHARACTER_WIDTHS = { narrow: 0.28, arabic: 0.5, letter: 0.54, figure: 0.62 };
 const COSTS = { laterPlacement: 0.1, shiftedPoint: 0.05 };
 const EDGE_MARGIN = 6;
 
 function estimateLineWidthEm(line: string): number {
   const narrowCount = line.match(/[ .:·′()]/g)?.length ?? 0;
   const figureCount = line.match(/[\dA-Z+−]/g)?.length ?? 0;
+  const arabicCount = line.match(/[ء-ي]/g)?.length ?? 0;
   return (
+    arabicCount * CHARACTER_WIDTHS.arabic +
     narrowCount * CHARACTER_WIDTHS.narrow +
     figureCount * CHARACTER_WIDTHS.figure +
-    (line.length - narrowCount - figureCount) * CHARACTER_WIDTHS.letter
+    (line.length - arabicCount - narrowCount - figureCount) * CHARACTER_WIDTHS.letter
   );
 }
 

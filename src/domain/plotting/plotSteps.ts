@@ -21,7 +21,7 @@ import {
 import { formatDecimal } from '../text/formatNumbers';
 import { MINUTES_PER_HOUR } from '../time';
 import { listPlotAnswers, type PlotAnswerName } from './plotAnswers';
-import { PLOT_DURATION_MINUTES, type PlottingProblem } from './plottingProblem';
+import { formatPlotTime, PLOT_DURATION_MINUTES, type PlottingProblem } from './plottingProblem';
 import { getEchoOffsetNm, type PlotSolution } from './solvePlot';
 
 /** Longer than the diameter of the largest scope. */
@@ -43,11 +43,13 @@ export function createCpaRing({ requiredCpaNm }: PlottingProblem): Shape {
 }
 
 /** The three echoes, and own ship. */
-export function listScopeMarks({ observations }: PlottingProblem): Shape[] {
-  const letters = ['O', undefined, 'A'];
+export function listScopeMarks(problem: PlottingProblem, hasTimes = false): Shape[] {
+  const formatLabel = (letter: string, elapsedMinutes: number) =>
+    hasTimes ? `${letter} (${formatPlotTime(problem, elapsedMinutes)})` : letter;
+  const labels = [formatLabel('O', 0), undefined, formatLabel('A', PLOT_DURATION_MINUTES)];
   return [
-    ...observations.map((echo, index) =>
-      createMark('primary', 'dot', getEchoOffsetNm(echo), letters[index]),
+    ...problem.observations.map((echo, index) =>
+      createMark('primary', 'dot', getEchoOffsetNm(echo), labels[index]),
     ),
     createMark('ink', 'disc', ZERO_VECTOR),
   ];

@@ -13,7 +13,7 @@ export const problemsMessages = defineMessages({
     'levelHint.3': 'The whole working, from the extracts that a paper prints.',
     practiseKind: 'Practise: {{kind}}',
     latestScore: 'Last time {{correctCount}} of {{totalCount}}',
-    score: '{{correctCount}} of {{totalCount}} marks',
+    score: 'Marks: {{correctCount}} of {{totalCount}}',
     'topic.compass': 'Compass error',
     'topic.chartwork': 'Chartwork',
     'topic.distanceOff': 'Distance off',

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { normalizeSignedAngle } from '../../geodesy/angles';
 import type { Position } from '../../geodesy/position';
 import { PLANETS, type CelestialBody } from '../body';
@@ -36,25 +37,38 @@ function listRisenStars(stars: readonly Star[], { lat, lon }: Position, timeMs: 
   );
 }
 
+function locateBodies<Body extends CelestialBody>(
+  bodies: readonly Body[],
+  position: Position,
+  timeMs: number,
+): SkyBody<Body>[] {
+  return bodies.map(body => ({ body, ...computeSkyPosition(body, position, timeMs) }));
+}
+
+/** Each minute's plan needs the stars of the same twilight, and during it those of the present. */
+const locateStars = lruMemoize(
+  (stars: readonly Star[], lat: number, lon: number, timeMs: number) =>
+    locateBodies(listRisenStars(stars, { lat, lon }, timeMs), { lat, lon }, timeMs),
+  { maxSize: 2 },
+);
+
 export function planSights(stars: readonly Star[], position: Position, nowMs: number): SightPlan {
-  const locateBodies = <Body extends CelestialBody>(bodies: readonly Body[], atMs: number) =>
-    bodies.map(body => ({ body, ...computeSkyPosition(body, position, atMs) }));
-  const locateStars = (atMs: number) => locateBodies(listRisenStars(stars, position, atMs), atMs);
+  const { lat, lon } = position;
   const twilight = findSightTwilight(position, nowMs);
   const timeMs = twilight && nowMs < twilight.startMs ? twilight.civilMs : nowMs;
-  const twilightStars = twilight ? locateStars(twilight.civilMs) : [];
+  const twilightStars = twilight ? locateStars(stars, lat, lon, twilight.civilMs) : [];
   const bestStars = chooseBestStars(twilightStars)
     .sort((left, right) => measureAngleFromEastDeg(left) - measureAngleFromEastDeg(right))
     .map(({ body }) => body);
   const bodies = [
-    ...locateBodies(['moon', ...PLANETS], timeMs),
-    ...(timeMs === twilight?.civilMs ? twilightStars : locateStars(timeMs)),
+    ...locateBodies(['moon', ...PLANETS], position, timeMs),
+    ...locateStars(stars, lat, lon, timeMs),
   ];
   return {
     twilight,
     timeMs,
     sun: computeSkyPosition('sun', position, timeMs),
     bodies: bodies.filter(({ altitudeDeg }) => altitudeDeg > 0),
-    bestStars: locateBodies(bestStars, timeMs),
+    bestStars: locateBodies(bestStars, position, timeMs),
   };
 }

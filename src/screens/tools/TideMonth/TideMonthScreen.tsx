@@ -65,7 +65,7 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
               {formatDate(month, 'monthYear', language)}
             </AppText>
             <AppText variant="micro" color="muted" isCentered isCompact>
-              {notes.filter(Boolean).join(' · ')}
+              {notes.filter(Boolean).join('\n')}
             </AppText>
           </View>
           {renderStepButton(1)}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -11,7 +12,7 @@ import { SearchField } from '../../../components/common/SearchField';
 import { Section } from '../../../components/common/Section';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
 import { groupItems } from '../../../domain/arrays';
-import { PORT_REGIONS, type PortRegion } from '../../../domain/tides/port';
+import { PORT_REGIONS, type Port, type PortRegion } from '../../../domain/tides/port';
 import { searchPorts } from '../../../domain/tides/searchPorts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useChosenPositionSelector } from '../../../hooks/usePosition';
@@ -47,19 +48,36 @@ function FavouritePorts({ nowMs }: { nowMs: number }) {
   );
 }
 
+/** Reports the matching ports, or null for a blank query. */
+function PortSearchField({ onSearch }: { onSearch(ports: Port[] | null): void }) {
+  const { t } = useTranslation('ports');
+  const [query, setQuery] = useState('');
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    onSearch(text.trim() === '' ? null : searchPorts(portCatalog.listAll(), text));
+  }
+
+  return <SearchField label={t('search')} value={query} onChangeText={changeQuery} />;
+}
+
 export function TidePortsScreen() {
   const { t } = useTranslation(['tides', 'ports', 'tools']);
   const navigation = useAppNavigation();
   const nowMs = useMinuteMs();
   const firstViewRowCount = useFirstViewRowCount();
-  const [query, setQuery] = useState('');
+  const [foundPorts, setFoundPorts] = useState<Port[] | null>(null);
   const [region, setRegion] = useState<PortRegion | 'all'>('all');
+  const isSearching = foundPorts !== null;
   // A search covers every region.
-  const isSearching = query.trim() !== '';
-  const matchingPorts = isSearching
-    ? searchPorts(portCatalog.listAll(), query)
-    : portCatalog.listAll().filter(port => region === 'all' || port.region === region);
+  const matchingPorts =
+    foundPorts ?? portCatalog.listAll().filter(port => region === 'all' || port.region === region);
   const ports = [...groupItems(matchingPorts, port => port.region).values()].flat();
+
+  /** Most keystrokes find the same ports, and so render only the field. */
+  function showFoundPorts(nextPorts: Port[] | null) {
+    if (!shallowEqual(nextPorts, foundPorts)) setFoundPorts(nextPorts);
+  }
 
   const header = (
     <View style={layout.column}>
@@ -101,13 +119,11 @@ export function TidePortsScreen() {
           onPress={() => navigation.navigate('TidePortMap')}
         />
       }
-      headerContent={
-        <SearchField label={t('ports:search')} value={query} onChangeText={setQuery} />
-      }
+      headerContent={<PortSearchField onSearch={showFoundPorts} />}
     >
       <ScreenList
         data={ports}
-        filterKey={query}
+        filterKey={ports.map(port => port.id).join()}
         initialNumToRender={firstViewRowCount}
         maxToRenderPerBatch={1}
         windowSize={3}

@@ -2,6 +2,7 @@ import { Button } from '../../../components/common/Button';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
+import { useMountedRange } from '../../../components/common/useMountedRange';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import { scoreExercise } from '../../../domain/problems/gradeExercise';
@@ -13,6 +14,9 @@ import { useOpenProblem } from '../../../hooks/useOpenProblem';
 import { formatMeasure } from '../../../i18n/formatMeasure';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
+
+/** With its share of the picture above the sheet. */
+const ROW_HEIGHT = 160;
 
 function isFullScore({ correctCount, totalCount }: Score): boolean {
   return correctCount === totalCount;
@@ -30,6 +34,11 @@ export function PaperResult({
   const navigation = useAppNavigation();
   const openProblem = useOpenProblem();
   const scores = exercises.map(exercise => ({ kind: exercise.kind, ...scoreExercise(exercise) }));
+  const { endIndex } = useMountedRange({
+    initialIndex: 0,
+    blockCount: scores.length,
+    blockHeight: ROW_HEIGHT,
+  });
   const weakestKind = findWeakestScore(scores)?.kind;
   const countMinutesUntil = (timeMs: number) =>
     Math.max(1, Math.round((timeMs - startedAtMs) / MINUTE_MS));
@@ -64,7 +73,7 @@ export function PaperResult({
     >
       <Section title={t('workedSolutions')}>
         <ListGroup>
-          {scores.map((score, exerciseIndex) => (
+          {scores.slice(0, endIndex).map((score, exerciseIndex) => (
             <ListRow
               key={exerciseIndex}
               leading={<VerdictMark verdict={isFullScore(score) ? 'correct' : 'wrong'} size={28} />}

@@ -1,13 +1,19 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { shallowEqual } from 'react-redux';
 import { LeftToRight } from '../../../components/common/LeftToRight';
+import { useObservable, type Observable } from '../../../components/common/observable';
 import { ConstructionView } from '../../../components/construction/ConstructionView';
+import type { Projection } from '../../../components/construction/fitProjection';
 import { ShapeGroup } from '../../../components/construction/ShapeGroup';
 import type { Point } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
-import { listPlotAnswers, PLOT_STAGES, type PlotStage } from '../../../domain/plotting/plotAnswers';
+import {
+  listPlotAnswers,
+  PLOT_STAGES,
+  type PlotAnswerName,
+  type PlotStage,
+} from '../../../domain/plotting/plotAnswers';
 import {
   buildDrawingShapes,
   describeSide,
@@ -15,8 +21,9 @@ import {
   locateDrawnLines,
 } from '../../../domain/plotting/plotDrawing';
 import { listScopeMarks } from '../../../domain/plotting/plotSteps';
-import { readAnswers } from '../../../domain/problems/answerFields';
-import { subtractVectors, ZERO_VECTOR } from '../../../domain/radar/planeVector';
+import { readAnswers, type AnswerTexts } from '../../../domain/problems/answerFields';
+import type { AnswerValues } from '../../../domain/problems/problem';
+import { subtractVectors, ZERO_VECTOR, type PlaneVector } from '../../../domain/radar/planeVector';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { updateDraft } from '../../../store/drafts/draftsSlice';
@@ -27,7 +34,7 @@ import { useProblemText } from '../shared/problemFrame/useProblemText';
 import { fitPlot } from './fitPlot';
 import { Magnifier } from './Magnifier';
 import { ScopeBackdrop } from './ScopeBackdrop';
-import { usePencilDrag } from './usePencilDrag';
+import { usePencilDrag, type Drag } from './usePencilDrag';
 import type { SolvedPlot } from './usePlotText';
 
 const DRAWN_NAMES = PLOT_STAGES.flatMap(stage => stage.drawnNames);
@@ -38,12 +45,70 @@ interface DrawingScopeProps {
   area: PictureArea;
 }
 
-/** The scope on which a finger draws the line of `stage`. Lifting it stores the line in the draft. */
-export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
+interface ScopeDrawingProps extends DrawingScopeProps {
+  projection: Projection;
+  storedValues: AnswerValues<PlotAnswerName>;
+  /** The start of the line being drawn. */
+  startNm: PlaneVector | undefined;
+  observedDrag: Observable<Drag | undefined>;
+  formatLineTo(pencil: Point): AnswerTexts;
+}
+
+/** The part of the scope that each move of the finger renders. */
+function ScopeDrawing(props: ScopeDrawingProps) {
+  const { plot, stage, area, projection, storedValues, startNm, observedDrag, formatLineTo } =
+    props;
   const { problem, solution } = plot;
   const { t } = useTranslation('plotting');
   const colors = SCOPE_COLORS[useTheme().name];
   const { formatPhrase } = useProblemText();
+  const drag = useObservable(observedDrag);
+  const stageAnswers = listPlotAnswers(solution, stage.drawnNames);
+  const values = {
+    ...storedValues,
+    ...(drag && readAnswers(stageAnswers, formatLineTo(drag.pencil))),
+  };
+  const shapes = [
+    ...buildDrawingShapes(problem, solution, values, stage),
+    ...listScopeMarks(problem, stage.id === 'relativeTrack'),
+  ];
+  const backdrop = <ScopeBackdrop plot={plot} area={area} projection={projection} />;
+  return (
+    <>
+      <ConstructionView
+        area={area}
+        projection={projection}
+        layers={[shapes]}
+        drawnCount={0}
+        colors={colors}
+        backgroundColor={colors.paper}
+        description={t('scopeDescription')}
+        formatPhrase={formatPhrase}
+        renderBackdrop={() => backdrop}
+      />
+      {drag && startNm && (
+        <Magnifier
+          area={area}
+          backgroundColor={colors.paper}
+          focus={drag.pencil}
+          avoidedPoints={[
+            drag.finger,
+            ...[solution.pointONm, ZERO_VECTOR].map(projection.getPoint),
+          ]}
+          reading={formatPhrase(describeSide(startNm, projection.getVector(drag.pencil)))}
+        >
+          {backdrop}
+          <ShapeGroup shapes={shapes} projection={projection} colors={colors} />
+        </Magnifier>
+      )}
+    </>
+  );
+}
+
+/** The scope on which a finger draws the line of `stage`. Lifting it stores the line in the draft. */
+export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
+  const { solution } = plot;
+  const colors = SCOPE_COLORS[useTheme().name];
   const dispatch = useAppDispatch();
   const projection = useMemo(
     () => fitPlot(plot, stage.id === 'pointW' ? 'aroundO' : 'whole', area),
@@ -64,51 +129,15 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
       dispatch(updateDraft({ draftId: PLOT_DRAFT_ID, texts: formatLineTo(pencil) })),
   });
 
-  const stageAnswers = drawnAnswers.filter(({ name }) =>
-    stage.drawnNames.some(drawnName => drawnName === name),
-  );
-  const values = {
-    ...storedValues,
-    ...(drag && readAnswers(stageAnswers, formatLineTo(drag.pencil))),
-  };
-  const shapes = [
-    ...buildDrawingShapes(problem, solution, values, stage),
-    ...listScopeMarks(problem),
-  ];
-  const backdrop = <ScopeBackdrop plot={plot} area={area} projection={projection} />;
   return (
-    <LeftToRight>
-      <GestureDetector gesture={gesture}>
-        {/* On Android, Gesture Handler ignores touches on a view that has no background. */}
-        <View collapsable={false} style={{ backgroundColor: colors.paper }}>
-          <ConstructionView
-            area={area}
-            projection={projection}
-            layers={[shapes]}
-            drawnCount={0}
-            colors={colors}
-            backgroundColor={colors.paper}
-            description={t('scopeDescription')}
-            formatPhrase={formatPhrase}
-            renderBackdrop={() => backdrop}
-          />
-        </View>
-      </GestureDetector>
-      {drag && startNm && (
-        <Magnifier
-          area={area}
-          backgroundColor={colors.paper}
-          focus={drag.pencil}
-          avoidedPoints={[
-            drag.finger,
-            ...[solution.pointONm, ZERO_VECTOR].map(projection.getPoint),
-          ]}
-          reading={formatPhrase(describeSide(startNm, projection.getVector(drag.pencil)))}
-        >
-          {backdrop}
-          <ShapeGroup shapes={shapes} projection={projection} colors={colors} />
-        </Magnifier>
-      )}
-    </LeftToRight>
+    <GestureDetector gesture={gesture}>
+      {/* On Android, Gesture Handler ignores touches on a view that has no background. */}
+      <LeftToRight collapsable={false} style={{ backgroundColor: colors.paper }}>
+        <ScopeDrawing
+          {...{ plot, stage, area, projection, storedValues, startNm, formatLineTo }}
+          observedDrag={drag}
+        />
+      </LeftToRight>
+    </GestureDetector>
   );
 }

@@ -5,11 +5,15 @@ import { Section } from '../../../components/common/Section';
 import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import type { PlotGrade } from '../../../domain/plotting/gradePlot';
 import { listPlotAnswers, TYPED_NAMES, type PlotStage } from '../../../domain/plotting/plotAnswers';
+import { ANSWER_FORMATS } from '../../../domain/problems/answerFormats';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { CitationLink } from '../../shared/CitationLink';
 import { GradeTiles } from '../shared/problemFrame/GradeTiles';
 import { useProblemText } from '../shared/problemFrame/useProblemText';
 import { SECTOR_CITATIONS, usePlotText, type SolvedPlot } from './usePlotText';
+
+/** A drawn direction is stored to a tenth of a degree. */
+const DRAWN_BEARING_FORMAT = ANSWER_FORMATS.azimuth;
 
 /** The marks for the construction and for the figures. */
 export function PlotMarks({ plot, grade }: { plot: SolvedPlot; grade: PlotGrade }) {
@@ -22,7 +26,12 @@ export function PlotMarks({ plot, grade }: { plot: SolvedPlot; grade: PlotGrade 
     const answers = listPlotAnswers(plot.solution, drawnNames);
     return {
       drawn: answers
-        .map(({ name, format }) => formatAnswer(grade.values[name] ?? 0, format))
+        .map(({ name, format }) =>
+          formatAnswer(
+            grade.values[name] ?? 0,
+            format.notation === 'bearing' ? DRAWN_BEARING_FORMAT : format,
+          ),
+        )
         .join(' · '),
       expected: answers.map(formatExpected).join(' · '),
     };

@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
+import { createObservable } from '../../../components/common/observable';
 import { measureDistance } from '../../../components/construction/canvasPaths';
 import type { Point } from '../../../components/diagrams/polarGeometry';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { MAGNIFICATION } from './Magnifier';
 
-interface Drag {
+export interface Drag {
   finger: Point;
   pencil: Point;
 }
@@ -19,7 +20,7 @@ interface PencilDragOptions {
 
 /** The pencil follows the finger. A drag from `handle` moves it slowly instead, for a fine adjustment. */
 export function usePencilDrag({ isEnabled, handle, onRelease }: PencilDragOptions) {
-  const [drag, setDrag] = useState<Drag>();
+  const [drag] = useState(() => createObservable<Drag | undefined>(undefined));
   const fineStartRef = useRef<Drag>(undefined);
 
   function locatePencil({ x, y }: Point): Drag {
@@ -36,17 +37,17 @@ export function usePencilDrag({ isEnabled, handle, onRelease }: PencilDragOption
   // Each move changes the measurements' text, so the callbacks run on the JavaScript thread.
   const gesture = usePanGesture({
     enabled: isEnabled,
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 0,
     maxPointers: 1,
     onBegin: ({ x, y }) => {
       const isOnHandle = handle && measureDistance(handle, { x, y }) <= MIN_TOUCH_SIZE / 2;
       fineStartRef.current = isOnHandle ? { finger: { x, y }, pencil: handle } : undefined;
-      setDrag(locatePencil({ x, y }));
+      drag.set(locatePencil({ x, y }));
     },
-    onUpdate: event => setDrag(locatePencil(event)),
+    onUpdate: event => drag.set(locatePencil(event)),
     onFinalize: event => {
-      setDrag(undefined);
+      drag.set(undefined);
       onRelease(locatePencil(event).pencil);
     },
   });

@@ -17,15 +17,18 @@ interface HeightAxisProps {
   restingMs: number | null;
 }
 
-/** Tells whether a turn's label rests on the label that stands on the grid line at `y`. */
+/** Tells whether a turn or its label rests on the label that stands on the grid line at `y`. */
 function isLabelCovered(y: number, { scale, extremeLabels, restingMs }: HeightAxisProps): boolean {
   if (restingMs === null) return false;
   const { left, labelWidth, labelHeight, unitsPerMs } = scale;
   const minClearX = left + labelWidth * (AXIS_WIDTH_FRACTION + 0.5);
   const minClearMs = getViewRange(restingMs, scale).startMs + minClearX / unitsPerMs;
-  return extremeLabels.some(
-    ({ centerMs, top }) => centerMs < minClearMs && y > top && y < top + 1.5 * labelHeight,
-  );
+  return extremeLabels.some(({ extreme, centerMs, top }) => {
+    const turnY = scale.getY(extreme.heightM);
+    const minY = Math.min(top, turnY) - SPACING.xs;
+    const maxY = Math.max(top + labelHeight, turnY) + SPACING.xs;
+    return centerMs < minClearMs && y > minY && y - labelHeight / 2 < maxY;
+  });
 }
 
 /** Grid lines, labelled at the left in both languages. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import type { SceneScale } from './sceneScale';
 
@@ -16,9 +16,12 @@ interface SlidingTileProps {
 /** Slides one tile under the cursor, on the UI thread. */
 export function SlidingTile({ startMs, cursorMs, scale, picture, overlay }: SlidingTileProps) {
   const { cursorX, unitsPerMs, width, height } = scale;
-  const scrollStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: cursorX + (startMs - cursorMs.get()) * unitsPerMs }],
-  }));
+  const pixelRatio = PixelRatio.get();
+  const scrollStyle = useAnimatedStyle(() => {
+    const left = cursorX + (startMs - cursorMs.get()) * unitsPerMs;
+    // An edge between two pixels would show as a seam.
+    return { transform: [{ translateX: Math.round(left * pixelRatio) / pixelRatio }] };
+  });
   const size = { width, height };
   return (
     <>

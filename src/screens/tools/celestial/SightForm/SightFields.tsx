@@ -21,7 +21,7 @@ import { SPACING } from '../../../../styles/metrics';
 import { ObservationFields } from '../shared/ObservationFields';
 import { getSightDraftIds } from '../shared/sightDrafts';
 import { useObservationForm } from '../shared/useObservationForm';
-import { predictBearing, useAltitudeForm, useConditionsForm } from './useSightForms';
+import { useAltitudeForm, useConditionsForm, usePredictedBearing } from './useSightForms';
 
 interface SightFieldsProps {
   editedSight: StoredSight | undefined;
@@ -142,10 +142,11 @@ const ConditionFields = memo(function ConditionFields({
 export function SightFields(props: SightFieldsProps) {
   const { editedSight, isSubmitted } = props;
   const state = useObservationForm(getSightDraftIds(editedSight?.id).observation, editedSight);
+  const predictedBearing = usePredictedBearing(state);
   return (
     <>
       <ObservationFields {...state} isSubmitted={isSubmitted} />
-      <AltitudeFields {...props} body={state.body} predictedBearing={predictBearing(state)} />
+      <AltitudeFields {...props} body={state.body} predictedBearing={predictedBearing} />
       <ConditionFields {...props} />
     </>
   );

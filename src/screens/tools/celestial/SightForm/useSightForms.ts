@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { computeBodyPosition } from '../../../../domain/celestial/computeBodyPosition';
 import { STANDARD_ATMOSPHERE } from '../../../../domain/celestial/correctAltitude';
 import type { StoredSight } from '../../../../domain/celestial/fix/sightLog';
@@ -17,13 +18,17 @@ function formatInput(value: number): string {
   return String(roundDecimal(value, 2));
 }
 
-export function predictBearing({
+export function usePredictedBearing({
   body,
   coarsePosition,
   coarseTimeMs,
 }: ObservationFormState): MeridianBearing | undefined {
+  const decDeg = useMemo(
+    () => computeBodyPosition(body, coarseTimeMs).decDeg,
+    [body, coarseTimeMs],
+  );
   if (!coarsePosition) return undefined;
-  return computeBodyPosition(body, coarseTimeMs).decDeg > coarsePosition.lat ? 'north' : 'south';
+  return decDeg > coarsePosition.lat ? 'north' : 'south';
 }
 
 function formatAltitudeTexts({ reading, meridianBearing }: StoredSight) {
@@ -73,7 +78,7 @@ export function useSightForms(editedSight: StoredSight | undefined) {
     getSightDraftIds(editedSight?.id).observation,
     editedSight,
   );
-  const altitudeForm = useAltitudeForm(editedSight, predictBearing(observationState));
+  const altitudeForm = useAltitudeForm(editedSight, usePredictedBearing(observationState));
   const conditionsForm = useConditionsForm(editedSight);
 
   /** Keeps what the next sight shares with a new one: the conditions and a picked date. */

@@ -1,4 +1,5 @@
 import { Circle, Path } from 'react-native-svg';
+import { useTextScale } from '../../../../components/common/useTextScale';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
@@ -13,7 +14,7 @@ const MAX_INTERCEPT_SQUARE_COUNT = 3;
 const RIGHT_ANGLE_SIZE = 9;
 const LABEL_DISTANCE = 21;
 const TERMINAL_LABEL_DISTANCE = 26;
-const SCALE_LABEL_POINT = { x: 56, y: 292 };
+const SCALE_LABEL_BOX = { x: 38, y: 288, width: 60 };
 
 /** Returns the smallest of 1, 2, 5, 10, 20… miles a square at which the intercept fits. */
 function chooseSquareNm(interceptNm: number): number {
@@ -50,6 +51,8 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
   const { t } = useTranslation('sights');
   const { colors } = useTheme();
   const { azimuthDeg } = roseProps;
+  // About half of a label's distance from its point is its own size.
+  const distanceScale = (1 + useTextScale()) / 2;
   const squareNm = chooseSquareNm(interceptNm);
   const length = (Math.abs(interceptNm) / squareNm) * SQUARE_SIZE;
   const directionDeg = interceptNm < 0 ? azimuthDeg + 180 : azimuthDeg;
@@ -62,17 +65,17 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
     .join('');
   const labels = [
     {
-      ...getPolarPoint(ROSE_CENTER, LABEL_DISTANCE, directionDeg - 130),
+      ...getPolarPoint(ROSE_CENTER, LABEL_DISTANCE * distanceScale, directionDeg - 130),
       text: 'DR',
       color: colors.onSlate,
     },
     {
-      ...getPolarPoint(terminalPoint, TERMINAL_LABEL_DISTANCE, directionDeg + 45),
+      ...getPolarPoint(terminalPoint, TERMINAL_LABEL_DISTANCE * distanceScale, directionDeg + 45),
       text: 'ITP',
       color: colors.onSlate,
     },
     {
-      ...SCALE_LABEL_POINT,
+      ...SCALE_LABEL_BOX,
       text: t('plotScale', { squareNm }),
       color: colors.onSlateMuted,
       fontSize: 10,

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { BearingScale } from '../../../../components/diagrams/BearingScale';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
-import { useContentWidth } from '../../../../components/diagrams/useContentWidth';
-import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
+import { useFigureWidth } from '../../../../components/diagrams/useContentWidth';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTheme } from '../../../../styles/theme';
 import { BodyMarker } from './BodyMarker';
 
 const WIDTH = 358;
 const HEIGHT = 310;
-const MAX_DRAWN_WIDTH = 440;
 export const ROSE_CENTER = { x: WIDTH / 2, y: HEIGHT / 2 };
 export const ROSE_RADIUS = 120;
 const BODY_DISTANCE = ROSE_RADIUS - 14;
@@ -29,14 +28,15 @@ interface AzimuthRoseProps {
 export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: AzimuthRoseProps) {
   const { colors } = useTheme();
   const bodyPoint = getPolarPoint(ROSE_CENTER, BODY_DISTANCE, azimuthDeg);
-  const fittedStyle = useFittedFigureStyle(WIDTH / HEIGHT, MAX_DRAWN_WIDTH);
-  const displayWidth = Math.min(useContentWidth(), Number(fittedStyle.maxWidth));
+  const displayWidth = useFigureWidth();
+  // Large labels in the corners need the room of the scale's figures.
+  const labelStepDeg = useIsTextLarge() ? 90 : 30;
   return (
     <Diagram
       width={WIDTH}
       height={HEIGHT}
       displayWidth={displayWidth}
-      style={fittedStyle}
+
       {...diagramProps}
     >
       <Circle
@@ -52,7 +52,7 @@ export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: Azi
         center={ROSE_CENTER}
         radius={ROSE_RADIUS}
         color={colors.onSlateMuted}
-        labelStepDeg={30}
+        labelStepDeg={labelStepDeg}
       />
       <Path
         d={buildLinePath([ROSE_CENTER, bodyPoint])}

@@ -59,21 +59,22 @@ const ObservationRows = memo(function ObservationRows(props: ObservationRowsProp
 export function ObservationFields(props: ObservationFormState & { isSubmitted: boolean }) {
   const { draftId, form, drForm, coarsePosition, coarseTimeMs, nowMs, isSubmitted } = props;
   const { t } = useTranslation(['sights', 'celestial']);
+  const dispatch = useAppDispatch();
   const todayDate = formatUtDate(nowMs);
   const isDatePicked = form.texts.datePickedOn === todayDate;
   const date = isDatePicked || form.texts.time !== '' ? form.texts.date : todayDate;
 
+  const setTexts = (texts: Draft) => dispatch(updateDraft({ draftId, texts }));
+
   /** The date is stored with the time, or it would advance unnoticed at 00:00 UT. */
   function enterTime(time: string) {
-    if (!isDatePicked) form.setText('date', inferUtDate(time, Date.now()));
-    form.setText('time', time);
+    setTexts(isDatePicked ? { time } : { time, date: inferUtDate(time, Date.now()) });
   }
 
   function enterCurrentTime() {
     const timeMs = Date.now();
-    form.setText('date', formatUtDate(timeMs));
-    form.setText('datePickedOn', '');
-    form.setText('time', formatClockTime(timeMs, 0, 'seconds'));
+    const time = formatClockTime(timeMs, 0, 'seconds');
+    setTexts({ time, date: formatUtDate(timeMs), datePickedOn: '' });
   }
 
   return (

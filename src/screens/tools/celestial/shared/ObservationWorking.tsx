@@ -22,6 +22,8 @@ import { createThemedStyles } from '../../../../styles/theme';
 
 /** With its share of the plot above the steps. */
 const STEP_HEIGHT = 500;
+/** That of the result and its plot. */
+const FIGURE_ASPECT_RATIO = 0.8;
 const WARNING_LIMITS = {
   ...RELIABLE_SIGHT_LIMITS,
   maxBearingAltitudeDeg: MAX_RELIABLE_BEARING_ALTITUDE_DEG,
@@ -46,14 +48,9 @@ export function ObservationWorking({
   const styles = useStyles();
   const { t } = useTranslation(['sights', 'celestial']);
   const { language, getText } = useLanguage();
-  return (
-    <Screen
-      title={typeof body === 'string' ? t(`celestial:body.${body}`) : getText(body, 'name')}
-      subtitle={t('observedAt', {
-        date: formatDate(formatUtDate(timeMs), 'date', language),
-        time: formatClockTime(timeMs, 0, 'seconds'),
-      })}
-    >
+  const figure = (
+    <>
+      {' '}
       {warning && (
         <Notice
           tone={warning === 'belowHorizon' ? 'danger' : 'warning'}
@@ -77,6 +74,18 @@ export function ObservationWorking({
         </View>
         {plot}
       </View>
+    </>
+  );
+  return (
+    <Screen
+      title={typeof body === 'string' ? t(`celestial:body.${body}`) : getText(body, 'name')}
+      subtitle={t('observedAt', {
+        date: formatDate(formatUtDate(timeMs), 'date', language),
+        time: formatClockTime(timeMs, 0, 'seconds'),
+      })}
+      figure={figure}
+      figureAspectRatio={FIGURE_ASPECT_RATIO}
+    >
       <BlockList blockHeight={STEP_HEIGHT}>
         {children}
         <AppText variant="caption" color="muted">

@@ -33,6 +33,17 @@ interface PlottedLine {
   color: string;
 }
 
+function listOutlinePoints({ x, y, width, height }: Rectangle): Point[] {
+  const [left, right, top, bottom] = [x - width / 2, x + width / 2, y - height / 2, y + height / 2];
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+    { x: left, y: top },
+  ];
+}
+
 /** Positions the fix's callout, "DR" and each line's name in turn, where each covers the least. */
 export function layOutPlotLabels(
   lines: readonly PlottedLine[],
@@ -59,7 +70,12 @@ export function layOutPlotLabels(
     claimPlacement(
       CALLOUT_GAPS.flatMap(gap => [...listPlacementsAround(fixPoint, gap, CALLOUT_SIZE)]),
     );
-  if (callout) obstacles.push(...listLineObstacles([fixPoint, callout], WEIGHTS.line));
+  if (callout) {
+    obstacles.push(
+      ...listLineObstacles([fixPoint, callout], WEIGHTS.line),
+      ...listLineObstacles(listOutlinePoints(callout), WEIGHTS.label),
+    );
+  }
   const drLabel = claimPlacement(
     DR_LABEL_GAPS.flatMap(gap => [...listPlacementsAround(drPoint, gap, getTextSize('DR'))]),
   );

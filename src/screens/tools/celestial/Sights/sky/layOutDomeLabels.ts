@@ -1,4 +1,5 @@
-import { estimateTextSize, type SizedLabel } from '../../../../../components/diagrams/layOutLabels';
+import { estimateLabelSize } from '../../../../../components/construction/findCheapestPlacement';
+import type { SizedLabel } from '../../../../../components/diagrams/layOutLabels';
 import type { Point } from '../../../../../components/diagrams/polarGeometry';
 
 const LABEL_WRAP_WIDTH = 160;
@@ -13,7 +14,7 @@ const SIDES = [
   [0.7, 1],
   [-0.7, 1],
 ] as const;
-const MARKER_GAP = 3;
+const MARKER_GAP = 4;
 /** Closer names on one line read as one. */
 const LABEL_GAP = 8;
 /** Allows for the ascenders and descenders of Arabic. */
@@ -52,7 +53,7 @@ function createLabel({ text, color, fontSize, weight }: LabelText, { x, y }: Poi
 }
 
 function getLabelBox(label: LabelText, { x, y }: Point): CenteredBox {
-  const { width, height } = estimateTextSize(createLabel(label, { x, y }));
+  const { width, height } = estimateLabelSize(label.text, label.fontSize);
   return { x, y, width, height: height * HEIGHT_SCALE };
 }
 

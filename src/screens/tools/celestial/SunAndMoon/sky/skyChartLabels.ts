@@ -41,7 +41,10 @@ export function buildEventLabels(
   // The path passes above the horizon between sunrise and sunset, and below it outside them.
   const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 5 * extentX;
   const side = isDayShort ? -1 : 1;
-  const crossingOffset = { x: side * (extentX + 1), y: side * (extentY + CROSSING_LABEL_GAP) };
+  const crossingOffset = {
+    x: side * (extentX + CROSSING_LABEL_GAP),
+    y: side * (extentY + CROSSING_LABEL_GAP),
+  };
   // A low passage's label would meet the other two, so it goes below the path and the horizon.
   const getPassageY = (pathY: number) =>
     isDayShort && pathY > scale.getY(0) - 2 * extentY
