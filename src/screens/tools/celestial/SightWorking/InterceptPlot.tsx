@@ -1,10 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
+import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
 import { createRange } from '../../../../domain/arrays';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { AzimuthRose, ROSE_CENTER, ROSE_RADIUS } from '../shared/AzimuthRose';
 
@@ -14,7 +17,6 @@ const MAX_INTERCEPT_SQUARE_COUNT = 3;
 const RIGHT_ANGLE_SIZE = 9;
 const LABEL_DISTANCE = 21;
 const TERMINAL_LABEL_DISTANCE = 26;
-const SCALE_LABEL_BOX = { x: 38, y: 288, width: 60 };
 
 /** Returns the smallest of 1, 2, 5, 10, 20… miles a square at which the intercept fits. */
 function chooseSquareNm(interceptNm: number): number {
@@ -74,29 +76,31 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
       text: 'ITP',
       color: colors.onSlate,
     },
-    {
-      ...SCALE_LABEL_BOX,
-      text: t('plotScale', { squareNm }),
-      color: colors.onSlateMuted,
-      fontSize: 10,
-    },
   ];
 
   return (
-    <AzimuthRose {...roseProps} labels={labels}>
-      <Path d={GRID_PATH} stroke={colors.onSlateMuted} strokeOpacity={0.2} />
-      <Path d={rightAnglePath} stroke={colors.onSlateMuted} />
-      <Path
-        d={buildChordPath(length, directionDeg)}
-        stroke={colors.headerHighlight}
-        strokeWidth={2.5}
-      />
-      <Path
-        d={buildLinePath([ROSE_CENTER, terminalPoint])}
-        stroke={colors.accent}
-        strokeWidth={4}
-      />
-      <Circle cx={terminalPoint.x} cy={terminalPoint.y} r={4.5} fill={colors.accent} />
-    </AzimuthRose>
+    <>
+      {' '}
+      <AzimuthRose {...roseProps} labels={labels}>
+        <Path d={GRID_PATH} stroke={colors.onSlateMuted} strokeOpacity={0.2} />
+        <Path d={rightAnglePath} stroke={colors.onSlateMuted} />
+        <Path
+          d={buildChordPath(length, directionDeg)}
+          stroke={colors.headerHighlight}
+          strokeWidth={2.5}
+        />
+        <Path
+          d={buildLinePath([ROSE_CENTER, terminalPoint])}
+          stroke={colors.accent}
+          strokeWidth={4}
+        />
+        <Circle cx={terminalPoint.x} cy={terminalPoint.y} r={4.5} fill={colors.accent} />
+      </AzimuthRose>
+      <AppText variant="micro" color="onSlateMuted" isCentered style={styles.scale}>
+        {t('plotScale', { squareNm })}
+      </AppText>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ scale: { paddingBottom: SPACING.sm } });
