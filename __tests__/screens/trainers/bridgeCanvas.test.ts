@@ -178,7 +178,7 @@ test('the compass tape marks the bearing of the target', () => {
   const typeface = skia.Typeface.MakeFreeTypeFaceFromData(skia.Data.fromBytes(fontBytes));
   const tape = recordCompassTape(skia, GEOMETRY, {
     colors: THEME.colors,
-    typefaces: { label: typeface, marker: typeface },
+    typeface,
     textScale: 1,
   });
   const pose = createPose({

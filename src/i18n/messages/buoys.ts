@@ -125,6 +125,6 @@ export const buoysMessages = defineMessages({
     'plan.wreck': 'حطام جديد',
     previous: 'العلامة السابقة',
     next: 'العلامة التالية',
-    quizMe: 'اختبر نفسك في العوامات',
+    quizMe: 'اختبار في العوامات',
   },
 });

@@ -151,7 +151,7 @@ export const debriefMessages = defineMessages({
     plotDescription: 'مسار سفينتك ومسار الحل النموذجي ومسارات السفن الأخرى، والشمال إلى أعلى',
     you: 'أنت',
     target: 'الهدف',
-    distance: '{{distance, mile}}',
+    distance: '{{distance, mile(case: nominative)}}',
     targetTitle: 'الهدف {{number}}: {{name}}',
     targetFinding: '{{title}} (الهدف {{number}})',
     'shortDuty.giveWay': 'إخلاء الطريق',

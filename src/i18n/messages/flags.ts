@@ -73,7 +73,7 @@ export const flagsMessages = defineMessages({
     openSound: 'استمع إلى الإشارة الصوتية',
     previous: 'العلم السابق أو الإشارة السابقة',
     next: 'العلم التالي أو الإشارة التالية',
-    quizMe: 'اختبر نفسك في الأعلام',
+    quizMe: 'اختبار في الأعلام',
     'spell.label': 'كلمة أو إشارة نداء أو عدد',
     'spell.hint': 'الحروف اللاتينية A–Z والأرقام والعلامة العشرية',
     'spell.unsupported':

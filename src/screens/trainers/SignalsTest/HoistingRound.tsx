@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { flagCatalog, getFlag } from '../../../catalog/flags';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
+import { createRange } from '../../../domain/arrays';
 import { getCharacterKind, type Flag } from '../../../domain/flags/flag';
 import { splitAnswer, type GroupItem } from '../../../domain/signalsTest/signalsTest';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -17,6 +18,8 @@ import { GROUP_CARD_ASPECT_RATIO, GroupCard } from './GroupCard';
 import { RoundFrame, type Round, type RoundProps } from './RoundFrame';
 import { selectDraft, useRoundDraft } from './useRoundDraft';
 
+const SLOT_SIZE = { width: 44, height: 34 };
+
 /** Sorted by appearance, because alphabetical order would name the flags. */
 function listAvailableFlags(group: string) {
   const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
@@ -27,16 +30,22 @@ function listAvailableFlags(group: string) {
   );
 }
 
-function HoistedFlags({ round }: { round: Round }) {
+/** One slot for each character of the group. */
+function HoistedFlags({ item, round }: RoundProps<GroupItem>) {
   const { getText } = useLanguage();
+  const styles = useStyles();
   const draft = useRoundDraft(round);
-  return splitAnswer(round.answer ?? draft)
-    .map(getFlag)
-    .map(flag => (
+  const flags = splitAnswer(round.answer ?? draft).map(getFlag);
+  return createRange(item.group.length).map(index => {
+    const flag = flags[index];
+    return flag ? (
       <View key={flag.id} accessible role="img" aria-label={getText(flag, 'appearance')}>
-        <FlagIcon flag={flag} width={44} height={34} />
+        <FlagIcon flag={flag} {...SLOT_SIZE} />
       </View>
-    ));
+    ) : (
+      <View key={index} style={styles.emptySlot} />
+    );
+  });
 }
 
 function listHoistedIds(state: RootState, { answer, mode }: Round): string[] {
@@ -72,7 +81,7 @@ export function HoistingRound({ item, round }: RoundProps<GroupItem>) {
       figureAspectRatio={GROUP_CARD_ASPECT_RATIO}
       figure={
         <GroupCard item={item} round={round} prompt={t('prompt.encode')}>
-          <HoistedFlags round={round} />
+          <HoistedFlags item={item} round={round} />
         </GroupCard>
       }
       footer={<CheckButton round={round} minCharacterCount={item.group.length} />}
@@ -87,5 +96,12 @@ export function HoistingRound({ item, round }: RoundProps<GroupItem>) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  emptySlot: {
+    ...SLOT_SIZE,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+    borderRadius: 4,
+  },
   flagButton: { padding: SPACING.sm, borderRadius: RADIUS.sm, backgroundColor: colors.card },
 }));

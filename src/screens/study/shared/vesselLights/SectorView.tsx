@@ -4,7 +4,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { getPolarPoint, listBearingsDeg } from '../../../../components/diagrams/polarGeometry';
 import { ShapeCanvas } from '../../../../components/diagrams/ShapeCanvas';
-import type { VectorShape } from '../../../../components/diagrams/vectorShape';
+import { ORIGIN, type VectorShape } from '../../../../components/diagrams/vectorShape';
 import { usePane } from '../../../../components/frame/pane';
 import { layOutSectorArcs } from '../../../../components/lights/sectorArcs';
 import { toDegrees } from '../../../../domain/geodesy/angles';
@@ -16,40 +16,44 @@ import { useBearingDeg, useBearingSelector, type BearingStore } from './bearingS
 import {
   DIAL_CENTER,
   DIAL_SIZE,
+  FACE_RADIUS,
   listArcShapes,
   listFaceShapes,
   listObserverShapes,
 } from './dialShapes';
 import { useImmediateDrag } from './useDrag';
 
-const PANE_WIDTH_FRACTION = 0.36;
+const PANE_WIDTH_FRACTION = 0.37;
 /** In points. */
 const MAX_SIZE = 230;
-/** In units of `DIAL_SIZE`. The font is 11 points on a phone. */
-const LABEL = { orbitRadius: 96, width: 48, height: 24, fontSize: 17 };
+/** The readout beside the dial, with the sheet's padding. */
+const MIN_REMAINING_WIDTH = 212;
+/** In units of `DIAL_SIZE`: 11 points on a phone. */
+const LABEL_FONT_SIZE = 18;
+const MAX_LABEL_FONT_SIZE = 13;
+/** In ems. */
+const LABEL_SIZE = { width: 2.2, height: 1.4 };
 
 interface SectorViewProps {
   lights: readonly Light[];
   bearingStore: BearingStore;
 }
 
-/** Its top is outwards, as on a compass card, except that 180 is not inverted. */
+/** Stands upright at the edge of the face, because a rotated 090 reads as 060. */
 function ScaleLabel({ bearingDeg, scale }: { bearingDeg: number; scale: number }) {
-  const { x, y } = getPolarPoint(DIAL_CENTER, LABEL.orbitRadius, bearingDeg);
-  const placement = {
-    left: (x - LABEL.width / 2) * scale,
-    top: (y - LABEL.height / 2) * scale,
-    width: LABEL.width * scale,
-    lineHeight: LABEL.height * scale,
-    fontSize: LABEL.fontSize * scale,
-    transform: [{ rotate: `${bearingDeg === 180 ? 0 : bearingDeg}deg` }],
-  };
+  const fontSize = Math.min(LABEL_FONT_SIZE * scale, MAX_LABEL_FONT_SIZE);
+  const width = LABEL_SIZE.width * fontSize;
+  const lineHeight = LABEL_SIZE.height * fontSize;
+  const edge = getPolarPoint(DIAL_CENTER, FACE_RADIUS, bearingDeg);
+  const direction = getPolarPoint(ORIGIN, 1, bearingDeg);
+  const left = edge.x * scale + ((direction.x - 1) * width) / 2;
+  const top = edge.y * scale + ((direction.y - 1) * lineHeight) / 2;
   return (
     <AppText
       allowFontScaling={false}
       color="onSlateMuted"
       isCentered
-      style={[styles.label, placement]}
+      style={[styles.label, { left, top, width, fontSize, lineHeight }]}
     >
       {padNumber(bearingDeg, 3)}
     </AppText>
@@ -83,7 +87,10 @@ function Dial({ lights, bearingStore, scale }: SectorViewProps & { scale: number
 /** A square plan of each light's arc, bow up. A touch moves the observer. */
 export function SectorView({ lights, bearingStore }: SectorViewProps) {
   const { t } = useTranslation('lights');
-  const size = Math.round(Math.min(usePane().width * PANE_WIDTH_FRACTION, MAX_SIZE));
+  const { width } = usePane();
+  const size = Math.round(
+    Math.min(width * PANE_WIDTH_FRACTION, width - MIN_REMAINING_WIDTH, MAX_SIZE),
+  );
   const scale = size / DIAL_SIZE;
   const gesture = useImmediateDrag(({ x, y }) =>
     bearingStore.setBearing(toDegrees(Math.atan2(x - size / 2, size / 2 - y))),

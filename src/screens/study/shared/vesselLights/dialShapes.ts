@@ -11,11 +11,11 @@ import { toRadians } from '../../../../domain/geodesy/angles';
 import type { Colors } from '../../../../styles/colors';
 import { NAVIGATION_LIGHT_COLORS } from '../../../../styles/vesselColors';
 
-export const DIAL_SIZE = 216;
+export const DIAL_SIZE = 232;
 export const DIAL_CENTER = { x: DIAL_SIZE / 2, y: DIAL_SIZE / 2 };
 const SCALE_RADIUS = 77;
 const OBSERVER_ORBIT_RADIUS = 80;
-const FACE_RADIUS = 86;
+export const FACE_RADIUS = 86;
 const VESSEL_LENGTH = 40;
 /** The pupil is wound against the outline, which leaves it unfilled. */
 const EYE_PATH = 'M-7 0Q0 -9 7 0Q0 9 -7 0ZM-2.4 0a2.4 2.4 0 0 0 4.8 0a2.4 2.4 0 0 0 -4.8 0Z';

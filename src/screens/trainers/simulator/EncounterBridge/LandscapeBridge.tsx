@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import { LanguageScope } from '../../../../components/common/LanguageScope';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { useTextScale } from '../../../../components/common/useTextScale';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
@@ -16,21 +18,33 @@ import { OwnShipReadout } from './readouts/OwnShipReadout';
 import { SignalCaptions } from './readouts/SignalCaptions';
 import { TargetReadout } from './readouts/TargetReadout';
 import { BridgeView } from './view/BridgeView';
+import { HORIZON_FRACTIONS } from './view/viewGeometry';
 
-const READOUT_HEIGHTS = { compact: 172, full: 240 };
-const MAX_RADAR_SIZE = 260;
-const MIN_PANEL_WIDTH = 184;
+const COMPACT_READOUT_HEIGHT = 172;
+const RADAR_SIZES = { minBesideReadout: 200, max: 216 };
+const READOUT_WIDTH = 172;
+const PANEL_PADDING = 6;
+/** The sea that stays in view between the horizon and a low panel. */
+const HORIZON_CLEARANCE = 48;
 
 /** The view fills the screen, and the instruments stand at its edges. */
 export function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutProps) {
   const styles = useStyles();
+  const { language } = useLanguage();
   const { width, height, insets } = area;
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
   const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const freeHeight = height - insets.top - insets.bottom;
-  const isCompact = freeHeight < MAX_RADAR_SIZE + READOUT_HEIGHTS.full;
-  const radarSize = Math.min(freeHeight - READOUT_HEIGHTS.compact * textScale, MAX_RADAR_SIZE);
-  const panelWidth = Math.max(radarSize + 2 * SPACING.sm, MIN_PANEL_WIDTH);
+  const lowPanelHeight = freeHeight * (1 - HORIZON_FRACTIONS.nakedEye) - HORIZON_CLEARANCE;
+  // With room, the radar and the readout stand side by side below the horizon, and hide no ship.
+  const isCompact = lowPanelHeight < RADAR_SIZES.minBesideReadout;
+  const radarSize = Math.round(
+    Math.min(
+      isCompact ? freeHeight - COMPACT_READOUT_HEIGHT * textScale : lowPanelHeight,
+      RADAR_SIZES.max,
+    ),
+  );
+  const readoutWidth = isCompact ? Math.max(radarSize, READOUT_WIDTH) : READOUT_WIDTH * textScale;
 
   return (
     <View style={layout.fill}>
@@ -38,13 +52,15 @@ export function LandscapeBridge({ area, motion, whistleButton }: BridgeLayoutPro
         width={width}
         height={height}
         topInset={insets.top}
-        leftInset={isCompact ? insets.left + SPACING.lg + panelWidth : 0}
+        leftInset={isCompact ? insets.left + SPACING.lg + readoutWidth + 2 * PANEL_PADDING : 0}
         motion={motion}
       />
       <LeftToRight style={[styles.instruments, insets]}>
-        <View style={[styles.panel, { width: panelWidth }, isCompact && styles.fullHeight]}>
+        <View style={[styles.panel, isCompact ? styles.fullHeight : styles.lowPanel]}>
           <BridgeRadar size={radarSize} motion={motion} />
-          <TargetReadout isCompact={isCompact} />
+          <LanguageScope language={language} style={[styles.readout, { width: readoutWidth }]}>
+            <TargetReadout isCompact={isCompact} />
+          </LanguageScope>
         </View>
         <View style={styles.column}>
           <View style={styles.row}>
@@ -80,8 +96,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  panel: { padding: 6, borderRadius: RADIUS.lg, backgroundColor: colors.slate },
+  panel: { padding: PANEL_PADDING, borderRadius: RADIUS.lg, backgroundColor: colors.slate },
   fullHeight: { alignSelf: 'stretch' },
+  lowPanel: { flexDirection: 'row', gap: SPACING.sm },
+  readout: { flexGrow: 1 },
   column: { flex: 1, gap: SPACING.xs, pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { Touchable } from '../../../../components/common/Touchable';
-import { useIsTextLarge } from '../../../../components/common/useTextScale';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { usePane } from '../../../../components/frame/pane';
 import type { Finding } from '../../../../domain/encounters/grading/finding';
 import type { Debrief } from '../../../../domain/encounters/grading/gradeRun';
 import { parseCitation } from '../../../../domain/rules/citations';
@@ -16,6 +17,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { formatRangeNm } from '../shared/formatReadings';
 import { VERDICT_STYLES } from './verdictStyles';
+
+/** In a narrower sheet, the citation is below the text. */
+const MIN_ROW_WIDTH = 335;
 
 interface FindingCardProps {
   finding: Finding;
@@ -33,7 +37,7 @@ export function FindingCard({
   const { colors } = useTheme();
   const { language } = useLanguage();
   const navigation = useAppNavigation();
-  const isStacked = useIsTextLarge();
+  const isStacked = usePane().width < MIN_ROW_WIDTH * useTextScale();
   const { kind, criterion, verdict, citation, rangeNm = 0, timeS = 0 } = finding;
   const { icon, tone } = VERDICT_STYLES[verdict];
   const paragraph = parseCitation(citation);
@@ -45,7 +49,7 @@ export function FindingCard({
     <View style={[styles.card, !isStacked && layout.tightRow, { backgroundColor }]}>
       <Touchable
         onPress={() => onShowMoment(timeS)}
-        style={[layout.row, styles.body, !isStacked && layout.fill]}
+        style={[layout.row, styles.body, isStacked ? styles.stackedBody : layout.fill]}
       >
         <View style={[layout.centered, styles.mark, { backgroundColor: colors[tone] }]}>
           <Icon name={icon} size={16} color="onPrimary" />
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   body: { paddingVertical: SPACING.sm },
+  stackedBody: { paddingEnd: SPACING.sm, paddingBottom: 0 },
   mark: { width: 28, height: 28, borderRadius: RADIUS.round },
   link: {
     flexDirection: 'row',

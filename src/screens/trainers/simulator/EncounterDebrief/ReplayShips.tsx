@@ -3,23 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../../../components/common/Pill';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { buildHullPlanShape } from '../../../../components/diagrams/hullPlan';
-import type { Point } from '../../../../components/diagrams/polarGeometry';
 import { ShapeCanvas } from '../../../../components/diagrams/ShapeCanvas';
 import type { PathShape } from '../../../../components/diagrams/vectorShape';
 import { getItemAt } from '../../../../domain/arrays';
 import type { Run } from '../../../../domain/encounters/simulation';
 import { STANDARDS, type Standard } from '../../../../domain/encounters/standards';
+import type { Size } from '../../../../domain/map/viewport';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { PLAN_VIEW_COLORS } from '../../../../styles/bridgeColors';
 import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { useTheme } from '../../../../styles/theme';
 import { formatRangeNm } from '../shared/formatReadings';
+import { placeRangeLabel, SHIP_LENGTH } from './placeRangeLabel';
 import { findNearestTarget, type ProjectedTracks, type Track } from './projectTracks';
 import { ReplayFrameContext } from './replayFrame';
 
-const SHIP_LENGTH = 24;
-const RANGE_LABEL_SIZE = { width: 110, height: 36 };
+/** Wider than the label, which it centres. */
+const RANGE_BOX_SIZE = { width: 140, height: 40 };
 const WAKE_STYLE = { strokeWidth: 3, strokeLinecap: 'round' } as const;
 
 interface ReplayShipsProps {
@@ -33,16 +34,6 @@ function getRangeTone(
 ): Extract<Tone, 'danger' | 'warning' | 'success'> {
   if (rangeNm < minPassingNm) return 'danger';
   return rangeNm < passingNm ? 'warning' : 'success';
-}
-
-/** Centres the label between two ships or, if they are too close for that, above or below them. */
-function getRangeLabelPosition(start: Point, end: Point, plotWidth: number) {
-  const { width, height } = RANGE_LABEL_SIZE;
-  const left = Math.max(0, Math.min((start.x + end.x - width) / 2, plotWidth - width));
-  if (Math.abs(start.x - end.x) > width || Math.abs(start.y - end.y) > height + SHIP_LENGTH)
-    return { left, top: (start.y + end.y - height) / 2 };
-  const upperTop = Math.min(start.y, end.y) - SHIP_LENGTH / 2 - height;
-  return { left, top: upperTop >= 0 ? upperTop : Math.max(start.y, end.y) + SHIP_LENGTH / 2 };
 }
 
 /** Returns the line from own ship to the nearest target. */
@@ -78,18 +69,18 @@ export function ReplayCanvas(props: ReplayShipsProps & { backdropShapes: PathSha
 }
 
 /** The range to the nearest target. */
-export function RangeLabel(props: ReplayShipsProps & { plotWidth: number }) {
+export function RangeLabel(props: ReplayShipsProps & { plotSize: Size }) {
   const { t } = useTranslation('debrief');
   const { rangeNm, tone, start, end } = measureRange(props, use(ReplayFrameContext));
+  const { x, y } = placeRangeLabel(start, end, props.plotSize);
+  const position = { left: x - RANGE_BOX_SIZE.width / 2, top: y - RANGE_BOX_SIZE.height / 2 };
   return (
-    <View
-      style={[layout.centered, styles.range, getRangeLabelPosition(start, end, props.plotWidth)]}
-    >
+    <View style={[layout.centered, styles.range, position]}>
       <Pill tone={tone} label={t('distance', { distance: formatRangeNm(rangeNm) })} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  range: { position: 'absolute', ...RANGE_LABEL_SIZE },
+  range: { position: 'absolute', ...RANGE_BOX_SIZE },
 });

@@ -104,7 +104,7 @@ export function TrackPlot({ width, height, run, modelRun, debrief }: TrackPlotPr
           <PlotLabel key={index} {...label} />
         ))}
       </View>
-      <RangeLabel run={run} tracks={tracks} plotWidth={width} />
+      <RangeLabel run={run} tracks={tracks} plotSize={{ width, height }} />
       {run.orders
         .filter(order => !('signalId' in order))
         .map((order, index) => (

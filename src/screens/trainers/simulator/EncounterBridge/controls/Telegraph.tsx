@@ -134,7 +134,7 @@ const useStyles = createThemedStyles(colors => ({
   rail: {
     position: 'absolute',
     left: SPACING.xxl,
-    right: SPACING.xxl,
+    right: SPACING.xl,
     top: 13,
     height: 2,
     backgroundColor: colors.track,
@@ -152,7 +152,7 @@ const useStyles = createThemedStyles(colors => ({
   current: {
     minWidth: 66,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1.5,
     borderColor: colors.primary,
     borderRadius: PANEL_RADIUS,

@@ -47,13 +47,15 @@ function listFaceShapes({
   const ringPaths = RING_FRACTIONS.map(fraction =>
     buildCirclePath(ORIGIN, (radius - RIM_WIDTH) * fraction),
   );
-  const tickPaths = listBearingsDeg(TICK_STEP_DEG).map(bearingDeg => {
-    const length = bearingDeg % 30 === 0 ? RIM_WIDTH : RIM_WIDTH / 2;
-    return buildLinePath([
-      getPolarPoint(ORIGIN, radius, bearingDeg),
-      getPolarPoint(ORIGIN, radius - length, bearingDeg),
-    ]);
-  });
+  const tickPaths = listBearingsDeg(TICK_STEP_DEG)
+    .slice(1)
+    .map(bearingDeg => {
+      const length = bearingDeg % 30 === 0 ? RIM_WIDTH : RIM_WIDTH / 2;
+      return buildLinePath([
+        getPolarPoint(ORIGIN, radius, bearingDeg),
+        getPolarPoint(ORIGIN, radius - length, bearingDeg),
+      ]);
+    });
   return [
     {
       d: buildCirclePath(ORIGIN, radius - 0.5),
@@ -69,9 +71,9 @@ function listFaceShapes({
       strokeDasharray: [3, 3],
     },
     { d: tickPaths.join(''), stroke: colors.scale, strokeOpacity: 0.6 },
-    // The letter N.
+    // The letter N replaces the first tick, clear of the echoes.
     {
-      d: `M-3 ${RIM_WIDTH + 14 - radius}v-8l6 8v-8`,
+      d: `M-3 ${RIM_WIDTH + 3 - radius}v-8l6 8v-8`,
       stroke: colors.scale,
       strokeWidth: 1.4,
       strokeLinejoin: 'round',

@@ -1,4 +1,4 @@
-import { Picture, Skia, useTypeface } from '@shopify/react-native-skia';
+import { Picture, Skia } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { PixelRatio } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { shallowEqual } from 'react-redux';
 import { useElapsedMs } from '../../../../../components/common/useElapsedMs';
 import { recordPicture } from '../../../../../components/diagrams/recordShapes';
+import { useMapFonts } from '../../../../../map/useMapFonts';
 import type { BridgeStore } from '../bridgeStore';
 import { rasterizeTextures, type RecordedTexture, type Textures } from '../canvas/textures';
 import type { BridgeMotion } from '../useBridgeMotion';
@@ -67,16 +68,6 @@ function useVessels({ options, store, isMotionReduced }: ViewPictureProps) {
   return vessels;
 }
 
-function useTapeTypefaces() {
-  const label = useTypeface(
-    require('../../../../../../generated/fonts/IBMPlexSansArabic-Regular.ttf'),
-  );
-  const marker = useTypeface(
-    require('../../../../../../generated/fonts/IBMPlexSansArabic-Bold.ttf'),
-  );
-  return label && marker && { label, marker };
-}
-
 /** Redraws the view on the UI thread. As a child of a Skia `Canvas`, it has none of the app's contexts. */
 export function ViewPicture(props: ViewPictureProps) {
   const { options, motion, markedIndex, textScale, isActive, isMotionReduced } = props;
@@ -85,10 +76,10 @@ export function ViewPicture(props: ViewPictureProps) {
   const elapsedMs = useElapsedMs(isActive && !isMotionReduced);
   const textures = useTextures(options);
   const vessels = useVessels(props);
-  const typefaces = useTapeTypefaces();
+  const typeface = useMapFonts()?.semibold;
   const scenery = recordScenery(Skia, options);
   const tape =
-    typefaces && recordCompassTape(Skia, geometry, { colors: theme.colors, typefaces, textScale });
+    typeface && recordCompassTape(Skia, geometry, { colors: theme.colors, typeface, textScale });
   const picture = useDerivedValue(() =>
     recordPicture(Skia, canvas => {
       const frame = {

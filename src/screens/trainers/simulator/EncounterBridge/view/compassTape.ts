@@ -1,4 +1,4 @@
-import type { SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import type { FontHinting, SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
 import { createPaint, recordShapes } from '../../../../../components/diagrams/recordShapes';
 import { createRange } from '../../../../../domain/arrays';
 import type { SkiaApi } from '../../../../../map/skia';
@@ -18,19 +18,28 @@ import type { ViewFrame } from './viewFrame';
 import { getBearingX, type ViewGeometry } from './viewGeometry';
 
 const TICK_COUNTS_PER_LABEL = { nakedEye: 5, binoculars: 4 };
+const FONT_HINTING_NONE: FontHinting.None = 0;
 const POINTER_WIDTH = 2;
 /** Half the height of a digit, in ems. */
 const BASELINE_SHIFT = 0.35;
 
 interface TapeStyle {
   colors: Colors;
-  typefaces: Record<'label' | 'marker', SkTypeface>;
+  typeface: SkTypeface;
   textScale: number;
+}
+
+/** Without hinting, a figure keeps its shape as it slides. */
+function createFont(skia: SkiaApi, { typeface, textScale }: TapeStyle, fontSize: number): SkFont {
+  const font = skia.Font(typeface, fontSize * textScale);
+  font.setHinting(FONT_HINTING_NONE);
+  font.setSubpixel(true);
+  return font;
 }
 
 /** The ticks repeat at each label, so they are recorded once and moved by less than that period. */
 export function recordCompassTape(skia: SkiaApi, geometry: ViewGeometry, style: TapeStyle) {
-  const { colors, typefaces, textScale } = style;
+  const { colors } = style;
   const period = getLabelStepDeg(geometry) * geometry.pointsPerDeg;
   const tickCount = TICK_COUNTS_PER_LABEL[geometry.isMagnified ? 'binoculars' : 'nakedEye'];
   const tickPaths = createRange(Math.ceil(geometry.width / period + 1) * tickCount).map(
@@ -39,8 +48,8 @@ export function recordCompassTape(skia: SkiaApi, geometry: ViewGeometry, style: 
   return {
     period,
     ticks: recordShapes(skia, [{ d: tickPaths.join(''), stroke: colors.text, strokeOpacity: 0.6 }]),
-    labelFont: skia.Font(typefaces.label, TEXT_VARIANTS.caption.fontSize * textScale),
-    markerFont: skia.Font(typefaces.marker, TEXT_VARIANTS.label.fontSize * textScale),
+    labelFont: createFont(skia, style, TEXT_VARIANTS.micro.fontSize),
+    markerFont: createFont(skia, style, TEXT_VARIANTS.label.fontSize),
     textPaint: createPaint(skia, colors.text),
     accentPaint: createPaint(skia, colors.accent),
     slatePaint: createPaint(skia, colors.slate),

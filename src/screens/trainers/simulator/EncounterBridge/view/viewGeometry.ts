@@ -7,7 +7,7 @@ const PREFERRED_POINTS_PER_DEG = 5.1;
 const MIN_FIELD_DEG = 76;
 const MAX_FIELD_DEG = 120;
 const BINOCULAR_MAGNIFICATION = 7;
-const HORIZON_FRACTIONS = { nakedEye: 0.53, binoculars: 0.66 };
+export const HORIZON_FRACTIONS = { nakedEye: 0.53, binoculars: 0.66 };
 const TAPE_HEIGHT = 48;
 /**
  * At true scale a ship at 5 NM would be 4 points long. Sizes therefore follow a power law with this
