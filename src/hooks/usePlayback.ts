@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { AudioClip } from '../services/audio/AudioPlayer';
 import {
   startExclusivePlayback,
@@ -18,12 +18,17 @@ export function usePlayback(clipKey: string, loadClip: () => Promise<AudioClip>)
   const isScreenActive = useIsScreenActive();
   const isStarted = status === 'loading' || status === 'playing';
 
+  // With the ref, `togglePlayback` and its button do not change at each keystroke of a message.
+  const loadClipRef = useRef(loadClip);
+  useLayoutEffect(() => {
+    loadClipRef.current = loadClip;
+  });
   useEffect(() => () => stopRef.current?.(), [clipKey, isScreenActive]);
 
   function togglePlayback() {
     const logFailure = (error: unknown) => logger.logError('audio.play', error);
     if (isStarted) stopRef.current?.();
-    else stopRef.current = startExclusivePlayback(loadClip, setStatus, logFailure);
+    else stopRef.current = startExclusivePlayback(loadClipRef.current, setStatus, logFailure);
   }
 
   return {

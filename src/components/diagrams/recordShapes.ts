@@ -59,8 +59,9 @@ export function createPaint(skia: SkiaApi, fill: string | Gradient, opacity?: nu
 
 function drawPathShape(skia: SkiaApi, canvas: SkCanvas, shape: PathShape): void {
   const { d, fill, stroke, strokeDasharray } = shape;
-  const path = d !== '' && skia.Path.MakeFromSVGString(d);
-  if (!path) return;
+  if (d === '') return;
+  const path = skia.Path.MakeFromSVGString(d);
+  if (!path) throw new Error(`d is not an SVG path: "${d}"`);
   if (fill) canvas.drawPath(path, createPaint(skia, fill, shape.fillOpacity));
   if (stroke) {
     const paint = createPaint(skia, stroke, shape.strokeOpacity);

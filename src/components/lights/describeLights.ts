@@ -1,7 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import type { LightGroup } from '../../domain/lights/light';
-import { getLightPattern } from '../../domain/lights/lightPattern';
+import { getLightPattern, type LightColumn } from '../../domain/lights/lightPattern';
 import type { VesselRecord } from '../../domain/lights/vessel';
+
+/** A drag asks for the same few phrases at each step. */
+const describeOffset = weakMapMemoize(
+  (t: TFunction<'lights'>, offset: NonNullable<LightColumn['offset']>, lights: string): string =>
+    t(`offset.${offset}`, { lights }),
+);
 
 /** Describes only what is seen, such as "green over white, red lower right". */
 export function describeVisibleLights(
@@ -16,7 +23,7 @@ export function describeVisibleLights(
         isFlashing ? t('flashingColor', { color: t(`color.${color}`) }) : t(`color.${color}`),
       )
       .join(t('verticalSeparator'));
-    return column.offset ? t(`offset.${column.offset}`, { lights }) : lights;
+    return column.offset ? describeOffset(t, column.offset, lights) : lights;
   });
   if (vessel.illumination) phrases.push(t(`illuminationSeen.${vessel.illumination.kind}`));
   return phrases.join(t('columnSeparator'));

@@ -63,6 +63,8 @@ export function findFlashPeriodMs({ lights }: LitVessel): number | undefined {
  */
 export function listLampShapes(view: LightsView, phaseMs?: number): PathShape[] {
   const { vessel, bearingDeg, placement, isMakingWay, lampRadius = LAMP_RADIUS } = view;
+  // A picture without area. The paths below would divide by 0.
+  if (lampRadius === 0) return [];
   const reflectionPathsByColor: Record<string, string> = {};
   const halos: PathShape[] = [];
   const lamps: PathShape[] = [];

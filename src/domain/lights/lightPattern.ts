@@ -6,7 +6,7 @@ import type { LightColor } from './light';
 const RESOLUTION_FRACTION = 0.025;
 
 /** Lights that appear in one vertical line, from the top down. */
-interface LightColumn {
+export interface LightColumn {
   lights: { color: LightColor; isFlashing: boolean }[];
   /** Relative to the first column of the pattern, which has none. */
   offset?: `${'higher' | 'level' | 'lower'}${'Left' | 'Right'}`;
