@@ -91,6 +91,16 @@ test('dragging the totals raises the sheet', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Expand the panel' })).toBeHidden();
 });
 
+test('a tap on a bar of the strip chooses that departure', async ({ page }) => {
+  await openRoute(page, 'A,25.5,53', 'C,26.5,53');
+  const strip = page.getByRole('slider', { name: 'Departure' });
+  const initialText = await strip.getAttribute('aria-valuetext');
+
+  await strip.click();
+
+  await expect(strip).not.toHaveAttribute('aria-valuetext', initialText);
+});
+
 test('a tap on a waypoint opens it', async ({ page }) => {
   await openRoute(page, 'A,25.5,53', 'B,26,53', 'C,26.5,53');
   const { x, y } = await getChartCenter(page);

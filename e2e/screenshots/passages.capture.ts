@@ -30,7 +30,7 @@ async function saveHormuzPassage(page) {
 test('passage plan', async ({ page }) => {
   await openPlanner(page);
   await saveHormuzPassage(page);
-  await page.getByRole('radiogroup', { name: 'Departure' }).getByRole('radio').nth(8).click();
+  await page.getByRole('slider', { name: 'Departure' }).click({ position: { x: 115, y: 24 } });
   await captureScreen(page, 'passages-chart');
   await pressButton(page, 'Expand the panel');
   await captureScreen(page, 'passages-waypoints');

@@ -16,17 +16,21 @@ import { ShipStill } from '../../src/components/rules/SceneStill';
 import { ShapeFigure } from '../../src/components/shapes/ShapeFigure';
 import { TOPIC_PICTURES } from '../../src/components/topics/topicPictures';
 import type { FlagDesign } from '../../src/domain/flags/flag';
+import { JAMMING_LEVELS } from '../../src/domain/jamming/jammingCells';
 import { getSceneShipId } from '../../src/domain/rules/ruleScene';
 import {
   getThumbnailKey,
   type ThumbnailKind,
   type ThumbnailSize,
 } from '../../src/domain/thumbnail';
+import { BEAUFORT_FORCES } from '../../src/domain/weather/getBeaufortForce';
 import { CoverPicture } from '../../src/screens/books/shared/covers/CoverPicture';
 import { DistressFigure } from '../../src/screens/shared/DistressFigure';
 import { TRAINER_PICTURES } from '../../src/screens/shared/trainerPictures/trainerPictures';
 import { ScenePicture } from '../../src/screens/trainers/simulator/shared/scene/ScenePicture';
+import { JammingCellDrawing } from './JammingCellDrawing';
 import { RuleDrawing } from './RuleDrawing';
+import { SeaDrawing } from './sea/SeaDrawing';
 import { VesselDrawing } from './VesselDrawing';
 
 /** Each is three times the width in points at which a phone shows the image. */
@@ -68,6 +72,8 @@ function FlagDrawing({ design }: { design: FlagDesign }) {
 export function listDrawings(): Drawing[] {
   const flags = flagCatalog.listAll().filter(entry => entry.kind !== 'signal');
   const rules = ruleHeadingCatalog.listAll();
+  const jammingLevels = JAMMING_LEVELS.map(id => ({ id }));
+  const forces = BEAUFORT_FORCES.map(force => ({ id: String(force), force }));
   const sceneShips = ruleSceneCatalog.listAll().flatMap(scene =>
     scene.ships.map((_, shipIndex) => ({
       id: getSceneShipId(scene, shipIndex),
@@ -98,6 +104,14 @@ export function listDrawings(): Drawing[] {
     defineDrawings('cover', bookCatalog.listAll(), TILE_WIDTH_PX, book => (
       <CoverPicture bookId={book.id} />
     )),
+    defineDrawings('jammingCell', jammingLevels, ICON_WIDTH_PX, ({ id }) => (
+      <JammingCellDrawing level={id} />
+    )),
+    ...(['sea', 'seaWithBuoy'] as const).map(kind =>
+      defineDrawings(kind, forces, SCREEN_WIDTH_PX, ({ force }) => (
+        <SeaDrawing force={force} hasBuoy={kind === 'seaWithBuoy'} />
+      )),
+    ),
     defineDrawings('sceneShip', sceneShips, TILE_WIDTH_PX, ship => <ShipStill {...ship} />),
     ...[ICON_WIDTH_PX, SCREEN_WIDTH_PX].map(widthPx =>
       defineDrawings('rule', rules, widthPx, rule => (

@@ -9,10 +9,13 @@ export type ThumbnailKind =
   | 'scenario'
   | 'rule'
   | 'sceneShip'
+  | 'sea'
+  | 'seaWithBuoy'
+  | 'jammingCell'
   | 'topic'
   | 'trainer';
 
-/** Only a rule, a topic and a trainer have a large image, which can span a screen. */
+/** A large image can span a screen. */
 export type ThumbnailSize = 'small' | 'large';
 
 export function getThumbnailKey(kind: ThumbnailKind, id: string, size: ThumbnailSize): string {

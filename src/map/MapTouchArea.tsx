@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { layout } from '../styles/layout';
-import type { MapHandle } from './useHandleDrag';
+import { packHandles, type MapHandle, type PackedHandles } from './useHandleDrag';
 import type { MapCamera } from './useMapCamera';
 import { useMapGestures, type MapEvents } from './useMapGestures';
 
-const NO_HANDLES: readonly MapHandle[] = [];
+const NO_HANDLES = packHandles([]);
 
 export interface MapTouchAreaProps extends MapEvents {
   camera: MapCamera;
@@ -18,7 +18,7 @@ export interface MapTouchAreaProps extends MapEvents {
 }
 
 interface GestureAreaProps extends Pick<MapTouchAreaProps, 'camera' | 'description'> {
-  handles: SharedValue<readonly MapHandle[]>;
+  handles: SharedValue<PackedHandles>;
   eventsRef: RefObject<MapEvents>;
 }
 
@@ -46,15 +46,13 @@ const GestureArea = memo(function GestureArea({
 });
 
 /** Covers the map's canvas, and takes its gestures. */
-export function MapTouchArea({
-  camera,
-  description,
-  handles = NO_HANDLES,
-  ...events
-}: MapTouchAreaProps) {
+export function MapTouchArea({ camera, description, handles, ...events }: MapTouchAreaProps) {
   const sharedHandles = useSharedValue(NO_HANDLES);
   const eventsRef = useRef(events);
-  useEffect(() => sharedHandles.set(handles), [handles, sharedHandles]);
+  useEffect(
+    () => sharedHandles.set(handles ? packHandles(handles) : NO_HANDLES),
+    [handles, sharedHandles],
+  );
   useEffect(() => {
     eventsRef.current = events;
   });

@@ -1,7 +1,7 @@
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Position } from '../domain/geodesy/position';
-import { unprojectPoint, type Point } from '../domain/map/mercator';
+import { packPoints, unpackPoints, unprojectPoint, type Point } from '../domain/map/mercator';
 import { fromScreenPoint, toScreenPoint, type Viewport } from '../domain/map/viewport';
 import { MIN_TOUCH_SIZE } from '../styles/metrics';
 
@@ -25,11 +25,30 @@ export interface HandleEvents {
   onDrop(drag: HandleDrag): void;
 }
 
-function findHandle(handles: readonly MapHandle[], viewport: Viewport, touch: Point) {
+export function packHandles(handles: readonly MapHandle[]) {
+  return {
+    points: packPoints(handles.map(({ point }) => point)),
+    indices: Uint16Array.from(handles, ({ index }) => index),
+    legFlags: Uint8Array.from(handles, ({ kind }) => Number(kind === 'leg')),
+  };
+}
+
+export type PackedHandles = ReturnType<typeof packHandles>;
+
+function unpackHandles({ points, indices, legFlags }: PackedHandles): MapHandle[] {
+  'worklet';
+  return unpackPoints(points).map((point, handleIndex) => ({
+    kind: legFlags[handleIndex] ? 'leg' : 'waypoint',
+    index: indices[handleIndex] ?? 0,
+    point,
+  }));
+}
+
+function findHandle(handles: PackedHandles, viewport: Viewport, touch: Point) {
   'worklet';
   let nearest: { handle: MapHandle; offset: Point } | null = null;
   let minDistance = MIN_TOUCH_SIZE / 2;
-  for (const handle of handles) {
+  for (const handle of unpackHandles(handles)) {
     const { x, y } = toScreenPoint(viewport, handle.point);
     const offset = { x: x - touch.x, y: y - touch.y };
     const distance = Math.hypot(offset.x, offset.y);
@@ -43,7 +62,7 @@ function findHandle(handles: readonly MapHandle[], viewport: Viewport, touch: Po
 /** The steps of a handle's gesture. Each that returns true has consumed its event. */
 export function useHandleDrag(
   viewport: SharedValue<Viewport>,
-  handles: SharedValue<readonly MapHandle[]>,
+  handles: SharedValue<PackedHandles>,
   getEvents: () => HandleEvents | undefined,
 ) {
   const grab = useSharedValue<ReturnType<typeof findHandle>>(null);

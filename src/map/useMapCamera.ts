@@ -5,10 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createObservable } from '../components/common/observable';
 import type { Position } from '../domain/geodesy/position';
 import { fitAroundObstacles, type FitRequest } from '../domain/map/fitAroundObstacles';
-import { projectPosition, unwrapX, type Point } from '../domain/map/mercator';
+import { projectPosition, unprojectPoint, unwrapX, type Point } from '../domain/map/mercator';
 import {
   FIT_PADDING,
+  fromScreenPoint,
   panViewport,
+  resizeViewport,
+  toScreenPoint,
   zoomViewport,
   type Size,
   type Viewport,
@@ -50,6 +53,8 @@ function createMapCamera() {
   const coarseViewport = createObservable<Viewport | null>(null);
   const obstacles = createMapObstacles();
   let size: Size | null = null;
+  let transition: { target: Viewport; endMs: number } | undefined;
+  let tappedPoint: Point | undefined;
   let fit: FitRequest & { avoidsObstacles?: boolean } = {
     positions: DEFAULT_AREA,
     topInset: 0,
@@ -78,18 +83,35 @@ function createMapCamera() {
 
   obstacles.rects.subscribe(() => fit.avoidsObstacles && setFit(fit));
 
+  /** A tap can enlarge the sheet, so the next resize keeps the returned position in view. */
+  function recordTap(screenPoint: Point): Position {
+    tappedPoint = fromScreenPoint(viewport.get(), screenPoint);
+    return unprojectPoint(tappedPoint);
+  }
+
+  function resizeCamera(nextSize: Size): void {
+    const current = viewport.get();
+    const focus = tappedPoint && toScreenPoint(current, tappedPoint);
+    tappedPoint = undefined;
+    jumpTo(resizeViewport(current, nextSize, focus));
+    // The jump has cancelled any animation.
+    if (transition && Date.now() < transition.endMs)
+      moveCamera({ ...transition.target, ...nextSize });
+  }
+
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
     // A screen that is covered by another can report a size of 0.
     if (width === 0 || height === 0) return;
     const hasViewport = size !== null;
     size = { width, height };
-    if (hasViewport && isUserControlled.get()) jumpTo({ ...viewport.get(), ...size });
+    if (hasViewport && isUserControlled.get()) resizeCamera(size);
     else applyFit();
     obstacles.measureViews();
   }
 
   function moveCamera(target: Viewport): void {
+    transition = { target, endMs: Date.now() + TRANSITION_MS };
     isUserControlled.set(true);
     viewport.set(animateViewport(target, TRANSITION_MS));
   }
@@ -127,6 +149,7 @@ function createMapCamera() {
     obstacles,
     setFit,
     onLayout,
+    recordTap,
     zoomBy,
     centerOn,
     resumeFitting,

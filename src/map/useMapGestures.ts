@@ -11,10 +11,10 @@ import { cancelAnimation, type SharedValue } from 'react-native-reanimated';
 import { useGestureGuard } from '../components/common/tapGuard';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Position } from '../domain/geodesy/position';
-import { unprojectPoint, type Point } from '../domain/map/mercator';
-import { fromScreenPoint, panViewport, zoomViewport } from '../domain/map/viewport';
+import type { Point } from '../domain/map/mercator';
+import { panViewport, zoomViewport } from '../domain/map/viewport';
 import { SECOND_MS } from '../domain/time';
-import { useHandleDrag, type HandleEvents, type MapHandle } from './useHandleDrag';
+import { useHandleDrag, type HandleEvents, type PackedHandles } from './useHandleDrag';
 import { animateViewport, ZOOM_STEP, type MapCamera } from './useMapCamera';
 
 const MOMENTUM_MS = 750;
@@ -31,8 +31,8 @@ export interface MapEvents {
 
 /** Pan with momentum, pinch and the drag of a handle, which run on the UI thread, and the taps. */
 export function useMapGestures(
-  { viewport, isUserControlled, zoomBy }: MapCamera,
-  handles: SharedValue<readonly MapHandle[]>,
+  { viewport, isUserControlled, zoomBy, recordTap }: MapCamera,
+  handles: SharedValue<PackedHandles>,
   eventsRef: RefObject<MapEvents>,
 ) {
   const isMotionReduced = useIsMotionReduced();
@@ -78,7 +78,7 @@ export function useMapGestures(
 
   function reportTap(touch: Point) {
     if (!acceptTouch() || pressHandle(touch)) return;
-    eventsRef.current.onPressPosition?.(unprojectPoint(fromScreenPoint(viewport.get(), touch)));
+    eventsRef.current.onPressPosition?.(recordTap(touch));
   }
 
   const doubleTap = useTapGesture({

@@ -6,6 +6,7 @@ import {
   fromScreenPoint,
   getViewportBounds,
   panViewport,
+  resizeViewport,
   roundDownToScaleStep,
   toScreenPoint,
   zoomViewport,
@@ -84,4 +85,18 @@ test.each([
   [730, 500],
 ])('a scale bar of at most %d shows %d', (maxValue, expected) => {
   expect(roundDownToScaleStep(maxValue)).toBe(expected);
+});
+
+test.each([
+  [300, 300],
+  [650, 500 - 88],
+])('as the sheet grows by 200, a focus at y = %i moves to %i', (y, expectedY) => {
+  const focus = { x: 100, y };
+  const resized = resizeViewport(GULF, { ...SIZE, height: 500 }, focus);
+  expect(toScreenPoint(resized, fromScreenPoint(GULF, focus)).y).toBeCloseTo(expectedY);
+});
+
+test('a rotation keeps the centre', () => {
+  const size = { width: 500, height: 390 };
+  expect(resizeViewport(GULF, size)).toEqual({ ...GULF, ...size });
 });

@@ -26,7 +26,9 @@ test('nothing is within limits while a waypoint moves', () => {
   emitHandleEvent('onDragChange', OPEN_SEA);
 
   expect(screen.queryByText(/within limits/i)).toBeNull();
-  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/Not checked/);
+  expect(screen.getByRole('adjustable', { name: 'Departure' })).toHaveAccessibilityValue({
+    text: /Not checked/,
+  });
 });
 
 test('a pause in a drag checks the dragged route', async () => {

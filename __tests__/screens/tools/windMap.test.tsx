@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createFakeGrid } from '../../../dev/server/feeds/fakeWeather';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createEmptyPlan } from '../../../src/domain/passages/passageDraft';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
@@ -192,3 +193,18 @@ describe('offline after a restart', () => {
     expect(screen.getByText(/This forecast has run out/)).toBeVisible();
   });
 });
+
+test.each(['granted', 'blocked'])(
+  'with location %s, the footer gives the age of waves retained from an earlier download',
+  async permission => {
+    const getGrid = async region => ({
+      ...createFakeGrid(region, Date.now()),
+      waveLagMs: 2.25 * HOUR_MS,
+    });
+    const location = createFakeLocation(permission);
+
+    await launchWindMap({ ...createFeedServices({ weatherGrid: { getGrid } }), location });
+
+    expect(screen.getByText(/^Updated 2.h/)).toBeVisible();
+  },
+);

@@ -39,8 +39,8 @@ export function InstrumentPicture({
       onLayout={event => isAboveFittedSheet && measureHeight(event)}
       style={[
         styles.ground,
-        { width, minHeight, backgroundColor },
-        isAboveFittedSheet ? { bottom: -bottom } : { height },
+        { minHeight, backgroundColor },
+        isAboveFittedSheet ? { width: '100%', bottom: -bottom } : { width, height },
       ]}
     >
       {renderPicture({ width, height, insets })}

@@ -118,7 +118,7 @@ export function InstrumentScreen({
     >
       <PaletteScope palette={picturePalette}>
         <SubPane width={picture.width} side={isSidePanel ? 'start' : undefined}>
-          <View collapsable={false} style={[styles.picture, { width: picture.width }]}>
+          <View collapsable={false} style={isSidePanel ? layout.fill : styles.picture}>
             <View style={styles.header}>
               {hasHeaderScrim && <HeaderScrim />}
               <ScreenHeader {...headerProps} onTruncationChange={setIsTitleTruncated} />

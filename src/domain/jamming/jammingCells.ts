@@ -30,6 +30,8 @@ export interface ProjectedCell extends JammingCell {
   center: Point;
   /** The boundary, relative to `center`. */
   offsets: Point[];
+  /** No offset is larger along either axis. */
+  radius: number;
 }
 
 export function projectJammingCells(cells: readonly JammingCell[]): ProjectedCell[] {
@@ -38,7 +40,7 @@ export function projectJammingCells(cells: readonly JammingCell[]): ProjectedCel
     const { left, top, right, bottom } = computeBounds(points);
     const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
     const offsets = points.map(({ x, y }) => ({ x: x - center.x, y: y - center.y }));
-    return { ...cell, center, offsets };
+    return { ...cell, center, offsets, radius: Math.max(right - left, bottom - top) / 2 };
   });
 }
 
@@ -48,7 +50,9 @@ export function findJammingCell(
   position: Position,
 ): ProjectedCell | undefined {
   const { x, y } = projectPosition(position);
-  return cells.find(({ center, offsets }) =>
-    isInsideRings({ x: unwrapX(x, center.x) - center.x, y: y - center.y }, [offsets]),
+  return cells.find(
+    ({ center, offsets, radius }) =>
+      Math.abs(y - center.y) <= radius &&
+      isInsideRings({ x: unwrapX(x, center.x) - center.x, y: y - center.y }, [offsets]),
   );
 }

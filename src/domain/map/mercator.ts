@@ -64,20 +64,35 @@ export function computeBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
-/** Returns x and y of each start and end. A typed array reaches the UI thread in one copy. */
+/** Returns x and y of each point. A typed array reaches the UI thread in one copy. */
+export function packPoints(points: readonly Point[]): Float64Array {
+  const coordinates = new Float64Array(2 * points.length);
+  points.forEach(({ x, y }, index) => {
+    coordinates[2 * index] = x;
+    coordinates[2 * index + 1] = y;
+  });
+  return coordinates;
+}
+
+export function unpackPoints(coordinates: Float64Array): Point[] {
+  'worklet';
+  const points = [];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    points.push({ x: coordinates[index] ?? 0, y: coordinates[index + 1] ?? 0 });
+  }
+  return points;
+}
+
 export function packLines(lines: readonly Line[]): Float64Array {
-  return Float64Array.from(lines.flatMap(({ start, end }) => [start.x, start.y, end.x, end.y]));
+  return packPoints(lines.flatMap(({ start, end }) => [start, end]));
 }
 
 export function unpackLines(coordinates: Float64Array): Line[] {
   'worklet';
-  const getPoint = (index: number) => ({
-    x: coordinates[index] ?? 0,
-    y: coordinates[index + 1] ?? 0,
-  });
+  const points = unpackPoints(coordinates);
   const lines = [];
-  for (let index = 0; index < coordinates.length; index += 4) {
-    lines.push({ start: getPoint(index), end: getPoint(index + 2) });
+  for (let index = 0; index < points.length; index += 2) {
+    lines.push({ start: points[index] as Point, end: points[index + 1] as Point });
   }
   return lines;
 }

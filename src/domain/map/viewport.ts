@@ -21,6 +21,8 @@ const MIN_RESOLUTION = 2 ** -20;
 /** Shows some coast around a single position. */
 const MIN_FIT_RESOLUTION = 2 ** -18;
 export const FIT_PADDING = 36;
+/** Clears a legend at the bottom of the map. */
+const FOCUS_MARGIN = 88;
 const PRELOAD_MARGIN = 144;
 
 /** Limits the zoom, so that the world is never smaller than the view. */
@@ -50,6 +52,18 @@ export function zoomViewport(viewport: Viewport, scale: number, focus: Point): V
     { ...viewport, resolution },
     { x: (viewport.width / 2 - focus.x) * growth, y: (viewport.height / 2 - focus.y) * growth },
   );
+}
+
+/**
+ * Keeps the centre through a rotation. If only the bottom edge moves, keeps the content in position,
+ * unless that would hide the screen point `focus`.
+ */
+export function resizeViewport(viewport: Viewport, size: Size, focus?: Point): Viewport {
+  const resized = { ...viewport, ...size };
+  if (size.width !== viewport.width) return resized;
+  const hiddenHeight =
+    focus && focus.y < viewport.height ? Math.max(0, focus.y + FOCUS_MARGIN - size.height) : 0;
+  return panViewport(resized, { x: 0, y: (viewport.height - size.height) / 2 - hiddenHeight });
 }
 
 /** Shows `bounds` in the middle of the view less its `margins`, which are in pixels. */

@@ -11,6 +11,7 @@ export const SAME_AREA_NM = 9;
 const SAME_POINT_NM = 4.3;
 /** A finer source that is older than a coarser one by more than this gives way to it. */
 const MAX_AGE_DIFFERENCE_MS = 12 * HOUR_MS;
+const MAX_CACHED_FORECAST_COUNT = 200;
 
 /** The forecasts that the device holds. */
 export interface ForecastSources {
@@ -32,10 +33,22 @@ export function findNearestForecast(
     .sort((left, right) => left.distanceNm - right.distanceNm)[0]?.forecast;
 }
 
+const forecastsByGrid = new WeakMap<WeatherGrid, Map<string, Forecast>>();
+
+/** The editor and the followed passage sample the same positions, at each opening and each hour. */
+function getGridForecast(grid: WeatherGrid, position: Position, fields?: readonly WeatherField[]) {
+  const forecasts = forecastsByGrid.get(grid) ?? new Map<string, Forecast>();
+  const key = [position.lat, position.lon, fields].join();
+  const forecast = forecasts.get(key) ?? sampleGrid(grid, position, fields);
+  if (forecasts.size >= MAX_CACHED_FORECAST_COUNT) forecasts.clear();
+  forecastsByGrid.set(grid, forecasts.set(key, forecast));
+  return forecast;
+}
+
 /** The wave model has no cell for some harbours. The grid then supplies the sea outside. */
 function addGridWaves(point: Forecast, grid: WeatherGrid, position: Position): Forecast {
   if (point.hourly.waveM.some(value => value !== null)) return point;
-  const { hourly, gridSpacingDeg } = sampleGrid(grid, position);
+  const { hourly, gridSpacingDeg } = getGridForecast(grid, position);
   if (hourly.waveM.every(value => value === null)) return point;
   const offset = (point.hourly.startMs - hourly.startMs) / HOUR_MS;
   const alignSeries = (values: (number | null)[]) =>
@@ -71,7 +84,7 @@ function sampleDetailedSources(
   if (!grid) return point;
   return point && isRecent(point)
     ? addGridWaves(point, grid, position)
-    : sampleGrid(grid, position, fields);
+    : getGridForecast(grid, position, fields);
 }
 
 /**
@@ -89,5 +102,5 @@ export function sampleForecast(
   const worldGrid = sources.grids.find(
     grid => isGlobalGrid(grid) && containsPosition(grid, position),
   );
-  return worldGrid ? sampleGrid(worldGrid, position, fields) : forecast;
+  return worldGrid ? getGridForecast(worldGrid, position, fields) : forecast;
 }

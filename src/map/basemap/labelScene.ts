@@ -2,8 +2,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import {
   packLines,
+  packPoints,
   projectPosition,
   unpackLines,
+  unpackPoints,
   unprojectPoint,
   unwrapX,
   type Line,
@@ -137,7 +139,7 @@ export function createLabelScene(
     dotPaints,
     insets,
     obstacleRects,
-    markerPoints,
+    markerPoints: packPoints(markerPoints),
     lines: packLines(lines.length > MAX_LINE_COUNT ? [] : lines),
   };
 }
@@ -181,7 +183,7 @@ export function drawLabelScene(
 ): void {
   'worklet';
   const { insets } = scene;
-  const occupiedRects = scene.markerPoints
+  const occupiedRects = unpackPoints(scene.markerPoints)
     .map(point => createSquare(toScreenPoint(viewport, point), MARKER_RADIUS))
     .concat(scene.obstacleRects);
   const isFree = (rect: Rect) =>

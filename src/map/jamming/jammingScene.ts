@@ -1,5 +1,5 @@
 import { JAMMING_LEVELS, type ProjectedCell } from '../../domain/jamming/jammingCells';
-import { computeBounds, unwrapX } from '../../domain/map/mercator';
+import { unwrapX } from '../../domain/map/mercator';
 import { getPreloadBounds, toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { JammingColors } from '../../styles/jammingColors';
 import { buildPolygonPath, createFillPaint, createStrokePaint } from '../drawing';
@@ -16,15 +16,10 @@ export function createJammingScene(
   colors: JammingColors,
 ): PathScene {
   const { left, top, right, bottom } = getPreloadBounds(viewport);
-  const nearbyCells = cells.filter(({ center, offsets }) => {
+  const nearbyCells = cells.filter(({ center, radius }) => {
+    if (center.y + radius <= top || center.y - radius >= bottom) return false;
     const x = unwrapX(center.x, viewport.x);
-    const extent = computeBounds(offsets);
-    return (
-      x + extent.right > left &&
-      x + extent.left < right &&
-      center.y + extent.bottom > top &&
-      center.y + extent.top < bottom
-    );
+    return x + radius > left && x - radius < right;
   });
 
   function buildCellPath(levelCells: ProjectedCell[], cellScale: number) {
@@ -48,7 +43,10 @@ export function createJammingScene(
     return [
       { path, paint: fillPaint },
       { path, paint: outlinePaint },
-      { path: buildCellPath(levelCells, coreScale), paint: createFillPaint(skia, colors[level]) },
+      {
+        path: buildCellPath(coreScale > 0 ? levelCells : [], coreScale),
+        paint: createFillPaint(skia, colors[level]),
+      },
     ];
   });
   return { viewport, shapes };

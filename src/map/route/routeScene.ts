@@ -1,7 +1,13 @@
-import type { SkFont, SkPaint } from '@shopify/react-native-skia';
+import type { SkFont } from '@shopify/react-native-skia';
 import { groupItems } from '../../domain/arrays';
 import { toDegrees } from '../../domain/geodesy/angles';
-import { packLines, unpackLines, type Point } from '../../domain/map/mercator';
+import {
+  packLines,
+  packPoints,
+  unpackLines,
+  unpackPoints,
+  type Point,
+} from '../../domain/map/mercator';
 import { toScreenPoint } from '../../domain/map/viewport';
 import type { LegStyle, RoutePalette } from '../../styles/routeColors';
 import {
@@ -71,15 +77,6 @@ function createLegPaints(skia: SkiaApi, style: LegStyle, palette: RoutePalette) 
   };
 }
 
-function getMarkerColor(
-  index: number,
-  { selectedIndex = Infinity, isUnderWay, palette }: RouteSceneOptions,
-): string {
-  if (!isUnderWay) return index === selectedIndex ? palette.legs.ahead : palette.marker;
-  if (index === selectedIndex) return palette.legs.active;
-  return index < selectedIndex ? palette.legs.passed : palette.legs.ahead;
-}
-
 export function createRouteScene(skia: SkiaApi, layout: RouteLayout, options: RouteSceneOptions) {
   const { legStyles, selectedIndex, isUnderWay, palette, font } = options;
   const paintsByStyle: Partial<Record<LegStyle, ReturnType<typeof createLegPaints>>> = {};
@@ -101,8 +98,6 @@ export function createRouteScene(skia: SkiaApi, layout: RouteLayout, options: Ro
     ([style, lines]) => ({ lines: packLines(lines), paints: getLegPaints(style) }),
   );
   const landLines = packLines(layout.landLines);
-  const markerPaints: Record<string, SkPaint> = {};
-  const getMarkerPaint = (color: string) => (markerPaints[color] ??= createFillPaint(skia, color));
 
   return {
     center: layout.center,
@@ -116,12 +111,14 @@ export function createRouteScene(skia: SkiaApi, layout: RouteLayout, options: Ro
       angleDeg: toDegrees(Math.atan2(direction.y, direction.x)),
       paint: getLegPaints(getLegStyle(index)).fill,
     })),
-    markers: layout.waypointHandles.map(({ index, point }) => ({
-      point,
-      text: String(index + 1),
-      isSelected: index === selectedIndex,
-      paint: getMarkerPaint(getMarkerColor(index, options)),
-    })),
+    markerPoints: packPoints(layout.waypointHandles.map(({ point }) => point)),
+    markerIndices: Uint16Array.from(layout.waypointHandles, ({ index }) => index),
+    selectedIndex: selectedIndex ?? Infinity,
+    markerPaints: {
+      earlier: createFillPaint(skia, isUnderWay ? palette.legs.passed : palette.marker),
+      selected: createFillPaint(skia, palette.legs[isUnderWay ? 'active' : 'ahead']),
+      later: createFillPaint(skia, isUnderWay ? palette.legs.ahead : palette.marker),
+    },
     landfallPoints: layout.landfallPoints,
     arrowPath: buildPolygonPath(skia, [ARROW_POINTS]),
     crossPath: buildPath(skia, builder => {
@@ -178,14 +175,19 @@ export function drawRouteScene(
       canvas.drawPath(scene.crossPath, outlinePaint);
     });
   }
-  for (const { point, text, isSelected, paint } of scene.markers) {
+  const { earlier, selected, later } = scene.markerPaints;
+  unpackPoints(scene.markerPoints).forEach((point, markerIndex) => {
+    const index = scene.markerIndices[markerIndex] ?? 0;
+    const text = String(index + 1);
+    const isSelected = index === scene.selectedIndex;
+    const unselected = index < scene.selectedIndex ? earlier : later;
     drawAtPoint(point, () => {
       const halfWidth = (text.length * DIGIT_WIDTH) / 2;
       const radius = Math.max(MARKER_RADIUS, halfWidth + MARKER_PADDING) + (isSelected ? 2 : 0);
       if (isSelected) canvas.drawCircle(0, 0, GLOW_RADIUS, scene.glowPaint);
       canvas.drawCircle(0, 0, radius + 0.5, outlinePaint);
-      canvas.drawCircle(0, 0, radius, paint);
+      canvas.drawCircle(0, 0, radius, isSelected ? selected : unselected);
       if (font) canvas.drawText(text, -halfWidth, DIGIT_HEIGHT / 2, scene.textPaint, font);
     });
-  }
+  });
 }

@@ -1,11 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import {
   InstrumentScreen,
   type InstrumentScreenProps,
 } from '../../../components/frame/InstrumentScreen';
+import { useHeaderInset } from '../../../components/frame/pane';
 import type { Position } from '../../../domain/geodesy/position';
 import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -19,7 +20,9 @@ import { OwnSourcePill } from '../position/PositionSourcePill';
 import type { AppMapProps } from './AppMap';
 import { useChartedPosition } from './useChartedPosition';
 
-const MAX_SHEET_FRACTION = 0.48;
+/** The toolbar, the source and a column of four buttons. */
+const CONTROLS_HEIGHT = 6 * MIN_TOUCH_SIZE + 3 * SPACING.sm + SPACING.md;
+const MIN_SHEET_LIMIT_FRACTION = 0.35;
 
 export type FramedMapProps = Pick<AppMapProps, 'camera' | 'insets' | 'onPressPosition'>;
 
@@ -90,6 +93,7 @@ export function LocatedMap({
   ...screenProps
 }: LocatedMapProps) {
   const [isNoticeRequested, setIsNoticeRequested] = useState(false);
+  const mapFraction = (useHeaderInset() + CONTROLS_HEIGHT) / useWindowDimensions().height;
   const toolbarHeight = toolbar ? MIN_TOUCH_SIZE : 0;
 
   function showOwnPosition(position: Position | null, hasFix: boolean) {
@@ -114,7 +118,7 @@ export function LocatedMap({
       hasHeaderScrim
       isSheetFitted
       isSheetFixed
-      restingFraction={MAX_SHEET_FRACTION}
+      restingFraction={Math.max(MIN_SHEET_LIMIT_FRACTION, 1 - mapFraction)}
       renderPicture={({ insets }) => renderMap({ camera, insets, onPressPosition: selectPosition })}
       overlay={
         <>

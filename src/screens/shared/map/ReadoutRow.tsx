@@ -17,7 +17,7 @@ export function ReadoutRow({ symbol, caption, children }: ReadoutRowProps) {
       <View style={styles.symbol}>{symbol}</View>
       <View style={layout.fill}>
         {children}
-        <AppText variant="caption" color="muted" isCompact>
+        <AppText variant="caption" color="muted">
           {caption}
         </AppText>
       </View>

@@ -4,8 +4,8 @@ import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { JAMMING_LEVELS } from '../../../domain/jamming/jammingCells';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
 import { layout } from '../../../styles/layout';
+import { LevelSwatch } from './LevelSwatch';
 
 export function JammingExplanation() {
   const { t } = useTranslation('jamming');

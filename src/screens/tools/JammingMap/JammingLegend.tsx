@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { JAMMING_LEVELS } from '../../../domain/jamming/jammingCells';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
+import { LevelSwatch } from './LevelSwatch';
 
 export function JammingLegend() {
   const { t } = useTranslation('jamming');
@@ -15,7 +15,7 @@ export function JammingLegend() {
       {JAMMING_LEVELS.map(level => (
         <View key={level} style={styles.entry}>
           <LevelSwatch level={level} size={18} />
-          <AppText variant="micro" weight="semibold" isCompact>
+          <AppText variant="micro" weight="semibold">
             {t(`level.${level}`)}
           </AppText>
         </View>

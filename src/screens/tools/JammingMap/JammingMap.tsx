@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { AppText } from '../../../components/common/AppText';
 import { Pill } from '../../../components/common/Pill';
 import { RoundButton } from '../../../components/common/RoundButton';
@@ -22,6 +23,8 @@ import { JammingReadout } from './JammingReadout';
 
 const INITIAL_RADIUS_DEG = 2.8;
 
+const getProjectedCells = weakMapMemoize(projectJammingCells);
+
 export function JammingMap({ data }: { data: ReceivedJammingMap }) {
   const { t } = useTranslation('jamming');
   const { language } = useLanguage();
@@ -29,7 +32,7 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
   const { camera } = useLocatedCamera(INITIAL_RADIUS_DEG);
   const [selection, setSelection] = useState<Position | null>(null);
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
-  const cells = useMemo(() => projectJammingCells(data.cells), [data.cells]);
+  const cells = getProjectedCells(data.cells);
   const start = formatDate(data.windowStartMs, 'weekdayTime', language);
   const end = formatDate(data.windowEndMs, 'weekdayTime', language);
 
@@ -58,10 +61,8 @@ export function JammingMap({ data }: { data: ReceivedJammingMap }) {
         <JammingReadout cells={cells} selection={selection} />
         {cells.length === 0 && <Pill tone="warning" icon="airplane-off" label={t('empty')} />}
         <JammingLegend />
-        <AppText variant="caption" isCompact>
-          {t('caution')}
-        </AppText>
-        <AppText variant="caption" color="muted" isCompact>
+        <AppText variant="caption">{t('caution')}</AppText>
+        <AppText variant="caption" color="muted">
           {`${t('subtitle')} · ${t('window', { start, end })}`}
         </AppText>
         <SourceRow attribution={data.attribution}>

@@ -4,9 +4,9 @@ import { formatPosition } from '../../../domain/geodesy/formatPosition';
 import type { Position } from '../../../domain/geodesy/position';
 import { findJammingCell, type ProjectedCell } from '../../../domain/jamming/jammingCells';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { LevelSwatch } from '../../../map/jamming/LevelSwatch';
 import { ReadoutRow } from '../../shared/map/ReadoutRow';
 import { useChartedPosition } from '../../shared/map/useChartedPosition';
+import { LevelSwatch } from './LevelSwatch';
 
 interface JammingReadoutProps {
   cells: readonly ProjectedCell[];
@@ -24,9 +24,7 @@ export function JammingReadout({ cells, selection }: JammingReadoutProps) {
         symbol={<Icon name="gesture-tap" size={30} color="muted" />}
         caption={t('tapHint')}
       >
-        <AppText variant="heading" isCompact>
-          {t('tapTitle')}
-        </AppText>
+        <AppText variant="heading">{t('tapTitle')}</AppText>
       </ReadoutRow>
     );
   }
@@ -38,10 +36,8 @@ export function JammingReadout({ cells, selection }: JammingReadoutProps) {
       symbol={<LevelSwatch level={level} size={40} />}
       caption={formatPosition(position, 0)}
     >
-      <AppText variant="heading" isCompact>
-        {t(`reading.${level}`)}
-      </AppText>
-      <AppText variant="caption" isCompact>
+      <AppText variant="heading">{t(`reading.${level}`)}</AppText>
+      <AppText variant="caption">
         {cell && level !== 'unobserved'
           ? t('counts', { degraded: cell.degradedCount, total: cell.aircraftCount })
           : t('definition.unobserved')}

@@ -27,7 +27,7 @@ function ForceExplorer() {
   const title = `${t('seaState:force', { force })} · ${t(`force.${force}`)}`;
   return (
     <>
-      <SeaScene force={force} />
+      <SeaScene force={force} preloadsNeighbors />
       <View>
         <AppText variant="heading" isCentered isCompact>
           {title}

@@ -13,7 +13,7 @@ export function DailyForecastScreen() {
   const location = useAppSelector(state => state.preferences.dailyForecast.location);
   return location ? (
     <Screen title={describeForecastLocation(location, language)} subtitle={t('title')}>
-      <ForecastPanel position={location} />
+      <ForecastPanel position={location} initialChartCount={1} />
     </Screen>
   ) : (
     <Screen title={t('title')}>

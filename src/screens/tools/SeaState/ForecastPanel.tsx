@@ -17,7 +17,13 @@ import { OutlookSection } from '../shared/outlook/OutlookSection';
 import { AirReading } from './AirReading';
 import { PresentReading } from './PresentReading';
 
-export function ForecastPanel({ position }: { position: Position }) {
+interface ForecastPanelProps {
+  position: Position;
+  /** See `OutlookSection`. */
+  initialChartCount: number;
+}
+
+export function ForecastPanel({ position, initialChartCount }: ForecastPanelProps) {
   const { t } = useTranslation(['seaState', 'common']);
   const weather = useLocalForecast(position);
   const nowMs = useNowMs(MINUTE_MS);
@@ -33,7 +39,11 @@ export function ForecastPanel({ position }: { position: Position }) {
         <>
           <PresentReading conditions={conditions} />
           <AirReading conditions={conditions} tendencyHpa={getPressureTendencyHpa(data, nowMs)} />
-          <OutlookSection forecast={data} startMs={nowMs - (nowMs % HOUR_MS)} />
+          <OutlookSection
+            forecast={data}
+            startMs={nowMs - (nowMs % HOUR_MS)}
+            initialChartCount={initialChartCount}
+          />
           <View>
             <AppText variant="caption" color="muted">
               {t('caution')}

@@ -18,7 +18,7 @@ function ChosenPositionForecast() {
   return (
     <>
       <ChosenPositionRows />
-      {point && <ForecastPanel position={point} />}
+      {point && <ForecastPanel position={point} initialChartCount={0} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
-import { HORIZON_Y, SCENE_HEIGHT, SCENE_WIDTH } from '../shared/sea/seaGeometry';
+import { HORIZON_Y, SCENE_HEIGHT, SCENE_WIDTH } from '../shared/sea/sceneSize';
 import { SeaScene } from '../shared/sea/SeaScene';
 import { useLocalWeather, type LocalWeather } from './LocalWeather';
 

@@ -94,7 +94,9 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
   const widthPerMs = trackWidth / (getItemAt(days, days.length - 1).endMs - axisStartMs);
   const cursorX = (timeMs - axisStartMs) * widthPerMs;
   // The thumb slides from one side of the cursor to the other, so that it stays on the track.
-  const thumbShift = `${(-100 * cursorX) / trackWidth}%` as const;
+  const fraction = cursorX / trackWidth;
+  const thumbX = cursorX + RADIUS.sm * (2 * fraction - 1);
+  const thumbShift = `${-100 * fraction}%` as const;
   const zone = formatUtcOffset(dayjs(timeMs).utcOffset());
 
   function selectPoint({ x }: { x: number }) {
@@ -146,7 +148,7 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
               />
               <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
               <View
-                style={[styles.thumb, { left: cursorX, transform: [{ translateX: thumbShift }] }]}
+                style={[styles.thumb, { left: thumbX, transform: [{ translateX: thumbShift }] }]}
               >
                 <AppText variant="micro" weight="bold" color="page" isCompact>
                   {`${formatDate(timeMs, 'time', language)} ${zone}`}

@@ -77,7 +77,7 @@ export function TimelinePanel({ hasSidePanel, onCloseMeteogram, ...sources }: Ti
         {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
         <TimelineControl timeline={timeline} {...axis} />
         {!position && !forecast && (
-          <AppText variant="caption" isCompact style={styles.hint}>
+          <AppText variant="caption" style={styles.hint}>
             {t('tapHint')}
           </AppText>
         )}
@@ -101,11 +101,15 @@ export function TimelinePanel({ hasSidePanel, onCloseMeteogram, ...sources }: Ti
                 />
               )}
             </View>
-            {forecast && <Meteogram {...{ forecast, startMs, endMs }} {...axis} />}
+            {forecast && (
+              <View style={layout.column}>
+                <Meteogram {...{ forecast, startMs, endMs }} {...axis} />
+                <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />
+              </View>
+            )}
           </>
         )}
         <ForecastSource weather={weather} forecast={forecast} />
-        {position && forecast && <GridSpacingLabel spacingDeg={forecast.gridSpacingDeg} />}
       </View>
       {hasOutlook && forecast && (
         <OutlookSection forecast={forecast} startMs={weather.presentHourMs} />

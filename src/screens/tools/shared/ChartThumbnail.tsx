@@ -1,13 +1,29 @@
-import { useMemo, type ReactNode } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
 import { basemap } from '../../../catalog/basemap';
 import { computeLandRings } from '../../../domain/map/landOutline';
 import type { Viewport } from '../../../domain/map/viewport';
 import { MAP_PALETTES } from '../../../styles/mapColors';
 import { useTheme } from '../../../styles/theme';
 
+const MAX_CACHED_PATH_COUNT = 32;
+
+function buildLandPath(viewport: Viewport): string {
+  return computeLandRings(basemap, viewport)
+    .map(ring => `M${ring.map(({ x, y }) => `${x} ${y}`).join('L')}Z`)
+    .join('');
+}
+
+/** A row is mounted again whenever its list is opened or scrolled back. */
+const getLandPath = lruMemoize(buildLandPath, {
+  maxSize: MAX_CACHED_PATH_COUNT,
+  equalityCheck: shallowEqual,
+});
+
 interface ChartThumbnailProps {
-  /** Memoize it. Its size is the thumbnail's. */
+  /** Its size is the thumbnail's. */
   viewport: Viewport;
   seaColor: string;
   /** Defaults to the chart's. */
@@ -27,17 +43,10 @@ export function ChartThumbnail({
   children,
 }: ChartThumbnailProps) {
   const palette = MAP_PALETTES[useTheme().name];
-  const landPath = useMemo(
-    () =>
-      computeLandRings(basemap, viewport)
-        .map(ring => `M${ring.map(({ x, y }) => `${x} ${y}`).join('L')}Z`)
-        .join(''),
-    [viewport],
-  );
   return (
     <Svg width={viewport.width} height={viewport.height} style={{ backgroundColor: seaColor }}>
       {underlay}
-      <Path d={landPath} fill={landColor ?? palette.land} fillRule="evenodd" />
+      <Path d={getLandPath(viewport)} fill={landColor ?? palette.land} fillRule="evenodd" />
       {children}
     </Svg>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { portApproachCatalog } from '../../../../catalog/chart';
 import { RoundButton } from '../../../../components/common/RoundButton';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { createWaypoint, type Waypoint } from '../../../../domain/passages/passage';
 import type { Port } from '../../../../domain/tides/port';
 import { useLanguage } from '../../../../i18n/useLanguage';
@@ -31,6 +32,8 @@ export function ChartControls({
 }: ChartControlsProps) {
   const { t } = useTranslation('passages');
   const { getText } = useLanguage();
+  // Large text widens the map's credit.
+  const isTextLarge = useIsTextLarge();
   const [isPickingPort, setIsPickingPort] = useState(false);
 
   function addPort(port: Port) {
@@ -40,7 +43,10 @@ export function ChartControls({
 
   return (
     <>
-      <MapObstacle camera={camera} style={[layout.tightRow, styles.editing]}>
+      <MapObstacle
+        camera={camera}
+        style={[isTextLarge ? layout.tightColumn : layout.tightRow, styles.editing]}
+      >
         <RoundButton
           icon="undo"
           label={t('undo')}

@@ -8,10 +8,11 @@ import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
+import { useHasSidePanel } from '../../../../components/frame/pane';
 import type { Passage } from '../../../../domain/passages/passage';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
-import { useOwnPosition } from '../../../../hooks/usePosition';
+import { useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { MapControls } from '../../../../map/MapControls';
@@ -20,7 +21,7 @@ import { useMapCamera } from '../../../../map/useMapCamera';
 import { selectFollowedPassage } from '../../../../store/passages/passageSelectors';
 import { layout } from '../../../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../styles/metrics';
-import { PositionBanner } from '../../../shared/position/PositionBanner';
+import { PositionBanner, selectDoubtfulPosition } from '../../../shared/position/PositionBanner';
 import { ManOverboardButton } from '../../shared/ManOverboardButton';
 import { usePassageFormats } from '../shared/usePassageFormats';
 import { ProgressChart } from './ProgressChart';
@@ -30,13 +31,15 @@ import { ProgressProvider } from './ProgressProvider';
 const RESTING_FRACTION = 0.38;
 
 function OwnPositionBanner() {
-  return <PositionBanner {...useOwnPosition()} />;
+  const position = useOwnPositionSelector(selectDoubtfulPosition);
+  return position && <PositionBanner {...position} />;
 }
 
 function FollowedPassage({ passage }: { passage: Passage }) {
   const { t } = useTranslation('following');
   const { formatTitle } = usePassageFormats();
   const [bannerHeight] = useState(() => createObservable(0));
+  const hasSidePanel = useHasSidePanel();
   const camera = useMapCamera();
   const sheetRef = useRef<SheetController>(null);
   useKeepAwake(useIsScreenActive());
@@ -45,12 +48,14 @@ function FollowedPassage({ passage }: { passage: Passage }) {
     <InstrumentScreen
       title={formatTitle(passage)}
       actions={
-        <RoundButton
-          variant="header"
-          icon="format-list-numbered"
-          label={t('showWaypoints')}
-          onPress={() => sheetRef.current?.setExpanded(true)}
-        />
+        !hasSidePanel && (
+          <RoundButton
+            variant="header"
+            icon="format-list-numbered"
+            label={t('showWaypoints')}
+            onPress={() => sheetRef.current?.setExpanded(true)}
+          />
+        )
       }
       picturePalette="inherit"
       sheetPalette="dark"

@@ -42,7 +42,7 @@ export function ProgressList() {
   }
 
   const header = (
-    <View style={layout.tightColumn}>
+    <>
       {!hasFix && leg && <MissingFixStatus />}
       {leg ? (
         <NextWaypoint progress={progress} leg={leg} />
@@ -56,6 +56,10 @@ export function ProgressList() {
         {feed.data && <DataAgeLabel data={feed.data} />}
       </View>
       <OwnSourcePill />
+    </>
+  );
+  const subheader = (
+    <>
       {leg && <HarbourNotices waypoints={passage.waypoints} />}
       <View style={[layout.wrappedRow, styles.buttons]}>
         <Button
@@ -68,7 +72,7 @@ export function ProgressList() {
         />
         {leg && <DestructiveButton action="stop" onConfirm={endPassage} />}
       </View>
-    </View>
+    </>
   );
   const footer = (
     <View style={layout.tightColumn}>
@@ -83,6 +87,7 @@ export function ProgressList() {
   return (
     <WaypointList
       header={header}
+      subheader={subheader}
       startIndex={Math.max(progress.legIndex - 1, 0)}
       endIndex={legs.length}
       footer={footer}

@@ -1,8 +1,10 @@
-import { type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { ScreenList } from '../../../../components/common/ScreenList';
 import { useMountedRange } from '../../../../components/common/useMountedRange';
 import { SheetScrollArea } from '../../../../components/frame/SheetScrollArea';
 import { createRange } from '../../../../domain/arrays';
+import { layout } from '../../../../styles/layout';
 
 /** Each edit renders every mounted row again, so few are mounted. The window is in list heights. */
 const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 };
@@ -10,7 +12,9 @@ const VIRTUALIZATION = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSi
 const SHEET_BLOCKS = { blockCount: 2, initialIndex: 0, blockHeight: 1050 };
 
 interface WaypointListProps {
-  header: ReactElement;
+  header: ReactNode;
+  /** Follows `header`, below what a resting sheet shows. It mounts with the rows. */
+  subheader: ReactNode;
   /** The rows run from `startIndex` to before `endIndex`. */
   startIndex?: number;
   endIndex: number;
@@ -22,6 +26,7 @@ interface WaypointListProps {
 /** The virtualized content of a passage's sheet. */
 export function WaypointList({
   header,
+  subheader,
   startIndex = 0,
   endIndex,
   renderRow,
@@ -37,7 +42,12 @@ export function WaypointList({
           {...VIRTUALIZATION}
           data={indexes}
           keyExtractor={index => (index === endIndex ? 'footer' : String(index))}
-          ListHeaderComponent={header}
+          ListHeaderComponent={
+            <View style={layout.tightColumn}>
+              {header}
+              {hasRows && subheader}
+            </View>
+          }
           renderItem={({ item: index }) => (index === endIndex ? footer : renderRow(index))}
         />
       )}

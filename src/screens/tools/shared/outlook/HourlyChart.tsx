@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
+import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
-import { groupItems } from '../../../../domain/arrays';
+import { toRadians } from '../../../../domain/geodesy/angles';
 import { formatDecimal, UNKNOWN_VALUE } from '../../../../domain/text/formatNumbers';
 import { useTheme } from '../../../../styles/theme';
 
@@ -16,7 +18,12 @@ const MIN_BAR_HEIGHT = 1.5;
 const ROW_HEIGHT = 20;
 const BARS_PER_LABEL = 3;
 /** Points south, which is downwind of a wind from 000°. */
-const ARROW_PATH = 'M0,7L-5,-6L0,-3L5,-6Z';
+const ARROW_POINTS = [
+  { x: 0, y: 7 },
+  { x: -5, y: -6 },
+  { x: 0, y: -3 },
+  { x: 5, y: -6 },
+];
 
 /** Values are in the display unit, and null if unknown. */
 interface HourlyBar {
@@ -37,9 +44,21 @@ interface HourlyChartProps {
   fractionDigitCount: number;
 }
 
+function buildArrowPath(centerX: number, centerY: number, windFromDeg: number | null): string {
+  if (windFromDeg === null) return '';
+  const [sin, cos] = [Math.sin(toRadians(windFromDeg)), Math.cos(toRadians(windFromDeg))];
+  return buildLinePath(
+    ARROW_POINTS.map(({ x, y }) => ({
+      x: centerX + x * cos - y * sin,
+      y: centerY + x * sin + y * cos,
+    })),
+  );
+}
+
 export function HourlyChart(props: HourlyChartProps) {
   const { title, plotHeight, minAxisValue, fractionDigitCount } = props;
   const { colors } = useTheme();
+  const gradientId = useSvgId();
   const textScale = useTextScale();
   const rowHeight = ROW_HEIGHT * textScale;
   const barsPerLabel = Math.ceil(BARS_PER_LABEL * Math.max(1, textScale));
@@ -52,6 +71,7 @@ export function HourlyChart(props: HourlyChartProps) {
     windFromDeg,
     x: START_PADDING + (index + 0.5) * pitch,
   }));
+  const isMulticolored = new Set(bars.map(bar => bar.color)).size > 1;
   const labelledBars = bars.filter((_, index) => index % barsPerLabel === firstLabelIndex);
   const knownValues = bars
     .flatMap(bar => [bar.value, bar.peakValue])
@@ -106,24 +126,23 @@ export function HourlyChart(props: HourlyChartProps) {
           d={bars.map(bar => buildBarPath(bar.x, bar.peakValue)).join('')}
           fill={colors.track}
         />
-        {[...groupItems(bars, bar => bar.color)].map(([color, colorBars]) => (
-          <Path
-            key={color}
-            d={colorBars.map(bar => buildBarPath(bar.x, bar.value)).join('')}
-            fill={color}
-          />
-        ))}
-        {labelledBars.map(
-          ({ x, windFromDeg }) =>
-            windFromDeg !== null && (
-              <Path
-                key={x}
-                d={ARROW_PATH}
-                transform={`translate(${x} ${getRowY(1)}) rotate(${windFromDeg})`}
-                fill={colors.primary}
-              />
-            ),
+        {isMulticolored && (
+          <Defs>
+            <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} x2={CHART_WIDTH}>
+              {bars.map(({ x, color }) => (
+                <Stop key={x} offset={x / CHART_WIDTH} stopColor={color} />
+              ))}
+            </LinearGradient>
+          </Defs>
         )}
+        <Path
+          d={bars.map(bar => buildBarPath(bar.x, bar.value)).join('')}
+          fill={isMulticolored ? `url(#${gradientId})` : bars[0]?.color}
+        />
+        <Path
+          d={labelledBars.map(bar => buildArrowPath(bar.x, getRowY(1), bar.windFromDeg)).join('')}
+          fill={colors.primary}
+        />
       </Diagram>
     </View>
   );

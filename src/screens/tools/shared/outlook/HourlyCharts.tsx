@@ -19,6 +19,7 @@ const MIN_WAVE_AXIS_M = 1.5;
 interface HourlyChartsProps {
   forecast: Forecast;
   startMs: number;
+  isWindOnly?: boolean;
 }
 
 function convertValue(units: ReturnType<typeof useUnits>, value: number | null = null) {
@@ -26,7 +27,7 @@ function convertValue(units: ReturnType<typeof useUnits>, value: number | null =
 }
 
 /** The wind and the waves of the 24 hours from `startMs`, side by side if there is room. */
-export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
+export function HourlyCharts({ forecast, startMs, isWindOnly }: HourlyChartsProps) {
   const { t } = useTranslation('seaState');
   const { language } = useLanguage();
   const { name: themeName, colors } = useTheme();
@@ -58,7 +59,7 @@ export function HourlyCharts({ forecast, startMs }: HourlyChartsProps) {
           color: getWindColor(hour?.windKn),
         }))}
       />
-      {hours.some(hour => hour && hour.waveM !== null) && (
+      {!isWindOnly && hours.some(hour => hour && hour.waveM !== null) && (
         <HourlyChart
           title={t('waveChart', { unit: heightUnits.symbol })}
           plotHeight={isSideBySide ? WIND_PLOT_HEIGHT : WAVE_PLOT_HEIGHT}

@@ -2,11 +2,11 @@ import dayjs from 'dayjs';
 import { memo } from 'react';
 import { FORECAST_DAY_COUNT } from '../../../../../protocol/feeds/weather';
 import { AppText } from '../../../../components/common/AppText';
-import { BlockList } from '../../../../components/common/BlockList';
 import { Card } from '../../../../components/common/Card';
 import { ListGroup } from '../../../../components/common/ListGroup';
 import { Pill } from '../../../../components/common/Pill';
 import { Section } from '../../../../components/common/Section';
+import { useMountedRange } from '../../../../components/common/useMountedRange';
 import { DAY_MS } from '../../../../domain/time';
 import { formatUtcOffset } from '../../../../domain/timeZones';
 import {
@@ -21,28 +21,50 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { DayRow } from './DayRow';
 import { HourlyCharts } from './HourlyCharts';
 
-/** From the top of the page to the end of the hours. On a phone, the days are below the fold. */
-const BLOCK_HEIGHT = 950;
+/** What a phone shows without scrolling, and the rest. */
+const PAGE_BLOCKS = { blockCount: 2, initialIndex: 0, blockHeight: 950 };
 
 interface OutlookSectionProps {
   forecast: Forecast;
   /** The start of the present hour. */
   startMs: number;
+  /** The number of charts that a phone shows without scrolling. */
+  initialChartCount?: number;
+}
+
+function DaySection({ forecast, startMs }: OutlookSectionProps) {
+  const { t } = useTranslation('seaState');
+  const days = listDaySummaries(forecast, startMs, FORECAST_DAY_COUNT);
+  if (days.length === 0) return null;
+  return (
+    <Section title={t('days')}>
+      <ListGroup>
+        {days.map(day => (
+          <DayRow key={day.endMs} forecast={forecast} day={day} />
+        ))}
+      </ListGroup>
+      <AppText variant="caption" color="muted">
+        {t('daysHint')}
+      </AppText>
+    </Section>
+  );
 }
 
 /** Memoized, because the screen renders on each fix. */
 export const OutlookSection = memo(function OutlookSection({
   forecast,
   startMs,
+  initialChartCount,
 }: OutlookSectionProps) {
   const { t } = useTranslation('seaState');
   const { language } = useLanguage();
   const units = useAppSelector(state => state.preferences.units);
+  const isComplete = useMountedRange(PAGE_BLOCKS).endIndex > 1;
+  const chartCount = isComplete ? undefined : initialChartCount;
   const summary = summarizeForecast(forecast, { startMs, endMs: startMs + DAY_MS });
-  const days = listDaySummaries(forecast, startMs, FORECAST_DAY_COUNT);
 
   return (
-    <BlockList blockHeight={BLOCK_HEIGHT}>
+    <>
       <Section
         title={t('outlook')}
         accessory={<Pill tone="neutral" label={formatUtcOffset(dayjs(startMs).utcOffset())} />}
@@ -51,21 +73,12 @@ export const OutlookSection = memo(function OutlookSection({
           <AppText>
             {summary ? describeForecastSummary(summary, language, units) : t('partial')}
           </AppText>
-          <HourlyCharts forecast={forecast} startMs={startMs} />
+          {chartCount !== 0 && (
+            <HourlyCharts forecast={forecast} startMs={startMs} isWindOnly={chartCount === 1} />
+          )}
         </Card>
       </Section>
-      {days.length > 0 && (
-        <Section title={t('days')}>
-          <ListGroup>
-            {days.map(day => (
-              <DayRow key={day.endMs} forecast={forecast} day={day} />
-            ))}
-          </ListGroup>
-          <AppText variant="caption" color="muted">
-            {t('daysHint')}
-          </AppText>
-        </Section>
-      )}
-    </BlockList>
+      {isComplete && <DaySection forecast={forecast} startMs={startMs} />}
+    </>
   );
 });

@@ -1,114 +1,45 @@
-import { Fragment, memo } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { Diagram } from '../../../../components/diagrams/Diagram';
-import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFittedFigureStyle } from '../../../../components/frame/useFittedFigureStyle';
-import type { BeaufortForce } from '../../../../domain/weather/getBeaufortForce';
+import { BEAUFORT_FORCES, type BeaufortForce } from '../../../../domain/weather/getBeaufortForce';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS } from '../../../../styles/metrics';
-import { getSeaPalette } from '../../../../styles/seaColors';
-import { useTheme } from '../../../../styles/theme';
-import { FlagBuoy } from './FlagBuoy';
-import { SEA_APPEARANCES } from './seaAppearance';
-import { buildWaveRows, HORIZON_Y, SCENE_HEIGHT, SCENE_WIDTH, type WaveRow } from './seaGeometry';
-
-const BUOY_ROW_INDEX = 6;
-/** Below this force the waves are translucent, so that the sky's reflection shows. */
-const OPAQUE_WATER_FORCE = 3;
-const MAX_HAZE_OPACITY = 0.38;
-const CLOUD_PATH = 'M0,0a7,7 0 0 1 9,-8a12,12 0 0 1 22,-4a9,9 0 0 1 14,4a7,7 0 0 1 10,8Z';
-const CLOUD_TRANSFORMS = [
-  'translate(240 38)',
-  'translate(28 30) scale(0.7)',
-  'translate(150 50) scale(0.55)',
-  'translate(110 24) scale(1.6 1)',
-  'translate(285 20) scale(1.8 1.1)',
-  'translate(-30 18) scale(2.4 1.2)',
-  'translate(170 16) scale(2.6 1.2)',
-];
+import { Thumbnail } from '../../../shared/Thumbnail';
+import { SCENE_HEIGHT, SCENE_WIDTH } from './sceneSize';
 
 interface SeaSceneProps {
   force: BeaufortForce;
   hasBuoy?: boolean;
+  /** Keeps the images of the adjacent forces decoded, so that a slider's step shows no blank. */
+  preloadsNeighbors?: boolean;
   /** Replaces the rounded frame that is fitted to the page. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** The open sea as it looks in `force`. */
-export const SeaScene = memo(function SeaScene({ force, hasBuoy = true, style }: SeaSceneProps) {
+export function SeaScene({ force, hasBuoy = true, preloadsNeighbors, style }: SeaSceneProps) {
   const { t } = useTranslation(['seaState', 'weatherScales']);
-  const palette = getSeaPalette(useTheme().name, force);
-  const id = useSvgId();
-  const appearance = SEA_APPEARANCES[force];
-  const gradients = {
-    sky: [palette.zenith, palette.horizon],
-    reflection: [palette.horizon, palette.crest],
-    wave: [palette.crest, palette.trough],
-  };
   const description = t(`weatherScales:forceDescription.${force}`);
-  const getFoamStroke = ({ scale }: WaveRow) =>
-    ({
-      fill: 'none',
-      stroke: palette.foam,
-      strokeLinecap: 'round',
-      strokeWidth: 1.3 * scale,
-    }) as const;
-
   const fittedStyle = useFittedFigureStyle(SCENE_WIDTH / SCENE_HEIGHT);
+  const mountedForces = preloadsNeighbors
+    ? BEAUFORT_FORCES.filter(other => Math.abs(other - force) <= 1)
+    : [force];
   return (
-    <Diagram
-      width={SCENE_WIDTH}
-      height={SCENE_HEIGHT}
-      description={t('scene', { force, description })}
+    <View
+      accessible
+      role="img"
+      aria-label={t('scene', { force, description })}
       style={style ?? [styles.scene, fittedStyle]}
     >
-      <Defs>
-        {Object.entries(gradients).map(([name, [topColor, bottomColor]]) => (
-          <LinearGradient key={name} id={id + name} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={topColor} />
-            <Stop offset={1} stopColor={bottomColor} />
-          </LinearGradient>
-        ))}
-      </Defs>
-      <Rect width={SCENE_WIDTH} height={SCENE_HEIGHT} fill={`url(#${id}reflection)`} />
-      <Rect width={SCENE_WIDTH} height={HORIZON_Y} fill={`url(#${id}sky)`} />
-      {CLOUD_TRANSFORMS.slice(0, 1 + Math.floor(force / 2)).map(transform => (
-        <Path
-          key={transform}
-          d={CLOUD_PATH}
-          transform={transform}
-          fill={palette.cloud}
-          opacity={0.8}
-        />
+      {mountedForces.map(mountedForce => (
+        <View key={mountedForce} style={mountedForce !== force && styles.preloaded}>
+          <Thumbnail kind={hasBuoy ? 'seaWithBuoy' : 'sea'} id={String(mountedForce)} isLarge />
+        </View>
       ))}
-      {buildWaveRows(appearance).map((row, rowIndex) => (
-        <Fragment key={rowIndex}>
-          {hasBuoy && rowIndex === BUOY_ROW_INDEX && (
-            <FlagBuoy force={force} row={row} color={palette.buoy} />
-          )}
-          <Path
-            d={row.waterPath}
-            fill={`url(#${id}wave)`}
-            fillOpacity={Math.min(1, force / OPAQUE_WATER_FORCE) ** 2}
-          />
-          {row.streakPath !== '' && (
-            <Path d={row.streakPath} {...getFoamStroke(row)} strokeOpacity={0.6} />
-          )}
-          {row.foamPath !== '' && <Path d={row.foamPath} fill={palette.foam} />}
-          {row.sprayPath !== '' && <Path d={row.sprayPath} {...getFoamStroke(row)} />}
-        </Fragment>
-      ))}
-      <Rect
-        width={SCENE_WIDTH}
-        height={SCENE_HEIGHT}
-        fill={palette.foam}
-        opacity={MAX_HAZE_OPACITY * appearance.spray ** 3}
-      />
-    </Diagram>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  scene: { borderRadius: RADIUS.md },
+  scene: { overflow: 'hidden', borderRadius: RADIUS.md },
+  preloaded: { position: 'absolute', width: '100%', opacity: 0 },
 });

@@ -1,9 +1,11 @@
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AdjustableView } from '../../../../../components/common/AdjustableView';
 import { AppText } from '../../../../../components/common/AppText';
 import { IconButton } from '../../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
-import { groupItems } from '../../../../../domain/arrays';
+import { useSheetContentWidth } from '../../../../../components/frame/sheet';
+import { getItemAt, groupItems } from '../../../../../domain/arrays';
 import {
   assessWeather,
   getWeatherLevel,
@@ -21,11 +23,11 @@ import { formatDate } from '../../../../../i18n/formatDate';
 import { useLanguage } from '../../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
-import { RADIUS, SPACING } from '../../../../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../../styles/metrics';
 import { ROUTE_PALETTES } from '../../../../../styles/routeColors';
 import { createThemedStyles, useTheme } from '../../../../../styles/theme';
 import { usePassageFormats } from '../../shared/usePassageFormats';
-import { DepartureCell } from './DepartureCell';
+import { DepartureBars } from './DepartureBars';
 
 const LEVELS: WeatherLevel[] = ['within_limits', 'near_limit', 'over_limit', 'not_checked'];
 /** A day with fewer cells has no room for its name. */
@@ -75,7 +77,13 @@ export const DepartureStrip = memo(function DepartureStrip({
   const shownLevels = LEVELS.filter(level =>
     cells.some(cell => getWeatherLevel(cell.assessment) === level),
   );
-  const hasSelection = selectedIndex in cells;
+  const selectedCell = cells[selectedIndex];
+  const hasSelection = selectedCell !== undefined;
+  const firstDay = formatDay(getItemAt(cells, 0).departAtMs);
+  const stripWidth = useSheetContentWidth() - 2 * (MIN_TOUCH_SIZE - SPACING.xl - SPACING.sm);
+  const selectCell = (index: number) => onChange(getItemAt(cells, index).departAtMs);
+  const describeCell = ({ departAtMs, assessment }: (typeof cells)[number]) =>
+    `${formatDayTime(departAtMs)}: ${t(`level.${getWeatherLevel(assessment)}`)}`;
   const turnPage = (step: number) =>
     setPaging({ departAtMs: plan.departAtMs, pageIndex: pageIndex + step });
 
@@ -85,22 +93,24 @@ export const DepartureStrip = memo(function DepartureStrip({
         <AppText variant="label" style={styles.title}>
           {t('departure')}
         </AppText>
-        {shownLevels.map(level => (
-          <View key={level} style={styles.legendItem}>
-            <View
-              style={[
-                styles.swatch,
-                {
-                  backgroundColor: level === 'not_checked' ? undefined : palette.legs[level],
-                  borderColor: palette.legs[level],
-                },
-              ]}
-            />
-            <AppText variant="micro" color="muted">
-              {t(`level.${level}`)}
-            </AppText>
-          </View>
-        ))}
+        <View style={[layout.wrappedRow, styles.legend]}>
+          {shownLevels.map(level => (
+            <View key={level} style={styles.legendItem}>
+              <View
+                style={[
+                  styles.swatch,
+                  {
+                    backgroundColor: level === 'not_checked' ? undefined : palette.legs[level],
+                    borderColor: palette.legs[level],
+                  },
+                ]}
+              />
+              <AppText variant="micro" color="muted">
+                {t(`level.${level}`)}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
       <LeftToRight style={styles.pager}>
         <IconButton
@@ -120,24 +130,27 @@ export const DepartureStrip = memo(function DepartureStrip({
                 color={hasSelection ? 'page' : 'muted'}
                 isCompact
               >
-                {hasSelection
-                  ? formatDate(plan.departAtMs, 'weekdayTime', language)
-                  : formatDay(cells[0]?.departAtMs ?? nowMs)}
+                {hasSelection ? formatDate(plan.departAtMs, 'weekdayTime', language) : firstDay}
               </AppText>
             </View>
             <View style={{ flexGrow: hasSelection ? SLOTS_PER_PAGE - 1 - selectedIndex : 1 }} />
           </View>
-          <View role="radiogroup" aria-label={t('departure')} style={styles.row}>
-            {cells.map((cell, index) => (
-              <DepartureCell
-                key={index}
-                {...cell}
-                label={`${formatDayTime(cell.departAtMs)}: ${t(`level.${getWeatherLevel(cell.assessment)}`)}`}
-                isSelected={index === selectedIndex}
-                onSelect={onChange}
-              />
-            ))}
-          </View>
+          <AdjustableView
+            label={t('departure')}
+            value={selectedCell ? selectedIndex : -1}
+            valueText={selectedCell ? describeCell(selectedCell) : firstDay}
+            min={0}
+            max={SLOTS_PER_PAGE - 1}
+            step={1}
+            onValueChange={selectCell}
+          >
+            <DepartureBars
+              assessments={cells.map(cell => cell.assessment)}
+              selectedIndex={selectedCell && selectedIndex}
+              width={stripWidth}
+              onSelect={selectCell}
+            />
+          </AdjustableView>
           <View aria-hidden style={styles.row}>
             {days.map(([date, dayCells], index) => (
               <View key={date} style={[{ flex: dayCells.length }, index > 0 && styles.laterDay]}>
@@ -164,6 +177,7 @@ export const DepartureStrip = memo(function DepartureStrip({
 const useStyles = createThemedStyles(colors => ({
   heading: { marginVertical: SPACING.xs, rowGap: 0 },
   title: { flexGrow: 1 },
+  legend: { maxWidth: '100%', rowGap: 0 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: 8, height: 8, borderWidth: 1, borderRadius: RADIUS.round },
   // The buttons' touch areas extend into the sheet's padding.

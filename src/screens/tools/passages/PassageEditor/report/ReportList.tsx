@@ -56,7 +56,7 @@ export const ReportList = memo(function ReportList({
   };
 
   const header = (
-    <View style={layout.tightColumn}>
+    <>
       {plan && <PassageTotals plan={plan} legs={scheduledLegs} nowMs={nowMs} />}
       <PassageNotices
         report={report}
@@ -68,6 +68,10 @@ export const ReportList = memo(function ReportList({
       {departureProps && <DepartureStrip {...departureProps} />}
       {departureProps && hasWeather && <DepartureAdvice {...departureProps} />}
       <PassageActions draft={draft} plan={plan} onEditDetails={onEditDetails} onDelete={onDelete} />
+    </>
+  );
+  const subheader = (
+    <>
       {plan && <FeedStatus feed={feed} subject="weather" isInline />}
       {waypoints.length > 0 && (
         <Section
@@ -81,7 +85,7 @@ export const ReportList = memo(function ReportList({
           {feed.data && <DataAgeLabel data={feed.data} />}
         </Section>
       )}
-    </View>
+    </>
   );
   const footer = plan && (
     <View style={layout.column}>
@@ -97,6 +101,7 @@ export const ReportList = memo(function ReportList({
   return (
     <WaypointList
       header={header}
+      subheader={subheader}
       endIndex={waypoints.length}
       footer={footer}
       renderRow={index => (

@@ -1,6 +1,6 @@
 import { Ellipse, G, Path } from 'react-native-svg';
-import type { BeaufortForce } from '../../../../domain/weather/getBeaufortForce';
-import { useTheme } from '../../../../styles/theme';
+import type { BeaufortForce } from '../../../src/domain/weather/getBeaufortForce';
+import { useTheme } from '../../../src/styles/theme';
 import type { WaveRow } from './seaGeometry';
 
 const BUOY_X = 92;

@@ -1,4 +1,4 @@
-import type { BeaufortForce } from '../../../../domain/weather/getBeaufortForce';
+import type { BeaufortForce } from '../../../src/domain/weather/getBeaufortForce';
 
 export interface SeaAppearance {
   /** The size of the nearest waves, in canvas units. */

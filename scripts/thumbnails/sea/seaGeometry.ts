@@ -1,10 +1,11 @@
-import { createRange } from '../../../../domain/arrays';
-import { createSeededRandom, type RandomSource } from '../../../../domain/random';
+import { createRange } from '../../../src/domain/arrays';
+import { createSeededRandom, type RandomSource } from '../../../src/domain/random';
+import {
+  HORIZON_Y,
+  SCENE_HEIGHT,
+  SCENE_WIDTH,
+} from '../../../src/screens/tools/shared/sea/sceneSize';
 import type { SeaAppearance } from './seaAppearance';
-
-export const SCENE_WIDTH = 360;
-export const SCENE_HEIGHT = 160;
-export const HORIZON_Y = 66;
 
 const ROW_COUNT = 8;
 const MIN_ROW_SCALE = 0.22;
@@ -35,8 +36,6 @@ export interface WaveRow {
   scale: number;
   surface: Point[];
 }
-
-const rowsByAppearance = new WeakMap<SeaAppearance, WaveRow[]>();
 
 function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
@@ -129,9 +128,5 @@ function buildRow(appearance: SeaAppearance, rowIndex: number, random: RandomSou
 /** Returns rows of waves from the horizon to the viewer. The wind blows towards increasing x. */
 export function buildWaveRows(appearance: SeaAppearance): WaveRow[] {
   const random = createSeededRandom(RANDOM_SEED);
-  const rows =
-    rowsByAppearance.get(appearance) ??
-    createRange(ROW_COUNT).map(rowIndex => buildRow(appearance, rowIndex, random));
-  rowsByAppearance.set(appearance, rows);
-  return rows;
+  return createRange(ROW_COUNT).map(rowIndex => buildRow(appearance, rowIndex, random));
 }
