@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -17,6 +17,7 @@ import { useSheetDrag } from './useSheetDrag';
 const HANDLE_OVERHANG = MIN_TOUCH_SIZE - SHEET_HANDLE_HEIGHT;
 /** A mouse pan activates only inside its view, which a fast drag would leave in its first move. */
 const DRAG_MARGIN = 120;
+const MAX_TAP_DISTANCE = 16;
 
 interface DraggableSheetProps extends SheetProps {
   isExpanded: boolean;
@@ -46,6 +47,7 @@ export function DraggableSheet({
   const { t } = useTranslation();
   const { insets } = usePane();
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
+  const touchStartYRef = useRef(NaN);
   const travelHeight = expandedHeight - restingHeight;
   const isContentDraggable = travelHeight > 0 && (!isExpanded || isScrolledToTop);
   const { expansion, isLifted, handleGesture, contentGesture, scrollGesture } = useSheetDrag({
@@ -65,9 +67,16 @@ export function DraggableSheet({
     onScrollOffsetChange?.(offsetY);
   }
 
-  function toggleSheet() {
+  function recordTouchStart({ nativeEvent }: GestureResponderEvent) {
+    touchStartYRef.current = nativeEvent.pageY;
+    return false;
+  }
+
+  function toggleSheet(event?: GestureResponderEvent) {
     // A mouse drag of the handle ends with a click, which must not reverse the drag.
-    if (Number.isInteger(expansion.get())) onExpandedChange(!isExpanded);
+    const endY = event?.nativeEvent.pageY;
+    if (endY && Math.abs(endY - touchStartYRef.current) > MAX_TAP_DISTANCE) return;
+    onExpandedChange(!isExpanded);
   }
 
   return (
@@ -76,7 +85,7 @@ export function DraggableSheet({
         <View collapsable={false} style={styles.dragBounds}>
           <View style={[styles.dragSurface, getSidePadding(insets)]}>
             {!isSidePanel && (
-              <View style={styles.handleRow}>
+              <View onStartShouldSetResponderCapture={recordTouchStart} style={styles.handleRow}>
                 {travelHeight > 0 && (
                   <Touchable
                     aria-label={t(isExpanded ? 'collapseSheet' : 'expandSheet')}

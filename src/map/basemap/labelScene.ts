@@ -37,6 +37,8 @@ export interface LabelSpace {
 const DOT_RADIUS = 2.5;
 const MARKER_RADIUS = 12;
 const EDGE_MARGIN = 5;
+/** Keeps two labels on one line from reading as one. */
+const LABEL_SPACING = 6;
 /** From a label's position to its nearest edge. */
 const GAPS = { dot: 6, island: 9, marker: MARKER_RADIUS + 4, card: 9, badge: 24 };
 const SIDES = [
@@ -211,7 +213,7 @@ export function drawLabelScene(
       .filter(isFree);
     const rect = freeRects.find(isOffRoute) ?? (isOnRoute ? freeRects[0] : undefined);
     if (!rect) continue;
-    occupiedRects.push(rect);
+    occupiedRects.push({ ...rect, x: rect.x - LABEL_SPACING, width: width + 2 * LABEL_SPACING });
     if (dotRect) {
       occupiedRects.push(dotRect);
       for (const paint of scene.dotPaints) canvas.drawCircle(anchor.x, anchor.y, DOT_RADIUS, paint);

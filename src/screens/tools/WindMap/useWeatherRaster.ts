@@ -15,12 +15,17 @@ const PAN_STEP = 96;
 
 let latestStencil: RasterStencil | undefined;
 
-/** The stencil keeps its identity from hour to hour. A camera move or a reopening derives it from the last. */
-function getRasterStencil(grids: WeatherGrid[], viewport: Viewport, isSeaOnly: boolean) {
+function snapViewport(viewport: Viewport): Viewport {
   const step = PAN_STEP * viewport.resolution;
   const snapCoordinate = (value: number) => Math.round(value / step) * step;
-  const center = { x: snapCoordinate(viewport.x), y: snapCoordinate(viewport.y) };
-  const bounds = getPreloadBounds({ ...viewport, ...center });
+  return { ...viewport, x: snapCoordinate(viewport.x), y: snapCoordinate(viewport.y) };
+}
+
+/** The stencil keeps its identity from hour to hour. A camera move or a reopening derives it from the last. */
+function getRasterStencil(grids: WeatherGrid[], viewport: Viewport, layer: WeatherLayer) {
+  const isSeaOnly = layer === 'waves';
+  // Finding a high or a low at the edge of the view takes the whole margin.
+  const bounds = getPreloadBounds(layer === 'pressure' ? viewport : snapViewport(viewport));
   const latestGrids = latestStencil?.terms.map(({ grid }) => grid);
   latestStencil =
     latestStencil?.isSeaOnly === isSeaOnly && shallowEqual(latestGrids, grids)
@@ -37,7 +42,7 @@ export function useWeatherRaster(
   timeMs: number,
 ) {
   const validGrids = grids.filter(grid => coversTime(grid, timeMs));
-  const stencil = viewport && getRasterStencil(validGrids, viewport, layer === 'waves');
+  const stencil = viewport && getRasterStencil(validGrids, viewport, layer);
   return useMemo(
     () => stencil && createWeatherRaster(stencil, layer, timeMs),
     [layer, stencil, timeMs],

@@ -15,6 +15,7 @@ const RANGES = [0.5, 1, 2, 5, 10, 20];
 const MAX_RANGE = 50;
 /** Below this the error rounds to 0.00. */
 const MIN_SHOWN_ERROR = 0.005;
+const MAX_PRECISE_ERROR = 10;
 const CAUTION_ERROR_NM = 0.1;
 const DIVISION_COUNT = 10;
 const BAR_HEIGHT = 10;
@@ -65,6 +66,7 @@ export function CrossTrackGauge({
     Math.abs(crossTrackNm) >= CAUTION_ERROR_NM
       ? ROUTE_PALETTES[themeName].legs.near_limit
       : colors.success;
+  const fractionDigitCount = Math.abs(error) < MAX_PRECISE_ERROR ? 2 : 1;
   const shipFraction = Math.min(Math.max((1 + error / range) / 2, 0), 1);
 
   return (
@@ -77,7 +79,7 @@ export function CrossTrackGauge({
           {Math.abs(error) < MIN_SHOWN_ERROR
             ? t('onTrack')
             : t(error > 0 ? 'offset.starboard' : 'offset.port', {
-                distance: units.formatText(Math.abs(crossTrackNm), 2, [
+                distance: units.formatText(Math.abs(crossTrackNm), fractionDigitCount, [
                   { value: CAUTION_ERROR_NM, comparison: '>=' },
                 ]),
               })}
