@@ -35,6 +35,8 @@ export function TopicGrid() {
         {TOPICS.map(({ topic, routeName, category }) => {
           const isGlossary = routeName === 'Glossary';
           const title = isGlossary ? t('glossary') : t(`topic.${routeName}`);
+          const shortTitle =
+            topic === 'distress' || topic === 'sounds' ? t(`plan:label.${topic}`) : title;
           const description = isGlossary ? t('glossarySubtitle') : t(`topicSubtitle.${routeName}`);
           const fraction = categories.find(entry => entry.category === category)?.fraction;
           const percent = fraction ? formatPercent(fraction) : undefined;
@@ -51,7 +53,7 @@ export function TopicGrid() {
             >
               <Thumbnail kind="topic" id={topic} aspectRatio={1.55} />
               <View style={styles.caption}>
-                <AppText variant="label">{title}</AppText>
+                <AppText variant="label">{shortTitle}</AppText>
                 {percent !== undefined && (
                   <AppText variant="caption" color="muted">
                     {percent}
