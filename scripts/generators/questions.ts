@@ -4,7 +4,7 @@ import { compressChunks } from '../../src/domain/recordChunks';
 import { parseCitation } from '../../src/domain/rules/citations';
 import { readContentRecords, writeGeneratedJson } from '../projectFiles';
 
-/** The server reads questions.json. The app bundles the two smaller files. */
+/** The server reads questions.json. The app bundles the compressed chunks and the summaries. */
 export function generateFiles(): void {
   const questions = readContentRecords('questions', questionSchema);
   const summaries = questions.map(

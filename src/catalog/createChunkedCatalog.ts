@@ -1,19 +1,21 @@
-import { getChunkId } from '../domain/recordChunks';
-import { decompressText } from '../domain/text/compression';
+import { getChunkId, type RecordChunks } from '../domain/recordChunks';
+import { decompressBytes, decompressText } from '../domain/text/compression';
 import { createCatalog, type Catalog } from './createCatalog';
 
 /** Reads the output of `compressChunks`. A chunk is decompressed when a record of it is first read. */
 export function createChunkedCatalog<Item extends { id: string }>(
   kind: string,
-  loadChunks: () => Record<string, string>,
+  loadChunks: () => RecordChunks,
   getRecordChunkId = getChunkId,
 ): Catalog<Item> {
-  const chunkCatalog = createCatalog(`${kind} chunk`, () =>
-    Object.entries(loadChunks()).map(([id, compressedText]) => ({
+  const chunkCatalog = createCatalog(`${kind} chunk`, () => {
+    const chunks = loadChunks();
+    const dictionary = decompressBytes(chunks.dictionary);
+    return Object.entries(chunks.chunksById).map(([id, text]) => ({
       id,
-      records: createCatalog<Item>(kind, () => JSON.parse(decompressText(compressedText))),
-    })),
-  );
+      records: createCatalog<Item>(kind, () => JSON.parse(decompressText(text, dictionary))),
+    }));
+  });
   return {
     listAll: () => chunkCatalog.listAll().flatMap(chunk => chunk.records.listAll()),
     findById: id => chunkCatalog.findById(getRecordChunkId(id))?.records.findById(id),

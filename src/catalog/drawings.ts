@@ -1,7 +1,8 @@
 import type { Drawing } from '../domain/drawings/drawing';
+import type { RecordChunks } from '../domain/recordChunks';
 import { createChunkedCatalog } from './createChunkedCatalog';
 
-function loadChunks(): Record<string, string> {
+function loadChunks(): RecordChunks {
   return require('../../generated/drawing-chunks.json');
 }
 
@@ -9,7 +10,7 @@ export const drawingCatalog = createChunkedCatalog<Drawing>('drawing', loadChunk
 
 /** A rule's drawings have the ids `rule-12`, `rule-12-2` and so on. */
 export function listRuleDrawings(ruleId: string): Drawing[] {
-  return Object.keys(loadChunks())
+  return Object.keys(loadChunks().chunksById)
     .filter(id => id === ruleId || id.startsWith(`${ruleId}-`))
     .map(drawingCatalog.getById);
 }
