@@ -3,7 +3,7 @@ import { ruleHeadingCatalog } from '../../catalog/rules';
 import type { Category } from '../../domain/category';
 import type { Topic } from '../../domain/quiz/questionSelection';
 import { RADIUS } from '../../styles/metrics';
-import { CATEGORY_TOPICS } from './categoryTopics';
+import { CATEGORY_PICTURES } from './categoryPictures';
 import { RulePicture } from './RulePicture';
 import { Thumbnail } from './Thumbnail';
 
@@ -21,7 +21,7 @@ export function TopicThumbnail({ topic, category, width, aspectRatio }: TopicThu
       {topic.kind === 'rule' && ruleHeadingCatalog.findById(topic.id) ? (
         <RulePicture ruleId={topic.id} aspectRatio={aspectRatio} />
       ) : (
-        <Thumbnail kind="topic" id={CATEGORY_TOPICS[category]} aspectRatio={aspectRatio} />
+        <Thumbnail {...CATEGORY_PICTURES[category]} aspectRatio={aspectRatio} />
       )}
     </View>
   );

@@ -5,7 +5,6 @@ import { ruleHeadingCatalog } from '../../../catalog/rules';
 import type { IconName } from '../../../components/common/Icon';
 import { getItemAt } from '../../../domain/arrays';
 import { getReadFraction } from '../../../domain/books/readingProgress';
-import type { Category } from '../../../domain/category';
 import type { PlanStep, PlanTask } from '../../../domain/progress/plan/dailyPlan';
 import { planTrainer } from '../../../domain/progress/planTrainer';
 import { formatCitation } from '../../../domain/rules/formatCitation';
@@ -16,18 +15,9 @@ import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { CATEGORY_ICONS } from '../../shared/categoryIcons';
-import { CATEGORY_TOPICS } from '../../shared/categoryTopics';
+import { CATEGORY_PICTURES } from '../../shared/categoryPictures';
 import { Thumbnail } from '../../shared/Thumbnail';
 import { TRAINER_ENTRIES } from '../../shared/trainerEntries';
-
-/** The rules whose pictures stand for a category at a large size. */
-const CATEGORY_RULE_IDS: Partial<Record<Category, string>> = {
-  steering: 'rule-15',
-  lights: 'rule-23',
-  sounds: 'rule-35',
-  general: 'rule-1',
-  navigation: 'rule-10',
-};
 
 interface TaskView {
   icon: IconName;
@@ -92,15 +82,13 @@ export function useStepViews(steps: readonly PlanStep[], today: string): StepVie
         };
       case 'practice': {
         const { category, quizCount } = task;
-        const ruleId = CATEGORY_RULE_IDS[category];
+        const picture = CATEGORY_PICTURES[category];
         return {
           icon: CATEGORY_ICONS[category],
           label: t(`label.${category}`),
           title: t('practise', { category: t(`quiz:category.${category}`) }),
           detail: quizCount > 1 ? t('quizCount', { quizCount }) : undefined,
-          renderPicture: ruleId
-            ? createRenderer('rule', ruleId)
-            : createRenderer('topic', CATEGORY_TOPICS[category]),
+          renderPicture: createRenderer(picture.kind, picture.id),
           openTask: () => startQuiz({ mode: 'category', category }),
         };
       }
