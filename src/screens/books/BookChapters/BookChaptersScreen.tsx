@@ -86,5 +86,5 @@ export function BookChaptersScreen({ route }: StaticScreenProps<{ bookId: string
 }
 
 const styles = StyleSheet.create({
-  cover: { width: 114 },
+  cover: { width: 114, alignSelf: 'center' },
 });

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { SearchField } from '../../../components/common/SearchField';
+import { useHasTwoColumns } from '../../../components/frame/pane';
 import type { Block } from '../../../domain/books/blocks';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
@@ -25,6 +26,7 @@ export function ChapterSearchBar({
   const { t } = useTranslation(['books', 'common']);
   const { query, isQueryComplete, matches, currentIndex } = useChapterMatches(search, blocks);
   const { startSearch, stepMatch } = search;
+  const isOneRow = useHasTwoColumns();
   const hasMatches = matches.length > 0;
   const setQuery = (text: string) => startSearch({ query: text, blockIndex: getBlockIndex() });
 
@@ -34,14 +36,16 @@ export function ChapterSearchBar({
   }
 
   return (
-    <>
-      <SearchField
-        autoFocus={query === ''}
-        label={t('searchChapter')}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <View style={layout.tightRow}>
+    <View style={isOneRow ? layout.tightRow : layout.tightColumn}>
+      <View style={isOneRow && layout.fill}>
+        <SearchField
+          autoFocus={query === ''}
+          label={t('searchChapter')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <View style={[layout.tightRow, isOneRow && layout.fill]}>
         <IconButton
           icon="chevron-up"
           isRepeatable
@@ -64,6 +68,6 @@ export function ChapterSearchBar({
         </AppText>
         <Button variant="text" label={t('common:done')} onPress={closeSearch} />
       </View>
-    </>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Pill } from '../../../components/common/Pill';
 import { ProgressBar } from '../../../components/common/ProgressBar';
+import { useHasTwoColumns } from '../../../components/frame/pane';
 import type { Chapter } from '../../../domain/books/book';
 import { computeRemainingMinutes } from '../../../domain/books/readingProgress';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -22,26 +23,30 @@ export function ReaderToolbar({ chapter, readFraction, onOpenTool }: ReaderToolb
   const { t } = useTranslation(['books', 'instructor']);
   const { getText } = useLanguage();
   const remainingMinutes = computeRemainingMinutes(chapter.readingMinutes, readFraction);
+  const isOneRow = useHasTwoColumns();
+  const progress = (
+    <View style={[layout.row, isOneRow ? styles.inlineProgress : styles.progress]}>
+      <AppText
+        variant="micro"
+        weight="semibold"
+        color="muted"
+        numberOfLines={1}
+        isCompact
+        style={layout.shrink}
+      >
+        {getText(chapter, 'title')}
+      </AppText>
+      <View style={styles.bar}>
+        <ProgressBar fraction={readFraction} />
+      </View>
+      <AppText variant="micro" color="muted" isCompact>
+        {readFraction === 1 ? t('finished') : t('minutesLeft', { count: remainingMinutes })}
+      </AppText>
+    </View>
+  );
   return (
     <View>
-      <View style={[layout.row, styles.progress]}>
-        <AppText
-          variant="micro"
-          weight="semibold"
-          color="muted"
-          numberOfLines={1}
-          isCompact
-          style={layout.shrink}
-        >
-          {getText(chapter, 'title')}
-        </AppText>
-        <View style={styles.bar}>
-          <ProgressBar fraction={readFraction} />
-        </View>
-        <AppText variant="micro" color="muted" isCompact>
-          {readFraction === 1 ? t('finished') : t('minutesLeft', { count: remainingMinutes })}
-        </AppText>
-      </View>
+      {!isOneRow && progress}
       <View style={styles.tools}>
         <IconButton
           icon="format-list-bulleted"
@@ -58,7 +63,8 @@ export function ReaderToolbar({ chapter, readFraction, onOpenTool }: ReaderToolb
           label={t('textSize')}
           onPress={() => onOpenTool('textSize')}
         />
-        <View style={styles.instructor}>
+        {isOneRow && progress}
+        <View style={!isOneRow && styles.instructor}>
           <Pill
             icon="message-question-outline"
             label={t('instructor:title')}
@@ -72,6 +78,7 @@ export function ReaderToolbar({ chapter, readFraction, onOpenTool }: ReaderToolb
 
 const styles = StyleSheet.create({
   progress: { marginBottom: SPACING.xs },
+  inlineProgress: { flex: 1, paddingHorizontal: SPACING.lg },
   bar: { flex: 1, minWidth: 64 },
   tools: { flexDirection: 'row', alignItems: 'center' },
   instructor: { flex: 1, alignItems: 'flex-end' },
