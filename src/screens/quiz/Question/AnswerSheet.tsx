@@ -4,6 +4,7 @@ import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { useWindowClass } from '../../../components/frame/pane';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { countAnswers, type Quiz } from '../../../domain/quiz/quiz';
@@ -63,6 +64,7 @@ function QuestionGrid({ quiz, onSelect }: Pick<AnswerSheetProps, 'quiz' | 'onSel
 export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: AnswerSheetProps) {
   const { t } = useTranslation('quiz');
   const { isShort } = useWindowClass();
+  const isTextLarge = useIsTextLarge();
   const unansweredCount = quiz.items.length - countAnswers(quiz);
   return (
     <BottomSheet
@@ -75,7 +77,7 @@ export function AnswerSheet({ quiz, isVisible, onSelect, onSubmit, onClose }: An
             <Notice
               tone="warning"
               title={t('unansweredCount', { count: unansweredCount })}
-              message={isShort ? undefined : t('unansweredWarning')}
+              message={isShort || isTextLarge ? undefined : t('unansweredWarning')}
             />
           )}
           <Button

@@ -36,6 +36,7 @@ export function QuizBuilderScreen({ route }: StaticScreenProps<QuestionSelection
             variant="caption"
             color={matchCount === 0 ? 'warning' : 'muted'}
             isCentered
+            isCompact
           >
             {matchCount === 0
               ? t(`noMatch.${selection.history}`)

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { computePercent } from '../../../domain/progress/score';
 import { countExamQuestions, type ExamFormat } from '../../../domain/quiz/examFormat';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
@@ -14,6 +15,8 @@ import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { ScoreSparkline, SPARKLINE_POINT_COUNT } from './ScoreSparkline';
+
+const SPARKLINE_WIDTHS = { min: 160, max: 260 };
 
 function LatestScore({ percent, change }: { percent: number; change: number }) {
   const styles = useStyles();
@@ -49,6 +52,7 @@ export function MockExamCard({ format }: { format: ExamFormat }) {
   const { t } = useTranslation('quiz');
   const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
+  const textScale = useTextScale();
   const sessions = useActiveSelector(state => selectExamSessions(state, format.id));
   const percents = sessions.slice(-SPARKLINE_POINT_COUNT).map(computePercent);
   const latestPercent = percents.at(-1);
@@ -79,7 +83,14 @@ export function MockExamCard({ format }: { format: ExamFormat }) {
           )}
         </View>
         {percents.length > 0 && (
-          <View style={styles.sparkline}>
+          <View
+            style={{
+              flexGrow: 1,
+              flexBasis: SPARKLINE_WIDTHS.min * textScale,
+              flexShrink: 1,
+              maxWidth: SPARKLINE_WIDTHS.max * textScale,
+            }}
+          >
             <ScoreSparkline percents={percents} passPercent={format.passPercent} />
           </View>
         )}
@@ -111,6 +122,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   score: { alignItems: 'flex-start', marginTop: SPACING.sm },
   scoreCaption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  sparkline: { flexBasis: 160, flexGrow: 1, maxWidth: 230 },
   button: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.md, backgroundColor: colors.onHeader },
 }));

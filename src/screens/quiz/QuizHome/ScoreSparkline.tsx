@@ -24,7 +24,7 @@ interface ScoreSparklineProps {
   passPercent: number;
 }
 
-/** The latest exam scores against the pass mark. */
+/** The latest exam scores against the pass mark. Its labels grow with its width. */
 export function ScoreSparkline({ percents, passPercent }: ScoreSparklineProps) {
   const { t } = useTranslation('result');
   const { colors } = useTheme();
@@ -53,6 +53,7 @@ export function ScoreSparkline({ percents, passPercent }: ScoreSparklineProps) {
   return (
     <Diagram
       {...SIZE}
+      isTextSizeFixed
       labels={[
         {
           x: passLabel.x,

@@ -1,4 +1,5 @@
 import { Path } from 'react-native-svg';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import {
   ACTIVITY_LEVEL_MIN_COUNTS,
@@ -8,15 +9,13 @@ import {
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTheme } from '../../../styles/theme';
+import { TEXT_VARIANTS } from '../../../styles/typography';
 import { CHART_STYLE } from './chartStyle';
 
 const CELL_PITCH = 20;
 const CELL_SIZE = 17;
-const GRID_LEFT = 46;
-const GRID_TOP = 20;
-const WIDTH = GRID_LEFT + CALENDAR_WEEK_COUNT * CELL_PITCH;
-const LEGEND_Y = GRID_TOP + 8 * CELL_PITCH;
-const LEGEND_PITCH = 3 * CELL_PITCH;
+/** Larger labels would leave the grid too little of a phone's width. */
+const MAX_LABEL_SCALE = 1.5;
 
 /** The mark of each level above 0. It grows with the level, so colour is not the only cue. */
 const LEVEL_MARKS = [
@@ -26,10 +25,18 @@ const LEVEL_MARKS = [
   { size: CELL_SIZE, opacity: 1 },
 ];
 
-function getCellCenter({ weekIndex, weekdayIndex }: CalendarDay) {
+/** The margins grow with the labels, which would otherwise cover the cells. */
+function computeLayout(labelScale: number) {
+  const gridLeft = 46 * labelScale;
+  const gridTop = 20 * labelScale;
   return {
-    x: GRID_LEFT + (weekIndex + 0.5) * CELL_PITCH,
-    y: GRID_TOP + (weekdayIndex + 0.5) * CELL_PITCH,
+    gridLeft,
+    legendY: gridTop + (7 + labelScale) * CELL_PITCH,
+    legendPitch: (2 + labelScale) * CELL_PITCH,
+    getCellCenter: ({ weekIndex, weekdayIndex }: CalendarDay) => ({
+      x: gridLeft + (weekIndex + 0.5) * CELL_PITCH,
+      y: gridTop + (weekdayIndex + 0.5) * CELL_PITCH,
+    }),
   };
 }
 
@@ -61,33 +68,39 @@ interface ActivityCalendarProps {
 export function ActivityCalendar({ days, description }: ActivityCalendarProps) {
   const { colors } = useTheme();
   const { language } = useLanguage();
+  const labelScale = Math.min(useTextScale(), MAX_LABEL_SCALE);
+  const { gridLeft, legendY, legendPitch, getCellCenter } = computeLayout(labelScale);
   const legend = ACTIVITY_LEVEL_MIN_COUNTS.map((minCount, index) => ({
-    x: GRID_LEFT + CELL_PITCH / 2 + index * LEGEND_PITCH,
-    y: LEGEND_Y,
+    x: gridLeft + CELL_PITCH / 2 + index * legendPitch,
+    y: legendY,
     level: index + 1,
     text: `${minCount}+`,
   }));
   const cells = [...legend, ...days.map(day => ({ ...getCellCenter(day), level: day.level }))];
-  const monthLabels = days
-    .filter(hasMonthLabel)
-    .map(day => ({ x: getCellCenter(day).x, y: 8, text: formatDate(day.date, 'month', language) }));
+  const monthLabels = days.filter(hasMonthLabel).map(day => ({
+    x: getCellCenter(day).x,
+    y: 8 * labelScale,
+    text: formatDate(day.date, 'month', language),
+  }));
   const weekdayLabels = days
     .filter(day => day.weekIndex === 0 && day.weekdayIndex % 2 === 0)
     .map(day => ({
-      x: 21,
+      x: 21 * labelScale,
       y: getCellCenter(day).y,
       text: formatDate(day.date, 'weekday', language),
     }));
-  const legendLabels = legend.map(({ x, y, text }) => ({ x: x + 25, y, text }));
+  const legendLabels = legend.map(({ x, y, text }) => ({ x: x + 11 + 14 * labelScale, y, text }));
   return (
     <Diagram
-      width={WIDTH}
-      height={LEGEND_Y + CELL_PITCH / 2}
+      width={gridLeft + CALENDAR_WEEK_COUNT * CELL_PITCH}
+      height={legendY + (CELL_PITCH / 2) * labelScale}
       description={description}
+      isTextSizeFixed
       style={CHART_STYLE}
       labels={[...monthLabels, ...weekdayLabels, ...legendLabels].map(label => ({
         ...label,
         color: colors.muted,
+        fontSize: TEXT_VARIANTS.micro.fontSize * labelScale,
         weight: 'regular',
       }))}
     >

@@ -5,6 +5,7 @@ import { Grid } from '../../../components/common/Grid';
 import { ProgressRing } from '../../../components/common/ProgressRing';
 import { Section } from '../../../components/common/Section';
 import { Touchable } from '../../../components/common/Touchable';
+import { useTextScale } from '../../../components/common/useTextScale';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import type { Mastery } from '../../../domain/progress/mastery';
 import { TARGET_ACCURACY } from '../../../domain/progress/score';
@@ -22,22 +23,26 @@ import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { CitationLink } from '../../shared/CitationLink';
 import { MasteryCounts } from '../../shared/MasteryCounts';
 
+const RING_SIZE = 44;
+const MAX_RING_SCALE = 1.4;
+
 type RuleEntry = Mastery & { rule: RuleHeading };
 
 function RuleRing({ entry, onPress }: { entry: RuleEntry; onPress(): void }) {
   const { rule, fraction, unseenCount, questionCount } = entry;
   const { t } = useTranslation('stats');
   const citation = formatCitation({ ruleId: rule.id }, useLanguage().language);
+  const ringScale = Math.min(useTextScale(), MAX_RING_SCALE);
   const isStarted = unseenCount < questionCount;
   return (
     <Touchable
       aria-label={`${citation}: ${isStarted ? formatPercent(fraction) : t('unseen')}`}
       onPress={onPress}
-      style={layout.centered}
+      style={[layout.centered, { minHeight: MIN_TOUCH_SIZE }]}
     >
       <ProgressRing
         fraction={fraction}
-        size={MIN_TOUCH_SIZE}
+        size={Math.round(RING_SIZE * ringScale)}
         color={fraction >= TARGET_ACCURACY ? 'success' : 'accent'}
       >
         <AppText variant="label" color={isStarted ? 'text' : 'muted'}>
