@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { loadOfficialText } from '../../../src/catalog/officialText';
 import { launchApp, pressButton } from '../../support/app';
+import { LANDSCAPE_TABLET, setWindow } from '../../support/window';
 
 /** Rule 11 has one paragraph with one key term. */
 async function openRuleEleven(officialRules = {}) {
@@ -27,6 +28,16 @@ test('a wrong option leaves the blank open', async () => {
   await pressButton('restricted visibility');
 
   expect(screen.getByLabelText(/vessels that are \(blank\)/)).toBeOnTheScreen();
+});
+
+test('turning a tablet adds the title of the rule and keeps the answer', async () => {
+  await openRuleEleven();
+  await pressButton('in sight of one another');
+
+  setWindow(LANDSCAPE_TABLET);
+
+  expect(screen.getByText('Application')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
 test('a revealed word repeats its paragraph in the session', async () => {

@@ -11,6 +11,7 @@ import {
 } from '../../support/app';
 import { createOralSession } from '../../support/oral';
 import { doubleTapButton } from '../../support/taps';
+import { LANDSCAPE_PHONE, setWindow } from '../../support/window';
 
 async function openOralHome() {
   await openTab('Quiz');
@@ -52,6 +53,16 @@ test('key points stay hidden until they are asked for', async () => {
   await pressButton('Show key points');
 
   expect(screen.getByRole('checkbox', { name: /^Every vessel, at all times/ })).not.toBeChecked();
+});
+
+test('turning the phone keeps the ticked points', async () => {
+  await openLookoutCard();
+  await pressButton('Show key points');
+  await pressElement(screen.getByRole('checkbox'));
+
+  setWindow(LANDSCAPE_PHONE);
+
+  expect(screen.getByRole('checkbox')).toBeChecked();
 });
 
 test('a double tap on "Show key points" records no missed point', async () => {

@@ -4,6 +4,7 @@ import type { ColorName } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -58,16 +59,18 @@ interface AnswerOptionProps {
 /** Every status has the same size and font, so that revealing the answer moves nothing. */
 export function AnswerOption({ letter, text, status, isHalfWidth, onPress }: AnswerOptionProps) {
   const { t } = useTranslation('quiz');
-  const { name: themeName, colors } = useTheme();
+  const { name: themeName, colors, textScale } = useTheme();
   const isNight = themeName === 'night';
   const names = (isNight ? NIGHT_STATUS_COLORS : STATUS_COLORS)[status];
   const isStruckThrough = isNight && status === 'wrong';
+  const minHeight =
+    (isHalfWidth ? 64 : 52) * Math.min(Math.max(1, textScale), MAX_COMPACT_TEXT_SCALE);
   const style = [
     layout.tightRow,
     styles.option,
     isHalfWidth && styles.halfWidth,
     isStruckThrough && styles.dashed,
-    { borderColor: colors[names.border], backgroundColor: colors[names.fill] },
+    { minHeight, borderColor: colors[names.border], backgroundColor: colors[names.fill] },
   ];
   const content = (
     <>
@@ -118,13 +121,12 @@ export function AnswerOption({ letter, text, status, isHalfWidth, onPress }: Ans
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: 52,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 6,
     borderWidth: 2,
     borderRadius: RADIUS.md,
   },
-  halfWidth: { flexBasis: '40%', flexGrow: 1, minHeight: 64 },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
   dashed: { borderStyle: 'dashed' },
   struckThrough: { textDecorationLine: 'line-through' },
   marker: { width: 28, height: 28, borderRadius: RADIUS.round },

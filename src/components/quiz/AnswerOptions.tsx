@@ -22,6 +22,8 @@ export interface AnswerOptionsProps {
   correctIndexes?: readonly number[];
   /** Absent once the answer is final. */
   onChoose?(choice: number): void;
+  /** For a question that has a tall page to itself: even short options take a row each. */
+  isSpacious?: boolean;
 }
 
 function fitsGridCell(text: string): boolean {
@@ -37,13 +39,16 @@ export function AnswerOptions({
   choice,
   correctIndexes,
   onChoose,
+  isSpacious,
 }: AnswerOptionsProps) {
   const { t } = useTranslation('quiz');
   const { getText } = useLanguage();
   const letters = t('optionLetters').split(' ');
   const texts = options.map(option => getText(option, 'text'));
   const isGrid =
-    usePane().width / useTextScale() >= MIN_GRID_PANE_WIDTH && texts.every(fitsGridCell);
+    usePane().width / useTextScale() >= MIN_GRID_PANE_WIDTH &&
+    !isSpacious &&
+    texts.every(fitsGridCell);
 
   function getStatus(optionIndex: number): OptionStatus {
     if (!correctIndexes) return optionIndex === choice ? 'selected' : 'idle';

@@ -15,8 +15,6 @@ const MAX_SPACIOUS_HEADING_PROMPT_LENGTH = 180;
 
 export interface QuestionViewProps extends Omit<AnswerOptionsProps, 'options'> {
   question: Pick<Question, 'promptEn' | 'promptAr' | 'options' | 'figure'>;
-  /** For a question that has a tall page to itself. */
-  isSpacious?: boolean;
 }
 
 /** The figure and the prompt, in the language of the enclosing `LanguageScope`. */
@@ -42,11 +40,11 @@ export function QuestionPrompt({
   );
 }
 
-export function QuestionView({ question, isSpacious, ...optionProps }: QuestionViewProps) {
+export function QuestionView({ question, ...optionProps }: QuestionViewProps) {
   const { questionLanguage } = useQuestionLanguages();
   return (
     <LanguageScope language={questionLanguage} style={layout.column}>
-      <QuestionPrompt question={question} isSpacious={isSpacious} />
+      <QuestionPrompt question={question} isSpacious={optionProps.isSpacious} />
       <AnswerOptions options={question.options} {...optionProps} />
     </LanguageScope>
   );

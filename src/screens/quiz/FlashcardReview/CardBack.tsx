@@ -8,10 +8,11 @@ import { getOtherLanguage } from '../../../domain/language';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { RADIUS } from '../../../styles/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS } from '../../../styles/metrics';
 import { CitationLink } from '../../shared/CitationLink';
 import { RulePicture } from '../../shared/RulePicture';
 import { StudyFigure } from '../../shared/StudyFigure';
+import { CardLayout } from './CardLayout';
 
 export function CardBack({ card }: { card: Flashcard }) {
   const { deckId, id, equivalentIds } = card;
@@ -23,14 +24,17 @@ export function CardBack({ card }: { card: Flashcard }) {
   const equivalentTitles = equivalentIds.map(
     recordId => getCardAnswer(deckId, recordId, language).title,
   );
+  const picture = figure ? (
+    <StudyFigure figure={figure} maxWidth={MAX_CONTENT_WIDTH} />
+  ) : (
+    deckId === 'rules' && (
+      <View style={styles.picture}>
+        <RulePicture ruleId={id} aspectRatio={2} isLarge />
+      </View>
+    )
+  );
   return (
-    <>
-      {figure && <StudyFigure figure={figure} />}
-      {deckId === 'rules' && (
-        <View style={styles.picture}>
-          <RulePicture ruleId={id} aspectRatio={2} isLarge />
-        </View>
-      )}
+    <CardLayout picture={picture}>
       <View aria-live="polite">
         <AppText role="heading" variant="heading" isCentered>
           {title}
@@ -52,16 +56,10 @@ export function CardBack({ card }: { card: Flashcard }) {
           <CitationLink citation={citation} />
         </View>
       )}
-    </>
+    </CardLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 400,
-    overflow: 'hidden',
-    borderRadius: RADIUS.md,
-  },
+  picture: { overflow: 'hidden', borderRadius: RADIUS.md },
 });

@@ -5,12 +5,15 @@ import { signalCatalog } from '../../../catalog/signals';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Pill } from '../../../components/common/Pill';
+import { useWindowClass } from '../../../components/frame/pane';
 import type { Flashcard } from '../../../domain/flashcards/deck';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
+import { MAX_CONTENT_WIDTH } from '../../../styles/metrics';
 import { StudyFigure } from '../../shared/StudyFigure';
+import { CardLayout } from './CardLayout';
 
 /** Returns what the answer depends on besides the figure, such as the buoyage region. */
 function useContextLabel({ deckId, id }: Flashcard): string {
@@ -33,16 +36,17 @@ function useContextLabel({ deckId, id }: Flashcard): string {
 export function CardFront({ card }: { card: Flashcard }) {
   const { t } = useTranslation('flashcards');
   const { language } = useLanguage();
+  const { isShort } = useWindowClass();
   const figure = getCardFigures(card).front;
   return (
-    <>
+    <CardLayout picture={figure && <StudyFigure figure={figure} maxWidth={MAX_CONTENT_WIDTH} />}>
       <View style={[layout.centered, layout.column]}>
-        {!figure && <Badge size={72} icon={card.deckId === 'rules' ? 'ship-wheel' : 'translate'} />}
+        {!figure && !isShort && (
+          <Badge size={72} icon={card.deckId === 'rules' ? 'ship-wheel' : 'translate'} />
+        )}
         <Pill label={useContextLabel(card)} />
       </View>
-      {figure ? (
-        <StudyFigure figure={figure} />
-      ) : (
+      {!figure && (
         <AppText variant="title" isCentered isCompact>
           {getCardAnswer(card.deckId, card.id, language).title}
         </AppText>
@@ -54,6 +58,6 @@ export function CardFront({ card }: { card: Flashcard }) {
       >
         {t(`prompt.${card.deckId}`)}
       </AppText>
-    </>
+    </CardLayout>
   );
 }

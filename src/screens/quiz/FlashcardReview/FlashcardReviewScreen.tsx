@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Screen } from '../../../components/common/Screen';
@@ -12,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { selectReviewQueue } from '../../../store/flashcards/flashcardSelectors';
 import { gradeCard } from '../../../store/flashcards/gradeCard';
+import { layout } from '../../../styles/layout';
 import { GradeButtons } from '../../shared/GradeButtons';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
@@ -48,10 +50,15 @@ export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: De
   return (
     <Screen
       title={title}
-      subtitle={t('remainingCount', { count: queue.cards.length })}
-      scrollRef={scrollRef}
       headerContent={
-        <ProgressBar fraction={grades.length / (grades.length + queue.cards.length)} />
+        <View style={layout.row}>
+          <AppText variant="caption" color="muted" isCompact>
+            {t('remainingCount', { count: queue.cards.length })}
+          </AppText>
+          <View style={layout.fill}>
+            <ProgressBar fraction={grades.length / (grades.length + queue.cards.length)} />
+          </View>
+        </View>
       }
       footer={
         isFlipped ? (

@@ -1,17 +1,12 @@
-import { useLayoutEffect, type ReactNode } from 'react';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { Animated } from 'react-native';
 import { Touchable } from '../../../components/common/Touchable';
-import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
+import { useTransitionValue } from '../../../components/common/useTransitionValue';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
-const EDGE_ON_DEG = -90;
-const FLIP_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const FLIP_ROTATION = { inputRange: [0, 1], outputRange: ['-90deg', '0deg'] };
+const FLIP_DURATION_MS = 280;
 
 interface FlipCardProps {
   isFlipped: boolean;
@@ -22,14 +17,10 @@ interface FlipCardProps {
 
 function CardSide({ isFlipped, onFlip, children }: FlipCardProps) {
   const styles = useStyles();
-  const isMotionReduced = useIsMotionReduced();
-  const rotationDeg = useSharedValue(isFlipped && !isMotionReduced ? EDGE_ON_DEG : 0);
-  useLayoutEffect(() => rotationDeg.set(withTiming(0, FLIP_TIMING)), [rotationDeg]);
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ perspective: 1200 }, { rotateY: `${rotationDeg.get()}deg` }],
-  }));
+  const progress = useTransitionValue(1, FLIP_DURATION_MS, isFlipped ? 0 : 1);
+  const transform = [{ perspective: 1200 }, { rotateY: progress.interpolate(FLIP_ROTATION) }];
   return (
-    <Animated.View style={[styles.card, isFlipped && styles.flipped, rotationStyle]}>
+    <Animated.View style={[styles.card, isFlipped && styles.flipped, { transform }]}>
       {/* Not one accessibility element, so that a screen reader reaches the figure's controls. */}
       <Touchable
         role="none"

@@ -9,6 +9,7 @@ import {
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
 import type { FooterProps } from '../../../components/frame/ScreenFooter';
+import { TabletTextScope, useIsTablet } from '../../../components/quiz/TabletTextScope';
 import { MAX_VERDICT_HEIGHT_FRACTION } from '../../../components/quiz/VerdictPanel';
 import { layout } from '../../../styles/layout';
 import { HEADER_HEIGHT, SPACING } from '../../../styles/metrics';
@@ -50,8 +51,13 @@ export function QuestionFrame({
     isFooterEdgeToEdge,
   } as const;
   const statusRow = <View style={[layout.row, styles.status]}>{status}</View>;
-  const isSpacious = height / useTextScale() >= MIN_SPACIOUS_HEIGHT && !figure;
-  const content = <QuestionView question={question} isSpacious={isSpacious} {...optionProps} />;
+  const isTall = height / useTextScale() >= MIN_SPACIOUS_HEIGHT;
+  const isSpacious = useIsTablet() || (isTall && !figure);
+  const content = (
+    <TabletTextScope>
+      <QuestionView question={question} isSpacious={isSpacious} {...optionProps} />
+    </TabletTextScope>
+  );
   if (!figure) {
     return (
       <Screen {...frameProps} headerContent={statusRow}>

@@ -3,6 +3,7 @@ import { keyTermCatalog } from '../../../catalog/rules';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { LanguageScope } from '../../../components/common/LanguageScope';
+import { TabletTextScope } from '../../../components/quiz/TabletTextScope';
 import { getOtherLanguage, type Language } from '../../../domain/language';
 import { drawCloze } from '../../../domain/rules/recall/blanks';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -69,7 +70,7 @@ export function ClozeRound({ position, language, onAnswer, finishedFooter }: Clo
   );
   const openFooter = (
     <>
-      {hasTallWindow && chips}
+      {hasTallWindow && <TabletTextScope>{chips}</TabletTextScope>}
       <Button variant="tonal" icon="eye-outline" label={t('showWord')} onPress={revealBlank} />
     </>
   );

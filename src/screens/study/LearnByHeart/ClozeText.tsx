@@ -7,7 +7,9 @@ import { useTextScale } from '../../../components/common/useTextScale';
 import type { Language } from '../../../domain/language';
 import type { Blank } from '../../../domain/rules/recall/blanks';
 import type { RecallCard } from '../../../domain/rules/recall/recallCard';
+import { splitLayoutWords } from '../../../domain/rules/recall/splitLayoutWords';
 import { splitTextByRanges } from '../../../domain/text/textRange';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
@@ -26,6 +28,7 @@ interface ClozeTextProps {
 export function ClozeText({ text, blanks, filledCount }: ClozeTextProps) {
   const styles = useStyles();
   const { t } = useTranslation('recall');
+  const { language } = useLanguage();
   const columnGap = WORD_GAP * useTextScale();
   const segments = splitTextByRanges(text, blanks);
   const isOpen = (blank?: Blank) => blank !== undefined && blanks.indexOf(blank) >= filledCount;
@@ -58,10 +61,8 @@ export function ClozeText({ text, blanks, filledCount }: ClozeTextProps) {
   }
 
   function renderWords(segmentText: string) {
-    return segmentText
-      .replace(LEADING_PUNCTUATION, '')
-      .match(/\n|\S+/g)
-      ?.map((word, index) =>
+    return splitLayoutWords(segmentText.replace(LEADING_PUNCTUATION, ''), language).map(
+      (word, index) =>
         word === '\n' ? (
           <View key={index} style={styles.lineBreak} />
         ) : (
@@ -69,7 +70,7 @@ export function ClozeText({ text, blanks, filledCount }: ClozeTextProps) {
             {word}
           </AppText>
         ),
-      );
+    );
   }
 
   return (

@@ -14,6 +14,14 @@ import { RoundFrame, type RoundPosition } from './RoundFrame';
 
 const LABEL_WIDTH = 28;
 
+function ItemLabel({ text }: { text: string }) {
+  return (
+    <AppText variant="label" color="primary" style={{ minWidth: LABEL_WIDTH * useTextScale() }}>
+      {text}
+    </AppText>
+  );
+}
+
 interface RecitationRoundProps {
   position: RoundPosition;
   language: Language;
@@ -32,7 +40,6 @@ export function RecitationRound({
   const { card, round } = position;
   const styles = useStyles();
   const { t } = useTranslation('recall');
-  const labelWidth = LABEL_WIDTH * useTextScale();
   const [revealedCount, setRevealedCount] = useState(0);
   const items = round === 'list' ? card.items : [];
   const totalCount = Math.max(1, items.length);
@@ -70,9 +77,7 @@ export function RecitationRound({
               index === revealedCount && styles.active,
             ]}
           >
-            <AppText variant="label" color="primary" style={{ minWidth: labelWidth }}>
-              {label.slice(card.label.length)}
-            </AppText>
+            <ItemLabel text={label.slice(card.label.length)} />
             <AppText style={layout.fill}>{index < revealedCount ? text : '…'}</AppText>
           </View>
         ))}

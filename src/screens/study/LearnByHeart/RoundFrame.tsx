@@ -5,15 +5,15 @@ import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
-import { useHasSidePanel, useWindowClass } from '../../../components/frame/pane';
+import { useHasSidePanel } from '../../../components/frame/pane';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
+import { TabletTextScope, useIsTablet } from '../../../components/quiz/TabletTextScope';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import type { RecallCard, RecallRound } from '../../../domain/rules/recall/recallCard';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { ThemeContext, useTheme } from '../../../styles/theme';
 import { RuleFigure } from '../shared/RuleFigure';
 import { useIsNarrow } from '../shared/useIsNarrow';
 import { RulePoster } from './RulePoster';
@@ -23,7 +23,6 @@ const ENCOUNTER_ASPECT_RATIO = 2.2;
 const MIN_TALL_HEIGHT = 780;
 /** A phone omits the picture where it would push the paragraph out of view. */
 const MAX_ILLUSTRATED_CHARACTER_COUNTS = { cloze: 200, recitation: 280 };
-const TABLET_TEXT_SCALES = { page: 1.5, sidePanel: 1.25 };
 
 export interface RoundPosition {
   card: RecallCard;
@@ -56,12 +55,8 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
   const { card, round, roundNumber, roundCount, cardNumber, cardCount } = position;
   const { t } = useTranslation('recall');
   const { language } = useLanguage();
-  const { isWide, isShort } = useWindowClass();
-  const isTablet = isWide && !isShort;
+  const isTablet = useIsTablet();
   const hasPoster = useHasSidePanel() && isTablet;
-  const theme = useTheme();
-  const minTextScale = isTablet ? TABLET_TEXT_SCALES[hasPoster ? 'sidePanel' : 'page'] : 0;
-  const textScale = Math.max(theme.textScale, minTextScale);
   const maxCharacterCount =
     MAX_ILLUSTRATED_CHARACTER_COUNTS[round === 'terms' ? 'cloze' : 'recitation'];
   const isIllustrated =
@@ -74,7 +69,7 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
   const citation = formatCitation(card, language);
   const title = useIsNarrow() ? citation : `${t('title')} · ${citation}`;
   const content = (
-    <ThemeContext value={{ ...theme, textScale }}>
+    <TabletTextScope>
       <View style={layout.tightRow}>
         <AppText variant="label" style={layout.fill}>
           {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}
@@ -85,7 +80,7 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
       </View>
       <SegmentedProgress {...progress} />
       {children}
-    </ThemeContext>
+    </TabletTextScope>
   );
   if (hasPoster) {
     return (

@@ -4,9 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { ProgressBar } from '../../../components/common/ProgressBar';
-import { Screen } from '../../../components/common/Screen';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
-import { useHasTwoColumns } from '../../../components/frame/pane';
 import type { OralPosition } from '../../../domain/oral/oralProgress';
 import { getOralKind, type OralSession } from '../../../domain/oral/oralSession';
 import { useScrollReset } from '../../../hooks/useScrollReset';
@@ -14,18 +12,14 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { setCheckedPoints, submitFollowUp } from '../../../store/oral/playOral';
 import { layout } from '../../../styles/layout';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../styles/metrics';
+import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
-import { StudyFigure } from '../../shared/StudyFigure';
-import { Thumbnail } from '../../shared/Thumbnail';
 import { OralCountdown } from '../shared/OralCountdown';
 import { EndOralButton } from './EndOralButton';
 import { ExaminerText } from './ExaminerText';
 import { HiddenPoints } from './HiddenPoints';
 import { KeyPointChecklist } from './KeyPointChecklist';
-
-/** Between those of the cards' figures. A taller one scrolls in its column. */
-const FIGURE_ASPECT_RATIO = 1.5;
+import { OralFrame } from './OralFrame';
 
 interface OralPlayerProps {
   session: OralSession;
@@ -57,7 +51,6 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
   const { t } = useTranslation('oral');
   const dispatch = useAppDispatch();
   const isMotionReduced = useIsMotionReduced();
-  const maxFigureWidth = useHasTwoColumns() ? MAX_CONTENT_WIDTH : undefined;
   const scrollRef = useScrollReset(card.id);
   const questionTopRef = useRef(0);
 
@@ -85,22 +78,13 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
   );
 
   return (
-    <Screen
+    <OralFrame
       title={t(`mode.${mode}`)}
       actions={<EndOralButton kind={kind} />}
-      headerContent={<OralProgress session={session} position={position} />}
+      status={<OralProgress session={session} position={position} />}
       scrollRef={scrollRef}
       footer={footer}
-      figureAspectRatio={FIGURE_ASPECT_RATIO}
-      figure={
-        card.figure ? (
-          <StudyFigure figure={card.figure} maxWidth={maxFigureWidth} />
-        ) : (
-          <View style={styles.examiner}>
-            <Thumbnail kind="trainer" id="oral" isLarge />
-          </View>
-        )
-      }
+      figure={card.figure}
     >
       <ExaminerText record={card} field="situation" />
       <View
@@ -137,12 +121,11 @@ export function OralPlayer({ session, position }: OralPlayerProps) {
       ) : (
         <HiddenPoints pointCount={followUp.points.length} />
       )}
-    </Screen>
+    </OralFrame>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  examiner: { overflow: 'hidden', borderRadius: RADIUS.md },
   question: {
     gap: SPACING.xs,
     padding: SPACING.lg,
