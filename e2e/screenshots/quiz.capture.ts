@@ -46,7 +46,7 @@ test('mock exam', async ({ page }) => {
   await captureScreen(page, 'exam-sheet');
   await pressButton(page, 'Hand in the exam');
   await captureScreen(page, 'exam-result');
-  await pressButton(page, 'wrong answers');
+  await pressButton(page, 'wrong or unanswered');
   await captureScreen(page, 'exam-review');
   for (const name of ['Back', 'Close', 'Stats']) await pressButton(page, name);
   await captureScreen(page, 'quiz-stats');

@@ -85,7 +85,7 @@ test('the review explains a wrong answer', async () => {
   await pressButton('Answer sheet');
   await pressButton('Hand in the exam');
 
-  await pressButton('Review 50 wrong answers');
+  await pressButton('Review 50 wrong or unanswered');
 
   expect(screen.getByText(question.explainEn)).toBeOnTheScreen();
 });

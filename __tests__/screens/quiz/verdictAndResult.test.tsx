@@ -92,7 +92,7 @@ describe('the result', () => {
   test('says how many more answers a fail needed', async () => {
     await playQuiz(2);
 
-    expect(screen.getByLabelText('2 more to reach the aim')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 more to reach 70%')).toBeOnTheScreen();
   });
 
   test('compares the score with the previous one', async () => {

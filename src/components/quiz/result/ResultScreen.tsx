@@ -55,7 +55,7 @@ export function ResultScreen({
   const caption = t('score', { correctCount: score.correctCount, totalCount: score.totalCount });
   const shortfall = {
     value: t('shortfall', { shortfallCount }),
-    caption: t(`shortfallCaption.${kind}`),
+    caption: t(`shortfallCaption.${kind}`, { percent: markPercent }),
   };
   const shownFigures = [...(shortfallCount > 0 ? [shortfall] : []), ...figures].slice(
     0,

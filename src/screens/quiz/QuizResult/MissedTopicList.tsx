@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { usePane } from '../../../components/frame/pane';
-import { VerdictMark } from '../../../components/quiz/VerdictMark';
 import { createRange } from '../../../domain/arrays';
 import type { MissedTopic } from '../../../domain/quiz/listMissedTopics';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -15,8 +15,11 @@ import { TopicThumbnail } from '../../shared/TopicThumbnail';
 
 const THUMBNAIL_SIZE = { width: 72, aspectRatio: 1.5 };
 const MIN_PANE_WIDTH_FOR_MARKS = 360;
-const MARK_SIZE = 18;
-const MARK_GAP = 3;
+const MARKS = {
+  correct: { name: 'check-circle', color: 'success' },
+  wrong: { name: 'close-circle-outline', color: 'danger' },
+} as const;
+const MARK_SIZE = 21;
 const MARKS_PER_ROW = 5;
 const MAX_MARK_COUNT = 2 * MARKS_PER_ROW;
 
@@ -47,9 +50,9 @@ function MissedTopicRow({ topic, category, correctCount, wrongCount }: MissedTop
         hasMarks ? (
           <View style={styles.marks}>
             {createRange(totalCount).map(index => (
-              <VerdictMark
+              <Icon
                 key={index}
-                verdict={index < correctCount ? 'correct' : 'wrong'}
+                {...MARKS[index < correctCount ? 'correct' : 'wrong']}
                 size={MARK_SIZE}
               />
             ))}
@@ -95,7 +98,6 @@ const styles = StyleSheet.create({
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: MARK_GAP,
-    maxWidth: MARKS_PER_ROW * (MARK_SIZE + MARK_GAP),
+    maxWidth: MARKS_PER_ROW * (MARK_SIZE + 1),
   },
 });

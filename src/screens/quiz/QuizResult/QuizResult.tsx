@@ -83,7 +83,11 @@ export function QuizResult({ quiz }: { quiz: Quiz }) {
           <ListGroup>
             {lostCount > 0 && (
               <ListRow
-                title={t('reviewWrong', { count: lostCount })}
+                title={
+                  unansweredCount > 0
+                    ? t('reviewLost', { lostCount })
+                    : t('reviewWrong', { count: lostCount })
+                }
                 onPress={() => navigation.push('AnswerReview', { quizId, filter: 'wrong' })}
               />
             )}
