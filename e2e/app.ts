@@ -17,6 +17,16 @@ export async function setServerUrl(page, serverUrl) {
   }, serverUrl);
 }
 
+/** Call before `openApp`, so that every run draws the same questions. */
+export async function seedRandom(page) {
+  await page.addInitScript(() => {
+    // The Park–Miller generator. An init script cannot import `createSeededRandom`.
+    const MODULUS = 2 ** 31 - 1;
+    let state = 1;
+    Math.random = () => (state = (state * 48_271) % MODULUS) / MODULUS;
+  });
+}
+
 /** Opens the app on the Study tab, past the welcome page. */
 export async function openApp(page) {
   await page.goto('/app');

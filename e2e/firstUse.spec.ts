@@ -1,4 +1,4 @@
-import { getAnswerOptions, getShownText, openApp, openTab, pressButton } from './app';
+import { getAnswerOptions, getShownText, openApp, openTab, pressButton, seedRandom } from './app';
 import { expect, test } from './fixtures';
 
 test('the preview shows the app in a phone frame', async ({ page }) => {
@@ -20,6 +20,7 @@ test('the language chip mirrors the layout', async ({ page }) => {
 });
 
 test('a mock exam is still in the history after a restart', async ({ page }) => {
+  await seedRandom(page);
   await openApp(page);
   await openTab(page, 'Quiz');
   await pressButton(page, 'Mock exam');

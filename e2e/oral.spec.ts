@@ -1,9 +1,10 @@
-import { getShownText, openApp, openTab, pressButton } from './app';
+import { getShownText, openApp, openTab, pressButton, seedRandom } from './app';
 import { expect, test } from './fixtures';
 import { completeOral } from './trainers';
 
 test('a mock oral runs to its report and reaches Stats', async ({ page }) => {
   test.slow();
+  await seedRandom(page);
   await openApp(page);
   await openTab(page, 'Quiz');
   await pressButton(page, 'Oral examiner');

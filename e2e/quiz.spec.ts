@@ -1,4 +1,11 @@
-import { getAnswerOptions, openApp, openTab, pressButton, updatePreferences } from './app';
+import {
+  getAnswerOptions,
+  openApp,
+  openTab,
+  pressButton,
+  seedRandom,
+  updatePreferences,
+} from './app';
 import { expect, test } from './fixtures';
 
 /** Returns the boxes of the figure and of each option. */
@@ -18,6 +25,7 @@ for (const [width, height, textScale] of [
     page,
   }) => {
     await page.setViewportSize({ width, height });
+    await seedRandom(page);
     await openApp(page);
     await updatePreferences(page, { textScale });
     await openTab(page, 'Quiz');

@@ -50,12 +50,14 @@ export async function submitPlotAnswers(page, overrides = {}) {
 
 /** Makes the first key point of each remaining follow-up, and returns how many were made. */
 export async function completeOral(page) {
+  const report = page.getByText('Oral report').first();
   let madeCount = 0;
   do {
     await pressButton(page, 'Show key points');
     await page.getByRole('checkbox').first().click();
     await pressButton(page, 'Continue with 1 of');
     madeCount += 1;
-  } while (!(await page.getByText('Oral report').isVisible()));
+    await report.or(page.getByRole('button', { name: 'Show key points' })).waitFor();
+  } while (!(await report.isVisible()));
   return madeCount;
 }
