@@ -20,6 +20,8 @@ test.each([
   'Jebel Ali, Dubai',
   'Mina Jebel Ali',
   'Jabal Ali',
+  'Jebel Ali VTS',
+  'Jebel Ali pilots',
   'قناة جبل علي',
   'Jebel Ali VHF ch. 69',
 ])('%j finds Jebel Ali', query => {
@@ -36,6 +38,14 @@ test('each station at a tide port is found by both names of that port', () => {
 
 test('a port that is not listed finds nothing, whatever words are added', () => {
   expect(findIds('Port of Fujairah channel')).toEqual([]);
+});
+
+test.each([
+  ['Abudhabi', 'Abu Dhabi'],
+  ['Khorfakkan', 'Khor Fakkan'],
+])('%j finds the stations of %j', (query, listedName) => {
+  expect(findIds(query)).not.toEqual([]);
+  expect(findIds(query)).toEqual(findIds(listedName));
 });
 
 test('a call name finds its port', () => {

@@ -1,5 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
 import { computeDestination } from '../../../src/domain/geodesy/greatCircle';
@@ -36,6 +37,20 @@ async function offsetAnchor(headingText, distanceText) {
 test('a vessel just outside a radius of 50 m is not shown at 50 m', async () => {
   await receiveFixes(await launchArmedApp(), 50.3);
   expect(screen.getAllByLabelText('Distance to anchor: 50.3 m')[0]).toBeOnTheScreen();
+});
+
+test('at 200% text, the bearing of the anchor is shown at twice its size', async () => {
+  const getLargestFontSize = () =>
+    Math.max(
+      ...screen
+        .getAllByText(/^Anchor bears/, { includeHiddenElements: true })
+        .map(element => StyleSheet.flatten(element.props.style).fontSize),
+    );
+  const app = await launchArmedApp();
+  await receiveFixes(app, 20);
+  const expectedFontSize = 2 * getLargestFontSize();
+  await act(async () => app.store.dispatch(updatePreferences({ textScale: 2 })));
+  expect(getLargestFontSize()).toBe(expectedFontSize);
 });
 
 test.each([

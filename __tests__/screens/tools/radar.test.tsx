@@ -6,6 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { DEFAULT_UNITS } from '../../../src/domain/units/unitPreferences';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { advanceTime, pressButton, pressElement, pressRadio } from '../../support/app';
+import { createFeedServices } from '../../support/feeds';
 import {
   createReport,
   emitFix,
@@ -27,6 +28,19 @@ test('a target opens with her identity, advanced position, approach and report a
     /^Report age: 3 min \d s$/,
   ];
   for (const label of expectedLabels) expect(screen.getAllByLabelText(label)[0]).toBeOnTheScreen();
+});
+
+test("with large text, the sheet repeats the values of the scope's labels", async () => {
+  const { store } = await openRadar(serveVessels([createReport()]));
+  await act(async () => store.dispatch(updatePreferences({ textScale: 2 })));
+  await pressButton(/EXAMPLE/);
+  for (const label of [/^Time of CPA: \d\d:\d\d$/, /^CPA limit: 1\.00\sNM$/, /^Own ship: 0\.0\skn/])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test("without a vessel feed, the radar points to the ship's AIS", async () => {
+  await openRadar(createFeedServices({ vessels: null }));
+  expect(screen.getByText('Targets need the ship’s AIS')).toBeOnTheScreen();
 });
 
 test('a close approach is not shown at the CPA limit', async () => {

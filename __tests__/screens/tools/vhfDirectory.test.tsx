@@ -83,6 +83,16 @@ test("an added station is marked as the user's, and survives a restart", async (
   expect(screen.getByText(/^Added by you/)).toBeOnTheScreen();
 });
 
+test('an added station is listed, although the earlier search would hide it', async () => {
+  typeQuery('Salalah');
+  await pressButton('Add a station');
+  fireEvent.changeText(screen.getByLabelText('Port or station'), 'Training berth');
+  fireEvent.changeText(screen.getByLabelText('VHF channels'), '14');
+  await pressButton('Save the station');
+
+  expect(screen.getByRole('button', { name: /Training berth/ })).toBeOnTheScreen();
+});
+
 test('a correction replaces the listed channel until it is removed', async () => {
   typeQuery('Jebel Ali');
   await pressButton(/Jebel Ali Port Control/);

@@ -3,7 +3,7 @@ import { filterItemsByQuery, splitQuery } from './findTextMatches';
 /** People add these to a port's name, which may not contain them. */
 const GENERIC_WORDS = new Set(
   splitQuery(
-    'port of the mina harbour harbor station vhf channel ch tide tides al el ميناء مرفأ محطة قناة القناة',
+    'port of the mina harbour harbor station control pilot pilots radio vts vhf channel ch tide tides al el ميناء مرفأ محطة قناة القناة',
   ),
 );
 /** Other romanizations of the Arabic words in port names, with the spelling of the content. */
@@ -16,6 +16,8 @@ const ROMANIZATIONS: [RegExp, string][] = [
   [/^ruwa[iy]s$/, 'ruwais'],
   [/^fuj[ae][iy]rah?$/, 'fujairah'],
   [/^j[ei]ddah?$/, 'jeddah'],
+  [/^abudhabi$/, 'abu dhabi'],
+  [/^khorfakk?an$/, 'khor fakkan'],
 ];
 
 /**

@@ -122,6 +122,8 @@ export const radarMessages = defineMessages({
     'ownEcho.message':
       'MMSI {{mmsi}} is close by and moves with you. She stays a target unless you confirm.',
     'ownEcho.reject': 'Another vessel',
+    'noSource.title': 'Targets need the ship’s AIS',
+    'noSource.message': 'Internet AIS is not offered at present. There may be vessels around you.',
     'shipSilent.title': 'No AIS from the ship',
     'shipSilent.message':
       'Check the Wi-Fi and the gateway under Ship’s instruments. There may be vessels around you.',
@@ -250,6 +252,8 @@ export const radarMessages = defineMessages({
     'ownEcho.message':
       'السفينة ذات الرقم {{mmsi}} قريبة منك وتتحرك معك. وتبقى هدفًا ما لم تؤكد أنها سفينتك.',
     'ownEcho.reject': 'سفينة أخرى',
+    'noSource.title': 'تحتاج الأهداف إلى AIS السفينة',
+    'noSource.message': 'خدمة AIS عبر الإنترنت غير متاحة حاليًا. قد تكون حولك سفن.',
     'shipSilent.title': 'لا بيانات AIS من السفينة',
     'shipSilent.message': 'تحقق من شبكة Wi-Fi ومن البوابة في «أجهزة السفينة». قد تكون حولك سفن.',
     'empty.ship.message': 'لا يلتقط جهاز استقبال السفينة أي سفينة بهذا القرب. جرّب مدى أطول.',

@@ -15,7 +15,7 @@ export const toolsMessages = defineMessages({
     noPortNearby: 'No tide port nearby',
     'purpose.title': 'Study and cross-check aids',
     'purpose.message':
-      'These tools do not replace official charts, publications, approved equipment or a proper look-out.',
+      'These tools do not replace a proper look-out, official charts, publications or approved equipment.',
     'purpose.dismiss': 'Understood',
     'tool.Tide': 'Tides',
     'tool.TidePorts': 'Tide ports',
@@ -70,7 +70,7 @@ export const toolsMessages = defineMessages({
     'purpose.Tide': 'اعرف أوقات المد والجزر',
     'purpose.SunAndMoon': 'اعرف الغروب والشفق',
     'purpose.Radar': 'تابع السفن من حولك',
-    'purpose.AnchorWatch': 'اضبط إنذار جرّ المخطاف',
+    'purpose.AnchorWatch': 'اضبط إنذار الانجرار',
     'purpose.PassageList': 'خطِّط لرحلة',
     'purpose.WindMap': 'شاهد رياح الأسبوع',
     windFrom: 'من {{bearing}}',

@@ -12,7 +12,7 @@ import { RADIUS } from '../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { ReadoutPanel } from '../../shared/ReadoutPanel';
 
-const DOT_COUNT = 5;
+const DOT_COUNT = 3;
 
 const STATUS_APPEARANCES: Record<LinkStatus, { icon: IconName; tone: Tone }> = {
   off: { icon: 'wifi-off', tone: 'neutral' },

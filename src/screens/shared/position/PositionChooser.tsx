@@ -39,8 +39,16 @@ const ChooserView = memo(function ChooserView(props: ChooserViewProps) {
   const { t } = useTranslation('location');
   const dispatch = useAppDispatch();
   const sheet = useSheetItem<PositionSheetSource>();
+  const notice = noticeStatus && (
+    <LocationNotice status={noticeStatus}>
+      {isLocationUnavailable(noticeStatus) && (
+        <Button label={t('enterPosition')} variant="outline" onPress={() => sheet.open('typed')} />
+      )}
+    </LocationNotice>
+  );
   return (
     <View style={layout.column}>
+      {positionText === null && notice}
       <ListGroup>
         <ListRow
           leading={<Badge icon={icon} tone={tone} />}
@@ -55,17 +63,7 @@ const ChooserView = memo(function ChooserView(props: ChooserViewProps) {
         />
         {children}
       </ListGroup>
-      {noticeStatus && (
-        <LocationNotice status={noticeStatus}>
-          {isLocationUnavailable(noticeStatus) && (
-            <Button
-              label={t('enterPosition')}
-              variant="outline"
-              onPress={() => sheet.open('typed')}
-            />
-          )}
-        </LocationNotice>
-      )}
+      {positionText !== null && notice}
       {sheet.item && (
         <PositionSheet
           isVisible={sheet.isVisible}

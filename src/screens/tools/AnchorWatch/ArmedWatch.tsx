@@ -41,6 +41,8 @@ import { WatchScene, type SceneFrameProps } from './WatchScene';
 
 /** The handle, the trace, the readiness strip and the buttons. */
 const RESTING_SHEET_HEIGHT = 260;
+/** With the enlarged readout in place of the trace. */
+const ENLARGED_SHEET_HEIGHT = 286;
 const PANEL_BLOCK_HEIGHT = 80;
 
 function getStatus(watch: AnchorWatch, fix: Fix | null, isJumped: boolean): WatchStatus {
@@ -79,8 +81,9 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const placementSheet = useSheetItem<true>();
   const sheetRef = useRef<SheetController>(null);
   const windowHeight = useWindowDimensions().height;
-  const restingFraction = (RESTING_SHEET_HEIGHT + usePane().insets.bottom) / windowHeight;
   const hasLargeText = useTextScale() > MAX_COMPACT_TEXT_SCALE;
+  const restingHeight = hasLargeText ? ENLARGED_SHEET_HEIGHT : RESTING_SHEET_HEIGHT;
+  const restingFraction = (restingHeight + usePane().insets.bottom) / windowHeight;
   const hasSidePanel = useHasTwoColumns();
   // The resting sheet shows only its first block.
   const blockHeight = hasSidePanel ? PANEL_BLOCK_HEIGHT : windowHeight;

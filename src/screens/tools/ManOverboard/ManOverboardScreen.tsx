@@ -5,13 +5,16 @@ import { Button } from '../../../components/common/Button';
 import { Segments } from '../../../components/common/Segments';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { isLocationUnavailable } from '../../../domain/location/locationStatus';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
+import { useLocationSelector } from '../../../hooks/useLocation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { setIncident } from '../../../store/manOverboard/manOverboardSlice';
+import { LocationNotice } from '../../shared/position/LocationNotice';
 import { RadioCallScript } from '../shared/RadioCallScript';
 import { ImmediateActions } from './ImmediateActions';
 import { MarkSummary } from './MarkSummary';
@@ -20,6 +23,11 @@ import { RecoveryPicture } from './RecoveryPicture';
 const VIEWS = ['actions', 'mayday'] as const;
 
 type GuidanceView = (typeof VIEWS)[number];
+
+function LocationRemedy() {
+  const status = useLocationSelector(location => location.status);
+  return isLocationUnavailable(status) && <LocationNotice status={status} />;
+}
 
 export function ManOverboardScreen() {
   const { t } = useTranslation('manOverboard');
@@ -67,6 +75,7 @@ export function ManOverboardScreen() {
           <RadioCallScript call={maydayCall} />
         </>
       )}
+      {incident && !incident.mark && <LocationRemedy />}
       <Button variant="outline" label={t('end')} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
         isVisible={isConfirming}

@@ -55,5 +55,5 @@ export function ReceivedSky() {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'center', columnGap: SPACING.lg },
+  legend: { columnGap: SPACING.lg },
 });

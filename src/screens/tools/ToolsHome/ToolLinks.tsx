@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Grid } from '../../../components/common/Grid';
 import { Icon } from '../../../components/common/Icon';
@@ -5,7 +6,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
 const LINKS = [
@@ -24,8 +25,10 @@ export function ToolLinks() {
   const styles = useStyles();
   const { t } = useTranslation('tools');
   const navigation = useAppNavigation();
+  // A tablet then has four columns, which the links fill.
+  const columnCount = useWindowDimensions().width >= MAX_CONTENT_WIDTH ? 3 : 2;
   return (
-    <Grid>
+    <Grid columnCount={columnCount}>
       {LINKS.map(({ routeName, icon }) => (
         <Touchable
           key={routeName}

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import { Segments } from '../../../components/common/Segments';
 import type { StationFilter } from '../../../domain/vhf/searchStations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppStore } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { SPACING } from '../../../styles/metrics';
@@ -17,11 +18,16 @@ const SECTIONS = ['stations', 'channels', 'calls'] as const;
 
 type SectionName = (typeof SECTIONS)[number];
 
+interface SectionContentProps {
+  section: SectionName;
+  initialFilter: StationFilter;
+}
+
 /** Keeps the search while another section is shown. */
-function SectionContent({ section }: { section: SectionName }) {
+function SectionContent({ section, initialFilter }: SectionContentProps) {
   const { t } = useTranslation('vhf');
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<StationFilter>('all');
+  const [filter, setFilter] = useState(initialFilter);
 
   if (section === 'stations') {
     return (
@@ -47,19 +53,26 @@ export function VhfDirectoryScreen() {
   const { t } = useTranslation(['vhf', 'tools']);
   const [section, setSection] = useState<SectionName>('stations');
   const navigation = useAppNavigation();
+  const store = useAppStore();
+  const [additionCount, setAdditionCount] = useState(0);
+
+  /** The search in force could hide the new station, so the list then shows the user's own. */
+  function addStation() {
+    const previousStations = store.getState().ownStations;
+    navigation.navigate('VhfStationForm', {});
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      if (store.getState().ownStations === previousStations) return;
+      setSection('stations');
+      setAdditionCount(count => count + 1);
+    });
+  }
 
   return (
     <Screen
       title={t('tools:tool.VhfDirectory')}
       isScrollable={false}
-      actions={
-        <RoundButton
-          variant="header"
-          icon="plus"
-          label={t('add')}
-          onPress={() => navigation.navigate('VhfStationForm', {})}
-        />
-      }
+      actions={<RoundButton variant="header" icon="plus" label={t('add')} onPress={addStation} />}
       headerContent={
         <Segments
           label={t('section')}
@@ -69,7 +82,11 @@ export function VhfDirectoryScreen() {
         />
       }
     >
-      <SectionContent section={section} />
+      <SectionContent
+        key={additionCount}
+        section={section}
+        initialFilter={additionCount > 0 ? 'own' : 'all'}
+      />
     </Screen>
   );
 }

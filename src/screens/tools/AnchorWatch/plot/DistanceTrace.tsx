@@ -5,7 +5,7 @@ import { Card } from '../../../../components/common/Card';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
-import { usePane } from '../../../../components/frame/pane';
+import { useHasSidePanel, usePane, useWindowClass } from '../../../../components/frame/pane';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
 import { createRange, getItemAt } from '../../../../domain/arrays';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
@@ -19,9 +19,9 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { getTrackSampler, listTraceRuns, type DistanceSample } from './trackSamples';
 
-const HEIGHT = 66;
+const HEIGHTS = { sheet: 66, tallPanel: 180 };
 const TOP = 9;
-const BASELINE = 43;
+const TIME_AXIS_HEIGHT = 23;
 const VALUE_COLUMN_WIDTH = 58;
 const LABEL_HEIGHT = 15;
 const TIME_LABEL_HALF_WIDTH = 18;
@@ -42,6 +42,9 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const { width: paneWidth, insets } = usePane();
   const contentWidth = Math.min(MAX_CONTENT_WIDTH, paneWidth - insets.left - insets.right);
   const width = contentWidth - 2 * (SPACING.lg + SPACING.md);
+  const { isShort } = useWindowClass();
+  const height = useHasSidePanel() && !isShort ? HEIGHTS.tallPanel : HEIGHTS.sheet;
+  const baselineY = height - TIME_AXIS_HEIGHT;
   const fillId = useSvgId();
 
   const endMs = track[track.length - 1]?.timeMs ?? 0;
@@ -54,7 +57,7 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const right = width - VALUE_COLUMN_WIDTH;
   const getX = (timeMs: number) => right * (1 - (endMs - timeMs) / spanMs);
   const getY = (distanceM: number) =>
-    BASELINE - ((BASELINE - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
+    baselineY - ((baselineY - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
   const intervalMs = (spanMs * POINT_SPACING) / right;
   const lines = listTraceRuns(samples, intervalMs, MAX_POINT_GAP_MS).map(run => {
     const points = run.map(({ timeMs, distanceM }) => ({ x: getX(timeMs), y: getY(distanceM) }));
@@ -65,7 +68,7 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
     const x = right + VALUE_COLUMN_WIDTH / 2 + 4;
     const labels = createRange(4).map((index): DiagramLabel => ({
       x: Math.max(TIME_LABEL_HALF_WIDTH, (right * index) / 3),
-      y: HEIGHT - LABEL_HEIGHT / 2,
+      y: height - LABEL_HEIGHT / 2,
       text: formatDate(endMs - spanMs * (1 - index / 3), 'time', language),
       color: colors.muted,
       weight: 'regular',
@@ -86,19 +89,17 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   return (
     <Card style={styles.card}>
       <View style={[layout.wrappedRow, styles.heading]}>
-        <AppText variant="label" isCompact>
-          {t('trace.title')}
-        </AppText>
-        <AppText variant="caption" color="muted" isCompact>
+        <AppText variant="label">{t('trace.title')}</AppText>
+        <AppText variant="caption" color="muted">
           {furthestText ?? t('status.missing')}
         </AppText>
       </View>
-      <View style={styles.chart}>
+      <View style={{ height }}>
         {lastSample && (
           <Diagram
             width={width}
             displayWidth={width}
-            height={HEIGHT}
+            height={height}
             labels={listLabels(lastSample)}
           >
             <Defs>
@@ -108,7 +109,7 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
               </LinearGradient>
             </Defs>
             <Path
-              d={lines.map(({ path, startX }) => `${path}V${BASELINE}H${startX}Z`).join('')}
+              d={lines.map(({ path, startX }) => `${path}V${baselineY}H${startX}Z`).join('')}
               fill={`url(#${fillId})`}
             />
             <Path
@@ -141,5 +142,4 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
   heading: { justifyContent: 'space-between', rowGap: 0 },
-  chart: { height: HEIGHT },
 });

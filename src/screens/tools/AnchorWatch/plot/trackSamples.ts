@@ -29,7 +29,7 @@ export const getTrackProjector = lruMemoize(
 
 /**
  * Splits `samples` where two are more than `maxGapMs` apart. Of each `intervalMs` it keeps the
- * furthest sample, so that no peak is lost, and it keeps the last one of all.
+ * furthest sample, so that no peak is lost, a run's first sample and the last one of all.
  */
 export function listTraceRuns(samples: DistanceSample[], intervalMs: number, maxGapMs: number) {
   const runs: DistanceSample[][] = [];
@@ -41,7 +41,8 @@ export function listTraceRuns(samples: DistanceSample[], intervalMs: number, max
     const isSameInterval =
       Math.floor(sample.timeMs / intervalMs) === Math.floor(previousMs / intervalMs);
     const keptSample = run[run.length - 1];
-    if (!keptSample || !isSameInterval || sample === lastSample) run.push(sample);
+    const isReplaceable = keptSample && run.length > 1 && isSameInterval;
+    if (!isReplaceable || sample === lastSample) run.push(sample);
     else if (sample.distanceM > keptSample.distanceM) run[run.length - 1] = sample;
     previousMs = sample.timeMs;
   }

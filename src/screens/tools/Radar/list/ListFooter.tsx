@@ -83,10 +83,10 @@ export const ListFooter = memo(function ListFooter({ feed }: { feed: VesselFeed 
     <>
       <SourceStatus feed={feed} />
       <OwnStatus />
-      <OwnShipSection />
       <ListGroup>
         <ShipInstrumentsRow />
       </ListGroup>
+      <OwnShipSection />
       <Legend />
       <AppText variant="caption" color="muted">
         {t('aisOnly')}

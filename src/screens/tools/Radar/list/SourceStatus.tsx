@@ -7,6 +7,8 @@ import { useRadarSelector, type VesselFeed } from '../useRadar';
 function FeedNotice({ feed, hasTargets }: { feed: VesselFeed; hasTargets: boolean }) {
   const { t } = useTranslation('radar');
   const { error, coverage } = feed;
+  if (error === 'not_available')
+    return <Notice tone="warning" title={t('noSource.title')} message={t('noSource.message')} />;
   if (error || !coverage) return <FeedStatus feed={feed} subject="vessels" isInline />;
   if (coverage === 'covered' && hasTargets) return null;
   return (

@@ -1,4 +1,5 @@
 import { Circle, Path } from 'react-native-svg';
+import type { Point } from '../../../../components/diagrams/polarGeometry';
 import { type AnchorCircle, classifyFix } from '../../../../domain/anchor/anchorWatch';
 import { computeBearingDeg, computeDistanceM } from '../../../../domain/geodesy/greatCircle';
 import type { Position } from '../../../../domain/geodesy/position';
@@ -9,7 +10,7 @@ import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { useLocation } from '../../../../hooks/useLocation';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { selectArmedWatch } from '../../../../store/anchor/anchorSelectors';
-import { TONE_COLORS } from '../../../../styles/colors';
+import { TONE_COLORS, type Tone } from '../../../../styles/colors';
 import { useTheme } from '../../../../styles/theme';
 import { LiveTile } from './LiveTile';
 import { DIAL_RADIUS, TileDial } from './TileDial';
@@ -24,9 +25,29 @@ const STATUS_TONES = {
   missing: 'warning',
 } as const;
 
+/** Rounds to whole points, so that most fixes do not redraw the dial. */
+function locateVessel(circle: AnchorCircle, position: Position): Point {
+  const fraction = Math.min(1, computeDistanceM(circle, position) / circle.radiusM);
+  const { east, north } = createVector(
+    computeBearingDeg(circle, position),
+    fraction * (DIAL_RADIUS - VESSEL_RADIUS),
+  );
+  return { x: Math.round(east), y: Math.round(-north) };
+}
+
+function AnchorDial({ tone, x, y }: Partial<Point> & { tone: Tone }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <TileDial fill={colors[background]} stroke={colors[foreground]}>
+      <Path d={ANCHOR_PATH} stroke={colors.text} strokeWidth={1.75} />
+      {x !== undefined && <Circle cx={x} cy={y} r={VESSEL_RADIUS} fill={colors.accent} />}
+    </TileDial>
+  );
+}
+
 export function AnchorTile() {
   const { t } = useTranslation(['tools', 'anchor']);
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { formatLength, formatLengthParts } = useLengthUnit();
   const watch = useActiveSelector(selectArmedWatch);
@@ -34,7 +55,7 @@ export function AnchorTile() {
   const { fix } = useLocation(watch !== null);
   const fixClass = watch && fix ? classifyFix(watch, fix) : 'missing';
   const status = fixClass === 'outside' && isJumped ? 'jumped' : fixClass;
-  const { foreground, background } = TONE_COLORS[watch ? STATUS_TONES[status] : 'primary'];
+  const tone = watch ? STATUS_TONES[status] : 'primary';
   const trustedFix = status === 'inside' || status === 'outside' ? fix : null;
 
   function describeSwing(circle: AnchorCircle): string {
@@ -44,15 +65,6 @@ export function AnchorTile() {
     return t('anchorDistance', { value, unit, radius });
   }
 
-  function renderVessel(circle: AnchorCircle, position: Position) {
-    const fraction = Math.min(1, computeDistanceM(circle, position) / circle.radiusM);
-    const { east, north } = createVector(
-      computeBearingDeg(circle, position),
-      fraction * (DIAL_RADIUS - VESSEL_RADIUS),
-    );
-    return <Circle cx={east} cy={-north} r={VESSEL_RADIUS} fill={colors.accent} />;
-  }
-
   return (
     <LiveTile
       title={t('tool.AnchorWatch')}
@@ -60,15 +72,12 @@ export function AnchorTile() {
         watch && {
           value: t(`anchor:status.${status}`),
           detail: describeSwing(watch),
-          color: foreground,
+          color: TONE_COLORS[tone].foreground,
         }
       }
       purpose={t('purpose.AnchorWatch')}
       picture={
-        <TileDial fill={colors[background]} stroke={colors[foreground]}>
-          <Path d={ANCHOR_PATH} stroke={colors.text} strokeWidth={1.75} />
-          {watch && trustedFix && renderVessel(watch, trustedFix)}
-        </TileDial>
+        <AnchorDial tone={tone} {...(watch && trustedFix && locateVessel(watch, trustedFix))} />
       }
       onPress={() => navigation.navigate('AnchorWatch')}
     />

@@ -9,11 +9,16 @@ import {
 import { AppText, TextSpan } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../components/common/Touchable';
+import { useTextScale } from '../../../../components/common/useTextScale';
+import { usePane } from '../../../../components/frame/pane';
 import type { Size } from '../../../../domain/map/viewport';
 import type { ColorName } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
+
+/** In a narrower pane, the longest word needs all the room beside a picture. */
+const MIN_WIDTH_FOR_GAP = 360;
 
 export interface TileReading {
   value: string;
@@ -63,6 +68,8 @@ interface LiveTileProps {
 export function LiveTile(props: LiveTileProps) {
   const { title, subject, reading, purpose, picture, renderStrip, renderChart, onPress } = props;
   const styles = useStyles();
+  const unitGap = 3 * useTextScale();
+  const pictureGap = usePane().width < MIN_WIDTH_FOR_GAP ? 2 : SPACING.sm;
   const spokenParts = reading
     ? [subject, `${reading.value} ${reading.unit ?? ''}`.trim(), reading.detail]
     : [purpose];
@@ -80,7 +87,7 @@ export function LiveTile(props: LiveTileProps) {
         </AppText>
         <View style={[styles.row, reading && styles.wrapped]}>
           {reading ? (
-            <View style={styles.figure}>
+            <View style={[styles.figure, { columnGap: unitGap }]}>
               <AppText variant="heading" weight="bold" color={reading.color} style={layout.shrink}>
                 {reading.value}
               </AppText>
@@ -99,7 +106,7 @@ export function LiveTile(props: LiveTileProps) {
             <AppText
               variant="caption"
               color="muted"
-              style={[layout.fill, Boolean(picture) && styles.besidePicture]}
+              style={[layout.fill, Boolean(picture) && { paddingEnd: pictureGap }]}
             >
               {purpose}
             </AppText>
@@ -139,7 +146,6 @@ const useStyles = createThemedStyles(colors => ({
   narrow: { flexBasis: 0, paddingEnd: SPACING.xs },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  besidePicture: { paddingEnd: 2 },
   wrapped: { flexWrap: 'wrap-reverse' },
   figure: {
     flexGrow: 1,
@@ -147,7 +153,6 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: 3,
   },
   strip: { height: 38 },
   chart: { width: '47%' },
