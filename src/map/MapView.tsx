@@ -43,9 +43,10 @@ export function MapView({
 }: MapViewProps) {
   const palette = palettes[useTheme().name];
   const { camera } = touchProps;
+  const attachMap = (view: View | null) => camera.obstacles.attachMap(view);
   return (
     <View
-      ref={camera.obstacles.attachMap}
+      ref={attachMap}
       onLayout={camera.onLayout}
       style={[styles.map, { backgroundColor: palette.water }]}
     >

@@ -98,5 +98,5 @@ test.each([
 
 test('a rotation keeps the centre', () => {
   const size = { width: 500, height: 390 };
-  expect(resizeViewport(GULF, size)).toEqual({ ...GULF, ...size });
+  expect(resizeViewport(GULF, size, { x: 100, y: 650 })).toEqual({ ...GULF, ...size });
 });

@@ -55,14 +55,13 @@ export function zoomViewport(viewport: Viewport, scale: number, focus: Point): V
 }
 
 /**
- * Keeps the centre through a rotation. If only the bottom edge moves, keeps the content in position,
- * unless that would hide the screen point `focus`.
+ * Keeps the centre. With a screen point `focus` and an unchanged width, keeps that point in position
+ * instead, or moves it just above the new bottom edge.
  */
 export function resizeViewport(viewport: Viewport, size: Size, focus?: Point): Viewport {
   const resized = { ...viewport, ...size };
-  if (size.width !== viewport.width) return resized;
-  const hiddenHeight =
-    focus && focus.y < viewport.height ? Math.max(0, focus.y + FOCUS_MARGIN - size.height) : 0;
+  if (!focus || focus.y > viewport.height || size.width !== viewport.width) return resized;
+  const hiddenHeight = Math.max(0, focus.y + FOCUS_MARGIN - size.height);
   return panViewport(resized, { x: 0, y: (viewport.height - size.height) / 2 - hiddenHeight });
 }
 

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { FigureRow } from '../../../../components/common/FigureRow';
 import { Icon } from '../../../../components/common/Icon';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { usePane } from '../../../../components/frame/pane';
 import { getItemAt } from '../../../../domain/arrays';
+import type { OwnFix } from '../../../../domain/location/ownFix';
 import { computeSailing, getTotalDistanceNm, type Leg } from '../../../../domain/passages/legs';
 import { computeEtaMs } from '../../../../domain/passages/schedule';
 import { computeTrackOffset } from '../../../../domain/passages/trackOffset';
@@ -24,6 +26,17 @@ import type { PassageProgress } from './ProgressProvider';
 const MIN_LARGE_FIGURE_WIDTH = 375;
 const MAX_LARGE_FIGURE_NM = 500;
 
+/** Truncates each figure one digit beyond those shown, so that a fix that changes none renders nothing. */
+function computeReadings(fix: OwnFix, leg: Leg) {
+  const { courseDeg, distanceNm } = computeSailing(fix, leg.end);
+  return {
+    courseDeg: courseDeg && Math.trunc(courseDeg * 10) / 10,
+    distanceNm: Math.trunc(distanceNm * 100) / 100,
+    crossTrackNm: Math.trunc(computeTrackOffset(leg, fix).crossTrackNm * 1000) / 1000,
+    isEstimated: fix.source === 'deadReckoning',
+  };
+}
+
 interface NextWaypointProps {
   progress: PassageProgress;
   leg: Leg;
@@ -41,11 +54,13 @@ export function NextWaypoint({ progress, leg }: NextWaypointProps) {
     formatDayTime,
   } = usePassageFormats();
   const speedUnits = useUnits('speed');
+  const isTextLarge = useIsTextLarge();
   const fitsLargeFigure =
-    usePane().width >= MIN_LARGE_FIGURE_WIDTH && leg.distanceNm < MAX_LARGE_FIGURE_NM;
+    usePane().width >= MIN_LARGE_FIGURE_WIDTH &&
+    !isTextLarge &&
+    leg.distanceNm < MAX_LARGE_FIGURE_NM;
   const { legs, legIndex, scheduledLegs, departAtMs, presentSpeedKn } = progress;
-  const fix = useOwnPositionSelector(own => own.fix);
-  const sailing = fix && computeSailing(fix, leg.end);
+  const sailing = useOwnPositionSelector(({ fix }) => fix && computeReadings(fix, leg));
   const nextLeg = legs[legIndex + 1];
   const etaMs = computeEtaMs(departAtMs, scheduledLegs[legIndex]);
   const finalEtaMs = computeEtaMs(departAtMs, scheduledLegs.at(-1));
@@ -89,11 +104,8 @@ export function NextWaypoint({ progress, leg }: NextWaypointProps) {
           },
         ]}
       />
-      {fix && (
-        <CrossTrackGauge
-          crossTrackNm={computeTrackOffset(leg, fix).crossTrackNm}
-          isEstimated={fix.source === 'deadReckoning'}
-        />
+      {sailing && (
+        <CrossTrackGauge crossTrackNm={sailing.crossTrackNm} isEstimated={sailing.isEstimated} />
       )}
       {sailing && (
         <View style={[layout.wrappedRow, styles.spread, styles.destination]}>

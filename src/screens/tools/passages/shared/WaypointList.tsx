@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScreenList } from '../../../../components/common/ScreenList';
 import { useMountedRange } from '../../../../components/common/useMountedRange';
+import { useHasSidePanel } from '../../../../components/frame/pane';
 import { SheetScrollArea } from '../../../../components/frame/SheetScrollArea';
 import { createRange } from '../../../../domain/arrays';
 import { layout } from '../../../../styles/layout';
@@ -33,6 +34,7 @@ export function WaypointList({
   footer,
 }: WaypointListProps) {
   const hasRows = useMountedRange(SHEET_BLOCKS).endIndex > 1;
+  const hasSubheader = useHasSidePanel() || hasRows;
   const indexes = hasRows ? createRange(endIndex + 1).slice(startIndex) : [];
   return (
     <SheetScrollArea>
@@ -45,7 +47,7 @@ export function WaypointList({
           ListHeaderComponent={
             <View style={layout.tightColumn}>
               {header}
-              {hasRows && subheader}
+              {hasSubheader && subheader}
             </View>
           }
           renderItem={({ item: index }) => (index === endIndex ? footer : renderRow(index))}

@@ -1,24 +1,12 @@
-import { AppText } from '../../../../../components/common/AppText';
+import { useRef } from 'react';
 import { Button } from '../../../../../components/common/Button';
-import { Grid } from '../../../../../components/common/Grid';
 import { IconButton } from '../../../../../components/common/IconButton';
-import { Segments } from '../../../../../components/common/Segments';
-import { TextField } from '../../../../../components/common/TextField';
-import { PositionField } from '../../../../../components/fields/PositionField';
-import { QuantityField } from '../../../../../components/fields/QuantityField';
 import { BottomSheet } from '../../../../../components/modals/BottomSheet';
 import { insertWaypoint, removeWaypoint } from '../../../../../domain/passages/editWaypoints';
-import { MAX_NAME_LENGTH, type Waypoint } from '../../../../../domain/passages/passage';
-import {
-  createEditedWaypoint,
-  defineWaypointFields,
-  formatWaypointTexts,
-  SAILINGS,
-} from '../../../../../domain/passages/waypointForm';
-import { useForm } from '../../../../../hooks/useForm';
+import type { Waypoint } from '../../../../../domain/passages/passage';
 import { useTranslation } from '../../../../../i18n/useTranslation';
-import { getPassageDraftId } from '../../../../../store/passages/passageDraftsSlice';
 import type { DraftProps } from '../usePassageEditor';
+import { WaypointFields, type WaypointForm } from './WaypointFields';
 
 /** `draft` is the passage as it was when the sheet opened. */
 interface WaypointSheetProps extends DraftProps {
@@ -41,30 +29,21 @@ export function WaypointSheet({
   onClose,
 }: WaypointSheetProps) {
   const { t } = useTranslation('passages');
-  const { waypoints, units } = draft;
+  const { waypoints } = draft;
   const waypoint = waypoints[index];
-  const waypointKey = waypoint ? [index, waypoint.lat, waypoint.lon].join() : 'new';
-  const initialTexts = formatWaypointTexts(waypoint, index, units);
-  const fields = defineWaypointFields(waypoints.length + (waypoint ? 0 : 1), units);
-  const form = useForm(`${getPassageDraftId(passageId)}/${waypointKey}`, fields, initialTexts);
+  const formRef = useRef<WaypointForm>(null);
 
   function applyWaypoints(newWaypoints: Waypoint[]) {
-    form.resetForm();
+    formRef.current?.resetForm();
     onClose();
     onChange({ waypoints: newWaypoints });
   }
 
   function submitWaypoint() {
-    const values = form.submitForm();
-    if (!values) return;
-    // The text is rounded, so an unedited position keeps its stored value.
-    const position =
-      waypoint && form.texts.position === initialTexts.position ? waypoint : values.position;
-    const editedWaypoint = createEditedWaypoint({ ...values, position }, units, waypoint);
-    applyWaypoints(
-      insertWaypoint(removeWaypoint(waypoints, index), values.order - 1, editedWaypoint),
-    );
-    if (position !== waypoint) onMove();
+    const result = formRef.current?.submitForm();
+    if (!result) return;
+    applyWaypoints(insertWaypoint(removeWaypoint(waypoints, index), result.index, result.waypoint));
+    if (result.hasMoved) onMove();
   }
 
   return (
@@ -86,36 +65,7 @@ export function WaypointSheet({
         <Button label={t(waypoint ? 'updateWaypoint' : 'addWaypoint')} onPress={submitWaypoint} />
       }
     >
-      <PositionField label={t('position')} {...form.getFieldProps('position')} />
-      <TextField
-        label={t('waypointName')}
-        placeholder={t('optional')}
-        maxLength={MAX_NAME_LENGTH}
-        {...form.getTextProps('name')}
-      />
-      {index > 0 && (
-        <>
-          <AppText variant="label">{t('sailing')}</AppText>
-          <Segments
-            label={t('sailing')}
-            options={SAILINGS.map(value => ({ value, label: t(`sailing.${value}`) }))}
-            {...form.getChoiceProps('sailing')}
-          />
-          <Grid>
-            <QuantityField
-              label={t('legSpeed')}
-              placeholder={draft.fieldTexts.speedKn}
-              {...form.getFieldProps('speed')}
-            />
-            <QuantityField
-              label={t('stayHours')}
-              placeholder="0"
-              {...form.getFieldProps('stayHours')}
-            />
-          </Grid>
-        </>
-      )}
-      <QuantityField label={t('order')} {...form.getFieldProps('order')} />
+      <WaypointFields ref={formRef} passageId={passageId} draft={draft} index={index} />
     </BottomSheet>
   );
 }
