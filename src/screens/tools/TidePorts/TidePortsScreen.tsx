@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
@@ -11,40 +11,24 @@ import { ScreenList } from '../../../components/common/ScreenList';
 import { SearchField } from '../../../components/common/SearchField';
 import { Section } from '../../../components/common/Section';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
-import { groupItems } from '../../../domain/arrays';
 import { PORT_REGIONS, type Port, type PortRegion } from '../../../domain/tides/port';
 import { searchPorts } from '../../../domain/tides/searchPorts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useChosenPositionSelector } from '../../../hooks/usePosition';
-import { useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { TidePortRow } from '../shared/tides/TidePortRow';
 import { useMinuteMs } from '../shared/useMinuteMs';
-import { NearestPorts } from './NearestPorts';
+import { NearestPortsHeading } from './NearestPortsHeading';
+import { usePortEntries, type PortEntry } from './usePortEntries';
 
-const ROW_HEIGHT = 84;
-/** The least height above the list's first port. */
-const LIST_TOPS = { withNearestPorts: 595, withoutPosition: 300 };
-
-function useFirstViewRowCount(): number {
-  const hasPosition = useChosenPositionSelector(({ position }) => position !== null);
-  const listTop = hasPosition ? LIST_TOPS.withNearestPorts : LIST_TOPS.withoutPosition;
-  return Math.max(1, Math.ceil((useWindowDimensions().height - listTop) / ROW_HEIGHT));
-}
-
-function FavouritePorts({ nowMs }: { nowMs: number }) {
-  const { t } = useTranslation('tides');
-  const ports = useAppSelector(state => state.favouritePorts).flatMap(
-    id => portCatalog.findById(id) ?? [],
-  );
-  if (ports.length === 0) return null;
+function EntryRow({ entry, nowMs }: { entry: PortEntry; nowMs: number }) {
+  const { port, distanceNm, heading } = entry;
+  if (!port) return <NearestPortsHeading />;
   return (
-    <Section title={t('favourites')}>
-      {ports.map(port => (
-        <TidePortRow key={port.id} port={port} nowMs={nowMs} />
-      ))}
-    </Section>
+    <View style={layout.tightColumn}>
+      {heading !== undefined && <Section title={heading} />}
+      <TidePortRow port={port} distanceNm={distanceNm} nowMs={nowMs} />
+    </View>
   );
 }
 
@@ -65,14 +49,13 @@ export function TidePortsScreen() {
   const { t } = useTranslation(['tides', 'ports', 'tools']);
   const navigation = useAppNavigation();
   const nowMs = useMinuteMs();
-  const firstViewRowCount = useFirstViewRowCount();
   const [foundPorts, setFoundPorts] = useState<Port[] | null>(null);
   const [region, setRegion] = useState<PortRegion | 'all'>('all');
   const isSearching = foundPorts !== null;
   // A search covers every region.
-  const matchingPorts =
+  const ports =
     foundPorts ?? portCatalog.listAll().filter(port => region === 'all' || port.region === region);
-  const ports = [...groupItems(matchingPorts, port => port.region).values()].flat();
+  const entries = usePortEntries(ports, !isSearching && region === 'all');
 
   /** Most keystrokes find the same ports, and so render only the field. */
   function showFoundPorts(nextPorts: Port[] | null) {
@@ -98,12 +81,6 @@ export function TidePortsScreen() {
           />
         </ListGroup>
       )}
-      {!isSearching && region === 'all' && (
-        <>
-          <FavouritePorts nowMs={nowMs} />
-          <NearestPorts nowMs={nowMs} />
-        </>
-      )}
     </View>
   );
 
@@ -122,21 +99,14 @@ export function TidePortsScreen() {
       headerContent={<PortSearchField onSearch={showFoundPorts} />}
     >
       <ScreenList
-        data={ports}
+        data={entries}
         filterKey={ports.map(port => port.id).join()}
-        initialNumToRender={firstViewRowCount}
-        maxToRenderPerBatch={1}
+        initialNumToRender={7}
+        maxToRenderPerBatch={2}
         windowSize={3}
         ListHeaderComponent={ports.length > 0 ? header : null}
         ListEmptyComponent={NoMatches}
-        renderItem={({ item: port, index }) => (
-          <View style={layout.tightColumn}>
-            {port.region !== ports[index - 1]?.region && (
-              <Section title={t(`ports:region.${port.region}`)} />
-            )}
-            <TidePortRow port={port} nowMs={nowMs} />
-          </View>
-        )}
+        renderItem={({ item }) => <EntryRow entry={item} nowMs={nowMs} />}
       />
     </Screen>
   );
