@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
 import { layout } from '../../styles/layout';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../styles/metrics';
+import { RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { SheetSize } from './instrumentLayout';
 import { usePane } from './pane';
@@ -32,11 +32,6 @@ export function getSheetScrollProps(onOffsetChange?: (offsetY: number) => void):
     onScroll: ({ nativeEvent }) => onOffsetChange?.(nativeEvent.contentOffset.y),
     contentContainerStyle: [layout.contentWidth, scrollStyles.content],
   };
-}
-
-export function useSheetContentWidth(): number {
-  const { width, insets } = usePane();
-  return Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
 }
 
 /** Returns the style of a sheet's outermost view, without its size. */

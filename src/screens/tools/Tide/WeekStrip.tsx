@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
-import { useContentWidth } from '../../../components/diagrams/useContentWidth';
+import { useContentWidth } from '../../../components/frame/useContentWidth';
 import { joinDayCurves, type TideDay } from '../../../domain/tides/tideDay';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';

@@ -12,7 +12,7 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { useGestureGuard } from '../../../components/common/tapGuard';
-import { useSheetContentWidth } from '../../../components/frame/sheet';
+import { useContentWidth } from '../../../components/frame/useContentWidth';
 import { getItemAt } from '../../../domain/arrays';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { containsTime, formatUtcOffset } from '../../../domain/timeZones';
@@ -87,7 +87,7 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
   const { t } = useTranslation('wind');
   const { language } = useLanguage();
   const styles = useStyles();
-  const trackWidth = useSheetContentWidth() - labelWidth;
+  const trackWidth = useContentWidth() - labelWidth;
   const { touchProps, acceptTouch } = useGestureGuard();
   const { startMs, endMs, timeMs, isPlaying, selectTime } = timeline;
   const axisStartMs = getItemAt(days, 0).startMs;

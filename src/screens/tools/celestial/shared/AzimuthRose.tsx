@@ -5,7 +5,7 @@ import { BearingScale } from '../../../../components/diagrams/BearingScale';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
-import { useFigureWidth } from '../../../../components/diagrams/useContentWidth';
+import { useFigureWidth } from '../../../../components/frame/useContentWidth';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTheme } from '../../../../styles/theme';
 import { BodyMarker } from './BodyMarker';

@@ -4,7 +4,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
-import { useContentWidth } from '../../../../../components/diagrams/useContentWidth';
+import { useContentWidth } from '../../../../../components/frame/useContentWidth';
 import type { ReducedRound } from '../../../../../domain/celestial/fix/reduceRound';
 import { formatCoordinate } from '../../../../../domain/geodesy/formatPosition';
 import { computeBearingDeg, computeDistanceNm } from '../../../../../domain/geodesy/greatCircle';

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { Diagram } from '../../../../../components/diagrams/Diagram';
-import { useFigureWidth } from '../../../../../components/diagrams/useContentWidth';
+import { useFigureWidth } from '../../../../../components/frame/useContentWidth';
 import type { SkyDay } from '../../../../../domain/celestial/computeSkyDay';
 import type { ClockZone } from '../../../../../domain/clockZone';
 import { SKY_COLORS } from '../../../../../styles/skyColors';

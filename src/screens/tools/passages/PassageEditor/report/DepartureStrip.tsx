@@ -4,7 +4,7 @@ import { AdjustableView } from '../../../../../components/common/AdjustableView'
 import { AppText } from '../../../../../components/common/AppText';
 import { IconButton } from '../../../../../components/common/IconButton';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
-import { useSheetContentWidth } from '../../../../../components/frame/sheet';
+import { useContentWidth } from '../../../../../components/frame/useContentWidth';
 import { getItemAt, groupItems } from '../../../../../domain/arrays';
 import {
   assessWeather,
@@ -80,7 +80,7 @@ export const DepartureStrip = memo(function DepartureStrip({
   const selectedCell = cells[selectedIndex];
   const hasSelection = selectedCell !== undefined;
   const firstDay = formatDay(getItemAt(cells, 0).departAtMs);
-  const stripWidth = useSheetContentWidth() - 2 * (MIN_TOUCH_SIZE - SPACING.xl - SPACING.sm);
+  const stripWidth = useContentWidth() - 2 * (MIN_TOUCH_SIZE - SPACING.xl - SPACING.sm);
   const selectCell = (index: number) => onChange(getItemAt(cells, index).departAtMs);
   const describeCell = ({ departAtMs, assessment }: (typeof cells)[number]) =>
     `${formatDayTime(departAtMs)}: ${t(`level.${getWeatherLevel(assessment)}`)}`;

@@ -1,5 +1,5 @@
 import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
-import { useHasTwoColumns, usePane } from '../frame/pane';
+import { useHasTwoColumns, usePane } from './pane';
 
 /** Returns the width of the children of a sheet, or of a `Screen` without a figure column. */
 export function useContentWidth(): number {
