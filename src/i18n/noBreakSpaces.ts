@@ -7,7 +7,11 @@ const SYMBOLS = LANGUAGES.flatMap(language => [
   ),
   ...Object.values(INFLECTED_SYMBOLS[language]).flatMap(forms => Object.values(forms)),
 ]);
-const SPACE_BEFORE_UNIT = new RegExp(`(\\d) (?=(?:${SYMBOLS.join('|')})(?![a-zء-ي]))`, 'g');
+const SPELLED_UNITS = '(?:metre|mile|knot|degree|second|minute|hour)s?|متر|أمتار|درجة|درجات';
+const SPACE_BEFORE_UNIT = new RegExp(
+  `(\\d) (?=(?:${SYMBOLS.join('|')}|${SPELLED_UNITS})(?![a-zء-ي]))`,
+  'g',
+);
 
 /**
  * Makes the space between each number and its unit a no-break space. `AppText` applies it, so that
