@@ -25,7 +25,7 @@ const ROW_HEIGHT = 170;
 /** These are added a window at a time, or the list would mount a second batch before its first frame. */
 const OPENING_ROW_COUNT = 10;
 /** The window is in list heights. */
-const VIRTUALIZATION = { maxToRenderPerBatch: 3, windowSize: 5 };
+const VIRTUALIZATION = { maxToRenderPerBatch: 3, windowSize: 4 };
 
 function PromptRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');

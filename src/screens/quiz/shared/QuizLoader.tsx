@@ -11,13 +11,18 @@ interface QuizLoaderProps {
   children(quiz: Quiz): ReactNode;
 }
 
+/** A finished quiz changes only in `isResultPending`, which no screen of that quiz shows. */
+function areQuizzesEquivalent(quiz: Quiz | undefined, nextQuiz: Quiz | undefined): boolean {
+  return quiz === nextQuiz || (Boolean(quiz?.finishedAtMs) && quiz?.items === nextQuiz?.items);
+}
+
 /**
  * Renders its children while the quiz and its questions exist. Another tab can reset or replace
  * the quiz, and an update can remove a question.
  */
 export function QuizLoader({ quizId, children }: QuizLoaderProps) {
   const { t } = useTranslation(['quiz', 'shell']);
-  const quiz = useAppSelector(state => state.quizzes[quizId]);
+  const quiz = useAppSelector(state => state.quizzes[quizId], areQuizzesEquivalent);
   if (quiz && hasAllQuestions(quiz)) return children(quiz);
   return (
     <Screen title={t('shell:tab.QuizTab')}>

@@ -7,6 +7,7 @@ import { HighlightedText } from '../../../components/common/HighlightedText';
 import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
 import { DrawingView } from '../../../components/diagrams/DrawingView';
+import { useIsSheetAtRest } from '../../../components/frame/sheet';
 import type { Rule } from '../../../domain/rules/rule';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -18,8 +19,8 @@ import { LinkedText } from '../../shared/LinkedText';
 import { useIsNarrow } from '../shared/useIsNarrow';
 import { listExplanationBlocks } from './ruleLocation';
 
-/** Allows for the picture, which takes part of the window. */
-const ESTIMATED_BLOCK_HEIGHT = 290;
+/** These allow for the picture, which takes part of the window. */
+const BLOCK_HEIGHTS = { page: 290, restingSheet: 430 };
 
 function KeyPoint({ text, query = '' }: { text: string; query?: string }) {
   const styles = useStyles();
@@ -60,10 +61,11 @@ export function RuleExplanation({
   const { t } = useTranslation('rules');
   const { language, getText } = useLanguage();
   const [initialBlockKey] = useState(findInitialBlockKey);
+  const blockHeight = BLOCK_HEIGHTS[useIsSheetAtRest() ? 'restingSheet' : 'page'];
   const blocks = listExplanationBlocks(rule, language);
   const initialIndex = blocks.findIndex(({ blockKey }) => blockKey === initialBlockKey);
   return (
-    <BlockList initialIndex={Math.max(0, initialIndex)} blockHeight={ESTIMATED_BLOCK_HEIGHT}>
+    <BlockList initialIndex={Math.max(0, initialIndex)} blockHeight={blockHeight}>
       {blocks.map(({ field, blockKey, text }) => {
         const textProps = { text, rule, query };
         const contentByField = {
