@@ -40,8 +40,8 @@ describe.each([
   ['الأنوار الملاحية', 'الأضواء الملاحية', 'navigation-lights'],
 ])('the synonym "%s" of "%s"', (synonym, phrase, expectedTermId) => {
   test('finds the glossary term', () => {
-    const terms = searchGlossary(glossaryCatalog.listAll(), synonym);
-    expect(terms.map(({ id }) => id)).toContain(expectedTermId);
+    const results = searchGlossary(glossaryCatalog.listAll(), synonym);
+    expect(results.map(({ term }) => term.id)).toContain(expectedTermId);
   });
 
   test('matches the phrase in text', () => {

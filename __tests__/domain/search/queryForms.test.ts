@@ -73,7 +73,7 @@ test('a glossary term is found by its name, however that is typed', () => {
       fc.subarray(transforms),
       (term, field, selectedTransforms) => {
         const query = selectedTransforms.reduce((text, transform) => transform(text), term[field]);
-        expect(searchGlossary([term], query)).toEqual([term]);
+        expect(searchGlossary([term], query)).toEqual([{ term, isNameMatch: true }]);
       },
     ),
   );

@@ -19,6 +19,24 @@ test('a chapter result opens the reader at the match', async () => {
   expect(screen.getByText('called augmentation')).toBeOnTheScreen();
 });
 
+test('a row that stays in view is highlighted for the longer query', async () => {
+  await searchFor('overtak');
+
+  fireEvent.changeText(screen.getByLabelText('English or Arabic'), 'overtaki');
+
+  expect(screen.getAllByText('Overtaki').length).toBeGreaterThan(0);
+  expect(screen.queryByText('Overtak')).toBeNull();
+});
+
+test('a row that stays in view opens at the longer query', async () => {
+  await searchFor('called augment');
+  fireEvent.changeText(screen.getByLabelText('English or Arabic'), 'called augmentation');
+
+  await pressButton(/Altitude corrections/);
+
+  expect(screen.getByText('called augmentation')).toBeOnTheScreen();
+});
+
 test("a rule's related topics lead to its sound signals", async () => {
   await searchFor('34');
   await pressButton(/Rule 34 ·/);

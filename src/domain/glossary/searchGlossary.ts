@@ -11,12 +11,20 @@ export function sortGlossary(terms: readonly GlossaryTerm[], language: Language)
     .map(({ term }) => term);
 }
 
+export interface GlossaryResult {
+  term: GlossaryTerm;
+  isNameMatch: boolean;
+}
+
 /** Returns the terms that match by name, in either language, then those that match by definition. */
-export function searchGlossary(terms: readonly GlossaryTerm[], query: string): GlossaryTerm[] {
-  return [
-    ...new Set([
-      ...filterItemsByQuery(terms, query, term => [term.termEn, term.termAr]),
-      ...filterItemsByQuery(terms, query, term => [term.definitionEn, term.definitionAr]),
-    ]),
-  ];
+export function searchGlossary(terms: readonly GlossaryTerm[], query: string): GlossaryResult[] {
+  const byName = filterItemsByQuery(terms, query, term => [term.termEn, term.termAr]);
+  const byDefinition = filterItemsByQuery(terms, query, term => [
+    term.definitionEn,
+    term.definitionAr,
+  ]);
+  return [...new Set([...byName, ...byDefinition])].map((term, index) => ({
+    term,
+    isNameMatch: index < byName.length,
+  }));
 }

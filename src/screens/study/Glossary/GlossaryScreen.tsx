@@ -27,7 +27,7 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
     params && glossaryCatalog.getById(params.termId),
   );
   const allTerms = useMemo(() => sortGlossary(glossaryCatalog.listAll(), language), [language]);
-  const terms = useMemo(() => searchGlossary(allTerms, query), [allTerms, query]);
+  const results = useMemo(() => searchGlossary(allTerms, query), [allTerms, query]);
 
   return (
     <>
@@ -35,10 +35,11 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
         label={t('searchGlossary')}
         query={query}
         onQueryChange={setQuery}
-        summary={t('termCount', { count: terms.length })}
-        results={terms}
+        summary={t('termCount', { count: results.length })}
+        results={results}
+        keyExtractor={({ term }) => term.id}
         rowHeight={ROW_HEIGHT}
-        renderItem={({ item }) => <TermCard term={item} onOpen={openTerm} />}
+        renderItem={({ item }) => <TermCard {...item} onOpen={openTerm} />}
         ListEmptyComponent={NoMatches}
       />
       {termSheet.item && (

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
-import type { AppTextProps } from '../../../components/common/AppText';
+import { AppText, type AppTextProps } from '../../../components/common/AppText';
 import { HighlightedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import type { GlossaryTerm } from '../../../domain/glossary/glossaryTerm';
+import type { GlossaryResult } from '../../../domain/glossary/searchGlossary';
 import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
 import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -15,15 +16,15 @@ function MatchedText(props: AppTextProps & { text: string }) {
   return <HighlightedText {...props} matches={findQueryMatches(props.text, useSearchQuery())} />;
 }
 
-interface TermCardProps {
-  term: GlossaryTerm;
+interface TermCardProps extends GlossaryResult {
   onOpen(term: GlossaryTerm): void;
 }
 
-export function TermCard({ term, onOpen }: TermCardProps) {
+export function TermCard({ term, isNameMatch, onOpen }: TermCardProps) {
   const styles = useSearchRowStyles();
   const { language, getText } = useLanguage();
   const otherLanguage = getOtherLanguage(language);
+  const definition = getText(term, 'definition');
   const hasColumns = !useIsTextLarge();
   return (
     <Touchable onPress={() => onOpen(term)} style={styles.row}>
@@ -41,7 +42,13 @@ export function TermCard({ term, onOpen }: TermCardProps) {
           />
         </LanguageScope>
       </View>
-      <MatchedText variant="caption" color="muted" text={getText(term, 'definition')} />
+      {isNameMatch ? (
+        <AppText variant="caption" color="muted">
+          {definition}
+        </AppText>
+      ) : (
+        <MatchedText variant="caption" color="muted" text={definition} />
+      )}
     </Touchable>
   );
 }

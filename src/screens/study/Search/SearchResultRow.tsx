@@ -6,13 +6,24 @@ import { HighlightedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Language } from '../../../domain/language';
-import { createExcerpt } from '../../../domain/search/createExcerpt';
+import { createExcerpt, cutExcerpt } from '../../../domain/search/createExcerpt';
 import type { SearchResult } from '../../../domain/search/createStudySearch';
+import { findQueryMatches } from '../../../domain/search/findQueryMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { useSearchQuery, useSearchRowStyles } from '../../shared/SearchList';
 import { STUDY_ITEM_ICONS } from '../shared/StudyItemRow';
+
+function Title({ text }: { text: string }) {
+  return (
+    <HighlightedText
+      variant="subheading"
+      text={text}
+      matches={findQueryMatches(text, useSearchQuery())}
+    />
+  );
+}
 
 function Excerpt({ text }: { text: string }) {
   return (
@@ -35,14 +46,16 @@ export function SearchResultRow({
   onOpen,
 }: SearchResultRowProps) {
   const { t } = useTranslation('study');
-  const { getText } = useLanguage();
+  const { language: appLanguage, getText } = useLanguage();
   const styles = useSearchRowStyles();
+  const title = getText(item, 'title');
+  const isTitleMarked = isTitleMatch && language === appLanguage;
   return (
     <Touchable onPress={() => onOpen({ item, anchor, text, isTitleMatch })} style={styles.row}>
       <View style={layout.row}>
         <Badge icon={STUDY_ITEM_ICONS[item.type]} />
         <View style={layout.fill}>
-          <AppText variant="subheading">{getText(item, 'title')}</AppText>
+          {isTitleMarked ? <Title text={title} /> : <AppText variant="subheading">{title}</AppText>}
           <AppText variant="caption" weight="semibold" color="primary">
             {item.type === 'chapter'
               ? getText(bookCatalog.getById(chapterCatalog.getById(item.id).bookId), 'title')
@@ -51,7 +64,13 @@ export function SearchResultRow({
         </View>
       </View>
       <LanguageScope language={language}>
-        <Excerpt text={text} />
+        {isTitleMarked ? (
+          <AppText variant="caption" color="muted">
+            {cutExcerpt(text, 0)}
+          </AppText>
+        ) : (
+          <Excerpt text={text} />
+        )}
       </LanguageScope>
     </Touchable>
   );
