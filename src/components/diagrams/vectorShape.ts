@@ -4,7 +4,7 @@ import { buildCirclePath, type Point } from './polarGeometry';
 /** As in SVG's `matrix(a b c d e f)`. */
 export type Matrix = [number, number, number, number, number, number];
 
-export interface GradientStop {
+interface GradientStop {
   color: string;
   opacity?: number;
   /** By default, the stops are evenly spaced. */

@@ -3,6 +3,7 @@ import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Touchable } from '../../../components/common/Touchable';
+import { useWindowClass } from '../../../components/frame/pane';
 import { MorseCode } from '../../../components/sounds/MorseCode';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
@@ -10,7 +11,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { updateDraft } from '../../../store/drafts/draftsSlice';
 import type { RootState } from '../../../store/rootReducer';
 import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { DRAFT_IDS } from './draftIds';
 
@@ -34,6 +35,8 @@ export function MorseKeypad() {
   const styles = useStyles();
   const { haptics } = useServices();
   const store = useAppStore();
+  // In a short window, a second row of keys would hide the translation.
+  const { isShort } = useWindowClass();
   const isEmpty = useAppSelector(state => trimCode(selectCode(state)) === '');
 
   function applyKeyPress(editCode: (code: string) => string) {
@@ -49,15 +52,15 @@ export function MorseKeypad() {
     style: styles.separatorKey,
   } as const;
   return (
-    <LeftToRight style={layout.tightColumn}>
-      <View style={layout.tightRow}>
+    <LeftToRight style={isShort ? layout.tightRow : layout.tightColumn}>
+      <View style={[layout.tightRow, isShort && layout.fill]}>
         {ELEMENT_KEYS.map(({ name, element }) => (
           <Touchable
             key={name}
             aria-label={t(name)}
             isRepeatable
             onPress={() => applyKeyPress(code => code + element)}
-            style={[layout.centered, styles.elementKey]}
+            style={[layout.centered, styles.elementKey, isShort && styles.lowKey]}
           >
             <View aria-hidden>
               <MorseCode code={element} dotSize={16} color="onPrimary" />
@@ -65,7 +68,7 @@ export function MorseKeypad() {
           </Touchable>
         ))}
       </View>
-      <View style={layout.tightRow}>
+      <View style={[layout.tightRow, isShort && styles.separatorsBeside]}>
         <Button
           label={t('endLetter')}
           onPress={() => applyKeyPress(code => `${trimCode(code)} `)}
@@ -91,5 +94,7 @@ export function MorseKeypad() {
 
 const useStyles = createThemedStyles(colors => ({
   elementKey: { flex: 1, height: 60, borderRadius: RADIUS.md, backgroundColor: colors.primary },
+  lowKey: { height: MIN_TOUCH_SIZE },
+  separatorsBeside: { flex: 1.4 },
   separatorKey: { flex: 1, paddingHorizontal: SPACING.xs },
 }));

@@ -16,7 +16,7 @@ export interface RecordedTexture<Name extends string> extends Omit<TextureSource
   picture: SkPicture;
 }
 
-export interface Texture {
+interface Texture {
   image: SkImage;
   imageRect: Rect;
   bounds: Rect;

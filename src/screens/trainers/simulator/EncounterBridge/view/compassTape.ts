@@ -56,7 +56,7 @@ export function recordCompassTape(skia: SkiaApi, geometry: ViewGeometry, style: 
   };
 }
 
-export type CompassTape = ReturnType<typeof recordCompassTape>;
+type CompassTape = ReturnType<typeof recordCompassTape>;
 
 function drawFigure(
   frame: ViewFrame,
