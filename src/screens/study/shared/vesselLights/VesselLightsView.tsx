@@ -15,6 +15,7 @@ import { localizeCitation } from '../../../../domain/rules/localizeCitation';
 import type { SearchMatch } from '../../../../domain/search/searchMatch';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
 import { BookmarkButton } from '../../../shared/BookmarkButton';
 import { CitationLink } from '../../../shared/CitationLink';
 import { MatchedExcerpt } from '../../../shared/MatchedExcerpt';
@@ -94,9 +95,11 @@ export function VesselLightsView({ vesselId, initialView, match }: VesselLightsP
       <BlockList blockHeight={DETAILS_BLOCK_HEIGHT}>
         <Section title={t('recognition')}>
           <AppText>{getText(vessel, 'description')}</AppText>
+        </Section>
+        <View style={layout.tightColumn}>
           <CitationLink citation={vessel.citation} />
           <CitationQuizButton citation={vessel.citation} category="lights" />
-        </Section>
+        </View>
         <LightTable vessel={vessel} />
         <VesselSignals vessel={vessel} />
       </BlockList>

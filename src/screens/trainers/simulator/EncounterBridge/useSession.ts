@@ -1,8 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { vesselCatalog } from '../../../../catalog/vessels';
-import { gradeRun } from '../../../../domain/encounters/grading/gradeRun';
 import { getEncounterId, type EncounterSource } from '../../../../domain/encounters/savedRun';
-import { simulateRun } from '../../../../domain/encounters/simulation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
 import { useAppDispatch } from '../../../../hooks/useStore';
@@ -11,6 +8,7 @@ import {
   saveEncounterRun,
 } from '../../../../store/encounters/encounterRunsSlice';
 import { recordTrainerResult } from '../../../../store/progress/recordTrainerResult';
+import { gradeEncounter } from '../shared/gradeEncounter';
 import { useTicker } from '../shared/useTicker';
 import { useBridgeSelector, useBridgeStore } from './bridgeStore';
 import { TICK_INTERVAL_MS } from './useBridgeMotion';
@@ -64,10 +62,8 @@ export function useSession(source: EncounterSource, isSuspended: boolean) {
   useAutosave(source, isRunning);
 
   const finishRun = useEffectEvent(() => {
-    const { setup, orders } = store.getState().session;
-    const { correctCount, totalCount } = gradeRun(
-      simulateRun(setup, orders, vesselCatalog.getById),
-    );
+    const { orders } = store.getState().session;
+    const { correctCount, totalCount } = gradeEncounter(source, orders).debrief;
     const itemId = getEncounterId(source);
     dispatch(recordTrainerResult({ trainer: 'simulator', itemId, correctCount, totalCount }));
     dispatch(discardEncounterRun(source));

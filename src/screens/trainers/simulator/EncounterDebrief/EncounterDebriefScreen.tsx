@@ -11,7 +11,6 @@ import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
-import { gradeRun } from '../../../../domain/encounters/grading/gradeRun';
 import type { Order } from '../../../../domain/encounters/order';
 import { findModelOrders } from '../../../../domain/encounters/randomEncounter';
 import type { EncounterSource } from '../../../../domain/encounters/savedRun';
@@ -21,6 +20,7 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { LinkedText } from '../../../shared/LinkedText';
+import { gradeEncounter } from '../shared/gradeEncounter';
 import { createRandomSource, useEncounter } from '../shared/useEncounter';
 import { useScenarioProgress } from '../shared/useScenarioProgress';
 import { DebriefSummary } from './DebriefSummary';
@@ -47,12 +47,11 @@ export function EncounterDebriefScreen({
   const isTall = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT;
   const sheetRef = useRef<SheetController>(null);
   const replayRef = useRef<ReplayController>(null);
-  const run = useMemo(() => simulateRun(setup, orders, vesselCatalog.getById), [setup, orders]);
+  const { run, debrief } = gradeEncounter(source, orders);
   const modelRun = useMemo(() => {
     const modelOrders = scenario?.modelOrders ?? findModelOrders(setup, vesselCatalog.getById);
     return modelOrders && simulateRun(setup, modelOrders, vesselCatalog.getById);
   }, [setup, scenario]);
-  const debrief = useMemo(() => gradeRun(run), [run]);
   const { isPassed, targetReports } = debrief;
   const summary = <DebriefSummary debrief={debrief} />;
 

@@ -13,7 +13,7 @@ export function createRandomSource(): EncounterSource {
   return { seed: Math.floor(Math.random() * SEED_COUNT) };
 }
 
-function loadEncounter(source: EncounterSource): { setup: Setup; scenario?: Scenario } {
+export function loadEncounter(source: EncounterSource): { setup: Setup; scenario?: Scenario } {
   if ('seed' in source) return { setup: createRandomSetup(source.seed, vesselCatalog.getById) };
   const scenario = scenarioCatalog.getById(source.scenarioId);
   return { setup: scenario, scenario };
