@@ -32,6 +32,18 @@ const MAX_POINT_GAP_MS = 5 * MINUTE_MS;
 /** The line has about one point in this width. */
 const POINT_SPACING = 2;
 
+function AreaGradient({ id }: { id: string }) {
+  const { headerHighlight } = useTheme().colors;
+  return (
+    <Defs>
+      <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
+        <Stop offset={0} stopColor={headerHighlight} stopOpacity={0.3} />
+        <Stop offset={1} stopColor={headerHighlight} stopOpacity={0} />
+      </LinearGradient>
+    </Defs>
+  );
+}
+
 /** The distance from the anchor over the last hours, below the alarm radius. */
 export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const track = useActiveSelector(state => state.liveAnchor.swing.track);
@@ -102,12 +114,7 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
             height={height}
             labels={listLabels(lastSample)}
           >
-            <Defs>
-              <LinearGradient id={fillId} x1={0} y1={0} x2={0} y2={1}>
-                <Stop offset={0} stopColor={colors.headerHighlight} stopOpacity={0.3} />
-                <Stop offset={1} stopColor={colors.headerHighlight} stopOpacity={0} />
-              </LinearGradient>
-            </Defs>
+            <AreaGradient id={fillId} />
             <Path
               d={lines.map(({ path, startX }) => `${path}V${baselineY}H${startX}Z`).join('')}
               fill={`url(#${fillId})`}

@@ -8,6 +8,7 @@ import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { useRadarSelector } from '../useRadar';
 import { useSearchQuery } from './SearchQuery';
+import { useIsListNarrow } from './useIsListNarrow';
 
 export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   const { t } = useTranslation('radar');
@@ -16,6 +17,7 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   const source = useRadarSelector(({ liveSources }) =>
     liveSources.length > 1 ? 'both' : liveSources[0],
   );
+  const isNarrow = useIsListNarrow();
   const hasColumnTitle = !useIsTextLarge() && targetCount > 0;
 
   if (query !== null) {
@@ -30,13 +32,17 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   }
   return (
     <View style={[layout.tightRow, styles.row]}>
-      <AppText role="heading" variant="subheading" isCompact style={layout.shrink}>
-        {t('listTitle')}
-        {source && <TextSpan color="muted">{`  ${targetCount}`}</TextSpan>}
-      </AppText>
-      <AppText variant="caption" color="success" isCompact style={layout.grow}>
-        {source && t(`source.${source}`)}
-      </AppText>
+      <View style={[layout.fill, !isNarrow && layout.tightRow]}>
+        <AppText role="heading" variant="subheading" isCompact style={layout.shrink}>
+          {t('listTitle')}
+          {source && <TextSpan color="muted">{`  ${targetCount}`}</TextSpan>}
+        </AppText>
+        {source && (
+          <AppText variant="caption" color="success" isCompact style={layout.shrink}>
+            {t(`source.${source}`)}
+          </AppText>
+        )}
+      </View>
       {hasColumnTitle && (
         <AppText aria-hidden variant="caption" color="muted">
           {t('cpa')}

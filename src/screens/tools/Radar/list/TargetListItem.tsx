@@ -1,13 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useTextScale } from '../../../../components/common/useTextScale';
-import { usePane } from '../../../../components/frame/pane';
 import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
-import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { findTarget } from '../target/useTarget';
 import { getSilhouetteName } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
@@ -15,13 +12,14 @@ import { useRadarSelector } from '../useRadar';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
 import { OwnEchoQuestion } from './OwnEchoQuestion';
 import { TargetRow, type TargetRowProps } from './TargetRow';
+import { useIsListNarrow } from './useIsListNarrow';
 
 type RowFormatter = (target: TrackedTarget) => Omit<TargetRowProps, 'onSelect'>;
 
 export function useRowFormatter(): RowFormatter {
   const { t } = useTranslation('radar');
   const formats = useTargetFormats();
-  const isNarrow = usePane().width / useTextScale() < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsListNarrow();
   return target => {
     const { id, report, risk, offsetNm, rangeNm, isStale } = target;
     const approach = risk === 'opening' ? null : target.approach;

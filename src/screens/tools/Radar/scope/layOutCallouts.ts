@@ -15,7 +15,7 @@ const EXTRA_GAPS = [0, 24, 56];
 const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
 const COVERED_SYMBOL_COST = 100;
-/** The least distance of a leader line from own ship. */
+/** The least distance of a leader line from own ship and from another anchor. */
 const LEADER_CLEARANCE = 20;
 /** Prefers the side that is away from own ship, where the picture matters less. */
 const OWN_SHIP_DISTANCE_WEIGHT = 0.2;
@@ -108,11 +108,11 @@ export function createSymbolBox(point: Point): Bounds {
   return createBox(point, SYMBOL_CLEARANCE, SYMBOL_CLEARANCE);
 }
 
-/** Tries longer leader lines only while every position covers a symbol, or leads across one of `anchors`. */
+/** Tries longer leader lines only while every position covers a symbol. */
 function findBestBox(
   { anchor, gap, title, detail }: Callout,
   { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale }: CalloutSpace,
-  anchors: Point[],
+  symbolPoints: Point[],
 ) {
   const lines = detail ? [title, detail] : [title];
   const halfWidth = (Math.max(...lines.map(estimateTextWidth)) * textScale) / 2 + BOX_PADDING.x;
@@ -138,13 +138,11 @@ function findBestBox(
       const leaderEnd = findNearestBoxPoint(box, anchor);
       if (
         reservedBoxes.some(other => areOverlapping(box, other)) ||
-        isLeaderNear(anchor, leaderEnd, ownPoint)
+        symbolPoints.some(point => isLeaderNear(anchor, leaderEnd, point))
       ) {
         continue;
       }
-      const coveredCount =
-        countCoveredSymbols(box, avoidedPoints) +
-        anchors.filter(point => isLeaderNear(anchor, leaderEnd, point)).length;
+      const coveredCount = countCoveredSymbols(box, avoidedPoints);
       const cost = distanceCost + coveredCount * COVERED_SYMBOL_COST;
       if (!best || cost < best.cost) best = { box, cost, coveredCount };
     }
@@ -156,29 +154,32 @@ function findBestBox(
 function positionCallout(
   callout: Callout,
   space: CalloutSpace,
-  anchors: Point[],
+  symbolPoints: Point[],
 ): PositionedCallout | null {
   const { shortDetail } = callout;
-  const box = findBestBox(callout, space, anchors);
+  const box = findBestBox(callout, space, symbolPoints);
   if (box) return { ...callout, box };
   return shortDetail
-    ? positionCallout({ ...callout, detail: shortDetail, shortDetail: undefined }, space, anchors)
+    ? positionCallout(
+        { ...callout, detail: shortDetail, shortDetail: undefined },
+        space,
+        symbolPoints,
+      )
     : null;
 }
 
 /**
- * Positions `callouts` in order, each near its anchor and with its leader line clear of own ship.
- * One that finds no room is left out.
+ * Positions `callouts` in order, each near its anchor and with its leader line clear of own ship
+ * and the other anchors. One that finds no room is left out.
  */
 export function layOutCallouts(
   callouts: readonly Callout[],
   space: CalloutSpace,
 ): PositionedCallout[] {
-  const anchors = callouts.map(callout => callout.anchor);
-  const symbolPoints = [space.ownPoint, ...anchors];
+  const symbolPoints = [space.ownPoint, ...callouts.map(callout => callout.anchor)];
   const reservedBoxes = [...symbolPoints.map(createSymbolBox), ...space.reservedBoxes];
   return callouts.flatMap(callout => {
-    const positioned = positionCallout(callout, { ...space, reservedBoxes }, anchors);
+    const positioned = positionCallout(callout, { ...space, reservedBoxes }, symbolPoints);
     if (!positioned) return [];
     const { box } = positioned;
     reservedBoxes.push({
