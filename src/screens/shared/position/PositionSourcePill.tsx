@@ -35,10 +35,6 @@ export const SourcePill = memo(function SourcePill(summary: SourceSummary) {
   );
 });
 
-export function PositionSourcePill(resolvedPosition: ResolvedPosition) {
-  return <SourcePill {...summarizeSource(resolvedPosition)} />;
-}
-
 /** Subscribes to own position itself, and renders only when the source changes. */
 export function OwnSourcePill(overrides: Partial<Pick<ResolvedPosition, 'source'>>) {
   return (

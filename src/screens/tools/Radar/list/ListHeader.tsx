@@ -31,7 +31,7 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
     );
   }
   return (
-    <View style={[layout.tightRow, styles.row]}>
+    <View style={[layout.tightRow, styles.row, !isNarrow && styles.singleLine]}>
       <View style={[layout.fill, !isNarrow && layout.tightRow]}>
         <AppText role="heading" variant="subheading" isCompact style={layout.shrink}>
           {t('listTitle')}
@@ -54,5 +54,6 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginVertical: -SPACING.sm, marginEnd: -SPACING.sm },
+  row: { marginVertical: -SPACING.xs, marginEnd: -SPACING.sm },
+  singleLine: { marginVertical: -SPACING.sm },
 });
