@@ -51,8 +51,10 @@ test('an inner header keeps its height at 320 wide in Arabic with 130% text', as
 
   await updatePreferences(page, { language: 'ar', textScale: 1.3 });
 
-  const { y, height } = await page.getByRole('heading', { name: /سفينة/ }).first().boundingBox();
-  expect(y + height).toBeLessThanOrEqual(HEADER_HEIGHT);
+  await expect(async () => {
+    const { y, height } = await page.getByRole('heading', { name: /سفينة/ }).first().boundingBox();
+    expect(y + height).toBeLessThanOrEqual(HEADER_HEIGHT);
+  }).toPass();
 });
 
 test('dragging the handle raises the sheet to the header', async ({ page }) => {
