@@ -91,12 +91,12 @@ test('dragging the totals raises the sheet', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Expand the panel' })).toBeHidden();
 });
 
-test('a tap on a bar of the strip chooses that departure', async ({ page }) => {
+test('a slow tap on a bar of the strip chooses that departure', async ({ page }) => {
   await openRoute(page, 'A,25.5,53', 'C,26.5,53');
   const strip = page.getByRole('slider', { name: 'Departure' });
   const initialText = await strip.getAttribute('aria-valuetext');
 
-  await strip.click();
+  await strip.click({ delay: 700 });
 
   await expect(strip).not.toHaveAttribute('aria-valuetext', initialText);
 });

@@ -85,8 +85,8 @@ test('wind map through a pan and a pinch', async ({ page }) => {
   await page.waitForTimeout(TRAIL_GROWTH_MS);
   await captureGesture(page, 'pan', progress => [[100 + 130 * progress, 250 + 90 * progress]]);
   const getFingers = radius => [
-    [170 - radius, 360],
-    [170 + radius, 360],
+    [170 - radius, 240],
+    [170 + radius, 240],
   ];
   await captureGesture(page, 'zoom-in', progress => getFingers(40 + 110 * progress));
   await captureGesture(page, 'zoom-out', progress => getFingers(150 * 0.06 ** progress));

@@ -14,6 +14,7 @@ import type { Position } from '../domain/geodesy/position';
 import type { Point } from '../domain/map/mercator';
 import { panViewport, zoomViewport } from '../domain/map/viewport';
 import { SECOND_MS } from '../domain/time';
+import { MAX_TAP_DURATION_MS } from '../styles/metrics';
 import { useHandleDrag, type HandleEvents, type PackedHandles } from './useHandleDrag';
 import { animateViewport, ZOOM_STEP, type MapCamera } from './useMapCamera';
 
@@ -91,6 +92,7 @@ export function useMapGestures(
   const tap = useTapGesture({
     disableReanimated: true,
     maxDistance: MAX_TAP_DISTANCE,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: reportTap,
   });
 

@@ -10,6 +10,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
+import { useWindowClass } from '../../../components/frame/pane';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectPosition } from '../../../domain/map/mercator';
 import { toScreenPoint, type Rect } from '../../../domain/map/viewport';
@@ -20,7 +21,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { PickerReading, type PickerReadingProps } from './PickerReading';
 
-const POLE_LENGTH = 44;
+/** In a short window, the flag has little room between the credit and the legend. */
+const POLE_LENGTHS = { tall: 44, short: 12 };
 const POLE_WIDTH = 2;
 /** The pole starts at the edge of the position's marker. */
 const MARKER_RADIUS = 9;
@@ -63,6 +65,7 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
   const { viewport } = camera;
   const { direction, isRtl } = useLanguage();
   const { colors } = useTheme();
+  const poleLength = POLE_LENGTHS[useWindowClass().isShort ? 'short' : 'tall'];
   const flagSize = useSharedValue({ width: 0, height: 0 });
   const point = projectPosition(position);
   const topMargin = insets.top + useCreditInset();
@@ -73,15 +76,15 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
     const view = viewport.get();
     const { width, height } = flagSize.get();
     const { x, y } = toScreenPoint(view, point);
-    const isAbove = y - MARKER_RADIUS - POLE_LENGTH - height >= topMargin;
-    const poleY = isAbove ? y - MARKER_RADIUS - POLE_LENGTH : y + MARKER_RADIUS;
+    const isAbove = y - MARKER_RADIUS - poleLength - height >= topMargin;
+    const poleY = isAbove ? y - MARKER_RADIUS - poleLength : y + MARKER_RADIUS;
     const flagX = Math.max(leftMargin, Math.min(x - RADIUS.md, view.width - rightMargin - width));
     return {
-      pole: { x: x - POLE_WIDTH / 2, y: poleY, width: POLE_WIDTH, height: POLE_LENGTH },
+      pole: { x: x - POLE_WIDTH / 2, y: poleY, width: POLE_WIDTH, height: poleLength },
       flag: {
         // The flag stays on its pole, so it leaves the view with its position.
         x: Math.max(x + RADIUS.md - width, Math.min(flagX, x - RADIUS.md)),
-        y: isAbove ? poleY - height : poleY + POLE_LENGTH,
+        y: isAbove ? poleY - height : poleY + poleLength,
         width,
         height,
       },
@@ -99,7 +102,9 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
 
   return (
     <LeftToRight style={[StyleSheet.absoluteFill, styles.area]}>
-      <Animated.View style={[styles.pole, { backgroundColor: colors.text }, poleStyle]} />
+      <Animated.View
+        style={[styles.pole, { height: poleLength, backgroundColor: colors.text }, poleStyle]}
+      />
       <Animated.View style={[styles.flag, flagStyle]}>
         <View
           onLayout={({ nativeEvent }) => flagSize.set(nativeEvent.layout)}
@@ -116,6 +121,6 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
 
 const styles = StyleSheet.create({
   area: { pointerEvents: 'box-none' },
-  pole: { position: 'absolute', width: POLE_WIDTH, height: POLE_LENGTH, pointerEvents: 'none' },
+  pole: { position: 'absolute', width: POLE_WIDTH, pointerEvents: 'none' },
   flag: { position: 'absolute', maxWidth: '90%' },
 });

@@ -21,7 +21,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { MAX_TAP_DURATION_MS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import type { TimelineState } from './useTimeline';
 
@@ -113,7 +113,12 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
       onUpdate: selectPoint,
     }),
-    useTapGesture({ disableReanimated: true, onActivate: selectTappedPoint }),
+    useTapGesture({
+      disableReanimated: true,
+      maxDuration: MAX_TAP_DURATION_MS,
+      maxDistance: MIN_TOUCH_SIZE / 2,
+      onActivate: selectTappedPoint,
+    }),
   );
 
   return (

@@ -8,7 +8,7 @@ import {
   getWeatherLevel,
   type WeatherAssessment,
 } from '../../../../../domain/passages/assessWeather';
-import { MIN_TOUCH_SIZE } from '../../../../../styles/metrics';
+import { MAX_TAP_DURATION_MS, MIN_TOUCH_SIZE } from '../../../../../styles/metrics';
 import { ROUTE_PALETTES } from '../../../../../styles/routeColors';
 import { createThemedStyles, useTheme } from '../../../../../styles/theme';
 
@@ -49,7 +49,12 @@ export function DepartureBars({ assessments, selectedIndex, width, onSelect }: D
     const index = Math.floor(x / pitch);
     if (acceptTouch() && index in assessments && index !== selectedIndex) onSelect(index);
   }
-  const tap = useTapGesture({ disableReanimated: true, maxDistance: pitch, onActivate: selectBar });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: pitch,
+    maxDuration: MAX_TAP_DURATION_MS,
+    onActivate: selectBar,
+  });
 
   return (
     <GestureDetector gesture={tap}>
