@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { AppText, TextSpan } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { ProgressRing } from '../../../components/common/ProgressRing';
 import { Touchable } from '../../../components/common/Touchable';
@@ -62,16 +62,14 @@ export const RuleRow = memo(function RuleRow({
       )}
       <View style={layout.fill}>
         <AppText variant="subheading">{getText(rule, 'title')}</AppText>
-        <View style={styles.captions}>
-          <AppText variant="caption" color="muted">
-            {formatCitation({ ruleId: rule.id }, language)}
-          </AppText>
+        <AppText variant="caption" color="muted">
+          {formatCitation({ ruleId: rule.id }, language) + (note ? ' · ' : '')}
           {note && (
-            <AppText variant="caption" weight="semibold" color={NOTE_COLORS[note]}>
+            <TextSpan weight="semibold" color={NOTE_COLORS[note]}>
               {t(note)}
-            </AppText>
+            </TextSpan>
           )}
-        </View>
+        </AppText>
       </View>
       {fraction > 0 || status ? (
         <View role="img" aria-label={t('mastery', { percent })}>
@@ -109,7 +107,6 @@ const useStyles = createThemedStyles(colors => ({
   first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
   thumbnail: { width: 76, overflow: 'hidden', borderRadius: RADIUS.sm },
-  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   masteredMark: {
     width: RING_SIZE,
     height: RING_SIZE,
