@@ -6,7 +6,7 @@ import { vesselCatalog } from '../../src/catalog/vessels';
 import { SCENE_FRAME, SCENE_SIZE } from '../../src/components/lights/sceneFrame';
 import { fitVessel, getCanvasPoint } from '../../src/components/lights/vesselPlacement';
 import { projectLights } from '../../src/domain/lights/getVisibleLights';
-import { CATEGORY_TOPICS } from '../../src/screens/shared/categoryTopics';
+import { CATEGORY_PICTURES } from '../../src/screens/shared/categoryPictures';
 import { TRAINER_ENTRIES } from '../../src/screens/shared/trainerEntries';
 import { NAVIGATION_LIGHT_COLORS } from '../../src/styles/vesselColors';
 
@@ -47,7 +47,7 @@ test.each(vesselCatalog.listAll())('the image of $id has each light in its colou
 });
 
 test.each([
-  ...[...new Set(Object.values(CATEGORY_TOPICS))].map(id => ['topic', id]),
+  ...Object.values(CATEGORY_PICTURES).map(({ kind, id }) => [kind, id]),
   ...TRAINER_ENTRIES.map(({ trainer }) => ['trainer', trainer]),
 ])('the %s %s has an image', (kind, id) => {
   expect(getThumbnail(kind, id, 'large').aspectRatio).toBeGreaterThan(1);
