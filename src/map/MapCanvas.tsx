@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useObservable } from '../components/common/observable';
+import { useObservable } from '../components/common/useObservable';
 import type { Viewport } from '../domain/map/viewport';
 import { layout } from '../styles/layout';
 import type { MapPalette } from '../styles/mapColors';

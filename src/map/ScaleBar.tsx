@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../components/common/AppText';
-import { useObservedValue } from '../components/common/observable';
+import { useObservedValue } from '../components/common/useObservable';
 import { computeNmPerPixel, roundDownToScaleStep } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
 import type { MapCamera } from './useMapCamera';

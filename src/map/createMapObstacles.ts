@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
-import { createObservable } from '../components/common/observable';
 import type { Rect } from '../domain/map/viewport';
+import { createObservable } from '../domain/observable';
 
 /** Records where each `MapObstacle` covers the map, in the map's own coordinates. */
 export function createMapObstacles() {

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Easing, makeMutable, useAnimatedReaction, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createObservable } from '../components/common/observable';
 import type { Position } from '../domain/geodesy/position';
 import { fitAroundObstacles, type FitRequest } from '../domain/map/fitAroundObstacles';
 import { projectPosition, unprojectPoint, unwrapX, type Point } from '../domain/map/mercator';
@@ -16,6 +15,7 @@ import {
   type Size,
   type Viewport,
 } from '../domain/map/viewport';
+import { createObservable } from '../domain/observable';
 import { createMapObstacles } from './createMapObstacles';
 
 export const ZOOM_STEP = 2;

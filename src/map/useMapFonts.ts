@@ -1,6 +1,7 @@
 import type { SkTypeface, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
-import { createObservable, useObservable } from '../components/common/observable';
+import { useObservable } from '../components/common/useObservable';
+import { createObservable } from '../domain/observable';
 import { FONT_FAMILIES } from '../styles/typography';
 import { loadSkia } from './skia';
 

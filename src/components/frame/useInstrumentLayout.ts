@@ -1,7 +1,8 @@
 import { use, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Size } from '../../domain/map/viewport';
-import { createObservable, useObservedValue } from '../common/observable';
+import { createObservable } from '../../domain/observable';
+import { useObservedValue } from '../common/useObservable';
 import { computeInstrumentLayout, type InstrumentLayoutInput } from './instrumentLayout';
 import { ScreenOffsetContext } from './KeyboardAvoidingScreen';
 import { usePane } from './pane';

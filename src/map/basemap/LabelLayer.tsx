@@ -1,9 +1,10 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useObservable, type Observable } from '../../components/common/observable';
+import { useObservable } from '../../components/common/useObservable';
 import { useTextScale } from '../../components/common/useTextScale';
 import type { Rect } from '../../domain/map/viewport';
+import type { Observable } from '../../domain/observable';
 import { TEXT_VARIANTS } from '../../styles/typography';
 import { useMapContext } from '../MapContext';
 import { useMapLayer } from '../useMapLayer';

@@ -1,22 +1,17 @@
 import { addLogEntry, logEntrySchema, type LogEntry } from '../../domain/errorLog/logEntry';
 import { summarizeError } from '../../domain/errorLog/summarizeError';
+import { createObservable } from '../../domain/observable';
 import type { LogFile, Logger } from './Logger';
 
 export function createLogger(file: LogFile): Logger {
-  const listeners = new Set<() => void>();
-  let entries: readonly LogEntry[] = [];
+  const entries = createObservable<readonly LogEntry[]>([]);
   let wasCleared = false;
   let isWriteQueued = false;
   let lastFileTask = loadEntries();
 
-  function setEntries(nextEntries: readonly LogEntry[]): void {
-    entries = nextEntries;
-    for (const listener of listeners) listener();
-  }
-
   function addError(operation: string, error: unknown): void {
     const occurrence = { operation, lastOccurredAtMs: Date.now(), occurrenceCount: 1 };
-    setEntries(addLogEntry(entries, { ...occurrence, ...summarizeError(error) }));
+    entries.set(addLogEntry(entries.get(), { ...occurrence, ...summarizeError(error) }));
   }
 
   async function loadEntries(): Promise<void> {
@@ -25,7 +20,7 @@ export function createLogger(file: LogFile): Logger {
       if (text === null || wasCleared) return;
       const storedEntries: readonly LogEntry[] = logEntrySchema.array().parse(JSON.parse(text));
       // `entries` holds what was logged during the read.
-      setEntries(entries.reduceRight(addLogEntry, storedEntries));
+      entries.set(entries.get().reduceRight(addLogEntry, storedEntries));
     } catch (error) {
       addError('log.read', error);
     }
@@ -34,7 +29,7 @@ export function createLogger(file: LogFile): Logger {
   async function writeEntries(): Promise<void> {
     isWriteQueued = false;
     try {
-      await file.writeText(JSON.stringify(entries));
+      await file.writeText(JSON.stringify(entries.get()));
     } catch (error) {
       // Not followed by `queueWrite`, which would loop while the device is full.
       addError('log.write', error);
@@ -52,14 +47,11 @@ export function createLogger(file: LogFile): Logger {
       addError(operation, error);
       queueWrite();
     },
-    getEntries: () => entries,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getEntries: entries.get,
+    subscribe: entries.subscribe,
     clearEntries() {
       wasCleared = true;
-      setEntries([]);
+      entries.set([]);
       queueWrite();
     },
     flushEntries: () => lastFileTask,

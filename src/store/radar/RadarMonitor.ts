@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { encodeMorse } from '../../domain/morse/morseCode';
 import { renderMorseWav } from '../../domain/morse/renderMorseWav';
+import { createObservable, type Observable } from '../../domain/observable';
 import { RadarAlerts } from '../../domain/radar/RadarAlerts';
 import type { TargetReport } from '../../domain/radar/target';
 import type { DistressSignal } from '../../domain/radar/TargetTable';
@@ -32,12 +33,11 @@ export interface RadarSnapshot extends RadarPicture {
  * between two samples notify nobody, so their rate does not affect the rate of renders.
  */
 export class RadarMonitor {
-  private readonly listeners = new Set<() => void>();
   private readonly alerts = new RadarAlerts();
   private readonly rejectedOwnMmsis = new Set<string>();
   private readonly stabilizeSignals = createStabilizer();
   private readonly readOwnPosition: ReturnType<typeof createOwnPositionReader>;
-  private snapshot: RadarSnapshot;
+  private readonly snapshot: Observable<RadarSnapshot>;
   /** The immediate inputs of the latest picture. */
   private pictureInputs: unknown[] = [];
   private hasStarted = false;
@@ -51,18 +51,15 @@ export class RadarMonitor {
     private readonly services: Services,
   ) {
     this.readOwnPosition = createOwnPositionReader(services);
-    this.snapshot = this.createSnapshot(this.readPicture(), []);
+    this.snapshot = createObservable(this.createSnapshot(this.readPicture(), []));
   }
 
   getSnapshot(): RadarSnapshot {
-    return this.snapshot;
+    return this.snapshot.get();
   }
 
   /** Returns a function that unsubscribes. */
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = (listener: () => void): (() => void) => this.snapshot.subscribe(listener);
 
   /** Runs the phone's receiver and the updates, until the returned function is called. */
   startUpdates(): () => void {
@@ -79,8 +76,9 @@ export class RadarMonitor {
     const timer = setInterval(() => this.publishSnapshot(), UPDATE_INTERVAL_MS);
     this.isRunning = true;
     // The constructor's picture has just been rendered, so it needs only its alerts.
-    const isRecent = Math.abs(Date.now() - this.snapshot.timeMs) < UPDATE_INTERVAL_MS;
-    if (!this.hasStarted && isRecent && !haveInputsChanged()) this.publishPicture(this.snapshot);
+    const snapshot = this.snapshot.get();
+    const isRecent = Math.abs(Date.now() - snapshot.timeMs) < UPDATE_INTERVAL_MS;
+    if (!this.hasStarted && isRecent && !haveInputsChanged()) this.publishPicture(snapshot);
     else this.publishSnapshot();
     this.hasStarted = true;
 
@@ -152,8 +150,7 @@ export class RadarMonitor {
     if (isAlertDue) this.soundAlert('distress');
     else if (hasNewApproach && settings.isApproachAlertEnabled) this.soundAlert('approach');
 
-    this.snapshot = this.createSnapshot(picture, unacknowledgedSignals);
-    for (const listener of this.listeners) listener();
+    this.snapshot.set(this.createSnapshot(picture, unacknowledgedSignals));
   }
 
   private soundAlert(kind: keyof typeof ALERT_MORSE_TEXTS): void {

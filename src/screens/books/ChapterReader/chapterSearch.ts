@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { createObservable, useObservable } from '../../../components/common/observable';
+import { useObservable } from '../../../components/common/useObservable';
 import type { Block } from '../../../domain/books/blocks';
 import type { ChapterAnchor } from '../../../domain/books/chapterAnchor';
 import {
@@ -8,6 +8,7 @@ import {
   MAX_HIGHLIGHT_COUNT,
   selectMatchesNear,
 } from '../../../domain/books/findChapterMatches';
+import { createObservable } from '../../../domain/observable';
 
 const NO_SEARCH: ChapterAnchor = { blockIndex: 0, query: '' };
 /** One letter is the start of a query: it would match most words. */

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { createObservable, useObservedValue } from '../../../components/common/observable';
+import { useObservedValue } from '../../../components/common/useObservable';
 import { REPORT_TIMEOUT_MS } from '../../../domain/interference/SignalMonitor';
+import { createObservable } from '../../../domain/observable';
 import { mergeSignals } from '../../../domain/satellites/mergeSignals';
 import { isSameSky, type Satellite } from '../../../domain/satellites/satellite';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useObservable } from '../../../components/common/observable';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
+import { useObservable } from '../../../components/common/useObservable';
 import type { Position } from '../../../domain/geodesy/position';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';

@@ -1,5 +1,6 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { Screen } from '../../../components/common/Screen';
+import { useObservedValue } from '../../../components/common/useObservable';
 import type { Position } from '../../../domain/geodesy/position';
 import { computeBounds, projectPolyline } from '../../../domain/map/mercator';
 import { getViewportBounds } from '../../../domain/map/viewport';
@@ -29,8 +30,7 @@ function useViewedRegions(
   initialArea: readonly Position[],
 ): WeatherRegion[] {
   const [regions, setRegions] = useState<WeatherRegion[]>(['world']);
-  const newRegion = useSyncExternalStore(coarseViewport.subscribe, () => {
-    const viewport = coarseViewport.get();
+  const newRegion = useObservedValue(coarseViewport, viewport => {
     const regionsInView = viewport
       ? listRegionsInView(getViewportBounds(viewport))
       : listInitialRegions(initialArea);

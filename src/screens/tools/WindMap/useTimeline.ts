@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { createObservable, useObservable } from '../../../components/common/observable';
+import { useObservable } from '../../../components/common/useObservable';
+import { createObservable } from '../../../domain/observable';
 import { HOUR_MS } from '../../../domain/time';
 import type { ForecastSources } from '../../../domain/weather/sampleForecast';
 import { computeTimeline } from '../../../domain/weather/timeline';

@@ -2,12 +2,13 @@ import { useMemo } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { shallowEqual } from 'react-redux';
 import { LeftToRight } from '../../../components/common/LeftToRight';
-import { useObservable, type Observable } from '../../../components/common/observable';
+import { useObservable } from '../../../components/common/useObservable';
 import { ConstructionView } from '../../../components/construction/ConstructionView';
 import type { Projection } from '../../../components/construction/fitProjection';
 import { ShapeGroup } from '../../../components/construction/ShapeGroup';
 import type { Point } from '../../../components/diagrams/polarGeometry';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
+import type { Observable } from '../../../domain/observable';
 import {
   listPlotAnswers,
   PLOT_STAGES,

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { createObservable } from '../../../components/common/observable';
 import { measureDistance } from '../../../components/construction/canvasPaths';
 import type { Point } from '../../../components/diagrams/polarGeometry';
+import { createObservable } from '../../../domain/observable';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { MAGNIFICATION } from './Magnifier';
 

@@ -1,28 +1,20 @@
 import { useSyncExternalStore } from 'react';
 import { normalizeBearing } from '../../../../domain/geodesy/angles';
 import { isBearingInArc, type Light } from '../../../../domain/lights/light';
+import { createObservable } from '../../../../domain/observable';
 
 export type BearingStore = ReturnType<typeof createBearingStore>;
 
 /** Holds the observer's bearing outside React, so that a drag renders only what it changes. */
 export function createBearingStore(initialBearingDeg: number) {
-  const listeners = new Set<() => void>();
   // A slow drag accumulates fractions of a degree.
-  let unroundedBearingDeg = initialBearingDeg;
-
-  function setBearing(bearingDeg: number): void {
-    unroundedBearingDeg = bearingDeg;
-    listeners.forEach(listener => listener());
-  }
-
+  const unroundedBearingDeg = createObservable(initialBearingDeg);
   return {
-    setBearing,
-    changeBearing: (changeDeg: number) => setBearing(unroundedBearingDeg + changeDeg),
-    getBearingDeg: () => normalizeBearing(Math.round(unroundedBearingDeg)),
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    setBearing: unroundedBearingDeg.set,
+    changeBearing: (changeDeg: number) =>
+      unroundedBearingDeg.set(unroundedBearingDeg.get() + changeDeg),
+    getBearingDeg: () => normalizeBearing(Math.round(unroundedBearingDeg.get())),
+    subscribe: unroundedBearingDeg.subscribe,
   };
 }
 

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../../components/common/EmptyState';
-import { createObservable } from '../../../../components/common/observable';
 import { RoundButton } from '../../../../components/common/RoundButton';
 import { Screen } from '../../../../components/common/Screen';
 import {
@@ -9,6 +8,7 @@ import {
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
 import { useHasSidePanel } from '../../../../components/frame/pane';
+import { createObservable } from '../../../../domain/observable';
 import type { Passage } from '../../../../domain/passages/passage';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';

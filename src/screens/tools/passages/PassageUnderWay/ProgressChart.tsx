@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { useObservable, type Observable } from '../../../../components/common/observable';
+import { useObservable } from '../../../../components/common/useObservable';
 import { snapPosition } from '../../../../domain/map/viewport';
+import type { Observable } from '../../../../domain/observable';
 import { useOwnPositionSelector } from '../../../../hooks/usePosition';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useObservable } from '../../../../components/common/observable';
+import { useObservable } from '../../../../components/common/useObservable';
 import type { Position } from '../../../../domain/geodesy/position';
 import { projectPosition } from '../../../../domain/map/mercator';
 import type { WeatherAssessment } from '../../../../domain/passages/assessWeather';
