@@ -5,7 +5,7 @@ import { getApparentVessel } from '../../../src/domain/encounters/appearance';
 import { gradeRun } from '../../../src/domain/encounters/grading/gradeRun';
 import { SPEED_SETTINGS, WHISTLE_SIGNAL_IDS } from '../../../src/domain/encounters/order';
 import { predictTrialRangeNm } from '../../../src/domain/encounters/predictTrialRangeNm';
-import { createRandomSetup, findModelOrders } from '../../../src/domain/encounters/randomEncounter';
+import { createRandomSetup, findModelRun } from '../../../src/domain/encounters/randomEncounter';
 import {
   createSession,
   findLatestOwnSignal,
@@ -133,7 +133,7 @@ describe('a random encounter', () => {
     assertProperty(
       fc.property(
         fc.nat(99_999),
-        seed => findModelOrders(createSetup(seed), vesselCatalog.getById) !== undefined,
+        seed => findModelRun(createSetup(seed), vesselCatalog.getById) !== undefined,
       ),
       100,
     );

@@ -13,7 +13,7 @@ import { createSeededRandom, sampleItems, type RandomSource } from '../random';
 import { gradeRun } from './grading/gradeRun';
 import { getTurnSignalId, MINUTE_S, type Order } from './order';
 import type { Setup } from './scenario';
-import { createInitialFrame, simulateRun } from './simulation';
+import { createInitialFrame, simulateRun, type Run } from './simulation';
 import { STANDARDS } from './standards';
 
 const OWN_VESSEL_ID = 'power-driven-50m-or-more';
@@ -110,15 +110,14 @@ function buildTurnOrders(setup: Setup, turnDeg: number, isStandOn: boolean): Ord
   return isStandOn ? [{ timeS: doubtTimeS, signalId: 'doubt' }, ...orders] : orders;
 }
 
-/** Searches for orders that pass a setup from `createRandomSetup` without a remark. */
-export function findModelOrders(
-  setup: Setup,
-  getVessel: (id: string) => Vessel,
-): Order[] | undefined {
+/** Searches for a run that passes a setup from `createRandomSetup` without a remark. */
+export function findModelRun(setup: Setup, getVessel: (id: string) => Vessel): Run | undefined {
   const isStandOn = isStandingOn(setup, getVessel);
   const candidates = MODEL_TURNS_DEG.map(turnDeg => buildTurnOrders(setup, turnDeg, isStandOn));
-  return (isStandOn ? [[], ...candidates] : candidates).find(orders => {
-    const { isPassed, remarkCount } = gradeRun(simulateRun(setup, orders, getVessel));
-    return isPassed && remarkCount === 0;
-  });
+  for (const orders of isStandOn ? [[], ...candidates] : candidates) {
+    const run = simulateRun(setup, orders, getVessel);
+    const { isPassed, remarkCount } = gradeRun(run);
+    if (isPassed && remarkCount === 0) return run;
+  }
+  return undefined;
 }

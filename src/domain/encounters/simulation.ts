@@ -62,16 +62,17 @@ export function moveShips(
 ): Frame {
   const own = orders.filter(order => order.timeS === frame.timeS).reduce(applyCommand, frame.own);
   return {
-    ...frame,
     timeS: frame.timeS + durationS,
     own: moveShip(own, durationS, setup.windFromDeg),
     targets: frame.targets.map(target => moveShip(target, durationS, setup.windFromDeg)),
+    heardSignal: frame.heardSignal,
+    minEndTimeS: frame.minEndTimeS,
   };
 }
 
 export function stepSimulation(setup: Setup, frame: Frame, orders: readonly Order[]): Frame {
   const movedFrame = moveShips(setup, frame, orders, STEP_S);
-  const { own, timeS } = movedFrame;
+  const { own, timeS, minEndTimeS } = movedFrame;
   let { heardSignal } = frame;
 
   const targets = movedFrame.targets.map((target, index) => {
@@ -90,7 +91,7 @@ export function stepSimulation(setup: Setup, frame: Frame, orders: readonly Orde
       target.engagement ?? (isAltering ? detectEngagement(own, ship, setup, timeS) : undefined);
     return { ...ship, record: target.record, engagement };
   });
-  return { ...movedFrame, targets, heardSignal };
+  return { timeS, own, targets, heardSignal, minEndTimeS };
 }
 
 /** Returns the least range within half a step of now, which sampling alone would miss. */

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { vesselCatalog } from '../../../../catalog/vessels';
 import { AppText } from '../../../../components/common/AppText';
 import { BlockList } from '../../../../components/common/BlockList';
@@ -11,14 +11,16 @@ import {
   InstrumentScreen,
   type SheetController,
 } from '../../../../components/frame/InstrumentScreen';
+import { useHasSidePanel } from '../../../../components/frame/pane';
 import type { Order } from '../../../../domain/encounters/order';
-import { findModelOrders } from '../../../../domain/encounters/randomEncounter';
+import { findModelRun } from '../../../../domain/encounters/randomEncounter';
 import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { simulateRun } from '../../../../domain/encounters/simulation';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 import { LinkedText } from '../../../shared/LinkedText';
 import { gradeEncounter } from '../shared/gradeEncounter';
 import { createRandomSource, useEncounter } from '../shared/useEncounter';
@@ -32,8 +34,8 @@ import { sortBySeverity } from './verdictStyles';
 
 /** In a lower window, the summary moves to the sheet to leave room for the plot. */
 const MIN_SUMMARY_WINDOW_HEIGHT = 740;
-/** On a phone, the resting sheet shows at most four blocks. */
-const BLOCK_HEIGHT = 215;
+/** The window's height for each block in view: a resting sheet shows four, a side panel more. */
+const BLOCK_HEIGHTS = { sheet: 215, sidePanel: 115 };
 
 export function EncounterDebriefScreen({
   route,
@@ -45,13 +47,13 @@ export function EncounterDebriefScreen({
   const { setup, scenario, title } = useEncounter(source);
   const { findNextScenario } = useScenarioProgress();
   const isTall = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT;
+  const blockHeight = BLOCK_HEIGHTS[useHasSidePanel() ? 'sidePanel' : 'sheet'];
   const sheetRef = useRef<SheetController>(null);
   const replayRef = useRef<ReplayController>(null);
   const { run, debrief } = gradeEncounter(source, orders);
-  const modelRun = useMemo(() => {
-    const modelOrders = scenario?.modelOrders ?? findModelOrders(setup, vesselCatalog.getById);
-    return modelOrders && simulateRun(setup, modelOrders, vesselCatalog.getById);
-  }, [setup, scenario]);
+  const modelRun = scenario
+    ? simulateRun(setup, scenario.modelOrders, vesselCatalog.getById)
+    : findModelRun(setup, vesselCatalog.getById);
   const { isPassed, targetReports } = debrief;
   const summary = <DebriefSummary debrief={debrief} />;
 
@@ -101,11 +103,13 @@ export function EncounterDebriefScreen({
       }
     >
       {!isTall && summary}
-      <BlockList blockHeight={BLOCK_HEIGHT}>
+      <BlockList blockHeight={blockHeight}>
         {sortBySeverity(debrief.findings).map((finding, index) => (
           <FindingCard key={index} finding={finding} debrief={debrief} onShowMoment={showMoment} />
         ))}
-        {scenario && <LinkedText variant="reading" text={getText(scenario, 'lesson')} />}
+        {scenario && (
+          <LinkedText variant="reading" text={getText(scenario, 'lesson')} style={styles.lesson} />
+        )}
         {targetReports.map(({ target }, index) => (
           <TargetSection key={index} target={target} targetIndex={index} />
         ))}
@@ -122,3 +126,7 @@ export function EncounterDebriefScreen({
     </InstrumentScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  lesson: { marginTop: SPACING.sm },
+});

@@ -51,9 +51,7 @@ export function FindingCard({
         onPress={() => onShowMoment(timeS)}
         style={[layout.row, styles.body, isStacked ? styles.stackedBody : layout.fill]}
       >
-        <View style={[layout.centered, styles.mark, { backgroundColor: colors[tone] }]}>
-          <Icon name={icon} size={16} color="onPrimary" />
-        </View>
+        <Icon name={icon} size={30} color={tone} />
         <View style={layout.fill}>
           <AppText variant="label">
             {targetNumber > 0 && targetReports.length > 1
@@ -91,7 +89,6 @@ const styles = StyleSheet.create({
   },
   body: { paddingVertical: SPACING.sm },
   stackedBody: { paddingEnd: SPACING.sm, paddingBottom: 0 },
-  mark: { width: 28, height: 28, borderRadius: RADIUS.round },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

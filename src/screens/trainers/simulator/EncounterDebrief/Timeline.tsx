@@ -74,7 +74,6 @@ function TimeCursor({ getX }: { getX(timeS: number): number }) {
   return (
     <>
       <View style={[styles.axis, styles.elapsedAxis, { width: x - TRACK_INSET }]} />
-      <View style={[styles.cursor, { left: x }]} />
       <View style={[styles.thumb, { left: x - THUMB_SIZE / 2 }]} />
     </>
   );
@@ -161,14 +160,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   dutySpan: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 2, borderRadius: 4 },
-  cursor: {
-    position: 'absolute',
-    top: AXIS_Y,
-    bottom: 0,
-    width: 1,
-    opacity: 0.5,
-    backgroundColor: colors.text,
-  },
   thumb: {
     position: 'absolute',
     top: AXIS_Y - THUMB_SIZE / 2,

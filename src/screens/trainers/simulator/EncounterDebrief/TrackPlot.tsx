@@ -36,14 +36,11 @@ function createTrackLabel(track: Track, text: string, color: string) {
 
 /** Centred on (`x`, `y`). */
 function PlotLabel({ x, y, text, color }: ReturnType<typeof createTrackLabel>) {
+  const style = { left: x - LABEL_SIZE.width / 2, top: y - LABEL_SIZE.height / 2, color };
   return (
-    <View
-      style={[styles.label, { left: x - LABEL_SIZE.width / 2, top: y - LABEL_SIZE.height / 2 }]}
-    >
-      <AppText variant="micro" weight="semibold" isCentered isCompact style={{ color }}>
-        {text}
-      </AppText>
-    </View>
+    <AppText variant="micro" weight="semibold" isCentered isCompact style={[styles.label, style]}>
+      {text}
+    </AppText>
   );
 }
 
@@ -125,7 +122,7 @@ export function TrackPlot({ width, height, run, modelRun, debrief }: TrackPlotPr
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', ...LABEL_SIZE, justifyContent: 'center' },
+  label: { position: 'absolute', width: LABEL_SIZE.width, lineHeight: LABEL_SIZE.height },
   legend: {
     position: 'absolute',
     left: LEGEND_LINE.left + LEGEND_LINE.width + SPACING.sm,

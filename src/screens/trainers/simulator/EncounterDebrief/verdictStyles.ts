@@ -1,9 +1,9 @@
 import type { Finding } from '../../../../domain/encounters/grading/finding';
 
 export const VERDICT_STYLES = {
-  fail: { icon: 'close-thick', tone: 'danger', rank: 0 },
-  remark: { icon: 'exclamation-thick', tone: 'warning', rank: 1 },
-  pass: { icon: 'check-bold', tone: 'success', rank: 2 },
+  fail: { icon: 'close-circle', tone: 'danger', rank: 0 },
+  remark: { icon: 'alert-circle', tone: 'warning', rank: 1 },
+  pass: { icon: 'check-circle', tone: 'success', rank: 2 },
 } as const;
 
 /** Returns the failures, then the remarks, then the rest. */
