@@ -14,6 +14,13 @@ export const PAINT_COLORS = {
   steel: '#8496B0',
 };
 
+/** A mast and a guard rail, which contrast with each theme's daylight sky. */
+export const DECK_FITTING_COLORS: Record<ThemeName, string> = {
+  light: PAINT_COLORS.steel,
+  dark: '#55688A',
+  night: '#2E292C',
+};
+
 export const FLASH_COLORS = {
   white: '#FFFFFF',
   red: '#FF3B30',

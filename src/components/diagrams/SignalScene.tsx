@@ -10,7 +10,7 @@ import { useSvgId } from './useSvgId';
 export const SCENE_WIDTH = 160;
 export const SCENE_HEIGHT = 116;
 /** A full-width scene has more sky and sea at each side of the same canvas. */
-const WIDE_SCENE_WIDTH = 192;
+export const WIDE_SCENE_WIDTH = 192;
 /** Both are measured up from the bottom edge. */
 const SEA_HEIGHT = 28;
 const WATERLINE_HEIGHT = 16;

@@ -1,6 +1,7 @@
 import { G, Path } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
-import { PAINT_COLORS } from '../../styles/markColors';
+import { DECK_FITTING_COLORS, PAINT_COLORS } from '../../styles/markColors';
+import { useTheme } from '../../styles/theme';
 import { Shading } from './Shading';
 import { SCENE_HEIGHT } from './SignalScene';
 
@@ -16,15 +17,16 @@ interface DeckProps {
 
 /** An open deck and its guard rail, along the bottom of a `SignalScene`. */
 export function Deck({ sceneHeight = SCENE_HEIGHT }: DeckProps) {
+  const fittingColor = DECK_FITTING_COLORS[useTheme().name];
   return (
     <G transform={`translate(0 ${sceneHeight - DECK_HEIGHT})`}>
       <Path
         d={`M-16 -17h192M-16 -8h192${STANCHIONS_PATH}`}
-        stroke={PAINT_COLORS.steel}
+        stroke={fittingColor}
         strokeWidth={1.1}
       />
       <Path d={`M-16 0h192v${DECK_HEIGHT}h-192Z`} fill={PAINT_COLORS.hull} />
-      <Path d="M-16 0h192" stroke={PAINT_COLORS.steel} strokeWidth={2} />
+      <Path d="M-16 0h192" stroke={fittingColor} strokeWidth={2} />
     </G>
   );
 }
@@ -34,6 +36,7 @@ export function SignalMast({
   sceneHeight = SCENE_HEIGHT,
   halyardX,
 }: DeckProps & { halyardX: number }) {
+  const fittingColor = DECK_FITTING_COLORS[useTheme().name];
   const footY = sceneHeight - DECK_HEIGHT / 2;
   const mastPath = `M-23.5 0h3L-18.5 ${footY - 3}h2v3h-11v-3h2Z`;
   return (
@@ -49,11 +52,11 @@ export function SignalMast({
         <Path
           d="M-48 5H4M-34 5L-22 15L-10 5"
           fill="none"
-          stroke={PAINT_COLORS.steel}
+          stroke={fittingColor}
           strokeWidth={1.8}
           strokeLinecap="round"
         />
-        <Path d={mastPath} fill={PAINT_COLORS.steel} />
+        <Path d={mastPath} fill={fittingColor} />
         <Shading d={mastPath} profile="round" />
       </G>
     </>

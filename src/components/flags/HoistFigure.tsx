@@ -6,6 +6,7 @@ import {
   SCENE_HEIGHT,
   SCENE_WIDTH,
   SignalScene,
+  WIDE_SCENE_WIDTH,
   type SceneFrameProps,
 } from '../diagrams/SignalScene';
 import { describeHoist } from './describeHoist';
@@ -26,9 +27,7 @@ interface HoistFigureProps extends SceneFrameProps {
   flags: readonly Flag[];
 }
 
-/** One or more flags on a halyard. Neither the picture nor its description names them. */
-export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
-  const { language } = useLanguage();
+function layOutHoist(flags: readonly Flag[]) {
   const flagWidth = Math.max(...flags.map(flag => FLAG_OUTLINES[flag.design.outline].width));
   const scale = Math.min(
     flags.length === 1 ? SINGLE_FLAG_SCALE : HOIST_SCALE,
@@ -38,6 +37,18 @@ export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
   const height = Math.max(SCENE_HEIGHT, TOP_MARGIN + hoistHeight + BOTTOM_MARGIN);
   const left = (SCENE_WIDTH + MAST_CLEARANCE - scale * flagWidth) / 2;
   const top = (TOP_MARGIN + height - BOTTOM_MARGIN - hoistHeight) / 2;
+  return { scale, height, left, top };
+}
+
+/** Returns the aspect ratio of a full-width `HoistFigure` of `flags`. */
+export function getHoistAspectRatio(flags: readonly Flag[]): number {
+  return WIDE_SCENE_WIDTH / layOutHoist(flags).height;
+}
+
+/** One or more flags on a halyard. Neither the picture nor its description names them. */
+export function HoistFigure({ flags, isThumbnail }: HoistFigureProps) {
+  const { language } = useLanguage();
+  const { scale, height, left, top } = layOutHoist(flags);
   return (
     <SignalScene
       height={height}

@@ -62,7 +62,7 @@ export const buoysMessages = defineMessages({
     'plan.wreck': 'New wreck',
     previous: 'Previous mark',
     next: 'Next mark',
-    quizMe: 'Quiz me on buoyage',
+    quizMe: 'Quiz me on buoys',
   },
   ar: {
     title: 'العوامات والعلامات',

@@ -25,6 +25,6 @@ export const distressMessages = defineMessages({
     'group.sound': 'الصوت وشفرة مورس',
     'group.radio': 'اللاسلكي والأقمار الصناعية',
     'group.location': 'وسائل إضافية تساعد في العثور عليك',
-    quizMe: 'اختبر نفسك في إشارات الاستغاثة',
+    quizMe: 'اختبار في إشارات الاستغاثة',
   },
 });

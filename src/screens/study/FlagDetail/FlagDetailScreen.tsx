@@ -5,7 +5,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { Section } from '../../../components/common/Section';
-import { HoistFigure } from '../../../components/flags/HoistFigure';
+import { getHoistAspectRatio, HoistFigure } from '../../../components/flags/HoistFigure';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -46,6 +46,7 @@ export function FlagDetailScreen({
         />
       }
       figure={<HoistFigure flags={flags} />}
+      figureAspectRatio={getHoistAspectRatio(flags)}
     >
       {flagId === route.params.flagId && <MatchedExcerpt match={route.params.match} />}
       <FlagMeaning entry={entry} />

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { ValidatedField } from '../../../components/fields/ValidatedField';
-import { HoistFigure } from '../../../components/flags/HoistFigure';
+import { getHoistAspectRatio, HoistFigure } from '../../../components/flags/HoistFigure';
 import { parseDrillAnswer } from '../../../domain/morse/morseDrill';
 import {
   listHoistFlagIds,
@@ -17,9 +17,6 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MorsePlayer } from '../../shared/MorsePlayer';
 import { RoundFrame, type RoundProps } from './RoundFrame';
-
-/** Of a `HoistFigure` with four flags. */
-const HOIST_ASPECT_RATIO = 0.95;
 
 interface AnswerController {
   submitAnswer(): void;
@@ -57,6 +54,11 @@ function AnswerField({
   );
 }
 
+function buildHoistProps(group: string) {
+  const flags = listHoistFlagIds(group).map(getFlag);
+  return { figure: <HoistFigure flags={flags} />, figureAspectRatio: getHoistAspectRatio(flags) };
+}
+
 /** Shows a group by lamp or as a hoist, to be typed. */
 export function ReadingRound({ item, round }: RoundProps<GroupItem>) {
   const { group, part } = item;
@@ -75,10 +77,7 @@ export function ReadingRound({ item, round }: RoundProps<GroupItem>) {
             />
           ),
         }
-      : {
-          figure: <HoistFigure flags={listHoistFlagIds(group).map(getFlag)} />,
-          figureAspectRatio: HOIST_ASPECT_RATIO,
-        };
+      : buildHoistProps(group);
   return (
     <RoundFrame
       item={item}

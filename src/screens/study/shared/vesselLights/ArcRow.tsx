@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { formatLightGroup } from '../../../../components/lights/describeLights';
 import { FULL_CIRCLE_DEG, listArcSpans, type LightGroup } from '../../../../domain/lights/light';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
@@ -23,6 +24,7 @@ export function ArcRow({ group, bearingStore, nameWidth }: ArcRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('lights');
   const isInSight = useIsLightInSight(bearingStore, group.light);
+  const textAlign = useLanguage().isRtl ? 'right' : 'left';
   const name = formatLightGroup(t, group);
   return (
     <View style={styles.row}>
@@ -33,7 +35,7 @@ export function ArcRow({ group, bearingStore, nameWidth }: ArcRowProps) {
         color={isInSight ? 'text' : 'muted'}
         isCompact
         aria-label={t(isInSight ? 'inSight' : 'outOfSight', { name })}
-        style={[styles.name, { width: nameWidth }]}
+        style={[styles.name, { width: nameWidth, textAlign }]}
       >
         {name}
       </AppText>
@@ -59,7 +61,7 @@ export function ArcRow({ group, bearingStore, nameWidth }: ArcRowProps) {
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { paddingRight: SPACING.sm, textAlign: 'left' },
+  name: { paddingRight: SPACING.sm },
   track: { flex: 1, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.card },
   span: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.round },
   dimmed: { top: 2, bottom: 2, opacity: 0.55 },

@@ -30,6 +30,7 @@ const MAX_SIZE = 230;
 const MIN_REMAINING_WIDTH = 212;
 /** In units of `DIAL_SIZE`: 11 points on a phone. */
 const LABEL_FONT_SIZE = 18;
+const MIN_LABEL_FONT_SIZE = 10;
 const MAX_LABEL_FONT_SIZE = 13;
 /** In ems. */
 const LABEL_SIZE = { width: 2.2, height: 1.4 };
@@ -41,7 +42,10 @@ interface SectorViewProps {
 
 /** Stands upright at the edge of the face, because a rotated 090 reads as 060. */
 function ScaleLabel({ bearingDeg, scale }: { bearingDeg: number; scale: number }) {
-  const fontSize = Math.min(LABEL_FONT_SIZE * scale, MAX_LABEL_FONT_SIZE);
+  const fontSize = Math.max(
+    MIN_LABEL_FONT_SIZE,
+    Math.min(LABEL_FONT_SIZE * scale, MAX_LABEL_FONT_SIZE),
+  );
   const width = LABEL_SIZE.width * fontSize;
   const lineHeight = LABEL_SIZE.height * fontSize;
   const edge = getPolarPoint(DIAL_CENTER, FACE_RADIUS, bearingDeg);
