@@ -15,6 +15,6 @@ test('error log', async ({ page }) => {
     logger.logError('feeds.weather', networkError);
     logger.logError('passage.pickFile', new Error('Cannot copy the picked file: Fujairah.gpx'));
   });
-  await pressButton(page, 'Passage: pick file');
+  await pressButton(page, 'Voyage planner');
   await captureScreen(page, 'error-log');
 });

@@ -14,8 +14,14 @@ async function openErrorLog() {
 
 test("shows an error's cause", async () => {
   await openErrorLog();
-  await pressButton(/Passage: import/);
+  await pressButton(/Voyage planner/);
   expect(screen.getByText('Error: Cannot open …')).toBeOnTheScreen();
+});
+
+test('an operation with an unlisted prefix has the default title', async () => {
+  const { logger } = await openErrorLog();
+  act(() => logger.logError('store.listener', new Error('Failed')));
+  expect(screen.getByText('Unexpected error')).toBeOnTheScreen();
 });
 
 test('shares the log as a text file', async () => {
@@ -35,7 +41,7 @@ test('a failed share is shown, and becomes an entry', async () => {
   files.shareTextFile.mockRejectedValue(new Error('No space left on device'));
   await pressButton('Share');
   expect(screen.getByText(/Could not share the log/)).toBeOnTheScreen();
-  expect(screen.getByText('Log: share')).toBeOnTheScreen();
+  expect(screen.getByText('This log')).toBeOnTheScreen();
 });
 
 test('clears the log after a confirmation', async () => {

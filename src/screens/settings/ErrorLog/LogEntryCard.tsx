@@ -3,21 +3,13 @@ import { Badge } from '../../../components/common/Badge';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { ListGroup } from '../../../components/common/ListGroup';
+import { getErrorArea } from '../../../domain/errorLog/getErrorArea';
 import type { LogEntry } from '../../../domain/errorLog/logEntry';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
-
-/** Turns 'passage.pickFile' into 'Passage: pick file', which can wrap between words. */
-function formatOperation(operation: string): string {
-  const words = operation
-    .replace('.', ': ')
-    .replace(/_|(?=[A-Z])/g, ' ')
-    .toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
 
 export function LogEntryCard({ entry }: { entry: LogEntry }) {
   const { operation, occurrenceCount, description, stackFrames } = entry;
@@ -28,18 +20,16 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
     <ListGroup>
       <Disclosure
         leading={<Badge icon="alert-circle-outline" tone="warning" />}
-        title={formatOperation(operation)}
+        title={t(`area.${getErrorArea(operation)}`)}
         subtitle={occurrenceCount > 1 ? t('repeated', { time, occurrenceCount }) : time}
       >
         <LanguageScope language="en" style={styles.details}>
           <AppText selectable variant="label">
             {description}
           </AppText>
-          {stackFrames.length > 0 && (
-            <AppText selectable variant="caption" color="muted">
-              {stackFrames.join('\n')}
-            </AppText>
-          )}
+          <AppText selectable variant="caption" color="muted">
+            {[operation, ...stackFrames].join('\n')}
+          </AppText>
         </LanguageScope>
       </Disclosure>
     </ListGroup>
