@@ -38,7 +38,7 @@ function Hero() {
       <AppText role="heading" variant="display" color="onHeader" isCentered isCompact>
         {t('common:appName')}
       </AppText>
-      <AppText variant="reading" color="onHeaderMuted" isCentered>
+      <AppText variant="reading" color="onHeaderMuted" isCentered isCompact>
         {t('welcome.tagline')}
       </AppText>
     </View>

@@ -105,16 +105,14 @@ export function LobbyStage({ lobby }: LobbyProps) {
         figure={<CodePanel code={code} />}
         figureAspectRatio={useCodePanelSize().aspectRatio}
         footer={
-          <>
-            <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
-            {isHost ? (
-              <HostActions lobby={lobby} />
-            ) : (
-              <StatusLine icon="timer-sand" text={t('waitingForStart')} />
-            )}
-          </>
+          isHost ? (
+            <HostActions lobby={lobby} />
+          ) : (
+            <StatusLine icon="timer-sand" text={t('waitingForStart')} />
+          )
         }
       >
+        <ConnectionNotice isHostDisconnected={!lobby.isHostConnected} />
         {isHost && <LockSwitch isLocked={isLocked} />}
         <Section
           title={t('players')}

@@ -133,6 +133,8 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
     paddingEnd: SPACING.md * scale,
     paddingVertical: 6 * scale,
   };
+  // Extends into `padding`, so that a status mark does not make its row taller than the others.
+  const tallyStyle = { minWidth: SPACING.xxl * scale, marginVertical: -padding.paddingVertical };
   return (
     <View style={[styles.tile, styles.row]}>
       <Gradient colors={tileColors.gradient} style={[layout.centered, padding]}>
@@ -169,7 +171,7 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
           )}
         </View>
         {(spread || !isNarrow) && (
-          <View style={[layout.centered, { minWidth: SPACING.xxl * scale }]}>
+          <View style={[layout.centered, tallyStyle]}>
             <StatusMark status={status} />
             {spread && (
               <StageText variant="title" isCompact style={{ color }}>
