@@ -6,5 +6,5 @@ import { z } from 'zod';
  */
 export function defineFieldGroup<Shape extends Record<string, z.ZodCatch>>(shape: Shape) {
   const schema = z.object(shape);
-  return schema.catch(() => schema.parse({}));
+  return schema.catch(() => schema.parse({}, { jitless: true }));
 }

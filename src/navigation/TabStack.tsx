@@ -5,9 +5,9 @@ import type { Language } from '../domain/language';
 import { useLanguage } from '../i18n/useLanguage';
 import { layout } from '../styles/layout';
 import { createBoundedRouter } from './createBoundedRouter';
+import { DataGate } from './DataGate';
 import { RoutePane } from './RoutePane';
 import type { ScreenTable } from './screenTable';
-import { SliceGate } from './SliceGate';
 import { SwipeLanguageContext } from './useRouteLanguage';
 
 const Stack = createStackNavigator();
@@ -24,18 +24,14 @@ export function TabStack({ screens }: { screens: ScreenTable }) {
         UNSTABLE_router={createBoundedRouter}
       >
         {Object.entries(screens).map(
-          ([name, { getComponent, isFullScreen = false, awaitedSlice }]) => (
+          ([name, { getComponent, isFullScreen = false, awaitedData }]) => (
             <Stack.Screen
               key={name}
               name={name}
               getComponent={getComponent as () => ComponentType}
               layout={({ children }) => (
                 <RoutePane isFullScreen={isFullScreen}>
-                  {awaitedSlice ? (
-                    <SliceGate sliceName={awaitedSlice}>{children}</SliceGate>
-                  ) : (
-                    children
-                  )}
+                  {awaitedData ? <DataGate dataKind={awaitedData}>{children}</DataGate> : children}
                 </RoutePane>
               )}
             />

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import type { RootState } from '../store/rootReducer';
+import type { DataKind } from '../store/persistence/storageFormat';
 
 interface ScreenEntry {
   /** Metro inlines imports, so a screen's modules load when this is first called. */
   getComponent(): (props: never) => ReactNode;
   /** Hides the tab bar, for a task that should not be left by accident. */
   isFullScreen?: boolean;
-  /** A slice with a `startUpShardCount`. The screen mounts only when all of its shards have loaded. */
-  awaitedSlice?: keyof RootState;
+  /** The screen mounts only when the deferred values of this kind have loaded. */
+  awaitedData?: DataKind;
 }
 
 /** The screens of a stack by route name. The first is the stack's initial route. */

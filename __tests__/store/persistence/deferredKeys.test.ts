@@ -140,9 +140,35 @@ test('an export waits for the deferred values', async () => {
   expect(JSON.parse(file.text).values).toMatchObject(HISTORY_VALUES);
 });
 
+test.each(['sightLog.v1.json', 'passages.v2.json', 'passageDrafts.v2.json', 'plotting.v2.json'])(
+  'start-up does not wait for the values of %s',
+  async fileName => {
+    const values = readFixture(fileName);
+    const keys = Object.keys(values).sort();
+
+    const { store } = await openDevice(values, keys[0]);
+
+    expect(store.getState().storageStatus.deferredKeys).toEqual(keys);
+  },
+);
+
+test('a missing streak is rebuilt from the deferred months too', async () => {
+  jest.setSystemTime(new Date(2027, 0, 1, 12));
+  const values = {
+    'activity/2026-12': { version: 1, data: { '2026-12-30': 5, '2026-12-31': 5 } },
+    'activity/2027-01': { version: 1, data: { '2027-01-01': 5 } },
+  };
+  const { store } = await openDevice(values, 'activity/2026-12');
+
+  await jest.advanceTimersByTimeAsync(READ_DELAY_MS);
+
+  expect(store.getState().streak.currentDayCount).toBe(3);
+});
+
 describe('a deferred passage', () => {
+  const [{ version, data }] = Object.values(readFixture('passages.v2.json'));
+
   function openPassages() {
-    const [{ version, data }] = Object.values(readFixture('passages.v2.json'));
     const values = readFixture('followedPassage.v1.json');
     values.followedPassage.data.passageId = '0';
     values['feedCache/passageWeather/0'] = { version: 1, data: [] };
@@ -161,7 +187,7 @@ describe('a deferred passage', () => {
 
   test('keeps its stored draft until its new version can be written', async () => {
     const { store, storage } = await openPassages();
-    const passage = { ...store.getState().passages[8], id: '0', name: 'Renamed' };
+    const passage = { ...data, id: '0', name: 'Renamed' };
     const draft = createDraft(passage, store.getState().preferences.units);
     store.dispatch(setPassageDraft({ passageId: '0', draft }));
     await jest.advanceTimersByTimeAsync(0);
@@ -177,6 +203,7 @@ describe('a deferred passage', () => {
 
   test('does not restore another passage that was deleted before it loaded', async () => {
     const { store, storage } = await openPassages();
+    store.dispatch(savePassage({ ...data, id: '8' }));
 
     store.dispatch(deletePassage('8'));
     await jest.advanceTimersByTimeAsync(READ_DELAY_MS);

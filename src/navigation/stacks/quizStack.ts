@@ -29,11 +29,11 @@ import type { ScreenTable } from '../screenTable';
 export const quizScreens = {
   QuizHome: { getComponent: () => QuizHomeScreen },
   ChallengeHome: { getComponent: () => ChallengeHomeScreen, isFullScreen: true },
-  PastClasses: { getComponent: () => PastClassesScreen, awaitedSlice: 'classReports' },
+  PastClasses: { getComponent: () => PastClassesScreen, awaitedData: 'classes' },
   ClassReport: {
     getComponent: () => ClassReportScreen,
     isFullScreen: true,
-    awaitedSlice: 'classReports',
+    awaitedData: 'classes',
   },
 } satisfies ScreenTable;
 
@@ -43,7 +43,7 @@ export const linkedQuizScreens = {
   Question: { getComponent: () => QuestionScreen, isFullScreen: true },
   QuizResult: { getComponent: () => QuizResultScreen, isFullScreen: true },
   AnswerReview: { getComponent: () => AnswerReviewScreen },
-  Stats: { getComponent: () => StatsScreen, awaitedSlice: 'quizHistory' },
+  Stats: { getComponent: () => StatsScreen, awaitedData: 'progress' },
   FlashcardDecks: { getComponent: () => FlashcardDecksScreen },
   FlashcardReview: { getComponent: () => FlashcardReviewScreen, isFullScreen: true },
   LightsDrill: { getComponent: () => LightsDrillScreen, isFullScreen: true },
@@ -53,11 +53,23 @@ export const linkedQuizScreens = {
   NavigationProblem: { getComponent: () => NavigationProblemScreen, isFullScreen: true },
   ProblemPaper: { getComponent: () => ProblemPaperScreen, isFullScreen: true },
   PaperSolution: { getComponent: () => PaperSolutionScreen, isFullScreen: true },
-  RadarPlotting: { getComponent: () => RadarPlottingScreen, isFullScreen: true },
+  RadarPlotting: {
+    getComponent: () => RadarPlottingScreen,
+    isFullScreen: true,
+    awaitedData: 'progress',
+  },
   SignalsHome: { getComponent: () => SignalsHomeScreen },
   SignalsTest: { getComponent: () => SignalsTestScreen, isFullScreen: true },
-  EncounterList: { getComponent: () => EncounterListScreen },
-  EncounterBriefing: { getComponent: () => EncounterBriefingScreen, isFullScreen: true },
-  EncounterBridge: { getComponent: () => EncounterBridgeScreen, isFullScreen: true },
+  EncounterList: { getComponent: () => EncounterListScreen, awaitedData: 'progress' },
+  EncounterBriefing: {
+    getComponent: () => EncounterBriefingScreen,
+    isFullScreen: true,
+    awaitedData: 'progress',
+  },
+  EncounterBridge: {
+    getComponent: () => EncounterBridgeScreen,
+    isFullScreen: true,
+    awaitedData: 'progress',
+  },
   EncounterDebrief: { getComponent: () => EncounterDebriefScreen, isFullScreen: true },
 } satisfies ScreenTable;

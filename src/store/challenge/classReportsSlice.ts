@@ -22,7 +22,7 @@ export const classReportsFormat: StorageFormat = {
   sliceName: classReportsSlice.name,
   dataKind: 'classes',
   layout: 'sharded',
-  startUpShardCount: 0,
+  startUpValueCount: 0,
   version: 1,
   getSchema: () => classReportSchema,
 };

@@ -27,6 +27,7 @@ export const encounterRunsFormat: StorageFormat = {
   sliceName: encounterRunsSlice.name,
   dataKind: 'progress',
   layout: 'sharded',
+  startUpValueCount: 0,
   version: 1,
   getSchema: () => savedRunSchema,
 };

@@ -26,6 +26,7 @@ export const morseDrillFormat: StorageFormat = {
   sliceName: morseDrillSlice.name,
   dataKind: 'progress',
   layout: 'single',
+  startUpValueCount: 0,
   version: 1,
   getSchema: createStateSchema,
 };

@@ -40,6 +40,7 @@ export const passageDraftsFormat: StorageFormat = {
   sliceName: passageDraftsSlice.name,
   dataKind: 'passages',
   layout: 'sharded',
+  startUpValueCount: 0,
   version: 2,
   getSchema: () => passageDraftSchema,
   // Version 2 only adds the optional fields of `WaypointOptions`.

@@ -22,7 +22,7 @@ export const passagesFormat: StorageFormat = {
   sliceName: passagesSlice.name,
   dataKind: 'passages',
   layout: 'sharded',
-  startUpShardCount: 5,
+  startUpValueCount: 0,
   version: 2,
   getSchema: () => passageSchema,
   // Version 2 only adds the optional fields of `WaypointOptions`.

@@ -35,7 +35,7 @@ async function loadKey(
 
 /**
  * Reads the values of `requestedKeys`, in which a slice name stands for all of its shards. It only
- * lists archived shards, and, with `isStartUp`, those beyond their format's `startUpShardCount`.
+ * lists archived shards, and, with `isStartUp`, those beyond their format's `startUpValueCount`.
  */
 export async function loadStoredState(
   services: StorageServices,
@@ -52,7 +52,7 @@ export async function loadStoredState(
   const reads: Promise<void>[] = [];
 
   for (const format of formats) {
-    const { sliceName, dataKind, layout, startUpShardCount = Infinity } = format;
+    const { sliceName, dataKind, layout, startUpValueCount = Infinity } = format;
     const sliceKeys = keysBySliceName.get(sliceName) ?? [];
     const keys = sliceKeys.filter(key => isKeyCovered(requestedKeys, key));
     if (!listing.ok) {
@@ -60,7 +60,7 @@ export async function loadStoredState(
     } else if (layout === 'archive') {
       for (const key of keys) state.entries.push({ key, format, data: null });
     } else {
-      const deferredCount = isStartUp ? keys.length - startUpShardCount : 0;
+      const deferredCount = isStartUp ? keys.length - startUpValueCount : 0;
       if (deferredCount > 0) state.deferredKeys.push(...keys.sort().splice(0, deferredCount));
       reads.push(...keys.map(key => loadKey(services, key, format, state)));
     }

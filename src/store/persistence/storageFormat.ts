@@ -36,10 +36,10 @@ export interface StorageFormat {
    */
   layout: 'single' | 'sharded' | 'archive';
   /**
-   * For a sharded slice that grows without limit. Start-up waits only for this many shards, the last
-   * in the order of their keys. The others are deferred: they load while the first screen is shown.
+   * Start-up waits only for this many of the slice's values, the last in the order of their keys.
+   * The others are deferred: they load while the first screen is shown.
    */
-  startUpShardCount?: number;
+  startUpValueCount?: number;
   version: number;
   /**
    * Returns the schema of one stored value: the slice, or one entry of it. Schemas are costly to
@@ -109,7 +109,7 @@ export function assembleSlices(entries: readonly StorageEntry[]): Record<string,
   for (const { key, format, data } of entries) {
     const { sliceName, shardId } = parseStorageKey(key);
     if (format.layout === 'single') slices[sliceName] = data;
-    else slices[sliceName] = Object.assign(slices[sliceName] ?? {}, { [shardId]: data });
+    else ((slices[sliceName] ??= {}) as Record<string, unknown>)[shardId] = data;
   }
   return slices;
 }

@@ -1,10 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import {
-  isKeyCovered,
-  parseStorageKey,
-  type DataKind,
-  type DecodeErrorCode,
-} from './storageFormat';
+import { isKeyCovered, type DataKind, type DecodeErrorCode } from './storageFormat';
 
 export interface ReadFailure {
   /** A storage key, or the name of a slice whose keys could not be listed. */
@@ -104,11 +99,4 @@ export function selectLockedKeys(state: { storageStatus: StorageStatus }): strin
 
 export function selectIsKeyLocked(state: { storageStatus: StorageStatus }, key: string): boolean {
   return isKeyCovered(selectLockedKeys(state), key);
-}
-
-export function selectIsSliceDeferred(
-  state: { storageStatus: StorageStatus },
-  sliceName: string,
-): boolean {
-  return state.storageStatus.deferredKeys.some(key => parseStorageKey(key).sliceName === sliceName);
 }

@@ -57,6 +57,7 @@ export const plottingFormat: StorageFormat = {
   sliceName: plottingSlice.name,
   dataKind: 'progress',
   layout: 'single',
+  startUpValueCount: 0,
   version: 2,
   getSchema: createStateSchema,
   migrations: { 1: flattenDraft },

@@ -73,4 +73,5 @@ export const preferencesSchema = z.object({
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type ForecastLocation = z.infer<typeof forecastLocationSchema>;
 
-export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
+// Generating zod's object parsers takes longer than this one parse.
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({}, { jitless: true });

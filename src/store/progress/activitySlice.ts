@@ -29,6 +29,8 @@ export const activityFormat: StorageFormat = {
   sliceName: activitySlice.name,
   dataKind: 'progress',
   layout: 'sharded',
+  // An answer changes the latest month, and must be saved at once.
+  startUpValueCount: 1,
   version: 1,
   getSchema: () => z.record(z.iso.date(), z.int().positive()),
 };

@@ -38,7 +38,7 @@ export const quizHistoryFormat: StorageFormat = {
   dataKind: 'progress',
   layout: 'sharded',
   // Today's plan depends on the last seven days.
-  startUpShardCount: 2,
+  startUpValueCount: 2,
   version: 2,
   migrations: { 1: sessions => (sessions as QuizSession[]).map(markLegacyExam) },
   getSchema: () => z.array(quizSessionSchema.refine(hasKnownFormat)),

@@ -5,7 +5,6 @@ import { isUnansweredAttempt, type QuizSession } from '../../domain/progress/qui
 import { getLocalDate } from '../../domain/time';
 import type { AppThunk } from '../createAppStore';
 import { readEntries } from '../persistence/readEntries';
-import { selectHasLockedData } from '../persistence/selectHasLockedData';
 import { findKeyFormat, parseStorageKey, type StorageFormat } from '../persistence/storageFormat';
 import {
   removeReadFailures,
@@ -13,6 +12,7 @@ import {
   selectFailedKeys,
   type ReadFailure,
 } from '../persistence/storageStatusSlice';
+import { selectHasDeferredData, selectHasLockedData } from '../persistence/unloadedDataSelectors';
 import type { RootState } from '../rootReducer';
 import { activityFormat, addMissingActivity } from './activitySlice';
 import {
@@ -111,6 +111,8 @@ export function rebuildProgress(): AppThunk<Promise<void>> {
     if (failedKeys.length > 0 || hasLegacyExams || areTotalsBelowLog(getState())) {
       await dispatch(rebuildFromLog());
     }
+    // A streak rebuilt from the latest months alone could not be extended backwards.
+    if (selectHasDeferredData(getState(), 'progress')) return;
     const today = getLocalDate(Date.now());
     const dates = Object.values(getState().activity).flatMap(Object.keys);
     dispatch(addMissingStreakDays(dates.filter(date => date <= today)));

@@ -34,6 +34,7 @@ export const sightLogFormat: StorageFormat = {
   sliceName: sightLogSlice.name,
   dataKind: 'sights',
   layout: 'single',
+  startUpValueCount: 0,
   version: 1,
   getSchema: () => sightLogSchema,
 };

@@ -22,6 +22,7 @@ export const ownStationsFormat: StorageFormat = {
   sliceName: ownStationsSlice.name,
   dataKind: 'stations',
   layout: 'single',
+  startUpValueCount: 0,
   version: 1,
   getSchema: () => z.array(ownStationSchema),
 };

@@ -16,7 +16,7 @@ import {
   type FeedCacheState,
 } from '../feeds/feedCacheSlice';
 import { readCacheShard } from '../feeds/readCacheShard';
-import { selectHasLockedData } from '../persistence/selectHasLockedData';
+import { selectHasLockedData } from '../persistence/unloadedDataSelectors';
 import { storedPointSchema, type StoredPoint } from './storedPoint';
 import type { WeatherRequest } from './weatherRequest';
 

@@ -3,12 +3,13 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { useAppSelector } from '../hooks/useStore';
 import { useTranslation } from '../i18n/useTranslation';
-import { selectIsSliceDeferred } from '../store/persistence/storageStatusSlice';
+import type { DataKind } from '../store/persistence/storageFormat';
+import { selectHasDeferredData } from '../store/persistence/unloadedDataSelectors';
 
-/** Mounts `children` once no shard of `sliceName` is deferred. */
-export function SliceGate({ sliceName, children }: { sliceName: string; children: ReactNode }) {
+/** Mounts `children` once no value of `dataKind` is deferred. */
+export function DataGate({ dataKind, children }: { dataKind: DataKind; children: ReactNode }) {
   const { t } = useTranslation('shell');
-  const isDeferred = useAppSelector(state => selectIsSliceDeferred(state, sliceName));
+  const isDeferred = useAppSelector(state => selectHasDeferredData(state, dataKind));
   if (!isDeferred) return children;
   return (
     <Screen title={t('loading.title')}>
