@@ -133,8 +133,8 @@ export function RowTile({ shownIndex, text, status, hasFlag, spread }: TileProps
     paddingEnd: SPACING.md * scale,
     paddingVertical: 6 * scale,
   };
-  // Extends into `padding`, so that a status mark does not make its row taller than the others.
-  const tallyStyle = { minWidth: SPACING.xxl * scale, marginVertical: -padding.paddingVertical };
+  // Removes the leading below the count, which would make a row with a status mark much taller.
+  const tallyStyle = { minWidth: SPACING.xxl * scale, marginBottom: -SPACING.sm * scale };
   return (
     <View style={[styles.tile, styles.row]}>
       <Gradient colors={tileColors.gradient} style={[layout.centered, padding]}>
