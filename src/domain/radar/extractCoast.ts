@@ -1,23 +1,22 @@
 import { toRadians } from '../geodesy/angles';
 import type { Position } from '../geodesy/position';
-import { projectPosition, type Bounds, type Point } from '../map/mercator';
+import { projectPosition, unprojectPoint, type Bounds, type Point } from '../map/mercator';
 import { DETAIL_ZOOM, selectTiles, type Tile } from '../map/selectTiles';
 import { TILE_EXTENT, type Basemap } from '../map/tile';
 import { EQUATOR_LENGTH_NM } from '../map/viewport';
+import { computeOffsetNm } from './computeOffsetNm';
+import type { PlaneVector } from './planeVector';
 
 /** The basemap's projection ends at 85°, and its scale grows without bound towards the poles. */
 const MAX_LATITUDE_DEG = 84;
 
-/** A part of one tile, in that tile's coordinates. */
-export interface TileCoast {
-  originPoint: Point;
-  /** The tile's scale at `originPoint`. */
-  nmPerUnit: number;
+/** Offsets from an origin, in NM. */
+interface Coast {
   /** The land, by the even-odd rule. */
-  landRings: Point[][];
+  landRings: PlaneVector[][];
   /** Further land, by the non-zero rule, because islets can overlap. */
-  isletRings: Point[][];
-  coastlines: Point[][];
+  isletRings: PlaneVector[][];
+  coastlines: PlaneVector[][];
 }
 
 /** One step of the Sutherland–Hodgman algorithm. A `sign` of 1 keeps the part above `limit`. */
@@ -49,15 +48,23 @@ function clipRings(rings: Point[][], { left, top, right, bottom }: Bounds): Poin
     .filter(ring => ring.length > 0);
 }
 
-function extractTileCoast(tile: Tile, origin: Point, halfSide: number, worldSideNm: number) {
+function extractTileCoast(tile: Tile, area: Bounds, origin: Position): Coast {
   const { zoom, column, row, geometry } = tile;
-  const worldExtent = TILE_EXTENT * 2 ** zoom;
-  const x = origin.x * worldExtent - column * TILE_EXTENT;
-  const y = origin.y * worldExtent - row * TILE_EXTENT;
-  const left = Math.max(0, x - halfSide * worldExtent);
-  const right = Math.min(TILE_EXTENT, x + halfSide * worldExtent);
-  const top = Math.max(0, y - halfSide * worldExtent);
-  const bottom = Math.min(TILE_EXTENT, y + halfSide * worldExtent);
+  const toTileUnits = (coordinate: number, tileIndex: number) =>
+    Math.min(1, Math.max(0, coordinate * 2 ** zoom - tileIndex)) * TILE_EXTENT;
+  const left = toTileUnits(area.left, column);
+  const right = toTileUnits(area.right, column);
+  const top = toTileUnits(area.top, row);
+  const bottom = toTileUnits(area.bottom, row);
+  const toOffsets = (points: Point[]) =>
+    points.map(({ x, y }) => {
+      const point = {
+        x: (x / TILE_EXTENT + column) / 2 ** zoom,
+        y: (y / TILE_EXTENT + row) / 2 ** zoom,
+      };
+      return computeOffsetNm(origin, unprojectPoint(point));
+    });
+
   const outerRing = [
     { x: left, y: top },
     { x: right, y: top },
@@ -66,25 +73,26 @@ function extractTileCoast(tile: Tile, origin: Point, halfSide: number, worldSide
   ];
   const clipBounds = { left, top, right, bottom };
   return {
-    originPoint: { x, y },
-    nmPerUnit: worldSideNm / worldExtent,
-    landRings: [outerRing, ...clipRings(geometry.seaRings, clipBounds)],
-    isletRings: clipRings(geometry.isletRings, clipBounds),
+    landRings: [outerRing, ...clipRings(geometry.seaRings, clipBounds)].map(toOffsets),
+    isletRings: clipRings(geometry.isletRings, clipBounds).map(toOffsets),
     coastlines: geometry.coastSections
       .filter(({ bounds }) => bounds.left <= right && bounds.right >= left)
       .filter(({ bounds }) => bounds.top <= bottom && bounds.bottom >= top)
-      .map(section => section.points),
+      .map(({ points }) => toOffsets(points)),
   };
 }
 
-/** Returns the coast within at least `radiusNm` of `origin`, in the basemap's Mercator projection. */
-export function extractCoast(basemap: Basemap, origin: Position, radiusNm: number): TileCoast[] {
-  if (Math.abs(origin.lat) > MAX_LATITUDE_DEG) return [];
+/** Returns the coast within at least `radiusNm` of `origin`, in the plane in which targets lie. */
+export function extractCoast(basemap: Basemap, origin: Position, radiusNm: number): Coast {
   const { x, y } = projectPosition(origin);
-  const worldSideNm = EQUATOR_LENGTH_NM * Math.cos(toRadians(origin.lat));
-  const halfSide = radiusNm / worldSideNm;
+  const halfSide = radiusNm / (EQUATOR_LENGTH_NM * Math.cos(toRadians(origin.lat)));
   const area = { left: x - halfSide, top: y - halfSide, right: x + halfSide, bottom: y + halfSide };
-  return selectTiles(basemap, area, DETAIL_ZOOM).map(tile =>
-    extractTileCoast(tile, { x, y }, halfSide, worldSideNm),
-  );
+  const tiles =
+    Math.abs(origin.lat) > MAX_LATITUDE_DEG ? [] : selectTiles(basemap, area, DETAIL_ZOOM);
+  const coasts = tiles.map(tile => extractTileCoast(tile, area, origin));
+  return {
+    landRings: coasts.flatMap(coast => coast.landRings),
+    isletRings: coasts.flatMap(coast => coast.isletRings),
+    coastlines: coasts.flatMap(coast => coast.coastlines),
+  };
 }

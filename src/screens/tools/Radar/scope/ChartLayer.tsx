@@ -6,13 +6,12 @@ import {
   areLabelsOverlapping,
   type SizedLabel,
 } from '../../../../components/diagrams/layOutLabels';
-import type { Point } from '../../../../components/diagrams/polarGeometry';
 import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { NM_PER_DEGREE } from '../../../../domain/geodesy/angles';
 import type { Position } from '../../../../domain/geodesy/position';
 import { computeOffsetNm } from '../../../../domain/radar/computeOffsetNm';
 import { extractCoast } from '../../../../domain/radar/extractCoast';
-import { addVectors } from '../../../../domain/radar/planeVector';
+import { addVectors, type PlaneVector } from '../../../../domain/radar/planeVector';
 import type { MapLabel } from '../../../../map/basemap/mapLabel';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
@@ -71,30 +70,24 @@ function layOutPlaceLabels(
   return labels;
 }
 
-function buildPath(lines: Point[][]): string {
-  return lines.map(line => `M${line.map(formatPoint).join('L')}`).join('');
-}
-
 /** The land around a position, which is drawn at the origin. */
 function Coast(props: Position & { radius: number; unitsPerNm: number }) {
   const { lat, lon, radius, unitsPerNm } = props;
   const colors = RADAR_COLORS[useTheme().name];
-  return extractCoast(basemap, { lat, lon }, radius / unitsPerNm).map((coast, index) => {
-    const { originPoint, nmPerUnit, landRings, isletRings, coastlines } = coast;
-    const scale = nmPerUnit * unitsPerNm;
-    const coastline = buildPath(coastlines);
-    return (
-      <G
-        key={index}
-        transform={[scale, 0, 0, scale, -originPoint.x * scale, -originPoint.y * scale]}
-      >
-        <Path d={coastline} stroke={colors.ring} strokeWidth={9 / scale} strokeOpacity={0.14} />
-        <Path d={buildPath(landRings)} fill={colors.land} fillRule="evenodd" />
-        {isletRings.length > 0 && <Path d={buildPath(isletRings)} fill={colors.land} />}
-        <Path d={coastline} stroke={colors.coast} strokeWidth={0.9 / scale} />
-      </G>
-    );
-  });
+  const coast = extractCoast(basemap, { lat, lon }, radius / unitsPerNm);
+  const formatOffset = ({ east, north }: PlaneVector) =>
+    formatPoint({ x: east * unitsPerNm, y: -north * unitsPerNm });
+  const buildPath = (lines: PlaneVector[][]) =>
+    lines.map(line => `M${line.map(formatOffset).join('L')}`).join('');
+  const coastline = buildPath(coast.coastlines);
+  return (
+    <>
+      <Path d={coastline} stroke={colors.ring} strokeWidth={9} strokeOpacity={0.14} />
+      <Path d={buildPath(coast.landRings)} fill={colors.land} fillRule="evenodd" />
+      <Path d={buildPath(coast.isletRings)} fill={colors.land} />
+      <Path d={coastline} stroke={colors.coast} strokeWidth={0.9} />
+    </>
+  );
 }
 
 /** The sea and the coast. They are redrawn only when they move by a whole point. */
