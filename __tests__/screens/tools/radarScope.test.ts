@@ -152,6 +152,24 @@ test('in a narrow picture, a callout is shortened instead of leading across own 
   expect(box.top).toBeGreaterThan(287);
 });
 
+test('the most urgent target keeps its callout when other dangerous targets surround it', () => {
+  const anchors = [
+    { x: 200, y: 380 },
+    { x: 200, y: 362 },
+    { x: 182, y: 385 },
+    { x: 218, y: 385 },
+  ];
+  const callouts = anchors.map((anchor, index) => ({ id: `${index}`, anchor, gap: 25, title: 'A' }));
+  const [firstCallout] = layOutCallouts(callouts, {
+    bounds: BOUNDS,
+    ownPoint: { x: 200, y: 400 },
+    reservedBoxes: [],
+    avoidedPoints: anchors,
+    textScale: 1,
+  });
+  expect(firstCallout.id).toBe('0');
+});
+
 test('a framed view draws no ordinary target under its captions', () => {
   const view = createFramedView(AREA, [createVector(180, 3)], 0);
   const offsetNm = createViewProjection(view).getOffsetNm({ x: 60, y: BOUNDS.top + 10 });

@@ -170,7 +170,8 @@ function positionCallout(
 
 /**
  * Positions `callouts` in order, each near its anchor and with its leader line clear of own ship
- * and the other anchors. One that finds no room is left out.
+ * and the other anchors. One that finds no room is left out, except that the first, which is the
+ * most urgent, may then lead past them.
  */
 export function layOutCallouts(
   callouts: readonly Callout[],
@@ -178,8 +179,11 @@ export function layOutCallouts(
 ): PositionedCallout[] {
   const symbolPoints = [space.ownPoint, ...callouts.map(callout => callout.anchor)];
   const reservedBoxes = [...symbolPoints.map(createSymbolBox), ...space.reservedBoxes];
-  return callouts.flatMap(callout => {
-    const positioned = positionCallout(callout, { ...space, reservedBoxes }, symbolPoints);
+  return callouts.flatMap((callout, index) => {
+    const freeSpace = { ...space, reservedBoxes };
+    const positioned =
+      positionCallout(callout, freeSpace, symbolPoints) ??
+      (index === 0 ? positionCallout(callout, freeSpace, []) : null);
     if (!positioned) return [];
     const { box } = positioned;
     reservedBoxes.push({
