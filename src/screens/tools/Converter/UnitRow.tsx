@@ -24,11 +24,6 @@ export function UnitRow({ unit, value, isSelected, onPress }: UnitRowProps) {
   const isStacked = useIsTextLarge();
   const name = t(`units:name.${unit}`);
   const valueText = value === null ? UNKNOWN_VALUE : formatConvertedValue(value);
-  const definition = (
-    <AppText variant="micro" color="muted">
-      {t(`definition.${unit}`)}
-    </AppText>
-  );
   return (
     <Touchable
       role="radio"
@@ -45,7 +40,9 @@ export function UnitRow({ unit, value, isSelected, onPress }: UnitRowProps) {
       <View style={[layout.fill, !isStacked && layout.tightRow]}>
         <View style={!isStacked && layout.fill}>
           <AppText variant="label">{name}</AppText>
-          {!isStacked && definition}
+          <AppText variant="micro" color="muted">
+            {t(`definition.${unit}`)}
+          </AppText>
         </View>
         <AppText
           variant="heading"
@@ -55,7 +52,6 @@ export function UnitRow({ unit, value, isSelected, onPress }: UnitRowProps) {
         >
           {valueText}
         </AppText>
-        {isStacked && definition}
       </View>
     </Touchable>
   );
