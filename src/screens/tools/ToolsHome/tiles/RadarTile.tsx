@@ -70,7 +70,9 @@ function ScopeTile() {
       grammaticalCase: 'genitive',
     });
     return {
-      ...distanceUnits.formatParts(approach.cpaNm, 2),
+      ...distanceUnits.formatParts(approach.cpaNm, 2, [
+        { value: settings.cpaLimitNm, comparison: '>=' },
+      ]),
       detail: t('cpaIn', { span }),
       color: 'danger',
     };
