@@ -159,7 +159,12 @@ test('the most urgent target keeps its callout when other dangerous targets surr
     { x: 182, y: 385 },
     { x: 218, y: 385 },
   ];
-  const callouts = anchors.map((anchor, index) => ({ id: `${index}`, anchor, gap: 25, title: 'A' }));
+  const callouts = anchors.map((anchor, index) => ({
+    id: `${index}`,
+    anchor,
+    gap: 25,
+    title: 'A',
+  }));
   const [firstCallout] = layOutCallouts(callouts, {
     bounds: BOUNDS,
     ownPoint: { x: 200, y: 400 },
@@ -168,6 +173,33 @@ test('the most urgent target keeps its callout when other dangerous targets surr
     textScale: 1,
   });
   expect(firstCallout.id).toBe('0');
+});
+
+test('of two adjacent targets, each callout is nearer to its own', () => {
+  const callouts = [
+    { title: 'ARABIAN DAWN', anchor: { x: 204, y: 297 } },
+    { title: 'CORAL BAY', anchor: { x: 175, y: 318 } },
+  ].map(callout => ({
+    ...callout,
+    gap: 25,
+    detail: 'CPA 0.38 NM · 15 min',
+    shortDetail: 'CPA 0.38 NM',
+  }));
+  const positionedCallouts = layOutCallouts(callouts, {
+    bounds: { left: 8, top: 56, right: 412, bottom: 366 },
+    ownPoint: { x: 210, y: 223 },
+    reservedBoxes: [8, 352].map(left => ({ left, top: 306, right: left + 60, bottom: 366 })),
+    avoidedPoints: [],
+    textScale: 1,
+  });
+  const nearestIndexes = positionedCallouts.map(({ box }) => {
+    const distances = callouts.map(({ anchor }) => {
+      const { x, y } = findNearestBoxPoint(box, anchor);
+      return Math.hypot(x - anchor.x, y - anchor.y);
+    });
+    return distances.indexOf(Math.min(...distances));
+  });
+  expect(nearestIndexes).toEqual([0, 1]);
 });
 
 test('a framed view draws no ordinary target under its captions', () => {

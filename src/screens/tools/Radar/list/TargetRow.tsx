@@ -37,6 +37,21 @@ export function TargetRow(props: TargetRowProps) {
   const cpaText =
     cpaValue && t('cpaValue', { cpa: joinReading({ value: cpaValue, unit: cpaUnit }) });
   const cpaCaption = tcpaText && t('inTime', { time: tcpaText });
+  const approach = cpaValue !== undefined && (
+    <View style={isStacked ? styles.stackedApproach : styles.approach}>
+      <View style={styles.reading}>
+        <AppText variant="heading" color={isDangerous && !isStale ? 'accent' : textColor}>
+          {cpaValue}
+        </AppText>
+        <AppText variant="micro" color="muted">
+          {cpaUnit}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="muted">
+        {cpaCaption}
+      </AppText>
+    </View>
+  );
   return (
     <Touchable
       aria-label={joinDetails(name, details, cpaText, cpaCaption, warnings)}
@@ -53,6 +68,7 @@ export function TargetRow(props: TargetRowProps) {
         <AppText variant="label" color={textColor}>
           {name}
         </AppText>
+        {isStacked && approach}
         <AppText variant="caption" color="muted">
           {details}
         </AppText>
@@ -62,21 +78,7 @@ export function TargetRow(props: TargetRowProps) {
           </AppText>
         )}
       </View>
-      {cpaValue !== undefined && (
-        <View style={isStacked ? styles.stackedApproach : styles.approach}>
-          <View style={styles.reading}>
-            <AppText variant="heading" color={isDangerous && !isStale ? 'accent' : textColor}>
-              {cpaValue}
-            </AppText>
-            <AppText variant="micro" color="muted">
-              {cpaUnit}
-            </AppText>
-          </View>
-          <AppText variant="caption" color="muted">
-            {cpaCaption}
-          </AppText>
-        </View>
-      )}
+      {!isStacked && approach}
     </Touchable>
   );
 }

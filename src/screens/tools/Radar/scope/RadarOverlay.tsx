@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
@@ -52,14 +52,14 @@ function ScopeWarning() {
   });
   if (!messageKey) return null;
   return (
-    <View style={[layout.centered, styles.inert]}>
+    <View style={[layout.centered, layout.shrink, styles.inert]}>
       <Pill label={t(messageKey)} icon="alert" tone="warning" />
     </View>
   );
 }
 
-/** The orientation and range buttons, with `children` between them. */
-function ScopeControls({ children }: { children: ReactNode }) {
+/** The orientation and range buttons, with any warning between them. */
+function ScopeControls() {
   const { t } = useTranslation('radar');
   const dispatch = useAppDispatch();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
@@ -99,7 +99,7 @@ function ScopeControls({ children }: { children: ReactNode }) {
             {isCourseUp ? 'COG' : 'N'}
           </AppText>
         </RoundButton>
-        {children}
+        <ScopeWarning />
         <RoundButton
           label={t('rangeButton', { value: settings.rangeNm })}
           onPress={() => setIsChoosingRange(!isChoosingRange)}
@@ -139,7 +139,11 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
   // Large readings fill their row, so the source and the credit move down a row.
   const isStacked = isTextLarge && !isWide;
   const uprightSize = area.width >= MIN_REGULAR_WIDTH ? 'large' : 'medium';
-  const manOverboardButton = hasManOverboardButton && <ManOverboardButton shape="pill" />;
+  const manOverboardButton = hasManOverboardButton && (
+    <View style={[styles.group, styles.corner]}>
+      <ManOverboardButton shape="pill" />
+    </View>
+  );
   const settingsCaption = (
     <Caption
       isCompact={isShort || hasSelection}
@@ -164,7 +168,7 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
     return (
       <View style={[styles.overlay, area.insets]}>
         {captions}
-        <View style={[styles.group, styles.alignedEnd]}>{manOverboardButton}</View>
+        {manOverboardButton}
       </View>
     );
   }
@@ -187,10 +191,10 @@ export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: Rada
           </View>
         )}
         {!isWide && !isStacked && captions}
-        {hasManOverboardButton && <ScopeWarning />}
+        {manOverboardButton}
       </View>
       <View style={[styles.group, styles.controls]}>
-        <ScopeControls>{manOverboardButton || <ScopeWarning />}</ScopeControls>
+        <ScopeControls />
         {isWide && captions}
       </View>
     </View>
@@ -206,6 +210,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   group: { pointerEvents: 'box-none' },
+  corner: { alignItems: 'flex-end', marginEnd: -SPACING.xs },
   controls: { gap: SPACING.xs },
   spreadRow: {
     flexDirection: 'row',

@@ -160,7 +160,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
       <LeftToRight aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
         <ChartLayer view={view} />
         {isLive && <RadarSweep view={view} />}
-        <RangeLabels view={view} labelAngleDeg={labelAngleDeg} />
+        <RangeLabels view={view} labelAngleDeg={labelAngleDeg} coveredBoxes={coveredBoxes} />
         {!view.isFramed && <BearingLabels view={view} coveredBoxes={coveredBoxes} />}
         <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
           <RangeRings view={view} labelAngleDeg={labelAngleDeg} />

@@ -20,6 +20,7 @@ import { buildCirclePath, formatPoint } from './buildTargetLayers';
 import { areOverlapping } from './layOutCallouts';
 import {
   BEARING_LABEL_STEP_DEG,
+  createRangeLabelBox,
   listBearingLabels,
   listRangeRings,
   RANGE_LABEL_EXTENT,
@@ -117,11 +118,23 @@ export function RangeRings({ view, labelAngleDeg }: RingProps) {
   );
 }
 
-export function RangeLabels({ view, labelAngleDeg }: RingProps) {
+interface LabelProps {
+  view: ScopeView;
+  /** A label that overlaps one of these is left out. */
+  coveredBoxes: Bounds[];
+}
+
+function isBoxClear(box: Bounds, coveredBoxes: Bounds[]): boolean {
+  return !coveredBoxes.some(other => areOverlapping(box, other));
+}
+
+export function RangeLabels({ view, labelAngleDeg, coveredBoxes }: RingProps & LabelProps) {
   const { t } = useTranslation('radar');
+  const textScale = useTextScale();
   return listRangeRings(view, labelAngleDeg).map(
     ({ rangeNm, labelPoint }, index) =>
-      labelPoint && (
+      labelPoint &&
+      isBoxClear(createRangeLabelBox(labelPoint, textScale), coveredBoxes) && (
         <ScaleLabel
           key={index}
           {...labelPoint}
@@ -131,11 +144,11 @@ export function RangeLabels({ view, labelAngleDeg }: RingProps) {
   );
 }
 
-export function BearingLabels({ view, coveredBoxes }: { view: ScopeView; coveredBoxes: Bounds[] }) {
+export function BearingLabels({ view, coveredBoxes }: LabelProps) {
   const textScale = useTextScale();
   const labels = useMemo(() => listBearingLabels(view, textScale), [view, textScale]);
   return labels
-    .filter(({ box }) => !coveredBoxes.some(other => areOverlapping(box, other)))
+    .filter(({ box }) => isBoxClear(box, coveredBoxes))
     .map(({ bearingDeg, point }) => (
       <ScaleLabel
         key={bearingDeg}

@@ -15,8 +15,11 @@ const EXTRA_GAPS = [0, 24, 56];
 const DIRECTIONS = ANGLES_DEG.map(angleDeg => getPolarPoint({ x: 0, y: 0 }, 1, angleDeg));
 /** Covering a symbol is as bad as a leader line that is this much longer. */
 const COVERED_SYMBOL_COST = 100;
-/** The least distance of a leader line from own ship and from another anchor. */
+/** The least distance of a leader line from own ship. */
 const LEADER_CLEARANCE = 20;
+/** Of the distance between two anchors: how much nearer a callout is to its own. */
+const ANCHOR_MARGIN_FRACTION = 0.25;
+const URGENT_CALLOUT_COUNT = 2;
 /** Prefers the side that is away from own ship, where the picture matters less. */
 const OWN_SHIP_DISTANCE_WEIGHT = 0.2;
 
@@ -108,11 +111,22 @@ export function createSymbolBox(point: Point): Bounds {
   return createBox(point, SYMBOL_CLEARANCE, SYMBOL_CLEARANCE);
 }
 
+/** True if `box` is about as near to another of `anchors`, or if its leader line crosses own ship. */
+function isBoxAmbiguous(box: Bounds, anchor: Point, anchors: Point[], ownPoint: Point): boolean {
+  const anchorDistance = computeBoxDistance(box, anchor);
+  const isAsNear = (other: Point) =>
+    computeBoxDistance(box, other) - anchorDistance <
+    Math.hypot(other.x - anchor.x, other.y - anchor.y) * ANCHOR_MARGIN_FRACTION;
+  return anchors.some(isAsNear) || isLeaderNear(anchor, findNearestBoxPoint(box, anchor), ownPoint);
+}
+
+type BoxPredicate = (box: Bounds) => boolean;
+
 /** Tries longer leader lines only while every position covers a symbol. */
 function findBestBox(
   { anchor, gap, title, detail }: Callout,
-  { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale }: CalloutSpace,
-  symbolPoints: Point[],
+  { bounds, ownPoint, avoidedPoints, textScale }: CalloutSpace,
+  isAllowed: BoxPredicate,
 ) {
   const lines = detail ? [title, detail] : [title];
   const halfWidth = (Math.max(...lines.map(estimateTextWidth)) * textScale) / 2 + BOX_PADDING.x;
@@ -134,14 +148,7 @@ function findBestBox(
       const distanceCost =
         computeBoxDistance(box, anchor) -
         computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
-      if (best && distanceCost >= best.cost) continue;
-      const leaderEnd = findNearestBoxPoint(box, anchor);
-      if (
-        reservedBoxes.some(other => areOverlapping(box, other)) ||
-        symbolPoints.some(point => isLeaderNear(anchor, leaderEnd, point))
-      ) {
-        continue;
-      }
+      if ((best && distanceCost >= best.cost) || !isAllowed(box)) continue;
       const coveredCount = countCoveredSymbols(box, avoidedPoints);
       const cost = distanceCost + coveredCount * COVERED_SYMBOL_COST;
       if (!best || cost < best.cost) best = { box, cost, coveredCount };
@@ -154,36 +161,34 @@ function findBestBox(
 function positionCallout(
   callout: Callout,
   space: CalloutSpace,
-  symbolPoints: Point[],
+  isAllowed: BoxPredicate,
 ): PositionedCallout | null {
   const { shortDetail } = callout;
-  const box = findBestBox(callout, space, symbolPoints);
+  const box = findBestBox(callout, space, isAllowed);
   if (box) return { ...callout, box };
   return shortDetail
-    ? positionCallout(
-        { ...callout, detail: shortDetail, shortDetail: undefined },
-        space,
-        symbolPoints,
-      )
+    ? positionCallout({ ...callout, detail: shortDetail, shortDetail: undefined }, space, isAllowed)
     : null;
 }
 
 /**
- * Positions `callouts` in order, each near its anchor and with its leader line clear of own ship
- * and the other anchors. One that finds no room is left out, except that the first, which is the
- * most urgent, may then lead past them.
+ * Positions `callouts` in order, each where it cannot be read as another anchor's. One that finds no
+ * such position is left out, except that the first `URGENT_CALLOUT_COUNT` then take any free one.
  */
 export function layOutCallouts(
   callouts: readonly Callout[],
   space: CalloutSpace,
 ): PositionedCallout[] {
-  const symbolPoints = [space.ownPoint, ...callouts.map(callout => callout.anchor)];
-  const reservedBoxes = [...symbolPoints.map(createSymbolBox), ...space.reservedBoxes];
+  const { ownPoint } = space;
+  const anchors = callouts.map(callout => callout.anchor);
+  const reservedBoxes = [...[ownPoint, ...anchors].map(createSymbolBox), ...space.reservedBoxes];
+  const isFree = (box: Bounds) => !reservedBoxes.some(other => areOverlapping(box, other));
   return callouts.flatMap((callout, index) => {
-    const freeSpace = { ...space, reservedBoxes };
+    const isUnambiguous = (box: Bounds) =>
+      isFree(box) && !isBoxAmbiguous(box, callout.anchor, anchors, ownPoint);
     const positioned =
-      positionCallout(callout, freeSpace, symbolPoints) ??
-      (index === 0 ? positionCallout(callout, freeSpace, []) : null);
+      positionCallout(callout, space, isUnambiguous) ??
+      (index < URGENT_CALLOUT_COUNT ? positionCallout(callout, space, isFree) : null);
     if (!positioned) return [];
     const { box } = positioned;
     reservedBoxes.push({

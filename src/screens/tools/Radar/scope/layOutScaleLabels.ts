@@ -40,6 +40,10 @@ export function listRangeRings(view: ScopeView, labelAngleDeg: number): RangeRin
   });
 }
 
+export function createRangeLabelBox(labelPoint: Point, textScale: number): Bounds {
+  return createBox(labelPoint, RANGE_LABEL_EXTENT.x * textScale, RANGE_LABEL_EXTENT.y * textScale);
+}
+
 /** Returns a direction for the rings' labels: off own course and, if possible, off the boxes. */
 export function selectRangeLabelAngleDeg(
   view: ScopeView,
@@ -57,11 +61,10 @@ export function selectRangeLabelAngleDeg(
         COURSE_CLEARANCE_DEG,
   );
 
-  const { x, y } = RANGE_LABEL_EXTENT;
   let uncoveredAngleDeg;
   for (const angleDeg of anglesDeg) {
     const boxes = listRangeRings(view, angleDeg).flatMap(({ labelPoint }) =>
-      labelPoint ? createBox(labelPoint, x * textScale, y * textScale) : [],
+      labelPoint ? createRangeLabelBox(labelPoint, textScale) : [],
     );
     const isOnLabel = (other: Bounds) => boxes.some(box => areOverlapping(box, other));
     if (boxes.length === 0 || coveredBoxes.some(isOnLabel)) continue;

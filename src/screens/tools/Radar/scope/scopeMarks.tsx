@@ -89,7 +89,7 @@ export function LeaderLines({ callouts }: { callouts: readonly PositionedCallout
           .map(({ anchor, box }) => buildLinePath(anchor, findNearestBoxPoint(box, anchor)))
           .join('')}
         stroke={color}
-        strokeOpacity={0.5}
+        strokeOpacity={0.8}
       />
     ),
   );

@@ -17,6 +17,8 @@ const READOUT_HEIGHT = 84;
 export const MIN_REGULAR_WIDTH = 375;
 const SIDE_MARGIN = 14;
 const BEARING_LABEL_MARGIN = 22;
+/** Keeps a whole symbol below the captions. It is less than the outer ring's margin. */
+const CAPTION_CLEARANCE = 16;
 export const CORNER_READOUT_SIZE = 116;
 /** Of the line of captions at the top of a framed view. */
 const CAPTION_HEIGHT = 22;
@@ -87,10 +89,10 @@ function isInOuterCorner({ x, y }: Point, view: ScopeView): boolean {
 
 /** A target under a reading or a caption would obscure it, so it is drawn only if it is dangerous. */
 export function isTargetDrawn(target: TrackedTarget, point: Point, view: ScopeView): boolean {
-  return (
-    (isInsideCanvas(point, view) && !(view.hasCornerText && isInOuterCorner(point, view))) ||
-    (isDangerous(target) && isInsideCanvas(point, { ...view, top: 0 }))
-  );
+  const isUnderText =
+    point.y < view.top + CAPTION_CLEARANCE || (view.hasCornerText && isInOuterCorner(point, view));
+  if (!isUnderText) return isInsideCanvas(point, view);
+  return isDangerous(target) && isInsideCanvas(point, { ...view, top: 0 });
 }
 
 export function computeApproachOffsets(

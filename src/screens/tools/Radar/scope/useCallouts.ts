@@ -54,11 +54,10 @@ function sampleSegment(start: Point, end: Point): Point[] {
   }));
 }
 
-/** The corner of a narrow picture that holds the man-overboard button while a target is selected. */
-function getManOverboardBox({ left, right, bottom }: Bounds, isRtl: boolean): Bounds {
+/** In a narrow picture, the man-overboard button lies at the trailing edge of `bounds`. */
+function getManOverboardBox({ left, right }: Bounds, top: number, isRtl: boolean): Bounds {
   const boxLeft = isRtl ? left : right - CORNER_READOUT_SIZE;
-  const top = bottom - MIN_TOUCH_SIZE;
-  return { left: boxLeft, top, right: boxLeft + CORNER_READOUT_SIZE, bottom };
+  return { left: boxLeft, top, right: boxLeft + CORNER_READOUT_SIZE, bottom: top + MIN_TOUCH_SIZE };
 }
 
 /** The corners of `bounds` that hold the round buttons and, in a wide picture, the readings. */
@@ -162,10 +161,11 @@ export function useCallouts(
     ...sampleSegment(ownPoint, projection.getPoint(ownRunNm)),
   ];
   const reservedBoxes = selection ? [] : listControlBoxes(bounds, isAreaWide(area));
-  const isNarrow = area.width < MIN_REGULAR_WIDTH;
-  const hasCenterControl = picture.liveSources.length === 0 || isNarrow;
-  if (selection && isNarrow) reservedBoxes.push(getManOverboardBox(bounds, isRtl));
-  if (!selection && hasCenterControl) {
+  if (area.width < MIN_REGULAR_WIDTH) {
+    const buttonTop = selection ? bounds.bottom - MIN_TOUCH_SIZE : bounds.top;
+    reservedBoxes.push(getManOverboardBox(bounds, buttonTop, isRtl));
+  }
+  if (!selection && picture.liveSources.length === 0) {
     reservedBoxes.push({ ...bounds, top: bottom - MIN_TOUCH_SIZE - SPACING.xs, bottom });
   }
   if (selection && approachOffsets) {
@@ -184,8 +184,12 @@ export function useCallouts(
   return {
     textScale,
     callouts: positionedCallouts,
-    /** What the callouts and the controls cover. */
-    coveredBoxes: [...reservedBoxes, ...positionedCallouts.map(callout => callout.box)],
+    /** What the callouts, their anchors and the controls cover. */
+    coveredBoxes: [
+      ...reservedBoxes,
+      ...callouts.map(callout => createSymbolBox(callout.anchor)),
+      ...positionedCallouts.map(callout => callout.box),
+    ],
     symbolPoints: avoidedPoints,
   };
 }
