@@ -18,6 +18,22 @@ function separateClickTimestamps() {
   }
 }
 
+/**
+ * Runs in the page. A closed modal returns the focus to its opener, which a browser would scroll into
+ * view, possibly during the next click.
+ */
+function preventScrollOnFocus() {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function () {
+    focus.call(this, { preventScroll: true });
+  };
+}
+
+async function addInitScripts(context) {
+  await context.addInitScript(separateClickTimestamps);
+  await context.addInitScript(preventScrollOnFocus);
+}
+
 /** Chromium only logs a malformed SVG attribute, such as NaN in path data. Android throws on it. */
 const INVALID_SVG_PATTERN = /^Error: <\w+> attribute (d|points|transform):/;
 
@@ -36,7 +52,7 @@ async function monitorContext(context, baseURL, runTest) {
 
 export const test = base.extend({
   async context({ context }, runTest) {
-    await context.addInitScript(separateClickTimestamps);
+    await addInitScripts(context);
     await runTest(context);
   },
 
@@ -48,7 +64,7 @@ export const test = base.extend({
   /** A second phone, with its own storage and sockets. */
   async otherPage({ browser, baseURL }, runTest) {
     const context = await browser.newContext();
-    await context.addInitScript(separateClickTimestamps);
+    await addInitScripts(context);
     await monitorContext(context, baseURL, async () => runTest(await context.newPage()));
     await context.close();
   },
