@@ -116,7 +116,7 @@ export function ArcSlider({ lights, bearingStore }: ArcSliderProps) {
       <View aria-hidden style={[styles.cursorTrack, { left: nameWidth }]}>
         <Cursor bearingStore={bearingStore}>
           <View style={[layout.centered, styles.thumb]}>
-            <Icon name="unfold-more-vertical" size={16} color="onSlate" />
+            <Icon name="unfold-more-vertical" size={16} color="slate" />
           </View>
         </Cursor>
       </View>

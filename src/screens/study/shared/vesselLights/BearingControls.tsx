@@ -18,6 +18,8 @@ import type { SceneOptions } from './TurningScene';
 
 /** In a narrower sheet, a large figure leaves no room for the steppers beside it. */
 const MIN_WIDTH_WITH_LARGE_FIGURE = 370;
+/** The most that the aspect wraps to, so that the slider stays under the finger as it changes. */
+const ASPECT_HEIGHTS = { normalText: 68, largeText: 96 };
 
 function BearingFigure({ bearingStore }: { bearingStore: BearingStore }) {
   const isLarge = usePane().width >= MIN_WIDTH_WITH_LARGE_FIGURE * useTextScale();
@@ -60,6 +62,7 @@ interface BearingControlsProps extends SceneOptions {
 export function BearingControls(props: BearingControlsProps) {
   const { vessel, mode, isMakingWay, bearingStore, isWide } = props;
   const lights = mode === 'day' ? [] : getExhibitedLights(vessel, isMakingWay);
+  const minHeight = ASPECT_HEIGHTS[useTextScale() > 1 ? 'largeText' : 'normalText'];
   const steppers = <BearingSteppers bearingStore={bearingStore} />;
   const slider = (
     <View style={layout.tightColumn}>
@@ -78,7 +81,7 @@ export function BearingControls(props: BearingControlsProps) {
               <BearingFigure bearingStore={bearingStore} />
               {!isWide && steppers}
             </View>
-            <View style={isWide ? layout.fill : styles.aspect}>
+            <View style={isWide ? layout.fill : { minHeight }}>
               <AspectText bearingStore={bearingStore} />
             </View>
             {isWide && steppers}
@@ -92,8 +95,6 @@ export function BearingControls(props: BearingControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  // Three lines, so that the slider stays under the finger when the text wraps differently.
-  aspect: { minHeight: 68 },
   readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
   bearing: {
     flexDirection: 'row',

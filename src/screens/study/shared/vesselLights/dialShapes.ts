@@ -65,7 +65,10 @@ export function listArcShapes(
 }
 
 /** Returns the observer's eye, the line of sight and the vessel. */
-export function listObserverShapes(bearingDeg: number, { accent, onSlate }: Colors): PathShape[] {
+export function listObserverShapes(
+  bearingDeg: number,
+  { accent, slate, onSlate }: Colors,
+): PathShape[] {
   const eye = getPolarPoint(DIAL_CENTER, OBSERVER_ORBIT_RADIUS, bearingDeg);
   return [
     {
@@ -75,7 +78,7 @@ export function listObserverShapes(bearingDeg: number, { accent, onSlate }: Colo
       strokeDasharray: [3, 3],
     },
     { d: buildCirclePath(eye, 12), fill: accent, stroke: onSlate, strokeWidth: 1.5 },
-    { d: EYE_PATH, transform: createScaleMatrix(1, eye), fill: onSlate },
+    { d: EYE_PATH, transform: createScaleMatrix(1, eye), fill: slate },
     buildHullPlanShape(DIAL_CENTER, VESSEL_LENGTH, onSlate),
   ];
 }
