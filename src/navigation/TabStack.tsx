@@ -1,5 +1,10 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  CardStyleInterpolators,
+  createStackNavigator,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
 import { useState, type ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Language } from '../domain/language';
 import { useLanguage } from '../i18n/useLanguage';
@@ -12,14 +17,28 @@ import { SwipeLanguageContext } from './useRouteLanguage';
 
 const Stack = createStackNavigator();
 
+const INSTANT_TRANSITION = { animation: 'timing', config: { duration: 0 } } as const;
+
+/**
+ * With `none`, a covered screen gets `display: 'none'`. iOS then destroys its native views, and a
+ * Skia canvas returns without its picture.
+ */
+const REDUCED_MOTION_OPTIONS: StackNavigationOptions =
+  Platform.OS === 'ios'
+    ? {
+        cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
+        transitionSpec: { open: INSTANT_TRANSITION, close: INSTANT_TRANSITION },
+      }
+    : { animation: 'none' };
+
 export function TabStack({ screens }: { screens: ScreenTable }) {
-  const animation = useIsMotionReduced() ? 'none' : undefined;
+  const transitionOptions = useIsMotionReduced() ? REDUCED_MOTION_OPTIONS : undefined;
   const { language } = useLanguage();
   const [swipeLanguage, setSwipeLanguage] = useState<Language | null>(null);
   return (
     <SwipeLanguageContext value={swipeLanguage}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: layout.fill, animation }}
+        screenOptions={{ headerShown: false, cardStyle: layout.fill, ...transitionOptions }}
         screenListeners={{ gestureStart: () => setSwipeLanguage(language) }}
         UNSTABLE_router={createBoundedRouter}
       >

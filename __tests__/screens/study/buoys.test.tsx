@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { advanceTime, launchApp, pressButton, pressRadio } from '../../support/app';
+import { enableReduceMotion } from '../../support/enableReduceMotion';
 import { openTabFromRail } from '../../support/rail';
 import { renderAllTiles } from '../../support/tileList';
 
@@ -23,15 +23,6 @@ async function countFlashes(durationMs) {
     await advanceTime(SAMPLE_INTERVAL_MS);
   }
   return opacities.split('01').length - 1;
-}
-
-function enableReduceMotion() {
-  const subscriptions = AccessibilityInfo.addEventListener.mock.calls;
-  act(() => {
-    for (const [eventName, listener] of subscriptions) {
-      if (eventName === 'reduceMotionChanged') listener(true);
-    }
-  });
 }
 
 test('region B turns the port-hand mark green and keeps its shape', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { advanceTime, launchApp, pressButton, pressElement, pressRadio } from '../../support/app';
+import { enableReduceMotion } from '../../support/enableReduceMotion';
 import { listDrawnLights, openVessel, searchVessels, setBearing } from '../../support/lights';
 import { openTabFromRail } from '../../support/rail';
 import { renderAllTiles } from '../../support/tileList';
@@ -73,6 +75,20 @@ test('a flashing light is steady while its screen is out of focus', async () => 
     expect(listDrawnLights()).toContain('flashing');
     await advanceTime(250);
   }
+});
+
+test('under Reduce Motion a covered scene is never display: none, which clears it on iOS', async () => {
+  await openVessel('Power-driven, 50 m or more');
+  enableReduceMotion();
+  const scene = screen.getByRole('img', { name: /^You see/ });
+
+  await pressElement(await screen.findByText(/^Open Rule.23/));
+
+  const displayValues = [];
+  for (let view = scene; view; view = view.parent)
+    displayValues.push(StyleSheet.flatten(view.props.style)?.display);
+  expect(screen.queryByRole('img', { name: /^You see/ })).toBeNull();
+  expect(displayValues).not.toContain('none');
 });
 
 test('a bearing change re-renders nothing outside the diagrams and their readout', async () => {

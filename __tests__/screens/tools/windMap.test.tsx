@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { createFakeGrid } from '../../../dev/server/feeds/fakeWeather';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createEmptyPlan } from '../../../src/domain/passages/passageDraft';
@@ -15,6 +14,7 @@ import {
   pressRadio,
   restartApp,
 } from '../../support/app';
+import { enableReduceMotion } from '../../support/enableReduceMotion';
 import { createFeedServices } from '../../support/feeds';
 import { createWeatherServices } from '../../support/weather';
 
@@ -152,11 +152,7 @@ test('the options give the size and the spacing of each region', async () => {
 
 test('Reduce Motion replaces the trails with barbs', async () => {
   await launchWindMap();
-  act(() => {
-    for (const [eventName, listener] of AccessibilityInfo.addEventListener.mock.calls) {
-      if (eventName === 'reduceMotionChanged') listener(true);
-    }
-  });
+  enableReduceMotion();
   expect(screen.getByLabelText(/Colour and wind barbs/)).toBeVisible();
   await pressButton('Map options');
   expect(screen.queryByText('Moving trails')).toBeNull();
