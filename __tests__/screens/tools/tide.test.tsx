@@ -20,7 +20,7 @@ test('Dover at 10:00 UTC on 28 March 2027 is shown at 11:00, with its offset and
   await openDover();
 
   expect(screen.getByText('28 Mar 2027 · 11:00 UTC+1')).toBeOnTheScreen();
-  expect(screen.getByText('Heights above computed LAT')).toBeOnTheScreen();
+  expect(screen.getAllByText('Heights above computed LAT')).toHaveLength(2);
 });
 
 test('the mean level and the 47 listed terms add up to the height shown', async () => {
@@ -113,6 +113,24 @@ test('the headline counts down to the next turn', async () => {
 });
 
 describe("the month's table", () => {
+  test('it starts at the selected day', async () => {
+    await openDover();
+
+    await pressText('The month’s table');
+
+    expect(screen.getAllByText(/^\w{3} \d+ Mar$/)[0]).toHaveTextContent('Sun 28 Mar');
+  });
+
+  test('"Earlier days" lists it from the 1st', async () => {
+    await openDover();
+    await pressText('The month’s table');
+
+    await pressText('Earlier days');
+
+    expect(screen.getByText('Mon 1 Mar')).toBeOnTheScreen();
+    expect(screen.queryByText('Earlier days')).toBeNull();
+  });
+
   test('it is shared with each offset, its datum and its credit', async () => {
     const { services } = await openDover();
     const shareTextFile = jest.spyOn(services.files, 'shareTextFile');

@@ -4,6 +4,7 @@ import { getCurvePoint } from '../../../src/domain/tides/tideCurve';
 import { joinDayCurves, predictTideDays } from '../../../src/domain/tides/tideDay';
 import { MINUTE_MS } from '../../../src/domain/time';
 import { addDaysToDate } from '../../../src/domain/timeZones';
+import { isAxisLabelCovered } from '../../../src/screens/tools/Tide/scene/isAxisLabelCovered';
 import { layOutExtremeLabels } from '../../../src/screens/tools/Tide/scene/layOutExtremeLabels';
 import {
   createSceneScale,
@@ -80,6 +81,23 @@ describe('on a phone', () => {
 
     expect(lowLabels.map(({ extreme }) => Math.round(getX(extreme.timeMs)))).toEqual([7, 173, 364]);
     expect(lowLabels.map(({ centerMs }) => Math.round(getX(centerMs)))).toEqual([31, 173, 359]);
+  });
+
+  test.each([
+    [0, false],
+    [1.5, true],
+    [2.5, false],
+  ])('the falling curve covers the axis label of %d m: %s', (heightM, expected) => {
+    const surroundings = {
+      scale,
+      days,
+      extremeLabels: [],
+      restingMs: Date.parse('2027-01-08T19:00+04:00'),
+    };
+
+    expect(isAxisLabelCovered({ bottomY: scale.getY(heightM), width: 40 }, surroundings)).toBe(
+      expected,
+    );
   });
 
   test.each([

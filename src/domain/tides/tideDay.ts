@@ -63,7 +63,7 @@ export function predictTideDays(port: Port, firstDate: string, dayCount: number)
   });
 }
 
-/** `predictTideDays` with its latest results kept, for moves between the curve and the table. */
+/** `predictTideDays` with its latest results kept, for a table's rows and a return to a week. */
 export const getTideDays = lruMemoize(predictTideDays, { maxSize: CACHED_PREDICTION_COUNT });
 
 /** Returns a day of `month` (YYYY-MM), which is predicted in a batch on first use. */

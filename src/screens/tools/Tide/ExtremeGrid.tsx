@@ -7,7 +7,7 @@ import type { Port } from '../../../domain/tides/port';
 import type { TideExtreme } from '../../../domain/tides/tideExtremes';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../styles/metrics';
-import { useTideFormats } from '../shared/tides/useTideFormats';
+import { useHeightNotes, useTideFormats } from '../shared/tides/useTideFormats';
 
 interface ExtremeGridProps {
   port: Port;
@@ -19,6 +19,7 @@ interface ExtremeGridProps {
 export function ExtremeGrid({ port, extremes, onSelect }: ExtremeGridProps) {
   const { t } = useTranslation('tides');
   const { formatHeight, formatTime, describeExtreme } = useTideFormats(port);
+  const notes = useHeightNotes(port);
   return (
     <Card style={styles.card}>
       <LeftToRight style={styles.grid}>
@@ -46,7 +47,7 @@ export function ExtremeGrid({ port, extremes, onSelect }: ExtremeGridProps) {
         ))}
       </LeftToRight>
       <AppText variant="micro" color="muted" isCentered isCompact>
-        {extremes.length === 0 ? t('noExtremes') : t('heightsAboveDatum', { datum: port.datum })}
+        {extremes.length === 0 ? t('noExtremes') : notes.join(' · ')}
       </AppText>
     </Card>
   );

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { Badge } from '../../../components/common/Badge';
 import { BlockList } from '../../../components/common/BlockList';
 import { Disclosure } from '../../../components/common/Disclosure';
@@ -47,7 +46,6 @@ export function TideDetails({ port }: { port: Port }) {
   const { language } = useLanguage();
   const navigation = useAppNavigation();
   const { day, todayDate, weekDays, selectTime } = useSelectedDay();
-  const month = dayjs(day.date).format('YYYY-MM');
 
   function selectDate(date: string) {
     selectTime(date === todayDate ? undefined : getZoneTimeMs(date, '12:00', port.timeZone));
@@ -72,8 +70,8 @@ export function TideDetails({ port }: { port: Port }) {
         <ListRow
           leading={<Badge icon="calendar-month-outline" />}
           title={t('month.title')}
-          subtitle={formatDate(month, 'monthYear', language)}
-          onPress={() => navigation.navigate('TideMonth', { portId: port.id, month })}
+          subtitle={formatDate(day.date, 'monthYear', language)}
+          onPress={() => navigation.navigate('TideMonth', { portId: port.id, date: day.date })}
         />
         <TimeRow port={port} />
         <Disclosure leading={<Badge icon="waves-arrow-up" />} title={t('windows.title')}>

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { getItemAt } from '../../../domain/arrays';
 import type { Port } from '../../../domain/tides/port';
 import { getTideDays, type TideDay } from '../../../domain/tides/tideDay';
@@ -28,10 +28,7 @@ function useTideWeek(port: Port, date: string, todayDate: string) {
   const { before, after } = SCENE_DAY_COUNTS;
   const dayCount = before + DAYS_PER_WEEK + after;
   const sceneDays = getTideDays(port, addDaysToDate(firstDate, -before), dayCount);
-  return useMemo(
-    () => ({ sceneDays, weekDays: sceneDays.slice(before, -after) }),
-    [after, before, sceneDays],
-  );
+  return { sceneDays, weekDays: sceneDays.slice(before, -after) };
 }
 
 interface TideSelectionProps {

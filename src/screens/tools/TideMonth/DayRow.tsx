@@ -4,7 +4,7 @@ import { LeftToRight } from '../../../components/common/LeftToRight';
 import { Pill } from '../../../components/common/Pill';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Port } from '../../../domain/tides/port';
-import type { TideDay } from '../../../domain/tides/tideDay';
+import { getMonthTideDay } from '../../../domain/tides/tideDay';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -17,17 +17,20 @@ const ARROWS = { high: '↑', low: '↓' };
 
 interface DayRowProps {
   port: Port;
-  day: TideDay;
+  /** YYYY-MM. */
+  month: string;
+  dayIndex: number;
   todayDate: string;
 }
 
 /** Pressing it opens the curve at the day's first high or low water. */
-export const DayRow = memo(function DayRow({ port, day, todayDate }: DayRowProps) {
+export const DayRow = memo(function DayRow({ port, month, dayIndex, todayDate }: DayRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
   const navigation = useAppNavigation();
   const { formatHeight, formatTime, formatDayOffsets, describeExtreme } = useTideFormats(port);
+  const day = getMonthTideDay(port, month, dayIndex);
   const { stage } = day.cycle;
   const dateText = formatDate(day.date, 'weekdayDate', language);
   const firstTimeMs = day.extremes[0]?.timeMs ?? day.startMs;

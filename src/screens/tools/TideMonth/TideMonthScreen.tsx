@@ -1,44 +1,51 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { portCatalog } from '../../../catalog/ports';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
+import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
-import { ScreenList } from '../../../components/common/ScreenList';
 import { createRange } from '../../../domain/arrays';
-import { getShortPortName, isModelEstimate } from '../../../domain/tides/port';
+import { getShortPortName } from '../../../domain/tides/port';
 import { getMonthTideDay, isDatePredictable } from '../../../domain/tides/tideDay';
-import { DAYS_PER_WEEK } from '../../../domain/time';
 import { getZoneDate } from '../../../domain/timeZones';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
+import { useHeightNotes } from '../shared/tides/useTideFormats';
 import { useMinuteMs } from '../shared/useMinuteMs';
 import { DayRow } from './DayRow';
 import { ShareMonthButton } from './ShareMonthButton';
+
+/** With its share of the header and the footer. */
+const ROW_HEIGHT = 121;
 
 function addMonths(month: string, monthCount: number): string {
   return dayjs(month).add(monthCount, 'month').format('YYYY-MM');
 }
 
-/** The route's `month` is YYYY-MM. */
-export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; month: string }>) {
+/** Lists the month from the route's `date` (YYYY-MM-DD), below a button for its earlier days. */
+export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; date: string }>) {
   const port = portCatalog.getById(route.params.portId);
-  const { t } = useTranslation(['tides', 'ports']);
+  const { t } = useTranslation('tides');
   const { language } = useLanguage();
-  const [month, setMonth] = useState(route.params.month);
+  const [firstDate, setFirstDate] = useState(route.params.date);
+  const month = dayjs(firstDate).format('YYYY-MM');
+  const firstDayIndex = dayjs(firstDate).date() - 1;
+  const scrollRef = useRef<ScrollView>(null);
   const todayDate = getZoneDate(useMinuteMs(), port.timeZone);
   const getTideDay = (dayIndex: number) => getMonthTideDay(port, month, dayIndex);
   const dayIndexes = createRange(dayjs(month).daysInMonth());
-  const notes = [
-    t(port.isDatumComputed ? 'heightsAboveComputedDatum' : 'heightsAboveDatum', {
-      datum: port.datum,
-    }),
-    isModelEstimate(port) && t('ports:modelEstimate'),
-  ];
+  const notes = useHeightNotes(port);
+
+  function showWholeMonth(targetMonth: string) {
+    setFirstDate(`${targetMonth}-01`);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function renderStepButton(monthCount: -1 | 1) {
     const targetMonth = addMonths(month, monthCount);
@@ -48,7 +55,7 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
         label={t(monthCount < 0 ? 'month.previous' : 'month.next')}
         isRepeatable
         isDisabled={!isDatePredictable(targetMonth)}
-        onPress={() => setMonth(targetMonth)}
+        onPress={() => showWholeMonth(targetMonth)}
       />
     );
   }
@@ -56,7 +63,7 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
   return (
     <Screen
       title={getShortPortName(port, language)}
-      isScrollable={false}
+      scrollRef={scrollRef}
       headerContent={
         <View style={layout.tightRow}>
           {renderStepButton(-1)}
@@ -65,7 +72,7 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
               {formatDate(month, 'monthYear', language)}
             </AppText>
             <AppText variant="micro" color="muted" isCentered isCompact>
-              {notes.filter(Boolean).join('\n')}
+              {notes.join('\n')}
             </AppText>
           </View>
           {renderStepButton(1)}
@@ -75,17 +82,21 @@ export function TideMonthScreen({ route }: StaticScreenProps<{ portId: string; m
         <ShareMonthButton port={port} month={month} listDays={() => dayIndexes.map(getTideDay)} />
       }
     >
-      <ScreenList
-        data={dayIndexes}
-        initialNumToRender={DAYS_PER_WEEK}
-        maxToRenderPerBatch={1}
-        windowSize={3}
-        filterKey={month}
-        keyExtractor={String}
-        renderItem={({ item: dayIndex }) => (
-          <DayRow port={port} day={getTideDay(dayIndex)} todayDate={todayDate} />
+      <View style={layout.tightColumn}>
+        {firstDayIndex > 0 && (
+          <Button
+            variant="text"
+            icon="chevron-up"
+            label={t('month.earlierDays')}
+            onPress={() => showWholeMonth(month)}
+          />
         )}
-      />
+        <BlockList key={firstDate} blockHeight={ROW_HEIGHT}>
+          {dayIndexes.slice(firstDayIndex).map(dayIndex => (
+            <DayRow key={dayIndex} {...{ port, month, dayIndex, todayDate }} />
+          ))}
+        </BlockList>
+      </View>
     </Screen>
   );
 }

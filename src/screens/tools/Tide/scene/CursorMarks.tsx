@@ -89,6 +89,7 @@ export function CursorMarks({ port, days, extremeLabels, cursorMs, scale }: Curs
   }));
   return (
     <>
+      <View style={[styles.line, { left, top: top + SPACING.sm, height: axisY - top }]} />
       <Animated.View
         style={[
           styles.sun,
@@ -96,7 +97,6 @@ export function CursorMarks({ port, days, extremeLabels, cursorMs, scale }: Curs
           sunStyle,
         ]}
       />
-      <View style={[styles.line, { left, top, height: axisY + SPACING.sm - top }]} />
       <Animated.View style={[styles.dot, { left }, dotStyle]} />
     </>
   );

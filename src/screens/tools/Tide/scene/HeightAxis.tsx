@@ -4,40 +4,21 @@ import { useUnits } from '../../../../hooks/useUnits';
 import { SPACING } from '../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../styles/theme';
 import { TIDE_COLORS } from '../../../../styles/tideColors';
-import type { ExtremeLabel } from './layOutExtremeLabels';
-import { getViewRange, listHeightTicks, type SceneScale } from './sceneScale';
+import { isAxisLabelCovered, type AxisSurroundings } from './isAxisLabelCovered';
+import { listHeightTicks } from './sceneScale';
 
-/** The axis's labels take this share of `labelWidth`, with their margin. */
-const AXIS_WIDTH_FRACTION = 0.75;
-
-interface HeightAxisProps {
-  scale: SceneScale;
-  extremeLabels: readonly ExtremeLabel[];
-  /** Null during a scroll. */
-  restingMs: number | null;
-}
-
-/** Tells whether a turn or its label rests on the label that stands on the grid line at `y`. */
-function isLabelCovered(y: number, { scale, extremeLabels, restingMs }: HeightAxisProps): boolean {
-  if (restingMs === null) return false;
-  const { left, labelWidth, labelHeight, unitsPerMs } = scale;
-  const minClearX = left + labelWidth * (AXIS_WIDTH_FRACTION + 0.5);
-  const minClearMs = getViewRange(restingMs, scale).startMs + minClearX / unitsPerMs;
-  return extremeLabels.some(({ extreme, centerMs, top }) => {
-    const turnY = scale.getY(extreme.heightM);
-    const minY = Math.min(top, turnY) - SPACING.xs;
-    const maxY = Math.max(top + labelHeight, turnY) + SPACING.xs;
-    return centerMs < minClearMs && y > minY && y - labelHeight / 2 < maxY;
-  });
-}
+/** A label's share of `labelWidth`, with its margin. */
+const WIDTH_FRACTIONS = { integer: 0.5, decimal: 0.7 };
 
 /** Grid lines, labelled at the left in both languages. */
-export function HeightAxis(props: HeightAxisProps) {
+export function HeightAxis(props: AxisSurroundings) {
   const { scale } = props;
   const styles = useStyles();
   const backgroundColor = TIDE_COLORS[useTheme().name].labelGround;
   const { convertToDisplay, formatText } = useUnits('depth');
   const { heightsM, fractionDigitCount } = listHeightTicks(scale, convertToDisplay(1));
+  const width =
+    scale.labelWidth * WIDTH_FRACTIONS[fractionDigitCount === 0 ? 'integer' : 'decimal'];
   return heightsM.map(heightM => (
     <View
       key={heightM}
@@ -46,7 +27,7 @@ export function HeightAxis(props: HeightAxisProps) {
         { bottom: scale.height - scale.getY(heightM), paddingLeft: scale.left + SPACING.xs },
       ]}
     >
-      {!isLabelCovered(scale.getY(heightM), props) && (
+      {!isAxisLabelCovered({ bottomY: scale.getY(heightM), width }, props) && (
         <AppText variant="micro" isCompact style={[styles.label, { backgroundColor }]}>
           {formatText(heightM, fractionDigitCount)}
         </AppText>

@@ -66,7 +66,7 @@ export const ScrollingDays = memo(function ScrollingDays({
       {tileIndexes.map(tileIndex => (
         <Tile key={tileIndex} {...scene} tileIndex={tileIndex} extremeLabels={extremeLabels} />
       ))}
-      <HeightAxis {...{ scale, extremeLabels, restingMs }} />
+      <HeightAxis days={drawnDays} {...{ scale, extremeLabels, restingMs }} />
       <CursorMarks days={drawnDays} {...{ port, extremeLabels, cursorMs, scale }} />
     </>
   );

@@ -12,7 +12,7 @@ import { useLanguage } from '../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { TEXT_VARIANTS, type TextVariant } from '../../../../styles/typography';
-import { useTideFormats } from '../../shared/tides/useTideFormats';
+import { useHeightNotes, useTideFormats } from '../../shared/tides/useTideFormats';
 
 /** The English headline fits on one line of the display size from this width. */
 const MIN_DISPLAY_WIDTH = 380;
@@ -51,18 +51,13 @@ interface TideHeadlineProps {
 
 /** Counts down to the next high or low water. Away from the present, it gives the clock time. */
 export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadlineProps) {
-  const { t } = useTranslation(['tides', 'ports']);
+  const { t } = useTranslation('tides');
   const { language, isRtl } = useLanguage();
   const { formatHeight, formatTime, formatPortDate } = useTideFormats(port);
   const variant = useHeadlineVariant();
   const { kind, timeMs, heightM } = nextExtreme;
   const remainingMs = timeMs - point.timeMs;
-  const notes = [
-    t(port.isDatumComputed ? 'heightsAboveComputedDatum' : 'heightsAboveDatum', {
-      datum: port.datum,
-    }),
-    isModelEstimate(port) && t('ports:modelEstimate'),
-  ];
+  const notes = useHeightNotes(port);
 
   function formatHeadline(): string {
     if (isPresent && remainingMs > 0) {
@@ -98,7 +93,7 @@ export function TideHeadline({ port, point, nextExtreme, isPresent }: TideHeadli
         </AppText>
       </View>
       <AppText variant="caption" color="onSlate" isCompact>
-        {notes.filter(Boolean).join(' · ')}
+        {notes.join(' · ')}
       </AppText>
     </>
   );

@@ -1,5 +1,5 @@
 import { formatClockTime } from '../../../../domain/clockZone';
-import type { Port } from '../../../../domain/tides/port';
+import { isModelEstimate, type Port } from '../../../../domain/tides/port';
 import type { TideExtreme } from '../../../../domain/tides/tideExtremes';
 import {
   formatUtcOffset,
@@ -47,4 +47,13 @@ export function useTideFormats({ timeZone, datum }: Port) {
     formatDayOffsets,
     describeExtreme,
   };
+}
+
+/** Returns the note on the datum of `port`, and then a caution if its heights come from a model. */
+export function useHeightNotes(port: Port): string[] {
+  const { t } = useTranslation(['tides', 'ports']);
+  const datumNote = t(port.isDatumComputed ? 'heightsAboveComputedDatum' : 'heightsAboveDatum', {
+    datum: port.datum,
+  });
+  return isModelEstimate(port) ? [datumNote, t('ports:modelEstimate')] : [datumNote];
 }
