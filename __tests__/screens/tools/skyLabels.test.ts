@@ -4,8 +4,8 @@ import { computeSkyDay } from '../../../src/domain/celestial/computeSkyDay';
 import { addDaysToDate } from '../../../src/domain/timeZones';
 import { layOutDomeLabels } from '../../../src/screens/tools/celestial/Sights/sky/layOutDomeLabels';
 import {
-  buildCursorPath,
   buildEventLabels,
+  buildLabelClipPath,
 } from '../../../src/screens/tools/celestial/SunAndMoon/sky/skyChartLabels';
 import { createSkyChartScale } from '../../../src/screens/tools/celestial/SunAndMoon/sky/skyChartScale';
 import { assertProperty } from '../../support/assertProperty';
@@ -41,17 +41,8 @@ test("an event's label meets neither the horizon nor the Sun's path", () => {
   );
 });
 
-test("the cursor's line has a gap at a label", () => {
-  expect(
-    buildCursorPath(
-      100,
-      [
-        { x: 110, y: 20 },
-        { x: 200, y: 90 },
-      ],
-      1,
-    ),
-  ).toBe('M100 0V12M100 28V226');
+test("the clip of the cursor and the Moon's path has a hole at a label", () => {
+  expect(buildLabelClipPath([{ x: 110, y: 20 }], 1)).toBe('M0 0H358V226H0ZM92 12V28H128V12Z');
 });
 
 test('the names of stars never overlap on the dome', () => {

@@ -36,6 +36,8 @@ interface AltitudeFieldsProps extends SightFieldsProps {
 const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) {
   const { editedSight, isSubmitted, body, predictedBearing } = props;
   const { t } = useTranslation('sights');
+  const limbOptions = LIMBS.map(value => ({ value, label: t(`limb.${value}`) }));
+  const methodOptions = SIGHT_METHODS.map(value => ({ value, label: t(`method.${value}`) }));
   const form = useAltitudeForm(editedSight, predictedBearing);
   const isMeridian = !isPolaris(body) && form.results.method.value === 'meridian';
   return (
@@ -64,18 +66,10 @@ const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) 
         </LeftToRight>
       </Section>
       {hasDisc(body) && (
-        <Segments
-          label={t('limb')}
-          options={LIMBS.map(value => ({ value, label: t(`limb.${value}`) }))}
-          {...form.getChoiceProps('limb')}
-        />
+        <Segments label={t('limb')} options={limbOptions} {...form.getChoiceProps('limb')} />
       )}
       {!isPolaris(body) && (
-        <Segments
-          label={t('method')}
-          options={SIGHT_METHODS.map(value => ({ value, label: t(`method.${value}`) }))}
-          {...form.getChoiceProps('method')}
-        />
+        <Segments label={t('method')} options={methodOptions} {...form.getChoiceProps('method')} />
       )}
       {isMeridian && (
         <Segments

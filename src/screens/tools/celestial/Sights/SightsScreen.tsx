@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCelestialBody, starCatalog } from '../../../../catalog/stars';
 import { BlockList } from '../../../../components/common/BlockList';
 import { useTextScale } from '../../../../components/common/useTextScale';
@@ -25,8 +25,8 @@ import { RoundReport } from './log/RoundReport';
 import { SHEET_HEIGHT } from './plot/plottingSheet';
 import { TwilightSky } from './sky/TwilightSky';
 
-/** The sheet's handle and footer. */
-const SHEET_CONTROLS_HEIGHT = 95;
+/** The sheet's handle, the gap below `FixSummary`, and the footer. */
+const SHEET_CONTROLS_HEIGHT = 102;
 /** `FixSummary` in Arabic, at 100% text. */
 const SUMMARY_HEIGHT = 95;
 
@@ -41,13 +41,6 @@ function reduceLog({ sights, motion }: SightLog) {
     currentSights,
     otherSights,
   };
-}
-
-/** Returns the share of the screen at which the resting sheet shows all of `FixSummary`. */
-function useSummaryFraction(): number {
-  const sheetHeight =
-    SHEET_CONTROLS_HEIGHT + SUMMARY_HEIGHT * useTextScale() + usePane().insets.bottom;
-  return sheetHeight / useWindowDimensions().height;
 }
 
 /** Raises the sheet to show the plot whenever `sightCount` grows. */
@@ -67,7 +60,8 @@ export function SightsScreen() {
   const nowMs = useMinuteMs();
   const windowHeight = useWindowDimensions().height;
   const hasSidePanel = useHasSidePanel();
-  const summaryFraction = useSummaryFraction();
+  const summaryHeight = SUMMARY_HEIGHT * useTextScale();
+  const restingHeight = SHEET_CONTROLS_HEIGHT + summaryHeight + usePane().insets.bottom;
   const log = useAppSelector(state => state.sightLog);
   const sheetRef = useSheetRaisedOnGrowth(log.sights.length);
   const plan = useMemo(
@@ -79,20 +73,23 @@ export function SightsScreen() {
     const bestIds = plan?.bestStars.map(({ body }) => body.id) ?? [];
     return [...new Set([...bestIds, ...currentSights.map(({ bodyId }) => bodyId)])];
   }, [plan, currentSights]);
+  const isOnlySummaryInView = plan !== null && !hasSidePanel;
   const view = { zone, nowMs, coloredBodyIds };
 
   return (
     <InstrumentScreen
       title={t('title')}
       sheetRef={sheetRef}
-      restingFraction={plan ? summaryFraction : 0.6}
+      restingFraction={plan ? restingHeight / windowHeight : 0.6}
       renderPicture={area => (
         <TwilightSky area={area} plan={plan} sights={currentSights} {...view} />
       )}
       footer={<FixActions round={round} motion={log.motion} zone={zone} nowMs={nowMs} />}
     >
-      <FixSummary round={round} motion={log.motion} zone={zone} />
-      <BlockList blockHeight={hasSidePanel ? SHEET_HEIGHT : windowHeight}>
+      <BlockList blockHeight={isOnlySummaryInView ? 2 * windowHeight : SHEET_HEIGHT / 2}>
+        <View style={isOnlySummaryInView && [styles.summary, { minHeight: summaryHeight }]}>
+          <FixSummary round={round} motion={log.motion} zone={zone} />
+        </View>
         {round && (
           <RoundPlot {...{ round, zone, coloredBodyIds }} hasMotion={log.motion !== null} />
         )}
@@ -106,3 +103,5 @@ export function SightsScreen() {
     </InstrumentScreen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { justifyContent: 'center' } });

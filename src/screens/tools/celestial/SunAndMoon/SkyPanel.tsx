@@ -28,8 +28,8 @@ function BodyReading({ name, skyPosition }: { name: string; skyPosition: SkyPosi
       <AppText variant="label" isCentered isCompact>
         {name}
       </AppText>
-      {[altitudeText, azimuthText].map(text => (
-        <AppText key={text} variant="micro" color="muted" isCentered isCompact>
+      {[altitudeText, azimuthText].map((text, index) => (
+        <AppText key={index} variant="micro" color="muted" isCentered isCompact>
           {text}
         </AppText>
       ))}

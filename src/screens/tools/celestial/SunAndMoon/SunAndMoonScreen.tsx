@@ -31,8 +31,8 @@ import { TwilightSection } from './TwilightSection';
 
 /** With its share of the chart above it. */
 const SECTION_HEIGHT = 285;
-/** That of the chart alone. In a low window, its controls scroll. */
-const FIGURE_ASPECT_RATIO = 1.4;
+/** That of the card down to its slider. In a low window, the readings below it scroll. */
+const FIGURE_ASPECT_RATIO = 1.03;
 
 function DaylightRow({ daylightMs }: { daylightMs: number }) {
   const { t } = useTranslation('celestial');

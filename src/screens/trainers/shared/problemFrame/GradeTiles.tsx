@@ -48,9 +48,15 @@ export function GradeTiles<Name extends string>({
               {label}
             </AppText>
             <View style={[layout.tightRow, styles.box, styles[verdict]]}>
-              <AppText variant="heading" style={layout.fill}>
-                {valueText}
-              </AppText>
+              {verdict === 'unanswered' ? (
+                <AppText variant="caption" color="muted" style={layout.fill}>
+                  {t('verdict.unanswered')}
+                </AppText>
+              ) : (
+                <AppText variant="heading" style={layout.fill}>
+                  {valueText}
+                </AppText>
+              )}
               <VerdictMark verdict={verdict} size={24} />
             </View>
             <AppText variant="micro" color={verdict === 'correct' ? 'muted' : 'text'}>

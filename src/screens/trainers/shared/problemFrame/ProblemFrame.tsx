@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { useObservable } from '../../../../components/common/useObservable';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import {
@@ -8,7 +9,7 @@ import {
   type InstrumentScreenProps,
 } from '../../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../../components/frame/pane';
-import { useMeasuredHeight } from '../../../../components/frame/useMeasuredHeight';
+import { createObservable, type Observable } from '../../../../domain/observable';
 import { layout } from '../../../../styles/layout';
 import { GivenFigures, type GivenText } from './GivenFigures';
 
@@ -28,10 +29,13 @@ function countPinnedGivens(givens: readonly GivenText[], isNarrow: boolean): num
 
 interface InsetPictureProps extends Pick<InstrumentScreenProps, 'renderPicture'> {
   area: PictureArea;
-  topInset: number;
+  /** Undefined until the pinned figures' first layout. */
+  panelHeight: Observable<number | undefined>;
 }
 
-function InsetPicture({ area, topInset, renderPicture }: InsetPictureProps) {
+function InsetPicture({ area, panelHeight, renderPicture }: InsetPictureProps) {
+  const topInset = useObservable(panelHeight);
+  if (topInset === undefined) return null;
   return (
     <>{renderPicture({ ...area, insets: { ...area.insets, top: area.insets.top + topInset } })}</>
   );
@@ -56,20 +60,22 @@ export function ProblemFrame({
   children,
   ...screenProps
 }: ProblemFrameProps) {
-  const [panelHeight, measurePanel] = useMeasuredHeight();
+  const [panelHeight] = useState(() => createObservable<number | undefined>(undefined));
   const isNarrow = usePane().width < MIN_FULL_PANEL_WIDTH;
   // On a small phone, a solution needs the whole picture.
   const pinnedCount =
     useIsTextLarge() || (isNarrow && isSolved) ? 0 : countPinnedGivens(givens, isNarrow);
+
+  function measurePanel({ nativeEvent }: LayoutChangeEvent) {
+    // A screen that is covered by another can report an empty box.
+    if (nativeEvent.layout.width > 0) panelHeight.set(nativeEvent.layout.height);
+  }
+
   return (
     <InstrumentScreen
       restingFraction={0.52}
       {...screenProps}
-      renderPicture={area =>
-        panelHeight !== undefined && (
-          <InsetPicture area={area} topInset={panelHeight} renderPicture={renderPicture} />
-        )
-      }
+      renderPicture={area => <InsetPicture {...{ area, panelHeight, renderPicture }} />}
       overlay={
         <View testID="pinned-figures" onLayout={measurePanel} style={layout.contentWidth}>
           <GivenFigures surface="slate" givens={givens.slice(0, pinnedCount)} />

@@ -11,6 +11,7 @@ import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone
 import { formatBearing, formatDecimal } from '../../../../../domain/text/formatNumbers';
 import { useAppNavigation } from '../../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../../hooks/useStore';
+import { useLanguage } from '../../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../../i18n/useTranslation';
 import { updateDraft } from '../../../../../store/drafts/draftsSlice';
 import { layout } from '../../../../../styles/layout';
@@ -33,6 +34,7 @@ function StarTile({ star, color, isTaken }: StarTileProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const theme = useTheme();
+  const { isRtl } = useLanguage();
   const colorStyle = {
     backgroundColor: SKY_COLORS[theme.name].night,
     borderColor: theme.colors.border,
@@ -63,7 +65,7 @@ function StarTile({ star, color, isTaken }: StarTileProps) {
           <Icon name="check-circle" size={18} />
         </View>
       )}
-      <LanguageScope language="en" style={styles.angles}>
+      <LanguageScope language="en" style={[styles.angles, isRtl && styles.rightAligned]}>
         {Object.entries({ Alt: altitude, Zn: azimuth }).map(([symbol, angle]) => (
           <AppText key={symbol} variant="micro" color="muted">
             {`${symbol} `}
@@ -128,6 +130,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   angles: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  rightAligned: { justifyContent: 'flex-end' },
   cornerBadge: { position: 'absolute', top: -SPACING.xs, end: -SPACING.xs },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: {

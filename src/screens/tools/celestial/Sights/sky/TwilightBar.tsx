@@ -92,7 +92,14 @@ export function TwilightBar({ twilight, nowMs, zone }: TwilightBarProps) {
         <TwilightTrack twilight={twilight} nowMs={nowMs} />
         <View style={styles.limits}>
           {limits.map(({ label, timeMs }) => (
-            <AppText key={label} variant="micro" color="muted" isCentered style={layout.shrink}>
+            <AppText
+              key={label}
+              variant="micro"
+              color="muted"
+              isCentered
+              isCompact
+              style={layout.shrink}
+            >
               {timeMs === null ? '' : `${label} ${formatClockTime(timeMs, zone)}`}
             </AppText>
           ))}

@@ -1,7 +1,8 @@
 import { memo, useMemo } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { Diagram } from '../../../../../components/diagrams/Diagram';
+import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import { useFigureWidth } from '../../../../../components/frame/useContentWidth';
 import type { SkyDay } from '../../../../../domain/celestial/computeSkyDay';
 import type { ClockZone } from '../../../../../domain/clockZone';
@@ -9,7 +10,7 @@ import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
 import { BodyMarker, buildDotPath } from '../../shared/BodyMarker';
 import { SkyBackdrop } from './SkyBackdrop';
-import { buildAxisLabels, buildCursorPath, buildEventLabels } from './skyChartLabels';
+import { buildAxisLabels, buildEventLabels, buildLabelClipPath } from './skyChartLabels';
 import {
   AXIS_HEIGHT,
   buildSkyPath,
@@ -30,9 +31,11 @@ interface SkyChartProps {
 const DayPaths = memo(function DayPaths({
   skyDay,
   scale,
+  clipId,
 }: {
   skyDay: SkyDay;
   scale: SkyChartScale;
+  clipId: string;
 }) {
   const skyColors = SKY_COLORS[useTheme().name];
   const { sunDay, moonDay } = skyDay;
@@ -52,6 +55,7 @@ const DayPaths = memo(function DayPaths({
         strokeWidth={1.5}
         strokeDasharray="0.5 4.5"
         strokeLinecap="round"
+        clipPath={`url(#${clipId})`}
       />
       <Path
         d={buildSkyPath(scale, sunDay.path)}
@@ -70,18 +74,19 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
   const skyColors = SKY_COLORS[themeName];
   const displayWidth = useFigureWidth();
   const textScale = useTextScale();
+  const clipId = useSvgId();
   const { range, sunDay, moonDay } = skyDay;
   const scale = useMemo(
     () => createSkyChartScale(range, [...sunDay.path, ...moonDay.path]),
     [range, sunDay, moonDay],
   );
-  const labels = useMemo(
-    () => [
-      ...buildAxisLabels(skyDay, zone, scale, colors.onSlateMuted),
-      ...buildEventLabels(skyDay, zone, scale, skyColors.label, textScale),
-    ],
-    [skyDay, zone, scale, colors, skyColors, textScale],
-  );
+  const { labels, clipPath } = useMemo(() => {
+    const eventLabels = buildEventLabels(skyDay, zone, scale, skyColors.label, textScale);
+    return {
+      labels: [...buildAxisLabels(skyDay, zone, scale, colors.onSlateMuted), ...eventLabels],
+      clipPath: buildLabelClipPath(eventLabels, textScale),
+    };
+  }, [skyDay, zone, scale, colors, skyColors, textScale]);
   const cursorX = scale.getX(cursor.timeMs);
 
   return (
@@ -92,9 +97,15 @@ export function SkyChart({ skyDay, zone, cursor, description }: SkyChartProps) {
       description={description}
       labels={labels}
     >
-      <DayPaths skyDay={skyDay} scale={scale} />
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={clipPath} />
+        </ClipPath>
+      </Defs>
+      <DayPaths skyDay={skyDay} scale={scale} clipId={clipId} />
       <Path
-        d={buildCursorPath(cursorX, labels, textScale)}
+        d={`M${cursorX} 0V${PLOT_HEIGHT}`}
+        clipPath={`url(#${clipId})`}
         stroke={colors.accent}
         strokeWidth={1.25}
       />

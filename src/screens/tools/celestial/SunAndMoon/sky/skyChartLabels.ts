@@ -63,16 +63,12 @@ export function buildEventLabels(
   });
 }
 
-/** Returns the cursor's line at `x`, with a gap where it would cross one of `labels`. */
-export function buildCursorPath(
-  x: number,
-  labels: readonly DiagramLabel[],
-  textScale: number,
-): string {
+/** Returns the plot's outline with a hole, wound in the opposite direction, for each of `labels`. */
+export function buildLabelClipPath(labels: readonly DiagramLabel[], textScale: number): string {
+  const extentX = LABEL_EXTENT.x * textScale;
   const extentY = (LABEL_EXTENT.y + 1) * textScale;
-  const gaps = labels
-    .filter(label => label.y < PLOT_HEIGHT && Math.abs(label.x - x) < LABEL_EXTENT.x * textScale)
-    .sort((left, right) => left.y - right.y)
-    .map(({ y }) => `V${y - extentY}M${x} ${y + extentY}`);
-  return `M${x} 0${gaps.join('')}V${PLOT_HEIGHT}`;
+  const holes = labels.map(
+    ({ x, y }) => `M${x - extentX} ${y - extentY}V${y + extentY}H${x + extentX}V${y - extentY}Z`,
+  );
+  return `M0 0H${CHART_WIDTH}V${PLOT_HEIGHT}H0Z${holes.join('')}`;
 }
