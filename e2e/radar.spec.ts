@@ -70,6 +70,18 @@ async function sendDenseTraffic(page) {
   await expect(getScope(page, /5\d\d targets/)).toBeVisible();
 }
 
+test('the Tab key reaches the targets below a resting sheet', async ({ page }) => {
+  await openRadarAboard(page);
+  await sendDenseTraffic(page);
+  const rows = page.getByTestId('radar-list').getByRole('button');
+  const restingRowCount = await rows.count();
+
+  await rows.first().focus();
+  for (let index = 1; index < restingRowCount; index++) await page.keyboard.press('Tab');
+
+  await expect.poll(() => rows.count()).toBeGreaterThan(restingRowCount);
+});
+
 test('a changed search returns the list to its top', async ({ page }) => {
   await openRadarAboard(page);
   await sendDenseTraffic(page);

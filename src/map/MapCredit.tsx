@@ -6,7 +6,7 @@ import { useTextScale } from '../components/common/useTextScale';
 import { useTranslation } from '../i18n/useTranslation';
 import type { MapPalette } from '../styles/mapColors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../styles/metrics';
-import { TEXT_VARIANTS } from '../styles/typography';
+import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../styles/typography';
 import { MapObstacle } from './MapObstacle';
 import { ScaleBar, type DistanceUnit } from './ScaleBar';
 import type { MapCamera } from './useMapCamera';
@@ -17,7 +17,8 @@ const CONTROLS_WIDTH = 2 * (MIN_TOUCH_SIZE + SPACING.sm);
 
 /** Returns the distance from the map's edge to the far side of the credit. */
 export function useCreditInset(): number {
-  const textHeight = 2 * TEXT_VARIANTS.micro.lineHeights.ar * useTextScale();
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const textHeight = 2 * TEXT_VARIANTS.micro.lineHeights.ar * textScale;
   return SPACING.md + BAR_AND_PADDING_HEIGHT + textHeight;
 }
 
@@ -44,7 +45,7 @@ export const MapCredit = memo(function MapCredit({
     >
       <MapObstacle camera={camera} style={styles.panel}>
         <View style={[styles.backdrop, { backgroundColor: palette.halo }]} />
-        <AppText variant="micro" style={{ color: palette.label }}>
+        <AppText variant="micro" isCompact style={{ color: palette.label }}>
           {t('credit')}
         </AppText>
         <ScaleBar camera={camera} palette={palette} unit={distanceUnit} />

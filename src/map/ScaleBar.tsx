@@ -42,7 +42,7 @@ export function ScaleBar({ camera: { viewport, coarseViewport }, unit, palette }
   if (distanceNm === null) return null;
   return (
     <>
-      <AppText variant="micro" weight="semibold" style={{ color: palette.label }}>
+      <AppText variant="micro" weight="semibold" isCompact style={{ color: palette.label }}>
         {unit.formatDistance(distanceNm)}
       </AppText>
       <Bar viewport={viewport} distanceNm={distanceNm} color={palette.label} />

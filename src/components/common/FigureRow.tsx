@@ -28,7 +28,7 @@ export function FigureRow({ figures, surface = 'card', size = 'small' }: FigureR
   const hasPanel = surface !== 'none';
 
   function getFigureStyle(index: number) {
-    if (isWrapped) return styles.figure;
+    if (isWrapped) return figures.length === 4 ? styles.halfWidth : styles.figure;
     if (hasPanel) return styles.equalWidth;
     return index > 0 ? styles.divided : styles.figure;
   }
@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(colors => ({
   wrappedRow: { flexWrap: 'wrap', columnGap: SPACING.lg },
   panel: { padding: SPACING.md, borderRadius: RADIUS.md },
   figure: FIGURE_STYLE,
+  halfWidth: { ...FIGURE_STYLE, minWidth: '45%' },
   equalWidth: { ...FIGURE_STYLE, flexBasis: 0 },
   divided: {
     ...FIGURE_STYLE,

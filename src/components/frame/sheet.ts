@@ -20,7 +20,10 @@ export interface SheetProps extends SheetSize {
 
 export const IsSheetAtRestContext = createContext(false);
 
-/** Tells a sheet's content that only its top is in view: the sheet is low, still and not scrolled. */
+/**
+ * Tells a sheet's content that only its top is in view: the sheet is low, still and not scrolled.
+ * That top must overflow the sheet, so that the focus of a keyboard or a screen reader scrolls it.
+ */
 export function useIsSheetAtRest(): boolean {
   return use(IsSheetAtRestContext);
 }

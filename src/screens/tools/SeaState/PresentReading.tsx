@@ -33,7 +33,7 @@ export function PresentReading({ conditions }: { conditions: Conditions }) {
             <AppText role="heading" variant="display" isCompact>
               {t('force', { force })}
             </AppText>
-            <AppText variant="heading" color="muted">
+            <AppText variant="heading" color="muted" isCompact>
               {t(`weatherScales:force.${force}`)}
             </AppText>
           </View>

@@ -10,7 +10,6 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
-import { useWindowClass } from '../../../components/frame/pane';
 import type { Position } from '../../../domain/geodesy/position';
 import { projectPosition } from '../../../domain/map/mercator';
 import { toScreenPoint, type Rect } from '../../../domain/map/viewport';
@@ -19,13 +18,11 @@ import { useCreditInset } from '../../../map/MapCredit';
 import type { MapCamera } from '../../../map/useMapCamera';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
+import { layOutPicker, POLE_WIDTH, type PickerRects } from './layOutPicker';
 import { PickerReading, type PickerReadingProps } from './PickerReading';
 
-/** In a short window, the flag has little room between the credit and the legend. */
-const POLE_LENGTHS = { tall: 44, short: 12 };
-const POLE_WIDTH = 2;
-/** The pole starts at the edge of the position's marker. */
-const MARKER_RADIUS = 9;
+/** With its margin, at the largest text. */
+const LEGEND_HEIGHT = 56;
 const CONTROLS_WIDTH = MIN_TOUCH_SIZE + SPACING.md;
 const SETTLING_MS = 150;
 
@@ -45,7 +42,7 @@ function useMovingObstacles({ obstacles: { setRect } }: MapCamera) {
     },
     [setRect],
   );
-  return ({ flag, pole }: Record<'flag' | 'pole', Rect>) => {
+  return ({ flag, pole }: PickerRects) => {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
       setRect('flag', flag);
@@ -65,30 +62,17 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
   const { viewport } = camera;
   const { direction, isRtl } = useLanguage();
   const { colors } = useTheme();
-  const poleLength = POLE_LENGTHS[useWindowClass().isShort ? 'short' : 'tall'];
   const flagSize = useSharedValue({ width: 0, height: 0 });
   const point = projectPosition(position);
-  const topMargin = insets.top + useCreditInset();
-  const leftMargin = insets.left + SPACING.sm + (isRtl ? CONTROLS_WIDTH : 0);
-  const rightMargin = insets.right + SPACING.sm + (isRtl ? 0 : CONTROLS_WIDTH);
+  const top = insets.top + useCreditInset();
+  const bottom = insets.bottom + LEGEND_HEIGHT;
+  const left = insets.left + SPACING.sm + (isRtl ? CONTROLS_WIDTH : 0);
+  const right = insets.right + SPACING.sm + (isRtl ? 0 : CONTROLS_WIDTH);
 
   const rects = useDerivedValue(() => {
     const view = viewport.get();
-    const { width, height } = flagSize.get();
-    const { x, y } = toScreenPoint(view, point);
-    const isAbove = y - MARKER_RADIUS - poleLength - height >= topMargin;
-    const poleY = isAbove ? y - MARKER_RADIUS - poleLength : y + MARKER_RADIUS;
-    const flagX = Math.max(leftMargin, Math.min(x - RADIUS.md, view.width - rightMargin - width));
-    return {
-      pole: { x: x - POLE_WIDTH / 2, y: poleY, width: POLE_WIDTH, height: poleLength },
-      flag: {
-        // The flag stays on its pole, so it leaves the view with its position.
-        x: Math.max(x + RADIUS.md - width, Math.min(flagX, x - RADIUS.md)),
-        y: isAbove ? poleY - height : poleY + poleLength,
-        width,
-        height,
-      },
-    };
+    const margins = { top, bottom, left, right };
+    return layOutPicker(toScreenPoint(view, point), flagSize.get(), view, margins);
   });
   const reportRects = useMovingObstacles(camera);
   useAnimatedReaction(
@@ -97,14 +81,15 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
       if (current.flag.width > 0) scheduleOnRN(reportRects, current);
     },
   );
-  const poleStyle = useAnimatedStyle(() => getTranslation(rects.get().pole));
+  const poleStyle = useAnimatedStyle(() => {
+    const { pole } = rects.get();
+    return { ...getTranslation(pole), height: pole.height };
+  });
   const flagStyle = useAnimatedStyle(() => getTranslation(rects.get().flag));
 
   return (
     <LeftToRight style={[StyleSheet.absoluteFill, styles.area]}>
-      <Animated.View
-        style={[styles.pole, { height: poleLength, backgroundColor: colors.text }, poleStyle]}
-      />
+      <Animated.View style={[styles.pole, { backgroundColor: colors.text }, poleStyle]} />
       <Animated.View style={[styles.flag, flagStyle]}>
         <View
           onLayout={({ nativeEvent }) => flagSize.set(nativeEvent.layout)}

@@ -1,10 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
-import type { FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { Screen } from '../../../../components/common/Screen';
 import { ScreenList } from '../../../../components/common/ScreenList';
+import { useHasTwoColumns } from '../../../../components/frame/pane';
 import type { FileFailureDetails, RouteChoice } from '../../../../domain/routeFiles/routeFile';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
@@ -20,6 +21,7 @@ import {
   selectPassageSummaries,
   type PassageSummary,
 } from '../../../../store/passages/passageSelectors';
+import { layout } from '../../../../styles/layout';
 import { TaskProgress } from '../shared/TaskProgress';
 import { ImportFailureNotice } from './ImportFailureNotice';
 import { PassageRow } from './PassageRow';
@@ -27,10 +29,17 @@ import { RouteChoiceSheet } from './RouteChoiceSheet';
 
 const VIRTUALIZATION = { initialNumToRender: 7, maxToRenderPerBatch: 2, windowSize: 3 };
 
+interface ListActionsProps {
+  onCreate(): void;
+  onPick(file: PickedRouteFile): void;
+}
+
 /** Holds the progress, so that only this component renders while a file is parsed. */
-function ImportButton({ onPick }: { onPick(file: PickedRouteFile): void }) {
+function ListActions({ onCreate, onPick }: ListActionsProps) {
   const { t } = useTranslation(['passages', 'routeFiles']);
   const dispatch = useAppDispatch();
+  const hasTwoColumns = useHasTwoColumns();
+  const buttonStyle = hasTwoColumns && layout.fill;
   const [isBusy, setIsBusy] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
 
@@ -45,13 +54,17 @@ function ImportButton({ onPick }: { onPick(file: PickedRouteFile): void }) {
   return (
     <>
       {progress !== null && <TaskProgress label={t('routeFiles:reading')} fraction={progress} />}
-      <Button
-        label={t('import')}
-        icon="tray-arrow-down"
-        variant="outline"
-        isBusy={isBusy}
-        onPress={pickFile}
-      />
+      <View style={hasTwoColumns ? layout.tightRow : layout.tightColumn}>
+        <Button label={t('newPassage')} icon="plus" onPress={onCreate} style={buttonStyle} />
+        <Button
+          label={t('import')}
+          icon="tray-arrow-down"
+          variant="outline"
+          isBusy={isBusy}
+          onPress={pickFile}
+          style={buttonStyle}
+        />
+      </View>
     </>
   );
 }
@@ -88,12 +101,7 @@ export function PassageListScreen() {
       title={t('title')}
       subtitle={summaries.length > 0 ? t('passageCount', { count: summaries.length }) : undefined}
       isScrollable={false}
-      footer={
-        <>
-          <Button label={t('newPassage')} icon="plus" onPress={() => openPassage(nanoid())} />
-          <ImportButton onPick={openFile} />
-        </>
-      }
+      footer={<ListActions onCreate={() => openPassage(nanoid())} onPick={openFile} />}
     >
       <ScreenList
         {...VIRTUALIZATION}

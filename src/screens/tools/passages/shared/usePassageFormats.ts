@@ -58,7 +58,8 @@ export function usePassageFormats() {
     const formatTime = (timeMs: number) => formatDate(timeMs, 'time', language);
     const formatDayTime = (timeMs: number) =>
       t('dayTime', { day: formatDay(timeMs), time: formatTime(timeMs) });
-    const formatDeparture = (timeMs: number) => `${formatDayTime(timeMs)} ${formatOffset(timeMs)}`;
+    const formatDeparture = (timeMs: number) =>
+      `${formatDayTime(timeMs)}\u00a0${formatOffset(timeMs)}`;
 
     const formatTitle = (route: Route) => formatPassageTitle(route, language);
 
