@@ -1,9 +1,12 @@
 import { createEmptyGrid } from '../../server/feeds/weather/createEmptyGrid';
 import { toDegrees } from '../../src/domain/geodesy/angles';
 import { HOUR_MS } from '../../src/domain/time';
-import { createRasterStencil } from '../../src/domain/weather/rasterStencil';
+import {
+  createAtmosphereRaster,
+  createAtmosphereStencil,
+} from '../../src/domain/weather/atmosphereRaster';
 import { listGridNodes, mapFields } from '../../src/domain/weather/weatherGrid';
-import { createWeatherRaster } from '../../src/domain/weather/weatherRaster';
+import { computeRasterGeometry } from '../../src/domain/weather/weatherRaster';
 
 const HOURS = [0, 3];
 
@@ -26,5 +29,6 @@ export function createWindRaster(region, getWind, bounds) {
     const [u, v] = getWind(node);
     return { windKn: Math.hypot(u, v), windFromDeg: toDegrees(Math.atan2(-u, -v)) };
   });
-  return createWeatherRaster(createRasterStencil([grid], bounds, false), 'wind', 0);
+  const stencil = createAtmosphereStencil([grid], computeRasterGeometry(bounds));
+  return createAtmosphereRaster(stencil, 'wind', 0);
 }

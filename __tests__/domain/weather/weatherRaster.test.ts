@@ -1,9 +1,16 @@
 import { computeDistanceNm } from '../../../src/domain/geodesy/greatCircle';
 import { computeBounds, projectPosition, unprojectPoint } from '../../../src/domain/map/mercator';
 import { HOUR_MS } from '../../../src/domain/time';
+import {
+  createAtmosphereRaster,
+  createAtmosphereStencil,
+} from '../../../src/domain/weather/atmosphereRaster';
+import { averageMagnitudes, listNodeWeights } from '../../../src/domain/weather/interpolation';
 import { findPressureCenters, traceIsobars } from '../../../src/domain/weather/pressureChart';
-import { createRasterStencil, moveRasterStencil } from '../../../src/domain/weather/rasterStencil';
-import { createWeatherRaster } from '../../../src/domain/weather/weatherRaster';
+import { createWaveRaster } from '../../../src/domain/weather/waveRaster';
+import { createWaveStencil, moveWaveStencil } from '../../../src/domain/weather/waveStencil';
+import { toGridPoint } from '../../../src/domain/weather/weatherGrid';
+import { computeRasterGeometry } from '../../../src/domain/weather/weatherRaster';
 import { listRegionsInView } from '../../../src/domain/weather/weatherRegions';
 import { createShortGrid } from '../../support/wind';
 
@@ -17,11 +24,10 @@ const createBounds = (south, west, north, east) =>
 const GULF_BOUNDS = createBounds(22, 45, 31, 61);
 
 function createRaster(grids, layer, { hour = 0, bounds = GULF_BOUNDS } = {}) {
-  return createWeatherRaster(
-    createRasterStencil(grids, bounds, layer === 'waves'),
-    layer,
-    hour * HOUR_MS,
-  );
+  const timeMs = hour * HOUR_MS;
+  if (layer === 'waves') return createWaveRaster(createWaveStencil(grids, bounds), timeMs);
+  const stencil = createAtmosphereStencil(grids, computeRasterGeometry(bounds));
+  return createAtmosphereRaster(stencil, layer, timeMs);
 }
 
 function readRaster({ values, left, top, cellSize, columnCount }, lat, lon) {
@@ -61,6 +67,24 @@ test('a fine grid blends into a coarse one across its outermost cell', () => {
   ]);
 });
 
+test.each([
+  ['gulf', 'in a close view', createBounds(25, 55, 27, 57)],
+  ['world', 'across 180°', { left: 0.95, right: 1.05, top: 0.4, bottom: 0.6 }],
+  ['world', 'with cells wider than its own', { left: -3, right: 4, top: 0.3, bottom: 0.7 }],
+])('the wind of the %s grid %s is bilinear at every node', (region, _name, bounds) => {
+  const grid = createShortGrid(region, ({ lat, lon }) => ({
+    windKn: Math.round(20 + 15 * Math.sin(lat * lon)),
+  }));
+  const { values, left, top, cellSize, columnCount } = createRaster([grid], 'wind', { bounds });
+  const errorsKn = values.map((windKn, index) => {
+    const x = left + (index % columnCount) * cellSize;
+    const y = top + Math.floor(index / columnCount) * cellSize;
+    const weights = listNodeWeights(grid, toGridPoint(grid, unprojectPoint({ x, y })));
+    return Math.abs(windKn - averageMagnitudes(grid.fields.windKn, weights));
+  });
+  expect(Math.max(...errorsKn)).toBeLessThan(0.001);
+});
+
 test('the waves of the Gulf do not colour the Gulf of Oman', () => {
   const grid = createShortGrid('gulf', ({ lon }) => ({ waveM: lon >= 56.5 ? 0.5 : 3 }));
   const raster = createRaster([grid], 'waves', { bounds: createBounds(25, 55.5, 27, 57) });
@@ -76,10 +100,8 @@ test.each([
   const grids = ['gulf', 'world'].map(region =>
     createShortGrid(region, ({ lat, lon }) => ({ waveM: Math.abs(lat + lon) / 50 })),
   );
-  const stencil = moveRasterStencil(createRasterStencil(grids, GULF_BOUNDS, true), bounds);
-  expect(createWeatherRaster(stencil, 'waves', 0)).toEqual(
-    createRaster(grids, 'waves', { bounds }),
-  );
+  const stencil = moveWaveStencil(createWaveStencil(grids, GULF_BOUNDS), bounds);
+  expect(createWaveRaster(stencil, 0)).toEqual(createRaster(grids, 'waves', { bounds }));
 });
 
 test('isobars run where the pressure has their value', () => {

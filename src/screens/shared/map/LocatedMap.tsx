@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
-import { useIsTextLarge } from '../../../components/common/useTextScale';
 import {
   InstrumentScreen,
   type InstrumentScreenProps,
@@ -28,11 +27,9 @@ export type FramedMapProps = Pick<AppMapProps, 'camera' | 'insets' | 'onPressPos
 
 function SourcePill({ camera }: { camera: MapCamera }) {
   const hasPosition = useOwnPositionSelector(({ position }) => position !== null);
-  // With large text, the credit takes more than half of their row.
-  const maxWidth = useIsTextLarge() ? '38%' : '50%';
   return (
     hasPosition && (
-      <MapObstacle camera={camera} style={[styles.source, { maxWidth }]}>
+      <MapObstacle camera={camera} style={styles.source}>
         <OwnSourcePill />
       </MapObstacle>
     )
@@ -154,7 +151,7 @@ const styles = StyleSheet.create({
     end: MIN_TOUCH_SIZE + 2 * SPACING.md,
     pointerEvents: 'none',
   },
-  source: { position: 'absolute', top: 0, end: SPACING.md },
+  source: { position: 'absolute', top: 0, end: SPACING.md, maxWidth: '50%' },
   notice: {
     position: 'absolute',
     start: SPACING.md,

@@ -16,7 +16,7 @@ import { toScreenPoint, type Rect } from '../../../domain/map/viewport';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useCreditInset } from '../../../map/MapCredit';
 import type { MapCamera } from '../../../map/useMapCamera';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import { layOutPicker, POLE_WIDTH, type PickerRects } from './layOutPicker';
 import { PickerReading, type PickerReadingProps } from './PickerReading';

@@ -15,12 +15,12 @@ import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { WEATHER_MAP_PALETTES } from '../../../styles/weatherColors';
 import type { FramedMapProps } from '../../shared/map/LocatedMap';
 import { PositionMap } from '../../shared/map/PositionMap';
+import { getWeatherRaster } from './getWeatherRaster';
 import { Picker } from './Picker';
 import { usePassageLayout } from './usePassageLayout';
 import { usePicker, type PickerSources } from './usePicker';
 import { usePressureChart } from './usePressureChart';
 import { PLAYBACK_STEP_MS } from './useTimeline';
-import { useWeatherRaster } from './useWeatherRaster';
 
 interface WeatherChartProps extends FramedMapProps, PickerSources {
   layer: WeatherLayer;
@@ -38,7 +38,7 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
   const { timeMs } = timeline;
   const viewport = useObservable(camera.coarseViewport);
   const route = usePassageLayout(passage, viewport);
-  const raster = useWeatherRaster(weather.grids, viewport, layer, timeMs);
+  const raster = viewport && getWeatherRaster(weather.grids, viewport, layer, timeMs);
   const { segments, centers, labels } = usePressureChart(layer === 'pressure' ? raster : null);
   const markerPoints = [
     ...(centers ?? []),

@@ -1,82 +1,54 @@
 import { getItemAt } from '../arrays';
 import type { Position } from '../geodesy/position';
 import { unprojectPoint, type Bounds } from '../map/mercator';
-import { listNodeWeights, listSeaWeights } from './interpolation';
+import { listSeaWeights } from './interpolation';
 import { isAtSea } from './seaMask';
 import { getGridInset, toGridPoint, type WeatherGrid } from './weatherGrid';
-
-/** Gives a node every 10 to 20 pixels on a phone. */
-const MAX_CELL_COUNT = 6000;
-
-/** Square Mercator cells, with their nodes in rows from the top left. */
-export interface RasterGeometry extends Bounds {
-  cellSize: number;
-  columnCount: number;
-  rowCount: number;
-}
+import { computeRasterGeometry, type RasterGeometry } from './weatherRaster';
 
 /** Parallel arrays: each raster node takes a weight of each grid node. */
-export interface GridTerms {
+interface GridTerms {
   grid: WeatherGrid;
   rasterIndices: number[];
   nodeIndices: number[];
   weights: number[];
   /** The distinct `nodeIndices`. */
-  usedNodes: Set<number>;
+  usedNodes: number[];
 }
 
-/** How the grids make up a raster. It holds for every hour, so playback does not recompute it. */
-export interface RasterStencil {
+/** The grid nodes that each raster node reaches by sea. It holds for every hour. */
+export interface WaveStencil {
   geometry: RasterGeometry;
-  isSeaOnly: boolean;
   /** One item for each grid. */
   terms: GridTerms[];
-  /** For a stencil of the sea: the raster nodes that are on land. */
+  /** The raster nodes that are on land. */
   landIndices: number[];
 }
 
-/** Nodes lie on multiples of a power of two, so they stay fixed on the map while it pans. */
-function computeGeometry(bounds: Bounds): RasterGeometry {
-  const area = (bounds.right - bounds.left) * (bounds.bottom - bounds.top);
-  const cellSize = 2 ** Math.ceil(Math.log2(area / MAX_CELL_COUNT) / 2);
-  const left = Math.floor(bounds.left / cellSize) * cellSize;
-  const top = Math.floor(bounds.top / cellSize) * cellSize;
-  const right = Math.ceil(bounds.right / cellSize) * cellSize;
-  const bottom = Math.ceil(bounds.bottom / cellSize) * cellSize;
-  const columnCount = (right - left) / cellSize + 1;
-  const rowCount = (bottom - top) / cellSize + 1;
-  return { left, top, right, bottom, cellSize, columnCount, rowCount };
-}
-
-function createEmptyStencil(
-  grids: readonly WeatherGrid[],
-  bounds: Bounds,
-  isSeaOnly: boolean,
-): RasterStencil {
+function createEmptyStencil(grids: readonly WeatherGrid[], bounds: Bounds): WaveStencil {
   return {
-    geometry: computeGeometry(bounds),
-    isSeaOnly,
+    geometry: computeRasterGeometry(bounds),
     terms: grids.map(grid => ({
       grid,
       rasterIndices: [],
       nodeIndices: [],
       weights: [],
-      usedNodes: new Set(),
+      usedNodes: [],
     })),
     landIndices: [],
   };
 }
 
 /** Uses the first grid that covers `position`, blended into the next across its outermost cell. */
-function weighNode(stencil: RasterStencil, rasterIndex: number, position: Position): void {
-  const { terms, isSeaOnly, landIndices } = stencil;
+function weighNode(stencil: WaveStencil, rasterIndex: number, position: Position): void {
+  const { terms, landIndices } = stencil;
   let remainingShare = 1;
   for (const { grid, rasterIndices, nodeIndices, weights } of terms) {
     const point = toGridPoint(grid, position);
     const share = remainingShare * Math.min(1, getGridInset(grid, point));
     if (share <= 0) continue;
-    if (isSeaOnly && !isAtSea(grid, point.row, point.column)) landIndices.push(rasterIndex);
-    for (const { index, weight } of (isSeaOnly ? listSeaWeights : listNodeWeights)(grid, point)) {
+    if (!isAtSea(grid, point.row, point.column)) landIndices.push(rasterIndex);
+    for (const { index, weight } of listSeaWeights(grid, point)) {
       rasterIndices.push(rasterIndex);
       nodeIndices.push(index);
       weights.push(share * weight);
@@ -86,7 +58,7 @@ function weighNode(stencil: RasterStencil, rasterIndex: number, position: Positi
   }
 }
 
-function weighNodes(stencil: RasterStencil, skippedBounds?: Bounds): void {
+function weighNodes(stencil: WaveStencil, skippedBounds?: Bounds): void {
   const { left, top, cellSize, columnCount, rowCount } = stencil.geometry;
   for (let row = 0; row < rowCount; row++) {
     const y = top + row * cellSize;
@@ -98,7 +70,7 @@ function weighNodes(stencil: RasterStencil, skippedBounds?: Bounds): void {
       weighNode(stencil, row * columnCount + column, { lat, lon: lon + column * cellSize * 360 });
     }
   }
-  for (const terms of stencil.terms) terms.usedNodes = new Set(terms.nodeIndices);
+  for (const terms of stencil.terms) terms.usedNodes = [...new Set(terms.nodeIndices)];
 }
 
 /** Returns the index in `target` of each node of `source`, or -1. Both have the same `cellSize`. */
@@ -114,7 +86,7 @@ function mapRasterIndices(source: RasterGeometry, target: RasterGeometry): Int32
   });
 }
 
-function copyCommonNodes(source: RasterStencil, target: RasterStencil): void {
+function copyCommonNodes(source: WaveStencil, target: WaveStencil): void {
   const targetIndices = mapRasterIndices(source.geometry, target.geometry);
   source.terms.forEach(({ rasterIndices, nodeIndices, weights }, gridIndex) => {
     const targetTerms = getItemAt(target.terms, gridIndex);
@@ -132,20 +104,16 @@ function copyCommonNodes(source: RasterStencil, target: RasterStencil): void {
 }
 
 /** `grids` is ordered finest first. */
-export function createRasterStencil(
-  grids: readonly WeatherGrid[],
-  bounds: Bounds,
-  isSeaOnly: boolean,
-): RasterStencil {
-  const stencil = createEmptyStencil(grids, bounds, isSeaOnly);
+export function createWaveStencil(grids: readonly WeatherGrid[], bounds: Bounds): WaveStencil {
+  const stencil = createEmptyStencil(grids, bounds);
   weighNodes(stencil);
   return stencil;
 }
 
 /** Returns the stencil of the same grids for `bounds`. It weighs only the nodes that `source` lacks. */
-export function moveRasterStencil(source: RasterStencil, bounds: Bounds): RasterStencil {
+export function moveWaveStencil(source: WaveStencil, bounds: Bounds): WaveStencil {
   const grids = source.terms.map(({ grid }) => grid);
-  const stencil = createEmptyStencil(grids, bounds, source.isSeaOnly);
+  const stencil = createEmptyStencil(grids, bounds);
   if (JSON.stringify(stencil.geometry) === JSON.stringify(source.geometry)) return source;
   const hasSameCells = stencil.geometry.cellSize === source.geometry.cellSize;
   if (hasSameCells) copyCommonNodes(source, stencil);
