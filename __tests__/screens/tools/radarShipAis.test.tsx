@@ -183,6 +183,16 @@ test("the Tools home's tile gives a close approach", async () => {
   );
 });
 
+test("the Tools home's tile does not round a close approach up to the CPA limit", async () => {
+  const app = await launchAboard();
+  await openTab('Tools');
+  const lon = 55.1 + 0.997 / 60 / Math.cos((25.36 * Math.PI) / 180);
+
+  await receiveLines(app, encodeRmc(OWN_SHIP), encodePositionReport({ ...TARGET, lon }));
+
+  expect(screen.getByRole('button', { name: 'GPS radar' })).toHaveTextContent(/0\.997NM/);
+});
+
 test('reports that begin minutes after the Tools home opened keep their time of receipt', async () => {
   const app = await launchAboard();
   await openTab('Tools');
