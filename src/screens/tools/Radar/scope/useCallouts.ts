@@ -140,10 +140,10 @@ export function useCallouts(
     if (isTargetDrawn(target, getTargetPoint(target), view)) shownTargets.push(target);
     if (shownTargets.length === MAX_AVOIDED_TARGET_COUNT) break;
   }
-  const dangerousTargets = shownTargets.filter(isDangerous);
+  const dangerousTargets = shownTargets.filter(isDangerous).slice(0, MAX_DANGER_CALLOUT_COUNT);
   const callouts = selection
     ? listSelectionCallouts(selection)
-    : dangerousTargets.slice(0, MAX_DANGER_CALLOUT_COUNT).map(createDangerCallout);
+    : dangerousTargets.map(createDangerCallout);
   const { left, right, bottom } = getUncoveredBounds(area);
   const bounds = {
     left: left + SPACING.sm,
@@ -160,7 +160,9 @@ export function useCallouts(
     ...shownTargets.map(getTargetPoint),
     ...sampleSegment(ownPoint, projection.getPoint(ownRunNm)),
   ];
-  const reservedBoxes = selection ? [] : listControlBoxes(bounds, isAreaWide(area));
+  const reservedBoxes = selection
+    ? dangerousTargets.map(target => createSymbolBox(getTargetPoint(target)))
+    : listControlBoxes(bounds, isAreaWide(area));
   if (area.width < MIN_REGULAR_WIDTH) {
     const buttonTop = selection ? bounds.bottom - MIN_TOUCH_SIZE : bounds.top;
     reservedBoxes.push(getManOverboardBox(bounds, buttonTop, isRtl));
