@@ -24,11 +24,16 @@ test('the part bar scrolls to a part that is out of view', async ({ page }) => {
   await expect(getShownText(page, 'Rule 32')).toBeInViewport();
 });
 
-test('an encounter plays to its end and starts again', async ({ page }) => {
+/** Opens Rule 15 and pauses the clock. */
+async function openEncounter(page) {
   await page.clock.install({ time: START_TIME_MS });
   await openRuleList(page);
   await pressButton(page, 'Crossing situation');
   await page.clock.pauseAt(START_TIME_MS + HOUR_MS);
+}
+
+test('an encounter plays to its end and starts again', async ({ page }) => {
+  await openEncounter(page);
 
   await pressButton(page, 'Play the encounter');
 
@@ -37,6 +42,26 @@ test('an encounter plays to its end and starts again', async ({ page }) => {
   await skipTime(page, 1500);
   await skipTime(page, 2700);
   await expect(getShownText(page, /^Turn boldly/)).toBeVisible();
+});
+
+test('the still of an encounter equals the frame from which it plays', async ({ page }) => {
+  await openEncounter(page);
+  const readGeometry = () =>
+    page
+      .getByRole('img', { name: 'Turn boldly' })
+      .evaluate(scene =>
+        [...scene.querySelectorAll('div, path')].map(
+          node => node.getAttribute('d') ?? getComputedStyle(node).transform,
+        ),
+      );
+  const stillGeometry = await readGeometry();
+
+  await pressButton(page, 'Play the encounter');
+
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  expect(await readGeometry()).toEqual(stillGeometry);
+  await skipTime(page, 1000);
+  await expect.poll(readGeometry).not.toEqual(stillGeometry);
 });
 
 test('a language switch keeps the paragraph', async ({ page }) => {
