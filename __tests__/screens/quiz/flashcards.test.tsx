@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { DAY_MS } from '../../../src/domain/time';
 import { launchApp, openTab, pressButton, pressRadio, restartApp } from '../../support/app';
 import { doubleTapButton } from '../../support/taps';
@@ -25,6 +26,16 @@ test('the answer is hidden until the card is flipped', async () => {
   await pressButton('Show answer');
 
   expect(screen.getByText('Port-hand mark, IALA A')).toBeOnTheScreen();
+});
+
+test('the next card opens at its top', async () => {
+  await openDeck(/^Buoys/);
+  await pressButton('Show answer');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressButton(/^Good/);
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test('a card is due after the interval that its grade showed', async () => {

@@ -3,6 +3,7 @@ import { getCardAnswer, getCardFigures } from '../../../catalog/flashcards';
 import { AppText } from '../../../components/common/AppText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Notice } from '../../../components/common/Notice';
+import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import type { Flashcard } from '../../../domain/flashcards/deck';
 import { getOtherLanguage } from '../../../domain/language';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -29,7 +30,7 @@ export function CardBack({ card }: { card: Flashcard }) {
   ) : (
     deckId === 'rules' && (
       <View style={styles.picture}>
-        <RulePicture ruleId={id} aspectRatio={2} isLarge />
+        <RulePicture ruleId={id} aspectRatio={SCENE_ASPECT_RATIO} isLarge />
       </View>
     )
   );

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
@@ -8,6 +8,7 @@ import { Screen } from '../../../components/common/Screen';
 import { findCardSchedule, type Grade } from '../../../domain/flashcards/cardSchedule';
 import type { DeckId } from '../../../domain/flashcards/deck';
 import { scheduleCard } from '../../../domain/flashcards/scheduleCard';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -26,9 +27,9 @@ export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: De
   const { t } = useTranslation('flashcards');
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
-  const scrollRef = useRef<ScrollView>(null);
   const [grades, setGrades] = useState<Grade[]>([]);
   const [isFlipped, setIsFlipped] = useState(false);
+  const scrollRef = useScrollReset(`${grades.length} ${isFlipped}`);
   // The time advances only with a grade, or a card that falls due would replace the one in view.
   const [queueTimeMs, setQueueTimeMs] = useState(Date.now);
   const queue = useAppSelector(state => selectReviewQueue(state, queueTimeMs, deckId));
@@ -44,12 +45,12 @@ export function FlashcardReviewScreen({ route }: StaticScreenProps<{ deckId?: De
     setGrades([...grades, grade]);
     setIsFlipped(false);
     setQueueTimeMs(Date.now());
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   };
 
   return (
     <Screen
       title={title}
+      scrollRef={scrollRef}
       headerContent={
         <View style={layout.row}>
           <AppText variant="caption" color="muted" isCompact>
