@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '../../styles/colors';
 import { layout } from '../../styles/layout';
+import { RADIUS } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { buildGaugePath } from '../diagrams/polarGeometry';
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -23,26 +25,31 @@ export function ProgressRing({
   children,
 }: ProgressRingProps) {
   const { colors } = useTheme();
-  const strokeWidth = size / 12;
+  const strokeWidth = Math.round(size / 12);
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const ringProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  const trackStyle = { borderWidth: strokeWidth, borderColor: colors[trackColor] };
   return (
-    <View style={[layout.centered, { width: size, height: size }]}>
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...ringProps} stroke={colors[trackColor]} />
-        {fraction > 0 && (
-          <Circle
-            {...ringProps}
+    <View style={[layout.centered, styles.track, trackStyle, { width: size, height: size }]}>
+      {fraction > 0 && (
+        <Svg width={size} height={size} style={styles.arc}>
+          <Path
+            d={buildGaugePath({ x: center, y: center }, radius)}
+            fill="none"
             stroke={colors[color]}
+            strokeWidth={strokeWidth}
             strokeLinecap="round"
             strokeDasharray={[fraction * circumference, circumference]}
-            transform={`rotate(-90 ${center} ${center})`}
           />
-        )}
-      </Svg>
+        </Svg>
+      )}
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.round },
+  arc: { position: 'absolute' },
+});

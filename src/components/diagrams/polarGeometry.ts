@@ -47,3 +47,9 @@ export function buildCirclePath({ x, y }: Point, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }
+
+/** Returns a circle that runs clockwise from its top, so that one dash draws a gauge's value. */
+export function buildGaugePath({ x, y }: Point, radius: number): string {
+  const halfCircle = `A${radius} ${radius} 0 0 1 ${x}`;
+  return `M${x} ${y - radius}${halfCircle} ${y + radius}${halfCircle} ${y - radius}`;
+}

@@ -12,7 +12,7 @@ import { LanguageScope } from '../../common/LanguageScope';
 import { LeftToRight } from '../../common/LeftToRight';
 import { useIsMotionReduced } from '../../common/useIsMotionReduced';
 import { buildLinePath } from '../../diagrams/buildLinePath';
-import { getPolarPoint } from '../../diagrams/polarGeometry';
+import { buildGaugePath, getPolarPoint } from '../../diagrams/polarGeometry';
 import { useSvgId } from '../../diagrams/useSvgId';
 
 export const COUNT_UP_DURATION_MS = 900;
@@ -23,11 +23,10 @@ const CANVAS_SIZE = 220;
 const RING_RADIUS = 92;
 const RING_WIDTH = 14;
 const MARK_LABEL_RADIUS = 114;
+const MARK_LABEL_WIDTH = 76;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const VIEW_BOX = `${-CANVAS_SIZE / 2} ${-CANVAS_SIZE / 2} ${CANVAS_SIZE} ${CANVAS_SIZE}`;
-const HALF_RING = `A${RING_RADIUS} ${RING_RADIUS} 0 0 1 0`;
-/** Clockwise from the top. */
-const RING_PATH = `M0 ${-RING_RADIUS}${HALF_RING} ${RING_RADIUS}${HALF_RING} ${-RING_RADIUS}`;
+const RING_PATH = buildGaugePath({ x: 0, y: 0 }, RING_RADIUS);
 
 interface ScoreRingProps {
   size: number;
@@ -78,6 +77,8 @@ export function ScoreRing({
     ? [colors.text, colors.text]
     : RESULT_COLORS[isPassed ? 'passed' : 'failed'];
   const scale = size / CANVAS_SIZE;
+  // The label does not outgrow the margin, in which it would wrap.
+  const markFontSize = 13 * Math.min(1, marginWidth / scale / MARK_LABEL_WIDTH);
   const trackStyle = {
     width: (2 * RING_RADIUS + RING_WIDTH) * scale,
     borderWidth: RING_WIDTH * scale,
@@ -172,7 +173,12 @@ export function ScoreRing({
       </AppText>
       {passMark && (
         <View style={[styles.markLabel, getMarkLabelBox(passMark.fraction)]}>
-          <AppText allowFontScaling={false} weight="semibold" isCentered style={getFont(13)}>
+          <AppText
+            allowFontScaling={false}
+            weight="semibold"
+            isCentered
+            style={getFont(markFontSize)}
+          >
             {passMark.label}
           </AppText>
         </View>
