@@ -33,5 +33,5 @@ export function PictureTile({ title, subtitle, picture, onPress }: PictureTilePr
 
 const useStyles = createThemedStyles(colors => ({
   tile: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.card },
-  caption: { padding: SPACING.md, paddingEnd: SPACING.sm },
+  caption: { padding: SPACING.md, paddingEnd: SPACING.xs },
 }));

@@ -7,6 +7,7 @@ import {
   getPose,
   RULE_SCENE_SIZE,
   type RuleScene,
+  type SceneShip,
 } from '../../domain/rules/ruleScene';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -16,6 +17,7 @@ import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { LeftToRight } from '../common/LeftToRight';
 import { buildLinePath } from '../diagrams/buildLinePath';
+import type { Point } from '../diagrams/polarGeometry';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { NightThemeScrim } from '../lights/NightThemeScrim';
 import type { SceneFrame } from './FrameView';
@@ -57,6 +59,14 @@ export function fitScene(
     height,
     scale,
   };
+}
+
+/** Omits the ships without orders, whose tracks already pass through `collision`. */
+function buildCollisionPath(ships: readonly SceneShip[], collision: Point): string {
+  return ships
+    .filter(ship => ship.orders.length > 0)
+    .map(ship => buildLinePath([ship, collision]))
+    .join('');
 }
 
 /** A rule's encounter at `frame`. Ships, wakes and labels move on the UI thread. */
@@ -122,7 +132,7 @@ export function EncounterScene({
           {collision && (
             <>
               <Path
-                d={scene.ships.map(ship => buildLinePath([ship, collision])).join('')}
+                d={buildCollisionPath(scene.ships, collision)}
                 strokeDasharray={[1, 6]}
                 strokeOpacity={0.55}
               />

@@ -47,7 +47,7 @@ export function QuestionFrame({
     title,
     backButton: 'close',
     onBack: onClose,
-    footer,
+    footer: footer && <TabletTextScope>{footer}</TabletTextScope>,
     isFooterEdgeToEdge,
   } as const;
   const statusRow = <View style={[layout.row, styles.status]}>{status}</View>;

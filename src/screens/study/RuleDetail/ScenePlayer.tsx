@@ -126,7 +126,8 @@ export function ScenePlayer({ scene, frame, onMove }: ScenePlayerProps) {
 }
 
 const styles = StyleSheet.create({
-  player: { marginTop: 'auto' },
+  // The button does not move when a caption wraps.
+  player: { alignItems: 'flex-end', marginTop: 'auto' },
   button: { width: 52, height: 52, borderRadius: RADIUS.round },
   // The slider's touch area is much taller than its track.
   timeline: { marginBottom: -SPACING.sm },
