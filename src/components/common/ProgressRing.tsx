@@ -12,24 +12,17 @@ interface ProgressRingProps {
   fraction: number;
   size: number;
   color?: ColorName;
-  trackColor?: ColorName;
   /** The value as text, shown in the centre. */
   children: ReactNode;
 }
 
-export function ProgressRing({
-  fraction,
-  size,
-  color = 'primary',
-  trackColor = 'track',
-  children,
-}: ProgressRingProps) {
+export function ProgressRing({ fraction, size, color = 'primary', children }: ProgressRingProps) {
   const { colors } = useTheme();
   const strokeWidth = Math.round(size / 12);
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const trackStyle = { borderWidth: strokeWidth, borderColor: colors[trackColor] };
+  const trackStyle = { borderWidth: strokeWidth, borderColor: colors.track };
   return (
     <View style={[layout.centered, styles.track, trackStyle, { width: size, height: size }]}>
       {fraction > 0 && (
