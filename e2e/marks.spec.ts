@@ -7,6 +7,7 @@ test('the wreck buoy alternates blue and yellow at night', async ({ page }) => {
   await pressButton(page, 'IALA A and B');
   await pressButton(page, 'Emergency wreck');
   await page.getByRole('radio', { name: 'Night' }).click();
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
 
   const readOpacities = () =>
     page.getByTestId(/^flash-/).evaluateAll(lights => lights.map(light => light.style.opacity));
