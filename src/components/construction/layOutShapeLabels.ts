@@ -63,16 +63,17 @@ function placeLabel(
   obstacles: readonly Obstacle[],
   { projection, box, fontSize }: LabelOptions,
 ): PositionedLabel | undefined {
-  function placeText(layoutText: string, maxCost?: number) {
+  function layOutText(layoutText: string, maxCost?: number) {
     const size = estimateLabelSize(layoutText, fontSize);
     const placements = listLabelPlacements(shape, projection, box, size);
     return findCheapestPlacement(placements, obstacles, box, maxCost);
   }
-  const unwrapped = placeText(text);
+  const unwrapped = layOutText(text);
   if (!unwrapped) return undefined;
   // Figures that follow a name can move to a second line.
   const wrappedText = text.replace(/^(\D{4,}) (?=\d)/, '$1\n');
-  const wrapped = wrappedText !== text && placeText(wrappedText, unwrapped.cost - SECOND_LINE_COST);
+  const wrapped =
+    wrappedText !== text && layOutText(wrappedText, unwrapped.cost - SECOND_LINE_COST);
   return wrapped ? { ...wrapped.rectangle, text: wrappedText } : { ...unwrapped.rectangle, text };
 }
 

@@ -13,7 +13,7 @@ const CORNER_RADIUS = RADIUS.md;
 export type PickerRects = Record<'flag' | 'pole', Rect>;
 
 /**
- * Lays out the flag above `anchor`, inside the map's `margins`. With too little room, the pole is
+ * Lays out the flag above `anchor`, inside the map's `margins`. With too little clearance, the pole is
  * shortened, and then the flag moves below `anchor`.
  */
 export function layOutPicker(
@@ -23,11 +23,11 @@ export function layOutPicker(
   margins: EdgeInsets,
 ): PickerRects {
   'worklet';
-  const roomAbove = anchor.y - MARKER_RADIUS - height - margins.top;
-  const roomBelow = mapSize.height - margins.bottom - anchor.y - MARKER_RADIUS - height;
-  const isAbove = roomAbove >= Math.min(MIN_POLE_LENGTH, roomBelow);
-  const room = isAbove ? roomAbove : roomBelow;
-  const poleLength = Math.max(MIN_POLE_LENGTH, Math.min(room, MAX_POLE_LENGTH));
+  const clearanceAbove = anchor.y - MARKER_RADIUS - height - margins.top;
+  const clearanceBelow = mapSize.height - margins.bottom - anchor.y - MARKER_RADIUS - height;
+  const isAbove = clearanceAbove >= Math.min(MIN_POLE_LENGTH, clearanceBelow);
+  const clearance = isAbove ? clearanceAbove : clearanceBelow;
+  const poleLength = Math.max(MIN_POLE_LENGTH, Math.min(clearance, MAX_POLE_LENGTH));
   const poleY = isAbove ? anchor.y - MARKER_RADIUS - poleLength : anchor.y + MARKER_RADIUS;
   const maxFlagX = Math.max(margins.left, mapSize.width - margins.right - width);
   return {

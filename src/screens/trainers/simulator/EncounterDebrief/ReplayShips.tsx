@@ -15,7 +15,7 @@ import type { Tone } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { useTheme } from '../../../../styles/theme';
 import { formatRangeNm } from '../shared/formatReadings';
-import { placeRangeLabel, SHIP_LENGTH } from './placeRangeLabel';
+import { layOutRangeLabel, SHIP_LENGTH } from './layOutRangeLabel';
 import { findNearestTarget, type ProjectedTracks, type Track } from './projectTracks';
 import { ReplayFrameContext } from './replayFrame';
 
@@ -72,7 +72,7 @@ export function ReplayCanvas(props: ReplayShipsProps & { backdropShapes: PathSha
 export function RangeLabel(props: ReplayShipsProps & { plotSize: Size }) {
   const { t } = useTranslation('debrief');
   const { rangeNm, tone, start, end } = measureRange(props, use(ReplayFrameContext));
-  const { x, y } = placeRangeLabel(start, end, props.plotSize);
+  const { x, y } = layOutRangeLabel(start, end, props.plotSize);
   const position = { left: x - RANGE_BOX_SIZE.width / 2, top: y - RANGE_BOX_SIZE.height / 2 };
   return (
     <View style={[layout.centered, styles.range, position]}>

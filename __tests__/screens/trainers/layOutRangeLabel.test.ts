@@ -1,4 +1,4 @@
-import { placeRangeLabel } from '../../../src/screens/trainers/simulator/EncounterDebrief/placeRangeLabel';
+import { layOutRangeLabel } from '../../../src/screens/trainers/simulator/EncounterDebrief/layOutRangeLabel';
 
 const PLOT_SIZE = { width: 400, height: 300 };
 
@@ -18,7 +18,7 @@ test.each([
   ],
   ['beside ships that have collided', { x: 200, y: 100 }, { x: 200, y: 100 }, { x: 256, y: 100 }],
 ])('the range is shown %s', (_, own, target, expectedCenter) => {
-  const center = placeRangeLabel(own, target, PLOT_SIZE);
+  const center = layOutRangeLabel(own, target, PLOT_SIZE);
 
   expect(center.x).toBeCloseTo(expectedCenter.x, 1);
   expect(center.y).toBeCloseTo(expectedCenter.y, 1);

@@ -11,7 +11,7 @@ const CLEARANCE = { x: HALF_SIZE.x + SHIP_LENGTH / 2, y: HALF_SIZE.y + SHIP_LENG
  * Returns the label's centre on the line through two ships: between them or, if they are too close
  * for that, beyond one. At the closest approach that line runs across the tracks, so it hides least.
  */
-export function placeRangeLabel(own: Point, target: Point, { width, height }: Size): Point {
+export function layOutRangeLabel(own: Point, target: Point, { width, height }: Size): Point {
   const delta = { x: own.x - target.x || 0.001, y: own.y - target.y };
   // As a multiple of `delta`.
   const clearance = Math.min(CLEARANCE.x / Math.abs(delta.x), CLEARANCE.y / Math.abs(delta.y));
