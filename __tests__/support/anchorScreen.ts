@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { emitFixes } from './anchor';
 import { launchApp, openTab, pressButton } from './app';
 
@@ -19,4 +19,15 @@ export async function launchArmedApp(serviceOverrides) {
   const app = await openAnchorWatch(serviceOverrides);
   await pressButton('Arm watch');
   return app;
+}
+
+export function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function offsetAnchor(headingText, distanceText) {
+  await pressButton(/Anchor position/);
+  typeText('Ship’s heading (true)', headingText);
+  typeText('Distance to anchor', distanceText);
+  await pressButton('Set anchor there');
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, openTab, pressElement } from './app';
+import { advanceTime, launchApp, openTab, pressElement } from './app';
 import { pressText } from './tides';
+
+export const GULF_CSV = 'Name,Lat,Lon\nAlpha,26,53\nBravo,26.5,52.5\nCharlie,27,52';
 
 export async function openPlanner() {
   await openTab('Tools');
@@ -29,4 +31,22 @@ export async function typeWaypoint(position, name = '') {
   fillField('Position', position);
   fillField('Waypoint name', name);
   await pressText('Add waypoint');
+}
+
+export async function importCsv(text, serviceOverrides) {
+  const app = await launchApp(serviceOverrides);
+  await importFile(app, { name: 'Northbound.csv', text });
+  return app;
+}
+
+export async function changeDetail(label, text) {
+  await pressText('Name, speed and limits');
+  fillField(label, text);
+  await pressText('Done');
+}
+
+export async function saveCsv(text, serviceOverrides) {
+  const app = await importCsv(text, serviceOverrides);
+  await pressText('Save passage');
+  return app;
 }
