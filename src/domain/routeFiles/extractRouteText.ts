@@ -39,15 +39,15 @@ export function* extractRouteText(bytes: Uint8Array): Task<ExtractionResult> {
   archive.register(UnzipInflate);
 
   try {
-    for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    for (let offset = 0; offset < bytes.length && !entry.isComplete; offset += CHUNK_SIZE_BYTES) {
       const endOffset = offset + CHUNK_SIZE_BYTES;
       archive.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
       if (entry.sizeBytes > MAX_ROUTE_FILE_BYTES) return { ok: false, errorCode: 'too_large' };
-      if (entry.isComplete) return decodeUtf8(entry.chunks.join(''));
       yield offset / bytes.length;
     }
   } catch (error) {
     return { ok: false, errorCode: 'malformed', cause: error };
   }
+  if (entry.isComplete) return decodeUtf8(entry.chunks.join(''));
   return { ok: false, errorCode: entry.isFound ? 'malformed' : 'no_route_in_archive' };
 }
