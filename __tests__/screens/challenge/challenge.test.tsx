@@ -1,60 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { askedQuestionSchema, solutionSchema } from '../../../protocol/challengeEvents';
-import { questionCatalog } from '../../../src/catalog/questions';
-import { DEFAULT_CHALLENGE_SETTINGS } from '../../../src/domain/challenge/challengeSettings';
-import storedReports from '../../fixtures/storage/classReports.v1.json';
 import {
   advanceTime,
   getByArabicText,
-  launchApp,
-  openTab,
   pressButton,
   pressElement,
   pressRadio,
-  restartApp,
 } from '../../support/app';
-import { createScriptedServer } from '../../support/createScriptedServer';
-
-const QUESTION = questionCatalog.getById('rule-05-001');
-const STANDINGS = [{ rank: 1, nick: 'Salem', score: 0, correctCount: 0, latestPoints: 0 }];
-const LOBBY_EVENT = {
-  type: 'lobby',
-  code: 'K7RM',
-  serverId: 'server',
-  settings: DEFAULT_CHALLENGE_SETTINGS,
-  isLocked: false,
-  isHostConnected: true,
-  players: [{ nick: 'Salem', score: 0, status: 'connected' }],
-};
-const QUESTION_EVENT = {
-  type: 'question',
-  index: 3,
-  questionId: QUESTION.id,
-  question: askedQuestionSchema.parse(QUESTION),
-  optionOrder: [2, 0, 3, 1],
-  remainingMs: 18_000,
-};
-const LEADERBOARD_EVENT = {
-  type: 'leaderboard',
-  questionId: QUESTION.id,
-  ...solutionSchema.parse(QUESTION),
-  correctIndex: 0,
-  choiceCounts: [7, 0, 2, 1],
-  players: STANDINGS,
-};
-
-async function openChallengeScreen(server = createScriptedServer()) {
-  const { services, store } = await launchApp({ server });
-  await openTab('Quiz');
-  await pressButton(/^Group challenge/);
-  const getSocket = () => server.sockets.at(-1);
-  const deliverEvents = (...events) =>
-    act(async () => {
-      if (getSocket().readyState === 0) getSocket().acceptConnection();
-      for (const event of events) getSocket().deliverMessage(event);
-    });
-  return { services, store, getSocket, deliverEvents };
-}
+import {
+  LEADERBOARD_EVENT,
+  LOBBY_EVENT,
+  openChallengeScreen,
+  QUESTION,
+  QUESTION_EVENT,
+} from '../../support/challengeScreen';
 
 async function submitJoinForm(code = 'K7RM') {
   const app = await openChallengeScreen();
@@ -188,46 +146,6 @@ test('a spectator cannot answer, and is told when they can', async () => {
   expect(screen.getByText('You play from the next question')).toBeOnTheScreen();
 });
 
-test('a set that was saved without a dropped question is hosted after a restart', async () => {
-  const server = createScriptedServer();
-  const app = await openChallengeScreen(server);
-  await pressRadio('Host');
-  await pressRadio('5');
-  const [, ...expectedIds] = app.store.getState().questionSets.draft.questionIds;
-  await pressButton('Preview and save');
-  await pressButton('Drop question 1');
-  fireEvent.changeText(screen.getByLabelText('Name of this set'), 'Week 3');
-  await pressButton('Save the set');
-  await pressRadio('10');
-
-  await restartApp(app, { server });
-  await openTab('Quiz');
-  await pressButton(/^Group challenge/);
-  await pressRadio('Host');
-  await pressRadio(/Week 3/);
-  await pressButton('Get a code');
-  await app.deliverEvents();
-  expect(app.getSocket().sentMessages[0].questionIds).toEqual(expectedIds);
-});
-
-test('a closed report stays among the past classes until it is deleted', async () => {
-  const { deliverEvents } = await openChallengeScreen();
-  await pressRadio('Host');
-  await pressButton('Get a code');
-  await deliverEvents(LOBBY_EVENT, {
-    type: 'end',
-    ...Object.values(storedReports)[0].data.results,
-  });
-  await pressButton('Close');
-  await pressRadio('Host');
-  await pressButton(/Past classes/);
-  await pressButton(/2 cadets/);
-  expect(screen.getByText('Re-teach Rule 5')).toBeOnTheScreen();
-  await pressButton('Delete this report');
-  await pressButton('Delete');
-  expect(await screen.findByText('No classes yet')).toBeOnTheScreen();
-});
-
 test('the next question closes a rule that the player opened', async () => {
   const { deliverEvents } = await submitJoinForm();
   await deliverEvents(LOBBY_EVENT, QUESTION_EVENT, LEADERBOARD_EVENT);
@@ -262,37 +180,10 @@ test('the screen stays awake only during a challenge', async () => {
   expect(services.keepAwake.setEnabled.mock.calls.slice(-2)).toEqual([[true], [false]]);
 });
 
-test('the host’s settings and lobby commands reach the server', async () => {
-  const { getSocket, deliverEvents } = await openChallengeScreen();
-  await pressRadio('Host');
-  await pressElement(screen.getByRole('checkbox', { name: 'Buoyage' }));
-  await pressRadio('5');
-  await pressRadio('45');
-  await pressButton('Get a code');
-  await deliverEvents(LOBBY_EVENT);
-  await pressElement(screen.getByRole('switch'));
-  await pressButton('Remove Salem');
-  await pressButton('Remove player');
-  expect(getSocket().sentMessages.filter(message => message.type !== 'ping')).toMatchObject([
-    { type: 'host', categories: ['buoyage'], questionCount: 5, secondsPerQuestion: 45 },
-    { type: 'lock', isLocked: true },
-    { type: 'remove', nick: 'Salem' },
-  ]);
-});
-
 test('a figure with an unknown record id is replaced by a notice', async () => {
   const question = { ...QUESTION_EVENT.question, figure: { kind: 'shape', shapeId: 'newer' } };
   await (await submitJoinForm()).deliverEvents(LOBBY_EVENT, { ...QUESTION_EVENT, question });
   expect(screen.getByText('Picture or sound not available')).toBeOnTheScreen();
-});
-
-test('the host’s Arabic answer count refers to the players', async () => {
-  const { deliverEvents } = await openChallengeScreen();
-  await pressRadio('Host');
-  await pressButton('Get a code');
-  await deliverEvents(LOBBY_EVENT, QUESTION_EVENT, { type: 'progress', answerCount: 1 });
-  await pressButton('Switch to Arabic');
-  expect(getByArabicText('أجاب 1 من 1')).toBeOnTheScreen();
 });
 
 test('a disconnected host is reported once the open question has closed', async () => {
