@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { latLngToCell } from 'h3-js';
 import { buildJammingCells } from '../../server/feeds/jamming/buildJammingCells';
 import { basemap } from '../../src/catalog/basemap';
+import { createStrokePaint } from '../../src/components/diagrams/skia';
 import { findJammingCell, projectJammingCells } from '../../src/domain/jamming/jammingCells';
 import { computeBounds, unprojectPoint } from '../../src/domain/map/mercator';
 import { selectTiles } from '../../src/domain/map/selectTiles';
@@ -9,7 +10,6 @@ import { getPreloadBounds, panViewport, zoomViewport } from '../../src/domain/ma
 import { createLabelScene, drawLabelScene } from '../../src/map/basemap/labelScene';
 import { createSpriteFactory } from '../../src/map/basemap/labelSprite';
 import { createLandScene, drawLandScene } from '../../src/map/basemap/landScene';
-import { createStrokePaint } from '../../src/map/drawing';
 import { createJammingScene } from '../../src/map/jamming/jammingScene';
 import { drawPathScene } from '../../src/map/pathScene';
 import { createBarbScene } from '../../src/map/wind/barbScene';

@@ -1,9 +1,9 @@
 import { createContext, runInContext } from 'node:vm';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
+import { recordPicture } from '../../src/components/diagrams/skia';
 import { projectPosition } from '../../src/domain/map/mercator';
 import { toScreenPoint } from '../../src/domain/map/viewport';
-import { recordPicture } from '../../src/map/drawing';
 
 const uiRuntime = createContext();
 
@@ -33,8 +33,8 @@ export function createViewport(position, resolution) {
 export function renderScene(skia, viewport, drawScene, ...sceneArguments) {
   const { width, height } = viewport;
   const surface = skia.Surface.Make(width, height);
-  const picture = copyToUiRuntime(recordPicture)({ skia, viewport, pixelRatio: 3 }, frame =>
-    copyToUiRuntime(drawScene)(frame, ...sceneArguments),
+  const picture = copyToUiRuntime(recordPicture)(skia, canvas =>
+    copyToUiRuntime(drawScene)({ skia, canvas, viewport, pixelRatio: 3 }, ...sceneArguments),
   );
   surface.getCanvas().clear(skia.Color('transparent'));
   surface.getCanvas().drawPicture(picture);

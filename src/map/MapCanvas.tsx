@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useObservable } from '../components/common/useObservable';
+import { loadSkia, recordPicture } from '../components/diagrams/skia';
 import type { Viewport } from '../domain/map/viewport';
 import { layout } from '../styles/layout';
 import type { MapPalette } from '../styles/mapColors';
-import { recordPicture } from './drawing';
 import { drawLayers, type LayerStack } from './layerStack';
 import { MapContext } from './MapContext';
-import { loadSkia } from './skia';
 import type { MapCamera } from './useMapCamera';
 import { useMapFonts } from './useMapFonts';
 
@@ -22,8 +21,8 @@ function StackCanvas({ stack, viewport }: StackCanvasProps) {
   const { Canvas, Picture, Skia: skia } = loadSkia();
   const pixelRatio = useWindowDimensions().scale;
   const picture = useDerivedValue(() =>
-    recordPicture({ skia, pixelRatio, viewport: viewport.get() }, frame =>
-      drawLayers(frame, stack.get()),
+    recordPicture(skia, canvas =>
+      drawLayers({ skia, canvas, pixelRatio, viewport: viewport.get() }, stack.get()),
     ),
   );
   return (

@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
+import type { SkiaApi } from '../components/diagrams/skia';
 import type { Viewport } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
 import type { LayerStack } from './layerStack';
-import type { SkiaApi } from './skia';
 import type { MapFonts } from './useMapFonts';
 
 interface MapContextValue {

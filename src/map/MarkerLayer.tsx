@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../components/diagrams/skia';
 import type { Position } from '../domain/geodesy/position';
 import { projectPosition } from '../domain/map/mercator';
 import { toScreenPoint } from '../domain/map/viewport';
 import type { MapPalette } from '../styles/mapColors';
-import { createFillPaint, createStrokePaint, type MapFrame } from './drawing';
+import type { MapFrame } from './drawing';
 import { useMapContext } from './MapContext';
-import type { SkiaApi } from './skia';
 import { useMapLayer } from './useMapLayer';
 
 /** A dot for the user's position, or a ring around a selected one. */

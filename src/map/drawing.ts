@@ -1,13 +1,7 @@
-import type {
-  SkCanvas,
-  SkPaint,
-  SkPath,
-  SkPathBuilder,
-  SkPicture,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkPath, SkPathBuilder } from '@shopify/react-native-skia';
+import type { SkiaApi } from '../components/diagrams/skia';
 import type { Point } from '../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../domain/map/viewport';
-import { PAINT_STYLE_STROKE, STROKE_JOIN_ROUND, type SkiaApi } from './skia';
 
 /** The argument of a layer's drawing worklet. `canvas` is in screen coordinates. */
 export interface MapFrame {
@@ -20,21 +14,6 @@ export interface MapFrame {
 
 const HIGH_DENSITY_PIXEL_RATIO = 2;
 
-export function createFillPaint(skia: SkiaApi, color: string): SkPaint {
-  const paint = skia.Paint();
-  paint.setColor(skia.Color(color));
-  return paint;
-}
-
-/** A `width` of 0 is a hairline: one device pixel at any scale. */
-export function createStrokePaint(skia: SkiaApi, color: string, width: number): SkPaint {
-  const paint = createFillPaint(skia, color);
-  paint.setStyle(PAINT_STYLE_STROKE);
-  paint.setStrokeWidth(width);
-  paint.setStrokeJoin(STROKE_JOIN_ROUND);
-  return paint;
-}
-
 export function buildPath(skia: SkiaApi, addContours: (builder: SkPathBuilder) => void): SkPath {
   'worklet';
   const builder = skia.PathBuilder.Make();
@@ -46,20 +25,6 @@ export function buildPath(skia: SkiaApi, addContours: (builder: SkPathBuilder) =
 
 export function buildPolygonPath(skia: SkiaApi, polygons: Point[][]): SkPath {
   return buildPath(skia, builder => polygons.forEach(points => builder.addPoly(points, true)));
-}
-
-export function recordPicture(
-  frame: Omit<MapFrame, 'canvas'>,
-  drawFrame: (frame: MapFrame) => void,
-): SkPicture {
-  'worklet';
-  const { skia, viewport } = frame;
-  const recorder = skia.PictureRecorder();
-  const canvas = recorder.beginRecording(skia.XYWHRect(0, 0, viewport.width, viewport.height));
-  drawFrame({ ...frame, canvas });
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
 }
 
 /** Makes the canvas take the screen coordinates of `source`, and returns the scale applied. */

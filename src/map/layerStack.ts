@@ -1,7 +1,8 @@
 // These functions run on the UI thread, which owns the stack.
 import type { SkPicture } from '@shopify/react-native-skia';
 import type { SharedValue } from 'react-native-reanimated';
-import { recordPicture, type MapFrame } from './drawing';
+import { recordPicture } from '../components/diagrams/skia';
+import type { MapFrame } from './drawing';
 
 /** From the bottom. */
 const LAYER_NAMES = [
@@ -57,7 +58,9 @@ export function drawLayers(frame: MapFrame, entries: LayerStack): void {
     if (!entry) continue;
     if (entry.cache?.viewportKey !== viewportKey) {
       entry.cache?.picture.dispose();
-      const picture = recordPicture(frame, layerFrame => entry.drawScene(layerFrame, entry.scene));
+      const picture = recordPicture(frame.skia, canvas =>
+        entry.drawScene({ ...frame, canvas }, entry.scene),
+      );
       entry.cache = { picture, viewportKey };
     }
     frame.canvas.drawPicture(entry.cache.picture);

@@ -1,9 +1,9 @@
 import type { SkTypeface, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { useObservable } from '../components/common/useObservable';
+import { loadSkia } from '../components/diagrams/skia';
 import { createObservable } from '../domain/observable';
 import { FONT_FAMILIES } from '../styles/typography';
-import { loadSkia } from './skia';
 
 export interface MapFonts {
   provider: SkTypefaceFontProvider;

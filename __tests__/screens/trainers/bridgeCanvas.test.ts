@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { scenarioCatalog } from '../../../src/catalog/encounters';
 import { vesselCatalog } from '../../../src/catalog/vessels';
-import { recordPicture } from '../../../src/components/diagrams/recordShapes';
+import { recordPicture } from '../../../src/components/diagrams/skia';
 import { listSightings } from '../../../src/domain/encounters/sightings';
 import { createInitialFrame } from '../../../src/domain/encounters/simulation';
 import { getVisibleLights } from '../../../src/domain/lights/getVisibleLights';

@@ -1,7 +1,8 @@
 import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { drawGroupShape, recordPicture, recordShapes } from './recordShapes';
+import { drawGroupShape, recordShapes } from './recordShapes';
+import { recordPicture } from './skia';
 import type { VectorShape } from './vectorShape';
 
 interface ShapeCanvasProps {

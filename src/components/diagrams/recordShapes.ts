@@ -1,15 +1,14 @@
-import type {
-  ClipOp,
-  PaintStyle,
-  SkCanvas,
-  Skia,
-  SkPaint,
-  SkPicture,
-  SkShader,
-  StrokeCap,
-  StrokeJoin,
-  TileMode,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkPicture, SkShader } from '@shopify/react-native-skia';
+import {
+  CLIP_OP_INTERSECT,
+  createFillPaint,
+  PAINT_STYLE_STROKE,
+  recordPicture,
+  STROKE_CAP_ROUND,
+  STROKE_JOIN_ROUND,
+  TILE_MODE_CLAMP,
+  type SkiaApi,
+} from './skia';
 import {
   listStopOffsets,
   ORIGIN,
@@ -18,18 +17,6 @@ import {
   type PathShape,
   type VectorShape,
 } from './vectorShape';
-
-type SkiaApi = typeof Skia;
-
-// Importing Skia's enums would load its native bindings. The type checker verifies each value.
-const CLIP_OP_INTERSECT: ClipOp.Intersect = 1;
-const PAINT_STYLE_STROKE: PaintStyle.Stroke = 1;
-const STROKE_CAP_ROUND: StrokeCap.Round = 1;
-const STROKE_JOIN_ROUND: StrokeJoin.Round = 1;
-const TILE_MODE_CLAMP: TileMode.Clamp = 0;
-
-/** Skia's default bounds cull negative coordinates. */
-const PICTURE_BOUNDS = { x: -100_000, y: -100_000, width: 200_000, height: 200_000 };
 
 function createShader(skia: SkiaApi, gradient: Gradient): SkShader {
   const offsets = listStopOffsets(gradient);
@@ -49,10 +36,10 @@ function createShader(skia: SkiaApi, gradient: Gradient): SkShader {
       );
 }
 
-export function createPaint(skia: SkiaApi, fill: string | Gradient, opacity?: number): SkPaint {
+function createPaint(skia: SkiaApi, fill: string | Gradient, opacity?: number): SkPaint {
+  if (typeof fill === 'string') return createFillPaint(skia, fill, opacity);
   const paint = skia.Paint();
-  if (typeof fill === 'string') paint.setColor(skia.Color(fill));
-  else paint.setShader(createShader(skia, fill));
+  paint.setShader(createShader(skia, fill));
   if (opacity !== undefined) paint.setAlphaf(opacity);
   return paint;
 }
@@ -78,7 +65,7 @@ function drawPathShape(skia: SkiaApi, canvas: SkCanvas, shape: PathShape): void 
 export function drawGroupShape(skia: SkiaApi, canvas: SkCanvas, group: GroupShape): void {
   const { clipRect, opacity = 1 } = group;
   if (clipRect) canvas.clipRect(clipRect, CLIP_OP_INTERSECT, true);
-  if (opacity < 1) canvas.saveLayer(createPaint(skia, 'black', opacity));
+  if (opacity < 1) canvas.saveLayer(createFillPaint(skia, 'black', opacity));
   group.shapes.forEach(shape => {
     const saveCount = canvas.save();
     if (shape.transform) {
@@ -89,15 +76,6 @@ export function drawGroupShape(skia: SkiaApi, canvas: SkCanvas, group: GroupShap
     else drawGroupShape(skia, canvas, shape);
     canvas.restoreToCount(saveCount);
   });
-}
-
-export function recordPicture(skia: SkiaApi, drawContent: (canvas: SkCanvas) => void): SkPicture {
-  'worklet';
-  const recorder = skia.PictureRecorder();
-  drawContent(recorder.beginRecording(PICTURE_BOUNDS));
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
 }
 
 export function recordShapes(skia: SkiaApi, shapes: readonly VectorShape[]): SkPicture {

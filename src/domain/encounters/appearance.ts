@@ -2,6 +2,7 @@ import type { Hull } from '../lights/hull';
 import type { Light } from '../lights/light';
 import type { VesselPoint } from '../lights/projection';
 import type { Vessel } from '../lights/vessel';
+import { memoizeByObject } from '../memoizeByObject';
 import { getWindAngleDeg } from './rules/classifySailingEncounter';
 import type { Ship } from './ship';
 
@@ -14,8 +15,6 @@ const TORCH_RANGE_NM = 0.5;
 const HORIZON_FACTOR_NM = 2.08;
 const EYE_HEIGHT_PER_LENGTH = 0.1;
 const MIN_EYE_HEIGHT_M = 2;
-
-const mirroredHulls = new WeakMap<Hull, Hull>();
 
 function addSidelightOverlap(light: Light): Light {
   if (light.kind === 'starboardSidelight')
@@ -41,11 +40,7 @@ function mirrorSails(hull: Hull): Hull {
 }
 
 /** Returns the same object for the same `hull`, so that a view can compare hulls by identity. */
-function getMirroredHull(hull: Hull): Hull {
-  const mirroredHull = mirroredHulls.get(hull) ?? mirrorSails(hull);
-  mirroredHulls.set(hull, mirroredHull);
-  return mirroredHull;
-}
+const getMirroredHull = memoizeByObject(mirrorSails);
 
 /** Returns how much of a vessel at `rangeNm` is below the observer's horizon. */
 export function getHiddenHeightM(observer: Ship, rangeNm: number): number {

@@ -2,6 +2,7 @@ import { createRange, getItemAt } from '../arrays';
 import { computeDestination, computeGreatCircleSailing } from '../geodesy/greatCircle';
 import type { Position } from '../geodesy/position';
 import { computeRhumbLine, interpolateRhumbLine } from '../geodesy/rhumbLine';
+import { memoizeByObject } from '../memoizeByObject';
 import { NAUTICAL_MILE_M } from '../units/convertUnits';
 import type { Waypoint } from './passage';
 
@@ -30,23 +31,17 @@ export function computeSailing(start: Position, end: Waypoint): Sailing {
   return { courseDeg: distanceNm === 0 ? null : initialCourseDeg, distanceNm };
 }
 
-const legsByWaypoints = new WeakMap<readonly Waypoint[], readonly Leg[]>();
-
 /** Computes the legs of each array once, so `waypoints` must not be mutated. */
-export function computeLegs(waypoints: readonly Waypoint[]): readonly Leg[] {
-  const cachedLegs = legsByWaypoints.get(waypoints);
-  if (cachedLegs) return cachedLegs;
+export const computeLegs = memoizeByObject((waypoints: readonly Waypoint[]): readonly Leg[] => {
   let endNm = 0;
-  const legs = waypoints.slice(1).map((end, index) => {
+  return waypoints.slice(1).map((end, index) => {
     const start = getItemAt(waypoints, index);
     const { courseDeg, distanceNm } = computeSailing(start, end);
     const startNm = endNm;
     endNm += distanceNm;
     return { start, end, courseDeg, distanceNm, startNm, endNm };
   });
-  legsByWaypoints.set(waypoints, legs);
-  return legs;
-}
+});
 
 export function getTotalDistanceNm(intervals: readonly RouteInterval[]): number {
   return intervals.at(-1)?.endNm ?? 0;

@@ -1,4 +1,5 @@
 import type { Position } from '../geodesy/position';
+import { memoizeByObject } from '../memoizeByObject';
 import { findNearestPorts } from '../tides/findNearestPorts';
 import type { Port } from '../tides/port';
 import { TIDE_YEAR_LIMITS } from '../tides/tideDay';
@@ -18,12 +19,11 @@ interface PortCall {
   distanceNm: number;
 }
 
-const portsByLatitudeBand = new WeakMap<readonly Port[], Map<number, Port[]>>();
+const getLatitudeBands = memoizeByObject<readonly Port[], Map<number, Port[]>>(() => new Map());
 
 /** Returns those of `ports` that can be within 30 NM of `lat`. A long route reuses each list. */
 function listPortsNearLatitude(ports: readonly Port[], lat: number): Port[] {
-  const bands = portsByLatitudeBand.get(ports) ?? new Map<number, Port[]>();
-  portsByLatitudeBand.set(ports, bands);
+  const bands = getLatitudeBands(ports);
   const bandLat = Math.round(lat);
   const band = bands.get(bandLat) ?? ports.filter(port => Math.abs(port.lat - bandLat) <= 1);
   bands.set(bandLat, band);

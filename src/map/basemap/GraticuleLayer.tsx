@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import { computeGraticule } from '../../domain/map/graticule';
 import { projectPosition, unprojectPoint } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { MapPalette } from '../../styles/mapColors';
-import { createStrokePaint, type MapFrame } from '../drawing';
+import type { MapFrame } from '../drawing';
 import { useMapContext } from '../MapContext';
-import type { SkiaApi } from '../skia';
 import { useMapLayer } from '../useMapLayer';
 import type { MapLabel } from './mapLabel';
 

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import {
   packLines,
   packPoints,
@@ -20,8 +21,7 @@ import {
   type Viewport,
 } from '../../domain/map/viewport';
 import type { MapPalette } from '../../styles/mapColors';
-import { createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
-import type { SkiaApi } from '../skia';
+import type { MapFrame } from '../drawing';
 import type { SpriteFactory } from './labelSprite';
 import type { MapLabel } from './mapLabel';
 

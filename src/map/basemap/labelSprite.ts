@@ -5,13 +5,12 @@ import type {
   SkRRect,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import type { Point } from '../../domain/map/mercator';
 import type { Rect, Size } from '../../domain/map/viewport';
 import { RIGHT_TO_LEFT_MARK } from '../../domain/text/isolateLatinRuns';
 import type { MapPalette } from '../../styles/mapColors';
 import { FONT_FAMILIES } from '../../styles/typography';
-import { createFillPaint, createStrokePaint } from '../drawing';
-import type { SkiaApi } from '../skia';
 import type { LabelKind, MapLabel } from './mapLabel';
 
 interface LabelStyle {

@@ -1,17 +1,18 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
+import {
+  CLIP_OP_INTERSECT,
+  createFillPaint,
+  createStrokePaint,
+  FILL_TYPE_EVEN_ODD,
+  TILE_MODE_CLAMP,
+  type SkiaApi,
+} from '../../components/diagrams/skia';
 import type { Tile } from '../../domain/map/selectTiles';
 import { TILE_EXTENT, type TileGeometry } from '../../domain/map/tile';
 import { getViewportBounds } from '../../domain/map/viewport';
+import { memoizeByObject } from '../../domain/memoizeByObject';
 import type { MapPalette } from '../../styles/mapColors';
-import {
-  buildPath,
-  buildPolygonPath,
-  createFillPaint,
-  createStrokePaint,
-  drawHairlines,
-  type MapFrame,
-} from '../drawing';
-import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, TILE_MODE_CLAMP, type SkiaApi } from '../skia';
+import { buildPath, buildPolygonPath, drawHairlines, type MapFrame } from '../drawing';
 
 interface TilePaths {
   land: SkPath;
@@ -31,10 +32,8 @@ const TINT_BLUR_SIGMA = 7;
 /** Multiplies the blurred land's opacity, so that a small island has a band too. */
 const TINT_OPACITY_GAIN = 6;
 
-const pathsByGeometry = new WeakMap<TileGeometry, TilePaths>();
-
-function getTilePaths(skia: SkiaApi, geometry: TileGeometry): TilePaths {
-  const paths = pathsByGeometry.get(geometry) ?? {
+function buildTilePaths(skia: SkiaApi, geometry: TileGeometry): TilePaths {
+  return {
     land: buildPath(skia, builder => {
       builder.setFillType(FILL_TYPE_EVEN_ODD).addRect(OUTER_RECT);
       for (const ring of geometry.seaRings) builder.addPoly(ring, true);
@@ -44,9 +43,12 @@ function getTilePaths(skia: SkiaApi, geometry: TileGeometry): TilePaths {
       for (const { points } of geometry.coastSections) builder.addPoly(points, false);
     }),
   };
-  pathsByGeometry.set(geometry, paths);
-  return paths;
 }
+
+/** Paths that keep their identity are serialized for the UI thread only once. */
+const getPathCache = memoizeByObject((skia: SkiaApi) =>
+  memoizeByObject((geometry: TileGeometry) => buildTilePaths(skia, geometry)),
+);
 
 /** Spreads a layer's shapes into a soft band. A wide stroke of the coast would be drawn on the CPU. */
 function createTintPaint(skia: SkiaApi, color: string): SkPaint {
@@ -66,13 +68,16 @@ function createTintPaint(skia: SkiaApi, color: string): SkPaint {
 }
 
 export function createLandScene(skia: SkiaApi, tiles: Tile[], palette: MapPalette) {
+  const getPaths = getPathCache(skia);
   const landPaint = createFillPaint(skia, palette.land);
   // Skia can cache the triangles of an aliased fill. The coastline covers its edge.
   landPaint.setAntiAlias(false);
   return {
-    tiles: tiles.map(({ geometry, ...address }) => ({
-      ...address,
-      ...getTilePaths(skia, geometry),
+    tiles: tiles.map(({ zoom, column, row, geometry }) => ({
+      zoom,
+      column,
+      row,
+      paths: getPaths(geometry),
     })),
     landPaint,
     tintPaint: palette.coastTint ? createTintPaint(skia, palette.coastTint) : null,
@@ -91,8 +96,7 @@ function drawTiles(
   'worklet';
   const { canvas, viewport } = frame;
   const { left, top } = getViewportBounds(viewport);
-  for (const tile of scene.tiles) {
-    const { zoom, column, row } = tile;
+  for (const { zoom, column, row, paths } of scene.tiles) {
     const side = 1 / (2 ** zoom * viewport.resolution);
     const x = column * side - left / viewport.resolution;
     const y = row * side - top / viewport.resolution;
@@ -102,7 +106,7 @@ function drawTiles(
     canvas.clipRect({ x, y, width: side, height: side }, CLIP_OP_INTERSECT, false);
     canvas.translate(x, y);
     canvas.scale(scale, scale);
-    drawTile(tile, scale);
+    drawTile(paths, scale);
     canvas.restore();
   }
 }

@@ -1,10 +1,10 @@
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import { JAMMING_LEVELS, type ProjectedCell } from '../../domain/jamming/jammingCells';
 import { unwrapX } from '../../domain/map/mercator';
 import { getPreloadBounds, toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { JammingColors } from '../../styles/jammingColors';
-import { buildPolygonPath, createFillPaint, createStrokePaint } from '../drawing';
+import { buildPolygonPath } from '../drawing';
 import type { PathScene } from '../pathScene';
-import type { SkiaApi } from '../skia';
 import { LEVEL_STYLES } from './levelStyles';
 
 const OUTLINE_OPACITY = 0.55;

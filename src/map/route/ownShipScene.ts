@@ -1,10 +1,10 @@
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import type { Fix } from '../../domain/location/fix';
 import { projectPosition } from '../../domain/map/mercator';
 import { computeNmPerPixel, toScreenPoint } from '../../domain/map/viewport';
 import { NAUTICAL_MILE_M } from '../../domain/units/convertUnits';
 import type { RoutePalette } from '../../styles/routeColors';
-import { buildPath, createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
-import type { SkiaApi } from '../skia';
+import { buildPath, type MapFrame } from '../drawing';
 
 /** Encloses the ship's symbol, which would hide a smaller circle. */
 const MIN_UNCERTAINTY_RADIUS = 17;

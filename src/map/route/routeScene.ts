@@ -1,4 +1,5 @@
 import type { SkFont } from '@shopify/react-native-skia';
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import { groupItems } from '../../domain/arrays';
 import { toDegrees } from '../../domain/geodesy/angles';
 import {
@@ -10,14 +11,7 @@ import {
 } from '../../domain/map/mercator';
 import { toScreenPoint } from '../../domain/map/viewport';
 import type { LegStyle, RoutePalette } from '../../styles/routeColors';
-import {
-  buildPath,
-  buildPolygonPath,
-  createFillPaint,
-  createStrokePaint,
-  type MapFrame,
-} from '../drawing';
-import type { SkiaApi } from '../skia';
+import { buildPath, buildPolygonPath, type MapFrame } from '../drawing';
 import type { RouteLayout } from './routeLayout';
 
 /** The styles of one map differ in width or pattern as well as in colour. */

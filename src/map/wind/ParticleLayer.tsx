@@ -6,10 +6,11 @@ import {
   type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated';
+import { createStrokePaint } from '../../components/diagrams/skia';
 import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { useTheme } from '../../styles/theme';
 import { TRAIL_COLORS } from '../../styles/weatherColors';
-import { createStrokePaint, type MapFrame } from '../drawing';
+import type { MapFrame } from '../drawing';
 import { redrawLayer } from '../layerStack';
 import { useMapContext } from '../MapContext';
 import { useMapLayer } from '../useMapLayer';

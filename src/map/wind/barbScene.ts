@@ -1,11 +1,11 @@
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import { getItemAt } from '../../domain/arrays';
 import type { Point } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { buildArrow, buildWindBarb } from '../../domain/wind/windBarb';
-import { buildPath, buildPolygonPath, createFillPaint, createStrokePaint } from '../drawing';
+import { buildPath, buildPolygonPath } from '../drawing';
 import type { PathScene } from '../pathScene';
-import type { SkiaApi } from '../skia';
 
 const MIN_SPACING = 34;
 const STROKE_WIDTH = 1.25;

@@ -1,8 +1,3 @@
-import { createRange, getItemAt } from '../../domain/arrays';
-import { getViewportBounds } from '../../domain/map/viewport';
-import type { WeatherRaster } from '../../domain/weather/weatherRaster';
-import { getScaleChannels, type ColorScale } from '../../styles/weatherColors';
-import type { MapFrame } from '../drawing';
 import {
   ALPHA_TYPE_PREMULTIPLIED,
   COLOR_TYPE_RGBA,
@@ -10,7 +5,12 @@ import {
   MIPMAP_MODE_NONE,
   TILE_MODE_CLAMP,
   type SkiaApi,
-} from '../skia';
+} from '../../components/diagrams/skia';
+import { createRange, getItemAt } from '../../domain/arrays';
+import { getViewportBounds } from '../../domain/map/viewport';
+import type { WeatherRaster } from '../../domain/weather/weatherRaster';
+import { getScaleChannels, type ColorScale } from '../../styles/weatherColors';
+import type { MapFrame } from '../drawing';
 
 const TABLE_STEP_COUNT = 640;
 const OPAQUE_ALPHA = 255;

@@ -1,11 +1,11 @@
 import type { SkFont } from '@shopify/react-native-skia';
+import { createFillPaint, createStrokePaint, type SkiaApi } from '../../components/diagrams/skia';
 import type { Point } from '../../domain/map/mercator';
 import { toScreenPoint, type Viewport } from '../../domain/map/viewport';
 import type { IsobarSegment, PressureCenter } from '../../domain/weather/pressureChart';
 import type { MapPalette } from '../../styles/mapColors';
-import { buildPath, createFillPaint, createStrokePaint, type MapFrame } from '../drawing';
+import { buildPath, type MapFrame } from '../drawing';
 import { drawPathScene } from '../pathScene';
-import type { SkiaApi } from '../skia';
 
 export const ISOBAR_FONT_SIZE = 11;
 const LINE_OPACITY = 0.55;

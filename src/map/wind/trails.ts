@@ -1,11 +1,11 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
+import type { SkiaApi } from '../../components/diagrams/skia';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import type { RandomSource } from '../../domain/random';
 import type { WeatherRaster } from '../../domain/weather/weatherRaster';
 import { adaptParticleCount, MAX_PARTICLE_COUNT } from '../../domain/wind/particleCount';
 import { advanceParticles, createParticles, type Particles } from '../../domain/wind/particles';
 import { applyViewportTransform, buildPath, drawHairlines, type MapFrame } from '../drawing';
-import type { SkiaApi } from '../skia';
 
 /** A 20 kn wind moves a particle 50 pixels a second at every zoom. */
 const PIXELS_PER_KN_MS = 0.0025;

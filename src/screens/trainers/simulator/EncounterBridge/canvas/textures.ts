@@ -1,8 +1,12 @@
 import type { SkCanvas, SkImage, SkPaint, SkPicture } from '@shopify/react-native-skia';
 import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import {
+  FILTER_MODE_LINEAR,
+  MIPMAP_MODE_NONE,
+  type SkiaApi,
+} from '../../../../../components/diagrams/skia';
 import type { VectorShape } from '../../../../../components/diagrams/vectorShape';
 import type { Rect } from '../../../../../domain/map/viewport';
-import { FILTER_MODE_LINEAR, MIPMAP_MODE_NONE, type SkiaApi } from '../../../../../map/skia';
 import { pushPlacement, type Placement } from './drawPicture';
 
 /** A layer that is rasterized once, because Skia fills a large concave path on the CPU in each frame. */

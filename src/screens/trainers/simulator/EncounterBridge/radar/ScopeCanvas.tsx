@@ -1,7 +1,7 @@
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
-import { recordPicture } from '../../../../../components/diagrams/recordShapes';
+import { recordPicture } from '../../../../../components/diagrams/skia';
 import { isClosingWithin } from '../../../../../domain/encounters/geometry';
 import { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { layout } from '../../../../../styles/layout';

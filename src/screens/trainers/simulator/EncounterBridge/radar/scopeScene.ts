@@ -9,11 +9,11 @@ import {
   type Point,
 } from '../../../../../components/diagrams/polarGeometry';
 import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import type { SkiaApi } from '../../../../../components/diagrams/skia';
 import { ORIGIN, type PathShape } from '../../../../../components/diagrams/vectorShape';
 import type { Setup } from '../../../../../domain/encounters/scenario';
 import { STANDARDS } from '../../../../../domain/encounters/standards';
 import type { PlaneVector } from '../../../../../domain/radar/planeVector';
-import type { SkiaApi } from '../../../../../map/skia';
 import type { PLAN_VIEW_COLORS } from '../../../../../styles/bridgeColors';
 import { listWaterwayShapes } from '../../shared/scene/listWaterwayShapes';
 import { drawPicture } from '../canvas/drawPicture';

@@ -5,7 +5,7 @@ import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-
 import { scheduleOnUI } from 'react-native-worklets';
 import { shallowEqual } from 'react-redux';
 import { useElapsedMs } from '../../../../../components/common/useElapsedMs';
-import { recordPicture } from '../../../../../components/diagrams/recordShapes';
+import { recordPicture } from '../../../../../components/diagrams/skia';
 import { useMapFonts } from '../../../../../map/useMapFonts';
 import type { BridgeStore } from '../bridgeStore';
 import { rasterizeTextures, type RecordedTexture, type Textures } from '../canvas/textures';

@@ -1,7 +1,7 @@
 import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import type { SkiaApi } from '../../../../../components/diagrams/skia';
 import { getWaterwayPosition, type Waterway } from '../../../../../domain/encounters/waterway';
 import { createVector } from '../../../../../domain/radar/planeVector';
-import type { SkiaApi } from '../../../../../map/skia';
 import { PAINT_COLORS } from '../../../../../styles/markColors';
 import { drawPicture } from '../canvas/drawPicture';
 import { measureOffset } from '../pose';

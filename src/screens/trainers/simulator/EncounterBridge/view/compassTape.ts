@@ -1,7 +1,7 @@
 import type { FontHinting, SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
-import { createPaint, recordShapes } from '../../../../../components/diagrams/recordShapes';
+import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import { createFillPaint, type SkiaApi } from '../../../../../components/diagrams/skia';
 import { createRange } from '../../../../../domain/arrays';
-import type { SkiaApi } from '../../../../../map/skia';
 import type { Colors } from '../../../../../styles/colors';
 import { TEXT_VARIANTS } from '../../../../../styles/typography';
 import { drawPicture } from '../canvas/drawPicture';
@@ -50,9 +50,9 @@ export function recordCompassTape(skia: SkiaApi, geometry: ViewGeometry, style: 
     ticks: recordShapes(skia, [{ d: tickPaths.join(''), stroke: colors.text, strokeOpacity: 0.6 }]),
     labelFont: createFont(skia, style, TEXT_VARIANTS.micro.fontSize),
     markerFont: createFont(skia, style, TEXT_VARIANTS.label.fontSize),
-    textPaint: createPaint(skia, colors.text),
-    accentPaint: createPaint(skia, colors.accent),
-    slatePaint: createPaint(skia, colors.slate),
+    textPaint: createFillPaint(skia, colors.text),
+    accentPaint: createFillPaint(skia, colors.accent),
+    slatePaint: createFillPaint(skia, colors.slate),
   };
 }
 

@@ -1,6 +1,6 @@
 import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import type { SkiaApi } from '../../../../../components/diagrams/skia';
 import type { Setup } from '../../../../../domain/encounters/scenario';
-import type { SkiaApi } from '../../../../../map/skia';
 import type { Theme } from '../../../../../styles/theme';
 import { listSkyAndSeaShapes } from '../../shared/scene/listSkyAndSeaShapes';
 import { recordTextures } from '../canvas/textures';

@@ -1,9 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { recordShapes } from '../../../../../components/diagrams/recordShapes';
+import type { SkiaApi } from '../../../../../components/diagrams/skia';
 import { findFlashPeriodMs } from '../../../../../components/lights/lightShapes';
 import type { Visibility } from '../../../../../domain/encounters/scenario';
 import type { Sighting } from '../../../../../domain/encounters/sightings';
-import type { SkiaApi } from '../../../../../map/skia';
 import { buildSightedVesselShape } from '../../shared/scene/buildSightedVesselShape';
 import { drawPicture } from '../canvas/drawPicture';
 import { measureOffset } from '../pose';
