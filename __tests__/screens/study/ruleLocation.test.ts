@@ -1,5 +1,5 @@
 import { ruleCatalog } from '../../../src/catalog/rules';
-import { findSearchedBlock } from '../../../src/screens/study/RuleDetail/ruleLocation';
+import { findSearchedBlock } from '../../../src/screens/study/shared/ruleDetail/ruleLocation';
 
 function findBlock(ruleId, query, language) {
   return findSearchedBlock(ruleCatalog.getById(ruleId), { ruleId, search: { query, language } });

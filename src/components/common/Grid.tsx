@@ -1,6 +1,7 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
+import { PaneContext } from '../frame/pane';
 import { useIsTextLarge, useTextScale } from './useTextScale';
 
 const GAP = SPACING.md;
@@ -14,9 +15,11 @@ interface GridProps {
   children: ReactNode;
 }
 
-/** Returns the number of columns that a `Grid` with `columnCount` shows in this window. */
+/** Returns the number of columns that a `Grid` with `columnCount` shows in this window or list pane. */
 export function useColumnCount(columnCount = 2): number {
-  const { width } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const pane = use(PaneContext);
+  const width = pane && pane.role !== 'single' ? pane.width : windowWidth;
   const textScale = useTextScale();
   const isTextLarge = useIsTextLarge();
   const preferredColumnCount =

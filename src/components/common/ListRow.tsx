@@ -14,7 +14,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'a
   /** Replaces the chevron that a row with `onPress` has. */
   trailing?: ReactNode;
   onPress?(): void;
-  /** Marks the row whose item a detail pane shows. */
+  /** Marks the row whose item a detail pane shows. Rows beside that pane have no chevron. */
   isSelected?: boolean;
   /** Shown below the subtitle. */
   children?: ReactNode;
@@ -43,7 +43,10 @@ export function ListRow({
         )}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" size={22} color="muted" />)}
+      {trailing ??
+        (onPress && isSelected === undefined && (
+          <Icon name="chevron-right" size={22} color="muted" />
+        ))}
     </>
   );
 

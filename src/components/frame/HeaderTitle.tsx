@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import { containsArabic } from '../../domain/text/isolateLatinRuns';
 import { layout } from '../../styles/layout';
 import { MAX_COMPACT_TEXT_SCALE } from '../../styles/typography';
 import { AppText } from '../common/AppText';
@@ -8,6 +9,7 @@ import { usePane } from './pane';
 
 /** Between the heights of one line and of two, in both languages, at a text scale of 1. */
 const MAX_SINGLE_LINE_HEIGHT = 40;
+const LEFT_TO_RIGHT_TEXT = { writingDirection: 'ltr' } as const;
 
 export interface HeaderTitleProps {
   title: string;
@@ -33,7 +35,8 @@ function MeasuredTitle({ title, onTruncationChange }: HeaderTitleProps) {
       numberOfLines={isTruncated ? 1 : 2}
       isCompact
       onLayout={detectWrapping}
-      style={layout.shrink}
+      // In a right-to-left line, the ellipsis would replace the start of a Latin title.
+      style={[layout.shrink, !containsArabic(title) && LEFT_TO_RIGHT_TEXT]}
     >
       {title}
     </AppText>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
@@ -13,15 +13,35 @@ export function useHasDetailPane(): boolean {
   return isWide && !isShort;
 }
 
-interface ListDetailLayoutProps {
-  /** A `Screen`. With `useHasDetailPane`, its rows select the detail instead of navigating. */
+interface ListSelection {
+  selectedId: string;
+  onSelect(itemId: string): void;
+}
+
+const SelectionContext = createContext<ListSelection | null>(null);
+
+/**
+ * Returns the props of an item's row or tile. Beside a detail pane, a press selects the item.
+ * Anywhere else it calls `openDetail`, and `isSelected` is undefined.
+ */
+export function useListItem(
+  itemId: string,
+  openDetail: () => void,
+): { isSelected?: boolean; onPress(): void } {
+  const selection = use(SelectionContext);
+  if (!selection) return { onPress: openDetail };
+  return { isSelected: itemId === selection.selectedId, onPress: () => selection.onSelect(itemId) };
+}
+
+interface ListDetailLayoutProps extends ListSelection {
+  /** A `Screen` whose items call `useListItem`. */
   children: ReactNode;
-  /** A `Screen` or an `InstrumentScreen`, mounted only where there is room for it. */
-  detail: ReactNode;
+  /** Returns a `Screen` or an `InstrumentScreen`. A phone does not call it, or load its modules. */
+  renderDetail(): ReactNode;
 }
 
 /** Shows a list beside its selected item on a tablet, and the list alone on a phone. */
-export function ListDetailLayout({ children, detail }: ListDetailLayoutProps) {
+export function ListDetailLayout({ children, renderDetail, ...selection }: ListDetailLayoutProps) {
   const styles = useStyles();
   const { width } = usePane();
   const hasDetailPane = useHasDetailPane();
@@ -32,11 +52,13 @@ export function ListDetailLayout({ children, detail }: ListDetailLayoutProps) {
         side={hasDetailPane ? 'start' : undefined}
         width={hasDetailPane ? LIST_WIDTH : width}
       >
-        <View style={hasDetailPane ? styles.list : layout.fill}>{children}</View>
+        <SelectionContext value={hasDetailPane ? selection : null}>
+          <View style={hasDetailPane ? styles.list : layout.fill}>{children}</View>
+        </SelectionContext>
       </SubPane>
       {hasDetailPane && (
         <SubPane role="detail" side="end" width={width - LIST_WIDTH}>
-          <View style={layout.fill}>{detail}</View>
+          <View style={layout.fill}>{renderDetail()}</View>
         </SubPane>
       )}
     </View>

@@ -1,4 +1,5 @@
 import { ListRow } from '../../components/common/ListRow';
+import { useListItem } from '../../components/frame/ListDetailLayout';
 import type { Vessel } from '../../domain/lights/vessel';
 import { localizeCitation } from '../../domain/rules/localizeCitation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -6,16 +7,12 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Thumbnail } from './Thumbnail';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
-export interface VesselRowProps {
-  vessel: Vessel;
-  isSelected?: boolean;
-  /** Replaces navigation to the vessel's screen. */
-  onSelect?(vesselId: string): void;
-}
-
-export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
+export function VesselRow({ vessel }: { vessel: Vessel }) {
   const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
+  const itemProps = useListItem(vessel.id, () =>
+    navigation.push('VesselLights', { vesselId: vessel.id }),
+  );
   return (
     <ListRow
       title={getText(vessel, 'name')}
@@ -25,11 +22,7 @@ export function VesselRow({ vessel, isSelected, onSelect }: VesselRowProps) {
           <Thumbnail kind="vessel" id={vessel.id} />
         </ThumbnailFrame>
       }
-      isSelected={isSelected}
-      trailing={onSelect ? false : undefined}
-      onPress={() =>
-        onSelect ? onSelect(vessel.id) : navigation.push('VesselLights', { vesselId: vessel.id })
-      }
+      {...itemProps}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { BuoyView } from '../../../components/buoys/BuoyControls';
 import { BuoyLightFigure } from '../../../components/buoys/BuoyLightFigure';
 import { PictureTile } from '../../../components/common/PictureTile';
+import { useListItem } from '../../../components/frame/ListDetailLayout';
 import { getItemAt } from '../../../domain/arrays';
 import type { Buoy, LightRhythm } from '../../../domain/buoys/buoy';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -21,6 +22,9 @@ export function BuoyTile({ buoy, view }: BuoyTileProps) {
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const rhythm = getItemAt(buoy.rhythms, 0);
+  const itemProps = useListItem(buoy.id, () =>
+    navigation.push('BuoyDetail', { buoyId: buoy.id, view }),
+  );
   return (
     <PictureTile
       title={getText(buoy, 'shortName')}
@@ -28,7 +32,7 @@ export function BuoyTile({ buoy, view }: BuoyTileProps) {
       picture={
         view === 'day' ? <Thumbnail kind="buoy" id={buoy.id} /> : <NightPicture rhythm={rhythm} />
       }
-      onPress={() => navigation.push('BuoyDetail', { buoyId: buoy.id, view })}
+      {...itemProps}
     />
   );
 }

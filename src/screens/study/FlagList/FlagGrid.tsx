@@ -1,11 +1,13 @@
 import { flagCatalog } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
+import { useListItem } from '../../../components/frame/ListDetailLayout';
 import type { Flag } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
+import { getSelectedTileStyle } from '../../../styles/selectedTile';
 import { createThemedStyles } from '../../../styles/theme';
 import { FlagIcon } from '../../shared/FlagIcon';
 import { TileList } from '../shared/TileList';
@@ -14,11 +16,15 @@ function FlagTile({ flag }: { flag: Flag }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const name = useLanguage().getText(flag, 'name');
+  const { isSelected, onPress } = useListItem(flag.id, () =>
+    navigation.push('FlagDetail', { flagId: flag.id }),
+  );
   return (
     <Touchable
       aria-label={name}
-      onPress={() => navigation.push('FlagDetail', { flagId: flag.id })}
-      style={styles.tile}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}
     >
       <FlagIcon flag={flag} width="100%" height={58} />
       {'character' in flag ? (
@@ -61,5 +67,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
+  selected: getSelectedTileStyle(colors),
   title: { marginTop: SPACING.xs },
 }));

@@ -4,6 +4,7 @@ import { flagCatalog, getFlag } from '../../../catalog/flags';
 import { AppText } from '../../../components/common/AppText';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Touchable } from '../../../components/common/Touchable';
+import { useListItem } from '../../../components/frame/ListDetailLayout';
 import { getHoistText, type Hoist, type HoistedFlag } from '../../../domain/flags/encodeHoists';
 import { getFlagEntryId } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -19,6 +20,7 @@ const HoistedFlagRow = memo(function HoistedFlagRow({ flagId, character }: Hoist
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
   const flag = getFlag(flagId);
+  const { onPress } = useListItem(flagId, () => navigation.push('FlagDetail', { flagId }));
 
   function getCaption(): string {
     if ('phonetic' in flag) return flag.phonetic;
@@ -26,7 +28,7 @@ const HoistedFlagRow = memo(function HoistedFlagRow({ flagId, character }: Hoist
   }
 
   return (
-    <Touchable onPress={() => navigation.push('FlagDetail', { flagId })} style={layout.row}>
+    <Touchable onPress={onPress} style={layout.row}>
       <HalyardSegment flag={flag} />
       <View style={[layout.fill, { paddingEnd: SPACING.sm }]}>
         <AppText variant="subheading" isCompact>

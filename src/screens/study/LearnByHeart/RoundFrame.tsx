@@ -6,6 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { useHasSidePanel } from '../../../components/frame/pane';
+import { useIsNarrow } from '../../../components/frame/useIsNarrow';
 import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
 import { TabletTextScope, useIsTablet } from '../../../components/quiz/TabletTextScope';
@@ -15,7 +16,6 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { RuleFigure } from '../shared/RuleFigure';
-import { useIsNarrow } from '../shared/useIsNarrow';
 import { RulePoster } from './RulePoster';
 
 /** Only an encounter is cropped to this, because a vessel would lose its upper lights. */

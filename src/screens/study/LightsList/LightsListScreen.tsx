@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { vesselCatalog } from '../../../catalog/vessels';
 import { Screen } from '../../../components/common/Screen';
-import { ListDetailLayout, useHasDetailPane } from '../../../components/frame/ListDetailLayout';
+import { ListDetailLayout } from '../../../components/frame/ListDetailLayout';
 import { getItemAt } from '../../../domain/arrays';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -12,21 +12,20 @@ import { VesselSearch } from './VesselSearch';
 export function LightsListScreen() {
   const { t } = useTranslation('lights');
   const navigation = useAppNavigation();
-  const hasDetailPane = useHasDetailPane();
   const [selectedId, setSelectedId] = useState(() => getItemAt(vesselCatalog.listAll(), 0).id);
 
   return (
-    <ListDetailLayout detail={<VesselLightsView vesselId={selectedId} />}>
+    <ListDetailLayout
+      selectedId={selectedId}
+      onSelect={setSelectedId}
+      renderDetail={() => <VesselLightsView vesselId={selectedId} />}
+    >
       <Screen
         title={t('title')}
         actions={<QuizMeButton onPress={() => navigation.navigate('LightsDrill')} />}
         isScrollable={false}
       >
-        {hasDetailPane ? (
-          <VesselSearch selectedId={selectedId} onSelect={setSelectedId} />
-        ) : (
-          <VesselSearch />
-        )}
+        <VesselSearch />
       </Screen>
     </ListDetailLayout>
   );

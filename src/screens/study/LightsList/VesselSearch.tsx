@@ -4,33 +4,31 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Section } from '../../../components/common/Section';
 import { createVesselSearch } from '../../../domain/lights/createVesselSearch';
+import type { Vessel } from '../../../domain/lights/vessel';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SearchList } from '../../shared/SearchList';
-import { VesselRow, type VesselRowProps } from '../../shared/VesselRow';
+import { VesselRow } from '../../shared/VesselRow';
 
 /** With the gap and a share of the titles. */
 const ROW_HEIGHT = 102;
 
 const VesselItem = memo(function VesselItem({
   hasGroupTitle,
-  ...rowProps
-}: VesselRowProps & { hasGroupTitle: boolean }) {
+  vessel,
+}: {
+  vessel: Vessel;
+  hasGroupTitle: boolean;
+}) {
   const { t } = useTranslation('lights');
   const row = (
     <ListGroup>
-      <VesselRow {...rowProps} />
+      <VesselRow vessel={vessel} />
     </ListGroup>
   );
-  return hasGroupTitle ? <Section title={t(`group.${rowProps.vessel.group}`)}>{row}</Section> : row;
+  return hasGroupTitle ? <Section title={t(`group.${vessel.group}`)}>{row}</Section> : row;
 });
 
-interface VesselSearchProps {
-  selectedId?: string;
-  /** Replaces navigation to the vessel's screen. */
-  onSelect?(vesselId: string): void;
-}
-
-export function VesselSearch({ selectedId, onSelect }: VesselSearchProps) {
+export function VesselSearch() {
   const { t } = useTranslation('lights');
   const [query, setQuery] = useState('');
   const [searchVessels] = useState(() => createVesselSearch(vesselCatalog.listAll()));
@@ -48,12 +46,7 @@ export function VesselSearch({ selectedId, onSelect }: VesselSearchProps) {
       summary={t('vesselCount', { count: rows.length })}
       rowHeight={ROW_HEIGHT}
       renderItem={({ item: { vessel, hasGroupTitle } }) => (
-        <VesselItem
-          vessel={vessel}
-          hasGroupTitle={hasGroupTitle}
-          isSelected={vessel.id === selectedId}
-          onSelect={onSelect}
-        />
+        <VesselItem vessel={vessel} hasGroupTitle={hasGroupTitle} />
       )}
       ListEmptyComponent={NoMatches}
     />

@@ -1,180 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { hasOfficialRule } from '../../../catalog/officialText';
-import { ruleCatalog } from '../../../catalog/rules';
-import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
-import { Card } from '../../../components/common/Card';
-import { LanguageScope } from '../../../components/common/LanguageScope';
-import { Segments } from '../../../components/common/Segments';
-import { formatCitation } from '../../../domain/rules/formatCitation';
+import { useEffect } from 'react';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useStartQuiz } from '../../../hooks/useStartQuiz';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
 import { markRuleRead } from '../../../store/study/readRulesSlice';
-import { layout } from '../../../styles/layout';
-import { BookmarkButton } from '../../shared/BookmarkButton';
-import { LinkedText } from '../../shared/LinkedText';
-import { useIsNarrow } from '../shared/useIsNarrow';
-import { RelatedTopics } from './RelatedTopics';
-import { RuleExplanation } from './RuleExplanation';
-import { RuleFrame } from './RuleFrame';
-import {
-  findCitedLocation,
-  findSearchedBlock,
-  type RuleDetailParams,
-  type RuleView,
-} from './ruleLocation';
-import { RulePager } from './RulePager';
-import { RuleText } from './RuleText';
-import { useScrollAnchor } from './useScrollAnchor';
-
-const STUDY_VIEWS: RuleView[] = ['explanation', 'study', 'bilingual'];
-
-function RuleActions({ ruleId }: { ruleId: string }) {
-  const { t } = useTranslation(['rules', 'recall']);
-  const navigation = useAppNavigation();
-  const startQuiz = useStartQuiz();
-  const isNarrow = useIsNarrow();
-  return (
-    <View style={layout.tightRow}>
-      <Button
-        variant="tonal"
-        icon={isNarrow ? undefined : 'head-heart-outline'}
-        label={t('recall:title')}
-        onPress={() => navigation.push('LearnByHeart', { ruleId })}
-        style={layout.grow}
-      />
-      <Button
-        icon={isNarrow ? undefined : 'check-circle-outline'}
-        label={t('quizMe')}
-        onPress={() => startQuiz({ mode: 'rule', ruleId })}
-        style={layout.grow}
-      />
-    </View>
-  );
-}
-
-interface RulePageProps {
-  params: RuleDetailParams;
-  selectedView: RuleView | undefined;
-  onSelectView(view: RuleView): void;
-}
-
-function RulePage({ params, selectedView, onSelectView }: RulePageProps) {
-  const { ruleId, label, search } = params;
-  const { t } = useTranslation('rules');
-  const { language, getText } = useLanguage();
-  const isNarrow = useIsNarrow();
-  const rule = ruleCatalog.getById(ruleId);
-  const match = useMemo(() => findSearchedBlock(rule, params), [rule, params]);
-  const [location] = useState(() => match ?? findCitedLocation(rule, label, language));
-
-  const views: RuleView[] = hasOfficialRule(ruleId, language)
-    ? ['official', ...STUDY_VIEWS]
-    : STUDY_VIEWS;
-  // A build can have the official text in one language only.
-  const view = views.find(candidate => candidate === (selectedView ?? location.view)) ?? 'study';
-  const contentKey = `${view} ${language}`;
-  const { findCurrentBlockKey, onBlockLayout, scrollToTop, ...scrollProps } = useScrollAnchor(
-    location.blockKey,
-    contentKey,
-  );
-
-  function selectView(nextView: RuleView) {
-    if (nextView === 'explanation' || view === 'explanation') scrollToTop();
-    onSelectView(nextView);
-  }
-
-  function renderBlock(blockKey: string, content: ReactNode) {
-    const isMatchHidden =
-      blockKey === match?.blockKey && search?.language !== language && view !== 'bilingual';
-    return (
-      <View
-        key={blockKey}
-        onLayout={event => onBlockLayout(blockKey, event.nativeEvent.layout.y)}
-        style={layout.tightColumn}
-      >
-        {search && isMatchHidden && (
-          <LanguageScope language={search.language}>
-            <Card>
-              <LinkedText text={match.text} query={search.query} />
-            </Card>
-          </LanguageScope>
-        )}
-        {content}
-      </View>
-    );
-  }
-
-  const contentProps = {
-    rule,
-    query: search?.query,
-    findInitialBlockKey: findCurrentBlockKey,
-    renderBlock,
-    footer: (
-      <>
-        <RelatedTopics rule={rule} />
-        <RulePager ruleId={ruleId} />
-      </>
-    ),
-  };
-  return (
-    <RuleFrame
-      {...scrollProps}
-      ruleId={ruleId}
-      title={formatCitation({ ruleId }, language)}
-      actions={<BookmarkButton item={{ type: 'rule', id: ruleId }} />}
-      isTextFirst={
-        location.blockKey !== undefined || (selectedView ?? 'explanation') !== 'explanation'
-      }
-      tabs={
-        <Segments
-          label={t('view')}
-          options={views.map(value => ({
-            value,
-            label: t(isNarrow && value === 'bilingual' ? 'view.bilingualShort' : `view.${value}`),
-          }))}
-          value={view}
-          onChange={selectView}
-        />
-      }
-      footer={<RuleActions ruleId={ruleId} />}
-    >
-      <AppText role="heading" variant="heading">
-        {getText(rule, 'title')}
-      </AppText>
-      {view === 'explanation' ? (
-        <RuleExplanation key={contentKey} {...contentProps} />
-      ) : (
-        <RuleText
-          key={contentKey}
-          {...contentProps}
-          view={view}
-          citedLabel={match ? undefined : label}
-        />
-      )}
-    </RuleFrame>
-  );
-}
+import { RuleDetailView } from '../shared/ruleDetail/RuleDetailView';
+import type { RuleDetailParams } from '../shared/ruleDetail/ruleLocation';
 
 export function RuleDetailScreen({ route: { params } }: StaticScreenProps<RuleDetailParams>) {
   const dispatch = useAppDispatch();
-  const [selectedView, setSelectedView] = useState<RuleView>();
+  const navigation = useAppNavigation();
 
   useEffect(() => {
     dispatch(markRuleRead(params.ruleId));
   }, [dispatch, params.ruleId]);
 
   return (
-    <RulePage
-      key={params.ruleId}
+    <RuleDetailView
       params={params}
-      selectedView={selectedView}
-      onSelectView={setSelectedView}
+      onSelectRule={ruleId => navigation.setParams({ ruleId, label: undefined, search: undefined })}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from '../../../components/common/Icon';
 import { ProgressRing } from '../../../components/common/ProgressRing';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { useListItem } from '../../../components/frame/ListDetailLayout';
 import type { MasteryStatus } from '../../../domain/progress/mastery';
 import { formatCitation } from '../../../domain/rules/formatCitation';
 import type { RuleHeading } from '../../../domain/rules/rule';
@@ -42,17 +43,22 @@ export const RuleRow = memo(function RuleRow({
   const { language, getText } = useLanguage();
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
+  const { isSelected, onPress } = useListItem(rule.id, () =>
+    navigation.navigate('RuleDetail', { ruleId: rule.id }),
+  );
   const note = status ?? (isRead ? 'read' : undefined);
   const percent = formatPercent(fraction);
   return (
     <Touchable
-      onPress={() => navigation.navigate('RuleDetail', { ruleId: rule.id })}
+      aria-selected={isSelected}
+      onPress={onPress}
       style={[
         layout.row,
         styles.row,
         isTextLarge && styles.textOnly,
         isFirst && styles.first,
         isLast && styles.last,
+        isSelected && styles.selected,
       ]}
     >
       {!isTextLarge && (
@@ -90,7 +96,7 @@ export const RuleRow = memo(function RuleRow({
           )}
         </View>
       ) : (
-        <Icon name="chevron-right" size={22} color="muted" />
+        isSelected === undefined && <Icon name="chevron-right" size={22} color="muted" />
       )}
     </Touchable>
   );
@@ -103,6 +109,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingEnd: SPACING.md,
     backgroundColor: colors.card,
   },
+  selected: { backgroundColor: colors.tint },
   textOnly: { paddingStart: SPACING.md },
   first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PictureTile } from '../../../components/common/PictureTile';
 import { Touchable } from '../../../components/common/Touchable';
+import { useListItem } from '../../../components/frame/ListDetailLayout';
 import { PatternPicture } from '../../../components/sounds/PatternPicture';
 import { usePatternDescription } from '../../../components/sounds/usePatternDescription';
 import type { Signal } from '../../../domain/sounds/signal';
@@ -13,6 +14,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
+import { getSelectedTileStyle } from '../../../styles/selectedTile';
 import { createThemedStyles } from '../../../styles/theme';
 
 export function SignalTile({ signal }: { signal: Signal }) {
@@ -25,13 +27,16 @@ export function SignalTile({ signal }: { signal: Signal }) {
   const action = isStarted ? 'stop' : 'play';
   const color = hasFailed ? 'danger' : 'primary';
   const actionText = t(hasFailed ? 'playbackFailed' : action);
+  const itemProps = useListItem(signal.id, () =>
+    navigation.navigate('SoundDetail', { signalId: signal.id }),
+  );
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, itemProps.isSelected && styles.selected]}>
       <PictureTile
         title={name}
         subtitle={signal.isExample ? t('example') : bindNumbers(description)}
         picture={<PatternPicture pattern={signal.pattern} height={64} />}
-        onPress={() => navigation.navigate('SoundDetail', { signalId: signal.id })}
+        {...itemProps}
       />
       <Touchable
         aria-label={t('controlLabel', { action: actionText, name })}
@@ -49,6 +54,7 @@ export function SignalTile({ signal }: { signal: Signal }) {
 
 const useStyles = createThemedStyles(colors => ({
   tile: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.card },
+  selected: getSelectedTileStyle(colors),
   button: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,

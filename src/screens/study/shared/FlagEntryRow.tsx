@@ -1,6 +1,7 @@
 import { listEntryFlags } from '../../../catalog/flags';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { ListRow } from '../../../components/common/ListRow';
+import { useListItem } from '../../../components/frame/ListDetailLayout';
 import type { FlagEntry } from '../../../domain/flags/flag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -11,6 +12,9 @@ import { FlagIcon } from '../../shared/FlagIcon';
 export function FlagEntryRow({ entry }: { entry: FlagEntry }) {
   const { getText } = useLanguage();
   const navigation = useAppNavigation();
+  const itemProps = useListItem(entry.id, () =>
+    navigation.push('FlagDetail', { flagId: entry.id }),
+  );
   return (
     <ListRow
       leading={
@@ -22,7 +26,7 @@ export function FlagEntryRow({ entry }: { entry: FlagEntry }) {
       }
       title={getText(entry, 'name')}
       subtitle={getText(entry, 'meaning')}
-      onPress={() => navigation.push('FlagDetail', { flagId: entry.id })}
+      {...itemProps}
     />
   );
 }

@@ -3,12 +3,13 @@ import { AppText, TextSpan } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
 import { SearchField } from '../../../../components/common/SearchField';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
+import { useIsNarrow } from '../../../../components/frame/useIsNarrow';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
+import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { useRadarSelector } from '../useRadar';
 import { useSearchQuery } from './SearchQuery';
-import { useIsListNarrow } from './useIsListNarrow';
 
 export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   const { t } = useTranslation('radar');
@@ -17,7 +18,7 @@ export function ListHeader({ onToggleSearch }: { onToggleSearch(): void }) {
   const source = useRadarSelector(({ liveSources }) =>
     liveSources.length > 1 ? 'both' : liveSources[0],
   );
-  const isNarrow = useIsListNarrow();
+  const isNarrow = useIsNarrow(MIN_REGULAR_WIDTH);
   const hasColumnTitle = !useIsTextLarge() && targetCount > 0;
 
   if (query !== null) {

@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../../../components/frame/useIsNarrow';
 import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
+import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
 import { findTarget } from '../target/useTarget';
 import { getSilhouetteName } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
@@ -12,14 +14,13 @@ import { useRadarSelector } from '../useRadar';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
 import { OwnEchoQuestion } from './OwnEchoQuestion';
 import { TargetRow, type TargetRowProps } from './TargetRow';
-import { useIsListNarrow } from './useIsListNarrow';
 
 type RowFormatter = (target: TrackedTarget) => Omit<TargetRowProps, 'onSelect'>;
 
 export function useRowFormatter(): RowFormatter {
   const { t } = useTranslation('radar');
   const formats = useTargetFormats();
-  const isNarrow = useIsListNarrow();
+  const isNarrow = useIsNarrow(MIN_REGULAR_WIDTH);
   return target => {
     const { id, report, risk, offsetNm, rangeNm, isStale } = target;
     const approach = risk === 'opening' ? null : target.approach;

@@ -1,8 +1,8 @@
-import { getParagraphWording, hasOfficialRule } from '../../../catalog/officialText';
-import { getLocalizedText, type Language } from '../../../domain/language';
-import { isWithinLabel } from '../../../domain/rules/paragraphLabels';
-import type { Rule } from '../../../domain/rules/rule';
-import { findBestMatch } from '../../../domain/search/findQueryMatches';
+import { getParagraphWording, hasOfficialRule } from '../../../../catalog/officialText';
+import { getLocalizedText, type Language } from '../../../../domain/language';
+import { isWithinLabel } from '../../../../domain/rules/paragraphLabels';
+import type { Rule } from '../../../../domain/rules/rule';
+import { findBestMatch } from '../../../../domain/search/findQueryMatches';
 import type { TextView } from './RuleText';
 
 export type RuleView = TextView | 'explanation';

@@ -1,7 +1,7 @@
-import { loadOfficialText } from '../../../catalog/officialText';
-import { AppText } from '../../../components/common/AppText';
-import type { Language } from '../../../domain/language';
-import { useTranslation } from '../../../i18n/useTranslation';
+import { loadOfficialText } from '../../../../catalog/officialText';
+import { AppText } from '../../../../components/common/AppText';
+import type { Language } from '../../../../domain/language';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 interface WordingCreditProps {
   textLanguage: Language;

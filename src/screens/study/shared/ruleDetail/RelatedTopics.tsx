@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { listStudyItems } from '../../../catalog/studyItems';
-import { Pill } from '../../../components/common/Pill';
-import { Section } from '../../../components/common/Section';
-import { listCitedRuleIds } from '../../../domain/rules/citations';
-import { formatCitation } from '../../../domain/rules/formatCitation';
-import type { Rule } from '../../../domain/rules/rule';
-import { getStudyItemKey } from '../../../domain/studyItem';
-import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
-import { STUDY_ITEM_ICONS } from '../shared/StudyItemRow';
+import { listStudyItems } from '../../../../catalog/studyItems';
+import { Pill } from '../../../../components/common/Pill';
+import { Section } from '../../../../components/common/Section';
+import { listCitedRuleIds } from '../../../../domain/rules/citations';
+import { formatCitation } from '../../../../domain/rules/formatCitation';
+import type { Rule } from '../../../../domain/rules/rule';
+import { getStudyItemKey } from '../../../../domain/studyItem';
+import { useOpenStudyItem } from '../../../../hooks/useOpenStudyItem';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
+import { STUDY_ITEM_ICONS } from '../StudyItemRow';
 
 /** The rules that `rule` mentions, and the lights, shapes, signals and terms that cite it. */
 export function RelatedTopics({ rule }: { rule: Rule }) {

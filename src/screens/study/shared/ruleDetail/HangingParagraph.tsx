@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { getPrintedLabel } from '../../../domain/rules/paragraphLabels';
-import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { AppText } from '../../../../components/common/AppText';
+import { getPrintedLabel } from '../../../../domain/rules/paragraphLabels';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 import { ParagraphBody, ParagraphTable, type ParagraphProps } from './ParagraphBody';
 
 const LABEL_WIDTH = 28;

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { getParagraphWording } from '../../../catalog/officialText';
-import { AppText } from '../../../components/common/AppText';
-import { HighlightedText } from '../../../components/common/HighlightedText';
-import { Table } from '../../../components/common/Table';
-import type { Rule, RuleParagraph } from '../../../domain/rules/rule';
-import { findQueryMatches } from '../../../domain/search/findQueryMatches';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { layout } from '../../../styles/layout';
-import type { TextVariant } from '../../../styles/typography';
-import { LinkedText } from '../../shared/LinkedText';
+import { getParagraphWording } from '../../../../catalog/officialText';
+import { AppText } from '../../../../components/common/AppText';
+import { HighlightedText } from '../../../../components/common/HighlightedText';
+import { Table } from '../../../../components/common/Table';
+import type { Rule, RuleParagraph } from '../../../../domain/rules/rule';
+import { findQueryMatches } from '../../../../domain/search/findQueryMatches';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { layout } from '../../../../styles/layout';
+import type { TextVariant } from '../../../../styles/typography';
+import { LinkedText } from '../../../shared/LinkedText';
 
 export interface ParagraphProps {
   rule: Rule;

@@ -1,11 +1,11 @@
-import { loadOfficialText } from '../../../catalog/officialText';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { findOfficialMeaning } from '../../../domain/flags/findOfficialMeaning';
-import type { FlagEntry } from '../../../domain/flags/flag';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
+import { loadOfficialText } from '../../../../catalog/officialText';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { findOfficialMeaning } from '../../../../domain/flags/findOfficialMeaning';
+import type { FlagEntry } from '../../../../domain/flags/flag';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
 
 /** The Code's own wording with its credit, if this build has it, and then the study wording. */
 export function FlagMeaning({ entry }: { entry: FlagEntry }) {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { LanguageScope } from '../../../components/common/LanguageScope';
-import { LeftToRight } from '../../../components/common/LeftToRight';
-import { useIsTextLarge } from '../../../components/common/useTextScale';
-import { LANGUAGES } from '../../../domain/language';
-import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
-import { createThemedStyles } from '../../../styles/theme';
+import { AppText } from '../../../../components/common/AppText';
+import { LanguageScope } from '../../../../components/common/LanguageScope';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { useIsTextLarge } from '../../../../components/common/useTextScale';
+import { LANGUAGES } from '../../../../domain/language';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { createThemedStyles } from '../../../../styles/theme';
 import { ParagraphBody, ParagraphTable, type ParagraphProps } from './ParagraphBody';
 
 /** English on the left and Arabic on the right; one above the other where half a screen is too narrow. */

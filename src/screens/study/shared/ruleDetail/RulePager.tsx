@@ -1,18 +1,21 @@
 import { View } from 'react-native';
-import { ruleHeadingCatalog } from '../../../catalog/rules';
-import { Button } from '../../../components/common/Button';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
+import { ruleHeadingCatalog } from '../../../../catalog/rules';
+import { Button } from '../../../../components/common/Button';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
 
 const INDEX_OFFSETS = [
   ['previous', -1],
   ['next', 1],
 ] as const;
 
-export function RulePager({ ruleId }: { ruleId: string }) {
+interface RulePagerProps {
+  ruleId: string;
+  onSelect(ruleId: string): void;
+}
+
+export function RulePager({ ruleId, onSelect }: RulePagerProps) {
   const { t } = useTranslation('rules');
-  const navigation = useAppNavigation();
   const rules = ruleHeadingCatalog.listAll();
   const index = rules.findIndex(rule => rule.id === ruleId);
   return (
@@ -25,9 +28,7 @@ export function RulePager({ ruleId }: { ruleId: string }) {
             variant="outline"
             label={t(direction)}
             isDisabled={!target}
-            onPress={() =>
-              navigation.setParams({ ruleId: target?.id, label: undefined, search: undefined })
-            }
+            onPress={() => target && onSelect(target.id)}
             style={layout.fill}
           />
         );

@@ -1,8 +1,8 @@
-import { Badge } from '../../../components/common/Badge';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
-import type { Signal } from '../../../domain/sounds/signal';
-import { useTranslation } from '../../../i18n/useTranslation';
+import { Badge } from '../../../../components/common/Badge';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ListRow } from '../../../../components/common/ListRow';
+import type { Signal } from '../../../../domain/sounds/signal';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function SignalFacts({ signal }: { signal: Signal }) {
   const { t } = useTranslation('sounds');

@@ -10,23 +10,23 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { Slider } from '../../../components/common/Slider';
-import { Touchable } from '../../../components/common/Touchable';
-import { getItemAt } from '../../../domain/arrays';
+import { AppText } from '../../../../components/common/AppText';
+import { Icon } from '../../../../components/common/Icon';
+import { Slider } from '../../../../components/common/Slider';
+import { Touchable } from '../../../../components/common/Touchable';
+import { getItemAt } from '../../../../domain/arrays';
 import {
   findStopIndex,
   getPosterFrame,
   LAST_FRAME,
   type RuleScene,
-} from '../../../domain/rules/ruleScene';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { useTheme } from '../../../styles/theme';
+} from '../../../../domain/rules/ruleScene';
+import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { useTheme } from '../../../../styles/theme';
 
 export const PLAYER_HEIGHT = 76;
 const FRAME_DURATION_MS = 110;

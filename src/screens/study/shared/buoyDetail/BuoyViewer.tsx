@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { BuoyView } from '../../../components/buoys/BuoyControls';
-import { BuoyDayFigure } from '../../../components/buoys/BuoyDayFigure';
-import { BuoyLightFigure } from '../../../components/buoys/BuoyLightFigure';
-import { Pill } from '../../../components/common/Pill';
-import { getItemAt } from '../../../domain/arrays';
-import type { Buoy } from '../../../domain/buoys/buoy';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
+import type { BuoyView } from '../../../../components/buoys/BuoyControls';
+import { BuoyDayFigure } from '../../../../components/buoys/BuoyDayFigure';
+import { BuoyLightFigure } from '../../../../components/buoys/BuoyLightFigure';
+import { Pill } from '../../../../components/common/Pill';
+import { getItemAt } from '../../../../domain/arrays';
+import type { Buoy } from '../../../../domain/buoys/buoy';
+import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
 
 /** A mark in any of its shapes by day, or with any of its rhythms at night. */
 export function BuoyViewer({ buoy, view }: { buoy: Buoy; view: BuoyView }) {

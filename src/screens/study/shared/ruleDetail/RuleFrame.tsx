@@ -1,16 +1,16 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { ruleSceneCatalog } from '../../../catalog/rules';
-import { Screen } from '../../../components/common/Screen';
+import { ruleSceneCatalog } from '../../../../catalog/rules';
+import { Screen } from '../../../../components/common/Screen';
 import {
   InstrumentScreen,
   type InstrumentScreenProps,
   type SheetController,
-} from '../../../components/frame/InstrumentScreen';
-import { SCENE_ASPECT_RATIO } from '../../../components/lights/Seascape';
-import { getPosterFrame, type RuleScene } from '../../../domain/rules/ruleScene';
-import { RuleFigure } from '../shared/RuleFigure';
-import { RuleScenePicture } from '../shared/RuleScenePicture';
+} from '../../../../components/frame/InstrumentScreen';
+import { SCENE_ASPECT_RATIO } from '../../../../components/lights/Seascape';
+import { getPosterFrame, type RuleScene } from '../../../../domain/rules/ruleScene';
+import { RuleFigure } from '../RuleFigure';
+import { RuleScenePicture } from '../RuleScenePicture';
 import { PLAYER_HEIGHT, ScenePlayer } from './ScenePlayer';
 
 interface FrameProps extends Pick<

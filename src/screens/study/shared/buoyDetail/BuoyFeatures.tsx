@@ -1,9 +1,9 @@
-import { Badge } from '../../../components/common/Badge';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
-import type { Buoy } from '../../../domain/buoys/buoy';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
+import { Badge } from '../../../../components/common/Badge';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ListRow } from '../../../../components/common/ListRow';
+import type { Buoy } from '../../../../domain/buoys/buoy';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function BuoyFeatures({ buoy }: { buoy: Buoy }) {
   const { t } = useTranslation('buoys');

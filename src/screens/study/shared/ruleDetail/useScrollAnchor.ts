@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { SPACING } from '../../../styles/metrics';
+import { SPACING } from '../../../../styles/metrics';
 
 /** A block is the one being read once its top is within this distance of the viewport's top. */
 const READING_LINE_OFFSET = 40;

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ReadingRow } from '../../../components/common/ReadingRow';
-import { MorseCode } from '../../../components/sounds/MorseCode';
-import type { CharacterFlag } from '../../../domain/flags/flag';
-import { MORSE_CODES } from '../../../domain/morse/morseCode';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
+import { AppText } from '../../../../components/common/AppText';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ReadingRow } from '../../../../components/common/ReadingRow';
+import { MorseCode } from '../../../../components/sounds/MorseCode';
+import type { CharacterFlag } from '../../../../domain/flags/flag';
+import { MORSE_CODES } from '../../../../domain/morse/morseCode';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
 
 /** How a letter or figure is sent by voice and in Morse code. */
 export function FlagSpelling({ flag }: { flag: CharacterFlag }) {
