@@ -1,13 +1,10 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
-import { StyleSheet } from 'react-native';
+import CODE_POINTS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { Text } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof CODE_POINTS;
 
 /** These mean back and forward, so they are mirrored in Arabic. */
 const DIRECTIONAL_ICONS: IconName[] = [
@@ -25,20 +22,23 @@ interface IconProps {
   color?: ColorName;
 }
 
+/** One glyph of the bundled icon font, without the two wrappers of the package's own component. */
 export function Icon({ name, size = 24, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   const isMirrored = useLanguage().isRtl && DIRECTIONAL_ICONS.includes(name);
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={isMirrored && styles.mirrored}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      style={{
+        fontFamily: 'MaterialDesignIcons',
+        fontSize: size,
+        color: colors[color],
+        transform: isMirrored ? [{ scaleX: -1 }] : undefined,
+      }}
+    >
+      {String.fromCodePoint(CODE_POINTS[name])}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  mirrored: { transform: [{ scaleX: -1 }] },
-});
