@@ -67,6 +67,13 @@ test('a turn to port for a vessel forward of the beam cites Rule 19', async () =
   expect(screen.getByText('Open Rule 19(d)(i)')).toBeOnTheScreen();
 });
 
+test('an unlawful turn is named as the cause of a fail, not a shortfall of marks', async () => {
+  await submitAnswers({ 'Your new course at 0815': '320' });
+
+  expect(screen.getByText('Wrong turn')).toBeOnTheScreen();
+  expect(screen.queryByText('to reach 70%')).not.toBeOnTheScreen();
+});
+
 test('a double tap on "Mark my answers" does not discard the debrief', async () => {
   await enterAnswers();
 

@@ -54,6 +54,8 @@ export const plottingMessages = defineMessages({
     'lineVerdict.correct': 'Correct. You drew {{drawn}}.',
     'lineVerdict.wrong': 'Wrong. You drew {{drawn}}. It is {{expected}}.',
     'lineVerdict.unanswered': 'Not drawn. It is {{expected}}.',
+    wrongTurn: 'Wrong turn',
+    wrongTurnCaption: 'This fails the plot, whatever the score',
     showConstruction: 'See the solution',
     echoes:
       'The {{firstTime}} plot is O and the {{lastTime}} plot is A. The three marks are in line and evenly spaced, so neither ship has altered.',
@@ -134,7 +136,9 @@ export const plottingMessages = defineMessages({
     'lineVerdict.correct': 'صحيح. رسمت {{drawn}}.',
     'lineVerdict.wrong': 'خطأ. رسمت {{drawn}}، والصواب {{expected}}.',
     'lineVerdict.unanswered': 'لم يُرسم. الصواب {{expected}}.',
-    showConstruction: 'شاهد الرسم',
+    wrongTurn: 'دوران خاطئ',
+    wrongTurnCaption: 'لا نجاح معه مهما كانت الدرجة',
+    showConstruction: 'شاهد الحل',
     echoes:
       'نقطة الساعة {{firstTime}} هي O ونقطة الساعة {{lastTime}} هي A. النقاط الثلاث على استقامة واحدة وبمسافات متساوية، فلم تغيّر أي من السفينتين حركتها.',
     'stepName.approach': 'OA',

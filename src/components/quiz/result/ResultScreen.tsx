@@ -22,6 +22,8 @@ interface ResultScreenProps {
   passPercent?: number;
   /** For a pass that the total alone does not decide, as with marks by section. Hides the mark. */
   shortfallCount?: number;
+  /** An error that fails any score. It is shown instead of the shortfall. */
+  criticalError?: ResultFigure;
   /** Replaces "Passed", "Well done" and their opposites. It must fit inside the ring. */
   verdict?: string;
   /** The first three are shown, after the shortfall of a fail. */
@@ -39,6 +41,7 @@ export function ResultScreen({
   score,
   passPercent,
   shortfallCount: givenShortfallCount,
+  criticalError,
   verdict,
   figures = [],
   footer,
@@ -50,17 +53,16 @@ export function ResultScreen({
   const kind = passPercent === undefined ? 'practice' : 'exam';
   const markPercent = passPercent ?? TARGET_PERCENT;
   const shortfallCount = givenShortfallCount ?? countShortfall(score, markPercent);
-  const isPassed = shortfallCount === 0 && (score.totalCount > 0 || kind === 'exam');
+  const isPassed =
+    !criticalError && shortfallCount === 0 && (score.totalCount > 0 || kind === 'exam');
   const verdictText = verdict ?? t(`outcome.${kind}.${isPassed ? 'passed' : 'failed'}`);
   const caption = t('score', { correctCount: score.correctCount, totalCount: score.totalCount });
   const shortfall = {
     value: t('shortfall', { shortfallCount }),
     caption: t(`shortfallCaption.${kind}`, { percent: markPercent }),
   };
-  const shownFigures = [...(shortfallCount > 0 ? [shortfall] : []), ...figures].slice(
-    0,
-    MAX_FIGURE_COUNT,
-  );
+  const failure = criticalError ?? (shortfallCount > 0 ? shortfall : []);
+  const shownFigures = [failure, ...figures].flat().slice(0, MAX_FIGURE_COUNT);
   const passMark =
     givenShortfallCount === undefined && markPercent > 0 && markPercent < 100
       ? { fraction: markPercent / 100, label: t(`mark.${kind}`, { percent: markPercent }) }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { ResultScreen } from '../../../components/quiz/result/ResultScreen';
 import { gradePlot } from '../../../domain/plotting/gradePlot';
 import type { AnswerTexts } from '../../../domain/problems/answerFields';
-import { countShortfall, TARGET_PERCENT } from '../../../domain/progress/score';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { startRandomPlot } from '../../../store/plotting/playPlot';
@@ -34,7 +33,9 @@ export function PlotDebrief({ plot, answerTexts }: { plot: SolvedPlot; answerTex
       title={t('title')}
       score={grade.score}
       // An unlawful turn is never praised, however good the other marks are.
-      shortfallCount={countShortfall(grade.score, TARGET_PERCENT) || Number(grade.isTurnUnlawful)}
+      criticalError={
+        grade.isTurnUnlawful ? { value: t('wrongTurn'), caption: t('wrongTurnCaption') } : undefined
+      }
       footer={
         <ActionPair
           secondary={{
