@@ -5,6 +5,7 @@ const GROUND_COLORS = {
   light: {
     paper: '#F3F9FD',
     sky: '#FFF8EC',
+    zenith: '#CFE6FA',
     land: '#F5E6B8',
     coast: '#A8935A',
     sea: '#C4E0F4',
@@ -15,7 +16,8 @@ const GROUND_COLORS = {
   },
   dark: {
     paper: '#101F36',
-    sky: '#0B1526',
+    sky: '#16294A',
+    zenith: '#0B1526',
     land: '#3D3A2A',
     coast: '#7A7049',
     sea: '#1B3F66',
@@ -27,6 +29,7 @@ const GROUND_COLORS = {
   night: {
     paper: '#060101',
     sky: '#000000',
+    zenith: '#000000',
     land: '#240705',
     coast: '#84231B',
     sea: '#160504',

@@ -75,3 +75,10 @@ test.each(['compass-transit', 'dr-ep', 'course-to-steer'] as const)(
     );
   },
 );
+
+test.each(createRange(8))('a great circle draws its course clockwise from north, seed %d', seed => {
+  const { steps } = generateNavigationProblem({ kind: 'great-circle', level: 3, seed });
+  const { shapes, answers } = steps.find(step => step.id === 'initialCourse');
+
+  expect(shapes[0].sweepDeg).toBeCloseTo(answers[0].expected, 0);
+});

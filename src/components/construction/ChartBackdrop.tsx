@@ -1,14 +1,17 @@
-import { Path } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createRange } from '../../domain/arrays';
 import type { Backdrop } from '../../domain/problems/problem';
 import type { ConstructionColors } from '../../styles/constructionColors';
 import { buildLinePath } from '../diagrams/buildLinePath';
 import { Numerals } from '../diagrams/Numerals';
 import { buildCirclePath, getPolarPoint, type Point } from '../diagrams/polarGeometry';
+import { useSvgId } from '../diagrams/useSvgId';
 import type { PictureArea } from '../frame/instrumentLayout';
 import { measureDistance } from './canvasPaths';
 import { getUncoveredBox } from './fitProjection';
 
+/** The coast reaches this far below the top of the uncovered picture. */
+export const COAST_HEIGHT = 16;
 const GRID_SPACING = 150;
 const COAST_STEP = 12;
 const ROSE_RADIUS = 32;
@@ -59,10 +62,26 @@ function CompassRose({ center, color }: { center: Point; color: string }) {
   );
 }
 
+function Sky({ area: { width, height }, colors }: Pick<ChartBackdropProps, 'area' | 'colors'>) {
+  const id = useSvgId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors.zenith} />
+          <Stop offset={0.6} stopColor={colors.sky} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={height} fill={`url(#${id})`} />
+    </>
+  );
+}
+
 /** The ground of a problem's picture. A chart's coast, rose and soundings are invented decoration. */
 export function ChartBackdrop({ backdrop, area, colors, isFree }: ChartBackdropProps) {
   const { width, height } = area;
-  if (backdrop === 'sky' || backdrop === 'graph') return null;
+  if (backdrop === 'graph') return null;
+  if (backdrop === 'sky') return <Sky area={area} colors={colors} />;
 
   const box = getUncoveredBox(area);
   const listOffsets = (length: number, spacing: number) =>

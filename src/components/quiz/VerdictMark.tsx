@@ -5,6 +5,8 @@ import { RADIUS } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 
+/** Keeps a pale disc visible on a tile of the same tint. */
+const OUTLINE_WIDTH = 1.5;
 const APPEARANCES = {
   correct: { icon: 'check-bold', color: 'success', tint: 'successTint' },
   wrong: { icon: 'close-thick', color: 'danger', tint: 'dangerTint' },
@@ -29,6 +31,7 @@ export function VerdictMark({ verdict, size, isInverted }: VerdictMarkProps) {
         layout.centered,
         styles.disc,
         { width: size, height: size, backgroundColor: colors[isSolid ? color : tint] },
+        !isInverted && { borderWidth: OUTLINE_WIDTH, borderColor: colors[color] },
       ]}
     >
       <Icon name={icon} size={size * 0.62} color={isSolid ? 'onPrimary' : color} />

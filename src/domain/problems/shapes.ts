@@ -3,7 +3,7 @@ import { addVectors, createVector, type PlaneVector } from '../radar/planeVector
 import type { Phrase } from './phrase';
 
 export type ShapeColor =
-  'ink' | 'guide' | 'primary' | 'secondary' | 'accent' | 'error' | 'land' | 'sea';
+  'ink' | 'guide' | 'primary' | 'secondary' | 'accent' | 'error' | 'land' | 'sea' | 'paper';
 export type MarkSymbol =
   'none' | 'dot' | 'disc' | 'fix' | 'deadReckoning' | 'estimate' | 'light' | 'sun' | 'cross';
 

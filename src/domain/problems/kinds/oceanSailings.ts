@@ -258,7 +258,7 @@ export function buildGreatCircleProblem({
           initialCourseDeg,
         ),
         shapes: [
-          createAngle(ZERO_VECTOR, 0, courseAngleDeg, formatTrueBearing(initialCourseDeg, 1)),
+          createAngle(ZERO_VECTOR, 0, initialCourseDeg, formatTrueBearing(initialCourseDeg, 1)),
         ],
         answers: [createAnswer('initialCourse', 'azimuth', initialCourseDeg, 0.5)],
         mistakes: [-initialCourseDeg, 180 - initialCourseDeg].map((courseDeg): Mistake => ({

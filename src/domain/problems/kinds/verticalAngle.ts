@@ -18,6 +18,7 @@ import {
   buildHorizonScene,
   buildLighthouse,
   buildShipProfile,
+  buildWaves,
   listCurvedSeaPoints,
   SEA_EXTENT,
 } from '../parts/silhouettes';
@@ -77,6 +78,7 @@ function buildWaterlineMethod(heightM: number, angleArcmin: number): Method {
       ...buildLighthouse(foot, lantern),
       ...buildShipProfile(createPoint(-1, 0), createPoint(-1, 1)),
       createArea('sea', listRectanglePoints(-SEA_EXTENT, -SEA_EXTENT, SEA_EXTENT, 0)),
+      ...buildWaves(east => createPoint(east + 4, 0)),
       createLine('ink', [ZERO_VECTOR, lantern], { isDashed: true }),
     ],
     steps: [

@@ -22,9 +22,27 @@ const SHIP_SECTION: Outline = [
   [1, 0.5], [0.9, 0.16], [0.8, 0.05], [0.55, 0],
 ];
 // prettier-ignore
-const ISLET: Outline = [[-1.6, -0.6], [-0.8, 0.22], [-0.4, 0.42], [0.4, 0.42], [0.9, 0.15], [1.8, -0.9]];
+const ISLET: Outline = [
+  [-1.6, -0.6], [-1.05, 0.02], [-0.88, 0.07], [-0.8, 0.19], [-0.62, 0.24], [-0.55, 0.36],
+  [-0.42, 0.42], [0.45, 0.42], [0.62, 0.37], [0.7, 0.26], [0.95, 0.2], [1.08, 0.07], [1.4, -0.02],
+  [2.2, -0.9],
+];
 // prettier-ignore
-const TOWER: Outline = [[-0.25, 0.42], [-0.14, 0.95], [0.14, 0.95], [0.25, 0.42]];
+const TOWER: Outline = [
+  [-0.34, 0.42], [-0.34, 0.45], [-0.28, 0.45], [-0.18, 0.86], [-0.3, 0.88], [-0.3, 0.9],
+  [-0.15, 0.9], [-0.15, 1], [0.15, 1], [0.15, 0.9], [0.3, 0.9], [0.3, 0.88], [0.18, 0.86],
+  [0.28, 0.45], [0.34, 0.45], [0.34, 0.42],
+];
+// prettier-ignore
+const TOWER_BANDS: Outline[] = [
+  [[-0.23, 0.53], [-0.21, 0.61], [0.21, 0.61], [0.23, 0.53]],
+  [[-0.19, 0.69], [-0.17, 0.77], [0.17, 0.77], [0.19, 0.69]],
+];
+/** The crest of each wave: its east coordinate, and its distance below the sea's surface. */
+// prettier-ignore
+const WAVE_CRESTS: Outline = [[-4.2, 1.1], [-2.2, 1.7], [0.4, 1.2], [2.4, 1.9], [4.2, 1]];
+// prettier-ignore
+const WAVE: Outline = [[-0.6, -0.14], [-0.22, -0.09], [0, 0], [0.22, -0.09], [0.6, -0.14], [0, -0.11]];
 
 function scaleOutline(
   outline: Outline,
@@ -64,9 +82,18 @@ export function buildLighthouse(foot: PlaneVector, lantern: PlaneVector): Shape[
   return [
     createArea('land', scaleOutline(ISLET, foot, 1, height)),
     createArea('guide', scaleOutline(TOWER, foot, 1, height)),
+    ...TOWER_BANDS.map(band => createArea('paper', scaleOutline(band, foot, 1, height))),
     createMark('accent', 'sun', lantern),
     createMark('guide', 'none', createPoint(foot.east + 0.5, foot.north - 0.5)),
   ];
+}
+
+/** `getSurfacePoint` returns the sea's surface at a distance east of the picture's centre. */
+export function buildWaves(getSurfacePoint: (east: number) => PlaneVector): Shape[] {
+  return WAVE_CRESTS.map(([east, depth]) => {
+    const crest = subtractVectors(getSurfacePoint(east), createPoint(0, depth));
+    return createArea('paper', scaleOutline(WAVE, crest, 1, 1));
+  });
 }
 
 function getCurvedSeaPoint(east: number): PlaneVector {
@@ -87,6 +114,7 @@ export function buildHorizonScene(eye: PlaneVector, lantern: PlaneVector): Shape
     ...buildLighthouse(getCurvedSeaPoint(lantern.east), lantern),
     ...buildShipProfile(waterline, eye),
     createArea('sea', listCurvedSeaPoints(-SEA_EXTENT / 2, SEA_EXTENT / 2)),
+    ...buildWaves(getCurvedSeaPoint),
     createMark('ink', 'dot', eye),
   ];
 }

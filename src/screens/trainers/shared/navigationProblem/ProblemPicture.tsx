@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
-import { ChartBackdrop } from '../../../../components/construction/ChartBackdrop';
+import { ChartBackdrop, COAST_HEIGHT } from '../../../../components/construction/ChartBackdrop';
 import {
   ConstructionView,
   type ConstructionProgress,
@@ -29,6 +29,14 @@ const MIN_SCALE_FRACTION = 0.5;
 const SCALE_BAR_HEIGHT = 18;
 const MAX_SCALE_BAR_WIDTH = 110;
 const SCALE_BAR_LENGTHS_NM = [10, 5, 2, 1];
+
+/** The part of a chart between its coast and its scale bar. */
+function getOpenWaterArea({ insets, ...size }: PictureArea): PictureArea {
+  return {
+    ...size,
+    insets: { ...insets, top: insets.top + COAST_HEIGHT, bottom: insets.bottom + SCALE_BAR_HEIGHT },
+  };
+}
 
 function fitProblem(
   { backdrop, shapes, steps }: Problem,
@@ -89,10 +97,7 @@ export function ProblemPicture({
   const { formatPhrase } = useProblemText();
   const hasScale = problem.backdrop === 'chart';
   const construction = useMemo(() => {
-    const plotArea = {
-      ...area,
-      insets: { ...area.insets, bottom: area.insets.bottom + (hasScale ? SCALE_BAR_HEIGHT : 0) },
-    };
+    const plotArea = hasScale ? getOpenWaterArea(area) : area;
     return {
       area: plotArea,
       projection: fitProblem(problem, attemptShapes, plotArea),
@@ -109,7 +114,7 @@ export function ProblemPicture({
         {...construction}
         {...viewProps}
         colors={colors}
-        backgroundColor={problem.backdrop === 'sky' ? colors.sky : colors.paper}
+        backgroundColor={colors.paper}
         formatPhrase={formatPhrase}
         renderBackdrop={isFree => (
           <ChartBackdrop backdrop={problem.backdrop} area={area} colors={colors} isFree={isFree} />
