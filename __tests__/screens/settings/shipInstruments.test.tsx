@@ -47,6 +47,17 @@ test('the screen shows what the ship sends', async () => {
   expect(screen.getByLabelText('True heading: 214°')).toBeOnTheScreen();
 });
 
+test('readings are marked as old once the connection is lost', async () => {
+  const { services } = await launchApp();
+  await connectGateway();
+  await sendText(services, encodeOwnShip(OWN_SHIP, true));
+
+  act(() => services.gateway.setReachable(false));
+  await advanceTime(SECOND_MS);
+
+  expect(screen.getByText('Last received, no longer current')).toBeOnTheScreen();
+});
+
 test('a gateway that sends another protocol is told from a silent one', async () => {
   const { services } = await launchApp();
   await connectGateway();

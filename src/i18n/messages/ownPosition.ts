@@ -96,7 +96,7 @@ export const ownPositionMessages = defineMessages({
     'reckoning.from.typed': 'رصد مُدخَل',
     'reckoning.position': 'الموقع الآن',
     'reckoning.course': 'خط السير الحقيقي',
-    'reckoning.speed': 'السرعة فوق القاع',
+    'reckoning.speed': 'السرعة بالنسبة للأرض',
     'reckoning.start': 'بدء الملاحة الحسابية',
     'reckoning.alter': 'تغيير خط السير والسرعة',
     'reckoning.restart': 'الحساب من هذا الرصد',

@@ -14,11 +14,11 @@ import { layout } from '../../../styles/layout';
 export function ReceivedData() {
   const { t } = useTranslation(['ship', 'location', 'ownPosition']);
   const speed = useUnits('speed');
-  const { fix, headingDeg, ownMmsi, messageCounts } = useShipData(snapshot => snapshot);
+  const { status, fix, headingDeg, ownMmsi, messageCounts } = useShipData(snapshot => snapshot);
   const countEntries = Object.entries(messageCounts).sort();
   if (countEntries.length === 0) return null;
   return (
-    <Section title={t('received')}>
+    <Section title={t(status === 'receiving' ? 'received' : 'lastReceived')}>
       <ListGroup>
         <ReadingRow
           label={t('location:position')}
