@@ -24,7 +24,7 @@ test.each([
   ],
   ['[position]', { fix: null, lastGoodFix: { ...FIX, timeMs: 0 } }],
 ])('a position is spoken as %s', (expectedText, ownPosition) => {
-  expect(fillCall('pan-pan', ownPosition)).toContain(`MY POSITION IS ${expectedText}`);
+  expect(fillCall('pan-pan', ownPosition)).toContain(`MY POSITION IS\n${expectedText}`);
 });
 
 test("a safety call's channel and danger are not filled with own ship's data", () => {
