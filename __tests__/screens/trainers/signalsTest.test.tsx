@@ -49,6 +49,16 @@ test('a lamp group typed in lower case with an Arabic digit is right, and is rec
   expect(store.getState().trainerStats.signals).toMatchObject({ correctCount: 1, totalCount: 1 });
 });
 
+test('a wrong lamp group shows which character was missed', async () => {
+  await openItem(SIGNALS_ITEMS.lamp);
+
+  fireEvent.changeText(screen.getByLabelText(/^Play the lamp/), 'K7RYA');
+  await pressButton('Check');
+
+  expect(screen.getByLabelText('Y: Wrong')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^.: Correct$/)).toHaveLength(4);
+});
+
 describe('after the lamp has been played twice in the whole test', () => {
   async function playLampTwice() {
     const app = await openItem(SIGNALS_ITEMS.lamp);

@@ -31,7 +31,7 @@ const SymbolCell = memo(function SymbolCell({ character, code }: MorseSymbol) {
   return (
     <View style={styles.cell}>
       <AppText variant="subheading">{character}</AppText>
-      <MorseCode code={code} dotSize={6} color="primary" />
+      <MorseCode code={code} dotSize={5} color="primary" />
     </View>
   );
 });
@@ -59,7 +59,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.xs,
     minWidth: 36,
     maxWidth: '100%',
-    padding: SPACING.sm,
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sm,
     backgroundColor: colors.raised,
   },

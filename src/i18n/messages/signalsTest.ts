@@ -16,7 +16,7 @@ export const signalsTestMessages = defineMessages({
     'description.meaning': 'Single flags and two-letter signals',
     'description.lifeSaving': 'Shore, aircraft and survivors',
     introduction:
-      'The whole test has all six parts, as training providers describe the UK signals exam. Each question is one mark. The target is ours, not an official pass mark.',
+      'Six parts, modelled on the UK signals exam, with one mark a question. The target is a guide, not an official pass mark.',
     speed: 'Words a minute',
     start: 'Start the whole test',
     resume: 'Resume at {{position}} of {{totalCount}}',
@@ -35,7 +35,7 @@ export const signalsTestMessages = defineMessages({
       'Press briefly for a dot, and hold for about a second for a dash. A pause of about a second ends the character.',
     removeLast: 'Remove the last one',
     substituteRule:
-      'The first substitute repeats the top flag, the second the second flag, and the third the third.',
+      'The first, second and third substitutes repeat the first, second and third flag from the top.',
     lifeSavingSubtitle:
       'How rescuers and people in distress signal to each other. SOLAS requires this table to be at hand for the officer of the watch.',
     'group.shore': 'From rescuers to a boat',
@@ -59,7 +59,7 @@ export const signalsTestMessages = defineMessages({
     'description.meaning': 'الأعلام المفردة وإشارات الحرفين',
     'description.lifeSaving': 'الساحل والطائرات والناجون',
     introduction:
-      'يضم الاختبار الكامل الأجزاء الستة، كما تصف جهات التدريب امتحان الإشارات البريطاني. لكل سؤال درجة واحدة. والهدف من وضعنا، وليس درجة نجاح رسمية.',
+      'ستة أجزاء على غرار امتحان الإشارات البريطاني، ولكل سؤال درجة. النسبة المستهدفة إرشادية، وليست درجة نجاح رسمية.',
     speed: 'كلمات في الدقيقة',
     start: 'ابدأ الاختبار الكامل',
     resume: 'تابع من السؤال {{position}} من {{totalCount}}',
@@ -74,7 +74,7 @@ export const signalsTestMessages = defineMessages({
     'prompt.encode': 'اختر أعلام هذه المجموعة، بدءًا بالأعلى',
     'prompt.meaning': 'ما معنى هذه الإشارة؟',
     key: 'مفتاح مورس',
-    keyHint: 'اضغط ضغطة قصيرة للنقطة، ونحو ثانية للشرطة. والتوقف نحو ثانية ينهي الرمز.',
+    keyHint: 'اضغط ضغطة قصيرة للنقطة، ونحو ثانية للشرطة. توقّف ثانية لإنهاء الرمز.',
     removeLast: 'احذف الأخير',
     substituteRule:
       'العلم البديل الأول يكرر العلم الأعلى، والثاني يكرر العلم الثاني، والثالث يكرر الثالث.',

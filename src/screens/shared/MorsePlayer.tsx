@@ -1,5 +1,5 @@
 import { useMemo, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { LampScene, SCENE_LAMP_SIZE } from '../../components/sounds/LampScene';
 import { PlayerPanel } from '../../components/sounds/PlayerPanel';
 import { SignalLamp } from '../../components/sounds/SignalLamp';
 import { encodeMorse } from '../../domain/morse/morseCode';
@@ -11,9 +11,6 @@ import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../i18n/useTranslation';
 import { type AudioClip } from '../../services/audio/AudioPlayer';
-import { layout } from '../../styles/layout';
-
-const LAMP_SIZE = 112;
 
 /** Times a lamp message, so that it starts and stops as a sound does. */
 function createSilentClip(durationMs: number): AudioClip {
@@ -76,14 +73,14 @@ export function MorsePlayer({
       isDisabled={text === '' || (remainingPlayCount === 0 && !playback.isStarted)}
     >
       {output === 'lamp' && (
-        <View style={layout.centered}>
+        <LampScene>
           <SignalLamp
             label={t('output.lamp')}
-            size={LAMP_SIZE}
+            size={SCENE_LAMP_SIZE}
             isPlaying={playback.isPlaying}
             {...lampTimeline}
           />
-        </View>
+        </LampScene>
       )}
     </PlayerPanel>
   );

@@ -16,10 +16,16 @@ export function OralPicture() {
       />
       <Ellipse cx={48} cy={45} rx={13} ry={16} fill={COLORS.skin} />
       <Path
-        d="M41 46h3M52 46h3M45 55q3 1.2 6 0"
+        d="M42.5 46.4v.6M53.5 46.4v.6"
+        stroke={COLORS.features}
+        strokeWidth={2.4}
+        strokeLinecap="round"
+      />
+      <Path
+        d="M39.8 43.8q2.6 -1.4 5.2 -.4M51 43.4q2.6 -1 5.2 .4M46.8 51.4q1.2 .8 2.4 0M44.5 55q3.5 2 7 0"
         fill="none"
         stroke={COLORS.features}
-        strokeWidth={1.5}
+        strokeWidth={1}
         strokeLinecap="round"
       />
       <Path

@@ -1,6 +1,5 @@
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
-import { FigureRow } from '../../../components/common/FigureRow';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { listSessionCards } from '../../../store/oral/playOral';
 import { OralCountdown } from '../shared/OralCountdown';
+import { TrainerSummary } from '../shared/TrainerSummary';
 
 interface MockOralSectionProps {
   mode: MockMode;
@@ -36,8 +36,8 @@ export function MockOralSection({ mode, onModeChange, session }: MockOralSection
           onChange={onModeChange}
         />
       )}
-      <FigureRow
-        surface="slate"
+      <TrainerSummary
+        trainer="oral"
         figures={[
           { label: t('minutes'), value: String(durationMinutes) },
           { label: t('cards'), value: String(topics.length) },

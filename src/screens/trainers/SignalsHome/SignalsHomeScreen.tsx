@@ -1,7 +1,6 @@
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
-import { FigureRow } from '../../../components/common/FigureRow';
 import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -22,6 +21,7 @@ import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenSignalsTest } from '../../../hooks/useOpenSignalsTest';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { TrainerSummary } from '../shared/TrainerSummary';
 
 const PART_ICONS: Record<SignalsPart, IconName> = {
   lamp: 'spotlight-beam',
@@ -52,8 +52,8 @@ export function SignalsHomeScreen() {
         <Button label={getResumeLabel('full') ?? t('start')} onPress={() => openTest('full')} />
       }
     >
-      <FigureRow
-        surface="slate"
+      <TrainerSummary
+        trainer="signals"
         figures={[
           { label: t('quiz:questions'), value: String(FULL_TEST_ITEM_COUNT) },
           { label: t('speed'), value: String(TEST_WORDS_PER_MINUTE) },

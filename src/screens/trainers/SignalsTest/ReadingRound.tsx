@@ -1,9 +1,6 @@
 import { useImperativeHandle, useRef, type Ref } from 'react';
-import { View } from 'react-native';
 import { getFlag } from '../../../catalog/flags';
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { LanguageScope } from '../../../components/common/LanguageScope';
 import { ValidatedField } from '../../../components/fields/ValidatedField';
 import { getHoistAspectRatio, HoistFigure } from '../../../components/flags/HoistFigure';
 import { parseDrillAnswer } from '../../../domain/morse/morseDrill';
@@ -14,9 +11,9 @@ import {
 } from '../../../domain/signalsTest/signalsTest';
 import { useForm } from '../../../hooks/useForm';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
 import { MorsePlayer } from '../../shared/MorsePlayer';
 import { RoundFrame, type RoundProps } from './RoundFrame';
+import { TypedGroup } from './TypedGroup';
 
 interface AnswerController {
   submitAnswer(): void;
@@ -88,12 +85,7 @@ export function ReadingRound({ item, round }: RoundProps<GroupItem>) {
       {round.answer === undefined ? (
         <AnswerField ref={fieldRef} item={item} round={round} />
       ) : (
-        <View style={layout.tightRow}>
-          <AppText color="muted">{t('drill.typed')}</AppText>
-          <LanguageScope language="en">
-            <AppText variant="heading">{round.answer}</AppText>
-          </LanguageScope>
-        </View>
+        <TypedGroup answer={round.answer} group={group} />
       )}
     </RoundFrame>
   );
