@@ -1,9 +1,10 @@
 import { STEERING_ANSWERS, STEERING_EXERCISE } from '../__tests__/support/problems';
-import { getShownText, openApp, pressButton } from './app';
+import { getShownText, openApp, pressButton, seedRandom } from './app';
 import { expect, test } from './fixtures';
 import { openProblemList, setExercise, submitCourse } from './problems';
 
 test.beforeEach(async ({ page }) => {
+  await seedRandom(page);
   await openApp(page);
   await setExercise(page, STEERING_EXERCISE);
   await openProblemList(page);
@@ -25,8 +26,6 @@ test('a wrong course is named, drawn on the plot and counted in Stats', async ({
 test('a paper keeps its answers between problems, and ends in their solutions', async ({
   page,
 }) => {
-  // Fixes the paper's kinds and seeds.
-  await page.evaluate(() => void (Math.random = () => 0.5));
   await pressButton(page, 'Start a paper');
   await page.getByRole('textbox', { name: 'Compass error' }).fill('40');
   await page.getByRole('radio', { name: 'West' }).click();
