@@ -51,5 +51,5 @@ export function Notice({ title, message, tone = 'primary', icon, children }: Not
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', overflow: 'hidden', borderRadius: RADIUS.md },
   edge: { width: 4 },
-  content: { flex: 1, gap: 6, padding: SPACING.md },
+  content: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
 });

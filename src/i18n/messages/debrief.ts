@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const debriefMessages = defineMessages({
   en: {
-    score: '{{correctCount}} of {{totalCount}} points met',
+    score: '{{correctCount}} of {{totalCount}} criteria met',
     retry: 'Try again',
     next: 'Next',
     'run.own': 'Your orders',

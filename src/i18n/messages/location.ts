@@ -6,7 +6,7 @@ export const locationMessages = defineMessages({
     'prompt.message': 'Choose precise location when your phone asks. Rubban uses it to:',
     'prompt.anchor': 'Wake you if the anchor drags',
     'prompt.radar': 'Show your position, speed and course',
-    'prompt.weather': 'Give the weather, Sun and Moon where you are',
+    'prompt.weather': 'Show the local weather, Sun and Moon',
     'prompt.privacy': 'Your exact position never leaves this phone.',
     'prompt.continue': 'Continue',
     'prompt.notNow': 'Not now',

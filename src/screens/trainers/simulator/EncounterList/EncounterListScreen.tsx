@@ -51,7 +51,6 @@ export function EncounterListScreen() {
         </AppText>
         <ProgressBar fraction={passedCount / scenarios.length} />
       </View>
-      <SavedRunList />
       <ListGroup>
         <ListRow
           title={t('random')}
@@ -60,6 +59,7 @@ export function EncounterListScreen() {
           onPress={() => navigation.navigate('EncounterBriefing', { source: createRandomSource() })}
         />
       </ListGroup>
+      <SavedRunList />
       <Section title={t('scenarios')}>
         <BlockList blockHeight={TOPIC_BLOCK_HEIGHT}>
           {[...groupItems(scenarios, scenario => scenario.topic)].map(([topic, members]) => (
