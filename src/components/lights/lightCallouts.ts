@@ -13,7 +13,7 @@ import { fitVessel, getCanvasPoint, type VesselPlacement } from './vesselPlaceme
 /** In ems. */
 const CHARACTER_WIDTH = 0.51;
 export const CALLOUT_LINE_HEIGHT = 1.3;
-/** Beyond either limit, each callout is one line, without its `detail`. */
+/** Beyond either limit, or without room for two lines, each callout is one line, without its `detail`. */
 const MAX_TWO_LINE_COUNT = 4;
 const MAX_TWO_LINE_FONT_SIZE_IN_LAMP_RADII = 3.4;
 
@@ -80,26 +80,33 @@ export function buildLightCallouts(
   const projectPoint = createProjector(bearingDeg);
   const locateLamp = (light: Light) => getCanvasPoint(projectPoint(light), placement);
   const visibleNames = names.filter(({ light }) => isBearingInArc(light, bearingDeg));
-  const hasDetails =
-    visibleNames.length <= MAX_TWO_LINE_COUNT &&
-    fontSize <= MAX_TWO_LINE_FONT_SIZE_IN_LAMP_RADII * lampRadius;
-  const requests = visibleNames.map(({ id, light, name, detail: fullDetail }) => {
-    const detail = hasDetails ? fullDetail : undefined;
-    return {
-      id,
-      name,
-      detail,
-      anchor: locateLamp(light),
-      width: Math.max(name.length, detail?.length ?? 0) * fontSize * CHARACTER_WIDTH,
-      height: (detail ? 2 : 1) * fontSize * CALLOUT_LINE_HEIGHT,
-    };
-  });
-  return layOutCallouts(requests, {
+  const space = {
     bounds: labelBounds,
     lamps: getVisibleLights(vessel, bearingDeg, isMakingWay).map(locateLamp),
     lampRadius,
     ...listPartBoxes(view, placement),
-  });
+  };
+
+  function layOutNames(hasDetails: boolean) {
+    const requests = visibleNames.map(({ id, light, name, detail: fullDetail }) => {
+      const detail = hasDetails ? fullDetail : undefined;
+      return {
+        id,
+        name,
+        detail,
+        anchor: locateLamp(light),
+        width: Math.max(name.length, detail?.length ?? 0) * fontSize * CHARACTER_WIDTH,
+        height: (detail ? 2 : 1) * fontSize * CALLOUT_LINE_HEIGHT,
+      };
+    });
+    return layOutCallouts(requests, space);
+  }
+
+  const allowsDetails =
+    visibleNames.length <= MAX_TWO_LINE_COUNT &&
+    fontSize <= MAX_TWO_LINE_FONT_SIZE_IN_LAMP_RADII * lampRadius;
+  const { callouts, hasRoomForAll } = layOutNames(allowsDetails);
+  return allowsDetails && !hasRoomForAll ? layOutNames(false).callouts : callouts;
 }
 
 export type LightCallout = ReturnType<typeof buildLightCallouts>[number];
