@@ -1,6 +1,7 @@
 import type { Task } from '../domain/task';
 
-const TIME_SLICE_MS = 25;
+/** With its last step, a slice usually fits in one frame. */
+const TIME_SLICE_MS = 12;
 
 /** Runs steps of `task` until it ends or one time slice has passed, and returns the last one. */
 export function runTimeSlice<Result>(task: Task<Result>): IteratorResult<number, Result> {

@@ -141,6 +141,11 @@ describe('an archive', () => {
     expect(parseArchive(bytes)).toEqual({ ok: true, value: parseRouteFile(text).value });
   });
 
+  test.each([0, 1, 2, 3])('keeps four-byte characters whole after %i bytes of padding', padding => {
+    const text = `${' '.repeat(padding)}<!--${'🚢'.repeat(20_000)}-->${KML}`;
+    expect(parseArchive(zipSync({ 'doc.kml': strToU8(text) })).value.name).toBe('مسقط');
+  });
+
   test.each([
     ['no_route_in_archive', () => zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
     ['malformed', () => zipSync({ 'doc.kml': strToU8(KML) }).slice(0, 90)],
