@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -20,6 +21,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
+  // The default is one worker on a two-core machine, which leaves a core idle.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${previewPort}`,
