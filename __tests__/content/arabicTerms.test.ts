@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { glossaryCatalog } from '../../src/catalog/glossary';
 import { ruleCatalog } from '../../src/catalog/rules';
-import { searchGlossary } from '../../src/domain/glossary/searchGlossary';
+import { createGlossarySearch } from '../../src/domain/glossary/searchGlossary';
 import { extractStems } from '../../src/domain/retrieval/extractTerms';
 import { findTextMatches } from '../../src/domain/text/findTextMatches';
 
@@ -40,7 +40,7 @@ describe.each([
   ['الأنوار الملاحية', 'الأضواء الملاحية', 'navigation-lights'],
 ])('the synonym "%s" of "%s"', (synonym, phrase, expectedTermId) => {
   test('finds the glossary term', () => {
-    const results = searchGlossary(glossaryCatalog.listAll(), synonym);
+    const results = createGlossarySearch(glossaryCatalog.listAll())(synonym);
     expect(results.map(({ term }) => term.id)).toContain(expectedTermId);
   });
 

@@ -10,7 +10,7 @@ import { getStudyItemKey } from '../../../src/domain/studyItem';
 import { assertProperty } from '../../support/assertProperty';
 
 const findResults = query =>
-  createStudySearch(loadSearchDocuments(detectLanguage(query, 'en')))(query);
+  createStudySearch(loadSearchDocuments(detectLanguage(query, 'en')))(query).slice();
 const findKeys = query => findResults(query).map(({ item }) => getStudyItemKey(item));
 
 test.each([

@@ -29,7 +29,10 @@ function expectResultsOfNewSearch(language, queries) {
   const documents = loadSearchDocuments(language);
   const searchItems = createStudySearch(documents);
   const serializeResults = results =>
-    results.map(({ item, ...match }) => getStudyItemKey(item) + JSON.stringify(match)).join('\n');
+    results
+      .slice()
+      .map(({ item, ...match }) => getStudyItemKey(item) + JSON.stringify(match))
+      .join('\n');
   for (const query of queries) {
     expect([query, serializeResults(searchItems(query))]).toEqual([
       query,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { glossaryCatalog } from '../../../src/catalog/glossary';
 import { loadSearchDocuments } from '../../../src/catalog/search';
 import { vesselCatalog } from '../../../src/catalog/vessels';
-import { searchGlossary } from '../../../src/domain/glossary/searchGlossary';
+import { createGlossarySearch } from '../../../src/domain/glossary/searchGlossary';
 import { createVesselSearch } from '../../../src/domain/lights/createVesselSearch';
 import { createStudySearch } from '../../../src/domain/search/createStudySearch';
 import { detectLanguage } from '../../../src/domain/search/detectLanguage';
@@ -10,9 +10,9 @@ import { getStudyItemKey } from '../../../src/domain/studyItem';
 import { assertProperty } from '../../support/assertProperty';
 
 const findKeys = query =>
-  createStudySearch(loadSearchDocuments(detectLanguage(query, 'en')))(query).map(({ item }) =>
-    getStudyItemKey(item),
-  );
+  createStudySearch(loadSearchDocuments(detectLanguage(query, 'en')))(query)
+    .slice()
+    .map(({ item }) => getStudyItemKey(item));
 
 test.each([
   ['الروية', 'الرؤية'],
@@ -73,7 +73,7 @@ test('a glossary term is found by its name, however that is typed', () => {
       fc.subarray(transforms),
       (term, field, selectedTransforms) => {
         const query = selectedTransforms.reduce((text, transform) => transform(text), term[field]);
-        expect(searchGlossary([term], query)).toEqual([{ term, isNameMatch: true }]);
+        expect(createGlossarySearch([term])(query)).toEqual([{ term, isNameMatch: true }]);
       },
     ),
   );

@@ -5,6 +5,8 @@ import { SPACING } from '../../styles/metrics';
 
 /** Without this prop, which `FlatListProps` omits, a change of `data` renders every mounted row. */
 const ROW_MEMOIZATION = { strictMode: true };
+/** In list heights. Each scroll step visits every mounted row, so the default of 21 is slow. */
+const WINDOW_SIZE = 4;
 
 interface ScreenListProps<Item> extends FlatListProps<Item> {
   /** Identifies the query or filter behind `data`. The list returns to its top when it changes. */
@@ -24,6 +26,7 @@ export function ScreenList<Item>({ filterKey, ref, ...props }: ScreenListProps<I
     <FlatList
       ref={listRef}
       {...ROW_MEMOIZATION}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[layout.contentWidth, styles.content]}

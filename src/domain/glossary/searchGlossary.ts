@@ -1,5 +1,5 @@
 import { getLocalizedText, type Language } from '../language';
-import { filterItemsByQuery } from '../text/findTextMatches';
+import { createQueryFilter } from '../search/createQueryFilter';
 import type { GlossaryTerm } from './glossaryTerm';
 
 /** Sorts as a dictionary does, ignoring the Arabic article. */
@@ -16,15 +16,20 @@ export interface GlossaryResult {
   isNameMatch: boolean;
 }
 
-/** Returns the terms that match by name, in either language, then those that match by definition. */
-export function searchGlossary(terms: readonly GlossaryTerm[], query: string): GlossaryResult[] {
-  const byName = filterItemsByQuery(terms, query, term => [term.termEn, term.termAr]);
-  const byDefinition = filterItemsByQuery(terms, query, term => [
+/** A search lists the terms that match by name, in either language, then those that match by definition. */
+export function createGlossarySearch(
+  terms: readonly GlossaryTerm[],
+): (query: string) => GlossaryResult[] {
+  const filterByName = createQueryFilter(terms, term => [term.termEn, term.termAr]);
+  const filterByDefinition = createQueryFilter(terms, term => [
     term.definitionEn,
     term.definitionAr,
   ]);
-  return [...new Set([...byName, ...byDefinition])].map((term, index) => ({
-    term,
-    isNameMatch: index < byName.length,
-  }));
+  return query => {
+    const byName = filterByName(query);
+    return [...new Set(byName.concat(filterByDefinition(query)))].map((term, index) => ({
+      term,
+      isNameMatch: index < byName.length,
+    }));
+  };
 }

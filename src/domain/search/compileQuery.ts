@@ -3,6 +3,7 @@ import {
   ARABIC_PREFIXES,
   buildPhrasePattern,
   createTextMatcher,
+  isNarrowerWord,
   splitQuery,
 } from '../text/findTextMatches';
 import type { TextRange } from '../text/textRange';
@@ -55,3 +56,17 @@ export const compileQuery = lruMemoize(
   },
   { maxSize: 4 },
 );
+
+export function hasAllWords(
+  text: string,
+  words: PhrasePatterns[],
+  strictness: 'anywhere' | 'atWordStart' | 'asWholeWord',
+) {
+  for (const word of words) if (!word[strictness].test(text)) return false;
+  return true;
+}
+
+/** True if `words` match only texts that `previousWords` match. */
+export function isNarrowerQuery(words: PhrasePatterns[], previousWords: PhrasePatterns[]): boolean {
+  return previousWords.every(prefix => words.some(word => isNarrowerWord(word.text, prefix.text)));
+}

@@ -1,8 +1,14 @@
 import type { Citation } from '../rules/citations';
 import type { StudyItem } from '../studyItem';
-import { isNarrowerWord } from '../text/findTextMatches';
-import { compileQuery, type CompiledQuery, type PhrasePatterns } from './compileQuery';
+import {
+  compileQuery,
+  hasAllWords,
+  isNarrowerQuery,
+  type CompiledQuery,
+  type PhrasePatterns,
+} from './compileQuery';
 import { parseRuleQuery } from './parseRuleQuery';
+import type { ResultSequence } from './resultSequence';
 
 export interface SearchExcerpt {
   anchor?: string;
@@ -33,9 +39,11 @@ const RANKS = {
   excerptSubstrings: 6,
 };
 
-/** A document, with those of its excerpts that a query can match. */
+/** A document, without the excerpts that are known not to match. */
 interface Candidate {
   document: SearchDocument;
+  /** Orders the matches that tie. */
+  documentIndex: number;
   excerpts: SearchExcerpt[];
 }
 
@@ -47,63 +55,93 @@ interface Match extends Candidate {
   bestExcerpt?: SearchExcerpt;
 }
 
-function hasAllWords(
-  text: string,
-  words: PhrasePatterns[],
-  strictness: 'anywhere' | 'atWordStart' | 'asWholeWord',
-) {
-  for (const word of words) if (!word[strictness].test(text)) return false;
-  return true;
+/** The documents that match `words`, not yet ranked. */
+interface Selection {
+  words: PhrasePatterns[];
+  /** Each of `words` starts a word of the title. These rank above all of `byText`. */
+  byTitle: Candidate[];
+  byText: Candidate[];
+}
+
+function listMissingWords({ title }: SearchDocument, words: PhrasePatterns[]): PhrasePatterns[] {
+  return words.filter(word => !word.atWordStart.test(title));
+}
+
+/** Reads only as far as the first matching excerpt, and drops the excerpts before it. */
+function narrowCandidate(candidate: Candidate, words: PhrasePatterns[]): Candidate | undefined {
+  const { document, documentIndex, excerpts } = candidate;
+  if (excerpts[0] && hasAllWords(excerpts[0].text, words, 'anywhere')) return candidate;
+  const missingWords = listMissingWords(document, words);
+  if (hasAllWords(document.title, missingWords, 'anywhere')) return candidate;
+  const index = excerpts.findIndex(({ text }) => hasAllWords(text, missingWords, 'anywhere'));
+  return index < 0 ? undefined : { document, documentIndex, excerpts: excerpts.slice(index) };
+}
+
+/** `words` must match only where `selection.words` do. */
+function narrowSelection(selection: Selection, words: PhrasePatterns[]): Selection {
+  const byTitle: Candidate[] = [];
+  const otherCandidates = [...selection.byText];
+  for (const candidate of selection.byTitle) {
+    const isTitleMatch = hasAllWords(candidate.document.title, words, 'atWordStart');
+    (isTitleMatch ? byTitle : otherCandidates).push(candidate);
+  }
+  const byText = otherCandidates
+    .map(candidate => narrowCandidate(candidate, words))
+    .filter(candidate => candidate !== undefined);
+  return { words, byTitle, byText };
 }
 
 /** The cited paragraph must exist, or "12 m" would be taken for Rule 12(m). */
 function matchCitation(
-  documents: readonly SearchDocument[],
+  candidates: readonly Candidate[],
   { ruleId, label }: Citation,
 ): Match | undefined {
-  const document = documents.find(({ item }) => item.type === 'rule' && item.id === ruleId);
-  if (!document) return undefined;
-  const match = { document, excerpts: document.excerpts, rank: RANKS.citedRule, tieBreaker: 0 };
+  const candidate = candidates.find(
+    ({ document: { item } }) => item.type === 'rule' && item.id === ruleId,
+  );
+  if (!candidate) return undefined;
+  const match = { ...candidate, rank: RANKS.citedRule, tieBreaker: 0 };
   if (!label) return match;
-  const bestExcerpt = document.excerpts.find(({ anchor }) => anchor?.startsWith(label));
+  const bestExcerpt = candidate.excerpts.find(({ anchor }) => anchor?.startsWith(label));
   return bestExcerpt && { ...match, bestExcerpt };
 }
 
 /** Rules come first, in their own order, then shorter titles, which the query covers better. */
-function matchTitle(document: SearchDocument, rank: number): Match {
+function createTitleMatch({ document, documentIndex, excerpts }: Candidate, rank: number): Match {
   const tieBreaker = document.item.type === 'rule' ? 0 : document.title.length;
-  return { document, excerpts: document.excerpts, rank, tieBreaker };
+  return { document, documentIndex, excerpts, rank, tieBreaker };
 }
 
-function matchCandidate(candidate: Candidate, { phrase, words }: CompiledQuery): Match | undefined {
-  const { document } = candidate;
-  const { title } = document;
-  const missingWords = words.filter(word => !word.atWordStart.test(title));
-  if (missingWords.length === 0) {
-    const hasWholeWords = hasAllWords(title, words, 'asWholeWord');
-    return matchTitle(document, hasWholeWords ? RANKS.titleWords : RANKS.titleWordStarts);
-  }
+function rankByTitle(candidate: Candidate, { words }: CompiledQuery): Match {
+  const hasWholeWords = hasAllWords(candidate.document.title, words, 'asWholeWord');
+  return createTitleMatch(candidate, hasWholeWords ? RANKS.titleWords : RANKS.titleWordStarts);
+}
 
+function rankByText(candidate: Candidate, { phrase, words }: CompiledQuery): Match {
+  const { document, documentIndex } = candidate;
+  const missingWords = listMissingWords(document, words);
   const excerpts = candidate.excerpts.filter(({ text }) =>
     hasAllWords(text, missingWords, 'anywhere'),
   );
-  const tieBreaker = -excerpts.length;
+  const createMatch = (rank: number, bestExcerpt?: SearchExcerpt): Match => {
+    return { document, documentIndex, excerpts, rank, tieBreaker: -excerpts.length, bestExcerpt };
+  };
   const phraseExcerpt = excerpts.find(({ text }) => phrase.atWordStart.test(text));
-  if (phraseExcerpt) {
-    return {
-      document,
-      excerpts,
-      rank: RANKS.excerptPhrase,
-      tieBreaker,
-      bestExcerpt: phraseExcerpt,
-    };
-  }
-  if (hasAllWords(title, missingWords, 'anywhere'))
-    return matchTitle(document, RANKS.titleSubstrings);
-  if (excerpts.length === 0) return undefined;
+  if (phraseExcerpt) return createMatch(RANKS.excerptPhrase, phraseExcerpt);
+  if (hasAllWords(document.title, missingWords, 'anywhere'))
+    return createTitleMatch(candidate, RANKS.titleSubstrings);
   const wordExcerpt = excerpts.find(({ text }) => hasAllWords(text, missingWords, 'atWordStart'));
-  const rank = wordExcerpt ? RANKS.excerptWordStarts : RANKS.excerptSubstrings;
-  return { document, excerpts, rank, tieBreaker, bestExcerpt: wordExcerpt ?? excerpts[0] };
+  return wordExcerpt
+    ? createMatch(RANKS.excerptWordStarts, wordExcerpt)
+    : createMatch(RANKS.excerptSubstrings, excerpts[0]);
+}
+
+function compareMatches(left: Match, right: Match): number {
+  return (
+    left.rank - right.rank ||
+    left.tieBreaker - right.tieBreaker ||
+    left.documentIndex - right.documentIndex
+  );
 }
 
 function convertToResult({ document, rank, bestExcerpt }: Match): SearchResult {
@@ -115,38 +153,61 @@ function convertToResult({ document, rank, bestExcerpt }: Match): SearchResult {
   };
 }
 
+/** Ranks `selection.byText`, which reads all their excerpts, only for a slice that reaches them. */
+function rankSelection(
+  selection: Selection,
+  query: CompiledQuery,
+  citedMatch?: Match,
+): ResultSequence<SearchResult> {
+  const omitCited = <Item extends Candidate>(candidates: Item[]) =>
+    citedMatch ? candidates.filter(({ document }) => document !== citedMatch.document) : candidates;
+  const leadingMatches = omitCited(selection.byTitle)
+    .map(candidate => rankByTitle(candidate, query))
+    .concat(citedMatch ?? [])
+    .sort(compareMatches);
+  const length = leadingMatches.length + omitCited(selection.byText).length;
+  let allMatches: Match[] | undefined;
+
+  function rankAll(): Match[] {
+    const textMatches = selection.byText.map(candidate => rankByText(candidate, query));
+    // These have only their matching excerpts, which shortens the next search.
+    selection.byText = textMatches.sort(compareMatches);
+    return leadingMatches.concat(omitCited(textMatches));
+  }
+
+  return {
+    length,
+    slice(startIndex = 0, endIndex = length) {
+      const matches =
+        endIndex <= leadingMatches.length ? leadingMatches : (allMatches ??= rankAll());
+      return matches.slice(startIndex, endIndex).map(convertToResult);
+    },
+  };
+}
+
 /**
  * Returns a function that lists, best first, the items whose title and one excerpt together have
  * every word of `query`. If `query` narrows the previous one, only that one's matches are searched.
  */
 export function createStudySearch(
   documents: readonly SearchDocument[],
-): (query: string) => SearchResult[] {
-  const allCandidates = documents.map(document => ({ document, excerpts: document.excerpts }));
-  let previousWords: PhrasePatterns[] = [];
-  let previousMatches: Candidate[] = allCandidates;
-
-  function matchText(query: CompiledQuery): Match[] {
-    const isNarrower = previousWords.every(prefix =>
-      query.words.some(word => isNarrowerWord(word.text, prefix.text)),
-    );
-    const matches = (isNarrower ? previousMatches : allCandidates)
-      .map(candidate => matchCandidate(candidate, query))
-      .filter(match => match !== undefined);
-    previousWords = query.words;
-    previousMatches = matches;
-    return matches;
-  }
+): (query: string) => ResultSequence<SearchResult> {
+  const allCandidates = documents.map((document, documentIndex) => ({
+    document,
+    documentIndex,
+    excerpts: document.excerpts,
+  }));
+  const fullSelection: Selection = { words: [], byTitle: allCandidates, byText: [] };
+  let selection = fullSelection;
 
   return query => {
     const compiledQuery = compileQuery(query);
-    if (compiledQuery.words.length === 0) return [];
+    const { words } = compiledQuery;
+    if (words.length === 0) return [];
+    const isNarrower = isNarrowerQuery(words, selection.words);
+    selection = narrowSelection(isNarrower ? selection : fullSelection, words);
     const citation = parseRuleQuery(query);
-    const citedMatch = citation && matchCitation(documents, citation);
-    return matchText(compiledQuery)
-      .filter(match => match.document !== citedMatch?.document)
-      .concat(citedMatch ?? [])
-      .sort((left, right) => left.rank - right.rank || left.tieBreaker - right.tieBreaker)
-      .map(convertToResult);
+    const citedMatch = citation && matchCitation(allCandidates, citation);
+    return rankSelection(selection, compiledQuery, citedMatch);
   };
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { glossaryCatalog } from '../../../catalog/glossary';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
-import { searchGlossary, sortGlossary } from '../../../domain/glossary/searchGlossary';
+import { createGlossarySearch, sortGlossary } from '../../../domain/glossary/searchGlossary';
 import type { SearchMatch } from '../../../domain/search/searchMatch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSheetItem } from '../../../hooks/useSheetItem';
@@ -26,8 +26,11 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
   const { open: openTerm, ...termSheet } = useSheetItem(
     params && glossaryCatalog.getById(params.termId),
   );
-  const allTerms = useMemo(() => sortGlossary(glossaryCatalog.listAll(), language), [language]);
-  const results = useMemo(() => searchGlossary(allTerms, query), [allTerms, query]);
+  const searchTerms = useMemo(
+    () => createGlossarySearch(sortGlossary(glossaryCatalog.listAll(), language)),
+    [language],
+  );
+  const results = useMemo(() => searchTerms(query), [searchTerms, query]);
 
   return (
     <>
@@ -37,9 +40,8 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
         onQueryChange={setQuery}
         summary={t('termCount', { count: results.length })}
         results={results}
-        keyExtractor={({ term }) => term.id}
         rowHeight={ROW_HEIGHT}
-        renderItem={({ item }) => <TermCard {...item} onOpen={openTerm} />}
+        renderRow={result => <TermCard {...result} onOpen={openTerm} />}
         ListEmptyComponent={NoMatches}
       />
       {termSheet.item && (

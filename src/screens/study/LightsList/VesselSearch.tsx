@@ -33,7 +33,6 @@ export function VesselSearch() {
   const [query, setQuery] = useState('');
   const [searchVessels] = useState(() => createVesselSearch(vesselCatalog.listAll()));
   const rows = searchVessels(query).map((vessel, index, vessels) => ({
-    key: vessel.id,
     vessel,
     hasGroupTitle: vessels[index - 1]?.group !== vessel.group,
   }));
@@ -45,8 +44,9 @@ export function VesselSearch() {
       results={rows}
       summary={t('vesselCount', { count: rows.length })}
       rowHeight={ROW_HEIGHT}
-      renderItem={({ item: { vessel, hasGroupTitle } }) => (
-        <VesselItem vessel={vessel} hasGroupTitle={hasGroupTitle} />
+      renderRow={({ vessel, hasGroupTitle }) => (
+        // A reused image would show the previous vessel until the next one is decoded.
+        <VesselItem key={vessel.id} vessel={vessel} hasGroupTitle={hasGroupTitle} />
       )}
       ListEmptyComponent={NoMatches}
     />

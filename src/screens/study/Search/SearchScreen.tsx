@@ -5,14 +5,21 @@ import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
 import { createStudySearch, type SearchResult } from '../../../domain/search/createStudySearch';
 import { detectLanguage } from '../../../domain/search/detectLanguage';
-import { getStudyItemKey } from '../../../domain/studyItem';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { SearchList } from '../../shared/SearchList';
+import { SearchList, useSearchQuery } from '../../shared/SearchList';
 import { SearchResultRow } from './SearchResultRow';
 
 const ROW_HEIGHT = 120;
+
+function NoResults() {
+  const { t } = useTranslation('study');
+  if (useSearchQuery() !== '') return <NoMatches />;
+  return (
+    <EmptyState icon="magnify" title={t('searchEmptyTitle')} message={t('searchEmptyMessage')} />
+  );
+}
 
 function SearchResults() {
   const { t } = useTranslation('study');
@@ -46,22 +53,11 @@ function SearchResults() {
       onQueryChange={changeQuery}
       summary={query === '' ? t('searchScope') : t('resultCount', { count: results.length })}
       results={results}
-      keyExtractor={result => getStudyItemKey(result.item)}
       rowHeight={ROW_HEIGHT}
-      renderItem={({ item: result }) => (
+      renderRow={result => (
         <SearchResultRow {...result} language={queryLanguage} onOpen={openResult} />
       )}
-      ListEmptyComponent={
-        query === '' ? (
-          <EmptyState
-            icon="magnify"
-            title={t('searchEmptyTitle')}
-            message={t('searchEmptyMessage')}
-          />
-        ) : (
-          <NoMatches />
-        )
-      }
+      ListEmptyComponent={NoResults}
     />
   );
 }

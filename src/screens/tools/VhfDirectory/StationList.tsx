@@ -95,7 +95,9 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
         summary={t('stationCount', { count: stations.length })}
         results={stations}
         rowHeight={ROW_HEIGHT}
-        renderItem={({ item }) => <StationCard station={item} onPress={() => openStation(item)} />}
+        renderRow={station => (
+          <StationCard station={station} onPress={() => openStation(station)} />
+        )}
         ListHeaderComponent={
           <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
         }
