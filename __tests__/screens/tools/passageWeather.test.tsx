@@ -3,6 +3,7 @@ import { createRange } from '../../../src/domain/arrays';
 import { HOUR_MS } from '../../../src/domain/time';
 import { restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
+import { focusView, pressHardwareKey } from '../../support/keyboard';
 import {
   GULF_CSV,
   importCsv,
@@ -34,6 +35,19 @@ test('the suggested departure brings every leg within limits', async () => {
     text: /Within limits|Near a limit/,
   });
   expect(screen.queryByText('Wind over 20 kn')).toBeNull();
+});
+
+test('a hardware keyboard steps the departure along the strip', async () => {
+  await saveCsv(GULF_CSV);
+  const getStrip = () => screen.getByRole('adjustable', { name: 'Departure' });
+  const getDepartureText = () => getStrip().props['aria-valuetext'].split(': ')[0];
+  const initialText = getDepartureText();
+  focusView(getStrip());
+
+  pressHardwareKey('right');
+
+  expect(getDepartureText()).not.toBe(initialText);
+  expect(screen.getByText(new RegExp(`^Departs ${getDepartureText()}`))).toBeOnTheScreen();
 });
 
 test('the legs’ waves share the precision that one of them needs beside the limit', async () => {

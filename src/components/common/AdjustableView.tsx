@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
+import { useArrowKeys } from './useArrowKeys';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A longer range moves by several steps for each action. */
@@ -16,16 +17,21 @@ interface AdjustableViewProps {
   children: ReactNode;
 }
 
-/** Presents its children to a screen reader as one control with a value that can be stepped. */
+/** Presents its children to a screen reader or a keyboard as one control with a value that can be stepped. */
 export function AdjustableView(props: AdjustableViewProps) {
   const { label, value, valueText, min, max, step, onValueChange, children } = props;
 
-  function adjustValue({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
-    const stepCount = Math.ceil((max - min) / step / MAX_ACTION_COUNT);
-    const stepIndex =
-      Math.round((value - min) / step) + (actionName === 'increment' ? stepCount : -stepCount);
+  function stepValue(stepCount: number) {
+    const stepIndex = Math.round((value - min) / step) + stepCount;
     onValueChange(Math.min(max, Math.max(min, min + stepIndex * step)));
   }
+
+  function adjustValue({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    const stepCount = Math.ceil((max - min) / step / MAX_ACTION_COUNT);
+    stepValue(actionName === 'increment' ? stepCount : -stepCount);
+  }
+
+  const keyboardProps = useArrowKeys(stepValue);
 
   return (
     <View
@@ -36,6 +42,7 @@ export function AdjustableView(props: AdjustableViewProps) {
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={adjustValue}
+      {...keyboardProps}
     >
       <View aria-hidden>{children}</View>
     </View>
