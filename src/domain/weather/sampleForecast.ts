@@ -1,5 +1,6 @@
 import { computeDistanceNm } from '../geodesy/greatCircle';
 import type { Position } from '../geodesy/position';
+import { memoizeByObject } from '../memoizeByObject';
 import { HOUR_MS } from '../time';
 import { getConditions, type Forecast } from './conditions';
 import { sampleGrid } from './sampleGrid';
@@ -33,15 +34,15 @@ export function findNearestForecast(
     .sort((left, right) => left.distanceNm - right.distanceNm)[0]?.forecast;
 }
 
-const forecastsByGrid = new WeakMap<WeatherGrid, Map<string, Forecast>>();
+const getForecastCache = memoizeByObject<WeatherGrid, Map<string, Forecast>>(() => new Map());
 
 /** The editor and the followed passage sample the same positions, at each opening and each hour. */
 function getGridForecast(grid: WeatherGrid, position: Position, fields?: readonly WeatherField[]) {
-  const forecasts = forecastsByGrid.get(grid) ?? new Map<string, Forecast>();
+  const forecasts = getForecastCache(grid);
   const key = [position.lat, position.lon, fields].join();
   const forecast = forecasts.get(key) ?? sampleGrid(grid, position, fields);
   if (forecasts.size >= MAX_CACHED_FORECAST_COUNT) forecasts.clear();
-  forecastsByGrid.set(grid, forecasts.set(key, forecast));
+  forecasts.set(key, forecast);
   return forecast;
 }
 

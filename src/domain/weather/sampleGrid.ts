@@ -1,5 +1,6 @@
 import { createRange, getItemAt } from '../arrays';
 import type { Position } from '../geodesy/position';
+import { memoizeByObject } from '../memoizeByObject';
 import { HOUR_MS } from '../time';
 import type { Forecast } from './conditions';
 import {
@@ -23,19 +24,13 @@ import {
 /** The wind is weaker over land, so a position at sea takes it from sea nodes, like the waves. */
 const WIND_FIELDS: WeatherField[] = ['windKn', 'windFromDeg', 'gustKn'];
 
-const hourlyWeightsByTimes = new WeakMap<number[], Weight[][]>();
-
 /** Returns the time weights of each hour. Every position of a grid shares them. */
-function listHourlyWeights(validTimesMs: number[]): Weight[][] {
+const listHourlyWeights = memoizeByObject((validTimesMs: number[]) => {
   const startMs = getItemAt(validTimesMs, 0);
-  const weights =
-    hourlyWeightsByTimes.get(validTimesMs) ??
-    createRange((Math.max(...validTimesMs) - startMs) / HOUR_MS + 1).map(hour =>
-      listTimeWeights(validTimesMs, startMs + hour * HOUR_MS),
-    );
-  hourlyWeightsByTimes.set(validTimesMs, weights);
-  return weights;
-}
+  return createRange((Math.max(...validTimesMs) - startMs) / HOUR_MS + 1).map(hour =>
+    listTimeWeights(validTimesMs, startMs + hour * HOUR_MS),
+  );
+});
 
 /** Removes the error of 32-bit storage, which could put a value that is on a limit over it. */
 function roundToHundredth(value: number): number {

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Attribution } from '../../../protocol/feeds/envelope';
 import {
   decodeWeatherGrid,
@@ -35,8 +36,6 @@ export interface CachedWeather extends ForecastSources {
   attribution: Attribution;
 }
 
-const decodedGrids = new WeakMap<CacheEntry<EncodedWeatherGrid>, RegionalGrid>();
-
 export function getGridShardId(region: WeatherRegion): string {
   return `weatherGrid/${region}`;
 }
@@ -51,19 +50,14 @@ function listPointShardIds({ points, passageId }: WeatherRequest): string[] {
 }
 
 /** Decodes each `entry` once. Throws if its samples are corrupt. */
-export function decodeGridEntry(
-  region: WeatherRegion,
-  entry: CacheEntry<EncodedWeatherGrid>,
-): RegionalGrid {
-  const grid = decodedGrids.get(entry) ?? {
+export const decodeGridEntry = weakMapMemoize(
+  (region: WeatherRegion, entry: CacheEntry<EncodedWeatherGrid>): RegionalGrid => ({
     ...decodeWeatherGrid(entry.payload),
     region,
     fetchedAtMs: entry.fetchedAtMs,
     byteCount: JSON.stringify(entry.payload).length,
-  };
-  decodedGrids.set(entry, grid);
-  return grid;
-}
+  }),
+);
 
 // Only `loadWeather` and the downloads put a shard in memory, and both validate it.
 export function findGridEntry(cache: FeedCacheState, region: WeatherRegion) {
