@@ -1,7 +1,11 @@
 import { View, type ViewStyle } from 'react-native';
 import type { GradientProps } from '../../src/services/gradient/GradientProps';
 
-export function BrowserGradient({ colors, style, children }: GradientProps) {
-  const gradientStyle = { backgroundImage: `linear-gradient(${colors.join(', ')})` } as ViewStyle;
-  return <View style={[style, gradientStyle]}>{children}</View>;
+export function BrowserGradient(props: GradientProps) {
+  const { colors, locations, isHorizontal, style, children } = props;
+  const stops = colors.map((color, index) =>
+    locations ? `${color} ${100 * (locations[index] ?? 1)}%` : color,
+  );
+  const backgroundImage = `linear-gradient(to ${isHorizontal ? 'right' : 'bottom'}, ${stops.join(', ')})`;
+  return <View style={[style, { backgroundImage } as ViewStyle]}>{children}</View>;
 }

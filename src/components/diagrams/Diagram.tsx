@@ -30,8 +30,10 @@ interface DiagramProps {
   /** For lettering that is part of the picture, or that the page repeats. */
   isTextSizeFixed?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Returns a `ShapeCanvas` to draw below `children`. `scale` is in points for each unit. */
+  renderCanvas?(scale: number): ReactNode;
   /** SVG elements. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 const Label = memo(function Label(label: SizedLabel & { scale: number }) {
@@ -92,6 +94,7 @@ export function Diagram({
   labels,
   isTextSizeFixed = false,
   style,
+  renderCanvas,
   children,
 }: DiagramProps) {
   const { width: measuredWidth, onLayout } = useMeasuredWidth();
@@ -103,21 +106,24 @@ export function Diagram({
       accessible={!isDecorative}
       aria-hidden={isDecorative}
       aria-label={description}
-      onLayout={labels && displayWidth === undefined ? onLayout : undefined}
+      onLayout={(labels || renderCanvas) && displayWidth === undefined ? onLayout : undefined}
       style={[
         styles.diagram,
         { width: displayWidth ?? '100%', aspectRatio: width / height },
         style,
       ]}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${width} ${height}`}
-        style={StyleSheet.absoluteFill}
-      >
-        {children}
-      </Svg>
+      {scale > 0 && renderCanvas?.(scale)}
+      {children && (
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${width} ${height}`}
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </Svg>
+      )}
       {scale > 0 && labels && (
         <Labels
           labels={labels}

@@ -7,18 +7,21 @@ import type { VectorShape } from './vectorShape';
 
 interface ShapeCanvasProps {
   /** These are recorded again only when they change. */
-  backdropShapes: readonly VectorShape[];
+  backdropShapes?: readonly VectorShape[];
   shapes: readonly VectorShape[];
   /** Points for each unit of the shapes. */
   scale?: number;
 }
 
-/** Fills its parent with one Skia picture, for a drawing that changes at each step of a drag. */
+/** Fills its parent with one Skia picture, for a drawing that has many parts or changes during a drag. */
 export function ShapeCanvas({ backdropShapes, shapes, scale = 1 }: ShapeCanvasProps) {
-  const backdrop = useMemo(() => recordShapes(Skia, backdropShapes), [backdropShapes]);
+  const backdrop = useMemo(
+    () => backdropShapes && recordShapes(Skia, backdropShapes),
+    [backdropShapes],
+  );
   const picture = recordPicture(Skia, canvas => {
     canvas.scale(scale, scale);
-    canvas.drawPicture(backdrop);
+    if (backdrop) canvas.drawPicture(backdrop);
     drawGroupShape(Skia, canvas, { shapes });
   });
   return <SkiaPictureView picture={picture} style={StyleSheet.absoluteFill} />;

@@ -1,16 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
-import {
-  ClipPath,
-  Defs,
-  G,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import { ClipPath, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useSvgId } from './useSvgId';
-import { listStopOffsets, type Gradient, type VectorShape } from './vectorShape';
+import { buildRectPath, listStopOffsets, type Gradient, type VectorShape } from './vectorShape';
 
 function collectGradients(shapes: readonly VectorShape[], gradients = new Set<Gradient>()) {
   shapes.forEach(shape => {
@@ -53,18 +44,18 @@ function renderShapes(
       const paint = typeof fill === 'string' ? fill : `url(#${idPrefix}${fill.id})`;
       return <Path key={index} {...shape} fill={paint} />;
     }
-    const { transform, opacity, clipRect } = shape;
+    const { transform, opacity, clipRect, clipPath = clipRect && buildRectPath(clipRect) } = shape;
     const id = `${parentId}-${index}`;
     return (
       <Fragment key={index}>
-        {clipRect && (
+        {clipPath && (
           <Defs>
             <ClipPath id={id}>
-              <Rect {...clipRect} />
+              <Path d={clipPath} />
             </ClipPath>
           </Defs>
         )}
-        <G transform={transform} opacity={opacity} clipPath={clipRect && `url(#${id})`}>
+        <G transform={transform} opacity={opacity} clipPath={clipPath && `url(#${id})`}>
           {renderShapes(shape.shapes, idPrefix, id)}
         </G>
       </Fragment>

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPaint, SkPicture, SkShader } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkPath, SkPicture, SkShader } from '@shopify/react-native-skia';
 import {
   CLIP_OP_INTERSECT,
   createFillPaint,
@@ -44,11 +44,16 @@ function createPaint(skia: SkiaApi, fill: string | Gradient, opacity?: number): 
   return paint;
 }
 
+function parsePath(skia: SkiaApi, d: string): SkPath {
+  const path = skia.Path.MakeFromSVGString(d);
+  if (!path) throw new Error(`d is not an SVG path: "${d}"`);
+  return path;
+}
+
 function drawPathShape(skia: SkiaApi, canvas: SkCanvas, shape: PathShape): void {
   const { d, fill, stroke, strokeDasharray } = shape;
   if (d === '') return;
-  const path = skia.Path.MakeFromSVGString(d);
-  if (!path) throw new Error(`d is not an SVG path: "${d}"`);
+  const path = parsePath(skia, d);
   if (fill) canvas.drawPath(path, createPaint(skia, fill, shape.fillOpacity));
   if (stroke) {
     const paint = createPaint(skia, stroke, shape.strokeOpacity);
@@ -63,8 +68,9 @@ function drawPathShape(skia: SkiaApi, canvas: SkCanvas, shape: PathShape): void 
 }
 
 export function drawGroupShape(skia: SkiaApi, canvas: SkCanvas, group: GroupShape): void {
-  const { clipRect, opacity = 1 } = group;
+  const { clipRect, clipPath, opacity = 1 } = group;
   if (clipRect) canvas.clipRect(clipRect, CLIP_OP_INTERSECT, true);
+  if (clipPath) canvas.clipPath(parsePath(skia, clipPath), CLIP_OP_INTERSECT, true);
   if (opacity < 1) canvas.saveLayer(createFillPaint(skia, 'black', opacity));
   group.shapes.forEach(shape => {
     const saveCount = canvas.save();

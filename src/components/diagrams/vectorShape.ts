@@ -36,6 +36,8 @@ export interface GroupShape {
   transform?: Matrix;
   opacity?: number;
   clipRect?: Rect;
+  /** An SVG path, in place of `clipRect`. */
+  clipPath?: string;
 }
 
 /** A drawing as data, which `VectorShapes` renders as SVG and `recordShapes` with Skia. */
@@ -46,6 +48,17 @@ export const UNIT_CIRCLE_PATH = buildCirclePath(ORIGIN, 1);
 
 export function createScaleMatrix(scale: number, { x, y }: Point): Matrix {
   return [scale, 0, 0, scale, x, y];
+}
+
+/** Returns an ellipse whose `stops` run outwards from `center`. */
+export function buildGlowShape(
+  id: string,
+  { x, y }: Point,
+  radii: Point,
+  stops: readonly GradientStop[],
+): PathShape {
+  const transform: Matrix = [radii.x, 0, 0, radii.y, x, y];
+  return { d: UNIT_CIRCLE_PATH, transform, fill: { id, stops, radius: 1 } };
 }
 
 export function listStopOffsets({ stops }: Gradient): number[] {

@@ -1,6 +1,8 @@
 import LinearGradient from 'react-native-linear-gradient';
 import type { GradientProps } from './GradientProps';
 
-export function DeviceGradient(props: GradientProps) {
-  return <LinearGradient {...props} />;
+const HORIZONTAL_AXIS = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+
+export function DeviceGradient({ isHorizontal, ...props }: GradientProps) {
+  return <LinearGradient {...(isHorizontal && HORIZONTAL_AXIS)} {...props} />;
 }

@@ -5,10 +5,11 @@ import { BearingScale } from '../../../../components/diagrams/BearingScale';
 import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { getPolarPoint } from '../../../../components/diagrams/polarGeometry';
+import { VectorShapes } from '../../../../components/diagrams/VectorShapes';
 import { useFigureWidth } from '../../../../components/frame/useContentWidth';
 import type { CelestialBody } from '../../../../domain/celestial/body';
 import { useTheme } from '../../../../styles/theme';
-import { BodyMarker } from './BodyMarker';
+import { buildBodyShapes } from './bodyShapes';
 
 const WIDTH = 358;
 const HEIGHT = 310;
@@ -26,7 +27,7 @@ interface AzimuthRoseProps {
 
 /** A north-up compass rose on slate, with a dashed line from its centre to the body. */
 export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: AzimuthRoseProps) {
-  const { colors } = useTheme();
+  const { name, colors } = useTheme();
   const bodyPoint = getPolarPoint(ROSE_CENTER, BODY_DISTANCE, azimuthDeg);
   const displayWidth = useFigureWidth();
   // Large labels in the corners need the room of the scale's figures.
@@ -60,7 +61,7 @@ export function AzimuthRose({ body, azimuthDeg, children, ...diagramProps }: Azi
         strokeDasharray="4 4"
       />
       {children}
-      <BodyMarker body={body} center={bodyPoint} />
+      <VectorShapes shapes={buildBodyShapes(body, bodyPoint, name)} />
       <Circle
         cx={ROSE_CENTER.x}
         cy={ROSE_CENTER.y}

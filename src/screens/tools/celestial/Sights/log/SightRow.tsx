@@ -16,7 +16,7 @@ import { useTranslation } from '../../../../../i18n/useTranslation';
 import { layout } from '../../../../../styles/layout';
 import { SPACING } from '../../../../../styles/metrics';
 import { createThemedStyles, useTheme } from '../../../../../styles/theme';
-import { STAR_PATH } from '../../shared/BodyMarker';
+import { STAR_PATH } from '../../shared/bodyShapes';
 import { useBodyName } from '../../shared/useBodyName';
 
 /** From this width at 100% text, Ho, Hc and Zn are columns instead of a second line. */

@@ -26,10 +26,11 @@ interface StarTileProps {
   star: SkyBody<Star>;
   color: string;
   isTaken: boolean;
+  isStacked: boolean;
 }
 
 /** Opens the sight form with this star chosen. */
-function StarTile({ star, color, isTaken }: StarTileProps) {
+function StarTile({ star, color, isTaken, isStacked }: StarTileProps) {
   const { t } = useTranslation('starFix');
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -55,7 +56,7 @@ function StarTile({ star, color, isTaken }: StarTileProps) {
     <Touchable
       aria-label={isTaken ? `${label}. ${t('taken')}` : label}
       onPress={startSight}
-      style={[styles.tile, colorStyle]}
+      style={[styles.tile, !isStacked && styles.columnTile, colorStyle]}
     >
       <AppText variant="label" style={{ color }}>
         {name}
@@ -108,13 +109,13 @@ export function BestStars({ plan, sights, zone, coloredBodyIds }: BestStarsProps
       </View>
       <View style={isStacked ? layout.tightColumn : styles.tiles}>
         {bestStars.map(star => (
-          <View key={star.body.id} style={!isStacked && layout.fill}>
-            <StarTile
-              star={star}
-              color={getBodyColor(star.body)}
-              isTaken={takenBodyIds.includes(star.body.id)}
-            />
-          </View>
+          <StarTile
+            key={star.body.id}
+            star={star}
+            color={getBodyColor(star.body)}
+            isTaken={takenBodyIds.includes(star.body.id)}
+            isStacked={isStacked}
+          />
         ))}
       </View>
     </View>
@@ -133,8 +134,8 @@ const styles = StyleSheet.create({
   rightAligned: { justifyContent: 'flex-end' },
   cornerBadge: { position: 'absolute', top: -SPACING.xs, end: -SPACING.xs },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
+  columnTile: { flex: 1 },
   tile: {
-    flexGrow: 1,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     borderWidth: StyleSheet.hairlineWidth,

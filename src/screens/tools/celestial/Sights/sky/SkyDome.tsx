@@ -1,36 +1,28 @@
-import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useTextScale } from '../../../../../components/common/useTextScale';
 import { BearingScale } from '../../../../../components/diagrams/BearingScale';
-import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { Diagram } from '../../../../../components/diagrams/Diagram';
 import { getPolarPoint, type Point } from '../../../../../components/diagrams/polarGeometry';
-import { useSvgId } from '../../../../../components/diagrams/useSvgId';
+import { ShapeCanvas } from '../../../../../components/diagrams/ShapeCanvas';
 import type { CelestialBody } from '../../../../../domain/celestial/body';
 import type { SightPlan } from '../../../../../domain/celestial/planning/planSights';
 import { isPolaris } from '../../../../../domain/celestial/polarisLatitude';
 import { formatClockTime, type ClockZone } from '../../../../../domain/clockZone';
 import { useTranslation } from '../../../../../i18n/useTranslation';
-import { SKY_COLORS } from '../../../../../styles/skyColors';
 import { useTheme } from '../../../../../styles/theme';
-import { BodyMarker, buildDotPath, buildStarPath } from '../../shared/BodyMarker';
 import { useBodyName } from '../../shared/useBodyName';
 import { useBodyColor } from '../useBodyColor';
+import { BEST_STAR_RADIUS, buildDomeShapes, RING_ALTITUDES_DEG } from './domeShapes';
 import { layOutDomeLabels, type NamedMarker } from './layOutDomeLabels';
 
 const SCALE_MARGIN = 30;
 const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 const CARDINAL_LABEL_OFFSET = 19;
-const RING_ALTITUDES_DEG = [30, 60];
 const RING_LABEL_AZIMUTHS_DEG = [180, 200, 160, 220, 140, 240, 120, 300, 330, 0];
-const BEST_STAR_RADIUS = 12;
 /** Beyond this, the longest names do not fit beside their stars. */
 const MAX_LABEL_SCALE = 1.4;
 /** The dome names one body, brightest first, for each such length of its diameter. */
 const DIAMETER_PER_NAME = 22;
-/** The glow is drawn while the Sun is above this. */
-const MIN_GLOW_ALTITUDE_DEG = -18;
 
 /** The Moon and planets are drawn and ranked like the brightest stars. */
 function getMagnitude(body: CelestialBody): number {
@@ -49,62 +41,6 @@ function sampleSpoke(center: Point, end: Point): Point[] {
   }));
 }
 
-interface DomeGroundProps {
-  center: Point;
-  radius: number;
-  sun: SightPlan['sun'];
-}
-
-function DomeGround({ center, radius, sun }: DomeGroundProps) {
-  const { name, colors } = useTheme();
-  const skyColors = SKY_COLORS[name];
-  const skyId = useSvgId();
-  const glowId = useSvgId();
-  const glowCenter = getPolarPoint(center, 1.3 * radius, sun.azimuthDeg);
-  const circleProps = { cx: center.x, cy: center.y, r: radius };
-  return (
-    <>
-      <Defs>
-        <RadialGradient id={skyId}>
-          <Stop offset={0.1} stopColor={skyColors.zenith} />
-          <Stop offset={0.85} stopColor={skyColors.dome} />
-          <Stop offset={1} stopColor={skyColors.domeHorizon} />
-        </RadialGradient>
-        <RadialGradient
-          id={glowId}
-          gradientUnits="userSpaceOnUse"
-          cx={glowCenter.x}
-          cy={glowCenter.y}
-          r={0.9 * radius}
-        >
-          <Stop offset={0.33} stopColor={skyColors.afterglow} />
-          <Stop offset={0.56} stopColor={skyColors.afterglowEdge} stopOpacity={0.5} />
-          <Stop offset={1} stopColor={skyColors.civil} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Circle {...circleProps} fill={`url(#${skyId})`} stroke={colors.muted} strokeOpacity={0.7} />
-      {sun.altitudeDeg > MIN_GLOW_ALTITUDE_DEG && (
-        <Circle {...circleProps} fill={`url(#${glowId})`} />
-      )}
-      <Path
-        d={RING_ALTITUDES_DEG.map(altitudeDeg =>
-          buildDotPath(center, radius * (1 - altitudeDeg / 90)),
-        ).join('')}
-        fill="none"
-        stroke={skyColors.label}
-        strokeOpacity={0.14}
-      />
-      <BearingScale
-        center={center}
-        radius={radius}
-        color={colors.muted}
-        labelStepDeg={30}
-        hasCardinalLabels={false}
-      />
-    </>
-  );
-}
-
 interface SkyDomeProps {
   plan: SightPlan;
   size: number;
@@ -116,7 +52,6 @@ interface SkyDomeProps {
 export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
   const { t } = useTranslation('starFix');
   const { name, colors } = useTheme();
-  const skyColors = SKY_COLORS[name];
   const getBodyName = useBodyName();
   const getBodyColor = useBodyColor(coloredBodyIds);
   const textScale = Math.min(useTextScale(), MAX_LABEL_SCALE);
@@ -124,7 +59,11 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
   const radius = size / 2 - SCALE_MARGIN;
   const projectBody = ({ altitudeDeg, azimuthDeg }: { altitudeDeg: number; azimuthDeg: number }) =>
     getPolarPoint(center, radius * (1 - altitudeDeg / 90), azimuthDeg);
-  const bestStars = plan.bestStars.map(star => ({ body: star.body, ...projectBody(star) }));
+  const bestStars = plan.bestStars.map(star => ({
+    body: star.body,
+    color: getBodyColor(star.body),
+    ...projectBody(star),
+  }));
   const otherBodies = plan.bodies
     .filter(({ body }) => bestStars.every(star => star.body !== body))
     .sort((left, right) => getNamingRank(left.body) - getNamingRank(right.body))
@@ -137,10 +76,9 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
   const nameCount = Math.floor((2 * radius) / DIAMETER_PER_NAME);
   const minorStyle = { fontSize: 11 * textScale, weight: 'regular', isOptional: true } as const;
   const markers: NamedMarker[] = [
-    ...bestStars.map(({ body, ...point }) => ({
-      ...point,
+    ...bestStars.map(({ body, ...marker }) => ({
+      ...marker,
       text: getBodyName(body),
-      color: getBodyColor(body),
       fontSize: 13 * textScale,
       markerRadius: BEST_STAR_RADIUS + 2,
     })),
@@ -168,6 +106,7 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
     color: colors.onSlate,
     fontSize: 13 * textScale,
   }));
+  const dome = { center, radius, sun: plan.sun, moon, dots, bestStars, horizonColor: colors.muted };
 
   return (
     <Diagram
@@ -178,35 +117,15 @@ export function SkyDome({ plan, size, zone, coloredBodyIds }: SkyDomeProps) {
       labels={[...labels, ...cardinalLabels]}
       isTextSizeFixed
       style={styles.dome}
+      renderCanvas={() => <ShapeCanvas shapes={buildDomeShapes(dome, name)} />}
     >
-      <DomeGround center={center} radius={radius} sun={plan.sun} />
-      <Path
-        d={dots.map(marker => buildDotPath(marker, 2.4 * marker.markerRadius)).join('')}
-        fill={skyColors.label}
-        fillOpacity={0.09}
+      <BearingScale
+        center={center}
+        radius={radius}
+        color={colors.muted}
+        labelStepDeg={30}
+        hasCardinalLabels={false}
       />
-      <Path
-        d={dots.map(marker => buildDotPath(marker, marker.markerRadius)).join('')}
-        fill={skyColors.label}
-      />
-      {moon && <BodyMarker body="moon" center={moon} />}
-      {bestStars.map(({ body, x, y }) => {
-        const color = getBodyColor(body);
-        const ring = { cx: x, cy: y, r: BEST_STAR_RADIUS, stroke: color };
-        return (
-          <Fragment key={body.id}>
-            <Path
-              d={buildLinePath([center, { x, y }])}
-              stroke={color}
-              strokeWidth={1.5}
-              strokeDasharray="2 4"
-            />
-            <Circle {...ring} fill={skyColors.dome} strokeWidth={9} strokeOpacity={0.14} />
-            <Circle {...ring} fill={color} fillOpacity={0.2} strokeWidth={1.5} />
-          </Fragment>
-        );
-      })}
-      <Path d={bestStars.map(buildStarPath).join('')} fill={skyColors.label} />
     </Diagram>
   );
 }

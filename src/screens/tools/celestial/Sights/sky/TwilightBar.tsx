@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../../../../../components/common/AppText';
 import { LeftToRight } from '../../../../../components/common/LeftToRight';
-import { useSvgId } from '../../../../../components/diagrams/useSvgId';
 import type { SightTwilight } from '../../../../../domain/celestial/planning/findSightTwilight';
 import {
   formatClockOffset,
@@ -10,6 +8,7 @@ import {
   type ClockZone,
 } from '../../../../../domain/clockZone';
 import { MINUTE_MS } from '../../../../../domain/time';
+import { useServices } from '../../../../../hooks/useServices';
 import { formatTimeSpan } from '../../../../../i18n/formatTimeSpan';
 import { useLanguage } from '../../../../../i18n/useLanguage';
 import { useTranslation } from '../../../../../i18n/useTranslation';
@@ -20,38 +19,36 @@ import { useTheme } from '../../../../../styles/theme';
 
 /** Keeps the marker whole at the ends of the bar. */
 const MARGIN_PERCENT = 2.5;
+const MARKER_SIZE = 15;
+const COLOR_LOCATIONS = [0, 0.35, 0.65, 1];
 
 function TwilightTrack({ twilight, nowMs }: { twilight: SightTwilight; nowMs: number }) {
   const { name, colors } = useTheme();
   const skyColors = SKY_COLORS[name];
-  const gradientId = useSvgId();
+  const { Gradient } = useServices();
   const { startMs, endMs, civilMs, sunEvent } = twilight;
   const getX = (timeMs: number) =>
-    `${MARGIN_PERCENT + ((100 - 2 * MARGIN_PERCENT) * (timeMs - startMs)) / (endMs - startMs)}%`;
-  const sunX = sunEvent === 'set' ? 0 : 1;
+    `${MARGIN_PERCENT + ((100 - 2 * MARGIN_PERCENT) * (timeMs - startMs)) / (endMs - startMs)}%` as const;
+  const { afterglow, afterglowEdge, civil, nautical, label } = skyColors;
+  const duskColors = [afterglow, afterglowEdge, civil, nautical];
   return (
-    <Svg width="100%" height={18}>
-      <Defs>
-        <LinearGradient id={gradientId} x1={sunX} y1={0} x2={1 - sunX} y2={0}>
-          <Stop offset={0} stopColor={skyColors.afterglow} />
-          <Stop offset={0.35} stopColor={skyColors.afterglowEdge} />
-          <Stop offset={0.65} stopColor={skyColors.civil} />
-          <Stop offset={1} stopColor={skyColors.nautical} />
-        </LinearGradient>
-      </Defs>
-      <Rect y={6} width="100%" height={6} rx={3} fill={`url(#${gradientId})`} />
-      <Rect x={getX(civilMs)} y={3} width={1.5} height={12} fill={skyColors.label} />
+    <View style={styles.track}>
+      <Gradient
+        colors={sunEvent === 'set' ? duskColors : [...duskColors].reverse()}
+        locations={COLOR_LOCATIONS}
+        isHorizontal
+        style={styles.bar}
+      />
+      <View style={[styles.civilTick, { left: getX(civilMs), backgroundColor: label }]} />
       {nowMs >= startMs && (
-        <Circle
-          cx={getX(nowMs)}
-          cy={9}
-          r={6.5}
-          fill={colors.accent}
-          stroke={skyColors.label}
-          strokeWidth={2}
+        <View
+          style={[
+            styles.marker,
+            { left: getX(nowMs), borderColor: label, backgroundColor: colors.accent },
+          ]}
         />
       )}
-    </Svg>
+    </View>
   );
 }
 
@@ -110,5 +107,16 @@ export function TwilightBar({ twilight, nowMs, zone }: TwilightBarProps) {
 }
 
 const styles = StyleSheet.create({
+  track: { height: 18, justifyContent: 'center' },
+  bar: { height: 6, borderRadius: 3 },
+  civilTick: { position: 'absolute', width: 1.5, height: 12 },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    borderWidth: 2,
+    borderRadius: MARKER_SIZE / 2,
+  },
   limits: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
 });
