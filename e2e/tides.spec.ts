@@ -12,7 +12,7 @@ test('the curve and the working appear with the network blocked', async ({ page,
   await openPort(page, 'Muscat');
   await pressButton(page, 'Show working');
 
-  await expect(getTideCurve(page).locator('svg').first()).toBeVisible();
+  await expect(getTideCurve(page).locator('canvas').first()).toBeVisible();
   await expect(getShownText(page, 'h = Z₀ + Σ f·H·cos θ')).toBeVisible();
   await expect(page.getByRole('listitem').filter({ hasText: /^M2/ })).toContainText('V₀+u');
 });

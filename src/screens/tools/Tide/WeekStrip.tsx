@@ -42,21 +42,20 @@ export function WeekStrip({ days, date, todayDate, onSelect }: WeekStripProps) {
             onPress={() => onSelect(day.date)}
             style={[styles.day, isSelected && styles.selectedDay]}
           >
-            <View style={[styles.heading, isSelected && styles.selectedHeading]}>
-              <AppText
-                variant="micro"
-                color={isSelected ? 'onPrimary' : 'muted'}
-                numberOfLines={1}
-                allowFontScaling={false}
-                isCompact
-                style={styles.weekday}
-              >
-                {day.date === todayDate ? t('today') : formatDate(day.date, 'weekday', language)}
-              </AppText>
-              <AppText variant="subheading" color={isSelected ? 'onPrimary' : 'text'} isCompact>
-                {Number(day.date.slice(-2))}
-              </AppText>
-            </View>
+            {isSelected && <View style={styles.selectedHeading} />}
+            <AppText
+              variant="micro"
+              color={isSelected ? 'onPrimary' : 'muted'}
+              numberOfLines={1}
+              allowFontScaling={false}
+              isCompact
+              style={styles.weekday}
+            >
+              {day.date === todayDate ? t('today') : formatDate(day.date, 'weekday', language)}
+            </AppText>
+            <AppText variant="subheading" color={isSelected ? 'onPrimary' : 'text'} isCompact>
+              {Number(day.date.slice(-2))}
+            </AppText>
           </Touchable>
         );
       })}
@@ -75,10 +74,23 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
-  day: { flex: 1, overflow: 'hidden', paddingBottom: CURVE_HEIGHT, borderRadius: RADIUS.md },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    overflow: 'hidden',
+    paddingTop: SPACING.xs,
+    paddingBottom: CURVE_HEIGHT + SPACING.xs,
+    borderRadius: RADIUS.md,
+  },
   selectedDay: { backgroundColor: colors.tint },
-  heading: { alignItems: 'center', paddingVertical: SPACING.xs },
-  selectedHeading: { backgroundColor: colors.primary },
+  selectedHeading: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: CURVE_HEIGHT,
+    backgroundColor: colors.primary,
+  },
   // Seven Arabic weekdays, which have no short form, fit 320 points only at this size.
   weekday: { fontSize: TEXT_VARIANTS.micro.fontSize },
   curve: { position: 'absolute', bottom: 0, pointerEvents: 'none' },

@@ -47,37 +47,57 @@ function getSunOpacity(
   return opacity > 0 && labels.some(coversSun) ? 0 : opacity;
 }
 
-interface CursorMarksProps {
+interface MarkSources {
   port: Port;
   days: readonly TideDay[];
   extremeLabels: readonly ExtremeLabel[];
-  cursorMs: SharedValue<number>;
   scale: SceneScale;
 }
 
-/** The cursor's line, on which the Sun and the water level move on the UI thread. */
-export function CursorMarks({ port, days, extremeLabels, cursorMs, scale }: CursorMarksProps) {
+function createWaterSeries({ days }: MarkSources): TimeSeries {
+  const { startMs, heightsM } = joinDayCurves(days);
+  return { startMs, stepMs: TIDE_STEP_MS, values: new Float32Array(heightsM) };
+}
+
+function createSunSeries({ port, days, scale }: MarkSources): TimeSeries {
+  const altitudesDeg = days.flatMap(day => getSkyOutline(port, day).sunAltitudesDeg.slice(0, -1));
+  const values = new Float32Array(altitudesDeg.map(scale.getSkyY));
+  return { startMs: getItemAt(days, 0).startMs, stepMs: SUN_STEP_MS, values };
+}
+
+function useMarkStyles({ cursorX: left }: SceneScale) {
   const styles = useStyles();
   const sunColor = SKY_COLORS[useTheme().name].sun;
-  const { cursorX: left, top, axisY, getY, getSkyY } = scale;
-  const { startMs } = getItemAt(days, 0);
-  const waterYs = {
-    startMs,
-    stepMs: TIDE_STEP_MS,
-    values: new Float32Array(joinDayCurves(days).heightsM.map(getY)),
+  return {
+    sun: [styles.sun, { left, backgroundColor: sunColor, boxShadow: `0 0 22px 8px ${sunColor}88` }],
+    dot: [styles.dot, { left }],
   };
-  const sunAltitudesDeg = days.flatMap(day =>
-    getSkyOutline(port, day).sunAltitudesDeg.slice(0, -1),
+}
+
+function StillMarks({ timeMs, ...sources }: MarkSources & { timeMs: number }) {
+  const { extremeLabels, scale } = sources;
+  const styles = useMarkStyles(scale);
+  const waterY = scale.getY(interpolateTimeSeries(createWaterSeries(sources), timeMs));
+  const sunY = interpolateTimeSeries(createSunSeries(sources), timeMs);
+  const opacity = getSunOpacity(timeMs, sunY, extremeLabels, scale);
+  return (
+    <>
+      <View style={[styles.sun, { opacity, transform: [{ translateY: sunY }] }]} />
+      <View style={[styles.dot, { transform: [{ translateY: waterY }] }]} />
+    </>
   );
-  const sunYs = {
-    startMs,
-    stepMs: SUN_STEP_MS,
-    values: new Float32Array(sunAltitudesDeg.map(getSkyY)),
-  };
+}
+
+function MovingMarks({ cursorMs, ...sources }: MarkSources & { cursorMs: SharedValue<number> }) {
+  const { extremeLabels, scale } = sources;
+  const styles = useMarkStyles(scale);
+  const heightsM = createWaterSeries(sources);
+  const waterYs = { ...heightsM, values: heightsM.values.map(scale.getY) };
+  const sunYs = createSunSeries(sources);
   const sunOpacities = {
     ...sunYs,
     values: sunYs.values.map((y, index) =>
-      getSunOpacity(startMs + index * SUN_STEP_MS, y, extremeLabels, scale),
+      getSunOpacity(sunYs.startMs + index * sunYs.stepMs, y, extremeLabels, scale),
     ),
   };
   const dotStyle = useAnimatedStyle(() => ({
@@ -89,15 +109,30 @@ export function CursorMarks({ port, days, extremeLabels, cursorMs, scale }: Curs
   }));
   return (
     <>
+      <Animated.View style={[styles.sun, sunStyle]} />
+      <Animated.View style={[styles.dot, dotStyle]} />
+    </>
+  );
+}
+
+interface CursorMarksProps extends MarkSources {
+  cursorMs: SharedValue<number>;
+  /** The time under the cursor until the first scroll, from which the marks move on the UI thread. */
+  stillMs: number | null;
+}
+
+/** The cursor's line, with the Sun and the water level on it. */
+export function CursorMarks({ cursorMs, stillMs, ...sources }: CursorMarksProps) {
+  const styles = useStyles();
+  const { cursorX: left, top, axisY } = sources.scale;
+  return (
+    <>
       <View style={[styles.line, { left, top: top + SPACING.sm, height: axisY - top }]} />
-      <Animated.View
-        style={[
-          styles.sun,
-          { left, backgroundColor: sunColor, boxShadow: `0 0 22px 8px ${sunColor}88` },
-          sunStyle,
-        ]}
-      />
-      <Animated.View style={[styles.dot, { left }, dotStyle]} />
+      {stillMs === null ? (
+        <MovingMarks {...sources} cursorMs={cursorMs} />
+      ) : (
+        <StillMarks {...sources} timeMs={stillMs} />
+      )}
     </>
   );
 }

@@ -52,8 +52,9 @@ function Tile(props: TileProps) {
 export const ScrollingDays = memo(function ScrollingDays({
   firstIndex,
   lastIndex,
+  hasScrolled,
   ...scene
-}: SceneProps & { firstIndex: number; lastIndex: number }) {
+}: SceneProps & { firstIndex: number; lastIndex: number; hasScrolled: boolean }) {
   const { port, days, anchorMs, cursorMs, restingMs, scale } = scene;
   const drawnDays = listDaysInRange(days, {
     startMs: getTileRange(firstIndex, anchorMs, scale).startMs,
@@ -67,7 +68,11 @@ export const ScrollingDays = memo(function ScrollingDays({
         <Tile key={tileIndex} {...scene} tileIndex={tileIndex} extremeLabels={extremeLabels} />
       ))}
       <HeightAxis days={drawnDays} {...{ scale, extremeLabels, restingMs }} />
-      <CursorMarks days={drawnDays} {...{ port, extremeLabels, cursorMs, scale }} />
+      <CursorMarks
+        days={drawnDays}
+        {...{ port, extremeLabels, cursorMs, scale }}
+        stillMs={hasScrolled ? null : restingMs}
+      />
     </>
   );
 });

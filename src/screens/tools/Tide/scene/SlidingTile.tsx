@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import type { SceneScale } from './sceneScale';
+import { TILE_OVERLAP_WIDTH, type SceneScale } from './sceneScale';
 
 interface SlidingTileProps {
   /** The time at the tile's left edge. */
@@ -22,7 +22,7 @@ export function SlidingTile({ startMs, cursorMs, scale, picture, overlay }: Slid
     // An edge between two pixels would show as a seam.
     return { transform: [{ translateX: Math.round(left * pixelRatio) / pixelRatio }] };
   });
-  const size = { width, height };
+  const size = { width: width + TILE_OVERLAP_WIDTH, height };
   return (
     <>
       <Animated.View style={[styles.layer, size, scrollStyle]}>{picture}</Animated.View>

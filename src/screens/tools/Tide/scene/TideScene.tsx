@@ -46,12 +46,12 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
   const [anchorMs] = useState(timeMs);
   // Undefined until the first scroll, and null between scrolls.
   const [scrolledMs, setScrolledMs] = useState<number | null>();
+  const hasScrolled = scrolledMs !== undefined;
   const shownMs = scrolledMs ?? timeMs;
   const restingMs = typeof scrolledMs === 'number' ? null : timeMs;
-  const cursorRange =
-    scrolledMs === undefined
-      ? { startMs: timeMs, endMs: timeMs }
-      : { startMs: day.startMs - SCROLL_MARGIN_MS, endMs: day.endMs + SCROLL_MARGIN_MS };
+  const cursorRange = hasScrolled
+    ? { startMs: day.startMs - SCROLL_MARGIN_MS, endMs: day.endMs + SCROLL_MARGIN_MS }
+    : { startMs: timeMs, endMs: timeMs };
   const { firstIndex, lastIndex } = findTilesInView(cursorRange, anchorMs, scale);
   const point = { timeMs: shownMs, heightM: predictTideHeight(port, shownMs) };
   const nextExtreme = days
@@ -83,12 +83,14 @@ export function TideScene({ area, port }: { area: PictureArea; port: Port }) {
         onValueChange={selectTime}
       >
         <TimeScrollView
-          {...{ timeMs, cursorMs, day, limits, scale }}
+          {...{ timeMs, cursorMs, day, limits, scale, hasScrolled }}
+          onScrollStart={() => setScrolledMs(currentMs => currentMs ?? null)}
           onScrollTime={setScrolledMs}
           onSelectTime={selectTime}
         >
           <ScrollingDays
             {...{ port, days, anchorMs, firstIndex, lastIndex, cursorMs, restingMs, scale }}
+            hasScrolled={hasScrolled}
           />
         </TimeScrollView>
         {/* Outside `TimeScrollView`, so that a scroll does not render its gesture detector. */}

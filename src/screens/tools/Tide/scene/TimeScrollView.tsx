@@ -39,6 +39,9 @@ interface TimeScrollViewProps {
   day: TimeRange;
   limits: TimeRange;
   scale: SceneScale;
+  /** False until the first call of `onScrollStart`. */
+  hasScrolled: boolean;
+  onScrollStart(): void;
   /** Follows `cursorMs` by the minute during a scroll, and then receives null. */
   onScrollTime(timeMs: number | null): void;
   /** Called on a tap, and at the start and the end of a scroll. */
@@ -51,9 +54,26 @@ function roundToMinute(timeMs: number): number {
   return Math.round(timeMs / MINUTE_MS) * MINUTE_MS;
 }
 
+interface ScrollFollowerProps {
+  cursorMs: SharedValue<number>;
+  isScrolling: SharedValue<boolean>;
+  onChange(minuteMs: number | null): void;
+}
+
+function ScrollFollower({ cursorMs, isScrolling, onChange }: ScrollFollowerProps) {
+  useAnimatedReaction(
+    () => (isScrolling.get() ? roundToMinute(cursorMs.get()) : null),
+    (minuteMs, previousMs) => {
+      if (minuteMs !== previousMs) scheduleOnRN(onChange, minuteMs);
+    },
+  );
+  return null;
+}
+
 /** The scene's canvas. A drag on it scrolls time under the cursor. */
 export function TimeScrollView(props: TimeScrollViewProps) {
-  const { timeMs, cursorMs, day, limits, scale, onScrollTime, onSelectTime, children } = props;
+  const { timeMs, cursorMs, day, limits, scale, hasScrolled, children } = props;
+  const { onScrollStart, onScrollTime, onSelectTime } = props;
   const isScrolling = useSharedValue(false);
   const reportedMsRef = useRef<number | null>(null);
   const { touchProps, acceptTouch } = useGestureGuard();
@@ -87,11 +107,13 @@ export function TimeScrollView(props: TimeScrollViewProps) {
     [day, onScrollTime, reportTime],
   );
 
-  useAnimatedReaction(
-    () => (isScrolling.get() ? roundToMinute(cursorMs.get()) : null),
-    (minuteMs, previousMs) => {
-      if (minuteMs !== previousMs) scheduleOnRN(followScroll, minuteMs);
+  const startScroll = useCallback(
+    (minuteMs: number) => {
+      onScrollStart();
+      // Stops following the present, whose next minute would end the scroll.
+      reportTime(minuteMs);
     },
+    [onScrollStart, reportTime],
   );
 
   // Stable configurations keep each move from reconfiguring the native handlers.
@@ -103,8 +125,7 @@ export function TimeScrollView(props: TimeScrollViewProps) {
           'worklet';
           cancelAnimation(cursorMs);
           isScrolling.set(true);
-          // Stops following the present, whose next minute would end the scroll.
-          scheduleOnRN(reportTime, roundToMinute(cursorMs.get()));
+          scheduleOnRN(startScroll, roundToMinute(cursorMs.get()));
         },
         onUpdate: ({ changeX }: { changeX: number }) => {
           'worklet';
@@ -149,6 +170,7 @@ export function TimeScrollView(props: TimeScrollViewProps) {
       minMs,
       onSelectTime,
       reportTime,
+      startScroll,
       unitsPerMs,
     ],
   );
@@ -162,6 +184,7 @@ export function TimeScrollView(props: TimeScrollViewProps) {
         {...touchProps}
       >
         {children}
+        {hasScrolled && <ScrollFollower {...{ cursorMs, isScrolling }} onChange={followScroll} />}
       </LeftToRight>
     </GestureDetector>
   );

@@ -10,6 +10,8 @@ import { SPACING } from '../../../../styles/metrics';
 export const SCENE_DAY_COUNTS = { before: 1, after: 2 };
 export const LABEL_GAP = 9;
 export const BADGE_HEIGHT = 32;
+/** Each tile runs on beneath the next, so that no seam shows between them. */
+export const TILE_OVERLAP_WIDTH = 1;
 
 const AXIS_HEIGHT = 40;
 const LABEL_SIZE = { width: 58, height: 36 };
