@@ -9,7 +9,7 @@ import { averageMagnitudes, listNodeWeights } from '../../../src/domain/weather/
 import { findPressureCenters, traceIsobars } from '../../../src/domain/weather/pressureChart';
 import { createWaveRaster } from '../../../src/domain/weather/waveRaster';
 import { createWaveStencil, moveWaveStencil } from '../../../src/domain/weather/waveStencil';
-import { toGridPoint } from '../../../src/domain/weather/weatherGrid';
+import { getGridInset, toGridPoint } from '../../../src/domain/weather/weatherGrid';
 import { computeRasterGeometry } from '../../../src/domain/weather/weatherRaster';
 import { listRegionsInView } from '../../../src/domain/weather/weatherRegions';
 import { createShortGrid } from '../../support/wind';
@@ -81,6 +81,27 @@ test.each([
     const y = top + Math.floor(index / columnCount) * cellSize;
     const weights = listNodeWeights(grid, toGridPoint(grid, unprojectPoint({ x, y })));
     return Math.abs(windKn - averageMagnitudes(grid.fields.windKn, weights));
+  });
+  expect(Math.max(...errorsKn)).toBeLessThan(0.001);
+});
+
+test('overlapping grids each have their share of every node', () => {
+  const regions = ['gulf', 'arabianSea', 'world'];
+  const grids = regions.map((region, index) =>
+    createShortGrid(region, () => ({ windKn: 10 * index })),
+  );
+  const bounds = createBounds(5, 40, 35, 80);
+  const { values, left, top, cellSize, columnCount } = createRaster(grids, 'wind', { bounds });
+  const errorsKn = values.map((windKn, index) => {
+    const position = unprojectPoint({
+      x: left + (index % columnCount) * cellSize,
+      y: top + Math.floor(index / columnCount) * cellSize,
+    });
+    const expectedKn = grids.reduceRight((coarserKn, grid) => {
+      const share = Math.min(1, Math.max(0, getGridInset(grid, toGridPoint(grid, position))));
+      return share * grid.fields.windKn[0] + (1 - share) * coarserKn;
+    }, 0);
+    return Math.abs(windKn - expectedKn);
   });
   expect(Math.max(...errorsKn)).toBeLessThan(0.001);
 });

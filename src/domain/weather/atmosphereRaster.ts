@@ -21,10 +21,14 @@ interface AxisSample {
   share: number;
 }
 
-interface GridSamples {
-  grid: WeatherGrid;
+/** The raster nodes at which `rows` cross `columns`. */
+interface Block {
   rows: AxisSample[];
   columns: AxisSample[];
+}
+
+interface GridBlock extends Block {
+  grid: WeatherGrid;
   /** The grid nodes that `rows` and `columns` read. */
   nodes: number[];
 }
@@ -32,10 +36,9 @@ interface GridSamples {
 /** How the grids make up a raster. It holds for every hour, so playback does not recompute it. */
 interface AtmosphereStencil {
   geometry: RasterGeometry;
-  gridSamples: GridSamples[];
+  /** Coarsest first, without the nodes that a finer grid supplies alone. */
+  blocks: GridBlock[];
 }
-
-const NO_NODE = { column: -1, value: NaN, u: NaN, v: NaN };
 
 /** `coordinates` are fractional indices on a grid axis of `length` nodes. Those outside it are omitted. */
 function sampleAxis(coordinates: number[], length: number, isCyclic: boolean): AxisSample[] {
@@ -62,6 +65,36 @@ function listUsedIndices(samples: AxisSample[]): number[] {
   return [...indices];
 }
 
+/** Returns the `samples` at which the finer grid's `finerSamples` have a full share, and the others. */
+function partitionAxis(samples: AxisSample[], finerSamples: AxisSample[]) {
+  const isCovered: boolean[] = [];
+  for (const { rasterIndex, share } of finerSamples) isCovered[rasterIndex] = share === 1;
+  return {
+    covered: samples.filter(sample => isCovered[sample.rasterIndex]),
+    uncovered: samples.filter(sample => !isCovered[sample.rasterIndex]),
+  };
+}
+
+function hasNodes({ rows, columns }: Block): boolean {
+  return rows.length > 0 && columns.length > 0;
+}
+
+/** Returns the parts of `block` in which `finerBlock` has less than a full share. */
+function subtractBlock(block: Block, finerBlock: Block): Block[] {
+  const rows = partitionAxis(block.rows, finerBlock.rows);
+  return [
+    { rows: rows.uncovered, columns: block.columns },
+    { rows: rows.covered, columns: partitionAxis(block.columns, finerBlock.columns).uncovered },
+  ].filter(hasNodes);
+}
+
+function listUsedNodes({ rows, columns }: Block, { columnCount }: WeatherGrid): number[] {
+  const usedColumns = listUsedIndices(columns);
+  return listUsedIndices(rows).flatMap(row =>
+    usedColumns.map(column => row * columnCount + column),
+  );
+}
+
 /** `grids` is ordered finest first. */
 export function createAtmosphereStencil(
   grids: readonly WeatherGrid[],
@@ -74,70 +107,80 @@ export function createAtmosphereStencil(
   const columnPositions = createRange(columnCount).map(column =>
     unprojectPoint({ x: left + column * cellSize, y: top }),
   );
-  const gridSamples = grids.map(grid => {
+  const finerBlocks: Block[] = [];
+  const blocks: GridBlock[] = [];
+  for (const grid of grids) {
     const rowCoordinates = rowPositions.map(position => toGridPoint(grid, position).row);
     const columnCoordinates = columnPositions.map(position => toGridPoint(grid, position).column);
-    const rows = sampleAxis(rowCoordinates, grid.rowCount, false);
-    const columns = sampleAxis(columnCoordinates, grid.columnCount, isGlobalGrid(grid));
-    const usedColumns = listUsedIndices(columns);
-    const nodes = listUsedIndices(rows).flatMap(row =>
-      usedColumns.map(column => row * grid.columnCount + column),
+    const wholeBlock = {
+      rows: sampleAxis(rowCoordinates, grid.rowCount, false),
+      columns: sampleAxis(columnCoordinates, grid.columnCount, isGlobalGrid(grid)),
+    };
+    if (!hasNodes(wholeBlock)) continue;
+    const shownBlocks = finerBlocks.reduce(
+      (parts, finerBlock) => parts.flatMap(part => subtractBlock(part, finerBlock)),
+      [wholeBlock],
     );
-    return { grid, rows, columns, nodes };
-  });
-  return { geometry, gridSamples };
+    blocks.unshift(
+      ...shownBlocks.map(block => ({ ...block, grid, nodes: listUsedNodes(block, grid) })),
+    );
+    finerBlocks.push(wholeBlock);
+  }
+  return { geometry, blocks };
 }
 
 /**
- * Interpolates `source` bilinearly along one raster row. `totalShares` holds how much of each node the
- * finer grids have supplied.
+ * Interpolates `source` bilinearly along one raster row. At less than a full share, it blends with what
+ * the coarser grids have left there.
  */
 function resampleRow(
-  { grid, columns }: GridSamples,
+  { grid, columns }: GridBlock,
   row: AxisSample,
-  source: Channels,
+  { values: gridValues, u: gridU, v: gridV }: Channels,
   { values, u, v, columnCount }: WeatherRaster,
-  totalShares: Float32Array,
 ): void {
-  const { rasterIndex: rasterRow, upperWeight: northWeight, share: rowShare } = row;
-  const southStart = row.lowerIndex * grid.columnCount;
-  const northStart = row.upperIndex * grid.columnCount;
+  const { upperWeight: northWeight, share: rowShare } = row;
   const southWeight = 1 - northWeight;
-  const readColumn = (channel: Float32Array, column: number) =>
-    southWeight * (channel[southStart + column] as number) +
-    northWeight * (channel[northStart + column] as number);
-  const readNode = (column: number) => ({
-    column,
-    value: readColumn(source.values, column),
-    u: readColumn(source.u, column),
-    v: readColumn(source.v, column),
-  });
-  let west = NO_NODE;
-  let east = NO_NODE;
+  const southStart = row.lowerIndex * grid.columnCount;
+  const northOffset = row.upperIndex * grid.columnCount - southStart;
+  const rasterStart = row.rasterIndex * columnCount;
+  const readColumn = (channel: Float32Array, south: number) =>
+    southWeight * (channel[south] as number) +
+    northWeight * (channel[south + northOffset] as number);
+  // The two sides of the current grid cell.
+  let westIndex = -1;
+  let eastIndex = -1;
+  let westValue = 0;
+  let westU = 0;
+  let westV = 0;
+  let eastValue = 0;
+  let eastU = 0;
+  let eastV = 0;
 
   for (let sampleIndex = 0; sampleIndex < columns.length; sampleIndex++) {
     const column = columns[sampleIndex] as AxisSample;
-    const index = rasterRow * columnCount + column.rasterIndex;
-    const finerShare = totalShares[index] as number;
-    if (finerShare === 1) continue;
-    const { lowerIndex, upperWeight: eastWeight } = column;
-    if (west.column !== lowerIndex) {
-      west = east.column === lowerIndex ? east : readNode(lowerIndex);
-      east = readNode(column.upperIndex);
+    if (column.lowerIndex !== westIndex) {
+      westIndex = column.lowerIndex;
+      const isAdjacent = westIndex === eastIndex;
+      westValue = isAdjacent ? eastValue : readColumn(gridValues, southStart + westIndex);
+      westU = isAdjacent ? eastU : readColumn(gridU, southStart + westIndex);
+      westV = isAdjacent ? eastV : readColumn(gridV, southStart + westIndex);
+      eastIndex = column.upperIndex;
+      eastValue = readColumn(gridValues, southStart + eastIndex);
+      eastU = readColumn(gridU, southStart + eastIndex);
+      eastV = readColumn(gridV, southStart + eastIndex);
     }
-    const westWeight = 1 - eastWeight;
-    let value = westWeight * west.value + eastWeight * east.value;
-    let uKn = westWeight * west.u + eastWeight * east.u;
-    let vKn = westWeight * west.v + eastWeight * east.v;
-    let totalShare = column.share < rowShare ? column.share : rowShare;
-    if (finerShare > 0) {
-      totalShare += finerShare * (1 - totalShare);
-      const finerWeight = finerShare / totalShare;
-      value += finerWeight * ((values[index] as number) - value);
-      uKn += finerWeight * ((u[index] as number) - uKn);
-      vKn += finerWeight * ((v[index] as number) - vKn);
+    const index = rasterStart + column.rasterIndex;
+    const eastWeight = column.upperWeight;
+    let value = westValue + eastWeight * (eastValue - westValue);
+    let uKn = westU + eastWeight * (eastU - westU);
+    let vKn = westV + eastWeight * (eastV - westV);
+    if ((rowShare < 1 || column.share < 1) && !Number.isNaN(values[index])) {
+      const coarserShare = 1 - Math.min(rowShare, column.share);
+      value += coarserShare * ((values[index] as number) - value);
+      uKn += coarserShare * ((u[index] as number) - uKn);
+      vKn += coarserShare * ((v[index] as number) - vKn);
     }
-    totalShares[index] = totalShare;
     values[index] = value;
     u[index] = uKn;
     v[index] = vKn;
@@ -146,15 +189,15 @@ function resampleRow(
 
 /** `timeMs` is within the valid times of every grid. A cell with an unknown corner is unknown. */
 export function createAtmosphereRaster(
-  { geometry, gridSamples }: AtmosphereStencil,
+  { geometry, blocks }: AtmosphereStencil,
   layer: Exclude<WeatherLayer, 'waves'>,
   timeMs: number,
 ): WeatherRaster {
-  const totalShares = new Float32Array(geometry.rowCount * geometry.columnCount);
-  const raster = { ...geometry, timeMs, ...createChannels(totalShares.length, NaN) };
-  for (const samples of gridSamples) {
-    const source = interpolateTime(samples.grid, samples.nodes, layer, timeMs);
-    for (const row of samples.rows) resampleRow(samples, row, source, raster, totalShares);
+  const nodeCount = geometry.rowCount * geometry.columnCount;
+  const raster = { ...geometry, timeMs, ...createChannels(nodeCount, NaN) };
+  for (const block of blocks) {
+    const source = interpolateTime(block.grid, block.nodes, layer, timeMs);
+    for (const row of block.rows) resampleRow(block, row, source, raster);
   }
   return raster;
 }

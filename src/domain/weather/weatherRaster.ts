@@ -70,14 +70,19 @@ export function interpolateTime(
   const { [value]: gridValues, [speed]: gridSpeeds, [direction]: gridDirections } = grid.fields;
   const nodeCount = grid.rowCount * grid.columnCount;
   const { values, u, v } = createChannels(nodeCount, 0);
+  const { sin, cos } = Math;
+  const radiansPerDegree = toRadians(1);
   for (const { index: timeIndex, weight } of listTimeWeights(grid.validTimesMs, timeMs)) {
-    for (const node of nodes) {
-      const index = timeIndex * nodeCount + node;
-      const speedKn = weight * speedFactor * (gridSpeeds[index] ?? NaN);
-      const fromRad = toRadians(gridDirections[index] ?? NaN);
-      values[node] = (values[node] ?? 0) + weight * (gridValues[index] ?? NaN);
-      u[node] = (u[node] ?? 0) - speedKn * Math.sin(fromRad);
-      v[node] = (v[node] ?? 0) - speedKn * Math.cos(fromRad);
+    const timeStart = timeIndex * nodeCount;
+    const speedWeight = weight * speedFactor;
+    for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
+      const node = nodes[nodeIndex] as number;
+      const index = timeStart + node;
+      const speedKn = speedWeight * (gridSpeeds[index] as number);
+      const fromRad = radiansPerDegree * (gridDirections[index] as number);
+      (values[node] as number) += weight * (gridValues[index] as number);
+      (u[node] as number) -= speedKn * sin(fromRad);
+      (v[node] as number) -= speedKn * cos(fromRad);
     }
   }
   return { values, u, v };

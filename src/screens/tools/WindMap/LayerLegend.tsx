@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
 import { LeftToRight } from '../../../components/common/LeftToRight';
-import { useSvgId } from '../../../components/diagrams/useSvgId';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import { roundDownToScaleStep } from '../../../domain/map/viewport';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
+import { useServices } from '../../../hooks/useServices';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
@@ -24,7 +23,7 @@ export const LayerLegend = memo(function LayerLegend({ layer }: { layer: Weather
   const { t } = useTranslation('wind');
   const { name, colors } = useTheme();
   const { symbol, convertToDisplay, formatText } = useLayerUnits(layer);
-  const gradientId = useSvgId();
+  const { Gradient } = useServices();
   const scale = WEATHER_SCALES[name][layer];
   const [min, max] = [getItemAt(scale, 0).value, getItemAt(scale, scale.length - 1).value];
   const [minFigure, span] = [convertToDisplay(min), convertToDisplay(max - min)];
@@ -47,23 +46,24 @@ export const LayerLegend = memo(function LayerLegend({ layer }: { layer: Weather
           {min === 0 ? formatText(0, 0) : symbol}
         </AppText>
         {ticks.map(({ figure, fraction }) => (
-          <View key={figure} style={[styles.tick, { left: `${100 * fraction}%` }]}>
-            <AppText variant="micro" weight="semibold" isCompact>
-              {figure}
-            </AppText>
-          </View>
+          <AppText
+            key={figure}
+            variant="micro"
+            weight="semibold"
+            isCompact
+            isCentered
+            style={[styles.tick, { left: `${100 * fraction}%` }]}
+          >
+            {figure}
+          </AppText>
         ))}
       </View>
-      <Svg width="100%" height={BAR_HEIGHT}>
-        <Defs>
-          <LinearGradient id={gradientId}>
-            {scale.map(({ value, color }) => (
-              <Stop key={value} offset={(value - min) / (max - min)} stopColor={color} />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={`url(#${gradientId})`} />
-      </Svg>
+      <Gradient
+        colors={scale.map(({ color }) => color)}
+        locations={scale.map(({ value }) => (value - min) / (max - min))}
+        isHorizontal
+        style={styles.bar}
+      />
     </LeftToRight>
   );
 });
@@ -71,10 +71,10 @@ export const LayerLegend = memo(function LayerLegend({ layer }: { layer: Weather
 const styles = StyleSheet.create({
   legend: { gap: 2, maxWidth: 360, padding: SPACING.sm, paddingTop: SPACING.xs },
   backdrop: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: RADIUS.sm, opacity: 0.75 },
+  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
   ticks: { flexDirection: 'row' },
   tick: {
     position: 'absolute',
-    alignItems: 'center',
     width: TICK_WIDTH,
     marginLeft: -TICK_WIDTH / 2,
   },

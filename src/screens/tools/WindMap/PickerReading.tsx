@@ -20,12 +20,16 @@ import { layout } from '../../../styles/layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { DownwindArrow } from '../shared/DownwindArrow';
+import { useShownTime, type Playhead } from './playhead';
 import { useLayerUnits } from './useLayerUnits';
 
-export interface PickerReadingProps {
+interface ReadingSources {
   forecast: Forecast | undefined;
   layer: WeatherLayer;
-  timeMs: number;
+  playhead: Playhead;
+}
+
+export interface PickerReadingProps extends ReadingSources {
   onPress(): void;
 }
 
@@ -36,7 +40,8 @@ interface Reading {
   fromDeg: number | null;
 }
 
-function useReading({ forecast, layer, timeMs }: PickerReadingProps): Reading | null {
+function useReading({ forecast, layer, playhead }: ReadingSources): Reading | null {
+  const timeMs = useShownTime(playhead);
   const { t } = useTranslation(['wind', 'seaState']);
   const { language } = useLanguage();
   const units = useLayerUnits(layer);
@@ -99,39 +104,48 @@ function useReading({ forecast, layer, timeMs }: PickerReadingProps): Reading | 
   }
 }
 
-/** The flag of the picker. A press opens or closes its meteogram. */
-export function PickerReading(props: PickerReadingProps) {
+function ReadingText(sources: ReadingSources) {
   const { t } = useTranslation('wind');
   const styles = useStyles();
-  const reading = useReading(props);
+  const reading = useReading(sources);
+  if (!reading) {
+    return (
+      <AppText variant="label" isCompact>
+        {t('noForecast')}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <View style={layout.shrink}>
+        <View style={styles.headline}>
+          <AppText variant="title" isCompact>
+            {reading.figure}
+          </AppText>
+          <AppText variant="label" isCompact>
+            {reading.verdict}
+          </AppText>
+        </View>
+        <AppText variant="micro" color="muted" isCompact>
+          {reading.details.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <DownwindArrow fromDeg={reading.fromDeg} size={26} />
+    </>
+  );
+}
+
+/** The flag of the picker. A press opens or closes its meteogram. */
+export function PickerReading({ onPress, ...sources }: PickerReadingProps) {
+  const { t } = useTranslation('wind');
+  const styles = useStyles();
   return (
     <Touchable
       accessibilityHint={t('pickerHint')}
-      onPress={props.onPress}
+      onPress={onPress}
       style={[layout.tightRow, styles.flag]}
     >
-      {reading ? (
-        <>
-          <View style={layout.shrink}>
-            <View style={styles.headline}>
-              <AppText variant="title" isCompact>
-                {reading.figure}
-              </AppText>
-              <AppText variant="label" isCompact>
-                {reading.verdict}
-              </AppText>
-            </View>
-            <AppText variant="micro" color="muted" isCompact>
-              {reading.details.filter(Boolean).join(' · ')}
-            </AppText>
-          </View>
-          <DownwindArrow fromDeg={reading.fromDeg} size={26} />
-        </>
-      ) : (
-        <AppText variant="label" isCompact>
-          {t('noForecast')}
-        </AppText>
-      )}
+      <ReadingText {...sources} />
     </Touchable>
   );
 }

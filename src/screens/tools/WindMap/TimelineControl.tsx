@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -23,27 +23,48 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
 import { MAX_TAP_DURATION_MS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
-import type { TimelineState } from './useTimeline';
+import { usePlayback, useShownTime, useShownTimeSelector, type Playhead } from './playhead';
 
 const DRAG_THRESHOLD = 4;
 /** As a fraction of `labelWidth`. A narrower day shows its date instead of its name. */
 const MIN_WEEKDAY_WIDTHS = { en: 0.58, ar: 0.8 };
 
-interface DayScaleProps {
+interface TimeAxis {
   days: AxisDay[];
-  selectedDay: AxisDay | undefined;
+  startMs: number;
+  width: number;
   widthPerMs: number;
+  /** That of the column beside the axis. It grows with the text size. */
   labelWidth: number;
-  isExpired: boolean;
 }
 
-const DayScale = memo(function DayScale({
-  days,
-  selectedDay,
-  widthPerMs,
-  labelWidth,
-  isExpired,
-}: DayScaleProps) {
+interface AxisPartProps {
+  playhead: Playhead;
+  axis: TimeAxis;
+}
+
+function formatZone(timeMs: number): string {
+  return formatUtcOffset(dayjs(timeMs).utcOffset());
+}
+
+function DayName({ playhead, day, text }: { playhead: Playhead; day: AxisDay; text: string }) {
+  const styles = useStyles();
+  const isSelected = useShownTimeSelector(playhead, timeMs => containsTime(day, timeMs));
+  return (
+    <AppText
+      variant="micro"
+      weight="semibold"
+      color={isSelected ? 'text' : 'muted'}
+      isCompact
+      isCentered
+      style={styles.dayName}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+function DayScale({ playhead, axis: { days, widthPerMs, labelWidth } }: AxisPartProps) {
   const { language } = useLanguage();
   const styles = useStyles();
 
@@ -51,7 +72,7 @@ const DayScale = memo(function DayScale({
     // The name of a half day can reach into the margin of its whole neighbour.
     const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
     const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
-    return fitsWeekday && !isExpired
+    return fitsWeekday && !playhead.isExpired
       ? formatDate(day.startMs, 'weekday', language)
       : String(dayjs(day.startMs).date());
   }
@@ -60,47 +81,84 @@ const DayScale = memo(function DayScale({
     <View style={styles.row}>
       {days.map(day => (
         <View key={day.startMs} style={[styles.day, { flex: day.periods.length }]}>
-          <AppText
-            variant="micro"
-            weight="semibold"
-            color={day === selectedDay ? 'text' : 'muted'}
-            isCompact
-            isCentered
-            style={styles.dayName}
-          >
-            {formatDay(day)}
-          </AppText>
+          <DayName playhead={playhead} day={day} text={formatDay(day)} />
           <View style={styles.bar} />
         </View>
       ))}
     </View>
   );
-});
+}
+
+function Thumb({ playhead, axis }: AxisPartProps) {
+  const { language } = useLanguage();
+  const styles = useStyles();
+  const timeMs = useShownTime(playhead);
+  const cursorX = (timeMs - axis.startMs) * axis.widthPerMs;
+  // The thumb slides from one side of the cursor to the other, so that it stays on the track.
+  const fraction = cursorX / axis.width;
+  const thumbX = cursorX + RADIUS.sm * (2 * fraction - 1);
+  const thumbShift = `${-100 * fraction}%` as const;
+  return (
+    <>
+      <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
+      <View style={[styles.thumb, { left: thumbX, transform: [{ translateX: thumbShift }] }]}>
+        <AppText variant="micro" weight="bold" color="page" isCompact>
+          {`${formatDate(timeMs, 'time', language)} ${formatZone(timeMs)}`}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function AdjustableTime({ playhead, children }: { playhead: Playhead; children: ReactNode }) {
+  const { t } = useTranslation('wind');
+  const { language } = useLanguage();
+  const timeMs = useShownTime(playhead);
+  return (
+    <AdjustableView
+      label={t('forecastTime')}
+      value={timeMs}
+      valueText={`${formatDate(timeMs, 'weekdayTime', language)} ${formatZone(timeMs)}`}
+      min={playhead.startMs}
+      max={playhead.endMs}
+      step={HOUR_MS}
+      onValueChange={playhead.selectTime}
+    >
+      {children}
+    </AdjustableView>
+  );
+}
+
+function PlayButton({ playhead }: { playhead: Playhead }) {
+  const { t } = useTranslation('wind');
+  const isPlaying = usePlayback(playhead);
+  return (
+    <IconButton
+      icon={isPlaying ? 'pause' : 'play'}
+      color="page"
+      background="text"
+      label={t(isPlaying ? 'pause' : 'play')}
+      onPress={playhead.togglePlayback}
+    />
+  );
+}
 
 interface TimelineControlProps {
-  timeline: TimelineState;
+  playhead: Playhead;
   days: AxisDay[];
   labelWidth: number;
 }
 
-export function TimelineControl({ timeline, days, labelWidth }: TimelineControlProps) {
-  const { t } = useTranslation('wind');
-  const { language } = useLanguage();
+export function TimelineControl({ playhead, days, labelWidth }: TimelineControlProps) {
   const styles = useStyles();
-  const trackWidth = useContentWidth() - labelWidth;
+  const width = useContentWidth() - labelWidth;
   const { touchProps, acceptTouch } = useGestureGuard();
-  const { startMs, endMs, timeMs, isPlaying, selectTime } = timeline;
-  const axisStartMs = getItemAt(days, 0).startMs;
-  const widthPerMs = trackWidth / (getItemAt(days, days.length - 1).endMs - axisStartMs);
-  const cursorX = (timeMs - axisStartMs) * widthPerMs;
-  // The thumb slides from one side of the cursor to the other, so that it stays on the track.
-  const fraction = cursorX / trackWidth;
-  const thumbX = cursorX + RADIUS.sm * (2 * fraction - 1);
-  const thumbShift = `${-100 * fraction}%` as const;
-  const zone = formatUtcOffset(dayjs(timeMs).utcOffset());
+  const { startMs } = getItemAt(days, 0);
+  const widthPerMs = width / (getItemAt(days, days.length - 1).endMs - startMs);
+  const axis = { days, startMs, width, widthPerMs, labelWidth };
 
   function selectPoint({ x }: { x: number }) {
-    selectTime(Math.round((axisStartMs + x / widthPerMs) / HOUR_MS) * HOUR_MS);
+    playhead.selectTime(Math.round((startMs + x / widthPerMs) / HOUR_MS) * HOUR_MS);
   }
 
   function selectTappedPoint(point: { x: number }) {
@@ -124,44 +182,17 @@ export function TimelineControl({ timeline, days, labelWidth }: TimelineControlP
   return (
     <LeftToRight style={styles.row}>
       <View style={[styles.playButton, { width: labelWidth }]}>
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          color="page"
-          background="text"
-          label={t(isPlaying ? 'pause' : 'play')}
-          onPress={timeline.togglePlayback}
-        />
+        <PlayButton playhead={playhead} />
       </View>
       <View style={layout.fill} {...touchProps}>
-        <AdjustableView
-          label={t('forecastTime')}
-          value={timeMs}
-          valueText={`${formatDate(timeMs, 'weekdayTime', language)} ${zone}`}
-          min={startMs}
-          max={endMs}
-          step={HOUR_MS}
-          onValueChange={selectTime}
-        >
+        <AdjustableTime playhead={playhead}>
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.track}>
-              <DayScale
-                days={days}
-                selectedDay={days.find(day => containsTime(day, timeMs))}
-                widthPerMs={widthPerMs}
-                labelWidth={labelWidth}
-                isExpired={timeline.isExpired}
-              />
-              <View style={[styles.cursor, { transform: [{ translateX: cursorX }] }]} />
-              <View
-                style={[styles.thumb, { left: thumbX, transform: [{ translateX: thumbShift }] }]}
-              >
-                <AppText variant="micro" weight="bold" color="page" isCompact>
-                  {`${formatDate(timeMs, 'time', language)} ${zone}`}
-                </AppText>
-              </View>
+              <DayScale playhead={playhead} axis={axis} />
+              <Thumb playhead={playhead} axis={axis} />
             </View>
           </GestureDetector>
-        </AdjustableView>
+        </AdjustableTime>
       </View>
     </LeftToRight>
   );

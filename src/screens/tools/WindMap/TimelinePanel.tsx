@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -22,15 +22,13 @@ import { OutlookSection } from '../shared/outlook/OutlookSection';
 import { Meteogram } from './Meteogram';
 import { TimelineControl } from './TimelineControl';
 import { usePicker, type PickerSources } from './usePicker';
-import { usePlayback } from './useTimeline';
 
 /** The column of the play button and the meteogram's row names, at 100% text. */
 const LABEL_WIDTH = 48;
 /** A narrower panel has a column for each day, and not for each half day. */
 const MIN_HALF_DAY_PANE_WIDTH = 375;
 
-/** Memoized, because playback renders its parent. */
-const ForecastSource = memo(function ForecastSource({
+function ForecastSource({
   weather,
   forecast,
 }: {
@@ -43,7 +41,7 @@ const ForecastSource = memo(function ForecastSource({
       <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
     </SourceRow>
   );
-});
+}
 
 interface TimelinePanelProps extends PickerSources {
   hasSidePanel: boolean;
@@ -54,17 +52,15 @@ interface TimelinePanelProps extends PickerSources {
 /** The timeline, and below it on the same axis the meteogram of the selected position. */
 export function TimelinePanel({ hasSidePanel, onCloseMeteogram, ...sources }: TimelinePanelProps) {
   const { weather, playhead, selection } = sources;
-  const { timeline, plannedShip, position: pickerPosition, forecast } = usePicker(sources);
-  usePlayback(timeline, playhead);
+  const { plannedShip, position: pickerPosition, forecast } = usePicker(sources);
+  const { startMs, endMs, isExpired } = playhead;
   const position = onCloseMeteogram ? selection : pickerPosition;
   // A planned ship moves at each step of playback, which is too often to redraw the outlook.
-  const hasOutlook =
-    hasSidePanel && !timeline.isExpired && pickerPosition !== plannedShip?.position;
+  const hasOutlook = hasSidePanel && !isExpired && pickerPosition !== plannedShip?.position;
   const { t } = useTranslation('wind');
   const textScale = Math.min(Math.max(1, useTextScale()), MAX_COMPACT_TEXT_SCALE);
   const hasHalfDays = usePane().width >= MIN_HALF_DAY_PANE_WIDTH * textScale;
   const units = { speed: useUnits('speed').symbol, height: useUnits('depth').symbol };
-  const { startMs, endMs } = timeline;
   const days = useMemo(
     () => listAxisDays({ startMs, endMs }, hasHalfDays),
     [endMs, hasHalfDays, startMs],
@@ -74,8 +70,8 @@ export function TimelinePanel({ hasSidePanel, onCloseMeteogram, ...sources }: Ti
   return (
     <>
       <View>
-        {timeline.isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
-        <TimelineControl timeline={timeline} {...axis} />
+        {isExpired && <Pill tone="warning" icon="alert" label={t('expired')} />}
+        <TimelineControl playhead={playhead} {...axis} />
         {!position && !forecast && (
           <AppText variant="caption" style={styles.hint}>
             {t('tapHint')}

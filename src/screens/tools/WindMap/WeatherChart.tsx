@@ -1,26 +1,21 @@
 import { memo } from 'react';
 import { useIsMotionReduced } from '../../../components/common/useIsMotionReduced';
-import { useObservable } from '../../../components/common/useObservable';
+import { useObservedValue } from '../../../components/common/useObservable';
 import type { Position } from '../../../domain/geodesy/position';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OwnShipLayer } from '../../../map/route/OwnShipLayer';
 import { RouteLayer } from '../../../map/route/RouteLayer';
-import { BarbLayer } from '../../../map/wind/BarbLayer';
-import { FieldLayer } from '../../../map/wind/FieldLayer';
 import { IsobarLayer } from '../../../map/wind/IsobarLayer';
-import { ParticleLayer } from '../../../map/wind/ParticleLayer';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { WEATHER_MAP_PALETTES } from '../../../styles/weatherColors';
 import type { FramedMapProps } from '../../shared/map/LocatedMap';
 import { PositionMap } from '../../shared/map/PositionMap';
-import { getWeatherRaster } from './getWeatherRaster';
 import { Picker } from './Picker';
 import { usePassageLayout } from './usePassageLayout';
 import { usePicker, type PickerSources } from './usePicker';
 import { usePressureChart } from './usePressureChart';
-import { PLAYBACK_STEP_MS } from './useTimeline';
+import { WeatherLayers } from './WeatherLayers';
 
 interface WeatherChartProps extends FramedMapProps, PickerSources {
   layer: WeatherLayer;
@@ -30,25 +25,27 @@ interface WeatherChartProps extends FramedMapProps, PickerSources {
 
 /** The map below the layer switch, with the picker. */
 export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps) {
-  const { camera, insets: frameInsets, weather, selection, passage, layer } = props;
+  const { camera, insets: frameInsets, weather, playhead, selection, passage, layer } = props;
   const { t } = useTranslation('wind');
-  const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
-  const { timeline, plannedShip, position, forecast } = usePicker(props);
-  const { timeMs } = timeline;
-  const viewport = useObservable(camera.coarseViewport);
+  const { plannedShip, position, forecast } = usePicker(props);
+  // Only a passage and the pressure chart move the map's labels. Otherwise a pan renders just the layers.
+  const viewport = useObservedValue(camera.coarseViewport, coarseViewport =>
+    passage || layer === 'pressure' ? coarseViewport : null,
+  );
   const route = usePassageLayout(passage, viewport);
-  const raster = viewport && getWeatherRaster(weather.grids, viewport, layer, timeMs);
-  const { segments, centers, labels } = usePressureChart(layer === 'pressure' ? raster : null);
+  const { segments, centers, labels } = usePressureChart(
+    weather.grids,
+    layer === 'pressure' ? viewport : null,
+    playhead,
+  );
   const markerPoints = [
     ...(centers ?? []),
     ...(route?.layout.waypointHandles.map(({ point }) => point) ?? []),
   ];
   const insets = { ...frameInsets, top: frameInsets.top + MIN_TOUCH_SIZE };
-  const hasTrails = props.prefersTrails && !isMotionReduced;
   const symbol = layer === 'waves' ? 'arrow' : 'barb';
-  const hasSymbols = !hasTrails && layer !== 'pressure';
-  const motion = hasTrails ? 'trails' : symbol;
+  const motion = props.prefersTrails && !isMotionReduced ? 'trails' : symbol;
 
   return (
     <>
@@ -65,9 +62,7 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
         markerPoints={markerPoints}
         lines={route?.layout.lines}
       >
-        {raster && <FieldLayer raster={raster} layer={layer} fadeMs={PLAYBACK_STEP_MS} />}
-        {raster && hasTrails && <ParticleLayer raster={raster} isRunning={isActive} />}
-        {raster && hasSymbols && <BarbLayer raster={raster} symbol={symbol} />}
+        <WeatherLayers grids={weather.grids} {...{ layer, playhead, motion }} />
         {route && plannedShip && (
           <>
             <RouteLayer {...route} />
@@ -83,7 +78,7 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
       </PositionMap>
       {position && (
         <Picker
-          {...{ position, forecast, layer, timeMs, insets, camera }}
+          {...{ position, forecast, layer, playhead, insets, camera }}
           onPress={() => props.onSelect(selection ? null : position)}
         />
       )}

@@ -13,8 +13,8 @@ import { LocatedMap } from '../../shared/map/LocatedMap';
 import { LayerLegend } from './LayerLegend';
 import { LayerSwitch } from './LayerSwitch';
 import { MapOptionsSheet, type MapOptions } from './MapOptionsSheet';
+import { usePlayhead } from './playhead';
 import { TimelinePanel } from './TimelinePanel';
-import { createPlayhead } from './useTimeline';
 import { WeatherChart } from './WeatherChart';
 
 interface WindMapProps {
@@ -31,7 +31,7 @@ export const WindMap = memo(function WindMap({ title, weather, camera }: WindMap
   const [options, setOptions] = useState<MapOptions>({ hasTrails: true, passageId: null });
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const [selection, setSelection] = useState<Position | null>(null);
-  const [playhead] = useState(createPlayhead);
+  const playhead = usePlayhead(weather);
   const passages = useAppSelector(state => state.passages);
   const passage = options.passageId === null ? undefined : passages[options.passageId];
   const pickerSources = { weather, playhead, selection, passage };
@@ -41,10 +41,7 @@ export const WindMap = memo(function WindMap({ title, weather, camera }: WindMap
     const nextPassage = nextOptions.passageId !== null && passages[nextOptions.passageId];
     if (!nextPassage || nextPassage === passage) return;
     setSelection(null);
-    playhead.set({
-      timeMs: Math.floor(nextPassage.departAtMs / HOUR_MS) * HOUR_MS,
-      isPlaying: false,
-    });
+    playhead.selectTime(Math.floor(nextPassage.departAtMs / HOUR_MS) * HOUR_MS);
     camera.centerOn(getItemAt(nextPassage.waypoints, 0));
   }
 

@@ -4,8 +4,8 @@ import type { Passage } from '../../../domain/passages/passage';
 import { sampleForecast } from '../../../domain/weather/sampleForecast';
 import type { Weather } from '../../../hooks/feeds/useWeather';
 import { useChartedPosition } from '../../shared/map/useChartedPosition';
+import type { Playhead } from './playhead';
 import { usePlannedShip } from './usePlannedShip';
-import { useTimeline, type Playhead } from './useTimeline';
 
 /** About 200 m. A ship under way keeps its forecast within this. */
 const STEPS_PER_DEGREE = 500;
@@ -24,10 +24,9 @@ const sampleForecastAtSteps = lruMemoize((weather: Weather, latSteps: number, lo
   sampleForecast(weather, { lat: latSteps / STEPS_PER_DEGREE, lon: lonSteps / STEPS_PER_DEGREE }),
 );
 
-/** Returns the hour and the position that the picker reads: the selection, a planned ship or the own ship. */
+/** Returns the position that the picker reads: the selection, a planned ship or the own ship. */
 export function usePicker({ weather, playhead, selection, passage }: PickerSources) {
-  const timeline = useTimeline(weather, playhead);
-  const plannedShip = usePlannedShip(passage, timeline.timeMs);
+  const plannedShip = usePlannedShip(passage, playhead);
   const ownPosition = useChartedPosition();
   const position = selection ?? plannedShip?.position ?? ownPosition;
   const forecast = position
@@ -37,5 +36,5 @@ export function usePicker({ weather, playhead, selection, passage }: PickerSourc
         Math.round(position.lon * STEPS_PER_DEGREE),
       )
     : undefined;
-  return { timeline, plannedShip, position, forecast };
+  return { plannedShip, position, forecast };
 }
