@@ -27,7 +27,9 @@ const standardColors = {
   aid: '#F5A9E1',
 };
 
-const nightVisionColors: typeof standardColors = {
+export type RadarColors = typeof standardColors;
+
+const nightVisionColors: RadarColors = {
   backdropTop: '#160504',
   backdropBottom: '#060101',
   scope: '#2A0806',
@@ -55,7 +57,7 @@ const nightVisionColors: typeof standardColors = {
 };
 
 /** A scope is dark in every theme. */
-export const RADAR_COLORS: Record<ThemeName, typeof standardColors> = {
+export const RADAR_COLORS: Record<ThemeName, RadarColors> = {
   light: standardColors,
   dark: standardColors,
   night: nightVisionColors,

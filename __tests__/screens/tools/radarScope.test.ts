@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { recordShapes } from '../../../src/components/diagrams/recordShapes';
 import { createVector, ZERO_VECTOR } from '../../../src/domain/radar/planeVector';
 import { buildTargetLayers } from '../../../src/screens/tools/Radar/scope/buildTargetLayers';
 import {
@@ -9,6 +10,8 @@ import {
   listBearingLabels,
   selectRangeLabelAngleDeg,
 } from '../../../src/screens/tools/Radar/scope/layOutScaleLabels';
+import { packTargets } from '../../../src/screens/tools/Radar/scope/packTargets';
+import { recordMarks } from '../../../src/screens/tools/Radar/scope/recordMarks';
 import {
   computeApproachOffsets,
   createCenteredView,
@@ -17,11 +20,13 @@ import {
   getOuterRadius,
   getUncoveredBounds,
 } from '../../../src/screens/tools/Radar/scope/scopeView';
+import { RADAR_COLORS } from '../../../src/styles/radarColors';
 import { assertProperty } from '../../support/assertProperty';
+import { copyToUiRuntime, loadSkiaApi } from '../../support/skia';
 
 const AREA = { width: 388, height: 600, insets: { top: 56, bottom: 20, left: 0, right: 0 } };
 const BOUNDS = getUncoveredBounds(AREA);
-const SETTINGS = { vectorMode: 'true', vectorMinutes: 6 };
+const VECTOR_MINUTES = 6;
 const TARGET = {
   report: { shipTypeCode: 80, sogKn: 30, cogDeg: 270, headingDeg: 270 },
   offsetNm: createVector(90, 3),
@@ -29,6 +34,11 @@ const TARGET = {
   risk: 'closing',
   isStale: false,
 };
+
+function buildLayers(targets, view, vectorMode = 'true') {
+  const packedTargets = packTargets(targets, vectorMode);
+  return copyToUiRuntime(buildTargetLayers)(packedTargets, view, VECTOR_MINUTES);
+}
 
 function isInsideBox({ x, y }, { left, top, right, bottom }) {
   return x >= left && x <= right && y >= top && y <= bottom;
@@ -41,7 +51,7 @@ test.each([
   '%s, a vector runs from the target to her position after the vector time',
   (_name, upBearingDeg, expectedPath) => {
     const view = createCenteredView(AREA, 6, upBearingDeg);
-    expect(buildTargetLayers([TARGET], view, SETTINGS)).toMatchObject([
+    expect(buildLayers([TARGET], view)).toMatchObject([
       { colorName: 'tanker', vessels: expect.stringContaining(expectedPath) },
     ]);
   },
@@ -49,8 +59,50 @@ test.each([
 
 test('targets of one appearance share a layer, and the riskiest is drawn last', () => {
   const targets = [{ ...TARGET, risk: 'close' }, TARGET, TARGET, { ...TARGET, isStale: true }];
-  const layers = buildTargetLayers(targets, createCenteredView(AREA, 6, 0), SETTINGS);
+  const layers = buildLayers(targets, createCenteredView(AREA, 6, 0));
   expect(layers.map(layer => layer.id)).toEqual(['tanker-stale', 'tanker', 'danger']);
+});
+
+test('a stale close approach keeps its ring, in a layer of its own', () => {
+  const target = { ...TARGET, risk: 'close', isStale: true };
+  expect(buildLayers([target], createCenteredView(AREA, 6, 0))).toMatchObject([
+    { id: 'danger-stale', outlines: expect.stringContaining('a17 17') },
+  ]);
+});
+
+test('a relative vector follows the relative velocity', () => {
+  const target = { ...TARGET, relativeVelocityKn: createVector(180, 10) };
+  const [layer] = buildLayers([target], createCenteredView(AREA, 6, 0), 'relative');
+  expect(layer.vessels).toContain('M284 360L284 390');
+});
+
+test('a vessel without a heading or a course is a dot without a vector', () => {
+  const report = { sogKn: null, cogDeg: null, headingDeg: null };
+  const [layer] = buildLayers(
+    [{ ...TARGET, report, velocityKn: null }],
+    createCenteredView(AREA, 6, 0),
+  );
+  expect(layer.vessels).toMatch(/^M284 360m-4.5 0a[^L]*$/);
+});
+
+test("own ship's transponder is not drawn", () => {
+  expect(buildLayers([{ ...TARGET, risk: 'ownShip' }], createCenteredView(AREA, 6, 0))).toEqual([]);
+});
+
+test('the UI thread paints a target in the colour of her type', async () => {
+  const skia = await loadSkiaApi();
+  const picture = copyToUiRuntime(recordMarks)(skia, {
+    underlay: recordShapes(skia, []),
+    targets: packTargets([TARGET], 'true'),
+    view: createCenteredView(AREA, 6, 0),
+    vectorMinutes: VECTOR_MINUTES,
+    colors: RADAR_COLORS.dark,
+  });
+  const surface = skia.Surface.Make(AREA.width, AREA.height);
+  surface.getCanvas().drawPicture(picture);
+  const imageInfo = { width: 1, height: 1, colorType: 4, alphaType: 3 };
+  const pixel = Buffer.from(surface.makeImageSnapshot().readPixels(284, 361, imageInfo));
+  expect(`#${pixel.toString('hex', 0, 3).toUpperCase()}`).toBe(RADAR_COLORS.dark.tanker);
 });
 
 test('at the CPA, each ship has run her own velocity for the TCPA', () => {
@@ -103,16 +155,12 @@ test.each([
   ['close', 1],
 ])('under the readings, a target whose risk is %s has %i layers', (risk, expectedCount) => {
   const target = { ...TARGET, risk, offsetNm: createVector(0, 8) };
-  expect(buildTargetLayers([target], createCenteredView(AREA, 6, 0), SETTINGS)).toHaveLength(
-    expectedCount,
-  );
+  expect(buildLayers([target], createCenteredView(AREA, 6, 0))).toHaveLength(expectedCount);
 });
 
 test.each([1, 1.4, 2])('at text scale %f, a target on the outer ring is drawn', textScale => {
   const target = { ...TARGET, offsetNm: createVector(0, 6) };
-  expect(
-    buildTargetLayers([target], createCenteredView(AREA, 6, 0, textScale), SETTINGS),
-  ).toHaveLength(1);
+  expect(buildLayers([target], createCenteredView(AREA, 6, 0, textScale))).toHaveLength(1);
 });
 
 test("the rings' labels avoid own course and a target", () => {
@@ -205,5 +253,5 @@ test('of two adjacent targets, each callout is nearer to its own', () => {
 test('a framed view draws no ordinary target under its captions', () => {
   const view = createFramedView(AREA, [createVector(180, 3)], 0);
   const offsetNm = createViewProjection(view).getOffsetNm({ x: 60, y: BOUNDS.top + 10 });
-  expect(buildTargetLayers([{ ...TARGET, offsetNm }], view, SETTINGS)).toEqual([]);
+  expect(buildLayers([{ ...TARGET, offsetNm }], view)).toEqual([]);
 });

@@ -23,6 +23,7 @@ export function createRadarProjection(
   center = SCOPE_CENTER,
   radius = SCOPE_RADIUS,
 ): RadarProjection {
+  'worklet';
   const unitsPerNm = radius / rangeNm;
   const sine = Math.sin(toRadians(upBearingDeg));
   const cosine = Math.cos(toRadians(upBearingDeg));

@@ -5,6 +5,7 @@ export const NM_PER_DEGREE = 60;
 export const BEAM_DEG = 90;
 
 export function toRadians(angleDeg: number): number {
+  'worklet';
   return (angleDeg * Math.PI) / 180;
 }
 

@@ -66,6 +66,9 @@ export class AisStation {
 
   /** Returns the track that `motion` at `timeMs` continues best, if it can continue any. */
   findTrack(motion: AisMotion, timeMs: number): AisTrack | undefined {
+    const firstTrack = this.tracks[0];
+    if (firstTrack && this.tracks.length === 1)
+      return isReachable(firstTrack, motion, timeMs) ? firstTrack : undefined;
     const getErrorNm = (track: AisTrack) => computePredictionErrorNm(track, motion, timeMs);
     return this.tracks
       .filter(track => isReachable(track, motion, timeMs))

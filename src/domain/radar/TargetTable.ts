@@ -6,7 +6,7 @@ import { AisStation, SLOWEST_REPORT_INTERVAL_MS, type AisTrack } from './AisStat
 import {
   BEACON_AGE_LIMITS_MS,
   getAgeLimitsMs,
-  type AisReport,
+  MIN_EXPIRY_AGE_MS,
   type TargetReport,
   type TargetSource,
 } from './target';
@@ -24,9 +24,13 @@ export interface DistressSignal {
   position: Position | null;
 }
 
+/** Every message of a station replaces its entry. */
 interface StationEntry {
   station: AisStation;
   heardAtMs: number;
+  isBeacon: boolean;
+  /** The station's part of `listReports`, or null if that has to be built. */
+  reports: TargetReport[] | null;
 }
 
 function omitNullFields<Fields extends object>(fields: Fields): Partial<Fields> {
@@ -40,7 +44,8 @@ export class TargetTable {
   private readonly entries = new Map<string, StationEntry>();
   /** The tracks whose latest report came from the ship's receiver. */
   private readonly shipTracks = new WeakSet<AisTrack>();
-  private readonly listedReports = new WeakMap<AisReport, TargetReport>();
+  /** The live sources for which the entries' `reports` were built. */
+  private listedSourcesKey = '';
   private shipMessageMs = -Infinity;
 
   constructor(private readonly maxStationCount = MAX_STATION_COUNT) {}
@@ -75,43 +80,41 @@ export class TargetTable {
     this.shipMessageMs = Math.min(this.shipMessageMs, nowMs);
     const isExpired = ({ report, reportedAtMs }: AisTrack) =>
       nowMs - reportedAtMs > getAgeLimitsMs(report).expired;
-    for (const entry of this.entries.values()) {
+    const oldestCurrentMs = nowMs - MIN_EXPIRY_AGE_MS;
+    const isCurrent = ({ reportedAtMs }: AisTrack) =>
+      reportedAtMs >= oldestCurrentMs && reportedAtMs <= nowMs;
+    this.entries.forEach(entry => {
       const { station } = entry;
-      entry.heardAtMs = Math.min(entry.heardAtMs, nowMs);
+      if (entry.heardAtMs > nowMs) entry.heardAtMs = nowMs;
       if (nowMs - entry.heardAtMs > MAX_SILENCE_MS) this.entries.delete(station.mmsi);
-      for (const track of station.tracks) track.reportedAtMs = Math.min(track.reportedAtMs, nowMs);
+      const { tracks } = station;
+      if (tracks.every(isCurrent)) return;
+      for (const track of tracks.filter(({ reportedAtMs }) => reportedAtMs > nowMs)) {
+        track.reportedAtMs = nowMs;
+        entry.reports = null;
+      }
       station.removeTracks(isExpired);
-    }
+      if (station.tracks !== tracks) entry.reports = null;
+    });
   }
 
-  /** A report keeps its identity until one of its fields changes. */
+  /** A report keeps its identity until its station or `liveSources` changes. */
   listReports(liveSources: readonly TargetSource[]): TargetReport[] {
+    const haveSourcesChanged = liveSources.join() !== this.listedSourcesKey;
+    this.listedSourcesKey = liveSources.join();
     const reports: TargetReport[] = [];
-    for (const { station } of this.entries.values()) {
-      for (const track of station.tracks) {
-        const { report, reportedAtMs, trackNumber } = track;
-        const source = this.shipTracks.has(track) ? 'ship' : 'feed';
-        const isSourceLost = !liveSources.includes(source);
-        const isMmsiShared = report.isMmsiShared || station.tracks.length > 1;
-        let listed = this.listedReports.get(report);
-        if (
-          listed?.reportedAtMs !== reportedAtMs ||
-          listed.source !== source ||
-          listed.isSourceLost !== isSourceLost ||
-          listed.isMmsiShared !== isMmsiShared
-        ) {
-          listed = { reportedAtMs, trackNumber, source, isSourceLost, ...report, isMmsiShared };
-          this.listedReports.set(report, listed);
-        }
-        reports.push(listed);
-      }
-    }
+    this.entries.forEach(entry => {
+      if (haveSourcesChanged || !entry.reports)
+        entry.reports = this.buildReports(entry.station, liveSources);
+      reports.push(...entry.reports);
+    });
     return reports;
   }
 
   listDistressSignals(): DistressSignal[] {
     const signals: DistressSignal[] = [];
-    for (const { station } of this.entries.values()) {
+    for (const { station, isBeacon } of this.entries.values()) {
+      if (!isBeacon) continue;
       const kind = identifyDistressBeacon(station)?.kind;
       if (!kind) continue;
       const { mmsi, tracks, particulars } = station;
@@ -127,6 +130,19 @@ export class TargetTable {
       }
     }
     return signals;
+  }
+
+  private buildReports(
+    { tracks }: AisStation,
+    liveSources: readonly TargetSource[],
+  ): TargetReport[] {
+    return tracks.map(track => {
+      const { report, reportedAtMs, trackNumber } = track;
+      const source: TargetSource = this.shipTracks.has(track) ? 'ship' : 'feed';
+      const isSourceLost = !liveSources.includes(source);
+      const isMmsiShared = report.isMmsiShared || tracks.length > 1;
+      return { reportedAtMs, trackNumber, source, isSourceLost, ...report, isMmsiShared };
+    });
   }
 
   private addFeedReport(feedReport: TargetReport, nowMs: number): void {
@@ -158,7 +174,13 @@ export class TargetTable {
     const isKnown = previous && timeMs - previous.heardAtMs <= MAX_SILENCE_MS;
     const station = isKnown ? previous.station : new AisStation(mmsi);
     this.entries.delete(mmsi);
-    this.entries.set(mmsi, { station, heardAtMs: Math.max(timeMs, previous?.heardAtMs ?? timeMs) });
+    this.entries.set(mmsi, {
+      station,
+      heardAtMs: Math.max(timeMs, previous?.heardAtMs ?? timeMs),
+      isBeacon: previous?.isBeacon ?? identifyDistressBeacon(station) !== null,
+      reports: null,
+    });
+    if (previous) return station;
     for (const oldestMmsi of this.entries.keys()) {
       if (this.entries.size <= this.maxStationCount) break;
       this.entries.delete(oldestMmsi);

@@ -15,7 +15,7 @@ export function createVector(directionDeg: number, magnitude: number): PlaneVect
 }
 
 export function getMagnitude({ east, north }: PlaneVector): number {
-  return Math.hypot(east, north);
+  return Math.sqrt(east * east + north * north);
 }
 
 /** Returns the direction clockwise from north, in [0, 360). */

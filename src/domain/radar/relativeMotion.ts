@@ -1,8 +1,9 @@
 import { MINUTES_PER_HOUR } from '../time';
-import { getMagnitude, type PlaneVector } from './planeVector';
+import type { PlaneVector } from './planeVector';
 
 /** Below this relative speed, the difference of two velocities is a rounding error. */
 const MIN_RELATIVE_SPEED_KN = 1e-6;
+const MIN_SPEED_SQUARED = MIN_RELATIVE_SPEED_KN ** 2;
 
 export interface ClosestApproach {
   cpaNm: number;
@@ -31,11 +32,15 @@ export function computePlaneApproach(
   offsetNm: PlaneVector,
   relativeVelocityKn: PlaneVector,
 ): ClosestApproach {
-  const speedKn = getMagnitude(relativeVelocityKn);
-  const dotProduct =
-    offsetNm.east * relativeVelocityKn.east + offsetNm.north * relativeVelocityKn.north;
-  const isRangeSteady = speedKn < MIN_RELATIVE_SPEED_KN || dotProduct === 0;
-  const tcpaMinutes = isRangeSteady ? 0 : (-MINUTES_PER_HOUR * dotProduct) / (speedKn * speedKn);
-  const cpaNm = getMagnitude(advanceOffset(offsetNm, relativeVelocityKn, tcpaMinutes));
-  return { cpaNm, tcpaMinutes };
+  const { east, north } = relativeVelocityKn;
+  const speedSquared = east * east + north * north;
+  const dotProduct = offsetNm.east * east + offsetNm.north * north;
+  const isRangeSteady = speedSquared < MIN_SPEED_SQUARED || dotProduct === 0;
+  const tcpaHours = isRangeSteady ? 0 : -dotProduct / speedSquared;
+  const cpaEastNm = offsetNm.east + east * tcpaHours;
+  const cpaNorthNm = offsetNm.north + north * tcpaHours;
+  return {
+    cpaNm: Math.sqrt(cpaEastNm * cpaEastNm + cpaNorthNm * cpaNorthNm),
+    tcpaMinutes: tcpaHours * MINUTES_PER_HOUR,
+  };
 }

@@ -11,6 +11,8 @@ export const MIN_SPEED_KN = 0.5;
 const SLOW_REPORTING_SPEED_KN = 3;
 const AGE_LIMITS_MS = { stale: 3 * MINUTE_MS, expired: 10 * MINUTE_MS };
 const SLOW_AGE_LIMITS_MS = { stale: 7 * MINUTE_MS, expired: 18 * MINUTE_MS };
+/** No target expires sooner. */
+export const MIN_EXPIRY_AGE_MS = AGE_LIMITS_MS.expired;
 /** Waves mask a beacon's low antenna, and its last position is the datum of a search. */
 export const BEACON_AGE_LIMITS_MS = { stale: 3 * MINUTE_MS, expired: HOUR_MS };
 

@@ -1,11 +1,9 @@
-import { groupItems } from '../arrays';
-import type { Position } from '../geodesy/position';
 import { memoizeByObject } from '../memoizeByObject';
 import { identifyDistressBeacon } from '../nmea/aisCodes';
-import { MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { computeOffsetNm } from './computeOffsetNm';
 import { findOwnEcho } from './ownEcho';
-import { getMagnitude, subtractVectors, ZERO_VECTOR, type PlaneVector } from './planeVector';
+import { ZERO_VECTOR } from './planeVector';
 import type { RadarSettings } from './radarSettings';
 import { advanceOffset, computePlaneApproach, type ClosestApproach } from './relativeMotion';
 import {
@@ -46,71 +44,84 @@ const analyzeReport = memoizeByObject((report: TargetReport) => {
   };
 });
 
-interface TrackingContext {
-  ownPosition: Position;
-  ownVelocityKn: PlaneVector | null;
-  /** Own ship's movement since `ownPosition` was fixed. */
-  ownRunNm: PlaneVector;
-  cpaLimitNm: number;
-  nowMs: number;
-}
+/**
+ * Returns a function that tracks one report, or gives null if it has expired or is out of range. That
+ * function runs for every target each second, so it allocates only the vectors that it returns.
+ */
+function createTracker(ownShip: MotionReport, cpaLimitNm: number, nowMs: number) {
+  const ownVelocityKn = getVelocityKn(ownShip);
+  const ownAgeMinutes = Math.max(0, nowMs - ownShip.reportedAtMs) / MINUTE_MS;
+  const ownRunNm = advanceOffset(ZERO_VECTOR, ownVelocityKn ?? ZERO_VECTOR, ownAgeMinutes);
+  const minSpeedSquared = MIN_SPEED_KN ** 2;
+  const hoursPerMs = 1 / HOUR_MS;
 
-/** Returns null if the report has expired or is out of range. */
-function trackTarget(report: TargetReport, context: TrackingContext): TrackedTarget | null {
-  const { ownPosition, ownVelocityKn, ownRunNm, cpaLimitNm, nowMs } = context;
-  const ageMs = Math.max(0, nowMs - report.reportedAtMs);
-  const { id, ageLimitsMs, stationRisk, velocityKn } = analyzeReport(report);
-  if (ageMs > ageLimitsMs.expired) return null;
+  return (report: TargetReport): TrackedTarget | null => {
+    const ageMs = nowMs > report.reportedAtMs ? nowMs - report.reportedAtMs : 0;
+    const { id, ageLimitsMs, stationRisk, velocityKn } = analyzeReport(report);
+    if (ageMs > ageLimitsMs.expired) return null;
 
-  const reportedOffsetNm = subtractVectors(computeOffsetNm(ownPosition, report), ownRunNm);
-  const offsetNm = advanceOffset(reportedOffsetNm, velocityKn ?? ZERO_VECTOR, ageMs / MINUTE_MS);
-  const rangeNm = getMagnitude(offsetNm);
-  if (rangeNm > MAX_TRACKING_RANGE_NM && stationRisk !== 'distress') return null;
+    const reportedOffsetNm = computeOffsetNm(ownShip, report);
+    let east = reportedOffsetNm.east - ownRunNm.east;
+    let north = reportedOffsetNm.north - ownRunNm.north;
+    if (velocityKn) {
+      const ageHours = ageMs * hoursPerMs;
+      east += velocityKn.east * ageHours;
+      north += velocityKn.north * ageHours;
+    }
+    const rangeNm = Math.sqrt(east * east + north * north);
+    if (rangeNm > MAX_TRACKING_RANGE_NM && stationRisk !== 'distress') return null;
 
-  const relativeVelocityKn =
-    velocityKn && ownVelocityKn && subtractVectors(velocityKn, ownVelocityKn);
-  const approach =
-    relativeVelocityKn && getMagnitude(relativeVelocityKn) >= MIN_SPEED_KN
-      ? computePlaneApproach(offsetNm, relativeVelocityKn)
-      : null;
-  const riskWithoutApproach = stationRisk ?? (relativeVelocityKn ? 'stationary' : 'unknown');
-  const risk = approach ? classifyApproach(approach, cpaLimitNm) : riskWithoutApproach;
-  const isStale = ageMs > ageLimitsMs.stale || Boolean(report.isSourceLost);
-  return {
-    id,
-    report,
-    ageMs,
-    isStale,
-    offsetNm,
-    rangeNm,
-    velocityKn,
-    relativeVelocityKn,
-    approach,
-    risk,
+    const offsetNm = { east, north };
+    let relativeVelocityKn = null;
+    let approach = null;
+    let risk = stationRisk ?? 'unknown';
+    if (velocityKn && ownVelocityKn) {
+      const eastKn = velocityKn.east - ownVelocityKn.east;
+      const northKn = velocityKn.north - ownVelocityKn.north;
+      relativeVelocityKn = { east: eastKn, north: northKn };
+      if (eastKn * eastKn + northKn * northKn >= minSpeedSquared)
+        approach = computePlaneApproach(offsetNm, relativeVelocityKn);
+      risk = approach ? classifyApproach(approach, cpaLimitNm) : 'stationary';
+    }
+    const isStale = ageMs > ageLimitsMs.stale || report.isSourceLost === true;
+    return {
+      id,
+      report,
+      ageMs,
+      isStale,
+      offsetNm,
+      rangeNm,
+      velocityKn,
+      relativeVelocityKn,
+      approach,
+      risk,
+    };
   };
 }
 
+type TargetComparator = (left: TrackedTarget, right: TrackedTarget) => number;
+
+const compareRanges: TargetComparator = (left, right) => left.rangeNm - right.rangeNm;
+
 /** In the order of the list. Each risk has the quantity by which its targets are sorted. */
-const SORT_KEYS: Record<TargetRisk, (target: TrackedTarget) => number> = {
-  distress: target => target.rangeNm,
-  close: target => target.approach?.tcpaMinutes ?? Infinity,
-  beaconTest: target => target.rangeNm,
-  unknown: target => target.rangeNm,
-  closing: target => target.approach?.cpaNm ?? Infinity,
-  stationary: target => target.rangeNm,
-  opening: target => target.rangeNm,
-  aid: target => target.rangeNm,
-  ownShip: target => target.rangeNm,
+const COMPARATORS: Record<TargetRisk, TargetComparator> = {
+  distress: compareRanges,
+  close: (left, right) => (left.approach?.tcpaMinutes ?? 0) - (right.approach?.tcpaMinutes ?? 0),
+  beaconTest: compareRanges,
+  unknown: compareRanges,
+  closing: (left, right) => (left.approach?.cpaNm ?? 0) - (right.approach?.cpaNm ?? 0),
+  stationary: compareRanges,
+  opening: compareRanges,
+  aid: compareRanges,
+  ownShip: compareRanges,
 };
+const RISKS = Object.keys(COMPARATORS) as TargetRisk[];
 
 function sortByRisk(targets: TrackedTarget[]): TrackedTarget[] {
-  const groups = groupItems<TrackedTarget, string>(targets, target => target.risk);
-  return Object.entries(SORT_KEYS).flatMap(([risk, getKey]) =>
-    (groups.get(risk) ?? [])
-      .map(target => ({ target, key: getKey(target) }))
-      .sort((left, right) => left.key - right.key)
-      .map(entry => entry.target),
-  );
+  const groups: Partial<Record<TargetRisk, TrackedTarget[]>> = {};
+  for (const target of targets) (groups[target.risk] ??= []).push(target);
+  const sortedGroups = RISKS.map(risk => groups[risk]?.sort(COMPARATORS[risk]) ?? []);
+  return ([] as TrackedTarget[]).concat(...sortedGroups);
 }
 
 /** Advances own ship and each report to `nowMs`, and returns the targets by descending risk. */
@@ -120,15 +131,10 @@ export function trackTargets(
   { cpaLimitNm, ownMmsi }: Pick<RadarSettings, 'cpaLimitNm'> & { ownMmsi: string | null },
   nowMs: number,
 ): TrackedTarget[] {
-  const ownVelocityKn = getVelocityKn(ownShip);
-  const ownAgeMinutes = Math.max(0, nowMs - ownShip.reportedAtMs) / MINUTE_MS;
-  const ownRunNm = advanceOffset(ZERO_VECTOR, ownVelocityKn ?? ZERO_VECTOR, ownAgeMinutes);
-  const context = { ownPosition: ownShip, ownVelocityKn, ownRunNm, cpaLimitNm, nowMs };
   const targets = reports
-    .map(report => trackTarget(report, context))
+    .map(createTracker(ownShip, cpaLimitNm, nowMs))
     .filter(target => target !== null);
-
-  const ownEcho = findOwnEcho(targets, ownMmsi);
+  const ownEcho = ownMmsi !== null && findOwnEcho(targets, ownMmsi);
   if (ownEcho) {
     ownEcho.risk = 'ownShip';
     ownEcho.approach = null;

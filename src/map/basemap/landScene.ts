@@ -46,7 +46,7 @@ function buildTilePaths(skia: SkiaApi, geometry: TileGeometry): TilePaths {
 }
 
 /** Paths that keep their identity are serialized for the UI thread only once. */
-const getPathCache = memoizeByObject((skia: SkiaApi) =>
+export const getPathCache = memoizeByObject((skia: SkiaApi) =>
   memoizeByObject((geometry: TileGeometry) => buildTilePaths(skia, geometry)),
 );
 

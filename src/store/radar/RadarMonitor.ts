@@ -12,7 +12,7 @@ import type { Services } from '../../services/Services';
 import type { AppStore } from '../createAppStore';
 import { createStabilizer } from '../createStabilizer';
 import { createOwnPositionReader } from '../position/createOwnPositionReader';
-import { readRadarPicture, type RadarPicture } from './readRadarPicture';
+import { countTargets, readRadarPicture, type RadarPicture } from './readRadarPicture';
 
 const UPDATE_INTERVAL_MS = SECOND_MS;
 /** In the International Code of Signals, U means "You are running into danger". */
@@ -67,6 +67,7 @@ export class RadarMonitor {
     const haveInputsChanged = () => !shallowEqual(this.listImmediateInputs(), this.pictureInputs);
     const onChange = () => {
       if (haveInputsChanged()) this.publishSnapshot();
+      else this.publishSettings();
     };
     const unsubscribeFunctions = [
       this.store.subscribe(onChange),
@@ -78,7 +79,11 @@ export class RadarMonitor {
     // The constructor's picture has just been rendered, so it needs only its alerts.
     const snapshot = this.snapshot.get();
     const isRecent = Math.abs(Date.now() - snapshot.timeMs) < UPDATE_INTERVAL_MS;
-    if (!this.hasStarted && isRecent && !haveInputsChanged()) this.publishPicture(snapshot);
+    const isCurrent =
+      isRecent &&
+      !haveInputsChanged() &&
+      snapshot.settings === this.store.getState().preferences.radar;
+    if (!this.hasStarted && isCurrent) this.publishPicture(snapshot);
     else this.publishSnapshot();
     this.hasStarted = true;
 
@@ -109,12 +114,14 @@ export class RadarMonitor {
     this.publishSnapshot();
   }
 
-  /** The values whose change is shown without waiting for the next sample. */
+  /** The values whose change starts a sample at once. */
   private listImmediateInputs(): unknown[] {
     const { preferences, positionChoice } = this.store.getState();
     const { locationTracker, shipData } = this.services;
     return [
-      preferences,
+      preferences.radar.cpaLimitNm,
+      preferences.radar.orientation,
+      preferences.shipProfile.mmsi,
       positionChoice,
       this.isFeedLive,
       locationTracker.getSnapshot().status,
@@ -138,6 +145,15 @@ export class RadarMonitor {
 
   private publishSnapshot(): void {
     if (this.isRunning) this.publishPicture(this.readPicture());
+  }
+
+  /** Shows a changed range or vector setting. Neither affects tracking. */
+  private publishSettings(): void {
+    const snapshot = this.snapshot.get();
+    const settings = this.store.getState().preferences.radar;
+    if (settings === snapshot.settings) return;
+    const targetCount = countTargets(snapshot.targets, settings.rangeNm);
+    this.snapshot.set({ ...snapshot, settings, targetCount });
   }
 
   private publishPicture(picture: RadarPicture): void {

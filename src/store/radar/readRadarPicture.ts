@@ -39,6 +39,12 @@ function getOwnMotion({ fix, position }: ResolvedPosition, nowMs: number): Motio
   return position && { ...position, sogKn: null, cogDeg: null, reportedAtMs: nowMs };
 }
 
+export function countTargets(targets: readonly TrackedTarget[], maxRangeNm: number): number {
+  return targets.filter(
+    ({ rangeNm, risk }) => rangeNm <= maxRangeNm && risk !== 'aid' && risk !== 'ownShip',
+  ).length;
+}
+
 export function readRadarPicture(
   { getState, targetTable }: AppStore,
   services: Services,
@@ -59,9 +65,10 @@ export function readRadarPicture(
   const transponderMmsi = isShipLive ? shipData.ownMmsi : null;
   // A render's `nowMs` can be minutes old, and the table would backdate every later report to it.
   targetTable.removeExpired(Date.now());
-  const reports = targetTable
-    .listReports(liveSources)
-    .filter(({ mmsi, source }) => mmsi !== transponderMmsi || source === 'ship');
+  const allReports = targetTable.listReports(liveSources);
+  const reports = transponderMmsi
+    ? allReports.filter(({ mmsi, source }) => mmsi !== transponderMmsi || source === 'ship')
+    : allReports;
 
   const ownPosition = resolveOwnPosition(state.positionChoice, readOwnPosition(state, nowMs));
   const ownShip = getOwnMotion(ownPosition, nowMs);
@@ -78,9 +85,7 @@ export function readRadarPicture(
     ownVelocityKn: ownShip && getVelocityKn(ownShip),
     liveSources,
     targets,
-    targetCount: targets.filter(
-      ({ rangeNm, risk }) => rangeNm <= settings.rangeNm && risk !== 'aid' && risk !== 'ownShip',
-    ).length,
+    targetCount: countTargets(targets, settings.rangeNm),
     ownEchoCandidate:
       ownShip && !transponderMmsi ? findOwnEchoCandidate(targets, ownShip) : undefined,
     distressSignals: targetTable.listDistressSignals(),

@@ -25,16 +25,21 @@ const PAGE_ROW_COUNT = 20;
 /** The footer is the list's last item, so that it mounts only when it is about to be seen. */
 const FOOTER_ID = 'footer';
 
-/** A search covers every tracked target, at any range. */
-function filterTargets({ targets, settings }: RadarPicture, query: string | null) {
-  if (query === null) {
-    return targets.filter(target => target.rangeNm <= settings.rangeNm || isDangerous(target));
+/** Returns the first `maxCount` targets of the list. A search covers every range. */
+function listTargets({ targets, settings }: RadarPicture, query: string | null, maxCount: number) {
+  if (query !== null) {
+    return filterItemsByQuery(targets, query, ({ report }) => [
+      report.name ?? '',
+      report.mmsi,
+      report.callSign ?? '',
+    ]).slice(0, maxCount);
   }
-  return filterItemsByQuery(targets, query, ({ report }) => [
-    report.name ?? '',
-    report.mmsi,
-    report.callSign ?? '',
-  ]);
+  const listedTargets = [];
+  for (const target of targets) {
+    if (listedTargets.length === maxCount) break;
+    if (target.rangeNm <= settings.rangeNm || isDangerous(target)) listedTargets.push(target);
+  }
+  return listedTargets;
 }
 
 function getItemKey(itemId: string): string {
@@ -57,11 +62,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   const isAtRest = useIsSheetAtRest();
   const maxRowCount = isAtRest ? restingRowCount : pageCount * PAGE_ROW_COUNT;
   const targetIds = useRadarSelector(snapshot =>
-    selectedId === null
-      ? filterTargets(snapshot, query)
-          .slice(0, maxRowCount)
-          .map(target => target.id)
-      : [],
+    selectedId === null ? listTargets(snapshot, query, maxRowCount).map(target => target.id) : [],
   );
   const isComplete = targetIds.length < maxRowCount;
   const hasFooter = selectedId === null && query === null && isComplete;

@@ -1,6 +1,5 @@
-import { memoizeByObject } from '../../../domain/memoizeByObject';
 import { getShipType, type ShipType } from '../../../domain/nmea/aisCodes';
-import type { AisReport, TargetRisk, TrackedTarget } from '../../../domain/radar/target';
+import type { TargetRisk, TrackedTarget } from '../../../domain/radar/target';
 
 export const STALE_OPACITY = 0.45;
 
@@ -14,8 +13,10 @@ export const TYPE_GROUPS = [
 ] as const;
 
 export type TypeGroup = (typeof TYPE_GROUPS)[number];
-/** A key of `RADAR_COLORS`. */
-export type TargetColorName = TypeGroup | 'danger' | 'distress' | 'aid';
+
+/** Keys of `RADAR_COLORS`. */
+export const TARGET_COLOR_NAMES = [...TYPE_GROUPS, 'danger', 'distress', 'aid'] as const;
+export type TargetColorName = (typeof TARGET_COLOR_NAMES)[number];
 
 const GROUPS_BY_SHIP_TYPE: Record<ShipType, TypeGroup> = {
   cargo: 'cargo',
@@ -41,10 +42,12 @@ const COLOR_NAMES_BY_RISK: Partial<Record<TargetRisk, TargetColorName>> = {
   aid: 'aid',
 };
 
-const getTypeGroup = memoizeByObject(
-  (report: AisReport) => GROUPS_BY_SHIP_TYPE[getShipType(report) ?? 'other'],
-);
+const groupsByShipTypeCode: Record<number, TypeGroup> = {};
 
 export function getTargetColorName({ risk, report }: TrackedTarget): TargetColorName {
-  return COLOR_NAMES_BY_RISK[risk] ?? getTypeGroup(report);
+  return (
+    COLOR_NAMES_BY_RISK[risk] ??
+    (groupsByShipTypeCode[report.shipTypeCode ?? 0] ??=
+      GROUPS_BY_SHIP_TYPE[getShipType(report) ?? 'other'])
+  );
 }

@@ -1,13 +1,14 @@
-import { useRef } from 'react';
+import { Skia } from '@shopify/react-native-skia';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { guardPress } from '../../../../components/common/tapGuard';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
+import { recordShapes } from '../../../../components/diagrams/recordShapes';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
-import type { TrackedTarget } from '../../../../domain/radar/target';
+import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { useServices } from '../../../../hooks/useServices';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
@@ -21,9 +22,17 @@ import { CalloutLabel } from './CalloutLabel';
 import { ChartLayer } from './ChartLayer';
 import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
 import { selectRangeLabelAngleDeg } from './layOutScaleLabels';
+import { listRingShapes } from './listRingShapes';
+import { MarkCanvas } from './MarkCanvas';
+import { packTargets } from './packTargets';
 import { RadarSweep } from './RadarSweep';
-import { BearingLabels, RangeLabels, RangeRings } from './RingLayer';
-import { LeaderLines, OwnShipMark, SelectionMarks, TargetMarks } from './scopeMarks';
+import { BearingLabels, RangeLabels } from './ScaleLabels';
+import {
+  getVectorMode,
+  listLeaderShapes,
+  listOwnShipShapes,
+  listSelectionShapes,
+} from './scopeShapes';
 import {
   computeApproachOffsets,
   createCenteredView,
@@ -81,7 +90,7 @@ function findTappedTargetId(
     })),
     ...targets.flatMap(target => {
       const point = projection.getPoint(target.offsetNm);
-      return isTargetDrawn(target, point, view) ? { id: target.id, point } : [];
+      return isTargetDrawn(point, isDangerous(target), view) ? { id: target.id, point } : [];
     }),
   ]
     .map(({ id, point }) => ({ id, distance: computeDistance(point, tapPoint) }))
@@ -131,6 +140,17 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
     { coveredBoxes, symbolPoints },
     textScale,
   );
+  const colors = RADAR_COLORS[useTheme().name];
+  const shapeContext = { picture, view, colors };
+  const underlay = recordShapes(Skia, [
+    ...listRingShapes(view, labelAngleDeg, textScale, colors),
+    ...listLeaderShapes(callouts),
+    ...(selection ? listSelectionShapes(shapeContext, selection) : []),
+    ...listOwnShipShapes(shapeContext),
+  ]);
+  const { vectorMinutes } = settings;
+  const vectorMode = getVectorMode(settings, view);
+  const packedTargets = useMemo(() => packTargets(targets, vectorMode), [targets, vectorMode]);
   const summary = joinDetails(
     t(`orientation.${picture.orientation}`),
     t('miles', { value: settings.rangeNm }),
@@ -162,13 +182,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
         {isLive && <RadarSweep view={view} />}
         <RangeLabels view={view} labelAngleDeg={labelAngleDeg} coveredBoxes={coveredBoxes} />
         {!view.isFramed && <BearingLabels view={view} coveredBoxes={coveredBoxes} />}
-        <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
-          <RangeRings view={view} labelAngleDeg={labelAngleDeg} />
-          <LeaderLines callouts={callouts} />
-          {selection && <SelectionMarks picture={picture} view={view} selection={selection} />}
-          {ownPosition.position && <OwnShipMark picture={picture} view={view} />}
-          <TargetMarks picture={picture} view={view} />
-        </Svg>
+        <MarkCanvas scene={{ underlay, targets: packedTargets, view, vectorMinutes, colors }} />
         <TopScrim height={view.top + (isAreaWide(area) && !view.isFramed ? 0 : SPACING.lg)} />
         {callouts.map(({ id, box, title, detail, color }) => (
           <CalloutLabel

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
-import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 import { useIsMotionReduced } from '../../../../components/common/useIsMotionReduced';
 import { buildRingSectorPath, getPolarPoint } from '../../../../components/diagrams/polarGeometry';
-import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { ShapeCanvas } from '../../../../components/diagrams/ShapeCanvas';
 import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
@@ -25,40 +24,32 @@ const ROTATION: CSSAnimationProperties = {
   animationTimingFunction: 'linear',
 };
 
+function Wedge({ radius }: { radius: number }) {
+  const { sweep: color } = RADAR_COLORS[useTheme().name];
+  const start = { x: radius, y: radius };
+  // The gradient runs at right angles to the trailing edge.
+  const end = getPolarPoint(start, radius * FADE_LENGTH_FRACTION, 90 - WEDGE_ANGLE_DEG);
+  const stops = [0, 0.32].map(opacity => ({ color, opacity }));
+  const wedge = {
+    d: buildRingSectorPath(start, 0, radius, -WEDGE_ANGLE_DEG, 0),
+    fill: { id: 'sweep', start, end, stops },
+  };
+  return <ShapeCanvas backdropShapes={[]} shapes={[wedge]} />;
+}
+
 /** A wedge that turns about own ship, as a sign that the data is live. */
 export function RadarSweep({ view }: { view: ScopeView }) {
-  const { sweep } = RADAR_COLORS[useTheme().name];
   const isMotionReduced = useIsMotionReduced();
   const isActive = useIsScreenActive();
-  const gradientId = useSvgId();
   const ringSpacing = view.ringStepNm * view.unitsPerNm;
   const maxRingCount = Math.round((view.width * MAX_RADIUS_FRACTION) / ringSpacing);
   const radius = Math.round(ringSpacing * Math.min(view.ringCount, maxRingCount));
-  const center = { x: radius, y: radius };
-  // SVG has no conic gradient, so a linear one runs at right angles to the trailing edge.
-  const fadeEnd = getPolarPoint(center, radius * FADE_LENGTH_FRACTION, 90 - WEDGE_ANGLE_DEG);
-  const origin = { left: view.centerX - radius, top: view.centerY - radius };
+  const left = view.centerX - radius;
+  const top = view.centerY - radius;
+  const box = { left, top, width: 2 * radius, height: 2 * radius };
   return (
-    <Animated.View style={[styles.sweep, origin, isActive && !isMotionReduced && ROTATION]}>
-      <Svg width={2 * radius} height={2 * radius}>
-        <Defs>
-          <LinearGradient
-            id={gradientId}
-            x1={center.x}
-            y1={center.y}
-            x2={fadeEnd.x}
-            y2={fadeEnd.y}
-            gradientUnits="userSpaceOnUse"
-          >
-            <Stop offset={0} stopColor={sweep} stopOpacity={0} />
-            <Stop offset={1} stopColor={sweep} stopOpacity={0.32} />
-          </LinearGradient>
-        </Defs>
-        <Path
-          d={buildRingSectorPath(center, 0, radius, -WEDGE_ANGLE_DEG, 0)}
-          fill={`url(#${gradientId})`}
-        />
-      </Svg>
+    <Animated.View style={[styles.sweep, box, isActive && !isMotionReduced && ROTATION]}>
+      <Wedge radius={radius} />
     </Animated.View>
   );
 }

@@ -71,7 +71,9 @@ export function findNearestBoxPoint({ left, top, right, bottom }: Bounds, { x, y
 }
 
 function computeBoxDistance({ left, top, right, bottom }: Bounds, { x, y }: Point): number {
-  return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
+  const distanceX = Math.max(left - x, 0, x - right);
+  const distanceY = Math.max(top - y, 0, y - bottom);
+  return Math.sqrt(distanceX * distanceX + distanceY * distanceY);
 }
 
 /** True if the line from `anchor` to `end` approaches `point` and passes close to it. */

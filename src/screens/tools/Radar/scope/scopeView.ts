@@ -9,7 +9,7 @@ import { roundDownToScaleStep } from '../../../../domain/map/viewport';
 import { ZERO_VECTOR, type PlaneVector } from '../../../../domain/radar/planeVector';
 import { RANGE_SCALES_NM } from '../../../../domain/radar/radarSettings';
 import { advanceOffset } from '../../../../domain/radar/relativeMotion';
-import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
+import type { TrackedTarget } from '../../../../domain/radar/target';
 
 /** Of own speed and course, above the scope. In a wide picture they stand beside it. */
 const READOUT_HEIGHT = 84;
@@ -57,12 +57,18 @@ export interface ApproachOffsets {
 }
 
 export function createViewProjection(view: ScopeView): RadarProjection {
+  'worklet';
   const center = { x: view.centerX, y: view.centerY };
   return createRadarProjection(1, view.upBearingDeg, center, view.unitsPerNm);
 }
 
 export function getOuterRadius({ ringStepNm, ringCount, unitsPerNm }: ScopeView): number {
+  'worklet';
   return ringStepNm * ringCount * unitsPerNm;
+}
+
+export function computeCornerDistance({ width, height, centerX, centerY }: ScopeView): number {
+  return Math.hypot(Math.max(centerX, width - centerX), Math.max(centerY, height - centerY));
 }
 
 export function getUncoveredBounds({ width, height, insets }: PictureArea): Bounds {
@@ -75,11 +81,13 @@ export function isAreaWide(area: PictureArea): boolean {
 }
 
 export function isInsideCanvas({ x, y }: Point, view: ScopeView, margin = 0): boolean {
+  'worklet';
   const { width, height, top } = view;
   return x >= margin && x <= width - margin && y >= top && y <= height - margin;
 }
 
 function isInOuterCorner({ x, y }: Point, view: ScopeView): boolean {
+  'worklet';
   const { width, height, top, centerX, centerY } = view;
   return (
     Math.max(Math.min(x, width - x), Math.min(y - top, height - y)) < CORNER_READOUT_SIZE &&
@@ -88,11 +96,12 @@ function isInOuterCorner({ x, y }: Point, view: ScopeView): boolean {
 }
 
 /** A target under a reading or a caption would obscure it, so it is drawn only if it is dangerous. */
-export function isTargetDrawn(target: TrackedTarget, point: Point, view: ScopeView): boolean {
+export function isTargetDrawn(point: Point, isDangerous: boolean, view: ScopeView): boolean {
+  'worklet';
   const isUnderText =
     point.y < view.top + CAPTION_CLEARANCE || (view.hasCornerText && isInOuterCorner(point, view));
   if (!isUnderText) return isInsideCanvas(point, view);
-  return isDangerous(target) && isInsideCanvas(point, { ...view, top: 0 });
+  return isDangerous && isInsideCanvas(point, { ...view, top: 0 });
 }
 
 export function computeApproachOffsets(

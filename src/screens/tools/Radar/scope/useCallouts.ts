@@ -89,6 +89,7 @@ export function useCallouts(
 
   function createDangerCallout(target: TrackedTarget): Callout {
     const { id, approach, risk, rangeNm } = target;
+    const shortDetail = approach ? formatCpa(approach) : formatRange(rangeNm);
     return {
       id,
       targetId: id,
@@ -96,9 +97,9 @@ export function useCallouts(
       gap: LEADER_GAP,
       title: getName(target),
       detail: approach
-        ? joinDetails(formatCpa(approach), formatTcpa(approach))
-        : joinDetails(t(`risk.${risk}`), formatRange(rangeNm)),
-      shortDetail: approach ? formatCpa(approach) : formatRange(rangeNm),
+        ? joinDetails(shortDetail, formatTcpa(approach))
+        : joinDetails(t(`risk.${risk}`), shortDetail),
+      shortDetail,
       color: target.isStale ? colors.stale : colors[getTargetColorName(target)],
     };
   }
@@ -136,8 +137,12 @@ export function useCallouts(
   }
 
   const shownTargets: TrackedTarget[] = [];
+  const avoidedPoints: Point[] = [];
   for (const target of picture.targets) {
-    if (isTargetDrawn(target, getTargetPoint(target), view)) shownTargets.push(target);
+    const point = getTargetPoint(target);
+    if (!isTargetDrawn(point, isDangerous(target), view)) continue;
+    shownTargets.push(target);
+    avoidedPoints.push(point);
     if (shownTargets.length === MAX_AVOIDED_TARGET_COUNT) break;
   }
   const dangerousTargets = shownTargets.filter(isDangerous).slice(0, MAX_DANGER_CALLOUT_COUNT);
@@ -156,10 +161,7 @@ export function useCallouts(
   const ownRunNm =
     approachOffsets?.ownNm ??
     advanceOffset(ZERO_VECTOR, ownVelocityKn ?? ZERO_VECTOR, settings.vectorMinutes);
-  const avoidedPoints = [
-    ...shownTargets.map(getTargetPoint),
-    ...sampleSegment(ownPoint, projection.getPoint(ownRunNm)),
-  ];
+  avoidedPoints.push(...sampleSegment(ownPoint, projection.getPoint(ownRunNm)));
   const reservedBoxes = selection
     ? dangerousTargets.map(target => createSymbolBox(getTargetPoint(target)))
     : listControlBoxes(bounds, isAreaWide(area));
