@@ -5,7 +5,8 @@ import {
 } from '../src/domain/challenge/challengeResults';
 import { challengeSettingsSchema } from '../src/domain/challenge/challengeSettings';
 import { standingSchema } from '../src/domain/challenge/standings';
-import { OPTION_COUNT, optionIndexSchema } from '../src/domain/quiz/question';
+import { optionIndexSchema } from '../src/domain/quiz/optionIndexSchema';
+import { OPTION_COUNT } from '../src/domain/quiz/question';
 import { questionSchema } from '../src/domain/quiz/questionSchema';
 import { SOCKET_ERROR_CODES } from './socket';
 

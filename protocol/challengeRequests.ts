@@ -4,7 +4,7 @@ import {
   challengeSettingsSchema,
   MAX_QUESTION_COUNT,
 } from '../src/domain/challenge/challengeSettings';
-import { optionIndexSchema } from '../src/domain/quiz/question';
+import { optionIndexSchema } from '../src/domain/quiz/optionIndexSchema';
 
 /** The secret that lets a participant reconnect. The server never sends it to anyone. */
 const playerId = z.guid();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { languageSchema } from '../src/domain/language';
+import { languageSchema } from '../src/domain/languageSchema';
 import { excerptRefSchema } from '../src/domain/retrieval/excerpt';
 import { SECOND_MS } from '../src/domain/time';
 import { SOCKET_ERROR_CODES } from './socket';

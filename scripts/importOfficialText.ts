@@ -2,7 +2,8 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { languageSchema, type Language } from '../src/domain/language';
+import type { Language } from '../src/domain/language';
+import { languageSchema } from '../src/domain/languageSchema';
 import { convertEdition, findEditionTitle } from '../src/domain/rules/convertEdition';
 import {
   convertOfficialFlags,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatLimit } from '../../src/domain/text/formatNumbers';
-import { unitPreferencesSchema } from '../../src/domain/units/unitPreferences';
+import { unitPreferencesSchema } from '../../src/domain/units/unitPreferencesSchema';
 import {
   BEAUFORT_FORCES,
   FORCE_LIMITS,

@@ -32,8 +32,12 @@ export function createStorage(values) {
   return createFakeStorage(mapValues(values, JSON.stringify));
 }
 
+/** Returns the stored values as `readFixture` does, without their `validatedBy` marks. */
 export function parseStoredValues(storage) {
-  return mapValues(storage.values, JSON.parse);
+  return mapValues(storage.values, text => {
+    const { version, data } = JSON.parse(text);
+    return { version, data };
+  });
 }
 
 /** Returns a view of `storage` whose first `failureCount` reads of `failingKey` reject. */

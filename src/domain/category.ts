@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { categorySchema } from './categorySchema';
 
 export const CATEGORIES = [
   'steering',
@@ -10,6 +11,4 @@ export const CATEGORIES = [
   'distress',
   'navigation',
 ] as const;
-
-export const categorySchema = z.enum(CATEGORIES);
 export type Category = z.infer<typeof categorySchema>;

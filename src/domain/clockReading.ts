@@ -1,15 +1,9 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { clockReadingSchema } from './clockReadingSchema';
 import { SECOND_MS } from './time';
 
 /** A smaller difference between the two clocks is drift. */
 export const MIN_CLOCK_SHIFT_MS = SECOND_MS;
-
-export const clockReadingSchema = z.object({
-  /** `Date.now()`, which the user can set. */
-  wallMs: z.number(),
-  /** `performance.now()`, which pauses during sleep and restarts with the device. */
-  monotonicMs: z.number(),
-});
 
 export type ClockReading = z.infer<typeof clockReadingSchema>;
 

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { languageSchema } from './languageSchema';
 
 export const LANGUAGES = ['en', 'ar'] as const;
-export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 export type Direction = 'ltr' | 'rtl';
 
@@ -25,13 +25,4 @@ export function getLocalizedText<Field extends string>(
   language: Language,
 ): string {
   return record[`${field}${LANGUAGE_SUFFIXES[language]}`];
-}
-
-/** Returns the schema shape of non-empty `<field>En` and `<field>Ar` strings for each field. */
-export function defineBilingualFields<Field extends string>(...fields: Field[]) {
-  const entries = fields.flatMap(field => [
-    [`${field}En`, z.string().min(1)],
-    [`${field}Ar`, z.string().min(1)],
-  ]);
-  return Object.fromEntries(entries) as Record<keyof Bilingual<Field>, z.ZodString>;
 }

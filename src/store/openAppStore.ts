@@ -1,15 +1,15 @@
-import { languageSchema, type Language } from '../domain/language';
+import { LANGUAGES, type Language } from '../domain/language';
 import type { Locale } from '../services/locale/Locale';
 import type { Services } from '../services/Services';
 import { createAppStore, type AppStore } from './createAppStore';
 import { startPersistence } from './persistence/startPersistence';
-import { DEFAULT_PREFERENCES } from './preferences/preferencesSchema';
+import { DEFAULT_PREFERENCES } from './preferences/defaultPreferences';
 import { startListeners } from './startListeners';
 
 export function findDeviceLanguage(locale: Locale): Language {
   const languages = locale
     .getLanguageCodes()
-    .flatMap(code => languageSchema.safeParse(code).data ?? []);
+    .flatMap(code => LANGUAGES.filter(language => language === code));
   return languages[0] ?? DEFAULT_PREFERENCES.language;
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createEmptyCard, fsrs } from 'ts-fsrs';
-import { cardScheduleSchema, GRADES } from '../../../src/domain/flashcards/cardSchedule';
+import { GRADES } from '../../../src/domain/flashcards/cardSchedule';
+import { cardScheduleSchema } from '../../../src/domain/flashcards/cardScheduleSchema';
 import { roundInterval } from '../../../src/domain/flashcards/roundInterval';
 import { scheduleCard } from '../../../src/domain/flashcards/scheduleCard';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';

@@ -3,14 +3,15 @@ import { createRange } from '../../../src/domain/arrays';
 import { BACKUP_FORMATS, isBackupKey } from '../../../src/store/backup/backupFormats';
 import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/createWriteQueue';
 import { MAX_VALUE_BYTES } from '../../../src/store/persistence/storageFormat';
+import { encodeValidatedValue } from '../../../src/store/persistence/validatedValue';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { ATTEMPTS_PER_SHARD, recordAttempts } from '../../../src/store/progress/recordAttempts';
 import { resetProgress } from '../../../src/store/rootReducer';
-import { markRuleRead } from '../../../src/store/study/readRulesSlice';
+import { markRuleRead, readRulesFormat } from '../../../src/store/study/readRulesSlice';
 import { openTestStore } from '../../support/openTestStore';
 import { createStorage, readCurrentFixtures } from '../../support/storage';
 
-const READ_RULE_5 = JSON.stringify({ version: 1, data: ['rule-5'] });
+const READ_RULE_5 = encodeValidatedValue(readRulesFormat, ['rule-5']);
 
 beforeEach(() => jest.useFakeTimers());
 

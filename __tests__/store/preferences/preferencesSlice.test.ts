@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES } from '../../../src/store/preferences/preferencesSchema';
+import { DEFAULT_PREFERENCES } from '../../../src/store/preferences/defaultPreferences';
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { STORAGE_FORMATS } from '../../../src/store/storageFormats';
 import { openTestStore } from '../../support/openTestStore';

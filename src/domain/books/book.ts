@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineBilingualFields, type Bilingual } from '../language';
+import type { Bilingual } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 export const bookSchema = z.strictObject({
   id: z.enum([

@@ -1,16 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { getItemAt } from '../arrays';
 import type { Chapter } from './book';
-import { readingPositionSchema } from './readingPosition';
-import { readRangeSchema } from './readRanges';
-
-export const chapterProgressSchema = z.object({
-  position: readingPositionSchema,
-  readRanges: z.array(readRangeSchema),
-  /** The share of the chapter that `readRanges` cover. */
-  readFraction: z.number().min(0).max(1),
-  readAtMs: z.number(),
-});
+import type { chapterProgressSchema } from './readingProgressSchema';
 
 export type ChapterProgress = z.infer<typeof chapterProgressSchema>;
 

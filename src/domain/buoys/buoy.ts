@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 export const BUOYAGE_SYSTEMS = ['A', 'B'] as const;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 /** A navigational star, with its Hipparcos position (ICRS) at epoch J2000.0. */
 export const starSchema = z.strictObject({

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
-import { optionIndexSchema } from '../quiz/question';
+import { defineBilingualFields } from '../languageSchema';
+import { optionIndexSchema } from '../quiz/optionIndexSchema';
 import { questionSchema } from '../quiz/questionSchema';
-import { topicSchema } from '../quiz/questionSelection';
+import { topicSchema } from '../quiz/questionSelectionSchema';
 import { studyFigureSchema } from '../studyFigure';
 import { standingSchema } from './standings';
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { CATEGORIES, categorySchema } from '../category';
+import { CATEGORIES } from '../category';
+import { categorySchema } from '../categorySchema';
 
 export const MAX_PLAYER_COUNT = 30;
 export const MAX_QUESTION_COUNT = 50;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { ParseResult } from '../parseResult';
 import type { QuestionSummary } from '../quiz/question';
-import { drawQuestions, questionSelectionSchema } from '../quiz/questionSelection';
+import { drawQuestions } from '../quiz/questionSelection';
+import { questionSelectionSchema } from '../quiz/questionSelectionSchema';
 import type { RandomSource } from '../random';
 import { challengeSettingsSchema, MAX_QUESTION_COUNT } from './challengeSettings';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 import { signalPictureSchema } from './distressSignal';
 
 /** A signal of the table that SOLAS V/29 requires on the bridge. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 export const DRAWING_WIDTH = 360;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 import { orderSchema, stepTimeSchema } from './order';
 import { DUTIES } from './rules/ruling';
 import { STANDARD_NAMES } from './standards';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 const designSchema = z.strictObject({
   outline: z.enum(['rectangle', 'swallowtail', 'pennant', 'triangle']),

@@ -1,6 +1,7 @@
 import { createEmptyCard, fsrs, Rating, State, type Card, type FSRS } from 'ts-fsrs';
 import { getLocalDate } from '../time';
-import { cardScheduleSchema, type CardSchedule, type Grade } from './cardSchedule';
+import type { CardSchedule, Grade } from './cardSchedule';
+import { cardScheduleSchema } from './cardScheduleSchema';
 
 const RATINGS = {
   again: Rating.Again,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { receiverSchema, type Receiver } from '../location/observedFix';
+import type { Receiver } from '../location/observedFix';
+import { receiverSchema } from '../location/observedFixSchema';
 
 export const evidenceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('weakSignals'), levelDbHz: z.number(), baselineDbHz: z.number() }),

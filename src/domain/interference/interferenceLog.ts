@@ -1,19 +1,10 @@
-import { z } from 'zod';
-import { positionSchema, type Position } from '../geodesy/position';
+import type { z } from 'zod';
+import type { Position } from '../geodesy/position';
 import type { Receiver } from '../location/observedFix';
-import { evidenceSchema, getEvidenceKey, type Evidence } from './evidence';
+import { getEvidenceKey, type Evidence } from './evidence';
+import type { interferenceEntrySchema } from './interferenceLogSchema';
 
 export const MAX_ENTRY_COUNT = 200;
-
-export const interferenceEntrySchema = z.object({
-  /** As first observed. */
-  evidence: evidenceSchema,
-  startMs: z.number(),
-  /** Null while the evidence is current. */
-  endMs: z.number().nullable(),
-  /** The last good fix at `startMs`. */
-  position: positionSchema.nullable(),
-});
 
 export type InterferenceEntry = z.infer<typeof interferenceEntrySchema>;
 

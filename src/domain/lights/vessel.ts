@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 import { shapeFormsSchema } from '../shapes/shapeForm';
 import { polylineSchema, type Hull } from './hull';
 import { lightSchema } from './light';

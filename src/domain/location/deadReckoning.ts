@@ -6,7 +6,7 @@ import { computeRhumbDestination } from '../geodesy/rhumbLine';
 import { DAY_MS, HOUR_MS } from '../time';
 import { NAUTICAL_MILE_M } from '../units/convertUnits';
 import type { Fix } from './fix';
-import { observedFixSchema } from './observedFix';
+import { observedFixSchema } from './observedFixSchema';
 
 /** The allowance for unknown set and leeway. */
 const DRIFT_ALLOWANCE_KN = 1;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { positionSchema } from '../geodesy/position';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 /** A name on the map. Its position is that of the label. */
 export const placeSchema = positionSchema.extend({

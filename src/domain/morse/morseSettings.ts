@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { defineFieldGroup } from '../defineFieldGroup';
 
 export const MORSE_OUTPUTS = ['sound', 'lamp'] as const;
 export const CHARACTER_SETS = ['letters', 'numerals', 'mixed'] as const;
@@ -12,14 +11,14 @@ function createSpeedSchema({ min, max }: { min: number; max: number }) {
   return z.int().min(min).max(max);
 }
 
-export const morseSettingsSchema = defineFieldGroup({
-  output: z.enum(MORSE_OUTPUTS).catch('sound'),
-  wordsPerMinute: defineFieldGroup({
-    sound: createSpeedSchema(SPEED_RANGES.sound).catch(10),
-    lamp: createSpeedSchema(SPEED_RANGES.lamp).catch(3),
+export const morseSettingsSchema = z.object({
+  output: z.enum(MORSE_OUTPUTS),
+  wordsPerMinute: z.object({
+    sound: createSpeedSchema(SPEED_RANGES.sound),
+    lamp: createSpeedSchema(SPEED_RANGES.lamp),
   }),
-  characterSet: z.enum(CHARACTER_SETS).catch('letters'),
-  groupLength: z.literal(GROUP_LENGTHS).catch(3),
+  characterSet: z.enum(CHARACTER_SETS),
+  groupLength: z.literal(GROUP_LENGTHS),
 });
 
 export type MorseSettings = z.infer<typeof morseSettingsSchema>;

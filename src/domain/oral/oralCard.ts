@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 import { studyFigureSchema } from '../studyFigure';
 import { oralTopicSchema } from './oralSession';
 

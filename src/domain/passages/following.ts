@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { getItemAt } from '../arrays';
 import { normalizeSignedAngle } from '../geodesy/angles';
 import { computeDistanceNm, computeGreatCircleSailing } from '../geodesy/greatCircle';
 import type { Fix } from '../location/fix';
+import type { legProgressSchema } from './followingSchema';
 import { computeSailing, type Leg } from './legs';
 import type { Waypoint } from './passage';
 import { scheduleLegs, type ScheduledLeg } from './schedule';
@@ -15,15 +16,6 @@ const TURN_RADIUS_NM = 2;
 const NEAREST_LEG_TOLERANCE_NM = 0.5;
 /** Below this speed over ground the ship is stopped, and ETAs use the planned speeds. */
 const MIN_UNDER_WAY_SPEED_KN = 1;
-
-export const legProgressSchema = z.object({
-  /** Null until the first fix. After the arrival it is the number of legs. */
-  legIndex: z.int().nonnegative().nullable(),
-  /** True for a leg set by hand, until the ship is seen short of its end. It does not advance. */
-  isHeld: z.boolean(),
-  /** When the previous leg was completed, which is the start of any stay. */
-  reachedAtMs: z.number().nullable(),
-});
 
 export type LegProgress = z.infer<typeof legProgressSchema>;
 type ShipMotion = Pick<Fix, 'lat' | 'lon' | 'cogDeg' | 'timeMs'>;

@@ -2,11 +2,8 @@ import { z } from 'zod';
 import { defineNumberField, TEXT_FIELD, type NumberField } from '../forms/fields';
 import { HOUR_MS } from '../time';
 import { convertUnits } from '../units/convertUnits';
-import {
-  DEFAULT_UNITS,
-  unitPreferencesSchema,
-  type UnitPreferences,
-} from '../units/unitPreferences';
+import { DEFAULT_UNITS, type UnitPreferences } from '../units/unitPreferences';
+import { unitPreferencesSchema } from '../units/unitPreferencesSchema';
 import { importWarningSchema } from './importWarning';
 import {
   MIN_WAYPOINT_COUNT,

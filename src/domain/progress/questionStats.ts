@@ -1,20 +1,13 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { groupItems } from '../arrays';
 import { CATEGORIES } from '../category';
 import { getQuestionSubject, type QuestionSummary } from '../quiz/question';
 import { DAY_MS } from '../time';
 import type { Attempt } from './attempt';
+import type { questionStatSchema } from './questionStatsSchema';
 import type { CategoryScore, Score } from './score';
 
 const RECENT_MISS_MS = 7 * DAY_MS;
-
-export const questionStatSchema = z.object({
-  seenCount: z.int().min(0),
-  wrongCount: z.int().min(0),
-  /** Correct answers since the last wrong one. */
-  consecutiveCorrectCount: z.int().min(0),
-  lastWrongAtMs: z.number().nullable(),
-});
 
 export type QuestionStat = z.infer<typeof questionStatSchema>;
 

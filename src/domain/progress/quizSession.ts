@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { quizConfigSchema } from '../quiz/quiz';
+import { quizConfigSchema } from '../quiz/quizSchema';
 import type { Attempt } from './attempt';
 
 export const quizSessionSchema = z.object({

@@ -1,19 +1,6 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { countDaysBetween, DAY_MS } from '../time';
-
-/** An instant, and its calendar date in the zone where the device then was. */
-const localTimeSchema = z.object({ date: z.iso.date(), timeMs: z.number() });
-
-const dayRunSchema = z.object({
-  currentDayCount: z.int().min(0),
-  lastAnswer: localTimeSchema.nullable(),
-});
-
-export const streakSchema = dayRunSchema.extend({
-  bestDayCount: z.int().min(0),
-  /** The run before the latest gap or clock change. It resumes if the clock is corrected. */
-  previousRun: dayRunSchema.optional(),
-});
+import type { localTimeSchema, dayRunSchema, streakSchema } from './streakSchema';
 
 export type LocalTime = z.infer<typeof localTimeSchema>;
 type Streak = z.infer<typeof streakSchema>;

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Score } from './score';
+import type { trainerStatSchema } from './trainerStatsSchema';
 
 export type Trainer = 'simulator' | 'oral' | 'problems' | 'plotting' | 'lights' | 'signals';
 
@@ -8,13 +9,6 @@ export interface TrainerResult extends Score {
   /** From a bounded set. A generated exercise passes the id of its kind, not its seed. */
   itemId: string;
 }
-
-const scoreFields = { correctCount: z.int().min(0), totalCount: z.int().min(0) };
-
-export const trainerStatSchema = z.object({
-  ...scoreFields,
-  latestByItemId: z.record(z.string(), z.object({ ...scoreFields, finishedAtMs: z.number() })),
-});
 
 /** One trainer's running totals, and the latest result of each item. */
 export type TrainerStat = z.infer<typeof trainerStatSchema>;

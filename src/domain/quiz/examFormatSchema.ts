@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { categorySchema } from '../category';
-import { defineBilingualFields } from '../language';
+import { categorySchema } from '../categorySchema';
+import { defineBilingualFields } from '../languageSchema';
 import { PASS_MARK_STEP_PERCENT } from '../text/formatNumbers';
 
 const percentSchema = z.int().min(1).max(100).multipleOf(PASS_MARK_STEP_PERCENT);

@@ -1,13 +1,8 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { StudyFigureReference } from '../studyFigure';
 import type { questionSchema } from './questionSchema';
 
 export const OPTION_COUNT = 4;
-
-export const optionIndexSchema = z
-  .int()
-  .min(0)
-  .max(OPTION_COUNT - 1);
 
 export type Question = z.infer<typeof questionSchema>;
 

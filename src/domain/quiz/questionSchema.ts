@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { categorySchema } from '../category';
-import { defineBilingualFields } from '../language';
+import { categorySchema } from '../categorySchema';
+import { defineBilingualFields } from '../languageSchema';
 import { studyFigureSchema } from '../studyFigure';
-import { OPTION_COUNT, optionIndexSchema } from './question';
+import { optionIndexSchema } from './optionIndexSchema';
+import { OPTION_COUNT } from './question';
 
 export const questionSchema = z.strictObject({
   id: z.string().regex(/^[a-z0-9-]+-\d{3}$/),

@@ -1,27 +1,12 @@
-import { z } from 'zod';
-import { categorySchema } from '../category';
+import type { z } from 'zod';
 import { getQuestionStat, isUncorrectedMiss, type QuestionStats } from '../progress/questionStats';
 import { sampleItems, type RandomSource } from '../random';
 import type { QuestionSummary } from './question';
+import type { topicSchema, questionSelectionSchema } from './questionSelectionSchema';
 
 export const PRACTICE_QUESTION_COUNT = 20;
 export const MEDIA_FILTERS = ['any', 'pictures', 'sounds'] as const;
 export const HISTORY_FILTERS = ['any', 'unseen', 'missed'] as const;
-
-export const topicSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('category'), id: categorySchema }),
-  z.object({ kind: z.literal('rule'), id: z.string() }),
-  z.object({ kind: z.literal('chapter'), id: z.string() }),
-]);
-
-export const questionSelectionSchema = z.object({
-  /** A question matches if it is in any of these. An empty list matches every question. */
-  topics: z.array(topicSchema),
-  media: z.enum(MEDIA_FILTERS),
-  history: z.enum(HISTORY_FILTERS),
-  /** The maximum length of the quiz. */
-  questionCount: z.int().positive(),
-});
 
 export type Topic = z.infer<typeof topicSchema>;
 export type QuestionSelection = z.infer<typeof questionSelectionSchema>;

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { defineFieldGroup } from '../defineFieldGroup';
 
 /** The standard range scales of a marine radar. */
 export const RANGE_SCALES_NM = [0.5, 0.75, 1.5, 3, 6, 12, 24] as const;
@@ -8,13 +7,13 @@ export const VECTOR_MODES = ['true', 'relative'] as const;
 export const VECTOR_TIMES_MINUTES = [3, 6, 12, 30] as const;
 export const CPA_LIMITS_NM = [0.25, 0.5, 1, 2] as const;
 
-export const radarSettingsSchema = defineFieldGroup({
-  rangeNm: z.literal(RANGE_SCALES_NM).catch(6),
-  orientation: z.enum(ORIENTATIONS).catch('northUp'),
-  vectorMode: z.enum(VECTOR_MODES).catch('true'),
-  vectorMinutes: z.literal(VECTOR_TIMES_MINUTES).catch(6),
-  cpaLimitNm: z.literal(CPA_LIMITS_NM).catch(1),
-  isApproachAlertEnabled: z.boolean().catch(true),
+export const radarSettingsSchema = z.object({
+  rangeNm: z.literal(RANGE_SCALES_NM),
+  orientation: z.enum(ORIENTATIONS),
+  vectorMode: z.enum(VECTOR_MODES),
+  vectorMinutes: z.literal(VECTOR_TIMES_MINUTES),
+  cpaLimitNm: z.literal(CPA_LIMITS_NM),
+  isApproachAlertEnabled: z.boolean(),
 });
 
 export type RadarSettings = z.infer<typeof radarSettingsSchema>;

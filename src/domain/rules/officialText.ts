@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { languageSchema, type Language } from '../language';
+import type { Language } from '../language';
+import { languageSchema } from '../languageSchema';
 import { normalizeDigits } from '../text/digits';
 import { containsArabic } from '../text/isolateLatinRuns';
 import type { Rule } from './rule';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getItemAt } from '../arrays';
 import { toRadians } from '../geodesy/angles';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 /** Positions are in the units of this canvas, with y down. Hulls are not to scale. */
 export const RULE_SCENE_SIZE = { width: 360, height: 340 };

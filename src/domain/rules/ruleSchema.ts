@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { categorySchema } from '../category';
-import { defineBilingualFields } from '../language';
+import { categorySchema } from '../categorySchema';
+import { defineBilingualFields } from '../languageSchema';
 import { RULE_PARTS } from './rule';
 
 const tableSchema = z.array(z.array(z.string()));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 import type { Vessel } from '../lights/vessel';
 import { shapeFormsSchema } from './shapeForm';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 import { soundPatternSchema } from './soundPattern';
 
 export const signalSchema = z.strictObject({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { positionSchema } from '../geodesy/position';
-import { defineBilingualFields, getLocalizedText, type Language } from '../language';
+import { getLocalizedText, type Language } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 /** In display order. */
 export const PORT_REGIONS = [

@@ -1,16 +1,8 @@
-import { z } from 'zod';
-
-export const unitPreferencesSchema = z.object({
-  speed: z.enum(['kn', 'kmh', 'mps', 'mph']),
-  distance: z.enum(['nm', 'km', 'mi']),
-  depth: z.enum(['m', 'ft', 'fathom']),
-  pressure: z.enum(['hpa', 'inhg', 'mmhg']),
-});
+import type { z } from 'zod';
+import type { unitPreferencesSchema } from './unitPreferencesSchema';
 
 export type UnitPreferences = z.infer<typeof unitPreferencesSchema>;
 export type Quantity = keyof UnitPreferences;
-
-export const QUANTITIES = unitPreferencesSchema.keyof().options;
 
 export const DEFAULT_UNITS: UnitPreferences = {
   speed: 'kn',
@@ -18,3 +10,5 @@ export const DEFAULT_UNITS: UnitPreferences = {
   depth: 'm',
   pressure: 'hpa',
 };
+
+export const QUANTITIES = Object.keys(DEFAULT_UNITS) as Quantity[];

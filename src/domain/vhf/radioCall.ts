@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineBilingualFields } from '../language';
+import { defineBilingualFields } from '../languageSchema';
 
 export const radioCallSchema = z.strictObject({
   id: z.enum(['mayday', 'pan-pan', 'securite']),

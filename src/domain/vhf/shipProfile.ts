@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { defineFieldGroup } from '../defineFieldGroup';
 import type { ParseResult } from '../parseResult';
 import { normalizeDigits, removeDirectionalControls } from '../text/digits';
 
@@ -11,12 +10,12 @@ const CALL_SIGN_PATTERN = /^[A-Z\d]{3,8}$/;
 const PERSON_COUNT_PATTERN = /^0*[1-9]\d{0,3}$/;
 
 /** Each field is optional. */
-export const shipProfileSchema = defineFieldGroup({
-  name: z.string().nullable().catch(null),
-  callSign: z.string().nullable().catch(null),
+export const shipProfileSchema = z.object({
+  name: z.string().nullable(),
+  callSign: z.string().nullable(),
   /** The radar takes the target with this MMSI as own ship. */
-  mmsi: z.string().nullable().catch(null),
-  personCount: z.int().positive().nullable().catch(null),
+  mmsi: z.string().nullable(),
+  personCount: z.int().positive().nullable(),
 });
 
 export type ShipProfile = z.infer<typeof shipProfileSchema>;

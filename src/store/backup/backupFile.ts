@@ -10,8 +10,8 @@ import {
   type DecodeErrorCode,
   type StorageEntry,
 } from '../persistence/storageFormat';
+import { DEFAULT_PREFERENCES } from '../preferences/defaultPreferences';
 import { isLegacyEntry, mergeLegacySettings } from '../preferences/legacySettings';
-import { DEFAULT_PREFERENCES } from '../preferences/preferencesSchema';
 import { preferencesFormat } from '../preferences/preferencesSlice';
 import { READABLE_FORMATS } from '../storageFormats';
 import { isBackupKey } from './backupFormats';

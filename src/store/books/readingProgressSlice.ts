@@ -1,11 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { CHAPTER_START } from '../../domain/books/readingPosition';
-import {
-  chapterProgressSchema,
-  type ChapterProgress,
-  type ReadingProgress,
-} from '../../domain/books/readingProgress';
+import type { ChapterProgress, ReadingProgress } from '../../domain/books/readingProgress';
+import { chapterProgressSchema } from '../../domain/books/readingProgressSchema';
 import {
   addReadRange,
   computeReadFraction,

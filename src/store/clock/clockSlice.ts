@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { clockReadingSchema, type ClockReading } from '../../domain/clockReading';
+import type { ClockReading } from '../../domain/clockReading';
+import { clockReadingSchema } from '../../domain/clockReadingSchema';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 function createStateSchema() {

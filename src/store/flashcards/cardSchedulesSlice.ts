@@ -1,10 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import {
-  cardScheduleSchema,
-  type CardSchedule,
-  type CardSchedules,
-} from '../../domain/flashcards/cardSchedule';
+import type { CardSchedule, CardSchedules } from '../../domain/flashcards/cardSchedule';
+import { cardScheduleSchema } from '../../domain/flashcards/cardScheduleSchema';
 import type { Flashcard } from '../../domain/flashcards/deck';
 import type { StorageFormat } from '../persistence/storageFormat';
 

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { cardScheduleSchema, type CardSchedule } from '../../domain/flashcards/cardSchedule';
+import type { CardSchedule } from '../../domain/flashcards/cardSchedule';
+import { cardScheduleSchema } from '../../domain/flashcards/cardScheduleSchema';
 import type { Language } from '../../domain/language';
 import type { RecallSchedules } from '../../domain/rules/recall/recallQueue';
 import type { StorageFormat } from '../persistence/storageFormat';

@@ -1,10 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import {
-  INITIAL_PROGRESS,
-  legProgressSchema,
-  type LegProgress,
-} from '../../domain/passages/following';
+import { INITIAL_PROGRESS, type LegProgress } from '../../domain/passages/following';
+import { legProgressSchema } from '../../domain/passages/followingSchema';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { deletePassage } from './passagesSlice';
 

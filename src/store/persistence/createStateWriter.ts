@@ -48,6 +48,12 @@ export function createStateWriter(store: AppStore, services: StorageServices) {
     }
   }
 
+  /** Writes the store's values of `keys`, although they have not changed. */
+  function saveKeys(keys: string[]): void {
+    const entries = listStateEntries(STORAGE_FORMATS, store.getState());
+    enqueueChanges(entries.filter(entry => isKeyCovered(keys, entry.key)));
+  }
+
   store.startListening({
     predicate: (action, state, previousState) =>
       listUnsavedChanges(action, state, previousState).length > 0,
@@ -80,12 +86,11 @@ export function createStateWriter(store: AppStore, services: StorageServices) {
       const erasedKeys = lockedKeys.filter(key => selectIsKeyLocked(store.getState(), key));
       await replaceStoredValues(services, [], key => isKeyCovered(erasedKeys, key));
       store.dispatch(removeReadFailures(erasedKeys));
-      const entries = listStateEntries(STORAGE_FORMATS, store.getState());
-      enqueueChanges(entries.filter(entry => isKeyCovered(erasedKeys, entry.key)));
+      saveKeys(erasedKeys);
     });
   }
 
-  return { queue, restoreEntries, eraseLockedValues };
+  return { queue, saveKeys, restoreEntries, eraseLockedValues };
 }
 
 export type StateWriter = ReturnType<typeof createStateWriter>;

@@ -1,11 +1,7 @@
 import { SECOND_MS } from '../../domain/time';
-import {
-  encodeStoredValue,
-  isValueOversized,
-  type StorageEntry,
-  type StorageServices,
-} from './storageFormat';
+import { isValueOversized, type StorageEntry, type StorageServices } from './storageFormat';
 import type { WriteFailure } from './storageStatusSlice';
+import { encodeValidatedValue } from './validatedValue';
 import { writeTransaction } from './writeTransaction';
 
 export const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
@@ -38,7 +34,7 @@ export function createWriteQueue(
         removedKeys.push(key);
         continue;
       }
-      const text = encodeStoredValue(format, data);
+      const text = encodeValidatedValue(format, data);
       if (isValueOversized(text)) oversizedKeys.add(key);
       else textsByKey[key] = text;
     }

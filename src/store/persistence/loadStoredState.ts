@@ -9,16 +9,19 @@ import {
   type StorageServices,
 } from './storageFormat';
 import type { ReadFailure } from './storageStatusSlice';
+import { isValidatedOnWrite } from './validatedValue';
 
 export interface StoredState {
   requestedKeys: string[];
   entries: StorageEntry[];
+  /** The keys of the `entries` that the next start-up would have to validate again. */
+  unmarkedKeys: string[];
   deferredKeys: string[];
   readFailures: ReadFailure[];
 }
 
 function createEmptyState(requestedKeys: string[]): StoredState {
-  return { requestedKeys, entries: [], deferredKeys: [], readFailures: [] };
+  return { requestedKeys, entries: [], unmarkedKeys: [], deferredKeys: [], readFailures: [] };
 }
 
 /** Adds the value of `key` to `state`, or the failure to read it. */
@@ -28,8 +31,9 @@ async function loadKey(
   format: StorageFormat,
   state: StoredState,
 ): Promise<void> {
-  const { data, failure } = await readStoredValue(services, key, format);
+  const { data, failure, isUnmarked } = await readStoredValue(services, key, format);
   if (data !== undefined) state.entries.push({ key, format, data });
+  if (isUnmarked && isValidatedOnWrite(format)) state.unmarkedKeys.push(key);
   if (failure) state.readFailures.push(failure);
 }
 

@@ -7,6 +7,7 @@ import {
   type StorageServices,
 } from './storageFormat';
 import type { ReadFailure } from './storageStatusSlice';
+import { decodeValidatedValue } from './validatedValue';
 import { writeTransaction } from './writeTransaction';
 
 const READ_ATTEMPT_COUNT = 3;
@@ -15,6 +16,8 @@ interface StoredValue {
   /** Undefined if the key is absent, or if nothing of its value loaded. */
   data?: unknown;
   failure?: ReadFailure;
+  /** True if the value is valid, but had to be validated. */
+  isUnmarked?: boolean;
 }
 
 /** Calls `read` up to `READ_ATTEMPT_COUNT` times, without a delay, because start-up waits for it. */
@@ -47,8 +50,11 @@ export async function readStoredValue(
   const text = readResult.value;
   if (text === null || text === TOMBSTONE) return {};
 
+  const markedResult = decodeValidatedValue(format, text);
+  if (markedResult.ok) return { data: markedResult.value };
+
   const result = decodeStoredValue(format, text);
-  if (result.ok) return { data: result.value };
+  if (result.ok) return { data: result.value, isUnmarked: true };
   if (result.errorCode !== 'corrupt')
     return { failure: { key, dataKind, cause: result.errorCode } };
 

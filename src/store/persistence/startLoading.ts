@@ -18,6 +18,8 @@ import {
 import { applyLoadResult, selectFailedKeys, selectIsKeyLocked } from './storageStatusSlice';
 
 export const READ_RETRY_DELAY_MS = 5 * SECOND_MS;
+/** The values of an earlier release are rewritten once, after the first screen has settled. */
+export const MARKING_DELAY_MS = 30 * SECOND_MS;
 
 /** Omits archived shards, which `readEntries` retries on demand. */
 function selectUnreadableKeys(state: RootState): string[] {
@@ -71,6 +73,7 @@ export async function startLoading(
   function applyStoredState({
     requestedKeys,
     entries,
+    unmarkedKeys,
     deferredKeys,
     readFailures,
   }: StoredState): void {
@@ -86,6 +89,7 @@ export async function startLoading(
       applyLoadResult({ settledKeys, storedSlices, slices, deferredKeys, readFailures }),
     );
     if (pendingLegacyEntries.length > 0) migrateLegacySettings();
+    if (unmarkedKeys.length > 0) setTimeout(() => writer.saveKeys(unmarkedKeys), MARKING_DELAY_MS);
   }
 
   function scheduleRetry(): void {

@@ -43,7 +43,7 @@ export interface StorageFormat {
   version: number;
   /**
    * Returns the schema of one stored value: the slice, or one entry of it. Schemas are costly to
-   * build, so this is called only if a value is stored, and only once.
+   * build, so this is called only when a value is validated, and only once.
    */
   getSchema(): z.ZodType;
   /** `migrations[n]` converts the data of version n to version n + 1. */
@@ -61,7 +61,9 @@ export type StorageServices = Pick<Services, 'storage' | 'logger'>;
 
 export type DecodeErrorCode = 'corrupt' | 'newer_version';
 
-const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
+const getEnvelopeSchema = weakMapMemoize(() =>
+  z.object({ version: z.int().positive(), data: z.unknown() }),
+);
 const getFormatSchema = weakMapMemoize((format: StorageFormat) => format.getSchema());
 
 export function buildShardKey(sliceName: string, shardId: string): string {
@@ -154,7 +156,7 @@ export function decodeStoredValue(
   text: string,
 ): ParseResult<unknown, DecodeErrorCode, { validItems?: unknown }> {
   try {
-    const envelope = envelopeSchema.parse(JSON.parse(text));
+    const envelope = getEnvelopeSchema().parse(JSON.parse(text), { jitless: true });
     if (envelope.version > format.version) return { ok: false, errorCode: 'newer_version' };
     const data = migrateData(format, envelope.version, envelope.data);
     const schema = getFormatSchema(format);

@@ -1,9 +1,5 @@
-import {
-  encodeStoredValue,
-  TOMBSTONE,
-  type StorageEntry,
-  type StorageServices,
-} from './storageFormat';
+import { TOMBSTONE, type StorageEntry, type StorageServices } from './storageFormat';
+import { encodeValidatedValue } from './validatedValue';
 
 /**
  * Writes `textsByKey` and removes `removedKeys` atomically. A transaction of `storage` cannot both
@@ -29,7 +25,7 @@ export async function replaceStoredValues(
   isReplacedKey: (key: string) => boolean,
 ): Promise<void> {
   const textsByKey = Object.fromEntries(
-    entries.map(({ key, format, data }) => [key, encodeStoredValue(format, data)]),
+    entries.map(({ key, format, data }) => [key, encodeValidatedValue(format, data)]),
   );
   const storedKeys = await services.storage.getAllKeys();
   const surplusKeys = storedKeys.filter(key => isReplacedKey(key) && !(key in textsByKey));

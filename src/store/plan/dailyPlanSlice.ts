@@ -3,11 +3,8 @@ import { z } from 'zod';
 import { chapterCatalog } from '../../catalog/books';
 import { examFormatCatalog } from '../../catalog/questions';
 import { ruleHeadingCatalog } from '../../catalog/rules';
-import {
-  dailyPlanSchema,
-  type DailyPlan,
-  type PlanStep,
-} from '../../domain/progress/plan/dailyPlan';
+import type { DailyPlan, PlanStep } from '../../domain/progress/plan/dailyPlan';
+import { dailyPlanSchema } from '../../domain/progress/plan/dailyPlanSchema';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 const initialState: { plan: DailyPlan | null } = { plan: null };

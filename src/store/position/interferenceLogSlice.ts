@@ -2,10 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
   applyObservation,
-  interferenceEntrySchema,
   type InterferenceEntry,
   type Observation,
 } from '../../domain/interference/interferenceLog';
+import { interferenceEntrySchema } from '../../domain/interference/interferenceLogSchema';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 const initialState: InterferenceEntry[] = [];

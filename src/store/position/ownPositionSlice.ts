@@ -6,7 +6,8 @@ import {
   type Reckoning,
   type ReckoningError,
 } from '../../domain/location/deadReckoning';
-import { observedFixSchema, type ObservedFix } from '../../domain/location/observedFix';
+import type { ObservedFix } from '../../domain/location/observedFix';
+import { observedFixSchema } from '../../domain/location/observedFixSchema';
 import { applyClockShift } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 

@@ -1,77 +1,80 @@
 import { z } from 'zod';
-import { defineFieldGroup } from '../../domain/defineFieldGroup';
 import { positionSchema } from '../../domain/geodesy/position';
-import { defineBilingualFields, languageSchema } from '../../domain/language';
+import { defineBilingualFields, languageSchema } from '../../domain/languageSchema';
 import { morseSettingsSchema } from '../../domain/morse/morseSettings';
 import { EXAM_IDS } from '../../domain/progress/plan/exam';
 import { radarSettingsSchema } from '../../domain/radar/radarSettings';
-import { DEFAULT_UNITS, unitPreferencesSchema } from '../../domain/units/unitPreferences';
+import { unitPreferencesSchema } from '../../domain/units/unitPreferencesSchema';
 import { shipProfileSchema } from '../../domain/vhf/shipProfile';
+import { DEFAULT_PREFERENCES } from './defaultPreferences';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark', 'night'] as const;
 export const TEXT_SCALES = [0.9, 1, 1.2, 1.5, 2];
 export const NEW_CARD_LIMITS = [10, 20, 40, 80];
 
 const textScaleSchema = z.number().min(0.5).max(2);
-const unitSchemas = unitPreferencesSchema.shape;
 
 const forecastLocationSchema = positionSchema.extend({
   /** A copy of the names, so that scheduling at start-up does not load the port catalog. */
   port: z.object(defineBilingualFields('name')).optional(),
 });
 
-/**
- * Each field ends in `.catch(default)`, which replaces a missing or invalid value. A new field
- * therefore needs no migration.
- */
-export const preferencesSchema = z.object({
-  language: languageSchema.catch('en'),
+const fieldsSchema = z.object({
+  language: languageSchema,
   /** If true, questions are in English, and their explanations and key points in Arabic. */
-  isBilingual: z.boolean().catch(false),
-  theme: z.enum(THEME_PREFERENCES).catch('system'),
-  textScale: textScaleSchema.catch(1),
-  hasSeenWelcome: z.boolean().catch(false),
-  hasSeenToolsNotice: z.boolean().catch(false),
-  hasSkippedExamPrompt: z.boolean().catch(false),
-  units: defineFieldGroup({
-    speed: unitSchemas.speed.catch(DEFAULT_UNITS.speed),
-    distance: unitSchemas.distance.catch(DEFAULT_UNITS.distance),
-    depth: unitSchemas.depth.catch(DEFAULT_UNITS.depth),
-    pressure: unitSchemas.pressure.catch(DEFAULT_UNITS.pressure),
-  }),
-  dailyForecast: defineFieldGroup({
-    isEnabled: z.boolean().catch(false),
+  isBilingual: z.boolean(),
+  theme: z.enum(THEME_PREFERENCES),
+  textScale: textScaleSchema,
+  hasSeenWelcome: z.boolean(),
+  hasSeenToolsNotice: z.boolean(),
+  hasSkippedExamPrompt: z.boolean(),
+  units: unitPreferencesSchema,
+  dailyForecast: z.object({
+    isEnabled: z.boolean(),
     /** HH:mm in the device's zone. */
-    time: z.iso.time({ precision: z.TimePrecision.Minute }).catch('06:00'),
-    location: forecastLocationSchema.nullable().catch(null),
+    time: z.iso.time({ precision: z.TimePrecision.Minute }),
+    location: forecastLocationSchema.nullable(),
   }),
-  buoyageSystem: z.enum(['A', 'B']).catch('A'),
+  buoyageSystem: z.enum(['A', 'B']),
   morse: morseSettingsSchema,
   radar: radarSettingsSchema,
-  reader: defineFieldGroup({
+  reader: z.object({
     /** The size of chapter text. Null follows the app's text size. */
-    textScale: textScaleSchema.nullable().catch(null),
-    hasSeenInstructorNotice: z.boolean().catch(false),
+    textScale: textScaleSchema.nullable(),
+    hasSeenInstructorNotice: z.boolean(),
   }),
   shipProfile: shipProfileSchema,
-  simulator: defineFieldGroup({ isExamMode: z.boolean().catch(false) }),
+  simulator: z.object({ isExamMode: z.boolean() }),
   /** The UTC offset chosen for the sky tools. Null follows the position. */
-  skyOffsetMinutes: z.int().min(-720).max(840).nullable().catch(null),
-  study: defineFieldGroup({
-    examId: z.enum(EXAM_IDS).nullable().catch(null),
-    examDate: z.iso.date().nullable().catch(null),
-    newCardLimit: z.int().positive().catch(20),
-    includesGlossaryCards: z.boolean().catch(false),
+  skyOffsetMinutes: z.int().min(-720).max(840).nullable(),
+  study: z.object({
+    examId: z.enum(EXAM_IDS).nullable(),
+    examDate: z.iso.date().nullable(),
+    newCardLimit: z.int().positive(),
+    includesGlossaryCards: z.boolean(),
   }),
-  studyReminder: defineFieldGroup({
-    isEnabled: z.boolean().catch(false),
+  studyReminder: z.object({
+    isEnabled: z.boolean(),
     /** HH:mm in the device's zone. */
-    time: z.iso.time({ precision: z.TimePrecision.Minute }).catch('19:00'),
+    time: z.iso.time({ precision: z.TimePrecision.Minute }),
   }),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = z.infer<typeof fieldsSchema>;
 export type ForecastLocation = z.infer<typeof forecastLocationSchema>;
 
-// Generating zod's object parsers takes longer than this one parse.
-export const DEFAULT_PREFERENCES = preferencesSchema.parse({}, { jitless: true });
+/** Returns `schema` with each missing or invalid field, at any depth, parsed as its default. */
+function addDefaults<Schema extends z.ZodObject>(
+  schema: Schema,
+  defaults: z.output<Schema>,
+): z.ZodType<z.output<Schema>> {
+  const fields = Object.entries<z.ZodType>(schema.shape).map(([name, field]) => {
+    const defaultValue = defaults[name] as z.output<z.ZodObject>;
+    const fieldSchema = field instanceof z.ZodObject ? addDefaults(field, defaultValue) : field;
+    return [name, fieldSchema.catch(defaultValue)];
+  });
+  return z.object(Object.fromEntries(fields)) as z.ZodType as z.ZodType<z.output<Schema>>;
+}
+
+/** A new field needs no migration, since a missing one takes its default. */
+export const preferencesSchema = addDefaults(fieldsSchema, DEFAULT_PREFERENCES);

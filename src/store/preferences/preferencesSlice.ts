@@ -1,6 +1,7 @@
 import { createSlice, isPlainObject, type PayloadAction } from '@reduxjs/toolkit';
 import type { StorageFormat } from '../persistence/storageFormat';
-import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from './preferencesSchema';
+import { DEFAULT_PREFERENCES } from './defaultPreferences';
+import { preferencesSchema, type Preferences } from './preferencesSchema';
 
 export type FieldGroup = Record<string, unknown>;
 

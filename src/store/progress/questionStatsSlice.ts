@@ -4,9 +4,9 @@ import type { Attempt } from '../../domain/progress/attempt';
 import {
   applyAttempt,
   getQuestionStat,
-  questionStatSchema,
   type QuestionStats,
 } from '../../domain/progress/questionStats';
+import { questionStatSchema } from '../../domain/progress/questionStatsSchema';
 import { getQuestionSubject } from '../../domain/quiz/question';
 import type { StorageFormat } from '../persistence/storageFormat';
 import { appendAttempts, removeUnansweredAttempts } from './attemptLogSlices';

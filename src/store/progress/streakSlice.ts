@@ -1,11 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
-import {
-  EMPTY_STREAK,
-  extendStreak,
-  streakSchema,
-  type LocalTime,
-} from '../../domain/progress/streak';
+import { EMPTY_STREAK, extendStreak, type LocalTime } from '../../domain/progress/streak';
+import { streakSchema } from '../../domain/progress/streakSchema';
 import { getLocalDate } from '../../domain/time';
 import type { StorageFormat } from '../persistence/storageFormat';
 

@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   applyTrainerResult,
-  trainerStatSchema,
   type Trainer,
   type TrainerResult,
   type TrainerStat,
 } from '../../domain/progress/trainerStats';
+import { trainerStatSchema } from '../../domain/progress/trainerStatsSchema';
 import type { StorageFormat } from '../persistence/storageFormat';
 
 /** A trainer has no entry before its first result. */

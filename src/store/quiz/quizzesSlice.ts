@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { quizSchema, type Quiz } from '../../domain/quiz/quiz';
+import type { Quiz } from '../../domain/quiz/quiz';
+import { quizSchema } from '../../domain/quiz/quizSchema';
 import { applyClockRollback } from '../clock/clockSlice';
 import type { StorageFormat } from '../persistence/storageFormat';
 

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { receiverSchema, type Receiver } from '../../domain/location/observedFix';
+import type { Receiver } from '../../domain/location/observedFix';
+import { receiverSchema } from '../../domain/location/observedFixSchema';
 import { gatewayAddressSchema, type GatewayAddress } from '../../domain/nmea/gatewayAddress';
 import type { StorageFormat } from '../persistence/storageFormat';
 

@@ -2,11 +2,8 @@ import type { IconName } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Section } from '../../../components/common/Section';
 import { ChoiceRow } from '../../../components/modals/ChoiceRow';
-import {
-  QUANTITIES,
-  unitPreferencesSchema,
-  type Quantity,
-} from '../../../domain/units/unitPreferences';
+import { QUANTITIES, type Quantity } from '../../../domain/units/unitPreferences';
+import { unitPreferencesSchema } from '../../../domain/units/unitPreferencesSchema';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { updatePreferences } from '../../../store/preferences/preferencesSlice';
