@@ -60,7 +60,7 @@ test('editing the message stops it', async () => {
 });
 
 test.each([
-  ['a character with no code', 'A#', 'International Morse has no code for: #'],
+  ['a character with no code', 'A#', 'International Morse has no code for “#”.'],
   ['81 characters', 'E'.repeat(81), /Shorten it to 80 characters/],
 ])('a message with %s is refused', (_, text, expectedError) => {
   typeText('Message', text);

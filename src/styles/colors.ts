@@ -79,7 +79,7 @@ const darkColors: Colors = {
   onHeader: '#F1F5F9',
   onHeaderMuted: '#C3D0E0',
   control: '#1B263B',
-  headerControl: '#24324B',
+  headerControl: '#27436B',
   onControl: '#F1F5F9',
   slate: '#080E1C',
   onSlate: '#E2E8F0',

@@ -109,7 +109,7 @@ test.each([
 test('a server without an instructor says so', async () => {
   const { deliverMessage } = await startAnswer();
   deliverMessage({ type: 'error', errorCode: 'instructor_unavailable' });
-  expectFailure('The instructor is not offered at present');
+  expectFailure('The instructor is unavailable');
 });
 
 test('a socket that closes before "done" is a failure', async () => {
@@ -130,7 +130,7 @@ test('offline, it opens no socket and finds excerpts on the device', async () =>
 test('a build without a server says so', async () => {
   await launchSheet({ baseUrl: null });
   await sendQuestion();
-  expectFailure('The instructor is not offered at present');
+  expectFailure('The instructor is unavailable');
 });
 
 test('a question over the limit is kept, explained and not sent', async () => {

@@ -58,7 +58,7 @@ test('a typed word shows which letter a substitute repeats', async () => {
 
 test('a typed character that has no flag is named beside the field', async () => {
   await typeHoist('Køge');
-  expect(screen.getByText(/No flag for: “ø”/)).toBeOnTheScreen();
+  expect(screen.getByText(/There is no flag for “ø”/)).toBeOnTheScreen();
 });
 
 test('a typed signal shows its meaning', async () => {

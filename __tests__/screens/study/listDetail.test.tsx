@@ -34,6 +34,16 @@ test('the pager moves the selection in the list', async () => {
   expectSelection(/^Flag B/, /^Flag B/);
 });
 
+test('a link to a signal opens it beside the list of signals', async () => {
+  await launchApp();
+  await pressButton(/Annex IV, illustrated/);
+  await pressButton('Flags N over C');
+
+  await pressButton('See the flags');
+
+  expectSelection('Signal NC', 'Signal NC');
+});
+
 test('a change of region selects the equivalent mark', async () => {
   await launchApp();
   await pressButton(/IALA A and B/);

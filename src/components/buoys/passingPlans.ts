@@ -43,7 +43,7 @@ function createRock({ x, y }: Point): DrawingShape[] {
       strokeWidth: 1,
       dashed: true,
     },
-    createArea(`M${x - 22} ${y + 3}l6 -15l15 -6l17 6l6 15l-10 13l-20 2Z`, 'land'),
+    createArea(`M${x - 24} ${y + 4}l4 -16l19 -8l19 7l6 16l-10 14l-24 1Z`, 'land'),
   ];
 }
 

@@ -35,7 +35,9 @@ export function ListRow({
     <>
       {leading}
       <View style={layout.fill}>
-        <AppText variant="subheading">{title}</AppText>
+        <AppText variant="subheading" color={isSelected ? 'primary' : 'text'}>
+          {title}
+        </AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="muted">
             {subtitle}

@@ -12,7 +12,7 @@ import { ScreenFooter, type FooterProps } from '../frame/ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from '../frame/ScreenHeader';
 import { TabBarSlot } from '../frame/TabBarSlot';
 
-const MIN_WIDE_FIGURE_ASPECT_RATIO = 1.7;
+const MIN_WIDE_FIGURE_ASPECT_RATIO = 1.2;
 
 interface ScreenProps extends ScreenHeaderProps, FooterProps {
   /** A tab's first screen has the blue band. Its `actions` are `IconButton`s in `onHeader`. */

@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
   },
   row: { gap: SPACING.sm, paddingHorizontal: 10, paddingVertical: SPACING.sm },
-  columns: { flexDirection: 'row' },
+  columns: { flexDirection: 'row', gap: SPACING.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   header: { backgroundColor: colors.tint },
 }));

@@ -4,7 +4,7 @@ import type { ColorName } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { MAX_COMPACT_TEXT_SCALE } from '../../styles/typography';
+import { MAX_COMPACT_TEXT_SCALE, type TextVariant } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -52,12 +52,20 @@ interface AnswerOptionProps {
   text: string;
   status: OptionStatus;
   isHalfWidth: boolean;
+  variant: TextVariant;
   /** Absent once the answer is final. */
   onPress?(): void;
 }
 
 /** Every status has the same size and font, so that revealing the answer moves nothing. */
-export function AnswerOption({ letter, text, status, isHalfWidth, onPress }: AnswerOptionProps) {
+export function AnswerOption({
+  letter,
+  text,
+  status,
+  isHalfWidth,
+  variant,
+  onPress,
+}: AnswerOptionProps) {
   const { t } = useTranslation('quiz');
   const { name: themeName, colors, textScale } = useTheme();
   const isNight = themeName === 'night';
@@ -88,7 +96,7 @@ export function AnswerOption({ letter, text, status, isHalfWidth, onPress }: Ans
         )}
       </View>
       <AppText
-        variant={isHalfWidth ? 'label' : 'body'}
+        variant={variant}
         weight="regular"
         color={names.text}
         style={[layout.fill, isStruckThrough && styles.struckThrough]}

@@ -12,6 +12,8 @@ import { AnswerOption, type OptionStatus } from './AnswerOption';
 const MIN_GRID_PANE_WIDTH = 360;
 const MAX_GRID_TEXT_LENGTH = 36;
 const MAX_GRID_WORD_LENGTH = 13;
+/** Options of this length, such as figures, fit one line of a cell in a larger size. */
+const MAX_SHORT_TEXT_LENGTH = 10;
 
 /** Every index is into `options`, whatever the order shown. */
 export interface AnswerOptionsProps {
@@ -49,6 +51,9 @@ export function AnswerOptions({
     usePane().width / useTextScale() >= MIN_GRID_PANE_WIDTH &&
     !isSpacious &&
     texts.every(fitsGridCell);
+  const gridVariant = texts.every(text => text.length <= MAX_SHORT_TEXT_LENGTH)
+    ? 'heading'
+    : 'label';
 
   function getStatus(optionIndex: number): OptionStatus {
     if (!correctIndexes) return optionIndex === choice ? 'selected' : 'idle';
@@ -69,6 +74,7 @@ export function AnswerOptions({
           text={getItemAt(texts, optionIndex)}
           status={getStatus(optionIndex)}
           isHalfWidth={isGrid}
+          variant={isGrid ? gridVariant : 'body'}
           onPress={onChoose && (() => onChoose(optionIndex))}
         />
       ))}

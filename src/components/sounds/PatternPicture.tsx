@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { buildSoundTimeline, type SoundKind } from '../../domain/sounds/soundPattern';
 import { PATTERN_COLORS } from '../../styles/soundColors';
 import { useTheme } from '../../styles/theme';
@@ -74,7 +74,8 @@ export function PatternPicture({ pattern, height = 78 }: { pattern: string; heig
     left += symbol.width + SYMBOL_GAP;
   }
   return (
-    <Diagram {...canvas} style={{ backgroundColor: background }}>
+    <Diagram {...canvas}>
+      <Rect {...canvas} fill={background} />
       <Path d={fillPath} fill={foreground} />
       {strokePath !== '' && (
         <Path

@@ -20,7 +20,7 @@ export const aboutMessages = defineMessages({
     'sent.weather.title': 'Weather',
     'sent.weather.text': 'Positions rounded to 0.1°, also when you open the Tools tab.',
     'sent.radar.title': 'Radar',
-    'sent.radar.text': 'The whole 1° squares around you.',
+    'sent.radar.text': 'The area around you, in whole degrees.',
     'content.title': 'The content is model-written',
     'content.text':
       'AI models wrote the study wording, explanations, questions, books and Arabic, and checked them against published references. No maritime authority or examiner has reviewed them. Where they differ from the official text or your instructor, those come first.',
@@ -71,7 +71,7 @@ export const aboutMessages = defineMessages({
     'sent.weather.title': 'الطقس',
     'sent.weather.text': 'مواقع مقرّبة إلى 0.1°، وتُرسل أيضًا عند فتح تبويب الأدوات.',
     'sent.radar.title': 'الرادار',
-    'sent.radar.text': 'المربعات الكاملة المحيطة بك، وضلع كل منها 1°.',
+    'sent.radar.text': 'المنطقة المحيطة بك، مقرّبة إلى درجات كاملة.',
     'content.title': 'المحتوى مكتوب بنموذج ذكاء اصطناعي',
     'content.text':
       'كتبت نماذج ذكاء اصطناعي الصياغة الدراسية والشروح والأسئلة والكتب والنص العربي، وراجعتها على مراجع منشورة. لم تراجعها أي سلطة بحرية ولا أي ممتحن. وعند الاختلاف يُقدَّم النص الرسمي وما يقوله مدرّسك.',

@@ -68,7 +68,7 @@ export const buoysMessages = defineMessages({
     title: 'العوامات والعلامات',
     system: 'منطقة العوامات',
     systemName: 'المنطقة {{system}}',
-    bothSystems: 'المنطقتان A و B',
+    bothSystems: 'المنطقتان A وB',
     'systemArea.A': 'المنطقة A: الخليج وأوروبا وأفريقيا ومعظم آسيا',
     'systemArea.B': 'المنطقة B: الأمريكتان واليابان وكوريا الجنوبية والفلبين',
     view: 'وقت المشاهدة',

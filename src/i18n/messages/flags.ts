@@ -32,7 +32,7 @@ export const flagsMessages = defineMessages({
     quizMe: 'Quiz me on flags',
     'spell.label': 'Word, call sign or number',
     'spell.hint': 'Letters A–Z, figures and a decimal point',
-    'spell.unsupported': 'No flag for: {{characters}}. Use the letters A–Z and figures.',
+    'spell.unsupported': 'There is no flag for {{characters}}. Use the letters A–Z and figures.',
     'spell.quotedCharacter': '“{{character}}”',
     'spell.tooLong': 'Type at most {{maxLength}} characters.',
     'spell.emptyTitle': 'See it on the halyard',
@@ -76,8 +76,7 @@ export const flagsMessages = defineMessages({
     quizMe: 'اختبار في الأعلام',
     'spell.label': 'كلمة أو إشارة نداء أو عدد',
     'spell.hint': 'الحروف اللاتينية A–Z والأرقام والعلامة العشرية',
-    'spell.unsupported':
-      'لا يوجد علم لما يلي: {{characters}}. استخدم الحروف اللاتينية A–Z والأرقام.',
+    'spell.unsupported': 'لا يوجد علم يقابل {{characters}}. استخدم الحروف اللاتينية A–Z والأرقام.',
     'spell.quotedCharacter': '«{{character}}»',
     'spell.tooLong': 'اكتب {{maxLength}} حرفًا على الأكثر.',
     'spell.emptyTitle': 'شاهدها على حبل الأعلام',

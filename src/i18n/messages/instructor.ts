@@ -22,7 +22,7 @@ export const instructorMessages = defineMessages({
     localExcerpts: 'Passages that may help',
     noExcerpts: 'Nothing in this book or the rules matches. Try other words.',
     failureTitle: 'Instructor needs a connection',
-    unavailableTitle: 'The instructor is not offered at present',
+    unavailableTitle: 'The instructor is unavailable',
     'failure.interrupted': 'The connection dropped before the answer was finished.',
     'failure.stalled': 'The answer stopped arriving. Nothing came for 20 seconds.',
     'failure.truncated': 'The answer ran too long and was cut short. Try a narrower question.',

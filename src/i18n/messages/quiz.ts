@@ -124,7 +124,7 @@ export const quizMessages = defineMessages({
     'category.distress': 'الاستغاثة',
     'category.navigation': 'الملاحة',
     'mode.custom': 'اختبارك',
-    'mode.timed': 'اختبار بوقت',
+    'mode.timed': 'اختبار موقوت',
     'mode.weak': 'نقاط الضعف',
     'modeSubtitle.timed': '60 ثانية للسؤال',
     'modeSubtitle.weak': 'أخطاؤك أولًا',

@@ -1,5 +1,6 @@
 import { FigureRow } from '../../components/common/FigureRow';
 import type { Mastery } from '../../domain/progress/mastery';
+import { formatInteger } from '../../domain/text/formatNumbers';
 import { useTranslation } from '../../i18n/useTranslation';
 
 export function MasteryCounts({ mastery }: { mastery: Mastery }) {
@@ -7,9 +8,9 @@ export function MasteryCounts({ mastery }: { mastery: Mastery }) {
   return (
     <FigureRow
       figures={[
-        { label: t('known'), value: String(mastery.knownCount) },
-        { label: t('missed'), value: String(mastery.missedCount) },
-        { label: t('unseen'), value: String(mastery.unseenCount) },
+        { label: t('known'), value: formatInteger(mastery.knownCount) },
+        { label: t('missed'), value: formatInteger(mastery.missedCount) },
+        { label: t('unseen'), value: formatInteger(mastery.unseenCount) },
       ]}
     />
   );

@@ -104,6 +104,7 @@ export function Leaderboard({ standings, ...rowProps }: LeaderboardProps) {
 const useStyles = createThemedStyles(colors => ({
   row: {
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
     borderWidth: 2,
     borderColor: colors.card,

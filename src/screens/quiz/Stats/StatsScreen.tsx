@@ -2,6 +2,7 @@ import { BlockList } from '../../../components/common/BlockList';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Screen } from '../../../components/common/Screen';
 import { sumScores } from '../../../domain/progress/score';
+import { formatInteger } from '../../../domain/text/formatNumbers';
 import { getLocalDate, MINUTE_MS } from '../../../domain/time';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
 import { useNowMs } from '../../../hooks/useNowMs';
@@ -39,7 +40,7 @@ export function StatsScreen() {
             value: String(bestDayCount),
             unit: t('dayUnit', { count: bestDayCount }),
           },
-          { label: t('answers'), value: String(answerCount) },
+          { label: t('answers'), value: formatInteger(answerCount) },
         ]}
       />
       <BlockList blockHeight={430}>

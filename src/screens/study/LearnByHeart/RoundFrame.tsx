@@ -74,9 +74,11 @@ export function RoundFrame({ position, progress, footer, children }: RoundFrameP
         <AppText variant="label" style={layout.fill}>
           {roundCount > 1 ? t('roundTitle', { roundNumber, roundCount, name }) : name}
         </AppText>
-        <AppText variant="caption" color="muted" isCompact>
-          {t('cardPosition', { cardNumber, cardCount })}
-        </AppText>
+        {cardCount > 1 && (
+          <AppText variant="caption" color="muted" isCompact>
+            {t('cardPosition', { cardNumber, cardCount })}
+          </AppText>
+        )}
       </View>
       <SegmentedProgress {...progress} />
       {children}

@@ -67,7 +67,9 @@ export const RuleRow = memo(function RuleRow({
         </View>
       )}
       <View style={layout.fill}>
-        <AppText variant="subheading">{getText(rule, 'title')}</AppText>
+        <AppText variant="subheading" color={isSelected ? 'primary' : 'text'}>
+          {getText(rule, 'title')}
+        </AppText>
         <AppText variant="caption" color="muted">
           {formatCitation({ ruleId: rule.id }, language) + (note ? ' · ' : '')}
           {note && (

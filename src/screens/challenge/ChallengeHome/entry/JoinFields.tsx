@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.bold,
     fontSize: TEXT_VARIANTS.display.fontSize,
     letterSpacing: SPACING.md,
+    // The spacing also follows the last character, which would put the code off centre.
+    paddingLeft: SPACING.md,
     textAlign: 'center',
   },
 });

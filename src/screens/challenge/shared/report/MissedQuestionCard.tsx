@@ -35,10 +35,8 @@ export function MissedQuestionCard({
       <AppText>{getText(question, 'prompt')}</AppText>
       {mistake && (
         <AnswerLine
-          text={t('spreadOption', {
-            option: getText(mistake.option, 'text'),
-            choiceCount: mistake.playerCount,
-          })}
+          text={getText(mistake.option, 'text')}
+          caption={t('chosenBy', { cadets: t('cadetCount', { count: mistake.playerCount }) })}
           isWrong
         />
       )}

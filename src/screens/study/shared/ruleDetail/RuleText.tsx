@@ -6,13 +6,14 @@ import { LANGUAGES } from '../../../../domain/language';
 import { isWithinLabel } from '../../../../domain/rules/paragraphLabels';
 import type { Rule } from '../../../../domain/rules/rule';
 import { useLanguage } from '../../../../i18n/useLanguage';
-import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import { BilingualParagraph } from './BilingualParagraph';
 import { HangingParagraph } from './HangingParagraph';
 import { WordingCredit } from './WordingCredit';
 
 const ESTIMATED_PARAGRAPH_HEIGHT = 70;
+const MARGIN_BAR_WIDTH = 3;
 
 /** `bilingual` uses the official wording in each language that has one. */
 export type TextView = 'official' | 'study' | 'bilingual';
@@ -20,7 +21,7 @@ export type TextView = 'official' | 'study' | 'bilingual';
 interface RuleTextProps {
   rule: Rule;
   view: TextView;
-  /** This paragraph and its sub-paragraphs are highlighted. */
+  /** This paragraph is tinted, and a bar in the margin spans it and its sub-paragraphs. */
   citedLabel?: string;
   query?: string;
   /** Returns the key of the block to which the page will scroll. */
@@ -64,7 +65,12 @@ export function RuleText({
         const paragraphProps = { rule, paragraph, prefersOfficial, query };
         return renderBlock(
           paragraph.label,
-          <View style={citedParagraphs.includes(paragraph) && styles.cited}>
+          <View
+            style={[
+              citedParagraphs.includes(paragraph) && styles.cited,
+              paragraph === citedParagraphs[0] && styles.firstCited,
+            ]}
+          >
             {view === 'bilingual' ? (
               <BilingualParagraph {...paragraphProps} />
             ) : (
@@ -83,11 +89,14 @@ export function RuleText({
 
 const useStyles = createThemedStyles(colors => ({
   cited: {
-    marginHorizontal: -SPACING.sm,
-    marginVertical: -SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.sm,
-    backgroundColor: colors.warningTint,
+    marginHorizontal: -SPACING.md,
+    paddingStart: SPACING.md - MARGIN_BAR_WIDTH,
+    paddingEnd: SPACING.md,
+    // Half of the gap between blocks, so that the bars of adjacent paragraphs join.
+    marginVertical: -SPACING.md / 2,
+    paddingVertical: SPACING.md / 2,
+    borderStartWidth: MARGIN_BAR_WIDTH,
+    borderColor: colors.accent,
   },
+  firstCited: { backgroundColor: colors.warningTint },
 }));

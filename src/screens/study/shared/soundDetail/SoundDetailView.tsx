@@ -18,6 +18,8 @@ import { SignalPlayer } from '../../../shared/SignalPlayer';
 import { CitationQuizButton } from '../CitationQuizButton';
 import { SignalFacts } from './SignalFacts';
 
+const PLAYER_ASPECT_RATIO = 1.75;
+
 export type SoundDetailParams = { signalId: string; match?: SearchMatch };
 
 /** One sound signal: a screen of its own on a phone, and the list's detail pane on a tablet. */
@@ -33,6 +35,7 @@ export function SoundDetailView({ signalId, match }: SoundDetailParams) {
       subtitle={t(`group.${signal.group}`)}
       actions={<BookmarkButton item={{ type: 'signal', id: signal.id }} />}
       figure={<SignalPlayer signal={signal} hasLamp={signal.lightSignal !== undefined} />}
+      figureAspectRatio={PLAYER_ASPECT_RATIO}
     >
       <MatchedExcerpt match={match} />
       <AppText variant="heading">{getText(signal, 'meaning')}</AppText>

@@ -1,14 +1,14 @@
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Notice } from '../../../components/common/Notice';
-import { Section } from '../../../components/common/Section';
-import { TextField } from '../../../components/common/TextField';
+import { EmptyState } from '../../../../components/common/EmptyState';
+import { Notice } from '../../../../components/common/Notice';
+import { Section } from '../../../../components/common/Section';
+import { TextField } from '../../../../components/common/TextField';
 import {
   encodeHoists,
   getHoistText,
   MAX_HOIST_TEXT_LENGTH,
-} from '../../../domain/flags/encodeHoists';
-import { useDraftText } from '../../../hooks/useDraft';
-import { useTranslation } from '../../../i18n/useTranslation';
+} from '../../../../domain/flags/encodeHoists';
+import { useDraftText } from '../../../../hooks/useDraft';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { HoistCard } from './HoistCard';
 
 export function HoistSpeller() {

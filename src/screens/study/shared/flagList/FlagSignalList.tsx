@@ -1,10 +1,10 @@
-import { flagCatalog } from '../../../catalog/flags';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ScreenList } from '../../../components/common/ScreenList';
-import { Section } from '../../../components/common/Section';
-import { groupItems } from '../../../domain/arrays';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { FlagEntryRow } from '../shared/FlagEntryRow';
+import { flagCatalog } from '../../../../catalog/flags';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { ScreenList } from '../../../../components/common/ScreenList';
+import { Section } from '../../../../components/common/Section';
+import { groupItems } from '../../../../domain/arrays';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { FlagEntryRow } from '../FlagEntryRow';
 
 export function FlagSignalList() {
   const { t } = useTranslation('flags');

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { LeftToRight } from '../../../components/common/LeftToRight';
-import { FLAG_OUTLINES } from '../../../components/flags/flagGeometry';
-import type { Flag } from '../../../domain/flags/flag';
-import { DAY_BACKDROP_COLORS, PAINT_COLORS } from '../../../styles/markColors';
-import { SPACING } from '../../../styles/metrics';
-import { useTheme } from '../../../styles/theme';
-import { FlagIcon } from '../../shared/FlagIcon';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { FLAG_OUTLINES } from '../../../../components/flags/flagGeometry';
+import type { Flag } from '../../../../domain/flags/flag';
+import { DAY_BACKDROP_COLORS, PAINT_COLORS } from '../../../../styles/markColors';
+import { SPACING } from '../../../../styles/metrics';
+import { useTheme } from '../../../../styles/theme';
+import { FlagIcon } from '../../../shared/FlagIcon';
 
 const FLAG_BOX_HEIGHT = 58;
 

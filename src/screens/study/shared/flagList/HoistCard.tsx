@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { flagCatalog, getFlag } from '../../../catalog/flags';
-import { AppText } from '../../../components/common/AppText';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { Touchable } from '../../../components/common/Touchable';
-import { useListItem } from '../../../components/frame/ListDetailLayout';
-import { getHoistText, type Hoist, type HoistedFlag } from '../../../domain/flags/encodeHoists';
-import { getFlagEntryId } from '../../../domain/flags/flag';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { layout } from '../../../styles/layout';
-import { SPACING } from '../../../styles/metrics';
-import { FlagEntryRow } from '../shared/FlagEntryRow';
+import { flagCatalog, getFlag } from '../../../../catalog/flags';
+import { AppText } from '../../../../components/common/AppText';
+import { ListGroup } from '../../../../components/common/ListGroup';
+import { Touchable } from '../../../../components/common/Touchable';
+import { useListItem } from '../../../../components/frame/ListDetailLayout';
+import { getHoistText, type Hoist, type HoistedFlag } from '../../../../domain/flags/encodeHoists';
+import { getFlagEntryId } from '../../../../domain/flags/flag';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { layout } from '../../../../styles/layout';
+import { SPACING } from '../../../../styles/metrics';
+import { FlagEntryRow } from '../FlagEntryRow';
 import { HalyardSegment } from './HalyardSegment';
 
 const HoistedFlagRow = memo(function HoistedFlagRow({ flagId, character }: HoistedFlag) {

@@ -1,16 +1,16 @@
-import { flagCatalog } from '../../../catalog/flags';
-import { AppText } from '../../../components/common/AppText';
-import { Touchable } from '../../../components/common/Touchable';
-import { useListItem } from '../../../components/frame/ListDetailLayout';
-import type { Flag } from '../../../domain/flags/flag';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { useTranslation } from '../../../i18n/useTranslation';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { getSelectedTileStyle } from '../../../styles/selectedTile';
-import { createThemedStyles } from '../../../styles/theme';
-import { FlagIcon } from '../../shared/FlagIcon';
-import { TileList } from '../shared/TileList';
+import { flagCatalog } from '../../../../catalog/flags';
+import { AppText } from '../../../../components/common/AppText';
+import { Touchable } from '../../../../components/common/Touchable';
+import { useListItem } from '../../../../components/frame/ListDetailLayout';
+import type { Flag } from '../../../../domain/flags/flag';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useLanguage } from '../../../../i18n/useLanguage';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { RADIUS, SPACING } from '../../../../styles/metrics';
+import { getSelectedTileStyle } from '../../../../styles/selectedTile';
+import { createThemedStyles } from '../../../../styles/theme';
+import { FlagIcon } from '../../../shared/FlagIcon';
+import { TileList } from '../TileList';
 
 function FlagTile({ flag }: { flag: Flag }) {
   const styles = useStyles();
