@@ -2,6 +2,7 @@ import { getShownText, openApp, openTab, pressButton, updatePreferences } from '
 import { expect, test } from './fixtures';
 import { openRadar, PICTURE_SCREENS } from './frame';
 import { openVessel } from './lights';
+import { importRoute, openPlanner } from './passages';
 import { getTideCurve, openPort, openTools } from './tides';
 
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
@@ -55,6 +56,30 @@ test('an inner header keeps its height at 320 wide in Arabic with 130% text', as
     const { y, height } = await page.getByRole('heading', { name: /سفينة/ }).first().boundingBox();
     expect(y + height).toBeLessThanOrEqual(HEADER_HEIGHT);
   }).toPass();
+});
+
+test('a truncated Latin title keeps its start in Arabic', async ({ page }) => {
+  const routeName = 'Jebel Ali to Muscat by the Strait of Hormuz';
+  await openPlanner(page);
+  await importRoute(page, `${routeName}.csv`, 'Name,Lat,Lon\nA,25.1,54.9\nB,25.6,55.2');
+  const title = page.getByRole('heading', { name: routeName });
+  await title.waitFor();
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await updatePreferences(page, { language: 'ar' });
+
+  await expect(async () => {
+    const { isTruncated, startOffset } = await title.evaluate(element => {
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return {
+        isTruncated: element.scrollWidth > element.clientWidth,
+        startOffset: range.getBoundingClientRect().left - element.getBoundingClientRect().left,
+      };
+    });
+    expect(isTruncated).toBe(true);
+    expect(startOffset).toBeCloseTo(0, 0);
+  }).toPass({ timeout: 20_000 });
 });
 
 test('dragging the handle raises the sheet to the header', async ({ page }) => {

@@ -53,6 +53,20 @@ test.each([
   expect(getThumbnail(kind, id, 'large').aspectRatio).toBeGreaterThan(1);
 });
 
+test.each(Object.values(CATEGORY_PICTURES))('the $kind $id has a background', ({ kind, id }) => {
+  const fileName = path.basename(getThumbnail(kind, id, 'large').assetIds.light.testUri);
+  const image = canvasKit.MakeImageFromEncoded(readFileSync(`generated/thumbnails/${fileName}`));
+
+  const [, , , alpha] = image.readPixels(2, 2, {
+    ...image.getImageInfo(),
+    width: 1,
+    height: 1,
+    colorSpace: canvasKit.ColorSpace.SRGB,
+  });
+
+  expect(alpha).toBe(255);
+});
+
 test('the images total less than 9 MB', () => {
   const totalBytes = readdirSync('generated/thumbnails').reduce(
     (sumBytes, fileName) => sumBytes + statSync(`generated/thumbnails/${fileName}`).size,

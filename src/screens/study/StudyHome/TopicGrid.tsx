@@ -31,7 +31,7 @@ export function TopicGrid() {
   const { categories } = useActiveSelector(selectReadiness);
   return (
     <Section title={t('plan:topics')}>
-      <Grid columnCount={3}>
+      <Grid columnCount={3} maxColumnCount={3}>
         {TOPICS.map(({ topic, routeName, category }) => {
           const isGlossary = routeName === 'Glossary';
           const title = isGlossary ? t('glossary') : t(`topic.${routeName}`);

@@ -95,7 +95,7 @@ export function BearingControls(props: BearingControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
+  readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start', paddingStart: SPACING.sm },
   bearing: {
     flexDirection: 'row',
     flexWrap: 'wrap',
