@@ -10,7 +10,8 @@ const MAJOR_TICK_STEP_DEG = 30;
 const MINOR_TICK_LENGTH = 3;
 const MAJOR_TICK_LENGTH = 7;
 const LABEL_OFFSET = 19;
-const LABEL_FONT_SIZE = 10;
+/** The size that the text scale multiplies. Labels are never smaller than the upright size. */
+const BASE_FONT_SIZE = 10;
 /** Larger labels fit the scale's margin only when they lie along the circle. */
 const MAX_UPRIGHT_FONT_SIZE = 12;
 
@@ -43,7 +44,7 @@ export const BearingScale = memo(function BearingScale({
   upBearingDeg = 0,
   hasCardinalLabels = true,
 }: BearingScaleProps) {
-  const fontSize = Math.max(minFontSize, LABEL_FONT_SIZE * useTextScale());
+  const fontSize = Math.max(minFontSize, MAX_UPRIGHT_FONT_SIZE, BASE_FONT_SIZE * useTextScale());
   const getPoint = (offset: number, bearingDeg: number) =>
     getPolarPoint(center, radius + offset, bearingDeg - upBearingDeg);
   const tickPaths = listBearingsDeg(TICK_STEP_DEG).map(bearingDeg => {

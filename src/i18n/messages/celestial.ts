@@ -67,7 +67,7 @@ export const celestialMessages = defineMessages({
     almanac: 'Almanac',
     'almanac.subtitle': '{{body}} · Universal Time',
     'almanac.semiDiameter': 'Semi-diameter',
-    'almanac.parallax': 'Horizontal parallax',
+    'almanac.parallax': 'Parallax (HP)',
     'almanac.meridianPassage': 'Meridian passage',
     none: 'None',
     'almanac.star': 'Star',

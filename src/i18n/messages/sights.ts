@@ -246,7 +246,7 @@ export const sightsMessages = defineMessages({
     'intercept.away': 'بعيدًا عن الجرم، وسمته {{azimuth}}',
     lineOfPosition: 'خط الموقع',
     terminalPoint: 'نقطة نهاية فرق الارتفاع',
-    plotScale: 'المربع {{squareNm, nm(case: nominative)}}',
+    plotScale: 'ضلع المربع {{squareNm, nm(case: nominative)}}',
     plotTrue: 'الحقيقي',
     plotCompass: 'البوصلي',
     interceptDescription:

@@ -2,7 +2,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { NoMatches } from '../../components/common/NoMatches';
 import { Section } from '../../components/common/Section';
-import { groupItems } from '../../domain/arrays';
+import { groupPortsByRegion } from '../../domain/tides/groupPortsByRegion';
 import type { Port } from '../../domain/tides/port';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -15,9 +15,9 @@ interface PortSectionsProps {
 /** Lists `ports` under their regions. */
 export function PortSections({ ports, onSelect }: PortSectionsProps) {
   const { t } = useTranslation('ports');
-  const { getText } = useLanguage();
+  const { language, getText } = useLanguage();
   if (ports.length === 0) return <NoMatches />;
-  return [...groupItems(ports, port => port.region)].map(([region, regionPorts]) => (
+  return groupPortsByRegion(ports, language).map(({ region, ports: regionPorts }) => (
     <Section key={region} title={t(`region.${region}`)}>
       <ListGroup>
         {regionPorts.map(port => (

@@ -1,8 +1,9 @@
 import { portCatalog } from '../../../catalog/ports';
-import { groupItems } from '../../../domain/arrays';
 import { findNearestPorts } from '../../../domain/tides/findNearestPorts';
+import { groupPortsByRegion } from '../../../domain/tides/groupPortsByRegion';
 import type { Port } from '../../../domain/tides/port';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
 
@@ -28,10 +29,12 @@ function createSection(keyPrefix: string, heading: string, ports: readonly Port[
 /** Lists `ports` by region. With `hasShortcuts`, the favourite and the nearest ports come first. */
 export function usePortEntries(ports: readonly Port[], hasShortcuts: boolean): PortEntry[] {
   const { t } = useTranslation(['tides', 'ports']);
+  const { language } = useLanguage();
   const favouriteIds = useAppSelector(state => state.favouritePorts);
   const position = useCoarseChosenPosition();
-  const regionEntries = [...groupItems(ports, port => port.region)].flatMap(
-    ([region, regionPorts]) => createSection(region, t(`ports:region.${region}`), regionPorts),
+  const regionEntries = groupPortsByRegion(ports, language).flatMap(
+    ({ region, ports: regionPorts }) =>
+      createSection(region, t(`ports:region.${region}`), regionPorts),
   );
   if (!hasShortcuts) return regionEntries;
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../../components/common/AppText';
+import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Segments } from '../../../../components/common/Segments';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { QuantityField } from '../../../../components/fields/QuantityField';
@@ -79,17 +80,22 @@ function AnswerInput({
 
   return (
     <View style={[styles.cells, styles.fullRow]}>
-      <View style={cellStyle}>{magnitudeInput}</View>
-      {notation === 'degreesMinutes' && (
-        <View style={cellStyle}>
-          <QuantityField
-            label={t('arcmin')}
-            aria-label={t('arcminOf', { label })}
-            field={ARCMIN_FIELD}
-            unit="′"
-            {...getInputProps(names.arcmin)}
-          />
-        </View>
+      {notation === 'degreesMinutes' ? (
+        // An angle reads degrees, then minutes, from left to right in both languages.
+        <LeftToRight style={[styles.cells, styles.fullRow]}>
+          <View style={cellStyle}>{magnitudeInput}</View>
+          <View style={cellStyle}>
+            <QuantityField
+              label={t('arcmin')}
+              aria-label={t('arcminOf', { label })}
+              field={ARCMIN_FIELD}
+              unit="′"
+              {...getInputProps(names.arcmin)}
+            />
+          </View>
+        </LeftToRight>
+      ) : (
+        <View style={cellStyle}>{magnitudeInput}</View>
       )}
       {sides && (
         <View style={[cellStyle, styles.sideCell]}>
