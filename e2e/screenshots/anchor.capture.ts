@@ -92,7 +92,8 @@ test('anchor watch warnings', async ({ page }) => {
   });
   await getShownText(page, 'Weak GPS').waitFor();
   await captureScreen(page, 'anchor-warnings');
-  await pressButton(page, 'Unmonitored for');
+  // A slow reload adds a warning, which then comes first.
+  await pressButton(page, /Unmonitored for|Alarm volume/);
   await captureScreen(page, 'anchor-remedies');
   await page.clock.fastForward('01:00');
   await captureScreen(page, 'anchor-position-lost');

@@ -1,7 +1,14 @@
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/ar';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import { CLOCK_PATTERNS } from '../domain/clockZone';
 import type { Language } from '../domain/language';
+
+dayjs.extend(updateLocale);
+// The locale misspells Monday with a hamza.
+dayjs.updateLocale('ar', {
+  weekdays: ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'],
+});
 
 const TIME_PATTERN = CLOCK_PATTERNS.minutes;
 const DATE_PATTERNS = {

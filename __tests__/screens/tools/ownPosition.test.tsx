@@ -48,3 +48,14 @@ test('a typed fix that GPS contradicts lasts until the user returns to GPS', asy
   await pressButton('Return to GPS');
   expect(screen.getByText('The DR was 10.00 NM out')).toBeOnTheScreen();
 });
+
+test('a DR that the returning fix confirms is given no error bearing', async () => {
+  const { location } = await openJammedScan();
+  await pressButton('Use dead reckoning');
+  await pressRadio('Typed fix');
+  fireEvent.changeText(screen.getByLabelText('Position now'), '25 21 N 55 06 E');
+  fireEvent.changeText(screen.getByLabelText('Speed over ground'), '0');
+  await pressButton('Start dead reckoning');
+  act(() => location.emitFix());
+  expect(screen.getByText('The DR agreed with the fix')).toBeOnTheScreen();
+});

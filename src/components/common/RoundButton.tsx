@@ -34,7 +34,7 @@ export function RoundButton({
   isRepeatable,
 }: RoundButtonProps) {
   const styles = useStyles();
-  return (
+  const button = (
     <Touchable
       role={isSelected === undefined ? 'button' : 'switch'}
       aria-label={label}
@@ -52,11 +52,15 @@ export function RoundButton({
       </View>
     </Touchable>
   );
+  // A disabled button is translucent, so an opaque disc keeps the map from showing through it.
+  const hasBacking = variant === 'floating' && isDisabled !== undefined;
+  return hasBacking ? <View style={styles.backing}>{button}</View> : button;
 }
 
 const useStyles = createThemedStyles(colors => ({
   target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   circle: { borderRadius: RADIUS.round },
+  backing: { width: MIN_TOUCH_SIZE, borderRadius: RADIUS.round, backgroundColor: colors.control },
   floating: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

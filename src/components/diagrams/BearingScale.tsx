@@ -7,8 +7,8 @@ import { getPolarPoint, listBearingsDeg, type Point } from './polarGeometry';
 
 const TICK_STEP_DEG = 5;
 const MAJOR_TICK_STEP_DEG = 30;
-const MINOR_TICK_LENGTH = 3;
-const MAJOR_TICK_LENGTH = 7;
+const MINOR_TICK_LENGTH = 2.5;
+const MAJOR_TICK_LENGTH = 5;
 const LABEL_OFFSET = 19;
 /** The size that the text scale multiplies. Labels are never smaller than the upright size. */
 const BASE_FONT_SIZE = 10;

@@ -52,7 +52,7 @@ export const anchorAlarmMessages = defineMessages({
     silence: 'إسكات الإنذار',
     'channel.alarm': 'إنذار المخطاف',
     'channel.status': 'حالة مراقبة المخطاف',
-    'positionJumped.title': 'قفز الموقع',
+    'positionJumped.title': 'قفزة في الموقع',
     'positionJumped.message':
       'انتقل موقع GPS أبعد مما يمكن أن تقطعه السفينة، وقد تكون الإشارة مزيّفة. تحقّق من موقعك بوسيلة أخرى.',
     'positionJumped.hint': 'تبقى المراقبة مفعّلة، ويعود الإنذار بعد دقيقتين ما لم يعد الموقع.',

@@ -68,7 +68,7 @@ export const radarMessages = defineMessages({
       'No reports are arriving from anywhere. There may be vessels around you.',
     'empty.no_coverage.title': 'No AIS coverage here',
     'empty.no_coverage.message':
-      'The feed hears nothing in this area. There may be vessels around you.',
+      'No AIS reports are received from this area. There may still be vessels around you.',
     'empty.covered.title': 'No AIS reports within this range',
     'empty.covered.message':
       'The feed covers this area, but it does not hear every vessel. Try a longer range.',
@@ -80,7 +80,7 @@ export const radarMessages = defineMessages({
     rangeButton: 'Range scale: {{value, mile}}',
     noCourse: 'North up until you move',
     noPosition: 'No position: no targets',
-    approachAlert: 'Sound a new close approach',
+    approachAlert: 'Alarm for each close approach',
     approachAlertHint:
       'Only while this screen is open, at the media volume. A distress beacon always sounds.',
     soundFailed: 'The last alert could not sound',
@@ -233,7 +233,7 @@ export const radarMessages = defineMessages({
     'risk.distress': 'إشارة استغاثة',
     'risk.beaconTest': 'بث تجريبي',
     'risk.aid': 'مساعدة ملاحية',
-    'risk.ownShip': 'سفينتنا',
+    'risk.ownShip': 'سفينتك',
     'beacon.sart': 'جهاز AIS-SART',
     'beacon.manOverboard': 'جهاز سقوط شخص في البحر',
     'beacon.epirb': 'جهاز EPIRB',

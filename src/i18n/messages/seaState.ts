@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const seaStateMessages = defineMessages({
   en: {
     title: 'Weather',
-    subtitle: 'Your forecast, with the Beaufort and Douglas scales',
     view: 'View',
     'view.forecast': 'Forecast',
     'view.beaufort': 'Wind scale',
@@ -49,7 +48,6 @@ export const seaStateMessages = defineMessages({
   },
   ar: {
     title: 'الطقس',
-    subtitle: 'توقعات موقعك، مع مقياسي بوفورت ودوغلاس',
     view: 'العرض',
     'view.forecast': 'التوقعات',
     'view.beaufort': 'مقياس الرياح',

@@ -149,7 +149,7 @@ export const starFixMessages = defineMessages({
       'سعة السجل {{maxCount}} رصدة. احذف بعضها لتضيف أخرى. وللاحتفاظ بها صدّر أولًا نسخة احتياطية من الإعدادات.',
     'delete.oldest': 'حذف أقدم {{sightCount}} رصدة',
     include: 'استخدمها في حساب الموقع',
-    edit: 'تصحيح',
+    edit: 'تعديل الرصدة',
     delete: 'حذف',
     'delete.single': 'حذف الرصدة',
     'delete.all': 'حذف كل الأرصاد',

@@ -46,7 +46,7 @@ export const tidesMessages = defineMessages({
     'windows.caution':
       'Do not work out under-keel clearance from these heights: your chart’s datum may differ.',
     'working.title': 'Show working',
-    'working.subtitle': 'Each term of this height',
+    'working.subtitle': 'How this height is calculated',
     'working.step.constants':
       'The tide is a sum of regular waves. Each has a fixed speed ω, and this port’s own amplitude H and phase lag g.',
     'working.step.astronomy':
@@ -143,7 +143,7 @@ export const tidesMessages = defineMessages({
     'windows.limits': 'يبقى الارتفاع بين {{min}} و{{max}} فوق {{datum}}.',
     'windows.caution': 'لا تحسب الخلوص تحت الصالب من هذه الارتفاعات، فقد يختلف مستوى إسناد خريطتك.',
     'working.title': 'اعرض خطوات الحساب',
-    'working.subtitle': 'كل حدّ من حدود هذا الارتفاع',
+    'working.subtitle': 'كيف حُسب هذا الارتفاع',
     'working.step.constants':
       'المد والجزر مجموع موجات منتظمة. لكل موجة سرعة زاوية ثابتة ω، وسعة H وتأخّر طور g خاصّان بهذا الميناء.',
     'working.step.astronomy':

@@ -12,6 +12,9 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { endReckoning } from '../../../store/position/reckoningActions';
 
+/** A smaller error is within a receiver's accuracy, so its bearing has no meaning. */
+const MIN_SHOWN_ERROR_NM = 0.01;
+
 /** Compares the DR with a receiver's current fix, and with the fix that last corrected it. */
 export function ReckoningNotices(ownPosition: ResolvedPosition) {
   const { fix, receiverFix, reckoning, reckoningError } = ownPosition;
@@ -20,6 +23,7 @@ export function ReckoningNotices(ownPosition: ResolvedPosition) {
   const { formatText } = useUnits('distance');
   const dispatch = useAppDispatch();
   if (!fix) return null;
+  const hasRecentError = reckoningError && fix.timeMs - reckoningError.timeMs <= DAY_MS;
   return (
     <>
       {reckoning && receiverFix && (
@@ -33,7 +37,10 @@ export function ReckoningNotices(ownPosition: ResolvedPosition) {
           <Button label={t('reckoning.useGps')} onPress={() => dispatch(endReckoning())} />
         </Notice>
       )}
-      {reckoningError && fix.timeMs - reckoningError.timeMs <= DAY_MS && (
+      {hasRecentError && reckoningError.distanceNm < MIN_SHOWN_ERROR_NM && (
+        <Notice tone="success" title={t('error.none')} />
+      )}
+      {hasRecentError && reckoningError.distanceNm >= MIN_SHOWN_ERROR_NM && (
         <Notice
           tone="neutral"
           icon="map-marker-distance"

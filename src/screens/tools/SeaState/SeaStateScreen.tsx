@@ -27,7 +27,7 @@ export function SeaStateScreen() {
   const { t } = useTranslation('seaState');
   const [view, setView] = useState<(typeof VIEWS)[number]>('forecast');
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')}>
+    <Screen title={t('title')}>
       <Segments
         label={t('view')}
         options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}

@@ -36,19 +36,6 @@ export function PassageActions({ draft, plan, onEditDetails, onDelete }: Passage
 
   return (
     <>
-      {(plan || onDelete) && (
-        <View style={[layout.wrappedRow, styles.buttons]}>
-          {plan && (
-            <Button
-              label={t('export')}
-              icon="export-variant"
-              variant="text"
-              onPress={() => setIsExporting(true)}
-            />
-          )}
-          {onDelete && <DestructiveButton action="delete" onConfirm={deleteAndLeave} />}
-        </View>
-      )}
       <ListGroup>
         <ListRow
           title={t('details')}
@@ -65,6 +52,19 @@ export function PassageActions({ draft, plan, onEditDetails, onDelete }: Passage
           )}
         </ListRow>
       </ListGroup>
+      {(plan || onDelete) && (
+        <View style={[layout.wrappedRow, styles.buttons]}>
+          {plan && (
+            <Button
+              label={t('export')}
+              icon="export-variant"
+              variant="text"
+              onPress={() => setIsExporting(true)}
+            />
+          )}
+          {onDelete && <DestructiveButton action="delete" onConfirm={deleteAndLeave} />}
+        </View>
+      )}
       {plan && (
         <ExportSheet
           route={{ ...plan, name: normalizeName(formatTitle(plan)) }}
