@@ -27,6 +27,8 @@ const OWN_SHIP_LENGTH = 16;
 const ECHO_RADIUS = 4.5;
 const ECHO_GLOW_RADIUS = 12;
 const SELECTION_RADIUS = 8;
+/** Behind the label of the range scale, which is this fraction of the radius below the centre. */
+const RANGE_PLATE = { radiusFraction: 0.73, width: 30, height: 20 };
 /** Of length 1, pointing up. */
 const VECTOR_PATH = 'M-1 0V-1H1V0Z';
 
@@ -81,6 +83,17 @@ function listFaceShapes({
   ];
 }
 
+/** Hides a waterway's edges behind the label. The echoes are drawn over it. */
+function buildRangePlate({ scale, colors }: ScopeOptions): PathShape {
+  const { radiusFraction, width, height } = RANGE_PLATE;
+  return {
+    d: `M${-width / 2} ${radiusFraction * scale.radius}h${width}`,
+    stroke: colors.edge,
+    strokeWidth: height,
+    strokeLinecap: 'round',
+  };
+}
+
 function recordEcho(skia: SkiaApi, color: string) {
   const stops = [0.7, 0.2, 0].map(opacity => ({ color, opacity }));
   return {
@@ -103,9 +116,10 @@ export function recordScope(skia: SkiaApi, options: ScopeOptions) {
   return {
     scale,
     face: recordShapes(skia, listFaceShapes(options)),
-    waterway:
-      setup.waterway &&
-      recordShapes(skia, listWaterwayShapes(setup.waterway, colors.scale, getPoint)),
+    waterway: setup.waterway && {
+      edges: recordShapes(skia, listWaterwayShapes(setup.waterway, colors.scale, getPoint)),
+      rangePlate: recordShapes(skia, [buildRangePlate(options)]),
+    },
     sector: recordShapes(skia, [{ d: sectorPath, fill: colors.echo, fillOpacity: 0.11 }]),
     ownShip: recordShapes(skia, [buildHullPlanShape(ORIGIN, OWN_SHIP_LENGTH, colors.ownShip)]),
     ownVector: recordShapes(skia, [{ d: VECTOR_PATH, fill: colors.ownShip }]),
@@ -150,8 +164,11 @@ export function drawScope(
   }
 
   drawPicture(canvas, scope.face, center);
-  if (scope.waterway)
-    drawPicture(canvas, scope.waterway, { x: -own.east * pointsPerNm, y: own.north * pointsPerNm });
+  if (scope.waterway) {
+    const { edges, rangePlate } = scope.waterway;
+    drawPicture(canvas, edges, { x: -own.east * pointsPerNm, y: own.north * pointsPerNm });
+    drawPicture(canvas, rangePlate, center);
+  }
   drawPicture(canvas, scope.sector, { ...center, angleDeg: lookDeg });
   if (!isRelative) drawVector(scope.ownVector, own, center);
   drawPicture(canvas, scope.ownShip, { ...center, angleDeg: own.headingDeg });

@@ -20,6 +20,11 @@ import { getBearingX, type ViewGeometry } from './viewGeometry';
 const TICK_COUNTS_PER_LABEL = { nakedEye: 5, binoculars: 4 };
 const FONT_HINTING_NONE: FontHinting.None = 0;
 const POINTER_WIDTH = 2;
+/** Points to the right. */
+const CHEVRON_PATH = 'M-2 -4l4 4l-4 4';
+/** From a marker's centre, where it has a chevron. */
+const CHEVRON_OFFSET = 20;
+const FIGURE_OFFSET = -4;
 /** Half the height of a digit, in ems. */
 const BASELINE_SHIFT = 0.35;
 
@@ -48,6 +53,9 @@ export function recordCompassTape(skia: SkiaApi, geometry: ViewGeometry, style: 
   return {
     period,
     ticks: recordShapes(skia, [{ d: tickPaths.join(''), stroke: colors.text, strokeOpacity: 0.6 }]),
+    chevron: recordShapes(skia, [
+      { d: CHEVRON_PATH, stroke: colors.slate, strokeWidth: 1.8, strokeLinecap: 'round' },
+    ]),
     labelFont: createFont(skia, style, TEXT_VARIANTS.micro.fontSize),
     markerFont: createFont(skia, style, TEXT_VARIANTS.label.fontSize),
     textPaint: createFillPaint(skia, colors.text),
@@ -73,7 +81,7 @@ function drawFigure(
   frame.canvas.drawText(text, centerX - width / 2, y, paint, font);
 }
 
-/** Marks `bearingDeg`, with its figure clear of a marker at `avoidedX`. */
+/** Marks `bearingDeg`, with its figure clear of a marker at `avoidedX`. Out of view, it has a chevron. */
 function drawMarker(
   frame: ViewFrame,
   tape: CompassTape,
@@ -98,7 +106,13 @@ function drawMarker(
     },
     paint,
   );
-  drawFigure(frame, `${formatTapeFigure(bearingDeg)}°`, labelX, tape.markerFont, tape.slatePaint);
+  const side = Number(x > geometry.width) - Number(x < geometry.leftInset);
+  if (side !== 0) {
+    const chevronX = labelX + side * CHEVRON_OFFSET;
+    drawPicture(canvas, tape.chevron, { x: chevronX, y: y + height / 2, scaleX: side });
+  }
+  const figureX = labelX + side * FIGURE_OFFSET;
+  drawFigure(frame, `${formatTapeFigure(bearingDeg)}°`, figureX, tape.markerFont, tape.slatePaint);
 }
 
 /** Draws true bearings across the top of the view, and marks the heading and the target in sight. */
