@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import { createObservable } from '../../domain/observable';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { listStrings } from './isolateChildren';
-import { useMeasuredWidth } from './useMeasuredWidth';
+import { useObservedValue } from './useObservable';
 import { useTextScale } from './useTextScale';
 
 const MIN_COLUMN_WIDTH = 68;
@@ -33,13 +34,13 @@ function computeColumnStyle(cells: ReactNode[], textScale: number): ViewStyle {
 /** Where the columns do not fit, each row becomes a list of headers and values. */
 export function Table({ rows }: TableProps) {
   const styles = useStyles();
-  const { width, onLayout } = useMeasuredWidth();
+  const [measuredWidth] = useState(() => createObservable(Infinity));
   const textScale = useTextScale();
   const [header = [], ...bodyRows] = rows;
   const minWidth = header
     .map(cell => (typeof cell === 'string' ? cell.length * WIDTH_PER_HEADER_CHARACTER : 0))
     .reduce((total, headerWidth) => total + Math.max(MIN_COLUMN_WIDTH, headerWidth), 0);
-  const isStacked = width > 0 && width < minWidth * textScale;
+  const isStacked = useObservedValue(measuredWidth, width => width < minWidth * textScale);
   const columnStyles = header.map((_, index) =>
     computeColumnStyle(
       rows.map(row => row[index]),
@@ -47,8 +48,13 @@ export function Table({ rows }: TableProps) {
     ),
   );
 
+  function recordWidth({ nativeEvent }: LayoutChangeEvent) {
+    // A screen that is covered by another can report a width of 0.
+    if (nativeEvent.layout.width > 0) measuredWidth.set(nativeEvent.layout.width);
+  }
+
   return (
-    <View role="table" onLayout={onLayout} style={styles.table}>
+    <View role="table" onLayout={recordWidth} style={styles.table}>
       {(isStacked ? bodyRows : rows).map((row, rowIndex) => {
         const isHeader = row === header;
         return (

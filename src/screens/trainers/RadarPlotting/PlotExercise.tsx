@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { BlockList } from '../../../components/common/BlockList';
 import { Button } from '../../../components/common/Button';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -20,6 +21,9 @@ import { WorkedExampleButton } from '../shared/problemFrame/WorkedExampleButton'
 import { DrawingScope } from './DrawingScope';
 import { ObservationTable } from './ObservationTable';
 import { usePlotText, type SolvedPlot } from './usePlotText';
+
+/** The scope, the fields and the table together. */
+const TABLE_BLOCK_HEIGHT = 900;
 
 export function PlotExercise({
   plot,
@@ -89,16 +93,18 @@ export function PlotExercise({
       <AppText variant="caption" color="muted">
         {t(`hint.${stage.id}`, figures)}
       </AppText>
-      <ObservationTable problem={plot.problem} />
-      <ListGroup>
-        <Disclosure title={t('typeLine')}>
-          <AnswerFields
-            {...formProps}
-            answers={listPlotAnswers(plot.solution, stage.drawnNames)}
-            isSubmitted={false}
-          />
-        </Disclosure>
-      </ListGroup>
+      <BlockList blockHeight={TABLE_BLOCK_HEIGHT}>
+        <ObservationTable problem={plot.problem} />
+        <ListGroup>
+          <Disclosure title={t('typeLine')}>
+            <AnswerFields
+              {...formProps}
+              answers={listPlotAnswers(plot.solution, stage.drawnNames)}
+              isSubmitted={false}
+            />
+          </Disclosure>
+        </ListGroup>
+      </BlockList>
     </ProblemFrame>
   );
 }
