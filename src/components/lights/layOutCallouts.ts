@@ -86,6 +86,8 @@ function findPosition(
       if (sign * (edgeX - anchor.x) < leaderGap) continue;
       const box = { left, top, right: left + width, bottom: top + height };
       if (!isBoxClear(box, obstacles)) continue;
+      const hullPenalty = isBoxClear(box, hullBoxes) ? 0 : PENALTIES.coversHull;
+      if (best && best.cost <= offset.length + hullPenalty) continue;
       const leaderBox = {
         left: sign < 0 ? edgeX : anchor.x + leaderGap,
         right: sign < 0 ? anchor.x - leaderGap : edgeX,
@@ -95,7 +97,7 @@ function findPosition(
       const cost =
         offset.length +
         (isBoxClear(box, mastBoxes) ? 0 : PENALTIES.coversMast) +
-        (isBoxClear(box, hullBoxes) ? 0 : PENALTIES.coversHull) +
+        hullPenalty +
         (isBoxClear(leaderBox, obstacles) ? 0 : PENALTIES.leaderCrosses);
       if (!best || cost < best.cost) best = { cost, box, leaderBox };
     }
