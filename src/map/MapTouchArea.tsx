@@ -1,24 +1,26 @@
-import { memo, useEffect, useRef, type RefObject } from 'react';
+import { memo, useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { layout } from '../styles/layout';
-import { packHandles, type MapHandle, type PackedHandles } from './useHandleDrag';
+import {
+  createHandleDragState,
+  setHandles,
+  type HandleDragState,
+  type MapHandle,
+} from './handleDrag';
 import type { MapCamera } from './useMapCamera';
 import { useMapGestures, type MapEvents } from './useMapGestures';
-
-const NO_HANDLES = packHandles([]);
 
 export interface MapTouchAreaProps extends MapEvents {
   camera: MapCamera;
   /** What the map shows, for screen readers. */
   description: string;
-  /** The points that report to `handleEvents`. Memoize it. */
+  /** The points that report to `handleEvents`. Memoize it, and pass it from the first render. */
   handles?: readonly MapHandle[];
 }
 
 interface GestureAreaProps extends Pick<MapTouchAreaProps, 'camera' | 'description'> {
-  handles: SharedValue<PackedHandles>;
+  dragState: HandleDragState | null;
   eventsRef: RefObject<MapEvents>;
 }
 
@@ -26,10 +28,10 @@ interface GestureAreaProps extends Pick<MapTouchAreaProps, 'camera' | 'descripti
 const GestureArea = memo(function GestureArea({
   camera,
   description,
-  handles,
+  dragState,
   eventsRef,
 }: GestureAreaProps) {
-  const { gesture, touchProps } = useMapGestures(camera, handles, eventsRef);
+  const { gesture, touchProps } = useMapGestures(camera, dragState, eventsRef);
   return (
     <View {...touchProps} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
@@ -47,12 +49,14 @@ const GestureArea = memo(function GestureArea({
 
 /** Covers the map's canvas, and takes its gestures. */
 export function MapTouchArea({ camera, description, handles, ...events }: MapTouchAreaProps) {
-  const sharedHandles = useSharedValue(NO_HANDLES);
   const eventsRef = useRef(events);
-  useEffect(
-    () => sharedHandles.set(handles ? packHandles(handles) : NO_HANDLES),
-    [handles, sharedHandles],
+  const getHandleEvents = () => eventsRef.current.handleEvents;
+  const [dragState] = useState(() =>
+    handles ? createHandleDragState(camera.viewport, getHandleEvents) : null,
   );
+  useEffect(() => {
+    if (dragState && handles) setHandles(dragState, handles);
+  }, [dragState, handles]);
   useEffect(() => {
     eventsRef.current = events;
   });
@@ -60,7 +64,7 @@ export function MapTouchArea({ camera, description, handles, ...events }: MapTou
     <GestureArea
       camera={camera}
       description={description}
-      handles={sharedHandles}
+      dragState={dragState}
       eventsRef={eventsRef}
     />
   );

@@ -49,9 +49,9 @@ function exceedsCoarseStep(current: Viewport, previous: Viewport): boolean {
 function createMapCamera() {
   const viewport = makeMutable<Viewport>({ x: 0, y: 0, resolution: 1, width: 0, height: 0 });
   const publishedViewport = makeMutable<Viewport | null>(null);
-  const isUserControlled = makeMutable(false);
   const coarseViewport = createObservable<Viewport | null>(null);
   const obstacles = createMapObstacles();
+  let isUserControlled = false;
   let size: Size | null = null;
   let transition: { target: Viewport; endMs: number } | undefined;
   let tappedPoint: Point | undefined;
@@ -78,7 +78,7 @@ function createMapCamera() {
 
   function setFit(nextFit: typeof fit): void {
     fit = nextFit;
-    if (!isUserControlled.get()) applyFit();
+    if (!isUserControlled) applyFit();
   }
 
   obstacles.rects.subscribe(() => fit.avoidsObstacles && setFit(fit));
@@ -105,14 +105,18 @@ function createMapCamera() {
     if (width === 0 || height === 0) return;
     const hasViewport = size !== null;
     size = { width, height };
-    if (hasViewport && isUserControlled.get()) resizeCamera(size);
+    if (hasViewport && isUserControlled) resizeCamera(size);
     else applyFit();
     obstacles.measureViews();
   }
 
+  function stopFitting(): void {
+    isUserControlled = true;
+  }
+
   function moveCamera(target: Viewport): void {
     transition = { target, endMs: Date.now() + TRANSITION_MS };
-    isUserControlled.set(true);
+    stopFitting();
     viewport.set(animateViewport(target, TRANSITION_MS));
   }
 
@@ -137,7 +141,7 @@ function createMapCamera() {
 
   /** Fits the positions again, and keeps them fitted. */
   function resumeFitting(): void {
-    isUserControlled.set(false);
+    isUserControlled = false;
     applyFit();
   }
 
@@ -145,13 +149,13 @@ function createMapCamera() {
     viewport,
     publishedViewport,
     coarseViewport,
-    isUserControlled,
     obstacles,
     setFit,
     onLayout,
     recordTap,
     zoomBy,
     centerOn,
+    stopFitting,
     resumeFitting,
   };
 }

@@ -7,7 +7,8 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, type SharedValue } from 'react-native-reanimated';
+import { cancelAnimation } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useGestureGuard } from '../components/common/tapGuard';
 import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Position } from '../domain/geodesy/position';
@@ -15,7 +16,14 @@ import type { Point } from '../domain/map/mercator';
 import { panViewport, zoomViewport } from '../domain/map/viewport';
 import { SECOND_MS } from '../domain/time';
 import { MAX_TAP_DURATION_MS } from '../styles/metrics';
-import { useHandleDrag, type HandleEvents, type PackedHandles } from './useHandleDrag';
+import {
+  grabHandle,
+  moveHandle,
+  pressHandle,
+  releaseHandle,
+  type HandleDragState,
+  type HandleEvents,
+} from './handleDrag';
 import { animateViewport, ZOOM_STEP, type MapCamera } from './useMapCamera';
 
 const MOMENTUM_MS = 750;
@@ -32,34 +40,29 @@ export interface MapEvents {
 
 /** Pan with momentum, pinch and the drag of a handle, which run on the UI thread, and the taps. */
 export function useMapGestures(
-  { viewport, isUserControlled, zoomBy, recordTap }: MapCamera,
-  handles: SharedValue<PackedHandles>,
+  { viewport, stopFitting, zoomBy, recordTap }: MapCamera,
+  dragState: HandleDragState | null,
   eventsRef: RefObject<MapEvents>,
 ) {
   const isMotionReduced = useIsMotionReduced();
   const { touchProps, acceptTouch } = useGestureGuard();
-  const { grabHandle, moveHandle, releaseHandle, pressHandle } = useHandleDrag(
-    viewport,
-    handles,
-    () => eventsRef.current.handleEvents,
-  );
 
   const pan = usePanGesture({
     averageTouches: true,
     onBegin: event => {
       'worklet';
-      isUserControlled.set(true);
+      scheduleOnRN(stopFitting);
       cancelAnimation(viewport);
-      grabHandle(event);
+      if (dragState) grabHandle(dragState, event);
     },
     onUpdate: event => {
       'worklet';
-      if (moveHandle(event, event.numberOfPointers)) return;
+      if (dragState && moveHandle(dragState, event, event.numberOfPointers)) return;
       viewport.set(panViewport(viewport.get(), { x: event.changeX, y: event.changeY }));
     },
     onDeactivate: ({ velocityX, velocityY, canceled }) => {
       'worklet';
-      if (releaseHandle(canceled)) return;
+      if (dragState && releaseHandle(dragState, canceled)) return;
       if (isMotionReduced || Math.hypot(velocityX, velocityY) < MIN_MOMENTUM_VELOCITY) return;
       const offset = { x: velocityX * MOMENTUM_PER_VELOCITY, y: velocityY * MOMENTUM_PER_VELOCITY };
       viewport.set(animateViewport(panViewport(viewport.get(), offset), MOMENTUM_MS));
@@ -78,7 +81,7 @@ export function useMapGestures(
   }
 
   function reportTap(touch: Point) {
-    if (!acceptTouch() || pressHandle(touch)) return;
+    if (!acceptTouch() || (dragState && pressHandle(dragState, touch))) return;
     eventsRef.current.onPressPosition?.(recordTap(touch));
   }
 

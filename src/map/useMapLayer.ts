@@ -13,9 +13,12 @@ export function useMapLayer<Scene>(
   drawScene: Layer<Scene>['drawScene'],
 ): void {
   const { stack } = useMapContext();
+  const hasScene = scene !== null;
   useEffect(() => {
-    if (!scene) return undefined;
-    scheduleOnUI(setLayer, stack, name, { scene, drawScene });
-    return () => scheduleOnUI(setLayer, stack, name);
+    if (scene) scheduleOnUI(setLayer, stack, name, { scene, drawScene });
   }, [drawScene, name, scene, stack]);
+  useEffect(
+    () => (hasScene ? () => scheduleOnUI(setLayer, stack, name) : undefined),
+    [hasScene, name, stack],
+  );
 }

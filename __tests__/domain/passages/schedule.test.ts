@@ -1,5 +1,10 @@
-import { splitLeg } from '../../../src/domain/passages/editWaypoints';
-import { computeLegs, getTotalDistanceNm, interpolateLeg } from '../../../src/domain/passages/legs';
+import { moveWaypoint, removeWaypoint, splitLeg } from '../../../src/domain/passages/editWaypoints';
+import {
+  computeLegs,
+  getTotalDistanceNm,
+  interpolateLeg,
+  updateLegs,
+} from '../../../src/domain/passages/legs';
 import {
   computeEtaMs,
   findScheduledPosition,
@@ -39,4 +44,15 @@ test('splitting a great circle on its track keeps its length', () => {
   ];
   const middle = interpolateLeg(computeLegs(waypoints)[0], 0.5);
   expect(getTotalDistanceNm(computeLegs(splitLeg(waypoints, 0, middle)))).toBeCloseTo(4414, 0);
+});
+
+test.each([
+  ['a move', waypoints => moveWaypoint(waypoints, 2, { lat: 3, lon: 1 })],
+  ['a split', waypoints => splitLeg(waypoints, 1, { lat: 3, lon: 1 })],
+  ['a removal', waypoints => removeWaypoint(waypoints, 1)],
+])('after %s, the updated legs equal newly computed ones', (_name, editWaypoints) => {
+  const waypoints = [0, 1, 2, 3, 4].map(index => ({ lat: index ** 2, lon: index }));
+  const editedWaypoints = editWaypoints(waypoints);
+
+  expect(updateLegs(computeLegs(waypoints), editedWaypoints)).toEqual(computeLegs(editedWaypoints));
 });

@@ -31,17 +31,26 @@ export function computeSailing(start: Position, end: Waypoint): Sailing {
   return { courseDeg: distanceNm === 0 ? null : initialCourseDeg, distanceNm };
 }
 
-/** Computes the legs of each array once, so `waypoints` must not be mutated. */
-export const computeLegs = memoizeByObject((waypoints: readonly Waypoint[]): readonly Leg[] => {
+/** Takes the course and distance of each leg that is also in `knownLegs` from there. */
+export function updateLegs(knownLegs: readonly Leg[], waypoints: readonly Waypoint[]): Leg[] {
+  // The legs after an inserted or deleted waypoint have other indices.
+  const indexShift = knownLegs.length + 1 - waypoints.length;
   let endNm = 0;
   return waypoints.slice(1).map((end, index) => {
     const start = getItemAt(waypoints, index);
-    const { courseDeg, distanceNm } = computeSailing(start, end);
+    const knownLeg = knownLegs[knownLegs[index]?.end === end ? index : index + indexShift];
+    const isKnown = knownLeg?.start === start && knownLeg.end === end;
+    const { courseDeg, distanceNm } = isKnown ? knownLeg : computeSailing(start, end);
     const startNm = endNm;
     endNm += distanceNm;
     return { start, end, courseDeg, distanceNm, startNm, endNm };
   });
-});
+}
+
+/** Computes the legs of each array once, so `waypoints` must not be mutated. */
+export const computeLegs = memoizeByObject((waypoints: readonly Waypoint[]): readonly Leg[] =>
+  updateLegs([], waypoints),
+);
 
 export function getTotalDistanceNm(intervals: readonly RouteInterval[]): number {
   return intervals.at(-1)?.endNm ?? 0;

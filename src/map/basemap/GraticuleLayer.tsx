@@ -35,22 +35,32 @@ export function listGraticuleLabels(viewport: Viewport): MapLabel[] {
 function createGraticuleScene(skia: SkiaApi, viewport: Viewport, palette: MapPalette) {
   const paint = createStrokePaint(skia, palette.waterLabel ?? palette.label, LINE_WIDTH);
   paint.setAlphaf(LINE_OPACITY);
-  const lines = listGraticuleLabels(viewport).map(label => ({
-    point: projectPosition(label),
-    isParallel: label.kind === 'parallel',
-  }));
-  return { lines, paint };
+  const { parallels, meridians } = computeGraticule(viewport);
+  return {
+    parallelYs: Float64Array.from(
+      parallels,
+      ({ angleDeg }) => projectPosition({ lat: angleDeg, lon: 0 }).y,
+    ),
+    meridianXs: Float64Array.from(
+      meridians,
+      ({ angleDeg }) => projectPosition({ lat: 0, lon: angleDeg }).x,
+    ),
+    paint,
+  };
 }
 
 function drawGraticuleScene(
   { canvas, viewport }: MapFrame,
-  { lines, paint }: ReturnType<typeof createGraticuleScene>,
+  { parallelYs, meridianXs, paint }: ReturnType<typeof createGraticuleScene>,
 ): void {
   'worklet';
-  for (const { point, isParallel } of lines) {
-    const { x, y } = toScreenPoint(viewport, point);
-    if (isParallel) canvas.drawLine(0, y, viewport.width, y, paint);
-    else canvas.drawLine(x, 0, x, viewport.height, paint);
+  for (const parallelY of parallelYs) {
+    const { y } = toScreenPoint(viewport, { x: 0, y: parallelY });
+    canvas.drawLine(0, y, viewport.width, y, paint);
+  }
+  for (const meridianX of meridianXs) {
+    const { x } = toScreenPoint(viewport, { x: meridianX, y: 0 });
+    canvas.drawLine(x, 0, x, viewport.height, paint);
   }
 }
 

@@ -22,8 +22,8 @@ import {
 } from '../../domain/map/viewport';
 import type { MapPalette } from '../../styles/mapColors';
 import type { MapFrame } from '../drawing';
-import type { SpriteFactory } from './labelSprite';
-import type { MapLabel } from './mapLabel';
+import type { LabelSprite, SpriteFactory } from './labelSprite';
+import type { LabelKind, MapLabel } from './mapLabel';
 
 /** What labels keep clear of. */
 export interface LabelSpace {
@@ -60,7 +60,7 @@ function computeOffset({ width, height }: Size, direction: Point, gap: number): 
 }
 
 /** Returns the label's possible top left corners, relative to its anchor, in order of preference. */
-function listOffsets({ kind = 'port', direction }: MapLabel, size: Size): Point[] {
+function listOffsets(kind: LabelKind, size: Size, direction: Point | undefined): Point[] {
   switch (kind) {
     case 'port':
       return SIDES.map(side => computeOffset(size, side, GAPS.dot));
@@ -100,19 +100,23 @@ export function selectLabels(labels: readonly MapLabel[], viewport: Viewport): M
     .slice(0, MAX_LABEL_COUNT);
 }
 
-function createLabelItem(label: MapLabel, createSprite: SpriteFactory) {
-  const sprite = createSprite(label);
-  return {
-    kind: label.kind ?? 'port',
-    isOnRoute: label.isOnRoute ?? (label.kind === 'marker' || label.kind === 'card'),
-    point: projectPosition(label),
+/** Equal labels share one appearance, which is then serialized for the UI thread only once. */
+const getAppearance = weakMapMemoize(
+  (sprite: LabelSprite, kind: LabelKind, isOnRoute: boolean, direction: Point | undefined) => ({
+    kind,
+    isOnRoute,
     sprite,
-    offsets: listOffsets(label, sprite),
-  };
-}
+    offsets: listOffsets(kind, sprite, direction),
+  }),
+);
 
-/** An item that keeps its identity is serialized for the UI thread only once. */
-const getLabelItem = weakMapMemoize(createLabelItem);
+const getLabelItem = weakMapMemoize((label: MapLabel, createSprite: SpriteFactory) => {
+  const { kind = 'port', isOnRoute = kind === 'marker' || kind === 'card', direction } = label;
+  return {
+    point: projectPosition(label),
+    appearance: getAppearance(createSprite(label), kind, isOnRoute, direction),
+  };
+});
 
 interface LabelSceneOptions extends LabelSpace {
   createSprite: SpriteFactory;
@@ -137,7 +141,8 @@ export function createLabelScene(
     createFillPaint(skia, palette.label),
   ];
   return {
-    items,
+    points: packPoints(items.map(({ point }) => point)),
+    appearances: items.map(({ appearance }) => appearance),
     dotPaints,
     insets,
     obstacleRects,
@@ -201,8 +206,9 @@ export function drawLabelScene(
   });
   const isOffRoute = (rect: Rect) => !screenLines.some(line => crossesRect(line, rect));
 
-  for (const { kind, isOnRoute, point, sprite, offsets } of scene.items) {
-    const anchor = toScreenPoint(viewport, point);
+  const points = unpackPoints(scene.points);
+  for (const [index, { kind, isOnRoute, sprite, offsets }] of scene.appearances.entries()) {
+    const anchor = toScreenPoint(viewport, points[index] as Point);
     if (kind === 'parallel') anchor.x = insets.left;
     if (kind === 'meridian') anchor.y = insets.top;
     const dotRect = kind === 'port' ? createSquare(anchor, DOT_RADIUS) : null;

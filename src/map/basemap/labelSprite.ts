@@ -20,7 +20,7 @@ interface LabelStyle {
 }
 
 /** A label's shapes and texts, relative to its top left corner. */
-interface LabelSprite extends Size {
+export interface LabelSprite extends Size {
   boxes: { shape: SkRRect; paint: SkPaint }[];
   icon?: Point & { path: SkPath; paint: SkPaint };
   texts: (Point & { paragraph: SkParagraph })[];

@@ -20,7 +20,7 @@ import {
   type Leg,
   type LegInterval,
 } from '../../domain/passages/legs';
-import type { MapHandle } from '../useHandleDrag';
+import type { MapHandle } from '../handleDrag';
 
 const MIN_CHORD_LENGTH_NM = 20;
 const MAX_CHORD_COUNT = 1000;

@@ -3,14 +3,14 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { Position } from '../../../../domain/geodesy/position';
 import { getWeatherLevel } from '../../../../domain/passages/assessWeather';
 import { moveWaypoint, splitLeg } from '../../../../domain/passages/editWaypoints';
-import { computeLegs, type Leg } from '../../../../domain/passages/legs';
+import { updateLegs, type Leg } from '../../../../domain/passages/legs';
 import {
   createWaypoint,
   MAX_WAYPOINT_COUNT,
   type Waypoint,
 } from '../../../../domain/passages/passage';
+import type { HandleDrag, MapHandle } from '../../../../map/handleDrag';
 import { listTrackPositions } from '../../../../map/route/routeLayout';
-import type { HandleDrag, MapHandle } from '../../../../map/useHandleDrag';
 import { useCameraFit, type MapCamera } from '../../../../map/useMapCamera';
 import { ROUTE_FIT_OPTIONS, RouteMap, useRouteDescription } from '../shared/RouteMap';
 import { landChecker } from '../shared/useLandIntervals';
@@ -48,7 +48,7 @@ function estimateRoute(
   waypoints: readonly Waypoint[],
   draggedIndex: number,
 ) {
-  const legs = computeLegs(waypoints);
+  const legs = updateLegs(report.legs, waypoints);
   return {
     waypoints,
     legs,
