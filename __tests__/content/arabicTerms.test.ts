@@ -40,7 +40,7 @@ describe.each([
   ['الأنوار الملاحية', 'الأضواء الملاحية', 'navigation-lights'],
 ])('the synonym "%s" of "%s"', (synonym, phrase, expectedTermId) => {
   test('finds the glossary term', () => {
-    const results = createGlossarySearch(glossaryCatalog.listAll())(synonym);
+    const results = createGlossarySearch(glossaryCatalog.listAll())(synonym).slice();
     expect(results.map(({ term }) => term.id)).toContain(expectedTermId);
   });
 

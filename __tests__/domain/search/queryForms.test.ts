@@ -73,7 +73,7 @@ test('a glossary term is found by its name, however that is typed', () => {
       fc.subarray(transforms),
       (term, field, selectedTransforms) => {
         const query = selectedTransforms.reduce((text, transform) => transform(text), term[field]);
-        expect(createGlossarySearch([term])(query)).toEqual([{ term, isNameMatch: true }]);
+        expect(createGlossarySearch([term])(query).slice()).toEqual([{ term, isNameMatch: true }]);
       },
     ),
   );

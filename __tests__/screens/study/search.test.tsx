@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { findStudyItem } from '../../../src/catalog/studyItems';
 import { SEARCHABLE_TOOLS } from '../../../src/catalog/tools';
 import { toolsMessages } from '../../../src/i18n/messages/tools';
@@ -20,12 +21,45 @@ test('a chapter result opens the reader at the match', async () => {
 });
 
 test('a row that stays in view is highlighted for the longer query', async () => {
-  await searchFor('overtak');
+  await searchFor('vertak');
 
-  fireEvent.changeText(screen.getByLabelText('English or Arabic'), 'overtaki');
+  fireEvent.changeText(screen.getByLabelText('English or Arabic'), 'vertaki');
 
-  expect(screen.getAllByText('Overtaki').length).toBeGreaterThan(0);
-  expect(screen.queryByText('Overtak')).toBeNull();
+  expect(screen.getAllByText('vertaki').length).toBeGreaterThan(0);
+  expect(screen.queryByText('vertak')).toBeNull();
+});
+
+describe('with the keyboard open', () => {
+  const countRows = () => screen.getAllByRole('button', { name: /vessel/i }).length;
+  const emitKeyboardEvent = (eventName, height) =>
+    act(() => {
+      DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 844 - height, height } });
+    });
+  let typingRowCount;
+
+  beforeEach(async () => {
+    await searchFor('v');
+    emitKeyboardEvent('keyboardDidShow', 300);
+    fireEvent.changeText(screen.getByLabelText('English or Arabic'), 'vessel');
+    typingRowCount = countRows();
+  });
+
+  test('the rows below it mount when typing pauses', async () => {
+    await advanceTime(400);
+    expect(countRows()).toBeGreaterThan(typingRowCount);
+  });
+
+  test('the rows below it mount when it hides', () => {
+    emitKeyboardEvent('keyboardDidHide', 0);
+    expect(countRows()).toBeGreaterThan(typingRowCount);
+  });
+
+  test('the rows below it mount when the list is dragged', () => {
+    fireEvent(screen.getAllByRole('button', { name: /vessel/i })[0], 'scrollBeginDrag', {
+      nativeEvent: {},
+    });
+    expect(countRows()).toBeGreaterThan(typingRowCount);
+  });
 });
 
 test('a row that stays in view opens at the longer query', async () => {

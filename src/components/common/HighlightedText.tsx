@@ -1,7 +1,9 @@
 import { memo } from 'react';
+import { Text } from 'react-native';
+import { MATCH_DELIMITER } from '../../domain/search/markMatches';
 import { splitTextByRanges, type TextRange } from '../../domain/text/textRange';
 import { createThemedStyles } from '../../styles/theme';
-import { AppText, TextSpan, type AppTextProps } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
 interface HighlightedTextProps extends AppTextProps {
   text: string;
@@ -18,9 +20,9 @@ export const HighlightedText = memo(function HighlightedText({
     <AppText {...textProps}>
       {splitTextByRanges(text, matches).map((segment, index) =>
         segment.range ? (
-          <TextSpan key={index} color="warning" style={styles.match}>
+          <Text key={index} style={styles.match}>
             {segment.text}
-          </TextSpan>
+          </Text>
         ) : (
           segment.text
         ),
@@ -29,7 +31,28 @@ export const HighlightedText = memo(function HighlightedText({
   );
 });
 
+/** Shows a text from `markMatches`. */
+export function MarkedText({ text, ...textProps }: AppTextProps & { text: string }) {
+  const styles = useStyles();
+  const parts = text.split(MATCH_DELIMITER);
+  return (
+    <AppText {...textProps}>
+      {parts.length === 1
+        ? text
+        : parts.map((part, index) =>
+            index % 2 === 0 ? (
+              part
+            ) : (
+              <Text key={index} style={styles.match}>
+                {part}
+              </Text>
+            ),
+          )}
+    </AppText>
+  );
+}
+
 // A change of font inside a word would break the joins between Arabic letters.
 const useStyles = createThemedStyles(colors => ({
-  match: { backgroundColor: colors.warningTint },
+  match: { color: colors.warning, backgroundColor: colors.warningTint },
 }));

@@ -1,5 +1,6 @@
 import { getLocalizedText, type Language } from '../language';
 import { createQueryFilter } from '../search/createQueryFilter';
+import type { ResultSequence } from '../search/resultSequence';
 import type { GlossaryTerm } from './glossaryTerm';
 
 /** Sorts as a dictionary does, ignoring the Arabic article. */
@@ -19,7 +20,7 @@ export interface GlossaryResult {
 /** A search lists the terms that match by name, in either language, then those that match by definition. */
 export function createGlossarySearch(
   terms: readonly GlossaryTerm[],
-): (query: string) => GlossaryResult[] {
+): (query: string) => ResultSequence<GlossaryResult> {
   const filterByName = createQueryFilter(terms, term => [term.termEn, term.termAr]);
   const filterByDefinition = createQueryFilter(terms, term => [
     term.definitionEn,
@@ -27,9 +28,13 @@ export function createGlossarySearch(
   ]);
   return query => {
     const byName = filterByName(query);
-    return [...new Set(byName.concat(filterByDefinition(query)))].map((term, index) => ({
-      term,
-      isNameMatch: index < byName.length,
-    }));
+    const matches = [...new Set(byName.concat(filterByDefinition(query)))];
+    return {
+      length: matches.length,
+      slice: (startIndex = 0, endIndex = matches.length) =>
+        matches
+          .slice(startIndex, endIndex)
+          .map((term, index) => ({ term, isNameMatch: startIndex + index < byName.length })),
+    };
   };
 }

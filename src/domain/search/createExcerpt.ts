@@ -3,7 +3,7 @@ import { compileQuery, type PhrasePatterns } from './compileQuery';
 import { findQueryMatches } from './findQueryMatches';
 
 const LEAD_LENGTH = 40;
-const EXCERPT_LENGTH = 150;
+export const EXCERPT_LENGTH = 150;
 
 interface Excerpt {
   text: string;

@@ -6,6 +6,7 @@ const NO_MATCHES: readonly TextRange[] = [];
 
 /** Finds each word of `query` in `text`. */
 export function findQueryMatches(text: string, query: string): readonly TextRange[] {
+  if (query === '') return NO_MATCHES;
   const matches = compileQuery(query).words.flatMap(word => word.findRanges(text));
   return matches.length > 0 ? matches : NO_MATCHES;
 }

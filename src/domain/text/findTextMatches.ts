@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { normalizeDigits } from './digits';
 import { listEquivalentPhrases } from './searchSynonyms';
 import type { TextRange } from './textRange';
@@ -86,12 +87,16 @@ function buildSpellingPattern(word: string): string {
     .join('');
 }
 
-function listWordPatterns(word: string): string[] {
-  const stem = removeArticle(word);
-  return [...listEquivalentPhrases(stem), stem].map(phrase =>
-    phrase.split(' ').map(buildSpellingPattern).join(WORD_SEPARATOR),
-  );
-}
+/** Memoized, because a keystroke needs the patterns of its words and of the previous ones several times. */
+const listWordPatterns = lruMemoize(
+  (word: string): string[] => {
+    const stem = removeArticle(word);
+    return [...listEquivalentPhrases(stem), stem].map(phrase =>
+      phrase.split(' ').map(buildSpellingPattern).join(WORD_SEPARATOR),
+    );
+  },
+  { maxSize: 4 },
+);
 
 function buildWordPattern(word: string): string {
   return `(?:${listWordPatterns(word).join('|')})`;

@@ -10,18 +10,18 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { QuizMeButton } from '../../shared/QuizMeButton';
-import { SearchList } from '../../shared/SearchList';
+import { SearchList } from '../../shared/SearchList/SearchList';
 import { TermSheet } from '../../shared/TermSheet';
 import { TermCard } from './TermCard';
 
-const ROW_HEIGHT = 102;
+const ROW_HEIGHT = 64;
 
 /** The screen opens with this term's sheet. */
 type GlossaryParams = { termId: string; match?: SearchMatch } | undefined;
 
 function GlossaryTerms({ params }: { params: GlossaryParams }) {
   const { t } = useTranslation('study');
-  const { language } = useLanguage();
+  const { language, getText } = useLanguage();
   const [query, setQuery] = useState('');
   const { open: openTerm, ...termSheet } = useSheetItem(
     params && glossaryCatalog.getById(params.termId),
@@ -40,9 +40,11 @@ function GlossaryTerms({ params }: { params: GlossaryParams }) {
         onQueryChange={setQuery}
         summary={t('termCount', { count: results.length })}
         results={results}
+        getResultId={({ term }) => term.id}
         rowHeight={ROW_HEIGHT}
-        renderRow={result => <TermCard {...result} onOpen={openTerm} />}
-        ListEmptyComponent={NoMatches}
+        getCaptionLength={({ term }) => getText(term, 'definition').length}
+        renderRow={result => <TermCard {...result} query={query} onOpen={openTerm} />}
+        emptyState={<NoMatches />}
       />
       {termSheet.item && (
         <TermSheet

@@ -1,54 +1,41 @@
 import { View } from 'react-native';
-import { AppText, type AppTextProps } from '../../../components/common/AppText';
-import { HighlightedText } from '../../../components/common/HighlightedText';
+import { MarkedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import type { GlossaryTerm } from '../../../domain/glossary/glossaryTerm';
 import type { GlossaryResult } from '../../../domain/glossary/searchGlossary';
 import { getLocalizedText, getOtherLanguage } from '../../../domain/language';
-import { findQueryMatches } from '../../../domain/search/findQueryMatches';
+import { markQueryMatches } from '../../../domain/search/markMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { layout } from '../../../styles/layout';
-import { useSearchQuery, useSearchRowStyles } from '../../shared/SearchList';
-
-function MatchedText(props: AppTextProps & { text: string }) {
-  return <HighlightedText {...props} matches={findQueryMatches(props.text, useSearchQuery())} />;
-}
+import { useSearchRowStyles } from '../../shared/SearchList/SearchList';
 
 interface TermCardProps extends GlossaryResult {
+  query: string;
   onOpen(term: GlossaryTerm): void;
 }
 
-export function TermCard({ term, isNameMatch, onOpen }: TermCardProps) {
+export function TermCard({ term, isNameMatch, query, onOpen }: TermCardProps) {
   const styles = useSearchRowStyles();
-  const { language, getText } = useLanguage();
-  const otherLanguage = getOtherLanguage(language);
-  const definition = getText(term, 'definition');
+  const { language } = useLanguage();
   const hasColumns = !useIsTextLarge();
+  const otherLanguage = getOtherLanguage(language);
+  const name = markQueryMatches(getLocalizedText(term, 'term', language), query);
+  const otherName = markQueryMatches(getLocalizedText(term, 'term', otherLanguage), query);
+  const definition = markQueryMatches(
+    getLocalizedText(term, 'definition', language),
+    isNameMatch ? '' : query,
+  );
   return (
     <Touchable onPress={() => onOpen(term)} style={styles.row}>
       <View style={hasColumns && layout.row}>
-        <MatchedText
-          variant="subheading"
-          style={hasColumns && layout.fill}
-          text={getText(term, 'term')}
-        />
+        <MarkedText variant="subheading" style={hasColumns && layout.fill} text={name} />
         <LanguageScope language={otherLanguage} style={hasColumns && layout.fill}>
-          <MatchedText
-            variant="subheading"
-            color="primary"
-            text={getLocalizedText(term, 'term', otherLanguage)}
-          />
+          <MarkedText variant="subheading" color="primary" text={otherName} />
         </LanguageScope>
       </View>
-      {isNameMatch ? (
-        <AppText variant="caption" color="muted">
-          {definition}
-        </AppText>
-      ) : (
-        <MatchedText variant="caption" color="muted" text={definition} />
-      )}
+      <MarkedText variant="caption" color="muted" text={definition} />
     </Touchable>
   );
 }

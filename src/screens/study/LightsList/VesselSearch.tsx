@@ -6,7 +6,7 @@ import { Section } from '../../../components/common/Section';
 import { createVesselSearch } from '../../../domain/lights/createVesselSearch';
 import type { Vessel } from '../../../domain/lights/vessel';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { SearchList } from '../../shared/SearchList';
+import { SearchList } from '../../shared/SearchList/SearchList';
 import { VesselRow } from '../../shared/VesselRow';
 
 /** With the gap and a share of the titles. */
@@ -43,12 +43,13 @@ export function VesselSearch() {
       onQueryChange={setQuery}
       results={rows}
       summary={t('vesselCount', { count: rows.length })}
+      getResultId={({ vessel }) => vessel.id}
       rowHeight={ROW_HEIGHT}
       renderRow={({ vessel, hasGroupTitle }) => (
         // A reused image would show the previous vessel until the next one is decoded.
         <VesselItem key={vessel.id} vessel={vessel} hasGroupTitle={hasGroupTitle} />
       )}
-      ListEmptyComponent={NoMatches}
+      emptyState={<NoMatches />}
     />
   );
 }

@@ -2,36 +2,26 @@ import { View } from 'react-native';
 import { bookCatalog, chapterCatalog } from '../../../catalog/books';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
-import { HighlightedText } from '../../../components/common/HighlightedText';
+import { MarkedText } from '../../../components/common/HighlightedText';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Language } from '../../../domain/language';
 import { createExcerpt, cutExcerpt } from '../../../domain/search/createExcerpt';
 import type { SearchResult } from '../../../domain/search/createStudySearch';
-import { findQueryMatches } from '../../../domain/search/findQueryMatches';
+import { markMatches, markQueryMatches } from '../../../domain/search/markMatches';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { useSearchQuery, useSearchRowStyles } from '../../shared/SearchList';
+import { useSearchRowStyles } from '../../shared/SearchList/SearchList';
 import { STUDY_ITEM_ICONS } from '../shared/StudyItemRow';
 
-function Title({ text }: { text: string }) {
-  return (
-    <HighlightedText
-      variant="subheading"
-      text={text}
-      matches={findQueryMatches(text, useSearchQuery())}
-    />
-  );
-}
-
-function Excerpt({ text }: { text: string }) {
-  return (
-    <HighlightedText variant="caption" color="muted" {...createExcerpt(text, useSearchQuery())} />
-  );
+function createMarkedExcerpt(fullText: string, query: string): string {
+  const { text, matches } = createExcerpt(fullText, query);
+  return markMatches(text, matches);
 }
 
 interface SearchResultRowProps extends SearchResult {
+  query: string;
   /** The language of `text`. */
   language: Language;
   onOpen(result: SearchResult): void;
@@ -42,20 +32,22 @@ export function SearchResultRow({
   anchor,
   text,
   isTitleMatch,
+  query,
   language,
   onOpen,
 }: SearchResultRowProps) {
   const { t } = useTranslation('study');
   const { language: appLanguage, getText } = useLanguage();
   const styles = useSearchRowStyles();
-  const title = getText(item, 'title');
   const isTitleMarked = isTitleMatch && language === appLanguage;
+  const title = markQueryMatches(getText(item, 'title'), isTitleMarked ? query : '');
+  const excerpt = isTitleMarked ? cutExcerpt(text, 0) : createMarkedExcerpt(text, query);
   return (
     <Touchable onPress={() => onOpen({ item, anchor, text, isTitleMatch })} style={styles.row}>
       <View style={layout.row}>
         <Badge icon={STUDY_ITEM_ICONS[item.type]} />
         <View style={layout.fill}>
-          {isTitleMarked ? <Title text={title} /> : <AppText variant="subheading">{title}</AppText>}
+          <MarkedText variant="subheading" text={title} />
           <AppText variant="caption" weight="semibold" color="primary">
             {item.type === 'chapter'
               ? getText(bookCatalog.getById(chapterCatalog.getById(item.id).bookId), 'title')
@@ -64,13 +56,7 @@ export function SearchResultRow({
         </View>
       </View>
       <LanguageScope language={language}>
-        {isTitleMarked ? (
-          <AppText variant="caption" color="muted">
-            {cutExcerpt(text, 0)}
-          </AppText>
-        ) : (
-          <Excerpt text={text} />
-        )}
+        <MarkedText variant="caption" color="muted" text={excerpt} />
       </LanguageScope>
     </Touchable>
   );

@@ -3,29 +3,28 @@ import { loadSearchDocuments } from '../../../catalog/search';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { NoMatches } from '../../../components/common/NoMatches';
 import { Screen } from '../../../components/common/Screen';
+import { EXCERPT_LENGTH } from '../../../domain/search/createExcerpt';
 import { createStudySearch, type SearchResult } from '../../../domain/search/createStudySearch';
 import { detectLanguage } from '../../../domain/search/detectLanguage';
+import { getStudyItemKey } from '../../../domain/studyItem';
 import { useOpenStudyItem } from '../../../hooks/useOpenStudyItem';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { SearchList, useSearchQuery } from '../../shared/SearchList';
+import { SearchList } from '../../shared/SearchList/SearchList';
 import { SearchResultRow } from './SearchResultRow';
 
-const ROW_HEIGHT = 120;
+const ROW_HEIGHT = 78;
 
-function NoResults() {
-  const { t } = useTranslation('study');
-  if (useSearchQuery() !== '') return <NoMatches />;
-  return (
-    <EmptyState icon="magnify" title={t('searchEmptyTitle')} message={t('searchEmptyMessage')} />
-  );
+/** The excerpt of a match in the text starts anywhere, so only its first line is certain. */
+function getExcerptLength({ text, isTitleMatch }: SearchResult): number {
+  return isTitleMatch ? Math.min(text.length, EXCERPT_LENGTH) : 1;
 }
 
 function SearchResults() {
   const { t } = useTranslation('study');
   const { language } = useLanguage();
   const [query, setQuery] = useState('');
-  // Keeps `openResult` stable, so that a keystroke renders only the rows' excerpts.
+  // Keeps `openResult` stable, so that a keystroke renders only the rows whose texts change.
   const queryRef = useRef(query);
   const queryLanguage = detectLanguage(query, language);
   const openStudyItem = useOpenStudyItem();
@@ -53,11 +52,23 @@ function SearchResults() {
       onQueryChange={changeQuery}
       summary={query === '' ? t('searchScope') : t('resultCount', { count: results.length })}
       results={results}
+      getResultId={result => getStudyItemKey(result.item)}
       rowHeight={ROW_HEIGHT}
+      getCaptionLength={getExcerptLength}
       renderRow={result => (
-        <SearchResultRow {...result} language={queryLanguage} onOpen={openResult} />
+        <SearchResultRow {...result} query={query} language={queryLanguage} onOpen={openResult} />
       )}
-      ListEmptyComponent={NoResults}
+      emptyState={
+        query === '' ? (
+          <EmptyState
+            icon="magnify"
+            title={t('searchEmptyTitle')}
+            message={t('searchEmptyMessage')}
+          />
+        ) : (
+          <NoMatches />
+        )
+      }
     />
   );
 }

@@ -1,23 +1,26 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { MarkedText } from '../../../components/common/HighlightedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
+import { markMatches } from '../../../domain/search/markMatches';
+import type { TextRange } from '../../../domain/text/textRange';
 import { getStationNote, type Station } from '../../../domain/vhf/listStations';
 import { useUnits } from '../../../hooks/useUnits';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { layout } from '../../../styles/layout';
-import { useSearchRowStyles } from '../../shared/SearchList';
+import { useSearchRowStyles } from '../../shared/SearchList/SearchList';
 import { ChannelBadges } from './ChannelBadges';
-import { MatchedText } from './MatchedText';
 import { OwnStationPill } from './OwnStationPill';
 
 interface StationCardProps {
   station: Station;
-  onPress(): void;
+  findMatches(text: string): TextRange[];
+  onOpen(station: Station): void;
 }
 
-export function StationCard({ station, onPress }: StationCardProps) {
+export function StationCard({ station, findMatches, onOpen }: StationCardProps) {
   const styles = useSearchRowStyles();
   const { t } = useTranslation('vhf');
   const { language, getText } = useLanguage();
@@ -26,12 +29,16 @@ export function StationCard({ station, onPress }: StationCardProps) {
   const { callName, channel, distanceNm, entry, ownStation } = station;
   const note = getStationNote(station, language);
   const portName = getText(station, 'portName');
+  const markedPortName = markMatches(portName, findMatches(portName));
+  const markedCallName = callName && markMatches(callName, findMatches(callName));
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onOpen(station)} style={styles.row}>
       <View style={isTextLarge ? layout.tightColumn : layout.row}>
         <View style={!isTextLarge && layout.fill}>
-          <MatchedText variant="subheading" text={portName} />
-          {callName !== null && <MatchedText variant="label" color="primary" text={callName} />}
+          <MarkedText variant="subheading" text={markedPortName} />
+          {markedCallName !== null && (
+            <MarkedText variant="label" color="primary" text={markedCallName} />
+          )}
           {distanceNm !== undefined && (
             <AppText variant="caption" color="muted">
               {distanceUnits.formatText(distanceNm, 0)}

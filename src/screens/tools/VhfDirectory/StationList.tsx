@@ -17,9 +17,8 @@ import { useSheetItem } from '../../../hooks/useSheetItem';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { SearchList, useSearchQuery } from '../../shared/SearchList';
+import { SearchList } from '../../shared/SearchList/SearchList';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
-import { TextMatcherContext } from './MatchedText';
 import { RegionFilter } from './RegionFilter';
 import { StationCard } from './StationCard';
 import { StationDetails } from './StationDetails';
@@ -41,13 +40,9 @@ function useStations(): Station[] {
   return position ? sortStationsByDistance(stations, position) : stations;
 }
 
-function NoStations({
-  filter,
-  onChangeFilter,
-}: Pick<StationListProps, 'filter' | 'onChangeFilter'>) {
+function NoStations({ query, filter, onChangeFilter }: Omit<StationListProps, 'onChangeQuery'>) {
   const { t } = useTranslation('vhf');
   const navigation = useAppNavigation();
-  const query = useSearchQuery();
   return (
     <EmptyState
       icon="radio-handheld"
@@ -74,6 +69,7 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
   const sheet = useSheetItem<Station>();
   const allStations = useStations();
   const stations = searchStations(allStations, query, filter);
+  const findMatches = createTextMatcher(query);
   const hasOwnFilter = filter === 'own' || allStations.some(station => station.ownStation);
 
   function openStation(station: Station) {
@@ -87,21 +83,22 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
   }
 
   return (
-    <TextMatcherContext value={createTextMatcher(query)}>
+    <>
       <SearchList
         label={t('search')}
         query={query}
         onQueryChange={onChangeQuery}
         summary={t('stationCount', { count: stations.length })}
         results={stations}
+        getResultId={station => station.id}
         rowHeight={ROW_HEIGHT}
         renderRow={station => (
-          <StationCard station={station} onPress={() => openStation(station)} />
+          <StationCard station={station} findMatches={findMatches} onOpen={openStation} />
         )}
-        ListHeaderComponent={
+        header={
           <RegionFilter filter={filter} hasOwnFilter={hasOwnFilter} onChange={onChangeFilter} />
         }
-        ListEmptyComponent={<NoStations filter={filter} onChangeFilter={onChangeFilter} />}
+        emptyState={<NoStations query={query} filter={filter} onChangeFilter={onChangeFilter} />}
       />
       {sheet.item && (
         <BottomSheet
@@ -113,6 +110,6 @@ export function StationList({ query, filter, onChangeQuery, onChangeFilter }: St
           <StationDetails station={sheet.item} />
         </BottomSheet>
       )}
-    </TextMatcherContext>
+    </>
   );
 }
