@@ -5,8 +5,8 @@ import { Badge } from '../../../components/common/Badge';
 import { buildLinePath } from '../../../components/diagrams/buildLinePath';
 import { getItemAt } from '../../../domain/arrays';
 import type { Position } from '../../../domain/geodesy/position';
-import { projectPolyline } from '../../../domain/map/mercator';
-import { fitViewport, toScreenPoint, type Size } from '../../../domain/map/viewport';
+import { computeBounds, projectPolyline } from '../../../domain/map/mercator';
+import { fitBounds, toScreenPoint, type Size } from '../../../domain/map/viewport';
 import { computeLegs } from '../../../domain/passages/legs';
 import type { Waypoint } from '../../../domain/passages/passage';
 import { listTrackPositions } from '../../../map/route/routeLayout';
@@ -16,7 +16,7 @@ import { useTheme } from '../../../styles/theme';
 import { ChartThumbnail } from './ChartThumbnail';
 
 const SIZE = 64;
-const ROUTE_PADDING = 10;
+const ROUTE_MARGINS = { left: 10, top: 10, right: 10, bottom: 10 };
 const END_RADIUS = 3;
 const MAX_POINT_COUNT = 40;
 const CHORD_COUNT = 12;
@@ -26,11 +26,9 @@ function fitRoute(waypoints: readonly Position[], size: Size) {
   const positions = waypoints.filter(
     (_, index) => index % stride === 0 || index === waypoints.length - 1,
   );
-  const viewport = fitViewport(positions, size, 0, ROUTE_PADDING);
-  return {
-    viewport,
-    points: projectPolyline(positions).map(point => toScreenPoint(viewport, point)),
-  };
+  const points = projectPolyline(positions);
+  const viewport = fitBounds(computeBounds(points), size, ROUTE_MARGINS);
+  return { viewport, points: points.map(point => toScreenPoint(viewport, point)) };
 }
 
 interface RouteChartProps extends Size {

@@ -24,16 +24,19 @@ const RESTING_FRACTION = 0.415;
 /** About 25 NM across a phone. */
 const LANDFALL_RESOLUTION = 2 ** -18;
 const MAX_EAGER_WAYPOINT_COUNT = 300;
+const MOUNT_STAGES = { chart: 0, report: 1, list: 2 };
 
-/** A long route's report mounts in a later task than the frame, so that neither blocks input long. */
-function useHasReport(waypointCount: number): boolean {
-  const [hasReport, setHasReport] = useState(waypointCount <= MAX_EAGER_WAYPOINT_COUNT);
+/** A long route's chart, report and list each take a task, so that none blocks input for long. */
+function useMountStage(waypointCount: number): number {
+  const [stage, setStage] = useState(
+    waypointCount > MAX_EAGER_WAYPOINT_COUNT ? MOUNT_STAGES.chart : MOUNT_STAGES.list,
+  );
   useEffect(() => {
-    if (hasReport) return undefined;
-    const timer = setTimeout(() => setHasReport(true), 0);
+    if (stage === MOUNT_STAGES.list) return undefined;
+    const timer = setTimeout(() => setStage(stage + 1), 0);
     return () => clearTimeout(timer);
-  }, [hasReport]);
-  return hasReport;
+  }, [stage]);
+  return stage;
 }
 
 /** An unused `passageId` starts a new passage. */
@@ -49,8 +52,8 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
     () => parseDraft({ ...draft, waypoints }, passage),
     [draft, passage, waypoints],
   );
-  const hasReport = useHasReport(waypoints.length);
-  const report = usePassageReport(passageId, waypoints, hasReport ? plan : null);
+  const stage = useMountStage(waypoints.length);
+  const report = usePassageReport(passageId, waypoints, stage >= MOUNT_STAGES.report ? plan : null);
   const camera = useMapCamera();
   const store = useAppStore();
   const sheetRef = useRef<SheetController>(null);
@@ -124,7 +127,7 @@ export function PassageEditorScreen({ route }: StaticScreenProps<{ passageId: st
         }
         footer={<EditorFooter editor={editor} onEditDetails={openDetails} />}
       >
-        {hasReport && (
+        {stage === MOUNT_STAGES.list && (
           <ReportList
             report={isReportStale ? omitWeather(report) : report}
             draft={draft}

@@ -27,7 +27,8 @@ import { ImportFailureNotice } from './ImportFailureNotice';
 import { PassageRow } from './PassageRow';
 import { RouteChoiceSheet } from './RouteChoiceSheet';
 
-const VIRTUALIZATION = { initialNumToRender: 7, maxToRenderPerBatch: 2, windowSize: 3 };
+/** Eight rows fill the tallest phone. */
+const VIRTUALIZATION = { initialNumToRender: 8, maxToRenderPerBatch: 2, windowSize: 3 };
 
 interface ListActionsProps {
   onCreate(): void;
