@@ -38,10 +38,12 @@ export interface WeatherRaster extends RasterGeometry, Channels {
   timeMs: number;
 }
 
+export function computeCellSize({ left, top, right, bottom }: Bounds): number {
+  return 2 ** Math.ceil(Math.log2(((right - left) * (bottom - top)) / MAX_CELL_COUNT) / 2);
+}
+
 /** Nodes lie on multiples of a power of two, so they stay fixed on the map while it pans. */
-export function computeRasterGeometry(bounds: Bounds): RasterGeometry {
-  const area = (bounds.right - bounds.left) * (bounds.bottom - bounds.top);
-  const cellSize = 2 ** Math.ceil(Math.log2(area / MAX_CELL_COUNT) / 2);
+export function computeRasterGeometry(bounds: Bounds, cellSize = computeCellSize(bounds)): RasterGeometry {
   const left = Math.floor(bounds.left / cellSize) * cellSize;
   const top = Math.floor(bounds.top / cellSize) * cellSize;
   const right = Math.ceil(bounds.right / cellSize) * cellSize;

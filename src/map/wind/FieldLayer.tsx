@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect } from 'react';
 import {
   Easing,
   useAnimatedReaction,
@@ -12,9 +12,8 @@ import type { WeatherLayer, WeatherRaster } from '../../domain/weather/weatherRa
 import { useTheme } from '../../styles/theme';
 import { WEATHER_SCALES } from '../../styles/weatherColors';
 import type { MapFrame } from '../drawing';
-import { redrawLayer } from '../layerStack';
+import { redrawLayer, setLayer, type LayerStack } from '../layerStack';
 import { useMapContext } from '../MapContext';
-import { useMapLayer } from '../useMapLayer';
 import { createColorTable, createFieldScene, drawFieldBlend, type FieldScene } from './fieldScene';
 
 const getColorTable = lruMemoize(createColorTable);
@@ -30,9 +29,17 @@ function drawTransition(frame: MapFrame, { previous, current, shownTimeMs }: Tra
   drawFieldBlend(frame, previous, current, shownTimeMs.get());
 }
 
-function startFade(shownTimeMs: SharedValue<number>, timeMs: number, durationMs: number): void {
+/** Fades from the field that `stack` holds to `current`. */
+function showField(
+  stack: SharedValue<LayerStack>,
+  current: FieldScene,
+  shownTimeMs: SharedValue<number>,
+  duration: number,
+): void {
   'worklet';
-  shownTimeMs.set(withTiming(timeMs, { duration: durationMs, easing: Easing.linear }));
+  const previous = (stack.get().field?.scene as Transition | undefined)?.current ?? current;
+  setLayer(stack, 'field', { scene: { previous, current, shownTimeMs }, drawScene: drawTransition });
+  shownTimeMs.set(withTiming(current.timeMs, { duration, easing: Easing.linear }));
 }
 
 interface FieldLayerProps {
@@ -46,20 +53,15 @@ export function FieldLayer({ raster, layer, fadeMs }: FieldLayerProps) {
   const { skia, stack } = useMapContext();
   const scale = WEATHER_SCALES[useTheme().name][layer];
   const table = getColorTable(scale);
-  const current = useMemo(() => createFieldScene(skia, raster, table), [raster, skia, table]);
   const shownTimeMs = useSharedValue(raster.timeMs);
-  const [transition, setTransition] = useState({ previous: current, current, shownTimeMs });
-  if (transition.current !== current)
-    setTransition({ previous: transition.current, current, shownTimeMs });
 
   useEffect(() => {
-    scheduleOnUI(startFade, shownTimeMs, raster.timeMs, fadeMs);
-  }, [fadeMs, raster.timeMs, shownTimeMs]);
+    scheduleOnUI(showField, stack, createFieldScene(skia, raster, table), shownTimeMs, fadeMs);
+  }, [fadeMs, raster, shownTimeMs, skia, stack, table]);
+  useEffect(() => () => scheduleOnUI(setLayer, stack, 'field'), [stack]);
   useAnimatedReaction(
     () => shownTimeMs.get(),
     () => redrawLayer(stack, 'field'),
   );
-
-  useMapLayer('field', transition, drawTransition);
   return null;
 }

@@ -27,7 +27,9 @@ import { usePlayback, useShownTime, useShownTimeSelector, type Playhead } from '
 
 const DRAG_THRESHOLD = 4;
 /** As a fraction of `labelWidth`. A narrower day shows its date instead of its name. */
-const MIN_WEEKDAY_WIDTHS = { en: 0.58, ar: 0.8 };
+const MIN_WEEKDAY_WIDTHS = { en: 0.58, ar: 0.7 };
+/** Arabic calendars drop it where a column is narrow. */
+const ARABIC_ARTICLE = /^ال/;
 
 interface TimeAxis {
   days: AxisDay[];
@@ -73,7 +75,7 @@ function DayScale({ playhead, axis: { days, widthPerMs, labelWidth } }: AxisPart
     const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
     const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
     return fitsWeekday && !playhead.isExpired
-      ? formatDate(day.startMs, 'weekday', language)
+      ? formatDate(day.startMs, 'weekday', language).replace(ARABIC_ARTICLE, '')
       : String(dayjs(day.startMs).date());
   }
 

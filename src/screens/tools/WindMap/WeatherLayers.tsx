@@ -1,6 +1,5 @@
 import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useMapContext } from '../../../map/MapContext';
 import { BarbLayer } from '../../../map/wind/BarbLayer';
 import type { FlowSymbol } from '../../../map/wind/barbScene';
@@ -15,11 +14,11 @@ interface WeatherLayersProps {
   playhead: Playhead;
   /** How the direction is drawn. */
   motion: 'trails' | FlowSymbol;
+  isActive: boolean;
 }
 
 /** The colours and the flow of `layer` at the shown hour. */
-export function WeatherLayers({ grids, layer, playhead, motion }: WeatherLayersProps) {
-  const isActive = useIsScreenActive();
+export function WeatherLayers({ grids, layer, playhead, motion, isActive }: WeatherLayersProps) {
   const { coarseViewport } = useMapContext();
   const raster = getWeatherRaster(grids, coarseViewport, layer, useShownTime(playhead));
   return (
