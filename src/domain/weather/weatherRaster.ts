@@ -43,7 +43,10 @@ export function computeCellSize({ left, top, right, bottom }: Bounds): number {
 }
 
 /** Nodes lie on multiples of a power of two, so they stay fixed on the map while it pans. */
-export function computeRasterGeometry(bounds: Bounds, cellSize = computeCellSize(bounds)): RasterGeometry {
+export function computeRasterGeometry(
+  bounds: Bounds,
+  cellSize = computeCellSize(bounds),
+): RasterGeometry {
   const left = Math.floor(bounds.left / cellSize) * cellSize;
   const top = Math.floor(bounds.top / cellSize) * cellSize;
   const right = Math.ceil(bounds.right / cellSize) * cellSize;

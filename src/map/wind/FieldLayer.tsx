@@ -38,7 +38,10 @@ function showField(
 ): void {
   'worklet';
   const previous = (stack.get().field?.scene as Transition | undefined)?.current ?? current;
-  setLayer(stack, 'field', { scene: { previous, current, shownTimeMs }, drawScene: drawTransition });
+  setLayer(stack, 'field', {
+    scene: { previous, current, shownTimeMs },
+    drawScene: drawTransition,
+  });
   shownTimeMs.set(withTiming(current.timeMs, { duration, easing: Easing.linear }));
 }
 

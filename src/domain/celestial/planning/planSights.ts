@@ -60,15 +60,16 @@ export function planSights(stars: readonly Star[], position: Position, nowMs: nu
   const bestStars = chooseBestStars(twilightStars)
     .sort((left, right) => measureAngleFromEastDeg(left) - measureAngleFromEastDeg(right))
     .map(({ body }) => body);
-  const bodies = [
-    ...locateBodies(['moon', ...PLANETS], position, timeMs),
-    ...locateStars(stars, lat, lon, timeMs),
-  ];
+  const risenStars = locateStars(stars, lat, lon, timeMs);
+  const bodies = [...locateBodies(['moon', ...PLANETS], position, timeMs), ...risenStars];
   return {
     twilight,
     timeMs,
     sun: computeSkyPosition('sun', position, timeMs),
     bodies: bodies.filter(({ altitudeDeg }) => altitudeDeg > 0),
-    bestStars: locateBodies(bestStars, position, timeMs),
+    bestStars: bestStars.flatMap(
+      star =>
+        risenStars.find(({ body }) => body === star) ?? locateBodies([star], position, timeMs),
+    ),
   };
 }

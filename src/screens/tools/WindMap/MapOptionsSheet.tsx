@@ -65,6 +65,28 @@ function PassageSection({ selectedId, onSelect }: PassageSectionProps) {
   );
 }
 
+function DownloadSection({ weather }: { weather: Weather }) {
+  const { t } = useTranslation('wind');
+  return (
+    <Section title={t('downloads')}>
+      <Card>
+        {weather.grids.map(({ region, byteCount, fetchedAtMs, dLat }) => (
+          <View key={region} accessible>
+            <AppText variant="label">
+              {t('download', {
+                region: t(`region.${region}`),
+                size: Math.round(byteCount / BYTES_PER_KILOBYTE),
+              })}
+            </AppText>
+            <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
+            <GridSpacingLabel spacingDeg={dLat} />
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
 interface MapOptionsSheetProps {
   weather: Weather;
   options: MapOptions;
@@ -103,22 +125,7 @@ export function MapOptionsSheet({
         {t('barbKey')}
       </AppText>
       <PassageSection selectedId={options.passageId} onSelect={selectPassage} />
-      <Section title={t('downloads')}>
-        <Card>
-          {weather.grids.map(({ region, byteCount, fetchedAtMs, dLat }) => (
-            <View key={region} accessible>
-              <AppText variant="label">
-                {t('download', {
-                  region: t(`region.${region}`),
-                  size: Math.round(byteCount / BYTES_PER_KILOBYTE),
-                })}
-              </AppText>
-              <DataAgeLabel data={{ fetchedAtMs, isCached: weather.isCached }} />
-              <GridSpacingLabel spacingDeg={dLat} />
-            </View>
-          ))}
-        </Card>
-      </Section>
+      <DownloadSection weather={weather} />
     </BottomSheet>
   );
 }

@@ -14,12 +14,18 @@ import {
   type WaveStencil,
 } from '../../../domain/weather/waveStencil';
 import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
-import { computeCellSize, computeRasterGeometry, type WeatherLayer, type WeatherRaster } from '../../../domain/weather/weatherRaster';
+import {
+  computeCellSize,
+  computeRasterGeometry,
+  type WeatherLayer,
+  type WeatherRaster,
+} from '../../../domain/weather/weatherRaster';
 import { COARSE_STEP } from '../../../map/useMapCamera';
 
 const getAtmosphereStencil = lruMemoize(createAtmosphereStencil, { equalityCheck: shallowEqual });
 let waveStencil: WaveStencil | undefined;
-let latest: { grids: readonly WeatherGrid[]; layer: WeatherLayer; raster: WeatherRaster } | undefined;
+let latest:
+  { grids: readonly WeatherGrid[]; layer: WeatherLayer; raster: WeatherRaster } | undefined;
 
 /** Returns all that can come into view before the camera reports its next viewport. */
 function getReachableBounds(viewport: Viewport): Bounds {

@@ -11,6 +11,7 @@ import { useForm } from '../../../../hooks/useForm';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { ObservationFields } from '../shared/ObservationFields';
 import {
+  InvalidFormMessage,
   ObservationButton,
   ObservationForm,
   type SubmissionProps,
@@ -53,22 +54,28 @@ function BearingFields({ isSubmitted }: { isSubmitted: boolean }) {
   );
 }
 
-function CheckButton(submission: SubmissionProps) {
+function CheckButton({ isSubmitted, setIsSubmitted }: SubmissionProps) {
   const { t } = useTranslation('sights');
   const navigation = useAppNavigation();
   const observationState = useObservationForm(DRAFT_IDS.observation);
   const variation = useVariationForm(observationState);
   const form = useForm(DRAFT_IDS.reading, COMPASS_FIELDS);
+  const values = {
+    observationState,
+    reading: createCompassReading(form.values, variation.form.values),
+  };
   return (
-    <ObservationButton
-      {...submission}
-      label={t('check')}
-      observationState={observationState}
-      reading={createCompassReading(form.values, variation.form.values)}
-      onSubmit={(observation, reading) =>
-        navigation.navigate('CompassWorking', { observation, reading })
-      }
-    />
+    <>
+      {isSubmitted && <InvalidFormMessage {...values} />}
+      <ObservationButton
+        label={t('check')}
+        getValues={() => values}
+        setIsSubmitted={setIsSubmitted}
+        onSubmit={(observation, reading) =>
+          navigation.navigate('CompassWorking', { observation, reading })
+        }
+      />
+    </>
   );
 }
 

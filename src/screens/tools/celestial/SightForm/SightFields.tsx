@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Grid } from '../../../../components/common/Grid';
@@ -21,11 +21,17 @@ import { SPACING } from '../../../../styles/metrics';
 import { ObservationFields } from '../shared/ObservationFields';
 import { getSightDraftIds } from '../shared/sightDrafts';
 import { useObservationForm } from '../shared/useObservationForm';
-import { useAltitudeForm, useConditionsForm, usePredictedBearing } from './useSightForms';
+import {
+  useAltitudeForm,
+  useConditionsForm,
+  usePredictedBearing,
+  type SightFormRefs,
+} from './useSightForms';
 
 interface SightFieldsProps {
   editedSight: StoredSight | undefined;
   isSubmitted: boolean;
+  formRefs: SightFormRefs;
 }
 
 interface AltitudeFieldsProps extends SightFieldsProps {
@@ -34,11 +40,12 @@ interface AltitudeFieldsProps extends SightFieldsProps {
 }
 
 const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) {
-  const { editedSight, isSubmitted, body, predictedBearing } = props;
+  const { editedSight, isSubmitted, formRefs, body, predictedBearing } = props;
   const { t } = useTranslation('sights');
   const limbOptions = LIMBS.map(value => ({ value, label: t(`limb.${value}`) }));
   const methodOptions = SIGHT_METHODS.map(value => ({ value, label: t(`method.${value}`) }));
   const form = useAltitudeForm(editedSight, predictedBearing);
+  useImperativeHandle(formRefs.altitudeRef, () => form);
   const isMeridian = !isPolaris(body) && form.results.method.value === 'meridian';
   return (
     <>
@@ -88,9 +95,11 @@ const AltitudeFields = memo(function AltitudeFields(props: AltitudeFieldsProps) 
 const ConditionFields = memo(function ConditionFields({
   editedSight,
   isSubmitted,
+  formRefs,
 }: SightFieldsProps) {
   const { t } = useTranslation('sights');
   const form = useConditionsForm(editedSight);
+  useImperativeHandle(formRefs.conditionsRef, () => form);
   return (
     <>
       <Section title={t('conditions')}>
@@ -134,8 +143,9 @@ const ConditionFields = memo(function ConditionFields({
 });
 
 export function SightFields(props: SightFieldsProps) {
-  const { editedSight, isSubmitted } = props;
+  const { editedSight, isSubmitted, formRefs } = props;
   const state = useObservationForm(getSightDraftIds(editedSight?.id).observation, editedSight);
+  useImperativeHandle(formRefs.observationRef, () => state);
   const predictedBearing = usePredictedBearing(state);
   return (
     <>

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { createRef, useMemo } from 'react';
 import { computeBodyPosition } from '../../../../domain/celestial/computeBodyPosition';
 import { STANDARD_ATMOSPHERE } from '../../../../domain/celestial/correctAltitude';
 import type { StoredSight } from '../../../../domain/celestial/fix/sightLog';
 import type { MeridianBearing } from '../../../../domain/celestial/meridianAltitude';
 import {
   ALTITUDE_FIELDS,
+  createSextantReading,
   defineConditionFields,
 } from '../../../../domain/celestial/observationFields';
 import { ARCMIN_PER_DEGREE } from '../../../../domain/geodesy/angles';
@@ -79,20 +80,53 @@ export function useSightForms(editedSight: StoredSight | undefined) {
     editedSight,
   );
   const altitudeForm = useAltitudeForm(editedSight, usePredictedBearing(observationState));
-  const conditionsForm = useConditionsForm(editedSight);
+  return { observationState, altitudeForm, conditionsForm: useConditionsForm(editedSight) };
+}
 
-  /** Keeps what the next sight shares with a new one: the conditions and a picked date. */
-  function resetForms() {
-    const { form } = observationState;
-    form.resetForm();
-    altitudeForm.resetForm();
-    if (editedSight) {
-      conditionsForm.resetForm();
-    } else if (form.texts.datePickedOn) {
-      form.setText('date', form.texts.date);
-      form.setText('datePickedOn', form.texts.datePickedOn);
-    }
+type SightForms = ReturnType<typeof useSightForms>;
+
+export type SightFormRefs = ReturnType<typeof createSightFormRefs>;
+
+/** The fields expose their forms through these, so that the button does not render at each keystroke. */
+export function createSightFormRefs() {
+  return {
+    observationRef: createRef<SightForms['observationState']>(),
+    altitudeRef: createRef<SightForms['altitudeForm']>(),
+    conditionsRef: createRef<SightForms['conditionsForm']>(),
+  };
+}
+
+export function readSightForms({
+  observationRef,
+  altitudeRef,
+  conditionsRef,
+}: SightFormRefs): SightForms {
+  if (!observationRef.current || !altitudeRef.current || !conditionsRef.current)
+    throw new Error('readSightForms requires a mounted SightFields');
+  return {
+    observationState: observationRef.current,
+    altitudeForm: altitudeRef.current,
+    conditionsForm: conditionsRef.current,
+  };
+}
+
+export function getSightValues({ observationState, altitudeForm, conditionsForm }: SightForms) {
+  const reading =
+    altitudeForm.values &&
+    conditionsForm.values &&
+    createSextantReading(altitudeForm.values, conditionsForm.values);
+  return { observationState, reading };
+}
+
+/** Keeps what the next sight shares with a new one: the conditions and a picked date. */
+export function resetSightForms(forms: SightForms, isEditing: boolean): void {
+  const { form } = forms.observationState;
+  form.resetForm();
+  forms.altitudeForm.resetForm();
+  if (isEditing) {
+    forms.conditionsForm.resetForm();
+  } else if (form.texts.datePickedOn) {
+    form.setText('date', form.texts.date);
+    form.setText('datePickedOn', form.texts.datePickedOn);
   }
-
-  return { observationState, altitudeForm, conditionsForm, resetForms };
 }

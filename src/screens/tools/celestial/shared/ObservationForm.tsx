@@ -23,7 +23,7 @@ interface ObservationFormProps {
   onShowExample(observation: Observation): void;
 }
 
-/** The fields and the button each read the drafts, so that a keystroke does not render the screen. */
+/** The fields and the button are components of their own, so that a keystroke does not render the screen. */
 export function ObservationForm({
   title,
   renderFields,
@@ -45,37 +45,46 @@ export function ObservationForm({
   );
 }
 
-interface ObservationButtonProps<Reading> extends SubmissionProps {
-  label: string;
+interface FormValues<Reading> {
   observationState: ObservationFormState;
   /** Null while one of its fields is invalid. */
   reading: Reading | null;
+}
+
+function isFormValid({ observationState, reading }: FormValues<unknown>): boolean {
+  const { form, drForm, coarsePosition } = observationState;
+  const hasPosition = (drForm ? drForm.values : coarsePosition) !== null;
+  return form.values !== null && hasPosition && reading !== null;
+}
+
+/** Shows nothing while every field is valid. */
+export function InvalidFormMessage(values: FormValues<unknown>) {
+  const { t } = useTranslation('sights');
+  if (isFormValid(values)) return null;
+  return (
+    <AppText aria-live="polite" variant="caption" color="danger" isCentered isCompact>
+      {t('invalidForm')}
+    </AppText>
+  );
+}
+
+interface ObservationButtonProps<Reading> extends Pick<SubmissionProps, 'setIsSubmitted'> {
+  label: string;
+  getValues(): FormValues<Reading>;
   onSubmit(observation: Observation, reading: Reading): void;
 }
 
 export function ObservationButton<Reading>(props: ObservationButtonProps<Reading>) {
-  const { label, observationState, reading, isSubmitted, setIsSubmitted, onSubmit } = props;
-  const { t } = useTranslation('sights');
+  const { label, getValues, setIsSubmitted, onSubmit } = props;
   const dispatch = useAppDispatch();
-  const { form, drForm, coarsePosition } = observationState;
-  const hasPosition = (drForm ? drForm.values : coarsePosition) !== null;
-  const isValid = form.values !== null && hasPosition && reading !== null;
 
   function submitObservation() {
-    const observation = createObservation(observationState, dispatch(readChosenPosition()));
+    const values = getValues();
+    const observation = createObservation(values.observationState, dispatch(readChosenPosition()));
     Keyboard.dismiss();
-    setIsSubmitted(!isValid);
-    if (observation && reading !== null) onSubmit(observation, reading);
+    setIsSubmitted(!isFormValid(values));
+    if (observation && values.reading !== null) onSubmit(observation, values.reading);
   }
 
-  return (
-    <>
-      {isSubmitted && !isValid && (
-        <AppText aria-live="polite" variant="caption" color="danger" isCentered isCompact>
-          {t('invalidForm')}
-        </AppText>
-      )}
-      <Button label={label} onPress={submitObservation} />
-    </>
-  );
+  return <Button label={label} onPress={submitObservation} />;
 }
