@@ -8,13 +8,14 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import type { WeatherLayer, WeatherRaster } from '../../domain/weather/weatherRaster';
+import type { WeatherLayer } from '../../domain/weather/weatherRaster';
 import { useTheme } from '../../styles/theme';
 import { WEATHER_SCALES } from '../../styles/weatherColors';
 import type { MapFrame } from '../drawing';
 import { redrawLayer, setLayer, type LayerStack } from '../layerStack';
 import { useMapContext } from '../MapContext';
 import { createColorTable, createFieldScene, drawFieldBlend, type FieldScene } from './fieldScene';
+import { followRaster, type RasterSource } from './rasterSource';
 
 const getColorTable = lruMemoize(createColorTable);
 
@@ -37,30 +38,33 @@ function showField(
   duration: number,
 ): void {
   'worklet';
-  const previous = (stack.get().field?.scene as Transition | undefined)?.current ?? current;
-  setLayer(stack, 'field', {
-    scene: { previous, current, shownTimeMs },
-    drawScene: drawTransition,
-  });
-  shownTimeMs.set(withTiming(current.timeMs, { duration, easing: Easing.linear }));
+  const previous = (stack.get().field?.scene as Transition | undefined)?.current;
+  const scene = { previous: previous ?? current, current, shownTimeMs };
+  setLayer(stack, 'field', { scene, drawScene: drawTransition });
+  const { timeMs } = current;
+  shownTimeMs.set(previous ? withTiming(timeMs, { duration, easing: Easing.linear }) : timeMs);
 }
 
 interface FieldLayerProps {
-  raster: WeatherRaster;
+  source: RasterSource;
   layer: WeatherLayer;
   /** A raster of another hour fades in over this time, on the UI thread. */
   fadeMs: number;
 }
 
-export function FieldLayer({ raster, layer, fadeMs }: FieldLayerProps) {
+export function FieldLayer({ source, layer, fadeMs }: FieldLayerProps) {
   const { skia, stack } = useMapContext();
   const scale = WEATHER_SCALES[useTheme().name][layer];
   const table = getColorTable(scale);
-  const shownTimeMs = useSharedValue(raster.timeMs);
+  const shownTimeMs = useSharedValue(0);
 
-  useEffect(() => {
-    scheduleOnUI(showField, stack, createFieldScene(skia, raster, table), shownTimeMs, fadeMs);
-  }, [fadeMs, raster, shownTimeMs, skia, stack, table]);
+  useEffect(
+    () =>
+      followRaster(source, raster =>
+        scheduleOnUI(showField, stack, createFieldScene(skia, raster, table), shownTimeMs, fadeMs),
+      ),
+    [fadeMs, shownTimeMs, skia, source, stack, table],
+  );
   useEffect(() => () => scheduleOnUI(setLayer, stack, 'field'), [stack]);
   useAnimatedReaction(
     () => shownTimeMs.get(),

@@ -14,6 +14,7 @@ import type { MapFrame } from '../drawing';
 import { redrawLayer } from '../layerStack';
 import { useMapContext } from '../MapContext';
 import { useMapLayer } from '../useMapLayer';
+import { followRaster, type RasterSource } from './rasterSource';
 import { advanceTrails, createTrails, drawTrails, type Trails } from './trails';
 
 interface ParticleScene {
@@ -28,25 +29,27 @@ function drawParticleScene(frame: MapFrame, { sharedTrails, paint }: ParticleSce
 }
 
 interface ParticleLayerProps {
-  raster: WeatherRaster;
+  source: RasterSource;
   isRunning: boolean;
 }
 
-/** Animates on the UI thread. The JavaScript thread only supplies each new `raster`. */
-export function ParticleLayer({ raster, isRunning }: ParticleLayerProps) {
+/** Animates on the UI thread. The JavaScript thread only supplies each new raster. */
+export function ParticleLayer({ source, isRunning }: ParticleLayerProps) {
   const { skia, stack, viewport } = useMapContext();
   const color = TRAIL_COLORS[useTheme().name];
-  const sharedRaster = useSharedValue(raster);
-  useEffect(() => sharedRaster.set(raster), [raster, sharedRaster]);
+  const sharedRaster = useSharedValue<WeatherRaster | null>(null);
+  useEffect(() => followRaster(source, raster => sharedRaster.set(raster)), [source, sharedRaster]);
   const sharedTrails = useSharedValue<Trails | null>(null);
 
   const advanceFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
+      const raster = sharedRaster.get();
+      if (!raster) return;
       const trails = sharedTrails.get() ?? createTrails();
       advanceTrails(trails, {
         skia,
-        raster: sharedRaster.get(),
+        raster,
         viewport: viewport.get(),
         frameMs: timeSincePreviousFrame ?? 0,
         random: Math.random,

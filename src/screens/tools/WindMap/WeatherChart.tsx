@@ -3,7 +3,6 @@ import { useIsMotionReduced } from '../../../components/common/useIsMotionReduce
 import { useObservedValue } from '../../../components/common/useObservable';
 import type { Position } from '../../../domain/geodesy/position';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OwnShipLayer } from '../../../map/route/OwnShipLayer';
 import { RouteLayer } from '../../../map/route/RouteLayer';
@@ -28,7 +27,6 @@ interface WeatherChartProps extends FramedMapProps, PickerSources {
 export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps) {
   const { camera, insets: frameInsets, weather, playhead, selection, passage, layer } = props;
   const { t } = useTranslation('wind');
-  const isActive = useIsScreenActive();
   const isMotionReduced = useIsMotionReduced();
   const { plannedShip, position, forecast } = usePicker(props);
   // Only a passage and the pressure chart move the map's labels. Otherwise a pan renders just the layers.
@@ -64,7 +62,7 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
         markerPoints={markerPoints}
         lines={route?.layout.lines}
       >
-        <WeatherLayers grids={weather.grids} {...{ layer, playhead, motion, isActive }} />
+        <WeatherLayers grids={weather.grids} {...{ layer, playhead, camera, motion }} />
         {route && plannedShip && (
           <>
             <RouteLayer {...route} />
