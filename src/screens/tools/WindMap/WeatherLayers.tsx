@@ -1,4 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
+import type { Viewport } from '../../../domain/map/viewport';
 import type { WeatherGrid } from '../../../domain/weather/weatherGrid';
 import type { WeatherLayer } from '../../../domain/weather/weatherRaster';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -17,11 +19,14 @@ function createRasterSource(
   playhead: Playhead,
   { coarseViewport }: MapCamera,
 ): RasterSource {
+  const getRaster = lruMemoize((viewport: Viewport, timeMs: number) =>
+    getWeatherRaster(grids, viewport, layer, timeMs),
+  );
   return {
     get() {
       const viewport = coarseViewport.get();
       if (!viewport) throw new Error('WeatherLayers requires a camera that has been laid out');
-      return getWeatherRaster(grids, viewport, layer, playhead.getTimeMs());
+      return getRaster(viewport, playhead.getTimeMs());
     },
     subscribe(listener) {
       const unsubscribers = [playhead.subscribe(listener), coarseViewport.subscribe(listener)];
