@@ -56,8 +56,15 @@ const SYMBOLS: Record<SoundKind, SoundSymbol> = {
   },
 };
 
+interface PatternPictureProps {
+  pattern: string;
+  height?: number;
+  /** Draws the background inside the `Svg`, since only that is rasterized. */
+  isThumbnail?: boolean;
+}
+
 /** A decorative picture of a pattern in conventional symbols, not to a time scale. */
-export function PatternPicture({ pattern, height = 78 }: { pattern: string; height?: number }) {
+export function PatternPicture({ pattern, height = 78, isThumbnail }: PatternPictureProps) {
   const { background, foreground } = PATTERN_COLORS[useTheme().name];
   const symbols = buildSoundTimeline(pattern).events.map(({ kind }) => SYMBOLS[kind]);
   const patternWidth = symbols.reduce((sum, { width }) => sum + width + SYMBOL_GAP, -SYMBOL_GAP);
@@ -74,8 +81,8 @@ export function PatternPicture({ pattern, height = 78 }: { pattern: string; heig
     left += symbol.width + SYMBOL_GAP;
   }
   return (
-    <Diagram {...canvas}>
-      <Rect {...canvas} fill={background} />
+    <Diagram {...canvas} style={{ backgroundColor: background }}>
+      {isThumbnail && <Rect {...canvas} fill={background} />}
       <Path d={fillPath} fill={foreground} />
       {strokePath !== '' && (
         <Path

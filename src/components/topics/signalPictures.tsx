@@ -33,7 +33,7 @@ export function ShapesPicture() {
 }
 
 export function SoundsPicture() {
-  return <PatternPicture pattern="prolonged short short" height={82} />;
+  return <PatternPicture pattern="prolonged short short" height={82} isThumbnail />;
 }
 
 /** Region A's port-hand and starboard-hand marks, with an east cardinal mark between them. */

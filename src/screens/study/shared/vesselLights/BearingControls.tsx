@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { usePane } from '../../../../components/frame/pane';
+import { useIsNarrow } from '../../../../components/frame/useIsNarrow';
 import { describeVisibleHoists } from '../../../../components/shapes/describeHoists';
 import { getApparentHeading, getAspect } from '../../../../domain/lights/aspect';
 import { getExhibitedLights } from '../../../../domain/lights/getVisibleLights';
@@ -52,6 +53,9 @@ function HoistsText({ vessel, bearingStore }: { vessel: Vessel; bearingStore: Be
   return <AppText variant="label">{describeVisibleHoists(t, vessel, bearingDeg)}</AppText>;
 }
 
+/** In a narrower pane, more space beside the dial would wrap the steppers. */
+const MIN_SPACED_PANE_WIDTH = 385;
+
 interface BearingControlsProps extends SceneOptions {
   bearingStore: BearingStore;
   /** Puts the slider beside the dial instead of below it. */
@@ -63,6 +67,7 @@ export function BearingControls(props: BearingControlsProps) {
   const { vessel, mode, isMakingWay, bearingStore, isWide } = props;
   const lights = mode === 'day' ? [] : getExhibitedLights(vessel, isMakingWay);
   const minHeight = ASPECT_HEIGHTS[useTextScale() > 1 ? 'largeText' : 'normalText'];
+  const isNarrow = useIsNarrow(MIN_SPACED_PANE_WIDTH);
   const steppers = <BearingSteppers bearingStore={bearingStore} />;
   const slider = (
     <View style={layout.tightColumn}>
@@ -75,7 +80,7 @@ export function BearingControls(props: BearingControlsProps) {
     <View style={layout.tightColumn}>
       <View style={layout.row}>
         <SectorView lights={lights} bearingStore={bearingStore} />
-        <View style={styles.readout}>
+        <View style={[styles.readout, !isNarrow && styles.spaced]}>
           <View style={isWide && layout.row}>
             <View style={styles.bearing}>
               <BearingFigure bearingStore={bearingStore} />
@@ -95,7 +100,8 @@ export function BearingControls(props: BearingControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start', paddingStart: SPACING.sm },
+  readout: { flex: 1, gap: SPACING.sm, alignSelf: 'flex-start' },
+  spaced: { paddingStart: SPACING.sm },
   bearing: {
     flexDirection: 'row',
     flexWrap: 'wrap',
