@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { vesselCatalog } from '../../../src/catalog/vessels';
 import { listBearingsDeg } from '../../../src/components/diagrams/polarGeometry';
-import { isBoxClear } from '../../../src/components/lights/layOutCallouts';
+import { crossesBox, isBoxClear } from '../../../src/components/lights/layOutCallouts';
 import { layOutScene } from '../../../src/components/lights/layOutScene';
 import {
   buildLightCallouts,
@@ -89,6 +89,27 @@ describe.each(['en', 'ar'])('in language %s, for every vessel and bearing', lang
 
     const failedScenes = listScenes(size).filter(({ callouts, hullBoxes }) =>
       callouts.some(callout => touchesHull(callout, hullBoxes)),
+    );
+
+    expect(failedScenes.map(({ id }) => id)).toEqual([]);
+  });
+
+  test.each([
+    ['no leader crosses another callout', (first, second) => crossesBox(first.leader, second.box)],
+    [
+      'the callouts on one side of a mast are in the order of their lights',
+      (first, second) =>
+        first.isLeftOfLamp === second.isLeftOfLamp &&
+        first.request.anchor.x === second.request.anchor.x &&
+        first.request.anchor.y < second.request.anchor.y &&
+        first.box.top > second.box.top,
+    ],
+  ])('at 390 points, %s', (_description, hasConflict) => {
+    const failedScenes = listScenes({ width: 390, height: 347, fontSize: 12 }).filter(
+      ({ callouts }) =>
+        callouts.some(first =>
+          callouts.some(second => first !== second && hasConflict(first, second)),
+        ),
     );
 
     expect(failedScenes.map(({ id }) => id)).toEqual([]);

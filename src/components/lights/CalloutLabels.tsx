@@ -5,6 +5,7 @@ import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
 import { SCENE_COLORS } from '../../styles/vesselColors';
 import { AppText } from '../common/AppText';
 import { useTextScale } from '../common/useTextScale';
+import { buildLinePath } from '../diagrams/buildLinePath';
 import type { PathShape } from '../diagrams/vectorShape';
 import { VectorShapes } from '../diagrams/VectorShapes';
 import type { SceneLayout } from './layOutScene';
@@ -26,7 +27,11 @@ export function useCalloutFontSize({ lampRadius }: SceneLayout): number {
 
 /** Returns the lines from the lamps to their labels. */
 export function buildLeaderShape(callouts: readonly LightCallout[], stroke: string): PathShape {
-  return { d: callouts.map(callout => callout.leaderPath).join(''), stroke, strokeWidth: 0.7 };
+  return {
+    d: callouts.map(({ leader }) => buildLinePath([leader.start, leader.end])).join(''),
+    stroke,
+    strokeWidth: 0.7,
+  };
 }
 
 export function CalloutLeaders({ callouts }: { callouts: readonly LightCallout[] }) {

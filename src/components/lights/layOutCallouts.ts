@@ -1,7 +1,11 @@
+import { clipLine } from '../../domain/map/clipLine';
+import type { Line } from '../../domain/map/mercator';
 import type { Point } from '../diagrams/polarGeometry';
 
 /** In lamp radii, from a lamp's centre: the bright part of its halo. */
 const LAMP_CLEARANCE = 2.4;
+/** In lamp radii, from a lamp's centre to the leader of another. */
+const LEADER_CLEARANCE = 1.5;
 /** In points. */
 const BOX_MARGIN = 3;
 /** Above and below the hull, in points. */
@@ -19,12 +23,18 @@ const OFFSETS = [6, 13, 22, 34, 46]
   .sort((left, right) => left.length - right.length);
 
 /**
- * The extra length of leader, in lamp radii, that is accepted to avoid each fault. `coversHull`
- * exceeds every other cost, so that a callout covers the hull only where it would be left out.
+ * The extra length of leader, in lamp radii, that is accepted to avoid each fault. Those from
+ * `leadersCross` on exceed every length.
  */
-const PENALTIES = { coversMast: 4, coversHull: 1000, leaderCrosses: 40 };
-
-const MAX_RETRY_COUNT = 3;
+const PENALTIES = {
+  coversMast: 4,
+  leaderCrossesLamp: 40,
+  leadersCross: 200,
+  reversesOrder: 300,
+  leaderCrossesCallout: 500,
+  coversHull: 1000,
+  isLeftOut: 2000,
+};
 
 export type Box = Record<'left' | 'right' | 'top' | 'bottom', number>;
 
@@ -40,6 +50,14 @@ interface CalloutSpace {
   lampRadius: number;
   hullBoxes: readonly Box[];
   mastBoxes: readonly Box[];
+}
+
+interface Placement {
+  anchor: Point;
+  box: Box;
+  /** From the edge of the lamp's halo. */
+  leader: Line;
+  cost: number;
 }
 
 export function isBoxClear({ left, right, top, bottom }: Box, obstacles: readonly Box[]): boolean {
@@ -61,135 +79,142 @@ function clampSpan(start: number, length: number, min: number, max: number): num
   return Math.max(min, Math.min(start, max - length));
 }
 
-/** Returns the position of least cost at which the callout covers none of `obstacles`. */
-function findPosition(
+function createSquare({ x, y }: Point, radius: number): Box {
+  return { left: x - radius, right: x + radius, top: y - radius, bottom: y + radius };
+}
+
+function padHullBox({ left, right, top, bottom }: Box): Box {
+  return { left, right, top: top - HULL_MARGIN, bottom: bottom + HULL_MARGIN };
+}
+
+export function crossesBox({ start, end }: Line, box: Box): boolean {
+  const isApart =
+    (start.x < box.left && end.x < box.left) ||
+    (start.x > box.right && end.x > box.right) ||
+    (start.y < box.top && end.y < box.top) ||
+    (start.y > box.bottom && end.y > box.bottom);
+  return !isApart && clipLine(start, end, box) !== null;
+}
+
+function crossesLine(first: Line, second: Line): boolean {
+  const getSide = ({ start, end }: Line, { x, y }: Point) =>
+    (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+  return (
+    getSide(first, second.start) * getSide(first, second.end) < 0 &&
+    getSide(second, first.start) * getSide(second, first.end) < 0
+  );
+}
+
+function createLeader(anchor: Point, box: Box, lampRadius: number): Line {
+  const end = {
+    x: box.left < anchor.x ? box.right + BOX_MARGIN : box.left - BOX_MARGIN,
+    y: (box.top + box.bottom) / 2,
+  };
+  const deltaX = end.x - anchor.x;
+  const deltaY = end.y - anchor.y;
+  const gapFraction = (LAMP_CLEARANCE * lampRadius) / Math.hypot(deltaX, deltaY);
+  return { start: { x: anchor.x + deltaX * gapFraction, y: anchor.y + deltaY * gapFraction }, end };
+}
+
+/** Lights in a vertical line are read from the top down, so their callouts must be in that order. */
+function reversesOrder(anchor: Point, box: Box, other: Placement): boolean {
+  return (
+    Math.abs(anchor.x - other.anchor.x) < BOX_MARGIN &&
+    box.left < anchor.x === other.box.left < other.anchor.x &&
+    (anchor.y - other.anchor.y) * (box.top - other.box.top) < 0
+  );
+}
+
+function sumConflictPenalties(
+  anchor: Point,
+  box: Box,
+  leader: Line,
+  placements: readonly Placement[],
+): number {
+  let penalty = 0;
+  for (const other of placements) {
+    if (crossesBox(leader, other.box) || crossesBox(other.leader, box))
+      penalty += PENALTIES.leaderCrossesCallout;
+    if (crossesLine(leader, other.leader)) penalty += PENALTIES.leadersCross;
+    if (reversesOrder(anchor, box, other)) penalty += PENALTIES.reversesOrder;
+  }
+  return penalty;
+}
+
+/** Returns the placement of least cost that covers no lamp and none of `placements`. */
+function findPlacement(
   { anchor, width, height }: CalloutRequest,
-  obstacles: readonly Box[],
-  { bounds, lampRadius, hullBoxes, mastBoxes }: CalloutSpace,
-) {
+  placements: readonly Placement[],
+  haloBoxes: readonly Box[],
+  { bounds, lampRadius, lamps, hullBoxes, mastBoxes }: CalloutSpace,
+): Placement | undefined {
   const signs = anchor.x < (bounds.left + bounds.right) / 2 ? [-1, 1] : [1, -1];
-  const leaderGap = LAMP_CLEARANCE * lampRadius + BOX_MARGIN + 1;
-  let best: { cost: number; box: Box; leaderBox: Box } | undefined;
+  const minGap = LAMP_CLEARANCE * lampRadius + BOX_MARGIN + 1;
+  const obstacles = haloBoxes.concat(placements.map(({ box }) => box));
+  let best: Placement | undefined;
   for (const offset of OFFSETS) {
     if (best && best.cost <= offset.length) break;
-    const top = clampSpan(
-      anchor.y + offset.y * lampRadius - height / 2,
-      height,
-      bounds.top,
-      bounds.bottom,
-    );
-    const centerY = top + height / 2;
+    const preferredTop = anchor.y + offset.y * lampRadius - height / 2;
+    const top = clampSpan(preferredTop, height, bounds.top, bounds.bottom);
     for (const sign of signs) {
       const preferredLeft = anchor.x + sign * offset.x * lampRadius - (sign < 0 ? width : 0);
       const left = clampSpan(preferredLeft, width, bounds.left, bounds.right);
-      const edgeX = sign < 0 ? left + width : left;
-      if (sign * (edgeX - anchor.x) < leaderGap) continue;
+      if ((sign < 0 ? anchor.x - left - width : left - anchor.x) < minGap) continue;
       const box = { left, top, right: left + width, bottom: top + height };
       if (!isBoxClear(box, obstacles)) continue;
-      const hullPenalty = isBoxClear(box, hullBoxes) ? 0 : PENALTIES.coversHull;
-      if (best && best.cost <= offset.length + hullPenalty) continue;
-      const leaderBox = {
-        left: sign < 0 ? edgeX : anchor.x + leaderGap,
-        right: sign < 0 ? anchor.x - leaderGap : edgeX,
-        top: Math.min(anchor.y, centerY),
-        bottom: Math.max(anchor.y, centerY),
-      };
-      const cost =
-        offset.length +
-        (isBoxClear(box, mastBoxes) ? 0 : PENALTIES.coversMast) +
-        hullPenalty +
-        (isBoxClear(leaderBox, obstacles) ? 0 : PENALTIES.leaderCrosses);
-      if (!best || cost < best.cost) best = { cost, box, leaderBox };
+      let cost = offset.length + (isBoxClear(box, hullBoxes) ? 0 : PENALTIES.coversHull);
+      if (best && best.cost <= cost) continue;
+      const leader = createLeader(anchor, box, lampRadius);
+      cost += sumConflictPenalties(anchor, box, leader, placements);
+      if (!isBoxClear(box, mastBoxes)) cost += PENALTIES.coversMast;
+      if (lamps.some(lamp => crossesBox(leader, createSquare(lamp, LEADER_CLEARANCE * lampRadius))))
+        cost += PENALTIES.leaderCrossesLamp;
+      if (!best || cost < best.cost) best = { anchor, box, leader, cost };
     }
   }
   return best;
 }
 
-function buildLeaderPath(anchor: Point, end: Point, lampRadius: number): string {
-  const deltaX = end.x - anchor.x;
-  const deltaY = end.y - anchor.y;
-  const gapFraction = (LAMP_CLEARANCE * lampRadius) / Math.hypot(deltaX, deltaY);
-  const formatPoint = (fraction: number) =>
-    `${Math.round(anchor.x + deltaX * fraction)} ${Math.round(anchor.y + deltaY * fraction)}`;
-  return `M${formatPoint(gapFraction)}L${formatPoint(1)}`;
-}
-
-function buildCallout<Request extends CalloutRequest>(
-  request: Request,
-  box: Box,
-  lampRadius: number,
-) {
-  const isLeftOfLamp = box.left < request.anchor.x;
-  const end = {
-    x: isLeftOfLamp ? box.right + BOX_MARGIN : box.left - BOX_MARGIN,
-    y: (box.top + box.bottom) / 2,
-  };
-  return {
-    request,
-    box,
-    isLeftOfLamp,
-    leaderPath: buildLeaderPath(request.anchor, end, lampRadius),
-  };
-}
-
-function expandBox({ left, right, top, bottom }: Box, marginX: number, marginY: number): Box {
-  return {
-    left: left - marginX,
-    right: right + marginX,
-    top: top - marginY,
-    bottom: bottom + marginY,
-  };
-}
-
-/** Gives each request the best of the remaining room. A failed one covers the hull or has no box. */
+/** Gives each request in turn the best of the remaining room. */
 function placeInOrder<Request extends CalloutRequest>(
   requests: readonly Request[],
   space: CalloutSpace,
 ) {
-  const clearance = LAMP_CLEARANCE * space.lampRadius;
-  const obstacles = space.lamps.map(({ x, y }) =>
-    expandBox({ left: x, right: x, top: y, bottom: y }, clearance, clearance),
-  );
-  const boxes = new Map<Request, Box>();
-  const failedRequests: Request[] = [];
-  for (const request of requests) {
-    const position = findPosition(request, obstacles, space);
-    if (!position || position.cost >= PENALTIES.coversHull) failedRequests.push(request);
-    if (!position) continue;
-    boxes.set(request, position.box);
-    obstacles.push(position.box, position.leaderBox);
-  }
+  const haloBoxes = space.lamps.map(lamp => createSquare(lamp, LAMP_CLEARANCE * space.lampRadius));
+  const placements: (Placement & { request: Request })[] = [];
+  const costs = requests.map(request => {
+    const placement = findPlacement(request, placements, haloBoxes, space);
+    if (placement) placements.push({ ...placement, request });
+    return placement?.cost ?? PENALTIES.isLeftOut;
+  });
   return {
-    boxes,
-    failedRequests,
-    faultCount: failedRequests.length + requests.length - boxes.size,
+    placements,
+    totalCost: costs.reduce((sum, cost) => sum + cost, 0),
+    hasRoomForAll: costs.every(cost => cost < PENALTIES.leadersCross),
   };
 }
 
 /**
- * Places each callout beside its anchor, inside `space.bounds` and clear of the lamps, the hull and
- * the others. Where the others have taken a callout's room, the layout is repeated with that one
- * first. A callout that still has no room covers the hull, or else is left out.
+ * Places each callout beside its anchor, inside `space.bounds`, clear of the lamps, the hull and the
+ * others, and with a leader that crosses no other callout. Where that fails in the order of `requests`
+ * and in the reverse, `hasRoomForAll` is false and the callouts have the least faults.
  */
 export function layOutCallouts<Request extends CalloutRequest>(
   requests: readonly Request[],
   space: CalloutSpace,
 ) {
-  const paddedSpace = {
-    ...space,
-    hullBoxes: space.hullBoxes.map(box => expandBox(box, 0, HULL_MARGIN)),
-  };
-  let orderedRequests = requests;
-  let latest = placeInOrder(orderedRequests, paddedSpace);
-  let best = latest;
-  for (let retryCount = 0; retryCount < MAX_RETRY_COUNT && best.faultCount > 0; retryCount++) {
-    orderedRequests = [...new Set([...latest.failedRequests, ...orderedRequests])];
-    latest = placeInOrder(orderedRequests, paddedSpace);
-    if (latest.faultCount < best.faultCount) best = latest;
+  const paddedSpace = { ...space, hullBoxes: space.hullBoxes.map(padHullBox) };
+  let best = placeInOrder(requests, paddedSpace);
+  if (!best.hasRoomForAll) {
+    const reversed = placeInOrder([...requests].reverse(), paddedSpace);
+    reversed.placements.reverse();
+    if (reversed.totalCost < best.totalCost) best = reversed;
   }
-  const callouts = requests.flatMap(request => {
-    const box = best.boxes.get(request);
-    return box ? [buildCallout(request, box, space.lampRadius)] : [];
-  });
-  return { callouts, hasRoomForAll: best.faultCount === 0 };
+  const callouts = best.placements.map(({ request, anchor, box, leader }) => ({
+    request,
+    box,
+    isLeftOfLamp: box.left < anchor.x,
+    leader,
+  }));
+  return { callouts, hasRoomForAll: best.hasRoomForAll };
 }
