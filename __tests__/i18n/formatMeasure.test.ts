@@ -142,3 +142,11 @@ describe.each(
     assertProperty(property, RUN_COUNT);
   });
 });
+
+test.each([
+  ['nm', 'ميلًا'],
+  ['km', 'كم'],
+] as const)('a compact Arabic distance in %s has a one-word unit', (unit, expectedUnit) => {
+  const { formatCompactParts } = createUnitFormatter('distance', unit, 'ar');
+  expect(formatCompactParts(214, 0).unit).toBe(expectedUnit);
+});

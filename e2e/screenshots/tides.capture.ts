@@ -1,4 +1,4 @@
-import { getShownText, pressButton } from '../app';
+import { getShownText, openApp, openTab, pressButton } from '../app';
 import { test } from '../fixtures';
 import { importRoute } from '../passages';
 import { openRadarAboard } from '../radar';
@@ -14,7 +14,9 @@ async function scrollToBanner(page) {
 }
 
 test('tools home', async ({ page }) => {
-  await openTools(page);
+  // The dev server's forecast starts on the real date, so this test keeps the real clock.
+  await openApp(page);
+  await openTab(page, 'Tools');
   await getShownText(page, /^Force \d/).waitFor();
   await captureScreen(page, 'tools-first-use');
   await pressButton(page, 'Understood');

@@ -67,6 +67,14 @@ export function createUnitFormatter<Kind extends Quantity>(
     return { value: figure, unit: inflectSymbol(figure, unit, language) };
   }
 
+  /** For a tile or a row of figures, where the two-word Arabic symbol for NM does not fit. */
+  function formatCompactParts(...parameters: Parameters<typeof formatParts>) {
+    const parts = formatParts(...parameters);
+    return unit === 'nm' && parts.unit
+      ? { ...parts, unit: inflectSymbol(parts.value, 'mile', language) }
+      : parts;
+  }
+
   function formatText(...parameters: Parameters<typeof formatParts>): string {
     const parts = formatParts(...parameters);
     return `${parts.value} ${parts.unit}`.trim();
@@ -78,6 +86,7 @@ export function createUnitFormatter<Kind extends Quantity>(
     convertToDisplay,
     convertToBase: (value: number) => convertUnits(quantity, value, unit, baseUnit),
     formatParts,
+    formatCompactParts,
     formatText,
     formatLimitText: (value: number) =>
       formatMeasure(formatLimit(convertToDisplay(value)), unit, language),

@@ -39,13 +39,10 @@ export function useTargetFormats() {
   const speedUnits = useUnits('speed');
   const distanceUnits = useUnits('distance');
   const cpaLimitNm = useAppSelector(state => state.preferences.radar.cpaLimitNm);
-  const isInNauticalMiles = useAppSelector(state => state.preferences.units.distance === 'nm');
   const cpaLimits: Limit[] = [{ value: cpaLimitNm, comparison: '>=' }];
 
   function formatRangeParts(rangeNm: number, limits?: Limit[]) {
-    const parts = distanceUnits.formatParts(rangeNm, DISTANCE_DIGIT_COUNT, limits);
-    // The usual Arabic symbol for NM is two words, which wrap in a row of four figures.
-    return isInNauticalMiles ? { ...parts, unit: t('mileSymbol') } : parts;
+    return distanceUnits.formatCompactParts(rangeNm, DISTANCE_DIGIT_COUNT, limits);
   }
 
   function formatCpaParts({ cpaNm }: ClosestApproach) {

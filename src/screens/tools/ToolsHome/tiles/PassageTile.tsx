@@ -37,7 +37,7 @@ export function PassageTile({ nowMs }: { nowMs: number }) {
       title={t('tool.PassageList')}
       reading={
         passage && {
-          ...distanceUnits.formatParts(distanceNm, 0),
+          ...distanceUnits.formatCompactParts(distanceNm, 0),
           detail: passage.isFollowed ? t('underWayTotal') : formatPassageTitle(passage, language),
         }
       }

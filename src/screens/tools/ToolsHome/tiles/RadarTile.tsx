@@ -62,7 +62,7 @@ function ScopeTile() {
     const { approach, rangeNm } = danger;
     if (!approach)
       return {
-        ...distanceUnits.formatParts(rangeNm, 1),
+        ...distanceUnits.formatCompactParts(rangeNm, 1),
         detail: t('distressBeacon'),
         color: 'danger',
       };
@@ -70,7 +70,7 @@ function ScopeTile() {
       grammaticalCase: 'genitive',
     });
     return {
-      ...distanceUnits.formatParts(approach.cpaNm, 2, [
+      ...distanceUnits.formatCompactParts(approach.cpaNm, 2, [
         { value: settings.cpaLimitNm, comparison: '>=' },
       ]),
       detail: t('cpaIn', { span }),

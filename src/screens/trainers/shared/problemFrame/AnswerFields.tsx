@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../../components/common/AppText';
 import { LeftToRight } from '../../../../components/common/LeftToRight';
+import { Section } from '../../../../components/common/Section';
 import { Segments } from '../../../../components/common/Segments';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { QuantityField } from '../../../../components/fields/QuantityField';
@@ -68,7 +69,7 @@ function AnswerInput({
       />
     ) : (
       <QuantityField
-        label={label}
+        label={notation === 'degreesMinutes' ? t('degrees') : label}
         aria-label={notation === 'degreesMinutes' ? t('degreesOf', { label }) : label}
         field={defineMagnitudeField(answer)}
         unit={notation === 'decimal' ? unit && t(`units:symbol.${unit}`) : `°${reference}`}
@@ -81,19 +82,23 @@ function AnswerInput({
   return (
     <View style={[styles.cells, styles.fullRow]}>
       {notation === 'degreesMinutes' ? (
-        // An angle reads degrees, then minutes, from left to right in both languages.
-        <LeftToRight style={[styles.cells, styles.fullRow]}>
-          <View style={cellStyle}>{magnitudeInput}</View>
-          <View style={cellStyle}>
-            <QuantityField
-              label={t('arcmin')}
-              aria-label={t('arcminOf', { label })}
-              field={ARCMIN_FIELD}
-              unit="′"
-              {...getInputProps(names.arcmin)}
-            />
-          </View>
-        </LeftToRight>
+        <View style={styles.fullRow}>
+          <Section title={label}>
+            {/* An angle reads degrees, then minutes, from left to right in both languages. */}
+            <LeftToRight style={styles.cells}>
+              <View style={cellStyle}>{magnitudeInput}</View>
+              <View style={cellStyle}>
+                <QuantityField
+                  label={t('arcmin')}
+                  aria-label={t('arcminOf', { label })}
+                  field={ARCMIN_FIELD}
+                  unit="′"
+                  {...getInputProps(names.arcmin)}
+                />
+              </View>
+            </LeftToRight>
+          </Section>
+        </View>
       ) : (
         <View style={cellStyle}>{magnitudeInput}</View>
       )}
