@@ -57,7 +57,9 @@ test.each([
 });
 
 test('a message inflects the unit that it names as a format', () => {
-  expect(getTranslator('ar').t('sights:plotScale', { squareNm: 5 })).toBe('المربع 5 أميال بحرية');
+  expect(getTranslator('ar').t('sights:plotScale', { squareNm: 5 })).toBe(
+    'ضلع المربع 5 أميال بحرية',
+  );
 });
 
 test.each([
