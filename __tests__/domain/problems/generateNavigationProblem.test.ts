@@ -76,9 +76,10 @@ test.each(['compass-transit', 'dr-ep', 'course-to-steer'] as const)(
   },
 );
 
-test.each(createRange(8))('a great circle draws its course clockwise from north, seed %d', seed => {
-  const { steps } = generateNavigationProblem({ kind: 'great-circle', level: 3, seed });
-  const { shapes, answers } = steps.find(step => step.id === 'initialCourse');
+test('a westward great circle labels its drawn angle, not its true course of 240.6°', () => {
+  const { steps } = generateNavigationProblem({ kind: 'great-circle', level: 3, seed: 5 });
+  const [angle] = steps.find(step => step.id === 'initialCourse').shapes;
 
-  expect(shapes[0].sweepDeg).toBeCloseTo(answers[0].expected, 0);
+  expect(angle.sweepDeg).toBeCloseTo(-119.4, 1);
+  expect(angle.label).toBe('N 119.4° W');
 });

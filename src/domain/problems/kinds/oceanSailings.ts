@@ -29,13 +29,7 @@ import {
   listQuadrantMistakes,
   listStartGivens,
 } from '../parts/sailingSteps';
-import {
-  describeMiles,
-  formatAddend,
-  formatArgument,
-  formatTenths,
-  formatTrueBearing,
-} from '../phrase';
+import { describeMiles, formatAddend, formatArgument, formatTenths } from '../phrase';
 import {
   createAnswer,
   includeIf,
@@ -258,7 +252,12 @@ export function buildGreatCircleProblem({
           initialCourseDeg,
         ),
         shapes: [
-          createAngle(ZERO_VECTOR, 0, initialCourseDeg, formatTrueBearing(initialCourseDeg, 1)),
+          createAngle(
+            ZERO_VECTOR,
+            0,
+            courseAngleDeg,
+            `N ${formatTenths(Math.abs(courseAngleDeg))}° ${courseAngleDeg < 0 ? 'W' : 'E'}`,
+          ),
         ],
         answers: [createAnswer('initialCourse', 'azimuth', initialCourseDeg, 0.5)],
         mistakes: [-initialCourseDeg, 180 - initialCourseDeg].map((courseDeg): Mistake => ({

@@ -28,14 +28,6 @@ export function MockOralSection({ mode, onModeChange, session }: MockOralSection
   const { durationMinutes, topics } = MOCK_ORALS[mode];
   return (
     <Section title={t('mode.mock')}>
-      {!session && (
-        <Segments
-          label={t('mode.mock')}
-          options={MOCK_MODES.map(value => ({ value, label: t(`length.${value}`) }))}
-          value={mode}
-          onChange={onModeChange}
-        />
-      )}
       <TrainerSummary
         trainer="oral"
         figures={[
@@ -44,6 +36,14 @@ export function MockOralSection({ mode, onModeChange, session }: MockOralSection
           { label: t('target'), value: formatPercent(TARGET_ACCURACY) },
         ]}
       />
+      {!session && (
+        <Segments
+          label={t('mode.mock')}
+          options={MOCK_MODES.map(value => ({ value, label: t(`length.${value}`) }))}
+          value={mode}
+          onChange={onModeChange}
+        />
+      )}
       <AppText variant="caption" color="muted">
         {`${t(`scope.${mode}`)} ${t('mockRules')}`}
       </AppText>

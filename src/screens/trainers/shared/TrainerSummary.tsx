@@ -5,7 +5,7 @@ import { RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { Thumbnail } from '../../shared/Thumbnail';
 
-const PICTURE_ASPECT_RATIO = 2.5;
+const PICTURE_ASPECT_RATIO = 2.3;
 const MIN_PART_WIDTH = 260;
 
 interface TrainerSummaryProps {
