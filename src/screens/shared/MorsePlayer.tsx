@@ -1,7 +1,6 @@
 import { useMemo, useEffect, useEffectEvent } from 'react';
-import { LampScene, SCENE_LAMP_SIZE } from '../../components/sounds/LampScene';
+import { LampScene } from '../../components/sounds/LampScene';
 import { PlayerPanel } from '../../components/sounds/PlayerPanel';
-import { SignalLamp } from '../../components/sounds/SignalLamp';
 import { encodeMorse } from '../../domain/morse/morseCode';
 import type { MorseSettings } from '../../domain/morse/morseSettings';
 import { buildLampTimeline } from '../../domain/morse/morseTiming';
@@ -73,14 +72,7 @@ export function MorsePlayer({
       isDisabled={text === '' || (remainingPlayCount === 0 && !playback.isStarted)}
     >
       {output === 'lamp' && (
-        <LampScene>
-          <SignalLamp
-            label={t('output.lamp')}
-            size={SCENE_LAMP_SIZE}
-            isPlaying={playback.isPlaying}
-            {...lampTimeline}
-          />
-        </LampScene>
+        <LampScene label={t('output.lamp')} isPlaying={playback.isPlaying} {...lampTimeline} />
       )}
     </PlayerPanel>
   );

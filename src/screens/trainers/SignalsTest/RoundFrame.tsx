@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { SegmentedProgress } from '../../../components/quiz/SegmentedProgress';
+import { TabletTextScope } from '../../../components/quiz/TabletTextScope';
 import { VerdictPanel } from '../../../components/quiz/VerdictPanel';
 import {
   getExpectedAnswer,
@@ -51,37 +52,43 @@ export function RoundFrame({ item, round, footer, ...screenProps }: RoundFramePr
   const isAnswered = answer !== undefined;
   const isLast = itemIndex === itemCount - 1;
   return (
-    <Screen
-      figureAspectRatio={DEFAULT_FIGURE_ASPECT_RATIO}
-      {...screenProps}
-      title={t(`mode.${item.part}`)}
-      backButton="close"
-      headerContent={
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <SegmentedProgress doneCount={itemIndex + Number(isAnswered)} totalCount={itemCount} />
+    <TabletTextScope>
+      {' '}
+      <Screen
+        figureAspectRatio={DEFAULT_FIGURE_ASPECT_RATIO}
+        {...screenProps}
+        title={t(`mode.${item.part}`)}
+        backButton="close"
+        headerContent={
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <SegmentedProgress
+                doneCount={itemIndex + Number(isAnswered)}
+                totalCount={itemCount}
+              />
+            </View>
+            <AppText variant="caption" color="muted" isCompact>
+              {t('position', { position: itemIndex + 1, totalCount: itemCount })}
+            </AppText>
           </View>
-          <AppText variant="caption" color="muted" isCompact>
-            {t('position', { position: itemIndex + 1, totalCount: itemCount })}
-          </AppText>
-        </View>
-      }
-      isFooterEdgeToEdge={isAnswered}
-      footer={
-        isAnswered ? (
-          <VerdictPanel
-            verdict={answer === getExpectedAnswer(item) ? 'correct' : 'wrong'}
-            action={{
-              label: t(isLast ? 'morse:drill.showScore' : 'quiz:nextQuestion'),
-              onPress: round.showNextItem,
-            }}
-          >
-            <ItemSolution item={item} />
-          </VerdictPanel>
-        ) : (
-          footer
-        )
-      }
-    />
+        }
+        isFooterEdgeToEdge={isAnswered}
+        footer={
+          isAnswered ? (
+            <VerdictPanel
+              verdict={answer === getExpectedAnswer(item) ? 'correct' : 'wrong'}
+              action={{
+                label: t(isLast ? 'morse:drill.showScore' : 'quiz:nextQuestion'),
+                onPress: round.showNextItem,
+              }}
+            >
+              <ItemSolution item={item} />
+            </VerdictPanel>
+          ) : (
+            footer
+          )
+        }
+      />
+    </TabletTextScope>
   );
 }

@@ -9,6 +9,7 @@ import {
   type InstrumentScreenProps,
 } from '../../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../../components/frame/pane';
+import { TabletTextScope } from '../../../../components/quiz/TabletTextScope';
 import { createObservable, type Observable } from '../../../../domain/observable';
 import { layout } from '../../../../styles/layout';
 import { GivenFigures, type GivenText } from './GivenFigures';
@@ -82,13 +83,15 @@ export function ProblemFrame({
         </View>
       }
     >
-      {isSolved && children}
-      <AppText variant="label" weight="regular">
-        {task}
-      </AppText>
-      <GivenFigures surface="card" givens={givens.slice(pinnedCount)} />
-      {extracts}
-      {!isSolved && children}
+      <TabletTextScope>
+        {isSolved && children}
+        <AppText variant="label" weight="regular">
+          {task}
+        </AppText>
+        <GivenFigures surface="card" givens={givens.slice(pinnedCount)} />
+        {extracts}
+        {!isSolved && children}
+      </TabletTextScope>
     </InstrumentScreen>
   );
 }

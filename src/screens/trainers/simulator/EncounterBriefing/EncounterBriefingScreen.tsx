@@ -7,7 +7,10 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { Notice } from '../../../../components/common/Notice';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Screen } from '../../../../components/common/Screen';
+import { Section } from '../../../../components/common/Section';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
+import { useHasSidePanel } from '../../../../components/frame/pane';
+import { TabletTextScope, useIsTablet } from '../../../../components/quiz/TabletTextScope';
 import type { EncounterSource } from '../../../../domain/encounters/savedRun';
 import { createInitialFrame } from '../../../../domain/encounters/simulation';
 import { STANDARDS } from '../../../../domain/encounters/standards';
@@ -36,6 +39,9 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
   const dispatch = useAppDispatch();
   const savedRun = useSavedRun(source);
   const isExamMode = useIsExamMode();
+  const isTablet = useIsTablet();
+  // A tablet on its side has room for the orders below the picture, and for the help.
+  const hasWideColumns = useHasSidePanel() && isTablet;
   const { own } = createInitialFrame(setup, vesselCatalog.getById);
   const { passingNm, minPassingNm, earlyMinutes, observationMinutes } = STANDARDS[setup.standard];
   const standingOrders = [
@@ -52,23 +58,8 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
     openBridge();
   }
 
-  return (
-    <Screen
-      title={title}
-      subtitle={scenario && t(`level.${scenario.level}`)}
-      footer={
-        <>
-          <Button
-            icon="ship-wheel"
-            label={savedRun ? t('resume', { time: formatRunTime(savedRun.timeS) }) : t('start')}
-            onPress={openBridge}
-          />
-          {savedRun && <Button variant="text" label={t('restart')} onPress={restartRun} />}
-        </>
-      }
-      figure={<ScenePicture setup={setup} style={{ borderRadius: RADIUS.md }} />}
-      figureAspectRatio={SCENE_PICTURE_ASPECT_RATIO}
-    >
+  const briefing = (
+    <>
       <AppText variant="reading">
         {scenario ? getText(scenario, 'briefing') : t('randomBriefing')}
       </AppText>
@@ -77,28 +68,58 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
         title={t('standingOrders')}
         message={standingOrders.join(' ')}
       />
-      <ListGroup>
-        <SwitchRow
-          title={t('examMode')}
-          subtitle={t('examModeHint')}
-          isOn={isExamMode}
-          onChange={isOn => dispatch(updatePreferences({ simulator: { isExamMode: isOn } }))}
-        />
-        <ReadingRow label={t('ownShip')} value={getText(own.vessel, 'name')} />
-        <ReadingRow
-          label={t('courseAndSpeed')}
-          value={t('courseAtSpeed', { course: formatBearing(own.headingDeg), speed: own.speedKn })}
-        />
-        <ReadingRow label={t('visibility')} value={t(`visibility.${setup.visibility}`)} />
-        {setup.windFromDeg !== undefined && (
-          <ReadingRow label={t('windFrom')} value={formatBearing(setup.windFromDeg)} />
-        )}
-        <Disclosure title={t('help')}>
-          {HELP_TOPICS.map(topic => (
-            <AppText key={topic}>{t(`help.${topic}`)}</AppText>
-          ))}
-        </Disclosure>
-      </ListGroup>
-    </Screen>
+    </>
+  );
+  const helpTexts = HELP_TOPICS.map(topic => <AppText key={topic}>{t(`help.${topic}`)}</AppText>);
+
+  return (
+    <TabletTextScope>
+      {' '}
+      <Screen
+        title={title}
+        subtitle={scenario && t(`level.${scenario.level}`)}
+        footer={
+          <>
+            <Button
+              icon="ship-wheel"
+              label={savedRun ? t('resume', { time: formatRunTime(savedRun.timeS) }) : t('start')}
+              onPress={openBridge}
+            />
+            {savedRun && <Button variant="text" label={t('restart')} onPress={restartRun} />}
+          </>
+        }
+        figure={
+          <>
+            <ScenePicture setup={setup} style={{ borderRadius: RADIUS.md }} />
+            {hasWideColumns && briefing}
+          </>
+        }
+        figureAspectRatio={SCENE_PICTURE_ASPECT_RATIO}
+      >
+        {!hasWideColumns && briefing}
+        <ListGroup>
+          <SwitchRow
+            title={t('examMode')}
+            subtitle={t('examModeHint')}
+            isOn={isExamMode}
+            onChange={isOn => dispatch(updatePreferences({ simulator: { isExamMode: isOn } }))}
+          />
+          <ReadingRow label={t('ownShip')} value={getText(own.vessel, 'name')} />
+          <ReadingRow
+            label={t('courseAndSpeed')}
+            value={t('courseAtSpeed', {
+              course: formatBearing(own.headingDeg),
+              speed: own.speedKn,
+            })}
+          />
+          <ReadingRow label={t('visibility')} value={t(`visibility.${setup.visibility}`)} />
+          {setup.windFromDeg !== undefined && (
+            <ReadingRow label={t('windFrom')} value={formatBearing(setup.windFromDeg)} />
+          )}
+          {!hasWideColumns && <Disclosure title={t('help')}>{helpTexts}</Disclosure>}
+        </ListGroup>
+        {hasWideColumns && <Section title={t('help')}>{helpTexts}</Section>}
+      </Screen>
+    </TabletTextScope>
   );
 }
