@@ -17,6 +17,9 @@ import { useRouteRequests } from './useRouteRequests';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** Without `header`, the navigator loads its default one, although it is not shown. */
+const TAB_OPTIONS = { headerShown: false, header: () => null };
+
 export function AppNavigation() {
   const { direction } = useLanguage();
   const { colors } = useTheme();
@@ -42,7 +45,7 @@ export function AppNavigation() {
         >
           <TabBarVisibility>
             <Tabs.Navigator
-              screenOptions={{ headerShown: false }}
+              screenOptions={TAB_OPTIONS}
               tabBar={props => <TabBar {...props} />}
             >
               {TABS.map(({ name, screens }) => (

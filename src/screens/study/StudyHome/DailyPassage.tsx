@@ -80,6 +80,11 @@ function PassageRow({ steps, nextStep, width }: PassageProps & { width: number }
     const fraction = (index + 0.5) / steps.length;
     return { x: width * (isRtl ? 1 - fraction : fraction), y: getMarkY(index) };
   });
+  const legPaths = points.slice(1).map((end, index) => {
+    const start = getItemAt(points, index);
+    const middleX = (start.x + end.x) / 2;
+    return `M${start.x} ${start.y}C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}`;
+  });
   const boatPoint = nextStep && points[steps.indexOf(nextStep)];
   return (
     <View style={styles.row}>
@@ -92,14 +97,12 @@ function PassageRow({ steps, nextStep, width }: PassageProps & { width: number }
           stroke={colors.primary}
           strokeOpacity={0.15}
         />
-        {points.slice(1).map((end, index) => {
-          const start = getItemAt(points, index);
-          const middleX = (start.x + end.x) / 2;
-          const { isDone } = getItemAt(steps, index);
-          return (
+        {[true, false].map(isDone => {
+          const path = legPaths.filter((_, index) => getItemAt(steps, index).isDone === isDone).join('');
+          return path !== '' && (
             <Path
-              key={index}
-              d={`M${start.x} ${start.y}C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}`}
+              key={String(isDone)}
+              d={path}
               fill="none"
               stroke={colors.primary}
               strokeWidth={3}
