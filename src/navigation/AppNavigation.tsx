@@ -44,10 +44,7 @@ export function AppNavigation() {
           {...routeRequestProps}
         >
           <TabBarVisibility>
-            <Tabs.Navigator
-              screenOptions={TAB_OPTIONS}
-              tabBar={props => <TabBar {...props} />}
-            >
+            <Tabs.Navigator screenOptions={TAB_OPTIONS} tabBar={props => <TabBar {...props} />}>
               {TABS.map(({ name, screens }) => (
                 <Tabs.Screen key={name} name={name}>
                   {() => <TabStack screens={screens} />}

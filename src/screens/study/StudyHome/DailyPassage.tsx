@@ -98,18 +98,22 @@ function PassageRow({ steps, nextStep, width }: PassageProps & { width: number }
           strokeOpacity={0.15}
         />
         {[true, false].map(isDone => {
-          const path = legPaths.filter((_, index) => getItemAt(steps, index).isDone === isDone).join('');
-          return path !== '' && (
-            <Path
-              key={String(isDone)}
-              d={path}
-              fill="none"
-              stroke={colors.primary}
-              strokeWidth={3}
-              strokeLinecap="round"
-              strokeOpacity={isDone ? 1 : 0.5}
-              strokeDasharray={isDone ? undefined : [1, 7]}
-            />
+          const path = legPaths
+            .filter((_, index) => getItemAt(steps, index).isDone === isDone)
+            .join('');
+          return (
+            path !== '' && (
+              <Path
+                key={String(isDone)}
+                d={path}
+                fill="none"
+                stroke={colors.primary}
+                strokeWidth={3}
+                strokeLinecap="round"
+                strokeOpacity={isDone ? 1 : 0.5}
+                strokeDasharray={isDone ? undefined : [1, 7]}
+              />
+            )
           );
         })}
       </Svg>

@@ -1,4 +1,5 @@
 import { Badge } from '../../../components/common/Badge';
+import { BlockList } from '../../../components/common/BlockList';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -19,6 +20,9 @@ import { NextStepCard } from './NextStepCard';
 import { ReadinessPanel } from './ReadinessPanel';
 import { TopicGrid } from './TopicGrid';
 import { useStepViews } from './useStepViews';
+
+/** A low estimate. On a phone, the rows after the topics are below the first viewport. */
+const PLAN_AND_TOPICS_HEIGHT = 900;
 
 export function StudyHomeScreen() {
   const { t } = useTranslation(['study', 'plan', 'shell']);
@@ -43,35 +47,41 @@ export function StudyHomeScreen() {
       }
       headerContent={<ReadinessPanel nowMs={nowMs} />}
     >
-      <PaletteScope palette="dark">
-        <NextStepCard step={nextStep} />
-      </PaletteScope>
-      <DailyPassage steps={steps} nextStep={nextStep} />
-      {plan.isTimeShort && (
-        <Notice
-          tone="warning"
-          icon="clock-alert-outline"
-          title={t('plan:timeShortTitle')}
-          message={t('plan:timeShortMessage')}
-        />
-      )}
-      <ExamPrompt />
-      <TopicGrid />
-      <ContinueRow />
-      <ListGroup>
-        <ListRow
-          leading={<Badge icon="calendar-check" />}
-          title={t('plan:exam')}
-          subtitle={t('plan:examSubtitle')}
-          onPress={() => navigation.navigate('ExamSetup')}
-        />
-        <ListRow
-          leading={<Badge icon="bookmark-outline" />}
-          title={t('bookmarks')}
-          subtitle={bookmarkCount > 0 && t('bookmarkCount', { count: bookmarkCount })}
-          onPress={() => navigation.navigate('Bookmarks')}
-        />
-      </ListGroup>
+      <BlockList blockHeight={PLAN_AND_TOPICS_HEIGHT}>
+        <>
+          <PaletteScope palette="dark">
+            <NextStepCard step={nextStep} />
+          </PaletteScope>
+          <DailyPassage steps={steps} nextStep={nextStep} />
+          {plan.isTimeShort && (
+            <Notice
+              tone="warning"
+              icon="clock-alert-outline"
+              title={t('plan:timeShortTitle')}
+              message={t('plan:timeShortMessage')}
+            />
+          )}
+          <ExamPrompt />
+          <TopicGrid />
+        </>
+        <>
+          <ContinueRow />
+          <ListGroup>
+            <ListRow
+              leading={<Badge icon="calendar-check" />}
+              title={t('plan:exam')}
+              subtitle={t('plan:examSubtitle')}
+              onPress={() => navigation.navigate('ExamSetup')}
+            />
+            <ListRow
+              leading={<Badge icon="bookmark-outline" />}
+              title={t('bookmarks')}
+              subtitle={bookmarkCount > 0 && t('bookmarkCount', { count: bookmarkCount })}
+              onPress={() => navigation.navigate('Bookmarks')}
+            />
+          </ListGroup>
+        </>
+      </BlockList>
     </Screen>
   );
 }
