@@ -48,3 +48,13 @@ test('start-up loads no messages of the tools and no schema of a value that is n
   expect(modules).not.toContain('src/domain/anchor/anchorWatch.ts');
   expect(modules).not.toContain('src/domain/rules/ruleSchema.ts');
 });
+
+test('a restart loads the stored values without zod', async ({ page }) => {
+  await openApp(page);
+  await page.reload();
+  await page.getByRole('tablist').waitFor();
+
+  const modules = await listLoadedModules(page);
+
+  expect(modules.filter(name => name.includes('node_modules/zod/'))).toEqual([]);
+});

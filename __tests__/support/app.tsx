@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { BATCH_INTERVAL_MS } from '../../src/components/common/useMountedRange';
 import { removeDirectionalControls } from '../../src/domain/text/digits';
 import { openAppStore } from '../../src/store/openAppStore';
 import { updatePreferences } from '../../src/store/preferences/preferencesSlice';
@@ -58,4 +59,10 @@ export function openTab(name) {
 export function getByArabicText(text) {
   const normalizer = shownText => removeDirectionalControls(shownText).replaceAll('\u00a0', ' ');
   return screen.getByText(text, { normalizer });
+}
+
+/** Presses one of the rows at the foot of Study home, which mount after its first viewport. */
+export async function pressStudyHomeRow(name) {
+  await advanceTime(BATCH_INTERVAL_MS);
+  await pressButton(name);
 }

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { glossaryCatalog } from '../../../src/catalog/glossary';
-import { launchApp, pressButton, pressElement, restartApp } from '../../support/app';
+import {
+  launchApp,
+  pressButton,
+  pressStudyHomeRow,
+  pressElement,
+  restartApp,
+} from '../../support/app';
 import { getShownQuestion } from '../../support/quiz';
 
 async function openCrossingRule() {
@@ -64,7 +70,7 @@ test('a bookmark is listed after a restart', async () => {
   await pressButton('Add bookmark');
 
   await restartApp(app);
-  await pressButton(/Bookmarks/);
+  await pressStudyHomeRow(/Bookmarks/);
 
   expect(screen.getByText('Rule 15 · Crossing situation')).toBeOnTheScreen();
 });

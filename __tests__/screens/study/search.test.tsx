@@ -4,7 +4,7 @@ import { findStudyItem } from '../../../src/catalog/studyItems';
 import { SEARCHABLE_TOOLS } from '../../../src/catalog/tools';
 import { toolsMessages } from '../../../src/i18n/messages/tools';
 import { toggleBookmark } from '../../../src/store/study/bookmarksSlice';
-import { advanceTime, launchApp, pressButton } from '../../support/app';
+import { advanceTime, launchApp, pressButton, pressStudyHomeRow } from '../../support/app';
 
 async function searchFor(query) {
   await launchApp();
@@ -93,7 +93,7 @@ test.each([
 ])('the bookmark of $type $id opens that item', async item => {
   const { store } = await launchApp();
   act(() => void store.dispatch(toggleBookmark(item)));
-  await pressButton(/Bookmarks/);
+  await pressStudyHomeRow(/Bookmarks/);
   await pressButton(new RegExp(findStudyItem(item).titleEn));
   expect(screen.getByRole('button', { name: 'Remove bookmark' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   launchApp,
   openTab,
   pressButton,
+  pressStudyHomeRow,
   pressElement,
   pressRadio,
   restartApp,
@@ -30,7 +31,7 @@ async function chooseOralExam(date) {
 }
 
 async function enableReminder() {
-  await pressButton(/^Your exam/);
+  await pressStudyHomeRow(/^Your exam/);
   await pressSwitch(/Study reminder/);
   await pickValue(/^Reminder time/, '20:30');
 }
@@ -103,7 +104,9 @@ test("the share of questions known is explained with the user's own counts", asy
 
   expect(screen.getByLabelText('Right last time: 1')).toBeOnTheScreen();
   expect(
-    screen.getByLabelText(`Not seen yet: ${questionSummaryCatalog.listAll().length - 2}`),
+    screen.getByLabelText(
+      `Not seen yet: ${(questionSummaryCatalog.listAll().length - 2).toLocaleString('en')}`,
+    ),
   ).toBeOnTheScreen();
 });
 

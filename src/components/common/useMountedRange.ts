@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH } from '../../styles/metrics';
 
-const BATCH_INTERVAL_MS = 50;
+export const BATCH_INTERVAL_MS = 50;
 const PHONE_WIDTH = 390;
 
 interface MountedRangeOptions {

@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     borderRadius: RADIUS.lg,
     backgroundColor: colors.page,
-    boxShadow: `0 0 0 1px ${colors.border}, 0 6px 16px rgba(0, 0, 0, 0.22)`,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 6px 16px #00000038`,
   },
   wideCard: { flexDirection: 'row', alignItems: 'center' },
   picture: { aspectRatio: PICTURE_ASPECT_RATIO },
