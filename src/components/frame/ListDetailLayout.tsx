@@ -40,27 +40,24 @@ interface ListDetailLayoutProps extends ListSelection {
   renderDetail(): ReactNode;
 }
 
-/** Shows a list beside its selected item on a tablet, and the list alone on a phone. */
+/**
+ * Shows a list beside its selected item on a tablet, and the list alone on a phone. A window that is
+ * resized from one to the other remounts the list, so the selection is the caller's state.
+ */
 export function ListDetailLayout({ children, renderDetail, ...selection }: ListDetailLayoutProps) {
   const styles = useStyles();
   const { width } = usePane();
-  const hasDetailPane = useHasDetailPane();
+  if (!useHasDetailPane()) return children;
   return (
     <View style={styles.row}>
-      <SubPane
-        role={hasDetailPane ? 'list' : 'single'}
-        side={hasDetailPane ? 'start' : undefined}
-        width={hasDetailPane ? LIST_WIDTH : width}
-      >
-        <SelectionContext value={hasDetailPane ? selection : null}>
-          <View style={hasDetailPane ? styles.list : layout.fill}>{children}</View>
+      <SubPane role="list" side="start" width={LIST_WIDTH}>
+        <SelectionContext value={selection}>
+          <View style={styles.list}>{children}</View>
         </SelectionContext>
       </SubPane>
-      {hasDetailPane && (
-        <SubPane role="detail" side="end" width={width - LIST_WIDTH}>
-          <View style={layout.fill}>{renderDetail()}</View>
-        </SubPane>
-      )}
+      <SubPane role="detail" side="end" width={width - LIST_WIDTH}>
+        <View style={layout.fill}>{renderDetail()}</View>
+      </SubPane>
     </View>
   );
 }
