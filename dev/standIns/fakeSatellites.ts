@@ -49,23 +49,29 @@ function createSignals(lossDb: number): ReceiverSignal[] {
 
 /** An Android receiver with 29 satellites in view, which reports every second. */
 export function createFakeSatellites(mode: ReceiverMode = 'clear'): FakeSatellites {
-  let watchCount = 0;
+  const listeners = new Set<(signals: ReceiverSignal[]) => void>();
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  /** As on a phone, every watcher receives the same report. */
+  function emitReport() {
+    if (mode !== 'clear' && mode !== 'jammed') return;
+    const signals = createSignals(mode === 'jammed' ? JAMMING_LOSS_DB : 0);
+    for (const listener of [...listeners]) listener(signals);
+  }
+
   return {
     isSupported: () => mode !== 'unsupported',
     watchSignals(onSignals) {
-      watchCount++;
-      const timer = setInterval(() => {
-        if (mode === 'clear') onSignals(createSignals(0));
-        if (mode === 'jammed') onSignals(createSignals(JAMMING_LOSS_DB));
-      }, REPORT_INTERVAL_MS);
+      if (listeners.size === 0) timer = setInterval(emitReport, REPORT_INTERVAL_MS);
+      listeners.add(onSignals);
       return () => {
-        watchCount--;
-        clearInterval(timer);
+        listeners.delete(onSignals);
+        if (listeners.size === 0) clearInterval(timer);
       };
     },
     setMode(nextMode) {
       mode = nextMode;
     },
-    isWatching: () => watchCount > 0,
+    isWatching: () => listeners.size > 0,
   };
 }

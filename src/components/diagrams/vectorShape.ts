@@ -1,3 +1,4 @@
+import { toRadians } from '../../domain/geodesy/angles';
 import type { Rect } from '../../domain/map/viewport';
 import { buildCirclePath, type Point } from './polarGeometry';
 
@@ -59,6 +60,13 @@ export function buildGlowShape(
 ): PathShape {
   const transform: Matrix = [radii.x, 0, 0, radii.y, x, y];
   return { d: UNIT_CIRCLE_PATH, transform, fill: { id, stops, radius: 1 } };
+}
+
+/** Rotates clockwise by `angleDeg`, and then moves the origin to `x` and `y`. */
+export function createRotationMatrix(angleDeg: number, { x, y }: Point, scale = 1): Matrix {
+  const sine = scale * Math.sin(toRadians(angleDeg));
+  const cosine = scale * Math.cos(toRadians(angleDeg));
+  return [cosine, sine, -sine, cosine, x, y];
 }
 
 export function listStopOffsets({ stops }: Gradient): number[] {

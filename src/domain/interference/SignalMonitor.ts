@@ -1,4 +1,3 @@
-import { getItemAt } from '../arrays';
 import { countUsedSatellites, type Satellite } from '../satellites/satellite';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import type { Evidence } from './evidence';
@@ -33,7 +32,9 @@ function computeSignalLevelDbHz(satellites: readonly Satellite[]): number {
 /** Finds evidence of jamming in the phone's satellite reports. */
 export class SignalMonitor {
   /** The levels of recent reports with normal reception. */
-  private samples: { levelDbHz: number; timeMs: number }[] = [];
+  private readonly samples: { levelDbHz: number; timeMs: number }[] = [];
+  /** The levels of `samples`, in ascending order. */
+  private readonly sortedLevels: number[] = [];
   private conditions: { evidence: Evidence; startMs: number; minDurationMs: number }[] = [];
   private firstReportMs = -Infinity;
   private lastReportMs = -Infinity;
@@ -44,7 +45,8 @@ export class SignalMonitor {
       this.firstReportMs = nowMs;
     }
     this.lastReportMs = nowMs;
-    this.samples = this.samples.filter(sample => nowMs - sample.timeMs <= MAX_BASELINE_AGE_MS);
+    while (nowMs - (this.samples[0]?.timeMs ?? nowMs) > MAX_BASELINE_AGE_MS)
+      this.removeOldestSample();
 
     const levelDbHz = computeSignalLevelDbHz(satellites);
     const baselineDbHz = this.computeBaselineDbHz();
@@ -58,9 +60,7 @@ export class SignalMonitor {
         minDurationMs: MIN_DURATION_MS,
       });
     } else if (!hasDropped && usedCount >= LEVEL_SIGNAL_COUNT) {
-      this.samples = [...this.samples, { levelDbHz, timeMs: nowMs }].slice(
-        -MAX_BASELINE_SAMPLE_COUNT,
-      );
+      this.addSample(levelDbHz, nowMs);
     }
     if (usedCount === 0 && satellites.length >= MIN_IN_VIEW_COUNT) {
       findings.push({
@@ -82,10 +82,21 @@ export class SignalMonitor {
       .map(condition => condition.evidence);
   }
 
+  private addSample(levelDbHz: number, timeMs: number): void {
+    if (this.samples.length === MAX_BASELINE_SAMPLE_COUNT) this.removeOldestSample();
+    this.samples.push({ levelDbHz, timeMs });
+    const index = this.sortedLevels.findIndex(level => level >= levelDbHz);
+    this.sortedLevels.splice(index < 0 ? this.sortedLevels.length : index, 0, levelDbHz);
+  }
+
+  private removeOldestSample(): void {
+    const sample = this.samples.shift();
+    if (sample) this.sortedLevels.splice(this.sortedLevels.indexOf(sample.levelDbHz), 1);
+  }
+
   /** The median of `samples`. */
   private computeBaselineDbHz(): number | null {
     if (this.samples.length < MIN_BASELINE_SAMPLE_COUNT) return null;
-    const levels = this.samples.map(sample => sample.levelDbHz).sort((left, right) => left - right);
-    return getItemAt(levels, Math.floor(levels.length / 2));
+    return this.sortedLevels[Math.floor(this.samples.length / 2)] ?? null;
   }
 }

@@ -1,4 +1,4 @@
-import { getItemAt, groupItems } from '../arrays';
+import { memoizeByObject } from '../memoizeByObject';
 import { padNumber } from '../text/formatNumbers';
 import { CONSTELLATIONS, type Constellation, type LookAngles, type Satellite } from './satellite';
 
@@ -22,28 +22,17 @@ export interface ReceiverSignal extends LookAngles {
   isUsedInFix: boolean;
 }
 
-function getSatelliteId({ constellation, svid }: ReceiverSignal): string {
-  return SYSTEM_LETTERS[constellation] + padNumber(svid, 2);
+function createSilentSatellite({ constellation, svid }: ReceiverSignal): Satellite {
+  const id = SYSTEM_LETTERS[constellation] + padNumber(svid, 2);
+  return { id, name: id, constellation, lookAngles: null, status: 'silent', cn0DbHz: null };
 }
 
-function getStatus(signals: ReceiverSignal[]): Satellite['status'] {
-  if (signals.some(signal => signal.isUsedInFix)) return 'used';
-  return signals.some(signal => signal.cn0DbHz > 0) ? 'heard' : 'silent';
-}
-
-function createSatellite(id: string, signals: ReceiverSignal[]): Satellite {
-  const cn0DbHz = Math.max(...signals.map(signal => signal.cn0DbHz));
-  const angles = signals.find(signal => signal.azimuthDeg !== 0 || signal.elevationDeg !== 0);
-  return {
-    id,
-    name: id,
-    constellation: getItemAt(signals, 0).constellation,
-    lookAngles: angles
-      ? { azimuthDeg: angles.azimuthDeg, elevationDeg: angles.elevationDeg }
-      : null,
-    status: getStatus(signals),
-    cn0DbHz: cn0DbHz > 0 ? cn0DbHz : null,
-  };
+function addSignal(satellite: Satellite, signal: ReceiverSignal): void {
+  const { azimuthDeg, elevationDeg, cn0DbHz, isUsedInFix } = signal;
+  if (azimuthDeg !== 0 || elevationDeg !== 0) satellite.lookAngles ??= { azimuthDeg, elevationDeg };
+  if (cn0DbHz > (satellite.cn0DbHz ?? 0)) satellite.cn0DbHz = cn0DbHz;
+  if (isUsedInFix) satellite.status = 'used';
+  else if (cn0DbHz > 0 && satellite.status === 'silent') satellite.status = 'heard';
 }
 
 function compareSignals(left: ReceiverSignal, right: ReceiverSignal): number {
@@ -52,8 +41,21 @@ function compareSignals(left: ReceiverSignal, right: ReceiverSignal): number {
     : CONSTELLATIONS.indexOf(left.constellation) - CONSTELLATIONS.indexOf(right.constellation);
 }
 
-/** Returns each satellite once, with its strongest signal, by constellation and number. */
-export function mergeSignals(signals: readonly ReceiverSignal[]): Satellite[] {
-  const signalsById = groupItems([...signals].sort(compareSignals), getSatelliteId);
-  return Array.from(signalsById, ([id, group]) => createSatellite(id, group));
-}
+/**
+ * Returns each satellite once, with its strongest signal, by constellation and number. The watchers
+ * of one report share the result.
+ */
+export const mergeSignals = memoizeByObject((signals: readonly ReceiverSignal[]): Satellite[] => {
+  const satellites: Satellite[] = [];
+  let satellite: Satellite | undefined;
+  let svid = NaN;
+  for (const signal of signals.slice().sort(compareSignals)) {
+    if (satellite?.constellation !== signal.constellation || svid !== signal.svid) {
+      satellite = createSilentSatellite(signal);
+      svid = signal.svid;
+      satellites.push(satellite);
+    }
+    addSignal(satellite, signal);
+  }
+  return satellites;
+});

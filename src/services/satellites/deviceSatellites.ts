@@ -18,18 +18,26 @@ function createSignal({ constellationType, ...measurements }: StatusEntry): Rece
   return { ...measurements, constellation: CONSTELLATIONS_BY_TYPE[constellationType] ?? 'unknown' };
 }
 
-/** The native updates are global, so one watch must not stop them while another runs. */
-let watchCount = 0;
+/** The native updates are global, so all watches share one subscription and each report. */
+const listeners = new Set<(signals: ReceiverSignal[]) => void>();
+let subscription: { remove(): void } | undefined;
+
+function emitReport({ entries }: { entries: readonly StatusEntry[] }): void {
+  const signals = entries.map(createSignal);
+  for (const listener of [...listeners]) listener(signals);
+}
 
 export const deviceSatellites: SatelliteReceiver = {
   isSupported: () => Boolean(nativeSatelliteStatus),
   watchSignals(onSignals) {
-    const subscription = nativeSatelliteStatus?.onStatus(({ entries }) =>
-      onSignals(entries.map(createSignal)),
-    );
-    if (++watchCount === 1) nativeSatelliteStatus?.startUpdates();
+    if (listeners.size === 0) {
+      subscription = nativeSatelliteStatus?.onStatus(emitReport);
+      nativeSatelliteStatus?.startUpdates();
+    }
+    listeners.add(onSignals);
     return () => {
-      if (--watchCount === 0) nativeSatelliteStatus?.stopUpdates();
+      if (!listeners.delete(onSignals) || listeners.size > 0) return;
+      nativeSatelliteStatus?.stopUpdates();
       subscription?.remove();
     };
   },

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { TrackPoint } from '../../domain/anchor/swingTrack';
 import type { Fix } from '../../domain/location/fix';
 import { armWatch, disarmWatch, silenceAlarm } from './anchorSlice';
@@ -37,6 +37,8 @@ export const liveAnchorSlice = createSlice({
   initialState,
   reducers: {
     updateSwing(state, action: PayloadAction<Partial<Swing>>) {
+      // Immer would otherwise search each point of a new track for drafts.
+      freeze(action.payload.track);
       Object.assign(state.swing, action.payload);
     },
     setFault(state, { payload }: PayloadAction<{ fault: WatchFault; isPresent: boolean }>) {

@@ -4,10 +4,8 @@ import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
 import { computeRhumbLine } from '../../../domain/geodesy/rhumbLine';
 import { hasSourceChanged, type Incident } from '../../../domain/manOverboard/incident';
 import { formatBearing, formatCountdown } from '../../../domain/text/formatNumbers';
-import { SECOND_MS } from '../../../domain/time';
 import { NAUTICAL_MILE_M } from '../../../domain/units/convertUnits';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
-import { useNowMs } from '../../../hooks/useNowMs';
 import { useOwnPositionSelector } from '../../../hooks/usePosition';
 import { useShipData } from '../../../hooks/useShipData';
 import { useUnits } from '../../../hooks/useUnits';
@@ -16,7 +14,8 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OwnSourcePill } from '../../shared/position/PositionSourcePill';
 import { ScopeCaption, ScopeFigures, ScopePicture } from '../shared/ScopePicture';
-import { RecoveryPlot } from './RecoveryPlot';
+import { RecoveryGrid, RecoveryMarks } from './RecoveryPlot';
+import { useElapsedMs } from './useElapsedMs';
 
 interface RecoveryPictureProps {
   area: PictureArea;
@@ -47,12 +46,12 @@ function useRangeParts(rangeNm: number | null) {
 
 function RecoveryFigures({ timeMs, mark }: Incident) {
   const { t } = useTranslation('manOverboard');
-  const nowMs = useNowMs(SECOND_MS);
+  const elapsedMs = useElapsedMs(timeMs);
   const line = useLineToMark(mark);
   const figures = [
     { label: t('bearing'), value: formatBearing(line?.courseDeg ?? null) },
     { label: t('range'), ...useRangeParts(line?.distanceNm ?? null) },
-    { label: t('elapsed'), value: formatCountdown(nowMs - timeMs) },
+    { label: t('elapsed'), value: formatCountdown(elapsedMs) },
   ];
   return <ScopeFigures figures={figures} />;
 }
@@ -93,14 +92,8 @@ function SourceWarning({ mark }: MarkProps) {
   );
 }
 
-function LivePlot({ mark, minFontSize }: MarkProps & { minFontSize: number }) {
-  return (
-    <RecoveryPlot
-      line={useLineToMark(mark)}
-      headingDeg={useHeadingDeg()}
-      minFontSize={minFontSize}
-    />
-  );
+function LiveMarks({ mark, size }: MarkProps & { size: number }) {
+  return <RecoveryMarks line={useLineToMark(mark)} headingDeg={useHeadingDeg()} size={size} />;
 }
 
 /** The way back to the mark, advanced every second. */
@@ -119,7 +112,12 @@ export function RecoveryPicture({ area, incident }: RecoveryPictureProps) {
           <SourceWarning mark={mark} />
         </>
       }
-      renderPlot={({ minFontSize }) => <LivePlot mark={mark} minFontSize={minFontSize} />}
+      renderPlot={({ size, minFontSize }) => (
+        <>
+          <RecoveryGrid minFontSize={minFontSize} />
+          <LiveMarks mark={mark} size={size} />
+        </>
+      )}
     />
   );
 }

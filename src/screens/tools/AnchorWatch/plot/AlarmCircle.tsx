@@ -1,15 +1,17 @@
+import { Skia, SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
-import { useSvgId } from '../../../../components/diagrams/useSvgId';
+import { drawGroupShape } from '../../../../components/diagrams/recordShapes';
+import { recordPicture } from '../../../../components/diagrams/skia';
+import { createScaleMatrix, UNIT_CIRCLE_PATH } from '../../../../components/diagrams/vectorShape';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { TONE_COLORS, type Tone } from '../../../../styles/colors';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
 import { useDraftRadiusM } from '../RadiusEditor';
-import { buildTickPath, type Projection } from './plotGeometry';
+import { UNIT_TICK_PATH, type Projection } from './plotGeometry';
 
 const BADGE_HEIGHT = 24;
 /** Keeps the badge of a small circle clear of the anchor. */
@@ -26,32 +28,26 @@ function useShownRadius({ size, pointsPerM, radiusM }: AlarmCircleProps) {
   return { shownRadiusM, radius: Math.min(shownRadiusM * pointsPerM, size / 2 - 2) };
 }
 
-/** The circle with its glow and its bearing ticks, as SVG elements. */
-export const AlarmCircle = memo(function AlarmCircle(props: AlarmCircleProps) {
+/** The circle with its glow and its bearing ticks, below `overlay`, which a drag does not record again. */
+export function AlarmCircle({ overlay, ...props }: AlarmCircleProps & { overlay: SkPicture }) {
   const color = useTheme().colors[TONE_COLORS[props.tone].foreground];
-  const glowId = useSvgId();
   const { radius } = useShownRadius(props);
-  const center = { x: props.size / 2, y: props.size / 2 };
-  return (
-    <>
-      <Defs>
-        <RadialGradient id={glowId}>
-          <Stop offset={0.6} stopColor={color} stopOpacity={0} />
-          <Stop offset={1} stopColor={color} stopOpacity={0.16} />
-        </RadialGradient>
-      </Defs>
-      <Circle
-        cx={center.x}
-        cy={center.y}
-        r={radius}
-        fill={`url(#${glowId})`}
-        stroke={color}
-        strokeWidth={2}
-      />
-      <Path d={buildTickPath(center, radius)} stroke={color} strokeOpacity={0.6} />
-    </>
-  );
-});
+  const transform = createScaleMatrix(radius, { x: props.size / 2, y: props.size / 2 });
+  const stops = [
+    { offset: 0.6, color, opacity: 0 },
+    { offset: 1, color, opacity: 0.16 },
+  ];
+  const fill = { id: 'glow', radius: 1, stops };
+  const shapes = [
+    { d: UNIT_CIRCLE_PATH, transform, fill, stroke: color, strokeWidth: 2 / radius },
+    { d: UNIT_TICK_PATH, transform, stroke: color, strokeOpacity: 0.6, strokeWidth: 1 / radius },
+  ];
+  const picture = recordPicture(Skia, canvas => {
+    drawGroupShape(Skia, canvas, { shapes });
+    canvas.drawPicture(overlay);
+  });
+  return <SkiaPictureView picture={picture} style={StyleSheet.absoluteFill} />;
+}
 
 /** States the radius, at the top of the circle. */
 export const RadiusBadge = memo(function RadiusBadge(props: AlarmCircleProps) {

@@ -1,13 +1,11 @@
+import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
-import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
-import { useSvgId } from '../../../../components/diagrams/useSvgId';
 import { useHasSidePanel, usePane, useWindowClass } from '../../../../components/frame/pane';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import { createRange, getItemAt } from '../../../../domain/arrays';
+import { createRange } from '../../../../domain/arrays';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
@@ -17,7 +15,8 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { layout } from '../../../../styles/layout';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
-import { getTrackSampler, listTraceRuns, type DistanceSample } from './trackSamples';
+import { recordTrace } from './recordTrace';
+import { getTrackSamples, listTraceRuns, type DistanceSample } from './trackSamples';
 
 const HEIGHTS = { sheet: 66, tallPanel: 180 };
 const TOP = 9;
@@ -32,18 +31,6 @@ const MAX_POINT_GAP_MS = 5 * MINUTE_MS;
 /** The line has about one point in this width. */
 const POINT_SPACING = 2;
 
-function AreaGradient({ id }: { id: string }) {
-  const { headerHighlight } = useTheme().colors;
-  return (
-    <Defs>
-      <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
-        <Stop offset={0} stopColor={headerHighlight} stopOpacity={0.3} />
-        <Stop offset={1} stopColor={headerHighlight} stopOpacity={0} />
-      </LinearGradient>
-    </Defs>
-  );
-}
-
 /** The distance from the anchor over the last hours, below the alarm radius. */
 export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const track = useActiveSelector(state => state.liveAnchor.swing.track);
@@ -57,24 +44,28 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
   const { isShort } = useWindowClass();
   const height = useHasSidePanel() && !isShort ? HEIGHTS.tallPanel : HEIGHTS.sheet;
   const baselineY = height - TIME_AXIS_HEIGHT;
-  const fillId = useSvgId();
 
   const endMs = track[track.length - 1]?.timeMs ?? 0;
-  const samples = track
-    .filter(point => endMs - point.timeMs <= MAX_SPAN_MS)
-    .map(getTrackSampler(lat, lon));
+  const startIndex = track.findIndex(point => endMs - point.timeMs <= MAX_SPAN_MS);
+  const samples = getTrackSamples(track, lat, lon).slice(startIndex);
   const lastSample = samples[samples.length - 1];
   const spanMs = Math.max(MIN_SPAN_MS, endMs - (samples[0]?.timeMs ?? endMs));
-  const maxDistanceM = Math.max(0, ...samples.map(sample => sample.distanceM));
   const right = width - VALUE_COLUMN_WIDTH;
-  const getX = (timeMs: number) => right * (1 - (endMs - timeMs) / spanMs);
-  const getY = (distanceM: number) =>
-    baselineY - ((baselineY - TOP) * distanceM) / Math.max(radiusM, maxDistanceM);
-  const intervalMs = (spanMs * POINT_SPACING) / right;
-  const lines = listTraceRuns(samples, intervalMs, MAX_POINT_GAP_MS).map(run => {
-    const points = run.map(({ timeMs, distanceM }) => ({ x: getX(timeMs), y: getY(distanceM) }));
-    return { path: buildLinePath(points), startX: getItemAt(points, 0).x };
+  const runs = listTraceRuns(samples, (spanMs * POINT_SPACING) / right, MAX_POINT_GAP_MS);
+  const maxDistanceM = Math.max(0, ...runs.flat().map(sample => sample.distanceM));
+  const pointsPerM = (baselineY - TOP) / Math.max(radiusM, maxDistanceM);
+  const getY = (distanceM: number) => baselineY - distanceM * pointsPerM;
+  const getPoint = ({ timeMs, distanceM }: DistanceSample) => ({
+    x: right * (1 - (endMs - timeMs) / spanMs),
+    y: getY(distanceM),
   });
+  const trace = lastSample && {
+    runs: runs.map(run => run.map(getPoint)),
+    endPoint: getPoint(lastSample),
+    radiusY: getY(radiusM),
+    peakY: getY(maxDistanceM),
+    baselineY,
+  };
 
   function listLabels({ distanceM }: DistanceSample): DiagramLabel[] {
     const x = right + VALUE_COLUMN_WIDTH / 2 + 4;
@@ -107,39 +98,19 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
         </AppText>
       </View>
       <View style={{ height }}>
-        {lastSample && (
+        {trace && (
           <Diagram
             width={width}
             displayWidth={width}
             height={height}
             labels={listLabels(lastSample)}
-          >
-            <AreaGradient id={fillId} />
-            <Path
-              d={lines.map(({ path, startX }) => `${path}V${baselineY}H${startX}Z`).join('')}
-              fill={`url(#${fillId})`}
-            />
-            <Path
-              d={`M0 ${getY(radiusM)}H${right}`}
-              stroke={colors.success}
-              strokeDasharray="4 3"
-            />
-            <Path
-              d={lines.map(line => line.path).join('')}
-              fill="none"
-              stroke={colors.headerHighlight}
-              strokeWidth={1.5}
-              strokeLinejoin="round"
-            />
-            <Circle
-              cx={right}
-              cy={getY(lastSample.distanceM)}
-              r={4}
-              fill={colors.accent}
-              stroke={colors.text}
-              strokeWidth={1.5}
-            />
-          </Diagram>
+            canvas={
+              <SkiaPictureView
+                picture={recordTrace(Skia, trace, colors)}
+                style={StyleSheet.absoluteFill}
+              />
+            }
+          />
         )}
       </View>
     </Card>

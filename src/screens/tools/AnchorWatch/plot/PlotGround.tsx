@@ -1,7 +1,10 @@
+import { Skia } from '@shopify/react-native-skia';
 import { memo } from 'react';
-import { Circle } from 'react-native-svg';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
+import { buildCirclePath } from '../../../../components/diagrams/polarGeometry';
+import { drawGroupShape } from '../../../../components/diagrams/recordShapes';
+import { recordPicture } from '../../../../components/diagrams/skia';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
 import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { UNIT_FACTORS } from '../../../../domain/units/convertUnits';
@@ -12,10 +15,10 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../styles/colors';
 import { useTheme } from '../../../../styles/theme';
 import { AlarmCircle } from './AlarmCircle';
+import { drawTrack } from './drawTrack';
 import { findAgeMark } from './findAgeMark';
 import { findRingInterval, type Projection } from './plotGeometry';
-import { TrackPaths } from './TrackPaths';
-import { getTrackProjector } from './trackSamples';
+import { getTrackSamples } from './trackSamples';
 
 /** A range ring any closer to the anchor or the alarm circle has no room for its label. */
 const MIN_RING_CLEARANCE = 30;
@@ -38,7 +41,13 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
   const { unit, formatLength } = useLengthUnit();
   const textScale = useTextScale();
   const center = { x: size / 2, y: size / 2 };
-  const points = track?.map(getTrackProjector(lat, lon, size, pointsPerM));
+  const points =
+    track &&
+    getTrackSamples(track, lat, lon).map(({ eastM, northM, timeMs }) => ({
+      x: center.x + eastM * pointsPerM,
+      y: center.y - northM * pointsPerM,
+      timeMs,
+    }));
 
   const unitLengthM = UNIT_FACTORS.depth[unit];
   const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
@@ -66,24 +75,34 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
     labels.push({ ...ageMark.labelCenter, text, color: colors.headerHighlight, isOptional: true });
   }
 
+  const rings = {
+    d: ringRadiiM.map(ringRadiusM => buildCirclePath(center, ringRadiusM * pointsPerM)).join(''),
+    stroke: colors.muted,
+    strokeOpacity: 0.3,
+  };
+  const ageDots = ageMark
+    ? [{ d: buildCirclePath(ageMark.point, 2), fill: colors.headerHighlight }]
+    : [];
+  const overlay = recordPicture(Skia, canvas => {
+    drawGroupShape(Skia, canvas, { shapes: [rings, ...ageDots] });
+    if (points) drawTrack(Skia, canvas, points, colors.headerHighlight);
+  });
+
   return (
-    <Diagram width={size} height={size} displayWidth={size} labels={labels}>
-      <AlarmCircle size={size} pointsPerM={pointsPerM} radiusM={radiusM} tone={tone} />
-      {ringRadiiM.map(ringRadiusM => (
-        <Circle
-          key={ringRadiusM}
-          cx={center.x}
-          cy={center.y}
-          r={ringRadiusM * pointsPerM}
-          fill="none"
-          stroke={colors.muted}
-          strokeOpacity={0.3}
+    <Diagram
+      width={size}
+      height={size}
+      displayWidth={size}
+      labels={labels}
+      canvas={
+        <AlarmCircle
+          size={size}
+          pointsPerM={pointsPerM}
+          radiusM={radiusM}
+          tone={tone}
+          overlay={overlay}
         />
-      ))}
-      {points && <TrackPaths points={points} />}
-      {ageMark && (
-        <Circle cx={ageMark.point.x} cy={ageMark.point.y} r={2} fill={colors.headerHighlight} />
-      )}
-    </Diagram>
+      }
+    />
   );
 });

@@ -36,13 +36,11 @@ export function findRingInterval(radius: number): number {
   );
 }
 
-/** Returns the bearing ticks inside a circle as one path. Every third one is longer. */
-export function buildTickPath(center: Point, radius: number): string {
-  const ticks = createRange(360 / TICK_INTERVAL_DEG).map(index => {
-    const bearingDeg = index * TICK_INTERVAL_DEG;
-    const outer = getPolarPoint(center, radius, bearingDeg);
-    const inner = getPolarPoint(center, radius * (index % 3 === 0 ? 0.945 : 0.972), bearingDeg);
-    return `M${outer.x.toFixed(1)} ${outer.y.toFixed(1)}L${inner.x.toFixed(1)} ${inner.y.toFixed(1)}`;
-  });
-  return ticks.join('');
-}
+/** The bearing ticks inside a circle of radius 1 around the origin. Every third one is longer. */
+export const UNIT_TICK_PATH = createRange(360 / TICK_INTERVAL_DEG)
+  .map(index => {
+    const { x, y } = getPolarPoint({ x: 0, y: 0 }, 1, index * TICK_INTERVAL_DEG);
+    const formatEnd = (radius: number) => `${(radius * x).toFixed(4)} ${(radius * y).toFixed(4)}`;
+    return `M${formatEnd(1)}L${formatEnd(index % 3 === 0 ? 0.945 : 0.972)}`;
+  })
+  .join('');

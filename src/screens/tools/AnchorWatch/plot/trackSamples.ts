@@ -1,7 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { computeAnchorOffset, type TrackPoint } from '../../../../domain/anchor/swingTrack';
 import { memoizeByObject } from '../../../../domain/memoizeByObject';
-import { projectOffset } from './plotGeometry';
 
 export interface DistanceSample {
   timeMs: number;
@@ -9,22 +8,16 @@ export interface DistanceSample {
 }
 
 /** Returns a function that measures each point once, until the anchor moves. */
-export const getTrackSampler = lruMemoize((lat: number, lon: number) =>
+const getTrackSampler = lruMemoize((lat: number, lon: number) =>
   memoizeByObject((point: TrackPoint) => {
     const { eastM, northM } = computeAnchorOffset({ lat, lon }, point);
-    return { eastM, northM, distanceM: Math.hypot(eastM, northM), timeMs: point.timeMs };
+    return { eastM, northM, distanceM: Math.sqrt(eastM ** 2 + northM ** 2), timeMs: point.timeMs };
   }),
 );
 
-/** Returns a function that projects each point once, until the anchor or the scale changes. */
-export const getTrackProjector = lruMemoize(
-  (lat: number, lon: number, size: number, pointsPerM: number) => {
-    const getSample = getTrackSampler(lat, lon);
-    return memoizeByObject((point: TrackPoint) => {
-      const { x, y } = projectOffset({ size, pointsPerM }, getSample(point));
-      return { x, y, timeMs: point.timeMs };
-    });
-  },
+/** The plot and the trace share the result. */
+export const getTrackSamples = lruMemoize((track: TrackPoint[], lat: number, lon: number) =>
+  track.map(getTrackSampler(lat, lon)),
 );
 
 /**
@@ -36,10 +29,11 @@ export function listTraceRuns(samples: DistanceSample[], intervalMs: number, max
   const lastSample = samples[samples.length - 1];
   let run: DistanceSample[] = [];
   let previousMs = -Infinity;
+  let intervalEndMs = -Infinity;
   for (const sample of samples) {
     if (sample.timeMs - previousMs > maxGapMs) runs.push((run = []));
-    const isSameInterval =
-      Math.floor(sample.timeMs / intervalMs) === Math.floor(previousMs / intervalMs);
+    const isSameInterval = sample.timeMs < intervalEndMs;
+    if (!isSameInterval) intervalEndMs = (Math.floor(sample.timeMs / intervalMs) + 1) * intervalMs;
     const keptSample = run[run.length - 1];
     const isReplaceable = keptSample && run.length > 1 && isSameInterval;
     if (!isReplaceable || sample === lastSample) run.push(sample);

@@ -34,7 +34,7 @@ function Wedge({ radius }: { radius: number }) {
     d: buildRingSectorPath(start, 0, radius, -WEDGE_ANGLE_DEG, 0),
     fill: { id: 'sweep', start, end, stops },
   };
-  return <ShapeCanvas backdropShapes={[]} shapes={[wedge]} />;
+  return <ShapeCanvas shapes={[wedge]} />;
 }
 
 /** A wedge that turns about own ship, as a sign that the data is live. */

@@ -4,12 +4,11 @@ import {
   listBearingsDeg,
   type Point,
 } from '../../../../components/diagrams/polarGeometry';
-import type { PathShape } from '../../../../components/diagrams/vectorShape';
+import { createRotationMatrix, type PathShape } from '../../../../components/diagrams/vectorShape';
 import { toDegrees } from '../../../../domain/geodesy/angles';
 import type { RadarColors } from '../../../../styles/radarColors';
 import { buildCirclePath, formatPoint } from './buildTargetLayers';
 import { BEARING_LABEL_STEP_DEG, listRangeRings, RANGE_LABEL_EXTENT } from './layOutScaleLabels';
-import { createRotationMatrix } from './scopeShapes';
 import { getOuterRadius, type ScopeView } from './scopeView';
 
 const TICK_STEP_DEG = 5;

@@ -3,8 +3,7 @@ import {
   getPolarPoint,
   type Point,
 } from '../../../../components/diagrams/polarGeometry';
-import type { Matrix, PathShape } from '../../../../components/diagrams/vectorShape';
-import { toRadians } from '../../../../domain/geodesy/angles';
+import { createRotationMatrix, type PathShape } from '../../../../components/diagrams/vectorShape';
 import { ZERO_VECTOR } from '../../../../domain/radar/planeVector';
 import type { RadarSettings } from '../../../../domain/radar/radarSettings';
 import { advanceOffset } from '../../../../domain/radar/relativeMotion';
@@ -32,13 +31,6 @@ interface ShapeContext {
 
 function buildLinePath(start: Point, end: Point): string {
   return `M${formatPoint(start)}L${formatPoint(end)}`;
-}
-
-/** Rotates clockwise by `angleDeg`, and then moves the origin to `x` and `y`. */
-export function createRotationMatrix(angleDeg: number, { x, y }: Point): Matrix {
-  const sine = Math.sin(toRadians(angleDeg));
-  const cosine = Math.cos(toRadians(angleDeg));
-  return [cosine, sine, -sine, cosine, x, y];
 }
 
 /** A framed view shows true motion, so its vectors are true too. */
