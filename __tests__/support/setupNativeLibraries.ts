@@ -6,7 +6,8 @@ jest.mock(
 // Skia has no native bindings here. Its drawing functions are tested through CanvasKit.
 jest.mock('@shopify/react-native-skia', () => {
   const Skia = new Proxy(() => {}, { get: () => Skia, apply: () => Skia });
-  return { Skia, Canvas: () => null, SkiaPictureView: () => null };
+  const loadData = () => new Promise(() => {});
+  return { Skia, loadData, Canvas: () => null, SkiaPictureView: () => null };
 });
 
 // The stack navigator and react-native-modal read this deprecated export, which warns once.

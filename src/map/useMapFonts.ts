@@ -7,6 +7,7 @@ import { FONT_FAMILIES } from '../styles/typography';
 
 export interface MapFonts {
   provider: SkTypefaceFontProvider;
+  regular: SkTypeface;
   semibold: SkTypeface;
 }
 
@@ -27,7 +28,7 @@ async function loadFonts(): Promise<void> {
   const provider = loadSkia().Skia.TypefaceFontProvider.Make();
   provider.registerFont(regular, FONT_FAMILIES.regular);
   provider.registerFont(semibold, FONT_FAMILIES.semibold);
-  loadedFonts.set({ provider, semibold });
+  loadedFonts.set({ provider, regular, semibold });
 }
 
 /** Returns null until the first map has loaded the fonts. Skia's hooks would read them for each map. */

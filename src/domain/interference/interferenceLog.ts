@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { Position } from '../geodesy/position';
 import type { Receiver } from '../location/observedFix';
+import { memoizeByObject } from '../memoizeByObject';
 import { getEvidenceKey, type Evidence } from './evidence';
 import type { interferenceEntrySchema } from './interferenceLogSchema';
 
@@ -14,8 +15,19 @@ export interface Observation {
   position: Position | null;
 }
 
+/** Every fix reads the log several times, and it seldom changes. */
+const summarizeLog = memoizeByObject((log: readonly InterferenceEntry[]) => {
+  const latestJumpsMs: Partial<Record<Receiver, number>> = {};
+  for (const { evidence, startMs } of log) {
+    if (evidence.kind === 'jump') latestJumpsMs[evidence.receiver] ??= startMs;
+  }
+  const currentEvidence = log.filter(entry => entry.endMs === null).map(entry => entry.evidence);
+  return { currentEvidence, latestJumpsMs };
+});
+
+/** `log` must not be mutated afterwards. */
 export function listCurrentEvidence(log: readonly InterferenceEntry[]): Evidence[] {
-  return log.filter(entry => entry.endMs === null).map(entry => entry.evidence);
+  return summarizeLog(log).currentEvidence;
 }
 
 /** Returns null for an open or interrupted entry, and for a jump, which has no duration. */
@@ -27,8 +39,7 @@ export function findLatestJumpMs(
   log: readonly InterferenceEntry[],
   receiver: Receiver,
 ): number | undefined {
-  return log.find(({ evidence }) => evidence.kind === 'jump' && evidence.receiver === receiver)
-    ?.startMs;
+  return summarizeLog(log).latestJumpsMs[receiver];
 }
 
 /** Tells whether the open entries of `log` are exactly the conditions in `evidence`. */

@@ -18,7 +18,6 @@ export function createOwnPositionReader(services: Services) {
     resultEqualityCheck: shallowEqual,
   });
   const getReckonedFix = lruMemoize(resolveReckonedFix);
-  const getEvidence = lruMemoize(listCurrentEvidence);
 
   return (state: RootState, nowMs: number): OwnPositionState => {
     const inputs = readOwnFixInputs(state, services);
@@ -28,7 +27,7 @@ export function createOwnPositionReader(services: Services) {
       ...state.ownPosition,
       fix: inputs.reckoning ? getReckonedFix(inputs.reckoning, nowMs) : receiverFix,
       receiverFix,
-      evidence: getEvidence(state.interferenceLog),
+      evidence: listCurrentEvidence(state.interferenceLog),
       location: stabilizeLocation({ status: services.locationTracker.getSnapshot().status }),
     });
   };

@@ -42,8 +42,9 @@ function listTargets({ targets, settings }: RadarPicture, query: string | null, 
   return listedTargets;
 }
 
-function getItemKey(itemId: string): string {
-  return itemId;
+/** A row keeps its index and takes another target, so that a change of order mounts nothing. */
+function getItemKey(itemId: string, index: number): string {
+  return itemId === FOOTER_ID ? itemId : String(index);
 }
 
 interface RadarSheetContentProps {

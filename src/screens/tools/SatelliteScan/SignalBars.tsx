@@ -1,90 +1,77 @@
-import { memo } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LeftToRight } from '../../../components/common/LeftToRight';
+import { useTextScale } from '../../../components/common/useTextScale';
+import { usePane } from '../../../components/frame/pane';
+import { getItemAt } from '../../../domain/arrays';
 import type { Satellite } from '../../../domain/satellites/satellite';
-import { formatDecimal, UNKNOWN_VALUE } from '../../../domain/text/formatNumbers';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { getConstellationColor } from '../../../styles/constellationColors';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { createThemedStyles, useTheme } from '../../../styles/theme';
+import { useMapFonts } from '../../../map/useMapFonts';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../styles/metrics';
+import { useTheme } from '../../../styles/theme';
+import { MAX_COMPACT_TEXT_SCALE } from '../../../styles/typography';
 import { useReceivedSatellites } from './ReceivedSatellitesProvider';
+import { formatStrength, layOutBars, recordSignalBars, type BarLayout } from './recordSignalBars';
 
-/** A phone's antenna rarely exceeds this. */
-const FULL_SCALE_DB_HZ = 50;
-const FULL_SCALE_HEIGHT = 44;
+interface BarDescriptionProps extends Pick<Satellite, 'name' | 'status'> {
+  strength: string;
+  layout: BarLayout;
+  index: number;
+}
 
-type SignalBarProps = Omit<Satellite, 'id' | 'lookAngles'>;
-
-const SignalBar = memo(function SignalBar({
-  name,
-  constellation,
-  status,
-  cn0DbHz,
-}: SignalBarProps) {
-  const styles = useStyles();
+/** Lies over a bar of the picture, for screen readers. */
+const BarDescription = memo(function BarDescription(props: BarDescriptionProps) {
+  const { name, status, strength, layout, index } = props;
   const { t } = useTranslation('satellites');
-  const color = getConstellationColor(constellation, useTheme().name);
-  const strength = cn0DbHz === null ? UNKNOWN_VALUE : formatDecimal(cn0DbHz, 0);
-  const barStyle = {
-    height: FULL_SCALE_HEIGHT * Math.min(1, (cn0DbHz ?? 0) / FULL_SCALE_DB_HZ),
-    borderColor: color,
-    backgroundColor: status === 'used' ? color : undefined,
-  };
+  const { cellWidth: width, cellHeight: height } = layout;
+  const { x, y } = getItemAt(layout.centers, index);
   return (
     <View
       accessible
       role="img"
       aria-label={t('signalDescription', { name, strength, status: t(`status.${status}`) })}
-      style={styles.column}
-    >
-      <AppText variant="micro" isCompact>
-        {strength}
-      </AppText>
-      <View style={styles.track}>
-        {cn0DbHz !== null && <View style={[styles.bar, barStyle]} />}
-      </View>
-      <AppText variant="micro" color="muted" isCompact>
-        {name}
-      </AppText>
-    </View>
+      style={[styles.cell, { left: x - width / 2, top: y - height / 2, width, height }]}
+    />
   );
 });
 
 export function SignalBars() {
-  const styles = useStyles();
+  const { colors, name: themeName } = useTheme();
+  const { isRtl } = useLanguage();
+  const typeface = useMapFonts()?.regular;
+  const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
+  const { width: paneWidth, insets } = usePane();
+  const width =
+    Math.min(MAX_CONTENT_WIDTH, paneWidth - insets.left - insets.right) - 2 * SPACING.lg;
   const satellites = useReceivedSatellites();
+  const barCount = satellites.length;
+  const layout = useMemo(
+    () => layOutBars(barCount, width, textScale, isRtl),
+    [barCount, isRtl, textScale, width],
+  );
   return (
-    <View style={styles.panel}>
-      {satellites.map(({ id, name, constellation, status, cn0DbHz }) => (
-        <SignalBar
+    <LeftToRight style={[styles.panel, { height: layout.height, backgroundColor: colors.card }]}>
+      <SkiaPictureView
+        picture={recordSignalBars(Skia, satellites, layout, { colors, themeName, typeface })}
+        style={StyleSheet.absoluteFill}
+      />
+      {satellites.map(({ id, name, status, cn0DbHz }, index) => (
+        <BarDescription
           key={id}
           name={name}
-          constellation={constellation}
           status={status}
-          cn0DbHz={cn0DbHz && Math.round(cn0DbHz)}
+          strength={formatStrength(cn0DbHz)}
+          layout={layout}
+          index={index}
         />
       ))}
-    </View>
+    </LeftToRight>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  panel: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: SPACING.md,
-    padding: SPACING.md,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.card,
-  },
-  column: { minWidth: 33, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  track: {
-    width: 12,
-    height: FULL_SCALE_HEIGHT,
-    justifyContent: 'flex-end',
-    borderRadius: 4,
-    backgroundColor: colors.raised,
-  },
-  bar: { borderWidth: 1.5, borderRadius: 4 },
-}));
+const styles = StyleSheet.create({
+  panel: { borderRadius: RADIUS.md },
+  cell: { position: 'absolute' },
+});

@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 import { useTextScale } from '../../../components/common/useTextScale';
@@ -104,15 +104,18 @@ export function SkyPlot({ satellites, size, minFontSize }: SkyPlotProps) {
     })),
     fontSize,
   });
-  const createLabels = (labels: typeof ringLabels, color: string) =>
-    labels.map(({ x, y, text }) => ({ x, y, text, color, fontSize, weight: 'regular' }) as const);
+  const labels = useMemo(() => {
+    const createLabels = (texts: typeof ringLabels, color: string) =>
+      texts.map(({ x, y, text }) => ({ x, y, text, color, fontSize, weight: 'regular' }) as const);
+    return [...createLabels(ringLabels, colors.muted), ...createLabels(nameLabels, colors.text)];
+  }, [colors, fontSize, nameLabels, ringLabels]);
   return (
     <Diagram
       width={SCOPE_SIZE}
       height={SCOPE_SIZE}
       displayWidth={size}
       description={t('skyDescription', { satelliteCount: satellites.length })}
-      labels={[...createLabels(ringLabels, colors.muted), ...createLabels(nameLabels, colors.text)]}
+      labels={labels}
       isTextSizeFixed
     >
       <SkyDome />

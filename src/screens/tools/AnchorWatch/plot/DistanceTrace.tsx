@@ -104,12 +104,12 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
             displayWidth={width}
             height={height}
             labels={listLabels(lastSample)}
-            canvas={
+            renderCanvas={() => (
               <SkiaPictureView
                 picture={recordTrace(Skia, trace, colors)}
                 style={StyleSheet.absoluteFill}
               />
-            }
+            )}
           />
         )}
       </View>

@@ -94,7 +94,7 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
       height={size}
       displayWidth={size}
       labels={labels}
-      canvas={
+      renderCanvas={() => (
         <AlarmCircle
           size={size}
           pointsPerM={pointsPerM}
@@ -102,7 +102,7 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
           tone={tone}
           overlay={overlay}
         />
-      }
+      )}
     />
   );
 });

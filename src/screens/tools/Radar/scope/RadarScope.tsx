@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,7 +5,6 @@ import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { guardPress } from '../../../../components/common/tapGuard';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
-import { recordShapes } from '../../../../components/diagrams/recordShapes';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { useServices } from '../../../../hooks/useServices';
@@ -22,11 +20,10 @@ import { CalloutLabel } from './CalloutLabel';
 import { ChartLayer } from './ChartLayer';
 import { findNearestBoxPoint, type PositionedCallout } from './layOutCallouts';
 import { selectRangeLabelAngleDeg } from './layOutScaleLabels';
-import { listRingShapes } from './listRingShapes';
 import { MarkCanvas } from './MarkCanvas';
 import { packTargets } from './packTargets';
 import { RadarSweep } from './RadarSweep';
-import { BearingLabels, RangeLabels } from './ScaleLabels';
+import { RangeLabels } from './RangeLabels';
 import {
   getVectorMode,
   listLeaderShapes,
@@ -44,6 +41,7 @@ import {
 } from './scopeView';
 import { useCallouts, type Selection } from './useCallouts';
 import { useRangePinch } from './useRangePinch';
+import { useUnderlay } from './useUnderlay';
 
 const MAX_TAP_DISTANCE = MIN_TOUCH_SIZE / 2;
 const SCRIM_ALPHAS = ['FF', 'F7', 'F0', 'E6', 'D9', 'B3', '00'];
@@ -142,8 +140,7 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
   );
   const colors = RADAR_COLORS[useTheme().name];
   const shapeContext = { picture, view, colors };
-  const underlay = recordShapes(Skia, [
-    ...listRingShapes(view, labelAngleDeg, textScale, colors),
+  const underlay = useUnderlay(view, labelAngleDeg, coveredBoxes, [
     ...listLeaderShapes(callouts),
     ...(selection ? listSelectionShapes(shapeContext, selection) : []),
     ...listOwnShipShapes(shapeContext),
@@ -181,12 +178,11 @@ function ScopeLayers({ area, selectedId, onSelect }: RadarScopeProps) {
         <ChartLayer view={view} />
         {isLive && <RadarSweep view={view} />}
         <RangeLabels view={view} labelAngleDeg={labelAngleDeg} coveredBoxes={coveredBoxes} />
-        {!view.isFramed && <BearingLabels view={view} coveredBoxes={coveredBoxes} />}
         <MarkCanvas scene={{ underlay, targets: packedTargets, view, vectorMinutes, colors }} />
         <TopScrim height={view.top + (isAreaWide(area) && !view.isFramed ? 0 : SPACING.lg)} />
-        {callouts.map(({ id, box, title, detail, color }) => (
+        {callouts.map(({ box, title, detail, color }, index) => (
           <CalloutLabel
-            key={id}
+            key={index}
             {...box}
             title={title}
             detail={detail}

@@ -57,13 +57,16 @@ export function createBox({ x, y }: Point, halfWidth: number, halfHeight: number
   };
 }
 
-export function areOverlapping(first: Bounds, second: Bounds): boolean {
-  return (
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom
-  );
+/** True if `box` overlaps none of `others`. */
+export function isBoxClear(
+  { left, top, right, bottom }: Bounds,
+  others: readonly Bounds[],
+): boolean {
+  for (const other of others) {
+    if (left < other.right && other.left < right && top < other.bottom && other.top < bottom)
+      return false;
+  }
+  return true;
 }
 
 export function findNearestBoxPoint({ left, top, right, bottom }: Bounds, { x, y }: Point): Point {
@@ -96,7 +99,9 @@ export function countCoveredSymbols(box: Bounds, points: readonly Point[]): numb
   const top = box.top - SYMBOL_CLEARANCE;
   const right = box.right + SYMBOL_CLEARANCE;
   const bottom = box.bottom + SYMBOL_CLEARANCE;
-  return points.filter(({ x, y }) => y > top && y < bottom && x > left && x < right).length;
+  let count = 0;
+  for (const { x, y } of points) if (y > top && y < bottom && x > left && x < right) count++;
+  return count;
 }
 
 interface CalloutSpace {
@@ -184,7 +189,7 @@ export function layOutCallouts(
   const { ownPoint } = space;
   const anchors = callouts.map(callout => callout.anchor);
   const reservedBoxes = [...[ownPoint, ...anchors].map(createSymbolBox), ...space.reservedBoxes];
-  const isFree = (box: Bounds) => !reservedBoxes.some(other => areOverlapping(box, other));
+  const isFree = (box: Bounds) => isBoxClear(box, reservedBoxes);
   return callouts.flatMap((callout, index) => {
     const isUnambiguous = (box: Bounds) =>
       isFree(box) && !isBoxAmbiguous(box, callout.anchor, anchors, ownPoint);

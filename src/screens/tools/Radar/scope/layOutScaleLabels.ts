@@ -6,10 +6,11 @@ import {
 import { createRange, getItemAt } from '../../../../domain/arrays';
 import { normalizeSignedAngle } from '../../../../domain/geodesy/angles';
 import type { Bounds } from '../../../../domain/map/mercator';
-import { roundDecimal } from '../../../../domain/text/formatNumbers';
-import { areOverlapping, countCoveredSymbols, createBox } from './layOutCallouts';
+import { padNumber } from '../../../../domain/text/formatNumbers';
+import { countCoveredSymbols, createBox, isBoxClear } from './layOutCallouts';
 import { getOuterRadius, isInsideCanvas, type ScopeView } from './scopeView';
 
+export const SCALE_FONT_SIZE = 11;
 export const BEARING_LABEL_STEP_DEG = 30;
 /** Half the size of a range ring's label, at the default text size. */
 export const RANGE_LABEL_EXTENT = { x: 22, y: 9 };
@@ -32,7 +33,7 @@ interface RangeRing {
 export function listRangeRings(view: ScopeView, labelAngleDeg: number): RangeRing[] {
   const center = { x: view.centerX, y: view.centerY };
   return createRange(view.isFramed ? view.ringCount : view.ringCount - 1).map(index => {
-    const rangeNm = roundDecimal((index + 1) * view.ringStepNm, 3);
+    const rangeNm = Math.round((index + 1) * view.ringStepNm * 1000) / 1000;
     const point = getPolarPoint(center, rangeNm * view.unitsPerNm, labelAngleDeg);
     const hasRoom =
       isInsideCanvas(point, view, RANGE_LABEL_EXTENT.x) && point.y < view.height - BOTTOM_MARGIN;
@@ -66,8 +67,7 @@ export function selectRangeLabelAngleDeg(
     const boxes = listRangeRings(view, angleDeg).flatMap(({ labelPoint }) =>
       labelPoint ? createRangeLabelBox(labelPoint, textScale) : [],
     );
-    const isOnLabel = (other: Bounds) => boxes.some(box => areOverlapping(box, other));
-    if (boxes.length === 0 || coveredBoxes.some(isOnLabel)) continue;
+    if (boxes.length === 0 || !boxes.every(box => isBoxClear(box, coveredBoxes))) continue;
     if (boxes.every(box => countCoveredSymbols(box, symbolPoints) === 0)) return angleDeg;
     uncoveredAngleDeg ??= angleDeg;
   }
@@ -87,6 +87,7 @@ export function listBearingLabels(view: ScopeView, textScale: number) {
       y: view.centerY + direction.y * distance,
     };
     const box = createBox(point, extentX, extentY);
-    return box.left >= 0 && box.right <= view.width ? { bearingDeg, point, box } : [];
+    const text = bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3);
+    return box.left >= 0 && box.right <= view.width ? { x: point.x, y: point.y, text, box } : [];
   });
 }

@@ -1,6 +1,6 @@
 import type { RadarSettings } from '../../../../domain/radar/radarSettings';
 import { MIN_SPEED_KN, type AisReport, type TrackedTarget } from '../../../../domain/radar/target';
-import { getTargetColorName, TARGET_COLOR_NAMES } from '../targetStyles';
+import { getTargetColorName, TARGET_COLOR_NAMES, type TargetColorName } from '../targetStyles';
 
 /**
  * A target is `PACKED_FIELD_COUNT` numbers: its offset east and north in NM, its vector east and north
@@ -10,6 +10,10 @@ import { getTargetColorName, TARGET_COLOR_NAMES } from '../targetStyles';
 export type PackedTargets = Float32Array;
 export const PACKED_FIELD_COUNT = 8;
 export const SYMBOL_CODES = { vessel: 0, beacon: 1, aid: 2, virtualAid: 3 };
+
+const COLOR_INDEXES = Object.fromEntries(
+  TARGET_COLOR_NAMES.map((name, index) => [name, index]),
+) as Record<TargetColorName, number>;
 
 /** Returns the heading, or else the course of a vessel that is moving. */
 export function getSymbolDirectionDeg(report: AisReport): number | null {
@@ -28,7 +32,6 @@ export function packTargets(
   vectorMode: RadarSettings['vectorMode'],
 ): PackedTargets {
   const fields = new Float32Array(targets.length * PACKED_FIELD_COUNT);
-  const colorNames = TARGET_COLOR_NAMES;
   let index = 0;
   for (const target of targets) {
     if (target.risk === 'ownShip') continue;
@@ -39,7 +42,7 @@ export function packTargets(
     fields[index++] = vectorKn ? vectorKn.north : NaN;
     fields[index++] = getSymbolDirectionDeg(target.report) ?? NaN;
     fields[index++] = getSymbolCode(target);
-    fields[index++] = colorNames.indexOf(getTargetColorName(target));
+    fields[index++] = COLOR_INDEXES[getTargetColorName(target)];
     fields[index++] = target.isStale ? 1 : 0;
   }
   return index === fields.length ? fields : fields.slice(0, index);

@@ -4,16 +4,14 @@ import { AppText } from '../../../../components/common/AppText';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import type { Point } from '../../../../components/diagrams/polarGeometry';
 import type { Bounds } from '../../../../domain/map/mercator';
-import { padNumber } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
 import { joinReading } from '../useTargetFormats';
-import { areOverlapping } from './layOutCallouts';
-import { createRangeLabelBox, listBearingLabels, listRangeRings } from './layOutScaleLabels';
+import { isBoxClear } from './layOutCallouts';
+import { createRangeLabelBox, listRangeRings, SCALE_FONT_SIZE } from './layOutScaleLabels';
 import type { ScopeView } from './scopeView';
 
-const FONT_SIZE = 11;
 const LABEL_BOX = { width: 100, height: 36 };
 
 const ScaleLabel = memo(function ScaleLabel({ x, y, text }: Point & { text: string }) {
@@ -25,28 +23,22 @@ const ScaleLabel = memo(function ScaleLabel({ x, y, text }: Point & { text: stri
       allowFontScaling={false}
       weight="semibold"
       isCentered
-      style={[styles.label, { ...origin, color, fontSize: FONT_SIZE * textScale }]}
+      style={[styles.label, { ...origin, color, fontSize: SCALE_FONT_SIZE * textScale }]}
     >
       {text}
     </AppText>
   );
 });
 
-interface LabelProps {
+interface RangeLabelsProps {
   view: ScopeView;
+  /** The direction on the canvas in which the rings are labelled. */
+  labelAngleDeg: number;
   /** A label that overlaps one of these is left out. */
   coveredBoxes: Bounds[];
 }
 
-function isBoxClear(box: Bounds, coveredBoxes: Bounds[]): boolean {
-  return !coveredBoxes.some(other => areOverlapping(box, other));
-}
-
-export function RangeLabels({
-  view,
-  labelAngleDeg,
-  coveredBoxes,
-}: LabelProps & { labelAngleDeg: number }) {
+export function RangeLabels({ view, labelAngleDeg, coveredBoxes }: RangeLabelsProps) {
   const { t } = useTranslation('radar');
   const textScale = useTextScale();
   return listRangeRings(view, labelAngleDeg).map(
@@ -60,20 +52,6 @@ export function RangeLabels({
         />
       ),
   );
-}
-
-export function BearingLabels({ view, coveredBoxes }: LabelProps) {
-  const textScale = useTextScale();
-  const labels = listBearingLabels(view, textScale);
-  return labels
-    .filter(({ box }) => isBoxClear(box, coveredBoxes))
-    .map(({ bearingDeg, point }) => (
-      <ScaleLabel
-        key={bearingDeg}
-        {...point}
-        text={bearingDeg === 0 ? 'N' : padNumber(bearingDeg, 3)}
-      />
-    ));
 }
 
 const styles = StyleSheet.create({
