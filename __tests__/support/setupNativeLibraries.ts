@@ -9,6 +9,8 @@ jest.mock('@shopify/react-native-skia', () => {
   const loadData = () => new Promise(() => {});
   return { Skia, loadData, Canvas: () => null, SkiaPictureView: () => null };
 });
+jest.mock('../../generated/fonts/IBMPlexSansArabic-Regular.ttf', () => 1);
+jest.mock('../../generated/fonts/IBMPlexSansArabic-SemiBold.ttf', () => 2);
 
 // The stack navigator and react-native-modal read this deprecated export, which warns once.
 const warnSpy = jest.spyOn(console, 'warn').mockImplementation();

@@ -1,10 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createFakeSatellites } from '../../../dev/standIns/fakeSatellites';
 import { SECOND_MS } from '../../../src/domain/time';
 import { advanceTime, launchApp, openTab, pressButton, restartApp } from '../../support/app';
 import { createFeedServices } from '../../support/feeds';
 import { openTabFromRail } from '../../support/rail';
+
+// Only a screen reader has an element for each signal bar.
+beforeEach(() => {
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValue(true);
+});
 
 async function openScan({ services }) {
   await openTab('Tools');

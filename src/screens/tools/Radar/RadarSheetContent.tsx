@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { ScreenList } from '../../../components/common/ScreenList';
 import { useIsSheetAtRest } from '../../../components/frame/sheet';
 import { SheetScrollArea } from '../../../components/frame/SheetScrollArea';
+import { createRange } from '../../../domain/arrays';
 import { isDangerous } from '../../../domain/radar/target';
 import { filterItemsByQuery } from '../../../domain/text/findTextMatches';
 import type { RadarPicture } from '../../../store/radar/readRadarPicture';
@@ -20,10 +22,10 @@ export const LIST_RESTING_FRACTION = 0.32;
 /** With its gap. The sheet's handle and header are as high. */
 const MIN_ROW_HEIGHT = 64;
 const BATCH_ROW_COUNT = 6;
-/** The list grows by pages, so that a change of order far below the viewport does not render it. */
+/** The list grows by pages, so that each update selects few targets. */
 const PAGE_ROW_COUNT = 20;
 /** The footer is the list's last item, so that it mounts only when it is about to be seen. */
-const FOOTER_ID = 'footer';
+const FOOTER_ITEM = -1;
 
 /** Returns the first `maxCount` targets of the list. A search covers every range. */
 function listTargets({ targets, settings }: RadarPicture, query: string | null, maxCount: number) {
@@ -42,11 +44,6 @@ function listTargets({ targets, settings }: RadarPicture, query: string | null, 
   return listedTargets;
 }
 
-/** A row keeps its index and takes another target, so that a change of order mounts nothing. */
-function getItemKey(itemId: string, index: number): string {
-  return itemId === FOOTER_ID ? itemId : String(index);
-}
-
 interface RadarSheetContentProps {
   feed: VesselFeed;
   selectedId: string | null;
@@ -62,15 +59,28 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   const [pageCount, setPageCount] = useState(1);
   const isAtRest = useIsSheetAtRest();
   const maxRowCount = isAtRest ? restingRowCount : pageCount * PAGE_ROW_COUNT;
-  const targetIds = useRadarSelector(snapshot =>
-    selectedId === null ? listTargets(snapshot, query, maxRowCount).map(target => target.id) : [],
+  const selectTargets = useMemo(
+    () => lruMemoize((picture: RadarPicture) => listTargets(picture, query, maxRowCount)),
+    [maxRowCount, query],
   );
-  const isComplete = targetIds.length < maxRowCount;
+  const rowCount = useRadarSelector(snapshot =>
+    selectedId === null ? selectTargets(snapshot).length : 0,
+  );
+  const isComplete = rowCount < maxRowCount;
   const hasFooter = selectedId === null && query === null && isComplete;
+  // The items are indexes and each row selects its target, so a change of order does not render the list.
+  const rowIndexes = createRange(rowCount);
 
-  function renderItem({ item }: { item: string }) {
-    if (item !== FOOTER_ID)
-      return <TargetListItem targetId={item} formatRow={formatRow} onSelect={onSelect} />;
+  function renderItem({ item }: { item: number }) {
+    if (item !== FOOTER_ITEM)
+      return (
+        <TargetListItem
+          index={item}
+          selectTargets={selectTargets}
+          formatRow={formatRow}
+          onSelect={onSelect}
+        />
+      );
     return (
       <View style={styles.footer}>
         <ListFooter feed={feed} />
@@ -79,7 +89,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   }
 
   function renderHeader() {
-    if (query !== null) return targetIds.length === 0 ? <NoMatchNotice /> : undefined;
+    if (query !== null) return rowCount === 0 ? <NoMatchNotice /> : undefined;
     return (
       <>
         <PositionNotices />
@@ -92,9 +102,9 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
     <ScreenList
       {...scrollProps}
       testID="radar-list"
-      data={hasFooter ? [...targetIds, FOOTER_ID] : targetIds}
+      data={hasFooter ? [...rowIndexes, FOOTER_ITEM] : rowIndexes}
       filterKey={JSON.stringify([selectedId, query])}
-      keyExtractor={getItemKey}
+      keyExtractor={item => String(item)}
       renderItem={renderItem}
       initialNumToRender={BATCH_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}

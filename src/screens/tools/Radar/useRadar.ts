@@ -1,4 +1,3 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { useVessels } from '../../../hooks/feeds/useVessels';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -21,15 +20,27 @@ export function useRadarMonitor(): RadarMonitor {
   return monitor;
 }
 
+/** React reads a value several times, so `selector` runs only for a new snapshot. */
+function createReader<Value>(
+  monitor: RadarMonitor,
+  selector: (snapshot: RadarSnapshot) => Value,
+  stabilizeValue: (value: Value) => Value,
+): () => Value {
+  let latestSnapshot: RadarSnapshot | undefined;
+  let value: Value;
+  return () => {
+    const snapshot = monitor.getSnapshot();
+    if (snapshot !== latestSnapshot) value = stabilizeValue(selector(snapshot));
+    latestSnapshot = snapshot;
+    return value;
+  };
+}
+
 /** Renders only if the result of `selector` is not shallowly equal to its previous one. */
 export function useRadarSelector<Value>(selector: (snapshot: RadarSnapshot) => Value): Value {
   const monitor = useRadarMonitor();
   const [stabilizeValue] = useState(createStabilizer);
-  // React reads a snapshot several times.
-  const selectValue = lruMemoize(selector);
-  return useSyncExternalStore(monitor.subscribe, () =>
-    stabilizeValue(selectValue(monitor.getSnapshot())),
-  );
+  return useSyncExternalStore(monitor.subscribe, createReader(monitor, selector, stabilizeValue));
 }
 
 /** Renders at every update. */

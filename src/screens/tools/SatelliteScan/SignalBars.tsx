@@ -2,6 +2,7 @@ import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeftToRight } from '../../../components/common/LeftToRight';
+import { useIsScreenReaderOn } from '../../../components/common/useIsScreenReaderOn';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { usePane } from '../../../components/frame/pane';
 import { getItemAt } from '../../../domain/arrays';
@@ -40,6 +41,7 @@ const BarDescription = memo(function BarDescription(props: BarDescriptionProps) 
 export function SignalBars() {
   const { colors, name: themeName } = useTheme();
   const { isRtl } = useLanguage();
+  const isScreenReaderOn = useIsScreenReaderOn();
   const typeface = useMapFonts()?.regular;
   const textScale = Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
   const { width: paneWidth, insets } = usePane();
@@ -57,16 +59,17 @@ export function SignalBars() {
         picture={recordSignalBars(Skia, satellites, layout, { colors, themeName, typeface })}
         style={StyleSheet.absoluteFill}
       />
-      {satellites.map(({ id, name, status, cn0DbHz }, index) => (
-        <BarDescription
-          key={id}
-          name={name}
-          status={status}
-          strength={formatStrength(cn0DbHz)}
-          layout={layout}
-          index={index}
-        />
-      ))}
+      {isScreenReaderOn &&
+        satellites.map(({ id, name, status, cn0DbHz }, index) => (
+          <BarDescription
+            key={id}
+            name={name}
+            status={status}
+            strength={formatStrength(cn0DbHz)}
+            layout={layout}
+            index={index}
+          />
+        ))}
     </LeftToRight>
   );
 }

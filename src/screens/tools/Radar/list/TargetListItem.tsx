@@ -5,9 +5,9 @@ import { getDirectionDeg } from '../../../../domain/radar/planeVector';
 import { isDangerous, type TrackedTarget } from '../../../../domain/radar/target';
 import { formatBearing } from '../../../../domain/text/formatNumbers';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
 import { layout } from '../../../../styles/layout';
 import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
-import { findTarget } from '../target/useTarget';
 import { getSilhouetteName } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
 import { useRadarSelector } from '../useRadar';
@@ -48,16 +48,21 @@ export function useRowFormatter(): RowFormatter {
   };
 }
 
-/** Subscribes to its own target, and renders only when a text of its row changes. */
-export const TargetListItem = memo(function TargetListItem({
-  targetId,
-  formatRow,
-  onSelect,
-}: Pick<TargetRowProps, 'targetId' | 'onSelect'> & { formatRow: RowFormatter }) {
+interface TargetListItemProps extends Pick<TargetRowProps, 'onSelect'> {
+  /** In the result of `selectTargets`. */
+  index: number;
+  selectTargets(picture: RadarPicture): TrackedTarget[];
+  formatRow: RowFormatter;
+}
+
+/** Subscribes to the target at `index`, and renders only when a text of its row changes. */
+export const TargetListItem = memo(function TargetListItem(props: TargetListItemProps) {
+  const { index, selectTargets, formatRow, onSelect } = props;
   const rowProps = useRadarSelector(snapshot => {
-    const target = findTarget(snapshot, targetId);
+    const target = selectTargets(snapshot)[index];
     return target && formatRow(target);
   });
+  const targetId = rowProps?.targetId;
   const candidate = useRadarSelector(({ ownEchoCandidate }) =>
     ownEchoCandidate?.id === targetId ? ownEchoCandidate : null,
   );

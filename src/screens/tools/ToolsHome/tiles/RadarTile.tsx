@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
-import { buildLinePath } from '../../../../components/diagrams/buildLinePath';
+import { Circle, Path } from 'react-native-svg';
+import { buildCirclePath } from '../../../../components/diagrams/polarGeometry';
 import { PaletteScope } from '../../../../components/frame/PaletteScope';
 import { isDangerous, isOtherVessel, type TrackedTarget } from '../../../../domain/radar/target';
 import { MINUTE_MS, SECOND_MS } from '../../../../domain/time';
@@ -19,6 +19,9 @@ import { LiveTile, type TileReading } from './LiveTile';
 import { DIAL_RADIUS, TileDial } from './TileDial';
 
 const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
+const RINGS_PATH = [1, 2]
+  .map(count => buildCirclePath({ x: 0, y: 0 }, (count * DIAL_RADIUS) / 3))
+  .join('');
 
 /** Returns the picture while the ship's own AIS is live. The home never asks the server for vessels. */
 function useLivePicture(): RadarPicture | null {
@@ -32,13 +35,14 @@ function useLivePicture(): RadarPicture | null {
   }, [isReceiving, nowMs, services, store]);
 }
 
+/** Rounds to whole points, which format faster than fractions. */
 function buildEchoPath(targets: readonly TrackedTarget[], rangeNm: number): string {
   const unitsPerNm = DIAL_RADIUS / rangeNm;
   return targets
     .filter(target => target.rangeNm <= rangeNm)
     .map(
-      ({ offsetNm: { east, north } }) =>
-        `${buildLinePath([{ x: east * unitsPerNm, y: -north * unitsPerNm }])}h0.1`,
+      ({ offsetNm }) =>
+        `M${Math.round(offsetNm.east * unitsPerNm)} ${Math.round(-offsetNm.north * unitsPerNm)}h0.1`,
     )
     .join('');
 }
@@ -85,10 +89,7 @@ function ScopeTile() {
       purpose={t('purpose.Radar')}
       picture={
         <TileDial fill={colors.slate} stroke={colors.primary}>
-          <G stroke={colors.primary} strokeOpacity={0.45}>
-            <Circle r={DIAL_RADIUS / 3} />
-            <Circle r={(DIAL_RADIUS * 2) / 3} />
-          </G>
+          <Path d={RINGS_PATH} stroke={colors.primary} strokeOpacity={0.45} />
           <Path
             d={`M0,0V${-DIAL_RADIUS}A${DIAL_RADIUS},${DIAL_RADIUS} 0 0 1 ${DIAL_RADIUS * Math.SQRT1_2},${-DIAL_RADIUS * Math.SQRT1_2}Z`}
             fill={colors.primary}

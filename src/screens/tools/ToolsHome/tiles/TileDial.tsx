@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 const DIAL_SIZE = 58;
 export const DIAL_RADIUS = DIAL_SIZE / 2 - 1;
+const VIEW_BOX = `${-DIAL_SIZE / 2} ${-DIAL_SIZE / 2} ${DIAL_SIZE} ${DIAL_SIZE}`;
 
 interface TileDialProps {
   fill: string;
@@ -13,18 +14,17 @@ interface TileDialProps {
 
 /** The round picture of a tile, north up. */
 export function TileDial({ fill, stroke, children }: TileDialProps) {
-  const center = DIAL_SIZE / 2;
   return (
-    <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
-      <G
-        transform={`translate(${center} ${center})`}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Circle r={DIAL_RADIUS} fill={fill} stroke={stroke} strokeWidth={1.5} />
-        {children}
-      </G>
+    <Svg
+      width={DIAL_SIZE}
+      height={DIAL_SIZE}
+      viewBox={VIEW_BOX}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Circle r={DIAL_RADIUS} fill={fill} stroke={stroke} strokeWidth={1.5} />
+      {children}
     </Svg>
   );
 }
