@@ -25,7 +25,7 @@ const BATCH_ROW_COUNT = 6;
 /** The list grows by pages, so that each update selects few targets. */
 const PAGE_ROW_COUNT = 20;
 /** The footer is the list's last item, so that it mounts only when it is about to be seen. */
-const FOOTER_ITEM = -1;
+const FOOTER_ITEM = 'footer';
 
 /** Returns the first `maxCount` targets of the list. A search covers every range. */
 function listTargets({ targets, settings }: RadarPicture, query: string | null, maxCount: number) {
@@ -71,7 +71,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   // The items are indexes and each row selects its target, so a change of order does not render the list.
   const rowIndexes = createRange(rowCount);
 
-  function renderItem({ item }: { item: number }) {
+  function renderItem({ item }: { item: number | typeof FOOTER_ITEM }) {
     if (item !== FOOTER_ITEM)
       return (
         <TargetListItem
@@ -99,7 +99,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   }
 
   return (
-    <ScreenList
+    <ScreenList<number | typeof FOOTER_ITEM>
       {...scrollProps}
       testID="radar-list"
       data={hasFooter ? [...rowIndexes, FOOTER_ITEM] : rowIndexes}
