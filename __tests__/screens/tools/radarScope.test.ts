@@ -169,6 +169,14 @@ test("the rings' labels avoid own course and a target", () => {
   expect(selectRangeLabelAngleDeg(view, 0, { coveredBoxes: [], symbolPoints }, 1)).toBe(-30);
 });
 
+test("where every direction has a target, the rings' labels cover the fewest", () => {
+  const view = createCenteredView(AREA, 6, 0);
+  const { getPoint } = createViewProjection(view);
+  const bearingsDeg = [0, 0, 30, 60, 120, 150, 180, 210, 240, 300, 330];
+  const symbolPoints = bearingsDeg.map(bearingDeg => getPoint(createVector(bearingDeg, 4)));
+  expect(selectRangeLabelAngleDeg(view, null, { coveredBoxes: [], symbolPoints }, 1)).toBe(30);
+});
+
 test.each([1, 2])('at text scale %i, no bearing label touches the outer ring', textScale => {
   const view = createCenteredView(AREA, 6, 17, textScale);
   const center = { x: view.centerX, y: view.centerY };

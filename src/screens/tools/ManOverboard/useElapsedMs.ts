@@ -33,13 +33,13 @@ function createClock(store: AppStore, services: Services) {
   return { subscribe, getNowMs: () => nowMs };
 }
 
-/** Returns the time since `startMs`, rounded up to whole seconds. */
+/** Returns the time since `startMs`, rounded down to whole seconds. */
 export function useElapsedMs(startMs: number): number {
   const store = useAppStore();
   const services = useServices();
   const [clock] = useState(() => createClock(store, services));
   return useSyncExternalStore(
     useActiveSubscription(clock.subscribe),
-    () => Math.ceil((clock.getNowMs() - startMs) / SECOND_MS) * SECOND_MS,
+    () => Math.floor((clock.getNowMs() - startMs) / SECOND_MS) * SECOND_MS,
   );
 }

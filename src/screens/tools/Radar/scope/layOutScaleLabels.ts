@@ -45,7 +45,7 @@ export function createRangeLabelBox(labelPoint: Point, textScale: number): Bound
   return createBox(labelPoint, RANGE_LABEL_EXTENT.x * textScale, RANGE_LABEL_EXTENT.y * textScale);
 }
 
-/** Returns a direction for the rings' labels: off own course and, if possible, off the boxes. */
+/** Returns a direction for the rings' labels: off own course and the boxes, and on the fewest symbols. */
 export function selectRangeLabelAngleDeg(
   view: ScopeView,
   courseDeg: number | null,
@@ -62,16 +62,17 @@ export function selectRangeLabelAngleDeg(
         COURSE_CLEARANCE_DEG,
   );
 
-  let uncoveredAngleDeg;
+  let best = { angleDeg: getItemAt(anglesDeg, 0), symbolCount: Infinity };
   for (const angleDeg of anglesDeg) {
     const boxes = listRangeRings(view, angleDeg).flatMap(({ labelPoint }) =>
       labelPoint ? createRangeLabelBox(labelPoint, textScale) : [],
     );
     if (boxes.length === 0 || !boxes.every(box => isBoxClear(box, coveredBoxes))) continue;
-    if (boxes.every(box => countCoveredSymbols(box, symbolPoints) === 0)) return angleDeg;
-    uncoveredAngleDeg ??= angleDeg;
+    const symbolCount = boxes.reduce((sum, box) => sum + countCoveredSymbols(box, symbolPoints), 0);
+    if (symbolCount === 0) return angleDeg;
+    if (symbolCount < best.symbolCount) best = { angleDeg, symbolCount };
   }
-  return uncoveredAngleDeg ?? getItemAt(anglesDeg, 0);
+  return best.angleDeg;
 }
 
 /** Lists the bearing scale's labels that are on the canvas. */
