@@ -53,7 +53,6 @@ export function RoundFrame({ item, round, footer, ...screenProps }: RoundFramePr
   const isLast = itemIndex === itemCount - 1;
   return (
     <TabletTextScope>
-      {' '}
       <Screen
         figureAspectRatio={DEFAULT_FIGURE_ASPECT_RATIO}
         {...screenProps}

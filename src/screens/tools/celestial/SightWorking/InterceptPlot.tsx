@@ -80,7 +80,6 @@ export function InterceptPlot({ interceptNm, ...roseProps }: InterceptPlotProps)
 
   return (
     <>
-      {' '}
       <AzimuthRose {...roseProps} labels={labels}>
         <Path d={GRID_PATH} stroke={colors.onSlateMuted} strokeOpacity={0.2} />
         <Path d={rightAnglePath} stroke={colors.onSlateMuted} />

@@ -50,7 +50,6 @@ export function ObservationWorking({
   const { language, getText } = useLanguage();
   const figure = (
     <>
-      {' '}
       {warning && (
         <Notice
           tone={warning === 'belowHorizon' ? 'danger' : 'warning'}

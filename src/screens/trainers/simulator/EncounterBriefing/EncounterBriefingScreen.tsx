@@ -74,7 +74,6 @@ export function EncounterBriefingScreen({ route }: StaticScreenProps<{ source: E
 
   return (
     <TabletTextScope>
-      {' '}
       <Screen
         title={title}
         subtitle={scenario && t(`level.${scenario.level}`)}
