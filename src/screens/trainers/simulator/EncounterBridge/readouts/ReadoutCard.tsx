@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../../components/common/AppText';
 import { TONE_COLORS, type Tone } from '../../../../../styles/colors';
 import { layout } from '../../../../../styles/layout';
@@ -9,6 +9,9 @@ import type { BridgeState } from '../bridgeStore';
 import { LiveText } from './LiveText';
 
 const FONT_SIZES = { small: 15, medium: 22, large: 30 };
+/** An upright window of this width gives the cards twice the room. */
+const MIN_ENLARGED_WIDTH = 600;
+const ENLARGEMENT = 1.5;
 
 interface ReadoutCardProps {
   tone?: Tone;
@@ -44,10 +47,17 @@ interface ReadingProps {
 
 /** A label and its figure. The figure has a fixed size, since the console cannot scroll. */
 export function Reading({ label, size, tone, selectText }: ReadingProps) {
-  const fontSize = FONT_SIZES[size];
+  const { width, height } = useWindowDimensions();
+  const isEnlarged = width >= MIN_ENLARGED_WIDTH && height > width;
+  const fontSize = FONT_SIZES[size] * (isEnlarged ? ENLARGEMENT : 1);
   return (
     <View style={styles.reading}>
-      <AppText variant="micro" color="onHeaderMuted" isCompact style={layout.shrink}>
+      <AppText
+        variant={isEnlarged ? 'body' : 'micro'}
+        color="onHeaderMuted"
+        isCompact
+        style={layout.shrink}
+      >
         {label}
       </AppText>
       <LiveText
