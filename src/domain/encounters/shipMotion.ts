@@ -48,11 +48,7 @@ function computeSpeedKn(ship: Ship, durationS: number, windFromDeg: number | und
 }
 
 /** `durationS` must not exceed one step, or a turn overshoots. */
-export function moveShip<Moving extends Ship>(
-  ship: Moving,
-  durationS: number,
-  windFromDeg: number | undefined,
-): Moving {
+export function moveShip(ship: Ship, durationS: number, windFromDeg: number | undefined): Ship {
   const turnRateDegPerS = computeTurnRateDegPerS(ship, durationS);
   const turnedHeadingDeg = ship.headingDeg + turnRateDegPerS * durationS;
   const isSteady = Math.abs(ship.orderedHeadingDeg - turnedHeadingDeg) < HEADING_TOLERANCE_DEG;
@@ -63,5 +59,17 @@ export function moveShip<Moving extends Ship>(
     (ship.speedKn + speedKn) / 2,
   );
   const positionNm = advanceOffset(ship.positionNm, meanVelocityKn, durationS / MINUTE_S);
-  return { ...ship, positionNm, headingDeg, speedKn, turnRateDegPerS };
+  // A run takes hundreds of steps, and a spread would cost more than the rest of each.
+  return {
+    vessel: ship.vessel,
+    category: ship.category,
+    isChannelBound: ship.isChannelBound,
+    fullSpeedKn: ship.fullSpeedKn,
+    positionNm,
+    headingDeg,
+    speedKn,
+    turnRateDegPerS,
+    orderedHeadingDeg: ship.orderedHeadingDeg,
+    speedSetting: ship.speedSetting,
+  };
 }

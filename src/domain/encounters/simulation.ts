@@ -64,7 +64,12 @@ export function moveShips(
   return {
     timeS: frame.timeS + durationS,
     own: moveShip(own, durationS, setup.windFromDeg),
-    targets: frame.targets.map(target => moveShip(target, durationS, setup.windFromDeg)),
+    targets: frame.targets.map(target =>
+      Object.assign(moveShip(target, durationS, setup.windFromDeg), {
+        record: target.record,
+        engagement: target.engagement,
+      }),
+    ),
     heardSignal: frame.heardSignal,
     minEndTimeS: frame.minEndTimeS,
   };
