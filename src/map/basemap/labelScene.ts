@@ -30,7 +30,7 @@ export interface LabelSpace {
   insets?: EdgeInsets;
   obstacleRects?: readonly Rect[];
   markerPoints?: readonly Point[];
-  /** A route. Only its own labels may cross it, and only where they have no other room. */
+  /** A route. Only a label that `isOnRoute` may cross it, and only where it has no other room. */
   lines?: readonly Line[];
 }
 
@@ -111,7 +111,7 @@ const getAppearance = weakMapMemoize(
 );
 
 const getLabelItem = weakMapMemoize((label: MapLabel, createSprite: SpriteFactory) => {
-  const { kind = 'port', isOnRoute = kind === 'marker' || kind === 'card', direction } = label;
+  const { kind = 'port', isOnRoute = kind === 'card', direction } = label;
   return {
     point: projectPosition(label),
     appearance: getAppearance(createSprite(label), kind, isOnRoute, direction),

@@ -17,7 +17,7 @@ export interface MapLabel extends Position {
   kind?: LabelKind;
   /** At a smaller scale the label is omitted. */
   maxNmPerPixel?: number;
-  /** Like a `marker` or a `card`, it crosses the route if it has no other room. */
+  /** Like a `card`, it crosses the route if it has no other room. */
   isOnRoute?: boolean;
   detail?: string;
   badge?: { text: string; icon?: 'wind' | 'waves'; color: string; textColor: string };
