@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, pressButton, pressRadio } from '../../support/app';
-import { LANDSCAPE_TABLET, setWindow } from '../../support/window';
+import { LANDSCAPE_TABLET, PHONE, setWindow } from '../../support/window';
 
 function expectSelection(itemName, title) {
   expect(screen.getByRole('button', { name: itemName, selected: true })).toBeOnTheScreen();
@@ -42,6 +42,33 @@ test('a link to a signal opens it beside the list of signals', async () => {
   await pressButton('See the flags');
 
   expectSelection('Signal NC', 'Signal NC');
+});
+
+test.each([
+  ['tablet to phone', LANDSCAPE_TABLET, PHONE],
+  ['phone to tablet', PHONE, LANDSCAPE_TABLET],
+])('a resize from %s keeps the search text', async (_, initialWindow, nextWindow) => {
+  setWindow(initialWindow);
+  await launchApp();
+  await pressButton(/^Lights/);
+  fireEvent.changeText(screen.getByLabelText('Vessel or light'), 'trawl');
+
+  setWindow(nextWindow);
+
+  expect(screen.getByDisplayValue('trawl')).toBeOnTheScreen();
+});
+
+test('a resize to a phone keeps the signal that was selected after a link', async () => {
+  await launchApp();
+  await pressButton(/Annex IV, illustrated/);
+  await pressButton('Flags N over C');
+  await pressButton('See the flags');
+  await pressRadio('Flags');
+  await pressButton(/^Flag G/);
+
+  setWindow(PHONE);
+
+  expect(screen.getByRole('heading', { name: /^Flag G/ })).toBeOnTheScreen();
 });
 
 test('a change of region selects the equivalent mark', async () => {

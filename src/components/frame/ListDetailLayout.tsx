@@ -41,23 +41,29 @@ interface ListDetailLayoutProps extends ListSelection {
 }
 
 /**
- * Shows a list beside its selected item on a tablet, and the list alone on a phone. A window that is
- * resized from one to the other remounts the list, so the selection is the caller's state.
+ * Shows a list beside its selected item on a tablet, and the list alone on a phone. The list has the
+ * same ancestors in both layouts, so a resize keeps its scroll offset and its typed text.
  */
 export function ListDetailLayout({ children, renderDetail, ...selection }: ListDetailLayoutProps) {
   const styles = useStyles();
   const { width } = usePane();
-  if (!useHasDetailPane()) return children;
+  const hasDetailPane = useHasDetailPane();
   return (
     <View style={styles.row}>
-      <SubPane role="list" side="start" width={LIST_WIDTH}>
-        <SelectionContext value={selection}>
-          <View style={styles.list}>{children}</View>
+      <SubPane
+        role={hasDetailPane ? 'list' : 'single'}
+        side={hasDetailPane ? 'start' : undefined}
+        width={hasDetailPane ? LIST_WIDTH : width}
+      >
+        <SelectionContext value={hasDetailPane ? selection : null}>
+          <View style={hasDetailPane ? styles.list : layout.fill}>{children}</View>
         </SelectionContext>
       </SubPane>
-      <SubPane role="detail" side="end" width={width - LIST_WIDTH}>
-        <View style={layout.fill}>{renderDetail()}</View>
-      </SubPane>
+      {hasDetailPane && (
+        <SubPane role="detail" side="end" width={width - LIST_WIDTH}>
+          <View style={layout.fill}>{renderDetail()}</View>
+        </SubPane>
+      )}
     </View>
   );
 }

@@ -10,9 +10,9 @@ export function FlagDetailScreen({
 }: StaticScreenProps<{ flagId: string; match?: SearchMatch }>) {
   const [flagId, setFlagId] = useState(params.flagId);
   // One flag would leave most of a tablet's window empty.
-  if (useHasDetailPane()) return <FlagListView initialFlagId={flagId} match={params.match} />;
+  const FlagView = useHasDetailPane() ? FlagListView : FlagDetailView;
   return (
-    <FlagDetailView
+    <FlagView
       flagId={flagId}
       match={flagId === params.flagId ? params.match : undefined}
       onSelect={setFlagId}

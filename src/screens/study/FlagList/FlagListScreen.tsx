@@ -1,5 +1,9 @@
+import { useState } from 'react';
+import { flagCatalog } from '../../../catalog/flags';
+import { getItemAt } from '../../../domain/arrays';
 import { FlagListView } from '../shared/flagList/FlagListView';
 
 export function FlagListScreen() {
-  return <FlagListView />;
+  const [flagId, setFlagId] = useState(() => getItemAt(flagCatalog.listAll(), 0).id);
+  return <FlagListView flagId={flagId} onSelect={setFlagId} />;
 }

@@ -3,7 +3,6 @@ import { flagCatalog } from '../../../../catalog/flags';
 import { Screen } from '../../../../components/common/Screen';
 import { Segments } from '../../../../components/common/Segments';
 import { ListDetailLayout } from '../../../../components/frame/ListDetailLayout';
-import { getItemAt } from '../../../../domain/arrays';
 import type { SearchMatch } from '../../../../domain/search/searchMatch';
 import { useScrollReset } from '../../../../hooks/useScrollReset';
 import { useStartQuiz } from '../../../../hooks/useStartQuiz';
@@ -17,16 +16,16 @@ import { HoistSpeller } from './HoistSpeller';
 const VIEWS = ['flags', 'signals', 'spell'] as const;
 
 interface FlagListViewProps {
-  /** The first selection of a tablet's detail pane. */
-  initialFlagId?: string;
+  /** The entry in a tablet's detail pane. */
+  flagId: string;
   /** The search match within that entry. */
   match?: SearchMatch;
+  onSelect(flagId: string): void;
 }
 
-export function FlagListView({ initialFlagId, match }: FlagListViewProps) {
+export function FlagListView({ flagId, match, onSelect }: FlagListViewProps) {
   const { t } = useTranslation('flags');
   const startQuiz = useStartQuiz();
-  const [flagId, setFlagId] = useState(initialFlagId ?? getItemAt(flagCatalog.listAll(), 0).id);
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     flagCatalog.getById(flagId).kind === 'signal' ? 'signals' : 'flags',
   );
@@ -34,14 +33,8 @@ export function FlagListView({ initialFlagId, match }: FlagListViewProps) {
   return (
     <ListDetailLayout
       selectedId={flagId}
-      onSelect={setFlagId}
-      renderDetail={() => (
-        <FlagDetailView
-          flagId={flagId}
-          match={flagId === initialFlagId ? match : undefined}
-          onSelect={setFlagId}
-        />
-      )}
+      onSelect={onSelect}
+      renderDetail={() => <FlagDetailView flagId={flagId} match={match} onSelect={onSelect} />}
     >
       <Screen
         title={t('title')}
