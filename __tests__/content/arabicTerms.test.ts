@@ -52,3 +52,13 @@ describe.each([
     expect(extractStems(synonym)).toEqual(extractStems(phrase));
   });
 });
+
+describe('the two forms of "mast"', () => {
+  test.each(['ضوء صاري', 'ضوء صارٍ', 'ضوء الصاري'])('"%s" matches both', query => {
+    expect(findTextMatches('ضوء صارٍ واحد، وضوء صاري القاطرة', query)).toHaveLength(2);
+  });
+
+  test('the query matches no other word with the same first letters', () => {
+    expect(findTextMatches('صار الصاروخ ظاهرًا', 'صاري')).toEqual([]);
+  });
+});

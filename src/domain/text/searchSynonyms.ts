@@ -53,14 +53,17 @@ const PHRASES_BY_ABBREVIATION = new Map([
   ['vts', ['vessel traffic services', 'vessel traffic service']],
 ]);
 
-/** Returns the other normalized phrases in which the content may write `normalizedWord`. */
+/** An indefinite noun that replaces its final ya with a vowel mark. Without the mark, صار is a verb. */
+const INDEFINITE_FORMS_BY_NOUN = new Map([['صاري', 'صارٍ']]);
+
+/** Returns the other phrases in which the content may write `normalizedWord`. */
 export function listEquivalentPhrases(normalizedWord: string): string[] {
   const britishWord = BRITISH_SPELLINGS.reduce(
     (word, [pattern, replacement]) => word.replace(pattern, replacement),
     normalizedWord,
   );
   const phrases = PHRASES_BY_ABBREVIATION.get(normalizedWord) ?? [
-    findContentWord(normalizedWord) ?? britishWord,
+    findContentWord(normalizedWord) ?? INDEFINITE_FORMS_BY_NOUN.get(normalizedWord) ?? britishWord,
   ];
   return phrases.filter(phrase => phrase !== normalizedWord);
 }
