@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ColorName } from '../../styles/colors';
@@ -53,6 +54,8 @@ interface AnswerOptionProps {
   status: OptionStatus;
   isHalfWidth: boolean;
   variant: TextVariant;
+  /** Attached once the answer is final. */
+  ref?: Ref<View>;
   /** Absent once the answer is final. */
   onPress?(): void;
 }
@@ -64,6 +67,7 @@ export function AnswerOption({
   status,
   isHalfWidth,
   variant,
+  ref,
   onPress,
 }: AnswerOptionProps) {
   const { t } = useTranslation('quiz');
@@ -121,7 +125,12 @@ export function AnswerOption({
   }
   const isUnmarked = status === 'idle' || status === 'other';
   return (
-    <View accessible aria-label={isUnmarked ? text : t(`option.${status}`, { text })} style={style}>
+    <View
+      ref={ref}
+      accessible
+      aria-label={isUnmarked ? text : t(`option.${status}`, { text })}
+      style={style}
+    >
       {content}
     </View>
   );
