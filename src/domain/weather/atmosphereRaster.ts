@@ -147,7 +147,7 @@ function resampleRow(
   const readColumn = (channel: Float32Array, south: number) =>
     southWeight * (channel[south] as number) +
     northWeight * (channel[south + northOffset] as number);
-  // The two sides of the current grid cell.
+  // The two sides of the current grid cell, and the change across it.
   let westIndex = -1;
   let eastIndex = -1;
   let westValue = 0;
@@ -156,6 +156,9 @@ function resampleRow(
   let eastValue = 0;
   let eastU = 0;
   let eastV = 0;
+  let valueChange = 0;
+  let uChange = 0;
+  let vChange = 0;
 
   for (let sampleIndex = 0; sampleIndex < columns.length; sampleIndex++) {
     const column = columns[sampleIndex] as AxisSample;
@@ -169,12 +172,15 @@ function resampleRow(
       eastValue = readColumn(gridValues, southStart + eastIndex);
       eastU = readColumn(gridU, southStart + eastIndex);
       eastV = readColumn(gridV, southStart + eastIndex);
+      valueChange = eastValue - westValue;
+      uChange = eastU - westU;
+      vChange = eastV - westV;
     }
     const index = rasterStart + column.rasterIndex;
     const eastWeight = column.upperWeight;
-    let value = westValue + eastWeight * (eastValue - westValue);
-    let uKn = westU + eastWeight * (eastU - westU);
-    let vKn = westV + eastWeight * (eastV - westV);
+    let value = westValue + eastWeight * valueChange;
+    let uKn = westU + eastWeight * uChange;
+    let vKn = westV + eastWeight * vChange;
     if ((rowShare < 1 || column.share < 1) && !Number.isNaN(values[index])) {
       const coarserShare = 1 - Math.min(rowShare, column.share);
       value += coarserShare * ((values[index] as number) - value);

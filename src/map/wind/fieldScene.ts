@@ -32,10 +32,11 @@ type ColorTable = ReturnType<typeof createColorTable>;
 function lookUpColors(values: Float32Array, { min, step, pixels: colors }: ColorTable) {
   const { length } = values;
   const pixels = new Uint32Array(length);
+  const maxColor = colors[TABLE_STEP_COUNT] as number;
+  const firstEdge = min - step / 2;
   for (let index = 0; index < length; index++) {
-    const entry = ((values[index] as number) - min) / step + 0.5;
-    if (entry > TABLE_STEP_COUNT) pixels[index] = colors[TABLE_STEP_COUNT] as number;
-    else if (entry >= 0) pixels[index] = colors[entry | 0] as number;
+    const entry = ((values[index] as number) - firstEdge) / step;
+    if (entry >= 0) pixels[index] = colors[entry | 0] ?? maxColor;
     else if (entry < 0) pixels[index] = colors[0] as number;
   }
   return pixels;

@@ -8,6 +8,8 @@ import { findAltitudeCrossings, findRiseSetEvents } from '../skyEvents';
 
 const [CIVIL_LIMIT, NAUTICAL_LIMIT] = TWILIGHT_LIMITS;
 const MAX_HALF_DURATION_MS = 6 * HOUR_MS;
+/** The search stops at the first twilight, so it reads the ephemeris only that far. */
+const SEARCH_STEP_MS = 10 * HOUR_MS;
 /** Applies at high latitudes, on a side where the Sun reaches no further limit. */
 const DEFAULT_HALF_DURATION_MS = HOUR_MS;
 
@@ -42,10 +44,13 @@ function computeTwilight(track: SkyTrack, { kind, timeMs: civilMs }: Crossing): 
 /** Returns the twilight in progress or the next, or null if the Sun does not cross −6° in a day. */
 export function findSightTwilight(position: Position, nowMs: number): SightTwilight | null {
   const track = createSkyTrack('sun', position);
-  const range = { startMs: nowMs - MAX_HALF_DURATION_MS, endMs: nowMs + DAY_MS };
-  for (const crossing of findAltitudeCrossings(track, CIVIL_LIMIT.altitudeDeg, range)) {
-    const twilight = computeTwilight(track, crossing);
-    if (twilight.endMs > nowMs) return twilight;
+  const endMs = nowMs + DAY_MS;
+  for (let startMs = nowMs - MAX_HALF_DURATION_MS; startMs < endMs; startMs += SEARCH_STEP_MS) {
+    const range = { startMs, endMs: Math.min(startMs + SEARCH_STEP_MS, endMs) };
+    for (const crossing of findAltitudeCrossings(track, CIVIL_LIMIT.altitudeDeg, range)) {
+      const twilight = computeTwilight(track, crossing);
+      if (twilight.endMs > nowMs) return twilight;
+    }
   }
   return null;
 }
