@@ -12,7 +12,7 @@ import { SPACING } from '../../../styles/metrics';
 import { ListFooter } from './list/ListFooter';
 import { NoMatchNotice, PositionNotices } from './list/listNotices';
 import { useSearchQuery } from './list/SearchQuery';
-import { TargetListItem, useRowFormatter } from './list/TargetListItem';
+import { TargetListItem, useRowFormatter, type RowKey } from './list/TargetListItem';
 import { TargetDetails } from './target/TargetDetails';
 import { useRadarSelector, type VesselFeed } from './useRadar';
 
@@ -27,21 +27,23 @@ const PAGE_ROW_COUNT = 20;
 /** The footer is the list's last item, so that it mounts only when it is about to be seen. */
 const FOOTER_ITEM = 'footer';
 
-/** Returns the first `maxCount` targets of the list. A search covers every range. */
-function listTargets({ targets, settings }: RadarPicture, query: string | null, maxCount: number) {
-  if (query !== null) {
-    return filterItemsByQuery(targets, query, ({ report }) => [
-      report.name ?? '',
-      report.mmsi,
-      report.callSign ?? '',
-    ]).slice(0, maxCount);
-  }
+/** Returns the first `maxCount` targets that are within the range or dangerous. */
+function listTargets({ targets, settings }: RadarPicture, maxCount: number) {
   const listedTargets = [];
   for (const target of targets) {
     if (listedTargets.length === maxCount) break;
     if (target.rangeNm <= settings.rangeNm || isDangerous(target)) listedTargets.push(target);
   }
   return listedTargets;
+}
+
+/** A search covers every tracked target, at any range. */
+function searchTargets({ targets }: RadarPicture, query: string) {
+  return filterItemsByQuery(targets, query, ({ report }) => [
+    report.name ?? '',
+    report.mmsi,
+    report.callSign ?? '',
+  ]);
 }
 
 interface RadarSheetContentProps {
@@ -60,22 +62,24 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   const isAtRest = useIsSheetAtRest();
   const maxRowCount = isAtRest ? restingRowCount : pageCount * PAGE_ROW_COUNT;
   const selectTargets = useMemo(
-    () => lruMemoize((picture: RadarPicture) => listTargets(picture, query, maxRowCount)),
-    [maxRowCount, query],
+    () => lruMemoize((picture: RadarPicture) => listTargets(picture, maxRowCount)),
+    [maxRowCount],
   );
-  const rowCount = useRadarSelector(snapshot =>
-    selectedId === null ? selectTargets(snapshot).length : 0,
-  );
-  const isComplete = rowCount < maxRowCount;
+  const rowKeys = useRadarSelector((snapshot): RowKey[] => {
+    if (selectedId !== null) return [];
+    if (query === null) return createRange(selectTargets(snapshot).length);
+    return searchTargets(snapshot, query)
+      .slice(0, maxRowCount)
+      .map(target => target.id);
+  });
+  const isComplete = rowKeys.length < maxRowCount;
   const hasFooter = selectedId === null && query === null && isComplete;
-  // The items are indexes and each row selects its target, so a change of order does not render the list.
-  const rowIndexes = createRange(rowCount);
 
-  function renderItem({ item }: { item: number | typeof FOOTER_ITEM }) {
+  function renderItem({ item }: { item: RowKey }) {
     if (item !== FOOTER_ITEM)
       return (
         <TargetListItem
-          index={item}
+          rowKey={item}
           selectTargets={selectTargets}
           formatRow={formatRow}
           onSelect={onSelect}
@@ -89,7 +93,7 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   }
 
   function renderHeader() {
-    if (query !== null) return rowCount === 0 ? <NoMatchNotice /> : undefined;
+    if (query !== null) return rowKeys.length === 0 ? <NoMatchNotice /> : undefined;
     return (
       <>
         <PositionNotices />
@@ -99,10 +103,10 @@ function TargetList(props: RadarSheetContentProps & { scrollProps: ScrollViewPro
   }
 
   return (
-    <ScreenList<number | typeof FOOTER_ITEM>
+    <ScreenList
       {...scrollProps}
       testID="radar-list"
-      data={hasFooter ? [...rowIndexes, FOOTER_ITEM] : rowIndexes}
+      data={hasFooter ? [...rowKeys, FOOTER_ITEM] : rowKeys}
       filterKey={JSON.stringify([selectedId, query])}
       keyExtractor={item => String(item)}
       renderItem={renderItem}

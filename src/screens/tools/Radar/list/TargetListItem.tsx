@@ -8,6 +8,7 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import type { RadarPicture } from '../../../../store/radar/readRadarPicture';
 import { layout } from '../../../../styles/layout';
 import { MIN_REGULAR_WIDTH } from '../scope/scopeView';
+import { findTarget } from '../target/useTarget';
 import { getSilhouetteName } from '../TargetSilhouette';
 import { getTargetColorName } from '../targetStyles';
 import { useRadarSelector } from '../useRadar';
@@ -48,18 +49,24 @@ export function useRowFormatter(): RowFormatter {
   };
 }
 
+/**
+ * A search result's target id, or else an index in the list. A row with an index takes another target
+ * when the order changes, so that the list neither renders nor mounts a row.
+ */
+export type RowKey = string | number;
+
 interface TargetListItemProps extends Pick<TargetRowProps, 'onSelect'> {
-  /** In the result of `selectTargets`. */
-  index: number;
+  rowKey: RowKey;
   selectTargets(picture: RadarPicture): TrackedTarget[];
   formatRow: RowFormatter;
 }
 
-/** Subscribes to the target at `index`, and renders only when a text of its row changes. */
+/** Subscribes to its own target, and renders only when a text of its row changes. */
 export const TargetListItem = memo(function TargetListItem(props: TargetListItemProps) {
-  const { index, selectTargets, formatRow, onSelect } = props;
+  const { rowKey, selectTargets, formatRow, onSelect } = props;
   const rowProps = useRadarSelector(snapshot => {
-    const target = selectTargets(snapshot)[index];
+    const target =
+      typeof rowKey === 'number' ? selectTargets(snapshot)[rowKey] : findTarget(snapshot, rowKey);
     return target && formatRow(target);
   });
   const targetId = rowProps?.targetId;
