@@ -55,9 +55,8 @@ export function PastClassesScreen() {
         data={Object.values(reportsById).sort((left, right) => right.heldAtMs - left.heldAtMs)}
         keyExtractor={report => report.id}
         renderItem={({ item }) => <ReportRow report={item} />}
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={5}
+        initialNumToRender={9}
+        maxToRenderPerBatch={3}
         ListEmptyComponent={
           <EmptyState
             icon="history"

@@ -19,6 +19,26 @@ import { layout } from '../../../styles/layout';
 const EXAMPLE_TEXT = '192.168.1.1:10110';
 const FIELDS = { address: { parse: parseGatewayAddress } };
 
+interface PresetPillsProps {
+  selectedName?: string;
+  onSelect(addressText: string): void;
+}
+
+function PresetPills({ selectedName, onSelect }: PresetPillsProps) {
+  return (
+    <View style={layout.wrappedRow}>
+      {GATEWAY_PRESETS.map(preset => (
+        <Pill
+          key={preset.name}
+          label={preset.name}
+          isSelected={preset.name === selectedName}
+          onPress={() => onSelect(formatGatewayAddress(preset))}
+        />
+      ))}
+    </View>
+  );
+}
+
 interface GatewayFormProps {
   address: GatewayAddress | null;
   isEnabled: boolean;
@@ -30,6 +50,7 @@ export function GatewayForm({ address, isEnabled, onConnect }: GatewayFormProps)
   const dispatch = useAppDispatch();
   const savedText = address ? formatGatewayAddress(address) : '';
   const form = useForm('gateway', FIELDS, { address: savedText });
+  const addressProps = form.getFieldProps('address');
   const typedText = form.values && formatGatewayAddress(form.values.address);
 
   function connectGateway() {
@@ -51,19 +72,15 @@ export function GatewayForm({ address, isEnabled, onConnect }: GatewayFormProps)
         enterKeyHint="go"
         onSubmitEditing={connectGateway}
         describeError={errorCode => t(`address.${errorCode}`, { example: EXAMPLE_TEXT })}
-        {...form.getFieldProps('address')}
+        {...addressProps}
       />
       <AppText variant="label">{t('presets')}</AppText>
-      <View style={layout.wrappedRow}>
-        {GATEWAY_PRESETS.map(preset => (
-          <Pill
-            key={preset.name}
-            label={preset.name}
-            isSelected={typedText === formatGatewayAddress(preset)}
-            onPress={() => form.setText('address', formatGatewayAddress(preset))}
-          />
-        ))}
-      </View>
+      <PresetPills
+        selectedName={
+          GATEWAY_PRESETS.find(preset => formatGatewayAddress(preset) === typedText)?.name
+        }
+        onSelect={addressProps.onChangeText}
+      />
       {(!isEnabled || typedText !== savedText) && (
         <Button label={t('connect')} onPress={connectGateway} />
       )}
