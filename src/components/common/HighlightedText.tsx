@@ -31,12 +31,16 @@ export const HighlightedText = memo(function HighlightedText({
   );
 });
 
+interface MarkedTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'style'> {
+  text: string;
+}
+
 /** Shows a text from `markMatches`. */
-export function MarkedText({ text, ...textProps }: AppTextProps & { text: string }) {
+export function MarkedText({ text, variant, color, style }: MarkedTextProps) {
   const styles = useStyles();
   const parts = text.split(MATCH_DELIMITER);
   return (
-    <AppText {...textProps}>
+    <AppText variant={variant} color={color} style={style}>
       {parts.length === 1
         ? text
         : parts.map((part, index) =>

@@ -5,8 +5,12 @@ import { SPACING } from '../../styles/metrics';
 
 /** Without this prop, which `FlatListProps` omits, a change of `data` renders every mounted row. */
 const ROW_MEMOIZATION = { strictMode: true };
-/** In list heights. Each scroll step visits every mounted row, so the default of 21 is slow. */
-const WINDOW_SIZE = 4;
+/**
+ * Each scroll step visits every mounted row, so the list keeps one list height on each side, not the
+ * default ten. A fast scroll renders without waiting for a batch within half of `onEndReachedThreshold`
+ * of the last mounted row, which must therefore be less than that margin.
+ */
+const VIRTUALIZATION = { windowSize: 3, onEndReachedThreshold: 1 };
 
 interface ScreenListProps<Item> extends FlatListProps<Item> {
   /** Identifies the query or filter behind `data`. The list returns to its top when it changes. */
@@ -26,7 +30,7 @@ export function ScreenList<Item>({ filterKey, ref, ...props }: ScreenListProps<I
     <FlatList
       ref={listRef}
       {...ROW_MEMOIZATION}
-      windowSize={WINDOW_SIZE}
+      {...VIRTUALIZATION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[layout.contentWidth, styles.content]}

@@ -62,7 +62,9 @@ export function hasAllWords(
   words: PhrasePatterns[],
   strictness: 'anywhere' | 'atWordStart' | 'asWholeWord',
 ) {
-  for (const word of words) if (!word[strictness].test(text)) return false;
+  // An iterator would cost more than most of these tests.
+  for (let index = 0; index < words.length; index++)
+    if (!words[index]?.[strictness].test(text)) return false;
   return true;
 }
 

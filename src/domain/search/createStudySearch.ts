@@ -63,18 +63,21 @@ interface Selection {
   byText: Candidate[];
 }
 
+/** Returns the words that start no word of the title, for a document of `Selection.byText`. */
 function listMissingWords({ title }: SearchDocument, words: PhrasePatterns[]): PhrasePatterns[] {
-  return words.filter(word => !word.atWordStart.test(title));
+  return words.length === 1 ? words : words.filter(word => !word.atWordStart.test(title));
 }
 
 /** Reads only as far as the first matching excerpt, and drops the excerpts before it. */
 function narrowCandidate(candidate: Candidate, words: PhrasePatterns[]): Candidate | undefined {
   const { document, documentIndex, excerpts } = candidate;
-  if (excerpts[0] && hasAllWords(excerpts[0].text, words, 'anywhere')) return candidate;
   const missingWords = listMissingWords(document, words);
-  if (hasAllWords(document.title, missingWords, 'anywhere')) return candidate;
   const index = excerpts.findIndex(({ text }) => hasAllWords(text, missingWords, 'anywhere'));
-  return index < 0 ? undefined : { document, documentIndex, excerpts: excerpts.slice(index) };
+  if (index === 0) return candidate;
+  if (index > 0) return { document, documentIndex, excerpts: excerpts.slice(index) };
+  return hasAllWords(document.title, missingWords, 'anywhere')
+    ? { document, documentIndex, excerpts: [] }
+    : undefined;
 }
 
 /** `words` must match only where `selection.words` do. */

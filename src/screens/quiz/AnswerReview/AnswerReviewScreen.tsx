@@ -24,8 +24,6 @@ type AnswerFilter = 'wrong' | 'all';
 const ROW_HEIGHT = 170;
 /** These are added a window at a time, or the list would mount a second batch before its first frame. */
 const OPENING_ROW_COUNT = 10;
-/** The window is in list heights. */
-const VIRTUALIZATION = { maxToRenderPerBatch: 3, windowSize: 4 };
 
 function PromptRow({ quiz, item }: { quiz: Quiz; item: QuizItem }) {
   const { t } = useTranslation('quiz');
@@ -85,7 +83,7 @@ function RowList({ rows }: { rows: readonly { key: string; element: ReactElement
       data={endIndex < OPENING_ROW_COUNT ? rows.slice(0, endIndex) : rows}
       renderItem={({ item }) => item.element}
       initialNumToRender={endIndex}
-      {...VIRTUALIZATION}
+      maxToRenderPerBatch={3}
     />
   );
 }
