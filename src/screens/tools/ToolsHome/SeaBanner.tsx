@@ -23,6 +23,7 @@ import { useLocalWeather, type LocalWeather } from './LocalWeather';
 
 const SEA_HEIGHT = 96;
 const SHORT_SEA_HEIGHT = 52;
+const TABLET_SEA_HEIGHT = 160;
 const INITIAL_SKY_HEIGHT = 76;
 /** A wider banner repeats the scene, mirrored so that its edges meet. */
 const MAX_SCENE_WIDTH = 560;
@@ -58,8 +59,9 @@ function WeatherButton() {
   const { width, insets } = usePane();
   const [headline, detail] = useWeatherLines(weather);
   const [textHeight = INITIAL_SKY_HEIGHT, measureText] = useMeasuredHeight();
-  const { isShort } = useWindowClass();
-  const seaHeight = isShort ? SHORT_SEA_HEIGHT : SEA_HEIGHT;
+  const { isShort, isWide } = useWindowClass();
+  const tallSeaHeight = isWide ? TABLET_SEA_HEIGHT : SEA_HEIGHT;
+  const seaHeight = isShort ? SHORT_SEA_HEIGHT : tallSeaHeight;
   const force = weather ? getBeaufortForce(weather.windKn) : IDLE_FORCE;
   const sceneCount = Math.ceil(width / MAX_SCENE_WIDTH);
   // The scene covers the banner, with its horizon just below the text.

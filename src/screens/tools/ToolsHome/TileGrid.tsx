@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { portCatalog } from '../../../catalog/ports';
 import { Grid } from '../../../components/common/Grid';
+import { useHasSidePanel } from '../../../components/frame/pane';
+import { TabletTextScope } from '../../../components/quiz/TabletTextScope';
 import { computeLocalOutlook } from '../../../domain/tides/localOutlook';
 import { useCoarseChosenPosition } from '../shared/useCoarsePosition';
 import { useMinuteMs } from '../shared/useMinuteMs';
@@ -13,19 +15,22 @@ import { WindTile } from './tiles/WindTile';
 
 export function TileGrid() {
   const position = useCoarseChosenPosition();
+  const hasSidePanel = useHasSidePanel();
   const nowMs = useMinuteMs();
   const outlook = useMemo(
     () => position && computeLocalOutlook(portCatalog.listAll(), position, nowMs),
     [position, nowMs],
   );
   return (
-    <Grid>
-      <TideTile outlook={outlook} nowMs={nowMs} />
-      <SunTile outlook={outlook} position={position} nowMs={nowMs} />
-      <RadarTile />
-      <AnchorTile />
-      <PassageTile nowMs={nowMs} />
-      <WindTile position={position} />
-    </Grid>
+    <TabletTextScope>
+      <Grid maxColumnCount={hasSidePanel ? 3 : 2}>
+        <TideTile outlook={outlook} nowMs={nowMs} />
+        <SunTile outlook={outlook} position={position} nowMs={nowMs} />
+        <RadarTile />
+        <AnchorTile />
+        <PassageTile nowMs={nowMs} />
+        <WindTile position={position} />
+      </Grid>
+    </TabletTextScope>
   );
 }

@@ -11,6 +11,7 @@ import { LeftToRight } from '../../../../components/common/LeftToRight';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { usePane } from '../../../../components/frame/pane';
+import { useIsTablet } from '../../../../components/quiz/TabletTextScope';
 import type { Size } from '../../../../domain/map/viewport';
 import type { ColorName } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
@@ -68,6 +69,7 @@ interface LiveTileProps {
 export function LiveTile(props: LiveTileProps) {
   const { title, subject, reading, purpose, picture, renderStrip, renderChart, onPress } = props;
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const unitGap = 3 * useTextScale();
   const pictureGap = usePane().width < MIN_WIDTH_FOR_GAP ? 2 : SPACING.sm;
   const spokenParts = reading
@@ -78,7 +80,7 @@ export function LiveTile(props: LiveTileProps) {
       aria-label={title}
       aria-valuetext={spokenParts.filter(Boolean).join('. ')}
       onPress={() => onPress()}
-      style={[styles.tile, renderChart && styles.besideChart]}
+      style={[styles.tile, isTablet && styles.tabletTile, renderChart && styles.besideChart]}
     >
       <View style={[styles.body, renderStrip && styles.aboveStrip, renderChart && styles.narrow]}>
         <AppText variant="label" style={!renderStrip && styles.growing}>
@@ -119,7 +121,12 @@ export function LiveTile(props: LiveTileProps) {
           </AppText>
         )}
       </View>
-      {renderStrip && <MeasuredPicture style={styles.strip} renderPicture={renderStrip} />}
+      {renderStrip && (
+        <MeasuredPicture
+          style={isTablet ? styles.tabletStrip : styles.strip}
+          renderPicture={renderStrip}
+        />
+      )}
       {renderChart && <MeasuredPicture style={styles.chart} renderPicture={renderChart} />}
     </Touchable>
   );
@@ -133,6 +140,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
+  tabletTile: { minHeight: 196 },
   besideChart: { flexDirection: 'row' },
   body: {
     flexGrow: 1,
@@ -155,5 +163,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'baseline',
   },
   strip: { height: 38 },
+  tabletStrip: { height: 84 },
   chart: { width: '47%' },
 }));

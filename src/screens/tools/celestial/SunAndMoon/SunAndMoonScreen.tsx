@@ -8,6 +8,7 @@ import { ListGroup } from '../../../../components/common/ListGroup';
 import { Pill } from '../../../../components/common/Pill';
 import { ReadingRow } from '../../../../components/common/ReadingRow';
 import { Screen } from '../../../../components/common/Screen';
+import { useIsTablet } from '../../../../components/quiz/TabletTextScope';
 import { computeSkyDay } from '../../../../domain/celestial/computeSkyDay';
 import { isDateSupported } from '../../../../domain/celestial/observation';
 import { getClockDate } from '../../../../domain/clockZone';
@@ -48,6 +49,7 @@ function DaylightRow({ daylightMs }: { daylightMs: number }) {
 export function SunAndMoonScreen() {
   const { t } = useTranslation(['celestial', 'sights', 'starFix']);
   const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
   const nowMs = useNowMs(MINUTE_MS);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const { position, zone, isPort } = useSkyView();
@@ -57,11 +59,18 @@ export function SunAndMoonScreen() {
     [position, date, zone],
   );
 
+  const moonCard = skyDay && (
+    <MoonPhaseCard range={skyDay.range} zone={zone} isSouthUp={skyDay.position.lat < 0} />
+  );
+  // A tablet's picture column has room for the Moon below the chart.
   const chart = skyDay && (
-    <Card style={styles.chartCard}>
-      <DayStepper date={date} onChange={setSelectedDate} />
-      <SkyPanel skyDay={skyDay} zone={zone} />
-    </Card>
+    <>
+      <Card style={styles.chartCard}>
+        <DayStepper date={date} onChange={setSelectedDate} />
+        <SkyPanel skyDay={skyDay} zone={zone} />
+      </Card>
+      {isTablet && moonCard}
+    </>
   );
 
   return (
@@ -88,7 +97,7 @@ export function SunAndMoonScreen() {
           <>
             <TwilightSection twilights={skyDay.sunDay.twilights} zone={zone} />
             <BodySection body="moon" day={skyDay.moonDay} zone={zone}>
-              <MoonPhaseCard range={skyDay.range} zone={zone} isSouthUp={skyDay.position.lat < 0} />
+              {!isTablet && moonCard}
             </BodySection>
             <AppText variant="caption" color="muted">
               {t('eventsNote')}
