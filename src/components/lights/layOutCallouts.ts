@@ -145,8 +145,8 @@ function sumConflictPenalties(
 function findPlacement(
   { anchor, width, height }: CalloutRequest,
   placements: readonly Placement[],
-  haloBoxes: readonly Box[],
-  { bounds, lampRadius, lamps, hullBoxes, mastBoxes }: CalloutSpace,
+  { haloBoxes, lampBoxes }: Record<'haloBoxes' | 'lampBoxes', readonly Box[]>,
+  { bounds, lampRadius, hullBoxes, mastBoxes }: CalloutSpace,
 ): Placement | undefined {
   const signs = anchor.x < (bounds.left + bounds.right) / 2 ? [-1, 1] : [1, -1];
   const minGap = LAMP_CLEARANCE * lampRadius + BOX_MARGIN + 1;
@@ -161,15 +161,17 @@ function findPlacement(
       const left = clampSpan(preferredLeft, width, bounds.left, bounds.right);
       if ((sign < 0 ? anchor.x - left - width : left - anchor.x) < minGap) continue;
       const box = { left, top, right: left + width, bottom: top + height };
-      if (!isBoxClear(box, obstacles)) continue;
-      let cost = offset.length + (isBoxClear(box, hullBoxes) ? 0 : PENALTIES.coversHull);
-      if (best && best.cost <= cost) continue;
+      // The cheapest tests come first, and each ends a candidate that cannot be the best.
+      const maxCost = best?.cost ?? Infinity;
+      let cost = offset.length + (isBoxClear(box, mastBoxes) ? 0 : PENALTIES.coversMast);
+      if (cost >= maxCost || !isBoxClear(box, obstacles)) continue;
+      if (!isBoxClear(box, hullBoxes)) cost += PENALTIES.coversHull;
+      if (cost >= maxCost) continue;
       const leader = createLeader(anchor, box, lampRadius);
       cost += sumConflictPenalties(anchor, box, leader, placements);
-      if (!isBoxClear(box, mastBoxes)) cost += PENALTIES.coversMast;
-      if (lamps.some(lamp => crossesBox(leader, createSquare(lamp, LEADER_CLEARANCE * lampRadius))))
+      if (lampBoxes.some(lampBox => crossesBox(leader, lampBox)))
         cost += PENALTIES.leaderCrossesLamp;
-      if (!best || cost < best.cost) best = { anchor, box, leader, cost };
+      if (cost < maxCost) best = { anchor, box, leader, cost };
     }
   }
   return best;
@@ -180,10 +182,15 @@ function placeInOrder<Request extends CalloutRequest>(
   requests: readonly Request[],
   space: CalloutSpace,
 ) {
-  const haloBoxes = space.lamps.map(lamp => createSquare(lamp, LAMP_CLEARANCE * space.lampRadius));
+  const listSquares = (radiusInLamps: number) =>
+    space.lamps.map(lamp => createSquare(lamp, radiusInLamps * space.lampRadius));
+  const squares = {
+    haloBoxes: listSquares(LAMP_CLEARANCE),
+    lampBoxes: listSquares(LEADER_CLEARANCE),
+  };
   const placements: (Placement & { request: Request })[] = [];
   const costs = requests.map(request => {
-    const placement = findPlacement(request, placements, haloBoxes, space);
+    const placement = findPlacement(request, placements, squares, space);
     if (placement) placements.push({ ...placement, request });
     return placement?.cost ?? PENALTIES.isLeftOut;
   });
