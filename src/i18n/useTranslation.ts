@@ -13,27 +13,26 @@ const translationsByLanguage: Record<Language, Record<string, { t: Translate }>>
   ar: {},
 };
 
-/** Returns the message of `key` if it has no placeholder, as most have none. */
-function findPlainMessage(language: Language, namespace: FlatNamespace, key: string) {
+/** Returns undefined for a message with plural forms, whose keys have suffixes. */
+function findMessage(language: Language, namespace: FlatNamespace, key: string) {
   const separatorIndex = key.indexOf(':');
   const name = separatorIndex < 0 ? namespace : (key.slice(0, separatorIndex) as FlatNamespace);
   const messages: Record<string, string> = NAMESPACES[name]()[language];
-  const message = messages[key.slice(separatorIndex + 1)];
-  return message?.includes('{{') ? undefined : message;
+  return messages[key.slice(separatorIndex + 1)];
 }
 
+/** i18next's search for a key costs seven times its interpolation, so only plurals go through it. */
 function createTranslation(language: Language, namespace: FlatNamespace): { t: Translate } {
-  let fixedT: Translate | undefined;
-  const translate: Translate = (key, options) =>
-    (fixedT ??= getTranslator(language).getFixedT(language, namespace) as Translate)(key, options);
-  // A message without options never changes.
-  const textsByKey: Record<string, string> = Object.create(null);
-  return {
-    t: (key, options) =>
-      options
-        ? translate(key, options)
-        : (textsByKey[key] ??= findPlainMessage(language, namespace, key) ?? translate(key)),
-  };
+  const messagesByKey: Record<string, string | undefined> = Object.create(null);
+  function translate(key: string, options?: object): string {
+    const message = (messagesByKey[key] ??= findMessage(language, namespace, key));
+    if (message !== undefined && !options) return message;
+    const translator = getTranslator(language);
+    return message === undefined
+      ? (translator.t as Translate)(key, { ...options, ns: namespace })
+      : translator.services.interpolator.interpolate(message, options ?? {}, language, {});
+  }
+  return { t: translate };
 }
 
 function getTranslation(language: Language, namespace: FlatNamespace): { t: Translate } {
