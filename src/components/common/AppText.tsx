@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { RIGHT_TO_LEFT_MARK } from '../../domain/text/isolateLatinRuns';
 import { bindUnits } from '../../i18n/noBreakSpaces';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ColorName } from '../../styles/colors';
@@ -58,8 +57,6 @@ export function AppText({
 
   return (
     <Text maxFontSizeMultiplier={maxScale / scale} style={[textStyle, style]} {...textProps}>
-      {/* Android ignores writingDirection and takes the direction from the first character. */}
-      {isRtl && RIGHT_TO_LEFT_MARK}
       {isRtl ? isolateChildren(content) : content}
     </Text>
   );

@@ -5,7 +5,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { isolateLatinRuns } from '../../domain/text/isolateLatinRuns';
+import { isolateLatinRuns, RIGHT_TO_LEFT_MARK } from '../../domain/text/isolateLatinRuns';
 
 export function listStrings(children: ReactNode): string[] {
   return Children.toArray(children).flatMap(child =>
@@ -22,7 +22,12 @@ function replaceStrings(children: ReactNode, replacements: string[]): ReactNode 
   );
 }
 
-/** Applies `isolateLatinRuns` to the text of `children` and of the spans nested in them. */
+/**
+ * Applies `isolateLatinRuns` to the text of `children` and of the spans nested in them. It adds a leading
+ * mark, because Android ignores `writingDirection` and takes the direction from the first character.
+ */
 export function isolateChildren(children: ReactNode): ReactNode {
-  return replaceStrings(children, isolateLatinRuns(listStrings(children)));
+  if (typeof children === 'string')
+    return RIGHT_TO_LEFT_MARK + isolateLatinRuns([children]).join('');
+  return [RIGHT_TO_LEFT_MARK, replaceStrings(children, isolateLatinRuns(listStrings(children)))];
 }

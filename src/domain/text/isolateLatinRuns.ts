@@ -27,11 +27,12 @@ export function containsArabic(text: string): boolean {
 export function isolateLatinRuns(pieces: readonly string[]): string[] {
   const text = pieces.join('');
   const runs = [...text.matchAll(containsArabic(text) ? LATIN_RUN : WHOLE_TEXT)];
+  // Inserting from the end keeps the earlier indexes valid.
+  runs.reverse();
   let pieceStartIndex = 0;
   return pieces.map(piece => {
     let result = piece;
-    // Inserting from the end keeps the earlier indexes valid.
-    for (const run of [...runs].reverse()) {
+    for (const run of runs) {
       const startIndex = run.index - pieceStartIndex;
       const endIndex = startIndex + run[0].length;
       if (endIndex > 0 && endIndex <= piece.length) {
