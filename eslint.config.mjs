@@ -72,6 +72,12 @@ const UNGUARDED_TAP_SYNTAX = [
 ];
 
 /** A handler that declares its error and never reads it fails `no-unused-vars` instead. */
+const STRAY_TEXT_SYNTAX = {
+  selector:
+    'JSXElement[openingElement.name.name!=/^(AppText|TextSpan)$/] > JSXExpressionContainer > Literal[value=" "]',
+  message: 'A phone rejects text outside AppText, although the preview renders it.',
+};
+
 const DISCARDED_ERROR_SYNTAX = [
   'CatchClause[param=null]',
   // The `catch` of a zod schema sets a default value.
@@ -147,7 +153,12 @@ export default defineConfig(
     files: ['App.tsx', 'src/**'],
     ignores: ['src/components/common/Touchable.tsx'],
     rules: {
-      'no-restricted-syntax': ['error', ...UNGUARDED_TAP_SYNTAX, ...DISCARDED_ERROR_SYNTAX],
+      'no-restricted-syntax': [
+        'error',
+        ...UNGUARDED_TAP_SYNTAX,
+        ...DISCARDED_ERROR_SYNTAX,
+        STRAY_TEXT_SYNTAX,
+      ],
     },
   },
   {
