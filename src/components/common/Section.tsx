@@ -12,14 +12,21 @@ interface SectionProps {
 }
 
 export function Section({ title, accessory, children }: SectionProps) {
+  const heading = (
+    <AppText role="heading" variant="subheading" style={Boolean(accessory) && layout.fill}>
+      {title}
+    </AppText>
+  );
   return (
     <View style={styles.section}>
-      <View style={layout.row}>
-        <AppText role="heading" variant="subheading" style={layout.fill}>
-          {title}
-        </AppText>
-        {accessory}
-      </View>
+      {accessory ? (
+        <View style={layout.row}>
+          {heading}
+          {accessory}
+        </View>
+      ) : (
+        heading
+      )}
       {children}
     </View>
   );

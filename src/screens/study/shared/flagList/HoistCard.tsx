@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { flagCatalog, getFlag } from '../../../../catalog/flags';
 import { AppText } from '../../../../components/common/AppText';
 import { ListGroup } from '../../../../components/common/ListGroup';
+import { Section } from '../../../../components/common/Section';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useListItem } from '../../../../components/frame/ListDetailLayout';
 import { getHoistText, type Hoist, type HoistedFlag } from '../../../../domain/flags/encodeHoists';
@@ -44,21 +45,33 @@ const HoistedFlagRow = memo(function HoistedFlagRow({ flagId, character }: Hoist
 
 interface HoistCardProps {
   hoist: Hoist;
+  title: string;
   /** Part of a word is not read as a signal, even if its letters match one. */
   isWholeGroup: boolean;
 }
 
-/** One hoist on its halyard, and its meaning if the catalog has one. */
-export function HoistCard({ hoist, isWholeGroup }: HoistCardProps) {
-  const entry = flagCatalog.findById(getFlagEntryId(getHoistText(hoist)));
+/** A keystroke encodes every hoist anew, but a hoist's text determines its flags. */
+function arePropsEqual(previous: HoistCardProps, next: HoistCardProps): boolean {
   return (
-    <ListGroup>
-      <View>
-        {hoist.map(flag => (
-          <HoistedFlagRow key={flag.flagId} {...flag} />
-        ))}
-      </View>
-      {entry && isWholeGroup && <FlagEntryRow entry={entry} />}
-    </ListGroup>
+    previous.title === next.title &&
+    previous.isWholeGroup === next.isWholeGroup &&
+    getHoistText(previous.hoist) === getHoistText(next.hoist)
   );
 }
+
+/** One hoist on its halyard, and its meaning if the catalog has one. */
+export const HoistCard = memo(function HoistCard({ hoist, title, isWholeGroup }: HoistCardProps) {
+  const entry = flagCatalog.findById(getFlagEntryId(getHoistText(hoist)));
+  return (
+    <Section title={title}>
+      <ListGroup>
+        <View>
+          {hoist.map(flag => (
+            <HoistedFlagRow key={flag.flagId} {...flag} />
+          ))}
+        </View>
+        {entry && isWholeGroup && <FlagEntryRow entry={entry} />}
+      </ListGroup>
+    </Section>
+  );
+}, arePropsEqual);

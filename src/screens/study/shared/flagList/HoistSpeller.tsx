@@ -1,6 +1,5 @@
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { Notice } from '../../../../components/common/Notice';
-import { Section } from '../../../../components/common/Section';
 import { TextField } from '../../../../components/common/TextField';
 import {
   encodeHoists,
@@ -47,16 +46,16 @@ export function HoistSpeller() {
         />
       )}
       {hoists.map((hoist, index) => (
-        <Section
+        <HoistCard
           key={index}
+          hoist={hoist}
           title={t('spell.hoistTitle', {
             number: index + 1,
             total: hoists.length,
             text: getHoistText(hoist),
           })}
-        >
-          <HoistCard hoist={hoist} isWholeGroup={!hasSplitGroup} />
-        </Section>
+          isWholeGroup={!hasSplitGroup}
+        />
       ))}
       {hasSplitGroup && <Notice title={t('spell.splitTitle')} message={t('spell.splitMessage')} />}
     </>
