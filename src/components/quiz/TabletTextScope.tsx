@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ThemeContext, useTheme } from '../../styles/theme';
 import { useWindowClass } from '../frame/pane';
 
-const TABLET_TEXT_SCALE = 1.3;
+export const TABLET_TEXT_SCALE = 1.3;
 
 export function useIsTablet(): boolean {
   const { isWide, isShort } = useWindowClass();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { useHasTwoColumns } from '../../../components/frame/pane';
+import { TABLET_TEXT_SCALE, useIsTablet } from '../../../components/quiz/TabletTextScope';
 import { CHALLENGE_COLORS } from '../../../styles/challengeColors';
 import { useTheme } from '../../../styles/theme';
 import { StageContext } from './useStage';
@@ -19,7 +20,10 @@ export function StageProvider({ children }: { children: ReactNode }) {
   const textScale = useTextScale();
   const stageColors = CHALLENGE_COLORS[useTheme().name];
   const isLandscape = useHasTwoColumns() && width > height;
-  const scale = isLandscape ? Math.max(1, Math.min(width / BASE_WIDTH, height / BASE_HEIGHT)) : 1;
+  const portraitScale = useIsTablet() ? TABLET_TEXT_SCALE : 1;
+  const scale = isLandscape
+    ? Math.max(1, Math.min(width / BASE_WIDTH, height / BASE_HEIGHT))
+    : portraitScale;
   const columnWidth = isLandscape ? width / 2 : width;
   const isNarrow = columnWidth / Math.max(scale, textScale) < MIN_WIDE_COLUMN_WIDTH;
   const stage = { isLandscape, isNarrow, scale, textScale, stageColors };

@@ -5,7 +5,7 @@ export interface Stage {
   isLandscape: boolean;
   /** True if a column has no room for large text or ornament. */
   isNarrow: boolean;
-  /** In landscape, as on a projector, the game grows with its window by this factor. */
+  /** The game's enlargement. It is fixed on an upright tablet, and fills a landscape window. */
   scale: number;
   /** The user's own enlargement of text. */
   textScale: number;

@@ -65,8 +65,8 @@ function useSettingsSummary({ categories, questionCount }: ChallengeSettings): s
 }
 
 function useCodePanelSize() {
-  const { scale } = useStage();
-  return scale >= MIN_PROJECTOR_SCALE
+  const { isLandscape, scale } = useStage();
+  return isLandscape && scale >= MIN_PROJECTOR_SCALE
     ? { tileWidth: 74 * scale, aspectRatio: 1.1 }
     : { tileWidth: 60 * scale, aspectRatio: 1.5 };
 }

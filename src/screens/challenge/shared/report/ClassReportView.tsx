@@ -61,7 +61,7 @@ export function ClassReportView({ report, onClose, isLive, actions }: ClassRepor
   const { players, questions, answerSheets } = results;
   const { t } = useTranslation('challenge');
   const { height } = useWindowDimensions();
-  const { isNarrow } = useStage();
+  const { isNarrow, scale } = useStage();
   const headerInset = useHeaderInset();
   const shareReport = useShareReport(report);
   const openSheet = useSheetItem<AnswerSheet>();
@@ -106,7 +106,7 @@ export function ClassReportView({ report, onClose, isLive, actions }: ClassRepor
         onBack={onClose}
         isSheetFixed
         isScrollable={false}
-        restingFraction={1 - (headerInset + PODIUM_HEIGHT) / height}
+        restingFraction={1 - (headerInset + PODIUM_HEIGHT * scale) / height}
         renderPicture={area => <Podium area={area} standings={players} isLive={isLive} />}
         footer={
           <ShareRow label={t('share')} onShare={shareReport}>
