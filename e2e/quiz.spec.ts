@@ -30,7 +30,7 @@ for (const [width, height, textScale] of [
   [320, 640, 1],
   [844, 390, 1],
 ]) {
-  test(`an answer keeps the layout and shows the correct option at ${width}x${height}, text scale ${textScale}`, async ({
+  test(`an answer keeps the layout and shows the chosen option at ${width}x${height}, text scale ${textScale}`, async ({
     page,
   }) => {
     await page.setViewportSize({ width, height });
@@ -46,12 +46,15 @@ for (const [width, height, textScale] of [
     await firstOption.click();
 
     await expect(page.getByRole('button', { name: 'Next question' })).toBeInViewport({ ratio: 1 });
-    await expect(page.getByLabel(/^Correct answer:/).first()).toBeInViewport({ ratio: 0.99 });
+    await expect(
+      page.getByRole('radiogroup', { name: 'Answers' }).locator('> *').first(),
+    ).toBeInViewport({ ratio: 0.99 });
     expect(await measureQuestion(page)).toEqual(expectedBoxes);
   });
 }
 
 test('the verdict leaves the last option and the correct one in view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 700 });
   await seedRandom(page);
   await openApp(page);
   await openTab(page, 'Quiz');

@@ -29,12 +29,13 @@ export function useRevealScroll(isRevealed: boolean) {
     async function scrollToMarkedOptions() {
       const scrollView = scrollRef.current?.getNativeScrollRef();
       if (!scrollView || !correctRef.current) return;
-      const [viewport, correctSpan, wrongSpan] = await Promise.all([
+      const [viewport, correctSpan, chosenSpan] = await Promise.all([
         measureSpan(scrollView),
         measureSpan(correctRef.current),
         measureSpan(wrongRef.current ?? correctRef.current),
       ]);
-      const distance = getScrollDistance(viewport, correctSpan, wrongSpan);
+      // The choice has priority, because the panel repeats the correct answer.
+      const distance = getScrollDistance(viewport, chosenSpan, correctSpan);
       if (distance === 0) return;
       scrollRef.current?.scrollTo({ y: offsetYRef.current + distance, animated: !isMotionReduced });
     }
