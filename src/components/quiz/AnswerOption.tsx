@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ColorName } from '../../styles/colors';
@@ -54,8 +53,6 @@ interface AnswerOptionProps {
   status: OptionStatus;
   isHalfWidth: boolean;
   variant: TextVariant;
-  /** Attached once the answer is final. */
-  ref?: Ref<View>;
   /** Absent once the answer is final. */
   onPress?(): void;
 }
@@ -67,7 +64,6 @@ export function AnswerOption({
   status,
   isHalfWidth,
   variant,
-  ref,
   onPress,
 }: AnswerOptionProps) {
   const { t } = useTranslation('quiz');
@@ -125,12 +121,7 @@ export function AnswerOption({
   }
   const isUnmarked = status === 'idle' || status === 'other';
   return (
-    <View
-      ref={ref}
-      accessible
-      aria-label={isUnmarked ? text : t(`option.${status}`, { text })}
-      style={style}
-    >
+    <View accessible aria-label={isUnmarked ? text : t(`option.${status}`, { text })} style={style}>
       {content}
     </View>
   );

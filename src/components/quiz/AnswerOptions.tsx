@@ -7,7 +7,6 @@ import { layout } from '../../styles/layout';
 import { useTextScale } from '../common/useTextScale';
 import { usePane } from '../frame/pane';
 import { AnswerOption, type OptionStatus } from './AnswerOption';
-import type { MarkedOptionRefs } from './useRevealScroll';
 
 /** Options within these limits take at most three lines of a half-width cell. */
 const MIN_GRID_PANE_WIDTH = 360;
@@ -27,7 +26,6 @@ export interface AnswerOptionsProps {
   onChoose?(choice: number): void;
   /** For a question that has a tall page to itself: even short options take a row each. */
   isSpacious?: boolean;
-  markedOptionRefs?: MarkedOptionRefs;
 }
 
 function fitsGridCell(text: string): boolean {
@@ -44,7 +42,6 @@ export function AnswerOptions({
   correctIndexes,
   onChoose,
   isSpacious,
-  markedOptionRefs,
 }: AnswerOptionsProps) {
   const { t } = useTranslation('quiz');
   const { getText } = useLanguage();
@@ -64,13 +61,6 @@ export function AnswerOptions({
     return optionIndex === choice ? 'wrong' : 'other';
   }
 
-  function getRef(optionIndex: number) {
-    // Of several correct options, the chosen one has priority.
-    const correctIndex = correctIndexes?.find(index => index === choice) ?? correctIndexes?.[0];
-    if (optionIndex === correctIndex) return markedOptionRefs?.correct;
-    return optionIndex === choice ? markedOptionRefs?.wrong : undefined;
-  }
-
   return (
     <View
       role="radiogroup"
@@ -80,7 +70,6 @@ export function AnswerOptions({
       {optionOrder.map((optionIndex, shownIndex) => (
         <AnswerOption
           key={optionIndex}
-          ref={getRef(optionIndex)}
           letter={getItemAt(letters, shownIndex)}
           text={getItemAt(texts, optionIndex)}
           status={getStatus(optionIndex)}

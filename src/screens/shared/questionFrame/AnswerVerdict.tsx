@@ -15,7 +15,7 @@ const MIN_STREAK_COUNT = 2;
 interface AnswerVerdictProps extends Pick<ComponentProps<typeof VerdictPanel>, 'action'> {
   /** The verdicts so far. The last is shown. */
   verdicts: readonly Verdict[];
-  /** Repeated above the explanation, because the panel can leave too little room for its row. */
+  /** Repeated above the explanation, because the panel can cover its row. */
   correctOption: Bilingual<'text'> | undefined;
   explanation: Explanation;
   /** Shown after the explanation. */

@@ -10,7 +10,6 @@ import { InstrumentScreen } from '../../../components/frame/InstrumentScreen';
 import { usePane } from '../../../components/frame/pane';
 import type { FooterProps } from '../../../components/frame/ScreenFooter';
 import { TabletTextScope, useIsTablet } from '../../../components/quiz/TabletTextScope';
-import { useRevealScroll } from '../../../components/quiz/useRevealScroll';
 import { MAX_VERDICT_HEIGHT_FRACTION } from '../../../components/quiz/VerdictPanel';
 import { layout } from '../../../styles/layout';
 import { HEADER_HEIGHT, SPACING } from '../../../styles/metrics';
@@ -44,10 +43,7 @@ export function QuestionFrame({
 }: QuestionFrameProps) {
   const { height } = useWindowDimensions();
   const { width, insets } = usePane();
-  const isRevealed = optionProps.correctIndexes !== undefined;
-  const { markedOptionRefs, ...scrollProps } = useRevealScroll(isRevealed);
   const frameProps = {
-    ...scrollProps,
     title,
     backButton: 'close',
     onBack: onClose,
@@ -59,12 +55,7 @@ export function QuestionFrame({
   const isSpacious = useIsTablet() || (isTall && !figure);
   const content = (
     <TabletTextScope>
-      <QuestionView
-        question={question}
-        isSpacious={isSpacious}
-        markedOptionRefs={markedOptionRefs}
-        {...optionProps}
-      />
+      <QuestionView question={question} isSpacious={isSpacious} {...optionProps} />
     </TabletTextScope>
   );
   if (!figure) {
@@ -90,7 +81,7 @@ export function QuestionFrame({
           area={{ ...area, insets: { ...area.insets, top: area.insets.top + STATUS_HEIGHT } }}
           figure={figure}
           margin={SPACING.lg}
-          isRevealed={isRevealed}
+          isRevealed={optionProps.correctIndexes !== undefined}
         />
       )}
     >

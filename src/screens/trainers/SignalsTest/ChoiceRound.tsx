@@ -5,7 +5,6 @@ import { CHOICE_CATALOGS } from '../../../catalog/signalsTest';
 import { AppText } from '../../../components/common/AppText';
 import { HoistFigure } from '../../../components/flags/HoistFigure';
 import { AnswerOptions } from '../../../components/quiz/AnswerOptions';
-import { useRevealScroll } from '../../../components/quiz/useRevealScroll';
 import { createRange, getItemAt } from '../../../domain/arrays';
 import type { ChoiceItem } from '../../../domain/signalsTest/signalsTest';
 import { useLanguage } from '../../../i18n/useLanguage';
@@ -21,7 +20,6 @@ export function ChoiceRound({ item, round }: RoundProps<ChoiceItem>) {
   const { t } = useTranslation('signalsTest');
   const { getText } = useLanguage();
   const isAnswered = answer !== undefined;
-  const { markedOptionRefs, ...scrollProps } = useRevealScroll(isAnswered);
   const lifeSavingSignal =
     part === 'lifeSaving' ? lifeSavingSignalCatalog.getById(signalId) : undefined;
   const options = optionIds
@@ -29,7 +27,6 @@ export function ChoiceRound({ item, round }: RoundProps<ChoiceItem>) {
     .map(({ meaningEn, meaningAr }) => ({ textEn: meaningEn, textAr: meaningAr }));
   return (
     <RoundFrame
-      {...scrollProps}
       item={item}
       round={round}
       figure={
@@ -50,7 +47,6 @@ export function ChoiceRound({ item, round }: RoundProps<ChoiceItem>) {
       </View>
       <AnswerOptions
         options={options}
-        markedOptionRefs={markedOptionRefs}
         optionOrder={createRange(options.length)}
         choice={isAnswered ? optionIds.indexOf(answer) : null}
         correctIndexes={isAnswered ? [optionIds.indexOf(signalId)] : undefined}

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
@@ -38,9 +38,7 @@ export interface RoundProps<Item extends SignalsItem> {
   round: Round;
 }
 
-type ScrollProps = Pick<ComponentProps<typeof Screen>, 'scrollRef' | 'onScrollOffsetChange'>;
-
-interface RoundFrameProps extends RoundProps<SignalsItem>, ScrollProps {
+interface RoundFrameProps extends RoundProps<SignalsItem> {
   figure?: ReactNode;
   figureAspectRatio?: number;
   /** Shown until the verdict replaces it. */
