@@ -35,7 +35,8 @@ export function Icon({ name, size = 24, color = 'text' }: IconProps) {
         fontFamily: 'MaterialDesignIcons',
         fontSize: size,
         color: colors[color],
-        transform: isMirrored ? [{ scaleX: -1 }] : undefined,
+        // A debug build throws if `transform` changes to undefined, so the key is omitted instead.
+        ...(isMirrored && { transform: [{ scaleX: -1 }] }),
       }}
     >
       {String.fromCodePoint(CODE_POINTS[name])}
