@@ -5,7 +5,7 @@ export const monitoringGapSchema = z.object({
   startMs: z.number(),
   endMs: z.number(),
   /** The sum of the interruptions. Null if the clock was set back during one. */
-  durationMs: z.number().nullable(),
+  durationMs: z.number().nullable().catch(null),
 });
 
 type MonitoringGap = z.infer<typeof monitoringGapSchema>;

@@ -64,7 +64,7 @@ export type DecodeErrorCode = 'corrupt' | 'newer_version';
 const getEnvelopeSchema = weakMapMemoize(() =>
   z.object({ version: z.int().positive(), data: z.unknown() }),
 );
-const getFormatSchema = weakMapMemoize((format: StorageFormat) => format.getSchema());
+export const getFormatSchema = weakMapMemoize((format: StorageFormat) => format.getSchema());
 
 export function buildShardKey(sliceName: string, shardId: string): string {
   return `${sliceName}/${shardId}`;
@@ -94,7 +94,8 @@ export function countUtf8Bytes(text: string): number {
 }
 
 export function isValueOversized(text: string): boolean {
-  return countUtf8Bytes(text) > MAX_VALUE_BYTES;
+  // A UTF-16 code unit takes at most three bytes, so most texts need no encoding.
+  return 3 * text.length > MAX_VALUE_BYTES && countUtf8Bytes(text) > MAX_VALUE_BYTES;
 }
 
 export function findKeyFormat(
