@@ -6,6 +6,8 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type { Fix } from '../domain/location/fix';
+import { createObservable } from '../domain/observable';
 import { TargetTable } from '../domain/radar/TargetTable';
 import type { Services } from '../services/Services';
 import { feedApiSlice } from './feeds/feedApiSlice';
@@ -37,8 +39,14 @@ export function createAppStore(services: Services, preloadedState: Partial<RootS
         .concat(feedApiSlice.middleware),
   });
   const startListening: StartListening = listeners.startListening;
-  // AIS reports arrive too often to be actions, so their table is kept beside the state.
-  return { ...store, startListening, targetTable: new TargetTable() };
+  // AIS reports and fixes arrive too often to be actions, so they are kept beside the state.
+  return {
+    ...store,
+    startListening,
+    targetTable: new TargetTable(),
+    /** The armed anchor watch's latest fix that is neither weak nor jumped. */
+    trustedAnchorFix: createObservable<Fix | null>(null),
+  };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

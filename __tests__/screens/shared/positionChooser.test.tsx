@@ -59,6 +59,16 @@ test('a position that is no longer current is labelled as the last fix', async (
   expect(screen.getByText(/^Last fix 20\ss ago/)).toBeOnTheScreen();
 });
 
+test('the age of a fix that was lost at once is worded without a number', async () => {
+  const location = createFakeLocation();
+  await launchWithLocation(location);
+  await act(async () => location.emitFix());
+  await pressButton('Back');
+  await openTab('Study');
+  await openSunAndMoon();
+  expect(screen.getByText(/^Last fix moments ago/)).toBeOnTheScreen();
+});
+
 test('the receiver stops when the screen loses focus', async () => {
   const location = createFakeLocation();
   await launchWithLocation(location);

@@ -1,6 +1,7 @@
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import { createFakeNotifications } from '../../../dev/standIns/fakeNotifications';
 import { createFakeWatchRuntime } from '../../../dev/standIns/fakeWatchRuntime';
+import { computeDistanceM } from '../../../src/domain/geodesy/greatCircle';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import { ALARM_NOTIFICATION_ID } from '../../../src/store/anchor/anchorNotifications';
 import { selectAlarmKind } from '../../../src/store/anchor/anchorSelectors';
@@ -10,6 +11,7 @@ import { READ_RETRY_DELAY_MS } from '../../../src/store/persistence/startLoading
 import { updatePreferences } from '../../../src/store/preferences/preferencesSlice';
 import { resetProgress } from '../../../src/store/rootReducer';
 import {
+  ANCHOR_CIRCLE,
   emitFixes,
   holdPosition,
   openArmedStore,
@@ -108,6 +110,43 @@ describe('a jump', () => {
     expect(services.alarm.state.isSounding).toBe(true);
     expect(selectAlarmKind(store.getState())).toBe('positionJumped');
     expect(store.getState().liveAnchor.swing.track).toBe(track);
+  });
+});
+
+describe('the trusted fix', () => {
+  const getTrustedDistanceM = store =>
+    computeDistanceM(ANCHOR_CIRCLE, store.trustedAnchorFix.get());
+
+  test('follows a fix between two track points, which changes no state', async () => {
+    const { services, store } = await openArmedStore();
+    emitFixes(services, 20);
+    const state = store.getState();
+    emitFixes(services, 22);
+    expect(getTrustedDistanceM(store)).toBeCloseTo(22);
+    expect(store.getState()).toBe(state);
+  });
+
+  test.each([
+    ['weak', 30, 80],
+    ['jumped', 55_000, 5],
+  ])('ignores a %s fix', async (_name, distanceM, accuracyM) => {
+    const { services, store } = await openArmedStore();
+    emitFixes(services, 20);
+    emitFixes(services, distanceM, { accuracyM });
+    expect(getTrustedDistanceM(store)).toBeCloseTo(20);
+  });
+
+  test('ends a jump, also between two track points', async () => {
+    const { services, store } = await openArmedStore();
+    for (const distanceM of [20, 55_000, 20]) emitFixes(services, distanceM);
+    expect(store.getState().liveAnchor.swing.isJumped).toBe(false);
+  });
+
+  test('is erased by disarming', async () => {
+    const { services, store } = await openArmedStore();
+    emitFixes(services, 20);
+    store.dispatch(disarmWatch());
+    expect(store.trustedAnchorFix.get()).toBeNull();
   });
 });
 

@@ -1,6 +1,5 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { TrackPoint } from '../../domain/anchor/swingTrack';
-import type { Fix } from '../../domain/location/fix';
 import { armWatch, disarmWatch, silenceAlarm } from './anchorSlice';
 
 export type WatchFault = 'sound' | 'service' | 'notification';
@@ -9,8 +8,6 @@ export type WatchFault = 'sound' | 'service' | 'notification';
 type CheckStage = 'started' | 'interrupted' | 'sounding';
 
 export interface Swing {
-  /** The latest fix that is neither weak nor jumped. */
-  lastTrustedFix: Fix | null;
   /** True while the latest usable fix is jumped. */
   isJumped: boolean;
   track: TrackPoint[];
@@ -25,7 +22,7 @@ interface LiveAnchor {
 }
 
 const initialState: LiveAnchor = {
-  swing: { lastTrustedFix: null, isJumped: false, track: [] },
+  swing: { isJumped: false, track: [] },
   faults: { sound: false, service: false, notification: false },
   isTesting: false,
   checkStage: null,

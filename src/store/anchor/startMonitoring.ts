@@ -39,8 +39,11 @@ export function startMonitoring(
     updateMonitor(applyFix(monitor, fixClass, nowMs));
     if (fixClass === 'jumped') store.dispatch(updateSwing({ isJumped: true }));
     if (fixClass === 'jumped' || fixClass === 'weak') return;
-    const track = extendTrack(store.getState().liveAnchor.swing.track, watch, fix);
-    store.dispatch(updateSwing({ lastTrustedFix: fix, isJumped: false, track }));
+    store.trustedAnchorFix.set(fix);
+    const { swing } = store.getState().liveAnchor;
+    const track = extendTrack(swing.track, watch, fix);
+    if (swing.isJumped || track !== swing.track)
+      store.dispatch(updateSwing({ isJumped: false, track }));
   }
 
   store.dispatch(updateSwing({ track: store.getState().anchor.track }));
@@ -60,5 +63,6 @@ export function startMonitoring(
     unsubscribe();
     removeTickListener();
     stopListening();
+    store.trustedAnchorFix.set(null);
   };
 }

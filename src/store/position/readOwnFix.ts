@@ -10,6 +10,7 @@ import type { AppStore } from '../createAppStore';
 import type { RootState } from '../rootReducer';
 
 export const RECKONING_INTERVAL_MS = SECOND_MS;
+const FIX_IDENTITY_KEYS = ['timeMs', 'trackId', 'lat', 'lon'] as const;
 
 export function readReceiverFixes({ locationTracker, shipData }: Services): ReceiverFixes {
   return { phone: locationTracker.getSnapshot().fix, ship: shipData.getSnapshot().fix };
@@ -38,14 +39,12 @@ export function watchOwnFix(
   services: Services,
   onFix: (fix: OwnFix) => void,
 ): () => void {
-  let previousKey = '';
+  let previousFix: OwnFix | undefined;
 
   function reportNewFix(): void {
     const fix = readOwnFix(store.getState(), services);
-    if (!fix) return;
-    const key = [fix.trackId, fix.timeMs, fix.lat, fix.lon].join();
-    if (key === previousKey) return;
-    previousKey = key;
+    if (!fix || FIX_IDENTITY_KEYS.every(key => fix[key] === previousFix?.[key])) return;
+    previousFix = fix;
     onFix(fix);
   }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { FigureRow } from '../../../components/common/FigureRow';
@@ -7,7 +7,7 @@ import { isOutsideCircle } from '../../../domain/anchor/anchorWatch';
 import { computeBearingDeg, computeDistanceM } from '../../../domain/geodesy/greatCircle';
 import { formatBearing } from '../../../domain/text/formatNumbers';
 import { useLengthUnit } from '../../../hooks/useLengthUnit';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -25,7 +25,9 @@ export function AlarmPosition({ isStale, style }: { isStale: boolean; style: Vie
   const [plotSize, setPlotSize] = useState(MIN_PLOT_SIZE);
   const isTextLarge = useIsTextLarge();
   const watch = useAppSelector(selectArmedWatch);
-  const { lastTrustedFix: fix, track } = useAppSelector(state => state.liveAnchor.swing);
+  const track = useAppSelector(state => state.liveAnchor.swing.track);
+  const { trustedAnchorFix } = useAppStore();
+  const fix = useSyncExternalStore(trustedAnchorFix.subscribe, trustedAnchorFix.get);
   if (!watch || !fix) return null;
 
   function fitPlot({ nativeEvent }: LayoutChangeEvent) {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { BlockList } from '../../../components/common/BlockList';
@@ -17,10 +17,11 @@ import {
 } from '../../../domain/anchor/anchorWatch';
 import type { Fix } from '../../../domain/location/fix';
 import { useActiveSelector } from '../../../hooks/useActiveSelector';
+import { useActiveSubscription } from '../../../hooks/useActiveSubscription';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useServices } from '../../../hooks/useServices';
 import { useSheetItem } from '../../../hooks/useSheetItem';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../../hooks/useStore';
 import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -52,14 +53,17 @@ function getStatus(watch: AnchorWatch, fix: Fix | null, isJumped: boolean): Watc
 
 function ArmedScene({ watch, ...frameProps }: SceneFrameProps & { watch: AnchorWatch }) {
   const timedFix = useTimedFix();
-  const { lastTrustedFix, isJumped, track } = useActiveSelector(state => state.liveAnchor.swing);
+  const { isJumped, track } = useActiveSelector(state => state.liveAnchor.swing);
+  const { trustedAnchorFix } = useAppStore();
+  const subscribeToFix = useActiveSubscription(trustedAnchorFix.subscribe);
+  const trustedFix = useSyncExternalStore(subscribeToFix, trustedAnchorFix.get);
   return (
     <WatchScene
       {...frameProps}
       {...timedFix}
       status={getStatus(watch, timedFix.fix, isJumped)}
       circle={watch}
-      plottedFix={lastTrustedFix}
+      plottedFix={trustedFix}
       track={track}
     />
   );

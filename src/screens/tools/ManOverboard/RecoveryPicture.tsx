@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { AppText } from '../../../components/common/AppText';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { normalizeSignedAngle } from '../../../domain/geodesy/angles';
@@ -24,9 +25,12 @@ interface RecoveryPictureProps {
 
 type MarkProps = Pick<Incident, 'mark'>;
 
+/** The figures, the caption and the plot share the result. */
+const getRhumbLine = lruMemoize(computeRhumbLine);
+
 /** Returns null if own position or `mark` is unknown. */
 function useLineToMark(mark: Incident['mark']) {
-  return useOwnPositionSelector(({ fix }) => fix && mark && computeRhumbLine(fix, mark));
+  return useOwnPositionSelector(({ fix }) => fix && mark && getRhumbLine(fix, mark));
 }
 
 function useHeadingDeg(): number | null {

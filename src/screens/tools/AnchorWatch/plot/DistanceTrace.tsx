@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
@@ -5,7 +6,7 @@ import { Card } from '../../../../components/common/Card';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { useHasSidePanel, usePane, useWindowClass } from '../../../../components/frame/pane';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
-import { createRange } from '../../../../domain/arrays';
+import type { Language } from '../../../../domain/language';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import { useActiveSelector } from '../../../../hooks/useActiveSelector';
 import { useLengthUnit } from '../../../../hooks/useLengthUnit';
@@ -30,6 +31,14 @@ const MAX_SPAN_MS = 3 * HOUR_MS;
 const MAX_POINT_GAP_MS = 5 * MINUTE_MS;
 /** The line has about one point in this width. */
 const POINT_SPACING = 2;
+const TIME_LABEL_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+
+/** A time label stays the same for a minute, which is twelve track points. */
+const formatMinute = lruMemoize(
+  (minuteIndex: number, language: Language) =>
+    formatDate(minuteIndex * MINUTE_MS, 'time', language),
+  { maxSize: TIME_LABEL_FRACTIONS.length },
+);
 
 /** The distance from the anchor over the last hours, below the alarm radius. */
 export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
@@ -69,10 +78,10 @@ export function DistanceTrace({ lat, lon, radiusM }: AnchorCircle) {
 
   function listLabels({ distanceM }: DistanceSample): DiagramLabel[] {
     const x = right + VALUE_COLUMN_WIDTH / 2 + 4;
-    const labels = createRange(4).map((index): DiagramLabel => ({
-      x: Math.max(TIME_LABEL_HALF_WIDTH, (right * index) / 3),
+    const labels = TIME_LABEL_FRACTIONS.map((fraction): DiagramLabel => ({
+      x: Math.max(TIME_LABEL_HALF_WIDTH, right * fraction),
       y: height - LABEL_HEIGHT / 2,
-      text: formatDate(endMs - spanMs * (1 - index / 3), 'time', language),
+      text: formatMinute(Math.floor((endMs - spanMs * (1 - fraction)) / MINUTE_MS), language),
       color: colors.muted,
       weight: 'regular',
       isOptional: true,

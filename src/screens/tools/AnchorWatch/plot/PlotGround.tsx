@@ -1,9 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTextScale } from '../../../../components/common/useTextScale';
 import { Diagram, type DiagramLabel } from '../../../../components/diagrams/Diagram';
 import { buildCirclePath } from '../../../../components/diagrams/polarGeometry';
-import { drawGroupShape } from '../../../../components/diagrams/recordShapes';
+import { drawGroupShape, recordShapes } from '../../../../components/diagrams/recordShapes';
 import { recordPicture } from '../../../../components/diagrams/skia';
 import type { AnchorCircle } from '../../../../domain/anchor/anchorWatch';
 import type { TrackPoint } from '../../../../domain/anchor/swingTrack';
@@ -32,13 +32,39 @@ interface PlotGroundProps extends Projection, AnchorCircle {
   nowMs: number | undefined;
 }
 
+function useRangeRings(size: number, pointsPerM: number, radiusM: number) {
+  const { muted: color } = useTheme().colors;
+  const { unit, formatLength } = useLengthUnit();
+  const textScale = useTextScale();
+  return useMemo(() => {
+    const center = { x: size / 2, y: size / 2 };
+    const unitLengthM = UNIT_FACTORS.depth[unit];
+    const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
+    const ringRadiiM = [intervalM, 2 * intervalM].filter(
+      ringRadiusM =>
+        Math.min(ringRadiusM, radiusM - ringRadiusM) * pointsPerM >= MIN_RING_CLEARANCE * textScale,
+    );
+    const labels = ringRadiiM.map((ringRadiusM): DiagramLabel => ({
+      x: center.x,
+      y: center.y - ringRadiusM * pointsPerM - RING_LABEL_OFFSET * textScale,
+      text: formatLength(ringRadiusM),
+      color,
+      isOptional: true,
+    }));
+    const d = ringRadiiM
+      .map(ringRadiusM => buildCirclePath(center, ringRadiusM * pointsPerM))
+      .join('');
+    return { labels, picture: recordShapes(Skia, [{ d, stroke: color, strokeOpacity: 0.3 }]) };
+  }, [color, formatLength, pointsPerM, radiusM, size, textScale, unit]);
+}
+
 /** The part of the plot that most fixes leave unchanged: the circle, the rings and the track. */
 export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
   const { size, pointsPerM, lat, lon, radiusM, tone, track, nowMs } = props;
   const { t } = useTranslation('anchor');
   const { language } = useLanguage();
   const { colors } = useTheme();
-  const { unit, formatLength } = useLengthUnit();
+  const rings = useRangeRings(size, pointsPerM, radiusM);
   const textScale = useTextScale();
   const center = { x: size / 2, y: size / 2 };
   const points =
@@ -49,42 +75,29 @@ export const PlotGround = memo(function PlotGround(props: PlotGroundProps) {
       timeMs,
     }));
 
-  const unitLengthM = UNIT_FACTORS.depth[unit];
-  const intervalM = findRingInterval(radiusM / unitLengthM) * unitLengthM;
-  const ringRadiiM = [intervalM, 2 * intervalM].filter(
-    ringRadiusM =>
-      Math.min(ringRadiusM, radiusM - ringRadiusM) * pointsPerM >= MIN_RING_CLEARANCE * textScale,
-  );
-  const labels = ringRadiiM.map((ringRadiusM): DiagramLabel => ({
-    x: center.x,
-    y: center.y - ringRadiusM * pointsPerM - RING_LABEL_OFFSET * textScale,
-    text: formatLength(ringRadiusM),
-    color: colors.muted,
-    isOptional: true,
-  }));
-
   const radius = radiusM * pointsPerM;
   const badgeCenter = { x: center.x, y: center.y - radius };
   const handleCenter = { x: center.x + radius, y: center.y };
   const vesselPoint = points?.[points.length - 1] ?? center;
-  const obstacles = [center, vesselPoint, badgeCenter, handleCenter, ...labels];
+  const obstacles = [center, vesselPoint, badgeCenter, handleCenter, ...rings.labels];
   const ageMark =
     points && nowMs ? findAgeMark(points, nowMs, { obstacles, center, radius, textScale }) : null;
-  if (ageMark) {
-    const text = t('plot.age', { age: formatTimeSpan(ageMark.ageMs, language, AGE_FORMAT) });
-    labels.push({ ...ageMark.labelCenter, text, color: colors.headerHighlight, isOptional: true });
-  }
+  const ageText =
+    ageMark && t('plot.age', { age: formatTimeSpan(ageMark.ageMs, language, AGE_FORMAT) });
+  const { x: ageX = 0, y: ageY = 0 } = ageMark?.labelCenter ?? {};
+  // Most track points change no label.
+  const labels = useMemo(() => {
+    if (!ageText) return rings.labels;
+    const color = colors.headerHighlight;
+    return [...rings.labels, { x: ageX, y: ageY, text: ageText, color, isOptional: true }];
+  }, [ageText, ageX, ageY, colors, rings]);
 
-  const rings = {
-    d: ringRadiiM.map(ringRadiusM => buildCirclePath(center, ringRadiusM * pointsPerM)).join(''),
-    stroke: colors.muted,
-    strokeOpacity: 0.3,
-  };
   const ageDots = ageMark
     ? [{ d: buildCirclePath(ageMark.point, 2), fill: colors.headerHighlight }]
     : [];
   const overlay = recordPicture(Skia, canvas => {
-    drawGroupShape(Skia, canvas, { shapes: [rings, ...ageDots] });
+    canvas.drawPicture(rings.picture);
+    drawGroupShape(Skia, canvas, { shapes: ageDots });
     if (points) drawTrack(Skia, canvas, points, colors.headerHighlight);
   });
 
