@@ -144,9 +144,6 @@ function resampleRow(
   const southStart = row.lowerIndex * grid.columnCount;
   const northOffset = row.upperIndex * grid.columnCount - southStart;
   const rasterStart = row.rasterIndex * columnCount;
-  const readColumn = (channel: Float32Array, south: number) =>
-    southWeight * (channel[south] as number) +
-    northWeight * (channel[south + northOffset] as number);
   // The two sides of the current grid cell, and the change across it.
   let westIndex = -1;
   let eastIndex = -1;
@@ -164,14 +161,19 @@ function resampleRow(
     const column = columns[sampleIndex] as AxisSample;
     if (column.lowerIndex !== westIndex) {
       westIndex = column.lowerIndex;
-      const isAdjacent = westIndex === eastIndex;
-      westValue = isAdjacent ? eastValue : readColumn(gridValues, southStart + westIndex);
-      westU = isAdjacent ? eastU : readColumn(gridU, southStart + westIndex);
-      westV = isAdjacent ? eastV : readColumn(gridV, southStart + westIndex);
-      eastIndex = column.upperIndex;
-      eastValue = readColumn(gridValues, southStart + eastIndex);
-      eastU = readColumn(gridU, southStart + eastIndex);
-      eastV = readColumn(gridV, southStart + eastIndex);
+      // The east side of the previous cell is reused. After a gap, the west side is read first.
+      for (let side = westIndex === eastIndex ? 1 : 0; side < 2; side++) {
+        eastIndex = side === 0 ? westIndex : column.upperIndex;
+        const south = southStart + eastIndex;
+        const north = south + northOffset;
+        westValue = eastValue;
+        westU = eastU;
+        westV = eastV;
+        eastValue =
+          southWeight * (gridValues[south] as number) + northWeight * (gridValues[north] as number);
+        eastU = southWeight * (gridU[south] as number) + northWeight * (gridU[north] as number);
+        eastV = southWeight * (gridV[south] as number) + northWeight * (gridV[north] as number);
+      }
       valueChange = eastValue - westValue;
       uChange = eastU - westU;
       vChange = eastV - westV;
