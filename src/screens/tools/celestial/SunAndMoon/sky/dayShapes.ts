@@ -37,10 +37,11 @@ function buildBackdropShapes(
 ): VectorShape[] {
   const colors = SKY_COLORS[themeName];
   const horizonY = scale.getY(0);
-  const bands = sunDay.lightPeriods.map(({ level, startMs, endMs }) => ({
+  // The first and the last band also fill the margins beside the time axis.
+  const bands = sunDay.lightPeriods.map(({ level, startMs, endMs }, index, periods) => ({
     level,
-    startX: scale.getX(startMs),
-    endX: scale.getX(endMs),
+    startX: index === 0 ? 0 : scale.getX(startMs),
+    endX: index === periods.length - 1 ? CHART_WIDTH : scale.getX(endMs),
   }));
   const darkBands = bands.filter(({ level }) => level !== 'day' && level !== 'civil');
   const visibleStars = STARS.filter(({ x }) =>

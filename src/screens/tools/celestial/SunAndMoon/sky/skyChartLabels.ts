@@ -39,7 +39,8 @@ export function buildEventLabels(
   const extentX = LABEL_EXTENT.x * textScale;
   const extentY = LABEL_EXTENT.y * textScale;
   // The path passes above the horizon between sunrise and sunset, and below it outside them.
-  const isDayShort = scale.getX(range.startMs + sunDay.daylightMs) < 5 * extentX;
+  const isDayShort =
+    scale.getX(range.startMs + sunDay.daylightMs) - scale.getX(range.startMs) < 5 * extentX;
   const side = isDayShort ? -1 : 1;
   const crossingOffset = {
     x: side * (extentX + CROSSING_LABEL_GAP),

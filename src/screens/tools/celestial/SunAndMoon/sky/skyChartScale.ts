@@ -5,6 +5,8 @@ import type { TimeRange } from '../../../../../domain/timeZones';
 export const CHART_WIDTH = 358;
 export const PLOT_HEIGHT = 226;
 export const AXIS_HEIGHT = 24;
+/** The time axis spans the travel of the slider's thumb, so that the cursor stands above it. */
+const SIDE_MARGIN = 18;
 const TOP_MARGIN = 36;
 const BOTTOM_MARGIN = 30;
 /** The least sky and sea that are shown, so that a polar day or night still has a horizon. */
@@ -26,7 +28,8 @@ export function createSkyChartScale(
   const minDeg = Math.max(-MAX_DEPRESSION_DEG, Math.min(-MIN_EXTENT_DEG, ...altitudesDeg));
   const unitsPerDegree = (PLOT_HEIGHT - TOP_MARGIN - BOTTOM_MARGIN) / (maxDeg - minDeg);
   return {
-    getX: timeMs => (CHART_WIDTH * (timeMs - startMs)) / (endMs - startMs),
+    getX: timeMs =>
+      SIDE_MARGIN + ((CHART_WIDTH - 2 * SIDE_MARGIN) * (timeMs - startMs)) / (endMs - startMs),
     getY: altitudeDeg => TOP_MARGIN + (maxDeg - altitudeDeg) * unitsPerDegree,
   };
 }
