@@ -3,9 +3,9 @@ import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
 import { DraggableSheet } from './DraggableSheet';
 import { FixedSheet } from './FixedSheet';
+import { HeaderScrim } from './HeaderScrim';
 import type { PictureArea } from './instrumentLayout';
 import { InstrumentPicture } from './InstrumentPicture';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
@@ -52,11 +52,6 @@ export interface InstrumentScreenProps extends ScreenHeaderProps, FooterProps {
   onScrollOffsetChange?(offsetY: number): void;
   /** The content of the sheet. Without it and a footer, the picture fills the screen. */
   children?: ReactNode;
-}
-
-function HeaderScrim() {
-  const backgroundColor = useTheme().colors.page;
-  return <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor }]} />;
 }
 
 /**
@@ -187,6 +182,5 @@ const styles = StyleSheet.create({
   picture: { flexGrow: 1 },
   // The header comes first for screen readers, and is drawn above the picture.
   header: { zIndex: 1, pointerEvents: 'box-none' },
-  scrim: { opacity: 0.85 },
   pinned: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

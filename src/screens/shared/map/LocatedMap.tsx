@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '../../../components/common/RoundButton';
+import { HeaderScrim } from '../../../components/frame/HeaderScrim';
 import {
   InstrumentScreen,
   type InstrumentScreenProps,
@@ -116,7 +117,12 @@ export function LocatedMap({
       isSheetFitted
       isSheetFixed
       restingFraction={Math.max(MIN_SHEET_LIMIT_FRACTION, 1 - mapFraction)}
-      renderPicture={({ insets }) => renderMap({ camera, insets, onPressPosition: selectPosition })}
+      renderPicture={({ insets }) => (
+        <>
+          {renderMap({ camera, insets, onPressPosition: selectPosition })}
+          {toolbarHeight > 0 && <HeaderScrim style={{ top: insets.top, height: toolbarHeight }} />}
+        </>
+      )}
       overlay={
         <>
           {toolbar}

@@ -24,13 +24,12 @@ export function LayerSwitch({ layer, onChange }: LayerSwitchProps) {
           role="radio"
           aria-checked={option === layer}
           onPress={() => onChange(option)}
-          style={styles.target}
+          style={[layout.centered, styles.target]}
         >
-          <View style={[layout.centered, styles.segment, option === layer && styles.selected]}>
-            <AppText variant="label" color={option === layer ? 'page' : 'text'} isCompact>
-              {t(`layer.${option}`)}
-            </AppText>
-          </View>
+          {option === layer && <View style={styles.selection} />}
+          <AppText variant="label" color={option === layer ? 'page' : 'text'} isCompact>
+            {t(`layer.${option}`)}
+          </AppText>
         </Touchable>
       ))}
     </View>
@@ -54,7 +53,14 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.raised,
   },
-  target: { flexGrow: 1, height: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs + 3 },
-  segment: { flexGrow: 1, borderRadius: RADIUS.round },
-  selected: { backgroundColor: colors.text },
+  target: { flexGrow: 1, height: MIN_TOUCH_SIZE },
+  selection: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: SPACING.xs + 3,
+    bottom: SPACING.xs + 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.text,
+  },
 }));

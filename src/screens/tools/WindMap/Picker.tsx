@@ -1,7 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
@@ -10,8 +9,9 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
+import { usePane } from '../../../components/frame/pane';
 import type { Position } from '../../../domain/geodesy/position';
-import { projectPosition } from '../../../domain/map/mercator';
+import { projectPosition, type Point } from '../../../domain/map/mercator';
 import { toScreenPoint, type Rect } from '../../../domain/map/viewport';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useCreditInset } from '../../../map/MapCredit';
@@ -53,12 +53,14 @@ function useMovingObstacles({ obstacles: { setRect } }: MapCamera) {
 
 interface PickerProps extends PickerReadingProps {
   position: Position;
+  /** The highs and lows on the map, which the flag avoids. */
+  centers: readonly Point[];
   camera: MapCamera;
   insets: EdgeInsets;
 }
 
 /** A flag on a pole at `position`. It follows the camera on the UI thread, and stays in view. */
-export function Picker({ position, camera, insets, ...readingProps }: PickerProps) {
+export function Picker({ position, centers, camera, insets, ...readingProps }: PickerProps) {
   const { viewport } = camera;
   const { direction, isRtl } = useLanguage();
   const { colors } = useTheme();
@@ -68,19 +70,21 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
   const bottom = insets.bottom + LEGEND_HEIGHT;
   const left = insets.left + SPACING.sm + (isRtl ? CONTROLS_WIDTH : 0);
   const right = insets.right + SPACING.sm + (isRtl ? 0 : CONTROLS_WIDTH);
+  const maxWidth = usePane().width - left - right;
+  const reportRects = useMovingObstacles(camera);
 
   const rects = useDerivedValue(() => {
     const view = viewport.get();
-    const margins = { top, bottom, left, right };
-    return layOutPicker(toScreenPoint(view, point), flagSize.get(), view, margins);
+    const nextRects = layOutPicker(
+      toScreenPoint(view, point),
+      flagSize.get(),
+      view,
+      { top, bottom, left, right },
+      centers.map(center => toScreenPoint(view, center)),
+    );
+    if (nextRects.flag.width > 0) scheduleOnRN(reportRects, nextRects);
+    return nextRects;
   });
-  const reportRects = useMovingObstacles(camera);
-  useAnimatedReaction(
-    () => rects.get(),
-    current => {
-      if (current.flag.width > 0) scheduleOnRN(reportRects, current);
-    },
-  );
   const poleStyle = useAnimatedStyle(() => {
     const { pole } = rects.get();
     return { ...getTranslation(pole), height: pole.height };
@@ -90,7 +94,7 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
   return (
     <LeftToRight style={[StyleSheet.absoluteFill, styles.area]}>
       <Animated.View style={[styles.pole, { backgroundColor: colors.text }, poleStyle]} />
-      <Animated.View style={[styles.flag, flagStyle]}>
+      <Animated.View style={[styles.flag, { maxWidth }, flagStyle]}>
         <View
           onLayout={({ nativeEvent }) => flagSize.set(nativeEvent.layout)}
           style={{ direction }}
@@ -107,5 +111,5 @@ export function Picker({ position, camera, insets, ...readingProps }: PickerProp
 const styles = StyleSheet.create({
   area: { pointerEvents: 'box-none' },
   pole: { position: 'absolute', width: POLE_WIDTH, pointerEvents: 'none' },
-  flag: { position: 'absolute', maxWidth: '90%' },
+  flag: { position: 'absolute' },
 });

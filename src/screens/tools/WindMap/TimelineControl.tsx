@@ -14,6 +14,7 @@ import { LeftToRight } from '../../../components/common/LeftToRight';
 import { useGestureGuard } from '../../../components/common/tapGuard';
 import { useContentWidth } from '../../../components/frame/useContentWidth';
 import { getItemAt } from '../../../domain/arrays';
+import type { Language } from '../../../domain/language';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { containsTime, formatUtcOffset } from '../../../domain/timeZones';
 import type { AxisDay } from '../../../domain/weather/timeline';
@@ -26,6 +27,7 @@ import { createThemedStyles } from '../../../styles/theme';
 import { usePlayback, useShownTime, useShownTimeSelector, type Playhead } from './playhead';
 
 const DRAG_THRESHOLD = 4;
+const NAME_OVERHANG = SPACING.sm;
 /** As a fraction of `labelWidth`. A narrower day shows its date instead of its name. */
 const MIN_WEEKDAY_WIDTHS = { en: 0.58, ar: 0.7 };
 /** Arabic calendars drop it where a column is narrow. */
@@ -49,45 +51,55 @@ function formatZone(timeMs: number): string {
   return formatUtcOffset(dayjs(timeMs).utcOffset());
 }
 
-function DayName({ playhead, day, text }: { playhead: Playhead; day: AxisDay; text: string }) {
-  const styles = useStyles();
-  const isSelected = useShownTimeSelector(playhead, timeMs => containsTime(day, timeMs));
-  return (
-    <AppText
-      variant="micro"
-      weight="semibold"
-      color={isSelected ? 'text' : 'muted'}
-      isCompact
-      isCentered
-      style={styles.dayName}
-    >
-      {text}
-    </AppText>
-  );
+/** Returns the name of each day, with the width of its part of the axis. */
+function listDayColumns(
+  { days, width, widthPerMs, labelWidth }: TimeAxis,
+  isExpired: boolean,
+  language: Language,
+) {
+  const periodWidth = width / days.flatMap(day => day.periods).length;
+  return days.map(({ startMs, endMs, periods }) => {
+    // The name of a half day can reach into the margin of its whole neighbour.
+    const pitch = ((endMs - startMs + DAY_MS) / 2) * widthPerMs;
+    const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
+    const name =
+      fitsWeekday && !isExpired
+        ? formatDate(startMs, 'weekday', language).replace(ARABIC_ARTICLE, '')
+        : String(dayjs(startMs).date());
+    return { startMs, name, width: periods.length * periodWidth };
+  });
 }
 
-function DayScale({ playhead, axis: { days, widthPerMs, labelWidth } }: AxisPartProps) {
+function DayScale({ playhead, axis }: AxisPartProps) {
   const { language } = useLanguage();
   const styles = useStyles();
-
-  function formatDay(day: AxisDay): string {
-    // The name of a half day can reach into the margin of its whole neighbour.
-    const pitch = ((day.endMs - day.startMs + DAY_MS) / 2) * widthPerMs;
-    const fitsWeekday = pitch >= MIN_WEEKDAY_WIDTHS[language] * labelWidth;
-    return fitsWeekday && !playhead.isExpired
-      ? formatDate(day.startMs, 'weekday', language).replace(ARABIC_ARTICLE, '')
-      : String(dayjs(day.startMs).date());
-  }
-
+  const columns = listDayColumns(axis, playhead.isExpired, language);
+  const selectedIndex = useShownTimeSelector(playhead, timeMs =>
+    axis.days.findIndex(day => containsTime(day, timeMs)),
+  );
   return (
-    <View style={styles.row}>
-      {days.map(day => (
-        <View key={day.startMs} style={[styles.day, { flex: day.periods.length }]}>
-          <DayName playhead={playhead} day={day} text={formatDay(day)} />
-          <View style={styles.bar} />
-        </View>
-      ))}
-    </View>
+    <>
+      <View style={styles.row}>
+        {columns.map(({ startMs, name, width }, index) => (
+          <AppText
+            key={startMs}
+            variant="micro"
+            weight="semibold"
+            color={index === selectedIndex ? 'text' : 'muted'}
+            isCompact
+            isCentered
+            style={{ width: width + 2 * NAME_OVERHANG, marginHorizontal: -NAME_OVERHANG }}
+          >
+            {name}
+          </AppText>
+        ))}
+      </View>
+      <View style={styles.bars}>
+        {columns.map(({ startMs, width }) => (
+          <View key={startMs} style={[styles.bar, { flex: width }]} />
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -204,9 +216,8 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   playButton: { transform: [{ translateX: -SPACING.xs - 2 }] },
   track: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  day: { gap: SPACING.xs, marginLeft: 1 },
-  dayName: { marginHorizontal: -SPACING.sm },
-  bar: { height: 4, marginRight: 1, borderRadius: 2, backgroundColor: colors.track },
+  bars: { flexDirection: 'row', gap: 2, marginTop: SPACING.xs },
+  bar: { height: 4, borderRadius: 2, backgroundColor: colors.track },
   cursor: {
     width: 3,
     height: 12,

@@ -40,7 +40,7 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
     playhead,
   );
   const markerPoints = [
-    ...(centers ?? []),
+    ...centers,
     ...(route?.layout.waypointHandles.map(({ point }) => point) ?? []),
   ];
   const insets = { ...frameInsets, top: frameInsets.top + MIN_TOUCH_SIZE };
@@ -78,7 +78,7 @@ export const WeatherChart = memo(function WeatherChart(props: WeatherChartProps)
       </PositionMap>
       {position && (
         <Picker
-          {...{ position, forecast, layer, playhead, insets, camera }}
+          {...{ position, centers, forecast, layer, playhead, insets, camera }}
           onPress={() => props.onSelect(selection ? null : position)}
         />
       )}

@@ -29,7 +29,10 @@ function useViewedRegions(
   { coarseViewport }: MapCamera,
   initialArea: readonly Position[],
 ): WeatherRegion[] {
-  const [regions, setRegions] = useState<WeatherRegion[]>(['world']);
+  const [regions, setRegions] = useState((): WeatherRegion[] => [
+    'world',
+    ...listInitialRegions(initialArea),
+  ]);
   const newRegion = useObservedValue(coarseViewport, viewport => {
     const regionsInView = viewport
       ? listRegionsInView(getViewportBounds(viewport))

@@ -25,7 +25,7 @@ export function usePressureChart(
   const timeMs = useShownTimeSelector(playhead, shownMs => (viewport ? shownMs : 0));
   const raster = viewport && getWeatherRaster(grids, viewport, 'pressure', timeMs);
   return useMemo(() => {
-    if (!raster) return { labels: placeLabels };
+    if (!raster) return { centers: [], labels: placeLabels };
     const segments = traceIsobars(raster);
     const isobarLabels = selectLabelledSegments(segments, raster.cellSize).map(
       ({ start, pressureHpa }): MapLabel => ({
