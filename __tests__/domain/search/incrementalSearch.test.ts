@@ -70,6 +70,23 @@ describe.each(['en', 'ar'] as const)('in %s', language => {
     },
   );
 
+  test.each(WIDENING_QUERIES[language])(
+    'reading only the first results while typing "%s" gives those of a new search',
+    text => {
+      const documents = loadSearchDocuments(language);
+      const searchItems = createStudySearch(documents);
+      for (let length = 1; length <= text.length; length++) {
+        const query = text.slice(0, length);
+        const results = searchItems(query);
+        const expected = createStudySearch(documents)(query).slice();
+        expect([results.length, results.slice(0, 2)]).toEqual([
+          expected.length,
+          expected.slice(0, 2),
+        ]);
+      }
+    },
+  );
+
   test('any insertions and deletions, at any index, give the results of a new search', () => {
     const createWordArbitrary = texts =>
       fc.constantFrom(...new Set(texts.flatMap(text => text.split(' '))));

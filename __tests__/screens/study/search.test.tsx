@@ -71,6 +71,16 @@ test('a row that stays in view opens at the longer query', async () => {
   expect(screen.getByText('called augmentation')).toBeOnTheScreen();
 });
 
+test('a row that receives another result opens that result', async () => {
+  await searchFor('safe speed');
+  fireEvent.changeText(screen.getByLabelText('English or Arabic'), 'morse lamp');
+
+  expect(screen.queryByRole('button', { name: /Rule 6 ·/ })).toBeNull();
+  await pressButton(/^Morse trainer/);
+
+  expect(screen.getByRole('heading', { name: 'Morse trainer' })).toBeOnTheScreen();
+});
+
 test("a rule's related topics lead to its sound signals", async () => {
   await searchFor('34');
   await pressButton(/Rule 34 ·/);

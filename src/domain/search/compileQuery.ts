@@ -2,13 +2,13 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import {
   ARABIC_PREFIXES,
   buildPhrasePattern,
-  createTextMatcher,
+  createPatternMatcher,
   isNarrowerWord,
   splitQuery,
 } from '../text/findTextMatches';
 import type { TextRange } from '../text/textRange';
 
-const WORD_CHARACTERS = 'a-z0-9\\u0621-\\u065f';
+const WORD_CHARACTERS = 'a-zA-Z0-9\\u0621-\\u065f';
 const ARABIC_WORD_START = `(?:^|[^${WORD_CHARACTERS}])${ARABIC_PREFIXES}`;
 
 /** Matches one phrase, with three degrees of strictness. */
@@ -31,25 +31,25 @@ function compilePhrase(phrase: string): PhrasePatterns {
   const wordStart = /^\w/.test(phrase) ? '\\b' : ARABIC_WORD_START;
   return {
     text: phrase,
-    anywhere: new RegExp(source, 'i'),
-    atWordStart: new RegExp(`${wordStart}${source}`, 'i'),
-    asWholeWord: new RegExp(`${wordStart}${source}(?![${WORD_CHARACTERS}])`, 'i'),
-    findRanges: createTextMatcher(phrase),
+    anywhere: new RegExp(source),
+    atWordStart: new RegExp(`${wordStart}${source}`),
+    asWholeWord: new RegExp(`${wordStart}${source}(?![${WORD_CHARACTERS}])`),
+    findRanges: createPatternMatcher(source),
   };
 }
 
-function listQueryWords(query: string): string[] {
-  const words = new Set(splitQuery(query));
-  return [...words].sort((left, right) => right.length - left.length);
+function sortDistinctWords(words: string[]): string[] {
+  return [...new Set(words)].sort((left, right) => right.length - left.length);
 }
 
 /** Memoized, because every text on a screen is matched against the same query. */
 export const compileQuery = lruMemoize(
   (query: string): CompiledQuery => {
-    const phrase = compilePhrase(splitQuery(query).join(' '));
+    const queryWords = splitQuery(query);
+    const phrase = compilePhrase(queryWords.join(' '));
     return {
       phrase: { ...phrase, text: query },
-      words: listQueryWords(query).map(word =>
+      words: sortDistinctWords(queryWords).map(word =>
         word === phrase.text ? phrase : compilePhrase(word),
       ),
     };

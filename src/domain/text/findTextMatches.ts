@@ -69,12 +69,21 @@ export function splitQuery(query: string): string[] {
     .filter(Boolean);
 }
 
+/** A pattern that lists both cases compiles faster than one with the `i` flag. */
+function addUpperCase(characters: string): string {
+  const upperCase = characters.toUpperCase();
+  const hasCases = upperCase !== characters && upperCase.length === characters.length;
+  return hasCases ? characters + upperCase : characters;
+}
+
 /** Inverts `normalizeSearchText` for one character. A hyphen may join two Latin letters. */
 function buildCharacterPattern(character: string, nextCharacter = ''): string {
   const isHamzaSeat = character === 'و' && nextCharacter === 'و';
-  const variants = isHamzaSeat ? 'وؤئء' : CHARACTER_VARIANTS[character];
+  const variants = addUpperCase(
+    isHamzaSeat ? 'وؤئء' : (CHARACTER_VARIANTS[character] ?? character),
+  );
   return [
-    variants ? `[${variants}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'),
+    variants === character ? character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&') : `[${variants}]`,
     `${IGNORED_CHARACTER_CLASS}*`,
     character === 'ي' ? `(?:ء${IGNORED_CHARACTER_CLASS}*)*` : '',
     /^[a-z]{2}$/.test(character + nextCharacter) ? '-?' : '',
@@ -125,11 +134,10 @@ export function buildPhrasePattern(phrase: string): string {
     .join(WORD_SEPARATOR + ARABIC_PREFIXES);
 }
 
-/** Compiles `query` once, for searching many texts. A blank query matches nothing. */
-export function createTextMatcher(query: string): (text: string) => TextRange[] {
-  const source = buildPhrasePattern(query);
+/** Compiles a `source` from `buildPhrasePattern`. An empty one matches nothing. */
+export function createPatternMatcher(source: string): (text: string) => TextRange[] {
   if (source === '') return () => [];
-  const pattern = new RegExp(`(?:ال|لل)?${source}`, 'gi');
+  const pattern = new RegExp(`(?:ال|لل)?${source}`, 'g');
   return text => {
     const ranges: TextRange[] = [];
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
@@ -137,6 +145,11 @@ export function createTextMatcher(query: string): (text: string) => TextRange[] 
     }
     return ranges;
   };
+}
+
+/** Compiles `query` once, for searching many texts. A blank query matches nothing. */
+export function createTextMatcher(query: string): (text: string) => TextRange[] {
+  return createPatternMatcher(buildPhrasePattern(query));
 }
 
 /** Finds the phrase `query` in `text`, in any spelling that `buildPhrasePattern` accepts. */
@@ -150,7 +163,7 @@ export function filterItemsByQuery<Item>(
   query: string,
   getTexts: (item: Item) => string[],
 ): Item[] {
-  const patterns = splitQuery(query).map(word => new RegExp(buildWordPattern(word), 'i'));
+  const patterns = splitQuery(query).map(word => new RegExp(buildWordPattern(word)));
   if (patterns.length === 0) return [...items];
   return items.filter(item => {
     const text = getTexts(item).join('\n');

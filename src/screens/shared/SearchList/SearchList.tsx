@@ -48,6 +48,8 @@ export function SearchList<Item>({
   const [{ text, isTyping }, setInput] = useState({ text: query, isTyping: false });
   const [assignRowKeys] = useState(createRowKeyPool);
   const listRef = useRef<FlatList<Item>>(null);
+  const queryRef = useRef(query);
+  const pauseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const topResults = useResultsInView(results, { rowHeight, getCaptionLength }, isTyping);
   const rowKeys = assignRowKeys(topResults.map(getResultId));
   const topRows = topResults.map((result, index) => (
@@ -57,21 +59,18 @@ export function SearchList<Item>({
   const endTyping = () =>
     setInput(input => (input.isTyping ? { ...input, isTyping: false } : input));
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
-  useEffect(() => {
-    const timer = setTimeout(endTyping, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useEffect(() => () => clearTimeout(pauseTimerRef.current), []);
 
   function changeText(nextText: string) {
-    setInput(input => ({
-      text: nextText,
-      isTyping: input.isTyping || nextText.trim() !== input.text.trim(),
-    }));
-    onQueryChange(nextText.trim());
+    const nextQuery = nextText.trim();
+    const isNewQuery = nextQuery !== queryRef.current;
+    queryRef.current = nextQuery;
+    setInput(input => ({ text: nextText, isTyping: input.isTyping || isNewQuery }));
+    clearTimeout(pauseTimerRef.current);
+    pauseTimerRef.current = setTimeout(endTyping, TYPING_PAUSE_MS);
+    if (!isNewQuery) return;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    onQueryChange(nextQuery);
   }
 
   return (

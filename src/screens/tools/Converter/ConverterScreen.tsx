@@ -25,6 +25,7 @@ function Conversions({ quantity }: { quantity: Quantity }) {
   const units = Object.keys(UNIT_FACTORS[quantity]) as Unit[];
   const sourceUnit = units.find(unit => unit === chosenUnits.texts[quantity]) ?? preferredUnit;
   const conversions = convertToAllUnits(quantity, form.values?.value ?? null, sourceUnit);
+  const selectUnit = (unit: Unit) => chosenUnits.setTexts({ [quantity]: unit });
 
   return (
     <>
@@ -44,7 +45,7 @@ function Conversions({ quantity }: { quantity: Quantity }) {
               unit={unit}
               value={value}
               isSelected={unit === sourceUnit}
-              onPress={() => chosenUnits.setTexts({ [quantity]: unit })}
+              onSelect={selectUnit}
             />
           ))}
         </Grid>

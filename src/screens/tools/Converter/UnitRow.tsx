@@ -15,10 +15,10 @@ interface UnitRowProps {
   unit: Unit;
   value: number | null;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(unit: Unit): void;
 }
 
-export function UnitRow({ unit, value, isSelected, onPress }: UnitRowProps) {
+export function UnitRow({ unit, value, isSelected, onSelect }: UnitRowProps) {
   const styles = useStyles();
   const { t } = useTranslation(['converter', 'units']);
   const isStacked = useIsTextLarge();
@@ -29,7 +29,7 @@ export function UnitRow({ unit, value, isSelected, onPress }: UnitRowProps) {
       role="radio"
       aria-checked={isSelected}
       aria-label={`${name}: ${valueText}`}
-      onPress={onPress}
+      onPress={() => onSelect(unit)}
       style={[layout.row, styles.row, isSelected && styles.selected]}
     >
       <Icon
