@@ -4,22 +4,42 @@ import { SPACING } from '../../styles/metrics';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
-interface DisclosureProps {
+export interface ExpansionProps {
+  isExpanded: boolean;
+  onToggle(): void;
+}
+
+interface DisclosureProps extends Partial<ExpansionProps> {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   children: ReactNode;
 }
 
+/** Holds the state of the `Disclosure`s in a `ScreenList`, which unmounts the rows out of view. */
+export function useExpandedRows(): (rowKey: string) => ExpansionProps {
+  const [isExpandedByKey, setIsExpandedByKey] = useState<Record<string, boolean>>({});
+  return rowKey => ({
+    isExpanded: isExpandedByKey[rowKey] === true,
+    onToggle: () => setIsExpandedByKey(states => ({ ...states, [rowKey]: !states[rowKey] })),
+  });
+}
+
 /** A row of a `ListGroup` that expands. Its children are mounted only while it is open. */
-export function Disclosure({ children, ...rowProps }: DisclosureProps) {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function Disclosure({
+  isExpanded: isExpandedByParent,
+  onToggle,
+  children,
+  ...rowProps
+}: DisclosureProps) {
+  const [isExpandedLocally, setIsExpandedLocally] = useState(false);
+  const isExpanded = isExpandedByParent ?? isExpandedLocally;
   return (
     <View>
       <ListRow
         {...rowProps}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={onToggle ?? (() => setIsExpandedLocally(!isExpanded))}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />}
       />
       {isExpanded && <View style={styles.content}>{children}</View>}

@@ -1,6 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../../components/common/Button';
+import { useExpandedRows } from '../../../components/common/Disclosure';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Grid } from '../../../components/common/Grid';
 import { Notice } from '../../../components/common/Notice';
@@ -27,6 +28,7 @@ export function ErrorLogScreen() {
   const entries = useSyncExternalStore(subscribe, logger.getEntries);
   const { hasFailed, runAction } = useFallibleAction('log.share');
   const [isConfirming, setIsConfirming] = useState(false);
+  const getExpansionProps = useExpandedRows();
 
   function shareLog() {
     const heading = `Rubban ${APP_VERSION}, ${Platform.OS} ${Platform.Version}`;
@@ -63,7 +65,9 @@ export function ErrorLogScreen() {
       <ScreenList
         data={entries}
         keyExtractor={getErrorKey}
-        renderItem={({ item }) => <LogEntryCard entry={item} />}
+        renderItem={({ item }) => (
+          <LogEntryCard entry={item} {...getExpansionProps(getErrorKey(item))} />
+        )}
         ListHeaderComponent={
           entries.length > 0 ? (
             <Notice

@@ -1,6 +1,6 @@
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
-import { Disclosure } from '../../../components/common/Disclosure';
+import { Disclosure, type ExpansionProps } from '../../../components/common/Disclosure';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { getErrorArea } from '../../../domain/errorLog/getErrorArea';
@@ -11,7 +11,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
-export function LogEntryCard({ entry }: { entry: LogEntry }) {
+export function LogEntryCard({ entry, ...expansionProps }: ExpansionProps & { entry: LogEntry }) {
   const { operation, occurrenceCount, description, stackFrames } = entry;
   const styles = useStyles();
   const { t } = useTranslation('errorLog');
@@ -22,6 +22,7 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
         leading={<Badge icon="alert-circle-outline" tone="warning" />}
         title={t(`area.${getErrorArea(operation)}`)}
         subtitle={occurrenceCount > 1 ? t('repeated', { time, occurrenceCount }) : time}
+        {...expansionProps}
       >
         <LanguageScope language="en" style={styles.details}>
           <AppText selectable variant="label">

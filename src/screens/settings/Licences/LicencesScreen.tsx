@@ -1,6 +1,6 @@
 import { licenceTextCatalog, loadLicences } from '../../../catalog/licences';
 import { AppText } from '../../../components/common/AppText';
-import { Disclosure } from '../../../components/common/Disclosure';
+import { Disclosure, useExpandedRows } from '../../../components/common/Disclosure';
 import { LanguageScope } from '../../../components/common/LanguageScope';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
@@ -18,6 +18,7 @@ function LicenceText({ packageName }: { packageName: string }) {
 
 export function LicencesScreen() {
   const { t } = useTranslation('about');
+  const getExpansionProps = useExpandedRows();
   return (
     <Screen title={t('licences')} subtitle={t('licencesSubtitle')} isScrollable={false}>
       <ScreenList
@@ -28,7 +29,7 @@ export function LicencesScreen() {
             {!hasText ? (
               <ListRow title={name} subtitle={spdxId} />
             ) : (
-              <Disclosure title={name} subtitle={spdxId}>
+              <Disclosure title={name} subtitle={spdxId} {...getExpansionProps(name)}>
                 <LicenceText packageName={name} />
               </Disclosure>
             )}
