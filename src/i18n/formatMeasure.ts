@@ -23,9 +23,10 @@ const PLURAL_RULES = { en: new Intl.PluralRules('en'), ar: new Intl.PluralRules(
 export function inflectSymbol(figure: string, unit: SymbolName, language: Language): string {
   const symbol = unitsMessages[language][`symbol.${unit}`];
   const forms = INFLECTED_SYMBOLS[language][unit];
+  if (!forms) return symbol;
   // The unit of a range such as "4–6" agrees with its last number.
   const lastNumber = /[\d.]+$/.exec(figure)?.[0];
-  if (!forms || !lastNumber || lastNumber.includes('.')) return symbol;
+  if (!lastNumber || lastNumber.includes('.')) return symbol;
   return forms[PLURAL_RULES[language].select(Number(lastNumber))] ?? symbol;
 }
 

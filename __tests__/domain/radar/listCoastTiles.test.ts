@@ -76,3 +76,7 @@ describe.each(ORIGINS)('%s', (_name, origin) => {
     );
   });
 });
+
+test('a view that spans an ocean has no coast', () => {
+  expect(listCoastTiles(basemap, { lat: 70, lon: 20 }, 4000)).toEqual([]);
+});

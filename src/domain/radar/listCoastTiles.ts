@@ -7,6 +7,8 @@ import { EQUATOR_LENGTH_NM } from '../map/viewport';
 
 /** The basemap's projection ends at 85°, and its scale grows without bound towards the poles. */
 const MAX_LATITUDE_DEG = 84;
+/** A view of a distant beacon can span the world, over which the transform is singular. */
+const MAX_RADIUS_NM = 500;
 const EARTH_RADIUS_NM = EQUATOR_LENGTH_NM / (2 * Math.PI);
 
 export interface CoastTile extends Tile {
@@ -24,7 +26,7 @@ export interface CoastTile extends Tile {
  * the second order. That is a perspective transform, so no point of a tile needs to be projected.
  */
 export function listCoastTiles(basemap: Basemap, origin: Position, radiusNm: number): CoastTile[] {
-  if (Math.abs(origin.lat) > MAX_LATITUDE_DEG) return [];
+  if (Math.abs(origin.lat) > MAX_LATITUDE_DEG || radiusNm > MAX_RADIUS_NM) return [];
   const { x, y } = projectPosition(origin);
   const parallelLengthNm = EQUATOR_LENGTH_NM * Math.cos(toRadians(origin.lat));
   const divisorPerNm = Math.tan(toRadians(origin.lat)) / (2 * EARTH_RADIUS_NM);

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
@@ -27,11 +28,26 @@ export interface TargetRowProps {
   onSelect(targetId: string): void;
 }
 
+/** A row can take another target during a touch, which selects the one on which it began. */
+function useTargetPress(targetId: string, onSelect: TargetRowProps['onSelect']) {
+  const touchedIdRef = useRef(targetId);
+  return {
+    onPressIn() {
+      touchedIdRef.current = targetId;
+    },
+    onPress(event?: GestureResponderEvent) {
+      // A screen reader's press has no position, and no `onPressIn` precedes it.
+      onSelect(event?.nativeEvent.pageY ? touchedIdRef.current : targetId);
+    },
+  };
+}
+
 export function TargetRow(props: TargetRowProps) {
   const { targetId, name, details, warnings, isDangerous, isStale, onSelect } = props;
   const { cpaValue, cpaUnit = '', tcpaText } = props;
   const { t } = useTranslation('radar');
   const styles = useStyles();
+  const { onPressIn, onPress } = useTargetPress(targetId, onSelect);
   const isStacked = useIsTextLarge();
   const textColor = isStale ? 'muted' : 'text';
   const cpaText =
@@ -55,7 +71,8 @@ export function TargetRow(props: TargetRowProps) {
   return (
     <Touchable
       aria-label={joinDetails(name, details, cpaText, cpaCaption, warnings)}
-      onPress={() => onSelect(targetId)}
+      onPressIn={onPressIn}
+      onPress={onPress}
       style={[
         !isStacked && layout.row,
         styles.row,

@@ -12,7 +12,7 @@ interface CalloutLabelProps extends Bounds, Pick<Callout, 'title' | 'detail' | '
   textScale: number;
 }
 
-/** Text on the scope. With a `detail` it is framed. */
+/** Text on a translucent background, through which a target shows. With a `detail` it is framed. */
 export const CalloutLabel = memo(function CalloutLabel(props: CalloutLabelProps) {
   const { left, top, right, bottom, title, detail, color, textScale } = props;
   const colors = RADAR_COLORS[useTheme().name];
@@ -27,11 +27,8 @@ export const CalloutLabel = memo(function CalloutLabel(props: CalloutLabelProps)
       style={[
         layout.centered,
         styles.callout,
-        { left, top, width: right - left, height: bottom - top },
-        detail !== undefined && [
-          styles.frame,
-          { borderColor: color, backgroundColor: colors.callout },
-        ],
+        { left, top, width: right - left, height: bottom - top, backgroundColor: colors.callout },
+        detail !== undefined && { borderWidth: 1, borderColor: color },
       ]}
     >
       <AppText {...textProps} style={[metrics, { color: detail ? colors.ownShip : color }]}>
@@ -47,6 +44,5 @@ export const CalloutLabel = memo(function CalloutLabel(props: CalloutLabelProps)
 });
 
 const styles = StyleSheet.create({
-  callout: { position: 'absolute' },
-  frame: { borderWidth: 1, borderRadius: RADIUS.sm },
+  callout: { position: 'absolute', borderRadius: RADIUS.sm },
 });

@@ -1,18 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
-import { Icon } from '../../../../components/common/Icon';
 import { LargeFigure, type FigureSize } from '../../../../components/common/LargeFigure';
-import { Pill } from '../../../../components/common/Pill';
-import { RoundButton } from '../../../../components/common/RoundButton';
-import { Segments } from '../../../../components/common/Segments';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import type { PictureArea } from '../../../../components/frame/instrumentLayout';
 import { useWindowClass } from '../../../../components/frame/pane';
-import { RANGE_SCALES_NM } from '../../../../domain/radar/radarSettings';
-import { useAppDispatch } from '../../../../hooks/useStore';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { updatePreferences } from '../../../../store/preferences/preferencesSlice';
 import { layout } from '../../../../styles/layout';
 import { SPACING } from '../../../../styles/metrics';
 import { SourcePill } from '../../../shared/position/PositionSourcePill';
@@ -20,6 +12,7 @@ import { summarizeSource } from '../../../shared/position/useSourceLabel';
 import { ManOverboardButton } from '../../shared/ManOverboardButton';
 import { useRadarSelector } from '../useRadar';
 import { useTargetFormats } from '../useTargetFormats';
+import { ScopeControls } from './ScopeControls';
 import { isAreaWide, MIN_REGULAR_WIDTH } from './scopeView';
 
 function OwnMotion({ size }: { size: FigureSize }) {
@@ -43,85 +36,6 @@ function Caption({ text, isCompact }: { text: string; isCompact: boolean }) {
   );
 }
 
-function ScopeWarning() {
-  const { t } = useTranslation('radar');
-  const messageKey = useRadarSelector(({ ownPosition, liveSources, orientation, settings }) => {
-    if (!ownPosition.position) return 'noPosition';
-    if (liveSources.length === 0) return 'notLive';
-    return orientation === settings.orientation ? null : 'noCourse';
-  });
-  if (!messageKey) return null;
-  return (
-    <View style={[layout.centered, layout.shrink, styles.inert]}>
-      <Pill label={t(messageKey)} icon="alert" tone="warning" />
-    </View>
-  );
-}
-
-/** The orientation and range buttons, with any warning between them. */
-function ScopeControls() {
-  const { t } = useTranslation('radar');
-  const dispatch = useAppDispatch();
-  const [isChoosingRange, setIsChoosingRange] = useState(false);
-  const settings = useRadarSelector(snapshot => snapshot.settings);
-  const isCourseUp = settings.orientation === 'courseUp';
-
-  return (
-    <>
-      {isChoosingRange && (
-        <Segments
-          label={t('rangeScale')}
-          options={RANGE_SCALES_NM.map(value => ({ value, label: String(value) }))}
-          value={settings.rangeNm}
-          onChange={rangeNm => {
-            dispatch(updatePreferences({ radar: { rangeNm } }));
-            setIsChoosingRange(false);
-          }}
-        />
-      )}
-      <View style={styles.spreadRow}>
-        <RoundButton
-          label={t('orientation.courseUp')}
-          isSelected={isCourseUp}
-          onPress={() =>
-            dispatch(
-              updatePreferences({ radar: { orientation: isCourseUp ? 'northUp' : 'courseUp' } }),
-            )
-          }
-        >
-          <Icon name="navigation" size={16} color={isCourseUp ? 'onPrimary' : 'onControl'} />
-          <AppText
-            variant="micro"
-            weight="bold"
-            color={isCourseUp ? 'onPrimary' : 'onControl'}
-            isCompact
-          >
-            {isCourseUp ? 'COG' : 'N'}
-          </AppText>
-        </RoundButton>
-        <ScopeWarning />
-        <RoundButton
-          label={t('rangeButton', { value: settings.rangeNm })}
-          onPress={() => setIsChoosingRange(!isChoosingRange)}
-        >
-          <AppText
-            variant="label"
-            weight="bold"
-            color="onControl"
-            isCompact
-            style={styles.rangeValue}
-          >
-            {String(settings.rangeNm)}
-          </AppText>
-          <AppText variant="micro" weight="semibold" color="muted" isCompact>
-            {t('mileSymbol')}
-          </AppText>
-        </RoundButton>
-      </View>
-    </>
-  );
-}
-
 interface RadarOverlayProps {
   area: PictureArea;
   hasSelection: boolean;
@@ -131,7 +45,11 @@ interface RadarOverlayProps {
 /** Own speed and course, the position's source and the controls, around the scope. */
 export function RadarOverlay({ area, hasSelection, hasManOverboardButton }: RadarOverlayProps) {
   const { t } = useTranslation(['radar', 'map']);
-  const { vectorMode, vectorMinutes, cpaLimitNm } = useRadarSelector(snapshot => snapshot.settings);
+  const { vectorMode, vectorMinutes, cpaLimitNm } = useRadarSelector(({ settings }) => ({
+    vectorMode: settings.vectorMode,
+    vectorMinutes: settings.vectorMinutes,
+    cpaLimitNm: settings.cpaLimitNm,
+  }));
   const { formatRange } = useTargetFormats();
   const isTextLarge = useIsTextLarge();
   const isWide = isAreaWide(area);
@@ -223,5 +141,4 @@ const styles = StyleSheet.create({
   alignedEnd: { alignItems: 'flex-end' },
   source: { maxWidth: '50%', alignItems: 'flex-end' },
   inert: { pointerEvents: 'none' },
-  rangeValue: { marginBottom: -SPACING.xs },
 });

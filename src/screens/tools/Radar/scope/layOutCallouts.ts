@@ -19,7 +19,7 @@ const COVERED_SYMBOL_COST = 100;
 const LEADER_CLEARANCE = 20;
 /** Of the distance between two anchors: how much nearer a callout is to its own. */
 const ANCHOR_MARGIN_FRACTION = 0.25;
-const URGENT_CALLOUT_COUNT = 2;
+export const URGENT_CALLOUT_COUNT = 2;
 /** Prefers the side that is away from own ship, where the picture matters less. */
 const OWN_SHIP_DISTANCE_WEIGHT = 0.2;
 
@@ -33,6 +33,8 @@ export interface Callout {
   /** Replaces `detail` where that has no room beside the anchor. */
   shortDetail?: string;
   color: string;
+  /** True if the callout is left out where it would cover a symbol. */
+  isOptional?: boolean;
   /** The target that a tap on the callout selects. */
   targetId?: string;
 }
@@ -93,14 +95,20 @@ function isLeaderNear(anchor: Point, end: Point, point: Point): boolean {
   return distance < LEADER_CLEARANCE;
 }
 
-/** Counts the symbols at `points` that `box` covers, wholly or in part. */
-export function countCoveredSymbols(box: Bounds, points: readonly Point[]): number {
+/** Counts the symbols at `points` that `box` covers, wholly or in part, up to `maxCount`. */
+export function countCoveredSymbols(
+  box: Bounds,
+  points: readonly Point[],
+  maxCount = Infinity,
+): number {
   const left = box.left - SYMBOL_CLEARANCE;
   const top = box.top - SYMBOL_CLEARANCE;
   const right = box.right + SYMBOL_CLEARANCE;
   const bottom = box.bottom + SYMBOL_CLEARANCE;
   let count = 0;
-  for (const { x, y } of points) if (y > top && y < bottom && x > left && x < right) count++;
+  for (const { x, y } of points) {
+    if (y > top && y < bottom && x > left && x < right && ++count >= maxCount) break;
+  }
   return count;
 }
 
@@ -131,7 +139,7 @@ type BoxPredicate = (box: Bounds) => boolean;
 
 /** Tries longer leader lines only while every position covers a symbol. */
 function findBestBox(
-  { anchor, gap, title, detail }: Callout,
+  { anchor, gap, title, detail, isOptional }: Callout,
   { bounds, ownPoint, avoidedPoints, textScale }: CalloutSpace,
   isAllowed: BoxPredicate,
 ) {
@@ -155,10 +163,12 @@ function findBestBox(
       const distanceCost =
         computeBoxDistance(box, anchor) -
         computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
-      if ((best && distanceCost >= best.cost) || !isAllowed(box)) continue;
-      const coveredCount = countCoveredSymbols(box, avoidedPoints);
-      const cost = distanceCost + coveredCount * COVERED_SYMBOL_COST;
-      if (!best || cost < best.cost) best = { box, cost, coveredCount };
+      const costMargin = best ? best.cost - distanceCost : Infinity;
+      if (costMargin <= 0) continue;
+      const rejectedCount = isOptional ? 1 : costMargin / COVERED_SYMBOL_COST;
+      const coveredCount = countCoveredSymbols(box, avoidedPoints, rejectedCount);
+      if (coveredCount >= rejectedCount || !isAllowed(box)) continue;
+      best = { box, cost: distanceCost + coveredCount * COVERED_SYMBOL_COST, coveredCount };
     }
     if (best?.coveredCount === 0) break;
   }

@@ -16,7 +16,7 @@ import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { getTargetColorName } from '../targetStyles';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
 import { DANGER_RING_RADIUS } from './buildTargetLayers';
-import { createSymbolBox, layOutCallouts, type Callout } from './layOutCallouts';
+import { createSymbolBox, layOutCallouts, URGENT_CALLOUT_COUNT, type Callout } from './layOutCallouts';
 import {
   CORNER_READOUT_SIZE,
   createViewProjection,
@@ -30,7 +30,7 @@ import {
 
 /** More would hide the picture. The rest keep their rings, and lead the list. */
 const MAX_DANGER_CALLOUT_COUNT = 4;
-/** In denser traffic every position covers some targets, so only the riskiest are avoided. */
+/** In denser traffic every position covers a target, so only the urgent callouts are shown. */
 const MAX_AVOIDED_TARGET_COUNT = 40;
 const LEADER_GAP = DANGER_RING_RADIUS + SPACING.sm;
 /** Less than a symbol's width, so that no callout fits between two samples of a track. */
@@ -87,7 +87,7 @@ export function useCallouts(
   const ownPoint = { x: view.centerX, y: view.centerY };
   const getTargetPoint = (target: TrackedTarget) => projection.getPoint(target.offsetNm);
 
-  function createDangerCallout(target: TrackedTarget): Callout {
+  function createDangerCallout(target: TrackedTarget, index: number): Callout {
     const { id, approach, risk, rangeNm } = target;
     const shortDetail = approach ? formatCpa(approach) : formatRange(rangeNm);
     return {
@@ -100,6 +100,7 @@ export function useCallouts(
         ? joinDetails(shortDetail, formatTcpa(approach))
         : joinDetails(t(`risk.${risk}`), shortDetail),
       shortDetail,
+      isOptional: index >= URGENT_CALLOUT_COUNT,
       color: target.isStale ? colors.stale : colors[getTargetColorName(target)],
     };
   }
@@ -146,9 +147,10 @@ export function useCallouts(
     if (shownTargets.length === MAX_AVOIDED_TARGET_COUNT) break;
   }
   const dangerousTargets = shownTargets.filter(isDangerous).slice(0, MAX_DANGER_CALLOUT_COUNT);
+  const isDense = shownTargets.length === MAX_AVOIDED_TARGET_COUNT;
   const callouts = selection
     ? listSelectionCallouts(selection)
-    : dangerousTargets.map(createDangerCallout);
+    : dangerousTargets.slice(0, isDense ? URGENT_CALLOUT_COUNT : undefined).map(createDangerCallout);
   const { left, right, bottom } = getUncoveredBounds(area);
   const bounds = {
     left: left + SPACING.sm,
@@ -162,9 +164,10 @@ export function useCallouts(
     approachOffsets?.ownNm ??
     advanceOffset(ZERO_VECTOR, ownVelocityKn ?? ZERO_VECTOR, settings.vectorMinutes);
   avoidedPoints.push(...sampleSegment(ownPoint, projection.getPoint(ownRunNm)));
-  const reservedBoxes = selection
-    ? dangerousTargets.map(target => createSymbolBox(getTargetPoint(target)))
-    : listControlBoxes(bounds, isAreaWide(area));
+  const reservedBoxes = dangerousTargets
+    .slice(selection ? 0 : callouts.length)
+    .map(target => createSymbolBox(getTargetPoint(target)));
+  if (!selection) reservedBoxes.push(...listControlBoxes(bounds, isAreaWide(area)));
   if (area.width < MIN_REGULAR_WIDTH) {
     const buttonTop = selection ? bounds.bottom - MIN_TOUCH_SIZE : bounds.top;
     reservedBoxes.push(getManOverboardBox(bounds, buttonTop, isRtl));
