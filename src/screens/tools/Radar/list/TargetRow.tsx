@@ -1,9 +1,10 @@
 import { useRef } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useIsTextLarge } from '../../../../components/common/useTextScale';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import type { ColorName } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { RADIUS, SPACING } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
@@ -42,6 +43,32 @@ function useTargetPress(targetId: string, onSelect: TargetRowProps['onSelect']) 
   };
 }
 
+interface ApproachProps {
+  value: string;
+  unit: string;
+  caption: string | undefined;
+  color: ColorName;
+  isStacked: boolean;
+}
+
+function Approach({ value, unit, caption, color, isStacked }: ApproachProps) {
+  return (
+    <View style={isStacked ? approachStyles.row : approachStyles.column}>
+      <View style={approachStyles.reading}>
+        <AppText variant="heading" color={color}>
+          {value}
+        </AppText>
+        <AppText variant="micro" color="muted">
+          {unit}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="muted">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
 export function TargetRow(props: TargetRowProps) {
   const { targetId, name, details, warnings, isDangerous, isStale, onSelect } = props;
   const { cpaValue, cpaUnit = '', tcpaText } = props;
@@ -54,19 +81,13 @@ export function TargetRow(props: TargetRowProps) {
     cpaValue && t('cpaValue', { cpa: joinReading({ value: cpaValue, unit: cpaUnit }) });
   const cpaCaption = tcpaText && t('inTime', { time: tcpaText });
   const approach = cpaValue !== undefined && (
-    <View style={isStacked ? styles.stackedApproach : styles.approach}>
-      <View style={styles.reading}>
-        <AppText variant="heading" color={isDangerous && !isStale ? 'accent' : textColor}>
-          {cpaValue}
-        </AppText>
-        <AppText variant="micro" color="muted">
-          {cpaUnit}
-        </AppText>
-      </View>
-      <AppText variant="caption" color="muted">
-        {cpaCaption}
-      </AppText>
-    </View>
+    <Approach
+      value={cpaValue}
+      unit={cpaUnit}
+      caption={cpaCaption}
+      color={isDangerous && !isStale ? 'accent' : textColor}
+      isStacked={isStacked}
+    />
   );
   return (
     <Touchable
@@ -112,12 +133,10 @@ const useStyles = createThemedStyles(colors => ({
   },
   dangerBorder: { borderColor: colors.accent },
   dangerFill: { backgroundColor: colors.dangerTint },
-  approach: { alignItems: 'flex-end' },
-  stackedApproach: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.md,
-  },
-  reading: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 }));
+
+const approachStyles = StyleSheet.create({
+  column: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.md },
+  reading: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+});

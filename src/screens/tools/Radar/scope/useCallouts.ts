@@ -16,7 +16,12 @@ import { MAX_COMPACT_TEXT_SCALE } from '../../../../styles/typography';
 import { getTargetColorName } from '../targetStyles';
 import { joinDetails, useTargetFormats } from '../useTargetFormats';
 import { DANGER_RING_RADIUS } from './buildTargetLayers';
-import { createSymbolBox, layOutCallouts, URGENT_CALLOUT_COUNT, type Callout } from './layOutCallouts';
+import {
+  createSymbolBox,
+  layOutCallouts,
+  URGENT_CALLOUT_COUNT,
+  type Callout,
+} from './layOutCallouts';
 import {
   CORNER_READOUT_SIZE,
   createViewProjection,
@@ -150,7 +155,9 @@ export function useCallouts(
   const isDense = shownTargets.length === MAX_AVOIDED_TARGET_COUNT;
   const callouts = selection
     ? listSelectionCallouts(selection)
-    : dangerousTargets.slice(0, isDense ? URGENT_CALLOUT_COUNT : undefined).map(createDangerCallout);
+    : dangerousTargets
+        .slice(0, isDense ? URGENT_CALLOUT_COUNT : undefined)
+        .map(createDangerCallout);
   const { left, right, bottom } = getUncoveredBounds(area);
   const bounds = {
     left: left + SPACING.sm,
