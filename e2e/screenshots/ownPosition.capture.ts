@@ -75,6 +75,6 @@ test('jamming and dead reckoning', async ({ page }) => {
   await page.evaluate(() => window.preview.services.satellites.setMode('clear'));
   await captureScreen(page, 'own-position-reckoned');
   await page.evaluate(() => window.preview.services.location.setSignalAvailable(true));
-  await getShownText(page, 'the fix bore').waitFor();
+  await getShownText(page, 'of reckoning').waitFor();
   await captureScreen(page, 'own-position-returned');
 });

@@ -47,9 +47,10 @@ test('a typed fix that GPS contradicts lasts until the user returns to GPS', asy
   act(() => location.emitFix());
   await pressButton('Return to GPS');
   expect(screen.getByText('The DR was 10.00 NM out')).toBeOnTheScreen();
+  expect(screen.getByText(/the fix bore 180° from the DR position/)).toBeOnTheScreen();
 });
 
-test('a DR that the returning fix confirms is given no error bearing', async () => {
+test('a DR that the returning fix confirms is given its time and no error bearing', async () => {
   const { location } = await openJammedScan();
   await pressButton('Use dead reckoning');
   await pressRadio('Typed fix');
@@ -58,4 +59,5 @@ test('a DR that the returning fix confirms is given no error bearing', async () 
   await pressButton('Start dead reckoning');
   act(() => location.emitFix());
   expect(screen.getByText('The DR agreed with the fix')).toBeOnTheScreen();
+  expect(screen.getByText(/^At \d\d:\d\d, after .+ of reckoning\.$/)).toBeOnTheScreen();
 });

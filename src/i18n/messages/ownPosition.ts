@@ -31,7 +31,8 @@ export const ownPositionMessages = defineMessages({
     accuracy: 'Accuracy',
     lastGoodFix: 'Last good fix, {{age}} ago',
     reckonedFrom: 'Run from {{time}}, {{age}} ago · {{source}}',
-    'error.none': 'The DR agreed with the fix',
+    'agreement.title': 'The DR agreed with the fix',
+    'agreement.message': 'At {{time}}, after {{elapsed}} of reckoning.',
     'error.title': 'The DR was {{distance}} out',
     'error.message':
       'At {{time}}, after {{elapsed}} of reckoning, the fix bore {{bearing}} from the DR position.',
@@ -87,7 +88,8 @@ export const ownPositionMessages = defineMessages({
     accuracy: 'الدقة',
     lastGoodFix: 'آخر رصد سليم، قبل {{age}}',
     reckonedFrom: 'محسوب منذ {{time}}، قبل {{age}} · {{source}}',
-    'error.none': 'طابق الموقع الحسابي الموقع المرصود',
+    'agreement.title': 'طابق الموقع الحسابي الموقع المرصود',
+    'agreement.message': 'عند الساعة {{time}}، بعد {{elapsed}} من الحساب.',
     'error.title': 'بلغ خطأ الموقع الحسابي {{distance}}',
     'error.message':
       'عند الساعة {{time}}، بعد {{elapsed}} من الحساب، كان اتجاه الموقع المرصود {{bearing}} من الموقع الحسابي.',

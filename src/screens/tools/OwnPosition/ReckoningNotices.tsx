@@ -1,6 +1,7 @@
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { computeDistanceNm } from '../../../domain/geodesy/greatCircle';
+import type { ReckoningError } from '../../../domain/location/deadReckoning';
 import type { ResolvedPosition } from '../../../domain/location/positionChoice';
 import { formatBearing } from '../../../domain/text/formatNumbers';
 import { DAY_MS } from '../../../domain/time';
@@ -15,15 +16,36 @@ import { endReckoning } from '../../../store/position/reckoningActions';
 /** A smaller error is within a receiver's accuracy, so its bearing has no meaning. */
 const MIN_SHOWN_ERROR_NM = 0.01;
 
+/** Always states `timeMs`, because the notice remains during a later reckoning. */
+function ReckoningErrorNotice({ timeMs, elapsedMs, bearingDeg, distanceNm }: ReckoningError) {
+  const { t } = useTranslation('ownPosition');
+  const { language } = useLanguage();
+  const { formatText } = useUnits('distance');
+  const messageKey = distanceNm < MIN_SHOWN_ERROR_NM ? 'agreement' : 'error';
+  return (
+    <Notice
+      tone="neutral"
+      icon="map-marker-distance"
+      title={t(`${messageKey}.title`, { distance: formatText(distanceNm, 2) })}
+      message={t(`${messageKey}.message`, {
+        time: formatDate(timeMs, 'time', language),
+        elapsed: formatTimeSpan(elapsedMs, language, {
+          smallestUnit: 'second',
+          grammaticalCase: 'genitive',
+        }),
+        bearing: formatBearing(bearingDeg),
+      })}
+    />
+  );
+}
+
 /** Compares the DR with a receiver's current fix, and with the fix that last corrected it. */
 export function ReckoningNotices(ownPosition: ResolvedPosition) {
   const { fix, receiverFix, reckoning, reckoningError } = ownPosition;
   const { t } = useTranslation('ownPosition');
-  const { language } = useLanguage();
   const { formatText } = useUnits('distance');
   const dispatch = useAppDispatch();
   if (!fix) return null;
-  const hasRecentError = reckoningError && fix.timeMs - reckoningError.timeMs <= DAY_MS;
   return (
     <>
       {reckoning && receiverFix && (
@@ -37,23 +59,8 @@ export function ReckoningNotices(ownPosition: ResolvedPosition) {
           <Button label={t('reckoning.useGps')} onPress={() => dispatch(endReckoning())} />
         </Notice>
       )}
-      {hasRecentError && reckoningError.distanceNm < MIN_SHOWN_ERROR_NM && (
-        <Notice tone="success" title={t('error.none')} />
-      )}
-      {hasRecentError && reckoningError.distanceNm >= MIN_SHOWN_ERROR_NM && (
-        <Notice
-          tone="neutral"
-          icon="map-marker-distance"
-          title={t('error.title', { distance: formatText(reckoningError.distanceNm, 2) })}
-          message={t('error.message', {
-            time: formatDate(reckoningError.timeMs, 'time', language),
-            elapsed: formatTimeSpan(reckoningError.elapsedMs, language, {
-              smallestUnit: 'second',
-              grammaticalCase: 'genitive',
-            }),
-            bearing: formatBearing(reckoningError.bearingDeg),
-          })}
-        />
+      {reckoningError && fix.timeMs - reckoningError.timeMs <= DAY_MS && (
+        <ReckoningErrorNotice {...reckoningError} />
       )}
     </>
   );
