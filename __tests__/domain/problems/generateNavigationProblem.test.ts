@@ -83,3 +83,13 @@ test('a westward great circle labels its drawn angle, not its true course of 240
   expect(angle.sweepDeg).toBeCloseTo(-119.4, 1);
   expect(angle.label).toBe('N 119.4° W');
 });
+
+test.each(createRange(8))('a great circle’s angle label converts to its course, seed %d', seed => {
+  const { steps } = generateNavigationProblem({ kind: 'great-circle', level: 3, seed });
+  const { shapes, answers } = steps.find(step => step.id === 'initialCourse');
+  const [, angleText, side] = /^N ([\d.]+)° ([EW])$/.exec(shapes[0].label);
+
+  const courseDeg = side === 'E' ? Number(angleText) : 360 - Number(angleText);
+
+  expect(Math.abs(courseDeg - answers[0].expected)).toBeLessThanOrEqual(0.05);
+});
