@@ -3,6 +3,7 @@ import { BlockList } from '../../../components/common/BlockList';
 import { Disclosure } from '../../../components/common/Disclosure';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
+import { useHasSidePanel } from '../../../components/frame/pane';
 import type { Port } from '../../../domain/tides/port';
 import { getZoneTimeMs } from '../../../domain/timeZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -21,8 +22,8 @@ import { WeekStrip } from './WeekStrip';
 import { WindowFinder } from './WindowFinder';
 import { WorkingPanel } from './WorkingPanel';
 
-/** With its share of the picture above the sheet. */
-const SECTION_HEIGHT = 170;
+/** In a sheet, a section's height includes its share of the picture above it. */
+const SECTION_HEIGHTS = { sheet: 212, sidePanel: 100 };
 
 function TimeRow({ port }: { port: Port }) {
   const { t } = useTranslation('tides');
@@ -45,6 +46,7 @@ export function TideDetails({ port }: { port: Port }) {
   const { t } = useTranslation('tides');
   const { language } = useLanguage();
   const navigation = useAppNavigation();
+  const hasSidePanel = useHasSidePanel();
   const { day, todayDate, weekDays, selectTime } = useSelectedDay();
 
   function selectDate(date: string) {
@@ -52,7 +54,7 @@ export function TideDetails({ port }: { port: Port }) {
   }
 
   return (
-    <BlockList blockHeight={SECTION_HEIGHT}>
+    <BlockList blockHeight={hasSidePanel ? SECTION_HEIGHTS.sidePanel : SECTION_HEIGHTS.sheet}>
       <DateBar port={port} onSelectDate={selectDate} onShowPresent={() => selectTime(undefined)} />
       <WeekStrip days={weekDays} date={day.date} todayDate={todayDate} onSelect={selectDate} />
       <CycleBar port={port} cycle={day.cycle} />

@@ -38,7 +38,7 @@ export function TideScreen({ route }: StaticScreenProps<{ portId: string; timeMs
         title={getShortPortName(port, language)}
         onPressTitle={() => navigation.popTo('TidePorts')}
         actions={<FavouriteButton portId={portId} />}
-        restingFraction={0.36}
+        restingFraction={0.33}
         renderPicture={area => <TideScene area={area} port={port} />}
       >
         <TideDetails port={port} />
