@@ -48,7 +48,7 @@ interface AxisPartProps {
 }
 
 function formatZone(timeMs: number): string {
-  return formatUtcOffset(dayjs(timeMs).utcOffset());
+  return formatUtcOffset(-new Date(timeMs).getTimezoneOffset());
 }
 
 /** Returns the name of each day, with the width of its part of the axis. */
