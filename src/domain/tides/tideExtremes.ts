@@ -11,6 +11,8 @@ import {
 
 /** A diurnal tide can go more than a day between high waters. */
 const SEARCH_DURATION_MS = 2 * DAY_MS;
+/** A semidiurnal tide has a high water within this, so the longer search is seldom needed. */
+const SHORT_SEARCH_DURATION_MS = 13 * HOUR_MS;
 /** A high and a low water that differ by less are a stand of the tide. */
 const MIN_TIDE_RANGE_M = 0.03;
 /** The curve needed beyond each end of a period to tell the period's tides from stands. */
@@ -69,16 +71,22 @@ export function findTideExtremes(curve: TideCurve): TideExtreme[] {
   return extremes;
 }
 
-/** Returns the high and low waters of the two days from `timeMs`. */
-export function findNextExtremes(port: Port, timeMs: number): TideExtreme[] {
+/** Returns the high and low waters of `durationMs` from `timeMs`. */
+export function findNextExtremes(
+  port: Port,
+  timeMs: number,
+  durationMs = SEARCH_DURATION_MS,
+): TideExtreme[] {
   // Sampling on whole steps gives the same minute as the day's table.
   const startMs = Math.floor(timeMs / TIDE_STEP_MS) * TIDE_STEP_MS - EXTREME_PADDING_MS;
-  const endMs = timeMs + SEARCH_DURATION_MS;
+  const endMs = timeMs + durationMs;
   return findTideExtremes(predictTideCurve(port, startMs, endMs + EXTREME_PADDING_MS)).filter(
     extreme => containsTime({ startMs: timeMs, endMs }, extreme.timeMs),
   );
 }
 
 export function findNextHighWater(port: Port, timeMs: number): TideExtreme | undefined {
-  return findNextExtremes(port, timeMs).find(extreme => extreme.kind === 'high');
+  const findHighWater = (durationMs: number) =>
+    findNextExtremes(port, timeMs, durationMs).find(extreme => extreme.kind === 'high');
+  return findHighWater(SHORT_SEARCH_DURATION_MS) ?? findHighWater(SEARCH_DURATION_MS);
 }
