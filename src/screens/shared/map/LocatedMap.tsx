@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
     end: MIN_TOUCH_SIZE + 2 * SPACING.md,
     pointerEvents: 'none',
   },
-  source: { position: 'absolute', top: 0, end: SPACING.md, maxWidth: '50%' },
+  source: { position: 'absolute', top: 0, end: SPACING.md, maxWidth: '45%' },
   notice: {
     position: 'absolute',
     start: SPACING.md,

@@ -43,7 +43,13 @@ export function OwnSourcePill(overrides: Partial<Pick<ResolvedPosition, 'source'
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  // The padding keeps a label of two lines clear of its neighbours.
+  target: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
