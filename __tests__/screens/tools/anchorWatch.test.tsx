@@ -45,6 +45,18 @@ test('at 200% text, the bearing of the anchor is shown at twice its size', async
   expect(getLargestFontSize()).toBe(expectedFontSize);
 });
 
+test('the alarm can be silenced after a render error in its plot', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const app = await launchArmedApp();
+  await pressButton('Back');
+  await receiveFixes(app, 80, { fixCount: 3 });
+  const { trustedAnchorFix } = app.store;
+  await act(async () => trustedAnchorFix.set({ ...trustedAnchorFix.get(), lat: NaN }));
+  expect(screen.queryByText('Last good fix')).toBeNull();
+  await pressButton('Silence alarm');
+  expect(app.services.alarm.state.isSounding).toBe(false);
+});
+
 describe('an armed watch', () => {
   test('shows "Weak GPS" and ignores weak fixes outside', async () => {
     const app = await launchArmedApp();

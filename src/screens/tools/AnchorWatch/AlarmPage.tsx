@@ -2,12 +2,14 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { ErrorBoundary } from '../../../components/common/ErrorBoundary';
 import { Icon } from '../../../components/common/Icon';
 import { useIsTextLarge } from '../../../components/common/useTextScale';
 import { PaletteScope } from '../../../components/frame/PaletteScope';
 import { getSidePadding } from '../../../components/frame/pane';
 import { ThemedStatusBar } from '../../../components/frame/ThemedStatusBar';
 import { useIsAppVisible } from '../../../hooks/useIsScreenActive';
+import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { AlarmKind } from '../../../store/anchor/anchorSelectors';
@@ -34,19 +36,26 @@ export function AlarmPage({ kind }: { kind: AlarmKind }) {
   const styles = useStyles();
   const { t } = useTranslation('anchorAlarm');
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const insets = useSafeAreaInsets();
   const isAppVisible = useIsAppVisible();
   const hasSoundFault = useAppSelector(state => state.liveAnchor.faults.sound);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const hasIcon = !useIsTextLarge() && height >= MIN_HEIGHT_FOR_ICON;
+  // A render error in the plot must not unmount the alarm's title and its button.
   const position = kind !== 'test' && isAppVisible && (
-    <PaletteScope palette="dark">
-      <AlarmPosition
-        isStale={kind !== 'dragging'}
-        style={isLandscape ? styles.sidePosition : styles.position}
-      />
-    </PaletteScope>
+    <ErrorBoundary
+      onError={error => logger.logError('app.render', error)}
+      renderFallback={() => null}
+    >
+      <PaletteScope palette="dark">
+        <AlarmPosition
+          isStale={kind !== 'dragging'}
+          style={isLandscape ? styles.sidePosition : styles.position}
+        />
+      </PaletteScope>
+    </ErrorBoundary>
   );
   return (
     <View

@@ -146,14 +146,17 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
         {hasLargeText && <ArmedReadout watch={watch} />}
         <BlockList blockHeight={blockHeight}>
           <DistanceTrace lat={watch.lat} lon={watch.lon} radiusM={watch.radiusM} />
-          <RadiusControl />
-          <ListGroup>
-            <PlacementRow anchor={watch} onPress={openPlacementSheet} />
-            <CableRow hasAnchorPosition onApply={applyCable} />
-          </ListGroup>
-          <AppText variant="caption" color="muted">
-            {t('armedSince', { time: formatDate(watch.startedAtMs, 'dateTime', language) })}
-          </AppText>
+          {/* One block, which a new track point skips in one step. */}
+          <>
+            <RadiusControl />
+            <ListGroup>
+              <PlacementRow anchor={watch} onPress={openPlacementSheet} />
+              <CableRow hasAnchorPosition onApply={applyCable} />
+            </ListGroup>
+            <AppText variant="caption" color="muted">
+              {t('armedSince', { time: formatDate(watch.startedAtMs, 'dateTime', language) })}
+            </AppText>
+          </>
         </BlockList>
         {placementSheet.item && (
           <PlacementSheet
