@@ -7,6 +7,7 @@ import { findJammingCell, projectJammingCells } from '../../src/domain/jamming/j
 import { computeBounds, unprojectPoint } from '../../src/domain/map/mercator';
 import { selectTiles } from '../../src/domain/map/selectTiles';
 import { getPreloadBounds, panViewport, zoomViewport } from '../../src/domain/map/viewport';
+import { toRadians } from '../../src/domain/geodesy/angles';
 import { createLabelScene, drawLabelScene } from '../../src/map/basemap/labelScene';
 import { createSpriteFactory } from '../../src/map/basemap/labelSprite';
 import { createLandScene, drawLandScene } from '../../src/map/basemap/landScene';
@@ -80,12 +81,12 @@ describe('land', () => {
 });
 
 describe('labels', () => {
-  function renderLabels(texts, space) {
+  function renderLabels(texts, space, kind) {
     const fonts = skia.TypefaceFontProvider.Make();
     const data = skia.Data.fromBytes(readFileSync(`generated/fonts/${FONT_FAMILIES.semibold}.ttf`));
     fonts.registerFont(skia.Typeface.MakeFreeTypeFaceFromData(data), FONT_FAMILIES.semibold);
     const createSprite = createSpriteFactory(skia, { fonts, fontSize: 12, palette });
-    const labels = texts.map(text => ({ ...GULF_CENTER, text }));
+    const labels = texts.map(text => ({ ...GULF_CENTER, text, kind }));
     const scene = createLabelScene(skia, labels, { createSprite, palette, ...space });
     return renderScene(skia, gulfViewport, drawLabelScene, scene).listPaintedPixels();
   }
@@ -104,6 +105,22 @@ describe('labels', () => {
     const { left, right } = computeBounds(renderLabels(['Muscat'], createSpace(point)));
     expect([left < 100, right < 130]).toEqual([true, true]);
   });
+
+  test.each([0, 20, 30, 45, 90, 150, 160])(
+    'name a waypoint on a straight route at %i° to the x axis',
+    angleDeg => {
+      const { x, y, resolution } = gulfViewport;
+      const getPoint = distance => ({
+        x: x + distance * resolution * Math.cos(toRadians(angleDeg)),
+        y: y + distance * resolution * Math.sin(toRadians(angleDeg)),
+      });
+      const lines = [{ start: getPoint(-200), end: getPoint(200) }];
+
+      const pixels = renderLabels(['Fujairah roads'], { markerPoints: [{ x, y }], lines }, 'marker');
+
+      expect(pixels.length).toBeGreaterThan(0);
+    },
+  );
 
   test('are omitted where an earlier one stands', () => {
     const expectedPixels = renderLabels(['مسقط']);

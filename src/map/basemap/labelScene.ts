@@ -41,6 +41,8 @@ const EDGE_MARGIN = 5;
 const LABEL_SPACING = 6;
 /** From a label's position to its nearest edge. */
 const GAPS = { dot: 6, island: 9, marker: MARKER_RADIUS + 4, card: 9, badge: 24 };
+/** From a marker's centre to the nearest corner of a label that is diagonal to it. */
+const CORNER_GAP = { x: MARKER_RADIUS + 1, y: 3 };
 const SIDES = [
   { x: 1, y: 0 },
   { x: -1, y: 0 },
@@ -59,6 +61,13 @@ function computeOffset({ width, height }: Size, direction: Point, gap: number): 
   return { x: direction.x * distance - width / 2, y: direction.y * distance - height / 2 };
 }
 
+/** A slanting route crosses a wide label on all four sides of a marker, but leaves two corners free. */
+function listCornerOffsets({ width, height }: Size): Point[] {
+  return [CORNER_GAP.x, -CORNER_GAP.x - width].flatMap(x =>
+    [CORNER_GAP.y, -CORNER_GAP.y - height].map(y => ({ x, y })),
+  );
+}
+
 /** Returns the label's possible top left corners, relative to its anchor, in order of preference. */
 function listOffsets(kind: LabelKind, size: Size, direction: Point | undefined): Point[] {
   switch (kind) {
@@ -67,7 +76,10 @@ function listOffsets(kind: LabelKind, size: Size, direction: Point | undefined):
     case 'island':
       return SIDES.map(side => computeOffset(size, side, GAPS.island));
     case 'marker':
-      return SIDES.map(side => computeOffset(size, side, GAPS.marker));
+      return [
+        ...SIDES.map(side => computeOffset(size, side, GAPS.marker)),
+        ...listCornerOffsets(size),
+      ];
     case 'land':
     case 'water':
       return [{ x: -size.width / 2, y: -size.height / 2 }];
