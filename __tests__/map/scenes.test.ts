@@ -3,11 +3,11 @@ import { latLngToCell } from 'h3-js';
 import { buildJammingCells } from '../../server/feeds/jamming/buildJammingCells';
 import { basemap } from '../../src/catalog/basemap';
 import { createStrokePaint } from '../../src/components/diagrams/skia';
+import { toRadians } from '../../src/domain/geodesy/angles';
 import { findJammingCell, projectJammingCells } from '../../src/domain/jamming/jammingCells';
 import { computeBounds, unprojectPoint } from '../../src/domain/map/mercator';
 import { selectTiles } from '../../src/domain/map/selectTiles';
 import { getPreloadBounds, panViewport, zoomViewport } from '../../src/domain/map/viewport';
-import { toRadians } from '../../src/domain/geodesy/angles';
 import { createLabelScene, drawLabelScene } from '../../src/map/basemap/labelScene';
 import { createSpriteFactory } from '../../src/map/basemap/labelSprite';
 import { createLandScene, drawLandScene } from '../../src/map/basemap/landScene';
@@ -116,7 +116,11 @@ describe('labels', () => {
       });
       const lines = [{ start: getPoint(-200), end: getPoint(200) }];
 
-      const pixels = renderLabels(['Fujairah roads'], { markerPoints: [{ x, y }], lines }, 'marker');
+      const pixels = renderLabels(
+        ['Fujairah roads'],
+        { markerPoints: [{ x, y }], lines },
+        'marker',
+      );
 
       expect(pixels.length).toBeGreaterThan(0);
     },
