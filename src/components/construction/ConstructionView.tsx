@@ -1,16 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { G } from 'react-native-svg';
-import type { Phrase } from '../../domain/problems/phrase';
 import type { Shape } from '../../domain/problems/shapes';
-import type { ConstructionColors } from '../../styles/constructionColors';
-import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '../../styles/typography';
-import { useTextScale } from '../common/useTextScale';
 import { Diagram } from '../diagrams/Diagram';
 import type { Point } from '../diagrams/polarGeometry';
-import type { PictureArea } from '../frame/instrumentLayout';
-import { getUncoveredBox, type Projection } from './fitProjection';
-import { layOutShapeLabels } from './layOutShapeLabels';
 import { ShapeGroup } from './ShapeGroup';
+import { useShapeLabels, type ShapeLabelOptions } from './useShapeLabels';
 
 export interface ConstructionProgress {
   /** The layers that are drawn after the first, which is always shown. */
@@ -19,15 +13,11 @@ export interface ConstructionProgress {
   highlightedIndex?: number;
 }
 
-interface ConstructionViewProps extends ConstructionProgress {
-  area: PictureArea;
-  projection: Projection;
+interface ConstructionViewProps extends ConstructionProgress, ShapeLabelOptions {
   /** The given shapes, then those of each step. Labels keep clear of layers yet to be drawn. */
   layers: readonly (readonly Shape[])[];
-  colors: ConstructionColors;
   backgroundColor: string;
   description: string;
-  formatPhrase(phrase: Phrase): string;
   /** Returns SVG elements. `isFree` tells whether a square is clear of every line and label. */
   renderBackdrop(isFree: (center: Point, side: number) => boolean): ReactNode;
 }
@@ -45,17 +35,13 @@ export function ConstructionView({
   formatPhrase,
   renderBackdrop,
 }: ConstructionViewProps) {
-  const fontSize = TEXT_VARIANTS.micro.fontSize * Math.min(useTextScale(), MAX_COMPACT_TEXT_SCALE);
-  const { labels, isFree } = useMemo(
-    () =>
-      layOutShapeLabels(layers.flat(), {
-        projection,
-        box: getUncoveredBox(area),
-        fontSize,
-        formatPhrase,
-      }),
-    [area, fontSize, formatPhrase, layers, projection],
-  );
+  const allShapes = useMemo(() => layers.flat(), [layers]);
+  const { listLabels, isFree } = useShapeLabels(allShapes, {
+    area,
+    projection,
+    colors,
+    formatPhrase,
+  });
   const drawnLayers = layers.slice(0, drawnCount + 1);
   const drawnShapes = drawnLayers.flat();
   return (
@@ -66,10 +52,7 @@ export function ConstructionView({
       description={description}
       isTextSizeFixed
       style={{ backgroundColor }}
-      labels={drawnShapes.flatMap(shape => {
-        const label = labels.get(shape);
-        return label ? { ...label, color: colors[shape.color], fontSize, width: area.width } : [];
-      })}
+      labels={listLabels(drawnShapes)}
     >
       {renderBackdrop(isFree)}
       {drawnLayers.map((shapes, index) => (

@@ -2,6 +2,7 @@ import { createRange, getItemAt } from '../../domain/arrays';
 import { toDegrees } from '../../domain/geodesy/angles';
 import { buildLinePath } from '../diagrams/buildLinePath';
 import { getPolarPoint, type Point } from '../diagrams/polarGeometry';
+import type { PathShape } from '../diagrams/vectorShape';
 
 export const ANGLE_RADIUS = 46;
 /** Arrowheads are just past the middle of their line, clear of a mark there. */
@@ -18,14 +19,9 @@ const STYLE_KEYS = [
   'strokeDasharray',
 ] as const;
 
-export interface StyledPath {
-  d: string;
-  fill: string;
-  fillOpacity?: number;
-  stroke?: string;
-  strokeOpacity?: number;
-  strokeWidth?: number;
-  strokeDasharray?: string;
+/** Two dash patterns are one style only if they are the same array. */
+export interface StyledPath extends Pick<PathShape, 'd' | (typeof STYLE_KEYS)[number]> {
+  fill?: string;
 }
 
 /** Joins consecutive paths of one style, since each SVG element is a native view. */

@@ -32,7 +32,6 @@ export function listMarkPaths(
   });
   const createStrokes = (path: string, stroke = color) => ({
     d: start + path,
-    fill: 'none',
     stroke,
     strokeWidth: 1.8,
   });

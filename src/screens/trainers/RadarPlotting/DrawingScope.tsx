@@ -1,12 +1,16 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 import { LeftToRight } from '../../../components/common/LeftToRight';
 import { useObservable } from '../../../components/common/useObservable';
-import { ConstructionView } from '../../../components/construction/ConstructionView';
 import type { Projection } from '../../../components/construction/fitProjection';
-import { ShapeGroup } from '../../../components/construction/ShapeGroup';
+import { buildShapePaths } from '../../../components/construction/shapePaths';
+import { useShapeLabels } from '../../../components/construction/useShapeLabels';
+import { Diagram } from '../../../components/diagrams/Diagram';
 import type { Point } from '../../../components/diagrams/polarGeometry';
+import { ShapeCanvas } from '../../../components/diagrams/ShapeCanvas';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import type { Observable } from '../../../domain/observable';
 import {
@@ -24,6 +28,7 @@ import {
 import { listScopeMarks } from '../../../domain/plotting/plotSteps';
 import { readAnswers, type AnswerTexts } from '../../../domain/problems/answerFields';
 import type { AnswerValues } from '../../../domain/problems/problem';
+import type { Shape } from '../../../domain/problems/shapes';
 import { subtractVectors, ZERO_VECTOR, type PlaneVector } from '../../../domain/radar/planeVector';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -48,6 +53,8 @@ interface DrawingScopeProps {
 
 interface ScopeDrawingProps extends DrawingScopeProps {
   projection: Projection;
+  /** SVG elements, for the magnifier. */
+  backdrop: ReactNode;
   storedValues: AnswerValues<PlotAnswerName>;
   /** The start of the line being drawn. */
   startNm: PlaneVector | undefined;
@@ -55,10 +62,18 @@ interface ScopeDrawingProps extends DrawingScopeProps {
   formatLineTo(pencil: Point): AnswerTexts;
 }
 
+/** No line is drawn over a symbol. */
+function orderMarksLast(shapes: readonly Shape[]): Shape[] {
+  return [
+    ...shapes.filter(shape => shape.type !== 'mark'),
+    ...shapes.filter(shape => shape.type === 'mark'),
+  ];
+}
+
 /** The part of the scope that each move of the finger renders. */
 function ScopeDrawing(props: ScopeDrawingProps) {
-  const { plot, stage, area, projection, storedValues, startNm, observedDrag, formatLineTo } =
-    props;
+  const { plot, stage, area, projection, backdrop } = props;
+  const { storedValues, startNm, observedDrag, formatLineTo } = props;
   const { problem, solution } = plot;
   const { t } = useTranslation('plotting');
   const colors = SCOPE_COLORS[useTheme().name];
@@ -73,19 +88,18 @@ function ScopeDrawing(props: ScopeDrawingProps) {
     ...buildDrawingShapes(problem, solution, values, stage),
     ...listScopeMarks(problem, stage.id === 'relativeTrack'),
   ];
-  const backdrop = <ScopeBackdrop plot={plot} area={area} projection={projection} />;
+  const { listLabels } = useShapeLabels(shapes, { area, projection, colors, formatPhrase });
+  const paths = buildShapePaths(orderMarksLast(shapes), { projection, colors });
   return (
     <>
-      <ConstructionView
-        area={area}
-        projection={projection}
-        layers={[shapes]}
-        drawnCount={0}
-        colors={colors}
-        backgroundColor={colors.paper}
+      <Diagram
+        width={area.width}
+        height={area.height}
+        displayWidth={area.width}
         description={t('scopeDescription')}
-        formatPhrase={formatPhrase}
-        renderBackdrop={() => backdrop}
+        isTextSizeFixed
+        labels={listLabels(shapes)}
+        renderCanvas={() => <ShapeCanvas shapes={paths} />}
       />
       {drag && startNm && (
         <Magnifier
@@ -97,10 +111,9 @@ function ScopeDrawing(props: ScopeDrawingProps) {
             ...[solution.pointONm, ZERO_VECTOR].map(projection.getPoint),
           ]}
           reading={formatPhrase(describeSide(startNm, projection.getVector(drag.pencil)))}
-        >
-          {backdrop}
-          <ShapeGroup shapes={shapes} projection={projection} colors={colors} />
-        </Magnifier>
+          backdrop={backdrop}
+          shapes={paths}
+        />
       )}
     </>
   );
@@ -130,12 +143,17 @@ export function DrawingScope({ plot, stage, area }: DrawingScopeProps) {
       dispatch(updateDraft({ draftId: PLOT_DRAFT_ID, texts: formatLineTo(pencil) })),
   });
 
+  const backdrop = <ScopeBackdrop plot={plot} area={area} projection={projection} />;
+
   return (
     <GestureDetector gesture={gesture}>
       {/* On Android, Gesture Handler ignores touches on a view that has no background. */}
       <LeftToRight collapsable={false} style={{ backgroundColor: colors.paper }}>
+        <Svg width={area.width} height={area.height} style={StyleSheet.absoluteFill}>
+          {backdrop}
+        </Svg>
         <ScopeDrawing
-          {...{ plot, stage, area, projection, storedValues, startNm, formatLineTo }}
+          {...{ plot, stage, area, projection, backdrop, storedValues, startNm, formatLineTo }}
           observedDrag={drag}
         />
       </LeftToRight>

@@ -5,12 +5,15 @@ import { AppText } from '../../../components/common/AppText';
 import { measureDistance } from '../../../components/construction/canvasPaths';
 import { getUncoveredBox } from '../../../components/construction/fitProjection';
 import type { Point } from '../../../components/diagrams/polarGeometry';
+import { ShapeCanvas } from '../../../components/diagrams/ShapeCanvas';
+import { createScaleMatrix, type VectorShape } from '../../../components/diagrams/vectorShape';
 import type { PictureArea } from '../../../components/frame/instrumentLayout';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
 export const MAGNIFICATION = 2.5;
 const LENS_SIZE = 104;
+const LENS_BORDER_WIDTH = 2;
 const WIDTH = 132;
 
 interface MagnifierProps {
@@ -22,7 +25,9 @@ interface MagnifierProps {
   avoidedPoints: readonly Point[];
   reading: string;
   /** SVG elements, in the coordinates of the canvas. */
-  children: ReactNode;
+  backdrop: ReactNode;
+  /** Drawn over `backdrop`, in the same coordinates. */
+  shapes: readonly VectorShape[];
 }
 
 /** Returns the magnifier's centre in the corner of `area` that is farthest from `avoidedPoints`. */
@@ -52,11 +57,14 @@ export function Magnifier({
   focus: { x, y },
   avoidedPoints,
   reading,
-  children,
+  backdrop,
+  shapes,
 }: MagnifierProps) {
   const styles = useStyles();
   const center = chooseCorner(area, avoidedPoints);
-  const side = LENS_SIZE / MAGNIFICATION;
+  const side = (LENS_SIZE - 2 * LENS_BORDER_WIDTH) / MAGNIFICATION;
+  const left = x - side / 2;
+  const top = y - side / 2;
   return (
     <View
       testID="magnifier"
@@ -64,9 +72,13 @@ export function Magnifier({
       style={[styles.magnifier, { left: center.x - WIDTH / 2, top: center.y - WIDTH / 2 }]}
     >
       <View style={[styles.lens, { backgroundColor }]}>
-        <Svg width="100%" height="100%" viewBox={`${x - side / 2} ${y - side / 2} ${side} ${side}`}>
-          {children}
+        <Svg width="100%" height="100%" viewBox={`${left} ${top} ${side} ${side}`}>
+          {backdrop}
         </Svg>
+        <ShapeCanvas
+          scale={MAGNIFICATION}
+          shapes={[{ transform: createScaleMatrix(1, { x: -left, y: -top }), shapes }]}
+        />
         <Crosshair />
       </View>
       <AppText
@@ -97,7 +109,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderWidth: 2,
+    borderWidth: LENS_BORDER_WIDTH,
     borderRadius: RADIUS.round,
     borderColor: colors.onSlate,
   },
