@@ -96,6 +96,10 @@ export function crossesBox({ start, end }: Line, box: Box): boolean {
   return !isApart && clipLine(start, end, box) !== null;
 }
 
+function crossesAnyBox(line: Line, boxes: readonly Box[]): boolean {
+  return boxes.some(box => crossesBox(line, box));
+}
+
 function crossesLine(first: Line, second: Line): boolean {
   const getSide = ({ start, end }: Line, { x, y }: Point) =>
     (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
@@ -169,8 +173,7 @@ function findPlacement(
       if (cost >= maxCost) continue;
       const leader = createLeader(anchor, box, lampRadius);
       cost += sumConflictPenalties(anchor, box, leader, placements);
-      if (lampBoxes.some(lampBox => crossesBox(leader, lampBox)))
-        cost += PENALTIES.leaderCrossesLamp;
+      if (crossesAnyBox(leader, lampBoxes)) cost += PENALTIES.leaderCrossesLamp;
       if (cost < maxCost) best = { anchor, box, leader, cost };
     }
   }

@@ -1,4 +1,4 @@
-import { useImperativeHandle, type Ref } from 'react';
+import { useImperativeHandle, useMemo, type Ref } from 'react';
 import { AppText } from '../../../../../components/common/AppText';
 import { Grid } from '../../../../../components/common/Grid';
 import { Segments } from '../../../../../components/common/Segments';
@@ -32,6 +32,10 @@ interface WaypointFieldsProps extends Pick<DraftProps, 'draft'> {
 /** Holds the form, so that a keystroke does not render the modal around it. */
 export function WaypointFields({ passageId, draft, index, ref }: WaypointFieldsProps) {
   const { t } = useTranslation('passages');
+  const sailingOptions = useMemo(
+    () => SAILINGS.map(value => ({ value, label: t(`sailing.${value}`) })),
+    [t],
+  );
   const { waypoints, units } = draft;
   const waypoint = waypoints[index];
   const waypointKey = waypoint ? [index, waypoint.lat, waypoint.lon].join() : 'new';
@@ -67,7 +71,7 @@ export function WaypointFields({ passageId, draft, index, ref }: WaypointFieldsP
           <AppText variant="label">{t('sailing')}</AppText>
           <Segments
             label={t('sailing')}
-            options={SAILINGS.map(value => ({ value, label: t(`sailing.${value}`) }))}
+            options={sailingOptions}
             {...form.getChoiceProps('sailing')}
           />
           <Grid>

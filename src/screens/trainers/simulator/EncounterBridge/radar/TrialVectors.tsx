@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { buildLinePath } from '../../../../../components/diagrams/buildLinePath';
 import { buildCirclePath, getPolarPoint } from '../../../../../components/diagrams/polarGeometry';
+import { ShapeCanvas } from '../../../../../components/diagrams/ShapeCanvas';
 import { getItemAt } from '../../../../../domain/arrays';
 import {
   getOffsetNm,
@@ -57,26 +57,21 @@ function TrialPaths({ scale }: { scale: ScopeScale }) {
   const dotPaths = tracks.map(({ closestPoint }) =>
     closestPoint ? buildCirclePath(closestPoint, 3) : '',
   );
+  const start = getPolarPoint(scale.center, OWN_SHIP_CLEARANCE, own.orderedHeadingDeg);
+  const trackPath = tracks.map(track => track.path).join('');
   return (
-    <>
-      <Path
-        d={tracks.map(track => track.path).join('')}
-        fill="none"
-        stroke={color}
-        strokeWidth={1.3}
-        strokeDasharray="2 3"
-      />
-      <Path
-        d={buildLinePath([
-          getPolarPoint(scale.center, OWN_SHIP_CLEARANCE, own.orderedHeadingDeg),
-          end,
-        ])}
-        stroke={color}
-        strokeWidth={2.2}
-        strokeDasharray="6 3"
-      />
-      <Path d={buildLinePath(arrowheadPoints) + dotPaths.join('')} fill={color} />
-    </>
+    <ShapeCanvas
+      shapes={[
+        { d: trackPath, stroke: color, strokeWidth: 1.3, strokeDasharray: [2, 3] },
+        {
+          d: buildLinePath([start, end]),
+          stroke: color,
+          strokeWidth: 2.2,
+          strokeDasharray: [6, 3],
+        },
+        { d: buildLinePath(arrowheadPoints) + dotPaths.join(''), fill: color },
+      ]}
+    />
   );
 }
 
@@ -85,14 +80,9 @@ export function TrialVectors({ scale }: { scale: ScopeScale }) {
   const hasTrial = useBridgeSelector(({ session }) => session.trialTurnDeg !== 0);
   return (
     hasTrial && (
-      <Svg
-        testID="trial-vector"
-        width={scale.size}
-        height={scale.size}
-        style={StyleSheet.absoluteFill}
-      >
+      <View testID="trial-vector" style={StyleSheet.absoluteFill}>
         <TrialPaths scale={scale} />
-      </Svg>
+      </View>
     )
   );
 }

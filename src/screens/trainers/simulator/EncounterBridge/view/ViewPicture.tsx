@@ -6,6 +6,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { shallowEqual } from 'react-redux';
 import { useElapsedMs } from '../../../../../components/common/useElapsedMs';
 import { recordPicture } from '../../../../../components/diagrams/skia';
+import type { Sighting } from '../../../../../domain/encounters/sightings';
 import { useMapFonts } from '../../../../../map/useMapFonts';
 import type { BridgeStore } from '../bridgeStore';
 import { rasterizeTextures, type RecordedTexture, type Textures } from '../canvas/textures';
@@ -56,9 +57,13 @@ function useVessels({ options, store, isMotionReduced }: ViewPictureProps) {
       visibility: options.setup.visibility,
       isFlashing: !isMotionReduced,
     });
+    let shownSightings: Sighting[] | undefined;
     let shownVessels: RecordedVessel[] | undefined;
     function updateVessels() {
-      const nextVessels = store.getState().sightings.map(recordSighting);
+      const { sightings } = store.getState();
+      if (sightings === shownSightings) return;
+      shownSightings = sightings;
+      const nextVessels = sightings.map(recordSighting);
       if (!shallowEqual(nextVessels, shownVessels)) vessels.set(nextVessels);
       shownVessels = nextVessels;
     }
