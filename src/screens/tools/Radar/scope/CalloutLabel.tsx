@@ -8,13 +8,14 @@ import { RADAR_COLORS } from '../../../../styles/radarColors';
 import { useTheme } from '../../../../styles/theme';
 import { CALLOUT_FONT_SIZE, CALLOUT_LINE_HEIGHT, type Callout } from './layOutCallouts';
 
-interface CalloutLabelProps extends Bounds, Pick<Callout, 'title' | 'detail' | 'color'> {
+interface CalloutLabelProps
+  extends Bounds, Pick<Callout, 'title' | 'detail' | 'color' | 'isFramed'> {
   textScale: number;
 }
 
-/** Text on a translucent background, through which a target shows. With a `detail` it is framed. */
+/** Text on a translucent background, through which a target shows. */
 export const CalloutLabel = memo(function CalloutLabel(props: CalloutLabelProps) {
-  const { left, top, right, bottom, title, detail, color, textScale } = props;
+  const { left, top, right, bottom, title, detail, color, isFramed, textScale } = props;
   const colors = RADAR_COLORS[useTheme().name];
   const metrics = {
     fontSize: CALLOUT_FONT_SIZE * textScale,
@@ -28,10 +29,10 @@ export const CalloutLabel = memo(function CalloutLabel(props: CalloutLabelProps)
         layout.centered,
         styles.callout,
         { left, top, width: right - left, height: bottom - top, backgroundColor: colors.callout },
-        detail !== undefined && { borderWidth: 1, borderColor: color },
+        isFramed && { borderWidth: 1, borderColor: color },
       ]}
     >
-      <AppText {...textProps} style={[metrics, { color: detail ? colors.ownShip : color }]}>
+      <AppText {...textProps} style={[metrics, { color: isFramed ? colors.ownShip : color }]}>
         {title}
       </AppText>
       {detail !== undefined && (

@@ -123,13 +123,14 @@ function ScopeLayers({ area, selectedId, ref }: ScopeLayersProps) {
       <RangeLabels view={view} labelAngleDeg={labelAngleDeg} coveredBoxes={coveredBoxes} />
       <MarkCanvas scene={{ underlay, targets: packedTargets, view, vectorMinutes, colors }} />
       <TopScrim height={view.top + (isAreaWide(area) && !view.isFramed ? 0 : SPACING.lg)} />
-      {callouts.map(({ box, title, detail, color }, index) => (
+      {callouts.map(({ box, title, detail, color, isFramed }, index) => (
         <CalloutLabel
           key={index}
           {...box}
           title={title}
           detail={detail}
           color={color}
+          isFramed={isFramed}
           textScale={calloutTextScale}
         />
       ))}

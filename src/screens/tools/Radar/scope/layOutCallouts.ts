@@ -9,6 +9,8 @@ const BOX_PADDING = { x: 9, y: 4 };
 const CALLOUT_MARGIN = 4;
 /** Half the side of the square around a symbol that callouts keep clear. */
 const SYMBOL_CLEARANCE = 17;
+/** A symbol whose centre is this near to a callout is partly hidden. */
+const SYMBOL_RADIUS = 7;
 /** A callout tries these directions from its anchor, at each of these distances beyond its gap. */
 const ANGLES_DEG = [180, 0, 90, 270, 150, 210, 30, 330, 120, 240, 60, 300];
 const EXTRA_GAPS = [0, 24, 56];
@@ -30,10 +32,12 @@ export interface Callout {
   gap: number;
   title: string;
   detail?: string;
-  /** Replaces `detail` where that has no room beside the anchor. */
+  /** Replaces `detail` where that has no room beside the anchor. Failing that, `title` is alone. */
   shortDetail?: string;
+  /** True if it has a border and a leader line. */
+  isFramed?: boolean;
   color: string;
-  /** True if the callout is left out where it would cover a symbol. */
+  /** True if the callout is left out where it would hide a symbol. */
   isOptional?: boolean;
   /** The target that a tap on the callout selects. */
   targetId?: string;
@@ -95,16 +99,17 @@ function isLeaderNear(anchor: Point, end: Point, point: Point): boolean {
   return distance < LEADER_CLEARANCE;
 }
 
-/** Counts the symbols at `points` that `box` covers, wholly or in part, up to `maxCount`. */
+/** Counts the `points` that lie within `margin` of `box`, up to `maxCount`. */
 export function countCoveredSymbols(
   box: Bounds,
   points: readonly Point[],
   maxCount = Infinity,
+  margin = SYMBOL_CLEARANCE,
 ): number {
-  const left = box.left - SYMBOL_CLEARANCE;
-  const top = box.top - SYMBOL_CLEARANCE;
-  const right = box.right + SYMBOL_CLEARANCE;
-  const bottom = box.bottom + SYMBOL_CLEARANCE;
+  const left = box.left - margin;
+  const top = box.top - margin;
+  const right = box.right + margin;
+  const bottom = box.bottom + margin;
   let count = 0;
   for (const { x, y } of points) {
     if (y > top && y < bottom && x > left && x < right && ++count >= maxCount) break;
@@ -119,6 +124,8 @@ interface CalloutSpace {
   reservedBoxes: readonly Bounds[];
   /** A callout covers as few of these as it can. */
   avoidedPoints: readonly Point[];
+  /** True if every position hides a symbol, so that shortening a callout would not help. */
+  isDense?: boolean;
   textScale: number;
 }
 
@@ -139,7 +146,7 @@ type BoxPredicate = (box: Bounds) => boolean;
 
 /** Tries longer leader lines only while every position covers a symbol. */
 function findBestBox(
-  { anchor, gap, title, detail, isOptional }: Callout,
+  { anchor, gap, title, detail }: Callout,
   { bounds, ownPoint, avoidedPoints, textScale }: CalloutSpace,
   isAllowed: BoxPredicate,
 ) {
@@ -164,10 +171,10 @@ function findBestBox(
         computeBoxDistance(box, anchor) -
         computeBoxDistance(box, ownPoint) * OWN_SHIP_DISTANCE_WEIGHT;
       const costMargin = best ? best.cost - distanceCost : Infinity;
-      if (costMargin <= 0) continue;
-      const rejectedCount = isOptional ? 1 : costMargin / COVERED_SYMBOL_COST;
+      if (costMargin <= 0 || !isAllowed(box)) continue;
+      const rejectedCount = costMargin / COVERED_SYMBOL_COST;
       const coveredCount = countCoveredSymbols(box, avoidedPoints, rejectedCount);
-      if (coveredCount >= rejectedCount || !isAllowed(box)) continue;
+      if (coveredCount >= rejectedCount) continue;
       best = { box, cost: distanceCost + coveredCount * COVERED_SYMBOL_COST, coveredCount };
     }
     if (best?.coveredCount === 0) break;
@@ -180,32 +187,38 @@ function positionCallout(
   space: CalloutSpace,
   isAllowed: BoxPredicate,
 ): PositionedCallout | null {
-  const { shortDetail } = callout;
-  const box = findBestBox(callout, space, isAllowed);
-  if (box) return { ...callout, box };
-  return shortDetail
-    ? positionCallout({ ...callout, detail: shortDetail, shortDetail: undefined }, space, isAllowed)
-    : null;
+  const { detail: fullDetail, shortDetail } = callout;
+  for (const detail of shortDetail ? [fullDetail, shortDetail, undefined] : [fullDetail]) {
+    const box = findBestBox({ ...callout, detail }, space, isAllowed);
+    if (box) return { ...callout, detail, box };
+  }
+  return null;
 }
 
 /**
- * Positions `callouts` in order, each where it cannot be read as another anchor's. One that finds no
- * such position is left out, except that the first `URGENT_CALLOUT_COUNT` then take any free one.
+ * Positions `callouts` in order, each where it hides no symbol and cannot be read as another anchor's.
+ * One that is not optional may then hide a symbol, and the first `URGENT_CALLOUT_COUNT` finally take
+ * any free position. One without a position is left out.
  */
 export function layOutCallouts(
   callouts: readonly Callout[],
   space: CalloutSpace,
 ): PositionedCallout[] {
-  const { ownPoint } = space;
+  const { ownPoint, avoidedPoints, isDense } = space;
   const anchors = callouts.map(callout => callout.anchor);
   const reservedBoxes = [...[ownPoint, ...anchors].map(createSymbolBox), ...space.reservedBoxes];
   const isFree = (box: Bounds) => isBoxClear(box, reservedBoxes);
   return callouts.flatMap((callout, index) => {
     const isUnambiguous = (box: Bounds) =>
       isFree(box) && !isBoxAmbiguous(box, callout.anchor, anchors, ownPoint);
+    const isClear = (box: Bounds) =>
+      countCoveredSymbols(box, avoidedPoints, 1, SYMBOL_RADIUS) === 0 && isUnambiguous(box);
     const positioned =
-      positionCallout(callout, space, isUnambiguous) ??
-      (index < URGENT_CALLOUT_COUNT ? positionCallout(callout, space, isFree) : null);
+      (!isDense && positionCallout(callout, space, isClear)) ||
+      (!callout.isOptional && positionCallout(callout, space, isUnambiguous)) ||
+      (index < URGENT_CALLOUT_COUNT &&
+        !callout.isOptional &&
+        positionCallout(callout, space, isFree));
     if (!positioned) return [];
     const { box } = positioned;
     reservedBoxes.push({

@@ -49,7 +49,7 @@ function getOwnSymbol({ picture, view }: ShapeContext, point: Point) {
 /** Joins each framed callout to its anchor. */
 export function listLeaderShapes(callouts: readonly PositionedCallout[]): PathShape[] {
   return callouts
-    .filter(callout => callout.detail)
+    .filter(callout => callout.isFramed)
     .map(({ anchor, box, color }) => ({
       d: buildLinePath(anchor, findNearestBoxPoint(box, anchor)),
       stroke: color,

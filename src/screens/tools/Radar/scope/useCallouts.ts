@@ -105,6 +105,7 @@ export function useCallouts(
         ? joinDetails(shortDetail, formatTcpa(approach))
         : joinDetails(t(`risk.${risk}`), shortDetail),
       shortDetail,
+      isFramed: true,
       isOptional: index >= URGENT_CALLOUT_COUNT,
       color: target.isStale ? colors.stale : colors[getTargetColorName(target)],
     };
@@ -113,7 +114,7 @@ export function useCallouts(
   function listSelectionCallouts({ target, approachOffsets }: Selection): Callout[] {
     const color = colors[getTargetColorName(target)];
     const { fix } = picture.ownPosition;
-    const gap = DANGER_RING_RADIUS + 1;
+    const gap = DANGER_RING_RADIUS + SPACING.xs;
     const motionCallouts = [
       {
         id: 'target',
@@ -137,6 +138,7 @@ export function useCallouts(
       gap: LEADER_GAP + SPACING.md,
       title: formatCpa(target.approach),
       detail: t('atTime', { time: formatCpaTime(target.approach, picture.timeMs) }),
+      isFramed: true,
       color,
     };
     return [cpaCallout, ...motionCallouts];
@@ -193,7 +195,7 @@ export function useCallouts(
     );
     avoidedPoints.push(...sampleSegment(getTargetPoint(selection.target), vectorEnd));
   }
-  const space = { bounds, ownPoint, reservedBoxes, avoidedPoints, textScale };
+  const space = { bounds, ownPoint, reservedBoxes, avoidedPoints, isDense, textScale };
   const positionedCallouts = layOutCallouts(callouts, space);
   return {
     textScale,
