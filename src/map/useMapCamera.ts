@@ -36,13 +36,17 @@ export function animateViewport(target: Viewport, durationMs: number): Viewport 
   return withTiming({ ...target }, { duration: durationMs, easing: Easing.out(Easing.cubic) });
 }
 
-function exceedsCoarseStep(current: Viewport, previous: Viewport): boolean {
+/** While this is false, no edge of `current` is more than `COARSE_STEP` outside `previous`. */
+export function exceedsCoarseStep(current: Viewport, previous: Viewport): boolean {
   'worklet';
+  const panDistance = Math.hypot(current.x - previous.x, current.y - previous.y);
+  const halfLength = Math.max(current.width, current.height) / 2;
+  const zoomOutDistance = Math.max(0, current.resolution - previous.resolution) * halfLength;
   return (
     current.width !== previous.width ||
     current.height !== previous.height ||
     Math.abs(Math.log2(current.resolution / previous.resolution)) > COARSE_ZOOM_STEP ||
-    Math.hypot(current.x - previous.x, current.y - previous.y) > COARSE_STEP * current.resolution
+    panDistance + zoomOutDistance > COARSE_STEP * previous.resolution
   );
 }
 

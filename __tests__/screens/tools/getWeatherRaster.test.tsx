@@ -1,8 +1,9 @@
+import fc from 'fast-check';
 import { projectPosition } from '../../../src/domain/map/mercator';
 import { getViewportBounds, panViewport } from '../../../src/domain/map/viewport';
 import { HOUR_MS } from '../../../src/domain/time';
 import { WEATHER_LAYERS } from '../../../src/domain/weather/weatherRaster';
-import { COARSE_STEP } from '../../../src/map/useMapCamera';
+import { COARSE_STEP, exceedsCoarseStep } from '../../../src/map/useMapCamera';
 import { getWeatherRaster } from '../../../src/screens/tools/WindMap/getWeatherRaster';
 import { createShortGrid } from '../../support/wind';
 
@@ -24,6 +25,22 @@ test.each(WEATHER_LAYERS)('the %s raster covers the next step of a pan', layer =
     expect(raster.left).toBeLessThanOrEqual(left);
     expect(raster.bottom).toBeGreaterThanOrEqual(bottom);
   }
+});
+
+test('the raster covers every view that the camera does not report', () => {
+  const raster = getWeatherRaster(createGrids(), VIEWPORT, 'wind', 0);
+  const offset = fc.integer({ min: -COARSE_STEP, max: COARSE_STEP });
+
+  fc.assert(
+    fc.property(offset, offset, fc.integer({ min: 85, max: 115 }), (x, y, zoomPercent) => {
+      const resolution = (VIEWPORT.resolution * zoomPercent) / 100;
+      const viewport = { ...panViewport(VIEWPORT, { x, y }), resolution };
+      fc.pre(!exceedsCoarseStep(viewport, VIEWPORT));
+      const { top, bottom } = getViewportBounds(viewport);
+      expect(raster.top).toBeLessThanOrEqual(top);
+      expect(raster.bottom).toBeGreaterThanOrEqual(bottom);
+    }),
+  );
 });
 
 test('a pan within the margin keeps the raster', () => {
