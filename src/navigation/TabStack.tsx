@@ -9,7 +9,7 @@ import { useIsMotionReduced } from '../components/common/useIsMotionReduced';
 import type { Language } from '../domain/language';
 import { useLanguage } from '../i18n/useLanguage';
 import { layout } from '../styles/layout';
-import { createBoundedRouter } from './createBoundedRouter';
+import { createBoundedRouter, EVICT_ACTION } from './createBoundedRouter';
 import { DataGate } from './DataGate';
 import { RoutePane } from './RoutePane';
 import type { ScreenTable } from './screenTable';
@@ -39,7 +39,10 @@ export function TabStack({ screens }: { screens: ScreenTable }) {
     <SwipeLanguageContext value={swipeLanguage}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: layout.fill, ...transitionOptions }}
-        screenListeners={{ gestureStart: () => setSwipeLanguage(language) }}
+        screenListeners={({ navigation }) => ({
+          gestureStart: () => setSwipeLanguage(language),
+          transitionEnd: () => navigation.dispatch(EVICT_ACTION),
+        })}
         UNSTABLE_router={createBoundedRouter}
       >
         {Object.entries(screens).map(

@@ -26,8 +26,11 @@ const EVICTABLE_ROUTE_NAMES: string[] = [
   'DistressSignals',
 ] satisfies (keyof ReactNavigation.RootParamList)[];
 
-function evictDeepRoute(routes: StackRoute[]): StackRoute[] {
-  const index = routes.length - 1 - RETAINED_ROUTE_COUNT;
+/** Dispatched after a transition, so that a link does not wait for a hidden route to unmount. */
+export const EVICT_ACTION = { type: 'EVICT' };
+
+function evictDeepRoute(routes: StackRoute[], retainedCount: number): StackRoute[] {
+  const index = routes.length - 1 - retainedCount;
   const route = routes[index];
   const nextRoute = routes[index + 1];
   if (!route || !nextRoute || !EVICTABLE_ROUTE_NAMES.includes(route.name)) return routes;
@@ -52,9 +55,12 @@ export function createBoundedRouter<Action extends NavigationAction>(
 ): Partial<Router<StackState, Action>> {
   return {
     getStateForAction(state, action, options) {
-      const nextState = stackRouter.getStateForAction(state, action, options);
+      const isEviction = action.type === EVICT_ACTION.type;
+      const nextState = isEviction ? state : stackRouter.getStateForAction(state, action, options);
       if (nextState?.stale !== false) return nextState;
-      const routes = restorePreviousRoute(evictDeepRoute(nextState.routes));
+      // Other actions keep the bound too, since an interrupted transition has no end event.
+      const retainedCount = isEviction ? RETAINED_ROUTE_COUNT : RETAINED_ROUTE_COUNT + 1;
+      const routes = restorePreviousRoute(evictDeepRoute(nextState.routes, retainedCount));
       if (routes === nextState.routes) return nextState;
       return { ...nextState, routes, index: routes.length - 1 };
     },
