@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { Badge } from '../../../components/common/Badge';
 import { buildLinePath } from '../../../components/diagrams/buildLinePath';
+import { buildCirclePath } from '../../../components/diagrams/polarGeometry';
 import { getItemAt } from '../../../domain/arrays';
 import type { Position } from '../../../domain/geodesy/position';
 import { computeBounds, projectPolyline } from '../../../domain/map/mercator';
@@ -18,6 +19,8 @@ import { ChartThumbnail } from './ChartThumbnail';
 const SIZE = 64;
 const ROUTE_MARGINS = { left: 10, top: 10, right: 10, bottom: 10 };
 const END_RADIUS = 3;
+/** The stroke of a circle this small fills the ring around it, so that one path draws both ends. */
+const DOT_CORE_RADIUS = 1;
 const MAX_POINT_COUNT = 40;
 const CHORD_COUNT = 12;
 
@@ -50,6 +53,10 @@ export function RouteChart({ positions, isDashed, width, height }: RouteChartPro
   const strokeProps = { stroke: colors.primary, strokeWidth: 2, strokeLinejoin: 'round' } as const;
   const start = getItemAt(points, 0);
   const end = getItemAt(points, points.length - 1);
+  const endsPath =
+    buildCirclePath(start, END_RADIUS) +
+    buildCirclePath(end, END_RADIUS) +
+    buildCirclePath(end, DOT_CORE_RADIUS);
   return (
     <ChartThumbnail viewport={viewport} seaColor={coastTint ?? water} landColor={landColor}>
       <Path
@@ -58,8 +65,7 @@ export function RouteChart({ positions, isDashed, width, height }: RouteChartPro
         fill="none"
         strokeDasharray={isDashed ? '3 3' : undefined}
       />
-      <Circle cx={start.x} cy={start.y} r={END_RADIUS} {...strokeProps} fill={colors.page} />
-      <Circle cx={end.x} cy={end.y} r={END_RADIUS} {...strokeProps} fill={colors.primary} />
+      <Path d={endsPath} {...strokeProps} fill={colors.page} />
     </ChartThumbnail>
   );
 }
