@@ -5,7 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppStore } from '../../../hooks/useStore';
 import type { Services } from '../../../services/Services';
 import type { AppStore } from '../../../store/createAppStore';
-import { watchOwnFix } from '../../../store/position/readOwnFix';
+import { getPositionSource } from '../../../store/position/getPositionSource';
 
 /** A receiver's next fix is overdue after this long. */
 const FIX_TIMEOUT_MS = 1.2 * SECOND_MS;
@@ -22,7 +22,9 @@ function createClock(store: AppStore, services: Services) {
       timer = setTimeout(() => updateTime(SECOND_MS), nextDelayMs);
       onChange();
     }
-    const stopFixWatch = watchOwnFix(store, services, () => updateTime(FIX_TIMEOUT_MS));
+    const stopFixWatch = getPositionSource(store, services).subscribe(() =>
+      updateTime(FIX_TIMEOUT_MS),
+    );
     updateTime(SECOND_MS);
     return () => {
       stopFixWatch();
