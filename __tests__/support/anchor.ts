@@ -53,3 +53,8 @@ export async function openArmedStore(serviceOverrides = {}) {
   await jest.advanceTimersByTimeAsync(0);
   return { services, store };
 }
+
+export async function dragAnchor(services) {
+  emitFixes(services, 80, { fixCount: 3 });
+  await jest.advanceTimersByTimeAsync(0);
+}
