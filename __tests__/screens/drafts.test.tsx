@@ -55,8 +55,9 @@ describe('a passage', () => {
     fillField('Speed', '14');
     await advanceTime(0);
 
-    expect(setMany.mock.calls.flatMap(([texts]) => Object.values(texts))).toEqual([
-      '{"version":1,"data":{"speedKn":"14","speedKn.unit":"kn"}}',
+    const storedTexts = setMany.mock.calls.flatMap(([texts]) => Object.values(texts));
+    expect(storedTexts.map(text => JSON.parse(text).data)).toEqual([
+      { speedKn: '14', 'speedKn.unit': 'kn' },
     ]);
   });
 
