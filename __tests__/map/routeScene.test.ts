@@ -50,6 +50,55 @@ test('only the part of a leg that is on land loses its colour', () => {
   expect([0.2, 0.85].map(lon => getColorAt({ lat: 0, lon }) === LEG_COLOR)).toEqual([true, false]);
 });
 
+describe("a landfall's mark", () => {
+  const waypoints = [
+    { lat: 0, lon: 0 },
+    { lat: 0, lon: 1 },
+  ];
+  const viewport = createViewport({ lat: 0, lon: 0.5 }, 2 ** -16);
+
+  /** Returns the mark's offset from the landfall and its distance from the nearest waypoint, in pixels. */
+  function measureMark(startFraction) {
+    const trace = traceRoute(waypoints, computeLegs(waypoints), [
+      [{ startFraction, endFraction: 1 }],
+    ]);
+    const [mark] = layOutRoute(trace, viewport).landfallPoints;
+    const landfall = trace.landLines[0][0][0];
+    const distances = trace.waypointPoints.map(({ x, y }) => Math.hypot(mark.x - x, mark.y - y));
+    return {
+      alongTrackOffset: (mark.x - landfall.x) / viewport.resolution,
+      crossTrackOffset: (mark.y - landfall.y) / viewport.resolution,
+      waypointDistance: Math.min(...distances) / viewport.resolution,
+    };
+  }
+
+  test('is at the landfall if no waypoint is near', () => {
+    expect(measureMark(0.5)).toMatchObject({ alongTrackOffset: 0, crossTrackOffset: 0 });
+  });
+
+  test.each([0, 0.05, 0.97])(
+    'at %d of the leg is abeam of the landfall, clear of the waypoint',
+    fraction => {
+      expect(measureMark(fraction)).toMatchObject({
+        alongTrackOffset: expect.closeTo(0),
+        waypointDistance: expect.closeTo(22),
+      });
+    },
+  );
+
+  test("is drawn above a waypoint's marker", () => {
+    const layout = layOutRoute(traceRoute(waypoints, computeLegs(waypoints), []), viewport);
+    const landfallPoints = layout.waypointHandles.map(({ point }) => point);
+    const scene = createRouteScene(
+      skia,
+      { ...layout, landfallPoints },
+      { legStyles: [], palette, font: null },
+    );
+    const { getColorAt } = renderScene(skia, viewport, drawRouteScene, scene);
+    expect(getColorAt({ lat: 0.035, lon: 0 })).toBe(`${palette.legs.over_limit}FF`);
+  });
+});
+
 test('2,000 waypoints within 200 pixels are drawn with few lines, and with both ends marked', () => {
   const waypoints = createRange(2000).map(index => ({ lat: 0, lon: index / 2000 }));
   const trace = traceRoute(waypoints, computeLegs(waypoints), []);

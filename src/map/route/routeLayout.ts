@@ -32,6 +32,8 @@ const MIN_CHORD_LENGTH = 25;
 /** A leg of which less is in view has no handle or label. */
 const MIN_HANDLED_LEG_LENGTH = 56;
 const MAX_HANDLE_COUNT = 80;
+/** Between the centres of a landfall's mark and a waypoint's marker that it touches. */
+const MIN_LANDFALL_SPACING = 22;
 
 interface RouteLine extends Line {
   legIndex: number;
@@ -131,6 +133,23 @@ function findLegHandle(
   };
 }
 
+/** Moves `point` at right angles to `legLine` until it is `minDistance` from the nearest of `markers`. */
+function offsetFromMarkers(
+  point: Point,
+  legLine: Point[],
+  markers: MapHandle[],
+  minDistance: number,
+) {
+  const distance = Math.min(
+    ...markers.map(marker => Math.hypot(marker.point.x - point.x, marker.point.y - point.y)),
+  );
+  if (distance >= minDistance) return point;
+  const [start, end] = [getItemAt(legLine, 0), getItemAt(legLine, legLine.length - 1)];
+  const angleRad = Math.atan2(end.y - start.y, end.x - start.x);
+  const offset = Math.sqrt(minDistance ** 2 - distance ** 2);
+  return { x: point.x + offset * Math.sin(angleRad), y: point.y - offset * Math.cos(angleRad) };
+}
+
 /** Selects what is drawn at the scale and place of `viewport`. `selectedIndex` always has a marker. */
 export function layOutRoute(
   trace: RouteTrace,
@@ -216,8 +235,8 @@ export function layOutRoute(
     }),
   );
   const landfalls = thinHandles(
-    trace.landLines.flatMap(polylines =>
-      polylines[0] ? { point: getItemAt(polylines[0], 0) } : [],
+    trace.landLines.flatMap((polylines, index) =>
+      polylines[0] ? { index, point: getItemAt(polylines[0], 0) } : [],
     ),
   );
 
@@ -225,7 +244,14 @@ export function layOutRoute(
     center,
     lines: listLines(trace.legLines.map(points => [points])),
     landLines: listLines(trace.landLines),
-    landfallPoints: landfalls.map(({ point }) => point),
+    landfallPoints: landfalls.map(({ index, point }) =>
+      offsetFromMarkers(
+        point,
+        getItemAt(trace.legLines, index),
+        waypointHandles,
+        MIN_LANDFALL_SPACING * viewport.resolution,
+      ),
+    ),
     waypointHandles,
     legHandles,
   };

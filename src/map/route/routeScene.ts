@@ -162,13 +162,6 @@ export function drawRouteScene(
       canvas.drawPath(scene.arrowPath, paint);
     });
   }
-  for (const point of scene.landfallPoints) {
-    drawAtPoint(point, () => {
-      canvas.drawCircle(0, 0, MARKER_RADIUS, scene.landfallPaint);
-      canvas.drawCircle(0, 0, MARKER_RADIUS, outlinePaint);
-      canvas.drawPath(scene.crossPath, outlinePaint);
-    });
-  }
   const { earlier, selected, later } = scene.markerPaints;
   unpackPoints(scene.markerPoints).forEach((point, markerIndex) => {
     const index = scene.markerIndices[markerIndex] ?? 0;
@@ -184,4 +177,12 @@ export function drawRouteScene(
       if (font) canvas.drawText(text, -halfWidth, DIGIT_HEIGHT / 2, scene.textPaint, font);
     });
   });
+  // Drawn last, so that no waypoint's marker can cover a landfall's mark.
+  for (const point of scene.landfallPoints) {
+    drawAtPoint(point, () => {
+      canvas.drawCircle(0, 0, MARKER_RADIUS, scene.landfallPaint);
+      canvas.drawCircle(0, 0, MARKER_RADIUS, outlinePaint);
+      canvas.drawPath(scene.crossPath, outlinePaint);
+    });
+  }
 }
