@@ -76,6 +76,21 @@ test('a relative vector follows the relative velocity', () => {
   expect(layer.vessels).toContain('M284 360L284 390');
 });
 
+test.each([
+  ['closing', 'M194 180L226 148'],
+  ['close', 'M194 180L284 90'],
+])('the vector of a %s target that points into the top captions is %s', (risk, expectedPath) => {
+  const target = {
+    ...TARGET,
+    risk,
+    offsetNm: createVector(0, 6),
+    velocityKn: { east: 30, north: 30 },
+  };
+  expect(buildLayers([target], createCenteredView(AREA, 6, 0))).toMatchObject([
+    { vessels: expect.stringContaining(expectedPath) },
+  ]);
+});
+
 test('a vessel without a heading or a course is a dot without a vector', () => {
   const report = { sogKn: null, cogDeg: null, headingDeg: null };
   const [layer] = buildLayers(

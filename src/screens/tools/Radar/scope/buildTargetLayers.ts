@@ -3,7 +3,7 @@ import { createRange } from '../../../../domain/arrays';
 import { MINUTES_PER_HOUR } from '../../../../domain/time';
 import { TARGET_COLOR_NAMES, type TargetColorName } from '../targetStyles';
 import { PACKED_FIELD_COUNT, SYMBOL_CODES, type PackedTargets } from './packTargets';
-import { createViewProjection, isTargetDrawn, type ScopeView } from './scopeView';
+import { clipVectorEnd, createViewProjection, isTargetDrawn, type ScopeView } from './scopeView';
 
 export const DANGER_RING_RADIUS = 17;
 const BOW_DISTANCE = 8.5;
@@ -101,7 +101,8 @@ export function buildTargetLayers(
       east: offsetNm.east + vectorKn.east * vectorHours,
       north: offsetNm.north + vectorKn.north * vectorHours,
     });
-    layer.vessels += `${moveCommand}L${formatPoint(vectorEnd)}`;
+    const drawnEnd = isDangerous ? vectorEnd : clipVectorEnd(point, vectorEnd, view);
+    layer.vessels += `${moveCommand}L${formatPoint(drawnEnd)}`;
   }
   return Array.from(layers.values()).reverse();
 }

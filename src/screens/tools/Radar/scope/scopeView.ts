@@ -104,6 +104,14 @@ export function isTargetDrawn(point: Point, isDangerous: boolean, view: ScopeVie
   return isDangerous && isInsideCanvas(point, { ...view, top: 0 });
 }
 
+/** Returns the end of a vector, cut where it would run under the captions. `start` is below them. */
+export function clipVectorEnd(start: Point, end: Point, view: ScopeView): Point {
+  'worklet';
+  const minY = view.top + CAPTION_CLEARANCE / 2;
+  if (end.y >= minY) return end;
+  return { x: start.x + ((end.x - start.x) * (start.y - minY)) / (start.y - end.y), y: minY };
+}
+
 export function computeApproachOffsets(
   { approach, offsetNm, velocityKn }: TrackedTarget,
   ownVelocityKn: PlaneVector | null,
