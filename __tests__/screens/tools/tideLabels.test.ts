@@ -9,6 +9,7 @@ import { layOutExtremeLabels } from '../../../src/screens/tools/Tide/scene/layOu
 import {
   createSceneScale,
   findTilesInView,
+  isSkyMarkClear,
   isTickClear,
 } from '../../../src/screens/tools/Tide/scene/sceneScale';
 import { assertProperty } from '../../support/assertProperty';
@@ -109,6 +110,17 @@ describe('on a phone', () => {
     const centerMs = (x - scale.cursorX) / scale.unitsPerMs;
 
     expect(isTickClear({ centerMs, width: 18 }, 0, scale)).toBe(expected);
+  });
+
+  test.each([
+    [-70, true],
+    [-40, false],
+    [40, false],
+    [70, true],
+  ])('a Moon %d points from the cursor is clear of the badge: %s', (offsetX, expected) => {
+    const centerMs = offsetX / scale.unitsPerMs;
+
+    expect(isSkyMarkClear({ centerMs, width: 30 }, 0, scale)).toBe(expected);
   });
 
   test.each([

@@ -40,7 +40,7 @@ function Tile(props: TileProps) {
       picture={<TilePicture {...tile} />}
       overlay={
         <>
-          <TileMoon {...tile} />
+          <TileMoon {...tile} restingMs={restingMs} />
           <TileLabels {...tile} extremeLabels={extremeLabels} restingMs={restingMs} />
         </>
       }

@@ -15,6 +15,8 @@ export const TILE_OVERLAP_WIDTH = 1;
 
 const AXIS_HEIGHT = 40;
 const LABEL_SIZE = { width: 58, height: 36 };
+/** The height's badge, as a multiple of a label's width, which follows the text size. */
+const BADGE_WIDTH_RATIO = 1.6;
 const CURSOR_WIDTH_FRACTION = 0.28;
 const DAY_WIDTH_FRACTION = 0.9;
 /** The rest of the plot is sky. */
@@ -111,6 +113,15 @@ export function isTickClear(
   const x = cursorX + (centerMs - cursorMs) * unitsPerMs;
   const isClearOfBadge = Math.abs(x - cursorX) >= (width + labelWidth) / 2 + SPACING.xs;
   return isClearOfBadge && x - width / 2 >= left && x + width / 2 <= right;
+}
+
+/** Tells whether a mark at the top of the sky is clear of the height's badge. */
+export function isSkyMarkClear(
+  { centerMs, width }: { centerMs: number; width: number },
+  cursorMs: number,
+  { unitsPerMs, labelWidth }: SceneScale,
+): boolean {
+  return Math.abs(centerMs - cursorMs) * unitsPerMs >= (width + labelWidth * BADGE_WIDTH_RATIO) / 2;
 }
 
 /** Returns heights that are round in the user's unit, and the precision that all their labels share. */
