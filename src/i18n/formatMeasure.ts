@@ -17,7 +17,7 @@ import {
   type SymbolName,
 } from './messages/units';
 
-const PLURAL_RULES = { en: new Intl.PluralRules('en'), ar: new Intl.PluralRules('ar') };
+export const PLURAL_RULES = { en: new Intl.PluralRules('en'), ar: new Intl.PluralRules('ar') };
 
 /** Returns the form of a unit that agrees with `figure`. A decimal takes the basic form. */
 export function inflectSymbol(figure: string, unit: SymbolName, language: Language): string {

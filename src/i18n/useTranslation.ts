@@ -1,12 +1,18 @@
 import type { DefaultNamespace, FlatNamespace, TFunction } from 'i18next';
 import { use } from 'react';
 import type { Language } from '../domain/language';
+import { PLURAL_RULES } from './formatMeasure';
 import { getTranslator } from './getTranslator';
 import { NAMESPACES } from './namespaces';
 import { LanguageContext } from './useLanguage';
 
 type Namespaces = FlatNamespace | readonly [FlatNamespace, ...FlatNamespace[]];
-type Translate = (key: string, options?: object) => string;
+type Options = Record<string, unknown>;
+type Translate = (key: string, options?: Options) => string;
+
+const PLAIN_PLACEHOLDER = /\{\{(\w+)\}\}/g;
+/** Matches the start of a placeholder such as `{{range, nm}}`. */
+const FORMATTED_PLACEHOLDER = /\{\{\w+,/;
 
 const translationsByLanguage: Record<Language, Record<string, { t: Translate }>> = {
   en: {},
@@ -21,16 +27,31 @@ function findMessage(language: Language, namespace: FlatNamespace, key: string) 
   return messages[key.slice(separatorIndex + 1)];
 }
 
-/** i18next's search for a key costs seven times its interpolation, so only plurals go through it. */
+/** As in i18next, a null value is empty, and a placeholder that `options` lacks stays as it is. */
+function fillPlaceholders(message: string, options: Options): string {
+  return message.replace(PLAIN_PLACEHOLDER, (placeholder, name: string) =>
+    name in options ? String(options[name] ?? '') : placeholder,
+  );
+}
+
+/**
+ * Loading i18next slows start-up, and its search for a key costs seven times its interpolation. So
+ * only a message with a formatted placeholder, or an unknown key, goes through it.
+ */
 function createTranslation(language: Language, namespace: FlatNamespace): { t: Translate } {
   const messagesByKey: Record<string, string | undefined> = Object.create(null);
-  function translate(key: string, options?: object): string {
-    const message = (messagesByKey[key] ??= findMessage(language, namespace, key));
-    if (message !== undefined && !options) return message;
-    const translator = getTranslator(language);
-    return message === undefined
-      ? (translator.t as Translate)(key, { ...options, ns: namespace })
-      : translator.services.interpolator.interpolate(message, options ?? {}, language, {});
+  const findCachedMessage = (key: string) =>
+    (messagesByKey[key] ??= findMessage(language, namespace, key));
+  function translate(key: string, options?: Options): string {
+    let message = findCachedMessage(key);
+    if (message === undefined && typeof options?.count === 'number')
+      message = findCachedMessage(`${key}_${PLURAL_RULES[language].select(options.count)}`);
+    if (message === undefined)
+      return (getTranslator(language).t as Translate)(key, { ...options, ns: namespace });
+    if (!options) return message;
+    return FORMATTED_PLACEHOLDER.test(message)
+      ? getTranslator(language).services.interpolator.interpolate(message, options, language, {})
+      : fillPlaceholders(message, options);
   }
   return { t: translate };
 }
