@@ -73,7 +73,8 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <KeyboardAvoidingScreen style={layout.fill}>
+      {/* A tab's first screen has no text field, and keyboard avoidance costs it a commit. */}
+      <KeyboardAvoidingScreen style={layout.fill} enabled={!isTabHome}>
         {isTabHome ? (
           <HeaderBand title={title} subtitle={subtitle} actions={actions} />
         ) : (

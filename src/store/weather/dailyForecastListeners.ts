@@ -50,7 +50,7 @@ function syncNotification(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifications }) => {
     const { isEnabled, location } = getState().preferences.dailyForecast;
     if (!isEnabled || !location) {
-      dispatch(setDueTime(null));
+      if (getState().dailyForecastStatus.dueAtMs !== null) dispatch(setDueTime(null));
       return notifications.cancelNotification(FORECAST_NOTIFICATION_ID);
     }
 
@@ -81,7 +81,8 @@ export function startDailyForecastListeners(
     );
     // A superseded run waits for its successor, so that a background task outlasts the last write.
     if (signal.aborted) await latestSync;
-    else store.dispatch(setSchedulingFailed(hasFailed));
+    else if (hasFailed !== store.getState().dailyForecastStatus.hasSchedulingFailed)
+      store.dispatch(setSchedulingFailed(hasFailed));
   }
 
   function restartSync(): Promise<void> {
