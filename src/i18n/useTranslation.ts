@@ -1,7 +1,7 @@
 import type { DefaultNamespace, FlatNamespace, TFunction } from 'i18next';
 import { use } from 'react';
 import type { Language } from '../domain/language';
-import { PLURAL_RULES } from './formatMeasure';
+import { getPluralForm } from './getPluralForm';
 import { getTranslator } from './getTranslator';
 import { NAMESPACES } from './namespaces';
 import { LanguageContext } from './useLanguage';
@@ -19,7 +19,7 @@ const translationsByLanguage: Record<Language, Record<string, { t: Translate }>>
   ar: {},
 };
 
-/** Returns undefined for a message with plural forms, whose keys have suffixes. */
+/** For a message with plural forms, `key` must include the form's suffix. */
 function findMessage(language: Language, namespace: FlatNamespace, key: string) {
   const separatorIndex = key.indexOf(':');
   const name = separatorIndex < 0 ? namespace : (key.slice(0, separatorIndex) as FlatNamespace);
@@ -45,7 +45,7 @@ function createTranslation(language: Language, namespace: FlatNamespace): { t: T
   function translate(key: string, options?: Options): string {
     let message = findCachedMessage(key);
     if (message === undefined && typeof options?.count === 'number')
-      message = findCachedMessage(`${key}_${PLURAL_RULES[language].select(options.count)}`);
+      message = findCachedMessage(`${key}_${getPluralForm(options.count, language)}`);
     if (message === undefined)
       return (getTranslator(language).t as Translate)(key, { ...options, ns: namespace });
     if (!options) return message;
