@@ -25,6 +25,7 @@ import {
 } from '../../support/app';
 import { createTestServices } from '../../support/createTestServices';
 import { openTabFromRail } from '../../support/rail';
+import { LANDSCAPE_TABLET, setWindow } from '../../support/window';
 
 test('a vessel just outside a radius of 50 m is not shown at 50 m', async () => {
   await receiveFixes(await launchArmedApp(), 50.3);
@@ -44,6 +45,20 @@ test('at 200% text, the bearing of the anchor is shown at twice its size', async
   await act(async () => app.store.dispatch(updatePreferences({ textScale: 2 })));
   expect(getLargestFontSize()).toBe(expectedFontSize);
 });
+
+test.each([
+  ['an upright tablet, which has a sheet', { width: 820, height: 1180 }, 1],
+  ['a tablet in landscape, which has a side panel', LANDSCAPE_TABLET, 0],
+])(
+  'the header offers "Adjust the circle" only with a sheet: %s',
+  async (_name, size, expectedCount) => {
+    await launchArmedApp();
+    setWindow(size);
+    expect(screen.queryAllByRole('button', { name: 'Adjust the circle' })).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test('the alarm can be silenced after a render error in its plot', async () => {
   jest.spyOn(console, 'error').mockImplementation();

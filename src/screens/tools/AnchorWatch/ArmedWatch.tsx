@@ -6,7 +6,7 @@ import { ListGroup } from '../../../components/common/ListGroup';
 import { RoundButton } from '../../../components/common/RoundButton';
 import { useTextScale } from '../../../components/common/useTextScale';
 import { InstrumentScreen, type SheetController } from '../../../components/frame/InstrumentScreen';
-import { useHasTwoColumns, usePane } from '../../../components/frame/pane';
+import { useHasSidePanel, usePane } from '../../../components/frame/pane';
 import {
   classifyFix,
   isCurrentFix,
@@ -88,7 +88,7 @@ export function ArmedWatch({ watch }: { watch: AnchorWatch }) {
   const hasLargeText = useTextScale() > MAX_COMPACT_TEXT_SCALE;
   const restingHeight = hasLargeText ? ENLARGED_SHEET_HEIGHT : RESTING_SHEET_HEIGHT;
   const restingFraction = (restingHeight + usePane().insets.bottom) / windowHeight;
-  const hasSidePanel = useHasTwoColumns();
+  const hasSidePanel = useHasSidePanel();
   // The resting sheet shows only its first block.
   const blockHeight = hasSidePanel ? PANEL_BLOCK_HEIGHT : windowHeight;
   useKeepAwake(useAppSelector(state => state.liveAnchor.faults.service));
