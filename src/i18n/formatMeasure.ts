@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import type { Language } from '../domain/language';
 import {
   formatLimit,
@@ -7,7 +9,6 @@ import {
 } from '../domain/text/formatNumbers';
 import { convertUnits, type Unit } from '../domain/units/convertUnits';
 import { DEFAULT_UNITS, type Quantity } from '../domain/units/unitPreferences';
-import { getPluralForm } from './getPluralForm';
 import {
   ARABIC_DUALS,
   INFLECTED_SYMBOLS,
@@ -15,6 +16,8 @@ import {
   type GrammaticalCase,
   type SymbolName,
 } from './messages/units';
+
+const PLURAL_RULES = { en: new Intl.PluralRules('en'), ar: new Intl.PluralRules('ar') };
 
 /** Returns the form of a unit that agrees with `figure`. A decimal takes the basic form. */
 export function inflectSymbol(figure: string, unit: SymbolName, language: Language): string {
@@ -24,7 +27,7 @@ export function inflectSymbol(figure: string, unit: SymbolName, language: Langua
   // The unit of a range such as "4–6" agrees with its last number.
   const lastNumber = /[\d.]+$/.exec(figure)?.[0];
   if (!lastNumber || lastNumber.includes('.')) return symbol;
-  return forms[getPluralForm(Number(lastNumber), language)] ?? symbol;
+  return forms[PLURAL_RULES[language].select(Number(lastNumber))] ?? symbol;
 }
 
 /**

@@ -1,25 +1,19 @@
 import type { DefaultNamespace, FlatNamespace, TFunction } from 'i18next';
 import { use } from 'react';
 import type { Language } from '../domain/language';
-import { getPluralForm } from './getPluralForm';
 import { getTranslator } from './getTranslator';
 import { NAMESPACES } from './namespaces';
 import { LanguageContext } from './useLanguage';
 
 type Namespaces = FlatNamespace | readonly [FlatNamespace, ...FlatNamespace[]];
-type Options = Record<string, unknown>;
-type Translate = (key: string, options?: Options) => string;
-
-const PLAIN_PLACEHOLDER = /\{\{(\w+)\}\}/g;
-/** Matches the start of a placeholder such as `{{range, nm}}`. */
-const FORMATTED_PLACEHOLDER = /\{\{\w+,/;
+type Translate = (key: string, options?: object) => string;
 
 const translationsByLanguage: Record<Language, Record<string, { t: Translate }>> = {
   en: {},
   ar: {},
 };
 
-/** For a message with plural forms, `key` must include the form's suffix. */
+/** Returns undefined for a message with plural forms, whose keys have suffixes. */
 function findMessage(language: Language, namespace: FlatNamespace, key: string) {
   const separatorIndex = key.indexOf(':');
   const name = separatorIndex < 0 ? namespace : (key.slice(0, separatorIndex) as FlatNamespace);
@@ -27,31 +21,16 @@ function findMessage(language: Language, namespace: FlatNamespace, key: string) 
   return messages[key.slice(separatorIndex + 1)];
 }
 
-/** As in i18next, a null value is empty, and a placeholder that `options` lacks stays as it is. */
-function fillPlaceholders(message: string, options: Options): string {
-  return message.replace(PLAIN_PLACEHOLDER, (placeholder, name: string) =>
-    name in options ? String(options[name] ?? '') : placeholder,
-  );
-}
-
-/**
- * Loading i18next slows start-up, and its search for a key costs seven times its interpolation. So
- * only a message with a formatted placeholder, or an unknown key, goes through it.
- */
+/** i18next's search for a key costs seven times its interpolation, so only plurals go through it. */
 function createTranslation(language: Language, namespace: FlatNamespace): { t: Translate } {
   const messagesByKey: Record<string, string | undefined> = Object.create(null);
-  const findCachedMessage = (key: string) =>
-    (messagesByKey[key] ??= findMessage(language, namespace, key));
-  function translate(key: string, options?: Options): string {
-    let message = findCachedMessage(key);
-    if (message === undefined && typeof options?.count === 'number')
-      message = findCachedMessage(`${key}_${getPluralForm(options.count, language)}`);
-    if (message === undefined)
-      return (getTranslator(language).t as Translate)(key, { ...options, ns: namespace });
-    if (!options) return message;
-    return FORMATTED_PLACEHOLDER.test(message)
-      ? getTranslator(language).services.interpolator.interpolate(message, options, language, {})
-      : fillPlaceholders(message, options);
+  function translate(key: string, options?: object): string {
+    const message = (messagesByKey[key] ??= findMessage(language, namespace, key));
+    if (message !== undefined && !options) return message;
+    const translator = getTranslator(language);
+    return message === undefined
+      ? (translator.t as Translate)(key, { ...options, ns: namespace })
+      : translator.services.interpolator.interpolate(message, options ?? {}, language, {});
   }
   return { t: translate };
 }
