@@ -183,6 +183,15 @@ test("the Tools home's tile gives a close approach", async () => {
   );
 });
 
+test("the Tools home's tile counts the last minute to the CPA in seconds", async () => {
+  const app = await launchAboard();
+  await openTab('Tools');
+
+  await receiveLines(app, encodeRmc(OWN_SHIP), encodePositionReport({ ...TARGET, lat: 25.352 }));
+
+  expect(screen.getByRole('button', { name: 'GPS radar' })).toHaveTextContent(/CPA in 3\d s/);
+});
+
 test("the Tools home's tile does not round a close approach up to the CPA limit", async () => {
   const app = await launchAboard();
   await openTab('Tools');

@@ -71,6 +71,7 @@ function ScopeTile() {
         color: 'danger',
       };
     const span = formatTimeSpan(approach.tcpaMinutes * MINUTE_MS, language, {
+      smallestUnit: approach.tcpaMinutes < 1 ? 'second' : 'minute',
       grammaticalCase: 'genitive',
     });
     return {
