@@ -17,7 +17,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SubPane } from './SubPane';
 import { useBackButton } from './useBackButton';
 import { useInstrumentLayout } from './useInstrumentLayout';
-import { useIsKeyboardShown } from './useIsKeyboardShown';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export interface SheetController {
   setExpanded(isExpanded: boolean): void;
@@ -81,7 +81,7 @@ export function InstrumentScreen({
 }: InstrumentScreenProps) {
   const [isTitleTruncated, setIsTitleTruncated] = useState(false);
   const [isRaisedByUser, setIsRaisedByUser] = useState(false);
-  const isExpanded = useIsKeyboardShown() || isRaisedByUser;
+  const isExpanded = useKeyboardHeight() !== null || isRaisedByUser;
 
   const hasSheet = Boolean(children || footer);
   // On an upright tablet, a picture above the sheet is twice as wide as one beside a panel.

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardHeight } from '../../../components/common/useKeyboardHeight';
 import { usePane } from '../../../components/frame/pane';
 import { useContentWidth } from '../../../components/frame/useContentWidth';
+import { useKeyboardHeight } from '../../../components/frame/useKeyboardHeight';
 import type { ResultSequence } from '../../../domain/search/resultSequence';
 import { SPACING } from '../../../styles/metrics';
 import { TEXT_VARIANTS } from '../../../styles/typography';
@@ -25,7 +25,7 @@ export function useResultsInView<Item>(
   { rowHeight, getCaptionLength }: RowMetrics<Item>,
   isAboveKeyboard: boolean,
 ): Item[] {
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardHeight = useKeyboardHeight() ?? 0;
   const listHeight = useWindowDimensions().height - usePane().insets.top - PINNED_HEIGHT;
   const lineLength = (useContentWidth() - 2 * SPACING.md) / CAPTION_CHARACTER_WIDTH;
   const resultsInView: Item[] = [];
