@@ -6,6 +6,10 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** The font's digits all have one width. */
+export const DIGIT_WIDTH_EM = 0.6;
+export const HALF_DIGIT_HEIGHT_EM = 0.35;
+
 /** The limit on the app's and the system's text size settings together. */
 export const MAX_TEXT_SCALE = 2;
 /** The same limit for headers, tab labels and other text that has no room to wrap. */

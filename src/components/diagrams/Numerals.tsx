@@ -1,10 +1,6 @@
 import { Text } from 'react-native-svg';
-import { FONT_FAMILIES } from '../../styles/typography';
+import { DIGIT_WIDTH_EM, FONT_FAMILIES, HALF_DIGIT_HEIGHT_EM } from '../../styles/typography';
 import { getPolarPoint, type Point } from './polarGeometry';
-
-/** In ems. The font's digits all have one width. */
-const DIGIT_WIDTH = 0.6;
-const HALF_DIGIT_HEIGHT = 0.35;
 
 /** Digits centred on `x` and `y`. */
 interface Numeral extends Point {
@@ -23,9 +19,9 @@ interface NumeralsProps {
 /** Draws any number of figures as one SVG element, which gives each digit a position. */
 export function Numerals({ numerals, fontSize, color, opacity }: NumeralsProps) {
   const digits = numerals.flatMap(({ x, y, text, rotationDeg = 0 }) => {
-    const baseline = getPolarPoint({ x, y }, HALF_DIGIT_HEIGHT * fontSize, rotationDeg + 180);
+    const baseline = getPolarPoint({ x, y }, HALF_DIGIT_HEIGHT_EM * fontSize, rotationDeg + 180);
     return text.split('').map((_, index) => {
-      const offset = (index - text.length / 2) * DIGIT_WIDTH * fontSize;
+      const offset = (index - text.length / 2) * DIGIT_WIDTH_EM * fontSize;
       return { origin: getPolarPoint(baseline, offset, rotationDeg + 90), rotationDeg };
     });
   });

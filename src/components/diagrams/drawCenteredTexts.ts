@@ -1,10 +1,7 @@
 import type { SkCanvas, SkTypeface } from '@shopify/react-native-skia';
+import { DIGIT_WIDTH_EM, HALF_DIGIT_HEIGHT_EM } from '../../styles/typography';
 import type { Point } from './polarGeometry';
 import { createFillPaint, type SkiaApi } from './skia';
-
-/** In ems. The font's digits all have one width, and its capitals are about as wide. */
-const CHARACTER_WIDTH = 0.6;
-const HALF_DIGIT_HEIGHT = 0.35;
 
 interface TextStyle {
   typeface: SkTypeface;
@@ -21,8 +18,9 @@ export function drawCenteredTexts(
 ): void {
   const font = skia.Font(typeface, fontSize);
   const paint = createFillPaint(skia, color);
-  const halfCharacterWidth = (CHARACTER_WIDTH * fontSize) / 2;
-  const baselineOffset = HALF_DIGIT_HEIGHT * fontSize;
+  // A capital is about as wide as a digit.
+  const halfCharacterWidth = (DIGIT_WIDTH_EM * fontSize) / 2;
+  const baselineOffset = HALF_DIGIT_HEIGHT_EM * fontSize;
   for (const { x, y, text } of texts) {
     canvas.drawText(text, x - text.length * halfCharacterWidth, y + baselineOffset, paint, font);
   }

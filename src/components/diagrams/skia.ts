@@ -4,8 +4,8 @@ import type { SkCanvas, SkPaint, SkPicture } from '@shopify/react-native-skia';
 export type SkiaApi = typeof SkiaModule.Skia;
 
 /**
- * Importing Skia installs its native bindings, and throws where there are none. Only components
- * inside a laid-out map call this, so every other module of the map can be imported anywhere.
+ * Importing Skia installs its native bindings, and throws where there are none. Only a component
+ * that draws calls this, so the modules that describe a drawing can be imported anywhere.
  */
 export function loadSkia(): typeof SkiaModule {
   return require('@shopify/react-native-skia');

@@ -11,6 +11,7 @@ import {
 } from '../../domain/map/mercator';
 import { toScreenPoint } from '../../domain/map/viewport';
 import type { LegStyle, RoutePalette } from '../../styles/routeColors';
+import { DIGIT_WIDTH_EM, HALF_DIGIT_HEIGHT_EM } from '../../styles/typography';
 import { buildPath, buildPolygonPath, type MapFrame } from '../drawing';
 import type { RouteLayout } from './routeLayout';
 
@@ -37,9 +38,8 @@ const ARROW_POINTS = [
 const CROSS_RADIUS = 4;
 
 export const MARKER_FONT_SIZE = 13;
-/** The typeface's digits are all 0.6 em wide and 0.7 em high. */
-const DIGIT_WIDTH = 0.6 * MARKER_FONT_SIZE;
-const DIGIT_HEIGHT = 0.7 * MARKER_FONT_SIZE;
+const DIGIT_WIDTH = DIGIT_WIDTH_EM * MARKER_FONT_SIZE;
+const DIGIT_HEIGHT = 2 * HALF_DIGIT_HEIGHT_EM * MARKER_FONT_SIZE;
 const MARKER_RADIUS = 10.5;
 const MARKER_PADDING = 3;
 const GLOW_RADIUS = 22;
